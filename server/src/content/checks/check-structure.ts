@@ -1,0 +1,82 @@
+import { getDistanceM } from '../../places/geometry/distance.js';
+import { suitabilitySchema } from '../../packs/pack.schema.js';
+import type { ContentProblem } from '../content-error.js';
+import { LANGUAGE_RULES } from '../language-rules.js';
+import { listPhrases } from '../source/list-source-items.js';
+import type { LanguageSource } from '../source/load-source.js';
+import { keySchema } from '../source/source.schema.js';
+
+// Airports commonly lie well outside the city that they serve.
+const CITY_MARGIN_KM = 10;
+const AIRPORT_MARGIN_KM = 50;
+
+export function checkScenarios({ code, catalog, scenarios }: LanguageSource): ContentProblem[] {
+  const missingScenarios = Object.entries(catalog)
+    .filter(([key, { group }]) => group === 'universal' && !scenarios.some(s => s.key === key))
+    .map(([key]) => ({
+      file: `${code}/scenarios/${key}.yaml`,
+      key: '',
+      message: 'Missing universal scenario',
+    }));
+  const unknownScenarios = scenarios
+    .filter(({ key }) => !(key in catalog))
+    .map(({ file, key }) => ({ file, key, message: 'The key is not in scenarios.yaml' }));
+  return [...missingScenarios, ...unknownScenarios];
+}
+
+export function checkCities({ code, catalog, scenarios, cities }: LanguageSource) {
+  const problems: ContentProblem[] = [];
+  const venueScenarioKeys = scenarios
+    .map(({ key }) => key)
+    .filter(key => catalog[key]?.group !== 'essentials');
+
+  for (const { file, key: cityKey, data: city } of cities) {
+    if (!keySchema.safeParse(cityKey).success || cityKey in catalog) {
+      const message = 'The file name must be kebab-case ASCII and differ from every scenario key';
+      problems.push({ file, key: '', message });
+    }
+    for (const [key, venue] of Object.entries(city.venues)) {
+      const report = (message: string) => problems.push({ file, key, message });
+      const distanceKm = getDistanceM(city.position, venue.position) / 1000;
+      const marginKm = venue.scenario === 'airport' ? AIRPORT_MARGIN_KM : CITY_MARGIN_KM;
+      if (distanceKm > city.radiusKm + marginKm) {
+        report(`position is ${distanceKm.toFixed(1)} km from the city (radiusKm ${city.radiusKm})`);
+      }
+      if (!venueScenarioKeys.includes(venue.scenario)) {
+        report(`scenario "${venue.scenario}" is not a universal or special scenario of ${code}`);
+      }
+      if (/[^\p{Script=Latin}\P{L}]/u.test(venue.name)) report('name must be in Latin script');
+      if (LANGUAGE_RULES[code].script !== 'Latin' && !venue.localName) {
+        report('localName is required');
+      }
+    }
+  }
+  return problems;
+}
+
+export function checkPhrases(source: LanguageSource): ContentProblem[] {
+  const problems: ContentProblem[] = [];
+  const seenIds = new Set<string>();
+  const seenTargets = new Set<string>();
+
+  for (const { file, key, id, ownerId, phrase } of listPhrases(source)) {
+    const report = (message: string) => problems.push({ file, key, message });
+    const ownedTarget = `${ownerId} ${phrase.target}`;
+    if (seenIds.has(id)) report('Duplicate phrase key');
+    if (seenTargets.has(ownedTarget)) report(`Duplicate target "${phrase.target}"`);
+    seenIds.add(id);
+    seenTargets.add(ownedTarget);
+
+    const suitabilities = phrase.responses.map(response => response.suitability);
+    if (!phrase.dietaryRestriction) {
+      if (suitabilities.some(Boolean)) report('suitability needs a dietaryRestriction');
+      continue;
+    }
+    if (phrase.speakerRole === 'staff') report('dietaryRestriction needs speakerRole traveller');
+    if (suitabilities.includes(undefined)) report('Every response needs a suitability');
+    for (const suitability of suitabilitySchema.options) {
+      if (!suitabilities.includes(suitability)) report(`No response is "${suitability}"`);
+    }
+  }
+  return problems;
+}
