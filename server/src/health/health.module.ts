@@ -1,0 +1,7 @@
+import { Module } from '@nestjs/common';
+import { PacksModule } from '../packs/packs.module.js';
+import { PlacesModule } from '../places/places.module.js';
+import { HealthController } from './health.controller.js';
+
+@Module({ imports: [PacksModule, PlacesModule], controllers: [HealthController] })
+export class HealthModule {}

@@ -1,0 +1,13 @@
+import { z } from 'zod';
+import { languageCodeSchema } from './pack.schema.js';
+
+export const packIndexEntrySchema = z
+  .object({
+    code: languageCodeSchema,
+    version: z.int(),
+    sizeBytes: z.int().meta({ description: 'Size of the uncompressed JSON in UTF-8.' }),
+    textLength: z.int().meta({ description: 'UTF-16 length of the uncompressed JSON.' }),
+  })
+  .meta({ id: 'PackIndexEntry' });
+
+export type PackIndexEntry = z.infer<typeof packIndexEntrySchema>;

@@ -1,0 +1,31 @@
+import { Column, Entity, PrimaryColumn } from 'typeorm';
+import type { LanguageCode, Venue } from './pack.schema.js';
+
+@Entity('packs')
+export class PackEntity {
+  @PrimaryColumn('text', { primaryKeyConstraintName: 'packs_pkey' })
+  code!: LanguageCode;
+
+  @Column('integer')
+  version!: number;
+
+  @Column('integer', { name: 'size_bytes' })
+  sizeBytes!: number;
+
+  @Column('integer', { name: 'text_length' })
+  textLength!: number;
+
+  @Column('text', { name: 'body_hash' })
+  bodyHash!: string;
+
+  @Column('bytea', { name: 'gzip_body' })
+  gzipBody!: Buffer;
+
+  /** Identifies the source files and the compiler that produced the body. */
+  @Column('text', { name: 'source_hash' })
+  sourceHash!: string;
+
+  /** The venues before linking, so that linking again needs no compilation. */
+  @Column('json', { name: 'source_venues' })
+  sourceVenues!: Venue[];
+}

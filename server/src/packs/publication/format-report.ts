@@ -1,0 +1,15 @@
+import type { VenueLink } from '../../places/linking/select-place.js';
+import type { PublicationReport } from './publish-packs.js';
+
+export function formatSummary({ code, version, isChanged, links }: PublicationReport): string {
+  const linkedCount = links.filter(link => link.place).length;
+  const outcome = isChanged ? 'published' : 'unchanged';
+  return `${code}: version ${version} ${outcome}, ${linkedCount} of ${links.length} venues linked`;
+}
+
+export function formatLink(link: VenueLink): string {
+  const venue = `${link.venue.id} "${link.venue.name}"`;
+  if (!link.place) return `Unlinked ${venue}: ${link.reason}`;
+  const { osmId, name, category, distanceM } = link.place;
+  return `Linked ${venue}: ${osmId} "${name ?? ''}" (${category}, ${Math.round(distanceM)} m)`;
+}

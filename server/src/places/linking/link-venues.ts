@@ -1,0 +1,53 @@
+import type { EntityManager } from 'typeorm';
+import type { Pack, Venue } from '../../packs/pack.schema.js';
+import { formatPoint, getMercatorScale } from '../geometry/mercator.js';
+import { type Candidate, MAX_LINK_DISTANCE_M, selectPlace, type VenueLink } from './select-place.js';
+import { listCompatibleCategories } from './venue-categories.js';
+
+// $1 is the position, $2 the radius in Mercator units, and $3 the metres per unit.
+const CANDIDATES_QUERY = `
+  SELECT osm_id AS "osmId", name, aliases, category, lat, lon, extent IS NOT NULL AS "hasExtent",
+    coalesce(extent <-> $1, location <-> $1) * $3 AS "distanceM"
+  FROM places
+  WHERE category = ANY($4) AND id NOT LIKE 'venue/%' AND (
+    extent IS NULL AND location <@ circle($1, $2)
+    OR extent && polygon(box(circle($1, $2 * sqrt(2)))) AND extent <-> $1 <= $2
+  )
+  ORDER BY "distanceM", id`;
+
+/** Leaves a place that several venues selected to the nearest of them. */
+function resolveConflicts(links: VenueLink[]): VenueLink[] {
+  const nearestFirst = links.toSorted(
+    (first, second) => (first.place?.distanceM ?? 0) - (second.place?.distanceM ?? 0),
+  );
+  return links.map(link => {
+    const { venue, place } = link;
+    const owner = place && nearestFirst.find(other => other.place?.osmId === place.osmId);
+    return owner && owner !== link
+      ? { venue, reason: `${place.osmId} is linked to ${owner.venue.id}` }
+      : link;
+  });
+}
+
+/** Returns one result for each of the pack's venues, in the same order. */
+export async function linkVenues(manager: EntityManager, pack: Pack): Promise<VenueLink[]> {
+  const links: VenueLink[] = [];
+  for (const venue of pack.venues) {
+    const scale = getMercatorScale(venue);
+    const candidates = await manager.query<Candidate[]>(CANDIDATES_QUERY, [
+      formatPoint(venue),
+      MAX_LINK_DISTANCE_M / scale,
+      scale,
+      listCompatibleCategories(pack, venue),
+    ]);
+    links.push(selectPlace(venue, candidates));
+  }
+  return resolveConflicts(links);
+}
+
+/** A venue inside a large site keeps its own position, such as an airport's main terminal. */
+export function applyLink({ venue, place }: VenueLink): Venue {
+  if (!place) return venue;
+  const { lat, lon } = place.hasExtent && place.distanceM === 0 ? venue : place;
+  return { ...venue, lat, lon, osmId: place.osmId };
+}

@@ -1,0 +1,28 @@
+import type { Pack } from '../../packs/pack.schema.js';
+import { createCircle } from '../geometry/rings.js';
+import type { PlaceRecord } from '../replace-places.js';
+import { applyLink } from './link-venues.js';
+import type { VenueLink } from './select-place.js';
+import { getVenueCategory } from './venue-categories.js';
+
+const LARGE_VENUE_MIN_RADIUS_M = 300;
+
+/** Lists the unlinked venues, and the large venues whose linked place has no extent of its own. */
+export function listBundledPlaces(pack: Pack, links: VenueLink[]): PlaceRecord[] {
+  return links.flatMap(link => {
+    const { place } = link;
+    const venue = applyLink(link);
+    const isLarge = venue.matchRadiusM >= LARGE_VENUE_MIN_RADIUS_M;
+    if (place && (place.hasExtent || !isLarge)) return [];
+    return {
+      id: `venue/${venue.id}`,
+      osmId: venue.osmId ?? `venue/${venue.id}`,
+      name: place?.name ?? venue.name,
+      aliases: [],
+      category: place?.category ?? getVenueCategory(pack, venue),
+      lat: venue.lat,
+      lon: venue.lon,
+      extent: isLarge ? createCircle(venue, venue.matchRadiusM) : undefined,
+    };
+  });
+}

@@ -1,0 +1,101 @@
+import type { EntityManager } from 'typeorm';
+import type { Position } from './geometry/distance.js';
+import { formatPoint, formatPolygon } from './geometry/mercator.js';
+
+const BATCH_SIZE = 2000;
+
+export interface PlaceRecord extends Position {
+  id: string;
+  osmId: string;
+  name: string | null;
+  aliases: string[];
+  category: string;
+  extent?: Position[];
+}
+
+export interface Replacement {
+  countsByCategory: { category: string; count: number }[];
+  /** The number of places that the source had before. */
+  previousCount: number;
+  /** How many of those it no longer has. */
+  removedCount: number;
+}
+
+const COLUMNS = 'id, osm_id, name, aliases, category, lat, lon, location, extent';
+
+// The order keeps neighbouring places on the same pages, which the nearby query then reads together.
+const UPSERT_STATEMENT = `
+  INSERT INTO places (${COLUMNS}, sources)
+  SELECT *, ARRAY[$1] FROM staged_places ORDER BY round(lat * 200), lon
+  ON CONFLICT (id) DO UPDATE SET
+    (${COLUMNS}) = (${COLUMNS.replace(/\w+/g, 'excluded.$&')}),
+    sources = ARRAY(SELECT DISTINCT unnest(places.sources || excluded.sources) ORDER BY 1)
+  WHERE NOT places.sources @> excluded.sources
+    OR (${COLUMNS.replace(/\w+/g, 'places.$&')})::text
+      <> (${COLUMNS.replace(/\w+/g, 'excluded.$&')})::text`;
+
+const IS_WITHDRAWN = `
+  sources @> ARRAY[$1] AND NOT EXISTS (SELECT FROM staged_places WHERE id = places.id)`;
+
+async function stageBatch(manager: EntityManager, places: PlaceRecord[]): Promise<void> {
+  const rows = places.map(place => ({
+    ...place,
+    osm_id: place.osmId,
+    location: formatPoint(place),
+    extent: place.extent && formatPolygon(place.extent),
+  }));
+  await manager.query(
+    `INSERT INTO staged_places SELECT * FROM json_populate_recordset(NULL::staged_places, $1)
+     ON CONFLICT (id) DO NOTHING`,
+    [JSON.stringify(rows)],
+  );
+}
+
+async function stagePlaces(
+  manager: EntityManager,
+  places: Iterable<PlaceRecord> | AsyncIterable<PlaceRecord>,
+): Promise<void> {
+  await manager.query(`
+    CREATE TEMPORARY TABLE staged_places AS SELECT ${COLUMNS} FROM places WITH NO DATA;
+    ALTER TABLE staged_places ADD PRIMARY KEY (id)`);
+  const batch: PlaceRecord[] = [];
+  for await (const place of places) {
+    if (batch.push(place) === BATCH_SIZE) await stageBatch(manager, batch.splice(0));
+  }
+  await stageBatch(manager, batch);
+  await manager.query('ANALYZE staged_places');
+}
+
+/**
+ * Makes `places` the whole content of `source`. A place that another source also has is stored
+ * once, and stays until no source has it. `manager` must be inside a transaction.
+ */
+export async function replacePlaces(
+  manager: EntityManager,
+  source: string,
+  places: Iterable<PlaceRecord> | AsyncIterable<PlaceRecord>,
+): Promise<Replacement> {
+  const countPlaces = async (condition: string) => {
+    const statement = `SELECT count(*)::integer FROM places WHERE ${condition}`;
+    const [{ count }] = await manager.query<[{ count: number }]>(statement, [source]);
+    return count;
+  };
+
+  await stagePlaces(manager, places);
+  const replacement: Replacement = {
+    previousCount: await countPlaces('sources @> ARRAY[$1]'),
+    removedCount: await countPlaces(IS_WITHDRAWN),
+    countsByCategory: await manager.query(
+      'SELECT category, count(*)::integer FROM staged_places GROUP BY 1 ORDER BY 2 DESC, 1',
+    ),
+  };
+  for (const statement of [
+    `DELETE FROM places WHERE ${IS_WITHDRAWN} AND cardinality(sources) = 1`,
+    `UPDATE places SET sources = array_remove(sources, $1) WHERE ${IS_WITHDRAWN}`,
+    UPSERT_STATEMENT,
+  ]) {
+    await manager.query(statement, [source]);
+  }
+  await manager.query('DROP TABLE staged_places');
+  return replacement;
+}
