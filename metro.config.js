@@ -1,0 +1,8 @@
+const path = require('node:path');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+
+const serverDirectory = path.join(__dirname, 'server', path.sep);
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: { blockList: [new RegExp(`^${serverDirectory.replace(/\W/g, '\\$&')}`)] },
+});

@@ -1,0 +1,95 @@
+import { type AxiosInstance, type AxiosProgressEvent, isAxiosError } from 'axios';
+import * as v from 'valibot';
+import { isLanguageCode } from '../features/packs/languages';
+import { PackError } from '../features/packs/PackError';
+import type { ContentHost, DownloadOptions } from '../services/ContentHost';
+
+export const STALL_TIMEOUT_MS = 15_000;
+export const MAX_PACK_BYTES = 20_000_000;
+
+const indexSchema = v.array(
+  v.object({ code: v.string(), version: v.number(), sizeBytes: v.number(), textLength: v.number() }),
+);
+
+/** Android reports no byte count for a text body, so progress is the length of the text so far. */
+function getReceivedLength({ event }: AxiosProgressEvent): number {
+  const request = (event as { target?: { responseText?: string } } | undefined)?.target;
+  return request?.responseText?.length ?? 0;
+}
+
+function parseBody(text: string, expectedLength = 0): unknown {
+  if (text === '') throw new PackError('emptyBody');
+  if (text.trimStart().startsWith('<')) throw new PackError('captivePortal');
+  try {
+    return JSON.parse(text);
+  } catch (error) {
+    throw new PackError(text.length < expectedLength ? 'connectionLost' : 'invalid', error);
+  }
+}
+
+export function createContentHost(
+  httpClient: AxiosInstance,
+  maxPackBytes = MAX_PACK_BYTES,
+): ContentHost {
+  /** Aborts on a stall. A whole-request timeout would also end a slow but healthy download. */
+  async function fetchText(
+    path: string,
+    signal?: AbortSignal,
+    onReceive?: (textLength: number) => void,
+  ): Promise<string> {
+    const controller = new AbortController();
+    let abortError: PackError | undefined;
+    const abortRequest = (error?: PackError) => {
+      abortError = error;
+      controller.abort();
+    };
+    const startStallTimer = () =>
+      setTimeout(() => abortRequest(new PackError('stalled')), STALL_TIMEOUT_MS);
+
+    let stallTimer: ReturnType<typeof setTimeout> | undefined = startStallTimer();
+    signal?.addEventListener('abort', () => abortRequest());
+    if (signal?.aborted) abortRequest();
+    try {
+      const response = await httpClient.get<string>(path, {
+        responseType: 'text',
+        signal: controller.signal,
+        onDownloadProgress: event => {
+          // axios throttles these events, so the last one can follow the response.
+          if (stallTimer === undefined) return;
+          clearTimeout(stallTimer);
+          stallTimer = startStallTimer();
+          const textLength = getReceivedLength(event);
+          if (textLength > maxPackBytes) abortRequest(new PackError('tooLarge'));
+          else onReceive?.(textLength);
+        },
+      });
+      return response.data;
+    } catch (error) {
+      const hasErrorStatus = isAxiosError(error) && Boolean(error.response);
+      throw abortError ?? new PackError(hasErrorStatus ? 'serverError' : 'connectionLost', error);
+    } finally {
+      clearTimeout(stallTimer);
+      stallTimer = undefined;
+    }
+  }
+
+  return {
+    async fetchIndex(signal) {
+      const body = parseBody(await fetchText('/packs/index.json', signal));
+      const result = v.safeParse(indexSchema, body);
+      if (!result.success) throw new PackError('invalid', result.issues[0].message);
+      // A newer server may list languages that this release does not know.
+      return result.output.flatMap(({ code, ...entry }) =>
+        isLanguageCode(code) ? [{ code, ...entry }] : [],
+      );
+    },
+
+    async downloadPack(entry, { signal, onProgress }: DownloadOptions) {
+      if (entry.sizeBytes > maxPackBytes) throw new PackError('tooLarge');
+      const text = await fetchText(`/packs/${entry.code}.json`, signal, textLength =>
+        onProgress(Math.min(1, textLength / entry.textLength)),
+      );
+      return parseBody(text, entry.textLength);
+    },
+  };
+}

@@ -1,0 +1,44 @@
+import { View } from 'react-native';
+import { radius, spacing } from '../../theme/tokens';
+import { createStyles } from '../../theme/useTheme';
+import { Text } from './Text';
+
+interface SectionHeaderProps {
+  title: string;
+  count?: number;
+}
+
+export function SectionHeader({ title, count }: SectionHeaderProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.header}>
+      <Text variant="section" role="heading" style={styles.title}>
+        {title}
+      </Text>
+      {count !== undefined && (
+        <View style={styles.count}>
+          <Text variant="captionStrong" color="primaryText">
+            {count}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** The small heading above a group of settings rows. */
+export function GroupLabel({ title }: { title: string }) {
+  const styles = useStyles();
+  return (
+    <Text variant="smallStrong" color="textSecondary" role="heading" style={styles.groupLabel}>
+      {title}
+    </Text>
+  );
+}
+
+const useStyles = createStyles(({ tones }) => ({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.s, paddingTop: spacing.l, paddingBottom: spacing.s, paddingHorizontal: 2 },
+  title: { flexShrink: 1 },
+  count: { paddingHorizontal: spacing.s, paddingVertical: 2, borderRadius: radius.full, backgroundColor: tones.primary.border },
+  groupLabel: { paddingTop: spacing.l, paddingBottom: spacing.s, paddingHorizontal: spacing.xs },
+}));

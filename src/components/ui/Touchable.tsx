@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { motion } from '../../theme/tokens';
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
+  /** The accessible name, which every control must have. */
+  label: string;
+  style?: StyleProp<ViewStyle>;
+  /** Replaces the default feedback, which scales the control down. */
+  pressedStyle?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+const SCALED_STYLE = { transform: [{ scale: motion.pressedScale }], opacity: 0.9 };
+const DIMMED_STYLE = { opacity: 0.7 };
+
+export function Touchable({ label, role = 'button', style, pressedStyle, ...props }: TouchableProps) {
+  const defaultPressedStyle = useReducedMotion() ? DIMMED_STYLE : SCALED_STYLE;
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      style={({ pressed }) => [style, pressed && (pressedStyle ?? defaultPressedStyle)]}
+      {...props}
+    />
+  );
+}

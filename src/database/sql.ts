@@ -1,0 +1,36 @@
+import type { SqlStatement, SqlValue } from '../services/Database';
+
+/** SQLITE_MAX_VARIABLE_NUMBER before SQLite 3.32. */
+const MAX_VARIABLE_COUNT = 999;
+
+export function createPlaceholders(valueCount: number): string {
+  return Array<string>(valueCount).fill('?').join(',');
+}
+
+/** Packs as many rows into each statement as the variable limit allows. */
+export function createInsertStatements<Item>(
+  table: string,
+  items: Item[],
+  toRow: (item: Item) => Record<string, SqlValue>,
+): SqlStatement[] {
+  const [firstItem] = items;
+  if (firstItem === undefined) return [];
+
+  const columns = Object.keys(toRow(firstItem));
+  const rowPlaceholders = `(${createPlaceholders(columns.length)})`;
+  const chunkSize = Math.floor(MAX_VARIABLE_COUNT / columns.length);
+  const statements: SqlStatement[] = [];
+  for (let start = 0; start < items.length; start += chunkSize) {
+    const chunk = items.slice(start, start + chunkSize);
+    const values = Array<string>(chunk.length).fill(rowPlaceholders).join(',');
+    const params: SqlValue[] = [];
+    for (const item of chunk) params.push(...Object.values(toRow(item)));
+    statements.push({ sql: `INSERT INTO ${table} (${columns.join(',')}) VALUES ${values}`, params });
+  }
+  return statements;
+}
+
+/** `Model` as SQLite returns it, with each of `JsonColumn` still serialised. */
+export type StoredRow<Model, JsonColumn extends keyof Model> = Omit<Model, JsonColumn> & {
+  [Column in JsonColumn]: null extends Model[Column] ? string | null : string;
+};

@@ -1,0 +1,36 @@
+import type { LanguageCode } from '../../database/models';
+
+export interface Language {
+  name: string;
+  nativeName: string;
+  flag: string;
+  /** The BCP 47 tag of the voice. */
+  locale: string;
+  /** The regional variety, where travellers could expect another. */
+  variety?: string;
+}
+
+/** Bundled, so that a first launch without a connection can list the languages. */
+export const LANGUAGES: Record<LanguageCode, Language> = {
+  fr: { name: 'French', nativeName: 'Français', flag: '🇫🇷', locale: 'fr-FR' },
+  it: { name: 'Italian', nativeName: 'Italiano', flag: '🇮🇹', locale: 'it-IT' },
+  es: { name: 'Spanish', nativeName: 'Español', flag: '🇪🇸', locale: 'es-ES', variety: 'Spain' },
+  de: { name: 'German', nativeName: 'Deutsch', flag: '🇩🇪', locale: 'de-DE' },
+  pt: { name: 'Portuguese', nativeName: 'Português', flag: '🇵🇹', locale: 'pt-PT', variety: 'Portugal' },
+  tr: { name: 'Turkish', nativeName: 'Türkçe', flag: '🇹🇷', locale: 'tr-TR' },
+  cs: { name: 'Czech', nativeName: 'Čeština', flag: '🇨🇿', locale: 'cs-CZ' },
+  nl: { name: 'Dutch', nativeName: 'Nederlands', flag: '🇳🇱', locale: 'nl-NL' },
+  el: { name: 'Greek', nativeName: 'Ελληνικά', flag: '🇬🇷', locale: 'el-GR' },
+  ja: { name: 'Japanese', nativeName: '日本語', flag: '🇯🇵', locale: 'ja-JP' },
+};
+
+export const LANGUAGE_CODES = Object.keys(LANGUAGES) as LanguageCode[];
+
+export function isLanguageCode(code: string): code is LanguageCode {
+  return (LANGUAGE_CODES as string[]).includes(code);
+}
+
+/** Returns `preferredCode` if its pack is installed, else the first installed language. */
+export function resolveLanguage(preferredCode: LanguageCode | null, installedCodes: LanguageCode[]): LanguageCode | null {
+  return installedCodes.find(code => code === preferredCode) ?? installedCodes[0] ?? null;
+}

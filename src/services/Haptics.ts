@@ -1,0 +1,3 @@
+export interface Haptics {
+  playTap(): void;
+}
