@@ -14,7 +14,9 @@ await runCommand(async () => {
   const newEntries = parseLexicon(input.normalize('NFC').replaceAll("'", '’'));
   const incompleteEntry = newEntries.find(entry => entry.pronunciation === '');
   if (incompleteEntry) {
-    throw new Error(`"${incompleteEntry.words}" has no tab and pronunciation; nothing was written.`);
+    throw new Error(
+      `"${incompleteEntry.words}" has no tab and pronunciation; nothing was written.`,
+    );
   }
 
   const entries = [...parseLexicon(readOptionalFile(path)), ...newEntries].map(entry => ({

@@ -34,7 +34,14 @@ function compilePlaces({ code, scenarios, cities }: LanguageSource) {
   for (const { key: cityKey, data: city } of cities) {
     const cityId = `${code}.${cityKey}`;
     const { name, countryCode, position, radiusKm } = city;
-    places.cities.push({ id: cityId, languageCode: code, name, countryCode, ...position, radiusKm });
+    places.cities.push({
+      id: cityId,
+      languageCode: code,
+      name,
+      countryCode,
+      ...position,
+      radiusKm,
+    });
     for (const [venueKey, venue] of Object.entries(city.venues)) {
       const id = `${cityId}.${venueKey}`;
       places.notes.push(compileNote('venue', id, venue.note));

@@ -12,7 +12,8 @@ export function createRateLimitOptions(requestsPerMinute: number): RateLimitPlug
     max: requestsPerMinute,
     timeWindow: '1 minute',
     cache: MAX_TRACKED_CLIENT_COUNT,
-    keyGenerator: ({ ip }) => createHmac('sha256', hmacKey).update(normalizeIP(ip)).digest('base64'),
+    keyGenerator: ({ ip }) =>
+      createHmac('sha256', hmacKey).update(normalizeIP(ip)).digest('base64'),
     errorResponseBuilder: (_request, { after }) =>
       new HttpException(`Too many requests; retry in ${after}.`, HttpStatus.TOO_MANY_REQUESTS),
   };

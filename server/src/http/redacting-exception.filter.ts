@@ -15,7 +15,8 @@ function toApiError(exception: unknown): ApiError {
     return { statusCode: HttpStatus.INTERNAL_SERVER_ERROR, message: 'Internal server error.' };
   }
   const response = exception.getResponse();
-  const message = typeof response === 'object' && 'message' in response ? response.message : response;
+  const message =
+    typeof response === 'object' && 'message' in response ? response.message : response;
   return { statusCode: exception.getStatus(), message: [message].flat().join('; ') };
 }
 

@@ -18,7 +18,9 @@ export const placeSchema = z
     category: z.string().meta({ description: "The value of one of a scenario's osmTags." }),
     lat: z.number(),
     lon: z.number(),
-    distanceM: z.number().meta({ description: 'Measured to the extent of a large site; 0 inside.' }),
+    distanceM: z
+      .number()
+      .meta({ description: 'Measured to the extent of a large site; 0 inside.' }),
   })
   .meta({ id: 'Place' });
 

@@ -3,7 +3,12 @@ import { RouteConfig } from '@nestjs/platform-fastify';
 import { ApiOkResponse } from '@nestjs/swagger';
 import { z } from 'zod';
 import { ApiErrorResponses } from '../http/api-error-responses.js';
-import { type NearbyRequest, nearbyRequestSchema, type Place, placeSchema } from './place.schema.js';
+import {
+  type NearbyRequest,
+  nearbyRequestSchema,
+  type Place,
+  placeSchema,
+} from './place.schema.js';
 import { PlacesService } from './places.service.js';
 
 @Controller('places')
@@ -21,7 +26,9 @@ export class PlacesController {
     HttpStatus.TOO_MANY_REQUESTS,
     HttpStatus.SERVICE_UNAVAILABLE,
   )
-  findNearbyPlaces(@Body({ schema: nearbyRequestSchema }) request: NearbyRequest): Promise<Place[]> {
+  findNearbyPlaces(
+    @Body({ schema: nearbyRequestSchema }) request: NearbyRequest,
+  ): Promise<Place[]> {
     return this.places.findNearbyPlaces(request);
   }
 }

@@ -4,22 +4,25 @@ import type { Config } from '../config/config.js';
 import { CONFIG } from '../config/config.module.js';
 import { getTimeoutOptions } from '../database/connect-database.js';
 import { getErrorCode, throwServiceUnavailable } from '../database/database-errors.js';
-import { formatPoint, getMercatorScale } from './geometry/mercator.js';
 import type { NearbyRequest, Place } from './place.schema.js';
+import {
+  getRadiusParameters,
+  IS_EXTENT_IN_RADIUS,
+  IS_POINT_IN_RADIUS,
+} from './radius-conditions.js';
 
 const MAX_PLACE_COUNT = 50;
 
-// $1 is the position, $2 the radius in Mercator units, and $3 the metres per unit. A site that
-// contains the position has distance 0 and wins ties, so the limit never drops it.
+// A site that contains the position has distance 0 and wins ties, so the limit never drops it.
 const NEARBY_QUERY = `
   SELECT osm_id AS "osmId", name, category, lat, lon, round(distance * $3 * 10) / 10 AS "distanceM"
   FROM (
-    (SELECT *, location <-> $1 AS distance FROM places
-     WHERE extent IS NULL AND location <@ circle($1, $2)
-     ORDER BY location <-> $1 LIMIT ${MAX_PLACE_COUNT})
+    (SELECT *, location <-> $1::point AS distance FROM places
+     WHERE ${IS_POINT_IN_RADIUS}
+     ORDER BY location <-> $1::point LIMIT ${MAX_PLACE_COUNT})
     UNION ALL
-    SELECT *, extent <-> $1 FROM places
-    WHERE extent && polygon(box(circle($1, $2 * sqrt(2)))) AND extent <-> $1 <= $2
+    SELECT *, extent <-> $1::point FROM places
+    WHERE ${IS_EXTENT_IN_RADIUS}
   ) AS candidates
   ORDER BY distance, extent IS NULL`;
 
@@ -40,8 +43,7 @@ export class PlacesService implements OnApplicationShutdown {
   }
 
   async findNearbyPlaces(request: NearbyRequest): Promise<Place[]> {
-    const scale = getMercatorScale(request);
-    const values = [formatPoint(request), request.radiusM / scale, scale];
+    const values = getRadiusParameters(request, request.radiusM);
     const { rows } = await this.pool
       .query<Place>({ name: 'nearby', text: NEARBY_QUERY, values })
       .catch(throwServiceUnavailable);

@@ -36,7 +36,9 @@ export function checkLinePronunciations(source: LanguageSource): ContentProblem[
 
   for (const { file, key, line } of listLines(source)) {
     if (line.pronunciation) {
-      problems.push(...validateRespelling(line.pronunciation).map(message => ({ file, key, message })));
+      problems.push(
+        ...validateRespelling(line.pronunciation).map(message => ({ file, key, message })),
+      );
     } else if (hasLexicon) {
       for (const word of lexicon.composePronunciation(line.target).missingWords) {
         if (!fileByMissingWord.has(word)) fileByMissingWord.set(word, file);

@@ -24,30 +24,26 @@ export function listPhrases({ code, scenarios, cities }: LanguageSource): Phrase
       .flatMap(([section, phrases]) =>
         Object.entries(phrases).map(([key, phrase]) => ({ section, key, phrase })),
       )
-      .map(
-        (item, sortOrder): PhraseItem => ({
-          ...item,
-          file,
-          id: `${code}.${scenarioKey}.${item.key}`,
-          ownerType: 'scenario',
-          ownerId: `${code}.${scenarioKey}`,
-          sortOrder,
-        }),
-      ),
+      .map((item, sortOrder): PhraseItem => ({
+        ...item,
+        file,
+        id: `${code}.${scenarioKey}.${item.key}`,
+        ownerType: 'scenario',
+        ownerId: `${code}.${scenarioKey}`,
+        sortOrder,
+      })),
   );
   const venuePhrases = cities.flatMap(({ file, key: cityKey, data }) =>
     Object.entries(data.venues).flatMap(([venueKey, venue]) =>
-      Object.entries(venue.phrases).map(
-        ([phraseKey, phrase], sortOrder): PhraseItem => ({
-          file,
-          key: `${venueKey}.${phraseKey}`,
-          id: `${code}.${cityKey}.${venueKey}.${phraseKey}`,
-          ownerType: 'venue',
-          ownerId: `${code}.${cityKey}.${venueKey}`,
-          sortOrder,
-          phrase,
-        }),
-      ),
+      Object.entries(venue.phrases).map(([phraseKey, phrase], sortOrder): PhraseItem => ({
+        file,
+        key: `${venueKey}.${phraseKey}`,
+        id: `${code}.${cityKey}.${venueKey}.${phraseKey}`,
+        ownerType: 'venue',
+        ownerId: `${code}.${cityKey}.${venueKey}`,
+        sortOrder,
+        phrase,
+      })),
     ),
   );
   return [...scenarioPhrases, ...venuePhrases];

@@ -30,9 +30,11 @@ const lineSchema = z.strictObject({
   audioText: textSchema.optional(),
 });
 
-const feminineFormSchema = z.union([textSchema, lineSchema]).transform(
-  (form): z.infer<typeof lineSchema> => (typeof form === 'string' ? { target: form } : form),
-);
+const feminineFormSchema = z
+  .union([textSchema, lineSchema])
+  .transform((form): z.infer<typeof lineSchema> =>
+    typeof form === 'string' ? { target: form } : form,
+  );
 
 const responseSchema = lineSchema.extend({
   meaning: textSchema,

@@ -1,18 +1,24 @@
 import type { EntityManager } from 'typeorm';
 import type { Pack, Venue } from '../../packs/pack.schema.js';
-import { formatPoint, getMercatorScale } from '../geometry/mercator.js';
-import { type Candidate, MAX_LINK_DISTANCE_M, selectPlace, type VenueLink } from './select-place.js';
+import {
+  getRadiusParameters,
+  IS_EXTENT_IN_RADIUS,
+  IS_POINT_IN_RADIUS,
+} from '../radius-conditions.js';
+import {
+  type Candidate,
+  MAX_LINK_DISTANCE_M,
+  selectPlace,
+  type VenueLink,
+} from './select-place.js';
 import { listCompatibleCategories } from './venue-categories.js';
 
-// $1 is the position, $2 the radius in Mercator units, and $3 the metres per unit.
 const CANDIDATES_QUERY = `
   SELECT osm_id AS "osmId", name, aliases, category, lat, lon, extent IS NOT NULL AS "hasExtent",
-    coalesce(extent <-> $1, location <-> $1) * $3 AS "distanceM"
+    coalesce(extent <-> $1::point, location <-> $1::point) * $3 AS "distanceM"
   FROM places
-  WHERE category = ANY($4) AND id NOT LIKE 'venue/%' AND (
-    extent IS NULL AND location <@ circle($1, $2)
-    OR extent && polygon(box(circle($1, $2 * sqrt(2)))) AND extent <-> $1 <= $2
-  )
+  WHERE category = ANY($4) AND id NOT LIKE 'venue/%'
+    AND (${IS_POINT_IN_RADIUS} OR ${IS_EXTENT_IN_RADIUS})
   ORDER BY "distanceM", id`;
 
 /** Leaves a place that several venues selected to the nearest of them. */
@@ -33,11 +39,8 @@ function resolveConflicts(links: VenueLink[]): VenueLink[] {
 export async function linkVenues(manager: EntityManager, pack: Pack): Promise<VenueLink[]> {
   const links: VenueLink[] = [];
   for (const venue of pack.venues) {
-    const scale = getMercatorScale(venue);
     const candidates = await manager.query<Candidate[]>(CANDIDATES_QUERY, [
-      formatPoint(venue),
-      MAX_LINK_DISTANCE_M / scale,
-      scale,
+      ...getRadiusParameters(venue, MAX_LINK_DISTANCE_M),
       listCompatibleCategories(pack, venue),
     ]);
     links.push(selectPlace(venue, candidates));

@@ -24,8 +24,7 @@ export interface Candidate extends Place {
 }
 
 export type VenueLink =
-  | { venue: Venue; place: Candidate }
-  | { venue: Venue; place?: undefined; reason: string };
+  { venue: Venue; place: Candidate } | { venue: Venue; place?: undefined; reason: string };
 
 function parseNames(names: (string | null | undefined)[]) {
   return names.flatMap(name => (name ? [parseName(name)] : []));
@@ -35,7 +34,8 @@ function parseNames(names: (string | null | undefined)[]) {
 function linkUnlessAmbiguous(venue: Venue, nearest: Candidate, rivals: Candidate[]): VenueLink {
   const rival = rivals.find(
     other =>
-      other.distanceM < 2 * nearest.distanceM && getDistanceM(other, nearest) > SAME_SITE_DISTANCE_M,
+      other.distanceM < 2 * nearest.distanceM &&
+      getDistanceM(other, nearest) > SAME_SITE_DISTANCE_M,
   );
   return rival
     ? { venue, reason: `ambiguous between ${nearest.osmId} and ${rival.osmId}` }
