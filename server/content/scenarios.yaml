@@ -1,5 +1,6 @@
 # Every scenario, in display order. The packs and the place importer both read osmTags from here.
 # A special scenario wins over a universal one that lists the same tag.
+# A place's category is a tag's value, so one value must not occur under two keys.
 cafe:
   title: Café
   group: universal
@@ -27,7 +28,7 @@ train_station:
 metro_bus:
   title: Metro & Bus
   group: universal
-  osmTags: [station=subway, railway=subway_entrance, railway=tram_stop, amenity=bus_station, highway=bus_stop]
+  osmTags: [station=subway, station=light_rail, station=monorail, station=funicular, railway=subway_entrance, railway=tram_stop, amenity=bus_station, highway=bus_stop]
 airport:
   title: Airport
   group: universal

@@ -5,6 +5,7 @@ import {
   speakerRoleSchema,
   suitabilitySchema,
 } from '../../packs/pack.schema.js';
+import { getTagValue } from '../../places/osm-tags.js';
 
 const DEFAULT_MATCH_RADIUS_M = 75;
 
@@ -97,14 +98,21 @@ export const languageFileSchema = z.strictObject({
   }),
 });
 
-export const scenarioCatalogSchema = z.record(
-  z.string(),
-  z.strictObject({
-    title: textSchema,
-    group: scenarioGroupSchema,
-    osmTags: z.array(z.string().regex(/^[a-z_:]+=[a-z_]+$/)),
-  }),
-);
+const scenarioDefinitionSchema = z.strictObject({
+  title: textSchema,
+  group: scenarioGroupSchema,
+  osmTags: z.array(z.string().regex(/^[a-z_:]+=[a-z_]+$/)),
+});
+
+export const scenarioCatalogSchema = z
+  .record(z.string(), scenarioDefinitionSchema)
+  .superRefine((catalog, context) => {
+    const tags = [...new Set(Object.values(catalog).flatMap(({ osmTags }) => osmTags))];
+    for (const tag of tags) {
+      const firstTag = tags.find(other => getTagValue(other) === getTagValue(tag));
+      if (firstTag !== tag) context.addIssue(`${firstTag} and ${tag} would be the same category`);
+    }
+  });
 
 export type SourceLine = z.infer<typeof lineSchema>;
 export type SourcePhrase = z.infer<typeof phraseSchema>;

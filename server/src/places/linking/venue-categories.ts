@@ -1,4 +1,5 @@
 import type { Pack, Venue } from '../../packs/pack.schema.js';
+import { getTagValue } from '../osm-tags.js';
 
 // Mappers and writers disagree on what is a café, a bar or a restaurant, so all of these can link.
 const FOOD_SCENARIO_KEYS = ['cafe', 'restaurant', 'bakery', 'bar', 'winery', 'fromagerie'];
@@ -7,7 +8,7 @@ const FOOD_SCENARIO_KEYS = ['cafe', 'restaurant', 'bakery', 'bar', 'winery', 'fr
 const FALLBACK_CATEGORY = 'restaurant';
 
 function listCategories(scenarios: Pack['scenarios']): string[] {
-  return scenarios.flatMap(({ osmTags }) => osmTags.map(tag => tag.slice(tag.indexOf('=') + 1)));
+  return scenarios.flatMap(({ osmTags }) => osmTags.map(getTagValue));
 }
 
 function listOwnCategories({ scenarios }: Pack, venue: Venue): string[] {

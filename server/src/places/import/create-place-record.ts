@@ -1,0 +1,51 @@
+import type { Position } from '../geometry/distance.js';
+import { isRing, measureBounds } from '../geometry/rings.js';
+import type { OsmTags } from '../osm-tags.js';
+import type { PlaceRecord } from '../replace-places.js';
+import type { OsmFeature } from './osm-element.js';
+
+const MIN_EXTENT_DIAGONAL_M = 100;
+const NON_LATIN_LETTER = /[^\p{Script=Latin}\P{L}]/u;
+const NAME_KEY = /^((alt|short|official|int|loc)_)?name(:([a-z]{2}|[a-z]{2}-Latn|ja_rm))?$/;
+const DISPLAY_NAME_KEYS = [
+  'name',
+  'name:en',
+  'int_name',
+  'name:ja-Latn',
+  'name:ja_rm',
+  'name:el-Latn',
+];
+
+function selectNames(tags: OsmTags): Pick<PlaceRecord, 'name' | 'aliases'> {
+  const displayNames = DISPLAY_NAME_KEYS.flatMap(key => tags[key]?.trim() || []);
+  const name = displayNames.find(text => !NON_LATIN_LETTER.test(text)) ?? displayNames[0] ?? null;
+  const aliases = Object.entries(tags)
+    .filter(([key]) => NAME_KEY.test(key))
+    .flatMap(([, value = '']) => value.split(';'))
+    .filter(alias => alias !== name);
+  return { name, aliases: [...new Set(aliases)] };
+}
+
+/** A site of several parts is represented by the largest. */
+function selectGeometry(lines: Position[][]): (Position & { extent?: Position[] }) | undefined {
+  const [largest] = lines
+    .filter(line => line.length > 0)
+    .map(line => ({ line, ...measureBounds(line) }))
+    .sort((first, second) => second.diagonalM - first.diagonalM);
+  if (!largest) return undefined;
+
+  const { line, centre, diagonalM } = largest;
+  const isLargeSite = isRing(line) && diagonalM >= MIN_EXTENT_DIAGONAL_M;
+  // OpenStreetMap stores 7 decimals.
+  const round = (degrees: number) => Math.round(degrees * 1e7) / 1e7;
+  return { lat: round(centre.lat), lon: round(centre.lon), extent: isLargeSite ? line : undefined };
+}
+
+/** Returns undefined if the feature has no position. */
+export function createPlaceRecord(
+  { osmId, tags, lines }: OsmFeature,
+  category: string,
+): PlaceRecord | undefined {
+  const geometry = selectGeometry(lines);
+  return geometry && { id: osmId, osmId, category, ...selectNames(tags), ...geometry };
+}

@@ -1,0 +1,6 @@
+export type OsmTags = Partial<Record<string, string>>;
+
+/** Returns the value of a `key=value` tag, which is the category of a place that has it. */
+export function getTagValue(tag: string): string {
+  return tag.slice(tag.indexOf('=') + 1);
+}
