@@ -1,0 +1,470 @@
+note: >-
+  Say “Bonjour” as you walk in, and choose while you queue because the line moves fast. Point rather than touch.
+  A “tradition” is the better baguette, made without additives. Put your coins in the dish or the machine, and leave
+  with “Merci, au revoir”.
+sections:
+  Arriving:
+    next:
+      speakerRole: staff
+      target: C’est à qui ?
+      pronunciation: seh tah kee
+      english: Who’s next?
+      responses:
+        - target: C’est à moi, bonjour.
+          pronunciation: seh tah mwah, bohn-zhoor
+          meaning: It’s me, hello.
+        - target: Madame était avant moi.
+          pronunciation: mah-dahm ay-teh ah-vahn mwah
+          meaning: This lady was before me.
+    what-would-you-like:
+      speakerRole: staff
+      target: Bonjour, vous désirez ?
+      pronunciation: bohn-zhoor, voo day-zee-ray
+      english: Hello, what would you like?
+      responses:
+        - target: Une baguette, s’il vous plaît.
+          pronunciation: ewn bah-geht, seel voo pleh
+          meaning: A baguette, please.
+        - target: Je regarde encore, merci.
+          pronunciation: zhuh ruh-gahrd ahn-kor, mehr-see
+          meaning: I’m still looking, thanks.
+    queue:
+      target: Vous faites la queue ?
+      pronunciation: voo feht lah kuh
+      english: Are you queuing?
+      responses:
+        - target: Oui, elle commence là-bas.
+          pronunciation: wee, ehl koh-mahns lah bah
+          meaning: Yes, it starts over there.
+        - target: Non, passez devant.
+          pronunciation: nohn, pah-say duh-vahn
+          meaning: No, go ahead of me.
+    speciality:
+      target: Quelle est la spécialité de la maison ?
+      pronunciation: kehl eh lah spay-syah-lee-tay duh lah meh-zohn
+      english: What’s the house speciality?
+      responses:
+        - target: Le flan à la vanille.
+          pronunciation: luh flahn ah lah vah-neey
+          meaning: The vanilla custard tart.
+        - target: Notre pain au levain.
+          pronunciation: notr pan oh luh-van
+          meaning: Our sourdough.
+  Bread:
+    tradition:
+      target: Une tradition, s’il vous plaît.
+      pronunciation: ewn trah-dee-syohn, seel voo pleh
+      english: A traditional baguette, please.
+      responses:
+        - target: Elle sort du four.
+          pronunciation: ehl sor dew foor
+          meaning: It’s just out of the oven.
+        - target: Il ne reste que des ordinaires.
+          pronunciation: eel nuh rehst kuh day zor-dee-nehr
+          meaning: There are only ordinary ones left.
+    baked:
+      speakerRole: staff
+      target: Bien cuite ou pas trop ?
+      pronunciation: byan kweet oo pah troh
+      english: Well baked or paler?
+      responses:
+        - target: Bien cuite, s’il vous plaît.
+          pronunciation: byan kweet, seel voo pleh
+          meaning: Well baked, please.
+        - target: Pas trop cuite.
+          pronunciation: pah troh kweet
+          meaning: On the pale side.
+    half:
+      target: Je peux avoir une demi-baguette ?
+      pronunciation: zhuh puh ah-vwahr ewn duh-mee bah-geht
+      english: Can I have half a baguette?
+      responses:
+        - target: Oui, je vous la coupe.
+          pronunciation: wee, zhuh voo lah koop
+          meaning: Yes, I’ll cut it for you.
+        - target: Non, mais j’ai des petits pains.
+          pronunciation: nohn, meh zhay day puh-tee pan
+          meaning: No, but I have rolls.
+    country-loaf:
+      target: Un pain de campagne, s’il vous plaît.
+      pronunciation: an pan duh kahn-pahny, seel voo pleh
+      english: A country loaf, please.
+      responses:
+        - target: Entier ou la moitié ?
+          pronunciation: ahn-tyay oo lah mwah-tyay
+          meaning: Whole or half?
+        - target: C’est au poids, celui-là.
+          pronunciation: seh toh pwah, suh-lwee lah
+          meaning: That one is sold by weight.
+    slice:
+      target: Vous pouvez le trancher ?
+      pronunciation: voo poo-vay luh trahn-shay
+      english: Could you slice it?
+      responses:
+        - target: Fin ou épais ?
+          pronunciation: fan oo ay-peh
+          meaning: Thin or thick?
+        - target: Il est encore trop chaud.
+          pronunciation: eel eh tahn-kor troh shoh
+          meaning: It’s still too warm.
+    wholemeal:
+      target: Vous avez du pain complet ?
+      pronunciation: voo zah-vay dew pan kohn-pleh
+      english: Do you have wholemeal bread?
+      responses:
+        - target: Oui, juste derrière moi.
+          pronunciation: wee, zhewst deh-ryehr mwah
+          meaning: Yes, just behind me.
+        - target: Il me reste du seigle.
+          pronunciation: eel muh rehst dew sehgl
+          meaning: I have rye left.
+    keeps:
+      target: Quel pain se garde le mieux ?
+      pronunciation: kehl pan suh gahrd luh myuh
+      english: Which bread keeps best?
+      responses:
+        - target: La miche, quatre ou cinq jours.
+          pronunciation: lah meesh, kahtr oo sank zhoor
+          meaning: The round loaf, four or five days.
+        - target: Le levain, dans un torchon.
+          pronunciation: luh luh-van, dahn zan tor-shohn
+          meaning: Sourdough, wrapped in a tea towel.
+    next-batch:
+      target: La prochaine fournée sort quand ?
+      pronunciation: lah proh-shehn foor-nay sor kahn
+      english: When is the next batch out?
+      responses:
+        - target: Dans dix minutes.
+          pronunciation: dahn dee mee-newt
+          meaning: In ten minutes.
+        - target: Pas avant demain.
+          pronunciation: pah zah-vahn duh-man
+          meaning: Not until tomorrow.
+    gluten:
+      dietaryRestriction: coeliac
+      target: Vous avez du pain sans gluten, sans aucune trace ?
+      pronunciation: voo zah-vay dew pan sahn glew-tehn, sahn zoh-kewn trahs
+      english: Do you have gluten-free bread, with no traces at all?
+      responses:
+        - target: Celui-ci est certifié sans gluten et emballé.
+          pronunciation: suh-lwee see eh sehr-tee-fyay sahn glew-tehn ay ahn-bah-lay
+          meaning: This one is certified gluten-free and sealed.
+          suitability: suitable
+        - target: Il y a de la farine de blé partout.
+          pronunciation: eel yah duh lah fah-reen duh blay pahr-too
+          meaning: There’s wheat flour on everything.
+          suitability: unsuitable
+        - target: Je ne peux pas le garantir.
+          pronunciation: zhuh nuh puh pah luh gah-rahn-teer
+          meaning: I can’t guarantee it.
+          suitability: unknown
+  Pastries and cakes:
+    croissants:
+      target: Deux croissants au beurre, s’il vous plaît.
+      pronunciation: duh krwah-sahn oh buhr, seel voo pleh
+      english: Two butter croissants, please.
+      responses:
+        - target: Dans le même sachet ?
+          pronunciation: dahn luh mehm sah-sheh
+          meaning: In the same bag?
+        - target: Je n’en ai plus qu’un.
+          pronunciation: zhuh nahn nay plew kan
+          meaning: I’ve only one left.
+    pain-au-chocolat:
+      target: Je vais prendre un pain au chocolat.
+      pronunciation: zhuh veh prahndr an pan oh shoh-koh-lah
+      english: I’ll have a pain au chocolat.
+      responses:
+        - target: Ils sont encore tièdes.
+          pronunciation: eel sohn tahn-kor tyehd
+          meaning: They’re still warm.
+        - target: Ici, on dit chocolatine !
+          pronunciation: ee-see, ohn dee shoh-koh-lah-teen
+          meaning: Here we call it a chocolatine!
+    turnover:
+      target: Un chausson aux pommes, s’il vous plaît.
+      pronunciation: an shoh-sohn oh pom, seel voo pleh
+      english: An apple turnover, please.
+      responses:
+        - target: C’est le dernier.
+          pronunciation: seh luh dehr-nyay
+          meaning: It’s the last one.
+        - target: Il n’y a plus que des pains aux raisins.
+          pronunciation: eel nyah plew kuh day pan oh reh-zan
+          meaning: There are only raisin swirls left.
+    chouquettes:
+      target: Une dizaine de chouquettes.
+      pronunciation: ewn dee-zehn duh shoo-keht
+      english: About ten sugar puffs.
+      responses:
+        - target: Ça fait cent grammes.
+          pronunciation: sah feh sahn grahm
+          meaning: That makes a hundred grams.
+        - target: On n’en fait que le matin.
+          pronunciation: ohn nahn feh kuh luh mah-tan
+          meaning: We only make them in the morning.
+    filling:
+      target: Il y a quoi dans ce gâteau ?
+      pronunciation: eel yah kwah dahn suh gah-toh
+      english: What’s in this cake?
+      responses:
+        - target: De la crème au praliné.
+          pronunciation: duh lah krehm oh prah-lee-nay
+          meaning: Nut praline cream.
+        - target: Une mousse à la framboise.
+          pronunciation: ewn moos ah lah frahn-bwahz
+          meaning: Raspberry mousse.
+    eclair:
+      target: Je voudrais un éclair.
+      pronunciation: zhuh voo-dreh an nay-klehr
+      english: I’d like an éclair.
+      responses:
+        - target: Café ou chocolat ?
+          pronunciation: kah-fay oo shoh-koh-lah
+          meaning: Coffee or chocolate?
+        - target: Je le mets dans une boîte ?
+          pronunciation: zhuh luh meh dahn zewn bwaht
+          meaning: Shall I put it in a box?
+    by-slice:
+      target: Vous vendez la tarte à la part ?
+      pronunciation: voo vahn-day lah tahrt ah lah pahr
+      english: Do you sell the tart by the slice?
+      responses:
+        - target: Oui, combien de parts ?
+          pronunciation: wee, kohn-byan duh pahr
+          meaning: Yes, how many slices?
+        - target: Seulement entière.
+          pronunciation: suhl-mahn ahn-tyehr
+          meaning: Only whole.
+    that-one:
+      target: Celui-là, juste devant.
+      pronunciation: suh-lwee lah, zhewst duh-vahn
+      english: That one, right at the front.
+      responses:
+        - target: Celui aux fraises ?
+          pronunciation: suh-lwee oh frehz
+          meaning: The strawberry one?
+        - target: Montrez-moi lequel.
+          pronunciation: mohn-tray mwah luh-kehl
+          meaning: Show me which.
+    nuts:
+      dietaryRestriction: tree_nuts
+      target: Il y a des fruits à coque dedans ?
+      pronunciation: eel yah day frwee ah kok duh-dahn
+      english: Are there any tree nuts in it?
+      responses:
+        - target: Aucun fruit à coque, même en traces.
+          pronunciation: oh-kan frwee ah kok, mehm ahn trahs
+          meaning: No tree nuts, not even traces.
+          suitability: suitable
+        - target: Il y a de la poudre d’amande.
+          pronunciation: eel yah duh lah poodr dah-mahnd
+          meaning: It contains ground almonds.
+          suitability: unsuitable
+        - target: Je dois demander au pâtissier.
+          pronunciation: zhuh dwah duh-mahn-day oh pah-tee-syay
+          meaning: I need to ask the pastry chef.
+          suitability: unknown
+    alcohol:
+      target: Il y a de l’alcool dans celui-ci ?
+      pronunciation: eel yah duh lahl-kol dahn suh-lwee see
+      english: Is there alcohol in this one?
+      responses:
+        - target: Oui, un peu de rhum.
+          pronunciation: wee, an puh duh rom
+          meaning: Yes, a little rum.
+        - target: Pas une goutte.
+          pronunciation: pah zewn goot
+          meaning: Not a drop.
+    birthday:
+      target: Je voudrais commander un gâteau d’anniversaire.
+      pronunciation: zhuh voo-dreh koh-mahn-day an gah-toh dah-nee-vehr-sehr
+      english: I’d like to order a birthday cake.
+      responses:
+        - target: Pour combien de personnes ?
+          pronunciation: poor kohn-byan duh pehr-son
+          meaning: For how many people?
+        - target: Il faut deux jours de délai.
+          pronunciation: eel foh duh zhoor duh day-leh
+          meaning: We need two days’ notice.
+    fridge:
+      target: Il faut le garder au frais ?
+      pronunciation: eel foh luh gahr-day oh freh
+      english: Does it need to be kept cold?
+      responses:
+        - target: Oui, et mangez-le ce soir.
+          pronunciation: wee, ay mahn-zhay luh suh swahr
+          meaning: Yes, and eat it tonight.
+        - target: Non, juste au sec.
+          pronunciation: nohn, zhewst oh sehk
+          meaning: No, just somewhere dry.
+  Lunch:
+    sandwiches:
+      target: Qu’est-ce que vous avez comme sandwichs ?
+      pronunciation: kehs kuh voo zah-vay kom sahnd-weetsh
+      english: What sandwiches do you have?
+      responses:
+        - target: Jambon, poulet ou thon.
+          pronunciation: zhahn-bohn, poo-leh oo tohn
+          meaning: Ham, chicken or tuna.
+        - target: Tout est en vitrine.
+          pronunciation: too teh tahn vee-treen
+          meaning: It’s all in the display.
+    ham:
+      target: Un jambon-beurre, s’il vous plaît.
+      pronunciation: an zhahn-bohn buhr, seel voo pleh
+      english: A ham and butter baguette, please.
+      responses:
+        - target: Avec des cornichons ?
+          pronunciation: ah-vehk day kor-nee-shohn
+          meaning: With gherkins?
+        - target: Seul ou en formule ?
+          pronunciation: suhl oo ahn for-mewl
+          meaning: On its own or as a meal deal?
+    deal:
+      target: La boisson est comprise dans la formule ?
+      pronunciation: lah bwah-sohn eh kohn-preez dahn lah for-mewl
+      english: Is the drink included in the meal deal?
+      responses:
+        - target: Oui, servez-vous dans le frigo.
+          pronunciation: wee, sehr-vay voo dahn luh free-goh
+          meaning: Yes, help yourself from the fridge.
+        - target: C’est boisson ou dessert.
+          pronunciation: seh bwah-sohn oo day-sehr
+          meaning: It’s a drink or a dessert.
+    quiche:
+      target: Une part de quiche, s’il vous plaît.
+      pronunciation: ewn pahr duh keesh, seel voo pleh
+      english: A slice of quiche, please.
+      responses:
+        - target: Lorraine ou poireaux ?
+          pronunciation: loh-rehn oo pwah-roh
+          meaning: Bacon or leek?
+        - target: C’est pour manger tout de suite ?
+          pronunciation: seh poor mahn-zhay toot sweet
+          meaning: Is it to eat straight away?
+    heat:
+      speakerRole: staff
+      target: Je vous la réchauffe ?
+      pronunciation: zhuh voo lah ray-shohf
+      english: Shall I warm it up?
+      responses:
+        - target: Oui, je veux bien.
+          pronunciation: wee, zhuh vuh byan
+          meaning: Yes, please.
+        - target: Non, c’est pour plus tard.
+          pronunciation: nohn, seh poor plew tahr
+          meaning: No, it’s for later.
+    coffee:
+      target: Vous faites aussi du café ?
+      pronunciation: voo feht oh-see dew kah-fay
+      english: Do you do coffee too?
+      responses:
+        - target: Oui, à emporter.
+          pronunciation: wee, ah ahn-por-tay
+          meaning: Yes, to take away.
+        - target: Non, allez au bar d’en face.
+          pronunciation: nohn, ah-lay oh bahr dahn fahs
+          meaning: No, try the bar opposite.
+    napkins:
+      target: Je peux avoir une serviette et une cuillère ?
+      pronunciation: zhuh puh ah-vwahr ewn sehr-vyeht ay ewn kwee-yehr
+      english: Can I have a napkin and a spoon?
+      responses:
+        - target: Je les mets dans le sac.
+          pronunciation: zhuh lay meh dahn luh sahk
+          meaning: I’ll put them in the bag.
+        - target: C’est à côté de la caisse.
+          pronunciation: seh tah koh-tay duh lah kehs
+          meaning: They’re next to the till.
+  Paying:
+    and-with-that:
+      speakerRole: staff
+      target: Et avec ceci ?
+      pronunciation: ay ah-vehk suh-see
+      english: Anything else?
+      responses:
+        - target: Ce sera tout, merci.
+          pronunciation: suh suh-rah too, mehr-see
+          meaning: That’s all, thanks.
+        - target: Une bouteille d’eau.
+          pronunciation: ewn boo-tehy doh
+          meaning: A bottle of water.
+    exact-change:
+      speakerRole: staff
+      target: Vous avez l’appoint ?
+      pronunciation: voo zah-vay lah-pwan
+      english: Do you have the exact change?
+      responses:
+        - target: Attendez, je regarde.
+          pronunciation: ah-tahn-day, zhuh ruh-gahrd
+          meaning: Hang on, I’ll look.
+        - target: Non, je n’ai qu’un billet.
+          pronunciation: nohn, zhuh nay kan bee-yeh
+          meaning: No, I only have a note.
+    machine:
+      target: Je mets les pièces dans la machine ?
+      pronunciation: zhuh meh lay pyehs dahn lah mah-sheen
+      english: Do I put the coins in the machine?
+      responses:
+        - target: Oui, elle rend la monnaie.
+          pronunciation: wee, ehl rahn lah moh-neh
+          meaning: Yes, it gives change.
+        - target: Non, donnez-les-moi.
+          pronunciation: nohn, doh-nay lay mwah
+          meaning: No, give them to me.
+    contactless:
+      target: Vous prenez le sans-contact ?
+      pronunciation: voo pruh-nay luh sahn kohn-tahkt
+      english: Do you take contactless?
+      responses:
+        - target: Oui, dès un euro.
+          pronunciation: wee, deh zan nuh-roh
+          meaning: Yes, from one euro.
+        - target: Espèces uniquement.
+          pronunciation: ehs-pehs ew-neek-mahn
+          meaning: Cash only.
+    gift-box:
+      target: Vous pouvez l’emballer ? C’est pour offrir.
+      pronunciation: voo poo-vay lahn-bah-lay, seh poor oh-freer
+      english: Could you wrap it? It’s a gift.
+      responses:
+        - target: Je vous mets un ruban.
+          pronunciation: zhuh voo meh an rew-bahn
+          meaning: I’ll add a ribbon.
+        - target: Je n’ai que des boîtes simples.
+          pronunciation: zhuh nay kuh day bwaht sanpl
+          meaning: I only have plain boxes.
+    set-aside:
+      target: Vous pouvez m’en mettre deux de côté ?
+      pronunciation: voo poo-vay mahn mehtr duh duh koh-tay
+      english: Could you put two aside for me?
+      responses:
+        - target: Oui, passez avant midi.
+          pronunciation: wee, pah-say ah-vahn mee-dee
+          meaning: Yes, come before noon.
+        - target: Il faut régler d’avance.
+          pronunciation: eel foh ray-glay dah-vahns
+          meaning: You need to pay in advance.
+    tomorrow:
+      target: Vous ouvrez à quelle heure demain ?
+      pronunciation: voo zoo-vray ah kehl uhr duh-man
+      english: What time do you open tomorrow?
+      responses:
+        - target: À six heures et demie.
+          pronunciation: ah see zuhr ay duh-mee
+          meaning: At half past six.
+        - target: Demain, on est fermé.
+          pronunciation: duh-man, ohn neh fehr-may
+          meaning: We’re closed tomorrow.
+    missing:
+      target: Il manque un croissant dans le sachet.
+      pronunciation: eel mahnk an krwah-sahn dahn luh sah-sheh
+      english: There’s a croissant missing from the bag.
+      responses:
+        - target: Oh pardon, le voilà.
+          pronunciation: oh pahr-dohn, luh vwah-lah
+          meaning: Oh sorry, here it is.
+        - target: Il est dans l’autre sac.
+          pronunciation: eel eh dahn lohtr sahk
+          meaning: It’s in the other bag.
