@@ -3,6 +3,7 @@ import { TypeOrmModule } from '@nestjs/typeorm';
 import type { Config } from './config/config.js';
 import { ConfigModule } from './config/config.module.js';
 import { connectDatabase, getTimeoutOptions } from './database/connect-database.js';
+import { discardFailedConnections } from './database/discard-failed-connections.js';
 import { HealthModule } from './health/health.module.js';
 import { PacksModule } from './packs/packs.module.js';
 import { PlacesModule } from './places/places.module.js';
@@ -12,8 +13,12 @@ export class AppModule {
   static forRoot(config: Config): DynamicModule {
     const databaseModule = TypeOrmModule.forRootAsync({
       useFactory: () => ({ type: 'postgres', toRetry: () => false }),
-      dataSourceFactory: () =>
-        connectDatabase(config.DATABASE_URL, getTimeoutOptions(config.QUERY_TIMEOUT_MS)),
+      dataSourceFactory: async () => {
+        const poolOptions = getTimeoutOptions(config.QUERY_TIMEOUT_MS);
+        const dataSource = await connectDatabase(config.DATABASE_URL, poolOptions);
+        dataSource.subscribers.push(discardFailedConnections);
+        return dataSource;
+      },
     });
     return { module: AppModule, imports: [ConfigModule.forRoot(config), databaseModule] };
   }

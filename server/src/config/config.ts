@@ -14,6 +14,7 @@ function addDefaultUser(databaseUrl: string): string {
 const databaseUrlSchema = z
   .url({
     protocol: /^postgres(ql)?$/,
+    hostname: /./,
     error: 'Expected postgres://USER:PASSWORD@HOST:PORT/DATABASE',
     abort: true,
   })

@@ -43,7 +43,7 @@ export function createTagClassifier(catalog: ScenarioCatalog): TagClassifier {
       const values = tags[key] ?? (key === 'station' ? inferStationKind(tags) : undefined);
       const category = values
         ?.split(';')
-        .map(value => value.trim())
+        .map(value => value.trim().toLowerCase())
         .find(
           value =>
             knownTags.has(`${key}=${value}`) && (REFINEMENT_CONDITIONS[key]?.(tags, value) ?? true),

@@ -16,13 +16,18 @@ const DISPLAY_NAME_KEYS = [
   'name:el-Latn',
 ];
 
+/** Replaces control characters, since PostgreSQL rejects NUL and the app shows one line. */
+function normalizeName(name = ''): string {
+  return name.replace(/\p{Cc}+/gu, ' ').trim();
+}
+
 function selectNames(tags: OsmTags): Pick<PlaceRecord, 'name' | 'aliases'> {
-  const displayNames = DISPLAY_NAME_KEYS.flatMap(key => tags[key]?.trim() || []);
+  const displayNames = DISPLAY_NAME_KEYS.flatMap(key => normalizeName(tags[key]) || []);
   const name = displayNames.find(text => !NON_LATIN_LETTER.test(text)) ?? displayNames[0] ?? null;
   const aliases = Object.entries(tags)
     .filter(([key]) => NAME_KEY.test(key))
-    .flatMap(([, value = '']) => value.split(';'))
-    .filter(alias => alias !== name);
+    .flatMap(([, value = '']) => value.split(';').map(normalizeName))
+    .filter(alias => alias !== '' && alias !== name);
   return { name, aliases: [...new Set(aliases)] };
 }
 

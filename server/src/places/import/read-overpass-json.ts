@@ -11,7 +11,7 @@ const geometrySchema = z
   .transform(positions => positions.filter(position => position !== null));
 
 const elementSchema = positionSchema.partial().extend({
-  type: z.string(),
+  type: z.enum(['node', 'way', 'relation', 'area', 'count']),
   id: z.int(),
   tags: z.record(z.string(), z.string()).optional(),
   center: positionSchema.optional(),
@@ -23,7 +23,7 @@ const elementSchema = positionSchema.partial().extend({
   members: z
     .array(
       z.object({
-        type: z.string(),
+        type: z.enum(['node', 'way', 'relation']),
         ref: z.int(),
         role: z.string().optional(),
         geometry: geometrySchema.optional(),
