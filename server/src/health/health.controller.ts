@@ -31,7 +31,7 @@ export class HealthController {
   async checkReadiness(): Promise<Health> {
     await Promise.all([
       this.packs.listPacks(),
-      this.places.findNearbyPlaces({ lat: 0, lon: 0, radiusM: 50 }),
+      this.places.getNearbyJson({ lat: 0, lon: 0, radiusM: 50 }),
     ]);
     return { status: 'ok' };
   }

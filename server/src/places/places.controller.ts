@@ -3,12 +3,7 @@ import { RouteConfig } from '@nestjs/platform-fastify';
 import { ApiOkResponse } from '@nestjs/swagger';
 import { z } from 'zod';
 import { ApiErrorResponses } from '../http/api-error-responses.js';
-import {
-  type NearbyRequest,
-  nearbyRequestSchema,
-  type Place,
-  placeSchema,
-} from './place.schema.js';
+import { type NearbyRequest, nearbyRequestSchema, placeSchema } from './place.schema.js';
 import { PlacesService } from './places.service.js';
 
 @Controller('places')
@@ -18,6 +13,7 @@ export class PlacesController {
   @Post('nearby')
   @HttpCode(HttpStatus.OK)
   @Header('Cache-Control', 'no-store')
+  @Header('Content-Type', 'application/json; charset=utf-8')
   @RouteConfig({ rateLimit: {} })
   @ApiOkResponse({ standardSchema: z.array(placeSchema) })
   @ApiErrorResponses(
@@ -26,9 +22,7 @@ export class PlacesController {
     HttpStatus.TOO_MANY_REQUESTS,
     HttpStatus.SERVICE_UNAVAILABLE,
   )
-  findNearbyPlaces(
-    @Body({ schema: nearbyRequestSchema }) request: NearbyRequest,
-  ): Promise<Place[]> {
-    return this.places.findNearbyPlaces(request);
+  findNearbyPlaces(@Body({ schema: nearbyRequestSchema }) request: NearbyRequest): Promise<string> {
+    return this.places.getNearbyJson(request);
   }
 }

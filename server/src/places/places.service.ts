@@ -4,7 +4,7 @@ import type { Config } from '../config/config.js';
 import { CONFIG } from '../config/config.module.js';
 import { getTimeoutOptions } from '../database/connect-database.js';
 import { getErrorCode, throwServiceUnavailable } from '../database/database-errors.js';
-import type { NearbyRequest, Place } from './place.schema.js';
+import type { NearbyRequest } from './place.schema.js';
 import {
   getRadiusParameters,
   IS_EXTENT_IN_RADIUS,
@@ -13,18 +13,20 @@ import {
 
 const MAX_PLACE_COUNT = 50;
 
-// A site that contains the position has distance 0 and wins ties, so the limit never drops it.
+// A large venue that is linked to a node has two rows, and DISTINCT keeps the nearer. A site that
+// contains the position has distance 0 and wins ties, so the limit never drops it.
 const NEARBY_QUERY = `
-  SELECT osm_id AS "osmId", name, category, lat, lon, round(distance * $3 * 10) / 10 AS "distanceM"
-  FROM (
-    (SELECT *, location <-> $1::point AS distance FROM places
-     WHERE ${IS_POINT_IN_RADIUS}
-     ORDER BY location <-> $1::point LIMIT ${MAX_PLACE_COUNT})
+  WITH candidates AS (
+    (SELECT *, location <-> $1::point AS distance FROM places WHERE ${IS_POINT_IN_RADIUS}
+     ORDER BY distance LIMIT ${MAX_PLACE_COUNT})
     UNION ALL
-    SELECT *, extent <-> $1::point FROM places
-    WHERE ${IS_EXTENT_IN_RADIUS}
-  ) AS candidates
-  ORDER BY distance, extent IS NULL`;
+    SELECT *, extent <-> $1::point FROM places WHERE ${IS_EXTENT_IN_RADIUS}
+  ), nearest AS (
+    SELECT osm_id AS "osmId", name, category, lat, lon, round(distance * $3 * 10) / 10 AS "distanceM"
+    FROM (SELECT DISTINCT ON (osm_id) * FROM candidates ORDER BY osm_id, distance) AS distinct_places
+    ORDER BY distance, extent IS NULL LIMIT ${MAX_PLACE_COUNT}
+  )
+  SELECT array_to_json(ARRAY(SELECT nearest FROM nearest))::text AS json`;
 
 /** Has its own pool, for a read replica and for prepared statements, which TypeORM lacks. */
 @Injectable()
@@ -42,18 +44,13 @@ export class PlacesService implements OnApplicationShutdown {
     });
   }
 
-  async findNearbyPlaces(request: NearbyRequest): Promise<Place[]> {
+  /** PostgreSQL writes the JSON array: parsing and serialising its rows was Node's largest cost. */
+  async getNearbyJson(request: NearbyRequest): Promise<string> {
     const values = getRadiusParameters(request, request.radiusM);
     const { rows } = await this.pool
-      .query<Place>({ name: 'nearby', text: NEARBY_QUERY, values })
+      .query<{ json: string }>({ name: 'nearby', text: NEARBY_QUERY, values })
       .catch(throwServiceUnavailable);
-
-    // A large venue that is linked to a node has two rows, of which the extent is the nearer.
-    const placesByOsmId = new Map<string, Place>();
-    for (const place of rows) {
-      if (!placesByOsmId.has(place.osmId)) placesByOsmId.set(place.osmId, place);
-    }
-    return [...placesByOsmId.values()].slice(0, MAX_PLACE_COUNT);
+    return rows[0]?.json ?? '[]';
   }
 
   async onApplicationShutdown(): Promise<void> {

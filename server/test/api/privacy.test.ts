@@ -51,7 +51,7 @@ test('an unexpected error is logged without its message', async () => {
   const logError = vi.spyOn(Logger.prototype, 'error');
   onTestFinished(() => logError.mockRestore());
   const error = new RangeError(`Invalid position\n    at ${POSITION.lat}`);
-  vi.spyOn(app.get(PlacesService), 'findNearbyPlaces').mockRejectedValue(error);
+  vi.spyOn(app.get(PlacesService), 'getNearbyJson').mockRejectedValue(error);
 
   await requestNearby(app, POSITION);
 
