@@ -455,3 +455,14 @@ sections:
         - target: Les couverts sont dans le pot.
           pronunciation: lay koo-vehr sohn dahn luh poh
           meaning: The cutlery is in the pot.
+    draught:
+      target: Il y a un courant d’air, on peut se mettre ailleurs ?
+      pronunciation: eel yah an koo-rahn dehr, ohn puh suh mehtr ah-yuhr
+      english: There’s a draught. Can we sit somewhere else?
+      responses:
+        - target: Prenez la table du fond.
+          pronunciation: pruh-nay lah tahbl dew fohn
+          meaning: Take the table at the back.
+        - target: Tout est pris, mais je ferme la porte.
+          pronunciation: too teh pree, meh zhuh fehrm lah port
+          meaning: Everything’s taken, but I’ll shut the door.

@@ -442,3 +442,14 @@ sections:
         - target: Passez au guichet.
           pronunciation: pah-say oh gee-sheh
           meaning: Go to the ticket desk.
+    wrong-train:
+      target: Je crois que je ne suis pas dans le bon train.
+      pronunciation: zhuh krwah kuh zhuh nuh swee pah dahn luh bohn tran
+      english: I think I’m on the wrong train.
+      responses:
+        - target: Descendez au prochain arrêt.
+          pronunciation: day-sahn-day oh proh-sheh nah-reh
+          meaning: Get off at the next stop.
+        - target: Montrez-moi votre billet.
+          pronunciation: mohn-tray mwah votr bee-yeh
+          meaning: Show me your ticket.
