@@ -15,6 +15,7 @@ test.each([
   ['Sensō-ji', 'Sensouji', 450],
   ['Platanos', 'Πλάτανος', 450],
   ['Botín', 'Restaurante Botín', 150],
+  ['Granja M. Viader', 'Granja Viader', 150],
   ['Botín', 'Sobrino de Botín', 40],
 ])('links "%s" to "%s" at %d m', (name, placeName, distanceM) => {
   expect(selectPlace({ name }, [createCandidate(placeName, distanceM)]).place).toBeDefined();
@@ -27,6 +28,7 @@ test.each([
   ['Café de Flore', 'Le Flore', 400],
   ['Café Central', 'Bar Central', 150],
   ['Botín', 'Sobrino de Botín', 300],
+  ['Boulangerie Pâtisserie', 'Boulangerie / Patisserie', 300],
   ['Bar Sol', 'Puerta del Sol', 20],
 ])('does not link "%s" to "%s" at %d m', (name, placeName, distanceM) => {
   expect(selectPlace({ name }, [createCandidate(placeName, distanceM)]).place).toBeUndefined();
@@ -50,4 +52,20 @@ test('selects the branch that is much nearer', () => {
 test('leaves a venue between two branches unlinked', () => {
   const candidates = [createCandidate('Paul', 200), createCandidate('Paul', -300)];
   expect(selectPlace({ name: 'Paul' }, candidates).reason).toMatch('ambiguous');
+});
+
+test('prefers a metro station to a nearer bus stop of the same name', () => {
+  const candidates = [
+    createCandidate('Abbesses', 20, { category: 'bus_stop' }),
+    createCandidate('Abbesses', 50, { category: 'subway' }),
+  ];
+  expect(selectPlace({ name: 'Abbesses', matchRadiusM: 75 }, candidates).place).toBe(candidates[1]);
+});
+
+test('links a station to the nearest of its nodes within matchRadiusM', () => {
+  const candidates = [100, -120].map(northM =>
+    createCandidate('Paris Gare du Nord', northM, { category: 'station' }),
+  );
+  const venue = { name: 'Gare du Nord', matchRadiusM: 250 };
+  expect(selectPlace(venue, candidates).place).toBe(candidates[0]);
 });

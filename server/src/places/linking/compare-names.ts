@@ -2,7 +2,7 @@ import anyAscii from 'any-ascii';
 
 /**
  * - `identical`: the same words, apart from articles, accents, case, spacing and script.
- * - `equivalent`: one name only adds words for the kind of place ("Botín", "Restaurante Botín").
+ * - `equivalent`: one name only adds initials or the kind of place ("Botín", "Casa Botín").
  * - `partial`: the distinctive words of one name all occur in the other.
  */
 export type NameMatch = 'identical' | 'equivalent' | 'partial';
@@ -40,10 +40,12 @@ const KIND_WORDS = new Set(
 );
 
 const MIN_PARTIAL_LETTER_COUNT = 4;
+const INITIAL_PATTERN = /^[a-z]$/;
 
 export function parseName(name: string): ParsedName {
   const words = splitNormalizedWords(name).filter(word => !FUNCTION_WORDS.has(word));
-  return { words, distinctiveWords: words.filter(word => !KIND_WORDS.has(word)) };
+  const isDistinctive = (word: string) => !KIND_WORDS.has(word) && !INITIAL_PATTERN.test(word);
+  return { words, distinctiveWords: words.filter(isDistinctive) };
 }
 
 function isSubset(words: string[], otherWords: string[]): boolean {
@@ -56,7 +58,10 @@ export function compareNames(first: ParsedName, second: ParsedName): NameMatch |
       ? [first, second]
       : [second, first];
   const distinctiveText = shorter.distinctiveWords.join('');
-  if (first.words.length > 0 && first.words.join('') === second.words.join('')) return 'identical';
+  if (first.words.length > 0 && first.words.join('') === second.words.join('')) {
+    // A name such as "Boulangerie Pâtisserie" recurs in every street.
+    return longer.distinctiveWords.length > 0 ? 'identical' : 'partial';
+  }
   if (distinctiveText === '' || !isSubset(shorter.distinctiveWords, longer.distinctiveWords)) {
     return undefined;
   }

@@ -15,8 +15,11 @@ const DISTANCE_LIMITS: [NameMatch, number][] = [
 // Namesakes this close together are one business mapped twice, or two rooms of it.
 const SAME_SITE_DISTANCE_M = 60;
 
-// Translations of their names have little in common, and one never lies inside another.
-const CATEGORIES_LINKED_BY_EXTENT = ['aerodrome'];
+// One station has a node for each operator or line, anywhere on its site.
+const STATION_CATEGORIES = ['station', 'subway', 'light_rail'];
+
+// These are often named after the station beside them, which is then the better link.
+const STOP_CATEGORIES = ['bus_stop', 'tram_stop', 'subway_entrance'];
 
 export interface Candidate extends Place {
   aliases: string[];
@@ -30,6 +33,12 @@ function parseNames(names: (string | null | undefined)[]) {
   return names.flatMap(name => (name ? [parseName(name)] : []));
 }
 
+function getDistanceLimitM(venue: Venue, place: Candidate, limitM: number): number {
+  return STATION_CATEGORIES.includes(place.category)
+    ? Math.max(limitM, venue.matchRadiusM)
+    : limitM;
+}
+
 /** `rivals` are namesakes that lie farther from the venue than `nearest`. */
 function linkUnlessAmbiguous(venue: Venue, nearest: Candidate, rivals: Candidate[]): VenueLink {
   const rival = rivals.find(
@@ -37,21 +46,12 @@ function linkUnlessAmbiguous(venue: Venue, nearest: Candidate, rivals: Candidate
       other.distanceM < 2 * nearest.distanceM &&
       getDistanceM(other, nearest) > SAME_SITE_DISTANCE_M,
   );
-  return rival
+  return rival && !STATION_CATEGORIES.includes(nearest.category)
     ? { venue, reason: `ambiguous between ${nearest.osmId} and ${rival.osmId}` }
     : { venue, place: nearest };
 }
 
-/** `candidates` are the places of a compatible category, nearest first. */
-export function selectPlace(venue: Venue, candidates: Candidate[]): VenueLink {
-  if (candidates.length === 0) {
-    return { venue, reason: `no place of its category within ${MAX_LINK_DISTANCE_M} m` };
-  }
-  const enclosingSite = candidates.find(
-    ({ category, distanceM }) => distanceM === 0 && CATEGORIES_LINKED_BY_EXTENT.includes(category),
-  );
-  if (enclosingSite) return { venue, place: enclosingSite };
-
+function selectByName(venue: Venue, candidates: Candidate[]): VenueLink | undefined {
   const venueNames = parseNames([venue.name, venue.localName]);
   const comparisons = candidates.map(place => ({
     place,
@@ -61,9 +61,28 @@ export function selectPlace(venue: Venue, candidates: Candidate[]): VenueLink {
   }));
   for (const [match, limitM] of DISTANCE_LIMITS) {
     const [nearest, ...rivals] = comparisons
-      .filter(({ place, matches }) => place.distanceM <= limitM && matches.includes(match))
-      .map(({ place }) => place);
+      .filter(({ matches }) => matches.includes(match))
+      .map(({ place }) => place)
+      .filter(place => place.distanceM <= getDistanceLimitM(venue, place, limitM));
     if (nearest) return linkUnlessAmbiguous(venue, nearest, rivals);
   }
-  return { venue, reason: 'no matching name' };
+  return undefined;
+}
+
+/** `candidates` are the places of a compatible category, nearest first. */
+export function selectPlace(venue: Venue, candidates: Candidate[]): VenueLink {
+  if (candidates.length === 0) {
+    return { venue, reason: `no place of its category within ${MAX_LINK_DISTANCE_M} m` };
+  }
+  const airport = candidates.find(place => place.category === 'aerodrome' && place.distanceM === 0);
+  // Translations of an airport's name have little in common, and one never lies inside another.
+  if (airport) return { venue, place: airport };
+
+  const isStop = ({ category }: Candidate) => STOP_CATEGORIES.includes(category);
+  const link =
+    selectByName(
+      venue,
+      candidates.filter(place => !isStop(place)),
+    ) ?? selectByName(venue, candidates.filter(isStop));
+  return link ?? { venue, reason: 'no matching name' };
 }
