@@ -8,7 +8,12 @@ export const STALL_TIMEOUT_MS = 15_000;
 export const MAX_PACK_BYTES = 20_000_000;
 
 const indexSchema = v.array(
-  v.object({ code: v.string(), version: v.number(), sizeBytes: v.number(), textLength: v.number() }),
+  v.object({
+    code: v.string(),
+    version: v.number(),
+    sizeBytes: v.number(),
+    textLength: v.number(),
+  }),
 );
 
 /** Android reports no byte count for a text body, so progress is the length of the text so far. */

@@ -16,7 +16,13 @@ export function FailureView({ title, message, actionTitle, onRetry }: FailureVie
   return (
     <Screen header={<RootHeader title="Earshot" logo={<Logo size={26} />} />}>
       <ScreenScroll>
-        <EmptyState icon={CircleAlert} tone="danger" title={title} message={message} action={{ title: actionTitle, onPress: onRetry }} />
+        <EmptyState
+          icon={CircleAlert}
+          tone="danger"
+          title={title}
+          message={message}
+          action={{ title: actionTitle, onPress: onRetry }}
+        />
       </ScreenScroll>
     </Screen>
   );

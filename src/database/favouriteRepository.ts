@@ -27,7 +27,9 @@ export function addFavourite(database: Database, { phrase, createdAt }: Favourit
 }
 
 export function removeFavourite(database: Database, phraseId: string): Promise<void> {
-  return database.executeBatch([{ sql: 'DELETE FROM favourites WHERE phraseId = ?', params: [phraseId] }]);
+  return database.executeBatch([
+    { sql: 'DELETE FROM favourites WHERE phraseId = ?', params: [phraseId] },
+  ]);
 }
 
 /** Lists the language of each favourite whose phrase is no longer installed. */

@@ -3,11 +3,22 @@ import { countBy } from '../utils/collections';
 import type { LanguageCode, Pack, SpokenLine } from './models';
 import { createInsertStatements } from './sql';
 
-const CONTENT_TABLES = ['packs', 'packFailures', 'scenarios', 'cities', 'venues', 'phrases', 'responses'];
+const CONTENT_TABLES = [
+  'packs',
+  'packFailures',
+  'scenarios',
+  'cities',
+  'venues',
+  'phrases',
+  'responses',
+];
 const USER_TABLES = ['favourites', 'practiceEvents'];
 
 function createDeleteStatements(tables: string[], languageCode: LanguageCode): SqlStatement[] {
-  return tables.map(table => ({ sql: `DELETE FROM ${table} WHERE languageCode = ?`, params: [languageCode] }));
+  return tables.map(table => ({
+    sql: `DELETE FROM ${table} WHERE languageCode = ?`,
+    params: [languageCode],
+  }));
 }
 
 function serializeLine(line: SpokenLine | undefined): string | null {
@@ -112,5 +123,7 @@ export function importPack(database: Database, pack: Pack, sizeBytes: number): P
 
 /** Removes the language's content together with its favourites and practice events. */
 export function deletePack(database: Database, languageCode: LanguageCode): Promise<void> {
-  return database.executeBatch(createDeleteStatements([...CONTENT_TABLES, ...USER_TABLES], languageCode));
+  return database.executeBatch(
+    createDeleteStatements([...CONTENT_TABLES, ...USER_TABLES], languageCode),
+  );
 }

@@ -6,7 +6,9 @@ import type { StoredRow } from './sql';
 export type PackFailures = Partial<Record<LanguageCode, PackFailureReason>>;
 
 export async function listInstalledPacks(database: Database): Promise<InstalledPack[]> {
-  const rows = await database.executeQuery<StoredRow<InstalledPack, 'pronunciationKey' | 'emergencyNumbers'>>(
+  const rows = await database.executeQuery<
+    StoredRow<InstalledPack, 'pronunciationKey' | 'emergencyNumbers'>
+  >(
     `SELECT languageCode AS code, version, sizeBytes, downloadedAt, answerPrompt,
        pronunciationKey, emergencyNumbers
      FROM packs`,
@@ -19,18 +21,28 @@ export async function listInstalledPacks(database: Database): Promise<InstalledP
 }
 
 export async function listPackFailures(database: Database): Promise<PackFailures> {
-  const rows = await database.executeQuery<{ languageCode: LanguageCode; reason: PackFailureReason }>(
-    'SELECT languageCode, reason FROM packFailures',
-  );
+  const rows = await database.executeQuery<{
+    languageCode: LanguageCode;
+    reason: PackFailureReason;
+  }>('SELECT languageCode, reason FROM packFailures');
   return Object.fromEntries(rows.map(row => [row.languageCode, row.reason]));
 }
 
-export function savePackFailure(database: Database, languageCode: LanguageCode, reason: PackFailureReason): Promise<void> {
+export function savePackFailure(
+  database: Database,
+  languageCode: LanguageCode,
+  reason: PackFailureReason,
+): Promise<void> {
   return database.executeBatch([
-    { sql: 'INSERT OR REPLACE INTO packFailures (languageCode, reason) VALUES (?, ?)', params: [languageCode, reason] },
+    {
+      sql: 'INSERT OR REPLACE INTO packFailures (languageCode, reason) VALUES (?, ?)',
+      params: [languageCode, reason],
+    },
   ]);
 }
 
 export function clearPackFailure(database: Database, languageCode: LanguageCode): Promise<void> {
-  return database.executeBatch([{ sql: 'DELETE FROM packFailures WHERE languageCode = ?', params: [languageCode] }]);
+  return database.executeBatch([
+    { sql: 'DELETE FROM packFailures WHERE languageCode = ?', params: [languageCode] },
+  ]);
 }

@@ -10,7 +10,11 @@ export function parseLineRow<Row extends { feminineForm: string | null }>(row: R
   return { ...row, feminineForm };
 }
 
-export async function listPhrases(database: Database, languageCode: LanguageCode, ownerIds: string[]): Promise<Phrase[]> {
+export async function listPhrases(
+  database: Database,
+  languageCode: LanguageCode,
+  ownerIds: string[],
+): Promise<Phrase[]> {
   const rows = await database.executeQuery<PhraseRow>(
     `SELECT * FROM phrases
      WHERE languageCode = ? AND ownerId IN (${createPlaceholders(ownerIds.length)})
@@ -20,7 +24,11 @@ export async function listPhrases(database: Database, languageCode: LanguageCode
   return rows.map(parseLineRow);
 }
 
-export async function listResponses(database: Database, languageCode: LanguageCode, phraseIds: string[]): Promise<Response[]> {
+export async function listResponses(
+  database: Database,
+  languageCode: LanguageCode,
+  phraseIds: string[],
+): Promise<Response[]> {
   const rows = await database.executeQuery<ResponseRow>(
     `SELECT * FROM responses
      WHERE languageCode = ? AND phraseId IN (${createPlaceholders(phraseIds.length)})
@@ -30,7 +38,10 @@ export async function listResponses(database: Database, languageCode: LanguageCo
   return rows.map(parseLineRow);
 }
 
-export async function findPhraseDetail(database: Database, phraseId: string): Promise<PhraseDetail | null> {
+export async function findPhraseDetail(
+  database: Database,
+  phraseId: string,
+): Promise<PhraseDetail | null> {
   const [row] = await database.executeQuery<PhraseRow & { ownerTitle: string }>(
     `SELECT phrases.*, COALESCE(venues.name, scenarios.title) AS ownerTitle
      FROM phrases
@@ -57,7 +68,10 @@ export interface SearchableLine extends SpokenLine {
   feminineForm: SpokenLine | null;
 }
 
-export async function listSearchableLines(database: Database, languageCode: LanguageCode): Promise<SearchableLine[]> {
+export async function listSearchableLines(
+  database: Database,
+  languageCode: LanguageCode,
+): Promise<SearchableLine[]> {
   const rows = await database.executeQuery<StoredRow<SearchableLine, 'feminineForm'>>(
     `SELECT id, id AS phraseId, ownerId, target, pronunciation, audioText, english AS meaning,
        speakerRole = 'staff' AS isHeard, feminineForm

@@ -10,7 +10,10 @@ const SELECT_VENUES = `
   JOIN cities ON cities.id = venues.cityId
   JOIN scenarios ON scenarios.id = venues.scenarioId`;
 
-export async function listScenarios(database: Database, languageCode: LanguageCode): Promise<Scenario[]> {
+export async function listScenarios(
+  database: Database,
+  languageCode: LanguageCode,
+): Promise<Scenario[]> {
   const rows = await database.executeQuery<StoredRow<Scenario, 'osmTags'>>(
     `SELECT id, languageCode, key, title, groupName AS "group", osmTags, note, phraseCount
      FROM scenarios WHERE languageCode = ? ORDER BY sortOrder`,
@@ -25,20 +28,33 @@ export function listCities(database: Database): Promise<City[]> {
 }
 
 export async function findVenue(database: Database, venueId: string): Promise<Venue | null> {
-  const [venue] = await database.executeQuery<Venue>(`${SELECT_VENUES} WHERE venues.id = ?`, [venueId]);
+  const [venue] = await database.executeQuery<Venue>(`${SELECT_VENUES} WHERE venues.id = ?`, [
+    venueId,
+  ]);
   return venue ?? null;
 }
 
 export function listCityVenues(database: Database, cityId: string): Promise<Venue[]> {
-  return database.executeQuery(`${SELECT_VENUES} WHERE venues.cityId = ? ORDER BY scenarios.sortOrder, venues.name`, [cityId]);
+  return database.executeQuery(
+    `${SELECT_VENUES} WHERE venues.cityId = ? ORDER BY scenarios.sortOrder, venues.name`,
+    [cityId],
+  );
 }
 
-export function listLanguageVenues(database: Database, languageCode: LanguageCode): Promise<Venue[]> {
+export function listLanguageVenues(
+  database: Database,
+  languageCode: LanguageCode,
+): Promise<Venue[]> {
   return database.executeQuery(`${SELECT_VENUES} WHERE venues.languageCode = ?`, [languageCode]);
 }
 
 /** Lists the venues in the square that contains the circle of `radiusM` around `centre`. */
-export function listVenuesAround(database: Database, languageCode: LanguageCode, centre: Position, radiusM: number): Promise<Venue[]> {
+export function listVenuesAround(
+  database: Database,
+  languageCode: LanguageCode,
+  centre: Position,
+  radiusM: number,
+): Promise<Venue[]> {
   const { south, north, west, east } = getBoundingBox(centre, radiusM);
   return database.executeQuery(
     `${SELECT_VENUES}

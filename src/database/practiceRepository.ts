@@ -11,10 +11,17 @@ function getTimestampDaysAgo(dayCount: number): string {
 }
 
 function createPruneStatement(): SqlStatement {
-  return { sql: 'DELETE FROM practiceEvents WHERE playedAt < ?', params: [getTimestampDaysAgo(RETENTION_DAYS)] };
+  return {
+    sql: 'DELETE FROM practiceEvents WHERE playedAt < ?',
+    params: [getTimestampDaysAgo(RETENTION_DAYS)],
+  };
 }
 
-export function addPracticeEvent(database: Database, phraseId: string, rate: PlaybackRate): Promise<void> {
+export function addPracticeEvent(
+  database: Database,
+  phraseId: string,
+  rate: PlaybackRate,
+): Promise<void> {
   return database.executeBatch([
     createPruneStatement(),
     {
@@ -34,7 +41,10 @@ export function clearPracticeEvents(database: Database): Promise<void> {
 }
 
 /** Counts, for each owner id, the distinct phrases played within RECENT_DAYS. */
-export async function countRehearsedPhrases(database: Database, languageCode: LanguageCode): Promise<Record<string, number>> {
+export async function countRehearsedPhrases(
+  database: Database,
+  languageCode: LanguageCode,
+): Promise<Record<string, number>> {
   const rows = await database.executeQuery<{ ownerId: string; phraseCount: number }>(
     `SELECT phrases.ownerId, COUNT(DISTINCT phrases.id) AS phraseCount
      FROM practiceEvents CROSS JOIN phrases ON phrases.id = practiceEvents.phraseId

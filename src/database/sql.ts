@@ -25,7 +25,10 @@ export function createInsertStatements<Item>(
     const values = Array<string>(chunk.length).fill(rowPlaceholders).join(',');
     const params: SqlValue[] = [];
     for (const item of chunk) params.push(...Object.values(toRow(item)));
-    statements.push({ sql: `INSERT INTO ${table} (${columns.join(',')}) VALUES ${values}`, params });
+    statements.push({
+      sql: `INSERT INTO ${table} (${columns.join(',')}) VALUES ${values}`,
+      params,
+    });
   }
   return statements;
 }

@@ -34,7 +34,17 @@ const CONTENT_COLORS: Record<ButtonVariant, ColorName> = {
   destructive: 'text',
 };
 
-export function Button({ title, onPress, label = title, hint, icon, variant = 'primary', size = 'regular', disabled, style }: ButtonProps) {
+export function Button({
+  title,
+  onPress,
+  label = title,
+  hint,
+  icon,
+  variant = 'primary',
+  size = 'regular',
+  disabled,
+  style,
+}: ButtonProps) {
   const styles = useStyles();
   const color = disabled ? 'textSecondary' : CONTENT_COLORS[variant];
   const tone = variant === 'destructive' ? 'danger' : undefined;
@@ -47,7 +57,12 @@ export function Button({ title, onPress, label = title, hint, icon, variant = 'p
       style={[styles.button, styles[size], styles[variant], disabled && styles.disabled, style]}
     >
       {icon && <Icon icon={icon} size={size === 'small' ? 17 : 20} color={color} tone={tone} />}
-      <Text variant={size === 'small' ? 'smallStrong' : 'bodyStrong'} color={color} tone={tone} style={styles.title}>
+      <Text
+        variant={size === 'small' ? 'smallStrong' : 'bodyStrong'}
+        color={color}
+        tone={tone}
+        style={styles.title}
+      >
         {title}
       </Text>
     </Touchable>

@@ -38,7 +38,11 @@ export function getSegmentPosition(index: number, rowCount: number): SegmentPosi
 }
 
 /** One row of a virtualised list, drawn so that consecutive rows look like one RowGroup. */
-export function CardSegment({ isFirst, isLast, children }: SegmentPosition & { children: ReactNode }) {
+export function CardSegment({
+  isFirst,
+  isLast,
+  children,
+}: SegmentPosition & { children: ReactNode }) {
   const styles = useStyles();
   return (
     <View style={[styles.segment, isFirst && styles.firstSegment, isLast && styles.lastSegment]}>
@@ -49,14 +53,26 @@ export function CardSegment({ isFirst, isLast, children }: SegmentPosition & { c
 }
 
 const useStyles = createStyles(({ colors }) => {
-  const surface = { backgroundColor: colors.card, borderColor: colors.border, overflow: 'hidden' } as const;
+  const surface = {
+    backgroundColor: colors.card,
+    borderColor: colors.border,
+    overflow: 'hidden',
+  } as const;
   return {
     card: { ...surface, borderWidth: 1, borderRadius: radius.l },
     padded: { padding: spacing.l },
     divider: { height: 1, marginHorizontal: spacing.l, backgroundColor: colors.divider },
     segment: { ...surface, borderLeftWidth: 1, borderRightWidth: 1 },
     segmentDivider: { height: 1, backgroundColor: colors.divider },
-    firstSegment: { borderTopWidth: 1, borderTopLeftRadius: radius.l, borderTopRightRadius: radius.l },
-    lastSegment: { borderBottomWidth: 1, borderBottomLeftRadius: radius.l, borderBottomRightRadius: radius.l },
+    firstSegment: {
+      borderTopWidth: 1,
+      borderTopLeftRadius: radius.l,
+      borderTopRightRadius: radius.l,
+    },
+    lastSegment: {
+      borderBottomWidth: 1,
+      borderBottomLeftRadius: radius.l,
+      borderBottomRightRadius: radius.l,
+    },
   };
 });

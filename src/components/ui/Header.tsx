@@ -32,7 +32,13 @@ export function RootHeader({ title, logo, children }: RootHeaderProps) {
     <HeaderBar>
       <View style={styles.rootTitle}>
         {logo}
-        <Text variant="headline" role="heading" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} numberOfLines={1} style={styles.shrinkable}>
+        <Text
+          variant="headline"
+          role="heading"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          numberOfLines={1}
+          style={styles.shrinkable}
+        >
           {title}
         </Text>
       </View>
@@ -53,7 +59,13 @@ export function BackHeader({ title, onBack, children }: BackHeaderProps) {
   return (
     <HeaderBar>
       <BackButton onPress={onBack} />
-      <Text variant="barTitle" role="heading" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} numberOfLines={2} style={styles.centredTitle}>
+      <Text
+        variant="barTitle"
+        role="heading"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        numberOfLines={2}
+        style={styles.centredTitle}
+      >
         {title}
       </Text>
       <View style={styles.actionSlot}>{children}</View>
@@ -63,8 +75,19 @@ export function BackHeader({ title, onBack, children }: BackHeaderProps) {
 
 const useStyles = createStyles(({ colors }) => ({
   header: { backgroundColor: colors.card, borderBottomWidth: 1, borderBottomColor: colors.border },
-  bar: { flexDirection: 'row', alignItems: 'center', minHeight: sizes.header, paddingHorizontal: 6 },
-  rootTitle: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.s, paddingLeft: 10 },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: sizes.header,
+    paddingHorizontal: 6,
+  },
+  rootTitle: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.s,
+    paddingLeft: 10,
+  },
   rootActions: { flexDirection: 'row', alignItems: 'center', paddingRight: 10 },
   shrinkable: { flexShrink: 1 },
   centredTitle: { flex: 1, textAlign: 'center' },

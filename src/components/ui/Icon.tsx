@@ -14,7 +14,14 @@ interface IconProps {
 
 const FIXED_SIZE_STYLE = { flexShrink: 0 };
 
-export function Icon({ icon: Glyph, size = 20, strokeWidth = 2, color = 'text', tone, fill }: IconProps) {
+export function Icon({
+  icon: Glyph,
+  size = 20,
+  strokeWidth = 2,
+  color = 'text',
+  tone,
+  fill,
+}: IconProps) {
   const { colors, tones } = useTheme();
   return (
     <Glyph

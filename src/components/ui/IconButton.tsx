@@ -22,6 +22,11 @@ export function IconButton({ label, onPress, size = 23, ...iconProps }: IconButt
 }
 
 const styles = StyleSheet.create({
-  button: { width: sizes.touchTarget, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  button: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   pressed: { opacity: 0.5 },
 });

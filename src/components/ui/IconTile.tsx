@@ -13,7 +13,12 @@ interface IconTileProps {
 export function IconTile({ icon, tone = 'primary', size = 40 }: IconTileProps) {
   const backgroundColor = useTheme().tones[tone].background;
   return (
-    <View style={[styles.tile, { width: size, height: size, borderRadius: size * 0.3, backgroundColor }]}>
+    <View
+      style={[
+        styles.tile,
+        { width: size, height: size, borderRadius: size * 0.3, backgroundColor },
+      ]}
+    >
       <Icon icon={icon} tone={tone} size={size * 0.53} strokeWidth={size > 48 ? 1.7 : 2} />
     </View>
   );

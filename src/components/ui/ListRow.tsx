@@ -52,9 +52,24 @@ export function ListRow({ title, subtitle, leading, children, selection, onPress
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.m, minHeight: 56, paddingHorizontal: spacing.l, paddingVertical: 11 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.m,
+    minHeight: 56,
+    paddingHorizontal: spacing.l,
+    paddingVertical: 11,
+  },
   pressed: { backgroundColor: colors.fill },
   text: { flex: 1 },
-  indicator: { width: 26, height: 26, borderRadius: 13, borderWidth: 1.5, borderColor: colors.borderStrong, alignItems: 'center', justifyContent: 'center' },
+  indicator: {
+    width: 26,
+    height: 26,
+    borderRadius: 13,
+    borderWidth: 1.5,
+    borderColor: colors.borderStrong,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   checkedIndicator: { borderColor: colors.primary, backgroundColor: colors.primary },
 }));

@@ -24,7 +24,11 @@ export function Notice({ tone, icon, title, message, action, onDismiss }: Notice
   return (
     <View style={[styles.notice, { backgroundColor: background, borderColor: border }]}>
       <View style={styles.icon}>
-        {icon ? <Icon icon={icon} tone={tone} size={18} /> : <ActivityIndicator size="small" color={foreground} aria-label={message} />}
+        {icon ? (
+          <Icon icon={icon} tone={tone} size={18} />
+        ) : (
+          <ActivityIndicator size="small" color={foreground} aria-label={message} />
+        )}
       </View>
       <View style={styles.content}>
         {title !== undefined && (
@@ -32,7 +36,11 @@ export function Notice({ tone, icon, title, message, action, onDismiss }: Notice
             {title}
           </Text>
         )}
-        <Text variant={title ? 'small' : 'smallMedium'} color="textSecondary" tone={title ? undefined : tone}>
+        <Text
+          variant={title ? 'small' : 'smallMedium'}
+          color="textSecondary"
+          tone={title ? undefined : tone}
+        >
           {message}
         </Text>
         {action && (
@@ -45,7 +53,13 @@ export function Notice({ tone, icon, title, message, action, onDismiss }: Notice
       </View>
       {onDismiss && (
         <View style={styles.dismiss}>
-          <IconButton icon={X} label="Dismiss" size={18} color="textSecondary" onPress={onDismiss} />
+          <IconButton
+            icon={X}
+            label="Dismiss"
+            size={18}
+            color="textSecondary"
+            onPress={onDismiss}
+          />
         </View>
       )}
     </View>
@@ -53,10 +67,24 @@ export function Notice({ tone, icon, title, message, action, onDismiss }: Notice
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: 'row', gap: 10, paddingHorizontal: 14, paddingVertical: spacing.m, borderRadius: radius.l, borderWidth: 1 },
+  notice: {
+    flexDirection: 'row',
+    gap: 10,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.m,
+    borderRadius: radius.l,
+    borderWidth: 1,
+  },
   icon: { width: 20, height: 20, alignItems: 'center', justifyContent: 'center' },
   content: { flex: 1, gap: 2 },
-  action: { alignSelf: 'flex-start', justifyContent: 'center', minHeight: sizes.touchTarget, marginTop: -spacing.s, marginBottom: -spacing.m, paddingRight: spacing.l },
+  action: {
+    alignSelf: 'flex-start',
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    marginTop: -spacing.s,
+    marginBottom: -spacing.m,
+    paddingRight: spacing.l,
+  },
   actionTitle: { textDecorationLine: 'underline' },
   dismiss: { margin: -spacing.m, marginLeft: -spacing.s },
 });

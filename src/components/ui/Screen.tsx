@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type ReactNode, useContext } from 'react';
+import { type ReactNode, type Ref, useContext } from 'react';
 import { ScrollView, type ScrollViewProps, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../theme/tokens';
@@ -31,8 +31,13 @@ export function useContentPadding() {
   };
 }
 
-export function ScreenScroll({ contentContainerStyle, ...props }: ScrollViewProps) {
-  return <ScrollView contentContainerStyle={[useContentPadding(), contentContainerStyle]} {...props} />;
+export function ScreenScroll({
+  contentContainerStyle,
+  ...props
+}: ScrollViewProps & { ref?: Ref<ScrollView> }) {
+  return (
+    <ScrollView contentContainerStyle={[useContentPadding(), contentContainerStyle]} {...props} />
+  );
 }
 
 /** Holds a screen's main actions below its scrolling content. */
@@ -44,5 +49,12 @@ export function ScreenFooter({ children }: { children: ReactNode }) {
 
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.page },
-  footer: { gap: spacing.xs, paddingTop: spacing.m, paddingHorizontal: spacing.xl, borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.card },
+  footer: {
+    gap: spacing.xs,
+    paddingTop: spacing.m,
+    paddingHorizontal: spacing.xl,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.card,
+  },
 }));

@@ -6,12 +6,14 @@ import { Text } from './Text';
 interface SectionHeaderProps {
   title: string;
   count?: number;
+  /** Drops the space above a header that starts its screen. */
+  isFirst?: boolean;
 }
 
-export function SectionHeader({ title, count }: SectionHeaderProps) {
+export function SectionHeader({ title, count, isFirst }: SectionHeaderProps) {
   const styles = useStyles();
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isFirst && styles.first]}>
       <Text variant="section" role="heading" style={styles.title}>
         {title}
       </Text>
@@ -27,18 +29,36 @@ export function SectionHeader({ title, count }: SectionHeaderProps) {
 }
 
 /** The small heading above a group of settings rows. */
-export function GroupLabel({ title }: { title: string }) {
+export function GroupLabel({ title, isFirst }: Omit<SectionHeaderProps, 'count'>) {
   const styles = useStyles();
   return (
-    <Text variant="smallStrong" color="textSecondary" role="heading" style={styles.groupLabel}>
+    <Text
+      variant="smallStrong"
+      color="textSecondary"
+      role="heading"
+      style={[styles.groupLabel, isFirst && styles.first]}
+    >
       {title}
     </Text>
   );
 }
 
 const useStyles = createStyles(({ tones }) => ({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.s, paddingTop: spacing.l, paddingBottom: spacing.s, paddingHorizontal: 2 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.s,
+    paddingTop: spacing.l,
+    paddingBottom: spacing.s,
+    paddingHorizontal: 2,
+  },
+  first: { paddingTop: 0 },
   title: { flexShrink: 1 },
-  count: { paddingHorizontal: spacing.s, paddingVertical: 2, borderRadius: radius.full, backgroundColor: tones.primary.border },
+  count: {
+    paddingHorizontal: spacing.s,
+    paddingVertical: 2,
+    borderRadius: radius.full,
+    backgroundColor: tones.primary.border,
+  },
   groupLabel: { paddingTop: spacing.l, paddingBottom: spacing.s, paddingHorizontal: spacing.xs },
 }));

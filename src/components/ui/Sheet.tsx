@@ -49,12 +49,20 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       handleIndicatorStyle={styles.grabber}
       onDismiss={onClose}
     >
-      <BottomSheetScrollView aria-modal contentContainerStyle={{ paddingBottom: insets.bottom + spacing.l }}>
+      <BottomSheetScrollView
+        aria-modal
+        contentContainerStyle={{ paddingBottom: insets.bottom + spacing.l }}
+      >
         <View style={styles.header}>
           <Text variant="headline" role="heading" style={styles.title}>
             {title}
           </Text>
-          <IconButton icon={X} label="Close" color="textSecondary" onPress={() => modalRef.current?.dismiss()} />
+          <IconButton
+            icon={X}
+            label="Close"
+            color="textSecondary"
+            onPress={() => modalRef.current?.dismiss()}
+          />
         </View>
         {children}
       </BottomSheetScrollView>
@@ -65,6 +73,11 @@ export function Sheet({ title, onClose, children }: SheetProps) {
 const useStyles = createStyles(({ colors }) => ({
   background: { backgroundColor: colors.card, borderRadius: radius.sheet },
   grabber: { width: 40, backgroundColor: colors.fillPressed },
-  header: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.l, paddingRight: spacing.s },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.l,
+    paddingRight: spacing.s,
+  },
   title: { flex: 1 },
 }));

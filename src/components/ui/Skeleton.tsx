@@ -11,7 +11,12 @@ const TITLE_WIDTHS = ['82%', '64%', '90%', '56%'] as const;
 export function Skeleton() {
   const styles = useStyles();
   return (
-    <Animated.View accessible role="progressbar" aria-label="Loading" entering={FadeIn.delay(APPEARANCE_DELAY_MS).duration(motion.entranceMs)}>
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label="Loading"
+      entering={FadeIn.delay(APPEARANCE_DELAY_MS).duration(motion.entranceMs)}
+    >
       <RowGroup>
         {TITLE_WIDTHS.map(width => (
           <View key={width} style={styles.row}>

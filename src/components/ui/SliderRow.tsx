@@ -15,7 +15,14 @@ interface SliderRowProps {
   children?: ReactNode;
 }
 
-export function SliderRow({ title, value, range, formatValue, onChange, children }: SliderRowProps) {
+export function SliderRow({
+  title,
+  value,
+  range,
+  formatValue,
+  onChange,
+  children,
+}: SliderRowProps) {
   const { colors } = useTheme();
   // The native slider jumps if its value prop changes during a drag.
   const [dragStartValue, setDragStartValue] = useState<number | null>(null);

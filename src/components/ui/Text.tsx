@@ -1,5 +1,11 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { type ColorName, fonts, type TextVariant, type ToneName, typography } from '../../theme/tokens';
+import {
+  type ColorName,
+  fonts,
+  type TextVariant,
+  type ToneName,
+  typography,
+} from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 
 export interface TextProps extends NativeTextProps {
@@ -14,7 +20,14 @@ export interface TextProps extends NativeTextProps {
 // Android's fallback font can draw kanji in their Chinese forms.
 const JAPANESE_STYLE = { fontFamily: fonts.japanese, letterSpacing: 0 };
 
-export function Text({ variant = 'body', color = 'text', tone, locale, style, ...props }: TextProps) {
+export function Text({
+  variant = 'body',
+  color = 'text',
+  tone,
+  locale,
+  style,
+  ...props
+}: TextProps) {
   const { colors, tones } = useTheme();
   return (
     <NativeText

@@ -23,7 +23,11 @@ interface ToastProps {
 
 export function showToast(props: ToastProps): void {
   AccessibilityInfo.announceForAccessibility(props.message);
-  ToastMessage.show({ type: 'earshot', props, visibilityTime: props.action ? DURATION_WITH_ACTION_MS : DURATION_MS });
+  ToastMessage.show({
+    type: 'earshot',
+    props,
+    visibilityTime: props.action ? DURATION_WITH_ACTION_MS : DURATION_MS,
+  });
 }
 
 export function Toast({ tone, message, action }: ToastProps) {
@@ -50,7 +54,14 @@ const toastConfig: ToastConfig = {
 
 export function ToastHost() {
   const bottomOffset = useSafeAreaInsets().bottom + TAB_BAR_CLEARANCE;
-  return <ToastMessage config={toastConfig} type="earshot" position="bottom" bottomOffset={bottomOffset} />;
+  return (
+    <ToastMessage
+      config={toastConfig}
+      type="earshot"
+      position="bottom"
+      bottomOffset={bottomOffset}
+    />
+  );
 }
 
 const useStyles = createStyles(({ colors }) => ({

@@ -15,7 +15,13 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 const SCALED_STYLE = { transform: [{ scale: motion.pressedScale }], opacity: 0.9 };
 const DIMMED_STYLE = { opacity: 0.7 };
 
-export function Touchable({ label, role = 'button', style, pressedStyle, ...props }: TouchableProps) {
+export function Touchable({
+  label,
+  role = 'button',
+  style,
+  pressedStyle,
+  ...props
+}: TouchableProps) {
   const defaultPressedStyle = useReducedMotion() ? DIMMED_STYLE : SCALED_STYLE;
   return (
     <Pressable

@@ -1,0 +1,35 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import type { ReactNode } from 'react';
+import { StatusBar } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { ErrorBoundary } from './components/ErrorBoundary';
+import { ToastHost } from './components/ui/Toast';
+import { RuntimeProvider } from './runtime/RuntimeProvider';
+import type { Services } from './services/Services';
+import type { Theme } from './theme/tokens';
+import { ThemeContext } from './theme/useTheme';
+
+interface AppProvidersProps {
+  services: Services;
+  theme: Theme;
+  children: ReactNode;
+}
+
+export function AppProviders({ services, theme, children }: AppProvidersProps) {
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.card }}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ThemeContext value={theme}>
+          <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
+          <RuntimeProvider services={services}>
+            <ErrorBoundary>
+              <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+            </ErrorBoundary>
+          </RuntimeProvider>
+          <ToastHost />
+        </ThemeContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,20 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useContentPadding } from './Screen';
+
+// Chat-style anchoring would hold the first row in place and push a growing header off screen.
+const NO_ANCHORING = { disabled: true };
+
+/** A virtualised list that fills a screen. Rows of one `type` recycle each other. */
+export function ScreenList<Item extends { key: string; type: string }>(
+  props: FlashListProps<Item>,
+) {
+  return (
+    <FlashList
+      keyExtractor={item => item.key}
+      getItemType={item => item.type}
+      contentContainerStyle={useContentPadding()}
+      maintainVisibleContentPosition={NO_ANCHORING}
+      {...props}
+    />
+  );
+}

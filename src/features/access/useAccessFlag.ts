@@ -1,0 +1,16 @@
+import { useQuery } from '@tanstack/react-query';
+import { queryScopes } from '../../runtime/queryClient';
+import { useRuntime } from '../../runtime/useRuntime';
+import { useInstalledPacks } from '../packs/hooks/usePacks';
+import { syncAccessFlag } from './syncAccessFlag';
+
+export function useAccessFlag() {
+  const runtime = useRuntime();
+  const { data: packs } = useInstalledPacks();
+  const hasReadyPack = Boolean(packs?.length);
+  return useQuery({
+    queryKey: [queryScopes.accessFlag, hasReadyPack],
+    queryFn: () => syncAccessFlag(runtime, hasReadyPack),
+    enabled: packs !== undefined,
+  });
+}

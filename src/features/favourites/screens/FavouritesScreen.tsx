@@ -1,0 +1,18 @@
+import type { TabScreenProps } from '../../../navigation/types';
+import { usePhraseActions } from '../../phrases/hooks/usePhraseActions';
+import { useFavouriteActions, useFavourites, useWithdrawnCount } from '../useFavourites';
+import { FavouritesView } from './FavouritesScreen.view';
+
+export function FavouritesScreen({ navigation }: TabScreenProps<'Favourites'>) {
+  const { removeWithUndo, dismissWithdrawn } = useFavouriteActions();
+  return (
+    <FavouritesView
+      favourites={useFavourites()}
+      withdrawnCount={useWithdrawnCount()}
+      actions={usePhraseActions()}
+      onRemove={removeWithUndo}
+      onDismissWithdrawn={dismissWithdrawn}
+      onBrowse={() => navigation.navigate('Practice')}
+    />
+  );
+}

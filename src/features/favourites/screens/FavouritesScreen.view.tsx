@@ -1,0 +1,91 @@
+import Info from 'lucide-react-native/icons/info';
+import Star from 'lucide-react-native/icons/star';
+import { StyleSheet } from 'react-native';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { RootHeader } from '../../../components/ui/Header';
+import { Loadable, type LoadState } from '../../../components/ui/Loadable';
+import { Notice } from '../../../components/ui/Notice';
+import { Screen } from '../../../components/ui/Screen';
+import { SectionedList } from '../../../components/ui/SectionedList';
+import { Text } from '../../../components/ui/Text';
+import type { Favourite } from '../../../database/models';
+import { spacing } from '../../../theme/tokens';
+import { groupBy } from '../../../utils/collections';
+import { formatCount } from '../../../utils/format';
+import { LANGUAGE_CODES, LANGUAGES } from '../../packs/languages';
+import type { PhraseActions } from '../../phrases/components/PhraseRow';
+import { FavouriteRow } from '../components/FavouriteRow';
+
+interface FavouritesViewProps {
+  favourites: LoadState<Favourite[]>;
+  withdrawnCount: number;
+  actions: PhraseActions;
+  onRemove: (favourite: Favourite) => void;
+  onDismissWithdrawn: () => void;
+  onBrowse: () => void;
+}
+
+function groupByLanguage(favourites: Favourite[]) {
+  const groups = groupBy(favourites, ({ phrase }) => phrase.languageCode);
+  return LANGUAGE_CODES.map(code => ({
+    title: `${LANGUAGES[code].flag} ${LANGUAGES[code].name}`,
+    rows: groups.get(code) ?? [],
+  }));
+}
+
+export function FavouritesView({
+  favourites,
+  withdrawnCount,
+  actions,
+  onRemove,
+  onDismissWithdrawn,
+  onBrowse,
+}: FavouritesViewProps) {
+  return (
+    <Screen header={<RootHeader title="Favourites" />}>
+      <Loadable state={favourites}>
+        {data => (
+          <SectionedList
+            sections={groupByLanguage(data)}
+            getRowKey={({ phrase }) => phrase.id}
+            // The key keeps a recycled row from inheriting another favourite's swipe.
+            renderRow={favourite => (
+              <FavouriteRow
+                key={favourite.phrase.id}
+                favourite={favourite}
+                actions={actions}
+                onRemove={onRemove}
+              />
+            )}
+            header={
+              withdrawnCount > 0 && (
+                <Notice
+                  tone="warning"
+                  icon={Info}
+                  message={`A language update withdrew ${formatCount(withdrawnCount, 'phrase')} that you had starred.`}
+                  onDismiss={onDismissWithdrawn}
+                />
+              )
+            }
+            footer={
+              <Text variant="small" color="textSecondary" style={styles.hint}>
+                Swipe a phrase to the left to remove it.
+              </Text>
+            }
+            emptyState={
+              <EmptyState
+                icon={Star}
+                tone="warning"
+                title="Star phrases to keep them here"
+                message="Open any phrase and tap the star. Favourites can also fill your lock screen widget."
+                action={{ title: 'Browse phrases', onPress: onBrowse }}
+              />
+            }
+          />
+        )}
+      </Loadable>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ hint: { paddingTop: spacing.l, textAlign: 'center' } });

@@ -1,0 +1,56 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { showToast } from '../../components/ui/Toast';
+import {
+  addFavourite,
+  listFavourites,
+  listWithdrawnFavourites,
+  removeFavourite,
+  removeWithdrawnFavourites,
+} from '../../database/favouriteRepository';
+import type { Favourite, Phrase } from '../../database/models';
+import { FAVOURITES_KEY } from '../../runtime/queryClient';
+import { useRuntime } from '../../runtime/useRuntime';
+
+export function useFavourites() {
+  const { database } = useRuntime();
+  return useQuery({ queryKey: FAVOURITES_KEY, queryFn: () => listFavourites(database) });
+}
+
+export function useIsFavourite(phraseId: string): boolean {
+  return useFavourites().data?.some(({ phrase }) => phrase.id === phraseId) ?? false;
+}
+
+export function useWithdrawnCount(): number {
+  const { database } = useRuntime();
+  const { data } = useQuery({
+    queryKey: [...FAVOURITES_KEY, 'withdrawn'],
+    queryFn: () => listWithdrawnFavourites(database),
+  });
+  return data?.length ?? 0;
+}
+
+export function useFavouriteActions() {
+  const { database, haptics, queryClient } = useRuntime();
+  const { mutate } = useMutation({
+    mutationFn: (write: () => Promise<void>) => write(),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: FAVOURITES_KEY }),
+    onError: () => showToast({ tone: 'danger', message: 'Your favourites couldn’t be saved' }),
+  });
+  return {
+    star: (phrase: Phrase) => {
+      haptics.playTap();
+      mutate(() => addFavourite(database, { phrase, createdAt: new Date().toISOString() }));
+    },
+    unstar: (phrase: Phrase) => mutate(() => removeFavourite(database, phrase.id)),
+    removeWithUndo: (favourite: Favourite) => {
+      const action = {
+        title: 'Undo',
+        onPress: () => mutate(() => addFavourite(database, favourite)),
+      };
+      mutate(() => removeFavourite(database, favourite.phrase.id), {
+        onSuccess: () => showToast({ tone: 'reply', message: 'Removed from favourites', action }),
+      });
+    },
+    dismissWithdrawn: () => mutate(() => removeWithdrawnFavourites(database)),
+  };
+}

@@ -1,0 +1,83 @@
+import type { Phrase, Response } from '../../database/models';
+import { dedupeBy, sortBy } from '../../utils/collections';
+import { foldText } from '../search/foldText';
+
+const QUESTION_COUNT = 10;
+const OPTION_COUNT = 4;
+/** Shorter meanings, such as "Of course" and "Certainly", are often synonyms with no shared word. */
+const MIN_DISTRACTOR_WORD_COUNT = 4;
+const MAX_SHARED_WORD_RATIO = 0.4;
+
+export interface Question {
+  /** What the traveller said. */
+  phrase: Phrase;
+  /** The reply to recognise. Its meaning is the one right option. */
+  response: Response;
+  options: string[];
+}
+
+/** Returns a number from 0 up to, but not including, 1. */
+type Random = () => number;
+
+function listWords(text: string): string[] {
+  return foldText(text).match(/[a-z0-9']+/g) ?? [];
+}
+
+function isDistinctMeaning(first: string, second: string): boolean {
+  const firstWords = new Set(listWords(first));
+  const secondWords = new Set(listWords(second));
+  const sharedCount = [...firstWords].filter(word => secondWords.has(word)).length;
+  return sharedCount <= MAX_SHARED_WORD_RATIO * Math.min(firstWords.size, secondWords.size);
+}
+
+/** The other replies to the same phrase are the most plausible, then replies of similar length. */
+function selectDistractors(answer: Response, responses: Response[], random: Random): string[] {
+  const others = responses.filter(
+    other => other.target !== answer.target && other.meaning !== answer.meaning,
+  );
+  const siblings = others.filter(other => other.phraseId === answer.phraseId);
+  const unrelated = others.filter(
+    other =>
+      listWords(other.meaning).length >= MIN_DISTRACTOR_WORD_COUNT &&
+      isDistinctMeaning(other.meaning, answer.meaning),
+  );
+  const similarLengthFirst = sortBy(
+    unrelated,
+    other => Math.abs(other.meaning.length - answer.meaning.length) + random() * 20,
+  );
+  const meanings = [...siblings, ...similarLengthFirst].map(other => other.meaning);
+  return [...new Set(meanings)].slice(0, OPTION_COUNT - 1);
+}
+
+/** Draws one round. Phrases of `preferredOwnerId`, a venue, are asked before its scenario's. */
+export function createQuestions(
+  phrases: Phrase[],
+  responses: Response[],
+  preferredOwnerId: string | undefined,
+  random: Random,
+): Question[] {
+  const phrasesById = new Map(
+    phrases.filter(phrase => phrase.speakerRole === 'traveller').map(phrase => [phrase.id, phrase]),
+  );
+  const exchanges = responses.flatMap(response => {
+    const phrase = phrasesById.get(response.phraseId);
+    return phrase ? [{ phrase, response }] : [];
+  });
+  const heardResponses = exchanges.map(({ response }) => response);
+  const shuffled = sortBy(
+    exchanges,
+    ({ phrase }) => random() + (phrase.ownerId === preferredOwnerId ? 0 : 1),
+  );
+
+  return dedupeBy(shuffled, ({ phrase }) => phrase.id)
+    .slice(0, QUESTION_COUNT)
+    .map(({ phrase, response }) => ({
+      phrase,
+      response,
+      options: sortBy(
+        [response.meaning, ...selectDistractors(response, heardResponses, random)],
+        random,
+      ),
+    }))
+    .filter(question => question.options.length > 1);
+}

@@ -1,0 +1,65 @@
+import { useEffect, useState } from 'react';
+import { showToast } from '../../../components/ui/Toast';
+import type { LanguageCode } from '../../../database/models';
+import type { FallbackStatus } from '../components/StatusNotice';
+import type { LiveOption } from '../liveOption';
+import { MAX_CHIP_COUNT } from '../rankPlaces';
+import { isSelectionCurrent, type Selection } from '../selection';
+import { useDetection } from './useDetection';
+import { type Surroundings, useSurroundings } from './useSurroundings';
+
+function getFallbackStatus(
+  surroundings: Surroundings | undefined,
+  isLocating: boolean,
+): FallbackStatus | null {
+  if (!surroundings || isLocating) return 'locating';
+  const { status } = surroundings.detection;
+  if (status !== 'detected') return status;
+  return surroundings.detectedOption ? null : 'nothingNearby';
+}
+
+/** Combines detection with the user's own choice into what Live shows. */
+export function useLiveContext(languageCode: LanguageCode | null) {
+  const {
+    data: detection,
+    dataUpdatedAt,
+    isFetching,
+    refetch,
+  } = useDetection(languageCode !== null);
+  const surroundings = useSurroundings(languageCode, detection);
+  const [lastSelection, setSelection] = useState<Selection | null>(null);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  const selection =
+    lastSelection?.languageCode === languageCode &&
+    isSelectionCurrent(lastSelection, { position: detection?.position, timeMs: dataUpdatedAt })
+      ? lastSelection
+      : null;
+  const shownOption = selection ? selection.option : (surroundings?.detectedOption ?? null);
+  const options = surroundings?.options ?? [];
+
+  useEffect(() => {
+    if (detection?.status === 'serviceFailure')
+      showToast({ tone: 'warning', message: 'Nearby places unavailable' });
+  }, [detection?.status, dataUpdatedAt]);
+
+  return {
+    // The latest detection has the current distance of a chosen place.
+    option: options.find(({ id }) => id === shownOption?.id) ?? shownOption,
+    chips: options.filter(({ id }) => id !== shownOption?.id).slice(0, MAX_CHIP_COUNT),
+    city: surroundings?.city,
+    fallbackStatus: getFallbackStatus(surroundings, isFetching),
+    isRefreshing,
+    select: (option: LiveOption | null) => {
+      // While a detection is running, the last position may be hours old.
+      const position = isFetching ? undefined : detection?.position;
+      setSelection({ option, languageCode, position, timeMs: Date.now() });
+    },
+    refresh: async () => {
+      setSelection(null);
+      setIsRefreshing(true);
+      await refetch();
+      setIsRefreshing(false);
+    },
+  };
+}

@@ -1,0 +1,111 @@
+import type { Scenario, Venue } from '../../database/models';
+import type { NearbyPlace } from '../../services/PlaceService';
+import { dedupeBy, sortBy } from '../../utils/collections';
+import { getDistanceM, METRES_PER_LATITUDE_DEGREE } from '../../utils/geometry';
+import type { LocatedOption } from './liveOption';
+
+export const CANDIDATE_MARGIN_M = 40;
+export const MAX_CHIP_COUNT = 5;
+
+/** Lower wins the card. */
+const MATCH_RANKS = { sameMapId: 0, byDistance: 1, scenario: 2 };
+
+interface Match {
+  rank: number;
+  option: LocatedOption;
+}
+
+/** Maps each category to its scenario. A special scenario wins over a universal one. */
+function indexScenariosByCategory(scenarios: Scenario[]): Map<string, Scenario> {
+  const specialLast = sortBy(scenarios, scenario => (scenario.group === 'special' ? 1 : 0));
+  return new Map(
+    specialLast.flatMap(scenario =>
+      scenario.osmTags.map(tag => [tag.slice(tag.indexOf('=') + 1), scenario] as const),
+    ),
+  );
+}
+
+/** The server returns a venue that is linked to no map object under this id. */
+function getMapId(venue: Venue): string {
+  return venue.osmId ?? `venue/${venue.id}`;
+}
+
+/** Finds the place nearest to `venue` within its radius, preferring one of its own scenario. */
+function findPlaceByDistance(
+  venue: Venue,
+  places: NearbyPlace[],
+  hasOwnScenario: (place: NearbyPlace) => boolean,
+): NearbyPlace | undefined {
+  const latitudeSpan = venue.matchRadiusM / METRES_PER_LATITUDE_DEGREE;
+  const placesInRange = places.filter(
+    place =>
+      Math.abs(place.lat - venue.lat) <= latitudeSpan &&
+      getDistanceM(place, venue) <= venue.matchRadiusM,
+  );
+  const nearestFirst = sortBy(placesInRange, place => getDistanceM(place, venue));
+  return nearestFirst.find(hasOwnScenario) ?? nearestFirst[0];
+}
+
+function listMatches(places: NearbyPlace[], venues: Venue[], scenarios: Scenario[]): Match[] {
+  const scenariosByCategory = indexScenariosByCategory(scenarios);
+  const scenariosById = new Map(scenarios.map(scenario => [scenario.id, scenario]));
+  const placesByMapId = new Map(places.map(place => [place.osmId, place]));
+  const coveredPlaces = new Set<NearbyPlace>();
+  const matches: Match[] = [];
+
+  for (const venue of venues) {
+    const hasOwnScenario = (place: NearbyPlace) =>
+      scenariosByCategory.get(place.category)?.id === venue.scenarioId;
+    const linkedPlace = placesByMapId.get(getMapId(venue));
+    const place = linkedPlace ?? findPlaceByDistance(venue, places, hasOwnScenario);
+    const scenario = scenariosById.get(venue.scenarioId);
+    if (!place || !scenario) continue;
+
+    if (hasOwnScenario(place)) coveredPlaces.add(place);
+    matches.push({
+      rank: linkedPlace ? MATCH_RANKS.sameMapId : MATCH_RANKS.byDistance,
+      option: { id: venue.id, scenario, venue, placeName: null, distanceM: place.distanceM },
+    });
+  }
+  for (const place of places) {
+    const scenario = scenariosByCategory.get(place.category);
+    if (!scenario || coveredPlaces.has(place)) continue;
+    matches.push({
+      rank: MATCH_RANKS.scenario,
+      option: {
+        id: scenario.id,
+        scenario,
+        venue: null,
+        placeName: place.name,
+        distanceM: place.distanceM,
+      },
+    });
+  }
+  return sortBy(matches, match => match.option.distanceM);
+}
+
+/** Takes the nearest options, after making room for the nearest venue. */
+function selectChips(otherOptions: LocatedOption[]): LocatedOption[] {
+  const chips = otherOptions.slice(0, MAX_CHIP_COUNT);
+  const nearestVenue = otherOptions.find(option => option.venue);
+  if (!nearestVenue || chips.includes(nearestVenue)) return chips;
+  return [...chips.slice(0, -1), nearestVenue];
+}
+
+/** Returns the card's option followed by the chips, or an empty list when nothing matches. */
+export function rankPlaces(
+  places: NearbyPlace[],
+  venues: Venue[],
+  scenarios: Scenario[],
+): LocatedOption[] {
+  const matches = listMatches(places, venues, scenarios);
+  const nearestM = matches[0]?.option.distanceM ?? 0;
+  const candidates = matches.filter(
+    match => match.option.distanceM <= nearestM + CANDIDATE_MARGIN_M,
+  );
+  const card = sortBy(candidates, match => match.rank)[0]?.option;
+  if (!card) return [];
+
+  const otherOptions = matches.map(match => match.option).filter(option => option.id !== card.id);
+  return [card, ...selectChips(dedupeBy(otherOptions, option => option.id))];
+}

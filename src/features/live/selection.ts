@@ -1,0 +1,27 @@
+import type { LanguageCode } from '../../database/models';
+import type { DevicePosition } from '../../services/LocationProvider';
+import { getDistanceM } from '../../utils/geometry';
+import type { LiveOption } from './liveOption';
+
+const MAX_DISPLACEMENT_M = 100;
+const MAX_AGE_WITHOUT_POSITION_MS = 10 * 60 * 1000;
+
+interface Observation {
+  position: DevicePosition | undefined;
+  timeMs: number;
+}
+
+/** The user's own choice in Live, with where and when it was made. */
+export interface Selection extends Observation {
+  languageCode: LanguageCode | null;
+  /** Null selects the grid. */
+  option: LiveOption | null;
+}
+
+/** A detection never replaces a choice, unless it shows that the user has moved on since. */
+export function isSelectionCurrent(selection: Selection, detection: Observation): boolean {
+  if (!detection.position) return true;
+  if (!selection.position) return detection.timeMs - selection.timeMs < MAX_AGE_WITHOUT_POSITION_MS;
+  const uncertaintyM = Math.max(selection.position.accuracyM, detection.position.accuracyM);
+  return getDistanceM(selection.position, detection.position) <= MAX_DISPLACEMENT_M + uncertaintyM;
+}

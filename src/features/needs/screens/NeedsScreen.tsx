@@ -1,0 +1,18 @@
+import type { RootScreenProps } from '../../../navigation/types';
+import { useSetting, useUpdateSettings } from '../../../store/useSettings';
+import { toggleItem } from '../../../utils/collections';
+import { NeedsView } from './NeedsScreen.view';
+
+export function NeedsScreen({ navigation }: RootScreenProps<'Needs'>) {
+  const restrictions = useSetting('dietaryRestrictions');
+  const updateSettings = useUpdateSettings();
+  return (
+    <NeedsView
+      restrictions={restrictions}
+      onToggle={restriction =>
+        updateSettings({ dietaryRestrictions: toggleItem(restrictions, restriction) })
+      }
+      onBack={() => navigation.goBack()}
+    />
+  );
+}

@@ -1,0 +1,23 @@
+import { AccessibilityInfo } from 'react-native';
+import { showToast } from '../../components/ui/Toast';
+import { formatCount } from '../../utils/format';
+import { LANGUAGES } from './languages';
+import { PACK_FAILURE_MESSAGES } from './PackError';
+import type { PackEvent } from './packManager';
+
+export function announcePackEvent(event: PackEvent): void {
+  const { name } = LANGUAGES[event.code];
+  if (event.type === 'failed') {
+    showToast({
+      tone: 'danger',
+      message: `${name} didn’t download. ${PACK_FAILURE_MESSAGES[event.reason]}.`,
+    });
+  } else if (event.withdrawnCount > 0) {
+    showToast({
+      tone: 'warning',
+      message: `The ${name} update withdrew ${formatCount(event.withdrawnCount, 'favourite')}`,
+    });
+  } else {
+    AccessibilityInfo.announceForAccessibility(`${name} is ready`);
+  }
+}

@@ -1,0 +1,13 @@
+import { useUpdateSettings } from '../../../store/useSettings';
+import type { LanguageSelectorProps } from '../components/LanguageSelector';
+import { useCurrentLanguage, useInstalledCodes } from './usePacks';
+
+export function useLanguageSelector(onAddLanguage: () => void): LanguageSelectorProps {
+  const updateSettings = useUpdateSettings();
+  return {
+    currentCode: useCurrentLanguage(),
+    installedCodes: useInstalledCodes(),
+    onSelect: currentLanguage => updateSettings({ currentLanguage }),
+    onAddLanguage,
+  };
+}

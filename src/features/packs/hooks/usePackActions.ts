@@ -1,0 +1,10 @@
+import { useRuntime } from '../../../runtime/useRuntime';
+import type { PackActions } from '../components/PackRow';
+
+export function usePackActions(): PackActions {
+  const { packManager } = useRuntime();
+  return {
+    onDownload: code => void packManager.download(code),
+    onCancel: code => void packManager.cancel(code),
+  };
+}

@@ -1,0 +1,56 @@
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import type { InstalledPack, LanguageCode } from '../../../database/models';
+import { listInstalledPacks } from '../../../database/packRepository';
+import { queryScopes } from '../../../runtime/queryClient';
+import { useContentQuery } from '../../../runtime/useContentQuery';
+import { useRuntime } from '../../../runtime/useRuntime';
+import { useSetting } from '../../../store/useSettings';
+import { getLanguagePacks, type LanguagePack } from '../languagePacks';
+import { LANGUAGE_CODES, resolveLanguage } from '../languages';
+import { PackError } from '../PackError';
+
+const INDEX_STALE_TIME_MS = 60_000;
+
+export function useInstalledPacks() {
+  return useContentQuery(['packs'], listInstalledPacks);
+}
+
+export function useInstalledPack(code: LanguageCode | null | undefined): InstalledPack | undefined {
+  return useInstalledPacks().data?.find(pack => pack.code === code);
+}
+
+export function useInstalledCodes(): LanguageCode[] {
+  const { data } = useInstalledPacks();
+  return useMemo(
+    () => LANGUAGE_CODES.filter(code => data?.some(pack => pack.code === code)),
+    [data],
+  );
+}
+
+/** Null when no pack is installed. */
+export function useCurrentLanguage(): LanguageCode | null {
+  return resolveLanguage(useSetting('currentLanguage'), useInstalledCodes());
+}
+
+/** Contacts the server only while `isEnabled`, which screens that show sizes or updates set. */
+export function usePackIndex(isEnabled: boolean) {
+  const { connectivity, contentHost } = useRuntime();
+  return useQuery({
+    queryKey: [queryScopes.packIndex],
+    queryFn: async () => {
+      if (!(await connectivity.isOnline())) throw new PackError('offline');
+      return contentHost.fetchIndex();
+    },
+    enabled: isEnabled,
+    staleTime: INDEX_STALE_TIME_MS,
+  });
+}
+
+/** All ten languages, each with its state. */
+export function useLanguagePacks(): LanguagePack[] {
+  const installedPacks = useInstalledPacks().data ?? [];
+  const index = usePackIndex(false).data ?? [];
+  return getLanguagePacks(installedPacks, index, useStore(useRuntime().packManager.store));
+}

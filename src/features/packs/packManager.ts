@@ -1,0 +1,140 @@
+import { createStore, type StoreApi } from 'zustand';
+import { listWithdrawnFavourites } from '../../database/favouriteRepository';
+import type { LanguageCode } from '../../database/models';
+import { deletePack, importPack } from '../../database/packImport';
+import {
+  clearPackFailure,
+  type PackFailures,
+  savePackFailure,
+} from '../../database/packRepository';
+import type { PackIndexEntry } from '../../services/ContentHost';
+import type { Services } from '../../services/Services';
+import { getFailureReason, PackError, type PackFailureReason } from './PackError';
+import { validatePack } from './validatePack';
+
+export interface PackActivity {
+  /** Holds a value from 0 to 1 for each running download. */
+  progress: Partial<Record<LanguageCode, number>>;
+  failures: PackFailures;
+  /** True from the end of a download until the user dismisses the "Ready to travel" card. */
+  hasNewPack: boolean;
+}
+
+export type PackEvent =
+  | { type: 'installed'; code: LanguageCode; withdrawnCount: number }
+  | { type: 'failed'; code: LanguageCode; reason: PackFailureReason };
+
+export interface PackManager {
+  store: StoreApi<PackActivity>;
+  /** Also updates and retries. Never rejects: a failure goes to `store`. */
+  download(code: LanguageCode): Promise<void>;
+  cancel(code: LanguageCode): Promise<void>;
+  /** Ends a running download first. */
+  remove(code: LanguageCode): Promise<void>;
+}
+
+interface PackManagerOptions extends Pick<Services, 'connectivity' | 'contentHost' | 'database'> {
+  initialFailures: PackFailures;
+  onIndex: (index: PackIndexEntry[]) => void;
+  onContentChange: () => Promise<void>;
+  onEvent: (event: PackEvent) => void;
+}
+
+export function createPackManager(options: PackManagerOptions): PackManager {
+  const { connectivity, contentHost, database, onIndex, onContentChange, onEvent } = options;
+  const store = createStore<PackActivity>(() => ({
+    progress: {},
+    failures: options.initialFailures,
+    hasNewPack: false,
+  }));
+  const downloads = new Map<
+    LanguageCode,
+    { controller: AbortController; completion: Promise<void> }
+  >();
+
+  function setActivity(code: LanguageCode, progress?: number, failure?: PackFailureReason): void {
+    store.setState(state => ({
+      progress: { ...state.progress, [code]: progress },
+      failures: { ...state.failures, [code]: failure },
+    }));
+  }
+
+  async function installPack(code: LanguageCode, signal: AbortSignal): Promise<void> {
+    if (!(await connectivity.isOnline())) throw new PackError('offline');
+    // The import clears this record. If the app is killed first, the next launch reports it.
+    await savePackFailure(database, code, 'interrupted');
+
+    const index = await contentHost.fetchIndex(signal);
+    onIndex(index);
+    const entry = index.find(candidate => candidate.code === code);
+    if (!entry) throw new PackError('notPublished');
+
+    const body = await contentHost.downloadPack(entry, {
+      signal,
+      onProgress: progress => setActivity(code, progress),
+    });
+    setActivity(code, 1);
+    await importPack(database, validatePack(body, code), entry.sizeBytes);
+  }
+
+  async function reportSuccess(code: LanguageCode): Promise<void> {
+    await onContentChange();
+    setActivity(code);
+    store.setState({ hasNewPack: true });
+    const withdrawnCodes = await listWithdrawnFavourites(database);
+    onEvent({
+      type: 'installed',
+      code,
+      withdrawnCount: withdrawnCodes.filter(other => other === code).length,
+    });
+  }
+
+  async function reportFailure(code: LanguageCode, reason: PackFailureReason): Promise<void> {
+    setActivity(code, undefined, reason);
+    onEvent({ type: 'failed', code, reason });
+    await savePackFailure(database, code, reason);
+  }
+
+  async function reportCancellation(code: LanguageCode): Promise<void> {
+    setActivity(code);
+    await clearPackFailure(database, code);
+  }
+
+  function download(code: LanguageCode): Promise<void> {
+    const runningDownload = downloads.get(code);
+    if (runningDownload) return runningDownload.completion;
+
+    const controller = new AbortController();
+    setActivity(code, 0);
+    const completion = installPack(code, controller.signal)
+      .then(
+        () => reportSuccess(code),
+        (error: unknown) =>
+          controller.signal.aborted
+            ? reportCancellation(code)
+            : reportFailure(code, getFailureReason(error)),
+      )
+      // The store already holds the outcome; a full disk only keeps it from the next launch.
+      .catch((error: unknown) =>
+        console.warn(`Recording the outcome of pack "${code}" failed`, error),
+      )
+      .finally(() => downloads.delete(code));
+    downloads.set(code, { controller, completion });
+    return completion;
+  }
+
+  async function cancel(code: LanguageCode): Promise<void> {
+    const runningDownload = downloads.get(code);
+    runningDownload?.controller.abort();
+    await runningDownload?.completion;
+  }
+
+  async function remove(code: LanguageCode): Promise<void> {
+    await cancel(code);
+    await deletePack(database, code);
+    setActivity(code);
+    await onContentChange();
+  }
+
+  return { store, download, cancel, remove };
+}

@@ -1,0 +1,77 @@
+import type { ListRenderItem } from '@shopify/flash-list';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import { type ReactElement, useCallback, useMemo } from 'react';
+import { type RefreshControlProps, StyleSheet, View } from 'react-native';
+import { CardSegment } from '../../../components/ui/Card';
+import { LoadPlaceholder, type LoadState } from '../../../components/ui/Loadable';
+import { Notice } from '../../../components/ui/Notice';
+import { ScreenList } from '../../../components/ui/ScreenList';
+import { SectionHeader } from '../../../components/ui/SectionHeader';
+import type { DietaryRestriction } from '../../../database/models';
+import { spacing } from '../../../theme/tokens';
+import {
+  createPhraseListItems,
+  type PhraseCollection,
+  type PhraseListItem,
+} from '../phraseCollection';
+import { type PhraseActions, PhraseRow } from './PhraseRow';
+
+export interface PhraseListProps {
+  collection: LoadState<PhraseCollection | null>;
+  restrictions: DietaryRestriction[];
+  actions: PhraseActions;
+}
+
+interface PhraseListLayoutProps {
+  header: ReactElement;
+  refreshControl?: ReactElement<RefreshControlProps>;
+}
+
+export function PhraseList({
+  collection,
+  restrictions,
+  actions,
+  header,
+  refreshControl,
+}: PhraseListProps & PhraseListLayoutProps) {
+  const { data, isError, refetch } = collection;
+  const items = useMemo(
+    () => (data ? createPhraseListItems(data, restrictions) : []),
+    [data, restrictions],
+  );
+
+  const renderItem = useCallback<ListRenderItem<PhraseListItem>>(
+    ({ item, index }) => {
+      if (item.type === 'section') return <SectionHeader title={item.title} count={item.count} />;
+      if (item.type === 'note') {
+        return (
+          <View style={index > 0 && styles.laterNote}>
+            <Notice tone="primary" icon={Lightbulb} title={item.title} message={item.text} />
+          </View>
+        );
+      }
+      return (
+        <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
+          <PhraseRow phrase={item.phrase} canShow={item.canShow} actions={actions} />
+        </CardSegment>
+      );
+    },
+    [actions],
+  );
+
+  return (
+    <ScreenList
+      data={items}
+      renderItem={renderItem}
+      refreshControl={refreshControl}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
+      ListEmptyComponent={<LoadPlaceholder isError={isError} refetch={refetch} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: spacing.m },
+  laterNote: { paddingTop: spacing.xl },
+});

@@ -1,0 +1,51 @@
+import type { PhraseSource } from '../../../database/models';
+import { findPhraseDetail, listPhrases } from '../../../database/phraseRepository';
+import { findVenue } from '../../../database/placeRepository';
+import type { Runtime } from '../../../runtime/createRuntime';
+import { useContentQuery } from '../../../runtime/useContentQuery';
+import { useRuntime } from '../../../runtime/useRuntime';
+import { createScenariosQuery } from '../../scenarios/catalogQueries';
+import { ALLERGIES_KEY } from '../../scenarios/scenarioKeys';
+import { getScenarioTraits } from '../../scenarios/scenarioTraits';
+import type { PhraseCollection } from '../phraseCollection';
+
+/** Resolves with null when the source's pack is no longer installed. */
+export async function loadPhraseCollection(
+  { database, queryClient }: Pick<Runtime, 'database' | 'queryClient'>,
+  { languageCode, scenarioId, venueId }: PhraseSource,
+): Promise<PhraseCollection | null> {
+  const scenarios = await queryClient.fetchQuery(createScenariosQuery(database, languageCode));
+  const scenario = scenarios.find(({ id }) => id === scenarioId);
+  if (!scenario) return null;
+
+  const dietaryId = getScenarioTraits(scenario.key).servesFood
+    ? scenarios.find(({ key }) => key === ALLERGIES_KEY)?.id
+    : undefined;
+  const ownerIds = [scenarioId, venueId, dietaryId].filter(id => id !== undefined);
+  const [phrases, venue] = await Promise.all([
+    listPhrases(database, languageCode, ownerIds),
+    venueId ? findVenue(database, venueId) : null,
+  ]);
+  const getOwnedPhrases = (ownerId?: string) =>
+    phrases.filter(phrase => phrase.ownerId === ownerId);
+  return {
+    scenario,
+    venue,
+    venuePhrases: getOwnedPhrases(venueId),
+    scenarioPhrases: getOwnedPhrases(scenarioId),
+    dietaryPhrases: getOwnedPhrases(dietaryId),
+  };
+}
+
+export function usePhraseCollection(source: PhraseSource | null) {
+  const runtime = useRuntime();
+  return useContentQuery(
+    ['collection', source],
+    () => source && loadPhraseCollection(runtime, source),
+  );
+}
+
+/** The data is null when no installed pack has the phrase. */
+export function usePhraseDetail(phraseId: string) {
+  return useContentQuery(['phrase', phraseId], database => findPhraseDetail(database, phraseId));
+}

@@ -1,0 +1,17 @@
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import type { RootParamList } from '../../../navigation/types';
+import type { PhraseActions } from '../components/PhraseRow';
+
+/** The result is stable, so memoised rows do not re-render with their screen. */
+export function usePhraseActions(): PhraseActions {
+  const navigation = useNavigation<NativeStackNavigationProp<RootParamList>>();
+  return useMemo(
+    () => ({
+      onOpen: phraseId => navigation.navigate('PhraseDetail', { phraseId }),
+      onShow: phraseId => navigation.navigate('Show', { phraseId }),
+    }),
+    [navigation],
+  );
+}

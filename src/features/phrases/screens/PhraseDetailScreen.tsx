@@ -1,0 +1,22 @@
+import type { RootScreenProps } from '../../../navigation/types';
+import { useFavouriteActions, useIsFavourite } from '../../favourites/useFavourites';
+import { useInstalledPack } from '../../packs/hooks/usePacks';
+import { usePhraseDetail } from '../hooks/phraseQueries';
+import { PhraseDetailView } from './PhraseDetailScreen.view';
+
+export function PhraseDetailScreen({ navigation, route }: RootScreenProps<'PhraseDetail'>) {
+  const { phraseId } = route.params;
+  const detail = usePhraseDetail(phraseId);
+  const isFavourite = useIsFavourite(phraseId);
+  const { star, unstar } = useFavouriteActions();
+  return (
+    <PhraseDetailView
+      detail={detail}
+      pack={useInstalledPack(detail.data?.phrase.languageCode)}
+      isFavourite={isFavourite}
+      onToggleFavourite={isFavourite ? unstar : star}
+      onShow={isFeminine => navigation.navigate('Show', { phraseId, isFeminine })}
+      onBack={() => navigation.goBack()}
+    />
+  );
+}

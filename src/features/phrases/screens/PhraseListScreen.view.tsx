@@ -1,0 +1,75 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Headphones from 'lucide-react-native/icons/headphones';
+import { BackHeader } from '../../../components/ui/Header';
+import { Loadable } from '../../../components/ui/Loadable';
+import { Screen } from '../../../components/ui/Screen';
+import { Stack } from '../../../components/ui/Stack';
+import { formatCount } from '../../../utils/format';
+import { LANGUAGES } from '../../packs/languages';
+import { PlaceCard } from '../../scenarios/PlaceCard';
+import { MissingVoiceNotice } from '../../speech/components/MissingVoiceNotice';
+import { MissingContent } from '../components/MissingContent';
+import { PhraseList, type PhraseListProps } from '../components/PhraseList';
+import type { PhraseCollection } from '../phraseCollection';
+
+interface PhraseListViewProps extends PhraseListProps {
+  onListen: () => void;
+  onBack: () => void;
+}
+
+function CollectionHeader({
+  collection,
+  onListen,
+}: {
+  collection: PhraseCollection;
+  onListen: () => void;
+}) {
+  const { scenario, venue, venuePhrases, scenarioPhrases } = collection;
+  return (
+    <Stack>
+      <PlaceCard
+        scenario={scenario}
+        venue={venue}
+        subtitle={LANGUAGES[scenario.languageCode].name}
+        badge={{
+          icon: BookOpen,
+          text: formatCount(venuePhrases.length + scenarioPhrases.length, 'phrase'),
+        }}
+        action={{
+          icon: Headphones,
+          title: 'Listening practice',
+          label: 'Listening practice',
+          onPress: onListen,
+        }}
+      />
+      <MissingVoiceNotice code={scenario.languageCode} />
+    </Stack>
+  );
+}
+
+export function PhraseListView({ onListen, onBack, ...listProps }: PhraseListViewProps) {
+  const { data } = listProps.collection;
+  return (
+    <Screen
+      header={
+        <BackHeader
+          title={data?.venue?.name ?? data?.scenario.title ?? 'Phrases'}
+          onBack={onBack}
+        />
+      }
+    >
+      <Loadable state={listProps.collection}>
+        {collection =>
+          collection ? (
+            <PhraseList
+              {...listProps}
+              header={<CollectionHeader collection={collection} onListen={onListen} />}
+            />
+          ) : (
+            <MissingContent onBack={onBack} />
+          )
+        }
+      </Loadable>
+    </Screen>
+  );
+}

@@ -1,0 +1,27 @@
+const COUNTRY_NAMES: Record<string, string> = {
+  AT: 'Austria',
+  BE: 'Belgium',
+  CH: 'Switzerland',
+  CY: 'Cyprus',
+  CZ: 'Czechia',
+  DE: 'Germany',
+  ES: 'Spain',
+  EU: 'European Union',
+  FR: 'France',
+  GR: 'Greece',
+  IT: 'Italy',
+  JP: 'Japan',
+  LI: 'Liechtenstein',
+  LU: 'Luxembourg',
+  MC: 'Monaco',
+  NL: 'Netherlands',
+  PT: 'Portugal',
+  SM: 'San Marino',
+  TR: 'Türkiye',
+  VA: 'Vatican City',
+};
+
+/** Hermes has no Intl.DisplayNames. A country that only a newer pack knows shows as its code. */
+export function getCountryName(countryCode: string): string {
+  return COUNTRY_NAMES[countryCode] ?? countryCode;
+}

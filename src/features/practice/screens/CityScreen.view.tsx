@@ -1,0 +1,45 @@
+import Building from 'lucide-react-native/icons/building-2';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { BackHeader } from '../../../components/ui/Header';
+import { Loadable, type LoadState } from '../../../components/ui/Loadable';
+import { Screen } from '../../../components/ui/Screen';
+import { SectionedList } from '../../../components/ui/SectionedList';
+import type { Venue } from '../../../database/models';
+import { groupBy } from '../../../utils/collections';
+import { VenueRow } from '../components/PlaceRows';
+
+interface CityViewProps {
+  cityName: string;
+  venues: LoadState<Venue[]>;
+  onOpenVenue: (venue: Venue) => void;
+  onBack: () => void;
+}
+
+// Cathedrals, castles and parks use the Museum scenario too.
+function getSectionTitle({ scenarioKey, scenarioTitle }: Venue): string {
+  return scenarioKey === 'museum' ? 'Museums & Sights' : scenarioTitle;
+}
+
+export function CityView({ cityName, venues, onOpenVenue, onBack }: CityViewProps) {
+  return (
+    <Screen header={<BackHeader title={cityName} onBack={onBack} />}>
+      <Loadable state={venues}>
+        {data => (
+          <SectionedList
+            sections={[...groupBy(data, getSectionTitle)].map(([title, rows]) => ({ title, rows }))}
+            getRowKey={venue => venue.id}
+            renderRow={venue => <VenueRow venue={venue} onOpen={onOpenVenue} />}
+            emptyState={
+              <EmptyState
+                icon={Building}
+                title={`No venues in ${cityName}`}
+                message="The everyday scenarios work in any city."
+                action={{ title: 'Go back', onPress: onBack }}
+              />
+            }
+          />
+        )}
+      </Loadable>
+    </Screen>
+  );
+}

@@ -1,0 +1,87 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import X from 'lucide-react-native/icons/x';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '../../components/ui/Badge';
+import { type Action, Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { IconButton } from '../../components/ui/IconButton';
+import { IconTile } from '../../components/ui/IconTile';
+import { Text } from '../../components/ui/Text';
+import { spacing } from '../../theme/tokens';
+import { formatCount } from '../../utils/format';
+
+export interface ReadinessGap {
+  icon: LucideIcon;
+  title: string;
+  message: string;
+  action: Action;
+}
+
+export interface ReadinessViewProps {
+  /** What is already in place. */
+  completedTitles: string[];
+  gaps: ReadinessGap[];
+  onDismiss?: () => void;
+}
+
+export function ReadinessView({ completedTitles, gaps, onDismiss }: ReadinessViewProps) {
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <Text variant="bodyStrong" role="heading" style={styles.title}>
+          {gaps.length === 0
+            ? 'Ready to travel'
+            : `Ready to travel? ${formatCount(gaps.length, 'step')} left`}
+        </Text>
+        {onDismiss && (
+          <View style={styles.dismiss}>
+            <IconButton
+              icon={X}
+              label="Dismiss Ready to travel"
+              size={18}
+              color="textSecondary"
+              onPress={onDismiss}
+            />
+          </View>
+        )}
+      </View>
+      {completedTitles.length > 0 && (
+        <View style={styles.completed}>
+          {completedTitles.map(title => (
+            <Badge key={title} text={title} tone="reply" icon={CircleCheck} />
+          ))}
+        </View>
+      )}
+      {gaps.map(({ icon, title, message, action }) => (
+        <View key={title} style={styles.gap}>
+          <IconTile icon={icon} tone="warning" />
+          <View style={styles.gapText}>
+            <Text variant="smallStrong">{title}</Text>
+            <Text variant="caption" color="textMuted">
+              {message}
+            </Text>
+          </View>
+          <Button {...action} label={`${action.title}: ${title}`} variant="tinted" size="small" />
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.s, padding: 14 },
+  header: { flexDirection: 'row', gap: spacing.m },
+  title: { flex: 1 },
+  dismiss: { margin: -11 },
+  completed: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  gap: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.m,
+    rowGap: spacing.s,
+    marginTop: spacing.xs,
+  },
+  gapText: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+});

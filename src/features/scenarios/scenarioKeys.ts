@@ -1,0 +1,18 @@
+export const UNIVERSAL_SCENARIO_KEYS = [
+  'cafe',
+  'restaurant',
+  'bakery',
+  'bar',
+  'hotel',
+  'train_station',
+  'metro_bus',
+  'airport',
+  'museum',
+  'pharmacy',
+  'supermarket',
+  'taxi',
+];
+
+export const BASICS_KEY = 'basics';
+export const ALLERGIES_KEY = 'allergies_diet';
+export const MEDICAL_SCENARIO_KEYS = ['pharmacy', 'emergency', ALLERGIES_KEY];

@@ -1,0 +1,32 @@
+import { ConfirmDialog } from '../../../components/ui/ConfirmDialog';
+import type { LanguageCode } from '../../../database/models';
+import { formatCount } from '../../../utils/format';
+import { LANGUAGES } from '../../packs/languages';
+
+export interface DeletePackDialogProps {
+  code: LanguageCode;
+  favouriteCount: number;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+export function DeletePackDialog({
+  code,
+  favouriteCount,
+  onConfirm,
+  onCancel,
+}: DeletePackDialogProps) {
+  const removedItems =
+    favouriteCount > 0
+      ? `its phrases and your ${formatCount(favouriteCount, 'favourite')}`
+      : 'its phrases';
+  return (
+    <ConfirmDialog
+      title={`Delete ${LANGUAGES[code].name}?`}
+      message={`This removes ${removedItems} from this phone. You can download the language again.`}
+      confirmTitle="Delete"
+      onConfirm={onConfirm}
+      onCancel={onCancel}
+    />
+  );
+}

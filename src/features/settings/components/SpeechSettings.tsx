@@ -1,0 +1,48 @@
+import { RowGroup } from '../../../components/ui/Card';
+import { SliderRow } from '../../../components/ui/SliderRow';
+import type { LanguageCode } from '../../../database/models';
+import { SETTING_RANGES, type Settings } from '../../../store/settingsStore';
+import { LANGUAGES } from '../../packs/languages';
+import { SpeakerButton } from '../../speech/components/SpeakerButton';
+
+const RATE_SETTINGS = [
+  { key: 'normalRate', rate: 'normal', title: 'Normal speed' },
+  { key: 'slowRate', rate: 'slow', title: 'Slow speed' },
+] as const;
+
+interface SpeechSettingsProps {
+  settings: Settings;
+  /** The language of the sample. Null hides the sample buttons. */
+  languageCode: LanguageCode | null;
+  onChange: (changes: Partial<Settings>) => void;
+}
+
+export function SpeechSettings({ settings, languageCode, onChange }: SpeechSettingsProps) {
+  return (
+    <RowGroup>
+      {RATE_SETTINGS.map(({ key, rate, title }) => (
+        <SliderRow
+          key={key}
+          title={title}
+          value={settings[key]}
+          range={SETTING_RANGES[key]}
+          formatValue={value => `${value.toFixed(1)}×`}
+          onChange={value => onChange({ [key]: value })}
+        >
+          {languageCode && (
+            <SpeakerButton
+              line={{
+                id: 'sample',
+                phraseId: null,
+                languageCode,
+                audioText: LANGUAGES[languageCode].sampleText,
+              }}
+              rate={rate}
+              label={`Hear a sample at ${title.toLowerCase()}`}
+            />
+          )}
+        </SliderRow>
+      ))}
+    </RowGroup>
+  );
+}

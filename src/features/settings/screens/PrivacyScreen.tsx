@@ -1,0 +1,16 @@
+import type { RootScreenProps } from '../../../navigation/types';
+import { useRuntime } from '../../../runtime/useRuntime';
+import { useAccessFlag } from '../../access/useAccessFlag';
+import { useClearPracticeHistory } from '../../practice/usePracticeHistory';
+import { PrivacyView } from './PrivacyScreen.view';
+
+export function PrivacyScreen({ navigation }: RootScreenProps<'Privacy'>) {
+  return (
+    <PrivacyView
+      isFlagSet={useAccessFlag().data?.unlocked ?? false}
+      isFlagCloudBacked={useRuntime().accessFlagStore.isCloudBacked}
+      onClearHistory={useClearPracticeHistory()}
+      onBack={() => navigation.goBack()}
+    />
+  );
+}

@@ -1,0 +1,102 @@
+import Cloud from 'lucide-react-native/icons/cloud';
+import Download from 'lucide-react-native/icons/download';
+import Headphones from 'lucide-react-native/icons/headphones';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Star from 'lucide-react-native/icons/star';
+import { useState } from 'react';
+import { Button } from '../../../components/ui/Button';
+import { ConfirmDialog } from '../../../components/ui/ConfirmDialog';
+import type { Fact } from '../../../components/ui/FactRow';
+import { BackHeader } from '../../../components/ui/Header';
+import { Notice } from '../../../components/ui/Notice';
+import { Screen, ScreenScroll } from '../../../components/ui/Screen';
+import { RETENTION_DAYS } from '../../../database/practiceRepository';
+import { FactGroup } from '../components/FactGroup';
+
+const SENT_FACTS: Fact[] = [
+  {
+    icon: MapPin,
+    title: 'A rounded position',
+    text: 'While Live is open, at most every 30 seconds, Earshot’s server gets your position to about 10 metres and your search radius. It sees your internet address, as any server does, and keeps neither.',
+  },
+  {
+    icon: Download,
+    title: 'Language downloads',
+    text: 'The same server is asked for the list of languages and for the ones you download.',
+  },
+];
+
+const LOCAL_FACTS: Fact[] = [
+  {
+    icon: Star,
+    tone: 'warning',
+    title: 'Favourites, needs and settings',
+    text: 'Earshot never sends these, or your searches. It keeps no list of places that you have been.',
+  },
+  {
+    icon: Headphones,
+    tone: 'violet',
+    title: 'Practice history',
+    text: `The phrases that you play are kept for ${RETENTION_DAYS} days, to show what you have rehearsed.`,
+  },
+];
+
+interface PrivacyViewProps {
+  isFlagSet: boolean;
+  isFlagCloudBacked: boolean;
+  onClearHistory: () => void;
+  onBack: () => void;
+}
+
+export function PrivacyView({
+  isFlagSet,
+  isFlagCloudBacked,
+  onClearHistory,
+  onBack,
+}: PrivacyViewProps) {
+  const [isConfirming, setIsConfirming] = useState(false);
+  const flagFact: Fact = {
+    icon: Cloud,
+    title: `Access flag: ${isFlagSet ? 'set' : 'not set'}`,
+    text: `A yes or no and a date, set when your first language is ready. ${isFlagCloudBacked ? 'It syncs through your own iCloud and holds' : 'It holds'} nothing personal.`,
+  };
+  return (
+    <Screen header={<BackHeader title="Privacy" onBack={onBack} />}>
+      <ScreenScroll>
+        <Notice
+          tone="reply"
+          icon={ShieldCheck}
+          title="Nothing identifies you"
+          message="Earshot has no accounts, analytics, tracking or advertising identifiers."
+        />
+        <FactGroup
+          title="What leaves this phone"
+          facts={isFlagCloudBacked ? [...SENT_FACTS, flagFact] : SENT_FACTS}
+        />
+        <FactGroup
+          title="What stays on this phone"
+          facts={isFlagCloudBacked ? LOCAL_FACTS : [flagFact, ...LOCAL_FACTS]}
+        >
+          <Button
+            title="Clear practice history"
+            variant="destructive"
+            onPress={() => setIsConfirming(true)}
+          />
+        </FactGroup>
+      </ScreenScroll>
+      {isConfirming && (
+        <ConfirmDialog
+          title="Clear practice history?"
+          message="Your rehearsed counts go back to zero. Favourites stay."
+          confirmTitle="Clear"
+          onConfirm={() => {
+            setIsConfirming(false);
+            onClearHistory();
+          }}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import type { TabScreenProps } from '../../../navigation/types';
+import { useSettings, useUpdateSettings } from '../../../store/useSettings';
+import { usePackActions } from '../../packs/hooks/usePackActions';
+import {
+  useCurrentLanguage,
+  useInstalledCodes,
+  useLanguagePacks,
+  usePackIndex,
+} from '../../packs/hooks/usePacks';
+import { getFailureReason } from '../../packs/PackError';
+import { useRotationSet, useWidgetLanguage } from '../../widget/useRotationSet';
+import { getWidgetPhrase } from '../../widget/rotationSet';
+import { usePackDeletion } from '../usePackDeletion';
+import { SettingsView } from './SettingsScreen.view';
+
+export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>) {
+  const settings = useSettings();
+  const updateSettings = useUpdateSettings();
+  const index = usePackIndex(useIsFocused());
+  const { requestDeletion, dialog } = usePackDeletion();
+  const rotationSet = useRotationSet();
+  const [openedAtMs] = useState(Date.now);
+  return (
+    <SettingsView
+      settings={settings}
+      packs={useLanguagePacks()}
+      packActions={{ ...usePackActions(), onDelete: requestDeletion }}
+      indexFailure={index.isError ? getFailureReason(index.error) : null}
+      deleteDialog={dialog}
+      currentCode={useCurrentLanguage()}
+      widget={{
+        phrase: rotationSet && getWidgetPhrase(rotationSet, openedAtMs),
+        languageCode: useWidgetLanguage(),
+        installedCodes: useInstalledCodes(),
+        source: settings.widgetSource,
+        onChange: updateSettings,
+      }}
+      onChange={updateSettings}
+      onReloadIndex={() => void index.refetch()}
+      onOpen={screen => navigation.navigate(screen)}
+    />
+  );
+}

@@ -1,0 +1,85 @@
+import Info from 'lucide-react-native/icons/info';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useRef } from 'react';
+import type { ScrollView } from 'react-native';
+import { RowGroup } from '../../../components/ui/Card';
+import { RootHeader } from '../../../components/ui/Header';
+import { IconTile } from '../../../components/ui/IconTile';
+import { ListRow } from '../../../components/ui/ListRow';
+import { Screen, ScreenScroll } from '../../../components/ui/Screen';
+import { GroupLabel } from '../../../components/ui/SectionHeader';
+import { SliderRow } from '../../../components/ui/SliderRow';
+import type { LanguageCode } from '../../../database/models';
+import { SETTING_RANGES, type Settings } from '../../../store/settingsStore';
+import { NeedsRow } from '../../needs/NeedsRow';
+import { ReadinessCard } from '../../readiness/ReadinessCard';
+import { WidgetSettings, type WidgetSettingsProps } from '../../widget/components/WidgetSettings';
+import { DeletePackDialog, type DeletePackDialogProps } from '../components/DeletePackDialog';
+import { PackSettings, type PackSettingsProps } from '../components/PackSettings';
+import { SpeechSettings } from '../components/SpeechSettings';
+
+/** Far enough to bring the list of languages to the top of a small screen. */
+const LANGUAGE_LIST_OFFSET = 160;
+
+interface SettingsViewProps extends PackSettingsProps {
+  settings: Settings;
+  currentCode: LanguageCode | null;
+  widget: WidgetSettingsProps;
+  deleteDialog: DeletePackDialogProps | null;
+  onChange: (changes: Partial<Settings>) => void;
+  onOpen: (screen: 'Needs' | 'Privacy' | 'About') => void;
+}
+
+export function SettingsView({
+  settings,
+  currentCode,
+  widget,
+  deleteDialog,
+  onChange,
+  onOpen,
+  ...packProps
+}: SettingsViewProps) {
+  const scrollRef = useRef<ScrollView>(null);
+  return (
+    <Screen header={<RootHeader title="Languages & Settings" />}>
+      <ScreenScroll ref={scrollRef}>
+        <ReadinessCard
+          onAddLanguage={() => scrollRef.current?.scrollTo({ y: LANGUAGE_LIST_OFFSET })}
+        />
+        <PackSettings {...packProps} />
+        <GroupLabel title="Food" />
+        <NeedsRow restrictions={settings.dietaryRestrictions} onPress={() => onOpen('Needs')} />
+        <GroupLabel title="Speech" />
+        <SpeechSettings settings={settings} languageCode={currentCode} onChange={onChange} />
+        <GroupLabel title="Lock screen widget" />
+        <WidgetSettings {...widget} />
+        <GroupLabel title="Live" />
+        <RowGroup>
+          <SliderRow
+            title="Search radius"
+            value={settings.radiusM}
+            range={SETTING_RANGES.radiusM}
+            formatValue={value => `${value} m`}
+            onChange={radiusM => onChange({ radiusM })}
+          />
+        </RowGroup>
+        <GroupLabel title="Earshot" />
+        <RowGroup>
+          <ListRow
+            title="Privacy"
+            subtitle="No account, no analytics, no tracking"
+            leading={<IconTile icon={ShieldCheck} tone="reply" />}
+            onPress={() => onOpen('Privacy')}
+          />
+          <ListRow
+            title="About"
+            subtitle="Where the phrases come from"
+            leading={<IconTile icon={Info} />}
+            onPress={() => onOpen('About')}
+          />
+        </RowGroup>
+      </ScreenScroll>
+      {deleteDialog && <DeletePackDialog {...deleteDialog} />}
+    </Screen>
+  );
+}

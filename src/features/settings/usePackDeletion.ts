@@ -1,0 +1,33 @@
+import { useState } from 'react';
+import { showToast } from '../../components/ui/Toast';
+import type { LanguageCode } from '../../database/models';
+import { useRuntime } from '../../runtime/useRuntime';
+import { useFavourites } from '../favourites/useFavourites';
+import { LANGUAGES } from '../packs/languages';
+import type { DeletePackDialogProps } from './components/DeletePackDialog';
+
+export function usePackDeletion() {
+  const { packManager } = useRuntime();
+  const { data: favourites } = useFavourites();
+  const [code, setCode] = useState<LanguageCode | null>(null);
+
+  function deletePack(deletedCode: LanguageCode) {
+    const { name } = LANGUAGES[deletedCode];
+    setCode(null);
+    packManager.remove(deletedCode).then(
+      () => showToast({ tone: 'reply', message: `${name} deleted` }),
+      () => showToast({ tone: 'danger', message: `${name} couldn’t be deleted` }),
+    );
+  }
+
+  const dialog: DeletePackDialogProps | null =
+    code && favourites
+      ? {
+          code,
+          favouriteCount: favourites.filter(({ phrase }) => phrase.languageCode === code).length,
+          onConfirm: () => deletePack(code),
+          onCancel: () => setCode(null),
+        }
+      : null;
+  return { requestDeletion: setCode, dialog };
+}

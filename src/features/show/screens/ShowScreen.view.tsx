@@ -1,0 +1,127 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { AccessibilityInfo, ScrollView, StatusBar, View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BackHeader } from '../../../components/ui/Header';
+import { IconButton } from '../../../components/ui/IconButton';
+import { Loadable, type LoadState } from '../../../components/ui/Loadable';
+import { Screen } from '../../../components/ui/Screen';
+import { Text } from '../../../components/ui/Text';
+import type { PhraseDetail, Response } from '../../../database/models';
+import { spacing } from '../../../theme/tokens';
+import { joinDetails } from '../../../utils/format';
+import { LANGUAGES } from '../../packs/languages';
+import { MissingContent } from '../../phrases/components/MissingContent';
+import { SUITABILITY_STYLES } from '../../phrases/components/SuitabilityBadge';
+import { AnswerButton } from '../components/AnswerButton';
+import { fitFontSize, LINE_HEIGHT_RATIO } from '../fitFontSize';
+import { STAGE_PADDING, useStyles } from './ShowScreen.styles';
+
+/** The share of the screen's height that the target text may fill. The replies take the rest. */
+export const TEXT_HEIGHT_SHARE = 0.32;
+
+interface StageProps {
+  answerPrompt: string;
+  isFeminine: boolean;
+  onClose: () => void;
+}
+
+function Stage({
+  phrase,
+  responses,
+  answerPrompt,
+  isFeminine,
+  onClose,
+}: StageProps & PhraseDetail) {
+  const styles = useStyles();
+  const frame = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
+  const [isFlipped, setIsFlipped] = useState(false);
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+
+  const { locale } = LANGUAGES[phrase.languageCode];
+  const { target } = isFeminine && phrase.feminineForm ? phrase.feminineForm : phrase;
+  const fontSize = fitFontSize(target, {
+    width: frame.width - 2 * STAGE_PADDING,
+    height: frame.height * TEXT_HEIGHT_SHARE,
+  });
+  const flipStyle = isFlipped && styles.flipped;
+
+  function selectResponse({ id, meaning, suitability }: Response) {
+    setSelectedId(id);
+    AccessibilityInfo.announceForAccessibility(
+      joinDetails(meaning, suitability && SUITABILITY_STYLES[suitability].text),
+    );
+  }
+
+  return (
+    <View
+      style={[
+        styles.screen,
+        { paddingTop: insets.top + spacing.xs, paddingBottom: isFlipped ? insets.bottom : 0 },
+      ]}
+    >
+      <StatusBar barStyle="light-content" />
+      <View style={styles.toolbar}>
+        <IconButton icon={X} label="Close" color="onPrimary" onPress={onClose} />
+        <IconButton
+          icon={RotateCw}
+          label={isFlipped ? 'Turn back to face me' : 'Flip to face the other person'}
+          color="onPrimary"
+          onPress={() => setIsFlipped(!isFlipped)}
+        />
+      </View>
+      <ScrollView
+        bounces={false}
+        style={[styles.scroll, flipStyle]}
+        contentContainerStyle={styles.content}
+      >
+        <View style={styles.stage}>
+          <Text
+            variant="display"
+            color="onPrimary"
+            locale={locale}
+            allowFontScaling={false}
+            style={{ fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO }}
+          >
+            {target}
+          </Text>
+          <Text color="onPrimary" style={flipStyle}>
+            {phrase.english}
+          </Text>
+        </View>
+        <View
+          role="radiogroup"
+          style={[styles.answers, !isFlipped && { paddingBottom: insets.bottom + spacing.l }]}
+        >
+          <Text variant="smallMedium" color="textSecondary" locale={locale} style={styles.prompt}>
+            {answerPrompt}
+          </Text>
+          {responses.map(response => (
+            <AnswerButton
+              key={response.id}
+              response={response}
+              locale={locale}
+              isSelected={response.id === selectedId}
+              meaningStyle={flipStyle}
+              onPress={() => selectResponse(response)}
+            />
+          ))}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+export function ShowView({
+  detail,
+  ...stageProps
+}: StageProps & { detail: LoadState<PhraseDetail | null> }) {
+  if (detail.data) return <Stage {...detail.data} {...stageProps} />;
+  return (
+    <Screen header={<BackHeader title="Show" onBack={stageProps.onClose} />}>
+      <Loadable state={detail}>{() => <MissingContent onBack={stageProps.onClose} />}</Loadable>
+    </Screen>
+  );
+}

@@ -1,0 +1,85 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { EssentialsScreen } from '../features/essentials/screens/EssentialsScreen';
+import { ListeningScreen } from '../features/listening/screens/ListeningScreen';
+import { NeedsScreen } from '../features/needs/screens/NeedsScreen';
+import { LanguageChoiceScreen } from '../features/onboarding/screens/LanguageChoiceScreen';
+import { LocationExplainerScreen } from '../features/onboarding/screens/LocationExplainerScreen';
+import { PhraseDetailScreen } from '../features/phrases/screens/PhraseDetailScreen';
+import { PhraseListScreen } from '../features/phrases/screens/PhraseListScreen';
+import { CityScreen } from '../features/practice/screens/CityScreen';
+import { SearchScreen } from '../features/search/screens/SearchScreen';
+import { AboutScreen } from '../features/settings/screens/AboutScreen';
+import { PrivacyScreen } from '../features/settings/screens/PrivacyScreen';
+import { ShowScreen } from '../features/show/screens/ShowScreen';
+import { useRuntime } from '../runtime/useRuntime';
+import { useSetting } from '../store/useSettings';
+import { motion } from '../theme/tokens';
+import { useTheme } from '../theme/useTheme';
+import { TabNavigator } from './TabNavigator';
+import type { RootParamList } from './types';
+import { usePhraseLinks } from './usePhraseLinks';
+
+const Stack = createNativeStackNavigator<RootParamList>();
+
+export function RootNavigator() {
+  const { colors, isDark } = useTheme();
+  const { player } = useRuntime();
+  const isOnboarded = useSetting('locationPrompted');
+  const isMotionReduced = useReducedMotion();
+  const navigation = useNavigationContainerRef<RootParamList>();
+  const [isReady, setIsReady] = useState(false);
+  usePhraseLinks(navigation, isReady && isOnboarded);
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={{
+        ...DefaultTheme,
+        dark: isDark,
+        colors: { ...DefaultTheme.colors, background: colors.page },
+      }}
+      onReady={() => setIsReady(true)}
+      onStateChange={player.stop}
+    >
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          animation: isMotionReduced ? 'none' : 'simple_push',
+          animationDuration: motion.pushMs,
+        }}
+      >
+        {isOnboarded ? (
+          <>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="City" component={CityScreen} />
+            <Stack.Screen name="PhraseList" component={PhraseListScreen} />
+            <Stack.Screen name="PhraseDetail" component={PhraseDetailScreen} />
+            <Stack.Screen
+              name="Show"
+              component={ShowScreen}
+              options={{ animation: isMotionReduced ? 'none' : 'fade' }}
+            />
+            <Stack.Screen name="Listening" component={ListeningScreen} />
+            <Stack.Screen name="Search" component={SearchScreen} />
+            <Stack.Screen name="Essentials" component={EssentialsScreen} />
+            <Stack.Screen name="Needs" component={NeedsScreen} />
+            <Stack.Screen name="Privacy" component={PrivacyScreen} />
+            <Stack.Screen name="About" component={AboutScreen} />
+          </>
+        ) : (
+          <>
+            <Stack.Screen name="LanguageChoice" component={LanguageChoiceScreen} />
+            <Stack.Screen name="LocationExplainer" component={LocationExplainerScreen} />
+          </>
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

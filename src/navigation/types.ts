@@ -1,0 +1,37 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { LanguageCode, PhraseSource } from '../database/models';
+
+export type TabParamList = {
+  Live: undefined;
+  Practice: undefined;
+  Favourites: undefined;
+  Settings: undefined;
+};
+
+export type RootParamList = {
+  LanguageChoice: undefined;
+  LocationExplainer: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  City: { cityId: string; cityName: string };
+  PhraseList: PhraseSource;
+  PhraseDetail: { phraseId: string };
+  Show: { phraseId: string; isFeminine?: boolean };
+  Listening: PhraseSource;
+  Search: { languageCode: LanguageCode };
+  Essentials: undefined;
+  Needs: undefined;
+  Privacy: undefined;
+  About: undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootParamList> = NativeStackScreenProps<
+  RootParamList,
+  Name
+>;
+
+export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<TabParamList, Name>,
+  NativeStackScreenProps<RootParamList>
+>;

@@ -1,0 +1,52 @@
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { prunePracticeEvents } from '../database/practiceRepository';
+import { useAccessFlag } from '../features/access/useAccessFlag';
+import { useWidgetSync } from '../features/widget/useRotationSet';
+import { queryScopes } from './queryClient';
+import { useRuntime } from './useRuntime';
+
+/** Keeps the tasks' SQL from queueing ahead of the first screen's. */
+const START_DELAY_MS = 500;
+
+function useSystemStateRefresh(): void {
+  const { connectivity, queryClient } = useRuntime();
+  useEffect(() => {
+    const invalidateScope = (scope: string) =>
+      void queryClient.invalidateQueries({ queryKey: [scope] });
+    const unsubscribe = connectivity.subscribe(() => {
+      invalidateScope(queryScopes.detection);
+      invalidateScope(queryScopes.packIndex);
+    });
+    const subscription = AppState.addEventListener('change', state => {
+      if (state === 'active') invalidateScope(queryScopes.device);
+    });
+    return () => {
+      unsubscribe();
+      subscription.remove();
+    };
+  }, [connectivity, queryClient]);
+}
+
+function DeferredTasks() {
+  const { database } = useRuntime();
+  useWidgetSync();
+  useEffect(() => {
+    prunePracticeEvents(database).catch((error: unknown) =>
+      console.warn('Pruning practice events failed', error),
+    );
+  }, [database]);
+  return null;
+}
+
+/** Runs the work that belongs to no screen. */
+export function BackgroundTasks() {
+  const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
+  useSystemStateRefresh();
+  useAccessFlag();
+  useEffect(() => {
+    const timer = setTimeout(() => setHasDelayElapsed(true), START_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return hasDelayElapsed ? <DeferredTasks /> : null;
+}

@@ -1,0 +1,50 @@
+import * as v from 'valibot';
+import { createStore, type StoreApi } from 'zustand';
+import { RESTRICTION_KEYS } from '../features/needs/dietaryRestrictions';
+import { LANGUAGE_CODES } from '../features/packs/languages';
+import type { KeyValueStorage } from '../services/KeyValueStorage';
+import { parseStoredJson } from '../utils/parseStoredJson';
+
+export const SETTINGS_KEY = 'earshot.settings';
+
+export const SETTING_RANGES = {
+  normalRate: { minimum: 0.7, maximum: 1.3, step: 0.1 },
+  slowRate: { minimum: 0.3, maximum: 0.7, step: 0.1 },
+  radiusM: { minimum: 50, maximum: 500, step: 25 },
+};
+
+function createRangeSchema({ minimum, maximum }: { minimum: number; maximum: number }) {
+  return v.pipe(v.number(), v.minValue(minimum), v.maxValue(maximum));
+}
+
+const languageSchema = v.fallback(v.nullable(v.picklist(LANGUAGE_CODES)), null);
+
+// Each field falls back alone, so that one corrupt value does not reset the others.
+const settingsSchema = v.object({
+  currentLanguage: languageSchema,
+  normalRate: v.fallback(createRangeSchema(SETTING_RANGES.normalRate), 1),
+  slowRate: v.fallback(createRangeSchema(SETTING_RANGES.slowRate), 0.6),
+  widgetLanguage: languageSchema,
+  widgetSource: v.fallback(v.picklist(['all', 'favourites']), 'all'),
+  radiusM: v.fallback(createRangeSchema(SETTING_RANGES.radiusM), 150),
+  /** True once the user has answered the location explainer, which ends onboarding. */
+  locationPrompted: v.fallback(v.boolean(), false),
+  dietaryRestrictions: v.fallback(v.array(v.picklist(RESTRICTION_KEYS)), []),
+});
+
+export type Settings = v.InferOutput<typeof settingsSchema>;
+
+export const DEFAULT_SETTINGS: Settings = v.parse(settingsSchema, {});
+
+/** Loads the settings, and saves every later change. */
+export async function createSettingsStore(
+  storage: KeyValueStorage,
+  onSaveError: () => void,
+): Promise<StoreApi<Settings>> {
+  const storedSettings = parseStoredJson(await storage.getItem(SETTINGS_KEY), settingsSchema);
+  const store = createStore<Settings>(() => storedSettings ?? DEFAULT_SETTINGS);
+  store.subscribe(settings => {
+    storage.setItem(SETTINGS_KEY, JSON.stringify(settings)).catch(onSaveError);
+  });
+  return store;
+}
