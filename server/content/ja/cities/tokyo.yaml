@@ -1305,6 +1305,7 @@ venues:
       pagoda:
         target: 園内の五重塔の近くまで行けますか？
         pronunciation: ennai no gojūnotō no chikaku made ikemasu ka
+        audioText: 園内のゴジュウノトウの近くまで行けますか？
         english: Can I get close to the pagoda in the zoo?
         responses:
           - target: 正門を入って左手です。
