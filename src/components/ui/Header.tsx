@@ -11,7 +11,9 @@ export function HeaderBar({ children }: { children: ReactNode }) {
   const styles = useStyles();
   return (
     <View style={[styles.header, { paddingTop: useSafeAreaInsets().top }]}>
-      <View style={styles.bar}>{children}</View>
+      <View testID="header" style={styles.bar}>
+        {children}
+      </View>
     </View>
   );
 }

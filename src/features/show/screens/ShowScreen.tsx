@@ -1,5 +1,10 @@
+import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import type { Response } from '../../../database/models';
 import type { RootScreenProps } from '../../../navigation/types';
+import { joinDetails } from '../../../utils/format';
 import { useInstalledPack } from '../../packs/hooks/usePacks';
+import { SUITABILITY_STYLES } from '../../phrases/components/SuitabilityBadge';
 import { usePhraseDetail } from '../../phrases/hooks/phraseQueries';
 import { ShowView } from './ShowScreen.view';
 
@@ -7,11 +12,25 @@ export function ShowScreen({ navigation, route }: RootScreenProps<'Show'>) {
   const { phraseId, isFeminine = false } = route.params;
   const detail = usePhraseDetail(phraseId);
   const pack = useInstalledPack(detail.data?.phrase.languageCode);
+  const [isFlipped, setIsFlipped] = useState(false);
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+
+  function selectResponse({ id, meaning, suitability }: Response) {
+    setSelectedId(id);
+    AccessibilityInfo.announceForAccessibility(
+      joinDetails(meaning, suitability && SUITABILITY_STYLES[suitability].text),
+    );
+  }
+
   return (
     <ShowView
       detail={detail}
       answerPrompt={pack?.answerPrompt ?? ''}
       isFeminine={isFeminine}
+      isFlipped={isFlipped}
+      selectedId={selectedId}
+      onFlip={() => setIsFlipped(!isFlipped)}
+      onSelect={selectResponse}
       onClose={() => navigation.goBack()}
     />
   );

@@ -1,7 +1,6 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
-import { AccessibilityInfo, ScrollView, StatusBar, View } from 'react-native';
+import { ScrollView, StatusBar, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BackHeader } from '../../../components/ui/Header';
 import { IconButton } from '../../../components/ui/IconButton';
@@ -10,10 +9,8 @@ import { Screen } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
 import type { PhraseDetail, Response } from '../../../database/models';
 import { spacing } from '../../../theme/tokens';
-import { joinDetails } from '../../../utils/format';
 import { LANGUAGES } from '../../packs/languages';
 import { MissingContent } from '../../phrases/components/MissingContent';
-import { SUITABILITY_STYLES } from '../../phrases/components/SuitabilityBadge';
 import { AnswerButton } from '../components/AnswerButton';
 import { fitFontSize, LINE_HEIGHT_RATIO } from '../fitFontSize';
 import { STAGE_PADDING, useStyles } from './ShowScreen.styles';
@@ -24,6 +21,11 @@ export const TEXT_HEIGHT_SHARE = 0.32;
 interface StageProps {
   answerPrompt: string;
   isFeminine: boolean;
+  isFlipped: boolean;
+  /** The id of the response that the other person tapped. */
+  selectedId: string | null;
+  onFlip: () => void;
+  onSelect: (response: Response) => void;
   onClose: () => void;
 }
 
@@ -32,13 +34,15 @@ function Stage({
   responses,
   answerPrompt,
   isFeminine,
+  isFlipped,
+  selectedId,
+  onFlip,
+  onSelect,
   onClose,
 }: StageProps & PhraseDetail) {
   const styles = useStyles();
   const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
-  const [isFlipped, setIsFlipped] = useState(false);
-  const [selectedId, setSelectedId] = useState<string | null>(null);
 
   const { locale } = LANGUAGES[phrase.languageCode];
   const { target } = isFeminine && phrase.feminineForm ? phrase.feminineForm : phrase;
@@ -47,13 +51,6 @@ function Stage({
     height: frame.height * TEXT_HEIGHT_SHARE,
   });
   const flipStyle = isFlipped && styles.flipped;
-
-  function selectResponse({ id, meaning, suitability }: Response) {
-    setSelectedId(id);
-    AccessibilityInfo.announceForAccessibility(
-      joinDetails(meaning, suitability && SUITABILITY_STYLES[suitability].text),
-    );
-  }
 
   return (
     <View
@@ -69,7 +66,7 @@ function Stage({
           icon={RotateCw}
           label={isFlipped ? 'Turn back to face me' : 'Flip to face the other person'}
           color="onPrimary"
-          onPress={() => setIsFlipped(!isFlipped)}
+          onPress={onFlip}
         />
       </View>
       <ScrollView
@@ -105,7 +102,7 @@ function Stage({
               locale={locale}
               isSelected={response.id === selectedId}
               meaningStyle={flipStyle}
-              onPress={() => selectResponse(response)}
+              onPress={() => onSelect(response)}
             />
           ))}
         </View>

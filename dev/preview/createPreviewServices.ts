@@ -1,0 +1,45 @@
+import { get, set } from 'idb-keyval';
+import initSqlJs from 'sql.js';
+import sqlWasmUrl from 'sql.js/dist/sql-wasm.wasm?url';
+import { createContentHost } from '../../src/api/createContentHost';
+import { createHttpClient } from '../../src/api/createHttpClient';
+import { createPlaceService } from '../../src/api/createPlaceService';
+import type { Database } from '../../src/services/Database';
+import type { Services } from '../../src/services/Services';
+import { createFakePlaceService } from '../standIns/createFakePlaceService';
+import { createMemoryAccessFlagStore } from '../standIns/createMemoryAccessFlagStore';
+import { createSqlJsDatabase } from '../standIns/createSqlJsDatabase';
+import { createBrowserSpeaker } from './createBrowserSpeaker';
+import { createPreviewLocationProvider } from './createPreviewLocationProvider';
+import type { PreviewOptions } from './previewOptions';
+
+const DATABASE_KEY = 'earshot.db';
+
+async function openSavedDatabase(): Promise<Database> {
+  const SQL = await initSqlJs({ locateFile: () => sqlWasmUrl });
+  const connection = new SQL.Database(await get<Uint8Array>(DATABASE_KEY));
+  return createSqlJsDatabase(connection, () => set(DATABASE_KEY, connection.export()));
+}
+
+export async function createPreviewServices(options: PreviewOptions): Promise<Services> {
+  // Vite proxies the API paths to the server.
+  const httpClient = createHttpClient('/');
+  return {
+    accessFlagStore: createMemoryAccessFlagStore(),
+    connectivity: { isOnline: async () => !options.isOffline, subscribe: () => () => undefined },
+    contentHost: createContentHost(httpClient),
+    database: await openSavedDatabase(),
+    deepLinkSource: { getInitialUrl: async () => options.link, subscribe: () => () => undefined },
+    haptics: { playTap: () => undefined },
+    locationProvider: createPreviewLocationProvider(options),
+    placeService: options.placeMode
+      ? createFakePlaceService(options.placeMode)
+      : createPlaceService(httpClient),
+    speaker: createBrowserSpeaker(options.isVoiceMissing),
+    storage: {
+      getItem: async key => localStorage.getItem(key),
+      setItem: async (key, value) => localStorage.setItem(key, value),
+    },
+    widgetStore: { writeRotationSet: async () => undefined },
+  };
+}

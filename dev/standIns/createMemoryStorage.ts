@@ -1,0 +1,9 @@
+import type { KeyValueStorage } from '../../src/services/KeyValueStorage';
+
+export function createMemoryStorage(): KeyValueStorage {
+  const values = new Map<string, string>();
+  return {
+    getItem: async key => values.get(key) ?? null,
+    setItem: async (key, value) => void values.set(key, value),
+  };
+}

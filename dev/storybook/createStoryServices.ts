@@ -1,0 +1,54 @@
+import { PackError } from '../../src/features/packs/PackError';
+import type { Services } from '../../src/services/Services';
+import { createMemoryAccessFlagStore } from '../standIns/createMemoryAccessFlagStore';
+import { createMemoryStorage } from '../standIns/createMemoryStorage';
+
+const SPEECH_DURATION_MS = 1200;
+
+export interface StoryServiceOptions {
+  isVoiceMissing?: boolean;
+  /** The languages that components reading the database see as installed. */
+  installedCodes?: string[];
+}
+
+/** Stories get their content as props, so these services hold almost nothing. */
+export function createStoryServices({
+  isVoiceMissing = false,
+  installedCodes = [],
+}: StoryServiceOptions): Services {
+  const doNothing = async () => undefined;
+  const subscribe = () => () => undefined;
+  const rejectOffline = () => Promise.reject(new PackError('offline'));
+  const packRows = installedCodes.map(code => ({
+    code,
+    pronunciationKey: '{}',
+    emergencyNumbers: '[]',
+  }));
+  return {
+    accessFlagStore: createMemoryAccessFlagStore(),
+    connectivity: { isOnline: async () => false, subscribe },
+    contentHost: { fetchIndex: rejectOffline, downloadPack: rejectOffline },
+    database: {
+      executeQuery: async <Row>(sql: string) =>
+        (sql.includes('FROM packs') ? packRows : []) as Row[],
+      executeBatch: doNothing,
+    },
+    deepLinkSource: { getInitialUrl: async () => null, subscribe },
+    haptics: { playTap: () => undefined },
+    locationProvider: {
+      getPermission: async () => 'granted',
+      requestPermission: async () => 'granted',
+      getPosition: async () => ({ status: 'timeout' }),
+      openPermissionSettings: doNothing,
+      openLocationSettings: doNothing,
+    },
+    placeService: { nearby: async () => [] },
+    speaker: {
+      speak: () => new Promise(resolve => setTimeout(resolve, SPEECH_DURATION_MS)),
+      stop: doNothing,
+      hasVoice: async () => !isVoiceMissing,
+    },
+    storage: createMemoryStorage(),
+    widgetStore: { writeRotationSet: doNothing },
+  };
+}

@@ -1,0 +1,24 @@
+const preset = require('@react-native/jest-preset');
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['src', 'test'],
+  testMatch: ['**/*.test.{ts,tsx}'],
+  testTimeout: 60_000,
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: [
+    ...preset.setupFiles,
+    'react-native-gesture-handler/jestSetup',
+    '@shopify/flash-list/jestSetup',
+  ],
+  setupFilesAfterEnv: ['./test/setupJest.ts'],
+  moduleNameMapper: {
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
+  },
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [
+    'node_modules/(?!(@react-native|react-native|@react-navigation|@gorhom|@shopify|lucide-react-native|@?storybook|standard-navigation|nanoid))',
+  ],
+};

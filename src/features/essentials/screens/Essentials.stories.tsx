@@ -1,0 +1,33 @@
+import type { Meta, StoryObj } from '@storybook/react';
+import {
+  DARK,
+  doNothing,
+  FAILED,
+  installedPack,
+  LOADING,
+  scenarios,
+} from '../../../../dev/storybook/storyData';
+import { EssentialsView } from './EssentialsScreen.view';
+
+export default {
+  title: 'Essentials',
+  component: EssentialsView,
+  args: {
+    scenarios: { data: scenarios },
+    emergencyNumbers: installedPack.emergencyNumbers,
+    restrictions: ['peanuts', 'vegan'],
+    onCall: doNothing,
+    onOpenScenario: doNothing,
+    onOpenNeeds: doNothing,
+    onAddLanguage: doNothing,
+    onBack: doNothing,
+  },
+} satisfies Meta<typeof EssentialsView>;
+
+type Story = StoryObj<typeof EssentialsView>;
+
+export const French: Story = {};
+export const NoPack: Story = { args: { emergencyNumbers: null } };
+export const Loading: Story = { args: { scenarios: LOADING } };
+export const Failed: Story = { args: { scenarios: FAILED } };
+export const Dark: Story = DARK;

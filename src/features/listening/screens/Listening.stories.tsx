@@ -1,0 +1,64 @@
+import type { Meta, StoryObj } from '@storybook/react';
+import type { PhraseDetail } from '../../../database/models';
+import { type Round, startRound } from '../round';
+import {
+  DARK,
+  doNothing,
+  FAILED,
+  greekDetail,
+  LOADING,
+  longDetail,
+  peanutDetail,
+  terraceDetail,
+  VOICE_MISSING,
+} from '../../../../dev/storybook/storyData';
+import { ListeningView } from './ListeningScreen.view';
+
+function createRound({ phrase, responses }: PhraseDetail): Round {
+  const options = responses.map(response => response.meaning);
+  return {
+    ...startRound(responses.map(response => ({ phrase, response, options }))),
+    questionCount: 10,
+  };
+}
+
+export default {
+  title: 'Listening',
+  component: ListeningView,
+  args: {
+    round: { data: createRound(terraceDetail) },
+    onAnswer: doNothing,
+    onNext: doNothing,
+    onRestart: doNothing,
+    onBack: doNothing,
+  },
+} satisfies Meta<typeof ListeningView>;
+
+type Story = StoryObj<typeof ListeningView>;
+
+export const Question: Story = {};
+export const Right: Story = {
+  args: { round: { data: { ...createRound(peanutDetail), answer: 'Yes, it contains them.' } } },
+};
+export const Wrong: Story = {
+  args: {
+    round: { data: { ...createRound(greekDetail), answer: 'One tablet every eight hours.' } },
+  },
+};
+export const LongText: Story = { args: { round: { data: createRound(longDetail) } } };
+export const VoiceMissing: Story = VOICE_MISSING;
+export const Complete: Story = {
+  args: {
+    round: {
+      data: {
+        ...createRound(terraceDetail),
+        queue: [],
+        missedQuestions: createRound(terraceDetail).queue,
+      },
+    },
+  },
+};
+export const Empty: Story = { args: { round: { data: startRound([]) } } };
+export const Loading: Story = { args: { round: LOADING } };
+export const Failed: Story = { args: { round: FAILED } };
+export const Dark: Story = DARK;

@@ -1,0 +1,15 @@
+import type { Meta, StoryObj } from '@storybook/react';
+import { DARK, doNothing } from '../../../../dev/storybook/storyData';
+import { NeedsView } from './NeedsScreen.view';
+
+export default {
+  title: 'My needs',
+  component: NeedsView,
+  args: { restrictions: [], onToggle: doNothing, onBack: doNothing },
+} satisfies Meta<typeof NeedsView>;
+
+type Story = StoryObj<typeof NeedsView>;
+
+export const Empty: Story = {};
+export const Chosen: Story = { args: { restrictions: ['peanuts', 'coeliac', 'halal'] } };
+export const Dark: Story = DARK;

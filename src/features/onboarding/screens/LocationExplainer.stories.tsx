@@ -1,0 +1,23 @@
+import type { Meta, StoryObj } from '@storybook/react';
+import { DARK, doNothing, mixedPacks, packActions } from '../../../../dev/storybook/storyData';
+import { LocationExplainerView } from './LocationExplainerScreen.view';
+
+export default {
+  title: 'Onboarding/Location',
+  component: LocationExplainerView,
+  args: {
+    packs: mixedPacks.filter(pack => pack.state === 'downloading'),
+    packActions,
+    onAllow: doNothing,
+    onSkip: doNothing,
+  },
+} satisfies Meta<typeof LocationExplainerView>;
+
+type Story = StoryObj<typeof LocationExplainerView>;
+
+export const Downloading: Story = {};
+export const Ready: Story = { args: { packs: mixedPacks.filter(pack => pack.state === 'ready') } };
+export const Failed: Story = {
+  args: { packs: mixedPacks.filter(pack => pack.state === 'failed') },
+};
+export const Dark: Story = DARK;

@@ -1,0 +1,32 @@
+import type { Meta, StoryObj } from '@storybook/react';
+import {
+  cluny,
+  DARK,
+  doNothing,
+  FAILED,
+  flore,
+  lipp,
+  LOADING,
+  sensoji,
+} from '../../../../dev/storybook/storyData';
+import { CityView } from './CityScreen.view';
+
+export default {
+  title: 'City',
+  component: CityView,
+  args: {
+    cityName: 'Paris',
+    venues: { data: [flore, lipp, cluny] },
+    onOpenVenue: doNothing,
+    onBack: doNothing,
+  },
+} satisfies Meta<typeof CityView>;
+
+type Story = StoryObj<typeof CityView>;
+
+export const Venues: Story = {};
+export const Japanese: Story = { args: { cityName: 'Tokyo', venues: { data: [sensoji] } } };
+export const Empty: Story = { args: { venues: { data: [] } } };
+export const Loading: Story = { args: { venues: LOADING } };
+export const Failed: Story = { args: { venues: FAILED } };
+export const Dark: Story = DARK;

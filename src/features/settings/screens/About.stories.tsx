@@ -1,0 +1,14 @@
+import type { Meta, StoryObj } from '@storybook/react';
+import { DARK, doNothing } from '../../../../dev/storybook/storyData';
+import { AboutView } from './AboutScreen.view';
+
+export default {
+  title: 'About',
+  component: AboutView,
+  args: { version: '1.0.0', onBack: doNothing },
+} satisfies Meta<typeof AboutView>;
+
+type Story = StoryObj<typeof AboutView>;
+
+export const Light: Story = {};
+export const Dark: Story = DARK;

@@ -1,0 +1,15 @@
+import type { Meta, StoryObj } from '@storybook/react';
+import { DARK, doNothing } from '../../../../dev/storybook/storyData';
+import { PrivacyView } from './PrivacyScreen.view';
+
+export default {
+  title: 'Privacy',
+  component: PrivacyView,
+  args: { isFlagSet: true, isFlagCloudBacked: true, onClearHistory: doNothing, onBack: doNothing },
+} satisfies Meta<typeof PrivacyView>;
+
+type Story = StoryObj<typeof PrivacyView>;
+
+export const WithCloud: Story = {};
+export const LocalOnly: Story = { args: { isFlagSet: false, isFlagCloudBacked: false } };
+export const Dark: Story = DARK;
