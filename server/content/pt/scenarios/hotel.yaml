@@ -1,0 +1,344 @@
+note: >-
+  Greet reception with “Boa tarde” and have every guest’s passport ready, since hotels must register foreign
+  visitors. Many towns add a nightly tourist tax. The ground floor is the “rés do chão”.
+sections:
+  Checking in:
+    booking-three-nights:
+      target: Tenho uma reserva para três noites.
+      english: I have a booking for three nights.
+      responses:
+        - target: Qual é o apelido?
+          meaning: What’s the surname?
+        - target: Não encontro, tem a confirmação?
+          meaning: I can’t find it; do you have the confirmation?
+    rooms-tonight:
+      target: Tem quartos livres para hoje?
+      english: Do you have rooms for tonight?
+      responses:
+        - target: Para quantas pessoas?
+          meaning: For how many people?
+        - target: Estamos cheios.
+          meaning: We’re full.
+    need-everyone-id:
+      speakerRole: staff
+      target: Preciso dos documentos de todos.
+      english: I need everyone’s ID.
+      responses:
+        - target: Aqui estão os passaportes.
+          meaning: Here are the passports.
+        - target: Vou buscar ao carro.
+          meaning: I’ll get them from the car.
+    double-bed-twin-beds:
+      speakerRole: staff
+      target: Cama de casal ou duas camas?
+      english: A double bed or twin beds?
+      responses:
+        - target: De casal.
+          meaning: A double.
+        - target: Duas camas, por favor.
+          meaning: Twin beds, please.
+    how-much-per-night:
+      target: Quanto custa por noite?
+      english: How much is it per night?
+      responses:
+        - target: Noventa euros.
+          meaning: Ninety euros.
+        - target: Depende do quarto.
+          meaning: It depends on the room.
+    room-ready-yet:
+      target: O quarto já está pronto?
+      english: Is the room ready yet?
+      responses:
+        - target: Está, pode subir.
+          meaning: It is, you can go up.
+        - target: Só a partir das três.
+          meaning: Not until three.
+    tourist-tax-still-pay:
+      speakerRole: staff
+      target: Falta pagar a taxa turística.
+      english: The tourist tax is still to pay.
+      responses:
+        - target: Quanto é por pessoa?
+          meaning: How much is it each?
+        - target: Posso pagar à saída?
+          meaning: Can I pay when I leave?
+    sign-here:
+      speakerRole: staff
+      target: Assine aqui, por favor.
+      english: Sign here, please.
+      responses:
+        - target: Tem uma caneta?
+          meaning: Do you have a pen?
+        - target: Posso ler primeiro?
+          meaning: May I read it first?
+    prefer-quiet-room:
+      target: Preferia um quarto sossegado.
+      english: I’d prefer a quiet room.
+      responses:
+        - target: Dou-lhe um nas traseiras.
+          meaning: I’ll give you one at the back.
+        - target: Dão todos para a rua.
+          meaning: They all face the street.
+    may-see-room-first:
+      target: Posso ver o quarto primeiro?
+      english: May I see the room first?
+      responses:
+        - target: Venha comigo.
+          meaning: Come with me.
+        - target: Ainda o estão a limpar.
+          meaning: It’s still being cleaned.
+    building-lift:
+      target: O prédio tem elevador?
+      english: Does the building have a lift?
+      responses:
+        - target: À sua direita.
+          meaning: On your right.
+        - target: Não, mas ajudamos com as malas.
+          meaning: No, but we’ll help with the bags.
+    where-park:
+      target: Onde posso estacionar?
+      english: Where can I park?
+      responses:
+        - target: Na nossa garagem.
+          meaning: In our garage.
+        - target: Há um parque pago aqui perto.
+          meaning: There’s a paid car park nearby.
+    put-cot-room:
+      target: Podem pôr um berço no quarto?
+      english: Can you put a cot in the room?
+      responses:
+        - target: Já lá está.
+          meaning: It’s already there.
+        - target: Nesse quarto não cabe.
+          meaning: It won’t fit in that room.
+  During your stay:
+    breakfast-included:
+      target: O pequeno-almoço está incluído?
+      english: Is breakfast included?
+      responses:
+        - target: Está, é no primeiro andar.
+          meaning: It is, on the first floor.
+        - target: São mais doze euros.
+          meaning: It’s twelve euros extra.
+    what-time-breakfast:
+      target: A que horas é o pequeno-almoço?
+      english: What time is breakfast?
+      responses:
+        - target: Das sete às dez.
+          meaning: From seven to ten.
+        - target: A partir das oito.
+          meaning: From eight.
+    what-room-number:
+      speakerRole: staff
+      target: Qual é o número do quarto?
+      english: What’s your room number?
+      responses:
+        - target: Duzentos e quatro.
+          meaning: Two hundred and four.
+        - target: Não me lembro.
+          meaning: I can’t remember.
+    how-connect-wi-fi:
+      target: Como me ligo à Internet?
+      english: How do I connect to the Wi-Fi?
+      responses:
+        - target: A senha está no cartão.
+          meaning: The password is on the card.
+        - target: Basta pôr o número do quarto.
+          meaning: Just enter your room number.
+    reception-open-night:
+      target: A receção está aberta de noite?
+      english: Is reception open at night?
+      responses:
+        - target: Está sempre cá alguém.
+          meaning: There’s always someone here.
+        - target: Não, use o código da porta.
+          meaning: No, use the door code.
+    need-more-towels:
+      target: Precisamos de mais toalhas.
+      english: We need more towels.
+      responses:
+        - target: Mando já levar.
+          meaning: I’ll send some up.
+        - target: De banho ou de rosto?
+          meaning: Bath or hand towels?
+    another-blanket:
+      target: Arranja-me outro cobertor?
+      english: Could I have another blanket?
+      responses:
+        - target: Há um no roupeiro.
+          meaning: There’s one in the wardrobe.
+        - target: Quer também uma almofada?
+          meaning: Would you like a pillow too?
+    lend-adaptor:
+      target: Empresta-me um adaptador?
+      english: Could you lend me an adaptor?
+      responses:
+        - target: Para ficha inglesa?
+          meaning: For a British plug?
+        - target: Estão todos emprestados.
+          meaning: They’re all on loan.
+    laundry-service:
+      target: Têm serviço de lavandaria?
+      english: Do you have a laundry service?
+      responses:
+        - target: Fica pronto amanhã.
+          meaning: It’ll be ready tomorrow.
+        - target: Há uma nesta rua.
+          meaning: There’s a launderette in this street.
+    kettle-making-tea:
+      target: Há uma chaleira para fazer chá?
+      english: Is there a kettle for making tea?
+      responses:
+        - target: Levo-lhe uma.
+          meaning: I’ll bring you one.
+        - target: Peça água quente no bar.
+          meaning: Ask for hot water at the bar.
+    where-good-dinner-nearby:
+      target: Onde se janta bem aqui perto?
+      english: Where’s good for dinner nearby?
+      responses:
+        - target: Há uma tasca ótima na esquina.
+          meaning: There’s a great little tavern on the corner.
+        - target: Quer que reserve?
+          meaning: Shall I book?
+    wake-six:
+      target: Podem acordar-me às seis?
+      english: Can you wake me at six?
+      responses:
+        - target: Ligamos para o quarto.
+          meaning: We’ll ring the room.
+        - target: A essa hora não está cá ninguém.
+          meaning: Nobody’s here at that hour.
+    may-clean-room:
+      speakerRole: staff
+      target: Podemos limpar o quarto?
+      english: May we clean the room?
+      responses:
+        - target: Mais tarde, por favor.
+          meaning: Later, please.
+        - target: Hoje não é preciso.
+          meaning: No need today.
+  Problems:
+    no-hot-water:
+      target: Não há água quente.
+      english: There’s no hot water.
+      responses:
+        - target: Deixe correr um pouco.
+          meaning: Let it run a little.
+        - target: Vou mandar lá alguém.
+          meaning: I’ll send someone up.
+    air-conditioning-isnt-working:
+      target: O ar condicionado não funciona.
+      english: The air conditioning isn’t working.
+      responses:
+        - target: A janela está fechada?
+          meaning: Is the window shut?
+        - target: Vamos trocar o comando.
+          meaning: We’ll change the remote.
+    room-very-cold:
+      target: O quarto está muito frio.
+      english: The room is very cold.
+      responses:
+        - target: Levo-lhe um aquecedor.
+          meaning: I’ll bring you a heater.
+        - target: Vou ligar o aquecimento.
+          meaning: I’ll turn the heating on.
+    card-wont-open-door:
+      target: O cartão não abre a porta.
+      english: The card won’t open the door.
+      responses:
+        - target: Faço-lhe outro.
+          meaning: I’ll make you another.
+        - target: Experimente agora.
+          meaning: Try it now.
+    left-key-room:
+      target: Deixei a chave dentro do quarto.
+      english: I’ve left the key in the room.
+      responses:
+        - target: Eu vou lá abrir.
+          meaning: I’ll come and open it.
+        - target: Diga-me o seu nome.
+          meaning: Tell me your name.
+    very-noisy-change-rooms:
+      target: Há muito barulho, posso mudar de quarto?
+      english: It’s very noisy; can I change rooms?
+      responses:
+        - target: Tenho um no último andar.
+          meaning: I have one on the top floor.
+        - target: Só amanhã, lamento.
+          meaning: Not until tomorrow, I’m afraid.
+    toilet-blocked:
+      target: A sanita está entupida.
+      english: The toilet is blocked.
+      responses:
+        - target: Tratamos já disso.
+          meaning: We’ll see to it now.
+        - target: Vamos dar-lhe outro quarto.
+          meaning: We’ll give you another room.
+  Leaving:
+    what-time-must-check:
+      target: Até que horas temos de sair?
+      english: What time must we check out by?
+      responses:
+        - target: Até ao meio-dia.
+          meaning: By midday.
+        - target: Até às onze.
+          meaning: By eleven.
+    check-out-later:
+      target: Podemos sair mais tarde?
+      english: Can we check out later?
+      responses:
+        - target: Até à uma não paga nada.
+          meaning: There’s no charge until one.
+        - target: Hoje não é possível.
+          meaning: It isn’t possible today.
+    stay-another-night:
+      target: Queria ficar mais uma noite.
+      english: I’d like to stay another night.
+      responses:
+        - target: Pode ficar no mesmo quarto.
+          meaning: You can keep the same room.
+        - target: Já não temos vagas.
+          meaning: We have no vacancies.
+    did-anything-from-minibar:
+      speakerRole: staff
+      target: Consumiu alguma coisa do minibar?
+      english: Did you have anything from the minibar?
+      responses:
+        - target: Só uma água.
+          meaning: Just a water.
+        - target: Não, nada.
+          meaning: No, nothing.
+    keep-bags-until-afternoon:
+      target: Podem guardar as malas até à tarde?
+      english: Can you keep our bags until the afternoon?
+      responses:
+        - target: Sim, leve esta senha.
+          meaning: Yes, take this ticket.
+        - target: Só até às seis.
+          meaning: Only until six.
+    what-amount-bill:
+      target: Este valor na fatura é de quê?
+      english: What’s this amount on the bill for?
+      responses:
+        - target: É do estacionamento.
+          meaning: It’s for parking.
+        - target: Foi engano nosso.
+          meaning: It was our mistake.
+    send-invoice:
+      target: Pode enviar-me a fatura?
+      english: Can you send me the invoice?
+      responses:
+        - target: Para o endereço da reserva?
+          meaning: To the address on the booking?
+        - target: Em nome de empresa?
+          meaning: In a company’s name?
+    thank-really-enjoyed-stay:
+      target: Obrigado, gostámos muito da estadia.
+      feminineForm: Obrigada, gostámos muito da estadia.
+      english: Thank you, we really enjoyed our stay.
+      responses:
+        - target: Voltem sempre.
+          meaning: Do come again.
+        - target: Ainda bem, boa viagem.
+          meaning: I’m glad; safe journey.

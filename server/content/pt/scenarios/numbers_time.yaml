@@ -1,0 +1,233 @@
+note: >-
+  Timetables use the twenty-four-hour clock, and prices have a comma before the cents. Monday to Friday are
+  numbered, from “segunda” to “sexta”. If a number goes by too fast, ask to see it written.
+sections:
+  Numbers:
+    one-two-three-four:
+      target: Um, dois, três, quatro, cinco.
+      english: One, two, three, four, five.
+      responses:
+        - target: Cinco ao todo?
+          meaning: Five in all?
+        - target: Falta um.
+          meaning: There’s one missing.
+    six-seven-eight-nine:
+      target: Seis, sete, oito, nove, dez.
+      english: Six, seven, eight, nine, ten.
+      responses:
+        - target: Dez, está certo.
+          meaning: Ten, that’s right.
+        - target: Eu contei nove.
+          meaning: I counted nine.
+    eleven-twelve-thirteen-fourteen:
+      target: Onze, doze, treze, catorze, quinze.
+      english: Eleven, twelve, thirteen, fourteen, fifteen.
+      responses:
+        - target: Quinze, então.
+          meaning: Fifteen, then.
+        - target: Disse três ou treze?
+          meaning: Did you say three or thirteen?
+    sixteen-seventeen-eighteen-nineteen:
+      target: Dezasseis, dezassete, dezoito, dezanove.
+      english: Sixteen, seventeen, eighteen, nineteen.
+      responses:
+        - target: E com este, vinte.
+          meaning: And this makes twenty.
+        - target: Pode contar outra vez?
+          meaning: Can you count again?
+    twenty-thirty-forty-fifty:
+      target: Vinte, trinta, quarenta, cinquenta.
+      english: Twenty, thirty, forty, fifty.
+      responses:
+        - target: A conta está certa.
+          meaning: That’s the right amount.
+        - target: Faltam dez.
+          meaning: It’s ten short.
+    sixty-seventy-eighty-ninety:
+      target: Sessenta, setenta, oitenta, noventa, cem.
+      english: Sixty, seventy, eighty, ninety, a hundred.
+      responses:
+        - target: Cem certos.
+          meaning: Exactly a hundred.
+        - target: Deu-me dez a mais.
+          meaning: You gave me ten too many.
+    two-hundred-five-hundred:
+      target: Duzentos, quinhentos ou mil?
+      english: Two hundred, five hundred or a thousand?
+      responses:
+        - target: Duzentos.
+          meaning: Two hundred.
+        - target: Quinhentos e cinquenta.
+          meaning: Five hundred and fifty.
+    did-say-sixty-seventy:
+      target: Disse sessenta ou setenta?
+      english: Did you say sixty or seventy?
+      responses:
+        - target: Sessenta, seis, zero.
+          meaning: "Sixty: six, zero."
+        - target: Setenta, sete, zero.
+          meaning: "Seventy: seven, zero."
+    write-number-down:
+      target: Pode escrever o número?
+      english: Can you write the number down?
+      responses:
+        - target: Mostro na calculadora.
+          meaning: I’ll show you on the calculator.
+        - target: Está aqui no ecrã.
+          meaning: It’s here on the screen.
+  Amounts:
+    how-much-altogether:
+      target: Quanto é ao todo?
+      english: How much is it altogether?
+      responses:
+        - target: Dezoito e cinquenta.
+          meaning: Eighteen fifty.
+        - target: Vinte e três euros.
+          meaning: Twenty-three euros.
+    half-dozen:
+      target: Queria meia dúzia.
+      english: I’d like half a dozen.
+      responses:
+        - target: Seis, aqui tem.
+          meaning: Six, here you are.
+        - target: Só restam cinco.
+          meaning: There are only five left.
+    kilo-half:
+      target: Um quilo e meio, por favor.
+      english: A kilo and a half, please.
+      responses:
+        - target: Passa cem gramas.
+          meaning: It’s a hundred grams over.
+        - target: Só tenho um quilo.
+          meaning: I only have a kilo.
+    just-half:
+      target: Só metade.
+      english: Just half.
+      responses:
+        - target: Assim?
+          meaning: Like this?
+        - target: Não posso cortar.
+          meaning: I can’t cut it.
+    which-floor:
+      target: Em que andar fica?
+      english: Which floor is it on?
+      responses:
+        - target: No rés do chão.
+          meaning: On the ground floor.
+        - target: No terceiro.
+          meaning: On the third.
+    how-many-kilometres-away:
+      target: A quantos quilómetros fica?
+      english: How many kilometres away is it?
+      responses:
+        - target: Uns doze.
+          meaning: About twelve.
+        - target: São só trezentos metros.
+          meaning: It’s only three hundred metres.
+  Time:
+    what-time:
+      target: Que horas são?
+      english: What time is it?
+      responses:
+        - target: São duas e um quarto.
+          meaning: It’s quarter past two.
+        - target: Um quarto para as seis.
+          meaning: Quarter to six.
+    what-time-open:
+      target: A que horas abre?
+      english: What time does it open?
+      responses:
+        - target: Às nove e meia.
+          meaning: At half past nine.
+        - target: Hoje não abre.
+          meaning: It isn’t opening today.
+    what-time-close:
+      target: A que horas fecha?
+      english: What time does it close?
+      responses:
+        - target: Às dezanove.
+          meaning: At seven in the evening.
+        - target: À meia-noite.
+          meaning: At midnight.
+    morning-evening:
+      target: Da manhã ou da noite?
+      english: In the morning or the evening?
+      responses:
+        - target: Às oito da manhã.
+          meaning: At eight in the morning.
+        - target: Às oito da noite.
+          meaning: At eight in the evening.
+    how-long-wait:
+      target: Quanto tempo é a espera?
+      english: How long is the wait?
+      responses:
+        - target: Um quarto de hora.
+          meaning: A quarter of an hour.
+        - target: Hora e meia.
+          meaning: An hour and a half.
+    back-twenty-minutes:
+      target: Volto daqui a vinte minutos.
+      english: I’ll be back in twenty minutes.
+      responses:
+        - target: Até já.
+          meaning: See you shortly.
+        - target: Olhe que fecho à uma.
+          meaning: Mind, I close at one.
+    what-time-suits:
+      speakerRole: staff
+      target: A que horas lhe dá jeito?
+      english: What time suits you?
+      responses:
+        - target: Ao meio-dia.
+          meaning: At midday.
+        - target: Ao fim da tarde.
+          meaning: Late afternoon.
+    ten-minutes-late:
+      target: Vou chegar dez minutos mais tarde.
+      english: I’ll be ten minutes late.
+      responses:
+        - target: Nós esperamos.
+          meaning: We’ll wait.
+        - target: Mais do que isso não dá.
+          meaning: Any later won’t work.
+  Days:
+    today-tomorrow:
+      target: É hoje ou amanhã?
+      english: Is it today or tomorrow?
+      responses:
+        - target: Depois de amanhã.
+          meaning: The day after tomorrow.
+        - target: Foi ontem.
+          meaning: It was yesterday.
+    monday-tuesday-wednesday:
+      target: Pode ser segunda, terça ou quarta?
+      english: Would Monday, Tuesday or Wednesday do?
+      responses:
+        - target: Terça de manhã.
+          meaning: Tuesday morning.
+        - target: Só quinta ou sexta.
+          meaning: Only Thursday or Friday.
+    open-saturday-sunday:
+      target: Está aberto ao sábado e ao domingo?
+      english: Is it open on Saturday and Sunday?
+      responses:
+        - target: Todos os dias.
+          meaning: Every day.
+        - target: Só ao sábado de manhã.
+          meaning: Only on Saturday morning.
+    what-date-today:
+      target: Que dia é hoje?
+      english: What’s the date today?
+      responses:
+        - target: Dez de junho.
+          meaning: The tenth of June.
+        - target: Um de agosto.
+          meaning: The first of August.
+    tomorrow-public-holiday:
+      target: Amanhã é feriado?
+      english: Is tomorrow a public holiday?
+      responses:
+        - target: É, fecha quase tudo.
+          meaning: Yes, nearly everything closes.
+        - target: Não, é um dia normal.
+          meaning: No, it’s a normal day.
