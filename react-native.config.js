@@ -1,3 +1,6 @@
 module.exports = {
-  assets: ['./src/assets/fonts/'],
+  dependencies: {
+    // Every key-value call of this library rejects on Android.
+    'react-native-cloud-store': { platforms: { android: null } },
+  },
 };

@@ -1,0 +1,4 @@
+/** react-native-dotenv inlines these values from .env at bundle time. */
+declare module '@env' {
+  export const API_URL: string | undefined;
+}
