@@ -1,0 +1,392 @@
+name: Meteora
+countryCode: GR
+position: [39.7130, 21.6300]
+radiusKm: 8
+venues:
+  great-meteoron:
+    name: Great Meteoron Monastery
+    localName: Μονή Μεγάλου Μετεώρου
+    kind: Monastery
+    scenario: museum
+    position: [39.7263, 21.6264]
+    matchRadiusM: 130
+    note: >-
+      The largest and highest monastery is reached by about three hundred steps. Men need long
+      trousers, women a skirt below the knee, and everyone covered shoulders. Each monastery
+      closes on a different day, and cash is safest.
+    phrases:
+      ossuary:
+        target: Ποιων είναι τα κρανία στο οστεοφυλάκιο;
+        english: Whose are the skulls in the ossuary?
+        responses:
+          - target: Των μοναχών που έζησαν εδώ.
+            meaning: The monks who lived here.
+          - target: Παλιών πατέρων της μονής.
+            meaning: Former fathers of the monastery.
+      kitchen:
+        target: Πού είναι η παλιά μαυρισμένη κουζίνα;
+        english: Where is the old blackened kitchen?
+        responses:
+          - target: Δίπλα στην τράπεζα των μοναχών.
+            meaning: Next to the monks’ refectory.
+          - target: Μετά την εκκλησία, με τα χάλκινα καζάνια.
+            meaning: Past the church, with the copper cauldrons.
+      founder:
+        target: Πώς ανέβηκε πρώτος ο Όσιος Αθανάσιος;
+        english: How did Saint Athanasios first get up here?
+        responses:
+          - target: Με σκάλες και σκοινιά.
+            meaning: With ladders and ropes.
+          - target: Ο θρύλος λέει πάνω σε αετό.
+            meaning: Legend says on an eagle.
+      cable:
+        target: Το βαγονάκι παίρνει επισκέπτες;
+        english: Does the little cable car take visitors?
+        responses:
+          - target: Όχι, είναι για τους μοναχούς και τα εφόδια.
+            meaning: No, it’s for the monks and supplies.
+          - target: Όχι, μόνο από τα σκαλιά.
+            meaning: No, it’s the steps only.
+  varlaam:
+    name: Varlaam Monastery
+    localName: Μονή Βαρλαάμ
+    kind: Monastery
+    scenario: museum
+    position: [39.7250, 21.6300]
+    matchRadiusM: 120
+    note: >-
+      Varlaam keeps the winch tower from which monks were once hauled up in a net. A bridge and
+      steps now lead in. Photography is forbidden in the frescoed church.
+    phrases:
+      net:
+        target: Χρησιμοποιείτε ακόμα το δίχτυ;
+        english: Do you still use the net?
+        responses:
+          - target: Μόνο για φορτία, με μοτέρ.
+            meaning: Only for loads, with a motor.
+          - target: Όχι για ανθρώπους πια.
+            meaning: Not for people any more.
+      barrel:
+        target: Πόσο χωράει το τεράστιο βαρέλι;
+        english: How much does the enormous barrel hold?
+        responses:
+          - target: Δώδεκα χιλιάδες λίτρα.
+            meaning: Twelve thousand litres.
+          - target: Δώδεκα τόνους νερό της βροχής.
+            meaning: Twelve tonnes of rainwater.
+      rope:
+        target: Κάθε πότε άλλαζαν το σκοινί;
+        english: How often did they change the rope?
+        responses:
+          - target: Όποτε κοβόταν, λέει το αστείο.
+            meaning: Whenever it broke, as the joke goes.
+          - target: Όταν το ήθελε ο Θεός!
+            meaning: When God willed it!
+      painter:
+        target: Ποιος αγιογράφησε το καθολικό του Βαρλαάμ;
+        english: Who painted Varlaam’s main church?
+        responses:
+          - target: Ο Φράγκος Κατελάνος, κυρίως.
+            meaning: Mainly Frangos Katelanos.
+          - target: Ζωγράφοι από τη Θήβα.
+            meaning: Painters from Thebes.
+  roussanou:
+    name: Roussanou Monastery
+    localName: Μονή Ρουσάνου
+    kind: Convent
+    scenario: museum
+    position: [39.7215, 21.6320]
+    matchRadiusM: 100
+    note: >-
+      This convent covers the whole top of a slender rock. It can be reached from the road below
+      or by a path from above. The rooms are small, so wait for groups to leave.
+    phrases:
+      barbara:
+        target: Είναι αφιερωμένη στην Αγία Βαρβάρα η μονή;
+        english: Is the convent dedicated to Saint Barbara?
+        responses:
+          - target: Την τιμούμε ιδιαίτερα, ναι.
+            meaning: We honour her especially, yes.
+          - target: Ο ναός είναι της Μεταμόρφωσης.
+            meaning: The church is of the Transfiguration.
+      bridge:
+        target: Φοβάμαι τα ύψη, είναι στενή η γέφυρα;
+        english: I’m afraid of heights. Is the bridge narrow?
+        responses:
+          - target: Είναι μικρή και έχει κάγκελα.
+            meaning: It’s short and has railings.
+          - target: Λίγο, κοιτάτε μόνο μπροστά.
+            meaning: A bit. Just look ahead.
+      honey:
+        target: Το μέλι το βγάζουν οι αδελφές;
+        english: Do the sisters produce the honey?
+        responses:
+          - target: Ναι, από τα μελίσσια μας.
+            meaning: Yes, from our hives.
+          - target: Ναι, και ζωγραφίζουμε τις πέτρες.
+            meaning: Yes, and we paint the stones.
+      viewpoint:
+        target: Το πάνω μονοπάτι βγάζει στο σημείο με τη θέα;
+        english: Does the upper path lead to the viewpoint?
+        responses:
+          - target: Ναι, στον δρόμο και μετά λίγο ακόμα.
+            meaning: Yes, to the road and then a little further.
+          - target: Ναι, δέκα λεπτά μέσα από το δάσος.
+            meaning: Yes, ten minutes through the wood.
+  saint-stephen:
+    name: Saint Stephen’s Monastery
+    localName: Μονή Αγίου Στεφάνου
+    kind: Convent
+    scenario: museum
+    position: [39.7087, 21.6390]
+    matchRadiusM: 130
+    note: >-
+      A level bridge makes this convent the easiest in Meteora to visit. It usually closes for a
+      break in the middle of the day. Address a nun as “Adelfí”, sister.
+    phrases:
+      no-steps:
+        target: Μπαίνουμε στον Άγιο Στέφανο χωρίς σκαλιά;
+        english: Can we enter Saint Stephen’s without steps?
+        responses:
+          - target: Ναι, από τη γέφυρα.
+            meaning: Yes, over the bridge.
+          - target: Σχεδόν, έχει λίγα μέσα.
+            meaning: Almost. There are a few inside.
+      break:
+        target: Αδελφή, τι ώρα ξανανοίγετε το απόγευμα;
+        english: Sister, what time do you reopen in the afternoon?
+        responses:
+          - target: Στις τρεισήμισι, παιδί μου.
+            meaning: At half past three, my child.
+          - target: Σήμερα δεν θα ανοίξουμε ξανά.
+            meaning: We won’t be reopening today.
+      relic:
+        target: Εδώ φυλάτε την κάρα του Αγίου Χαραλάμπους;
+        english: Do you keep the skull of Saint Charalambos here?
+        responses:
+          - target: Ναι, στον μεγάλο ναό.
+            meaning: Yes, in the large church.
+          - target: Ναι, μπορείτε να προσκυνήσετε.
+            meaning: Yes, you may venerate it.
+      river:
+        target: Ποιο ποτάμι φαίνεται στον κάμπο;
+        english: Which river is that on the plain?
+        responses:
+          - target: Ο Πηνειός.
+            meaning: The Pineios.
+          - target: Ο Πηνειός, και πίσω η Πίνδος.
+            meaning: The Pineios, with the Pindus behind.
+  holy-trinity:
+    name: Holy Trinity Monastery
+    localName: Μονή Αγίας Τριάδος
+    kind: Monastery
+    scenario: museum
+    position: [39.7133, 21.6355]
+    matchRadiusM: 140
+    note: >-
+      The most isolated monastery means a walk down and then a climb up steps cut in the rock. It
+      is quieter for that reason. A footpath links it with Kalambaka.
+    phrases:
+      bond:
+        target: Εδώ γυρίστηκε η ταινία του Τζέιμς Μποντ;
+        english: Was the James Bond film shot here?
+        responses:
+          - target: Ναι, απέξω, στον βράχο.
+            meaning: Yes, outside on the rock.
+          - target: Ναι, αλλά όχι μέσα στη μονή.
+            meaning: Yes, but not inside the monastery.
+      path:
+        target: Πού αρχίζει το καλντερίμι για την Καλαμπάκα;
+        english: Where does the cobbled path to Kalambaka begin?
+        responses:
+          - target: Στη βάση της σκάλας.
+            meaning: At the foot of the steps.
+          - target: Κάτω, θέλει σαράντα λεπτά.
+            meaning: Down below. It takes forty minutes.
+      chapel:
+        target: Το στρογγυλό παρεκκλήσι είναι σκαμμένο στον βράχο;
+        english: Is the round chapel carved out of the rock?
+        responses:
+          - target: Ναι, είναι του Προδρόμου.
+            meaning: Yes, it’s John the Baptist’s.
+          - target: Ναι, μπείτε ένας ένας.
+            meaning: Yes, go in one at a time.
+      cross:
+        target: Βγαίνουμε ως τον άσπρο σταυρό;
+        english: Can we go out as far as the white cross?
+        responses:
+          - target: Ναι, προσοχή, δεν έχει παντού κάγκελα.
+            meaning: Yes, but take care. It isn’t all fenced.
+          - target: Όχι όταν είναι βρεγμένα.
+            meaning: Not when it’s wet.
+  saint-nicholas:
+    name: Saint Nicholas Anapafsas Monastery
+    localName: Μονή Αγίου Νικολάου Αναπαυσά
+    kind: Monastery
+    scenario: museum
+    position: [39.7238, 21.6247]
+    matchRadiusM: 110
+    note: >-
+      The first monastery after Kastraki is stacked on a very small rock. Its tiny church was
+      painted by Theophanes the Cretan in 1527. Only a few people fit at once.
+    phrases:
+      adam:
+        target: Πού είναι ο Αδάμ που ονομάζει τα ζώα;
+        english: Where is Adam naming the animals?
+        responses:
+          - target: Στον νάρθηκα, χαμηλά.
+            meaning: In the narthex, low down.
+          - target: Πίσω σας, δείτε και τον δράκο.
+            meaning: Behind you. See the dragon too.
+      theophanes:
+        target: Έχει υπογράψει ο Θεοφάνης τις τοιχογραφίες;
+        english: Did Theophanes sign the frescoes?
+        responses:
+          - target: Ναι, στην επιγραφή πάνω από την πόρτα.
+            meaning: Yes, in the inscription over the door.
+          - target: Ναι, είναι το πρώτο γνωστό έργο του.
+            meaning: Yes, it’s his first known work.
+      name:
+        target: Τι σημαίνει Αναπαυσάς;
+        english: What does Anapafsas mean?
+        responses:
+          - target: Ίσως από την ανάπαυση των οδοιπόρων.
+            meaning: Perhaps from the rest that travellers took.
+          - target: Μάλλον ήταν το όνομα ενός κτήτορα.
+            meaning: It was probably a founder’s name.
+      kastraki:
+        target: Γυρίζω με τα πόδια στο Καστράκι;
+        english: Can I walk back to Kastraki?
+        responses:
+          - target: Ναι, είκοσι λεπτά κατηφόρα.
+            meaning: Yes, twenty minutes downhill.
+          - target: Ναι, προσέχετε τα πούλμαν.
+            meaning: Yes, watch out for the coaches.
+  dormition:
+    name: Church of the Dormition, Kalambaka
+    localName: Ναός Κοιμήσεως της Θεοτόκου
+    kind: Church
+    scenario: museum
+    position: [39.7103, 21.6283]
+    matchRadiusM: 110
+    note: >-
+      This Byzantine basilica at the top of Kalambaka is older than the monasteries. A marble
+      pulpit stands, unusually, in the middle of the nave. Few tours stop here.
+    phrases:
+      pulpit:
+        target: Γιατί είναι ο άμβωνας στη μέση του ναού;
+        english: Why is the pulpit in the middle of the church?
+        responses:
+          - target: Έτσι ήταν στις πρώτες εκκλησίες.
+            meaning: That’s how it was in the early churches.
+          - target: Είναι παλιό έθιμο, σπάνια σώζεται.
+            meaning: It’s an old custom that rarely survives.
+      stones:
+        target: Είναι αρχαίες οι σκαλιστές πέτρες στον τοίχο;
+        english: Are the carved stones in the wall ancient?
+        responses:
+          - target: Ναι, από την αρχαία πόλη.
+            meaning: Yes, from the ancient town.
+          - target: Λένε ότι ήταν από ναό του Απόλλωνα.
+            meaning: They say they came from a temple of Apollo.
+      floor:
+        target: Υπάρχει ψηφιδωτό κάτω από το δάπεδο;
+        english: Is there a mosaic under the floor?
+        responses:
+          - target: Ναι, από παλιότερη εκκλησία.
+            meaning: Yes, from an earlier church.
+          - target: Ναι, προς το ιερό.
+            meaning: Yes, towards the sanctuary.
+      older:
+        target: Είναι παλιότερη από τα μοναστήρια;
+        english: Is it older than the monasteries?
+        responses:
+          - target: Ναι, κατά αιώνες.
+            meaning: Yes, by centuries.
+          - target: Βέβαια, ήταν η έδρα του επισκόπου.
+            meaning: Certainly. It was the bishop’s seat.
+  mushroom-museum:
+    name: Natural History and Mushroom Museum
+    localName: Μουσείο Φυσικής Ιστορίας Μετεώρων και Μουσείο Μανιταριών
+    scenario: museum
+    position: [39.7030, 21.6335]
+    matchRadiusM: 150
+    note: >-
+      This private museum in Kalambaka shows birds and mammals below and model fungi above. It is
+      a good choice for a wet day. Staff also organise truffle hunts.
+    phrases:
+      truffles:
+        target: Πώς κλείνω θέση στο κυνήγι τρούφας;
+        english: How do I book the truffle hunt?
+        responses:
+          - target: Εδώ, για ποια μέρα;
+            meaning: Here. For which day?
+          - target: Από την προηγούμενη, πάμε με σκυλιά.
+            meaning: The day before. We go with dogs.
+      models:
+        target: Είναι αληθινά τα μανιτάρια στις βιτρίνες;
+        english: Are the mushrooms in the cases real?
+        responses:
+          - target: Όχι, είναι χειροποίητα ομοιώματα.
+            meaning: No, they’re handmade models.
+          - target: Γλυπτά είναι, τα αληθινά χαλάνε.
+            meaning: They’re sculpted. Real ones rot.
+      sweet:
+        target: Υπάρχει πράγματι γλυκό από μανιτάρι;
+        english: Is there really a sweet made from mushrooms?
+        responses:
+          - target: Ναι, δοκιμάστε στο πωλητήριο.
+            meaning: Yes, try it in the shop.
+          - target: Και γλυκό και λικέρ!
+            meaning: A sweet and a liqueur too!
+      vulture:
+        target: Ζει ακόμα ο ασπροπάρης στα Μετέωρα;
+        english: Does the Egyptian vulture still live at Meteora?
+        responses:
+          - target: Δυστυχώς σχεδόν χάθηκε.
+            meaning: Sadly it has almost vanished.
+          - target: Παλιά ήταν δεκάδες ζευγάρια.
+            meaning: There used to be dozens of pairs.
+  kalambaka-bus:
+    name: Kalambaka Bus Station
+    localName: ΚΤΕΛ Καλαμπάκας
+    kind: Coach Station
+    scenario: metro_bus
+    position: [39.7055, 21.6250]
+    matchRadiusM: 130
+    note: >-
+      Long-distance journeys usually involve a change at Trikala. In season a local bus circles
+      the monasteries. Ask here about rail replacement coaches too.
+    phrases:
+      monasteries:
+        target: Σε ποια μοναστήρια σταματάει το τοπικό;
+        english: Which monasteries does the local bus stop at?
+        responses:
+          - target: Σε όλα, με τη σειρά.
+            meaning: All of them, in turn.
+          - target: Τον χειμώνα δεν ανεβαίνει.
+            meaning: It doesn’t go up in winter.
+      closed:
+        target: Ποια μονή είναι κλειστή σήμερα;
+        english: Which monastery is closed today?
+        responses:
+          - target: Δείτε τον πίνακα, αλλάζει κάθε μέρα.
+            meaning: See the board. It’s different each day.
+          - target: Το Μεγάλο Μετέωρο, τα άλλα είναι ανοιχτά.
+            meaning: Great Meteoron. The others are open.
+      trikala:
+        target: Για Αθήνα αλλάζω στα Τρίκαλα;
+        english: For Athens, do I change at Trikala?
+        responses:
+          - target: Ναι, περιμένει η ανταπόκριση.
+            meaning: Yes, the connection waits.
+          - target: Ναι, πάρτε και τη βαλίτσα σας.
+            meaning: Yes, and take your case with you.
+      ioannina:
+        target: Περνάει από το Μέτσοβο αυτό για Γιάννενα;
+        english: Does the Ioannina coach go through Metsovo?
+        responses:
+          - target: Σταματάει στη διασταύρωση.
+            meaning: It stops at the junction.
+          - target: Ρωτήστε τον οδηγό, δεν μπαίνουν όλα.
+            meaning: Ask the driver. Not all go in.

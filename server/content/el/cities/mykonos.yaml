@@ -1,0 +1,607 @@
+name: Mykonos
+countryCode: GR
+position: [37.4450, 25.3400]
+radiusKm: 14
+venues:
+  delos:
+    name: Archaeological Site of Delos
+    localName: Αρχαιολογικός Χώρος Δήλου
+    scenario: archaeological_site
+    position: [37.4000, 25.2670]
+    matchRadiusM: 700
+    note: >-
+      The sacred island of Apollo is one vast ruin, reached by boat from Mykonos. Nobody may stay
+      overnight, so note the last sailing. There is no shade and little to buy.
+    phrases:
+      lions:
+        target: Προς τα πού είναι τα λιοντάρια των Ναξίων;
+        english: Which way are the Naxian lions?
+        responses:
+          - target: Αριστερά, προς την Ιερή Λίμνη.
+            meaning: Left, towards the Sacred Lake.
+          - target: Βόρεια, τα αυθεντικά είναι στο μουσείο.
+            meaning: North. The originals are in the museum.
+      kynthos:
+        target: Προλαβαίνω να ανέβω στον Κύνθο πριν φύγει το καράβι;
+        english: Have I time to climb Kynthos before the boat leaves?
+        responses:
+          - target: Θέλετε μία ώρα πάνω κάτω.
+            meaning: You need an hour up and down.
+          - target: Όχι, μείνετε στη συνοικία του θεάτρου.
+            meaning: No, stay in the theatre quarter.
+      mosaics:
+        target: Ποια σπίτια έχουν τα καλύτερα ψηφιδωτά;
+        english: Which houses have the best mosaics?
+        responses:
+          - target: Των Δελφινιών και των Προσωπείων.
+            meaning: The Houses of the Dolphins and the Masks.
+          - target: Ξεκινήστε από του Διονύσου.
+            meaning: Start with the House of Dionysus.
+      apollo:
+        target: Πού γεννήθηκε ο Απόλλωνας, σύμφωνα με τον μύθο;
+        english: Where was Apollo born, according to the myth?
+        responses:
+          - target: Εκεί που βλέπετε τον φοίνικα.
+            meaning: Where you see the palm tree.
+          - target: Δίπλα στη λίμνη, που τώρα είναι ξερή.
+            meaning: Beside the lake, which is dry now.
+      residents:
+        target: Μένει κανείς στη Δήλο;
+        english: Does anyone live on Delos?
+        responses:
+          - target: Μόνο φύλακες και αρχαιολόγοι.
+            meaning: Only guards and archaeologists.
+          - target: Εμείς και οι γάτες.
+            meaning: Us and the cats.
+  windmills:
+    name: Windmills of Mykonos
+    localName: Κάτω Μύλοι
+    kind: Windmills
+    scenario: museum
+    position: [37.4442, 25.3259]
+    matchRadiusM: 90
+    note: >-
+      The row of thatched mills stands on a rise at the edge of the town. They are seen from
+      outside, and some are private. Hold on to your hat.
+    phrases:
+      inside:
+        target: Μπαίνει κανείς σε κάποιον από τους μύλους;
+        english: Can you go inside any of the mills?
+        responses:
+          - target: Σε αυτούς όχι.
+            meaning: Not these.
+          - target: Ρωτήστε για τον μύλο του Μπόνη, πιο πάνω.
+            meaning: Ask about Boni’s mill, further up.
+      grain:
+        target: Τι άλεθαν οι μύλοι της Μυκόνου;
+        english: What did the mills of Mykonos grind?
+        responses:
+          - target: Σιτάρι και κριθάρι.
+            meaning: Wheat and barley.
+          - target: Αλεύρι για τα παξιμάδια των καραβιών.
+            meaning: Flour for ships’ biscuits.
+      meltemi:
+        target: Φυσάει πάντα τόσο εδώ πάνω;
+        english: Is it always this windy up here?
+        responses:
+          - target: Όλο το καλοκαίρι, είναι το μελτέμι.
+            meaning: All summer. It’s the meltemi.
+          - target: Σήμερα είναι και λίγο!
+            meaning: This is a light day!
+      little-venice:
+        target: Από πού κατεβαίνω στη Μικρή Βενετία;
+        english: How do I get down to Little Venice?
+        responses:
+          - target: Από τα σκαλάκια, δεξιά.
+            meaning: By the steps on the right.
+          - target: Είναι τα σπίτια που βλέπετε στο νερό.
+            meaning: It’s the houses you see on the water.
+  paraportiani:
+    name: Panagia Paraportiani
+    localName: Παναγία Παραπορτιανή
+    kind: Church
+    scenario: museum
+    position: [37.4472, 25.3257]
+    matchRadiusM: 45
+    note: >-
+      This whitewashed mound is five chapels built into one. It is usually locked and admired from
+      the lane. Do not climb or lean on it for photographs.
+    phrases:
+      five:
+        target: Πόσες εκκλησίες είναι ενωμένες εδώ;
+        english: How many churches are joined here?
+        responses:
+          - target: Πέντε, τέσσερις κάτω και μία πάνω.
+            meaning: Five, four below and one above.
+          - target: Πέντε, χτίστηκαν μία μία.
+            meaning: Five, built one at a time.
+      name:
+        target: Τι θα πει Παραπορτιανή;
+        english: What does Paraportiani mean?
+        responses:
+          - target: Δίπλα στο παραπόρτι του κάστρου.
+            meaning: Beside the castle’s side gate.
+          - target: Από τη μικρή πύλη που ήταν εδώ.
+            meaning: It’s from the small gate that stood here.
+      whitewash:
+        target: Κάθε πότε την ασπρίζουν;
+        english: How often is it whitewashed?
+        responses:
+          - target: Κάθε χρόνο, πριν το Πάσχα συνήθως.
+            meaning: Every year, usually before Easter.
+          - target: Συχνά, την τρώει η αλμύρα.
+            meaning: Often. The salt eats at it.
+      light:
+        target: Πότε έχει το καλύτερο φως η εκκλησία;
+        english: When is the light on the church best?
+        responses:
+          - target: Λίγο πριν τη δύση.
+            meaning: Just before sunset.
+          - target: Νωρίς το πρωί, χωρίς κόσμο.
+            meaning: Early in the morning, with no crowds.
+  little-venice:
+    name: Little Venice
+    localName: Μικρή Βενετία
+    kind: Waterfront
+    scenario: bar
+    position: [37.4458, 25.3257]
+    matchRadiusM: 70
+    note: >-
+      Bars occupy old captains’ houses whose balconies hang over the sea. Front tables at sunset
+      may carry a minimum spend. Read a priced menu before you order.
+    phrases:
+      front:
+        target: Τι ελάχιστη χρέωση έχει το τραπέζι στο κύμα;
+        english: What’s the minimum charge for a table at the water’s edge?
+        responses:
+          - target: Στο ηλιοβασίλεμα, πενήντα το άτομο.
+            meaning: At sunset, fifty each.
+          - target: Καμία, μόνο τα ποτά σας.
+            meaning: None, just your drinks.
+      wet:
+        target: Θα βραχούμε αν καθίσουμε εδώ;
+        english: Will we get wet if we sit here?
+        responses:
+          - target: Με τέτοιο βοριά, σίγουρα.
+            meaning: In this north wind, definitely.
+          - target: Μόνο λίγο στα πόδια.
+            meaning: Only your feet, a little.
+      balcony:
+        target: Είναι ελεύθερο το ξύλινο μπαλκόνι;
+        english: Is the wooden balcony free?
+        responses:
+          - target: Ως τις εφτά, μετά είναι κλεισμένο.
+            meaning: Until seven. After that it’s booked.
+          - target: Ναι, χωράει δύο.
+            meaning: Yes, it fits two.
+      prices:
+        target: Τα τραπέζια με θέα στους μύλους έχουν άλλες τιμές;
+        english: Do the tables facing the windmills have different prices?
+        responses:
+          - target: Όχι, ο κατάλογος είναι ένας.
+            meaning: No, there’s just one menu.
+          - target: Ναι, είναι αναρτημένες στην είσοδο.
+            meaning: Yes, they’re posted at the entrance.
+  archaeological-museum:
+    name: Archaeological Museum of Mykonos
+    localName: Αρχαιολογικό Μουσείο Μυκόνου
+    scenario: museum
+    position: [37.4503, 25.3294]
+    matchRadiusM: 60
+    note: >-
+      This small museum above the Old Port holds pottery from the graves of Rineia. Its treasure
+      is a jar with one of the earliest pictures of the Trojan Horse. Half an hour is enough.
+    phrases:
+      horse:
+        target: Πού είναι το πιθάρι με τον Δούρειο Ίππο;
+        english: Where is the jar with the Trojan Horse?
+        responses:
+          - target: Στην κεντρική αίθουσα, δείτε τον λαιμό του.
+            meaning: In the main room. Look at its neck.
+          - target: Αυτό το μεγάλο, με τα ανάγλυφα.
+            meaning: This big one with the reliefs.
+      windows:
+        target: Τι είναι τα τετραγωνάκια πάνω στο άλογο;
+        english: What are the little squares on the horse?
+        responses:
+          - target: Παράθυρα με τους πολεμιστές.
+            meaning: Windows with the warriors in them.
+          - target: Από εκεί κοιτάζουν οι Αχαιοί.
+            meaning: The Greeks are looking out of them.
+      rineia:
+        target: Γιατί βρέθηκαν τόσα αγγεία στη Ρήνεια;
+        english: Why were so many pots found on Rineia?
+        responses:
+          - target: Εκεί μετέφεραν τους τάφους της Δήλου.
+            meaning: The graves of Delos were moved there.
+          - target: Στη Δήλο απαγορεύονταν οι ταφές.
+            meaning: Burials were forbidden on Delos.
+      heracles:
+        target: Το άγαλμα με το ρόπαλο είναι ο Ηρακλής;
+        english: Is the statue with the club Heracles?
+        responses:
+          - target: Ναι, από παριανό μάρμαρο.
+            meaning: Yes, in Parian marble.
+          - target: Ναι, έχει και τη λεοντή.
+            meaning: Yes, he has the lion skin too.
+  maritime-museum:
+    name: Aegean Maritime Museum
+    localName: Ναυτικό Μουσείο Αιγαίου
+    scenario: museum
+    position: [37.4449, 25.3287]
+    matchRadiusM: 45
+    note: >-
+      A captain’s house in the lanes holds ship models, charts and instruments. The garden
+      contains the old lantern of the island’s lighthouse. It opens in the summer season.
+    phrases:
+      lantern:
+        target: Ο φανός στον κήπο είναι από τον Αρμενιστή;
+        english: Is the lantern in the garden from Armenistis lighthouse?
+        responses:
+          - target: Ναι, ο παλιός του μηχανισμός.
+            meaning: Yes, its old mechanism.
+          - target: Ναι, δούλεψε σχεδόν έναν αιώνα.
+            meaning: Yes, it worked for nearly a century.
+      wells:
+        target: Τα Τρία Πηγάδια είναι εδώ δίπλα;
+        english: Are the Three Wells next to here?
+        responses:
+          - target: Ναι, λίγα βήματα.
+            meaning: Yes, a few steps away.
+          - target: Ναι, από εκεί έπινε όλη η Χώρα.
+            meaning: Yes, the whole town drank from them.
+      lena:
+        target: Το Σπίτι της Λένας είναι δικό σας;
+        english: Is Lena’s House part of your museum?
+        responses:
+          - target: Όχι, ανήκει στο Λαογραφικό.
+            meaning: No, it belongs to the Folklore Museum.
+          - target: Είναι δίπλα, με άλλο ωράριο.
+            meaning: It’s next door, with different hours.
+      oldest:
+        target: Ποιο μοντέλο δείχνει το πιο αρχαίο πλοίο;
+        english: Which model shows the most ancient ship?
+        responses:
+          - target: Το πρώτο, με τα κουπιά.
+            meaning: The first, with the oars.
+          - target: Ξεκινήστε από τα μινωικά.
+            meaning: Start with the Minoan ones.
+  new-port:
+    name: Mykonos New Port
+    localName: Νέο Λιμάνι Μυκόνου
+    scenario: ferry
+    position: [37.4650, 25.3235]
+    matchRadiusM: 400
+    note: >-
+      Ferries and cruise ships dock at Tourlos, about two kilometres north of the town. The road
+      has no proper pavement. A small sea bus crosses to the old harbour.
+    phrases:
+      sea-bus:
+        target: Πού δένει το καραβάκι για τη Χώρα;
+        english: Where does the sea bus to town tie up?
+        responses:
+          - target: Στη μέσα μεριά της προβλήτας.
+            meaning: On the inner side of the pier.
+          - target: Εκεί, φεύγει κάθε μισή ώρα.
+            meaning: There. It leaves every half hour.
+      tourlos:
+        target: Το εισιτήριο γράφει Τούρλο, είμαι στο σωστό λιμάνι;
+        english: My ticket says Tourlos. Am I at the right port?
+        responses:
+          - target: Ναι, εδώ είναι.
+            meaning: Yes, this is it.
+          - target: Ναι, περιμένετε στο στέγαστρο.
+            meaning: Yes, wait in the shelter.
+      tinos:
+        target: Ποιο πλοίο περνάει από την Τήνο;
+        english: Which boat calls at Tinos?
+        responses:
+          - target: Σχεδόν όλα για Ραφήνα.
+            meaning: Almost all those for Rafina.
+          - target: Το επόμενο, μισή ώρα κάνει.
+            meaning: The next one. It takes half an hour.
+      athens:
+        target: Για το αεροδρόμιο της Αθήνας βολεύει Ραφήνα ή Πειραιάς;
+        english: For Athens airport, is Rafina or Piraeus better?
+        responses:
+          - target: Η Ραφήνα είναι πιο κοντά.
+            meaning: Rafina is closer.
+          - target: Ο Πειραιάς έχει απευθείας μετρό.
+            meaning: Piraeus has a direct metro.
+  delos-boats:
+    name: Delos Boat Pier
+    localName: Αποβάθρα για Δήλο
+    scenario: ferry
+    position: [37.4480, 25.3263]
+    matchRadiusM: 70
+    note: >-
+      Boats for Delos leave from the western end of the old harbour, mostly in the morning. The
+      fare may not include admission to the site. Strong wind cancels the crossing.
+    phrases:
+      admission:
+        target: Η τιμή περιλαμβάνει την είσοδο στη Δήλο;
+        english: Does the price include admission to Delos?
+        responses:
+          - target: Όχι, την πληρώνετε εκεί.
+            meaning: No, you pay that there.
+          - target: Μόνο αν πάρετε την ξενάγηση.
+            meaning: Only if you take the guided tour.
+      any-boat:
+        target: Γυρίζουμε από τη Δήλο με όποιο θέλουμε;
+        english: Can we come back from Delos on any boat?
+        responses:
+          - target: Με όποιο δικό μας έχει θέση.
+            meaning: On any of ours with room.
+          - target: Όχι, με την ώρα που γράφει.
+            meaning: No, at the time shown.
+      evening:
+        target: Έχει απογευματινό δρομολόγιο για Δήλο;
+        english: Is there a late afternoon sailing to Delos?
+        responses:
+          - target: Το καλοκαίρι ναι, έχει και λιγότερη ζέστη.
+            meaning: In summer, yes, and it’s cooler.
+          - target: Σήμερα μόνο πρωινά.
+            meaning: Only morning ones today.
+      rineia:
+        target: Κάνετε και στάση στη Ρήνεια για μπάνιο;
+        english: Do you also stop at Rineia for a swim?
+        responses:
+          - target: Όχι, αυτό το κάνουν τα ιδιωτικά.
+            meaning: No, the private boats do that.
+          - target: Ρωτήστε τα καΐκια δίπλα.
+            meaning: Ask the caiques alongside.
+  airport:
+    name: Mykonos Airport
+    localName: Αεροδρόμιο Μυκόνου
+    scenario: airport
+    position: [37.4355, 25.3445]
+    matchRadiusM: 900
+    note: >-
+      The small airport is ten minutes from the town. Taxis are scarce, so most hotels arrange
+      transfers; confirm the price beforehand. Cars cannot enter the town’s lanes.
+    phrases:
+      fabrika:
+        target: Το λεωφορείο τερματίζει στη Φάμπρικα;
+        english: Does the bus terminate at Fabrika?
+        responses:
+          - target: Ναι, από εκεί περπατάτε.
+            meaning: Yes, you walk from there.
+          - target: Αυτό πάει στο νέο λιμάνι.
+            meaning: This one goes to the new port.
+      no-taxis:
+        target: Γιατί δεν υπάρχει ούτε ένα ταξί;
+        english: Why isn’t there a single taxi?
+        responses:
+          - target: Είναι πολύ λίγα σε όλο το νησί.
+            meaning: There are very few on the whole island.
+          - target: Θα έρθουν, κρατήστε τη σειρά σας.
+            meaning: They’ll come. Keep your place in the queue.
+      ornos:
+        target: Πόσο πάει η μεταφορά ως τον Ορνό;
+        english: How much is the transfer to Ornos?
+        responses:
+          - target: Τριάντα ευρώ το βανάκι.
+            meaning: Thirty euros for the van.
+          - target: Ρωτήστε πρώτα αν την προσφέρει το ξενοδοχείο.
+            meaning: First ask whether your hotel provides it.
+      lanes:
+        target: Πώς πάνε οι βαλίτσες μέσα στα σοκάκια της Χώρας;
+        english: How do cases get through the lanes of the town?
+        responses:
+          - target: Τις σέρνετε, δυστυχώς.
+            meaning: You drag them, I’m afraid.
+          - target: Κάποια ξενοδοχεία στέλνουν τρίκυκλο.
+            meaning: Some hotels send a three-wheeler.
+  fabrika:
+    name: Fabrika Bus Station
+    localName: Σταθμός Λεωφορείων Φάμπρικα
+    kind: Bus Station
+    scenario: metro_bus
+    position: [37.4432, 25.3288]
+    matchRadiusM: 60
+    note: >-
+      Buses for the southern beaches leave from this cramped square at the top of the town. Those
+      for Ano Mera and the east normally use the Old Port station. Summer services run late.
+    phrases:
+      paradise:
+        target: Ποιο πάει στο Παραντάις;
+        english: Which one goes to Paradise Beach?
+        responses:
+          - target: Το δεύτερο στη σειρά.
+            meaning: The second in line.
+          - target: Έρχεται σε δέκα λεπτά, περιμένετε εδώ.
+            meaning: It’s coming in ten minutes. Wait here.
+      ano-mera:
+        target: Για την Άνω Μερά φεύγει από τη Φάμπρικα;
+        english: Does the Ano Mera bus leave from Fabrika?
+        responses:
+          - target: Όχι, από το παλιό λιμάνι.
+            meaning: No, from the Old Port.
+          - target: Από τον άλλο σταθμό, ένα τέταρτο με τα πόδια.
+            meaning: From the other station, fifteen minutes’ walk.
+      night:
+        target: Γυρίζει λεωφορείο από τα κλαμπ τα ξημερώματα;
+        english: Is there a bus back from the clubs at dawn?
+        responses:
+          - target: Τον Ιούλιο και τον Αύγουστο, ναι.
+            meaning: In July and August, yes.
+          - target: Τώρα σταματάμε στη μία.
+            meaning: At the moment we stop at one.
+      psarou:
+        target: Πού κατεβαίνω για την Ψαρού;
+        english: Where do I get off for Psarou?
+        responses:
+          - target: Λίγο πριν τον Πλατύ Γιαλό.
+            meaning: Just before Platis Gialos.
+          - target: Θα σας πω, μετά έχει κατηφόρα.
+            meaning: I’ll tell you. Then it’s downhill.
+  platis-gialos:
+    name: Platis Gialos Beach
+    localName: Πλατύς Γιαλός
+    scenario: beach
+    position: [37.4142, 25.3445]
+    matchRadiusM: 250
+    note: >-
+      This sheltered, hotel-lined beach is the hub for water taxis along the south coast. Sunbed
+      prices change with the row. The boats take cash most readily.
+    phrases:
+      day-pass:
+        target: Έχει ημερήσιο το καΐκι για τις παραλίες;
+        english: Is there a day ticket for the beach boat?
+        responses:
+          - target: Ναι, ανεβοκατεβαίνετε όπου θέλετε.
+            meaning: Yes, hop on and off wherever you like.
+          - target: Ναι, το βγάζετε στον μόλο.
+            meaning: Yes, buy it on the jetty.
+      elia:
+        target: Φτάνει το καΐκι ως την Ελιά;
+        english: Does the boat go as far as Elia?
+        responses:
+          - target: Ναι, είναι η τελευταία στάση.
+            meaning: Yes, it’s the last stop.
+          - target: Σήμερα μόνο ως το Αγράρι.
+            meaning: Only as far as Agrari today.
+      paraga:
+        target: Πάω περπατώντας στην Παράγκα;
+        english: Can I walk to Paraga?
+        responses:
+          - target: Ναι, ένα τέταρτο από την ακτή.
+            meaning: Yes, a quarter of an hour along the coast.
+          - target: Ναι, περνάτε την Αγία Άννα.
+            meaning: Yes, you pass Agia Anna.
+      back-row:
+        target: Είναι πιο φτηνές οι πίσω σειρές στον Πλατύ Γιαλό;
+        english: Are the back rows cheaper at Platis Gialos?
+        responses:
+          - target: Ναι, σχεδόν στα μισά.
+            meaning: Yes, nearly half.
+          - target: Σε εμάς είναι όλες ίδιες.
+            meaning: With us they’re all the same.
+  paradise-beach:
+    name: Paradise Beach
+    localName: Παραλία Παραντάις
+    scenario: beach
+    position: [37.4100, 25.3567]
+    matchRadiusM: 220
+    note: >-
+      Paradise is quiet in the morning and a loud party from late afternoon. Super Paradise is a
+      different bay further east. Keep valuables locked away and stay out of the sea after
+      drinking.
+    phrases:
+      party:
+        target: Τι ώρα αρχίζει το πάρτι στην παραλία;
+        english: What time does the beach party start?
+        responses:
+          - target: Κατά τις τεσσερισήμισι.
+            meaning: Around half past four.
+          - target: Μόλις δυναμώσει η μουσική, θα το καταλάβετε.
+            meaning: You’ll know when the music goes up.
+      super:
+        target: Το Σούπερ Παραντάις είναι η ίδια παραλία;
+        english: Is Super Paradise the same beach?
+        responses:
+          - target: Όχι, ο επόμενος κόλπος.
+            meaning: No, the next bay.
+          - target: Όχι, πάρτε το καΐκι.
+            meaning: No, take the boat.
+      lockers:
+        target: Έχει ντουλαπάκια για όσο χορεύουμε;
+        english: Are there lockers for while we dance?
+        responses:
+          - target: Ναι, κοντά στην είσοδο.
+            meaning: Yes, near the entrance.
+          - target: Γέμισαν, κρατήστε τα πάνω σας.
+            meaning: They’re full. Keep your things on you.
+      reef:
+        target: Έχει ξέρα μπροστά στην αμμουδιά;
+        english: Is there a reef just off the sand?
+        responses:
+          - target: Ναι, μην κάνετε βουτιά με το κεφάλι.
+            meaning: Yes, don’t dive head first.
+          - target: Σε μερικά σημεία, και γλιστράει.
+            meaning: In places, and it’s slippery.
+  tourliani:
+    name: Panagia Tourliani Monastery
+    localName: Μονή Παναγίας Τουρλιανής
+    kind: Monastery
+    scenario: museum
+    position: [37.4478, 25.3920]
+    matchRadiusM: 100
+    note: >-
+      The island’s main monastery stands by the square in Ano Mera. Its carved icon screen and
+      marble bell tower are the highlights. Beachwear is not allowed.
+    phrases:
+      screen:
+        target: Πού φτιάχτηκε το ξυλόγλυπτο τέμπλο;
+        english: Where was the carved icon screen made?
+        responses:
+          - target: Στη Φλωρεντία, λένε.
+            meaning: In Florence, they say.
+          - target: Στην Ιταλία, τον δέκατο όγδοο αιώνα.
+            meaning: In Italy, in the eighteenth century.
+      icon:
+        target: Ποια είναι η εικόνα της Τουρλιανής;
+        english: Which is the icon of the Tourliani Virgin?
+        responses:
+          - target: Αυτή με τα τάματα.
+            meaning: The one with the offerings.
+          - target: Εκείνη, είναι η προστάτιδα του νησιού.
+            meaning: That one. She’s the island’s protector.
+      wrap:
+        target: Ερχόμαστε από την παραλία, δανείζετε κάτι να σκεπαστούμε;
+        english: We’ve come from the beach. Do you lend cover-ups?
+        responses:
+          - target: Ναι, πάρτε από την είσοδο.
+            meaning: Yes, take one at the entrance.
+          - target: Με μαγιό δεν γίνεται, λυπάμαι.
+            meaning: Not in swimwear, I’m sorry.
+      feast:
+        target: Πότε έχει πανηγύρι η Άνω Μερά;
+        english: When is Ano Mera’s festival?
+        responses:
+          - target: Τον Αύγουστο, της Παναγίας.
+            meaning: In August, for the Virgin’s feast.
+          - target: Μέσα στον Αύγουστο, έρχεται όλο το νησί.
+            meaning: In August. The whole island comes.
+  kikis:
+    name: Kiki’s Tavern
+    localName: Ταβέρνα της Κικής
+    scenario: taverna
+    position: [37.4825, 25.3615]
+    matchRadiusM: 120
+    note: >-
+      This simple grill above Agios Sostis beach serves lunch under a tree. It has long taken no
+      bookings, so expect to queue. Salads are chosen from the counter inside.
+    phrases:
+      queue:
+        target: Ποιος είναι τελευταίος στην ουρά για τραπέζι;
+        english: Who is last in the queue for a table?
+        responses:
+          - target: Εμείς, περιμένουμε μία ώρα.
+            meaning: We are. We’ve been waiting an hour.
+          - target: Το ζευγάρι στο πεζούλι.
+            meaning: The couple on the wall.
+      swim:
+        target: Χάνουμε τη σειρά αν κατεβούμε στον Άγιο Σώστη;
+        english: Do we lose our place if we go down to Agios Sostis?
+        responses:
+          - target: Ας μείνει ένας εδώ.
+            meaning: One of you should stay.
+          - target: Ναι, αν δεν είστε εδώ όταν φωνάξω.
+            meaning: Yes, if you’re not here when I call.
+      chop:
+        target: Θέλω τη μεγάλη χοιρινή μπριζόλα στα κάρβουνα.
+        english: I’d like the big charcoal-grilled pork chop.
+        responses:
+          - target: Αργεί λίγο, είναι χοντρή.
+            meaning: It takes a while. It’s thick.
+          - target: Με ψητή πατάτα;
+            meaning: With a baked potato?
+      salads:
+        target: Τις σαλάτες τις διαλέγουμε από μέσα;
+        english: Do we choose the salads inside?
+        responses:
+          - target: Ναι, δείξτε μου ποιες θέλετε.
+            meaning: Yes, show me which you want.
+          - target: Ναι, μπορείτε και δύο μισές.
+            meaning: Yes, you can have two halves too.

@@ -1,0 +1,344 @@
+note: >-
+  Staff speak English, but “Yia sas” and “Efcharistó” are appreciated. Island terminals are small
+  and crowded in summer, so allow time for queues. Flights to the UK and other non-Schengen
+  countries have passport control before the gate.
+sections:
+  Checking in:
+    desk:
+      target: Σε ποιο γκισέ δίνω τη βαλίτσα;
+      english: At which desk do I drop my bag?
+      responses:
+        - target: Στο δεκατέσσερα.
+          meaning: At number fourteen.
+        - target: Δεν άνοιξε ακόμα.
+          meaning: It hasn’t opened yet.
+    queue:
+      target: Αυτή είναι η ουρά για Λονδίνο;
+      english: Is this the queue for London?
+      responses:
+        - target: Ναι, εδώ τελειώνει.
+          meaning: Yes, this is the end of it.
+        - target: Όχι, η διπλανή.
+          meaning: No, the next one.
+    destination:
+      speakerRole: staff
+      target: Για πού πετάτε;
+      english: Where are you flying to?
+      responses:
+        - target: Για Λονδίνο.
+          meaning: To London.
+        - target: Για Αθήνα, με ανταπόκριση.
+          meaning: To Athens, with a connection.
+    bags:
+      speakerRole: staff
+      target: Πόσες αποσκευές θα δώσετε;
+      english: How many bags are you checking in?
+      responses:
+        - target: Μία βαλίτσα.
+          meaning: One suitcase.
+        - target: Έχω μόνο χειραποσκευή.
+          meaning: I only have hand luggage.
+    overweight:
+      speakerRole: staff
+      target: Η βαλίτσα είναι υπέρβαρη.
+      english: Your suitcase is overweight.
+      responses:
+        - target: Θα βγάλω μερικά πράγματα.
+          meaning: I’ll take some things out.
+        - target: Πόσο πρέπει να πληρώσω;
+          meaning: How much do I have to pay?
+    batteries:
+      speakerRole: staff
+      target: Έχετε μπαταρίες μέσα στη βαλίτσα;
+      english: Do you have batteries in your suitcase?
+      responses:
+        - target: Όχι, τις έχω μαζί μου.
+          meaning: No, I have them with me.
+        - target: Ναι, να τις βγάλω;
+          meaning: Yes, shall I take them out?
+    seats:
+      target: Γίνεται να καθίσουμε μαζί;
+      english: Could we sit together?
+      responses:
+        - target: Ναι, στη σειρά είκοσι.
+          meaning: Yes, in row twenty.
+        - target: Η πτήση είναι γεμάτη, ρωτήστε το πλήρωμα.
+          meaning: The flight is full. Ask the crew.
+    cabin-bag:
+      target: Αυτή περνάει για χειραποσκευή;
+      english: Will this pass as hand luggage?
+      responses:
+        - target: Ναι, είναι εντάξει.
+          meaning: Yes, it’s fine.
+        - target: Είναι μεγάλη, πρέπει να τη δώσετε.
+          meaning: It’s too big. You must check it in.
+    through:
+      target: Η βαλίτσα πάει στον τελικό προορισμό;
+      english: Is my bag checked to the final destination?
+      responses:
+        - target: Ναι, πάει κατευθείαν.
+          meaning: Yes, it goes straight through.
+        - target: Όχι, την παραλαμβάνετε στην Αθήνα.
+          meaning: No, you collect it in Athens.
+    print:
+      target: Μου τυπώνετε την κάρτα επιβίβασης;
+      english: Could you print my boarding pass?
+      responses:
+        - target: Ναι, το διαβατήριο, παρακαλώ.
+          meaning: Yes. Your passport, please.
+        - target: Η εταιρεία το χρεώνει.
+          meaning: The airline charges for that.
+    pushchair:
+      target: Κρατάω το καρότσι μέχρι το αεροπλάνο;
+      english: Do I keep the pushchair as far as the plane?
+      responses:
+        - target: Ναι, το αφήνετε στη σκάλα.
+          meaning: Yes, leave it at the steps.
+        - target: Όχι, πάει στα ογκώδη.
+          meaning: No, it goes to oversized baggage.
+    assistance:
+      target: Έχω ζητήσει βοήθεια με αμαξίδιο.
+      english: I’ve requested wheelchair assistance.
+      responses:
+        - target: Καθίστε, έρχεται συνάδελφος.
+          meaning: Take a seat. A colleague is coming.
+        - target: Μπορείτε να ανεβείτε σκάλες;
+          meaning: Can you climb stairs?
+    tax-refund:
+      target: Πού γίνεται η επιστροφή φόρου;
+      english: Where is the tax refund done?
+      responses:
+        - target: Πρώτα σφραγίδα στο τελωνείο.
+          meaning: First get a stamp at customs.
+        - target: Μετά τον έλεγχο διαβατηρίων.
+          meaning: After passport control.
+  Security and boarding:
+    liquids:
+      target: Να βγάλω τα υγρά και τον υπολογιστή;
+      english: Shall I take out my liquids and laptop?
+      responses:
+        - target: Ναι, σε ξεχωριστό δίσκο.
+          meaning: Yes, in a separate tray.
+        - target: Όχι, αφήστε τα μέσα.
+          meaning: No, leave them in.
+    whose-bag:
+      speakerRole: staff
+      target: Δική σας είναι η τσάντα; Ανοίξτε τη.
+      english: Is this your bag? Open it.
+      responses:
+        - target: Ναι, αμέσως.
+          meaning: Yes, right away.
+        - target: Όχι, δεν είναι δική μου.
+          meaning: No, it’s not mine.
+    honey:
+      target: Επιτρέπεται το μέλι στην καμπίνα;
+      english: Is honey allowed in the cabin?
+      responses:
+        - target: Μόνο σε πολύ μικρό βαζάκι.
+          meaning: Only in a very small jar.
+        - target: Αυτό όχι, μετράει για υγρό.
+          meaning: Not that one. It counts as a liquid.
+    medicine:
+      target: Αυτά είναι τα φάρμακα που παίρνω.
+      english: These are the medicines I take.
+      responses:
+        - target: Έχετε τη συνταγή;
+          meaning: Do you have the prescription?
+        - target: Εντάξει, περάστε.
+          meaning: All right, go through.
+    pacemaker:
+      target: Έχω βηματοδότη.
+      english: I have a pacemaker.
+      responses:
+        - target: Ελάτε από το πλάι.
+          meaning: Come round the side.
+        - target: Θα γίνει έλεγχος με το χέρι.
+          meaning: You’ll be searched by hand.
+    hurry:
+      target: Η πτήση μου φεύγει, μπορώ να περάσω μπροστά;
+      english: My flight is leaving. May I go ahead?
+      responses:
+        - target: Περάστε, γρήγορα.
+          meaning: Go ahead, quickly.
+        - target: Κι εμείς στην ίδια είμαστε.
+          meaning: We’re on the same one.
+    gate:
+      target: Βγήκε η πύλη για την πτήση μου;
+      english: Has my flight’s gate been announced?
+      responses:
+        - target: Ναι, είναι η οχτώ.
+          meaning: Yes, it’s gate eight.
+        - target: Όχι ακόμα, κοιτάτε τις οθόνες.
+          meaning: Not yet. Watch the screens.
+    boarding:
+      target: Πότε αρχίζει η επιβίβαση;
+      english: When does boarding start?
+      responses:
+        - target: Σε ένα τέταρτο.
+          meaning: In a quarter of an hour.
+        - target: Άρχισε ήδη, βιαστείτε.
+          meaning: It’s already started. Hurry.
+    refill:
+      target: Πού μπορώ να γεμίσω το παγούρι μου;
+      english: Where can I fill my water bottle?
+      responses:
+        - target: Έχει ψύκτη δίπλα στις τουαλέτες.
+          meaning: There’s a cooler by the toilets.
+        - target: Πουθενά, μόνο εμφιαλωμένο.
+          meaning: Nowhere. There’s only bottled.
+  Arriving:
+    purpose:
+      speakerRole: staff
+      target: Πόσο καιρό θα μείνετε στην Ελλάδα;
+      english: How long will you stay in Greece?
+      responses:
+        - target: Μία εβδομάδα, για διακοπές.
+          meaning: One week, on holiday.
+        - target: Τρεις μέρες, για δουλειά.
+          meaning: Three days, on business.
+    fingerprints:
+      speakerRole: staff
+      target: Βάλτε τα δάχτυλα εδώ και κοιτάξτε την κάμερα.
+      english: Put your fingers here and look at the camera.
+      responses:
+        - target: Το δεξί χέρι;
+          meaning: My right hand?
+        - target: Να βγάλω τα γυαλιά;
+          meaning: Shall I take off my glasses?
+    passport-queue:
+      target: Ποια ουρά είναι για βρετανικά διαβατήρια;
+      english: Which queue is for British passports?
+      responses:
+        - target: Η αριστερή, για τρίτες χώρες.
+          meaning: The left one, for non-EU countries.
+        - target: Όποια θέλετε.
+          meaning: Whichever you like.
+    belt:
+      target: Σε ποιον ιμάντα βγαίνουν οι βαλίτσες;
+      english: Which belt are the bags coming out on?
+      responses:
+        - target: Στον δύο.
+          meaning: On number two.
+        - target: Θα το δείξει η οθόνη.
+          meaning: The screen will show it.
+    trolley:
+      target: Πού έχει καρότσια για τις αποσκευές;
+      english: Where are the luggage trolleys?
+      responses:
+        - target: Δίπλα στην πόρτα, θέλουν κέρμα.
+          meaning: By the door. They need a coin.
+        - target: Έξω από τις αφίξεις.
+          meaning: Outside arrivals.
+    to-town:
+      target: Πώς πάω πιο φτηνά στην πόλη;
+      english: What’s the cheapest way into town?
+      responses:
+        - target: Με το λεωφορείο, ακριβώς απέξω.
+          meaning: By bus, right outside.
+        - target: Τέτοια ώρα μόνο με ταξί.
+          meaning: At this hour, only by taxi.
+    hire-car:
+      target: Πού παραλαμβάνω το νοικιασμένο αυτοκίνητο;
+      english: Where do I collect my hire car?
+      responses:
+        - target: Τα γραφεία είναι στις αφίξεις.
+          meaning: The desks are in arrivals.
+        - target: Θα έρθει βανάκι να σας πάρει.
+          meaning: A minibus will come for you.
+    cash:
+      target: Υπάρχει μηχάνημα για ανάληψη;
+      english: Is there a cash machine?
+      responses:
+        - target: Δεξιά, πριν την έξοδο.
+          meaning: On the right, before the exit.
+        - target: Ναι, αλλά κρατάει προμήθεια.
+          meaning: Yes, but it charges a fee.
+    sim:
+      target: Πού πουλάνε κάρτες για το κινητό;
+      english: Where do they sell SIM cards?
+      responses:
+        - target: Στο μαγαζί με τα ηλεκτρονικά.
+          meaning: In the electronics shop.
+        - target: Καλύτερα στην πόλη, με διαβατήριο.
+          meaning: Better in town, with your passport.
+  Problems:
+    bag-missing:
+      target: Η βαλίτσα μου δεν ήρθε.
+      english: My suitcase hasn’t arrived.
+      responses:
+        - target: Έχετε το απόκομμα;
+          meaning: Do you have the baggage tag?
+        - target: Έρχεται με την επόμενη πτήση.
+          meaning: It’s coming on the next flight.
+    deliver:
+      target: Θα μου τη στείλετε στο ξενοδοχείο;
+      english: Will you send it to my hotel?
+      responses:
+        - target: Ναι, γράψτε τη διεύθυνση.
+          meaning: Yes, write down the address.
+        - target: Θα σας τηλεφωνήσουμε πρώτα.
+          meaning: We’ll phone you first.
+    damaged:
+      target: Μου έσπασαν τη βαλίτσα.
+      english: My suitcase has been broken.
+      responses:
+        - target: Κάντε δήλωση πριν φύγετε.
+          meaning: File a report before you leave.
+        - target: Να δω τη ζημιά;
+          meaning: May I see the damage?
+    on-time:
+      target: Η πτήση φεύγει στην ώρα της;
+      english: Is the flight leaving on time?
+      responses:
+        - target: Προς το παρόν, ναι.
+          meaning: For now, yes.
+        - target: Έχει μία ώρα καθυστέρηση.
+          meaning: It’s an hour late.
+    cancelled:
+      target: Ακυρώθηκε η πτήση μου, τι κάνω τώρα;
+      english: My flight is cancelled. What do I do now?
+      responses:
+        - target: Σας βάζουμε στην αυριανή.
+          meaning: We’re putting you on tomorrow’s.
+        - target: Πηγαίνετε στο γραφείο της εταιρείας.
+          meaning: Go to the airline’s desk.
+    hotel:
+      target: Καλύπτετε φαγητό και ξενοδοχείο;
+      english: Do you cover food and a hotel?
+      responses:
+        - target: Ναι, θα σας δώσουμε κουπόνια.
+          meaning: Yes, we’ll give you vouchers.
+        - target: Κρατήστε τις αποδείξεις και κάντε αίτηση.
+          meaning: Keep the receipts and make a claim.
+    missed:
+      target: Έχασα την ανταπόκριση λόγω καθυστέρησης.
+      english: I missed my connection because of a delay.
+      responses:
+        - target: Είναι στην ίδια κράτηση;
+          meaning: Is it on the same booking?
+        - target: Έχω θέση στη βραδινή.
+          meaning: I have a seat on the evening flight.
+    confirmation:
+      target: Μου δίνετε βεβαίωση για την ασφάλεια;
+      english: Could you give me written confirmation for my insurance?
+      responses:
+        - target: Σας την τυπώνω τώρα.
+          meaning: I’ll print it now.
+        - target: Θα τη ζητήσετε ηλεκτρονικά.
+          meaning: You’ll need to request it online.
+    left-on-plane:
+      target: Ξέχασα το κινητό στο αεροπλάνο.
+      english: I left my phone on the plane.
+      responses:
+        - target: Σε ποια θέση καθόσασταν;
+          meaning: Which seat were you in?
+        - target: Περιμένετε, παίρνω το πλήρωμα.
+          meaning: Wait, I’m calling the crew.
+    wind:
+      target: Πετάνε τα αεροπλάνα με τόσο αέρα;
+      english: Are planes flying in this much wind?
+      responses:
+        - target: Ναι, κανονικά.
+          meaning: Yes, as normal.
+        - target: Περιμένουμε να πέσει.
+          meaning: We’re waiting for it to drop.

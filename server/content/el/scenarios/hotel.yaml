@@ -1,0 +1,344 @@
+note: >-
+  Greet reception with “Kaliméra” or “Kalispéra” and have your passport ready. A nightly climate
+  levy is usually paid at the hotel, even on prepaid bookings. In many buildings toilet paper goes
+  in the bin, and on islands you should ask before drinking the tap water.
+sections:
+  Checking in:
+    reservation:
+      target: Έχω κράτηση για τρία βράδια.
+      english: I have a booking for three nights.
+      responses:
+        - target: Καλώς ήρθατε! Σε τι όνομα;
+          meaning: Welcome! In what name?
+        - target: Δεν τη βρίσκω, έχετε τον αριθμό;
+          meaning: I can’t find it. Do you have the number?
+    vacancy:
+      target: Έχετε δίκλινο για απόψε;
+      english: Do you have a room for two tonight?
+      responses:
+        - target: Ναι, στα ενενήντα ευρώ.
+          meaning: Yes, at ninety euros.
+        - target: Δυστυχώς είμαστε πλήρεις.
+          meaning: Unfortunately we’re full.
+    passport:
+      speakerRole: staff
+      target: Μου δίνετε ταυτότητα ή διαβατήριο;
+      english: May I have your ID card or passport?
+      responses:
+        - target: Ορίστε.
+          meaning: Here you are.
+        - target: Μισό λεπτό, είναι στη βαλίτσα.
+          meaning: Just a moment, it’s in the suitcase.
+    beds:
+      speakerRole: staff
+      target: Διπλό κρεβάτι ή δύο μονά;
+      english: A double bed or two singles?
+      responses:
+        - target: Διπλό, παρακαλώ.
+          meaning: A double, please.
+        - target: Δύο μονά.
+          meaning: Two singles.
+    sign:
+      speakerRole: staff
+      target: Συμπληρώστε εδώ και υπογράψτε.
+      english: Fill this in and sign.
+      responses:
+        - target: Έχετε ένα στυλό;
+          meaning: Do you have a pen?
+        - target: Τι γράφω εδώ;
+          meaning: What do I write here?
+    early:
+      target: Είναι έτοιμο το δωμάτιο;
+      english: Is the room ready?
+      responses:
+        - target: Ναι, ορίστε το κλειδί.
+          meaning: Yes, here’s the key.
+        - target: Θα είναι μετά τις δύο.
+          meaning: It will be after two.
+    see-room:
+      target: Μπορώ να δω πρώτα το δωμάτιο;
+      english: May I see the room first?
+      responses:
+        - target: Φυσικά, ελάτε μαζί μου.
+          meaning: Of course, come with me.
+        - target: Το καθαρίζουν αυτή τη στιγμή.
+          meaning: It’s being cleaned at the moment.
+    view:
+      target: Υπάρχει δωμάτιο με θέα στη θάλασσα;
+      english: Is there a room with a sea view?
+      responses:
+        - target: Ναι, με είκοσι ευρώ διαφορά.
+          meaning: Yes, for twenty euros more.
+        - target: Από αύριο μόνο.
+          meaning: Only from tomorrow.
+    lift:
+      target: Έχει ασανσέρ;
+      english: Is there a lift?
+      responses:
+        - target: Στο βάθος δεξιά.
+          meaning: At the back on the right.
+        - target: Όχι, θα ανεβάσουμε εμείς τις βαλίτσες.
+          meaning: No, we’ll carry the cases up.
+    parking:
+      target: Πού μπορώ να παρκάρω;
+      english: Where can I park?
+      responses:
+        - target: Έχουμε πάρκινγκ από πίσω.
+          meaning: We have a car park behind.
+        - target: Στον δρόμο, όπου βρείτε.
+          meaning: In the street, wherever you find a space.
+    cot:
+      target: Χρειαζόμαστε μια κούνια για το μωρό.
+      english: We need a cot for the baby.
+      responses:
+        - target: Θα τη βάλουμε σε λίγο.
+          meaning: We’ll put one in shortly.
+        - target: Είναι ήδη στο δωμάτιο.
+          meaning: It’s already in the room.
+  During your stay:
+    breakfast-included:
+      target: Το πρωινό είναι μέσα στην τιμή;
+      english: Is breakfast included?
+      responses:
+        - target: Ναι, εφτά με δέκα.
+          meaning: Yes, from seven to ten.
+        - target: Όχι, είναι δώδεκα ευρώ το άτομο.
+          meaning: No, it’s twelve euros each.
+    wifi:
+      target: Πώς συνδέομαι στο ίντερνετ;
+      english: How do I connect to the Wi-Fi?
+      responses:
+        - target: Ο κωδικός είναι στην κάρτα σας.
+          meaning: The password is on your card.
+        - target: Βάζετε τον αριθμό του δωματίου.
+          meaning: Enter your room number.
+    tap-water:
+      target: Πίνεται το νερό της βρύσης;
+      english: Is the tap water drinkable?
+      responses:
+        - target: Ναι, άφοβα.
+          meaning: Yes, it’s perfectly safe.
+        - target: Όχι, πάρτε εμφιαλωμένο.
+          meaning: No, get bottled.
+    paper:
+      target: Το χαρτί το πετάμε στο καλαθάκι;
+      english: Does toilet paper go in the bin?
+      responses:
+        - target: Ναι, αλλιώς βουλώνει.
+          meaning: Yes, otherwise it blocks.
+        - target: Εδώ μπορείτε και στη λεκάνη.
+          meaning: Here you can flush it.
+    towels:
+      target: Μας δίνετε δύο καθαρές πετσέτες;
+      english: Could we have two clean towels?
+      responses:
+        - target: Σας τις στέλνω πάνω.
+          meaning: I’ll send them up.
+        - target: Για το μπάνιο ή για την παραλία;
+          meaning: For the bathroom or the beach?
+    blanket:
+      target: Θα ήθελα ένα μαξιλάρι και μια κουβέρτα ακόμα.
+      english: I’d like another pillow and blanket.
+      responses:
+        - target: Κοιτάξτε στην ντουλάπα.
+          meaning: Look in the wardrobe.
+        - target: Σε ποιο δωμάτιο είστε;
+          meaning: Which room are you in?
+    cleaning:
+      speakerRole: staff
+      target: Να καθαρίσω το δωμάτιο;
+      english: Shall I clean the room?
+      responses:
+        - target: Ναι, φεύγουμε τώρα.
+          meaning: Yes, we’re leaving now.
+        - target: Όχι σήμερα, ευχαριστώ.
+          meaning: Not today, thank you.
+    laundry:
+      target: Μπορώ να δώσω ρούχα για πλύσιμο;
+      english: Can I hand in clothes to be washed?
+      responses:
+        - target: Ναι, θα είναι έτοιμα αύριο.
+          meaning: Yes, they’ll be ready tomorrow.
+        - target: Έχει πλυντήρια στη γωνία.
+          meaning: There’s a launderette on the corner.
+    adaptor:
+      target: Μήπως έχετε αντάπτορα για αγγλικό φις;
+      english: Do you have an adaptor for a British plug?
+      responses:
+        - target: Ναι, σας δανείζω έναν.
+          meaning: Yes, I’ll lend you one.
+        - target: Δοκιμάστε στο περίπτερο.
+          meaning: Try the kiosk.
+    late-return:
+      target: Πώς μπαίνουμε αν γυρίσουμε αργά;
+      english: How do we get in if we’re back late?
+      responses:
+        - target: Η ρεσεψιόν δεν κλείνει ποτέ.
+          meaning: Reception never closes.
+        - target: Με το δεύτερο κλειδί.
+          meaning: With the second key.
+    eat-nearby:
+      target: Εσείς πού τρώτε εδώ κοντά;
+      english: Where do you eat around here?
+      responses:
+        - target: Σε μια ταβέρνα πίσω από την εκκλησία.
+          meaning: At a taverna behind the church.
+        - target: Να σας δείξω στον χάρτη.
+          meaning: Let me show you on the map.
+    pool:
+      target: Μέχρι πότε είναι ανοιχτή η πισίνα;
+      english: Until when is the pool open?
+      responses:
+        - target: Μέχρι τις οχτώ το βράδυ.
+          meaning: Until eight in the evening.
+        - target: Ανοίγει μόνο το καλοκαίρι.
+          meaning: It only opens in summer.
+  Problems:
+    air-conditioning:
+      target: Δεν δουλεύει το κλιματιστικό.
+      english: The air conditioning isn’t working.
+      responses:
+        - target: Κλείσατε την μπαλκονόπορτα;
+          meaning: Have you shut the balcony door?
+        - target: Στέλνω τον τεχνικό.
+          meaning: I’ll send the technician.
+    hot-water:
+      target: Δεν έχουμε ζεστό νερό.
+      english: We have no hot water.
+      responses:
+        - target: Ανάψτε τον θερμοσίφωνα για λίγο.
+          meaning: Switch on the water heater for a while.
+        - target: Αφήστε το να τρέξει.
+          meaning: Let it run.
+    blocked:
+      target: Βούλωσε η τουαλέτα.
+      english: The toilet is blocked.
+      responses:
+        - target: Έρχεται κάποιος αμέσως.
+          meaning: Someone is coming right away.
+        - target: Θα σας δώσουμε άλλο δωμάτιο.
+          meaning: We’ll give you another room.
+    noise:
+      target: Έχει πολύ θόρυβο, γίνεται να αλλάξουμε δωμάτιο;
+      english: It’s very noisy. Could we change rooms?
+      responses:
+        - target: Έχω ένα στην πίσω πλευρά.
+          meaning: I have one at the back.
+        - target: Απόψε όχι, αύριο ναι.
+          meaning: Not tonight, but tomorrow, yes.
+    locked-out:
+      target: Κλειδώθηκα έξω από το δωμάτιο.
+      english: I’ve locked myself out of my room.
+      responses:
+        - target: Έρχομαι να σας ανοίξω.
+          meaning: I’ll come and let you in.
+        - target: Σας φτιάχνω καινούργια κάρτα.
+          meaning: I’ll make you a new card.
+    mosquitoes:
+      target: Έχει κουνούπια στο δωμάτιο.
+      english: There are mosquitoes in the room.
+      responses:
+        - target: Πάρτε αυτό για την πρίζα.
+          meaning: Take this plug-in repellent.
+        - target: Κατεβάστε τη σήτα το βράδυ.
+          meaning: Pull the screen down at night.
+    safe:
+      target: Δεν ανοίγει το χρηματοκιβώτιο.
+      english: The safe won’t open.
+      responses:
+        - target: Θα ανέβει ο υπεύθυνος.
+          meaning: The manager will come up.
+        - target: Περιμένετε λίγο και ξαναδοκιμάστε.
+          meaning: Wait a little and try again.
+  Checking out:
+    checkout:
+      target: Τι ώρα πρέπει να αφήσουμε το δωμάτιο;
+      english: What time must we leave the room?
+      responses:
+        - target: Μέχρι τις έντεκα.
+          meaning: By eleven.
+        - target: Στις δώδεκα το αργότερο.
+          meaning: At twelve at the latest.
+    late-checkout:
+      target: Μπορούμε να το κρατήσουμε ως το απόγευμα;
+      english: Can we keep it until the afternoon?
+      responses:
+        - target: Ως τις δύο, χωρίς χρέωση.
+          meaning: Until two, at no charge.
+        - target: Δυστυχώς έχουμε άφιξη.
+          meaning: Unfortunately we have guests arriving.
+    extra-night:
+      target: Θέλουμε να μείνουμε άλλο ένα βράδυ.
+      english: We’d like to stay another night.
+      responses:
+        - target: Ευχαρίστως, στην ίδια τιμή.
+          meaning: Gladly, at the same rate.
+        - target: Θα πρέπει να αλλάξετε δωμάτιο.
+          meaning: You’ll have to change rooms.
+    levy:
+      speakerRole: staff
+      target: Μένει μόνο το τέλος διαμονής.
+      english: There’s just the accommodation levy to pay.
+      responses:
+        - target: Πόσο είναι τη βραδιά;
+          meaning: How much is it per night?
+        - target: Νόμιζα ότι ήταν πληρωμένο.
+          meaning: I thought it had been paid.
+    minibar:
+      speakerRole: staff
+      target: Πήρατε κάτι από το μίνι μπαρ;
+      english: Did you have anything from the minibar?
+      responses:
+        - target: Δύο νερά.
+          meaning: Two waters.
+        - target: Όχι, τίποτα.
+          meaning: No, nothing.
+    luggage:
+      target: Να αφήσουμε εδώ τις βαλίτσες για λίγες ώρες;
+      english: May we leave our cases here for a few hours?
+      responses:
+        - target: Ναι, θα τις βάλω στην αποθήκη.
+          meaning: Yes, I’ll put them in the storeroom.
+        - target: Τι ώρα θα τις πάρετε;
+          meaning: What time will you collect them?
+    transfer:
+      target: Κάνετε μεταφορά στο λιμάνι;
+      english: Do you offer a transfer to the port?
+      responses:
+        - target: Ναι, τι ώρα φεύγει το πλοίο;
+          meaning: Yes, what time does the boat leave?
+        - target: Όχι, αλλά σας κλείνω ταξί.
+          meaning: No, but I’ll book you a taxi.
+    wake-up:
+      target: Μας ξυπνάτε στις έξι;
+      english: Could you wake us at six?
+      responses:
+        - target: Βεβαίως, το σημειώνω.
+          meaning: Certainly, I’m noting it down.
+        - target: Θέλετε και πρωινό σε πακέτο;
+          meaning: Would you like a packed breakfast too?
+    invoice:
+      target: Μου τυπώνετε αναλυτικό λογαριασμό;
+      english: Could you print me an itemised bill?
+      responses:
+        - target: Απόδειξη ή τιμολόγιο;
+          meaning: A receipt or an invoice?
+        - target: Να σας τον στείλω με μέιλ;
+          meaning: Shall I email it to you?
+    stay:
+      speakerRole: staff
+      target: Πώς περάσατε;
+      english: How was your stay?
+      responses:
+        - target: Υπέροχα, θα ξανάρθουμε.
+          meaning: Wonderful. We’ll be back.
+        - target: Καλά, αλλά είχε φασαρία.
+          meaning: Good, but it was noisy.
+    left-behind:
+      target: Ξέχασα τον φορτιστή στο δωμάτιο.
+      english: I left my charger in the room.
+      responses:
+        - target: Ανεβείτε, είναι ανοιχτά.
+          meaning: Go on up, it’s open.
+        - target: Θα ρωτήσω την καμαριέρα.
+          meaning: I’ll ask the housekeeper.
