@@ -1,0 +1,231 @@
+note: >-
+  Timetables use the twenty-four-hour clock, and dates put the day first. A comma marks decimals, so 2,50 is two euros
+  fifty. If a number goes by too fast, ask to see it written.
+sections:
+  Numbers:
+    two-three:
+      target: Uno, due, tre.
+      english: One, two, three.
+      responses:
+        - target: Tre in tutto?
+          meaning: Three altogether?
+        - target: Ne manca uno.
+          meaning: There’s one missing.
+    four-five-six:
+      target: Quattro, cinque, sei.
+      english: Four, five, six.
+      responses:
+        - target: Ne ho solo cinque.
+          meaning: I only have five.
+        - target: Sei, va bene.
+          meaning: Six, all right.
+    seven-eight-nine-ten:
+      target: Sette, otto, nove, dieci.
+      english: Seven, eight, nine, ten.
+      responses:
+        - target: Dieci esatti.
+          meaning: Exactly ten.
+        - target: Ne vuole altri?
+          meaning: Do you want more?
+    eleven-twelve-thirteen-fourteen:
+      target: Undici, dodici, tredici, quattordici, quindici.
+      english: Eleven, twelve, thirteen, fourteen, fifteen.
+      responses:
+        - target: Ha detto tredici?
+          meaning: Did you say thirteen?
+        - target: Una dozzina, allora.
+          meaning: A dozen, then.
+    sixteen-seventeen-eighteen-nineteen:
+      target: Sedici, diciassette, diciotto, diciannove, venti.
+      english: Sixteen, seventeen, eighteen, nineteen, twenty.
+      responses:
+        - target: Sedici, uno e sei.
+          meaning: "Sixteen: one, six."
+        - target: Facciamo venti.
+          meaning: Let’s make it twenty.
+    thirty-forty-fifty-sixty:
+      target: Trenta, quaranta, cinquanta, sessanta.
+      english: Thirty, forty, fifty, sixty.
+      responses:
+        - target: Trentacinque.
+          meaning: Thirty-five.
+        - target: Quarantotto.
+          meaning: Forty-eight.
+    seventy-eighty-ninety-hundred:
+      target: Settanta, ottanta, novanta, cento.
+      english: Seventy, eighty, ninety, a hundred.
+      responses:
+        - target: Settanta, sette e zero.
+          meaning: "Seventy: seven, zero."
+        - target: Centocinquanta.
+          meaning: A hundred and fifty.
+    two-hundred-five-hundred:
+      target: Duecento, cinquecento, mille.
+      english: Two hundred, five hundred, a thousand.
+      responses:
+        - target: Trecento.
+          meaning: Three hundred.
+        - target: Duemila.
+          meaning: Two thousand.
+    how-many:
+      speakerRole: staff
+      target: Quanti ne vuole?
+      english: How many would you like?
+      responses:
+        - target: Un paio.
+          meaning: A couple.
+        - target: Mezza dozzina.
+          meaning: Half a dozen.
+    say-digits-time:
+      target: Mi dice le cifre una alla volta?
+      english: Can you say the digits one at a time?
+      responses:
+        - target: Zero, sei, quattro, nove.
+          meaning: Zero, six, four, nine.
+        - target: Faccio prima a scriverle.
+          meaning: It’s quicker to write them.
+    did-say-sixty-seventy:
+      target: Ha detto sessanta o settanta?
+      english: Did you say sixty or seventy?
+      responses:
+        - target: Sessanta, sei e zero.
+          meaning: "Sixty: six, zero."
+        - target: Settanta, guardi qui.
+          meaning: Seventy, look here.
+    how-much-altogether:
+      target: Quant’è in tutto?
+      english: How much is it altogether?
+      responses:
+        - target: Dodici e cinquanta.
+          meaning: Twelve euros fifty.
+        - target: Ventisette euro.
+          meaning: Twenty-seven euros.
+    how-much-etto:
+      target: Quanto è un etto?
+      english: How much is an “etto”?
+      responses:
+        - target: Cento grammi.
+          meaning: A hundred grams.
+        - target: Più o meno così.
+          meaning: About this much.
+    which-floor:
+      target: A che piano è?
+      english: Which floor is it on?
+      responses:
+        - target: Al piano terra.
+          meaning: The ground floor.
+        - target: Al terzo.
+          meaning: The third.
+  Time:
+    what-time:
+      target: Che ore sono?
+      english: What time is it?
+      responses:
+        - target: Le tre e un quarto.
+          meaning: Quarter past three.
+        - target: Le cinque meno dieci.
+          meaning: Ten to five.
+        - target: È l’una.
+          meaning: It’s one o’clock.
+    what-time-open:
+      target: A che ora apre?
+      english: What time does it open?
+      responses:
+        - target: Alle nove.
+          meaning: At nine.
+        - target: Alle tre e mezza.
+          meaning: At half past three.
+    what-time-close:
+      target: A che ora chiude?
+      english: What time does it close?
+      responses:
+        - target: A mezzogiorno.
+          meaning: At noon.
+        - target: Alle diciannove e trenta.
+          meaning: At half past seven in the evening.
+    morning-evening:
+      target: Di mattina o di sera?
+      english: In the morning or the evening?
+      responses:
+        - target: Di mattina.
+          meaning: In the morning.
+        - target: Di sera, alle venti.
+          meaning: In the evening, at eight.
+    how-long-wait:
+      target: Quanto c’è da aspettare?
+      english: How long is the wait?
+      responses:
+        - target: Un quarto d’ora.
+          meaning: A quarter of an hour.
+        - target: Almeno un’ora.
+          meaning: At least an hour.
+    back-half-hour:
+      target: Torno tra mezz’ora.
+      english: I’ll be back in half an hour.
+      responses:
+        - target: La aspetto.
+          meaning: I’ll expect you.
+        - target: Meglio tra un’ora.
+          meaning: An hour would be better.
+    make-later:
+      target: Si può fare più tardi?
+      english: Can we make it later?
+      responses:
+        - target: Va bene alle quattro?
+          meaning: Is four all right?
+        - target: No, solo prima.
+          meaning: No, only earlier.
+  Days and dates:
+    what-day-today:
+      target: Che giorno è oggi?
+      english: What day is it today?
+      responses:
+        - target: Martedì.
+          meaning: Tuesday.
+        - target: Mercoledì.
+          meaning: Wednesday.
+        - target: Giovedì.
+          meaning: Thursday.
+    whats-todays-date:
+      target: Quanti ne abbiamo oggi?
+      english: What’s today’s date?
+      responses:
+        - target: Il primo maggio.
+          meaning: The first of May.
+        - target: Il venti settembre.
+          meaning: The twentieth of September.
+    for-when:
+      speakerRole: staff
+      target: Per quando?
+      english: For when?
+      responses:
+        - target: Per domani.
+          meaning: For tomorrow.
+        - target: Per dopodomani.
+          meaning: For the day after tomorrow.
+        - target: Per la settimana prossima.
+          meaning: For next week.
+    open-saturday-sunday:
+      target: Siete aperti sabato e domenica?
+      english: Are you open on Saturday and Sunday?
+      responses:
+        - target: Solo sabato mattina.
+          meaning: Only Saturday morning.
+        - target: No, da lunedì a venerdì.
+          meaning: No, Monday to Friday.
+    tomorrow-public-holiday:
+      target: Domani è festa?
+      english: Is tomorrow a public holiday?
+      responses:
+        - target: Sì, è il santo patrono.
+          meaning: Yes, it’s the patron saint’s day.
+        - target: No, è un giorno feriale.
+          meaning: No, it’s a working day.
+    which-months-open:
+      target: In che mesi siete aperti?
+      english: Which months are you open?
+      responses:
+        - target: Da aprile a ottobre.
+          meaning: April to October.
+        - target: Tutto l’anno tranne agosto.
+          meaning: All year except August.

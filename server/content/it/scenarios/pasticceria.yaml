@@ -1,0 +1,190 @@
+note: >-
+  A pasticceria is often a café too, so you can eat a pastry at the counter. Small pastries are sold by weight and
+  wrapped on a tray, the usual gift when invited to lunch. Point to what you want rather than reaching for it.
+sections:
+  Choosing:
+    eat-here-take-away:
+      speakerRole: staff
+      target: Da mangiare qui o da portare via?
+      english: To eat here or take away?
+      responses:
+        - target: Qui, con un caffè.
+          meaning: Here, with a coffee.
+        - target: Da portare via.
+          meaning: To take away.
+    whats-local-speciality:
+      target: Qual è il dolce tipico di qui?
+      english: What’s the local speciality?
+      responses:
+        - target: Questi, alle mandorle.
+          meaning: These almond ones.
+        - target: Quella torta in vetrina.
+          meaning: That cake in the window.
+    whats-filling:
+      target: Che ripieno ha questo?
+      english: What’s the filling in this one?
+      responses:
+        - target: Crema pasticcera.
+          meaning: Custard.
+        - target: Ricotta e canditi.
+          meaning: Ricotta and candied peel.
+    chocolate-choux-bun:
+      target: Un bignè al cioccolato.
+      english: A chocolate choux bun.
+      responses:
+        - target: Grande o mignon?
+          meaning: Large or bite-sized?
+        - target: Ho solo quelli al caffè.
+          meaning: I only have coffee ones.
+    fill-cannolo-order:
+      target: Il cannolo lo riempite al momento?
+      english: Do you fill the cannolo to order?
+      responses:
+        - target: Sempre, così resta croccante.
+          meaning: Always, so it stays crisp.
+        - target: Questi sono appena fatti.
+          meaning: These have just been filled.
+    cake-sold-slice:
+      target: La torta si vende a fette?
+      english: Is the cake sold by the slice?
+      responses:
+        - target: Sì, quale le taglio?
+          meaning: Yes, which shall I cut?
+        - target: No, ma c’è la monoporzione.
+          meaning: No, but there’s an individual one.
+    small-pastries-sold-weight:
+      target: I pasticcini vanno a peso?
+      english: Are the small pastries sold by weight?
+      responses:
+        - target: Sì, trenta euro al chilo.
+          meaning: Yes, thirty euros a kilo.
+        - target: Al banco vanno al pezzo.
+          meaning: At the counter they’re sold singly.
+    cake-soaked-liqueur:
+      target: Questo dolce è bagnato nel liquore?
+      english: Is this cake soaked in liqueur?
+      responses:
+        - target: Sì, nel rum.
+          meaning: Yes, in rum.
+        - target: No, solo sciroppo.
+          meaning: No, just syrup.
+    what-make-holiday:
+      target: Cosa preparate per questa festa?
+      english: What do you make for this holiday?
+      responses:
+        - target: Le chiacchiere di Carnevale.
+          meaning: Fried Carnival pastry ribbons.
+        - target: La colomba di Pasqua.
+          meaning: The dove-shaped Easter cake.
+    biscuits-egg-free:
+      dietaryRestriction: egg
+      target: Questi biscotti sono senza uova?
+      english: Are these biscuits egg-free?
+      responses:
+        - target: Sono senza uova, neanche in tracce.
+          meaning: They have no egg, not even traces.
+          suitability: suitable
+        - target: Contengono albume.
+          meaning: They contain egg white.
+          suitability: unsuitable
+        - target: Non lo so, chiedo al pasticciere.
+          meaning: I don’t know. I’ll ask the pastry chef.
+          suitability: unknown
+    croissant-vegan:
+      dietaryRestriction: vegan
+      target: Questo cornetto è vegano?
+      english: Is this croissant vegan?
+      responses:
+        - target: È vegano, senza burro, uova o miele.
+          meaning: It’s vegan, with no butter, eggs or honey.
+          suitability: suitable
+        - target: È fatto con burro e uova.
+          meaning: It’s made with butter and eggs.
+          suitability: unsuitable
+        - target: Non saprei, controllo.
+          meaning: I’m not sure. I’ll check.
+          suitability: unknown
+  Trays and cakes:
+    make-up-tray-mixed:
+      target: Mi fa un vassoio di paste miste?
+      english: Could you make up a tray of mixed pastries?
+      responses:
+        - target: Per quante persone?
+          meaning: For how many people?
+        - target: Sceglie lei o faccio io?
+          meaning: Will you choose or shall I?
+    cream-pastries-biscuits:
+      speakerRole: staff
+      target: Fresche o secche?
+      english: Cream pastries or biscuits?
+      responses:
+        - target: Metà e metà.
+          meaning: Half and half.
+        - target: Secche, devo viaggiare.
+          meaning: Biscuits, I’m travelling.
+    theres-room-two-more:
+      speakerRole: staff
+      target: Ce ne stanno ancora due.
+      english: There’s room for two more.
+      responses:
+        - target: Due con la frutta.
+          meaning: Two with fruit.
+        - target: Va bene così.
+          meaning: It’s fine like that.
+    order-birthday-cake:
+      target: Vorrei ordinare una torta di compleanno.
+      english: I’d like to order a birthday cake.
+      responses:
+        - target: Per che giorno?
+          meaning: For which day?
+        - target: Servono due giorni di anticipo.
+          meaning: We need two days’ notice.
+    write-happy-birthday:
+      target: Ci può scrivere sopra buon compleanno?
+      english: Can you write “Happy birthday” on it?
+      responses:
+        - target: Con che nome?
+          meaning: With what name?
+        - target: Sì, su una placca di cioccolato.
+          meaning: Yes, on a chocolate plaque.
+    do-you-have-candles:
+      target: Avete le candeline?
+      english: Do you have candles?
+      responses:
+        - target: Quante gliene do?
+          meaning: How many would you like?
+        - target: Ho solo quelle con i numeri.
+          meaning: I only have number ones.
+  Taking it away:
+    gift-wrap:
+      target: Mi fa un pacchetto regalo?
+      english: Could you gift-wrap it?
+      responses:
+        - target: Con il nastro dorato?
+          meaning: With gold ribbon?
+        - target: Preferisce una scatola di latta?
+          meaning: Would you prefer a tin?
+    how-long-last-out:
+      target: Quanto resiste fuori dal frigo?
+      english: How long will it last out of the fridge?
+      responses:
+        - target: Un’ora al massimo.
+          meaning: An hour at most.
+        - target: Anche due settimane.
+          meaning: Up to two weeks.
+    survive-flight:
+      target: Regge un viaggio in aereo?
+      english: Will it survive a flight?
+      responses:
+        - target: Sì, lo imballo bene.
+          meaning: Yes, I’ll pack it well.
+        - target: Con la panna no.
+          meaning: Not with the cream.
+    pay-now-collect-later:
+      target: Posso pagare ora e ritirare dopo?
+      english: Can I pay now and collect later?
+      responses:
+        - target: Sì, lo tengo in frigo.
+          meaning: Yes, I’ll keep it in the fridge.
+        - target: Passi entro l’una.
+          meaning: Come by one o’clock.

@@ -1,0 +1,343 @@
+note: >-
+  Use a plastic glove for loose fruit and vegetables, then weigh and label them before the till. Take a number at the
+  deli counter and order by the “etto”, a hundred grams. Greet the cashier and pack your own bags.
+sections:
+  Finding things:
+    where-baskets:
+      target: Dove sono i cestini?
+      english: Where are the baskets?
+      responses:
+        - target: All’entrata.
+          meaning: At the entrance.
+        - target: Ne prenda uno alle casse.
+          meaning: Take one from the tills.
+    give-coin-trolley:
+      target: Mi cambia una moneta per il carrello?
+      english: Can you give me a coin for the trolley?
+      responses:
+        - target: Ecco un euro.
+          meaning: Here’s a euro.
+        - target: Usi questo gettone.
+          meaning: Use this token.
+    looking-something:
+      speakerRole: staff
+      target: Cerca qualcosa?
+      english: Are you looking for something?
+      responses:
+        - target: Sì, questo prodotto.
+          meaning: Yes, this product.
+        - target: Do solo un’occhiata.
+          meaning: I’m just looking.
+    which-aisle-pasta:
+      target: In che corsia è la pasta?
+      english: Which aisle is the pasta in?
+      responses:
+        - target: Nella terza.
+          meaning: The third.
+        - target: Secca o fresca?
+          meaning: Dried or fresh?
+    wheres-fresh-milk:
+      target: Dov’è il latte fresco?
+      english: Where’s the fresh milk?
+      responses:
+        - target: Nel frigo in fondo.
+          meaning: In the fridge at the back.
+        - target: C’è solo a lunga conservazione.
+          meaning: There’s only long-life.
+    cant-find-eggs:
+      target: Non trovo le uova.
+      english: I can’t find the eggs.
+      responses:
+        - target: Vicino alla farina.
+          meaning: Near the flour.
+        - target: Venga, le faccio vedere.
+          meaning: Come, I’ll show you.
+    which-waters-still:
+      target: Quale di queste acque è naturale?
+      english: Which of these waters is still?
+      responses:
+        - target: Quella con il tappo bianco.
+          meaning: The one with the white cap.
+        - target: Queste sono tutte gassate.
+          meaning: These are all fizzy.
+    take-bottle-pack:
+      target: Posso prendere una sola bottiglia dalla confezione?
+      english: Can I take one bottle from the pack?
+      responses:
+        - target: Sì, la apra pure.
+          meaning: Yes, go ahead and open it.
+        - target: Le singole sono lì.
+          meaning: The singles are there.
+    cold-drinks:
+      target: Avete bibite fresche?
+      english: Do you have cold drinks?
+      responses:
+        - target: Prima delle casse.
+          meaning: Just before the tills.
+        - target: Il frigo è rotto.
+          meaning: The fridge is broken.
+    where-nappies-wipes:
+      target: Dove trovo pannolini e salviette?
+      english: Where are the nappies and wipes?
+      responses:
+        - target: Dopo i detersivi.
+          meaning: After the detergents.
+        - target: Al piano di sotto.
+          meaning: Downstairs.
+    coffee-right-moka-pot:
+      target: Questo caffè va bene per la moka?
+      english: Is this coffee right for a moka pot?
+      responses:
+        - target: Sì, è già macinato.
+          meaning: Yes, it’s already ground.
+        - target: No, è in grani.
+          meaning: No, it’s whole beans.
+    detergent-fabric-softener:
+      target: È detersivo o ammorbidente?
+      english: Is this detergent or fabric softener?
+      responses:
+        - target: Detersivo per lavatrice.
+          meaning: Washing machine detergent.
+        - target: Ammorbidente, il detersivo è sopra.
+          meaning: Softener. The detergent is above.
+    sell-corkscrews:
+      target: Vendete cavatappi?
+      english: Do you sell corkscrews?
+      responses:
+        - target: Tra i casalinghi.
+          meaning: In housewares.
+        - target: No, provi dal ferramenta.
+          meaning: No, try the hardware shop.
+    more-stockroom:
+      target: Ne avete altri in magazzino?
+      english: Do you have more in the stockroom?
+      responses:
+        - target: Vado a vedere.
+          meaning: I’ll go and see.
+        - target: Arrivano domani.
+          meaning: They’re coming tomorrow.
+    get-top-shelf:
+      target: Me lo prende dallo scaffale in alto?
+      english: Could you get it from the top shelf for me?
+      responses:
+        - target: Questo qui?
+          meaning: This one?
+        - target: Prendo la scala.
+          meaning: I’ll fetch the ladder.
+    wheres-use-date:
+      target: Dov’è scritta la scadenza?
+      english: Where’s the use-by date?
+      responses:
+        - target: Sotto il barattolo.
+          meaning: Under the jar.
+        - target: Qui, scade domani.
+          meaning: Here. It expires tomorrow.
+  Fruit and vegetables:
+    weigh-fruit-myself:
+      target: Devo pesare io la frutta?
+      english: Do I weigh the fruit myself?
+      responses:
+        - target: Sì, alla bilancia.
+          meaning: Yes, at the scales.
+        - target: No, la pesiamo in cassa.
+          meaning: No, we weigh it at the till.
+    which-number-press-tomatoes:
+      target: Che numero devo premere per i pomodori?
+      english: Which number do I press for tomatoes?
+      responses:
+        - target: Il quarantadue.
+          meaning: Forty-two.
+        - target: È sul cartellino del prezzo.
+          meaning: It’s on the price tag.
+    where-gloves-bags:
+      target: Dove sono i guanti e i sacchetti?
+      english: Where are the gloves and bags?
+      responses:
+        - target: Accanto alle mele.
+          meaning: Next to the apples.
+        - target: Li rimetto subito.
+          meaning: I’ll put more out now.
+    peaches-ripe:
+      target: Queste pesche sono mature?
+      english: Are these peaches ripe?
+      responses:
+        - target: Sì, da mangiare oggi.
+          meaning: Yes, for eating today.
+        - target: Aspetti un paio di giorni.
+          meaning: Wait a couple of days.
+  Deli counter:
+    number-twenty-eight:
+      speakerRole: staff
+      target: Numero ventotto?
+      english: Number twenty-eight?
+      responses:
+        - target: Eccomi!
+          meaning: That’s me!
+        - target: Io ho il ventinove.
+          meaning: I have twenty-nine.
+    hundred-grams-cured-ham:
+      target: Un etto di prosciutto crudo.
+      english: A hundred grams of cured ham.
+      responses:
+        - target: Dolce o saporito?
+          meaning: Mild or full-flavoured?
+        - target: Lo taglio sottile?
+          meaning: Shall I slice it thinly?
+    bit-over-all-right:
+      speakerRole: staff
+      target: È un po’ di più, lascio?
+      english: It’s a bit over. Is that all right?
+      responses:
+        - target: Lasci pure.
+          meaning: That’s fine.
+        - target: Ne tolga un po’.
+          meaning: Take a little off.
+    small-piece-cheese:
+      target: Un pezzetto di quel formaggio.
+      english: A small piece of that cheese.
+      responses:
+        - target: Fresco o stagionato?
+          meaning: Young or mature?
+        - target: Vuole assaggiarlo prima?
+          meaning: Would you like to taste it first?
+    vacuum-pack:
+      target: Me lo mette sottovuoto?
+      english: Can you vacuum-pack it?
+      responses:
+        - target: Sì, così dura di più.
+          meaning: Yes, it’ll keep longer.
+        - target: Non abbiamo la macchina.
+          meaning: We don’t have the machine.
+    make-sandwich:
+      target: Mi può preparare un panino?
+      english: Could you make me a sandwich?
+      responses:
+        - target: Scelga il pane.
+          meaning: Choose your bread.
+        - target: Ci sono quelli pronti.
+          meaning: There are ready-made ones.
+    small-tub-olives:
+      target: Una vaschetta piccola di olive.
+      english: A small tub of olives.
+      responses:
+        - target: Verdi o nere?
+          meaning: Green or black?
+        - target: Con o senza nocciolo?
+          meaning: With or without stones?
+    hot-food-ready:
+      target: Avete piatti pronti caldi?
+      english: Do you have hot food ready?
+      responses:
+        - target: Pollo arrosto e patate.
+          meaning: Roast chicken and potatoes.
+        - target: Solo da scaldare.
+          meaning: Only for reheating.
+  At the till:
+    till-open:
+      target: Questa cassa è aperta?
+      english: Is this till open?
+      responses:
+        - target: Sì, venga.
+          meaning: Yes, come along.
+        - target: Sto chiudendo, vada alla due.
+          meaning: I’m closing. Go to number two.
+    only-may-go-first:
+      target: Ho solo questo, mi fa passare?
+      english: I only have this. May I go first?
+      responses:
+        - target: Prego, vada.
+          meaning: Please, go ahead.
+        - target: Scusi, ho fretta anch’io.
+          meaning: Sorry, I’m in a hurry too.
+    loyalty-card:
+      speakerRole: staff
+      target: Ha la tessera?
+      english: Do you have a loyalty card?
+      responses:
+        - target: No, non ce l’ho.
+          meaning: No, I don’t.
+        - target: Serve per lo sconto?
+          meaning: Do I need it for the discount?
+    bag:
+      speakerRole: staff
+      target: Sacchetto?
+      english: Bag?
+      responses:
+        - target: Due, grazie.
+          meaning: Two, please.
+        - target: No, ho lo zaino.
+          meaning: No, I have my rucksack.
+    havent-weighed:
+      speakerRole: staff
+      target: Questi non li ha pesati.
+      english: You haven’t weighed these.
+      responses:
+        - target: Scusi, vado subito.
+          meaning: Sorry, I’ll go now.
+        - target: Li lascio, grazie.
+          meaning: I’ll leave them, thanks.
+    cash-card:
+      speakerRole: staff
+      target: Contanti o carta?
+      english: Cash or card?
+      responses:
+        - target: Con la carta.
+          meaning: By card.
+        - target: In contanti.
+          meaning: In cash.
+    wasnt-offer:
+      target: Non era in offerta?
+      english: Wasn’t this on offer?
+      responses:
+        - target: Solo con la tessera.
+          meaning: Only with a loyalty card.
+        - target: Lo sconto esce alla fine.
+          meaning: The discount comes off at the end.
+    youve-scanned-twice:
+      target: Me l’ha battuto due volte.
+      english: You’ve scanned it twice.
+      responses:
+        - target: È vero, lo annullo.
+          meaning: True, I’ll cancel it.
+        - target: Sono due prodotti diversi.
+          meaning: They’re two different items.
+    self-checkout-frozen:
+      target: La cassa automatica si è bloccata.
+      english: The self-checkout has frozen.
+      responses:
+        - target: Arrivo a sbloccarla.
+          meaning: I’ll come and reset it.
+        - target: Appoggi la spesa sul ripiano.
+          meaning: Put your shopping on the shelf.
+    how-open-exit-gate:
+      target: Come si apre il cancelletto?
+      english: How do I open the exit gate?
+      responses:
+        - target: Passi lo scontrino sul lettore.
+          meaning: Scan your receipt.
+        - target: Glielo apro io.
+          meaning: I’ll open it for you.
+    buy-alcohol-hour:
+      target: Si possono comprare alcolici a quest’ora?
+      english: Can I buy alcohol at this hour?
+      responses:
+        - target: Sì, se è maggiorenne.
+          meaning: Yes, if you’re over eighteen.
+        - target: Dopo le dieci no.
+          meaning: Not after ten.
+    out-date-exchange:
+      target: È scaduto, posso cambiarlo?
+      english: It’s out of date. Can I exchange it?
+      responses:
+        - target: Certo, ne prenda un altro.
+          meaning: Of course, take another.
+        - target: Ha lo scontrino?
+          meaning: Do you have the receipt?
+    stay-open-over-lunch:
+      target: Fate orario continuato?
+      english: Do you stay open over lunch?
+      responses:
+        - target: Sì, fino alle otto.
+          meaning: Yes, until eight.
+        - target: No, riapriamo alle quattro.
+          meaning: No, we reopen at four.
