@@ -1,0 +1,577 @@
+note: >-
+  Tell the waiter before you order, show the sentence, and ask for the kitchen to check. Restaurants in France must
+  have written allergen information, so ask to see it. Butter, flour, almonds, bacon and meat stock often go unmentioned
+  on menus. If the answer is unsure, do not eat the dish.
+sections:
+  Coeliac disease:
+    coeliac:
+      dietaryRestriction: coeliac
+      target: J’ai la maladie cœliaque. Ce plat est-il sans gluten, sans blé, orge ni seigle ?
+      pronunciation: zhay lah mah-lah-dee say-lyahk, suh plah eh teel sahn glew-tehn, sahn blay, orzh nee sehgl
+      english: I have coeliac disease. Is this dish gluten-free, with no wheat, barley or rye?
+      responses:
+        - target: Ce plat est sans gluten.
+          pronunciation: suh plah eh sahn glew-tehn
+          meaning: This dish is gluten-free.
+          suitability: suitable
+        - target: Ce plat contient du gluten.
+          pronunciation: suh plah kohn-tyan dew glew-tehn
+          meaning: This dish contains gluten.
+          suitability: unsuitable
+        - target: Je ne sais pas, je demande en cuisine.
+          pronunciation: zhuh nuh seh pah, zhuh duh-mahnd ahn kwee-zeen
+          meaning: I don’t know, I’ll ask the kitchen.
+          suitability: unknown
+    coeliac-traces:
+      dietaryRestriction: coeliac
+      target: Même une trace de gluten me rend malade. Pouvez-vous cuisiner à part, avec des ustensiles propres
+        ?
+      pronunciation: mehm ewn trahs duh glew-tehn muh rahn mah-lahd, poo-vay voo kwee-zee-nay ah pahr, ah-vehk day
+        zews-tahn-seel propr
+      english: Even a trace of gluten makes me ill. Can you cook separately, with clean utensils?
+      responses:
+        - target: Ce sera préparé à part, sans contact.
+          pronunciation: suh suh-rah pray-pah-ray ah pahr, sahn kohn-tahkt
+          meaning: It will be prepared separately, with no contact.
+          suitability: suitable
+        - target: On ne peut pas éviter les traces.
+          pronunciation: ohn nuh puh pah ay-vee-tay lay trahs
+          meaning: We can’t avoid traces.
+          suitability: unsuitable
+        - target: Je dois voir avec le chef.
+          pronunciation: zhuh dwah vwahr ah-vehk luh shehf
+          meaning: I need to check with the chef.
+          suitability: unknown
+    coeliac-galette:
+      dietaryRestriction: coeliac
+      target: La galette est pur sarrasin, cuite sans contact avec le froment ?
+      pronunciation: lah gah-leht eh pewr sah-rah-zan, kweet sahn kohn-tahkt ah-vehk luh froh-mahn
+      english: Is the galette pure buckwheat, cooked with no contact with wheat?
+      responses:
+        - target: Pur sarrasin, sur une plaque réservée.
+          pronunciation: pewr sah-rah-zan, sewr ewn plahk ray-zehr-vay
+          meaning: Pure buckwheat, on its own griddle.
+          suitability: suitable
+        - target: Elle est en contact avec du blé.
+          pronunciation: ehl eh tahn kohn-tahkt ah-vehk dew blay
+          meaning: It comes into contact with wheat.
+          suitability: unsuitable
+        - target: Il faut que je vérifie la pâte.
+          pronunciation: eel foh kuh zhuh vay-ree-fee lah paht
+          meaning: I need to check the batter.
+          suitability: unknown
+    coeliac-fryer:
+      dietaryRestriction: coeliac
+      target: Les frites cuisent dans la même huile que les produits panés ?
+      pronunciation: lay freet kweez dahn lah mehm weel kuh lay proh-dwee pah-nay
+      english: Are the chips fried in the same oil as breaded food?
+      responses:
+        - target: Elles sont sans gluten et ont leur propre friteuse.
+          pronunciation: ehl sohn sahn glew-tehn ay ohn luhr propr free-tuhz
+          meaning: They’re gluten-free and have their own fryer.
+          suitability: suitable
+        - target: Tout cuit dans la même huile.
+          pronunciation: too kwee dahn lah mehm weel
+          meaning: Everything is fried in the same oil.
+          suitability: unsuitable
+        - target: Je ne sais pas quelle friteuse on utilise.
+          pronunciation: zhuh nuh seh pah kehl free-tuhz ohn new-tee-leez
+          meaning: I don’t know which fryer we use.
+          suitability: unknown
+  Peanuts and tree nuts:
+    peanuts:
+      dietaryRestriction: peanuts
+      target: J’ai une allergie grave à l’arachide, aux cacahuètes. Ce plat en contient-il ?
+      pronunciation: zhay ewn ah-lehr-zhee grahv ah lah-rah-sheed, oh kah-kah-weht, suh plah ahn kohn-tyan teel
+      english: I have a severe peanut allergy. Does this dish contain any?
+      responses:
+        - target: Il n’y a aucune arachide dans ce plat.
+          pronunciation: eel nyah oh-kewn ah-rah-sheed dahn suh plah
+          meaning: There is no peanut in this dish.
+          suitability: suitable
+        - target: Ce plat contient de l’arachide.
+          pronunciation: suh plah kohn-tyan duh lah-rah-sheed
+          meaning: This dish contains peanut.
+          suitability: unsuitable
+        - target: Je ne sais pas, je vais vérifier.
+          pronunciation: zhuh nuh seh pah, zhuh veh vay-ree-fyay
+          meaning: I don’t know, I’ll check.
+          suitability: unknown
+    peanut-oil:
+      dietaryRestriction: peanuts
+      target: Y a-t-il de l’huile d’arachide ou un risque de traces ?
+      pronunciation: yah teel duh lweel dah-rah-sheed oo an reesk duh trahs
+      english: Is there any peanut oil, or a risk of traces?
+      responses:
+        - target: Aucune arachide n’entre dans notre cuisine.
+          pronunciation: oh-kewn ah-rah-sheed nahntr dahn notr kwee-zeen
+          meaning: No peanut comes into our kitchen.
+          suitability: suitable
+        - target: On utilise de l’arachide en cuisine.
+          pronunciation: ohn new-tee-leez duh lah-rah-sheed ahn kwee-zeen
+          meaning: We use peanut in the kitchen.
+          suitability: unsuitable
+        - target: Je dois regarder l’étiquette de l’huile.
+          pronunciation: zhuh dwah ruh-gahr-day lay-tee-keht duh lweel
+          meaning: I need to look at the label on the oil.
+          suitability: unknown
+    tree-nuts:
+      dietaryRestriction: tree_nuts
+      target: J’ai une allergie grave à tous les fruits à coque, comme les noix, noisettes et amandes. Y en a-t-il
+        ?
+      pronunciation: zhay ewn ah-lehr-zhee grahv ah too lay frwee ah kok, kom lay nwah, nwah-zeht ay ah-mahnd, yahn
+        nah teel
+      english: I have a severe allergy to all tree nuts, such as walnuts, hazelnuts and almonds. Are there any in
+        this?
+      responses:
+        - target: Il n’y a aucun fruit à coque.
+          pronunciation: eel nyah oh-kan frwee ah kok
+          meaning: There are no tree nuts.
+          suitability: suitable
+        - target: Ça contient des fruits à coque.
+          pronunciation: sah kohn-tyan day frwee ah kok
+          meaning: It contains tree nuts.
+          suitability: unsuitable
+        - target: Je ne peux pas vous l’assurer.
+          pronunciation: zhuh nuh puh pah voo lah-sew-ray
+          meaning: I can’t be sure.
+          suitability: unknown
+    hidden-nuts:
+      dietaryRestriction: tree_nuts
+      target: Y a-t-il du praliné, de la frangipane, de l’huile de noix ou des traces de fruits à coque ?
+      pronunciation: yah teel dew prah-lee-nay, duh lah frahn-zhee-pahnn, duh lweel duh nwah oo day trahs duh frwee
+        ah kok
+      english: Is there any praline, frangipane, walnut oil or trace of tree nuts?
+      responses:
+        - target: Rien de tout ça, et aucune trace.
+          pronunciation: ryan duh too sah, ay oh-kewn trahs
+          meaning: None of those, and no traces.
+          suitability: suitable
+        - target: Il y en a, ne le prenez pas.
+          pronunciation: eel yahn nah, nuh luh pruh-nay pah
+          meaning: There is some, so don’t have it.
+          suitability: unsuitable
+        - target: Ce n’est pas fait ici, je ne sais pas.
+          pronunciation: suh neh pah feh ee-see, zhuh nuh seh pah
+          meaning: It isn’t made here, so I don’t know.
+          suitability: unknown
+  Milk and egg:
+    milk:
+      dietaryRestriction: milk
+      target: Je suis allergique au lait, y compris au beurre, à la crème et au fromage. Ce plat en contient-il
+        ?
+      pronunciation: zhuh swee zah-lehr-zheek oh leh, ee kohn-pree oh buhr, ah lah krehm ay oh froh-mahzh, suh plah
+        ahn kohn-tyan teel
+      english: I’m allergic to milk, including butter, cream and cheese. Does this dish contain any?
+      responses:
+        - target: Il n’y a aucun produit laitier.
+          pronunciation: eel nyah oh-kan proh-dwee leh-tyay
+          meaning: There is no dairy in it.
+          suitability: suitable
+        - target: Il contient des produits laitiers.
+          pronunciation: eel kohn-tyan day proh-dwee leh-tyay
+          meaning: It contains dairy.
+          suitability: unsuitable
+        - target: Je ne connais pas la recette, je demande.
+          pronunciation: zhuh nuh koh-neh pah lah ruh-seht, zhuh duh-mahnd
+          meaning: I don’t know the recipe, I’ll ask.
+          suitability: unknown
+    butter:
+      dietaryRestriction: milk
+      target: Pouvez-vous le cuire sans beurre, dans une poêle propre ?
+      pronunciation: poo-vay voo luh kweer sahn buhr, dahn zewn pwahl propr
+      english: Can you cook it without butter, in a clean pan?
+      responses:
+        - target: On le fera à l’huile, sans aucun laitage.
+          pronunciation: ohn luh fuh-rah ah lweel, sahn zoh-kan leh-tahzh
+          meaning: We’ll do it in oil, with no dairy at all.
+          suitability: suitable
+        - target: Il est déjà préparé au beurre.
+          pronunciation: eel eh day-zhah pray-pah-ray oh buhr
+          meaning: It’s already prepared with butter.
+          suitability: unsuitable
+        - target: Je demande si c’est possible.
+          pronunciation: zhuh duh-mahnd see seh poh-seebl
+          meaning: I’ll ask whether that’s possible.
+          suitability: unknown
+    egg:
+      dietaryRestriction: egg
+      target: Je suis allergique aux œufs. Y en a-t-il dans ce plat ?
+      pronunciation: zhuh swee zah-lehr-zheek oh zuh, yahn nah teel dahn suh plah
+      english: I’m allergic to eggs. Are there any in this dish?
+      responses:
+        - target: Ce plat est sans œuf.
+          pronunciation: suh plah eh sahn zuhf
+          meaning: This dish is egg-free.
+          suitability: suitable
+        - target: Ce plat contient de l’œuf.
+          pronunciation: suh plah kohn-tyan duh luhf
+          meaning: This dish contains egg.
+          suitability: unsuitable
+        - target: Je dois consulter la fiche.
+          pronunciation: zhuh dwah kohn-sewl-tay lah feesh
+          meaning: I need to look at the allergen sheet.
+          suitability: unknown
+    egg-glaze:
+      dietaryRestriction: egg
+      target: Y a-t-il de l’œuf dans la sauce, la pâte ou la dorure ?
+      pronunciation: yah teel duh luhf dahn lah sohs, lah paht oo lah doh-rewr
+      english: Is there egg in the sauce, the pastry or the glaze?
+      responses:
+        - target: Il n’y a d’œuf nulle part.
+          pronunciation: eel nyah duhf newl pahr
+          meaning: There’s no egg in any of it.
+          suitability: suitable
+        - target: Il y a du jaune d’œuf.
+          pronunciation: eel yah dew zhohnn duhf
+          meaning: There is egg yolk.
+          suitability: unsuitable
+        - target: Pour la dorure, je ne sais pas.
+          pronunciation: poor lah doh-rewr, zhuh nuh seh pah
+          meaning: I don’t know about the glaze.
+          suitability: unknown
+  Fish and shellfish:
+    fish:
+      dietaryRestriction: fish
+      target: Je suis allergique au poisson. Ce plat en contient-il ?
+      pronunciation: zhuh swee zah-lehr-zheek oh pwah-sohn, suh plah ahn kohn-tyan teel
+      english: I’m allergic to fish. Does this dish contain any?
+      responses:
+        - target: Il ne contient aucun poisson.
+          pronunciation: eel nuh kohn-tyan oh-kan pwah-sohn
+          meaning: It contains no fish.
+          suitability: suitable
+        - target: Il y a du poisson dedans.
+          pronunciation: eel yah dew pwah-sohn duh-dahn
+          meaning: There is fish in it.
+          suitability: unsuitable
+        - target: Je vais poser la question au chef.
+          pronunciation: zhuh veh poh-zay lah kehs-tyohn oh shehf
+          meaning: I’ll ask the chef.
+          suitability: unknown
+    anchovy:
+      dietaryRestriction: fish
+      target: Y a-t-il des anchois, du fumet ou un contact avec du poisson ?
+      pronunciation: yah teel day zahn-shwah, dew few-meh oo an kohn-tahkt ah-vehk dew pwah-sohn
+      english: Are there anchovies or fish stock, or any contact with fish?
+      responses:
+        - target: Ni anchois, ni fumet, ni contact.
+          pronunciation: nee ahn-shwah, nee few-meh, nee kohn-tahkt
+          meaning: No anchovies, no stock and no contact.
+          suitability: suitable
+        - target: La sauce contient du poisson.
+          pronunciation: lah sohs kohn-tyan dew pwah-sohn
+          meaning: The sauce contains fish.
+          suitability: unsuitable
+        - target: Je dois vérifier la sauce.
+          pronunciation: zhuh dwah vay-ree-fyay lah sohs
+          meaning: I need to check the sauce.
+          suitability: unknown
+    shellfish:
+      dietaryRestriction: shellfish
+      target: Je suis allergique aux crustacés et aux mollusques. Y en a-t-il dans ce plat ?
+      pronunciation: zhuh swee zah-lehr-zheek oh krews-tah-say ay oh moh-lewsk, yahn nah teel dahn suh plah
+      english: I’m allergic to shellfish, both crustaceans and molluscs. Are there any in this dish?
+      responses:
+        - target: Il n’y a ni crustacés ni mollusques.
+          pronunciation: eel nyah nee krews-tah-say nee moh-lewsk
+          meaning: There are no crustaceans or molluscs.
+          suitability: suitable
+        - target: Il contient des fruits de mer.
+          pronunciation: eel kohn-tyan day frwee duh mehr
+          meaning: It contains shellfish.
+          suitability: unsuitable
+        - target: Je ne sais pas, attendez avant de commander.
+          pronunciation: zhuh nuh seh pah, ah-tahn-day ah-vahn duh koh-mahn-day
+          meaning: I don’t know. Wait before you order.
+          suitability: unknown
+    bisque:
+      dietaryRestriction: shellfish
+      target: Y a-t-il de la bisque, du jus de coquillages ou une cuisson avec des fruits de mer ?
+      pronunciation: yah teel duh lah beesk, dew zhew duh koh-kee-yahzh oo ewn kwee-sohn ah-vehk day frwee duh mehr
+      english: Is there bisque or shellfish stock, or is it cooked alongside shellfish?
+      responses:
+        - target: Aucun fruit de mer, et c’est cuit à part.
+          pronunciation: oh-kan frwee duh mehr, ay seh kwee ah pahr
+          meaning: No shellfish, and it’s cooked separately.
+          suitability: suitable
+        - target: C’est en contact avec des fruits de mer.
+          pronunciation: seh tahn kohn-tahkt ah-vehk day frwee duh mehr
+          meaning: It comes into contact with shellfish.
+          suitability: unsuitable
+        - target: Je ne sais pas ce qu’il y a dans le bouillon.
+          pronunciation: zhuh nuh seh pah suh keel yah dahn luh boo-yohn
+          meaning: I don’t know what’s in the stock.
+          suitability: unknown
+  Sesame and soy:
+    sesame:
+      dietaryRestriction: sesame
+      target: Je suis allergique au sésame, en graines comme en huile. Ce plat en contient-il ?
+      pronunciation: zhuh swee zah-lehr-zheek oh say-zahm, ahn grehn kom ahn nweel, suh plah ahn kohn-tyan teel
+      english: I’m allergic to sesame, both seeds and oil. Does this dish contain any?
+      responses:
+        - target: Ce plat est sans sésame.
+          pronunciation: suh plah eh sahn say-zahm
+          meaning: This dish is sesame-free.
+          suitability: suitable
+        - target: Ce plat contient du sésame.
+          pronunciation: suh plah kohn-tyan dew say-zahm
+          meaning: This dish contains sesame.
+          suitability: unsuitable
+        - target: Je dois me renseigner.
+          pronunciation: zhuh dwah muh rahn-seh-nyay
+          meaning: I need to find out.
+          suitability: unknown
+    sesame-bread:
+      dietaryRestriction: sesame
+      target: Le pain peut-il contenir du sésame, même en traces ?
+      pronunciation: luh pan puh teel kohnt-neer dew say-zahm, mehm ahn trahs
+      english: Could the bread contain sesame, even traces?
+      responses:
+        - target: Il est garanti sans sésame.
+          pronunciation: eel eh gah-rahn-tee sahn say-zahm
+          meaning: It’s guaranteed sesame-free.
+          suitability: suitable
+        - target: Il touche les pains au sésame.
+          pronunciation: eel toosh lay pan oh say-zahm
+          meaning: It touches the sesame loaves.
+          suitability: unsuitable
+        - target: Il vient du boulanger, je ne sais pas.
+          pronunciation: eel vyan dew boo-lahn-zhay, zhuh nuh seh pah
+          meaning: It comes from the baker, so I don’t know.
+          suitability: unknown
+    soy:
+      dietaryRestriction: soy
+      target: Je suis allergique au soja. Y en a-t-il dans ce plat ?
+      pronunciation: zhuh swee zah-lehr-zheek oh soh-zhah, yahn nah teel dahn suh plah
+      english: I’m allergic to soy. Is there any in this dish?
+      responses:
+        - target: Il n’y a aucun soja.
+          pronunciation: eel nyah oh-kan soh-zhah
+          meaning: There is no soy.
+          suitability: suitable
+        - target: Il contient du soja.
+          pronunciation: eel kohn-tyan dew soh-zhah
+          meaning: It contains soy.
+          suitability: unsuitable
+        - target: Je vais lire les ingrédients.
+          pronunciation: zhuh veh leer lay zan-gray-dyahn
+          meaning: I’ll go and read the ingredients.
+          suitability: unknown
+    lecithin:
+      dietaryRestriction: soy
+      target: Y a-t-il de la lécithine, de la farine ou de la sauce de soja ?
+      pronunciation: yah teel duh lah lay-see-teen, duh lah fah-reen oo duh lah sohs duh soh-zhah
+      english: Is there any soy lecithin, soy flour or soy sauce?
+      responses:
+        - target: Pas de soja, sous aucune forme.
+          pronunciation: pah duh soh-zhah, soo zoh-kewn form
+          meaning: No soy in any form.
+          suitability: suitable
+        - target: Il y a de la lécithine de soja.
+          pronunciation: eel yah duh lah lay-see-teen duh soh-zhah
+          meaning: There is soy lecithin.
+          suitability: unsuitable
+        - target: Je n’ai plus l’emballage pour vérifier.
+          pronunciation: zhuh nay plew lahn-bah-lahzh poor vay-ree-fyay
+          meaning: I no longer have the packet to check.
+          suitability: unknown
+  Vegetarian and vegan:
+    vegetarian:
+      dietaryRestriction: vegetarian
+      target: Je suis végétarien. Ce plat est-il sans viande ni poisson ?
+      pronunciation: zhuh swee vay-zhay-tah-ryan, suh plah eh teel sahn vyahnd nee pwah-sohn
+      english: I’m vegetarian. Is this dish free of meat and fish?
+      responses:
+        - target: Il n’y a ni viande ni poisson.
+          pronunciation: eel nyah nee vyahnd nee pwah-sohn
+          meaning: There is no meat or fish.
+          suitability: suitable
+        - target: Ce plat n’est pas végétarien.
+          pronunciation: suh plah neh pah vay-zhay-tah-ryan
+          meaning: This dish is not vegetarian.
+          suitability: unsuitable
+        - target: Je vérifie auprès de la cuisine.
+          pronunciation: zhuh vay-ree-fee oh-preh duh lah kwee-zeen
+          meaning: I’ll check with the kitchen.
+          suitability: unknown
+      feminineForm:
+        target: Je suis végétarienne. Ce plat est-il sans viande ni poisson ?
+        pronunciation: zhuh swee vay-zhay-tah-ryehn, suh plah eh teel sahn vyahnd nee pwah-sohn
+    stock:
+      dietaryRestriction: vegetarian
+      target: Y a-t-il des lardons, du bouillon de viande, de la graisse de canard ou de la gélatine ?
+      pronunciation: yah teel day lahr-dohn, dew boo-yohn duh vyahnd, duh lah grehs duh kah-nahr oo duh lah zhay-lah-teen
+      english: Is there any bacon, meat stock, duck fat or gelatine?
+      responses:
+        - target: Rien de tout ça, c’est végétarien.
+          pronunciation: ryan duh too sah, seh vay-zhay-tah-ryan
+          meaning: None of those, it’s vegetarian.
+          suitability: suitable
+        - target: Il y en a, ce n’est pas végétarien.
+          pronunciation: eel yahn nah, suh neh pah vay-zhay-tah-ryan
+          meaning: There is some, so it’s not vegetarian.
+          suitability: unsuitable
+        - target: Pour le bouillon, je ne sais pas.
+          pronunciation: poor luh boo-yohn, zhuh nuh seh pah
+          meaning: I don’t know about the stock.
+          suitability: unknown
+    vegan:
+      dietaryRestriction: vegan
+      target: Je ne mange ni viande, ni poisson, ni œufs, ni laitages, ni miel. Ce plat est-il végane ?
+      pronunciation: zhuh nuh mahnzh nee vyahnd, nee pwah-sohn, nee uh, nee leh-tahzh, nee myehl, suh plah eh teel
+        vay-gahnn
+      english: I don’t eat meat, fish, eggs, dairy or honey. Is this dish vegan?
+      responses:
+        - target: Il est cent pour cent végétal.
+          pronunciation: eel eh sahn poor sahn vay-zhay-tahl
+          meaning: It’s entirely plant-based.
+          suitability: suitable
+        - target: Il contient des produits animaux.
+          pronunciation: eel kohn-tyan day proh-dwee ah-nee-moh
+          meaning: It contains animal products.
+          suitability: unsuitable
+        - target: Je ne sais pas, je me renseigne.
+          pronunciation: zhuh nuh seh pah, zhuh muh rahn-sehny
+          meaning: I don’t know, I’ll find out.
+          suitability: unknown
+    vegan-plate:
+      dietaryRestriction: vegan
+      target: Le chef peut-il faire une assiette de légumes sans beurre ni autre produit animal ?
+      pronunciation: luh shehf puh teel fehr ewn ah-syeht duh lay-gewm sahn buhr nee ohtr proh-dwee ah-nee-mahl
+      english: Can the chef make a plate of vegetables without butter or any other animal product?
+      responses:
+        - target: Il vous fait une assiette végane.
+          pronunciation: eel voo feh ewn ah-syeht vay-gahnn
+          meaning: He’ll make you a vegan plate.
+          suitability: suitable
+        - target: Tous les légumes sont déjà au beurre.
+          pronunciation: too lay lay-gewm sohn day-zhah oh buhr
+          meaning: All the vegetables are already buttered.
+          suitability: unsuitable
+        - target: Je vais lui demander.
+          pronunciation: zhuh veh lwee duh-mahn-day
+          meaning: I’ll go and ask him.
+          suitability: unknown
+  Halal and kosher:
+    halal:
+      dietaryRestriction: halal
+      target: Je mange halal. Cette viande est-elle certifiée ?
+      pronunciation: zhuh mahnzh ah-lahl, seht vyahnd eh tehl sehr-tee-fyay
+      english: I eat halal. Is this meat certified?
+      responses:
+        - target: Elle est certifiée halal.
+          pronunciation: ehl eh sehr-tee-fyay ah-lahl
+          meaning: It’s certified halal.
+          suitability: suitable
+        - target: Notre viande n’est pas halal.
+          pronunciation: notr vyahnd neh pah ah-lahl
+          meaning: Our meat is not halal.
+          suitability: unsuitable
+        - target: Je dois demander au patron.
+          pronunciation: zhuh dwah duh-mahn-day oh pah-trohn
+          meaning: I need to ask the owner.
+          suitability: unknown
+    pork-wine:
+      dietaryRestriction: halal
+      target: Y a-t-il du porc, de la gélatine ou de l’alcool, même dans la sauce ?
+      pronunciation: yah teel dew por, duh lah zhay-lah-teen oo duh lahl-kol, mehm dahn lah sohs
+      english: Is there any pork, gelatine or alcohol, even in the sauce?
+      responses:
+        - target: Ni porc, ni gélatine, ni alcool.
+          pronunciation: nee por, nee zhay-lah-teen, nee ahl-kol
+          meaning: No pork, no gelatine and no alcohol.
+          suitability: suitable
+        - target: Il y en a dans la recette.
+          pronunciation: eel yahn nah dahn lah ruh-seht
+          meaning: There is some in the recipe.
+          suitability: unsuitable
+        - target: Pour la sauce, je dois vérifier.
+          pronunciation: poor lah sohs, zhuh dwah vay-ree-fyay
+          meaning: I need to check the sauce.
+          suitability: unknown
+    kosher:
+      dietaryRestriction: kosher
+      target: Je mange casher. Votre cuisine est-elle sous contrôle rabbinique ?
+      pronunciation: zhuh mahnzh kah-shehr, votr kwee-zeen eh tehl soo kohn-trohl rah-bee-neek
+      english: I keep kosher. Is your kitchen under rabbinical supervision?
+      responses:
+        - target: Elle est casher, voici le certificat.
+          pronunciation: ehl eh kah-shehr, vwah-see luh sehr-tee-fee-kah
+          meaning: It’s kosher, here’s the certificate.
+          suitability: suitable
+        - target: Notre cuisine n’est pas casher.
+          pronunciation: notr kwee-zeen neh pah kah-shehr
+          meaning: Our kitchen is not kosher.
+          suitability: unsuitable
+        - target: Je ne sais pas, j’appelle le responsable.
+          pronunciation: zhuh nuh seh pah, zhah-pehl luh rehs-pohn-sahbl
+          meaning: I don’t know, I’ll call the manager.
+          suitability: unknown
+    kosher-sealed:
+      dietaryRestriction: kosher
+      target: Avez-vous un produit certifié casher, dans son emballage fermé ?
+      pronunciation: ah-vay voo an proh-dwee sehr-tee-fyay kah-shehr, dahn sohn nahn-bah-lahzh fehr-may
+      english: Do you have anything certified kosher, in a sealed packet?
+      responses:
+        - target: Celui-ci est certifié et scellé.
+          pronunciation: suh-lwee see eh sehr-tee-fyay ay seh-lay
+          meaning: This one is certified and sealed.
+          suitability: suitable
+        - target: Nous n’avons rien de casher.
+          pronunciation: noo nah-vohn ryan duh kah-shehr
+          meaning: We have nothing kosher.
+          suitability: unsuitable
+        - target: Je ne connais pas les logos, regardez.
+          pronunciation: zhuh nuh koh-neh pah lay loh-goh, ruh-gahr-day
+          meaning: I don’t know the symbols, have a look.
+          suitability: unknown
+  Any allergy:
+    list:
+      target: Je peux voir la liste des allergènes ?
+      pronunciation: zhuh puh vwahr lah leest day zah-lehr-zhehn
+      english: May I see the allergen list?
+      responses:
+        - target: Je vous apporte le tableau.
+          pronunciation: zhuh voo zah-port luh tah-bloh
+          meaning: I’ll bring you the chart.
+        - target: Elle est à la fin de la carte.
+          pronunciation: ehl eh tah lah fan duh lah kahrt
+          meaning: It’s at the end of the menu.
+    show-chef:
+      target: Montrez ce message au chef, c’est très important.
+      pronunciation: mohn-tray suh meh-sahzh oh shehf, seh treh zan-por-tahn
+      english: Please show this message to the chef. It’s very important.
+      responses:
+        - target: J’y vais tout de suite.
+          pronunciation: zhee veh toot sweet
+          meaning: I’ll go right now.
+        - target: Il va venir vous voir.
+          pronunciation: eel vah vuh-neer voo vwahr
+          meaning: He’ll come and see you.
+    allergy-or-preference:
+      speakerRole: staff
+      target: C’est une allergie ou une préférence ?
+      pronunciation: seh tewn ah-lehr-zhee oo ewn pray-fay-rahns
+      english: Is it an allergy or a preference?
+      responses:
+        - target: Une allergie, qui peut être mortelle.
+          pronunciation: ewn ah-lehr-zhee, kee puh tehtr mor-tehl
+          meaning: An allergy, and it can be fatal.
+        - target: Une intolérance.
+          pronunciation: ewn an-toh-lay-rahns
+          meaning: An intolerance.
+        - target: Juste une préférence.
+          pronunciation: zhewst ewn pray-fay-rahns
+          meaning: Just a preference.
+    remake:
+      target: L’enlever ne suffit pas, il faut refaire l’assiette.
+      pronunciation: lahnl-vay nuh sew-fee pah, eel foh ruh-fehr lah-syeht
+      english: Taking it off isn’t enough. The plate must be made again.
+      responses:
+        - target: On refait tout, à part.
+          pronunciation: ohn ruh-feh too, ah pahr
+          meaning: We’ll remake it all, separately.
+        - target: Mieux vaut choisir un autre plat.
+          pronunciation: myuh voh shwah-zeer an nohtr plah
+          meaning: It’s better to choose another dish.

@@ -1,0 +1,319 @@
+note: >-
+  Timetables and bookings use the twenty-four-hour clock, so “dix-neuf heures” is seven in the evening. In France
+  seventy is “soixante-dix” and ninety is “quatre-vingt-dix”, while Belgium and Switzerland say “septante” and “nonante”.
+  A comma marks the decimals in a price.
+sections:
+  Counting:
+    one-to-five:
+      target: Un, deux, trois, quatre, cinq.
+      pronunciation: an, duh, trwah, kahtr, sank
+      english: One, two, three, four, five.
+      responses:
+        - target: Cinq en tout ?
+          pronunciation: sank ahn too
+          meaning: Five altogether?
+        - target: Le compte est bon.
+          pronunciation: luh kohnt eh bohn
+          meaning: That’s the right number.
+    six-to-ten:
+      target: Six, sept, huit, neuf, dix.
+      pronunciation: sees, seht, weet, nuhf, dees
+      english: Six, seven, eight, nine, ten.
+      responses:
+        - target: Ça fait dix.
+          pronunciation: sah feh dees
+          meaning: That makes ten.
+        - target: Il en manque un.
+          pronunciation: eel ahn mahnk an
+          meaning: There’s one missing.
+    eleven-to-fifteen:
+      target: Onze, douze, treize, quatorze, quinze.
+      pronunciation: ohnz, dooz, trehz, kah-torz, kanz
+      english: Eleven, twelve, thirteen, fourteen, fifteen.
+      responses:
+        - target: Quinze, c’est ça.
+          pronunciation: kanz, seh sah
+          meaning: Fifteen, that’s right.
+        - target: Il y en a un de trop.
+          pronunciation: eel yahn nah an duh troh
+          meaning: There’s one too many.
+    sixteen-to-twenty:
+      target: Seize, dix-sept, dix-huit, dix-neuf, vingt.
+      pronunciation: sehz, dee-seht, deez-weet, deez-nuhf, van
+      english: Sixteen, seventeen, eighteen, nineteen, twenty.
+      responses:
+        - target: Vingt, parfait.
+          pronunciation: van, pahr-feh
+          meaning: Twenty, perfect.
+        - target: Je recompte.
+          pronunciation: zhuh ruh-kohnt
+          meaning: I’ll count again.
+    tens:
+      target: Trente, quarante, cinquante, soixante.
+      pronunciation: trahnt, kah-rahnt, san-kahnt, swah-sahnt
+      english: Thirty, forty, fifty, sixty.
+      responses:
+        - target: Soixante, merci.
+          pronunciation: swah-sahnt, mehr-see
+          meaning: Sixty, thank you.
+        - target: Encore dix, s’il vous plaît.
+          pronunciation: ahn-kor dees, seel voo pleh
+          meaning: Ten more, please.
+    high-tens:
+      target: Soixante-dix, quatre-vingts, quatre-vingt-dix, cent.
+      pronunciation: swah-sahnt-dees, kah-truh-van, kah-truh-van-dees, sahn
+      english: Seventy, eighty, ninety, a hundred.
+      responses:
+        - target: Cent tout rond.
+          pronunciation: sahn too rohn
+          meaning: A hundred exactly.
+        - target: Chez nous, on dit septante et nonante.
+          pronunciation: shay noo, ohn dee sehp-tahnt ay noh-nahnt
+          meaning: Here we say septante for 70 and nonante for 90.
+    hundreds:
+      target: Deux cents, cinq cents, mille.
+      pronunciation: duh sahn, san sahn, meel
+      english: Two hundred, five hundred, a thousand.
+      responses:
+        - target: En euros ?
+          pronunciation: ahn nuh-roh
+          meaning: In euros?
+        - target: En francs suisses ?
+          pronunciation: ahn frahn swees
+          meaning: In Swiss francs?
+    how-many:
+      speakerRole: staff
+      target: Vous en voulez combien ?
+      pronunciation: voo zahn voo-lay kohn-byan
+      english: How many would you like?
+      responses:
+        - target: Juste un.
+          pronunciation: zhewst an
+          meaning: Just one.
+        - target: Une demi-douzaine.
+          pronunciation: ewn duh-mee doo-zehn
+          meaning: Half a dozen.
+  Prices and numbers:
+    two-or-twelve:
+      target: Vous avez dit deux ou douze ?
+      pronunciation: voo zah-vay dee duh oo dooz
+      english: Did you say two or twelve?
+      responses:
+        - target: Deux, un plus un.
+          pronunciation: duh, an plews an
+          meaning: Two, one plus one.
+        - target: Douze, dix plus deux.
+          pronunciation: dooz, dees plews duh
+          meaning: Twelve, ten plus two.
+    show-price:
+      target: Vous pouvez me montrer le montant ?
+      pronunciation: voo poo-vay muh mohn-tray luh mohn-tahn
+      english: Can you show me the amount?
+      responses:
+        - target: Il est sur l’écran.
+          pronunciation: eel eh sewr lay-krahn
+          meaning: It’s on the screen.
+        - target: Je vous le note.
+          pronunciation: zhuh voo luh not
+          meaning: I’ll jot it down.
+    digits:
+      target: Chiffre par chiffre, s’il vous plaît.
+      pronunciation: sheefr pahr sheefr, seel voo pleh
+      english: One digit at a time, please.
+      responses:
+        - target: Zéro, six, un, huit.
+          pronunciation: zay-roh, sees, an, weet
+          meaning: Zero, six, one, eight.
+        - target: Je vous l’envoie par message.
+          pronunciation: zhuh voo lahn-vwah pahr meh-sahzh
+          meaning: I’ll text it to you.
+    each:
+      target: C’est par personne ou en tout ?
+      pronunciation: seh pahr pehr-son oo ahn too
+      english: Is that each or altogether?
+      responses:
+        - target: Par personne.
+          pronunciation: pahr pehr-son
+          meaning: Per person.
+        - target: Pour tout le monde.
+          pronunciation: poor too luh mohnd
+          meaning: For everyone.
+    change:
+      target: Vous avez la monnaie de cinquante ?
+      pronunciation: voo zah-vay lah moh-neh duh san-kahnt
+      english: Do you have change for a fifty?
+      responses:
+        - target: Deux de vingt et un de dix.
+          pronunciation: duh duh van ay an duh dees
+          meaning: Two twenties and a ten.
+        - target: Non, ma caisse est vide.
+          pronunciation: nohn, mah kehs eh veed
+          meaning: No, my till is empty.
+    floor:
+      target: C’est à quel étage ?
+      pronunciation: seh tah kehl ay-tahzh
+      english: Which floor is it on?
+      responses:
+        - target: Au rez-de-chaussée.
+          pronunciation: oh rayd-shoh-say
+          meaning: The ground floor.
+        - target: Au troisième.
+          pronunciation: oh trwah-zyehm
+          meaning: The third.
+  The time:
+    time:
+      target: Quelle heure est-il ?
+      pronunciation: kehl uhr eh teel
+      english: What time is it?
+      responses:
+        - target: Trois heures et quart.
+          pronunciation: trwah zuhr ay kahr
+          meaning: Quarter past three.
+        - target: Midi moins dix.
+          pronunciation: mee-dee mwan dees
+          meaning: Ten to twelve.
+    open:
+      target: Ça ouvre à quelle heure ?
+      pronunciation: sah oovr ah kehl uhr
+      english: What time does it open?
+      responses:
+        - target: À neuf heures et demie.
+          pronunciation: ah nuhv uhr ay duh-mee
+          meaning: At half past nine.
+        - target: À quatorze heures.
+          pronunciation: ah kah-torz uhr
+          meaning: At two in the afternoon.
+    close:
+      target: C’est ouvert jusqu’à quelle heure ?
+      pronunciation: seh too-vehr zhews-kah kehl uhr
+      english: How late is it open?
+      responses:
+        - target: Jusqu’à dix-neuf heures.
+          pronunciation: zhews-kah deez-nuhv uhr
+          meaning: Until seven in the evening.
+        - target: Toute la nuit.
+          pronunciation: toot lah nwee
+          meaning: All night.
+    lunch:
+      target: Vous fermez entre midi et deux ?
+      pronunciation: voo fehr-may ahntr mee-dee ay duh
+      english: Do you close for lunch?
+      responses:
+        - target: Oui, on rouvre à deux heures.
+          pronunciation: wee, ohn roovr ah duh zuhr
+          meaning: Yes, we reopen at two.
+        - target: Non, c’est en continu.
+          pronunciation: nohn, seh tahn kohn-tee-new
+          meaning: No, we’re open all day.
+    am-or-pm:
+      target: Huit heures du matin ou du soir ?
+      pronunciation: weet uhr dew mah-tan oo dew swahr
+      english: Eight in the morning or the evening?
+      responses:
+        - target: Du matin.
+          pronunciation: dew mah-tan
+          meaning: In the morning.
+        - target: Du soir, vingt heures.
+          pronunciation: dew swahr, van tuhr
+          meaning: In the evening, 20.00.
+    how-long:
+      target: Ça prend combien de temps ?
+      pronunciation: sah prahn kohn-byan duh tahn
+      english: How long does it take?
+      responses:
+        - target: Un quart d’heure.
+          pronunciation: an kahr duhr
+          meaning: A quarter of an hour.
+        - target: Une heure et demie.
+          pronunciation: ewn uhr ay duh-mee
+          meaning: An hour and a half.
+    late:
+      target: J’aurai dix minutes de retard.
+      pronunciation: zhoh-ray dee mee-newt duh ruh-tahr
+      english: I’ll be ten minutes late.
+      responses:
+        - target: Merci de prévenir.
+          pronunciation: mehr-see duh prayv-neer
+          meaning: Thanks for letting us know.
+        - target: On ne pourra pas attendre.
+          pronunciation: ohn nuh poo-rah pah ah-tahndr
+          meaning: We won’t be able to wait.
+    what-time:
+      speakerRole: staff
+      target: Quelle heure vous arrange ?
+      pronunciation: kehl uhr voo zah-rahnzh
+      english: What time suits you?
+      responses:
+        - target: Vers dix heures.
+          pronunciation: vehr dee zuhr
+          meaning: Around ten.
+        - target: En fin d’après-midi.
+          pronunciation: ahn fan dah-preh mee-dee
+          meaning: Late afternoon.
+  Days and dates:
+    weekdays:
+      target: Lundi, mardi, mercredi, jeudi, vendredi.
+      pronunciation: lan-dee, mahr-dee, mehr-kruh-dee, zhuh-dee, vahn-druh-dee
+      english: Monday, Tuesday, Wednesday, Thursday, Friday.
+      responses:
+        - target: Donc en semaine.
+          pronunciation: dohnk ahn suh-mehn
+          meaning: Weekdays, then.
+        - target: Tous sauf le mardi.
+          pronunciation: toos sohf luh mahr-dee
+          meaning: All except Tuesday.
+    weekend:
+      target: Samedi ou dimanche ?
+      pronunciation: sahm-dee oo dee-mahnsh
+      english: Saturday or Sunday?
+      responses:
+        - target: Plutôt samedi.
+          pronunciation: plew-toh sahm-dee
+          meaning: Saturday is better.
+        - target: Les deux sont possibles.
+          pronunciation: lay duh sohn poh-seebl
+          meaning: Either is possible.
+    today:
+      target: C’est aujourd’hui ou demain ?
+      pronunciation: seh toh-zhoor-dwee oo duh-man
+      english: Is it today or tomorrow?
+      responses:
+        - target: Après-demain.
+          pronunciation: ah-preh duh-man
+          meaning: The day after tomorrow.
+        - target: C’était hier.
+          pronunciation: say-teh yehr
+          meaning: It was yesterday.
+    date:
+      target: On est le combien ?
+      pronunciation: ohn neh luh kohn-byan
+      english: What’s the date?
+      responses:
+        - target: Le premier août.
+          pronunciation: luh pruh-myay oot
+          meaning: The first of August.
+        - target: Le vingt et un mars.
+          pronunciation: luh van tay an mahrs
+          meaning: The twenty-first of March.
+    holiday:
+      target: Demain, c’est férié ?
+      pronunciation: duh-man, seh fay-ryay
+      english: Is tomorrow a public holiday?
+      responses:
+        - target: Oui, presque tout est fermé.
+          pronunciation: wee, prehsk too teh fehr-may
+          meaning: Yes, nearly everything is shut.
+        - target: Non, c’est un jour normal.
+          pronunciation: nohn, seh tan zhoor nor-mahl
+          meaning: No, it’s a normal day.
+    fortnight:
+      target: Quinze jours, ça veut dire deux semaines ?
+      pronunciation: kanz zhoor, sah vuh deer duh suh-mehn
+      english: Does fifteen days mean two weeks?
+      responses:
+        - target: Oui, exactement.
+          pronunciation: wee, ehg-zahk-tuh-mahn
+          meaning: Yes, exactly.
+        - target: Oui, et huit jours, une semaine.
+          pronunciation: wee, ay wee zhoor, ewn suh-mehn
+          meaning: Yes, and eight days means a week.
