@@ -1,0 +1,346 @@
+note: >-
+  Greet the agent and have your passport and booking ready. Signs are also in English, and in
+  Catalan, Basque or Galician where those are spoken. Gates are often not called aloud, so
+  watch the screens and allow time for passport control near the gate.
+sections:
+  Checking in:
+    where-check-flight:
+      target: ¿Dónde se factura para este vuelo?
+      english: Where do I check in for this flight?
+      responses:
+        - target: Mostradores del diez al quince.
+          meaning: Desks ten to fifteen.
+        - target: Es en la otra terminal.
+          meaning: It’s in the other terminal.
+    checking-bags:
+      speakerRole: staff
+      target: ¿Va a facturar alguna maleta?
+      english: Are you checking in any bags?
+      responses:
+        - target: Sí, esta.
+          meaning: Yes, this one.
+        - target: No, solo llevo equipaje de mano.
+          meaning: No, I only have hand luggage.
+    batteries-suitcase:
+      speakerRole: staff
+      target: ¿Lleva baterías en la maleta?
+      english: Are there batteries in your suitcase?
+      responses:
+        - target: No, van en la mochila.
+          meaning: No, they’re in my rucksack.
+        - target: Sí, ahora las saco.
+          meaning: Yes, I’ll take them out.
+    three-kilos-over:
+      speakerRole: staff
+      target: Se pasa tres kilos.
+      english: It’s three kilos over.
+      responses:
+        - target: Voy a sacar algo.
+          meaning: I’ll take something out.
+        - target: ¿Cuánto cuesta el exceso?
+          meaning: How much is the excess?
+    take-into-cabin:
+      target: ¿Puedo subir esto a cabina?
+      english: Can I take this into the cabin?
+      responses:
+        - target: Si cabe en el medidor, sí.
+          meaning: Yes, if it fits in the sizer.
+        - target: No, tiene que ir en bodega.
+          meaning: No, it has to go in the hold.
+    print-boarding-pass:
+      target: ¿Me imprime la tarjeta de embarque?
+      english: Could you print my boarding pass?
+      responses:
+        - target: Sí, deme el pasaporte.
+          meaning: Yes, give me your passport.
+        - target: Tiene un coste; mejor use el móvil.
+          meaning: There’s a charge; better use your phone.
+    aisle-seat-left:
+      target: ¿Queda algún asiento de pasillo?
+      english: Is there an aisle seat left?
+      responses:
+        - target: En la fila veinte.
+          meaning: In row twenty.
+        - target: El vuelo va lleno.
+          meaning: The flight is full.
+    case-checked-through:
+      target: ¿La maleta va hasta el destino final?
+      english: Is my case checked through?
+      responses:
+        - target: Sí, no tiene que recogerla.
+          meaning: Yes, you don’t need to collect it.
+        - target: No, recójala en la escala.
+          meaning: No, collect it at the stopover.
+    take-pushchair-plane:
+      target: ¿Puedo llevar el carrito hasta el avión?
+      english: Can I take the pushchair to the plane?
+      responses:
+        - target: Sí, déjelo en la puerta.
+          meaning: Yes, leave it at the door.
+        - target: Ese va por equipajes especiales.
+          meaning: That one goes via oversized baggage.
+    requested-wheelchair:
+      target: He solicitado una silla de ruedas.
+      english: I’ve requested a wheelchair.
+      responses:
+        - target: Ya viene un asistente.
+          meaning: An assistant is on the way.
+        - target: ¿Puede subir escaleras?
+          meaning: Can you climb stairs?
+    where-validate-vat-refund:
+      target: ¿Dónde se valida la devolución del IVA?
+      english: Where do I validate my VAT refund?
+      responses:
+        - target: En las máquinas de la aduana.
+          meaning: At the machines by customs.
+        - target: Allí, antes de facturar las compras.
+          meaning: Over there, before you check in your purchases.
+  Security and passports:
+    need-take-liquids-out:
+      target: ¿Hay que sacar los líquidos?
+      english: Do I need to take liquids out?
+      responses:
+        - target: Sí, y también el portátil.
+          meaning: Yes, and your laptop too.
+        - target: No, déjelo todo dentro.
+          meaning: No, leave everything in.
+    take-off-belt-boots:
+      speakerRole: staff
+      target: Quítese el cinturón y las botas.
+      english: Take off your belt and boots.
+      responses:
+        - target: ¿El reloj también?
+          meaning: My watch too?
+        - target: ¿Puedo sentarme un momento?
+          meaning: May I sit down for a moment?
+    bag:
+      speakerRole: staff
+      target: ¿Es suya esta bolsa?
+      english: Is this your bag?
+      responses:
+        - target: Sí, ¿la abro?
+          meaning: Yes, shall I open it?
+        - target: No, no es mía.
+          meaning: No, it isn’t mine.
+    carrying-liquid-medication:
+      target: Llevo medicación líquida.
+      english: I’m carrying liquid medication.
+      responses:
+        - target: ¿Tiene la receta?
+          meaning: Do you have the prescription?
+        - target: Póngala en otra bandeja.
+          meaning: Put it in another tray.
+    pacemaker:
+      target: Tengo un marcapasos.
+      english: I have a pacemaker.
+      responses:
+        - target: No pase por el arco.
+          meaning: Don’t go through the scanner.
+        - target: Le hacemos un control manual.
+          meaning: We’ll do a hand search.
+    flight-leaves-very-soon:
+      target: Mi vuelo sale enseguida, ¿me deja pasar?
+      english: My flight leaves very soon. May I go ahead?
+      responses:
+        - target: Pase, pase.
+          meaning: Go on, go ahead.
+        - target: El mío también, lo siento.
+          meaning: So does mine, sorry.
+    which-queue-non-eu:
+      target: ¿Cuál es la cola para pasaportes no comunitarios?
+      english: Which queue is for non-EU passports?
+      responses:
+        - target: La de la izquierda.
+          meaning: The one on the left.
+        - target: Pase primero por las máquinas.
+          meaning: Go to the machines first.
+    what-purpose-trip:
+      speakerRole: staff
+      target: ¿Cuál es el motivo de su viaje?
+      english: What’s the purpose of your trip?
+      responses:
+        - target: Vengo de vacaciones.
+          meaning: I’m here on holiday.
+        - target: Vengo por trabajo.
+          meaning: I’m here for work.
+    how-many-days-staying:
+      speakerRole: staff
+      target: ¿Cuántos días se queda?
+      english: How many days are you staying?
+      responses:
+        - target: Una semana.
+          meaning: A week.
+        - target: Aquí tiene mi billete de vuelta.
+          meaning: Here’s my return ticket.
+  At the gate:
+    gate-been-announced:
+      target: ¿Se sabe ya la puerta de embarque?
+      english: Has the gate been announced?
+      responses:
+        - target: Sí, la treinta y dos.
+          meaning: Yes, thirty-two.
+        - target: Sale cuarenta minutos antes.
+          meaning: It comes up forty minutes before.
+    how-long-take-reach:
+      target: ¿Cuánto se tarda hasta la puerta?
+      english: How long does it take to reach the gate?
+      responses:
+        - target: Un cuarto de hora andando.
+          meaning: A quarter of an hour on foot.
+        - target: Está aquí al lado.
+          meaning: It’s just here.
+    boarding-started:
+      target: ¿Han empezado a embarcar?
+      english: Has boarding started?
+      responses:
+        - target: Solo los grupos uno y dos.
+          meaning: Only groups one and two.
+        - target: Sí, es la última llamada.
+          meaning: Yes, it’s the final call.
+    fountain-fill-bottle:
+      target: ¿Hay una fuente para llenar la botella?
+      english: Is there a fountain to fill my bottle?
+      responses:
+        - target: Junto a los aseos.
+          meaning: Next to the toilets.
+        - target: Después del control.
+          meaning: After security.
+    flight-time:
+      target: ¿El vuelo sale a su hora?
+      english: Is the flight on time?
+      responses:
+        - target: De momento, sí.
+          meaning: So far, yes.
+        - target: Lleva una hora de retraso.
+          meaning: It’s an hour late.
+    baby-feeding-room:
+      target: ¿Hay sala de lactancia?
+      english: Is there a baby-feeding room?
+      responses:
+        - target: Sí, al lado de la zona infantil.
+          meaning: Yes, beside the play area.
+        - target: Aquí solo hay cambiador.
+          meaning: There’s only a changing table here.
+  Problems:
+    flight-cancelled-what-options:
+      target: Han cancelado mi vuelo, ¿qué opciones tengo?
+      english: My flight is cancelled. What are my options?
+      responses:
+        - target: Hay plaza mañana temprano.
+          meaning: There’s a seat early tomorrow.
+        - target: Otro vuelo o el reembolso.
+          meaning: Another flight or a refund.
+    missed-connection:
+      target: He perdido la conexión.
+      english: I’ve missed my connection.
+      responses:
+        - target: Ya tiene plaza en el siguiente.
+          meaning: You’re already booked on the next one.
+        - target: ¿Iba todo en la misma reserva?
+          meaning: Was it all on the same booking?
+    provide-hotel-meals:
+      target: ¿Nos dan hotel y comida?
+      english: Will you provide a hotel and meals?
+      responses:
+        - target: Sí, aquí tienen los vales.
+          meaning: Yes, here are your vouchers.
+        - target: Guarden los recibos y reclamen.
+          meaning: Keep your receipts and claim.
+    need-written-proof-delay:
+      target: Necesito un justificante del retraso.
+      english: I need written proof of the delay.
+      responses:
+        - target: Se lo imprimo.
+          meaning: I’ll print it for you.
+        - target: Se pide en la web.
+          meaning: You request it online.
+    suitcase-hasn-arrived:
+      target: Mi maleta no ha llegado.
+      english: My suitcase hasn’t arrived.
+      responses:
+        - target: Déjeme la etiqueta del equipaje.
+          meaning: Let me have your baggage tag.
+        - target: Viene en el próximo vuelo.
+          meaning: It’s coming on the next flight.
+    suitcase-been-damaged:
+      target: Me han roto la maleta.
+      english: My suitcase has been damaged.
+      responses:
+        - target: Hay que hacer un parte antes de salir.
+          meaning: You must file a report before leaving.
+        - target: Vaya al mostrador de su compañía.
+          meaning: Go to your airline’s desk.
+    send-hotel:
+      target: ¿Me la pueden mandar al hotel?
+      english: Can you send it to my hotel?
+      responses:
+        - target: Sí, apunte la dirección.
+          meaning: Yes, write down the address.
+        - target: Le llamamos cuando llegue.
+          meaning: We’ll ring you when it arrives.
+    left-phone-security:
+      target: Me he dejado el móvil en el control.
+      english: I left my phone at security.
+      responses:
+        - target: ¿Cómo es la funda?
+          meaning: What does the case look like?
+        - target: Pregunte a la Guardia Civil.
+          meaning: Ask the Guardia Civil officers.
+  Arriving:
+    which-belt-bags:
+      target: ¿Por qué cinta salen las maletas?
+      english: Which belt are the bags on?
+      responses:
+        - target: Por la seis.
+          meaning: Number six.
+        - target: Las de fuera de la Unión, al fondo.
+          meaning: Those from outside the EU are at the far end.
+    anything-declare:
+      speakerRole: staff
+      target: ¿Algo que declarar?
+      english: Anything to declare?
+      responses:
+        - target: Nada, solo ropa.
+          meaning: Nothing, just clothes.
+        - target: Llevo algo de comida.
+          meaning: I have some food.
+    where-pick-up-hire:
+      target: ¿Dónde se recogen los coches de alquiler?
+      english: Where do I pick up a hire car?
+      responses:
+        - target: En la planta baja del aparcamiento.
+          meaning: On the ground floor of the car park.
+        - target: Su empresa viene con una furgoneta.
+          meaning: Your company comes with a minibus.
+    how-get-other-terminal:
+      target: ¿Cómo llego a la otra terminal?
+      english: How do I get to the other terminal?
+      responses:
+        - target: Hay un autobús gratuito.
+          meaning: There’s a free bus.
+        - target: Andando, por ese pasillo.
+          meaning: On foot, along that corridor.
+    what-cheapest-way-into:
+      target: ¿Cuál es la forma más barata de ir al centro?
+      english: What’s the cheapest way into town?
+      responses:
+        - target: El autobús urbano.
+          meaning: The city bus.
+        - target: Si son cuatro, un taxi.
+          meaning: If there are four of you, a taxi.
+    where-buy-sim-card:
+      target: ¿Dónde venden tarjetas para el móvil?
+      english: Where can I buy a SIM card?
+      responses:
+        - target: En la tienda de llegadas.
+          meaning: At the shop in arrivals.
+        - target: En la ciudad son más baratas.
+          meaning: They’re cheaper in town.
+    where-wait-someone-who:
+      target: ¿Dónde espero a alguien que llega ahora?
+      english: Where do I wait for someone who’s just landing?
+      responses:
+        - target: Frente a esas puertas.
+          meaning: Opposite those doors.
+        - target: ¿De dónde viene el vuelo?
+          meaning: Where is the flight from?

@@ -1,0 +1,345 @@
+note: >-
+  Say “Hola” at the till and pack your own shopping; bags cost a few cents. Use the gloves
+  provided for loose fruit, and check whether you must weigh it yourself. Many branches close
+  on Sundays, and fresh counters use numbered tickets.
+sections:
+  Arriving:
+    where-baskets:
+      target: ¿Dónde están las cestas?
+      english: Where are the baskets?
+      responses:
+        - target: Junto a las cajas.
+          meaning: By the tills.
+        - target: No quedan, coja un carro.
+          meaning: There are none left, take a trolley.
+    give-change-trolley:
+      target: ¿Me cambia para el carro?
+      english: Could you give me change for the trolley?
+      responses:
+        - target: Tome, una moneda de un euro.
+          meaning: Here, a one-euro coin.
+        - target: No hace falta moneda.
+          meaning: You don’t need a coin.
+    come-rucksack:
+      target: ¿Puedo entrar con esta mochila?
+      english: Can I come in with this rucksack?
+      responses:
+        - target: Sí, enséñela al salir.
+          meaning: Yes, show it on your way out.
+        - target: Déjela en las taquillas.
+          meaning: Leave it in the lockers.
+    close-lunchtime:
+      target: ¿Cierran a mediodía?
+      english: Do you close at lunchtime?
+      responses:
+        - target: No, abrimos todo el día.
+          meaning: No, we’re open all day.
+        - target: Sí, de dos a cinco.
+          meaning: Yes, from two to five.
+    open-tomorrow-holiday:
+      target: ¿Abren mañana, que es festivo?
+      english: Are you open tomorrow, on the holiday?
+      responses:
+        - target: Solo hasta las tres.
+          meaning: Only until three.
+        - target: No, cerramos.
+          meaning: No, we’re closed.
+  Finding things:
+    excuse-work-here:
+      target: Perdone, ¿trabaja aquí?
+      english: Excuse me, do you work here?
+      responses:
+        - target: Sí, dígame.
+          meaning: Yes, how can I help?
+        - target: No, pregunte a esa chica.
+          meaning: No, ask that young woman.
+    fresh-milk:
+      target: ¿Tienen leche fresca?
+      english: Do you have fresh milk?
+      responses:
+        - target: En la nevera, con los yogures.
+          meaning: In the fridge, with the yoghurts.
+        - target: Solo de la de cartón, sin refrigerar.
+          meaning: Only long-life cartons.
+    find-eggs:
+      target: No encuentro los huevos.
+      english: I can’t find the eggs.
+      responses:
+        - target: Están al lado de la leche.
+          meaning: They’re next to the milk.
+        - target: Venga, que le acompaño.
+          meaning: Come on, I’ll show you.
+    big-containers-water:
+      target: ¿Hay garrafas de agua?
+      english: Are there big containers of water?
+      responses:
+        - target: En el último pasillo.
+          meaning: In the last aisle.
+        - target: Solo quedan botellas.
+          meaning: There are only bottles left.
+    chilled-drinks:
+      target: ¿Tienen bebidas frías?
+      english: Do you have chilled drinks?
+      responses:
+        - target: En la nevera de la entrada.
+          meaning: In the fridge at the entrance.
+        - target: No, pero vendemos hielo.
+          meaning: No, but we sell ice.
+    looking-nappies-wipes:
+      target: Busco pañales y toallitas.
+      english: I’m looking for nappies and wipes.
+      responses:
+        - target: En la sección de bebés.
+          meaning: In the baby section.
+        - target: ¿De qué talla?
+          meaning: What size?
+    which-aisle-toilet-paper:
+      target: ¿En qué pasillo está el papel higiénico?
+      english: Which aisle is the toilet paper in?
+      responses:
+        - target: En el cinco, con la limpieza.
+          meaning: Five, with the cleaning things.
+        - target: En la planta de abajo.
+          meaning: On the floor below.
+    sell-ready-meals:
+      target: ¿Venden comida preparada?
+      english: Do you sell ready meals?
+      responses:
+        - target: Hay tortillas y ensaladas.
+          meaning: There are omelettes and salads.
+        - target: Sí, y tiene un microondas ahí.
+          meaning: Yes, and there’s a microwave there.
+    which-oil-best-salad:
+      target: ¿Qué aceite es mejor para ensalada?
+      english: Which oil is best for salad?
+      responses:
+        - target: El virgen extra.
+          meaning: Extra virgin.
+        - target: Este, que es más suave.
+          meaning: This one, it’s milder.
+    coffee-plain-roast-or:
+      target: ¿Este café es natural o torrefacto?
+      english: Is this coffee plain roast or sugar-roasted?
+      responses:
+        - target: Es natural.
+          meaning: It’s plain roast.
+        - target: Es mezcla de los dos.
+          meaning: It’s a blend of both.
+    detergent-or-fabric-softener:
+      target: ¿Esto es detergente o suavizante?
+      english: Is this detergent or fabric softener?
+      responses:
+        - target: Detergente para lavadora.
+          meaning: Washing machine detergent.
+        - target: Ninguno, eso es lejía.
+          meaning: Neither, that’s bleach.
+    more-stockroom:
+      target: ¿Les queda más en el almacén?
+      english: Do you have more in the stockroom?
+      responses:
+        - target: Voy a mirar.
+          meaning: I’ll go and look.
+        - target: Llega mañana.
+          meaning: It’s coming in tomorrow.
+    sell-batteries:
+      target: ¿Venden pilas?
+      english: Do you sell batteries?
+      responses:
+        - target: Pídalas en caja.
+          meaning: Ask for them at the till.
+        - target: No, en la ferretería.
+          meaning: No, try the hardware shop.
+  Fresh counters:
+    weigh-fruit:
+      target: ¿Tengo que pesar la fruta?
+      english: Do I have to weigh the fruit?
+      responses:
+        - target: Sí, marque el número en la báscula.
+          meaning: Yes, enter the number on the scales.
+        - target: No, se pesa en caja.
+          meaning: No, it’s weighed at the till.
+    where-gloves-bags:
+      target: ¿Dónde hay guantes y bolsas?
+      english: Where are the gloves and bags?
+      responses:
+        - target: Al lado de la báscula.
+          meaning: Next to the scales.
+        - target: Ahora pongo más.
+          meaning: I’ll put more out now.
+    what-number:
+      target: ¿Por qué número van?
+      english: What number are you on?
+      responses:
+        - target: Por el cuarenta.
+          meaning: Forty.
+        - target: No hay nadie, dígame.
+          meaning: There’s nobody waiting, go ahead.
+    two-hundred-grams-cooked:
+      target: Doscientos gramos de jamón cocido.
+      english: Two hundred grams of cooked ham.
+      responses:
+        - target: ¿En lonchas finas?
+          meaning: Thinly sliced?
+        - target: ¿Del que está de oferta?
+          meaning: The one on offer?
+    little-over-shall-leave:
+      speakerRole: staff
+      target: Pasa un poco, ¿se lo dejo?
+      english: It’s a little over. Shall I leave it?
+      responses:
+        - target: Sí, está bien así.
+          meaning: Yes, that’s fine.
+        - target: Quite un poco, por favor.
+          meaning: Take a little off, please.
+    two-chicken-breasts-sliced:
+      target: Dos pechugas de pollo en filetes.
+      english: Two chicken breasts, sliced.
+      responses:
+        - target: ¿Finos, para la plancha?
+          meaning: Thin, for the griddle?
+        - target: Solo las tengo en bandeja.
+          meaning: I only have them pre-packed.
+    take-just:
+      target: ¿Puedo coger solo una lata?
+      english: Can I take just one can?
+      responses:
+        - target: Sí, se venden sueltas.
+          meaning: Yes, they’re sold singly.
+        - target: No, va el paquete entero.
+          meaning: No, it’s the whole pack.
+    when-use-date:
+      target: ¿Cuándo caduca?
+      english: When is the use-by date?
+      responses:
+        - target: El día quince.
+          meaning: On the fifteenth.
+        - target: Hoy, por eso está rebajado.
+          meaning: Today, that’s why it’s reduced.
+    how-offer-work:
+      target: ¿Cómo funciona esta oferta?
+      english: How does this offer work?
+      responses:
+        - target: La segunda unidad, a mitad de precio.
+          meaning: The second one is half price.
+        - target: Es solo para socios.
+          meaning: It’s for members only.
+  At the till:
+    till-open:
+      target: ¿Está abierta esta caja?
+      english: Is this till open?
+      responses:
+        - target: Sí, vaya poniendo las cosas.
+          meaning: Yes, start unloading.
+        - target: No, pase por la dos.
+          meaning: No, go to number two.
+    bag:
+      speakerRole: staff
+      target: ¿Quiere bolsa?
+      english: Would you like a bag?
+      responses:
+        - target: Sí, una grande.
+          meaning: Yes, a large one.
+        - target: No, ya traigo.
+          meaning: No, I’ve brought one.
+    loyalty-card:
+      speakerRole: staff
+      target: ¿Tiene tarjeta de cliente?
+      english: Do you have a loyalty card?
+      responses:
+        - target: No, estoy de paso.
+          meaning: No, I’m just visiting.
+        - target: Sí, en la aplicación.
+          meaning: Yes, on the app.
+    car-car-park:
+      speakerRole: staff
+      target: ¿Tiene el coche en el aparcamiento?
+      english: Is your car in the car park?
+      responses:
+        - target: Sí, aquí está el tique.
+          meaning: Yes, here’s the ticket.
+        - target: No, vengo andando.
+          meaning: No, I walked.
+    hasn-been-weighed:
+      speakerRole: staff
+      target: Esto viene sin pesar.
+      english: This hasn’t been weighed.
+      responses:
+        - target: Perdón, voy a pesarlo.
+          meaning: Sorry, I’ll go and weigh it.
+        - target: Entonces lo dejo.
+          meaning: I’ll leave it, then.
+    shall-charge-euros-or:
+      speakerRole: staff
+      target: ¿Le cobro en euros o en libras?
+      english: Shall I charge you in euros or pounds?
+      responses:
+        - target: En euros, por favor.
+          meaning: In euros, please.
+        - target: Mejor pago en efectivo.
+          meaning: I’d rather pay cash.
+    want-card-receipt:
+      speakerRole: staff
+      target: ¿Quiere copia?
+      english: Do you want the card receipt?
+      responses:
+        - target: Sí, démela.
+          meaning: Yes, I’ll take it.
+        - target: No hace falta.
+          meaning: There’s no need.
+    buy-alcohol-time:
+      target: ¿Puedo comprar alcohol a esta hora?
+      english: Can I buy alcohol at this time?
+      responses:
+        - target: Sí, hasta las diez.
+          meaning: Yes, until ten.
+        - target: No, ya no se puede vender.
+          meaning: No, we can’t sell it now.
+    take-hundred-euro-notes:
+      target: ¿Aceptan billetes de cien?
+      english: Do you take hundred-euro notes?
+      responses:
+        - target: Sí, tengo que comprobarlo.
+          meaning: Yes, I need to check it.
+        - target: No, como mucho de cincuenta.
+          meaning: No, fifties at most.
+    only-go-first:
+      target: Solo llevo esto, ¿me deja pasar?
+      english: I only have this. May I go first?
+      responses:
+        - target: Claro, pase delante.
+          meaning: Of course, go ahead.
+        - target: Hay una caja rápida allí.
+          meaning: There’s an express till over there.
+  Problems:
+    shelf-showed-different-price:
+      target: En el estante ponía otro precio.
+      english: The shelf showed a different price.
+      responses:
+        - target: Ahora lo comprueban.
+          meaning: They’ll check it now.
+        - target: Esa oferta terminó ayer.
+          meaning: That offer ended yesterday.
+    charged-twice:
+      target: Me lo ha cobrado dos veces.
+      english: You’ve charged me twice for this.
+      responses:
+        - target: Es verdad, le devuelvo el dinero.
+          meaning: So I have, I’ll refund you.
+        - target: No, esa línea está anulada.
+          meaning: No, that line was cancelled.
+    return-gone-off:
+      target: Quería devolver esto, está malo.
+      english: I’d like to return this, it’s gone off.
+      responses:
+        - target: ¿Trae el tique?
+          meaning: Do you have the receipt?
+        - target: Coja otro, sin problema.
+          meaning: Take another, no problem.
+    self-checkout-frozen:
+      target: La caja automática se ha bloqueado.
+      english: The self-checkout has frozen.
+      responses:
+        - target: Espere, que paso mi tarjeta.
+          meaning: Wait, I’ll swipe my card.
+        - target: Quite la bolsa un momento.
+          meaning: Lift the bag off for a moment.
