@@ -5,6 +5,7 @@ module.exports = {
   roots: ['src', 'test'],
   testMatch: ['**/*.test.{ts,tsx}'],
   testTimeout: 60_000,
+  fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask'] },
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: [
     ...preset.setupFiles,

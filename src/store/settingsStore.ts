@@ -8,8 +8,8 @@ import { parseStoredJson } from '../utils/parseStoredJson';
 export const SETTINGS_KEY = 'earshot.settings';
 
 export const SETTING_RANGES = {
-  normalRate: { minimum: 0.7, maximum: 1.3, step: 0.1 },
-  slowRate: { minimum: 0.3, maximum: 0.7, step: 0.1 },
+  normalRate: { minimum: 0.8, maximum: 1.2, step: 0.1 },
+  slowRate: { minimum: 0.4, maximum: 0.8, step: 0.1 },
   radiusM: { minimum: 50, maximum: 500, step: 25 },
 };
 

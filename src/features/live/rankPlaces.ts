@@ -12,6 +12,8 @@ const MATCH_RANKS = { sameMapId: 0, byDistance: 1, scenario: 2 };
 
 interface Match {
   rank: number;
+  /** From the place to its venue. It decides between two venues that matched one place. */
+  offsetM: number;
   option: LocatedOption;
 }
 
@@ -64,6 +66,7 @@ function listMatches(places: NearbyPlace[], venues: Venue[], scenarios: Scenario
     if (hasOwnScenario(place)) coveredPlaces.add(place);
     matches.push({
       rank: linkedPlace ? MATCH_RANKS.sameMapId : MATCH_RANKS.byDistance,
+      offsetM: getDistanceM(place, venue),
       option: { id: venue.id, scenario, venue, placeName: null, distanceM: place.distanceM },
     });
   }
@@ -72,6 +75,7 @@ function listMatches(places: NearbyPlace[], venues: Venue[], scenarios: Scenario
     if (!scenario || coveredPlaces.has(place)) continue;
     matches.push({
       rank: MATCH_RANKS.scenario,
+      offsetM: 0,
       option: {
         id: scenario.id,
         scenario,
@@ -81,7 +85,8 @@ function listMatches(places: NearbyPlace[], venues: Venue[], scenarios: Scenario
       },
     });
   }
-  return sortBy(matches, match => match.option.distanceM);
+  const closestVenueFirst = sortBy(matches, match => match.offsetM);
+  return sortBy(closestVenueFirst, match => match.option.distanceM);
 }
 
 /** Takes the nearest options, after making room for the nearest venue. */

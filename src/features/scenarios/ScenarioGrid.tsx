@@ -27,7 +27,7 @@ export function ScenarioGrid({ scenarios, rehearsedCounts = {}, onSelect }: Scen
         const rehearsedCount = rehearsedCounts[scenario.id] ?? 0;
         const detail =
           rehearsedCount > 0
-            ? `${rehearsedCount} of ${scenario.phraseCount} rehearsed`
+            ? `${rehearsedCount}/${scenario.phraseCount} rehearsed`
             : formatCount(scenario.phraseCount, 'phrase');
         return (
           <View key={scenario.id} style={[styles.cell, hasLargeText && styles.fullWidthCell]}>

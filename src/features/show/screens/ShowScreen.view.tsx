@@ -12,11 +12,11 @@ import { spacing } from '../../../theme/tokens';
 import { LANGUAGES } from '../../packs/languages';
 import { MissingContent } from '../../phrases/components/MissingContent';
 import { AnswerButton } from '../components/AnswerButton';
-import { fitFontSize, LINE_HEIGHT_RATIO } from '../fitFontSize';
+import { fitText, LINE_HEIGHT_RATIO } from '../fitText';
 import { STAGE_PADDING, useStyles } from './ShowScreen.styles';
 
 /** The share of the screen's height that the target text may fill. The replies take the rest. */
-export const TEXT_HEIGHT_SHARE = 0.32;
+const TEXT_HEIGHT_SHARE = 0.32;
 
 interface StageProps {
   answerPrompt: string;
@@ -46,7 +46,7 @@ function Stage({
 
   const { locale } = LANGUAGES[phrase.languageCode];
   const { target } = isFeminine && phrase.feminineForm ? phrase.feminineForm : phrase;
-  const fontSize = fitFontSize(target, {
+  const { text, fontSize } = fitText(target, {
     width: frame.width - 2 * STAGE_PADDING,
     height: frame.height * TEXT_HEIGHT_SHARE,
   });
@@ -82,7 +82,7 @@ function Stage({
             allowFontScaling={false}
             style={{ fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO }}
           >
-            {target}
+            {text}
           </Text>
           <Text color="onPrimary" style={flipStyle}>
             {phrase.english}
