@@ -1,0 +1,96 @@
+import { expect } from '@playwright/test';
+import { completeOnboarding, getButton, getVisibleText, reloadOffline, test } from './appTest.mts';
+
+const ASAKUSA_IMAHAN = '35.7141,139.7922';
+
+/** The first row of a phrase list, whose play button is named after it. */
+async function openFirstPhrase(page) {
+  const playLabel = await getButton(page, /^Play: /)
+    .first()
+    .getAttribute('aria-label');
+  const english = playLabel.replace('Play: ', '');
+  await getButton(page, english).first().tap();
+  return english;
+}
+
+test('download French, open Live in Paris, play a phrase slowly and read its replies', async ({
+  page,
+}) => {
+  await completeOnboarding(page, 'French');
+  await expect(page.getByRole('heading', { name: 'Café de Flore', exact: true })).toBeVisible();
+
+  await openFirstPhrase(page);
+  await getButton(page, 'Slow').tap();
+
+  expect(await page.evaluate(() => window.utterances)).toMatchObject([
+    { lang: 'fr-FR', rate: expect.closeTo(0.6) },
+  ]);
+  await expect(page.getByRole('heading', { name: 'You may hear' })).toBeVisible();
+  await expect(getButton(page, /^Play: /).nth(1)).toBeVisible();
+});
+
+test('after an offline reload, the downloaded content is still there', async ({ page }) => {
+  await completeOnboarding(page, 'French');
+  await reloadOffline(page);
+
+  await expect(getVisibleText(page, 'Pick where you are')).toBeVisible();
+  await getButton(page, /^Café de Flore/).tap();
+  await openFirstPhrase(page);
+
+  await expect(page.getByRole('heading', { name: 'You may hear' })).toBeVisible();
+});
+
+test('offline at a Tokyo venue, show the peanut question and read the tapped reply', async ({
+  page,
+}) => {
+  await completeOnboarding(page, 'Japanese');
+  await reloadOffline(page, `&location=${ASAKUSA_IMAHAN}`);
+  await getButton(page, 'Essentials').tap();
+  await getButton(page, /^My needs/).tap();
+  await page.getByRole('checkbox', { name: 'Peanuts' }).tap();
+  await getButton(page, 'Done').tap();
+  await getButton(page, 'Back').tap();
+
+  await expect(page.getByRole('heading', { name: 'Near you' })).toBeVisible();
+  await getButton(page, /^Asakusa Imahan/).tap();
+  await getButton(page, /^Show: .*peanut/i)
+    .first()
+    .tap();
+  const reply = page.getByRole('radio').first();
+  await reply.tap();
+
+  await expect(reply.locator('..')).toContainText(
+    /[a-z]{3,}.*(They say it’s suitable|Unsuitable|Not known)/,
+  );
+});
+
+test('a swipe removes a favourite', async ({ page }) => {
+  await completeOnboarding(page, 'French');
+  const english = await openFirstPhrase(page);
+  await getButton(page, 'Add to favourites').tap();
+  await getButton(page, 'Back').tap();
+  await page.getByRole('tab', { name: 'Favourites' }).tap();
+  await expect(getVisibleText(page, 'Swipe a phrase to the left to remove it.')).toBeVisible();
+
+  const { y, height } = await page
+    .getByTestId(/^favourite-/)
+    .getByRole('button', { name: english, exact: true })
+    .boundingBox();
+  const session = await page.context().newCDPSession(page);
+  const touch = (type, touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await touch('touchStart', [{ x: 280, y: y + height / 2 }]);
+  for (let x = 260; x >= 60; x -= 20) await touch('touchMove', [{ x, y: y + height / 2 }]);
+  await touch('touchEnd', []);
+
+  await expect(getVisibleText(page, 'Star phrases to keep them here')).toBeVisible();
+});
+
+test('the language sheet leads to the list of languages', async ({ page }) => {
+  await completeOnboarding(page, 'French');
+  await getButton(page, 'Language: French').tap();
+  await getButton(page, 'Add a language').tap();
+
+  await getButton(page, 'Download Italian').tap();
+  await expect(getButton(page, 'Delete Italian')).toBeVisible();
+});
