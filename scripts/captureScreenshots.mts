@@ -1,7 +1,8 @@
 // Captures every story to screenshots/. Arguments limit the run to ids that contain one of them.
-import { chromium, type Page } from '@playwright/test';
+import { chromium } from '@playwright/test';
 import { preview } from 'vite';
 import { getChromiumOptions } from './chromiumOptions.mts';
+import { scaleText } from './scaleText.mts';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 /** Longer than the skeleton's delay and a sheet's entrance. */
@@ -13,19 +14,6 @@ const VARIANTS = [
   { width: 320, height: 640, colorScheme: 'dark', fontScale: 1 },
   { width: 320, height: 640, colorScheme: 'light', fontScale: 2 },
 ] as const;
-
-/** Imitates the system text size. Unlike a phone, it also enlarges flags and the text in Show. */
-async function scaleText(page: Page, fontScale: number): Promise<void> {
-  await page.evaluate(scale => {
-    for (const element of document.querySelectorAll<HTMLElement>('[dir="auto"]')) {
-      const { fontSize, lineHeight } = getComputedStyle(element);
-      const isInBar = element.closest('[role="tablist"], [data-testid="header"]') !== null;
-      const factor = isInBar ? Math.min(scale, 1.35) : scale;
-      element.style.fontSize = `${parseFloat(fontSize) * factor}px`;
-      element.style.lineHeight = `${parseFloat(lineHeight) * factor}px`;
-    }
-  }, fontScale);
-}
 
 const server = await preview({ configFile: 'dev/preview/vite.config.mts', preview: { port: 0 } });
 const storiesUrl = `${server.resolvedUrls?.local[0]}stories.html`;

@@ -10,7 +10,7 @@ const lightColors = {
   primary: '#1344FF',
   primaryPressed: '#0D34CC',
   primaryText: '#1344FF',
-  replyText: '#047857',
+
   page: '#F1F3F5',
   card: '#FFFFFF',
   fill: '#F1F3F5',
@@ -38,7 +38,7 @@ const darkColors: Record<ColorName, string> = {
   primary: '#2B57FF',
   primaryPressed: '#1F45D6',
   primaryText: '#94ADFF',
-  replyText: '#5EE0AE',
+
   page: '#0D1015',
   card: '#181C23',
   fill: '#262B35',
@@ -91,6 +91,9 @@ export const floatingShadow = { boxShadow: '0 6px 20px rgba(10, 14, 22, 0.16)' }
 
 /** Headers and the tab bar stop growing here, as the systems' own bars do. */
 export const MAX_BAR_FONT_SCALE = 1.35;
+
+/** Text of this size or more starts large, so it grows less, as the systems' own titles do. */
+export const HEADING_FONT = { minSize: 24, maxScale: 1.5 } as const;
 
 export const fonts = {
   regular: 'PretendardStd-Regular',

@@ -3,7 +3,7 @@ export function formatCount(count: number, singular: string, plural = `${singula
 }
 
 export function formatSize(sizeBytes: number): string {
-  return `${Math.max(0.1, sizeBytes / 1_000_000).toFixed(1)} MB`;
+  return `${Math.max(0.1, sizeBytes / 1_000_000).toFixed(1)}\u00a0MB`;
 }
 
 /** Rounds to 5 m, since a phone's position is no more precise than that. */

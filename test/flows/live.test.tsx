@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { METRES_PER_LATITUDE_DEGREE } from '../../src/utils/geometry';
 import {
   advanceTime,
   launchApp,
@@ -152,6 +153,20 @@ describe('the card', () => {
     standAtFlore(phone);
     await setAppState('active');
     expect(await findCard('Café de Flore')).toBeVisible();
+  });
+
+  test.each([
+    [10, 'Café de Flore'],
+    [60, 'Pharmacy'],
+  ])('after reading a phrase and moving %i m shows %s', async (displacementM, expectedName) => {
+    const phone = await launchApp({}, standAtFlore);
+    await pressControl('On the terrace?');
+    await advanceTime(60_000);
+    phone.moveTo({ ...FLORE, lat: FLORE.lat + displacementM / METRES_PER_LATITUDE_DEGREE });
+    phone.server.places = [createPlace({ category: 'pharmacy', lat: 48.856 })];
+    await pressControl('Back');
+    await advanceTime(1000);
+    expect(await findCard(expectedName)).toBeVisible();
   });
 
   test('opens Pharmacy at a Japanese drugstore', async () => {

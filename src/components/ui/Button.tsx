@@ -12,7 +12,7 @@ export interface Action {
   onPress: () => void;
 }
 
-type ButtonVariant = 'primary' | 'reply' | 'secondary' | 'tinted' | 'plain' | 'destructive';
+type ButtonVariant = 'primary' | 'secondary' | 'tinted' | 'plain' | 'destructive';
 
 interface ButtonProps extends Action {
   /** The accessible name, where `title` alone is ambiguous. */
@@ -27,7 +27,7 @@ interface ButtonProps extends Action {
 
 const CONTENT_COLORS: Record<ButtonVariant, ColorName> = {
   primary: 'onPrimary',
-  reply: 'replyText',
+
   secondary: 'text',
   tinted: 'primaryText',
   plain: 'primaryText',
@@ -82,7 +82,7 @@ const useStyles = createStyles(({ colors, tones }) => ({
   regular: { minHeight: sizes.button, borderRadius: radius.control },
   small: { minHeight: sizes.touchTarget, borderRadius: radius.m, paddingHorizontal: spacing.m },
   primary: { backgroundColor: colors.primary },
-  reply: { backgroundColor: tones.reply.background },
+
   secondary: { backgroundColor: colors.fill },
   tinted: { backgroundColor: tones.primary.background },
   plain: {},

@@ -37,7 +37,8 @@ export function RootHeader({ title, logo, children }: RootHeaderProps) {
         <Text
           variant="headline"
           role="heading"
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          testID={logo ? 'wordmark' : undefined}
+          maxFontSizeMultiplier={logo ? 1 : MAX_BAR_FONT_SCALE}
           numberOfLines={1}
           style={styles.shrinkable}
         >

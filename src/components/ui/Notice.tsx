@@ -84,6 +84,7 @@ const styles = StyleSheet.create({
     marginTop: -spacing.s,
     marginBottom: -spacing.m,
     paddingRight: spacing.l,
+    paddingVertical: 10,
   },
   actionTitle: { textDecorationLine: 'underline' },
   dismiss: { margin: -spacing.m, marginLeft: -spacing.s },

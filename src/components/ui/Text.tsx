@@ -2,6 +2,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import {
   type ColorName,
   fonts,
+  HEADING_FONT,
   type TextVariant,
   type ToneName,
   typography,
@@ -32,6 +33,9 @@ export function Text({
   return (
     <NativeText
       accessibilityLanguage={locale}
+      maxFontSizeMultiplier={
+        typography[variant].fontSize >= HEADING_FONT.minSize ? HEADING_FONT.maxScale : undefined
+      }
       style={[
         typography[variant],
         { color: tone ? tones[tone].foreground : colors[color] },

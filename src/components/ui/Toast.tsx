@@ -80,5 +80,5 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  message: { flex: 1, paddingVertical: spacing.m },
+  message: { flex: 1, paddingRight: spacing.s, paddingVertical: spacing.m },
 }));

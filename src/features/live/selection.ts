@@ -3,7 +3,7 @@ import type { DevicePosition } from '../../services/LocationProvider';
 import { getDistanceM } from '../../utils/geometry';
 import type { LiveOption } from './liveOption';
 
-const MAX_DISPLACEMENT_M = 100;
+const MAX_DISPLACEMENT_M = { manual: 100, pinned: 25 };
 const MAX_AGE_WITHOUT_POSITION_MS = 10 * 60 * 1000;
 
 interface Observation {
@@ -11,8 +11,10 @@ interface Observation {
   timeMs: number;
 }
 
-/** The user's own choice in Live, with where and when it was made. */
+/** What overrides detection in Live, with where and when it was set. */
 export interface Selection extends Observation {
+  /** `pinned` holds a detected place while the user reads one of its phrases. */
+  origin: keyof typeof MAX_DISPLACEMENT_M;
   languageCode: LanguageCode | null;
   /** Null selects the grid. */
   option: LiveOption | null;
@@ -23,5 +25,8 @@ export function isSelectionCurrent(selection: Selection, detection: Observation)
   if (!detection.position) return true;
   if (!selection.position) return detection.timeMs - selection.timeMs < MAX_AGE_WITHOUT_POSITION_MS;
   const uncertaintyM = Math.max(selection.position.accuracyM, detection.position.accuracyM);
-  return getDistanceM(selection.position, detection.position) <= MAX_DISPLACEMENT_M + uncertaintyM;
+  return (
+    getDistanceM(selection.position, detection.position) <=
+    MAX_DISPLACEMENT_M[selection.origin] + uncertaintyM
+  );
 }

@@ -29,7 +29,7 @@ export function PlaceCard({ scenario, venue, subtitle, badge, action }: PlaceCar
   const { hasLargeText, isCompact } = useLayoutDensity();
   const title = venue?.name ?? scenario.title;
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, hasLargeText && styles.spaciousCard]}>
       <Gradient name="primary" />
       <View style={[styles.ring, styles.outerRing]} />
       <View style={[styles.ring, styles.innerRing]} />
@@ -95,6 +95,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.xl,
     overflow: 'hidden',
   },
+  spaciousCard: { paddingTop: spacing.l },
   ring: {
     position: 'absolute',
     borderRadius: radius.full,

@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { showToast } from '../../../components/ui/Toast';
 import type { LanguageCode } from '../../../database/models';
 import type { FallbackStatus } from '../components/StatusNotice';
@@ -18,6 +19,12 @@ function getFallbackStatus(
   return surroundings.detectedOption ? null : 'nothingNearby';
 }
 
+/** A chosen place takes its distance from the latest detection, or loses it once out of range. */
+function updateDistance(option: LiveOption, latestOptions: LiveOption[]): LiveOption {
+  if (option.distanceM === null) return option;
+  return latestOptions.find(({ id }) => id === option.id) ?? { ...option, distanceM: null };
+}
+
 /** Combines detection with the user's own choice into what Live shows. */
 export function useLiveContext(languageCode: LanguageCode | null) {
   const {
@@ -26,6 +33,7 @@ export function useLiveContext(languageCode: LanguageCode | null) {
     isFetching,
     refetch,
   } = useDetection(languageCode !== null);
+  const navigation = useNavigation();
   const surroundings = useSurroundings(languageCode, detection);
   const [lastSelection, setSelection] = useState<Selection | null>(null);
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -43,18 +51,25 @@ export function useLiveContext(languageCode: LanguageCode | null) {
       showToast({ tone: 'warning', message: 'Nearby places unavailable' });
   }, [detection?.status, dataUpdatedAt]);
 
+  function select(option: LiveOption | null, origin: Selection['origin']) {
+    // While a detection is running, the last position may be hours old.
+    const position = isFetching ? undefined : detection?.position;
+    setSelection({ option, origin, languageCode, position, timeMs: Date.now() });
+  }
+
+  // Position noise must not swap the list while the user is reading one of its phrases.
+  const pinDetectedOption = useEffectEvent(() => {
+    if (!selection && shownOption && !isFetching) select(shownOption, 'pinned');
+  });
+  useEffect(() => navigation.addListener('blur', () => pinDetectedOption()), [navigation]);
+
   return {
-    // The latest detection has the current distance of a chosen place.
-    option: options.find(({ id }) => id === shownOption?.id) ?? shownOption,
+    option: shownOption && updateDistance(shownOption, options),
     chips: options.filter(({ id }) => id !== shownOption?.id).slice(0, MAX_CHIP_COUNT),
     city: surroundings?.city,
     fallbackStatus: getFallbackStatus(surroundings, isFetching),
     isRefreshing,
-    select: (option: LiveOption | null) => {
-      // While a detection is running, the last position may be hours old.
-      const position = isFetching ? undefined : detection?.position;
-      setSelection({ option, languageCode, position, timeMs: Date.now() });
-    },
+    select: (option: LiveOption | null) => select(option, 'manual'),
     refresh: async () => {
       setSelection(null);
       setIsRefreshing(true);

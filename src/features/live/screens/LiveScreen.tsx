@@ -1,5 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { useStore } from 'zustand';
 import type { TabScreenProps } from '../../../navigation/types';
 import { useRuntime } from '../../../runtime/useRuntime';
@@ -28,13 +27,6 @@ export function LiveScreen({ navigation }: TabScreenProps<'Live'>) {
   const hasNewPack = useStore(packManager.store, activity => activity.hasNewPack);
   const [dismissedCityId, setDismissedCityId] = useState<string | null>(null);
   const isBannerCity = city && city.languageCode !== languageCode && city.id !== dismissedCityId;
-
-  // Position noise must not swap the list while the user is reading one of its phrases.
-  const isFocused = useIsFocused();
-  const keepShownOption = useEffectEvent(() => option && select(option));
-  useEffect(() => {
-    if (!isFocused) keepShownOption();
-  }, [isFocused]);
 
   return (
     <LiveView

@@ -6,6 +6,7 @@ import { ListRow } from '../../../components/ui/ListRow';
 import { Logo } from '../../../components/ui/Logo';
 import { Notice } from '../../../components/ui/Notice';
 import type { LanguageCode } from '../../../database/models';
+import { useLayoutDensity } from '../../../theme/useLayoutDensity';
 import { formatCount, formatSize, joinDetails } from '../../../utils/format';
 import { FlagTile } from '../../packs/components/FlagTile';
 import type { LanguagePack } from '../../packs/languagePacks';
@@ -51,6 +52,7 @@ export function LanguageChoiceView({
   onContinue,
 }: LanguageChoiceViewProps) {
   const styles = useStyles();
+  const { isCompact } = useLayoutDensity();
   const selectedPacks = packs.filter(pack => selectedCodes.includes(pack.code));
   const canContinue = selectedPacks.length === 0 && packs.some(pack => pack.state !== 'absent');
   return (
@@ -64,7 +66,7 @@ export function LanguageChoiceView({
         ) : (
           <Button
             title={getDownloadTitle(selectedPacks)}
-            icon={Download}
+            icon={isCompact ? undefined : Download}
             disabled={selectedPacks.length === 0}
             onPress={onDownload}
           />

@@ -70,10 +70,12 @@ export function PackRow({
   onCancel,
   onDelete,
 }: PackActions & { pack: LanguagePack }) {
-  const { isCompact } = useLayoutDensity();
+  const { hasLargeText, isCompact } = useLayoutDensity();
   const { name } = LANGUAGES[pack.code];
   const downloadTitle = DOWNLOAD_TITLES[pack.state];
   const isDownloading = pack.state === 'downloading';
+  const canDelete = !isDownloading && pack.state !== 'absent';
+  const isButtonWrapped = hasLargeText || (isCompact && canDelete && onDelete !== undefined);
   const downloadButton = downloadTitle && (
     <Button
       title={downloadTitle}
@@ -81,7 +83,7 @@ export function PackRow({
       variant="tinted"
       size="small"
       onPress={() => onDownload(pack.code)}
-      style={isCompact && styles.wrappedButton}
+      style={isButtonWrapped && styles.wrappedButton}
     />
   );
   return (
@@ -90,9 +92,9 @@ export function PackRow({
       <View style={styles.text}>
         <Text variant="bodyStrong">{name}</Text>
         <PackStatus pack={pack} />
-        {isCompact && downloadButton}
+        {isButtonWrapped && downloadButton}
       </View>
-      {!isCompact && downloadButton}
+      {!isButtonWrapped && downloadButton}
       {isDownloading && (
         <View style={styles.iconSlot}>
           <IconButton
@@ -104,7 +106,7 @@ export function PackRow({
           />
         </View>
       )}
-      {!isDownloading && onDelete && pack.state !== 'absent' && (
+      {canDelete && onDelete && (
         <View style={styles.iconSlot}>
           <IconButton
             icon={Trash}
