@@ -1,0 +1,213 @@
+import Geolocation from '@react-native-community/geolocation';
+import { Linking, PermissionsAndroid, Platform } from 'react-native';
+import { LOCATION_TIMEOUT_MS } from '../../LocationProvider';
+import { createLocationProvider } from '../createLocationProvider';
+import { REFINEMENT_TIMEOUT_MS } from '../readPosition';
+import NativeEarshot from '../specs/NativeEarshot';
+
+jest.mock('@react-native-community/geolocation', () => ({
+  setRNConfiguration: jest.fn(),
+  requestAuthorization: jest.fn(),
+  getCurrentPosition: jest.fn(),
+}));
+jest.mock('../specs/NativeEarshot', () => ({ getLocationPermission: jest.fn() }));
+
+const FINE = 'android.permission.ACCESS_FINE_LOCATION';
+const COARSE = 'android.permission.ACCESS_COARSE_LOCATION';
+const [GPS, NETWORK] = [0, 1];
+
+let provider;
+let storage;
+
+function setUpProvider(platform) {
+  jest.resetAllMocks();
+  jest.useFakeTimers();
+  jest.replaceProperty(Platform, 'OS', platform);
+  jest
+    .spyOn(PermissionsAndroid, 'requestMultiple')
+    .mockResolvedValue({ [FINE]: 'denied', [COARSE]: 'denied' });
+  NativeEarshot.getLocationPermission.mockResolvedValue('undetermined');
+  const values = new Map();
+  storage = {
+    getItem: async key => values.get(key) ?? null,
+    setItem: async (key, value) => values.set(key, value),
+  };
+  provider = createLocationProvider(storage);
+}
+
+function emitPosition(requestIndex, accuracy) {
+  Geolocation.getCurrentPosition.mock.calls[requestIndex][0]({
+    coords: { latitude: 48.85, longitude: 2.33, accuracy },
+  });
+}
+
+function emitError(requestIndex, code) {
+  Geolocation.getCurrentPosition.mock.calls[requestIndex][1]({ code });
+}
+
+const createLocatedResult = accuracyM => ({
+  status: 'located',
+  position: { lat: 48.85, lon: 2.33, accuracyM },
+});
+
+describe.each(['ios', 'android'])('on %s', platform => {
+  beforeEach(() => setUpProvider(platform));
+
+  test('configures foreground use without implicit prompts', () => {
+    expect(Geolocation.setRNConfiguration).toHaveBeenCalledWith({
+      skipPermissionRequests: true,
+      authorizationLevel: 'whenInUse',
+      enableBackgroundLocationUpdates: false,
+      locationProvider: 'android',
+    });
+  });
+
+  test('getPermission never prompts', async () => {
+    expect(await provider.getPermission()).toBe('undetermined');
+    expect(Geolocation.requestAuthorization).not.toHaveBeenCalled();
+    expect(Geolocation.getCurrentPosition).not.toHaveBeenCalled();
+    expect(PermissionsAndroid.requestMultiple).not.toHaveBeenCalled();
+  });
+
+  test('a position request limits its duration and the age of the result', () => {
+    provider.getPosition();
+    expect(Geolocation.getCurrentPosition.mock.calls[0][2]).toEqual({
+      enableHighAccuracy: true,
+      timeout: 8000,
+      maximumAge: 15_000,
+    });
+  });
+
+  test('an accurate position resolves at once', async () => {
+    const result = provider.getPosition();
+    emitPosition(0, 12);
+    expect(await result).toEqual(createLocatedResult(12));
+  });
+
+  test('times out when the library never calls back', async () => {
+    const result = provider.getPosition();
+    jest.advanceTimersByTime(LOCATION_TIMEOUT_MS);
+    expect(await result).toEqual({ status: 'timeout' });
+  });
+
+  test('openPermissionSettings opens the settings of the app', async () => {
+    await provider.openPermissionSettings();
+    expect(Linking.openSettings).toHaveBeenCalled();
+  });
+});
+
+describe('on iOS only', () => {
+  beforeEach(() => setUpProvider('ios'));
+
+  test.each([
+    ['granted', 0],
+    ['denied', 1],
+  ])('a prompt can resolve with %s', async (expected, callbackIndex) => {
+    Geolocation.requestAuthorization.mockImplementation((...callbacks) =>
+      callbacks[callbackIndex](),
+    );
+    expect(await provider.requestPermission()).toBe(expected);
+  });
+
+  test.each(['granted', 'denied'])(
+    'a %s permission resolves without the library, which would not call back',
+    async permission => {
+      NativeEarshot.getLocationPermission.mockResolvedValue(permission);
+      expect(await provider.requestPermission()).toBe(permission);
+    },
+  );
+
+  test.each([
+    [1, 'denied'],
+    [2, 'timeout'],
+    [3, 'timeout'],
+  ])('error code %d becomes %s', async (code, status) => {
+    const result = provider.getPosition();
+    emitError(0, code);
+    expect(await result).toEqual({ status });
+  });
+
+  test('openLocationSettings opens the settings of the app', async () => {
+    await provider.openLocationSettings();
+    expect(Linking.openSettings).toHaveBeenCalled();
+  });
+});
+
+describe('on Android only', () => {
+  beforeEach(() => setUpProvider('android'));
+
+  test('requests both permissions together', async () => {
+    await provider.requestPermission();
+    expect(PermissionsAndroid.requestMultiple).toHaveBeenCalledWith([FINE, COARSE]);
+  });
+
+  test('an approximate grant counts as granted', async () => {
+    PermissionsAndroid.requestMultiple.mockResolvedValue({ [FINE]: 'denied', [COARSE]: 'granted' });
+    expect(await provider.requestPermission()).toBe('granted');
+  });
+
+  test('a refusal is reported as denied after a restart', async () => {
+    await provider.requestPermission();
+    expect(await createLocationProvider(storage).getPermission()).toBe('denied');
+  });
+
+  test('a grant in the system settings overrides a refusal', async () => {
+    await provider.requestPermission();
+    NativeEarshot.getLocationPermission.mockResolvedValue('granted');
+    expect(await provider.getPermission()).toBe('granted');
+  });
+
+  test('an expired grant is undetermined despite an earlier refusal', async () => {
+    await provider.requestPermission();
+    NativeEarshot.getLocationPermission.mockResolvedValueOnce('granted');
+    await provider.getPermission();
+    expect(await provider.getPermission()).toBe('undetermined');
+  });
+
+  test('queries GPS and the network provider in parallel', () => {
+    provider.getPosition();
+    expect(
+      Geolocation.getCurrentPosition.mock.calls.map(call => call[2].enableHighAccuracy),
+    ).toEqual([true, false]);
+  });
+
+  test('under an approximate grant, returns the network position', async () => {
+    const result = provider.getPosition();
+    emitError(GPS, 2);
+    emitPosition(NETWORK, 2000);
+    expect(await result).toEqual(createLocatedResult(2000));
+  });
+
+  test('returns the more accurate of two positions', async () => {
+    const result = provider.getPosition();
+    emitPosition(NETWORK, 300);
+    emitPosition(GPS, 45);
+    expect(await result).toEqual(createLocatedResult(45));
+  });
+
+  test('indoors, returns the network position without waiting for the GPS timeout', async () => {
+    const result = provider.getPosition();
+    emitPosition(NETWORK, 60);
+    jest.advanceTimersByTime(REFINEMENT_TIMEOUT_MS);
+    expect(await result).toEqual(createLocatedResult(60));
+  });
+
+  test('location is off when both providers are unavailable', async () => {
+    const result = provider.getPosition();
+    emitError(GPS, 2);
+    emitError(NETWORK, 2);
+    expect(await result).toEqual({ status: 'locationOff' });
+  });
+
+  test('one unavailable provider and one silent provider time out', async () => {
+    const result = provider.getPosition();
+    emitError(GPS, 2);
+    jest.advanceTimersByTime(LOCATION_TIMEOUT_MS);
+    expect(await result).toEqual({ status: 'timeout' });
+  });
+
+  test('openLocationSettings opens the system location screen', async () => {
+    await provider.openLocationSettings();
+    expect(Linking.sendIntent).toHaveBeenCalledWith('android.settings.LOCATION_SOURCE_SETTINGS');
+  });
+});
