@@ -1,10 +1,22 @@
 import type { Position } from '../geometry/distance.js';
 import { isRing, measureBounds } from '../geometry/rings.js';
-import type { OsmTags } from '../osm-tags.js';
+import { type OsmTags, STATION_CATEGORIES } from '../osm-tags.js';
 import type { PlaceRecord } from '../replace-places.js';
 import type { OsmFeature } from './osm-element.js';
 
-const MIN_EXTENT_DIAGONAL_M = 100;
+// Twice the app's default search radius, so the centre of a smaller site is in range from all of
+// it. An outline on such a site would make it win the card at every shop within 40 m of its edge.
+const MIN_EXTENT_DIAGONAL_M = 300;
+// Travellers wait at the far ends of these sites: on platforms and at gates.
+const MIN_TRANSPORT_EXTENT_DIAGONAL_M = 100;
+const TRANSPORT_CATEGORIES = [
+  ...STATION_CATEGORIES,
+  'halt',
+  'aerodrome',
+  'terminal',
+  'bus_station',
+  'ferry_terminal',
+];
 const NON_LATIN_LETTER = /[^\p{Script=Latin}\P{L}]/u;
 const NAME_KEY = /^((alt|short|official|int|loc)_)?name(:([a-z]{2}|[a-z]{2}-Latn|ja_rm))?$/;
 const DISPLAY_NAME_KEYS = [
@@ -32,7 +44,10 @@ function selectNames(tags: OsmTags): Pick<PlaceRecord, 'name' | 'aliases'> {
 }
 
 /** A site of several parts is represented by the largest. */
-function selectGeometry(lines: Position[][]): (Position & { extent?: Position[] }) | undefined {
+function selectGeometry(
+  lines: Position[][],
+  category: string,
+): (Position & { extent?: Position[] }) | undefined {
   const [largest] = lines
     .filter(line => line.length > 0)
     .map(line => ({ line, ...measureBounds(line) }))
@@ -40,7 +55,10 @@ function selectGeometry(lines: Position[][]): (Position & { extent?: Position[] 
   if (!largest) return undefined;
 
   const { line, centre, diagonalM } = largest;
-  const isLargeSite = isRing(line) && diagonalM >= MIN_EXTENT_DIAGONAL_M;
+  const minDiagonalM = TRANSPORT_CATEGORIES.includes(category)
+    ? MIN_TRANSPORT_EXTENT_DIAGONAL_M
+    : MIN_EXTENT_DIAGONAL_M;
+  const isLargeSite = isRing(line) && diagonalM >= minDiagonalM;
   // OpenStreetMap stores 7 decimals.
   const round = (degrees: number) => Math.round(degrees * 1e7) / 1e7;
   return { lat: round(centre.lat), lon: round(centre.lon), extent: isLargeSite ? line : undefined };
@@ -51,6 +69,6 @@ export function createPlaceRecord(
   { osmId, tags, lines }: OsmFeature,
   category: string,
 ): PlaceRecord | undefined {
-  const geometry = selectGeometry(lines);
+  const geometry = selectGeometry(lines, category);
   return geometry && { id: osmId, osmId, category, ...selectNames(tags), ...geometry };
 }

@@ -1,5 +1,6 @@
 import type { Venue } from '../../packs/pack.schema.js';
 import { getDistanceM } from '../geometry/distance.js';
+import { STATION_CATEGORIES } from '../osm-tags.js';
 import type { Place } from '../place.schema.js';
 import { compareNames, type NameMatch, parseName } from './compare-names.js';
 
@@ -14,9 +15,6 @@ const DISTANCE_LIMITS: [NameMatch, number][] = [
 
 // Namesakes this close together are one business mapped twice, or two rooms of it.
 const SAME_SITE_DISTANCE_M = 60;
-
-// One station has a node for each operator or line, anywhere on its site.
-const STATION_CATEGORIES = ['station', 'subway', 'light_rail'];
 
 // These are often named after the station beside them, which is then the better link.
 const STOP_CATEGORIES = ['bus_stop', 'tram_stop', 'subway_entrance'];
@@ -33,6 +31,7 @@ function parseNames(names: (string | null | undefined)[]) {
   return names.flatMap(name => (name ? [parseName(name)] : []));
 }
 
+/** One station has a node for each operator or line, anywhere on its site. */
 function getDistanceLimitM(venue: Venue, place: Candidate, limitM: number): number {
   return STATION_CATEGORIES.includes(place.category)
     ? Math.max(limitM, venue.matchRadiusM)
