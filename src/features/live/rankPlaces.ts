@@ -18,7 +18,7 @@ interface Match {
 }
 
 /** Maps each category to its scenario. A special scenario wins over a universal one. */
-function indexScenariosByCategory(scenarios: Scenario[]): Map<string, Scenario> {
+export function indexScenariosByCategory(scenarios: Scenario[]): Map<string, Scenario> {
   const specialLast = sortBy(scenarios, scenario => (scenario.group === 'special' ? 1 : 0));
   return new Map(
     specialLast.flatMap(scenario =>
