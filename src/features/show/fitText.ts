@@ -11,6 +11,13 @@ const JAPANESE_WORD_BOUNDARY =
 const FULL_WIDTH_EM = 1;
 const PROPORTIONAL_EM = 0.6;
 
+/** A longer run is split too, since keeping it whole would make all the text small. */
+const JAPANESE_RUN = /.{1,10}[、。？！]?/g;
+
+function splitJapanese(text: string): string[] {
+  return text.split(JAPANESE_WORD_BOUNDARY).flatMap(word => word.match(JAPANESE_RUN) ?? []);
+}
+
 /** Returns null when a segment is longer than a line. */
 function wrapSegments(
   segments: string[],
@@ -37,7 +44,7 @@ export function fitText(
   area: { width: number; height: number },
 ): { text: string; fontSize: number } {
   const isJapanese = JAPANESE_CHARACTER.test(text);
-  const segments = text.split(isJapanese ? JAPANESE_WORD_BOUNDARY : ' ');
+  const segments = isJapanese ? splitJapanese(text) : text.split(' ');
   const characterWidthEm = isJapanese ? FULL_WIDTH_EM : PROPORTIONAL_EM;
 
   for (let fontSize = MAX_FONT_SIZE; fontSize >= MIN_FONT_SIZE; fontSize--) {

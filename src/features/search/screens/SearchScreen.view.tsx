@@ -18,6 +18,7 @@ import { LANGUAGES } from '../../packs/languages';
 import { LineRow } from '../../phrases/components/LineRow';
 import { CityRow, VenueRow } from '../../practice/components/PlaceRows';
 import { SearchField } from '../components/SearchField';
+import { isPlaceQuery } from '../isPlaceQuery';
 import type { SearchContent } from '../searchIndex';
 
 interface SearchViewProps {
@@ -39,7 +40,7 @@ interface ResultRow {
 
 function createSections(
   { lines, venues, cities }: SearchContent,
-  { languageCode, onOpenPhrase, onOpenVenue, onOpenCity }: SearchViewProps,
+  { languageCode, query, onOpenPhrase, onOpenVenue, onOpenCity }: SearchViewProps,
 ): ListSection<ResultRow>[] {
   const createLineRow = (line: SearchableLine) => ({
     id: line.id,
@@ -60,7 +61,9 @@ function createSections(
     title: 'You may hear',
     rows: lines.filter(line => line.isHeard).map(createLineRow),
   };
-  return [
+  // The section that holds the best match comes first.
+  const lineSections = lines[0]?.isHeard ? [heard, said] : [said, heard];
+  const placeSections = [
     {
       title: 'Cities',
       rows: cities.map(city => ({
@@ -75,9 +78,10 @@ function createSections(
         element: <VenueRow venue={venue} onOpen={onOpenVenue} />,
       })),
     },
-    // The section that holds the best match comes first.
-    ...(lines[0]?.isHeard ? [heard, said] : [said, heard]),
   ];
+  return isPlaceQuery(query, [...cities, ...venues])
+    ? [...placeSections, ...lineSections]
+    : [...lineSections, ...placeSections];
 }
 
 function SearchTips({ languageName }: { languageName: string }) {

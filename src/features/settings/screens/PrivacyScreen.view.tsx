@@ -32,7 +32,7 @@ const LOCAL_FACTS: Fact[] = [
     icon: Star,
     tone: 'warning',
     title: 'Favourites, needs and settings',
-    text: 'Earshot never sends these, or your searches. It keeps no list of places that you have been.',
+    text: 'Earshot never sends these, or your searches. It keeps no list of places that you have been. Your phone’s own backup may include the widget’s phrases.',
   },
   {
     icon: Headphones,

@@ -16,6 +16,12 @@ test('Japanese breaks between words', () => {
   );
 });
 
+test('a long Japanese word does not make the text small', () => {
+  expect(
+    fitText('重いピーナッツアレルギーがあります。', { width: 342, height: 270 }).fontSize,
+  ).toBe(34);
+});
+
 test('text that cannot fit is kept whole at the smallest size', () => {
   const text = 'Bitte '.repeat(80);
   expect(fitText(text, NARROW_AREA)).toEqual({ text, fontSize: 18 });
