@@ -1,0 +1,655 @@
+name: Nikkō
+countryCode: JP
+position: [36.7500, 139.6000]
+radiusKm: 16
+venues:
+  tosho-gu:
+    name: Nikkō Tōshō-gū
+    localName: 日光東照宮
+    kind: Shrine
+    scenario: shrine_temple
+    position: [36.7580, 139.5989]
+    matchRadiusM: 170
+    note: >-
+      The shrine and tomb of the shogun Tokugawa Ieyasu is covered in gold and thousands of carvings. There are many stone steps. Buy tickets ahead or come early to avoid the queue.
+    phrases:
+      monkeys:
+        target: 「見ざる、言わざる、聞かざる」はどこですか？
+        pronunciation: mizaru, iwazaru, kikazaru wa doko desu ka
+        english: Where are the three wise monkeys?
+        responses:
+          - target: 門を入って左の馬小屋です。
+            pronunciation: mon o haitte hidari no umagoya desu
+            meaning: On the stable, left inside the gate.
+          - target: あの建物の、左から二枚目です。
+            pronunciation: ano tatemono no, hidari kara nimaime desu
+            meaning: On that building, second panel from the left.
+      cat:
+        target: 眠り猫が見つかりません。
+        pronunciation: nemurineko ga mitsukarimasen
+        english: I can’t find the sleeping cat.
+        responses:
+          - target: この真上です。小さいんですよ。
+            pronunciation: kono maue desu. chiisai n desu yo
+            meaning: Right above you. It’s tiny.
+          - target: 奥宮への入口の上です。
+            pronunciation: okumiya e no iriguchi no ue desu
+            audioText: オクミヤへの入口の上です。
+            meaning: Over the doorway to the inner shrine.
+      tomb:
+        target: 家康公のお墓まで何段ですか？
+        pronunciation: ieyasu-kō no ohaka made nandan desu ka
+        audioText: いえやすこうのお墓までなんだんですか？
+        english: How many steps is it to Ieyasu’s tomb?
+        responses:
+          - target: 二百七段です。
+            pronunciation: nihyaku nanadan desu
+            meaning: Two hundred and seven.
+          - target: 二百段ほどで、上に休憩所があります。
+            pronunciation: nihyakudan hodo de, ue ni kyūkeijo ga arimasu
+            meaning: About two hundred, with a rest area at the top.
+      dragon:
+        target: 鳴き龍の音はどこで聞けますか？
+        pronunciation: nakiryū no oto wa doko de kikemasu ka
+        audioText: 鳴きりゅうの音はどこで聞けますか？
+        english: Where can I hear the crying dragon?
+        responses:
+          - target: 陽明門の左下のお堂です。
+            pronunciation: yōmeimon no hidarishita no odō desu
+            audioText: ようめいもんの左下のお堂です。
+            meaning: In the hall below and left of the Yōmei gate.
+          - target: こちらです。拍子木を打ちますのでお静かに。
+            pronunciation: kochira desu. hyōshigi o uchimasu node oshizuka ni
+            audioText: こちらです。ひょうしぎを打ちますのでお静かに。
+            meaning: In here. Quiet please, while I strike the clappers.
+      pillar:
+        target: 逆さの柱はどれですか？
+        pronunciation: sakasa no hashira wa dore desu ka
+        english: Which pillar is upside down?
+        responses:
+          - target: 門をくぐって左側です。
+            pronunciation: mon o kugutte hidarigawa desu
+            meaning: On the left as you pass through the gate.
+          - target: これです。わざと未完成にした魔よけです。
+            pronunciation: kore desu. wazato mikansei ni shita mayoke desu
+            meaning: This one. It was left imperfect to ward off evil.
+  rinno-ji:
+    name: Rinnō-ji
+    localName: 日光山輪王寺
+    kind: Temple
+    scenario: shrine_temple
+    position: [36.7546, 139.6009]
+    matchRadiusM: 130
+    note: >-
+      Nikkō’s chief temple was founded in the eighth century. Its great red hall holds three gilded figures that represent the three sacred mountains.
+    phrases:
+      three:
+        target: 三仏堂の仏様はどの山を表していますか？
+        pronunciation: sanbutsudō no hotokesama wa dono yama o arawashite imasu ka
+        audioText: さんぶつどうの仏様はどの山を表していますか？
+        english: Which mountains do the three Buddhas represent?
+        responses:
+          - target: 男体山など、日光の三つの山です。
+            pronunciation: nantaisan nado, nikkō no mittsu no yama desu
+            audioText: なんたいさんなど、日光の三つの山です。
+            meaning: Nikkō’s three peaks, including Nantai.
+          - target: 父、母、子に見立てた三つの山です。
+            pronunciation: chichi, haha, ko ni mitateta mittsu no yama desu
+            meaning: Three peaks seen as father, mother and child.
+      horse:
+        target: 頭に馬が載っている観音様はどれですか？
+        pronunciation: atama ni uma ga notte iru kannon-sama wa dore desu ka
+        english: Which Kannon has a horse on its head?
+        responses:
+          - target: 向かって左です。
+            pronunciation: mukatte hidari desu
+            meaning: The one on the left.
+          - target: 怒ったお顔の馬頭観音です。
+            pronunciation: okotta okao no batō kannon desu
+            audioText: 怒ったお顔のばとう観音です。
+            meaning: The Batō Kannon, with the fierce face.
+      fire:
+        target: 護摩のお焚き上げは見られますか？
+        pronunciation: goma no otakiage wa miraremasu ka
+        audioText: ごまのおたき上げは見られますか？
+        english: Can I watch the fire ritual?
+        responses:
+          - target: 裏の護摩堂で毎日行います。
+            pronunciation: ura no gomadō de mainichi okonaimasu
+            audioText: 裏のごまどうで毎日おこないます。
+            meaning: It’s held daily in the hall behind.
+          - target: 次は二時からです。
+            pronunciation: tsugi wa niji kara desu
+            meaning: The next is at two.
+      garden:
+        target: 逍遥園の池は別の券ですか？
+        pronunciation: shōyōen no ike wa betsu no ken desu ka
+        audioText: しょうようえんの池は別の券ですか？
+        english: Is the Shōyō-en pond garden a separate ticket?
+        responses:
+          - target: はい、宝物殿と共通です。
+            pronunciation: hai, hōmotsuden to kyōtsū desu
+            audioText: はい、ホウモツデンと共通です。
+            meaning: Yes, shared with the treasure house.
+          - target: はい、向かいの受付でどうぞ。
+            pronunciation: hai, mukai no uketsuke de dōzo
+            meaning: Yes, from the desk opposite.
+  taiyuin:
+    name: Taiyū-in
+    localName: 輪王寺大猷院
+    kind: Mausoleum
+    scenario: shrine_temple
+    position: [36.7566, 139.5938]
+    matchRadiusM: 130
+    note: >-
+      The mausoleum of the third shogun, Iemitsu, climbs through a series of gates in deep forest. It was made deliberately more restrained than his grandfather’s shrine, and is far quieter.
+    phrases:
+      colours:
+        target: 東照宮より色が落ち着いているのはなぜですか？
+        pronunciation: tōshōgū yori iro ga ochitsuite iru no wa naze desu ka
+        english: Why are the colours quieter than at Tōshō-gū?
+        responses:
+          - target: 祖父をしのいではならない、という遺言です。
+            pronunciation: sofu o shinoide wa naranai, to iu yuigon desu
+            meaning: His will said not to outshine his grandfather.
+          - target: 遠慮して、金と黒を基調にしたんです。
+            pronunciation: enryo shite, kin to kuro o kichō ni shita n desu
+            meaning: Out of deference, it keeps to gold and black.
+      guardians:
+        target: 四色の夜叉の門はこの上ですか？
+        pronunciation: yonshoku no yasha no mon wa kono ue desu ka
+        audioText: よんしょくのやしゃの門はこの上ですか？
+        english: Is the gate with the four coloured demons further up?
+        responses:
+          - target: はい、次の門です。
+            pronunciation: hai, tsugi no mon desu
+            meaning: Yes, it’s the next gate.
+          - target: はい、青い夜叉の膝も見てください。
+            pronunciation: hai, aoi yasha no hiza mo mite kudasai
+            audioText: はい、青いやしゃの膝も見てください。
+            meaning: Yes. Look at the blue one’s knees.
+      tomb:
+        target: 家光公のお墓まで行けますか？
+        pronunciation: iemitsu-kō no ohaka made ikemasu ka
+        audioText: いえみつこうのお墓まで行けますか？
+        english: Can I go as far as Iemitsu’s tomb?
+        responses:
+          - target: 白い門の前までです。
+            pronunciation: shiroi mon no mae made desu
+            meaning: Only as far as the white gate.
+          - target: 奥は非公開です。
+            pronunciation: oku wa hikōkai desu
+            meaning: The inner part is closed.
+      lanterns:
+        target: たくさんの灯籠は誰が贈ったんですか？
+        pronunciation: takusan no tōrō wa dare ga okutta n desu ka
+        audioText: たくさんのトウロウは誰が贈ったんですか？
+        english: Who gave all these lanterns?
+        responses:
+          - target: 全国の大名です。
+            pronunciation: zenkoku no daimyō desu
+            meaning: Feudal lords from all over Japan.
+          - target: 大名たちで、位が高いほど奥にあります。
+            pronunciation: daimyōtachi de, kurai ga takai hodo oku ni arimasu
+            meaning: The lords. The higher the rank, the further in.
+  futarasan:
+    name: Futarasan Shrine
+    localName: 日光二荒山神社
+    kind: Shrine
+    scenario: shrine_temple
+    position: [36.7584, 139.5964]
+    matchRadiusM: 90
+    note: >-
+      Older than its famous neighbour, this shrine worships Nikkō’s mountains. A small paid garden holds a spring and a haunted lantern.
+    phrases:
+      lantern:
+        target: 化け灯籠の刀傷はどこですか？
+        pronunciation: bakedōrō no katanakizu wa doko desu ka
+        audioText: 化けどうろうのカタナキズはどこですか？
+        english: Where are the sword cuts on the ghost lantern?
+        responses:
+          - target: 縁をよく見てください。
+            pronunciation: fuchi o yoku mite kudasai
+            audioText: ふちをよく見てください。
+            meaning: Look closely at the edges.
+          - target: あちこちです。侍がお化けと間違えたんです。
+            pronunciation: achikochi desu. samurai ga obake to machigaeta n desu
+            meaning: All over. Guards mistook it for a ghost.
+      spring:
+        target: 二荒霊泉の水は飲めますか？
+        pronunciation: futara reisen no mizu wa nomemasu ka
+        audioText: ふたられいせんの水は飲めますか？
+        english: Can I drink from the sacred spring?
+        responses:
+          - target: くみ場の水をどうぞ。
+            pronunciation: kumiba no mizu o dōzo
+            meaning: Take it from the spout provided.
+          - target: 隣の茶屋で、この水のコーヒーも飲めます。
+            pronunciation: tonari no chaya de, kono mizu no kōhī mo nomemasu
+            meaning: The teahouse makes coffee with it too.
+      couple:
+        target: 夫婦杉はどの木ですか？
+        pronunciation: meotosugi wa dono ki desu ka
+        audioText: メオトスギはどの木ですか？
+        english: Which are the husband and wife cedars?
+        responses:
+          - target: 根が一つになっている二本です。
+            pronunciation: ne ga hitotsu ni natte iru nihon desu
+            meaning: The two that share one root.
+          - target: 門の横です。三本のほうは親子杉です。
+            pronunciation: mon no yoko desu. sanbon no hō wa oyakosugi desu
+            audioText: 門の横です。三本のほうはおやこすぎです。
+            meaning: By the gate. The group of three is the family.
+      mountain:
+        target: 男体山に登る受付はここですか？
+        pronunciation: nantaisan ni noboru uketsuke wa koko desu ka
+        audioText: なんたいさんに登る受付はここですか？
+        english: Do I register here to climb Mount Nantai?
+        responses:
+          - target: 中禅寺湖の中宮祠です。
+            pronunciation: chūzenjiko no chūgūshi desu
+            audioText: チュウゼンジコのちゅうぐうしです。
+            meaning: That’s at our shrine by Lake Chūzenji.
+          - target: いいえ。冬の間は登れません。
+            pronunciation: iie. fuyu no aida wa noboremasen
+            audioText: いいえ。冬のアイダは登れません。
+            meaning: No, and it’s closed through the winter.
+  shinkyo:
+    name: Shinkyō Bridge
+    localName: 神橋
+    kind: Bridge
+    scenario: museum
+    position: [36.7533, 139.6040]
+    matchRadiusM: 60
+    note: >-
+      The sacred red bridge marks the entrance to the shrines. A fee lets you walk onto it, but the best view is free from the road bridge alongside.
+    phrases:
+      cross:
+        target: 神橋を渡って向こう側へ抜けられますか？
+        pronunciation: shinkyō o watatte mukōgawa e nukeraremasu ka
+        audioText: しんきょうを渡って向こう側へ抜けられますか？
+        english: Can I cross the sacred bridge and carry on?
+        responses:
+          - target: 通り抜けはできず、戻っていただきます。
+            pronunciation: tōrinuke wa dekizu, modotte itadakimasu
+            meaning: No, you have to come back the same way.
+          - target: 東照宮へは隣の橋をお使いください。
+            pronunciation: tōshōgū e wa tonari no hashi o otsukai kudasai
+            meaning: For the shrines, use the next bridge.
+      snakes:
+        target: 蛇が橋になった伝説を教えてください。
+        pronunciation: hebi ga hashi ni natta densetsu o oshiete kudasai
+        english: Tell me the legend of the snakes that became a bridge.
+        responses:
+          - target: お坊さんが祈ると、二匹の蛇が現れたんです。
+            pronunciation: obōsan ga inoru to, nihiki no hebi ga arawareta n desu
+            meaning: A monk prayed, and two snakes appeared.
+          - target: こちらの紙に英語で書いてあります。
+            pronunciation: kochira no kami ni eigo de kaite arimasu
+            meaning: It’s in English on this sheet.
+      who:
+        target: 昔は誰が渡れたんですか？
+        pronunciation: mukashi wa dare ga watareta n desu ka
+        english: Who was allowed across in the old days?
+        responses:
+          - target: 将軍や天皇の使いなどです。
+            pronunciation: shōgun ya tennō no tsukai nado desu
+            meaning: The shogun, imperial envoys and the like.
+          - target: 庶民は渡れませんでした。
+            pronunciation: shomin wa wataremasen deshita
+            meaning: Not ordinary people.
+      abyss:
+        target: 憾満ヶ淵のお地蔵様まで歩けますか？
+        pronunciation: kanmangafuchi no ojizō-sama made arukemasu ka
+        audioText: かんまんがふちのお地蔵様まで歩けますか？
+        english: Can I walk to the Jizō statues at Kanmangafuchi?
+        responses:
+          - target: 川の上流へ二十五分ほどです。
+            pronunciation: kawa no jōryū e nijūgofun hodo desu
+            audioText: 川の上流へにじゅうごふんほどです。
+            meaning: About twenty-five minutes upstream.
+          - target: はい、暗くなる前に戻ってくださいね。
+            pronunciation: hai, kuraku naru mae ni modotte kudasai ne
+            meaning: Yes, but be back before dark.
+  kegon-falls:
+    name: Kegon Falls
+    localName: 華厳滝
+    kind: Waterfall
+    scenario: museum
+    position: [36.7385, 139.5025]
+    matchRadiusM: 200
+    note: >-
+      Lake Chūzenji drains over this 97-metre drop. The upper platform is free, and a lift through the rock goes to a lower one. It is much colder here than in town.
+    phrases:
+      lift:
+        target: 滝つぼの近くへ下りるエレベーターはどこですか？
+        pronunciation: takitsubo no chikaku e oriru erebētā wa doko desu ka
+        english: Where is the lift down to the foot of the falls?
+        responses:
+          - target: 駐車場の奥の建物です。
+            pronunciation: chūshajō no oku no tatemono desu
+            meaning: In the building behind the car park.
+          - target: こちらです。券は往復です。
+            pronunciation: kochira desu. ken wa ōfuku desu
+            meaning: Here. The ticket covers both ways.
+      fog:
+        target: 霧ですが、下から滝は見えますか？
+        pronunciation: kiri desu ga, shita kara taki wa miemasu ka
+        english: It’s foggy. Can the falls be seen from below?
+        responses:
+          - target: 今は音しか聞こえません。
+            pronunciation: ima wa oto shika kikoemasen
+            meaning: You can only hear them at the moment.
+          - target: 下は見えています。この映像をどうぞ。
+            pronunciation: shita wa miete imasu. kono eizō o dōzo
+            meaning: It’s clear down there. Look at this live picture.
+      freeze:
+        target: 冬は滝が凍りますか？
+        pronunciation: fuyu wa taki ga kōrimasu ka
+        english: Do the falls freeze in winter?
+        responses:
+          - target: 周りの細い滝が青く凍ります。
+            pronunciation: mawari no hosoi taki ga aoku kōrimasu
+            meaning: The small side falls freeze blue.
+          - target: 真ん中は凍らずに流れています。
+            pronunciation: mannaka wa kōrazu ni nagarete imasu
+            meaning: The main fall keeps flowing.
+      lake:
+        target: 中禅寺湖の遊覧船まで歩いて行けますか？
+        pronunciation: chūzenjiko no yūransen made aruite ikemasu ka
+        audioText: チュウゼンジコの遊覧船まで歩いて行けますか？
+        english: Can I walk to the Lake Chūzenji cruise pier?
+        responses:
+          - target: 赤い鳥居の先で、十分ほどです。
+            pronunciation: akai torii no saki de, juppun hodo desu
+            audioText: 赤い鳥居の先で、じゅっぷんほどです。
+            meaning: It’s past the red gate, about ten minutes.
+          - target: 行けますが、冬は運休です。
+            pronunciation: ikemasu ga, fuyu wa unkyū desu
+            meaning: You can, but boats don’t run in winter.
+  tobu-nikko-station:
+    name: Tōbu Nikkō Station
+    localName: 東武日光駅
+    scenario: train_station
+    position: [36.7476, 139.6195]
+    matchRadiusM: 110
+    note: >-
+      Tōbu trains from Asakusa end here, a few minutes from the JR station. Buses for the shrines and the lake leave from the forecourt. In autumn the lake road jams for hours.
+    phrases:
+      heritage-bus:
+        target: 世界遺産めぐりのバスはどの乗り場ですか？
+        pronunciation: sekai isan meguri no basu wa dono noriba desu ka
+        audioText: 世界遺産めぐりのバスはどののりばですか？
+        english: Which stand is the World Heritage loop bus?
+        responses:
+          - target: 駅を出て正面の二番です。
+            pronunciation: eki o dete shōmen no niban desu
+            meaning: Stand two, straight outside.
+          - target: 渋滞中なので、歩いたほうが早いですよ。
+            pronunciation: jūtaichū na node, aruita hō ga hayai desu yo
+            meaning: With this traffic it’s quicker to walk.
+      lake-pass:
+        target: 中禅寺湖までのフリーパスはありますか？
+        pronunciation: chūzenjiko made no furī pasu wa arimasu ka
+        audioText: チュウゼンジコまでのフリーパスはありますか？
+        english: Is there a bus pass as far as Lake Chūzenji?
+        responses:
+          - target: 二日間有効のものがございます。
+            pronunciation: futsukakan yūkō no mono ga gozaimasu
+            audioText: ふつかかん有効のものがございます。
+            meaning: There’s one valid for two days.
+          - target: 湯元まで行かれるなら、別の券です。
+            pronunciation: yumoto made ikareru nara, betsu no ken desu
+            audioText: ゆもとまで行かれるなら、別の券です。
+            meaning: If you’re going on to Yumoto, it’s a different one.
+      bends:
+        target: いろは坂は今、渋滞していますか？
+        pronunciation: irohazaka wa ima, jūtai shite imasu ka
+        audioText: いろはザカは今、渋滞していますか？
+        english: Is the Irohazaka hairpin road jammed now?
+        responses:
+          - target: 紅葉で、三時間かかっています。
+            pronunciation: kōyō de, sanjikan kakatte imasu
+            audioText: こうようで、三時間かかっています。
+            meaning: It’s taking three hours, with the autumn leaves.
+          - target: 順調です。五十分ほどで着きます。
+            pronunciation: junchō desu. gojuppun hodo de tsukimasu
+            audioText: 順調です。ごじゅっぷんほどで着きます。
+            meaning: It’s clear. You’ll be there in about fifty minutes.
+      spacia:
+        target: 浅草へ帰るスペーシアに空きはありますか？
+        pronunciation: asakusa e kaeru supēshia ni aki wa arimasu ka
+        english: Are there seats on the Spacia back to Asakusa?
+        responses:
+          - target: 五時台ならございます。
+            pronunciation: gojidai nara gozaimasu
+            meaning: There are on the one after five.
+          - target: 下今市で乗り換える便なら取れます。
+            pronunciation: shimoimaichi de norikaeru bin nara toremasu
+            audioText: しもいまいちで乗り換える便なら取れます。
+            meaning: Only if you change at Shimo-Imaichi.
+  kanaya-hotel:
+    name: Nikkō Kanaya Hotel
+    localName: 日光金谷ホテル
+    scenario: hotel
+    position: [36.7521, 139.6053]
+    matchRadiusM: 90
+    note: >-
+      Founded in 1873, this is Japan’s oldest surviving resort hotel, on a rise above the sacred bridge. Its woodwork borrows motifs from the shrines.
+    phrases:
+      curry:
+        target: 百年ライスカレーはどこでいただけますか？
+        pronunciation: hyakunen raisu karē wa doko de itadakemasu ka
+        english: Where can I have the hundred-year curry?
+        responses:
+          - target: 一階のラウンジでお出ししております。
+            pronunciation: ikkai no raunji de odashi shite orimasu
+            meaning: It’s served in the ground-floor lounge.
+          - target: お昼のみのご提供でございます。
+            pronunciation: ohiru nomi no goteikyō de gozaimasu
+            meaning: It’s served at lunchtime only.
+      trout:
+        target: 夕食に虹鱒のソテーはありますか？
+        pronunciation: yūshoku ni nijimasu no sotē wa arimasu ka
+        audioText: 夕食ににじますのソテーはありますか？
+        english: Is the sautéed rainbow trout on at dinner?
+        responses:
+          - target: はい、伝統のコースに入っております。
+            pronunciation: hai, dentō no kōsu ni haitte orimasu
+            meaning: Yes, it’s on the traditional menu.
+          - target: はい、骨はお取りしましょうか？
+            pronunciation: hai, hone wa otori shimashō ka
+            meaning: Yes. Shall we bone it for you?
+      tour:
+        target: 館内の歴史ツアーに参加できますか？
+        pronunciation: kannai no rekishi tsuā ni sanka dekimasu ka
+        english: Can I join the history tour of the hotel?
+        responses:
+          - target: ご宿泊の方は夕方にご案内します。
+            pronunciation: goshukuhaku no kata wa yūgata ni goannai shimasu
+            audioText: ご宿泊のカタは夕方にご案内します。
+            meaning: We take residents round in the late afternoon.
+          - target: 本日はございませんが、展示室をどうぞ。
+            pronunciation: honjitsu wa gozaimasen ga, tenjishitsu o dōzo
+            meaning: There’s none today, but do see the exhibition room.
+      fireplace:
+        target: バーの石の暖炉に火は入りますか？
+        pronunciation: bā no ishi no danro ni hi wa hairimasu ka
+        english: Is the stone fireplace in the bar lit?
+        responses:
+          - target: 寒い季節には毎晩たいております。
+            pronunciation: samui kisetsu ni wa maiban taite orimasu
+            meaning: Every night in the cold season.
+          - target: 今の時期は使っておりません。
+            pronunciation: ima no jiki wa tsukatte orimasen
+            meaning: Not at this time of year.
+  tamozawa-villa:
+    name: Tamozawa Imperial Villa
+    localName: 日光田母沢御用邸記念公園
+    kind: Palace
+    scenario: museum
+    position: [36.7524, 139.5913]
+    matchRadiusM: 140
+    note: >-
+      This wooden summer palace of 1899 has 106 rooms from three different eras. You tour it in socks, and the floors are icy in winter.
+    phrases:
+      audience:
+        target: 天皇が人と会った部屋はどれですか？
+        pronunciation: tennō ga hito to atta heya wa dore desu ka
+        english: Which room did the emperor receive people in?
+        responses:
+          - target: この先の謁見所です。
+            pronunciation: kono saki no ekkenjo desu
+            audioText: この先のえっけんじょです。
+            meaning: The audience chamber, just ahead.
+          - target: 畳にじゅうたんを敷いた部屋です。
+            pronunciation: tatami ni jūtan o shiita heya desu
+            meaning: The one with carpet laid over tatami.
+      billiards:
+        target: ビリヤード台は当時のものですか？
+        pronunciation: biriyādodai wa tōji no mono desu ka
+        english: Is the billiard table from the period?
+        responses:
+          - target: 資料をもとに再現したものです。
+            pronunciation: shiryō o moto ni saigen shita mono desu
+            meaning: It’s a reproduction based on records.
+          - target: 詳しくは横の説明をご覧ください。
+            pronunciation: kuwashiku wa yoko no setsumei o goran kudasai
+            meaning: See the notice beside it for details.
+      cherry:
+        target: 樹齢四百年のしだれ桜はどこですか？
+        pronunciation: jurei yonhyakunen no shidarezakura wa doko desu ka
+        audioText: 樹齢四百年のしだれザクラはどこですか？
+        english: Where is the four-hundred-year-old weeping cherry?
+        responses:
+          - target: 皇后のお部屋の前です。
+            pronunciation: kōgō no oheya no mae desu
+            meaning: Outside the empress’s rooms.
+          - target: お庭から見られます。花は四月です。
+            pronunciation: oniwa kara miraremasu. hana wa shigatsu desu
+            meaning: You can see it from the garden. It flowers in April.
+      shelter:
+        target: 庭の穴は防空壕ですか？
+        pronunciation: niwa no ana wa bōkūgō desu ka
+        audioText: 庭の穴はぼうくうごうですか？
+        english: Are the openings in the garden air-raid shelters?
+        responses:
+          - target: はい、戦時中に皇太子が疎開されました。
+            pronunciation: hai, senjichū ni kōtaishi ga sokai saremashita
+            meaning: Yes, the crown prince was evacuated here in the war.
+          - target: そうです。中には入れません。
+            pronunciation: sō desu. naka ni wa hairemasen
+            audioText: そうです。中にははいれません。
+            meaning: They are. You can’t go in.
+  edo-wonderland:
+    name: Edo Wonderland
+    localName: 日光江戸村
+    kind: Theme Park
+    scenario: museum
+    position: [36.7908, 139.6973]
+    matchRadiusM: 350
+    note: >-
+      This recreated Edo town has costumed residents, ninja shows and dressing-up. Staff stay in character and speak in an old-fashioned way.
+    phrases:
+      ninja:
+        target: 忍者の芝居は次はいつですか？
+        pronunciation: ninja no shibai wa tsugi wa itsu desu ka
+        english: When is the next ninja show?
+        responses:
+          - target: 一時からでござる。
+            pronunciation: ichiji kara de gozaru
+            meaning: At one o’clock, good traveller.
+          - target: 間もなくです。お急ぎください。
+            pronunciation: mamonaku desu. oisogi kudasai
+            meaning: Very soon. Please hurry.
+      costume:
+        target: 侍に変身したいです。
+        pronunciation: samurai ni henshin shitai desu
+        english: I’d like to dress up as a samurai.
+        responses:
+          - target: 入口近くの変身処へどうぞ。
+            pronunciation: iriguchi chikaku no henshindokoro e dōzo
+            audioText: 入口近くのヘンシンドコロへどうぞ。
+            meaning: Go to the costume house near the entrance.
+          - target: 今は一時間待ちです。
+            pronunciation: ima wa ichijikan machi desu
+            meaning: There’s an hour’s wait just now.
+      paper:
+        target: この白い紙は何に使いますか？
+        pronunciation: kono shiroi kami wa nani ni tsukaimasu ka
+        audioText: この白い紙はなにに使いますか？
+        english: What’s this white paper for?
+        responses:
+          - target: 小銭を包んで、最後に舞台へ投げます。
+            pronunciation: kozeni o tsutsunde, saigo ni butai e nagemasu
+            meaning: Wrap a coin in it and toss it on stage at the end.
+          - target: おひねり用です。お気持ちで結構です。
+            pronunciation: ohineri-yō desu. okimochi de kekkō desu
+            meaning: It’s for a tip, if you feel like it.
+      parade:
+        target: 花魁道中はどこを通りますか？
+        pronunciation: oiran dōchū wa doko o tōrimasu ka
+        audioText: おいらん道中はどこを通りますか？
+        english: Where does the courtesan’s procession pass?
+        responses:
+          - target: 橋の辺りでお待ちください。
+            pronunciation: hashi no atari de omachi kudasai
+            meaning: Wait near the bridge.
+          - target: 今日は雨で取りやめです。
+            pronunciation: kyō wa ame de toriyame desu
+            meaning: It’s off today because of the rain.
+  yuzawaya:
+    name: Yuzawaya
+    localName: 湯沢屋
+    kind: Sweet Shop
+    scenario: bakery
+    position: [36.7520, 139.6072]
+    matchRadiusM: 60
+    note: >-
+      This shop near the sacred bridge has supplied Nikkō’s shrines and temples with steamed buns since 1804. The dough is raised slowly with rice kōji.
+    phrases:
+      bun:
+        target: 蒸したての酒まんじゅうを一つください。
+        pronunciation: mushitate no sakamanjū o hitotsu kudasai
+        audioText: 蒸したてのさかまんじゅうを一つください。
+        english: One freshly steamed sake bun, please.
+        responses:
+          - target: 熱いうちにどうぞ。
+            pronunciation: atsui uchi ni dōzo
+            meaning: Eat it while it’s hot.
+          - target: 隣の茶屋でお茶と一緒にもできますよ。
+            pronunciation: tonari no chaya de ocha to issho ni mo dekimasu yo
+            meaning: You can have it with tea next door too.
+      hard:
+        target: 固くなったまんじゅうはどう食べますか？
+        pronunciation: kataku natta manjū wa dō tabemasu ka
+        english: How do I eat the buns once they’ve hardened?
+        responses:
+          - target: 焼くと香ばしくなります。
+            pronunciation: yaku to kōbashiku narimasu
+            meaning: Toast them and they’re lovely.
+          - target: 天ぷらにしてもおいしいですよ。
+            pronunciation: tenpura ni shite mo oishii desu yo
+            meaning: They’re good as tempura too.
+      jelly:
+        target: 日光では冬も水ようかんを食べるんですか？
+        pronunciation: nikkō de wa fuyu mo mizuyōkan o taberu n desu ka
+        english: Do people in Nikkō eat soft bean jelly in winter too?
+        responses:
+          - target: はい、お正月にも食べます。
+            pronunciation: hai, oshōgatsu ni mo tabemasu
+            meaning: Yes, even at New Year.
+          - target: 一年中です。冷やしてお持ちください。
+            pronunciation: ichinenjū desu. hiyashite omochi kudasai
+            meaning: All year. Keep it chilled.
+      offering:
+        target: このおまんじゅうは東照宮にも納めていますか？
+        pronunciation: kono omanjū wa tōshōgū ni mo osamete imasu ka
+        english: Do you supply these buns to Tōshō-gū too?
+        responses:
+          - target: はい、昔からお納めしています。
+            pronunciation: hai, mukashi kara oosame shite imasu
+            meaning: Yes, we have for generations.
+          - target: ええ、お寺にもお届けしています。
+            pronunciation: ē, otera ni mo otodoke shite imasu
+            meaning: Yes, and to the temple as well.
