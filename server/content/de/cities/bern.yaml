@@ -1,0 +1,493 @@
+name: Bern
+countryCode: CH
+position: [46.9480, 7.4474]
+radiusKm: 10
+venues:
+  zytglogge:
+    name: Zytglogge
+    scenario: museum
+    kind: Tower
+    position: [46.9480, 7.4478]
+    matchRadiusM: 35
+    note: >-
+      In Bern the greeting is “Grüessech”. The clock’s figures perform on the east side just before the hour; watch out for buses as you look up.
+    phrases:
+      figures:
+        target: Wann kräht der Hahn am Zytglogge?
+        english: When does the cock crow on the clock tower?
+        responses:
+          - target: Etwa vier Minuten vor der Stunde.
+            meaning: About four minutes before the hour.
+          - target: Gleich, bleiben Sie auf dieser Seite.
+            meaning: Any moment; stay on this side.
+      works:
+        target: Kann man das Uhrwerk von innen sehen?
+        english: Can you see the clockwork from inside?
+        responses:
+          - target: Ja, mit einer Führung.
+            meaning: Yes, on a tour.
+          - target: Nur mit Anmeldung.
+            meaning: Only if you book.
+      wound:
+        target: Wird die Uhr noch von Hand aufgezogen?
+        english: Is the clock still wound by hand?
+        responses:
+          - target: Ja, jeden Tag.
+            meaning: Yes, every day.
+          - target: Ja, dafür kommt extra jemand.
+            meaning: Yes, someone comes specially.
+      ogre:
+        target: Wo ist der Brunnen mit dem Kinderfresser?
+        english: Where’s the fountain with the child-eating ogre?
+        responses:
+          - target: Um die Ecke, am Kornhausplatz.
+            meaning: Round the corner, on Kornhausplatz.
+          - target: Keine hundert Meter von hier.
+            meaning: Under a hundred metres from here.
+  muenster:
+    name: Berner Münster
+    scenario: museum
+    kind: Cathedral
+    position: [46.9472, 7.4514]
+    matchRadiusM: 60
+    note: >-
+      Switzerland’s tallest church tower rises over a portal carved with the Last Judgement. The terrace beside it overlooks the Aare.
+    phrases:
+      portal:
+        target: Auf welcher Seite vom Portal ist die Hölle?
+        english: Which side of the portal is hell?
+        responses:
+          - target: Rechts, bei den Flammen.
+            meaning: On the right, by the flames.
+          - target: Dort, wo mehr los ist.
+            meaning: Where there’s more going on.
+      alone:
+        target: Darf man allein auf den Münsterturm?
+        english: Can you go up the tower alone?
+        responses:
+          - target: Nur mindestens zu zweit.
+            meaning: Only in twos or more.
+          - target: Warten Sie auf die nächsten Gäste.
+            meaning: Wait for the next visitors.
+      bell:
+        target: Kommt man an der größten Glocke vorbei?
+        english: Do you pass the biggest bell?
+        responses:
+          - target: Ja, beim Abstieg.
+            meaning: Yes, on the way down.
+          - target: Ja, sie wiegt fast zehn Tonnen.
+            meaning: Yes, it weighs nearly ten tonnes.
+      lift:
+        target: Wo ist der Lift hinunter in die Matte?
+        english: Where’s the lift down to the Matte district?
+        responses:
+          - target: An der Ecke der Plattform.
+            meaning: At the corner of the terrace.
+          - target: Draußen, wir nennen ihn Senkeltram.
+            meaning: Outside; we call it the vertical tram.
+  bundeshaus:
+    name: Bundeshaus
+    scenario: museum
+    kind: Parliament
+    position: [46.9466, 7.4442]
+    matchRadiusM: 80
+    note: >-
+      Tours of parliament run when it is not sitting and must be booked. Bring a passport; the visitors’ entrance is on the terrace side.
+    phrases:
+      session:
+        target: Darf man während der Session auf die Tribüne?
+        english: Can you sit in the gallery during a session?
+        responses:
+          - target: Ja, mit Ausweis.
+            meaning: Yes, with ID.
+          - target: Ja, heute muss man aber warten.
+            meaning: Yes, but there’s a wait today.
+      entrance:
+        target: Ist der Besuchereingang auf der Bundesterrasse?
+        english: Is the visitors’ entrance on the terrace?
+        responses:
+          - target: Ja, hinten herum.
+            meaning: Yes, round the back.
+          - target: Ja, vorne geht nur der Rat hinein.
+            meaning: Yes, only members use the front.
+      three:
+        target: Wer sind die drei Männer aus Stein?
+        english: Who are the three stone men?
+        responses:
+          - target: Die drei Eidgenossen.
+            meaning: The three Confederates.
+          - target: Die Gründer beim Schwur.
+            meaning: The founders taking their oath.
+      jets:
+        target: Steht jede Fontäne für einen Kanton?
+        english: Does each water jet stand for a canton?
+        responses:
+          - target: Ja, es sind sechsundzwanzig.
+            meaning: Yes, there are twenty-six.
+          - target: Ja, am Markttag sind sie aus.
+            meaning: Yes; they’re off on market days.
+  baerenpark:
+    name: BärenPark
+    scenario: museum
+    kind: Park
+    position: [46.9480, 7.4597]
+    matchRadiusM: 100
+    note: >-
+      The city’s bears live on a riverside slope beside the old pit. You watch from public paths, and feeding is forbidden.
+    phrases:
+      awake:
+        target: Halten die Bären noch Winterruhe?
+        english: Are the bears still hibernating?
+        responses:
+          - target: Ja, bis etwa März.
+            meaning: Yes, until about March.
+          - target: Nein, einer ist gerade im Wasser.
+            meaning: No, one’s in the water now.
+      where:
+        target: Von wo sieht man die Bären am besten?
+        english: Where’s the best view of the bears?
+        responses:
+          - target: Von der Brücke.
+            meaning: From the bridge.
+          - target: Unten vom Uferweg.
+            meaning: From the riverside path below.
+      pit:
+        target: Wird der alte Graben noch benutzt?
+        english: Is the old pit still used?
+        responses:
+          - target: Ja, ein Tunnel führt hinein.
+            meaning: Yes, a tunnel leads into it.
+          - target: Manchmal, sie können selbst wählen.
+            meaning: Sometimes; they can choose.
+      roses:
+        target: Geht dieser Weg hinauf zum Rosengarten?
+        english: Does this path go up to the Rose Garden?
+        responses:
+          - target: Ja, kurz und steil.
+            meaning: Yes, it’s short and steep.
+          - target: Ja, oder Sie nehmen den Bus.
+            meaning: Yes, or you can take the bus.
+  einsteinhaus:
+    name: Einsteinhaus
+    scenario: museum
+    position: [46.9477, 7.4500]
+    matchRadiusM: 25
+    note: >-
+      Einstein rented this small flat in Kramgasse while working at the patent office. The stairs are narrow and numbers are limited.
+    phrases:
+      theory:
+        target: Entstand hier die Relativitätstheorie?
+        english: Was the theory of relativity born here?
+        responses:
+          - target: Ja, die spezielle.
+            meaning: Yes, the special one.
+          - target: Ja, neben seiner Arbeit im Amt.
+            meaning: Yes, alongside his office job.
+      furniture:
+        target: Gehörten die Möbel Einstein?
+        english: Did the furniture belong to Einstein?
+        responses:
+          - target: Das meiste ist nur aus der Zeit.
+            meaning: Most is just of the period.
+          - target: Nein, er zog oft um.
+            meaning: No, he moved often.
+      mileva:
+        target: Erfährt man etwas über seine Frau Mileva?
+        english: Is there anything about his wife Mileva?
+        responses:
+          - target: Ja, auf den Tafeln.
+            meaning: Yes, on the panels.
+          - target: Ja, im Film einen Stock höher.
+            meaning: Yes, in the film one floor up.
+      museum:
+        target: Ist das große Einstein-Museum woanders?
+        english: Is the big Einstein Museum somewhere else?
+        responses:
+          - target: Ja, am Helvetiaplatz.
+            meaning: Yes, on Helvetiaplatz.
+          - target: Ja, fragen Sie vorher, ob es offen ist.
+            meaning: Yes; check first that it’s open.
+  zentrum-paul-klee:
+    name: Zentrum Paul Klee
+    scenario: museum
+    position: [46.9490, 7.4742]
+    matchRadiusM: 120
+    note: >-
+      Renzo Piano’s three steel waves sit at the end of bus route 12. Klee’s fragile works are shown in rotation.
+    phrases:
+      parnassum:
+        target: Hängt das Bild Ad Parnassum hier?
+        english: Is the painting Ad Parnassum here?
+        responses:
+          - target: Es gehört zum Kunstmuseum.
+            meaning: It belongs with the Kunstmuseum.
+          - target: Nur bei besonderen Ausstellungen.
+            meaning: Only for special exhibitions.
+      puppets:
+        target: Sind Klees Handpuppen ausgestellt?
+        english: Are Klee’s hand puppets on show?
+        responses:
+          - target: Ein paar davon, unten.
+            meaning: A few of them, downstairs.
+          - target: Zurzeit ruhen sie im Depot.
+            meaning: They’re resting in storage at present.
+      studio:
+        target: Können Kinder im Atelier mitmalen?
+        english: Can children join in painting in the studio?
+        responses:
+          - target: Ja, der nächste Kurs ist um zwei.
+            meaning: Yes, the next class is at two.
+          - target: Ja, die Kleinen mit Begleitung.
+            meaning: Yes, little ones with an adult.
+      grave:
+        target: Liegt Paul Klee hier in der Nähe begraben?
+        english: Is Paul Klee buried near here?
+        responses:
+          - target: Ja, auf dem Friedhof nebenan.
+            meaning: Yes, in the cemetery next door.
+          - target: Ja, fünf Minuten hinter dem Haus.
+            meaning: Yes, five minutes behind the building.
+  kornhauskeller:
+    name: Kornhauskeller
+    scenario: restaurant
+    position: [46.9490, 7.4473]
+    matchRadiusM: 35
+    note: >-
+      A staircase descends into the painted vaults of the old granary. The gallery bar lets you see the room without a full meal.
+    phrases:
+      platter:
+        target: Was liegt alles auf der Berner Platte?
+        english: What’s on the Bernese platter?
+        responses:
+          - target: Speck, Wurst und Zunge, mit Kraut.
+            meaning: Bacon, sausage and tongue, with sauerkraut.
+          - target: Sehr viel Fleisch und Bohnen.
+            meaning: A great deal of meat, and beans.
+      gallery:
+        target: Können wir auf der Galerie nur ein Apéro nehmen?
+        english: Can we just have an aperitif in the gallery?
+        responses:
+          - target: Gern, ohne Reservation.
+            meaning: Certainly, no booking needed.
+          - target: Die Bar öffnet um fünf.
+            meaning: The bar opens at five.
+      barrel:
+        target: Ist im goldenen Fass noch Wein?
+        english: Is there still wine in the golden barrel?
+        responses:
+          - target: Nein, das ist leer.
+            meaning: No, it’s empty.
+          - target: Früher war der ganze Keller voll.
+            meaning: The whole cellar used to be full.
+      meringue:
+        target: Eine Emmentaler Meringue mit Rahm, bitte.
+        english: An Emmental meringue with cream, please.
+        responses:
+          - target: Mit Glace?
+            meaning: With ice cream?
+          - target: Die reicht für zwei.
+            meaning: It’s enough for two.
+  altes-tramdepot:
+    name: Altes Tramdepot
+    scenario: restaurant
+    kind: Brewery
+    position: [46.9476, 7.4602]
+    matchRadiusM: 35
+    note: >-
+      A former tram shed beside the bears now brews its own beer. The terrace looks across the Aare to the old town.
+    phrases:
+      beer:
+        target: Ein Tram-Märzen, bitte.
+        english: A house amber lager, please.
+        responses:
+          - target: Drei oder fünf Dezi?
+            meaning: Three or five decilitres?
+          - target: Das ist aus, ein Helles?
+            meaning: That’s off; a pale one?
+      roesti:
+        target: Was kommt auf die Berner Rösti?
+        english: What goes on the Bernese rösti?
+        responses:
+          - target: Speck und Zwiebeln.
+            meaning: Bacon and onions.
+          - target: Auf Wunsch auch ein Spiegelei.
+            meaning: A fried egg too, if you like.
+      terrace:
+        target: Sieht man von der Terrasse zu den Bären?
+        english: Can you see the bears from the terrace?
+        responses:
+          - target: Vom Rand aus, mit Glück.
+            meaning: From the edge, with luck.
+          - target: Eher die Altstadt.
+            meaning: More the old town.
+      trams:
+        target: Standen in dieser Halle früher Trams?
+        english: Were trams once kept in this hall?
+        responses:
+          - target: Ja, die fuhren mit Druckluft.
+            meaning: Yes, they ran on compressed air.
+          - target: Ja, hier war Endstation.
+            meaning: Yes, this was the terminus.
+  marzili:
+    name: Freibad Marzili
+    scenario: museum
+    kind: Lido
+    position: [46.9425, 7.4442]
+    matchRadiusM: 170
+    note: >-
+      Bernese swimmers walk upstream and float back to this lido below parliament. The Aare is fast and cold, and is for strong swimmers only.
+    phrases:
+      temperature:
+        target: Wie warm ist die Aare heute?
+        english: How warm is the Aare today?
+        responses:
+          - target: Achtzehn Grad.
+            meaning: Eighteen degrees.
+          - target: Kalt, und sie führt viel Wasser.
+            meaning: Cold, and it’s running high.
+      exit:
+        target: Wo ist der letzte Ausstieg vor dem Wehr?
+        english: Where’s the last exit before the weir?
+        responses:
+          - target: Beim Schild, unbedingt vorher raus.
+            meaning: At the sign; be sure to get out before it.
+          - target: Schauen Sie ihn zuerst zu Fuß an.
+            meaning: Go and look at it on foot first.
+      first:
+        target: Ich war noch nie im Fluss. Ist das gefährlich?
+        english: I’ve never been in the river. Is it dangerous?
+        responses:
+          - target: Ja, wenn man nicht sehr gut schwimmt.
+            meaning: Yes, unless you swim very well.
+          - target: Bleiben Sie heute lieber im Becken.
+            meaning: Better stay in the pool today.
+      funicular:
+        target: Wo fährt das Bähnli hinauf zum Bundeshaus?
+        english: Where’s the little funicular up to parliament?
+        responses:
+          - target: Zwei Minuten vom Eingang.
+            meaning: Two minutes from the entrance.
+          - target: Dort drüben, es fährt ständig.
+            meaning: Over there; it runs constantly.
+  gurten:
+    name: Gurten
+    scenario: museum
+    kind: Viewpoint
+    position: [46.9195, 7.4430]
+    matchRadiusM: 450
+    note: >-
+      A funicular from Wabern climbs Bern’s local hill. The top is a car-free park with playgrounds and a view of the Alps.
+    phrases:
+      eiger:
+        target: Welcher von den Gipfeln ist der Eiger?
+        english: Which of the peaks is the Eiger?
+        responses:
+          - target: Der linke von den dreien.
+            meaning: The left of the three.
+          - target: Der steckt heute in den Wolken.
+            meaning: It’s in the clouds today.
+      ticket:
+        target: Gilt das Bern Ticket vom Hotel für die Gurtenbahn?
+        english: Is the hotel’s Bern Ticket valid on the funicular?
+        responses:
+          - target: Ja, einfach vorzeigen.
+            meaning: Yes, just show it.
+          - target: Ja, außer am Festival.
+            meaning: Yes, except during the festival.
+      train:
+        target: Fährt die kleine Dampfbahn für Kinder?
+        english: Is the children’s little steam train running?
+        responses:
+          - target: Ja, beim Spielpark.
+            meaning: Yes, by the play park.
+          - target: Nur bei trockenem Wetter.
+            meaning: Only in dry weather.
+      sledge:
+        target: Kann man bis zur Mittelstation schlitteln?
+        english: Can you sledge down to the middle station?
+        responses:
+          - target: Ja, es hat genug Schnee.
+            meaning: Yes, there’s enough snow.
+          - target: Nein, der Weg ist grün.
+            meaning: No, there’s no snow on the run.
+  bellevue-palace:
+    name: Bellevue Palace
+    scenario: hotel
+    position: [46.9467, 7.4467]
+    matchRadiusM: 45
+    note: >-
+      The government’s official guest house stands next to parliament. Politicians meet in its bar, and security tightens for state visits.
+    phrases:
+      alps:
+        target: Hat das Zimmer Blick auf Aare und Alpen?
+        english: Does the room look over the Aare and the Alps?
+        responses:
+          - target: Ja, es liegt nach Süden.
+            meaning: Yes, it faces south.
+          - target: Nein, aber ich kann tauschen.
+            meaning: No, but I can swap it.
+      state:
+        target: Ist gerade ein Staatsgast im Haus?
+        english: Is a state guest staying at the moment?
+        responses:
+          - target: Dazu darf ich nichts sagen.
+            meaning: I’m not allowed to say.
+          - target: Ja, bitte nehmen Sie den Seiteneingang.
+            meaning: Yes, please use the side entrance.
+      spies:
+        target: Trafen sich in der Bar wirklich Spione?
+        english: Did spies really meet in the bar?
+        responses:
+          - target: Im Krieg, ja.
+            meaning: During the war, yes.
+          - target: Heute eher Politiker.
+            meaning: These days it’s more politicians.
+      ticket:
+        target: Bekomme ich das Bern Ticket bei Ihnen?
+        english: Do I get the Bern transport ticket from you?
+        responses:
+          - target: Ja, für den ganzen Aufenthalt.
+            meaning: Yes, for your whole stay.
+          - target: Der Code kam per Mail.
+            meaning: The code came by email.
+  bahnhof:
+    name: Bahnhof Bern
+    localName: Bern
+    scenario: train_station
+    position: [46.9490, 7.4391]
+    matchRadiusM: 200
+    note: >-
+      Platforms are reached from a busy underpass or from the wave-roofed bridge at the west end. Trains to the Oberland often divide at Spiez.
+    phrases:
+      grindelwald:
+        target: Wo steige ich nach Grindelwald um?
+        english: Where do I change for Grindelwald?
+        responses:
+          - target: In Interlaken Ost.
+            meaning: At Interlaken Ost.
+          - target: In Interlaken, dort in den hinteren Teil.
+            meaning: At Interlaken; get in the rear portion there.
+      zermatt:
+        target: Geht es nach Zermatt über Visp?
+        english: Is it via Visp for Zermatt?
+        responses:
+          - target: Ja, gut zwei Stunden.
+            meaning: Yes, a good two hours.
+          - target: Ja, der Anschluss wartet dort.
+            meaning: Yes, the connection waits there.
+      wave:
+        target: Komme ich über die Welle auf mein Perron?
+        english: Can I reach my platform via the Wave bridge?
+        responses:
+          - target: Ja, am hinteren Ende.
+            meaning: Yes, at the far end.
+          - target: Nehmen Sie besser die Unterführung.
+            meaning: Better take the underpass.
+      emmental:
+        target: Wie komme ich zur Käserei im Emmental?
+        english: How do I get to the dairy in the Emmental?
+        responses:
+          - target: Mit Zug und Bus nach Affoltern.
+            meaning: By train and bus to Affoltern.
+          - target: Ich drucke Ihnen die Verbindung aus.
+            meaning: I’ll print the connection for you.

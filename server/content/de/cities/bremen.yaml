@@ -1,0 +1,450 @@
+name: Bremen
+countryCode: DE
+position: [53.0758, 8.8072]
+radiusKm: 12
+venues:
+  rathaus:
+    name: Bremer Rathaus
+    scenario: museum
+    kind: Town Hall
+    position: [53.0760, 8.8077]
+    matchRadiusM: 35
+    note: >-
+      The town hall is seen by guided tour, booked through the tourist office. The Roland statue stands in front. “Moin” works all day here.
+    phrases:
+      ships:
+        target: Sieht man bei der Führung die Schiffe an der Decke?
+        english: Does the tour show the ships hanging from the ceiling?
+        responses:
+          - target: Ja, in der Oberen Halle.
+            meaning: Yes, in the Upper Hall.
+          - target: Heute ist die Halle belegt.
+            meaning: The hall’s in use today.
+      gold:
+        target: Darf man in die Güldenkammer?
+        english: Can you go into the Golden Chamber?
+        responses:
+          - target: Meistens nur hineinschauen.
+            meaning: Usually you can only look in.
+          - target: Ja, wenn der Senat sie nicht braucht.
+            meaning: Yes, if the Senate doesn’t need it.
+      roland:
+        target: Warum hat der Roland so spitze Knie?
+        english: Why does Roland have such pointed knees?
+        responses:
+          - target: Der Abstand soll eine Elle sein.
+            meaning: The gap is said to measure one ell.
+          - target: Das gehört zur Rüstung.
+            meaning: It’s part of his armour.
+      hen:
+        target: Wo ist die Gluckhenne an der Fassade?
+        english: Where’s the mother hen on the façade?
+        responses:
+          - target: Über dem zweiten Bogen.
+            meaning: Above the second arch.
+          - target: Links oben, im Arm einer Frau.
+            meaning: Top left, in a woman’s arms.
+  stadtmusikanten:
+    name: Bremer Stadtmusikanten
+    scenario: museum
+    kind: Monument
+    position: [53.0762, 8.8074]
+    matchRadiusM: 20
+    note: >-
+      The bronze donkey, dog, cat and cockerel stand at the town hall’s west side. People take turns for a photograph.
+    phrases:
+      legs:
+        target: Muss man beide Beine vom Esel anfassen?
+        english: Do you have to hold both the donkey’s legs?
+        responses:
+          - target: Ja, und sich etwas wünschen.
+            meaning: Yes, and make a wish.
+          - target: Ja, sonst grüßt ein Esel den anderen.
+            meaning: Yes, or it’s one ass greeting another.
+      arrive:
+        target: Sind die Tiere im Märchen je in Bremen angekommen?
+        english: Did the animals in the tale ever reach Bremen?
+        responses:
+          - target: Nein, sie blieben im Räuberhaus.
+            meaning: No, they stayed in the robbers’ house.
+          - target: Nie, aber das stört uns nicht.
+            meaning: Never, but we don’t mind.
+      drain:
+        target: Wo ist der Gully, aus dem die Tiere rufen?
+        english: Where’s the drain cover that makes animal noises?
+        responses:
+          - target: Vor dem Parlament.
+            meaning: In front of the parliament.
+          - target: Drüben am Markt, werfen Sie eine Münze ein.
+            meaning: Over on the square; drop a coin in.
+      play:
+        target: Wird das Märchen irgendwo aufgeführt?
+        english: Is the fairy tale performed anywhere?
+        responses:
+          - target: Im Sommer sonntags auf dem Domshof.
+            meaning: On summer Sundays on the Domshof.
+          - target: Jetzt im Winter nicht.
+            meaning: Not now in winter.
+  dom:
+    name: St. Petri Dom
+    scenario: museum
+    kind: Cathedral
+    position: [53.0754, 8.8090]
+    matchRadiusM: 55
+    note: >-
+      The twin-towered cathedral has a climbable tower and a cellar of natural mummies, entered separately. A quiet garden lies alongside.
+    phrases:
+      mummies:
+        target: Wo ist der Eingang zum Bleikeller?
+        english: Where’s the entrance to the Lead Cellar?
+        responses:
+          - target: Draußen, durch den Bibelgarten.
+            meaning: Outside, through the Bible garden.
+          - target: Nebenan, im Winter ist er zu.
+            meaning: Next door; it’s shut in winter.
+      mouse:
+        target: Ich finde die Dommaus nicht.
+        english: I can’t find the cathedral mouse.
+        responses:
+          - target: Im Chor, unten am Portal.
+            meaning: In the choir, at the foot of the doorway.
+          - target: Sie ist winzig, ich zeige sie Ihnen.
+            meaning: It’s tiny; I’ll show you.
+      sweep:
+        target: Warum fegt der Mann die Domtreppe?
+        english: Why is that man sweeping the cathedral steps?
+        responses:
+          - target: Er ist dreißig und nicht verheiratet.
+            meaning: He’s thirty and unmarried.
+          - target: Er muss fegen, bis ihn eine küsst.
+            meaning: He has to sweep until a woman kisses him.
+      stone:
+        target: Wo liegt der Spuckstein?
+        english: Where’s the spitting stone?
+        responses:
+          - target: Auf dem Domshof, im Pflaster.
+            meaning: On the Domshof, in the paving.
+          - target: An der Nordseite, mit einem Kreuz.
+            meaning: On the north side, marked with a cross.
+  boettcherstrasse:
+    name: Böttcherstraße
+    scenario: museum
+    kind: Historic Street
+    position: [53.0749, 8.8057]
+    matchRadiusM: 60
+    note: >-
+      A coffee merchant rebuilt this short lane in Expressionist brick. It holds museums, workshops and a porcelain carillon.
+    phrases:
+      carillon:
+        target: Wann dreht sich der Turm mit den Seefahrern?
+        english: When does the tower with the seafarers turn?
+        responses:
+          - target: Nachmittags zur vollen Stunde.
+            meaning: On the hour in the afternoon.
+          - target: Bei Frost gar nicht.
+            meaning: Not at all in frost.
+      paula:
+        target: Wo ist das Museum für Paula Modersohn-Becker?
+        english: Where’s the Paula Modersohn-Becker museum?
+        responses:
+          - target: Gleich am Anfang der Gasse.
+            meaning: Right at the start of the lane.
+          - target: Dort, neben dem Hof der Handwerker.
+            meaning: There, by the craftsmen’s courtyard.
+      sweets:
+        target: Kann man zusehen, wie die Bonbons gemacht werden?
+        english: Can you watch the sweets being made?
+        responses:
+          - target: Ja, im Hof durchs Fenster.
+            meaning: Yes, through the window in the courtyard.
+          - target: Erst wieder in einer Stunde.
+            meaning: Not for another hour.
+      relief:
+        target: Was zeigt das goldene Relief am Eingang?
+        english: What does the gold relief at the entrance show?
+        responses:
+          - target: Den Lichtbringer, mit schwieriger Geschichte.
+            meaning: The Bringer of Light, which has a difficult history.
+          - target: Eine Figur mit Schwert, aus der Nazizeit.
+            meaning: A figure with a sword, from the Nazi era.
+  schnoor:
+    name: Schnoor
+    scenario: museum
+    kind: Historic Quarter
+    position: [53.0729, 8.8095]
+    matchRadiusM: 100
+    note: >-
+      Tiny houses line the lanes of this old river quarter. People live here, so do not peer through the windows.
+    phrases:
+      narrow:
+        target: Welche Gasse im Schnoor ist die engste?
+        english: Which lane in the Schnoor is narrowest?
+        responses:
+          - target: Die zur Wüstestätte.
+            meaning: The one to Wüstestätte.
+          - target: Da vorne, man passt kaum durch.
+            meaning: Up ahead; you can barely fit.
+      name:
+        target: Kommt Schnoor von Schnur?
+        english: Does “Schnoor” come from the word for string?
+        responses:
+          - target: Ja, das ist Plattdeutsch.
+            meaning: Yes, it’s Low German.
+          - target: Ja, die Häuser stehen wie Perlen.
+            meaning: Yes, the houses are strung like beads.
+      kluten:
+        target: Wo bekomme ich Bremer Kluten?
+        english: Where can I get Bremen peppermint creams?
+        responses:
+          - target: Im Laden an der Ecke.
+            meaning: In the shop on the corner.
+          - target: Beim Konditor, zusammen mit Klaben.
+            meaning: At the pastry shop, along with the fruit loaf.
+      christmas:
+        target: Hat der Weihnachtsladen das ganze Jahr auf?
+        english: Is the Christmas shop open all year?
+        responses:
+          - target: Ja, auch im Juli.
+            meaning: Yes, even in July.
+          - target: Ja, nur heute schon zu.
+            meaning: Yes, but it’s already shut today.
+  ratskeller:
+    name: Bremer Ratskeller
+    scenario: restaurant
+    position: [53.0759, 8.8073]
+    matchRadiusM: 25
+    note: >-
+      The cellar under the town hall has kept German wine for six centuries. Ask for one of the little wooden booths.
+    phrases:
+      booth:
+        target: Ist ein Priölken frei?
+        english: Is one of the wooden booths free?
+        responses:
+          - target: Ja, für bis zu fünf.
+            meaning: Yes, for up to five.
+          - target: Die muss man lange vorher buchen.
+            meaning: You have to book those well ahead.
+      knipp:
+        target: Was ist Bremer Knipp?
+        english: What is Bremen Knipp?
+        responses:
+          - target: Grützwurst, knusprig gebraten.
+            meaning: Oat and pork sausage, fried crisp.
+          - target: Deftig, mit Kartoffeln und Gurke.
+            meaning: Hearty, with potatoes and gherkin.
+      kale:
+        target: Gibt es schon Kohl und Pinkel?
+        english: Is kale with Pinkel sausage on yet?
+        responses:
+          - target: Ja, den ganzen Winter.
+            meaning: Yes, all winter.
+          - target: Erst nach dem ersten Frost.
+            meaning: Not until after the first frost.
+      wine:
+        target: Kann man den ältesten Wein probieren?
+        english: Can you taste the oldest wine?
+        responses:
+          - target: Nein, nur daran riechen.
+            meaning: No, only smell it.
+          - target: Das darf nur der Kellermeister.
+            meaning: Only the cellar master may.
+  universum:
+    name: Universum Bremen
+    scenario: museum
+    position: [53.1066, 8.8463]
+    matchRadiusM: 100
+    note: >-
+      This silver science centre near the university looks like a whale or a mussel. Nearly everything is hands-on.
+    phrases:
+      sofa:
+        target: Wo steht das Sofa mit dem Erdbeben?
+        english: Where’s the earthquake sofa?
+        responses:
+          - target: Im Bereich Natur.
+            meaning: In the nature section.
+          - target: Oben, halten Sie sich fest.
+            meaning: Upstairs; hold on tight.
+      dark:
+        target: Wie lang ist der Gang im Dunkeln?
+        english: How long is the passage in the dark?
+        responses:
+          - target: Ein paar Minuten, immer tasten.
+            meaning: A few minutes; feel your way.
+          - target: Kurz, Sie können auch umkehren.
+            meaning: Short, and you can turn back.
+      shape:
+        target: Soll das Haus ein Wal oder eine Muschel sein?
+        english: Is the building meant to be a whale or a mussel?
+        responses:
+          - target: Das darf jeder selbst entscheiden.
+            meaning: Everyone can decide for themselves.
+          - target: Für mich ein Wal.
+            meaning: A whale, to me.
+      tower:
+        target: Ist der Turm der Lüfte draußen offen?
+        english: Is the Tower of the Air outside open?
+        responses:
+          - target: Ja, mit demselben Ticket.
+            meaning: Yes, on the same ticket.
+          - target: Bei Gewitter nicht.
+            meaning: Not in a thunderstorm.
+  uebersee-museum:
+    name: Übersee-Museum
+    scenario: museum
+    position: [53.0835, 8.8105]
+    matchRadiusM: 65
+    note: >-
+      This museum beside the station combines nature, culture and trade from other continents. Its galleries are renewed in turn.
+    phrases:
+      pacific:
+        target: Welcher Lichthof zeigt Ozeanien?
+        english: Which atrium shows Oceania?
+        responses:
+          - target: Gleich der erste.
+            meaning: The very first.
+          - target: Der mit den Booten.
+            meaning: The one with the boats.
+      storage:
+        target: Kann man das Schaumagazin besuchen?
+        english: Can you visit the open storage?
+        responses:
+          - target: Ja, über die Brücke oben.
+            meaning: Yes, over the bridge upstairs.
+          - target: Nur zu bestimmten Zeiten.
+            meaning: Only at certain times.
+      colonial:
+        target: Wie kamen die Objekte nach Bremen?
+        english: How did the objects get to Bremen?
+        responses:
+          - target: Viele in der Kolonialzeit.
+            meaning: Many in the colonial period.
+          - target: Das erforschen wir, manches geht zurück.
+            meaning: We’re researching that; some are being returned.
+      coffee:
+        target: Gibt es etwas über den Bremer Kaffeehandel?
+        english: Is there anything on Bremen’s coffee trade?
+        responses:
+          - target: Ja, und über Baumwolle.
+            meaning: Yes, and on cotton.
+          - target: Ja, in den oberen Etagen.
+            meaning: Yes, on the upper floors.
+  kunsthalle:
+    name: Kunsthalle Bremen
+    scenario: museum
+    position: [53.0728, 8.8135]
+    matchRadiusM: 55
+    note: >-
+      A citizens’ art society still runs this gallery on the old ramparts. French painting and the Worpswede artists are its strengths.
+    phrases:
+      camille:
+        target: Wo hängt Monets Camille im grünen Kleid?
+        english: Where’s Monet’s Camille in the green dress?
+        responses:
+          - target: Oben, bei den Franzosen.
+            meaning: Upstairs, with the French.
+          - target: Sie ist gerade verreist.
+            meaning: She’s away at the moment.
+      poppies:
+        target: Ist van Goghs Mohnfeld zu sehen?
+        english: Is Van Gogh’s Field with Poppies on show?
+        responses:
+          - target: Ja, im nächsten Raum.
+            meaning: Yes, in the next room.
+          - target: Ja, der Kauf war damals ein Skandal.
+            meaning: Yes; buying it caused a scandal at the time.
+      worpswede:
+        target: Haben Sie die Maler aus Worpswede?
+        english: Do you have the Worpswede painters?
+        responses:
+          - target: Ja, einen ganzen Saal.
+            meaning: Yes, a whole room.
+          - target: Ja, ins Dorf fährt auch ein Bus.
+            meaning: Yes, and there’s a bus to the village.
+      light:
+        target: Wo ist der Lichtraum von Turrell?
+        english: Where’s Turrell’s light room?
+        responses:
+          - target: Er geht durch drei Etagen.
+            meaning: It runs through three floors.
+          - target: Dort, schauen Sie nach oben und unten.
+            meaning: There; look up and down.
+  hauptbahnhof:
+    name: Bremen Hauptbahnhof
+    scenario: train_station
+    position: [53.0833, 8.8137]
+    matchRadiusM: 170
+    note: >-
+      Leave by the city exit for trams and the old town. The other side opens on to the fairground and exhibition halls.
+    phrases:
+      bremerhaven:
+        target: Welcher Zug fährt zum Auswandererhaus in Bremerhaven?
+        english: Which train goes to the emigration museum in Bremerhaven?
+        responses:
+          - target: Der Regionalexpress, dort weiter mit dem Bus.
+            meaning: The regional express, then a bus.
+          - target: Der nächste in zwölf Minuten.
+            meaning: The next one, in twelve minutes.
+      islands:
+        target: Habe ich in Norddeich Anschluss an die Fähre?
+        english: Do I connect with the ferry at Norddeich?
+        responses:
+          - target: Ja, der Zug hält an der Mole.
+            meaning: Yes, the train stops on the pier.
+          - target: Zu welcher Insel denn?
+            meaning: To which island?
+      fair:
+        target: Auf welcher Seite ist der Freimarkt?
+        english: Which side is the Freimarkt funfair on?
+        responses:
+          - target: Hinten, auf der Bürgerweide.
+            meaning: At the back, on the Bürgerweide.
+          - target: Der ist erst im Oktober.
+            meaning: That isn’t until October.
+      stadium:
+        target: Welche Bahn fährt zum Weserstadion?
+        english: Which tram goes to the Weser stadium?
+        responses:
+          - target: Die Zehn, dann ein Stück laufen.
+            meaning: The ten, then a short walk.
+          - target: Immer den grünen Schals nach.
+            meaning: Just follow the green scarves.
+  airport:
+    name: Flughafen Bremen
+    scenario: airport
+    position: [53.0530, 8.7860]
+    matchRadiusM: 1000
+    note: >-
+      The airport is unusually close to the centre. Tram 6 stops outside the door.
+    phrases:
+      tram:
+        target: Fährt die Sechs direkt zur Domsheide?
+        english: Does tram six go straight to Domsheide?
+        responses:
+          - target: Ja, in gut zehn Minuten.
+            meaning: Yes, in just over ten minutes.
+          - target: Ja, und weiter zum Bahnhof.
+            meaning: Yes, and on to the station.
+      ryanair:
+        target: Hat Ryanair hier eine eigene Halle?
+        english: Does Ryanair have its own hall here?
+        responses:
+          - target: Schauen Sie auf die Tafel, das wechselt.
+            meaning: Check the board; it changes.
+          - target: Gehen Sie bis ganz ans Ende.
+            meaning: Go right to the far end.
+      oldenburg:
+        target: Wie komme ich von hier nach Oldenburg?
+        english: How do I get to Oldenburg from here?
+        responses:
+          - target: Mit dem Zug ab Hauptbahnhof.
+            meaning: By train from the main station.
+          - target: Sammeltaxis muss man vorbestellen.
+            meaning: Shared taxis have to be booked.
+      space:
+        target: Ist die Führung zur Raumfahrt hier am Flughafen?
+        english: Is the space industry tour here at the airport?
+        responses:
+          - target: Ganz in der Nähe, nur mit Anmeldung.
+            meaning: Very close by, but booking only.
+          - target: Der Bus dafür startet in der Stadt.
+            meaning: The bus for it starts in town.

@@ -1,0 +1,490 @@
+name: Düsseldorf
+countryCode: DE
+position: [51.2254, 6.7763]
+radiusKm: 14
+venues:
+  rheinturm:
+    name: Rheinturm
+    scenario: museum
+    kind: Tower
+    position: [51.2179, 6.7617]
+    matchRadiusM: 60
+    note: >-
+      Slanting windows let you look straight down on the Rhine. After dark the lights up the shaft form a giant clock.
+    phrases:
+      clock:
+        target: Wie liest man die Lichter am Turm als Uhr?
+        english: How do you read the tower’s lights as a clock?
+        responses:
+          - target: Oben Stunden, dann Minuten, unten Sekunden.
+            meaning: Hours at the top, then minutes, seconds below.
+          - target: Einfach die Punkte zählen.
+            meaning: Just count the dots.
+      cologne:
+        target: Sieht man von oben den Kölner Dom?
+        english: Can you see Cologne Cathedral from the top?
+        responses:
+          - target: Bei klarem Wetter, leider.
+            meaning: In clear weather, unfortunately.
+          - target: Heute nicht, zu viel Dunst.
+            meaning: Not today; too much haze.
+      gehry:
+        target: Welche Häuser im Hafen sind von Gehry?
+        english: Which harbour buildings are Gehry’s?
+        responses:
+          - target: Die drei schiefen.
+            meaning: The three crooked ones.
+          - target: Das weiße, das silberne und das rote.
+            meaning: The white, the silver and the red.
+      parliament:
+        target: Ist das runde Gebäude unten der Landtag?
+        english: Is the round building below the state parliament?
+        responses:
+          - target: Ja, direkt am Fuß vom Turm.
+            meaning: Yes, right at the foot of the tower.
+          - target: Ja, von hier sieht man es am besten.
+            meaning: Yes, this is the best view of it.
+  k20:
+    name: K20 Kunstsammlung Nordrhein-Westfalen
+    scenario: museum
+    position: [51.2285, 6.7760]
+    matchRadiusM: 60
+    note: >-
+      The black curved building on Grabbeplatz holds the state’s modern art. Its sister gallery, K21, shows contemporary work across town.
+    phrases:
+      klee:
+        target: Wie viel von der Klee-Sammlung hängt gerade?
+        english: How much of the Klee collection is up now?
+        responses:
+          - target: Eine Auswahl, sie wechselt.
+            meaning: A selection; it changes.
+          - target: Ein Raum im ersten Stock.
+            meaning: One room on the first floor.
+      pollock:
+        target: Wo ist das große Bild von Pollock?
+        english: Where’s the big Pollock?
+        responses:
+          - target: Oben, bei den Amerikanern.
+            meaning: Upstairs, with the Americans.
+          - target: Im nächsten Saal, an der langen Wand.
+            meaning: In the next room, on the long wall.
+      sister:
+        target: Gilt die Karte auch im Ständehaus?
+        english: Is the ticket valid at K21 too?
+        responses:
+          - target: Nur die Kombikarte.
+            meaning: Only the combined one.
+          - target: Ja, am selben Tag.
+            meaning: Yes, on the same day.
+      mosaic:
+        target: Von wem ist die bunte Wand draußen?
+        english: Who made the colourful wall outside?
+        responses:
+          - target: Von Sarah Morris.
+            meaning: Sarah Morris.
+          - target: Von einer Künstlerin, das sind Fliesen.
+            meaning: An artist; those are tiles.
+  kunstpalast:
+    name: Kunstpalast
+    scenario: museum
+    position: [51.2350, 6.7732]
+    matchRadiusM: 100
+    note: >-
+      This Rhine-side museum mixes painting, design and glass. It also keeps the rebuilt interior of a 1960s artists’ club.
+    phrases:
+      club:
+        target: Ist die Bar aus dem alten Künstlerclub in Betrieb?
+        english: Is the bar from the old artists’ club in use?
+        responses:
+          - target: Ja, an manchen Abenden zum Trinken.
+            meaning: Yes, for drinks on some evenings.
+          - target: Tagsüber nur zum Ansehen.
+            meaning: In the daytime it’s just for viewing.
+      glass:
+        target: Wo beginnt die Glassammlung?
+        english: Where does the glass collection start?
+        responses:
+          - target: Im anderen Flügel, unten.
+            meaning: In the other wing, downstairs.
+          - target: Ich markiere es auf dem Plan.
+            meaning: I’ll mark it on the plan.
+      rubens:
+        target: Hängt Rubens’ Himmelfahrt noch hier?
+        english: Is Rubens’s Assumption still here?
+        responses:
+          - target: Ja, sie war zu groß für den Umzug.
+            meaning: Yes, it was too big to move.
+          - target: Ja, im hohen Saal.
+            meaning: Yes, in the tall room.
+      doors:
+        target: Wohin führen die winzigen Türen?
+        english: Where do the tiny doors lead?
+        responses:
+          - target: In Räume für Kinder.
+            meaning: To rooms for children.
+          - target: Machen Sie ruhig eine auf.
+            meaning: Go ahead and open one.
+  benrath:
+    name: Schloss Benrath
+    scenario: museum
+    kind: Palace
+    position: [51.1613, 6.8706]
+    matchRadiusM: 250
+    note: >-
+      The pink pleasure palace is seen on a guided visit. Its wings hold separate museums, and the park runs down towards the Rhine.
+    phrases:
+      slippers:
+        target: Muss man Filzpantoffeln anziehen?
+        english: Do you have to wear felt slippers?
+        responses:
+          - target: Ja, über die Schuhe.
+            meaning: Yes, over your shoes.
+          - target: Ja, wegen der alten Böden.
+            meaning: Yes, because of the old floors.
+      hidden:
+        target: Sieht man die versteckten Räume der Diener?
+        english: Do you see the servants’ hidden rooms?
+        responses:
+          - target: Nur bei einer Sonderführung.
+            meaning: Only on a special tour.
+          - target: Eine Geheimtür zeigen wir.
+            meaning: We show one secret door.
+      garden:
+        target: In welchem Flügel ist das Museum für Gartenkunst?
+        english: Which wing is the garden art museum in?
+        responses:
+          - target: Im östlichen.
+            meaning: The east one.
+          - target: Gegenüber, hier ist die Naturkunde.
+            meaning: Opposite; this is natural history.
+      rhine:
+        target: Kommt man durch den Park an den Rhein?
+        english: Can you reach the Rhine through the park?
+        responses:
+          - target: Ja, über die lange Allee.
+            meaning: Yes, down the long avenue.
+          - target: Ja, in zwanzig Minuten.
+            meaning: Yes, in twenty minutes.
+  uerige:
+    name: Uerige
+    scenario: bar
+    kind: Brewery Tavern
+    position: [51.2250, 6.7722]
+    matchRadiusM: 35
+    note: >-
+      Blue-aproned waiters replace each empty glass of Altbier unasked and mark your mat. In fine weather the crowd fills the street. Do not order Kölsch.
+    phrases:
+      alt:
+        target: Zwei Alt, bitte.
+        english: Two Altbiers, please.
+        responses:
+          - target: Was anderes gibt es auch nicht.
+            meaning: There isn’t anything else anyway.
+          - target: Deckel her, ich schreibe an.
+            meaning: Give me your mat; I’ll mark it.
+      sticke:
+        target: Wann gibt es das starke Sticke?
+        english: When do you serve the strong Sticke?
+        responses:
+          - target: Vom Fass nur zweimal im Jahr.
+            meaning: On draught only twice a year.
+          - target: Im Januar und im Oktober.
+            meaning: In January and October.
+      mett:
+        target: Ist das Mett auf dem Brötchen roh?
+        english: Is the minced pork on the roll raw?
+        responses:
+          - target: Ja, mit Zwiebeln.
+            meaning: Yes, with onions.
+          - target: Ja, sonst wäre es eine Frikadelle.
+            meaning: Yes, otherwise it would be a patty.
+      name:
+        target: Was heißt Uerige eigentlich?
+        english: What does Uerige actually mean?
+        responses:
+          - target: Schlecht gelaunt, wie der erste Wirt.
+            meaning: Grumpy, like the first landlord.
+          - target: Schauen Sie mich an.
+            meaning: Look at me.
+  fuechschen:
+    name: Brauerei im Füchschen
+    scenario: restaurant
+    kind: Brewery Tavern
+    position: [51.2296, 6.7753]
+    matchRadiusM: 35
+    note: >-
+      The “little fox” on Ratinger Strasse brews its own Alt and is known for hearty food. Tables are shared.
+    phrases:
+      knuckle:
+        target: Ein Eisbein und ein Füchschen Alt.
+        english: A boiled pork knuckle and a Füchschen Alt.
+        responses:
+          - target: Mit Sauerkraut und Püree?
+            meaning: With sauerkraut and mash?
+          - target: Das Alt kommt zuerst.
+            meaning: The beer comes first.
+      mustard:
+        target: Ist das im Topf Düsseldorfer Senf?
+        english: Is that Düsseldorf mustard in the pot?
+        responses:
+          - target: Ja, der ist scharf.
+            meaning: Yes, it’s hot.
+          - target: Ja, bei uns heißt er Mostert.
+            meaning: Yes, we call it Mostert.
+      christmas:
+        target: Haben Sie schon das Weihnachtsbier?
+        english: Do you have the Christmas beer yet?
+        responses:
+          - target: Ja, in der Flasche.
+            meaning: Yes, in bottles.
+          - target: Erst ab November.
+            meaning: Not until November.
+      silver:
+        target: Was ist das Silberfüchschen?
+        english: What’s the Silver Fox?
+        responses:
+          - target: Unser Weizenbier.
+            meaning: Our wheat beer.
+          - target: Etwas für Leute, die kein Alt mögen.
+            meaning: Something for people who don’t like Alt.
+  schumacher:
+    name: Brauerei Schumacher
+    scenario: restaurant
+    kind: Brewery Tavern
+    position: [51.2217, 6.7853]
+    matchRadiusM: 40
+    note: >-
+      The oldest of the Altbier house breweries lies between the station and the old town. It is calmer than its rivals and has a courtyard.
+    phrases:
+      latzen:
+        target: Gibt es heute Latzenbier?
+        english: Is the strong Latzenbier on today?
+        responses:
+          - target: Nur an drei Tagen im Jahr.
+            meaning: Only three days a year.
+          - target: Ja, darum ist es so voll.
+            meaning: Yes, that’s why it’s so full.
+      bottle:
+        target: Eine Literflasche Alt zum Mitnehmen, bitte.
+        english: A litre bottle of Alt to take away, please.
+        responses:
+          - target: Kühl stellen und bald trinken.
+            meaning: Keep it cool and drink it soon.
+          - target: Die gibt es vorne an der Schwemme.
+            meaning: They’re at the front bar.
+      roast:
+        target: Was ist der Senfrostbraten?
+        english: What’s the mustard steak?
+        responses:
+          - target: Rind mit einer Kruste aus Senf.
+            meaning: Beef with a mustard crust.
+          - target: Typisch Düsseldorf, mit Zwiebeln.
+            meaning: Typical Düsseldorf, with onions.
+      old:
+        target: Warum heißt das Bier Alt?
+        english: Why is the beer called “old”?
+        responses:
+          - target: Wegen der alten Art zu brauen.
+            meaning: Because of the old way of brewing.
+          - target: Keine Sorge, es ist frisch.
+            meaning: Don’t worry, it’s fresh.
+  kabueffke:
+    name: Et Kabüffke
+    scenario: bar
+    position: [51.2252, 6.7726]
+    matchRadiusM: 25
+    note: >-
+      This tiny bar opposite Uerige serves Killepitsch, the city’s herbal liqueur. When it is full, order through the street hatch.
+    phrases:
+      hatch:
+        target: Zwei Killepitsch durchs Fenster, bitte.
+        english: Two Killepitsch through the hatch, please.
+        responses:
+          - target: Die Gläser bitte zurück.
+            meaning: Glasses back, please.
+          - target: Eiskalt?
+            meaning: Ice cold?
+      taste:
+        target: Ist Killepitsch eher süß oder bitter?
+        english: Is Killepitsch more sweet or bitter?
+        responses:
+          - target: Erst süß, dann bitter.
+            meaning: Sweet first, then bitter.
+          - target: Beides, und ziemlich stark.
+            meaning: Both, and pretty strong.
+      herbs:
+        target: Wie viele Kräuter stecken in dem Likör?
+        english: How many herbs are in the liqueur?
+        responses:
+          - target: Fast hundert, mit den Beeren.
+            meaning: Nearly a hundred, counting the berries.
+          - target: Das Rezept ist geheim.
+            meaning: The recipe is secret.
+      gift:
+        target: Verkaufen Sie die rote Flasche auch in klein?
+        english: Do you sell the red bottle in a small size?
+        responses:
+          - target: Ja, nebenan im Laden.
+            meaning: Yes, in the shop next door.
+          - target: Ja, sogar ganz winzig.
+            meaning: Yes, even a tiny one.
+  carlsplatz:
+    name: Carlsplatz
+    scenario: market
+    position: [51.2236, 6.7732]
+    matchRadiusM: 60
+    note: >-
+      This roofed market at the edge of the old town is a favourite for lunch. Stalls have a few standing tables each.
+    phrases:
+      fritters:
+        target: Drei Reibekuchen mit Apfelmus, bitte.
+        english: Three potato fritters with apple sauce, please.
+        responses:
+          - target: Kommen frisch aus der Pfanne.
+            meaning: They’re coming fresh from the pan.
+          - target: Auch Schwarzbrot dazu?
+            meaning: Dark bread with them too?
+      mussels:
+        target: Haben Sie Muscheln auf rheinische Art?
+        english: Do you have Rhineland-style mussels?
+        responses:
+          - target: Ja, in Weißwein.
+            meaning: Yes, in white wine.
+          - target: Erst wieder im Herbst.
+            meaning: Not again until autumn.
+      mustard:
+        target: Wo gibt es den Senf im grauen Steintopf?
+        english: Where can I get the mustard in the grey stone pot?
+        responses:
+          - target: Am Gewürzstand.
+            meaning: At the spice stall.
+          - target: Im Senfladen, eine Straße weiter.
+            meaning: At the mustard shop, one street on.
+      potatoes:
+        target: Welche Kartoffeln kommen vom Niederrhein?
+        english: Which potatoes are from the Lower Rhine?
+        responses:
+          - target: Diese beiden Sorten.
+            meaning: These two varieties.
+          - target: Fast alle, fest oder mehlig?
+            meaning: Nearly all; waxy or floury?
+  hinkel:
+    name: Bäckerei Hinkel
+    scenario: bakery
+    position: [51.2230, 6.7738]
+    matchRadiusM: 40
+    note: >-
+      The queue at this family bakery near Carlsplatz is long but quick. Staff come along the line, so have your question ready.
+    phrases:
+      roeggelchen:
+        target: Zwei Röggelchen, bitte.
+        english: Two Rhineland rye rolls, please.
+        responses:
+          - target: Die hängen immer zu zweit zusammen.
+            meaning: They always come joined in pairs.
+          - target: Schön dunkel?
+            meaning: Nice and dark?
+      black:
+        target: Ein rheinisches Schwarzbrot, geschnitten.
+        english: A Rhineland black bread, sliced.
+        responses:
+          - target: Ein halbes Pfund oder mehr?
+            meaning: A quarter kilo or more?
+          - target: Das hält eine Woche.
+            meaning: It keeps for a week.
+      weckmann:
+        target: Backen Sie schon Weckmänner?
+        english: Are you baking the sweet dough men yet?
+        responses:
+          - target: Ja, mit Pfeife.
+            meaning: Yes, with the pipe.
+          - target: Erst zu Sankt Martin.
+            meaning: Not until St Martin’s Day.
+      window:
+        target: Kann man die Figuren aus Brot im Fenster kaufen?
+        english: Can you buy the bread figures in the window?
+        responses:
+          - target: Auf Bestellung, ja.
+            meaning: To order, yes.
+          - target: Die sind nur Dekoration.
+            meaning: They’re only decoration.
+  hauptbahnhof:
+    name: Düsseldorf Hauptbahnhof
+    scenario: train_station
+    position: [51.2199, 6.7943]
+    matchRadiusM: 190
+    note: >-
+      One long passage links all the platforms. Leave on the city side for the Japanese quarter, or go underground for the old town.
+    phrases:
+      japanese:
+        target: Welcher Ausgang führt ins japanische Viertel?
+        english: Which exit leads to the Japanese quarter?
+        responses:
+          - target: Der vordere, dann in die Immermannstraße.
+            meaning: The front one, then into Immermannstrasse.
+          - target: Richtung Innenstadt, fünf Minuten.
+            meaning: Towards the centre, five minutes.
+      old-town:
+        target: Ist Heinrich-Heine-Allee die Station für die Altstadt?
+        english: Is Heinrich-Heine-Allee the stop for the old town?
+        responses:
+          - target: Ja, die dritte von hier.
+            meaning: Yes, the third from here.
+          - target: Ja, fast jede U-Bahn hält dort.
+            meaning: Yes, nearly every underground stops there.
+      wuppertal:
+        target: Welcher Zug bringt mich zur Schwebebahn in Wuppertal?
+        english: Which train takes me to the Wuppertal suspension railway?
+        responses:
+          - target: Der Regionalexpress, zwanzig Minuten.
+            meaning: The regional express, twenty minutes.
+          - target: Die S acht, die hält aber überall.
+            meaning: The S8, but it stops everywhere.
+      amsterdam:
+        target: Fährt der Zug nach Amsterdam die normale Strecke?
+        english: Is the Amsterdam train taking the normal route?
+        responses:
+          - target: Ja, über Arnheim.
+            meaning: Yes, via Arnhem.
+          - target: Nein, er wird umgeleitet.
+            meaning: No, it’s being diverted.
+  airport:
+    name: Flughafen Düsseldorf
+    scenario: airport
+    position: [51.2783, 6.7656]
+    matchRadiusM: 1300
+    note: >-
+      There are two stations. The S-Bahn stops under the terminal, while main-line trains use a station reached by the hanging SkyTrain.
+    phrases:
+      skytrain:
+        target: Brauche ich für die Hängebahn zum Bahnhof ein Ticket?
+        english: Do I need a ticket for the SkyTrain to the station?
+        responses:
+          - target: Ja, Ihre Zugfahrkarte reicht meistens.
+            meaning: Yes, your train ticket is usually enough.
+          - target: Ja, der Automat steht davor.
+            meaning: Yes, the machine’s in front of it.
+      below:
+        target: Fährt die S-Bahn unter dem Terminal heute?
+        english: Is the S-Bahn under the terminal running today?
+        responses:
+          - target: Ja, zum Hauptbahnhof.
+            meaning: Yes, to the main station.
+          - target: Nein, fahren Sie zum Fernbahnhof.
+            meaning: No, go to the main-line station.
+      weeze:
+        target: Ist Weeze derselbe Flughafen?
+        english: Is Weeze the same airport?
+        responses:
+          - target: Nein, der liegt an der Grenze zu Holland.
+            meaning: No, that’s on the Dutch border.
+          - target: Nein, mit dem Auto eine Stunde.
+            meaning: No, it’s an hour by car.
+      fair:
+        target: Welcher Bus fährt zur Düsseldorfer Messe?
+        english: Which bus goes to the Düsseldorf trade fair?
+        responses:
+          - target: Der Messebus, vor der Ankunft.
+            meaning: The fair shuttle, outside arrivals.
+          - target: Heute keiner, nehmen Sie ein Taxi.
+            meaning: None today; take a taxi.

@@ -1,0 +1,459 @@
+name: Heidelberg
+countryCode: DE
+position: [49.4106, 8.6947]
+radiusKm: 9
+venues:
+  schloss:
+    name: Schloss Heidelberg
+    scenario: museum
+    kind: Castle
+    position: [49.4106, 8.7153]
+    matchRadiusM: 170
+    note: >-
+      The castle ticket covers the courtyard, the Great Tun and the funicular from Kornmarkt. Furnished rooms are seen only on a tour.
+    phrases:
+      tun:
+        target: Wo geht es zum Großen Fass?
+        english: Which way to the Great Tun?
+        responses:
+          - target: Im Hof die Rampe hinunter.
+            meaning: Down the ramp in the courtyard.
+          - target: Weiter, das erste ist nur das kleine.
+            meaning: Keep going; the first is only the small one.
+      tower:
+        target: Wer hat den Turm gesprengt?
+        english: Who blew up the tower?
+        responses:
+          - target: Französische Truppen.
+            meaning: French troops.
+          - target: Die Franzosen, vor über dreihundert Jahren.
+            meaning: The French, over three hundred years ago.
+      gate:
+        target: Welches Tor wurde für die englische Prinzessin gebaut?
+        english: Which gate was built for the English princess?
+        responses:
+          - target: Das Elisabethentor im Garten.
+            meaning: The Elizabeth Gate in the garden.
+          - target: Das dort, angeblich in einer Nacht.
+            meaning: That one, supposedly in one night.
+      footprint:
+        target: Wo ist der Fußabdruck des Ritters?
+        english: Where’s the knight’s footprint?
+        responses:
+          - target: Auf der großen Terrasse.
+            meaning: On the great terrace.
+          - target: Da vorne, probieren Sie, ob er passt.
+            meaning: Just ahead; see if it fits.
+      dwarf:
+        target: Wer ist der kleine Mann neben dem Fass?
+        english: Who’s the little man beside the barrel?
+        responses:
+          - target: Der hat früher den Wein bewacht.
+            meaning: He used to guard the wine.
+          - target: Der Wächter, er starb angeblich an einem Glas Wasser.
+            meaning: The keeper; he supposedly died of a glass of water.
+  apotheken-museum:
+    name: Deutsches Apotheken-Museum
+    scenario: museum
+    position: [49.4107, 8.7159]
+    matchRadiusM: 25
+    note: >-
+      The pharmacy museum lies in the castle’s vaults, entered from the courtyard. It shows whole shop interiors and an alchemist’s laboratory.
+    phrases:
+      ticket:
+        target: Reicht die Schlosskarte für das Apothekenmuseum?
+        english: Does the castle ticket cover the pharmacy museum?
+        responses:
+          - target: Ja, kommen Sie herein.
+            meaning: Yes, come in.
+          - target: Ja, nur Führungen kosten extra.
+            meaning: Yes, only tours cost extra.
+      laboratory:
+        target: Ist das Labor im Turm?
+        english: Is the laboratory in the tower?
+        responses:
+          - target: Ja, am Ende die Stufen runter.
+            meaning: Yes, down the steps at the end.
+          - target: Ja, im runden Gewölbe.
+            meaning: Yes, in the round vault.
+      unicorn:
+        target: Hat man Einhorn wirklich als Medizin verkauft?
+        english: Was unicorn really sold as medicine?
+        responses:
+          - target: Ja, es war der Zahn vom Narwal.
+            meaning: Yes, it was narwhal tusk.
+          - target: Ja, und sehr teuer.
+            meaning: Yes, and at a high price.
+      crocodile:
+        target: Warum hängt ein Krokodil an der Decke?
+        english: Why is a crocodile hanging from the ceiling?
+        responses:
+          - target: Das sollte Kunden beeindrucken.
+            meaning: It was meant to impress customers.
+          - target: Es stand für Mittel aus fernen Ländern.
+            meaning: It stood for remedies from distant lands.
+  alte-bruecke:
+    name: Alte Brücke
+    scenario: museum
+    kind: Bridge
+    position: [49.4142, 8.7095]
+    matchRadiusM: 100
+    note: >-
+      The sandstone bridge has a twin-towered gate and a bronze monkey at its town end. Cross it for the classic view of the castle.
+    phrases:
+      monkey:
+        target: Was bringt es, den Spiegel vom Affen zu berühren?
+        english: What do you get for touching the monkey’s mirror?
+        responses:
+          - target: Angeblich Geld.
+            meaning: Money, supposedly.
+          - target: Reichtum, die Mäuse bringen Kinder.
+            meaning: Wealth; the mice bring children.
+      path:
+        target: Beginnt drüben der Schlangenweg?
+        english: Does the Snake Path start on the other side?
+        responses:
+          - target: Ja, gleich über die Straße.
+            meaning: Yes, just across the road.
+          - target: Ja, er ist aber sehr steil.
+            meaning: Yes, but it’s very steep.
+      fireworks:
+        target: Sieht man von hier die Schlossbeleuchtung?
+        english: Can you see the castle illuminations from here?
+        responses:
+          - target: Die Brücke ist dann gesperrt.
+            meaning: The bridge is closed then.
+          - target: Besser vom anderen Ufer.
+            meaning: Better from the other bank.
+      solar:
+        target: Wo legt das Solarschiff ab?
+        english: Where does the solar boat leave from?
+        responses:
+          - target: Gleich unten neben der Brücke.
+            meaning: Just below, beside the bridge.
+          - target: Es fährt erst ab dem Frühling.
+            meaning: It doesn’t run until spring.
+  studentenkarzer:
+    name: Studentenkarzer
+    scenario: museum
+    position: [49.4114, 8.7066]
+    matchRadiusM: 35
+    note: >-
+      Unruly students were locked up here until 1914 and painted every wall. The entrance is in the lane behind the Old University.
+    phrases:
+      offences:
+        target: Wofür kam man in den Karzer?
+        english: What got you sent to the student prison?
+        responses:
+          - target: Für Lärm in der Nacht.
+            meaning: Making a noise at night.
+          - target: Für Duelle und Streiche.
+            meaning: Duels and pranks.
+      profiles:
+        target: Wer hat die schwarzen Köpfe gemalt?
+        english: Who painted the black profiles?
+        responses:
+          - target: Die Studenten selbst.
+            meaning: The students themselves.
+          - target: Die Häftlinge, oft mit Ruß.
+            meaning: The inmates, often with soot.
+      lectures:
+        target: Durften die Studenten trotzdem zur Vorlesung?
+        english: Could the students still go to lectures?
+        responses:
+          - target: Ja, danach mussten sie zurück.
+            meaning: Yes, then they had to come back.
+          - target: Ja, viele fanden es hier lustig.
+            meaning: Yes, many found it fun here.
+      aula:
+        target: Gilt die Karte auch für die Alte Aula?
+        english: Is the ticket valid for the Great Hall too?
+        responses:
+          - target: Ja, wenn sie frei ist.
+            meaning: Yes, if it’s not in use.
+          - target: Heute ist dort eine Feier.
+            meaning: There’s a ceremony there today.
+  heiliggeistkirche:
+    name: Heiliggeistkirche
+    scenario: museum
+    kind: Church
+    position: [49.4121, 8.7096]
+    matchRadiusM: 45
+    note: >-
+      Stalls have nestled between this church’s buttresses since the Middle Ages. The tower gives a close view of the castle.
+    phrases:
+      library:
+        target: Stand die berühmte Bibliothek auf den Emporen?
+        english: Was the famous library kept in the galleries?
+        responses:
+          - target: Ja, bis sie nach Rom kam.
+            meaning: Yes, until it went to Rome.
+          - target: Ja, darum sind sie so breit.
+            meaning: Yes, that’s why they’re so wide.
+      wall:
+        target: War die Kirche früher durch eine Mauer geteilt?
+        english: Was the church once divided by a wall?
+        responses:
+          - target: Ja, in katholisch und evangelisch.
+            meaning: Yes, into Catholic and Protestant.
+          - target: Ja, über zweihundert Jahre lang.
+            meaning: Yes, for over two hundred years.
+      pretzels:
+        target: Wo sind die Brezeln in der Außenwand?
+        english: Where are the pretzels in the outside wall?
+        responses:
+          - target: Auf der Seite zur Hauptstraße.
+            meaning: On the Hauptstrasse side.
+          - target: Zwischen den Läden, sie waren das Maß.
+            meaning: Between the stalls; they set the standard size.
+      physics:
+        target: Welches ist das Fenster mit Einsteins Formel?
+        english: Which is the window with Einstein’s formula?
+        responses:
+          - target: Das rote im Seitenschiff.
+            meaning: The red one in the aisle.
+          - target: Dort, mit dem Datum von Hiroshima.
+            meaning: There, with the date of Hiroshima.
+  philosophenweg:
+    name: Philosophenweg
+    scenario: museum
+    kind: Viewpoint
+    position: [49.4155, 8.7030]
+    matchRadiusM: 400
+    note: >-
+      This sunny path runs along the hillside opposite the old town. The first stretch from Neuenheim is steep, and then it levels out.
+    phrases:
+      garden:
+        target: Ist es noch weit zum Philosophengärtchen?
+        english: Is it much further to the Philosophers’ Garden?
+        responses:
+          - target: Nur noch um die Kurve.
+            meaning: Just round the bend.
+          - target: Das Schlimmste haben Sie geschafft.
+            meaning: You’ve done the worst bit.
+      down:
+        target: Wo zweigt der Weg zur Alten Brücke ab?
+        english: Where does the path to the Old Bridge branch off?
+        responses:
+          - target: Weiter vorne rechts, die Stufen.
+            meaning: Further on, the steps on the right.
+          - target: In zehn Minuten, zwischen den Mauern.
+            meaning: In ten minutes, between the walls.
+      hill:
+        target: Geht es hier auf den Heiligenberg?
+        english: Is this the way up the Heiligenberg?
+        responses:
+          - target: Ja, noch gut eine halbe Stunde.
+            meaning: Yes, a good half hour more.
+          - target: Ja, durch den Wald hinauf.
+            meaning: Yes, up through the woods.
+      parrots:
+        target: Sind das wirklich Papageien in den Bäumen?
+        english: Are those really parrots in the trees?
+        responses:
+          - target: Ja, die leben hier wild.
+            meaning: Yes, they live wild here.
+          - target: Ja, unser Klima ist mild.
+            meaning: Yes, our climate is mild.
+  bergbahn:
+    name: Bergbahn Kornmarkt
+    scenario: metro_bus
+    kind: Funicular
+    position: [49.4110, 8.7118]
+    matchRadiusM: 50
+    note: >-
+      A modern funicular runs to the castle and Molkenkur, where an old wooden car continues to Königstuhl. Say how far you are going.
+    phrases:
+      top:
+        target: Zweimal bis zum Königstuhl und zurück.
+        english: Two returns to Königstuhl.
+        responses:
+          - target: Der Schlosshof ist dabei.
+            meaning: The castle courtyard is included.
+          - target: Oben ist heute Nebel.
+            meaning: It’s foggy at the top today.
+      wooden:
+        target: Wo steigt man in die alte Holzbahn um?
+        english: Where do you change to the old wooden car?
+        responses:
+          - target: An der Molkenkur.
+            meaning: At Molkenkur.
+          - target: Eine Station nach dem Schloss.
+            meaning: One stop after the castle.
+      break:
+        target: Darf ich die Fahrt am Schloss unterbrechen?
+        english: May I break the journey at the castle?
+        responses:
+          - target: Ja, einmal.
+            meaning: Yes, once.
+          - target: Ja, am besten auf dem Rückweg.
+            meaning: Yes, best on the way back.
+      stairs:
+        target: Kann ich über die Himmelsleiter hinunterlaufen?
+        english: Can I walk down the “Stairway to Heaven”?
+        responses:
+          - target: Ja, es sind über tausend Stufen.
+            meaning: Yes, it’s over a thousand steps.
+          - target: Bei Regen lieber nicht.
+            meaning: Better not in the rain.
+  roter-ochsen:
+    name: Zum Roten Ochsen
+    scenario: restaurant
+    position: [49.4126, 8.7143]
+    matchRadiusM: 30
+    note: >-
+      One family has kept this student inn since the 1830s. Photographs and drinking horns cover the walls, and evenings can end in song.
+    phrases:
+      piano:
+        target: Spielt heute Abend jemand Klavier?
+        english: Is someone playing the piano tonight?
+        responses:
+          - target: Ja, ab halb acht.
+            meaning: Yes, from half past seven.
+          - target: Ja, und Sie dürfen mitsingen.
+            meaning: Yes, and you can sing along.
+      carved:
+        target: Wer hat die Namen in die Tische geritzt?
+        english: Who carved the names into the tables?
+        responses:
+          - target: Generationen von Studenten.
+            meaning: Generations of students.
+          - target: Alte Gäste, bitte nicht nachmachen.
+            meaning: Former guests; please don’t copy them.
+      saumagen:
+        target: Ist Pfälzer Saumagen wirklich Magen?
+        english: Is Palatinate Saumagen really stomach?
+        responses:
+          - target: Nur die Hülle.
+            meaning: Only the casing.
+          - target: Innen sind Fleisch und Kartoffeln.
+            meaning: It’s meat and potatoes inside.
+      horns:
+        target: Trinkt noch jemand aus den Hörnern?
+        english: Does anyone still drink from the horns?
+        responses:
+          - target: Nur zu besonderen Festen.
+            meaning: Only at special celebrations.
+          - target: Nein, die bleiben an der Decke.
+            meaning: No, they stay on the ceiling.
+  vetter:
+    name: Vetter’s Alt Heidelberger Brauhaus
+    scenario: bar
+    kind: Brewery
+    position: [49.4127, 8.7098]
+    matchRadiusM: 30
+    note: >-
+      Copper kettles stand in the dining room of this brewpub on the lane to the Old Bridge. Its strongest beer is for sipping.
+    phrases:
+      strong:
+        target: Ein kleines Vetter dreiunddreißig, bitte.
+        english: A small Vetter 33, please.
+        responses:
+          - target: Das hat über zehn Prozent.
+            meaning: That’s over ten per cent.
+          - target: Haben Sie schon gegessen?
+            meaning: Have you eaten yet?
+      number:
+        target: Wofür steht die Dreiunddreißig?
+        english: What does the thirty-three stand for?
+        responses:
+          - target: Für die Stammwürze.
+            meaning: The original gravity.
+          - target: Nicht für den Alkohol, keine Angst.
+            meaning: Not the alcohol, don’t worry.
+      kettles:
+        target: Wird in den Kupferkesseln noch gebraut?
+        english: Do you still brew in the copper kettles?
+        responses:
+          - target: Ja, mitten im Lokal.
+            meaning: Yes, in the middle of the pub.
+          - target: Ja, meistens am Morgen.
+            meaning: Yes, usually in the morning.
+      sampler:
+        target: Kann ich alle Hausbiere in klein probieren?
+        english: Can I try all the house beers in small glasses?
+        responses:
+          - target: Ja, ich bringe ein Brett.
+            meaning: Yes, I’ll bring a board.
+          - target: Heute haben wir nur drei.
+            meaning: We only have three today.
+  ritter:
+    name: Hotel Zum Ritter St. Georg
+    scenario: hotel
+    position: [49.4118, 8.7093]
+    matchRadiusM: 25
+    note: >-
+      This Renaissance house opposite the church survived the town’s destruction. It stands in the pedestrian zone, so ask about access before driving.
+    phrases:
+      front:
+        target: Liegt mein Zimmer hinter der alten Fassade?
+        english: Is my room behind the old façade?
+        responses:
+          - target: Ja, mit Blick auf die Kirche.
+            meaning: Yes, facing the church.
+          - target: Nein, im ruhigen Teil hinten.
+            meaning: No, in the quiet part at the back.
+      bells:
+        target: Hört man nachts die Glocken von gegenüber?
+        english: Can you hear the bells opposite at night?
+        responses:
+          - target: Bei offenem Fenster schon.
+            meaning: With the window open, yes.
+          - target: Nach hinten kaum.
+            meaning: Hardly, at the back.
+      car:
+        target: Darf ich zum Ausladen in die Hauptstraße fahren?
+        english: May I drive into Hauptstrasse to unload?
+        responses:
+          - target: Ich erkläre Ihnen die Zufahrt.
+            meaning: I’ll explain the way in.
+          - target: Parken Sie lieber am Kornmarkt.
+            meaning: Better park at Kornmarkt.
+      fire:
+        target: Warum ist dieses Haus nicht abgebrannt?
+        english: Why didn’t this house burn down?
+        responses:
+          - target: Es war aus Stein gebaut.
+            meaning: It was built of stone.
+          - target: Dicke Mauern und viel Glück.
+            meaning: Thick walls and a lot of luck.
+  hauptbahnhof:
+    name: Heidelberg Hauptbahnhof
+    scenario: train_station
+    position: [49.4036, 8.6757]
+    matchRadiusM: 170
+    note: >-
+      The main station is a good half hour’s walk from the old town. Take a bus, or an S-Bahn on to Heidelberg-Altstadt.
+    phrases:
+      castle:
+        target: Welcher Bus fährt zur Bergbahn am Schloss?
+        english: Which bus goes to the castle funicular?
+        responses:
+          - target: Der Richtung Altstadt, vorne am Steig.
+            meaning: The one for the old town, at the front stand.
+          - target: Fragen Sie draußen, die Linien sind neu.
+            meaning: Ask outside; the routes are new.
+      altstadt:
+        target: Hält diese S-Bahn in Heidelberg Altstadt?
+        english: Does this S-Bahn stop at Heidelberg Altstadt?
+        responses:
+          - target: Ja, die zweite Station.
+            meaning: Yes, the second stop.
+          - target: Nein, die fährt nach Bruchsal.
+            meaning: No, it goes to Bruchsal.
+      airport:
+        target: Muss ich zum Frankfurter Flughafen über Mannheim?
+        english: Do I go via Mannheim for Frankfurt Airport?
+        responses:
+          - target: Ja, das ist am schnellsten.
+            meaning: Yes, that’s quickest.
+          - target: Ja, planen Sie dort Zeit ein.
+            meaning: Yes, allow some time there.
+      speyer:
+        target: Komme ich ohne Umsteigen nach Speyer?
+        english: Can I get to Speyer without changing?
+        responses:
+          - target: Ja, mit der S drei.
+            meaning: Yes, on the S3.
+          - target: Heute nur über Ludwigshafen mit dem Bus.
+            meaning: Today only by bus via Ludwigshafen.

@@ -1,0 +1,493 @@
+name: Lucerne
+countryCode: CH
+position: [47.0505, 8.3059]
+radiusKm: 14
+venues:
+  kapellbruecke:
+    name: Kapellbrücke
+    scenario: museum
+    kind: Bridge
+    position: [47.0516, 8.3075]
+    matchRadiusM: 90
+    note: >-
+      The covered wooden bridge is a public footpath, so leave room for people to pass. Smoking is forbidden; much of it burned in 1993.
+    phrases:
+      fire:
+        target: Warum sind manche Bilder ganz schwarz?
+        english: Why are some of the paintings completely black?
+        responses:
+          - target: Die sind beim Brand verkohlt.
+            meaning: They were charred in the fire.
+          - target: Man hat sie zur Erinnerung hängen lassen.
+            meaning: They were left up as a reminder.
+      tower:
+        target: Kann man in den Wasserturm hinein?
+        english: Can you go inside the Water Tower?
+        responses:
+          - target: Nur mit einer besonderen Führung.
+            meaning: Only on a special tour.
+          - target: Nein, den nutzt ein Verein.
+            meaning: No, a club uses it.
+      other:
+        target: Wo ist die andere Holzbrücke mit dem Totentanz?
+        english: Where’s the other wooden bridge, with the Dance of Death?
+        responses:
+          - target: Fünf Minuten die Reuss hinunter.
+            meaning: Five minutes down the Reuss.
+          - target: Die Spreuerbrücke? Hinter dem Wehr.
+            meaning: The Spreuer Bridge? Beyond the weir.
+      carnival:
+        target: Hängen zur Fasnacht andere Bilder?
+        english: Are different pictures hung for Carnival?
+        responses:
+          - target: Ja, die alten werden geschützt.
+            meaning: Yes, the old ones are protected.
+          - target: Ja, für ein paar Wochen.
+            meaning: Yes, for a few weeks.
+  loewendenkmal:
+    name: Löwendenkmal
+    scenario: museum
+    kind: Monument
+    position: [47.0584, 8.3109]
+    matchRadiusM: 45
+    note: >-
+      The dying lion is carved into a cliff above a pond. It is a war memorial, and is quietest early in the morning.
+    phrases:
+      memory:
+        target: An wen erinnert der sterbende Löwe?
+        english: Who does the dying lion commemorate?
+        responses:
+          - target: An Schweizer Gardisten in Paris.
+            meaning: Swiss Guards in Paris.
+          - target: An Soldaten, die für den König fielen.
+            meaning: Soldiers who died for the king.
+      latin:
+        target: Was bedeutet die lateinische Inschrift?
+        english: What does the Latin inscription mean?
+        responses:
+          - target: Der Treue und Tapferkeit der Schweizer.
+            meaning: To the loyalty and bravery of the Swiss.
+          - target: Darunter stehen die Namen der Offiziere.
+            meaning: The officers’ names are beneath it.
+      pig:
+        target: Hat die Nische die Form eines Schweins?
+        english: Is the niche shaped like a pig?
+        responses:
+          - target: Das behaupten viele.
+            meaning: Many people say so.
+          - target: Mit etwas Fantasie schon.
+            meaning: With a little imagination, yes.
+      size:
+        target: Wie groß ist der Löwe eigentlich?
+        english: How big is the lion, actually?
+        responses:
+          - target: Etwa zehn Meter lang.
+            meaning: About ten metres long.
+          - target: Größer, als er von hier wirkt.
+            meaning: Bigger than he looks from here.
+  gletschergarten:
+    name: Gletschergarten
+    scenario: museum
+    position: [47.0590, 8.3103]
+    matchRadiusM: 50
+    note: >-
+      Ice Age potholes, a rock passage and a mirror maze share this site beside the lion. Bring a layer for the passage.
+    phrases:
+      potholes:
+        target: Wie sind die Gletschertöpfe entstanden?
+        english: How were the glacial potholes formed?
+        responses:
+          - target: Durch Schmelzwasser und Sand.
+            meaning: By meltwater and sand.
+          - target: In der Eiszeit, unter dem Gletscher.
+            meaning: In the Ice Age, under the glacier.
+      maze:
+        target: Ist das Spiegellabyrinth im Billett inbegriffen?
+        english: Is the mirror maze included in the ticket?
+        responses:
+          - target: Ja, gehen Sie langsam.
+            meaning: Yes, walk slowly.
+          - target: Ja, die Hände nach vorne halten.
+            meaning: Yes, keep your hands out in front.
+      rock:
+        target: Ist es in der Felsenwelt kalt?
+        english: Is it cold in the rock passage?
+        responses:
+          - target: Kühl und etwas feucht.
+            meaning: Cool and a bit damp.
+          - target: Ja, nehmen Sie die Jacke mit.
+            meaning: Yes, take your jacket.
+      palms:
+        target: Gab es in Luzern wirklich einmal Palmen?
+        english: Were there really once palms in Lucerne?
+        responses:
+          - target: Ja, hier war ein Strand.
+            meaning: Yes, this was a beach.
+          - target: Ja, wir haben ein versteinertes Blatt.
+            meaning: Yes, we have a fossilised leaf.
+  verkehrshaus:
+    name: Verkehrshaus der Schweiz
+    scenario: museum
+    position: [47.0528, 8.3358]
+    matchRadiusM: 170
+    note: >-
+      The transport museum can fill a day, and you can arrive by boat. The planetarium, cinema and chocolate ride cost extra.
+    phrases:
+      pass:
+        target: Ist das Planetarium im Tagespass dabei?
+        english: Is the planetarium included in the day pass?
+        responses:
+          - target: Ja, bitte einen Platz reservieren.
+            meaning: Yes, please reserve a seat.
+          - target: Ja, im einfachen Eintritt nicht.
+            meaning: Yes, but not in basic admission.
+      crocodile:
+        target: Wo steht die Krokodil-Lokomotive?
+        english: Where’s the Crocodile locomotive?
+        responses:
+          - target: In der Halle mit den Zügen.
+            meaning: In the railway hall.
+          - target: Gleich nach dem Eingang.
+            meaning: Just after the entrance.
+      swissair:
+        target: Darf man in das Flugzeug der Swissair steigen?
+        english: Can you board the Swissair plane?
+        responses:
+          - target: Ja, draußen über die Treppe.
+            meaning: Yes, outside, up the steps.
+          - target: Heute ist es geschlossen.
+            meaning: It’s closed today.
+      chocolate:
+        target: Gibt es die Fahrt zur Schokolade auf Englisch?
+        english: Is the chocolate ride available in English?
+        responses:
+          - target: Ja, Sie wählen die Sprache im Wagen.
+            meaning: Yes, you choose the language in the car.
+          - target: Ja, sie dauert zwanzig Minuten.
+            meaning: Yes, it lasts twenty minutes.
+  rosengart:
+    name: Sammlung Rosengart
+    scenario: museum
+    position: [47.0495, 8.3072]
+    matchRadiusM: 40
+    note: >-
+      An art dealer’s personal collection of Picasso and Klee fills a former bank. It is small and calm.
+    phrases:
+      klee:
+        target: Sind die Bilder von Klee im alten Tresor?
+        english: Are the Klees in the old vault?
+        responses:
+          - target: Ja, im Untergeschoss.
+            meaning: Yes, in the basement.
+          - target: Ja, über hundert Werke.
+            meaning: Yes, over a hundred works.
+      angela:
+        target: Hat Picasso Frau Rosengart selbst gezeichnet?
+        english: Did Picasso draw Ms Rosengart herself?
+        responses:
+          - target: Ja, fünf Mal.
+            meaning: Yes, five times.
+          - target: Ja, sie waren befreundet.
+            meaning: Yes, they were friends.
+      photos:
+        target: Wo sind die Fotos aus Picassos Atelier?
+        english: Where are the photos of Picasso’s studio?
+        responses:
+          - target: Ich zeige Ihnen den Raum.
+            meaning: I’ll show you the room.
+          - target: Hinter den Gemälden, den Gang entlang.
+            meaning: Beyond the paintings, along the corridor.
+      late:
+        target: Zeigen Sie vor allem den späten Picasso?
+        english: Do you mainly show late Picasso?
+        responses:
+          - target: Ja, hier im Erdgeschoss.
+            meaning: Yes, here on the ground floor.
+          - target: Ja, oben hängen auch Chagall und Monet.
+            meaning: Yes; Chagall and Monet are upstairs too.
+  museggmauer:
+    name: Museggmauer
+    scenario: museum
+    kind: City Wall
+    position: [47.0545, 8.3040]
+    matchRadiusM: 300
+    note: >-
+      Nine towers stand on the old wall above the town. Several can be climbed by steep stairs from spring to autumn.
+    phrases:
+      towers:
+        target: Welche der neun Türme sind offen?
+        english: Which of the nine towers are open?
+        responses:
+          - target: Vier, beginnen Sie beim Schirmerturm.
+            meaning: Four; start at the Schirmer tower.
+          - target: Im Winter leider keiner.
+            meaning: None in winter, I’m afraid.
+      clock:
+        target: Warum schlägt der Zytturm zu früh?
+        english: Why does the clock tower strike early?
+        responses:
+          - target: Die älteste Uhr darf zuerst.
+            meaning: The oldest clock gets to go first.
+          - target: Eine Minute vor allen anderen, ein altes Recht.
+            meaning: A minute before all the others; an old privilege.
+      walk:
+        target: Kann man oben auf dem Wehrgang gehen?
+        english: Can you walk along the top of the wall?
+        responses:
+          - target: Ja, ein Stück weit.
+            meaning: Yes, part of the way.
+          - target: Ja, aber ohne Kinderwagen.
+            meaning: Yes, but not with a pram.
+      farm:
+        target: Wem gehören die Rinder hinter der Mauer?
+        english: Whose are the cattle behind the wall?
+        responses:
+          - target: Dem Hof dort unten.
+            meaning: The farm down there.
+          - target: Einem Bauernhof, mitten in der Stadt.
+            meaning: A farm, in the middle of town.
+  pilatus:
+    name: Pilatus Kulm
+    scenario: museum
+    kind: Viewpoint
+    position: [46.9794, 8.2552]
+    matchRadiusM: 350
+    note: >-
+      Cable cars climb from Kriens and a seasonal cog railway from Alpnachstad. Check the last descent as soon as you arrive.
+    phrases:
+      cog:
+        target: Fährt die Zahnradbahn nach Alpnachstad?
+        english: Is the cog railway to Alpnachstad running?
+        responses:
+          - target: Ja, reservieren Sie einen Platz.
+            meaning: Yes, reserve a seat.
+          - target: Erst wieder im Mai.
+            meaning: Not again until May.
+      round-trip:
+        target: Ist bei der Goldenen Rundfahrt das Schiff dabei?
+        english: Is the boat included in the Golden Round Trip?
+        responses:
+          - target: Ja, und der Bus ab Kriens.
+            meaning: Yes, and the bus from Kriens.
+          - target: Ja, achten Sie auf das letzte Schiff.
+            meaning: Yes; watch the time of the last boat.
+      ibex:
+        target: Wo sieht man am Pilatus Steinböcke?
+        english: Where can you see ibex on Pilatus?
+        responses:
+          - target: Oft am Weg zum Tomlishorn.
+            meaning: Often on the path to the Tomlishorn.
+          - target: Am ehesten früh am Morgen.
+            meaning: Most likely early in the morning.
+      toboggan:
+        target: Steige ich für die Rodelbahn in Fräkmüntegg aus?
+        english: Do I get off at Fräkmüntegg for the toboggan run?
+        responses:
+          - target: Ja, dort steigen Sie sowieso um.
+            meaning: Yes, you change there anyway.
+          - target: Ja, sie läuft nur, wenn es trocken ist.
+            meaning: Yes; it only runs when it’s dry.
+  kkl:
+    name: KKL Luzern
+    scenario: museum
+    kind: Concert Hall
+    position: [47.0504, 8.3121]
+    matchRadiusM: 70
+    note: >-
+      A vast roof shelters the concert hall and art museum beside the station. Lake steamers leave from the piers in front.
+    phrases:
+      festival:
+        target: Gibt es noch Karten für das Festival?
+        english: Are there still tickets for the festival?
+        responses:
+          - target: Ein paar, im obersten Balkon.
+            meaning: A few, in the top balcony.
+          - target: Nur an der Abendkasse.
+            meaning: Only at the evening box office.
+      acoustics:
+        target: Hört man im weißen Saal überall gut?
+        english: Is the sound good everywhere in the white hall?
+        responses:
+          - target: Ja, auch ganz oben.
+            meaning: Yes, even at the very top.
+          - target: Ja, dafür ist er berühmt.
+            meaning: Yes, it’s famous for that.
+      art:
+        target: Welcher Lift fährt ins Kunstmuseum?
+        english: Which lift goes to the art museum?
+        responses:
+          - target: Der auf der Seite zum Bahnhof.
+            meaning: The one on the station side.
+          - target: Dieser, in den vierten Stock.
+            meaning: This one, to the fourth floor.
+      water:
+        target: Warum fließt Wasser durch das Gebäude?
+        english: Why does water run through the building?
+        responses:
+          - target: Der Architekt holte den See herein.
+            meaning: The architect brought the lake inside.
+          - target: Er durfte nicht in den See bauen.
+            meaning: He wasn’t allowed to build into the lake.
+  galliker:
+    name: Wirtshaus Galliker
+    scenario: restaurant
+    position: [47.0508, 8.2985]
+    matchRadiusM: 40
+    note: >-
+      One family has run this plain wood-panelled inn for generations. Book, and expect old Lucerne dishes in large helpings.
+    phrases:
+      pastetli:
+        target: Die Luzerner Chügelipastete, bitte.
+        english: The Lucerne veal vol-au-vent, please.
+        responses:
+          - target: Mit Rosinen, ist das recht?
+            meaning: With raisins; is that all right?
+          - target: Gern, en Guete schon jetzt.
+            meaning: Certainly, and enjoy your meal.
+      stew:
+        target: Ist heute der Tag für Ihren Eintopf mit Siedfleisch?
+        english: Is today the day for your boiled beef stew?
+        responses:
+          - target: Ja, Sie haben Glück.
+            meaning: Yes, you’re in luck.
+          - target: Nein, erst wieder am Donnerstag.
+            meaning: No, not again until Thursday.
+      liver:
+        target: Gibt es Kalbsleberli mit Rösti?
+        english: Do you have calf’s liver with rösti?
+        responses:
+          - target: Ja, in Butter gebraten.
+            meaning: Yes, fried in butter.
+          - target: Ja, oder Kutteln, wenn Sie mögen.
+            meaning: Yes, or tripe if you like.
+      coffee:
+        target: Was ist ein Kafi Luz?
+        english: What is a Kafi Luz?
+        responses:
+          - target: Dünner Kaffee mit Schnaps und Zucker.
+            meaning: Weak coffee with schnapps and sugar.
+          - target: So hell, dass man hindurch lesen kann.
+            meaning: So pale that you can read through it.
+  rathaus-brauerei:
+    name: Rathaus Brauerei
+    scenario: bar
+    kind: Brewery
+    position: [47.0521, 8.3062]
+    matchRadiusM: 35
+    note: >-
+      Beer is brewed under the arches of the town hall, facing the Chapel Bridge. The riverside tables go first.
+    phrases:
+      house:
+        target: Eine Stange vom naturtrüben Rathausbier.
+        english: A small glass of the unfiltered house beer.
+        responses:
+          - target: Drei Dezi, gern.
+            meaning: Three decilitres, certainly.
+          - target: Oder gleich ein großes?
+            meaning: Or a large one straight off?
+      seasonal:
+        target: Welches Saisonbier ist gerade im Kessel?
+        english: Which seasonal beer is on at the moment?
+        responses:
+          - target: Ein dunkler Bock.
+            meaning: A dark bock.
+          - target: Zurzeit ein Weizen.
+            meaning: A wheat beer at present.
+      river:
+        target: Hat es noch einen Tisch an der Reuss?
+        english: Is there still a table by the river?
+        responses:
+          - target: Dort wird gerade einer frei.
+            meaning: One’s just coming free there.
+          - target: Nur unter den Bögen.
+            meaning: Only under the arches.
+      water:
+        target: Brauen Sie mit Wasser vom Pilatus?
+        english: Do you brew with water from Pilatus?
+        responses:
+          - target: Ja, mit Quellwasser.
+            meaning: Yes, spring water.
+          - target: Ja, es fließt auch aus den Brunnen.
+            meaning: Yes, it flows from the fountains too.
+  bachmann:
+    name: Confiserie Bachmann
+    scenario: bakery
+    kind: Confectioner
+    position: [47.0533, 8.3085]
+    matchRadiusM: 40
+    note: >-
+      The pink shop on Schwanenplatz is both bakery and chocolatier. It is busy with tour groups, so catch a server’s eye with “Grüezi”.
+    phrases:
+      towers:
+        target: Eine Schachtel Wassertürme aus Schokolade, bitte.
+        english: A box of chocolate Water Towers, please.
+        responses:
+          - target: Mit oder ohne Kirsch?
+            meaning: With or without kirsch?
+          - target: Soll ich sie einpacken?
+            meaning: Shall I gift-wrap them?
+      pear:
+        target: Was ist in den Luzerner Birnenweggen?
+        english: What’s in the Lucerne pear rolls?
+        responses:
+          - target: Gedörrte Birnen und Nüsse.
+            meaning: Dried pears and nuts.
+          - target: Eine dunkle Füllung, gut mit Butter.
+            meaning: A dark filling, good with butter.
+      gingerbread:
+        target: Ist der Luzerner Lebkuchen weich?
+        english: Is Lucerne gingerbread soft?
+        responses:
+          - target: Ja, eher wie ein Kuchen.
+            meaning: Yes, more like a cake.
+          - target: Ja, man isst ihn mit Rahm.
+            meaning: Yes, it’s eaten with cream.
+      wall:
+        target: Fließt an der Wand echte Schoggi?
+        english: Is that real chocolate flowing down the wall?
+        responses:
+          - target: Ja, aber nur zum Anschauen.
+            meaning: Yes, but only for looking at.
+          - target: Ja, riechen Sie mal.
+            meaning: Yes, have a sniff.
+  bahnhof:
+    name: Bahnhof Luzern
+    localName: Luzern
+    scenario: train_station
+    position: [47.0496, 8.3103]
+    matchRadiusM: 170
+    note: >-
+      Trains, buses and lake boats meet at this terminus. The travel centre sells combined tickets for the mountains.
+    phrases:
+      rigi:
+        target: Ein Billett auf die Rigi, mit Schiff und Bahn.
+        english: A ticket up the Rigi, by boat and railway.
+        responses:
+          - target: Hinauf ab Vitznau?
+            meaning: Going up from Vitznau?
+          - target: Zurück über Weggis oder Goldau?
+            meaning: Back via Weggis or Goldau?
+      interlaken:
+        target: Muss ich im Zug nach Interlaken reservieren?
+        english: Do I need to reserve on the Interlaken train?
+        responses:
+          - target: Nein, im Sommer lohnt es sich aber.
+            meaning: No, but it’s worth it in summer.
+          - target: Nein, setzen Sie sich rechts.
+            meaning: No; sit on the right.
+      titlis:
+        target: Auf welchem Perron fährt der Zug nach Engelberg?
+        english: Which platform is the Engelberg train on?
+        responses:
+          - target: Ganz außen, bei der Zentralbahn.
+            meaning: At the far side, with the Zentralbahn.
+          - target: Auf Gleis vierzehn.
+            meaning: Platform fourteen.
+      steamer:
+        target: Welcher Kurs ist heute ein Dampfschiff?
+        english: Which sailing is a paddle steamer today?
+        responses:
+          - target: Der kurz nach elf.
+            meaning: The one just after eleven.
+          - target: Heute fahren nur Motorschiffe.
+            meaning: Only motor vessels are running today.

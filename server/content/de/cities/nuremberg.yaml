@@ -1,0 +1,529 @@
+name: Nuremberg
+countryCode: DE
+position: [49.4539, 11.0775]
+radiusKm: 12
+venues:
+  kaiserburg:
+    name: Kaiserburg
+    scenario: museum
+    kind: Castle
+    position: [49.4579, 11.0759]
+    matchRadiusM: 140
+    note: >-
+      A steep cobbled climb leads to the imperial castle. The courtyards are open, while the halls, well and tower need a ticket.
+    phrases:
+      well:
+        target: Wann wird der Tiefe Brunnen vorgeführt?
+        english: When is the Deep Well demonstrated?
+        responses:
+          - target: Jede halbe Stunde.
+            meaning: Every half hour.
+          - target: Gleich, warten Sie vor dem Häuschen.
+            meaning: Shortly; wait outside the little house.
+      tower:
+        target: Gilt die Karte auch für den Sinwellturm?
+        english: Is the ticket valid for the Sinwell Tower too?
+        responses:
+          - target: Ja, das ist die Kombikarte.
+            meaning: Yes, that’s the combined ticket.
+          - target: Nein, nur für die Säle.
+            meaning: No, only for the halls.
+      chapel:
+        target: Warum hat die Kapelle zwei Stockwerke?
+        english: Why does the chapel have two storeys?
+        responses:
+          - target: Oben war der Kaiser, unten das Gefolge.
+            meaning: The emperor was above, his retinue below.
+          - target: So blieb der Hof unter sich.
+            meaning: It kept the court apart.
+      hoof:
+        target: Wo ist der Hufabdruck in der Mauer?
+        english: Where’s the hoofprint in the wall?
+        responses:
+          - target: Beim Fünfeckturm.
+            meaning: By the Pentagonal Tower.
+          - target: Dort, wo der Raubritter gesprungen sein soll.
+            meaning: Where the robber knight is said to have jumped.
+  duerer-haus:
+    name: Albrecht-Dürer-Haus
+    scenario: museum
+    position: [49.4571, 11.0738]
+    matchRadiusM: 35
+    note: >-
+      Dürer lived and worked in this half-timbered house below the castle. The paintings are copies; the draw is the house and printing workshop.
+    phrases:
+      press:
+        target: Wird heute an der Presse gedruckt?
+        english: Is anyone printing on the press today?
+        responses:
+          - target: Ja, oben in der Werkstatt.
+            meaning: Yes, up in the workshop.
+          - target: Erst am Nachmittag wieder.
+            meaning: Not again until the afternoon.
+      agnes:
+        target: Führt heute Dürers Frau Agnes durchs Haus?
+        english: Is Dürer’s wife Agnes giving the tour today?
+        responses:
+          - target: Ja, im Kostüm.
+            meaning: Yes, in costume.
+          - target: Heute nur im Audioguide.
+            meaning: Only on the audio guide today.
+      originals:
+        target: Wo in Nürnberg hängen echte Gemälde von Dürer?
+        english: Where in Nuremberg are there real Dürer paintings?
+        responses:
+          - target: Im Germanischen Nationalmuseum.
+            meaning: At the Germanisches Nationalmuseum.
+          - target: Hier zeigen wir nur Kopien davon.
+            meaning: We only show copies of them here.
+      hare:
+        target: Was soll der dicke Hase draußen?
+        english: What’s the fat hare outside about?
+        responses:
+          - target: Eine moderne Antwort auf Dürer.
+            meaning: A modern response to Dürer.
+          - target: Den mag nicht jeder.
+            meaning: Not everyone likes it.
+  nationalmuseum:
+    name: Germanisches Nationalmuseum
+    scenario: museum
+    position: [49.4483, 11.0765]
+    matchRadiusM: 120
+    note: >-
+      This enormous museum of German culture has grown around a monastery. Some departments close for refurbishment, so ask for a marked plan.
+    phrases:
+      globe:
+        target: Wo steht der älteste Globus der Welt?
+        english: Where’s the world’s oldest globe?
+        responses:
+          - target: Oben, bei der Renaissance.
+            meaning: Upstairs, in the Renaissance section.
+          - target: Ich kreuze es an, Amerika fehlt darauf.
+            meaning: I’ll mark it; America is missing from it.
+      instruments:
+        target: Ist der Saal mit den Musikinstrumenten offen?
+        english: Is the musical instrument hall open?
+        responses:
+          - target: Ja, hinten im Erdgeschoss.
+            meaning: Yes, at the back on the ground floor.
+          - target: Der Teil wird gerade saniert.
+            meaning: That part is being renovated.
+      monastery:
+        target: Gehört der Kreuzgang zum alten Kloster?
+        english: Is the cloister part of the old monastery?
+        responses:
+          - target: Ja, auch die Kirche.
+            meaning: Yes, and the church too.
+          - target: Ja, das Museum wuchs drumherum.
+            meaning: Yes, the museum grew around it.
+      columns:
+        target: Was steht auf den weißen Säulen draußen?
+        english: What’s written on the white columns outside?
+        responses:
+          - target: Die Menschenrechte.
+            meaning: The human rights articles.
+          - target: Je ein Artikel, in zwei Sprachen.
+            meaning: One article each, in two languages.
+  memorium:
+    name: Memorium Nürnberger Prozesse
+    scenario: museum
+    kind: Memorial
+    position: [49.4546, 11.0484]
+    matchRadiusM: 70
+    note: >-
+      The Nuremberg trials were held in Courtroom 600 of this courthouse. The exhibition upstairs is detailed, and the audio guide supplies the English.
+    phrases:
+      courtroom:
+        target: Kann man Saal sechshundert gerade betreten?
+        english: Can you enter Courtroom 600 now?
+        responses:
+          - target: Ja, im zweiten Stock.
+            meaning: Yes, on the second floor.
+          - target: Gleich, nach der Vorführung.
+            meaning: Shortly, after the presentation.
+      dock:
+        target: Wo saßen die Angeklagten?
+        english: Where did the defendants sit?
+        responses:
+          - target: Links, vor der kleinen Tür.
+            meaning: On the left, in front of the small door.
+          - target: Teile der Bank sehen Sie oben.
+            meaning: You can see parts of the dock upstairs.
+      changed:
+        target: Sieht der Gerichtssaal noch aus wie damals?
+        english: Does the courtroom still look as it did then?
+        responses:
+          - target: Nicht ganz, er wurde zurückgebaut.
+            meaning: Not quite; it was converted back.
+          - target: Damals war er größer.
+            meaning: It was larger then.
+      grounds:
+        target: Wie komme ich von hier zum Reichsparteitagsgelände?
+        english: How do I get to the Nazi rally grounds from here?
+        responses:
+          - target: Zum Hauptbahnhof, dann mit der Straßenbahn.
+            meaning: To the main station, then by tram.
+          - target: Das liegt am anderen Ende der Stadt.
+            meaning: That’s at the other end of the city.
+  lorenzkirche:
+    name: St. Lorenz
+    scenario: museum
+    kind: Church
+    position: [49.4510, 11.0785]
+    matchRadiusM: 60
+    note: >-
+      This Gothic church is Lutheran but kept its medieval art. Visitors are asked for a contribution towards its upkeep.
+    phrases:
+      annunciation:
+        target: Ist das im Chor der Engelsgruß von Veit Stoß?
+        english: Is that Veit Stoss’s Annunciation in the choir?
+        responses:
+          - target: Ja, aus Lindenholz.
+            meaning: Yes, in limewood.
+          - target: Ja, schauen Sie ihn auch von hinten an.
+            meaning: Yes, look at it from behind too.
+      kraft:
+        target: Wer trägt das Sakramentshaus auf dem Rücken?
+        english: Who’s carrying the tabernacle on his back?
+        responses:
+          - target: Adam Kraft, der Bildhauer selbst.
+            meaning: Adam Kraft, the sculptor himself.
+          - target: Der Meister und zwei Gesellen.
+            meaning: The master and two journeymen.
+      rose:
+        target: Wann fällt das Licht durch die Rosette?
+        english: When does the light come through the rose window?
+        responses:
+          - target: Am späten Nachmittag.
+            meaning: In the late afternoon.
+          - target: Gegen Abend, sie zeigt nach Westen.
+            meaning: Towards evening; it faces west.
+      war:
+        target: Wie hat die Kunst hier den Krieg überstanden?
+        english: How did the art here survive the war?
+        responses:
+          - target: Im Bunker unter der Burg.
+            meaning: In the bunker under the castle.
+          - target: Manches wurde eingemauert.
+            meaning: Some of it was walled in.
+  hauptmarkt:
+    name: Hauptmarkt
+    scenario: market
+    position: [49.4539, 11.0774]
+    matchRadiusM: 80
+    note: >-
+      Red-and-white stalls sell produce on weekdays, and the Christmas market takes over in Advent. The church clock performs at noon.
+    phrases:
+      ring:
+        target: Welchen Ring am Schönen Brunnen muss man drehen?
+        english: Which ring on the fountain do you have to turn?
+        responses:
+          - target: Touristen nehmen den goldenen.
+            meaning: Tourists use the gold one.
+          - target: Wir drehen den schwarzen, gegenüber.
+            meaning: We turn the black one, opposite.
+      clock:
+        target: Wann ist das Männleinlaufen an der Frauenkirche?
+        english: When do the little figures parade on the church clock?
+        responses:
+          - target: Punkt zwölf.
+            meaning: Twelve on the dot.
+          - target: Das war schon, morgen wieder.
+            meaning: It’s over; again tomorrow.
+      three:
+        target: Drei im Weggla, bitte.
+        english: Three little sausages in a roll, please.
+        responses:
+          - target: Mit Senf?
+            meaning: With mustard?
+          - target: Auch Kraut drauf?
+            meaning: Sauerkraut on it too?
+      gingerbread:
+        target: Sind das echte Elisenlebkuchen?
+        english: Are those real Elisen gingerbreads?
+        responses:
+          - target: Ja, mit ganz vielen Nüssen.
+            meaning: Yes, with lots of nuts.
+          - target: Die in der Dose, ja.
+            meaning: The ones in the tin are.
+  bratwursthaeusle:
+    name: Bratwursthäusle
+    scenario: restaurant
+    position: [49.4549, 11.0770]
+    matchRadiusM: 30
+    note: >-
+      Finger-sized sausages are grilled over beechwood in the middle of this little inn. Order by number, and expect to share a table.
+    phrases:
+      six:
+        target: Sechs Rostbratwürste auf dem Zinnteller, bitte.
+        english: Six grilled sausages on the pewter plate, please.
+        responses:
+          - target: Mit Kraut oder Kartoffelsalat?
+            meaning: With sauerkraut or potato salad?
+          - target: Sechs nur? Die sind klein.
+            meaning: Only six? They’re small.
+      sour:
+        target: Was sind Saure Zipfel?
+        english: What are Saure Zipfel?
+        responses:
+          - target: Würste im Sud aus Essig und Zwiebeln.
+            meaning: Sausages poached in vinegar and onions.
+          - target: Die gleichen Würste, nur gekocht.
+            meaning: The same sausages, only poached.
+      horseradish:
+        target: Nimmt man dazu Kren oder Senf?
+        english: Do you have horseradish or mustard with them?
+        responses:
+          - target: Der Franke nimmt Kren.
+            meaning: Franconians have horseradish.
+          - target: Ich bringe beides.
+            meaning: I’ll bring both.
+      wood:
+        target: Grillen Sie über Buchenholz?
+        english: Do you grill over beechwood?
+        responses:
+          - target: Ja, das riecht man doch.
+            meaning: Yes, you can smell it.
+          - target: Immer, darum schmecken sie so.
+            meaning: Always; that’s why they taste like this.
+  altstadthof:
+    name: Hausbrauerei Altstadthof
+    scenario: bar
+    kind: Brewery
+    position: [49.4567, 11.0752]
+    matchRadiusM: 40
+    note: >-
+      This small brewery below the castle revived Nuremberg’s red beer. Tours of the rock-cut cellars start nearby and are cold all year.
+    phrases:
+      red:
+        target: Ein Seidla Rotbier, bitte.
+        english: A half litre of red beer, please.
+        responses:
+          - target: Das normale oder das starke?
+            meaning: The regular or the strong?
+          - target: Kommt, frisch aus dem Keller.
+            meaning: Coming, fresh from the cellar.
+      cellars:
+        target: Wo startet die Tour durch die Felsengänge?
+        english: Where does the rock cellar tour start?
+        responses:
+          - target: Karten gibt es nebenan im Laden.
+            meaning: Tickets are in the shop next door.
+          - target: Am Denkmal von Dürer.
+            meaning: At the Dürer monument.
+      whisky:
+        target: Kann man Ihren eigenen Whisky probieren?
+        english: Can I try your own whisky?
+        responses:
+          - target: Ja, auch drei kleine.
+            meaning: Yes, or three small ones.
+          - target: Ja, mild oder rauchig?
+            meaning: Yes, mild or smoky?
+      shoulder:
+        target: Ist noch ein Schäufele da?
+        english: Is there any roast pork shoulder left?
+        responses:
+          - target: Eins noch, mit Kloß.
+            meaning: One more, with a dumpling.
+          - target: Das ist mittags schon ausgegangen.
+            meaning: It ran out at lunchtime.
+  heilig-geist-spital:
+    name: Heilig-Geist-Spital
+    scenario: restaurant
+    position: [49.4528, 11.0796]
+    matchRadiusM: 50
+    note: >-
+      The dining room of this medieval almshouse is built out over the river Pegnitz. It serves Franconian roasts and wines.
+    phrases:
+      river:
+        target: Haben Sie einen Tisch über der Pegnitz?
+        english: Do you have a table over the river?
+        responses:
+          - target: Ja, hinten am Fenster.
+            meaning: Yes, at the back by the window.
+          - target: Die sind alle vergeben.
+            meaning: They’re all taken.
+      carp:
+        target: Gibt es schon fränkischen Karpfen?
+        english: Is Franconian carp in season yet?
+        responses:
+          - target: Ja, gebacken oder blau.
+            meaning: Yes, fried or poached.
+          - target: Nur von September bis April.
+            meaning: Only from September to April.
+      wine:
+        target: Einen Silvaner aus dem Bocksbeutel, bitte.
+        english: A Silvaner from the flat Franconian bottle, please.
+        responses:
+          - target: Ein Glas oder die Flasche?
+            meaning: A glass or the bottle?
+          - target: Gern, der ist fränkisch trocken.
+            meaning: Certainly; it’s bone dry.
+      jewels:
+        target: Lagen hier früher die Kronjuwelen?
+        english: Were the crown jewels once kept here?
+        responses:
+          - target: Ja, in der Kirche vom Spital.
+            meaning: Yes, in the almshouse church.
+          - target: Ja, heute sind sie in Wien.
+            meaning: Yes, they’re in Vienna now.
+  spielzeugmuseum:
+    name: Spielzeugmuseum
+    scenario: museum
+    position: [49.4547, 11.0744]
+    matchRadiusM: 35
+    note: >-
+      The toy-making city shows dolls, tin toys and trains in a merchant’s house. Children can play on the top floor.
+    phrases:
+      tin:
+        target: Wo ist das alte Blechspielzeug?
+        english: Where are the old tin toys?
+        responses:
+          - target: Bei der Technik, weiter oben.
+            meaning: With the technical toys, further up.
+          - target: Gleich nach den Puppen.
+            meaning: Straight after the dolls.
+      railway:
+        target: Wann fährt die große Modellbahn?
+        english: When does the big model railway run?
+        responses:
+          - target: Nur an wenigen Tagen im Monat.
+            meaning: Only a few days a month.
+          - target: Heute steht sie leider.
+            meaning: It isn’t running today, sorry.
+      play:
+        target: Dürfen Kinder unter dem Dach selbst spielen?
+        english: Can children play in the attic?
+        responses:
+          - target: Ja, da darf man alles anfassen.
+            meaning: Yes, they can touch everything there.
+          - target: Ja, im Sommer auch draußen.
+            meaning: Yes, and outside in summer.
+      kitchens:
+        target: Haben Sie Nürnberger Puppenküchen?
+        english: Do you have Nuremberg dolls’ kitchens?
+        responses:
+          - target: Ja, mit winzigen Töpfen.
+            meaning: Yes, with tiny pots.
+          - target: Eine ganze Reihe davon.
+            meaning: A whole row of them.
+  db-museum:
+    name: DB Museum
+    scenario: museum
+    position: [49.4455, 11.0745]
+    matchRadiusM: 90
+    note: >-
+      Germany’s railway museum is a short walk from the main station. Its locomotives are split between the main building and a hall across the road.
+    phrases:
+      adler:
+        target: Steht der Adler gerade im Museum?
+        english: Is the Adler locomotive in the museum just now?
+        responses:
+          - target: Ja, ein Nachbau.
+            meaning: Yes, a replica.
+          - target: Ja, in der Fahrzeughalle.
+            meaning: Yes, in the vehicle hall.
+      royal:
+        target: Kann man in König Ludwigs Salonwagen schauen?
+        english: Can you look into King Ludwig’s saloon coach?
+        responses:
+          - target: Ja, durch die Fenster.
+            meaning: Yes, through the windows.
+          - target: Ja, aber nicht einsteigen.
+            meaning: Yes, but you can’t board.
+      yard:
+        target: Ist das Freigelände mit den Loks offen?
+        english: Is the outdoor locomotive yard open?
+        responses:
+          - target: Ja, über die Straße.
+            meaning: Yes, across the road.
+          - target: Erst ab dem Frühjahr.
+            meaning: Not until spring.
+      ride:
+        target: Wo können Kinder mit der kleinen Bahn fahren?
+        english: Where can children ride the little train?
+        responses:
+          - target: Oben im Kinderland.
+            meaning: Upstairs in the children’s area.
+          - target: Oben, die nächste Fahrt ist um zwei.
+            meaning: Upstairs; the next ride is at two.
+  hauptbahnhof:
+    name: Nürnberg Hauptbahnhof
+    scenario: train_station
+    position: [49.4460, 11.0825]
+    matchRadiusM: 200
+    note: >-
+      An underpass leads from the concourse straight to the city wall. One regional tariff covers Bamberg, Rothenburg and much of Franconia.
+    phrases:
+      rothenburg:
+        target: Wie oft muss ich nach Rothenburg umsteigen?
+        english: How many changes is it to Rothenburg?
+        responses:
+          - target: Zweimal, in Ansbach und Steinach.
+            meaning: Two, at Ansbach and Steinach.
+          - target: Ob der Tauber? Meistens zweimal.
+            meaning: Ob der Tauber? Usually two.
+      bamberg:
+        target: Gilt das Tagesticket bis Bamberg?
+        english: Is the day ticket valid to Bamberg?
+        responses:
+          - target: Ja, wenn es für das ganze Netz ist.
+            meaning: Yes, if it’s for the whole network.
+          - target: Ja, aber nicht im Fernverkehr.
+            meaning: Yes, but not on long-distance trains.
+      craft:
+        target: Wo geht es unterirdisch zum Handwerkerhof?
+        english: Which way is the underpass to the Craftsmen’s Yard?
+        responses:
+          - target: Runter und Richtung Königstor.
+            meaning: Down and towards Königstor.
+          - target: Immer Richtung Altstadt, beim dicken Turm.
+            meaning: Head for the old town; it’s by the fat tower.
+      driverless:
+        target: Fährt die U-Bahn zum Flughafen ohne Fahrer?
+        english: Is the underground to the airport driverless?
+        responses:
+          - target: Ja, Sie können ganz vorne sitzen.
+            meaning: Yes, you can sit right at the front.
+          - target: Ja, nehmen Sie die U zwei.
+            meaning: Yes, take the U2.
+  airport:
+    name: Albrecht Dürer Airport Nürnberg
+    scenario: airport
+    position: [49.4940, 11.0780]
+    matchRadiusM: 1000
+    note: >-
+      This compact airport has the U2 underground at its door. The ride to the main station takes under a quarter of an hour.
+    phrases:
+      fair:
+        target: Wie komme ich von hier zur Nürnberger Messe?
+        english: How do I get to the Nuremberg exhibition centre?
+        responses:
+          - target: Am Hauptbahnhof in die U eins.
+            meaning: Change to the U1 at the main station.
+          - target: Zur Messe fährt heute ein Bus.
+            meaning: There’s a bus to the fair today.
+      erlangen:
+        target: Gibt es einen Bus nach Erlangen?
+        english: Is there a bus to Erlangen?
+        responses:
+          - target: Ja, die Linie dreißig.
+            meaning: Yes, route thirty.
+          - target: Ja, draußen vor der Halle.
+            meaning: Yes, outside the hall.
+      gingerbread:
+        target: Darf die Dose Lebkuchen ins Handgepäck?
+        english: Can the tin of gingerbread go in hand luggage?
+        responses:
+          - target: Ja, nur der Glühwein nicht.
+            meaning: Yes, just not the mulled wine.
+          - target: Ja, wir schauen vielleicht hinein.
+            meaning: Yes; we may look inside.
+      castle:
+        target: Welche Station liegt der Burg am nächsten?
+        english: Which stop is nearest the castle?
+        responses:
+          - target: Lorenzkirche, dann zu Fuß bergauf.
+            meaning: Lorenzkirche, then uphill on foot.
+          - target: Fahren Sie bis Rathenauplatz, dann mit dem Bus.
+            meaning: Go to Rathenauplatz, then take the bus.

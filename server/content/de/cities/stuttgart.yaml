@@ -1,0 +1,489 @@
+name: Stuttgart
+countryCode: DE
+position: [48.7784, 9.1800]
+radiusKm: 14
+venues:
+  mercedes-museum:
+    name: Mercedes-Benz Museum
+    scenario: museum
+    position: [48.7882, 9.2340]
+    matchRadiusM: 100
+    note: >-
+      A lift takes you to the top, and two routes spiral down through motoring history. The nearest S-Bahn stop is Neckarpark.
+    phrases:
+      first:
+        target: Steht das erste Auto ganz oben?
+        english: Is the first car right at the top?
+        responses:
+          - target: Ja, gleich nach dem Pferd.
+            meaning: Yes, just after the horse.
+          - target: Ja, als Nachbau.
+            meaning: Yes, as a replica.
+      gullwing:
+        target: Wo finde ich den Flügeltürer?
+        english: Where do I find the Gullwing?
+        responses:
+          - target: Bei den Jahren nach dem Krieg.
+            meaning: In the post-war years.
+          - target: Etwa auf halber Höhe.
+            meaning: About halfway down.
+      pope:
+        target: Haben Sie das Auto vom Papst?
+        english: Do you have the Pope’s car?
+        responses:
+          - target: Ja, in der Galerie der Namen.
+            meaning: Yes, in the gallery of famous names.
+          - target: Ja, und das von Diana.
+            meaning: Yes, and Diana’s.
+      arrows:
+        target: Kommen die Silberpfeile am Schluss?
+        english: Do the Silver Arrows come at the end?
+        responses:
+          - target: Ja, in der steilen Kurve.
+            meaning: Yes, on the banked curve.
+          - target: Ja, beide Wege führen dorthin.
+            meaning: Yes, both routes lead there.
+  porsche-museum:
+    name: Porsche Museum
+    scenario: museum
+    position: [48.8342, 9.1524]
+    matchRadiusM: 90
+    note: >-
+      The museum stands beside the Zuffenhausen factory at the Neuwirtshaus stop. Its cars are kept drivable, so the display changes.
+    phrases:
+      first:
+        target: Wo steht der allererste Porsche?
+        english: Where’s the very first Porsche?
+        responses:
+          - target: Oben, nach der Rolltreppe.
+            meaning: Upstairs, after the escalator.
+          - target: Der ist gerade auf einer Messe.
+            meaning: It’s at a show just now.
+      workshop:
+        target: Kann man in die Werkstatt vom Museum schauen?
+        english: Can you look into the museum workshop?
+        responses:
+          - target: Ja, unten durch die Scheibe.
+            meaning: Yes, through the glass downstairs.
+          - target: Ja, heute arbeitet aber niemand.
+            meaning: Yes, but nobody’s working today.
+      hire:
+        target: Kann ich hier einen Neunelfer mieten?
+        english: Can I hire a 911 here?
+        responses:
+          - target: Ja, am Schalter im Foyer.
+            meaning: Yes, at the desk in the foyer.
+          - target: Wie lange haben Sie den Führerschein?
+            meaning: How long have you had your licence?
+      discount:
+        target: Gibt es Rabatt mit der Karte von Mercedes?
+        english: Is there a discount with a Mercedes museum ticket?
+        responses:
+          - target: Zeigen Sie sie mal her.
+            meaning: Let me see it.
+          - target: Ja, wenn Sie sie dabeihaben.
+            meaning: Yes, if you have it with you.
+  fernsehturm:
+    name: Fernsehturm Stuttgart
+    scenario: museum
+    kind: Tower
+    position: [48.7558, 9.1901]
+    matchRadiusM: 80
+    note: >-
+      The first concrete television tower stands in woods above the city. Its platforms are open-air and windy.
+    phrases:
+      first:
+        target: Ist das wirklich der erste Fernsehturm aus Beton?
+        english: Is this really the first concrete TV tower?
+        responses:
+          - target: Ja, das Vorbild für alle anderen.
+            meaning: Yes, the model for all the others.
+          - target: Ja, aus den Fünfzigerjahren.
+            meaning: Yes, from the nineteen-fifties.
+      alb:
+        target: Reicht die Sicht bis zur Schwäbischen Alb?
+        english: Can you see as far as the Swabian Jura?
+        responses:
+          - target: Heute sogar bis zum Schwarzwald.
+            meaning: Today even to the Black Forest.
+          - target: Nein, nur bis zum Flughafen.
+            meaning: No, only to the airport.
+      sway:
+        target: Merkt man oben, dass der Turm schwankt?
+        english: Can you feel the tower sway at the top?
+        responses:
+          - target: Nur bei Sturm.
+            meaning: Only in a gale.
+          - target: Ein paar Zentimeter, mehr nicht.
+            meaning: A few centimetres, no more.
+      rack:
+        target: Wie komme ich von hier zur Zacke?
+        english: How do I get to the rack railway from here?
+        responses:
+          - target: Durch den Wald nach Degerloch.
+            meaning: Through the woods to Degerloch.
+          - target: Zu Fuß etwa zwanzig Minuten.
+            meaning: About twenty minutes on foot.
+  staatsgalerie:
+    name: Staatsgalerie Stuttgart
+    scenario: museum
+    position: [48.7802, 9.1870]
+    matchRadiusM: 90
+    note: >-
+      James Stirling’s colourful building is joined to the older gallery. Enter by the wavy green window.
+    phrases:
+      ballet:
+        target: Wo stehen Schlemmers Figuren aus dem Ballett?
+        english: Where are Schlemmer’s ballet figures?
+        responses:
+          - target: Oben, bei der Moderne.
+            meaning: Upstairs, with modern art.
+          - target: Einige sind gerade unterwegs.
+            meaning: Some are away at present.
+      floor:
+        target: War der Boden schon immer so grün?
+        english: Has the floor always been this green?
+        responses:
+          - target: Ja, das wollte der Architekt so.
+            meaning: Yes, the architect wanted it that way.
+          - target: Ja, am Anfang gab es Ärger.
+            meaning: Yes, it caused a row at first.
+      rotunda:
+        target: Wie kommt man in den runden Hof?
+        english: How do you get into the round courtyard?
+        responses:
+          - target: Durch die Tür beim Foyer.
+            meaning: Through the door by the foyer.
+          - target: Von außen führt eine Rampe hindurch.
+            meaning: A ramp runs through it from outside.
+      beuys:
+        target: Hat Beuys seinen Raum selbst eingerichtet?
+        english: Did Beuys install his room himself?
+        responses:
+          - target: Ja, darum bleibt alles so.
+            meaning: Yes, that’s why nothing is moved.
+          - target: Ja, zur Eröffnung.
+            meaning: Yes, for the opening.
+  wilhelma:
+    name: Wilhelma
+    scenario: museum
+    kind: Zoo
+    position: [48.8050, 9.2050]
+    matchRadiusM: 400
+    note: >-
+      A king’s Moorish garden is now a zoo and botanical garden. It climbs a hillside, so allow most of a day.
+    phrases:
+      magnolias:
+        target: Blühen die Magnolien im Maurischen Garten?
+        english: Are the magnolias out in the Moorish Garden?
+        responses:
+          - target: Ja, gerade jetzt.
+            meaning: Yes, right now.
+          - target: Meistens Ende März.
+            meaning: Usually in late March.
+      koalas:
+        target: Muss man für die Koalas anstehen?
+        english: Do you have to queue for the koalas?
+        responses:
+          - target: Am Wochenende oft.
+            meaning: Often at weekends.
+          - target: Heute nicht, sie schlafen aber.
+            meaning: Not today, but they’re asleep.
+      apes:
+        target: Wie weit ist es hinauf zu den Gorillas?
+        english: How far up are the gorillas?
+        responses:
+          - target: Zwanzig Minuten bergauf.
+            meaning: Twenty minutes uphill.
+          - target: Die wohnen ganz oben.
+            meaning: They live at the very top.
+      lilies:
+        target: Wo ist der Teich mit den riesigen Seerosen?
+        english: Where’s the pond with the giant water lilies?
+        responses:
+          - target: In der Mitte vom alten Garten.
+            meaning: In the middle of the old garden.
+          - target: Die gibt es nur im Sommer.
+            meaning: They’re only there in summer.
+  altes-schloss:
+    name: Altes Schloss
+    scenario: museum
+    kind: Castle
+    position: [48.7770, 9.1794]
+    matchRadiusM: 60
+    note: >-
+      The old castle houses Württemberg’s state museum around an arcaded courtyard. There is a children’s museum too.
+    phrases:
+      crown:
+        target: Wo liegt die Krone von Württemberg?
+        english: Where’s the crown of Württemberg?
+        responses:
+          - target: Im zweiten Stock, beim Kronschatz.
+            meaning: On the second floor, with the crown jewels.
+          - target: Folgen Sie dem Rundgang bis zum Königreich.
+            meaning: Follow the route as far as the kingdom.
+      celts:
+        target: Haben Sie das Gold des Keltenfürsten?
+        english: Do you have the Celtic prince’s gold?
+        responses:
+          - target: Ja, aus dem Grab von Hochdorf.
+            meaning: Yes, from the Hochdorf grave.
+          - target: Ja, samt seiner Liege.
+            meaning: Yes, along with his couch.
+      ramp:
+        target: Ist man die Treppe früher hinaufgeritten?
+        english: Did people once ride up the staircase?
+        responses:
+          - target: Ja, darum ist sie so flach.
+            meaning: Yes, that’s why it’s so shallow.
+          - target: Ja, bis vor den Saal.
+            meaning: Yes, right up to the hall.
+      rams:
+        target: Wann stoßen die Widder an der Uhr zusammen?
+        english: When do the rams on the clock butt heads?
+        responses:
+          - target: Zur vollen Stunde, im Hof.
+            meaning: On the hour, in the courtyard.
+          - target: Gleich, schauen Sie nach oben.
+            meaning: Any moment; look up.
+  stadtbibliothek:
+    name: Stadtbibliothek am Mailänder Platz
+    scenario: museum
+    kind: Library
+    position: [48.7902, 9.1830]
+    matchRadiusM: 50
+    note: >-
+      The white stepped atrium draws photographers, but this is a working library. Keep quiet and leave readers out of your pictures.
+    phrases:
+      view:
+        target: Von welcher Etage sieht man die weißen Treppen am besten?
+        english: Which floor has the best view of the white staircases?
+        responses:
+          - target: Von der achten.
+            meaning: The eighth.
+          - target: Fahren Sie ganz hoch und laufen Sie runter.
+            meaning: Go right up and walk down.
+      tripod:
+        target: Darf ich im Galeriesaal ein Stativ benutzen?
+        english: May I use a tripod in the gallery hall?
+        responses:
+          - target: Nur mit Genehmigung.
+            meaning: Only with permission.
+          - target: Nein, bitte nur aus der Hand.
+            meaning: No, hand-held only, please.
+      heart:
+        target: Wozu dient der leere Raum in der Mitte?
+        english: What’s the empty room in the middle for?
+        responses:
+          - target: Zur Ruhe, wir nennen ihn das Herz.
+            meaning: For calm; we call it the heart.
+          - target: Für nichts, das ist die Idee.
+            meaning: Nothing; that’s the idea.
+      roof:
+        target: Ist das Dach der Bibliothek offen?
+        english: Is the library roof open?
+        responses:
+          - target: Ja, über die letzte Treppe.
+            meaning: Yes, up the last staircase.
+          - target: Bei Nässe nicht.
+            meaning: Not when it’s wet.
+  markthalle:
+    name: Markthalle Stuttgart
+    scenario: market
+    position: [48.7762, 9.1794]
+    matchRadiusM: 45
+    note: >-
+      This Art Nouveau hall sells Swabian and Mediterranean food. It is for shopping more than snacking, with a view from the gallery.
+    phrases:
+      maultaschen:
+        target: Vier Maultaschen zum Mitnehmen, bitte.
+        english: Four Swabian ravioli to take away, please.
+        responses:
+          - target: Mit Fleisch oder mit Gemüse?
+            meaning: Meat or vegetable?
+          - target: Zehn Minuten in Brühe ziehen lassen.
+            meaning: Simmer them in broth for ten minutes.
+      lentils:
+        target: Sind das Linsen von der Alb?
+        english: Are those lentils from the Swabian Jura?
+        responses:
+          - target: Ja, eine alte Sorte.
+            meaning: Yes, an old variety.
+          - target: Nein, die im kleinen Beutel.
+            meaning: No, the ones in the small bag are.
+      tracks:
+        target: Warum liegen Schienen in der Halle?
+        english: Why are there rails in the hall?
+        responses:
+          - target: Die Ware sollte mit der Bahn kommen.
+            meaning: Goods were meant to arrive by tram.
+          - target: Die sind von früher.
+            meaning: They’re from the old days.
+      seele:
+        target: Eine Seele mit Kümmel, bitte.
+        english: A Swabian caraway bread stick, please.
+        responses:
+          - target: Belegt oder so?
+            meaning: Filled or plain?
+          - target: Ich habe nur noch Brezeln.
+            meaning: I’ve only pretzels left.
+  leuze:
+    name: Das Leuze
+    scenario: thermal_spa
+    position: [48.7982, 9.2115]
+    matchRadiusM: 110
+    note: >-
+      These city baths beside the Neckar are fed by mineral springs. The cold pool is naturally fizzy, and there is a large children’s area.
+    phrases:
+      fizzy:
+        target: In welchem Becken prickelt das Wasser?
+        english: Which pool has the fizzy water?
+        responses:
+          - target: Im kalten, zwanzig Grad.
+            meaning: The cold one, twenty degrees.
+          - target: Dort, bleiben Sie nicht zu lange drin.
+            meaning: There; don’t stay in too long.
+      drink:
+        target: Kann man das Cannstatter Mineralwasser trinken?
+        english: Can you drink the Cannstatt mineral water?
+        responses:
+          - target: Ja, am Trinkbrunnen.
+            meaning: Yes, at the drinking fountain.
+          - target: Ja, es schmeckt nach Eisen.
+            meaning: Yes, it tastes of iron.
+      children:
+        target: Ist das Kinderland im Leuze warm genug für Babys?
+        english: Is the children’s area warm enough for babies?
+        responses:
+          - target: Ja, über dreißig Grad.
+            meaning: Yes, over thirty degrees.
+          - target: Ja, bitte mit Schwimmwindel.
+            meaning: Yes; a swim nappy, please.
+      fair:
+        target: Ist das Volksfest gleich über dem Neckar?
+        english: Is the beer festival just across the Neckar?
+        responses:
+          - target: Ja, auf dem Wasen.
+            meaning: Yes, on the Wasen.
+          - target: Ja, aber erst Ende September.
+            meaning: Yes, but not until late September.
+  schlossgarten:
+    name: Biergarten im Schlossgarten
+    scenario: beer_garden
+    position: [48.7845, 9.1862]
+    matchRadiusM: 80
+    note: >-
+      This self-service beer garden is in the park behind the main station. It fills with football fans on match days.
+    phrases:
+      spaetzle:
+        target: Eine Portion Kässpätzle mit Zwiebeln, bitte.
+        english: A portion of cheese spätzle with onions, please.
+        responses:
+          - target: Salat dazu?
+            meaning: Salad with it?
+          - target: Die gibt es an der Ausgabe rechts.
+            meaning: They’re at the right-hand counter.
+      trollinger:
+        target: Ein Viertele Trollinger, bitte.
+        english: A quarter litre of Trollinger red, please.
+        responses:
+          - target: Gern, leicht gekühlt.
+            meaning: Certainly, lightly chilled.
+          - target: Wein gibt es am anderen Stand.
+            meaning: Wine is at the other stand.
+      match:
+        target: Läuft das Stuttgarter Spiel auf der Leinwand?
+        english: Is the Stuttgart match on the big screen?
+        responses:
+          - target: Ja, kommen Sie früh.
+            meaning: Yes, come early.
+          - target: Nein, heute ist Musik.
+            meaning: No, there’s music today.
+      station:
+        target: Wie komme ich an der Baustelle vorbei zum Bahnhof?
+        english: How do I get past the building site to the station?
+        responses:
+          - target: Den Schildern nach, es ändert sich oft.
+            meaning: Follow the signs; it often changes.
+          - target: Planen Sie eine Viertelstunde ein.
+            meaning: Allow a quarter of an hour.
+  hauptbahnhof:
+    name: Stuttgart Hauptbahnhof
+    scenario: train_station
+    position: [48.7850, 9.1825]
+    matchRadiusM: 280
+    note: >-
+      Years of rebuilding have made the walks here long and changeable. Allow a quarter of an hour between main-line trains and the S-Bahn.
+    phrases:
+      detour:
+        target: Wie lang ist der Umweg zu den Gleisen gerade?
+        english: How long is the detour to the platforms at present?
+        responses:
+          - target: Gut zehn Minuten.
+            meaning: A good ten minutes.
+          - target: Lang, folgen Sie der Linie am Boden.
+            meaning: Long; follow the line on the floor.
+      tuebingen:
+        target: Welcher Zug ist der schnellste nach Tübingen?
+        english: Which is the fastest train to Tübingen?
+        responses:
+          - target: Der um Viertel nach.
+            meaning: The one at a quarter past.
+          - target: Der Express, unter einer Stunde.
+            meaning: The express, under an hour.
+      ludwigsburg:
+        target: Fährt die S-Bahn zum Schloss Ludwigsburg?
+        english: Does the S-Bahn go to Ludwigsburg Palace?
+        responses:
+          - target: Bis zum Bahnhof, dann zu Fuß.
+            meaning: To the station, then it’s a walk.
+          - target: Ja, die Vier oder die Fünf.
+            meaning: Yes, the S4 or S5.
+      paris:
+        target: Wo fährt der Zug nach Paris ab?
+        english: Where does the Paris train leave from?
+        responses:
+          - target: Auf Gleis neun.
+            meaning: Platform nine.
+          - target: Das wird erst kurz vorher angezeigt.
+            meaning: It’s only shown shortly beforehand.
+  airport:
+    name: Flughafen Stuttgart
+    scenario: airport
+    position: [48.6905, 9.1930]
+    matchRadiusM: 1200
+    note: >-
+      The terminals are joined in one row, with the S-Bahn below. The exhibition centre and coach station are within walking distance.
+    phrases:
+      city:
+        target: Nehme ich in die Stadt die S-Bahn oder die U sechs?
+        english: Do I take the S-Bahn or the U6 into town?
+        responses:
+          - target: Die S-Bahn ist etwas schneller.
+            meaning: The S-Bahn is a bit faster.
+          - target: Heute die U sechs, wegen Bauarbeiten.
+            meaning: The U6 today, because of engineering work.
+      fair:
+        target: Kann ich zur Messe Stuttgart laufen?
+        english: Can I walk to the Stuttgart exhibition centre?
+        responses:
+          - target: Ja, in fünf Minuten.
+            meaning: Yes, in five minutes.
+          - target: Ja, draußen ist es ausgeschildert.
+            meaning: Yes, it’s signposted outside.
+      coach:
+        target: Wo ist der Busbahnhof für Fernbusse?
+        english: Where’s the long-distance coach station?
+        responses:
+          - target: Unter dem Parkhaus.
+            meaning: Under the car park.
+          - target: Raus und rechts, hinter dem letzten Terminal.
+            meaning: Out and right, past the last terminal.
+      outlet:
+        target: Gibt es einen Bus nach Metzingen?
+        english: Is there a bus to Metzingen?
+        responses:
+          - target: An manchen Tagen direkt.
+            meaning: Direct on some days.
+          - target: Sonst fahren Sie über Reutlingen.
+            meaning: Otherwise go via Reutlingen.

@@ -1,0 +1,341 @@
+note: >-
+  One ticket usually covers the underground (U-Bahn), suburban trains (S-Bahn), trams and buses within its zones. There are no gates, but some paper tickets must be stamped before you travel, and plain-clothes inspectors fine tourists too. Press the button to open doors or request a stop.
+sections:
+  Tickets:
+    buy:
+      target: Wo bekomme ich einen Fahrschein?
+      english: Where do I get a ticket?
+      responses:
+        - target: Am Automaten da drüben.
+          meaning: From the machine over there.
+        - target: Direkt beim Fahrer.
+          meaning: Straight from the driver.
+    single:
+      target: Einmal ins Zentrum, bitte.
+      english: One to the centre, please.
+      responses:
+        - target: Drei Euro zwanzig.
+          meaning: Three euros twenty.
+        - target: Ich verkaufe keine Tickets.
+          meaning: I don’t sell tickets.
+    day:
+      target: Ich hätte gern eine Tageskarte.
+      english: I’d like a day ticket.
+      responses:
+        - target: Nur für die Stadt?
+          meaning: Just for the city?
+        - target: Für eine Person?
+          meaning: For one person?
+    zones:
+      target: Welche Zonen brauche ich?
+      english: Which zones do I need?
+      responses:
+        - target: Die Innenstadt reicht.
+          meaning: The central zone is enough.
+        - target: Wo wollen Sie denn hin?
+          meaning: Where do you want to go?
+    group:
+      target: Gibt es ein Ticket für Gruppen?
+      english: Is there a group ticket?
+      responses:
+        - target: Ja, für bis zu fünf Personen.
+          meaning: Yes, for up to five people.
+        - target: Zu zweit lohnt sich das nicht.
+          meaning: It isn’t worth it for two.
+    short:
+      target: Reicht dafür eine Kurzstrecke?
+      english: Is a short-trip ticket enough for that?
+      responses:
+        - target: Ja, es sind nur drei Stationen.
+          meaning: Yes, it’s only three stops.
+        - target: Nein, das ist zu weit.
+          meaning: No, that’s too far.
+    week:
+      target: Was kostet eine Wochenkarte?
+      english: How much is a weekly ticket?
+      responses:
+        - target: Etwa dreißig Euro.
+          meaning: About thirty euros.
+        - target: Das hängt von den Zonen ab.
+          meaning: That depends on the zones.
+    stamp:
+      target: Muss ich das Ticket entwerten?
+      english: Do I have to stamp the ticket?
+      responses:
+        - target: Ja, vor der Fahrt.
+          meaning: Yes, before you travel.
+        - target: Nein, das gilt schon.
+          meaning: No, it’s already valid.
+    valid:
+      target: Wie lange gilt der Fahrschein?
+      english: How long is the ticket valid?
+      responses:
+        - target: Zwei Stunden, in eine Richtung.
+          meaning: Two hours, in one direction.
+        - target: Bis morgen früh.
+          meaning: Until tomorrow morning.
+    transfer:
+      target: Darf ich damit in den Bus umsteigen?
+      english: Can I change to the bus with this?
+      responses:
+        - target: Ja, der gilt überall.
+          meaning: Yes, it’s valid on everything.
+        - target: Mit der Kurzstrecke nicht.
+          meaning: Not with a short-trip ticket.
+    exact:
+      speakerRole: staff
+      target: Haben Sie es passend?
+      english: Do you have the exact fare?
+      responses:
+        - target: Ja, hier bitte.
+          meaning: Yes, here you are.
+        - target: Nein, geht es mit Karte?
+          meaning: No, can I use a card?
+    dog:
+      target: Braucht der Hund einen Fahrschein?
+      english: Does the dog need a ticket?
+      responses:
+        - target: Ja, zum Kindertarif.
+          meaning: Yes, at the child fare.
+        - target: In der Tasche fährt er gratis.
+          meaning: In a carrier it travels free.
+  Finding your way:
+    underground:
+      target: Wo ist die nächste U-Bahn?
+      english: Where’s the nearest underground station?
+      responses:
+        - target: Geradeaus, beim blauen Schild.
+          meaning: Straight on, by the blue sign.
+        - target: Hier fährt nur die Straßenbahn.
+          meaning: There’s only the tram here.
+    line:
+      target: Welche Linie fährt in die Altstadt?
+      english: Which line goes to the old town?
+      responses:
+        - target: Die Vier, alle zehn Minuten.
+          meaning: The four, every ten minutes.
+        - target: Zu Fuß sind Sie schneller.
+          meaning: It’s quicker on foot.
+    bus:
+      target: Fährt dieser Bus zum Hauptbahnhof?
+      english: Does this bus go to the main station?
+      responses:
+        - target: Ja, in fünf Haltestellen.
+          meaning: Yes, in five stops.
+        - target: Nein, der auf der anderen Seite.
+          meaning: No, the one on the other side.
+    direction:
+      target: Ist das die richtige Richtung zum Zoo?
+      english: Is this the right direction for the zoo?
+      responses:
+        - target: Ja, hier sind Sie richtig.
+          meaning: Yes, you’re in the right place.
+        - target: Nein, Sie müssen zurück.
+          meaning: No, you need to go back.
+    change:
+      target: Wo muss ich umsteigen?
+      english: Where do I have to change?
+      responses:
+        - target: Am Rathaus, in die Zwei.
+          meaning: At the town hall, to the two.
+        - target: Gar nicht, bleiben Sie drin.
+          meaning: You don’t; stay on.
+    often:
+      target: Wie oft fährt die Straßenbahn?
+      english: How often does the tram run?
+      responses:
+        - target: Alle paar Minuten.
+          meaning: Every few minutes.
+        - target: Abends nur jede halbe Stunde.
+          meaning: Only every half hour in the evening.
+    gone:
+      target: Ist der Bus schon weg?
+      english: Has the bus already gone?
+      responses:
+        - target: Ja, gerade eben.
+          meaning: Yes, just now.
+        - target: Nein, ich warte auch darauf.
+          meaning: No, I’m waiting for it too.
+    night:
+      target: Fährt nachts noch etwas?
+      english: Does anything run at night?
+      responses:
+        - target: Der Nachtbus, jede Stunde.
+          meaning: The night bus, every hour.
+        - target: Nur am Wochenende.
+          meaning: Only at weekends.
+    map:
+      target: Haben Sie einen Linienplan?
+      english: Do you have a network map?
+      responses:
+        - target: Hier, der ist kostenlos.
+          meaning: Here, it’s free.
+        - target: Der hängt am Bahnsteig.
+          meaning: There’s one up on the platform.
+    exit:
+      target: Welchen Ausgang nehme ich zum Markt?
+      english: Which exit do I take for the market?
+      responses:
+        - target: Vorne, in Fahrtrichtung.
+          meaning: At the front, in the direction of travel.
+        - target: Hinten die Rolltreppe hoch.
+          meaning: Up the escalator at the back.
+  On board:
+    front:
+      speakerRole: staff
+      target: Bitte vorne einsteigen!
+      english: Board at the front, please!
+      responses:
+        - target: Entschuldigung, ich komme.
+          meaning: Sorry, I’m coming.
+        - target: Auch mit Kinderwagen?
+          meaning: Even with a pram?
+    doors:
+      speakerRole: staff
+      target: Bitte aus der Tür treten!
+      english: Stand clear of the door, please!
+      responses:
+        - target: Oh, Verzeihung.
+          meaning: Oh, sorry.
+        - target: Moment, mein Kind kommt noch.
+          meaning: Wait, my child is still coming.
+    tell-me:
+      target: Sagen Sie mir, wann ich aussteigen muss?
+      english: Will you tell me when to get off?
+      responses:
+        - target: Ja, ich rufe Sie.
+          meaning: Yes, I’ll call you.
+        - target: Es ist schon die nächste.
+          meaning: It’s the very next one.
+    stops:
+      target: Wie viele Stationen sind es noch?
+      english: How many more stops is it?
+      responses:
+        - target: Noch drei.
+          meaning: Three more.
+        - target: Sie sind schon zu weit.
+          meaning: You’ve already gone too far.
+    button:
+      target: Muss ich zum Aussteigen drücken?
+      english: Do I have to press to get off?
+      responses:
+        - target: Ja, sonst hält er nicht.
+          meaning: Yes, otherwise it won’t stop.
+        - target: Ich habe schon gedrückt.
+          meaning: I’ve already pressed it.
+    ramp:
+      target: Können Sie die Rampe ausklappen?
+      english: Can you put the ramp out?
+      responses:
+        - target: Ja, an der zweiten Tür.
+          meaning: Yes, at the second door.
+        - target: Gern, wo steigen Sie aus?
+          meaning: Certainly, where are you getting off?
+    offer:
+      target: Möchten Sie sich setzen?
+      english: Would you like to sit down?
+      responses:
+        - target: Danke, sehr nett.
+          meaning: Thanks, that’s kind.
+        - target: Nein danke, ich steige gleich aus.
+          meaning: No thanks, I’m getting off soon.
+    need-seat:
+      target: Dürfte ich mich setzen? Ich kann schlecht stehen.
+      english: Might I sit down? I find it hard to stand.
+      responses:
+        - target: Natürlich, nehmen Sie meinen Platz.
+          meaning: Of course, take my seat.
+        - target: Da vorne ist etwas frei.
+          meaning: There’s one free up there.
+    through:
+      target: Darf ich mal durch? Ich muss hier raus.
+      english: Can I get through? This is my stop.
+      responses:
+        - target: Ich steige auch aus.
+          meaning: I’m getting off too.
+        - target: Moment, ich mache Platz.
+          meaning: One moment, I’ll make room.
+    back-door:
+      target: Machen Sie bitte hinten noch mal auf!
+      english: Please open the back door again!
+      responses:
+        - target: Ist offen.
+          meaning: It’s open.
+        - target: Erst an der nächsten Haltestelle.
+          meaning: Not until the next stop.
+    terminus:
+      speakerRole: staff
+      target: Endstation, bitte alle aussteigen!
+      english: Last stop, all change please!
+      responses:
+        - target: Wo fährt der Bus zurück?
+          meaning: Where does the bus back leave from?
+        - target: Ich habe meine Haltestelle verpasst.
+          meaning: I’ve missed my stop.
+  Problems:
+    inspection:
+      speakerRole: staff
+      target: Fahrscheinkontrolle, die Fahrscheine bitte.
+      english: Ticket inspection, tickets please.
+      responses:
+        - target: Hier ist meine Tageskarte.
+          meaning: Here’s my day ticket.
+        - target: Darf ich Ihren Dienstausweis sehen?
+          meaning: May I see your staff ID?
+    not-stamped:
+      speakerRole: staff
+      target: Ihr Ticket ist nicht gestempelt.
+      english: Your ticket hasn’t been stamped.
+      responses:
+        - target: Das wusste ich nicht.
+          meaning: I didn’t know that.
+        - target: Ich habe es gerade erst gekauft.
+          meaning: I’ve only just bought it.
+    fine:
+      target: Kann ich die Strafe später bezahlen?
+      english: Can I pay the fine later?
+      responses:
+        - target: Ja, innerhalb von zwei Wochen.
+          meaning: Yes, within two weeks.
+        - target: Dann brauche ich Ihren Ausweis.
+          meaning: In that case I need your ID.
+    swallowed:
+      target: Der Automat hat mein Geld geschluckt.
+      english: The machine has swallowed my money.
+      responses:
+        - target: Notieren Sie die Nummer vom Automaten.
+          meaning: Note down the machine’s number.
+        - target: Drücken Sie mal auf Abbrechen.
+          meaning: Try pressing cancel.
+    stopped:
+      target: Warum geht es nicht weiter?
+      english: Why aren’t we moving?
+      responses:
+        - target: Eine Störung am Signal.
+          meaning: A signal fault.
+        - target: Vor uns gab es einen Unfall.
+          meaning: There’s been an accident ahead.
+    moved:
+      target: Wurde die Haltestelle verlegt?
+      english: Has the stop been moved?
+      responses:
+        - target: Ja, wegen der Baustelle, um die Ecke.
+          meaning: Yes, round the corner, because of roadworks.
+        - target: Nein, der Bus hält hier.
+          meaning: No, the bus stops here.
+    lost:
+      target: Ich habe meinen Rucksack im Bus vergessen.
+      english: I left my rucksack on the bus.
+      responses:
+        - target: Welche Linie war das?
+          meaning: Which route was it?
+        - target: Fragen Sie morgen im Fundbüro.
+          meaning: Ask at lost property tomorrow.
+    lift:
+      target: Der Aufzug geht nicht. Gibt es einen anderen?
+      english: The lift isn’t working. Is there another?
+      responses:
+        - target: Ja, am anderen Ende.
+          meaning: Yes, at the other end.
+        - target: Fahren Sie eine Station weiter.
+          meaning: Travel on one more stop.

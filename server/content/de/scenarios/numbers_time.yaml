@@ -1,0 +1,233 @@
+note: >-
+  German says the units before the tens, so “vierundzwanzig” is twenty-four. Beware of “halb acht”, which is half an hour before eight, or 7.30. You will often hear “zwo” for two, and people count one on the thumb.
+sections:
+  Numbers:
+    one-five:
+      target: Eins, zwei, drei, vier, fünf.
+      english: One, two, three, four, five.
+      responses:
+        - target: Also fünf Stück?
+          meaning: So five of them?
+        - target: Zwo oder drei?
+          meaning: Two or three?
+    six-ten:
+      target: Sechs, sieben, acht, neun, zehn.
+      english: Six, seven, eight, nine, ten.
+      responses:
+        - target: Genau zehn.
+          meaning: Exactly ten.
+        - target: Da fehlt noch eins.
+          meaning: There’s one missing.
+    eleven-fifteen:
+      target: Elf, zwölf, dreizehn, vierzehn, fünfzehn.
+      english: Eleven, twelve, thirteen, fourteen, fifteen.
+      responses:
+        - target: Fünfzehn, stimmt.
+          meaning: Fifteen, that’s right.
+        - target: Ich komme auf vierzehn.
+          meaning: I make it fourteen.
+    sixteen-twenty:
+      target: Sechzehn, siebzehn, achtzehn, neunzehn, zwanzig.
+      english: Sixteen, seventeen, eighteen, nineteen, twenty.
+      responses:
+        - target: Zwanzig, danke.
+          meaning: Twenty, thanks.
+        - target: Ich zähle noch mal nach.
+          meaning: I’ll count again.
+    tens:
+      target: Dreißig, vierzig, fünfzig, sechzig.
+      english: Thirty, forty, fifty, sixty.
+      responses:
+        - target: Sechzig, das passt.
+          meaning: Sixty, that’s right.
+        - target: Noch zehn, bitte.
+          meaning: Ten more, please.
+    hundred:
+      target: Siebzig, achtzig, neunzig, hundert.
+      english: Seventy, eighty, ninety, a hundred.
+      responses:
+        - target: Hundert, vielen Dank.
+          meaning: A hundred, many thanks.
+        - target: Das ist zu viel.
+          meaning: That’s too much.
+    thousand:
+      target: Hundert oder tausend?
+      english: A hundred or a thousand?
+      responses:
+        - target: Hundert, mit zwei Nullen.
+          meaning: A hundred, with two zeros.
+        - target: Tausend.
+          meaning: A thousand.
+    fifteen-fifty:
+      target: Fünfzehn oder fünfzig?
+      english: Fifteen or fifty?
+      responses:
+        - target: Fünfzehn, eins fünf.
+          meaning: "Fifteen: one, five."
+        - target: Fünfzig, fünf null.
+          meaning: "Fifty: five, zero."
+    digits:
+      target: Bitte sagen Sie die Ziffern einzeln.
+      english: Please say the digits one by one.
+      responses:
+        - target: Null, acht, neun.
+          meaning: Zero, eight, nine.
+        - target: Ich schreibe sie lieber auf.
+          meaning: I’d better write them down.
+  Amounts:
+    people:
+      speakerRole: staff
+      target: Wie viele sind Sie?
+      english: How many of you are there?
+      responses:
+        - target: Wir sind zu viert.
+          meaning: There are four of us.
+        - target: Ich bin allein.
+          meaning: I’m on my own.
+    pound:
+      target: Ein halbes Kilo, bitte.
+      english: Half a kilo, please.
+      responses:
+        - target: Also ein Pfund.
+          meaning: So, a pound.
+        - target: Es ist etwas mehr geworden.
+          meaning: It’s come to a little more.
+    half:
+      target: Nur die Hälfte, bitte.
+      english: Only half, please.
+      responses:
+        - target: So viel?
+          meaning: This much?
+        - target: Das kann ich nicht teilen.
+          meaning: I can’t split that.
+    each:
+      target: Ist das pro Person oder insgesamt?
+      english: Is that per person or in total?
+      responses:
+        - target: Pro Person.
+          meaning: Per person.
+        - target: Für alle zusammen.
+          meaning: For everyone together.
+    francs:
+      target: Sind das Euro oder Franken?
+      english: Is that euros or francs?
+      responses:
+        - target: Schweizer Franken.
+          meaning: Swiss francs.
+        - target: Das ist der Preis in Euro.
+          meaning: That’s the price in euros.
+    change:
+      target: Können Sie zwanzig Euro wechseln?
+      english: Can you change twenty euros?
+      responses:
+        - target: In Münzen oder Scheinen?
+          meaning: Into coins or notes?
+        - target: Ich habe kein Kleingeld.
+          meaning: I have no change.
+  Time:
+    time:
+      target: Wie spät ist es?
+      english: What time is it?
+      responses:
+        - target: Viertel nach drei.
+          meaning: A quarter past three.
+        - target: Zehn vor sechs.
+          meaning: Ten to six.
+    half-past:
+      target: Heißt halb acht sieben Uhr dreißig?
+      english: Does “halb acht” mean seven thirty?
+      responses:
+        - target: Ja, genau.
+          meaning: Yes, exactly.
+        - target: Ja, eine halbe Stunde vor acht.
+          meaning: Yes, half an hour before eight.
+    three-quarters:
+      target: Was bedeutet drei viertel neun?
+      english: What does “three quarters nine” mean?
+      responses:
+        - target: Acht Uhr fünfundvierzig.
+          meaning: Eight forty-five.
+        - target: Dasselbe wie Viertel vor neun.
+          meaning: The same as a quarter to nine.
+    am-pm:
+      target: Morgens oder abends?
+      english: In the morning or the evening?
+      responses:
+        - target: Morgens um acht.
+          meaning: At eight in the morning.
+        - target: Abends, um zwanzig Uhr.
+          meaning: In the evening, at eight.
+    open:
+      target: Wann machen Sie auf?
+      english: When do you open?
+      responses:
+        - target: Um neun.
+          meaning: At nine.
+        - target: Nach der Mittagspause, um zwei.
+          meaning: After the lunch break, at two.
+    duration:
+      target: Wie lange dauert das?
+      english: How long does it take?
+      responses:
+        - target: Eine Dreiviertelstunde.
+          meaning: Three quarters of an hour.
+        - target: Anderthalb Stunden.
+          meaning: An hour and a half.
+    late:
+      target: Ich komme zehn Minuten später.
+      english: I’ll be ten minutes late.
+      responses:
+        - target: Danke für den Anruf.
+          meaning: Thanks for ringing.
+        - target: Länger können wir nicht warten.
+          meaning: We can’t wait any longer than that.
+  Days:
+    today:
+      target: Heute oder morgen?
+      english: Today or tomorrow?
+      responses:
+        - target: Heute Nachmittag.
+          meaning: This afternoon.
+        - target: Erst übermorgen.
+          meaning: Not until the day after tomorrow.
+    weekdays:
+      target: Geht es Montag, Dienstag oder Mittwoch?
+      english: Is Monday, Tuesday or Wednesday possible?
+      responses:
+        - target: Dienstag passt.
+          meaning: Tuesday suits.
+        - target: Nur Donnerstag oder Freitag.
+          meaning: Only Thursday or Friday.
+    weekend:
+      target: Auch am Samstag und Sonntag?
+      english: On Saturday and Sunday too?
+      responses:
+        - target: Ja, jeden Tag.
+          meaning: Yes, every day.
+        - target: Nur am Sonnabend.
+          meaning: Only on Saturday.
+    date:
+      target: Der Wievielte ist heute?
+      english: What’s the date today?
+      responses:
+        - target: Der dritte Mai.
+          meaning: The third of May.
+        - target: Der zwanzigste.
+          meaning: The twentieth.
+    holiday:
+      target: Ist morgen ein Feiertag?
+      english: Is tomorrow a public holiday?
+      responses:
+        - target: Ja, die Geschäfte sind zu.
+          meaning: Yes, the shops are shut.
+        - target: Nicht bei uns.
+          meaning: Not around here.
+    when:
+      speakerRole: staff
+      target: Wann passt es Ihnen?
+      english: When suits you?
+      responses:
+        - target: So früh wie möglich.
+          meaning: As early as possible.
+        - target: Nächste Woche.
+          meaning: Next week.

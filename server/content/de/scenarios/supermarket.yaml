@@ -1,0 +1,348 @@
+note: >-
+  Bring a bag and a coin for the trolley, and pack quickly, as cashiers scan fast. In Germany and Austria most bottles and cans carry a deposit, Pfand, which a machine refunds as a voucher. Nearly all shops shut on Sundays, apart from those in big stations and airports.
+sections:
+  Coming in:
+    trolley:
+      target: Können Sie mir Geld für den Einkaufswagen wechseln?
+      english: Can you give me change for the trolley?
+      responses:
+        - target: Nehmen Sie diesen Chip.
+          meaning: Take this token.
+        - target: Moment, wenn die Kasse aufgeht.
+          meaning: One moment, when the till opens.
+    basket:
+      target: Wo stehen die Körbe?
+      english: Where are the baskets?
+      responses:
+        - target: Am Eingang.
+          meaning: At the entrance.
+        - target: Wir haben nur Wagen.
+          meaning: We only have trolleys.
+    bottles:
+      target: Wo kann ich Pfandflaschen abgeben?
+      english: Where can I return deposit bottles?
+      responses:
+        - target: Am Automaten hinten links.
+          meaning: At the machine at the back on the left.
+        - target: Hier an der Kasse.
+          meaning: Here at the till.
+    machine:
+      target: Der Pfandautomat nimmt die Flasche nicht.
+      english: The deposit machine won’t take this bottle.
+      responses:
+        - target: Die ist ohne Pfand.
+          meaning: That one has no deposit.
+        - target: Er ist voll, ich komme gleich.
+          meaning: It’s full; I’ll be right there.
+    staff:
+      target: Entschuldigung, arbeiten Sie hier?
+      english: Excuse me, do you work here?
+      responses:
+        - target: Ja, was suchen Sie?
+          meaning: Yes, what are you looking for?
+        - target: Nein, fragen Sie die Dame dort.
+          meaning: No, ask the lady over there.
+  Finding things:
+    milk:
+      target: Wo finde ich frische Milch?
+      english: Where can I find fresh milk?
+      responses:
+        - target: Hinten im Kühlregal.
+          meaning: In the chiller at the back.
+        - target: Es gibt nur noch haltbare.
+          meaning: There’s only long-life left.
+    eggs:
+      target: Ich finde die Eier nicht.
+      english: I can’t find the eggs.
+      responses:
+        - target: Neben dem Mehl, nicht im Kühlregal.
+          meaning: Next to the flour, not in the chiller.
+        - target: Kommen Sie, ich zeige es Ihnen.
+          meaning: Come on, I’ll show you.
+    water:
+      target: Welches Wasser ist ohne Kohlensäure?
+      english: Which water is still?
+      responses:
+        - target: Das, wo still draufsteht.
+          meaning: The one labelled “still”.
+        - target: Dieses hier, Medium sprudelt leicht.
+          meaning: This one; “medium” is slightly fizzy.
+    nappies:
+      target: In welchem Gang sind die Windeln?
+      english: Which aisle are the nappies in?
+      responses:
+        - target: Im letzten, bei der Babynahrung.
+          meaning: The last one, by the baby food.
+        - target: Die führen wir nicht.
+          meaning: We don’t stock them.
+    toothpaste:
+      target: Haben Sie Zahnpasta und Duschgel?
+      english: Do you have toothpaste and shower gel?
+      responses:
+        - target: Ja, kurz vor der Kasse.
+          meaning: Yes, just before the till.
+        - target: Mehr Auswahl hat die Drogerie.
+          meaning: The drugstore has more choice.
+    painkillers:
+      target: Verkaufen Sie Schmerztabletten?
+      english: Do you sell painkillers?
+      responses:
+        - target: Die gibt es nur in der Apotheke.
+          meaning: You can only get them at a pharmacy.
+        - target: Nein, wir haben nur Pflaster.
+          meaning: No, we only have plasters.
+    free-from:
+      target: Wo ist das Regal mit den Spezialprodukten für Allergiker?
+      english: Where’s the free-from shelf?
+      responses:
+        - target: Gegenüber vom Müsli.
+          meaning: Opposite the muesli.
+        - target: Das steht überall verteilt.
+          meaning: It’s spread around the shop.
+    organic:
+      target: Gibt es das auch in Bio?
+      english: Is there an organic version?
+      responses:
+        - target: Ja, ein Fach höher.
+          meaning: Yes, one shelf up.
+        - target: Heute nicht mehr.
+          meaning: Not any more today.
+    cold-drinks:
+      target: Haben Sie gekühlte Getränke?
+      english: Do you have chilled drinks?
+      responses:
+        - target: Vorne im Kühlschrank.
+          meaning: In the fridge at the front.
+        - target: Leider nur ungekühlt.
+          meaning: Only unchilled, sorry.
+    stock:
+      target: Haben Sie davon noch etwas im Lager?
+      english: Do you have any more of this in the back?
+      responses:
+        - target: Ich schaue mal nach.
+          meaning: I’ll go and look.
+        - target: Morgen kommt neue Ware.
+          meaning: There’s a delivery tomorrow.
+    reach:
+      target: Könnten Sie mir das von oben geben?
+      english: Could you pass me that from the top?
+      responses:
+        - target: Das rote hier?
+          meaning: The red one here?
+        - target: Moment, ich hole die Leiter.
+          meaning: One moment, I’ll get the ladder.
+    cream:
+      target: Ist das süße oder saure Sahne?
+      english: Is this fresh cream or soured cream?
+      responses:
+        - target: Süße, zum Schlagen.
+          meaning: Fresh, for whipping.
+        - target: Saure, die andere steht daneben.
+          meaning: Soured; the other is next to it.
+    detergent:
+      target: Ist das Waschmittel oder Weichspüler?
+      english: Is this detergent or fabric softener?
+      responses:
+        - target: Waschmittel, für bunte Wäsche.
+          meaning: Detergent, for coloureds.
+        - target: Das ist Weichspüler.
+          meaning: That’s fabric softener.
+    single:
+      target: Darf ich eine einzelne Flasche nehmen?
+      english: May I take a single bottle?
+      responses:
+        - target: Ja, einfach aus dem Kasten.
+          meaning: Yes, just take it from the crate.
+        - target: Die gibt es nur im Paket.
+          meaning: They only come as a pack.
+  Fresh food:
+    weigh:
+      target: Muss ich das Obst selbst wiegen?
+      english: Do I have to weigh the fruit myself?
+      responses:
+        - target: Ja, die Nummer steht am Schild.
+          meaning: Yes, the number’s on the label.
+        - target: Nein, das machen wir an der Kasse.
+          meaning: No, we do that at the till.
+    ham:
+      target: Hundert Gramm gekochten Schinken, bitte.
+      english: A hundred grams of cooked ham, please.
+      responses:
+        - target: Dünn geschnitten?
+          meaning: Thinly sliced?
+        - target: Von diesem oder dem geräucherten?
+          meaning: This one or the smoked?
+    over:
+      speakerRole: staff
+      target: Darf es ein bisschen mehr sein?
+      english: Is a little over all right?
+      responses:
+        - target: Ja, das passt.
+          meaning: Yes, that’s fine.
+        - target: Lieber etwas weniger.
+          meaning: A bit less, please.
+    cheese:
+      target: Sechs Scheiben von dem milden Käse.
+      english: Six slices of the mild cheese.
+      responses:
+        - target: Sonst noch etwas?
+          meaning: Anything else?
+        - target: Den gibt es nur am Stück.
+          meaning: That only comes by the piece.
+    roll:
+      target: Machen Sie mir ein Brötchen mit Leberkäse?
+      english: Will you make me a roll with hot meat loaf?
+      responses:
+        - target: Mit süßem oder scharfem Senf?
+          meaning: With sweet or hot mustard?
+        - target: Der ist erst in zehn Minuten fertig.
+          meaning: It won’t be ready for ten minutes.
+    date:
+      target: Bis wann ist das haltbar?
+      english: When does this keep until?
+      responses:
+        - target: Das Datum steht auf dem Deckel.
+          meaning: The date’s on the lid.
+        - target: Nur bis morgen, darum ist es billiger.
+          meaning: Only until tomorrow; that’s why it’s cheaper.
+    gelatine:
+      dietaryRestriction: vegetarian
+      target: Ist das vegetarisch, also ohne Gelatine?
+      english: Is this vegetarian, with no gelatine?
+      responses:
+        - target: Ja, das ist vegetarisch.
+          meaning: Yes, it’s vegetarian.
+          suitability: suitable
+        - target: Nein, da ist Gelatine drin.
+          meaning: No, it contains gelatine.
+          suitability: unsuitable
+        - target: Das kann ich nicht erkennen.
+          meaning: I can’t tell.
+          suitability: unknown
+  At the till:
+    open:
+      target: Ist diese Kasse offen?
+      english: Is this till open?
+      responses:
+        - target: Ja, legen Sie schon auf.
+          meaning: Yes, start unloading.
+        - target: Nein, bitte an Kasse zwei.
+          meaning: No, till two please.
+    ahead:
+      target: Ich habe nur ein Teil. Lassen Sie mich vor?
+      english: I’ve only one item. Will you let me go first?
+      responses:
+        - target: Klar, gehen Sie.
+          meaning: Sure, go on.
+        - target: Ich habe es leider auch eilig.
+          meaning: I’m in a hurry too, sorry.
+    points:
+      speakerRole: staff
+      target: Sammeln Sie Punkte?
+      english: Do you collect loyalty points?
+      responses:
+        - target: Nein, danke.
+          meaning: No, thanks.
+        - target: Nein, ich bin nur zu Besuch.
+          meaning: No, I’m only visiting.
+    id:
+      speakerRole: staff
+      target: Für den Alkohol brauche ich einen Ausweis.
+      english: I need ID for the alcohol.
+      responses:
+        - target: Hier, mein Führerschein.
+          meaning: Here’s my driving licence.
+        - target: Dann lasse ich ihn hier.
+          meaning: I’ll leave it here, then.
+    bag-check:
+      speakerRole: staff
+      target: Darf ich kurz in Ihre Tasche schauen?
+      english: May I have a quick look in your bag?
+      responses:
+        - target: Bitte, die ist leer.
+          meaning: Go ahead, it’s empty.
+        - target: Das habe ich woanders gekauft.
+          meaning: I bought that somewhere else.
+    bag:
+      target: Ich brauche noch eine Tüte.
+      english: I need a bag as well.
+      responses:
+        - target: Die liegen unter dem Band.
+          meaning: They’re under the belt.
+        - target: Papier oder Stoff?
+          meaning: Paper or cloth?
+    voucher:
+      target: Ich habe noch einen Pfandbon.
+      english: I have a deposit voucher too.
+      responses:
+        - target: Den ziehe ich ab.
+          meaning: I’ll take that off.
+        - target: Der gilt nur in der anderen Filiale.
+          meaning: That’s only valid at the other branch.
+    phone:
+      target: Kann ich mit dem Handy bezahlen?
+      english: Can I pay with my phone?
+      responses:
+        - target: Ja, oben ans Gerät halten.
+          meaning: Yes, hold it to the top of the reader.
+        - target: Das Gerät geht gerade nicht.
+          meaning: The reader isn’t working just now.
+    cashback:
+      speakerRole: staff
+      target: Möchten Sie Bargeld abheben?
+      english: Would you like cashback?
+      responses:
+        - target: Ja, fünfzig Euro.
+          meaning: Yes, fifty euros.
+        - target: Heute nicht, danke.
+          meaning: Not today, thanks.
+    receipt:
+      speakerRole: staff
+      target: Brauchen Sie den Kassenbon?
+      english: Do you need the receipt?
+      responses:
+        - target: Ja, bitte.
+          meaning: Yes, please.
+        - target: Nein, brauche ich nicht.
+          meaning: No, I don’t.
+  Problems:
+    price:
+      target: Am Regal stand ein anderer Preis.
+      english: There was a different price on the shelf.
+      responses:
+        - target: Da kommt noch Pfand dazu.
+          meaning: The deposit goes on top.
+        - target: Der gilt nur mit der App.
+          meaning: That only applies with the app.
+    twice:
+      target: Das wurde doppelt berechnet.
+      english: This was charged twice.
+      responses:
+        - target: Stimmt, ich storniere es.
+          meaning: You’re right, I’ll cancel it.
+        - target: Zeigen Sie mal den Bon.
+          meaning: Show me the receipt.
+    declined:
+      target: Meine Karte wird nicht angenommen.
+      english: My card isn’t being accepted.
+      responses:
+        - target: Stecken Sie sie mal ein.
+          meaning: Try inserting it.
+        - target: Haben Sie Bargeld dabei?
+          meaning: Do you have cash on you?
+    spoiled:
+      target: Das ist schon abgelaufen.
+      english: This is past its date.
+      responses:
+        - target: Holen Sie sich ein neues.
+          meaning: Go and get another.
+        - target: Möchten Sie das Geld zurück?
+          meaning: Would you like a refund?
+    sunday:
+      target: Wo kann man am Sonntag einkaufen?
+      english: Where can you shop on Sunday?
+      responses:
+        - target: Im Hauptbahnhof.
+          meaning: At the main station.
+        - target: Nur an der Tankstelle.
+          meaning: Only at the petrol station.
