@@ -36,6 +36,7 @@ venues:
             meaning: Ninety-eight degrees.
           - target: ほぼ熱湯です。柵から手を出さないでください。
             pronunciation: hobo nettō desu. saku kara te o dasanaide kudasai
+            audioText: ほぼ熱湯です。さくから手を出さないでください。
             meaning: Nearly boiling. Keep your hands behind the fence.
       basket:
         target: 竹ざおの先のかごには何が入っていますか？
@@ -426,6 +427,7 @@ venues:
             meaning: The plain custard one?
           - target: カラメルは苦めですよ。
             pronunciation: karameru wa nigame desu yo
+            audioText: カラメルはにがめですよ。
             meaning: The caramel is on the bitter side.
       sulphur:
         target: プリンは硫黄の味がしますか？

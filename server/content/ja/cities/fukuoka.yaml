@@ -328,6 +328,7 @@ venues:
       ring:
         target: 暗闇の中の輪はどの辺ですか？
         pronunciation: kurayami no naka no wa wa dono hen desu ka
+        audioText: 暗闇の中の輪はどのへんですか？
         english: Whereabouts in the dark is the ring?
         responses:
           - target: 壁を触りながら探してください。
@@ -428,7 +429,7 @@ venues:
             meaning: Nokonoshima.
           - target: 奥は金印が見つかった志賀島です。
             pronunciation: oku wa kin’in ga mitsukatta shikanoshima desu
-            audioText: 奥は金印が見つかったしかのしまです。
+            audioText: 奥はきんいんが見つかったしかのしまです。
             meaning: The far one is Shikanoshima, where the gold seal was found.
       lock:
         target: ハートの鍵はどこに付けますか？
@@ -483,6 +484,7 @@ venues:
         responses:
           - target: そこの角に詰めて座って。
             pronunciation: soko no kado ni tsumete suwatte
+            audioText: そこのかどに詰めて座って。
             meaning: Squeeze in at that corner.
           - target: 今いっぱいやけん、ちょっと待っとって。
             pronunciation: ima ippai yaken, chotto mattotte

@@ -224,6 +224,7 @@ venues:
             meaning: Yes, you look down on the cherry trees.
           - target: 柵がないので、雪の日はおやめください。
             pronunciation: saku ga nai node, yuki no hi wa oyame kudasai
+            audioText: さくがないので、雪の日はおやめください。
             meaning: There’s no railing, so not in snow.
   kanemori:
     name: Kanemori Red Brick Warehouses

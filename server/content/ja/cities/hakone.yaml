@@ -420,6 +420,7 @@ venues:
       cave:
         target: 洞窟のお風呂はどの辺ですか？
         pronunciation: dōkutsu no ofuro wa dono hen desu ka
+        audioText: 洞窟のお風呂はどのへんですか？
         english: Whereabouts is the cave bath?
         responses:
           - target: 露天の一番奥です。

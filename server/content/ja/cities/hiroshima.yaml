@@ -89,6 +89,7 @@ venues:
             meaning: About 160 metres south-east.
           - target: 病院の前に小さな碑があります。
             pronunciation: byōin no mae ni chiisana hi ga arimasu
+            audioText: 病院の前に小さなひがあります。
             meaning: There’s a small marker outside a clinic.
       standing:
         target: なぜ倒れずに残ったんですか？
@@ -137,7 +138,7 @@ venues:
       cenotaph:
         target: 慰霊碑には何と刻まれていますか？
         pronunciation: ireihi ni wa nan to kizamarete imasu ka
-        audioText: 慰霊碑にはなんと刻まれていますか？
+        audioText: いれいひにはなんと刻まれていますか？
         english: What is inscribed on the cenotaph?
         responses:
           - target: 安らかに眠ってください、過ちは繰り返さない、という誓いです。
@@ -208,10 +209,12 @@ venues:
       gaps:
         target: 床板に隙間があるのはなぜですか？
         pronunciation: yukaita ni sukima ga aru no wa naze desu ka
+        audioText: ゆかいたに隙間があるのはなぜですか？
         english: Why are there gaps between the floorboards?
         responses:
           - target: 高潮の力を逃がすためです。
             pronunciation: takashio no chikara o nigasu tame desu
+            audioText: たかしおの力を逃がすためです。
             meaning: To relieve the pressure of very high tides.
           - target: 海水を通すためです。ヒールにご注意ください。
             pronunciation: kaisui o tōsu tame desu. hīru ni gochūi kudasai
@@ -318,7 +321,7 @@ venues:
         responses:
           - target: 片道三十分の山道です。
             pronunciation: katamichi sanjuppun no yamamichi desu
-            audioText: 片道さんじゅっぷんの山道です。
+            audioText: 片道さんじゅっぷんのやまみちです。
             meaning: Thirty minutes each way on a mountain path.
           - target: 往復で一時間半は見てください。
             pronunciation: ōfuku de ichijikan han wa mite kudasai
@@ -572,6 +575,7 @@ venues:
         responses:
           - target: 角を立てて、上から押してください。
             pronunciation: kado o tatete, ue kara oshite kudasai
+            audioText: かどを立てて、上から押してください。
             meaning: Use the corner and press straight down.
           - target: こちらで切ってお出ししましょうか？
             pronunciation: kochira de kitte odashi shimashō ka

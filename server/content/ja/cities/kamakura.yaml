@@ -456,6 +456,7 @@ venues:
             meaning: Nearly all are one Japanese variety.
           - target: 日ごとに青が深くなりますよ。
             pronunciation: higoto ni ao ga fukaku narimasu yo
+            audioText: ひごとに青が深くなりますよ。
             meaning: And the blue deepens by the day.
       rabbits:
         target: うさぎの置物が多いのは月にちなんでですか？
@@ -614,6 +615,7 @@ venues:
         responses:
           - target: 隣の八角形のお堂です。
             pronunciation: tonari no hakkakkei no odō desu
+            audioText: 隣のはっかっけいのお堂です。
             meaning: In the octagonal hall next door.
           - target: こちらです。拝観料をお願いします。
             pronunciation: kochira desu. haikanryō o onegai shimasu

@@ -106,6 +106,7 @@ venues:
             meaning: You can see the beams well upstairs.
           - target: 触れる模型もありますよ。
             pronunciation: sawareru mokei mo arimasu yo
+            audioText: さわれる模型もありますよ。
             meaning: There are models you can handle too.
       garden:
         target: 玉泉院丸庭園は今夜ライトアップしますか？
@@ -324,6 +325,7 @@ venues:
         responses:
           - target: 表の用水からです。
             pronunciation: omote no yōsui kara desu
+            audioText: おもての用水からです。
             meaning: From the canal outside.
           - target: もとは犀川の水です。
             pronunciation: moto wa saigawa no mizu desu
@@ -351,6 +353,7 @@ venues:
             meaning: It’s a letter of thanks for valour.
           - target: 横に英語の訳がございます。
             pronunciation: yoko ni eigo no yaku ga gozaimasu
+            audioText: 横に英語のやくがございます。
             meaning: There’s an English translation beside it.
   myoryu-ji:
     name: Myōryū-ji
@@ -673,6 +676,7 @@ venues:
             meaning: Marlin.
           - target: カジキと小えびです。
             pronunciation: kajiki to koebi desu
+            audioText: カジキとこえびです。
             meaning: Marlin and small prawns.
       name:
         target: ハントンとはどういう意味ですか？

@@ -73,6 +73,7 @@ venues:
       middle:
         target: 帰りは中間駅から乗れますか？
         pronunciation: kaeri wa chūkan’eki kara noremasu ka
+        audioText: 帰りはちゅうかんえきから乗れますか？
         english: Can I board at the middle station going down?
         responses:
           - target: はい、往復券で乗れます。
@@ -89,7 +90,7 @@ venues:
         responses:
           - target: 山道を三十分ほどです。
             pronunciation: yamamichi o sanjuppun hodo desu
-            audioText: 山道をさんじゅっぷんほどです。
+            audioText: やまみちをさんじゅっぷんほどです。
             meaning: It’s about thirty minutes on a hill path.
           - target: はい、いのししにご注意ください。
             pronunciation: hai, inoshishi ni gochūi kudasai
@@ -451,12 +452,12 @@ venues:
             meaning: I’ll give you half of each.
           - target: はい、お一人一コースでお願いします。
             pronunciation: hai, ohitori hitokōsu de onegai shimasu
-            audioText: はい、おひとり一コースでお願いします。
+            audioText: はい、おひとりひとコースでお願いします。
             meaning: Yes, with one set menu each.
       salt:
         target: 最初の一切れは何をつけますか？
         pronunciation: saisho no hitokire wa nani o tsukemasu ka
-        audioText: 最初の一切れはなにをつけますか？
+        audioText: 最初のひときれはなにをつけますか？
         english: What should I put on the first piece?
         responses:
           - target: まずはお塩だけでどうぞ。

@@ -136,11 +136,12 @@ venues:
       sannenzaka:
         target: 三年坂へはどう下りますか？
         pronunciation: sannenzaka e wa dō orimasu ka
-        audioText: サンネンザカへはどう下りますか？
+        audioText: サンネンザカへはどうおりますか？
         english: How do I get down to Sannenzaka?
         responses:
           - target: 参道の七味屋さんの角を右です。
             pronunciation: sandō no shichimiya-san no kado o migi desu
+            audioText: 参道の七味屋さんのかどを右です。
             meaning: Turn right at the spice shop on the approach.
           - target: この坂を五分ほど下ってください。
             pronunciation: kono saka o gofun hodo kudatte kudasai
@@ -397,6 +398,7 @@ venues:
             meaning: Just before the Ōkōchi Sansō villa.
           - target: 神社の角を左に進んでください。
             pronunciation: jinja no kado o hidari ni susunde kudasai
+            audioText: 神社のかどを左に進んでください。
             meaning: Bear left at the shrine.
       rickshaw:
         target: 人力車で竹林を回れますか？
@@ -1183,7 +1185,7 @@ venues:
       turntable:
         target: 転車台が回るのは何時ですか？
         pronunciation: tenshadai ga mawaru no wa nanji desu ka
-        audioText: 転車台が回るのはなんじですか？
+        audioText: てんしゃだいが回るのはなんじですか？
         english: When does the turntable turn?
         responses:
           - target: 最終便のあとです。
@@ -1300,6 +1302,7 @@ venues:
       eat-here:
         target: はもの天ぷらは店先で食べられますか？
         pronunciation: hamo no tenpura wa misesaki de taberaremasu ka
+        audioText: ハモの天ぷらは店先で食べられますか？
         english: Can I eat the pike conger tempura here at the stall?
         responses:
           - target: 奥のスペースでどうぞ。
@@ -1367,62 +1370,6 @@ venues:
             pronunciation: sunmahen, goshōkai no kata dake nan desu
             audioText: すんまへん、ご紹介のかただけなんです。
             meaning: I’m sorry, it’s by introduction only.
-  honke-owariya:
-    name: Honke Owariya
-    localName: 本家尾張屋 本店
-    scenario: restaurant
-    position: [35.0128, 135.7601]
-    matchRadiusM: 50
-    note: >-
-      Owariya traces its history to a confectioner of 1465 and has long made soba for temples and the court. Check that the dining room is open before you go; the buckwheat sweets are sold at the front.
-    phrases:
-      horai:
-        target: 宝来そばはどう食べますか？
-        pronunciation: hōrai soba wa dō tabemasu ka
-        audioText: ほうらいそばはどう食べますか？
-        english: How do I eat the Hōrai soba?
-        responses:
-          - target: 一段ずつ、好きな薬味をのせてください。
-            pronunciation: ichidan zutsu, suki na yakumi o nosete kudasai
-            meaning: One tier at a time, with the toppings you like.
-          - target: つゆは上から少しかけます。
-            pronunciation: tsuyu wa ue kara sukoshi kakemasu
-            meaning: Pour a little sauce over the top.
-      herring:
-        target: にしんそばの魚は甘いですか？
-        pronunciation: nishin soba no sakana wa amai desu ka
-        english: Is the herring on the soba sweet?
-        responses:
-          - target: はい、甘辛く炊いてあります。
-            pronunciation: hai, amakaraku taite arimasu
-            audioText: はい、あまからく炊いてあります。
-            meaning: Yes, it’s simmered in sweet soy.
-          - target: 少し甘めで、骨まで柔らかいです。
-            pronunciation: sukoshi amame de, hone made yawarakai desu
-            meaning: A little, and even the bones are soft.
-      mochi:
-        target: そば餅を五個包んでください。
-        pronunciation: sobamochi o goko tsutsunde kudasai
-        english: Please wrap five buckwheat cakes.
-        responses:
-          - target: 中はこしあんでございます。
-            pronunciation: naka wa koshian de gozaimasu
-            meaning: They have smooth bean paste inside.
-          - target: 薄焼きのそば板もいかがですか？
-            pronunciation: usuyaki no sobaita mo ikaga desu ka
-            audioText: 薄焼きのそばいたもいかがですか？
-            meaning: Some thin buckwheat biscuits too?
-      history:
-        target: もとはお菓子屋さんだったんですか？
-        pronunciation: moto wa okashiya-san datta n desu ka
-        english: Did you really begin as a sweet shop?
-        responses:
-          - target: はい、室町時代の創業です。
-            pronunciation: hai, muromachi jidai no sōgyō desu
-            meaning: Yes, in the fifteenth century.
-          - target: おそばは江戸時代からです。
-            pronunciation: osoba wa edo jidai kara desu
-            meaning: The noodles came in the Edo period.
   izuju:
     name: Izujū
     localName: いづ重
@@ -1440,6 +1387,7 @@ venues:
         responses:
           - target: 三切れからお出しします。
             pronunciation: mikire kara odashi shimasu
+            audioText: みきれからお出しします。
             meaning: We serve from three pieces.
           - target: いなりとの盛り合わせもございます。
             pronunciation: inari to no moriawase mo gozaimasu
@@ -1822,6 +1770,7 @@ venues:
         responses:
           - target: 「来る者、帰るがごとし」でございます。
             pronunciation: kuru mono, kaeru ga gotoshi de gozaimasu
+            audioText: 「くるもの、帰るがごとし」でございます。
             meaning: “May those who come feel they have come home.”
           - target: 我が家のようにおくつろぎください、という意味です。
             pronunciation: wagaya no yō ni okutsurogi kudasai, to iu imi desu

@@ -143,6 +143,7 @@ venues:
       crampons:
         target: この靴で雪の山道を歩けますか？
         pronunciation: kono kutsu de yuki no yamamichi o arukemasu ka
+        audioText: この靴で雪のやまみちを歩けますか？
         english: Can I manage the snowy trail in these shoes?
         responses:
           - target: 滑り止めを付けたほうがいいです。
@@ -250,6 +251,7 @@ venues:
             meaning: Yes, then take a chair from the top.
           - target: はい、中間駅では降りないでください。
             pronunciation: hai, chūkan’eki de wa orinaide kudasai
+            audioText: はい、ちゅうかんえきでは降りないでください。
             meaning: Yes, don’t get off at the middle station.
       skyline:
         target: スカイラインコースは幅が狭いですか？
@@ -375,6 +377,7 @@ venues:
         responses:
           - target: 全山共通券なら乗れます。
             pronunciation: zenzan kyōtsūken nara noremasu
+            audioText: ぜんざん共通券なら乗れます。
             meaning: It does if it’s the all-mountain pass.
           - target: はい、本数が少ないのでご注意ください。
             pronunciation: hai, honsū ga sukunai node gochūi kudasai

@@ -91,6 +91,7 @@ venues:
         responses:
           - target: はい、碑の前にどうぞ。
             pronunciation: hai, hi no mae ni dōzo
+            audioText: はい、ひの前にどうぞ。
             meaning: Yes, in front of the memorial.
           - target: ありがとうございます。皆、水を求めて亡くなりました。
             pronunciation: arigatō gozaimasu. mina, mizu o motomete nakunarimashita
@@ -536,9 +537,11 @@ venues:
         responses:
           - target: 十切れに切ってございます。
             pronunciation: tokire ni kitte gozaimasu
+            audioText: ときれに切ってございます。
             meaning: It’s cut into ten slices.
           - target: 二切れ入りのキューブもございます。
             pronunciation: futakire iri no kyūbu mo gozaimasu
+            audioText: ふたきれ入りのキューブもございます。
             meaning: There’s also a cube with two slices.
       crystals:
         target: 底のじゃりじゃりは砂糖ですか？

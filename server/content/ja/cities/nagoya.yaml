@@ -38,7 +38,7 @@ venues:
       hida:
         target: 高山行きの「ひだ」は後ろ向きに走るんですか？
         pronunciation: takayama yuki no hida wa ushiromuki ni hashiru n desu ka
-        audioText: 高山ゆきの「ひだ」は後ろ向きに走るんですか？
+        audioText: タカヤマゆきの「ひだ」は後ろ向きに走るんですか？
         english: Does the Hida to Takayama run backwards?
         responses:
           - target: 岐阜までです。そこで向きが変わります。
@@ -642,6 +642,7 @@ venues:
         responses:
           - target: 三つ切りと四つ切り、どちらにしますか？
             pronunciation: mitsugiri to yotsugiri, dochira ni shimasu ka
+            audioText: みつぎりとよつぎり、どちらにしますか？
             meaning: Cut in three or four?
           - target: 揚げたてなので十分ほどかかります。
             pronunciation: agetate na node juppun hodo kakarimasu

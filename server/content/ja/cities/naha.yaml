@@ -51,7 +51,7 @@ venues:
       stone-road:
         target: 金城町の石畳へはどう下りますか？
         pronunciation: kinjōchō no ishidatami e wa dō orimasu ka
-        audioText: きんじょうちょうの石畳へはどう下りますか？
+        audioText: きんじょうちょうの石畳へはどうおりますか？
         english: How do I get down to the Kinjō stone-paved road?
         responses:
           - target: 南側の案内に沿って十分です。
@@ -320,7 +320,7 @@ venues:
             meaning: Here. Choose a colour.
           - target: 同じ柄の御朱印帳もございます。
             pronunciation: onaji gara no goshuinchō mo gozaimasu
-            audioText: 同じ柄のゴシュインチョウもございます。
+            audioText: 同じがらのゴシュインチョウもございます。
             meaning: There’s a seal book in the same pattern.
       shisa:
         target: こま犬ではなくシーサーなんですか？
@@ -426,6 +426,7 @@ venues:
       dishwasher:
         target: このやちむんは食洗機で洗えますか？
         pronunciation: kono yachimun wa shokusenki de araemasu ka
+        audioText: このやちむんはしょくせんきで洗えますか？
         english: Can this pottery go in a dishwasher?
         responses:
           - target: 手洗いをおすすめします。
@@ -507,6 +508,7 @@ venues:
         dietaryRestriction: peanuts
         target: 落花生アレルギーです。この豆腐はジーマーミ豆腐ですか？
         pronunciation: rakkasei arerugī desu. kono tōfu wa jīmāmi dōfu desu ka
+        audioText: 落花生アレルギーです。この豆腐はジーマーミどうふですか？
         english: I have a peanut allergy. Is this tofu the kind made from peanuts?
         responses:
           - target: 大豆の島豆腐で、落花生は使っていません。
@@ -607,6 +609,7 @@ venues:
         responses:
           - target: 資料館に訳がございます。
             pronunciation: shiryōkan ni yaku ga gozaimasu
+            audioText: 資料館にやくがございます。
             meaning: There’s a translation in the exhibition room.
           - target: はい、県民の苦しみを伝えた電文です。
             pronunciation: hai, kenmin no kurushimi o tsutaeta denbun desu

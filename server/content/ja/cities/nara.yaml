@@ -164,7 +164,7 @@ venues:
             meaning: In early February and mid-August.
           - target: 年に二回、万灯籠の夜です。
             pronunciation: nen ni nikai, mantōrō no yoru desu
-            audioText: 年に二回、まんとうろうの夜です。
+            audioText: ねんに二回、まんとうろうの夜です。
             meaning: Twice a year, on the lantern festival nights.
       deer-fortune:
         target: 鹿みくじを一つお願いします。
@@ -227,7 +227,7 @@ venues:
       octagonal:
         target: 八角形の北円堂は開いていますか？
         pronunciation: hakkakkei no hokuendō wa aite imasu ka
-        audioText: 八角形のホクエンドウはあいていますか？
+        audioText: はっかっけいのホクエンドウはあいていますか？
         english: Is the northern octagonal hall open?
         responses:
           - target: 春と秋の特別公開だけです。
@@ -558,6 +558,7 @@ venues:
         responses:
           - target: お米が蒸し上がったら始めます。
             pronunciation: okome ga mushiagattara hajimemasu
+            audioText: おこめが蒸し上がったら始めます。
             meaning: As soon as the rice is steamed.
           - target: 今日の分はもう終わりました。
             pronunciation: kyō no bun wa mō owarimashita

@@ -223,6 +223,7 @@ venues:
         responses:
           - target: くみ場の水をどうぞ。
             pronunciation: kumiba no mizu o dōzo
+            audioText: くみばの水をどうぞ。
             meaning: Take it from the spout provided.
           - target: 隣の茶屋で、この水のコーヒーも飲めます。
             pronunciation: tonari no chaya de, kono mizu no kōhī mo nomemasu

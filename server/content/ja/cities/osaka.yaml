@@ -494,7 +494,7 @@ venues:
         responses:
           - target: 第一本宮の南の、石の柵の中です。
             pronunciation: daiichi hongū no minami no, ishi no saku no naka desu
-            audioText: 第一ほんぐうの南の、石の柵の中です。
+            audioText: 第一ほんぐうの南の、石のさくの中です。
             meaning: Inside the stone fence south of the first sanctuary.
           - target: あちらです。三文字そろえてください。
             pronunciation: achira desu. sanmoji soroete kudasai
@@ -562,7 +562,7 @@ venues:
         responses:
           - target: 獅子の柄のこちらです。
             pronunciation: shishi no gara no kochira desu
-            audioText: ししの柄のこちらです。
+            audioText: ししのがらのこちらです。
             meaning: This one with the lion design.
           - target: 試合にも就職にもいいですよ。
             pronunciation: shiai ni mo shūshoku ni mo ii desu yo
@@ -1174,6 +1174,7 @@ venues:
       slice:
         target: 一切れだけ食べられますか？
         pronunciation: hitokire dake taberaremasu ka
+        audioText: ひときれだけ食べられますか？
         english: Can I have just a slice?
         responses:
           - target: 二階のカフェでどうぞ。

@@ -411,10 +411,12 @@ venues:
       crab:
         target: 毛がにとタラバ、どちらがおすすめですか？
         pronunciation: kegani to taraba, dochira ga osusume desu ka
+        audioText: ケガニとタラバ、どちらがおすすめですか？
         english: Which do you recommend, hairy crab or king crab?
         responses:
           - target: みそが好きなら毛がにだね。
             pronunciation: miso ga suki nara kegani da ne
+            audioText: みそが好きならケガニだね。
             meaning: Hairy crab, if you like the brown meat.
           - target: 食べごたえならタラバだよ。
             pronunciation: tabegotae nara taraba da yo
@@ -446,7 +448,7 @@ venues:
       melon:
         target: 夕張メロンを一切れ食べられますか？
         pronunciation: yūbari meron o hitokire taberaremasu ka
-        audioText: ゆうばりメロンを一切れ食べられますか？
+        audioText: ゆうばりメロンをひときれ食べられますか？
         english: Can I have a slice of Yūbari melon?
         responses:
           - target: 冷えたのがあるよ。
@@ -832,6 +834,7 @@ venues:
             meaning: Certainly, for boxed items.
           - target: 同じ柄の紙袋もございます。
             pronunciation: onaji gara no kamibukuro mo gozaimasu
+            audioText: 同じがらの紙袋もございます。
             meaning: There are bags in the same pattern too.
       strawberry:
         target: いちごが丸ごと入ったチョコはどれですか？

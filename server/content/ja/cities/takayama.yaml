@@ -40,10 +40,12 @@ venues:
       rice:
         target: 蔵の米俵は年貢ですか？
         pronunciation: kura no komedawara wa nengu desu ka
+        audioText: 蔵のこめだわらは年貢ですか？
         english: Were the rice bales in the storehouse tax?
         responses:
           - target: はい、税をお米で集めていました。
             pronunciation: hai, zei o okome de atsumete imashita
+            audioText: はい、税をおこめで集めていました。
             meaning: Yes, tax was collected in rice.
           - target: ええ、一俵で六十キロほどです。
             pronunciation: ē, ippyō de rokujukkiro hodo desu
@@ -101,6 +103,7 @@ venues:
         responses:
           - target: 赤は家庭円満、黄色は金運です。
             pronunciation: aka wa katei enman, kiiro wa kin’un desu
+            audioText: 赤は家庭円満、黄色はきんうんです。
             meaning: Red is for a happy home, yellow for money.
           - target: 昔からあるのは赤やね。
             pronunciation: mukashi kara aru no wa aka ya ne
@@ -142,6 +145,7 @@ venues:
       dango:
         target: 高山のみたらし団子は甘くないんですか？
         pronunciation: takayama no mitarashi dango wa amaku nai n desu ka
+        audioText: タカヤマのみたらし団子は甘くないんですか？
         english: Aren’t Takayama’s rice dumplings sweet?
         responses:
           - target: 醤油だけで焼きます。
@@ -252,6 +256,7 @@ venues:
             meaning: Yes, they go out in October.
           - target: ええ、年に三回入れ替えています。
             pronunciation: ē, nen ni sankai irekaete imasu
+            audioText: ええ、ねんに三回入れ替えています。
             meaning: Yes, and we swap them three times a year.
       puppets:
         target: からくりの動く様子は見られますか？
@@ -470,6 +475,7 @@ venues:
       bowl:
         target: 高山の中華そばを並で一杯ください。
         pronunciation: takayama no chūka soba o nami de ippai kudasai
+        audioText: タカヤマの中華そばを並で一杯ください。
         english: One regular Takayama ramen, please.
         responses:
           - target: はい、細麺なのですぐできます。
@@ -486,6 +492,7 @@ venues:
         responses:
           - target: そう、高山ではそうなんです。
             pronunciation: sō, takayama de wa sō nan desu
+            audioText: そう、タカヤマではそうなんです。
             meaning: Yes, it does in Takayama.
           - target: ええ、年越しにもこれを食べますよ。
             pronunciation: ē, toshikoshi ni mo kore o tabemasu yo
@@ -508,6 +515,7 @@ venues:
         responses:
           - target: はい、それが高山のやり方です。
             pronunciation: hai, sore ga takayama no yarikata desu
+            audioText: はい、それがタカヤマのやり方です。
             meaning: Yes, that’s the Takayama way.
           - target: そうです。時間で味が少し変わります。
             pronunciation: sō desu. jikan de aji ga sukoshi kawarimasu

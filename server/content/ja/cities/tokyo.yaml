@@ -91,10 +91,11 @@ venues:
         responses:
           - target: 砂利道を十分ほどです。
             pronunciation: jarimichi o juppun hodo desu
-            audioText: 砂利道をじゅっぷんほどです。
+            audioText: じゃりみちをじゅっぷんほどです。
             meaning: About ten minutes along the gravel path.
           - target: 次の角を曲がればすぐです。
             pronunciation: tsugi no kado o magareba sugu desu
+            audioText: 次のかどを曲がればすぐです。
             meaning: It’s just round the next bend.
       barrels:
         target: あの酒樽はなぜ並んでいるんですか？
@@ -733,6 +734,7 @@ venues:
             meaning: Yes, but no alcohol.
           - target: 柵のない芝生なら大丈夫です。
             pronunciation: saku no nai shibafu nara daijōbu desu
+            audioText: さくのない芝生なら大丈夫です。
             meaning: On any lawn that isn’t fenced.
       greenhouse:
         target: 大温室は何時までですか？
@@ -787,6 +789,7 @@ venues:
         responses:
           - target: 赤身とトロの三種盛りがあるよ。
             pronunciation: akami to toro no sanshumori ga aru yo
+            audioText: 赤身とトロの三しゅもりがあるよ。
             meaning: There’s a plate of three, lean to fatty.
           - target: 大トロは売り切れちゃった。
             pronunciation: ōtoro wa urikirechatta
@@ -852,6 +855,7 @@ venues:
       sushi:
         target: お寿司屋さんが並んでいる棟はどれですか？
         pronunciation: osushiya-san ga narande iru tō wa dore desu ka
+        audioText: お寿司屋さんが並んでいるとうはどれですか？
         english: Which building has the row of sushi counters?
         responses:
           - target: 六街区の三階です。
@@ -976,6 +980,7 @@ venues:
       hanamichi:
         target: この席から花道は見えますか？
         pronunciation: kono seki kara hanamichi wa miemasu ka
+        audioText: この席からはなみちは見えますか？
         english: Can I see the actors’ walkway from this seat?
         responses:
           - target: よく見えるお席です。
@@ -1571,6 +1576,7 @@ venues:
             meaning: Pile plenty of spring onion on it.
           - target: 火は通っているので、温まればどうぞ。
             pronunciation: hi wa tōtte iru node, atatamareba dōzo
+            audioText: 火はとおっているので、温まればどうぞ。
             meaning: It’s already cooked, so eat once it’s hot.
       bones:
         target: どじょうは骨ごと食べますか？
@@ -1655,9 +1661,11 @@ venues:
         responses:
           - target: 三切れと六切れがございます。
             pronunciation: mikire to mukire ga gozaimasu
+            audioText: みきれとむきれがございます。
             meaning: It comes in three or six pieces.
           - target: 表の売店でどうぞ。
             pronunciation: omote no baiten de dōzo
+            audioText: おもての売店でどうぞ。
             meaning: At the counter outside, please.
   asakusa-imahan:
     name: Asakusa Imahan
@@ -2144,7 +2152,7 @@ venues:
         responses:
           - target: 米と麹で作る酵母です。
             pronunciation: kome to kōji de tsukuru kōbo desu
-            audioText: 米とこうじで作る酵母です。
+            audioText: こめとこうじで作る酵母です。
             meaning: A leaven made from rice and kōji.
           - target: イーストの代わりに使っています。
             pronunciation: īsuto no kawari ni tsukatte imasu

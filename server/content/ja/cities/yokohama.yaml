@@ -92,6 +92,7 @@ venues:
             meaning: Drop both on the floor together.
           - target: 表と裏が出れば、そのおみくじで決まりです。
             pronunciation: omote to ura ga dereba, sono omikuji de kimari desu
+            audioText: おもてと裏が出れば、そのおみくじで決まりです。
             meaning: One up and one down confirms your fortune stick.
       guan-yu:
         target: 赤い顔の神様が関羽ですか？

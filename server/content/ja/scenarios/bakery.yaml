@@ -134,7 +134,7 @@ sections:
       speakerRole: staff
       target: 何枚切りになさいますか？
       pronunciation: nanmaigiri ni nasaimasu ka
-      audioText: なんまい切りになさいますか？
+      audioText: なんまいぎりになさいますか？
       english: How many slices shall I cut it into?
       responses:
         - target: 六枚切りでお願いします。
@@ -471,6 +471,7 @@ sections:
       responses:
         - target: 申し訳ございません。こちらですね。
           pronunciation: mōshiwake gozaimasen. kochira desu ne
+          audioText: もうしわけございません。こちらですね。
           meaning: I’m very sorry. It’s this one.
         - target: レシートを拝見します。
           pronunciation: reshīto o haiken shimasu

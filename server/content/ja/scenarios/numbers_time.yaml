@@ -211,7 +211,7 @@ sections:
           meaning: At five in the afternoon.
         - target: 二十四時間営業です。
           pronunciation: nijūyojikan eigyō desu
-          audioText: 二十よじ間営業です。
+          audioText: にじゅうよじかん営業です。
           meaning: We’re open twenty-four hours.
     am-pm:
       target: 午前ですか、午後ですか？

@@ -28,6 +28,7 @@ sections:
           meaning: Yes, if a patch covers it.
         - target: 申し訳ございませんが、お断りしております。
           pronunciation: mōshiwake gozaimasen ga, okotowari shite orimasu
+          audioText: もうしわけございませんが、お断りしております。
           meaning: I’m sorry, but we don’t allow them.
     private:
       target: 貸切風呂はありますか？
