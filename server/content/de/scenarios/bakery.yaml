@@ -344,3 +344,11 @@ sections:
           meaning: From six o’clock.
         - target: Samstags erst ab sieben.
           meaning: Not until seven on Saturdays.
+    order-rolls:
+      target: Kann ich für morgen zehn Brötchen vorbestellen?
+      english: Can I order ten rolls for tomorrow?
+      responses:
+        - target: Gern, auf welchen Namen?
+          meaning: Certainly, in what name?
+        - target: Morgen haben wir leider zu.
+          meaning: We’re closed tomorrow, I’m afraid.

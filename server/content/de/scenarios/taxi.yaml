@@ -331,3 +331,11 @@ sections:
           meaning: Do you still have the receipt?
         - target: Wann und wo sind Sie ausgestiegen?
           meaning: When and where did you get out?
+    carry-luggage:
+      target: Können Sie den Koffer bis zur Tür tragen?
+      english: Can you carry the suitcase to the door?
+      responses:
+        - target: Klar, gehen Sie schon vor.
+          meaning: Sure, you go on ahead.
+        - target: Ich kann den Wagen hier nicht stehen lassen.
+          meaning: I can’t leave the car here.

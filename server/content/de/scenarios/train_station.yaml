@@ -331,3 +331,11 @@ sections:
           meaning: Yes, only a few trains are running.
         - target: Nein, alles fährt nach Plan.
           meaning: No, everything’s running to timetable.
+    phone-battery:
+      target: Mein Ticket ist auf dem Handy, aber der Akku ist leer.
+      english: My ticket is on my phone, but the battery is flat.
+      responses:
+        - target: Laden Sie es, ich komme gleich wieder.
+          meaning: Charge it; I’ll be back shortly.
+        - target: Dann brauche ich Ihren Namen und Ausweis.
+          meaning: Then I need your name and ID.
