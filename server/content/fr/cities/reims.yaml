@@ -1,0 +1,551 @@
+name: Reims
+countryCode: FR
+position: [49.2583, 4.0317]
+radiusKm: 8
+venues:
+  cathedrale:
+    name: Cathédrale Notre-Dame de Reims
+    kind: Cathedral
+    scenario: museum
+    position: [49.2538, 4.034]
+    matchRadiusM: 90
+    note: >-
+      The kings of France were crowned here. The city’s name is pronounced roughly “rance”, through the nose.
+    phrases:
+      angel:
+        target: Où est l’ange au sourire ?
+        pronunciation: oo eh lahnzh oh soo-reer
+        english: Where’s the Smiling Angel?
+        responses:
+          - target: Dehors, au portail de gauche.
+            pronunciation: duh-or, oh por-tahy duh gohsh
+            meaning: Outside, at the left-hand doorway.
+          - target: Vous êtes passés dessous en entrant.
+            pronunciation: voo zeht pah-say duh-soo ahn nahn-trahn
+            meaning: You passed under him as you came in.
+      chagall:
+        target: Les vitraux de Chagall sont au fond ?
+        pronunciation: lay vee-troh duh shah-gahl sohn toh fohn
+        english: Are the Chagall windows at the far end?
+        responses:
+          - target: Oui, les bleus, dans l’axe.
+            pronunciation: wee, lay bluh, dahn lahks
+            meaning: Yes, the blue ones, straight ahead.
+          - target: Oui, derrière le maître-autel.
+            pronunciation: wee, deh-ryehr luh mehtr oh-tehl
+            meaning: Yes, behind the high altar.
+      clovis:
+        target: Où Clovis a-t-il été baptisé ?
+        pronunciation: oo kloh-vees ah teel ay-tay bah-tee-zay
+        english: Where was Clovis baptised?
+        responses:
+          - target: Une dalle marque l’endroit, dans la nef.
+            pronunciation: ewn dahl mahrk lahn-drwah, dahn lah nehf
+            meaning: A slab marks the spot in the nave.
+          - target: Ici, dans une église plus ancienne.
+            pronunciation: ee-see, dahn zewn ay-gleez plew zahn-syehn
+            meaning: Here, in an earlier church.
+      champagne:
+        target: Il y a vraiment un vitrail du champagne ?
+        pronunciation: eel yah vreh-mahn an vee-trahy dew shahn-pahny
+        english: Is there really a champagne window?
+        responses:
+          - target: Oui, dans le transept sud.
+            pronunciation: wee, dahn luh trahn-sehpt sewd
+            meaning: Yes, in the south transept.
+          - target: Oui, offert par les vignerons.
+            pronunciation: wee, oh-fehr pahr lay veen-yuh-rohn
+            meaning: Yes, given by the growers.
+      lights:
+        target: La façade est illuminée ce soir ?
+        pronunciation: lah fah-sahd eh tee-lew-mee-nay suh swahr
+        english: Is there a light show on the front tonight?
+        responses:
+          - target: Oui, quand il fera nuit.
+            pronunciation: wee, kahn teel fuh-rah nwee
+            meaning: Yes, once it’s dark.
+          - target: Pas en cette saison, désolé.
+            pronunciation: pah ahn seht seh-zohn, day-zoh-lay
+            meaning: Not at this time of year, sorry.
+  saint-remi:
+    name: Basilique Saint-Remi
+    kind: Basilica
+    scenario: museum
+    position: [49.2431, 4.0419]
+    matchRadiusM: 80
+    note: >-
+      This long, dim Romanesque basilica holds the tomb of the bishop who baptised Clovis. It is close to several
+      champagne cellars.
+    phrases:
+      tomb:
+        target: Le tombeau de saint Remi est dans le chœur ?
+        pronunciation: luh tohn-boh duh san ruh-mee eh dahn luh kuhr
+        english: Is Saint Remi’s tomb in the choir?
+        responses:
+          - target: Oui, derrière l’autel.
+            pronunciation: wee, deh-ryehr loh-tehl
+            meaning: Yes, behind the altar.
+          - target: Oui, entouré de statues.
+            pronunciation: wee, ahn-too-ray duh stah-tew
+            meaning: Yes, surrounded by statues.
+      crown:
+        target: Pourquoi ce lustre a tant de bougies ?
+        pronunciation: poor-kwah suh lewstr ah tahn duh boo-zhee
+        english: Why does this chandelier have so many candles?
+        responses:
+          - target: Une par année de la vie du saint.
+            pronunciation: ewn pahr ah-nay duh lah vee dew san
+            meaning: One for each year of the saint’s life.
+          - target: Il y en a quatre-vingt-seize.
+            pronunciation: eel yahn nah kah-truh-van-sehz
+            meaning: There are ninety-six.
+      oil:
+        target: C’est ici qu’on gardait la sainte ampoule ?
+        pronunciation: seh tee-see kohn gahr-deh lah sant ahn-pool
+        english: Was the holy coronation oil kept here?
+        responses:
+          - target: Oui, entre deux sacres.
+            pronunciation: wee, ahntr duh sahkr
+            meaning: Yes, between coronations.
+          - target: Oui, jusqu’à la Révolution.
+            pronunciation: wee, zhews-kah lah ray-voh-lew-syohn
+            meaning: Yes, until the Revolution.
+      museum:
+        target: Le musée est dans l’abbaye voisine ?
+        pronunciation: luh mew-zay eh dahn lah-bay-ee vwah-zeen
+        english: Is the museum in the abbey next door?
+        responses:
+          - target: Oui, à droite en sortant.
+            pronunciation: wee, ah drwaht ahn sor-tahn
+            meaning: Yes, to the right as you leave.
+          - target: Oui, avec les tapisseries du saint.
+            pronunciation: wee, ah-vehk lay tah-pees-ree dew san
+            meaning: Yes, with the tapestries of the saint.
+  pommery:
+    name: Domaine Pommery
+    scenario: winery
+    position: [49.2428, 4.0535]
+    matchRadiusM: 200
+    note: >-
+      A grand staircase leads down to Gallo-Roman chalk pits, where contemporary art is shown among the bottles.
+      The cellars are cold all year.
+    phrases:
+      stairs:
+        target: On peut éviter le grand escalier des caves ?
+        pronunciation: ohn puh ay-vee-tay luh grahn tehs-kah-lyay day kahv
+        english: Can we avoid the big staircase to the cellars?
+        responses:
+          - target: Oui, il y a un ascenseur sur demande.
+            pronunciation: wee, eel yah an nah-sahn-suhr sewr duh-mahnd
+            meaning: Yes, there’s a lift on request.
+          - target: Prévenez le guide, il y a cent seize marches.
+            pronunciation: prayv-nay luh geed, eel yah sahn sehz mahrsh
+            meaning: Tell the guide. There are a hundred and sixteen steps.
+      brut:
+        target: Madame Pommery a inventé le brut ?
+        pronunciation: mah-dahm pom-ree ah an-vahn-tay luh brewt
+        english: Did Madame Pommery invent brut champagne?
+        responses:
+          - target: Elle l’a lancé, pour les Anglais.
+            pronunciation: ehl lah lahn-say, poor lay zahn-gleh
+            meaning: She launched it, for the English.
+          - target: Avant elle, on le buvait très sucré.
+            pronunciation: ah-vahn ehl, ohn luh bew-veh treh sew-kray
+            meaning: Before her, it was drunk very sweet.
+      galleries:
+        target: Pourquoi les galeries portent des noms de villes ?
+        pronunciation: poor-kwah lay gahl-ree port day nohn duh veel
+        english: Why are the tunnels named after cities?
+        responses:
+          - target: Une pour chaque marché conquis.
+            pronunciation: ewn poor shahk mahr-shay kohn-kee
+            meaning: One for each market won.
+          - target: Ce sont nos clients. Cherchez Manchester !
+            pronunciation: suh sohn noh klee-yahn, shehr-shay mahn-shehs-tehr
+            meaning: They’re our customers. Look for Manchester!
+      louise:
+        target: La cuvée Louise est dans la dégustation ?
+        pronunciation: lah kew-vay lweez eh dahn lah day-gews-tah-syohn
+        english: Is the Cuvée Louise in the tasting?
+        responses:
+          - target: Avec le billet supérieur.
+            pronunciation: ah-vehk luh bee-yeh sew-pay-ryuhr
+            meaning: With the premium ticket.
+          - target: Vous pouvez l’ajouter au bar.
+            pronunciation: voo poo-vay lah-zhoo-tay oh bahr
+            meaning: You can add it at the bar.
+  taittinger:
+    name: Champagne Taittinger
+    scenario: winery
+    position: [49.2448, 4.0462]
+    matchRadiusM: 90
+    note: >-
+      The cellars run through chalk pits and the crypts of a vanished abbey. Tours are booked by language, so arrive
+      on time.
+    phrases:
+      abbey:
+        target: Que reste-t-il de l’abbaye Saint-Nicaise ?
+        pronunciation: kuh rehst teel duh lah-bay-ee san nee-kehz
+        english: What’s left of Saint-Nicaise abbey?
+        responses:
+          - target: Seulement les caves des moines.
+            pronunciation: suhl-mahn lay kahv day mwahnn
+            meaning: Only the monks’ cellars.
+          - target: Des escaliers qui ne mènent plus nulle part.
+            pronunciation: day zehs-kah-lyay kee nuh mehn plew newl pahr
+            meaning: Staircases that now lead nowhere.
+      comtes:
+        target: Le Comtes de Champagne est un blanc de blancs ?
+        pronunciation: luh kohnt duh shahn-pahny eh tan blahn duh blahn
+        english: Is Comtes de Champagne a blanc de blancs?
+        responses:
+          - target: Oui, cent pour cent chardonnay.
+            pronunciation: wee, sahn poor sahn shahr-doh-neh
+            meaning: Yes, all Chardonnay.
+          - target: Oui, et il existe en rosé.
+            pronunciation: wee, ay eel ehg-zeest ahn roh-zay
+            meaning: Yes, and there’s a rosé too.
+      riddling:
+        target: Ces bouteilles sont encore remuées à la main ?
+        pronunciation: say boo-tehy sohn tahn-kor ruh-mew-ay ah lah man
+        english: Are these bottles still turned by hand?
+        responses:
+          - target: Celles-ci, oui.
+            pronunciation: sehl see, wee
+            meaning: These are.
+          - target: Seulement les grandes cuvées.
+            pronunciation: suhl-mahn lay grahnd kew-vay
+            meaning: Only the top wines.
+      graffiti:
+        target: Ces dessins dans la craie datent de la guerre ?
+        pronunciation: say day-san dahn lah kreh daht duh lah gehr
+        english: Do these carvings in the chalk date from the war?
+        responses:
+          - target: Oui, de quatorze-dix-huit.
+            pronunciation: wee, duh kah-torz deez-weet
+            meaning: Yes, from 1914 to 1918.
+          - target: Oui, on s’abritait ici des obus.
+            pronunciation: wee, ohn sah-bree-teh ee-see day zoh-bew
+            meaning: Yes, people sheltered here from the shells.
+  veuve-clicquot:
+    name: Veuve Clicquot
+    scenario: winery
+    position: [49.24, 4.049]
+    matchRadiusM: 110
+    note: >-
+      Visits to the widow Clicquot’s chalk cellars sell out well ahead. Bring a warm layer and flat shoes.
+    phrases:
+      widow:
+        target: À quel âge la veuve a-t-elle repris la maison ?
+        pronunciation: ah kehl ahzh lah vuhv ah tehl ruh-pree lah meh-zohn
+        english: How old was the widow when she took over?
+        responses:
+          - target: À vingt-sept ans.
+            pronunciation: ah vant-seht ahn
+            meaning: Twenty-seven.
+          - target: Très jeune, à la mort de son mari.
+            pronunciation: treh zhuhn, ah lah mor duh sohn mah-ree
+            meaning: Very young, when her husband died.
+      table:
+        target: Comment marchait sa table de remuage ?
+        pronunciation: koh-mahn mahr-sheh sah tahbl duh ruh-mew-ahzh
+        english: How did her riddling table work?
+        responses:
+          - target: Le dépôt glissait vers le goulot.
+            pronunciation: luh day-poh glee-seh vehr luh goo-loh
+            meaning: The sediment slid down to the neck.
+          - target: On y piquait les bouteilles tête en bas.
+            pronunciation: ohn nee pee-keh lay boo-tehy teht ahn bah
+            meaning: Bottles were stuck in it upside down.
+      label:
+        target: L’étiquette est jaune ou orange ?
+        pronunciation: lay-tee-keht eh zhohnn oo oh-rahnzh
+        english: Is the label yellow or orange?
+        responses:
+          - target: Ici, on dit jaune !
+            pronunciation: ee-see, ohn dee zhohnn
+            meaning: Here we say yellow!
+          - target: Jaune, depuis le dix-neuvième siècle.
+            pronunciation: zhohnn, duh-pwee luh deez-nuh-vyehm syehkl
+            meaning: Yellow, since the nineteenth century.
+      grande-dame:
+        target: Quel millésime de La Grande Dame servez-vous ?
+        pronunciation: kehl mee-lay-zeem duh lah grahnd dahm sehr-vay voo
+        english: Which vintage of La Grande Dame are you pouring?
+        responses:
+          - target: Le dernier sorti, je vous montre.
+            pronunciation: luh dehr-nyay sor-tee, zhuh voo mohntr
+            meaning: The latest release. I’ll show you.
+          - target: Elle n’est pas dans cette visite.
+            pronunciation: ehl neh pah dahn seht vee-zeet
+            meaning: It isn’t part of this tour.
+  mumm:
+    name: Champagne Mumm
+    scenario: winery
+    position: [49.2648, 4.038]
+    matchRadiusM: 100
+    note: >-
+      The house with the red sash is within walking distance of the station. The painter Foujita’s chapel stands
+      across the street.
+    phrases:
+      ribbon:
+        target: Que représente le cordon rouge ?
+        pronunciation: kuh ruh-pray-zahnt luh kor-dohn roozh
+        english: What does the red sash stand for?
+        responses:
+          - target: La Légion d’honneur.
+            pronunciation: lah lay-zhyohn doh-nuhr
+            meaning: The Legion of Honour.
+          - target: Un ruban offert aux meilleurs clients.
+            pronunciation: an rew-bahn oh-fehr oh meh-yuhr klee-yahn
+            meaning: A ribbon given to the best customers.
+      foujita:
+        target: La chapelle Foujita est ouverte, en face ?
+        pronunciation: lah shah-pehl foo-zhee-tah eh too-vehrt, ahn fahs
+        english: Is the Foujita chapel opposite open?
+        responses:
+          - target: Oui, à la belle saison.
+            pronunciation: wee, ah lah behl seh-zohn
+            meaning: Yes, in the summer months.
+          - target: Elle a ses propres horaires.
+            pronunciation: ehl ah say propr zoh-rehr
+            meaning: It keeps its own hours.
+      length:
+        target: Vos caves font combien de kilomètres ?
+        pronunciation: voh kahv fohn kohn-byan duh kee-loh-mehtr
+        english: How many kilometres of cellars do you have?
+        responses:
+          - target: Environ vingt-cinq.
+            pronunciation: ahn-vee-rohn vant-sank
+            meaning: About twenty-five.
+          - target: Assez pour se perdre, suivez-moi bien.
+            pronunciation: ah-say poor suh pehrdr, swee-vay mwah byan
+            meaning: Enough to get lost in, so stay close.
+      demi-sec:
+        target: Le demi-sec est plus sucré que le brut ?
+        pronunciation: luh duh-mee sehk eh plew sew-kray kuh luh brewt
+        english: Is demi-sec sweeter than brut?
+        responses:
+          - target: Oui, nettement.
+            pronunciation: wee, neht-mahn
+            meaning: Yes, much.
+          - target: Oui, gardez-le pour le dessert.
+            pronunciation: wee, gahr-day luh poor luh day-sehr
+            meaning: Yes, save it for dessert.
+  fossier:
+    name: Maison Fossier
+    scenario: bakery
+    position: [49.2553, 4.03]
+    matchRadiusM: 45
+    note: >-
+      Fossier has baked the pink biscuits of Reims since the eighteenth century. They are made to be dipped.
+    phrases:
+      pink:
+        target: Un paquet de biscuits roses, s’il vous plaît.
+        pronunciation: an pah-keh duh bees-kwee rohz, seel voo pleh
+        english: A packet of pink biscuits, please.
+        responses:
+          - target: Les classiques ou les minis ?
+            pronunciation: lay klah-seek oo lay mee-nee
+            meaning: The classic ones or the minis?
+          - target: La boîte en métal vous tente ?
+            pronunciation: lah bwaht ahn may-tahl voo tahnt
+            meaning: Can I tempt you with the tin?
+      dip:
+        target: On les trempe vraiment dans le champagne ?
+        pronunciation: ohn lay trahnp vreh-mahn dahn luh shahn-pahny
+        english: Do people really dip them in champagne?
+        responses:
+          - target: Oui, ils ne s’émiettent pas.
+            pronunciation: wee, eel nuh say-myeht pah
+            meaning: Yes, they don’t fall apart.
+          - target: Oui, ou dans le café.
+            pronunciation: wee, oo dahn luh kah-fay
+            meaning: Yes, or in coffee.
+      colour:
+        dietaryRestriction: vegetarian
+        target: Le colorant rose est d’origine animale ?
+        pronunciation: luh koh-loh-rahn rohz eh doh-ree-zheen ah-nee-mahl
+        english: Is the pink colouring of animal origin?
+        responses:
+          - target: Dans ceux-ci, il est végétal.
+            pronunciation: dahn suh see, eel eh vay-zhay-tahl
+            meaning: In these, it’s plant-based.
+            suitability: suitable
+          - target: C’est du carmin, tiré d’un insecte.
+            pronunciation: seh dew kahr-man, tee-ray dan nan-sehkt
+            meaning: It’s carmine, made from an insect.
+            suitability: unsuitable
+          - target: Je dois regarder sur le paquet.
+            pronunciation: zhuh dwah ruh-gahr-day sewr luh pah-keh
+            meaning: I need to look at the packet.
+            suitability: unknown
+      charlotte:
+        target: Il en faut combien pour une charlotte ?
+        pronunciation: eel ahn foh kohn-byan poor ewn shahr-lot
+        english: How many do I need for a charlotte?
+        responses:
+          - target: Une trentaine.
+            pronunciation: ewn trahn-tehn
+            meaning: About thirty.
+          - target: Un grand sachet, je vous donne la recette.
+            pronunciation: an grahn sah-sheh, zhuh voo don lah ruh-seht
+            meaning: One large bag. I’ll give you the recipe.
+  cafe-du-palais:
+    name: Café du Palais
+    scenario: restaurant
+    position: [49.2548, 4.0312]
+    matchRadiusM: 30
+    note: >-
+      The same family has run this cluttered, art-filled café since 1930. Champagne by the glass is an everyday
+      order here.
+    phrases:
+      ham:
+        target: Une assiette de jambon de Reims.
+        pronunciation: ewn ah-syeht duh zhahn-bohn duh rans
+        english: A plate of Reims ham.
+        responses:
+          - target: Il est persillé, en gelée.
+            pronunciation: eel eh pehr-see-yay, ahn zhuh-lay
+            meaning: It’s pressed with parsley, in jelly.
+          - target: Avec un peu de chaource ?
+            pronunciation: ah-vehk an puh duh shah-oors
+            meaning: With a little Chaource cheese?
+      grower:
+        target: Vous avez un champagne de vigneron à la coupe ?
+        pronunciation: voo zah-vay an shahn-pahny duh veen-yuh-rohn ah lah koop
+        english: Do you have a grower’s champagne by the glass?
+        responses:
+          - target: Oui, de la Montagne de Reims.
+            pronunciation: wee, duh lah mohn-tahny duh rans
+            meaning: Yes, from the Montagne de Reims.
+          - target: Brut ou rosé ?
+            pronunciation: brewt oo roh-zay
+            meaning: Brut or rosé?
+      roof:
+        target: De qui est la verrière aux oiseaux ?
+        pronunciation: duh kee eh lah veh-ryehr oh zwah-zoh
+        english: Who made the glass roof with the birds?
+        responses:
+          - target: De Jacques Simon, un verrier d’ici.
+            pronunciation: duh zhahk see-mohn, an veh-ryay dee-see
+            meaning: Jacques Simon, a local glassmaker.
+          - target: De l’atelier qui a restauré la cathédrale.
+            pronunciation: duh lah-tuh-lyay kee ah rehs-toh-ray lah kah-tay-drahl
+            meaning: The workshop that restored the cathedral.
+      ratafia:
+        target: C’est quoi, le ratafia champenois ?
+        pronunciation: seh kwah, luh rah-tah-fyah shahn-puh-nwah
+        english: What is Champagne ratafia?
+        responses:
+          - target: Du jus de raisin et de l’eau-de-vie.
+            pronunciation: dew zhew duh reh-zan ay duh loh duh vee
+            meaning: Grape juice and brandy.
+          - target: Un apéritif doux, sans bulles.
+            pronunciation: an nah-pay-ree-teef doo, sahn bewl
+            meaning: A sweet aperitif, with no bubbles.
+  boulingrin:
+    name: Halles du Boulingrin
+    scenario: market
+    position: [49.2603, 4.0315]
+    matchRadiusM: 70
+    note: >-
+      A single concrete vault of the 1920s covers this market. It opens on only a few days a week.
+    phrases:
+      langres:
+        target: On verse du champagne dans le creux du langres ?
+        pronunciation: ohn vehrs dew shahn-pahny dahn luh kruh dew lahngr
+        english: Do you pour champagne into the dip in a Langres cheese?
+        responses:
+          - target: Certains le font, oui.
+            pronunciation: sehr-tan luh fohn, wee
+            meaning: Some people do.
+          - target: Moi, je préfère le boire à côté !
+            pronunciation: mwah, zhuh pray-fehr luh bwahr ah koh-tay
+            meaning: I’d rather drink it alongside!
+      boudin:
+        target: Deux boudins blancs de Rethel.
+        pronunciation: duh boo-dan blahn duh ruh-tehl
+        english: Two Rethel white puddings.
+        responses:
+          - target: À dorer tout doucement.
+            pronunciation: ah doh-ray too doos-mahn
+            meaning: Brown them very gently.
+          - target: Nature ou truffés ?
+            pronunciation: nah-tewr oo trew-fay
+            meaning: Plain or truffled?
+      lentils:
+        target: Ces lentillons roses sont de Champagne ?
+        pronunciation: say lahn-tee-yohn rohz sohn duh shahn-pahny
+        english: Are these little pink lentils from Champagne?
+        responses:
+          - target: Oui, ils poussent sur la craie.
+            pronunciation: wee, eel poos sewr lah kreh
+            meaning: Yes, they grow on the chalk.
+          - target: Oui, pas besoin de les tremper.
+            pronunciation: wee, pah buh-zwan duh lay trahn-pay
+            meaning: Yes, and they don’t need soaking.
+      mustard:
+        target: Vous avez de la moutarde de Reims ?
+        pronunciation: voo zah-vay duh lah moo-tahrd duh rans
+        english: Do you have Reims mustard?
+        responses:
+          - target: Oui, et le vinaigre aussi.
+            pronunciation: wee, ay luh vee-nehgr oh-see
+            meaning: Yes, and the vinegar too.
+          - target: Voyez l’épicier, au bout.
+            pronunciation: vwah-yay lay-pee-syay, oh boo
+            meaning: Try the grocer at the end.
+  gare:
+    name: Gare de Reims
+    scenario: train_station
+    position: [49.259, 4.0243]
+    matchRadiusM: 140
+    note: >-
+      The central station faces a park, a quarter of an hour’s walk from the cathedral. Some Paris trains leave
+      from Champagne-Ardenne, outside town.
+    phrases:
+      epernay:
+        target: Le train des vignes pour Épernay part quand ?
+        pronunciation: luh tran day veeny poor ay-pehr-neh pahr kahn
+        english: When does the vineyard train to Épernay leave?
+        responses:
+          - target: Dans quarante minutes.
+            pronunciation: dahn kah-rahnt mee-newt
+            meaning: In forty minutes.
+          - target: Il y en a environ un par heure.
+            pronunciation: eel yahn nah ahn-vee-rohn an pahr uhr
+            meaning: There’s about one an hour.
+      ardenne:
+        target: Comment rejoindre Champagne-Ardenne ?
+        pronunciation: koh-mahn ruh-zhwandr shahn-pahny ahr-dehn
+        english: How do I get to Champagne-Ardenne station?
+        responses:
+          - target: En train, c’est dix minutes.
+            pronunciation: ahn tran, seh dee mee-newt
+            meaning: It’s ten minutes by train.
+          - target: Le tram y va aussi, plus lentement.
+            pronunciation: luh trahm ee vah oh-see, plew lahnt-mahn
+            meaning: The tram goes there too, more slowly.
+      cellars:
+        target: Quel bus va aux maisons de champagne ?
+        pronunciation: kehl bews vah oh meh-zohn duh shahn-pahny
+        english: Which bus goes to the champagne houses?
+        responses:
+          - target: Laquelle visitez-vous ?
+            pronunciation: lah-kehl vee-zee-tay voo
+            meaning: Which one are you visiting?
+          - target: Prenez vers Saint-Remi.
+            pronunciation: pruh-nay vehr san ruh-mee
+            meaning: Take one towards Saint-Remi.
+      case:
+        target: Je peux monter avec un carton de champagne ?
+        pronunciation: zhuh puh mohn-tay ah-vehk an kahr-tohn duh shahn-pahny
+        english: Can I board with a case of champagne?
+        responses:
+          - target: Oui, si vous le portez vous-même.
+            pronunciation: wee, see voo luh por-tay voo mehm
+            meaning: Yes, if you can carry it yourself.
+          - target: Oui, mettez une étiquette dessus.
+            pronunciation: wee, meh-tay ewn ay-tee-keht duh-sew
+            meaning: Yes, put a label on it.
