@@ -286,6 +286,7 @@ venues:
         responses:
           - target: 一番奥のお堂の下です。
             pronunciation: ichiban oku no odō no shita desu
+            audioText: 一番奥のお堂のしたです。
             meaning: Under the furthest hall.
           - target: 遍照窟ですね。この石段の先です。
             pronunciation: henjōkutsu desu ne. kono ishidan no saki desu

@@ -16,6 +16,7 @@ venues:
       inside:
         target: 大仏様の胎内に入りたいです。
         pronunciation: daibutsu-sama no tainai ni hairitai desu
+        audioText: 大ホトケサマの胎内に入りたいです。
         english: I’d like to go inside the Great Buddha.
         responses:
           - target: 右側の入口で小銭をお納めください。
@@ -45,6 +46,7 @@ venues:
             meaning: Children from Ibaraki.
           - target: 大仏様に歩いてほしいと奉納されました。
             pronunciation: daibutsu-sama ni aruite hoshii to hōnō saremashita
+            audioText: 大ホトケサマに歩いてほしいと奉納されました。
             meaning: They were offered so that the Buddha could go walking.
       trail:
         target: 大仏ハイキングコースの入口はどこですか？

@@ -347,67 +347,6 @@ venues:
             pronunciation: kanari atsui node, nuruyu kara dōzo
             audioText: かなり熱いので、ぬるゆからどうぞ。
             meaning: Very, so start with the cooler one.
-  hakutsuru-museum:
-    name: Hakutsuru Sake Brewery Museum
-    localName: 白鶴酒造資料館
-    scenario: museum
-    position: [34.7083, 135.2655]
-    matchRadiusM: 90
-    note: >-
-      An old wooden brewery in Nada, Japan’s largest sake district, shows each stage with life-size figures. Entry is free and ends with a tasting for those who are not driving.
-    phrases:
-      fresh:
-        target: しぼりたての原酒を試飲できますか？
-        pronunciation: shiboritate no genshu o shiin dekimasu ka
-        english: Can I taste the freshly pressed, undiluted sake?
-        responses:
-          - target: 出口の手前でどうぞ。
-            pronunciation: deguchi no temae de dōzo
-            meaning: Yes, just before the exit.
-          - target: 運転される方はご遠慮ください。
-            pronunciation: unten sareru kata wa goenryo kudasai
-            audioText: 運転されるカタはご遠慮ください。
-            meaning: Not if you’re driving.
-      water:
-        target: 灘の宮水は何が特別なんですか？
-        pronunciation: nada no miyamizu wa nani ga tokubetsu nan desu ka
-        audioText: なだのミヤミズはなにが特別なんですか？
-        english: What’s special about Nada’s water?
-        responses:
-          - target: ミネラルが多く、鉄分が少ないんです。
-            pronunciation: mineraru ga ōku, tetsubun ga sukunai n desu
-            meaning: It’s rich in minerals and low in iron.
-          - target: きりっとした辛口に仕上がります。
-            pronunciation: kiritto shita karakuchi ni shiagarimasu
-            audioText: きりっとしたからくちに仕上がります。
-            meaning: It makes a crisp, dry sake.
-      ball:
-        target: 入口の杉の玉は何の意味ですか？
-        pronunciation: iriguchi no sugi no tama wa nan no imi desu ka
-        audioText: 入口の杉の玉はなんの意味ですか？
-        english: What does the cedar ball at the door mean?
-        responses:
-          - target: 新酒ができた合図です。
-            pronunciation: shinshu ga dekita aizu desu
-            meaning: It announces the new sake.
-          - target: 茶色くなると、熟成した印です。
-            pronunciation: chairoku naru to, jukusei shita shirushi desu
-            audioText: 茶色くなると、熟成したしるしです。
-            meaning: When it turns brown, the sake has matured.
-      others:
-        target: 歩いて行ける酒蔵はほかにありますか？
-        pronunciation: aruite ikeru sakagura wa hoka ni arimasu ka
-        audioText: 歩いて行けるサカグラはほかにありますか？
-        english: Are there other breweries within walking distance?
-        responses:
-          - target: 菊正宗さんが東へ十分ほどです。
-            pronunciation: kikumasamune-san ga higashi e juppun hodo desu
-            audioText: きくまさむねさんが東へじゅっぷんほどです。
-            meaning: Kiku-Masamune is about ten minutes east.
-          - target: 酒蔵めぐりの地図をどうぞ。
-            pronunciation: sakagura meguri no chizu o dōzo
-            audioText: さかぐらめぐりの地図をどうぞ。
-            meaning: Take this brewery trail map.
   mouriya:
     name: Mouriya Honten
     localName: モーリヤ 本店

@@ -164,7 +164,7 @@ venues:
             meaning: In the square with the wall fountain.
           - target: 歌手の三浦環の像ですね。この下です。
             pronunciation: kashu no miura tamaki no zō desu ne. kono shita desu
-            audioText: 歌手のみうらたまきの像ですね。この下です。
+            audioText: 歌手のみうらたまきの像ですね。このしたです。
             meaning: The singer Tamaki Miura? It’s just below.
       crane:
         target: 対岸の大きなクレーンも世界遺産ですか？
@@ -662,7 +662,7 @@ venues:
       mazu:
         target: 海の女神の媽祖様はどのお堂ですか？
         pronunciation: umi no megami no maso-sama wa dono odō desu ka
-        audioText: 海の女神のまそ様はどのお堂ですか？
+        audioText: 海の女神のマソサマはどのお堂ですか？
         english: Which hall is the sea goddess Mazu in?
         responses:
           - target: 本堂の隣の奥です。

@@ -191,11 +191,11 @@ venues:
         responses:
           - target: 県庁前か牧志です。
             pronunciation: kenchō mae ka makishi desu
-            audioText: 県庁前かまきしです。
+            audioText: けんちょうまえかまきしです。
             meaning: Kenchō-mae or Makishi.
           - target: 県庁前まで十五分ほどです。
             pronunciation: kenchō mae made jūgofun hodo desu
-            audioText: 県庁前までじゅうごふんほどです。
+            audioText: けんちょうまえまでじゅうごふんほどです。
             meaning: It’s about fifteen minutes to Kenchō-mae.
       aquarium:
         target: 美ら海水族館へ行くバスはありますか？
@@ -212,6 +212,7 @@ venues:
       ishigaki:
         target: 石垣島への乗り継ぎはこの建物ですか？
         pronunciation: ishigakijima e no noritsugi wa kono tatemono desu ka
+        audioText: イシガキジマへの乗り継ぎはこの建物ですか？
         english: Is the connection to Ishigaki in this building?
         responses:
           - target: はい、国内線の二階です。
@@ -342,6 +343,7 @@ venues:
         responses:
           - target: 海のかなたの神々の国です。
             pronunciation: umi no kanata no kamigami no kuni desu
+            audioText: 海のかなたのかみがみの国です。
             meaning: The land of the gods beyond the sea.
           - target: 幸せを運んでくるとされる理想郷です。
             pronunciation: shiawase o hakonde kuru to sareru risōkyō desu

@@ -28,6 +28,7 @@ venues:
       hands:
         target: 大仏様の手にはどんな意味がありますか？
         pronunciation: daibutsu-sama no te ni wa donna imi ga arimasu ka
+        audioText: 大ホトケサマの手にはどんな意味がありますか？
         english: What do the Great Buddha’s hands mean?
         responses:
           - target: 右手は「恐れなくてよい」です。
@@ -288,7 +289,7 @@ venues:
       dreams:
         target: 夢殿もこの券で入れますか？
         pronunciation: yumedono mo kono ken de hairemasu ka
-        audioText: ゆめどのもこの券ではいれますか？
+        audioText: ゆめどのもこの券でハイれますか？
         english: Does this ticket include the Hall of Dreams?
         responses:
           - target: はい、東へ五分ほど歩きます。
@@ -385,6 +386,7 @@ venues:
         responses:
           - target: 国宝の像は六月の数日だけです。
             pronunciation: kokuhō no zō wa rokugatsu no sūjitsu dake desu
+            audioText: 国宝の像は六月のすうじつだけです。
             meaning: The original is shown only for a few days in June.
           - target: お身代わりの像ならいつでもどうぞ。
             pronunciation: omigawari no zō nara itsu de mo dōzo
@@ -457,6 +459,7 @@ venues:
             meaning: Yes, a corridor links the buildings.
           - target: ただいま仏像館は閉室しております。
             pronunciation: tadaima butsuzōkan wa heishitsu shite orimasu
+            audioText: ただいま仏像館はヘイシツしております。
             meaning: The sculpture hall is closed at present.
       tell-apart:
         target: 如来と菩薩はどう見分けますか？
@@ -651,6 +654,7 @@ venues:
         responses:
           - target: 一晩置くと味がなじみます。
             pronunciation: hitoban oku to aji ga najimimasu
+            audioText: ひとばん置くと味がなじみます。
             meaning: The flavour settles overnight.
           - target: はい、涼しい所に置いてください。
             pronunciation: hai, suzushii tokoro ni oite kudasai

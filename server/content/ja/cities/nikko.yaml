@@ -86,7 +86,7 @@ venues:
       three:
         target: 三仏堂の仏様はどの山を表していますか？
         pronunciation: sanbutsudō no hotokesama wa dono yama o arawashite imasu ka
-        audioText: さんぶつどうの仏様はどの山を表していますか？
+        audioText: さんぶつどうのホトケサマはどの山を表していますか？
         english: Which mountains do the three Buddhas represent?
         responses:
           - target: 男体山など、日光の三つの山です。

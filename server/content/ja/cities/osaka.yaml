@@ -105,6 +105,7 @@ venues:
         responses:
           - target: 黄色い観覧車の下です。
             pronunciation: kiiroi kanransha no shita desu
+            audioText: 黄色い観覧車のしたです。
             meaning: Under the yellow Ferris wheel.
           - target: 夜の便はもう売り切れです。
             pronunciation: yoru no bin wa mō urikire desu
@@ -424,7 +425,7 @@ venues:
             meaning: Yes, by a spiral staircase.
           - target: 今日は法要のため入れません。
             pronunciation: kyō wa hōyō no tame hairemasen
-            audioText: 今日は法要のためはいれません。
+            audioText: 今日は法要のためハイれません。
             meaning: Not today, as there’s a service.
       torii:
         target: お寺なのに、なぜ鳥居があるんですか？
@@ -1075,6 +1076,7 @@ venues:
         responses:
           - target: 味噌味です。すぐ出ますよ。
             pronunciation: misoaji desu. sugu demasu yo
+            audioText: みそあじです。すぐ出ますよ。
             meaning: It’s miso-flavoured, and comes right away.
           - target: 七味をかけてどうぞ。
             pronunciation: shichimi o kakete dōzo

@@ -602,7 +602,7 @@ venues:
       between-buses:
         target: バスの乗り換えの一時間で入れますか？
         pronunciation: basu no norikae no ichijikan de hairemasu ka
-        audioText: バスの乗り換えの一時間ではいれますか？
+        audioText: バスの乗り換えの一時間でハイれますか？
         english: Can I fit in a bath in an hour between buses?
         responses:
           - target: ターミナルまで三分なので大丈夫です。

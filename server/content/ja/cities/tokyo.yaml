@@ -384,6 +384,7 @@ venues:
       keikyu:
         target: この京急線は浅草まで直通ですか？
         pronunciation: kono keikyūsen wa asakusa made chokutsū desu ka
+        audioText: このケイキュウ線は浅草まで直通ですか？
         english: Does this Keikyū train run through to Asakusa?
         responses:
           - target: はい、そのまま浅草線に入ります。
@@ -509,7 +510,7 @@ venues:
       horyuji:
         target: 法隆寺宝物館もこの券で入れますか？
         pronunciation: hōryūji hōmotsukan mo kono ken de hairemasu ka
-        audioText: 法隆寺ほうもつかんもこの券ではいれますか？
+        audioText: 法隆寺ほうもつかんもこの券でハイれますか？
         english: Does this ticket cover the Hōryū-ji Treasures gallery?
         responses:
           - target: はい、正門から見て左奥です。
@@ -1444,6 +1445,7 @@ venues:
         responses:
           - target: だいこく様です。
             pronunciation: daikoku-sama desu
+            audioText: だいこくさまです。
             meaning: That’s Daikoku.
           - target: 縁結びの神様ですよ。
             pronunciation: enmusubi no kamisama desu yo
@@ -1927,6 +1929,7 @@ venues:
             meaning: Yes, it’s the old name.
           - target: はい、うちのは醤油味です。
             pronunciation: hai, uchi no wa shōyuaji desu
+            audioText: はい、うちのはしょうゆあじです。
             meaning: Yes, and ours is soy-flavoured.
       crinkled:
         target: この縮れ麺は自家製ですか？

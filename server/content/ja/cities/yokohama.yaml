@@ -625,7 +625,7 @@ venues:
             meaning: Yes, in the Sky Building beyond the underground mall.
           - target: はい、羽田なら京急も便利ですよ。
             pronunciation: hai, haneda nara keikyū mo benri desu yo
-            audioText: はい、ハネダなら京急も便利ですよ。
+            audioText: はい、ハネダならケイキュウも便利ですよ。
             meaning: Yes, though for Haneda the Keikyū train is handy too.
   uchiki-pan:
     name: Uchiki Pan

@@ -158,7 +158,7 @@ sections:
     bath:
       target: 大浴場は何時まで入れますか？
       pronunciation: daiyokujō wa nanji made hairemasu ka
-      audioText: 大浴場はなんじまではいれますか？
+      audioText: 大浴場はなんじまでハイれますか？
       english: How late is the communal bath open?
       responses:
         - target: 深夜一時までです。

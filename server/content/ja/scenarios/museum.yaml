@@ -227,7 +227,7 @@ sections:
       responses:
         - target: 当日なら半券で入れます。
           pronunciation: tōjitsu nara hanken de hairemasu
-          audioText: 当日なら半券ではいれます。
+          audioText: 当日なら半券でハイれます。
           meaning: Yes, today, with your stub.
         - target: 一度出ると入れません。
           pronunciation: ichido deru to hairemasen
