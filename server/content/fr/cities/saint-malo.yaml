@@ -26,7 +26,7 @@ venues:
             meaning: It’s the last one before the tide.
       back:
         target: Jusqu’à quand peut-on revenir à pied sec ?
-        pronunciation: zhews-kah kahn puh tohn ruhv-neer ah pyay sehk
+        pronunciation: zhews-kah kahn puh tohn ruh-vuh-neer ah pyay sehk
         english: Until when can we walk back without getting wet?
         responses:
           - target: Encore une heure, pas plus.
