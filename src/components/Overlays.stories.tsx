@@ -5,7 +5,7 @@ import {
   mixedPacks,
   packActions,
   peanutDetail,
-} from '../../dev/storybook/storyData';
+} from '../../dev/storybook/data';
 import { LanguageSheet } from '../features/packs/components/LanguageSheet';
 import { NoPackView } from '../features/packs/components/NoPackState';
 import { PronunciationKeySheet } from '../features/phrases/components/PronunciationKeySheet';

@@ -6,7 +6,7 @@ import {
   installedPack,
   LOADING,
   scenarios,
-} from '../../../../dev/storybook/storyData';
+} from '../../../../dev/storybook/data';
 import { EssentialsView } from './EssentialsScreen.view';
 
 export default {

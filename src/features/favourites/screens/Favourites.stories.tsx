@@ -9,7 +9,7 @@ import {
   peanutDetail,
   phraseActions,
   terraceDetail,
-} from '../../../../dev/storybook/storyData';
+} from '../../../../dev/storybook/data';
 import { FavouritesView } from './FavouritesScreen.view';
 
 const FAVOURITES = [terraceDetail, greekDetail, peanutDetail].map(({ phrase }) => ({

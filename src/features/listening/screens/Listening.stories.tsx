@@ -11,7 +11,7 @@ import {
   peanutDetail,
   terraceDetail,
   VOICE_MISSING,
-} from '../../../../dev/storybook/storyData';
+} from '../../../../dev/storybook/data';
 import { ListeningView } from './ListeningScreen.view';
 
 function createRound({ phrase, responses }: PhraseDetail): Round {

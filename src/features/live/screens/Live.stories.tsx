@@ -22,7 +22,7 @@ import {
   restaurant,
   scenarios,
   VOICE_MISSING,
-} from '../../../../dev/storybook/storyData';
+} from '../../../../dev/storybook/data';
 import { LiveView } from './LiveScreen.view';
 
 function createOption<Distance>(scenario: Scenario, venue: Venue | null, distanceM: Distance) {

@@ -1,5 +1,5 @@
 import type { Meta, StoryObj } from '@storybook/react';
-import { DARK, doNothing } from '../../../../dev/storybook/storyData';
+import { DARK, doNothing } from '../../../../dev/storybook/data';
 import { NeedsView } from './NeedsScreen.view';
 
 export default {

@@ -1,5 +1,5 @@
 import type { Meta, StoryObj } from '@storybook/react';
-import { createPacks, DARK, doNothing, mixedPacks } from '../../../../dev/storybook/storyData';
+import { createPacks, DARK, doNothing, mixedPacks } from '../../../../dev/storybook/data';
 import { LanguageChoiceView } from './LanguageChoiceScreen.view';
 
 export default {

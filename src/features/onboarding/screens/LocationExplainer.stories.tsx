@@ -1,5 +1,5 @@
 import type { Meta, StoryObj } from '@storybook/react';
-import { DARK, doNothing, mixedPacks, packActions } from '../../../../dev/storybook/storyData';
+import { DARK, doNothing, mixedPacks, packActions } from '../../../../dev/storybook/data';
 import { LocationExplainerView } from './LocationExplainerScreen.view';
 
 export default {

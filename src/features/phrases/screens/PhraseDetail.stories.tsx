@@ -12,7 +12,7 @@ import {
   staffDetail,
   terraceDetail,
   VOICE_MISSING,
-} from '../../../../dev/storybook/storyData';
+} from '../../../../dev/storybook/data';
 import { PhraseDetailView } from './PhraseDetailScreen.view';
 
 export default {

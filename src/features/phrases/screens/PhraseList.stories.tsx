@@ -11,7 +11,7 @@ import {
   longCollection,
   phraseActions,
   VOICE_MISSING,
-} from '../../../../dev/storybook/storyData';
+} from '../../../../dev/storybook/data';
 import { PhraseListView } from './PhraseListScreen.view';
 
 export default {

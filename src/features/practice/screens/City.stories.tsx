@@ -8,7 +8,7 @@ import {
   lipp,
   LOADING,
   sensoji,
-} from '../../../../dev/storybook/storyData';
+} from '../../../../dev/storybook/data';
 import { CityView } from './CityScreen.view';
 
 export default {

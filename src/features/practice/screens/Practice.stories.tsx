@@ -8,7 +8,7 @@ import {
   LOADING,
   paris,
   scenarios,
-} from '../../../../dev/storybook/storyData';
+} from '../../../../dev/storybook/data';
 import { PracticeView } from './PracticeScreen.view';
 
 export default {

@@ -13,7 +13,7 @@ import {
   sensoji,
   staffDetail,
   terraceDetail,
-} from '../../../../dev/storybook/storyData';
+} from '../../../../dev/storybook/data';
 import { SearchView } from './SearchScreen.view';
 
 function toSearchableLine({ phrase }: PhraseDetail): SearchableLine {

@@ -18,7 +18,7 @@ const SENT_FACTS: Fact[] = [
   {
     icon: MapPin,
     title: 'A rounded position',
-    text: 'While Live is open, at most every 30 seconds, Earshot’s server gets your position to about 10 metres and your search radius. It sees your internet address, as any server does, and keeps neither.',
+    text: 'While Live is open, at most every 30 seconds, Earshot’s server gets your position to about 10 metres and your search radius. Like every server it sees your internet address. It keeps none of this.',
   },
   {
     icon: Download,

@@ -8,7 +8,7 @@ import {
   packActions,
   terraceDetail,
   VOICE_MISSING,
-} from '../../../../dev/storybook/storyData';
+} from '../../../../dev/storybook/data';
 import { SettingsView } from './SettingsScreen.view';
 
 export default {

@@ -7,7 +7,7 @@ import {
   LOADING,
   longDetail,
   peanutDetail,
-} from '../../../../dev/storybook/storyData';
+} from '../../../../dev/storybook/data';
 import { ShowView } from './ShowScreen.view';
 
 export default {

@@ -1,0 +1,4 @@
+export * from './packs';
+export * from './phrases';
+export * from './places';
+export * from './props';
