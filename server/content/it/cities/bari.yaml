@@ -329,13 +329,13 @@ venues:
           - target: Sì, ma i più sono a Barletta.
             meaning: Yes, but most are in Barletta.
       blue-square-pascalis-sea:
-        target: Quel quadrato blu è il mare di Pascali?
-        english: Is that blue square Pascali’s sea?
+        target: Dove sono le Pozzanghere di Pascali?
+        english: Where are Pascali’s Puddles?
         responses:
-          - target: Sono le sue pozzanghere.
-            meaning: It’s his puddles.
-          - target: È suo, lui era di Bari.
-            meaning: It’s his. He was from Bari.
+          - target: Per terra, nella sala del contemporaneo.
+            meaning: On the floor, in the contemporary room.
+          - target: Più avanti. Lo sa che era di Bari?
+            meaning: Further on. Did you know he was from Bari?
   pane-e-pomodoro:
     name: Pane e Pomodoro
     scenario: beach

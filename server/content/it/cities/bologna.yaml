@@ -109,8 +109,8 @@ venues:
         responses:
           - target: Quella tonda, la porta a sinistra.
             meaning: The round one, through the left door.
-          - target: Ci si trova dentro!
-            meaning: You’re standing in it!
+          - target: È proprio questa!
+            meaning: It’s this very one!
       how-reach-pilates-courtyard:
         target: Come si arriva al Cortile di Pilato?
         english: How do I reach Pilate’s Courtyard?

@@ -43,7 +43,7 @@ venues:
         responses:
           - target: È il simbolo di Catania.
             meaning: It’s Catania’s symbol.
-          - target: Dicono che ci protegge dall’Etna.
+          - target: Dicono che ci protegga dall’Etna.
             meaning: They say it protects us from Etna.
   la-pescheria:
     name: La Pescheria
@@ -80,8 +80,8 @@ venues:
           - target: Sì, ma lasci passare i clienti.
             meaning: Yes, but let customers through.
       soda-lemon-salt-kiosk:
-        target: Un seltz limone e sale al chiosco.
-        english: A soda with lemon and salt from the kiosk.
+        target: Un seltz limone e sale, per favore.
+        english: A soda water with lemon and salt, please.
         responses:
           - target: Lo beva tutto d’un fiato.
             meaning: Drink it in one go.
@@ -308,9 +308,9 @@ venues:
         target: Un arancino al ragù, quello a punta.
         english: A meat arancino, the pointed one.
         responses:
-          - target: Lo mangi a testa in giù.
-            meaning: Eat it upside down.
-          - target: Ce n’è anche al pistacchio.
+          - target: Lo tenga con la punta in giù.
+            meaning: Hold it point down.
+          - target: C’è anche al pistacchio.
             meaning: There’s a pistachio one too.
       whats-cipollina:
         target: Cosa c’è nella cipollina?
@@ -376,8 +376,8 @@ venues:
         responses:
           - target: Sì, ripieno di crema.
             meaning: Yes, and filled with custard.
-          - target: Sì, bianco o al cioccolato?
-            meaning: Yes. Vanilla or chocolate?
+          - target: Sì, alla crema o al cioccolato?
+            meaning: Yes. Custard or chocolate?
   fera-o-luni:
     name: Fera ’o Luni
     scenario: supermarket
@@ -394,8 +394,8 @@ venues:
         responses:
           - target: Sì, gliene apro una.
             meaning: Yes, I’ll cut one open.
-          - target: Sì, sono tarocco.
-            meaning: Yes, they’re Tarocco.
+          - target: Sì, sono arance tarocco.
+            meaning: Yes, they’re Tarocco oranges.
       pistachios-really-bronte:
         target: Il pistacchio è proprio di Bronte?
         english: Are the pistachios really from Bronte?

@@ -454,8 +454,8 @@ venues:
         target: Mi taglia la schiacciata a metà?
         english: Can you cut the schiacciata in half?
         responses:
-          - target: Ve la incarto separata.
-            meaning: I’ll wrap the halves separately.
+          - target: Sì, la incarto in due pezzi.
+            meaning: Yes, I’ll wrap it in two pieces.
           - target: Fa bene, è enorme.
             meaning: Good idea, it’s huge.
       where-eat-without-being:

@@ -186,7 +186,7 @@ venues:
           - target: Nella navata destra.
             meaning: In the right aisle.
           - target: Lì nell’angolo, è disinnescata.
-            meaning: There in the corner. It’s harmless.
+            meaning: There in the corner. It’s been defused.
       holy-basin-treasury:
         target: Il Sacro Catino è nel tesoro?
         english: Is the Holy Basin in the treasury?

@@ -30,7 +30,7 @@ venues:
           - target: Un po’, se soffre di vertigini ci pensi.
             meaning: A bit. Think twice if you get vertigo.
       make-out-amphitheatre-square:
-        target: Da su si riconosce piazza Anfiteatro?
+        target: Da lassù si riconosce piazza Anfiteatro?
         english: Can you make out the amphitheatre square from the top?
         responses:
           - target: Sì, cerchi l’ovale dei tetti.
@@ -237,7 +237,7 @@ venues:
         responses:
           - target: Quelle in fondo sì.
             meaning: The far ones are.
-          - target: Alcune, le altre sono dei.
+          - target: Alcune, le altre sono divinità.
             meaning: Some. The others are gods.
       whose-were-medical-instruments:
         target: Di chi erano gli strumenti medici?
@@ -461,5 +461,5 @@ venues:
         responses:
           - target: Sì, ma saranno pieni.
             meaning: Yes, but they’ll be full.
-          - target: Sì, faccia subito il ritorno.
+          - target: Sì, compri subito anche il ritorno.
             meaning: Yes, buy your return now.

@@ -48,6 +48,7 @@ venues:
   lac-lugano-arte-e-cultura:
     name: LAC Lugano Arte e Cultura
     scenario: museum
+    kind: Arts Centre
     position: [45.9990, 8.9484]
     matchRadiusM: 60
     note: >-
@@ -239,7 +240,7 @@ venues:
           - target: Poco, e da lì c’è il bus.
             meaning: Not far, and there’s a bus from there.
       see-monte-rosa-top:
-        target: Oggi da su si vede il Monte Rosa?
+        target: Oggi dalla vetta si vede il Monte Rosa?
         english: Can you see Monte Rosa from the top today?
         responses:
           - target: Sì, è limpidissimo.

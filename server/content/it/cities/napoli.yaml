@@ -182,8 +182,8 @@ venues:
         target: Posso saltare il cunicolo stretto?
         english: Can I skip the narrow tunnel?
         responses:
-          - target: Sì, ci aspetta qui dieci minuti.
-            meaning: Yes, wait here for ten minutes.
+          - target: Sì, ci aspetti qui dieci minuti.
+            meaning: Yes, wait here for us for ten minutes.
           - target: Certo, è facoltativo.
             meaning: Of course, it’s optional.
       how-many-steps-back:
@@ -625,8 +625,8 @@ venues:
         responses:
           - target: Prima, pulisce la bocca.
             meaning: Before. It cleans the palate.
-          - target: Dopo il barista si offende!
-            meaning: Afterwards would offend the barista!
+          - target: Se la beve dopo, il barista si offende!
+            meaning: Drink it afterwards and the barista will be offended!
       rum-baba-hazelnut-coffee:
         target: Un babà e un caffè alla nocciola.
         english: A rum baba and a hazelnut coffee.
@@ -797,8 +797,8 @@ venues:
         target: La mozzarella di bufala passa ai controlli?
         english: Can buffalo mozzarella go through security?
         responses:
-          - target: Il liquido è un problema, la spedisca.
-            meaning: The liquid’s a problem. Check it in.
+          - target: Il liquido è un problema, la metta in stiva.
+            meaning: The liquid’s a problem. Put it in the hold.
           - target: La compri dopo, al negozio.
             meaning: Buy it afterwards, in the shop.
   grand-hotel-vesuvio:

@@ -152,8 +152,8 @@ venues:
         responses:
           - target: Sì, con olio e limone.
             meaning: Yes, eaten with oil and lemon.
-          - target: Sì, ci sono anche di manzo.
-            meaning: Yes, there are beef ones too.
+          - target: Sì, ma li ho anche di manzo.
+            meaning: Yes, but I have beef ones too.
       few-slices-sopressa-salami:
         target: Qualche fetta di sopressa.
         english: A few slices of sopressa salami.
@@ -484,7 +484,7 @@ venues:
         target: Per Venezia vale la pena la Freccia?
         english: Is the express worth it for Venice?
         responses:
-          - target: No, il regionale veloce ci mette uguale.
+          - target: No, il regionale veloce ci mette lo stesso tempo.
             meaning: No, the fast regional takes the same time.
           - target: Solo se vuole il posto assicurato.
             meaning: Only if you want a guaranteed seat.

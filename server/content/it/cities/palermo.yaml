@@ -59,8 +59,8 @@ venues:
         target: Quando parte il prossimo gruppo per i tetti?
         english: When does the next group go up to the roof?
         responses:
-          - target: Alla mezza.
-            meaning: On the half hour.
+          - target: Tra un quarto d’ora, da qui.
+            meaning: In a quarter of an hour, from here.
           - target: Con questo vento non si sale.
             meaning: Nobody goes up in this wind.
       which-frederick-seconds-sarcophagus:
@@ -430,9 +430,9 @@ venues:
         target: Un’arancina al burro.
         english: A rice ball with ham and cheese.
         responses:
-          - target: Bravo, qui si dice arancina!
-            meaning: Well done, we say “arancina” here!
-          - target: Mi è rimasta solo alla carne.
+          - target: Giusto, qui si dice arancina!
+            meaning: That’s right, we say “arancina” here!
+          - target: Mi restano solo quelle alla carne.
             meaning: I only have meat ones left.
       two-hundred-grams-pantelleria:
         target: Due etti di capperi di Pantelleria.
@@ -487,7 +487,7 @@ venues:
         target: La pasta con le sarde ha l’uvetta?
         english: Does the pasta with sardines have raisins?
         responses:
-          - target: Sì, pinoli e finocchietto.
+          - target: Sì, e anche pinoli e finocchietto.
             meaning: Yes, pine nuts and wild fennel too.
           - target: Sì, è un po’ agrodolce.
             meaning: Yes, it’s slightly sweet and sour.
@@ -497,12 +497,12 @@ venues:
         responses:
           - target: Sì, con il menù del ristorante.
             meaning: Yes, with the restaurant menu.
-          - target: Sì, dentro invece fa da sé.
-            meaning: Yes, but inside you serve yourself.
+          - target: Sì, dentro invece si ordina al banco.
+            meaning: Yes, but inside you order at the counter.
   pasticceria-cappello:
     name: Pasticceria Cappello
     scenario: pasticceria
-    position: [38.1087, 13.3510]
+    position: [38.1127, 13.3487]
     matchRadiusM: 50
     note: >-
       The Cappello family’s shop stands a short walk behind the Norman Palace. It is known for chocolate work and its

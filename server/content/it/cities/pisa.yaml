@@ -35,7 +35,7 @@ venues:
         responses:
           - target: Eccome, si tenga al muro.
             meaning: You certainly do. Hold the wall.
-          - target: Un po’, può girare la testa.
+          - target: Un po’, può far girare la testa.
             meaning: A little. It can make you dizzy.
       still-tilting-further:
         target: Si sta ancora inclinando?

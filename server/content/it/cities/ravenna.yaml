@@ -28,7 +28,7 @@ venues:
           - target: Mai, e neanche lei.
             meaning: Never, and nor did she.
           - target: No, c’è solo il ritratto.
-            meaning: No, only his portrait did.
+            meaning: No, there’s only his portrait.
       which-monuments-combined-ticket:
         target: Quali monumenti copre il biglietto unico?
         english: Which monuments does the combined ticket cover?
@@ -403,7 +403,7 @@ venues:
         responses:
           - target: Con la mozzarella?
             meaning: With mozzarella?
-          - target: Mi resta zucca e patate.
+          - target: Mi resta solo quello con zucca e patate.
             meaning: I only have pumpkin and potato left.
       sweet-cervia-salt:
         target: Avete il sale dolce di Cervia?
@@ -444,8 +444,8 @@ venues:
         responses:
           - target: Sì, poco più di un’ora.
             meaning: Yes, just over an hour.
-          - target: L’ultimo cambia a Castel Bolognese.
-            meaning: The last one changes at Castel Bolognese.
+          - target: No, deve cambiare a Castel Bolognese.
+            meaning: No, you have to change at Castel Bolognese.
       which-bus-goes-sea:
         target: Quale autobus va al mare, a Marina?
         english: Which bus goes to the sea at Marina?

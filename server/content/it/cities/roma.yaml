@@ -511,8 +511,8 @@ venues:
         responses:
           - target: Può scegliere un terzo gusto.
             meaning: You can choose a third flavour.
-          - target: La visciola è finita, amarena?
-            meaning: No sour cherry left. Black cherry?
+          - target: La visciola è finita, va bene l’amarena?
+            meaning: No wild sour cherry left. Is amarena cherry all right?
   tazza-d-oro:
     name: Tazza d’Oro
     localName: La Casa del Caffè Tazza d’Oro
@@ -527,7 +527,7 @@ venues:
         english: A coffee granita with cream below and on top.
         responses:
           - target: Doppia panna, eccola.
-            meaning: Double cream, here you are.
+            meaning: Two layers of cream, here you are.
           - target: Mi dia lo scontrino.
             meaning: Give me your receipt.
       take-granita-out-square:
@@ -693,7 +693,7 @@ venues:
           - target: Mi indichi quali.
             meaning: Point to the ones you want.
       how-much-potato-per:
-        target: Quella con le patate quanto fa al chilo?
+        target: Quella con le patate quanto viene al chilo?
         english: How much is the potato one per kilo?
         responses:
           - target: È scritto sul cartellino davanti.
@@ -773,8 +773,8 @@ venues:
         responses:
           - target: Di solito dal ventitré o ventiquattro.
             meaning: Usually platform twenty-three or twenty-four.
-          - target: In fondo a destra, segua l’aereo.
-            meaning: Far right. Follow the plane symbol.
+          - target: In fondo a destra, segua i cartelli con l’aereo.
+            meaning: Far right. Follow the signs with the plane.
       how-far-platforms-two:
         target: Quanto sono lontani i binari uno e due est?
         english: How far are platforms one and two east?

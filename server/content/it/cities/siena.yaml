@@ -472,8 +472,8 @@ venues:
         target: La ricetta del Chianti è nata qui?
         english: Was the recipe for Chianti created here?
         responses:
-          - target: Sì, dal barone Bettino.
-            meaning: Yes, by Baron Bettino.
+          - target: Sì, grazie al barone Bettino.
+            meaning: Yes, thanks to Baron Bettino.
           - target: Sì, nell’Ottocento.
             meaning: Yes, in the nineteenth century.
       garden-ticket-include-tasting:

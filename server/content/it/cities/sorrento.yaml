@@ -251,8 +251,8 @@ venues:
         responses:
           - target: Lungo il corso, il Venerdì Santo.
             meaning: Along the main street, on Good Friday.
-          - target: Qui davanti, una è di notte.
-            meaning: Right outside. One is at night.
+          - target: Qui davanti, anche di notte.
+            meaning: Right outside, at night too.
   bagni-della-regina-giovanna:
     name: Bagni della Regina Giovanna
     scenario: beach

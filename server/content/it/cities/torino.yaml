@@ -54,8 +54,8 @@ venues:
       its own ticket and queue.
     phrases:
       panoramic-lift-included-museum:
-        target: L’ascensore panoramico è incluso nel museo?
-        english: Is the panoramic lift included with the museum?
+        target: L’ascensore panoramico è incluso nel biglietto del museo?
+        english: Is the panoramic lift included in the museum ticket?
         responses:
           - target: No, sono due biglietti.
             meaning: No, they’re two tickets.

@@ -522,8 +522,8 @@ venues:
         target: Per Lubiana c’è un treno diretto?
         english: Is there a direct train to Ljubljana?
         responses:
-          - target: Pochi, il pullman è più veloce.
-            meaning: A few. The coach is faster.
+          - target: Ce ne sono pochi, il pullman è più veloce.
+            meaning: There aren’t many. The coach is faster.
           - target: Sì, porti il documento.
             meaning: Yes, bring your ID.
       which-trains-stop-ronchi:

@@ -370,8 +370,8 @@ venues:
           - target: No, quelli arrivano ad aprile.
             meaning: No, those come in April.
       where-gondola-ferry-santa:
-        target: Dove parte il traghetto per Santa Sofia?
-        english: Where does the gondola ferry to Santa Sofia leave?
+        target: Da dove parte il traghetto per Santa Sofia?
+        english: Where does the gondola ferry to Santa Sofia leave from?
         responses:
           - target: Accanto alla pescheria.
             meaning: Beside the fish market.
@@ -613,8 +613,8 @@ venues:
         responses:
           - target: Praticamente tutti.
             meaning: Practically all of them.
-          - target: Sì, ma le serve un biglietto regionale.
-            meaning: Yes, but you need a regional ticket.
+          - target: Sì, le conviene prendere un regionale.
+            meaning: Yes, a regional train is your best option.
       how-many-bridges-hotel:
         target: Quanti ponti ci sono fino al mio albergo?
         english: How many bridges are there to my hotel?
@@ -741,8 +741,8 @@ venues:
         target: Come si fanno le murrine?
         english: How are murrine patterns made?
         responses:
-          - target: Si tagliano a fette canne colorate.
-            meaning: Coloured rods are sliced up.
+          - target: Si tagliano a fette delle canne di vetro colorato.
+            meaning: Rods of coloured glass are sliced up.
           - target: Lo mostra il video in quella sala.
             meaning: The video in that room shows it.
   libreria-acqua-alta:
@@ -762,7 +762,7 @@ venues:
           - target: Sì, nel cortiletto.
             meaning: Yes, in the little yard.
           - target: Sì, si sale uno alla volta.
-            meaning: Yes, one person at a time.
+            meaning: Yes, you climb it one at a time.
       why-keep-books-bathtubs:
         target: Perché tenete i libri nelle vasche?
         english: Why do you keep books in bathtubs?

@@ -237,7 +237,7 @@ venues:
           - target: Così dicono i veronesi.
             meaning: So the Veronese say.
           - target: Sì, reggono le acquasantiere.
-            meaning: Yes, they hold up the holy water.
+            meaning: Yes, they hold up the holy water basins.
       four-church-ticket:
         target: Vorrei il biglietto per le quattro chiese.
         english: I’d like the four-church ticket.
@@ -408,8 +408,8 @@ venues:
         target: In cima si entra nel castello?
         english: Can we go into the castle at the top?
         responses:
-          - target: Si va per la terrazza.
-            meaning: People go for the terrace.
+          - target: No, si sale per il panorama.
+            meaning: No, people go up for the view.
           - target: È una caserma austriaca, la vede da fuori.
             meaning: It’s an Austrian barracks. You see it from outside.
       see-ponte-pietra-up:
@@ -451,8 +451,8 @@ venues:
         responses:
           - target: Ne ho due, quale?
             meaning: I have two. Which?
-          - target: Con un uovo e acciuga?
-            meaning: With an egg and anchovy snack?
+          - target: Anche mezzo uovo con le acciughe?
+            meaning: Half an egg with anchovies too?
       look-cellar:
         target: Si può dare un’occhiata alla vostra cantina?
         english: Could we have a look at your cellar?

@@ -25,8 +25,8 @@ sections:
       target: Ci sono allergie o intolleranze?
       english: Any allergies or intolerances?
       responses:
-        - target: Sì, le faccio leggere.
-          meaning: Yes, I’ll show you in writing.
+        - target: Sì, è tutto scritto qui.
+          meaning: Yes, it’s all written here.
         - target: No, nessuna.
           meaning: No, none.
     use-clean-pans-utensils:
@@ -74,8 +74,8 @@ sections:
         - target: È riservata ai cibi senza glutine.
           meaning: It’s kept for gluten-free food.
           suitability: suitable
-        - target: Ci friggiamo anche cibi impanati.
-          meaning: We fry breaded food in it too.
+        - target: Ci friggiamo anche cibi con glutine.
+          meaning: We fry food containing gluten in it too.
           suitability: unsuitable
         - target: Non saprei, mi informo.
           meaning: I’m not sure. I’ll find out.
@@ -111,8 +111,8 @@ sections:
           suitability: unknown
     severe-allergy-tree-nuts:
       dietaryRestriction: tree_nuts
-      target: Ho una grave allergia alla frutta a guscio, come noci, nocciole, mandorle e pistacchi. Qui ce n’è?
-      english: I have a severe allergy to tree nuts, such as walnuts, hazelnuts, almonds and pistachios. Are there any in this?
+      target: Ho una grave allergia alla frutta a guscio, come noci, nocciole, mandorle e pistacchi. Questo piatto ne contiene?
+      english: I have a severe allergy to tree nuts, such as walnuts, hazelnuts, almonds and pistachios. Does this dish contain any?
       responses:
         - target: Niente frutta a guscio, neanche in tracce.
           meaning: No tree nuts, not even traces.
@@ -140,8 +140,8 @@ sections:
   Milk and egg:
     milk-protein-allergy-not:
       dietaryRestriction: milk
-      target: Ho un’allergia alle proteine del latte, non un’intolleranza al lattosio. Qui ci sono latte o derivati?
-      english: I have a milk protein allergy, not lactose intolerance. Is there milk or any dairy in this?
+      target: Ho un’allergia alle proteine del latte, non un’intolleranza al lattosio. Questo piatto contiene latte o derivati?
+      english: I have a milk protein allergy, not lactose intolerance. Does this dish contain milk or any dairy?
       responses:
         - target: Non contiene latte né derivati.
           meaning: It has no milk or dairy.
@@ -212,7 +212,7 @@ sections:
     anchovies-anchovy-sauce-fish:
       dietaryRestriction: fish
       target: Nel condimento ci sono acciughe, colatura o bottarga?
-      english: Are there anchovies, anchovy sauce or fish roe in the dressing?
+      english: Are there anchovies, anchovy sauce or fish roe in the sauce or dressing?
       responses:
         - target: Non c’è nessun derivato del pesce.
           meaning: There’s nothing made from fish.
@@ -254,8 +254,8 @@ sections:
   Sesame and soya:
     sesame-allergy-sesame-seeds:
       dietaryRestriction: sesame
-      target: Ho un’allergia al sesamo. Qui ci sono semi, olio o pasta di sesamo?
-      english: I have a sesame allergy. Does this have sesame seeds, oil or paste?
+      target: Ho un’allergia al sesamo. Questo piatto contiene semi, olio o pasta di sesamo?
+      english: I have a sesame allergy. Does this dish contain sesame seeds, oil or paste?
       responses:
         - target: Non c’è sesamo in nessuna forma.
           meaning: There’s no sesame in any form.
@@ -271,8 +271,8 @@ sections:
       target: Il pane o i grissini hanno sesamo, anche in tracce?
       english: Do the bread or breadsticks have sesame, even traces?
       responses:
-        - target: Sono senza sesamo, anche in tracce.
-          meaning: They’re free of sesame, even traces.
+        - target: Non contengono sesamo, neanche in tracce.
+          meaning: They contain no sesame, not even traces.
           suitability: suitable
         - target: Hanno il sesamo sopra.
           meaning: They have sesame on top.
@@ -296,8 +296,8 @@ sections:
           suitability: unknown
     use-soya-oil-flour:
       dietaryRestriction: soy
-      target: Usate olio, farina o lecitina di soia?
-      english: Do you use soya oil, flour or lecithin?
+      target: Usate olio di soia, farina di soia o lecitina di soia?
+      english: Do you use soya oil, soya flour or soya lecithin?
       responses:
         - target: Non usiamo nessun derivato della soia.
           meaning: We use nothing made from soya.
@@ -385,8 +385,8 @@ sections:
       target: Contiene maiale, strutto, gelatina, vino o liquore?
       english: Does it contain pork, lard, gelatine, wine or liqueur?
       responses:
-        - target: Niente maiale, gelatina né alcol.
-          meaning: No pork, gelatine or alcohol.
+        - target: Niente maiale, strutto, gelatina né alcol.
+          meaning: No pork, lard, gelatine or alcohol.
           suitability: suitable
         - target: È cucinato con il vino.
           meaning: It’s cooked with wine.

@@ -215,7 +215,7 @@ sections:
       target: Un altro giro?
       english: Another round?
       responses:
-        - target: Sì, lo stesso.
+        - target: Sì, lo stesso di prima.
           meaning: Yes, the same again.
         - target: Per ora no, grazie.
           meaning: Not for now, thanks.

@@ -226,6 +226,7 @@ sections:
           meaning: I’m calling the police.
     been-assaulted:
       target: Mi hanno aggredito.
+      feminineForm: Mi hanno aggredita.
       english: I’ve been assaulted.
       responses:
         - target: Ha bisogno di un medico?

@@ -81,7 +81,7 @@ sections:
       target: Questi biscotti sono senza uova?
       english: Are these biscuits egg-free?
       responses:
-        - target: Sono senza uova, neanche in tracce.
+        - target: Non contengono uova, neanche in tracce.
           meaning: They have no egg, not even traces.
           suitability: suitable
         - target: Contengono albume.

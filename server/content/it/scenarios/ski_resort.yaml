@@ -129,8 +129,8 @@ sections:
         - target: Sono tutte rosse, prenda la cabinovia.
           meaning: They’re all red. Take the gondola.
     whats-avalanche-risk:
-      target: Quant’è il pericolo valanghe?
-      english: What’s the avalanche risk?
+      target: Com’è il pericolo valanghe oggi?
+      english: What’s the avalanche risk today?
       responses:
         - target: Grado tre, resti in pista.
           meaning: Level three. Stay on the piste.

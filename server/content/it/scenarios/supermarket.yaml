@@ -12,8 +12,8 @@ sections:
         - target: Ne prenda uno alle casse.
           meaning: Take one from the tills.
     give-coin-trolley:
-      target: Mi cambia una moneta per il carrello?
-      english: Can you give me a coin for the trolley?
+      target: Mi cambia questi soldi? Mi serve una moneta per il carrello.
+      english: Can you change this? I need a coin for the trolley.
       responses:
         - target: Ecco un euro.
           meaning: Here’s a euro.

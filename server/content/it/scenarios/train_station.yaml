@@ -52,8 +52,8 @@ sections:
       responses:
         - target: È diretto.
           meaning: It’s direct.
-        - target: Cambia a Bologna.
-          meaning: Change at Bologna.
+        - target: Deve cambiare a Bologna.
+          meaning: You have to change at Bologna.
     how-long-journey:
       target: Quanto dura il viaggio?
       english: How long is the journey?

@@ -133,8 +133,8 @@ sections:
       responses:
         - target: Mi dia il calice.
           meaning: Give me your glass.
-        - target: È finito, ne apro un’altra.
-          meaning: It’s finished. I’ll open another.
+        - target: È finito, apro un’altra bottiglia.
+          meaning: It’s finished. I’ll open another bottle.
   Buying:
     should-drink-now-age:
       target: Va bevuto subito o può invecchiare?
