@@ -1,4 +1,10 @@
-import { type AxiosInstance, type AxiosProgressEvent, isAxiosError } from 'axios';
+import {
+  type AxiosInstance,
+  type AxiosProgressEvent,
+  type AxiosResponse,
+  isAxiosError,
+} from 'axios';
+import CRC32 from 'crc-32';
 import * as v from 'valibot';
 import { isLanguageCode } from '../features/packs/languages';
 import { PackError } from '../features/packs/PackError';
@@ -32,6 +38,12 @@ function parseBody(text: string, expectedLength = 0): unknown {
   }
 }
 
+/** A changed letter leaves the JSON valid. A host that sends no checksum is trusted. */
+function hasWrongChecksum({ data, headers }: AxiosResponse<string>): boolean {
+  const checksum: unknown = headers['content-crc32'];
+  return checksum !== undefined && Number(checksum) !== CRC32.str(data) >>> 0;
+}
+
 export function createContentHost(
   httpClient: AxiosInstance,
   maxPackBytes = MAX_PACK_BYTES,
@@ -41,7 +53,7 @@ export function createContentHost(
     path: string,
     signal?: AbortSignal,
     onReceive?: (textLength: number) => void,
-  ): Promise<string> {
+  ): Promise<AxiosResponse<string>> {
     const controller = new AbortController();
     let abortError: PackError | undefined;
     const abortRequest = (error?: PackError) => {
@@ -55,7 +67,7 @@ export function createContentHost(
     signal?.addEventListener('abort', () => abortRequest());
     if (signal?.aborted) abortRequest();
     try {
-      const response = await httpClient.get<string>(path, {
+      return await httpClient.get<string>(path, {
         responseType: 'text',
         signal: controller.signal,
         onDownloadProgress: event => {
@@ -68,7 +80,6 @@ export function createContentHost(
           else onReceive?.(textLength);
         },
       });
-      return response.data;
     } catch (error) {
       const hasErrorStatus = isAxiosError(error) && Boolean(error.response);
       throw abortError ?? new PackError(hasErrorStatus ? 'serverError' : 'connectionLost', error);
@@ -80,7 +91,7 @@ export function createContentHost(
 
   return {
     async fetchIndex(signal) {
-      const body = parseBody(await fetchText('/packs/index.json', signal));
+      const body = parseBody((await fetchText('/packs/index.json', signal)).data);
       const result = v.safeParse(indexSchema, body);
       if (!result.success) throw new PackError('invalid', result.issues[0].message);
       // A newer server may list languages that this release does not know.
@@ -91,10 +102,13 @@ export function createContentHost(
 
     async downloadPack(entry, { signal, onProgress }: DownloadOptions) {
       if (entry.sizeBytes > maxPackBytes) throw new PackError('tooLarge');
-      const text = await fetchText(`/packs/${entry.code}.json`, signal, textLength =>
+      const response = await fetchText(`/packs/${entry.code}.json`, signal, textLength =>
         onProgress(Math.min(1, textLength / entry.textLength)),
       );
-      return parseBody(text, entry.textLength);
+      if (response.data.length > maxPackBytes) throw new PackError('tooLarge');
+      const body = parseBody(response.data, entry.textLength);
+      if (hasWrongChecksum(response)) throw new PackError('invalid');
+      return body;
     },
   };
 }

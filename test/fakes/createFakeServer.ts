@@ -1,4 +1,5 @@
 import { AxiosError, CanceledError } from 'axios';
+import CRC32 from 'crc-32';
 import { createHttpClient } from '../../src/api/createHttpClient';
 import { createFrenchPack, createItalianPack, createJapanesePack } from '../fixtures/packs';
 
@@ -11,6 +12,8 @@ export function createFakeServer() {
     packStatus: 200,
     /** Rewrites the body of a pack response. */
     transformBody: body => body,
+    /** Rewrites the body in transit, after its checksum was computed. */
+    damageBody: body => body,
     /** While true, a pack download waits at 50% for resumeDownloads, dropDownloads or an abort. */
     isStalling: false,
     requests: [],
@@ -26,8 +29,8 @@ export function createFakeServer() {
   };
   const stalledDownloads = [];
 
-  function createResponse(config, status, data) {
-    const response = { config, status, data, headers: {} };
+  function createResponse(config, status, data, headers = {}) {
+    const response = { config, status, data, headers };
     if (status !== 200)
       throw new AxiosError(
         `Request failed with status code ${status}`,
@@ -53,7 +56,8 @@ export function createFakeServer() {
 
   async function sendPack(config) {
     const code = config.url.match(/(\w+)\.json$/)[1];
-    const body = server.transformBody(JSON.stringify(server.packs[code]));
+    const sentBody = server.transformBody(JSON.stringify(server.packs[code]));
+    const body = server.damageBody(sentBody);
     const reportProgress = responseText =>
       config.onDownloadProgress({ event: { target: { responseText } } });
     reportProgress(body.slice(0, Math.ceil(body.length / 2)));
@@ -64,7 +68,9 @@ export function createFakeServer() {
       });
     }
     reportProgress(body);
-    return createResponse(config, server.packStatus, body);
+    return createResponse(config, server.packStatus, body, {
+      'content-crc32': String(CRC32.str(sentBody) >>> 0),
+    });
   }
 
   server.httpClient.defaults.adapter = async config => {

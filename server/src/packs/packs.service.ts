@@ -9,6 +9,8 @@ import { type LanguageCode, languageCodeSchema } from './pack.schema.js';
 
 export interface PackBody {
   hash: string;
+  /** The CRC-32 of `identity`. */
+  checksum: number;
   gzip: Buffer;
   identity: Buffer;
 }
@@ -41,7 +43,9 @@ export class PacksService {
     const { bodyHash, gzipBody } = await this.packs
       .findOneByOrFail({ code })
       .catch(throwServiceUnavailable);
-    const body = { hash: bodyHash, gzip: gzipBody, identity: gunzipSync(gzipBody) };
+    // A gzip stream ends with the CRC-32 and the length of its input, 4 bytes each.
+    const checksum = gzipBody.readUInt32LE(gzipBody.length - 8);
+    const body = { hash: bodyHash, checksum, gzip: gzipBody, identity: gunzipSync(gzipBody) };
     this.bodiesByCode.set(code, body);
     return body;
   }

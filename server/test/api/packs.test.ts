@@ -1,4 +1,4 @@
-import { gunzipSync } from 'node:zlib';
+import { crc32, gunzipSync } from 'node:zlib';
 import { beforeEach, expect, test } from 'vitest';
 import { packSchema } from '../../src/packs/pack.schema.js';
 import { publishPacks } from '../../src/packs/publication/publish-packs.js';
@@ -36,6 +36,11 @@ test('a client that accepts gzip gets the same pack compressed', async () => {
 
 test('a client that refuses gzip gets plain JSON', async () => {
   expect((await getFrenchPack({ 'accept-encoding': 'gzip;q=0' })).json().code).toBe('fr');
+});
+
+test('a pack carries the CRC-32 of its uncompressed body', async () => {
+  const { headers, rawPayload } = await getFrenchPack();
+  expect(Number(headers['content-crc32'])).toBe(crc32(rawPayload));
 });
 
 test('caches must revalidate a pack for each encoding', async () => {
