@@ -1,5 +1,6 @@
 import { Linking } from 'react-native';
 import { showToast } from '../../../components/ui/Toast';
+import { closeScreen } from '../../../navigation/closeScreen';
 import type { RootScreenProps } from '../../../navigation/types';
 import { useSetting } from '../../../store/useSettings';
 import { useCurrentLanguage, useInstalledPack } from '../../packs/hooks/usePacks';
@@ -27,7 +28,7 @@ export function EssentialsScreen({ navigation }: RootScreenProps<'Essentials'>) 
       onOpenScenario={scenario => navigation.navigate('PhraseList', getScenarioSource(scenario))}
       onOpenNeeds={() => navigation.navigate('Needs')}
       onAddLanguage={() => navigation.popTo('Tabs', { screen: 'Settings' })}
-      onBack={() => navigation.goBack()}
+      onBack={() => closeScreen(navigation)}
     />
   );
 }

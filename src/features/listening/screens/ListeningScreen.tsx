@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import type { PhraseSource } from '../../../database/models';
 import { listResponses } from '../../../database/phraseRepository';
+import { closeScreen } from '../../../navigation/closeScreen';
 import type { RootScreenProps } from '../../../navigation/types';
 import type { Runtime } from '../../../runtime/createRuntime';
 import { useContentQuery } from '../../../runtime/useContentQuery';
@@ -56,7 +57,7 @@ export function ListeningScreen({ navigation, route }: RootScreenProps<'Listenin
         setRound(current => current && advanceRound(current));
       }}
       onRestart={() => setRound(drawRound())}
-      onBack={() => navigation.goBack()}
+      onBack={() => closeScreen(navigation)}
     />
   );
 }

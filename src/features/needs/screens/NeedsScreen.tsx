@@ -1,3 +1,4 @@
+import { closeScreen } from '../../../navigation/closeScreen';
 import type { RootScreenProps } from '../../../navigation/types';
 import { useSetting, useUpdateSettings } from '../../../store/useSettings';
 import { toggleItem } from '../../../utils/collections';
@@ -12,7 +13,7 @@ export function NeedsScreen({ navigation }: RootScreenProps<'Needs'>) {
       onToggle={restriction =>
         updateSettings({ dietaryRestrictions: toggleItem(restrictions, restriction) })
       }
-      onBack={() => navigation.goBack()}
+      onBack={() => closeScreen(navigation)}
     />
   );
 }

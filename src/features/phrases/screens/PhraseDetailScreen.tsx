@@ -1,3 +1,4 @@
+import { closeScreen } from '../../../navigation/closeScreen';
 import type { RootScreenProps } from '../../../navigation/types';
 import { useFavouriteActions, useIsFavourite } from '../../favourites/useFavourites';
 import { useInstalledPack } from '../../packs/hooks/usePacks';
@@ -16,7 +17,7 @@ export function PhraseDetailScreen({ navigation, route }: RootScreenProps<'Phras
       isFavourite={isFavourite}
       onToggleFavourite={isFavourite ? unstar : star}
       onShow={isFeminine => navigation.navigate('Show', { phraseId, isFeminine })}
-      onBack={() => navigation.goBack()}
+      onBack={() => closeScreen(navigation)}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { closeScreen } from '../../../navigation/closeScreen';
 import type { RootScreenProps } from '../../../navigation/types';
 import { useSetting } from '../../../store/useSettings';
 import { usePhraseCollection } from '../hooks/phraseQueries';
@@ -11,7 +12,7 @@ export function PhraseListScreen({ navigation, route }: RootScreenProps<'PhraseL
       restrictions={useSetting('dietaryRestrictions')}
       actions={usePhraseActions()}
       onListen={() => navigation.navigate('Listening', route.params)}
-      onBack={() => navigation.goBack()}
+      onBack={() => closeScreen(navigation)}
     />
   );
 }

@@ -1,4 +1,5 @@
 import { listCityVenues } from '../../../database/placeRepository';
+import { closeScreen } from '../../../navigation/closeScreen';
 import type { RootScreenProps } from '../../../navigation/types';
 import { useContentQuery } from '../../../runtime/useContentQuery';
 import { getVenueSource } from '../../phrases/phraseSource';
@@ -11,7 +12,7 @@ export function CityScreen({ navigation, route }: RootScreenProps<'City'>) {
       cityName={cityName}
       venues={useContentQuery(['cityVenues', cityId], database => listCityVenues(database, cityId))}
       onOpenVenue={venue => navigation.navigate('PhraseList', getVenueSource(venue))}
-      onBack={() => navigation.goBack()}
+      onBack={() => closeScreen(navigation)}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { closeScreen } from '../../../navigation/closeScreen';
 import type { RootScreenProps } from '../../../navigation/types';
 import { useRuntime } from '../../../runtime/useRuntime';
 import { useAccessFlag } from '../../access/useAccessFlag';
@@ -10,7 +11,7 @@ export function PrivacyScreen({ navigation }: RootScreenProps<'Privacy'>) {
       isFlagSet={useAccessFlag().data?.unlocked ?? false}
       isFlagCloudBacked={useRuntime().accessFlagStore.isCloudBacked}
       onClearHistory={useClearPracticeHistory()}
-      onBack={() => navigation.goBack()}
+      onBack={() => closeScreen(navigation)}
     />
   );
 }

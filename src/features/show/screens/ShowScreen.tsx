@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import type { Response } from '../../../database/models';
+import { closeScreen } from '../../../navigation/closeScreen';
 import type { RootScreenProps } from '../../../navigation/types';
 import { joinDetails } from '../../../utils/format';
 import { useInstalledPack } from '../../packs/hooks/usePacks';
@@ -31,7 +32,7 @@ export function ShowScreen({ navigation, route }: RootScreenProps<'Show'>) {
       selectedId={selectedId}
       onFlip={() => setIsFlipped(!isFlipped)}
       onSelect={selectResponse}
-      onClose={() => navigation.goBack()}
+      onClose={() => closeScreen(navigation)}
     />
   );
 }
