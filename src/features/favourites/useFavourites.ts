@@ -11,9 +11,14 @@ import type { Favourite, Phrase } from '../../database/models';
 import { FAVOURITES_KEY } from '../../runtime/queryClient';
 import { useRuntime } from '../../runtime/useRuntime';
 
-export function useFavourites() {
+/** The caller does not re-render while `isSubscribed` is false. */
+export function useFavourites(isSubscribed = true) {
   const { database } = useRuntime();
-  return useQuery({ queryKey: FAVOURITES_KEY, queryFn: () => listFavourites(database) });
+  return useQuery({
+    queryKey: FAVOURITES_KEY,
+    queryFn: () => listFavourites(database),
+    subscribed: isSubscribed,
+  });
 }
 
 export function useIsFavourite(phraseId: string): boolean {

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { TabScreenProps } from '../../../navigation/types';
 import { usePhraseActions } from '../../phrases/hooks/usePhraseActions';
 import { useFavouriteActions, useFavourites, useWithdrawnCount } from '../useFavourites';
@@ -7,7 +8,7 @@ export function FavouritesScreen({ navigation }: TabScreenProps<'Favourites'>) {
   const { removeWithUndo, dismissWithdrawn } = useFavouriteActions();
   return (
     <FavouritesView
-      favourites={useFavourites()}
+      favourites={useFavourites(useIsFocused())}
       withdrawnCount={useWithdrawnCount()}
       actions={usePhraseActions()}
       onRemove={removeWithUndo}
