@@ -1,0 +1,95 @@
+import fc from 'fast-check';
+import { createPhoneWithUpdate, readStoredData, startPackManager } from './support/packDriver';
+
+const SAMPLING = { seed: 20270111, numRuns: 200 };
+
+/** `injectFault` returns the function that removes the fault. */
+async function expectUpdateToRecover(injectFault, expectedReason) {
+  const phone = await createPhoneWithUpdate();
+  const manager = await startPackManager(phone);
+  const storedData = await readStoredData(phone);
+
+  const removeFault = injectFault(phone);
+  await manager.download('fr');
+  expect((await manager.getPack('fr')).failureReason).toBe(expectedReason);
+  expect(await readStoredData(phone)).toEqual(storedData);
+
+  removeFault();
+  await manager.download('fr');
+  expect(await manager.getPack('fr')).toMatchObject({ state: 'ready', installedVersion: 2 });
+  phone.services.database.connection.close();
+}
+
+function damageTransfer({ server }, damageBody) {
+  server.damageBody = damageBody;
+  return () => (server.damageBody = body => body);
+}
+
+async function createOffsetArbitrary() {
+  const { server } = await createPhoneWithUpdate();
+  return fc.noBias(fc.integer({ min: 1, max: JSON.stringify(server.packs.fr).length - 1 }));
+}
+
+async function countUpdateStatements() {
+  const phone = await createPhoneWithUpdate();
+  const executeBatch = jest.spyOn(phone.services.database, 'executeBatch');
+  await (await startPackManager(phone)).download('fr');
+  return executeBatch.mock.calls.flat(2).length;
+}
+
+/** Makes SQLite reject the statement at `failingIndex`, counted across batches. */
+function failStatement({ services: { database } }, failingIndex) {
+  const { executeBatch } = database;
+  let index = 0;
+  database.executeBatch = statements =>
+    executeBatch(
+      statements.map(statement =>
+        index++ === failingIndex ? { sql: 'DELETE FROM missingTable' } : statement,
+      ),
+    );
+  return () => (database.executeBatch = executeBatch);
+}
+
+describe('an update changes nothing, and Retry succeeds', () => {
+  test('when the body is cut at any of 200 offsets', async () => {
+    const property = fc.asyncProperty(await createOffsetArbitrary(), offset =>
+      expectUpdateToRecover(
+        phone => damageTransfer(phone, body => body.slice(0, offset)),
+        'connectionLost',
+      ),
+    );
+    await fc.assert(property, SAMPLING);
+  });
+
+  test('when one bit is flipped at any of 200 offsets', async () => {
+    const property = fc.asyncProperty(
+      await createOffsetArbitrary(),
+      fc.nat(6),
+      (offset, bitIndex) => {
+        const flipBit = body =>
+          body.slice(0, offset) +
+          String.fromCharCode(body.charCodeAt(offset) ^ (1 << bitIndex)) +
+          body.slice(offset + 1);
+        return expectUpdateToRecover(phone => damageTransfer(phone, flipBit), 'invalid');
+      },
+    );
+    await fc.assert(property, SAMPLING);
+  });
+
+  test('when any one statement fails', async () => {
+    const statementCount = await countUpdateStatements();
+    expect(statementCount).toBeGreaterThan(10);
+    for (let index = 0; index < statementCount; index++) {
+      await expectUpdateToRecover(phone => failStatement(phone, index), 'storageError');
+    }
+  });
+
+  test('when the disk is full', async () => {
+    await expectUpdateToRecover(({ server, services: { database } }) => {
+      for (const phrase of server.packs.fr.phrases) phrase.english = phrase.english.repeat(1000);
+      // SQLite raises a limit below the file's size to that size.
+      database.connection.run('PRAGMA max_page_count = 1');
+      return () => database.connection.run('PRAGMA max_page_count = 100000');
+    }, 'storageFull');
+  });
+});

@@ -1,0 +1,133 @@
+import { screen } from '@testing-library/react-native';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import { listFavourites } from '../../src/database/favouriteRepository';
+import { migrateDatabase } from '../../src/database/migrations';
+import { listInstalledPacks } from '../../src/database/packRepository';
+import { createSettingsStore, DEFAULT_SETTINGS, SETTINGS_KEY } from '../../src/store/settingsStore';
+import { launchApp, openPhrase, openTab, pressControl, renderApp } from '../appDriver';
+import { createFakePhone } from '../fakes/createFakePhone';
+
+async function loadSettings({ services: { storage } }) {
+  return (await createSettingsStore(storage, () => undefined)).getState();
+}
+
+// Never edit a fixture: it is what a released version left on phones. Add one for each migration.
+describe.each([1])('the data of schema version %i', version => {
+  const readFixture = extension =>
+    readFileSync(path.join(__dirname, `fixtures/version${version}.${extension}`), 'utf8');
+
+  async function createUpgradedPhone() {
+    const phone = Object.assign(await createFakePhone(), { isOnline: false });
+    phone.services.database.connection.run(readFixture('sql'));
+    await phone.services.storage.setItem(SETTINGS_KEY, readFixture('settings.json'));
+    return phone;
+  }
+
+  async function migrateFixture() {
+    const { database } = (await createUpgradedPhone()).services;
+    await migrateDatabase(database);
+    return database;
+  }
+
+  test('migrates to the schema of a new installation', async () => {
+    const listColumns = database =>
+      database.executeQuery(
+        `SELECT item.name AS itemName, info.name, info.type
+         FROM sqlite_master item LEFT JOIN pragma_table_info(item.name) info ORDER BY 1, 2`,
+      );
+    const { services } = await createFakePhone({ installedCodes: [] });
+    expect(await listColumns(await migrateFixture())).toEqual(await listColumns(services.database));
+  });
+
+  test('keeps its packs', async () => {
+    const packs = await listInstalledPacks(await migrateFixture());
+    expect(packs.map(pack => pack.code).sort()).toEqual(['fr', 'it']);
+  });
+
+  test('keeps its favourites', async () => {
+    const favourites = await listFavourites(await migrateFixture());
+    expect(favourites.map(({ phrase }) => phrase.id)).toEqual(['it.cafe.bill', 'fr.cafe.coffee']);
+  });
+
+  test('keeps its settings', async () => {
+    expect(await loadSettings(await createUpgradedPhone())).toMatchObject(
+      JSON.parse(readFixture('settings.json')),
+    );
+  });
+
+  test('opens a favourite and its replies offline', async () => {
+    renderApp(await createUpgradedPhone());
+    await openTab('Favourites');
+    await pressControl('A coffee, thanks.');
+    expect(await screen.findByText('To have here?')).toBeVisible();
+  });
+});
+
+describe('corrupt settings', () => {
+  async function createPhoneWithSettings(text) {
+    const phone = await createFakePhone({
+      installedCodes: ['fr'],
+      favouriteIds: ['fr.cafe.coffee'],
+    });
+    await phone.services.storage.setItem(SETTINGS_KEY, text);
+    return phone;
+  }
+
+  test.each(['', '{"radiusM":', 'null', '[]', '7', '\0\0\0'])(
+    '%j give the defaults',
+    async text => {
+      expect(await loadSettings(await createPhoneWithSettings(text))).toEqual(DEFAULT_SETTINGS);
+    },
+  );
+
+  test.each([
+    { radiusM: 1e9 },
+    { normalRate: 'fast' },
+    { currentLanguage: 'xx' },
+    { dietaryRestrictions: null },
+  ])('with %j reset only that value', async corruptSetting => {
+    const phone = await createPhoneWithSettings(
+      JSON.stringify({ slowRate: 0.4, ...corruptSetting }),
+    );
+    expect(await loadSettings(phone)).toEqual({ ...DEFAULT_SETTINGS, slowRate: 0.4 });
+  });
+
+  test('lead through onboarding to the stored favourites without a connection', async () => {
+    renderApp(Object.assign(await createPhoneWithSettings('{'), { isOnline: false }));
+    await pressControl('Continue');
+    await pressControl('Allow');
+    await openTab('Favourites');
+    expect(await screen.findByRole('button', { name: 'A coffee, thanks.' })).toBeVisible();
+  });
+});
+
+describe('on a full disk', () => {
+  function rejectWrites({ services }) {
+    services.database.executeBatch = () => Promise.reject(new Error('database or disk is full'));
+  }
+
+  beforeEach(() => jest.spyOn(console, 'warn').mockImplementation(() => undefined));
+  afterEach(() => console.warn.mockRestore());
+
+  test('a download asks for free space', async () => {
+    await launchApp({}, rejectWrites);
+    await openTab('Settings');
+    await pressControl('Download Italian');
+    expect(await screen.findByText('Free up some space on this phone')).toBeVisible();
+  });
+
+  test('a star reports that it was not saved', async () => {
+    await launchApp({}, rejectWrites);
+    await openPhrase('Café', 'A coffee, thanks.');
+    await pressControl('Add to favourites');
+    expect(await screen.findByText('Your favourites couldn’t be saved')).toBeOnTheScreen();
+  });
+
+  test('a phrase still plays', async () => {
+    const { services } = await launchApp({}, rejectWrites);
+    await openPhrase('Café', 'A coffee, thanks.');
+    await pressControl('Play');
+    expect(services.speaker.speak).toHaveBeenCalledTimes(1);
+  });
+});
