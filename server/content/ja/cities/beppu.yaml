@@ -73,14 +73,13 @@ venues:
       The “blood pond” has been described since the eighth century and owes its colour to iron-rich clay. A geyser stands next door.
     phrases:
       red:
-        target: 池が赤いのは何の色ですか？
-        pronunciation: ike ga akai no wa nan no iro desu ka
-        audioText: 池が赤いのはなんの色ですか？
-        english: What makes the pond red?
+        target: この池はなぜ赤いんですか？
+        pronunciation: kono ike wa naze akai n desu ka
+        english: Why is this pond red?
         responses:
-          - target: 鉄を含んだ粘土です。
-            pronunciation: tetsu o fukunda nendo desu
-            meaning: Clay containing iron.
+          - target: 鉄を含んだ粘土の色です。
+            pronunciation: tetsu o fukunda nendo no iro desu
+            meaning: It’s the colour of iron-rich clay.
           - target: 底から噴き出す泥の色です。
             pronunciation: soko kara fukidasu doro no iro desu
             meaning: It’s mud welling up from the bottom.
@@ -132,12 +131,12 @@ venues:
       sand:
         target: 砂湯は何時の回が空いていますか？
         pronunciation: sunayu wa nanji no kai ga aite imasu ka
-        audioText: スナユはなんじの回が空いていますか？
+        audioText: スナユはなんじの回があいていますか？
         english: Which sand bath session has space?
         responses:
           - target: 二時半なら入れます。
             pronunciation: niji han nara hairemasu
-            audioText: 二時半ならはいれます。
+            audioText: 二時半ならハイれます。
             meaning: You can have half past two.
           - target: 今日の砂湯はいっぱいです。
             pronunciation: kyō no sunayu wa ippai desu
@@ -207,7 +206,7 @@ venues:
         responses:
           - target: はい、セルフです。男女一緒に入れます。
             pronunciation: hai, serufu desu. danjo issho ni hairemasu
-            audioText: はい、セルフです。男女一緒にはいれます。
+            audioText: はい、セルフです。男女一緒にハイれます。
             meaning: Yes, and men and women can go in together.
           - target: はい、深く掘ると熱いのでご注意ください。
             pronunciation: hai, fukaku horu to atsui node gochūi kudasai
@@ -254,9 +253,9 @@ venues:
           - target: 食材の券も一緒に買ってください。
             pronunciation: shokuzai no ken mo issho ni katte kudasai
             meaning: Buy your food tickets at the same time.
-          - target: ただいま一時間待ちです。足湯でどうぞ。
-            pronunciation: tadaima ichijikan machi desu. ashiyu de dōzo
-            meaning: It’s an hour’s wait. Try the footbath meanwhile.
+          - target: ただいま一時間待ちです。足湯でお待ちください。
+            pronunciation: tadaima ichijikan machi desu. ashiyu de omachi kudasai
+            meaning: It’s an hour’s wait. You can wait at the footbath.
       minutes:
         target: 卵とさつまいもは何分蒸しますか？
         pronunciation: tamago to satsumaimo wa nanpun mushimasu ka
@@ -317,7 +316,7 @@ venues:
       time:
         target: 石室には何分入りますか？
         pronunciation: ishimuro ni wa nanpun hairimasu ka
-        audioText: いしむろにはなんぷん入りますか？
+        audioText: イシムロにはなんぷんハイりますか？
         english: How long do I stay in the stone chamber?
         responses:
           - target: 八分で声をかけます。
@@ -484,12 +483,12 @@ venues:
             meaning: One from the west exit, about twenty minutes.
           - target: 案内所で一日券を買うとお得です。
             pronunciation: annaijo de ichinichiken o kau to otoku desu
-            audioText: 案内所でいちにちけんを買うとお得です。
+            audioText: アンナイジョでいちにちけんを買うとお得です。
             meaning: A day pass from the information desk saves money.
       sonic:
         target: ソニックは小倉で座席を回しますか？
         pronunciation: sonikku wa kokura de zaseki o mawashimasu ka
-        audioText: ソニックはこくらで座席を回しますか？
+        audioText: ソニックはコクラで座席を回しますか？
         english: Do we turn the seats round at Kokura on the Sonic?
         responses:
           - target: はい、進行方向が変わります。
@@ -509,7 +508,7 @@ venues:
             meaning: The bus, at about an hour.
           - target: 電車は大分で乗り換えになります。
             pronunciation: densha wa ōita de norikae ni narimasu
-            audioText: 電車はおおいたで乗り換えになります。
+            audioText: 電車はオオイタで乗り換えになります。
             meaning: By train you usually change at Ōita.
       stamp-book:
         target: 温泉道のスタンプ帳はどこで買えますか？
@@ -519,6 +518,7 @@ venues:
         responses:
           - target: 駅の観光案内所です。
             pronunciation: eki no kankō annaijo desu
+            audioText: 駅の観光アンナイジョです。
             meaning: At the station’s tourist office.
           - target: あちらです。八十八湯で名人ですよ。
             pronunciation: achira desu. hachijūhattō de meijin desu yo

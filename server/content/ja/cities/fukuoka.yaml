@@ -26,7 +26,7 @@ venues:
       nagasaki:
         target: 長崎へは武雄温泉で乗り換えですか？
         pronunciation: nagasaki e wa takeo onsen de norikae desu ka
-        audioText: 長崎へはたけお温泉で乗り換えですか？
+        audioText: 長崎へはタケオ温泉で乗り換えですか？
         english: Do I change at Takeo-Onsen for Nagasaki?
         responses:
           - target: はい、同じホームの向かい側です。
@@ -116,6 +116,7 @@ venues:
         responses:
           - target: 国内線の三階にお店が並んでいます。
             pronunciation: kokunaisen no sangai ni omise ga narande imasu
+            audioText: 国内線のさんがいにお店が並んでいます。
             meaning: There’s a row of shops on level three of the domestic terminal.
           - target: 出国後のフードコートにもございます。
             pronunciation: shukkokugo no fūdo kōto ni mo gozaimasu
@@ -258,12 +259,12 @@ venues:
       race:
         target: 追い山は朝の何時に始まりますか？
         pronunciation: oiyama wa asa no nanji ni hajimarimasu ka
-        audioText: 追いヤマは朝のなんじに始まりますか？
+        audioText: オイヤマは朝のなんじに始まりますか？
         english: How early does the float race start?
         responses:
           - target: 四時五十九分です。
             pronunciation: yoji gojūkyūfun desu
-            audioText: よじ五十九分です。
+            audioText: よじごじゅうきゅうふんです。
             meaning: At 4.59.
           - target: 夜明け前です。沿道は三時には埋まります。
             pronunciation: yoake mae desu. endō wa sanji ni wa umarimasu
@@ -328,7 +329,7 @@ venues:
       ring:
         target: 暗闇の中の輪はどの辺ですか？
         pronunciation: kurayami no naka no wa wa dono hen desu ka
-        audioText: 暗闇の中の輪はどのへんですか？
+        audioText: 暗闇の中の輪はどのヘンですか？
         english: Whereabouts in the dark is the ring?
         responses:
           - target: 壁を触りながら探してください。
@@ -403,7 +404,7 @@ venues:
         responses:
           - target: 東隣の舞鶴公園です。
             pronunciation: higashidonari no maizuru kōen desu
-            audioText: 東隣のまいづる公園です。
+            audioText: ひがしどなりのまいづる公園です。
             meaning: In Maizuru Park, next door to the east.
           - target: あちらです。天守台から街が見えますよ。
             pronunciation: achira desu. tenshudai kara machi ga miemasu yo
@@ -429,7 +430,7 @@ venues:
             meaning: Nokonoshima.
           - target: 奥は金印が見つかった志賀島です。
             pronunciation: oku wa kin’in ga mitsukatta shikanoshima desu
-            audioText: 奥はきんいんが見つかったしかのしまです。
+            audioText: 奥はキンインが見つかったしかのしまです。
             meaning: The far one is Shikanoshima, where the gold seal was found.
       lock:
         target: ハートの鍵はどこに付けますか？
@@ -441,6 +442,7 @@ venues:
             meaning: On the special fence in the observatory.
           - target: 一つ下の階へどうぞ。
             pronunciation: hitotsu shita no kai e dōzo
+            audioText: ひとつしたの階へどうぞ。
             meaning: One floor down.
       lights:
         target: 今月のイルミネーションは何の絵ですか？
@@ -760,7 +762,7 @@ venues:
       roe:
         target: 明太子の切れ子はありますか？
         pronunciation: mentaiko no kireko wa arimasu ka
-        audioText: メンタイコの切れコはありますか？
+        audioText: メンタイコのキレコはありますか？
         english: Do you have offcuts of spicy cod roe?
         responses:
           - target: あるよ。味は同じで安いよ。
@@ -846,6 +848,7 @@ venues:
         responses:
           - target: はい、三階です。
             pronunciation: hai, sangai desu
+            audioText: はい、さんがいです。
             meaning: Yes, on level three.
           - target: はい、あのエスカレーターでどうぞ。
             pronunciation: hai, ano esukarētā de dōzo

@@ -23,6 +23,7 @@ venues:
             meaning: Hook it by the fin. It’ll squirt.
           - target: 今日はしけで入荷がないんです。
             pronunciation: kyō wa shike de nyūka ga nai n desu
+            audioText: 今日はシケで入荷がないんです。
             meaning: None came in today, with the rough sea.
       moving:
         target: 足がまだ動いていますが、食べられますか？
@@ -103,9 +104,9 @@ venues:
             pronunciation: fuyu wa dōro ga heisa sarete imasu
             meaning: The road is closed in winter.
       quieter:
-        target: 夜景がすいてくるのは何時頃ですか？
-        pronunciation: yakei ga suite kuru no wa nanji goro desu ka
-        audioText: 夜景がすいてくるのはなんじ頃ですか？
+        target: 夜の展望台がすいてくるのは何時頃ですか？
+        pronunciation: yoru no tenbōdai ga suite kuru no wa nanji goro desu ka
+        audioText: 夜の展望台がすいてくるのはなんじごろですか？
         english: When do the night-view crowds thin out?
         responses:
           - target: 八時を過ぎると落ち着きます。
@@ -267,6 +268,7 @@ venues:
         responses:
           - target: 海沿いに進んで、左へ上ります。
             pronunciation: umizoi ni susunde, hidari e noborimasu
+            audioText: 海沿いに進んで、左へのぼります。
             meaning: Go along the water, then uphill to the left.
           - target: 五分ほどです。上で振り返ってください。
             pronunciation: gofun hodo desu. ue de furikaette kudasai
@@ -431,10 +433,12 @@ venues:
       swing:
         target: ブランコの席は空いていますか？
         pronunciation: buranko no seki wa aite imasu ka
+        audioText: ブランコの席はあいていますか？
         english: Is a swing seat free?
         responses:
           - target: 空いていればご自由にどうぞ。
             pronunciation: aite ireba gojiyū ni dōzo
+            audioText: あいていればご自由にどうぞ。
             meaning: Take one if it’s empty.
           - target: 今は使われていますね。
             pronunciation: ima wa tsukawarete imasu ne
@@ -506,6 +510,7 @@ venues:
             meaning: Local red wine.
           - target: 隠し味のワインです。
             pronunciation: kakushiaji no wain desu
+            audioText: かくしあじのワインです。
             meaning: Wine, our secret ingredient.
   ajisai:
     name: Ajisai Honten
@@ -560,8 +565,8 @@ venues:
         audioText: お土産用のなまラーメンはありますか？
         english: Do you sell a ramen kit to take home?
         responses:
-          - target: レジの前にスープ付きであります。
-            pronunciation: reji no mae ni sūpu tsuki de arimasu
+          - target: スープ付きのものがレジの前にございます。
+            pronunciation: sūpu tsuki no mono ga reji no mae ni gozaimasu
             meaning: By the till, with the soup.
           - target: はい、日持ちは箱をご確認ください。
             pronunciation: hai, himochi wa hako o gokakunin kudasai

@@ -188,6 +188,7 @@ venues:
             meaning: Yes, a spiral stair leads to the roof.
           - target: はい、上りと下りは別の階段です。
             pronunciation: hai, nobori to kudari wa betsu no kaidan desu
+            audioText: はい、のぼりとくだりは別の階段です。
             meaning: Yes, with separate stairs up and down.
       picasso:
         target: ピカソ館には陶器もありますか？
@@ -216,7 +217,7 @@ venues:
       footbath:
         target: 彫刻を見ながら入れる足湯はどこですか？
         pronunciation: chōkoku o minagara haireru ashiyu wa doko desu ka
-        audioText: 彫刻を見ながらはいれる足湯はどこですか？
+        audioText: 彫刻を見ながらハイれる足湯はどこですか？
         english: Where is the footbath among the sculptures?
         responses:
           - target: 塔の近くのカフェの前です。
@@ -379,6 +380,7 @@ venues:
         responses:
           - target: 上りなら左側です。
             pronunciation: nobori nara hidarigawa desu
+            audioText: のぼりなら左側です。
             meaning: On the left going up.
           - target: 今日は雲に隠れています。
             pronunciation: kyō wa kumo ni kakurete imasu
@@ -420,7 +422,7 @@ venues:
       cave:
         target: 洞窟のお風呂はどの辺ですか？
         pronunciation: dōkutsu no ofuro wa dono hen desu ka
-        audioText: 洞窟のお風呂はどのへんですか？
+        audioText: 洞窟のお風呂はどのヘンですか？
         english: Whereabouts is the cave bath?
         responses:
           - target: 露天の一番奥です。

@@ -138,7 +138,7 @@ venues:
       cenotaph:
         target: 慰霊碑には何と刻まれていますか？
         pronunciation: ireihi ni wa nan to kizamarete imasu ka
-        audioText: いれいひにはなんと刻まれていますか？
+        audioText: イレイヒにはなんと刻まれていますか？
         english: What is inscribed on the cenotaph?
         responses:
           - target: 安らかに眠ってください、過ちは繰り返さない、という誓いです。
@@ -201,7 +201,7 @@ venues:
         responses:
           - target: 四時頃から二時間ほどです。
             pronunciation: yoji goro kara nijikan hodo desu
-            audioText: よじ頃から二時間ほどです。
+            audioText: よじごろから二時間ほどです。
             meaning: For about two hours from four.
           - target: 今日はそこまで潮が引きません。
             pronunciation: kyō wa soko made shio ga hikimasen
@@ -214,7 +214,7 @@ venues:
         responses:
           - target: 高潮の力を逃がすためです。
             pronunciation: takashio no chikara o nigasu tame desu
-            audioText: たかしおの力を逃がすためです。
+            audioText: タカシオのちからを逃がすためです。
             meaning: To relieve the pressure of very high tides.
           - target: 海水を通すためです。ヒールにご注意ください。
             pronunciation: kaisui o tōsu tame desu. hīru ni gochūi kudasai
@@ -259,7 +259,7 @@ venues:
         responses:
           - target: はい、お経を読むのと同じ功徳があります。
             pronunciation: hai, okyō o yomu no to onaji kudoku ga arimasu
-            audioText: はい、お経を読むのと同じくどくがあります。
+            audioText: はい、おきょうを読むのと同じクドクがあります。
             meaning: Yes, it earns the same merit as reading the sutra.
           - target: 手で触れるだけでも結構です。
             pronunciation: te de fureru dake de mo kekkō desu
@@ -330,6 +330,7 @@ venues:
       one-way:
         target: 上りだけ乗って、歩いて下りたいです。
         pronunciation: nobori dake notte, aruite oritai desu
+        audioText: のぼりだけ乗って、歩いて下りたいです。
         english: I’d like to ride up and walk down.
         responses:
           - target: 片道券ですね。明るいうちに下りてください。
@@ -523,7 +524,7 @@ venues:
             meaning: Spring onion as well?
           - target: 今日は牡蠣が入ってないんよ。
             pronunciation: kyō wa kaki ga haitte nai n yo
-            audioText: 今日はかきが入ってないんよ。
+            audioText: 今日はカキが入ってないんよ。
             meaning: We’ve no oysters in today.
       floors:
         target: ほかの階のお店も同じ味ですか？
@@ -572,6 +573,7 @@ venues:
       cut:
         target: ヘラでうまく切るこつはありますか？
         pronunciation: hera de umaku kiru kotsu wa arimasu ka
+        audioText: ヘラでうまく切るコツはありますか？
         english: Is there a knack to cutting it with the spatula?
         responses:
           - target: 角を立てて、上から押してください。
@@ -616,7 +618,7 @@ venues:
       fillings:
         target: もみじまんじゅうは何種類ありますか？
         pronunciation: momiji manjū wa nanshurui arimasu ka
-        audioText: もみじまんじゅうはなんしゅるいありますか？
+        audioText: もみじまんじゅうは、なんしゅるいありますか？
         english: How many kinds of maple cake are there?
         responses:
           - target: あんこ、チーズ、抹茶などです。
@@ -696,7 +698,7 @@ venues:
       museum:
         target: 県立美術館へ庭から入れますか？
         pronunciation: kenritsu bijutsukan e niwa kara hairemasu ka
-        audioText: 県立美術館へ庭からはいれますか？
+        audioText: 県立美術館へ庭からハイれますか？
         english: Can I enter the prefectural art museum from the garden?
         responses:
           - target: はい、連絡口があります。
@@ -806,7 +808,7 @@ venues:
         responses:
           - target: 三原駅までバスで、電車に乗り換えです。
             pronunciation: mihara eki made basu de, densha ni norikae desu
-            audioText: みはら駅までバスで、電車に乗り換えです。
+            audioText: ミハラ駅までバスで、電車に乗り換えです。
             meaning: Bus to Mihara station, then a train.
           - target: 本数が少ないので、時刻表をどうぞ。
             pronunciation: honsū ga sukunai node, jikokuhyō o dōzo
@@ -852,7 +854,7 @@ venues:
         responses:
           - target: 一棟空いております。
             pronunciation: hitomune aite orimasu
-            audioText: ひとむね空いております。
+            audioText: ひとむねあいております。
             meaning: One is available.
           - target: 秋は一年前から埋まります。
             pronunciation: aki wa ichinen mae kara umarimasu

@@ -16,7 +16,7 @@ venues:
       inside:
         target: 大仏様の胎内に入りたいです。
         pronunciation: daibutsu-sama no tainai ni hairitai desu
-        audioText: 大ホトケサマの胎内に入りたいです。
+        audioText: だいぶつさまの胎内に入りたいです。
         english: I’d like to go inside the Great Buddha.
         responses:
           - target: 右側の入口で小銭をお納めください。
@@ -46,7 +46,7 @@ venues:
             meaning: Children from Ibaraki.
           - target: 大仏様に歩いてほしいと奉納されました。
             pronunciation: daibutsu-sama ni aruite hoshii to hōnō saremashita
-            audioText: 大ホトケサマに歩いてほしいと奉納されました。
+            audioText: だいぶつさまに歩いてほしいと奉納されました。
             meaning: They were offered so that the Buddha could go walking.
       trail:
         target: 大仏ハイキングコースの入口はどこですか？
@@ -84,7 +84,7 @@ venues:
       doves:
         target: 額の「八」の字は鳩ですか？
         pronunciation: gaku no hachi no ji wa hato desu ka
-        audioText: 額の「ハチ」の字はハトですか？
+        audioText: ガクの「ハチ」の字はハトですか？
         english: Is the first character on the plaque made of doves?
         responses:
           - target: はい、鳩は神様のお使いです。
@@ -142,7 +142,7 @@ venues:
             meaning: Ninety minutes. We call you by number.
           - target: 今は時期ではないので、すぐ入れます。
             pronunciation: ima wa jiki de wa nai node, sugu hairemasu
-            audioText: 今は時期ではないので、すぐはいれます。
+            audioText: 今は時期ではないので、すぐハイれます。
             meaning: It’s out of season, so go straight in.
       cave:
         target: 弁天窟の天井は低いですか？
@@ -264,7 +264,7 @@ venues:
       soup:
         target: けんちん汁はこのお寺が発祥ですか？
         pronunciation: kenchinjiru wa kono otera ga hasshō desu ka
-        audioText: けんちんジルはこのお寺が発祥ですか？
+        audioText: けんちんじるはこのお寺が発祥ですか？
         english: Did kenchin soup begin at this temple?
         responses:
           - target: そう伝えられています。
@@ -404,7 +404,7 @@ venues:
       snake-day:
         target: 巳の日は混みますか？
         pronunciation: mi no hi wa komimasu ka
-        audioText: みの日は混みますか？
+        audioText: ミのひは混みますか？
         english: Is it busy on days of the snake?
         responses:
           - target: はい、ご縁日なので並びます。
@@ -438,7 +438,7 @@ venues:
       rear:
         target: 窓の向こうの庭に入れますか？
         pronunciation: mado no mukō no niwa ni hairemasu ka
-        audioText: 窓の向こうの庭にはいれますか？
+        audioText: 窓の向こうの庭にハイれますか？
         english: Can I go into the garden beyond the window?
         responses:
           - target: 花菖蒲と紅葉の時期だけです。
@@ -608,6 +608,7 @@ venues:
             meaning: You walk to the furthest one.
           - target: 上り専用で、帰りは階段です。
             pronunciation: nobori sen’yō de, kaeri wa kaidan desu
+            audioText: のぼり専用で、帰りは階段です。
             meaning: They only go up, so it’s steps on the way back.
       benten:
         target: 琵琶を持った弁天様はどこですか？
@@ -617,7 +618,7 @@ venues:
         responses:
           - target: 隣の八角形のお堂です。
             pronunciation: tonari no hakkakkei no odō desu
-            audioText: 隣のはっかっけいのお堂です。
+            audioText: 隣のハッカッケイのお堂です。
             meaning: In the octagonal hall next door.
           - target: こちらです。拝観料をお願いします。
             pronunciation: kochira desu. haikanryō o onegai shimasu

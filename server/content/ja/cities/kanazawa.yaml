@@ -212,7 +212,7 @@ venues:
             meaning: You can book a performance for visitors.
           - target: お座敷は紹介がないと入れません。
             pronunciation: ozashiki wa shōkai ga nai to hairemasen
-            audioText: お座敷は紹介がないとはいれません。
+            audioText: お座敷は紹介がないとハイれません。
             meaning: Private parties need an introduction.
       gilding:
         target: お箸に金箔を貼る体験をしたいです。
@@ -230,7 +230,7 @@ venues:
         target: 軒先のとうもろこしは何ですか？
         pronunciation: nokisaki no tōmorokoshi wa nan desu ka
         audioText: 軒先のとうもろこしはなんですか？
-        english: Why is there corn hanging under the eaves?
+        english: What’s the corn under the eaves for?
         responses:
           - target: 魔よけです。
             pronunciation: mayoke desu
@@ -329,7 +329,7 @@ venues:
             meaning: From the canal outside.
           - target: もとは犀川の水です。
             pronunciation: moto wa saigawa no mizu desu
-            audioText: もとはさいがわの水です。
+            audioText: もとはサイガワの水です。
             meaning: Originally from the Sai river.
       straw:
         target: 外の土塀にわらを掛けるのはなぜですか？
@@ -373,6 +373,7 @@ venues:
         responses:
           - target: 一時の回でしたら空いています。
             pronunciation: ichiji no kai deshitara aite imasu
+            audioText: 一時の回でしたらあいています。
             meaning: There’s room at one o’clock.
           - target: 小さいお子様はいらっしゃいますか？
             pronunciation: chiisai okosama wa irasshaimasu ka
@@ -564,7 +565,7 @@ venues:
       tsuruga:
         target: 京都へは敦賀で乗り換えですか？
         pronunciation: kyōto e wa tsuruga de norikae desu ka
-        audioText: 京都へはつるがで乗り換えですか？
+        audioText: 京都へはツルガで乗り換えですか？
         english: Do I change at Tsuruga for Kyoto?
         responses:
           - target: はい、サンダーバードに乗り換えです。
@@ -692,6 +693,7 @@ venues:
       tartare:
         target: タルタルソースは別添えにできますか？
         pronunciation: tarutaru sōsu wa betsuzoe ni dekimasu ka
+        audioText: タルタルソースはベツゾエにできますか？
         english: Can I have the tartare sauce on the side?
         responses:
           - target: はい、小皿でお出しします。

@@ -73,7 +73,7 @@ venues:
       middle:
         target: 帰りは中間駅から乗れますか？
         pronunciation: kaeri wa chūkan’eki kara noremasu ka
-        audioText: 帰りはちゅうかんえきから乗れますか？
+        audioText: 帰りはチュウカンエキから乗れますか？
         english: Can I board at the middle station going down?
         responses:
           - target: はい、往復券で乗れます。
@@ -271,8 +271,9 @@ venues:
         audioText: ほかのいじんかんも回れるパスはありますか？
         english: Is there a pass for the other foreigners’ houses?
         responses:
-          - target: 系列の館のパスがございます。
-            pronunciation: keiretsu no kan no pasu ga gozaimasu
+          - target: 系列の異人館を回れるパスがございます。
+            pronunciation: keiretsu no ijinkan o mawareru pasu ga gozaimasu
+            audioText: 系列のイジンカンを回れるパスがございます。
             meaning: There’s one for the houses in our group.
           - target: 風見鶏の館は別になります。
             pronunciation: kazamidori no yakata wa betsu ni narimasu
@@ -286,6 +287,7 @@ venues:
         responses:
           - target: 隣のギャラリーの三階です。
             pronunciation: tonari no gyararī no sangai desu
+            audioText: 隣のギャラリーのさんがいです。
             meaning: Level three of the gallery next door.
           - target: 二階のサンルームからも見えます。
             pronunciation: nikai no sanrūmu kara mo miemasu

@@ -36,7 +36,7 @@ venues:
             meaning: About two hours.
           - target: 景色なら四ツ辻までで十分ですよ。
             pronunciation: keshiki nara yotsutsuji made de jūbun desu yo
-            audioText: 景色ならよツつじまででじゅうぶんですよ。
+            audioText: 景色ならヨツツジまででじゅうぶんですよ。
             meaning: For the view, Yotsutsuji is far enough.
       foxes:
         target: きつねは何をくわえているんですか？
@@ -145,7 +145,7 @@ venues:
             meaning: Turn right at the spice shop on the approach.
           - target: この坂を五分ほど下ってください。
             pronunciation: kono saka o gofun hodo kudatte kudasai
-            audioText: この坂をごふんほど下ってください。
+            audioText: この坂をごふんほどくだってください。
             meaning: Go about five minutes down this hill.
   kinkaku-ji:
     name: Kinkaku-ji
@@ -165,6 +165,7 @@ venues:
         responses:
           - target: はい、二階と三階に貼ってあります。
             pronunciation: hai, nikai to sangai ni hatte arimasu
+            audioText: はい、二階とさんがいに貼ってあります。
             meaning: Yes, on the two upper storeys.
           - target: ええ、約二十キロ使われています。
             pronunciation: ē, yaku nijukkiro tsukawarete imasu
@@ -245,7 +246,7 @@ venues:
       togudo:
         target: 東求堂の中は拝観できますか？
         pronunciation: tōgudō no naka wa haikan dekimasu ka
-        audioText: とうぐどうの中は拝観できますか？
+        audioText: トウグドウのなかは拝観できますか？
         english: Can I see inside the Tōgu hall?
         responses:
           - target: 春と秋の特別拝観のみです。
@@ -345,12 +346,12 @@ venues:
       palace:
         target: 二の丸御殿も入れる券をください。
         pronunciation: ninomaru goten mo haireru ken o kudasai
-        audioText: 二の丸御殿もはいれる券をください。
+        audioText: 二の丸御殿もハイれる券をください。
         english: A ticket that includes the Ninomaru Palace, please.
         responses:
           - target: 御殿の受付は四時頃までです。
             pronunciation: goten no uketsuke wa yoji goro made desu
-            audioText: 御殿の受付はよじ頃までです。
+            audioText: 御殿の受付はヨジごろまでです。
             meaning: Palace entry ends at about four.
           - target: 本日、御殿はお休みです。
             pronunciation: honjitsu, goten wa oyasumi desu
@@ -494,6 +495,7 @@ venues:
         responses:
           - target: 空きがあればご案内できます。
             pronunciation: aki ga areba goannai dekimasu
+            audioText: あきがあればご案内できます。
             meaning: Yes, if there’s room.
           - target: 本日はご予約で満席です。
             pronunciation: honjitsu wa goyoyaku de manseki desu
@@ -581,7 +583,7 @@ venues:
       festival:
         target: 祇園祭のおみこしはいつ出ますか？
         pronunciation: gion matsuri no omikoshi wa itsu demasu ka
-        audioText: ぎおんまつりのおみこしはいつ出ますか？
+        audioText: ぎおんまつりのオミコシはいつ出ますか？
         english: When do the Gion festival’s portable shrines go out?
         responses:
           - target: 七月十七日の夕方です。
@@ -607,7 +609,7 @@ venues:
       park:
         target: 円山公園のしだれ桜はこの奥ですか？
         pronunciation: maruyama kōen no shidarezakura wa kono oku desu ka
-        audioText: まるやま公園のしだれザクラはこの奥ですか？
+        audioText: まるやま公園のしだれざくらはこの奥ですか？
         english: Is Maruyama Park’s weeping cherry through here?
         responses:
           - target: はい、東へ抜けてすぐです。
@@ -693,7 +695,7 @@ venues:
         responses:
           - target: 今は一階だけ特別に入れます。
             pronunciation: ima wa ikkai dake tokubetsu ni hairemasu
-            audioText: 今は一階だけ特別にはいれます。
+            audioText: 今は一階だけ特別にハイれます。
             meaning: The ground floor is specially open now.
           - target: 普段は外からのみです。
             pronunciation: fudan wa soto kara nomi desu
@@ -709,7 +711,7 @@ venues:
             meaning: The lecture hall.
           - target: 金堂の北隣です。
             pronunciation: kondō no kitadonari desu
-            audioText: こんどうの北隣です。
+            audioText: こんどうのきたどなりです。
             meaning: The one just north of the main hall.
       market:
         target: 弘法市は雨でもやりますか？
@@ -951,6 +953,7 @@ venues:
         responses:
           - target: 水、火、大地です。
             pronunciation: mizu, hi, daichi desu
+            audioText: みず、ひ、だいちです。
             meaning: Water, fire and earth.
           - target: 宇宙の根本の形と言われます。
             pronunciation: uchū no konpon no katachi to iwaremasu
@@ -1011,7 +1014,7 @@ venues:
             meaning: Half of them are in the museum.
           - target: はい、拝観券でそのまま入れます。
             pronunciation: hai, haikanken de sono mama hairemasu
-            audioText: はい、拝観券でそのままはいれます。
+            audioText: はい、拝観券でそのままハイれます。
             meaning: Yes, the museum is included in your ticket.
       tea:
         target: 宇治茶を飲める所は境内にありますか？
@@ -1039,7 +1042,7 @@ venues:
       entrance:
         target: 参観の入口は清所門ですか？
         pronunciation: sankan no iriguchi wa seishomon desu ka
-        audioText: 参観の入口はせいしょもんですか？
+        audioText: 参観の入口はセイショモンですか？
         english: Is the visitors’ entrance the Seisho gate?
         responses:
           - target: はい、西側の塀沿いです。
@@ -1047,7 +1050,7 @@ venues:
             meaning: Yes, along the west wall.
           - target: はい、でも今日は休止日です。
             pronunciation: hai, demo kyō wa kyūshibi desu
-            audioText: はい、でも今日はきゅうしびです。
+            audioText: はい、でも今日はキュウシビです。
             meaning: Yes, but it’s closed today.
       throne:
         target: 紫宸殿の玉座は見えますか？
@@ -1158,7 +1161,7 @@ venues:
             meaning: From the machine beside the roundhouse.
           - target: 最終便は四時です。
             pronunciation: saishūbin wa yoji desu
-            audioText: 最終便はよじです。
+            audioText: 最終便はヨジです。
             meaning: The last ride is at four.
       simulator:
         target: 運転シミュレーターは予約制ですか？
@@ -1206,7 +1209,7 @@ venues:
       inari:
         target: この奈良線は稲荷駅に止まりますか？
         pronunciation: kono narasen wa inari eki ni tomarimasu ka
-        audioText: この奈良線はいなり駅に止まりますか？
+        audioText: この奈良線はイナリ駅に止まりますか？
         english: Does this Nara line train stop at Inari?
         responses:
           - target: 普通なので止まります。二つ目です。
@@ -1231,12 +1234,12 @@ venues:
       bus:
         target: 清水寺へのバスはどの乗り場ですか？
         pronunciation: kiyomizudera e no basu wa dono noriba desu ka
-        audioText: キヨミズデラへのバスはどののりばですか？
+        audioText: キヨミズデラへのバスはどのノリバですか？
         english: Which stand is the bus to Kiyomizu-dera?
         responses:
           - target: 中央口を出て、Dの乗り場です。
             pronunciation: chūōguchi o dete, dī no noriba desu
-            audioText: ちゅうおうぐちを出て、Dののりばです。
+            audioText: ちゅうおうぐちを出て、ディーのノリバです。
             meaning: Out of the central exit, stand D.
           - target: 大きい荷物は預けてから乗ってください。
             pronunciation: ōkii nimotsu wa azukete kara notte kudasai
@@ -1324,7 +1327,7 @@ venues:
       terrace:
         target: 鴨川の床の席は空いていますか？
         pronunciation: kamogawa no yuka no seki wa aite imasu ka
-        audioText: 鴨川のゆかの席は空いていますか？
+        audioText: 鴨川のゆかの席はあいていますか？
         english: Is there a table on the river terrace?
         responses:
           - target: コースのお客様のみですが、ございます。
@@ -1360,7 +1363,7 @@ venues:
       introduction:
         target: 一見でも入れるお店ですか？
         pronunciation: ichigen de mo haireru omise desu ka
-        audioText: いちげんでもはいれるお店ですか？
+        audioText: いちげんでもハイれるお店ですか？
         english: Do you take customers without an introduction?
         responses:
           - target: どうぞ、おこしやす。
@@ -1478,7 +1481,7 @@ venues:
         responses:
           - target: こっちは第一旭です。
             pronunciation: kotchi wa daiichi asahi desu
-            audioText: こっちはだいいちあさひです。
+            audioText: こっちはダイイチアサヒです。
             meaning: This one is for Daiichi Asahi.
           - target: はい、黄色い看板のほうは向こうです。
             pronunciation: hai, kiiroi kanban no hō wa mukō desu
@@ -1522,6 +1525,7 @@ venues:
         responses:
           - target: 空き次第ご案内します。
             pronunciation: aki shidai goannai shimasu
+            audioText: あき次第ご案内します。
             meaning: As soon as a table is free.
           - target: お庭側ならすぐご用意できます。
             pronunciation: oniwagawa nara sugu goyōi dekimasu
@@ -1572,7 +1576,7 @@ venues:
             meaning: Cool the water to sixty degrees.
           - target: 一分半待って、最後の一滴まで注ぎます。
             pronunciation: ippun han matte, saigo no itteki made sosogimasu
-            audioText: いっぷんはん待って、最後の一滴までそそぎます。
+            audioText: イップンハン待って、最後の一滴までそそぎます。
             meaning: Wait ninety seconds and pour out the last drop.
       limit:
         target: 抹茶は一人何缶まで買えますか？
@@ -1668,7 +1672,7 @@ venues:
       carvings:
         target: 脱衣所の欄間には何が彫ってありますか？
         pronunciation: datsuijo no ranma ni wa nani ga hotte arimasu ka
-        audioText: だついじょのらんまにはなにが彫ってありますか？
+        audioText: だついじょのランマにはなにが彫ってありますか？
         english: What’s carved on the changing room transoms?
         responses:
           - target: 京都のお祭りなどです。
@@ -1699,7 +1703,7 @@ venues:
         responses:
           - target: 今日は女湯です。
             pronunciation: kyō wa onnayu desu
-            audioText: 今日はおんなゆです。
+            audioText: 今日はオンナユです。
             meaning: The women’s today.
           - target: 男湯です。毎日入れ替わります。
             pronunciation: otokoyu desu. mainichi irekawarimasu
@@ -1753,7 +1757,7 @@ venues:
       bath:
         target: 木のお風呂にはもう入れますか？
         pronunciation: ki no ofuro ni wa mō hairemasu ka
-        audioText: 木のお風呂にはもうはいれますか？
+        audioText: 木のお風呂にはもうハイれますか？
         english: Is the wooden bath ready?
         responses:
           - target: お湯を張ってございます。
@@ -1765,7 +1769,7 @@ venues:
       motto:
         target: 玄関の額には何と書いてありますか？
         pronunciation: genkan no gaku ni wa nan to kaite arimasu ka
-        audioText: 玄関の額にはなんと書いてありますか？
+        audioText: 玄関のガクにはなんと書いてありますか？
         english: What does the plaque in the entrance say?
         responses:
           - target: 「来る者、帰るがごとし」でございます。

@@ -28,7 +28,7 @@ venues:
       dawn:
         target: 明日のお朝事は何時からですか？
         pronunciation: ashita no oasaji wa nanji kara desu ka
-        audioText: 明日のおアサジはなんじからですか？
+        audioText: 明日のオアサジはなんじからですか？
         english: What time is tomorrow’s morning service?
         responses:
           - target: 六時です。日の出に合わせて変わります。
@@ -36,12 +36,12 @@ venues:
             meaning: At six. It moves with the sunrise.
           - target: 冬は七時頃です。
             pronunciation: fuyu wa shichiji goro desu
-            audioText: 冬はしちじ頃です。
+            audioText: 冬はしちじごろです。
             meaning: At about seven in winter.
       beads:
         target: お数珠頂戴はどこで待てばいいですか？
         pronunciation: ojuzu chōdai wa doko de mateba ii desu ka
-        audioText: おじゅずチョウダイはどこで待てばいいですか？
+        audioText: おじゅずちょうだいはどこで待てばいいですか？
         english: Where do I wait for the blessing with prayer beads?
         responses:
           - target: 参道にひざまずいてお待ちください。
@@ -97,7 +97,7 @@ venues:
       nozawa:
         target: 野沢温泉へは飯山で降りますか？
         pronunciation: nozawa onsen e wa iiyama de orimasu ka
-        audioText: 野沢温泉へはいいやまで降りますか？
+        audioText: 野沢温泉へはイイヤマで降りますか？
         english: Do I get off at Iiyama for Nozawa Onsen?
         responses:
           - target: はい、そこからバスで二十五分です。
@@ -193,11 +193,12 @@ venues:
             meaning: Yes, it’s superb first thing.
           - target: 午後はこぶになっています。
             pronunciation: gogo wa kobu ni natte imasu
+            audioText: 午後はコブになっています。
             meaning: It’s bumpy by the afternoon.
       sakka:
         target: 初心者は咲花ゲレンデがいいですか？
         pronunciation: shoshinsha wa sakka gerende ga ii desu ka
-        audioText: 初心者はさっかゲレンデがいいですか？
+        audioText: 初心者はサッカゲレンデがいいですか？
         english: Is the Sakka area best for beginners?
         responses:
           - target: はい、緩くて広いです。
@@ -243,7 +244,7 @@ venues:
       yamabiko:
         target: やまびこへは長坂ゴンドラで行けますか？
         pronunciation: yamabiko e wa nagasaka gondora de ikemasu ka
-        audioText: やまびこへはながさかゴンドラで行けますか？
+        audioText: やまびこへはナガサカゴンドラで行けますか？
         english: Does the Nagasaka gondola go to Yamabiko?
         responses:
           - target: はい、終点からリフトに乗り継ぎます。
@@ -251,7 +252,7 @@ venues:
             meaning: Yes, then take a chair from the top.
           - target: はい、中間駅では降りないでください。
             pronunciation: hai, chūkan’eki de wa orinaide kudasai
-            audioText: はい、ちゅうかんえきでは降りないでください。
+            audioText: はい、チュウカンエキでは降りないでください。
             meaning: Yes, don’t get off at the middle station.
       skyline:
         target: スカイラインコースは幅が狭いですか？
@@ -331,8 +332,8 @@ venues:
           - target: おけでお湯をくんで流すんだよ。
             pronunciation: oke de oyu o kunde nagasu n da yo
             meaning: Scoop water with a basin and rinse.
-          - target: しゃがんで、湯船に入らないようにね。
-            pronunciation: shagande, yubune ni hairanai yō ni ne
+          - target: しゃがんで、しぶきが湯船に入らないようにね。
+            pronunciation: shagande, shibuki ga yubune ni hairanai yō ni ne
             meaning: Crouch down, and don’t splash into the bath.
       eggs:
         target: 温泉卵はどこで作れますか？
@@ -367,7 +368,7 @@ venues:
             meaning: Yes, by linking lifts.
           - target: 連絡リフトは四時頃に終わりますよ。
             pronunciation: renraku rifuto wa yoji goro ni owarimasu yo
-            audioText: 連絡リフトはよじ頃に終わりますよ。
+            audioText: 連絡リフトはヨジごろに終わりますよ。
             meaning: The linking lifts stop at about four.
       bus:
         target: 横手山へのバスはリフト券で乗れますか？
@@ -531,6 +532,7 @@ venues:
       blend:
         target: 自分好みの七味を調合してもらえますか？
         pronunciation: jibungonomi no shichimi o chōgō shite moraemasu ka
+        audioText: 自分ごのみの七味を調合してもらえますか？
         english: Can you blend seven-spice to my taste?
         responses:
           - target: はい、辛さはどうなさいますか？
@@ -553,6 +555,7 @@ venues:
             meaning: Chilli, ginger, shiso, sanshō, citrus peel, sesame and hemp seed.
           - target: こちらに英語の表がございます。
             pronunciation: kochira ni eigo no hyō ga gozaimasu
+            audioText: こちらに英語のヒョウがございます。
             meaning: Here’s a list in English.
       tin:
         target: 善光寺の絵の缶を三つください。

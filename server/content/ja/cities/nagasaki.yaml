@@ -176,6 +176,7 @@ venues:
             meaning: Yes, it was made in Scotland.
           - target: ええ、造船所の中なので近づけません。
             pronunciation: ē, zōsenjo no naka na node chikazukemasen
+            audioText: ええ、ゾウセンジョの中なので近づけません。
             meaning: Yes, but it’s in the shipyard, so you can’t go near.
   oura-church:
     name: Ōura Church
@@ -291,7 +292,7 @@ venues:
             meaning: In the garden at the east end.
           - target: この先の屋外です。十五分の一の大きさです。
             pronunciation: kono saki no okugai desu. jūgobun no ichi no ōkisa desu
-            audioText: この先の屋外です。じゅうごぶんの一の大きさです。
+            audioText: この先の屋外です。じゅうごぶんのいちの大きさです。
             meaning: Outside, further on. It’s one-fifteenth scale.
   nagasaki-ropeway:
     name: Nagasaki Ropeway
@@ -318,7 +319,7 @@ venues:
       dusk:
         target: 稲佐山の夜景は何時頃が一番きれいですか？
         pronunciation: inasayama no yakei wa nanji goro ga ichiban kirei desu ka
-        audioText: いなさやまの夜景はなんじ頃が一番きれいですか？
+        audioText: いなさやまの夜景はなんじごろが一番きれいですか？
         english: When is the night view from Mount Inasa at its best?
         responses:
           - target: 日没の二十分後くらいです。
@@ -346,6 +347,7 @@ venues:
         responses:
           - target: いいえ、反対側の駐車場へ下ります。
             pronunciation: iie, hantaigawa no chūshajō e orimasu
+            audioText: いいえ、反対側の駐車場へおります。
             meaning: No, it goes down to a car park on the other side.
           - target: 戻れません。帰りもロープウェイでどうぞ。
             pronunciation: modoremasen. kaeri mo rōpuwei de dōzo
@@ -363,7 +365,7 @@ venues:
       landing:
         target: 今日は軍艦島に上陸できそうですか？
         pronunciation: kyō wa gunkanjima ni jōriku dekisō desu ka
-        audioText: 今日はぐんかんじまに上陸できそうですか？
+        audioText: 今日はグンカンジマに上陸できそうですか？
         english: Is a landing on Gunkanjima likely today?
         responses:
           - target: 現地で船長が判断します。
@@ -485,7 +487,7 @@ venues:
       sara-udon:
         target: 皿うどんは太麺と細麺、どう違いますか？
         pronunciation: saraudon wa futomen to hosomen, dō chigaimasu ka
-        audioText: 皿うどんはふとめんとほそめん、どう違いますか？
+        audioText: 皿うどんはフトメンとホソメン、どう違いますか？
         english: How do thick and thin sara-udon differ?
         responses:
           - target: 細麺はパリパリに揚げてあります。
@@ -589,7 +591,7 @@ venues:
       pair:
         target: 茶碗蒸しと蒸し寿司のセットをください。
         pronunciation: chawanmushi to mushizushi no setto o kudasai
-        audioText: ちゃわんむしと蒸し寿司のセットをください。
+        audioText: ちゃわんむしとムシズシのセットをください。
         english: The savoury custard and steamed sushi set, please.
         responses:
           - target: 器が熱いのでお気をつけください。

@@ -15,6 +15,7 @@ venues:
       clock:
         target: 金の時計はどちら側ですか？
         pronunciation: kin no tokei wa dochiragawa desu ka
+        audioText: きんの時計はどちら側ですか？
         english: Which side is the gold clock?
         responses:
           - target: 桜通口です。
@@ -128,7 +129,7 @@ venues:
       keep:
         target: 天守閣にはまだ入れませんか？
         pronunciation: tenshukaku ni wa mada hairemasen ka
-        audioText: 天守閣にはまだはいれませんか？
+        audioText: 天守閣にはまだハイれませんか？
         english: Is the keep still closed?
         responses:
           - target: はい、外からの見学のみです。
@@ -151,11 +152,12 @@ venues:
       shachi:
         target: 金のしゃちほこは本物の金ですか？
         pronunciation: kin no shachihoko wa honmono no kin desu ka
+        audioText: きんのシャチホコは本物のきんですか？
         english: Are the golden tiger-fish real gold?
         responses:
           - target: はい、十八金の板です。
             pronunciation: hai, jūhachikin no ita desu
-            audioText: はい、じゅうはちきんの板です。
+            audioText: はい、ジュウハチキンの板です。
             meaning: Yes, eighteen-carat plates.
           - target: ええ、正門に実物大の模型もあります。
             pronunciation: ē, seimon ni jitsubutsudai no mokei mo arimasu
@@ -249,7 +251,7 @@ venues:
         responses:
           - target: 十八日と二十八日です。
             pronunciation: jūhachinichi to nijūhachinichi desu
-            audioText: じゅうはちにちとにじゅうはちにちです。
+            audioText: ジュウハチニチとニジュウハチニチです。
             meaning: On the 18th and 28th.
           - target: 明日です。朝からやっていますよ。
             pronunciation: ashita desu. asa kara yatte imasu yo
@@ -318,7 +320,7 @@ venues:
         responses:
           - target: あちらのAA型です。
             pronunciation: achira no ēēgata desu
-            audioText: あちらのAAがたです。
+            audioText: あちらのエーエーがたです。
             meaning: The Model AA over there.
           - target: 自動車館の一階に復元車があります。
             pronunciation: jidōshakan no ikkai ni fukugensha ga arimasu
@@ -358,7 +360,7 @@ venues:
       maglev:
         target: リニアの車内に入れますか？
         pronunciation: rinia no shanai ni hairemasu ka
-        audioText: リニアの車内にはいれますか？
+        audioText: リニアの車内にハイれますか？
         english: Can I go inside the maglev?
         responses:
           - target: はい、最初のホールです。
@@ -399,6 +401,7 @@ venues:
             meaning: Yes, in the one outdoors.
           - target: 今日は二階の休憩所でお願いします。
             pronunciation: kyō wa nikai no kyūkeijo de onegai shimasu
+            audioText: 今日は二階のキュウケイジョでお願いします。
             meaning: Please use the rest area upstairs today.
   tokugawa-art-museum:
     name: Tokugawa Art Museum
@@ -448,7 +451,7 @@ venues:
       garden:
         target: 徳川園にも入れる券はありますか？
         pronunciation: tokugawaen ni mo haireru ken wa arimasu ka
-        audioText: 徳川園にもはいれる券はありますか？
+        audioText: 徳川園にもハイれる券はありますか？
         english: Is there a ticket that includes the Tokugawa garden?
         responses:
           - target: 共通券がお得です。
@@ -475,7 +478,7 @@ venues:
         responses:
           - target: 指定の時間から一時間以内なら入れます。
             pronunciation: shitei no jikan kara ichijikan inai nara hairemasu
-            audioText: 指定の時間から一時間以内ならはいれます。
+            audioText: 指定の時間から一時間以内ならハイれます。
             meaning: You can enter up to an hour after your time.
           - target: チケットを確認しますね。
             pronunciation: chiketto o kakunin shimasu ne
@@ -483,7 +486,7 @@ venues:
       house:
         target: この券でサツキとメイの家に入れますか？
         pronunciation: kono ken de satsuki to mei no ie ni hairemasu ka
-        audioText: この券でサツキとメイの家にはいれますか？
+        audioText: この券でサツキとメイの家にハイれますか？
         english: Does this ticket let me into Satsuki and Mei’s house?
         responses:
           - target: はい、靴を脱いでどうぞ。
@@ -535,6 +538,7 @@ venues:
             meaning: Divide it in four, and have the first part plain.
           - target: 二杯目は薬味、三杯目はだしをかけます。
             pronunciation: nihaime wa yakumi, sanbaime wa dashi o kakemasu
+            audioText: 二杯目は薬味、三杯目はダシをかけます。
             meaning: The second with garnishes, the third with broth.
       return:
         target: 受付のあと、熱田神宮へ行ってきてもいいですか？

@@ -257,7 +257,7 @@ venues:
       north-quay:
         target: 渡嘉敷行きの高速船は北岸ですか？
         pronunciation: tokashiki yuki no kōsokusen wa hokugan desu ka
-        audioText: とかしきゆきの高速船はほくがんですか？
+        audioText: とかしきゆきの高速船はホクガンですか？
         english: Does the Tokashiki fast boat go from the north quay?
         responses:
           - target: はい、港を回って十分です。
@@ -343,7 +343,7 @@ venues:
         responses:
           - target: 海のかなたの神々の国です。
             pronunciation: umi no kanata no kamigami no kuni desu
-            audioText: 海のかなたのかみがみの国です。
+            audioText: 海のかなたのカミガミのくにです。
             meaning: The land of the gods beyond the sea.
           - target: 幸せを運んでくるとされる理想郷です。
             pronunciation: shiawase o hakonde kuru to sareru risōkyō desu
@@ -394,7 +394,7 @@ venues:
       palace:
         target: 赤瓦の御殿に上がれますか？
         pronunciation: akagawara no udun ni agaremasu ka
-        audioText: あかがわらのうどぅんに上がれますか？
+        audioText: あかがわらのウドゥンに上がれますか？
         english: Can I go into the red-tiled villa?
         responses:
           - target: 靴を脱いでお上がりください。
@@ -428,7 +428,7 @@ venues:
       dishwasher:
         target: このやちむんは食洗機で洗えますか？
         pronunciation: kono yachimun wa shokusenki de araemasu ka
-        audioText: このやちむんはしょくせんきで洗えますか？
+        audioText: このヤチムンはしょくせんきで洗えますか？
         english: Can this pottery go in a dishwasher?
         responses:
           - target: 手洗いをおすすめします。
@@ -453,7 +453,7 @@ venues:
       kiln:
         target: 昔の登り窯は残っていますか？
         pronunciation: mukashi no noborigama wa nokotte imasu ka
-        audioText: 昔の登りガマは残っていますか？
+        audioText: 昔ののぼりがまは残っていますか？
         english: Does an old climbing kiln survive?
         responses:
           - target: 博物館の近くの坂の上にあります。
@@ -474,7 +474,7 @@ venues:
       aged:
         target: 泡盛の古酒を一合ください。
         pronunciation: awamori no kūsu o ichigō kudasai
-        audioText: アワモリのくーすをいちごうください。
+        audioText: アワモリのクースをいちごうください。
         english: A small flask of aged awamori, please.
         responses:
           - target: まずはそのまま、少しずつどうぞ。
@@ -536,8 +536,8 @@ venues:
       This diner of 1953 is a survivor of the American occupation. A traffic light over the door shows whether there are seats.
     phrases:
       light:
-        target: 入口の信号が赤なのは満席ですか？
-        pronunciation: iriguchi no shingō ga aka na no wa manseki desu ka
+        target: 入口の赤信号は満席という意味ですか？
+        pronunciation: iriguchi no akashingō wa manseki to iu imi desu ka
         english: Does the red light at the door mean you’re full?
         responses:
           - target: はい、名前を書いて待ってください。
@@ -594,7 +594,7 @@ venues:
       steps:
         target: 階段を使わずに壕へ入れますか？
         pronunciation: kaidan o tsukawazu ni gō e hairemasu ka
-        audioText: 階段を使わずにゴウへはいれますか？
+        audioText: 階段を使わずにゴウへハイれますか？
         english: Can I enter the tunnels without the stairs?
         responses:
           - target: 出口側からご案内します。

@@ -28,7 +28,7 @@ venues:
       hands:
         target: 大仏様の手にはどんな意味がありますか？
         pronunciation: daibutsu-sama no te ni wa donna imi ga arimasu ka
-        audioText: 大ホトケサマの手にはどんな意味がありますか？
+        audioText: だいぶつさまの手にはどんな意味がありますか？
         english: What do the Great Buddha’s hands mean?
         responses:
           - target: 右手は「恐れなくてよい」です。
@@ -210,6 +210,7 @@ venues:
             meaning: The National Treasure Hall.
           - target: このお堂ではなく、北隣です。
             pronunciation: kono odō de wa naku, kitadonari desu
+            audioText: このお堂ではなく、きたどなりです。
             meaning: Not this hall, but the next one north.
       repair:
         target: 五重塔の修理はいつ終わりますか？
@@ -340,7 +341,7 @@ venues:
         responses:
           - target: 小さい屋根は裳階という飾りです。
             pronunciation: chiisai yane wa mokoshi to iu kazari desu
-            audioText: 小さい屋根はもこしという飾りです。
+            audioText: 小さい屋根はモコシという飾りです。
             meaning: The small ones are decorative skirt roofs.
           - target: 大きい屋根だけを数えるんです。
             pronunciation: ōkii yane dake o kazoeru n desu
@@ -625,7 +626,7 @@ venues:
       mixed:
         target: さばと鮭を半分ずつください。
         pronunciation: saba to sake o hanbun zutsu kudasai
-        audioText: さばとさけを半分ずつください。
+        audioText: サバとサケを半分ずつください。
         english: Half mackerel and half salmon, please.
         responses:
           - target: 八個入りでよろしいですか？
@@ -684,7 +685,7 @@ venues:
       extra-dry:
         target: 超辛口はどれですか？
         pronunciation: chōkarakuchi wa dore desu ka
-        audioText: 超からくちはどれですか？
+        audioText: ちょうからくちはどれですか？
         english: Which is the extra dry?
         responses:
           - target: 最初にお出ししたものです。
@@ -806,7 +807,7 @@ venues:
       saidaiji:
         target: 京都へは西大寺で乗り換えですか？
         pronunciation: kyōto e wa saidaiji de norikae desu ka
-        audioText: 京都へはさいだいじで乗り換えですか？
+        audioText: 京都へはサイダイジで乗り換えですか？
         english: Do I change at Saidaiji for Kyoto?
         responses:
           - target: この急行は直通です。

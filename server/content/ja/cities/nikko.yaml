@@ -47,11 +47,12 @@ venues:
             meaning: Two hundred and seven.
           - target: 二百段ほどで、上に休憩所があります。
             pronunciation: nihyakudan hodo de, ue ni kyūkeijo ga arimasu
+            audioText: 二百段ほどで、上にキュウケイジョがあります。
             meaning: About two hundred, with a rest area at the top.
       dragon:
         target: 鳴き龍の音はどこで聞けますか？
         pronunciation: nakiryū no oto wa doko de kikemasu ka
-        audioText: 鳴きりゅうの音はどこで聞けますか？
+        audioText: ナキリュウの音はどこで聞けますか？
         english: Where can I hear the crying dragon?
         responses:
           - target: 陽明門の左下のお堂です。
@@ -154,6 +155,7 @@ venues:
             meaning: His will said not to outshine his grandfather.
           - target: 遠慮して、金と黒を基調にしたんです。
             pronunciation: enryo shite, kin to kuro o kichō ni shita n desu
+            audioText: 遠慮して、きんと黒を基調にしたんです。
             meaning: Out of deference, it keeps to gold and black.
       guardians:
         target: 四色の夜叉の門はこの上ですか？
@@ -239,7 +241,7 @@ venues:
             meaning: The two that share one root.
           - target: 門の横です。三本のほうは親子杉です。
             pronunciation: mon no yoko desu. sanbon no hō wa oyakosugi desu
-            audioText: 門の横です。三本のほうはおやこすぎです。
+            audioText: 門の横です。三本のほうはオヤコスギです。
             meaning: By the gate. The group of three is the family.
       mountain:
         target: 男体山に登る受付はここですか？
@@ -380,7 +382,7 @@ venues:
       heritage-bus:
         target: 世界遺産めぐりのバスはどの乗り場ですか？
         pronunciation: sekai isan meguri no basu wa dono noriba desu ka
-        audioText: 世界遺産めぐりのバスはどののりばですか？
+        audioText: 世界遺産めぐりのバスはどのノリバですか？
         english: Which stand is the World Heritage loop bus?
         responses:
           - target: 駅を出て正面の二番です。
@@ -406,7 +408,7 @@ venues:
       bends:
         target: いろは坂は今、渋滞していますか？
         pronunciation: irohazaka wa ima, jūtai shite imasu ka
-        audioText: いろはザカは今、渋滞していますか？
+        audioText: イロハザカは今、渋滞していますか？
         english: Is the Irohazaka hairpin road jammed now?
         responses:
           - target: 紅葉で、三時間かかっています。
@@ -420,6 +422,7 @@ venues:
       spacia:
         target: 浅草へ帰るスペーシアに空きはありますか？
         pronunciation: asakusa e kaeru supēshia ni aki wa arimasu ka
+        audioText: 浅草へ帰るスペーシアにあきはありますか？
         english: Are there seats on the Spacia back to Asakusa?
         responses:
           - target: 五時台ならございます。
@@ -520,7 +523,7 @@ venues:
       cherry:
         target: 樹齢四百年のしだれ桜はどこですか？
         pronunciation: jurei yonhyakunen no shidarezakura wa doko desu ka
-        audioText: 樹齢四百年のしだれザクラはどこですか？
+        audioText: 樹齢四百年のしだれざくらはどこですか？
         english: Where is the four-hundred-year-old weeping cherry?
         responses:
           - target: 皇后のお部屋の前です。
@@ -532,7 +535,7 @@ venues:
       shelter:
         target: 庭の穴は防空壕ですか？
         pronunciation: niwa no ana wa bōkūgō desu ka
-        audioText: 庭の穴はぼうくうごうですか？
+        audioText: 庭の穴はボウクウゴウですか？
         english: Are the openings in the garden air-raid shelters?
         responses:
           - target: はい、戦時中に皇太子が疎開されました。
@@ -540,7 +543,7 @@ venues:
             meaning: Yes, the crown prince was evacuated here in the war.
           - target: そうです。中には入れません。
             pronunciation: sō desu. naka ni wa hairemasen
-            audioText: そうです。中にははいれません。
+            audioText: そうです。中にはハイれません。
             meaning: They are. You can’t go in.
   edo-wonderland:
     name: Edo Wonderland
@@ -585,7 +588,7 @@ venues:
             pronunciation: kozeni o tsutsunde, saigo ni butai e nagemasu
             meaning: Wrap a coin in it and toss it on stage at the end.
           - target: おひねり用です。お気持ちで結構です。
-            pronunciation: ohineri-yō desu. okimochi de kekkō desu
+            pronunciation: ohineriyō desu. okimochi de kekkō desu
             meaning: It’s for a tip, if you feel like it.
       parade:
         target: 花魁道中はどこを通りますか？
@@ -618,9 +621,9 @@ venues:
           - target: 熱いうちにどうぞ。
             pronunciation: atsui uchi ni dōzo
             meaning: Eat it while it’s hot.
-          - target: 隣の茶屋でお茶と一緒にもできますよ。
-            pronunciation: tonari no chaya de ocha to issho ni mo dekimasu yo
-            meaning: You can have it with tea next door too.
+          - target: 隣の茶屋で、お茶と一緒に召し上がれますよ。
+            pronunciation: tonari no chaya de, ocha to issho ni meshiagaremasu yo
+            meaning: You can have it with tea next door.
       hard:
         target: 固くなったまんじゅうはどう食べますか？
         pronunciation: kataku natta manjū wa dō tabemasu ka

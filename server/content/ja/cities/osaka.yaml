@@ -81,7 +81,7 @@ venues:
         responses:
           - target: 戎橋の上ですね。
             pronunciation: ebisubashi no ue desu ne
-            audioText: えびすばしの上ですね。
+            audioText: エビスバシのうえですね。
             meaning: From Ebisu bridge.
           - target: 川沿いに下りたらすいてますよ。
             pronunciation: kawazoi ni oritara suitemasu yo
@@ -194,6 +194,7 @@ venues:
         responses:
           - target: 三階からエレベーターで三十五階へどうぞ。
             pronunciation: sangai kara erebētā de sanjūgokai e dōzo
+            audioText: さんがいからエレベーターで三十五階へどうぞ。
             meaning: Take the lift from level three to thirty-five.
           - target: 東のタワーから入ってください。
             pronunciation: higashi no tawā kara haitte kudasai
@@ -212,7 +213,7 @@ venues:
       sunset:
         target: 淀川に日が沈むのは何時頃ですか？
         pronunciation: yodogawa ni hi ga shizumu no wa nanji goro desu ka
-        audioText: よどがわに日が沈むのはなんじ頃ですか？
+        audioText: ヨドガワにヒが沈むのはなんじごろですか？
         english: When does the sun set over the Yodo river?
         responses:
           - target: 今日は六時十分です。
@@ -267,7 +268,7 @@ venues:
             meaning: Level six at feeding time.
           - target: 下りながら何度も見られますよ。
             pronunciation: orinagara nando mo miraremasu yo
-            audioText: 下りながらなんども見られますよ。
+            audioText: おりながらなんども見られますよ。
             meaning: You pass it again and again on the way down.
       seal:
         target: 丸いアザラシはどこにいますか？
@@ -312,7 +313,7 @@ venues:
             meaning: Yes, get one in the app.
           - target: 今はそのまま入れます。
             pronunciation: ima wa sono mama hairemasu
-            audioText: 今はそのままはいれます。
+            audioText: 今はそのままハイれます。
             meaning: You can walk straight in just now.
       single-rider:
         target: シングルライダーの列はありますか？
@@ -478,7 +479,7 @@ venues:
       bridge:
         target: 反橋を渡らずに入れますか？
         pronunciation: sorihashi o watarazu ni hairemasu ka
-        audioText: そりはしを渡らずにはいれますか？
+        audioText: ソリハシを渡らずにハイれますか？
         english: Can I get in without crossing the arched bridge?
         responses:
           - target: 横に平らな道があります。
@@ -519,7 +520,7 @@ venues:
         responses:
           - target: 卯の日に創建されたからです。
             pronunciation: u no hi ni sōken sareta kara desu
-            audioText: うの日に創建されたからです。
+            audioText: ウのひに創建されたからです。
             meaning: The shrine was founded on a day of the rabbit.
           - target: 神様のお使いなんですよ。
             pronunciation: kamisama no otsukai nan desu yo
@@ -632,7 +633,7 @@ venues:
         responses:
           - target: はい、どなたでも入れます。
             pronunciation: hai, donata de mo hairemasu
-            audioText: はい、どなたでもはいれます。
+            audioText: はい、どなたでもハイれます。
             meaning: Yes, it’s open to everyone.
           - target: はい、同じ階の美術館は有料です。
             pronunciation: hai, onaji kai no bijutsukan wa yūryō desu
@@ -736,7 +737,7 @@ venues:
             meaning: Yes, with your shoes off.
           - target: ここは土間からご覧ください。
             pronunciation: koko wa doma kara goran kudasai
-            audioText: ここはどまからご覧ください。
+            audioText: ここはドマからご覧ください。
             meaning: Please view this one from the earth floor.
       arcade:
         target: 天神橋筋商店街はすぐ下ですか？
@@ -897,7 +898,7 @@ venues:
             meaning: The blue JR gates.
           - target: こちらは南海です。お隣へどうぞ。
             pronunciation: kochira wa nankai desu. otonari e dōzo
-            audioText: こちらはなんかいです。お隣へどうぞ。
+            audioText: こちらはナンカイです。お隣へどうぞ。
             meaning: This is Nankai. It’s next door.
       peach:
         target: ピーチの第二ターミナルへはどう行きますか？
@@ -998,10 +999,10 @@ venues:
             pronunciation: buta to kaibashira de ii desu ka
             audioText: 豚とかいばしらでいいですか？
             meaning: With pork and scallop?
-          - target: ふわふわなので、二十分ほどかかります。
-            pronunciation: fuwafuwa na node, nijuppun hodo kakarimasu
-            audioText: ふわふわなので、にじゅっぷんほどかかります。
-            meaning: It’s very fluffy, so it takes about twenty minutes.
+          - target: じっくり焼くので、二十分ほどかかります。
+            pronunciation: jikkuri yaku node, nijuppun hodo kakarimasu
+            audioText: じっくり焼くので、にじゅっぷんほどかかります。
+            meaning: It’s cooked slowly, so it takes about twenty minutes.
       modern:
         target: モダン焼きには何が入りますか？
         pronunciation: modan’yaki ni wa nani ga hairimasu ka
@@ -1339,7 +1340,7 @@ venues:
       pool:
         target: プールは家族一緒に入れますか？
         pronunciation: pūru wa kazoku issho ni hairemasu ka
-        audioText: プールは家族一緒にはいれますか？
+        audioText: プールは家族一緒にハイれますか？
         english: Can the family use the pool together?
         responses:
           - target: はい、水着でどうぞ。

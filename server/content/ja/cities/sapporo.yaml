@@ -190,6 +190,7 @@ venues:
         responses:
           - target: 三階の窓口でご案内します。
             pronunciation: sangai no madoguchi de goannai shimasu
+            audioText: さんがいの窓口でご案内します。
             meaning: Ask at the desk on level three.
           - target: 雪まつりの間は一回券のみです。
             pronunciation: yuki matsuri no aida wa ikkaiken nomi desu
@@ -262,7 +263,7 @@ venues:
             meaning: There’s one of the same model upstairs.
           - target: 塔の中には入れません。
             pronunciation: tō no naka ni wa hairemasen
-            audioText: 塔の中にははいれません。
+            audioText: 塔の中にはハイれません。
             meaning: You can’t go into the tower itself.
       clark:
         target: ベンチの像はクラーク博士ですか？
@@ -328,7 +329,7 @@ venues:
             meaning: The revival brew is only on the tour.
           - target: 開拓使麦酒ならこちらで飲めます。
             pronunciation: kaitakushi bīru nara kochira de nomemasu
-            audioText: 開拓使びーるならこちらで飲めます。
+            audioText: 開拓使ビールならこちらで飲めます。
             meaning: You can have the Kaitakushi beer here.
       kettle:
         target: この大きな銅の釜は本当に使っていたんですか？
@@ -376,7 +377,7 @@ venues:
       kessel:
         target: 赤レンガのケッセルホールに入れますか？
         pronunciation: akarenga no kesseru hōru ni hairemasu ka
-        audioText: 赤レンガのケッセルホールにはいれますか？
+        audioText: 赤レンガのケッセルホールにハイれますか？
         english: Can we sit in the red-brick Kessel Hall?
         responses:
           - target: 三十分ほどお待ちいただきます。
@@ -511,6 +512,7 @@ venues:
             meaning: Yes. The “new” alley is another place to the north.
           - target: そうだよ。空いてるからどうぞ。
             pronunciation: sō da yo. aiteru kara dōzo
+            audioText: そうだよ。あいてるからどうぞ。
             meaning: It is. There’s room, so come in.
   hokkaido-jingu:
     name: Hokkaidō Jingū
@@ -561,7 +563,7 @@ venues:
       winter-water:
         target: 冬は手水が使えませんか？
         pronunciation: fuyu wa temizu ga tsukaemasen ka
-        audioText: 冬はてみずが使えませんか？
+        audioText: 冬はテミズが使えませんか？
         english: Is the purification basin out of use in winter?
         responses:
           - target: 凍るので止めています。
@@ -646,6 +648,7 @@ venues:
         responses:
           - target: はい、三階からご覧になれます。
             pronunciation: hai, sangai kara goran ni naremasu
+            audioText: はい、さんがいからご覧になれます。
             meaning: Yes, you can see it from level three.
           - target: 本日は点検で止まっています。
             pronunciation: honjitsu wa tenken de tomatte imasu
@@ -657,6 +660,7 @@ venues:
         responses:
           - target: 二時の回に空きがございます。
             pronunciation: niji no kai ni aki ga gozaimasu
+            audioText: 二時の回にあきがございます。
             meaning: There’s space at two.
           - target: 本日はご予約でいっぱいです。
             pronunciation: honjitsu wa goyoyaku de ippai desu
@@ -675,6 +679,7 @@ venues:
       clock:
         target: からくり時計はいつ動きますか？
         pronunciation: karakuridokei wa itsu ugokimasu ka
+        audioText: からくりどけいはいつ動きますか？
         english: When does the mechanical clock perform?
         responses:
           - target: 次は正午です。

@@ -16,7 +16,7 @@ venues:
       court:
         target: 取り調べをしたお白洲はどこですか？
         pronunciation: torishirabe o shita oshirasu wa doko desu ka
-        audioText: 取り調べをしたおシラスはどこですか？
+        audioText: 取り調べをしたオシラスはどこですか？
         english: Where is the court where suspects were questioned?
         responses:
           - target: 大広間の先です。
@@ -71,7 +71,7 @@ venues:
     position: [36.1446, 137.2580]
     matchRadiusM: 170
     note: >-
-      Farmers set up along the river every morning and pack up at noon. Bring coins, and say “ohayō gozaimasu” before you browse.
+      Farmers set up along the river every morning and pack up around midday. Bring coins, and say “ohayō gozaimasu” before you browse.
     phrases:
       turnip:
         target: 赤かぶの漬物は手作りですか？
@@ -103,7 +103,7 @@ venues:
         responses:
           - target: 赤は家庭円満、黄色は金運です。
             pronunciation: aka wa katei enman, kiiro wa kin’un desu
-            audioText: 赤は家庭円満、黄色はきんうんです。
+            audioText: 赤は家庭円満、黄色はキンウンです。
             meaning: Red is for a happy home, yellow for money.
           - target: 昔からあるのは赤やね。
             pronunciation: mukashi kara aru no wa aka ya ne
@@ -128,7 +128,7 @@ venues:
     position: [36.1415, 137.2596]
     matchRadiusM: 130
     note: >-
-      Three streets of dark wooden merchant houses hold sake breweries, miso shops and snack stalls. Most close by five. People live here, so do not sit on doorsteps.
+      Three streets of dark wooden merchant houses hold sake breweries, miso shops and snack stalls. Most close in the late afternoon. People live here, so do not sit on doorsteps.
     phrases:
       beef-sushi:
         target: せんべいにのった飛騨牛の握りをください。
@@ -334,10 +334,9 @@ venues:
             pronunciation: hai, yane kara ochiru yuki ni mo gochūi kudasai
             meaning: Yes, and watch for snow sliding off roofs.
       shingles:
-        target: 屋根に石が載っている家は何ですか？
-        pronunciation: yane ni ishi ga notte iru ie wa nan desu ka
-        audioText: 屋根に石が載っている家はなんですか？
-        english: Why do some houses have stones on the roof?
+        target: なぜ屋根に石が載っているんですか？
+        pronunciation: naze yane ni ishi ga notte iru n desu ka
+        english: Why are there stones on the roof?
         responses:
           - target: 板の屋根を押さえているんです。
             pronunciation: ita no yane o osaete iru n desu
@@ -362,7 +361,7 @@ venues:
         responses:
           - target: 歩いて二十分ほど上ります。
             pronunciation: aruite nijuppun hodo noborimasu
-            audioText: 歩いてにじゅっぷんほど上ります。
+            audioText: 歩いてにじゅっぷんほどのぼります。
             meaning: It’s about twenty minutes’ walk uphill.
           - target: 雪で歩道が閉鎖なので、シャトルバスでどうぞ。
             pronunciation: yuki de hodō ga heisa na node, shatoru basu de dōzo
@@ -429,7 +428,7 @@ venues:
       kamikochi:
         target: 上高地へは平湯で乗り換えですか？
         pronunciation: kamikōchi e wa hirayu de norikae desu ka
-        audioText: カミコウチへはひらゆで乗り換えですか？
+        audioText: カミコウチへはヒラユで乗り換えですか？
         english: Do I change at Hirayu for Kamikōchi?
         responses:
           - target: はい、そこからシャトルバスです。

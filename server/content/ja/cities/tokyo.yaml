@@ -25,7 +25,7 @@ venues:
             meaning: Straight back down Nakamise street.
           - target: これは宝蔵門です。もっと先ですよ。
             pronunciation: kore wa hōzōmon desu. motto saki desu yo
-            audioText: これはほうぞうもんです。もっと先ですよ。
+            audioText: これはホウゾウモンです。もっと先ですよ。
             meaning: This is the Hōzō gate. It’s further on.
       smoke:
         target: この煙はどうやって浴びるんですか？
@@ -63,7 +63,7 @@ venues:
       seal-hall:
         target: 浅草寺の御朱印はどこでいただけますか？
         pronunciation: sensōji no goshuin wa doko de itadakemasu ka
-        audioText: センソウジのごしゅいんはどこでいただけますか？
+        audioText: センソウジのゴシュインはどこでいただけますか？
         english: Where can I get the Sensō-ji seal?
         responses:
           - target: 本堂の左手の影向堂です。
@@ -285,6 +285,7 @@ venues:
         responses:
           - target: 渋谷では三階から出ます。
             pronunciation: shibuya de wa sangai kara demasu
+            audioText: 渋谷ではさんがいから出ます。
             meaning: At Shibuya it leaves from level three.
           - target: オレンジの丸に沿って上がってください。
             pronunciation: orenji no maru ni sotte agatte kudasai
@@ -312,7 +313,7 @@ venues:
       park-exit:
         target: 美術館へは公園口でいいですか？
         pronunciation: bijutsukan e wa kōenguchi de ii desu ka
-        audioText: 美術館へはこうえんぐちでいいですか？
+        audioText: 美術館へはコウエングチでいいですか？
         english: Is the Park exit right for the museums?
         responses:
           - target: はい、出たら目の前です。
@@ -354,7 +355,7 @@ venues:
         responses:
           - target: 地下四階なので、十分は見てください。
             pronunciation: chika yonkai na node, juppun wa mite kudasai
-            audioText: 地下四階なので、じゅっぷんは見てください。
+            audioText: 地下四階なので、ジュップンは見てください。
             meaning: They’re four levels down, so allow ten minutes.
           - target: この改札からなら五分です。
             pronunciation: kono kaisatsu kara nara gofun desu
@@ -396,6 +397,7 @@ venues:
       ana:
         target: ANAの国際線は第二と第三、どちらですか？
         pronunciation: ēenuē no kokusaisen wa daini to daisan, dochira desu ka
+        audioText: エーエヌエーの国際線は第二と第三、どちらですか？
         english: Is my ANA international flight from Terminal 2 or 3?
         responses:
           - target: 便によります。便名を教えてください。
@@ -502,7 +504,7 @@ venues:
         responses:
           - target: 今月は広重が中心です。
             pronunciation: kongetsu wa hiroshige ga chūshin desu
-            audioText: 今月はひろしげが中心です。
+            audioText: 今月はヒロシゲが中心です。
             meaning: Mainly Hiroshige this month.
           - target: こちらの展示リストをご覧ください。
             pronunciation: kochira no tenji risuto o goran kudasai
@@ -615,10 +617,12 @@ venues:
       top-deck:
         target: トップデッキツアーに空きはありますか？
         pronunciation: toppu dekki tsuā ni aki wa arimasu ka
+        audioText: トップデッキツアーにあきはありますか？
         english: Is there space on the Top Deck tour?
         responses:
           - target: 六時の回が空いています。
             pronunciation: rokuji no kai ga aite imasu
+            audioText: 六時の回があいています。
             meaning: The six o’clock has space.
           - target: 本日はメインデッキのみです。
             pronunciation: honjitsu wa mein dekki nomi desu
@@ -790,7 +794,7 @@ venues:
         responses:
           - target: 赤身とトロの三種盛りがあるよ。
             pronunciation: akami to toro no sanshumori ga aru yo
-            audioText: 赤身とトロの三しゅもりがあるよ。
+            audioText: 赤身とトロのさんしゅもりがあるよ。
             meaning: There’s a plate of three, lean to fatty.
           - target: 大トロは売り切れちゃった。
             pronunciation: ōtoro wa urikirechatta
@@ -861,7 +865,7 @@ venues:
         responses:
           - target: 六街区の三階です。
             pronunciation: rokugaiku no sangai desu
-            audioText: ろくがいくの三階です。
+            audioText: ろくがいくのさんがいです。
             meaning: Block six, level three.
           - target: 駅からの通路をそのまま進んでください。
             pronunciation: eki kara no tsūro o sono mama susunde kudasai
@@ -874,7 +878,7 @@ venues:
         responses:
           - target: 一般の方は入れません。
             pronunciation: ippan no kata wa hairemasen
-            audioText: 一般のカタははいれません。
+            audioText: 一般のカタはハイれません。
             meaning: It’s closed to the public.
           - target: お買い物は四階の物販店でどうぞ。
             pronunciation: okaimono wa yonkai no buppanten de dōzo
@@ -981,7 +985,7 @@ venues:
       hanamichi:
         target: この席から花道は見えますか？
         pronunciation: kono seki kara hanamichi wa miemasu ka
-        audioText: この席からはなみちは見えますか？
+        audioText: この席からハナミチは見えますか？
         english: Can I see the actors’ walkway from this seat?
         responses:
           - target: よく見えるお席です。
@@ -1003,7 +1007,7 @@ venues:
       top-division:
         target: 幕内の土俵入りは何時頃ですか？
         pronunciation: makuuchi no dohyōiri wa nanji goro desu ka
-        audioText: まくうちのどひょういりはなんじ頃ですか？
+        audioText: まくうちのドヒョウイリはなんじごろですか？
         english: When does the top division enter the ring?
         responses:
           - target: 三時四十分頃です。
@@ -1047,6 +1051,7 @@ venues:
             meaning: Here. The grand champion is on last.
           - target: 案内所でお配りしています。
             pronunciation: annaijo de okubari shite imasu
+            audioText: アンナイジョでお配りしています。
             meaning: They’re handed out at the information desk.
   nezu-museum:
     name: Nezu Museum
@@ -1065,6 +1070,7 @@ venues:
         responses:
           - target: 毎年、四月から五月頃の公開です。
             pronunciation: maitoshi, shigatsu kara gogatsu goro no kōkai desu
+            audioText: 毎年、四月からごがつごろの公開です。
             meaning: They’re shown around April and May each year.
           - target: ただいま展示室一に出ております。
             pronunciation: tadaima tenjishitsu ichi ni dete orimasu
@@ -1085,7 +1091,7 @@ venues:
       teahouses:
         target: 庭の茶室の中に入れますか？
         pronunciation: niwa no chashitsu no naka ni hairemasu ka
-        audioText: 庭の茶室の中にはいれますか？
+        audioText: 庭の茶室の中にハイれますか？
         english: Can I go inside the garden teahouses?
         responses:
           - target: 普段は外からのみです。
@@ -1244,6 +1250,7 @@ venues:
         responses:
           - target: はい、前庭の右側です。
             pronunciation: hai, zentei no migigawa desu
+            audioText: はい、ぜんていの右側です。
             meaning: Yes, on the right of the forecourt.
           - target: はい、「考える人」も外です。
             pronunciation: hai, kangaeru hito mo soto desu
@@ -1270,7 +1277,7 @@ venues:
             meaning: Yes, carry on from the top of the ramp.
           - target: はい、企画展の券でも入れます。
             pronunciation: hai, kikakuten no ken de mo hairemasu
-            audioText: はい、企画展の券でもはいれます。
+            audioText: はい、企画展の券でもハイれます。
             meaning: Yes, and an exhibition ticket covers it too.
   ueno-zoo:
     name: Ueno Zoo
@@ -1306,7 +1313,7 @@ venues:
             meaning: Walk over the Aesop bridge.
           - target: この坂を下りて十分ほどです。
             pronunciation: kono saka o orite juppun hodo desu
-            audioText: この坂を下りてじゅっぷんほどです。
+            audioText: この坂をおりてじゅっぷんほどです。
             meaning: It’s about ten minutes down this slope.
       pagoda:
         target: 園内の五重塔の近くまで行けますか？
@@ -1319,7 +1326,7 @@ venues:
             meaning: It’s on the left inside the main gate.
           - target: はい、ただし中には入れません。
             pronunciation: hai, tadashi naka ni wa hairemasen
-            audioText: はい、ただし中にははいれません。
+            audioText: はい、ただし中にはハイれません。
             meaning: Yes, but you can’t go in.
       gorillas:
         target: ゴリラは何時まで見られますか？
@@ -1329,7 +1336,7 @@ venues:
         responses:
           - target: 四時頃に寝室へ戻ります。
             pronunciation: yoji goro ni shinshitsu e modorimasu
-            audioText: よじ頃に寝室へ戻ります。
+            audioText: よじごろに寝室へ戻ります。
             meaning: They go in at about four.
           - target: 今日はもう中に入りました。
             pronunciation: kyō wa mō naka ni hairimashita
@@ -1484,7 +1491,7 @@ venues:
       sobayu:
         target: そば湯はどう飲むんですか？
         pronunciation: sobayu wa dō nomu n desu ka
-        audioText: そばユはどう飲むんですか？
+        audioText: ソバユはどう飲むんですか？
         english: How do I drink the soba water?
         responses:
           - target: 残ったつゆに注いでください。
@@ -1602,6 +1609,7 @@ venues:
             meaning: Please don’t step over the planks.
           - target: 今は椅子席しか空いていません。
             pronunciation: ima wa isuseki shika aite imasen
+            audioText: 今は椅子席しかあいていません。
             meaning: Only chairs are free just now.
       stock:
         target: 鍋の汁が減ってきました。
@@ -1678,8 +1686,8 @@ venues:
       This sukiyaki house dates from 1895. Thin slices of wagyu are simmered at the table in sweet soy and dipped in raw egg. Lunch is much cheaper than dinner.
     phrases:
       cook:
-        target: すき焼きは最初に作ってもらえますか？
-        pronunciation: sukiyaki wa saisho ni tsukutte moraemasu ka
+        target: すき焼きは、最初だけ作ってもらえますか？
+        pronunciation: sukiyaki wa, saisho dake tsukutte moraemasu ka
         english: Will you start the sukiyaki for us?
         responses:
           - target: 一枚目はこちらでお作りします。
@@ -1859,7 +1867,7 @@ venues:
       maroaji:
         target: まろ味は何が違うんですか？
         pronunciation: maroaji wa nani ga chigau n desu ka
-        audioText: まろアジはなにが違うんですか？
+        audioText: まろあじはなにが違うんですか？
         english: What’s different about the mellow version?
         responses:
           - target: 鶏の油が多めです。
@@ -1929,7 +1937,7 @@ venues:
             meaning: Yes, it’s the old name.
           - target: はい、うちのは醤油味です。
             pronunciation: hai, uchi no wa shōyuaji desu
-            audioText: はい、うちのはしょうゆあじです。
+            audioText: はい、うちのはショウユアジです。
             meaning: Yes, and ours is soy-flavoured.
       crinkled:
         target: この縮れ麺は自家製ですか？
@@ -1976,7 +1984,7 @@ venues:
       queen:
         target: 琥珀の女王をください。
         pronunciation: kohaku no joō o kudasai
-        audioText: こはくの女王をください。
+        audioText: コハクの女王をください。
         english: The Amber Queen, please.
         responses:
           - target: 混ぜずにお飲みください。
@@ -1995,6 +2003,7 @@ venues:
             meaning: Take the middle of the counter.
           - target: 席が空いたらご案内します。
             pronunciation: seki ga aitara goannai shimasu
+            audioText: 席があいたらご案内します。
             meaning: I’ll move you when a seat is free.
       only-coffee:
         target: 本当にコーヒーしかないんですか？
@@ -2095,6 +2104,7 @@ venues:
       upstairs:
         target: 二階の畳の席は空いていますか？
         pronunciation: nikai no tatami no seki wa aite imasu ka
+        audioText: 二階の畳の席はあいていますか？
         english: Is there room on the tatami upstairs?
         responses:
           - target: はい、階段が急なのでお気をつけて。
@@ -2225,6 +2235,7 @@ venues:
         responses:
           - target: 三階でガラス越しにご覧になれます。
             pronunciation: sangai de garasugoshi ni goran ni naremasu
+            audioText: さんがいでガラス越しにご覧になれます。
             meaning: Through the glass on level three.
           - target: 本日の作業は終わりました。
             pronunciation: honjitsu no sagyō wa owarimashita
@@ -2303,6 +2314,7 @@ venues:
             meaning: At the far end of the counter.
           - target: 空いたらお声がけします。
             pronunciation: aitara okoegake shimasu
+            audioText: あいたらお声がけします。
             meaning: I’ll tell you when it’s free.
       mule:
         target: 銅のマグのモスコミュールをください。
@@ -2359,6 +2371,7 @@ venues:
             meaning: Go to the back. Bags at your feet.
           - target: 二階なら空いてるよ。
             pronunciation: nikai nara aiteru yo
+            audioText: 二階ならあいてるよ。
             meaning: There’s room upstairs.
       offal:
         target: もつ焼きをおまかせで五本ください。
@@ -2446,6 +2459,7 @@ venues:
         responses:
           - target: 三軒隣のママが面白いよ。
             pronunciation: sangen tonari no mama ga omoshiroi yo
+            audioText: さんげんとなりのママが面白いよ。
             meaning: The landlady three doors down is great fun.
           - target: 英語の看板がある店が入りやすいですよ。
             pronunciation: eigo no kanban ga aru mise ga hairiyasui desu yo
@@ -2496,6 +2510,7 @@ venues:
       park:
         target: 日比谷公園側の部屋は空いていますか？
         pronunciation: hibiya kōen gawa no heya wa aite imasu ka
+        audioText: 日比谷公園側の部屋はあいていますか？
         english: Is a room facing Hibiya Park available?
         responses:
           - target: 差額でご用意できます。

@@ -109,6 +109,7 @@ venues:
       paper:
         target: 金色の紙はどこで燃やしますか？
         pronunciation: kin’iro no kami wa doko de moyashimasu ka
+        audioText: きんいろの紙はどこで燃やしますか？
         english: Where do I burn the gold paper?
         responses:
           - target: お参りのあと、外の炉でどうぞ。
@@ -133,10 +134,11 @@ venues:
         responses:
           - target: 整理券の時間に三階へどうぞ。
             pronunciation: seiriken no jikan ni sangai e dōzo
+            audioText: 整理券の時間にさんがいへどうぞ。
             meaning: Go to level three at the time on your ticket.
           - target: 次は四時の回になります。
             pronunciation: tsugi wa yoji no kai ni narimasu
-            audioText: 次はよじの回になります。
+            audioText: 次はヨジの回になります。
             meaning: The next slot is at four.
       toppings:
         target: 具はいくつ選べますか？
@@ -170,7 +172,7 @@ venues:
             meaning: Past the cinema on level two.
           - target: この奥です。中に入れますよ。
             pronunciation: kono oku desu. naka ni hairemasu yo
-            audioText: この奥です。中にはいれますよ。
+            audioText: この奥です。中にハイれますよ。
             meaning: Through here. You can go inside.
   ramen-museum:
     name: Shin-Yokohama Ramen Museum
@@ -215,7 +217,7 @@ venues:
             meaning: It’s shown on the board by the stairs.
           - target: 奥のお店なら今すぐ入れます。
             pronunciation: oku no omise nara ima sugu hairemasu
-            audioText: 奥のお店なら今すぐはいれます。
+            audioText: 奥のお店なら今すぐハイれます。
             meaning: The one at the back has seats now.
       bamboo:
         target: 青竹で麺を打つ体験はできますか？
@@ -531,7 +533,7 @@ venues:
             meaning: Some tea with it?
           - target: 次の入荷は四時です。
             pronunciation: tsugi no nyūka wa yoji desu
-            audioText: 次の入荷はよじです。
+            audioText: 次の入荷はヨジです。
             meaning: The next delivery is at four.
       cold:
         target: シウマイは温めずに食べるんですか？
@@ -604,7 +606,7 @@ venues:
       kamakura:
         target: 鎌倉へは横須賀線で合っていますか？
         pronunciation: kamakura e wa yokosukasen de atte imasu ka
-        audioText: 鎌倉へはよこすかせんで合っていますか？
+        audioText: 鎌倉へはヨコスカセンで合っていますか？
         english: Is the Yokosuka line right for Kamakura?
         responses:
           - target: はい、九番線から二十五分です。

@@ -60,8 +60,8 @@ sections:
   Peanuts and tree nuts:
     peanuts:
       dietaryRestriction: peanuts
-      target: 重いピーナッツアレルギーがあります。この料理に落花生は入っていますか？
-      pronunciation: omoi pīnattsu arerugī ga arimasu. kono ryōri ni rakkasei wa haitte imasu ka
+      target: 重度のピーナッツアレルギーがあります。この料理に落花生は入っていますか？
+      pronunciation: jūdo no pīnattsu arerugī ga arimasu. kono ryōri ni rakkasei wa haitte imasu ka
       english: I have a severe peanut allergy. Are there peanuts in this dish?
       responses:
         - target: 落花生は一切使っていません。
@@ -264,13 +264,13 @@ sections:
           suitability: unknown
     shellfish-contact:
       dietaryRestriction: shellfish
-      target: えびや貝と同じ油や鉄板で調理しますか？
-      pronunciation: ebi ya kai to onaji abura ya teppan de chōri shimasu ka
-      english: Is it cooked in the same oil or on the same griddle as shellfish?
+      target: えび、かに、貝、いか、たこと同じ油や鉄板で調理しますか？
+      pronunciation: ebi, kani, kai, ika, tako to onaji abura ya teppan de chōri shimasu ka
+      english: Is it cooked in the same oil or on the same griddle as shellfish, squid or octopus?
       responses:
-        - target: えびや貝とは完全に分けています。
-          pronunciation: ebi ya kai to wa kanzen ni wakete imasu
-          meaning: It’s kept completely apart from shellfish.
+        - target: 油も鉄板も、それらとは完全に分けています。
+          pronunciation: abura mo teppan mo, sorera to wa kanzen ni wakete imasu
+          meaning: Both the oil and the griddle are kept completely separate from those.
           suitability: suitable
         - target: えびと同じ油で揚げています。
           pronunciation: ebi to onaji abura de agete imasu
@@ -347,7 +347,7 @@ sections:
       responses:
         - target: どれも使っていません。油は菜種だけです。
           pronunciation: dore mo tsukatte imasen. abura wa natane dake desu
-          audioText: どれも使っていません。油はなたねだけです。
+          audioText: どれも使っていません。油はナタネだけです。
           meaning: We use none of them. The oil is pure rapeseed.
           suitability: suitable
         - target: 油に大豆が含まれています。
@@ -514,7 +514,7 @@ sections:
       responses:
         - target: うろこのある鮭だけを使っています。
           pronunciation: uroko no aru sake dake o tsukatte imasu
-          audioText: うろこのあるさけだけを使っています。
+          audioText: うろこのあるサケだけを使っています。
           meaning: It uses only salmon, which has scales.
           suitability: suitable
         - target: 貝のだしが入っています。
@@ -561,11 +561,11 @@ sections:
           meaning: I’ll show this screen to the kitchen.
         - target: 安全をお約束できないので、お出しできません。
           pronunciation: anzen o oyakusoku dekinai node, odashi dekimasen
-          meaning: We can’t promise it’s safe, so we can’t serve you.
+          meaning: We can’t promise it’s safe, so we can’t serve it.
     buckwheat:
       target: そばアレルギーです。そば粉やそばのゆで汁は使っていますか？
       pronunciation: soba arerugī desu. sobako ya soba no yudejiru wa tsukatte imasu ka
-      audioText: そばアレルギーです。そばこやそばのゆでジルは使っていますか？
+      audioText: そばアレルギーです。そばこやそばのゆでじるは使っていますか？
       english: I’m allergic to buckwheat. Do you use buckwheat flour or soba cooking water?
       responses:
         - target: 当店ではそばを扱っていません。

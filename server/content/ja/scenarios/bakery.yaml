@@ -465,9 +465,9 @@ sections:
           pronunciation: atarashii no o otori kudasai
           meaning: Please take a fresh one.
     one-short:
-      target: 袋の中が一つ足りません。
-      pronunciation: fukuro no naka ga hitotsu tarimasen
-      english: The bag is one short.
+      target: 商品が一つ足りません。
+      pronunciation: shōhin ga hitotsu tarimasen
+      english: One item is missing.
       responses:
         - target: 申し訳ございません。こちらですね。
           pronunciation: mōshiwake gozaimasen. kochira desu ne

@@ -5,7 +5,7 @@ sections:
     alone:
       target: 一人でも入れますか？
       pronunciation: hitori de mo hairemasu ka
-      audioText: ひとりでもはいれますか？
+      audioText: ひとりでもハイれますか？
       english: May I come in on my own?
       responses:
         - target: カウンターへどうぞ。

@@ -44,6 +44,7 @@ sections:
     seat-free:
       target: この席は空いていますか？
       pronunciation: kono seki wa aite imasu ka
+      audioText: この席はあいていますか？
       english: Is this seat free?
       responses:
         - target: はい、どうぞ。
@@ -448,8 +449,8 @@ sections:
       pronunciation: aisu de wa naku hotto o tanomimashita
       english: I ordered hot, not iced.
       responses:
-        - target: すぐお作り直しします。
-          pronunciation: sugu otsukurinaoshi shimasu
+        - target: すぐにお作り直しいたします。
+          pronunciation: sugu ni otsukurinaoshi itashimasu
           meaning: I’ll remake it right away.
         - target: 失礼しました。お取り替えします。
           pronunciation: shitsurei shimashita. otorikae shimasu

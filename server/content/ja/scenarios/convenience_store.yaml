@@ -209,7 +209,7 @@ sections:
           pronunciation: hai, kochira ni sain o onegai shimasu
           meaning: Yes, sign here, please.
         - target: これは別のコンビニ用です。
-          pronunciation: kore wa betsu no konbini-yō desu
+          pronunciation: kore wa betsu no konbiniyō desu
           meaning: This is for a different chain.
     parcel:
       target: ここから宅配便を送れますか？

@@ -52,6 +52,7 @@ sections:
     vacancy:
       target: 今夜、空いている部屋はありますか？
       pronunciation: kon’ya, aite iru heya wa arimasu ka
+      audioText: 今夜、あいている部屋はありますか？
       english: Do you have a room for tonight?
       responses:
         - target: ツインが一室ございます。
@@ -141,7 +142,7 @@ sections:
           meaning: We lock the front door at eleven.
         - target: カードキーでいつでも入れます。
           pronunciation: kādo kī de itsu de mo hairemasu
-          audioText: カードキーでいつでもはいれます。
+          audioText: カードキーでいつでもハイれます。
           meaning: Your key card lets you in at any time.
   During your stay:
     wifi:
@@ -243,13 +244,14 @@ sections:
       responses:
         - target: 三階です。洗剤は自動で入ります。
           pronunciation: sangai desu. senzai wa jidō de hairimasu
+          audioText: さんがいです。洗剤は自動で入ります。
           meaning: On level three. Detergent is added automatically.
         - target: 歩いて五分の所にございます。
           pronunciation: aruite gofun no tokoro ni gozaimasu
           audioText: 歩いてごふんの所にございます。
           meaning: There’s one five minutes’ walk away.
     no-cleaning:
-      target: 今日は掃除はいりません。
+      target: 今日は掃除は要りません。
       pronunciation: kyō wa sōji wa irimasen
       english: I don’t need the room cleaned today.
       responses:
@@ -430,7 +432,7 @@ sections:
           meaning: It will arrive tomorrow afternoon.
         - target: 住所と宿泊日を教えてください。
           pronunciation: jūsho to shukuhakubi o oshiete kudasai
-          audioText: 住所としゅくはくびを教えてください。
+          audioText: 住所とシュクハクビを教えてください。
           meaning: Give me the address and the date of your stay.
     bags-late:
       target: 夕方まで荷物を置いておけますか？
@@ -439,6 +441,7 @@ sections:
       responses:
         - target: 本日中でしたら大丈夫です。
           pronunciation: honjitsuchū deshitara daijōbu desu
+          audioText: ほんじつちゅうでしたら大丈夫です。
           meaning: Yes, if you collect them today.
         - target: ロビーのロッカーをお使いください。
           pronunciation: robī no rokkā o otsukai kudasai

@@ -25,7 +25,7 @@ sections:
           meaning: Yes, take the tatami area.
         - target: 喫煙できる店なので、二十歳未満は入れません。
           pronunciation: kitsuen dekiru mise na node, hatachi miman wa hairemasen
-          audioText: 喫煙できる店なので、ハタチ未満ははいれません。
+          audioText: 喫煙できる店なので、ハタチ未満はハイれません。
           meaning: We allow smoking, so under-twenties can’t come in.
     drinks-first:
       speakerRole: staff
@@ -100,7 +100,7 @@ sections:
           meaning: Yes, it’ll take a moment.
         - target: これは冷酒がおすすめです。
           pronunciation: kore wa reishu ga osusume desu
-          audioText: これはれいしゅがおすすめです。
+          audioText: これはレイシュがおすすめです。
           meaning: This one is best chilled.
     shochu:
       target: 芋焼酎をお湯割りでください。
@@ -121,6 +121,7 @@ sections:
       responses:
         - target: 空いたグラスをお下げします。
           pronunciation: aita gurasu o osage shimasu
+          audioText: あいたグラスをお下げします。
           meaning: I’ll take the empty glass.
         - target: はい、喜んで！
           pronunciation: hai, yorokonde
@@ -202,7 +203,7 @@ sections:
       responses:
         - target: 三点盛りと五点盛りがあります。
           pronunciation: santenmori to gotenmori ga arimasu
-          audioText: 三てんもりと五てんもりがあります。
+          audioText: さんてんもりとごてんもりがあります。
           meaning: With three kinds of fish or five?
         - target: 今日はもう終わってしまいました。
           pronunciation: kyō wa mō owatte shimaimashita

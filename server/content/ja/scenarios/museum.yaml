@@ -127,7 +127,7 @@ sections:
           meaning: By the attendant holding the sign.
         - target: チケットをお持ちなら並ばず入れます。
           pronunciation: chiketto o omochi nara narabazu hairemasu
-          audioText: チケットをお持ちなら並ばずはいれます。
+          audioText: チケットをお持ちなら並ばずハイれます。
           meaning: With a ticket you can go straight in.
   Going in:
     locker:
@@ -219,6 +219,7 @@ sections:
           meaning: We’ll keep it at reception.
         - target: そのままお入りいただけます。
           pronunciation: sono mama ohairi itadakemasu
+          audioText: そのままおハイりいただけます。
           meaning: You can take it in.
     re-entry:
       target: 再入場はできますか？
@@ -231,7 +232,7 @@ sections:
           meaning: Yes, today, with your stub.
         - target: 一度出ると入れません。
           pronunciation: ichido deru to hairemasen
-          audioText: 一度出るとはいれません。
+          audioText: 一度出るとハイれません。
           meaning: Not once you’ve left.
   Looking round:
     route:

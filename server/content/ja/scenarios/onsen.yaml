@@ -17,7 +17,7 @@ sections:
     tattoo:
       target: タトゥーがあっても入れますか？
       pronunciation: tatū ga atte mo hairemasu ka
-      audioText: タトゥーがあってもはいれますか？
+      audioText: タトゥーがあってもハイれますか？
       english: Can I bathe if I have a tattoo?
       responses:
         - target: はい、そのままどうぞ。
@@ -33,7 +33,7 @@ sections:
     private:
       target: 貸切風呂はありますか？
       pronunciation: kashikiriburo wa arimasu ka
-      audioText: かしきりブロはありますか？
+      audioText: かしきりぶろはありますか？
       english: Is there a private bath to hire?
       responses:
         - target: 四十五分で二千円です。
@@ -93,7 +93,7 @@ sections:
     child:
       target: 子どもは何歳まで親と一緒に入れますか？
       pronunciation: kodomo wa nansai made oya to issho ni hairemasu ka
-      audioText: 子どもはなんさいまで親と一緒にはいれますか？
+      audioText: 子どもはなんさいまで親と一緒にハイれますか？
       english: Up to what age can a child go in with either parent?
       responses:
         - target: 六歳までです。
@@ -101,7 +101,7 @@ sections:
           meaning: Up to six.
         - target: おむつのお子様は湯船に入れません。
           pronunciation: omutsu no okosama wa yubune ni hairemasen
-          audioText: おむつのお子様は湯船にはいれません。
+          audioText: おむつのお子様は湯船にハイれません。
           meaning: Children in nappies can’t go in the baths.
     valuables:
       target: 貴重品はどこに預けますか？
@@ -192,10 +192,12 @@ sections:
     station-free:
       target: この洗い場は空いていますか？
       pronunciation: kono araiba wa aite imasu ka
+      audioText: この洗い場はあいていますか？
       english: Is this washing station free?
       responses:
         - target: 空いていますよ。
           pronunciation: aite imasu yo
+          audioText: あいていますよ。
           meaning: Yes, it’s free.
         - target: そこは使っています。隣をどうぞ。
           pronunciation: soko wa tsukatte imasu. tonari o dōzo
@@ -218,6 +220,7 @@ sections:
       responses:
         - target: 奥のガラス戸からです。
           pronunciation: oku no garasudo kara desu
+          audioText: 奥のガラスどからです。
           meaning: Through the glass door at the back.
         - target: 一度着替えて、廊下の先です。
           pronunciation: ichido kigaete, rōka no saki desu
@@ -252,6 +255,7 @@ sections:
       responses:
         - target: 畳の休憩所をお使いください。
           pronunciation: tatami no kyūkeijo o otsukai kudasai
+          audioText: 畳のキュウケイジョをお使いください。
           meaning: Use the tatami lounge.
         - target: ロビーの椅子だけです。
           pronunciation: robī no isu dake desu

@@ -362,7 +362,7 @@ sections:
           meaning: It comes in tablets too.
         - target: こちらは顆粒だけです。
           pronunciation: kochira wa karyū dake desu
-          audioText: こちらはかりゅうだけです。
+          audioText: こちらはカリュウだけです。
           meaning: This only comes as granules.
     morning-after:
       target: 緊急避妊薬は扱っていますか？
@@ -453,6 +453,7 @@ sections:
           meaning: The clinic by the station speaks English.
         - target: 今日は休日診療所だけです。
           pronunciation: kyō wa kyūjitsu shinryōjo dake desu
+          audioText: 今日は休日シンリョウジョだけです。
           meaning: Only the out-of-hours clinic is open today.
     itemised:
       target: 保険の請求用に明細書をください。

@@ -34,6 +34,7 @@ sections:
           meaning: Put your money in first.
         - target: バツ印は売り切れです。
           pronunciation: batsujirushi wa urikire desu
+          audioText: バツじるしは売り切れです。
           meaning: A cross means it’s sold out.
     big-note:
       target: 券売機に一万円札が入りません。

@@ -43,8 +43,8 @@ sections:
       audioText: 門はなんじに閉まりますか？
       english: When do the gates close?
       responses:
-        - target: 日没までです。
-          pronunciation: nichibotsu made desu
+        - target: 日没に閉まります。
+          pronunciation: nichibotsu ni shimarimasu
           meaning: At sunset.
         - target: お参りはいつでもできます。
           pronunciation: omairi wa itsu de mo dekimasu
@@ -69,7 +69,7 @@ sections:
       responses:
         - target: はい、二礼、二拍手、一礼です。
           pronunciation: hai, nirei, nihakushu, ichirei desu
-          audioText: はい、にれい、にはくしゅ、一礼です。
+          audioText: はい、にれい、ニハクシュ、一礼です。
           meaning: Yes. Two bows, two claps, one bow.
         - target: お寺なので、静かに手を合わせます。
           pronunciation: otera na node, shizuka ni te o awasemasu
@@ -77,7 +77,7 @@ sections:
     offering:
       target: お賽銭はいくらがいいですか？
       pronunciation: osaisen wa ikura ga ii desu ka
-      audioText: おサイセンはいくらがいいですか？
+      audioText: おさいせんはいくらがいいですか？
       english: How much should I offer?
       responses:
         - target: お気持ちで結構です。

@@ -118,6 +118,7 @@ sections:
       responses:
         - target: 午後のプライベートなら空いています。
           pronunciation: gogo no puraibēto nara aite imasu
+          audioText: 午後のプライベートならあいています。
           meaning: There’s a private lesson free this afternoon.
         - target: 前日までの予約が必要です。
           pronunciation: zenjitsu made no yoyaku ga hitsuyō desu
@@ -200,7 +201,7 @@ sections:
       responses:
         - target: 下りの最終は四時です。
           pronunciation: kudari no saishū wa yoji desu
-          audioText: 下りの最終はよじです。
+          audioText: 下りの最終はヨジです。
           meaning: The last one down is at four.
         - target: はい、板は外してお乗りください。
           pronunciation: hai, ita wa hazushite onori kudasai

@@ -264,7 +264,7 @@ sections:
     markdown:
       target: 値引きは何時頃からですか？
       pronunciation: nebiki wa nanji goro kara desu ka
-      audioText: 値引きはなんじ頃からですか？
+      audioText: 値引きはなんじごろからですか？
       english: When do the reductions start?
       responses:
         - target: だいたい七時過ぎです。

@@ -13,7 +13,7 @@ sections:
           meaning: Straight ahead as you leave the station.
         - target: この辺は呼ばないと来ません。
           pronunciation: kono hen wa yobanai to kimasen
-          audioText: このへんは呼ばないと来ません。
+          audioText: このヘンは呼ばないと来ません。
           meaning: Round here you have to call one.
     call:
       target: タクシーを一台お願いします。
@@ -330,7 +330,7 @@ sections:
           meaning: Tell me where to stop.
         - target: この先は車が入れません。
           pronunciation: kono saki wa kuruma ga hairemasen
-          audioText: この先は車がはいれません。
+          audioText: この先は車がハイれません。
           meaning: Cars can’t go any further.
     change-destination:
       target: 行き先を変えてもいいですか？

@@ -68,6 +68,7 @@ sections:
       responses:
         - target: 通路側なら空いています。
           pronunciation: tsūrogawa nara aite imasu
+          audioText: 通路側ならあいています。
           meaning: There are aisle seats.
         - target: グリーン車しか残っていません。
           pronunciation: gurīnsha shika nokotte imasen
@@ -90,6 +91,7 @@ sections:
       responses:
         - target: 一番後ろの列が空いています。
           pronunciation: ichiban ushiro no retsu ga aite imasu
+          audioText: 一番後ろの列があいています。
           meaning: The back row is free.
         - target: 一本あとの列車ならございます。
           pronunciation: ippon ato no ressha nara gozaimasu
@@ -241,7 +243,7 @@ sections:
           meaning: Through the gates and on the left.
         - target: いっぱいなので、預かり所へどうぞ。
           pronunciation: ippai na node, azukarijo e dōzo
-          audioText: いっぱいなので、預かりジョへどうぞ。
+          audioText: いっぱいなので、アズカリジョへどうぞ。
           meaning: They’re full, so try the left-luggage office.
     ekiben:
       target: 駅弁はどこで買えますか？
@@ -358,7 +360,7 @@ sections:
           meaning: When will they start again?
         - target: ほかの行き方はありますか？
           pronunciation: hoka no ikikata wa arimasu ka
-          audioText: ほかのいきカタはありますか？
+          audioText: ほかのいきかたはありますか？
           meaning: Is there another route?
     delay:
       target: 電車は遅れていますか？
