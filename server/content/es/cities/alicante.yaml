@@ -22,8 +22,8 @@ venues:
           - target: Sí, pero hoy no funciona.
             meaning: Yes, but it isn’t running today.
       where-see-face-rock:
-        target: ¿Desde dónde se ve la cara del moro?
-        english: Where can you see the face in the rock from?
+        target: ¿Desde dónde se ve la Cara del Moro?
+        english: Where can you see the Cara del Moro, the face in the rock, from?
         responses:
           - target: Desde la playa, de perfil.
             meaning: From the beach, in profile.

@@ -317,7 +317,7 @@ venues:
       ask about the roof, which is easy to miss.
     phrases:
       where-giant-tapestry-hang:
-        target: ¿Dónde cuelga el tapiz gigante?
+        target: ¿Dónde está colgado el tapiz gigante?
         english: Where does the giant tapestry hang?
         responses:
           - target: En la sala de doble altura.
@@ -734,7 +734,7 @@ venues:
         target: El montadito de salmón, yogur y miel.
         english: The salmon, yoghurt and honey montadito.
         responses:
-          - target: Se lo monto ahora.
+          - target: Se lo preparo ahora.
             meaning: I’ll put it together now.
           - target: ¿Uno por cabeza?
             meaning: One each?
@@ -917,7 +917,7 @@ venues:
           - target: Tome servilleta, que lleva azúcar.
             meaning: Take a napkin, it’s sugary.
           - target: Han volado esta mañana.
-            meaning: They flew out this morning.
+            meaning: They sold out in no time this morning.
       why-front-say-casa:
         target: ¿Por qué pone Casa Figueras en la fachada?
         english: Why does the front say Casa Figueras?
@@ -996,8 +996,8 @@ venues:
         target: ¿Es verdad que no se puede fumar en la arena?
         english: Is it true you can’t smoke on the sand?
         responses:
-          - target: Sí, en toda Barcelona.
-            meaning: Yes, all over Barcelona.
+          - target: Sí, en todas las playas de Barcelona.
+            meaning: Yes, that goes for all Barcelona’s beaches.
           - target: Así es, tiene que salir al paseo.
             meaning: That’s right, you must go up to the promenade.
       which-way-yellow-metro:

@@ -242,7 +242,7 @@ venues:
         english: Is it cheaper with the Barik card?
         responses:
           - target: Bastante más.
-            meaning: Quite a lot.
+            meaning: Quite a lot cheaper.
           - target: Sí, y vale para varios.
             meaning: Yes, and several can share it.
       foggy-top:

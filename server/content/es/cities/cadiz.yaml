@@ -234,7 +234,7 @@ venues:
         target: ¿Por qué la llaman la Pepa?
         english: Why is it called La Pepa?
         responses:
-          - target: Se aprobó el día de San José.
+          - target: Se proclamó el día de San José.
             meaning: It was proclaimed on Saint Joseph’s Day.
           - target: A los José se les llama Pepe.
             meaning: Men named José are called Pepe.

@@ -86,8 +86,8 @@ venues:
         responses:
           - target: Del río Darro.
             meaning: From the river Darro.
-          - target: Del monte, solo por su peso.
-            meaning: From the hills, by gravity alone.
+          - target: Baja del monte por su propio peso.
+            meaning: It runs down from the hills by gravity.
       flamenco-cypress-theatre:
         target: ¿Hay flamenco en el teatro de los cipreses?
         english: Is there flamenco in the cypress theatre?
@@ -338,7 +338,7 @@ venues:
         responses:
           - target: No, es clausura.
             meaning: No, it’s enclosed.
-          - target: Solo mirar por la reja.
+          - target: Solo se puede mirar por la reja.
             meaning: You can only look through the grille.
       cloister-oranges-edible:
         target: ¿Las naranjas del claustro se comen?
@@ -488,7 +488,7 @@ venues:
         responses:
           - target: Es fuerte, aviso.
             meaning: It’s strong, be warned.
-          - target: Va de varios barriles.
+          - target: Sale de varios barriles.
             meaning: It comes from several barrels.
       choose-tapa-or:
         target: ¿La tapa se elige o la ponen ustedes?
@@ -535,7 +535,7 @@ venues:
         target: Media de fritura variada.
         english: A half portion of mixed fried fish.
         responses:
-          - target: Esperen antes a la tapa.
+          - target: Esperen primero a que salga la tapa.
             meaning: Wait for your tapa first.
           - target: ¡Media de surtido!
             meaning: One half mixed!
@@ -629,7 +629,7 @@ venues:
           - target: Sí, son de un bocado.
             meaning: Yes, they’re bite-sized.
           - target: Pruebe en la pastelería de al lado.
-            meaning: Try the cake shop nearby.
+            meaning: Try the cake shop next door.
       who-woman-statue:
         target: ¿Quién es la mujer de la estatua?
         english: Who is the woman in the statue?

@@ -323,7 +323,7 @@ venues:
         target: ¿Eso que cantan son bulerías?
         english: Is that a bulería they’re singing?
         responses:
-          - target: Sí, lo más de Jerez.
+          - target: Sí, lo más típico de Jerez.
             meaning: Yes, as Jerez as it gets.
           - target: No, es una soleá.
             meaning: No, it’s a soleá.

@@ -21,8 +21,8 @@ venues:
           - target: Sí, pero no la pise.
             meaning: Yes, but don’t walk on it.
       where-see-most-fish:
-        target: ¿Dónde se ven más peces con gafas?
-        english: Where do you see most fish with a mask?
+        target: ¿Dónde se ven más peces al bucear con tubo?
+        english: Where do you see most fish when snorkelling?
         responses:
           - target: En Playa Chica.
             meaning: At Playa Chica.

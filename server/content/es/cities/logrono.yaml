@@ -67,7 +67,7 @@ venues:
         responses:
           - target: Solo en la visita superior.
             meaning: Only on the premium tour.
-          - target: Se puede pedir por copa.
+          - target: Se puede pedir por copas.
             meaning: You can order it by the glass.
       what-oldest-bottle-keep:
         target: ¿Cuál es la botella más antigua que guardan?
@@ -256,8 +256,7 @@ venues:
     position: [42.4667, -2.4454]
     matchRadiusM: 50
     note: >-
-      Storks nest on the twin towers of Logroño’s main church. Entry is free outside services;
-      bring a coin to light the little painting behind the altar.
+      Storks nest on the twin towers of Logroño’s main church. Visit outside services, and bring a coin to light the little painting behind the altar.
     phrases:
       where-painting-attributed-michelangelo:
         target: ¿Dónde está el cuadro atribuido a Miguel Ángel?

@@ -10,8 +10,7 @@ venues:
     matchRadiusM: 150
     note: >-
       Greet the attendant and ask for the floor plan, which marks the masterpieces by room.
-      Photography is not allowed in the galleries, and the queue for free evening entry forms
-      early.
+      Photography is not allowed in the galleries, and queues form early, so book ahead.
     phrases:
       which-room-las-meninas:
         target: ¿En qué sala están Las meninas?
@@ -61,8 +60,7 @@ venues:
     matchRadiusM: 120
     note: >-
       The museum joins an old hospital, the Sabatini building, to the modern Nouvel wing. Ask for
-      directions as you enter, and keep your voice down in front of Guernica. Its weekly closing
-      day has long been Tuesday, not Monday.
+      directions as you enter, and keep your voice down in front of Guernica. Check its closing day, which may differ from other museums’.
     phrases:
       how-get-guernica:
         target: ¿Cómo llego al Guernica?

@@ -414,9 +414,9 @@ venues:
         target: Preferimos la terraza que mira a la Alcazaba.
         english: We’d prefer the terrace facing the Alcazaba.
         responses:
-          - target: Hay unos veinte minutos.
+          - target: Hay unos veinte minutos de espera.
             meaning: It’s about a twenty-minute wait.
-          - target: Dentro les siento ya.
+          - target: Dentro les puedo sentar ya.
             meaning: I can seat you inside right now.
   casa-de-guardia:
     name: Antigua Casa de Guardia
@@ -642,8 +642,8 @@ venues:
           - target: Para la costa; el otro va a Málaga.
             meaning: For the coast; the other goes to Málaga.
       where-buy-direct-bus:
-        target: ¿Dónde se compra el autobús directo a Marbella?
-        english: Where do I buy the direct bus to Marbella?
+        target: ¿Dónde se compra el billete del autobús directo a Marbella?
+        english: Where do I buy a ticket for the direct bus to Marbella?
         responses:
           - target: En la caseta de fuera.
             meaning: At the booth outside.

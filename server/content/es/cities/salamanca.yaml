@@ -33,7 +33,7 @@ venues:
         target: ¿Se entra en la biblioteca antigua?
         english: Can we go into the old library?
         responses:
-          - target: Se ve desde un cristal.
+          - target: Se ve a través de un cristal.
             meaning: You see it through glass.
           - target: Solo los investigadores.
             meaning: Only researchers can.
@@ -164,8 +164,8 @@ venues:
           - target: No, porque hay clases.
             meaning: No, because there are lectures.
       bells-ring-while-up:
-        target: ¿Tocan las campanas estando arriba?
-        english: Do the bells ring while you’re up there?
+        target: ¿Tocan las campanas mientras estamos arriba?
+        english: Will the bells ring while we’re up there?
         responses:
           - target: No se preocupe, ahora no.
             meaning: Don’t worry, not now.
@@ -410,7 +410,7 @@ venues:
         responses:
           - target: Frito, con huevos.
             meaning: Fried, with eggs.
-          - target: A la sartén; es de pan y manteca.
+          - target: En la sartén; es de pan y manteca.
             meaning: In a pan; it’s bread and lard.
       small-hornazo-meat-pie:
         target: Un hornazo pequeño para el camino.

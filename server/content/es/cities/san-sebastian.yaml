@@ -230,7 +230,7 @@ venues:
           - target: Sí, una ballena franca.
             meaning: Yes, a right whale.
       go-straight-fish:
-        target: ¿Podemos ir directos a los peces?
+        target: ¿Podemos ir directamente a ver los peces?
         english: Can we go straight to the fish?
         responses:
           - target: Sí, bajen dos plantas.
@@ -496,8 +496,8 @@ venues:
         target: No veo pinchos en la barra, ¿cómo se pide?
         english: I can’t see any pintxos. How do I order?
         responses:
-          - target: Todo de la carta, a mí.
-            meaning: All from the list, through me.
+          - target: Mire la carta y me lo pide a mí.
+            meaning: Look at the menu and order from me.
           - target: Aquí todo es caliente.
             meaning: Everything’s hot here.
   casa-valles:

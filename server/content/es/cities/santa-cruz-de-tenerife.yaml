@@ -231,8 +231,8 @@ venues:
         target: ¿Es verdad que hay tiburones ángel?
         english: Is it true there are angel sharks?
         responses:
-          - target: Crías, y no hacen nada.
-            meaning: Young ones, and they leave you alone.
+          - target: Sí, hay crías; no las toque.
+            meaning: Yes, there are young ones; don’t touch them.
           - target: Sí, arrastre los pies al entrar.
             meaning: Yes, shuffle your feet as you go in.
       where-bus-santa-cruz:
@@ -407,7 +407,7 @@ venues:
         target: ¿Necesito permiso para subir al pico del Teide?
         english: Do I need a permit to climb to Teide’s summit?
         responses:
-          - target: Sí, y se agota con meses.
+          - target: Sí, y se agotan con meses de antelación.
             meaning: Yes, and they go months ahead.
           - target: Sí, el teleférico no lo incluye.
             meaning: Yes, the cable car doesn’t include it.
@@ -495,7 +495,7 @@ venues:
           - target: Algunos los mandan al Sur.
             meaning: Some are being sent to the South.
       which-side-see-teide:
-        target: ¿En qué lado se ve el Teide al despegar?
+        target: ¿Desde qué lado se ve el Teide al despegar?
         english: Which side do you see Teide on at take-off?
         responses:
           - target: Depende de la pista.

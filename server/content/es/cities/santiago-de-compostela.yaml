@@ -10,7 +10,7 @@ venues:
     position: [42.8806, -8.5446]
     matchRadiusM: 70
     note: >-
-      Entry to the church is free, but rucksacks are not allowed and sightseeing stops during
+      Rucksacks are not allowed in the church, and sightseeing stops during
       Mass. A Galician “Bos días” or “Grazas” is appreciated; the Pórtico de la Gloria needs its
       own booking.
     phrases:
@@ -39,12 +39,12 @@ venues:
           - target: Para hoy ya no queda.
             meaning: There’s nothing left for today.
       how-early-should-come:
-        target: ¿Cuánto antes vengo a la misa del peregrino?
+        target: ¿Con cuánta antelación hay que venir a la misa del peregrino?
         english: How early should I come for the Pilgrims’ Mass?
         responses:
           - target: Una hora, si quiere sentarse.
             meaning: An hour, if you want a seat.
-          - target: Con media hora llega.
+          - target: Con media hora basta.
             meaning: Half an hour will do.
       holy-door-open:
         target: ¿Está abierta la Puerta Santa?
@@ -489,8 +489,8 @@ venues:
           - target: No, cruce la pasarela a los autobuses.
             meaning: No, cross the footbridge to the buses.
       coruna-next-train:
-        target: Uno a La Coruña en el próximo.
-        english: One to A Coruña on the next train.
+        target: Un billete para A Coruña en el próximo tren.
+        english: A ticket to A Coruña on the next train.
         responses:
           - target: Llega en media hora.
             meaning: It gets there in half an hour.
@@ -510,7 +510,7 @@ venues:
         responses:
           - target: Lo más fácil es por Lugo, en autobús.
             meaning: The easiest way is by bus via Lugo.
-          - target: En tren hay que cambiar en Orense.
+          - target: En tren hay que cambiar en Ourense.
             meaning: By train you change at Ourense.
   airport:
     name: Santiago Airport

@@ -56,7 +56,7 @@ venues:
       want the tower, which has a narrow spiral stair.
     phrases:
       palace-john-ii-tower:
-        target: Palacio y torre de Juan segundo, por favor.
+        target: Palacio y torre de Juan Segundo, por favor.
         english: The palace and John II’s tower, please.
         responses:
           - target: Son ciento cincuenta y dos escalones.
@@ -162,7 +162,7 @@ venues:
           - target: De la Orden de Malta.
             meaning: The Order of Malta’s.
           - target: De los caballeros que la cuidan.
-            meaning: The knights’ who look after it.
+            meaning: They belong to the knights who look after it.
       relic-cross-still-here:
         target: ¿Sigue aquí la reliquia de la cruz?
         english: Is the relic of the Cross still here?

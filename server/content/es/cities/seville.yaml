@@ -85,7 +85,7 @@ venues:
         responses:
           - target: Sí, guárdela.
             meaning: Yes, keep it.
-          - target: Mire lo que pone en el billete.
+          - target: Mire lo que pone en la entrada.
             meaning: Check what it says on the ticket.
       exit-through-orange-tree:
         target: ¿Se sale por el patio de los Naranjos?
@@ -122,7 +122,7 @@ venues:
           - target: Sí, ¿cuál busca?
             meaning: Yes, which are you after?
       what-carriage-ride-through:
-        target: ¿Qué cobra el coche de caballos por el parque?
+        target: ¿Cuánto cuesta un paseo en coche de caballos por el parque?
         english: What does a carriage ride through the park cost?
         responses:
           - target: La tarifa oficial está aquí puesta.
@@ -295,7 +295,7 @@ venues:
         responses:
           - target: De primavera a otoño.
             meaning: From spring to autumn.
-          - target: En mayo está en lo mejor.
+          - target: En mayo está en su mejor momento.
             meaning: It’s at its best in May.
       which-room-where-she:
         target: ¿Cuál es el salón donde bailaba flamenco?
@@ -662,7 +662,7 @@ venues:
           - target: Solo las hay en Cuaresma.
             meaning: We only have them in Lent.
       sell-penitent-figures-filled:
-        target: ¿Venden los nazarenos de caramelos?
+        target: ¿Venden los nazarenos rellenos de caramelos?
         english: Do you sell the penitent figures filled with sweets?
         responses:
           - target: Sí, ¿de qué hermandad?
@@ -741,8 +741,8 @@ venues:
         responses:
           - target: Sí, y en El Puerto.
             meaning: Yes, and at El Puerto.
-          - target: Sí, a la hora de salir.
-            meaning: Yes, an hour after leaving.
+          - target: Sí, llega allí en una hora.
+            meaning: Yes, it gets there in an hour.
       which-bus-gets-near:
         target: ¿Qué autobús me acerca al barrio de Santa Cruz?
         english: Which bus gets me near the Santa Cruz quarter?
@@ -752,7 +752,7 @@ venues:
           - target: Con maletas, mejor un taxi.
             meaning: With cases, a taxi is better.
       san-pablo-airport-bus:
-        target: ¿Para aquí el autobús de San Pablo?
+        target: ¿El autobús del aeropuerto de San Pablo para aquí?
         english: Does the San Pablo airport bus stop here?
         responses:
           - target: Sí, fuera, en la avenida.

@@ -80,7 +80,7 @@ venues:
           - target: Esa zona no está abierta hoy.
             meaning: That area isn’t open today.
       want-see-charles-v:
-        target: Quiero ver el patio de Carlos quinto.
+        target: Quiero ver el patio de Carlos Quinto.
         english: I want to see Charles V’s courtyard.
         responses:
           - target: Suba al edificio histórico.

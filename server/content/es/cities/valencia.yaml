@@ -17,8 +17,8 @@ venues:
         target: ¿Por dónde se va al túnel de los tiburones?
         english: Which way to the shark tunnel?
         responses:
-          - target: En el edificio de los océanos.
-            meaning: In the Oceans building.
+          - target: Está en el edificio de los océanos.
+            meaning: It’s in the Oceans building.
           - target: Baje por la rampa, junto al lago.
             meaning: Go down the ramp by the lake.
       belugas-white-dome:
@@ -581,7 +581,7 @@ venues:
           - target: Mejor una limonada casera.
             meaning: A home-made lemonade would be better.
       seat-under-starry-ceiling:
-        target: ¿Nos sienta bajo el techo de estrellas?
+        target: ¿Nos puede sentar bajo el techo de estrellas?
         english: Could you seat us under the starry ceiling?
         responses:
           - target: Esa mesa de las flores.

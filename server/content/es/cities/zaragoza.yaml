@@ -10,8 +10,7 @@ venues:
     position: [41.6569, -0.8785]
     matchRadiusM: 85
     note: >-
-      This is one of Spain’s great shrines, with worship going on all day. Entry is free; keep
-      silent near the Holy Chapel and queue behind it to touch the pillar.
+      This is one of Spain’s great shrines, with worship going on all day. Keep silent near the Holy Chapel and queue behind it to touch the pillar.
     phrases:
       where-people-kiss-pillar:
         target: ¿Dónde se besa el pilar?
@@ -110,8 +109,8 @@ venues:
         target: ¿Hay pleno hoy en las Cortes?
         english: Is the parliament sitting today?
         responses:
-          - target: Sí, y se visita menos.
-            meaning: Yes, so there’s less to see.
+          - target: Sí, así que algunas zonas no se visitan.
+            meaning: Yes, so some areas are closed to visitors.
           - target: No, puede ver el hemiciclo.
             meaning: No, you can see the chamber.
       where-muslim-prayer-room:

@@ -41,7 +41,7 @@ sections:
   Coeliac disease:
     coeliac-disease-gluten-including:
       dietaryRestriction: coeliac
-      target: 'Tengo celiaquía: no puedo tomar gluten, ni trigo, cebada o centeno. ¿Este plato es apto?'
+      target: 'Tengo celiaquía: no puedo tomar gluten, ni trigo, ni cebada, ni centeno. ¿Este plato es apto?'
       english: 'I have coeliac disease: I can’t have gluten, including wheat, barley or rye. Is this dish suitable?'
       responses:
         - target: Es sin gluten y se prepara aparte.
@@ -58,8 +58,8 @@ sections:
       target: ¿Evitan la contaminación cruzada con gluten en la freidora y la plancha?
       english: Do you prevent gluten cross-contamination in the fryer and on the griddle?
       responses:
-        - target: Usamos aceite y utensilios solo para lo sin gluten.
-          meaning: We use oil and utensils kept for gluten-free food.
+        - target: Para los platos sin gluten usamos aceite y utensilios aparte.
+          meaning: We use separate oil and utensils for gluten-free dishes.
           suitability: suitable
         - target: Se hace todo junto con los rebozados.
           meaning: It’s all cooked together with battered food.
@@ -98,8 +98,8 @@ sections:
           suitability: unknown
     touched-peanuts-or-peanut:
       dietaryRestriction: peanuts
-      target: ¿Puede haber tocado cacahuetes o aceite de cacahuete?
-      english: Could it have touched peanuts or peanut oil?
+      target: ¿Ha podido estar en contacto con cacahuetes o aceite de cacahuete?
+      english: Could it have been in contact with peanuts or peanut oil?
       responses:
         - target: En esta cocina no entra el cacahuete.
           meaning: No peanuts come into this kitchen.
@@ -155,8 +155,8 @@ sections:
           suitability: unknown
     lactose-free-isn-enough:
       dietaryRestriction: milk
-      target: Sin lactosa no me sirve. ¿El embutido o la salsa llevan proteína de leche?
-      english: Lactose-free isn’t enough for me. Is there milk protein in the sausage or sauce?
+      target: No basta con que sea sin lactosa. ¿El embutido o la salsa llevan proteína de leche?
+      english: Lactose-free isn’t enough. Is there milk protein in the sausage or sauce?
       responses:
         - target: 'Lo he comprobado: no llevan nada de leche.'
           meaning: 'I’ve checked: they contain no milk at all.'
@@ -356,8 +356,8 @@ sections:
           suitability: unknown
     make-no-animal-products:
       dietaryRestriction: vegan
-      target: ¿Pueden prepararlo sin nada de origen animal, tampoco en la salsa?
-      english: Can you make it with no animal products, including in the sauce?
+      target: ¿Pueden prepararlo sin nada de origen animal, ni siquiera en la salsa?
+      english: Can you make it with no animal products, not even in the sauce?
       responses:
         - target: Se lo hacemos vegano, con aceite de oliva.
           meaning: We’ll make it vegan, with olive oil.

@@ -150,8 +150,8 @@ sections:
       target: Creo que es un golpe de calor.
       english: I think it’s heatstroke.
       responses:
-        - target: A la sombra, y hay que mojarle.
-          meaning: Into the shade, and we need to wet their skin.
+        - target: Hay que ponerle a la sombra y mojarle la piel.
+          meaning: We need to get them into the shade and wet their skin.
         - target: Voy a llamar a emergencias.
           meaning: I’m going to call the emergency services.
     where-nearest-hospital-e:
@@ -198,12 +198,20 @@ sections:
           meaning: Do you have a copy?
     find-child:
       target: No encuentro a mi hijo.
-      english: I can’t find my child.
+      english: I can’t find my son.
       responses:
         - target: ¿Cuántos años tiene y qué ropa lleva?
-          meaning: How old are they, and what are they wearing?
+          meaning: How old is he, and what is he wearing?
         - target: Enséñeme una foto.
           meaning: Show me a photo.
+    find-daughter:
+      target: Mi hija se ha perdido.
+      english: My daughter is lost.
+      responses:
+        - target: ¿Dónde la ha visto por última vez?
+          meaning: Where did you last see her?
+        - target: ¿Cómo se llama y cuántos años tiene?
+          meaning: What’s her name, and how old is she?
     being-followed:
       target: Me están siguiendo.
       english: I’m being followed.

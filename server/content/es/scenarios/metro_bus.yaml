@@ -326,11 +326,11 @@ sections:
         - target: Aquí ninguna; en la siguiente estación, sí.
           meaning: None here, but the next station has one.
     where-lost-property:
-      target: ¿Dónde está objetos perdidos?
+      target: ¿Dónde está la oficina de objetos perdidos?
       english: Where is lost property?
       responses:
-        - target: En la oficina central.
-          meaning: At the main office.
+        - target: En la estación central.
+          meaning: At the central station.
         - target: ¿Qué ha perdido?
           meaning: What have you lost?
     bus-terminates-here:

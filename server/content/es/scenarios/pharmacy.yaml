@@ -166,18 +166,18 @@ sections:
       target: Me duele una muela.
       english: I have toothache.
       responses:
-        - target: Esto le calma hasta ver al dentista.
-          meaning: This will ease it until you see a dentist.
+        - target: Esto le calma el dolor hasta que vaya al dentista.
+          meaning: This will ease the pain until you see a dentist.
         - target: ¿Tiene la cara hinchada?
           meaning: Is your face swollen?
     child-temperature:
       target: Mi hijo tiene fiebre.
-      english: My child has a temperature.
+      english: My son has a temperature.
       responses:
         - target: ¿Qué edad tiene y cuánto pesa?
-          meaning: How old are they, and what do they weigh?
+          meaning: How old is he, and what does he weigh?
         - target: Si es un bebé, llévelo a urgencias.
-          meaning: If it’s a baby, take them to A&E.
+          meaning: If he’s a baby, take him to A&E.
   Medicines:
     box-paracetamol:
       target: Una caja de paracetamol, por favor.

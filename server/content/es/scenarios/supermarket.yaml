@@ -13,7 +13,7 @@ sections:
         - target: No quedan, coja un carro.
           meaning: There are none left, take a trolley.
     give-change-trolley:
-      target: ¿Me cambia para el carro?
+      target: ¿Me da cambio para el carro?
       english: Could you give me change for the trolley?
       responses:
         - target: Tome, una moneda de un euro.
@@ -131,7 +131,7 @@ sections:
       responses:
         - target: Detergente para lavadora.
           meaning: Washing machine detergent.
-        - target: Ninguno, eso es lejía.
+        - target: Ni uno ni otro, eso es lejía.
           meaning: Neither, that’s bleach.
     more-stockroom:
       target: ¿Les queda más en el almacén?

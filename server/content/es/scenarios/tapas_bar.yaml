@@ -164,7 +164,7 @@ sections:
           meaning: In the bin below.
     what:
       speakerRole: staff
-      target: ¿Qué han tenido?
+      target: ¿Qué han tomado?
       english: What did you have?
       responses:
         - target: Dos cañas y tres tapas.
