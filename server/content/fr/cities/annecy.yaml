@@ -10,7 +10,8 @@ venues:
     position: [45.8985, 6.127]
     matchRadiusM: 40
     note: >-
-      The little stone building in the middle of the river has been a prison, a court and a mint.
+      The little stone building in the middle of the river has been a prison, a court and a mint. The stairs are
+      narrow and the doorways low, so let others pass.
     phrases:
       cells:
         target: On visite les anciens cachots ?
@@ -24,12 +25,12 @@ venues:
             pronunciation: wee, ah-tahn-syohn ah lah teht
             meaning: Yes, mind your head.
       photo:
-        target: D’où prend-on la photo en forme de bateau ?
-        pronunciation: doo prahn tohn lah foh-toh ahn form duh bah-toh
-        english: Where do you take the photo that makes it look like a ship?
+        target: De quel côté le palais ressemble à un bateau ?
+        pronunciation: duh kehl koh-tay luh pah-leh ruh-sahnbl ah an bah-toh
+        english: From which side does the palace look like a ship?
         responses:
-          - target: Du pont Perrière.
-            pronunciation: dew pohn peh-ryehr
+          - target: Depuis le pont Perrière.
+            pronunciation: duh-pwee luh pohn peh-ryehr
             meaning: From the Perrière bridge.
           - target: Côté lac, tôt le matin.
             pronunciation: koh-tay lahk, toh luh mah-tan
@@ -42,8 +43,8 @@ venues:
           - target: Oui, il revient moins cher.
             pronunciation: wee, eel ruh-vyan mwan shehr
             meaning: Yes, it works out cheaper.
-          - target: Oui, mais il ferme bientôt.
-            pronunciation: wee, meh eel fehrm byan-toh
+          - target: Oui, mais le château ferme bientôt.
+            pronunciation: wee, meh luh shah-toh fehrm byan-toh
             meaning: Yes, but the castle closes soon.
       river:
         target: C’est un canal ou une rivière ?
@@ -231,9 +232,9 @@ venues:
         pronunciation: seh lah kahv, soo luh plahn-shay vee-tray
         english: Is that the cellar under the glass floor?
         responses:
-          - target: Oui, nos meules y mûrissent.
-            pronunciation: wee, noh muhl zee mew-rees
-            meaning: Yes, our wheels ripen down there.
+          - target: Oui, on y affine nos meules.
+            pronunciation: wee, ohn nee ah-feen noh muhl
+            meaning: Yes, we ripen our wheels down there.
           - target: Oui, vous pouvez marcher dessus.
             pronunciation: wee, voo poo-vay mahr-shay duh-sew
             meaning: Yes, you can walk on it.
@@ -381,7 +382,8 @@ venues:
     position: [45.902, 6.1218]
     matchRadiusM: 120
     note: >-
-      The coach station adjoins the railway station and serves the lake villages and ski resorts.
+      The coach station adjoins the railway station and serves the lake villages and ski resorts. Name your village at
+      the desk, and check the last bus back.
     phrases:
       clusaz:
         target: Le car pour La Clusaz part d’ici ?

@@ -340,7 +340,8 @@ venues:
     position: [43.948, 4.81]
     matchRadiusM: 60
     note: >-
-      A wall of plants covers the front of this morning market on Place Pie.
+      A wall of plants covers the front of this morning market on Place Pie. Greet each stallholder with “Bonjour”,
+      and let them pick the fruit.
     phrases:
       papalines:
         target: C’est quoi, les papalines ?
@@ -530,9 +531,9 @@ venues:
           - target: Oui, sortez au dernier moment.
             pronunciation: wee, sor-tay oh dehr-nyay moh-mahn
             meaning: Yes, go out at the last moment.
-          - target: Restez derrière la porte de votre voiture.
-            pronunciation: rehs-tay deh-ryehr lah port duh votr vwah-tewr
-            meaning: Stay behind the door for your coach.
+          - target: Restez dans le hall jusqu’à l’annonce.
+            pronunciation: rehs-tay dahn luh ohl zhews-kah lah-nohns
+            meaning: Stay in the hall until the announcement.
       remy:
         target: Un taxi peut m’emmener à Saint-Rémy ?
         pronunciation: an tahk-see puh mahnm-nay ah san ray-mee

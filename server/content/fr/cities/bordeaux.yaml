@@ -127,6 +127,7 @@ venues:
     position: [44.8355, -0.575]
     note: >-
       The museum runs from prehistory to the modern port, and deals frankly with the city’s part in the slave trade.
+      The route is long, so name the period that you want at the desk.
     phrases:
       venus:
         target: Où est la Vénus à la corne ?

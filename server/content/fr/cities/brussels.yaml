@@ -366,9 +366,9 @@ venues:
             pronunciation: ah-tahn-day kuh suh groop day-sahnd
             meaning: Wait for this group to come down.
       handles:
-        target: Horta a dessiné même les poignées ?
-        pronunciation: or-tah ah day-see-nay mehm lay pwah-nyay
-        english: Did Horta design even the door handles?
+        target: Horta a même dessiné les poignées ?
+        pronunciation: or-tah ah mehm day-see-nay lay pwah-nyay
+        english: Did Horta even design the door handles?
         responses:
           - target: Tout, jusqu’aux charnières.
             pronunciation: too, zhews-koh shahr-nyehr
@@ -843,23 +843,19 @@ venues:
             pronunciation: zhuh meh dew sehl
             meaning: Salt?
       fat:
-        dietaryRestriction: vegetarian
         target: Les frites sont cuites à la graisse de bœuf ?
         pronunciation: lay freet sohn kweet ah lah grehs duh buhf
         english: Are the chips fried in beef dripping?
         responses:
-          - target: Celles-ci sont à l’huile végétale.
-            pronunciation: sehl see sohn tah lweel vay-zhay-tahl
-            meaning: These are fried in vegetable oil.
-            suitability: suitable
-          - target: Elles sont cuites à la graisse de bœuf.
-            pronunciation: ehl sohn kweet ah lah grehs duh buhf
-            meaning: They’re fried in beef dripping.
-            suitability: unsuitable
+          - target: Oui, ce n’est pas végétarien.
+            pronunciation: wee, suh neh pah vay-zhay-tah-ryan
+            meaning: Yes, they’re not vegetarian.
+          - target: Oui, au blanc de bœuf, en deux cuissons.
+            pronunciation: wee, oh blahn duh buhf, ahn duh kwee-sohn
+            meaning: Yes, in beef dripping, fried twice.
           - target: Je ne sais pas, je demande au patron.
             pronunciation: zhuh nuh seh pah, zhuh duh-mahnd oh pah-trohn
             meaning: I don’t know, I’ll ask the boss.
-            suitability: unknown
       cafe:
         target: Quel café de la place accepte les frites ?
         pronunciation: kehl kah-fay duh lah plahs ahk-sehpt lay freet
@@ -1143,9 +1139,9 @@ venues:
         pronunciation: too lay tran duh seht vwah pahs oh mee-dee
         english: Do all trains from this platform call at Midi?
         responses:
-          - target: Oui, c’est l’arrêt suivant, ou presque.
-            pronunciation: wee, seh lah-reh swee-vahn, oo prehsk
-            meaning: Yes, it’s the next stop, or nearly.
+          - target: Oui, vous y êtes en quelques minutes.
+            pronunciation: wee, voo zee eht ahn kehl-kuh mee-newt
+            meaning: Yes, you’ll be there in a few minutes.
           - target: Non, ici, ils vont vers le Nord.
             pronunciation: nohn, ee-see, eel vohn vehr luh nor
             meaning: No, these go towards Brussels North.

@@ -249,8 +249,8 @@ venues:
             pronunciation: eel zohn day-zhah too vahn-dew
             meaning: They’ve already sold out.
       fritters:
-        target: Des beignets de fleurs de courgette, une barquette.
-        pronunciation: day beh-nyeh duh fluhr duh koor-zheht, ewn bahr-keht
+        target: Une barquette de beignets de fleurs de courgette.
+        pronunciation: ewn bahr-keht duh beh-nyeh duh fluhr duh koor-zheht
         english: A tray of courgette flower fritters.
         responses:
           - target: Ils sortent de l’huile.
@@ -340,7 +340,8 @@ venues:
     position: [43.5526, 7.015]
     matchRadiusM: 35
     note: >-
-      This family cheesemonger on pedestrian Rue Meynadier supplies the Riviera’s grand hotels.
+      This family cheesemonger on pedestrian Rue Meynadier supplies the Riviera’s grand hotels. Say “Bonjour”, then
+      say when you will eat the cheese and let the staff choose.
     phrases:
       truffle:
         target: Une part de votre brie à la truffe.
@@ -392,7 +393,8 @@ venues:
     position: [43.5505, 7.0212]
     matchRadiusM: 100
     note: >-
-      This public patch of sand lies between the festival hall and the private beaches of the Croisette.
+      This public patch of sand lies between the festival hall and the private beaches of the Croisette. Bring your
+      own towel, and ask before using a lounger next door.
     phrases:
       cinema:
         target: Le cinéma de la plage, c’est ici ce soir ?

@@ -171,16 +171,17 @@ venues:
           - target: Le dôme tout rond, en arrière.
             pronunciation: luh dohm too rohn, ahn nah-ryehr
             meaning: The rounded dome at the back.
-          - target: Pas le pointu, il paraît plus bas.
-            pronunciation: pah luh pwan-tew, eel pah-reh plew bah
-            meaning: Not the pointed one. It looks lower than it is.
+          - target: Pas le pointu, celui qui paraît plus bas.
+            pronunciation: pah luh pwan-tew, suh-lwee kee pah-reh plew bah
+            meaning: Not the pointed one, the one that looks lower.
   flegere:
     name: La Flégère
     scenario: ski_resort
     position: [45.9415, 6.8855]
     matchRadiusM: 110
     note: >-
-      The gondola from Les Praz serves skiers in winter and the walk to Lac Blanc in summer.
+      The gondola from Les Praz serves skiers in winter and the walk to Lac Blanc in summer. Ask about the path and
+      the last gondola down before you set off.
     phrases:
       lac-blanc:
         target: Le lac Blanc est à combien d’heures de marche ?
@@ -189,7 +190,7 @@ venues:
         responses:
           - target: Près de deux heures, à l’aller.
             pronunciation: preh duh duh zuhr, ah lah-lay
-            meaning: Nearly two hours each way.
+            meaning: Nearly two hours to get there.
           - target: Un peu moins depuis l’Index.
             pronunciation: an puh mwan duh-pwee lan-dehks
             meaning: A little less from the Index lift.
@@ -337,7 +338,8 @@ venues:
     position: [45.9243, 6.8675]
     matchRadiusM: 45
     note: >-
-      Crystal hunters were the first to climb these mountains, and their finds are shown behind the church.
+      Crystal hunters were the first to climb these mountains, and their finds are shown behind the church. Ask the
+      attendant which pieces come from the Mont Blanc range.
     phrases:
       fluorite:
         target: Où sont les fluorines roses ?
@@ -426,8 +428,8 @@ venues:
             pronunciation: sehk oo sewr glahs
             meaning: Neat or with ice?
       bobsleigh:
-        target: Ce bobsleigh date des Jeux de vingt-quatre ?
-        pronunciation: suh bob-slehg daht day zhuh duh vant-kahtr
+        target: Ce bobsleigh date des Jeux de mille neuf cent vingt-quatre ?
+        pronunciation: suh bob-slehg daht day zhuh duh meel nuhf sahn vant-kahtr
         english: Is that bobsleigh from the 1924 Games?
         responses:
           - target: Oui, les premiers Jeux d’hiver.
@@ -468,9 +470,9 @@ venues:
             pronunciation: poor kehl koors
             meaning: For which route?
       early:
-        target: On part avant l’aube pour l’Aiguille, on peut déjeuner ?
-        pronunciation: ohn pahr ah-vahn lohb poor leh-gweey, ohn puh day-zhuh-nay
-        english: We leave before dawn for the Aiguille. Can we get breakfast?
+        target: On part à l’aube pour l’Aiguille, on peut avoir un petit déjeuner ?
+        pronunciation: ohn pahr ah lohb poor leh-gweey, ohn puh ah-vwahr an puh-tee day-zhuh-nay
+        english: We leave at dawn for the Aiguille. Can we get breakfast?
         responses:
           - target: On vous prépare un plateau.
             pronunciation: ohn voo pray-pahr an plah-toh
@@ -495,7 +497,8 @@ venues:
     position: [45.9228, 6.8738]
     matchRadiusM: 60
     note: >-
-      The narrow-gauge Mont-Blanc Express links the valley’s villages and continues into Switzerland.
+      The narrow-gauge Mont-Blanc Express links the valley’s villages and continues into Switzerland. Some halts are
+      request stops, so tell the conductor where you are going.
     phrases:
       guest-card:
         target: La carte d’hôte est valable dans ce train ?

@@ -182,6 +182,7 @@ venues:
     matchRadiusM: 150
     note: >-
       The old city hospital now holds exhibitions on French food and Burgundy wine, with shops and a tasting cellar.
+      Say at the desk whether you want the exhibitions, a tasting or both.
     phrases:
       climats:
         target: Que veut dire climat, en Bourgogne ?
@@ -339,7 +340,8 @@ venues:
     position: [47.3203, 5.0372]
     matchRadiusM: 35
     note: >-
-      Dijon’s gingerbread maker, founded in 1796, keeps its original shop in a timbered house on Place Bossuet.
+      Dijon’s gingerbread maker, founded in 1796, keeps its original shop in a timbered house on Place Bossuet. Say
+      “Bonjour”, and ask for “nonnettes” if you want the small filled cakes.
     phrases:
       nonnettes:
         target: Un rouleau de nonnettes à l’orange.
@@ -445,7 +447,8 @@ venues:
     position: [47.268, 4.99]
     matchRadiusM: 150
     note: >-
-      This estate is in the first wine village south of Dijon, at the start of the Côte de Nuits.
+      This estate is in the first wine village south of Dijon, at the start of the Côte de Nuits. Book a cellar visit
+      ahead, and ask for a spittoon if you are driving.
     phrases:
       colours:
         target: Marsannay existe vraiment en trois couleurs ?

@@ -35,8 +35,8 @@ venues:
             pronunciation: wee, seel neh pah zah-reh-tay poor luh vahn
             meaning: Yes, unless it’s off because of the wind.
       dig:
-        target: Où entre-t-on dans le site archéologique ?
-        pronunciation: oo ahntr tohn dahn luh seet ahr-kay-oh-loh-zheek
+        target: Où est l’entrée du site archéologique ?
+        pronunciation: oo eh lahn-tray dew seet ahr-kay-oh-loh-zheek
         english: Where’s the way in to the archaeological site?
         responses:
           - target: Dehors, l’escalier sous le parvis.
@@ -107,8 +107,8 @@ venues:
           - target: Pour les victimes des mines.
             pronunciation: poor lay veek-teem day meen
             meaning: For the victims of landmines.
-          - target: C’est un appel à les interdire, les mines.
-            pronunciation: seh tan nah-pehl ah lay zan-tehr-deer, lay meen
+          - target: C’est un appel à interdire les mines.
+            pronunciation: seh tan nah-pehl ah an-tehr-deer lay meen
             meaning: It’s a call to ban landmines.
       badge:
         target: Je dois rendre mon badge des Nations unies ?
@@ -195,8 +195,8 @@ venues:
             pronunciation: poh-zay lah man sewr lay-krahn
             meaning: Put your hand on the screen.
       cards:
-        target: Ces fiches sont celles des prisonniers de quatorze ?
-        pronunciation: say feesh sohn sehl day pree-zoh-nyay duh kah-torz
+        target: Ce sont les fiches des prisonniers de quatorze-dix-huit ?
+        pronunciation: suh sohn lay feesh day pree-zoh-nyay duh kah-torz deez-weet
         english: Are these the cards of First World War prisoners?
         responses:
           - target: Oui, il y en a des millions.
@@ -519,7 +519,7 @@ venues:
             meaning: Yes, and you need two towels.
           - target: Non, c’est le jour des femmes.
             pronunciation: nohn, seh luh zhoor day fahm
-            meaning: No, it’s women’s day.
+            meaning: No, it’s the women-only day.
       lake:
         target: Le lac est à combien de degrés ?
         pronunciation: luh lahk eh tah kohn-byan duh duh-gray
@@ -669,9 +669,9 @@ venues:
             pronunciation: eel nuh rehst kuh day kohn-pleh
             meaning: There are only wholemeal ones left.
       euros:
-        target: Je peux régler la terrasse en euros ?
-        pronunciation: zhuh puh ray-glay lah teh-rahs ahn nuh-roh
-        english: Can I pay for our terrace drinks in euros?
+        target: En terrasse, je peux régler en euros ?
+        pronunciation: ahn teh-rahs, zhuh puh ray-glay ahn nuh-roh
+        english: Can I pay in euros on the terrace?
         responses:
           - target: Oui, mais je rends en francs.
             pronunciation: wee, meh zhuh rahn ahn frahn

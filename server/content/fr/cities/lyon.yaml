@@ -630,7 +630,7 @@ venues:
         responses:
           - target: L’aile ou la cuisse ?
             pronunciation: lehl oo lah kwees
-            meaning: Breast or leg?
+            meaning: Wing or leg?
           - target: Il est à la crème, avec du riz.
             pronunciation: eel eh tah lah krehm, ah-vehk dew ree
             meaning: It’s in cream, with rice.
@@ -718,8 +718,8 @@ venues:
       tram is on the Villette side.
     phrases:
       airport:
-        target: Où part le Rhônexpress pour l’aéroport ?
-        pronunciation: oo pahr luh roh-nehks-prehs poor lah-ay-roh-por
+        target: D’où part le Rhônexpress pour l’aéroport ?
+        pronunciation: doo pahr luh roh-nehks-prehs poor lah-ay-roh-por
         english: Where does the Rhônexpress airport tram leave from?
         responses:
           - target: Côté Villette, le tram rouge.

@@ -187,7 +187,7 @@ venues:
     phrases:
       stone:
         target: D’où vient la pierre verte des rayures ?
-        pronunciation: doo vyan lah pyehr vehrt day reh-yewr
+        pronunciation: doo vyan lah pyehr vehrt day ray-yewr
         english: Where does the green stone in the stripes come from?
         responses:
           - target: De Florence.
@@ -728,9 +728,9 @@ venues:
             pronunciation: nohn, ah-vehk luh mees-trahl, ohn nah ryan pree
             meaning: No, we caught nothing with this wind.
       rascasse:
-        target: Ce poisson rouge, c’est une rascasse ?
-        pronunciation: suh pwah-sohn roozh, seh tewn rahs-kahs
-        english: Is that red fish a scorpion fish?
+        target: Le rouge, là, c’est une rascasse ?
+        pronunciation: luh roozh, lah, seh tewn rahs-kahs
+        english: Is that red one a scorpion fish?
         responses:
           - target: Oui, ne touchez pas, ça pique.
             pronunciation: wee, nuh too-shay pah, sah peek
@@ -810,8 +810,8 @@ venues:
           - target: Oui, puis tout droit.
             pronunciation: wee, pwee too drwah
             meaning: Yes, then straight on.
-          - target: Oui, mais chargés, prenez le métro.
-            pronunciation: wee, meh shahr-zhay, pruh-nay luh may-troh
+          - target: Oui, mais avec des bagages, prenez le métro.
+            pronunciation: wee, meh ah-vehk day bah-gahzh, pruh-nay luh may-troh
             meaning: Yes, but with luggage take the metro.
   catalans:
     name: Plage des Catalans

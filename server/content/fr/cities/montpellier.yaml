@@ -10,7 +10,7 @@ venues:
     matchRadiusM: 70
     note: >-
       The museum is known for Courbet, for the local Impressionist Bazille, and for a wing of black paintings by
-      Soulages.
+      Soulages. The route winds through several buildings, so ask for the painter by name.
     phrases:
       soulages:
         target: Où est l’aile Soulages ?
@@ -182,7 +182,8 @@ venues:
     position: [43.603, 3.918]
     matchRadiusM: 90
     note: >-
-      An aquarium and a planetarium share one building at the Odysseum centre, on tram line 1.
+      An aquarium and a planetarium share one building at the Odysseum centre, on tram line 1. Ask for the day’s show
+      times as you go in, and do not tap the glass.
     phrases:
       storm:
         target: Le simulateur de tempête donne le mal de mer ?
@@ -408,8 +409,8 @@ venues:
             pronunciation: nohn, pruh-nay an tee-keh sewr lah-plee
             meaning: No, get a ticket on the app.
       beach:
-        target: Quel tram rapproche le plus de la mer ?
-        pronunciation: kehl trahm rah-prosh luh plews duh lah mehr
+        target: Quel tram va le plus près de la mer ?
+        pronunciation: kehl trahm vah luh plew preh duh lah mehr
         english: Which tram gets closest to the sea?
         responses:
           - target: La trois, depuis la gare.

@@ -180,7 +180,8 @@ venues:
     position: [47.2017, -1.5773]
     matchRadiusM: 50
     note: >-
-      This small museum looks down on the Loire, where the young Verne watched the ships.
+      This small museum looks down on the Loire, where the young Verne watched the ships. It stands on a steep
+      hillside, so ask about the stairs if you need to.
     phrases:
       lived:
         target: Jules Verne a habité cette maison ?
@@ -357,9 +358,9 @@ venues:
         pronunciation: seh kehl froh-mahzh, luh kew-ray nahn-teh
         english: What kind of cheese is Curé Nantais?
         responses:
-          - target: Un carré de vache, assez corsé.
-            pronunciation: an kah-ray duh vahsh, ah-say kor-say
-            meaning: A square cow’s cheese, quite strong.
+          - target: Un fromage de vache, assez corsé.
+            pronunciation: an froh-mahzh duh vahsh, ah-say kor-say
+            meaning: A cow’s milk cheese, quite strong.
           - target: Une croûte lavée, parfait avec un muscadet.
             pronunciation: ewn kroot lah-vay, pahr-feh ah-vehk an mews-kah-deh
             meaning: A washed rind, perfect with Muscadet.
@@ -396,8 +397,8 @@ venues:
       city’s traditional sweets.
     phrases:
       mascarons:
-        target: Que sont les mascarons nantais ?
-        pronunciation: kuh sohn lay mahs-kah-rohn nahn-teh
+        target: C’est quoi, les mascarons nantais ?
+        pronunciation: seh kwah, lay mahs-kah-rohn nahn-teh
         english: What are mascarons nantais?
         responses:
           - target: Des chocolats au praliné croustillant.

@@ -83,9 +83,9 @@ venues:
           - target: Le plus grand est dans le hall.
             pronunciation: luh plew grahn eh dahn luh ohl
             meaning: The largest is in the entrance hall.
-          - target: Certains se reposent de la lumière.
-            pronunciation: sehr-tan suh ruh-pohz duh lah lew-myehr
-            meaning: Some are being rested from the light.
+          - target: Certains sont en réserve, à l’abri de la lumière.
+            pronunciation: sehr-tan sohn tahn ray-zehrv, ah lah-bree duh lah lew-myehr
+            meaning: Some are in storage, away from the light.
       grave:
         target: Matisse est enterré près d’ici ?
         pronunciation: mah-tees eh tahn-teh-ray preh dee-see

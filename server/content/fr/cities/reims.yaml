@@ -54,7 +54,7 @@ venues:
             pronunciation: wee, dahn luh trahn-sehpt sewd
             meaning: Yes, in the south transept.
           - target: Oui, offert par les vignerons.
-            pronunciation: wee, oh-fehr pahr lay veen-yuh-rohn
+            pronunciation: wee, oh-fehr pahr lay vee-nyuh-rohn
             meaning: Yes, given by the growers.
       lights:
         target: La façade est illuminée ce soir ?
@@ -363,23 +363,19 @@ venues:
             pronunciation: wee, oo dahn luh kah-fay
             meaning: Yes, or in coffee.
       colour:
-        dietaryRestriction: vegetarian
         target: Le colorant rose est d’origine animale ?
         pronunciation: luh koh-loh-rahn rohz eh doh-ree-zheen ah-nee-mahl
         english: Is the pink colouring of animal origin?
         responses:
-          - target: Dans ceux-ci, il est végétal.
-            pronunciation: dahn suh see, eel eh vay-zhay-tahl
-            meaning: In these, it’s plant-based.
-            suitability: suitable
+          - target: Oui, il vient de la cochenille.
+            pronunciation: wee, eel vyan duh lah kosh-neey
+            meaning: Yes, it comes from cochineal insects.
           - target: C’est du carmin, tiré d’un insecte.
             pronunciation: seh dew kahr-man, tee-ray dan nan-sehkt
             meaning: It’s carmine, made from an insect.
-            suitability: unsuitable
           - target: Je dois regarder sur le paquet.
             pronunciation: zhuh dwah ruh-gahr-day sewr luh pah-keh
             meaning: I need to look at the packet.
-            suitability: unknown
       charlotte:
         target: Il en faut combien pour une charlotte ?
         pronunciation: eel ahn foh kohn-byan poor ewn shahr-lot
@@ -413,7 +409,7 @@ venues:
             meaning: With a little Chaource cheese?
       grower:
         target: Vous avez un champagne de vigneron à la coupe ?
-        pronunciation: voo zah-vay an shahn-pahny duh veen-yuh-rohn ah lah koop
+        pronunciation: voo zah-vay an shahn-pahny duh vee-nyuh-rohn ah lah koop
         english: Do you have a grower’s champagne by the glass?
         responses:
           - target: Oui, de la Montagne de Reims.
@@ -535,9 +531,9 @@ venues:
           - target: Laquelle visitez-vous ?
             pronunciation: lah-kehl vee-zee-tay voo
             meaning: Which one are you visiting?
-          - target: Prenez vers Saint-Remi.
-            pronunciation: pruh-nay vehr san ruh-mee
-            meaning: Take one towards Saint-Remi.
+          - target: Prenez un bus vers Saint-Remi.
+            pronunciation: pruh-nay an bews vehr san ruh-mee
+            meaning: Take a bus towards Saint-Remi.
       case:
         target: Je peux monter avec un carton de champagne ?
         pronunciation: zhuh puh mohn-tay ah-vehk an kahr-tohn duh shahn-pahny

@@ -161,7 +161,7 @@ venues:
             pronunciation: day zay-pees, dew kah-fay, day zay-tof
             meaning: Spices, coffee and cloth.
           - target: Tout ce qui venait des Indes.
-            pronunciation: too skee vuh-neh day zand
+            pronunciation: too suh kee vuh-neh day zand
             meaning: Everything that came from the Indies.
       survived:
         target: Comment la maison a échappé aux bombes ?
@@ -181,7 +181,8 @@ venues:
     position: [48.62, -1.994]
     matchRadiusM: 110
     note: >-
-      The aquarium is on the southern edge of town and is busiest when it rains.
+      The aquarium is on the southern edge of town and is busiest when it rains. Book ahead on wet days, and ask an
+      attendant before touching any animal.
     phrases:
       submarine:
         target: Le petit sous-marin est compris ?

@@ -573,9 +573,9 @@ venues:
           - target: Celui aux figues.
             pronunciation: suh-lwee oh feeg
             meaning: The fig one.
-          - target: Un peu sucré, à trancher fin.
-            pronunciation: an puh sew-kray, ah trahn-shay fan
-            meaning: A slightly sweet one, sliced thin.
+          - target: Un pas trop sucré, à trancher fin.
+            pronunciation: an pah troh sew-kray, ah trahn-shay fan
+            meaning: One that’s not too sweet, sliced thin.
       christmas:
         target: Ce pain d’épices tiendra jusqu’à Noël ?
         pronunciation: suh pan day-pees tyan-drah zhews-kah noh-ehl
@@ -701,9 +701,9 @@ venues:
           - target: Oui, en un quart d’heure.
             pronunciation: wee, ahn nan kahr duhr
             meaning: Yes, in a quarter of an hour.
-          - target: Oui, mais c’est pavé pour les valises.
-            pronunciation: wee, meh seh pah-vay poor lay vah-leez
-            meaning: Yes, but it’s cobbled, if you have cases.
+          - target: Oui, mais avec des valises, attention aux pavés.
+            pronunciation: wee, meh ah-vehk day vah-leez, ah-tahn-syohn oh pah-vay
+            meaning: Yes, but mind the cobbles if you have cases.
   saint-thomas:
     name: Église Saint-Thomas
     kind: Church

@@ -341,7 +341,8 @@ venues:
     position: [43.6003, 1.442]
     matchRadiusM: 45
     note: >-
-      A private art collection fills the Hôtel d’Assézat, a Renaissance mansion built on the woad trade.
+      A private art collection fills the Hôtel d’Assézat, a Renaissance mansion built on the woad trade. Old masters
+      and modern paintings hang separately, so ask for the painter by name.
     phrases:
       bonnard:
         target: Où est la salle des Bonnard ?
@@ -476,8 +477,8 @@ venues:
         pronunciation: luh beht-mahl, seh for
         english: Is Bethmale strong?
         responses:
-          - target: Il sent plus fort qu’il n’est.
-            pronunciation: eel sahn plew for keel neh
+          - target: L’odeur est plus forte que le goût.
+            pronunciation: loh-duhr eh plew fort kuh luh goo
             meaning: It smells stronger than it tastes.
           - target: Celui-ci, oui, il a six mois.
             pronunciation: suh-lwee see, wee, eel ah see mwah
@@ -613,7 +614,7 @@ venues:
         english: Does the next Carcassonne train need a reservation?
         responses:
           - target: Non, c’est un régional.
-            pronunciation: nohn, seh tan ray-zhoh-nahl
+            pronunciation: nohn, seh tan ray-zhyoh-nahl
             meaning: No, it’s a regional train.
           - target: Oui, c’est le train de Marseille.
             pronunciation: wee, seh luh tran duh mahr-sehy
@@ -699,7 +700,7 @@ venues:
         english: Where can I find violet sweets?
         responses:
           - target: À la boutique de produits régionaux.
-            pronunciation: ah lah boo-teek duh proh-dwee ray-zhoh-noh
+            pronunciation: ah lah boo-teek duh proh-dwee ray-zhyoh-noh
             meaning: In the regional produce shop.
           - target: En zone d’embarquement.
             pronunciation: ahn zohnn dahn-bahr-kuh-mahn

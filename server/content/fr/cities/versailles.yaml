@@ -117,7 +117,7 @@ venues:
         english: What is this green stone?
         responses:
           - target: De la malachite.
-            pronunciation: duh lah mah-lah-sheet
+            pronunciation: duh lah mah-lah-keet
             meaning: Malachite.
           - target: Un cadeau du tsar Alexandre.
             pronunciation: an kah-doh dew tsahr ah-lehk-sahndr
@@ -404,7 +404,8 @@ venues:
     position: [48.8108, 2.1212]
     matchRadiusM: 110
     note: >-
-      This hotel of 1910 stands at the edge of the royal park, with sheep grazing beyond the terrace.
+      This hotel of 1910 stands at the edge of the royal park, with sheep grazing beyond the terrace. Ask the
+      concierge which park gate is nearest and when it closes.
     phrases:
       sheep:
         target: La chambre donne sur le parc et les moutons ?

@@ -344,8 +344,8 @@ sections:
           pronunciation: voo zah-vay lah fahk-tewr
           meaning: Do you have the receipt?
     town:
-      target: Quel est le plus simple pour aller en ville ?
-      pronunciation: kehl eh luh plew sanpl poor ah-lay ahn veel
+      target: Quel est le moyen le plus simple pour aller en ville ?
+      pronunciation: kehl eh luh mwah-yan luh plew sanpl poor ah-lay ahn veel
       english: What’s the easiest way into town?
       responses:
         - target: Le train, à l’étage en dessous.

@@ -218,9 +218,9 @@ sections:
       pronunciation: yah teel duh luhf dahn lah sohs, lah paht oo lah doh-rewr
       english: Is there egg in the sauce, the pastry or the glaze?
       responses:
-        - target: Il n’y a d’œuf nulle part.
-          pronunciation: eel nyah duhf newl pahr
-          meaning: There’s no egg in any of it.
+        - target: Il n’y a pas du tout d’œuf.
+          pronunciation: eel nyah pah dew too duhf
+          meaning: There’s no egg at all.
           suitability: suitable
         - target: Il y a du jaune d’œuf.
           pronunciation: eel yah dew zhohnn duhf
@@ -332,9 +332,9 @@ sections:
           pronunciation: eel eh gah-rahn-tee sahn say-zahm
           meaning: It’s guaranteed sesame-free.
           suitability: suitable
-        - target: Il touche les pains au sésame.
-          pronunciation: eel toosh lay pan oh say-zahm
-          meaning: It touches the sesame loaves.
+        - target: Il est en contact avec des pains au sésame.
+          pronunciation: eel eh tahn kohn-tahkt ah-vehk day pan oh say-zahm
+          meaning: It comes into contact with sesame loaves.
           suitability: unsuitable
         - target: Il vient du boulanger, je ne sais pas.
           pronunciation: eel vyan dew boo-lahn-zhay, zhuh nuh seh pah
@@ -346,9 +346,9 @@ sections:
       pronunciation: zhuh swee zah-lehr-zheek oh soh-zhah, yahn nah teel dahn suh plah
       english: I’m allergic to soy. Is there any in this dish?
       responses:
-        - target: Il n’y a aucun soja.
-          pronunciation: eel nyah oh-kan soh-zhah
-          meaning: There is no soy.
+        - target: Il n’y a pas du tout de soja.
+          pronunciation: eel nyah pah dew too duh soh-zhah
+          meaning: There is no soy at all.
           suitability: suitable
         - target: Il contient du soja.
           pronunciation: eel kohn-tyan dew soh-zhah
@@ -360,9 +360,9 @@ sections:
           suitability: unknown
     lecithin:
       dietaryRestriction: soy
-      target: Y a-t-il de la lécithine, de la farine ou de la sauce de soja ?
-      pronunciation: yah teel duh lah lay-see-teen, duh lah fah-reen oo duh lah sohs duh soh-zhah
-      english: Is there any soy lecithin, soy flour or soy sauce?
+      target: Y a-t-il de la sauce soja, de la farine de soja ou de la lécithine de soja ?
+      pronunciation: yah teel duh lah sohs soh-zhah, duh lah fah-reen duh soh-zhah oo duh lah lay-see-teen duh soh-zhah
+      english: Is there any soy sauce, soy flour or soy lecithin?
       responses:
         - target: Pas de soja, sous aucune forme.
           pronunciation: pah duh soh-zhah, soo zoh-kewn form
@@ -456,9 +456,9 @@ sections:
   Halal and kosher:
     halal:
       dietaryRestriction: halal
-      target: Je mange halal. Cette viande est-elle certifiée ?
-      pronunciation: zhuh mahnzh ah-lahl, seht vyahnd eh tehl sehr-tee-fyay
-      english: I eat halal. Is this meat certified?
+      target: Je mange halal. Cette viande est-elle certifiée halal ?
+      pronunciation: zhuh mahnzh ah-lahl, seht vyahnd eh tehl sehr-tee-fyay ah-lahl
+      english: I eat halal. Is this meat certified halal?
       responses:
         - target: Elle est certifiée halal.
           pronunciation: ehl eh sehr-tee-fyay ah-lahl

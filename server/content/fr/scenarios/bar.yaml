@@ -49,9 +49,9 @@ sections:
           pronunciation: nohn, zhuh pahs voo vwahr
           meaning: No, I’ll come to you.
     cheap-hour:
-      target: C’est encore le tarif réduit sur les pintes ?
-      pronunciation: seh tahn-kor luh tah-reef ray-dwee sewr lay pant
-      english: Is it still happy hour for pints?
+      target: C’est encore l’happy hour ?
+      pronunciation: seh tahn-kor lah-pee ah-wuhr
+      english: Is it still happy hour?
       responses:
         - target: Jusqu’à vingt heures.
           pronunciation: zhews-kah van tuhr

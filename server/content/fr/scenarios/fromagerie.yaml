@@ -40,9 +40,9 @@ sections:
           pronunciation: trwah froh-mahzh, sah sew-fee-rah
           meaning: Three cheeses will be enough.
     best-now:
-      target: Lequel est à son meilleur en ce moment ?
-      pronunciation: luh-kehl eh tah sohn meh-yuhr ahn suh moh-mahn
-      english: Which is at its best just now?
+      target: Lequel est le meilleur en ce moment ?
+      pronunciation: luh-kehl eh luh meh-yuhr ahn suh moh-mahn
+      english: Which is best just now?
       responses:
         - target: Le mont d’or, c’est la saison.
           pronunciation: luh mohn dor, seh lah seh-zohn

@@ -198,9 +198,9 @@ sections:
           meaning: You eat it raw.
   Paying:
     weigh-first:
-      target: Vous pouvez le peser avant de me dire le prix ?
-      pronunciation: voo poo-vay luh puh-zay ah-vahn duh muh deer luh pree
-      english: Could you weigh it and then tell me the price?
+      target: Vous pouvez le peser et me dire le prix ?
+      pronunciation: voo poo-vay luh puh-zay ay muh deer luh pree
+      english: Could you weigh it and tell me the price?
       responses:
         - target: Ça ferait neuf euros.
           pronunciation: sah fuh-reh nuhf uh-roh

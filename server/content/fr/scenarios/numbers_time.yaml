@@ -290,7 +290,7 @@ sections:
       english: What’s the date?
       responses:
         - target: Le premier août.
-          pronunciation: luh pruh-myay oot
+          pronunciation: luh pruh-myay root
           meaning: The first of August.
         - target: Le vingt et un mars.
           pronunciation: luh van tay an mahrs

@@ -125,7 +125,7 @@ sections:
       responses:
         - target: Vous arrivez à boire ?
           pronunciation: voo zah-ree-vay ah bwahr
-          meaning: Can you keep fluids down?
+          meaning: Are you managing to drink?
         - target: Si ça continue, consultez.
           pronunciation: see sah kohn-tee-new, kohn-sewl-tay
           meaning: If it continues, see a doctor.
@@ -432,7 +432,7 @@ sections:
           meaning: I’ll have it this afternoon.
         - target: Il est en rupture de stock.
           pronunciation: eel eh tahn rewp-tewr duh stok
-          meaning: It’s out of stock everywhere.
+          meaning: It’s out of stock.
     doctor:
       target: Où voir un médecin sans rendez-vous ?
       pronunciation: oo vwahr an mayd-san sahn rahn-day voo

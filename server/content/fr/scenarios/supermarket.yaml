@@ -165,8 +165,8 @@ sections:
       pronunciation: suh proh-dwee eh sehr-tee-fyay sahn glew-tehn
       english: Is this product certified gluten-free?
       responses:
-        - target: Il est certifié, voici le logo.
-          pronunciation: eel eh sehr-tee-fyay, vwah-see luh loh-goh
+        - target: Il est certifié sans gluten, voici le logo.
+          pronunciation: eel eh sehr-tee-fyay sahn glew-tehn, vwah-see luh loh-goh
           meaning: It’s certified gluten-free, here’s the logo.
           suitability: suitable
         - target: Il contient du blé.

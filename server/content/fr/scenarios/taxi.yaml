@@ -371,14 +371,14 @@ sections:
       english: How much is the fare?
       responses:
         - target: Dix-neuf euros tout rond.
-          pronunciation: deez-nuhv uh-roh too rohn
+          pronunciation: deez-nuhf uh-roh too rohn
           meaning: Exactly nineteen euros.
         - target: Trente, avec le péage.
           pronunciation: trahnt, ah-vehk luh pay-ahzh
           meaning: Thirty, with the toll.
     more-than-meter:
-      target: Pourquoi c’est plus que le compteur ?
-      pronunciation: poor-kwah seh plews kuh luh kohn-tuhr
+      target: Pourquoi c’est plus cher qu’au compteur ?
+      pronunciation: poor-kwah seh plew shehr koh kohn-tuhr
       english: Why is it more than the meter?
       responses:
         - target: Il y a les frais de réservation.

@@ -91,7 +91,7 @@ sections:
       english: Is there a cheaper train?
       responses:
         - target: Le régional, mais c’est plus long.
-          pronunciation: luh ray-zhoh-nahl, meh seh plew lohn
+          pronunciation: luh ray-zhyoh-nahl, meh seh plew lohn
           meaning: The regional one, but it’s slower.
         - target: Pas aujourd’hui.
           pronunciation: pah oh-zhoor-dwee
