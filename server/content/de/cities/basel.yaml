@@ -53,7 +53,7 @@ venues:
       The main building and its extension are linked under the street. A third house, for contemporary art, is by the river.
     phrases:
       holbein:
-        target: Wo liegt Holbeins toter Christus?
+        target: Wo hängt Holbeins Toter Christus?
         english: Where’s Holbein’s Dead Christ?
         responses:
           - target: Im Hauptbau, erster Stock.
@@ -238,8 +238,8 @@ venues:
           - target: Der Baselstab, den sehen Sie überall.
             meaning: The Basel staff; you’ll see it everywhere.
       chamber:
-        target: Wann zeigt man den Saal vom Großen Rat?
-        english: When is the council chamber shown?
+        target: Wann kann man den Grossratssaal besichtigen?
+        english: When can you visit the council chamber?
         responses:
           - target: Meistens am Samstag.
             meaning: Usually on Saturdays.
@@ -264,7 +264,7 @@ venues:
             meaning: Only when it’s cold enough.
       rhinos:
         target: Wo sind im Zolli die Panzernashörner?
-        english: Where are the Indian rhinos?
+        english: Where in the zoo are the Indian rhinos?
         responses:
           - target: Weiter hinten, dem Bach nach.
             meaning: Further back, along the stream.

@@ -242,16 +242,16 @@ venues:
         responses:
           - target: Ungefähr eine Stunde.
             meaning: About an hour.
-          - target: Das merken Sie kaum.
-            meaning: You’ll hardly notice it.
+          - target: So lange, dass Sie es kaum merken.
+            meaning: So long that you hardly notice it.
       height:
         target: Wie hoch liegt die Aussichtsetage?
         english: How high is the viewing floor?
         responses:
           - target: Gut zweihundert Meter.
             meaning: A good two hundred metres.
-          - target: Vierzig Sekunden mit dem Aufzug.
-            meaning: Forty seconds by lift.
+          - target: Gut auf halber Höhe, in der Kugel.
+            meaning: A bit over halfway up, in the sphere.
       clock:
         target: Auf welcher Seite steht die Weltzeituhr?
         english: Which side is the World Clock on?

@@ -264,7 +264,7 @@ venues:
           - target: Sehr viel Fleisch und Bohnen.
             meaning: A great deal of meat, and beans.
       gallery:
-        target: Können wir auf der Galerie nur ein Apéro nehmen?
+        target: Können wir auf der Galerie nur einen Apéro nehmen?
         english: Can we just have an aperitif in the gallery?
         responses:
           - target: Gern, ohne Reservation.
@@ -408,8 +408,8 @@ venues:
         responses:
           - target: Ja, es hat genug Schnee.
             meaning: Yes, there’s enough snow.
-          - target: Nein, der Weg ist grün.
-            meaning: No, there’s no snow on the run.
+          - target: Nein, es hat zu wenig Schnee.
+            meaning: No, there’s too little snow.
   bellevue-palace:
     name: Bellevue Palace
     scenario: hotel

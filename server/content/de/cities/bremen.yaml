@@ -54,7 +54,7 @@ venues:
       The bronze donkey, dog, cat and cockerel stand at the town hall’s west side. People take turns for a photograph.
     phrases:
       legs:
-        target: Muss man beide Beine vom Esel anfassen?
+        target: Muss man beide Beine des Esels anfassen?
         english: Do you have to hold both the donkey’s legs?
         responses:
           - target: Ja, und sich etwas wünschen.
@@ -257,7 +257,7 @@ venues:
       This silver science centre near the university looks like a whale or a mussel. Nearly everything is hands-on.
     phrases:
       sofa:
-        target: Wo steht das Sofa mit dem Erdbeben?
+        target: Wo steht das Erdbebensofa?
         english: Where’s the earthquake sofa?
         responses:
           - target: Im Bereich Natur.
@@ -441,7 +441,7 @@ venues:
           - target: Sammeltaxis muss man vorbestellen.
             meaning: Shared taxis have to be booked.
       space:
-        target: Ist die Führung zur Raumfahrt hier am Flughafen?
+        target: Ist die Raumfahrtführung hier am Flughafen?
         english: Is the space industry tour here at the airport?
         responses:
           - target: Ganz in der Nähe, nur mit Anmeldung.

@@ -353,7 +353,7 @@ venues:
           - target: Nur noch in der zweiten Reihe.
             meaning: Only in the second row now.
       chocolates:
-        target: Gibt es Pralinen in Form vom Dom?
+        target: Gibt es Pralinen in Form des Doms?
         english: Are there chocolates shaped like the cathedral?
         responses:
           - target: Schauen Sie mal hier, die Domspitzen.

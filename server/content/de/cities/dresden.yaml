@@ -119,7 +119,7 @@ venues:
             meaning: Yes, large on the wall behind her.
       bellotto:
         target: Ich suche Canalettos Ansichten von Dresden.
-        english: I’m looking for Bellotto’s views of Dresden.
+        english: I’m looking for Canaletto’s views of Dresden.
         responses:
           - target: Die hängen ganz oben.
             meaning: They’re at the very top.
@@ -288,7 +288,7 @@ venues:
           - target: Natürlich, probieren Sie alles aus.
             meaning: Of course; try everything.
       age:
-        target: Wo kann man ausprobieren, wie sich Alter anfühlt?
+        target: Wo kann man ausprobieren, wie sich das Alter anfühlt?
         english: Where can you try out what old age feels like?
         responses:
           - target: Im Raum Leben und Sterben.
@@ -576,5 +576,5 @@ venues:
         responses:
           - target: Ja, eine Viertelstunde geradeaus.
             meaning: Yes, a quarter of an hour straight on.
-          - target: Ja, mit Koffer lieber die Straßenbahn.
+          - target: Ja, aber mit Koffer nehmen Sie lieber die Straßenbahn.
             meaning: Yes, but take the tram if you have a case.

@@ -70,7 +70,7 @@ venues:
             meaning: In the next room, on the long wall.
       sister:
         target: Gilt die Karte auch im Ständehaus?
-        english: Is the ticket valid at K21 too?
+        english: Is the ticket valid at the Ständehaus (K21) too?
         responses:
           - target: Nur die Kombikarte.
             meaning: Only the combined one.

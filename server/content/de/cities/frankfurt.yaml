@@ -26,8 +26,8 @@ venues:
         responses:
           - target: Ja, wenn die Eintracht gewinnt.
             meaning: Yes, when Eintracht win.
-          - target: Ja, Besucher dürfen nicht drauf.
-            meaning: Yes; visitors aren’t allowed on it.
+          - target: Ja, aber Besucher dürfen nicht drauf.
+            meaning: Yes, but visitors aren’t allowed on it.
       houses:
         target: Sind die Fachwerkhäuser gegenüber alt?
         english: Are the half-timbered houses opposite old?
@@ -440,7 +440,7 @@ venues:
           - target: Ein Stück ist noch da.
             meaning: There’s one slice left.
           - target: Heute nur Obstkuchen.
-            meaning: Only fruit cake today.
+            meaning: Only fresh fruit tart today.
       wall:
         target: Darf ich die Tasse mit zur Mauer gegenüber nehmen?
         english: May I take my cup to the wall opposite?
@@ -483,7 +483,7 @@ venues:
           - target: Ja, Richtung Schweizer Straße.
             meaning: Yes, towards Schweizer Strasse.
       floods:
-        target: Sind das am Pfeiler Marken vom Hochwasser?
+        target: Sind das Hochwassermarken am Pfeiler?
         english: Are those flood marks on the pier?
         responses:
           - target: Ja, mit dem Jahr daneben.

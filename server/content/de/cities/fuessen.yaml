@@ -323,7 +323,7 @@ venues:
         target: Aus welchem Becken sieht man die Königsschlösser?
         english: Which pool has a view of the royal castles?
         responses:
-          - target: Aus dem draußen.
+          - target: Aus dem Außenbecken.
             meaning: The outdoor one.
           - target: Außen, abends sind sie beleuchtet.
             meaning: Outside; they’re floodlit in the evening.

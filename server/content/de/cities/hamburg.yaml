@@ -141,8 +141,8 @@ venues:
       Three linked buildings beside the main station run from medieval altars to contemporary art. One ticket normally covers them all.
     phrases:
       wanderer:
-        target: Ist der Wanderer über dem Nebelmeer zu Hause?
-        english: Is the Wanderer above the Sea of Fog at home?
+        target: Ist der Wanderer über dem Nebelmeer gerade ausgestellt?
+        english: Is the Wanderer above the Sea of Fog on show at the moment?
         responses:
           - target: Ja, oben im Altbau.
             meaning: Yes, upstairs in the old building.

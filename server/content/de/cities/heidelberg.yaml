@@ -102,7 +102,7 @@ venues:
       The sandstone bridge has a twin-towered gate and a bronze monkey at its town end. Cross it for the classic view of the castle.
     phrases:
       monkey:
-        target: Was bringt es, den Spiegel vom Affen zu berühren?
+        target: Was bringt es, den Spiegel des Affen zu berühren?
         english: What do you get for touching the monkey’s mirror?
         responses:
           - target: Angeblich Geld.

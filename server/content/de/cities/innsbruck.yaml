@@ -104,7 +104,7 @@ venues:
             meaning: No, in Wiener Neustadt.
       arthur:
         target: Welcher der Schwarzen Mander ist König Artus?
-        english: Which of the Black Men is King Arthur?
+        english: Which of the black bronze figures is King Arthur?
         responses:
           - target: Der schlanke mit dem Helm.
             meaning: The slim one in the helmet.

@@ -195,8 +195,8 @@ venues:
         target: Was ist in den Gläsern mit den Tüchern?
         english: What’s in the jars with the cloths?
         responses:
-          - target: Proben vom Geruch einzelner Menschen.
-            meaning: Samples of individuals’ scent.
+          - target: Geruchsproben von Verdächtigen.
+            meaning: Scent samples from suspects.
           - target: Gerüche, für die Hunde.
             meaning: Scents, for the dogs.
       file:
@@ -216,7 +216,7 @@ venues:
       The glass cube is tucked behind other buildings north of the market. Huge stairwells separate Old Masters from Leipzig’s own painters.
     phrases:
       beethoven:
-        target: Wo sitzt Klingers Beethoven?
+        target: Wo steht Klingers Beethoven?
         english: Where’s Klinger’s Beethoven?
         responses:
           - target: Im großen Saal, auf seinem Thron.
@@ -274,7 +274,7 @@ venues:
             meaning: When they feel like it.
       apes:
         target: Wie komme ich zum Pongoland?
-        english: How do I get to the great apes?
+        english: How do I get to Pongoland, the ape house?
         responses:
           - target: Immer dem Rundweg nach.
             meaning: Just follow the circular route.

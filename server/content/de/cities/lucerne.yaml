@@ -139,7 +139,7 @@ venues:
         responses:
           - target: Ja, bitte einen Platz reservieren.
             meaning: Yes, please reserve a seat.
-          - target: Ja, im einfachen Eintritt nicht.
+          - target: Ja, aber im einfachen Eintritt nicht.
             meaning: Yes, but not in basic admission.
       crocodile:
         target: Wo steht die Krokodil-Lokomotive?
@@ -158,7 +158,7 @@ venues:
           - target: Heute ist es geschlossen.
             meaning: It’s closed today.
       chocolate:
-        target: Gibt es die Fahrt zur Schokolade auf Englisch?
+        target: Gibt es die Schokoladentour auch auf Englisch?
         english: Is the chocolate ride available in English?
         responses:
           - target: Ja, Sie wählen die Sprache im Wagen.
@@ -342,11 +342,11 @@ venues:
         responses:
           - target: Mit Rosinen, ist das recht?
             meaning: With raisins; is that all right?
-          - target: Gern, en Guete schon jetzt.
-            meaning: Certainly, and enjoy your meal.
+          - target: Gern, die dauert einen Moment.
+            meaning: Certainly; it takes a little while.
       stew:
-        target: Ist heute der Tag für Ihren Eintopf mit Siedfleisch?
-        english: Is today the day for your boiled beef stew?
+        target: Gibt es heute Ihren Eintopf mit Siedfleisch?
+        english: Is your boiled beef stew on today?
         responses:
           - target: Ja, Sie haben Glück.
             meaning: Yes, you’re in luck.
@@ -366,8 +366,8 @@ venues:
         responses:
           - target: Dünner Kaffee mit Schnaps und Zucker.
             meaning: Weak coffee with schnapps and sugar.
-          - target: So hell, dass man hindurch lesen kann.
-            meaning: So pale that you can read through it.
+          - target: So hell, dass man durch das Glas Zeitung lesen kann.
+            meaning: So pale that you can read the paper through the glass.
   rathaus-brauerei:
     name: Rathaus Brauerei
     scenario: bar

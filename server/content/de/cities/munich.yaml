@@ -532,7 +532,7 @@ venues:
           - target: Das nächste Blech kommt gleich.
             meaning: The next tray’s just coming.
       watch:
-        target: Darf ich beim Ausziehen vom Teig zuschauen?
+        target: Darf ich zuschauen, wie der Teig ausgezogen wird?
         english: May I watch the dough being stretched?
         responses:
           - target: Freilich, hier am Fenster.

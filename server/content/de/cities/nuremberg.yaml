@@ -260,7 +260,7 @@ venues:
         responses:
           - target: Mit Kraut oder Kartoffelsalat?
             meaning: With sauerkraut or potato salad?
-          - target: Sechs nur? Die sind klein.
+          - target: Nur sechs? Die sind klein.
             meaning: Only six? They’re small.
       sour:
         target: Was sind Saure Zipfel?

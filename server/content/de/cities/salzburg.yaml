@@ -373,6 +373,7 @@ venues:
         english: What’s inside the Bach cube?
         responses:
           - target: Kaffee, Nuss und Marzipan.
+            pronunciation: ka-FAY, nuuss uunt mar-tsee-PAHN
             meaning: Coffee, nut and marzipan.
           - target: Nehmen Sie einen zum Kosten mit.
             meaning: Take one along to try.
@@ -433,8 +434,8 @@ venues:
           - target: Für zwei, bitte früh bestellen.
             meaning: Two; please order early.
       dinner:
-        target: Wir haben Karten für das Essen mit Mozarts Musik.
-        english: We have tickets for the dinner with Mozart’s music.
+        target: Wir haben Karten für das Mozart-Dinner.
+        english: We have tickets for the Mozart dinner.
         responses:
           - target: Oben im Barocksaal, bitte.
             meaning: Upstairs in the Baroque hall, please.
@@ -563,7 +564,7 @@ venues:
           - target: Nicht weit, aber nur mit festen Schuhen.
             meaning: Not far, but only in sturdy shoes.
       card:
-        target: Ist die Fahrt auf den Berg in der Salzburg Card?
+        target: Ist die Fahrt auf den Berg in der Salzburg Card enthalten?
         english: Is the ride up included in the Salzburg Card?
         responses:
           - target: Ja, einmal hin und retour.
@@ -640,8 +641,8 @@ venues:
         responses:
           - target: Ja, der Zehner.
             meaning: Yes, the number ten.
-          - target: Ja, der Zweier fährt zum Bahnhof.
-            meaning: Yes; the two goes to the station.
+          - target: Ja, und der Zweier fährt zum Bahnhof.
+            meaning: Yes, and the two goes to the station.
       hangar:
         target: Kann man zum Hangar mit den alten Fliegern gehen?
         english: Can you walk to the hangar with the old aircraft?

@@ -28,8 +28,8 @@ venues:
           - target: Etwa auf halber Höhe.
             meaning: About halfway down.
       pope:
-        target: Haben Sie das Auto vom Papst?
-        english: Do you have the Pope’s car?
+        target: Haben Sie das Papamobil?
+        english: Do you have the Popemobile?
         responses:
           - target: Ja, in der Galerie der Namen.
             meaning: Yes, in the gallery of famous names.

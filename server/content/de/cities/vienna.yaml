@@ -696,7 +696,7 @@ venues:
         target: Noch etwas Apfelkren, bitte.
         english: Some more apple horseradish, please.
         responses:
-          - target: Auch Schnittlauchsoße?
+          - target: Auch Schnittlauchsauce?
             meaning: Chive sauce too?
           - target: Bringe ich Ihnen sofort.
             meaning: I’ll bring it at once.
@@ -853,7 +853,7 @@ venues:
         responses:
           - target: Olive oder Zitrone?
             meaning: Olive or lemon?
-          - target: Haben Sie einen liebsten Gin?
+          - target: Haben Sie einen Lieblingsgin?
             meaning: Do you have a favourite gin?
       ceiling:
         target: Darf ich die Marmordecke fotografieren?
@@ -981,5 +981,5 @@ venues:
         responses:
           - target: Ja, in fast jedem Geschäft.
             meaning: Yes, in almost every shop.
-          - target: Ja, im Supermarkt unten sind sie billiger.
+          - target: Ja, aber im Supermarkt unten sind sie billiger.
             meaning: Yes, but they’re cheaper in the supermarket downstairs.

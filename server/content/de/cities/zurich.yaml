@@ -37,7 +37,7 @@ venues:
           - target: Nein, seine gibt es nicht mehr.
             meaning: No, his no longer exists.
       charlemagne:
-        target: Wo sitzt die Statue von Karl dem Großen?
+        target: Wo ist die Statue von Karl dem Großen?
         english: Where’s the statue of Charlemagne?
         responses:
           - target: Das Original ist in der Krypta.
@@ -416,8 +416,8 @@ venues:
       A medieval armoury near Paradeplatz serves sausages at long shared tables. It is loud and quick, and you will hear “En Guete” for enjoy your meal.
     phrases:
       metre:
-        target: Für wie viele ist die Wurst von einem Meter?
-        english: How many is the metre-long sausage for?
+        target: Für wie viele Personen reicht die Meterwurst?
+        english: How many does the metre-long sausage serve?
         responses:
           - target: Für vier Personen.
             meaning: Four people.
@@ -429,13 +429,13 @@ venues:
         responses:
           - target: Rindfleisch, für zwei.
             meaning: Beef, for two.
-          - target: Das Schwert vom Bürgermeister, mit viel Fleisch.
+          - target: Das Bürgermeisterschwert, mit viel Fleisch.
             meaning: The mayor’s sword, with lots of meat.
       stange:
         target: Eine Stange und eine Kalbsbratwurst, bitte.
         english: A small draught beer and a veal sausage, please.
         responses:
-          - target: Mit Zwiebelsoße?
+          - target: Mit Zwiebelsauce?
             meaning: With onion gravy?
           - target: Kartoffelsalat oder Rösti?
             meaning: Potato salad or rösti?
@@ -646,5 +646,5 @@ venues:
         responses:
           - target: Ja, und wir nehmen nur Noten.
             meaning: Yes, and we only take notes.
-          - target: Ja, mit Karte ist der Kurs besser.
-            meaning: Yes; the rate is better by card.
+          - target: Ja, aber mit Karte ist der Kurs besser.
+            meaning: Yes, but the rate is better by card.

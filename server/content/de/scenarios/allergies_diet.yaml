@@ -1,5 +1,5 @@
 note: >-
-  Tell staff before you order, show the sentence, and ask for the allergen list. Bacon, lard and meat stock hide in potato salad, cabbage and soups, and flour in dumplings and gravy. If the answer is uncertain, choose something else, and always carry your own medication.
+  Tell staff before you order, show the sentence, and ask for the allergen list. Bacon, lard and meat stock hide in potato salad, cabbage and soups, and flour in dumplings and gravy. Cream is “Obers” in Austria and “Rahm” in Switzerland, and Austrian “Topfen” is curd cheese. If the answer is uncertain, choose something else, and always carry your own medication.
 sections:
   Coeliac disease:
     coeliac:
@@ -35,7 +35,7 @@ sections:
       target: Kommen die Pommes in dasselbe Öl wie Paniertes?
       english: Do the chips go in the same oil as breaded food?
       responses:
-        - target: Sie sind glutenfrei und haben eine eigene Fritteuse.
+        - target: Die sind glutenfrei und haben eine eigene Fritteuse.
           meaning: They’re gluten-free and have their own fryer.
           suitability: suitable
         - target: Alles kommt in dasselbe Öl.
@@ -106,8 +106,8 @@ sections:
       target: Enthält der Kuchen Marzipan, Nugat oder Spuren von Nüssen?
       english: Does the cake contain marzipan, praline or traces of nuts?
       responses:
-        - target: Er ist ohne Nüsse und wird getrennt gebacken.
-          meaning: It has no nuts and is baked separately.
+        - target: Er ist ohne Nüsse und Mandeln und wird getrennt gebacken.
+          meaning: It has no nuts or almonds and is baked separately.
           suitability: suitable
         - target: Im Boden sind gemahlene Mandeln.
           meaning: There are ground almonds in the base.
@@ -226,7 +226,7 @@ sections:
         - target: Alles kommt auf denselben Grill.
           meaning: Everything goes on the same grill.
           suitability: unsuitable
-        - target: Das muss ich nachfragen.
+        - target: Da muss ich nachfragen.
           meaning: I’ll have to ask.
           suitability: unknown
   Sesame and soya:
@@ -260,8 +260,8 @@ sections:
           suitability: unknown
     soy:
       dietaryRestriction: soy
-      target: Ich habe eine Sojaallergie. Enthält das Soja, Tofu oder Sojasoße?
-      english: I have a soya allergy. Does this contain soya, tofu or soy sauce?
+      target: Ich habe eine Sojaallergie. Enthält das Gericht Soja, Tofu oder Sojasoße?
+      english: I have a soya allergy. Does the dish contain soya, tofu or soy sauce?
       responses:
         - target: Das ist frei von Soja.
           meaning: It’s free of soya.

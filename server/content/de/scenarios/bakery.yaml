@@ -201,17 +201,17 @@ sections:
           meaning: They only come pre-packed.
     nuts:
       dietaryRestriction: tree_nuts
-      target: Ich habe eine Nussallergie. Sind da Nüsse drin?
-      english: I have a nut allergy. Are there nuts in that?
+      target: Ich habe eine Nussallergie. Sind da Nüsse oder Mandeln drin?
+      english: I have a nut allergy. Are there nuts or almonds in that?
       responses:
-        - target: Das ist ohne Nüsse und getrennt gebacken.
-          meaning: It has no nuts and is baked separately.
+        - target: Das ist ohne Nüsse und Mandeln und wird getrennt gebacken.
+          meaning: It has no nuts or almonds and is baked separately.
           suitability: suitable
         - target: Da sind Haselnüsse drin.
           meaning: It contains hazelnuts.
           suitability: unsuitable
-        - target: Spuren kann ich nicht ausschließen.
-          meaning: I can’t rule out traces.
+        - target: Das weiß ich nicht sicher, ich muss nachsehen.
+          meaning: I don’t know for certain; I’ll have to check.
           suitability: unknown
     vegan:
       dietaryRestriction: vegan

@@ -1,5 +1,5 @@
 note: >-
-  Dial 112 in Germany, Austria or Switzerland. Police are also on 110 in Germany, 133 in Austria and 117 in Switzerland, and 144 reaches an Austrian or Swiss ambulance. Say where you are first, and stay on the line until the operator ends the call.
+  Dial 112 in Germany, Austria or Switzerland. Police are also on 110 in Germany, 133 in Austria and 117 in Switzerland, and 144 reaches an Austrian or Swiss ambulance, called “die Rettung” in Austria. Say where you are first, and stay on the line until the operator ends the call.
 sections:
   Calling for help:
     help:

@@ -91,7 +91,7 @@ sections:
       responses:
         - target: Ja, im zweiten Stock.
           meaning: Yes, on the second floor.
-        - target: Wir können die Betten auseinander stellen.
+        - target: Wir können die Betten auseinanderstellen.
           meaning: We can move the beds apart.
     cot:
       target: Wir brauchen ein Babybett.
@@ -324,7 +324,7 @@ sections:
         - target: Ich kann sie nur ausdrucken.
           meaning: I can only print it.
     luggage:
-      target: Können wir das Gepäck hier lassen?
+      target: Können wir das Gepäck hierlassen?
       english: Can we leave our luggage here?
       responses:
         - target: Ja, wann holen Sie es ab?

@@ -138,7 +138,7 @@ sections:
       responses:
         - target: Mit Schuss?
           meaning: With a shot of spirits?
-        - target: Auf die Tassen ist Pfand.
+        - target: Auf den Tassen ist Pfand.
           meaning: There’s a deposit on the mugs.
   Paying:
     else:

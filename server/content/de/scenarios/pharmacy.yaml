@@ -270,7 +270,7 @@ sections:
       responses:
         - target: Was nehmen Sie genau?
           meaning: What exactly do you take?
-        - target: Nein, bitte nicht zusammen nehmen.
+        - target: Nein, bitte nicht zusammen einnehmen.
           meaning: No, please don’t take them together.
     cool:
       target: Muss das kühl gelagert werden?
