@@ -74,7 +74,7 @@ venues:
         responses:
           - target: Ja, die erste.
             meaning: Yes, the first.
-          - target: Ja, im Saal von Böcklin.
+          - target: Ja, im Böcklin-Saal.
             meaning: Yes, in the Böcklin room.
       third:
         target: Wie weit ist das dritte Haus am Rhein?

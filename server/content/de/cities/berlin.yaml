@@ -152,7 +152,7 @@ venues:
         target: Hängt der Mönch am Meer oben?
         english: Is The Monk by the Sea upstairs?
         responses:
-          - target: Ja, im Saal von Caspar David Friedrich.
+          - target: Ja, im Caspar-David-Friedrich-Saal.
             meaning: Yes, in the Caspar David Friedrich room.
           - target: Ja, neben der Abtei im Eichwald.
             meaning: Yes, beside The Abbey in the Oakwood.

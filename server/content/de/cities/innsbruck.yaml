@@ -504,8 +504,8 @@ venues:
         responses:
           - target: Ja, wir bringen Sie mit dem Bus hin.
             meaning: Yes, we’ll take you there by coach.
-          - target: Noch nicht, wir warten auf den Wind.
-            meaning: Not yet; we’re waiting on the wind.
+          - target: Noch nicht, wir warten, bis der Wind nachlässt.
+            meaning: Not yet; we’re waiting for the wind to drop.
       bus:
         target: Hält der Bus F in der Nähe der Altstadt?
         english: Does bus F stop near the old town?

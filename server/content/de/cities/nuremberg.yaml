@@ -307,9 +307,9 @@ venues:
         target: Wo startet die Tour durch die Felsengänge?
         english: Where does the rock cellar tour start?
         responses:
-          - target: Karten gibt es nebenan im Laden.
-            meaning: Tickets are in the shop next door.
-          - target: Am Denkmal von Dürer.
+          - target: Nebenan im Laden, da gibt es auch die Karten.
+            meaning: In the shop next door, where you also get the tickets.
+          - target: Am Dürer-Denkmal.
             meaning: At the Dürer monument.
       whisky:
         target: Kann man Ihren eigenen Whisky probieren?

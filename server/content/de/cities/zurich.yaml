@@ -121,7 +121,7 @@ venues:
         target: Wo erfahre ich etwas zur Herkunft der Sammlung Bührle?
         english: Where can I learn about the Bührle collection’s provenance?
         responses:
-          - target: Auf den Texten bei den Bildern.
+          - target: In den Texten bei den Bildern.
             meaning: In the texts beside the pictures.
           - target: Ausführlich auf unserer Webseite.
             meaning: In detail on our website.
