@@ -417,7 +417,7 @@ venues:
         target: ¿Tienen hígado encebollado?
         english: Do you have liver and onions?
         responses:
-          - target: Sí, es lo de la casa.
+          - target: Sí, es la especialidad de la casa.
             meaning: Yes, it’s the house dish.
           - target: Sale en un momento.
             meaning: It’ll be out in a moment.
