@@ -9,7 +9,8 @@ pronunciationKey:
   summary: >-
     This is the Portuguese of Portugal. Stress the syllable in capitals and say the others quickly and
     lightly; a final “uh” or “oo” almost disappears. Where you see “ng”, send the vowel through your nose
-    and sound no g.
+    and sound no g. A final “sh” becomes “z” when the next word starts with a vowel, and “zh” before
+    b, d, g, l, m, n, rr or v.
   plainLetters: [b, d, f, k, l, m, n, p, t, v, z]
   sounds:
     a: a in “cat”, with the mouth wide open

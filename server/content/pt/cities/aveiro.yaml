@@ -365,7 +365,7 @@ venues:
         responses:
           - target: Só um, o dia inteiro.
             meaning: Just one, all day long.
-          - target: Sim, e muitos perdiam-se no nevoeiro.
+          - target: Sim, e muitos se perderam no nevoeiro.
             meaning: Yes, and many were lost in the fog.
       ship-santo-andre-here:
         target: O navio Santo André fica aqui?

@@ -317,7 +317,7 @@ venues:
         target: Como foi o milagre das rosas?
         english: What was the miracle of the roses?
         responses:
-          - target: O pão dos pobres tornou-se rosas.
+          - target: O pão dos pobres transformou-se em rosas.
             meaning: The bread for the poor turned to roses.
           - target: Está pintado ali, eu mostro.
             meaning: It’s painted there; I’ll show you.
@@ -606,8 +606,8 @@ venues:
         target: Os táxis sobem até à universidade?
         english: Do taxis go right up to the university?
         responses:
-          - target: Sobem, deixam-no à porta.
-            meaning: They do; they drop you at the door.
+          - target: Sobem, vão mesmo até à porta.
+            meaning: They do; they go right to the door.
           - target: Sim, com malas é o melhor.
             meaning: Yes, it’s best with luggage.
       figueira-da-foz-train:
@@ -616,7 +616,7 @@ venues:
         responses:
           - target: Não, é a seguinte.
             meaning: No, it’s the next one.
-          - target: Sai, depois do Alfa passar.
+          - target: Sai, depois de passar o Alfa.
             meaning: Yes, once the Alfa has gone through.
       which-station-bucaco-forest:
         target: Qual é a estação para a mata do Buçaco?

@@ -473,7 +473,7 @@ venues:
         target: Estas amêijoas são da Ria Formosa?
         english: Are these clams from the Ria Formosa?
         responses:
-          - target: São, da boa, já depuradas.
+          - target: São, amêijoa boa, já depurada.
             meaning: Yes, the best kind, already purged.
           - target: Essas não, são de fora.
             meaning: Not those; they’re from elsewhere.

@@ -484,8 +484,8 @@ venues:
         responses:
           - target: De cana, da Madeira.
             meaning: Cane, from Madeira.
-          - target: De cana, mas o bolo leva outros ingredientes animais.
-            meaning: Cane, but the cake has other animal ingredients.
+          - target: De cana, mas o bolo leva ingredientes de origem animal.
+            meaning: Cane, but the cake has animal ingredients.
       which-fennel-sweets:
         target: Quais são os rebuçados de funcho?
         english: Which are the fennel sweets?
@@ -570,7 +570,7 @@ venues:
           - target: Quase seiscentos, não olhe para baixo!
             meaning: Nearly six hundred; don’t look down!
       see-view-without-stepping:
-        target: Dá para ver a vista sem pisar o vidro?
+        target: Dá para ver a paisagem sem pisar o vidro?
         english: Can I see the view without stepping on the glass?
         responses:
           - target: Dá, pelo lado.

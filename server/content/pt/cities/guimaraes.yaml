@@ -202,7 +202,7 @@ venues:
         responses:
           - target: Um pouco, mas são dez minutos.
             meaning: A bit, but it’s ten minutes.
-          - target: Sente-se virado para o monte.
+          - target: Sente-se de frente para o monte.
             meaning: Sit facing the hill.
       much-colder-top-penha:
         target: Está muito mais frio no alto da Penha?
@@ -401,7 +401,7 @@ venues:
         responses:
           - target: São, do tempo de Sarmento.
             meaning: Yes, from Sarmento’s time.
-          - target: São, e ficaram altas de mais.
+          - target: São, e ficaram altas demais.
             meaning: Yes, and they came out too tall.
       ticket-include-museum-village:
         target: O bilhete inclui o museu da aldeia?
@@ -478,7 +478,7 @@ venues:
           - target: Siga a numeração, vai lá ter.
             meaning: Follow the numbers and you’ll get there.
       did-artist-take-his:
-        target: O artista tirou o nome da cidade?
+        target: O artista foi buscar o nome à cidade?
         english: Did the artist take his name from the town?
         responses:
           - target: Sim, nasceu cá.

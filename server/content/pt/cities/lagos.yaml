@@ -63,10 +63,10 @@ venues:
           - target: No inverno, logo depois do almoço.
             meaning: In winter, just after lunch.
       see-fish-mask-by:
-        target: Vê-se peixe de máscara junto aos rochedos?
+        target: Com máscara, dá para ver peixes junto aos rochedos?
         english: Can you see fish with a mask by the rocks?
         responses:
-          - target: Vê-se, com o mar calmo.
+          - target: Dá, com o mar calmo.
             meaning: Yes, in a calm sea.
           - target: Sim, mas atenção aos barcos.
             meaning: Yes, but watch out for boats.

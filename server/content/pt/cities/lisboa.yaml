@@ -502,8 +502,8 @@ venues:
         responses:
           - target: Caiu, no dia de Todos os Santos.
             meaning: It did, on All Saints’ Day.
-          - target: Sim, e nunca foi acabado de novo.
-            meaning: Yes, and it was never completed again.
+          - target: Sim, e a reconstrução ficou a meio.
+            meaning: Yes, and the rebuilding was left half done.
       which-room-mummies:
         target: Em que sala estão as múmias?
         english: Which room are the mummies in?
@@ -587,7 +587,7 @@ venues:
           - target: É um dos três da embaixada ao Papa.
             meaning: It’s one of three from the embassy to the Pope.
       still-see-bullet-holes:
-        target: Ainda se veem as balas na carruagem do regicídio?
+        target: Ainda se veem as marcas das balas na carruagem do regicídio?
         english: Can you still see the bullet holes in the regicide carriage?
         responses:
           - target: Sim, na porta.
@@ -1425,7 +1425,7 @@ venues:
           - target: Sim, e manteiga não falta na massa.
             meaning: Yes, and there’s no lack of it in the pastry.
       may-film-pastry-being:
-        target: Posso filmar a abrir a massa?
+        target: Posso filmar enquanto abrem a massa?
         english: May I film the pastry being shaped?
         responses:
           - target: Pode, pelo vidro.

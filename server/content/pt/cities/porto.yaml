@@ -170,12 +170,12 @@ venues:
         target: O comboio do Douro parte daqui?
         english: Does the Douro train leave from here?
         responses:
-          - target: Este tem de apanhar em Campanhã.
-            meaning: You catch this one at Campanhã.
+          - target: O próximo sai de Campanhã.
+            meaning: The next one leaves from Campanhã.
           - target: Vai até à Régua ou ao Pinhão?
             meaning: Are you going to Régua or Pinhão?
       when-next-suburban-train:
-        target: Qual é o próximo urbano para Guimarães?
+        target: Quando é o próximo urbano para Guimarães?
         english: When’s the next suburban train to Guimarães?
         responses:
           - target: Daqui a vinte minutos, linha dois.
@@ -233,7 +233,7 @@ venues:
       needs an Andante card loaded with the right zones, or a contactless bank card.
     phrases:
       which-andante-ticket-need:
-        target: Que título Andante preciso até à Trindade?
+        target: De que título Andante preciso para ir até à Trindade?
         english: Which Andante ticket do I need to Trindade?
         responses:
           - target: O de quatro zonas.
@@ -738,8 +738,8 @@ venues:
           - target: Simples ou com água tónica?
             meaning: Neat or with tonic?
       how-vintage-differ-from:
-        target: Qual é a diferença entre o vintage e o engarrafado tarde?
-        english: How does vintage differ from late bottled?
+        target: Qual é a diferença entre o vintage e o LBV?
+        english: How does vintage differ from late bottled vintage?
         responses:
           - target: O vintage envelhece na garrafa.
             meaning: Vintage ages in the bottle.
@@ -983,8 +983,8 @@ venues:
           - target: Eu acompanho.
             meaning: I’ll take you.
       hear-galerias-nightlife-from:
-        target: Ouve-se a noite das Galerias no quarto?
-        english: Can you hear the Galerias nightlife from the room?
+        target: No quarto ouve-se o barulho dos bares das Galerias?
+        english: Can you hear the noise of the Galerias bars from the room?
         responses:
           - target: Nos interiores, nada.
             meaning: Not at all in the inner rooms.
@@ -1012,7 +1012,7 @@ venues:
     position: [41.1765, -8.6935]
     matchRadiusM: 500
     note: >-
-      This wide sandy beach at the end of the blue metro line is where Porto learns to surf. The streets by
+      This wide sandy beach on the blue metro line is where Porto learns to surf. The streets by
       the fishing harbour are full of charcoal grills.
     phrases:
       which-these-surf-schools:

@@ -133,7 +133,7 @@ venues:
         target: Com este vento, é seguro andar no adarve?
         english: Is the wall walk safe in this wind?
         responses:
-          - target: Vá encostado à muralha.
+          - target: Vá junto à muralha.
             meaning: Keep close to the wall.
           - target: A parte alta foi fechada.
             meaning: The high section has been closed.

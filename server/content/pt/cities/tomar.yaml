@@ -88,8 +88,8 @@ venues:
           - target: Às vezes, com grupos de visita.
             meaning: Sometimes, by visiting groups.
       what-was-after-expulsion:
-        target: O que foi depois da expulsão?
-        english: What was it after the expulsion?
+        target: O que foi este edifício depois da expulsão?
+        english: What was this building after the expulsion?
         responses:
           - target: Cadeia, capela e armazém.
             meaning: A jail, a chapel and a warehouse.
@@ -464,7 +464,7 @@ venues:
         target: Organizam passeios de barco em Castelo do Bode?
         english: Do you arrange boat trips at Castelo do Bode?
         responses:
-          - target: Posso ligar a saber.
+          - target: Posso ligar para saber.
             meaning: I can ring and find out.
           - target: Só na época alta.
             meaning: Only in high season.

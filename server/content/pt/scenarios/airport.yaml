@@ -235,8 +235,8 @@ sections:
       responses:
         - target: Siga as placas.
           meaning: Follow the signs.
-        - target: A carrinha vem buscá-lo lá fora.
-          meaning: The shuttle picks you up outside.
+        - target: Apanhe a carrinha lá fora.
+          meaning: Catch the shuttle outside.
     what-best-way-into:
       target: Qual é a melhor maneira de chegar à cidade?
       english: What’s the best way into town?

@@ -122,8 +122,8 @@ sections:
           suitability: unknown
     put-butter-sauce-grill:
       dietaryRestriction: milk
-      target: Põem manteiga no molho ou na grelha? Nem sem lactose posso.
-      english: Do you put butter in the sauce or on the grill? I can’t have even lactose-free.
+      target: Põem manteiga no molho ou na grelha? Não posso comer manteiga, nem mesmo sem lactose.
+      english: Do you put butter in the sauce or on the grill? I can’t eat butter, even if it’s lactose-free.
       responses:
         - target: Só usamos azeite, nada de manteiga.
           meaning: We use only olive oil, no butter.

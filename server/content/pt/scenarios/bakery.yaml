@@ -30,8 +30,8 @@ sections:
           meaning: This gentleman is first.
     being-served:
       speakerRole: staff
-      target: Já está a ser atendido?
-      english: Are you being served?
+      target: Já fez o seu pedido?
+      english: Have you ordered yet?
       responses:
         - target: Ainda não.
           meaning: Not yet.
@@ -102,7 +102,7 @@ sections:
       responses:
         - target: Fino ou grosso?
           meaning: Thin or thick?
-        - target: Ainda está quente de mais.
+        - target: Ainda está quente demais.
           meaning: It’s still too hot.
     bread-today:
       target: Este pão é de hoje?

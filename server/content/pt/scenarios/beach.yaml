@@ -43,7 +43,7 @@ sections:
       responses:
         - target: Vem com a barraca.
           meaning: One comes with the beach tent.
-        - target: Vendem naquela loja.
+        - target: Há à venda naquela loja.
           meaning: They sell them in that shop.
     dogs-allowed-sand:
       target: São permitidos cães na areia?
@@ -118,7 +118,7 @@ sections:
       responses:
         - target: Já fez surf?
           meaning: Have you surfed before?
-        - target: Hoje o mar está grande de mais.
+        - target: Hoje o mar está grande demais.
           meaning: The surf is too big today.
     get-out-water:
       speakerRole: staff
@@ -160,7 +160,7 @@ sections:
       target: Olha pelas minhas coisas um minuto?
       english: Would you watch my things for a minute?
       responses:
-        - target: Vá descansado.
+        - target: Vá à vontade.
           meaning: Go on, don’t worry.
         - target: Desculpe, estou de saída.
           meaning: Sorry, I’m just leaving.

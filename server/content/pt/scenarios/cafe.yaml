@@ -236,7 +236,7 @@ sections:
           meaning: It’s still warm.
   At the table:
     what-wi-fi-password:
-      target: Qual é a senha da Internet?
+      target: Qual é a palavra-passe da Internet?
       english: What’s the Wi-Fi password?
       responses:
         - target: Vem no talão.
@@ -292,7 +292,7 @@ sections:
       responses:
         - target: Dois euros e vinte.
           meaning: Two euros twenty.
-        - target: O que é que teve?
+        - target: O que é que tomou?
           meaning: What did you have?
     had-two-espressos-water:
       target: Foram dois cafés e uma água.

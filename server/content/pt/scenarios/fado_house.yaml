@@ -151,7 +151,7 @@ sections:
       responses:
         - target: Quando a fadista pedir.
           meaning: When the singer asks.
-        - target: Neste é só ouvir.
+        - target: Neste é só para ouvir.
           meaning: Just listen to this one.
   Leaving:
     well-done-was-moved:

@@ -141,7 +141,7 @@ sections:
       target: Como me ligo à Internet?
       english: How do I connect to the Wi-Fi?
       responses:
-        - target: A senha está no cartão.
+        - target: A palavra-passe está no cartão.
           meaning: The password is on the card.
         - target: Basta pôr o número do quarto.
           meaning: Just enter your room number.

@@ -330,8 +330,8 @@ sections:
       responses:
         - target: Desta vez passa.
           meaning: I’ll let it go this time.
-        - target: Tenho de passar a multa.
-          meaning: I have to issue the fine.
+        - target: Tenho de lhe passar uma multa.
+          meaning: I have to give you a fine.
     where-lost-property:
       target: Onde são os perdidos e achados?
       english: Where’s lost property?

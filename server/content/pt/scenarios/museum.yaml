@@ -235,7 +235,7 @@ sections:
           meaning: Only in the leaflet.
     dont-touch:
       speakerRole: staff
-      target: Não pode tocar, por favor.
+      target: Não toque, por favor.
       english: Please don’t touch.
       responses:
         - target: Peço desculpa.

@@ -158,7 +158,7 @@ sections:
         - target: Às oito da noite.
           meaning: At eight in the evening.
     how-long-wait:
-      target: Quanto tempo é a espera?
+      target: Qual é o tempo de espera?
       english: How long is the wait?
       responses:
         - target: Um quarto de hora.

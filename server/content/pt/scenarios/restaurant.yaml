@@ -247,7 +247,7 @@ sections:
         - target: Arranjo-o já.
           meaning: I’ll fillet it now.
         - target: Já vem sem espinhas.
-          meaning: It comes boned.
+          meaning: It comes without bones.
     oil-vinegar:
       target: Tem azeite e vinagre?
       english: Do you have oil and vinegar?

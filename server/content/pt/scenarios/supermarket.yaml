@@ -117,8 +117,8 @@ sections:
         - target: Só amanhã.
           meaning: Not until tomorrow.
     which-good-olive-oil:
-      target: Qual é um bom azeite para levar?
-      english: Which is a good olive oil to take home?
+      target: Que azeite me aconselha para levar?
+      english: Which olive oil do you recommend to take home?
       responses:
         - target: Este, virgem extra.
           meaning: This one, extra virgin.

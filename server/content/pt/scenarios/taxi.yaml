@@ -69,10 +69,10 @@ sections:
           meaning: On your lap is fine.
     did-call-taxi:
       speakerRole: staff
-      target: Foi quem chamou o táxi?
-      english: Did you call the taxi?
+      target: Chamou um táxi?
+      english: Did you call a taxi?
       responses:
-        - target: Fui eu, sim.
+        - target: Chamei, sim.
           meaning: Yes, I did.
         - target: Não, não fui eu.
           meaning: No, it wasn’t me.

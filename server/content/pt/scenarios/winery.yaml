@@ -137,7 +137,7 @@ sections:
       responses:
         - target: Gostei mais do segundo.
           meaning: I liked the second best.
-        - target: É doce de mais para mim.
+        - target: É doce demais para mim.
           meaning: It’s too sweet for me.
     what-food-go:
       target: Vai bem com que comida?
@@ -160,8 +160,8 @@ sections:
       target: Levo duas garrafas deste.
       english: I’ll take two bottles of this.
       responses:
-        - target: Vão de avião?
-          meaning: Are they going by plane?
+        - target: Vai de avião?
+          meaning: Are you flying?
         - target: Três saem mais em conta.
           meaning: Three work out cheaper.
     drink-now-keep:
