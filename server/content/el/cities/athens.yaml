@@ -946,8 +946,8 @@ venues:
           - target: Συνεχίστε, θα τη δείτε μπροστά σας.
             meaning: Carry on and you’ll see it ahead.
       double-sided:
-        target: Γιατί είναι ζωγραφισμένη και από τις δύο πλευρές;
-        english: Why is it painted on both sides?
+        target: Γιατί είναι ζωγραφισμένη αυτή η εικόνα και από τις δύο πλευρές;
+        english: Why is this icon painted on both sides?
         responses:
           - target: Την έβγαζαν σε λιτανείες.
             meaning: It was carried in processions.
@@ -1280,8 +1280,7 @@ venues:
     matchRadiusM: 280
     note: >-
       The former royal garden behind Parliament is the coolest refuge in the centre. Its winding
-      paths are easy to lose your way on, and the gates shut around sunset. Gardeners and guards
-      will point you out.
+      paths are easy to lose your way on, and the gates shut around sunset. Gardeners and guards will show you the way out.
     phrases:
       turtles:
         target: Πού είναι η λιμνούλα με τις χελώνες;

@@ -284,8 +284,8 @@ venues:
         target: Πόσες ώρες μας αφήνει στο Ελαφονήσι;
         english: How many hours does it leave us at Elafonisi?
         responses:
-          - target: Γύρω στις τέσσερις με πέντε.
-            meaning: Around four or five.
+          - target: Τέσσερις με πέντε ώρες.
+            meaning: Four to five hours.
           - target: Γυρίζει το απόγευμα, το γράφει εδώ.
             meaning: It returns in the afternoon. It says so here.
       balos:
@@ -634,8 +634,8 @@ venues:
         responses:
           - target: Το απόγευμα, και θα σηκώσει κύμα.
             meaning: In the afternoon, and it’ll raise waves.
-          - target: Όχι, σήμερα θα μείνει ήρεμα.
-            meaning: No, it’ll stay calm today.
+          - target: Όχι, σήμερα θα έχει μπουνάτσα.
+            meaning: No, it’ll be dead calm today.
       harbour:
         target: Γιατί το αρχαίο λιμάνι είναι στη στεριά;
         english: Why is the ancient harbour on dry land?

@@ -110,8 +110,8 @@ venues:
           - target: Τώρα, μπείτε στη σειρά δεξιά.
             meaning: Now. Join the queue on the right.
       procession:
-        target: Ποιες μέρες βγαίνει η λιτανεία;
-        english: On which days is the procession?
+        target: Πότε γίνεται η λιτανεία του Αγίου;
+        english: When is the Saint’s procession?
         responses:
           - target: Τέσσερις φορές τον χρόνο.
             meaning: Four times a year.
@@ -174,8 +174,8 @@ venues:
         responses:
           - target: Ναι, και μετά η βασιλική οικογένεια.
             meaning: Yes, and later the royal family.
-          - target: Ναι, η πέτρα ήρθε από τη Μάλτα.
-            meaning: Yes. The stone came from Malta.
+          - target: Ναι, γι’ αυτόν χτίστηκε το ανάκτορο.
+            meaning: Yes, the palace was built for him.
   archaeological-museum:
     name: Archaeological Museum of Corfu
     localName: Αρχαιολογικό Μουσείο Κέρκυρας
@@ -347,7 +347,7 @@ venues:
         responses:
           - target: Λίγα λεπτά, μην περάσετε με κόκκινο.
             meaning: A few minutes. Don’t go through on red.
-          - target: Πιο γρήγορα πάτε με τα πόδια.
+          - target: Πιο γρήγορα θα πάτε με τα πόδια.
             meaning: It’s quicker on foot.
   paleokastritsa-beach:
     name: Agios Spyridon Beach, Paleokastritsa
@@ -663,8 +663,8 @@ venues:
         responses:
           - target: Ο Λόρενς με τη γυναίκα του.
             meaning: Lawrence and his wife.
-          - target: Ο μεγάλος, ο Τζέραλντ ερχόταν επίσκεψη.
-            meaning: The eldest. Gerald came to visit.
+          - target: Ο μεγάλος αδελφός. Ο Τζέραλντ ερχόταν επίσκεψη.
+            meaning: The eldest brother. Gerald came to visit.
       moor:
         target: Μπορούμε να δέσουμε τη βάρκα μπροστά;
         english: Can we tie our boat up in front?

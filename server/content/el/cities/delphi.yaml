@@ -61,7 +61,7 @@ venues:
     matchRadiusM: 70
     note: >-
       The museum lies between the village and the site and shows the offerings made to the oracle.
-      The bronze Charioteer has the last room to himself. Save it for the hottest part of the day.
+      The bronze Charioteer has the last room to himself. Save the museum for the hottest part of the day.
     phrases:
       charioteer:
         target: Ο Ηνίοχος είναι στην τελευταία αίθουσα;
@@ -185,7 +185,7 @@ venues:
     localName: Μουσείο Δελφικών Εορτών
     scenario: museum
     position: [38.4800, 22.4905]
-    matchRadiusM: 150
+    matchRadiusM: 200
     note: >-
       The stone house of the poet Angelos Sikelianos and Eva Palmer stands above the village. It
       recalls their revival of ancient drama at Delphi in 1927. Hours are irregular, so ask before

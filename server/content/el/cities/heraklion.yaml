@@ -146,7 +146,7 @@ venues:
     position: [35.3421, 25.1308]
     matchRadiusM: 60
     note: >-
-      This seafront museum takes up Crete’s story where the Minoans’ museum stops. It owns two
+      This seafront museum takes up Crete’s story where the Archaeological Museum stops. It owns two
       paintings by El Greco, whom Greeks call Theotokópoulos. Start at the model of the Venetian
       city.
     phrases:
@@ -327,7 +327,7 @@ venues:
         responses:
           - target: Και κανέλα από πάνω;
             meaning: Cinnamon on top too?
-          - target: Δοκιμάστε τη και με ζάχαρη.
+          - target: Δοκιμάστε την και με ζάχαρη.
             meaning: Try it with sugar too.
       fountain:
         target: Έχει τραπεζάκι μπροστά στα Λιοντάρια;
@@ -501,12 +501,12 @@ venues:
           - target: Ναι, στη μέση της διαδρομής.
             meaning: Yes, halfway.
       hersonissos:
-        target: Ποιο νούμερο στάση είναι το ξενοδοχείο μου στη Χερσόνησο;
+        target: Τι αριθμό έχει η στάση για το ξενοδοχείο μου στη Χερσόνησο;
         english: Which stop number is my hotel in Hersonissos?
         responses:
           - target: Πώς λέγεται το ξενοδοχείο;
             meaning: What’s the hotel called?
-          - target: Η είκοσι, πείτε το και στον οδηγό.
+          - target: Είναι η είκοσι, πείτε το και στον οδηγό.
             meaning: Twenty. Tell the driver too.
       matala:
         target: Προλαβαίνω Φαιστό και Μάταλα σε μία μέρα;
@@ -730,7 +730,7 @@ venues:
           - target: Αυτός που δεν ρίχνει ποτέ τα φύλλα του.
             meaning: The one that never sheds its leaves.
       praetorium:
-        target: Το Πραιτώριο είναι απέναντι από τον δρόμο;
+        target: Το Πραιτώριο είναι στην άλλη μεριά του δρόμου;
         english: Is the Praetorium across the road?
         responses:
           - target: Ναι, μέσα στον ελαιώνα.

@@ -123,8 +123,8 @@ venues:
         responses:
           - target: Ναι, από τα μελίσσια μας.
             meaning: Yes, from our hives.
-          - target: Ναι, και ζωγραφίζουμε τις πέτρες.
-            meaning: Yes, and we paint the stones.
+          - target: Ναι, θα το βρείτε στο πωλητήριο.
+            meaning: Yes, you’ll find it in the shop.
       viewpoint:
         target: Το πάνω μονοπάτι βγάζει στο σημείο με τη θέα;
         english: Does the upper path lead to the viewpoint?
@@ -310,7 +310,7 @@ venues:
     localName: Μουσείο Φυσικής Ιστορίας Μετεώρων και Μουσείο Μανιταριών
     scenario: museum
     position: [39.7030, 21.6335]
-    matchRadiusM: 150
+    matchRadiusM: 250
     note: >-
       This private museum in Kalambaka shows birds and mammals below and model fungi above. It is
       a good choice for a wet day. Staff also organise truffle hunts.

@@ -25,7 +25,7 @@ venues:
         target: Προλαβαίνω να ανέβω στον Κύνθο πριν φύγει το καράβι;
         english: Have I time to climb Kynthos before the boat leaves?
         responses:
-          - target: Θέλετε μία ώρα πάνω κάτω.
+          - target: Θέλετε μία ώρα να ανεβείτε και να κατεβείτε.
             meaning: You need an hour up and down.
           - target: Όχι, μείνετε στη συνοικία του θεάτρου.
             meaning: No, stay in the theatre quarter.
@@ -465,8 +465,8 @@ venues:
         target: Πάω περπατώντας στην Παράγκα;
         english: Can I walk to Paraga?
         responses:
-          - target: Ναι, ένα τέταρτο από την ακτή.
-            meaning: Yes, a quarter of an hour along the coast.
+          - target: Ναι, ένα τέταρτο από το παραλιακό μονοπάτι.
+            meaning: Yes, a quarter of an hour along the coast path.
           - target: Ναι, περνάτε την Αγία Άννα.
             meaning: Yes, you pass Agia Anna.
       back-row:
@@ -568,7 +568,7 @@ venues:
     localName: Ταβέρνα της Κικής
     scenario: taverna
     position: [37.4825, 25.3615]
-    matchRadiusM: 120
+    matchRadiusM: 300
     note: >-
       This simple grill above Agios Sostis beach serves lunch under a tree. It has long taken no
       bookings, so expect to queue. Salads are chosen from the counter inside.

@@ -378,7 +378,7 @@ venues:
           - target: Όχι, έχει κατολισθήσεις.
             meaning: No, there are rockfalls.
       karathona:
-        target: Πόσο απέχει η Καραθώνα από το μονοπάτι;
+        target: Πόσο μακριά είναι η Καραθώνα αν πάω από το μονοπάτι;
         english: How far is Karathona by the path?
         responses:
           - target: Τρία χιλιόμετρα, ίσιος δρόμος.

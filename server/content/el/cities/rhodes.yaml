@@ -100,7 +100,7 @@ venues:
       one of the hottest places in Greece, so climb early. Many edges have no rail.
     phrases:
       ship:
-        target: Πού είναι το πλοίο που είναι σκαλισμένο στον βράχο;
+        target: Πού βρίσκεται το πλοίο που είναι σκαλισμένο στον βράχο;
         english: Where is the ship carved in the rock?
         responses:
           - target: Στη βάση της μεγάλης σκάλας.
@@ -321,7 +321,7 @@ venues:
           - target: Όχι, κάνουμε στάση για μπάνιο.
             meaning: No, we make a swimming stop.
       lindos:
-        target: Πόσο κάνει το καραβάκι ως τη Λίνδο;
+        target: Πόση ώρα κάνει το καραβάκι ως τη Λίνδο;
         english: How long does the boat take to Lindos?
         responses:
           - target: Δύο ώρες και κάτι.
@@ -569,8 +569,8 @@ venues:
       pebble, with little room, so come early in water shoes. Boats anchor in the bay.
     phrases:
       actor:
-        target: Ήταν δικός του ο κόλπος;
-        english: Did he own the bay?
+        target: Ήταν του Άντονι Κουίν ο κόλπος;
+        english: Did Anthony Quinn own the bay?
         responses:
           - target: Τον αγόρασε, αλλά η αγορά ακυρώθηκε.
             meaning: He bought it, but the sale was annulled.
@@ -585,7 +585,7 @@ venues:
           - target: Μια πολεμική, το εξήντα.
             meaning: A war film, in 1960.
       rocks:
-        target: Κόβουν τα βράχια στην είσοδο του νερού;
+        target: Είναι κοφτερά τα βράχια εκεί που μπαίνεις στο νερό;
         english: Are the rocks sharp where you get in?
         responses:
           - target: Ναι, φορέστε παπουτσάκια.
@@ -705,7 +705,7 @@ venues:
           - target: Πέντε λεπτά, στο απόλυτο σκοτάδι.
             meaning: Five minutes, in total darkness.
       claustrophobia:
-        target: Έχω κλειστοφοβία, πάει αλλιώς στη λίμνη;
+        target: Έχω κλειστοφοβία, υπάρχει άλλος δρόμος για τη λίμνη;
         english: I’m claustrophobic. Is there another way to the lake?
         responses:
           - target: Ναι, από το μονοπάτι πάνω.

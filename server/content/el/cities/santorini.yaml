@@ -46,8 +46,8 @@ venues:
           - target: Όλοι αυτό ρωτάνε!
             meaning: Everyone asks that!
       red-beach:
-        target: Πάει με τα πόδια ως την Κόκκινη Παραλία;
-        english: Can you walk to the Red Beach?
+        target: Μπορώ να πάω με τα πόδια ως την Κόκκινη Παραλία;
+        english: Can I walk to the Red Beach?
         responses:
           - target: Ως το σημείο με τη θέα, δέκα λεπτά.
             meaning: To the viewpoint, ten minutes.
@@ -335,7 +335,7 @@ venues:
         responses:
           - target: Πάρτε το ξενοδοχείο να στείλει κάποιον.
             meaning: Ring the hotel to send someone.
-          - target: Ο οδηγός σας αφήνει στον δρόμο.
+          - target: Ο οδηγός σάς αφήνει στον δρόμο.
             meaning: The driver drops you on the road.
       wine:
         target: Μπορώ να πάρω το βινσάντο στη χειραποσκευή;
@@ -548,7 +548,7 @@ venues:
         responses:
           - target: Μακριά από την άκρη, ναι.
             meaning: Away from the edge, yes.
-          - target: Με τέτοιο αέρα, όχι.
+          - target: Με τέτοιον αέρα, όχι.
             meaning: Not in this wind.
       islets:
         target: Πώς λέγονται τα νησάκια στο πέλαγος;

@@ -86,7 +86,7 @@ venues:
         responses:
           - target: Ναι, μία ώρα με το αυτοκίνητο.
             meaning: Yes, an hour by car.
-          - target: Εκεί, πάτε με ΚΤΕΛ μέσω Βέροιας.
+          - target: Εκεί είναι, πάτε με ΚΤΕΛ μέσω Βέροιας.
             meaning: They are. Go by coach via Veria.
   byzantine-culture:
     name: Museum of Byzantine Culture
@@ -415,8 +415,8 @@ venues:
           - target: Χτυπήστε το κουδούνι στη γωνία.
             meaning: Ring the bell on the corner.
       tree:
-        target: Ποια είναι η ροδιά του πατέρα του;
-        english: Which is his father’s pomegranate tree?
+        target: Ποια είναι η ροδιά που φύτεψε ο πατέρας του Κεμάλ;
+        english: Which is the pomegranate tree that Kemal’s father planted?
         responses:
           - target: Αυτή στην αυλή.
             meaning: The one in the courtyard.
@@ -470,7 +470,7 @@ venues:
         target: Η αγορά Μοδιάνο είναι άλλη;
         english: Is the Modiano market a different one?
         responses:
-          - target: Ναι, απέναντι από την Ερμού.
+          - target: Ναι, στην άλλη μεριά της Ερμού.
             meaning: Yes, across Ermou Street.
           - target: Άλλη, το μεγάλο σκεπαστό κτίριο.
             meaning: It is. It’s the big covered building.
@@ -522,7 +522,7 @@ venues:
     localName: Μπουγάτσα Μπαντής
     scenario: bakery
     position: [40.6431, 22.9369]
-    matchRadiusM: 50
+    matchRadiusM: 100
     note: >-
       This small family shop still stretches its filo by hand. In Thessaloniki bougátsa can be
       sweet or savoury, so always name the filling. It is chopped into squares and eaten for
@@ -567,8 +567,7 @@ venues:
     position: [40.6444, 22.9293]
     matchRadiusM: 200
     note: >-
-      It is still called the New Station, though it opened in the 1960s. The metro and many city
-      buses start outside. Bring ID for the Athens train.
+      It is still called the New Station, though it opened in the 1960s. The metro and many city buses stop outside. Bring ID for the Athens train.
     phrases:
       athens:
         target: Φτάνει σήμερα το τρένο ως την Αθήνα;
@@ -584,7 +583,7 @@ venues:
         responses:
           - target: Ναι, αλλά ο σταθμός απέχει από το χωριό.
             meaning: Yes, but the station is far from the village.
-          - target: Το ΚΤΕΛ σας βολεύει περισσότερο.
+          - target: Το ΚΤΕΛ σάς βολεύει περισσότερο.
             meaning: The coach would suit you better.
       sofia:
         target: Υπάρχει τρένο για Σόφια;
@@ -634,7 +633,7 @@ venues:
         responses:
           - target: Σε ποιο χωριό ακριβώς;
             meaning: To which village exactly?
-          - target: Γύρω στα εκατό, ανάλογα το ξενοδοχείο.
+          - target: Γύρω στα εκατό, ανάλογα με το ξενοδοχείο.
             meaning: Around a hundred, depending on the hotel.
       tsoureki:
         target: Προλαβαίνω να πάρω τσουρέκι πριν την πτήση;

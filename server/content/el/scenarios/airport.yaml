@@ -123,7 +123,7 @@ sections:
           meaning: No, leave them in.
     whose-bag:
       speakerRole: staff
-      target: Δική σας είναι η τσάντα; Ανοίξτε τη.
+      target: Δική σας είναι η τσάντα; Ανοίξτε την.
       english: Is this your bag? Open it.
       responses:
         - target: Ναι, αμέσως.

@@ -7,7 +7,7 @@ sections:
   Coeliac disease:
     coeliac:
       dietaryRestriction: coeliac
-      target: Έχω κοιλιοκάκη. Δεν τρώω γλουτένη, δηλαδή σιτάρι, κριθάρι και σίκαλη. Είναι αυτό χωρίς γλουτένη;
+      target: Έχω κοιλιοκάκη. Δεν κάνει να φάω γλουτένη, δηλαδή σιτάρι, κριθάρι και σίκαλη. Είναι αυτό χωρίς γλουτένη;
       english: I have coeliac disease. I can’t eat gluten, meaning wheat, barley and rye. Is this gluten-free?
       responses:
         - target: Δεν έχει καθόλου γλουτένη.
@@ -81,7 +81,7 @@ sections:
       target: Χρησιμοποιείτε φιστικέλαιο ή φιστικοβούτυρο; Ακόμα και τα ίχνη είναι επικίνδυνα.
       english: Do you use peanut oil or peanut butter? Even traces are dangerous.
       responses:
-        - target: Δεν έχουμε τίποτα με φιστίκι στην κουζίνα.
+        - target: Δεν έχουμε τίποτα με αράπικο φιστίκι στην κουζίνα.
           meaning: We have nothing with peanuts in the kitchen.
           suitability: suitable
         - target: Τα χρησιμοποιούμε, μπορεί να έχει ίχνη.
@@ -121,8 +121,8 @@ sections:
   Milk and egg:
     milk:
       dietaryRestriction: milk
-      target: Έχω αλλεργία στο γάλα, και στο πρόβειο και στο κατσικίσιο. Έχει αυτό γάλα, τυρί, γιαούρτι ή βούτυρο;
-      english: I’m allergic to milk, including sheep’s and goat’s. Does this contain milk, cheese, yoghurt or butter?
+      target: Έχω αλλεργία σε κάθε είδους γάλα, αγελαδινό, πρόβειο και κατσικίσιο. Έχει αυτό γάλα, κρέμα γάλακτος, τυρί, γιαούρτι ή βούτυρο;
+      english: I’m allergic to every kind of milk, cow’s, sheep’s and goat’s. Does this contain milk, cream, cheese, yoghurt or butter?
       responses:
         - target: Δεν έχει κανένα γαλακτοκομικό.
           meaning: It contains no dairy at all.

@@ -283,7 +283,7 @@ sections:
           suitability: unknown
     vegan:
       dietaryRestriction: vegan
-      target: Αυτό είναι χωρίς γαλακτοκομικά, αυγά, μέλι ή άλλα ζωικά;
+      target: Αυτό είναι χωρίς γαλακτοκομικά, αυγά, μέλι ή άλλα ζωικά προϊόντα;
       english: Is this free of dairy, eggs, honey and other animal products?
       responses:
         - target: Είναι εντελώς φυτικό.

@@ -22,8 +22,8 @@ sections:
           meaning: Ten euros with a drink.
     id:
       speakerRole: staff
-      target: Μια ταυτότητα, παρακαλώ;
-      english: Some ID, please?
+      target: Μια ταυτότητα, παρακαλώ.
+      english: Some ID, please.
       responses:
         - target: Ορίστε το διαβατήριο.
           meaning: Here’s my passport.
@@ -165,7 +165,7 @@ sections:
       target: Τι έχετε χωρίς αλκοόλ;
       english: What do you have without alcohol?
       responses:
-        - target: Μπίρα και σπιτική λεμονάδα.
+        - target: Μπίρα χωρίς αλκοόλ και σπιτική λεμονάδα.
           meaning: Alcohol-free beer and homemade lemonade.
         - target: Αναψυκτικά και χυμούς.
           meaning: Soft drinks and juices.

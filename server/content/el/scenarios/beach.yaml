@@ -152,7 +152,7 @@ sections:
       responses:
         - target: Ναι, με την ώρα.
           meaning: Yes, by the hour.
-        - target: Όχι με τέτοιο αέρα.
+        - target: Όχι με τέτοιον αέρα.
           meaning: Not in this wind.
     sheltered:
       target: Ποια παραλία δεν την πιάνει ο αέρας;

@@ -211,7 +211,7 @@ sections:
       responses:
         - target: Να βάλω και ντομάτα;
           meaning: Shall I add tomato?
-        - target: Με γαλοπούλα σας πειράζει;
+        - target: Σας πειράζει να βάλω γαλοπούλα;
           meaning: Do you mind turkey instead?
     yoghurt:
       target: Θα πάρω ένα γιαούρτι με μέλι.
@@ -266,7 +266,7 @@ sections:
       target: Να πάρω αυτή την καρέκλα;
       english: May I take this chair?
       responses:
-        - target: Πάρτε τη, ελεύθερη είναι.
+        - target: Πάρτε την, ελεύθερη είναι.
           meaning: Take it, it’s free.
         - target: Συγγνώμη, περιμένω παρέα.
           meaning: Sorry, I’m waiting for friends.

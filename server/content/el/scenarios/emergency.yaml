@@ -203,8 +203,8 @@ sections:
         - target: Τι βλέπετε γύρω σας;
           meaning: What can you see around you?
     evacuate:
-      target: Πρέπει να εκκενώσουμε; Προς τα πού πάμε;
-      english: Do we have to evacuate? Which way do we go?
+      target: Πρέπει να εκκενώσουμε την περιοχή; Προς τα πού πάμε;
+      english: Do we have to evacuate the area? Which way do we go?
       responses:
         - target: Ναι, τώρα, προς την παραλία.
           meaning: Yes, now, towards the beach.

@@ -68,7 +68,7 @@ sections:
       responses:
         - target: Την ακουμπάτε εδώ και διαλέγετε.
           meaning: Rest it here and choose.
-        - target: Δώστε τη, θα το κάνω εγώ.
+        - target: Δώστε την, θα το κάνω εγώ.
           meaning: Hand it over and I’ll do it.
     exact-fare:
       speakerRole: staff

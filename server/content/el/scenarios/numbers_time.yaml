@@ -193,7 +193,7 @@ sections:
         - target: Την άλλη εβδομάδα.
           meaning: Next week.
     date:
-      target: Πόσο έχει ο μήνας σήμερα;
+      target: Τι ημερομηνία έχουμε σήμερα;
       english: What’s the date today?
       responses:
         - target: Δώδεκα Ιουνίου.

@@ -166,12 +166,12 @@ sections:
         - target: Ποιο παίρνετε συνήθως;
           meaning: Which do you usually take?
     ankle:
-      target: Στραμπούληξα τον αστράγαλο.
+      target: Στραμπούληξα τον αστράγαλό μου.
       english: I’ve sprained my ankle.
       responses:
         - target: Θα σας δώσω ελαστικό επίδεσμο.
           meaning: I’ll give you an elastic bandage.
-        - target: Αν δεν το πατάτε, θέλει ακτινογραφία.
+        - target: Αν δεν μπορείτε να πατήσετε το πόδι, θέλει ακτινογραφία.
           meaning: If you can’t stand on it, it needs an X-ray.
     cystitis:
       target: Νομίζω ότι έχω ουρολοίμωξη.

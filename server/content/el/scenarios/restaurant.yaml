@@ -260,7 +260,7 @@ sections:
           meaning: I’ll bring you a box.
   Problems:
     wrong-dish:
-      target: Δεν παραγγείλαμε αυτό.
+      target: Δεν το παραγγείλαμε αυτό.
       english: We didn’t order this.
       responses:
         - target: Λάθος μου, είναι για δίπλα.

@@ -217,7 +217,7 @@ sections:
         - target: Να το περάσω από το ταμείο.
           meaning: Let me scan it at the till.
     offer:
-      target: Πώς ισχύει η προσφορά;
+      target: Πώς λειτουργεί η προσφορά;
       english: How does the offer work?
       responses:
         - target: Ένα συν ένα δώρο.

@@ -120,7 +120,7 @@ sections:
         - target: Η διαδρομή έχει σταθερή τιμή.
           meaning: This journey has a fixed fare.
     per-person:
-      target: Η τιμή είναι συνολική ή το άτομο;
+      target: Η τιμή είναι συνολική ή ανά άτομο;
       english: Is the price in total or per person?
       responses:
         - target: Για όλους μαζί.

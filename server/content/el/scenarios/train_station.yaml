@@ -81,8 +81,8 @@ sections:
         - target: Έχει μόνο στον διάδρομο.
           meaning: There are only aisle seats.
     pass:
-      target: Έχω ευρωπαϊκό πάσο, χρειάζομαι κράτηση;
-      english: I have a European rail pass. Do I need a reservation?
+      target: Έχω κάρτα Ιντερέιλ, χρειάζομαι κράτηση;
+      english: I have an Interrail pass. Do I need a reservation?
       responses:
         - target: Ναι, σας την κάνω τώρα.
           meaning: Yes, I’ll make it now.
@@ -247,7 +247,7 @@ sections:
       target: Σας πειράζει να κλείσω την κουρτίνα;
       english: Do you mind if I close the curtain?
       responses:
-        - target: Καθόλου, κλείστε τη.
+        - target: Καθόλου, κλείστε την.
           meaning: Not at all, close it.
         - target: Μέχρι τη μέση, αν γίνεται.
           meaning: Halfway, if possible.
