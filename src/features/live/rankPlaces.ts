@@ -32,13 +32,24 @@ function getMapId(venue: Venue): string {
   return venue.osmId ?? `venue/${venue.id}`;
 }
 
+function getLatitudeSpan(venue: Venue): number {
+  return venue.matchRadiusM / METRES_PER_LATITUDE_DEGREE;
+}
+
+/** Most of a city's venues are out of range of every place, which their latitude alone shows. */
+function createRangeTest(places: NearbyPlace[]): (venue: Venue) => boolean {
+  const south = Math.min(...places.map(place => place.lat));
+  const north = Math.max(...places.map(place => place.lat));
+  return venue => Math.max(south - venue.lat, venue.lat - north) <= getLatitudeSpan(venue);
+}
+
 /** Finds the place nearest to `venue` within its radius, preferring one of its own scenario. */
 function findPlaceByDistance(
   venue: Venue,
   places: NearbyPlace[],
   hasOwnScenario: (place: NearbyPlace) => boolean,
 ): NearbyPlace | undefined {
-  const latitudeSpan = venue.matchRadiusM / METRES_PER_LATITUDE_DEGREE;
+  const latitudeSpan = getLatitudeSpan(venue);
   const placesInRange = places.filter(
     place =>
       Math.abs(place.lat - venue.lat) <= latitudeSpan &&
@@ -52,6 +63,7 @@ function listMatches(places: NearbyPlace[], venues: Venue[], scenarios: Scenario
   const scenariosByCategory = indexScenariosByCategory(scenarios);
   const scenariosById = new Map(scenarios.map(scenario => [scenario.id, scenario]));
   const placesByMapId = new Map(places.map(place => [place.osmId, place]));
+  const mayBeInRange = createRangeTest(places);
   const coveredPlaces = new Set<NearbyPlace>();
   const matches: Match[] = [];
 
@@ -59,6 +71,8 @@ function listMatches(places: NearbyPlace[], venues: Venue[], scenarios: Scenario
     const hasOwnScenario = (place: NearbyPlace) =>
       scenariosByCategory.get(place.category)?.id === venue.scenarioId;
     const linkedPlace = placesByMapId.get(getMapId(venue));
+    if (!linkedPlace && !mayBeInRange(venue)) continue;
+
     const place = linkedPlace ?? findPlaceByDistance(venue, places, hasOwnScenario);
     const scenario = scenariosById.get(venue.scenarioId);
     if (!place || !scenario) continue;

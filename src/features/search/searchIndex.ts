@@ -88,14 +88,18 @@ function parseQuery(code: LanguageCode, input: string): Query {
 }
 
 /** Ranks from 0 (a field starts with the query) to 3 (its terms occur apart). Null is no match. */
-function rankEntry({ text, romaji }: Entry<unknown>, query: Query): number | null {
+function rankEntry(
+  { text, romaji }: Entry<unknown>,
+  query: Query,
+  canMatchApart: boolean,
+): number | null {
   if (text.includes(query.text)) {
     if (text.includes(FIELD_SEPARATOR + query.text)) return 0;
     return text.includes(` ${query.text}`) ? 1 : 2;
   }
   if (query.romaji !== '' && romaji.includes(query.romaji))
     return romaji.startsWith(query.romaji) ? 0 : 2;
-  return query.terms.length > 1 && query.terms.every(term => text.includes(term)) ? 3 : null;
+  return canMatchApart && query.terms.every(term => text.includes(term)) ? 3 : null;
 }
 
 function findMatches<Item>(
@@ -106,7 +110,8 @@ function findMatches<Item>(
 ): Item[] {
   const ranks = [0, 1, 2, 3].map(() => new Map<string, Item>());
   for (const entry of entries) {
-    const rank = rankEntry(entry, query);
+    // Matching the terms apart is the slowest test, so it stops once its rank is full.
+    const rank = rankEntry(entry, query, query.terms.length > 1 && ranks[3]?.size !== maxCount);
     const matches = rank === null ? undefined : ranks[rank];
     if (!matches || matches.size >= maxCount) continue;
 
