@@ -52,8 +52,8 @@ venues:
     position: [38.3537, -0.4763]
     matchRadiusM: 75
     note: >-
-      The archaeology museum fills an old hospital and is known simply as “el MARQ”. Its big
-      visiting exhibitions may need a timed ticket.
+      The archaeology museum fills an old hospital and is known simply as “el MARQ”. Ask at the desk whether
+      the visiting exhibition needs a timed ticket, and see the permanent halls while you wait for your slot.
     phrases:
       which-international-exhibition-year:
         target: ¿Qué exposición internacional tienen este año?
@@ -135,8 +135,8 @@ venues:
     position: [38.3462, -0.4792]
     matchRadiusM: 30
     note: >-
-      Alicante’s oldest church stands on the site of the main mosque. It is popular for weddings,
-      and beachwear is not welcome.
+      Alicante’s oldest church stands on the site of the main mosque. Weddings are frequent, so ask “¿Se puede
+      visitar ahora?” at the door, and cover up if you have come from Postiguet beach just below.
     phrases:
       oldest-church-alicante:
         target: ¿Es la iglesia más antigua de Alicante?
@@ -211,14 +211,23 @@ venues:
             meaning: In Plaza de los Luceros.
           - target: En Luceros, a las dos.
             meaning: At Luceros, at two.
+      photos-with-figures:
+        target: ¿Podemos hacernos una foto con las figuras?
+        english: Can we have a photo with the figures?
+        responses:
+          - target: Sí, pero sin tocarlos, que son muy frágiles.
+            meaning: Yes, but don’t touch them, they’re very fragile.
+          - target: Desde aquí, sin acercarse más.
+            meaning: From here, without going any closer.
   mercado-central:
     name: Mercado Central de Alicante
     scenario: market
     position: [38.3486, -0.4861]
     matchRadiusM: 60
     note: >-
-      Meat is on the upper floor, with fish and fruit below. On Saturdays the square behind fills
-      for “el tardeo”, Alicante’s afternoon of drinks.
+      Meat is on the upper floor, with fish and fruit below. Ask “¿Quién es el último?” at a busy stall, and
+      try the salted tuna, “mojama”. Shop early on Saturdays, before the square behind fills for “el tardeo”,
+      Alicante’s afternoon of drinks.
     phrases:
       bar-jijona-nougat:
         target: Una tableta de turrón de Jijona.

@@ -432,6 +432,14 @@ venues:
             meaning: Yes, very small, on the left.
           - target: Sí, el club ayudó a pagarla.
             meaning: Yes, the club helped pay for it.
+      rooftop-tour:
+        target: ¿Quedan plazas para subir a las terrazas?
+        english: Are there places left to go up to the roof terraces?
+        responses:
+          - target: Para la próxima visita, sí. Es todo por escalera.
+            meaning: On the next tour, yes. It’s stairs all the way.
+          - target: Hoy no se sube, por el viento.
+            meaning: Nobody’s going up today, because of the wind.
   sant-pau:
     name: Recinte Modernista de Sant Pau
     kind: Monument

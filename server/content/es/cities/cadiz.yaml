@@ -135,8 +135,9 @@ venues:
     position: [36.5284, -6.2935]
     matchRadiusM: 40
     note: >-
-      The theatre is half buried beneath the medieval Pópulo quarter. Its entrance is easy to
-      miss, in a lane rather than on the sea front.
+      The theatre is half buried beneath the medieval Pópulo quarter. Ask for “la calle Mesón”, since the
+      entrance is in that lane and not on the sea front. Start with the models in the visitor centre, and mind
+      your footing in the vaulted gallery.
     phrases:
       theatre-entrance-calle-meson:
         target: ¿La entrada al teatro es por la calle Mesón?
@@ -212,6 +213,14 @@ venues:
             meaning: Yes, just after the sack.
           - target: Sí, pero ya no les guardamos rencor.
             meaning: Yes, but we hold no grudge now.
+      exhibition-rooms:
+        target: ¿Qué salas del castillo están abiertas hoy?
+        english: Which of the castle’s rooms are open today?
+        responses:
+          - target: Las del patio. Hay una exposición de fotos.
+            meaning: The ones on the courtyard. There’s a photo exhibition.
+          - target: Hoy solo se puede ver la muralla.
+            meaning: You can only see the ramparts today.
   oratorio:
     name: Oratorio de San Felipe Neri
     kind: Church
@@ -219,8 +228,9 @@ venues:
     position: [36.5326, -6.2997]
     matchRadiusM: 30
     note: >-
-      Spain’s first liberal constitution was debated in this oval church in 1812. Locals call that
-      constitution “La Pepa” and are proud to be asked about it.
+      Spain’s first liberal constitution was debated in this oval church in 1812. Call it “La Pepa”, as locals
+      do, and ask the attendant where the deputies sat. This is still a place of worship, so save your visit
+      for outside Mass.
     phrases:
       cadiz-constitution-drawn-up:
         target: ¿Aquí se hizo la Constitución de Cádiz?
@@ -254,6 +264,14 @@ venues:
             meaning: Cities in Spain and the Americas.
           - target: Las enviaron por el centenario.
             meaning: They were sent for the centenary.
+      visit-before-mass:
+        target: ¿Da tiempo a ver el oratorio antes de la misa?
+        english: Is there time to see the oratory before Mass?
+        responses:
+          - target: Sí, se ve en veinte minutos.
+            meaning: Yes, it takes twenty minutes.
+          - target: Ya no, que empieza enseguida.
+            meaning: Not now, it’s about to start.
   mercado-central:
     name: Mercado Central de Cádiz
     scenario: market

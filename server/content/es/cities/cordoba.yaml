@@ -179,6 +179,14 @@ venues:
             meaning: Down the street, in a little square.
           - target: A un minuto, a la derecha.
             meaning: A minute away, to the right.
+      queue-in-lane:
+        target: ¿Esta es la cola para la sinagoga?
+        english: Is this the queue for the synagogue?
+        responses:
+          - target: Sí, pero va rápido. Entran de diez en diez.
+            meaning: Yes, but it moves quickly. They go in ten at a time.
+          - target: No, esto es un grupo. Pase usted.
+            meaning: No, this is a group. Go ahead.
   viana:
     name: Palacio de Viana
     kind: Palace
@@ -310,8 +318,8 @@ venues:
     position: [37.8817, -4.7781]
     matchRadiusM: 45
     note: >-
-      The museum was extended over the city’s Roman theatre. Staff will direct you to the
-      basement, which many visitors miss.
+      The museum was extended over the city’s Roman theatre. Ask for “el teatro romano” at the desk, as many
+      visitors miss the basement, and keep to the walkways over the ruins.
     phrases:
       roman-theatre-under-museum:
         target: ¿El teatro romano está debajo del museo?

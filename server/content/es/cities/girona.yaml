@@ -88,6 +88,14 @@ venues:
             meaning: Down in the square.
           - target: En una columna, al pie de la escalera.
             meaning: On a column at the foot of the steps.
+      cathedral-ticket:
+        target: ¿Puedo entrar con la entrada de la catedral?
+        english: Can I get in with my cathedral ticket?
+        responses:
+          - target: Sí, vale para las dos. ¿Me la enseña?
+            meaning: Yes, it covers both. May I see it?
+          - target: Sí, pero espere a que acabe la misa.
+            meaning: Yes, but wait until Mass is over.
   banys-arabs:
     name: Banys Àrabs
     kind: Monument
@@ -219,8 +227,9 @@ venues:
     position: [41.9894, 2.8264]
     matchRadiusM: 40
     note: >-
-      This Romanesque abbey houses the archaeology museum. Labels are in Catalan first, and the
-      desk can lend you a translation.
+      This Romanesque abbey houses the archaeology museum. Say “Bon dia” and ask the desk for a translation,
+      as labels are in Catalan first. Look closely at the cloister’s capitals, but keep your hands off the
+      worn stone.
     phrases:
       which-capital-mermaids:
         target: ¿En qué capitel están las sirenas?

@@ -180,6 +180,14 @@ venues:
             meaning: Yes, from her collection.
           - target: Sí, y hay también un Botticelli.
             meaning: Yes, and there’s a Botticelli too.
+      separate-ticket:
+        target: ¿La entrada de la catedral vale para la Capilla Real?
+        english: Is the cathedral ticket valid for the Royal Chapel?
+        responses:
+          - target: No, va aparte. Se saca aquí mismo.
+            meaning: No, it’s separate. You buy it right here.
+          - target: Solo si es la combinada. ¿Me la enseña?
+            meaning: Only if it’s the combined one. May I see it?
   san-nicolas:
     name: Mirador de San Nicolás
     kind: Viewpoint
@@ -306,6 +314,14 @@ venues:
             meaning: From Lanjarón.
           - target: De la sierra, aquí cerca.
             meaning: From the mountains nearby.
+      bus-to-centre:
+        target: ¿Dónde se coge el autobús para bajar al centro?
+        english: Where do I catch the bus down to the centre?
+        responses:
+          - target: Al salir del monasterio, en la avenida.
+            meaning: On the avenue, as you leave the monastery.
+          - target: ¿Va a la catedral? Andando es media hora.
+            meaning: Going to the cathedral? It’s half an hour on foot.
   san-jeronimo:
     name: Monasterio de San Jerónimo
     kind: Monastery

@@ -294,6 +294,14 @@ venues:
             meaning: In large part.
           - target: Claro, estamos en Jerez.
             meaning: Of course, this is Jerez.
+      tower-ticket:
+        target: Una entrada con subida a la torre, por favor.
+        english: One ticket including the tower climb, please.
+        responses:
+          - target: Aquí tiene. A la torre se entra por fuera.
+            meaning: Here you are. You enter the tower from outside.
+          - target: La torre está cerrada hoy. ¿Solo la catedral?
+            meaning: The tower’s closed today. Just the cathedral?
   el-pasaje:
     name: Tabanco El Pasaje
     scenario: bar
@@ -383,8 +391,9 @@ venues:
     position: [36.6800, -6.1266]
     matchRadiusM: 130
     note: >-
-      The tiled station is worth a look in itself, and buses leave from next door. Sanlúcar and
-      the white villages have no railway.
+      The tiled station is worth a look in itself, and buses leave from next door. Sanlúcar and the white
+      villages have no railway, so ask for “la estación de autobuses” for those. For Cádiz, say whether you
+      want the Cercanías or the faster Media Distancia, as tickets differ.
     phrases:
       how-get-sanlucar-here:
         target: ¿Cómo voy a Sanlúcar desde aquí?

@@ -92,8 +92,9 @@ venues:
     position: [28.1007, -15.4147]
     matchRadiusM: 50
     note: >-
-      Sightseers enter through the sacred art museum in a side street. The tower has its own door
-      on the square and a lift.
+      Sightseers enter through the sacred art museum in Calle Espíritu Santo, so ask for “el Patio de los
+      Naranjos” if the main doors are shut. For the view, go to the tower’s own door on the square, where
+      there is a lift.
     phrases:
       way-through-sacred-art:
         target: ¿Se entra por el museo de arte sacro?
@@ -168,6 +169,14 @@ venues:
             meaning: Here we say ancient Canarians.
           - target: Guanches eran los de Tenerife.
             meaning: The Guanches were Tenerife’s people.
+      children-and-mummies:
+        target: Vamos con niños. ¿Podemos evitar la sala de las momias?
+        english: We have children with us. Can we avoid the mummy room?
+        responses:
+          - target: Sí, les marco en el plano cuál es.
+            meaning: Yes, I’ll mark which one it is on the plan.
+          - target: Pueden esperar fuera mientras entra usted.
+            meaning: They can wait outside while you go in.
   perez-galdos:
     name: Casa-Museo Pérez Galdós
     kind: Historic house
@@ -424,8 +433,9 @@ venues:
     position: [27.9375, -15.3895]
     matchRadiusM: 1500
     note: >-
-      The airport at Gando lies between the capital and the southern resorts. The islands are an
-      hour behind mainland Spain, and have different customs allowances.
+      The airport at Gando lies between the capital and the southern resorts. Ask for the “guagua”, the bus,
+      and name your resort, as routes go both north and south. Set your watch an hour behind mainland Spain,
+      and check the islands’ customs allowances before you shop.
     phrases:
       bus-going-south-or:
         target: ¿Esta guagua va al sur o a Las Palmas?

@@ -212,6 +212,14 @@ venues:
             meaning: Opposite, in the square.
           - target: Al salir lo ve.
             meaning: You’ll see it as you leave.
+      exhibition-included:
+        target: ¿La entrada de la casa incluye la exposición temporal?
+        english: Does the house ticket include the temporary exhibition?
+        responses:
+          - target: Con la combinada, sí. Está en esta misma plaza.
+            meaning: The combined one does. It’s on this same square.
+          - target: Ahora no hay ninguna, solo la casa.
+            meaning: There isn’t one at the moment, just the house.
   catedral:
     name: Catedral de Málaga
     kind: Cathedral
@@ -465,8 +473,9 @@ venues:
     position: [36.7191, -4.4231]
     matchRadiusM: 35
     note: >-
-      This churro café has spread along its alley since 1932. Málaga has its own names for coffee,
-      by the amount of milk, and churros are ordered by number.
+      This churro café has spread along its alley since 1932. Take a table and order churros by number. Use
+      Málaga’s own names for coffee: a “mitad” is half milk, a “sombra” is mostly milk and a “nube” has just a
+      drop of coffee.
     phrases:
       half-coffee-half-milk:
         target: Un mitad y tres churros.

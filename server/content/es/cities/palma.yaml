@@ -302,8 +302,9 @@ venues:
     position: [39.5762, 2.6545]
     matchRadiusM: 70
     note: >-
-      Trains, the metro and the island’s red and yellow buses leave from under Plaça d’Espanya.
-      City buses stop in the street above; signs are in Catalan.
+      Trains, the metro and the island’s red and yellow buses leave from under Plaça d’Espanya. Ask for “el
+      TIB” if you want one of those buses, and “la EMT” for city buses, which stop in the street above. Signs
+      are in Catalan: follow “sortida” for the exit.
     phrases:
       which-bus-goes-valldemossa:
         target: ¿Qué autobús va a Valldemossa?
@@ -343,8 +344,9 @@ venues:
     position: [39.5741, 2.6531]
     matchRadiusM: 70
     note: >-
-      Palma’s main market has a separate fish hall with bars. Stalls use Catalan names, but a
-      question in Spanish is perfectly welcome.
+      Palma’s main market has a separate fish hall with bars. Open with “Bon dia” and carry on in Spanish,
+      although the labels are in Catalan. Ask for sobrasada “dulce” or “picante”, and let the stallholder
+      handle the produce.
     phrases:
       black-pig-sobrasada-sausage:
         target: Una sobrasada de cerdo negro.

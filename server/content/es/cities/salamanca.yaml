@@ -52,8 +52,9 @@ venues:
     position: [40.9607, -5.6660]
     matchRadiusM: 70
     note: >-
-      Two cathedrals stand wall to wall, and you reach the Old through the New. The towers have a
-      separate door and ticket.
+      Two cathedrals stand wall to wall, and you reach the Old through the New. Ask for “la Vieja” before you
+      leave, as its doorway is easy to miss. For the towers, ask for “Ieronimus”, which has a separate door
+      and ticket.
     phrases:
       which-doorway-astronaut:
         target: ¿En qué puerta está el astronauta?
@@ -213,6 +214,14 @@ venues:
             meaning: A little door in the cloister.
           - target: El que tiene el cartel.
             meaning: The one with the sign.
+      cloister-and-choir:
+        target: ¿Con esta entrada se puede subir al coro?
+        english: Can I go up to the choir with this ticket?
+        responses:
+          - target: Sí, por la escalera del claustro.
+            meaning: Yes, by the cloister staircase.
+          - target: Sí, pero ahora hay una boda. Empiece por el claustro.
+            meaning: Yes, but there’s a wedding on now. Start with the cloister.
   duenas:
     name: Convento de las Dueñas
     kind: Convent

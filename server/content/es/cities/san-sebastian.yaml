@@ -93,8 +93,8 @@ venues:
     position: [43.3194, -2.0060]
     matchRadiusM: 50
     note: >-
-      Wooden carriages have climbed Monte Igueldo since 1912. At the top are the classic view of
-      the bay and an old funfair whose rides are paid for separately.
+      Wooden carriages have climbed Monte Igueldo since 1912. Ask for “ida y vuelta” unless you mean to walk
+      down, and check the time of the last car. Rides at the old funfair on top are paid for separately.
     phrases:
       two-returns-monte-igueldo:
         target: Dos de ida y vuelta al monte Igueldo.
@@ -301,8 +301,9 @@ venues:
     position: [43.3244, -1.9847]
     matchRadiusM: 20
     note: >-
-      This is the home of the burnt Basque cheesecake. The crowd can be deep, so have your order
-      ready; a portion is usually enough for two.
+      This is the home of the burnt Basque cheesecake. Ask for “una ración de tarta de queso”, which is
+      usually enough for two. The crowd can be deep, so have your order ready and step back from the counter
+      once served.
     phrases:
       portion-cheesecake:
         target: Una ración de la tarta de queso.
@@ -424,8 +425,9 @@ venues:
     position: [43.3239, -1.9838]
     matchRadiusM: 20
     note: >-
-      The name is said “cheh-PEH-chah”, and the speciality is marinated anchovy on toast. The
-      pintxos on the counter are models; real ones are made to order.
+      The name is said “cheh-PEH-chah”, and the speciality is marinated anchovy on toast. The pintxos on the
+      counter are models, so do not pick one up. Name the topping you want, such as “centollo”, spider crab,
+      and it is made to order.
     phrases:
       anchovy-spider-crab-cream:
         target: Una anchoa con crema de centollo.

@@ -10,8 +10,9 @@ venues:
     position: [28.4560, -16.2513]
     matchRadiusM: 100
     note: >-
-      Calatrava’s white concert hall curls over the sea front. The foyer and café are open to all,
-      but the halls need a tour or a concert ticket.
+      Calatrava’s white concert hall curls over the sea front. The foyer and café are open to all; to see the
+      halls, ask at the desk for “la visita guiada”. Rehearsals can change the route, so check what is
+      included before paying.
     phrases:
       tour-go-into-symphony:
         target: ¿La visita entra en la sala sinfónica?
@@ -300,8 +301,9 @@ venues:
     position: [28.4671, -16.2468]
     matchRadiusM: 60
     note: >-
-      The remains of the fort lie beneath Plaza de España, down steps beside the lake. Nelson lost
-      his arm attacking the city in 1797, and staff enjoy telling British visitors so.
+      The remains of the fort lie beneath Plaza de España, down steps beside the lake. Ask for “el cañón
+      Tigre”, the gun said to have cost Nelson his arm in 1797. The gallery is small, so let others out before
+      you go down.
     phrases:
       where-steps-down-castle:
         target: ¿Por dónde se baja a los restos del castillo?

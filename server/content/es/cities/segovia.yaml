@@ -171,6 +171,14 @@ venues:
             meaning: No, it’s in Zamarramala.
           - target: Se la llevaron al pueblo de arriba.
             meaning: It was taken to the village above.
+      time-before-closing:
+        target: ¿Nos da tiempo a ver la iglesia antes de que cierre?
+        english: Do we have time to see the church before you close?
+        responses:
+          - target: Sí, es pequeña. Pasen.
+            meaning: Yes, it’s small. Come in.
+          - target: Estoy cerrando ya. Vuelvan por la tarde.
+            meaning: I’m just closing. Come back in the afternoon.
   casa-de-moneda:
     name: Real Casa de Moneda
     scenario: museum
@@ -254,6 +262,14 @@ venues:
             meaning: Look in the courtyard bookshop.
           - target: Solo en español.
             meaning: Only in Spanish.
+      next-visit:
+        target: ¿Cuándo empieza la próxima visita a la casa?
+        english: When does the next visit to the house start?
+        responses:
+          - target: En diez minutos. Espere en el jardín.
+            meaning: In ten minutes. Wait in the garden.
+          - target: Puede subir ya con la audioguía.
+            meaning: You can go up now with the audio guide.
   candido:
     name: Mesón de Cándido
     scenario: restaurant

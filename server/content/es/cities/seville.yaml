@@ -144,8 +144,9 @@ venues:
     position: [37.3933, -5.9918]
     matchRadiusM: 90
     note: >-
-      Everyone calls this timber canopy “las Setas”, the mushrooms. The way to the rooftop walk
-      is, confusingly, in the basement, beside the Roman remains.
+      Everyone calls this timber canopy “las Setas”, the mushrooms. Go down to the basement for the rooftop
+      walk, asking for “el mirador”. The Roman remains beside it are the “Antiquarium”, so say which you have
+      come for.
     phrases:
       go-down-basement-get:
         target: ¿Para subir al mirador hay que bajar al sótano?
@@ -388,6 +389,14 @@ venues:
             meaning: Yes, one of the originals.
           - target: Sí, pero casi nunca se saca.
             meaning: Yes, but it’s hardly ever brought out.
+      visitor-entrance:
+        target: Solo venimos a ver el edificio. ¿Se entra por aquí?
+        english: We’ve only come to see the building. Is this the way in?
+        responses:
+          - target: Sí, pasen los bolsos por el control.
+            meaning: Yes, put your bags through the check.
+          - target: No, esto es para investigadores. Es enfrente.
+            meaning: No, this is for researchers. It’s across the street.
   maestranza:
     name: Plaza de Toros de la Maestranza
     kind: Bullring
@@ -766,8 +775,9 @@ venues:
     position: [37.4235, -5.9000]
     matchRadiusM: 1200
     note: >-
-      San Pablo has a single terminal and no railway. The bus to town is marked EA, and taxis
-      charge a fixed fare that varies with the day and hour.
+      San Pablo has a single terminal and no railway. Ask for “el autobús EA” for Santa Justa station or the
+      centre. Taxis charge a fixed fare that varies with the day and hour, so ask “¿Cuál es la tarifa?” before
+      getting in.
     phrases:
       bus-go-as-far:
         target: ¿El autobús llega hasta Plaza de Armas?

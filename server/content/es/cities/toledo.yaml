@@ -136,8 +136,9 @@ venues:
     position: [39.8569, -4.0305]
     matchRadiusM: 35
     note: >-
-      This hall of white horseshoe arches was built as a synagogue and later made a church. It is
-      no longer used for worship, but visitors keep their voices down.
+      This hall of white horseshoe arches was built as a synagogue and later made a church. Ask at the gate
+      about the “pulsera turística”, a wristband that also covers other Toledo monuments. Worship has ceased
+      here, but visitors keep their voices down.
     phrases:
       why-synagogue-church-name:
         target: ¿Por qué una sinagoga tiene nombre de iglesia?
@@ -171,6 +172,14 @@ venues:
             meaning: Yes, made of plaster.
           - target: Sí, fíjese en que varían.
             meaning: Yes, notice how they vary.
+      wristband-entry:
+        target: ¿Con la pulsera turística paso directamente?
+        english: Can I go straight in with the tourist wristband?
+        responses:
+          - target: Sí, enséñemela un momento.
+            meaning: Yes, just show it to me for a moment.
+          - target: Espere a que salga este grupo.
+            meaning: Wait for this group to come out.
   transito:
     name: Sinagoga del Tránsito
     kind: Synagogue
@@ -220,8 +229,9 @@ venues:
     position: [39.8578, -4.0316]
     matchRadiusM: 55
     note: >-
-      Ferdinand and Isabella founded this Franciscan house, and friars still live here. Weddings
-      can close the church, though the cloister usually stays open.
+      Ferdinand and Isabella founded this Franciscan house, and friars still live here. Weddings can close the
+      church, so ask “¿Está abierta la iglesia?” before paying. The cloister usually stays open; walk it
+      quietly and take the stairs to the upper gallery.
     phrases:
       what-chains-outside-wall:
         target: ¿Qué son las cadenas de la fachada?
@@ -296,6 +306,14 @@ venues:
             meaning: The cellars of a Jewish palace.
           - target: Antiguos almacenes; puede bajar.
             meaning: Old storerooms; you can go down.
+      sephardic-joint-ticket:
+        target: ¿Hay entrada conjunta con el Museo Sefardí?
+        english: Is there a joint ticket with the Sephardic Museum?
+        responses:
+          - target: Sí, y lo tiene aquí al lado.
+            meaning: Yes, and it’s just next door.
+          - target: Hoy no le hace falta, la entrada es gratis.
+            meaning: You don’t need it today, entry is free.
   cristo-de-la-luz:
     name: Mezquita del Cristo de la Luz
     kind: Monument
@@ -338,6 +356,14 @@ venues:
             meaning: Yes, by the entrance.
           - target: Son esas losas grandes.
             meaning: It’s those big slabs.
+      garden-access:
+        target: ¿Por dónde se pasa al jardín de la mezquita?
+        english: Which way is it to the mosque’s garden?
+        responses:
+          - target: Por aquí al lado. Al fondo está el mirador.
+            meaning: Just along here. The viewpoint is at the far end.
+          - target: Primero tiene que sacar la entrada.
+            meaning: You need to get a ticket first.
   santa-cruz:
     name: Museo de Santa Cruz
     scenario: museum

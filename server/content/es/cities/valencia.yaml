@@ -172,6 +172,14 @@ venues:
             meaning: Yes, for those who didn’t pay.
           - target: Sí, pero no se visita.
             meaning: Yes, but it isn’t open.
+      audio-guide:
+        target: ¿Tienen audioguía de la Lonja en inglés?
+        english: Do you have an English audio guide to the Lonja?
+        responses:
+          - target: Sí, se paga aparte. ¿Cuántas quiere?
+            meaning: Yes, it’s extra. How many would you like?
+          - target: Ahora no queda ninguna. Tome un folleto.
+            meaning: There are none left just now. Take a leaflet.
   serranos:
     name: Torres de Serranos
     kind: Tower
@@ -257,6 +265,14 @@ venues:
             meaning: They finished in 2016.
           - target: Hace poco; estaba negra del humo.
             meaning: Not long ago; it was black with smoke.
+      sightseeing-now:
+        target: ¿Se pueden ver los frescos ahora o hay misa?
+        english: Can I see the frescoes now, or is there a Mass?
+        responses:
+          - target: Puede pasar. Recoja aquí la audioguía.
+            meaning: You can go in. Collect your audio guide here.
+          - target: Ahora solo se entra a rezar. Vuelva mañana.
+            meaning: It’s only open for prayer now. Come back tomorrow.
   museo-fallero:
     name: Museo Fallero
     localName: Museu Faller

@@ -227,8 +227,9 @@ venues:
     position: [41.6549, -0.8826]
     matchRadiusM: 35
     note: >-
-      A Renaissance mansion on Plaza de San Felipe shows this Aragonese sculptor’s work. It is
-      small and calm, and attendants are glad to be asked.
+      A Renaissance mansion on Plaza de San Felipe shows this Aragonese sculptor’s work. Ask for “El Profeta”,
+      his best-known figure, and walk right round it, as the hollows change with each step. The thin metal
+      masks are fragile, so hold bags close.
     phrases:
       where-great-prophet:
         target: ¿Dónde está el Gran profeta?
@@ -262,6 +263,14 @@ venues:
             meaning: A leaning tower that was pulled down.
           - target: El hueco de la Torre Nueva.
             meaning: The gap where the Torre Nueva stood.
+      upper-floors:
+        target: ¿Se puede subir en ascensor a las salas de arriba?
+        english: Can I take a lift to the upstairs rooms?
+        responses:
+          - target: Sí, está pasando el patio.
+            meaning: Yes, it’s past the courtyard.
+          - target: Sí, pero deje antes la mochila aquí.
+            meaning: Yes, but leave your rucksack here first.
   acuario:
     name: Acuario de Zaragoza
     kind: Aquarium
@@ -310,8 +319,9 @@ venues:
     position: [41.6563, -0.8829]
     matchRadiusM: 65
     note: >-
-      The restored iron market stands by the Roman walls and the tram stop. People here are direct
-      and friendly, and may call you “maño” or “maña”.
+      The restored iron market stands by the Roman walls and the tram stop. Ask “¿Quién da la vez?” to find
+      your turn, and look for “ternasco”, Aragon’s young lamb. Being called “maño” or “maña” is plain
+      friendliness.
     phrases:
       young-aragon-lamb-chops:
         target: Unas costillas de ternasco de Aragón.
