@@ -14,7 +14,7 @@ interface Connection {
   sqlBatch(statements: [string, SqlValue[]][], onSuccess: () => void, onError: ErrorCallback): void;
 }
 
-/** The library reports a plain object on iOS, and an Error on Android. */
+/** The library reports a failed statement as a plain object, not an Error. */
 function createErrorCallback(reject: (error: Error) => void): ErrorCallback {
   return ({ message }) => reject(new Error(message));
 }

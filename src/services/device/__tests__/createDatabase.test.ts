@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { NativeModules } from 'react-native';
 import SQLite from 'react-native-sqlite-storage';
 import initSqlJs from 'sql.js';
@@ -12,8 +13,20 @@ jest.mock('react-native-sqlite-storage', () => {
 
 const STATEMENT_ERROR_FORMATS = {
   ios: message => ({ code: 1, message }),
-  android: message => message,
+  android: message => ({ message }),
 };
+
+/** Each native loop's source file, and the end of its error branch. */
+const NATIVE_LOOPS = {
+  ios: ['ios/SQLite.m', /forKey:@"error"\];[^}]*\bbreak;/],
+  android: ['android/src/main/java/org/pgsqlite/SQLitePlugin.java', /"result", er\);[^}]*\bbreak;/],
+};
+
+function doesNativeLoopStopOnError(platform) {
+  const [sourcePath, pattern] = NATIVE_LOOPS[platform];
+  const filePath = require.resolve(`react-native-sqlite-storage/platforms/${sourcePath}`);
+  return pattern.test(readFileSync(filePath, 'utf8'));
+}
 
 const createTable = { sql: 'CREATE TABLE words (text TEXT PRIMARY KEY)' };
 const createInsert = text => ({ sql: 'INSERT INTO words VALUES (?)', params: [text] });
@@ -33,10 +46,18 @@ describe.each(['ios', 'android'])('on %s', platform => {
         return { type: 'error', result: STATEMENT_ERROR_FORMATS[platform](error.message) };
       }
     }
+    function executeStatements(statements) {
+      const results = [];
+      for (const statement of statements) {
+        results.push(executeStatement(statement));
+        if (results.at(-1).type === 'error' && doesNativeLoopStopOnError(platform)) break;
+      }
+      return results;
+    }
     nativeSqlite = {
       open: jest.fn((_options, onSuccess) => setTimeout(onSuccess)),
       backgroundExecuteSqlBatch: jest.fn(({ executes }, onSuccess) =>
-        setTimeout(() => onSuccess(executes.map(executeStatement))),
+        setTimeout(() => onSuccess(executeStatements(executes))),
       ),
       close: jest.fn((_options, onSuccess) => onSuccess()),
     };
@@ -93,6 +114,18 @@ describe.each(['ios', 'android'])('on %s', platform => {
       database.executeQuery('SELECT * FROM words'),
     ]);
     expect(query.value).toEqual([]);
+  });
+
+  test('a batch that SQLite rolls back on a full disk changes nothing', async () => {
+    await database.executeBatch([createTable, createInsert('oui')]);
+    await database.executeQuery('PRAGMA max_page_count = 8');
+    const batch = database.executeBatch([
+      { sql: 'DELETE FROM words' },
+      createInsert('a'.repeat(100_000)),
+      createInsert('non'),
+    ]);
+    await expect(batch).rejects.toThrow('database or disk is full');
+    expect(await database.executeQuery('SELECT * FROM words')).toEqual([{ text: 'oui' }]);
   });
 
   test('a batch-level native error rejects and releases the queue', async () => {
