@@ -1,7 +1,7 @@
 import Geolocation from '@react-native-community/geolocation';
 import { Linking, PermissionsAndroid, Platform } from 'react-native';
 import type { KeyValueStorage } from '../KeyValueStorage';
-import type { LocationPermission, LocationProvider } from '../LocationProvider';
+import type { LocationPermission, LocationProvider, PositionResult } from '../LocationProvider';
 import { readPosition } from './readPosition';
 import NativeEarshot from './specs/NativeEarshot';
 
@@ -52,6 +52,16 @@ export function createLocationProvider(storage: KeyValueStorage): LocationProvid
     );
   }
 
+  let pendingRead: Promise<PositionResult> | undefined;
+
+  /** Concurrent callers share one read, since the library's ids of overlapping watches collide. */
+  function getPosition(): Promise<PositionResult> {
+    pendingRead ??= readPosition().finally(() => {
+      pendingRead = undefined;
+    });
+    return pendingRead;
+  }
+
   const getPermission = isAndroid ? getAndroidPermission : getSystemPermission;
 
   return {
@@ -62,7 +72,7 @@ export function createLocationProvider(storage: KeyValueStorage): LocationProvid
       if (permission !== 'undetermined') return permission;
       return isAndroid ? promptOnAndroid() : promptOnIos();
     },
-    getPosition: readPosition,
+    getPosition,
     openPermissionSettings: () => Linking.openSettings(),
     openLocationSettings: () =>
       isAndroid

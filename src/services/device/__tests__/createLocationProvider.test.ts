@@ -9,12 +9,15 @@ jest.mock('@react-native-community/geolocation', () => ({
   setRNConfiguration: jest.fn(),
   requestAuthorization: jest.fn(),
   getCurrentPosition: jest.fn(),
+  watchPosition: jest.fn(),
+  clearWatch: jest.fn(),
 }));
 jest.mock('../specs/NativeEarshot', () => ({ getLocationPermission: jest.fn() }));
 
 const FINE = 'android.permission.ACCESS_FINE_LOCATION';
 const COARSE = 'android.permission.ACCESS_COARSE_LOCATION';
 const [GPS, NETWORK] = [0, 1];
+const WATCH_ID = 1000;
 
 let provider;
 let storage;
@@ -27,6 +30,7 @@ function setUpProvider(platform) {
     .spyOn(PermissionsAndroid, 'requestMultiple')
     .mockResolvedValue({ [FINE]: 'denied', [COARSE]: 'denied' });
   NativeEarshot.getLocationPermission.mockResolvedValue('undetermined');
+  Geolocation.watchPosition.mockReturnValue(WATCH_ID);
   const values = new Map();
   storage = {
     getItem: async key => values.get(key) ?? null,
@@ -35,14 +39,20 @@ function setUpProvider(platform) {
   provider = createLocationProvider(storage);
 }
 
-function emitPosition(requestIndex, accuracy) {
-  Geolocation.getCurrentPosition.mock.calls[requestIndex][0]({
+function getRequest(requestIndex) {
+  const method = Platform.OS === 'ios' ? 'watchPosition' : 'getCurrentPosition';
+  return Geolocation[method].mock.calls[requestIndex];
+}
+
+function emitPosition(requestIndex, accuracy, ageMs = 0) {
+  getRequest(requestIndex)[0]({
+    timestamp: Date.now() - ageMs,
     coords: { latitude: 48.85, longitude: 2.33, accuracy },
   });
 }
 
 function emitError(requestIndex, code) {
-  Geolocation.getCurrentPosition.mock.calls[requestIndex][1]({ code });
+  getRequest(requestIndex)[1]({ code });
 }
 
 const createLocatedResult = accuracyM => ({
@@ -65,17 +75,8 @@ describe.each(['ios', 'android'])('on %s', platform => {
   test('getPermission never prompts', async () => {
     expect(await provider.getPermission()).toBe('undetermined');
     expect(Geolocation.requestAuthorization).not.toHaveBeenCalled();
-    expect(Geolocation.getCurrentPosition).not.toHaveBeenCalled();
+    expect(getRequest(0)).toBeUndefined();
     expect(PermissionsAndroid.requestMultiple).not.toHaveBeenCalled();
-  });
-
-  test('a position request limits its duration and the age of the result', () => {
-    provider.getPosition();
-    expect(Geolocation.getCurrentPosition.mock.calls[0][2]).toEqual({
-      enableHighAccuracy: true,
-      timeout: 8000,
-      maximumAge: 15_000,
-    });
   });
 
   test('an accurate position resolves at once', async () => {
@@ -117,14 +118,44 @@ describe('on iOS only', () => {
     },
   );
 
+  test('watches without a distance filter, and clears the watch at the timeout', () => {
+    provider.getPosition();
+    expect(getRequest(0)[2]).toEqual({ enableHighAccuracy: true, distanceFilter: 0 });
+    jest.advanceTimersByTime(LOCATION_TIMEOUT_MS);
+    expect(Geolocation.clearWatch.mock.calls).toEqual([[WATCH_ID]]);
+  });
+
+  test('concurrent reads share one watch, and a later read starts another', async () => {
+    const results = Promise.all([provider.getPosition(), provider.getPosition()]);
+    emitPosition(0, 12);
+    expect(await results).toEqual([createLocatedResult(12), createLocatedResult(12)]);
+    provider.getPosition();
+    expect(Geolocation.watchPosition).toHaveBeenCalledTimes(2);
+  });
+
   test.each([
-    [1, 'denied'],
-    [2, 'timeout'],
-    [3, 'timeout'],
-  ])('error code %d becomes %s', async (code, status) => {
+    ['a cached position', () => emitPosition(0, 5, 3_600_000)],
+    ['an invalid position', () => emitPosition(0, -1)],
+    ['a coarse first position', () => emitPosition(0, 1414)],
+    ['a transient error', () => emitError(0, 2)],
+  ])('%s gives way to the next position', async (_name, emitFirstEvent) => {
     const result = provider.getPosition();
-    emitError(0, code);
-    expect(await result).toEqual({ status });
+    emitFirstEvent();
+    emitPosition(0, 20);
+    expect(await result).toEqual(createLocatedResult(20));
+  });
+
+  test('under an approximate grant, accepts a position that is 10 minutes old', async () => {
+    const result = provider.getPosition();
+    emitPosition(0, 2000, 600_000);
+    jest.advanceTimersByTime(REFINEMENT_TIMEOUT_MS);
+    expect(await result).toEqual(createLocatedResult(2000));
+  });
+
+  test('error code 1 becomes denied', async () => {
+    const result = provider.getPosition();
+    emitError(0, 1);
+    expect(await result).toEqual({ status: 'denied' });
   });
 
   test('openLocationSettings opens the settings of the app', async () => {
@@ -162,6 +193,15 @@ describe('on Android only', () => {
     NativeEarshot.getLocationPermission.mockResolvedValueOnce('granted');
     await provider.getPermission();
     expect(await provider.getPermission()).toBe('undetermined');
+  });
+
+  test('a position request limits its duration and the age of the result', () => {
+    provider.getPosition();
+    expect(Geolocation.getCurrentPosition.mock.calls[0][2]).toEqual({
+      enableHighAccuracy: true,
+      timeout: 8000,
+      maximumAge: 15_000,
+    });
   });
 
   test('queries GPS and the network provider in parallel', () => {
