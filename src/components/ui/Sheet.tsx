@@ -6,7 +6,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect, useRef } from 'react';
-import { BackHandler, View } from 'react-native';
+import { BackHandler, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, spacing } from '../../theme/tokens';
 import { createStyles } from '../../theme/useTheme';
@@ -21,6 +21,16 @@ interface SheetProps {
 
 function Backdrop(props: BottomSheetBackdropProps) {
   return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
+}
+
+/** On iOS, `aria-modal` hides only a view's siblings, and only a `View` honours it. */
+function ModalContainer({ children }: { children?: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <View aria-modal style={styles.container}>
+      {children}
+    </View>
+  );
 }
 
 /** Open while it is mounted. */
@@ -44,15 +54,13 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       ref={modalRef}
       accessible={false}
       topInset={insets.top + spacing.xxl}
+      containerComponent={ModalContainer}
       backdropComponent={Backdrop}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.grabber}
       onDismiss={onClose}
     >
-      <BottomSheetScrollView
-        aria-modal
-        contentContainerStyle={{ paddingBottom: insets.bottom + spacing.l }}
-      >
+      <BottomSheetScrollView contentContainerStyle={{ paddingBottom: insets.bottom + spacing.l }}>
         <View style={styles.header}>
           <Text variant="headline" role="heading" style={styles.title}>
             {title}
@@ -71,6 +79,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  container: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
   background: { backgroundColor: colors.card, borderRadius: radius.sheet },
   grabber: { width: 40, backgroundColor: colors.fillPressed },
   header: {
