@@ -1,9 +1,9 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './components/ErrorBoundary';
+import { SheetProvider } from './components/ui/SheetProvider';
 import { ToastHost } from './components/ui/Toast';
 import { RuntimeProvider } from './runtime/RuntimeProvider';
 import type { Services } from './services/Services';
@@ -24,7 +24,7 @@ export function AppProviders({ services, theme, children }: AppProvidersProps) {
           <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
           <RuntimeProvider services={services}>
             <ErrorBoundary>
-              <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+              <SheetProvider>{children}</SheetProvider>
             </ErrorBoundary>
           </RuntimeProvider>
           <ToastHost />

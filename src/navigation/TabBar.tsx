@@ -3,7 +3,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Radar from 'lucide-react-native/icons/radar';
 import Settings from 'lucide-react-native/icons/settings';
 import Star from 'lucide-react-native/icons/star';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/ui/Icon';
 import { Text } from '../components/ui/Text';
@@ -21,6 +21,12 @@ const TABS: { name: TabName; icon: LucideIcon }[] = [
   { name: 'Settings', icon: Settings },
 ];
 
+// VoiceOver has no trait for one tab; it announces the children of a `tabbar` as tabs.
+const BAR_ROLE =
+  Platform.OS === 'ios'
+    ? ({ accessibilityRole: 'tabbar' } as const)
+    : ({ role: 'tablist' } as const);
+
 interface TabBarProps {
   activeTab: string | undefined;
   onSelect: (name: TabName) => void;
@@ -29,7 +35,7 @@ interface TabBarProps {
 export function TabBar({ activeTab, onSelect }: TabBarProps) {
   const styles = useStyles();
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: useSafeAreaInsets().bottom }]}>
+    <View {...BAR_ROLE} style={[styles.bar, { paddingBottom: useSafeAreaInsets().bottom }]}>
       {TABS.map(({ name, icon }) => {
         const isActive = name === activeTab;
         const color = isActive ? 'primaryText' : 'textMuted';

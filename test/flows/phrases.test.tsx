@@ -138,6 +138,14 @@ describe('a phrase row', () => {
   });
 });
 
+test('the pronunciation key hides the phrase behind it from a screen reader', async () => {
+  await launchApp();
+  await openPhrase('Café', 'A coffee, thanks.');
+  await pressControl('Pronunciation key');
+  await screen.findByText('s in “measure”');
+  expect(screen.queryByRole('button', { name: 'Slow' })).toBeNull();
+});
+
 describe('favourites', () => {
   const favouriteIds = ['fr.cafe.coffee'];
 

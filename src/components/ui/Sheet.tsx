@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, spacing } from '../../theme/tokens';
 import { createStyles } from '../../theme/useTheme';
 import { IconButton } from './IconButton';
+import { useSheetPresence } from './SheetProvider';
 import { Text } from './Text';
 
 interface SheetProps {
@@ -38,6 +39,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
+  useSheetPresence();
 
   useEffect(() => {
     const modal = modalRef.current;
