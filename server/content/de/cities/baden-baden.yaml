@@ -28,13 +28,13 @@ venues:
           - target: Sie dürfen auch eine auslassen.
             meaning: You may skip one.
       brush:
-        target: Gibt es die Massage mit Seife und Bürste?
+        target: Bieten Sie die Seifenbürstenmassage an?
         english: Do you offer the soap and brush massage?
         responses:
           - target: Ich schaue, ob heute jemand da ist.
             meaning: I’ll see if anyone’s in today.
-          - target: Die wird extra gebucht.
-            meaning: That’s booked separately.
+          - target: Ja, die muss man extra buchen.
+            meaning: Yes, you book that separately.
       bring:
         target: Muss ich ins Friedrichsbad etwas mitbringen?
         english: Do I need to bring anything to the Friedrichsbad?
@@ -98,8 +98,8 @@ venues:
         responses:
           - target: Ja, an der Garderobe.
             meaning: Yes, at the cloakroom.
-          - target: Ja, aber mit Turnschuhen geht es nicht.
-            meaning: Yes, but trainers won’t do.
+          - target: Ja, aber mit Turnschuhen kommen Sie nicht rein.
+            meaning: Yes, but you won’t get in with trainers.
       tour:
         target: Kann man die Spielsäle vormittags besichtigen?
         english: Can you tour the gaming rooms in the morning?
@@ -109,7 +109,7 @@ venues:
           - target: Ja, dann dürfen Sie auch fotografieren.
             meaning: Yes, and you can take photos then.
       stake:
-        target: Wie hoch ist der kleinste Einsatz beim Roulette?
+        target: Wie hoch ist der Mindesteinsatz beim Roulette?
         english: What’s the minimum stake at roulette?
         responses:
           - target: Das steht an jedem Tisch.
@@ -133,8 +133,8 @@ venues:
       Richard Meier’s white gallery stands in the park along Lichtentaler Allee. It closes briefly between exhibitions.
     phrases:
       richter:
-        target: Sind Burdas Bilder von Richter gerade ausgestellt?
-        english: Are Burda’s Richters on show at the moment?
+        target: Sind gerade Bilder von Gerhard Richter ausgestellt?
+        english: Are any Gerhard Richter paintings on show at the moment?
         responses:
           - target: Einige, ganz oben.
             meaning: Some, at the top.
@@ -182,13 +182,13 @@ venues:
           - target: Ja, nur Züge gibt es keine mehr.
             meaning: Yes, only there are no trains now.
       balcony:
-        target: Braucht man im zweiten Balkon ein Opernglas?
+        target: Braucht man auf dem zweiten Balkon ein Opernglas?
         english: Do you need opera glasses in the second balcony?
         responses:
           - target: Es hilft, der Saal ist groß.
             meaning: They help; the hall is big.
-          - target: Hören werden Sie bestens.
-            meaning: You’ll hear perfectly.
+          - target: Nicht unbedingt, man sieht auch so gut.
+            meaning: Not necessarily; you can see well without.
       interval:
         target: Kann ich für die Pause badischen Sekt vorbestellen?
         english: Can I pre-order Baden sparkling wine for the interval?
@@ -198,7 +198,7 @@ venues:
           - target: Heute gibt es keine Pause.
             meaning: There’s no interval today.
       easter:
-        target: Wann beginnt der Verkauf für die Osterfestspiele?
+        target: Wann beginnt der Vorverkauf für die Osterfestspiele?
         english: When does booking open for the Easter festival?
         responses:
           - target: Der läuft schon.
@@ -236,14 +236,14 @@ venues:
         responses:
           - target: Ja, bis zu den Vogesen.
             meaning: Yes, as far as the Vosges.
-          - target: Nur bei klarer Luft.
-            meaning: Only when the air is clear.
+          - target: Nur bei klarer Sicht.
+            meaning: Only on a clear day.
       deer:
-        target: Wo ist das Gehege mit den Hirschen?
+        target: Wo ist das Wildgehege?
         english: Where’s the deer enclosure?
         responses:
-          - target: Ein paar Minuten von der Talstation.
-            meaning: A few minutes from the bottom station.
+          - target: Ganz in der Nähe der Talstation.
+            meaning: Very near the bottom station.
           - target: Hier unten, den Waldweg entlang.
             meaning: Down here, along the forest path.
   cafe-koenig:
@@ -274,8 +274,8 @@ venues:
         target: Können wir draußen unter der Linde sitzen?
         english: Can we sit outside under the lime tree?
         responses:
-          - target: Gern, suchen Sie sich etwas aus.
-            meaning: Certainly, take your pick.
+          - target: Gern, suchen Sie sich einen Tisch aus.
+            meaning: Certainly, choose a table.
           - target: Die Terrasse ist noch nass.
             meaning: The terrace is still wet.
       chocolates:
@@ -315,8 +315,8 @@ venues:
         target: Warum ist die Säulenhalle so lang?
         english: Why is the colonnade so long?
         responses:
-          - target: Man sollte beim Trinken spazieren.
-            meaning: You were meant to stroll while drinking.
+          - target: Die Kurgäste sollten beim Trinken auf und ab gehen.
+            meaning: Spa guests were meant to stroll while drinking.
           - target: Zum Sehen und Gesehenwerden.
             meaning: To see and be seen.
       crocuses:
@@ -325,8 +325,8 @@ venues:
         responses:
           - target: Ja, die ganze Allee ist voll.
             meaning: Yes, the whole avenue is full of them.
-          - target: Meistens Anfang März.
-            meaning: Usually in early March.
+          - target: Noch nicht, meistens erst Anfang März.
+            meaning: Not yet; usually not until early March.
   bahnhof:
     name: Bahnhof Baden-Baden
     localName: Baden-Baden
@@ -342,8 +342,8 @@ venues:
         responses:
           - target: Der Richtung Lichtental.
             meaning: The one towards Lichtental.
-          - target: Der gleich vorne, eine Viertelstunde.
-            meaning: The one right at the front; a quarter of an hour.
+          - target: Der gleich vorne, er braucht eine Viertelstunde.
+            meaning: The one right at the front; it takes a quarter of an hour.
       walk:
         target: Sind die Thermen zu Fuß erreichbar?
         english: Are the baths within walking distance?
@@ -353,8 +353,8 @@ venues:
           - target: Nein, nehmen Sie lieber den Bus.
             meaning: No, you’d better take the bus.
       strasbourg:
-        target: Steige ich nach Straßburg in Appenweier um?
-        english: Do I change at Appenweier for Strasbourg?
+        target: Ich möchte nach Straßburg. Muss ich in Appenweier umsteigen?
+        english: I’m going to Strasbourg. Do I change at Appenweier?
         responses:
           - target: Ja, oder in Offenburg.
             meaning: Yes, or at Offenburg.

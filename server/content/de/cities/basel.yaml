@@ -18,8 +18,8 @@ venues:
         responses:
           - target: Im linken Seitenschiff.
             meaning: In the left aisle.
-          - target: Die rote Tafel am Pfeiler.
-            meaning: The red tablet on the pillar.
+          - target: Bei der roten Tafel am Pfeiler.
+            meaning: By the red tablet on the pillar.
       terrace:
         target: Komme ich durch den Kreuzgang auf die Pfalz?
         english: Can I get to the terrace through the cloister?
@@ -37,12 +37,12 @@ venues:
           - target: Heute nur auf einen.
             meaning: Only one today.
       ferry:
-        target: Wo geht es hinunter zur Fähre am Seil?
-        english: Where’s the way down to the cable ferry?
+        target: Wo geht es hinunter zur Münsterfähre?
+        english: Where’s the way down to the minster ferry?
         responses:
-          - target: Die Treppe hinter dem Münster.
-            meaning: The steps behind the minster.
-          - target: Von der Pfalz, unten läuten Sie die Glocke.
+          - target: Über die Treppe hinter dem Münster.
+            meaning: By the steps behind the minster.
+          - target: Von der Pfalz aus, unten läuten Sie die Glocke.
             meaning: From the terrace; ring the bell at the bottom.
   kunstmuseum:
     name: Kunstmuseum Basel
@@ -58,16 +58,16 @@ venues:
         responses:
           - target: Im Hauptbau, erster Stock.
             meaning: In the main building, first floor.
-          - target: Bei den Alten Meistern, ganz schmal.
-            meaning: With the Old Masters; it’s very narrow.
+          - target: Bei den Alten Meistern, es ist das ganz schmale Bild.
+            meaning: With the Old Masters; it’s the very narrow picture.
       picasso:
-        target: Welche Picassos hat das Volk gekauft?
-        english: Which Picassos did the public vote to buy?
+        target: Welche Picassos wurden nach der Volksabstimmung gekauft?
+        english: Which Picassos were bought after the public vote?
         responses:
-          - target: Den Harlekin und die zwei Brüder.
+          - target: Der Harlekin und die zwei Brüder.
             meaning: The Harlequin and The Two Brothers.
-          - target: Zwei, und er schenkte noch vier dazu.
-            meaning: Two, and he gave four more.
+          - target: Diese beiden, und er hat der Stadt noch vier geschenkt.
+            meaning: These two, and he gave the city four more.
       island:
         target: Haben Sie eine Fassung der Toteninsel?
         english: Do you have a version of the Isle of the Dead?
@@ -77,8 +77,8 @@ venues:
           - target: Ja, im Böcklin-Saal.
             meaning: Yes, in the Böcklin room.
       third:
-        target: Wie weit ist das dritte Haus am Rhein?
-        english: How far is the third building by the Rhine?
+        target: Wie weit ist es zum dritten Haus unten am Rhein?
+        english: How far is it to the third building, down by the Rhine?
         responses:
           - target: Fünf Minuten bergab.
             meaning: Five minutes downhill.
@@ -112,7 +112,7 @@ venues:
         target: Kann man von hier zu Vitra wandern?
         english: Can you walk to Vitra from here?
         responses:
-          - target: Ja, auf dem Weg mit den Skulpturen.
+          - target: Ja, auf dem Skulpturenweg.
             meaning: Yes, along the sculpture trail.
           - target: Ja, nehmen Sie den Pass mit.
             meaning: Yes; take your passport.
@@ -192,13 +192,13 @@ venues:
         target: Wo kann man mit der Feder schreiben?
         english: Where can you write with a quill?
         responses:
-          - target: Im ersten Stock, mit Siegel.
-            meaning: On the first floor, with a seal.
+          - target: Im ersten Stock, da gibt es auch Siegellack.
+            meaning: On the first floor; there’s sealing wax too.
           - target: Oben, Vorsicht mit der Tinte.
             meaning: Upstairs; careful with the ink.
       type:
-        target: Gießen Sie heute Buchstaben aus Blei?
-        english: Are you casting lead type today?
+        target: Werden heute Bleilettern gegossen?
+        english: Is lead type being cast today?
         responses:
           - target: Ja, schauen Sie zu.
             meaning: Yes, come and watch.
@@ -227,7 +227,7 @@ venues:
         responses:
           - target: Der Gründer der Römerstadt bei Basel.
             meaning: The founder of the Roman town near Basel.
-          - target: Ein Feldherr von Cäsar.
+          - target: Einer von Cäsars Feldherren.
             meaning: One of Caesar’s generals.
       crest:
         target: Was ist das schwarze Zeichen im Wappen?
@@ -268,8 +268,8 @@ venues:
         responses:
           - target: Weiter hinten, dem Bach nach.
             meaning: Further back, along the stream.
-          - target: Bei der Kälte im Haus.
-            meaning: Indoors, in this cold.
+          - target: Bei der Kälte sind sie drinnen.
+            meaning: They’re indoors in this cold.
       storks:
         target: Gehören die Störche auf den Bäumen zum Zoo?
         english: Do the storks in the trees belong to the zoo?
@@ -303,11 +303,11 @@ venues:
           - target: Ja, außer den reservierten.
             meaning: Yes, except the reserved ones.
       drinks:
-        target: Hole ich ein Basler Bier an der Hausbar?
-        english: Do I get a Basel beer from the house bar?
+        target: Bekomme ich an der Hausbar Basler Bier?
+        english: Can I get Basel beer at the house bar?
         responses:
-          - target: Ja, wir verkaufen nur Essen.
-            meaning: Yes, we only sell food.
+          - target: Ja, hier am Stand gibt es nur Essen.
+            meaning: Yes; this stall only sells food.
           - target: Ja, dort drüben am Rand.
             meaning: Yes, over there at the side.
       twint:
@@ -389,7 +389,7 @@ venues:
         responses:
           - target: Vor einem Zimmer im ersten Stock.
             meaning: Outside a first-floor room.
-          - target: Ich zeige es Ihnen von der Terrasse.
+          - target: Ich zeige ihn Ihnen von der Terrasse aus.
             meaning: I’ll show you from the terrace.
       carnival:
         target: Wecken Sie uns für den Morgestraich?
@@ -429,10 +429,10 @@ venues:
         responses:
           - target: Ja, in fünf Minuten.
             meaning: Yes, in five minutes.
-          - target: Er beginnt heute erst dort.
+          - target: Er fährt heute erst dort los.
             meaning: It only starts from there today.
       airport:
-        target: Wo fährt der Bus fünfzig zum Flughafen?
+        target: Wo fährt die Linie fünfzig zum Flughafen ab?
         english: Where does bus fifty to the airport leave from?
         responses:
           - target: Vor dem Haupteingang links.
@@ -443,8 +443,8 @@ venues:
         target: Muss ich hier durch den Zoll?
         english: Do I have to go through customs here?
         responses:
-          - target: Nur wenn Sie etwas anmelden.
-            meaning: Only if you’re declaring something.
+          - target: Nur wenn Sie etwas zu verzollen haben.
+            meaning: Only if you have something to declare.
           - target: Kontrolliert wird im Zug.
             meaning: Checks are made on the train.
   euroairport:
@@ -459,15 +459,15 @@ venues:
         target: Welcher Ausgang führt in die Schweiz?
         english: Which exit leads to Switzerland?
         responses:
-          - target: Nach dem Gepäck den Schildern Basel nach.
-            meaning: After baggage, follow the Basel signs.
+          - target: Folgen Sie nach der Gepäckausgabe den Schildern Richtung Basel.
+            meaning: After baggage reclaim, follow the signs for Basel.
           - target: Der andere, hier ist Frankreich.
             meaning: The other one; this is France.
       freiburg:
-        target: Fährt der Bus nach Freiburg auf der französischen Seite?
+        target: Fährt der Bus nach Freiburg auf der französischen Seite ab?
         english: Does the Freiburg bus leave from the French side?
         responses:
-          - target: Ja, vor der Ankunft dort.
+          - target: Ja, dort vor der Ankunftshalle.
             meaning: Yes, outside arrivals there.
           - target: Ja, Karten gibt es auch online.
             meaning: Yes; tickets are online too.

@@ -62,10 +62,10 @@ venues:
       The gate stands in an open square and needs no ticket. Costumed performers expect payment for photographs, and people with petitions may be distracting you for pickpockets.
     phrases:
       wall:
-        target: Auf welcher Seite vom Tor stand die Mauer?
+        target: Auf welcher Seite des Tors stand die Mauer?
         english: Which side of the gate was the Wall on?
         responses:
-          - target: Auf der Seite zum Tiergarten.
+          - target: Auf der Seite zum Tiergarten hin.
             meaning: On the Tiergarten side.
           - target: Da, wo die Pflastersteine im Asphalt sind.
             meaning: Where the cobbles are set in the tarmac.
@@ -170,16 +170,16 @@ venues:
         responses:
           - target: Ja, im mittleren Geschoss.
             meaning: Yes, on the middle floor.
-          - target: Einige sind gerade ausgeliehen.
-            meaning: Some are on loan just now.
+          - target: Ja, aber einige Bilder sind gerade verliehen.
+            meaning: Yes, but some pictures are out on loan.
       rider:
         target: Wer ist der Reiter auf der Freitreppe?
         english: Who’s the horseman on the steps outside?
         responses:
           - target: Friedrich Wilhelm der Vierte.
             meaning: Frederick William the Fourth.
-          - target: Der König, der den Bau wollte.
-            meaning: The king who wanted this building.
+          - target: Der König, auf den die Museumsinsel zurückgeht.
+            meaning: The king who conceived Museum Island.
   berliner-dom:
     name: Berliner Dom
     scenario: museum
@@ -242,8 +242,8 @@ venues:
         responses:
           - target: Ungefähr eine Stunde.
             meaning: About an hour.
-          - target: So lange, dass Sie es kaum merken.
-            meaning: So long that you hardly notice it.
+          - target: Ziemlich lange, man merkt die Drehung kaum.
+            meaning: Quite long; you hardly notice it turning.
       height:
         target: Wie hoch liegt die Aussichtsetage?
         english: How high is the viewing floor?
@@ -253,8 +253,8 @@ venues:
           - target: Gut auf halber Höhe, in der Kugel.
             meaning: A bit over halfway up, in the sphere.
       clock:
-        target: Auf welcher Seite steht die Weltzeituhr?
-        english: Which side is the World Clock on?
+        target: Wo finde ich die Weltzeituhr?
+        english: Where do I find the World Clock?
         responses:
           - target: Hinter dem Bahnhof, auf dem Alex.
             meaning: Behind the station, on Alexanderplatz.
@@ -278,15 +278,15 @@ venues:
           - target: Weiter Richtung Oberbaumbrücke.
             meaning: Further towards the Oberbaum Bridge.
       trabant:
-        target: Kommt der Trabi in der Mauer noch?
-        english: Is the Trabant bursting through the Wall still ahead?
+        target: Kommt das Bild mit dem Trabi noch?
+        english: Is the picture of the Trabant still ahead?
         responses:
           - target: Ja, ein Stück weiter.
             meaning: Yes, a bit further on.
           - target: An dem sind Sie schon vorbei.
             meaning: You’ve already passed it.
       east:
-        target: War diese Seite der Spree Osten?
+        target: Gehörte diese Seite der Spree zum Osten?
         english: Was this side of the Spree the East?
         responses:
           - target: Ja, Kreuzberg drüben war Westen.
@@ -340,8 +340,8 @@ venues:
         responses:
           - target: Ja, unten im Nordbahnhof.
             meaning: Yes, down in Nordbahnhof station.
-          - target: Eine kleine Ausstellung an der S-Bahn.
-            meaning: A small exhibition at the S-Bahn.
+          - target: Ja, eine kleine Ausstellung im Bahnhof nebenan.
+            meaning: Yes, a small exhibition in the station next door.
   holocaust-memorial:
     name: Denkmal für die ermordeten Juden Europas
     scenario: museum
@@ -411,7 +411,7 @@ venues:
         target: Ist das Mauerstück am Gelände echt?
         english: Is the stretch of Wall by the site real?
         responses:
-          - target: Ja, es steht am alten Platz.
+          - target: Ja, es steht noch an der ursprünglichen Stelle.
             meaning: Yes, it’s in its original position.
           - target: Ja, die Löcher sind von Souvenirjägern.
             meaning: Yes, souvenir hunters made the holes.
@@ -421,8 +421,8 @@ venues:
         responses:
           - target: Ja, werktags im Untergeschoss.
             meaning: Yes, on weekdays in the basement.
-          - target: Akten liegen aber im Bundesarchiv.
-            meaning: The files are in the Federal Archives, though.
+          - target: Ja, die Akten liegen aber im Bundesarchiv.
+            meaning: Yes, though the files are in the Federal Archives.
   juedisches-museum:
     name: Jüdisches Museum Berlin
     scenario: museum
@@ -478,7 +478,7 @@ venues:
         responses:
           - target: Ja, im Erdgeschoss.
             meaning: Yes, on the ground floor.
-          - target: Ja, Sie kommen automatisch durch.
+          - target: Ja, der Rundgang führt hindurch.
             meaning: Yes, the route takes you through it.
       gallery:
         target: Welches Ticket brauche ich für die Goldene Galerie?
@@ -502,8 +502,8 @@ venues:
         responses:
           - target: Ja, an manchen Abenden.
             meaning: Yes, on some evenings.
-          - target: Die Karten verkauft ein anderer Veranstalter.
-            meaning: A different organiser sells those tickets.
+          - target: Ja, die Karten gibt es aber beim Veranstalter.
+            meaning: Yes, but you get tickets from the organiser.
   kadewe:
     name: KaDeWe
     localName: Kaufhaus des Westens
@@ -697,8 +697,8 @@ venues:
         responses:
           - target: Ja, durch die Scheibe.
             meaning: Yes, through the glass.
-          - target: Heute sind sie schon fertig.
-            meaning: They’ve finished for today.
+          - target: Für heute ist er schon fertig.
+            meaning: He’s finished for today.
       brandenburg:
         target: Welche Stände haben Gemüse aus Brandenburg?
         english: Which stalls have vegetables from Brandenburg?
@@ -764,7 +764,7 @@ venues:
           - target: Ganz oben, unter dem Glasdach.
             meaning: Right at the top, under the glass roof.
       airport:
-        target: Wo fährt der Flughafenexpress?
+        target: Wo fährt der Flughafenexpress ab?
         english: Where does the airport express leave from?
         responses:
           - target: Heute ganz unten.
@@ -796,13 +796,13 @@ venues:
       The railway station is directly below Terminal 1, and Terminal 2 is a short walk away. The airport lies in fare zone C, outside the ordinary city ticket.
     phrases:
       zone:
-        target: Reicht mein Berliner Stadtticket bis hierher?
-        english: Does my Berlin city ticket reach this far?
+        target: Gilt mein Berliner Stadtticket bis hierher?
+        english: Is my Berlin city ticket valid this far?
         responses:
           - target: Nein, der Flughafen liegt in Zone C.
             meaning: No, the airport is in zone C.
-          - target: Nur wenn es drei Zonen hat.
-            meaning: Only if it covers three zones.
+          - target: Nur wenn es für alle drei Zonen gilt.
+            meaning: Only if it covers all three zones.
       terminal-two:
         target: Kommt man zu Fuß zu Terminal zwei?
         english: Can you walk to Terminal 2?
@@ -815,7 +815,7 @@ venues:
         target: Ich habe ein Zeitfenster für die Kontrolle gebucht.
         english: I’ve booked a time slot for security.
         responses:
-          - target: Dann bitte zum eigenen Zugang dort.
+          - target: Dann nehmen Sie bitte den separaten Zugang dort.
             meaning: Then use the separate entrance there.
           - target: Das ist leider schon abgelaufen.
             meaning: It’s already expired, I’m afraid.

@@ -16,7 +16,7 @@ venues:
         target: Wann kräht der Hahn am Zytglogge?
         english: When does the cock crow on the clock tower?
         responses:
-          - target: Etwa vier Minuten vor der Stunde.
+          - target: Etwa vier Minuten vor der vollen Stunde.
             meaning: About four minutes before the hour.
           - target: Gleich, bleiben Sie auf dieser Seite.
             meaning: Any moment; stay on this side.
@@ -37,7 +37,7 @@ venues:
           - target: Ja, dafür kommt extra jemand.
             meaning: Yes, someone comes specially.
       ogre:
-        target: Wo ist der Brunnen mit dem Kinderfresser?
+        target: Wo ist der Kindlifresserbrunnen?
         english: Where’s the fountain with the child-eating ogre?
         responses:
           - target: Um die Ecke, am Kornhausplatz.
@@ -54,7 +54,7 @@ venues:
       Switzerland’s tallest church tower rises over a portal carved with the Last Judgement. The terrace beside it overlooks the Aare.
     phrases:
       portal:
-        target: Auf welcher Seite vom Portal ist die Hölle?
+        target: Auf welcher Seite des Portals ist die Hölle?
         english: Which side of the portal is hell?
         responses:
           - target: Rechts, bei den Flammen.
@@ -65,10 +65,10 @@ venues:
         target: Darf man allein auf den Münsterturm?
         english: Can you go up the tower alone?
         responses:
-          - target: Nur mindestens zu zweit.
-            meaning: Only in twos or more.
-          - target: Warten Sie auf die nächsten Gäste.
-            meaning: Wait for the next visitors.
+          - target: Nein, man muss mindestens zu zweit sein.
+            meaning: No, there must be at least two of you.
+          - target: Nein, warten Sie bitte auf die nächsten Besucher.
+            meaning: No, please wait for the next visitors.
       bell:
         target: Kommt man an der größten Glocke vorbei?
         english: Do you pass the biggest bell?
@@ -108,24 +108,24 @@ venues:
         responses:
           - target: Ja, hinten herum.
             meaning: Yes, round the back.
-          - target: Ja, vorne geht nur der Rat hinein.
-            meaning: Yes, only members use the front.
+          - target: Ja, vorne dürfen nur Ratsmitglieder hinein.
+            meaning: Yes, only members may use the front.
       three:
         target: Wer sind die drei Männer aus Stein?
         english: Who are the three stone men?
         responses:
           - target: Die drei Eidgenossen.
             meaning: The three Confederates.
-          - target: Die Gründer beim Schwur.
-            meaning: The founders taking their oath.
+          - target: Die Gründer der Schweiz bei ihrem Schwur.
+            meaning: Switzerland’s founders taking their oath.
       jets:
         target: Steht jede Fontäne für einen Kanton?
         english: Does each water jet stand for a canton?
         responses:
           - target: Ja, es sind sechsundzwanzig.
             meaning: Yes, there are twenty-six.
-          - target: Ja, am Markttag sind sie aus.
-            meaning: Yes; they’re off on market days.
+          - target: Ja, aber an Markttagen sind sie abgestellt.
+            meaning: Yes, but they’re off on market days.
   baerenpark:
     name: BärenPark
     scenario: museum
@@ -157,8 +157,8 @@ venues:
         responses:
           - target: Ja, ein Tunnel führt hinein.
             meaning: Yes, a tunnel leads into it.
-          - target: Manchmal, sie können selbst wählen.
-            meaning: Sometimes; they can choose.
+          - target: Manchmal, die Bären können selbst wählen.
+            meaning: Sometimes; the bears can choose.
       roses:
         target: Geht dieser Weg hinauf zum Rosengarten?
         english: Does this path go up to the Rose Garden?
@@ -187,7 +187,7 @@ venues:
         target: Gehörten die Möbel Einstein?
         english: Did the furniture belong to Einstein?
         responses:
-          - target: Das meiste ist nur aus der Zeit.
+          - target: Das meiste stammt nur aus derselben Zeit.
             meaning: Most is just of the period.
           - target: Nein, er zog oft um.
             meaning: No, he moved often.
@@ -205,8 +205,8 @@ venues:
         responses:
           - target: Ja, am Helvetiaplatz.
             meaning: Yes, on Helvetiaplatz.
-          - target: Ja, fragen Sie vorher, ob es offen ist.
-            meaning: Yes; check first that it’s open.
+          - target: Ja, aber fragen Sie vorher, ob es offen ist.
+            meaning: Yes, but check first that it’s open.
   zentrum-paul-klee:
     name: Zentrum Paul Klee
     scenario: museum
@@ -219,9 +219,9 @@ venues:
         target: Hängt das Bild Ad Parnassum hier?
         english: Is the painting Ad Parnassum here?
         responses:
-          - target: Es gehört zum Kunstmuseum.
-            meaning: It belongs with the Kunstmuseum.
-          - target: Nur bei besonderen Ausstellungen.
+          - target: Nein, das ist im Kunstmuseum.
+            meaning: No, that’s at the Kunstmuseum.
+          - target: Nur bei Sonderausstellungen.
             meaning: Only for special exhibitions.
       puppets:
         target: Sind Klees Handpuppen ausgestellt?
@@ -302,8 +302,8 @@ venues:
         responses:
           - target: Drei oder fünf Dezi?
             meaning: Three or five decilitres?
-          - target: Das ist aus, ein Helles?
-            meaning: That’s off; a pale one?
+          - target: Das ist aus. Darf es ein Helles sein?
+            meaning: That’s run out. Would you like a pale one?
       roesti:
         target: Was kommt auf die Berner Rösti?
         english: What goes on the Bernese rösti?
@@ -313,7 +313,7 @@ venues:
           - target: Auf Wunsch auch ein Spiegelei.
             meaning: A fried egg too, if you like.
       terrace:
-        target: Sieht man von der Terrasse zu den Bären?
+        target: Sieht man von der Terrasse aus die Bären?
         english: Can you see the bears from the terrace?
         responses:
           - target: Vom Rand aus, mit Glück.
@@ -351,8 +351,8 @@ venues:
         responses:
           - target: Beim Schild, unbedingt vorher raus.
             meaning: At the sign; be sure to get out before it.
-          - target: Schauen Sie ihn zuerst zu Fuß an.
-            meaning: Go and look at it on foot first.
+          - target: Da vorne, schauen Sie ihn sich erst vom Ufer aus an.
+            meaning: Up ahead; look at it from the bank first.
       first:
         target: Ich war noch nie im Fluss. Ist das gefährlich?
         english: I’ve never been in the river. Is it dangerous?
@@ -365,8 +365,8 @@ venues:
         target: Wo fährt das Bähnli hinauf zum Bundeshaus?
         english: Where’s the little funicular up to parliament?
         responses:
-          - target: Zwei Minuten vom Eingang.
-            meaning: Two minutes from the entrance.
+          - target: Zwei Minuten von hier.
+            meaning: Two minutes from here.
           - target: Dort drüben, es fährt ständig.
             meaning: Over there; it runs constantly.
   gurten:
@@ -379,16 +379,16 @@ venues:
       A funicular from Wabern climbs Bern’s local hill. The top is a car-free park with playgrounds and a view of the Alps.
     phrases:
       eiger:
-        target: Welcher von den Gipfeln ist der Eiger?
-        english: Which of the peaks is the Eiger?
+        target: Welcher Gipfel ist der Eiger?
+        english: Which peak is the Eiger?
         responses:
           - target: Der linke von den dreien.
             meaning: The left of the three.
           - target: Der steckt heute in den Wolken.
             meaning: It’s in the clouds today.
       ticket:
-        target: Gilt das Bern Ticket vom Hotel für die Gurtenbahn?
-        english: Is the hotel’s Bern Ticket valid on the funicular?
+        target: Gilt das Bern Ticket auch für die Gurtenbahn?
+        english: Is the Bern Ticket valid on the Gurten funicular too?
         responses:
           - target: Ja, einfach vorzeigen.
             meaning: Yes, just show it.
@@ -424,8 +424,8 @@ venues:
         responses:
           - target: Ja, es liegt nach Süden.
             meaning: Yes, it faces south.
-          - target: Nein, aber ich kann tauschen.
-            meaning: No, but I can swap it.
+          - target: Nein, aber ich kann Ihnen ein anderes geben.
+            meaning: No, but I can give you another.
       state:
         target: Ist gerade ein Staatsgast im Haus?
         english: Is a state guest staying at the moment?
@@ -465,14 +465,14 @@ venues:
         responses:
           - target: In Interlaken Ost.
             meaning: At Interlaken Ost.
-          - target: In Interlaken, dort in den hinteren Teil.
+          - target: In Interlaken, steigen Sie dort hinten ein.
             meaning: At Interlaken; get in the rear portion there.
       zermatt:
         target: Geht es nach Zermatt über Visp?
         english: Is it via Visp for Zermatt?
         responses:
-          - target: Ja, gut zwei Stunden.
-            meaning: Yes, a good two hours.
+          - target: Ja, die Fahrt dauert gut zwei Stunden.
+            meaning: Yes, the journey takes a good two hours.
           - target: Ja, der Anschluss wartet dort.
             meaning: Yes, the connection waits there.
       wave:

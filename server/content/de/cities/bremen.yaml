@@ -32,8 +32,8 @@ venues:
         target: Warum hat der Roland so spitze Knie?
         english: Why does Roland have such pointed knees?
         responses:
-          - target: Der Abstand soll eine Elle sein.
-            meaning: The gap is said to measure one ell.
+          - target: Die dienten angeblich als Maß für die Elle.
+            meaning: They’re said to have been the measure for the ell.
           - target: Das gehört zur Rüstung.
             meaning: It’s part of his armour.
       hen:
@@ -116,7 +116,7 @@ venues:
         responses:
           - target: Er ist dreißig und nicht verheiratet.
             meaning: He’s thirty and unmarried.
-          - target: Er muss fegen, bis ihn eine küsst.
+          - target: Er muss fegen, bis ihn eine Frau küsst.
             meaning: He has to sweep until a woman kisses him.
       stone:
         target: Wo liegt der Spuckstein?
@@ -144,12 +144,12 @@ venues:
           - target: Bei Frost gar nicht.
             meaning: Not at all in frost.
       paula:
-        target: Wo ist das Museum für Paula Modersohn-Becker?
+        target: Wo ist das Paula-Modersohn-Becker-Museum?
         english: Where’s the Paula Modersohn-Becker museum?
         responses:
           - target: Gleich am Anfang der Gasse.
             meaning: Right at the start of the lane.
-          - target: Dort, neben dem Hof der Handwerker.
+          - target: Dort, neben dem Handwerkerhof.
             meaning: There, by the craftsmen’s courtyard.
       sweets:
         target: Kann man zusehen, wie die Bonbons gemacht werden?
@@ -163,8 +163,8 @@ venues:
         target: Was zeigt das goldene Relief am Eingang?
         english: What does the gold relief at the entrance show?
         responses:
-          - target: Den Lichtbringer, mit schwieriger Geschichte.
-            meaning: The Bringer of Light, which has a difficult history.
+          - target: Den Lichtbringer, ein umstrittenes Werk.
+            meaning: The Bringer of Light, a controversial work.
           - target: Eine Figur mit Schwert, aus der Nazizeit.
             meaning: A figure with a sword, from the Nazi era.
   schnoor:
@@ -190,23 +190,23 @@ venues:
         responses:
           - target: Ja, das ist Plattdeutsch.
             meaning: Yes, it’s Low German.
-          - target: Ja, die Häuser stehen wie Perlen.
-            meaning: Yes, the houses are strung like beads.
+          - target: Ja, die Häuser sind aufgereiht wie an einer Schnur.
+            meaning: Yes, the houses are lined up as if on a string.
       kluten:
         target: Wo bekomme ich Bremer Kluten?
         english: Where can I get Bremen peppermint creams?
         responses:
           - target: Im Laden an der Ecke.
             meaning: In the shop on the corner.
-          - target: Beim Konditor, zusammen mit Klaben.
-            meaning: At the pastry shop, along with the fruit loaf.
+          - target: Beim Konditor, da gibt es auch Klaben.
+            meaning: At the pastry shop; they have Bremen fruit loaf too.
       christmas:
         target: Hat der Weihnachtsladen das ganze Jahr auf?
         english: Is the Christmas shop open all year?
         responses:
           - target: Ja, auch im Juli.
             meaning: Yes, even in July.
-          - target: Ja, nur heute schon zu.
+          - target: Ja, aber heute hat er schon zu.
             meaning: Yes, but it’s already shut today.
   ratskeller:
     name: Bremer Ratskeller
@@ -220,8 +220,8 @@ venues:
         target: Ist ein Priölken frei?
         english: Is one of the wooden booths free?
         responses:
-          - target: Ja, für bis zu fünf.
-            meaning: Yes, for up to five.
+          - target: Ja, für bis zu fünf Personen.
+            meaning: Yes, for up to five people.
           - target: Die muss man lange vorher buchen.
             meaning: You have to book those well ahead.
       knipp:
@@ -244,8 +244,8 @@ venues:
         target: Kann man den ältesten Wein probieren?
         english: Can you taste the oldest wine?
         responses:
-          - target: Nein, nur daran riechen.
-            meaning: No, only smell it.
+          - target: Nein, man darf nur daran riechen.
+            meaning: No, you may only smell it.
           - target: Das darf nur der Kellermeister.
             meaning: Only the cellar master may.
   universum:
@@ -265,13 +265,13 @@ venues:
           - target: Oben, halten Sie sich fest.
             meaning: Upstairs; hold on tight.
       dark:
-        target: Wie lang ist der Gang im Dunkeln?
-        english: How long is the passage in the dark?
+        target: Wie lange braucht man durch den dunklen Gang?
+        english: How long does it take to get through the dark passage?
         responses:
-          - target: Ein paar Minuten, immer tasten.
-            meaning: A few minutes; feel your way.
-          - target: Kurz, Sie können auch umkehren.
-            meaning: Short, and you can turn back.
+          - target: Ein paar Minuten, man muss sich vorantasten.
+            meaning: A few minutes; you have to feel your way.
+          - target: Nicht lange, und Sie können auch umkehren.
+            meaning: Not long, and you can turn back.
       shape:
         target: Soll das Haus ein Wal oder eine Muschel sein?
         english: Is the building meant to be a whale or a mussel?
@@ -297,12 +297,12 @@ venues:
       This museum beside the station combines nature, culture and trade from other continents. Its galleries are renewed in turn.
     phrases:
       pacific:
-        target: Welcher Lichthof zeigt Ozeanien?
-        english: Which atrium shows Oceania?
+        target: In welchem Lichthof geht es um Ozeanien?
+        english: Which atrium is about Oceania?
         responses:
-          - target: Gleich der erste.
+          - target: Gleich im ersten.
             meaning: The very first.
-          - target: Der mit den Booten.
+          - target: In dem mit den Booten.
             meaning: The one with the boats.
       storage:
         target: Kann man das Schaumagazin besuchen?
@@ -318,7 +318,7 @@ venues:
         responses:
           - target: Viele in der Kolonialzeit.
             meaning: Many in the colonial period.
-          - target: Das erforschen wir, manches geht zurück.
+          - target: Das erforschen wir, manches wird zurückgegeben.
             meaning: We’re researching that; some are being returned.
       coffee:
         target: Gibt es etwas über den Bremer Kaffeehandel?
@@ -342,8 +342,8 @@ venues:
         responses:
           - target: Oben, bei den Franzosen.
             meaning: Upstairs, with the French.
-          - target: Sie ist gerade verreist.
-            meaning: She’s away at the moment.
+          - target: Das Bild ist gerade verliehen.
+            meaning: The picture is out on loan.
       poppies:
         target: Ist van Goghs Mohnfeld zu sehen?
         english: Is Van Gogh’s Field with Poppies on show?
@@ -353,19 +353,19 @@ venues:
           - target: Ja, der Kauf war damals ein Skandal.
             meaning: Yes; buying it caused a scandal at the time.
       worpswede:
-        target: Haben Sie die Maler aus Worpswede?
-        english: Do you have the Worpswede painters?
+        target: Haben Sie Bilder der Maler aus Worpswede?
+        english: Do you have pictures by the Worpswede painters?
         responses:
           - target: Ja, einen ganzen Saal.
             meaning: Yes, a whole room.
           - target: Ja, ins Dorf fährt auch ein Bus.
             meaning: Yes, and there’s a bus to the village.
       light:
-        target: Wo ist der Lichtraum von Turrell?
+        target: Wo ist Turrells Lichtraum?
         english: Where’s Turrell’s light room?
         responses:
-          - target: Er geht durch drei Etagen.
-            meaning: It runs through three floors.
+          - target: Gleich nebenan, er reicht über drei Etagen.
+            meaning: Just next door; it spans three floors.
           - target: Dort, schauen Sie nach oben und unten.
             meaning: There; look up and down.
   hauptbahnhof:
@@ -380,7 +380,7 @@ venues:
         target: Welcher Zug fährt zum Auswandererhaus in Bremerhaven?
         english: Which train goes to the emigration museum in Bremerhaven?
         responses:
-          - target: Der Regionalexpress, dort weiter mit dem Bus.
+          - target: Der Regionalexpress, danach geht es mit dem Bus weiter.
             meaning: The regional express, then a bus.
           - target: Der nächste in zwölf Minuten.
             meaning: The next one, in twelve minutes.
@@ -430,16 +430,16 @@ venues:
         responses:
           - target: Schauen Sie auf die Tafel, das wechselt.
             meaning: Check the board; it changes.
-          - target: Gehen Sie bis ganz ans Ende.
-            meaning: Go right to the far end.
+          - target: Ja, ganz am Ende des Gebäudes.
+            meaning: Yes, at the far end of the building.
       oldenburg:
         target: Wie komme ich von hier nach Oldenburg?
         english: How do I get to Oldenburg from here?
         responses:
           - target: Mit dem Zug ab Hauptbahnhof.
             meaning: By train from the main station.
-          - target: Sammeltaxis muss man vorbestellen.
-            meaning: Shared taxis have to be booked.
+          - target: Mit dem Sammeltaxi, das muss man aber vorbestellen.
+            meaning: By shared taxi, but you have to book it.
       space:
         target: Ist die Raumfahrtführung hier am Flughafen?
         english: Is the space industry tour here at the airport?

@@ -45,8 +45,8 @@ venues:
           - target: Heute nicht, wegen einer Probe.
             meaning: Not today, because of a rehearsal.
       crypt:
-        target: Darf man auch in die Räume unter der Kirche?
-        english: Can you visit the rooms under the church too?
+        target: Darf man auch in die Unterkirche?
+        english: Can you visit the lower church too?
         responses:
           - target: Ja, dort bitte ganz leise.
             meaning: Yes; please be very quiet there.
@@ -70,20 +70,20 @@ venues:
           - target: Die Treppe hoch und wieder runter.
             meaning: Up the steps and down again.
       bells:
-        target: Wann spielen die Glocken aus Porzellan?
-        english: When do the porcelain bells play?
+        target: Wann spielt das Porzellanglockenspiel?
+        english: When does the porcelain carillon play?
         responses:
           - target: Jede Viertelstunde kurz.
             meaning: Briefly every quarter of an hour.
-          - target: Bei Frost bleiben sie still.
-            meaning: They stay silent in frost.
+          - target: Bei Frost gar nicht.
+            meaning: Not at all in frost.
       vases:
         target: Stehen die Dragonervasen in der Porzellansammlung?
         english: Are the Dragoon Vases in the porcelain collection?
         responses:
           - target: Ja, die großen blau-weißen.
             meaning: Yes, the big blue-and-white ones.
-          - target: Ja, August hat Soldaten dafür getauscht.
+          - target: Ja, August hat sie gegen Soldaten eingetauscht.
             meaning: Yes, Augustus traded soldiers for them.
       crown:
         target: Kann man oben bis zum Kronentor laufen?
@@ -146,8 +146,8 @@ venues:
         target: Was unterscheidet die beiden Grünen Gewölbe?
         english: What’s the difference between the two Green Vaults?
         responses:
-          - target: Im Historischen zählen die Räume selbst.
-            meaning: In the Historic one, the rooms themselves matter.
+          - target: Im Historischen sind die Räume selbst das Kunstwerk.
+            meaning: In the Historic one, the rooms themselves are the work of art.
           - target: Im Neuen sehen Sie alles aus der Nähe.
             meaning: In the New one you see everything close up.
       diamond:
@@ -170,10 +170,10 @@ venues:
         target: Wie komme ich zum türkischen Zelt?
         english: How do I get to the Ottoman tent?
         responses:
-          - target: In den zweiten Stock.
+          - target: Gehen Sie in den zweiten Stock.
             meaning: Go to the second floor.
-          - target: Dort hinten, wo es dunkel wird.
-            meaning: Back there, where it gets dark.
+          - target: Dort hinten durch, es steht im dunklen Saal.
+            meaning: Through there at the back; it’s in the dark room.
   semperoper:
     name: Semperoper
     scenario: museum
@@ -227,7 +227,7 @@ venues:
         target: Wo ist Friedrichs Kreuz im Gebirge?
         english: Where’s Friedrich’s Cross in the Mountains?
         responses:
-          - target: Oben, am Anfang vom Rundgang.
+          - target: Oben, am Anfang des Rundgangs.
             meaning: Upstairs, at the start of the route.
           - target: Im Saal der Romantik, im goldenen Rahmen.
             meaning: In the Romantics’ room, in the gold frame.
@@ -237,16 +237,16 @@ venues:
         responses:
           - target: Ja, es ist schwere Kost.
             meaning: Yes, it’s hard viewing.
-          - target: Ja, das große in mehreren Teilen.
-            meaning: Yes, the big one in several panels.
+          - target: Ja, das große Bild mit den vier Tafeln.
+            meaning: Yes, the big picture with four panels.
       richter:
         target: Haben Sie eigene Räume für Gerhard Richter?
         english: Do you have rooms devoted to Gerhard Richter?
         responses:
           - target: Ja, er stammt aus Dresden.
             meaning: Yes, he’s from Dresden.
-          - target: Ja, sie werden gerade neu gehängt.
-            meaning: Yes, they’re being rehung.
+          - target: Ja, aber dort wird gerade umgehängt.
+            meaning: Yes, but they’re being rehung.
       terrace:
         target: Gibt es einen Ausgang zur Brühlschen Terrasse?
         english: Is there an exit to Brühl’s Terrace?
@@ -277,8 +277,8 @@ venues:
         responses:
           - target: Nein, um den ganzen Menschen.
             meaning: No, about the whole human being.
-          - target: Nein, der Name ist nur alt.
-            meaning: No, it’s just an old name.
+          - target: Nein, der Name stammt noch von früher.
+            meaning: No, the name dates from earlier times.
       senses:
         target: Ist die Welt der Sinne auch für Erwachsene?
         english: Is the World of the Senses for adults too?
@@ -313,8 +313,8 @@ venues:
           - target: Nein, erst ab Februar.
             meaning: No, not until February.
       house:
-        target: Kann das Glashaus wirklich fahren?
-        english: Can the glasshouse really move?
+        target: Lässt sich das Glashaus wirklich verschieben?
+        english: Can the glasshouse really be moved?
         responses:
           - target: Ja, auf Schienen.
             meaning: Yes, on rails.
@@ -367,8 +367,8 @@ venues:
         responses:
           - target: Diese drei hier vorne.
             meaning: These three at the front.
-          - target: Der von der Ziege.
-            meaning: The goat’s one.
+          - target: Der Ziegenkäse hier.
+            meaning: This goat’s cheese.
       soap:
         target: Haben Sie noch die Milchseife?
         english: Do you still have the milk soap?
@@ -415,7 +415,7 @@ venues:
         responses:
           - target: Nein, ihr Sohn.
             meaning: No, her son did.
-          - target: Nein, sie saß auf Burg Stolpen fest.
+          - target: Nein, sie war auf Burg Stolpen gefangen.
             meaning: No, she was held at Stolpen Castle.
   sophienkeller:
     name: Sophienkeller
@@ -437,8 +437,8 @@ venues:
         target: Wie trinkt man aus dem kleinen Trichter?
         english: How do you drink from the little funnel?
         responses:
-          - target: Unten zuhalten, dann in den Mund.
-            meaning: Hold the bottom shut, then into your mouth.
+          - target: Unten zuhalten und dann in den Mund laufen lassen.
+            meaning: Hold the bottom shut, then let it run into your mouth.
           - target: Ich mache es Ihnen vor.
             meaning: I’ll demonstrate.
       pig:
@@ -447,7 +447,7 @@ venues:
         responses:
           - target: Ja, mit Kraut und Klößen.
             meaning: Yes, with cabbage and dumplings.
-          - target: Erst ab dem Abend.
+          - target: Erst am Abend.
             meaning: Not until the evening.
       king:
         target: Kommt August der Starke heute vorbei?
@@ -487,8 +487,8 @@ venues:
         responses:
           - target: Die Tochter der Wirtin.
             meaning: The landlady’s daughter.
-          - target: Schiller hat sie in ein Stück geschrieben.
-            meaning: Schiller wrote her into a play.
+          - target: Eine Wirtstochter, Schiller hat sie in einem Stück verewigt.
+            meaning: An innkeeper’s daughter; Schiller immortalised her in a play.
       wine:
         target: Haben Sie einen Wein von den Elbhängen?
         english: Do you have a wine from the Elbe slopes?
@@ -512,8 +512,8 @@ venues:
         responses:
           - target: Ja, der ist aus Dresden.
             meaning: Yes, it’s from Dresden.
-          - target: Nur der mit Rosinen.
-            meaning: Only the raisin one.
+          - target: Nein, das hat nur der mit Rosinen.
+            meaning: No, only the raisin one has it.
       smoker:
         target: Ist das Räuchermännchen aus dem Erzgebirge?
         english: Is the incense figure from the Ore Mountains?
@@ -560,16 +560,16 @@ venues:
         responses:
           - target: Ja, in Triebischtal.
             meaning: Yes, at Triebischtal.
-          - target: Ja, fahren Sie bis zum Ende.
-            meaning: Yes, ride to the end.
+          - target: Ja, fahren Sie bis zur Endstation.
+            meaning: Yes, ride to the last stop.
       prague:
         target: Fährt der Zug nach Prag oben ab?
         english: Does the Prague train leave from the upper level?
         responses:
           - target: Ja, nehmen Sie die Rolltreppe.
             meaning: Yes, take the escalator.
-          - target: Ja, links sitzen Sie an der Elbe.
-            meaning: Yes; sit on the left for the Elbe.
+          - target: Ja, und setzen Sie sich nach links, da sehen Sie die Elbe.
+            meaning: Yes, and sit on the left to see the Elbe.
       old-town:
         target: Führt die Prager Straße in die Altstadt?
         english: Does Prager Strasse lead to the old town?

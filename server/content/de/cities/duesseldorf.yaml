@@ -13,8 +13,8 @@ venues:
       Slanting windows let you look straight down on the Rhine. After dark the lights up the shaft form a giant clock.
     phrases:
       clock:
-        target: Wie liest man die Lichter am Turm als Uhr?
-        english: How do you read the tower’s lights as a clock?
+        target: Wie liest man die Lichtuhr am Turm?
+        english: How do you read the light clock on the tower?
         responses:
           - target: Oben Stunden, dann Minuten, unten Sekunden.
             meaning: Hours at the top, then minutes, seconds below.
@@ -40,7 +40,7 @@ venues:
         target: Ist das runde Gebäude unten der Landtag?
         english: Is the round building below the state parliament?
         responses:
-          - target: Ja, direkt am Fuß vom Turm.
+          - target: Ja, direkt am Fuß des Turms.
             meaning: Yes, right at the foot of the tower.
           - target: Ja, von hier sieht man es am besten.
             meaning: Yes, this is the best view of it.
@@ -72,8 +72,8 @@ venues:
         target: Gilt die Karte auch im Ständehaus?
         english: Is the ticket valid at the Ständehaus (K21) too?
         responses:
-          - target: Nur die Kombikarte.
-            meaning: Only the combined one.
+          - target: Nein, dafür brauchen Sie die Kombikarte.
+            meaning: No, you need the combined ticket for that.
           - target: Ja, am selben Tag.
             meaning: Yes, on the same day.
       mosaic:
@@ -82,8 +82,8 @@ venues:
         responses:
           - target: Von Sarah Morris.
             meaning: Sarah Morris.
-          - target: Von einer Künstlerin, das sind Fliesen.
-            meaning: An artist; those are tiles.
+          - target: Von einer Künstlerin aus New York.
+            meaning: An artist from New York.
   kunstpalast:
     name: Kunstpalast
     scenario: museum
@@ -96,10 +96,10 @@ venues:
         target: Ist die Bar aus dem alten Künstlerclub in Betrieb?
         english: Is the bar from the old artists’ club in use?
         responses:
-          - target: Ja, an manchen Abenden zum Trinken.
-            meaning: Yes, for drinks on some evenings.
-          - target: Tagsüber nur zum Ansehen.
-            meaning: In the daytime it’s just for viewing.
+          - target: Ja, an manchen Abenden wird dort ausgeschenkt.
+            meaning: Yes, drinks are served there on some evenings.
+          - target: Tagsüber kann man sie nur besichtigen.
+            meaning: In the daytime you can only view it.
       glass:
         target: Wo beginnt die Glassammlung?
         english: Where does the glass collection start?
@@ -112,8 +112,8 @@ venues:
         target: Hängt Rubens’ Himmelfahrt noch hier?
         english: Is Rubens’s Assumption still here?
         responses:
-          - target: Ja, sie war zu groß für den Umzug.
-            meaning: Yes, it was too big to move.
+          - target: Ja, sie ist zu groß zum Transportieren.
+            meaning: Yes, it’s too big to transport.
           - target: Ja, im hohen Saal.
             meaning: Yes, in the tall room.
       doors:
@@ -147,8 +147,8 @@ venues:
         responses:
           - target: Nur bei einer Sonderführung.
             meaning: Only on a special tour.
-          - target: Eine Geheimtür zeigen wir.
-            meaning: We show one secret door.
+          - target: Nein, aber wir zeigen Ihnen eine Geheimtür.
+            meaning: No, but we’ll show you a secret door.
       garden:
         target: In welchem Flügel ist das Museum für Gartenkunst?
         english: Which wing is the garden art museum in?
@@ -180,11 +180,11 @@ venues:
         responses:
           - target: Was anderes gibt es auch nicht.
             meaning: There isn’t anything else anyway.
-          - target: Deckel her, ich schreibe an.
-            meaning: Give me your mat; I’ll mark it.
+          - target: Deckel her, ich mache zwei Striche.
+            meaning: Give me your mat; I’ll put two marks on it.
       sticke:
-        target: Wann gibt es das starke Sticke?
-        english: When do you serve the strong Sticke?
+        target: Wann gibt es das starke Sticke-Bier?
+        english: When do you serve the strong Sticke beer?
         responses:
           - target: Vom Fass nur zweimal im Jahr.
             meaning: On draught only twice a year.
@@ -270,21 +270,21 @@ venues:
         responses:
           - target: Kühl stellen und bald trinken.
             meaning: Keep it cool and drink it soon.
-          - target: Die gibt es vorne an der Schwemme.
+          - target: Die gibt es vorne in der Schwemme.
             meaning: They’re at the front bar.
       roast:
         target: Was ist der Senfrostbraten?
         english: What’s the mustard steak?
         responses:
-          - target: Rind mit einer Kruste aus Senf.
+          - target: Rindfleisch mit Senfkruste.
             meaning: Beef with a mustard crust.
-          - target: Typisch Düsseldorf, mit Zwiebeln.
-            meaning: Typical Düsseldorf, with onions.
+          - target: Ein Steak mit Senf und Zwiebeln, typisch Düsseldorf.
+            meaning: A steak with mustard and onions, typical of Düsseldorf.
       old:
         target: Warum heißt das Bier Alt?
         english: Why is the beer called “old”?
         responses:
-          - target: Wegen der alten Art zu brauen.
+          - target: Wegen der alten Brauart.
             meaning: Because of the old way of brewing.
           - target: Keine Sorge, es ist frisch.
             meaning: Don’t worry, it’s fresh.
@@ -316,7 +316,7 @@ venues:
         target: Wie viele Kräuter stecken in dem Likör?
         english: How many herbs are in the liqueur?
         responses:
-          - target: Fast hundert, mit den Beeren.
+          - target: Fast hundert, wenn man die Beeren mitzählt.
             meaning: Nearly a hundred, counting the berries.
           - target: Das Rezept ist geheim.
             meaning: The recipe is secret.
@@ -401,7 +401,7 @@ venues:
           - target: Erst zu Sankt Martin.
             meaning: Not until St Martin’s Day.
       window:
-        target: Kann man die Figuren aus Brot im Fenster kaufen?
+        target: Kann man die Brotfiguren aus dem Schaufenster kaufen?
         english: Can you buy the bread figures in the window?
         responses:
           - target: Auf Bestellung, ja.
@@ -436,8 +436,8 @@ venues:
         target: Welcher Zug bringt mich zur Schwebebahn in Wuppertal?
         english: Which train takes me to the Wuppertal suspension railway?
         responses:
-          - target: Der Regionalexpress, zwanzig Minuten.
-            meaning: The regional express, twenty minutes.
+          - target: Der Regionalexpress, er braucht zwanzig Minuten.
+            meaning: The regional express; it takes twenty minutes.
           - target: Die S acht, die hält aber überall.
             meaning: The S8, but it stops everywhere.
       amsterdam:
@@ -462,8 +462,8 @@ venues:
         responses:
           - target: Ja, Ihre Zugfahrkarte reicht meistens.
             meaning: Yes, your train ticket is usually enough.
-          - target: Ja, der Automat steht davor.
-            meaning: Yes, the machine’s in front of it.
+          - target: Ja, der Automat steht an der Haltestelle.
+            meaning: Yes, the machine’s at the stop.
       below:
         target: Fährt die S-Bahn unter dem Terminal heute?
         english: Is the S-Bahn under the terminal running today?
@@ -478,13 +478,13 @@ venues:
         responses:
           - target: Nein, der liegt an der Grenze zu Holland.
             meaning: No, that’s on the Dutch border.
-          - target: Nein, mit dem Auto eine Stunde.
-            meaning: No, it’s an hour by car.
+          - target: Nein, dorthin fährt man eine Stunde.
+            meaning: No, it’s an hour’s drive away.
       fair:
         target: Welcher Bus fährt zur Düsseldorfer Messe?
         english: Which bus goes to the Düsseldorf trade fair?
         responses:
-          - target: Der Messebus, vor der Ankunft.
-            meaning: The fair shuttle, outside arrivals.
+          - target: Der Messebus, er hält vor der Ankunftshalle.
+            meaning: The fair shuttle; it stops outside arrivals.
           - target: Heute keiner, nehmen Sie ein Taxi.
             meaning: None today; take a taxi.

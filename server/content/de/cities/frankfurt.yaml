@@ -42,8 +42,8 @@ venues:
         responses:
           - target: Im Pflaster, nahe beim Brunnen.
             meaning: In the paving, near the fountain.
-          - target: Richtung Kirche, sie ist rund.
-            meaning: Towards the church; it’s round.
+          - target: Richtung Kirche, eine runde Platte im Boden.
+            meaning: Towards the church; a round plate in the ground.
   staedel:
     name: Städel Museum
     scenario: museum
@@ -72,7 +72,7 @@ venues:
         target: Was liegt unter den runden Fenstern im Rasen?
         english: What’s under the round windows in the lawn?
         responses:
-          - target: Die Kunst der Gegenwart.
+          - target: Die Gegenwartskunst.
             meaning: The contemporary art.
           - target: Die Gartenhallen, dort die Treppe runter.
             meaning: The garden halls, down those stairs.
@@ -106,7 +106,7 @@ venues:
         responses:
           - target: Ja, sie zeigt sogar den Mond.
             meaning: Yes, it even shows the moon.
-          - target: Ja, der Bär zeigt, wann man sie aufzieht.
+          - target: Ja, der Bär zeigt an, wann man sie aufziehen muss.
             meaning: Yes, the bear shows when to wind it.
       puppets:
         target: Wo steht Goethes Puppentheater?
@@ -117,13 +117,13 @@ venues:
           - target: Im dritten Stock, nur über Treppen.
             meaning: On the third floor, by stairs only.
       romantics:
-        target: Ist das Romantik-Museum im Preis dabei?
+        target: Ist das Romantik-Museum im Preis enthalten?
         english: Is the Romanticism museum included?
         responses:
-          - target: Ja, es ist ein Ticket.
-            meaning: Yes, it’s one ticket.
-          - target: Ja, über die blaue Treppe.
-            meaning: Yes, up the blue staircase.
+          - target: Ja, das Ticket gilt für beide Häuser.
+            meaning: Yes, the ticket covers both.
+          - target: Ja, gehen Sie einfach die blaue Treppe hoch.
+            meaning: Yes, just go up the blue staircase.
   kaiserdom:
     name: Kaiserdom St. Bartholomäus
     scenario: museum
@@ -139,21 +139,21 @@ venues:
         responses:
           - target: In der Kapelle rechts vom Chor.
             meaning: In the chapel to the right of the choir.
-          - target: Dort, sie ist jetzt zum Beten da.
-            meaning: There; it’s now kept for prayer.
+          - target: In der Kapelle dort, sie ist heute nur zum Beten da.
+            meaning: In that chapel; it’s now kept for prayer.
       tower:
         target: Sieht man vom Domturm die Hochhäuser gut?
         english: Is there a good view of the skyscrapers from the tower?
         responses:
-          - target: Sehr gut, nach über dreihundert Stufen.
-            meaning: Very good, after over three hundred steps.
+          - target: Ja, aber es sind über dreihundert Stufen.
+            meaning: Yes, but it’s over three hundred steps.
           - target: Ja, der Eingang ist außen.
             meaning: Yes, the entrance is outside.
       relic:
-        target: Haben Sie eine Reliquie vom heiligen Bartholomäus?
-        english: Do you have a relic of St Bartholomew?
+        target: Gibt es hier eine Reliquie des heiligen Bartholomäus?
+        english: Is there a relic of St Bartholomew here?
         responses:
-          - target: Ja, ein Stück vom Schädel.
+          - target: Ja, ein Stück seines Schädels.
             meaning: Yes, part of his skull.
           - target: Ja, vorne im Querschiff.
             meaning: Yes, up in the transept.
@@ -202,7 +202,7 @@ venues:
         target: Komme ich mit dem Ticket in die Bar unter dem Dach?
         english: Does this ticket get me into the bar below the roof?
         responses:
-          - target: Nein, dafür reservieren Sie extra.
+          - target: Nein, dafür müssen Sie extra reservieren.
             meaning: No, you book that separately.
           - target: Fragen Sie am Schalter daneben.
             meaning: Ask at the next desk.
@@ -215,10 +215,10 @@ venues:
       Dinosaur skeletons fill the central hall of this natural history museum. Wet weekends are crowded with families.
     phrases:
       bones:
-        target: Welche Saurier sind aus echten Knochen?
-        english: Which dinosaurs are real bone?
+        target: Welche Saurierskelette sind echt?
+        english: Which dinosaur skeletons are real?
         responses:
-          - target: Der mit dem langen Hals zum großen Teil.
+          - target: Das mit dem langen Hals, jedenfalls zum großen Teil.
             meaning: The long-necked one, for the most part.
           - target: Auf dem Schild steht, was ein Abguss ist.
             meaning: The label says which are casts.
@@ -244,8 +244,8 @@ venues:
         responses:
           - target: Ja, hinter den Sauriern.
             meaning: Yes, behind the dinosaurs.
-          - target: Durch die Halle, zu den Elefanten.
-            meaning: Through the hall, by the elephants.
+          - target: Ja, durch die Halle, sie sind bei den Elefanten.
+            meaning: Yes, through the hall; they’re by the elephants.
   palmengarten:
     name: Palmengarten
     scenario: museum
@@ -261,16 +261,16 @@ venues:
         responses:
           - target: Ja, bitte nicht anfassen.
             meaning: Yes, please don’t touch.
-          - target: Die haben gerade Pause.
-            meaning: They’re having a break just now.
+          - target: Nein, zurzeit ist keine Saison.
+            meaning: No, it’s not the season just now.
       bloom:
         target: Was blüht gerade im Palmenhaus?
         english: What’s flowering in the palm house now?
         responses:
           - target: Wenig, gehen Sie zu den Orchideen.
             meaning: Not much; go to the orchids.
-          - target: Nebenan die Kamelien.
-            meaning: The camellias next door.
+          - target: Hier kaum etwas, aber nebenan blühen die Kamelien.
+            meaning: Hardly anything here, but the camellias are out next door.
       boats:
         target: Kann man auf dem Weiher rudern?
         english: Can you row on the lake?
@@ -280,7 +280,7 @@ venues:
           - target: Ja, zahlen Sie am Steg.
             meaning: Yes, pay at the jetty.
       train:
-        target: Wo hält die kleine Bahn durch den Garten?
+        target: Wo hält die kleine Parkbahn?
         english: Where does the little garden train stop?
         responses:
           - target: Beim Spielplatz.
@@ -304,7 +304,7 @@ venues:
           - target: Ja, das Ende ist an der Treppe.
             meaning: Yes, it ends at the stairs.
       herbs:
-        target: Ein Paket Kräuter für Grüne Soße, bitte.
+        target: Ein Päckchen Kräuter für Grüne Soße, bitte.
         english: A packet of herbs for green sauce, please.
         responses:
           - target: Alle sieben sind drin.
@@ -366,8 +366,8 @@ venues:
         responses:
           - target: Bei uns nur mit Wasser.
             meaning: Only with water here.
-          - target: Das habe ich nicht gehört.
-            meaning: I didn’t hear that.
+          - target: Das will ich nicht gehört haben!
+            meaning: I’ll pretend I didn’t hear that!
   gemaltes-haus:
     name: Zum Gemalten Haus
     scenario: restaurant
@@ -394,13 +394,13 @@ venues:
           - target: Mit Brot oder Püree?
             meaning: With bread or mash?
       murals:
-        target: Was erzählen die Bilder an den Wänden?
+        target: Was zeigen die Bilder an den Wänden?
         english: What do the wall paintings show?
         responses:
           - target: Wie aus Äpfeln Wein wird.
             meaning: How apples become cider.
-          - target: Das alte Leben in Sachsenhausen.
-            meaning: Old life in Sachsenhausen.
+          - target: Das Leben im alten Sachsenhausen.
+            meaning: Life in old Sachsenhausen.
       ribbed:
         target: Warum sind die Gläser gerippt?
         english: Why are the glasses ribbed?
@@ -423,8 +423,8 @@ venues:
         responses:
           - target: Nein, gehen Sie gleich zur Ladentheke.
             meaning: No, go straight to the shop counter.
-          - target: Ja, heute ist es eine Schlange.
-            meaning: Yes, it’s one queue today.
+          - target: Ja, heute gibt es nur eine Schlange.
+            meaning: Yes, there’s only one queue today.
       roast:
         target: Rösten Sie noch selbst in Frankfurt?
         english: Do you still roast in Frankfurt yourselves?
@@ -464,11 +464,11 @@ venues:
         responses:
           - target: Es geht um eine Reise übers Meer.
             meaning: It’s about a voyage across the sea.
-          - target: Keine Ahnung, der ist von Homer.
-            meaning: No idea; it’s from Homer.
+          - target: Keine Ahnung, ich weiß nur, dass er von Homer ist.
+            meaning: No idea; I only know it’s from Homer.
       cruise:
-        target: Legen hier die Rundfahrten auf dem Main ab?
-        english: Do the Main cruises leave from here?
+        target: Legen hier die Ausflugsschiffe ab?
+        english: Do the sightseeing boats leave from here?
         responses:
           - target: Ja, unten am Kai.
             meaning: Yes, down on the quay.
@@ -486,7 +486,7 @@ venues:
         target: Sind das Hochwassermarken am Pfeiler?
         english: Are those flood marks on the pier?
         responses:
-          - target: Ja, mit dem Jahr daneben.
+          - target: Ja, mit der Jahreszahl daneben.
             meaning: Yes, with the year beside them.
           - target: Ja, so hoch stand der Main.
             meaning: Yes, that’s how high the Main rose.
@@ -507,21 +507,21 @@ venues:
           - target: Geradeaus, die lange Rolltreppe.
             meaning: Straight on, the long escalator.
       airport:
-        target: Reicht die Frankfurter Einzelfahrt bis zum Flughafen?
-        english: Does a Frankfurt single reach the airport?
+        target: Gilt die Frankfurter Einzelfahrkarte bis zum Flughafen?
+        english: Is a Frankfurt single valid as far as the airport?
         responses:
-          - target: Nein, der kostet mehr.
-            meaning: No, that costs more.
-          - target: Wählen Sie am Automaten Flughafen.
-            meaning: Select the airport on the machine.
+          - target: Nein, die Fahrt dorthin kostet mehr.
+            meaning: No, the journey there costs more.
+          - target: Nein, wählen Sie am Automaten den Flughafen als Ziel.
+            meaning: No, select the airport as your destination on the machine.
       museums:
         target: Welche U-Bahn fährt zum Museumsufer?
         english: Which underground goes to the museum embankment?
         responses:
           - target: Jede Richtung Südbahnhof.
             meaning: Any towards Südbahnhof.
-          - target: Steigen Sie am Schweizer Platz aus.
-            meaning: Get off at Schweizer Platz.
+          - target: Die Eins, steigen Sie am Schweizer Platz aus.
+            meaning: The U1; get off at Schweizer Platz.
       stadium:
         target: Wie komme ich zum Spiel der Eintracht?
         english: How do I get to the Eintracht match?
@@ -582,8 +582,8 @@ venues:
         target: Muss ich zum Fernbahnhof oder zum Regionalbahnhof?
         english: Do I need the long-distance or the regional station?
         responses:
-          - target: In die Stadt zum Regionalbahnhof.
-            meaning: The regional one for the city.
+          - target: Wenn Sie in die Stadt wollen, zum Regionalbahnhof.
+            meaning: The regional one, if you’re going into the city.
           - target: Für Köln zum Fernbahnhof, über die Brücke.
             meaning: Long-distance for Cologne, over the bridge.
       tunnel:

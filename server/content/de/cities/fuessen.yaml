@@ -21,7 +21,7 @@ venues:
           - target: In fünf Minuten, am Drehkreuz.
             meaning: In five minutes, at the turnstile.
       missed:
-        target: Wir haben unsere Einlasszeit verpasst. Geht noch etwas?
+        target: Wir haben unsere Einlasszeit verpasst. Lässt sich da noch etwas machen?
         english: We’ve missed our entry time. Can anything be done?
         responses:
           - target: Die Karte ist leider verfallen.
@@ -45,12 +45,12 @@ venues:
           - target: Nur kurz, auf einer Baustelle.
             meaning: Only briefly, on a building site.
       carriage:
-        target: Wo fährt die Kutsche wieder hinunter?
-        english: Where does the carriage go back down from?
+        target: Wo fährt die Kutsche ins Tal ab?
+        english: Where does the carriage back down leave from?
         responses:
-          - target: Unterhalb vom Schloss, beim Restaurant.
+          - target: Unterhalb des Schlosses, beim Restaurant.
             meaning: Below the castle, by the restaurant.
-          - target: Fünf Minuten bergab, zahlen beim Kutscher.
+          - target: Fünf Minuten bergab, Sie zahlen beim Kutscher.
             meaning: Five minutes downhill; pay the driver.
       stairs:
         target: Muss man im Schloss viele Treppen steigen?
@@ -73,8 +73,8 @@ venues:
         target: Schaffen wir danach noch Neuschwanstein?
         english: Will we still manage Neuschwanstein afterwards?
         responses:
-          - target: Ja, mit zwei Stunden Abstand.
-            meaning: Yes, with a two-hour gap.
+          - target: Ja, wenn zwei Stunden dazwischen liegen.
+            meaning: Yes, if there are two hours in between.
           - target: Das wird sehr knapp.
             meaning: That’ll be very tight.
       telescope:
@@ -97,8 +97,8 @@ venues:
         target: Warum sind hier überall Schwäne?
         english: Why are there swans everywhere?
         responses:
-          - target: Das Wappentier der alten Ritter.
-            meaning: The emblem of the old knights.
+          - target: Der Schwan war das Wappentier der Ritter von Schwangau.
+            meaning: The swan was the emblem of the knights of Schwangau.
           - target: Wegen der Sage vom Schwanenritter.
             meaning: Because of the Swan Knight legend.
   marienbruecke:
@@ -116,8 +116,8 @@ venues:
         responses:
           - target: Ja, aber mit Wartezeit.
             meaning: Yes, but there’s a wait.
-          - target: Nein, wegen Glatteis.
-            meaning: No, because of ice.
+          - target: Nein, sie ist wegen Glatteis gesperrt.
+            meaning: No, it’s closed because of ice.
       castle:
         target: Wie lange brauche ich von der Brücke zum Schlosstor?
         english: How long do I need from the bridge to the castle gate?
@@ -151,26 +151,26 @@ venues:
       This museum on the Alpsee shore tells the story of the Wittelsbach family. It makes good use of the wait between castle tours.
     phrases:
       cloak:
-        target: Wo ist der blaue Mantel von Ludwig?
-        english: Where’s Ludwig’s blue robe?
+        target: Wo ist König Ludwigs blauer Mantel?
+        english: Where’s King Ludwig’s blue robe?
         responses:
           - target: Oben, in der Mitte.
             meaning: Upstairs, in the middle.
-          - target: Im Raum über den König.
-            meaning: In the room about the king.
+          - target: In dem Raum, der ihm gewidmet ist.
+            meaning: In the room devoted to him.
       death:
         target: Wie ist der Märchenkönig gestorben?
         english: How did the fairy-tale king die?
         responses:
-          - target: Im Starnberger See, mehr weiß man nicht sicher.
-            meaning: In Lake Starnberg; no more is known for certain.
+          - target: Man fand ihn tot im Starnberger See, mehr weiß man nicht sicher.
+            meaning: He was found dead in Lake Starnberg; no more is known for certain.
           - target: Darüber streitet man bis heute.
             meaning: People still argue about it.
       family:
         target: Gibt es die Wittelsbacher heute noch?
         english: Does the Wittelsbach family still exist?
         responses:
-          - target: Ja, sehen Sie den Stammbaum an.
+          - target: Ja, sehen Sie sich den Stammbaum an.
             meaning: Yes, look at the family tree.
           - target: Ja, aber ohne Krone.
             meaning: Yes, but without a crown.
@@ -195,12 +195,12 @@ venues:
         target: Sind die Erker im Hof nur gemalt?
         english: Are the oriels in the courtyard only painted on?
         responses:
-          - target: Ja, seit fünfhundert Jahren.
-            meaning: Yes, for five hundred years.
+          - target: Ja, die Malerei ist fünfhundert Jahre alt.
+            meaning: Yes, the painting is five hundred years old.
           - target: Fast alle, gehen Sie mal näher hin.
             meaning: Nearly all; go closer.
       tower:
-        target: Darf man in die Stube des Türmers?
+        target: Darf man in die Türmerstube?
         english: Can you go into the watchman’s room?
         responses:
           - target: Ja, über den Wehrgang.
@@ -245,16 +245,16 @@ venues:
         responses:
           - target: Ja, unten in der Annakapelle.
             meaning: Yes, down in St Anne’s Chapel.
-          - target: Ja, am Ende vom Rundweg.
+          - target: Ja, am Ende des Rundgangs.
             meaning: Yes, at the end of the route.
       library:
         target: Warum hat die Bibliothek ein Loch im Boden?
         english: Why does the library have a hole in the floor?
         responses:
-          - target: Darunter aßen die Mönche.
-            meaning: The monks ate underneath.
-          - target: Man schaut in den Speisesaal.
-            meaning: It looks into the refectory.
+          - target: Darunter lag der Speisesaal der Mönche.
+            meaning: The monks’ refectory was underneath.
+          - target: Damit man in den Speisesaal hinunterschauen kann.
+            meaning: So that you can look down into the refectory.
       falls:
         target: Wie weit ist es vom Kloster zum Lechfall?
         english: How far is the Lech waterfall from the abbey?
@@ -325,16 +325,16 @@ venues:
         responses:
           - target: Aus dem Außenbecken.
             meaning: The outdoor one.
-          - target: Außen, abends sind sie beleuchtet.
-            meaning: Outside; they’re floodlit in the evening.
+          - target: Von draußen, abends sind sie beleuchtet.
+            meaning: From outside; they’re floodlit in the evening.
       salt:
         target: Welches Becken hat das meiste Salz?
         english: Which pool is saltiest?
         responses:
           - target: Das kleine, da schweben Sie.
             meaning: The small one; you float in it.
-          - target: Dieses, nicht in die Augen bekommen.
-            meaning: This one; don’t get it in your eyes.
+          - target: Dieses hier, passen Sie auf die Augen auf.
+            meaning: This one; mind your eyes.
       crystals:
         target: Sind die Kristalle in der Grotte echt?
         english: Are the crystals in the grotto real?
@@ -377,7 +377,7 @@ venues:
           - target: Alle, die auf der Tafel stehen.
             meaning: All those on the board.
       view:
-        target: Sieht man vom Biergarten zum Schloss hinauf?
+        target: Sieht man vom Biergarten aus das Schloss?
         english: Can you see the castle from the beer garden?
         responses:
           - target: Ja, von den vorderen Tischen.

@@ -18,8 +18,8 @@ venues:
         responses:
           - target: Zuerst gab es nur den für die Stunden.
             meaning: At first there was only the hour hand.
-          - target: Die Minuten kamen später dazu.
-            meaning: The minutes were added later.
+          - target: Der kleine Minutenzeiger kam erst später dazu.
+            meaning: The small minute hand was only added later.
       slide:
         target: Wo beginnt die Rutsche durch den Berg?
         english: Where does the slide through the hill start?
@@ -42,8 +42,8 @@ venues:
         responses:
           - target: Ja, im Glockenturm.
             meaning: Yes, in the bell tower.
-          - target: Ja, zehn Minuten, bei der Bahn.
-            meaning: Yes, ten minutes, by the funicular.
+          - target: Ja, zehn Minuten von hier, bei der Bergstation.
+            meaning: Yes, ten minutes from here, by the top station.
   kunsthaus:
     name: Kunsthaus Graz
     scenario: museum
@@ -58,19 +58,19 @@ venues:
         responses:
           - target: Durch die obere Ausstellung.
             meaning: Through the upper exhibition.
-          - target: Mit dem Lift, er heißt Needle.
-            meaning: By lift; it’s called the Needle.
+          - target: In die Needle? Mit dem Lift.
+            meaning: The Needle? By lift.
       nozzle:
         target: Welche Düse zeigt auf den Uhrturm?
         english: Which nozzle points at the clock tower?
         responses:
-          - target: Die eine, die anders steht.
-            meaning: The one set differently.
-          - target: Oben, schauen Sie hindurch.
-            meaning: Upstairs; look through it.
+          - target: Die einzige, die in eine andere Richtung zeigt.
+            meaning: The only one that points a different way.
+          - target: Die dort oben, schauen Sie mal hindurch.
+            meaning: That one up there; have a look through it.
       lights:
-        target: Wann leuchtet die blaue Haut?
-        english: When does the blue skin light up?
+        target: Wann leuchtet die blaue Fassade?
+        english: When does the blue façade light up?
         responses:
           - target: Ab der Dämmerung.
             meaning: From dusk.
@@ -80,10 +80,10 @@ venues:
         target: Gilt das Tagesticket auch für das Zeughaus?
         english: Is the day ticket valid for the Armoury too?
         responses:
-          - target: Ja, für alle Häuser vom Joanneum.
+          - target: Ja, für alle Häuser des Joanneums.
             meaning: Yes, for all the Joanneum museums.
-          - target: Das einfache Ticket nicht.
-            meaning: The single ticket isn’t.
+          - target: Ja, nur das Einzelticket gilt dort nicht.
+            meaning: Yes; only the single-museum ticket isn’t valid there.
   zeughaus:
     name: Landeszeughaus
     scenario: museum
@@ -93,7 +93,7 @@ venues:
       Four floors of weapons and armour stand on open racks as they did centuries ago. Touch nothing, and in winter ask about guided entry.
     phrases:
       horse:
-        target: In welchem Stock steht die Rüstung fürs Pferd?
+        target: In welchem Stock steht die Pferderüstung?
         english: Which floor is the horse armour on?
         responses:
           - target: Im dritten, bei den Rittern.
@@ -104,8 +104,8 @@ venues:
         target: Sind die Dellen von echten Kugeln?
         english: Are the dents from real bullets?
         responses:
-          - target: Ja, so wurden sie geprüft.
-            meaning: Yes, that’s how they were tested.
+          - target: Ja, so wurden die Rüstungen geprüft.
+            meaning: Yes, that’s how the armour was tested.
           - target: Ja, aber selten aus dem Kampf.
             meaning: Yes, but rarely from battle.
       labels:
@@ -114,16 +114,16 @@ venues:
         responses:
           - target: Es soll ein Lager bleiben.
             meaning: It’s meant to remain a storehouse.
-          - target: Fragen Sie einfach uns.
-            meaning: Just ask us.
+          - target: Dafür sind wir da, fragen Sie uns einfach.
+            meaning: That’s what we’re here for; just ask us.
       weight:
         target: Wie schwer ist so ein Harnisch?
         english: How heavy is a suit of armour like that?
         responses:
           - target: Um die zwanzig Kilo.
             meaning: Around twenty kilos.
-          - target: Für Turniere noch viel schwerer.
-            meaning: Much heavier still for tournaments.
+          - target: Der hier ist für Turniere und wiegt vierzig Kilo.
+            meaning: This one is for tournaments and weighs forty kilos.
   eggenberg:
     name: Schloss Eggenberg
     scenario: museum
@@ -161,7 +161,7 @@ venues:
         target: Wo ist der Kultwagen von Strettweg?
         english: Where’s the Strettweg cult wagon?
         responses:
-          - target: Im Museum für Archäologie.
+          - target: Im Archäologiemuseum.
             meaning: In the archaeology museum.
           - target: Hinten im Park, im flachen Bau.
             meaning: At the back of the park, in the low building.
@@ -190,7 +190,7 @@ venues:
           - target: Ja, drüben geht es zum Schlossberg.
             meaning: Yes, the Schlossberg is on the other side.
       stage:
-        target: Gibt es heute etwas auf der Bühne im Freien?
+        target: Läuft heute etwas auf der Freilichtbühne?
         english: Is anything on at the open-air stage today?
         responses:
           - target: Am Abend ein Film.
@@ -201,8 +201,8 @@ venues:
         target: Einen steirischen Apfelsaft, gespritzt, bitte.
         english: A Styrian apple juice with water, please.
         responses:
-          - target: Mit Soda oder Leitung?
-            meaning: With soda or tap?
+          - target: Mit Soda oder Leitungswasser?
+            meaning: With soda or tap water?
           - target: Auf einen halben Liter?
             meaning: Topped up to half a litre?
   burg:
@@ -228,14 +228,14 @@ venues:
         responses:
           - target: Ja, in jedem Stock.
             meaning: Yes, on every floor.
-          - target: Ja, darum heißt sie Stiege der Versöhnung.
-            meaning: Yes, hence its name, the stairs of reconciliation.
+          - target: Ja, darum sagt man auch Versöhnungsstiege.
+            meaning: Yes, that’s why it’s also called the stairs of reconciliation.
       letters:
         target: Was bedeuten die fünf Vokale an der Mauer?
         english: What do the five vowels on the wall mean?
         responses:
-          - target: Das Motto von Kaiser Friedrich.
-            meaning: Emperor Frederick’s motto.
+          - target: Das war Kaiser Friedrichs Motto.
+            meaning: It was Emperor Frederick’s motto.
           - target: Genau weiß das niemand.
             meaning: Nobody knows exactly.
       garden:
@@ -256,7 +256,7 @@ venues:
       The Gothic cathedral stands beside an emperor’s domed mausoleum. Look for the faded fresco on the outside wall.
     phrases:
       plagues:
-        target: Wo ist das Bild mit den Gottesplagen?
+        target: Wo ist das Gottesplagenbild?
         english: Where’s the fresco of the plagues?
         responses:
           - target: Außen, hinter Glas.
@@ -269,8 +269,8 @@ venues:
         responses:
           - target: Ja, aus Mantua.
             meaning: Yes, from Mantua.
-          - target: Ja, beide neben dem Chor.
-            meaning: Yes, both beside the choir.
+          - target: Ja, alle beide. Sie stehen neben dem Chor.
+            meaning: Yes, both of them. They’re beside the choir.
       mausoleum:
         target: Hat das Mausoleum einen eigenen Eingang?
         english: Does the mausoleum have its own entrance?
@@ -355,18 +355,18 @@ venues:
         target: Warum hängt der Doppeladler über der Tür?
         english: Why is the double eagle over the door?
         responses:
-          - target: Wir durften den Hof beliefern.
+          - target: Wir waren Hoflieferant.
             meaning: We were suppliers to the court.
-          - target: Den Titel bekamen wir vom Kaiser.
-            meaning: We got the title from the emperor.
+          - target: Den hat uns der Kaiser verliehen.
+            meaning: The emperor granted it to us.
       roll:
         target: Haben Sie noch Handsemmeln?
         english: Do you have any hand-shaped rolls left?
         responses:
           - target: Zwei sind noch da.
             meaning: There are two left.
-          - target: Morgen in der Früh wieder.
-            meaning: Again tomorrow morning.
+          - target: Erst morgen in der Früh wieder.
+            meaning: Not until tomorrow morning.
   der-steirer:
     name: Der Steirer
     scenario: restaurant

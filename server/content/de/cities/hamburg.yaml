@@ -77,8 +77,8 @@ venues:
           - target: Ja, Rio kommt zuerst.
             meaning: Yes, Rio comes first.
       chocolate:
-        target: Bei welchem Knopf kommt Schokolade heraus?
-        english: Which button makes chocolate come out?
+        target: Wo ist der Knopf, bei dem Schokolade herauskommt?
+        english: Where’s the button that makes chocolate come out?
         responses:
           - target: An der Fabrik in der Schweiz.
             meaning: At the factory in Switzerland.
@@ -146,8 +146,8 @@ venues:
         responses:
           - target: Ja, oben im Altbau.
             meaning: Yes, upstairs in the old building.
-          - target: Nein, er ist gerade ausgeliehen.
-            meaning: No, he’s out on loan.
+          - target: Nein, er ist gerade verliehen.
+            meaning: No, it’s out on loan.
       ice:
         target: Hängt das Eismeer im selben Saal?
         english: Is The Sea of Ice in the same room?
@@ -165,10 +165,10 @@ venues:
           - target: Das ist der helle Würfel nebenan.
             meaning: That’s the pale cube next door.
       altar:
-        target: Wo steht der Altar von Meister Bertram?
+        target: Wo steht Meister Bertrams Altar?
         english: Where’s Master Bertram’s altarpiece?
         responses:
-          - target: Am Anfang der Alten Meister.
+          - target: Gleich vorne bei den Alten Meistern.
             meaning: At the start of the Old Masters.
           - target: Treppe hoch und dann links halten.
             meaning: Up the stairs, then keep left.
@@ -182,8 +182,8 @@ venues:
       The entrance hall and courtyard are open to visitors, but the state rooms are seen only on a tour. Official business often changes the timetable.
     phrases:
       senate:
-        target: Zeigt die Führung den Saal des Senats?
-        english: Does the tour show the Senate chamber?
+        target: Sieht man bei der Führung die Ratsstube des Senats?
+        english: Do you see the Senate chamber on the tour?
         responses:
           - target: Ja, wenn keine Sitzung ist.
             meaning: Yes, if it isn’t in session.
@@ -195,8 +195,8 @@ venues:
         responses:
           - target: An die Cholera.
             meaning: The cholera epidemic.
-          - target: Oben steht die Göttin der Gesundheit.
-            meaning: The goddess of health stands on top.
+          - target: An eine Seuche, darum steht oben die Göttin der Gesundheit.
+            meaning: An epidemic; that’s why the goddess of health stands on top.
       rooms:
         target: Hat das Haus wirklich mehr als sechshundert Räume?
         english: Does the building really have over six hundred rooms?
@@ -222,10 +222,10 @@ venues:
       This early Sunday market mixes night owls with early risers. The criers’ insults are part of the show, and everything packs up by mid-morning.
     phrases:
       eel:
-        target: Was ist alles im Paket mit dem Aal?
-        english: What’s in the bundle with the eel?
+        target: Was ist alles im Aalpaket?
+        english: What’s in the eel bundle?
         responses:
-          - target: Aal, Lachs, und eine Makrele obendrauf!
+          - target: Aal, Lachs und eine Makrele obendrauf!
             meaning: Eel, salmon, and a mackerel on top!
           - target: Mehr, als du tragen kannst!
             meaning: More than you can carry!
@@ -317,14 +317,14 @@ venues:
         responses:
           - target: Matjes, der ist ganz zart.
             meaning: Matjes; it’s very tender.
-          - target: Bismarck ist der saure.
-            meaning: Bismarck is the pickled one.
+          - target: Matjes, der Bismarck ist sauer eingelegt.
+            meaning: Matjes; Bismarck is pickled in vinegar.
       fried:
         target: Ist der Brathering warm?
         english: Is the fried herring hot?
         responses:
-          - target: Nein, kalt eingelegt.
-            meaning: No, it’s cold and marinated.
+          - target: Nein, der ist kalt und sauer eingelegt.
+            meaning: No, it’s cold and pickled.
           - target: Nein, den isst man kalt.
             meaning: No, it’s eaten cold.
       shandy:
@@ -353,8 +353,8 @@ venues:
           - target: Heute nur in die kleinen.
             meaning: Only the small ones today.
       length:
-        target: Wie lange läuft man unter der Elbe durch?
-        english: How long does it take to walk under the Elbe?
+        target: Wie lange braucht man zu Fuß durch den Elbtunnel?
+        english: How long does it take to walk through the Elbe tunnel?
         responses:
           - target: Keine zehn Minuten.
             meaning: Under ten minutes.
@@ -366,8 +366,8 @@ venues:
         responses:
           - target: Hinter dem Gebäude am Wasser.
             meaning: Behind the building, by the water.
-          - target: Oben raus und einmal herum.
-            meaning: Out at the top and round the back.
+          - target: Oben raus und einmal ums Gebäude herum.
+            meaning: Out at the top and round the building.
       tiles:
         target: Was sind das für Tiere auf den Kacheln?
         english: What are those creatures on the tiles?
@@ -385,7 +385,7 @@ venues:
       The floors of this old warehouse are called decks. Take the lift to the top and work your way down through the ship models.
     phrases:
       lego:
-        target: Auf welchem Deck steht das Schiff aus Lego?
+        target: Auf welchem Deck steht das Lego-Schiff?
         english: Which deck is the Lego ship on?
         responses:
           - target: Gleich auf Deck eins.
@@ -393,8 +393,8 @@ venues:
           - target: Unten, bei den Entdeckern.
             meaning: Down with the explorers.
       simulator:
-        target: Kann man heute am Schiffssimulator steuern?
-        english: Can you steer the ship simulator today?
+        target: Kann man heute den Schiffssimulator ausprobieren?
+        english: Can you try the ship simulator today?
         responses:
           - target: Ja, ein Kapitän hilft Ihnen.
             meaning: Yes, a captain will help you.
@@ -437,8 +437,8 @@ venues:
         target: Geht der Dreimaster noch auf Fahrt?
         english: Does the three-master still sail?
         responses:
-          - target: Nein, er liegt fest.
-            meaning: No, she’s permanently moored.
+          - target: Nein, er liegt dauerhaft hier im Hafen.
+            meaning: No, she’s permanently moored here.
           - target: Nein, aber der Frachter nebenan.
             meaning: No, but the freighter next door does.
       figurehead:
@@ -447,10 +447,10 @@ venues:
         responses:
           - target: Den Enkel des Reeders.
             meaning: The shipowner’s grandson.
-          - target: Den Jungen, nach dem das Schiff heißt.
+          - target: Den Jungen, nach dem das Schiff benannt ist.
             meaning: The boy the ship is named after.
       engine:
-        target: Geht diese Leiter zum Maschinenraum?
+        target: Führt diese Leiter zum Maschinenraum?
         english: Does this ladder go to the engine room?
         responses:
           - target: Ja, rückwärts runtergehen.
@@ -471,8 +471,8 @@ venues:
         responses:
           - target: Aus Pökelfleisch und Kartoffeln, mit Roter Bete.
             meaning: Salt beef and potatoes, with beetroot.
-          - target: Es schmeckt besser, als es aussieht.
-            meaning: It tastes better than it looks.
+          - target: Aus Fleisch und Kartoffeln. Es schmeckt besser, als es aussieht.
+            meaning: Meat and potatoes. It tastes better than it looks.
       taster:
         target: Gibt es Labskaus als Probierportion?
         english: Is there a tasting portion of Labskaus?
@@ -485,7 +485,7 @@ venues:
         target: Die Scholle Finkenwerder Art, bitte.
         english: The plaice with bacon, Finkenwerder style, please.
         responses:
-          - target: Die kommt mit Gräten, in Ordnung?
+          - target: Die wird mit Gräten serviert, in Ordnung?
             meaning: It comes on the bone; all right?
           - target: Mit Bratkartoffeln dazu?
             meaning: With fried potatoes?
@@ -554,8 +554,8 @@ venues:
           - target: Beim Südsteg.
             meaning: By the south bridge.
       sylt:
-        target: Muss ich nach Sylt in Altona umsteigen?
-        english: Do I have to change at Altona for Sylt?
+        target: Ich möchte nach Sylt. Muss ich in Altona umsteigen?
+        english: I’m going to Sylt. Do I have to change at Altona?
         responses:
           - target: Mit dem Regionalzug meistens ja.
             meaning: By regional train, usually yes.
@@ -575,8 +575,8 @@ venues:
         responses:
           - target: Ja, ab Hauptbahnhof Süd.
             meaning: Yes, from Hauptbahnhof Süd.
-          - target: Ja, links sitzen für die Aussicht.
-            meaning: Yes; sit on the left for the view.
+          - target: Ja, und links haben Sie die beste Aussicht.
+            meaning: Yes, and the best view is on the left.
   airport:
     name: Hamburg Airport
     scenario: airport
@@ -605,8 +605,8 @@ venues:
         target: Wo wartet der Transfer zum Kreuzfahrtschiff?
         english: Where’s the transfer to the cruise ship?
         responses:
-          - target: Die Reederei hat unten einen Schalter.
-            meaning: The cruise line has a desk downstairs.
+          - target: Fragen Sie unten am Schalter der Reederei.
+            meaning: Ask at the cruise line’s desk downstairs.
           - target: Nach Steinwerder oder nach Kiel?
             meaning: To Steinwerder or to Kiel?
       kiel:
@@ -615,5 +615,5 @@ venues:
         responses:
           - target: Ja, den Kielius.
             meaning: Yes, the Kielius.
-          - target: Ja, er hält vor der Ankunft.
+          - target: Ja, er hält vor der Ankunftshalle.
             meaning: Yes, it stops outside arrivals.

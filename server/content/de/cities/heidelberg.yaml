@@ -18,8 +18,8 @@ venues:
         responses:
           - target: Im Hof die Rampe hinunter.
             meaning: Down the ramp in the courtyard.
-          - target: Weiter, das erste ist nur das kleine.
-            meaning: Keep going; the first is only the small one.
+          - target: Noch ein Stück weiter, das hier ist nur das kleine.
+            meaning: A bit further on; this is only the small one.
       tower:
         target: Wer hat den Turm gesprengt?
         english: Who blew up the tower?
@@ -48,8 +48,8 @@ venues:
         target: Wer ist der kleine Mann neben dem Fass?
         english: Who’s the little man beside the barrel?
         responses:
-          - target: Der hat früher den Wein bewacht.
-            meaning: He used to guard the wine.
+          - target: Das ist Perkeo, der hat früher den Wein bewacht.
+            meaning: That’s Perkeo; he used to guard the wine.
           - target: Der Wächter, er starb angeblich an einem Glas Wasser.
             meaning: The keeper; he supposedly died of a glass of water.
   apotheken-museum:
@@ -80,8 +80,8 @@ venues:
         target: Hat man Einhorn wirklich als Medizin verkauft?
         english: Was unicorn really sold as medicine?
         responses:
-          - target: Ja, es war der Zahn vom Narwal.
-            meaning: Yes, it was narwhal tusk.
+          - target: Ja, in Wahrheit war es ein Narwalzahn.
+            meaning: Yes, it was really narwhal tusk.
           - target: Ja, und sehr teuer.
             meaning: Yes, and at a high price.
       crocodile:
@@ -107,8 +107,8 @@ venues:
         responses:
           - target: Angeblich Geld.
             meaning: Money, supposedly.
-          - target: Reichtum, die Mäuse bringen Kinder.
-            meaning: Wealth; the mice bring children.
+          - target: Reichtum, und die Mäuse bringen Kindersegen.
+            meaning: Wealth, and the mice bring you children.
       path:
         target: Beginnt drüben der Schlangenweg?
         english: Does the Snake Path start on the other side?
@@ -121,10 +121,10 @@ venues:
         target: Sieht man von hier die Schlossbeleuchtung?
         english: Can you see the castle illuminations from here?
         responses:
-          - target: Die Brücke ist dann gesperrt.
-            meaning: The bridge is closed then.
-          - target: Besser vom anderen Ufer.
-            meaning: Better from the other bank.
+          - target: Nein, die Brücke ist dann gesperrt.
+            meaning: No, the bridge is closed then.
+          - target: Vom Ufer gegenüber sieht man sie besser.
+            meaning: You see them better from the opposite bank.
       solar:
         target: Wo legt das Solarschiff ab?
         english: Where does the solar boat leave from?
@@ -145,8 +145,8 @@ venues:
         target: Wofür kam man in den Karzer?
         english: What got you sent to the student prison?
         responses:
-          - target: Für Lärm in der Nacht.
-            meaning: Making a noise at night.
+          - target: Für nächtliche Ruhestörung.
+            meaning: Disturbing the peace at night.
           - target: Für Duelle und Streiche.
             meaning: Duels and pranks.
       profiles:
@@ -199,13 +199,13 @@ venues:
           - target: Ja, über zweihundert Jahre lang.
             meaning: Yes, for over two hundred years.
       pretzels:
-        target: Wo sind die Brezeln in der Außenwand?
-        english: Where are the pretzels in the outside wall?
+        target: Wo sind die Brezeln in die Außenwand gemeißelt?
+        english: Where are the pretzels carved in the outside wall?
         responses:
           - target: Auf der Seite zur Hauptstraße.
             meaning: On the Hauptstrasse side.
-          - target: Zwischen den Läden, sie waren das Maß.
-            meaning: Between the stalls; they set the standard size.
+          - target: Zwischen den Läden, sie dienten als Maß für die Bäcker.
+            meaning: Between the stalls; they set the size for the bakers.
       physics:
         target: Welches ist das Fenster mit Einsteins Formel?
         english: Which is the window with Einstein’s formula?
@@ -235,8 +235,8 @@ venues:
         target: Wo zweigt der Weg zur Alten Brücke ab?
         english: Where does the path to the Old Bridge branch off?
         responses:
-          - target: Weiter vorne rechts, die Stufen.
-            meaning: Further on, the steps on the right.
+          - target: Weiter vorne rechts, bei den Stufen.
+            meaning: Further on, by the steps on the right.
           - target: In zehn Minuten, zwischen den Mauern.
             meaning: In ten minutes, between the walls.
       hill:
@@ -268,8 +268,8 @@ venues:
         target: Zweimal bis zum Königstuhl und zurück.
         english: Two returns to Königstuhl.
         responses:
-          - target: Der Schlosshof ist dabei.
-            meaning: The castle courtyard is included.
+          - target: Der Eintritt in den Schlosshof ist dabei.
+            meaning: Entry to the castle courtyard is included.
           - target: Oben ist heute Nebel.
             meaning: It’s foggy at the top today.
       wooden:
@@ -318,7 +318,7 @@ venues:
         responses:
           - target: Generationen von Studenten.
             meaning: Generations of students.
-          - target: Alte Gäste, bitte nicht nachmachen.
+          - target: Frühere Gäste, bitte nicht nachmachen.
             meaning: Former guests; please don’t copy them.
       saumagen:
         target: Ist Pfälzer Saumagen wirklich Magen?
@@ -326,8 +326,8 @@ venues:
         responses:
           - target: Nur die Hülle.
             meaning: Only the casing.
-          - target: Innen sind Fleisch und Kartoffeln.
-            meaning: It’s meat and potatoes inside.
+          - target: Nur außen, innen sind Fleisch und Kartoffeln.
+            meaning: Only outside; it’s meat and potatoes inside.
       horns:
         target: Trinkt noch jemand aus den Hörnern?
         english: Does anyone still drink from the horns?
@@ -399,14 +399,14 @@ venues:
         responses:
           - target: Bei offenem Fenster schon.
             meaning: With the window open, yes.
-          - target: Nach hinten kaum.
-            meaning: Hardly, at the back.
+          - target: In den hinteren Zimmern kaum.
+            meaning: Hardly, in the rooms at the back.
       car:
         target: Darf ich zum Ausladen in die Hauptstraße fahren?
         english: May I drive into Hauptstrasse to unload?
         responses:
-          - target: Ich erkläre Ihnen die Zufahrt.
-            meaning: I’ll explain the way in.
+          - target: Ja, ich erkläre Ihnen den Weg.
+            meaning: Yes, I’ll explain the way in.
           - target: Parken Sie lieber am Kornmarkt.
             meaning: Better park at Kornmarkt.
       fire:
@@ -429,16 +429,16 @@ venues:
         target: Welcher Bus fährt zur Bergbahn am Schloss?
         english: Which bus goes to the castle funicular?
         responses:
-          - target: Der Richtung Altstadt, vorne am Steig.
-            meaning: The one for the old town, at the front stand.
+          - target: Der Richtung Altstadt, vorne an der Haltestelle.
+            meaning: The one for the old town, from the stop at the front.
           - target: Fragen Sie draußen, die Linien sind neu.
             meaning: Ask outside; the routes are new.
       altstadt:
         target: Hält diese S-Bahn in Heidelberg Altstadt?
         english: Does this S-Bahn stop at Heidelberg Altstadt?
         responses:
-          - target: Ja, die zweite Station.
-            meaning: Yes, the second stop.
+          - target: Ja, das ist die zweite Station.
+            meaning: Yes, it’s the second stop.
           - target: Nein, die fährt nach Bruchsal.
             meaning: No, it goes to Bruchsal.
       airport:
@@ -447,8 +447,8 @@ venues:
         responses:
           - target: Ja, das ist am schnellsten.
             meaning: Yes, that’s quickest.
-          - target: Ja, planen Sie dort Zeit ein.
-            meaning: Yes, allow some time there.
+          - target: Ja, planen Sie dort Zeit zum Umsteigen ein.
+            meaning: Yes, allow time to change there.
       speyer:
         target: Komme ich ohne Umsteigen nach Speyer?
         english: Can I get to Speyer without changing?

@@ -24,8 +24,8 @@ venues:
         target: Darf man auf den Erker hinaus?
         english: Can you go out on the balcony?
         responses:
-          - target: Man kann nur hineinschauen.
-            meaning: You can only look in.
+          - target: Nein, man kann nur hineinschauen.
+            meaning: No, you can only look in.
           - target: Nein, aber Sie kommen ganz nah hin.
             meaning: No, but you get very close.
       wives:
@@ -34,8 +34,8 @@ venues:
         responses:
           - target: Das sind seine beiden Ehefrauen.
             meaning: Those are his two wives.
-          - target: Die erste war schon tot.
-            meaning: The first had already died.
+          - target: Er war zweimal verheiratet, die erste Frau starb früh.
+            meaning: He married twice; his first wife died young.
       scroll:
         target: Was steht auf dem Schriftband hinter den Tänzern?
         english: What’s written on the scroll behind the dancers?
@@ -62,7 +62,7 @@ venues:
           - target: Nur der Name ist geblieben.
             meaning: Only the name remains.
       children:
-        target: Sind das alle Kinder von Maria Theresia?
+        target: Sind das alles Maria Theresias Kinder?
         english: Are those all Maria Theresa’s children?
         responses:
           - target: Ja, alle sechzehn.
@@ -108,14 +108,14 @@ venues:
         responses:
           - target: Der schlanke mit dem Helm.
             meaning: The slim one in the helmet.
-          - target: Dort, nach einem Entwurf von Dürer.
-            meaning: There, from a design by Dürer.
+          - target: Der dort, nach einem Entwurf von Dürer.
+            meaning: That one, from a design by Dürer.
       hofer:
-        target: Wo ist das Grab von Andreas Hofer?
+        target: Wo ist Andreas Hofers Grab?
         english: Where’s Andreas Hofer’s tomb?
         responses:
-          - target: Hinten, die Figur mit der Fahne.
-            meaning: At the back, the figure with the flag.
+          - target: Hinten, bei der Figur mit der Fahne.
+            meaning: At the back, by the figure with the flag.
           - target: Gleich neben dem Portal.
             meaning: Right beside the main door.
       silver:
@@ -136,7 +136,7 @@ venues:
       The old watchtower looks straight down on the Golden Roof. A double spiral stair separates those going up from those coming down.
     phrases:
       spiral:
-        target: Welche der beiden Wendeltreppen geht hinauf?
+        target: Welche der beiden Wendeltreppen führt hinauf?
         english: Which of the two spiral stairs goes up?
         responses:
           - target: Die mit dem Pfeil.
@@ -144,7 +144,7 @@ venues:
           - target: Diese, herunter kommen Sie auf der anderen.
             meaning: This one; you come down the other.
       roof:
-        target: Sieht man von oben aufs Goldene Dachl?
+        target: Sieht man von oben das Goldene Dachl?
         english: Can you see the Golden Roof from the top?
         responses:
           - target: Ja, direkt unter Ihnen.
@@ -160,11 +160,11 @@ venues:
           - target: Ja, jahrhundertelang.
             meaning: Yes, for centuries.
       vertigo:
-        target: Schaffe ich den Stadtturm mit Höhenangst?
+        target: Kann ich trotz Höhenangst auf den Stadtturm?
         english: Can I manage the tower with a fear of heights?
         responses:
-          - target: Oben ist ein hohes Gitter.
-            meaning: There’s a high railing at the top.
+          - target: Ich denke schon, oben ist ein hohes Gitter.
+            meaning: I think so; there’s a high railing at the top.
           - target: Die Stiege ist offen, das mag nicht jeder.
             meaning: The stairs are open; not everyone likes that.
   ambras:
@@ -196,9 +196,9 @@ venues:
         target: Ist der Spanische Saal heute frei zugänglich?
         english: Is the Spanish Hall open today?
         responses:
-          - target: Ja, unterhalb vom Hochschloss.
-            meaning: Yes, below the upper castle.
-          - target: Nur bis zur Probe fürs Konzert.
+          - target: Ja, er liegt unterhalb des Hochschlosses.
+            meaning: Yes, it’s below the upper castle.
+          - target: Nur bis zur Konzertprobe.
             meaning: Only until the concert rehearsal.
       bath:
         target: Kann man das Bad der Philippine Welser sehen?
@@ -231,21 +231,21 @@ venues:
         responses:
           - target: Auf nassen Matten.
             meaning: On wet matting.
-          - target: Die Spur ist aus Keramik.
-            meaning: The track is ceramic.
+          - target: Auf einer Spur aus Keramik.
+            meaning: On a ceramic track.
       funicular:
         target: Ist der Schrägaufzug zum Turm inbegriffen?
         english: Is the funicular to the tower included?
         responses:
-          - target: Ja, die Stufen sind freiwillig.
-            meaning: Yes, the steps are optional.
+          - target: Ja, Sie müssen nicht zu Fuß hinauf.
+            meaning: Yes, you don’t have to walk up.
           - target: Ja, und der Lift auch.
             meaning: Yes, and the lift too.
       cemetery:
         target: Schauen die Springer wirklich auf einen Friedhof?
         english: Do the jumpers really look down on a cemetery?
         responses:
-          - target: Ja, den von Wilten.
+          - target: Ja, auf den in Wilten.
             meaning: Yes, the one in Wilten.
           - target: Ja, das sehen Sie oben selbst.
             meaning: Yes, you’ll see for yourself at the top.
@@ -263,7 +263,7 @@ venues:
         responses:
           - target: Ja, jede Viertelstunde.
             meaning: Yes, every quarter of an hour.
-          - target: Nein, oben wird gesprengt.
+          - target: Nein, oben werden Lawinen gesprengt.
             meaning: No, they’re blasting for avalanches.
       gully:
         target: Ist die Karrinne nur etwas für Könner?
@@ -274,13 +274,13 @@ venues:
           - target: Ja, und nicht präpariert.
             meaning: Yes, and it isn’t groomed.
       trail:
-        target: Geht der Perspektivenweg mit Turnschuhen?
-        english: Can I do the Path of Perspectives in trainers?
+        target: Reichen Turnschuhe für den Perspektivenweg?
+        english: Will trainers do for the Path of Perspectives?
         responses:
           - target: Wenn es trocken ist, schon.
             meaning: If it’s dry, yes.
-          - target: Heute liegt noch Schnee.
-            meaning: There’s still snow today.
+          - target: Heute nicht, da liegt noch Schnee.
+            meaning: Not today; there’s still snow on it.
       zoo:
         target: Kann ich auf dem Rückweg beim Alpenzoo aussteigen?
         english: Can I get off at the Alpine Zoo on the way back?
@@ -342,7 +342,7 @@ venues:
         target: Kann man zu den Steinböcken hineingehen?
         english: Can you walk in among the ibex?
         responses:
-          - target: Ja, aber am Weg bleiben.
+          - target: Ja, aber bleiben Sie auf dem Weg.
             meaning: Yes, but stay on the path.
           - target: Ja, ganz oben, bitte nicht füttern.
             meaning: Yes, at the top; please don’t feed them.
@@ -360,8 +360,8 @@ venues:
         responses:
           - target: Bei der Fütterung.
             meaning: At feeding time.
-          - target: Schauen Sie in die Bäume.
-            meaning: Look up in the trees.
+          - target: Am späten Nachmittag, er liegt oft im Baum.
+            meaning: In the late afternoon; it often lies up in a tree.
       steep:
         target: Welcher Weg zu den Bären ist am wenigsten steil?
         english: Which path to the bears is least steep?
@@ -392,10 +392,10 @@ venues:
         responses:
           - target: Ja, seit über zweihundert Jahren.
             meaning: Yes, for over two hundred years.
-          - target: Ja, immer in derselben Familie.
-            meaning: Yes, always in the same family.
+          - target: Ja, und immer noch in Familienbesitz.
+            meaning: Yes, and still family-owned.
       shingles:
-        target: Gibt es die Schindeln vom Dachl aus Schokolade?
+        target: Haben Sie Dachl-Schindeln aus Schokolade?
         english: Do you have Golden Roof tiles in chocolate?
         responses:
           - target: Ja, in der Geschenkpackung.
@@ -427,7 +427,7 @@ venues:
           - target: Krautsalat dazu?
             meaning: Cabbage salad with it?
       dumplings:
-        target: Kommen die Kaspressknödel in der Suppe?
+        target: Werden die Kaspressknödel in der Suppe serviert?
         english: Do the pressed cheese dumplings come in soup?
         responses:
           - target: Ja, oder auf Salat.
@@ -459,15 +459,15 @@ venues:
       The ticket hall is below street level. Lines run to Italy, Bavaria and Switzerland, and valley buses leave from beside the station.
     phrases:
       brenner:
-        target: Muss ich nach Bozen am Brenner umsteigen?
-        english: Do I change at the Brenner for Bolzano?
+        target: Ich möchte nach Bozen. Muss ich am Brenner umsteigen?
+        english: I’m going to Bolzano. Do I change at the Brenner?
         responses:
           - target: Mit dem Regionalzug meistens.
             meaning: By regional train, usually.
           - target: Nein, der Railjet fährt durch.
             meaning: No, the Railjet goes through.
       stubai:
-        target: Wo fährt der Bus zum Stubaier Gletscher?
+        target: Wo fährt der Bus zum Stubaier Gletscher ab?
         english: Where does the Stubai Glacier bus leave from?
         responses:
           - target: Am Busbahnhof, gleich links.

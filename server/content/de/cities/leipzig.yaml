@@ -81,8 +81,8 @@ venues:
         target: Wofür steht die einzelne Säule draußen?
         english: What does the single column outside stand for?
         responses:
-          - target: Der Protest ging aus der Kirche hinaus.
-            meaning: The protest spread out from the church.
+          - target: Dafür, dass der Protest aus der Kirche auf die Straße ging.
+            meaning: For the protest moving from the church on to the street.
           - target: Für die friedliche Revolution.
             meaning: For the peaceful revolution.
   voelkerschlachtdenkmal:
@@ -138,8 +138,8 @@ venues:
         target: Sind das Noten in Bachs Handschrift?
         english: Is that music in Bach’s own hand?
         responses:
-          - target: Ja, sie werden regelmäßig getauscht.
-            meaning: Yes, they’re changed regularly.
+          - target: Ja, die Blätter werden regelmäßig ausgetauscht.
+            meaning: Yes, the sheets are changed regularly.
           - target: Einige, andere sind von seinen Schülern.
             meaning: Some; others are by his pupils.
       listen:
@@ -148,8 +148,8 @@ venues:
         responses:
           - target: Im Hörkabinett.
             meaning: In the listening room.
-          - target: Oben, da gibt es jedes Werk.
-            meaning: Upstairs; every work is there.
+          - target: Oben, da können Sie alle seine Werke hören.
+            meaning: Upstairs; you can hear all his works there.
       home:
         target: Hat Bach in diesem Haus gewohnt?
         english: Did Bach live in this house?
@@ -179,7 +179,7 @@ venues:
         target: Sind das die echten Büros der Stasi?
         english: Are these the real Stasi offices?
         responses:
-          - target: Ja, sogar der Boden ist alt.
+          - target: Ja, sogar der Boden ist noch original.
             meaning: Yes, even the floor is original.
           - target: Ja, wir haben fast nichts verändert.
             meaning: Yes, we’ve changed almost nothing.
@@ -197,8 +197,8 @@ venues:
         responses:
           - target: Geruchsproben von Verdächtigen.
             meaning: Scent samples from suspects.
-          - target: Gerüche, für die Hunde.
-            meaning: Scents, for the dogs.
+          - target: Geruchsproben für die Spürhunde.
+            meaning: Scent samples for the sniffer dogs.
       file:
         target: Wo kann man seine Akte beantragen?
         english: Where can you apply to see your file?
@@ -232,7 +232,7 @@ venues:
           - target: Zurzeit nur eins.
             meaning: Only one at present.
       east:
-        target: Zeigen Sie Malerei aus Ostdeutschland?
+        target: Zeigen Sie ostdeutsche Malerei?
         english: Do you show painting from East Germany?
         responses:
           - target: Ja, die Leipziger Schule.
@@ -305,7 +305,7 @@ venues:
           - target: Nach dem Essen, wenn er frei ist.
             meaning: After your meal, if it’s free.
       shoe:
-        target: Welchen Schuh reibt man oben für Glück?
+        target: Welchen Schuh muss man oben reiben, damit man Glück hat?
         english: Which shoe upstairs do you rub for luck?
         responses:
           - target: Den von Faust.
@@ -313,7 +313,7 @@ venues:
           - target: Den, der schon glänzt.
             meaning: The one that’s already shiny.
       allerlei:
-        target: Ist das Leipziger Allerlei mit Krebsen?
+        target: Wird das Leipziger Allerlei mit Flusskrebsen serviert?
         english: Does the Leipzig vegetable dish come with crayfish?
         responses:
           - target: Ja, ganz klassisch.
@@ -342,7 +342,7 @@ venues:
         responses:
           - target: Für hier, mit Kaffee?
             meaning: To have here, with coffee?
-          - target: Gern, heute ohne Vogel.
+          - target: Gern, heutzutage ist kein Vogel mehr drin.
             meaning: Certainly; no bird in it these days.
       elephants:
         target: Warum hängen Elefanten über der Tür?
@@ -350,7 +350,7 @@ venues:
         responses:
           - target: Die Firma handelte mit Asien.
             meaning: The firm traded with Asia.
-          - target: Das war das Zeichen der Firma.
+          - target: Das war das Markenzeichen der Firma.
             meaning: It was the firm’s trademark.
       upstairs:
         target: Ist die obere Etage im Riquet offen?
@@ -364,10 +364,10 @@ venues:
         target: Was meinen die Sachsen mit Blümchenkaffee?
         english: What do Saxons mean by “flower coffee”?
         responses:
-          - target: So dünn, dass man die Blume in der Tasse sieht.
-            meaning: So weak you can see the flower in the cup.
-          - target: Den bekommen Sie bei uns nicht.
-            meaning: You won’t get that here.
+          - target: Kaffee, der so dünn ist, dass man die Blume in der Tasse sieht.
+            meaning: Coffee so weak that you can see the flower in the cup.
+          - target: Ganz dünnen Kaffee, den gibt es bei uns nicht.
+            meaning: Very weak coffee; you won’t get that here.
   bayerischer-bahnhof:
     name: Bayerischer Bahnhof
     scenario: beer_garden
@@ -463,8 +463,8 @@ venues:
         responses:
           - target: In der Westhalle.
             meaning: The west hall.
-          - target: Im Osten, die sehen gleich aus.
-            meaning: The east; they look the same.
+          - target: In der Osthalle, die beiden sehen gleich aus.
+            meaning: The east hall; the two look the same.
       tunnel:
         target: Sind Gleis eins und zwei im Tunnel?
         english: Are platforms one and two in the tunnel?
@@ -503,14 +503,14 @@ venues:
         responses:
           - target: Nach Leipzig, über die Messe.
             meaning: Leipzig, via the trade fair.
-          - target: Nach Halle, Sie müssen gegenüber.
+          - target: Nach Halle, Sie müssen auf die andere Seite.
             meaning: Halle; you need the other side.
       market:
         target: Kann ich bis Leipzig Markt sitzen bleiben?
         english: Can I stay on until Leipzig Markt?
         responses:
-          - target: Ja, eine nach dem Hauptbahnhof.
-            meaning: Yes, one after the main station.
+          - target: Ja, das ist eine Station nach dem Hauptbahnhof.
+            meaning: Yes, it’s one stop after the main station.
           - target: Heute endet der Zug früher.
             meaning: The train terminates earlier today.
       dresden:
@@ -522,10 +522,10 @@ venues:
           - target: Heute Abend nur mit Umsteigen.
             meaning: Only with a change this evening.
       cargo:
-        target: Sind die gelben Flugzeuge alle für Fracht?
-        english: Are all the yellow planes for cargo?
+        target: Sind die gelben Flugzeuge alles Frachtmaschinen?
+        english: Are the yellow planes all cargo aircraft?
         responses:
           - target: Ja, die fliegen nachts.
             meaning: Yes, they fly at night.
-          - target: Ja, das sind die Pakete.
-            meaning: Yes, those are the parcels.
+          - target: Ja, die transportieren Pakete.
+            meaning: Yes, they carry parcels.

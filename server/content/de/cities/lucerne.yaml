@@ -18,13 +18,13 @@ venues:
         responses:
           - target: Die sind beim Brand verkohlt.
             meaning: They were charred in the fire.
-          - target: Man hat sie zur Erinnerung hängen lassen.
-            meaning: They were left up as a reminder.
+          - target: Vom Brand, man hat sie zur Erinnerung hängen lassen.
+            meaning: From the fire; they were left up as a reminder.
       tower:
         target: Kann man in den Wasserturm hinein?
         english: Can you go inside the Water Tower?
         responses:
-          - target: Nur mit einer besonderen Führung.
+          - target: Nur mit einer Sonderführung.
             meaning: Only on a special tour.
           - target: Nein, den nutzt ein Verein.
             meaning: No, a club uses it.
@@ -40,8 +40,8 @@ venues:
         target: Hängen zur Fasnacht andere Bilder?
         english: Are different pictures hung for Carnival?
         responses:
-          - target: Ja, die alten werden geschützt.
-            meaning: Yes, the old ones are protected.
+          - target: Ja, um die alten zu schützen.
+            meaning: Yes, to protect the old ones.
           - target: Ja, für ein paar Wochen.
             meaning: Yes, for a few weeks.
   loewendenkmal:
@@ -67,8 +67,8 @@ venues:
         responses:
           - target: Der Treue und Tapferkeit der Schweizer.
             meaning: To the loyalty and bravery of the Swiss.
-          - target: Darunter stehen die Namen der Offiziere.
-            meaning: The officers’ names are beneath it.
+          - target: Sie ehrt die Treue der Gardisten.
+            meaning: It honours the guards’ loyalty.
       pig:
         target: Hat die Nische die Form eines Schweins?
         english: Is the niche shaped like a pig?
@@ -107,8 +107,8 @@ venues:
         responses:
           - target: Ja, gehen Sie langsam.
             meaning: Yes, walk slowly.
-          - target: Ja, die Hände nach vorne halten.
-            meaning: Yes, keep your hands out in front.
+          - target: Ja, halten Sie drinnen die Hände nach vorne.
+            meaning: Yes; keep your hands out in front in there.
       rock:
         target: Ist es in der Felsenwelt kalt?
         english: Is it cold in the rock passage?
@@ -134,12 +134,12 @@ venues:
       The transport museum can fill a day, and you can arrive by boat. The planetarium, cinema and chocolate ride cost extra.
     phrases:
       pass:
-        target: Ist das Planetarium im Tagespass dabei?
+        target: Ist das Planetarium im Tagespass inbegriffen?
         english: Is the planetarium included in the day pass?
         responses:
           - target: Ja, bitte einen Platz reservieren.
             meaning: Yes, please reserve a seat.
-          - target: Ja, aber im einfachen Eintritt nicht.
+          - target: Ja, aber nicht im normalen Eintritt.
             meaning: Yes, but not in basic admission.
       crocodile:
         target: Wo steht die Krokodil-Lokomotive?
@@ -150,7 +150,7 @@ venues:
           - target: Gleich nach dem Eingang.
             meaning: Just after the entrance.
       swissair:
-        target: Darf man in das Flugzeug der Swissair steigen?
+        target: Darf man in das Swissair-Flugzeug steigen?
         english: Can you board the Swissair plane?
         responses:
           - target: Ja, draußen über die Treppe.
@@ -174,7 +174,7 @@ venues:
       An art dealer’s personal collection of Picasso and Klee fills a former bank. It is small and calm.
     phrases:
       klee:
-        target: Sind die Bilder von Klee im alten Tresor?
+        target: Hängen Klees Bilder im alten Tresor?
         english: Are the Klees in the old vault?
         responses:
           - target: Ja, im Untergeschoss.
@@ -226,10 +226,10 @@ venues:
         target: Warum schlägt der Zytturm zu früh?
         english: Why does the clock tower strike early?
         responses:
-          - target: Die älteste Uhr darf zuerst.
-            meaning: The oldest clock gets to go first.
-          - target: Eine Minute vor allen anderen, ein altes Recht.
-            meaning: A minute before all the others; an old privilege.
+          - target: Die älteste Uhr der Stadt darf zuerst schlagen.
+            meaning: The town’s oldest clock gets to strike first.
+          - target: Das ist ein altes Vorrecht, er schlägt eine Minute vor allen anderen.
+            meaning: It’s an old privilege; it strikes a minute before all the others.
       walk:
         target: Kann man oben auf dem Wehrgang gehen?
         english: Can you walk along the top of the wall?
@@ -285,8 +285,8 @@ venues:
         responses:
           - target: Ja, dort steigen Sie sowieso um.
             meaning: Yes, you change there anyway.
-          - target: Ja, sie läuft nur, wenn es trocken ist.
-            meaning: Yes; it only runs when it’s dry.
+          - target: Ja, aber sie läuft nur, wenn es trocken ist.
+            meaning: Yes, but it only runs when it’s dry.
   kkl:
     name: KKL Luzern
     scenario: museum
@@ -300,7 +300,7 @@ venues:
         target: Gibt es noch Karten für das Festival?
         english: Are there still tickets for the festival?
         responses:
-          - target: Ein paar, im obersten Balkon.
+          - target: Ein paar, auf dem obersten Balkon.
             meaning: A few, in the top balcony.
           - target: Nur an der Abendkasse.
             meaning: Only at the evening box office.
@@ -324,10 +324,10 @@ venues:
         target: Warum fließt Wasser durch das Gebäude?
         english: Why does water run through the building?
         responses:
-          - target: Der Architekt holte den See herein.
-            meaning: The architect brought the lake inside.
-          - target: Er durfte nicht in den See bauen.
-            meaning: He wasn’t allowed to build into the lake.
+          - target: Der Architekt wollte den See ins Haus holen.
+            meaning: The architect wanted to bring the lake inside.
+          - target: Man durfte nicht in den See bauen, also holte man ihn herein.
+            meaning: They couldn’t build into the lake, so they brought it inside.
   galliker:
     name: Wirtshaus Galliker
     scenario: restaurant
@@ -366,8 +366,8 @@ venues:
         responses:
           - target: Dünner Kaffee mit Schnaps und Zucker.
             meaning: Weak coffee with schnapps and sugar.
-          - target: So hell, dass man durch das Glas Zeitung lesen kann.
-            meaning: So pale that you can read the paper through the glass.
+          - target: Kaffee mit Schnaps, so dünn, dass man durchs Glas Zeitung lesen kann.
+            meaning: Coffee with schnapps, so weak that you can read the paper through the glass.
   rathaus-brauerei:
     name: Rathaus Brauerei
     scenario: bar
@@ -386,7 +386,7 @@ venues:
           - target: Oder gleich ein großes?
             meaning: Or a large one straight off?
       seasonal:
-        target: Welches Saisonbier ist gerade im Kessel?
+        target: Welches Saisonbier haben Sie gerade?
         english: Which seasonal beer is on at the moment?
         responses:
           - target: Ein dunkler Bock.
@@ -473,21 +473,21 @@ venues:
         responses:
           - target: Nein, im Sommer lohnt es sich aber.
             meaning: No, but it’s worth it in summer.
-          - target: Nein, setzen Sie sich rechts.
-            meaning: No; sit on the right.
+          - target: Nein. Setzen Sie sich am besten nach rechts.
+            meaning: No. It’s best to sit on the right.
       titlis:
-        target: Auf welchem Perron fährt der Zug nach Engelberg?
-        english: Which platform is the Engelberg train on?
+        target: Von welchem Perron fährt der Zug nach Engelberg?
+        english: Which platform does the Engelberg train leave from?
         responses:
           - target: Ganz außen, bei der Zentralbahn.
             meaning: At the far side, with the Zentralbahn.
-          - target: Auf Gleis vierzehn.
+          - target: Von Gleis vierzehn.
             meaning: Platform fourteen.
       steamer:
-        target: Welcher Kurs ist heute ein Dampfschiff?
-        english: Which sailing is a paddle steamer today?
+        target: Wann fährt heute ein Dampfschiff?
+        english: When is there a paddle steamer today?
         responses:
-          - target: Der kurz nach elf.
-            meaning: The one just after eleven.
+          - target: Kurz nach elf.
+            meaning: Just after eleven.
           - target: Heute fahren nur Motorschiffe.
             meaning: Only motor vessels are running today.

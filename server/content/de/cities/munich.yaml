@@ -25,7 +25,7 @@ venues:
         responses:
           - target: Auch eine Haxe dazu?
             meaning: A pork knuckle with it?
-          - target: Kommt, ich kassiere gleich.
+          - target: Kommt sofort, ich kassiere dann gleich.
             meaning: Coming; I’ll take payment straight away.
       band:
         target: Wann spielt die Blaskapelle wieder?
@@ -71,7 +71,7 @@ venues:
         target: Wo ist die Metzgerzeile?
         english: Where’s the row of butchers?
         responses:
-          - target: Unterhalb vom Alten Peter.
+          - target: Unterhalb des Alten Peters.
             meaning: Below St Peter’s church.
           - target: Gleich über die Straße.
             meaning: Just across the road.
@@ -110,13 +110,13 @@ venues:
       The Bavarian rulers’ city palace is much larger than it looks. The state rooms, treasury and Cuvilliés Theatre have separate or combined tickets, and bags go to the cloakroom.
     phrases:
       combined:
-        target: Ist die Schatzkammer bei der Residenz dabei?
-        english: Is the treasury included with the palace?
+        target: Gilt die Karte für die Residenz auch für die Schatzkammer?
+        english: Does the palace ticket cover the treasury too?
         responses:
-          - target: Nur mit der Kombikarte.
-            meaning: Only with the combined ticket.
-          - target: Bei Ihrer Karte ja.
-            meaning: With your ticket, yes.
+          - target: Nein, dafür gibt es die Kombikarte.
+            meaning: No, there’s a combined ticket for that.
+          - target: Ihre schon, das ist eine Kombikarte.
+            meaning: Yours does; it’s a combined ticket.
       antiquarium:
         target: Kommt das Antiquarium gleich am Anfang?
         english: Does the Antiquarium come right at the start?
@@ -134,13 +134,13 @@ venues:
           - target: Da wird gerade geprobt.
             meaning: They’re rehearsing there just now.
       lions:
-        target: Warum reiben alle die Nasen bei den Löwen?
-        english: Why does everyone rub the noses by the lions?
+        target: Warum reiben alle den Löwen die Nase?
+        english: Why does everyone rub the lions’ noses?
         responses:
           - target: Das soll Glück bringen.
             meaning: It’s supposed to bring luck.
-          - target: Alter Brauch, aber nur die kleine am Schild.
-            meaning: An old custom, but only the little one on the shield.
+          - target: Ein alter Brauch, man reibt aber nur die kleine Nase am Schild.
+            meaning: An old custom, but you only rub the little nose on the shield.
   nymphenburg:
     name: Schloss Nymphenburg
     scenario: museum
@@ -151,7 +151,7 @@ venues:
       The summer palace has its ticket desk in the central block. The park is open to walkers, while its pavilions close in winter.
     phrases:
       beauties:
-        target: Wo hängt die Schönheitengalerie?
+        target: Wo ist die Schönheitengalerie?
         english: Where is the Gallery of Beauties?
         responses:
           - target: Im südlichen Flügel.
@@ -167,13 +167,13 @@ venues:
           - target: Die Parkburgen haben Winterpause.
             meaning: The pavilions are shut for winter.
       coaches:
-        target: Wo stehen die Kutschen von König Ludwig?
+        target: Wo stehen König Ludwigs Kutschen?
         english: Where are King Ludwig’s coaches?
         responses:
           - target: Im Marstallmuseum.
             meaning: In the stables museum.
-          - target: Nebenan, mit eigener Karte.
-            meaning: Next door, with a separate ticket.
+          - target: Nebenan, dafür brauchen Sie eine eigene Karte.
+            meaning: Next door; you need a separate ticket.
       gondola:
         target: Fährt die Gondel auf dem Kanal?
         english: Is the gondola running on the canal?
@@ -191,13 +191,13 @@ venues:
       This science museum fills an island in the Isar. It is being modernised in stages, so ask what is open and pick up the day’s programme of demonstrations.
     phrases:
       aircraft:
-        target: Wie komme ich zur Halle mit den Flugzeugen?
+        target: Wie komme ich zur Flugzeughalle?
         english: How do I get to the aircraft hall?
         responses:
           - target: Geradeaus, zur Luftfahrt.
             meaning: Straight on, to aviation.
-          - target: Noch mehr stehen in Schleißheim.
-            meaning: There are more at Schleissheim.
+          - target: Dort entlang. Noch mehr Flugzeuge stehen in Schleißheim.
+            meaning: That way. There are more aircraft at Schleissheim.
       kids:
         target: Für welches Alter ist das Kinderreich?
         english: What age is the Kids’ Kingdom for?
@@ -286,8 +286,8 @@ venues:
           - target: Es ist gerade auf Reisen.
             meaning: It’s travelling at the moment.
       muenter:
-        target: Zeigen Sie auch Gabriele Münter?
-        english: Do you show Gabriele Münter too?
+        target: Zeigen Sie auch Bilder von Gabriele Münter?
+        english: Do you show paintings by Gabriele Münter too?
         responses:
           - target: Natürlich, ihr verdanken wir die Sammlung.
             meaning: Of course; we owe her the collection.
@@ -299,8 +299,8 @@ venues:
         responses:
           - target: Ja, er liegt im U-Bahnhof.
             meaning: Yes, it’s in the underground station.
-          - target: Dort wird gerade aufgebaut.
-            meaning: They’re installing a show there now.
+          - target: Der ist zu, dort wird gerade eine Ausstellung aufgebaut.
+            meaning: It’s closed; they’re installing a show there.
   frauenkirche:
     name: Frauenkirche
     scenario: museum
@@ -379,8 +379,8 @@ venues:
         responses:
           - target: Nur bei einer Führung.
             meaning: Only on a tour.
-          - target: Unter der Woche wird dort gelernt.
-            meaning: People study there during the week.
+          - target: Heute nicht, unter der Woche wird dort gelernt.
+            meaning: Not today; people study there during the week.
   chinesischer-turm:
     name: Biergarten am Chinesischen Turm
     scenario: beer_garden
@@ -403,8 +403,8 @@ venues:
         responses:
           - target: Nein, nur die Musiker.
             meaning: No, only the musicians.
-          - target: Für die Aussicht gehen Sie zum Monopteros.
-            meaning: For a view, go to the Monopteros.
+          - target: Nein, aber vom Monopteros haben Sie eine schöne Aussicht.
+            meaning: No, but there’s a good view from the Monopteros.
       carousel:
         target: Dreht sich das alte Karussell heute?
         english: Is the old carousel running today?
@@ -451,7 +451,7 @@ venues:
         responses:
           - target: Ab dem späten Nachmittag.
             meaning: From late afternoon.
-          - target: Heute nur für eine Gesellschaft.
+          - target: Heute nur für eine geschlossene Gesellschaft.
             meaning: Only for a private party today.
       tables:
         target: Sind die bemalten Tische für Stammgäste?
@@ -537,7 +537,7 @@ venues:
         responses:
           - target: Freilich, hier am Fenster.
             meaning: Of course, here at the window.
-          - target: Ja, aber Abstand vom heißen Fett.
+          - target: Ja, aber halten Sie Abstand zum heißen Fett.
             meaning: Yes, but keep back from the hot fat.
   dallmayr:
     name: Dallmayr
@@ -561,8 +561,8 @@ venues:
         responses:
           - target: Ja, von Hand bemalt.
             meaning: Yes, hand-painted.
-          - target: Ja, aber nicht zu verkaufen.
-            meaning: Yes, but not for sale.
+          - target: Ja, aber sie sind unverkäuflich.
+            meaning: Yes, but they’re not for sale.
       pralines:
         target: Stellen Sie mir zwölf Pralinen aus eigener Herstellung zusammen?
         english: Will you put together twelve of your own chocolates?
@@ -592,14 +592,14 @@ venues:
         responses:
           - target: Weiter unten, der Rampe nach.
             meaning: Further down; follow the ramp.
-          - target: Bei den Fünfzigerjahren.
-            meaning: With the nineteen-fifties.
+          - target: Bei den Autos aus den Fünfzigerjahren.
+            meaning: With the cars from the nineteen-fifties.
       factory:
         target: Ist bei der Werksführung noch ein Platz frei?
         english: Is there a place left on the factory tour?
         responses:
-          - target: Fragen Sie drüben in der Welt.
-            meaning: Ask over at BMW Welt.
+          - target: Fragen Sie drüben im Gebäude gegenüber.
+            meaning: Ask in the building opposite.
           - target: Die ist auf Wochen ausgebucht.
             meaning: It’s booked up for weeks.
       sit:
@@ -608,8 +608,8 @@ venues:
         responses:
           - target: Nein, nur anschauen.
             meaning: No, only look.
-          - target: Einsteigen können Sie gegenüber in die neuen.
-            meaning: You can get into the new ones opposite.
+          - target: Nein, aber gegenüber dürfen Sie in die neuen Modelle einsteigen.
+            meaning: No, but you can get into the new models opposite.
       bikes:
         target: Zeigen Sie auch alte Motorräder?
         english: Do you show old motorbikes too?
@@ -649,8 +649,8 @@ venues:
         responses:
           - target: Auf der Nordseite.
             meaning: On the north side.
-          - target: Zeigen Sie mal Ihren Block.
-            meaning: Show me your block number.
+          - target: In welchem Block sitzen Sie denn?
+            meaning: Which block are you in?
       lights:
         target: Wann leuchtet die Arena rot?
         english: When does the arena light up red?
@@ -675,7 +675,7 @@ venues:
           - target: Den Kiesweg entlang.
             meaning: Along the gravel path.
           - target: Hinter dem Besucherzentrum rechts.
-            meaning: Right after the visitor centre.
+            meaning: Past the visitor centre, on the right.
       film:
         target: Wann läuft der Dokumentarfilm auf Englisch?
         english: When is the documentary shown in English?
@@ -690,8 +690,8 @@ venues:
         responses:
           - target: An unser Archiv.
             meaning: Our archive.
-          - target: Kennen Sie sein Geburtsdatum?
-            meaning: Do you know his date of birth?
+          - target: Da kann ich helfen. Kennen Sie sein Geburtsdatum?
+            meaning: I can help with that. Do you know his date of birth?
       flowers:
         target: Darf ich am Mahnmal Blumen niederlegen?
         english: May I lay flowers at the memorial?
@@ -714,8 +714,8 @@ venues:
         responses:
           - target: Rechnen Sie mit zehn Minuten.
             meaning: Allow ten minutes.
-          - target: Ganz rechts, ab Gleis siebenundzwanzig.
-            meaning: Far right, from platform twenty-seven.
+          - target: Ein gutes Stück, ganz rechts ab Gleis siebenundzwanzig.
+            meaning: A fair way; far right, from platform twenty-seven.
       fuessen:
         target: Welcher Zug fährt Richtung Neuschwanstein?
         english: Which train goes towards Neuschwanstein?
@@ -757,12 +757,12 @@ venues:
           - target: Einfach die, die zuerst kommt.
             meaning: Just whichever comes first.
       satellite:
-        target: Muss ich mit der Bahn zum Satelliten?
+        target: Muss ich mit der Bahn zum Satellitenterminal?
         english: Do I need the shuttle to the satellite terminal?
         responses:
           - target: Ja, sie fährt alle paar Minuten.
             meaning: Yes, it runs every few minutes.
-          - target: Nein, Ihr Flug geht im Hauptgebäude ab.
+          - target: Nein, Ihr Flug geht vom Hauptgebäude ab.
             meaning: No, your flight leaves from the main building.
       airbraeu:
         target: Wo ist die Flughafenbrauerei?
@@ -776,7 +776,7 @@ venues:
         target: Wo hält der Lufthansa-Bus in die Stadt?
         english: Where does the Lufthansa bus to the city stop?
         responses:
-          - target: Vor der Ankunft.
+          - target: Vor der Ankunftshalle.
             meaning: Outside arrivals.
           - target: Draußen, er nimmt alle Fluggäste mit.
             meaning: Outside; it takes passengers of any airline.

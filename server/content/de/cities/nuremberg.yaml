@@ -32,10 +32,10 @@ venues:
         target: Warum hat die Kapelle zwei Stockwerke?
         english: Why does the chapel have two storeys?
         responses:
-          - target: Oben war der Kaiser, unten das Gefolge.
-            meaning: The emperor was above, his retinue below.
-          - target: So blieb der Hof unter sich.
-            meaning: It kept the court apart.
+          - target: Oben saß der Kaiser, unten das Gefolge.
+            meaning: The emperor sat above, his retinue below.
+          - target: So blieb der Adel unter sich.
+            meaning: It kept the nobility apart.
       hoof:
         target: Wo ist der Hufabdruck in der Mauer?
         english: Where’s the hoofprint in the wall?
@@ -74,16 +74,16 @@ venues:
         responses:
           - target: Im Germanischen Nationalmuseum.
             meaning: At the Germanisches Nationalmuseum.
-          - target: Hier zeigen wir nur Kopien davon.
-            meaning: We only show copies of them here.
+          - target: Im Nationalmuseum, wir haben hier nur Kopien.
+            meaning: At the Nationalmuseum; we only have copies here.
       hare:
-        target: Was soll der dicke Hase draußen?
+        target: Was hat es mit dem dicken Hasen draußen auf sich?
         english: What’s the fat hare outside about?
         responses:
           - target: Eine moderne Antwort auf Dürer.
             meaning: A modern response to Dürer.
-          - target: Den mag nicht jeder.
-            meaning: Not everyone likes it.
+          - target: Das ist moderne Kunst, die mag nicht jeder.
+            meaning: It’s modern art; not everyone likes it.
   nationalmuseum:
     name: Germanisches Nationalmuseum
     scenario: museum
@@ -98,8 +98,8 @@ venues:
         responses:
           - target: Oben, bei der Renaissance.
             meaning: Upstairs, in the Renaissance section.
-          - target: Ich kreuze es an, Amerika fehlt darauf.
-            meaning: I’ll mark it; America is missing from it.
+          - target: Ich markiere Ihnen den Saal auf dem Plan.
+            meaning: I’ll mark the room on the plan for you.
       instruments:
         target: Ist der Saal mit den Musikinstrumenten offen?
         english: Is the musical instrument hall open?
@@ -114,8 +114,8 @@ venues:
         responses:
           - target: Ja, auch die Kirche.
             meaning: Yes, and the church too.
-          - target: Ja, das Museum wuchs drumherum.
-            meaning: Yes, the museum grew around it.
+          - target: Ja, das Museum wurde drumherum gebaut.
+            meaning: Yes, the museum was built around it.
       columns:
         target: Was steht auf den weißen Säulen draußen?
         english: What’s written on the white columns outside?
@@ -180,7 +180,7 @@ venues:
         responses:
           - target: Ja, aus Lindenholz.
             meaning: Yes, in limewood.
-          - target: Ja, schauen Sie ihn auch von hinten an.
+          - target: Ja, schauen Sie ihn sich auch von hinten an.
             meaning: Yes, look at it from behind too.
       kraft:
         target: Wer trägt das Sakramentshaus auf dem Rücken?
@@ -220,16 +220,16 @@ venues:
         responses:
           - target: Touristen nehmen den goldenen.
             meaning: Tourists use the gold one.
-          - target: Wir drehen den schwarzen, gegenüber.
-            meaning: We turn the black one, opposite.
+          - target: Wir Nürnberger drehen den schwarzen gegenüber.
+            meaning: We locals turn the black one opposite.
       clock:
         target: Wann ist das Männleinlaufen an der Frauenkirche?
         english: When do the little figures parade on the church clock?
         responses:
           - target: Punkt zwölf.
             meaning: Twelve on the dot.
-          - target: Das war schon, morgen wieder.
-            meaning: It’s over; again tomorrow.
+          - target: Das ist heute schon vorbei, erst morgen wieder.
+            meaning: It’s over for today; not again until tomorrow.
       three:
         target: Drei im Weggla, bitte.
         english: Three little sausages in a roll, please.
@@ -301,8 +301,8 @@ venues:
         responses:
           - target: Das normale oder das starke?
             meaning: The regular or the strong?
-          - target: Kommt, frisch aus dem Keller.
-            meaning: Coming, fresh from the cellar.
+          - target: Kommt sofort, frisch aus dem Keller.
+            meaning: Coming right up, fresh from the cellar.
       cellars:
         target: Wo startet die Tour durch die Felsengänge?
         english: Where does the rock cellar tour start?
@@ -315,8 +315,8 @@ venues:
         target: Kann man Ihren eigenen Whisky probieren?
         english: Can I try your own whisky?
         responses:
-          - target: Ja, auch drei kleine.
-            meaning: Yes, or three small ones.
+          - target: Ja, auch drei Sorten in kleinen Gläsern.
+            meaning: Yes, or three kinds in small glasses.
           - target: Ja, mild oder rauchig?
             meaning: Yes, mild or smoky?
       shoulder:
@@ -363,7 +363,7 @@ venues:
         target: Lagen hier früher die Kronjuwelen?
         english: Were the crown jewels once kept here?
         responses:
-          - target: Ja, in der Kirche vom Spital.
+          - target: Ja, in der Spitalkirche.
             meaning: Yes, in the almshouse church.
           - target: Ja, heute sind sie in Wien.
             meaning: Yes, they’re in Vienna now.
@@ -456,7 +456,7 @@ venues:
       An underpass leads from the concourse straight to the city wall. One regional tariff covers Bamberg, Rothenburg and much of Franconia.
     phrases:
       rothenburg:
-        target: Wie oft muss ich nach Rothenburg umsteigen?
+        target: Wie oft muss ich bis Rothenburg umsteigen?
         english: How many changes is it to Rothenburg?
         responses:
           - target: Zweimal, in Ansbach und Steinach.
@@ -467,13 +467,13 @@ venues:
         target: Gilt das Tagesticket bis Bamberg?
         english: Is the day ticket valid to Bamberg?
         responses:
-          - target: Ja, wenn es für das ganze Netz ist.
+          - target: Ja, wenn es für das ganze Netz gilt.
             meaning: Yes, if it’s for the whole network.
           - target: Ja, aber nicht im Fernverkehr.
             meaning: Yes, but not on long-distance trains.
       craft:
-        target: Wo geht es unterirdisch zum Handwerkerhof?
-        english: Which way is the underpass to the Craftsmen’s Yard?
+        target: Wo ist die Unterführung zum Handwerkerhof?
+        english: Where’s the underpass to the Craftsmen’s Yard?
         responses:
           - target: Runter und Richtung Königstor.
             meaning: Down and towards Königstor.
@@ -499,7 +499,7 @@ venues:
         target: Wie komme ich von hier zur Nürnberger Messe?
         english: How do I get to the Nuremberg exhibition centre?
         responses:
-          - target: Am Hauptbahnhof in die U eins.
+          - target: Steigen Sie am Hauptbahnhof in die U eins um.
             meaning: Change to the U1 at the main station.
           - target: Zur Messe fährt heute ein Bus.
             meaning: There’s a bus to the fair today.

@@ -13,7 +13,7 @@ venues:
       Ride the funicular from Festungsgasse or walk up the steep lane. Tickets differ in whether they include the ride and the princes’ chambers.
     phrases:
       funicular:
-        target: Ist die Festungsbahn im Ticket dabei?
+        target: Ist die Festungsbahn im Ticket inbegriffen?
         english: Is the funicular included in the ticket?
         responses:
           - target: Ja, hinauf und hinunter.
@@ -42,8 +42,8 @@ venues:
         responses:
           - target: Das war das Zeichen eines Erzbischofs.
             meaning: It was an archbishop’s emblem.
-          - target: Er hat markiert, was er gebaut hat.
-            meaning: He marked what he built.
+          - target: Damit hat ein Erzbischof seine Bauten gekennzeichnet.
+            meaning: An archbishop marked his buildings with it.
       walk-down:
         target: Können wir von der Festung zu Fuß in die Altstadt?
         english: Can we walk from the fortress to the old town?
@@ -113,9 +113,9 @@ venues:
         target: Wo ist die Treppe aus Sound of Music?
         english: Where are the steps from The Sound of Music?
         responses:
-          - target: Hinter dem Brunnen mit dem Pferd.
-            meaning: Behind the fountain with the horse.
-          - target: Am Ende vom Garten, beim Rosenhügel.
+          - target: Hinter dem Pegasusbrunnen.
+            meaning: Behind the Pegasus fountain.
+          - target: Am Ende des Gartens, beim Rosenhügel.
             meaning: At the end of the garden, by the rose hill.
       dwarfs:
         target: Wie komme ich zum Zwergerlgarten?
@@ -154,7 +154,7 @@ venues:
         target: Welcher Platz am Fürstentisch bleibt trocken?
         english: Which seat at the prince’s table stays dry?
         responses:
-          - target: Nur der vom Erzbischof.
+          - target: Nur der des Erzbischofs.
             meaning: Only the archbishop’s.
           - target: Probieren Sie es aus!
             meaning: Try it and see!
@@ -243,10 +243,10 @@ venues:
         target: Was hat es mit den sieben Kreuzen auf sich?
         english: What’s the story of the seven crosses?
         responses:
-          - target: Die gehören einer einzigen Familie.
-            meaning: They belong to a single family.
-          - target: Die Geschichte vom Mörder ist erfunden.
-            meaning: The murderer story is made up.
+          - target: Das sind die Gräber einer einzigen Familie.
+            meaning: They’re the graves of a single family.
+          - target: Angeblich liegen dort die Frauen eines Mörders, aber das ist erfunden.
+            meaning: A murderer’s wives supposedly lie there, but that’s made up.
       bakery:
         target: Wo ist die Stiftsbäckerei mit dem Mühlrad?
         english: Where’s the abbey bakery with the mill wheel?
@@ -293,7 +293,7 @@ venues:
         responses:
           - target: Bei den Experimenten zur Musik.
             meaning: With the music experiments.
-          - target: Im anderen Teil vom Haus.
+          - target: Im anderen Gebäudeteil.
             meaning: In the other part of the building.
   cafe-tomaselli:
     name: Café Tomaselli
@@ -350,8 +350,8 @@ venues:
         responses:
           - target: Im Sackerl oder in der Schachtel?
             meaning: In a bag or a box?
-          - target: Die Schachtel hat zwölf.
-            meaning: The box holds twelve.
+          - target: In der Schachtel wären es zwölf.
+            meaning: There’d be twelve in the box.
       red:
         target: Was ist anders als bei den roten aus dem Supermarkt?
         english: How do they differ from the red supermarket ones?
@@ -375,8 +375,8 @@ venues:
           - target: Kaffee, Nuss und Marzipan.
             pronunciation: ka-FAY, nuuss uunt mar-tsee-PAHN
             meaning: Coffee, nut and marzipan.
-          - target: Nehmen Sie einen zum Kosten mit.
-            meaning: Take one along to try.
+          - target: Vor allem Marzipan, kosten Sie einen.
+            meaning: Mainly marzipan; try one.
   augustiner-braeu:
     name: Augustiner Bräu Mülln
     scenario: beer_garden
@@ -391,8 +391,8 @@ venues:
         responses:
           - target: Ja, und am Brunnen ausspülen.
             meaning: Yes, and rinse it at the fountain.
-          - target: Ja, die kleinen sind ein halber Liter.
-            meaning: Yes, the small ones are half a litre.
+          - target: Ja, in die kleinen passt ein halber Liter.
+            meaning: Yes, the small ones hold half a litre.
       receipt:
         target: Wem gebe ich den Bon fürs Märzen?
         english: Who do I give the receipt for my beer to?
@@ -407,8 +407,8 @@ venues:
         responses:
           - target: Oben, vor den Sälen.
             meaning: Upstairs, outside the halls.
-          - target: Die Stiege hinauf, dort zahlt man extra.
-            meaning: Up the stairs; you pay separately there.
+          - target: Die Stiege hinauf, gezahlt wird an den Ständen.
+            meaning: Up the stairs; you pay at the stalls.
       bock:
         target: Schenken Sie schon das Bockbier aus?
         english: Are you serving the strong bock beer yet?
@@ -480,18 +480,18 @@ venues:
         responses:
           - target: Eher würzig, wie Curry.
             meaning: More aromatic, like curry.
-          - target: Ich gebe weniger drauf.
-            meaning: I’ll put less on.
+          - target: Ein bisserl, ich kann weniger draufgeben.
+            meaning: A little; I can put less on.
       meat:
         target: Aus welchem Fleisch sind die zwei Würstel?
         english: What meat are the two sausages?
         responses:
-          - target: Vom Schwein.
+          - target: Aus Schweinefleisch.
             meaning: Pork.
-          - target: Schwein, andere haben wir nicht.
+          - target: Aus Schweinefleisch, andere haben wir nicht.
             meaning: Pork; we’ve no others.
       child:
-        target: Geht eine Bosna nur mit Ketchup?
+        target: Kann ich die Bosna auch nur mit Ketchup haben?
         english: Can I have a Bosna with just ketchup?
         responses:
           - target: Ja, auch ohne Gewürz?
@@ -507,7 +507,7 @@ venues:
       The archbishops’ court pharmacy still dispenses from behind a Rococo counter. Let patients go first, and ask before taking a picture.
     phrases:
       fittings:
-        target: Wie alt ist die Einrichtung mit dem Gold?
+        target: Wie alt ist die vergoldete Einrichtung?
         english: How old are the gilded fittings?
         responses:
           - target: Aus dem achtzehnten Jahrhundert.
@@ -518,10 +518,10 @@ venues:
         target: Ist in den alten Gefäßen noch etwas drin?
         english: Is there still anything in the old jars?
         responses:
-          - target: Die sind nur noch Schmuck.
-            meaning: They’re just decoration now.
-          - target: Die echten Mittel liegen hinten.
-            meaning: The real medicines are in the back.
+          - target: Nein, die sind nur noch Dekoration.
+            meaning: No, they’re just decoration now.
+          - target: Nein, die Medikamente lagern hinten.
+            meaning: No, the medicines are kept in the back.
       drops:
         target: Haben Sie Magentropfen nach eigenem Rezept?
         english: Do you have stomach drops to your own recipe?
@@ -536,7 +536,7 @@ venues:
         responses:
           - target: Ja, wenn keine Kunden im Bild sind.
             meaning: Yes, if no customers are in shot.
-          - target: Bitte nicht, wir haben Betrieb.
+          - target: Bitte nicht, es ist gerade viel los.
             meaning: Please don’t; we’re busy.
   untersbergbahn:
     name: Untersbergbahn
@@ -548,13 +548,13 @@ venues:
       The cable car climbs from St Leonhard to a real alpine summit. Take a jacket even in summer, and check for maintenance closures in spring and autumn.
     phrases:
       summit:
-        target: Ist der Untersberg oben frei von Nebel?
+        target: Ist es oben am Untersberg nebelfrei?
         english: Is the top of the Untersberg clear of fog?
         responses:
           - target: Ja, oben scheint die Sonne.
             meaning: Yes, it’s sunny at the top.
-          - target: Schauen Sie auf die Kamera, alles grau.
-            meaning: Look at the webcam; it’s all grey.
+          - target: Nein, auf dem Bildschirm ist alles grau.
+            meaning: No, it’s all grey on the screen.
       cross:
         target: Wie weit ist es von der Bergstation zum Hochthron?
         english: How far is the Hochthron peak from the top station?
@@ -593,8 +593,8 @@ venues:
         responses:
           - target: Mit dem Bus über Bad Ischl.
             meaning: By bus via Bad Ischl.
-          - target: Mit dem Zug, zuletzt mit dem Schiff.
-            meaning: By train, with a boat at the end.
+          - target: Mit dem Zug, das letzte Stück mit dem Schiff.
+            meaning: By train, then by boat for the last stretch.
       berchtesgaden:
         target: Wo steht der Bus nach Berchtesgaden?
         english: Where’s the bus to Berchtesgaden?
@@ -647,9 +647,9 @@ venues:
         target: Kann man zum Hangar mit den alten Fliegern gehen?
         english: Can you walk to the hangar with the old aircraft?
         responses:
-          - target: Der liegt auf der anderen Seite der Piste.
-            meaning: It’s on the other side of the runway.
-          - target: Mit Gepäck lieber ein Taxi.
+          - target: Das ist weit, der liegt auf der anderen Seite der Piste.
+            meaning: It’s a long way; it’s on the other side of the runway.
+          - target: Mit Gepäck nehmen Sie lieber ein Taxi.
             meaning: Better take a taxi if you have luggage.
       saturday:
         target: Wird am Samstag im zweiten Terminal eingecheckt?

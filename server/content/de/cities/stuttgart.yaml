@@ -23,8 +23,8 @@ venues:
         target: Wo finde ich den Flügeltürer?
         english: Where do I find the Gullwing?
         responses:
-          - target: Bei den Jahren nach dem Krieg.
-            meaning: In the post-war years.
+          - target: Im Bereich zur Nachkriegszeit.
+            meaning: In the post-war section.
           - target: Etwa auf halber Höhe.
             meaning: About halfway down.
       pope:
@@ -33,13 +33,13 @@ venues:
         responses:
           - target: Ja, in der Galerie der Namen.
             meaning: Yes, in the gallery of famous names.
-          - target: Ja, und das von Diana.
-            meaning: Yes, and Diana’s.
+          - target: Ja, und auch Dianas Wagen.
+            meaning: Yes, and Diana’s car too.
       arrows:
         target: Kommen die Silberpfeile am Schluss?
         english: Do the Silver Arrows come at the end?
         responses:
-          - target: Ja, in der steilen Kurve.
+          - target: Ja, in der Steilkurve.
             meaning: Yes, on the banked curve.
           - target: Ja, beide Wege führen dorthin.
             meaning: Yes, both routes lead there.
@@ -60,7 +60,7 @@ venues:
           - target: Der ist gerade auf einer Messe.
             meaning: It’s at a show just now.
       workshop:
-        target: Kann man in die Werkstatt vom Museum schauen?
+        target: Kann man in die Museumswerkstatt schauen?
         english: Can you look into the museum workshop?
         responses:
           - target: Ja, unten durch die Scheibe.
@@ -73,10 +73,10 @@ venues:
         responses:
           - target: Ja, am Schalter im Foyer.
             meaning: Yes, at the desk in the foyer.
-          - target: Wie lange haben Sie den Führerschein?
+          - target: Wie lange haben Sie den Führerschein schon?
             meaning: How long have you had your licence?
       discount:
-        target: Gibt es Rabatt mit der Karte von Mercedes?
+        target: Gibt es mit der Eintrittskarte des Mercedes-Museums Rabatt?
         english: Is there a discount with a Mercedes museum ticket?
         responses:
           - target: Zeigen Sie sie mal her.
@@ -133,13 +133,13 @@ venues:
       James Stirling’s colourful building is joined to the older gallery. Enter by the wavy green window.
     phrases:
       ballet:
-        target: Wo stehen Schlemmers Figuren aus dem Ballett?
+        target: Wo stehen Schlemmers Ballettfiguren?
         english: Where are Schlemmer’s ballet figures?
         responses:
           - target: Oben, bei der Moderne.
             meaning: Upstairs, with modern art.
-          - target: Einige sind gerade unterwegs.
-            meaning: Some are away at present.
+          - target: Oben, aber einige sind gerade verliehen.
+            meaning: Upstairs, but some are out on loan.
       floor:
         target: War der Boden schon immer so grün?
         english: Has the floor always been this green?
@@ -160,8 +160,8 @@ venues:
         target: Hat Beuys seinen Raum selbst eingerichtet?
         english: Did Beuys install his room himself?
         responses:
-          - target: Ja, darum bleibt alles so.
-            meaning: Yes, that’s why nothing is moved.
+          - target: Ja, darum wird nichts verändert.
+            meaning: Yes, that’s why nothing is changed.
           - target: Ja, zur Eröffnung.
             meaning: Yes, for the opening.
   wilhelma:
@@ -179,8 +179,8 @@ venues:
         responses:
           - target: Ja, gerade jetzt.
             meaning: Yes, right now.
-          - target: Meistens Ende März.
-            meaning: Usually in late March.
+          - target: Noch nicht, meistens erst Ende März.
+            meaning: Not yet; usually not until late March.
       koalas:
         target: Muss man für die Koalas anstehen?
         english: Do you have to queue for the koalas?
@@ -195,14 +195,14 @@ venues:
         responses:
           - target: Zwanzig Minuten bergauf.
             meaning: Twenty minutes uphill.
-          - target: Die wohnen ganz oben.
-            meaning: They live at the very top.
+          - target: Ziemlich weit, ihr Gehege ist ganz oben.
+            meaning: Quite far; their enclosure is at the very top.
       lilies:
         target: Wo ist der Teich mit den riesigen Seerosen?
         english: Where’s the pond with the giant water lilies?
         responses:
-          - target: In der Mitte vom alten Garten.
-            meaning: In the middle of the old garden.
+          - target: Mitten im Maurischen Garten.
+            meaning: In the middle of the Moorish Garden.
           - target: Die gibt es nur im Sommer.
             meaning: They’re only there in summer.
   altes-schloss:
@@ -215,13 +215,13 @@ venues:
       The old castle houses Württemberg’s state museum around an arcaded courtyard. There is a children’s museum too.
     phrases:
       crown:
-        target: Wo liegt die Krone von Württemberg?
-        english: Where’s the crown of Württemberg?
+        target: Wo ist die württembergische Königskrone?
+        english: Where’s the royal crown of Württemberg?
         responses:
           - target: Im zweiten Stock, beim Kronschatz.
             meaning: On the second floor, with the crown jewels.
-          - target: Folgen Sie dem Rundgang bis zum Königreich.
-            meaning: Follow the route as far as the kingdom.
+          - target: Folgen Sie dem Rundgang, sie kommt fast am Ende.
+            meaning: Follow the route; it’s near the end.
       celts:
         target: Haben Sie das Gold des Keltenfürsten?
         english: Do you have the Celtic prince’s gold?
@@ -269,19 +269,19 @@ venues:
         responses:
           - target: Nur mit Genehmigung.
             meaning: Only with permission.
-          - target: Nein, bitte nur aus der Hand.
-            meaning: No, hand-held only, please.
+          - target: Nein, bitte nur ohne Stativ fotografieren.
+            meaning: No, please only take photos without one.
       heart:
         target: Wozu dient der leere Raum in der Mitte?
         english: What’s the empty room in the middle for?
         responses:
-          - target: Zur Ruhe, wir nennen ihn das Herz.
-            meaning: For calm; we call it the heart.
-          - target: Für nichts, das ist die Idee.
-            meaning: Nothing; that’s the idea.
+          - target: Als Ort der Ruhe, wir nennen ihn das Herz.
+            meaning: It’s a place of calm; we call it the heart.
+          - target: Zu gar nichts, das ist ja die Idee.
+            meaning: Nothing at all; that’s the idea.
       roof:
-        target: Ist das Dach der Bibliothek offen?
-        english: Is the library roof open?
+        target: Ist die Dachterrasse der Bibliothek geöffnet?
+        english: Is the library’s roof terrace open?
         responses:
           - target: Ja, über die letzte Treppe.
             meaning: Yes, up the last staircase.
@@ -309,8 +309,8 @@ venues:
         responses:
           - target: Ja, eine alte Sorte.
             meaning: Yes, an old variety.
-          - target: Nein, die im kleinen Beutel.
-            meaning: No, the ones in the small bag are.
+          - target: Nein, aber die im kleinen Beutel.
+            meaning: No, but the ones in the small bag are.
       tracks:
         target: Warum liegen Schienen in der Halle?
         english: Why are there rails in the hall?
@@ -323,7 +323,7 @@ venues:
         target: Eine Seele mit Kümmel, bitte.
         english: A Swabian caraway bread stick, please.
         responses:
-          - target: Belegt oder so?
+          - target: Belegt oder ohne Belag?
             meaning: Filled or plain?
           - target: Ich habe nur noch Brezeln.
             meaning: I’ve only pretzels left.
@@ -360,7 +360,7 @@ venues:
           - target: Ja, bitte mit Schwimmwindel.
             meaning: Yes; a swim nappy, please.
       fair:
-        target: Ist das Volksfest gleich über dem Neckar?
+        target: Ist das Volksfest gleich auf der anderen Seite des Neckars?
         english: Is the beer festival just across the Neckar?
         responses:
           - target: Ja, auf dem Wasen.
@@ -392,21 +392,21 @@ venues:
           - target: Wein gibt es am anderen Stand.
             meaning: Wine is at the other stand.
       match:
-        target: Läuft das Stuttgarter Spiel auf der Leinwand?
+        target: Läuft das Spiel der Stuttgarter auf der Leinwand?
         english: Is the Stuttgart match on the big screen?
         responses:
           - target: Ja, kommen Sie früh.
             meaning: Yes, come early.
-          - target: Nein, heute ist Musik.
-            meaning: No, there’s music today.
+          - target: Nein, heute spielt eine Band.
+            meaning: No, there’s a band playing today.
       station:
         target: Wie komme ich an der Baustelle vorbei zum Bahnhof?
         english: How do I get past the building site to the station?
         responses:
           - target: Den Schildern nach, es ändert sich oft.
             meaning: Follow the signs; it often changes.
-          - target: Planen Sie eine Viertelstunde ein.
-            meaning: Allow a quarter of an hour.
+          - target: Außen herum, planen Sie eine Viertelstunde ein.
+            meaning: Round the outside; allow a quarter of an hour.
   hauptbahnhof:
     name: Stuttgart Hauptbahnhof
     scenario: train_station
@@ -429,8 +429,8 @@ venues:
         responses:
           - target: Der um Viertel nach.
             meaning: The one at a quarter past.
-          - target: Der Express, unter einer Stunde.
-            meaning: The express, under an hour.
+          - target: Der Express, er braucht keine Stunde.
+            meaning: The express; it takes under an hour.
       ludwigsburg:
         target: Fährt die S-Bahn zum Schloss Ludwigsburg?
         english: Does the S-Bahn go to Ludwigsburg Palace?
@@ -443,7 +443,7 @@ venues:
         target: Wo fährt der Zug nach Paris ab?
         english: Where does the Paris train leave from?
         responses:
-          - target: Auf Gleis neun.
+          - target: Von Gleis neun.
             meaning: Platform nine.
           - target: Das wird erst kurz vorher angezeigt.
             meaning: It’s only shown shortly beforehand.
@@ -485,5 +485,5 @@ venues:
         responses:
           - target: An manchen Tagen direkt.
             meaning: Direct on some days.
-          - target: Sonst fahren Sie über Reutlingen.
-            meaning: Otherwise go via Reutlingen.
+          - target: Heute nicht, fahren Sie über Reutlingen.
+            meaning: Not today; go via Reutlingen.

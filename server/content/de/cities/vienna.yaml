@@ -13,10 +13,10 @@ venues:
       Entry to the palace is by timed ticket, and summer slots sell out. Say “Grüß Gott” at the gate and hand in rucksacks. The zoo and maze are charged separately.
     phrases:
       rooms:
-        target: Mit welcher Tour sehe ich die Räume von Maria Theresia?
+        target: Bei welcher Tour sieht man Maria Theresias Räume?
         english: Which tour shows Maria Theresa’s rooms?
         responses:
-          - target: Mit der großen, durch das ganze Schloss.
+          - target: Bei der großen, durch das ganze Schloss.
             meaning: The long one, through the whole palace.
           - target: Die ist für heute ausverkauft.
             meaning: That one’s sold out for today.
@@ -34,8 +34,8 @@ venues:
         responses:
           - target: Vermutlich im Spiegelsaal.
             meaning: Probably the Mirror Room.
-          - target: Der kommt nach den Kinderzimmern.
-            meaning: That comes after the children’s rooms.
+          - target: Im Spiegelsaal, gleich nach den Kinderzimmern.
+            meaning: The Mirror Room, just after the children’s rooms.
       pandas:
         target: Welcher Weg führt zu den Pandas im Tiergarten?
         english: Which path leads to the pandas at the zoo?
@@ -121,8 +121,8 @@ venues:
         responses:
           - target: Ja, mit den Ringen im Türrahmen.
             meaning: Yes, with the rings in the doorway.
-          - target: Ja, in der zweiten Hälfte.
-            meaning: Yes, in the second half.
+          - target: Ja, in der zweiten Hälfte des Rundgangs.
+            meaning: Yes, in the second half of the route.
       dresses:
         target: Hat Sisi diese Kleider wirklich getragen?
         english: Did Sisi really wear these dresses?
@@ -149,7 +149,7 @@ venues:
       Klimt’s Kiss is in the Upper Belvedere, at the top of the gardens. Book a time slot, and go early for a clear view.
     phrases:
       kiss:
-        target: Wo hängt der Kuss von Klimt?
+        target: Wo hängt Klimts Kuss?
         english: Where is Klimt’s Kiss?
         responses:
           - target: Im ersten Stock.
@@ -233,11 +233,11 @@ venues:
         responses:
           - target: Nein, nur ein Faksimile.
             meaning: No, only a facsimile.
-          - target: Der kommt nur alle paar Jahre heraus.
-            meaning: It only comes out every few years.
+          - target: Nein, der wird nur alle paar Jahre gezeigt.
+            meaning: No, it’s only shown every few years.
       monet:
-        target: Wo beginnt die Sammlung von Monet bis Picasso?
-        english: Where does the Monet to Picasso collection start?
+        target: Wo beginnt die Ausstellung Monet bis Picasso?
+        english: Where does the Monet to Picasso exhibition start?
         responses:
           - target: Im oberen Stockwerk.
             meaning: On the upper floor.
@@ -279,8 +279,8 @@ venues:
         target: Wo finde ich Klimts Tod und Leben?
         english: Where do I find Klimt’s Death and Life?
         responses:
-          - target: Fangen Sie ganz oben an.
-            meaning: Start at the very top.
+          - target: Ganz oben, im vierten Stock.
+            meaning: At the very top, on the fourth floor.
           - target: Zwei Räume weiter.
             meaning: Two rooms further on.
       furniture:
@@ -332,7 +332,7 @@ venues:
           - target: Tippen Sie auf die Sprache.
             meaning: Tap the language.
       box:
-        target: Sieht man von dieser Loge die ganze Bühne?
+        target: Sieht man von dieser Loge aus die ganze Bühne?
         english: Can you see the whole stage from this box?
         responses:
           - target: Nur aus der ersten Reihe.
@@ -354,8 +354,8 @@ venues:
         responses:
           - target: Nur selten, es ist Training.
             meaning: Only rarely; it’s training.
-          - target: Dafür brauchen Sie eine Vorführung.
-            meaning: For that you need a performance.
+          - target: Nein, dafür müssen Sie in eine Vorführung gehen.
+            meaning: No, you need to go to a performance for that.
       horses:
         target: Sind die Lipizzaner diese Woche in Wien?
         english: Are the Lipizzaners in Vienna this week?
@@ -536,8 +536,8 @@ venues:
         target: Wie unterscheidet sich Ihre Sachertorte?
         english: How is your Sachertorte different?
         responses:
-          - target: Wir haben nur eine Schicht Marmelade.
-            meaning: We have only one layer of jam.
+          - target: Unsere hat nur eine Schicht Marmelade.
+            meaning: Ours has only one layer of jam.
           - target: Am dreieckigen Siegel erkennen Sie sie.
             meaning: You can tell it by the triangular seal.
   cafe-hawelka:
@@ -602,8 +602,8 @@ venues:
         responses:
           - target: Ja, es ist aber Karambol.
             meaning: Yes, but it’s carom billiards.
-          - target: Auf dem dort liegen die Zeitungen.
-            meaning: That one has the newspapers on it.
+          - target: Ja, nur nicht an dem mit den Zeitungen.
+            meaning: Yes, just not on the one with the newspapers.
       booth:
         target: Wird eine Fensterloge frei?
         english: Is a window booth coming free?
@@ -721,8 +721,8 @@ venues:
         target: Und einen Pfiff dazu.
         english: And a tiny beer with that.
         responses:
-          - target: Mit dem Bon an der Schank holen.
-            meaning: Collect it at the bar with this slip.
+          - target: Den bekommen Sie mit dem Bon an der Schank.
+            meaning: You get that at the bar with this slip.
           - target: Das ist nur ein Achtel, reicht das?
             meaning: That’s only an eighth of a litre; is that enough?
       hot:
@@ -739,7 +739,7 @@ venues:
         responses:
           - target: Das schaffen nicht einmal die Wiener.
             meaning: Even the Viennese can’t manage it.
-          - target: Er ist polnisch, ich sage ihn vor.
+          - target: Er ist polnisch, ich spreche ihn Ihnen vor.
             meaning: It’s Polish; I’ll say it for you.
   bitzinger:
     name: Bitzinger Würstelstand
@@ -803,8 +803,8 @@ venues:
         target: Gibt es schon Sturm?
         english: Is the part-fermented wine in yet?
         responses:
-          - target: Ja, aber der steigt in den Kopf.
-            meaning: Yes, but it goes to your head.
+          - target: Ja, aber der steigt schnell zu Kopf.
+            meaning: Yes, but it quickly goes to your head.
           - target: Erst zur Lese im Herbst.
             meaning: Not until the autumn harvest.
       liptauer:
@@ -821,8 +821,8 @@ venues:
         responses:
           - target: Oben, über die Stiege im Hof.
             meaning: Upstairs, by the steps in the courtyard.
-          - target: Das Museum ist in der Probusgasse.
-            meaning: The museum is in Probusgasse.
+          - target: Im ersten Stock, das Museum ist aber in der Probusgasse.
+            meaning: On the first floor, but the museum is in Probusgasse.
   loos-bar:
     name: Loos American Bar
     scenario: bar
@@ -917,8 +917,8 @@ venues:
         responses:
           - target: In einer halben Stunde.
             meaning: In half an hour.
-          - target: Zu welchem Bahnhof dort?
-            meaning: To which station there?
+          - target: Zu welchem Bahnhof in Bratislava?
+            meaning: To which station in Bratislava?
       nightjet:
         target: Darf ich mit dem Schlafwagenticket in die Lounge?
         english: Does my sleeper ticket get me into the lounge?
@@ -928,7 +928,7 @@ venues:
           - target: Ja, mit Liegewagen aber nicht.
             meaning: Yes, but not with a couchette.
       westbahn:
-        target: Gilt mein Ticket von der Westbahn auch im Railjet?
+        target: Gilt mein Westbahn-Ticket auch im Railjet?
         english: Is my Westbahn ticket valid on the Railjet?
         responses:
           - target: Nein, das ist eine andere Firma.
@@ -955,16 +955,16 @@ venues:
         target: Ist die Schnellbahn billiger als der grüne Flughafenzug?
         english: Is the suburban train cheaper than the green airport train?
         responses:
-          - target: Ja, deutlich, am roten Automaten.
-            meaning: Yes, much; use the red machine.
+          - target: Ja, deutlich. Karten gibt es am roten Automaten.
+            meaning: Yes, much. Tickets are from the red machine.
           - target: Ja, und nur etwas langsamer.
             meaning: Yes, and only a little slower.
       zone:
         target: Ich habe eine Wiener Netzkarte. Was muss ich aufzahlen?
         english: I have a Vienna travel pass. What extra do I pay?
         responses:
-          - target: Nur bis zur Stadtgrenze.
-            meaning: Only as far as the city boundary.
+          - target: Nur die Strecke bis zur Stadtgrenze.
+            meaning: Only the stretch to the city boundary.
           - target: Ein Ticket für die Außenzone.
             meaning: A ticket for the outer zone.
       bus:

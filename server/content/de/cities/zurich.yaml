@@ -37,7 +37,7 @@ venues:
           - target: Nein, seine gibt es nicht mehr.
             meaning: No, his no longer exists.
       charlemagne:
-        target: Wo ist die Statue von Karl dem Großen?
+        target: Wo ist die Statue Karls des Großen?
         english: Where’s the statue of Charlemagne?
         responses:
           - target: Das Original ist in der Krypta.
@@ -59,18 +59,18 @@ venues:
         responses:
           - target: Am Morgen, sie gehen nach Osten.
             meaning: In the morning; they face east.
-          - target: Auch bei Wolken lohnt es sich.
-            meaning: It’s worth it even when it’s cloudy.
+          - target: Bei Sonne, aber es lohnt sich auch bei Bewölkung.
+            meaning: In sunshine, but it’s worth it when it’s cloudy too.
       green:
         target: Was zeigt das grüne Fenster in der Mitte?
         english: What does the green middle window show?
         responses:
-          - target: Das Leben von Christus.
+          - target: Das Leben Christi.
             meaning: The life of Christ.
           - target: Unten Maria, oben das Kreuz.
             meaning: Mary below, the cross above.
       giacometti:
-        target: Wo ist das Fenster von Giacometti?
+        target: Wo ist das Giacometti-Fenster?
         english: Where’s the Giacometti window?
         responses:
           - target: Im nördlichen Querschiff.
@@ -134,8 +134,8 @@ venues:
       The national museum is the castle-like building behind the main station. Its concrete extension holds archaeology and temporary shows.
     phrases:
       history:
-        target: Wo beginnt die Geschichte der Schweiz?
-        english: Where does the history of Switzerland begin?
+        target: Wo beginnt die Ausstellung zur Schweizer Geschichte?
+        english: Where does the Swiss history exhibition start?
         responses:
           - target: Im Altbau, eine Treppe hoch.
             meaning: In the old building, one flight up.
@@ -235,16 +235,16 @@ venues:
         responses:
           - target: Ja, um drei Uhr.
             meaning: Yes, at three o’clock.
-          - target: Die Kurse sind lange im Voraus weg.
-            meaning: The classes go well in advance.
+          - target: Nein, die Kurse sind lange im Voraus ausgebucht.
+            meaning: No, the classes are booked up well in advance.
       boat:
         target: Fährt ab Kilchberg ein Schiff zurück?
         english: Is there a boat back from Kilchberg?
         responses:
-          - target: Ja, zehn Minuten von hier.
-            meaning: Yes, ten minutes from here.
-          - target: Der Bus fährt viel öfter.
-            meaning: The bus runs far more often.
+          - target: Ja, der Steg ist zehn Minuten von hier.
+            meaning: Yes, the jetty is ten minutes from here.
+          - target: Ja, aber der Bus fährt viel öfter.
+            meaning: Yes, but the bus runs far more often.
   uetliberg:
     name: Uetliberg
     scenario: museum
@@ -375,11 +375,11 @@ venues:
       This vegetarian restaurant dates from 1898. Choose between table service and a buffet where your plate is priced by weight.
     phrases:
       weigh:
-        target: Wo wiege ich meinen Teller vom Buffet?
-        english: Where do I weigh my buffet plate?
+        target: Wo kann ich meinen Teller wiegen?
+        english: Where can I weigh my plate?
         responses:
-          - target: Dort, dann den Zettel behalten.
-            meaning: There, then keep the slip.
+          - target: Dort drüben, bitte behalten Sie den Zettel.
+            meaning: Over there; please keep the slip.
           - target: Direkt an der Kasse.
             meaning: Right at the till.
       unlimited:
@@ -404,7 +404,7 @@ venues:
         responses:
           - target: Die Linsen hier.
             meaning: These lentils.
-          - target: Achten Sie auf das Zeichen am Schild.
+          - target: Achten Sie auf das Symbol auf dem Schild.
             meaning: Look for the symbol on the label.
   zeughauskeller:
     name: Zeughauskeller
@@ -440,7 +440,7 @@ venues:
           - target: Kartoffelsalat oder Rösti?
             meaning: Potato salad or rösti?
       crossbow:
-        target: Hängt hier wirklich die Armbrust von Tell?
+        target: Hängt hier wirklich Wilhelm Tells Armbrust?
         english: Is William Tell’s crossbow really here?
         responses:
           - target: So erzählt man es.
@@ -480,13 +480,13 @@ venues:
           - target: Dort ist zum Essen gedeckt.
             meaning: That one’s laid for dining.
       dada:
-        target: Wie weit ist es zum Haus der Dadaisten?
-        english: How far is the Dadaists’ house?
+        target: Wie weit ist es zum Dada-Haus?
+        english: How far is it to the Dada house?
         responses:
           - target: Zehn Minuten, in der Spiegelgasse.
             meaning: Ten minutes, in Spiegelgasse.
-          - target: Immer durchs Oberdorf.
-            meaning: Straight through the Oberdorf.
+          - target: Nicht weit, immer geradeaus durchs Oberdorf.
+            meaning: Not far; straight on through the Oberdorf.
   sternen-grill:
     name: Sternen Grill
     scenario: restaurant
@@ -500,7 +500,7 @@ venues:
         target: Eine Sankt Galler Bratwurst mit Bürli, bitte.
         english: A St Gallen sausage with a crusty roll, please.
         responses:
-          - target: Das Bürli nehmen Sie dort.
+          - target: Das Bürli können Sie sich dort nehmen.
             meaning: Take your roll from there.
           - target: Hell oder gut gebräunt?
             meaning: Pale or well browned?
@@ -524,7 +524,7 @@ venues:
         target: Dazu ein Rivella rot.
         english: And a red-label Rivella soft drink.
         responses:
-          - target: Das ist mit Molke, ist das gut?
+          - target: Das ist mit Molke, ist das in Ordnung?
             meaning: It’s made with whey; is that OK?
           - target: Ich habe nur noch blau.
             meaning: I only have the blue, low-sugar one left.
@@ -537,13 +537,13 @@ venues:
       Thermal pools fill the vaults of a former brewery, with an open-air pool on the roof. Swimwear is worn, and booking a slot is wise.
     phrases:
       roof:
-        target: Wie komme ich zum Bad auf dem Dach?
+        target: Wie komme ich zum Dachbad?
         english: How do I get to the rooftop pool?
         responses:
           - target: Mit dem Lift, bitte vorher abtrocknen.
             meaning: By lift; dry off first, please.
-          - target: Am Ende vom Gewölbe hinauf.
-            meaning: Up at the end of the vaults.
+          - target: Am Ende des Gewölbes geht es hinauf.
+            meaning: The way up is at the end of the vaults.
       vats:
         target: Badet man in alten Bierfässern?
         english: Do you bathe in old beer vats?
@@ -558,8 +558,8 @@ venues:
         responses:
           - target: Nein, das buchen Sie extra.
             meaning: No, you book that separately.
-          - target: Bei Ihrem Eintritt ja.
-            meaning: With your ticket, yes.
+          - target: Ja, bei Ihrem Ticket ist es inbegriffen.
+            meaning: Yes, it’s included in your ticket.
       spring:
         target: Kommt das Wasser aus der Quelle der Brauerei?
         english: Does the water come from the brewery’s spring?
@@ -590,7 +590,7 @@ venues:
         responses:
           - target: Zwei Rolltreppen hinunter.
             meaning: Down two escalators.
-          - target: Ganz unten, rechnen Sie fünf Minuten.
+          - target: Ganz unten, rechnen Sie mit fünf Minuten.
             meaning: Right at the bottom; allow five minutes.
       falls:
         target: Ein Billett zum Rheinfall, retour, bitte.
@@ -628,10 +628,10 @@ venues:
         target: Wie viele Zonen sind es bis Zürich Hauptbahnhof?
         english: How many zones is it to Zurich main station?
         responses:
-          - target: Drei, der Automat rechnet das aus.
-            meaning: Three; the machine works it out.
-          - target: Wählen Sie einfach das Ziel.
-            meaning: Just select the destination.
+          - target: Drei, die Stadt zählt doppelt.
+            meaning: Three; the city counts as two.
+          - target: Das rechnet der Automat aus, wählen Sie einfach das Ziel.
+            meaning: The machine works that out; just select the destination.
       lucerne:
         target: Gibt es einen direkten Zug nach Luzern?
         english: Is there a direct train to Lucerne?

@@ -8,7 +8,7 @@ sections:
       responses:
         - target: Ganz hinten links.
           meaning: At the far end on the left.
-        - target: Mit welcher Gesellschaft fliegen Sie?
+        - target: Mit welcher Fluggesellschaft fliegen Sie?
           meaning: Which airline are you flying with?
     terminal:
       target: Bin ich hier im richtigen Terminal?
@@ -184,7 +184,7 @@ sections:
         - target: Fragen Sie im Café.
           meaning: Ask in the café.
     boarding:
-      target: Hat das Einsteigen schon begonnen?
+      target: Hat das Boarding schon begonnen?
       english: Has boarding started?
       responses:
         - target: Ja, beeilen Sie sich.
@@ -249,7 +249,7 @@ sections:
       responses:
         - target: Im Parkhaus, Ebene null.
           meaning: In the car park, level zero.
-        - target: Erst zum Schalter in der Ankunft.
+        - target: Erst zum Schalter in der Ankunftshalle.
           meaning: Go to the desk in arrivals first.
     meet:
       target: Wo ist der Treffpunkt für Abholer?
@@ -266,8 +266,8 @@ sections:
       responses:
         - target: Bis jetzt ja.
           meaning: So far, yes.
-        - target: Nein, eine Stunde später.
-          meaning: No, an hour late.
+        - target: Nein, er hat eine Stunde Verspätung.
+          meaning: No, it’s an hour late.
     cancelled:
       target: Mein Flug wurde gestrichen. Was nun?
       english: My flight has been cancelled. What now?
@@ -285,7 +285,7 @@ sections:
         - target: War das eine einzige Buchung?
           meaning: Was it a single booking?
     voucher:
-      target: Bekommen wir einen Gutschein für Essen?
+      target: Bekommen wir einen Essensgutschein?
       english: Do we get a meal voucher?
       responses:
         - target: Ja, hier bitte.

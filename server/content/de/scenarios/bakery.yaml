@@ -259,8 +259,8 @@ sections:
       responses:
         - target: Ja, welche Größe?
           meaning: Yes, what size?
-        - target: Die Maschine ist schon sauber.
-          meaning: The machine’s already been cleaned.
+        - target: Die Maschine ist leider schon aus.
+          meaning: The machine’s already switched off, I’m afraid.
     eat-here:
       target: Kann ich das hier essen?
       english: Can I eat this here?

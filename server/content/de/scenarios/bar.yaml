@@ -92,14 +92,14 @@ sections:
       responses:
         - target: Das Kellerbier, aus dem Nachbarort.
           meaning: The unfiltered lager, from the next village.
-        - target: Alle vom Fass.
+        - target: Alle, die wir vom Fass haben.
           meaning: All the draught ones.
     wheat:
       target: Ein dunkles Hefeweizen, bitte.
       english: A dark wheat beer, please.
       responses:
-        - target: Kommt, ein halber Liter.
-          meaning: Coming up, half a litre.
+        - target: Gern, einen halben Liter?
+          meaning: Sure, half a litre?
         - target: Ich habe nur helles.
           meaning: I only have the pale one.
     bitter:
@@ -143,7 +143,7 @@ sections:
         - target: Weiß oder rot?
           meaning: White or red?
     sparkling:
-      target: Gibt es Sekt auch im Glas?
+      target: Gibt es Sekt auch glasweise?
       english: Do you do sparkling wine by the glass?
       responses:
         - target: Ja, gibt es was zu feiern?

@@ -65,8 +65,8 @@ sections:
       responses:
         - target: Ja, am linken Ausschank.
           meaning: Yes, at the left-hand counter.
-        - target: Abends nur Weißbier.
-          meaning: Only wheat beer in the evening.
+        - target: Abends nur beim Weißbier.
+          meaning: In the evening, only for wheat beer.
     light-dark:
       speakerRole: staff
       target: Hell oder dunkel?

@@ -67,8 +67,8 @@ sections:
       responses:
         - target: Mit Milch und Zucker?
           meaning: With milk and sugar?
-        - target: Wir haben nur Kaffee aus der Maschine.
-          meaning: We only have coffee from the machine.
+        - target: Wir haben nur Kaffee aus dem Vollautomaten.
+          meaning: We only have coffee from the bean-to-cup machine.
     cappuccino:
       target: Ich hätte gern einen Cappuccino.
       english: I’d like a cappuccino.
@@ -248,13 +248,13 @@ sections:
           meaning: We only do scrambled eggs.
   At the table:
     wifi:
-      target: Wie lautet das Passwort fürs Internet?
+      target: Wie lautet das WLAN-Passwort?
       english: What’s the Wi-Fi password?
       responses:
         - target: Das steht auf der Karte.
           meaning: It’s on the menu.
-        - target: Wir haben leider kein Netz für Gäste.
-          meaning: We’ve no guest network, sorry.
+        - target: Wir haben leider kein WLAN.
+          meaning: We’ve no Wi-Fi, sorry.
     laptop:
       target: Darf ich hier am Laptop arbeiten?
       english: May I work on my laptop here?

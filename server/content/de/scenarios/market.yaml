@@ -47,8 +47,8 @@ sections:
       target: Sind die Birnen schon reif?
       english: Are the pears ripe yet?
       responses:
-        - target: Ja, die sind für heute.
-          meaning: Yes, they’re for today.
+        - target: Ja, die können Sie gleich essen.
+          meaning: Yes, they’re ready to eat.
         - target: Die brauchen noch zwei Tage.
           meaning: They need two more days.
     sprayed:

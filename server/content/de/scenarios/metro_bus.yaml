@@ -120,8 +120,8 @@ sections:
       target: Fährt dieser Bus zum Hauptbahnhof?
       english: Does this bus go to the main station?
       responses:
-        - target: Ja, in fünf Haltestellen.
-          meaning: Yes, in five stops.
+        - target: Ja, es sind fünf Haltestellen.
+          meaning: Yes, it’s five stops.
         - target: Nein, der auf der anderen Seite.
           meaning: No, the one on the other side.
     direction:
@@ -192,7 +192,7 @@ sections:
           meaning: Even with a pram?
     doors:
       speakerRole: staff
-      target: Bitte aus der Tür treten!
+      target: Bitte den Türbereich frei machen!
       english: Stand clear of the door, please!
       responses:
         - target: Oh, Verzeihung.
@@ -268,8 +268,8 @@ sections:
       target: Endstation, bitte alle aussteigen!
       english: Last stop, all change please!
       responses:
-        - target: Wo fährt der Bus zurück?
-          meaning: Where does the bus back leave from?
+        - target: Wo fährt der Bus in die Gegenrichtung ab?
+          meaning: Where does the bus going the other way leave from?
         - target: Ich habe meine Haltestelle verpasst.
           meaning: I’ve missed my stop.
   Problems:
@@ -303,7 +303,7 @@ sections:
       target: Der Automat hat mein Geld geschluckt.
       english: The machine has swallowed my money.
       responses:
-        - target: Notieren Sie die Nummer vom Automaten.
+        - target: Notieren Sie sich die Nummer des Automaten.
           meaning: Note down the machine’s number.
         - target: Drücken Sie mal auf Abbrechen.
           meaning: Try pressing cancel.
@@ -311,8 +311,8 @@ sections:
       target: Warum geht es nicht weiter?
       english: Why aren’t we moving?
       responses:
-        - target: Eine Störung am Signal.
-          meaning: A signal fault.
+        - target: Wegen einer Signalstörung.
+          meaning: Because of a signal fault.
         - target: Vor uns gab es einen Unfall.
           meaning: There’s been an accident ahead.
     moved:

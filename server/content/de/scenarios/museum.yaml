@@ -55,8 +55,8 @@ sections:
       target: Muss meine Begleitperson auch zahlen?
       english: Does my carer have to pay too?
       responses:
-        - target: Nein, mit Nachweis ist das frei.
-          meaning: No, it’s free with proof.
+        - target: Nein, mit Nachweis ist der Eintritt frei.
+          meaning: No, entry is free with proof.
         - target: Nur den halben Preis.
           meaning: Only half price.
     pass:
@@ -144,7 +144,7 @@ sections:
         - target: Heute nur auf Deutsch.
           meaning: Only in German today.
     plan:
-      target: Gibt es einen Plan vom Haus?
+      target: Gibt es einen Übersichtsplan?
       english: Is there a floor plan?
       responses:
         - target: Hier, bitte sehr.

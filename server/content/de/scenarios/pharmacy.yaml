@@ -181,8 +181,8 @@ sections:
       responses:
         - target: Das hilft, bis Sie beim Zahnarzt sind.
           meaning: This will help until you see a dentist.
-        - target: Ich gebe Ihnen die Nummer vom Notdienst.
-          meaning: I’ll give you the emergency service’s number.
+        - target: Ich gebe Ihnen die Nummer des Notdienstes.
+          meaning: I’ll give you the out-of-hours dentist’s number.
   Medicines:
     prescription:
       target: Bekomme ich das ohne Rezept?
@@ -262,7 +262,7 @@ sections:
       responses:
         - target: Ja, das macht nicht müde.
           meaning: Yes, it doesn’t cause drowsiness.
-        - target: Nein, und auch keinen Alkohol trinken.
+        - target: Nein, und trinken Sie auch keinen Alkohol.
           meaning: No, and don’t drink alcohol either.
     combine:
       target: Verträgt sich das mit meinen Medikamenten?

@@ -8,8 +8,8 @@ sections:
       responses:
         - target: Nehmen Sie diesen Chip.
           meaning: Take this token.
-        - target: Moment, wenn die Kasse aufgeht.
-          meaning: One moment, when the till opens.
+        - target: Moment, sobald die Kasse aufgeht.
+          meaning: One moment, as soon as the till opens.
     basket:
       target: Wo stehen die Körbe?
       english: Where are the baskets?
@@ -97,8 +97,8 @@ sections:
       responses:
         - target: Gegenüber vom Müsli.
           meaning: Opposite the muesli.
-        - target: Das steht überall verteilt.
-          meaning: It’s spread around the shop.
+        - target: Die Sachen stehen im ganzen Laden verteilt.
+          meaning: Those products are spread around the shop.
     organic:
       target: Gibt es das auch in Bio?
       english: Is there an organic version?
@@ -153,14 +153,14 @@ sections:
       responses:
         - target: Ja, einfach aus dem Kasten.
           meaning: Yes, just take it from the crate.
-        - target: Die gibt es nur im Paket.
-          meaning: They only come as a pack.
+        - target: Die gibt es nur im Sechserpack.
+          meaning: They only come as a six-pack.
   Fresh food:
     weigh:
       target: Muss ich das Obst selbst wiegen?
       english: Do I have to weigh the fruit myself?
       responses:
-        - target: Ja, die Nummer steht am Schild.
+        - target: Ja, die Nummer steht auf dem Schild.
           meaning: Yes, the number’s on the label.
         - target: Nein, das machen wir an der Kasse.
           meaning: No, we do that at the till.
@@ -224,7 +224,7 @@ sections:
       target: Ist diese Kasse offen?
       english: Is this till open?
       responses:
-        - target: Ja, legen Sie schon auf.
+        - target: Ja, Sie können schon auflegen.
           meaning: Yes, start unloading.
         - target: Nein, bitte an Kasse zwei.
           meaning: No, till two please.

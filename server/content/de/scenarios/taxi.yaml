@@ -181,7 +181,7 @@ sections:
       target: Über die Autobahn oder durch die Stadt?
       english: By the motorway or through town?
       responses:
-        - target: Wie es schneller geht.
+        - target: So, wie es am schnellsten geht.
           meaning: Whichever is quicker.
         - target: Den günstigeren Weg, bitte.
           meaning: The cheaper way, please.
@@ -255,13 +255,13 @@ sections:
       target: Sie können mich hier rauslassen.
       english: You can drop me here.
       responses:
-        - target: Gern, Achtung auf den Radweg.
+        - target: Gern, achten Sie auf den Radweg.
           meaning: Sure; watch the cycle lane.
         - target: Hier darf ich nicht halten.
           meaning: I’m not allowed to stop here.
     door:
-      target: Kommen Sie bis vor die Tür?
-      english: Can you get right to the door?
+      target: Können Sie bis vor die Tür fahren?
+      english: Can you drive right up to the door?
       responses:
         - target: Ja, kein Thema.
           meaning: Yes, no bother.
@@ -281,8 +281,8 @@ sections:
       responses:
         - target: Ja, aber die Uhr läuft weiter.
           meaning: Yes, but the meter keeps running.
-        - target: Ich habe leider die nächste Fahrt.
-          meaning: I have my next job, sorry.
+        - target: Ich muss leider zur nächsten Fahrt.
+          meaning: I have to get to my next job, sorry.
     fare:
       target: Wie viel bekommen Sie?
       english: How much do I owe you?

@@ -8,8 +8,8 @@ sections:
       responses:
         - target: Hier sind Ihre Armbänder.
           meaning: Here are your wristbands.
-        - target: Wir haben zwei oder vier Stunden.
-          meaning: We do two or four hours.
+        - target: Es gibt nur Karten für zwei oder vier Stunden.
+          meaning: We only have two-hour or four-hour tickets.
     sauna:
       speakerRole: staff
       target: Nur Therme oder mit Sauna?
@@ -164,7 +164,7 @@ sections:
       target: Ich habe mein Armband verloren.
       english: I’ve lost my wristband.
       responses:
-        - target: Wissen Sie die Nummer vom Spind?
+        - target: Wissen Sie Ihre Spindnummer?
           meaning: Do you know your locker number?
         - target: Es wurde gerade eins abgegeben.
           meaning: One’s just been handed in.
