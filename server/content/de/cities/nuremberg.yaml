@@ -163,8 +163,8 @@ venues:
         responses:
           - target: Zum Hauptbahnhof, dann mit der Straßenbahn.
             meaning: To the main station, then by tram.
-          - target: Das liegt am anderen Ende der Stadt.
-            meaning: That’s at the other end of the city.
+          - target: Am besten mit dem Taxi, das liegt am anderen Ende der Stadt.
+            meaning: Best by taxi; it’s at the other end of the city.
   lorenzkirche:
     name: St. Lorenz
     scenario: museum

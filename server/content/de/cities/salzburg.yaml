@@ -269,8 +269,8 @@ venues:
         responses:
           - target: Nur an manchen Vormittagen.
             meaning: Only on some mornings.
-          - target: Das war heute schon.
-            meaning: That’s already happened today.
+          - target: Die Fütterung ist heute schon vorbei.
+            meaning: Today’s feeding is already over.
       dinosaur:
         target: Bewegt sich der Saurier in der Halle?
         english: Does the dinosaur in the hall move?
@@ -366,8 +366,8 @@ venues:
         responses:
           - target: Ein paar Wochen, kühl gelagert.
             meaning: A few weeks if kept cool.
-          - target: Frisch sind sie am besten.
-            meaning: They’re best fresh.
+          - target: Nicht sehr lange, frisch sind sie am besten.
+            meaning: Not very long; they’re best fresh.
       bach:
         target: Was steckt im Bachwürfel?
         english: What’s inside the Bach cube?

@@ -15,8 +15,8 @@ venues:
         target: Steht das erste Auto ganz oben?
         english: Is the first car right at the top?
         responses:
-          - target: Ja, gleich nach dem Pferd.
-            meaning: Yes, just after the horse.
+          - target: Ja, gleich hinter dem Pferd am Eingang.
+            meaning: Yes, just past the horse at the entrance.
           - target: Ja, als Nachbau.
             meaning: Yes, as a replica.
       gullwing:

@@ -219,8 +219,8 @@ venues:
         responses:
           - target: Ja, er steht in der Halle.
             meaning: Yes, it’s in the foyer.
-          - target: Ja, aber nicht daraus probieren.
-            meaning: Yes, but no tasting from it.
+          - target: Ja, aber probieren darf man dort nicht.
+            meaning: Yes, but you can’t taste from it.
       tasting:
         target: Wie viele Kugeln darf man bei der Degustation nehmen?
         english: How many truffles may you take at the tasting?
@@ -268,8 +268,8 @@ venues:
         responses:
           - target: Bei der gelben Sonne.
             meaning: At the yellow sun.
-          - target: Nahe beim Bahnhof, er dauert zwei Stunden.
-            meaning: Near the station; it takes two hours.
+          - target: Nahe beim Bahnhof, man geht etwa zwei Stunden.
+            meaning: Near the station; it’s about a two-hour walk.
       down:
         target: Ist der Weg hinunter zum Albisgütli steil?
         english: Is the path down to Albisgütli steep?
@@ -386,7 +386,7 @@ venues:
         target: Gibt es das Buffet auch à discrétion?
         english: Is there an all-you-can-eat buffet option?
         responses:
-          - target: Ja, im bedienten Teil.
+          - target: Ja, im Bereich mit Bedienung.
             meaning: Yes, in the table-service area.
           - target: Hier nur nach Gewicht.
             meaning: Only by weight here.
@@ -548,15 +548,15 @@ venues:
         target: Badet man in alten Bierfässern?
         english: Do you bathe in old beer vats?
         responses:
-          - target: Die Becken sind ihnen nachgebaut.
-            meaning: The pools are modelled on them.
+          - target: Nein, die Becken sehen nur so aus.
+            meaning: No, the pools only look like them.
           - target: Fast, aber nur in Wasser.
             meaning: Almost, but only in water.
       ritual:
         target: Gehört das irisch-römische Ritual dazu?
         english: Is the Irish-Roman ritual included?
         responses:
-          - target: Nein, das buchen Sie extra.
+          - target: Nein, das müssen Sie extra buchen.
             meaning: No, you book that separately.
           - target: Ja, bei Ihrem Ticket ist es inbegriffen.
             meaning: Yes, it’s included in your ticket.

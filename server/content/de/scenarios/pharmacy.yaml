@@ -182,7 +182,7 @@ sections:
         - target: Das hilft, bis Sie beim Zahnarzt sind.
           meaning: This will help until you see a dentist.
         - target: Ich gebe Ihnen die Nummer des Notdienstes.
-          meaning: I’ll give you the out-of-hours dentist’s number.
+          meaning: I’ll give you the out-of-hours service’s number.
   Medicines:
     prescription:
       target: Bekomme ich das ohne Rezept?
