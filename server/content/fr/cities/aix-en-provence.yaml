@@ -9,8 +9,8 @@ venues:
     position: [43.5254, 5.4526]
     matchRadiusM: 55
     note: >-
-      The city’s art museum is in a former priory of the Knights of Malta. Its modern collection hangs in a chapel
-      a short walk away.
+      The city’s art museum is in a former priory of the Knights of Malta. Its modern collection hangs in a chapel a
+      short walk away. Ask for “Granet vingtième” to find it, and keep your ticket to show there.
     phrases:
       cezanne:
         target: Combien de Cézanne exposez-vous ?
@@ -62,7 +62,8 @@ venues:
     position: [43.5385, 5.4463]
     matchRadiusM: 60
     note: >-
-      Cézanne’s last studio is a single room on a hill north of the centre. Entry is by timed booking.
+      Cézanne’s last studio is a single room on a hill north of the centre. Book a time, and ask for “l’atelier des
+      Lauves” if you lose your way. The fragile objects on the shelves were his own, so look without touching.
     phrases:
       objects:
         target: Ce sont les objets de ses natures mortes ?
@@ -108,14 +109,26 @@ venues:
           - target: Non, seulement ses affaires.
             pronunciation: nohn, suhl-mahn say zah-fehr
             meaning: No, only his belongings.
+      next-entry:
+        target: Il reste un créneau pour entrer dans l’atelier ?
+        pronunciation: eel rehst an kray-noh poor ahn-tray dahn lah-tuh-lyay
+        english: Is there a slot left to go into the studio?
+        responses:
+          - target: Dans une heure. Vous êtes combien ?
+            pronunciation: dahn zewn uhr. voo zeht kohn-byan
+            meaning: In an hour. How many of you are there?
+          - target: Non, tout est réservé jusqu’à demain.
+            pronunciation: nohn, too teh ray-zehr-vay zhews-kah duh-man
+            meaning: No, it’s all booked until tomorrow.
   caumont:
     name: Hôtel de Caumont
     scenario: museum
     position: [43.5255, 5.4491]
     matchRadiusM: 50
     note: >-
-      This eighteenth-century mansion in the Mazarin quarter stages temporary exhibitions. “Hôtel” here means a
-      town house.
+      This eighteenth-century mansion in the Mazarin quarter stages temporary exhibitions. “Hôtel” here means a town
+      house. Tell the desk whether you want “l’exposition” or only the rooms and garden, and ask for a table in the
+      café separately.
     phrases:
       garden:
         target: Il y a un billet juste pour le jardin et les salons ?
@@ -169,7 +182,7 @@ venues:
     matchRadiusM: 55
     note: >-
       The cathedral mixes fifteen centuries of building on the site of the Roman forum. Volunteers open the cloister
-      for short visits.
+      for short visits. Ask for “le cloître”, wait by its door for the guide, and stay with the group.
     phrases:
       bush:
         target: Le triptyque du Buisson ardent est ouvert ?
@@ -221,8 +234,8 @@ venues:
     position: [43.5212, 5.4245]
     matchRadiusM: 110
     note: >-
-      The father of Op Art designed this building of hexagonal halls for his own giant works. It is a bus ride west
-      of the centre.
+      The father of Op Art designed this building of hexagonal halls for his own giant works. Ask for “les alvéoles”,
+      as the halls are called. Walk slowly past each work to see it shift, and keep your hands off the surfaces.
     phrases:
       flat:
         target: Ce mur est plat ou en relief ?
@@ -275,7 +288,8 @@ venues:
     matchRadiusM: 35
     note: >-
       This pastry shop has been on the Cours Mirabeau since the nineteenth century. The local sweet is the calisson,
-      a lozenge of almond and candied melon.
+      a lozenge of almond and candied melon. Wait for an assistant, and say “C’est pour offrir” if your box is a
+      present.
     phrases:
       calissons:
         target: Une petite boîte de calissons d’Aix.
@@ -327,7 +341,8 @@ venues:
     position: [43.5293, 5.448]
     matchRadiusM: 45
     note: >-
-      Local growers sell under the plane trees here every morning. By afternoon the square belongs to café tables.
+      Local growers sell under the plane trees here every morning. Greet the grower and ask “C’est votre
+      production ?” to learn what comes from their own farm. Bring a bag and coins, and do not squeeze the melons.
     phrases:
       oil:
         target: Cette huile d’olive vient du pays d’Aix ?
@@ -434,7 +449,7 @@ venues:
     matchRadiusM: 250
     note: >-
       The high-speed station is on a plateau well outside the city. Coaches run to central Aix and to Marseille
-      airport.
+      airport. Ask for “la navette” and name which of the two you want before your case goes in the hold.
     phrases:
       centre:
         target: Où prend-on le car pour Aix centre ?

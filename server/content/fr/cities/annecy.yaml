@@ -64,8 +64,9 @@ venues:
     position: [45.8975, 6.1258]
     matchRadiusM: 75
     note: >-
-      The castle of the Counts of Geneva is a steep, short climb from the old town. It houses Alpine art and displays
-      on the lakes.
+      The castle of the Counts of Geneva is a steep, short climb from the old town. Ask for “le Musée-Château” on the
+      way up. If you also plan to see the Palais de l’Île, say so at the desk before paying, as there is a joint
+      ticket.
     phrases:
       lakes:
         target: Où est l’observatoire des lacs alpins ?
@@ -118,8 +119,8 @@ venues:
     position: [45.8638, 6.204]
     matchRadiusM: 120
     note: >-
-      The same family has lived in this turreted castle above the lake for centuries. It opens in season, often
-      with costumed guides.
+      The same family has lived in this turreted castle above the lake for centuries. Ask at the gate how the day’s
+      visit works and whether there is anything in English. It is still a home, so leave closed doors closed.
     phrases:
       family:
         target: La famille de Menthon habite toujours ici ?
@@ -171,8 +172,8 @@ venues:
     position: [45.8986, 6.1238]
     matchRadiusM: 110
     note: >-
-      Stalls fill the arcaded streets of the old town three mornings a week. Come early on Sundays, when it is hard
-      to move.
+      Stalls fill the arcaded streets of the old town three mornings a week. Say “Bonjour” and ask “Je peux goûter ?”
+      before choosing a tomme or a sausage. On crowded Sundays, step aside under the arches to pack your bag.
     phrases:
       reblochon:
         target: La pastille verte, c’est le reblochon fermier ?
@@ -225,7 +226,7 @@ venues:
     matchRadiusM: 40
     note: >-
       This family shop on Rue Carnot is run by a holder of France’s top craft title. You can see the ripening cellar
-      through the floor.
+      through the floor. For a fondue or raclette, say how many are eating and let the staff work out the weight.
     phrases:
       floor:
         target: C’est la cave, sous le plancher vitré ?
@@ -330,7 +331,9 @@ venues:
     position: [45.8915, 6.1375]
     matchRadiusM: 120
     note: >-
-      This lawn and pebble beach is the nearest to the old town. The lake is very clear and gets deep quickly.
+      This lawn and pebble beach is the nearest to the old town. The lake is very clear and gets deep quickly. Ask
+      for “la zone surveillée” to find the water that lifeguards watch in summer, and stay inside the buoys, clear of
+      the boats.
     phrases:
       itch:
         target: Il y a des puces de canard en ce moment ?

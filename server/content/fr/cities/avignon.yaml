@@ -10,8 +10,8 @@ venues:
     position: [43.9508, 4.8075]
     matchRadiusM: 110
     note: >-
-      The popes ruled from this fortress in the fourteenth century. The halls are vast and mostly bare, with many
-      stairs. Photography is restricted in the frescoed rooms.
+      The popes ruled from this fortress in the fourteenth century. Say at the desk if you want “le pont” on the same
+      ticket. Expect vast halls and many stairs, and follow the signs restricting photography in the frescoed rooms.
     phrases:
       bridge:
         target: Le billet combiné inclut le pont et les jardins ?
@@ -122,13 +122,25 @@ venues:
           - target: Le fondateur. Sa chapelle est sur le pont.
             pronunciation: luh fohn-dah-tuhr, sah shah-pehl eh sewr luh pohn
             meaning: The founder. His chapel is on the bridge.
+      palace-ticket:
+        target: Mon billet du palais des Papes donne accès au pont ?
+        pronunciation: mohn bee-yeh dew pah-leh day pahp donn ahk-seh oh pohn
+        english: Does my Palace of the Popes ticket let me on to the bridge?
+        responses:
+          - target: Oui, c’est le billet combiné, allez-y.
+            pronunciation: wee, seh luh bee-yeh kohn-bee-nay, ah-lay-zee
+            meaning: Yes, that’s the combined ticket. Go ahead.
+          - target: Non, celui-là, c’est le palais seul.
+            pronunciation: nohn, suh-lwee-lah, seh luh pah-leh suhl
+            meaning: No, that one is for the palace only.
   petit-palais:
     name: Musée du Petit Palais
     scenario: museum
     position: [43.9526, 4.8063]
     matchRadiusM: 55
     note: >-
-      The archbishops’ palace holds hundreds of early Italian paintings. It is usually quiet, even in summer.
+      The archbishops’ palace holds hundreds of early Italian paintings. It is usually quiet, even in summer. Ask an
+      attendant for “le Botticelli”, and stand well back from the gilded wooden panels, which are fragile.
     phrases:
       botticelli:
         target: Dans quelle salle est la Vierge de Botticelli ?
@@ -181,7 +193,8 @@ venues:
     matchRadiusM: 50
     note: >-
       Avignon’s fine art museum is in an eighteenth-century mansion with a pebbled courtyard. Its classical stonework
-      is in a separate chapel.
+      is in a separate chapel. For Greek and Roman sculpture, ask the way to “le musée lapidaire” on Rue de la
+      République.
     phrases:
       bara:
         target: Je voudrais voir le jeune Bara de David.
@@ -233,8 +246,9 @@ venues:
     position: [43.946, 4.8073]
     matchRadiusM: 40
     note: >-
-      The heirs of the couturier Jacques Doucet left their house and his paintings to the public. It is small, and
-      every picture counts.
+      The heirs of the couturier Jacques Doucet left their house and his paintings to the public. Ask for “le Van
+      Gogh” if time is short. The furnished rooms upstairs are as the owners left them, so carry bags by hand and do
+      not sit on the antique chairs.
     phrases:
       van-gogh:
         target: Où sont les Wagons de Van Gogh ?
@@ -393,8 +407,9 @@ venues:
     position: [43.9497, 4.8083]
     matchRadiusM: 40
     note: >-
-      A cardinal’s mansion behind the papal palace is now a hotel furnished in eighteenth-century style. Non-residents
-      can come for tea or a cookery class.
+      A cardinal’s mansion behind the papal palace is now a hotel furnished in eighteenth-century style.
+      Non-residents can come for tea or a cookery class. Tell reception “C’est pour le salon de thé” and wait to be
+      shown through.
     phrases:
       view:
         target: Voit-on le palais des Papes depuis la chambre ?
@@ -446,8 +461,8 @@ venues:
     position: [43.9418, 4.8053]
     matchRadiusM: 130
     note: >-
-      The town station faces the ramparts. Most high-speed trains use the other station, a few minutes away by shuttle
-      train.
+      The town station faces the ramparts. Most high-speed trains use the other station, a few minutes away by
+      shuttle train. If your ticket says “Avignon TGV”, ask for “la navette” and allow time to change.
     phrases:
       shuttle:
         target: Quand part la navette pour l’autre gare ?
@@ -499,7 +514,8 @@ venues:
     position: [43.9217, 4.786]
     matchRadiusM: 250
     note: >-
-      The high-speed station is outside town by the Durance. Many visitors collect a hire car here for Provence.
+      The high-speed station is outside town by the Durance. For the old town, ask for the train to “Avignon Centre”
+      and check that your ticket covers it. For a hire car, follow “Location de voitures” out of the building.
     phrases:
       centre:
         target: Mon billet vaut pour la navette du centre-ville ?

@@ -10,7 +10,8 @@ venues:
     matchRadiusM: 100
     note: >-
       This swirling building covers the wines of the whole world. A handheld guide triggers the displays, and the
-      visit ends with a glass on the top floor.
+      visit ends with a glass on the top floor. Ask for the guide “en anglais”, and keep your ticket for the tasting
+      at “le Belvédère”.
     phrases:
       belvedere:
         target: Le verre au belvédère est compris ?
@@ -75,7 +76,8 @@ venues:
     matchRadiusM: 80
     note: >-
       Eleanor of Aquitaine married the future Louis VII here in 1137. The bell tower stands apart and has its own
-      ticket.
+      ticket. Ask for “la tour Pey-Berland” if you want the climb, and save your walk round the nave until any Mass
+      has ended.
     phrases:
       tower:
         target: La tour Pey-Berland, c’est la même entrée ?
@@ -180,6 +182,7 @@ venues:
     matchRadiusM: 160
     note: >-
       Paintings are projected over the water inside a wartime submarine base. It is dark, loud and cool all year.
+      Locals know it as “la base sous-marine”. Keep children beside you near the pools, and leave your flash off.
     phrases:
       loop:
         target: La projection tourne en boucle ?
@@ -232,7 +235,8 @@ venues:
     position: [44.8426, -0.5741]
     matchRadiusM: 60
     note: >-
-      The opera house of 1780 has a blue and gold auditorium. You see it at a performance or on a booked tour.
+      The opera house of 1780 has a blue and gold auditorium. You see it at a performance or on a booked tour. Ask at
+      “la billetterie” about tours, and check for “visibilité réduite” before buying a seat at the side.
     phrases:
       blue:
         target: La visite entre dans la salle bleu et or ?
@@ -285,8 +289,9 @@ venues:
     position: [44.8388, -0.5685]
     matchRadiusM: 40
     note: >-
-      This turreted gate of the 1490s was the city’s entrance from the river. The stairs are narrow and the doorways
-      low.
+      This turreted gate of the 1490s was the city’s entrance from the river. Ask “On peut monter ?” before you
+      climb, as there is little room inside. Duck at the low doorways, and let people coming down the spiral stair
+      pass first.
     phrases:
       view:
         target: On voit le pont de pierre de là-haut ?
@@ -338,8 +343,8 @@ venues:
     position: [44.8305, -0.568]
     matchRadiusM: 90
     note: >-
-      Locals call the covered market “les Capus”. At weekends they eat oysters here in the morning with a glass
-      of white wine.
+      Locals call the covered market “les Capus”. At weekends they eat oysters here in the morning with a glass of
+      white wine. Give your name at the oyster stall for a table, and order by “la demi-douzaine”, the half-dozen.
     phrases:
       oysters:
         target: Six huîtres d’Arcachon et un verre d’entre-deux-mers.
@@ -392,7 +397,8 @@ venues:
     matchRadiusM: 50
     note: >-
       South-western food has been cooked over the open hearth here since 1968. Duck fat goes into most things, and
-      portions are large.
+      portions are large. Book, ask “Qu’est-ce qu’il y a dans la cheminée ?” to hear what is roasting, and check with
+      the cook before going near the fire.
     phrases:
       hearth:
         target: Qu’est-ce qui tourne à la broche ?
@@ -445,7 +451,8 @@ venues:
     matchRadiusM: 35
     note: >-
       There are no bookings and only one meal, walnut salad followed by steak and chips. Join the queue before the
-      doors open.
+      doors open. The waiter will ask “Quelle cuisson ?”: answer “bleu”, “saignant” or “à point”, from rarest to
+      medium.
     phrases:
       queue:
         target: D’ici, on en a pour combien de temps de queue ?
@@ -497,8 +504,9 @@ venues:
     position: [44.8434, -0.5741]
     matchRadiusM: 35
     note: >-
-      The Bordeaux wine council runs this bar on the ground floor of its headquarters. Everything is served by the
-      glass, and the staff like questions.
+      The Bordeaux wine council runs this bar on the ground floor of its headquarters. Wait to be seated, then order
+      by the glass. Say “rive gauche” for a Cabernet-led red or “rive droite” for Merlot, and ask the sommelier to
+      compare them.
     phrases:
       banks:
         target: Je voudrais comparer rive gauche et rive droite.
@@ -551,8 +559,8 @@ venues:
     position: [44.8431, -0.5749]
     matchRadiusM: 30
     note: >-
-      A spiral staircase climbs through thousands of bottles, all from Bordeaux. The wines get grander as you go
-      up.
+      A spiral staircase climbs through thousands of bottles, all from Bordeaux. The wines get grander as you go up.
+      Give your budget with “Je cherche une bouteille autour de…”, and let the staff lift down the old vintages.
     phrases:
       stairs:
         target: Les grands crus sont en haut de l’escalier ?
@@ -604,8 +612,8 @@ venues:
     position: [44.806, -0.647]
     matchRadiusM: 250
     note: >-
-      This ancient Graves vineyard, once owned by a pope, is now surrounded by the suburb of Pessac. Book tours
-      and workshops ahead.
+      This ancient Graves vineyard, once owned by a pope, is now surrounded by the suburb of Pessac. Book tours and
+      workshops ahead. Ask for “un crachoir” at the tasting, as spitting is quite polite.
     phrases:
       pope:
         target: Quel pape a donné son nom au château ?
@@ -658,7 +666,8 @@ venues:
     position: [44.8441, -0.5765]
     matchRadiusM: 40
     note: >-
-      This chocolate shop on the Allées de Tourny dates from 1826. Several of its sweets contain wine or brandy.
+      This chocolate shop on the Allées de Tourny dates from 1826. Several of its sweets contain wine or brandy. Ask
+      “Lesquels sont sans alcool ?” if that matters, then point and let the assistant fill your box.
     phrases:
       guinettes:
         target: Les guinettes ont encore leur noyau ?
@@ -710,7 +719,8 @@ venues:
     position: [44.8256, -0.556]
     matchRadiusM: 220
     note: >-
-      The station is a tram ride south of the centre. Local trains reach the vineyards and the coast.
+      The station is a tram ride south of the centre. Locals say just “Saint-Jean”. For Saint-Émilion or Arcachon,
+      ask for “le TER”, the regional train, and buy your ticket before boarding.
     phrases:
       emilion:
         target: Un aller-retour pour Saint-Émilion.
@@ -762,7 +772,8 @@ venues:
     position: [44.8305, -0.703]
     matchRadiusM: 1100
     note: >-
-      The tram runs from outside the terminal to the city centre. Wine bought in town must go in the hold.
+      The tram runs from outside the terminal to the city centre. Ask for “le tram pour le centre”, buy at the stop
+      and validate on board. Pack wine bought in town in your hold luggage before you reach the check-in desk.
     phrases:
       tram:
         target: Le tram va jusqu’à Sainte-Catherine ?

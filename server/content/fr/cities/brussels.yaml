@@ -76,7 +76,8 @@ venues:
     matchRadiusM: 120
     note: >-
       The giant iron crystal was built for the 1958 World’s Fair. A lift goes to the top sphere, and stairs and
-      escalators link the others.
+      escalators link the others. Ask for “la file pour l’ascenseur”, since the lift has its own queue, and keep your
+      ticket for both parts of the visit.
     phrases:
       top:
         target: On commence par la boule du haut ?
@@ -140,7 +141,8 @@ venues:
     matchRadiusM: 50
     note: >-
       The visit starts on the top floor and follows Magritte’s life downwards. His house in Jette is a different
-      museum.
+      museum. Leave coats and large bags at “le vestiaire” before taking the lift, and ask for the English of the
+      quotations on the walls.
     phrases:
       empire:
         target: Où est L’Empire des lumières ?
@@ -298,8 +300,8 @@ venues:
     position: [50.851, 4.36]
     matchRadiusM: 50
     note: >-
-      The comic strip museum occupies a textile warehouse by Victor Horta. Locals say “BD”, pronounced “bay-day”.
-      Many characters have different names in French.
+      The comic strip museum occupies a warehouse by Victor Horta. Say “BD”, pronounced “bay-day”, for comics, and
+      ask for characters by their French names: Snowy is “Milou” and the Smurfs are “les Schtroumpfs”.
     phrases:
       rocket:
         target: On peut poser devant la fusée de Tintin ?
@@ -404,8 +406,8 @@ venues:
     scenario: museum
     position: [50.8479, 4.36]
     note: >-
-      Belgium’s royal weddings and funerals take place here. Locals call it simply “Sainte-Gudule”. The remains
-      of an earlier church lie under the nave.
+      Belgium’s royal weddings and funerals take place here. Locals call it simply “Sainte-Gudule”. Ask an attendant
+      for “les vestiges romans” to see the older church under the nave, and stay at the back during a service.
     phrases:
       remains:
         target: Comment voir les vestiges romans ?
@@ -723,6 +725,7 @@ venues:
     matchRadiusM: 40
     note: >-
       This gilded café beside the Bourse opened in 1886. The house drink is poured to the very brim at your table.
+      Sit down, ask the waiter for “un half-en-half”, still and sparkling wine mixed, and lean in for the first sip.
     phrases:
       half:
         target: Un half-en-half, s’il vous plaît.
@@ -774,8 +777,9 @@ venues:
     position: [50.8481, 4.354]
     matchRadiusM: 40
     note: >-
-      Mussels and chips have been served here since 1893. In Belgium “dîner” can mean lunch, and restaurants usually
-      charge for water.
+      Mussels and chips have been served here since 1893. Wait at the door for a table, ask for “des moules-frites”
+      and drop the shells in the spare bowl. In Belgium “dîner” can mean lunch, and restaurants usually charge for
+      water.
     phrases:
       mussels:
         target: Une casserole de moules spéciales, avec des frites.
@@ -884,8 +888,8 @@ venues:
     position: [50.8475, 4.3511]
     matchRadiusM: 40
     note: >-
-      The Dandoy family has baked speculoos biscuits since 1829. This is the old shop on Rue au Beurre, and the
-      waffles are served at the tea room beyond the Grand-Place.
+      The Dandoy family has baked speculoos biscuits since 1829. This old shop on Rue au Beurre is for biscuits, so
+      ask for “un sachet de spéculoos”. For a waffle, ask the way to the tea room beyond the Grand-Place.
     phrases:
       speculoos:
         target: Un paquet de spéculoos traditionnels.
@@ -939,7 +943,8 @@ venues:
     matchRadiusM: 40
     note: >-
       The filled chocolate was invented in this shop in the Galerie de la Reine in 1912. In Belgium “une praline”
-      means any filled chocolate.
+      means any filled chocolate. Ask for “un ballotin”, the traditional box, give a size and point while the
+      assistant fills it.
     phrases:
       ballotin:
         target: Un ballotin de deux cent cinquante grammes.
@@ -1099,7 +1104,8 @@ venues:
     matchRadiusM: 120
     note: >-
       The underground station nearest the Grand-Place has only six platforms, and trains follow each other closely.
-      Destinations may be shown in Dutch.
+      Destinations may be shown in Dutch. Look for Brugge if you want Bruges and Luik for Liège, and ask “C’est bien
+      le train pour… ?” before stepping on.
     phrases:
       grand-place:
         target: Quelle sortie pour la Grand-Place ?
@@ -1151,8 +1157,9 @@ venues:
     position: [50.898, 4.483]
     matchRadiusM: 1500
     note: >-
-      The airport is at Zaventem in Flanders, so staff may prefer Dutch or English to French. The railway station
-      is under the terminal.
+      The airport is at Zaventem in Flanders, so staff may prefer Dutch or English to French. The railway station is
+      under the terminal. Ask “Français ou anglais ?” first, and keep your train ticket out, as you scan it at the
+      station gates.
     phrases:
       supplement:
         target: Le supplément aéroport est compris dans mon billet de train ?

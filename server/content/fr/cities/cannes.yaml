@@ -11,7 +11,8 @@ venues:
     matchRadiusM: 130
     note: >-
       The film festival’s home is a working conference centre, closed to the public during most events. The tourist
-      office runs occasional tours.
+      office runs occasional tours. Ask there about “la visite du Palais”. To pose on “les marches”, the famous
+      steps, stay outside any barriers and check with security.
     phrases:
       steps:
         target: On peut se photographier sur les marches ?
@@ -75,7 +76,8 @@ venues:
     matchRadiusM: 55
     note: >-
       The castle at the top of Le Suquet, the old town, holds objects brought back by nineteenth-century travellers.
-      Locals still call it “la Castre”.
+      Locals still call it “la Castre”. Use that name for directions, and ask at the desk about “la tour” for the
+      view over the bay.
     phrases:
       tower:
         target: La tour carrée est comprise dans l’entrée ?
@@ -128,8 +130,9 @@ venues:
     position: [43.5232, 7.0452]
     matchRadiusM: 150
     note: >-
-      The Man in the Iron Mask was held in this fort on Sainte-Marguerite island. Smoking is restricted on the island
-      because of the fire risk.
+      The Man in the Iron Mask was held in this fort on Sainte-Marguerite island. Ask for “la cellule du Masque de
+      fer”, and check the last boat back before you start. Do not smoke on the forest paths, where the fire risk is
+      serious.
     phrases:
       mask:
         target: Où était enfermé le Masque de fer ?
@@ -235,7 +238,8 @@ venues:
     position: [43.5522, 7.0122]
     matchRadiusM: 65
     note: >-
-      Cannes shops at this covered market below the old town. On Mondays it turns into a flea market.
+      Cannes shops at this covered market below the old town. On Mondays it turns into a flea market. Look for “les
+      producteurs”, the local growers, say “Bonjour” and ask for a basket before picking out any fruit.
     phrases:
       fishermen:
         target: Où sont les pêcheurs cannois ?
@@ -287,8 +291,9 @@ venues:
     position: [43.5497, 7.0272]
     matchRadiusM: 75
     note: >-
-      The twin-domed Carlton has presided over the Croisette since before the First World War. Access is tightly
-      controlled during the film festival.
+      The twin-domed Carlton has presided over the Croisette since before the First World War. Tell the doorman “Nous
+      venons prendre un verre” if you have come for a drink, and cover up beachwear. During the film festival expect
+      checks at the door, and leave famous guests in peace.
     phrases:
       hitchcock:
         target: La Main au collet a été tourné ici ?
@@ -446,7 +451,8 @@ venues:
     position: [43.554, 7.0197]
     matchRadiusM: 130
     note: >-
-      The station is a few streets behind the seafront. A branch line climbs to the perfume town of Grasse.
+      The station is a few streets behind the seafront. Ask for “le TER” for Antibes, Nice or the perfume town of
+      Grasse, and buy before boarding. Check the final destination, since Grasse trains leave the coast line here.
     phrases:
       croisette:
         target: La Croisette, c’est tout droit en sortant ?

@@ -74,8 +74,8 @@ venues:
     position: [45.9225, 6.8755]
     matchRadiusM: 70
     note: >-
-      A red rack railway climbs from here to the Mer de Glace glacier. Its station is behind the main-line one,
-      over the footbridge.
+      A red rack railway climbs from here to the Mer de Glace glacier. Its station is behind the main-line one, over
+      the footbridge. Ask whether “la grotte de glace” is open before you pay, and note the last train down.
     phrases:
       cave:
         target: La grotte de glace est ouverte ?
@@ -127,8 +127,9 @@ venues:
     position: [45.924, 6.863]
     matchRadiusM: 90
     note: >-
-      The Brévent lifts climb the sunny side of the valley, facing Mont Blanc. The base station is at the top of
-      a very steep street.
+      The Brévent lifts climb the sunny side of the valley, facing Mont Blanc. The base station is at the top of a
+      very steep street. Say “Planpraz” for the halfway station or “le sommet” for the top, and ask whether it is in
+      cloud before paying.
     phrases:
       top:
         target: Le billet va jusqu’au sommet du Brévent ?
@@ -233,7 +234,9 @@ venues:
     position: [45.979, 6.9265]
     matchRadiusM: 250
     note: >-
-      The north-facing slopes above Argentière are steep and hold their snow late. Beyond the markers lies glacier.
+      The north-facing slopes above Argentière are steep and hold their snow late. Ask “Quelles remontées sont
+      ouvertes ?” before buying a pass, as wind shuts the upper lifts. Beyond the markers lies crevassed glacier, so
+      go there only with a mountain guide.
     phrases:
       level:
         target: Il y a des pistes faciles à Lognan ?
@@ -285,8 +288,9 @@ venues:
     position: [45.89, 6.7895]
     matchRadiusM: 110
     note: >-
-      Les Houches has the valley’s tree-lined runs, which are the best choice in bad weather. In summer many walkers
-      start the Tour du Mont Blanc here.
+      Les Houches has the valley’s tree-lined runs, which are the best choice in bad weather. Say “lay zoosh”, and
+      tell the cashier whether you want Bellevue or Prarion, as the two lifts start in different places. On foot, ask
+      for “un billet piéton”.
     phrases:
       kandahar:
         target: La Verte des Houches est vraiment une verte ?
@@ -391,8 +395,9 @@ venues:
     position: [45.9228, 6.869]
     matchRadiusM: 35
     note: >-
-      Old skis, bells and copper pans fill this Savoyard restaurant, run by one family since 1946. Cheese dishes
-      are often for two or more.
+      Old skis, bells and copper pans fill this Savoyard restaurant, run by one family since 1946. Book for winter
+      evenings. Fondue and raclette are often for two or more, so agree as a table and ask “C’est pour deux
+      minimum ?” before ordering.
     phrases:
       tartiflette:
         target: Une tartiflette au reblochon, avec une salade.
@@ -444,8 +449,9 @@ venues:
     position: [45.925, 6.8738]
     matchRadiusM: 70
     note: >-
-      The Carrier family has run this hotel since 1903. It is a hamlet of old farm buildings around a garden, near
-      the station.
+      The Carrier family has run this hotel since 1903. Read the “1er” on its sign as “premier”. The rooms and dining
+      rooms are spread over several buildings, so give reception your booking name and ask where ski boots should be
+      left.
     phrases:
       farm:
         target: Ma chambre est à la Ferme ou dans l’hôtel ?

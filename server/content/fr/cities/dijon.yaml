@@ -9,8 +9,9 @@ venues:
     position: [47.3216, 5.0427]
     matchRadiusM: 60
     note: >-
-      The museum occupies the palace of the Dukes of Burgundy. Their tombs, ringed by small alabaster mourners,
-      are the highlight.
+      The museum occupies the palace of the Dukes of Burgundy. Their tombs, ringed by small alabaster mourners, are
+      the highlight. Ask for “les tombeaux des ducs”, and crouch to see the little faces without reaching in. The
+      tower is booked separately, through the tourist office.
     phrases:
       tombs:
         target: Où sont les tombeaux des ducs ?
@@ -75,7 +76,8 @@ venues:
     matchRadiusM: 45
     note: >-
       Rows of false gargoyles cover the front of this Gothic church. A worn stone owl on the north side is the city’s
-      lucky charm.
+      lucky charm. Ask for “la chouette”, wait your turn in the lane, and stroke it with your left hand as you make a
+      wish.
     phrases:
       owl:
         target: Où est la chouette porte-bonheur ?
@@ -234,8 +236,9 @@ venues:
     position: [47.3237, 5.0397]
     matchRadiusM: 60
     note: >-
-      Animal heads decorate this iron market hall of the 1870s. It opens on four mornings a week, and there is a
-      wine bar in the middle.
+      Animal heads decorate this iron market hall of the 1870s. Greet the charcutier and ask for “une tranche de
+      jambon persillé”, Burgundy’s ham in parsley jelly. Let stallholders serve you, and take a stool at the central
+      bar only if you are ordering.
     phrases:
       ham:
         target: Une tranche de jambon persillé, épaisse comme ça.
@@ -289,6 +292,7 @@ venues:
     matchRadiusM: 30
     note: >-
       Maille has had a shop on Rue de la Liberté since 1845. Fresh mustard is drawn from pumps into stoneware pots.
+      Ask to taste “la moutarde à la pompe” before choosing a size, and let the staff fill and cork the pot.
     phrases:
       pump:
         target: Un pot de moutarde fraîche, à la pompe.
@@ -394,8 +398,9 @@ venues:
     position: [47.1749, 4.9555]
     matchRadiusM: 150
     note: >-
-      Cistercian monks made wine in this walled vineyard south of Dijon from the twelfth century. The château is
-      a monument and banqueting hall, not a wine producer.
+      Cistercian monks made wine in this walled vineyard south of Dijon from the twelfth century. The château is a
+      monument and banqueting hall, not a wine producer. Ask for “la cuverie” to see the great presses. The vines
+      belong to many growers, so keep out of the rows and pick nothing.
     phrases:
       presses:
         target: Les pressoirs des moines fonctionnent encore ?
@@ -441,6 +446,17 @@ venues:
           - target: Ici, certaines visites le proposent.
             pronunciation: ee-see, sehr-tehn vee-zeet luh proh-pohz
             meaning: Some of our tours offer a tasting.
+      cellar-tour:
+        target: Il y a une visite guidée de la cuverie en anglais ?
+        pronunciation: eel yah ewn vee-zeet gee-day duh lah kewv-ree ahn nahn-gleh
+        english: Is there a guided tour of the press house in English?
+        responses:
+          - target: Oui, cet après-midi. Je vous inscris ?
+            pronunciation: wee, seht ah-preh-mee-dee. zhuh voo zan-skree
+            meaning: Yes, this afternoon. Shall I put you down?
+          - target: Pas aujourd’hui, mais j’ai un dépliant.
+            pronunciation: pah oh-zhoor-dwee, meh zhay an day-plee-ahn
+            meaning: Not today, but I have a leaflet.
   marsannay:
     name: Château de Marsannay
     scenario: winery
@@ -500,7 +516,8 @@ venues:
     position: [47.3234, 5.0272]
     matchRadiusM: 150
     note: >-
-      The station is a short walk from the centre. Local trains run down the foot of the vineyards to Beaune.
+      The station is a short walk from the centre. Tickets call it “Dijon-Ville”. For the wine villages, ask “Il
+      s’arrête à… ?” with the name, since the faster trains to Beaune pass most of them by.
     phrases:
       beaune:
         target: Un aller-retour pour Beaune, s’il vous plaît.

@@ -9,8 +9,9 @@ venues:
     scenario: museum
     position: [46.2011, 6.1485]
     note: >-
-      Calvin preached in this deliberately bare cathedral. The towers and the excavations underneath need tickets.
-      Prices are in Swiss francs.
+      Calvin preached in this deliberately bare cathedral. Ask for “les tours” or “le site archéologique”, which need
+      tickets, priced in Swiss francs. It is a working Protestant church, so wait until a service ends before walking
+      round.
     phrases:
       chair:
         target: Où est la chaise de Calvin ?
@@ -232,7 +233,9 @@ venues:
     scenario: museum
     position: [46.1985, 6.1378]
     note: >-
-      Five centuries of watches fill a former workshop in Plainpalais. Security is strict, and bags go in lockers.
+      Five centuries of watches fill a former workshop in Plainpalais. Security is strict, so put bags in a locker
+      and ask “Les photos sont permises ?” before taking out your phone. Attendants can point you to “les automates”,
+      the moving pieces.
     phrases:
       antique:
         target: Les montres du seizième siècle sont à quel étage ?
@@ -336,8 +339,9 @@ venues:
     position: [46.2014, 6.147]
     matchRadiusM: 35
     note: >-
-      The oldest private house in Geneva tells the story of the town. Go up to the attic for a huge model of the
-      city with its walls.
+      The oldest private house in Geneva tells the story of the town. Ask for “le relief Magnin”, the huge model of
+      the walled city in the attic. Its commentary is worth hearing, so check with the attendant whether it can be
+      played in English.
     phrases:
       model:
         target: Le grand relief de Genève est sous le toit ?
@@ -495,8 +499,9 @@ venues:
     position: [46.2103, 6.1545]
     matchRadiusM: 130
     note: >-
-      All Geneva swims from this jetty in summer and comes for sauna and fondue in winter. You order at the hatch
-      and share long tables.
+      All Geneva swims from this jetty in summer and comes for sauna and fondue in winter. You order at the hatch and
+      share long tables. Ask for “la buvette” to eat, say “C’est libre ?” before sitting, and never photograph the
+      bathers.
     phrases:
       fondue:
         target: Une fondue au crémant pour deux.
@@ -548,8 +553,9 @@ venues:
     position: [46.2012, 6.1474]
     matchRadiusM: 35
     note: >-
-      This old-town dining room behind the cannons is known for fondue and raclette. The Swiss drink white wine
-      or tea with melted cheese.
+      This old-town dining room behind the cannons is known for fondue and raclette. Book, and ask for “une
+      moitié-moitié”, half Gruyère and half Vacherin. Keep your bread stirring in the pot, and order white wine or
+      tea with it, as the Swiss do.
     phrases:
       moitie:
         target: La moitié-moitié, c’est quels fromages ?
@@ -602,7 +608,8 @@ venues:
     matchRadiusM: 40
     note: >-
       This restaurant near the station has served one dish since the 1930s, steak in a secret herb butter. You only
-      need to say how you like it cooked.
+      need to say how you like it: “saignant” is rare and “à point” medium. It keeps cooking over a burner at your
+      table, so order it rarer than usual.
     phrases:
       one-dish:
         target: Il n’y a vraiment que l’entrecôte ?
@@ -654,8 +661,9 @@ venues:
     position: [46.2003, 6.149]
     matchRadiusM: 40
     note: >-
-      Students and lawyers share this terrace on Place du Bourg-de-Four. In Geneva a milky coffee is “un renversé”,
-      and “service” means “you’re welcome”.
+      Students and lawyers share this terrace on Place du Bourg-de-Four. Take a free table and wait for the waiter.
+      Ask for “un renversé” if you want a milky coffee, and expect “service” in reply to your thanks, meaning “you’re
+      welcome”.
     phrases:
       renverse:
         target: Un renversé et un croissant.
@@ -707,8 +715,9 @@ venues:
     position: [46.2088, 6.1497]
     matchRadiusM: 60
     note: >-
-      This lakeside hotel opened in 1865, and Empress Elisabeth of Austria died here. Geneva hotels give guests
-      a card for local public transport.
+      This lakeside hotel opened in 1865, and Empress Elisabeth of Austria died here. Dress neatly and ask the
+      concierge about “Sissi” before exploring. If you are staying, ask reception for “la carte de transport”, which
+      covers local buses, trams and lake shuttles.
     phrases:
       fountain:
         target: La chambre a vue sur le Jet d’eau ?

@@ -9,8 +9,8 @@ venues:
     position: [50.6305, 3.0628]
     matchRadiusM: 90
     note: >-
-      One of France’s richest museums is strong on Flemish painting. Eighteenth-century models of fortified towns
-      are kept in the basement.
+      One of France’s richest museums is strong on Flemish painting. Ask for “les plans-reliefs” to find the models
+      of fortified towns in the basement. They are kept in dim light to protect them, so leave the flash off.
     phrases:
       models:
         target: Où sont les plans-reliefs ?
@@ -128,6 +128,8 @@ venues:
     matchRadiusM: 55
     note: >-
       A countess of Flanders founded this hospital in 1237. Its rooms are furnished like a Flemish religious house.
+      Ask for “la salle des malades”, the old ward, which may hold a separate exhibition, and keep your hands off the
+      kitchen tiles.
     phrases:
       kitchen:
         target: Où est la cuisine aux carreaux bleus ?
@@ -179,7 +181,8 @@ venues:
     position: [50.646, 3.0588]
     matchRadiusM: 40
     note: >-
-      De Gaulle was born in his grandparents’ house in 1890. The rooms are small, so numbers are limited.
+      De Gaulle was born in his grandparents’ house in 1890. The rooms are small, so numbers are limited. Book ahead,
+      ask for “la maison natale” and let one group leave a room before you enter. Staff call him simply “le Général”.
     phrases:
       born:
         target: Dans quelle chambre est né le Général ?
@@ -225,6 +228,17 @@ venues:
           - target: Il était dans le textile, comme tout le Nord.
             pronunciation: eel ay-teh dahn luh tehks-teel, kom too luh nor
             meaning: He was in textiles, like the whole of the north.
+      next-entry:
+        target: On peut visiter la maison natale sans réservation ?
+        pronunciation: ohn puh vee-zee-tay lah meh-zohn nah-tahl sahn ray-zehr-vah-syohn
+        english: Can we visit the birthplace without a booking?
+        responses:
+          - target: J’ai de la place dans une demi-heure.
+            pronunciation: zhay duh lah plahs dahn zewn duh-mee-uhr
+            meaning: I have room in half an hour.
+          - target: Pas ce matin, on attend des scolaires.
+            pronunciation: pah suh mah-tan, ohn nah-tahn day sko-lehr
+            meaning: Not this morning. We’re expecting school groups.
   beffroi:
     name: Beffroi de l’Hôtel de Ville
     kind: Tower
@@ -286,7 +300,8 @@ venues:
     position: [50.64, 3.0622]
     matchRadiusM: 60
     note: >-
-      The cathedral was finished only in 1999. Its grey modern front glows orange from the inside.
+      The cathedral was finished only in 1999. Its grey modern front glows orange from the inside. Locals call it “la
+      Treille”. Walk well into the nave and turn round to see the glow, keeping your voice low for those at prayer.
     phrases:
       marble:
         target: La façade est vraiment translucide ?
@@ -338,8 +353,9 @@ venues:
     position: [50.6928, 3.1672]
     matchRadiusM: 80
     note: >-
-      Roubaix’s Art Deco swimming baths are now an art museum, with statues along the water. It is about half an
-      hour from Lille by metro.
+      Roubaix’s Art Deco swimming baths are now an art museum, with statues along the water. Say “le musée La
+      Piscine” when asking the way, or you may be sent for a swim. Ask for “le grand bassin”, and keep children back
+      from the water and the statues.
     phrases:
       sounds:
         target: On entend des cris de baigneurs, non ?
@@ -391,8 +407,9 @@ venues:
     position: [50.6377, 3.0613]
     matchRadiusM: 35
     note: >-
-      This ornate confectioner’s is famous for thin, soft waffles filled with vanilla. The shop and the tea room
-      have separate queues.
+      This ornate confectioner’s is famous for thin, soft waffles filled with vanilla. The shop and the tea room have
+      separate queues. Tell staff “à emporter” to take away or “pour le salon” to sit, and ask for “une gaufre à la
+      vanille”.
     phrases:
       waffles:
         target: Un paquet de six gaufres à la vanille.
@@ -498,7 +515,8 @@ venues:
     matchRadiusM: 35
     note: >-
       An estaminet is a Flemish tavern, hung with hops and old kitchenware. The cooking relies on beer and strong
-      Maroilles cheese. Book ahead.
+      Maroilles cheese. Book ahead, expect close tables, and ask for “le potch” if you cannot pronounce potjevleesch,
+      cold meats in jelly.
     phrases:
       carbonnade:
         target: Une carbonnade flamande, avec des frites.
@@ -656,8 +674,9 @@ venues:
     position: [50.6391, 3.0757]
     matchRadiusM: 170
     note: >-
-      High-speed trains pass through this draughty modern station and stop only briefly. London passengers clear
-      both borders before boarding.
+      High-speed trains pass through this draughty modern station and stop only briefly. London passengers clear both
+      borders before boarding. Ask for “l’embarquement Eurostar” with your passport ready. For other trains, find
+      your coach’s letter on the platform display and wait there.
     phrases:
       london:
         target: Le contrôle pour Londres ferme quand ?

@@ -127,8 +127,9 @@ venues:
     position: [45.7326, 4.818]
     matchRadiusM: 120
     note: >-
-      This steel and glass museum of science and societies stands where the Rhône meets the Saône. The permanent
-      galleries are on the second level.
+      This steel and glass museum of science and societies stands where the Rhône meets the Saône. Ask for “le
+      parcours permanent” to find the main galleries on the second level. Some objects are put out to be handled, so
+      check “On peut toucher ?” with an attendant.
     phrases:
       mammoth:
         target: Où est le mammouth trouvé à Lyon ?
@@ -179,8 +180,9 @@ venues:
     scenario: museum
     position: [45.7669, 4.8336]
     note: >-
-      The museum fills a former abbey on Place des Terreaux. Its cloister is a public garden, and the sculpture
-      is in the old chapel.
+      The museum fills a former abbey on Place des Terreaux. The way in is through the cloister garden, where locals
+      come for quiet. Take a plan at the desk, and ask for “la chapelle” if you want the sculpture, as it is easy to
+      miss.
     phrases:
       cloister:
         target: Le jardin du cloître est en accès libre ?
@@ -232,8 +234,8 @@ venues:
     position: [45.7604, 4.82]
     matchRadiusM: 150
     note: >-
-      The Roman museum is buried in the hillside beside two ancient theatres. A ramp spirals down through it. Summer
-      concerts can limit access to the ruins.
+      The Roman museum is buried in the hillside beside two ancient theatres. A ramp spirals down through it. Ask
+      “Les théâtres sont ouverts ?” in summer, when concerts limit access, and keep off the ruined walls.
     phrases:
       tablet:
         target: Où est la Table claudienne ?
@@ -285,7 +287,8 @@ venues:
     position: [45.7451, 4.8706]
     note: >-
       The Lumière family’s villa stands beside the factory gate where they shot their first film in 1895. Screenings
-      are in a separate building across the garden.
+      are in a separate building across the garden. Say “le musée” or “une séance” at the desk, and look for “VO” if
+      you want a film in its original language.
     phrases:
       first-film:
         target: Où a été tourné le premier film ?
@@ -442,8 +445,8 @@ venues:
     scenario: market
     position: [45.763, 4.8505]
     note: >-
-      Lyon’s indoor market is where its chefs shop. Many stalls have a counter for lunch, and Sunday morning is
-      for oysters.
+      Lyon’s indoor market is where its chefs shop. Many stalls have a counter for lunch, and Sunday morning is for
+      oysters. Ask “On peut manger sur place ?” before taking a stool, and eat only that stall’s food at its tables.
     phrases:
       marcellin:
         target: Un saint-marcellin de la Mère Richard, bien coulant.
@@ -506,7 +509,8 @@ venues:
     position: [45.7483, 4.8283]
     note: >-
       This enormous hall beside Perrache station dates from 1836 and brews its own beer. The lights dim and a barrel
-      organ plays for birthdays.
+      organ plays for birthdays. Wait at the entrance to be seated, and quietly tell the waiter “C’est son
+      anniversaire” if you want the tune.
     phrases:
       beer:
         target: Quelle bière brassez-vous en ce moment ?
@@ -609,8 +613,9 @@ venues:
     scenario: restaurant
     position: [45.7535, 4.8274]
     note: >-
-      One of Lyon’s oldest bouchons stands by the Ainay arch, in dark panelled rooms. It keeps to the cream-rich
-      cooking of the city’s women chefs.
+      One of Lyon’s oldest bouchons stands by the Ainay arch, in dark panelled rooms. Book, greet the room as you
+      come in, and ask for “la quenelle”, a rich pike dumpling. House wine comes in “un pot”, Lyon’s thick-bottomed
+      bottle.
     phrases:
       quenelle:
         target: La quenelle de brochet, il faut l’attendre longtemps ?
@@ -662,7 +667,8 @@ venues:
     position: [45.769, 4.8459]
     note: >-
       The Bernachon family makes chocolate from the bean in the workshop behind the shop. Assistants fill the boxes
-      for you, and sell by weight.
+      for you, and sell by weight. Ask for “des palets d’or”, the gold-flecked house chocolates, and point without
+      reaching over the trays.
     phrases:
       president:
         target: Vous avez le Président en petite taille ?
@@ -714,8 +720,9 @@ venues:
     position: [45.7606, 4.8594]
     matchRadiusM: 220
     note: >-
-      Lyon’s main station is crowded and has exits on two sides. The metro is on the city side, and the airport
-      tram is on the Villette side.
+      Lyon’s main station is crowded and has exits on two sides. The metro is on the city side, and the airport tram
+      is on the Villette side. Ask for “le Rhônexpress” to find that tram, and buy its own ticket, as city ones are
+      not valid.
     phrases:
       airport:
         target: D’où part le Rhônexpress pour l’aéroport ?
@@ -820,8 +827,8 @@ venues:
     position: [45.7215, 5.079]
     matchRadiusM: 1400
     note: >-
-      The airport is well east of the city and busy with skiers in winter. The Lyon tram and long-distance trains
-      both leave from the wing-shaped station.
+      Locals call the airport “Saint-Ex”. Follow “Gare” to the wing-shaped station for both long-distance trains and
+      the Lyon tram. Ask for “le Rhônexpress” and buy before boarding, as it has its own ticket.
     phrases:
       tram:
         target: Le tram pour Lyon part de la gare en forme d’oiseau ?
@@ -874,7 +881,8 @@ venues:
     matchRadiusM: 50
     note: >-
       This hotel joins several Renaissance houses around a glass-roofed courtyard. The cobbled streets outside are
-      closed to most cars.
+      closed to most cars. Ask reception how a taxi gets past “les bornes”, the bollards, and check with them before
+      wandering into the galleries.
     phrases:
       courtyard:
         target: On peut prendre un verre dans la cour Renaissance ?
@@ -927,7 +935,8 @@ venues:
     matchRadiusM: 50
     note: >-
       Film props and tiny hand-built rooms fill a Renaissance house on Rue Saint-Jean. Some of the creatures can
-      frighten small children.
+      frighten small children. Tell the desk your child’s age and ask which rooms to skip. Look closely, but do not
+      lean on the cases.
     phrases:
       props:
         target: Ces accessoires ont vraiment servi dans les films ?

@@ -74,8 +74,9 @@ venues:
     position: [43.2967, 5.361]
     matchRadiusM: 160
     note: >-
-      The museum of Mediterranean civilisations is a cube of concrete lace, joined by a footbridge to Fort Saint-Jean.
-      You need a ticket only for the exhibitions.
+      The museum of Mediterranean civilisations is a cube of concrete lace, joined by a footbridge to Fort
+      Saint-Jean. You need a ticket only for the exhibitions. Say “mew-sem”, have your bag open for the check at
+      either entrance, and ask for “la passerelle” to cross between them.
     phrases:
       bridge:
         target: Où prend-on la passerelle vers le fort ?
@@ -182,8 +183,9 @@ venues:
     position: [43.2998, 5.3649]
     matchRadiusM: 100
     note: >-
-      The striped cathedral was built to impress passengers arriving by sea. What is left of its medieval predecessor
-      stands alongside.
+      The striped cathedral was built to impress passengers arriving by sea. Ask for “la Major”, as nobody uses its
+      full name. It is close to the waterfront but is a working church, so cover beachwear and stay at the back
+      during Mass.
     phrases:
       stone:
         target: D’où vient la pierre verte des rayures ?
@@ -235,7 +237,8 @@ venues:
     position: [43.3003, 5.3678]
     note: >-
       This seventeenth-century almshouse in the Panier has three tiers of arcades around a domed chapel. Several
-      museums open off the galleries.
+      museums open off the galleries. Tell the desk whether you want “l’archéologie”, the world arts or the temporary
+      show, and ask which floor before climbing.
     phrases:
       chapel:
         target: On peut entrer sous le dôme ovale ?
@@ -288,8 +291,9 @@ venues:
     position: [43.2903, 5.3656]
     matchRadiusM: 60
     note: >-
-      The fortified abbey stands over early Christian crypts. At Candlemas the city gathers here at dawn with green
-      candles.
+      The fortified abbey stands over early Christian crypts. Ask for “les cryptes” at the back of the nave, where
+      you pay to go down. Locals come to pray to the Black Virgin there, so speak softly and do not lean on the
+      sarcophagi.
     phrases:
       crypts:
         target: Où prend-on le ticket pour les cryptes ?
@@ -449,8 +453,8 @@ venues:
     position: [43.2907, 5.3666]
     matchRadiusM: 40
     note: >-
-      Marseille’s oldest bakery has made hard, boat-shaped biscuits since 1781. The archbishop blesses the oven
-      every Candlemas.
+      Marseille’s oldest bakery has made hard, boat-shaped biscuits since 1781. Ask for “une douzaine de navettes”,
+      or just one to try. They taste of orange blossom and are meant to be hard, so do not take them back as stale.
     phrases:
       dozen:
         target: Une douzaine de navettes, s’il vous plaît.
@@ -714,7 +718,9 @@ venues:
     position: [43.295, 5.374]
     matchRadiusM: 60
     note: >-
-      Fishing boats sell their catch on the quay each morning. The number of stalls depends on the weather.
+      Fishing boats sell their catch on the quay each morning. The number of stalls depends on the weather. Ask
+      “Qu’est-ce que vous avez pêché ?” and point rather than handle, as some rockfish sting. Check before
+      photographing a seller.
     phrases:
       soup:
         target: Vous avez des poissons de roche pour la soupe ?
@@ -766,8 +772,9 @@ venues:
     position: [43.303, 5.381]
     matchRadiusM: 220
     note: >-
-      The station stands at the top of a monumental staircase, with the coach station under the same roof. The metro
-      saves carrying bags down the steps.
+      The station stands at the top of a monumental staircase, with the coach station under the same roof. Ask for
+      “la gare routière” if you want the airport or Aix coach. With luggage, take the metro to “Vieux-Port” rather
+      than carrying it down the steps.
     phrases:
       airport:
         target: La navette pour Marignane part d’où ?

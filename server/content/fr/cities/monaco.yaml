@@ -76,8 +76,9 @@ venues:
     position: [43.7313, 7.4203]
     matchRadiusM: 110
     note: >-
-      The Grimaldi family still lives here, and the state apartments open for only part of the year. The guard changes
-      in the square just before noon.
+      The Grimaldi family still lives here, and the state apartments open for only part of the year. The guard
+      changes in the square just before noon. Ask for “la relève de la garde”, stand behind the chains, and never
+      touch or distract a sentry.
     phrases:
       guard:
         target: Où se placer pour la relève de la garde ?
@@ -230,6 +231,17 @@ venues:
           - target: Une martyre corse, fêtée en janvier.
             pronunciation: ewn mahr-teer kors, feh-tay ahn zhahn-vyay
             meaning: A Corsican martyr, celebrated in January.
+      tomb-access:
+        target: On peut passer devant les tombes des princes maintenant ?
+        pronunciation: ohn puh pah-say duh-vahn lay tohnb day prans mant-nahn
+        english: Can we walk past the princes’ tombs now?
+        responses:
+          - target: Oui, suivez la file, en silence.
+            pronunciation: wee, swee-vay lah feel, ahn see-lahns
+            meaning: Yes, follow the line, in silence.
+          - target: Pas pendant la messe, revenez après.
+            pronunciation: pah pahn-dahn lah mehs, ruhv-nay ah-preh
+            meaning: Not during Mass. Come back afterwards.
   voitures:
     name: Collection de Voitures du Prince de Monaco
     scenario: museum
@@ -608,8 +620,9 @@ venues:
     position: [43.7276, 7.4155]
     matchRadiusM: 150
     note: >-
-      AS Monaco’s pitch is laid on the roof of a car park and sports complex. The nine arches at one end stand almost
-      on the French border.
+      AS Monaco’s pitch is laid on the roof of a car park and sports complex. Say “Louis Deux” when asking the way,
+      and show a steward your ticket to find the right side. Away supporters should ask for “le parcage visiteurs”;
+      everyone should expect a bag search.
     phrases:
       pitch:
         target: La pelouse est vraiment sur un parking ?

@@ -75,7 +75,8 @@ venues:
     matchRadiusM: 55
     note: >-
       Two huge round pillars hold up the porch of this fortress-like cathedral. The medical school occupies its
-      former monastery.
+      former monastery. That is a working faculty, so ask the tourist office about tours of “la faculté de médecine”
+      rather than walking in. In the nave, keep still during Mass.
     phrases:
       porch:
         target: À quoi servent ces deux énormes piliers ?
@@ -235,8 +236,9 @@ venues:
     position: [43.6108, 3.9205]
     matchRadiusM: 150
     note: >-
-      The city has grown around this seventeenth-century country house and its vines. The family still lives here,
-      so the interior is by guided visit.
+      The city has grown around this seventeenth-century country house and its vines. The family still lives here, so
+      the interior is by guided visit. Say on arrival whether you want “les jardins”, “le château” or “une
+      dégustation” of the estate’s wine.
     phrases:
       mejanelle:
         target: Vos vins viennent du terroir de la Méjanelle ?
@@ -288,8 +290,9 @@ venues:
     position: [43.6101, 3.8768]
     matchRadiusM: 45
     note: >-
-      This iron market hall sits in the middle of the old town, which locals call “l’Écusson”. Look for specialities
-      from Sète and the lagoons.
+      This iron market hall sits in the middle of the old town, which locals call “l’Écusson”. Greet the stallholder
+      and ask for “une tielle”, the spicy octopus pie from Sète. Say “à manger tout de suite” if you would like it
+      warmed, and pay at each stall.
     phrases:
       tielle:
         target: Une tielle sétoise, s’il vous plaît.
@@ -342,7 +345,7 @@ venues:
     matchRadiusM: 130
     note: >-
       Farmers set up under the arches of the aqueduct twice a week. Many are organic growers, and most prefer small
-      notes.
+      notes. Ask “C’est à qui ?” to find whose turn it is, and try a “pélardon”, the little Cévennes goat’s cheese.
     phrases:
       oysters:
         target: Vos huîtres viennent de Bouzigues ?
@@ -501,6 +504,8 @@ venues:
     matchRadiusM: 1000
     note: >-
       This small airport lies among the lagoons between the city and the sea. A shuttle bus connects with the tram.
+      Ask for “la navette pour le tram”, and check that your ticket covers both. Older locals still call the airport
+      “Fréjorgues”.
     phrases:
       shuttle:
         target: La navette rejoint le tram à quel arrêt ?

@@ -9,8 +9,9 @@ venues:
     position: [43.6955, 7.2755]
     matchRadiusM: 130
     note: >-
-      Flowers and produce fill this long square behind the seafront, and antiques take over on Mondays. Socca, a
-      chickpea pancake, is eaten hot with your fingers.
+      Flowers and produce fill this long square behind the seafront, and antiques take over on Mondays. Ask for “une
+      part de socca”, the hot chickpea pancake, and eat it with pepper and your fingers. Let the florists pull out
+      the stems, and bargain only over antiques.
     phrases:
       socca:
         target: Une part de socca, bien poivrée.
@@ -73,7 +74,8 @@ venues:
     position: [43.7194, 7.2762]
     note: >-
       The red villa stands in an olive grove at Cimiez, where Matisse lived. The entrance is down the steps in the
-      modern wing.
+      modern wing. Expect to leave large bags, and ask for “les papiers découpés” to learn which cut-outs are on
+      show, as they are rested from the light.
     phrases:
       cut-outs:
         target: Où sont les papiers découpés ?
@@ -119,6 +121,17 @@ venues:
           - target: Oui, il l’a peint plusieurs fois.
             pronunciation: wee, eel lah pan plew-zyuhr fwah
             meaning: Yes, he painted it several times.
+      villa-lift:
+        target: Il y a un ascenseur pour les étages de la villa ?
+        pronunciation: eel yah an nah-sahn-suhr poor lay zay-tahzh duh lah vee-lah
+        english: Is there a lift to the villa’s upper floors?
+        responses:
+          - target: Oui, mon collègue va vous accompagner.
+            pronunciation: wee, mohn ko-lehg vah voo zah-kohn-pah-nyay
+            meaning: Yes, my colleague will take you.
+          - target: Il est en panne ce matin, désolé.
+            pronunciation: eel eh tahn pahnn suh mah-tan, day-zo-lay
+            meaning: It’s out of order this morning, sorry.
   chagall:
     name: Musée national Marc Chagall
     scenario: museum
@@ -178,8 +191,9 @@ venues:
     position: [43.6953, 7.2805]
     matchRadiusM: 250
     note: >-
-      There is no castle left on Castle Hill, only a park with the best view of the bay. A loud bang at noon is
-      a local custom.
+      There is no castle left on Castle Hill, only a park with the best view of the bay. Locals still say “le
+      Château”. Ask for “l’ascenseur” at the seafront end to avoid the steps, and start down when the wardens
+      announce closing. The bang at noon is only a custom.
     phrases:
       lift:
         target: L’ascenseur dans le rocher fonctionne ?
@@ -285,8 +299,9 @@ venues:
     position: [43.6977, 7.2773]
     matchRadiusM: 40
     note: >-
-      This baroque town house hides in a narrow street of the old town. Its painted rooms hold a collection of antique
-      musical instruments.
+      This baroque town house hides in a narrow street of the old town. Its painted rooms hold a collection of
+      antique musical instruments. Ask for “l’étage noble” to find the state rooms, and resist plucking a string,
+      however close you stand.
     phrases:
       harps:
         target: Où sont les harpes anciennes ?
@@ -551,7 +566,8 @@ venues:
     matchRadiusM: 40
     note: >-
       This gilded confectioner’s opposite the opera house dates from 1820. Whole candied fruits are the speciality,
-      sold by weight.
+      sold by weight. Ask for “des fruits confits” and point to each one for the assistant to lift out. Have them
+      weighed as you go, since they are heavy.
     phrases:
       clementines:
         target: Quatre clémentines confites, s’il vous plaît.
@@ -603,8 +619,9 @@ venues:
     position: [43.6942, 7.2785]
     matchRadiusM: 70
     note: >-
-      This private beach lies under Castle Hill at the sheltered end of the bay. Like all of Nice it is pebbles,
-      and it shelves steeply.
+      This private beach lies under Castle Hill at the sheltered end of the bay. Wait at the foot of the steps and
+      say “deux transats” for loungers or “pour déjeuner” for a table. Leave picnics behind, and wear shoes on the
+      pebbles, which shelve steeply.
     phrases:
       shoes:
         target: Il faut des chaussures pour les galets ?
@@ -710,7 +727,8 @@ venues:
     matchRadiusM: 1200
     note: >-
       The runways are built into the sea at the end of the Promenade. The tram links both terminals with the city
-      centre and the port.
+      centre and the port. Ask “Il va au centre-ville ?” before boarding, as more than one line leaves from here, and
+      validate your ticket inside.
     phrases:
       tram:
         target: Quel tram va à Jean-Médecin ?
@@ -762,8 +780,9 @@ venues:
     position: [43.7004, 7.2795]
     matchRadiusM: 40
     note: >-
-      Nice has eaten shellfish under these arcades on Place Garibaldi since 1908. Oysters are ordered by size, and
-      a lower number means a bigger oyster.
+      Nice has eaten shellfish under these arcades on Place Garibaldi since 1908. Oysters are ordered by size, and a
+      lower number means a bigger oyster. Wait for a table, then give both quantity and size, as in “six numéro
+      trois”.
     phrases:
       urchins:
         target: C’est la saison des oursins ?

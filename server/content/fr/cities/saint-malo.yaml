@@ -10,8 +10,9 @@ venues:
     position: [48.6537, -2.0232]
     matchRadiusM: 90
     note: >-
-      Vauban’s fort stands on a rock that you can walk to only at low tide. It is open when the French flag is flying.
-      The tides here are among the biggest in Europe.
+      Vauban’s fort stands on a rock that you can walk to only at low tide. It is open when the French flag is
+      flying. Ask “La mer remonte à quelle heure ?” before you go in, and leave when told, as the tide comes in very
+      fast.
     phrases:
       flag:
         target: Le drapeau est hissé, on peut visiter ?
@@ -76,7 +77,8 @@ venues:
     matchRadiusM: 50
     note: >-
       The cathedral, like most of the walled town, was rebuilt after 1944. The explorer Jacques Cartier is buried
-      here.
+      here. Ask for “la tombe de Cartier”, mind the steps between nave and choir, and cover up if you have come from
+      the beach.
     phrases:
       cartier:
         target: Où est la tombe de Jacques Cartier ?
@@ -129,6 +131,8 @@ venues:
     matchRadiusM: 40
     note: >-
       This shipowner’s mansion of 1725 survived the war. Visits are guided and go down to cellars below sea level.
+      Ask at the door for the next tour and an English text. Say “corsaire”, never “pirate”: the town is proud of the
+      difference.
     phrases:
       pirate:
         target: Quelle différence entre corsaire et pirate ?
@@ -174,6 +178,17 @@ venues:
           - target: Par chance, comme quelques voisines.
             pronunciation: pahr shahns, kom kehl-kuh vwah-zeen
             meaning: By luck, like a few of its neighbours.
+      next-tour:
+        target: À quelle heure part la prochaine visite de la demeure ?
+        pronunciation: ah kehl uhr pahr lah pro-shehn vee-zeet duh lah duh-muhr
+        english: When does the next tour of the mansion start?
+        responses:
+          - target: À quinze heures, attendez dans la cour.
+            pronunciation: ah kanz uhr, ah-tahn-day dahn lah koor
+            meaning: At three. Wait in the courtyard.
+          - target: La dernière vient de partir.
+            pronunciation: lah dehr-nyehr vyan duh pahr-teer
+            meaning: The last one has just left.
   aquarium:
     name: Grand Aquarium
     kind: Aquarium
@@ -235,7 +250,8 @@ venues:
     matchRadiusM: 35
     note: >-
       Bordier’s butter is kneaded on a wooden table and patted into shape with paddles. The shop on Rue de l’Orme
-      sells cheese as well.
+      sells cheese as well. Ask for “doux” if you want it unsalted or “demi-sel” for salted, and say how long it will
+      be out of a fridge.
     phrases:
       seaweed:
         target: Une plaquette de beurre aux algues.
@@ -287,8 +303,9 @@ venues:
     position: [48.6503, -2.0237]
     matchRadiusM: 30
     note: >-
-      Hundreds of dolls watch over this eccentric café, which has swings for bar stools. Its full name is “Le Café
-      du coin d’en bas de la rue du bout de la ville d’en face du port”.
+      Hundreds of dolls watch over this eccentric café, which has swings for bar stools. Its full name runs to a
+      whole sentence, but “la Java” will do. Ask for “une bolée de cidre”, check before photographing the dolls, and
+      go gently on the swings.
     phrases:
       swings:
         target: On peut boire sur les balançoires ?
@@ -393,8 +410,9 @@ venues:
     position: [48.656, -2.005]
     matchRadiusM: 600
     note: >-
-      Three kilometres of sand run east from the walled town. At the highest tides, waves break over the sea wall
-      and can knock people down.
+      Three kilometres of sand run east from the walled town. At the highest tides, waves break over the sea wall and
+      can knock people down. Ask “La marée haute est à quelle heure ?” before settling down, and stay behind any
+      barriers on the promenade.
     phrases:
       trunks:
         target: À quoi servent ces troncs plantés dans le sable ?
@@ -446,7 +464,9 @@ venues:
     position: [48.6467, -2.004]
     matchRadiusM: 130
     note: >-
-      The terminus is a twenty-minute walk from the walled town, signed “Intra-Muros”. Buses leave from the forecourt.
+      The terminus is a twenty-minute walk from the walled town, signed “Intra-Muros”. Buses leave from the
+      forecourt. Ask the driver “Vous allez à Intra-Muros ?”. For Mont-Saint-Michel, check the return connection at
+      the desk before you buy.
     phrases:
       walls:
         target: Intra-Muros, c’est tout droit par les bassins ?

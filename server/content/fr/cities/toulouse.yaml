@@ -11,7 +11,8 @@ venues:
     matchRadiusM: 70
     note: >-
       The Capitole is both town hall and opera house. Its painted state rooms are open unless a wedding or reception
-      is under way.
+      is under way. Ask the guard “La salle des Illustres est ouverte ?”, have your bag ready for checking, and give
+      wedding parties the staircase.
     phrases:
       illustres:
         target: La salle des Illustres est ouverte au public ?
@@ -76,7 +77,8 @@ venues:
     matchRadiusM: 80
     note: >-
       This huge Romanesque church was built for pilgrims bound for Santiago, who still call in. The crypts have
-      shorter hours than the nave.
+      shorter hours than the nave. Ask about “les cryptes” first, or say “Je suis pèlerin” to have a pilgrim’s
+      passport stamped. Stay out of the choir during Mass.
     phrases:
       relics:
         target: On peut descendre voir les reliques ?
@@ -130,7 +132,8 @@ venues:
     matchRadiusM: 70
     note: >-
       The brick church of the first Dominicans has a vault shaped like a palm tree. The church is open to all, and
-      the cloister needs a ticket.
+      the cloister needs a ticket. Ask for “le palmier”, take your turn at the mirror beneath it, and keep quiet by
+      the altar, where Thomas Aquinas lies.
     phrases:
       palm:
         target: Où est le fameux palmier ?
@@ -289,7 +292,8 @@ venues:
     matchRadiusM: 130
     note: >-
       Giant street-theatre machines live beside the old airmail runway. The machinists tell tall tales, so do not
-      believe everything.
+      believe everything. Ask one “Ça marche comment ?” to see a machine run, and touch no lever yourself. Riding the
+      Minotaur needs its own ticket.
     phrases:
       minotaur:
         target: On peut voyager sur le dos du Minotaure ?
@@ -395,7 +399,8 @@ venues:
     matchRadiusM: 70
     note: >-
       The city’s best food market is under a concrete car park. Lunch restaurants upstairs cook produce from the
-      stalls.
+      stalls. Go up early and ask for a table, or say “à manger sur place” at a stall and take your food to one of
+      the market bars for a glass.
     phrases:
       sausage:
         target: Un demi-mètre de saucisse de Toulouse.
@@ -501,7 +506,8 @@ venues:
     matchRadiusM: 35
     note: >-
       This narrow house on Place Saint-Georges has served cassoulet for decades. It is a very filling dish, best
-      eaten at lunchtime.
+      eaten at lunchtime. Book, asking for “la terrasse” in fine weather, and let the bubbling dish cool before you
+      start.
     phrases:
       cassoulet:
         target: Le cassoulet est au confit de canard ?
@@ -554,7 +560,7 @@ venues:
     matchRadiusM: 30
     note: >-
       Wine barrels have served as tables in this little bar since 1889. The house drink is a bitter-sweet fortified
-      wine.
+      wine. Ask at the counter for “un quinquina”, and expect to drink it standing, sharing a barrel with strangers.
     phrases:
       quinquina:
         target: Un quinquina maison, s’il vous plaît.
@@ -606,7 +612,8 @@ venues:
     position: [43.6112, 1.4537]
     matchRadiusM: 180
     note: >-
-      The station faces the Canal du Midi. Carcassonne, Albi and the Pyrenees are all within reach for the day.
+      The station faces the Canal du Midi. Carcassonne, Albi and the Pyrenees are all within reach for the day. Ask
+      for “le TER”, the regional train, and check whether the board says “car”, which means a coach outside.
     phrases:
       carcassonne:
         target: Le prochain pour Carcassonne est avec réservation ?
@@ -658,8 +665,9 @@ venues:
     position: [43.6305, 1.374]
     matchRadiusM: 1000
     note: >-
-      The airport shares its runways with Airbus, so odd aircraft are a common sight. A shuttle coach runs to the
-      centre and the station.
+      The airport shares its runways with Airbus, so odd aircraft are a common sight. Ask for “la navette” to reach
+      the centre, and say “Matabiau” for the railway station. It has its own fare, so buy that ticket before joining
+      the queue.
     phrases:
       shuttle:
         target: La navette dessert Jean-Jaurès et Matabiau ?

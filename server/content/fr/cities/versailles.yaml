@@ -87,7 +87,8 @@ venues:
     matchRadiusM: 130
     note: >-
       Louis XIV built this pink marble retreat to escape his own court. It usually opens later in the day than the
-      main palace.
+      main palace. Check that your ticket includes “le domaine de Trianon”, and ask for “le petit train” if the walk
+      back is too much.
     phrases:
       passport:
         target: Mon billet du château vaut pour Trianon ?
@@ -140,7 +141,9 @@ venues:
     position: [48.8157, 2.1097]
     matchRadiusM: 130
     note: >-
-      This was Marie Antoinette’s private house. Her make-believe village lies beyond the English garden.
+      This was Marie Antoinette’s private house. Her make-believe village lies beyond the English garden. Ask for “le
+      Hameau”, keep your ticket with you, and do not feed the farm animals. The rooms are small, so wear rucksacks in
+      front.
     phrases:
       hamlet:
         target: Le hameau de la Reine est de quel côté ?
@@ -186,6 +189,17 @@ venues:
           - target: C’est la pièce suivante.
             pronunciation: seh lah pyehs swee-vahnt
             meaning: It’s the next room.
+      hamlet-ticket:
+        target: Ce billet est valable aussi pour le Hameau ?
+        pronunciation: suh bee-yeh eh vah-lahbl oh-see poor luh ah-moh
+        english: Is this ticket valid for the Hamlet too?
+        responses:
+          - target: Oui, pour tout le domaine de Trianon.
+            pronunciation: wee, poor too luh do-mehn duh tree-ah-nohn
+            meaning: Yes, for the whole Trianon estate.
+          - target: Pour l’extérieur, oui. L’intérieur, c’est avec un guide.
+            pronunciation: poor lehks-tay-ryuhr, wee. lan-tay-ryuhr, seh tah-vehk an geed
+            meaning: For the outside, yes. The inside is with a guide.
   potager-du-roi:
     name: Potager du Roi
     kind: Garden
@@ -246,8 +260,9 @@ venues:
     position: [48.8009, 2.1239]
     matchRadiusM: 40
     note: >-
-      In this real tennis court, in June 1789, deputies swore to give France a constitution. Opening is limited,
-      so check first.
+      In this real tennis court, in June 1789, deputies swore to give France a constitution. Ask for “la salle du Jeu
+      de paume” in full, as Paris has a gallery of the same name. It is one room, often shared with a guided group,
+      so talk softly and ask before joining in.
     phrases:
       oath:
         target: Que disait le serment ?
@@ -293,14 +308,26 @@ venues:
           - target: Oui, on y joue encore chez vous.
             pronunciation: wee, ohn nee zhoo ahn-kor shay voo
             meaning: Yes, it’s still played in your country.
+      entry:
+        target: On peut entrer dans la salle du serment sans guide ?
+        pronunciation: ohn puh ahn-tray dahn lah sahl dew sehr-mahn sahn geed
+        english: Can we go into the hall of the oath without a guide?
+        responses:
+          - target: Oui, c’est en visite libre cet après-midi.
+            pronunciation: wee, seh tahn vee-zeet leebr seht ah-preh-mee-dee
+            meaning: Yes, you can look round on your own this afternoon.
+          - target: Attendez que le groupe sorte, s’il vous plaît.
+            pronunciation: ah-tahn-day kuh luh groop sort, seel voo pleh
+            meaning: Please wait for the group to come out.
   notre-dame:
     name: Marché Notre-Dame
     scenario: market
     position: [48.8067, 2.132]
     matchRadiusM: 90
     note: >-
-      Four covered halls frame a square that has held a market since Louis XIV. Outdoor stalls join them three mornings
-      a week.
+      Four covered halls frame a square that has held a market since Louis XIV. Outdoor stalls join them three
+      mornings a week. Each hall is a “carré”, so ask which one has what you need. Say “C’est pour un pique-nique” to
+      have cheese or ham cut ready for the park.
     phrases:
       fish:
         target: Les poissonniers sont dans quel carré ?
@@ -353,6 +380,8 @@ venues:
     matchRadiusM: 110
     note: >-
       This terminus of RER line C is the closest station to the palace. Ticket queues are long in the late afternoon.
+      Buy your ticket back before you visit, and tell anyone helping you the full name, “Château Rive Gauche”, as the
+      town has other stations.
     phrases:
       palace:
         target: Le château, c’est à droite en sortant ?
