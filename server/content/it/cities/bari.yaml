@@ -51,8 +51,9 @@ venues:
     position: [41.1286, 16.8688]
     matchRadiusM: 55
     note: >-
-      Bari’s white Romanesque cathedral is quieter than San Nicola. Beneath it are a Roman road and an early Christian
-      mosaic floor.
+      Bari’s white Romanesque cathedral is quieter than San Nicola. Beneath it are a Roman road and an early
+      Christian mosaic floor. Ask for “il succorpo” to go down, which needs a ticket, and wait at the back if a
+      wedding is under way.
     phrases:
       visit-excavations-underneath:
         target: Vorrei visitare il succorpo.
@@ -93,8 +94,9 @@ venues:
     position: [41.1284, 16.8662]
     matchRadiusM: 100
     note: >-
-      Frederick the Second rebuilt this Norman castle at the edge of the old town. Inside are exhibitions and plaster
-      casts of Apulia’s Romanesque carving.
+      Frederick the Second rebuilt this Norman castle at the edge of the old town. Ask for “la gipsoteca” to see the
+      casts of Apulia’s Romanesque carving, and check at the desk which upper rooms are open. The casts are only
+      plaster, so do not touch.
     phrases:
       cast-gallery-ground-floor:
         target: La gipsoteca è al piano terra?
@@ -176,8 +178,9 @@ venues:
     position: [41.1297, 16.8708]
     matchRadiusM: 35
     note: >-
-      This old-town bakery near San Nicola works in a former church, with ancient columns by the oven. People queue for
-      Bari’s tomato and olive focaccia.
+      This old-town bakery near San Nicola works in a former church, with ancient columns by the oven. People queue
+      for Bari’s tomato and olive focaccia. Ask “Chi è l’ultimo?” to find your turn, then for “un quarto”, a quarter,
+      or “una ruota”, a whole round, to eat outside.
     phrases:
       quarter-wheel-bari-focaccia:
         target: Un quarto di ruota di focaccia barese.
@@ -219,7 +222,8 @@ venues:
     matchRadiusM: 60
     note: >-
       The red opera house on Corso Cavour was gutted by arson in 1991 and reopened in 2009. Short guided tours run
-      around rehearsals.
+      around rehearsals. Ask for “la prossima visita” at the box office, and stay silent in the auditorium if anyone
+      is working on stage.
     phrases:
       how-long-was-closed:
         target: Quanto è rimasto chiuso dopo il rogo?
@@ -260,8 +264,9 @@ venues:
     position: [41.1252, 16.8745]
     matchRadiusM: 100
     note: >-
-      Fishermen sell the morning’s catch on this quay, known in dialect as “n’derr a la lanz”. Locals eat it raw, which
-      carries a real risk of illness.
+      Fishermen sell the morning’s catch on this quay, known in dialect as “n’derr a la lanz”. Locals eat it raw,
+      which carries a real risk of illness. Ask “Quanto viene?” before accepting a plate, bring cash, and check
+      before photographing anyone at work.
     phrases:
       why-beating-octopus-stone:
         target: Perché sbatte il polpo sulla pietra?
@@ -343,7 +348,8 @@ venues:
     matchRadiusM: 250
     note: >-
       Bari’s free town beach is half an hour’s walk along the seafront. Bathing is often banned for a day or so after
-      heavy rain.
+      heavy rain. Ask “Oggi si può fare il bagno?” and look for a “divieto di balneazione” sign before going in.
+      Bring your own towel and shade.
     phrases:
       swimming-banned-after-yesterdays:
         target: Dopo la pioggia di ieri c’è il divieto?
@@ -383,8 +389,8 @@ venues:
     position: [41.1274, 16.8667]
     matchRadiusM: 35
     note: >-
-      This gelateria faces the castle and traces its history to 1880. Expect a queue on warm evenings, when the whole
-      city is out walking.
+      This gelateria faces the castle and traces its history to 1880. The queue is long on warm evenings, so settle
+      on “cono” or “coppetta” while you wait. When asked “Panna?”, say yes if you want whipped cream on top.
     phrases:
       almonds-toritto:
         target: La mandorla è quella di Toritto?

@@ -9,8 +9,9 @@ venues:
     kind: Basilica
     position: [44.4929, 11.3431]
     note: >-
-      The huge church on Piazza Maggiore has a famously unfinished front. Bags are checked at the door, and the frescoed
-      Magi chapel has a separate charge.
+      The huge church on Piazza Maggiore has a famously unfinished front. Cover your shoulders and have your bag open
+      for the check at the door. Ask for “la cappella dei Magi” to see the fresco of Hell, which has a separate
+      charge.
     phrases:
       when-sun-hit-meridian:
         target: A che ora il sole tocca la meridiana?
@@ -44,6 +45,14 @@ venues:
             meaning: No, that’s in Via Indipendenza.
           - target: No, questa è la chiesa del Comune.
             meaning: No, this is the city’s own church.
+      chapel-ticket:
+        target: Dove si paga per entrare nella cappella dei Magi?
+        english: Where do I pay to go into the Magi chapel?
+        responses:
+          - target: Al banco, nella navata di sinistra.
+            meaning: At the desk in the left aisle.
+          - target: Adesso è chiusa, riapre nel pomeriggio.
+            meaning: It’s closed now. It reopens in the afternoon.
   archiginnasio:
     name: Archiginnasio
     scenario: museum
@@ -134,8 +143,9 @@ venues:
     position: [44.4792, 11.2981]
     matchRadiusM: 120
     note: >-
-      A portico nearly four kilometres long climbs from Porta Saragozza to this hilltop shrine. Locals walk it to keep a
-      vow or keep fit; a little road train also runs.
+      A portico nearly four kilometres long climbs from Porta Saragozza to this hilltop shrine. Ask for the “San Luca
+      Express” if you would rather ride. Carry something to cover sportswear at the top, and let pilgrims go first on
+      the steps to the icon.
     phrases:
       really-six-hundred-sixty:
         target: Gli archi sono davvero seicentosessantasei?
@@ -174,8 +184,9 @@ venues:
     scenario: museum
     position: [44.4977, 11.3535]
     note: >-
-      This quiet gallery in the university quarter follows Bolognese painting from the Middle Ages to Guido Reni. Some
-      wings open only at set times.
+      This quiet gallery in the university quarter follows Bolognese painting from the Middle Ages to Guido Reni.
+      Some wings open only at set times. Ask “Quali sale sono aperte?” before paying, and say “i Carracci” or
+      “Raffaello” to be pointed the right way.
     phrases:
       wheres-raphaels-st-cecilia:
         target: Dov’è la Santa Cecilia di Raffaello?
@@ -257,8 +268,9 @@ venues:
     kind: Basilica
     position: [44.4895, 11.3444]
     note: >-
-      St Dominic lies here in a marble shrine that the young Michelangelo helped to finish. It is a working friary, with
-      a midday closure on many days.
+      St Dominic lies here in a marble shrine that the young Michelangelo helped to finish. Ask for “l’Arca”, as the
+      shrine is called, and walk round it only when no Mass is being said there. Check with a friar or attendant
+      before entering the inlaid choir.
     phrases:
       which-angel-michelangelos:
         target: Quale angelo è di Michelangelo?
@@ -341,7 +353,8 @@ venues:
     matchRadiusM: 40
     note: >-
       The public library by the Neptune fountain was once the stock exchange. Anyone may walk in and look through the
-      glass floor at Roman Bologna.
+      glass floor at Roman Bologna. Ask for “gli scavi” to walk through the remains below. People are studying, so
+      whisper and keep them out of photographs.
     phrases:
       whats-under-glass-floor:
         target: Cosa c’è sotto il pavimento di vetro?
@@ -382,8 +395,9 @@ venues:
     position: [44.4963, 11.3383]
     matchRadiusM: 60
     note: >-
-      This covered market off Via Ugo Bassi has produce stalls in the middle and places to eat in the wings. The wings
-      stay lively in the evening.
+      This covered market off Via Ugo Bassi has produce stalls in the middle and places to eat in the wings. The
+      wings stay lively in the evening. Let the greengrocer choose your fruit, and ask “Di chi sono questi tavoli?”
+      before sitting, to learn which kitchen a table belongs to.
     phrases:
       piece-thirty-month-parmesan:
         target: Un pezzo di parmigiano di trenta mesi.
@@ -465,8 +479,9 @@ venues:
     position: [44.4937, 11.3457]
     matchRadiusM: 30
     note: >-
-      This delicatessen has stood in the Quadrilatero market since the 1930s. Buy cured meats and fresh pasta at the
-      counter, or sit down for a platter.
+      This delicatessen has stood in the Quadrilatero market since the 1930s. At the counter, order by the “etto”, a
+      hundred grams, as in “un etto di mortadella”. To sit and eat, ask for “un tagliere”, a board of meats and
+      cheeses.
     phrases:
       two-hundred-grams-mortadella:
         target: Due etti di mortadella, a fette sottilissime.
@@ -506,8 +521,9 @@ venues:
     position: [44.4936, 11.3461]
     matchRadiusM: 30
     note: >-
-      The Atti family has sold bread, fresh pasta and Bolognese cakes for well over a century. The decorated boxes make
-      good presents.
+      The Atti family has sold bread, fresh pasta and Bolognese cakes for well over a century. Tell the assistant how
+      many are eating and let them weigh the tortellini, which are for cooking in broth. For a present, ask for “la
+      scatola”, the decorated box.
     phrases:
       two-diamonds-rice-cake:
         target: Due rombi di torta di riso.
@@ -629,8 +645,9 @@ venues:
     position: [44.5062, 11.3428]
     matchRadiusM: 280
     note: >-
-      High-speed trains use platforms deep underground, a good ten minutes from the entrance. Platforms marked “est” or
-      “ovest” are separate bays at either end.
+      High-speed trains use platforms deep underground, a good ten minutes from the entrance. Platforms marked “est”
+      or “ovest” are separate bays at either end. Look for “AV” beside your train and start down early. Platforms
+      marked “est” or “ovest” are separate bays, so repeat that word when asking the way.
     phrases:
       how-long-take-get:
         target: Quanto ci vuole per scendere ai binari dell’alta velocità?
@@ -670,8 +687,8 @@ venues:
     position: [44.5308, 11.2929]
     matchRadiusM: 1200
     note: >-
-      A monorail links the terminal to the central station in minutes. Its cars are small, so allow for a queue at busy
-      times.
+      A monorail links the terminal to the central station in minutes. Ask for the “Marconi Express”, which has its
+      own fare, and keep your ticket or bank card ready for the exit gate. Its cars are small, so allow for a queue.
     phrases:
       pay-monorail-barrier:
         target: Sulla monorotaia si paga al tornello?

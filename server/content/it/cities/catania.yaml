@@ -10,8 +10,9 @@ venues:
     position: [37.5024, 15.0882]
     matchRadiusM: 60
     note: >-
-      The cathedral is dedicated to St Agatha, whose February festival fills the city. Bellini is buried inside, and
-      Roman baths lie beneath the square.
+      The cathedral is dedicated to St Agatha, whose February festival fills the city. Cover your shoulders and leave
+      the gate of her chapel to those praying. Ask for “le Terme Achilliane” to see the Roman baths below, which are
+      ticketed separately.
     phrases:
       wheres-bellinis-tomb:
         target: Dov’è la tomba di Bellini?
@@ -94,8 +95,9 @@ venues:
     position: [37.5036, 15.0805]
     matchRadiusM: 120
     note: >-
-      This enormous baroque monastery is now part of the university. You may wander the corridors, but the cellars and
-      kitchens need the guided tour.
+      This enormous baroque monastery is now part of the university. You may wander the corridors, but the cellars
+      and kitchens need the guided tour. Ask for “la visita guidata” at the information point, and lower your voice
+      outside the lecture rooms.
     phrases:
       see-where-lava-stopped:
         target: Si vede dove si fermò la lava?
@@ -136,8 +138,9 @@ venues:
     position: [37.5028, 15.0837]
     matchRadiusM: 60
     note: >-
-      An ordinary doorway on Via Vittorio Emanuele opens onto a Roman theatre hemmed in by houses. The lava steps are
-      uneven.
+      An ordinary doorway on Via Vittorio Emanuele opens onto a Roman theatre hemmed in by houses. Buy your ticket
+      just inside, and ask for “l’Odeon”, the smaller theatre behind, which is easy to miss. Keep to the marked
+      route, as the lava steps are uneven.
     phrases:
       why-water-theatre-floor:
         target: Perché c’è acqua nell’orchestra?
@@ -178,7 +181,9 @@ venues:
     position: [37.5039, 15.0904]
     matchRadiusM: 55
     note: >-
-      Catania’s opera house opened in 1890 with Bellini’s Norma. Tours run on some mornings, depending on rehearsals.
+      Catania’s opera house opened in 1890 with Bellini’s Norma. Ask “Ci sono visite oggi?” at the box office, known
+      as “il botteghino”, since rehearsals come first. For a performance, “platea” means the stalls and “palco” a
+      box.
     phrases:
       staging-norma-year:
         target: Quest’anno date la Norma?
@@ -220,7 +225,7 @@ venues:
     matchRadiusM: 55
     note: >-
       The family still lives in this exuberant baroque palace. Visits are short and escorted, and private events can
-      close it.
+      close it. Ask “Si può visitare?” in the courtyard, wait for your escort and do not stray through other doors.
     phrases:
       family-still-live-here:
         target: La famiglia abita ancora qui?
@@ -254,14 +259,23 @@ venues:
             meaning: Yes, where the train now runs.
           - target: Sì, si arrivava in barca.
             meaning: Yes, people arrived by boat.
+      next-visit:
+        target: Bisogna aspettare la guida per vedere il salone?
+        english: Do we have to wait for the guide to see the ballroom?
+        responses:
+          - target: Sì, arriva tra dieci minuti.
+            meaning: Yes, the guide will be here in ten minutes.
+          - target: Oggi non si visita, c’è un ricevimento.
+            meaning: There are no visits today. There’s a reception.
   museo-storico-dello-sbarco-in-sicilia:
     name: Museo Storico dello Sbarco in Sicilia
     scenario: museum
     position: [37.5113, 15.1035]
     matchRadiusM: 80
     note: >-
-      This museum in an old sulphur refinery tells of the 1943 Allied landings. The visit includes a simulated air raid,
-      with noise and shaking.
+      This museum in an old sulphur refinery tells of the 1943 Allied landings. The visit includes a simulated air
+      raid, with noise and shaking. Tell staff beforehand if you want to skip “il rifugio”, the shelter. Many local
+      families lost people, so visit soberly.
     phrases:
       skip-air-raid-simulation:
         target: Posso evitare la simulazione del bombardamento?
@@ -301,8 +315,8 @@ venues:
     position: [37.5105, 15.0856]
     matchRadiusM: 40
     note: >-
-      Savia has faced the Villa Bellini gardens since 1897. It is as famous for arancini as for cakes, and here the word
-      is masculine.
+      Savia has faced the Villa Bellini gardens since 1897. Ask for “un arancino”, never “arancina”, which is
+      Palermo’s word. Tell staff “al banco” to eat standing or “al tavolo” to be served at a table.
     phrases:
       meat-arancino-pointed:
         target: Un arancino al ragù, quello a punta.
@@ -343,8 +357,9 @@ venues:
     position: [37.5027, 15.0868]
     matchRadiusM: 40
     note: >-
-      This café by the cathedral square is a place for the Catanese summer breakfast, granita with a warm brioche. Tear
-      off the topknot and dip it first.
+      This café by the cathedral square is a place for the Catanese summer breakfast, granita with a warm brioche.
+      Order by flavour, such as “mandorla”, almond, and add “con la brioche”. Tear off the topknot, “il tuppo”, and
+      dip it first.
     phrases:
       almond-coffee-granita-brioche:
         target: Granita mandorla e caffè, con la brioche.
@@ -385,8 +400,9 @@ venues:
     position: [37.5095, 15.0890]
     matchRadiusM: 150
     note: >-
-      The big everyday market spreads around Piazza Carlo Alberto, selling food, clothes and hardware. Despite its name,
-      the Monday fair, it runs most mornings.
+      The big everyday market spreads around Piazza Carlo Alberto, selling food, clothes and hardware. Locals say
+      just “a fera”. Produce is priced by the kilo, so ask for “mezzo chilo” if you want less, pay in small notes and
+      keep your bag in front of you.
     phrases:
       oranges-red-inside:
         target: Queste arance sono rosse dentro?
@@ -427,8 +443,9 @@ venues:
     position: [37.7005, 14.9990]
     matchRadiusM: 300
     note: >-
-      The cable car climbs Etna’s south side from Rifugio Sapienza. It is cold and windy even in summer. Volcanic
-      activity sets how high you may go, and the upper slopes need a guide.
+      The cable car climbs Etna’s south side from Rifugio Sapienza. Ask “Fino a che quota si sale oggi?” before
+      paying, as the volcano sets the limit and the upper slopes need a guide. Wear closed shoes and a jacket even in
+      summer.
     phrases:
       how-high-go-today:
         target: Fino a che quota si può salire oggi?
@@ -468,8 +485,9 @@ venues:
     position: [37.4720, 15.0870]
     matchRadiusM: 900
     note: >-
-      Catania’s long sandy beach runs south from the port, lined with lidos. Buses follow the coast road, and Etna
-      stands behind you as you swim.
+      Catania’s long sandy beach runs south from the port, lined with lidos. Tell the bus driver which lido you want,
+      or ask for “la spiaggia libera”, the public stretch. At a lido, pay at the entrance and let staff assign your
+      umbrella.
     phrases:
       which-free-beach-number:
         target: Qual è la spiaggia libera numero uno?
@@ -510,7 +528,8 @@ venues:
     matchRadiusM: 180
     note: >-
       The station is on the seafront, twenty minutes’ walk from the cathedral. Long-distance coaches leave from the
-      streets opposite.
+      streets opposite. Ask for your coach company by name, as each has its own ticket office. For Taormina by train,
+      ask for “Taormina-Giardini”, which lies well below the town.
     phrases:
       how-get-up-taormina:
         target: Dalla stazione di Taormina come salgo in paese?

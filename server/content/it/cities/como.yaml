@@ -10,8 +10,9 @@ venues:
     position: [45.8117, 9.0836]
     matchRadiusM: 60
     note: >-
-      The marble cathedral took nearly four centuries to build and runs from Gothic to baroque. Old tapestries hang
-      along the nave.
+      The marble cathedral took nearly four centuries to build and runs from Gothic to baroque. Cover up if you have
+      come from a lake boat, and keep to the back during Mass. Ask an attendant for “gli arazzi”, the tapestries, or
+      “la rana”, the worn frog carved by a side door.
     phrases:
       statues-front-two-plinys:
         target: Le statue sulla facciata sono i due Plinio?
@@ -52,8 +53,8 @@ venues:
     position: [45.8177, 9.0828]
     matchRadiusM: 60
     note: >-
-      The funicular has climbed to Brunate since 1894. Queues are long on fine weekends, and the best view is a further
-      steep walk from the top.
+      The funicular has climbed to Brunate since 1894. Ask for “andata e ritorno” unless you mean to walk down, and
+      keep the ticket for the gates. At the top, ask for “il faro”: the best view is a further steep walk.
     phrases:
       return-brunate:
         target: Andata e ritorno per Brunate.
@@ -94,8 +95,8 @@ venues:
     position: [45.8143, 9.0805]
     matchRadiusM: 110
     note: >-
-      Lake boats leave from the piers by Piazza Cavour. The fast service costs more and fills early, while the slow boat
-      has open decks.
+      Lake boats leave from the piers by Piazza Cavour. Say “il battello” for the slow boat with open decks or “il
+      servizio rapido” for the dearer fast one. Buy before queueing, and ask “Da quale pontile?” for your pier.
     phrases:
       room-fast-boat-bellagio:
         target: Per Bellagio c’è posto sul servizio rapido?
@@ -135,8 +136,9 @@ venues:
     kind: Basilica
     position: [45.8024, 9.0806]
     note: >-
-      This twin-towered Romanesque church stands outside the walls, by the railway. Its apse is covered in
-      fourteenth-century frescoes.
+      This twin-towered Romanesque church stands outside the walls, by the railway. Ask “Si può illuminare l’abside?”
+      to see the fourteenth-century frescoes lit, and stay off the altar steps. The cloister next door is used by
+      students, so pass through quietly.
     phrases:
       apse-frescoes-lit:
         target: Si possono illuminare gli affreschi dell’abside?
@@ -176,8 +178,9 @@ venues:
     position: [45.8003, 9.0900]
     matchRadiusM: 80
     note: >-
-      Como’s silk museum follows the craft from cocoon to printed scarf with original machines. It is beneath the
-      textile school, outside the old centre.
+      Como’s silk museum follows the craft from cocoon to printed scarf with original machines. Ask for “il
+      Setificio”, the textile school above it, to find the way. Check at the desk for an English guide, and keep
+      hands and loose scarves away from the looms.
     phrases:
       how-much-thread-cocoon:
         target: Quanto filo dà un solo bozzolo?
@@ -260,8 +263,9 @@ venues:
     position: [45.9863, 9.2310]
     matchRadiusM: 180
     note: >-
-      This villa at Tremezzo combines a sculpture collection with a hillside botanical garden. It is at its best in
-      spring and closes for much of the winter.
+      This villa at Tremezzo combines a sculpture collection with a hillside botanical garden. Ask “Che cosa è in
+      fiore?” at the ticket office and have the route marked on your map. The paths are steep, so mention it if you
+      need the lifts, and stay out of the beds.
     phrases:
       azaleas-flower:
         target: Le azalee sono in fiore?
@@ -302,8 +306,9 @@ venues:
     position: [45.9790, 9.2532]
     matchRadiusM: 250
     note: >-
-      These lakeside gardens are a level ten-minute walk from Bellagio’s landing stage. The house is private, but the
-      chapel and orangery are open.
+      These lakeside gardens are a level ten-minute walk from Bellagio’s landing stage. Ask for “i giardini”, since
+      the house is private, and keep off its steps and the lawns. There is a second gate at Loppia, so check before
+      leaving whether you can come back in.
     phrases:
       go-into-white-villa:
         target: Si entra anche nella villa bianca?
@@ -344,8 +349,9 @@ venues:
     position: [46.0079, 9.2875]
     matchRadiusM: 200
     note: >-
-      This former convent in Varenna has a long, narrow garden along the shore. The house opens on fewer days than the
-      garden.
+      This former convent in Varenna has a long, narrow garden along the shore. The house opens on fewer days than
+      the garden. Say “solo giardino” or “anche la casa museo” at the ticket office, and allow time to walk back
+      along the same path.
     phrases:
       house-museum-open-today:
         target: Oggi è aperta anche la casa museo?
@@ -385,8 +391,9 @@ venues:
     position: [45.8449, 9.0800]
     matchRadiusM: 180
     note: >-
-      This Renaissance villa at Cernobbio has been a grand hotel since 1873. The gate admits only guests and those with
-      a booking, and evenings are formal.
+      This Renaissance villa at Cernobbio has been a grand hotel since 1873. The gate admits only guests and those
+      with a booking, and evenings are formal. Tell the gatekeeper “Ho una prenotazione” with your name, and ask
+      about jackets when you reserve dinner.
     phrases:
       non-residents-book-lunch:
         target: Senza camera si può prenotare un pranzo in terrazza?
@@ -427,7 +434,8 @@ venues:
     matchRadiusM: 150
     note: >-
       This is Como’s main-line station, above the town on the route to Switzerland. Trains to Milano Cadorna use the
-      separate Como Lago station.
+      separate Como Lago station. Check which one your ticket names, and carry your passport if the train goes on to
+      Chiasso or Lugano.
     phrases:
       need-como-lago-cadorna:
         target: Per Cadorna devo andare a Como Lago?
@@ -468,8 +476,9 @@ venues:
     position: [45.8075, 9.0880]
     matchRadiusM: 80
     note: >-
-      Como’s covered market stands just outside the medieval walls. One hall is kept for local growers, and mornings are
-      the time to go.
+      Como’s covered market stands just outside the medieval walls. Come in the morning and ask for “i produttori” to
+      find the local growers’ hall. Let them pick for you, and ask at the fish stall about “missoltini”, the lake’s
+      dried fish.
     phrases:
       what-missoltini:
         target: Cosa sono i missoltini?

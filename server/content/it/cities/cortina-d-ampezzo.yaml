@@ -10,8 +10,9 @@ venues:
     position: [46.5383, 12.1413]
     matchRadiusM: 90
     note: >-
-      This cable car leaves from the edge of the town centre and climbs a cliff in two stages. It serves the Faloria and
-      Cristallo slopes.
+      This cable car leaves from the edge of the town centre and climbs a cliff in two stages. Say “senza sci” if you
+      are going up on foot, and follow the attendant when you change cabins. Ask for “l’ultima discesa”, the last
+      ride down, before settling in at the hut.
     phrases:
       change-cabins-mandres:
         target: A Mandres si cambia cabina?
@@ -52,8 +53,9 @@ venues:
     position: [46.5453, 12.1315]
     matchRadiusM: 90
     note: >-
-      The “Arrow in the Sky” climbs in three stages to over 3,200 metres on the Tofana. The top is cold in any season,
-      and the altitude is noticeable.
+      The “Arrow in the Sky” climbs in three stages to over 3,200 metres on the Tofana. Name your stop when you pay:
+      Col Drusciè, Ra Valles or “la cima”, the top. Ask whether the summit is clear, take a warm layer and walk
+      slowly up there.
     phrases:
       go-right-up-cima:
         target: Oggi si arriva fino a Cima Tofana?
@@ -94,8 +96,9 @@ venues:
     position: [46.5195, 12.0085]
     matchRadiusM: 150
     note: >-
-      The cable car rises from the Falzarego Pass to a summit riddled with First World War tunnels. In winter it gives
-      access to the long Armentarola run.
+      The cable car rises from the Falzarego Pass to a summit riddled with First World War tunnels. Ask “Le gallerie
+      sono aperte?” before buying one way to walk down. You need a helmet, torch and boots, and any wartime relics
+      must stay where they lie.
     phrases:
       horses-bottom-armentarola:
         target: In fondo all’Armentarola ci sono i cavalli?
@@ -178,8 +181,9 @@ venues:
     position: [46.5373, 12.1368]
     matchRadiusM: 45
     note: >-
-      Cortina’s parish church stands on Corso Italia beside its tall stone bell tower. It remains the centre of the
-      valley’s Ladin community.
+      Cortina’s parish church stands on Corso Italia beside its tall stone bell tower. Locals call it “la
+      parrocchiale”. Leave skis and poles outside and take off your hat. On feast days people attend in Ampezzo
+      costume, so ask before photographing them.
     phrases:
       bell-tower-built-dolomite:
         target: Il campanile è di pietra delle Dolomiti?
@@ -220,8 +224,9 @@ venues:
     position: [46.5383, 12.1360]
     matchRadiusM: 50
     note: >-
-      The valley’s cooperative store dates from 1893 and sells everything from groceries to climbing gear. It is the
-      practical place to stock up for the mountains.
+      The valley’s cooperative store dates from 1893 and sells everything from groceries to climbing gear. Ask for
+      “gli alimentari” to find the food among its several floors. The question “È socio?” at the till only means “Are
+      you a member?”, and anyone may shop.
     phrases:
       piece-speck-packed-lunch:
         target: Un pezzo di speck per il pranzo al sacco.
@@ -261,8 +266,9 @@ venues:
     position: [46.5367, 12.1376]
     matchRadiusM: 45
     note: >-
-      The Manaigo family’s old posting inn stands in the middle of the pedestrian street. Hemingway stayed here, and its
-      bar is a Cortina institution.
+      The Manaigo family’s old posting inn stands in the middle of the pedestrian street. Locals call it “il Posta”.
+      Ask for “il bar” if you have come to drink where Hemingway did, and if you are staying, check with reception
+      before driving near the door.
     phrases:
       see-hemingways-room:
         target: Si può vedere la camera di Hemingway?
@@ -303,8 +309,9 @@ venues:
     position: [46.5395, 12.1392]
     matchRadiusM: 90
     note: >-
-      Cortina has no trains, and its old railway station is now the bus terminus. Services to the passes and lakes are
-      seasonal, and busy ones need booking.
+      Cortina has no trains, and its old railway station is now the bus terminus. Locals still say “la stazione”.
+      Name your pass or lake at the ticket office and ask “Serve la prenotazione?”, as services are seasonal and busy
+      ones need booking.
     phrases:
       bus-tre-cime-di:
         target: C’è una corriera per le Tre Cime di Lavaredo?

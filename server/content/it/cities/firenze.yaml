@@ -57,8 +57,9 @@ venues:
     scenario: museum
     position: [43.7768, 11.2587]
     note: >-
-      Michelangelo’s David draws long queues along Via Ricasoli, sorted by booking time. Large bags are not admitted.
-      The unfinished Prisoners line the way to him.
+      Queues for Michelangelo’s David are sorted by booking time, so show yours and ask “Qual è la mia fila?”. Leave
+      large bags at your hotel, as they are not admitted. Keep the flash off, and stop for the unfinished Prisoners
+      on the way.
     phrases:
       how-tall-david:
         target: Quanto è alto il David?
@@ -92,6 +93,14 @@ venues:
             meaning: Among the musical instruments.
           - target: Quella sezione oggi è chiusa.
             meaning: That section is closed today.
+      booked-queue:
+        target: Qual è la fila per chi ha prenotato il David?
+        english: Which is the queue for people who have booked to see David?
+        responses:
+          - target: Questa. Per che ora ha la prenotazione?
+            meaning: This one. What time is your booking for?
+          - target: Prima deve ritirare il biglietto, qui di fronte.
+            meaning: You need to collect your ticket first, just opposite.
   cattedrale-di-santa-maria-del-fiore:
     name: Cattedrale di Santa Maria del Fiore
     scenario: museum
@@ -140,8 +149,8 @@ venues:
     kind: Palace
     position: [43.7693, 11.2562]
     note: >-
-      This is still the town hall, so ceremonies sometimes close the great hall. The tower has its own ticket and shuts
-      in rain.
+      This is still the town hall, so ceremonies sometimes close the great hall. The tower has its own ticket and
+      shuts in rain. Ask “Il Salone dei Cinquecento è aperto?” before paying, and hand in backpacks at the cloakroom.
     phrases:
       arnolfos-tower-open-today:
         target: Oggi si sale sulla Torre di Arnolfo?
@@ -224,8 +233,9 @@ venues:
     position: [43.7625, 11.2483]
     matchRadiusM: 300
     note: >-
-      The Medici garden climbs steeply behind Palazzo Pitti on gravel paths. It has several gates and little shelter in
-      the central amphitheatre.
+      The Medici garden climbs steeply behind Palazzo Pitti on gravel paths. Show your ticket at the gate and ask
+      “Quali uscite sono aperte?” before crossing the whole garden. Carry water, and do not sit on the statues or
+      fountain edges.
     phrases:
       buontalentis-grotto-open:
         target: La Grotta del Buontalenti è aperta?
@@ -301,13 +311,22 @@ venues:
             meaning: From the back, in Via San Giuseppe.
           - target: Esca e giri dietro la chiesa.
             meaning: Go out and round behind the church.
+      visitor-entrance:
+        target: Per visitare le tombe si entra dal lato della basilica?
+        english: Do we go in at the side of the basilica to see the tombs?
+        responses:
+          - target: Sì, a sinistra della facciata.
+            meaning: Yes, to the left of the front.
+          - target: Sì, ma prima deve coprire le spalle.
+            meaning: Yes, but you need to cover your shoulders first.
   museo-nazionale-del-bargello:
     name: Museo Nazionale del Bargello
     scenario: museum
     position: [43.7704, 11.2580]
     note: >-
       Florence’s sculpture museum occupies its old prison. Michelangelo is on the ground floor and Donatello up the
-      courtyard stairs. Check the hours, which vary by day.
+      courtyard stairs. Ask for “il Salone di Donatello” to find his bronze David. Many pieces stand in the open, so
+      take your backpack off before walking round them.
     phrases:
       donatellos-bronze-david-upstairs:
         target: Il David di bronzo di Donatello è di sopra?
@@ -341,6 +360,14 @@ venues:
             meaning: The city magistrates’.
           - target: Ogni podestà lasciava il suo.
             meaning: Each governor left his own.
+      courtyard-lift:
+        target: C’è un ascensore per evitare la scala del cortile?
+        english: Is there a lift, to avoid the courtyard staircase?
+        responses:
+          - target: Sì, la accompagna il collega.
+            meaning: Yes, my colleague will take you.
+          - target: Sì. Deve andare al primo o al secondo piano?
+            meaning: Yes. Do you need the first or the second floor?
   cappelle-medicee:
     name: Cappelle Medicee
     scenario: museum
@@ -348,8 +375,9 @@ venues:
     position: [43.7751, 11.2535]
     matchRadiusM: 50
     note: >-
-      The Medici tombs are entered behind San Lorenzo, with a separate ticket from the church. Michelangelo’s New
-      Sacristy lies beyond the marble Chapel of the Princes.
+      The Medici tombs are entered behind San Lorenzo, with a separate ticket from the church. Check that yours says
+      “Cappelle Medicee” before queueing. Ask for “la Sagrestia Nuova” to find Michelangelo’s figures, and speak
+      softly, as this is a burial place.
     phrases:
       place-michelangelos-secret-room:
         target: C’è posto per la stanza segreta di Michelangelo?
@@ -389,8 +417,9 @@ venues:
     kind: Market
     position: [43.7766, 11.2533]
     note: >-
-      The traditional food market is downstairs in the mornings, and a food hall upstairs stays open late. Tripe and
-      boiled beef rolls are the local lunch.
+      The traditional food market is downstairs in the mornings, and a food hall upstairs stays open late.
+      Downstairs, ask for “un panino col lampredotto”, the local tripe roll, and say “bagnato” to have it dipped in
+      broth. Upstairs, pay at each counter and find a shared table.
     phrases:
       tripe-roll-dipped-broth:
         target: Un panino con il lampredotto, bagnato.
@@ -471,8 +500,9 @@ venues:
     scenario: gelateria
     position: [43.7699, 11.2601]
     note: >-
-      This family gelateria near Santa Croce serves its ice cream in cups only. The affogato, spread round the inside of
-      a coffee cup, often has its own queue.
+      This family gelateria near Santa Croce serves its ice cream in cups only. Pay at the till first and take the
+      receipt to the counter, asking for “una coppetta”, never a cone. Say “per l’affogato” if you want the coffee
+      one, as it often has its own queue.
     phrases:
       queue-affogato:
         target: La fila per l’affogato è questa?
@@ -513,7 +543,8 @@ venues:
     matchRadiusM: 50
     note: >-
       Gilli traces its history to 1733 and has a belle époque room on Piazza della Repubblica. Locals stand at the
-      marble bar; the terrace costs much more.
+      marble bar; the terrace costs much more. Say “al banco” and pay at the till to join them, or wait for a waiter
+      to seat you, and do not carry a counter drink to a table.
     phrases:
       table-view-carousel:
         target: C’è un tavolo con vista sulla giostra?
@@ -677,8 +708,9 @@ venues:
     position: [43.8025, 11.2015]
     matchRadiusM: 1000
     note: >-
-      Florence’s small airport is linked to the centre by tram. Its short runway means that wind or fog can divert
-      flights to Pisa or Bologna.
+      Florence’s small airport is linked to the centre by tram. Ask for “la tramvia”, buy at the stop and validate on
+      board. Wind or fog can divert flights to Pisa or Bologna, so if yours is moved, ask the airline desk about “il
+      pullman”, the coach.
     phrases:
       flight-diverted-wind:
         target: Con questo vento il volo viene dirottato?
@@ -758,8 +790,9 @@ venues:
     scenario: gelateria
     position: [43.7698, 11.2466]
     note: >-
-      This busy gelateria stands at the Oltrarno end of Ponte alla Carraia. The queue moves fast and most people eat by
-      the river.
+      This busy gelateria stands at the Oltrarno end of Ponte alla Carraia. The queue moves fast, so give your size
+      first, then the flavours: “un cono, due gusti”. Take it out towards the river, leaving the narrow pavement by
+      the door clear.
     phrases:
       whats-delizia-carraia:
         target: Cos’è la Delizia Carraia?

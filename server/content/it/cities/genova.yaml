@@ -11,7 +11,8 @@ venues:
     matchRadiusM: 130
     note: >-
       The aquarium runs along a pier in the Old Port. Tickets are timed and the route is one-way, taking two to three
-      hours. Flash is not allowed.
+      hours. Ask at the entrance about “il pasto dei delfini”, the dolphins’ feed, and never use flash or tap the
+      glass.
     phrases:
       what-time-dolphins-fed:
         target: A che ora mangiano i delfini?
@@ -50,8 +51,9 @@ venues:
     scenario: museum
     position: [44.4142, 8.9231]
     note: >-
-      The maritime museum has a full-size galley and a moving section on emigration. A real submarine is moored outside,
-      with its own timed entry.
+      The maritime museum has a full-size galley and a moving section on emigration. A real submarine is moored
+      outside, with its own timed entry. Say “con il sommergibile” when you buy, wear the helmet you are given, and
+      ask first if tight hatches worry you.
     phrases:
       submarines-hatches-tight:
         target: Nel sommergibile si passa da portelli stretti?
@@ -134,8 +136,9 @@ venues:
     position: [44.4149, 8.9261]
     matchRadiusM: 60
     note: >-
-      This merchant palace on Via Balbi later became a Savoy residence. Its hall of mirrors and terrace over the port
-      are the highlights.
+      This merchant palace on Via Balbi later became a Savoy residence. Ask for “il piano nobile” to find the hall of
+      mirrors, and check with an attendant before stepping on to the terrace over the port. Wear backpacks in front
+      among the furniture.
     phrases:
       hall-mirrors-much-further:
         target: Manca molto alla Galleria degli Specchi?
@@ -176,8 +179,9 @@ venues:
     position: [44.4078, 8.9314]
     matchRadiusM: 60
     note: >-
-      Genoa’s striped cathedral has an underground treasury and a tower walk. A British naval shell that failed to
-      explode in 1941 is remembered in the aisle.
+      Genoa’s striped cathedral has an underground treasury and a tower walk. Ask for “il Tesoro” or “la torre”,
+      which need tickets. The British shell displayed in the aisle recalls a deadly bombardment in 1941, so it is no
+      place for jokes.
     phrases:
       wheres-shell-didnt-explode:
         target: Dov’è la bomba che non esplose?
@@ -218,8 +222,9 @@ venues:
     position: [44.4076, 8.9331]
     matchRadiusM: 60
     note: >-
-      The doges’ palace is now an exhibition centre whose courtyards are open to all. Each show has its own ticket, as
-      do the tower and prisons.
+      The doges’ palace is now an exhibition centre whose courtyards are open to all. Each show has its own ticket,
+      as do the tower and prisons. Name the “mostra”, or exhibition, that you want at the desk, and ask whether “la
+      Torre Grimaldina” has a visit that day.
     phrases:
       visit-grimaldina-tower-prisons:
         target: Si visitano la Torre Grimaldina e le carceri?
@@ -344,8 +349,9 @@ venues:
     position: [44.4062, 8.9417]
     matchRadiusM: 70
     note: >-
-      Genoa’s main covered market was built in an unfinished cloister off Via Venti Settembre. Stalls ring a central
-      food court.
+      Genoa’s main covered market was built in an unfinished cloister off Via Venti Settembre. Ask for “basilico di
+      Prà” for the true pesto basil, and let the stallholder pick it. The central food court is “il MOG”, where you
+      order from each kitchen separately.
     phrases:
       basil-pra:
         target: Questo basilico è di Pra’?
@@ -385,8 +391,9 @@ venues:
     position: [44.4096, 8.9314]
     matchRadiusM: 40
     note: >-
-      This confectioner dates from 1780 and keeps a marble and rosewood shop in Via Soziglia. Candied fruit and sugared
-      flowers are wrapped in blue paper.
+      This confectioner dates from 1780 and keeps a marble and rosewood shop in Via Soziglia. Greet the assistant and
+      point, as every piece is lifted out for you. Ask for “canditi”, candied fruit, or “gocce di rosolio”, and allow
+      time for the blue paper wrapping.
     phrases:
       candied-chinotto-oranges:
         target: Vorrei dei chinotti canditi.
@@ -467,8 +474,9 @@ venues:
     position: [44.4099, 8.9378]
     matchRadiusM: 40
     note: >-
-      This mirrored café on Piazza Corvetto dates from 1876 and was long the haunt of journalists. It sells Genoa’s
-      traditional cakes.
+      This mirrored café on Piazza Corvetto dates from 1876 and was long the haunt of journalists. Do as the Genoese
+      do and ask for “una striscia di focaccia” with your cappuccino at the counter. If you take a table, wait to be
+      served and expect to pay more.
     phrases:
       slice-sacripantina-sponge-cake:
         target: Una fetta di sacripantina.
@@ -508,8 +516,9 @@ venues:
     position: [44.3899, 8.9733]
     matchRadiusM: 80
     note: >-
-      This tiny pebble cove sits among painted fishermen’s houses at the end of Corso Italia. There are no loungers, and
-      people come mainly for the sunset.
+      This tiny pebble cove sits among painted fishermen’s houses at the end of Corso Italia. There are no loungers,
+      so bring a towel and keep clear of the boats and slipway. People live just above you: say “Permesso” in the
+      lanes and keep quiet after sunset.
     phrases:
       put-towel-down-between:
         target: Si può stendere il telo tra le barche?
@@ -550,8 +559,9 @@ venues:
     position: [44.4128, 8.9335]
     matchRadiusM: 70
     note: >-
-      This public lift rises from Piazza Portello to a belvedere over the slate roofs and port. It is part of the city
-      transport network.
+      This public lift rises from Piazza Portello to a belvedere over the slate roofs and port. Ask for “l’ascensore
+      per Castelletto”, and check the AMT fare notice at the entrance. Residents use it to get home, so let them out
+      before you step in.
     phrases:
       bus-ticket-valid-lift:
         target: Per l’ascensore vale il biglietto dell’autobus?
@@ -591,8 +601,9 @@ venues:
     position: [44.4175, 8.9214]
     matchRadiusM: 200
     note: >-
-      Principe is the station for the port and aquarium, while Brignole serves the east of the centre. Some local trains
-      use separate underground platforms.
+      Principe is the station for the port and aquarium, while Brignole serves the east of the centre. Some local
+      trains use separate underground platforms. If the board says “sotterranea”, allow extra time to go down. For
+      the Cinque Terre, ask whether the train stops at your village.
     phrases:
       train-leave-underground-platforms:
         target: Il mio treno parte dai binari sotterranei?
@@ -632,8 +643,8 @@ venues:
     position: [44.4150, 8.8510]
     matchRadiusM: 1200
     note: >-
-      Genoa’s airport is built out into the sea at Sestri Ponente. Buses link it to the nearest railway station and to
-      the centre.
+      Genoa’s airport is built out into the sea at Sestri Ponente. Ask for “il bus per Principe” for the centre, or
+      “la navetta per la stazione” for the nearest trains. Pesto counts as a liquid, so ask about it before security.
     phrases:
       take-pesto-cabin:
         target: Posso portare il pesto in cabina?

@@ -11,7 +11,7 @@ venues:
     matchRadiusM: 40
     note: >-
       Holm oaks grow on top of this medieval brick tower. There is no lift and little room on the roof, so entry is
-      timed.
+      timed. Ask for “il prossimo ingresso”, leave bulky bags below and use the landings to let others pass.
     phrases:
       what-trees-top:
         target: Che alberi sono quelli in cima?
@@ -45,6 +45,14 @@ venues:
             meaning: To stand out.
           - target: Come simbolo di rinascita.
             meaning: As a symbol of rebirth.
+      next-climb:
+        target: A che ora è il prossimo turno per salire fino agli alberi?
+        english: When is the next slot for climbing up to the trees?
+        responses:
+          - target: Tra venti minuti. Quanti siete?
+            meaning: In twenty minutes. How many of you are there?
+          - target: Con questo temporale non si sale.
+            meaning: Nobody goes up in this storm.
   duomo-di-san-martino:
     name: Duomo di San Martino
     scenario: museum
@@ -52,8 +60,9 @@ venues:
     position: [43.8408, 10.5060]
     matchRadiusM: 60
     note: >-
-      Lucca’s cathedral holds the Volto Santo, an ancient wooden crucifix, and the tomb of Ilaria del Carretto. Look for
-      the carved maze in the porch.
+      Lucca’s cathedral holds the Volto Santo, an ancient wooden crucifix, and the tomb of Ilaria del Carretto. Buy a
+      ticket before going in, and say if you want “il campanile” and the museum too. The crucifix is deeply
+      venerated, so keep quiet around it.
     phrases:
       wheres-holy-face-crucifix:
         target: Dov’è il Volto Santo?
@@ -94,8 +103,9 @@ venues:
     position: [43.8431, 10.5027]
     matchRadiusM: 55
     note: >-
-      This church stands on the Roman forum, with a façade far taller than its nave. Every little column on the front is
-      different.
+      This church stands on the Roman forum, with a façade far taller than its nave. Locals say just “San Michele”.
+      Study the little columns from the square, then go in with shoulders covered and ask for “il Lippi”, unless Mass
+      is being said.
     phrases:
       true-angels-ring-sparkles:
         target: È vero che l’anello dell’angelo brilla?
@@ -136,8 +146,9 @@ venues:
     position: [43.8463, 10.5046]
     matchRadiusM: 55
     note: >-
-      A golden mosaic covers the top of this basilica’s front. Inside are a carved Romanesque font and the body of St
-      Zita, patron of servants.
+      A golden mosaic covers the top of this basilica’s front. Pay at the desk inside the door, and ask for “Santa
+      Zita”, patron of servants. Her body lies in view in a side chapel where people pray, so check before taking a
+      picture.
     phrases:
       st-zitas-real-body:
         target: Quello è il vero corpo di Santa Zita?
@@ -213,6 +224,14 @@ venues:
             meaning: There’s a concert nearly every evening.
           - target: Provi alla chiesa di San Giovanni.
             meaning: Try the church of San Giovanni.
+      ticket-office:
+        target: Il biglietto per la casa di Puccini si fa qui?
+        english: Do I buy the ticket for Puccini’s house here?
+        responses:
+          - target: Sì, poi suoni al portone della casa.
+            meaning: Yes, then ring at the door of the house.
+          - target: No, in piazza, vicino alla statua.
+            meaning: No, in the square, near the statue.
   palazzo-pfanner:
     name: Palazzo Pfanner
     scenario: museum
@@ -262,8 +281,9 @@ venues:
     position: [43.8453, 10.5061]
     matchRadiusM: 55
     note: >-
-      Houses built into the Roman amphitheatre give this square its oval shape. It is entered by four low arches and
-      ringed with café tables.
+      Houses built into the Roman amphitheatre give this square its oval shape. Ask for “l’Anfiteatro” and look for a
+      low arch, as it is hidden from the street. Walk your bicycle through, and read a café’s menu before sitting,
+      since the tables have waiter service.
     phrases:
       where-see-roman-stones:
         target: Dove si vedono le pietre romane?
@@ -304,8 +324,9 @@ venues:
     position: [43.8428, 10.5032]
     matchRadiusM: 35
     note: >-
-      Taddeucci has baked buccellato, Lucca’s aniseed and raisin loaf, on Piazza San Michele since 1881. It comes as a
-      ring or a stick.
+      Taddeucci has baked buccellato, Lucca’s aniseed and raisin loaf, on Piazza San Michele since 1881. Ask for “un
+      buccellato piccolo” to try it, and expect a choice of ring or stick. It is firm by design, so dip a slice in
+      wine or coffee.
     phrases:
       small-buccellato-long-shape:
         target: Un buccellato piccolo, a filone.
@@ -345,8 +366,9 @@ venues:
     position: [43.8424, 10.5017]
     matchRadiusM: 40
     note: >-
-      This former coaching inn, hung with copper pans, dates from 1782. It serves Lucca’s traditional dishes, and
-      booking is wise.
+      This former coaching inn, hung with copper pans, dates from 1782. Book, and give your name at the door. Ask for
+      “tordelli”, Lucca’s meat-filled pasta, spelt and said with a d, and expect “il coperto”, a cover charge, on the
+      bill.
     phrases:
       lucca-tordelli-filled-meat:
         target: I tordelli lucchesi sono di carne?
@@ -428,8 +450,9 @@ venues:
     position: [43.8373, 10.5062]
     matchRadiusM: 130
     note: >-
-      The station is just outside the southern walls. A footpath opposite leads through a bastion to the cathedral, and
-      bike hire shops are close by.
+      The station is just outside the southern walls. Ask for “il passaggio nelle mura” for the footpath to the
+      cathedral, or use Porta San Pietro with a suitcase. Going to the Leaning Tower, ask whether your train stops at
+      Pisa San Rossore.
     phrases:
       way-through-walls-opposite:
         target: C’è un passaggio nelle mura qui di fronte?

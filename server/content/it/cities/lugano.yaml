@@ -52,8 +52,9 @@ venues:
     position: [45.9990, 8.9484]
     matchRadiusM: 60
     note: >-
-      The lakeside arts centre houses a concert hall and the art museum known as MASI. Exhibitions and performances have
-      separate tickets.
+      The lakeside arts centre houses a concert hall and the art museum known as MASI. Exhibitions and performances
+      have separate tickets. Say “il museo” or name the show at the desk, expect to pay in francs, and leave large
+      bags in a locker before going up.
     phrases:
       ticket-valid-palazzo-reali:
         target: Il biglietto vale anche per Palazzo Reali?
@@ -136,8 +137,9 @@ venues:
     position: [46.0046, 8.9485]
     matchRadiusM: 45
     note: >-
-      Lugano’s cathedral stands on a terrace between the station and the old town. Its Renaissance front is best seen on
-      the walk down.
+      Lugano’s cathedral stands on a terrace between the station and the old town. Ask for “Via Cattedrale” and walk
+      down to it, since the funicular passes without stopping. Enjoy the view from the forecourt, and wait there
+      until any Mass is over before looking round inside.
     phrases:
       facade-renaissance:
         target: La facciata è del Rinascimento?
@@ -178,8 +180,9 @@ venues:
     position: [45.9897, 8.9455]
     matchRadiusM: 80
     note: >-
-      The funicular climbs from Paradiso, with a change of car halfway. It closes for part of the winter, so check the
-      season.
+      The funicular climbs from Paradiso, with a change of car halfway. Ask for “andata e ritorno”, or “solo andata”
+      if you are walking on to Carona. Show any Swiss rail pass or Ticino Ticket before paying, and check the last
+      car down.
     phrases:
       change-cars-halfway-up:
         target: A metà salita bisogna cambiare vettura?
@@ -220,8 +223,9 @@ venues:
     position: [46.0056, 8.9707]
     matchRadiusM: 80
     note: >-
-      Two funiculars in succession climb from Cassarate to the sunny summit of Monte Brè. An old village with outdoor
-      art lies just below the top.
+      Two funiculars in succession climb from Cassarate to the sunny summit of Monte Brè. Change at Suvigliana, and
+      ask for “la vetta” to go to the top. If you plan to walk down to the art village, ask about the bus from “Brè
+      paese” before buying a return.
     phrases:
       buy-ticket-here-suvigliana:
         target: Il biglietto si fa qui o a Suvigliana?
@@ -303,8 +307,9 @@ venues:
     position: [46.0046, 8.9630]
     matchRadiusM: 130
     note: >-
-      The town’s bathing complex has a sandy lake beach, lawns and pools beside the Cassarate river. It is open in the
-      warmer months.
+      The town’s bathing complex has a sandy lake beach, lawns and pools beside the Cassarate river. Pay in francs at
+      the entrance, and ask separately for “un lettino” if you want a lounger. Shower before using the pools, and
+      stay inside the buoys in the lake.
     phrases:
       entry-cover-lake-pools:
         target: L’entrata vale per lago e piscine?
@@ -344,8 +349,9 @@ venues:
     position: [46.0040, 8.9497]
     matchRadiusM: 35
     note: >-
-      This panelled café and confectioner in Via Pessina dates from 1803. Its upstairs dining room was once a convent
-      refectory.
+      This panelled café and confectioner in Via Pessina dates from 1803. Choose a cake at the counter, then sit and
+      let the waiter bring it. The upstairs room, once a convent refectory, is kept for functions, so ask “Si può
+      vedere il Cenacolo?” first.
     phrases:
       box-amaretti:
         target: Una scatola dei vostri amaretti.
@@ -386,8 +392,9 @@ venues:
     position: [46.0043, 8.9496]
     matchRadiusM: 35
     note: >-
-      The Gabbani family’s food shops have clustered around Via Pessina since 1937. Giant salamis hang outside, and
-      staff serve you at the counter.
+      The Gabbani family’s food shops have clustered around Via Pessina since 1937. Wait to be served, and order by
+      the “etto”, a hundred grams. For a Ticino picnic, ask for “salametti” and “formaggini”, little salamis and
+      fresh cheeses.
     phrases:
       four-luganighe-sausages-cook:
         target: Quattro luganighe da cuocere.
@@ -428,8 +435,9 @@ venues:
     position: [45.9535, 8.9503]
     matchRadiusM: 120
     note: >-
-      This open-air park at Melide shows Switzerland’s landmarks at one twenty-fifth of their size. It is a short walk
-      from Melide station and closes in winter.
+      This open-air park at Melide shows Switzerland’s landmarks at one twenty-fifth of their size. Ask for “la guida
+      in inglese” at the ticket desk, as the models are identified by number. Keep children on the paths and their
+      hands off the model railway.
     phrases:
       list-models-english:
         target: Avete l’elenco dei modellini in inglese?
@@ -469,8 +477,9 @@ venues:
     position: [45.9830, 8.9178]
     matchRadiusM: 60
     note: >-
-      Hesse lived in the village of Montagnola for over forty years. The small museum occupies a tower beside his first
-      home there, and the postbus comes up from Lugano.
+      Hesse lived in the village of Montagnola for over forty years. Ask the postbus driver for “Montagnola”, and the
+      museum desk for the map of his walks. His first home next door, Casa Camuzzi, is private, so admire it from the
+      lane.
     phrases:
       did-he-write-siddhartha:
         target: Ha scritto qui Siddharta?

@@ -125,6 +125,14 @@ venues:
             meaning: Yes, as Mars.
           - target: Sì, un po’ idealizzato!
             meaning: Yes, a little idealised!
+      courtyard-lift:
+        target: Dal cortile c’è un ascensore per la Pinacoteca?
+        english: Is there a lift from the courtyard to the gallery?
+        responses:
+          - target: Sì, in fondo. Le faccio vedere.
+            meaning: Yes, at the far end. I’ll show you.
+          - target: Sì, ma prima mi mostri la prenotazione.
+            meaning: Yes, but show me your booking first.
   teatro-alla-scala:
     name: Teatro alla Scala
     scenario: museum
@@ -174,8 +182,9 @@ venues:
     position: [45.4705, 9.1793]
     matchRadiusM: 170
     note: >-
-      You can walk through the courtyards to Parco Sempione without a ticket. One ticket covers the museums, including
-      Michelangelo’s last sculpture.
+      You can walk through the courtyards to Parco Sempione without a ticket. One ticket covers the museums,
+      including Michelangelo’s last sculpture. Ask for “la Pietà Rondanini”, which has a building to itself, and keep
+      your ticket to show at each door.
     phrases:
       rondanini-pieta-separate-building:
         target: La Pietà Rondanini è in un edificio a parte?
@@ -214,8 +223,9 @@ venues:
     scenario: museum
     position: [45.4634, 9.1858]
     note: >-
-      Cardinal Federico Borromeo’s gallery ends in his historic library. Pages of Leonardo’s Codex Atlanticus are shown
-      there in rotation.
+      Cardinal Federico Borromeo’s gallery ends in his historic library. Pages of Leonardo’s Codex Atlanticus are
+      shown there in rotation. Ask for “il Codice Atlantico” if that is why you came, and keep your voice low and
+      your flash off in the darkened room.
     phrases:
       which-pages-codex-atlanticus:
         target: Quali fogli del Codice Atlantico sono esposti?
@@ -249,6 +259,14 @@ venues:
             meaning: One blonde lock, in a case.
           - target: Sì, e i guanti di Napoleone.
             meaning: Yes, and Napoleon’s gloves.
+      crypt-ticket:
+        target: Il biglietto comprende anche la cripta di San Sepolcro?
+        english: Does the ticket include the crypt of San Sepolcro too?
+        responses:
+          - target: No, le serve il cumulativo.
+            meaning: No, you need the combined one.
+          - target: Il suo sì, ma oggi la cripta è chiusa.
+            meaning: Yours does, but the crypt is closed today.
   museo-nazionale-della-scienza-e-della-tecnologia:
     name: Museo Nazionale della Scienza e della Tecnologia
     scenario: museum
@@ -256,7 +274,8 @@ venues:
     matchRadiusM: 120
     note: >-
       This large science museum spreads from a monastery into halls of trains, ships and aircraft. The submarine and
-      children’s workshops need their own bookings.
+      children’s workshops need their own bookings. Ask about “il Toti” and “i laboratori” as soon as you arrive, and
+      take a map, since the halls are far apart.
     phrases:
       go-inside-submarine-toti:
         target: Si può entrare nel sottomarino Toti?
@@ -378,8 +397,9 @@ venues:
     scenario: bar
     position: [45.4793, 9.2189]
     note: >-
-      The Negroni sbagliato was born here, when sparkling wine replaced the gin. It can come in an enormous glass. The
-      pavement is packed during design week.
+      The Negroni sbagliato was born here, when sparkling wine replaced the gin. Catch a waiter’s eye and ask simply
+      for “uno sbagliato”, adding “nel bicchierone” for the enormous glass. In design week the pavement is packed, so
+      leave a way through for the trays.
     phrases:
       sbagliato-giant-glass:
         target: Uno sbagliato nel bicchiere gigante.
@@ -462,8 +482,9 @@ venues:
     position: [45.4655, 9.1818]
     matchRadiusM: 40
     note: >-
-      The original Marchesi shop, on the corner of Corso Magenta, keeps its old wooden interior. It is known for
-      panettone and pralines, wrapped with great care.
+      The original Marchesi shop, on the corner of Corso Magenta, keeps its old wooden interior. Drink your coffee
+      standing at the little bar, and let an assistant pick out any cakes. Say “È un regalo” for a panettone or
+      pralines, and allow time for the wrapping.
     phrases:
       make-panettone-all-year:
         target: Fate il panettone tutto l’anno?
@@ -627,8 +648,8 @@ venues:
     position: [45.4612, 9.2782]
     matchRadiusM: 1000
     note: >-
-      Linate is the airport closest to the city. The blue M4 metro line runs from the terminal to San Babila, a short
-      walk from the cathedral.
+      Linate is the airport closest to the city. Ask for “la metro blu”, the M4, and get off at San Babila for the
+      cathedral. Tap the same bank card in and out, one card each, and ignore anyone offering a taxi indoors.
     phrases:
       blue-metro-go-san:
         target: La metro blu arriva a San Babila?
@@ -667,8 +688,9 @@ venues:
     scenario: hotel
     position: [45.4798, 9.1984]
     note: >-
-      This grand hotel has faced Piazza della Repubblica since the 1920s. Its bar is a meeting point in fashion week,
-      when guests have priority.
+      This grand hotel has faced Piazza della Repubblica since the 1920s. Milanese call it “il Principe”. Dress
+      smartly and tell the doorman “Andiamo al bar” if you are not staying. In fashion week guests have priority, and
+      famous faces should be left in peace.
     phrases:
       shuttle-go-via-montenapoleone:
         target: La vostra navetta va in via Montenapoleone?

@@ -86,6 +86,14 @@ venues:
             meaning: An eighteenth-century inventor.
           - target: Ha ideato lui tutta la cappella.
             meaning: He devised the whole chapel.
+      cancellations:
+        target: Si è liberato un posto per vedere il Cristo velato oggi?
+        english: Has a place come free to see the Veiled Christ today?
+        responses:
+          - target: Mi dispiace, è tutto esaurito fino a sabato.
+            meaning: Sorry, it’s sold out until Saturday.
+          - target: Controlli sul sito, a volte qualcuno rinuncia.
+            meaning: Check the website. Sometimes people cancel.
   museo-di-capodimonte:
     name: Museo di Capodimonte
     scenario: museum
@@ -251,6 +259,14 @@ venues:
             meaning: It burned in the war.
           - target: L’hanno ricostruita in stile gotico.
             meaning: It was rebuilt in the Gothic style.
+      cloister-ticket:
+        target: Dove si fa il biglietto per il chiostro maiolicato?
+        english: Where do I buy a ticket for the tiled cloister?
+        responses:
+          - target: Esca dalla chiesa e segua i cartelli nel cortile.
+            meaning: Leave the church and follow the signs in the courtyard.
+          - target: Qui, ma chiudiamo tra venti minuti.
+            meaning: Here, but we close in twenty minutes.
   castel-sant-elmo:
     name: Castel Sant’Elmo
     scenario: museum
@@ -258,8 +274,9 @@ venues:
     position: [40.8437, 14.2390]
     matchRadiusM: 130
     note: >-
-      The star-shaped fortress on the Vomero has the widest view of Naples. Come up by funicular and walk the circuit of
-      the ramparts.
+      The star-shaped fortress on the Vomero has the widest view of Naples. Come up by funicular, and ask at the
+      ticket office for “l’ascensore” to save the long ramp. Stay off the parapets. San Martino next door has its own
+      ticket.
     phrases:
       walk-right-round-ramparts:
         target: Si fa tutto il giro degli spalti?
@@ -335,6 +352,14 @@ venues:
             meaning: Yes, by a private passage.
           - target: Sì, senza uscire in strada.
             meaning: Yes, without going into the street.
+      english-tour:
+        target: A che ora è la visita del San Carlo in inglese?
+        english: What time is the San Carlo tour in English?
+        responses:
+          - target: Alle undici e mezza, si parte da qui.
+            meaning: At half past eleven, starting from here.
+          - target: Oggi niente visite, c’è la prova generale.
+            meaning: No tours today. There’s a dress rehearsal.
   palazzo-reale-di-napoli:
     name: Palazzo Reale di Napoli
     scenario: museum
@@ -342,8 +367,9 @@ venues:
     position: [40.8362, 14.2496]
     matchRadiusM: 80
     note: >-
-      The palace fills one side of Piazza del Plebiscito. The visit climbs a vast marble staircase to the state rooms;
-      the roof garden is seen separately.
+      The palace fills one side of Piazza del Plebiscito. Ask for “l’Appartamento” for the state rooms, and mention
+      “il giardino pensile” before paying, as the roof garden is seen separately. Staff can show you a lift if the
+      great staircase is too much.
     phrases:
       roof-garden-open-today:
         target: Il giardino pensile è aperto oggi?
@@ -383,8 +409,9 @@ venues:
     kind: Catacombs
     position: [40.8650, 14.2473]
     note: >-
-      Young guides from the Sanità district lead you through high, spacious early Christian galleries. The entrance is
-      beside the big domed church below Capodimonte.
+      Young guides from the Sanità district lead you through high, spacious early Christian galleries. The entrance
+      is beside the big domed church below Capodimonte. Book, check in for “la visita in inglese”, and stay with your
+      guide. Keep the ticket for San Gaudioso.
     phrases:
       ticket-cover-san-gaudioso:
         target: Il biglietto vale anche per San Gaudioso?
@@ -477,8 +504,9 @@ venues:
     position: [40.8060, 14.3475]
     matchRadiusM: 300
     note: >-
-      Herculaneum is smaller than Pompeii and better preserved, with upper floors and charred timber. Walk straight
-      downhill from Ercolano Scavi station.
+      Herculaneum is smaller than Pompeii and better preserved, with upper floors and charred timber. Ask for “gli
+      scavi” and walk straight downhill from Ercolano Scavi station. Do not touch the walls or charred wood, and be
+      quiet at the boat sheds, where the victims’ skeletons lie.
     phrases:
       wood-original:
         target: Quel legno è originale?
@@ -559,8 +587,9 @@ venues:
     position: [40.8504, 14.2553]
     matchRadiusM: 40
     note: >-
-      The best-known pizzeria on Via dei Tribunali serves pizzas wider than the plate. Several relatives trade under the
-      surname, and the crowd outside marks this one.
+      The best-known pizzeria on Via dei Tribunali serves pizzas wider than the plate. Ask the person at the door how
+      the queue is working, say how many you are, as in “Siamo in due”, and stay within earshot. Order one pizza
+      each, and expect it uncut with a soft middle.
     phrases:
       ginos-sorbillo:
         target: È questo il Sorbillo di Gino?
@@ -808,7 +837,8 @@ venues:
     matchRadiusM: 50
     note: >-
       This seafront hotel faces Castel dell’Ovo. Enrico Caruso spent his last days here, and the rooftop restaurant
-      bears his name.
+      bears his name. Ask reception for “il Caruso” before taking the lift, and say “vista mare” when booking a room,
+      as not all face the bay.
     phrases:
       see-castel-dellovo-balcony:
         target: Dal balcone si vede Castel dell’Ovo?

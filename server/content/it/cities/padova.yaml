@@ -94,7 +94,9 @@ venues:
     position: [45.4072, 11.8752]
     matchRadiusM: 45
     note: >-
-      The medieval law court is one immense frescoed hall above the market. Paduans call it the Salone.
+      The medieval law court is one immense frescoed hall above the market. Paduans call it the Salone. Ask for it by
+      that name, as the stairs are easy to miss among the stalls. Pay before entering the hall, and ask for
+      “l’ascensore” if you need the lift.
     phrases:
       what-was-wooden-horse:
         target: Il cavallo di legno a cosa serviva?
@@ -128,6 +130,14 @@ venues:
             meaning: Yes, it’s like an upturned ship.
           - target: Sì, per ottanta metri.
             meaning: Yes, for eighty metres.
+      entrance-stairs:
+        target: Da quale scala si sale al Salone?
+        english: Which staircase goes up to the great hall?
+        responses:
+          - target: Da quella in Piazza delle Erbe.
+            meaning: The one in Piazza delle Erbe.
+          - target: Da questa. O le serve l’ascensore?
+            meaning: This one. Or do you need the lift?
   sotto-il-salone:
     name: Sotto il Salone
     scenario: supermarket
@@ -135,8 +145,9 @@ venues:
     position: [45.4070, 11.8754]
     matchRadiusM: 60
     note: >-
-      Butchers, cheesemongers and wine counters have traded in these vaulted passages for some eight centuries. Fruit
-      and vegetable stalls fill the squares on either side.
+      Butchers, cheesemongers and wine counters have traded in these vaulted passages for some eight centuries. Look
+      for a number dispenser, or ask “Chi è l’ultimo?”. Order cheese and “sopressa” by the hundred grams, and ask
+      what “sfilacci” are before buying, as they are horse meat.
     phrases:
       piece-extra-mature-asiago:
         target: Un pezzo di Asiago stravecchio.
@@ -178,7 +189,8 @@ venues:
     matchRadiusM: 50
     note: >-
       The university’s historic seat is shown on guided tours. Galileo taught here, and the anatomical theatre dates
-      from the 1590s.
+      from the 1590s. Book, and ask for “il Bo”. Students still take their degrees here, so wait with your guide and
+      let graduation parties through.
     phrases:
       galileos-lectern:
         target: Quella è la cattedra di Galileo?
@@ -212,6 +224,14 @@ venues:
             meaning: They’ve just graduated.
           - target: È la laurea, ora li prendono in giro.
             meaning: It’s graduation. Now they get teased.
+      english-tour:
+        target: C’è posto nella visita in inglese al teatro anatomico?
+        english: Is there room on the English tour of the anatomical theatre?
+        responses:
+          - target: Sì, si presenti nel cortile dieci minuti prima.
+            meaning: Yes, be in the courtyard ten minutes early.
+          - target: È rimasta solo quella in italiano.
+            meaning: There’s only the Italian one left.
   orto-botanico-di-padova:
     name: Orto Botanico di Padova
     scenario: museum
@@ -219,8 +239,9 @@ venues:
     position: [45.3993, 11.8805]
     matchRadiusM: 150
     note: >-
-      The university’s garden has stood on this spot since 1545. Beyond its circular wall is a long modern glasshouse of
-      world climates.
+      The university’s garden has stood on this spot since 1545. Ask for “la palma di Goethe” and “le serre”, the
+      modern glasshouses, keeping your ticket with you. Touch and taste nothing, as some of the beds hold poisonous
+      plants.
     phrases:
       wheres-goethes-palm:
         target: Dov’è la palma di Goethe?
@@ -261,8 +282,9 @@ venues:
     position: [45.4066, 11.8718]
     matchRadiusM: 45
     note: >-
-      The small baptistery beside the cathedral is covered in frescoes by Giusto de’ Menabuoi. Entry is timed and begins
-      with an introduction next door.
+      The small baptistery beside the cathedral is covered in frescoes by Giusto de’ Menabuoi. Entry is timed and
+      begins with an introduction next door. Ask for “il prossimo turno” and an English audio guide, then wait to be
+      led in. Do not lean on the painted walls.
     phrases:
       how-many-saints-dome:
         target: Quanti santi ci sono nella cupola?
@@ -296,6 +318,14 @@ venues:
             meaning: Yes, in the crowd at the miracles.
           - target: Pare di sì, con il cappuccio.
             meaning: It seems so, in a hood.
+      next-entry:
+        target: Quando entra il prossimo gruppo nel battistero?
+        english: When does the next group go into the baptistery?
+        responses:
+          - target: Tra mezz’ora, dopo l’introduzione.
+            meaning: In half an hour, after the introduction.
+          - target: Il prossimo è completo. Va bene alle quattro?
+            meaning: The next one is full. Is four o’clock all right?
   chiesa-degli-eremitani:
     name: Chiesa degli Eremitani
     scenario: museum
@@ -304,7 +334,8 @@ venues:
     matchRadiusM: 55
     note: >-
       Bombing in 1944 shattered the young Mantegna’s frescoes here. The surviving fragments have been set back on the
-      walls.
+      walls. Ask for “la cappella Ovetari”, to the right of the altar, and wait if Mass is on. Giotto’s chapel next
+      door needs its own booking.
     phrases:
       whats-left-mantegnas-frescoes:
         target: Cosa resta degli affreschi di Mantegna?
@@ -345,8 +376,9 @@ venues:
     position: [45.3964, 11.8797]
     matchRadiusM: 100
     note: >-
-      This vast Benedictine church stands at the corner of Prato della Valle. It holds the tomb venerated as St Luke’s
-      and usually closes over lunch.
+      This vast Benedictine church stands at the corner of Prato della Valle. Monks still pray here, so cover your
+      shoulders and keep still during the offices. Ask for “la tomba di San Luca”, and check when the doors shut for
+      lunch before going far in.
     phrases:
       st-luke-evangelist-really:
         target: Qui c’è davvero San Luca evangelista?
@@ -386,8 +418,9 @@ venues:
     position: [45.4077, 11.8771]
     matchRadiusM: 40
     note: >-
-      This neoclassical landmark was called the café without doors because it never shut. Its house coffee is topped
-      with cold mint cream and is not stirred.
+      This neoclassical landmark was called the café without doors because it never shut. Ask for “un caffè
+      Pedrocchi”, topped with cold mint cream, and drink it without sugar or stirring. By tradition you may sit in
+      the Sala Verde without ordering, but not in the other rooms.
     phrases:
       mint-coffee:
         target: Il vostro caffè alla menta, per favore.
@@ -469,8 +502,9 @@ venues:
     position: [45.4177, 11.8806]
     matchRadiusM: 200
     note: >-
-      The station is ten minutes’ walk from the Scrovegni Chapel. A tram runs from the forecourt through the centre to
-      the basilica.
+      The station is ten minutes’ walk from the Scrovegni Chapel. Ask for “il tram per il Santo” to reach the
+      basilica, and validate your ticket on board. For Venice, say “regionale” for the cheaper train and check that
+      it goes on past Mestre.
     phrases:
       southbound-tram-st-anthonys:
         target: Il tram per il Santo va verso sud?
@@ -511,8 +545,9 @@ venues:
     position: [45.4019, 11.8686]
     matchRadiusM: 50
     note: >-
-      A medieval prison tower became the university’s observatory in the eighteenth century. Visits are guided, mostly
-      at weekends, with many stairs.
+      A medieval prison tower became the university’s observatory in the eighteenth century. Visits are guided,
+      mostly at weekends, with many stairs. Ask for “la Specola”, check where tickets are sold before going to the
+      tower, and leave the old instruments for the guide to handle.
     phrases:
       did-galileo-observe-tower:
         target: Galileo osservava da questa torre?

@@ -10,8 +10,9 @@ venues:
     position: [38.1110, 13.3535]
     matchRadiusM: 100
     note: >-
-      The gold mosaic chapel is inside the Norman Palace, seat of Sicily’s parliament. The royal apartments close when
-      it sits, and the chapel closes for Mass.
+      The gold mosaic chapel is inside the Norman Palace, seat of Sicily’s parliament. The royal apartments close
+      when it sits, and the chapel closes for Mass. Ask “Che cosa è aperto oggi?” before paying, cover shoulders and
+      knees, and expect a security check.
     phrases:
       royal-apartments-open-today:
         target: Oggi gli appartamenti reali sono aperti o c’è seduta?
@@ -53,7 +54,8 @@ venues:
     matchRadiusM: 90
     note: >-
       The nave is free, while the royal tombs, treasury and roof are ticketed. Roof visits leave at set times by a
-      narrow spiral stair.
+      narrow spiral stair. Ask for “i tetti” at the desk inside and be back for your group’s time. Keep shoulders
+      covered, even for the roof.
     phrases:
       when-next-group-go:
         target: Quando parte il prossimo gruppo per i tetti?
@@ -94,7 +96,9 @@ venues:
     position: [38.1202, 13.3572]
     matchRadiusM: 90
     note: >-
-      Italy’s largest opera house is shown on short guided tours. The roof terrace needs a separate booking.
+      Italy’s largest opera house is shown on short guided tours. The roof terrace needs a separate booking. Ask at
+      the box office for “la visita in inglese”, adding “con la terrazza” if you want it. During rehearsals, stay
+      silent and take no pictures of the stage.
     phrases:
       steps-godfather:
         target: È questa la scalinata del Padrino?
@@ -169,6 +173,14 @@ venues:
             meaning: Yes, friars, priests and professionals.
           - target: Sì, e le donne a parte.
             meaning: Yes, with the women separate.
+      short-visit:
+        target: Se le mummie mi impressionano, posso uscire subito?
+        english: If the mummies upset me, can I leave straight away?
+        responses:
+          - target: Certo, torni indietro verso le scale.
+            meaning: Of course. Go back towards the stairs.
+          - target: Sì, ma il biglietto non si rimborsa.
+            meaning: Yes, but the ticket isn’t refundable.
   chiesa-della-martorana:
     name: Chiesa della Martorana
     scenario: museum
@@ -176,8 +188,9 @@ venues:
     position: [38.1148, 13.3629]
     matchRadiusM: 35
     note: >-
-      This church of Byzantine mosaics serves Sicily’s Italo-Albanian community. Visiting hours are short and weddings
-      frequent. Red-domed San Cataldo next door is separate.
+      This church of Byzantine mosaics serves Sicily’s Italo-Albanian community. Ask “Si può entrare?” at the door,
+      as weddings are frequent, and never step behind the altar screen. Red-domed San Cataldo next door has its own
+      ticket.
     phrases:
       wheres-mosaic-roger-being:
         target: Dov’è il mosaico di Ruggero incoronato?
@@ -259,8 +272,9 @@ venues:
     position: [38.0819, 13.2921]
     matchRadiusM: 100
     note: >-
-      The Norman cathedral above Palermo is lined with gold mosaics. The cloister has its own entrance, and the church
-      often closes at midday.
+      The Norman cathedral above Palermo is lined with gold mosaics. The cloister has its own entrance, and the
+      church often closes at midday. Cover shoulders and knees, see the church first, and say “anche il chiostro”
+      when buying if you want both.
     phrases:
       where-story-creation-begin:
         target: Da dove comincia la storia della Creazione?
@@ -299,8 +313,9 @@ venues:
     scenario: museum
     position: [38.1166, 13.3711]
     note: >-
-      Sicily’s regional art gallery occupies a Gothic palace in the Kalsa quarter. Two works draw most visitors, a huge
-      fresco and a small Annunciation.
+      Sicily’s regional art gallery occupies a Gothic palace in the Kalsa quarter. Ask for “il Trionfo della Morte”,
+      the huge fresco, and “l’Annunciata”, Antonello’s small Virgin. Only a few people can see her at once, so take
+      your turn and step aside.
     phrases:
       triumph-death-seen-above:
         target: Il Trionfo della Morte si vede anche dall’alto?
@@ -339,8 +354,9 @@ venues:
     scenario: museum
     position: [38.1209, 13.3607]
     note: >-
-      This former convent holds the temple sculptures of Selinunte around quiet cloisters. It makes a good preparation
-      for Sicily’s Greek sites.
+      This former convent holds the temple sculptures of Selinunte around quiet cloisters. Locals say “il Salinas”.
+      Ask at the desk which floors are open and where to find “le metope”, and do not rest bags on the ancient stones
+      in the cloisters.
     phrases:
       where-selinunte-metopes:
         target: Dove sono le metope di Selinunte?
@@ -423,8 +439,9 @@ venues:
     position: [38.1190, 13.3533]
     matchRadiusM: 150
     note: >-
-      The Capo market starts at Porta Carini, behind the Teatro Massimo. It is narrow, shaded by awnings and best in the
-      morning.
+      The Capo market starts at Porta Carini, behind the Teatro Massimo. Come in the morning and ask for “pane e
+      panelle”, chickpea fritters in a roll. Ask “Quanto costa?” before taking a table or a plate, and step aside for
+      scooters in the narrow lane.
     phrases:
       rice-ball-ham-cheese:
         target: Un’arancina al burro.
@@ -464,8 +481,9 @@ venues:
     position: [38.1163, 13.3662]
     matchRadiusM: 40
     note: >-
-      This hall of Palermo street food opened in 1834 and is known for refusing to pay the Mafia. The spleen roll is
-      “schietta”, plain, or “maritata”, with cheese.
+      This hall of Palermo street food opened in 1834 and is known for refusing to pay the Mafia. Ask for “pane con
+      la milza”, the spleen roll, and answer “schietta” for plain or “maritata” with cheese. Say first whether you
+      want the counter or table service.
     phrases:
       spleen-roll-cheese:
         target: Un panino con la milza, maritato.
@@ -505,8 +523,9 @@ venues:
     position: [38.1127, 13.3487]
     matchRadiusM: 50
     note: >-
-      The Cappello family’s shop stands a short walk behind the Norman Palace. It is known for chocolate work and its
-      seven-layer cake.
+      The Cappello family’s shop stands a short walk behind the Norman Palace. Ask for “una setteveli monoporzione”
+      to try the seven-layer chocolate cake without buying a whole one. Say how far you are carrying it, as it
+      softens quickly in the heat.
     phrases:
       slice-seven-layer-cake:
         target: Una fetta della torta a sette strati.
@@ -547,7 +566,8 @@ venues:
     matchRadiusM: 600
     note: >-
       Palermo’s beach is a shallow bay of pale sand between two headlands. Much of it is hired out in summer, and the
-      bus from town gets very full.
+      bus from town gets very full. Ask for “la spiaggia libera” for the public sand, or book a lido ahead. Buy your
+      bus ticket back to town before the evening crush.
     phrases:
       free-stretch-towards-valdesi:
         target: C’è un tratto libero verso Valdesi?
@@ -587,8 +607,9 @@ venues:
     position: [38.1238, 13.3597]
     matchRadiusM: 50
     note: >-
-      This historic hotel on Via Roma began as an English merchant family’s house. Wagner finished Parsifal here, and
-      visitors may come in for the bar.
+      This historic hotel on Via Roma began as an English merchant family’s house. Taxi drivers know it as “le
+      Palme”. Visitors may come in for the bar, so greet the doorman, and ask the concierge before looking for the
+      rooms linked with Wagner, who finished Parsifal here.
     phrases:
       did-wagner-finish-parsifal:
         target: Wagner ha finito qui il Parsifal?
@@ -628,8 +649,9 @@ venues:
     position: [38.1090, 13.3675]
     matchRadiusM: 220
     note: >-
-      The terminus stands at the foot of Via Roma, with the coach station alongside. For some Sicilian cities the coach
-      is quicker than the train.
+      The terminus stands at the foot of Via Roma, with the coach station alongside. For some Sicilian cities the
+      coach is quicker than the train. Ask “Conviene il treno o il pullman?” before buying, and remember that each
+      coach company sells its own tickets.
     phrases:
       take-messina-train-cefalu:
         target: Per Cefalù prendo quello per Messina?
@@ -669,8 +691,9 @@ venues:
     position: [38.1865, 13.1045]
     matchRadiusM: 1500
     note: >-
-      The airport is at Punta Raisi, about thirty-five kilometres west of the city. Trains leave from beneath the
-      terminal, and coaches and shared taxis from outside.
+      Locals and timetables call the airport “Punta Raisi”. Trains leave from beneath the terminal and coaches from
+      outside, each with its own ticket. For a shared taxi, ask for “il taxi condiviso” and confirm the price per
+      person first.
     phrases:
       train-coach-better-politeama:
         target: Per il Politeama è meglio il treno o il pullman?

@@ -61,7 +61,8 @@ venues:
     matchRadiusM: 55
     note: >-
       Any monument ticket for the square normally admits you to the cathedral. It is a working church, with shorter
-      visiting hours on Sunday mornings.
+      visiting hours on Sunday mornings. Have the ticket ready and cover your shoulders. If you have come to pray,
+      say “Sono qui per pregare” and staff will show you the right door.
     phrases:
       get-tower-ticket:
         target: Entro con il biglietto della torre?
@@ -144,8 +145,9 @@ venues:
     position: [43.7240, 10.3949]
     matchRadiusM: 60
     note: >-
-      This marble cloister is the quietest place on the square. Its great frescoes were badly burned in 1944 and
-      restored over decades.
+      This marble cloister is the quietest place on the square. Check that your ticket includes it, and ask for “il
+      Trionfo della Morte”, the great restored fresco. It is a cemetery, so speak softly and do not sit on the
+      sarcophagi.
     phrases:
       which-wall-buffalmaccos-fresco:
         target: Su quale parete è l’affresco di Buffalmacco?
@@ -179,14 +181,23 @@ venues:
             meaning: They closed off Pisa’s harbour.
           - target: Un bottino restituito da Genova.
             meaning: War booty returned by Genoa.
+      tower-ticket:
+        target: Con il biglietto della torre entro anche al Camposanto?
+        english: Does the tower ticket get me into the Camposanto too?
+        responses:
+          - target: Solo con quello completo. Vediamo il suo.
+            meaning: Only the full one does. Let’s see yours.
+          - target: No, deve aggiungerlo in biglietteria.
+            meaning: No, you need to add it at the ticket office.
   museo-delle-navi-antiche:
     name: Museo delle Navi Antiche
     scenario: museum
     position: [43.7147, 10.3910]
     matchRadiusM: 90
     note: >-
-      Roman ships dug out of the mud near San Rossore station fill the Medici arsenals. Opening days are limited, so
-      check first.
+      Roman ships dug out of the mud near San Rossore station fill the Medici arsenals. Ask for “gli Arsenali
+      Medicei”, and check the opening days before walking there. Staff can point out “l’Alkedo”, the best-known boat.
+      Never touch the preserved timber.
     phrases:
       how-were-ships-found:
         target: Come hanno trovato le navi?
@@ -226,8 +237,9 @@ venues:
     position: [43.7155, 10.3997]
     matchRadiusM: 45
     note: >-
-      The bright blue palace on the Arno hosts big temporary shows. Its own collection and furnished rooms are much
-      quieter.
+      The bright blue palace on the Arno hosts big temporary shows. Tell the desk “la mostra” for the show or “la
+      collezione” for the much quieter furnished rooms. Photography rules change with each exhibition, so ask as you
+      go in.
     phrases:
       why-palace-painted-blue:
         target: Perché il palazzo è dipinto di blu?
@@ -266,8 +278,9 @@ venues:
     scenario: museum
     position: [43.7144, 10.4076]
     note: >-
-      This riverside convent holds medieval painting and sculpture from Pisa’s churches. It is often nearly empty, and
-      staff may open rooms as you go.
+      This riverside convent holds medieval painting and sculpture from Pisa’s churches. It is often nearly empty,
+      and staff may open rooms as you go. If a door is shut, ask “Si può vedere questa sala?”, and do not be put off
+      if an attendant walks round with you.
     phrases:
       wheres-masaccios-st-paul:
         target: Dov’è il San Paolo di Masaccio?
@@ -308,8 +321,9 @@ venues:
     position: [43.7200, 10.3960]
     matchRadiusM: 130
     note: >-
-      The university’s botanical garden was founded in the 1540s. It offers shade and quiet a few minutes from the
-      Leaning Tower.
+      The university’s botanical garden was founded in the 1540s. Ask for “l’Orto”, and take a plan at the ticket
+      desk to find the shell-covered museum. It is a research collection, so rest on the benches and leave even
+      fallen seeds behind.
     phrases:
       really-oldest-university-garden:
         target: È davvero l’orto universitario più antico?
@@ -349,8 +363,9 @@ venues:
     position: [43.7165, 10.4003]
     matchRadiusM: 40
     note: >-
-      This small riverside shop makes seasonal ice cream and Sicilian-style granita. There is no seating, so people lean
-      on the Arno wall.
+      This small riverside shop makes seasonal ice cream and Sicilian-style granita. Ask “Quali sono i gusti di
+      stagione?”, as the list keeps changing, and try “pinoli”, pine nut, if it is on. There is no seating, so cross
+      carefully to the Arno wall.
     phrases:
       pine-nuts-san-rossore:
         target: I pinoli sono quelli di San Rossore?
@@ -390,8 +405,8 @@ venues:
     position: [43.7184, 10.4012]
     matchRadiusM: 40
     note: >-
-      Students have long come to this alley pizzeria for slices and cecina, a chickpea pancake. Eat standing or wait for
-      one of the few tables.
+      Students have long come to this alley pizzeria for slices and cecina, a chickpea pancake. Eat standing or wait
+      for one of the few tables. Ask for “focaccia con la cecina” to have it the Pisan way, and say yes to “pepe”.
     phrases:
       small-focaccia-filled-chickpea:
         target: Una focaccina con la cecina.
@@ -431,8 +446,9 @@ venues:
     position: [43.7083, 10.3985]
     matchRadiusM: 200
     note: >-
-      The main station is across the river from the Leaning Tower, about twenty-five minutes on foot. Pisa San Rossore
-      is closer to it.
+      The main station is across the river from the Leaning Tower, about twenty-five minutes on foot. Pisa San
+      Rossore is closer to it. Ask for “il bus per la Torre” in the forecourt, or follow “PisaMover” for the airport
+      shuttle, which needs its own ticket.
     phrases:
       san-rossore-better-stop:
         target: Per la torre conviene scendere a San Rossore?
@@ -472,8 +488,8 @@ venues:
     position: [43.6983, 10.4003]
     matchRadiusM: 900
     note: >-
-      Tuscany’s busiest airport is almost in the city. An automatic shuttle reaches the railway station in about five
-      minutes.
+      Tuscany’s busiest airport is almost in the city. Ask for the “PisaMover”, the shuttle to the railway station,
+      and keep its ticket for the exit gate. For Florence or Lucca, check whether your train ticket includes it.
     phrases:
       get-ticket-through-florence:
         target: Posso fare un biglietto unico fino a Firenze?

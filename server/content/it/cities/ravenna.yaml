@@ -10,8 +10,9 @@ venues:
     position: [44.4206, 12.1964]
     matchRadiusM: 55
     note: >-
-      This sixth-century octagon holds the mosaics of Justinian and Theodora. One combined ticket covers it and several
-      other monuments, with timed entry.
+      This sixth-century octagon holds the mosaics of Justinian and Theodora. One combined ticket covers it and
+      several other monuments, with timed entry. Ask for “il biglietto cumulativo” and keep it all day. Dress for a
+      church, and take turns at the front of the apse.
     phrases:
       which-side-theodora:
         target: Da che lato è Teodora?
@@ -94,8 +95,9 @@ venues:
     position: [44.4167, 12.2048]
     matchRadiusM: 60
     note: >-
-      Theodoric’s palace church has two long mosaic processions down its nave. Do not confuse it with Sant’Apollinare in
-      Classe, outside town.
+      Theodoric’s palace church has two long mosaic processions down its nave. Always say “Nuovo” when asking the
+      way, as Sant’Apollinare in Classe is outside town. Show the same combined ticket as at San Vitale, and look up
+      from the aisle opposite each wall.
     phrases:
       whose-hands-palace-columns:
         target: Di chi sono le mani sulle colonne del palazzo?
@@ -129,6 +131,14 @@ venues:
             meaning: It fell in an earthquake.
           - target: È stata rifatta più tardi.
             meaning: It was rebuilt later.
+      combined-ticket:
+        target: Posso fare qui il biglietto che vale anche per San Vitale?
+        english: Can I buy the ticket that also covers San Vitale here?
+        responses:
+          - target: Sì. Vuole aggiungere Galla Placidia?
+            meaning: Yes. Would you like to add Galla Placidia?
+          - target: Sì, ma per San Vitale deve scegliere l’orario.
+            meaning: Yes, but you need to choose a time for San Vitale.
   basilica-di-sant-apollinare-in-classe:
     name: Basilica di Sant’Apollinare in Classe
     scenario: museum
@@ -137,7 +147,8 @@ venues:
     matchRadiusM: 100
     note: >-
       This great basilica stands among fields a few kilometres south of Ravenna. It has its own ticket, and Sunday
-      morning is kept for Mass.
+      morning is kept for Mass. Ask bus drivers for “Classe”, said in two syllables, and check the return stop before
+      you go in.
     phrases:
       need-different-ticket-san:
         target: Qui serve un biglietto diverso da San Vitale?
@@ -178,7 +189,9 @@ venues:
     position: [44.4157, 12.1974]
     matchRadiusM: 40
     note: >-
-      The oldest of Ravenna’s mosaic buildings stands beside the cathedral. It is small, so entry is by short timed slot.
+      The oldest of Ravenna’s mosaic buildings stands beside the cathedral. It is small, so entry is by short timed
+      slot. Show your combined ticket and ask “Tocca a noi?” before entering. Look at the dome first, as your minutes
+      pass quickly, and keep off the font.
     phrases:
       whos-old-man-water:
         target: Chi è il vecchio nell’acqua accanto a Gesù?
@@ -219,8 +232,9 @@ venues:
     position: [44.4161, 12.2009]
     matchRadiusM: 35
     note: >-
-      Dante died in exile in Ravenna in 1321 and lies in this small temple. The streets around it are known as the zone
-      of silence.
+      Dante died in exile in Ravenna in 1321 and lies in this small temple. The streets around it are known as the
+      zone of silence. Wait your turn at the doorway, look in briefly and speak low. Ask about “la lettura”, the
+      public reading from the Comedy.
     phrases:
       lamps-oil-come-florence:
         target: L’olio della lampada arriva da Firenze?
@@ -262,7 +276,8 @@ venues:
     matchRadiusM: 40
     note: >-
       Dante’s funeral was held in this plain brick church. Its crypt is permanently flooded, and a coin lights the
-      mosaics under the water.
+      mosaics under the water. Ask for “la cripta”, have change ready and share the little window while the light
+      lasts. Do not go down during Mass.
     phrases:
       which-coin-need-light:
         target: Che moneta serve per illuminare la cripta?
@@ -304,7 +319,8 @@ venues:
     matchRadiusM: 100
     note: >-
       The Gothic king’s tomb stands in a park beyond the railway. It has no mosaics; the marvel is its roof, a single
-      block of stone.
+      block of stone. Buy a ticket here, as San Vitale’s does not cover it, and ask “Si può salire?” for the upper
+      chamber.
     phrases:
       how-much-roof-stone:
         target: Quanto pesa la pietra del tetto?
@@ -338,14 +354,23 @@ venues:
             meaning: That’s the legend.
           - target: Più probabile un urto nel montaggio.
             meaning: More likely a knock during building.
+      upper-chamber:
+        target: Si può salire alla camera superiore del mausoleo?
+        english: Can we go up to the mausoleum’s upper chamber?
+        responses:
+          - target: Sì, dalla scala esterna.
+            meaning: Yes, by the outside stairs.
+          - target: Aspetti che scenda il gruppo.
+            meaning: Wait for the group to come down.
   ca-de-ven:
     name: Ca’ de Vèn
     scenario: restaurant
     position: [44.4167, 12.2002]
     matchRadiusM: 40
     note: >-
-      This wine house fills a frescoed palace near Dante’s tomb. It serves the wines and home cooking of Romagna at long
-      tables.
+      This wine house fills a frescoed palace near Dante’s tomb. Say at the door whether you want a meal or just a
+      glass, and expect to share a long table. Ask for Sangiovese and “piadina con squacquerone”, flatbread with soft
+      cheese, eaten by hand.
     phrases:
       piadina-soft-cheese-caramelised:
         target: Una piadina con squacquerone e fichi caramellati.
@@ -386,8 +411,9 @@ venues:
     position: [44.4192, 12.1994]
     matchRadiusM: 45
     note: >-
-      The 1920s market hall now combines food counters, tables and a small supermarket. You can watch pasta and piadina
-      being made.
+      The 1920s market hall now combines food counters, tables and a small supermarket. Ask “Si ordina al banco o al
+      tavolo?” before sitting, as the counters work differently. Check with the “sfogline”, the pasta makers, before
+      filming them.
     phrases:
       cook-piadina-order:
         target: La piadina la cuocete al momento?
@@ -428,7 +454,9 @@ venues:
     position: [44.4190, 12.2079]
     matchRadiusM: 150
     note: >-
-      The station is ten minutes’ walk from Piazza del Popolo. Buses for Classe and the beaches stop in front.
+      The station is ten minutes’ walk from Piazza del Popolo. Buses for Classe and the beaches stop in front. Ask
+      which side of the square yours leaves from, and be exact about the beach, since Marina di Ravenna and Punta
+      Marina are different places.
     phrases:
       walk-all-mosaics:
         target: I mosaici si raggiungono tutti a piedi?
@@ -469,8 +497,9 @@ venues:
     position: [44.4198, 12.1955]
     matchRadiusM: 45
     note: >-
-      The floors of a Byzantine mansion lie underground, entered through the little church of Sant’Eufemia. Walkways
-      lead over the mosaics.
+      The floors of a Byzantine mansion lie underground, entered through the little church of Sant’Eufemia. Ask for
+      “la Domus” and walk quietly through the church to the desk. It has its own ticket, separate from San Vitale’s.
+      Stay on the walkways, and hold your phone firmly over the rail.
     phrases:
       entrance-inside-church:
         target: L’ingresso è dentro la chiesa?

@@ -227,6 +227,14 @@ venues:
             meaning: At Pentecost, after Mass.
           - target: Una volta l’anno, venga prestissimo.
             meaning: Once a year. Come very early.
+      ticket-queue:
+        target: Ho già il biglietto per il Pantheon, quale fila devo fare?
+        english: I already have my Pantheon ticket. Which queue should I join?
+        responses:
+          - target: Quella dei prenotati. Prepari un documento.
+            meaning: The one for bookings. Have your ID ready.
+          - target: Adesso c’è la messa, le visite riprendono dopo.
+            meaning: There’s a Mass now. Visits start again afterwards.
   galleria-borghese:
     name: Galleria Borghese
     scenario: museum
@@ -275,7 +283,8 @@ venues:
     matchRadiusM: 120
     note: >-
       Hadrian’s tomb became the popes’ fortress. The route climbs a spiral ramp and many steps to a terrace below the
-      bronze angel.
+      bronze angel. Have your ticket and ID ready, ask “C’è l’ascensore?” at the entrance if stairs are hard, and
+      follow the one-way arrows.
     phrases:
       visit-passage-vatican:
         target: Il Passetto verso il Vaticano è visitabile?
@@ -805,8 +814,9 @@ venues:
     position: [41.7955, 12.2508]
     matchRadiusM: 1500
     note: >-
-      Rome’s main airport has its own railway station. The Leonardo Express runs non-stop to Termini, and official white
-      taxis have a fixed fare to the area within the Aurelian Walls.
+      Follow “Treni” and ask for the Leonardo Express, which runs non-stop to Termini. For a taxi, ignore offers
+      indoors and join the rank of white cabs. Confirm “tariffa fissa” before setting off, the set fare to anywhere
+      inside the Aurelian Walls.
     phrases:
       regional-train-right-trastevere:
         target: Per Trastevere va bene il regionale?
@@ -929,8 +939,9 @@ venues:
     position: [41.7558, 12.2920]
     matchRadiusM: 600
     note: >-
-      Rome’s ancient port is a whole town of streets, baths and taverns. It is a short walk from Ostia Antica station
-      and needs half a day.
+      Rome’s ancient port is a whole town of streets, baths and taverns. Ask for “gli scavi” from Ostia Antica
+      station, not Ostia Lido, which is the beach. Take a map and water, allow half a day, and do not step on
+      roped-off mosaics or climb the walls.
     phrases:
       theatre-along-road:
         target: Il teatro è lungo questa strada?
@@ -970,8 +981,9 @@ venues:
     kind: Basilica
     position: [41.8893, 12.4976]
     note: >-
-      A medieval church stands on a fourth-century one, which stands on Roman buildings. The lower levels are ticketed,
-      dim and reached by stairs.
+      A medieval church stands on a fourth-century one, which stands on Roman buildings. The lower levels are
+      ticketed, dim and reached by stairs. Book ahead and ask for “gli scavi”. Dress for a church, and check the
+      signs before taking any photograph.
     phrases:
       wheres-way-down-excavations:
         target: Da dove si scende agli scavi?
@@ -1010,8 +1022,9 @@ venues:
     scenario: pasticceria
     position: [41.8951, 12.5006]
     note: >-
-      This family pastry shop near Santa Maria Maggiore dates from 1916. It is known for the maritozzo, a soft bun split
-      and filled with cream.
+      This family pastry shop near Santa Maria Maggiore dates from 1916. Ask for “un maritozzo con la panna”, a soft
+      bun filled with cream, and take plenty of napkins. The shop sells to take away, so go to its café next door if
+      you want to sit.
     phrases:
       maritozzo-whipped-cream:
         target: Un maritozzo con la panna.

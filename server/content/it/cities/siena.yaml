@@ -11,7 +11,8 @@ venues:
     matchRadiusM: 60
     note: >-
       The striped cathedral has an inlaid marble floor that is fully uncovered only part of the year. A combined pass
-      adds the baptistery, crypt and museum.
+      adds the baptistery, crypt and museum. Ask “Il pavimento è scoperto?” before choosing a ticket, cover your
+      shoulders and stay behind the ropes.
     phrases:
       floor-uncovered-moment:
         target: In questo periodo il pavimento è scoperto?
@@ -93,8 +94,8 @@ venues:
     position: [43.3183, 11.3324]
     matchRadiusM: 30
     note: >-
-      About four hundred narrow steps lead to the top, with no lift. Places are limited and go early in the day. Bags
-      stay in lockers.
+      About four hundred narrow steps lead to the top, with no lift. Places are limited and go early in the day. Ask
+      for “il primo orario libero” in the town hall courtyard, put your bag in a locker and give way at the corners.
     phrases:
       whens-first-free-slot:
         target: A che ora è il primo turno libero per la torre?
@@ -217,8 +218,9 @@ venues:
     position: [43.3173, 11.3299]
     matchRadiusM: 35
     note: >-
-      The museum stands in the aisle of a vast cathedral extension that was never finished. It holds Duccio’s Maestà and
-      gives access to the Facciatone viewpoint.
+      The museum stands in the aisle of a vast cathedral extension that was never finished. It holds Duccio’s Maestà
+      and gives access to the Facciatone viewpoint. Ask “Quanto si aspetta per il Facciatone?” as you enter, since
+      small groups go up in turn and the queue is inside.
     phrases:
       how-long-wait-facciatone:
         target: Quanta attesa c’è per il Facciatone?
@@ -300,7 +302,8 @@ venues:
     matchRadiusM: 50
     note: >-
       Gold-ground Sienese painting fills two Gothic palaces. The earliest works are on the second floor, so the visit
-      starts there.
+      starts there. Leave large bags at the entrance, and ask for “Duccio” or “i Lorenzetti” by name. Stand back from
+      the panels, as many have no glass.
     phrases:
       gold-ground-paintings-start:
         target: I fondi oro cominciano dal secondo piano?
@@ -341,8 +344,9 @@ venues:
     position: [43.3202, 11.3310]
     matchRadiusM: 40
     note: >-
-      Siena’s best-known pastry shop and bar stands on Banchi di Sopra. Come for panforte and ricciarelli, with coffee
-      at the long counter.
+      Siena’s best-known pastry shop and bar stands on Banchi di Sopra. Pay at the till for coffee and take your
+      receipt to the long counter. At the cake counter, ask for “una fetta di panforte” or a few “ricciarelli”, both
+      sold by weight.
     phrases:
       whats-difference-between-white:
         target: Che differenza c’è tra panforte bianco e nero?
@@ -466,7 +470,8 @@ venues:
     matchRadiusM: 500
     note: >-
       The Ricasoli family’s castle and winery stand in the Chianti hills north-east of Siena. Tastings are held below
-      the castle, and you will need a car or driver.
+      the castle, and you will need a car or driver. Tell staff whether you booked “i giardini” or “la degustazione”,
+      as they start in different places. The family’s rooms are private.
     phrases:
       was-recipe-chianti-created:
         target: La ricetta del Chianti è nata qui?
@@ -508,7 +513,8 @@ venues:
     matchRadiusM: 150
     note: >-
       The station lies well below the old town. A long chain of escalators climbs from the shopping centre opposite
-      towards Porta Camollia.
+      towards Porta Camollia. Ask for “le scale mobili” rather than walking up the road. For Florence, check “È
+      diretto?”, as some journeys mean changing at Empoli.
     phrases:
       escalators-town-shopping-centre:
         target: Le scale mobili per il centro sono nel centro commerciale?

@@ -11,7 +11,8 @@ venues:
     matchRadiusM: 100
     note: >-
       The Circumvesuviana line from Naples ends here. Buses for the Amalfi Coast leave from the forecourt, with long
-      queues in summer.
+      queues in summer. Ask for “la SITA”, the coast bus, and buy before you queue. For the ruins by train, say
+      “Pompei Scavi”, as Trenitalia tickets are not valid here.
     phrases:
       queue-positano-amalfi:
         target: È questa la coda per Positano e Amalfi?
@@ -53,7 +54,8 @@ venues:
     matchRadiusM: 130
     note: >-
       Boats for Capri, Naples and the Amalfi Coast leave from the harbour below the cliffs. Each company has its own
-      ticket window, and rough seas cancel the fast craft first.
+      ticket window, and rough seas cancel the fast craft first. Ask “Qual è la prossima partenza?” before choosing
+      one, check the pier number, and declare any suitcase when you pay.
     phrases:
       which-first-hydrofoil-capri:
         target: Qual è il primo aliscafo per Capri?
@@ -93,8 +95,9 @@ venues:
     position: [40.6283, 14.3655]
     matchRadiusM: 150
     note: >-
-      Despite its name, this is Sorrento’s small fishing village, with dark sand and bathing jetties. The walk down
-      passes through an ancient gateway.
+      Despite its name, this is Sorrento’s small fishing village, with dark sand and bathing jetties. Ask for “un
+      lettino” at a jetty’s entrance and pay before settling in. Families live and work along the quay, so step round
+      the nets and cover up for the restaurants.
     phrases:
       loungers-jetty-sand:
         target: I lettini sono sul pontile o sulla sabbia?
@@ -176,8 +179,9 @@ venues:
     position: [40.6292, 14.3815]
     matchRadiusM: 70
     note: >-
-      This aristocratic villa holds Neapolitan paintings, porcelain and clocks. Its garden leads through citrus trees to
-      a terrace above the sea.
+      This aristocratic villa holds Neapolitan paintings, porcelain and clocks. Ask at the desk for “il belvedere”,
+      the sea terrace beyond the garden, before starting upstairs. Carry bags low among the porcelain, and leave the
+      lemons on the trees.
     phrases:
       how-reach-viewpoint-garden:
         target: Come si raggiunge il belvedere dal giardino?
@@ -218,8 +222,9 @@ venues:
     position: [40.6251, 14.3722]
     matchRadiusM: 50
     note: >-
-      The cathedral on Corso Italia shows off the town’s craft of inlaid wood. Its bell tower stands apart, on ancient
-      columns.
+      The cathedral on Corso Italia shows off the town’s craft of inlaid wood. Ask for “le tarsie” to be shown the
+      inlay, and look without running your fingers over it. Cover up beachwear, and stay by the door if a wedding is
+      on.
     phrases:
       stations-cross-inlaid-wood:
         target: La Via Crucis è in legno intarsiato?
@@ -300,8 +305,9 @@ venues:
     position: [40.6277, 14.3772]
     matchRadiusM: 90
     note: >-
-      The Fiorentino family has run this clifftop hotel since 1834. Its gate is on Piazza Tasso, and a private lift
-      descends to the harbour.
+      The Fiorentino family has run this clifftop hotel since 1834. Give your name at the gate on Piazza Tasso, or
+      ask “Si può prendere un aperitivo?”, as the garden is private. Guests arriving by boat should ask about the
+      hotel’s lift from the harbour.
     phrases:
       private-lift-go-down:
         target: L’ascensore privato scende al porto?
@@ -341,8 +347,9 @@ venues:
     position: [40.6260, 14.3760]
     matchRadiusM: 40
     note: >-
-      This large terrace on Piazza Tasso has been the place to watch Sorrento go by since 1950. Waiters serve everything
-      from coffee to dinner.
+      This large terrace on Piazza Tasso has been the place to watch Sorrento go by since 1950. Catch a waiter’s eye
+      before sitting, and say “solo da bere” if you only want a drink. Nobody will hurry you, so ask for “il conto”
+      when you are ready.
     phrases:
       lemon-cream-sponge-dome:
         target: Una delizia al limone.

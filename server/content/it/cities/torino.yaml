@@ -50,8 +50,9 @@ venues:
     position: [45.0690, 7.6932]
     matchRadiusM: 60
     note: >-
-      Turin’s landmark houses the National Cinema Museum. A glass lift rises through the open centre of the dome, with
-      its own ticket and queue.
+      Turin’s landmark houses the National Cinema Museum. A glass lift rises through the open centre of the dome,
+      with its own ticket and queue. Say “museo”, “ascensore” or both when booking, and show staff your time before
+      joining either line.
     phrases:
       panoramic-lift-included-museum:
         target: L’ascensore panoramico è incluso nel biglietto del museo?
@@ -92,8 +93,9 @@ venues:
     position: [45.0727, 7.6864]
     matchRadiusM: 90
     note: >-
-      One long route covers the Savoy state rooms, armoury, picture gallery and Chapel of the Shroud. The gardens behind
-      are a good place to rest.
+      One long route covers the Savoy state rooms, armoury, picture gallery and Chapel of the Shroud. Tickets and
+      signs call it all “Musei Reali”. Leave large bags first, keep your ticket for checks along the way, and ask
+      “Dov’è l’Armeria?” if time is short.
     phrases:
       royal-armoury-route:
         target: L’Armeria Reale è lungo il percorso?
@@ -177,6 +179,8 @@ venues:
     matchRadiusM: 60
     note: >-
       A baroque front hides a medieval castle built on a Roman gate. Inside is the city’s museum of art and ceramics.
+      Ask for “la torre panoramica” to find the lift to the view, and check whether “la mostra”, the temporary show,
+      is on your ticket.
     phrases:
       see-remains-roman-gate:
         target: Si vedono i resti della porta romana?
@@ -217,7 +221,8 @@ venues:
     matchRadiusM: 90
     note: >-
       The car museum stands by the Po, a walk from Lingotto metro. The visit begins on the top floor and works down
-      through the decades.
+      through the decades. Locals say “il MAUTO”. Ask about “il garage”, the reserve collection, before paying, and
+      never open a car door.
     phrases:
       wheres-itala-peking-paris:
         target: Dov’è l’Itala della Pechino Parigi?
@@ -259,7 +264,8 @@ venues:
     matchRadiusM: 120
     note: >-
       Juvarra’s hilltop basilica holds the Savoy tombs. Behind it is the memorial to the Torino football team killed
-      here in 1949, a place of real mourning.
+      here in 1949, a place of real mourning. Ask for “la lapide del Grande Torino”, and leave the fans’ scarves
+      untouched. The tombs are seen with a guide.
     phrases:
       wheres-memorial-torino-team:
         target: Dov’è la lapide del Grande Torino?
@@ -300,8 +306,9 @@ venues:
     position: [45.1358, 7.6235]
     matchRadiusM: 400
     note: >-
-      The Savoy hunting palace lies just outside Turin, with vast gardens. The indoor route alone is about two
-      kilometres, so wear comfortable shoes.
+      The Savoy hunting palace lies just outside Turin, with vast gardens. Say “Reggia e giardini” at the ticket
+      office if you want both. The indoor route is about two kilometres, so use the cloakroom first, and ask before
+      going outside whether you can re-enter.
     phrases:
       how-much-further-great:
         target: Quanto manca alla Galleria Grande?
@@ -341,8 +348,9 @@ venues:
     position: [45.0764, 7.6791]
     matchRadiusM: 40
     note: >-
-      This tiny café opposite the Consolata church dates from 1763. Its bicerin layers coffee, chocolate and cream in a
-      glass. Wait outside to be seated.
+      This tiny café opposite the Consolata church dates from 1763. Wait outside to be seated, then ask for “un
+      bicerin”, said “bee-cheh-REEN”. Do not stir it: the coffee and chocolate are meant to be sipped through the
+      cream.
     phrases:
       two-bicerins:
         target: Due bicerin, per favore.
@@ -382,8 +390,9 @@ venues:
     position: [45.0700, 7.6864]
     matchRadiusM: 30
     note: >-
-      This tiny panelled café under the arcades claims the invention of the tramezzino sandwich. There are only a few
-      tables, and vermouth is the drink to have.
+      This tiny panelled café under the arcades claims the invention of the tramezzino sandwich. Ask before taking
+      one of the few tables, or stand at the counter. Point to the “tramezzini” you want, eat them with your fingers,
+      and order “un vermut” to go with them.
     phrases:
       did-invent-tramezzino:
         target: Il tramezzino l’avete inventato voi?
@@ -423,8 +432,9 @@ venues:
     position: [45.0702, 7.6869]
     matchRadiusM: 30
     note: >-
-      This chandeliered café and confectioner opens onto the Galleria Subalpina. It is known for thick hot chocolate and
-      layered cremino sweets.
+      This chandeliered café and confectioner opens onto the Galleria Subalpina. Wait to be shown to a table, or
+      stand at the bar for less. Ask for “una cioccolata con panna”, thick enough for a spoon, and buy “cremini” at
+      the sweet counter afterwards.
     phrases:
       table-facing-galleria-subalpina:
         target: C’è un tavolo che dà sulla Galleria Subalpina?
@@ -589,7 +599,8 @@ venues:
     position: [45.0345, 7.6668]
     note: >-
       The first Eataly opened in the old Carpano vermouth factory. Shop shelves surround counters where you can eat,
-      each with its own speciality.
+      each with its own speciality. Read the menus before sitting, and ask “Si ordina qui?”. Groceries are paid for
+      separately, at the tills by the exit.
     phrases:
       vermouth-museum-upstairs:
         target: Il museo del vermut è di sopra?
@@ -670,8 +681,9 @@ venues:
     position: [45.1915, 7.6430]
     matchRadiusM: 1200
     note: >-
-      Turin’s airport has a railway station opposite the terminal. On winter weekends it fills with skiers, so allow
-      extra time for outsize baggage.
+      Turin’s airport has a railway station opposite the terminal. Locals call it “Caselle”. Ask for the train to
+      “Porta Susa” for the centre, and buy before boarding. With skis, ask for “bagagli fuori misura” and allow extra
+      time on winter weekends.
     phrases:
       train-opposite-go-porta:
         target: Il treno di fronte va a Porta Susa?
@@ -712,8 +724,8 @@ venues:
     position: [45.1096, 7.6413]
     matchRadiusM: 220
     note: >-
-      Juventus play here, on the northern edge of Turin. Tickets are named and checked against ID, and the club museum
-      stands beside the ground.
+      Juventus play here, on the northern edge of Turin. Tickets are named, so have your ID ready for the steward,
+      and ask for your “settore” before queueing. Do not wear the visitors’ colours in the home stands.
     phrases:
       juventus-museum-include-stadium:
         target: Il museo della Juve comprende il giro dello stadio?

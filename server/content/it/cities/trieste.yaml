@@ -10,8 +10,9 @@ venues:
     position: [45.7025, 13.7124]
     matchRadiusM: 300
     note: >-
-      Archduke Maximilian’s white castle stands on a headland north of the city. The park is free, and the bus stop is a
-      fair walk from the door.
+      Archduke Maximilian’s white castle stands on a headland north of the city. The park is free, and the bus stop
+      is a fair walk from the door. Ask for “la biglietteria del castello” if you want the rooms. Cover swimwear if
+      you come from the Barcola shore, and keep off the flower beds.
     phrases:
       did-maximilian-live-here:
         target: Massimiliano ci ha vissuto a lungo?
@@ -45,6 +46,14 @@ venues:
             meaning: Yes, the bus stops there.
           - target: Sì, ma ci sono molti gradini.
             meaning: Yes, but there are lots of steps.
+      park-ticket:
+        target: Il biglietto serve solo per il castello o anche per il parco?
+        english: Is the ticket just for the castle, or for the park too?
+        responses:
+          - target: Solo per le sale, il parco è libero.
+            meaning: Just for the rooms. The park is open to all.
+          - target: Solo per il castello. Vuole entrare adesso?
+            meaning: Just for the castle. Do you want to go in now?
   castello-di-san-giusto:
     name: Castello di San Giusto
     scenario: museum
@@ -53,7 +62,8 @@ venues:
     matchRadiusM: 70
     note: >-
       The fortress crowns the old town, beside the Roman forum. The ramparts give the best view of the gulf, and can
-      close in a strong bora wind.
+      close in a strong bora wind. Ask “I camminamenti sono aperti?” before paying on a gusty day, and keep your
+      ticket for the Roman stones below.
     phrases:
       ramparts-open-bora-wind:
         target: Con la bora i bastioni sono aperti?
@@ -134,8 +144,9 @@ venues:
     position: [45.6469, 13.7627]
     matchRadiusM: 50
     note: >-
-      A baron’s lavish town house is joined to a gallery of modern art. Go all the way up for the roof terrace over the
-      harbour.
+      A baron’s lavish town house is joined to a gallery of modern art. Go all the way up for the roof terrace over
+      the harbour. Ask “La terrazza è aperta?” at the desk, and have them show you where the two buildings join. The
+      baron’s chairs are exhibits, not seats.
     phrases:
       start-barons-house:
         target: Si comincia dalla casa del barone?
@@ -218,8 +229,9 @@ venues:
     position: [45.7099, 13.7646]
     matchRadiusM: 120
     note: >-
-      This single enormous cavern on the Karst is seen on a guided tour. There are five hundred steps down and as many
-      up, and it is cold all year.
+      This single enormous cavern on the Karst is seen on a guided tour. There are five hundred steps down and as
+      many up, and it is cold all year. Ask for “la prossima visita” and English commentary, and tell staff
+      beforehand if you doubt you can manage the climb.
     phrases:
       climb-five-hundred-steps:
         target: I cinquecento gradini vanno anche risaliti?
@@ -260,8 +272,9 @@ venues:
     position: [45.6533, 13.7800]
     matchRadiusM: 45
     note: >-
-      One of Europe’s largest synagogues opened in 1912. Visits are guided, with ID and a security check, and never on
-      the Sabbath or festivals.
+      One of Europe’s largest synagogues opened in 1912. Visits are guided, with ID and a security check, and never
+      on the Sabbath or festivals. Book ahead and dress modestly. Men cover their heads, so ask for “una kippah” at
+      the door, and check before taking photographs.
     phrases:
       must-men-cover-their:
         target: Gli uomini devono coprirsi il capo?
@@ -303,7 +316,8 @@ venues:
     matchRadiusM: 35
     note: >-
       This Viennese-style café and bookshop opened in 1914. Trieste has its own coffee words: a “nero” is an espresso
-      and a “capo” a macchiato.
+      and a “capo” a macchiato. Take a table and order “un capo in b” to have it in a glass. People come to read and
+      study, so talk softly.
     phrases:
       macchiato-glass:
         target: Un capo in bi.
@@ -343,8 +357,9 @@ venues:
     position: [45.6503, 13.7679]
     matchRadiusM: 40
     note: >-
-      This café has looked onto Piazza Unità since 1839. You pay for the setting, with the sea filling the square’s open
-      side.
+      This café has looked onto Piazza Unità since 1839. Wait to be seated on the terrace, where you pay for the sea
+      view, or stand at the bar inside. Ask for “un nero” for an espresso, and say “caffellatte” if you want a
+      full-size cappuccino.
     phrases:
       espresso-out-square-facing:
         target: Un nero in piazza, verso il mare.
@@ -384,8 +399,9 @@ venues:
     position: [45.6521, 13.7693]
     matchRadiusM: 40
     note: >-
-      Trieste’s oldest café dates from 1830 and was a meeting place for Italian patriots. Its stuccoed rooms suit a slow
-      slice of cake.
+      Trieste’s oldest café dates from 1830 and was a meeting place for Italian patriots. Let a waiter seat you in
+      the stuccoed rooms, and ask for “una fetta di presnitz”, the city’s nut and fruit pastry. Linger as long as you
+      like, then ask for the bill at the table.
     phrases:
       slice-sachertorte-cream:
         target: Una fetta di Sacher con la panna.
@@ -467,7 +483,8 @@ venues:
     matchRadiusM: 90
     note: >-
       Everyone calls this municipal pebble beach the Pedocin. A wall divides it, with women and young children on one
-      side and men on the other.
+      side and men on the other. Pay at the entrance and follow “donne” or “uomini”. Couples meet in the water beyond
+      the wall, and cameras should stay in bags.
     phrases:
       which-side-wall-women:
         target: Da che parte del muro vanno le donne?
@@ -508,7 +525,8 @@ venues:
     matchRadiusM: 180
     note: >-
       Trieste’s terminus is fifteen minutes’ walk from Piazza Unità. Coaches for Slovenia and Croatia leave from next
-      door.
+      door. Ask for “l’autostazione”, and keep your passport with you for the border. For the airport by train, the
+      stop is “Trieste Airport”.
     phrases:
       which-side-gulf-view:
         target: Da che lato si vede il golfo andando a Venezia?
@@ -550,7 +568,8 @@ venues:
     matchRadiusM: 70
     note: >-
       This working lighthouse is also a memorial to sailors of the First World War. It opens seasonally, to small
-      groups, and closes in bad weather.
+      groups, and closes in bad weather. Ask “Oggi si sale?” at the gate, wait for your group to be called, and
+      expect a long spiral stair.
     phrases:
       which-ship-anchor-base:
         target: L’ancora alla base di che nave è?

@@ -95,7 +95,8 @@ venues:
     matchRadiusM: 30
     note: >-
       A lift takes you to the bell chamber for a view of the whole lagoon. It is windy at the top, and the bells ring
-      just above your head.
+      just above your head. Tell the steward “Ho la prenotazione” if you have booked, as the queues differ, and warn
+      children before the hour strikes.
     phrases:
       lift-only-way-up:
         target: Si sale solo in ascensore?
@@ -134,8 +135,9 @@ venues:
     scenario: museum
     position: [45.4313, 12.3283]
     note: >-
-      The great collection of Venetian painting stands at the foot of the wooden Accademia bridge. Leonardo’s Vitruvian
-      Man belongs here but is almost never on show.
+      The great collection of Venetian painting stands at the foot of the wooden Accademia bridge. Leonardo’s
+      Vitruvian Man belongs here but is almost never on show. Put large bags in a locker, and ask for “la Tempesta”
+      or any other picture by name, since rooms are often rehung.
     phrases:
       vitruvian-man-display:
         target: È esposto l’Uomo vitruviano?
@@ -169,13 +171,22 @@ venues:
             meaning: In the Carpaccio room.
           - target: Verso la fine del giro.
             meaning: Towards the end of the circuit.
+      closed-rooms:
+        target: Le sale di Bellini e Giorgione sono aperte oggi?
+        english: Are the Bellini and Giorgione rooms open today?
+        responses:
+          - target: Sì, al primo piano. Lo zaino va lasciato qui.
+            meaning: Yes, on the first floor. Your backpack has to stay here.
+          - target: Una è chiusa, ma i quadri sono stati spostati.
+            meaning: One is closed, but the pictures have been moved.
   collezione-peggy-guggenheim:
     name: Collezione Peggy Guggenheim
     scenario: museum
     position: [45.4308, 12.3315]
     note: >-
       Modern art fills the collector’s low, unfinished palace on the Grand Canal. The entrance is in the lane behind,
-      through the sculpture garden.
+      through the sculpture garden. Ask for “la Guggenheim”, and expect to leave larger bags in a locker. Peggy’s
+      ashes lie in a garden corner, so be quiet there.
     phrases:
       go-onto-grand-canal:
         target: Si può uscire sulla terrazza sul Canal Grande?
@@ -217,7 +228,8 @@ venues:
     matchRadiusM: 50
     note: >-
       The opera house was rebuilt after a fire in 1996. Daytime visits depend on rehearsals, and some box seats have
-      little or no view of the stage.
+      little or no view of the stage. Ask “La sala è visitabile?” before paying for a visit. When buying a seat,
+      remember that “solo ascolto” means listening only.
     phrases:
       visit-include-royal-box:
         target: Durante la visita si entra nel palco reale?
@@ -259,7 +271,8 @@ venues:
     matchRadiusM: 60
     note: >-
       This huge brick church holds Titian’s Assumption and his tomb. Visitors pay at the side door, and sightseeing
-      pauses for Mass.
+      pauses for Mass. Ask for “i Frari” on the way and “l’Assunta” inside, with shoulders and knees covered. Do not
+      miss the Bellini in the sacristy.
     phrases:
       wheres-best-place-admire:
         target: Da dove si ammira meglio l’Assunta?
@@ -293,6 +306,14 @@ venues:
             meaning: Musicians from all over the world.
           - target: Spesso i cori di passaggio.
             meaning: Often visiting choirs.
+      visiting-now:
+        target: Si può entrare a vedere l’Assunta o c’è la messa?
+        english: Can we go in to see the Assumption, or is there a Mass?
+        responses:
+          - target: Entri pure, il biglietto si fa qui.
+            meaning: Do go in. You buy your ticket here.
+          - target: Sta per cominciare, torni tra un’ora.
+            meaning: It’s about to start. Come back in an hour.
   scuola-grande-di-san-rocco:
     name: Scuola Grande di San Rocco
     scenario: museum
@@ -300,8 +321,9 @@ venues:
     position: [45.4366, 12.3254]
     matchRadiusM: 45
     note: >-
-      Tintoretto spent over twenty years painting this confraternity’s halls. Mirrors upstairs let you study the
-      ceiling. The rooms are cold in winter.
+      Tintoretto spent over twenty years painting this confraternity’s halls. Say “la Scuola”, as the church opposite
+      shares its name. Upstairs, ask for “uno specchio”, a mirror for studying the ceiling, and put it back
+      afterwards. Keep your coat on in winter.
     phrases:
       may-borrow-mirror-ceiling:
         target: Posso prendere uno specchio per il soffitto?
@@ -425,7 +447,8 @@ venues:
     matchRadiusM: 40
     note: >-
       The Bellini and beef carpaccio were both invented in this small room by the San Marco landing stage. Prices are
-      very high and shorts may be refused.
+      very high and shorts may be refused. Wait just inside for the head waiter, say “solo per un Bellini” if you are
+      not dining, and keep other guests out of photographs.
     phrases:
       two-bellinis-way-cipriani:
         target: Due Bellini, come li faceva Cipriani.
@@ -547,8 +570,9 @@ venues:
     position: [45.4360, 12.3258]
     matchRadiusM: 40
     note: >-
-      Students and neighbours crowd the counter of this pastry shop near San Pantalon. There are no seats. During
-      Carnival the thing to order is a frittella.
+      Students and neighbours crowd the counter of this pastry shop near San Pantalon. There are no seats or tidy
+      queue, so catch an assistant’s eye, point and eat standing. During Carnival ask for “una frittella”, plain
+      “veneziana” or filled with “crema” or “zabaione”.
     phrases:
       carnival-doughnut-zabaglione:
         target: Una frittella allo zabaione.
@@ -588,8 +612,9 @@ venues:
     position: [45.4414, 12.3210]
     matchRadiusM: 180
     note: >-
-      The station steps lead straight to the Grand Canal. Venezia Mestre is a different station, on the mainland. On
-      certain days, day visitors must show an access fee code outside.
+      The station steps lead straight to the Grand Canal. Venezia Mestre is a different station, on the mainland. For
+      the water bus, ask for “il vaporetto” at the Ferrovia piers and validate before boarding. On certain days, day
+      visitors must show an access fee code outside.
     phrases:
       which-pier-rialto-water:
         target: Da quale pontile parte il vaporetto per Rialto?
@@ -710,8 +735,9 @@ venues:
     scenario: museum
     position: [45.4566, 12.3569]
     note: >-
-      Murano’s glass museum traces the craft from Roman times in a former bishop’s palace. It is a museum rather than a
-      working furnace; the Museo water bus stop is closest.
+      Murano’s glass museum traces the craft from Roman times in a former bishop’s palace. Get off the water bus at
+      “Museo”. There is no furnace here, so ask the desk where to watch “la lavorazione del vetro”, and carry your
+      bag in your hand between the cases.
     phrases:
       watch-glassblowing-here:
         target: Qui si vede soffiare il vetro?

@@ -10,8 +10,9 @@ venues:
     position: [45.4390, 10.9944]
     matchRadiusM: 100
     note: >-
-      The Roman amphitheatre is a monument by day and an opera house on summer nights. The cheapest seats are bare stone
-      steps, and performances run past midnight.
+      The Roman amphitheatre is a monument by day and an opera house on summer nights. The cheapest seats are bare
+      stone steps, and performances run past midnight. Show a steward your ticket to find your gate, ask for “un
+      cuscino”, and stay seated and silent until the interval.
     phrases:
       need-cushion-stone-steps:
         target: Sulle gradinate di pietra serve un cuscino?
@@ -95,7 +96,8 @@ venues:
     matchRadiusM: 90
     note: >-
       The Scaliger fortress was turned into an art museum by the architect Carlo Scarpa. Its battlemented bridge is a
-      public path and needs no ticket.
+      public path and needs no ticket. Leave large bags at the entrance, and ask for “Cangrande”, the horseman, and
+      “i camminamenti”, the wall walks.
     phrases:
       wheres-statue-cangrande-horseback:
         target: Dov’è la statua di Cangrande a cavallo?
@@ -136,8 +138,9 @@ venues:
     position: [45.4430, 10.9977]
     matchRadiusM: 35
     note: >-
-      Verona’s tallest tower rises beside Piazza delle Erbe. A lift does most of the climb, though the bell chamber is
-      reached by stairs.
+      Verona’s tallest tower rises beside Piazza delle Erbe. A lift does most of the climb, though the bell chamber
+      is reached by stairs. Say “con l’ascensore” at the desk, and ask when the bells next ring, as they are very
+      loud up close.
     phrases:
       lift-go-all-way:
         target: L’ascensore arriva fino alle campane?
@@ -177,8 +180,9 @@ venues:
     kind: Basilica
     position: [45.4425, 10.9792]
     note: >-
-      This Romanesque basilica is a twenty-minute walk from the centre. You enter through the cloister, and the famous
-      bronze doors are viewed from inside.
+      This Romanesque basilica is a twenty-minute walk from the centre. You enter through the cloister, and the
+      famous bronze doors are viewed from inside. Mention “le quattro chiese” if you want the joint church ticket.
+      The saint lies in the crypt, so keep silent there.
     phrases:
       bronze-doors-seen-inside:
         target: Le porte di bronzo si vedono da dentro?
@@ -212,6 +216,14 @@ venues:
             meaning: So the legend goes.
           - target: Di sicuro c’è solo la tomba del santo.
             meaning: Only the saint’s tomb is certain.
+      church-pass:
+        target: Il biglietto di Sant’Anastasia vale anche per San Zeno?
+        english: Is the Sant’Anastasia ticket valid for San Zeno too?
+        responses:
+          - target: Solo se è il cumulativo. Me lo fa vedere?
+            meaning: Only if it’s the combined one. May I see it?
+          - target: No, questo è per una chiesa sola.
+            meaning: No, this one is for a single church.
   basilica-di-santa-anastasia:
     name: Basilica di Santa Anastasia
     scenario: museum
@@ -219,8 +231,9 @@ venues:
     position: [45.4451, 11.0000]
     matchRadiusM: 60
     note: >-
-      Verona’s largest church is Gothic, with a painted vault and a marble floor. One ticket can cover it and the other
-      main churches.
+      Verona’s largest church is Gothic, with a painted vault and a marble floor. One ticket can cover it and the
+      other main churches. Say “il cumulativo” at the door for that, and cover your shoulders. Have “il Pisanello”
+      pointed out, as the fresco is high up and easily missed.
     phrases:
       wheres-pisanellos-st-george:
         target: Dov’è il San Giorgio di Pisanello?
@@ -261,7 +274,8 @@ venues:
     position: [45.4471, 10.9968]
     note: >-
       The cathedral complex includes a baptistery and the church of Sant’Elena, built over Roman remains. Visits stop
-      during services.
+      during services. Show your church ticket at the visitors’ door, or say “per la messa” if you have come to
+      worship. Ask for “il battistero”, as the passage is easy to miss.
     phrases:
       which-chapel-titians-assumption:
         target: Quale cappella ha l’Assunta di Tiziano?
@@ -301,8 +315,9 @@ venues:
     kind: Archaeological Site
     position: [45.4473, 11.0018]
     note: >-
-      The Roman theatre is cut into the hill across the Adige, with a museum in the convent above. In summer it stages
-      plays and concerts.
+      The Roman theatre is cut into the hill across the Adige, with a museum in the convent above. In summer it
+      stages plays and concerts. A museum ticket does not cover those, so say “per lo spettacolo” for an evening
+      seat. By day, ask about “l’ascensore” before climbing.
     phrases:
       museum-convent-up:
         target: Il museo è nel convento lassù?
@@ -343,8 +358,9 @@ venues:
     position: [45.4432, 11.0069]
     matchRadiusM: 120
     note: >-
-      This Renaissance garden hides behind a plain palace front in Veronetta. A cypress avenue leads up to a stone mask
-      and a view over the roofs.
+      This Renaissance garden hides behind a plain palace front in Veronetta. Pay in the entrance courtyard, and ask
+      the way to “il mascherone”, the stone mask with a view over the roofs. In the maze, follow the paths and never
+      push through the hedges.
     phrases:
       go-into-maze:
         target: Si può entrare nel labirinto?
@@ -385,8 +401,9 @@ venues:
     position: [45.4488, 11.0012]
     matchRadiusM: 60
     note: >-
-      A short funicular climbs from near Ponte Pietra to the classic view of the river bend. Many people ride up and
-      take the steps down.
+      A short funicular climbs from near Ponte Pietra to the classic view of the river bend. Ask for “solo andata” if
+      you will take the steps down, as many do. For sunset, check “l’ultima corsa” first, since the last car may
+      leave before you do.
     phrases:
       up-only-well-take:
         target: Solo salita, scendiamo dalla scalinata.
@@ -467,8 +484,9 @@ venues:
     position: [45.4423, 10.9946]
     matchRadiusM: 40
     note: >-
-      This elegant pastry shop on Corso Porta Borsari has a small tearoom. Ask for Verona’s own sweets as well as the
-      modern ones in the window.
+      This elegant pastry shop on Corso Porta Borsari has a small tearoom. Ask for “un risino”, Verona’s little rice
+      tart, as well as the modern cakes in the window. Say “al tavolo” before ordering if you want the tearoom, and
+      wait to be served there.
     phrases:
       little-rice-tart-cappuccino:
         target: Un risino e un cappuccino.
@@ -550,7 +568,8 @@ venues:
     matchRadiusM: 220
     note: >-
       The station is about twenty minutes’ walk from the Arena, with city and Lake Garda buses in front. Lines from
-      Milan, Venice and the Brenner meet here.
+      Milan, Venice and the Brenner meet here. Ask for a bus to “Piazza Bra” for the Arena. For the lake by train,
+      buy a ticket to Peschiera or Desenzano, as Garda itself has no station.
     phrases:
       which-bus-goes-piazza:
         target: Quale autobus porta in piazza Bra?
@@ -590,8 +609,9 @@ venues:
     position: [45.4020, 10.9065]
     matchRadiusM: 1200
     note: >-
-      Catullo airport serves Verona, Lake Garda and the Dolomites. It has no railway station, but a shuttle bus runs to
-      Porta Nuova.
+      Catullo airport serves Verona, Lake Garda and the Dolomites. It has no railway station, but a shuttle bus runs
+      to Porta Nuova. Ask for “la navetta per la stazione” and buy its own ticket. Tell a taxi driver “aeroporto”, as
+      Villafranca is also a town.
     phrases:
       how-often-porta-nuova:
         target: La navetta per Porta Nuova ogni quanto parte?
