@@ -1,0 +1,657 @@
+name: Bruges
+countryCode: BE
+position: [51.2089, 3.2242]
+radiusKm: 16
+venues:
+  belfort:
+    name: Belfort
+    scenario: museum
+    kind: Tower
+    position: [51.2082, 3.2247]
+    note: >-
+      The belfry has 366 steps and no lift, and numbers are limited, so book a slot. The stair narrows near
+      the top, where you take turns with people coming down.
+    phrases:
+      how-many-steps:
+        target: Hoeveel treden zijn het tot boven?
+        english: How many steps is it to the top?
+        responses:
+          - target: Driehonderdzesenzestig.
+            meaning: Three hundred and sixty-six.
+          - target: Veel, maar u kunt onderweg rusten.
+            meaning: A lot, but you can rest on the way.
+      when-carillonneur-play:
+        target: Wanneer speelt de beiaardier?
+        english: When does the carillonneur play?
+        responses:
+          - target: Zaterdag in de voormiddag.
+            meaning: On Saturday morning.
+          - target: Nu hoort u de trommel.
+            meaning: What you hear now is the automatic drum.
+      what-was-kept:
+        target: Wat lag er in de schatkamer?
+        english: What was kept in the treasury?
+        responses:
+          - target: De stadsrechten en het zegel.
+            meaning: The city’s charters and seal.
+          - target: Het geld van de stad.
+            meaning: The city’s money.
+      see-sea-top:
+        target: Zie je van boven de zee?
+        english: Can you see the sea from the top?
+        responses:
+          - target: Bij helder weer de kranen van Zeebrugge.
+            meaning: On a clear day, the cranes of Zeebrugge.
+          - target: Vandaag niet, het is te grijs.
+            meaning: Not today, it’s too grey.
+  groeningemuseum:
+    name: Groeningemuseum
+    scenario: museum
+    position: [51.2058, 3.2266]
+    note: >-
+      This compact museum holds the Flemish Primitives, set back in a garden off the Dijver. The desk is
+      called the “onthaal”, as everywhere in Flanders.
+    phrases:
+      where-madonna-canon:
+        target: Waar hangt de Madonna met kanunnik Van der Paele?
+        english: Where’s the Madonna with Canon van der Paele?
+        responses:
+          - target: In een van de eerste zalen.
+            meaning: In one of the first rooms.
+          - target: Bij de andere Van Eyck.
+            meaning: With the other Van Eyck.
+      portrait-van-eyck:
+        target: Is dat portret de vrouw van Van Eyck?
+        english: Is that portrait Van Eyck’s wife?
+        responses:
+          - target: Ja, dat is Margareta.
+            meaning: Yes, that’s Margareta.
+          - target: Ja, het staat op de lijst.
+            meaning: Yes, it says so on the frame.
+      judgement-cambyses-too:
+        target: Is het Oordeel van Cambyses te eng voor kinderen?
+        english: Is The Judgement of Cambyses too frightening for children?
+        responses:
+          - target: Het is nogal gruwelijk.
+            meaning: It’s rather gruesome.
+          - target: U kunt die zaal overslaan.
+            meaning: You can skip that room.
+      anything-bosch-too:
+        target: Heeft u ook iets van Bosch?
+        english: Do you have anything by Bosch too?
+        responses:
+          - target: Ja, het Laatste Oordeel.
+            meaning: Yes, The Last Judgement.
+          - target: Vraag aan het onthaal of het er hangt.
+            meaning: Ask at reception whether it’s up.
+  onze-lieve-vrouwekerk:
+    name: Onze-Lieve-Vrouwekerk
+    scenario: museum
+    kind: Church
+    position: [51.2047, 3.2244]
+    note: >-
+      The nave is free, but Michelangelo’s Madonna and the ducal tombs are in a ticketed section. Visits stop
+      during services.
+    phrases:
+      need-ticket-michelangelo:
+        target: Heb ik een ticket nodig voor de Madonna van Michelangelo?
+        english: Do I need a ticket for Michelangelo’s Madonna?
+        responses:
+          - target: Ja, voor het museumdeel.
+            meaning: Yes, for the museum section.
+          - target: Ja, alleen het schip is gratis.
+            meaning: Yes, only the nave is free.
+      where-mary-burgundy:
+        target: Waar ligt Maria van Bourgondië?
+        english: Where does Mary of Burgundy lie?
+        responses:
+          - target: In het koor, naast haar vader.
+            meaning: In the choir, beside her father’s tomb.
+          - target: Onder het vergulde praalgraf.
+            meaning: Under the gilded tomb.
+      tower-all-brick:
+        target: Is de toren helemaal van baksteen?
+        english: Is the tower all brick?
+        responses:
+          - target: Ja, een van de hoogste ter wereld.
+            meaning: Yes, one of the tallest in the world.
+          - target: Ja, maar u mag er niet op.
+            meaning: Yes, but you can’t go up.
+      how-little-bridge:
+        target: Hoe kom ik bij het bruggetje achter de kerk?
+        english: How do I get to the little bridge behind the church?
+        responses:
+          - target: Buiten rond het koor.
+            meaning: Outside, round the choir.
+          - target: Langs het Gruuthuse.
+            meaning: Past the Gruuthuse.
+  basiliek-van-het-heilig:
+    name: Basiliek van het Heilig Bloed
+    scenario: museum
+    kind: Basilica
+    position: [51.2082, 3.2268]
+    note: >-
+      The entrance is in the corner of the Burg, with a dark Romanesque chapel below and a painted one above.
+      Approach the relic in silence and without a camera.
+    phrases:
+      when-relic-shown:
+        target: Wanneer wordt de relikwie getoond?
+        english: When is the relic shown?
+        responses:
+          - target: Deze namiddag.
+            meaning: This afternoon.
+          - target: Na de mis.
+            meaning: After Mass.
+      go-up-if:
+        target: Mag ik naar voren als ik niet katholiek ben?
+        english: May I go up if I’m not Catholic?
+        responses:
+          - target: Zeker, iedereen is welkom.
+            meaning: Certainly, everyone’s welcome.
+          - target: Ja, even stilstaan volstaat.
+            meaning: Yes, a short pause is enough.
+      romanesque-chapel-downstairs:
+        target: Is de romaanse kapel beneden open?
+        english: Is the Romanesque chapel downstairs open?
+        responses:
+          - target: Ja, het deurtje naast de trap.
+            meaning: Yes, the little door by the stairs.
+          - target: Nu even niet.
+            meaning: Not just now.
+      which-day-procession:
+        target: Op welke dag is de processie?
+        english: Which day is the procession?
+        responses:
+          - target: Op Hemelvaart.
+            meaning: On Ascension Day.
+          - target: In het voorjaar, hier is een folder.
+            meaning: In spring; here’s a leaflet.
+  sint-janshospitaal:
+    name: Sint-Janshospitaal
+    scenario: museum
+    position: [51.204, 3.224]
+    note: >-
+      This medieval hospital shows Memling’s paintings in the building they were made for. Ask about the old
+      pharmacy, which has its own door.
+    phrases:
+      where-shrine-st:
+        target: Waar staat het Ursulaschrijn?
+        english: Where’s the Shrine of St Ursula?
+        responses:
+          - target: Bij de kapel.
+            meaning: By the chapel.
+          - target: Bij de andere werken van Memling.
+            meaning: With the other works by Memling.
+      visit-old-pharmacy:
+        target: Kan ik de oude apotheek bezoeken?
+        english: Can I visit the old pharmacy?
+        responses:
+          - target: Ja, langs de binnentuin.
+            meaning: Yes, by way of the courtyard.
+          - target: Die is vandaag toe.
+            meaning: It’s closed today.
+      sick-lie-hall:
+        target: Lagen de zieken in deze zaal?
+        english: Did the sick lie in this hall?
+        responses:
+          - target: Ja, in lange rijen.
+            meaning: Yes, in long rows.
+          - target: Ja, de zusters verzorgden hen.
+            meaning: Yes, the sisters nursed them.
+      memling-paint-hospital:
+        target: Schilderde Memling dit voor het hospitaal?
+        english: Did Memling paint this for the hospital?
+        responses:
+          - target: Ja, voor het altaar hier.
+            meaning: Yes, for the altar here.
+          - target: Dit portret kwam later.
+            meaning: This portrait came later.
+  gruuthusemuseum:
+    name: Gruuthusemuseum
+    scenario: museum
+    position: [51.2051, 3.2249]
+    note: >-
+      This palace of a wealthy Bruges family tells the city’s story through tapestries, lace and manuscripts.
+      Its private chapel looks straight into the church next door.
+    phrases:
+      where-oratory-overlooking:
+        target: Waar is de bidkapel met zicht op de kerk?
+        english: Where’s the oratory overlooking the church?
+        responses:
+          - target: Boven, volg het parcours.
+            meaning: Upstairs, follow the route.
+          - target: Achter die lage deur.
+            meaning: Behind that low door.
+      what-gruut-exactly:
+        target: Wat is gruut eigenlijk?
+        english: What is gruut, exactly?
+        responses:
+          - target: Een kruidenmengsel voor bier.
+            meaning: A herb mixture for beer.
+          - target: Daar werd de familie rijk van.
+            meaning: It’s what made the family rich.
+      go-balcony-above:
+        target: Mag ik op het balkon boven de reien?
+        english: May I go on the balcony above the canals?
+        responses:
+          - target: Ja, helemaal bovenaan.
+            meaning: Yes, right at the top.
+          - target: Niet als het vriest.
+            meaning: Not when it’s freezing.
+      were-those-tapestries:
+        target: Zijn die wandtapijten in Brugge geweven?
+        english: Were those tapestries woven in Bruges?
+        responses:
+          - target: Deze reeks wel.
+            meaning: This series was.
+          - target: Dat staat in het boekje.
+            meaning: It’s in the booklet.
+  stadhuis:
+    name: Stadhuis
+    localName: Stadhuis van Brugge
+    scenario: museum
+    kind: Town hall
+    position: [51.2082, 3.2274]
+    note: >-
+      Bruges has been governed from this building on the Burg for over six centuries. The Gothic Hall upstairs
+      is still used for weddings.
+    phrases:
+      gothic-hall-free:
+        target: Is de Gotische Zaal vrij?
+        english: Is the Gothic Hall free to visit now?
+        responses:
+          - target: Ja, de trap op.
+            meaning: Yes, up the stairs.
+          - target: Er is een trouw bezig.
+            meaning: There’s a wedding going on.
+      what-story-murals:
+        target: Wat vertellen de muurschilderingen?
+        english: What story do the murals tell?
+        responses:
+          - target: De geschiedenis van Brugge.
+            meaning: The history of Bruges.
+          - target: Begin bij de Guldensporenslag.
+            meaning: Start with the Battle of the Golden Spurs.
+      where-charles-v:
+        target: Waar is de schouw van keizer Karel?
+        english: Where’s the Charles V fireplace?
+        responses:
+          - target: Hiernaast, in het Brugse Vrije.
+            meaning: Next door, in the Brugse Vrije.
+          - target: Dat is een andere ingang.
+            meaning: That’s a different entrance.
+      who-statues-front:
+        target: Wie zijn de beelden op de gevel?
+        english: Who are the statues on the front?
+        responses:
+          - target: Graven en gravinnen van Vlaanderen.
+            meaning: Counts and countesses of Flanders.
+          - target: Onderaan staan figuren uit de Bijbel.
+            meaning: At the bottom are biblical figures.
+  begijnhof-ten-wijngaerde:
+    name: Begijnhof Ten Wijngaerde
+    scenario: museum
+    kind: Beguinage
+    position: [51.2012, 3.2225]
+    matchRadiusM: 110
+    note: >-
+      The white houses round the green are still homes, so keep silent and stay on the paths. The gates close
+      in the early evening.
+    phrases:
+      beguines-still-live:
+        target: Wonen hier nog begijnen?
+        english: Do beguines still live here?
+        responses:
+          - target: Nee, al lang niet meer.
+            meaning: No, not for a long time.
+          - target: Nu wonen hier andere vrouwen.
+            meaning: Other women live here now.
+      when-daffodils-flower:
+        target: Wanneer bloeien de narcissen?
+        english: When do the daffodils flower?
+        responses:
+          - target: Rond eind maart.
+            meaning: Around the end of March.
+          - target: Ze zijn net uitgebloeid.
+            meaning: They’ve just finished.
+      what-time-gate:
+        target: Hoe laat gaat de poort dicht?
+        english: What time does the gate close?
+        responses:
+          - target: Om half zeven.
+            meaning: At half past six.
+          - target: Straks al, dus wacht niet te lang.
+            meaning: Soon, so don’t leave it too long.
+      minnewater-lake-near:
+        target: Is het Minnewater hier vlakbij?
+        english: Is the Minnewater lake near here?
+        responses:
+          - target: De brug over, dan rechts.
+            meaning: Over the bridge, then right.
+          - target: Volg de zwanen maar.
+            meaning: Just follow the swans.
+  de-halve-maan:
+    name: De Halve Maan
+    scenario: bar
+    kind: Brewery
+    position: [51.2025, 3.2242]
+    note: >-
+      This family brewery on the Walplein pipes its beer under the city to the bottling plant. The tour has
+      many steep steps and ends with a glass.
+    phrases:
+      brugse-zot-draught:
+        target: Een Brugse Zot van het vat, alstublieft.
+        english: A Brugse Zot on draught, please.
+        responses:
+          - target: Blond of dubbel?
+            meaning: Blond or dubbel?
+          - target: Hebt u een bonnetje van de rondleiding?
+            meaning: Do you have a voucher from the tour?
+      how-strong-straffe:
+        target: Hoe zwaar is de Straffe Hendrik?
+        english: How strong is the Straffe Hendrik?
+        responses:
+          - target: Negen graden, de tripel.
+            meaning: Nine per cent, the tripel.
+          - target: De donkere is nog straffer.
+            meaning: The dark one’s even stronger.
+      see-beer-pipeline:
+        target: Kan ik de bierleiding zien?
+        english: Can I see the beer pipeline?
+        responses:
+          - target: Een stukje, bij de ingang.
+            meaning: A bit of it, at the entrance.
+          - target: De rest ligt onder de grond.
+            meaning: The rest is underground.
+      tour-go-up:
+        target: Gaat de rondleiding tot op het dak?
+        english: Does the tour go up to the roof?
+        responses:
+          - target: Ja, met veel trapjes.
+            meaning: Yes, with lots of steps.
+          - target: Als het weer het toelaat.
+            meaning: Weather permitting.
+  cafe-vlissinghe:
+    name: Café Vlissinghe
+    scenario: brown_cafe
+    position: [51.2121, 3.2316]
+    note: >-
+      This inn in the quiet Sint-Anna quarter dates from 1515. Order a “pintje” for an ordinary lager, and
+      look into the garden.
+    phrases:
+      really-oldest-inn:
+        target: Is dit echt de oudste herberg van Brugge?
+        english: Is this really the oldest inn in Bruges?
+        responses:
+          - target: Al meer dan vijf eeuwen.
+            meaning: For over five centuries.
+          - target: Ja, en er is weinig veranderd.
+            meaning: Yes, and little has changed.
+      play-flemish-bowls:
+        target: Mogen we in de tuin krulbollen?
+        english: May we play Flemish bowls in the garden?
+        responses:
+          - target: Als de baan vrij is.
+            meaning: If the lane’s free.
+          - target: Het is te nat vandaag.
+            meaning: It’s too wet today.
+      old-stove-still:
+        target: Brandt die oude stoof nog?
+        english: Does that old stove still burn?
+        responses:
+          - target: In de winter wel.
+            meaning: In winter it does.
+          - target: Zet u er maar dichtbij.
+            meaning: Sit yourself close to it.
+      inn-its-own:
+        target: Heeft de herberg een eigen bier?
+        english: Does the inn have its own beer?
+        responses:
+          - target: Ja, zal ik er één brengen?
+            meaning: Yes, shall I bring one?
+          - target: Het vat is juist leeg.
+            meaning: The keg’s just run out.
+  de-garre:
+    name: De Garre
+    scenario: bar
+    position: [51.2085, 3.2261]
+    note: >-
+      This small pub hides down an alley between the Markt and the Burg. The house tripel is about eleven per
+      cent, and staff limit how many you may have.
+    phrases:
+      two-house-tripels:
+        target: Twee tripels van het huis, alstublieft.
+        english: Two house tripels, please.
+        responses:
+          - target: Ik breng er kaas bij.
+            meaning: I’ll bring cheese with them.
+          - target: Eerst een tafel zoeken, alstublieft.
+            meaning: Find a table first, please.
+      true-three-limit:
+        target: Klopt het dat drie het maximum is?
+        english: Is it true that three is the limit?
+        responses:
+          - target: Ja, en dat is genoeg.
+            meaning: Yes, and that’s enough.
+          - target: Na twee snapt u waarom.
+            meaning: After two you’ll see why.
+      table-left-upstairs:
+        target: Is er boven nog een tafeltje?
+        english: Is there a table left upstairs?
+        responses:
+          - target: Ga maar eens zien.
+            meaning: Go and have a look.
+          - target: Alles is volzet.
+            meaning: Everything’s full.
+      buy-tripel-bottle:
+        target: Kan ik de tripel in een fles kopen?
+        english: Can I buy the tripel in a bottle?
+        responses:
+          - target: Ja, in een grote.
+            meaning: Yes, a large one.
+          - target: Nu alleen van het vat.
+            meaning: Only on draught at the moment.
+  brugs-beertje:
+    name: ’t Brugs Beertje
+    scenario: bar
+    position: [51.2063, 3.2217]
+    note: >-
+      This snug beer café lists hundreds of Belgian beers by brewery. Say what you like and let the staff
+      choose; each beer has its own glass.
+    phrases:
+      pick-west-flemish:
+        target: Kiest u een West-Vlaams bier voor mij?
+        english: Will you pick a West Flemish beer for me?
+        responses:
+          - target: Mag het wat zurig zijn?
+            meaning: Can it be a bit sour?
+          - target: Dan breng ik een oud bruin.
+            meaning: Then I’ll bring an old brown ale.
+      which-trappist-beers:
+        target: Welke trappisten staan er in het boek?
+        english: Which Trappist beers are in the book?
+        responses:
+          - target: Bijna alle Belgische.
+            meaning: Nearly all the Belgian ones.
+          - target: Westvleteren hebben we niet.
+            meaning: We don’t have Westvleteren.
+      should-yeast-go:
+        target: Moet de gist mee in het glas?
+        english: Should the yeast go into the glass?
+        responses:
+          - target: Zoals u wilt.
+            meaning: As you like.
+          - target: Laat een bodempje in de fles.
+            meaning: Leave a little in the bottle.
+      aged-orval:
+        target: Heeft u een oudere Orval?
+        english: Do you have an aged Orval?
+        responses:
+          - target: Ik kijk eens in de kelder.
+            meaning: I’ll look in the cellar.
+          - target: Enkel jonge.
+            meaning: Only young ones.
+  the-chocolate-line:
+    name: The Chocolate Line
+    scenario: bakery
+    kind: Chocolatier
+    position: [51.2059, 3.2232]
+    note: >-
+      Dominique Persoone’s shop is known for pralines with unexpected savoury fillings. In Belgium a “praline”
+      is any filled chocolate, and a gift box is a “ballotin”.
+    phrases:
+      what-strangest-chocolate:
+        target: Wat is uw vreemdste praline?
+        english: What’s your strangest chocolate?
+        responses:
+          - target: Die met spek, denk ik.
+            meaning: The bacon one, I think.
+          - target: Durft u wasabi aan?
+            meaning: Do you dare try wasabi?
+      box-only-daring:
+        target: Een doosje met alleen gewaagde smaken, graag.
+        english: A box of only the daring flavours, please.
+        responses:
+          - target: Een kwart kilo?
+            meaning: A quarter of a kilo?
+          - target: Zal ik ze zelf kiezen?
+            meaning: Shall I choose them myself?
+      cocoa-own-plantation:
+        target: Komt de cacao van uw eigen plantage?
+        english: Is the cocoa from your own plantation?
+        responses:
+          - target: Voor deze reep wel.
+            meaning: For this bar, yes.
+          - target: Een deel, uit Mexico.
+            meaning: Some of it, from Mexico.
+      sell-gadget-sniffing:
+        target: Verkoopt u dat apparaatje om chocolade te snuiven?
+        english: Do you sell that gadget for sniffing chocolate?
+        responses:
+          - target: Ja, met het poeder erbij.
+            meaning: Yes, with the powder.
+          - target: Het is even uitverkocht.
+            meaning: It’s sold out for now.
+  frietmuseum:
+    name: Frietmuseum
+    scenario: museum
+    position: [51.2113, 3.2237]
+    note: >-
+      The story of the Belgian chip is told in the medieval Saaihalle. Say “frietjes” here, since “patat”
+      means a potato in Flanders.
+    phrases:
+      eat-chips-cellar:
+        target: Kan ik in de kelder frietjes eten?
+        english: Can I eat chips in the cellar?
+        responses:
+          - target: Ja, na het bezoek.
+            meaning: Yes, after your visit.
+          - target: Toon uw ticket voor korting.
+            meaning: Show your ticket for a discount.
+      why-chips-fried:
+        target: Waarom worden frieten twee keer gebakken?
+        english: Why are chips fried twice?
+        responses:
+          - target: Eerst gaar, dan krokant.
+            meaning: First to cook them, then to crisp them.
+          - target: Dat leest u boven.
+            meaning: You can read about it upstairs.
+      joint-ticket-chocolate:
+        target: Is er een combiticket met het chocolademuseum?
+        english: Is there a joint ticket with the chocolate museum?
+        responses:
+          - target: Ja, dat is voordeliger.
+            meaning: Yes, it’s better value.
+          - target: Wilt u daar vandaag nog heen?
+            meaning: Do you want to go there today?
+      so-chips-belgian:
+        target: Zijn frieten nu Belgisch of Frans?
+        english: So are chips Belgian or French?
+        responses:
+          - target: Belgisch, natuurlijk!
+            meaning: Belgian, of course!
+          - target: Daar wordt nog over geruzied.
+            meaning: That’s still argued over.
+  sint-janshuismolen:
+    name: Sint-Janshuismolen
+    scenario: museum
+    kind: Windmill
+    position: [51.2143, 3.2385]
+    note: >-
+      This wooden post mill stands on its original spot on the ramparts. It opens in the warmer months, and
+      the outside stair is almost a ladder.
+    phrases:
+      mill-ramparts-still:
+        target: Maalt de molen op de vest nog graan?
+        english: Does the mill on the ramparts still grind grain?
+        responses:
+          - target: Als er genoeg wind staat.
+            meaning: If there’s enough wind.
+          - target: Ja, de molenaar is boven.
+            meaning: Yes, the miller’s upstairs.
+      should-go-down:
+        target: Moet ik achteruit de trap af?
+        english: Should I go down the steps backwards?
+        responses:
+          - target: Ja, zoals op een ladder.
+            meaning: Yes, as on a ladder.
+          - target: Ja, en hou de leuning vast.
+            meaning: Yes, and hold the rail.
+      whole-body-mill:
+        target: Draait de hele molenkast mee?
+        english: Does the whole body of the mill turn?
+        responses:
+          - target: Ja, rond één paal.
+            meaning: Yes, round a single post.
+          - target: We zetten hem naar de wind.
+            meaning: We set it to face the wind.
+      other-three-mills:
+        target: Zijn de andere drie molens ook open?
+        english: Are the other three mills open too?
+        responses:
+          - target: Nee, enkel deze.
+            meaning: No, only this one.
+          - target: U kunt er wel langs wandelen.
+            meaning: You can walk past them, though.
+  station-brugge:
+    name: Station Brugge
+    localName: Brugge
+    scenario: train_station
+    position: [51.1972, 3.2172]
+    matchRadiusM: 200
+    note: >-
+      The Markt is about twenty minutes’ walk from the station. Buy a ticket before boarding, as Belgian
+      trains have no Dutch-style tap-in.
+    phrases:
+      which-bus-goes:
+        target: Welke bus rijdt naar de Markt?
+        english: Which bus goes to the Markt?
+        responses:
+          - target: Neem die naar het centrum.
+            meaning: Take the one marked for the centre.
+          - target: Te voet is het twintig minuten.
+            meaning: It’s twenty minutes on foot.
+      return-ghent:
+        target: Heen en terug naar Gent, alstublieft.
+        english: A return to Ghent, please.
+        responses:
+          - target: Keert u vandaag terug?
+            meaning: Are you coming back today?
+          - target: Hebt u een kortingskaart?
+            meaning: Do you have a discount card?
+      portion-knokke:
+        target: Zit ik in het deel voor Knokke?
+        english: Am I in the portion for Knokke?
+        responses:
+          - target: Nee, dit gaat naar Blankenberge.
+            meaning: No, this goes to Blankenberge.
+          - target: Ja, blijf maar zitten.
+            meaning: Yes, stay where you are.
+      how-damme:
+        target: Hoe geraak ik in Damme?
+        english: How do I get to Damme?
+        responses:
+          - target: Het mooist is per fiets.
+            meaning: By bike is nicest.
+          - target: Er rijden maar weinig bussen.
+            meaning: There are only a few buses.

@@ -1,0 +1,694 @@
+name: Ghent
+countryCode: BE
+position: [51.0543, 3.725]
+radiusKm: 10
+venues:
+  gravensteen:
+    name: Gravensteen
+    scenario: museum
+    kind: Castle
+    position: [51.0573, 3.7207]
+    note: >-
+      The Castle of the Counts has a one-way route with spiral stairs and open battlements. Its audio guide is
+      deliberately comic.
+    phrases:
+      funny-audio-guide:
+        target: Is de grappige audiogids er in het Engels?
+        english: Does the funny audio guide come in English?
+        responses:
+          - target: Ja, en even grappig.
+            meaning: Yes, and it’s just as funny.
+          - target: Ja, hij zit bij de prijs.
+            meaning: Yes, it’s included.
+      go-battlements:
+        target: Mogen we op de kantelen?
+        english: May we go on the battlements?
+        responses:
+          - target: Ja, hou de kinderen bij de hand.
+            meaning: Yes, hold the children’s hands.
+          - target: Niet bij onweer.
+            meaning: Not in a thunderstorm.
+      students-really-occupy:
+        target: Hebben studenten de burcht echt bezet?
+        english: Did students really occupy the castle?
+        responses:
+          - target: Ja, voor de bierprijs.
+            meaning: Yes, over the price of beer.
+          - target: Ja, dat vieren ze nog elk jaar.
+            meaning: Yes, they still celebrate it every year.
+      which-count-built:
+        target: Welke graaf heeft dit gebouwd?
+        english: Which count built this?
+        responses:
+          - target: Filips van de Elzas.
+            meaning: Philip of Alsace.
+          - target: Dat hoort u bij het eerste nummer.
+            meaning: You’ll hear that at the first stop.
+  sint-baafskathedraal:
+    name: Sint-Baafskathedraal
+    scenario: museum
+    kind: Cathedral
+    position: [51.053, 3.7271]
+    note: >-
+      The cathedral is free, but the Van Eycks’ altarpiece needs a timed ticket. Some panels may be away for
+      restoration.
+    phrases:
+      ticket-ghent-altarpiece:
+        target: Een ticket voor het Lam Gods, alstublieft.
+        english: A ticket for the Ghent Altarpiece, please.
+        responses:
+          - target: Met of zonder de virtuele tour?
+            meaning: With or without the virtual tour?
+          - target: Er is pas plaats om drie uur.
+            meaning: There’s no space until three.
+      all-panels-moment:
+        target: Zijn alle panelen nu aanwezig?
+        english: Are all the panels here at the moment?
+        responses:
+          - target: Enkele worden gerestaureerd.
+            meaning: A few are being restored.
+          - target: Op het gestolen paneel na.
+            meaning: All but the stolen one.
+      were-just-judges:
+        target: Zijn de Rechtvaardige Rechters ooit teruggevonden?
+        english: Were The Just Judges ever found?
+        responses:
+          - target: Nee, u ziet een kopie.
+            meaning: No, you’re seeing a copy.
+          - target: Nee, heel Gent zoekt nog.
+            meaning: No, all Ghent is still looking.
+      visit-start-crypt:
+        target: Begint het bezoek in de crypte?
+        english: Does the visit start in the crypt?
+        responses:
+          - target: Ja, daar krijgt u de bril.
+            meaning: Yes, you get the headset there.
+          - target: U mag ook meteen naar het altaarstuk.
+            meaning: You can also go straight to the altarpiece.
+  belfort-van-gent:
+    name: Belfort van Gent
+    scenario: museum
+    kind: Tower
+    position: [51.0536, 3.7249]
+    note: >-
+      The belfry is entered through the Cloth Hall. A lift covers most of the height, but only after a flight
+      of stairs.
+    phrases:
+      where-old-dragon:
+        target: Waar staat de oude draak?
+        english: Where’s the old dragon?
+        responses:
+          - target: Binnen, op het eerste verdiep.
+            meaning: Inside, on the first floor.
+          - target: Die op de spits is nieuwer.
+            meaning: The one on the spire is newer.
+      which-bell-roland:
+        target: Welke klok is Roeland?
+        english: Which bell is Roland?
+        responses:
+          - target: De grote stormklok.
+            meaning: The great alarm bell.
+          - target: De gebarsten klok hangt buiten.
+            meaning: The cracked one hangs outside.
+      when-carillon-drum:
+        target: Wanneer draait de speeltrommel?
+        english: When does the carillon drum turn?
+        responses:
+          - target: Elk kwartier.
+            meaning: Every quarter of an hour.
+          - target: Blijf even staan, het is bijna zover.
+            meaning: Stay a moment, it’s nearly time.
+      lift-go-right:
+        target: Gaat de lift tot aan de omloop?
+        english: Does the lift go right to the gallery?
+        responses:
+          - target: Bijna, er blijven wat treden.
+            meaning: Nearly; a few steps remain.
+          - target: Ja, maar eerst moet u een trap op.
+            meaning: Yes, but there’s a staircase first.
+  museum-voor-schone-kunsten:
+    name: Museum voor Schone Kunsten
+    scenario: museum
+    position: [51.0381, 3.724]
+    note: >-
+      The MSK stands at the edge of the Citadelpark. It is known for Bosch and for hosting the restoration of
+      the Ghent Altarpiece.
+    phrases:
+      ghent-altarpiece-still:
+        target: Wordt hier nog aan het Lam Gods gewerkt?
+        english: Is the Ghent Altarpiece still being worked on here?
+        responses:
+          - target: Kijk maar achter het glas.
+            meaning: Have a look behind the glass.
+          - target: Die fase is afgerond.
+            meaning: That phase is finished.
+      where-bosch-christ:
+        target: Waar hangt de Kruisdraging van Bosch?
+        english: Where’s Bosch’s Christ Carrying the Cross?
+        responses:
+          - target: In de eerste zalen, rechts.
+            meaning: In the first rooms, on the right.
+          - target: Vlak bij zijn Hiëronymus.
+            meaning: Close to his St Jerome.
+      looking-painters-river:
+        target: Ik zoek de schilders van de Leie.
+        english: I’m looking for the painters of the River Lys.
+        responses:
+          - target: In de andere vleugel.
+            meaning: In the other wing.
+          - target: Emile Claus? Volg mij maar.
+            meaning: Emile Claus? Follow me.
+      where-minne-kneeling:
+        target: Waar staan de knielende jongens van Minne?
+        english: Where are Minne’s kneeling youths?
+        responses:
+          - target: Bij de kunst rond negentienhonderd.
+            meaning: With the art from around 1900.
+          - target: Er staat ook een fontein in de stad.
+            meaning: There’s a fountain in town too.
+  smak:
+    name: SMAK
+    localName: S.M.A.K.
+    scenario: museum
+    position: [51.038, 3.7227]
+    note: >-
+      The city’s contemporary art museum faces the fine arts museum. Say its initials as one word, “smak”.
+    phrases:
+      anything-panamarenko-show:
+        target: Hangt er iets van Panamarenko?
+        english: Is there anything by Panamarenko on show?
+        responses:
+          - target: Nu niet, het zit in het depot.
+            meaning: Not now, it’s in storage.
+          - target: Ik kijk het voor u na.
+            meaning: I’ll check for you.
+      who-was-jan:
+        target: Wie was Jan Hoet?
+        english: Who was Jan Hoet?
+        responses:
+          - target: Onze stichter.
+            meaning: Our founder.
+          - target: De man naar wie het plein heet.
+            meaning: The man the square is named after.
+      broodthaers-pot-mussels:
+        target: Heeft u de mosselpot van Broodthaers?
+        english: Do you have Broodthaers’s pot of mussels?
+        responses:
+          - target: Ja, die is van ons.
+            meaning: Yes, that’s ours.
+          - target: Ja, maar hij reist veel.
+            meaning: Yes, but it travels a lot.
+      walk-through-installation:
+        target: Mag ik door deze installatie lopen?
+        english: May I walk through this installation?
+        responses:
+          - target: Ja, dat is de bedoeling.
+            meaning: Yes, that’s the idea.
+          - target: Nee, enkel eromheen.
+            meaning: No, only round it.
+  stam:
+    name: STAM
+    scenario: museum
+    position: [51.044, 3.7175]
+    matchRadiusM: 100
+    note: >-
+      The city museum occupies the old Bijloke abbey. It is a good first stop, beginning with a huge aerial
+      photograph that you walk on.
+    phrases:
+      where-hotel-aerial:
+        target: Waar ligt mijn hotel op de luchtfoto?
+        english: Where’s my hotel on the aerial photo?
+        responses:
+          - target: Zoek eerst de drie torens.
+            meaning: Find the three towers first.
+          - target: U staat er bijna op.
+            meaning: You’re almost standing on it.
+      why-ghent-people:
+        target: Waarom heten Gentenaars stroppendragers?
+        english: Why are Ghent people called noose-wearers?
+        responses:
+          - target: Door een straf van keizer Karel.
+            meaning: Because of a punishment by Charles V.
+          - target: Nu zijn we er fier op.
+            meaning: Now we’re proud of it.
+      how-abbey-refectory:
+        target: Hoe kom ik in de refter van de abdij?
+        english: How do I get to the abbey refectory?
+        responses:
+          - target: Via de kloostergang.
+            meaning: Along the cloister.
+          - target: Halfweg het parcours.
+            meaning: Halfway round the route.
+      children-build-white:
+        target: Mogen de kinderen met de witte blokjes bouwen?
+        english: May the children build with the white bricks?
+        responses:
+          - target: Ja, zo hoog ze willen.
+            meaning: Yes, as high as they like.
+          - target: Ja, volwassenen ook.
+            meaning: Yes, adults too.
+  huis-van-alijn:
+    name: Huis van Alijn
+    scenario: museum
+    position: [51.0574, 3.7236]
+    note: >-
+      These whitewashed almshouses display everyday life in Flanders. A small pub opens on to the courtyard.
+    phrases:
+      when-pierke-puppet:
+        target: Wanneer speelt Pierke in het poppentheater?
+        english: When is Pierke on at the puppet theatre?
+        responses:
+          - target: Meestal op zaterdag.
+            meaning: Usually on Saturdays.
+          - target: Deze week niet, en het is in het Gents.
+            meaning: Not this week, and it’s in Ghent dialect.
+      who-lived-these:
+        target: Wie woonden er in deze huisjes?
+        english: Who lived in these little houses?
+        responses:
+          - target: Arme bejaarden.
+            meaning: Poor elderly people.
+          - target: Het was een godshuis.
+            meaning: It was an almshouse.
+      just-go-pub:
+        target: Kan ik enkel naar het café op de binnenkoer?
+        english: Can I just go to the pub in the courtyard?
+        responses:
+          - target: Ja, zonder ticket.
+            meaning: Yes, without a ticket.
+          - target: Dat gaat straks pas open.
+            meaning: It doesn’t open until later.
+      those-home-movies:
+        target: Zijn die familiefilmpjes echt?
+        english: Are those home movies real?
+        responses:
+          - target: Ja, allemaal geschonken.
+            meaning: Yes, all donated.
+          - target: Ja, van gewone Vlaamse gezinnen.
+            meaning: Yes, from ordinary Flemish families.
+  industriemuseum:
+    name: Industriemuseum
+    scenario: museum
+    position: [51.0597, 3.7292]
+    note: >-
+      This former cotton mill tells the story of textiles and printing. Start on the top floor, which has a
+      wide view of the towers.
+    phrases:
+      where-smuggled-spinning:
+        target: Waar staat de gesmokkelde spinmachine?
+        english: Where’s the smuggled spinning machine?
+        responses:
+          - target: Boven, die van Lieven Bauwens.
+            meaning: Upstairs, Lieven Bauwens’s one.
+          - target: Bij het begin van de expo.
+            meaning: At the start of the exhibition.
+      looms-running-today:
+        target: Draaien de weefgetouwen vandaag?
+        english: Are the looms running today?
+        responses:
+          - target: Ja, het wordt luid.
+            meaning: Yes, it’ll get loud.
+          - target: Enkel als de vrijwilligers er zijn.
+            meaning: Only when the volunteers are in.
+      were-those-towels:
+        target: Zijn die handdoeken hier geweven?
+        english: Were those towels woven here?
+        responses:
+          - target: Ja, op onze eigen machines.
+            meaning: Yes, on our own machines.
+          - target: Deze met de streep wel.
+            meaning: The striped ones were.
+      children-work-mill:
+        target: Werkten er kinderen in deze fabriek?
+        english: Did children work in this mill?
+        responses:
+          - target: In de katoen was dat gewoon.
+            meaning: It was normal in cotton.
+          - target: Daar gaat het volgende deel over.
+            meaning: The next section is about that.
+  sint-pietersabdij:
+    name: Sint-Pietersabdij
+    scenario: museum
+    kind: Abbey
+    position: [51.042, 3.7268]
+    matchRadiusM: 100
+    note: >-
+      This Benedictine abbey hosts exhibitions. Behind it lies a quiet garden with ruins and a vineyard.
+    phrases:
+      how-into-abbey:
+        target: Hoe geraak ik in de abdijtuin?
+        english: How do I get into the abbey garden?
+        responses:
+          - target: Door de poort en dan naar beneden.
+            meaning: Through the gate and then down.
+          - target: Rechts van het gebouw, hij is gratis.
+            meaning: To the right of the building; it’s free.
+      wine-made-those:
+        target: Wordt er wijn gemaakt van die druiven?
+        english: Is wine made from those grapes?
+        responses:
+          - target: Ja, een klein beetje.
+            meaning: Yes, a little.
+          - target: Ja, maar hij is niet te koop.
+            meaning: Yes, but it isn’t for sale.
+      monks-old-dining:
+        target: Is de oude eetzaal van de monniken open?
+        english: Is the monks’ old dining hall open?
+        responses:
+          - target: Met de tour wel.
+            meaning: With the tour, yes.
+          - target: Er is vandaag een receptie.
+            meaning: There’s a reception today.
+      domed-church-part:
+        target: Hoort de koepelkerk bij het bezoek?
+        english: Is the domed church part of the visit?
+        responses:
+          - target: Die heeft een eigen ingang.
+            meaning: It has its own entrance.
+          - target: Nee, daar kunt u vrij binnen.
+            meaning: No, you can go in there freely.
+  museum-dr-guislain:
+    name: Museum Dr. Guislain
+    scenario: museum
+    position: [51.0675, 3.7035]
+    matchRadiusM: 120
+    note: >-
+      This museum of psychiatry and outsider art is in a nineteenth-century asylum. Patients are still cared
+      for on the site, so do not photograph people.
+    phrases:
+      still-hospital:
+        target: Is dit nog altijd een ziekenhuis?
+        english: Is this still a hospital?
+        responses:
+          - target: Een deel van de site wel.
+            meaning: Part of the site is.
+          - target: Ja, blijf dus op de route.
+            meaning: Yes, so keep to the route.
+      what-dr-guislain:
+        target: Wat veranderde dokter Guislain?
+        english: What did Dr Guislain change?
+        responses:
+          - target: Hij haalde de kettingen weg.
+            meaning: He did away with the chains.
+          - target: Hij behandelde patiënten als mensen.
+            meaning: He treated patients as people.
+      where-art-made:
+        target: Waar hangt de kunst van patiënten?
+        english: Where’s the art made by patients?
+        responses:
+          - target: In de oude slaapzalen.
+            meaning: In the old dormitories.
+          - target: Verspreid over het museum.
+            meaning: Throughout the museum.
+      old-treatments-upsetting:
+        target: Zijn de oude behandelingen schokkend om te zien?
+        english: Are the old treatments upsetting to see?
+        responses:
+          - target: Soms wel, neem gerust pauze.
+            meaning: Sometimes; do take a break.
+          - target: Ik zeg u welke zaal u best overslaat.
+            meaning: I’ll tell you which room to skip.
+  sint-niklaaskerk:
+    name: Sint-Niklaaskerk
+    scenario: museum
+    kind: Church
+    position: [51.054, 3.7229]
+    note: >-
+      This grey-blue Gothic church on the Korenmarkt is the first of Ghent’s three towers. Entry is free, and
+      donations help its long restoration.
+    phrases:
+      why-stone-so:
+        target: Waarom is de steen zo blauwgrijs?
+        english: Why is the stone so blue-grey?
+        responses:
+          - target: Die komt uit Doornik.
+            meaning: It comes from Tournai.
+          - target: Dat is typisch voor de Scheldegotiek.
+            meaning: It’s typical of Scheldt Gothic.
+      light-come-through:
+        target: Valt het licht door de toren naar binnen?
+        english: Does the light come in through the tower?
+        responses:
+          - target: Ja, zoals bij een lantaarn.
+            meaning: Yes, like a lantern.
+          - target: Ga er eens onder staan.
+            meaning: Go and stand under it.
+      french-organ-heard:
+        target: Is het Franse orgel te horen?
+        english: Can the French organ be heard?
+        responses:
+          - target: Vandaag speelt er niemand.
+            meaning: Nobody’s playing today.
+          - target: Kijk eens op de affiche.
+            meaning: Have a look at the poster.
+      where-see-three:
+        target: Waar zie ik de drie torens op een rij?
+        english: Where can I see the three towers in a row?
+        responses:
+          - target: Vanop de brug verderop.
+            meaning: From the bridge up the road.
+          - target: Loop over de Korenmarkt naar het water.
+            meaning: Cross the Korenmarkt to the water.
+  gent-sint-pieters:
+    name: Gent-Sint-Pieters
+    scenario: train_station
+    position: [51.036, 3.7108]
+    matchRadiusM: 220
+    note: >-
+      Ghent’s main station is about half an hour’s walk from the old centre. Take a tram, and tap your bank
+      card once as you board.
+    phrases:
+      which-tram-goes:
+        target: Welke tram gaat naar de Korenmarkt?
+        english: Which tram goes to the Korenmarkt?
+        responses:
+          - target: Tram één, normaal gezien.
+            meaning: Tram one, normally.
+          - target: Er zijn werken, kijk op het bord.
+            meaning: There are roadworks; check the board.
+      dampoort-station-nearer:
+        target: Ligt Dampoort dichter bij het centrum?
+        english: Is Dampoort station nearer the centre?
+        responses:
+          - target: Een beetje, ja.
+            meaning: A little, yes.
+          - target: Ja, maar daar stoppen minder treinen.
+            meaning: Yes, but fewer trains stop there.
+      night-trains-during:
+        target: Rijden er nachttreinen tijdens de Gentse Feesten?
+        english: Are there night trains during the Ghent Festivities?
+        responses:
+          - target: Meestal zijn er extra ritten.
+            meaning: There are usually extra services.
+          - target: Niet in elke richting.
+            meaning: Not in every direction.
+      ostend-train-stop:
+        target: Stopt de trein naar Oostende in Brugge?
+        english: Does the Ostend train stop at Bruges?
+        responses:
+          - target: Ja, dat is de eerste halte.
+            meaning: Yes, it’s the first stop.
+          - target: Ja, binnen een halfuur bent u er.
+            meaning: Yes, you’ll be there in half an hour.
+  dulle-griet:
+    name: Dulle Griet
+    scenario: bar
+    position: [51.0572, 3.725]
+    note: >-
+      This beer pub on the Vrijdagmarkt takes a shoe as the deposit for its tall house glass. The shoe is
+      hoisted to the ceiling in a basket.
+    phrases:
+      really-hand-over:
+        target: Moet ik echt mijn schoen afgeven?
+        english: Do I really have to hand over my shoe?
+        responses:
+          - target: Voor het grote glas wel.
+            meaning: For the big glass, yes.
+          - target: Ja, links of rechts, kies maar.
+            meaning: Yes, left or right, you choose.
+      house-max:
+        target: Een Max van het huis, alstublieft.
+        english: A house Max, please.
+        responses:
+          - target: Blond of bruin?
+            meaning: Blond or brown?
+          - target: Dat is meer dan een liter, hoor.
+            meaning: That’s more than a litre, mind.
+      glass-empty-shoe:
+        target: Het glas is leeg, mag mijn schoen terug?
+        english: The glass is empty. May I have my shoe back?
+        responses:
+          - target: Ik laat de mand zakken.
+            meaning: I’ll lower the basket.
+          - target: Welke is de uwe?
+            meaning: Which one’s yours?
+      where-cannon-same:
+        target: Waar staat het kanon met dezelfde naam?
+        english: Where’s the cannon of the same name?
+        responses:
+          - target: Om de hoek, aan het water.
+            meaning: Round the corner, by the water.
+          - target: Het is rood, u ziet het direct.
+            meaning: It’s red, you’ll see it at once.
+  dreupelkot:
+    name: ’t Dreupelkot
+    scenario: bar
+    position: [51.056, 3.7224]
+    note: >-
+      This tiny riverside bar serves only jenever, in scores of flavours. A “dreupel” is a shot, filled so
+      full that you sip it from the counter.
+    phrases:
+      shot-vanilla-jenever:
+        target: Een dreupel met vanille, alstublieft.
+        english: A shot of vanilla jenever, please.
+        responses:
+          - target: Eerste slok aan de toog.
+            meaning: First sip at the counter.
+          - target: Die is zoet en romig.
+            meaning: That one’s sweet and creamy.
+      which-grain-jenever:
+        target: Welke graanjenever is de strafste?
+        english: Which grain jenever is the strongest?
+        responses:
+          - target: Deze, meer dan vijftig graden.
+            meaning: This one, over fifty per cent.
+          - target: Begin toch maar met een lichtere.
+            meaning: Better start with a lighter one.
+      which-flavours-make:
+        target: Welke smaken maakt u zelf?
+        english: Which flavours do you make yourself?
+        responses:
+          - target: Die in de flessen zonder merk.
+            meaning: The ones in the unbranded bottles.
+          - target: Probeer die met peper eens.
+            meaning: Try the pepper one.
+      friend-lager:
+        target: Kan mijn vriend hier een pintje krijgen?
+        english: Can my friend get a lager here?
+        responses:
+          - target: Nee, enkel jenever.
+            meaning: No, only jenever.
+          - target: Daarvoor moet hij hiernaast zijn.
+            meaning: He needs next door for that.
+  tierenteyn-verlent:
+    name: Tierenteyn-Verlent
+    scenario: supermarket
+    kind: Mustard shop
+    position: [51.0558, 3.7222]
+    note: >-
+      This old shop ladles fresh mustard from a wooden barrel into the jar you choose. It is much hotter than
+      it looks.
+    phrases:
+      small-jar-mustard:
+        target: Een klein potje mosterd uit het vat, graag.
+        english: A small jar of mustard from the barrel, please.
+        responses:
+          - target: In glas of in steen?
+            meaning: Glass or stoneware?
+          - target: Ik schep het vers voor u.
+            meaning: I’ll ladle it fresh for you.
+      refill-stoneware-jar:
+        target: Kunt u mijn stenen pot bijvullen?
+        english: Can you refill my stoneware jar?
+        responses:
+          - target: Als hij proper is.
+            meaning: If it’s clean.
+          - target: Ja, wilt u een nieuwe kurk?
+            meaning: Yes, would you like a new cork?
+      how-keep-mustard:
+        target: Hoe bewaar ik de mosterd onderweg?
+        english: How do I keep the mustard while travelling?
+        responses:
+          - target: Koel en goed dicht.
+            meaning: Cool and tightly closed.
+          - target: Thuis meteen in de frigo.
+            meaning: Straight in the fridge at home.
+      made-cellar:
+        target: Wordt hij hier in de kelder gemaakt?
+        english: Is it made here in the cellar?
+        responses:
+          - target: Ja, onder uw voeten.
+            meaning: Yes, under your feet.
+          - target: Ja, maar het recept is geheim.
+            meaning: Yes, but the recipe’s secret.
+  confiserie-temmerman:
+    name: Confiserie Temmerman
+    scenario: bakery
+    kind: Sweet shop
+    position: [51.0577, 3.7243]
+    note: >-
+      This old-fashioned sweet shop occupies a carved house on the Kraanlei. Ghent’s cone-shaped cuberdons are
+      called “neuzekes”, little noses.
+    phrases:
+      hundred-grams-cuberdons:
+        target: Honderd gram neuzekes, alstublieft.
+        english: A hundred grams of cuberdons, please.
+        responses:
+          - target: De klassieke paarse?
+            meaning: The classic purple ones?
+          - target: Gemengd mag ook.
+            meaning: You can have them mixed too.
+      how-long-cuberdons:
+        target: Hoe lang blijven cuberdons zacht van binnen?
+        english: How long do cuberdons stay soft inside?
+        responses:
+          - target: Een week of drie.
+            meaning: About three weeks.
+          - target: Niet lang, daarna versuikeren ze.
+            meaning: Not long; then they crystallise.
+      what-ghent-mokken:
+        target: Wat zijn Gentse mokken?
+        english: What are Ghent mokken?
+        responses:
+          - target: Koekjes met anijs.
+            meaning: Aniseed biscuits.
+          - target: Harde koekjes, voor bij de koffie.
+            meaning: Hard biscuits, to go with coffee.
+      chocolate-snowballs-yet:
+        target: Zijn de sneeuwballen er al?
+        english: Are the chocolate snowballs in yet?
+        responses:
+          - target: Ja, zolang het koud is.
+            meaning: Yes, as long as it’s cold.
+          - target: Pas in het najaar.
+            meaning: Not until autumn.
+  pakhuis:
+    name: Pakhuis
+    scenario: restaurant
+    position: [51.0527, 3.72]
+    note: >-
+      This brasserie fills a cast-iron warehouse down a lane near the Korenmarkt. It is known for oysters and
+      Belgian classics.
+    phrases:
+      ghent-waterzooi-menu:
+        target: Staat er Gentse waterzooi op de kaart?
+        english: Is Ghent waterzooi on the menu?
+        responses:
+          - target: Ja, met kip.
+            meaning: Yes, with chicken.
+          - target: Dit seizoen niet.
+            meaning: Not this season.
+      eat-up-gallery:
+        target: Kunnen we op de galerij boven eten?
+        english: Can we eat up on the gallery?
+        responses:
+          - target: Ja, volgt u mij.
+            meaning: Yes, follow me.
+          - target: Die is enkel vanavond open.
+            meaning: It’s only open this evening.
+      which-oysters-counter:
+        target: Welke oesters liggen er aan de toog?
+        english: Which oysters are on the counter?
+        responses:
+          - target: Holle uit Zeeland.
+            meaning: Rock oysters from Zeeland.
+          - target: Ik breng u een proefbordje.
+            meaning: I’ll bring you a tasting plate.
+      shrimp-croquettes-made:
+        target: Zijn de garnaalkroketten met grijze garnalen?
+        english: Are the shrimp croquettes made with grey shrimps?
+        responses:
+          - target: Ja, uit de Noordzee.
+            meaning: Yes, from the North Sea.
+          - target: Natuurlijk, één of twee stuks?
+            meaning: Of course. One or two?

@@ -1,0 +1,574 @@
+name: Haarlem
+countryCode: NL
+position: [52.3813, 4.636]
+radiusKm: 11
+venues:
+  frans-hals-museum:
+    name: Frans Hals Museum
+    scenario: museum
+    position: [52.3766, 4.6336]
+    note: >-
+      The museum occupies a seventeenth-century almshouse round a courtyard. Hals’s great group portraits are
+      the reason to come.
+    phrases:
+      where-hals-civic:
+        target: Waar hangen de schutters van Hals?
+        english: Where are Hals’s civic guards?
+        responses:
+          - target: Samen in de grote zaal.
+            meaning: Together in the great hall.
+          - target: Loop de gang helemaal uit.
+            meaning: Go right to the end of the corridor.
+      hals-himself-painting:
+        target: Staat Hals zelf op dit schilderij?
+        english: Is Hals himself in this painting?
+        responses:
+          - target: Ja, linksboven, achteraan.
+            meaning: Yes, top left, at the back.
+          - target: Nee, op dat ernaast.
+            meaning: No, in the one next to it.
+      work-judith-leyster:
+        target: Heeft u werk van Judith Leyster?
+        english: Do you have work by Judith Leyster?
+        responses:
+          - target: Ja, een paar zalen terug.
+            meaning: Yes, a few rooms back.
+          - target: Ja, zij kwam ook uit Haarlem.
+            meaning: Yes, she was from Haarlem too.
+      those-regentesses-run:
+        target: Bestuurden die regentessen dit huis?
+        english: Did those regentesses run this house?
+        responses:
+          - target: Ja, het oudemannenhuis.
+            meaning: Yes, the old men’s home.
+          - target: Ja, hij schilderde ze op hoge leeftijd.
+            meaning: Yes, he painted them in his old age.
+  teylers-museum:
+    name: Teylers Museum
+    scenario: museum
+    position: [52.3804, 4.6403]
+    note: >-
+      The oldest museum in the country keeps its original cases of fossils and instruments. Several rooms rely
+      on daylight, so go early in winter.
+    phrases:
+      go-gallery-oval:
+        target: Mag ik op de galerij van de Ovale Zaal?
+        english: May I go on the gallery of the Oval Room?
+        responses:
+          - target: Nee, die is te kwetsbaar.
+            meaning: No, it’s too fragile.
+          - target: U ziet hem het best van hier.
+            meaning: You see it best from here.
+      great-electrostatic-generator:
+        target: Werkt de grote elektriseermachine nog?
+        english: Does the great electrostatic generator still work?
+        responses:
+          - target: We zetten hem niet meer aan.
+            meaning: We no longer switch it on.
+          - target: Een replica wel.
+            meaning: A replica does.
+      michelangelo-drawings-view:
+        target: Zijn de tekeningen van Michelangelo te zien?
+        english: Are the Michelangelo drawings on view?
+        responses:
+          - target: Meestal alleen kopieën.
+            meaning: Usually only copies.
+          - target: Alleen bij een tentoonstelling.
+            meaning: Only during an exhibition.
+      where-tip-mont:
+        target: Waar ligt het topje van de Mont Blanc?
+        english: Where’s the tip of Mont Blanc?
+        responses:
+          - target: In de middelste vitrine.
+            meaning: In the middle case.
+          - target: Daar, het is maar een steentje.
+            meaning: There; it’s only a small stone.
+  grote-of-sint-bavokerk:
+    name: Grote of Sint-Bavokerk
+    scenario: museum
+    kind: Church
+    position: [52.381, 4.6373]
+    note: >-
+      The great church on the Grote Markt is famous for its Müller organ. Do not confuse it with the domed
+      Catholic cathedral of the same saint.
+    phrases:
+      mozart-play-organ:
+        target: Heeft Mozart op dit orgel gespeeld?
+        english: Did Mozart play this organ?
+        responses:
+          - target: Ja, toen hij tien was.
+            meaning: Yes, when he was ten.
+          - target: Ja, en Händel ook.
+            meaning: Yes, and so did Handel.
+      where-frans-hals:
+        target: Waar ligt Frans Hals begraven?
+        english: Where is Frans Hals buried?
+        responses:
+          - target: In het koor.
+            meaning: In the choir.
+          - target: Achter het koperen hek.
+            meaning: Behind the brass screen.
+      organ-recital-week:
+        target: Is er deze week een orgelconcert?
+        english: Is there an organ recital this week?
+        responses:
+          - target: Ja, dinsdagavond.
+            meaning: Yes, on Tuesday evening.
+          - target: Het seizoen begint in mei.
+            meaning: The season starts in May.
+      why-little-ships:
+        target: Waarom hangen daar scheepjes?
+        english: Why are there little ships hanging there?
+        responses:
+          - target: Die zijn van het schippersgilde.
+            meaning: They’re from the skippers’ guild.
+          - target: Ze herinneren aan een kruistocht.
+            meaning: They recall a crusade.
+  corrie-ten-boomhuis:
+    name: Corrie ten Boomhuis
+    scenario: museum
+    kind: Historic house
+    position: [52.3823, 4.6353]
+    note: >-
+      The Ten Boom family hid Jews above their watch shop during the war. Visits are by small guided tour,
+      told from the family’s Christian viewpoint.
+    phrases:
+      next-group-english:
+        target: Is de volgende groep in het Engels?
+        english: Is the next group in English?
+        responses:
+          - target: Ja, heeft u zich aangemeld?
+            meaning: Yes, have you registered?
+          - target: Nee, die daarna.
+            meaning: No, the one after.
+      stand-hiding-place:
+        target: Mag ik in de schuilplaats staan?
+        english: May I stand in the hiding place?
+        responses:
+          - target: Ja, één voor één.
+            meaning: Yes, one at a time.
+          - target: Ja, via de kast.
+            meaning: Yes, through the cupboard.
+      were-people-hiding:
+        target: Zijn de onderduikers ontdekt?
+        english: Were the people in hiding discovered?
+        responses:
+          - target: Nee, zij ontkwamen.
+            meaning: No, they got away.
+          - target: Nee, maar de familie werd opgepakt.
+            meaning: No, but the family was arrested.
+      wait-door-alley:
+        target: Wachten we bij de deur in het steegje?
+        english: Do we wait at the door in the alley?
+        responses:
+          - target: Ja, de gids doet open.
+            meaning: Yes, the guide will let you in.
+          - target: Ja, niet in de winkel.
+            meaning: Yes, not in the shop.
+  molen-de-adriaan:
+    name: Molen De Adriaan
+    scenario: museum
+    kind: Windmill
+    position: [52.3838, 4.6427]
+    note: >-
+      This windmill on the Spaarne was rebuilt after a fire. Volunteers lead you up steep ladders to the
+      outdoor stage.
+    phrases:
+      stand-mill-outdoor:
+        target: Mogen we op de stelling staan?
+        english: May we stand on the mill’s outdoor stage?
+        responses:
+          - target: Ja, blijf achter de ketting.
+            meaning: Yes, stay behind the chain.
+          - target: Samen met de gids.
+            meaning: Together with the guide.
+      when-old-mill:
+        target: Wanneer is de oude molen afgebrand?
+        english: When did the old mill burn down?
+        responses:
+          - target: In de jaren dertig.
+            meaning: In the thirties.
+          - target: Zeventig jaar voor de herbouw.
+            meaning: Seventy years before the rebuilding.
+      what-used-ground:
+        target: Wat werd hier vroeger gemalen?
+        english: What used to be ground here?
+        responses:
+          - target: Tufsteen, tabak en graan.
+            meaning: Tuff, tobacco and grain.
+          - target: Van alles, zelfs snuif.
+            meaning: All sorts, even snuff.
+      what-position-sails:
+        target: Wat betekent de stand van de wieken?
+        english: What does the position of the sails mean?
+        responses:
+          - target: Zo betekent het feest.
+            meaning: Like that, it means a celebration.
+          - target: Nu gewoon korte rust.
+            meaning: Just a short rest, at the moment.
+  jopenkerk:
+    name: Jopenkerk
+    scenario: bar
+    kind: Brewery
+    position: [52.3812, 4.6297]
+    note: >-
+      Jopen brews in a former church, with the kettles behind the bar. Some beers follow medieval Haarlem
+      recipes.
+    phrases:
+      which-beer-follows:
+        target: Welk bier is naar een middeleeuws recept?
+        english: Which beer follows a medieval recipe?
+        responses:
+          - target: De Koyt, met kruiden.
+            meaning: The Koyt, with herbs.
+          - target: Het hoppenbier is ook heel oud.
+            meaning: The Hoppenbier is very old too.
+      mooie-nel-ipa:
+        target: Een Mooie Nel, alstublieft.
+        english: A Mooie Nel IPA, please.
+        responses:
+          - target: Die is flink bitter.
+            meaning: That one’s properly bitter.
+          - target: Een klein of groot glas?
+            meaning: A small or large glass?
+      what-jopen-exactly:
+        target: Wat is een jopen eigenlijk?
+        english: What is a jopen, exactly?
+        responses:
+          - target: Een groot biervat.
+            meaning: A large beer barrel.
+          - target: Daar vervoerden ze het bier in.
+            meaning: It’s what they shipped the beer in.
+      eat-upstairs-overlooking:
+        target: Kunnen we boven eten met zicht op de ketels?
+        english: Can we eat upstairs overlooking the kettles?
+        responses:
+          - target: Ja, als er een tafel is.
+            meaning: Yes, if there’s a table.
+          - target: Vanmiddag alleen beneden.
+            meaning: Only downstairs this afternoon.
+  station-haarlem:
+    name: Station Haarlem
+    localName: Haarlem
+    scenario: train_station
+    position: [52.3877, 4.6383]
+    matchRadiusM: 180
+    note: >-
+      This Art Nouveau station keeps its tiled signs and wooden waiting rooms. Beach trains are packed on hot
+      days.
+    phrases:
+      where-train-zandvoort:
+        target: Waar staat de trein naar Zandvoort?
+        english: Where’s the train to Zandvoort?
+        responses:
+          - target: Aan het eind van dit perron.
+            meaning: At the end of this platform.
+          - target: Die is net vertrokken.
+            meaning: It’s just left.
+      see-old-waiting:
+        target: Kan ik de oude wachtkamers bekijken?
+        english: Can I see the old waiting rooms?
+        responses:
+          - target: Van buiten altijd.
+            meaning: From outside, any time.
+          - target: Ze liggen op het middenperron.
+            meaning: They’re on the island platform.
+      which-bus-goes:
+        target: Welke bus gaat naar de bollenvelden?
+        english: Which bus goes to the bulb fields?
+        responses:
+          - target: Die richting Lisse.
+            meaning: The one towards Lisse.
+          - target: Er bloeit nu nog niets.
+            meaning: Nothing’s in flower yet.
+      off-overveen-dunes:
+        target: Stap ik voor de duinen uit in Overveen?
+        english: Do I get off at Overveen for the dunes?
+        responses:
+          - target: Ja, de eerste halte.
+            meaning: Yes, the first stop.
+          - target: Ja, vanaf daar is het lopen.
+            meaning: Yes, it’s a walk from there.
+  grote-markt:
+    name: Grote Markt
+    scenario: market
+    position: [52.3814, 4.636]
+    note: >-
+      Haarlem’s main square fills with food and flower stalls on Saturdays. Monday’s market is mostly fabric
+      and clothing.
+    phrases:
+      these-flowers-bulb:
+        target: Komen deze bloemen uit de Bollenstreek?
+        english: Are these flowers from the bulb district?
+        responses:
+          - target: Ja, hier vlak onder Haarlem.
+            meaning: Yes, just south of Haarlem.
+          - target: Nee, van de veiling.
+            meaning: No, from the auction.
+      who-man-statue:
+        target: Wie is die man op het standbeeld?
+        english: Who’s that man on the statue?
+        responses:
+          - target: Coster, onze boekdrukker.
+            meaning: Coster, our printer.
+          - target: Wij noemen hem Loutje.
+            meaning: We call him Loutje.
+      cheese-beemster:
+        target: Heeft u kaas uit de Beemster?
+        english: Do you have cheese from the Beemster?
+        responses:
+          - target: Ja, proef deze oude eens.
+            meaning: Yes, taste this aged one.
+          - target: Wel van een andere polder.
+            meaning: From another polder, yes.
+      where-buy-haarlem:
+        target: Waar koop ik Haarlemmer halletjes?
+        english: Where can I buy Haarlem’s spiced halletjes biscuits?
+        responses:
+          - target: Bij de banketbakker.
+            meaning: At the patisserie.
+          - target: Niet op de markt, denk ik.
+            meaning: Not on the market, I think.
+  koepelkathedraal:
+    name: Koepelkathedraal
+    scenario: museum
+    kind: Cathedral
+    position: [52.3765, 4.6222]
+    note: >-
+      The Catholic cathedral of St Bavo mixes Romanesque, Moorish and Art Nouveau styles. It stands on the
+      Leidsevaart, outside the old centre.
+    phrases:
+      new-old-st:
+        target: Is dit de nieuwe of de oude Bavo?
+        english: Is this the new or the old St Bavo?
+        responses:
+          - target: De nieuwe, de katholieke.
+            meaning: The new one, the Catholic one.
+          - target: De oude staat op de Grote Markt.
+            meaning: The old one’s on the Grote Markt.
+      climb-up-towers:
+        target: Kan ik naar de torens klimmen?
+        english: Can I climb up to the towers?
+        responses:
+          - target: Op bepaalde dagen.
+            meaning: On certain days.
+          - target: Ja, de ingang is achterin.
+            meaning: Yes, the entrance is at the back.
+      which-windows-jan:
+        target: Welke ramen zijn van Jan Dibbets?
+        english: Which windows are by Jan Dibbets?
+        responses:
+          - target: De moderne in het schip.
+            meaning: The modern ones in the nave.
+          - target: Die met de heldere kleuren.
+            meaning: The ones with the bright colours.
+      choir-school-singing:
+        target: Zingt de koorschool zondag?
+        english: Is the choir school singing on Sunday?
+        responses:
+          - target: Ja, in de hoogmis.
+            meaning: Yes, at High Mass.
+          - target: Niet in de vakantie.
+            meaning: Not in the holidays.
+  museum-van-de-geest:
+    name: Museum van de Geest
+    scenario: museum
+    position: [52.3893, 4.6378]
+    note: >-
+      This museum about the mind occupies the Dolhuys, a former leper house and asylum. Its personal stories
+      can be intense.
+    phrases:
+      where-old-isolation:
+        target: Waar zijn de oude dolcellen?
+        english: Where are the old isolation cells?
+        responses:
+          - target: Halverwege de route.
+            meaning: Halfway along the route.
+          - target: Achter die zware deuren.
+            meaning: Behind those heavy doors.
+      people-leprosy-live:
+        target: Woonden hier eerst melaatsen?
+        english: Did people with leprosy live here first?
+        responses:
+          - target: Ja, buiten de stadsmuur.
+            meaning: Yes, outside the city wall.
+          - target: Ja, ze werden hier gekeurd.
+            meaning: Yes, they were examined here.
+      low-stimulus-space:
+        target: Is er een prikkelarme ruimte?
+        english: Is there a low-stimulus space?
+        responses:
+          - target: De tuin is heel rustig.
+            meaning: The garden’s very quiet.
+          - target: Ik wijs u een stille plek.
+            meaning: I’ll show you a quiet spot.
+      patients-tell-their:
+        target: Vertellen patiënten hun eigen verhaal?
+        english: Do patients tell their own stories?
+        responses:
+          - target: Ja, via de koptelefoon.
+            meaning: Yes, through the headphones.
+          - target: Ja, en hun familie ook.
+            meaning: Yes, and their families too.
+  verwey-museum-haarlem:
+    name: Verwey Museum Haarlem
+    scenario: museum
+    position: [52.3768, 4.633]
+    note: >-
+      The city’s history museum is in a former hospital opposite the Frans Hals Museum. It is named after the
+      painter Kees Verwey.
+    phrases:
+      kees-verwey-flower:
+        target: Hangen de bloemen van Kees Verwey er?
+        english: Are Kees Verwey’s flower paintings up?
+        responses:
+          - target: Een paar aquarellen.
+            meaning: A few watercolours.
+          - target: Nu vooral zijn atelier.
+            meaning: Mainly his studio scenes now.
+      who-was-kenau:
+        target: Wie was Kenau?
+        english: Who was Kenau?
+        responses:
+          - target: Een heldin uit het beleg.
+            meaning: A heroine of the siege.
+          - target: Een houthandelaar die meevocht, zegt men.
+            meaning: A timber merchant said to have fought.
+      route-round-almshouse:
+        target: Heeft u een route langs de hofjes?
+        english: Do you have a route round the almshouse courtyards?
+        responses:
+          - target: Ja, bij de kassa.
+            meaning: Yes, at the desk.
+          - target: Ja, maar zondag zijn er veel dicht.
+            meaning: Yes, but many are shut on Sundays.
+      harlem-america-named:
+        target: Is Harlem in Amerika naar deze stad genoemd?
+        english: Is Harlem in America named after this city?
+        responses:
+          - target: Ja, door de Nederlanders.
+            meaning: Yes, by the Dutch.
+          - target: Ja, het heette Nieuw Haarlem.
+            meaning: Yes, it was called New Haarlem.
+  van-der-pigge:
+    name: Van der Pigge
+    scenario: pharmacy
+    kind: Chemist
+    position: [52.3797, 4.6328]
+    note: >-
+      This nineteenth-century chemist refused to move, so a department store was built round it. It sells
+      herbs and home remedies rather than prescriptions.
+    phrases:
+      still-sell-haarlem:
+        target: Verkoopt u nog Haarlemmerolie?
+        english: Do you still sell Haarlem oil?
+        responses:
+          - target: Ja, in flesjes en capsules.
+            meaning: Yes, in bottles and capsules.
+          - target: Ja, maar lees eerst de bijsluiter.
+            meaning: Yes, but read the leaflet first.
+      why-gaping-head:
+        target: Waarom hangt er een gaper aan de gevel?
+        english: Why is there a gaping head on the shopfront?
+        responses:
+          - target: Het oude teken van de drogist.
+            meaning: It’s the old chemist’s sign.
+          - target: Hij slikt zijn medicijn.
+            meaning: He’s taking his medicine.
+      was-department-store:
+        target: Is het warenhuis om u heen gebouwd?
+        english: Was the department store built around you?
+        responses:
+          - target: Ja, wij wilden niet weg.
+            meaning: Yes, we wouldn’t leave.
+          - target: Ja, dat ziet u buiten goed.
+            meaning: Yes, you can see it clearly outside.
+      mix-bag-liquorice:
+        target: Kunt u een zakje drop voor me mengen?
+        english: Can you mix a bag of liquorice for me?
+        responses:
+          - target: Zoet, zout of allebei?
+            meaning: Sweet, salty or both?
+          - target: Wijs de potten maar aan.
+            meaning: Just point to the jars.
+  proeflokaal-in-den-uiver:
+    name: Proeflokaal In den Uiver
+    scenario: brown_cafe
+    position: [52.3812, 4.6378]
+    note: >-
+      This small pub behind the Grote Markt is named after a famous KLM airliner. It is full of aviation
+      mementoes.
+    phrases:
+      what-was-uiver:
+        target: Wat was de Uiver?
+        english: What was the Uiver?
+        responses:
+          - target: Een vliegtuig uit de jaren dertig.
+            meaning: A plane from the thirties.
+          - target: Die vloog de race naar Melbourne.
+            meaning: It flew the race to Melbourne.
+      use-fish-shop:
+        target: Was dit vroeger een viswinkel?
+        english: Did this use to be a fish shop?
+        responses:
+          - target: Ja, kijk naar de tegels.
+            meaning: Yes, look at the tiles.
+          - target: Ja, lang voor mijn tijd.
+            meaning: Yes, long before my time.
+      jazz-week:
+        target: Is er deze week jazz?
+        english: Is there jazz this week?
+        responses:
+          - target: Kijk even op het raam.
+            meaning: Have a look on the window.
+          - target: Ja, kom vroeg, het is klein.
+            meaning: Yes; come early, it’s small.
+      korenwijn-haarlem-beer:
+        target: Een korenwijn en een Haarlems biertje, graag.
+        english: A korenwijn and a Haarlem beer, please.
+        responses:
+          - target: Uit de vriezer of niet?
+            meaning: From the freezer or not?
+          - target: Goede combinatie.
+            meaning: Good combination.
+  bloemendaal-aan-zee:
+    name: Bloemendaal aan Zee
+    scenario: beach
+    position: [52.4045, 4.544]
+    matchRadiusM: 600
+    note: >-
+      Haarlem’s nearest beach lies beyond the national park and is lined with seasonal clubs. The single road
+      jams on hot days, so cycle if you can.
+    phrases:
+      which-beach-club:
+        target: Bij welke strandtent is het feest?
+        english: Which beach club is the party at?
+        responses:
+          - target: Verder naar het zuiden.
+            meaning: Further south.
+          - target: Vandaag is er niets.
+            meaning: There’s nothing on today.
+      walk-along-beach:
+        target: Kan ik over het strand naar Zandvoort lopen?
+        english: Can I walk along the beach to Zandvoort?
+        responses:
+          - target: Ja, in drie kwartier.
+            meaning: Yes, in three quarters of an hour.
+          - target: Ja, houd de zee rechts.
+            meaning: Yes, keep the sea on your right.
+      when-last-bus:
+        target: Wanneer gaat de laatste bus naar Haarlem?
+        english: When’s the last bus to Haarlem?
+        responses:
+          - target: Dat hangt van het seizoen af.
+            meaning: That depends on the season.
+          - target: Vanuit Zandvoort rijdt de trein langer.
+            meaning: The train from Zandvoort runs later.
+      quieter-parnassia:
+        target: Is het rustiger bij Parnassia?
+        english: Is it quieter at Parnassia?
+        responses:
+          - target: Veel, daar is geen muziek.
+            meaning: Much; there’s no music there.
+          - target: Ja, een stuk naar het noorden.
+            meaning: Yes, some way to the north.

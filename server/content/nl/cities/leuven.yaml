@@ -1,0 +1,462 @@
+name: Leuven
+countryCode: BE
+position: [50.8798, 4.7005]
+radiusKm: 7
+venues:
+  sint-pieterskerk:
+    name: Sint-Pieterskerk
+    scenario: museum
+    kind: Church
+    position: [50.8796, 4.7012]
+    note: >-
+      The Gothic church on the Grote Markt keeps Dieric Bouts’s Last Supper where it was meant to hang. Entry
+      is free, with a charge for the digital tour.
+    phrases:
+      where-bouts-last:
+        target: Waar hangt het Laatste Avondmaal van Bouts?
+        english: Where’s Bouts’s Last Supper?
+        responses:
+          - target: In een kapel achter het koor.
+            meaning: In a chapel behind the choir.
+          - target: Rechts rond, in de kooromgang.
+            meaning: Round to the right, in the ambulatory.
+      why-towers-so:
+        target: Waarom zijn de torens zo laag?
+        english: Why are the towers so low?
+        responses:
+          - target: De grond was te slap.
+            meaning: The ground was too soft.
+          - target: Ze zijn deels ingestort.
+            meaning: They partly collapsed.
+      who-little-golden:
+        target: Wie is het gouden mannetje bij de klok?
+        english: Who’s the little golden man by the bell?
+        responses:
+          - target: Meester Jan, hij slaat het uur.
+            meaning: Master Jan; he strikes the hour.
+          - target: U ziet hem buiten, hoog op de kerk.
+            meaning: You see him outside, high on the church.
+      where-chapel-proud:
+        target: Waar is de kapel van Fiere Margriet?
+        english: Where’s the chapel of Proud Margaret?
+        responses:
+          - target: Helemaal achteraan.
+            meaning: Right at the back.
+          - target: Haar beeld ligt ook aan de Dijle.
+            meaning: Her statue also lies by the Dijle.
+  museum:
+    name: Museum M
+    localName: M Leuven
+    scenario: museum
+    position: [50.8785, 4.705]
+    note: >-
+      Museum M joins an old mansion to white modern galleries. It sets Brabant’s late Gothic art beside
+      contemporary work.
+    phrases:
+      where-wooden-sculptures:
+        target: Waar staan de Brabantse houten beelden?
+        english: Where are the wooden sculptures from Brabant?
+        responses:
+          - target: Op het gelijkvloers, links.
+            meaning: On the ground floor, to the left.
+          - target: De opstelling is pas veranderd.
+            meaning: The display has just changed.
+      see-library-tower:
+        target: Zie ik de bibliotheektoren vanop het dak?
+        english: Can I see the library tower from the roof?
+        responses:
+          - target: Ja, heel dichtbij.
+            meaning: Yes, very close.
+          - target: Het terras is nu toe.
+            meaning: The terrace is shut now.
+      old-drawing-rooms:
+        target: Horen de oude salons bij het museum?
+        english: Are the old drawing rooms part of the museum?
+        responses:
+          - target: Ja, dat was het huis van de burgemeester.
+            meaning: Yes, that was the mayor’s house.
+          - target: Ja, loop gewoon door.
+            meaning: Yes, just walk through.
+      work-constantin-meunier:
+        target: Heeft u werk van Constantin Meunier?
+        english: Do you have work by Constantin Meunier?
+        responses:
+          - target: Ja, hij werkte in Leuven.
+            meaning: Yes, he worked in Leuven.
+          - target: Veel zit in het depot.
+            meaning: A lot is in storage.
+  universiteitsbibliotheek:
+    name: Universiteitsbibliotheek
+    scenario: museum
+    kind: Library
+    position: [50.8779, 4.7074]
+    note: >-
+      The university library was rebuilt with American gifts after its burning in 1914. Students work in the
+      reading room, so access is limited at exam time.
+    phrases:
+      enter-reading-room:
+        target: Mag ik de leeszaal in tijdens de blok?
+        english: May I enter the reading room during exam revision?
+        responses:
+          - target: Nee, dan enkel de toren.
+            meaning: No, only the tower then.
+          - target: Even kijken mag, in stilte.
+            meaning: A quick look is fine, in silence.
+      why-american-names:
+        target: Waarom staan er Amerikaanse namen in de stenen?
+        english: Why are there American names in the stones?
+        responses:
+          - target: Die scholen betaalden de heropbouw.
+            meaning: Those schools paid for the rebuilding.
+          - target: Het zijn de schenkers.
+            meaning: They’re the donors.
+      pass-carillon-tower:
+        target: Kom ik langs de beiaard in de toren?
+        english: Will I pass the carillon in the tower?
+        responses:
+          - target: Ja, vlak bij het balkon.
+            meaning: Yes, close to the balcony.
+          - target: U hoort hem in elk geval.
+            meaning: You’ll certainly hear it.
+      what-beetle-needle:
+        target: Wat doet die kever op een naald buiten?
+        english: What’s that beetle on a needle outside?
+        responses:
+          - target: Dat is kunst van Jan Fabre.
+            meaning: That’s art by Jan Fabre.
+          - target: Een cadeau van de universiteit.
+            meaning: A gift from the university.
+  groot-begijnhof:
+    name: Groot Begijnhof
+    scenario: museum
+    kind: Beguinage
+    position: [50.8718, 4.697]
+    matchRadiusM: 200
+    note: >-
+      This brick town within the town now houses students and visiting academics. Walk freely but quietly, and
+      wear flat shoes.
+    phrases:
+      students-live-houses:
+        target: Wonen er nu studenten in de huisjes?
+        english: Do students live in the houses now?
+        responses:
+          - target: Ja, en gastprofessoren.
+            meaning: Yes, and visiting professors.
+          - target: Ja, ik zit hier op kot.
+            meaning: Yes, my student room is here.
+      way-without-cobbles:
+        target: Is er een weg zonder kasseien?
+        english: Is there a way without cobbles?
+        responses:
+          - target: Niet echt, sorry.
+            meaning: Not really, sorry.
+          - target: Langs de rand gaat het beter.
+            meaning: It’s easier along the edge.
+      how-across-dijle:
+        target: Hoe kom ik over de Dijle?
+        english: How do I get across the Dijle?
+        responses:
+          - target: Er is een bruggetje verderop.
+            meaning: There’s a little bridge further on.
+          - target: Tweede straatje links.
+            meaning: Second lane on the left.
+      beguines-church-open:
+        target: Is de kerk van de begijnen open?
+        english: Is the beguines’ church open?
+        responses:
+          - target: In de zomer, in de namiddag.
+            meaning: In summer, in the afternoon.
+          - target: Probeer de zijdeur eens.
+            meaning: Try the side door.
+  kruidtuin:
+    name: Kruidtuin
+    scenario: museum
+    kind: Garden
+    position: [50.878, 4.6908]
+    matchRadiusM: 120
+    note: >-
+      Belgium’s oldest botanical garden was founded for medical students. It is free, walled and calm.
+    phrases:
+      where-medicinal-plants:
+        target: Waar staan de geneeskrachtige planten?
+        english: Where are the medicinal plants?
+        responses:
+          - target: In de perken met bordjes.
+            meaning: In the labelled beds.
+          - target: Voorbij de vijver.
+            meaning: Past the pond.
+      go-into-greenhouse:
+        target: Mag ik de serre binnen?
+        english: May I go into the greenhouse?
+        responses:
+          - target: Ja, doe de deur goed toe.
+            meaning: Yes, shut the door properly.
+          - target: Die sluit vroeger dan de tuin.
+            meaning: It closes earlier than the garden.
+      wisteria-flower-yet:
+        target: Bloeit de blauweregen al?
+        english: Is the wisteria in flower yet?
+        responses:
+          - target: Ja, u komt juist op tijd.
+            meaning: Yes, you’re just in time.
+          - target: Nog een paar weken.
+            meaning: A few more weeks.
+      exhibition-orangery:
+        target: Is er een expo in de oranjerie?
+        english: Is there an exhibition in the orangery?
+        responses:
+          - target: Ja, vrij toegankelijk.
+            meaning: Yes, free to enter.
+          - target: Nu staan de planten er binnen.
+            meaning: The plants are inside it now.
+  abdij-van-park:
+    name: Abdij van Park
+    scenario: museum
+    kind: Abbey
+    position: [50.8645, 4.718]
+    matchRadiusM: 300
+    note: >-
+      This Norbertine abbey keeps its farm, mill and fishponds. The grounds are free, and the interiors need a
+      ticket.
+    phrases:
+      see-library-stucco:
+        target: Kan ik het stucplafond van de bibliotheek zien?
+        english: Can I see the library’s stucco ceiling?
+        responses:
+          - target: Ja, met een ticket.
+            meaning: Yes, with a ticket.
+          - target: Ja, en dat van de refter ook.
+            meaning: Yes, and the refectory’s too.
+      norbertines-still-live:
+        target: Wonen hier nog norbertijnen?
+        english: Do Norbertines still live here?
+        responses:
+          - target: Ja, een kleine gemeenschap.
+            meaning: Yes, a small community.
+          - target: Ja, hun vleugel is privé.
+            meaning: Yes, their wing is private.
+      how-long-walk:
+        target: Hoe lang is de wandeling rond de vijvers?
+        english: How long is the walk round the ponds?
+        responses:
+          - target: Een klein uur.
+            meaning: Just under an hour.
+          - target: Kort, maar het is modderig.
+            meaning: Short, but it’s muddy.
+      stained-glass-windows:
+        target: Zijn de glasramen terug uit Amerika?
+        english: Are the stained-glass windows back from America?
+        responses:
+          - target: Een groot deel wel.
+            meaning: A good many are.
+          - target: Ja, ze zitten in de pandgang.
+            meaning: Yes, they’re in the cloister.
+  domus:
+    name: Domus
+    scenario: bar
+    kind: Brewery
+    position: [50.8783, 4.7028]
+    note: >-
+      This rambling pub is fed by a pipe from its own small brewery. It is popular with students and serves
+      filling Belgian food.
+    phrases:
+      beer-really-come:
+        target: Komt het bier echt via een leiding?
+        english: Does the beer really come through a pipe?
+        responses:
+          - target: Ja, recht uit de brouwerij.
+            meaning: Yes, straight from the brewery.
+          - target: Ja, van hiernaast.
+            meaning: Yes, from next door.
+      con-domus:
+        target: Een Con Domus, alstublieft.
+        english: A Con Domus, please.
+        responses:
+          - target: Dat is onze ongefilterde pils.
+            meaning: That’s our unfiltered lager.
+          - target: Een gewone of een halve liter?
+            meaning: Regular or half a litre?
+      nostra-domus-darker:
+        target: Is de Nostra Domus donkerder?
+        english: Is the Nostra Domus darker?
+        responses:
+          - target: Ja, amber.
+            meaning: Yes, amber.
+          - target: Iets, en wat voller.
+            meaning: A little, and fuller.
+      what-seasonal-beer:
+        target: Wat is het seizoensbier nu?
+        english: What’s the seasonal beer now?
+        responses:
+          - target: Een donker winterbier.
+            meaning: A dark winter ale.
+          - target: Dat is net op.
+            meaning: It’s just run out.
+  brouwerij-stella-artois:
+    name: Brouwerij Stella Artois
+    scenario: museum
+    kind: Brewery
+    position: [50.8885, 4.713]
+    matchRadiusM: 300
+    note: >-
+      The huge brewery by the canal is visited on booked tours only. Wear closed shoes; in Leuven a “pintje”
+      normally means a Stella.
+    phrases:
+      where-reception-brewery:
+        target: Waar is het onthaal voor de brouwerijtour?
+        english: Where’s reception for the brewery tour?
+        responses:
+          - target: Het adres staat op uw ticket.
+            meaning: The address is on your ticket.
+          - target: Wacht hier op de gids.
+            meaning: Wait here for the guide.
+      enter-brewhouse-sandals:
+        target: Mag ik met sandalen de brouwzaal in?
+        english: May I enter the brewhouse in sandals?
+        responses:
+          - target: Nee, enkel gesloten schoenen.
+            meaning: No, closed shoes only.
+          - target: Nee, en u krijgt een hesje.
+            meaning: No, and you’ll be given a safety vest.
+      bottling-line-running:
+        target: Draait de bottelarij vandaag?
+        english: Is the bottling line running today?
+        responses:
+          - target: Ja, op volle toeren.
+            meaning: Yes, at full speed.
+          - target: Ze ligt stil voor onderhoud.
+            meaning: It’s stopped for maintenance.
+      pour-stella-myself:
+        target: Mag ik zelf een Stella tappen?
+        english: May I pour a Stella myself?
+        responses:
+          - target: Ja, op het einde.
+            meaning: Yes, at the end.
+          - target: Ik toon eerst hoe het moet.
+            meaning: I’ll show you how first.
+  station-leuven:
+    name: Station Leuven
+    localName: Leuven
+    scenario: train_station
+    position: [50.8813, 4.7158]
+    matchRadiusM: 180
+    note: >-
+      A straight avenue leads from the station to the Grote Markt. Trains are full of students on Friday
+      afternoons and Sunday evenings.
+    phrases:
+      direct-train-airport:
+        target: Is er een rechtstreekse trein naar de luchthaven?
+        english: Is there a direct train to the airport?
+        responses:
+          - target: Ja, een kwartiertje rijden.
+            meaning: Yes, about fifteen minutes.
+          - target: Ja, met toeslag.
+            meaning: Yes, with a supplement.
+      louvain-la-neuve:
+        target: Is Louvain-la-Neuve hetzelfde als Leuven?
+        english: Is Louvain-la-Neuve the same as Leuven?
+        responses:
+          - target: Nee, dat is een andere stad.
+            meaning: No, that’s a different town.
+          - target: Nee, daarvoor stapt u over in Ottignies.
+            meaning: No, for that you change at Ottignies.
+      which-bus-goes:
+        target: Welke bus rijdt naar Gasthuisberg?
+        english: Which bus goes to Gasthuisberg hospital?
+        responses:
+          - target: Verschillende, hier rechts.
+            meaning: Several, here on the right.
+          - target: Het staat vooraan op de bus.
+            meaning: It’s on the front of the bus.
+      where-shuttle-werchter:
+        target: Waar is de pendelbus naar Werchter?
+        english: Where’s the shuttle to the Werchter festival?
+        responses:
+          - target: Volg de pijlen buiten.
+            meaning: Follow the arrows outside.
+          - target: Die rijdt enkel op festivaldagen.
+            meaning: It only runs on festival days.
+  oude-markt:
+    name: Oude Markt
+    scenario: bar
+    kind: Square of bars
+    position: [50.8781, 4.6995]
+    matchRadiusM: 100
+    note: >-
+      This square is lined with so many pubs that it is called Europe’s longest bar. Raising a little finger
+      orders a lager.
+    phrases:
+      which-pub-terrace:
+        target: Bij welk café hoort dit terras?
+        english: Which pub does this terrace belong to?
+        responses:
+          - target: Bij ons, zeg het maar.
+            meaning: Ours. What would you like?
+          - target: Bij dat met de rode luifel.
+            meaning: The one with the red awning.
+      raised-little-finger:
+        target: Betekent een pink omhoog een pintje?
+        english: Does a raised little finger mean a lager?
+        responses:
+          - target: Ja, dat verstaat elke barman.
+            meaning: Yes, every barman understands that.
+          - target: Ja, dus het komt eraan.
+            meaning: Yes, so it’s on its way.
+      who-bronze-woman:
+        target: Wie is de bronzen vrouw op de bank?
+        english: Who’s the bronze woman on the bench?
+        responses:
+          - target: De kotmadam.
+            meaning: The students’ landlady.
+          - target: Ga er gerust naast zitten.
+            meaning: Feel free to sit beside her.
+      which-night-students:
+        target: Op welke avond gaan de studenten uit?
+        english: Which night do the students go out?
+        responses:
+          - target: Donderdag, dan is het stampvol.
+            meaning: Thursday; it’s packed then.
+          - target: In het weekend zijn ze naar huis.
+            meaning: At weekends they’ve gone home.
+  kasteel-van-arenberg:
+    name: Kasteel van Arenberg
+    scenario: museum
+    kind: Castle
+    position: [50.8633, 4.6832]
+    matchRadiusM: 200
+    note: >-
+      This Renaissance château in Heverlee belongs to the university’s engineers. The park is open to walkers,
+      but the rooms are workplaces.
+    phrases:
+      go-into-castle:
+        target: Mag ik op de binnenkoer van het kasteel?
+        english: May I go into the castle courtyard?
+        responses:
+          - target: Even kijken mag wel.
+            meaning: A quick look is fine.
+          - target: Niet tijdens de examens.
+            meaning: Not during exams.
+      classes-held-castle:
+        target: Wordt er in het kasteel lesgegeven?
+        english: Are classes held in the castle?
+        responses:
+          - target: Ja, aan de architecten.
+            meaning: Yes, for the architects.
+          - target: Ja, daarom is het geen museum.
+            meaning: Yes, that’s why it isn’t a museum.
+      where-old-watermill:
+        target: Waar staat de oude watermolen?
+        english: Where’s the old watermill?
+        responses:
+          - target: Hiernaast, aan de Dijle.
+            meaning: Next door, on the Dijle.
+          - target: U hoort het water al.
+            meaning: You can already hear the water.
+      follow-river-back:
+        target: Kan ik langs de rivier terug naar de stad?
+        english: Can I follow the river back to town?
+        responses:
+          - target: Grotendeels, richting begijnhof.
+            meaning: Most of the way, towards the beguinage.
+          - target: Ja, reken een halfuur.
+            meaning: Yes, allow half an hour.

@@ -1,0 +1,344 @@
+note: >-
+  Greet the shop as you enter, and take a number or note who came before you. Loaves are sold whole or by the
+  half, and are sliced free. In Flanders a crusty roll is a “pistolet” and a breakfast pastry a “koffiekoek”.
+sections:
+  Arriving:
+    who-next:
+      speakerRole: staff
+      target: Wie is er aan de beurt?
+      english: Who’s next?
+      responses:
+        - target: Ik, geloof ik.
+          meaning: Me, I think.
+        - target: Die mevrouw was eerst.
+          meaning: That lady was first.
+    need-take-number:
+      target: Moet ik een nummertje trekken?
+      english: Do I need to take a number?
+      responses:
+        - target: Ja, bij de deur.
+          meaning: Yes, by the door.
+        - target: Nee, u bent al aan de beurt.
+          meaning: No, it’s already your turn.
+    what-just-out:
+      target: Wat komt er net uit de oven?
+      english: What’s just out of the oven?
+      responses:
+        - target: De croissants zijn nog warm.
+          meaning: The croissants are still warm.
+        - target: Alles is van vanochtend.
+          meaning: Everything’s from this morning.
+    bake-everything-yourselves:
+      target: Bakt u alles zelf?
+      english: Do you bake everything yourselves?
+      responses:
+        - target: Ja, hier achter.
+          meaning: Yes, in the back.
+        - target: Alleen het brood.
+          meaning: Only the bread.
+  Bread:
+    half-wholemeal-loaf:
+      target: Een half volkoren, alstublieft.
+      english: Half a wholemeal loaf, please.
+      responses:
+        - target: Fijn of grof?
+          meaning: Fine or coarse?
+        - target: Ik heb alleen nog hele.
+          meaning: I only have whole ones left.
+    sliced:
+      speakerRole: staff
+      target: Gesneden?
+      english: Sliced?
+      responses:
+        - target: Ja, graag.
+          meaning: Yes, please.
+        - target: Nee, laat maar heel.
+          meaning: No, leave it whole.
+    whole-tiger-loaf:
+      target: Een heel tijgerbrood, graag.
+      english: A whole tiger loaf, please.
+      responses:
+        - target: Wit of bruin?
+          meaning: White or brown?
+        - target: Dit is het laatste.
+          meaning: This is the last one.
+    sourdough:
+      target: Heeft u zuurdesem?
+      english: Do you have sourdough?
+      responses:
+        - target: Ja, op de bovenste plank.
+          meaning: Yes, on the top shelf.
+        - target: Alleen op zaterdag.
+          meaning: Only on Saturdays.
+    four-white-rolls:
+      target: Vier witte bolletjes, alstublieft.
+      english: Four white rolls, please.
+      responses:
+        - target: Hard of zacht?
+          meaning: Crusty or soft?
+        - target: Zes is goedkoper.
+          meaning: Six is cheaper.
+    baguette:
+      target: Mag ik een stokbrood?
+      english: May I have a baguette?
+      responses:
+        - target: Zal ik het door de helft doen?
+          meaning: Shall I cut it in half?
+        - target: Over tien minuten is het klaar.
+          meaning: It’ll be ready in ten minutes.
+    two-currant-buns:
+      target: Twee krentenbollen, graag.
+      english: Two currant buns, please.
+      responses:
+        - target: Met boter en kaas?
+          meaning: With butter and cheese?
+        - target: Die gaan per vier.
+          meaning: They come in fours.
+    sell-rye-bread:
+      target: Verkoopt u roggebrood?
+      english: Do you sell rye bread?
+      responses:
+        - target: Ja, in pakjes.
+          meaning: Yes, in packets.
+        - target: Vandaag niet meer.
+          meaning: No more today.
+    how-long-bread:
+      target: Hoe lang blijft dit brood goed?
+      english: How long does this bread keep?
+      responses:
+        - target: Een dag of drie.
+          meaning: About three days.
+        - target: Eet het liefst vandaag.
+          meaning: Best eaten today.
+    slice-thicker:
+      target: Kunt u het dikker snijden?
+      english: Can you slice it thicker?
+      responses:
+        - target: Met de hand wel.
+          meaning: By hand, yes.
+        - target: De machine heeft één stand.
+          meaning: The machine has one setting.
+  Pastries:
+    what-pastry-called:
+      target: Hoe heet dat gebakje?
+      english: What’s that pastry called?
+      responses:
+        - target: Dat is een moorkop.
+          meaning: That’s a moorkop, a chocolate cream puff.
+        - target: Welke bedoelt u?
+          meaning: Which do you mean?
+    what:
+      target: Wat zit hierin?
+      english: What’s in this?
+      responses:
+        - target: Room en kersen.
+          meaning: Cream and cherries.
+        - target: Appel en kaneel.
+          meaning: Apple and cinnamon.
+    custard-slice:
+      target: Een tompouce, alstublieft.
+      english: A custard slice, please.
+      responses:
+        - target: Met een vorkje?
+          meaning: With a fork?
+        - target: Die zijn al uitverkocht.
+          meaning: They’ve already sold out.
+    almond-filled-biscuit:
+      target: Voor mij een gevulde koek.
+      english: An almond-filled biscuit for me.
+      responses:
+        - target: Uit het vuistje?
+          meaning: To eat from your hand?
+        - target: In een zakje?
+          meaning: In a bag?
+    syrup-waffles-fresh:
+      target: Zijn de stroopwafels vers?
+      english: Are the syrup waffles fresh?
+      responses:
+        - target: Vandaag gebakken.
+          meaning: Baked today.
+        - target: Deze zijn van gisteren.
+          meaning: These are from yesterday.
+    apple-turnover:
+      target: Mag ik een appelflap?
+      english: May I have an apple turnover?
+      responses:
+        - target: Pas op, hij is heet.
+          meaning: Careful, it’s hot.
+        - target: Ik heb alleen nog kersen.
+          meaning: I only have cherry left.
+    oliebollen-winter-doughnuts:
+      target: Heeft u al oliebollen?
+      english: Do you have oliebollen, the winter doughnuts, yet?
+      responses:
+        - target: Ja, met of zonder krenten?
+          meaning: Yes, with or without currants?
+        - target: Pas in december.
+          meaning: Not until December.
+    two-hundred-grams:
+      target: Tweehonderd gram koekjes, graag.
+      english: Two hundred grams of biscuits, please.
+      responses:
+        - target: Door elkaar?
+          meaning: Mixed?
+        - target: Ze zijn al verpakt.
+          meaning: They’re already packed.
+    what-isn-too:
+      target: Wat is niet zo zoet?
+      english: What isn’t too sweet?
+      responses:
+        - target: Probeer de kaasstengels.
+          meaning: Try the cheese straws.
+        - target: De notenkoek valt mee.
+          meaning: The nut biscuit isn’t too bad.
+    sell-cake-slice:
+      target: Verkoopt u de taart ook per punt?
+      english: Do you sell the cake by the slice?
+      responses:
+        - target: Deze twee wel.
+          meaning: These two, yes.
+        - target: Alleen in zijn geheel.
+          meaning: Only whole.
+  Lunch:
+    filled-rolls:
+      target: Heeft u belegde broodjes?
+      english: Do you have filled rolls?
+      responses:
+        - target: Kaas, ham of ei.
+          meaning: Cheese, ham or egg.
+        - target: Ik maak er één voor u.
+          meaning: I’ll make you one.
+    what-broodje-gezond:
+      target: Wat zit er op een broodje gezond?
+      english: What’s in a broodje gezond?
+      responses:
+        - target: Ham, kaas, ei en sla.
+          meaning: Ham, cheese, egg and lettuce.
+        - target: Bij ons kaas en tomaat.
+          meaning: Ours has cheese and tomato.
+    sausage-roll:
+      target: Een saucijzenbroodje, graag.
+      english: A sausage roll, please.
+      responses:
+        - target: Eet u het meteen op?
+          meaning: Are you eating it straight away?
+        - target: Er komen zo nieuwe.
+          meaning: More are on the way.
+    warm-up:
+      speakerRole: staff
+      target: Zal ik het opwarmen?
+      english: Shall I warm it up?
+      responses:
+        - target: Ja, even kort.
+          meaning: Yes, just briefly.
+        - target: Nee, het is voor later.
+          meaning: No, it’s for later.
+    without-butter:
+      target: Zonder boter, alstublieft.
+      english: Without butter, please.
+      responses:
+        - target: Is goed.
+          meaning: All right.
+        - target: Ze zijn al gesmeerd.
+          meaning: They’re already buttered.
+    eat:
+      target: Kan ik het hier opeten?
+      english: Can I eat it here?
+      responses:
+        - target: Buiten staat een bankje.
+          meaning: There’s a bench outside.
+        - target: We hebben geen zitplaatsen.
+          meaning: We have no seats.
+    serve-coffee-too:
+      target: Schenkt u ook koffie?
+      english: Do you serve coffee too?
+      responses:
+        - target: Alleen om mee te nemen.
+          meaning: Only to take away.
+        - target: Nee, de buren wel.
+          meaning: No, but next door does.
+  Orders:
+    order-cake:
+      target: Kan ik een taart bestellen?
+      english: Can I order a cake?
+      responses:
+        - target: Voor wanneer?
+          meaning: For when?
+        - target: Twee dagen van tevoren.
+          meaning: Two days in advance.
+    come-collect-order:
+      target: Ik kom een bestelling ophalen.
+      english: I’ve come to collect an order.
+      responses:
+        - target: Op welke naam?
+          meaning: Under what name?
+        - target: Heeft u al betaald?
+          meaning: Have you already paid?
+    need-go-fridge:
+      target: Moet dit in de koelkast?
+      english: Does this need to go in the fridge?
+      responses:
+        - target: Ja, er zit room in.
+          meaning: Yes, it has cream in it.
+        - target: Nee, gewoon droog bewaren.
+          meaning: No, just keep it dry.
+    put-box:
+      target: Kan het in een doosje?
+      english: Can you put it in a box?
+      responses:
+        - target: Met een lintje erom?
+          meaning: With a ribbon round it?
+        - target: Houd het wel recht.
+          meaning: Do keep it level.
+    open-sunday:
+      target: Bent u zondag open?
+      english: Are you open on Sunday?
+      responses:
+        - target: Alleen in de ochtend.
+          meaning: Only in the morning.
+        - target: Nee, en maandag ook niet.
+          meaning: No, nor on Monday.
+  Paying:
+    anything-else:
+      speakerRole: staff
+      target: Anders nog iets?
+      english: Anything else?
+      responses:
+        - target: Dat was het.
+          meaning: That’s all.
+        - target: Nog één van die.
+          meaning: One more of those.
+    how-much-they:
+      target: Wat kosten ze per stuk?
+      english: How much are they each?
+      responses:
+        - target: Twee euro twintig.
+          meaning: Two euros twenty.
+        - target: Drie voor vijf euro.
+          meaning: Three for five euros.
+    anything-smaller:
+      speakerRole: staff
+      target: Heeft u het kleiner?
+      english: Do you have anything smaller?
+      responses:
+        - target: Ik kijk even.
+          meaning: Let me look.
+        - target: Nee, dan pin ik wel.
+          meaning: No, I’ll pay by card then.
+    bag:
+      speakerRole: staff
+      target: Wilt u er een tasje bij?
+      english: Would you like a bag?
+      responses:
+        - target: Ja, een kleintje.
+          meaning: Yes, a small one.
+        - target: Ik heb zelf een tas.
+          meaning: I have my own bag.
+    croissant-short:
+      target: Ik mis nog een croissant.
+      english: I’m one croissant short.
+      responses:
+        - target: Sorry, hier is hij.
+          meaning: Sorry, here it is.
+        - target: Die zit onderin.
+          meaning: It’s at the bottom.

@@ -1,0 +1,343 @@
+note: >-
+  Catch the bartender’s eye and say “Hoi” or “Goedenavond”. Friends buy rounds and toast with “Proost”, or
+  “Santé” in Flanders. Beer comes in small glasses with a deliberate head, and you may be asked for proof of
+  age.
+sections:
+  Arriving:
+    see-id:
+      speakerRole: staff
+      target: Mag ik uw legitimatie zien?
+      english: May I see your ID?
+      responses:
+        - target: Hier is mijn paspoort.
+          meaning: Here’s my passport.
+        - target: Die ligt in het hotel.
+          meaning: It’s at the hotel.
+    entry-charge:
+      target: Moet je entree betalen?
+      english: Is there an entry charge?
+      responses:
+        - target: Nee, het is gratis.
+          meaning: No, it’s free.
+        - target: Na elf uur wel.
+          meaning: After eleven there is.
+    anyone-sitting:
+      target: Zit hier al iemand?
+      english: Is anyone sitting here?
+      responses:
+        - target: Nee, schuif maar aan.
+          meaning: No, join us.
+        - target: Ja, die komt zo terug.
+          meaning: Yes, they’ll be right back.
+    room-six:
+      target: Is er plek voor zes?
+      english: Is there room for six?
+      responses:
+        - target: Probeer het boven.
+          meaning: Try upstairs.
+        - target: Alleen om te staan.
+          meaning: Only standing.
+    where-hang-coat:
+      target: Waar kan ik mijn jas ophangen?
+      english: Where can I hang my coat?
+      responses:
+        - target: Aan de kapstok achterin.
+          meaning: On the rack at the back.
+        - target: Er zitten haakjes onder de bar.
+          meaning: There are hooks under the bar.
+    serve-outside-too:
+      target: Bedient u ook buiten?
+      english: Do you serve outside too?
+      responses:
+        - target: Tot tien uur.
+          meaning: Until ten.
+        - target: Nee, zelf halen.
+          meaning: No, fetch your own.
+  Ordering:
+    what:
+      speakerRole: staff
+      target: Wat mag het zijn?
+      english: What’ll it be?
+      responses:
+        - target: Een biertje, graag.
+          meaning: A beer, please.
+        - target: Mag ik de kaart zien?
+          meaning: May I see the menu?
+    what-tap:
+      target: Wat heeft u op de tap?
+      english: What do you have on tap?
+      responses:
+        - target: Pils, wit en blond.
+          meaning: Lager, wheat and blond.
+        - target: Kijk maar op het bord.
+          meaning: Have a look at the board.
+    two-lagers:
+      target: Twee pils, alstublieft.
+      english: Two lagers, please.
+      responses:
+        - target: Kleine of grote?
+          meaning: Small or large?
+        - target: Even een nieuw vat aansluiten.
+          meaning: Just putting on a new keg.
+    local-beer:
+      target: Heeft u bier uit de buurt?
+      english: Do you have any local beer?
+      responses:
+        - target: Deze komt hier uit de stad.
+          meaning: This one’s from here in town.
+        - target: Alleen op fles.
+          meaning: Only bottled.
+    how-strong-beer:
+      target: Hoe sterk is dit bier?
+      english: How strong is this beer?
+      responses:
+        - target: Acht procent, dus rustig aan.
+          meaning: Eight per cent, so go easy.
+        - target: Vrij licht, vier procent.
+          meaning: Fairly light, four per cent.
+    taste-sip:
+      target: Mag ik een slokje proeven?
+      english: May I taste a sip?
+      responses:
+        - target: Van de tap wel.
+          meaning: From the tap, yes.
+        - target: Niet uit een flesje.
+          meaning: Not from a bottle.
+    after-something-less:
+      target: Ik zoek iets wat niet zo bitter is.
+      english: I’m after something less bitter.
+      responses:
+        - target: Neem een witbier.
+          meaning: Have a wheat beer.
+        - target: Mag het zoet zijn?
+          meaning: Is sweet all right?
+    glass-white-wine:
+      target: Een glas witte wijn, graag.
+      english: A glass of white wine, please.
+      responses:
+        - target: Droog of zoet?
+          meaning: Dry or sweet?
+        - target: Is de huiswijn goed?
+          meaning: Is the house wine all right?
+    how-much-bottle:
+      target: Wat kost een fles rood?
+      english: How much is a bottle of red?
+      responses:
+        - target: Vanaf dertig euro.
+          meaning: From thirty euros.
+        - target: We schenken alleen per glas.
+          meaning: We only serve by the glass.
+    make-cocktails:
+      target: Maakt u ook cocktails?
+      english: Do you make cocktails?
+      responses:
+        - target: Wat had u in gedachten?
+          meaning: What did you have in mind?
+        - target: Alleen mixdrankjes.
+          meaning: Only spirits with mixers.
+    alcohol-free-beer:
+      target: Heeft u alcoholvrij bier?
+      english: Do you have alcohol-free beer?
+      responses:
+        - target: Ja, pils en wit.
+          meaning: Yes, lager and wheat.
+        - target: Dat staat niet koud.
+          meaning: It isn’t chilled.
+    cola-without-ice:
+      target: Een cola zonder ijs, graag.
+      english: A cola without ice, please.
+      responses:
+        - target: Met citroen?
+          meaning: With lemon?
+        - target: Gewoon of zonder suiker?
+          meaning: Regular or sugar-free?
+    sparkling-water:
+      target: Een spa rood, alstublieft.
+      english: A sparkling water, please.
+      responses:
+        - target: Met ijs?
+          meaning: With ice?
+        - target: Is een ander merk ook goed?
+          meaning: Is another brand all right?
+    glass:
+      speakerRole: staff
+      target: Wilt u er een glas bij?
+      english: Would you like a glass with it?
+      responses:
+        - target: Ja, doe maar.
+          meaning: Yes, go on.
+        - target: Uit de fles is prima.
+          meaning: From the bottle is fine.
+    still-something-eat:
+      target: Kunnen we nog iets eten?
+      english: Can we still get something to eat?
+      responses:
+        - target: Alleen hapjes.
+          meaning: Only snacks.
+        - target: De frituur is al uit.
+          meaning: The fryer’s already off.
+    bowl-olives:
+      target: Een bakje olijven, graag.
+      english: A bowl of olives, please.
+      responses:
+        - target: Groene of zwarte?
+          meaning: Green or black?
+        - target: Ik heb alleen chips.
+          meaning: I only have crisps.
+  In company:
+    round:
+      target: Dit rondje is van mij.
+      english: This round’s on me.
+      responses:
+        - target: Lekker, dank je!
+          meaning: Lovely, thanks!
+        - target: Ik sla even over.
+          meaning: I’ll sit this one out.
+    cheers:
+      target: Proost!
+      english: Cheers!
+      responses:
+        - target: Op je gezondheid!
+          meaning: To your health!
+        - target: Op de vakantie!
+          meaning: To the holiday!
+    same-again:
+      speakerRole: staff
+      target: Nog een keer hetzelfde?
+      english: Same again?
+      responses:
+        - target: Ja, nog eentje.
+          meaning: Yes, one more.
+        - target: Nu liever water.
+          meaning: Water this time.
+    music-tonight:
+      target: Is er vanavond muziek?
+      english: Is there music tonight?
+      responses:
+        - target: Om negen uur speelt er iemand.
+          meaning: Someone’s playing at nine.
+        - target: Alleen op vrijdag.
+          meaning: Only on Fridays.
+    showing-match:
+      target: Zendt u de wedstrijd uit?
+      english: Are you showing the match?
+      responses:
+        - target: Ja, op het grote scherm.
+          meaning: Yes, on the big screen.
+        - target: We hebben geen televisie.
+          meaning: We have no television.
+    where-smoke:
+      target: Waar mag ik roken?
+      english: Where may I smoke?
+      responses:
+        - target: Buiten, weg van de deur.
+          meaning: Outside, away from the door.
+        - target: Op straat, maar zonder glas.
+          meaning: In the street, but without your glass.
+    no-thanks-don:
+      target: Nee, dank je, ik drink niet.
+      english: No thanks, I don’t drink.
+      responses:
+        - target: Iets fris dan?
+          meaning: A soft drink, then?
+        - target: Geen probleem.
+          meaning: No problem.
+  Problems:
+    beer-tastes-odd:
+      target: Dit bier smaakt vreemd.
+      english: This beer tastes odd.
+      responses:
+        - target: Ik tap een nieuwe.
+          meaning: I’ll pour a new one.
+        - target: Het hoort zuur te zijn.
+          meaning: It’s meant to be sour.
+    person-bothering:
+      target: Die persoon valt me lastig.
+      english: That person is bothering me.
+      responses:
+        - target: Blijf hier, ik haal de portier.
+          meaning: Stay here, I’ll get the doorman.
+        - target: Wie precies?
+          meaning: Who exactly?
+    think-drink-been:
+      target: Ik denk dat er iets in mijn drankje zit.
+      english: I think my drink has been spiked.
+      responses:
+        - target: Niet meer drinken, ik bel hulp.
+          meaning: Don’t drink any more, I’ll call for help.
+        - target: Is er iemand bij u?
+          meaning: Is anyone with you?
+    phone-been-found:
+      target: Is er een telefoon gevonden?
+      english: Has a phone been found?
+      responses:
+        - target: Welke kleur?
+          meaning: What colour?
+        - target: Nog niet, bel morgen even.
+          meaning: Not yet, ring tomorrow.
+    music-bit-quieter:
+      target: Kan de muziek wat zachter?
+      english: Could the music be a bit quieter?
+      responses:
+        - target: Ik zet hem iets lager.
+          meaning: I’ll turn it down a bit.
+        - target: Achterin is het rustiger.
+          meaning: It’s quieter at the back.
+  Paying and leaving:
+    open-tab:
+      target: Kan ik een rekening openen?
+      english: Can I open a tab?
+      responses:
+        - target: Ja, wat is uw naam?
+          meaning: Yes, what’s your name?
+        - target: Nee, per rondje betalen.
+          meaning: No, pay by the round.
+    last-orders:
+      speakerRole: staff
+      target: Laatste ronde!
+      english: Last orders!
+      responses:
+        - target: Dan nog twee bier.
+          meaning: Two more beers, then.
+        - target: Wij willen betalen.
+          meaning: We’d like to pay.
+    how-much-owe:
+      target: Hoeveel krijgt u van me?
+      english: How much do I owe you?
+      responses:
+        - target: Achttien vijftig.
+          meaning: Eighteen fifty.
+        - target: Er is al betaald.
+          meaning: It’s already been paid.
+    deposit-cup:
+      target: Zit er statiegeld op de beker?
+      english: Is there a deposit on the cup?
+      responses:
+        - target: Ja, één euro.
+          meaning: Yes, one euro.
+        - target: Nee, zet hem maar op de bar.
+          meaning: No, just put it on the bar.
+    what-time-close:
+      target: Hoe laat gaat u dicht?
+      english: What time do you close?
+      responses:
+        - target: Om één uur.
+          meaning: At one.
+        - target: Als de laatste gast weg is.
+          meaning: When the last customer’s gone.
+    where-go-after:
+      target: Waar kunnen we hierna nog heen?
+      english: Where can we go after this?
+      responses:
+        - target: Op het plein is nog wat open.
+          meaning: Something’s still open on the square.
+        - target: Alles is nu dicht.
+          meaning: Everything’s closed now.
+    call-taxi:
+      target: Kunt u een taxi voor me bellen?
+      english: Can you call me a taxi?
+      responses:
+        - target: Waar moet u heen?
+          meaning: Where are you going?
+        - target: Ze staan om de hoek.
+          meaning: They wait round the corner.

@@ -1,0 +1,180 @@
+note: >-
+  Say hello, bring ID and a card for the deposit, and ride a few metres before you leave. Many bikes brake by
+  pedalling backwards. Keep right, signal with your arm, leave your phone in your pocket and always use both
+  locks.
+sections:
+  Hiring:
+    hire-bike:
+      target: Ik wil graag een fiets huren.
+      english: I’d like to hire a bike.
+      responses:
+        - target: Voor hoe lang?
+          meaning: For how long?
+        - target: Alles is verhuurd.
+          meaning: They’re all out.
+    how-much-whole:
+      target: Wat kost een hele dag?
+      english: How much is a whole day?
+      responses:
+        - target: Vijftien euro.
+          meaning: Fifteen euros.
+        - target: Gewoon of elektrisch?
+          meaning: Ordinary or electric?
+    hand-brakes-back:
+      speakerRole: staff
+      target: Handremmen of terugtraprem?
+      english: Hand brakes or a back-pedal brake?
+      responses:
+        - target: Handremmen, graag.
+          meaning: Hand brakes, please.
+        - target: Mag ik ze allebei proberen?
+          meaning: May I try both?
+    how-far-battery:
+      target: Hoe ver kom ik met deze accu?
+      english: How far will this battery take me?
+      responses:
+        - target: Zo’n zestig kilometer.
+          meaning: About sixty kilometres.
+        - target: Met tegenwind minder ver.
+          meaning: Less far into a headwind.
+    cargo-bike-children:
+      target: Heeft u een bakfiets voor de kinderen?
+      english: Do you have a cargo bike for the children?
+      responses:
+        - target: Ja, voor twee kinderen.
+          meaning: Yes, for two children.
+        - target: Alleen zitjes voor achterop.
+          meaning: Only rear child seats.
+    helmet:
+      target: Kan ik er een helm bij krijgen?
+      english: Can I have a helmet with it?
+      responses:
+        - target: Pas deze maar.
+          meaning: Try this one on.
+        - target: Alleen in kindermaten.
+          meaning: Only in children’s sizes.
+    need-deposit:
+      speakerRole: staff
+      target: Ik heb een borg nodig.
+      english: I need a deposit.
+      responses:
+        - target: Kan dat met mijn creditcard?
+          meaning: Can I use my credit card?
+        - target: Wanneer krijg ik die terug?
+          meaning: When do I get it back?
+    theft-insurance:
+      speakerRole: staff
+      target: Wilt u een verzekering tegen diefstal?
+      english: Would you like theft insurance?
+      responses:
+        - target: Ja, wat is het eigen risico?
+          meaning: Yes, what’s the excess?
+        - target: Nee, liever niet.
+          meaning: No, I’d rather not.
+  Setting off:
+    saddle-go-lower:
+      target: Kan het zadel lager?
+      english: Can the saddle go lower?
+      responses:
+        - target: Probeer het nu eens.
+          meaning: Try it now.
+        - target: Dan pak ik een kleinere fiets.
+          meaning: I’ll get a smaller bike, then.
+    how-lock-work:
+      target: Hoe werkt het slot?
+      english: How does the lock work?
+      responses:
+        - target: Sleutel draaien en hendel omlaag.
+          meaning: Turn the key and push the lever down.
+        - target: Doe de ketting ook om een rek.
+          meaning: Put the chain round a rack too.
+    how-lights-go:
+      target: Hoe gaat het licht aan?
+      english: How do the lights go on?
+      responses:
+        - target: Vanzelf, als u fietst.
+          meaning: Automatically, as you ride.
+        - target: Met dit knopje.
+          meaning: With this button.
+    know-quiet-route:
+      target: Weet u een rustige route?
+      english: Do you know a quiet route?
+      responses:
+        - target: Volg de knooppunten langs de rivier.
+          meaning: Follow the numbered junctions along the river.
+        - target: Hoeveel kilometer wilt u?
+          meaning: How many kilometres do you want?
+    who-right-way:
+      target: Wie heeft hier voorrang?
+      english: Who has right of way here?
+      responses:
+        - target: Rechts, tenzij er borden staan.
+          meaning: Traffic from the right, unless there are signs.
+        - target: Stop altijd voor de tram.
+          meaning: Always stop for trams.
+    where-park-bike:
+      target: Waar mag ik de fiets neerzetten?
+      english: Where may I park the bike?
+      responses:
+        - target: In een rek of stalling.
+          meaning: In a rack or bike park.
+        - target: Niet op de brug, daar halen ze hem weg.
+          meaning: Not on the bridge, they’ll remove it.
+  Problems:
+    puncture:
+      target: Ik heb een lekke band.
+      english: I have a puncture.
+      responses:
+        - target: Voor of achter?
+          meaning: Front or back?
+        - target: U krijgt een andere fiets.
+          meaning: You’ll get another bike.
+    chain-come-off:
+      target: De ketting ligt eraf.
+      english: The chain has come off.
+      responses:
+        - target: Die leg ik er zo weer op.
+          meaning: I’ll have it back on in no time.
+        - target: Waar staat u nu?
+          meaning: Where are you now?
+    brakes-aren-working:
+      target: De remmen doen het slecht.
+      english: The brakes aren’t working well.
+      responses:
+        - target: Niet verder fietsen.
+          meaning: Don’t ride any further.
+        - target: Ik stel ze bij.
+          meaning: I’ll adjust them.
+    bike-gone:
+      target: Mijn fiets staat er niet meer.
+      english: My bike has gone.
+      responses:
+        - target: Heeft u de sleutel nog?
+          meaning: Do you still have the key?
+        - target: Misschien is hij weggehaald.
+          meaning: It may have been impounded.
+  Returning:
+    when-bike-back:
+      target: Hoe laat moet de fiets terug zijn?
+      english: When does the bike have to be back?
+      responses:
+        - target: Voor zes uur.
+          meaning: Before six.
+        - target: Morgen om deze tijd.
+          meaning: This time tomorrow.
+    return-somewhere-else:
+      target: Kan ik hem ergens anders inleveren?
+      english: Can I return it somewhere else?
+      responses:
+        - target: Ja, tegen een toeslag.
+          meaning: Yes, for a fee.
+        - target: Nee, alleen hier.
+          meaning: No, only here.
+    come-return-bike:
+      target: Ik kom de fiets terugbrengen.
+      english: I’ve come to return the bike.
+      responses:
+        - target: Ging alles goed?
+          meaning: Did everything go well?
+        - target: De borg komt terug op uw kaart.
+          meaning: The deposit will go back on your card.

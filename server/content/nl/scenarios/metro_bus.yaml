@@ -1,0 +1,343 @@
+note: >-
+  Raise a hand to stop a bus, greet the driver, and use one card per person. In the Netherlands you tap in and
+  out; on De Lijn in Flanders you tap only when boarding. Cash is rarely taken, and a cycle lane often runs
+  between the stop and the pavement.
+sections:
+  Finding your line:
+    where-bus-stop:
+      target: Waar is de bushalte?
+      english: Where’s the bus stop?
+      responses:
+        - target: Aan de overkant.
+          meaning: Across the road.
+        - target: Welke lijn zoekt u?
+          meaning: Which line are you looking for?
+    which-tram-goes:
+      target: Welke tram gaat naar het centrum?
+      english: Which tram goes to the centre?
+      responses:
+        - target: Lijn twee.
+          meaning: Line two.
+        - target: Ze gaan er allemaal heen.
+          meaning: They all go there.
+    metro-station-nearby:
+      target: Is er een metrostation in de buurt?
+      english: Is there a metro station nearby?
+      responses:
+        - target: Vijf minuten lopen.
+          meaning: Five minutes’ walk.
+        - target: Hier rijden alleen bussen.
+          meaning: There are only buses here.
+    right-side:
+      target: Sta ik aan de goede kant?
+      english: Am I on the right side?
+      responses:
+        - target: Ja, hij komt zo.
+          meaning: Yes, it’ll be here soon.
+        - target: Nee, u moet oversteken.
+          meaning: No, you need to cross.
+    how-often-line:
+      target: Hoe vaak rijdt deze lijn?
+      english: How often does this line run?
+      responses:
+        - target: Om de tien minuten.
+          meaning: Every ten minutes.
+        - target: Eén keer per uur.
+          meaning: Once an hour.
+    bus-already-been:
+      target: Is de bus al geweest?
+      english: Has the bus already been?
+      responses:
+        - target: Hij is net weg.
+          meaning: It’s just gone.
+        - target: Nee, hij is te laat.
+          meaning: No, it’s late.
+    night-bus:
+      target: Rijdt er een nachtbus?
+      english: Is there a night bus?
+      responses:
+        - target: Alleen in het weekend.
+          meaning: Only at weekends.
+        - target: Ja, vanaf het station.
+          meaning: Yes, from the station.
+    when-first-metro:
+      target: Hoe laat gaat de eerste metro?
+      english: When’s the first metro?
+      responses:
+        - target: Rond zes uur.
+          meaning: Around six.
+        - target: Op zondag pas om zeven uur.
+          meaning: Not until seven on Sundays.
+    quicker-walk:
+      target: Is lopen sneller?
+      english: Is it quicker to walk?
+      responses:
+        - target: Ja, het is vlakbij.
+          meaning: Yes, it’s close by.
+        - target: Nee, het is best ver.
+          meaning: No, it’s quite far.
+    network-map:
+      target: Heeft u een kaart van de lijnen?
+      english: Do you have a network map?
+      responses:
+        - target: Neem deze maar.
+          meaning: Take this one.
+        - target: Die hangt bij de halte.
+          meaning: There’s one up at the stop.
+  Tickets:
+    buy-ticket:
+      target: Kan ik bij u een kaartje kopen?
+      english: Can I buy a ticket from you?
+      responses:
+        - target: Ja, maar niet contant.
+          meaning: Yes, but not with cash.
+        - target: Gebruik gewoon uw bankpas.
+          meaning: Just use your bank card.
+    day-ticket:
+      target: Een dagkaart, alstublieft.
+      english: A day ticket, please.
+      responses:
+        - target: Voor hoeveel dagen?
+          meaning: For how many days?
+        - target: Die koopt u bij de automaat.
+          meaning: You buy those at the machine.
+    ticket-valid-bus:
+      target: Geldt dit kaartje ook in de bus?
+      english: Is this ticket valid on the bus too?
+      responses:
+        - target: Alleen in de stadsbus.
+          meaning: Only on city buses.
+        - target: Nee, dit is een andere vervoerder.
+          meaning: No, this is another operator.
+    travel-together-card:
+      target: Kunnen we samen op één pas reizen?
+      english: Can we travel together on one card?
+      responses:
+        - target: Nee, ieder een eigen pas.
+          meaning: No, one card each.
+        - target: Koop dan een los kaartje erbij.
+          meaning: Buy a separate ticket as well, then.
+    how-long-valid:
+      target: Hoe lang is het geldig?
+      english: How long is it valid?
+      responses:
+        - target: Een uur.
+          meaning: An hour.
+        - target: Tot de laatste rit.
+          meaning: Until the last service.
+    children-travel-free:
+      target: Reizen kinderen gratis?
+      english: Do children travel free?
+      responses:
+        - target: Alleen de kleintjes.
+          meaning: Only the little ones.
+        - target: Er is een kinderkaartje.
+          meaning: There’s a child ticket.
+    where-tap-card:
+      target: Waar houd ik mijn pas tegen?
+      english: Where do I tap my card?
+      responses:
+        - target: Hier, tot u een piep hoort.
+          meaning: Here, until you hear a beep.
+        - target: Bij de lezer naast de deur.
+          meaning: On the reader by the door.
+    need-tap-out:
+      target: Moet ik ook uitchecken?
+      english: Do I need to tap out too?
+      responses:
+        - target: Ja, elke keer.
+          meaning: Yes, every time.
+        - target: In Vlaanderen niet.
+          meaning: Not in Flanders.
+    haven-tapped:
+      speakerRole: staff
+      target: U bent niet ingecheckt.
+      english: You haven’t tapped in.
+      responses:
+        - target: Ik probeer het opnieuw.
+          meaning: I’ll try again.
+        - target: De lezer werkt niet.
+          meaning: The reader isn’t working.
+  On board:
+    go-past-station:
+      target: Komt u langs het station?
+      english: Do you go past the station?
+      responses:
+        - target: Ja, over vier haltes.
+          meaning: Yes, in four stops.
+        - target: Nee, ik kom er net vandaan.
+          meaning: No, I’ve just come from there.
+    where-want-off:
+      speakerRole: staff
+      target: Waar wilt u eruit?
+      english: Where do you want to get off?
+      responses:
+        - target: Bij de markt.
+          meaning: At the market square.
+        - target: Bij dit adres.
+          meaning: At this address.
+    tell-when:
+      target: Wilt u me waarschuwen als we er zijn?
+      english: Will you tell me when we’re there?
+      responses:
+        - target: Ik roep het om.
+          meaning: I’ll announce it.
+        - target: Let maar op het scherm.
+          meaning: Just watch the screen.
+    how-many-more:
+      target: Hoeveel haltes is het nog?
+      english: How many more stops is it?
+      responses:
+        - target: Nog drie.
+          meaning: Three more.
+        - target: Het is de volgende.
+          meaning: It’s the next one.
+    which-door-board:
+      target: Bij welke deur stap ik in?
+      english: Which door do I board at?
+      responses:
+        - target: Voorin, bij de chauffeur.
+          meaning: At the front, by the driver.
+        - target: Dat maakt niet uit.
+          meaning: It doesn’t matter.
+    room-pushchair:
+      target: Is er ruimte voor een kinderwagen?
+      english: Is there room for a pushchair?
+      responses:
+        - target: Ja, in het midden.
+          meaning: Yes, in the middle.
+        - target: Er staan er al twee.
+          meaning: There are already two on.
+    put-out-wheelchair:
+      target: Kunt u de rolstoelplank uitleggen?
+      english: Can you put out the wheelchair ramp?
+      responses:
+        - target: Ja, ik kom naar achteren.
+          meaning: Yes, I’ll come to the back.
+        - target: Deze tram heeft er geen.
+          meaning: This tram doesn’t have one.
+    move-down-back:
+      speakerRole: staff
+      target: Graag doorlopen naar achteren!
+      english: Move down to the back, please!
+      responses:
+        - target: Ik moet er zo uit.
+          meaning: I’m getting off shortly.
+        - target: Het is daar vol.
+          meaning: It’s full back there.
+    sit:
+      target: Wilt u hier zitten?
+      english: Would you like to sit here?
+      responses:
+        - target: Graag, dank u.
+          meaning: Yes please, thank you.
+        - target: Nee hoor, ik sta prima.
+          meaning: No, I’m fine standing.
+    sit-down-stand:
+      target: Mag ik zitten? Ik kan niet lang staan.
+      english: May I sit down? I can’t stand for long.
+      responses:
+        - target: Natuurlijk, gaat uw gang.
+          meaning: Of course, go ahead.
+        - target: Daar is een plek vrij.
+          meaning: There’s a free seat there.
+    need-press-button:
+      target: Moet ik op de knop drukken?
+      english: Do I need to press the button?
+      responses:
+        - target: Ja, anders rijdt hij door.
+          meaning: Yes, or it won’t stop.
+        - target: Er is al gedrukt.
+          meaning: Someone already has.
+    excuse-need-off:
+      target: Pardon, ik moet eruit.
+      english: Excuse me, I need to get off.
+      responses:
+        - target: Ik ga opzij.
+          meaning: I’ll move aside.
+        - target: Ik ook.
+          meaning: So do I.
+    where-change-metro:
+      target: Waar stap ik over op de metro?
+      english: Where do I change to the metro?
+      responses:
+        - target: Bij het station.
+          meaning: At the station.
+        - target: Blijf zitten, dit is sneller.
+          meaning: Stay on, this is quicker.
+    last-stop:
+      speakerRole: staff
+      target: Dit is het eindpunt.
+      english: This is the last stop.
+      responses:
+        - target: Gaat u ook weer terug?
+          meaning: Are you going back again?
+        - target: Hoe kom ik verder?
+          meaning: How do I go on from here?
+  Problems:
+    missed-stop:
+      target: Ik heb mijn halte gemist.
+      english: I’ve missed my stop.
+      responses:
+        - target: Neem er één terug.
+          meaning: Take one back.
+        - target: U kunt het stukje lopen.
+          meaning: You can walk that bit.
+    open-back-door:
+      target: Wilt u de achterdeur opendoen?
+      english: Would you open the back door?
+      responses:
+        - target: Hij gaat al open.
+          meaning: It’s opening now.
+        - target: Alleen bij de halte.
+          meaning: Only at the stop.
+    why-stopped:
+      target: Waarom staan we stil?
+      english: Why have we stopped?
+      responses:
+        - target: De brug is open.
+          meaning: The bridge is up.
+        - target: Er staat een auto op de rails.
+          meaning: There’s a car on the tracks.
+    stop-closed-today:
+      speakerRole: staff
+      target: Deze halte vervalt vandaag.
+      english: This stop is closed today.
+      responses:
+        - target: Waar is de tijdelijke halte?
+          meaning: Where’s the temporary stop?
+        - target: Dan loop ik wel.
+          meaning: I’ll walk, then.
+    strike-today:
+      target: Wordt er vandaag gestaakt?
+      english: Is there a strike today?
+      responses:
+        - target: Ja, er rijdt bijna niets.
+          meaning: Yes, almost nothing’s running.
+        - target: Nee, er is een omleiding.
+          meaning: No, there’s a diversion.
+    card-being-refused:
+      target: Mijn pas wordt geweigerd.
+      english: My card is being refused.
+      responses:
+        - target: Haal hem uit het hoesje.
+          meaning: Take it out of the holder.
+        - target: Heeft u een andere?
+          meaning: Do you have another?
+    ticket-check-ticket:
+      speakerRole: staff
+      target: Controle, mag ik uw kaartje?
+      english: Ticket check. May I have your ticket?
+      responses:
+        - target: Hier is het.
+          meaning: Here it is.
+        - target: Ik heb met mijn telefoon betaald.
+          meaning: I paid with my phone.
+    where-lost-property:
+      target: Waar zijn de gevonden voorwerpen?
+      english: Where’s lost property?
+      responses:
+        - target: Bij de servicebalie.
+          meaning: At the service desk.
+        - target: Meld het op de website.
+          meaning: Report it on the website.

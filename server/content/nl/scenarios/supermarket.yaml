@@ -1,0 +1,344 @@
+note: >-
+  Stop a shelf-stacker with “Mag ik iets vragen?” and pack your own bags at the till. Many tills are card-only
+  and a few shops refuse credit cards. Dutch bottles and cans carry a deposit, refunded by a machine in the
+  shop.
+sections:
+  Coming in:
+    where-baskets:
+      target: Waar staan de mandjes?
+      english: Where are the baskets?
+      responses:
+        - target: Bij het hekje.
+          meaning: By the gate.
+        - target: Neem deze maar.
+          meaning: Take this one.
+    token-trolley:
+      target: Heeft u een muntje voor de kar?
+      english: Do you have a token for the trolley?
+      responses:
+        - target: Bij de balie krijgt u er één.
+          meaning: You can get one at the desk.
+        - target: Ze zitten niet vast.
+          meaning: They aren’t locked.
+    where-return-empty:
+      target: Waar lever ik lege flessen in?
+      english: Where do I return empty bottles?
+      responses:
+        - target: Achter in de winkel.
+          meaning: At the back of the shop.
+        - target: De automaat is vol.
+          meaning: The machine is full.
+    open-holiday:
+      target: Bent u op de feestdag open?
+      english: Are you open on the holiday?
+      responses:
+        - target: Ja, vanaf twaalf uur.
+          meaning: Yes, from twelve.
+        - target: Nee, dan zijn we dicht.
+          meaning: No, we’re closed then.
+    find-what-need:
+      speakerRole: staff
+      target: Kunt u het vinden?
+      english: Can you find what you need?
+      responses:
+        - target: Ja, het lukt.
+          meaning: Yes, I’m managing.
+        - target: Nee, ik zoek dit.
+          meaning: No, I’m looking for this.
+  Finding things:
+    where-milk:
+      target: Waar staat de melk?
+      english: Where’s the milk?
+      responses:
+        - target: In de koeling, rechts.
+          meaning: In the chiller, on the right.
+        - target: Verse of houdbare?
+          meaning: Fresh or long-life?
+    ordinary-milk-buttermilk:
+      target: Is dit gewone melk of karnemelk?
+      english: Is this ordinary milk or buttermilk?
+      responses:
+        - target: Dat is karnemelk, die is zuur.
+          meaning: That’s buttermilk, which is sour.
+        - target: Dat is halfvolle melk.
+          meaning: That’s semi-skimmed milk.
+    find-eggs:
+      target: Ik kan de eieren niet vinden.
+      english: I can’t find the eggs.
+      responses:
+        - target: Ze staan niet in de koeling.
+          meaning: They’re not in the chiller.
+        - target: Ik loop even mee.
+          meaning: I’ll show you.
+    which-aisle-chocolate:
+      target: In welk pad staat de hagelslag?
+      english: Which aisle has the chocolate sprinkles?
+      responses:
+        - target: Pad vier, bij de jam.
+          meaning: Aisle four, by the jam.
+        - target: Tegenover het brood.
+          meaning: Opposite the bread.
+    which-liquorice-isn:
+      target: Welke drop is niet zout?
+      english: Which liquorice isn’t salty?
+      responses:
+        - target: Waar zoet op staat.
+          meaning: The ones marked “zoet”.
+        - target: Probeer die met honing.
+          meaning: Try the honey ones.
+    sliced-cheese:
+      target: Heeft u kaas in plakjes?
+      english: Do you have sliced cheese?
+      responses:
+        - target: Jong of belegen?
+          meaning: Mild or mature?
+        - target: Naast het vlees.
+          meaning: Next to the meat.
+    water-still:
+      target: Is dit water zonder prik?
+      english: Is this water still?
+      responses:
+        - target: Ja, zonder koolzuur.
+          meaning: Yes, uncarbonated.
+        - target: Nee, neem de blauwe.
+          meaning: No, take the blue one.
+    sell-spirits:
+      target: Verkoopt u sterke drank?
+      english: Do you sell spirits?
+      responses:
+        - target: Daarvoor moet u naar de slijter.
+          meaning: You need the off-licence for that.
+        - target: Alleen bier en wijn.
+          meaning: Only beer and wine.
+    where-nappies:
+      target: Waar liggen de luiers?
+      english: Where are the nappies?
+      responses:
+        - target: Bij de babyvoeding.
+          meaning: By the baby food.
+        - target: Welke maat zoekt u?
+          meaning: Which size are you after?
+    looking-toothpaste:
+      target: Ik zoek tandpasta.
+      english: I’m looking for toothpaste.
+      responses:
+        - target: Laatste pad, onderaan.
+          meaning: Last aisle, at the bottom.
+        - target: Vlak voor de kassa.
+          meaning: Just before the till.
+    ready-meals:
+      target: Heeft u kant-en-klare maaltijden?
+      english: Do you have ready meals?
+      responses:
+        - target: Ja, voor de magnetron.
+          meaning: Yes, for the microwave.
+        - target: Alleen nog salades.
+          meaning: Only salads now.
+    organic-vegetables-too:
+      target: Is er ook biologische groente?
+      english: Are there organic vegetables too?
+      responses:
+        - target: Met het groene label.
+          meaning: With the green label.
+        - target: Vandaag weinig.
+          meaning: Not many today.
+    sell-stamps:
+      target: Verkoopt u postzegels?
+      english: Do you sell stamps?
+      responses:
+        - target: Voor het buitenland?
+          meaning: For abroad?
+        - target: Vraag het bij de balie.
+          meaning: Ask at the desk.
+    more-these:
+      target: Heeft u hier nog meer van?
+      english: Do you have any more of these?
+      responses:
+        - target: Ik kijk in het magazijn.
+          meaning: I’ll look in the stockroom.
+        - target: Morgen weer.
+          meaning: Again tomorrow.
+    reach:
+      target: Kunt u dat voor me pakken?
+      english: Can you reach that for me?
+      responses:
+        - target: Deze hier?
+          meaning: This one here?
+        - target: Ik haal een trapje.
+          meaning: I’ll get a stepladder.
+  Labels and prices:
+    weigh-fruit-myself:
+      target: Moet ik het fruit zelf wegen?
+      english: Do I weigh the fruit myself?
+      responses:
+        - target: Ja, en plak de sticker erop.
+          meaning: Yes, and put the sticker on.
+        - target: Dat gebeurt bij de kassa.
+          meaning: That’s done at the till.
+    when-need-using:
+      target: Tot wanneer is dit houdbaar?
+      english: When does this need using by?
+      responses:
+        - target: Tot en met vrijdag.
+          meaning: Up to and including Friday.
+        - target: De datum staat op de dop.
+          meaning: The date’s on the cap.
+    offer:
+      target: Is dit in de aanbieding?
+      english: Is this on offer?
+      responses:
+        - target: Ja, de tweede is gratis.
+          meaning: Yes, the second is free.
+        - target: Alleen met een klantenkaart.
+          meaning: Only with a loyalty card.
+    price-per-kilo:
+      target: Is de prijs per kilo?
+      english: Is the price per kilo?
+      responses:
+        - target: Nee, per stuk.
+          meaning: No, each.
+        - target: Per honderd gram.
+          meaning: Per hundred grams.
+    what-sticker-mean:
+      target: Wat betekent deze sticker?
+      english: What does this sticker mean?
+      responses:
+        - target: Korting, de datum is bijna om.
+          meaning: Reduced, it’s nearly out of date.
+        - target: Dat het nieuw is.
+          meaning: That it’s new.
+    still-need-baking:
+      target: Moet dit nog in de oven?
+      english: Does this still need baking?
+      responses:
+        - target: Ja, tien minuten.
+          meaning: Yes, ten minutes.
+        - target: Nee, u kunt het zo eten.
+          meaning: No, you can eat it as it is.
+  At the till:
+    pay-cash-till:
+      target: Kan ik bij deze kassa contant betalen?
+      english: Can I pay cash at this till?
+      responses:
+        - target: Nee, alleen bij kassa één.
+          meaning: No, only at till one.
+        - target: Ja, kom maar.
+          meaning: Yes, come on.
+    how-self-checkout:
+      target: Hoe werkt de zelfscan?
+      english: How does the self-checkout work?
+      responses:
+        - target: Scannen en dan op betalen drukken.
+          meaning: Scan, then press “betalen”.
+        - target: Ik zet hem op Engels.
+          meaning: I’ll switch it to English.
+    loyalty-card:
+      speakerRole: staff
+      target: Heeft u een bonuskaart?
+      english: Do you have a loyalty card?
+      responses:
+        - target: Nee, kan ik er één krijgen?
+          meaning: No, can I get one?
+        - target: Ja, op mijn telefoon.
+          meaning: Yes, on my phone.
+    collect-saving-stamps:
+      speakerRole: staff
+      target: Spaart u zegels?
+      english: Do you collect saving stamps?
+      responses:
+        - target: Nee, bedankt.
+          meaning: No, thanks.
+        - target: Geef ze maar aan de volgende.
+          meaning: Give them to the next person.
+    just-doing-spot:
+      speakerRole: staff
+      target: Ik doe even een steekproef.
+      english: I’m just doing a spot check.
+      responses:
+        - target: Ga uw gang.
+          meaning: Go ahead.
+        - target: Moet alles uit de tas?
+          meaning: Does everything need to come out?
+    eighteen-over:
+      speakerRole: staff
+      target: Bent u achttien of ouder?
+      english: Are you eighteen or over?
+      responses:
+        - target: Ja, hier is mijn rijbewijs.
+          meaning: Yes, here’s my driving licence.
+        - target: Ik heb geen bewijs bij me.
+          meaning: I have no ID on me.
+    carrier-bag:
+      target: Mag ik een plastic tas?
+      english: May I have a carrier bag?
+      responses:
+        - target: Die kost dertig cent.
+          meaning: That’s thirty cents.
+        - target: We hebben alleen papier.
+          meaning: We only have paper.
+    bottle-deposit-slip:
+      target: Ik heb nog een statiegeldbon.
+      english: I have a bottle deposit slip too.
+      responses:
+        - target: Die trek ik eraf.
+          meaning: I’ll take that off.
+        - target: Die is van een andere winkel.
+          meaning: That’s from another shop.
+    want-receipt:
+      speakerRole: staff
+      target: Bonnetje mee?
+      english: Want the receipt?
+      responses:
+        - target: Ja, doe maar.
+          meaning: Yes, please.
+        - target: Nee, dat hoeft niet.
+          meaning: No, there’s no need.
+    don-want-after:
+      target: Dit wil ik toch niet.
+      english: I don’t want this after all.
+      responses:
+        - target: Ik haal het eraf.
+          meaning: I’ll take it off.
+        - target: Leg het hier maar neer.
+          meaning: Just put it down here.
+  Problems:
+    scanned-twice:
+      target: Ik heb dit twee keer gescand.
+      english: I scanned this twice.
+      responses:
+        - target: Ik verwijder er één.
+          meaning: I’ll remove one.
+        - target: Heeft u al afgerekend?
+          meaning: Have you already paid?
+    shelf-showed-different:
+      target: Op het schap stond een andere prijs.
+      english: The shelf showed a different price.
+      responses:
+        - target: Ik laat het nakijken.
+          meaning: I’ll have it checked.
+        - target: Die actie is voorbij.
+          meaning: That offer has ended.
+    card-doesn-work:
+      target: Mijn kaart werkt hier niet.
+      english: My card doesn’t work here.
+      responses:
+        - target: Steek hem er eens in.
+          meaning: Try inserting it.
+        - target: Buiten is een geldautomaat.
+          meaning: There’s a cash machine outside.
+    how-exit-gate:
+      target: Hoe gaat het hekje open?
+      english: How does the exit gate open?
+      responses:
+        - target: Scan uw bon.
+          meaning: Scan your receipt.
+        - target: Ik doe het voor u open.
+          meaning: I’ll open it for you.
+    change-right:
+      target: Klopt het wisselgeld wel?
+      english: Is the change right?
+      responses:
+        - target: We ronden af op vijf cent.
+          meaning: We round to five cents.
+        - target: Sorry, u krijgt nog een euro.
+          meaning: Sorry, I owe you another euro.

@@ -1,0 +1,342 @@
+note: >-
+  Use a rank, a phone booking or an app, and ignore touts in stations. Dutch taxis have blue number plates.
+  Greet the driver, show the address and settle on the meter or a fixed price before you set off.
+sections:
+  Finding a taxi:
+    where-taxi-rank:
+      target: Waar is de taxistandplaats?
+      english: Where’s the taxi rank?
+      responses:
+        - target: Voor het station.
+          meaning: In front of the station.
+        - target: Hier moet u bellen.
+          meaning: You have to ring for one here.
+    free:
+      target: Bent u vrij?
+      english: Are you free?
+      responses:
+        - target: Ja, stapt u in.
+          meaning: Yes, get in.
+        - target: Nee, ik wacht op een klant.
+          meaning: No, I’m waiting for a customer.
+    order-taxi:
+      target: Ik wil graag een taxi bestellen.
+      english: I’d like to order a taxi.
+      responses:
+        - target: Voor nu of later?
+          meaning: For now or later?
+        - target: Waar staat u?
+          meaning: Where are you?
+    how-soon:
+      target: Hoe snel kunt u er zijn?
+      english: How soon can you be here?
+      responses:
+        - target: Binnen tien minuten.
+          meaning: Within ten minutes.
+        - target: Het is druk, een half uur.
+          meaning: It’s busy, half an hour.
+    pick-up-five:
+      target: Kunt u ons morgen om vijf uur ophalen?
+      english: Can you pick us up at five tomorrow?
+      responses:
+        - target: In de ochtend?
+          meaning: In the morning?
+        - target: Dan zit ik al vol.
+          meaning: I’m already booked then.
+    five:
+      target: We zijn met zijn vijven.
+      english: There are five of us.
+      responses:
+        - target: Dan heeft u een busje nodig.
+          meaning: Then you need a minibus.
+        - target: Dat past net.
+          meaning: That just fits.
+    child-seat:
+      target: Heeft u een kinderzitje?
+      english: Do you have a child seat?
+      responses:
+        - target: Alleen een verhoger.
+          meaning: Only a booster.
+        - target: Dat moet u vooraf vragen.
+          meaning: You have to ask in advance.
+    wheelchair-fit:
+      target: Past mijn rolstoel erin?
+      english: Will my wheelchair fit?
+      responses:
+        - target: Ingeklapt wel.
+          meaning: Folded, yes.
+        - target: Ik bel een rolstoeltaxi.
+          meaning: I’ll call a wheelchair taxi.
+    what-name-booking:
+      speakerRole: staff
+      target: Op welke naam is de rit?
+      english: What name is the booking in?
+      responses:
+        - target: Kijk, hier staat het.
+          meaning: Look, here it is.
+        - target: Het hotel heeft gebeld.
+          meaning: The hotel rang.
+    take-dogs:
+      target: Neemt u ook honden mee?
+      english: Do you take dogs?
+      responses:
+        - target: Als hij op de vloer blijft.
+          meaning: If it stays on the floor.
+        - target: Alleen hulphonden.
+          meaning: Only assistance dogs.
+  Setting off:
+    where-take:
+      speakerRole: staff
+      target: Waar mag ik u heen brengen?
+      english: Where can I take you?
+      responses:
+        - target: Naar het centrum.
+          meaning: To the centre.
+        - target: Ik laat het u zien.
+          meaning: I’ll show you.
+    address:
+      target: Naar dit adres, alstublieft.
+      english: To this address, please.
+      responses:
+        - target: Dat ken ik.
+          meaning: I know it.
+        - target: Wat is de postcode?
+          meaning: What’s the postcode?
+    airport:
+      target: Naar het vliegveld, graag.
+      english: To the airport, please.
+      responses:
+        - target: Hoe laat vliegt u?
+          meaning: What time’s your flight?
+        - target: Met welke maatschappij?
+          meaning: With which airline?
+    roughly-what-cost:
+      target: Wat gaat het ongeveer kosten?
+      english: Roughly what will it cost?
+      responses:
+        - target: Rond de dertig euro.
+          meaning: Around thirty euros.
+        - target: Dat hangt van het verkeer af.
+          meaning: That depends on the traffic.
+    agree-fixed-price:
+      target: Kunnen we een vaste prijs afspreken?
+      english: Can we agree a fixed price?
+      responses:
+        - target: Vijftig, alles erin.
+          meaning: Fifty, all in.
+        - target: Ik rijd alleen op de meter.
+          meaning: I only go by the meter.
+    turn-meter:
+      target: Wilt u de meter aanzetten?
+      english: Would you turn the meter on?
+      responses:
+        - target: Hij loopt al.
+          meaning: It’s already running.
+        - target: De prijs staat al in de app.
+          meaning: The price is already in the app.
+    pay-card-taxi:
+      target: Kan ik in de taxi pinnen?
+      english: Can I pay by card in the taxi?
+      responses:
+        - target: Ja, alle kaarten.
+          meaning: Yes, all cards.
+        - target: Het apparaat is kapot.
+          meaning: The machine is broken.
+    put-case-boot:
+      speakerRole: staff
+      target: Moet de koffer achterin?
+      english: Shall I put the case in the boot?
+      responses:
+        - target: Ja, hij is zwaar.
+          meaning: Yes, it’s heavy.
+        - target: Nee, ik houd hem bij me.
+          meaning: No, I’ll keep it with me.
+    sit-front:
+      target: Mag ik voorin zitten?
+      english: May I sit in the front?
+      responses:
+        - target: Ja, ik maak even plaats.
+          meaning: Yes, I’ll make some room.
+        - target: Liever achterin.
+          meaning: I’d prefer you in the back.
+    put-seat-belt:
+      speakerRole: staff
+      target: Doet u uw gordel om?
+      english: Would you put your seat belt on?
+      responses:
+        - target: Ja, meteen.
+          meaning: Yes, right away.
+        - target: Hij zit vast.
+          meaning: It’s stuck.
+  On the way:
+    how-long-drive:
+      target: Hoe lang is het rijden?
+      english: How long is the drive?
+      responses:
+        - target: Een kwartiertje.
+          meaning: About fifteen minutes.
+        - target: Met de file een uur.
+          meaning: An hour with the traffic jam.
+    train-catch:
+      target: Ik moet een trein halen.
+      english: I have a train to catch.
+      responses:
+        - target: Ik doe mijn best.
+          meaning: I’ll do my best.
+        - target: Dat wordt krap.
+          meaning: That’ll be tight.
+    take-ring-road:
+      speakerRole: staff
+      target: Zal ik de ring nemen?
+      english: Shall I take the ring road?
+      responses:
+        - target: Wat het snelst is.
+          meaning: Whatever’s quickest.
+        - target: Liever de kortste weg.
+          meaning: I’d prefer the shortest way.
+    drive-little-slower:
+      target: Wilt u wat langzamer rijden?
+      english: Would you drive a little slower?
+      responses:
+        - target: Sorry, doe ik.
+          meaning: Sorry, I will.
+        - target: Voelt u zich niet goed?
+          meaning: Are you feeling unwell?
+    open-window:
+      target: Mag het raam open?
+      english: May I open the window?
+      responses:
+        - target: De knop zit links.
+          meaning: The button’s on the left.
+        - target: Ik zet de airco wel aan.
+          meaning: I’ll put the air conditioning on.
+    radio-go-off:
+      target: Kan de radio uit?
+      english: Could the radio go off?
+      responses:
+        - target: Zo beter?
+          meaning: Is that better?
+        - target: Natuurlijk, wilt u bellen?
+          meaning: Of course, do you need to make a call?
+    stop-cash-machine:
+      target: Kunt u bij een geldautomaat stoppen?
+      english: Can you stop at a cash machine?
+      responses:
+        - target: Er komt er zo één.
+          meaning: There’s one coming up.
+        - target: U kunt ook bij mij pinnen.
+          meaning: You can also pay me by card.
+    picking-someone-up:
+      target: We halen onderweg nog iemand op.
+      english: We’re picking someone up on the way.
+      responses:
+        - target: In welke straat?
+          meaning: In which street?
+        - target: Dan wordt het wel duurder.
+          meaning: That will cost more.
+    why-taking-detour:
+      target: Waarom rijden we om?
+      english: Why are we taking a detour?
+      responses:
+        - target: De straat is afgesloten.
+          meaning: The street is closed.
+        - target: Het is hier eenrichtingsverkeer.
+          meaning: It’s one-way here.
+    holiday:
+      speakerRole: staff
+      target: Bent u hier op vakantie?
+      english: Are you here on holiday?
+      responses:
+        - target: Ja, voor het eerst.
+          meaning: Yes, for the first time.
+        - target: Nee, voor zaken.
+          meaning: No, on business.
+    stop-moment-feel:
+      target: Stop even, ik word niet goed.
+      english: Stop a moment, I feel ill.
+      responses:
+        - target: Ik ga aan de kant.
+          meaning: I’ll pull over.
+        - target: Hier is een zakje.
+          meaning: Here’s a bag.
+  Arriving:
+    just-drop:
+      target: Zet me hier maar af.
+      english: Just drop me here.
+      responses:
+        - target: Pas op voor fietsers.
+          meaning: Watch out for cyclists.
+        - target: Hier mag ik niet stoppen.
+          meaning: I can’t stop here.
+    drive-up-door:
+      target: Kunt u tot de deur rijden?
+      english: Can you drive up to the door?
+      responses:
+        - target: Dat lukt wel.
+          meaning: I can manage that.
+        - target: Nee, daar mogen geen auto’s.
+          meaning: No, cars aren’t allowed there.
+    wait-five-minutes:
+      target: Kunt u vijf minuten wachten?
+      english: Can you wait five minutes?
+      responses:
+        - target: Ja, de meter loopt wel door.
+          meaning: Yes, but the meter keeps running.
+        - target: Ik heb al een andere rit.
+          meaning: I already have another fare.
+    isn-right-address:
+      target: Dit is niet het goede adres.
+      english: This isn’t the right address.
+      responses:
+        - target: Welk nummer moet u hebben?
+          meaning: Which number do you need?
+        - target: De ingang is om de hoek.
+          meaning: The entrance is round the corner.
+    what-come:
+      target: Wat is het geworden?
+      english: What does it come to?
+      responses:
+        - target: Vierentwintig euro.
+          meaning: Twenty-four euros.
+        - target: Vijftig, zoals afgesproken.
+          meaning: Fifty, as agreed.
+    more-than-agreed:
+      target: Dat is meer dan afgesproken.
+      english: That’s more than we agreed.
+      responses:
+        - target: Het wachten komt erbij.
+          meaning: The waiting time is extra.
+        - target: U heeft gelijk.
+          meaning: You’re right.
+    receipt-journey:
+      target: Mag ik een bon van de rit?
+      english: May I have a receipt for the journey?
+      responses:
+        - target: Op papier of per mail?
+          meaning: On paper or by email?
+        - target: Die komt er nu uit.
+          meaning: It’s printing now.
+    keep-change:
+      target: Laat de rest maar zitten.
+      english: Keep the change.
+      responses:
+        - target: Hartelijk dank.
+          meaning: Many thanks.
+        - target: Bedankt, goede reis.
+          meaning: Thanks, have a good trip.
+    number-way-back:
+      target: Heeft u een nummer voor de terugweg?
+      english: Do you have a number for the way back?
+      responses:
+        - target: Hier is mijn kaartje.
+          meaning: Here’s my card.
+        - target: Bel de centrale maar.
+          meaning: Just ring the office.
+    left-something-taxi:
+      target: Ik heb iets in uw taxi laten liggen.
+      english: I left something in your taxi.
+      responses:
+        - target: Ik kom het brengen.
+          meaning: I’ll bring it over.
+        - target: Hoe laat was de rit?
+          meaning: What time was the journey?
