@@ -251,7 +251,7 @@ venues:
   louwman-museum:
     name: Louwman Museum
     scenario: museum
-    position: [52.099, 4.3455]
+    position: [52.0999, 4.3503]
     matchRadiusM: 120
     note: >-
       This large private car collection stands on the road to Wassenaar. The route is chronological and begins
