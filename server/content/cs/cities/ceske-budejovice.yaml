@@ -1,0 +1,360 @@
+name: České Budějovice
+countryCode: CZ
+position: [48.9745, 14.4743]
+radiusKm: 13
+venues:
+  budvar:
+    name: Budějovický Budvar
+    kind: Brewery
+    scenario: museum
+    position: [48.9935, 14.4765]
+    matchRadiusM: 250
+    note: The state-owned brewery runs tours from its visitor centre north of the old town. Wear closed shoes and bring a layer for the lager cellars.
+    phrases:
+      lager-really-mature-ninety:
+        target: Opravdu ležák zraje devadesát dní?
+        english: Does the lager really mature for ninety days?
+        responses:
+          - target: Ano, ten klasický.
+            meaning: Yes, the classic one.
+          - target: Ano, a speciál ještě déle.
+            meaning: Yes, and the special even longer.
+      anything-american-beer:
+        target: Máte něco společného s tím americkým pivem?
+        english: Have you anything to do with the American beer?
+        responses:
+          - target: Jen spor o jméno.
+            meaning: Only a dispute over the name.
+          - target: Ne, patříme českému státu.
+            meaning: No, we belong to the Czech state.
+      where-water-budvar-come:
+        target: Odkud berete vodu na Budvar?
+        english: Where does the water for Budvar come from?
+        responses:
+          - target: Z vlastních hlubokých studní.
+            meaning: From our own deep wells.
+          - target: Ze tří set metrů pod námi.
+            meaning: From three hundred metres below us.
+      beer-drawn-from-lagering:
+        target: Čepuje se na prohlídce z ležáckého tanku?
+        english: Is beer drawn from the lagering tank on the tour?
+        responses:
+          - target: Ano, dole ve sklepě.
+            meaning: Yes, down in the cellar.
+          - target: Ano, ale jen dospělým.
+            meaning: Yes, but only for adults.
+  black-tower:
+    name: Černá věž
+    kind: Tower
+    scenario: museum
+    position: [48.9756, 14.4757]
+    matchRadiusM: 30
+    note: The sixteenth-century watchtower stands just off the main square. Steep wooden stairs climb past the bells to the keeper’s flat.
+    phrases:
+      pay-top-keeper:
+        target: Platí se až nahoře u věžného?
+        english: Do I pay at the top, at the keeper’s?
+        responses:
+          - target: Ano, až vystoupáte.
+            meaning: Yes, once you’ve climbed up.
+          - target: Ano, připravte si drobné.
+            meaning: Yes, have some change ready.
+      did-keeper-really-keep:
+        target: Opravdu tu věžný choval kozu?
+        english: Did the keeper really keep a goat up here?
+        responses:
+          - target: Ano, kvůli mléku.
+            meaning: Yes, for the milk.
+          - target: Prý i husy.
+            meaning: Geese too, they say.
+      what-biggest-bell-called:
+        target: Jak se jmenuje největší zvon?
+        english: What is the biggest bell called?
+        responses:
+          - target: Bumerin.
+            meaning: Bumerin.
+          - target: Je to na ceduli u schodů.
+            meaning: It’s on the sign by the stairs.
+      see-hluboka-castle-from:
+        target: Je odsud vidět zámek Hluboká?
+        english: Can you see Hluboká castle from here?
+        responses:
+          - target: Ano, na severu.
+            meaning: Yes, to the north.
+          - target: Jen za jasného počasí.
+            meaning: Only in clear weather.
+  masne-kramy:
+    name: Masné krámy
+    scenario: beer_hall
+    position: [48.9759, 14.4735]
+    matchRadiusM: 35
+    note: The town’s Renaissance butchers’ hall is now Budvar’s flagship pub. The old stalls form alcoves along both sides; book one for dinner.
+    phrases:
+      one-krausened-budvar-lager:
+        target: Jeden kroužkovaný ležák.
+        english: One kräusened Budvar lager.
+        responses:
+          - target: Ten je tu nejlepší.
+            meaning: That’s the best one here.
+          - target: Velký? Hned je tu.
+            meaning: A large one? Coming up.
+      what-krausened-beer-mean:
+        target: Co znamená kroužkované pivo?
+        english: What does kräusened beer mean?
+        responses:
+          - target: Přidává se do něj mladé pivo.
+            meaning: Young beer is added to it.
+          - target: Má v sobě živé kvasnice.
+            meaning: It has live yeast in it.
+      was-meat-sold-those:
+        target: Prodávalo se v těch výklencích maso?
+        english: Was meat sold in those alcoves?
+        responses:
+          - target: Ano, každý řezník měl svůj.
+            meaning: Yes, each butcher had his own.
+          - target: Ano, po celá staletí.
+            meaning: Yes, for centuries.
+      south-bohemian-carp:
+        target: Máte jihočeského kapra?
+        english: Do you have South Bohemian carp?
+        responses:
+          - target: Ano, smaženého.
+            meaning: Yes, fried.
+          - target: Dnes jen candáta.
+            meaning: Only pike-perch today.
+  square:
+    name: Náměstí Přemysla Otakara II.
+    kind: Square
+    scenario: museum
+    position: [48.9745, 14.4743]
+    matchRadiusM: 80
+    note: Arcades surround one of the country’s largest squares, with the Samson Fountain in the middle. The tourist office is in the blue town hall.
+    phrases:
+      where-wandering-stone:
+        target: Kde je bludný kámen?
+        english: Where is the Wandering Stone?
+        responses:
+          - target: Kousek od kašny, má na sobě křížek.
+            meaning: Near the fountain. It has a cross on it.
+          - target: Hledejte kulatý kámen v dlažbě.
+            meaning: Look for a rounded stone in the paving.
+      what-happens-if-step:
+        target: Co se stane, když ho večer překročím?
+        english: What happens if I step over it at night?
+        responses:
+          - target: Prý netrefíte domů.
+            meaning: They say you won’t find your way home.
+          - target: Budete bloudit až do rána.
+            meaning: You’ll wander until morning.
+      samson-fountain-original:
+        target: Je Samson na kašně originál?
+        english: Is the Samson on the fountain the original?
+        responses:
+          - target: Ne, je to kopie sochy.
+            meaning: No, it’s a copy of the statue.
+          - target: Původní je schovaný pod střechou.
+            meaning: The original is kept indoors.
+      visit-town-hall-dragons:
+        target: Dá se jít do radnice s draky?
+        english: Can I visit the town hall with the dragons?
+        responses:
+          - target: V létě jsou prohlídky.
+            meaning: There are tours in summer.
+          - target: Zeptejte se dole v infocentru.
+            meaning: Ask at the tourist office downstairs.
+  hluboka:
+    name: Státní zámek Hluboká
+    kind: Castle
+    scenario: museum
+    position: [49.0511, 14.4416]
+    matchRadiusM: 180
+    note: The Schwarzenbergs rebuilt this white castle in English Gothic style, a short bus ride from the city. It is a steep walk from the village, and interiors are guided only.
+    phrases:
+      hluboka-modelled-windsor:
+        target: Je Hluboká postavená podle Windsoru?
+        english: Is Hluboká modelled on Windsor?
+        responses:
+          - target: Ano, kněžna milovala Anglii.
+            meaning: Yes, the princess loved England.
+          - target: Byl to hlavní vzor.
+            meaning: That was the main model.
+      which-route-has-carved:
+        target: Na které trase je vyřezávaná knihovna?
+        english: Which route has the carved library?
+        responses:
+          - target: V reprezentačních pokojích.
+            meaning: The state rooms.
+          - target: Na hlavní, v zimě se tam nechodí.
+            meaning: The main one. It isn’t shown in winter.
+      see-castle-kitchen-too:
+        target: Chceme vidět i zámeckou kuchyni.
+        english: We’d like to see the castle kitchen too.
+        responses:
+          - target: To je samostatný okruh.
+            meaning: That’s a separate tour.
+          - target: Další skupina jde ve dvě.
+            meaning: The next group goes at two.
+      why-raven-head-door:
+        target: Proč je na klice havran s hlavou?
+        english: Why is there a raven with a head on the door handle?
+        responses:
+          - target: Je to z rodového erbu.
+            meaning: It’s from the family arms.
+          - target: Připomíná vítězství nad Turky.
+            meaning: It recalls a victory over the Turks.
+  ales-gallery:
+    name: Alšova jihočeská galerie
+    scenario: museum
+    position: [49.0516, 14.4403]
+    matchRadiusM: 45
+    note: The regional gallery occupies Hluboká’s former riding school. It is independent of the castle and has its own ticket desk.
+    phrases:
+      gallery-former-riding-school:
+        target: Je galerie v bývalé jízdárně?
+        english: Is the gallery in the former riding school?
+        responses:
+          - target: Ano, za zimní zahradou.
+            meaning: Yes, beyond the conservatory.
+          - target: Ano, stojíte přímo v ní.
+            meaning: Yes, you’re standing in it.
+      south-bohemian-gothic-madonnas:
+        target: Vystavujete jihočeské gotické madony?
+        english: Are the South Bohemian Gothic Madonnas on show?
+        responses:
+          - target: Ano, ve stálé expozici.
+            meaning: Yes, in the permanent display.
+          - target: Teď jen výběr.
+            meaning: Only a selection at present.
+      castle-ticket-valid-here:
+        target: Platí u vás vstupenka ze zámku?
+        english: Is the castle ticket valid here?
+        responses:
+          - target: Ne, jsme samostatní.
+            meaning: No, we’re separate.
+          - target: Ne, ale nemusíte čekat na průvodce.
+            meaning: No, but you needn’t wait for a guide.
+      anything-by-mikolas-ales:
+        target: Máte tu něco od Mikoláše Alše?
+        english: Have you anything by Mikoláš Aleš?
+        responses:
+          - target: Ve sbírce ano, teď nevisí.
+            meaning: In the collection, yes, but not on the walls now.
+          - target: Podívejte se do katalogu.
+            meaning: Have a look in the catalogue.
+  south-bohemian-museum:
+    name: Jihočeské muzeum
+    scenario: museum
+    position: [48.9724, 14.4790]
+    matchRadiusM: 55
+    note: This neo-Renaissance museum covers the region’s nature, fishponds and folk life. It also runs a small branch about the horse-drawn railway.
+    phrases:
+      where-keep-moldavites:
+        target: Kde máte vltavíny?
+        english: Where do you keep the moldavites?
+        responses:
+          - target: V přírodovědné části.
+            meaning: In the natural history section.
+          - target: Ve vitríně s minerály.
+            meaning: In the minerals case.
+      anything-horse-railway-linz:
+        target: Je tu něco o koněspřežce do Lince?
+        english: Is there anything on the horse railway to Linz?
+        responses:
+          - target: Má vlastní muzeum v Mánesově ulici.
+            meaning: It has its own museum on Mánesova Street.
+          - target: Tady jen málo.
+            meaning: Only a little here.
+      interested-history-fishponds:
+        target: Zajímá mě historie rybníků.
+        english: I’m interested in the history of the fishponds.
+        responses:
+          - target: Začněte v prvním patře.
+            meaning: Start on the first floor.
+          - target: Pak jeďte i do Třeboně.
+            meaning: Then go to Třeboň as well.
+      folk-costumes-from-blata:
+        target: Máte blatské kroje?
+        english: Do you have folk costumes from the Blata region?
+        responses:
+          - target: Ano, v národopisu.
+            meaning: Yes, in the ethnography section.
+          - target: Ano, i s výšivkami.
+            meaning: Yes, with the embroidery.
+  station:
+    name: České Budějovice
+    scenario: train_station
+    position: [48.9745, 14.4885]
+    matchRadiusM: 180
+    note: The restored station is ten minutes’ walk from the main square. Long-distance buses leave from the roof of the shopping centre across the road.
+    phrases:
+      when-local-train-krumlov:
+        target: Kdy jede motorák do Krumlova?
+        english: When is the local train to Krumlov?
+        responses:
+          - target: Za čtyřicet minut.
+            meaning: In forty minutes.
+          - target: Dřív tam budete autobusem.
+            meaning: You’ll get there sooner by bus.
+      bus-station-really-roof:
+        target: Je autobusové nádraží opravdu na střeše?
+        english: Is the bus station really on a roof?
+        responses:
+          - target: Ano, na obchodním centru.
+            meaning: Yes, on the shopping centre.
+          - target: Ano, vyjeďte po eskalátoru.
+            meaning: Yes, take the escalator.
+      train-go-through-linz:
+        target: Jede ten vlak až do Lince?
+        english: Does that train go through to Linz?
+        responses:
+          - target: Ano, přímo.
+            meaning: Yes, direct.
+          - target: Ne, na hranici přestoupíte.
+            meaning: No, you change at the border.
+      hluboka-station-far-from:
+        target: Je nádraží v Hluboké daleko od zámku?
+        english: Is Hluboká station far from the castle?
+        responses:
+          - target: Ano, asi tři kilometry.
+            meaning: Yes, about three kilometres.
+          - target: Dost, lepší je autobus.
+            meaning: Quite. The bus is better.
+  zvon:
+    name: Grandhotel Zvon
+    scenario: hotel
+    position: [48.9746, 14.4757]
+    matchRadiusM: 35
+    note: The Bell occupies three old houses on the main square. Room standards differ between them, so ask to see yours.
+    phrases:
+      window-face-samson-fountain:
+        target: Vede okno na Samsonovu kašnu?
+        english: Does the window face the Samson Fountain?
+        responses:
+          - target: Ano, přímo na náměstí.
+            meaning: Yes, right onto the square.
+          - target: Ne, ale můžu vás přestěhovat.
+            meaning: No, but I can move you.
+      which-three-houses-am:
+        target: Ve kterém z těch tří domů bydlím?
+        english: Which of the three houses am I in?
+        responses:
+          - target: V prostředním.
+            meaning: The middle one.
+          - target: V rohovém, dovedu vás tam.
+            meaning: The corner one. I’ll take you.
+      hear-black-tower-bells:
+        target: Jsou v noci slyšet zvony z Černé věže?
+        english: Can you hear the Black Tower bells at night?
+        responses:
+          - target: Se zavřeným oknem skoro ne.
+            meaning: Hardly, with the window shut.
+          - target: Spíš až ráno.
+            meaning: More in the morning.
+      arrange-trip-holasovice:
+        target: Zařídíte nám výlet do Holašovic?
+        english: Could you arrange a trip to Holašovice?
+        responses:
+          - target: Ano, s řidičem?
+            meaning: Yes, with a driver?
+          - target: Najdu vám autobus.
+            meaning: I’ll find you a bus.

@@ -1,0 +1,362 @@
+name: Liberec
+countryCode: CZ
+position: [50.7671, 15.0562]
+radiusKm: 12
+venues:
+  jested:
+    name: Ještěd
+    kind: Tower hotel
+    scenario: hotel
+    position: [50.7326, 14.9847]
+    matchRadiusM: 120
+    note: The silver spire on the summit is both a transmitter and a 1970s hotel. The weather changes fast, so ask how you will get down before you settle in.
+    phrases:
+      room-original-furniture:
+        target: Máte pokoj s původním nábytkem?
+        english: Have you a room with the original furniture?
+        responses:
+          - target: Ano, retro pokoj.
+            meaning: Yes, a retro room.
+          - target: Ty jsou na dnešek obsazené.
+            meaning: Those are taken tonight.
+      how-get-down-horni:
+        target: Jak se dostanu dolů do Horního Hanychova?
+        english: How do I get down to Horní Hanychov?
+        responses:
+          - target: Pěšky asi za hodinu.
+            meaning: On foot, in about an hour.
+          - target: Zavoláme vám taxi.
+            meaning: We’ll call you a taxi.
+      sunrise-visible-above-clouds:
+        target: Bude ráno nad mraky vidět východ slunce?
+        english: Will the sunrise be visible above the clouds?
+        responses:
+          - target: Při inverzi ano.
+            meaning: If there’s an inversion, yes.
+          - target: Hlásí mlhu i nahoře.
+            meaning: Fog is forecast up here too.
+      where-statue-crying-martian:
+        target: Kde je socha plačícího Marťana?
+        english: Where is the statue of the crying Martian?
+        responses:
+          - target: Venku kousek pod věží.
+            meaning: Outside, just below the tower.
+          - target: Obejděte hotel, je malá.
+            meaning: Walk round the hotel. It’s small.
+  town-hall:
+    name: Liberecká radnice
+    kind: Town hall
+    scenario: museum
+    position: [50.7700, 15.0585]
+    matchRadiusM: 55
+    note: Textile wealth built this neo-Renaissance town hall in the 1890s. It is a working office, so arrange a tour at the information centre.
+    phrases:
+      why-look-vienna-town:
+        target: Proč vypadá jako vídeňská radnice?
+        english: Why does it look like Vienna’s town hall?
+        responses:
+          - target: Architekt byl z Vídně.
+            meaning: The architect was from Vienna.
+          - target: Město se chtělo Vídni vyrovnat.
+            meaning: The town wanted to match Vienna.
+      see-stained-glass-ceremonial:
+        target: Uvidíme vitráže v obřadní síni?
+        english: Will we see the stained glass in the ceremonial hall?
+        responses:
+          - target: Ano, pokud není svatba.
+            meaning: Yes, unless there’s a wedding.
+          - target: Ano, i na schodišti.
+            meaning: Yes, and on the staircase.
+      see-jested-from-town:
+        target: Je z radniční věže vidět Ještěd?
+        english: Can you see Ještěd from the town hall tower?
+        responses:
+          - target: Ano, přímo před sebou.
+            meaning: Yes, straight ahead.
+          - target: Dnes je v mracích.
+            meaning: It’s in cloud today.
+      what-tank-track-by:
+        target: Co připomíná ten tankový pás u vchodu?
+        english: What does the tank track by the entrance commemorate?
+        responses:
+          - target: Oběti srpna šedesát osm.
+            meaning: The victims of August sixty-eight.
+          - target: Lidi zabité při okupaci.
+            meaning: People killed in the invasion.
+  zoo:
+    name: Zoo Liberec
+    kind: Zoo
+    scenario: museum
+    position: [50.7775, 15.0810]
+    matchRadiusM: 300
+    note: The country’s oldest zoo lies at the end of the villa quarter. It became famous for white tigers but now concentrates on endangered species.
+    phrases:
+      still-keep-white-tigers:
+        target: Chováte ještě bílé tygry?
+        english: Do you still keep white tigers?
+        responses:
+          - target: Jejich chov postupně končí.
+            meaning: We’re phasing them out.
+          - target: Podívejte se do plánku k šelmám.
+            meaning: Check the carnivores on the plan.
+      where-find-takins:
+        target: Kde najdu takiny?
+        english: Where will I find the takins?
+        responses:
+          - target: V horní části.
+            meaning: In the upper part.
+          - target: Na skalách, jsou zlatí.
+            meaning: On the rocks. They’re golden.
+      when-sea-lion-training:
+        target: Kdy cvičí lachtani?
+        english: When is the sea lion training?
+        responses:
+          - target: Dopoledne a odpoledne.
+            meaning: Morning and afternoon.
+          - target: Časy visí u bazénu.
+            meaning: The times are up by the pool.
+      tram-run-from-zoo:
+        target: Jede od zoo tramvaj až pod Ještěd?
+        english: Does a tram run from the zoo to the foot of Ještěd?
+        responses:
+          - target: Ano, trojka.
+            meaning: Yes, number three.
+          - target: Ano, až na konečnou.
+            meaning: Yes, all the way to the terminus.
+  botanical-garden:
+    name: Botanická zahrada Liberec
+    kind: Garden
+    scenario: museum
+    position: [50.7768, 15.0762]
+    matchRadiusM: 90
+    note: A cluster of crystal-shaped glasshouses makes this a good wet-weather visit. Leave your coat, as the tropical rooms are hot.
+    phrases:
+      giant-water-lily-flower:
+        target: Kvete teď viktorie královská?
+        english: Is the giant water lily in flower?
+        responses:
+          - target: Kvete v létě, a jen v noci.
+            meaning: It flowers in summer, and only at night.
+          - target: Teď uvidíte jen listy.
+            meaning: You’ll only see the leaves now.
+      which-glasshouse-has-carnivorous:
+        target: Ve kterém skleníku jsou masožravky?
+        english: Which glasshouse has the carnivorous plants?
+        responses:
+          - target: Hned v jednom z prvních.
+            meaning: One of the very first.
+          - target: Ve vitrínách, nesahejte na ně.
+            meaning: In the cases. Don’t touch them.
+      how-old-camellias:
+        target: Jak staré jsou vaše kamélie?
+        english: How old are your camellias?
+        responses:
+          - target: Některé přes dvě stě let.
+            meaning: Some are over two hundred years old.
+          - target: Hodně, kvetou koncem zimy.
+            meaning: Very. They flower in late winter.
+      aquariums-among-glasshouses:
+        target: Jsou tu mezi skleníky i akvária?
+        english: Are there aquariums among the glasshouses?
+        responses:
+          - target: Ano, ve vodním pavilonu.
+            meaning: Yes, in the water pavilion.
+          - target: Ano, trasa vede kolem nich.
+            meaning: Yes, the route passes them.
+  iqlandia:
+    name: iQLANDIA
+    kind: Science centre
+    scenario: museum
+    position: [50.7605, 15.0530]
+    matchRadiusM: 70
+    note: This science centre with a planetarium suits school-age children and adults. A sister attraction across the street is for younger ones.
+    phrases:
+      robot-speak-english-too:
+        target: Mluví ten robot i anglicky?
+        english: Does the robot speak English too?
+        responses:
+          - target: Ano, přepněte si jazyk.
+            meaning: Yes, switch the language.
+          - target: Ano, a taky zpívá.
+            meaning: Yes, and it sings.
+      where-cosmonaut-training:
+        target: Kde je výcvik pro kosmonauty?
+        english: Where is the cosmonaut training?
+        responses:
+          - target: V expozici o vesmíru.
+            meaning: In the space exhibition.
+          - target: Ten trenažér běží jen s obsluhou.
+            meaning: The simulator only runs with an attendant.
+      park-opposite-better-pre:
+        target: Je pro předškoláky lepší park naproti?
+        english: Is the park opposite better for pre-schoolers?
+        responses:
+          - target: Ano, je dělaný pro ně.
+            meaning: Yes, it’s made for them.
+          - target: Ano, ale má vlastní vstupné.
+            meaning: Yes, but it has its own ticket.
+      when-fire-tornado-lit:
+        target: Kdy se zapaluje ohnivé tornádo?
+        english: When is the fire tornado lit?
+        responses:
+          - target: Několikrát denně.
+            meaning: Several times a day.
+          - target: Ohlásíme to rozhlasem.
+            meaning: We’ll announce it.
+  north-bohemian-museum:
+    name: Severočeské muzeum
+    scenario: museum
+    position: [50.7742, 15.0700]
+    matchRadiusM: 55
+    note: The museum is strong in the region’s glass, jewellery and textiles. Its tower copies that of Liberec’s demolished old town hall.
+    phrases:
+      where-jablonec-costume-jewellery:
+        target: Kde je jablonecká bižuterie?
+        english: Where is the Jablonec costume jewellery?
+        responses:
+          - target: U skla a šperků.
+            meaning: With the glass and jewellery.
+          - target: Víc jí mají v Jablonci.
+            meaning: They have more in Jablonec.
+      play-orchestrion:
+        target: Zahrajete nám na orchestrion?
+        english: Would you play the orchestrion for us?
+        responses:
+          - target: Ano, při ukázce.
+            meaning: Yes, during the demonstration.
+          - target: Dnes tu kolega není.
+            meaning: My colleague isn’t here today.
+      glass-ladder-tower:
+        target: Je ve věži ten skleněný žebřík?
+        english: Is the glass ladder in the tower?
+        responses:
+          - target: Ano, uvidíte ho cestou nahoru.
+            meaning: Yes, you’ll see it on the way up.
+          - target: Ano, věž je na zvláštní lístek.
+            meaning: Yes, the tower needs a separate ticket.
+      anything-liebieg-mill-owners:
+        target: Máte něco o továrnících Liebiezích?
+        english: Is there anything on the Liebieg mill owners?
+        responses:
+          - target: Ano, v dějinách města.
+            meaning: Yes, in the town history section.
+          - target: Jejich vily stojí kousek odsud.
+            meaning: Their villas are near here.
+  regional-gallery:
+    name: Oblastní galerie Liberec
+    scenario: museum
+    position: [50.7736, 15.0686]
+    matchRadiusM: 50
+    note: The gallery occupies the former municipal baths, and locals simply call it Lázně. The old pool hall is now an exhibition space.
+    phrases:
+      where-was-swimming-pool:
+        target: Kde býval plavecký bazén?
+        english: Where was the swimming pool?
+        responses:
+          - target: V hlavní hale.
+            meaning: In the main hall.
+          - target: Přímo pod vámi.
+            meaning: Right beneath you.
+      where-liebieg-collection-hang:
+        target: Kde visí Liebiegova sbírka?
+        english: Where does the Liebieg collection hang?
+        responses:
+          - target: Ve stálé expozici nahoře.
+            meaning: In the permanent display upstairs.
+          - target: Teď je vystavená jen část.
+            meaning: Only part is on show now.
+      paintings-by-boudin:
+        target: Máte tu obrazy od Boudina?
+        english: Do you have paintings by Boudin?
+        responses:
+          - target: Ano, celý soubor.
+            meaning: Yes, a whole group.
+          - target: Ano, u francouzských krajin.
+            meaning: Yes, with the French landscapes.
+      show-german-painters-from:
+        target: Vystavujete německé malíře z Čech?
+        english: Do you show German painters from Bohemia?
+        responses:
+          - target: Ano, na ty se zaměřujeme.
+            meaning: Yes, we specialise in them.
+          - target: Ano, máme o nich i knihu.
+            meaning: Yes, and we have a book on them.
+  babylon:
+    name: Centrum Babylon
+    kind: Water park
+    scenario: spa
+    position: [50.7595, 15.0520]
+    matchRadiusM: 90
+    note: A former textile mill holds a water park, an indoor funfair and a hotel. It is a maze, so agree a meeting point with children.
+    phrases:
+      which-way-through-babylon:
+        target: Kudy přes Babylon do akvaparku?
+        english: Which way through Babylon to the water park?
+        responses:
+          - target: Touhle chodbou podle šipek.
+            meaning: Along this corridor, following the arrows.
+          - target: O patro výš.
+            meaning: One floor up.
+      water-slides-included-hotel:
+        target: Mají hoteloví hosté tobogány v ceně?
+        english: Are the water slides included for hotel guests?
+        responses:
+          - target: Ano, s náramkem.
+            meaning: Yes, with the wristband.
+          - target: Záleží na vašem balíčku.
+            meaning: It depends on your package.
+      when-laser-show-pool:
+        target: Kdy je u bazénu laserová show?
+        english: When is the laser show at the pool?
+        responses:
+          - target: Večer, ohlásíme ji.
+            meaning: In the evening. We’ll announce it.
+          - target: Dnes není.
+            meaning: There isn’t one today.
+      funfair-all-indoors:
+        target: Je lunapark celý pod střechou?
+        english: Is the funfair all indoors?
+        responses:
+          - target: Ano, déšť nevadí.
+            meaning: Yes, rain doesn’t matter.
+          - target: Ano, je ve stejné budově.
+            meaning: Yes, it’s in the same building.
+  station:
+    name: Liberec
+    scenario: train_station
+    position: [50.7615, 15.0460]
+    matchRadiusM: 180
+    note: Local lines run from here into the Jizera Mountains and across to Germany. For Prague, most people take the coach.
+    phrases:
+      zittau-train-go-through:
+        target: Jede vlak do Žitavy přes Polsko?
+        english: Does the Zittau train go through Poland?
+        responses:
+          - target: Ano, kousek, ale nestaví tam.
+            meaning: Yes, briefly, but it doesn’t stop there.
+          - target: Ano, mějte u sebe pas.
+            meaning: Yes, carry your passport.
+      take-skis-harrachov-train:
+        target: Můžu vzít lyže do vlaku na Harrachov?
+        english: Can I take skis on the Harrachov train?
+        responses:
+          - target: Ano, zdarma.
+            meaning: Yes, free of charge.
+          - target: Ano, možná přestoupíte v Tanvaldu.
+            meaning: Yes. You may have to change at Tanvald.
+      where-coaches-prague-cerny:
+        target: Odkud jedou autobusy na Černý Most?
+        english: Where do coaches to Prague’s Černý Most leave from?
+        responses:
+          - target: Z autobusového nádraží vedle.
+            meaning: From the bus station nearby.
+          - target: Ukážu vám to, je to kousek.
+            meaning: I’ll show you. It’s close.
+      which-direction-tram-jested:
+        target: Kterým směrem jede tramvaj k Ještědu?
+        english: Which direction is the tram for Ještěd?
+        responses:
+          - target: Na Horní Hanychov.
+            meaning: Towards Horní Hanychov.
+          - target: Do kopce, ne do centra.
+            meaning: Uphill, away from the centre.

@@ -1,0 +1,340 @@
+note: Say “Dobrý den” as you walk in and “Na shledanou” as you leave. Traditional cafés have table service, while modern ones often take orders at the counter. Tip by naming a rounded-up total as you pay.
+sections:
+  Arriving:
+    hello-here-take-away:
+      speakerRole: staff
+      target: Dobrý den, bude to tady, nebo s sebou?
+      english: Hello, is that to have here or take away?
+      responses:
+        - target: Tady, prosím.
+          meaning: Here, please.
+        - target: S sebou, děkuji.
+          meaning: To take away, thank you.
+    free-table:
+      target: Máte volný stolek?
+      english: Do you have a free table?
+      responses:
+        - target: Vzadu u okna.
+          meaning: At the back, by the window.
+        - target: Teď ne, tak za deset minut.
+          meaning: Not now. In about ten minutes.
+    sit-outside:
+      target: Můžeme si sednout ven?
+      english: Can we sit outside?
+      responses:
+        - target: Jistě, hned jsem u vás.
+          meaning: Certainly, I’ll be right with you.
+        - target: Zahrádka je dnes zavřená.
+          meaning: The terrace is closed today.
+    order-counter:
+      target: Objednává se u pultu?
+      english: Do I order at the counter?
+      responses:
+        - target: Ano, a my vám to přineseme.
+          meaning: Yes, and we’ll bring it over.
+        - target: Ne, posaďte se, přijdu k vám.
+          meaning: No, sit down and I’ll come to you.
+    may-take-chair:
+      target: Můžu si vzít tuhle židli?
+      english: May I take this chair?
+      responses:
+        - target: Klidně si ji vezměte.
+          meaning: Go ahead and take it.
+        - target: Promiňte, ještě někdo přijde.
+          meaning: Sorry, someone else is coming.
+    fit-pushchair:
+      target: Vejdeme se sem s kočárkem?
+      english: Will we fit in with a pushchair?
+      responses:
+        - target: Vzadu je víc místa.
+          meaning: There’s more room at the back.
+        - target: Nechte ho radši u dveří.
+          meaning: Better leave it by the door.
+    still-doing-breakfast:
+      target: Děláte ještě snídaně?
+      english: Are you still doing breakfast?
+      responses:
+        - target: Ano, celý den.
+          meaning: Yes, all day.
+        - target: Už ne, jen do jedenácti.
+          meaning: Not now, only until eleven.
+  Ordering:
+    what:
+      speakerRole: staff
+      target: Co si dáte?
+      english: What will you have?
+      responses:
+        - target: Jedno espreso, prosím.
+          meaning: One espresso, please.
+        - target: Ještě chvilku, prosím.
+          meaning: Another moment, please.
+    coffee-milk:
+      target: Dám si kávu s mlékem.
+      english: I’ll have a coffee with milk.
+      responses:
+        - target: Teplé mléko, nebo studené?
+          meaning: Warm milk or cold?
+        - target: Malou, nebo velkou?
+          meaning: Small or large?
+    two-cappuccinos:
+      target: Dvakrát kapučíno, prosím.
+      english: Two cappuccinos, please.
+      responses:
+        - target: Chcete na to skořici?
+          meaning: Do you want cinnamon on top?
+        - target: Hned to bude.
+          meaning: Coming right up.
+    make-coffee-grounds:
+      target: Uděláte mi turka?
+      english: Could you make me a coffee with the grounds in?
+      responses:
+        - target: Jasně, do skla?
+          meaning: Sure, in a glass?
+        - target: Turka neděláme, jen espreso.
+          meaning: We don’t do that, only espresso.
+    viennese-coffee-whipped-cream:
+      target: Prosím vídeňskou kávu.
+      english: A Viennese coffee with whipped cream, please.
+      responses:
+        - target: Cukr je na stole.
+          meaning: The sugar is on the table.
+        - target: Došla nám šlehačka.
+          meaning: We’ve run out of whipped cream.
+    decaf-coffee:
+      target: Máte kávu bez kofeinu?
+      english: Is there decaf coffee?
+      responses:
+        - target: Máme, za stejnou cenu.
+          meaning: Yes, for the same price.
+        - target: Nemáme, co třeba čaj?
+          meaning: No. How about tea?
+    made-oat-milk:
+      target: Jde to s ovesným mlékem?
+      english: Can it be made with oat milk?
+      responses:
+        - target: Jde, za příplatek.
+          meaning: It can, for an extra charge.
+        - target: Máme jen kravské.
+          meaning: We only have cow’s milk.
+    filter-coffee-today:
+      target: Máte dnes filtrovanou kávu?
+      english: Any filter coffee today?
+      responses:
+        - target: Ano, je čerstvá.
+          meaning: Yes, it’s fresh.
+        - target: Udělám ji, ale chvíli to trvá.
+          meaning: I’ll make some, but it takes a while.
+    what-teas:
+      target: Jaké máte čaje?
+      english: What teas do you have?
+      responses:
+        - target: Černý, zelený a ovocný.
+          meaning: Black, green and fruit.
+        - target: Doporučuju zázvorový s medem.
+          meaning: I recommend ginger with honey.
+    black-tea-milk-no:
+      target: Černý čaj s mlékem, bez citronu.
+      english: Black tea with milk, no lemon.
+      responses:
+        - target: Mléko vám dám zvlášť.
+          meaning: I’ll give you the milk separately.
+        - target: Hrnek, nebo konvičku?
+          meaning: A mug or a pot?
+    one-hot-chocolate:
+      target: Jednu horkou čokoládu, prosím.
+      english: One hot chocolate, please.
+      responses:
+        - target: Se šlehačkou?
+          meaning: With whipped cream?
+        - target: Hořkou, nebo mléčnou?
+          meaning: Dark or milk?
+    what-home-made-lemonade:
+      target: Jakou máte domácí limonádu?
+      english: What home-made lemonade is there?
+      responses:
+        - target: Malinovou a bezovou.
+          meaning: Raspberry and elderflower.
+        - target: Dnes jen citronovou.
+          meaning: Only lemon today.
+    iced-coffee:
+      target: Ledovou kávu, prosím.
+      english: An iced coffee, please.
+      responses:
+        - target: Se zmrzlinou, nebo jen s ledem?
+          meaning: With ice cream, or just ice?
+        - target: Tu děláme jen v létě.
+          meaning: We only make that in summer.
+    come-glass-water:
+      target: Dostanu k tomu sklenici vody?
+      english: Does it come with a glass of water?
+      responses:
+        - target: Ano, ke každé kávě.
+          meaning: Yes, with every coffee.
+        - target: Nalijte si ze džbánu.
+          meaning: Pour yourself some from the jug.
+  Something to eat:
+    something-sweet:
+      speakerRole: staff
+      target: Něco sladkého k tomu?
+      english: Something sweet with that?
+      responses:
+        - target: Podívám se do vitríny.
+          meaning: I’ll have a look in the display case.
+        - target: Ne, jen kávu.
+          meaning: No, just coffee.
+    which-cake-best:
+      target: Který dort je nejlepší?
+      english: Which cake is best?
+      responses:
+        - target: Určitě medovník.
+          meaning: Definitely the honey cake.
+        - target: Chcete čokoládový, nebo ovocný?
+          meaning: Do you want chocolate or fruit?
+    one-apple-strudel:
+      target: Jeden jablečný závin, prosím.
+      english: One apple strudel, please.
+      responses:
+        - target: Mám ho ohřát?
+          meaning: Shall I warm it?
+        - target: Závin už došel.
+          meaning: The strudel has sold out.
+    anything-savoury-too:
+      target: Máte i něco slaného?
+      english: Have you anything savoury too?
+      responses:
+        - target: Chlebíčky a toasty.
+          meaning: Open sandwiches and toasties.
+        - target: Bohužel jen zákusky.
+          meaning: Only cakes, I’m afraid.
+    scrambled-eggs:
+      target: Dám si míchaná vejce.
+      english: I’ll have scrambled eggs.
+      responses:
+        - target: S cibulkou, nebo se šunkou?
+          meaning: With onion or with ham?
+        - target: Chleba, nebo rohlík?
+          meaning: Bread or a roll?
+    what-pancakes-filled:
+      target: S čím jsou palačinky?
+      english: What are the pancakes filled with?
+      responses:
+        - target: S marmeládou.
+          meaning: With jam.
+        - target: S tvarohem a ovocem.
+          meaning: With curd cheese and fruit.
+    scoop-vanilla-ice-cream:
+      target: Kopeček vanilkové zmrzliny, prosím.
+      english: A scoop of vanilla ice cream, please.
+      responses:
+        - target: Do kornoutu, nebo do kelímku?
+          meaning: In a cone or a tub?
+        - target: Zbyla jen jahodová.
+          meaning: There’s only strawberry left.
+    share-one-slice:
+      target: Dáme si jeden kousek napůl.
+      english: We’ll share one slice.
+      responses:
+        - target: Přinesu dvě vidličky.
+          meaning: I’ll bring two forks.
+        - target: Mám ho rozkrojit?
+          meaning: Shall I cut it in two?
+  At the table:
+    may-clear-away:
+      speakerRole: staff
+      target: Můžu to odnést?
+      english: May I clear this away?
+      responses:
+        - target: Ano, děkuji.
+          meaning: Yes, thank you.
+        - target: Ještě to dopiju.
+          meaning: I’m still finishing my drink.
+    what-internet-password:
+      target: Jaké je heslo na internet?
+      english: What’s the internet password?
+      responses:
+        - target: Je napsané na tabuli.
+          meaning: It’s written on the board.
+        - target: Síť je bez hesla.
+          meaning: The network has no password.
+    socket-anywhere:
+      target: Je tu někde zásuvka?
+      english: Is there a socket anywhere?
+      responses:
+        - target: Pod lavicí.
+          meaning: Under the bench.
+        - target: Jen u baru.
+          meaning: Only by the bar.
+    mind-if-work-here:
+      target: Nevadí, když tu budu pracovat?
+      english: Do you mind if I work here?
+      responses:
+        - target: Vůbec ne.
+          meaning: Not at all.
+        - target: O víkendu prosím bez počítače.
+          meaning: No computers at the weekend, please.
+    bring-more-sugar:
+      target: Přinesete mi ještě cukr?
+      english: Could you bring me more sugar?
+      responses:
+        - target: Bílý, nebo hnědý?
+          meaning: White or brown?
+        - target: Je tamhle na pultu.
+          meaning: It’s over there on the counter.
+    pour-into-own-cup:
+      target: Nalijete mi to do mého hrnku?
+      english: Could you pour it into my own cup?
+      responses:
+        - target: Jasně, máte slevu.
+          meaning: Sure, you get a discount.
+        - target: Do toho se to nevejde.
+          meaning: It won’t fit in that.
+  Paying and problems:
+    anything-else:
+      speakerRole: staff
+      target: Ještě něco si budete přát?
+      english: Would you like anything else?
+      responses:
+        - target: Ještě jednu kávu.
+          meaning: One more coffee.
+        - target: Ne, už zaplatím.
+          meaning: No, I’ll pay now.
+    pay-table:
+      target: Platí se u stolu?
+      english: Do I pay at the table?
+      responses:
+        - target: Ano, hned přijdu.
+          meaning: Yes, I’ll be right over.
+        - target: U pokladny, prosím.
+          meaning: At the till, please.
+    round-up-hundred:
+      target: Zaokrouhlete to na stovku.
+      english: Round it up to a hundred.
+      responses:
+        - target: Děkuju moc.
+          meaning: Thanks a lot.
+        - target: Na kartu to nejde, jen hotově.
+          meaning: I can’t add it to a card, only cash.
+    coffee-cold:
+      target: Ta káva je studená.
+      english: This coffee is cold.
+      responses:
+        - target: Udělám vám novou.
+          meaning: I’ll make you a new one.
+        - target: Pardon, neměla být ledová?
+          meaning: Sorry, wasn’t it meant to be iced?
+    still-waiting-tea:
+      target: Ještě čekáme na čaj.
+      english: We’re still waiting for the tea.
+      responses:
+        - target: Už ho nesu.
+          meaning: I’m just bringing it.
+        - target: Promiňte, jaký to byl?
+          meaning: Sorry, which one was it?
+    coffee-has-spilt:
+      target: Rozlila se mi káva.
+      english: My coffee has spilt.
+      responses:
+        - target: Nic se neděje, utřu to.
+          meaning: No harm done, I’ll wipe it up.
+        - target: Tady máte ubrousky.
+          meaning: Here are some napkins.

@@ -1,0 +1,339 @@
+note: City tickets are usually valid for a set time, and paper ones must be stamped once, at the start of the first ride. Inspectors show a badge and fine on the spot. Give up your seat to older passengers, and remember that trams have priority even at most pedestrian crossings.
+sections:
+  Tickets:
+    where-buy-tram-ticket:
+      target: Kde si koupím lístek na tramvaj?
+      english: Where can I buy a tram ticket?
+      responses:
+        - target: V automatu nebo v trafice.
+          meaning: From the machine or a newsagent.
+        - target: Přímo ve voze, kartou.
+          meaning: On board, by card.
+    one-thirty-minute-ticket:
+      target: Jeden lístek na třicet minut.
+      english: One thirty-minute ticket.
+      responses:
+        - target: Plnou cenu?
+          meaning: Full fare?
+        - target: Mám jen ty delší.
+          meaning: I only have the longer ones.
+    day-ticket:
+      target: Máte celodenní jízdenku?
+      english: Do you have a day ticket?
+      responses:
+        - target: Ano, platí dvacet čtyři hodin.
+          meaning: Yes, it’s valid for twenty-four hours.
+        - target: Jen v automatu.
+          meaning: Only from the machine.
+    change-ticket:
+      target: Můžu s tím lístkem přestupovat?
+      english: Can I change with this ticket?
+      responses:
+        - target: Ano, dokud platí.
+          meaning: Yes, as long as it’s valid.
+        - target: Ne, je na jednu jízdu.
+          meaning: No, it’s for one ride.
+    where-stamp-ticket:
+      target: Kde se označuje jízdenka?
+      english: Where do I stamp the ticket?
+      responses:
+        - target: V tom žlutém strojku.
+          meaning: In that yellow machine.
+        - target: Tuhle označit nemusíte.
+          meaning: You needn’t stamp this one.
+    pay-driver:
+      target: Dá se platit u řidiče?
+      english: Can I pay the driver?
+      responses:
+        - target: Ano, připravte si drobné.
+          meaning: Yes, have change ready.
+        - target: Ne, přiložte kartu u dveří.
+          meaning: No, tap your card by the door.
+    charge-suitcase:
+      target: Platí se za kufr?
+      english: Is there a charge for a suitcase?
+      responses:
+        - target: Za velký ano.
+          meaning: For a big one, yes.
+        - target: S denní jízdenkou ne.
+          meaning: Not with a day ticket.
+    children-travel-free:
+      target: Jezdí děti zdarma?
+      english: Do children travel free?
+      responses:
+        - target: Ty malé ano.
+          meaning: Small ones do.
+        - target: Starší mají poloviční.
+          meaning: Older ones pay half.
+    how-many-zones-need:
+      target: Kolik pásem potřebuji?
+      english: How many zones do I need?
+      responses:
+        - target: Stačí městské.
+          meaning: The city zone is enough.
+        - target: Ještě dvě navíc.
+          meaning: Two extra ones.
+    senior-citizens-pay-fare:
+      target: Platí senioři jízdné?
+      english: Do senior citizens pay a fare?
+      responses:
+        - target: Záleží na věku.
+          meaning: It depends on your age.
+        - target: Od sedmdesáti ne, stačí pas.
+          meaning: Not from seventy. A passport is enough.
+    where-going:
+      speakerRole: staff
+      target: Kam jedete?
+      english: Where are you going?
+      responses:
+        - target: Na náměstí.
+          meaning: To the square.
+        - target: Až na konečnou.
+          meaning: All the way to the terminus.
+  Finding your way:
+    where-nearest-stop:
+      target: Kde je nejbližší zastávka?
+      english: Where’s the nearest stop?
+      responses:
+        - target: Rovně a pak doleva.
+          meaning: Straight on, then left.
+        - target: Hned přes ulici.
+          meaning: Just across the street.
+    what-take-centre:
+      target: Čím se dostanu do centra?
+      english: What do I take to the centre?
+      responses:
+        - target: Tramvají číslo devět.
+          meaning: Tram number nine.
+        - target: Pěšky je to rychlejší.
+          meaning: It’s quicker on foot.
+    go-station:
+      target: Jedete na nádraží?
+      english: Do you go to the station?
+      responses:
+        - target: Ano, pojďte.
+          meaning: Yes, hop on.
+        - target: Musíte na druhou stranu.
+          meaning: You need the other side.
+    where-should-change:
+      target: Kde mám přestoupit?
+      english: Where should I change?
+      responses:
+        - target: Na příští, na metro.
+          meaning: At the next stop, to the metro.
+        - target: Nikde, jede to přímo.
+          meaning: Nowhere, it goes direct.
+    how-many-stops:
+      target: Kolik je to zastávek?
+      english: How many stops is it?
+      responses:
+        - target: Čtyři.
+          meaning: Four.
+        - target: Jen jedna, to dojdete.
+          meaning: Only one. You could walk.
+    how-often-run:
+      target: Jak často to jezdí?
+      english: How often does it run?
+      responses:
+        - target: Každých deset minut.
+          meaning: Every ten minutes.
+        - target: O víkendu jednou za hodinu.
+          meaning: Once an hour at weekends.
+    when-last-metro:
+      target: Kdy jede poslední metro?
+      english: When is the last metro?
+      responses:
+        - target: Kolem půlnoci.
+          meaning: Around midnight.
+        - target: Už jelo, musíte tramvají.
+          meaning: It’s gone. You’ll need a tram.
+    night-service-from-here:
+      target: Jezdí odsud noční linka?
+      english: Is there a night service from here?
+      responses:
+        - target: Ano, po půl hodině.
+          meaning: Yes, every half hour.
+        - target: Ne, až z náměstí.
+          meaning: No, only from the square.
+    which-stand-bus-leave:
+      target: Z kterého stanoviště jede autobus?
+      english: Which stand does the bus leave from?
+      responses:
+        - target: Z pětky.
+          meaning: From number five.
+        - target: Podívejte se na tabuli.
+          meaning: Have a look at the board.
+    which-exit-leads-museum:
+      target: Který východ vede k muzeu?
+      english: Which exit leads to the museum?
+      responses:
+        - target: Ten vlevo.
+          meaning: The one on the left.
+        - target: Na druhém konci nástupiště.
+          meaning: At the other end of the platform.
+    station-lift:
+      target: Má ta stanice výtah?
+      english: Does that station have a lift?
+      responses:
+        - target: Má, až na ulici.
+          meaning: It does, right up to the street.
+        - target: Jen eskalátor.
+          meaning: Only an escalator.
+    low-floor-tram-coming:
+      target: Přijede nízkopodlažní tramvaj?
+      english: Will a low-floor tram be coming?
+      responses:
+        - target: Hned ta další.
+          meaning: The very next one.
+        - target: Až za čtvrt hodiny.
+          meaning: Not for a quarter of an hour.
+  On board:
+    board-by-front-door:
+      speakerRole: staff
+      target: Nastupujte předními dveřmi.
+      english: Board by the front door.
+      responses:
+        - target: Dobře, promiňte.
+          meaning: All right, sorry.
+        - target: I s kočárkem?
+          meaning: Even with a pushchair?
+    tell-where-get-off:
+      target: Řeknete mi, kde mám vystoupit?
+      english: Will you tell me where to get off?
+      responses:
+        - target: Ano, dám vám vědět.
+          meaning: Yes, I’ll let you know.
+        - target: Já vystupuju dřív.
+          meaning: I’m getting off earlier.
+    sit-down:
+      target: Chcete si sednout?
+      english: Would you like to sit down?
+      responses:
+        - target: Děkuji, to je od vás hezké.
+          meaning: Thank you, that’s kind.
+        - target: Ne, už budu vystupovat.
+          meaning: No, I’m about to get off.
+    excuse-getting-off:
+      target: S dovolením, vystupuji.
+      english: Excuse me, I’m getting off.
+      responses:
+        - target: Já taky.
+          meaning: Me too.
+        - target: Pardon, pustím vás.
+          meaning: Sorry, I’ll let you through.
+    flag-bus-down:
+      target: Musím na autobus mávnout?
+      english: Do I have to flag the bus down?
+      responses:
+        - target: Stačí stát na zastávce.
+          meaning: Just stand at the stop.
+        - target: Radši ano.
+          meaning: Best to.
+    help-pushchair:
+      target: Pomůžete mi s kočárkem?
+      english: Could you help me with the pushchair?
+      responses:
+        - target: Jistě, vezmu ho vepředu.
+          meaning: Certainly, I’ll take the front.
+        - target: Počkejte, až zastavíme.
+          meaning: Wait until we’ve stopped.
+    dog-need-muzzle:
+      target: Musí mít pes náhubek?
+      english: Does the dog need a muzzle?
+      responses:
+        - target: Ano, a vodítko.
+          meaning: Yes, and a lead.
+        - target: V tašce ne.
+          meaning: Not in a carrier.
+    open-luggage-hold:
+      target: Otevřete mi prosím kufr?
+      english: Could you open the luggage hold, please?
+      responses:
+        - target: Ano, kde vystupujete?
+          meaning: Yes, where are you getting off?
+        - target: Tu tašku si vezměte dovnitř.
+          meaning: Take that bag inside with you.
+    terminus-get-off:
+      speakerRole: staff
+      target: Konečná, prosím vystupte.
+      english: Terminus, please get off.
+      responses:
+        - target: Odkud to jede zpátky?
+          meaning: Where does it go back from?
+        - target: Kde to jsme?
+          meaning: Where are we?
+  Inspections and problems:
+    ticket-inspection:
+      speakerRole: staff
+      target: Kontrola jízdenek.
+      english: Ticket inspection.
+      responses:
+        - target: Prosím, tady.
+          meaning: Here you are.
+        - target: Moment, mám ji v aplikaci.
+          meaning: One moment, it’s in the app.
+    ticket-hasn-been-stamped:
+      speakerRole: staff
+      target: Tahle jízdenka není označená.
+      english: This ticket hasn’t been stamped.
+      responses:
+        - target: Omlouvám se, jedu tu poprvé.
+          meaning: I’m sorry, it’s my first ride here.
+        - target: Strojek nefungoval.
+          meaning: The machine wasn’t working.
+    show-id:
+      target: Ukážete mi prosím svůj průkaz?
+      english: Could you show me your ID, please?
+      responses:
+        - target: Tady je odznak a průkaz.
+          meaning: Here are my badge and ID.
+        - target: Jistě, podívejte se.
+          meaning: Certainly, have a look.
+    how-much-fine:
+      target: Kolik je pokuta?
+      english: How much is the fine?
+      responses:
+        - target: Na místě je nižší.
+          meaning: It’s lower if paid on the spot.
+        - target: Částka je tady na papíře.
+          meaning: The amount is here on the form.
+    proof-payment:
+      target: Chci potvrzení o zaplacení.
+      english: I’d like proof of payment.
+      responses:
+        - target: Hned ho vytisknu.
+          meaning: I’ll print it now.
+        - target: Tady, schovejte si ho.
+          meaning: Here. Keep it safe.
+    why-aren-trams-running:
+      target: Proč tudy tramvaje nejezdí?
+      english: Why aren’t trams running this way?
+      responses:
+        - target: Opravují koleje.
+          meaning: They’re repairing the tracks.
+        - target: Je tam nehoda.
+          meaning: There’s been an accident.
+    where-replacement-bus-stop:
+      target: Kde staví náhradní autobus?
+      english: Where does the replacement bus stop?
+      responses:
+        - target: Za křižovatkou.
+          meaning: Beyond the crossroads.
+        - target: Jděte podle šipek.
+          meaning: Follow the arrows.
+    where-lost-property-office:
+      target: Kde jsou ztráty a nálezy?
+      english: Where is the lost property office?
+      responses:
+        - target: Zeptejte se v informacích.
+          meaning: Ask at the information desk.
+        - target: Co se vám ztratilo?
+          meaning: What have you lost?
+    machine-won-take-card:
+      target: Automat nebere moji kartu.
+      english: The machine won’t take my card.
+      responses:
+        - target: Zkuste ten vedle.
+          meaning: Try the one next to it.
+        - target: Tenhle je jen na mince.
+          meaning: This one only takes coins.

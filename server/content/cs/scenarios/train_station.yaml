@@ -1,0 +1,339 @@
+note: Open with “Dobrý den”, then give your destination. Several companies run trains and their own tickets are not interchangeable. Boards show both a platform (“nástupiště”) and a track (“kolej”), often only shortly before departure.
+sections:
+  Tickets:
+    where:
+      speakerRole: staff
+      target: Kam to bude?
+      english: Where to?
+      responses:
+        - target: Do Prahy, prosím.
+          meaning: To Prague, please.
+        - target: Ukážu vám to v mobilu.
+          meaning: I’ll show you on my phone.
+    one-ticket-brno:
+      target: Jednu jízdenku do Brna, prosím.
+      english: One ticket to Brno, please.
+      responses:
+        - target: Na nejbližší vlak?
+          meaning: For the next train?
+        - target: První, nebo druhou třídu?
+          meaning: First or second class?
+    single-return:
+      speakerRole: staff
+      target: Jen tam, nebo zpáteční?
+      english: Single or return?
+      responses:
+        - target: Jen tam.
+          meaning: Single.
+        - target: Zpáteční, vracím se zítra.
+          meaning: Return. I’m coming back tomorrow.
+    two-adults-one-child:
+      target: Dva dospělí a jedno dítě.
+      english: Two adults and one child.
+      responses:
+        - target: Kolik je dítěti?
+          meaning: How old is the child?
+        - target: Do šesti let jede zdarma.
+          meaning: Under-sixes travel free.
+    discount:
+      speakerRole: staff
+      target: Máte nějakou slevu?
+      english: Do you have any discount?
+      responses:
+        - target: Ne, žádnou.
+          meaning: No, none.
+        - target: Je mi přes šedesát pět.
+          meaning: I’m over sixty-five.
+    need-seat-reservation:
+      target: Potřebuji místenku?
+      english: Do I need a seat reservation?
+      responses:
+        - target: Není povinná.
+          meaning: It isn’t compulsory.
+        - target: V pátek ji doporučuju.
+          meaning: I recommend one on a Friday.
+    window-seat:
+      target: Místo u okna, prosím.
+      english: A window seat, please.
+      responses:
+        - target: V kupé, nebo ve velkém voze?
+          meaning: In a compartment or the open carriage?
+        - target: Jsou už jen do uličky.
+          meaning: There are only aisle seats left.
+    ticket-valid-train:
+      target: Platí jízdenka na každý vlak?
+      english: Is the ticket valid on any train?
+      responses:
+        - target: Jen u našeho dopravce.
+          meaning: Only with our company.
+        - target: Ne, jen na tenhle spoj.
+          meaning: No, only on this service.
+    cheaper-service:
+      target: Je nějaký levnější spoj?
+      english: Is there a cheaper service?
+      responses:
+        - target: Ano, o hodinu později.
+          meaning: Yes, an hour later.
+        - target: Cena je pořád stejná.
+          meaning: The price is always the same.
+    buy-ticket-train:
+      target: Dá se koupit jízdenka ve vlaku?
+      english: Can I buy a ticket on the train?
+      responses:
+        - target: Ano, ale s přirážkou.
+          meaning: Yes, but with a surcharge.
+        - target: Ne, kupte si ji předem.
+          meaning: No, buy it beforehand.
+    take-bike:
+      target: Můžu s sebou vzít kolo?
+      english: Can I take a bike with me?
+      responses:
+        - target: Ano, potřebuje vlastní lístek.
+          meaning: Yes, it needs its own ticket.
+        - target: Místa pro kola jsou plná.
+          meaning: The bike spaces are full.
+    refund-ticket:
+      target: Chci vrátit tuhle jízdenku.
+      english: I’d like a refund on this ticket.
+      responses:
+        - target: Bude to s poplatkem.
+          meaning: There’ll be a fee.
+        - target: Tahle se vrátit nedá.
+          meaning: This one isn’t refundable.
+  Finding the train:
+    when-next-train-olomouc:
+      target: Kdy jede další vlak do Olomouce?
+      english: When is the next train to Olomouc?
+      responses:
+        - target: Za dvacet minut.
+          meaning: In twenty minutes.
+        - target: Až v půl třetí.
+          meaning: Not until half past two.
+    direct-train:
+      target: Je to přímý vlak?
+      english: Is it a direct train?
+      responses:
+        - target: Ano, bez přestupu.
+          meaning: Yes, no changes.
+        - target: Ne, přestupujete v Kolíně.
+          meaning: No, you change at Kolín.
+    how-long-change:
+      target: Kolik mám času na přestup?
+      english: How long do I have to change?
+      responses:
+        - target: Osm minut.
+          meaning: Eight minutes.
+        - target: Dost, přípoj počká.
+          meaning: Enough. The connection will wait.
+    which-platform-leave-from:
+      target: Z kterého nástupiště to jede?
+      english: Which platform does it leave from?
+      responses:
+        - target: Ze druhého, kolej čtyři.
+          meaning: Platform two, track four.
+        - target: Ještě to není na tabuli.
+          meaning: It’s not on the board yet.
+    print-itinerary:
+      target: Vytisknete mi spojení?
+      english: Could you print the itinerary?
+      responses:
+        - target: Ano, i zpátky?
+          meaning: Yes, the return too?
+        - target: Napíšu vám to.
+          meaning: I’ll write it down for you.
+    when-last-train-back:
+      target: Kdy jede poslední vlak zpátky?
+      english: When is the last train back?
+      responses:
+        - target: Ve čtvrt na jedenáct.
+          meaning: At quarter past ten.
+        - target: V neděli už v devět.
+          meaning: As early as nine on Sundays.
+    where-left-luggage-office:
+      target: Kde je úschovna zavazadel?
+      english: Where is the left-luggage office?
+      responses:
+        - target: Na konci haly.
+          meaning: At the end of the hall.
+        - target: Jsou tu jen skříňky.
+          meaning: There are only lockers here.
+    lift-platform:
+      target: Vede na nástupiště výtah?
+      english: Is there a lift to the platform?
+      responses:
+        - target: Ano, z podchodu.
+          meaning: Yes, from the underpass.
+        - target: Bohužel jen schody.
+          meaning: Only stairs, I’m afraid.
+    need-assistance-wheelchair:
+      target: Potřebuji pomoc s vozíkem.
+      english: I need assistance with a wheelchair.
+      responses:
+        - target: Máte objednanou asistenci?
+          meaning: Have you booked assistance?
+        - target: Kolega přiveze plošinu.
+          meaning: A colleague will bring the lift platform.
+    where-waiting-room:
+      target: Kde je tu čekárna?
+      english: Where’s the waiting room?
+      responses:
+        - target: Vedle pokladen.
+          meaning: Next to the ticket offices.
+        - target: V noci je zavřená.
+          meaning: It’s closed at night.
+  On board:
+    train-go-plzen:
+      target: Jede tenhle vlak do Plzně?
+      english: Does this train go to Plzeň?
+      responses:
+        - target: Ano, nastupte si.
+          meaning: Yes, get on.
+        - target: Ne, ten stojí naproti.
+          meaning: No, that one is opposite.
+    where-find-carriage:
+      target: Kde najdu svůj vůz?
+      english: Where will I find my carriage?
+      responses:
+        - target: Hned za lokomotivou.
+          meaning: Right behind the engine.
+        - target: Až úplně vzadu.
+          meaning: Right at the back.
+    excuse-reserved-seat:
+      target: Promiňte, na tohle místo mám místenku.
+      english: Excuse me, I’ve reserved this seat.
+      responses:
+        - target: Pardon, už jdu.
+          meaning: Sorry, I’m moving.
+        - target: Jste ve správném voze?
+          meaning: Are you in the right carriage?
+    hello-tickets:
+      speakerRole: staff
+      target: Dobrý den, jízdenky, prosím.
+      english: Hello, tickets please.
+      responses:
+        - target: Mám ji v telefonu.
+          meaning: It’s on my phone.
+        - target: Potřebuji si ji koupit.
+          meaning: I need to buy one.
+    dining-car:
+      target: Je ve vlaku jídelní vůz?
+      english: Is there a dining car?
+      responses:
+        - target: Ano, uprostřed.
+          meaning: Yes, in the middle.
+        - target: Jezdí jen vozík s kávou.
+          meaning: There’s only a coffee trolley.
+    help-lift-case:
+      target: Pomůžete mi s kufrem nahoru?
+      english: Could you help me lift my case?
+      responses:
+        - target: Jasně, dejte mi ho.
+          meaning: Sure, give it to me.
+        - target: Nechte ho radši dole.
+          meaning: Better leave it down here.
+    may-open-window:
+      target: Můžu otevřít okno?
+      english: May I open the window?
+      responses:
+        - target: Klidně.
+          meaning: Go ahead.
+        - target: Tady se otevřít nedá.
+          meaning: It doesn’t open here.
+    free-seat-compartment:
+      target: Je v tomhle kupé volno?
+      english: Is there a free seat in this compartment?
+      responses:
+        - target: Ano, u dveří.
+          meaning: Yes, by the door.
+        - target: Ne, všechno je obsazené.
+          meaning: No, they’re all taken.
+    which-side-get-off:
+      target: Na které straně se vystupuje?
+      english: Which side do we get off?
+      responses:
+        - target: Vpravo, pozor na schody.
+          meaning: On the right. Mind the steps.
+        - target: Vlevo, ale až zastavíme.
+          meaning: On the left, but wait until we stop.
+    request-stop:
+      target: Je to zastávka na znamení?
+      english: Is it a request stop?
+      responses:
+        - target: Ano, zmáčkněte tlačítko.
+          meaning: Yes, press the button.
+        - target: Ne, tam stavíme vždycky.
+          meaning: No, we always stop there.
+    what-next-station:
+      target: Jaká je příští stanice?
+      english: What’s the next station?
+      responses:
+        - target: Pardubice.
+          meaning: Pardubice.
+        - target: Už konečná.
+          meaning: The terminus.
+  Problems:
+    because-engineering-work-go:
+      speakerRole: staff
+      target: Kvůli výluce pojedete autobusem.
+      english: Because of engineering work you’ll go by bus.
+      responses:
+        - target: Odkud ten autobus jede?
+          meaning: Where does the bus leave from?
+        - target: Platí v něm moje jízdenka?
+          meaning: Is my ticket valid on it?
+    how-late-running:
+      target: Jaké máme zpoždění?
+      english: How late are we running?
+      responses:
+        - target: Asi patnáct minut.
+          meaning: About fifteen minutes.
+        - target: Zatím nevíme.
+          meaning: We don’t know yet.
+    missed-connection:
+      target: Ujel mi přípoj.
+      english: I’ve missed my connection.
+      responses:
+        - target: Jeďte dalším, potvrdím vám to.
+          meaning: Take the next one. I’ll endorse your ticket.
+        - target: Zajděte k pokladně.
+          meaning: Go to the ticket office.
+    train-cancelled:
+      target: Ten vlak je zrušený?
+      english: Is that train cancelled?
+      responses:
+        - target: Ano, další jede za hodinu.
+          meaning: Yes, the next is in an hour.
+        - target: Ne, jen jede z jiné koleje.
+          meaning: No, it’s just leaving from another track.
+    left-rucksack-train:
+      target: Ve vlaku mi zůstal batoh.
+      english: I left my rucksack on the train.
+      responses:
+        - target: Ve kterém voze?
+          meaning: In which carriage?
+        - target: Zavolám průvodčímu.
+          meaning: I’ll ring the conductor.
+    think-wrong-train:
+      target: Sedím asi ve špatném vlaku.
+      english: I think I’m on the wrong train.
+      responses:
+        - target: Vystupte na příští stanici.
+          meaning: Get off at the next station.
+        - target: Ne, jedete správně.
+          meaning: No, you’re on the right one.
+    am-entitled-compensation:
+      target: Mám nárok na odškodnění?
+      english: Am I entitled to compensation?
+      responses:
+        - target: Od hodiny zpoždění ano.
+          meaning: From an hour’s delay, yes.
+        - target: Za tak krátké zpoždění ne.
+          meaning: Not for such a short delay.
+    machine-didn-issue-ticket:
+      target: Automat mi nevydal jízdenku.
+      english: The machine didn’t issue my ticket.
+      responses:
+        - target: Strhlo vám to peníze?
+          meaning: Did it take your money?
+        - target: Sepíšeme reklamaci.
+          meaning: We’ll fill in a claim.
