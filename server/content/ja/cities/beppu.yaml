@@ -11,7 +11,7 @@ venues:
     position: [33.3168, 131.4688]
     matchRadiusM: 120
     note: >-
-      The cobalt-blue “sea hell” is the best known of Beppu’s boiling springs, which are for looking at and never for bathing. A joint ticket covers seven of them.
+      The cobalt-blue “sea hell” is the best known of Beppu’s boiling springs, which are for looking at and never for bathing. Ask for the “kyōtsūken” if you want the joint ticket for seven of them, and keep children back from the fence.
     phrases:
       pass:
         target: 七つの地獄の共通券をください。
@@ -70,7 +70,7 @@ venues:
     position: [33.3272, 131.4781]
     matchRadiusM: 80
     note: >-
-      The “blood pond” has been described since the eighth century and owes its colour to iron-rich clay. A geyser stands next door.
+      The “blood pond” has been described since the eighth century and owes its colour to iron-rich clay. Ask “Tatsumaki wa nanji desu ka?” on arrival, as the geyser next door spouts only at intervals; go there first if it is due.
     phrases:
       red:
         target: この池はなぜ赤いんですか？
@@ -184,7 +184,7 @@ venues:
     position: [33.3150, 131.4799]
     matchRadiusM: 70
     note: >-
-      Founded in 1922, this Kannawa bathhouse has a row of pounding waterfall baths, a sand room and private family baths. The scalding spring is cooled over bamboo rather than diluted.
+      Founded in 1922, this Kannawa bathhouse has a row of pounding waterfall baths, a sand room and private family baths. Ask for “sunayu” for the sand room, where you wear a robe and bury yourself, or “kazokuburo” for a private bath.
     phrases:
       waterfall:
         target: 滝湯はどこに当てるといいですか？
@@ -413,7 +413,7 @@ venues:
     position: [33.3180, 131.4532]
     matchRadiusM: 80
     note: >-
-      This roadside café in sulphurous Myōban is the origin of Beppu’s steam-cooked crème caramel. Thatched huts for growing bath salts stand alongside.
+      This roadside café in sulphurous Myōban is the origin of Beppu’s steam-cooked crème caramel. Order “jigoku-mushi purin” at the counter, and expect the caramel to be quite bitter. Keep to the paths among the steaming huts alongside.
     phrases:
       pudding:
         target: 元祖の地獄蒸しプリンをください。
@@ -469,7 +469,7 @@ venues:
     position: [33.2794, 131.5003]
     matchRadiusM: 150
     note: >-
-      Sonic expresses link Beppu with Hakata. Buses for the hells leave from both sides, and there is a hot-spring hand bath by the statue at the east exit.
+      Sonic expresses link Beppu with Hakata. Buses for the hells leave from both sides, so ask for “Kannawa”, the district where most of them are. The pool by the statue at the east exit is for warming hands, not feet.
     phrases:
       hells:
         target: 鉄輪の地獄めぐりへはどのバスですか？

@@ -69,7 +69,7 @@ venues:
     position: [33.5850, 130.4440]
     matchRadiusM: 1500
     note: >-
-      Few airports are so close to their city. The metro stops only at the domestic terminal, and a free shuttle crosses to the international one.
+      The metro stops only at the domestic terminal, and a free shuttle crosses to the international one. Ask for “kokusaisen” for international flights or “kokunaisen” for domestic, and tell a taxi driver which before setting off.
     phrases:
       metro:
         target: 国際線から地下鉄の駅へはどう行きますか？
@@ -129,7 +129,7 @@ venues:
     position: [33.5215, 130.5349]
     matchRadiusM: 250
     note: >-
-      The shrine stands over the grave of the exiled scholar Sugawara no Michizane, now the god of learning. Some six thousand plum trees flower in late winter.
+      The shrine stands over the grave of the exiled scholar Sugawara no Michizane, now the god of learning. Bow twice, clap twice and bow again, and ask for a “gakugyō” charm if someone has exams. On the approach, order “umegae-mochi” hot from the iron.
     phrases:
       flying-plum:
         target: 飛梅はどの木ですか？
@@ -178,6 +178,18 @@ venues:
           - target: 悪いことをうそに変えてくれる縁起物です。
             pronunciation: warui koto o uso ni kaete kureru engimono desu
             meaning: A lucky charm that turns bad things into lies.
+      exam-charm:
+        target: 学業のお守りはどこで受けられますか？
+        pronunciation: gakugyō no omamori wa doko de ukeraremasu ka
+        english: Where can I get a charm for success in studies?
+        responses:
+          - target: あちらの授与所です。
+            pronunciation: achira no juyosho desu
+            audioText: あちらのじゅよしょです。
+            meaning: At the charm counter over there.
+          - target: こちらです。受験用ですか？
+            pronunciation: kochira desu. jukenyō desu ka
+            meaning: Right here. Is it for an entrance exam?
   kyushu-national-museum:
     name: Kyushu National Museum
     localName: 九州国立博物館
@@ -185,7 +197,7 @@ venues:
     position: [33.5183, 130.5384]
     matchRadiusM: 130
     note: >-
-      This great wave of glass tells Japan’s history through its exchanges with Asia. An escalator tunnel links it to the shrine at Dazaifu.
+      This great wave of glass tells Japan’s history through its exchanges with Asia. From the shrine, ask for “Kyūhaku” and take the escalator tunnel. At the desk, “bunka kōryū ten” is the main gallery, while special exhibitions need a different ticket.
     phrases:
       tunnel:
         target: 天満宮へ戻る虹のトンネルはどこですか？
@@ -242,7 +254,7 @@ venues:
     position: [33.5930, 130.4106]
     matchRadiusM: 90
     note: >-
-      Hakata’s guardian shrine is the starting point of July’s Yamakasa race, run with one-tonne floats. A tall decorated float is on show for most of the year.
+      Hakata’s guardian shrine is the starting point of July’s Yamakasa race, run with one-tonne floats. Locals call it “Okushida-san”. Pray at the main hall first, then ask for the “kazariyama”, the tall float on show for most of the year.
     phrases:
       float:
         target: 飾り山笠はどこで見られますか？
@@ -302,7 +314,7 @@ venues:
     position: [33.5951, 130.4142]
     matchRadiusM: 80
     note: >-
-      Said to have been founded by Kūkai in 806, this temple houses a wooden seated Buddha almost eleven metres high. A dark passage runs beneath it.
+      Said to have been founded by Kūkai in 806, this temple houses a wooden seated Buddha almost eleven metres high. Ask for the “Daibutsu”, which is upstairs, and put your camera away there. In the pitch-dark passage beneath it, keep a hand on the rail.
     phrases:
       buddha:
         target: 福岡大仏は二階ですか？
@@ -416,7 +428,7 @@ venues:
     scenario: museum
     position: [33.5933, 130.3515]
     note: >-
-      The mirrored 234-metre tower stands by Momochi beach and looks over Hakata Bay. Its sides carry seasonal light displays after dark.
+      The mirrored 234-metre tower stands by Momochi beach and looks over Hakata Bay. Ask for “tenbōshitsu”, the observation room, and wait for the attendant to show you into the lift. The seasonal lights are on the outside, so see them from the street afterwards.
     phrases:
       island:
         target: 湾の中に見える島は何ですか？
@@ -645,7 +657,7 @@ venues:
     position: [33.5874, 130.3958]
     matchRadiusM: 50
     note: >-
-      The worldwide chain began in this back street in 1985. Its pork broth is smoother and less pungent than at older Hakata shops.
+      The worldwide chain began in this back street in 1985. Say “katame” for firm noodles. For a refill, call “kaedama” while you still have some of the smooth pork broth left.
     phrases:
       white-red:
         target: 白丸と赤丸はどう違いますか？
@@ -813,7 +825,7 @@ venues:
     position: [33.5890, 130.3998]
     matchRadiusM: 130
     note: >-
-      Nishitetsu trains leave from level two for Dazaifu and the canal town of Yanagawa, with the coach terminal on the floor above. Expresses need no supplement.
+      Nishitetsu trains leave from level two for Dazaifu and the canal town of Yanagawa, with the coach terminal on the floor above. Ask for “Nishitetsu”, as the metro’s Tenjin is a separate station, and check whether you must change at Futsukaichi for Dazaifu.
     phrases:
       dazaifu:
         target: 太宰府へは二日市で乗り換えますか？

@@ -123,7 +123,7 @@ venues:
     position: [41.7947, 140.7540]
     matchRadiusM: 70
     note: >-
-      The star shape of Japan’s first Western-style fort can be appreciated only from this deck. Models tell the story of the shogunate’s last stand in 1869.
+      The star shape of Japan’s first Western-style fort can be appreciated only from this deck. Buy your ticket on the ground floor and let the attendant direct you to the lift. Come up before walking the fort, and look at the models of the 1869 battle to get your bearings.
     phrases:
       star:
         target: 星の形が全部見えるのはどの窓ですか？
@@ -178,7 +178,7 @@ venues:
     position: [41.7969, 140.7568]
     matchRadiusM: 200
     note: >-
-      At the centre of the star fort, part of the shogunate’s northern headquarters was rebuilt in 2010 by traditional methods. The surrounding park is free and famous for cherry blossom.
+      At the centre of the star fort, part of the shogunate’s northern headquarters was rebuilt in 2010 by traditional methods. Ask for the “bugyōsho”, and take your shoes off at the entrance. Keep bags clear of the paper doors as you go round.
     phrases:
       hall:
         target: 七十二畳の大広間に座ってもいいですか？
@@ -235,7 +235,7 @@ venues:
     position: [41.7665, 140.7170]
     matchRadiusM: 130
     note: >-
-      These harbourside warehouses of 1909 now hold shops and a beer hall. The sloping streets of Motomachi rise just behind.
+      These harbourside warehouses of 1909 now hold shops and a beer hall. Ask for “Akarenga”, red brick, if you need directions. Pay each shop separately, and order Hakodate’s little cheesecakes singly to try before buying a box.
     phrases:
       cheesecake:
         target: 一口サイズのチーズケーキをその場で食べられますか？
@@ -293,7 +293,7 @@ venues:
     position: [41.7650, 140.7089]
     matchRadiusM: 60
     note: >-
-      This blue-grey and yellow hall of 1910 looks down over Motomachi and the port. Visitors can hire period dress and pose in the ballroom.
+      This blue-grey and yellow hall of 1910 looks down over Motomachi and the port. Ask about “ishō”, the period dress for hire, as soon as you arrive, since it can book up. Speak softly if there is a concert in the ballroom.
     phrases:
       dress:
         target: ドレスを借りて館内を歩けますか？
@@ -397,6 +397,17 @@ venues:
             pronunciation: hai, nihongo de okonaimasu
             audioText: はい、日本語でおこないます。
             meaning: Yes, it’s held in Japanese.
+      donation:
+        target: 献金はどこに入れればいいですか？
+        pronunciation: kenkin wa doko ni irereba ii desu ka
+        english: Where should I put my donation?
+        responses:
+          - target: 入口の箱にお願いします。
+            pronunciation: iriguchi no hako ni onegai shimasu
+            meaning: In the box at the entrance, please.
+          - target: こちらでお預かりします。
+            pronunciation: kochira de oazukari shimasu
+            meaning: I’ll take it here.
   lucky-pierrot:
     name: Lucky Pierrot Bay Area
     localName: ラッキーピエロ ベイエリア本店
@@ -519,7 +530,7 @@ venues:
     position: [41.7938, 140.7535]
     matchRadiusM: 60
     note: >-
-      Opposite Goryōkaku Tower, up a flight of stairs, Ajisai serves Hakodate’s clear salt ramen. The broth is made with local kelp, pork and chicken.
+      Opposite Goryōkaku Tower, up a flight of stairs, Ajisai serves Hakodate’s clear salt ramen. Queue along the wall and order “shio rāmen”. Taste the kelp, pork and chicken broth before adding anything from the table.
     phrases:
       salt:
         target: 函館の塩ラーメンをお願いします。

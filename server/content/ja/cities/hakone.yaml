@@ -10,7 +10,7 @@ venues:
     position: [35.2333, 139.1038]
     matchRadiusM: 120
     note: >-
-      Trains from Tokyo end here, and the mountain railway and buses begin. Two rival firms run the buses, and the Hakone Freepass covers only one of them.
+      Trains from Tokyo end here, and the mountain railway and buses begin. Two rival firms run the buses, so show your Hakone Freepass and ask “Kore, tsukaemasu ka?” before boarding.
     phrases:
       freepass:
         target: 箱根フリーパスでこのバスに乗れますか？
@@ -120,7 +120,7 @@ venues:
     position: [35.2048, 139.0254]
     matchRadiusM: 200
     note: >-
-      The shrine stands among cedars above Lake Ashi, with a red gate in the water below. The queue for photographs at the gate can exceed an hour.
+      The shrine stands among cedars above Lake Ashi, with a red gate in the water below. Pray at the main hall first, then go down for “Heiwa no torii”, the lake gate. Its photograph queue can exceed an hour, so be quick when your turn comes.
     phrases:
       lake-gate:
         target: 湖の鳥居の写真は何分待ちですか？
@@ -176,7 +176,7 @@ venues:
     position: [35.2446, 139.0513]
     matchRadiusM: 250
     note: >-
-      Sculpture by Moore and others is spread over lawns with mountain views, along with a Picasso pavilion and works that children can climb. Allow at least two hours.
+      Sculpture by Moore and others is spread over lawns with mountain views, along with a Picasso pavilion and works that children can climb. Ask for it as “Chōkoku no Mori”. Climb only the works meant for play, and bring a small towel for the hot-spring footbath.
     phrases:
       tower:
         target: ステンドグラスの塔は上まで登れますか？
@@ -233,7 +233,7 @@ venues:
     position: [35.2567, 139.0212]
     matchRadiusM: 120
     note: >-
-      A glass museum sunk into a beech forest holds one of Japan’s best Impressionist collections. A woodland trail with sculpture starts outside.
+      A glass museum sunk into a beech forest holds one of Japan’s best Impressionist collections. Check the camera symbol beside each painting, as the rule varies from work to work. Ask for the “yūhodō” to find the woodland sculpture trail.
     phrases:
       renoir:
         target: ルノワールの「レースの帽子の少女」は出ていますか？
@@ -290,7 +290,7 @@ venues:
     position: [35.1923, 139.0263]
     matchRadiusM: 110
     note: >-
-      This reconstruction shows the barrier where the shogunate inspected travellers on the Tōkaidō road. A lookout above it has a fine view of the lake.
+      This reconstruction shows the barrier where the shogunate inspected travellers on the Tōkaidō road. Ask for the “sekisho”, and keep your ticket for the exhibition hall beyond the gate. Take the steep steps to the lookout slowly.
     phrases:
       women:
         target: なぜ女性を厳しく調べたんですか？
@@ -339,6 +339,18 @@ venues:
           - target: 国道のすぐ脇を通っています。
             pronunciation: kokudō no sugu waki o tōtte imasu
             meaning: It runs right beside the main road.
+      exhibition-hall:
+        target: この券で資料館にも入れますか？
+        pronunciation: kono ken de shiryōkan ni mo hairemasu ka
+        audioText: この券で資料館にもはいれますか？
+        english: Does this ticket get me into the exhibition hall too?
+        responses:
+          - target: はい、入口で見せてください。
+            pronunciation: hai, iriguchi de misete kudasai
+            meaning: Yes, show it at the entrance.
+          - target: はい。もうすぐ閉まるので、お急ぎください。
+            pronunciation: hai. mō sugu shimaru node, oisogi kudasai
+            meaning: Yes. It closes soon, so please hurry.
   togendai:
     name: Tōgendai Station
     localName: 桃源台駅
@@ -347,7 +359,7 @@ venues:
     position: [35.2376, 138.9946]
     matchRadiusM: 120
     note: >-
-      The cable car from Ōwakudani meets the lake’s mock pirate ships here. Fog or wind can stop either, and last sailings are in the late afternoon.
+      The cable car from Ōwakudani meets the lake’s mock pirate ships here. Ask for “kaizokusen” for the ships or “rōpuwē” for the cable car. Fog or wind can stop either, so check both, and the last sailing, before you break for lunch.
     phrases:
       pirate:
         target: 元箱根へ行く次の海賊船は何時ですか？
@@ -516,7 +528,7 @@ venues:
     position: [35.2442, 139.0592]
     matchRadiusM: 110
     note: >-
-      Japan’s first resort hotel opened at Miyanoshita in 1878 and is a jumble of carved, temple-like wings. Spring water is piped to every bathroom.
+      Japan’s first resort hotel opened at Miyanoshita in 1878 and is a jumble of carved, temple-like wings. Book for the main dining room and dress neatly there. If you are only calling in, ask for the “raunji” for tea, and leave the guest wings to residents.
     phrases:
       flower:
         target: 花御殿の部屋は花の名前なんですか？
@@ -574,7 +586,7 @@ venues:
     position: [35.2020, 139.0490]
     matchRadiusM: 120
     note: >-
-      This thatched teahouse has refreshed walkers on the old Tōkaidō for some four hundred years. Its sweet rice drink is made without sugar.
+      This thatched teahouse has refreshed walkers on the old Tōkaidō for some four hundred years. Order “amazake”, a sweet rice drink made without sugar, and “chikara mochi” at the counter. Take your boots off if you choose the raised seating.
     phrases:
       amazake:
         target: この甘酒にアルコールは入っていますか？

@@ -249,7 +249,7 @@ venues:
     position: [34.2920, 132.3184]
     matchRadiusM: 120
     note: >-
-      At the foot of Mount Misen, this Shingon temple is crowded with small statues, prayer wheels and lanterns. It is much quieter than the shrine below.
+      At the foot of Mount Misen, this Shingon temple is crowded with small statues, prayer wheels and lanterns. Turn the wheels along the stair rail as you climb, and take off your shoes to enter the halls. The statues’ knitted hats are offerings, so leave them in place.
     phrases:
       wheels:
         target: 階段の筒は回しながら上るんですか？
@@ -373,7 +373,7 @@ venues:
     position: [34.3120, 132.3029]
     matchRadiusM: 120
     note: >-
-      The ferries to Miyajima leave a few minutes’ walk from this station. Two companies make the ten-minute crossing, and a small visitor tax is added to the fare.
+      The ferries to Miyajima leave a few minutes’ walk from this station. Two companies make the crossing, so ask for “JR no ferī” if you have a rail pass. The small visitor tax is still due, so settle it before the gate.
     phrases:
       pier:
         target: 宮島行きのフェリー乗り場はどちらですか？
@@ -431,7 +431,7 @@ venues:
     position: [34.3114, 132.3035]
     matchRadiusM: 40
     note: >-
-      Ueno has sold grilled conger on rice since 1901, first as a station lunch box. The wait for a table is long, while boxes can be reserved.
+      Ueno has sold grilled conger on rice since 1901, first as a station lunch box. Put your name down for a table as soon as you arrive. If the wait is long, ask for “bentō” and take a box with you; these can also be reserved.
     phrases:
       bowl:
         target: あなごめしの上をお願いします。
@@ -544,7 +544,7 @@ venues:
     position: [34.3961, 132.4636]
     matchRadiusM: 60
     note: >-
-      Mitchan began as a stall in 1950 and helped to give Hiroshima okonomiyaki its present form. Locals simply call the dish okonomiyaki, never “Hiroshima-yaki”.
+      Mitchan began as a stall in 1950 and helped to give Hiroshima okonomiyaki its present form. Ask for “soba niku tama”, with noodles, pork and egg, and never call it “Hiroshima-yaki”. At the griddle, cut off a little at a time with the spatula.
     phrases:
       special:
         target: 特製スペシャルには何が入っていますか？
@@ -658,7 +658,7 @@ venues:
     position: [34.4004, 132.4675]
     matchRadiusM: 150
     note: >-
-      Laid out for the local lord in 1620, this garden of shrunken scenery was devastated by the bomb and patiently restored. A circuit of the pond takes about forty minutes.
+      Laid out for the local lord in 1620, this garden of shrunken scenery was devastated by the bomb and patiently restored. Allow forty minutes to circle the pond, and pause quietly at the memorial to those who died here. Ask for “koi no esa” rather than giving the carp your own food.
     phrases:
       bridge:
         target: 真ん中の丸い橋は渡れますか？
@@ -715,7 +715,7 @@ venues:
     position: [34.3976, 132.4754]
     matchRadiusM: 220
     note: >-
-      Bullet trains and sightseeing buses use the north side, and trams leave from the south. The JR train is much quicker than the tram for Miyajima.
+      Bullet trains and sightseeing buses use the north side, and trams leave from the south. For Miyajima, ask for the JR train to “Miyajimaguchi”, which is much quicker than the tram. For the Peace Park, the tram stop is “Genbaku Dōmu-mae”.
     phrases:
       tram:
         target: 原爆ドームへ行く路面電車は何番ですか？
@@ -773,7 +773,7 @@ venues:
     position: [34.4400, 132.9190]
     matchRadiusM: 1200
     note: >-
-      The airport lies in the hills about fifty kilometres east of the city and has no railway station. Coaches are timed to meet flights.
+      The airport lies in the hills about fifty kilometres east of the city and has no railway station. Ask for the “rimujin basu”, and say “Hiroshima-eki” for the station or “basu sentā” for the Peace Park area. Coaches are timed to meet flights, so go straight out.
     phrases:
       coach:
         target: 平和公園に近いのはどのバスですか？

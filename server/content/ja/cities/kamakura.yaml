@@ -11,7 +11,7 @@ venues:
     position: [35.3167, 139.5357]
     matchRadiusM: 100
     note: >-
-      The bronze Great Buddha was cast in the thirteenth century and has sat in the open since its hall was destroyed. For a few coins you can step inside it.
+      The bronze Great Buddha was cast in the thirteenth century and has sat in the open since its hall was destroyed. Ask for “Daibutsu” rather than the temple’s name. To step inside it, have coins ready and ask for “tainai haikan”; the stair is very narrow, so let people out first.
     phrases:
       inside:
         target: 大仏様の胎内に入りたいです。
@@ -67,7 +67,7 @@ venues:
     position: [35.3259, 139.5563]
     matchRadiusM: 250
     note: >-
-      The shrine of the first Kamakura shogun stands at the head of an avenue running from the sea. Mounted archery is held here in September.
+      The shrine of the first Kamakura shogun stands at the head of an avenue running from the sea. Locals call it “Hachiman-sama”. Rinse your hands before climbing the great stairway, and stand back if a wedding is under way on the open stage below it.
     phrases:
       archery:
         target: 流鏑馬はどこを走りますか？
@@ -246,7 +246,7 @@ venues:
     position: [35.3318, 139.5553]
     matchRadiusM: 220
     note: >-
-      Founded in 1253, this is the first-ranked of Kamakura’s Zen temples and still trains monks. Steps at the back climb to a shrine guarded by winged goblins.
+      Founded in 1253, this is the first-ranked of Kamakura’s Zen temples and still trains monks. Take off your shoes for the abbot’s hall, and keep out of the monks’ quarters. Ask for “Hansōbō” to find the long steps to the goblin-guarded shrine.
     phrases:
       tengu:
         target: 天狗のいる半僧坊まで何段ありますか？
@@ -307,7 +307,7 @@ venues:
     position: [35.3377, 139.5478]
     matchRadiusM: 200
     note: >-
-      This Zen monastery beside Kita-Kamakura station was founded in 1282 for the dead of both sides in the Mongol invasions. Several sub-temples are closed to visitors.
+      This Zen monastery beside Kita-Kamakura station was founded in 1282 for the dead of both sides in the Mongol invasions. Several sub-temples are closed, so stop at any bamboo rail across a gate. Ask at the entrance about “zazenkai” if you would like to join a meditation session.
     phrases:
       bell:
         target: 国宝の大きな鐘はどこですか？
@@ -363,7 +363,7 @@ venues:
     position: [35.3258, 139.5422]
     matchRadiusM: 80
     note: >-
-      You enter this shrine through a tunnel in the rock. Money washed in its cave spring is said to multiply.
+      You enter this shrine through a tunnel in the rock. Money washed in its cave spring is said to multiply. Get a “zaru”, a bamboo basket, with candle and incense at the office, then ladle water over your coins and return the basket.
     phrases:
       basket:
         target: お金を洗うざるはどこで借りますか？
@@ -537,7 +537,7 @@ venues:
     position: [35.3205, 139.5528]
     matchRadiusM: 50
     note: >-
-      Toshimaya has baked its dove-shaped butter biscuits since the 1890s. The main shop also sells dove-themed trinkets found nowhere else.
+      Toshimaya has baked its dove-shaped butter biscuits since the 1890s. Ask for “hato sabure”, and count them with “mai”: “gomai” is five. Look over the dove trinkets before you pay, as they are special to this main shop.
     phrases:
       tin:
         target: 鳩サブレーの黄色い缶をください。

@@ -69,7 +69,7 @@ venues:
     position: [36.5650, 136.6594]
     matchRadiusM: 300
     note: >-
-      The park is free, and a ticket admits you to turrets and a storehouse rebuilt by traditional carpentry. A bridge links the Ishikawa gate to Kenroku-en.
+      The park is free, and a ticket admits you to turrets and a storehouse rebuilt by traditional carpentry. Ask for “Gojukken Nagaya” to find the ticketed part, and carry your shoes round in a bag. Leave by the Ishikawa gate for the bridge to Kenroku-en.
     phrases:
       roof:
         target: 屋根が白いのはなぜですか？
@@ -355,6 +355,17 @@ venues:
             pronunciation: yoko ni eigo no yaku ga gozaimasu
             audioText: 横に英語のやくがございます。
             meaning: There’s an English translation beside it.
+      tea-upstairs:
+        target: 二階の茶室でお抹茶をいただけますか？
+        pronunciation: nikai no chashitsu de omatcha o itadakemasu ka
+        english: Can I have matcha in the tea room upstairs?
+        responses:
+          - target: はい、お茶代は別になります。
+            pronunciation: hai, ochadai wa betsu ni narimasu
+            meaning: Yes, the tea is charged separately.
+          - target: 今は満席なので、少しお待ちください。
+            pronunciation: ima wa manseki na node, sukoshi omachi kudasai
+            meaning: It’s full just now, so please wait a little.
   myoryu-ji:
     name: Myōryū-ji
     localName: 妙立寺
@@ -421,7 +432,7 @@ venues:
     position: [36.5660, 136.6554]
     matchRadiusM: 100
     note: >-
-      The shrine honours Maeda Toshiie, first lord of Kaga, and his wife Matsu. Its 1875 gate mixes Japanese, Chinese and European styles and has coloured glass at the top.
+      The shrine honours Maeda Toshiie, first lord of Kaga, and his wife Matsu. Bow before passing under its 1875 gate, and come near dusk to see the coloured glass lit. Ask at the office for a “goshuin” seal after you have prayed.
     phrases:
       glass:
         target: 門のステンドグラスは夜に光りますか？
@@ -472,6 +483,18 @@ venues:
           - target: はい、庭園の横を抜けてください。
             pronunciation: hai, teien no yoko o nukete kudasai
             meaning: Yes, go past the garden.
+      seal:
+        target: 御朱印はどちらでいただけますか？
+        pronunciation: goshuin wa dochira de itadakemasu ka
+        audioText: ごしゅいんはどちらでいただけますか？
+        english: Where can I receive the shrine’s seal?
+        responses:
+          - target: あちらのガラス張りの建物です。
+            pronunciation: achira no garasubari no tatemono desu
+            meaning: In the glass building over there.
+          - target: すみません、受付はもう終わりました。
+            pronunciation: sumimasen, uketsuke wa mō owarimashita
+            meaning: Sorry, the counter has already closed.
   dt-suzuki-museum:
     name: D. T. Suzuki Museum
     localName: 鈴木大拙館
@@ -534,7 +557,7 @@ venues:
     position: [36.5781, 136.6481]
     matchRadiusM: 200
     note: >-
-      The east exit opens under a glass dome and a great wooden gate shaped like hand drums. The sights are a bus ride away, and the loop buses leave from this side.
+      The east exit opens under a glass dome and a great wooden gate shaped like hand drums. The loop buses leave from this side, so ask for the “shūyū basu”. Check whether it is the right or left loop, as they reach the sights in opposite orders.
     phrases:
       gate:
         target: 鼓門はどちらの出口ですか？
@@ -594,7 +617,7 @@ venues:
     position: [36.5695, 136.6636]
     matchRadiusM: 60
     note: >-
-      Confectioner to the Maeda lords since 1625, Morihachi makes one of Japan’s most celebrated dry sweets. Upstairs is a collection of carved wooden moulds.
+      Confectioner to the Maeda lords since 1625, Morihachi makes one of Japan’s most celebrated dry sweets. Ask for it by name, “Chōseiden”, and let it melt on the tongue with tea. Speak to the counter before going up to the collection of carved moulds.
     phrases:
       choseiden:
         target: 長生殿の小さい箱をください。
@@ -651,7 +674,7 @@ venues:
     position: [36.5617, 136.6529]
     matchRadiusM: 50
     note: >-
-      This family diner of 1957 is the best-known place for Hanton rice, Kanazawa’s omelette rice topped with fried fish and tartare sauce. Portions are very large.
+      This family diner of 1957 is the best-known place for Hanton rice, Kanazawa’s omelette rice topped with fried fish and tartare sauce. Order “Hanton raisu”, adding “sukuname de” for a smaller helping, as portions are very large. Wait outside until you are called.
     phrases:
       hanton:
         target: ハントンライスを小でお願いします。

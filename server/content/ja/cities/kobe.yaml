@@ -125,7 +125,7 @@ venues:
     position: [34.6948, 135.1906]
     matchRadiusM: 100
     note: >-
-      One of Japan’s oldest shrines gave Kobe its name and is popular for prayers about love. A scrap of ancient wood survives behind the hall.
+      One of Japan’s oldest shrines gave Kobe its name and is popular for prayers about love. Ask for “mizu mikuji”, a blank fortune slip, and float it on the water in the wood behind the hall until the words appear.
     phrases:
       water-fortune:
         target: 水みくじはどこで浸しますか？
@@ -181,7 +181,7 @@ venues:
     scenario: museum
     position: [34.6826, 135.1867]
     note: >-
-      The red, drum-shaped tower of 1963 now has an open roof deck. Tickets are timed, and come with or without the roof.
+      The red, drum-shaped tower of 1963 now has an open roof deck. Tickets are timed, so say “okujō mo” when buying if you want the roof as well. Put loose hats and scarves away before going out on top.
     phrases:
       roof:
         target: 屋上デッキ付きの券をください。
@@ -240,7 +240,7 @@ venues:
     position: [34.7033, 135.1913]
     matchRadiusM: 60
     note: >-
-      This slate-clad mansion stands near the top of Kitano, the hillside where foreign merchants lived. The lanes up are very steep. Joint tickets cover several of the houses.
+      This slate-clad mansion stands near the top of Kitano, the hillside where foreign merchants lived. The lanes are very steep, so start here and work downhill. Ask for a “kyōtsūken” and check which houses it covers, as they have different owners.
     phrases:
       scales:
         target: 壁のうろこは何でできていますか？
@@ -299,7 +299,7 @@ venues:
     position: [34.7968, 135.2478]
     matchRadiusM: 50
     note: >-
-      Arima’s public bath is filled with rust-brown “gold” water, rich in iron and salt. It is hot and stains cloth. There is a free footbath outside.
+      Arima’s public bath is filled with rust-brown “gold” water, rich in iron and salt. Wash before getting in, keep your first soak short and leave white towels out of the water, which stains. For the free footbath outside, ask for “ashiyu”.
     phrases:
       brown:
         target: お湯が茶色いのはなぜですか？
@@ -414,7 +414,7 @@ venues:
     position: [34.6882, 135.1880]
     matchRadiusM: 40
     note: >-
-      This shop on Chinatown’s square has made small pork buns, and nothing else, since 1915. The queue continues across the street and moves quickly.
+      This shop on Chinatown’s square has made small pork buns, and nothing else, since 1915. The queue continues across the street, so find its real end before joining. Say how many “butaman” you want, such as “muttsu” for six, and eat them in the square.
     phrases:
       six:
         target: 豚まんを六個、持ち帰りでください。
@@ -472,7 +472,7 @@ venues:
     position: [34.6996, 135.1972]
     matchRadiusM: 60
     note: >-
-      A German baker founded this firm in 1924. The shop is on the ground floor of a former church, and the café fills the nave above.
+      A German baker founded this firm in 1924. For the café in the nave upstairs, check in with the staff and wait to be called. For bread and the ear-shaped pastries called “mimi”, go straight to the shop below.
     phrases:
       chapel:
         target: 礼拝堂のカフェはどのくらい待ちますか？
@@ -527,7 +527,7 @@ venues:
     position: [34.6968, 135.1905]
     matchRadiusM: 60
     note: >-
-      Founded in 1948, Nishimura occupies a half-timbered building on the way up to Kitano. Its coffee is made with the same spring water as Nada’s sake.
+      Founded in 1948, Nishimura occupies a half-timbered building on the way up to Kitano. Wait to be shown to a table, and ask for “burendo”, the house blend, made with the same spring water as Nada’s sake. Take the slip to the till when you leave.
     phrases:
       water:
         target: 宮水でいれたブレンドをください。
@@ -584,7 +584,7 @@ venues:
     position: [34.6966, 135.1921]
     matchRadiusM: 60
     note: >-
-      This restaurant has put on live jazz since 1969, in the city where Japanese jazz began. A music charge is added to the bill, and there are several sets each night.
+      This restaurant has put on live jazz since 1969, in the city where Japanese jazz began. Ask “Tsugi no sutēji wa nanji desu ka?” at the door to time your meal around a set. A music charge goes on the bill; keep talk low during solos.
     phrases:
       next-set:
         target: 次のステージは何時からですか？

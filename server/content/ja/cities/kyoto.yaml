@@ -215,7 +215,7 @@ venues:
     position: [35.0270, 135.7982]
     matchRadiusM: 150
     note: >-
-      A shogun’s retirement villa turned Zen temple, with raked sand and a moss garden. The Philosopher’s Path begins just below the gate.
+      A shogun’s retirement villa turned Zen temple, with raked sand and a moss garden. Follow the arrows marked “junro”, as the path is one-way, and never touch the sand cone. If you collect seals, ask for “goshuin” as you enter rather than at the end.
     phrases:
       silver:
         target: なぜ銀色ではないんですか？
@@ -445,7 +445,7 @@ venues:
     position: [35.0158, 135.6738]
     matchRadiusM: 150
     note: >-
-      Arashiyama’s great Zen temple keeps its fourteenth-century pond garden, which borrows the hills as a backdrop. Garden, halls and the dragon ceiling are ticketed separately.
+      Arashiyama’s great Zen temple keeps its fourteenth-century pond garden, which borrows the hills as a backdrop. Say “teien” for the garden and “shodō” to add the halls; the dragon ceiling is ticketed separately. Leave by the north gate for the bamboo grove.
     phrases:
       dragon:
         target: 雲龍図は今日、公開していますか？
@@ -626,7 +626,7 @@ venues:
     position: [35.0113, 135.7937]
     matchRadiusM: 250
     note: >-
-      The grounds of this Zen head temple are free, including the brick aqueduct of 1890. The great gate, the abbot’s garden and each sub-temple charge separately.
+      The grounds of this Zen head temple are free, including the brick aqueduct of 1890. Ask for “Suirokaku” to find it, and take turns for photographs under the arches. Pay separately at each garden and at the great gate, whose steep stairs you climb in socks.
     phrases:
       gate:
         target: 三門の上に登れますか？
@@ -685,7 +685,7 @@ venues:
     position: [34.9806, 135.7477]
     matchRadiusM: 250
     note: >-
-      Tō-ji has Japan’s tallest wooden pagoda and a hall of statues arranged as a mandala by the monk Kūkai. A flea market fills the grounds on the 21st of each month.
+      Tō-ji has Japan’s tallest wooden pagoda and a hall of statues arranged as a mandala by the monk Kūkai. Put your camera away in the halls. The flea market on the 21st is called “Kōbō-san”; come early with cash, and ask before handling antiques.
     phrases:
       pagoda:
         target: 五重塔の内部は公開中ですか？
@@ -747,7 +747,7 @@ venues:
     position: [34.9767, 135.7738]
     matchRadiusM: 250
     note: >-
-      A covered bridge crosses a valley of maples that draws great crowds in late November. For the rest of the year it is quiet, and the modern Zen gardens are the reason to come.
+      A covered bridge crosses a valley of maples that draws great crowds in late November. Ask for “Tsūtenkyō” for the bridge and “Hōjō teien” for the modern Zen gardens, which are ticketed separately. In the autumn crush, keep moving and obey the signs about photographs.
     phrases:
       bridge:
         target: 通天橋の拝観券をください。
@@ -804,7 +804,7 @@ venues:
     position: [35.0160, 135.7824]
     matchRadiusM: 200
     note: >-
-      Built in 1895, the shrine is a scaled-down copy of the ancient imperial palace. The courtyard is free, and the large stroll garden behind it needs a ticket.
+      Built in 1895, the shrine is a scaled-down copy of the ancient imperial palace. The courtyard is free; for the stroll garden, ask for a “Shin’en” ticket at the gate to the left of the main hall. Cross its stepping stones one person at a time.
     phrases:
       garden:
         target: 神苑の入口はどちらですか？
@@ -862,7 +862,7 @@ venues:
     position: [35.0312, 135.7351]
     matchRadiusM: 200
     note: >-
-      Students come here to pray to the god of learning before exams. The plum trees flower in February and March, and there is a flea market on the 25th of each month.
+      Students come here to pray to the god of learning before exams. Ask for an “ema” plaque to write your wish on, and stroke an ox statue’s head for wisdom. The flea market on the 25th is “Tenjin-san”, where you will want cash.
     phrases:
       exam:
         target: 試験に受かるお守りをください。
@@ -918,7 +918,7 @@ venues:
     position: [35.0006, 135.7736]
     matchRadiusM: 150
     note: >-
-      Kyoto’s oldest Zen temple lies at the foot of Gion’s Hanamikōji street. Its founder is credited with bringing tea culture from China. Personal photography is generally allowed.
+      Kyoto’s oldest Zen temple lies at the foot of Gion’s Hanamikōji street. Leave your shoes on the shelves and ask for “Sōryūzu”, the twin dragon ceiling. Personal photography is generally allowed, but do not step off the verandas onto the gravel.
     phrases:
       dragons:
         target: 双龍図の天井はどこですか？
@@ -1148,7 +1148,7 @@ venues:
     position: [34.9871, 135.7424]
     matchRadiusM: 200
     note: >-
-      More than fifty trains are kept here, including steam engines in a roundhouse of 1914. A short steam ride is ticketed separately.
+      More than fifty trains are kept here, including steam engines in a roundhouse of 1914. For the short steam ride, ask for “SL Suchīmu-gō”, which needs its own ticket. Check as you arrive how places on the driving simulators are being given out.
     phrases:
       steam:
         target: SLスチーム号の乗車券はどこですか？
@@ -1380,7 +1380,7 @@ venues:
     position: [35.0039, 135.7772]
     matchRadiusM: 40
     note: >-
-      Opposite Yasaka Shrine, Izujū makes Kyoto-style sushi, which is cured, pressed or cooked rather than raw. It is already seasoned, so no soy sauce is needed.
+      Opposite Yasaka Shrine, Izujū makes Kyoto-style sushi, which is cured, pressed or cooked rather than raw. Give your name at the door and ask for “saba-zushi”, peeling off the kelp wrapper before you eat. It is already seasoned, so no soy sauce is needed.
     phrases:
       mackerel:
         target: 鯖寿司を半分の量で頼めますか？
@@ -1437,7 +1437,7 @@ venues:
     position: [34.9868, 135.7625]
     matchRadiusM: 40
     note: >-
-      A few minutes from Kyoto Station, this shop has served soy and pork ramen since the post-war years. It opens early enough for breakfast, and there is nearly always a queue.
+      A few minutes from Kyoto Station, this shop has served soy and pork ramen since the post-war years. Check which queue you are joining, as another ramen shop stands next door. Ask for “tokusei” for extra pork, and expect to share a table.
     phrases:
       special:
         target: 特製は普通のラーメンと何が違いますか？

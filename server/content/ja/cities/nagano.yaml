@@ -11,7 +11,7 @@ venues:
     position: [36.6616, 138.1877]
     matchRadiusM: 250
     note: >-
-      This temple has welcomed pilgrims of every sect for some 1,400 years. Its main image is never shown. The day begins with a sunrise service that anyone may attend.
+      This temple has welcomed pilgrims of every sect for some 1,400 years. Ask for “oasaji”, the sunrise service that anyone may attend. If the head priest passes on the approach, kneel with the others to be touched on the head with the beads.
     phrases:
       key:
         target: お戒壇めぐりの錠前はどちら側ですか？
@@ -181,7 +181,7 @@ venues:
     position: [36.7020, 137.8370]
     matchRadiusM: 1500
     note: >-
-      Hakuba’s biggest ski area staged the 1998 Olympic downhill. Its runs are long and fairly steep, and there are several separate base areas. Beyond the top lift is serious mountain terrain.
+      Hakuba’s biggest ski area staged the 1998 Olympic downhill. Ask for a piste map and note your base area, as there are several far apart. Beyond the top lift is serious mountain terrain, so never duck the ropes.
     phrases:
       riesen:
         target: リーゼンスラロームは圧雪されていますか？
@@ -239,7 +239,7 @@ venues:
     position: [36.9190, 138.4520]
     matchRadiusM: 1500
     note: >-
-      The slopes rise directly above an old hot-spring village, with two gondolas from different ends of it. The best snow is at Yamabiko, on top.
+      The slopes rise directly above an old hot-spring village, with two gondolas from different ends of it. Ask for “Nagasaka” or “Hikage” by name, and for “Yamabiko” for the best snow on top. Carry skis upright in the narrow village lanes.
     phrases:
       yamabiko:
         target: やまびこへは長坂ゴンドラで行けますか？
@@ -472,7 +472,7 @@ venues:
     position: [36.7414, 138.0852]
     matchRadiusM: 70
     note: >-
-      This soba house by Togakushi’s middle shrine is so popular that people sign the list hours before it opens. The noodles come in five small bundles on a bamboo tray.
+      This soba house by Togakushi’s middle shrine is so popular that people sign the list hours before it opens. Write your name and party size as soon as you arrive, and listen for the call. Order “zaru soba”, and drink the last of the sauce mixed with the hot cooking water.
     phrases:
       list:
         target: 朝のうちに名簿に名前を書けますか？
@@ -527,7 +527,7 @@ venues:
     position: [36.6566, 138.1877]
     matchRadiusM: 60
     note: >-
-      This shop at the gate of Zenkō-ji has sold seven-spice pepper since 1736. A counter inside will blend it to your taste.
+      This shop at the gate of Zenkō-ji has sold seven-spice pepper since 1736. Ask for “shichimi”, and at the blending counter say “karame” for hotter or “yuzu ōme” for more citrus. Order before visiting the temple in case there is a wait.
     phrases:
       blend:
         target: 自分好みの七味を調合してもらえますか？
@@ -587,7 +587,7 @@ venues:
     position: [36.6945, 138.3172]
     matchRadiusM: 80
     note: >-
-      Hokusai came to the chestnut town of Obuse in his eighties. The museum specialises in his brush paintings, including the ceilings of two festival floats.
+      Hokusai came to the chestnut town of Obuse in his eighties. Ask for “Hokusai-kan”, and for “matsuri yatai” to find the two festival floats whose ceilings he painted. Pictures rotate, so check at the desk for any one you have come to see.
     phrases:
       waves:
         target: 祭り屋台の波の天井絵はどこですか？

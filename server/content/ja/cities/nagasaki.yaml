@@ -10,7 +10,7 @@ venues:
     position: [32.7728, 129.8645]
     matchRadiusM: 80
     note: >-
-      The museum records the bombing of 9 August 1945 and the spread of nuclear weapons since. Displays are renewed from time to time, so ask what is open. A silent memorial hall adjoins it.
+      The museum records the bombing of 9 August 1945 and the spread of nuclear weapons since. Ask for “Genbaku shiryōkan”, and check at the desk which displays are open. Keep your voice low, as many visitors lost family, and stay silent in the adjoining memorial hall.
     phrases:
       clock:
         target: 十一時二分で止まった時計はどこですか？
@@ -70,7 +70,7 @@ venues:
     position: [32.7763, 129.8636]
     matchRadiusM: 220
     note: >-
-      The Peace Statue stands on the site of a prison destroyed by the bomb, with the hypocentre in a separate garden below. People leave water for victims who died begging for it.
+      The Peace Statue stands on the site of a prison destroyed by the bomb, with the hypocentre in a separate garden below. People leave water for victims who died begging for it, so do not move the bottles. Bow before the statue, and ask for “bakushinchi” to find the hypocentre.
     phrases:
       pose:
         target: 平和祈念像の手は何を表していますか？
@@ -242,7 +242,7 @@ venues:
     position: [32.7435, 129.8730]
     matchRadiusM: 120
     note: >-
-      For two centuries this fan-shaped island held the only European trading post in Japan. Land has since been reclaimed round it, and its Dutch buildings are being rebuilt one by one.
+      For two centuries this fan-shaped island held the only European trading post in Japan. Cross by the main gate bridge and ask the costumed staff for “Kapitan-beya”, the Dutch chief’s house. Shoes come off in the furnished rooms.
     phrases:
       island:
         target: 出島はもう島ではないんですか？
@@ -294,6 +294,18 @@ venues:
             pronunciation: kono saki no okugai desu. jūgobun no ichi no ōkisa desu
             audioText: この先の屋外です。じゅうごぶんのいちの大きさです。
             meaning: Outside, further on. It’s one-fifteenth scale.
+      english-tour:
+        target: 出島を英語で案内するツアーはありますか？
+        pronunciation: dejima o eigo de annai suru tsuā wa arimasu ka
+        audioText: でじまを英語で案内するツアーはありますか？
+        english: Is there a tour of Dejima in English?
+        responses:
+          - target: 案内所で確認しますね。
+            pronunciation: annaijo de kakunin shimasu ne
+            meaning: I’ll check with the information desk.
+          - target: 今は日本語だけです。英語の地図をどうぞ。
+            pronunciation: ima wa nihongo dake desu. eigo no chizu o dōzo
+            meaning: Only in Japanese at present. Here’s an English map.
   nagasaki-ropeway:
     name: Nagasaki Ropeway
     localName: 長崎ロープウェイ 淵神社駅
@@ -302,7 +314,7 @@ venues:
     position: [32.7578, 129.8597]
     matchRadiusM: 100
     note: >-
-      The cable car leaves from the grounds of Fuchi Shrine for Mount Inasa and its celebrated night view. Queues are longest just after sunset.
+      The cable car leaves from the grounds of Fuchi Shrine for Mount Inasa and its celebrated night view. Say “ōfuku” for a return, and check the last descent. Queues are longest just after sunset, so go up in daylight and wait for the lights there.
     phrases:
       shrine:
         target: 乗り場は本当にこの神社の中ですか？
@@ -470,7 +482,7 @@ venues:
     position: [32.7362, 129.8692]
     matchRadiusM: 60
     note: >-
-      The founder of this Chinese restaurant created champon in 1899 to feed poor students. The dining room is on level five, with harbour views.
+      The founder of this Chinese restaurant created champon in 1899 to feed poor students. Go up to level five and give your party size. Order “chanpon” for noodles in broth or “sara udon” for fried ones, and say “madogiwa” if you would like a window seat.
     phrases:
       champon:
         target: 元祖のちゃんぽんをお願いします。
@@ -530,7 +542,7 @@ venues:
     position: [32.7414, 129.8792]
     matchRadiusM: 60
     note: >-
-      Fukusaya has baked castella, the sponge cake brought by the Portuguese, since 1624. Its trademark is a bat, a Chinese sign of good luck.
+      Fukusaya has baked castella, the sponge cake brought by the Portuguese, since 1624. Ask for “kasutera” and check its date if it is a gift. Peel off the paper gently, as the sugar crystals on the bottom are the prized part.
     phrases:
       loaf:
         target: カステラの小さいのを一本ください。
@@ -586,7 +598,7 @@ venues:
     position: [32.7445, 129.8790]
     matchRadiusM: 60
     note: >-
-      Since 1866 Yossō has served a big bowl of savoury custard paired with steamed sushi. An attendant takes your shoes and claps wooden tags to announce you.
+      Since 1866 Yossō has served a big bowl of savoury custard paired with steamed sushi. Hand your shoes to the attendant, who claps wooden tags to announce you. Ask for “go-ichininmae” to get both bowls, and eat the custard with the spoon.
     phrases:
       pair:
         target: 茶碗蒸しと蒸し寿司のセットをください。
@@ -645,7 +657,7 @@ venues:
     position: [32.7424, 129.8836]
     matchRadiusM: 90
     note: >-
-      Merchants from Fujian built this red Zen temple in 1629, with parts prefabricated in China. It also honours Mazu, goddess of the sea.
+      Merchants from Fujian built this red Zen temple in 1629, with parts prefabricated in China. Pay at the booth beyond the first gate, and step over the high thresholds rather than on them. Ask for “Maso-dō” to find the sea goddess’s hall.
     phrases:
       cauldron:
         target: あの大釜は何に使ったんですか？
@@ -697,3 +709,14 @@ venues:
             pronunciation: mokugyo no genkei desu. tatakanaide kudasai ne
             audioText: もくぎょの原型です。たたかないでくださいね。
             meaning: An early temple drum. Please don’t strike it.
+      admission:
+        target: 拝観料はこちらで払えばいいですか？
+        pronunciation: haikanryō wa kochira de haraeba ii desu ka
+        english: Do I pay the temple’s admission here?
+        responses:
+          - target: はい、現金でお願いします。
+            pronunciation: hai, genkin de onegai shimasu
+            meaning: Yes, in cash, please.
+          - target: 階段の上の受付でお願いします。
+            pronunciation: kaidan no ue no uketsuke de onegai shimasu
+            meaning: At the booth up the steps, please.

@@ -10,7 +10,7 @@ venues:
     position: [35.1709, 136.8815]
     matchRadiusM: 280
     note: >-
-      JR shares this hub with the Meitetsu and Kintetsu lines, which have their own underground stations. People meet at the gold clock on the east side or the silver clock by the bullet trains.
+      JR shares this hub with the Meitetsu and Kintetsu lines, which have their own underground stations. Name the company when you ask the way. To meet someone, say “kin-dokei” for the gold clock on the east side or “gin-dokei” for the silver one by the bullet trains.
     phrases:
       clock:
         target: 金の時計はどちら側ですか？
@@ -124,7 +124,7 @@ venues:
     position: [35.1848, 136.8997]
     matchRadiusM: 350
     note: >-
-      The keep, topped by golden tiger-fish, is closed to visitors. The reason to come is the Honmaru Palace, rebuilt in cypress with brilliant painted screens.
+      The keep, topped by golden tiger-fish, is closed to visitors. Ask for “Honmaru Goten”, the palace rebuilt in cypress. You take off your shoes and carry your rucksack in front or leave it in a locker; do not touch the wood or the screens.
     phrases:
       keep:
         target: 天守閣にはまだ入れませんか？
@@ -181,7 +181,7 @@ venues:
     position: [35.1274, 136.9087]
     matchRadiusM: 300
     note: >-
-      This shrine keeps the sacred sword Kusanagi, one of the three imperial regalia, which nobody may see. The wooded grounds hold a sword museum and a noodle stall.
+      This shrine keeps the sacred sword Kusanagi, one of the three imperial regalia, which nobody may see. Locals call it “Atsuta-san”. Pray from outside the inner fence, and afterwards ask for “kishimen”, the flat noodles served in the grounds.
     phrases:
       sword:
         target: 草薙の剣は公開されていますか？
@@ -241,7 +241,7 @@ venues:
     position: [35.1597, 136.8994]
     matchRadiusM: 90
     note: >-
-      This red temple stands at the entrance to Nagoya’s liveliest arcades. An antiques market fills the yard twice a month.
+      This red temple stands at the entrance to Nagoya’s liveliest arcades. Climb the steps, drop in a coin and put your hands together without clapping. On the twice-monthly antiques days, bring cash and ask before picking anything up.
     phrases:
       market:
         target: 骨董の市は今月いつですか？
@@ -298,7 +298,7 @@ venues:
     position: [35.1826, 136.8760]
     matchRadiusM: 140
     note: >-
-      Toyota began as a loom maker, and its old brick mill shows working machines from spinning wheels to welding robots. Staff will run many of them on request.
+      Toyota began as a loom maker, and its old brick mill shows working machines from spinning wheels to welding robots. Ask “Ugokashite moraemasu ka?” and staff will run many of them for you. Check the times of the “jitsuen”, or demonstrations, as you arrive.
     phrases:
       loom:
         target: この自動織機を動かしてもらえますか？
@@ -355,7 +355,7 @@ venues:
     position: [35.0490, 136.8511]
     matchRadiusM: 130
     note: >-
-      JR Central’s museum lines up bullet trains of each generation with a record-breaking maglev. It is at the last stop of the Aonami line.
+      JR Central’s museum lines up bullet trains of each generation with a record-breaking maglev. Locals call it “Rinia Tetsudō-kan”. Ask about the driving simulators on arrival, since places are limited, and enter only the carriages whose doors are open.
     phrases:
       maglev:
         target: リニアの車内に入れますか？
@@ -584,7 +584,7 @@ venues:
     position: [35.1619, 136.9062]
     matchRadiusM: 60
     note: >-
-      Look for the pig in a sumo apron. Yabaton has served pork cutlets under dark red miso sauce since 1947, and the sauce is poured at your table.
+      Look for the pig in a sumo apron. Order “waraji tonkatsu” for the giant cutlet, and say “hanhan” for half miso and half ordinary sauce. Sit back while the server pours the dark miso at your table.
     phrases:
       waraji:
         target: わらじとんかつをください。
@@ -696,7 +696,7 @@ venues:
     position: [35.1678, 136.9377]
     matchRadiusM: 70
     note: >-
-      A Taiwanese owner invented Nagoya’s fiery “Taiwan ramen” here as a staff meal. The bowls are small, and are usually ordered with other dishes.
+      A Taiwanese owner invented Nagoya’s fiery “Taiwan ramen” here as a staff meal. Ask for it “Amerikan” to get a milder bowl. The bowls are small, so order stir-fried greens or chicken wings to share as well.
     phrases:
       taiwan:
         target: 台湾ラーメンはどのくらい辛いですか？

@@ -11,7 +11,7 @@ venues:
     position: [26.2170, 127.7194]
     matchRadiusM: 280
     note: >-
-      This was the palace of the Ryūkyū kings for 450 years. Its red main hall burned in 2019 and has been the subject of a long reconstruction, so ask which parts are open.
+      This was the palace of the Ryūkyū kings for 450 years. Its red main hall burned in 2019, so ask which parts are open. The small walled groves are “utaki”, where people still pray; do not enter them or photograph worshippers.
     phrases:
       main-hall:
         target: 正殿の中は今、見学できますか？
@@ -61,6 +61,17 @@ venues:
           - target: 急で滑りやすいので、お気をつけて。
             pronunciation: kyū de suberiyasui node, oki o tsukete
             meaning: Take care, it’s steep and slippery.
+      step-free-route:
+        target: 階段の少ないコースはありますか？
+        pronunciation: kaidan no sukunai kōsu wa arimasu ka
+        english: Is there a route with fewer steps?
+        responses:
+          - target: はい、こちらのスロープからどうぞ。
+            pronunciation: hai, kochira no surōpu kara dōzo
+            meaning: Yes, take this ramp.
+          - target: 少し遠回りですが、地図でご案内します。
+            pronunciation: sukoshi tōmawari desu ga, chizu de goannai shimasu
+            meaning: It’s a little longer, but I’ll show you on the map.
   makishi-market:
     name: Makishi Public Market
     localName: 第一牧志公設市場
@@ -124,7 +135,7 @@ venues:
     position: [26.2153, 127.6855]
     matchRadiusM: 450
     note: >-
-      Naha’s main street is a mile of souvenir shops and restaurants with live island music. It closes to cars on Sunday afternoons. Raw sweet potatoes may not be taken to the mainland.
+      Naha’s main street is a mile of souvenir shops and restaurants with live island music. “Mensōre” from a doorway means welcome, and does not oblige you to go in. Buy “beni-imo” tarts rather than raw sweet potatoes, which may not be taken to the mainland.
     phrases:
       tarts:
         target: 紅いもタルトは本土へ持って行けますか？
@@ -182,7 +193,7 @@ venues:
     position: [26.2062, 127.6506]
     matchRadiusM: 1500
     note: >-
-      The monorail runs from the terminal to central Naha and Shuri. Hire cars are collected off site by shuttle. Typhoons can close the airport between summer and autumn.
+      The monorail runs from the terminal to central Naha and Shuri. Ask for it as “Yui Rēru”. For a hire car, show your booking to the firm’s staff at the shuttle stop, and allow plenty of time to return it, as the depots are off site.
     phrases:
       yui-rail:
         target: ゆいレールで国際通りへはどの駅ですか？
@@ -356,7 +367,7 @@ venues:
     position: [26.2043, 127.7153]
     matchRadiusM: 180
     note: >-
-      The Ryūkyū kings entertained Chinese envoys in this garden, which blends Japanese and Chinese styles. The limestone paths are slippery when wet.
+      The Ryūkyū kings entertained Chinese envoys in this garden, which blends Japanese and Chinese styles. Take your shoes off for the “udun”, the wooden palace. Stay on the limestone paths, which are slippery when wet, as habu snakes can hide in the undergrowth.
     phrases:
       hexagon:
         target: 池の六角堂は中国風ですか？
@@ -469,7 +480,7 @@ venues:
     position: [26.2172, 127.6966]
     matchRadiusM: 60
     note: >-
-      Opened in 1972 in the Sakaemachi quarter, this wooden tavern champions awamori from every Okinawan distillery. Book if you can.
+      Opened in 1972 in the Sakaemachi quarter, this wooden tavern champions awamori from every Okinawan distillery. Book if you can, and ask for “kūsu”, aged awamori, with water and ice. Order “duruten”, the house taro fritters, for the table to share.
     phrases:
       aged:
         target: 泡盛の古酒を一合ください。
@@ -533,7 +544,7 @@ venues:
     position: [26.2141, 127.6722]
     matchRadiusM: 70
     note: >-
-      This diner of 1953 is a survivor of the American occupation. A traffic light over the door shows whether there are seats.
+      This diner of 1953 is a survivor of the American occupation. A traffic light over the door shows whether there are seats; on red, check in and wait to be called. Order by size, and try the “No. 1” sauce on the table.
     phrases:
       light:
         target: 入口の赤信号は満席という意味ですか？

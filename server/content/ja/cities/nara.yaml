@@ -197,7 +197,7 @@ venues:
     position: [34.6832, 135.8318]
     matchRadiusM: 200
     note: >-
-      The Fujiwara family’s temple has open grounds and separately ticketed halls. Its treasure hall holds the famous three-faced Ashura. The five-storey pagoda is under long-term repair.
+      The Fujiwara family’s temple has open grounds and separately ticketed halls. Ask for “Kokuhōkan” to see the three-faced Ashura, and put your camera away inside. The five-storey pagoda is under long-term repair, so check before planning a photograph.
     phrases:
       ashura:
         target: 阿修羅像はどの建物ですか？
@@ -320,7 +320,7 @@ venues:
     position: [34.6684, 135.7843]
     matchRadiusM: 200
     note: >-
-      Dedicated to the Buddha of healing, this temple has twin pagodas, one original and one rebuilt. Its halls were restored with donations from sutra copying, which visitors can still do.
+      Dedicated to the Buddha of healing, this temple has twin pagodas, one original and one rebuilt. Ask for “o-shakyō” to copy a sutra, the practice that paid for its restored halls. You trace over a model with a brush, so you need no Japanese, only a quiet hour.
     phrases:
       original:
         target: 古いほうの塔は東と西、どちらですか？
@@ -377,7 +377,7 @@ venues:
     position: [34.6756, 135.7848]
     matchRadiusM: 200
     note: >-
-      The Chinese monk Ganjin founded this temple in 759, having gone blind in repeated attempts to reach Japan. Its main hall is original, and his grave lies beyond a moss garden.
+      The Chinese monk Ganjin founded this temple in 759, having gone blind in repeated attempts to reach Japan. View the main hall’s statues from the porch, without photographs. Ask for “Ganjin wajō no gobyō” to find his grave, and keep off the moss on the way.
     phrases:
       statue:
         target: 鑑真和上の像は拝観できますか？
@@ -436,7 +436,7 @@ venues:
     position: [34.6834, 135.8365]
     matchRadiusM: 130
     note: >-
-      This is Japan’s leading museum of Buddhist art. Each autumn it shows a selection of eighth-century treasures from the Shōsō-in storehouse, with timed tickets and large crowds.
+      This is Japan’s leading museum of Buddhist art. Ask for “Butsuzōkan” for the sculpture hall. For the autumn “Shōsōin-ten”, the showing of eighth-century treasures, book a timed ticket and shuffle along with the line at each case.
     phrases:
       shosoin:
         target: 正倉院展の券はここで買えますか？
@@ -494,7 +494,7 @@ venues:
     position: [34.6858, 135.8372]
     matchRadiusM: 90
     note: >-
-      Two linked gardens borrow the roof of Tōdai-ji’s gate and the hills behind as scenery. The ticket includes a small museum of Asian ceramics and bronzes.
+      Two linked gardens borrow the roof of Tōdai-ji’s gate and the hills behind as scenery. A stone tied with cord means that the path beyond is closed, so turn back there. Keep your ticket for the small museum of ceramics and bronzes.
     phrases:
       borrowed:
         target: 奥に見える屋根は東大寺ですか？
@@ -610,7 +610,7 @@ venues:
     position: [34.6807, 135.8313]
     matchRadiusM: 50
     note: >-
-      Founded in Yoshino in 1861, Hirasō makes cured fish sushi wrapped in persimmon leaves. The restaurant near Sarusawa pond also serves Nara’s tea porridge.
+      Founded in Yoshino in 1861, Hirasō makes cured fish sushi wrapped in persimmon leaves. Ask for “kakinoha-zushi”, and unwrap each piece, as the leaf is not eaten. Choose a set with “chagayu” to try Nara’s tea porridge too.
     phrases:
       leaf:
         target: 柿の葉も食べるんですか？
@@ -778,7 +778,7 @@ venues:
     position: [34.6844, 135.8276]
     matchRadiusM: 120
     note: >-
-      This underground terminus is much nearer the park than the JR station. Trains run to Kyoto and to Namba in Osaka. JR passes are not valid.
+      This underground terminus is much nearer the park than the JR station. JR passes are not valid. For Kyoto or Namba, ask for “kyūkō” to travel on the plain fare, since the “tokkyū” needs a second ticket with a reserved seat.
     phrases:
       park:
         target: 鹿のいる公園へは何番出口ですか？

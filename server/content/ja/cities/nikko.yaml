@@ -82,7 +82,7 @@ venues:
     position: [36.7546, 139.6009]
     matchRadiusM: 130
     note: >-
-      Nikkō’s chief temple was founded in the eighth century. Its great red hall holds three gilded figures that represent the three sacred mountains.
+      Nikkō’s chief temple was founded in the eighth century. Ask for “Sanbutsudō”, the red hall with three gilded figures, and take no photographs inside. If you are going on to Taiyū-in, ask about a joint ticket here.
     phrases:
       three:
         target: 三仏堂の仏様はどの山を表していますか？
@@ -143,7 +143,7 @@ venues:
     position: [36.7566, 139.5938]
     matchRadiusM: 130
     note: >-
-      The mausoleum of the third shogun, Iemitsu, climbs through a series of gates in deep forest. It was made deliberately more restrained than his grandfather’s shrine, and is far quieter.
+      The mausoleum of the third shogun, Iemitsu, climbs through a series of gates in deep forest. It is far quieter than his grandfather’s shrine, so keep your voice down. Remove your shoes for the prayer hall, and sit on the mats if a priest begins an explanation.
     phrases:
       colours:
         target: 東照宮より色が落ち着いているのはなぜですか？
@@ -194,6 +194,17 @@ venues:
           - target: 大名たちで、位が高いほど奥にあります。
             pronunciation: daimyōtachi de, kurai ga takai hodo oku ni arimasu
             meaning: The lords. The higher the rank, the further in.
+      prayer-hall:
+        target: 拝殿の中に上がってもいいですか？
+        pronunciation: haiden no naka ni agatte mo ii desu ka
+        english: May I go up into the prayer hall?
+        responses:
+          - target: どうぞ。靴はこちらで脱いでください。
+            pronunciation: dōzo. kutsu wa kochira de nuide kudasai
+            meaning: Please do. Take your shoes off here.
+          - target: はい。ただ、撮影はご遠慮ください。
+            pronunciation: hai. tada, satsuei wa goenryo kudasai
+            meaning: Yes, but please don’t take photographs.
   futarasan:
     name: Futarasan Shrine
     localName: 日光二荒山神社
@@ -202,7 +213,7 @@ venues:
     position: [36.7584, 139.5964]
     matchRadiusM: 90
     note: >-
-      Older than its famous neighbour, this shrine worships Nikkō’s mountains. A small paid garden holds a spring and a haunted lantern.
+      Older than its famous neighbour, this shrine worships Nikkō’s mountains. Clap when you pray here, unlike at the temple next door. Ask for “shin’en”, the small paid garden, to see the sacred spring and the haunted lantern.
     phrases:
       lantern:
         target: 化け灯籠の刀傷はどこですか？
@@ -257,6 +268,18 @@ venues:
             pronunciation: iie. fuyu no aida wa noboremasen
             audioText: いいえ。冬のアイダは登れません。
             meaning: No, and it’s closed through the winter.
+      garden-entrance:
+        target: 霊泉のある庭へはどこから入りますか？
+        pronunciation: reisen no aru niwa e wa doko kara hairimasu ka
+        audioText: れいせんのある庭へはどこからはいりますか？
+        english: Where do I go in for the garden with the sacred spring?
+        responses:
+          - target: 拝殿の左側です。
+            pronunciation: haiden no hidarigawa desu
+            meaning: To the left of the prayer hall.
+          - target: こちらです。入園料をお願いします。
+            pronunciation: kochira desu. nyūenryō o onegai shimasu
+            meaning: Right here. There’s an entry fee, please.
   shinkyo:
     name: Shinkyō Bridge
     localName: 神橋
@@ -439,7 +462,7 @@ venues:
     position: [36.7521, 139.6053]
     matchRadiusM: 90
     note: >-
-      Founded in 1873, this is Japan’s oldest surviving resort hotel, on a rise above the sacred bridge. Its woodwork borrows motifs from the shrines.
+      Founded in 1873, this is Japan’s oldest surviving resort hotel, on a rise above the sacred bridge. Non-residents can ask for the “hyakunen karē”, a curry from an old hotel recipe. Check at reception before exploring the carved woodwork beyond the lobby.
     phrases:
       curry:
         target: 百年ライスカレーはどこでいただけますか？
@@ -545,6 +568,17 @@ venues:
             pronunciation: sō desu. naka ni wa hairemasen
             audioText: そうです。中にはハイれません。
             meaning: They are. You can’t go in.
+      garden-after-house:
+        target: 建物を見たあと、庭にも出られますか？
+        pronunciation: tatemono o mita ato, niwa ni mo deraremasu ka
+        english: Can I go out into the garden after seeing the house?
+        responses:
+          - target: はい、玄関で靴を履いてからどうぞ。
+            pronunciation: hai, genkan de kutsu o haite kara dōzo
+            meaning: Yes, once you’ve put your shoes on at the entrance.
+          - target: 雪のため、一部は通れません。
+            pronunciation: yuki no tame, ichibu wa tōremasen
+            meaning: Part of it is closed because of snow.
   edo-wonderland:
     name: Edo Wonderland
     localName: 日光江戸村
@@ -553,7 +587,7 @@ venues:
     position: [36.7908, 139.6973]
     matchRadiusM: 350
     note: >-
-      This recreated Edo town has costumed residents, ninja shows and dressing-up. Staff stay in character and speak in an old-fashioned way.
+      This recreated Edo town has costumed residents, ninja shows and dressing-up. Staff stay in character, so try “katajikenai”, a samurai’s thank you. At some shows you are handed paper to wrap a coin in and toss on stage at the end.
     phrases:
       ninja:
         target: 忍者の芝居は次はいつですか？
@@ -610,7 +644,7 @@ venues:
     position: [36.7520, 139.6072]
     matchRadiusM: 60
     note: >-
-      This shop near the sacred bridge has supplied Nikkō’s shrines and temples with steamed buns since 1804. The dough is raised slowly with rice kōji.
+      This shop near the sacred bridge has supplied Nikkō’s shrines and temples with steamed buns since 1804. Ask for “saka manjū” and say how many. They firm up quickly, so buy only what you will eat soon, or ask how to warm them again.
     phrases:
       bun:
         target: 蒸したての酒まんじゅうを一つください。

@@ -185,7 +185,7 @@ venues:
     position: [34.7053, 135.4897]
     matchRadiusM: 120
     note: >-
-      Two towers are joined at the top by a ring-shaped open-air deck. The ticket desk is on level thirty-nine, after an escalator ride across the gap.
+      Two towers are joined at the top by a ring-shaped open-air deck. Ask for “Kūchū Teien”, and go up before paying: the ticket desk is on level thirty-nine, after an escalator across the gap. Stow hats and umbrellas on the roof.
     phrases:
       escalator:
         target: 空中のエスカレーターへはどう行きますか？
@@ -357,7 +357,7 @@ venues:
     scenario: museum
     position: [34.6525, 135.5063]
     note: >-
-      The 1956 tower is the symbol of the old-fashioned Shinsekai quarter. Its mascot is Billiken, a grinning god of luck. The entrance is below street level.
+      The 1956 tower is the symbol of the old-fashioned Shinsekai quarter. Go down to the entrance below street level, and ask about the wait before joining the queue. At the top, rub the soles of Billiken, the grinning god, for luck.
     phrases:
       billiken:
         target: ビリケンさんの足の裏をなでてもいいですか？
@@ -413,7 +413,7 @@ venues:
     position: [34.6537, 135.5164]
     matchRadiusM: 250
     note: >-
-      Prince Shōtoku founded this temple in 593, and each rebuilding has kept the original plan. The outer grounds are free; the inner precinct and garden need tickets.
+      Prince Shōtoku founded this temple in 593, and each rebuilding has kept the original plan. The outer grounds are free; ask for “chūshin garan” for the ticketed inner precinct. Many come to pray for dead relatives, so give them room at the Kamei-dō spring.
     phrases:
       pagoda:
         target: 五重塔の最上階まで登れますか？
@@ -474,7 +474,7 @@ venues:
     position: [34.6124, 135.4932]
     matchRadiusM: 250
     note: >-
-      The head shrine of the gods of seafarers is built in a style older than Buddhist influence. You enter over a steeply arched bridge, and a tram stops at the gate.
+      The head shrine of the gods of seafarers is built in a style older than Buddhist influence. Locals call it “Sumiyossan”. Hold the rail over the steeply arched bridge, which is said to purify you, then pray at each of the four halls.
     phrases:
       bridge:
         target: 反橋を渡らずに入れますか？
@@ -582,6 +582,17 @@ venues:
             pronunciation: maitoshi fuyu ni, daija no katachi no tsuna de okonaimasu
             audioText: 毎年冬に、だいじゃの形の綱でおこないます。
             meaning: Every winter, with a rope shaped like a serpent.
+      lion-fortune:
+        target: 獅子のおみくじはどこで引けますか？
+        pronunciation: shishi no omikuji wa doko de hikemasu ka
+        english: Where can I draw a lion fortune?
+        responses:
+          - target: あちらの窓口でどうぞ。
+            pronunciation: achira no madoguchi de dōzo
+            meaning: At the window over there.
+          - target: すみません、今は切らしています。
+            pronunciation: sumimasen, ima wa kirashite imasu
+            meaning: Sorry, we’re out of them at the moment.
   abeno-harukas:
     name: Abeno Harukas
     localName: あべのハルカス
@@ -590,7 +601,7 @@ venues:
     position: [34.6460, 135.5134]
     matchRadiusM: 120
     note: >-
-      This 300-metre tower stacks a department store, art museum and hotel under a three-storey observatory. Lifts to the top leave from level sixteen, which has a free garden.
+      This 300-metre tower stacks a department store, art museum and hotel under a three-storey observatory. Ask for “Harukasu sanbyaku” and change lifts on level sixteen. Check the visibility before paying; if it is poor, the garden on that level is free.
     phrases:
       lift:
         target: 六十階へのエレベーターはどこから乗りますか？
@@ -645,7 +656,7 @@ venues:
     scenario: museum
     position: [34.6675, 135.5086]
     note: >-
-      Osaka’s puppet theatre has three handlers to each figure, with a chanter and a shamisen player at the side. Performances come in runs of a few weeks, so check the calendar.
+      Osaka’s puppet theatre has three handlers to each figure, with a chanter and a shamisen player at the side. Ask for “makumi” to see whether single acts are on sale, and about English aids. Save your boxed meal for the interval, and take no pictures during the play.
     phrases:
       one-act:
         target: 文楽を一幕だけ見られますか？
@@ -702,7 +713,7 @@ venues:
     scenario: museum
     position: [34.7105, 135.5114]
     note: >-
-      A full-size Osaka street of the 1830s is built inside an office block, with lighting that runs from dawn to night. The entrance is on level eight.
+      A full-size Osaka street of the 1830s is built inside an office block, with lighting that runs from dawn to night. Go up to level eight, and ask about “kimono taiken” at once if you want to dress up, as places are limited. Take your shoes off before stepping up into a house.
     phrases:
       kimono:
         target: 着物で町並みを歩けますか？
@@ -815,7 +826,7 @@ venues:
     position: [34.7335, 135.5002]
     matchRadiusM: 250
     note: >-
-      This is Osaka’s bullet train station, north of the centre. The red Midōsuji metro line runs straight to Umeda and Namba.
+      This is Osaka’s bullet train station, north of the centre. For Umeda and Namba, ask for the “Midōsuji-sen”, the red metro line. When changing to a JR local train, remember to take your ticket back from the transfer gate.
     phrases:
       namba:
         target: 難波へは御堂筋線で一本ですか？
@@ -931,7 +942,7 @@ venues:
     position: [34.7906, 135.4420]
     matchRadiusM: 1000
     note: >-
-      Despite its official name, Itami handles domestic flights only. JAL uses the north terminal and ANA the south. A monorail and coaches link it to the city.
+      Despite its official name, Itami handles domestic flights only. Name your airline to the driver, as JAL uses the north terminal and ANA the south. For town, ask for the “rimujin basu” to Umeda or Namba, which saves changing from the monorail.
     phrases:
       wrong-airport:
         target: 国際線はここではなく関空ですか？
@@ -1102,7 +1113,7 @@ venues:
     position: [34.6664, 135.5014]
     matchRadiusM: 40
     note: >-
-      Osakans carry these pork buns home by the boxful. The street counter sells takeaway, and there is a restaurant upstairs. The name is said “go-go-ichi”.
+      Osakans carry these pork buns home by the boxful. Say the name “go-go-ichi”, and order “butaman” at the street counter. Ask for “chirudo”, chilled, if you are taking a train, as the smell of hot ones fills a carriage.
     phrases:
       buns:
         target: 豚まんの四個入りをください。
@@ -1160,7 +1171,7 @@ venues:
     position: [34.6661, 135.5016]
     matchRadiusM: 40
     note: >-
-      A bell rings when a batch of wobbling cheesecakes leaves the oven to be branded with the baker’s face. There are often two queues, and the longer is for a warm one.
+      A bell rings when a batch of wobbling cheesecakes leaves the oven to be branded with the baker’s face. There are often two queues, so ask for “yakitate” if you want the longer one, for a warm cake. They are sold whole; carry the box flat.
     phrases:
       warm-queue:
         target: 焼きたてのチーズケーキの列はどちらですか？
@@ -1216,7 +1227,7 @@ venues:
     position: [34.6669, 135.5022]
     matchRadiusM: 40
     note: >-
-      Osaka’s first Western-style diner opened in 1910. Its curry comes already stirred into the rice, with a raw egg on top. Tables are often shared.
+      Osaka’s first Western-style diner opened in 1910. Ask for “meibutsu karē”, which comes stirred into the rice with a raw egg on top. Add a dash of table sauce and mix it all; expect to share a table.
     phrases:
       curry:
         target: 名物カレーを一つください。
@@ -1271,7 +1282,7 @@ venues:
     position: [34.6680, 135.5045]
     matchRadiusM: 40
     note: >-
-      Founded in 1934, Marufuku is known for extremely strong coffee, brewed in a device of the founder’s design. The main shop keeps its dark wood and antiques.
+      Founded in 1934, Marufuku is known for extremely strong coffee, brewed in a device of the founder’s design. Wait to be seated among the antiques, then order “burendo” with “hottokēki”, the thick pancakes. Try a sip black before reaching for the cream and sugar cubes.
     phrases:
       strong:
         target: ここのコーヒーはどのくらい濃いですか？

@@ -124,7 +124,7 @@ venues:
     position: [43.0599, 141.3475]
     matchRadiusM: 500
     note: >-
-      This strip of gardens runs for twelve blocks through the centre. It holds the Snow Festival in February and beer gardens in summer. Places are given by block number, counting west.
+      This strip of gardens runs for twelve blocks through the centre. Places are given by block number, counting west, so ask “Nan-chōme desu ka?” to find a stall or snow sculpture. Follow the one-way flow during February’s festival.
     phrases:
       sculptures:
         target: 雪まつりの大雪像は何丁目ですか？
@@ -180,7 +180,7 @@ venues:
     scenario: museum
     position: [43.0611, 141.3564]
     note: >-
-      The 1957 tower with the digital clock closes the east end of Ōdōri Park. Its small deck, ninety metres up, looks straight down the park.
+      The 1957 tower with the digital clock closes the east end of Ōdōri Park. Locals say “Terebi-tō”. Go up to level three for tickets, and take your turn at the west window of the small deck, which looks straight down the park.
     phrases:
       day-night:
         target: 昼と夜の二回上れる券はありますか？
@@ -239,7 +239,7 @@ venues:
     position: [43.0626, 141.3536]
     matchRadiusM: 50
     note: >-
-      This wooden hall of 1878 was built for the agricultural college that became Hokkaido University. Its American clock is still driven by weights.
+      This wooden hall of 1878 was built for the agricultural college that became Hokkaido University. Ask for “Tokeidai”, and go upstairs to see how a weight-driven clock works. Be there on the hour for the bell, and use the photo spot outside rather than the road.
     phrases:
       chime:
         target: 時計台の鐘は次はいつ鳴りますか？
@@ -288,6 +288,17 @@ venues:
           - target: 北極星を表しています。
             pronunciation: hokkyokusei o arawashite imasu
             meaning: It stands for the Pole Star.
+      upstairs-hall:
+        target: 二階のホールも見学できますか？
+        pronunciation: nikai no hōru mo kengaku dekimasu ka
+        english: Can I see the upstairs hall too?
+        responses:
+          - target: はい、奥の階段からどうぞ。
+            pronunciation: hai, oku no kaidan kara dōzo
+            meaning: Yes, take the stairs at the back.
+          - target: 今は演奏会の準備中です。
+            pronunciation: ima wa ensōkai no junbichū desu
+            meaning: It’s being set up for a concert just now.
   beer-museum:
     name: Sapporo Beer Museum
     localName: サッポロビール博物館
@@ -295,7 +306,7 @@ venues:
     position: [43.0715, 141.3690]
     matchRadiusM: 60
     note: >-
-      A red-brick factory of 1890 tells the story of brewing in Hokkaido and ends in a paid tasting hall. The guided tour is in Japanese and needs booking.
+      A red-brick factory of 1890 tells the story of brewing in Hokkaido and ends in a paid tasting hall. Ask for the “nomikurabe setto” to compare three beers; drivers and cyclists must not drink. Book ahead for the guided tour, which is in Japanese.
     phrases:
       flight:
         target: 三種類の飲み比べセットをください。
@@ -467,7 +478,7 @@ venues:
     position: [43.0547, 141.3544]
     matchRadiusM: 50
     note: >-
-      Seventeen or so tiny counters line this Susukino alley, which dates from the 1950s. Miso ramen is the local style, and many shops stay open very late.
+      Seventeen or so tiny counters line this Susukino alley, which dates from the 1950s. Walk the length of it first, then hold up fingers for your party size at the door. Order “miso rāmen”, the local style, and give up your stool once you finish.
     phrases:
       butter-corn:
         target: 味噌ラーメンにバターとコーンをのせてください。
@@ -522,7 +533,7 @@ venues:
     position: [43.0543, 141.3078]
     matchRadiusM: 250
     note: >-
-      Hokkaido’s chief shrine lies in the woods of Maruyama Park. Cherry and plum flower together here around the start of May. In winter the paths are packed snow.
+      Hokkaido’s chief shrine lies in the woods of Maruyama Park. Bow at the gate and keep to the side of the path, which is packed snow in winter. Do not feed the squirrels, and ask for “Hangan-sama”, the warm rice cake sold in the grounds.
     phrases:
       blossom:
         target: 桜と梅は本当に同時に咲きますか？
@@ -639,7 +650,7 @@ venues:
     position: [43.0887, 141.2717]
     matchRadiusM: 120
     note: >-
-      The makers of Hokkaido’s best-known biscuit show their production line in a mock-Tudor factory. The garden and shop are free, while the tour and workshops are ticketed.
+      The makers of Hokkaido’s best-known biscuit show their production line in a mock-Tudor factory. Before buying a tour ticket, ask “Kōjō wa ugoite imasu ka?” to check that the line is running. The garden and shop are free; workshops are best booked.
     phrases:
       line:
         target: 今日は製造ラインが動いていますか？
@@ -695,7 +706,7 @@ venues:
     position: [43.0830, 141.2030]
     matchRadiusM: 1500
     note: >-
-      Forty minutes from the centre, Teine held events of the 1972 Winter Olympics. The lower Olympia zone suits beginners, and the Highland zone is steep, with views of the sea.
+      Forty minutes from the centre, Teine held events of the 1972 Winter Olympics. Tell the driver or hire desk “Orinpia” for the beginners’ zone or “Hairando” for the steep upper one, as each has its own base and bus stop.
     phrases:
       zones:
         target: オリンピアからハイランドへはどう行きますか？
@@ -750,7 +761,7 @@ venues:
     position: [42.9493, 141.1558]
     matchRadiusM: 120
     note: >-
-      Beyond Jōzankei, this day spa has a huge outdoor bath fed straight from the spring. Unexpectedly, it is just as well known for its Indian curry.
+      Beyond Jōzankei, this day spa has a huge outdoor bath fed straight from the spring. Leave your shoes at the door and pay first, then wash before going out to the “rotenburo”. Order its well-known Indian curry and naan after your soak.
     phrases:
       drink:
         target: 露天風呂でお酒を飲めますか？
@@ -805,7 +816,7 @@ venues:
     position: [43.0652, 141.3489]
     matchRadiusM: 50
     note: >-
-      This Hokkaido confectioner is known for raisin butter biscuits and its wildflower wrapping paper. Most sweets can be bought singly, and there is a tea room upstairs.
+      This Hokkaido confectioner is known for raisin butter biscuits and its wildflower wrapping paper. Ask for “Marusei batā sando”; most sweets can be bought singly, so take a basket and mix them. Check in upstairs before you shop if you want the tea room.
     phrases:
       butter-sand:
         target: マルセイバターサンドをばらで三つください。

@@ -11,7 +11,7 @@ venues:
     position: [36.1397, 137.2576]
     matchRadiusM: 80
     note: >-
-      This is the only shogunate provincial office whose main buildings survive. You carry your shoes through offices, a courtroom and rice stores.
+      This is the only shogunate provincial office whose main buildings survive. Carry your shoes in the bag provided, and wear thick socks in winter. Ask at the entrance whether an English-speaking guide is free to explain the courtroom.
     phrases:
       court:
         target: 取り調べをしたお白洲はどこですか？
@@ -63,6 +63,19 @@ venues:
           - target: 模様入りは位の高い人の部屋です。
             pronunciation: moyō iri wa kurai no takai hito no heya desu
             meaning: Patterned edging marks a senior person’s room.
+      english-guide:
+        target: 陣屋の英語ガイドはお願いできますか？
+        pronunciation: jinya no eigo gaido wa onegai dekimasu ka
+        audioText: じんやの英語ガイドはお願いできますか？
+        english: Could I have an English-speaking guide to the Jinya?
+        responses:
+          - target: 空いているか確認しますね。
+            pronunciation: aite iru ka kakunin shimasu ne
+            audioText: あいているか確認しますね。
+            meaning: I’ll check whether one is free.
+          - target: 今はいないので、このパンフレットをどうぞ。
+            pronunciation: ima wa inai node, kono panfuretto o dōzo
+            meaning: There isn’t one here now, so do take this leaflet.
   miyagawa-market:
     name: Miyagawa Morning Market
     localName: 宮川朝市
@@ -244,7 +257,7 @@ venues:
     position: [36.1481, 137.2603]
     matchRadiusM: 70
     note: >-
-      Real floats from the autumn festival are shown in rotation, in the grounds of Sakurayama Hachiman Shrine. The ticket also covers a hall of Nikkō models.
+      Real floats from the autumn festival are shown in rotation, in the grounds of Sakurayama Hachiman Shrine. Call them “yatai”, and ask for the English commentary at the entrance. Keep your ticket for the hall of Nikkō models next door.
     phrases:
       real:
         target: この屋台は今も祭りで引くんですか？
@@ -469,7 +482,7 @@ venues:
     position: [36.1415, 137.2565]
     matchRadiusM: 80
     note: >-
-      This small shop of 1938 is regarded as the origin of Takayama ramen. Stock and soy are simmered in one pot and served over very thin curly noodles.
+      This small shop of 1938 is regarded as the origin of Takayama ramen. Order “chūka soba”, saying “nami” for regular or “ōmori” for large. Stock and soy are simmered in one pot, and the thin noodles soften fast, so start at once.
     phrases:
       bowl:
         target: 高山の中華そばを並で一杯ください。
@@ -584,7 +597,7 @@ venues:
     position: [36.1905, 137.5522]
     matchRadiusM: 150
     note: >-
-      Beside the bus terminal at Hirayu, this lodge has sixteen outdoor pools in the woods. It makes an easy stop between Takayama and Matsumoto.
+      Beside the bus terminal at Hirayu, this lodge has sixteen outdoor pools in the woods. Ask for “higaeri nyūyoku”, day bathing, and wash indoors before going out. The pools differ in heat, so test each, and leave time to dress before your bus.
     phrases:
       flakes:
         target: お湯に浮いている白いものは何ですか？

@@ -308,7 +308,7 @@ venues:
     position: [35.7138, 139.7773]
     matchRadiusM: 200
     note: >-
-      Ueno is the old gateway to the north, with bullet train platforms deep underground. The Park exit is for the museums and zoo. The Skyliner to Narita leaves from a separate Keisei station nearby.
+      Ueno is the old gateway to the north, with bullet train platforms deep underground. Ask for “Kōen-guchi”, the Park exit, for the museums and zoo. For the Skyliner to Narita, ask for “Keisei Ueno”, a separate station a few minutes’ walk away.
     phrases:
       park-exit:
         target: 美術館へは公園口でいいですか？
@@ -600,7 +600,7 @@ venues:
     position: [35.6586, 139.7454]
     matchRadiusM: 100
     note: >-
-      The orange and white tower of 1958 has a main deck at 150 metres and a top deck visited on a timed tour. On some days you can climb the outside stairs. The classic photograph is from Zōjō-ji temple next door.
+      The orange and white tower of 1958 has a main deck at 150 metres and a top deck visited on a timed tour. Say “mein dekki” or “toppu dekki” at the ticket desk. If you fancy climbing, ask whether the “soto kaidan”, the outside stairs, are open.
     phrases:
       stairs:
         target: 外階段で上れますか？
@@ -1120,7 +1120,7 @@ venues:
     position: [35.6600, 139.7634]
     matchRadiusM: 350
     note: >-
-      This shogun’s garden has a seawater pond that rises and falls with the bay. Matcha is served in the teahouse on the island. River boats call at a pier inside the grounds.
+      This shogun’s garden has a seawater pond that rises and falls with the bay. At the island teahouse, take off your shoes, order “matcha” and eat the sweet before you drink. Ask at the gate whether river boats are calling at the garden’s pier.
     phrases:
       teahouse:
         target: 中島の御茶屋で抹茶をいただけますか？
@@ -1229,7 +1229,7 @@ venues:
     scenario: museum
     position: [35.7154, 139.7758]
     note: >-
-      Le Corbusier’s only building in Japan is a World Heritage Site, built for the Matsukata collection. The Rodin bronzes in the forecourt can be seen without a ticket.
+      Le Corbusier’s only building in Japan is a World Heritage Site, built for the Matsukata collection. Ask for “jōsetsuten” if you want only the permanent galleries. The Rodin bronzes in the forecourt need no ticket, but must not be touched.
     phrases:
       monet:
         target: モネの「睡蓮」はどの部屋ですか？
@@ -1287,7 +1287,7 @@ venues:
     position: [35.7165, 139.7713]
     matchRadiusM: 300
     note: >-
-      Japan’s oldest zoo is split into east and west gardens, joined by a bridge. It is normally closed on Mondays. The west garden borders the lotus-filled Shinobazu pond.
+      Japan’s oldest zoo is split into east and west gardens, joined by a bridge. Ask for “Higashi-en” or “Nishi-en” when looking for an animal, and turn your flash off. Leave by the west garden’s Benten gate for Shinobazu pond.
     phrases:
       shoebill:
         target: ハシビロコウはどこにいますか？
@@ -1406,7 +1406,7 @@ venues:
     position: [35.7020, 139.7679]
     matchRadiusM: 100
     note: >-
-      This shrine has watched over central Tokyo since the Edo period, and companies come to pray for trade. Being next to Akihabara, it also offers charms for computers.
+      This shrine has watched over central Tokyo since the Edo period, and companies come to pray for trade. Pray first, then ask for the “IT omamori”, a charm for computers. Let office parties in suits pass, as they are on their way to a booked blessing.
     phrases:
       it-charm:
         target: パソコン用のお守りはどれですか？
@@ -1519,7 +1519,7 @@ venues:
     scenario: restaurant
     position: [35.6727, 139.7661]
     note: >-
-      Open since 1895, this Ginza restaurant claims to have invented the pork cutlet with shredded cabbage and the rice omelette. It serves Japanese-style Western food with knife and fork.
+      Open since 1895, this Ginza restaurant claims to have invented the pork cutlet with shredded cabbage and the rice omelette. Order “pōku katsuretsu” or “ganso omuraisu”, whose egg is mixed into the rice. You eat with knife and fork, and rice for the cutlet is ordered separately.
     phrases:
       cutlet:
         target: 元祖ポークカツレツをお願いします。
@@ -1628,7 +1628,7 @@ venues:
     scenario: restaurant
     position: [35.6680, 139.7116]
     note: >-
-      Maisen is known for pork cutlets tender enough to cut with chopsticks. One dining room is the changing hall of a former bathhouse. A counter outside sells the cutlet sandwiches.
+      Maisen is known for pork cutlets tender enough to cut with chopsticks. Choose “hire” for lean fillet or “rōsu” for fattier loin, and ask for more cabbage with “kyabetsu no okawari”. For just a cutlet sandwich, skip the queue and use the counter outside.
     phrases:
       cuts:
         target: 黒豚のヒレとロース、どちらが柔らかいですか？
@@ -1683,7 +1683,7 @@ venues:
     scenario: restaurant
     position: [35.7140, 139.7922]
     note: >-
-      This sukiyaki house dates from 1895. Thin slices of wagyu are simmered at the table in sweet soy and dipped in raw egg. Lunch is much cheaper than dinner.
+      This sukiyaki house dates from 1895. Beat the raw egg in your bowl and dip each slice of hot beef in it, or say “tamago nashi de” to go without. Let the server show you how to start the pan.
     phrases:
       cook:
         target: すき焼きは、最初だけ作ってもらえますか？
@@ -1737,7 +1737,7 @@ venues:
     scenario: sushi_bar
     position: [35.6659, 139.7706]
     note: >-
-      The first branch of a chain famous for its owner’s record bids on New Year tuna. It is lively and informal, with a picture menu and prices per piece.
+      The first branch of a chain famous for its owner’s record bids on New Year tuna. At the counter, call “sumimasen” and order straight from the chef, pointing at the picture menu. Prices are per piece, and you pay at the till on the way out.
     phrases:
       tuna-set:
         target: まぐろざんまいを一つください。
@@ -1849,7 +1849,7 @@ venues:
     position: [35.6483, 139.7109]
     matchRadiusM: 40
     note: >-
-      The original Ebisu counter of a chain known for clear chicken broth scented with yuzu. The pork is grilled over charcoal to order. Expect to pay without cash.
+      The original Ebisu counter of a chain known for clear chicken broth scented with yuzu. Order “yuzu shio” at the machine before sitting down, and expect to pay without cash. If asked about chicken oil, “tanrei” is the lighter bowl and “maroaji” the richer.
     phrases:
       yuzu:
         target: 柚子塩らーめんをお願いします。
@@ -1914,7 +1914,7 @@ venues:
     position: [35.7047, 139.6217]
     matchRadiusM: 40
     note: >-
-      Harukiya has served classic Tokyo soy ramen in Ogikubo since 1949. The broth is fragrant with dried sardines, and a film of oil keeps it very hot.
+      Harukiya has served classic Tokyo soy ramen in Ogikubo since 1949. Queue along the shopfront and ask for “chūka soba”, or “wantanmen” to add dumplings. A film of oil keeps the sardine-scented broth very hot, so take the first sip carefully.
     phrases:
       wonton:
         target: わんたん麺を一つお願いします。
@@ -1968,7 +1968,7 @@ venues:
     position: [35.6680, 139.7623]
     matchRadiusM: 40
     note: >-
-      Founded in 1948, this back-street Ginza institution serves coffee and nothing else. Each cup is dripped through cloth, some from beans aged for years.
+      Founded in 1948, this back-street Ginza institution serves coffee and nothing else. Tell the counter “nigame” for bitter or “sanmi” for acidity and let them suggest a bean, some aged for years. Watch the cloth drip quietly, and ask before filming.
     phrases:
       aged:
         target: オールドビーンズを飲んでみたいです。
@@ -2023,7 +2023,7 @@ venues:
     position: [35.6682, 139.7618]
     matchRadiusM: 40
     note: >-
-      Paulista first brought cheap Brazilian coffee to Ginza in 1911. John Lennon and Yoko Ono were later customers. It is table service, and beans are sold by the till.
+      Paulista first brought cheap Brazilian coffee to Ginza in 1911. Wait to be seated and ask for “Mori no kōhī”, the house favourite. Take your slip to the till when you leave, where the beans are sold too.
     phrases:
       forest:
         target: 森のコーヒーをお願いします。
@@ -2189,7 +2189,7 @@ venues:
     position: [35.6756, 139.7326]
     matchRadiusM: 50
     note: >-
-      Toraya has supplied the imperial court with sweets for about five centuries. It is best known for yōkan, a firm bean jelly that travels well. There is a tea room on the top floor.
+      Toraya has supplied the imperial court with sweets for about five centuries. Ask for “kogata yōkan”, small bars of the firm bean jelly, which travel well. Say “okurimono desu” for gift wrapping, and check in upstairs for the tea room.
     phrases:
       yokan:
         target: 小形羊羹の「夜の梅」をください。
@@ -2301,7 +2301,7 @@ venues:
     position: [35.6714, 139.7632]
     matchRadiusM: 40
     note: >-
-      This basement bar in a Ginza alley opened in 1928 and was a haunt of writers such as Osamu Dazai. There is a cover charge, and the mood is quiet.
+      This basement bar in a Ginza alley opened in 1928 and was a haunt of writers such as Osamu Dazai. Go down quietly and wait to be offered a stool; there is a cover charge. The Moscow mule in a copper mug is the classic order, and you should ask before photographing Dazai’s corner.
     phrases:
       dazai:
         target: 太宰治の写真の席はどこですか？

@@ -240,7 +240,7 @@ venues:
     position: [35.4170, 139.6590]
     matchRadiusM: 350
     note: >-
-      A silk merchant moved historic buildings from Kyoto and Kamakura into this large garden. It is a bus ride from the centre and deserves two hours.
+      A silk merchant moved historic buildings from Kyoto and Kamakura into this large garden. Allow two hours, and ask for “naien”, the inner garden, which is easy to miss. Take off your shoes to go into the thatched farmhouse, and mind its steep stair.
     phrases:
       pagoda:
         target: 丘の上の三重塔まで登れますか？
@@ -290,6 +290,18 @@ venues:
           - target: 記念館で詳しく紹介しています。
             pronunciation: kinenkan de kuwashiku shōkai shite imasu
             meaning: The memorial hall tells his story.
+      bus-back:
+        target: 横浜駅へ戻るバス停はどこですか？
+        pronunciation: yokohama eki e modoru basutei wa doko desu ka
+        audioText: よこはまえきへ戻るバス停はどこですか？
+        english: Where is the bus stop for going back to Yokohama Station?
+        responses:
+          - target: 正門を出て、大通りまで歩いてください。
+            pronunciation: seimon o dete, ōdōri made aruite kudasai
+            meaning: Leave by the main gate and walk to the main road.
+          - target: この地図をどうぞ。時刻表もあります。
+            pronunciation: kono chizu o dōzo. jikokuhyō mo arimasu
+            meaning: Take this map. There’s a timetable too.
   red-brick-warehouse:
     name: Yokohama Red Brick Warehouse
     localName: 横浜赤レンガ倉庫
@@ -298,7 +310,7 @@ venues:
     position: [35.4525, 139.6429]
     matchRadiusM: 130
     note: >-
-      Two customs warehouses of the 1910s now hold shops, restaurants and a hall. The square between them has seasonal fairs, some with an entry fee.
+      Two customs warehouses of the 1910s now hold shops, restaurants and a hall. Ask for “Aka Renga”, and for “nigōkan”, building two, where most of the food is. Fairs in the square may need their own ticket, so check before joining a queue.
     phrases:
       which:
         target: お店が多いのは何号館ですか？
@@ -353,7 +365,7 @@ venues:
     position: [35.4467, 139.6513]
     matchRadiusM: 90
     note: >-
-      This 1930 liner sailed to Seattle and is now moored off Yamashita Park. The route takes in Art Deco saloons, the bridge and the engine room, by steep stairs.
+      This 1930 liner sailed to Seattle and is now moored off Yamashita Park. Follow the arrows through the Art Deco saloons, bridge and engine room. Step over the raised door sills, and tell the desk if steep stairs are difficult.
     phrases:
       chaplin:
         target: チャップリンが泊まった船室はどれですか？
@@ -400,6 +412,17 @@ venues:
           - target: はい、年越しの瞬間にも鳴ります。
             pronunciation: hai, toshikoshi no shunkan ni mo narimasu
             meaning: Yes, and at midnight on New Year’s Eve.
+      avoid-stairs:
+        target: 急な階段を使わずに船内を見学できますか？
+        pronunciation: kyū na kaidan o tsukawazu ni sennai o kengaku dekimasu ka
+        english: Can I see the ship without using the steep stairs?
+        responses:
+          - target: 入口と同じ階ならご覧いただけます。
+            pronunciation: iriguchi to onaji kai nara goran itadakemasu
+            meaning: You can see the deck that you enter on.
+          - target: 機関室は階段だけなんです。
+            pronunciation: kikanshitsu wa kaidan dake nan desu
+            meaning: The engine room is by stairs only, I’m afraid.
   hotel-new-grand:
     name: Hotel New Grand
     localName: ホテルニューグランド
@@ -407,7 +430,7 @@ venues:
     position: [35.4448, 139.6497]
     matchRadiusM: 70
     note: >-
-      Opened in 1927 facing the harbour, this hotel claims to have invented seafood doria, spaghetti Napolitan and pudding à la mode. The old lobby is at the top of the blue staircase.
+      Opened in 1927 facing the harbour, this hotel claims to have invented seafood doria, spaghetti Napolitan and pudding à la mode. Ask for “Za Kafe” in the “honkan”, the old building, to try them. Give way to wedding parties on the blue staircase.
     phrases:
       macarthur:
         target: マッカーサーが使った部屋は見学できますか？
@@ -521,7 +544,7 @@ venues:
     position: [35.4645, 139.6240]
     matchRadiusM: 60
     note: >-
-      Kiyōken’s pork and scallop dumplings have been Yokohama’s station food since 1928. The head shop by the east exit has restaurants above its takeaway counter.
+      Kiyōken’s pork and scallop dumplings have been Yokohama’s station food since 1928. At the takeaway counter, ask for “shiumai bentō”, which is meant to be eaten unheated. For hot dumplings, ask the way to the restaurants in the same building.
     phrases:
       bento:
         target: シウマイ弁当を一つください。
@@ -577,7 +600,7 @@ venues:
     position: [35.4660, 139.6223]
     matchRadiusM: 250
     note: >-
-      Six railway companies meet here, along one central passage between the east and west exits. Bullet trains stop at Shin-Yokohama instead.
+      Six railway companies meet here, along one central passage between the east and west exits. Name your line when you ask, and say “higashi-guchi” for east or “nishi-guchi” for west. For bullet trains, you need Shin-Yokohama instead.
     phrases:
       minatomirai:
         target: 中華街へ行くみなとみらい線はどこですか？
@@ -636,7 +659,7 @@ venues:
     position: [35.4413, 139.6510]
     matchRadiusM: 50
     note: >-
-      This Motomachi bakery took over from an English baker in 1888 and helped to introduce the sandwich loaf to Japan. Its England loaf is still raised with hops.
+      This Motomachi bakery took over from an English baker in 1888 and helped to introduce the sandwich loaf to Japan. Take a tray and tongs for the buns, and ask for “Ingurando”, the loaf still raised with hops. Say “rokumai-giri” to have it cut in six slices.
     phrases:
       england:
         target: 「イングランド」は何時に焼き上がりますか？
