@@ -1,0 +1,644 @@
+name: Ankara
+countryCode: TR
+position: [39.9255, 32.86]
+radiusKm: 30
+venues:
+  anitkabir:
+    name: Anıtkabir
+    scenario: museum
+    kind: Mausoleum
+    position: [39.9251, 32.8369]
+    matchRadiusM: 450
+    note: Atatürk’s mausoleum is a place of deep respect. Remove your hat in the hall and keep silent.
+    phrases:
+      whens-changing-guard:
+        target: Nöbet değişimi kaçta?
+        english: When’s the changing of the guard?
+        responses:
+          - target: Saat başında.
+            meaning: On the hour.
+          - target: Az önce oldu.
+            meaning: It has just happened.
+      which-way-road-lions:
+        target: Aslanlı Yol ne tarafta?
+        english: Which way is the Road of Lions?
+        responses:
+          - target: Merdivenlerden sonra.
+            meaning: After the steps.
+          - target: Meydanın karşısında.
+            meaning: Across the square.
+      may-leave-flowers-tomb:
+        target: Mozoleye çiçek bırakabilir miyim?
+        english: May I leave flowers at the tomb?
+        responses:
+          - target: Görevliye verin.
+            meaning: Give them to the attendant.
+          - target: Tören bitince.
+            meaning: When the ceremony ends.
+      wheres-war-independence-museum:
+        target: Kurtuluş Savaşı müzesi nerede?
+        english: Where’s the War of Independence museum?
+        responses:
+          - target: Mozolenin altında.
+            meaning: Under the mausoleum.
+          - target: Giriş sağ köşede.
+            meaning: The entrance is in the right corner.
+  museum-of-anatolian-civilisations:
+    name: Museum of Anatolian Civilisations
+    localName: Anadolu Medeniyetleri Müzesi
+    scenario: museum
+    position: [39.9384, 32.8619]
+    note: An Ottoman market hall holds Anatolia’s earliest art. The route runs in date order.
+    phrases:
+      wheres-mother-goddess-figure:
+        target: Ana tanrıça heykeli nerede?
+        english: Where’s the mother goddess figure?
+        responses:
+          - target: Çatalhöyük bölümünde.
+            meaning: In the Çatalhöyük section.
+          - target: Başta, sağda.
+            meaning: Near the start, on the right.
+      which-hall-has-hittite:
+        target: Hitit kabartmaları hangi salonda?
+        english: Which hall has the Hittite reliefs?
+        responses:
+          - target: Orta salonda.
+            meaning: The central hall.
+          - target: Kubbelerin altında.
+            meaning: Under the domes.
+      what-were-sun-discs:
+        target: Güneş kursları ne içindi?
+        english: What were the sun discs for?
+        responses:
+          - target: Törenler için.
+            meaning: For ceremonies.
+          - target: Kesin bilinmiyor.
+            meaning: No one’s certain.
+      midass-table-here:
+        target: Midas’ın masası burada mı?
+        english: Is Midas’s table here?
+        responses:
+          - target: Frig bölümünde.
+            meaning: In the Phrygian section.
+          - target: Evet, ahşap olan.
+            meaning: Yes, the wooden one.
+  ankara-castle:
+    name: Ankara Castle
+    localName: Ankara Kalesi
+    scenario: museum
+    kind: Castle
+    position: [39.939, 32.865]
+    matchRadiusM: 250
+    note: People still live inside the citadel. The ramparts have few railings.
+    phrases:
+      which-lane-leads-up:
+        target: Burca çıkan yol hangisi?
+        english: Which lane leads up to the bastion?
+        responses:
+          - target: Sağdaki yokuş.
+            meaning: The slope on the right.
+          - target: Düz, sonra merdiven.
+            meaning: Straight on, then steps.
+      statues-wall-roman:
+        target: Duvardaki heykeller Roma’dan mı?
+        english: Are the statues in the wall Roman?
+        responses:
+          - target: Evet, eski taşlar.
+            meaning: Yes, reused stones.
+          - target: Sütunlar da öyle.
+            meaning: So are the columns.
+      see-anitkabir-from-here:
+        target: Anıtkabir buradan görünür mü?
+        english: Can you see Anıtkabir from here?
+        responses:
+          - target: Şu yeşil tepede.
+            meaning: On that green hill.
+          - target: Yukarıdan görünür.
+            meaning: From the top.
+      coppersmiths-below-castle:
+        target: Bakırcılar kalenin altında mı?
+        english: Are the coppersmiths below the castle?
+        responses:
+          - target: Evet, kapıdan inin.
+            meaning: Yes, down from the gate.
+          - target: Pazar günü kapalılar.
+            meaning: They’re shut on Sundays.
+  kocatepe-mosque:
+    name: Kocatepe Mosque
+    localName: Kocatepe Camii
+    scenario: museum
+    kind: Mosque
+    position: [39.9166, 32.8606]
+    matchRadiusM: 120
+    note: This huge modern mosque follows classical Ottoman lines. Keep your distance from funerals in
+      the courtyard.
+    phrases:
+      may-photograph-globe-chandelier:
+        target: Küre avizeyi çekebilir miyim?
+        english: May I photograph the globe chandelier?
+        responses:
+          - target: Flaşsız çekin.
+            meaning: Without flash.
+          - target: Namaz bitsin, sonra.
+            meaning: After the prayer.
+      how-many-mosque-hold:
+        target: Bu cami kaç kişi alıyor?
+        english: How many does this mosque hold?
+        responses:
+          - target: Yirmi binden fazla.
+            meaning: Over twenty thousand.
+          - target: Bayramda doluyor.
+            meaning: It fills on feast days.
+      funeral-courtyard:
+        target: Avluda cenaze mi var?
+        english: Is there a funeral in the courtyard?
+        responses:
+          - target: Evet, biraz bekleyin.
+            meaning: Yes, wait a little.
+          - target: Yan kapıyı kullanın.
+            meaning: Use the side door.
+      go-up-galleries:
+        target: Üst balkonlara çıkılır mı?
+        english: Can you go up to the galleries?
+        responses:
+          - target: Merdiven arkada.
+            meaning: The stairs are at the back.
+          - target: Orası kadınlar için.
+            meaning: Those are for women.
+  haci-bayram-mosque:
+    name: Hacı Bayram Mosque
+    localName: Hacı Bayram Camii
+    scenario: museum
+    kind: Mosque
+    position: [39.9444, 32.8579]
+    matchRadiusM: 100
+    note: A revered saint’s mosque adjoins the Temple of Augustus. Many visitors are pilgrims.
+    phrases:
+      which-temple-augustus:
+        target: Augustus Tapınağı hangisi?
+        english: Which is the Temple of Augustus?
+        responses:
+          - target: Camiye bitişik duvarlar.
+            meaning: The walls adjoining the mosque.
+          - target: Öbür yanda.
+            meaning: On the other side.
+      latin-inscription-visible:
+        target: Latince yazıt görünüyor mu?
+        english: Is the Latin inscription visible?
+        responses:
+          - target: Uzaktan, biraz.
+            meaning: A little, from afar.
+          - target: İçeri girilmiyor.
+            meaning: You can’t go inside.
+      who-was-haci-bayram:
+        target: Hacı Bayram kimdi?
+        english: Who was Hacı Bayram?
+        responses:
+          - target: Bir din âlimi.
+            meaning: A religious scholar.
+          - target: Şair ve derviş.
+            meaning: A poet and dervish.
+      tomb-by-minaret:
+        target: Türbe minarenin yanında mı?
+        english: Is the tomb by the minaret?
+        responses:
+          - target: Evet, küçük kubbe.
+            meaning: Yes, the small dome.
+          - target: Ön tarafa dolaşın.
+            meaning: Go round to the front.
+  atakule:
+    name: Atakule
+    scenario: museum
+    kind: Tower
+    position: [39.8861, 32.856]
+    matchRadiusM: 100
+    note: The tower rises over a shopping centre in Çankaya. Ask whether the deck is open.
+    phrases:
+      which-floor-tower-lift:
+        target: Kule asansörü hangi kattan?
+        english: Which floor does the tower lift leave from?
+        responses:
+          - target: Danışmaya sorun.
+            meaning: Ask at information.
+          - target: Giriş katından.
+            meaning: The entrance floor.
+      see-ankaras-lights:
+        target: Ankara’nın ışıklarını görebilir miyiz?
+        english: Can we see Ankara’s lights?
+        responses:
+          - target: Akşam da açık.
+            meaning: It’s open evenings too.
+          - target: Bugün erken kapanıyor.
+            meaning: It closes early today.
+      exit-botanical-park:
+        target: Botanik Parkı’na çıkış var mı?
+        english: Is there an exit to the Botanical Park?
+        responses:
+          - target: En alt kattan.
+            meaning: From the lowest floor.
+          - target: Dışarıdan dolaşın.
+            meaning: Go round outside.
+      top-restaurant-revolve:
+        target: Tepedeki restoran dönüyor mu?
+        english: Does the top restaurant revolve?
+        responses:
+          - target: Çok yavaş.
+            meaning: Very slowly.
+          - target: Bugün dönmüyor.
+            meaning: Not today.
+  ethnography-museum:
+    name: Ethnography Museum
+    localName: Etnografya Müzesi
+    scenario: museum
+    position: [39.9329, 32.8548]
+    note: Atatürk lay here until Anıtkabir was ready. The galleries show Anatolian crafts.
+    phrases:
+      where-was-ataturks-first:
+        target: Atatürk’ün ilk kabri nerede?
+        english: Where was Atatürk’s first tomb?
+        responses:
+          - target: Girişte, ortada.
+            meaning: At the entrance, in the middle.
+          - target: Şu beyaz mermer.
+            meaning: That white marble.
+      looking-seljuk-throne:
+        target: Selçuklu tahtını arıyorum.
+        english: I’m looking for the Seljuk throne.
+        responses:
+          - target: Ahşap eserlerde.
+            meaning: With the woodwork.
+          - target: Son salonda.
+            meaning: In the last room.
+      scene-henna-night:
+        target: Bu sahne kına gecesi mi?
+        english: Is this scene a henna night?
+        responses:
+          - target: Evet, düğünden önce.
+            meaning: Yes, before the wedding.
+          - target: Ortadaki gelin.
+            meaning: That’s the bride in the middle.
+      which-room-has-regional:
+        target: Yöresel kıyafetler hangi salonda?
+        english: Which room has the regional costumes?
+        responses:
+          - target: Sağdaki ilk salon.
+            meaning: First on the right.
+          - target: Buradan başlıyor.
+            meaning: They start here.
+  state-art-and-sculpture-museum:
+    name: State Art and Sculpture Museum
+    localName: Ankara Resim ve Heykel Müzesi
+    scenario: museum
+    position: [39.9337, 32.8555]
+    note: An ornate early Republican building shows Turkish painting. It also has a concert hall.
+    phrases:
+      wheres-arms-dealer:
+        target: Silah Taciri tablosu nerede?
+        english: Where’s The Arms Dealer?
+        responses:
+          - target: Üst salonda.
+            meaning: In the upper gallery.
+          - target: Osman Hamdi’nin mi? Yukarıda.
+            meaning: Osman Hamdi’s? Upstairs.
+      may-see-historic-concert:
+        target: Tarihi konser salonuna bakabilir miyim?
+        english: May I see the historic concert hall?
+        responses:
+          - target: Kapıdan bakın.
+            meaning: Look from the door.
+          - target: Prova var.
+            meaning: There’s a rehearsal.
+      any-paintings-by-ibrahim:
+        target: İbrahim Çallı’nın resimleri var mı?
+        english: Any paintings by İbrahim Çallı?
+        responses:
+          - target: Birkaç tane var.
+            meaning: There are several.
+          - target: Yan odada.
+            meaning: In the next room.
+      what-was-building-originally:
+        target: Bu bina önce neydi?
+        english: What was this building originally?
+        responses:
+          - target: Türk Ocağı merkezi.
+            meaning: The Turkish Hearths headquarters.
+          - target: Bir kültür merkezi.
+            meaning: A cultural centre.
+  republic-museum:
+    name: Republic Museum
+    localName: Cumhuriyet Müzesi
+    scenario: museum
+    position: [39.9408, 32.8523]
+    note: Turkey’s second parliament sat here until 1960. School groups are frequent.
+    phrases:
+      wheres-debating-chamber:
+        target: Meclis salonu nerede?
+        english: Where’s the debating chamber?
+        responses:
+          - target: Binanın ortasında.
+            meaning: In the centre of the building.
+          - target: Karşıdaki kapı.
+            meaning: The door opposite.
+      was-ataturks-great-speech:
+        target: Nutuk burada mı okundu?
+        english: Was Atatürk’s Great Speech read here?
+        responses:
+          - target: Evet, altı günde.
+            meaning: Yes, over six days.
+          - target: Şu kürsüden.
+            meaning: From that rostrum.
+      which-building-first-parliament:
+        target: Birinci Meclis hangi bina?
+        english: Which building is the first parliament?
+        responses:
+          - target: Biraz yukarıda.
+            meaning: A little uphill.
+          - target: Meydanın köşesinde.
+            meaning: On the corner of the square.
+      sit-members-benches:
+        target: Vekil sıralarına oturulur mu?
+        english: Can you sit on the members’ benches?
+        responses:
+          - target: Hayır, sadece bakın.
+            meaning: No, just look.
+          - target: İpi geçmeyin.
+            meaning: Don’t cross the rope.
+  roman-baths:
+    name: Roman Baths
+    localName: Roma Hamamı
+    scenario: museum
+    kind: Ancient site
+    position: [39.9465, 32.853]
+    matchRadiusM: 150
+    note: These open-air ruins are not a working bath. Brick stacks show the underfloor heating.
+    phrases:
+      what-did-these-bricks:
+        target: Bu tuğlalar ne işe yarardı?
+        english: What did these bricks do?
+        responses:
+          - target: Yeri ısıtırdı.
+            meaning: They heated the floor.
+          - target: Arasından sıcak hava geçerdi.
+            meaning: Hot air passed between them.
+      where-was-cold-pool:
+        target: Soğuk havuz neredeydi?
+        english: Where was the cold pool?
+        responses:
+          - target: Ön bölümde.
+            meaning: In the front part.
+          - target: Planda işaretli.
+            meaning: It’s marked on the plan.
+      which-emperor-built:
+        target: Hangi imparator yaptırdı?
+        english: Which emperor built it?
+        responses:
+          - target: Caracalla.
+            meaning: It was Caracalla.
+          - target: Panoda adı var.
+            meaning: His name’s on the board.
+      which-way-colonnaded-road:
+        target: Sütunlu yol ne tarafta?
+        english: Which way is the colonnaded road?
+        responses:
+          - target: Alanın kenarında.
+            meaning: At the edge of the site.
+          - target: Girişten sağa.
+            meaning: Right from the entrance.
+  ulucanlar-prison-museum:
+    name: Ulucanlar Prison Museum
+    localName: Ulucanlar Cezaevi Müzesi
+    scenario: museum
+    position: [39.9373, 32.8745]
+    matchRadiusM: 100
+    note: Poets and politicians were held in this prison. Some displays are distressing.
+    phrases:
+      cells-frightening-children:
+        target: Hücreler çocuklar için korkutucu mu?
+        english: Are the cells frightening for children?
+        responses:
+          - target: Evet, sesler var.
+            meaning: Yes, there are sound effects.
+          - target: O koridoru geçin.
+            meaning: Skip that corridor.
+      was-nazim-hikmet-held:
+        target: Nazım Hikmet burada yattı mı?
+        english: Was Nazım Hikmet held here?
+        responses:
+          - target: Evet, bir süre.
+            meaning: Yes, for a time.
+          - target: Fotoğrafı içeride.
+            meaning: His photo’s inside.
+      wheres-ward-nicknamed-hilton:
+        target: Hilton koğuşu nerede?
+        english: Where’s the ward nicknamed the Hilton?
+        responses:
+          - target: Girişe yakın.
+            meaning: Near the entrance.
+          - target: Küçük merdivenden çıkın.
+            meaning: Up the little stairs.
+      when-did-prison-close:
+        target: Cezaevi ne zaman kapandı?
+        english: When did the prison close?
+        responses:
+          - target: İki bin altıda.
+            meaning: In 2006.
+          - target: Yirmi yıl kadar önce.
+            meaning: About twenty years ago.
+  kugulu-park:
+    name: Kuğulu Park
+    scenario: museum
+    kind: Park
+    position: [39.9019, 32.8602]
+    matchRadiusM: 100
+    note: Swans give this small park its name. It is the meeting point for Tunalı Hilmi street.
+    phrases:
+      swans-given-bread:
+        target: Kuğulara ekmek verilir mi?
+        english: Can the swans be given bread?
+        responses:
+          - target: Vermeyin, zararlı.
+            meaning: Don’t; it harms them.
+          - target: Yemleri ayrı.
+            meaning: They have their own feed.
+      where-black-swans:
+        target: Siyah kuğular nerede?
+        english: Where are the black swans?
+        responses:
+          - target: Havuzun öbür ucunda.
+            meaning: At the far end of the pond.
+          - target: Yuvada olabilirler.
+            meaning: They may be in their shelter.
+      which-street-tunali:
+        target: Tunalı hangi cadde?
+        english: Which street is Tunalı?
+        responses:
+          - target: Hemen yukarıdaki.
+            meaning: The one just above.
+          - target: Mağazaların olduğu.
+            meaning: The one with the shops.
+      one-ankara-simit:
+        target: Bir Ankara simidi lütfen.
+        english: One Ankara simit, please.
+        responses:
+          - target: Buyurun, çıtır çıtır.
+            meaning: Here, nice and crisp.
+          - target: Bozuk var mı?
+            meaning: Have you got change?
+  bogazici-lokantasi:
+    name: Boğaziçi Lokantası
+    scenario: restaurant
+    position: [39.9385, 32.856]
+    matchRadiusM: 100
+    note: This Ulus lokanta has long fed civil servants. Choose from the counter at lunchtime.
+    phrases:
+      ankara-lamb-rice:
+        target: Bir Ankara tava alayım.
+        english: I’ll have the Ankara lamb and rice.
+        responses:
+          - target: İncikli mi?
+            meaning: With the shank?
+          - target: Son porsiyon.
+            meaning: It’s the last portion.
+      stuffed-aubergine-counter:
+        target: Tezgâhtaki karnıyarık mı?
+        english: Is that stuffed aubergine on the counter?
+        responses:
+          - target: Evet, kıymalı.
+            meaning: Yes, with mince.
+          - target: O musakka.
+            meaning: That’s moussaka.
+      compote-go-with-lamb:
+        target: Tavanın yanına hoşaf olur mu?
+        english: Does compote go with the lamb and rice?
+        responses:
+          - target: Çok yakışır.
+            meaning: Very well.
+          - target: Cacık da olur.
+            meaning: So does cucumber yoghurt.
+      syrup-bread-with-cream:
+        target: Ekmek kadayıfı kaymaklı olsun.
+        english: I’ll have the syrup bread with cream.
+        responses:
+          - target: Çayla mı?
+            meaning: With tea?
+          - target: Kalmadı, sütlaç var.
+            meaning: None left; there’s rice pudding.
+  ankara-high-speed-station:
+    name: Ankara High-Speed Station
+    localName: Ankara YHT Garı
+    scenario: train_station
+    position: [39.935, 32.843]
+    matchRadiusM: 220
+    note: The high-speed terminal stands behind the 1930s station. Check which building your train uses.
+    phrases:
+      eastern-express-from-old:
+        target: Doğu Ekspresi eski gardan mı?
+        english: Is the Eastern Express from the old station?
+        responses:
+          - target: Evet, geçitten gidin.
+            meaning: Yes, take the passage.
+          - target: Birinci perondan.
+            meaning: From platform one.
+      any-couchettes-left-kars:
+        target: Kars’a kuşet kaldı mı?
+        english: Any couchettes left to Kars?
+        responses:
+          - target: Bu hafta yok.
+            meaning: None this week.
+          - target: Bir iptal var.
+            meaning: There’s a cancellation.
+      which-istanbul-stop-should:
+        target: İstanbul’da hangi durakta ineyim?
+        english: Which Istanbul stop should I use?
+        responses:
+          - target: Kadıköy için Söğütlüçeşme.
+            meaning: Söğütlüçeşme for Kadıköy.
+          - target: Oteliniz nerede?
+            meaning: Where’s your hotel?
+      eskisehir-possible-as-day:
+        target: Eskişehir’e günübirlik gidilir mi?
+        english: Is Eskişehir possible as a day trip?
+        responses:
+          - target: Rahat, bir buçuk saat.
+            meaning: Easily; ninety minutes.
+          - target: Dönüşü şimdi alın.
+            meaning: Buy the return now.
+  kizilay:
+    name: Kızılay
+    scenario: metro_bus
+    position: [39.9208, 32.8541]
+    matchRadiusM: 160
+    note: The metro and the Ankaray line cross here. Exits are many, so ask by street.
+    phrases:
+      wheres-way-ankaray-line:
+        target: Ankaray’a nereden geçilir?
+        english: Where’s the way to the Ankaray line?
+        responses:
+          - target: Yeşil tabelayı izleyin.
+            meaning: Follow the green sign.
+          - target: Şu merdivenden.
+            meaning: By those stairs.
+      which-stop-anitkabir:
+        target: Anıtkabir için hangi durak?
+        english: Which stop for Anıtkabir?
+        responses:
+          - target: Anadolu durağı.
+            meaning: Anadolu.
+          - target: İnince on dakika yürüyün.
+            meaning: Then walk ten minutes.
+      wheres-guvenpark-exit:
+        target: Güvenpark çıkışı nerede?
+        english: Where’s the Güvenpark exit?
+        responses:
+          - target: Karşı köşede.
+            meaning: In the far corner.
+          - target: Dolmuş için mi? Şurada.
+            meaning: For the minibuses? There.
+      how-many-stops-ulus:
+        target: Ulus’a kaç durak var?
+        english: How many stops to Ulus?
+        responses:
+          - target: İki durak.
+            meaning: Two stops.
+          - target: Sıhhiye’den sonra.
+            meaning: It’s after Sıhhiye.
+  esenboga-airport:
+    name: Esenboğa Airport
+    localName: Esenboğa Havalimanı
+    scenario: airport
+    position: [40.115, 32.993]
+    matchRadiusM: 1400
+    note: The airport lies well north of Ankara. Shuttle buses leave from outside arrivals.
+    phrases:
+      where-kizilay-bus-stop:
+        target: Kızılay otobüsü nerede duruyor?
+        english: Where does the Kızılay bus stop?
+        responses:
+          - target: Çıkışın önünde.
+            meaning: Outside the exit.
+          - target: Dolunca kalkar.
+            meaning: It leaves when full.
+      shuttle-pass-railway-station:
+        target: Servis gardan geçiyor mu?
+        english: Does the shuttle pass the railway station?
+        responses:
+          - target: Yakınından geçer.
+            meaning: It passes nearby.
+          - target: Şoföre sorun.
+            meaning: Ask the driver.
+      where-go-cappadocia-coach:
+        target: Kapadokya otobüsü için nereye gideyim?
+        english: Where do I go for a Cappadocia coach?
+        responses:
+          - target: Şehirdeki otogara.
+            meaning: The city coach station.
+          - target: Servisin son durağı.
+            meaning: The shuttle’s last stop.
+      how-long-taxi-cankaya:
+        target: Çankaya taksiyle ne kadar sürer?
+        english: How long is a taxi to Çankaya?
+        responses:
+          - target: Kırk beş dakika.
+            meaning: Forty-five minutes.
+          - target: Akşam daha uzun.
+            meaning: Longer in the evening.

@@ -1,0 +1,327 @@
+name: Fethiye
+countryCode: TR
+position: [36.6217, 29.1164]
+radiusKm: 45
+venues:
+  oludeniz-blue-lagoon:
+    name: Ölüdeniz Blue Lagoon
+    localName: Ölüdeniz Tabiat Parkı
+    scenario: beach
+    position: [36.55, 29.113]
+    matchRadiusM: 400
+    note: The sheltered lagoon lies in a nature park with an entry fee. Come early in summer.
+    phrases:
+      lagoon-side-calmer:
+        target: Lagün tarafı daha mı sakin?
+        english: Is the lagoon side calmer?
+        responses:
+          - target: Evet, hiç dalga yok.
+            meaning: Yes, no waves at all.
+          - target: Ama daha kalabalık.
+            meaning: But it’s busier.
+      pedalos-lagoon:
+        target: Lagünde deniz bisikleti var mı?
+        english: Are there pedalos on the lagoon?
+        responses:
+          - target: Saatlik kiralıyoruz.
+            meaning: We hire them by the hour.
+          - target: Hepsi suda.
+            meaning: They’re all out.
+      how-far-walk-sand:
+        target: Kumburnu’na ne kadar yürünür?
+        english: How far is the walk to the sand spit?
+        responses:
+          - target: On dakika kadar.
+            meaning: About ten minutes.
+          - target: Tahta yolu izleyin.
+            meaning: Follow the boardwalk.
+      swim-across-channel:
+        target: Kanalı yüzerek geçebilir miyim?
+        english: Can I swim across the channel?
+        responses:
+          - target: Derin, tavsiye etmem.
+            meaning: It’s deep; I wouldn’t.
+          - target: İpin içinde kalın.
+            meaning: Stay inside the rope.
+  belcekiz-beach:
+    name: Belcekız Beach
+    localName: Belcekız Plajı
+    scenario: beach
+    position: [36.5455, 29.122]
+    matchRadiusM: 400
+    note: Paragliders land on the promenade here. Look up before crossing their landing areas.
+    phrases:
+      paragliding-include-insurance:
+        target: Yamaç paraşütüne sigorta dahil mi?
+        english: Does paragliding include insurance?
+        responses:
+          - target: Evet, poliçe burada.
+            meaning: Yes, here’s the policy.
+          - target: Dahil, fotoğraf ayrı.
+            meaning: Yes; photos are extra.
+      may-see-pilots-licence:
+        target: Pilotun lisansını görebilir miyim?
+        english: May I see the pilot’s licence?
+        responses:
+          - target: Tabii, buyurun.
+            meaning: Of course, here.
+          - target: Ofiste, getireyim.
+            meaning: It’s in the office; I’ll fetch it.
+      where-paragliders-land:
+        target: Paraşütler nereye iniyor?
+        english: Where do the paragliders land?
+        responses:
+          - target: Çimlere, orada durmayın.
+            meaning: On the grass; don’t stand there.
+          - target: Hemen arkanıza.
+            meaning: Right behind you.
+      which-butterfly-valley-boat:
+        target: Kelebekler Vadisi teknesi hangisi?
+        english: Which is the Butterfly Valley boat?
+        responses:
+          - target: Şu küçük olan.
+            meaning: That small one.
+          - target: Dalgadan kalkmıyor.
+            meaning: It’s not going in this swell.
+  kayakoy:
+    name: Kayaköy
+    scenario: museum
+    kind: Abandoned village
+    position: [36.575, 29.091]
+    matchRadiusM: 400
+    note: This Greek town emptied in the 1923 population exchange. Stay out of unstable houses.
+    phrases:
+      why-was-village-left:
+        target: Köy neden boş kaldı?
+        english: Why was the village left empty?
+        responses:
+          - target: Mübadeleden sonra.
+            meaning: After the population exchange.
+          - target: Sonra deprem de oldu.
+            meaning: An earthquake followed.
+      enter-lower-church:
+        target: Aşağı kiliseye girilir mi?
+        english: Can you enter the lower church?
+        responses:
+          - target: Kapıdan bakabilirsiniz.
+            meaning: You can look from the gate.
+          - target: Onarım var.
+            meaning: It’s under repair.
+      oludeniz-path-marked:
+        target: Ölüdeniz patikası işaretli mi?
+        english: Is the Ölüdeniz path marked?
+        responses:
+          - target: Evet, boyaları izleyin.
+            meaning: Yes, follow the paint.
+          - target: Su almadan gitmeyin.
+            meaning: Don’t go without water.
+      see-sea-from-hilltop:
+        target: Tepedeki şapelden deniz görünür mü?
+        english: Can you see the sea from the hilltop chapel?
+        responses:
+          - target: Evet, çıkmaya değer.
+            meaning: Yes, it’s worth the climb.
+          - target: Yirmi dakika tırmanın.
+            meaning: Climb for twenty minutes.
+  tomb-of-amyntas:
+    name: Tomb of Amyntas
+    localName: Amintas Kaya Mezarı
+    scenario: museum
+    kind: Rock tomb
+    position: [36.6184, 29.1178]
+    matchRadiusM: 100
+    note: A Lycian temple front is carved into the cliff. Climb the steps in the cooler evening.
+    phrases:
+      how-many-steps-tomb:
+        target: Mezara kaç basamak var?
+        english: How many steps to the tomb?
+        responses:
+          - target: İki yüz kadar.
+            meaning: About two hundred.
+          - target: Çok değil ama dik.
+            meaning: Not many, but steep.
+      who-was-amyntas:
+        target: Amintas kimdi?
+        english: Who was Amyntas?
+        responses:
+          - target: Pek bilinmiyor.
+            meaning: Little is known.
+          - target: Sadece adı yazılı.
+            meaning: Only his name is inscribed.
+      tomb-empty-inside:
+        target: Mezarın içi boş mu?
+        english: Is the tomb empty inside?
+        responses:
+          - target: Evet, soyulmuş.
+            meaning: Yes, it was robbed.
+          - target: Küçük bir oda.
+            meaning: It’s one small room.
+      wheres-sarcophagus-road:
+        target: Yolun ortasındaki lahit nerede?
+        english: Where’s the sarcophagus in the road?
+        responses:
+          - target: Aşağı sokakta.
+            meaning: In the street below.
+          - target: Kayaköy yolunda.
+            meaning: On the Kayaköy road.
+  fethiye-fish-market:
+    name: Fethiye Fish Market
+    localName: Fethiye Balık Pazarı
+    scenario: meyhane
+    kind: Fish market
+    position: [36.6222, 29.1123]
+    note: Buy fish at the central stalls and have a surrounding restaurant cook it. Agree both prices
+      first.
+    phrases:
+      cook-fish-ive-bought:
+        target: Aldığım balığı pişirir misiniz?
+        english: Will you cook the fish I’ve bought?
+        responses:
+          - target: Izgara mı, tava mı?
+            meaning: Grilled or fried?
+          - target: Balıkçı bize getirir.
+            meaning: The fishmonger will bring it over.
+      cooking-charge-per-person:
+        target: Pişirme ücreti kişi başı mı?
+        english: Is the cooking charge per person?
+        responses:
+          - target: Evet, salata dahil.
+            meaning: Yes, salad included.
+          - target: Mezeler ayrı.
+            meaning: Meze are extra.
+      clean-two-sea-bass:
+        target: İki levrek temizler misiniz?
+        english: Would you clean two sea bass?
+        responses:
+          - target: Hangi masaya?
+            meaning: For which table?
+          - target: Önce tartıyorum.
+            meaning: I’ll weigh them first.
+      these-prawns-from-gulf:
+        target: Bu karides körfezden mi?
+        english: Are these prawns from the gulf?
+        responses:
+          - target: Evet, günlük.
+            meaning: Yes, today’s.
+          - target: Hayır, donmuş.
+            meaning: No, frozen.
+  calis-beach:
+    name: Çalış Beach
+    localName: Çalış Plajı
+    scenario: beach
+    position: [36.663, 29.108]
+    matchRadiusM: 600
+    note: This breezy beach is known for sunsets. Turtles nest here in summer.
+    phrases:
+      wheres-water-taxi-fethiye:
+        target: Fethiye’ye dolmuş tekne nereden?
+        english: Where’s the water taxi to Fethiye?
+        responses:
+          - target: Kanaldaki iskeleden.
+            meaning: From the canal jetty.
+          - target: Sezon bitti.
+            meaning: The season’s over.
+      these-cages-turtle-nests:
+        target: Bu kafesler kaplumbağa yuvası mı?
+        english: Are these cages turtle nests?
+        responses:
+          - target: Evet, yaklaşmayın.
+            meaning: Yes, keep away.
+          - target: Şemsiye dikmeyin.
+            meaning: Don’t plant a parasol.
+      sovalye-island-opposite:
+        target: Karşıdaki Şövalye Adası mı?
+        english: Is that Şövalye Island opposite?
+        responses:
+          - target: Evet, evleri olan.
+            meaning: Yes, the one with houses.
+          - target: Soldaki o.
+            meaning: It’s the one on the left.
+      which-end-has-kitesurfing:
+        target: Uçurtma sörfü hangi uçta?
+        english: Which end has kitesurfing?
+        responses:
+          - target: Kuzey ucunda.
+            meaning: The north end.
+          - target: Epey ileride.
+            meaning: A good way along.
+  saklikent-gorge:
+    name: Saklıkent Gorge
+    localName: Saklıkent Kanyonu
+    scenario: museum
+    kind: Gorge
+    position: [36.4738, 29.4035]
+    matchRadiusM: 400
+    note: A boardwalk leads to an icy river that you wade. Heed flood warnings and wear water shoes.
+    phrases:
+      how-deep-water-gorge:
+        target: Kanyonda su ne kadar derin?
+        english: How deep is the water in the gorge?
+        responses:
+          - target: Dize kadar.
+            meaning: Knee-deep.
+          - target: Bugün yüksek, geçmeyin.
+            meaning: It’s high today; don’t cross.
+      rubber-shoes-hire:
+        target: Lastik ayakkabı kiralanıyor mu?
+        english: Are rubber shoes for hire?
+        responses:
+          - target: Kaç numara?
+            meaning: What size?
+          - target: Girişten önce.
+            meaning: Before the entrance.
+      any-flood-risk-today:
+        target: Bugün sel tehlikesi var mı?
+        english: Any flood risk today?
+        responses:
+          - target: Uyarı yok.
+            meaning: There’s no warning.
+          - target: Dağda yağmur var, kapalı.
+            meaning: It’s raining in the hills; we’re closed.
+      need-helmet-gorge:
+        target: Kanyon için baret lazım mı?
+        english: Do I need a helmet for the gorge?
+        responses:
+          - target: Takın, taş düşebilir.
+            meaning: Wear one; stones can fall.
+          - target: Şuradan alın.
+            meaning: Get one there.
+  paspatur:
+    name: Paspatur
+    scenario: bazaar
+    position: [36.6212, 29.1085]
+    matchRadiusM: 130
+    note: The old town’s shaded lanes sell textiles and spices. Most branded goods are copies.
+    phrases:
+      wheres-umbrella-street:
+        target: Şemsiyeli sokak nerede?
+        english: Where’s the umbrella street?
+        responses:
+          - target: İlk soldan.
+            meaning: First left.
+          - target: Çarşının ortasında.
+            meaning: In the middle of the bazaar.
+      pine-honey-local:
+        target: Çam balı buranın mı?
+        english: Is the pine honey local?
+        responses:
+          - target: Evet, Muğla balı.
+            meaning: Yes, Muğla honey.
+          - target: Bir kaşık tadın.
+            meaning: Taste a spoonful.
+      which-way-duck-pond:
+        target: Ördekli havuz ne tarafta?
+        english: Which way is the duck pond?
+        responses:
+          - target: Kafelerin arasında.
+            meaning: Among the cafés.
+          - target: Hemen şu köşede.
+            meaning: Just on that corner.
+      any-uzumlu-weaving:
+        target: Üzümlü dokuması var mı?
+        english: Have you any Üzümlü weaving?
+        responses:
+          - target: Dastar mı? Var.
+            meaning: Dastar cloth? Yes.
+          - target: Köyde bulursunuz.
+            meaning: You’ll find it in the village.

@@ -1,0 +1,614 @@
+name: Göreme
+countryCode: TR
+position: [38.6431, 34.8289]
+radiusKm: 40
+venues:
+  goreme-open-air-museum:
+    name: Göreme Open-Air Museum
+    localName: Göreme Açık Hava Müzesi
+    scenario: museum
+    kind: Rock churches
+    position: [38.64, 34.8453]
+    matchRadiusM: 300
+    note: Painted churches are cut into this monastic valley. Photography is restricted inside them.
+    phrases:
+      dark-church-separate-ticket:
+        target: Karanlık Kilise ayrı bilet mi?
+        english: Is the Dark Church a separate ticket?
+        responses:
+          - target: Evet, kapısında alın.
+            meaning: Yes, buy it at its door.
+          - target: Ayrı ama değer.
+            meaning: Yes, but worth it.
+      wheres-buckle-church:
+        target: Tokalı Kilise nerede?
+        english: Where’s the Buckle Church?
+        responses:
+          - target: Dışarıda, aşağıda.
+            meaning: Outside, downhill.
+          - target: Biletinizi atmayın.
+            meaning: Keep your ticket.
+      which-snake-church:
+        target: Yılanlı Kilise hangisi?
+        english: Which is the Snake Church?
+        responses:
+          - target: Bir sonraki.
+            meaning: The next one.
+          - target: Sıra olan yer.
+            meaning: Where the queue is.
+      where-did-monks-eat:
+        target: Keşişler nerede yemek yerdi?
+        english: Where did the monks eat?
+        responses:
+          - target: Şu taş masada.
+            meaning: At that stone table.
+          - target: Yandaki mağarada.
+            meaning: In the next cave.
+  uchisar-castle:
+    name: Uçhisar Castle
+    localName: Uçhisar Kalesi
+    scenario: museum
+    kind: Castle
+    position: [38.6303, 34.8053]
+    matchRadiusM: 130
+    note: Tunnels and open steps climb this rock. The summit is windy, with steep drops.
+    phrases:
+      how-many-steps-up:
+        target: Kayanın tepesine kaç basamak var?
+        english: How many steps up the rock?
+        responses:
+          - target: Yüzden fazla.
+            meaning: Over a hundred.
+          - target: On dakikada çıkarsınız.
+            meaning: You’ll be up in ten minutes.
+      mountain-erciyes:
+        target: Şu dağ Erciyes mi?
+        english: Is that mountain Erciyes?
+        responses:
+          - target: Evet, karlı olan.
+            meaning: Yes, the snowy one.
+          - target: O Hasan Dağı.
+            meaning: That’s Mount Hasan.
+      railings-top:
+        target: Tepede korkuluk var mı?
+        english: Are there railings on top?
+        responses:
+          - target: Her yerde yok.
+            meaning: Not everywhere.
+          - target: Kenara gitmeyin.
+            meaning: Keep from the edge.
+      did-people-live-these:
+        target: Bu odalarda insan yaşadı mı?
+        english: Did people live in these chambers?
+        responses:
+          - target: Evet, yüzyıllarca.
+            meaning: Yes, for centuries.
+          - target: Bazıları depoydu.
+            meaning: Some were stores.
+  derinkuyu-underground-city:
+    name: Derinkuyu Underground City
+    localName: Derinkuyu Yeraltı Şehri
+    scenario: museum
+    kind: Underground city
+    position: [38.3735, 34.7348]
+    matchRadiusM: 130
+    note: Low tunnels descend many levels here. Skip it if confined spaces trouble you.
+    phrases:
+      how-many-levels-down:
+        target: Kaç kat aşağı iniyoruz?
+        english: How many levels down do we go?
+        responses:
+          - target: Sekiz kat.
+            meaning: Eight.
+          - target: İstediğiniz yerden dönün.
+            meaning: Turn back where you like.
+      tunnels-very-narrow:
+        target: Tüneller çok dar mı?
+        english: Are the tunnels very narrow?
+        responses:
+          - target: Evet, eğilmeniz lazım.
+            meaning: Yes, you must stoop.
+          - target: Aşağısı daha dar.
+            meaning: It’s tighter lower down.
+      how-air-get-down:
+        target: Aşağıya hava nasıl geliyor?
+        english: How does air get down there?
+        responses:
+          - target: Bacalardan.
+            meaning: Through shafts.
+          - target: Şu kuyudan.
+            meaning: Through that well.
+      round-stone-door:
+        target: Bu yuvarlak taş kapı mı?
+        english: Is this round stone a door?
+        responses:
+          - target: Evet, içeriden kapanır.
+            meaning: Yes, it shuts from inside.
+          - target: Düşmana karşı.
+            meaning: Against enemies.
+  kaymakli-underground-city:
+    name: Kaymaklı Underground City
+    localName: Kaymaklı Yeraltı Şehri
+    scenario: museum
+    kind: Underground city
+    position: [38.4599, 34.7524]
+    matchRadiusM: 130
+    note: This warren is wider and shallower than Derinkuyu. Agree any guide’s fee first.
+    phrases:
+      blue-arrows-lead-out:
+        target: Mavi oklar çıkışa mı gidiyor?
+        english: Do the blue arrows lead out?
+        responses:
+          - target: Evet, kırmızı aşağı.
+            meaning: Yes; red goes down.
+          - target: Onları takip edin.
+            meaning: Follow them.
+      where-did-they-make:
+        target: Şarabı nerede yaparlardı?
+        english: Where did they make wine?
+        responses:
+          - target: Şu çukurda.
+            meaning: In that pit.
+          - target: Bir alt katta.
+            meaning: One level down.
+      was-first-level-stable:
+        target: İlk kat ahır mıydı?
+        english: Was the first level a stable?
+        responses:
+          - target: Evet, hayvanlar için.
+            meaning: Yes, for animals.
+          - target: Bu bölüm öyle.
+            meaning: This part was.
+      guide-essential-underground:
+        target: Yer altında rehber şart mı?
+        english: Is a guide essential underground?
+        responses:
+          - target: Şart değil.
+            meaning: It’s not essential.
+          - target: Rehberle daha iyi anlarsınız.
+            meaning: You’ll understand more with one.
+  zelve-open-air-museum:
+    name: Zelve Open-Air Museum
+    localName: Zelve Açık Hava Müzesi
+    scenario: museum
+    kind: Cave village
+    position: [38.6686, 34.864]
+    matchRadiusM: 350
+    note: Villagers lived in these caves until the 1950s. Respect the rockfall barriers.
+    phrases:
+      all-three-valleys-open:
+        target: Üç vadi de açık mı?
+        english: Are all three valleys open?
+        responses:
+          - target: Evet, yol hepsinden geçer.
+            meaning: Yes, the path takes in all.
+          - target: Biri kapalı.
+            meaning: One’s closed.
+      wheres-rock-mosque:
+        target: Kaya cami nerede?
+        english: Where’s the rock mosque?
+        responses:
+          - target: Sağdaki vadide.
+            meaning: In the right-hand valley.
+          - target: Minareye bakın.
+            meaning: Look for the minaret.
+      why-did-villagers-move:
+        target: Köylüler neden taşındı?
+        english: Why did the villagers move?
+        responses:
+          - target: Kayalar düşüyordu.
+            meaning: Rocks were falling.
+          - target: Tehlikeli oldu.
+            meaning: It became dangerous.
+      which-way-old-mill:
+        target: Eski değirmen ne tarafta?
+        english: Which way is the old mill?
+        responses:
+          - target: Soldan gidin.
+            meaning: Go left.
+          - target: Kilisenin yakınında.
+            meaning: Near the church.
+  pasabag:
+    name: Paşabağ
+    scenario: museum
+    kind: Fairy chimneys
+    position: [38.6778, 34.8545]
+    matchRadiusM: 300
+    note: Capped fairy chimneys rise among vines. Stay on the paths, as the rock is soft.
+    phrases:
+      which-three-headed-chimney:
+        target: Üç başlı peribacası hangisi?
+        english: Which is the three-headed chimney?
+        responses:
+          - target: Ortadaki büyük olan.
+            meaning: The big one in the middle.
+          - target: Arkanıza bakın.
+            meaning: Look behind you.
+      climb-hermits-cell:
+        target: Keşişin odasına çıkılır mı?
+        english: Can you climb to the hermit’s cell?
+        responses:
+          - target: Tırmanmak yasak.
+            meaning: Climbing’s forbidden.
+          - target: Aşağıdan bakın.
+            meaning: Look from below.
+      ticket-valid-zelve:
+        target: Bu bilet Zelve’de geçer mi?
+        english: Is this ticket valid at Zelve?
+        responses:
+          - target: Evet, aynı gün.
+            meaning: Yes, the same day.
+          - target: Gişeye sorun.
+            meaning: Ask at the window.
+      how-did-these-caps:
+        target: Bu şapkalar nasıl oluşmuş?
+        english: How did these caps form?
+        responses:
+          - target: Üstteki taş daha sert.
+            meaning: The top rock is harder.
+          - target: Yağmur ve rüzgârla.
+            meaning: By rain and wind.
+  goreme-bus-station:
+    name: Göreme Bus Station
+    localName: Göreme Otogarı
+    scenario: metro_bus
+    position: [38.6439, 34.8293]
+    matchRadiusM: 100
+    note: Coach offices and village minibuses share the centre. Check that your ticket says Göreme rather
+      than Nevşehir.
+    phrases:
+      avanos-minibus-go-from:
+        target: Avanos dolmuşu buradan mı?
+        english: Does the Avanos minibus go from here?
+        responses:
+          - target: Evet, saat başı.
+            meaning: Yes, on the hour.
+          - target: Ana yoldan geçiyor.
+            meaning: It passes on the main road.
+      how-get-derinkuyu:
+        target: Derinkuyu’ya nasıl giderim?
+        english: How do I get to Derinkuyu?
+        responses:
+          - target: Önce Nevşehir’e.
+            meaning: First to Nevşehir.
+          - target: Direkt araç yok.
+            meaning: There’s no direct bus.
+      balloons-fly-tomorrow:
+        target: Yarın balonlar uçacak mı?
+        english: Will the balloons fly tomorrow?
+        responses:
+          - target: Sabah belli olur.
+            meaning: We’ll know in the morning.
+          - target: Rüzgâr var, zor.
+            meaning: It’s windy; unlikely.
+      kayseri-shuttle-collect-from:
+        target: Kayseri servisi otelden alır mı?
+        english: Does the Kayseri shuttle collect from hotels?
+        responses:
+          - target: Alır, otelin adı ne?
+            meaning: Yes; which hotel?
+          - target: Bir gün önce yazılın.
+            meaning: Book a day ahead.
+  pigeon-valley:
+    name: Pigeon Valley
+    localName: Güvercinlik Vadisi
+    scenario: museum
+    kind: Valley
+    position: [38.6213, 34.8055]
+    matchRadiusM: 400
+    note: A footpath links Uçhisar and Göreme past carved dovecotes. Take water and keep back from cliff
+      edges.
+    phrases:
+      where-goreme-path-start:
+        target: Göreme patikası nereden başlıyor?
+        english: Where does the Göreme path start?
+        responses:
+          - target: Şuradan aşağı.
+            meaning: Down there.
+          - target: Bugün çamur, inmeyin.
+            meaning: It’s muddy today; don’t.
+      why-did-they-keep:
+        target: Neden güvercin beslerlerdi?
+        english: Why did they keep pigeons?
+        responses:
+          - target: Gübresi için.
+            meaning: For the manure.
+          - target: Bağlara iyi gelir.
+            meaning: It’s good for the vines.
+      wheres-tree-blue-beads:
+        target: Nazar boncuklu ağaç nerede?
+        english: Where’s the tree of blue beads?
+        responses:
+          - target: Seyir yerinde.
+            meaning: At the viewpoint.
+          - target: Yolun kenarında.
+            meaning: By the road.
+      buy-feed-pigeons:
+        target: Güvercinlere yem alabilir miyim?
+        english: Can I buy feed for the pigeons?
+        responses:
+          - target: Bardakla satıyoruz.
+            meaning: We sell it by the cup.
+          - target: Yandaki tezgâhta.
+            meaning: At the next stall.
+  love-valley:
+    name: Love Valley
+    localName: Aşk Vadisi
+    scenario: museum
+    kind: Valley
+    position: [38.66, 34.82]
+    matchRadiusM: 500
+    note: Tall rock pillars stand below a dawn viewpoint. The valley floor has a separate approach.
+    phrases:
+      when-balloons-pass-here:
+        target: Balonlar buradan kaçta geçer?
+        english: When do the balloons pass here?
+        responses:
+          - target: Gün doğarken.
+            meaning: At sunrise.
+          - target: Bugün uçuş yok.
+            meaning: No flights today.
+      wheres-way-into-valley:
+        target: Vadinin içine nereden inilir?
+        english: Where’s the way into the valley?
+        responses:
+          - target: Giriş aşağı yolda.
+            meaning: From the lower road.
+          - target: Buradan iniş yok.
+            meaning: No way down here.
+      photo-swing-charged:
+        target: Salıncakta fotoğraf ücretli mi?
+        english: Is a photo on the swing charged?
+        responses:
+          - target: Çay alana bedava.
+            meaning: Free if you buy tea.
+          - target: Evet, elli lira.
+            meaning: Yes, fifty lira.
+      path-reach-uchisar:
+        target: Bu yol Uçhisar’a çıkar mı?
+        english: Does this path reach Uçhisar?
+        responses:
+          - target: Evet, iki saatte.
+            meaning: Yes, in two hours.
+          - target: Sonu biraz dik.
+            meaning: The end’s a bit steep.
+  devrent-valley:
+    name: Devrent Valley
+    localName: Devrent Vadisi
+    scenario: museum
+    kind: Valley
+    position: [38.6718, 34.8853]
+    matchRadiusM: 300
+    note: The rocks beside this road resemble animals. Watch for coaches as you cross.
+    phrases:
+      which-rock-camel:
+        target: Deve şeklindeki kaya hangisi?
+        english: Which rock is the camel?
+        responses:
+          - target: Yolun yanındaki.
+            meaning: The one by the road.
+          - target: Buradan daha iyi görünür.
+            meaning: It shows better from here.
+      what-other-shapes:
+        target: Başka hangi şekiller var?
+        english: What other shapes are there?
+        responses:
+          - target: Şu foka benziyor.
+            meaning: That one’s like a seal.
+          - target: Hayal gücünüze bağlı.
+            meaning: It’s up to your imagination.
+      walk-among-rocks:
+        target: Kayaların arasında yürünür mü?
+        english: Can you walk among the rocks?
+        responses:
+          - target: Patikadan gidin.
+            meaning: Keep to the path.
+          - target: Dikkat, kayıyor.
+            meaning: Careful, it’s slippery.
+      urgup-minibus-stop-here:
+        target: Ürgüp dolmuşu burada durur mu?
+        english: Does the Ürgüp minibus stop here?
+        responses:
+          - target: El kaldırın.
+            meaning: Put your hand up.
+          - target: Az geçer, taksi çağırın.
+            meaning: Few pass; call a taxi.
+  ortahisar-castle:
+    name: Ortahisar Castle
+    localName: Ortahisar Kalesi
+    scenario: museum
+    kind: Castle
+    position: [38.6203, 34.8645]
+    note: A hollowed crag towers over a quiet village. The climb uses steep metal steps.
+    phrases:
+      top-castle-open:
+        target: Kalenin tepesi açık mı?
+        english: Is the top of the castle open?
+        responses:
+          - target: Sadece terasa kadar.
+            meaning: Only as far as the terrace.
+          - target: Rüzgâr yoksa açık.
+            meaning: If there’s no wind.
+      iron-steps-all-right:
+        target: Demir merdiven çocuklara uygun mu?
+        english: Are the iron steps all right for children?
+        responses:
+          - target: Küçükler için zor.
+            meaning: Hard for little ones.
+          - target: Elini bırakmayın.
+            meaning: Keep hold of their hand.
+      where-lemon-storage-caves:
+        target: Limon depoları nerede?
+        english: Where are the lemon storage caves?
+        responses:
+          - target: Köyün girişinde.
+            meaning: At the edge of the village.
+          - target: Hepsi yer altında.
+            meaning: They’re all underground.
+      wheres-best-view-castle:
+        target: Kale en iyi nereden görünür?
+        english: Where’s the best view of the castle?
+        responses:
+          - target: Karşı tepeden.
+            meaning: From the hill opposite.
+          - target: Çay bahçesinden.
+            meaning: From the tea garden.
+  guray-museum:
+    name: Güray Museum
+    localName: Güray Müze
+    scenario: museum
+    position: [38.714, 34.831]
+    matchRadiusM: 130
+    note: This ceramics museum is carved underground in Avanos. Watching the potters carries no duty to
+      buy.
+    phrases:
+      try-making-pot:
+        target: Çömlek yapmayı deneyebilir miyim?
+        english: Can I try making a pot?
+        responses:
+          - target: Önlüğü giyin.
+            meaning: Put on the apron.
+          - target: Gruptan sonra.
+            meaning: After the group.
+      clay-come-from-river:
+        target: Çamur nehirden mi geliyor?
+        english: Does the clay come from the river?
+        responses:
+          - target: Kırmızı olan, evet.
+            meaning: The red one does.
+          - target: Beyazı dağdan.
+            meaning: The white’s from the hills.
+      whats-ring-shaped-jug:
+        target: Ortası delik testi ne için?
+        english: What’s the ring-shaped jug for?
+        responses:
+          - target: Şarap için.
+            meaning: For wine.
+          - target: Hitit modeli.
+            meaning: It’s a Hittite design.
+      how-deep-museum:
+        target: Müze ne kadar derinde?
+        english: How deep is the museum?
+        responses:
+          - target: Yirmi metre kadar.
+            meaning: About twenty metres.
+          - target: Aşağısı serin.
+            meaning: It’s cool down there.
+  dibek:
+    name: Dibek
+    scenario: restaurant
+    position: [38.6428, 34.8289]
+    matchRadiusM: 50
+    note: You sit on floor cushions in an old stone house. Order the pottery kebab hours ahead.
+    phrases:
+      order-pottery-kebab-tonight:
+        target: Akşama testi kebabı ayırtabilir miyim?
+        english: Can I order pottery kebab for tonight?
+        responses:
+          - target: Kuzu mu, tavuk mu?
+            meaning: Lamb or chicken?
+          - target: Bugün için geç.
+            meaning: It’s too late for today.
+      may-break-pot:
+        target: Testiyi ben kırabilir miyim?
+        english: May I break the pot?
+        responses:
+          - target: Tam buraya vurun.
+            meaning: Hit it right here.
+          - target: Çok sıcak, ben yapayım.
+            meaning: It’s very hot; let me.
+      sit-floor-table:
+        target: Yer sofrasında mı oturuyoruz?
+        english: Do we sit at a floor table?
+        responses:
+          - target: Evet, minderde.
+            meaning: Yes, on cushions.
+          - target: Normal masa da var.
+            meaning: There are ordinary tables too.
+      homemade-dumplings:
+        target: Ev mantısı alayım.
+        english: I’ll have the homemade dumplings.
+        responses:
+          - target: Sarımsaklı mı?
+            meaning: With garlic?
+          - target: Yoğurtlu geliyor.
+            meaning: They come with yoghurt.
+  museum-hotel:
+    name: Museum Hotel
+    scenario: hotel
+    position: [38.6333, 34.8068]
+    note: Antiques furnish these restored caves in Uçhisar. There are many steps, so mention mobility
+      needs.
+    phrases:
+      room-real-cave:
+        target: Odam gerçek mağara mı?
+        english: Is my room a real cave?
+        responses:
+          - target: Evet, kayaya oyma.
+            meaning: Yes, cut into the rock.
+          - target: Sizinki taş oda.
+            meaning: Yours is stone-built.
+      balloons-visible-from-pool:
+        target: Balonlar havuzdan görünür mü?
+        english: Are the balloons visible from the pool?
+        responses:
+          - target: Evet, tam karşıda uçar.
+            meaning: Yes, they fly right opposite.
+          - target: Hava uygunsa.
+            meaning: Weather permitting.
+      when-balloon-firm-collect:
+        target: Balon firması bizi kaçta alacak?
+        english: When will the balloon firm collect us?
+        responses:
+          - target: Beşte lobide olun.
+            meaning: Be in the lobby at five.
+          - target: Akşam haber verecekler.
+            meaning: They’ll confirm tonight.
+      antiques-room-real:
+        target: Odadaki antikalar gerçek mi?
+        english: Are the antiques in the room real?
+        responses:
+          - target: Hepsi kayıtlı.
+            meaning: They’re all registered.
+          - target: Evet, lütfen dikkat edin.
+            meaning: Yes, please take care.
+  nevsehir-kapadokya-airport:
+    name: Nevşehir Kapadokya Airport
+    localName: Nevşehir Kapadokya Havalimanı
+    scenario: airport
+    position: [38.7719, 34.5345]
+    matchRadiusM: 1200
+    note: This small airport is about forty minutes from Göreme. Book a shuttle through your hotel.
+    phrases:
+      which-goreme-shuttle:
+        target: Göreme servisi hangisi?
+        english: Which is the Göreme shuttle?
+        responses:
+          - target: Adınız listede mi?
+            meaning: Is your name on the list?
+          - target: Şu beyaz minibüs.
+            meaning: That white minibus.
+      whats-taxi-urgup:
+        target: Ürgüp’e taksi ne tutar?
+        english: What’s a taxi to Ürgüp?
+        responses:
+          - target: Fiyatlar tabelada.
+            meaning: Fares are on the board.
+          - target: Servis daha ucuz.
+            meaning: The shuttle’s cheaper.
+      carry-pottery-cabin:
+        target: Çömleği kabinde taşıyabilir miyim?
+        english: Can I carry pottery in the cabin?
+        responses:
+          - target: Küçükse olur.
+            meaning: If it’s small.
+          - target: Kutuyu göreyim.
+            meaning: Let me see the box.
+      another-flight-from-kayseri:
+        target: Kayseri’den başka uçak var mı?
+        english: Is there another flight from Kayseri?
+        responses:
+          - target: Akşam bir tane var.
+            meaning: There’s one this evening.
+          - target: Var ama yol uzun.
+            meaning: Yes, but it’s a long drive.

@@ -1,0 +1,287 @@
+name: Konya
+countryCode: TR
+position: [37.872, 32.493]
+radiusKm: 45
+venues:
+  mevlana-museum:
+    name: Mevlana Museum
+    localName: Mevlana Müzesi
+    scenario: museum
+    kind: Shrine
+    position: [37.8707, 32.505]
+    matchRadiusM: 120
+    note: Rumi’s tomb is a place of pilgrimage. Dress modestly and give way to people praying.
+    phrases:
+      which-rumis-tomb:
+        target: Mevlana’nın sandukası hangisi?
+        english: Which is Rumi’s tomb?
+        responses:
+          - target: Yeşil kubbenin altındaki.
+            meaning: The one under the green dome.
+          - target: En büyük olan.
+            meaning: The largest.
+      wheres-oldest-masnavi:
+        target: En eski Mesnevi nerede?
+        english: Where’s the oldest Masnavi?
+        responses:
+          - target: Vitrinde, ileride.
+            meaning: In a case further on.
+          - target: Yan bölümde.
+            meaning: In the next section.
+      visit-dervish-cells:
+        target: Derviş hücreleri gezilir mi?
+        english: Can you visit the dervish cells?
+        responses:
+          - target: Evet, avlunun çevresinde.
+            meaning: Yes, round the courtyard.
+          - target: Mutfağı da görün.
+            meaning: See the kitchen too.
+      need-shoe-covers-tomb:
+        target: Türbe için galoş gerekli mi?
+        english: Do I need shoe covers for the tomb?
+        responses:
+          - target: Kapıdan alın.
+            meaning: Take some at the door.
+          - target: Bugün gerek yok.
+            meaning: Not today.
+  mevlana-cultural-centre:
+    name: Mevlana Cultural Centre
+    localName: Mevlana Kültür Merkezi
+    scenario: museum
+    kind: Ceremony hall
+    position: [37.87, 32.518]
+    matchRadiusM: 200
+    note: Whirling ceremonies are held in this large hall. They are worship, so avoid flash and applause.
+    phrases:
+      whens-whirling-ceremony:
+        target: Sema töreni ne zaman?
+        english: When’s the whirling ceremony?
+        responses:
+          - target: Cumartesi akşamı.
+            meaning: Saturday evening.
+          - target: Programa bakalım.
+            meaning: Let’s check the programme.
+      may-leave-during-ceremony:
+        target: Sema sırasında çıkabilir miyim?
+        english: May I leave during the ceremony?
+        responses:
+          - target: Lütfen sonunu bekleyin.
+            meaning: Please wait for the end.
+          - target: Kapıya yakın oturun.
+            meaning: Sit near the door.
+      why-dervishs-hand-raised:
+        target: Semazenin eli neden yukarıda?
+        english: Why is the dervish’s hand raised?
+        responses:
+          - target: Allah’tan alır, halka verir.
+            meaning: He receives from God and gives to people.
+          - target: Başta anlatılacak.
+            meaning: It’s explained at the start.
+      any-tickets-december-ceremonies:
+        target: Aralık törenlerine bilet var mı?
+        english: Any tickets for the December ceremonies?
+        responses:
+          - target: İnternetten satılıyor.
+            meaning: They’re sold online.
+          - target: Son gece dolu.
+            meaning: The last night is full.
+  alaeddin-mosque:
+    name: Alaeddin Mosque
+    localName: Alaeddin Camii
+    scenario: museum
+    kind: Mosque
+    position: [37.8735, 32.4927]
+    matchRadiusM: 100
+    note: The Seljuk royal mosque stands on the central mound. Its columns came from older buildings.
+    phrases:
+      where-seljuk-sultans-buried:
+        target: Selçuklu sultanları nerede yatıyor?
+        english: Where are the Seljuk sultans buried?
+        responses:
+          - target: Avludaki türbede.
+            meaning: In the courtyard tomb.
+          - target: Arka kapıdan geçin.
+            meaning: Go through the back door.
+      why-columns-different:
+        target: Sütunlar neden farklı?
+        english: Why are the columns different?
+        responses:
+          - target: Eski yapılardan alınmış.
+            meaning: They’re from older buildings.
+          - target: Çoğu Bizans.
+            meaning: Most are Byzantine.
+      pulpit-ebony:
+        target: Minber abanoz mu?
+        english: Is the pulpit ebony?
+        responses:
+          - target: Evet, çivisiz.
+            meaning: Yes, without nails.
+          - target: Evet, çok eski.
+            meaning: Yes, very old.
+      where-palace-remains:
+        target: Sarayın kalıntısı nerede?
+        english: Where are the palace remains?
+        responses:
+          - target: Tepenin altında.
+            meaning: At the foot of the hill.
+          - target: Kuzeye inin.
+            meaning: Go down the north side.
+  karatay-madrasa:
+    name: Karatay Madrasa
+    localName: Karatay Medresesi
+    scenario: museum
+    position: [37.8749, 32.4929]
+    note: This Seljuk college is now a tile museum. Look up at the starry dome.
+    phrases:
+      where-kubadabad-tiles:
+        target: Kubadabad çinileri nerede?
+        english: Where are the Kubadabad tiles?
+        responses:
+          - target: Yan odada, vitrinde.
+            meaning: In cases in the side room.
+          - target: Yıldız şeklinde olanlar.
+            meaning: They’re the star-shaped ones.
+      looking-double-headed-eagle:
+        target: Çift başlı kartalı arıyorum.
+        english: I’m looking for the double-headed eagle.
+        responses:
+          - target: Şu çinide.
+            meaning: On that tile.
+          - target: Ortadaki vitrinde.
+            meaning: In the middle case.
+      domes-pattern-sky:
+        target: Kubbedeki desen gökyüzü mü?
+        english: Is the dome’s pattern the sky?
+        responses:
+          - target: Evet, yıldızlar.
+            meaning: Yes, stars.
+          - target: Öyle yorumlanır.
+            meaning: That’s how it’s read.
+      what-was-taught-here:
+        target: Burada ne okutulurdu?
+        english: What was taught here?
+        responses:
+          - target: Din ve hukuk.
+            meaning: Religion and law.
+          - target: Daha çok hadis.
+            meaning: Mostly the Prophet’s sayings.
+  sille:
+    name: Sille
+    scenario: museum
+    kind: Village
+    position: [37.9275, 32.418]
+    matchRadiusM: 400
+    note: This old Greek and Turkish village lies in a dry valley. Konya families come for weekend breakfast.
+    phrases:
+      wheres-st-helenas-church:
+        target: Aya Elenia Kilisesi nerede?
+        english: Where’s St Helena’s Church?
+        responses:
+          - target: Köyün sonunda.
+            meaning: At the end of the village.
+          - target: Dereyi izleyin.
+            meaning: Follow the stream.
+      climb-hillside-caves:
+        target: Yamaçtaki mağaralara çıkılır mı?
+        english: Can you climb to the hillside caves?
+        responses:
+          - target: Bazılarına.
+            meaning: Some of them.
+          - target: Dikkat, taş düşüyor.
+            meaning: Careful, rocks fall.
+      time-museum-hill:
+        target: Zaman Müzesi tepede mi?
+        english: Is the Time Museum on the hill?
+        responses:
+          - target: Evet, küçük şapelde.
+            meaning: Yes, in the little chapel.
+          - target: Kiliseden yukarı.
+            meaning: Up from the church.
+      where-sille-candles-made:
+        target: Sille mumu nerede yapılıyor?
+        english: Where are Sille candles made?
+        responses:
+          - target: Çarşıdaki atölyede.
+            meaning: At the workshop in the centre.
+          - target: Burada, buyurun.
+            meaning: Here, come in.
+  catalhoyuk:
+    name: Çatalhöyük
+    scenario: museum
+    kind: Ancient site
+    position: [37.6675, 32.8283]
+    matchRadiusM: 400
+    note: This Neolithic town is about nine thousand years old. Arrange your return transport first.
+    phrases:
+      were-houses-entered-from:
+        target: Evlere çatıdan mı girilirdi?
+        english: Were the houses entered from the roof?
+        responses:
+          - target: Evet, merdivenle.
+            meaning: Yes, by ladder.
+          - target: Sokak yoktu.
+            meaning: There were no streets.
+      may-enter-replica-house:
+        target: Örnek eve girebilir miyim?
+        english: May I enter the replica house?
+        responses:
+          - target: Evet, başınıza dikkat.
+            meaning: Yes, mind your head.
+          - target: Grup çıksın, sonra.
+            meaning: Once the group’s out.
+      both-excavation-shelters-open:
+        target: İki kazı alanı da açık mı?
+        english: Are both excavation shelters open?
+        responses:
+          - target: İkisi de açık.
+            meaning: Both are.
+          - target: Sadece kuzey.
+            meaning: Only the north one.
+      where-did-they-bury:
+        target: Ölüleri nereye gömerlerdi?
+        english: Where did they bury their dead?
+        responses:
+          - target: Evin tabanına.
+            meaning: Under the house floor.
+          - target: Şu çukurlara.
+            meaning: In those pits.
+  konya-station:
+    name: Konya Station
+    localName: Konya Garı
+    scenario: train_station
+    position: [37.8655, 32.476]
+    matchRadiusM: 180
+    note: Konya has this central station and another at Selçuklu. Check which is on your ticket.
+    phrases:
+      train-from-here-or:
+        target: Trenim buradan mı, Selçuklu’dan mı?
+        english: Is my train from here or Selçuklu?
+        responses:
+          - target: İkisinde de durur.
+            meaning: It stops at both.
+          - target: Biletinizi göreyim.
+            meaning: Let me see your ticket.
+      which-minibus-goes-rumis:
+        target: Mevlana’ya hangi dolmuş gider?
+        english: Which minibus goes to Rumi’s tomb?
+        responses:
+          - target: Caddeden geçenler.
+            meaning: Those on the main road.
+          - target: Taksiyle on dakika.
+            meaning: It’s ten minutes by taxi.
+      any-ankara-train-after:
+        target: Semadan sonra Ankara treni var mı?
+        english: Any Ankara train after the ceremony?
+        responses:
+          - target: Son tren dokuzda.
+            meaning: The last is at nine.
+          - target: Yetişmez, sabah gidin.
+            meaning: You won’t make it; go in the morning.
+      fast-train-karaman:
+        target: Karaman’a hızlı tren var mı?
+        english: Is there a fast train to Karaman?
+        responses:
+          - target: Var, kırk dakika.
+            meaning: Yes, forty minutes.
+          - target: Sonraki tren akşam.
+            meaning: The next is this evening.

@@ -1,0 +1,334 @@
+note: >-
+  Each city has its own travel card, and city buses rarely take cash. A dolmuş is a shared minibus where
+  you pass your fare forward and call out when you want to get off. Give up your seat to older passengers.
+sections:
+  Cards and fares:
+    where-buy-travel-card:
+      target: Ulaşım kartı nereden alınır?
+      english: Where do you buy a travel card?
+      responses:
+        - target: Şu makineden.
+          meaning: From that machine.
+        - target: Büfede satılıyor.
+          meaning: The kiosk sells them.
+    top-up-card:
+      target: Karta para yüklemek istiyorum.
+      english: I’d like to top up my card.
+      responses:
+        - target: Kartı buraya koyun.
+          meaning: Put the card here.
+        - target: Sadece nakit olur.
+          meaning: Cash only.
+    how-much-shall-put:
+      speakerRole: staff
+      target: Ne kadar yükleyelim?
+      english: How much shall we put on?
+      responses:
+        - target: İki yüz liralık.
+          meaning: Two hundred lira’s worth.
+        - target: Dört binişlik.
+          meaning: Enough for four rides.
+    how-much-one-ride:
+      target: Bir biniş ne kadar?
+      english: How much is one ride?
+      responses:
+        - target: Kırk lira.
+          meaning: Forty lira.
+        - target: Mesafeye göre.
+          meaning: It goes by distance.
+    board-with-credit-card:
+      target: Kredi kartıyla binebilir miyim?
+      english: Can I board with a credit card?
+      responses:
+        - target: Temassızsa olur.
+          meaning: Yes, if it’s contactless.
+        - target: Bu hatta geçmiyor.
+          meaning: Not on this route.
+    two-people-use-one:
+      target: İki kişi tek kart kullanabilir mi?
+      english: Can two people use one card?
+      responses:
+        - target: İki kere basın.
+          meaning: Tap twice.
+        - target: Herkese ayrı kart lazım.
+          meaning: Everyone needs their own.
+    day-ticket:
+      target: Günlük bilet var mı?
+      english: Is there a day ticket?
+      responses:
+        - target: Gişede var.
+          meaning: At the ticket window.
+        - target: Yok, kart alın.
+          meaning: No, buy a card.
+    help-with-machine:
+      target: Makinede yardım eder misiniz?
+      english: Would you help me with the machine?
+      responses:
+        - target: Önce dili seçin.
+          meaning: Choose the language first.
+        - target: Bu bozuk, öbürünü deneyin.
+          meaning: This one’s broken; try the other.
+    dont-enough-credit:
+      speakerRole: staff
+      target: Bakiyeniz yetersiz.
+      english: You don’t have enough credit.
+      responses:
+        - target: Nerede yükleyebilirim?
+          meaning: Where can I top up?
+        - target: Başka kart deneyeyim.
+          meaning: Let me try another card.
+  Finding the way:
+    wheres-nearest-metro:
+      target: En yakın metro nerede?
+      english: Where’s the nearest metro?
+      responses:
+        - target: Meydanda.
+          meaning: On the square.
+        - target: Uzak, otobüse binin.
+          meaning: It’s far; take a bus.
+    which-bus-goes-centre:
+      target: Merkeze hangi otobüs gider?
+      english: Which bus goes to the centre?
+      responses:
+        - target: Buradan hepsi gider.
+          meaning: All of them from here.
+        - target: On iki numara.
+          meaning: Number twelve.
+    which-way-stop:
+      target: Durak ne tarafta?
+      english: Which way is the stop?
+      responses:
+        - target: Yolun karşısında.
+          meaning: Across the road.
+        - target: Yüz metre ileride.
+          meaning: A hundred metres on.
+    how-get-address:
+      target: Bu adrese nasıl giderim?
+      english: How do I get to this address?
+      responses:
+        - target: Tramvaya binin.
+          meaning: Take the tram.
+        - target: Yakın, yürüyün.
+          meaning: It’s close; walk.
+    am-going-right-way:
+      target: Doğru yönde miyim?
+      english: Am I going the right way?
+      responses:
+        - target: Evet, doğru.
+          meaning: Yes, that’s right.
+        - target: Karşıya geçin.
+          meaning: Cross to the other side.
+    where-should-change:
+      target: Nerede aktarma yapmalıyım?
+      english: Where should I change?
+      responses:
+        - target: İki durak sonra.
+          meaning: After two stops.
+        - target: Aktarmaya gerek yok.
+          meaning: No need to change.
+    how-often-come:
+      target: Kaç dakikada bir geliyor?
+      english: How often does it come?
+      responses:
+        - target: On dakikada bir.
+          meaning: Every ten minutes.
+        - target: Saatte bir.
+          meaning: Once an hour.
+    whens-last-service:
+      target: Son sefer kaçta?
+      english: When’s the last service?
+      responses:
+        - target: Gece on ikide.
+          meaning: At midnight.
+        - target: Az önce gitti.
+          meaning: It has just gone.
+    go-coach-station:
+      target: Otogara gider mi?
+      english: Does it go to the coach station?
+      responses:
+        - target: Gider, binin.
+          meaning: It does, get on.
+        - target: Arkadaki gider.
+          meaning: The one behind does.
+    where-shared-minibuses-leave:
+      target: Dolmuşlar nereden kalkıyor?
+      english: Where do the shared minibuses leave from?
+      responses:
+        - target: Caminin yanından.
+          meaning: From beside the mosque.
+        - target: El kaldırın, durur.
+          meaning: Raise your hand and it stops.
+    wheres-ferry-pier:
+      target: Vapur iskelesi nerede?
+      english: Where’s the ferry pier?
+      responses:
+        - target: Aşağıda, sahilde.
+          meaning: Down on the shore.
+        - target: Bugün vapur yok.
+          meaning: There are no ferries today.
+  On board:
+    when-leaving:
+      target: Ne zaman kalkıyoruz?
+      english: When are we leaving?
+      responses:
+        - target: Dolunca.
+          meaning: When it’s full.
+        - target: Beş dakikaya.
+          meaning: In five minutes.
+    where-getting-off:
+      speakerRole: staff
+      target: Nerede ineceksiniz?
+      english: Where are you getting off?
+      responses:
+        - target: Son durakta.
+          meaning: At the last stop.
+        - target: Çarşıda.
+          meaning: In the town centre.
+    pass-forward-two:
+      target: Şuradan iki kişi uzatır mısınız?
+      english: Would you pass this forward for two?
+      responses:
+        - target: Nereye kadar?
+          meaning: How far?
+        - target: Buyurun, para üstü.
+          meaning: Here’s your change.
+    anyone-still-pay:
+      speakerRole: staff
+      target: Ücretini veremeyen var mı?
+      english: Anyone still to pay?
+      responses:
+        - target: Ben, buyurun.
+          meaning: Me, here you are.
+        - target: Ben verdim.
+          meaning: I’ve paid.
+    move-down-bus:
+      speakerRole: staff
+      target: Arkaya ilerleyelim lütfen.
+      english: Move down the bus, please.
+      responses:
+        - target: Yer yok ki.
+          meaning: There’s no room.
+        - target: Ben şimdi ineceğim.
+          meaning: I’m about to get off.
+    tell-when-were:
+      target: Gelince haber verir misiniz?
+      english: Would you tell me when we’re there?
+      responses:
+        - target: Söylerim, merak etmeyin.
+          meaning: I will, don’t worry.
+        - target: Ben önce iniyorum.
+          meaning: I get off before that.
+    how-many-stops-go:
+      target: Kaç durak kaldı?
+      english: How many stops to go?
+      responses:
+        - target: Üç durak.
+          meaning: Three stops.
+        - target: Geçtik bile.
+          meaning: We’ve already passed it.
+    take-seat:
+      target: Buyurun, siz oturun.
+      english: Please, take my seat.
+      responses:
+        - target: Sağ ol evladım.
+          meaning: Thank you, my dear.
+        - target: Gerek yok, ineceğim.
+          meaning: No need, I’m getting off.
+    board-with-pushchair:
+      target: Bebek arabasıyla binebilir miyim?
+      english: Can I board with a pushchair?
+      responses:
+        - target: Orta kapıdan.
+          meaning: By the middle door.
+        - target: Katlamanız lazım.
+          meaning: You’ll need to fold it.
+    get-off-where-convenient:
+      target: Müsait bir yerde inecek var.
+      english: I’d like to get off where convenient.
+      responses:
+        - target: Işıklarda indireyim.
+          meaning: I’ll drop you at the lights.
+        - target: Sadece durakta.
+          meaning: Only at the stop.
+    open-back-door:
+      target: Arka kapıyı açar mısınız?
+      english: Would you open the back door?
+      responses:
+        - target: Açıyorum.
+          meaning: Opening it now.
+        - target: Önden inin.
+          meaning: Get off at the front.
+    getting-off:
+      speakerRole: staff
+      target: İnecek misiniz?
+      english: Are you getting off?
+      responses:
+        - target: Evet, bu durakta.
+          meaning: Yes, at this stop.
+        - target: Hayır, siz geçin.
+          meaning: No, you go past.
+    how-long-rest-stop:
+      target: Mola ne kadar sürecek?
+      english: How long is the rest stop?
+      responses:
+        - target: Yarım saat.
+          meaning: Half an hour.
+        - target: Mola değil, yolcu alıyoruz.
+          meaning: It’s no break; we’re picking up.
+  Problems:
+    gate-didnt-open:
+      target: Turnike açılmadı.
+      english: The gate didn’t open.
+      responses:
+        - target: Tekrar okutun.
+          meaning: Tap again.
+        - target: Yandan geçin.
+          meaning: Come through at the side.
+    machine-swallowed-money:
+      target: Makine paramı yuttu.
+      english: The machine swallowed my money.
+      responses:
+        - target: Karta yüklenmiş mi bakalım.
+          meaning: Let’s see if it’s on the card.
+        - target: Şu numarayı arayın.
+          meaning: Ring that number.
+    ive-missed-stop:
+      target: Durağımı kaçırdım.
+      english: I’ve missed my stop.
+      responses:
+        - target: İnip geri dönün.
+          meaning: Get off and go back.
+        - target: Yakın, yürürsünüz.
+          meaning: It’s close; you can walk.
+    why-waiting:
+      target: Neden bekliyoruz?
+      english: Why are we waiting?
+      responses:
+        - target: Arıza var.
+          meaning: There’s a fault.
+        - target: Yol kapalı.
+          meaning: The road’s closed.
+    which-exit-should-use:
+      target: Hangi çıkışı kullanmalıyım?
+      english: Which exit should I use?
+      responses:
+        - target: İkinci çıkış.
+          meaning: Exit two.
+        - target: Nereye gidiyorsunuz?
+          meaning: Where are you going?
+    step-free-exit:
+      target: Merdivensiz çıkış var mı?
+      english: Is there a step-free exit?
+      responses:
+        - target: Asansör ileride.
+          meaning: The lift’s further on.
+        - target: Bu istasyonda yok.
+          meaning: Not at this station.
+    left-phone-bus:
+      target: Telefonum otobüste kaldı.
+      english: I left my phone on the bus.
+      responses:
+        - target: Hangi hattı?
+          meaning: Which route was it?
+        - target: Şoförü arayalım.
+          meaning: Let’s ring the driver.

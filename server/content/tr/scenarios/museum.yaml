@@ -1,0 +1,344 @@
+note: >-
+  Say “Merhaba” at the ticket window and ask whether your pass covers everything, as some sections have
+  their own ticket. Mosques close to sightseers during prayers: remove your shoes, cover shoulders and
+  knees, and women cover their hair. Never take stones or fragments from a site.
+sections:
+  Tickets:
+    two-adult-tickets:
+      target: İki tam bilet lütfen.
+      english: Two adult tickets, please.
+      responses:
+        - target: Sesli rehber de olsun mu?
+          meaning: With an audio guide?
+        - target: Yan gişeden.
+          meaning: At the next window.
+    museum-pass:
+      speakerRole: staff
+      target: Müze kartınız var mı?
+      english: Do you have a museum pass?
+      responses:
+        - target: Var, telefonumda.
+          meaning: Yes, on my phone.
+        - target: Yok, bilet alacağım.
+          meaning: No, I’ll buy a ticket.
+    museum-pass-valid-here:
+      target: Müze kartı burada geçiyor mu?
+      english: Is the museum pass valid here?
+      responses:
+        - target: Geçiyor, turnikeye gidin.
+          meaning: It is; go to the gate.
+        - target: Burada geçmiyor.
+          meaning: It isn’t valid here.
+    student-discount:
+      target: Öğrenci indirimi var mı?
+      english: Is there a student discount?
+      responses:
+        - target: Kartınızı göreyim.
+          meaning: Let me see your card.
+        - target: Sadece burada okuyanlara.
+          meaning: Only for those studying here.
+    children-go-free:
+      target: Çocuklar ücretsiz mi?
+      english: Do children go free?
+      responses:
+        - target: Sekiz yaşına kadar.
+          meaning: Up to the age of eight.
+        - target: Pasaportu yanınızda mı?
+          meaning: Have you got their passport?
+    bought-ticket-online:
+      target: Bileti internetten aldım.
+      english: I bought my ticket online.
+      responses:
+        - target: Kodu okutun.
+          meaning: Scan the code.
+        - target: Bu yarın için.
+          meaning: This is for tomorrow.
+    ticket-queue:
+      target: Bu sıra bilet için mi?
+      english: Is this the ticket queue?
+      responses:
+        - target: Evet, sonu orada.
+          meaning: Yes, the end’s there.
+        - target: Hayır, giriş sırası.
+          meaning: No, it’s for entry.
+    ticket-cover-everything:
+      target: Bilete her yer dahil mi?
+      english: Does the ticket cover everything?
+      responses:
+        - target: Hepsi dahil.
+          meaning: It’s all included.
+        - target: Bir bölüm ayrı.
+          meaning: One section is extra.
+    whens-last-entry:
+      target: Son giriş kaçta?
+      english: When’s last entry?
+      responses:
+        - target: Beş buçukta.
+          meaning: At half past five.
+        - target: Gişe kapandı.
+          meaning: The ticket office has closed.
+    which-day-closed:
+      target: Hangi gün kapalısınız?
+      english: Which day are you closed?
+      responses:
+        - target: Pazartesi.
+          meaning: Monday.
+        - target: Her gün açığız.
+          meaning: We’re open daily.
+    audio-guide:
+      speakerRole: staff
+      target: Sesli rehber ister misiniz?
+      english: Would you like an audio guide?
+      responses:
+        - target: Evet, İngilizce.
+          meaning: Yes, in English.
+        - target: İstemem, sağ olun.
+          meaning: No, thanks.
+    tour-english:
+      target: İngilizce tur var mı?
+      english: Is there a tour in English?
+      responses:
+        - target: Yarım saat sonra.
+          meaning: In half an hour.
+        - target: Sadece randevuyla.
+          meaning: Only by appointment.
+  Going in:
+    need-leave-rucksack:
+      speakerRole: staff
+      target: Sırt çantanızı bırakmanız gerekiyor.
+      english: You need to leave your rucksack.
+      responses:
+        - target: Nereye bırakayım?
+          meaning: Where shall I leave it?
+        - target: Cüzdanımı alayım.
+          meaning: Let me get my wallet.
+    may-map:
+      target: Harita alabilir miyim?
+      english: May I have a map?
+      responses:
+        - target: Buyurun, ücretsiz.
+          meaning: Here, it’s free.
+        - target: Panonun fotoğrafını çekin.
+          meaning: Take a photo of the board.
+    how-long-visit-take:
+      target: Gezmek ne kadar sürer?
+      english: How long does a visit take?
+      responses:
+        - target: Bir saat yeter.
+          meaning: An hour’s enough.
+        - target: En az üç saat.
+          meaning: At least three hours.
+    where-should-start:
+      target: Nereden başlamalıyım?
+      english: Where should I start?
+      responses:
+        - target: Okları takip edin.
+          meaning: Follow the arrows.
+        - target: Üst kattan.
+          meaning: From the upper floor.
+    wheelchair-accessible:
+      target: Tekerlekli sandalyeye uygun mu?
+      english: Is it wheelchair accessible?
+      responses:
+        - target: Evet, rampa var.
+          meaning: Yes, there’s a ramp.
+        - target: Sadece giriş katı.
+          meaning: Only the ground floor.
+    go-out-come-back:
+      target: Çıkıp tekrar girebilir miyim?
+      english: Can I go out and come back?
+      responses:
+        - target: Bilet tek girişlik.
+          meaning: The ticket’s single entry.
+        - target: Görevliye söyleyin.
+          meaning: Tell the attendant.
+    may-bring-water:
+      target: İçeri su sokabilir miyim?
+      english: May I bring water in?
+      responses:
+        - target: Çantada kalırsa olur.
+          meaning: If it stays in your bag.
+        - target: Burada bırakın.
+          meaning: Leave it here.
+  Inside:
+    may-take-photos:
+      target: Fotoğraf çekebilir miyim?
+      english: May I take photos?
+      responses:
+        - target: Flaşsız olur.
+          meaning: Yes, without flash.
+        - target: İçeride yasak.
+          meaning: It’s forbidden inside.
+    dont-touch:
+      speakerRole: staff
+      target: Lütfen dokunmayın.
+      english: Please don’t touch.
+      responses:
+        - target: Özür dilerim.
+          meaning: I’m sorry.
+        - target: Yakından bakabilir miyim?
+          meaning: May I look closely?
+    what-period-from:
+      target: Bu hangi dönemden?
+      english: What period is this from?
+      responses:
+        - target: Roma dönemi.
+          meaning: The Roman period.
+        - target: Erken Osmanlı.
+          meaning: Early Ottoman.
+    original-or-copy:
+      target: Orijinal mi, kopya mı?
+      english: Is it the original or a copy?
+      responses:
+        - target: Orijinal.
+          meaning: The original.
+        - target: Kopya, aslı müzede.
+          meaning: A copy; the real one’s in a museum.
+    what-say-here:
+      target: Burada ne yazıyor?
+      english: What does it say here?
+      responses:
+        - target: Bir dua.
+          meaning: It’s a prayer.
+        - target: Eski yazı, okuyamıyorum.
+          meaning: It’s old script; I can’t read it.
+    which-most-important-piece:
+      target: En önemli eser hangisi?
+      english: Which is the most important piece?
+      responses:
+        - target: Ortadaki heykel.
+          meaning: The statue in the middle.
+        - target: Son salonda.
+          meaning: It’s in the last hall.
+    why-section-closed:
+      target: Bu bölüm neden kapalı?
+      english: Why is this section closed?
+      responses:
+        - target: Restorasyon var.
+          meaning: It’s being restored.
+        - target: Yeni sergi kuruluyor.
+          meaning: A new show is being set up.
+    wheres-temporary-exhibition:
+      target: Geçici sergi nerede?
+      english: Where’s the temporary exhibition?
+      responses:
+        - target: Alt katta.
+          meaning: Downstairs.
+        - target: Geçen hafta bitti.
+          meaning: It ended last week.
+    may-sit-moment:
+      target: Biraz oturabilir miyim?
+      english: May I sit for a moment?
+      responses:
+        - target: Şurada bank var.
+          meaning: There’s a bench there.
+        - target: İyi misiniz?
+          meaning: Are you all right?
+    take-our-photo:
+      target: Fotoğrafımızı çeker misiniz?
+      english: Would you take our photo?
+      responses:
+        - target: Tabii, gülümseyin.
+          meaning: Sure, smile.
+        - target: Nereye basıyorum?
+          meaning: Where do I press?
+    audio-guide-isnt-working:
+      target: Sesli rehberim çalışmıyor.
+      english: My audio guide isn’t working.
+      responses:
+        - target: Pili bitmiş.
+          meaning: The battery’s flat.
+        - target: Numarayı tekrar girin.
+          meaning: Enter the number again.
+    ive-lost-group:
+      target: Grubumu kaybettim.
+      english: I’ve lost my group.
+      responses:
+        - target: Bahçeye çıktılar.
+          meaning: They went into the garden.
+        - target: Çıkışta bekleyin.
+          meaning: Wait at the exit.
+  At a mosque:
+    mosque-open-visitors-now:
+      target: Cami şu an ziyarete açık mı?
+      english: Is the mosque open to visitors now?
+      responses:
+        - target: Açık, buyurun.
+          meaning: It’s open, come in.
+        - target: Namazdan sonra.
+          meaning: After the prayer.
+    take-off-shoes:
+      speakerRole: staff
+      target: Ayakkabılarınızı çıkarın lütfen.
+      english: Please take off your shoes.
+      responses:
+        - target: Nereye koyayım?
+          meaning: Where shall I put them?
+        - target: Poşet var mı?
+          meaning: Is there a bag?
+    may-borrow-headscarf:
+      target: Başörtüsü ödünç alabilir miyim?
+      english: May I borrow a headscarf?
+      responses:
+        - target: Çıkışta geri verin.
+          meaning: Return it on the way out.
+        - target: Girişte satılıyor.
+          meaning: They’re sold at the entrance.
+    am-suitably-dressed:
+      target: Kıyafetim uygun mu?
+      english: Am I suitably dressed?
+      responses:
+        - target: Uygun, geçin.
+          meaning: You are, go in.
+        - target: Dizlerinizi örtün.
+          meaning: Cover your knees.
+    wheres-womens-section:
+      target: Kadınlar bölümü nerede?
+      english: Where’s the women’s section?
+      responses:
+        - target: Arkada, solda.
+          meaning: At the back, on the left.
+        - target: Yukarıda.
+          meaning: Upstairs.
+  Leaving:
+    were-closing-exit:
+      speakerRole: staff
+      target: Kapanıyoruz, çıkışa lütfen.
+      english: We’re closing; to the exit, please.
+      responses:
+        - target: Çıkış nerede?
+          meaning: Where’s the exit?
+        - target: Hemen çıkıyoruz.
+          meaning: We’re leaving now.
+    museum-shop-open:
+      target: Müze mağazası açık mı?
+      english: Is the museum shop open?
+      responses:
+        - target: Altıya kadar.
+          meaning: Until six.
+        - target: Bugün kapalı.
+          meaning: It’s closed today.
+    book-english:
+      target: İngilizce kitabı var mı?
+      english: Is there a book on it in English?
+      responses:
+        - target: Mağazada var.
+          meaning: In the shop.
+        - target: Sadece Türkçe.
+          meaning: Only in Turkish.
+    bag-back:
+      target: Çantamı geri alabilir miyim?
+      english: Could I have my bag back?
+      responses:
+        - target: Numaranız kaç?
+          meaning: What’s your number?
+        - target: Şu siyah olan mı?
+          meaning: That black one?
+    cafe-inside:
+      target: İçeride kafe var mı?
+      english: Is there a café inside?
+      responses:
+        - target: Avluda var.
+          meaning: In the courtyard.
+        - target: Yok, dışarıda var.
+          meaning: No, there’s one outside.

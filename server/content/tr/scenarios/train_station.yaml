@@ -1,0 +1,335 @@
+note: >-
+  Start with “Merhaba” and your destination. Long-distance tickets carry your name and sell out, so book
+  ahead and bring your passport. High-speed trains, marked YHT, have security and ticket checks that close
+  before departure.
+sections:
+  Tickets:
+    wheres-ticket-office:
+      target: Bilet gişesi nerede?
+      english: Where’s the ticket office?
+      responses:
+        - target: Girişte, sağda.
+          meaning: At the entrance, on the right.
+        - target: Kapalı, makineden alın.
+          meaning: It’s closed; use the machine.
+    where-travelling:
+      speakerRole: staff
+      target: Yolculuk nereye?
+      english: Where are you travelling to?
+      responses:
+        - target: Ankara’ya.
+          meaning: To Ankara.
+        - target: İstanbul’a, bugün.
+          meaning: To Istanbul, today.
+    one-ticket-ankara:
+      target: Ankara’ya bir bilet lütfen.
+      english: One ticket to Ankara, please.
+      responses:
+        - target: Hangi gün?
+          meaning: Which day?
+        - target: Bugün yer yok.
+          meaning: There are no seats today.
+    single-or-return:
+      speakerRole: staff
+      target: Tek yön mü, gidiş dönüş mü?
+      english: Single or return?
+      responses:
+        - target: Tek yön.
+          meaning: Single.
+        - target: Gidiş dönüş.
+          meaning: Return.
+    need-passport-number:
+      speakerRole: staff
+      target: Pasaport numaranız lazım.
+      english: I need your passport number.
+      responses:
+        - target: Burada yazıyor.
+          meaning: It’s written here.
+        - target: Fotoğrafı olur mu?
+          meaning: Will a photo do?
+    whens-next-train:
+      target: Sonraki tren kaçta?
+      english: When’s the next train?
+      responses:
+        - target: Üçü on geçe.
+          meaning: At ten past three.
+        - target: Yarın sabah.
+          meaning: Tomorrow morning.
+    seats-high-speed-train:
+      target: Hızlı trende yer var mı?
+      english: Are there seats on the high-speed train?
+      responses:
+        - target: İki koltuk kaldı.
+          meaning: Two seats are left.
+        - target: Hepsi dolu.
+          meaning: They’re all full.
+    how-many-hours-journey:
+      target: Yol kaç saat sürüyor?
+      english: How many hours is the journey?
+      responses:
+        - target: Dört buçuk saat.
+          meaning: Four and a half hours.
+        - target: İki saat kadar.
+          meaning: About two hours.
+    do-i-have-to:
+      target: Aktarma var mı?
+      english: Do I have to change?
+      responses:
+        - target: Yok, direkt.
+          meaning: No, it’s direct.
+        - target: Evet, bir kere.
+          meaning: Yes, once.
+    window-or-aisle:
+      speakerRole: staff
+      target: Cam kenarı mı, koridor mu?
+      english: Window or aisle?
+      responses:
+        - target: Cam kenarı.
+          meaning: Window.
+        - target: Fark etmez.
+          meaning: It doesn’t matter.
+    wed-sit-together:
+      target: Yan yana oturmak istiyoruz.
+      english: We’d like to sit together.
+      responses:
+        - target: Masalı koltuk vereyim.
+          meaning: I’ll give you table seats.
+        - target: Sadece ayrı yerler var.
+          meaning: There are only separate seats.
+    seat-face-backwards:
+      target: Koltuk ters yönde mi?
+      english: Does the seat face backwards?
+      responses:
+        - target: Hayır, düz.
+          meaning: No, forwards.
+        - target: Evet, değiştireyim mi?
+          meaning: Yes, shall I change it?
+    child-discount:
+      target: Çocuklara indirim var mı?
+      english: Is there a child discount?
+      responses:
+        - target: Kaç yaşında?
+          meaning: How old?
+        - target: Yarı fiyat.
+          meaning: Half price.
+    sleeping-car:
+      target: Yataklı vagon var mı?
+      english: Is there a sleeping car?
+      responses:
+        - target: Var, iki kişilik.
+          meaning: Yes, two-berth.
+        - target: Sadece kuşetli.
+          meaning: Only couchettes.
+    change-ticket:
+      target: Biletimi değiştirmek istiyorum.
+      english: I’d like to change my ticket.
+      responses:
+        - target: Hangi tarihe?
+          meaning: To what date?
+        - target: Süresi geçmiş.
+          meaning: It’s too late for that.
+    get-refund:
+      target: İade alabilir miyim?
+      english: Can I get a refund?
+      responses:
+        - target: Kesinti olur.
+          meaning: There’ll be a deduction.
+        - target: Açık bilete çevirelim.
+          meaning: We’ll make it an open ticket.
+    ticket-phone-enough:
+      target: Telefondaki bilet yeterli mi?
+      english: Is the ticket on my phone enough?
+      responses:
+        - target: Kimlikle birlikte, evet.
+          meaning: Yes, together with ID.
+        - target: Kodu açar mısınız?
+          meaning: Would you bring up the code?
+  In the station:
+    which-platform-train-leave:
+      target: Tren hangi perondan kalkıyor?
+      english: Which platform does the train leave from?
+      responses:
+        - target: İkinci perondan.
+          meaning: From platform two.
+        - target: Daha belli değil.
+          meaning: It isn’t known yet.
+    how-early-should-arrive:
+      target: Kaç dakika önce gelmeliyim?
+      english: How early should I arrive?
+      responses:
+        - target: Yarım saat önce.
+          meaning: Half an hour before.
+        - target: On beş dakika yeter.
+          meaning: Fifteen minutes is enough.
+    put-bag-through-scanner:
+      speakerRole: staff
+      target: Çantanızı cihaza koyun.
+      english: Put your bag through the scanner.
+      responses:
+        - target: Bunu da mı?
+          meaning: This one too?
+        - target: Tamam, koyuyorum.
+          meaning: OK, I will.
+    luggage-lockers:
+      target: Emanet dolabı var mı?
+      english: Are there luggage lockers?
+      responses:
+        - target: Çıkışın yanında.
+          meaning: Beside the exit.
+        - target: Bu garda yok.
+          meaning: Not at this station.
+    wheres-waiting-room:
+      target: Bekleme salonu nerede?
+      english: Where’s the waiting room?
+      responses:
+        - target: Gişelerin karşısında.
+          meaning: Opposite the ticket windows.
+        - target: Üst katta.
+          meaning: Upstairs.
+    take-lift-down-platform:
+      target: Perona asansörle inebilir miyim?
+      english: Can I take a lift down to the platform?
+      responses:
+        - target: Evet, solda.
+          meaning: Yes, on the left.
+        - target: Bozuk, yardım edelim.
+          meaning: It’s broken; we’ll help.
+    need-wheelchair-assistance:
+      target: Tekerlekli sandalye için yardım lazım.
+      english: We need wheelchair assistance.
+      responses:
+        - target: Görevli çağırıyorum.
+          meaning: I’m calling an attendant.
+        - target: Hangi trenle gidiyorsunuz?
+          meaning: Which train are you taking?
+    is-there-a-delay:
+      target: Rötar var mı?
+      english: Is there a delay?
+      responses:
+        - target: Yirmi dakika.
+          meaning: Twenty minutes.
+        - target: Yok, zamanında.
+          meaning: No, it’s on time.
+    what-did-announcement-say:
+      target: Anonsta ne dediler?
+      english: What did the announcement say?
+      responses:
+        - target: Peron değişti.
+          meaning: The platform has changed.
+        - target: Sefer iptal.
+          meaning: The service is cancelled.
+  On board:
+    train-konya:
+      target: Bu tren Konya’ya mı gidiyor?
+      english: Is this the train for Konya?
+      responses:
+        - target: Evet, binin.
+          meaning: Yes, get on.
+        - target: Hayır, karşıdaki.
+          meaning: No, the one opposite.
+    which-way-coach-five:
+      target: Beşinci vagon ne tarafta?
+      english: Which way is coach five?
+      responses:
+        - target: Ön tarafta.
+          meaning: Towards the front.
+        - target: En arkada.
+          meaning: Right at the back.
+    think-seat:
+      target: Burası benim yerim galiba.
+      english: I think this is my seat.
+      responses:
+        - target: Pardon, kalkıyorum.
+          meaning: Sorry, I’ll move.
+        - target: Sizinki öbür vagonda.
+          meaning: Yours is in the other coach.
+    tickets-please:
+      speakerRole: staff
+      target: Biletler lütfen.
+      english: Tickets, please.
+      responses:
+        - target: Telefonumda, buyurun.
+          meaning: On my phone, here.
+        - target: Bir saniye, arıyorum.
+          meaning: One second, I’m looking.
+    where-shall-put-case:
+      target: Bavulu nereye koyayım?
+      english: Where shall I put my case?
+      responses:
+        - target: Kapının yanındaki rafa.
+          meaning: On the rack by the door.
+        - target: Yukarı koyalım.
+          meaning: Let’s put it overhead.
+    food-sold-train:
+      target: Trende yemek satılıyor mu?
+      english: Is food sold on the train?
+      responses:
+        - target: Kafeterya ortada.
+          meaning: The buffet’s in the middle.
+        - target: Yok, önceden alın.
+          meaning: No, buy some beforehand.
+    swap-seats:
+      target: Yer değiştirebilir miyiz?
+      english: Could we swap seats?
+      responses:
+        - target: Olur, sizinki nerede?
+          meaning: OK, where’s yours?
+        - target: Ailemle oturuyorum.
+          meaning: I’m sitting with my family.
+    which-station:
+      target: Bu hangi istasyon?
+      english: Which station is this?
+      responses:
+        - target: Eskişehir.
+          meaning: This is Eskişehir.
+        - target: İstasyon değil, bekliyoruz.
+          meaning: It isn’t one; we’re waiting.
+    how-long-stop-here:
+      target: Burada ne kadar duruyoruz?
+      english: How long do we stop here?
+      responses:
+        - target: İki dakika, inmeyin.
+          meaning: Two minutes; don’t get off.
+        - target: On dakika kadar.
+          meaning: About ten minutes.
+    what-time-arrive:
+      target: Kaçta varırız?
+      english: What time do we arrive?
+      responses:
+        - target: Altı gibi.
+          meaning: At about six.
+        - target: Biraz gecikeceğiz.
+          meaning: We’ll be a bit late.
+  Problems:
+    ive-missed-train:
+      target: Treni kaçırdım.
+      english: I’ve missed the train.
+      responses:
+        - target: Yeni bilet lazım.
+          meaning: You need a new ticket.
+        - target: Sonraki trene bakalım.
+          meaning: Let’s check the next train.
+    got-wrong-train:
+      target: Yanlış trene bindim.
+      english: I got on the wrong train.
+      responses:
+        - target: İlk istasyonda inin.
+          meaning: Get off at the first station.
+        - target: Biletinize bakayım.
+          meaning: Let me see your ticket.
+    left-bag-train:
+      target: Çantamı trende unuttum.
+      english: I left my bag on the train.
+      responses:
+        - target: Hangi vagonda?
+          meaning: In which coach?
+        - target: Kayıp eşyaya sorun.
+          meaning: Ask at lost property.
+    replacement-bus:
+      target: Tren yerine otobüs var mı?
+      english: Is there a replacement bus?
+      responses:
+        - target: Garın önünden kalkıyor.
+          meaning: It leaves from outside the station.
+        - target: Yok, otogara gidin.
+          meaning: No, go to the coach station.
