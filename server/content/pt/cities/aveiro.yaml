@@ -9,8 +9,9 @@ venues:
     position: [40.6434, -8.6407]
     matchRadiusM: 150
     note: >-
-      Aveiro’s modern station stands beside the old one, which is covered in blue tile pictures. A straight
-      avenue leads down to the canals.
+      Aveiro’s modern station stands beside the old one, which is covered in blue tile pictures. For the
+      canals, ask for “a Avenida” and follow it straight down. For Porto, say “urbano” if you want the cheaper
+      stopping train, and validate before boarding.
     phrases:
       which-exit-old-station:
         target: Por onde saio para ver a estação antiga?
@@ -50,8 +51,9 @@ venues:
     position: [40.6392, -8.651]
     matchRadiusM: 70
     note: >-
-      Princess Joana gave up the court to live in this Dominican convent. Her inlaid marble tomb and the
-      gilded church are the highlights.
+      Princess Joana gave up the court to live in this Dominican convent. Ask for the “Museu de Santa Joana”,
+      the name locals use. Her marble tomb is still a place of devotion, so lower your voice there and in the
+      gilded church.
     phrases:
       where-saint-joana-tomb:
         target: Onde está o túmulo de Santa Joana?
@@ -85,14 +87,23 @@ venues:
             meaning: In this convent, it’s said.
           - target: Sim, para aproveitar as gemas.
             meaning: Yes, to use up the yolks.
+      tomb-and-church:
+        target: O bilhete inclui o túmulo e a igreja?
+        english: Does the ticket include the tomb and the church?
+        responses:
+          - target: Inclui. Comece por aí e depois suba.
+            meaning: It does. Start there, then go upstairs.
+          - target: Sim, mas espere que o grupo saia.
+            meaning: Yes, but wait for the group to come out.
   arte-nova:
     name: Museu Arte Nova
     scenario: museum
     position: [40.6418, -8.6555]
     matchRadiusM: 40
     note: >-
-      The Casa Major Pessoa has the most ornate of Aveiro’s Art Nouveau fronts. The small museum is a starting
-      point for a walk around the others.
+      The Casa Major Pessoa has the most ornate of Aveiro’s Art Nouveau fronts. Ask at the desk for the
+      “roteiro”, the walking route round the others. Go through to the courtyard before you leave, as the back
+      is decorated too.
     phrases:
       trail-art-nouveau-facades:
         target: Tem o roteiro das fachadas Arte Nova?
@@ -132,8 +143,8 @@ venues:
     position: [40.6404, -8.6533]
     matchRadiusM: 50
     note: >-
-      Peixinho has made ovos moles since 1856. The sweet egg yolk is sealed in thin wafer shaped like shells
-      and fish.
+      Peixinho has made ovos moles since 1856. Ask for these egg-yolk sweets by number, or for a “barrica”, a
+      little painted barrel, as a gift. The shell-shaped wafer is eaten along with the sweet yolk inside.
     phrases:
       dozen-ovos-moles-mixed:
         target: Uma dúzia de ovos moles, em formas variadas.
@@ -174,8 +185,9 @@ venues:
     position: [40.6425, -8.6555]
     matchRadiusM: 45
     note: >-
-      This iron market hall stands by a canal in the old fishermen’s quarter. Fish is a morning trade, and the
-      square fills with drinkers at night.
+      This iron market hall stands by a canal in the old fishermen’s quarter. Ask for the “Praça do Peixe”,
+      and come in the morning if you want fish rather than the night-time bars. Say “Pode amanhar?” to have
+      yours cleaned.
     phrases:
       lagoon-eels:
         target: Tem enguias da ria?
@@ -299,8 +311,9 @@ venues:
     position: [40.6428, -8.7478]
     matchRadiusM: 100
     note: >-
-      Portugal’s tallest lighthouse stands where the lagoon meets the sea. The Navy runs it, and opens it only
-      at limited times.
+      Portugal’s tallest lighthouse stands where the lagoon meets the sea. The Navy opens it only at limited
+      times, so ask “Hoje há visitas?” before queueing. Wait for the keeper to take you up, and stay off the
+      breakwater in a swell.
     phrases:
       which-day-lighthouse-open:
         target: Em que dia abre o farol às visitas?
@@ -340,8 +353,8 @@ venues:
     position: [40.6045, -8.666]
     matchRadiusM: 100
     note: >-
-      Ílhavo sent generations of men to fish for cod off Newfoundland. Its museum has a full-size deck to
-      board and an aquarium of live cod.
+      Ílhavo sent generations of men to fish for cod off Newfoundland. Ask for “o aquário dos bacalhaus” to
+      see live cod, and whether your ticket can include the trawler Santo André, which is moored a drive away.
     phrases:
       where-live-cod:
         target: Onde estão os bacalhaus vivos?
@@ -381,8 +394,9 @@ venues:
     position: [40.589, -8.6835]
     matchRadiusM: 170
     note: >-
-      Portugal’s best-known porcelain has been made in this factory village since 1824. The museum takes in
-      the old kilns, with the chapel and shops alongside.
+      Portugal’s best-known porcelain has been made in this factory village since 1824. Ask at the museum desk
+      whether the painters are at work and when the chapel can be seen. In the shops, “segunda escolha” means
+      seconds, so check each piece.
     phrases:
       watch-painters-work:
         target: Podemos ver os pintores a trabalhar?
@@ -423,8 +437,9 @@ venues:
     position: [40.6396, -8.6503]
     matchRadiusM: 40
     note: >-
-      The cathedral was once the church of a Dominican friary. It mixes a baroque doorway with a plain modern
-      chancel.
+      The cathedral was once the church of a Dominican friary. Older residents still call it “São Domingos”.
+      It is a working parish, so stay by the door during Mass, and look at the Gothic cross before you move
+      on.
     phrases:
       cross-forecourt-original:
         target: O cruzeiro do adro é o original?
@@ -458,6 +473,14 @@ venues:
             meaning: At Sunday Mass.
           - target: O organista ensaia às vezes à tarde.
             meaning: The organist sometimes practises in the afternoon.
+      visit-before-mass:
+        target: Ainda dá para ver a Sé antes da missa?
+        english: Is there still time to see the cathedral before Mass?
+        responses:
+          - target: Dá, só começa daqui a meia hora.
+            meaning: There is, it doesn’t start for half an hour.
+          - target: Já vai começar. Fique aqui atrás.
+            meaning: It’s about to start. Stay here at the back.
   canal-central:
     name: Canal Central
     scenario: metro_bus

@@ -93,8 +93,9 @@ venues:
     position: [41.5499, -8.4272]
     matchRadiusM: 70
     note: >-
-      Portugal’s oldest cathedral was consecrated before the country existed. The upper choir, the chapels and
-      the treasury are ticketed separately from the nave.
+      Portugal’s oldest cathedral was consecrated before the country existed. Say “coro alto” at the desk if
+      you want the upper choir, as it, the chapels and the treasury are ticketed separately. Wait for a member
+      of staff to unlock them.
     phrases:
       which-ticket-includes-upper:
         target: Que bilhete dá acesso ao coro alto?
@@ -134,8 +135,8 @@ venues:
     position: [41.5511, -8.4234]
     matchRadiusM: 40
     note: >-
-      Braga’s blue-tiled corner café opened in 1907. It still serves coffee filtered through a cloth bag, and
-      its terrace is the place to watch the town go by.
+      Braga’s blue-tiled corner café opened in 1907. Ask for “café de saco”, filtered through a cloth bag, or
+      you will get an espresso. On the terrace, sit down and wait for the waiter.
     phrases:
       cloth-filtered-coffee:
         target: Um café de saco, por favor.
@@ -175,8 +176,9 @@ venues:
     position: [41.5514, -8.4232]
     matchRadiusM: 40
     note: >-
-      Braga’s oldest café has stood under the Arcada since the nineteenth century. Its tables face the
-      fountain on Praça da República.
+      Braga’s oldest café has stood under the Arcada since the nineteenth century. Ask for “a Arcada” if you
+      need directions. Take a table facing the fountain and order from the waiter; a small draught beer is “um
+      fino” in the north.
     phrases:
       oldest-cafe-braga:
         target: É este o café mais antigo de Braga?
@@ -216,8 +218,9 @@ venues:
     position: [41.5497, -8.4246]
     matchRadiusM: 50
     note: >-
-      Since 1796 this shop has baked frigideiras, round puff pastries filled with minced meat. Roman remains
-      are visible through its glass floor.
+      Since 1796 this shop has baked frigideiras, round puff pastries filled with minced meat. Ask for “uma
+      frigideira”, which elsewhere means a frying pan, and eat it hot. Sit inside to see the Roman remains
+      through the glass floor.
     phrases:
       one-frigideira-meat-pastry:
         target: Uma frigideira bem quente.
@@ -257,8 +260,8 @@ venues:
     position: [41.5513, -8.4295]
     matchRadiusM: 70
     note: >-
-      This baroque town house shows how a noble family lived. Behind it lies a formal garden with fountains
-      and a very old tulip tree.
+      This baroque town house shows how a noble family lived. The name is said roughly “beesh-kuh-EE-nyoosh”.
+      Ask for “o jardim” before you leave, as the formal garden and its old tulip tree are hidden behind.
     phrases:
       did-carriages-drive-into:
         target: As carruagens entravam neste átrio?
@@ -299,8 +302,9 @@ venues:
     position: [41.5483, -8.4226]
     matchRadiusM: 50
     note: >-
-      André Soares designed this rococo house, later covered in blue tiles. Inside is the story of the
-      Misericórdia charity and its hospital.
+      André Soares designed this rococo house, later covered in blue tiles. Greet the desk and ask for English
+      notes, as the displays tell the story of the Misericórdia charity and its hospital. Pause on the
+      staircase, but keep your hands off the tiles.
     phrases:
       why-called-raio:
         target: Porque se chama Raio?
@@ -334,6 +338,14 @@ venues:
             meaning: Holy Week penitents.
           - target: Abrem a procissão, descalços.
             meaning: They lead the procession, barefoot.
+      upper-floor:
+        target: Pode-se subir a escadaria ou há elevador?
+        english: Can we go up the staircase, or is there a lift?
+        responses:
+          - target: Pode subir. A visita continua lá em cima.
+            meaning: You can go up. The visit continues upstairs.
+          - target: Se precisar de elevador, venha comigo.
+            meaning: If you need the lift, come with me.
   theatro-circo:
     name: Theatro Circo
     scenario: museum
@@ -384,7 +396,8 @@ venues:
     matchRadiusM: 250
     note: >-
       This white-domed shrine to the Virgin stands on the hill above Bom Jesus. Sundays bring crowds of
-      pilgrims and picnicking families.
+      pilgrims, so dress modestly and give way to anyone approaching on their knees. Ask for the “zimbório” if
+      you would like to climb the dome.
     phrases:
       climb-dome:
         target: Pode-se subir ao zimbório?
@@ -466,8 +479,9 @@ venues:
     position: [41.5488, -8.4345]
     matchRadiusM: 130
     note: >-
-      Braga is the end of the line for suburban trains from Porto and some expresses from Lisbon. The old town
-      is a short walk uphill.
+      Braga is the end of the line for suburban trains from Porto and some expresses from Lisbon. Ask for “o
+      urbano” for the stopping train to Porto, and validate your card before boarding. Lisbon expresses need a
+      reserved seat from the ticket office.
     phrases:
       which-porto-suburban-train:
         target: Qual dos urbanos para o Porto faz menos paragens?
@@ -507,8 +521,9 @@ venues:
     position: [41.5459, -8.4272]
     matchRadiusM: 90
     note: >-
-      This museum holds the finds from Bracara Augusta, Roman Braga. A mosaic is preserved where it was found,
-      beneath the building.
+      This museum holds the finds from Bracara Augusta, Roman Braga. Ask for “o mosaico”, which is preserved
+      where it was found beneath the building and is easy to miss. Staff can point you on to the Roman baths
+      nearby.
     phrases:
       was-basement-mosaic-found:
         target: O mosaico da cave foi achado aqui?
@@ -549,8 +564,9 @@ venues:
     position: [41.5625, -8.4299]
     matchRadiusM: 200
     note: >-
-      Souto de Moura built this stadium into a quarry for Euro 2004. It has only two stands, with bare rock
-      behind one goal.
+      Souto de Moura built this stadium into a quarry for Euro 2004. Locals call it “a Pedreira”, the quarry.
+      Check whether your ticket says “nascente” or “poente”, east or west, since the two stands are reached
+      from different levels.
     phrases:
       tour-go-under-pitch:
         target: A visita passa por baixo do relvado?

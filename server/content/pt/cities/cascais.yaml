@@ -93,8 +93,9 @@ venues:
     position: [38.6951, -9.4238]
     matchRadiusM: 90
     note: >-
-      Two red pyramids by Souto de Moura mark this museum of Paula Rego’s work. The displays change, and some
-      deal frankly with violence and abortion.
+      Two red pyramids by Souto de Moura mark this museum of Paula Rego’s work. Ask for the “Casa das
+      Histórias”, and check at the desk what is on show. Some works deal frankly with violence and abortion,
+      so ask first if you have children with you.
     phrases:
       which-paula-rego-works:
         target: Que obras da Paula Rego estão expostas agora?
@@ -134,8 +135,9 @@ venues:
     position: [38.6921, -9.4216]
     matchRadiusM: 70
     note: >-
-      This turreted mansion stands over a little cove at the edge of the town park. It was built for Jorge
-      O’Neill and left to Cascais by the count who bought it.
+      This turreted mansion stands over a little cove at the edge of the town park. Ask for “o Museu dos
+      Condes”, and enter by the little tiled cloister. The rooms are furnished as the count left them, so
+      carry your rucksack by hand and do not sit down.
     phrases:
       why-shamrocks-ceiling:
         target: Porque há trevos no teto?
@@ -169,6 +171,14 @@ venues:
             meaning: At high tide it comes under the bridge.
           - target: Agora só se vê areia.
             meaning: There’s only sand now.
+      tower-access:
+        target: A torre do palácio está aberta às visitas?
+        english: Is the mansion’s tower open to visitors?
+        responses:
+          - target: Está, mas a escada é estreita.
+            meaning: It is, but the stair is narrow.
+          - target: Hoje não, só as salas.
+            meaning: Not today, only the rooms.
   farol-de-santa-marta:
     name: Farol Museu de Santa Marta
     scenario: museum
@@ -176,8 +186,9 @@ venues:
     position: [38.6905, -9.421]
     matchRadiusM: 60
     note: >-
-      The blue-and-white lighthouse still guides ships past Cascais. The old fort below it displays lenses and
-      tells the keepers’ story.
+      The blue-and-white lighthouse still guides ships past Cascais. Ask “Pode-se subir ao farol?” before
+      paying, as the tower is not always open with the museum. The stair is narrow, so wait until staff send
+      you up.
     phrases:
       go-up-lighthouse-today:
         target: Hoje pode-se subir ao farol?
@@ -217,8 +228,9 @@ venues:
     position: [38.6944, -9.4232]
     matchRadiusM: 60
     note: >-
-      This small museum covers the town’s fishermen, its shipwrecks and King Carlos’s ocean research. It
-      stands next to the Paula Rego museum.
+      This small museum covers the town’s fishermen, its shipwrecks and King Carlos’s ocean research. If you
+      are going on to Paula Rego next door, ask about a joint ticket here. For the king’s specimens and
+      papers, ask for “a sala do rei Dom Carlos”.
     phrases:
       did-king-really-study:
         target: O rei estudava mesmo os oceanos?
@@ -259,8 +271,9 @@ venues:
     position: [38.7013, -9.4211]
     matchRadiusM: 100
     note: >-
-      The town market has sold produce and fish since 1952, and now has restaurants too. Growers come from the
-      countryside on the main market mornings.
+      The town market has sold produce and fish since 1952, and now has restaurants too. Ask when the “mercado
+      saloio” is on, as that is when country growers come. Bring coins for their stalls, and let them pick out
+      the fruit.
     phrases:
       which-days-country-growers:
         target: Em que dias vêm os produtores saloios?
@@ -341,8 +354,9 @@ venues:
     position: [38.7325, -9.473]
     matchRadiusM: 500
     note: >-
-      Dunes back this wild beach under the Sintra hills. It is famous for wind and waves, and suits surfers
-      far better than swimmers.
+      Dunes back this wild beach under the Sintra hills. It suits surfers far better than swimmers, so ask the
+      “nadador-salvador”, the lifeguard, before going in. Cross the dunes on the boardwalks and leave the
+      parasol behind.
     phrases:
       when-north-wind-pick:
         target: A que horas entra a nortada?
@@ -382,8 +396,9 @@ venues:
     position: [38.679, -9.336]
     matchRadiusM: 600
     note: >-
-      The broadest beach on the Lisbon railway line stretches west from the fort of São Julião. It is packed
-      on summer weekends, and its best surf comes in winter.
+      The broadest beach on the Lisbon railway line stretches west from the fort of São Julião. Swim between
+      the flags, clear of the surf schools. Ask for a “toldo” if you want to hire shade, and call “Bolinhas!”
+      to stop a doughnut seller.
     phrases:
       which-swimmers-area-no:
         target: Qual é a zona dos banhistas, sem pranchas?
@@ -423,8 +438,9 @@ venues:
     position: [38.7028, -9.399]
     matchRadiusM: 200
     note: >-
-      Estoril’s beach lies directly below the station and the casino gardens. A castle-like villa overlooks
-      it, and there is a seawater pool by the jetty.
+      Estoril’s beach lies directly below the station and the casino gardens. Use the underpass to reach the
+      sand, and ask the attendant before taking a lounger. For the seawater pool by the jetty, ask for “a
+      piscina oceânica” and check the tide.
     phrases:
       ocean-pool-free:
         target: A piscina oceânica é gratuita?
@@ -464,8 +480,9 @@ venues:
     position: [38.7049, -9.3966]
     matchRadiusM: 100
     note: >-
-      Exiled royalty and wartime spies filled this hotel, which opened in 1930. Ian Fleming stayed here, and
-      it later appeared in a Bond film.
+      Exiled royalty and wartime spies filled this hotel, which opened in 1930. Greet the doorman and ask for
+      the bar, where the spies drank; a dry martini honours Ian Fleming, a wartime guest. Change out of
+      beachwear first.
     phrases:
       spies-bar:
         target: É este o bar dos espiões?
@@ -505,8 +522,9 @@ venues:
     position: [38.7046, -9.3953]
     matchRadiusM: 60
     note: >-
-      Estoril’s grand tearoom dates from 1934 and once served exiled kings. At Christmas the queue for its
-      bolo-rei runs down the street.
+      Estoril’s grand tearoom dates from 1934 and once served exiled kings. Sit down for waiter service, or
+      wait your turn at the counter for cakes to take away. At Christmas, order “bolo-rei” ahead, as the queue
+      runs down the street.
     phrases:
       need-order-bolo-rei:
         target: É preciso encomendar o bolo-rei para o Natal?
@@ -547,8 +565,9 @@ venues:
     position: [38.6933, -9.4228]
     matchRadiusM: 110
     note: >-
-      The town’s main park was made from two aristocratic gardens. Cockerels, ducks and peacocks roam the
-      lawns, and there is a large playground.
+      The town’s main park was made from two aristocratic gardens. Cockerels and peacocks roam the lawns, so
+      guard your picnic and do not let children chase them. Ask for “o parque infantil” to find the
+      playground.
     phrases:
       cockerels-always-run-loose:
         target: Os galos andam sempre à solta?

@@ -94,8 +94,9 @@ venues:
     position: [40.2088, -8.427]
     matchRadiusM: 50
     note: >-
-      The battlemented old cathedral has changed little since the twelfth century. Students gather on its
-      steps for the serenade that opens their May festival.
+      The battlemented old cathedral has changed little since the twelfth century. Say “Sé Velha” in full, as
+      the Sé Nova is further uphill, and ask for “o claustro” when you pay. If students are singing a serenade
+      on the steps, listen without clapping.
     phrases:
       stairway-where-serenade-held:
         target: É nesta escadaria que fazem a serenata?
@@ -129,6 +130,14 @@ venues:
             meaning: Outside, on the north side.
           - target: Saia e suba pela direita.
             meaning: Go out and up to the right.
+      cloister-entrance:
+        target: Por onde se passa da igreja para o claustro?
+        english: How do I get from the church to the cloister?
+        responses:
+          - target: Por aquela porta à direita, subindo os degraus.
+            meaning: Through that door on the right, up the steps.
+          - target: É por aqui. Já tem bilhete?
+            meaning: It’s this way. Do you have a ticket yet?
   santa-cruz:
     name: Mosteiro de Santa Cruz
     scenario: museum
@@ -136,8 +145,9 @@ venues:
     position: [40.211, -8.4288]
     matchRadiusM: 50
     note: >-
-      Portugal’s first two kings lie beside the high altar of this monastery church. The nave is open for
-      prayer, while the sacristy and cloister need a ticket.
+      Portugal’s first two kings lie beside the high altar of this monastery church. Pay your respects
+      quietly, as the nave is in use for prayer. For the sacristy and cloister, ask “Onde se compra o
+      bilhete?” rather than crossing the chancel.
     phrases:
       which-afonso-henriques-tomb:
         target: Qual é o túmulo de Afonso Henriques?
@@ -260,8 +270,9 @@ venues:
     position: [40.2027, -8.4332]
     matchRadiusM: 150
     note: >-
-      Floods drove the nuns from this Gothic convent, which lay half buried for three centuries. You enter
-      through a modern visitor centre at the far end of the lawn.
+      Floods drove the nuns from this Gothic convent, which lay half buried for three centuries. Enter through
+      the visitor centre at the far end of the lawn, and ask about the film before walking out. Be sure to say
+      “a Velha” when asking the way, as the newer convent is uphill.
     phrases:
       how-high-did-water:
         target: Até que altura ficou debaixo de água?
@@ -295,6 +306,14 @@ venues:
             meaning: Yes, before she was moved to Alcobaça.
           - target: Só durante uns anos.
             meaning: Only for a few years.
+      church-access:
+        target: Hoje pode-se descer até à igreja?
+        english: Can we go down to the church today?
+        responses:
+          - target: Pode, siga pelo passadiço.
+            meaning: You can, follow the walkway.
+          - target: Hoje não, só se vê cá de cima.
+            meaning: Not today, you can only see it from up here.
   santa-clara-a-nova:
     name: Mosteiro de Santa Clara-a-Nova
     scenario: museum
@@ -344,8 +363,9 @@ venues:
     position: [40.2032, -8.4348]
     matchRadiusM: 100
     note: >-
-      Child-sized houses and monuments have filled this park since 1940. The overseas pavilions reflect the
-      colonial outlook of that time.
+      Child-sized houses and monuments have filled this park since 1940. Say the children’s ages at the ticket
+      desk, and duck when you follow them indoors. The overseas pavilions reflect the colonial outlook of the
+      time, so be ready for questions.
     phrases:
       adults-go-little-houses:
         target: Os adultos também podem entrar nas casinhas?
@@ -386,8 +406,9 @@ venues:
     position: [40.205, -8.4215]
     matchRadiusM: 300
     note: >-
-      The university’s garden was founded in 1772 beneath the aqueduct. Formal terraces give way to woodland
-      that drops towards the river.
+      The university’s garden was founded in 1772 beneath the aqueduct. Locals just say “o Botânico”. Ask at
+      the gate whether “a mata”, the woodland with the bamboo grove, is open before you head downhill, and
+      pick nothing.
     phrases:
       how-reach-bamboo-grove:
         target: Como se chega ao bambuzal?
@@ -427,8 +448,9 @@ venues:
     position: [40.1982, -8.4335]
     matchRadiusM: 200
     note: >-
-      This palace hotel stands in the gardens linked with the love and murder of Inês de Castro. The gardens
-      have their own entrance for visitors.
+      This palace hotel stands in the gardens linked with the love and murder of Inês de Castro. If you are
+      not staying, ask for “os jardins”, which have their own entrance. Follow the signs to the Fonte dos
+      Amores, and leave the hotel terraces to guests.
     phrases:
       where-fountain-love:
         target: Onde fica a Fonte dos Amores?
@@ -468,8 +490,9 @@ venues:
     position: [40.2089, -8.4283]
     matchRadiusM: 40
     note: >-
-      Former students run this small concert room on the Quebra Costas steps. Coimbra fado is sung in black
-      capes, and the show is a short concert rather than a dinner.
+      Former students run this small concert room on the Quebra Costas steps. Book ahead and arrive before the
+      doors close, as this is a concert rather than a dinner. Keep silent during songs; Coimbra’s old way to
+      approve a serenade is a soft cough.
     phrases:
       how-coimbra-fado-different:
         target: Em que é diferente o fado de Coimbra?
@@ -550,8 +573,9 @@ venues:
     position: [40.2075, -8.4295]
     matchRadiusM: 40
     note: >-
-      Briosa has filled its window on Largo da Portagem with convent sweets since 1955. It is a good place to
-      compare the specialities of the Mondego valley.
+      Briosa has filled its window on Largo da Portagem with convent sweets since 1955. Ask for a “pastel de
+      Tentúgal”, a flaky roll of egg cream, or a “pastel de Santa Clara”. Point to anything you cannot name,
+      and say “para levar” to have it boxed.
     phrases:
       tentugal-pastry:
         target: Um pastel de Tentúgal, por favor.
@@ -633,8 +657,9 @@ venues:
     position: [40.0992, -8.493]
     matchRadiusM: 400
     note: >-
-      Portugal’s best-known Roman town lies south of Coimbra, with mosaics still in place. There is little
-      shade, and a museum by the entrance holds the finds.
+      Portugal’s best-known Roman town lies south of Coimbra, with mosaics still in place. Keep to the paths
+      and never step on the ancient floors. There is little shade, so see the ruins before the heat, and hold
+      on to your ticket for the museum.
     phrases:
       turn-fountains-roman-house:
         target: Pode ligar os repuxos da casa romana?
@@ -675,8 +700,9 @@ venues:
     position: [40.2116, -8.426]
     matchRadiusM: 90
     note: >-
-      Coimbra’s market has traded behind the town hall since 1867. Smallholders sell in the morning, and a
-      lift beside it climbs towards the university.
+      Coimbra’s market has traded behind the town hall since 1867. Come in the morning, greet the smallholders
+      with “Bom dia” and ask to taste Rabaçal cheese. The “elevador” beside it saves the climb towards the
+      university.
     phrases:
       rabacal-cheese:
         target: Tem queijo do Rabaçal?

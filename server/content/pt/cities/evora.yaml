@@ -94,8 +94,9 @@ venues:
     position: [38.5718, -7.9067]
     matchRadiusM: 60
     note: >-
-      The granite cathedral is best known for its walkable roof. Visits usually begin with the spiral stair,
-      then take in the cloister and the nave.
+      The granite cathedral is best known for its walkable roof. Say “terraço” at the desk so that your ticket
+      includes it. Visits usually begin with the narrow spiral stair; call out before starting down, and hold
+      children’s hands on top.
     phrases:
       start-climb-roof:
         target: Começo pela subida ao telhado?
@@ -177,8 +178,9 @@ venues:
     position: [38.5722, -7.9073]
     matchRadiusM: 40
     note: >-
-      Évora’s museum occupies the archbishop’s palace between the cathedral and the temple. Its pride is the
-      Flemish altarpiece of the Life of the Virgin.
+      Évora’s museum occupies the archbishop’s palace between the cathedral and the temple. Locals still say
+      “o Museu de Évora”. Ask for “o retábulo flamengo”, the Flemish altarpiece, first if time is short, and
+      leave large bags at the desk.
     phrases:
       where-flemish-panels-from:
         target: Onde estão os painéis flamengos da Sé?
@@ -300,8 +302,9 @@ venues:
     position: [38.5712, -7.9096]
     matchRadiusM: 40
     note: >-
-      This large café has faced Praça do Giraldo since the 1940s. Farmers once struck their deals here on
-      market days.
+      This large café has faced Praça do Giraldo since the 1940s. Order a “queijada de Évora”, the local
+      cheese tart, with your coffee. Stand at the counter for a quick one, or take a table on the square and
+      wait.
     phrases:
       evora-cheese-tart-milky:
         target: Uma queijada de Évora e um galão.
@@ -424,8 +427,9 @@ venues:
     position: [38.5728, -7.9069]
     matchRadiusM: 35
     note: >-
-      The fifteenth-century Lóios convent, beside the Roman temple, is now a hotel. Meals are served around
-      the cloister, and the bedrooms were once cells.
+      The fifteenth-century Lóios convent, beside the Roman temple, is now a hotel. Ask at reception if you
+      would like to dine in the cloister without staying. The bedrooms were once cells, so check the size of
+      yours, and ask about parking before driving in.
     phrases:
       dine-loios-cloister:
         target: Podemos jantar no claustro dos Lóios?
@@ -466,8 +470,9 @@ venues:
     position: [38.5732, -7.9072]
     matchRadiusM: 45
     note: >-
-      The Cadaval family still owns this palace and its church of São João Evangelista. The nave is covered in
-      blue tiles from floor to vault.
+      The Cadaval family still owns this palace and its church of São João Evangelista. Say “só a igreja” if
+      you want only the blue-tiled nave. Ask the attendant to point out the two floor hatches, one over a
+      cistern and one over bones.
     phrases:
       buy-ticket-just-tiled:
         target: Posso comprar bilhete só para a igreja dos azulejos?
@@ -549,8 +554,8 @@ venues:
     position: [38.5607, -7.9073]
     matchRadiusM: 120
     note: >-
-      A few intercity trains a day link Évora with Lisbon. The station is south of the walls, and has tile
-      panels of Alentejo life.
+      A few intercity trains a day link Évora with Lisbon. Seats are reserved, so ask for your return on the
+      “Intercidades” when you arrive. Say which Lisbon stop you want, such as Sete Rios or Oriente.
     phrases:
       how-many-more-intercity:
         target: Quantos Intercidades há ainda hoje para Lisboa?

@@ -9,8 +9,9 @@ venues:
     position: [37.0203, -7.9686]
     matchRadiusM: 1100
     note: >-
-      The Algarve’s airport lies beside the lagoon, a short ride from Faro. It has no railway station, and
-      passport queues for British flights can be long in summer.
+      The Algarve’s airport lies beside the lagoon, a short ride from Faro. It has no railway station, so ask
+      for the bus to the “terminal rodoviário” and walk on from there for trains. Leave time for passport
+      queues on British flights.
     phrases:
       which-bus-connects-faro:
         target: Que autocarro liga à estação de Faro?
@@ -51,8 +52,9 @@ venues:
     position: [37.0133, -7.9349]
     matchRadiusM: 55
     note: >-
-      The cathedral stands on a square of orange trees inside the old walls. Its squat tower looks out over
-      the Ria Formosa.
+      The cathedral stands on a square of orange trees inside the old walls. Buy your ticket at the gate and
+      ask for “a torre” to see over the Ria Formosa. The bells hang right beside you at the top, so be ready
+      for them to strike.
     phrases:
       see-whole-lagoon-from:
         target: Da torre vê-se a ria toda?
@@ -93,8 +95,8 @@ venues:
     position: [37.02, -7.9347]
     matchRadiusM: 55
     note: >-
-      This baroque church was gilded with Brazilian gold. A small chapel in the garden behind is lined with
-      the bones of Carmelite friars.
+      This baroque church was gilded with Brazilian gold. Ask for the “Capela dos Ossos”, which is in the
+      garden behind. The bones are those of Carmelite friars, so touch nothing and keep your voice down.
     phrases:
       bone-chapel-back-garden:
         target: A capela dos ossos é no quintal?
@@ -134,8 +136,8 @@ venues:
     position: [37.0128, -7.9337]
     matchRadiusM: 50
     note: >-
-      The town museum fills a Renaissance convent behind the cathedral. Its centrepiece is a Roman mosaic of
-      the sea god, found near the station.
+      The town museum fills a Renaissance convent behind the cathedral. Ask for “o mosaico do Oceano”, the
+      Roman sea god, and keep behind its rail. Go upstairs as well, where the paintings are easy to miss.
     phrases:
       where-mosaic-god-oceanus:
         target: Onde está o mosaico do deus Oceano?
@@ -176,8 +178,9 @@ venues:
     position: [37.0147, -7.9348]
     matchRadiusM: 40
     note: >-
-      This neoclassical gate leads into the old town, with storks nesting on top. A Moorish horseshoe arch
-      survives inside, and the tourist office is next door.
+      This neoclassical gate leads into the old town, with storks nesting on top. Cars share the passage, so
+      keep to the side as you look for the Moorish arch within. Ask at the tourist office next door whether
+      you can go up.
     phrases:
       storks-stay-all-year:
         target: As cegonhas ficam cá todo o ano?
@@ -217,8 +220,9 @@ venues:
     position: [37.0187, -7.9397]
     matchRadiusM: 120
     note: >-
-      Faro is the junction for Lisbon expresses and the slow Algarve line. Regional trains run west to Lagos
-      and east to the Spanish border.
+      Faro is the junction for Lisbon expresses and the slow Algarve line. Ask “É para Lagos?” or “É para
+      Tavira?” before boarding, as the regional trains look alike in both directions. Lisbon trains need a
+      reserved seat.
     phrases:
       stopping-train-tavira-lagos:
         target: Este regional vai para Tavira ou para Lagos?
@@ -258,8 +262,9 @@ venues:
     position: [37.0065, -7.9945]
     matchRadiusM: 600
     note: >-
-      Faro’s beach is a long sand spit beyond the airport, reached by a bridge. One side faces the ocean and
-      the other the lagoon.
+      Faro’s beach is a long sand spit beyond the airport, reached by a bridge. Locals call it “a Ilha”. Ask
+      for “o lado da ria” for the calm lagoon side, and follow the flags on the ocean side; the bus spares you
+      the summer queue for the bridge.
     phrases:
       water-warmer-lagoon-side:
         target: Do lado da ria a água é mais quente?
@@ -383,8 +388,9 @@ venues:
     position: [37.0953, -7.904]
     matchRadiusM: 150
     note: >-
-      This Roman villa at Estoi is known for its mosaics of plump fish. A farmhouse was later built on top,
-      and the shell of a temple still stands.
+      This Roman villa at Estoi is known for its mosaics of plump fish. Ask at the desk for the plan and for
+      “os mosaicos dos peixes”, and keep off the ancient floors. Check the bus back to Faro before you start
+      round.
     phrases:
       where-fish-mosaics:
         target: Onde estão os mosaicos dos peixes?
@@ -466,8 +472,9 @@ venues:
     position: [37.0206, -7.929]
     matchRadiusM: 80
     note: >-
-      Faro’s covered market is where residents buy their fish and fruit. The Algarve’s figs, almonds and carob
-      make good things to take home.
+      Faro’s covered market is where residents buy their fish and fruit. Ask “Posso provar?” before choosing
+      figs or almonds, and look for “alfarroba”, carob. At the fish counters, say how many you are feeding and
+      let them pick.
     phrases:
       these-clams-from-ria:
         target: Estas amêijoas são da Ria Formosa?

@@ -94,8 +94,9 @@ venues:
     position: [32.6759, -16.9031]
     matchRadiusM: 70
     note: >-
-      Men in straw boaters steer wicker toboggans down the road from below Monte church. The run ends at
-      Livramento, still well above the centre.
+      Men in straw boaters steer wicker toboggans down the road from below Monte church. Pay at the booth
+      first, then let the “carreiros” seat you, and keep your hands inside. The run ends at Livramento, well
+      above the centre, so ask the fare before taking a taxi on.
     phrases:
       will-three-fit-one:
         target: Cabemos três no mesmo cesto?
@@ -137,7 +138,8 @@ venues:
     matchRadiusM: 170
     note: >-
       This steep tropical garden mixes tile panels, oriental pavilions and a lake below a former hotel. The
-      paths are cobbled and lead downhill from the entrance.
+      cobbled paths lead downhill, so ask at the entrance about the “carrinho”, the buggy back up. Take a map
+      and check which exit is nearest the toboggans.
     phrases:
       buggy-back-up:
         target: Há um carrinho para voltar a subir?
@@ -178,8 +180,9 @@ venues:
     position: [32.6764, -16.9025]
     matchRadiusM: 45
     note: >-
-      Madeira’s patron is honoured in this twin-towered church at the top of a long stair. The last Austrian
-      emperor, who died in exile at Monte, is buried inside.
+      Madeira’s patron is honoured in this twin-towered church at the top of a long stair. Give way to
+      pilgrims, some of whom climb it on their knees. Ask for “o túmulo do imperador” to find the last
+      Austrian emperor, and keep quiet at his chapel.
     phrases:
       where-emperor-charles-austria:
         target: Onde está o imperador Carlos da Áustria?
@@ -220,8 +223,9 @@ venues:
     position: [32.6622, -16.8955]
     matchRadiusM: 220
     note: >-
-      The botanical garden steps down a hillside above Funchal. Its patterned carpet of red and green plants
-      is best seen from the terrace above.
+      The botanical garden steps down a hillside above Funchal. Start at the top, and ask for “o miradouro” to
+      look down on the patterned beds. If you came by cable car, check the last return before you wander
+      downhill.
     phrases:
       where-see-carpet-plants:
         target: De onde se vê o tapete de plantas?
@@ -261,8 +265,9 @@ venues:
     position: [32.6478, -16.9108]
     matchRadiusM: 60
     note: >-
-      The Blandy family has shipped Madeira since 1811, and ages it in warm lofts on Avenida Arriaga. The main
-      styles are named after their grapes, from dry Sercial to rich Malmsey.
+      The Blandy family has shipped Madeira since 1811, and ages it in warm lofts on Avenida Arriaga. Ask at
+      the desk for the next tour in English, or for “uma prova” if you only want to taste. Work from dry
+      Sercial up to rich Malmsey.
     phrases:
       taste-from-sercial-through:
         target: Posso provar do Sercial até à Malvasia?
@@ -302,8 +307,9 @@ venues:
     position: [32.6503, -16.9073]
     matchRadiusM: 50
     note: >-
-      This family firm keeps remarkable stocks of old Madeira in a seventeenth-century building. You taste at
-      barrel tables, often with a piece of honey cake.
+      This family firm keeps remarkable stocks of old Madeira in a seventeenth-century building. Take a seat
+      at a barrel table and say “seco” or “doce” to show your taste. Ask the price before trying an old
+      vintage, and save the honey cake for the sweet wines.
     phrases:
       what-oldest-vintage-madeira:
         target: Qual é a frasqueira mais antiga à venda?
@@ -426,8 +432,9 @@ venues:
     position: [32.6443, -16.9139]
     matchRadiusM: 60
     note: >-
-      Cristiano Ronaldo’s trophies are displayed by the harbour in his home town. His bronze statue stands
-      outside.
+      Cristiano Ronaldo’s trophies are displayed by the harbour in his home town. Ask for “o museu do
+      Ronaldo”. Take turns for a photograph with the statue outside, and expect a wait when cruise ships are
+      in; the trophies stay behind glass.
     phrases:
       ballon-trophies-real-ones:
         target: As Bolas de Ouro são as verdadeiras?
@@ -467,8 +474,9 @@ venues:
     position: [32.6497, -16.9062]
     matchRadiusM: 50
     note: >-
-      This biscuit factory has kept its wooden shop counter since 1893. Its honey cake is made with sugar-cane
-      molasses, and is broken by hand rather than cut.
+      This biscuit factory has kept its wooden shop counter since 1893. Wait your turn and ask for “bolo de
+      mel”, or for “broas” if you prefer biscuits. The molasses cake keeps well, and is broken by hand rather
+      than cut.
     phrases:
       one-small-honey-cakes:
         target: Um bolo de mel dos pequenos.
@@ -591,8 +599,9 @@ venues:
     position: [32.6508, -16.914]
     matchRadiusM: 60
     note: >-
-      This manor above the centre is linked with Zarco, Madeira’s first captain. It displays furniture and
-      silver, with carved stonework in the garden.
+      This manor above the centre is linked with Zarco, Madeira’s first captain. Ask for the “caixa de açúcar”
+      furniture, named after sugar crates, and do not lean on it. Leave time for the Manueline windows
+      standing in the garden.
     phrases:
       did-zarco-live-house:
         target: Zarco viveu nesta casa?
@@ -674,7 +683,8 @@ venues:
     matchRadiusM: 40
     note: >-
       This café opened in 1841, and a writer called it the corner of the world because every traveller passed
-      it. Its wicker chairs face the statue of Zarco.
+      it. Wait to be shown to a wicker chair, or ask for “a varanda” upstairs. In Madeira a large white coffee
+      is “uma chinesa”.
     phrases:
       why-called-corner-world:
         target: Porque lhe chamam a esquina do mundo?
@@ -714,8 +724,9 @@ venues:
     position: [32.6497, -16.9083]
     matchRadiusM: 40
     note: >-
-      The former bishop’s palace holds Flemish paintings bought with Madeira’s sugar. The entrance is on Rua
-      do Bispo, behind the arcade on the main square.
+      The former bishop’s palace holds Flemish paintings bought with Madeira’s sugar. Go round to Rua do
+      Bispo, as the arcade on the main square is not the entrance. Ask for “a pintura flamenga” first, and
+      check whether the tower is open.
     phrases:
       why-so-much-flemish:
         target: Porque há tanta pintura flamenga na ilha?

@@ -10,8 +10,9 @@ venues:
     position: [41.4479, -8.2904]
     matchRadiusM: 70
     note: >-
-      Portugal thinks of this small granite castle as its birthplace. A wooden bridge leads from the wall walk
-      to the keep.
+      Portugal thinks of this small granite castle as its birthplace. Ask for the “bilhete conjunto” if you
+      will also see the ducal palace below. Go in single file along the wall walk, and let people off the
+      keep’s wooden bridge before crossing.
     phrases:
       was-afonso-henriques-really:
         target: Afonso Henriques nasceu mesmo aqui?
@@ -52,8 +53,9 @@ venues:
     position: [41.4465, -8.291]
     matchRadiusM: 80
     note: >-
-      The first Duke of Bragança’s palace bristles with brick chimneys. It was heavily rebuilt in the
-      twentieth century, and is hung with huge tapestries.
+      The first Duke of Bragança’s palace bristles with brick chimneys. Say at the desk whether you want the
+      castle too, as there is a joint ticket. The route is one-way; keep your hands and flash away from the
+      huge tapestries.
     phrases:
       joint-ticket-castle:
         target: Há bilhete conjunto com o castelo?
@@ -93,8 +95,9 @@ venues:
     position: [41.4426, -8.2922]
     matchRadiusM: 40
     note: >-
-      The museum occupies the cloister of the old collegiate church. Its treasures include the padded tunic
-      that King João I wore at Aljubarrota in 1385.
+      The museum occupies the cloister of the old collegiate church. Ask for “o loudel”, the padded tunic that
+      King João I wore at Aljubarrota in 1385. Its room is kept dim to protect the cloth, so do not use a
+      torch or flash.
     phrases:
       where-king-joao-battle:
         target: Onde está o loudel de Dom João?
@@ -135,8 +138,9 @@ venues:
     position: [41.4429, -8.2925]
     matchRadiusM: 40
     note: >-
-      The town grew up around this church and its olive tree. The Gothic canopy outside commemorates the
-      Battle of Salado.
+      The town grew up around this church and its olive tree. Ask for “o Largo da Oliveira” if you are lost in
+      the lanes. The church is in daily use, so finish your drink on the square first and stay at the back
+      during Mass.
     phrases:
       what-legend-olive-tree:
         target: Qual é a lenda da oliveira?
@@ -170,6 +174,14 @@ venues:
             meaning: In mid-August.
           - target: A data está no aviso da porta.
             meaning: The date is on the door notice.
+      visit-during-mass:
+        target: A igreja está aberta ou está a haver missa?
+        english: Is the church open, or is there a Mass on?
+        responses:
+          - target: Está aberta, entre à vontade.
+            meaning: It’s open, go right in.
+          - target: A missa está a acabar. Espere um bocadinho.
+            meaning: Mass is just ending. Wait a moment.
   teleferico:
     name: Teleférico de Guimarães
     scenario: metro_bus
@@ -219,8 +231,9 @@ venues:
     position: [41.4318, -8.2697]
     matchRadiusM: 300
     note: >-
-      An Art Deco granite church crowns the hill above Guimarães. Paths squeeze between giant mossy boulders
-      to grottoes and viewpoints.
+      An Art Deco granite church crowns the hill above Guimarães. Ask for “o miradouro” to find the view, and
+      wear shoes that grip, as the paths between the boulders are mossy. The grottoes are shrines, so picnic
+      at the tables instead.
     phrases:
       where-path-between-boulders:
         target: Por onde se passa entre os penedos?
@@ -260,8 +273,9 @@ venues:
     position: [41.4429, -8.2768]
     matchRadiusM: 150
     note: >-
-      The monastery of Santa Marinha da Costa, on the slope of Penha, is now a hotel. Some bedrooms are former
-      cells, off an immense corridor.
+      The monastery of Santa Marinha da Costa, on the slope of Penha, is now a hotel. Tell a taxi driver “a
+      Pousada da Costa”. If you are not staying, ask at reception to see the cloister and the tiled veranda,
+      and walk softly past the bedrooms.
     phrases:
       was-room-monk-cell:
         target: O meu quarto era uma cela de monge?
@@ -301,8 +315,9 @@ venues:
     position: [41.4441, -8.2929]
     matchRadiusM: 40
     note: >-
-      This family shop on Rua de Santa Maria keeps the recipes of the nuns of Santa Clara. Its two
-      specialities are both made with egg, almond and squash.
+      This family shop on Rua de Santa Maria keeps the recipes of the nuns of Santa Clara. Ask for a “torta de
+      Guimarães”, a flaky half-moon, and a slice of “toucinho do céu”. Both are made with egg, almond and
+      squash, and one of each is plenty for two.
     phrases:
       guimaraes-torta:
         target: Uma torta de Guimarães, por favor.
@@ -342,8 +357,9 @@ venues:
     position: [41.4428, -8.2967]
     matchRadiusM: 50
     note: >-
-      This old-fashioned archaeology museum spreads into a Gothic cloister. It holds finds from the Iron Age
-      hill forts that Martins Sarmento excavated.
+      This old-fashioned archaeology museum spreads into a Gothic cloister. Speak to the desk first, as
+      someone may need to take you round. Ask here about visiting Briteiros, the hill fort where many of the
+      finds were dug up.
     phrases:
       these-pieces-come-from:
         target: Estas peças vêm da Citânia de Briteiros?
@@ -377,6 +393,14 @@ venues:
             meaning: Yes, he photographed his digs.
           - target: Sim, dos primeiros no país.
             meaning: Yes, one of the country’s first.
+      accompanied-visit:
+        target: A visita ao museu é livre ou acompanhada?
+        english: Do I go round the museum alone or with someone?
+        responses:
+          - target: Eu vou consigo. É só um momento.
+            meaning: I’ll go with you. Just a moment.
+          - target: Pode ir à vontade. Comece pelo claustro.
+            meaning: Go round as you like. Start with the cloister.
   citania-de-briteiros:
     name: Citânia de Briteiros
     scenario: museum
@@ -466,8 +490,9 @@ venues:
     position: [41.4431, -8.2987]
     matchRadiusM: 90
     note: >-
-      Brass-clad galleries stand on the site of the old market. The artist’s own work is shown beside his
-      African, Chinese and pre-Columbian collections.
+      Brass-clad galleries stand on the site of the old market. Locals know the place as the “Plataforma das
+      Artes”. Take the room guide from the desk, since the artist’s work is mixed in with his African, Chinese
+      and pre-Columbian collections.
     phrases:
       where-room-african-masks:
         target: Onde é a sala das máscaras africanas?

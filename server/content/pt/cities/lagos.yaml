@@ -51,8 +51,9 @@ venues:
     position: [37.0915, -8.6695]
     matchRadiusM: 150
     note: >-
-      Ochre cliffs enclose this sheltered cove, reached by steps. It faces east, so it loses the sun in the
-      afternoon.
+      Ochre cliffs enclose this sheltered cove, reached by steps. Come in the morning, as it loses the sun in
+      the afternoon. Lay your towel well away from the cliff foot, where signs saying “arribas instáveis” warn
+      of falling rock.
     phrases:
       when-cliff-block-sun:
         target: A que horas a falésia tapa o sol?
@@ -92,7 +93,9 @@ venues:
     position: [37.0873, -8.6685]
     matchRadiusM: 120
     note: >-
-      A long wooden stair drops to two tiny coves joined by a tunnel. There is very little sand at high tide.
+      A long wooden stair drops to two tiny coves joined by a tunnel. Ask “A que horas é a maré baixa?” before
+      going down, as there is very little sand at high tide. Carry water with you, and give way to people
+      climbing up.
     phrases:
       sand-left-high-tide:
         target: Sobra areia com a maré cheia?
@@ -132,8 +135,9 @@ venues:
     position: [37.1075, -8.656]
     matchRadiusM: 600
     note: >-
-      Kilometres of flat sand curve east from the marina towards Alvor. There is always room here, and usually
-      an afternoon breeze.
+      Kilometres of flat sand curve east from the marina towards Alvor. Rows of sunbeds belong to the beach
+      restaurants, so ask there for an “espreguiçadeira”. Swim by a lifeguard’s flag, as long stretches are
+      unwatched, and anchor your parasol for the afternoon breeze.
     phrases:
       little-boat-cross-channel:
         target: O barquinho atravessa o canal para a cidade?
@@ -173,8 +177,9 @@ venues:
     position: [37.0853, -8.689]
     matchRadiusM: 300
     note: >-
-      This broad beach under layered cliffs is the locals’ choice. It catches more swell than the coves, and a
-      clifftop path leads west to Luz.
+      This broad beach under layered cliffs is the locals’ choice. It catches more swell than the coves, so
+      check the flag: yellow means no swimming and red means stay out. Ask for “o caminho para a Luz” for the
+      clifftop walk.
     phrases:
       where-path-luz-start:
         target: Onde começa o trilho para a Luz?
@@ -256,7 +261,8 @@ venues:
     position: [37.0994, -8.6715]
     matchRadiusM: 50
     note: >-
-      This small church is lined with exuberant gilded carving. You reach it through the town museum next door.
+      This small church is lined with exuberant gilded carving. Ask for the “Museu de Lagos” next door, as you
+      reach the church through it. Take off your hat, and keep bags clear of the woodwork.
     phrases:
       enter-church-through-museum:
         target: Entra-se na igreja pelo museu?
@@ -338,8 +344,8 @@ venues:
     position: [37.1085, -8.6717]
     matchRadiusM: 110
     note: >-
-      The Algarve line ends behind the marina. The centre is across a footbridge that lifts to let yachts
-      through.
+      The Algarve line ends behind the marina. For Lisbon, ask about the change at Tunes, and buy the whole
+      journey here. Leave spare time coming from the centre, as the footbridge lifts to let yachts through.
     phrases:
       change-tunes-lisbon:
         target: Para Lisboa tenho de mudar em Tunes?
@@ -380,8 +386,9 @@ venues:
     position: [37.001, -8.948]
     matchRadiusM: 500
     note: >-
-      A single great wall closes off the windswept headland linked with Henry the Navigator. The circuit of
-      the cliffs is long and has no shade.
+      A single great wall closes off the windswept headland linked with Henry the Navigator. Buy your ticket
+      at the gate, and take water and a jacket for the long, shadeless circuit. Keep to the path, and do not
+      follow the anglers out to the edge.
     phrases:
       was-really-school-navigation:
         target: Houve mesmo uma escola de navegação?
@@ -422,8 +429,9 @@ venues:
     position: [37.023, -8.9964]
     matchRadiusM: 250
     note: >-
-      A red lighthouse marks the south-western corner of Europe. Crowds gather for sunset on unfenced cliffs,
-      and it is cold even in summer.
+      A red lighthouse marks the south-western corner of Europe. Stay well back from the unfenced cliffs, and
+      bring a jacket even in summer. If you came by bus, ask the driver “A que horas é o último?”, as it may
+      leave before sunset.
     phrases:
       lighthouse-courtyard-open-today:
         target: O pátio do farol está aberto hoje?
@@ -464,8 +472,9 @@ venues:
     position: [37.147, -8.766]
     matchRadiusM: 300
     note: >-
-      This small, leafy zoo lies inland near Barão de São João. Its monkeys live on islands, and keepers give
-      talks at feeding times.
+      This small, leafy zoo lies inland near Barão de São João. Ask at the gate for the “horário das
+      alimentações”, the feeding times, and plan your round by the keepers’ talks. Do not throw food to the
+      monkeys on their islands.
     phrases:
       when-penguins-fed:
         target: Quando dão de comer aos pinguins?

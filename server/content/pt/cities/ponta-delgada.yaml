@@ -9,8 +9,9 @@ venues:
     position: [37.7433, -25.6965]
     matchRadiusM: 1100
     note: >-
-      São Miguel’s airport is just west of town, and is the hub for the other Azores. The small inter-island
-      planes have tight baggage limits and depend on the weather.
+      São Miguel’s airport is just west of town, and is the hub for the other Azores. Ask at check-in about
+      your cabin bag, as the small inter-island planes have tight limits. If weather stops a flight, go to the
+      airline’s desk, which islanders call “a SATA”.
     phrases:
       will-pico-flight-go:
         target: O voo para o Pico sai com este tempo?
@@ -51,8 +52,9 @@ venues:
     position: [37.7417, -25.6645]
     matchRadiusM: 70
     note: >-
-      The town market is the place for São Miguel’s small pineapples, yams and pepper paste. It is busiest on
-      Friday and Saturday mornings.
+      The town market is the place for São Miguel’s small pineapples, yams and pepper paste. Ask for an
+      “ananás” and say “para hoje” if you want it ripe for today. Come on a Friday or Saturday morning, and
+      ask for a sliver before choosing an island cheese.
     phrases:
       pick-pineapple-eat-today:
         target: Escolhe-me um ananás para comer hoje?
@@ -133,8 +135,8 @@ venues:
     position: [37.7403, -25.6698]
     matchRadiusM: 40
     note: >-
-      Alcides has been known for its steak since the 1950s. The beef comes from the island’s pastures, and is
-      served with garlic and red pepper.
+      Alcides has been known for its steak since the 1950s. Order “bife à Alcides”, which comes with garlic
+      and red pepper, and say “mal passado” for rare or “bem passado” for well done. Book for dinner.
     phrases:
       house-steak-fillet:
         target: Um bife à Alcides, do lombo.
@@ -175,8 +177,8 @@ venues:
     position: [37.7475, -25.6808]
     matchRadiusM: 120
     note: >-
-      This lava tube runs under the western edge of town. Visits are guided, helmets are provided, and the
-      roof drips.
+      This lava tube runs under the western edge of town. Visits are guided, so book and say whether you want
+      the short or the long route. Keep your helmet on, expect drips and do not touch the formations.
     phrases:
       crawl-long-tour:
         target: Na visita longa é preciso rastejar?
@@ -258,8 +260,9 @@ venues:
     position: [37.7428, -25.6672]
     matchRadiusM: 70
     note: >-
-      The island’s museum began as a teacher’s natural history collection in 1876. Its main site is the
-      convent of Santo André, with two more close by.
+      The island’s museum began as a teacher’s natural history collection in 1876. It has three sites, so ask
+      for the “bilhete conjunto” and have staff mark them on a map. Start at the main one, the convent of
+      Santo André.
     phrases:
       ticket-valid-all-three:
         target: O bilhete vale para os três núcleos?
@@ -300,8 +303,9 @@ venues:
     position: [37.7385, -25.6735]
     matchRadiusM: 70
     note: >-
-      The Convent of Hope guards the most revered statue in the Azores. It is kept behind a grille, and people
-      pray there with deep feeling.
+      The Convent of Hope guards the most revered statue in the Azores. Call it “o Senhor Santo Cristo”, and
+      ask when it can be seen. People pray at the grille with deep feeling, so wait behind them in silence and
+      do not photograph them.
     phrases:
       when-statue-seen-close:
         target: Quando se pode ver a imagem de perto?

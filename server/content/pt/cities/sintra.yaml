@@ -60,8 +60,9 @@ venues:
     position: [38.7963, -9.396]
     matchRadiusM: 200
     note: >-
-      A millionaire’s fantasy garden of grottoes, towers and tunnels surrounds this neo-Manueline house. The
-      famous well is one-way, from the top down, and wet underfoot.
+      A millionaire’s fantasy garden of grottoes, towers and tunnels surrounds this neo-Manueline house. Book
+      a slot and ask for the “Poço Iniciático” first, as its queue grows. The well is one-way, from the top
+      down, so keep moving and mind the wet steps.
     phrases:
       where-enter-initiation-well:
         target: Por onde se entra no Poço Iniciático?
@@ -102,8 +103,9 @@ venues:
     position: [38.7926, -9.3893]
     matchRadiusM: 250
     note: >-
-      The Moorish walls snake along a ridge high above the town. The ticket check is a woodland walk from the
-      road, and the battlements are exposed to the wind.
+      The Moorish walls snake along a ridge high above the town. Keep your ticket handy, as the check is a
+      woodland walk from the road. Give way on the narrow battlements, and hold on to hats and children in the
+      wind.
     phrases:
       much-further-royal-tower:
         target: Falta muito para a Torre Real?
@@ -144,8 +146,9 @@ venues:
     position: [38.7976, -9.3906]
     matchRadiusM: 90
     note: >-
-      Two huge white chimneys mark the medieval royal palace in the town centre. Its rooms are named after
-      their painted ceilings.
+      Two huge white chimneys mark the medieval royal palace in the town centre. Ask for “o Palácio da Vila”,
+      or you may be sent up to Pena. Follow the one-way route, and look up in each room, as they are named
+      after their ceilings.
     phrases:
       why-magpies-painted-ceiling:
         target: Porque há pegas pintadas no teto?
@@ -227,8 +230,8 @@ venues:
     position: [38.7966, -9.3905]
     matchRadiusM: 50
     note: >-
-      This bakery has been in the old town since 1862. It is known for travesseiros, long pastry pillows of
-      egg and almond cream that are best eaten warm.
+      This bakery has been in the old town since 1862. Take a numbered ticket and ask for “travesseiros”, long
+      pillows of egg and almond cream, to eat warm. If it is packed, try the second branch just up the lane.
     phrases:
       two-travesseiros-still-warm:
         target: Dois travesseiros ainda quentes, por favor.
@@ -268,8 +271,9 @@ venues:
     position: [38.7977, -9.3877]
     matchRadiusM: 50
     note: >-
-      Sapa’s little cheese and cinnamon tarts go back to the eighteenth century. The shop and its tiny tearoom
-      stand on the road between the station and the old town.
+      Sapa’s little cheese and cinnamon tarts go back to the eighteenth century. Ask for “um pacote” to take a
+      paper-wrapped roll away, or order one with tea in the tiny back room. The thin, hard case is meant to be
+      eaten.
     phrases:
       packet-queijadas:
         target: Um pacote de queijadas, por favor.
@@ -309,8 +313,9 @@ venues:
     position: [38.7987, -9.3866]
     matchRadiusM: 120
     note: >-
-      The line from Lisbon ends at this tiled station, a short walk from the old town. Buses for the palaces
-      wait outside, along with many people selling tours.
+      The line from Lisbon ends at this tiled station, a short walk from the old town. For Pena, ask for “o
+      quatro três quatro”, bus 434, and check which way the queue runs. A polite “Não, obrigado” or “obrigada”
+      is enough for the tour sellers outside.
     phrases:
       where-pena-stop:
         target: Onde para o quatro três quatro para a Pena?
@@ -435,8 +440,9 @@ venues:
     position: [38.7505, -9.259]
     matchRadiusM: 250
     note: >-
-      This rococo summer palace lies between Lisbon and Sintra. Its formal gardens have a canal lined with
-      tiles, where the court once went boating.
+      This rococo summer palace lies between Lisbon and Sintra. Say “palácio e jardins” at the desk if you
+      want both, and keep your ticket. Ask for “o canal dos azulejos”, the tiled canal, which lies below the
+      formal gardens.
     phrases:
       did-they-really-go:
         target: Andavam mesmo de barco no canal dos azulejos?
@@ -476,8 +482,9 @@ venues:
     position: [38.7962, -9.3988]
     matchRadiusM: 130
     note: >-
-      This eighteenth-century palace on the Monserrate road is now a hotel. An arch joins its two wings and
-      frames Pena on the hill above.
+      This eighteenth-century palace on the Monserrate road is now a hotel. Walk through the arch for the
+      view, then turn round to see it frame Pena. To go indoors, tell the doorman that you have come for tea
+      or a drink, and dress neatly.
     phrases:
       non-guests-go-viewpoint:
         target: Quem não é hóspede pode ir ao miradouro?
@@ -517,8 +524,9 @@ venues:
     position: [38.7961, -9.3925]
     matchRadiusM: 50
     note: >-
-      Open since 1764, Lawrence’s claims to be the oldest hotel in the Iberian Peninsula. Byron stayed here,
-      and the rooms have names rather than numbers.
+      Open since 1764, Lawrence’s claims to be the oldest hotel in the Iberian Peninsula. Rooms have names
+      rather than numbers, so learn yours at check-in. If you have come because of Byron, ask reception about
+      tea in the sitting rooms.
     phrases:
       byron-room:
         target: Podemos ficar no quarto do Byron?
@@ -558,8 +566,9 @@ venues:
     position: [38.8037, -9.449]
     matchRadiusM: 100
     note: >-
-      Founded in 1931, this cooperative makes wine from ungrafted vines grown in sand by the Atlantic. Its
-      long cellar is lined with huge casks of tropical wood.
+      Founded in 1931, this cooperative makes wine from ungrafted vines grown in sand by the Atlantic. Book a
+      tasting, and ask for “chão de areia” to be sure of the sand-grown wine. The red is “Ramisco” and the
+      white “Malvasia”.
     phrases:
       taste-sand-grown-ramisco:
         target: Queria provar o Ramisco de chão de areia.
@@ -599,8 +608,9 @@ venues:
     position: [38.8253, -9.4697]
     matchRadiusM: 250
     note: >-
-      A stream runs across this family beach at the end of Sintra’s vintage tram line. The surf is strong, and
-      mornings are often misty.
+      A stream runs across this family beach at the end of Sintra’s vintage tram line. The surf is strong, so
+      ask the lifeguard where to swim and keep children out of the stream. Check the last “elétrico” before
+      you settle, as the tram is seasonal.
     phrases:
       tram-sintra-running-today:
         target: O elétrico para Sintra circula hoje?

@@ -61,7 +61,8 @@ venues:
     matchRadiusM: 40
     note: >-
       This fifteenth-century synagogue was used for only a few decades before Portugal’s Jews were expelled or
-      forced to convert. It is now a small museum.
+      forced to convert. Greet the attendant and ask about the jars set in the corners, which help the sound.
+      The single room matters deeply to Jewish visitors, so give anyone praying some space.
     phrases:
       what-clay-jars-corners:
         target: Para que servem as bilhas nos cantos?
@@ -95,14 +96,23 @@ venues:
             meaning: A jail, a chapel and a warehouse.
           - target: Muita coisa, até Samuel Schwarz a comprar.
             meaning: Many things, until Samuel Schwarz bought it.
+      wait-for-group:
+        target: Podemos entrar já ou esperamos que o grupo saia?
+        english: Can we go in now, or shall we wait for the group to leave?
+        responses:
+          - target: Entrem, ainda há espaço.
+            meaning: Come in, there’s still room.
+          - target: Esperem dois minutos, que a sala é pequena.
+            meaning: Wait two minutes, the room is small.
   museu-dos-fosforos:
     name: Museu dos Fósforos
     scenario: museum
     position: [39.6003, -8.4143]
     matchRadiusM: 60
     note: >-
-      Tens of thousands of matchboxes fill rooms of the São Francisco convent. They were all gathered by one
-      man, Aquiles da Mota Lima.
+      Tens of thousands of matchboxes fill rooms of the São Francisco convent. They are arranged by country,
+      so tell the attendant where you are from and ask to be pointed to your shelf. Enter through the convent
+      courtyard.
     phrases:
       how-did-matchbox-collection:
         target: Como começou a coleção de fósforos?
@@ -143,8 +153,9 @@ venues:
     position: [39.6013, -8.4075]
     matchRadiusM: 70
     note: >-
-      The Templar masters were buried in this Gothic church across the river. You step down into the nave,
-      beneath a large rose window.
+      The Templar masters were buried in this Gothic church across the river. Mind the steps down into the
+      nave, and ask for “a lápide de Gualdim Pais” to find the town founder’s stone. It is still a parish
+      church, so wait outside during a funeral.
     phrases:
       where-gualdim-pais-tombstone:
         target: Onde está a lápide de Gualdim Pais?
@@ -185,8 +196,9 @@ venues:
     position: [39.6037, -8.4146]
     matchRadiusM: 40
     note: >-
-      The town’s main church faces the chequered Praça da República. It has a flamboyant doorway and
-      sixteenth-century panels by Gregório Lopes.
+      The town’s main church faces the chequered Praça da República. Visit between Masses, and take off your
+      hat at the carved doorway. Ask for the “pinturas de Gregório Lopes”, the sixteenth-century panels along
+      the walls.
     phrases:
       which-paintings-by-gregorio:
         target: Quais são as pinturas de Gregório Lopes?
@@ -226,8 +238,9 @@ venues:
     position: [39.6043, -8.4126]
     matchRadiusM: 50
     note: >-
-      This cake shop by the old bridge has sold Tomar’s egg sweets since 1960. The name of its best-known one
-      means “kiss me quick”.
+      This cake shop by the old bridge has sold Tomar’s egg sweets since 1960. Ask for “beija-me depressa”,
+      which means “kiss me quick”; the staff have heard every joke. Try a syrupy “fatia de Tomar” too, with a
+      fork.
     phrases:
       box-kiss-quick-sweets:
         target: Uma caixa de Beija-me Depressa.
@@ -267,8 +280,9 @@ venues:
     position: [39.6039, -8.4136]
     matchRadiusM: 40
     note: >-
-      Paraíso opened in 1911 on the main pedestrian street, and keeps its 1940s mirrors and columns. It is a
-      café by day and a bar at night.
+      Paraíso opened in 1911 on the main pedestrian street, and keeps its 1940s mirrors and columns. Ask for
+      “a Corredoura”, the local name for that street. Order a coffee before photographing the room, and come
+      by day for quiet, as it turns into a bar at night.
     phrases:
       decor-unchanged-since-forties:
         target: A decoração é a mesma dos anos quarenta?
@@ -309,8 +323,9 @@ venues:
     position: [39.6008, -8.418]
     matchRadiusM: 200
     note: >-
-      The convent’s walled wood fills the valley below the castle. A formal garden at the gate gives way to
-      shady, uneven paths.
+      The convent’s walled wood fills the valley below the castle. Ask for the “Charolinha”, a little round
+      pavilion hidden among the trees. Check the closing time at the gate, and never smoke on the dry summer
+      paths.
     phrases:
       how-find-little-round:
         target: Como encontro a Charolinha?
@@ -351,8 +366,9 @@ venues:
     position: [39.6085, -8.4395]
     matchRadiusM: 350
     note: >-
-      This aqueduct carried water to the convent across a valley west of town. The walkway on top is narrow,
-      high and largely unguarded.
+      This aqueduct carried water to the convent across a valley west of town. The walkway on top is narrow
+      and largely unguarded, so stay off it in wind or with children. Nobody is on duty; if you come by taxi,
+      ask “Pode esperar?”.
     phrases:
       path-top-barrier:
         target: O caminho lá em cima tem proteção?
@@ -392,8 +408,9 @@ venues:
     position: [39.5987, -8.4133]
     matchRadiusM: 110
     note: >-
-      Regional trains from Lisbon end their run here, a few minutes from the old town. The bus station is next
-      door.
+      Regional trains from Lisbon end their run here, a few minutes from the old town. For Porto or Coimbra,
+      ask about the change at Entroncamento. For Fátima, use the bus station next door, since the railway
+      passes far from the shrine.
     phrases:
       coimbra-change-lamarosa-entroncamento:
         target: Para Coimbra mudo na Lamarosa ou no Entroncamento?
@@ -433,8 +450,9 @@ venues:
     position: [39.6072, -8.414]
     matchRadiusM: 100
     note: >-
-      Tomar’s large riverside hotel has stood beside the Mouchão park since the 1960s. Rooms sell out far
-      ahead for the Festival of the Trays.
+      Tomar’s large riverside hotel has stood beside the Mouchão park since the 1960s. Ask for “vista para o
+      castelo” when you check in. For the “Festa dos Tabuleiros”, the Festival of the Trays, book far ahead
+      and ask which streets will close.
     phrases:
       room-facing-templar-castle:
         target: Tem um quarto virado para o castelo dos Templários?
