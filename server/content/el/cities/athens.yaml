@@ -205,8 +205,9 @@ venues:
     position: [37.9693, 23.7331]
     matchRadiusM: 150
     note: >-
-      A few colossal columns remain of a temple that took over six centuries to finish. The gate
-      is on Vasilissis Olgas Avenue, not at Hadrian’s Arch. Some columns may be in scaffolding.
+      A few colossal columns remain of a temple that took over six centuries to finish. Ask for the “Stíles”,
+      the columns, as Athenians do, and go to the gate on Vasilissis Olgas Avenue rather than Hadrian’s Arch.
+      Stay behind the ropes round the fallen drums.
     phrases:
       columns:
         target: Πόσες κολόνες είχε αρχικά ο ναός;
@@ -240,6 +241,14 @@ venues:
             meaning: The Emperor Hadrian.
           - target: Οι Ρωμαίοι, έξι αιώνες μετά.
             meaning: The Romans, six centuries later.
+      entrance:
+        target: Από πού μπαίνουμε στον ναό του Δία;
+        english: Where do we go in for the Temple of Zeus?
+        responses:
+          - target: Από τη λεωφόρο, λίγο πιο κάτω.
+            meaning: From the avenue, a little further down.
+          - target: Από εδώ. Έχετε βγάλει εισιτήριο;
+            meaning: Through here. Have you got a ticket?
   panathenaic-stadium:
     name: Panathenaic Stadium
     localName: Παναθηναϊκό Στάδιο
@@ -248,8 +257,9 @@ venues:
     position: [37.9683, 23.7411]
     matchRadiusM: 180
     note: >-
-      Athenians call it the Kallimármaro, after the marble that it is built from. It hosted the
-      first modern Olympics in 1896. The upper tiers are steep and have no rails.
+      Athenians call it the Kallimármaro, after the marble that it is built from. Ask for the audio guide with
+      your ticket, and take the athletes’ tunnel to see the Olympic torches. You may jog on the track, but go
+      carefully on the steep, unrailed tiers.
     phrases:
       run:
         target: Μπορώ να τρέξω έναν γύρο στον στίβο;
@@ -847,9 +857,9 @@ venues:
     position: [37.9782, 23.7178]
     matchRadiusM: 170
     note: >-
-      Ancient Athens buried its dead here, outside the main city gate. The entrance is on Ermou
-      Street and is nearer Thissio station than Kerameikos station. It is one of the quietest
-      sites in the centre.
+      Ancient Athens buried its dead here, outside the main city gate. Use the entrance on Ermou Street, which
+      is nearer Thissio station than Kerameikos station. Ask for “to mousío” to see the original grave
+      markers, and do not sit on the tombs.
     phrases:
       tombs:
         target: Ποια είναι η οδός των Τάφων;
@@ -883,6 +893,14 @@ venues:
             meaning: The lower courses are.
           - target: Ναι, το έχτισαν βιαστικά μετά τους Πέρσες.
             meaning: Yes, they built it in haste after the Persians.
+      museum-included:
+        target: Με το ίδιο εισιτήριο μπαίνω και στο μουσείο του Κεραμεικού;
+        english: Does the same ticket get me into the Kerameikos museum?
+        responses:
+          - target: Ναι, είναι δίπλα στην είσοδο.
+            meaning: Yes, it’s next to the entrance.
+          - target: Ναι, αλλά πηγαίνετε τώρα, γιατί κλείνει.
+            meaning: Yes, but go now, because it’s closing.
   roman-agora:
     name: Roman Agora
     localName: Ρωμαϊκή Αγορά
@@ -890,9 +908,9 @@ venues:
     position: [37.9743, 23.7261]
     matchRadiusM: 90
     note: >-
-      This small Roman marketplace is a different site from the Ancient Agora. Its highlight is
-      the Tower of the Winds, which locals call the Aérides. The entrance is beside the great
-      western gate.
+      This small Roman marketplace is a different site from the Ancient Agora. Ask for the “Aérides”, the
+      local name for its Tower of the Winds, and go in beside the great western gate. Check that your ticket
+      names this site before you queue.
     phrases:
       tower:
         target: Μπαίνουμε μέσα στον Πύργο των Ανέμων;
@@ -1321,8 +1339,9 @@ venues:
     position: [37.9755, 23.7260]
     matchRadiusM: 70
     note: >-
-      A wall of Corinthian columns beside Monastiraki station marks the emperor’s library. Three
-      churches were later built in turn in its courtyard. The entrance is on Areos Street.
+      A wall of Corinthian columns beside Monastiraki station marks the emperor’s library. Go in from Areos
+      Street, and have a ticket for this site, as the two agoras nearby are separate. Ask for the “Níki”, a
+      statue of Victory in a small room that is easy to miss.
     phrases:
       scrolls:
         target: Πού φύλαγαν τους παπύρους;

@@ -10,9 +10,9 @@ venues:
     position: [35.5187, 24.0153]
     matchRadiusM: 60
     note: >-
-      The red building at the harbour mouth adjoins the Firkas fortress. It is full of ship models
-      and has a section on the Battle of Crete. Its Minoan ship is kept at the other end of the
-      harbour.
+      The red building at the harbour mouth adjoins the Firkas fortress. Ask for the “Naftikó Mousío”, and for
+      “Máchi tis Krítis” to find the Battle of Crete rooms. Check at the desk whether the Minoan ship, at the
+      harbour’s other end, is open.
     phrases:
       minoan:
         target: Πού είναι το αντίγραφο του μινωικού πλοίου;
@@ -53,9 +53,9 @@ venues:
     position: [35.5183, 24.0385]
     matchRadiusM: 120
     note: >-
-      The collection moved in 2022 to a new building in Chalepa, east of the centre. Older maps
-      still show it in a church on Halidon Street. It covers western Crete from prehistory to
-      Rome.
+      The collection moved in 2022 to a new building in Chalepa, east of the centre. Tell a taxi driver “sti
+      Chalépa”, as older maps still show it on Halidon Street. At the desk, ask where the Master Impression
+      is, since this famous sealing is tiny.
     phrases:
       seal:
         target: Πού είναι το σφράγισμα του Δεσπότη;
@@ -97,8 +97,9 @@ venues:
     position: [35.5195, 24.0167]
     matchRadiusM: 60
     note: >-
-      The lighthouse looks close from the quay but is reached by a long walk round the sea wall.
-      The tower itself is closed. The stones are uneven, unfenced and unlit in places.
+      The lighthouse looks close from the quay but is reached by a long walk round the sea wall. Ask for the
+      “fáros”, and set off from the eastern end of the harbour with water and good shoes. The tower is closed;
+      turn back if waves are wetting the unfenced stones.
     phrases:
       walk:
         target: Από πού ξεκινάει ο μόλος για τον φάρο;
@@ -183,8 +184,9 @@ venues:
     position: [35.5130, 24.0205]
     matchRadiusM: 60
     note: >-
-      Iordanis has made one thing since the 1920s, a flat bougátsa filled with sharp local cheese.
-      It is cut and weighed in front of you. Come in the morning.
+      Iordanis has made one thing since the 1920s, a flat bougátsa filled with sharp local cheese. Come in the
+      morning and ask for “mía merída”, one portion, which is cut and weighed in front of you. Say “me
+      záchari” to have it with sugar, as many locals do.
     phrases:
       sugar:
         target: Τη χανιώτικη την τρώνε με ζάχαρη;
@@ -225,9 +227,9 @@ venues:
     position: [35.5165, 24.0160]
     matchRadiusM: 40
     note: >-
-      Tamam has served Cretan and eastern Mediterranean dishes in an old bathhouse since the
-      1980s. It has rooms on both sides of Zambeliou Street. Tables are close together and queues
-      form by nine.
+      Tamam has served Cretan and eastern Mediterranean dishes in an old bathhouse since the 1980s. It has
+      rooms on both sides of the lane, so speak to a waiter before sitting, and come before nine to miss the
+      queue. Order several dishes “gia ti mési”, for the middle.
     phrases:
       bath:
         target: Έχετε τραπέζι μέσα στο παλιό χαμάμ;
@@ -311,8 +313,9 @@ venues:
     position: [35.5397, 24.1403]
     matchRadiusM: 1200
     note: >-
-      The airport is on the Akrotiri peninsula and shares its runway with the air force.
-      Photographing the military side is forbidden. Coaches run to Chania’s bus station.
+      The airport is on the Akrotiri peninsula and shares its runway with the air force. Do not photograph the
+      military side, even from the steps of the plane. For town, ask for the “KTEL”, the coach to Chania’s bus
+      station.
     phrases:
       old-town:
         target: Μπαίνει το ταξί στην παλιά πόλη των Χανίων;
@@ -575,8 +578,9 @@ venues:
     position: [35.4628, 24.1418]
     matchRadiusM: 300
     note: >-
-      This ancient city looks over Souda Bay from a plateau. Its vaulted Roman cisterns are the
-      highlight. The theatre is a short walk from the main enclosure.
+      This ancient city looks over Souda Bay from a plateau. Ask for the “dexamenés”, the vaulted Roman
+      cisterns, and let your eyes adjust before stepping in. Have the attendant point out the theatre, a short
+      walk from the main enclosure.
     phrases:
       cisterns:
         target: Μπαίνουμε μέσα στις ρωμαϊκές δεξαμενές;
@@ -617,8 +621,8 @@ venues:
     position: [35.4985, 23.5790]
     matchRadiusM: 600
     note: >-
-      A string of broad sandy beaches faces due west. A west wind brings big waves and currents.
-      The ruins of an ancient harbour lie on dry land to the north.
+      A string of broad sandy beaches faces due west. A west wind brings big waves and currents, so ask “Échei
+      révmata?” before swimming. If you stay for sunset, check first that there is still a bus back.
     phrases:
       big-beach:
         target: Ποια είναι η Παχιά Άμμος;

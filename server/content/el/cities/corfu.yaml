@@ -11,8 +11,9 @@ venues:
     position: [39.6235, 19.9290]
     matchRadiusM: 300
     note: >-
-      The Venetian fortress is reached by a bridge over a sea moat from the Spianáda. The climb to
-      the lighthouse is short, steep and slippery. British barracks and a church stand inside.
+      The Venetian fortress is reached by a bridge over a sea moat from the Spianáda. Ask for the “Palió
+      Froúrio”, and pay at the bridge. Climb to the lighthouse early and in shoes that grip, and cover your
+      shoulders for Saint George’s church.
     phrases:
       top:
         target: Πόσο θέλει ως τον φάρο στην κορυφή;
@@ -54,9 +55,9 @@ venues:
     position: [39.6255, 19.9180]
     matchRadiusM: 170
     note: >-
-      The New Fortress dates from the sixteenth century and rises above the old port. It is
-      emptier than the Old Fortress and has the better view of the rooftops. Part of it is still
-      naval property.
+      The New Fortress dates from the sixteenth century and rises above the old port. Ask for the “Néo
+      Froúrio”, as the lane up is easy to miss. Part of it is still naval property, so keep to the open route
+      and point your camera at the rooftops.
     phrases:
       entrance:
         target: Από ποιο στενό ανεβαίνω στο Νέο Φρούριο;
@@ -140,9 +141,9 @@ venues:
     position: [39.6263, 19.9243]
     matchRadiusM: 80
     note: >-
-      The British-built Palace of Saint Michael and Saint George holds a diplomat’s Asian
-      collection. The state rooms are part of the visit. It closes the northern end of the
-      Spianáda.
+      The British-built Palace of Saint Michael and Saint George holds a diplomat’s Asian collection. Locals
+      call it “ta Anáktora”, the palace. Ask at the desk which wings are open, and keep your flash off among
+      the Japanese prints.
     phrases:
       why:
         target: Πώς βρέθηκε ασιατική συλλογή στην Κέρκυρα;
@@ -183,8 +184,9 @@ venues:
     position: [39.6190, 19.9218]
     matchRadiusM: 60
     note: >-
-      This small museum off Garitsa Bay was built around the Gorgon pediment from the Temple of
-      Artemis. It is a ten-minute walk south of the Spianáda and rarely busy.
+      This small museum off Garitsa Bay was built around the Gorgon pediment from the Temple of Artemis. Ask
+      for the “Gorgó”, and stand well back to take it in whole. If you are seeing other state sites in town,
+      ask about a combined ticket before paying.
     phrases:
       gorgon:
         target: Πού είναι το αέτωμα της Γοργούς;
@@ -226,9 +228,9 @@ venues:
     position: [39.6062, 19.9258]
     matchRadiusM: 350
     note: >-
-      This wooded estate was a summer home of the Greek royal family and Prince Philip’s
-      birthplace. The villa is a museum of the ancient city beneath it. Paths lead to ruined
-      temples and the sea.
+      This wooded estate was a summer home of the Greek royal family and Prince Philip’s birthplace. Ask at
+      the gate whether the villa’s museum is open, and when the grounds shut. For the ruined temple, ask for
+      “o naós” and keep to the woodland path.
     phrases:
       philip:
         target: Εδώ γεννήθηκε ο πρίγκιπας Φίλιππος;
@@ -484,8 +486,9 @@ venues:
     position: [39.6075, 19.9145]
     matchRadiusM: 800
     note: >-
-      The airport is only a few kilometres from the town. A blue city bus links it with the coach
-      station and the port. Resorts are served by the green buses, which you change to in town.
+      The airport is only a few kilometres from the town. Ask for the “ble leoforío”, the blue city bus, for
+      the town and port. For a resort, get off at the coach station and ask for the “prásina”, the green
+      buses.
     phrases:
       green:
         target: Σταματάει το αστικό στα πράσινα λεωφορεία;
@@ -570,8 +573,8 @@ venues:
     position: [39.6243, 19.9238]
     matchRadiusM: 70
     note: >-
-      The French built this arcade of cafés facing the cricket ground. You pay for the seat as
-      much as the drink, and may stay for hours. Ginger beer is a legacy of British rule.
+      The French built this arcade of cafés facing the cricket ground. Choose a table and wait to be served;
+      you pay for the seat and may stay for hours. Ask for “tsitsibíra”, the ginger beer left by British rule.
     phrases:
       ginger-beer:
         target: Μια τσιτσιμπίρα, παρακαλώ.
@@ -612,8 +615,9 @@ venues:
     position: [39.6245, 19.9233]
     matchRadiusM: 40
     note: >-
-      Rex has served Corfiot cooking just behind the Liston since the 1930s. The island’s dishes
-      have Venetian names and more spice than most Greek food. Book on summer evenings.
+      Rex has served Corfiot cooking just behind the Liston since the 1930s. Ask for “pastitsáda”, spiced meat
+      with thick pasta, or “sofríto”, veal in garlic and vinegar. The fish stew “bourdéto” is properly hot, so
+      ask first, and book on summer evenings.
     phrases:
       pastitsada:
         target: Η παστιτσάδα είναι με κόκορα ή με μοσχάρι;

@@ -53,6 +53,14 @@ venues:
             meaning: At the temple entrance.
           - target: Στον πρόναο, αλλά δεν σώθηκε.
             meaning: In the porch, but it hasn’t survived.
+      stadium-path-open:
+        target: Είναι ανοιχτό σήμερα το μονοπάτι για το στάδιο;
+        english: Is the path to the stadium open today?
+        responses:
+          - target: Ναι, αλλά πάρτε νερό μαζί σας.
+            meaning: Yes, but take water with you.
+          - target: Όχι, σήμερα πάει μόνο μέχρι το θέατρο.
+            meaning: No, today it only goes as far as the theatre.
   museum:
     name: Delphi Archaeological Museum
     localName: Αρχαιολογικό Μουσείο Δελφών
@@ -273,8 +281,9 @@ venues:
     position: [38.3768, 22.3838]
     matchRadiusM: 130
     note: >-
-      Galaxidi was a great sailing-ship town, and its museum is filled with captains’ gifts. Look
-      for the figureheads and ship portraits. It is in the lanes above the harbour.
+      Galaxidi was a great sailing-ship town, and its museum is filled with captains’ gifts. Ask for the
+      “Naftikó Mousío” in the lanes above the harbour. Many exhibits came from local families, so ask the
+      attendant whose ships the figureheads belonged to.
     phrases:
       figureheads:
         target: Από ποια καράβια είναι τα ακρόπρωρα;
@@ -308,3 +317,11 @@ venues:
             meaning: On Clean Monday, the start of Lent.
           - target: Μετά τις Απόκριες, φορέστε παλιά ρούχα!
             meaning: After Carnival. Wear old clothes!
+      english-leaflet:
+        target: Έχετε κάτι στα αγγλικά για τα καράβια;
+        english: Do you have anything in English about the ships?
+        responses:
+          - target: Ναι, πάρτε αυτό το φυλλάδιο.
+            meaning: Yes, take this leaflet.
+          - target: Όχι, αλλά μπορώ να σας εξηγήσω.
+            meaning: No, but I can explain them to you.

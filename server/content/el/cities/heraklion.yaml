@@ -61,8 +61,9 @@ venues:
     position: [35.3390, 25.1372]
     matchRadiusM: 80
     note: >-
-      The originals from Knossos and Phaistos are here, in the world’s main Minoan collection.
-      Objects are downstairs and frescoes upstairs. Allow at least two hours.
+      The originals from Knossos and Phaistos are here, in the world’s main Minoan collection. Allow two
+      hours, and ask for the “tichografíes”, the frescoes, which are upstairs. Keep your flash off, and come
+      back to the Phaistos Disc if a group is round its case.
     phrases:
       disc:
         target: Σε ποια προθήκη είναι ο δίσκος της Φαιστού;
@@ -104,8 +105,9 @@ venues:
     position: [35.3446, 25.1369]
     matchRadiusM: 80
     note: >-
-      The Venetian sea fort guards the old harbour. Its vaulted rooms hold cannon and finds from
-      shipwrecks. Waves break over the approach in a north wind.
+      The Venetian sea fort guards the old harbour. Ask for the “Koúles”, and at the desk check whether the
+      roof is open. In a north wind waves break over the approach, so wait for a calmer day rather than
+      running for it.
     phrases:
       roof:
         target: Ανεβαίνουμε στην ταράτσα του Κούλε;
@@ -318,8 +320,9 @@ venues:
     position: [35.3391, 25.1330]
     matchRadiusM: 40
     note: >-
-      This bougátsa shop by the Lions fountain was founded by an Armenian refugee in the 1920s.
-      Locals come at dawn and after a night out. Choose custard or Cretan cheese.
+      This bougátsa shop by the Lions fountain was founded by an Armenian refugee in the 1920s. Take a table
+      and say “me kréma” for custard or “me myzíthra” for Cretan cheese. Sugar and cinnamon go on top unless
+      you say otherwise.
     phrases:
       cheese:
         target: Μια μπουγάτσα με μυζήθρα και μέλι.
@@ -445,8 +448,9 @@ venues:
     position: [35.3425, 25.1465]
     matchRadiusM: 550
     note: >-
-      Night ferries sail to Piraeus and fast boats to Santorini in season. The passenger quays are
-      a long walk east of the Venetian harbour. The coach station is across the main road.
+      Night ferries sail to Piraeus and fast boats to Santorini in season. Give a taxi driver your ship’s
+      name, as the quays are a long walk east of the Venetian harbour. Ask “Se pia pýli?” to learn your gate
+      when you collect tickets.
     phrases:
       santorini:
         target: Από ποια προβλήτα φεύγει το ταχύπλοο για Σαντορίνη;
@@ -617,8 +621,9 @@ venues:
     position: [35.0513, 24.8142]
     matchRadiusM: 220
     note: >-
-      The second Minoan palace overlooks the Messara plain, over an hour south of Heraklion.
-      Unlike Knossos it has not been rebuilt. Bring a plan and a hat.
+      The second Minoan palace overlooks the Messara plain, over an hour south of Heraklion. Say “Festós”,
+      stressing the end, or you may not be understood. Nothing has been rebuilt, so bring a plan and a hat,
+      and ask at the gate about nearby Agia Triada.
     phrases:
       disc:
         target: Σε ποιο σημείο βρέθηκε ο δίσκος;
@@ -659,8 +664,9 @@ venues:
     position: [34.9945, 24.7487]
     matchRadiusM: 220
     note: >-
-      Hippies lived in the cliff caves here in the 1960s and 1970s. The caves are a fenced ancient
-      cemetery with their own ticket. The bay faces west and can have strong waves.
+      Hippies lived in the cliff caves here in the 1960s and 1970s. The caves are a fenced ancient cemetery,
+      so buy a ticket at the gate and wear shoes on the sloping rock. Check the flag before swimming, as a
+      west wind brings strong waves.
     phrases:
       caves:
         target: Πώς μπαίνουμε στις σπηλιές των χίπηδων;

@@ -10,8 +10,9 @@ venues:
     position: [36.8757, 27.2570]
     matchRadiusM: 250
     note: >-
-      The healing sanctuary climbs a hillside in three terraces outside the town. It is linked
-      with the medical school of Hippocrates. Broad staircases lead to a view of Turkey.
+      The healing sanctuary climbs a hillside in three terraces outside the town. Say “ask-lee-pee-EE-o” to a
+      driver. Climb the broad staircases early, before the heat, and ask at the gate when the last ride back
+      to town leaves.
     phrases:
       hippocrates:
         target: Δίδαξε εδώ ο ίδιος ο Ιπποκράτης;
@@ -95,8 +96,9 @@ venues:
     position: [36.8895, 27.2878]
     matchRadiusM: 90
     note: >-
-      This rebuilt Roman mansion has dozens of rooms round three courtyards. It is roofed, so it
-      suits the middle of the day. The Roman odeon is along the same road.
+      This rebuilt Roman mansion has dozens of rooms round three courtyards. It is roofed, so save it for the
+      middle of the day. Keep off the mosaics, and ask the attendant for the “Odío”, the Roman odeon along the
+      same road.
     phrases:
       rooms:
         target: Πόσα δωμάτια είχε η έπαυλη;
@@ -137,8 +139,8 @@ venues:
     position: [36.8934, 27.2885]
     matchRadiusM: 50
     note: >-
-      This Italian-built museum faces Eleftherias Square. Its sculpture and mosaics come from the
-      town’s own ruins. It takes under an hour.
+      This Italian-built museum faces Eleftherias Square. Ask “Poú íne o Ippokrátis?” for the statue thought
+      to be Hippocrates. Walk round the courtyard mosaic rather than over it, and allow under an hour.
     phrases:
       statue:
         target: Ποιο άγαλμα θεωρείται ο Ιπποκράτης;
@@ -221,8 +223,9 @@ venues:
     position: [36.8010, 27.0895]
     matchRadiusM: 1100
     note: >-
-      The airport is in the middle of the island near Antimachia, well away from Kos town.
-      Kardamena and Mastichari are much closer. Buses are infrequent outside summer.
+      The airport is in the middle of the island near Antimachia, well away from Kos town. Buses are
+      infrequent outside summer, so ask “Póte févgi to leoforío?” before leaving the terminal. Name your
+      resort at the taxi rank and check the fare first.
     phrases:
       kalymnos:
         target: Πώς πάω στο Μαστιχάρι για το καράβι της Καλύμνου;

@@ -47,6 +47,14 @@ venues:
             meaning: No, it’s for the monks and supplies.
           - target: Όχι, μόνο από τα σκαλιά.
             meaning: No, it’s the steps only.
+      borrow-cover-up:
+        target: Έχετε κάποια φούστα να βάλω για να μπω;
+        english: Do you have a skirt I can put on to go in?
+        responses:
+          - target: Ναι, εδώ στην είσοδο. Και οι ώμοι καλυμμένοι.
+            meaning: Yes, here at the entrance. Shoulders covered too.
+          - target: Μπορείτε να αγοράσετε μία εδώ.
+            meaning: You can buy one here.
   varlaam:
     name: Varlaam Monastery
     localName: Μονή Βαρλαάμ
@@ -55,8 +63,9 @@ venues:
     position: [39.7250, 21.6300]
     matchRadiusM: 120
     note: >-
-      Varlaam keeps the winch tower from which monks were once hauled up in a net. A bridge and
-      steps now lead in. Photography is forbidden in the frescoed church.
+      Varlaam keeps the winch tower from which monks were once hauled up in a net. Cover shoulders and knees
+      before the bridge, with a skirt for women, and have cash for the entrance. Put your camera away in the
+      frescoed church.
     phrases:
       net:
         target: Χρησιμοποιείτε ακόμα το δίχτυ;
@@ -90,6 +99,14 @@ venues:
             meaning: Mainly Frangos Katelanos.
           - target: Ζωγράφοι από τη Θήβα.
             meaning: Painters from Thebes.
+      closing-time:
+        target: Προλαβαίνουμε να δούμε το μοναστήρι πριν κλείσει;
+        english: Do we have time to see the monastery before it closes?
+        responses:
+          - target: Ναι, αλλά δείτε πρώτα την εκκλησία.
+            meaning: Yes, but see the church first.
+          - target: Δυστυχώς κλείνουμε. Ελάτε αύριο το πρωί.
+            meaning: I’m afraid we’re closing. Come tomorrow morning.
   roussanou:
     name: Roussanou Monastery
     localName: Μονή Ρουσάνου
@@ -184,8 +201,9 @@ venues:
     position: [39.7133, 21.6355]
     matchRadiusM: 140
     note: >-
-      The most isolated monastery means a walk down and then a climb up steps cut in the rock. It
-      is quieter for that reason. A footpath links it with Kalambaka.
+      The most isolated monastery means a walk down and then a climb up steps cut in the rock. Check its
+      closing day before you start, and bring water, cash and clothes that cover shoulders and knees. Greet a
+      monk with “Evlogíte”, a request for his blessing.
     phrases:
       bond:
         target: Εδώ γυρίστηκε η ταινία του Τζέιμς Μποντ;
@@ -227,8 +245,9 @@ venues:
     position: [39.7238, 21.6247]
     matchRadiusM: 110
     note: >-
-      The first monastery after Kastraki is stacked on a very small rock. Its tiny church was
-      painted by Theophanes the Cretan in 1527. Only a few people fit at once.
+      The first monastery after Kastraki is stacked on a very small rock. Only a few people fit in the church,
+      so wait on the stair until others come out. Cover shoulders and knees, and keep bags away from
+      Theophanes’s frescoes of 1527.
     phrases:
       adam:
         target: Πού είναι ο Αδάμ που ονομάζει τα ζώα;
@@ -270,8 +289,9 @@ venues:
     position: [39.7103, 21.6283]
     matchRadiusM: 110
     note: >-
-      This Byzantine basilica at the top of Kalambaka is older than the monasteries. A marble
-      pulpit stands, unusually, in the middle of the nave. Few tours stop here.
+      This Byzantine basilica at the top of Kalambaka is older than the monasteries. Ask for the “Kímisi”, and
+      bring coins for the entrance. Dress as you would for the monasteries, and do not climb the marble pulpit
+      in the middle of the nave.
     phrases:
       pulpit:
         target: Γιατί είναι ο άμβωνας στη μέση του ναού;
@@ -305,6 +325,14 @@ venues:
             meaning: Yes, by centuries.
           - target: Βέβαια, ήταν η έδρα του επισκόπου.
             meaning: Certainly. It was the bishop’s seat.
+      visit-now:
+        target: Μπορούμε να δούμε τον ναό τώρα ή έχει λειτουργία;
+        english: Can we see the church now, or is there a service?
+        responses:
+          - target: Περάστε. Το εισιτήριο είναι εδώ.
+            meaning: Come in. You get your ticket here.
+          - target: Τελειώνει σε λίγο. Περιμένετε έξω.
+            meaning: It finishes shortly. Wait outside.
   mushroom-museum:
     name: Natural History and Mushroom Museum
     localName: Μουσείο Φυσικής Ιστορίας Μετεώρων και Μουσείο Μανιταριών
@@ -312,8 +340,9 @@ venues:
     position: [39.7030, 21.6335]
     matchRadiusM: 250
     note: >-
-      This private museum in Kalambaka shows birds and mammals below and model fungi above. It is
-      a good choice for a wet day. Staff also organise truffle hunts.
+      This private museum in Kalambaka shows birds and mammals below and model fungi above. Ask at the shop
+      about a tasting, as mushrooms even go into a sweet here. For a truffle hunt, ask for “kynígi troúfas”
+      and book ahead.
     phrases:
       truffles:
         target: Πώς κλείνω θέση στο κυνήγι τρούφας;

@@ -61,8 +61,8 @@ venues:
     position: [37.4442, 25.3259]
     matchRadiusM: 90
     note: >-
-      The row of thatched mills stands on a rise at the edge of the town. They are seen from
-      outside, and some are private. Hold on to your hat.
+      The row of thatched mills stands on a rise at the edge of the town. Ask for the “Káto Míli”, and hold on
+      to your hat. Some mills are private, so look from outside and keep off their steps and walls.
     phrases:
       inside:
         target: Μπαίνει κανείς σε κάποιον από τους μύλους;
@@ -189,8 +189,9 @@ venues:
     position: [37.4503, 25.3294]
     matchRadiusM: 60
     note: >-
-      This small museum above the Old Port holds pottery from the graves of Rineia. Its treasure
-      is a jar with one of the earliest pictures of the Trojan Horse. Half an hour is enough.
+      This small museum above the Old Port holds pottery from the graves of Rineia. Ask for the “Doúrios
+      Íppos” to find the jar with one of the earliest pictures of the Trojan Horse. Check that it is open
+      before walking up; half an hour is enough.
     phrases:
       horse:
         target: Πού είναι το πιθάρι με τον Δούρειο Ίππο;
@@ -231,8 +232,9 @@ venues:
     position: [37.4449, 25.3287]
     matchRadiusM: 45
     note: >-
-      A captain’s house in the lanes holds ship models, charts and instruments. The garden
-      contains the old lantern of the island’s lighthouse. It opens in the summer season.
+      A captain’s house in the lanes holds ship models, charts and instruments. Ask for the “Tría Pigádia”,
+      the Three Wells next door, if you are lost. It opens in the summer season; go through to the garden for
+      the old lighthouse lantern.
     phrases:
       lantern:
         target: Ο φανός στον κήπο είναι από τον Αρμενιστή;
@@ -273,8 +275,9 @@ venues:
     position: [37.4650, 25.3235]
     matchRadiusM: 400
     note: >-
-      Ferries and cruise ships dock at Tourlos, about two kilometres north of the town. The road
-      has no proper pavement. A small sea bus crosses to the old harbour.
+      Ferries and cruise ships dock at Tourlos, about two kilometres north of the town. Do not walk in, as the
+      road has no proper pavement; ask for the “sea bus” to the old harbour. When leaving, tell your driver
+      “Néo Limáni” to avoid the wrong port.
     phrases:
       sea-bus:
         target: Πού δένει το καραβάκι για τη Χώρα;
@@ -315,8 +318,9 @@ venues:
     position: [37.4480, 25.3263]
     matchRadiusM: 70
     note: >-
-      Boats for Delos leave from the western end of the old harbour, mostly in the morning. The
-      fare may not include admission to the site. Strong wind cancels the crossing.
+      Boats for Delos leave from the western end of the old harbour, mostly in the morning. Ask at the kiosk
+      whether the fare includes the site, and “Póte gyrízi?” for the time back. Strong wind cancels the
+      crossing, so do not leave it to your last day.
     phrases:
       admission:
         target: Η τιμή περιλαμβάνει την είσοδο στη Δήλο;
@@ -400,8 +404,9 @@ venues:
     position: [37.4432, 25.3288]
     matchRadiusM: 60
     note: >-
-      Buses for the southern beaches leave from this cramped square at the top of the town. Those
-      for Ano Mera and the east normally use the Old Port station. Summer services run late.
+      Buses for the southern beaches leave from this cramped square at the top of the town. Name your beach to
+      the driver before boarding, and have cash ready. For Ano Mera and the east, ask for the “Palió Limáni”,
+      the Old Port station.
     phrases:
       paradise:
         target: Ποιο πάει στο Παραντάις;
@@ -442,8 +447,9 @@ venues:
     position: [37.4142, 25.3445]
     matchRadiusM: 250
     note: >-
-      This sheltered, hotel-lined beach is the hub for water taxis along the south coast. Sunbed
-      prices change with the row. The boats take cash most readily.
+      This sheltered, hotel-lined beach is the hub for water taxis along the south coast. Sunbed prices change
+      with the row, so ask “Póso káni?” before sitting down. Bring cash for the boats, and ask the boatman
+      when the last one comes back.
     phrases:
       day-pass:
         target: Έχει ημερήσιο το καΐκι για τις παραλίες;
@@ -528,8 +534,9 @@ venues:
     position: [37.4478, 25.3920]
     matchRadiusM: 100
     note: >-
-      The island’s main monastery stands by the square in Ano Mera. Its carved icon screen and
-      marble bell tower are the highlights. Beachwear is not allowed.
+      The island’s main monastery stands by the square in Ano Mera. Cover beachwear before the gate, and have
+      coins for the entrance or a candle. Admire the carved icon screen from the nave, as visitors do not go
+      behind it.
     phrases:
       screen:
         target: Πού φτιάχτηκε το ξυλόγλυπτο τέμπλο;

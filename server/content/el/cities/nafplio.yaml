@@ -54,8 +54,9 @@ venues:
     position: [37.5696, 22.7905]
     matchRadiusM: 90
     note: >-
-      The little island fort is reached by boat from the quay in a few minutes. The crossing and
-      admission are normally paid separately. Boats stop in rough weather.
+      The little island fort is reached by boat from the quay in a few minutes. Ask the boatman whether
+      admission is included, as the two are normally paid separately. Fix your return with “Ti óra gyrízoume?”
+      before stepping off.
     phrases:
       boat:
         target: Η βάρκα μάς περιμένει στο Μπούρτζι;
@@ -96,8 +97,9 @@ venues:
     position: [37.5659, 22.7958]
     matchRadiusM: 50
     note: >-
-      The museum occupies the Venetian building at the head of Syntagma Square. Its prize is a
-      complete Mycenaean suit of bronze armour. It pairs well with Mycenae and Tiryns.
+      The museum occupies the Venetian building at the head of Syntagma Square. Go upstairs and ask for the
+      “panoplía”, the Mycenaean suit of bronze armour. If you are also seeing Mycenae and Tiryns, ask about a
+      combined ticket first.
     phrases:
       armour:
         target: Σε ποιον όροφο είναι η πανοπλία των Δενδρών;
@@ -239,8 +241,9 @@ venues:
     position: [37.5995, 22.7997]
     matchRadiusM: 220
     note: >-
-      This Mycenaean citadel sits among orange groves beside the Argos road. Its walls are even
-      thicker than Mycenae’s, and few people stop. The Argos bus passes the gate.
+      This Mycenaean citadel sits among orange groves beside the Argos road. Say “archéa Tíryntha” to the
+      driver of the Argos bus, which passes the gate. Ask the attendant which galleries are open, and do not
+      climb the huge walls.
     phrases:
       walls:
         target: Τι πάχος έχουν τα τείχη της Τίρυνθας;
@@ -274,6 +277,14 @@ venues:
             meaning: It was much closer.
           - target: Σχεδόν, η Τίρυνθα είχε λιμάνι.
             meaning: Almost. Tiryns had a port.
+      bus-stop:
+        target: Πού σταματάει το λεωφορείο για πίσω στο Ναύπλιο;
+        english: Where does the bus back to Nafplio stop?
+        responses:
+          - target: Στον κεντρικό δρόμο. Κάντε νόημα στον οδηγό.
+            meaning: On the main road. Signal to the driver.
+          - target: Απέναντι, αλλά μόλις πέρασε.
+            meaning: Across the road, but it has just gone.
   komboloi-museum:
     name: Komboloi Museum
     localName: Μουσείο Κομπολογιού
@@ -324,8 +335,9 @@ venues:
     position: [37.5665, 22.7970]
     matchRadiusM: 50
     note: >-
-      An Italian family has made gelato on Farmakopoulou Street for many years. You may be greeted
-      in Italian, but Greek works just as well. It is busiest during the evening stroll.
+      An Italian family has made gelato on Farmakopoulou Street for many years. You may be greeted in Italian,
+      but Greek works just as well. Say “chonáki” for a cone or “kypelláki” for a cup, and choose before your
+      turn during the evening rush.
     phrases:
       italian:
         target: Είστε στ’ αλήθεια Ιταλοί;
@@ -366,8 +378,9 @@ venues:
     position: [37.5612, 22.7995]
     matchRadiusM: 140
     note: >-
-      The town’s pebble beach lies between the two fortresses, ten minutes from the centre.
-      Coastal paths run in both directions. They are sometimes closed for rockfalls.
+      The town’s pebble beach lies between the two fortresses, ten minutes from the centre. Bring shoes for
+      the stones, and ask at the beach bar before taking a lounger. The coastal paths sometimes close for
+      rockfalls; do not go round the barriers.
     phrases:
       promenade:
         target: Είναι ανοιχτός ο γύρος της Αρβανιτιάς;
@@ -452,9 +465,9 @@ venues:
     position: [37.5648, 22.7978]
     matchRadiusM: 45
     note: >-
-      Ioannis Kapodistrias, the first head of the modern Greek state, was assassinated at this
-      church door in 1831. A mark in the wall is kept behind glass. The church is small and often
-      locked.
+      Ioannis Kapodistrias, the first head of the modern Greek state, was assassinated at this church door in
+      1831. Look for the mark behind glass beside the door, which you can see even when it is locked. Greeks
+      revere him, so do not strike joking poses here.
     phrases:
       bullet:
         target: Αυτό είναι το σημάδι από τη σφαίρα;
@@ -488,6 +501,14 @@ venues:
             meaning: In Corfu, his birthplace.
           - target: Στη μονή Πλατυτέρας, στην Κέρκυρα.
             meaning: At the Platytera monastery in Corfu.
+      church-open:
+        target: Ξέρετε πότε ανοίγει η εκκλησία;
+        english: Do you know when the church opens?
+        responses:
+          - target: Συνήθως μόνο όταν έχει λειτουργία.
+            meaning: Usually only when there’s a service.
+          - target: Δοκιμάστε την πόρτα, μπορεί να είναι ανοιχτή.
+            meaning: Try the door, it may be open.
   nemea:
     name: Ancient Nemea
     localName: Αρχαία Νεμέα
@@ -495,9 +516,9 @@ venues:
     position: [37.8090, 22.7105]
     matchRadiusM: 450
     note: >-
-      The Temple of Zeus stands among vineyards, with the ancient stadium a short way up the road.
-      The site is at Archaía Neméa, not the modern town. Wineries nearby usually want a call
-      first.
+      The Temple of Zeus stands among vineyards, with the ancient stadium a short way up the road. Ask for
+      “Archaía Neméa”, not the modern town, and keep your ticket for the stadium. Ring wineries before calling
+      in to taste the local Agiorgítiko.
     phrases:
       tunnel:
         target: Περνάμε από το τούνελ των αθλητών;

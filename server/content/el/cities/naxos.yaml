@@ -10,8 +10,9 @@ venues:
     position: [37.1102, 25.3723]
     matchRadiusM: 140
     note: >-
-      A huge marble doorway is all that stands of an unfinished temple. A causeway leads to it
-      from the harbour, and waves wash over it in a north wind. The whole town comes at sunset.
+      A huge marble doorway is all that stands of an unfinished temple. Take the causeway from the harbour
+      only if waves are not washing over it. Come well before sunset for a place, and stay outside the ropes
+      round the marble.
     phrases:
       unfinished:
         target: Γιατί δεν τελείωσε ποτέ ο ναός;
@@ -45,6 +46,14 @@ venues:
             meaning: So tradition says.
           - target: Ναι, και τη βρήκε ο Διόνυσος.
             meaning: Yes, and Dionysus found her.
+      walk-after-dark:
+        target: Έχει φως στον δρόμο για να γυρίσουμε μετά το ηλιοβασίλεμα;
+        english: Is the path lit for coming back after sunset?
+        responses:
+          - target: Λίγο. Προσέξτε στα σκαλιά.
+            meaning: A little. Take care on the steps.
+          - target: Καλύτερα να ανάψετε το κινητό σας.
+            meaning: You’d better switch on your phone’s light.
   kastro:
     name: Kastro of Naxos
     localName: Κάστρο Νάξου
@@ -95,8 +104,9 @@ venues:
     position: [37.1075, 25.3725]
     matchRadiusM: 200
     note: >-
-      Ferries dock right in front of the town, and the buses wait at the end of the pier.
-      Passengers queue in covered lanes by ship. Turnarounds are very quick.
+      Ferries dock right in front of the town, and the buses wait at the end of the pier. Passengers queue in
+      covered lanes by ship, so show your ticket and ask “Se pia sirá?”. Have bags in hand when it docks, as
+      turnarounds are very quick.
     phrases:
       small-cyclades:
         target: Πότε φεύγει ο Σκοπελίτης για τις Μικρές Κυκλάδες;
@@ -137,8 +147,9 @@ venues:
     position: [37.0290, 25.4313]
     matchRadiusM: 150
     note: >-
-      This all-marble temple stands in farmland near Sangri. It was reassembled from pieces reused
-      in a church. A small museum is tucked below the hill.
+      This all-marble temple stands in farmland near Sangri. Ask for “o naós tis Dímitras”, and walk the last
+      stretch from the car park. Check whether the small museum below the hill is open, as it explains how the
+      temple was reassembled.
     phrases:
       roof:
         target: Ήταν μαρμάρινη ακόμα και η στέγη;
@@ -172,6 +183,14 @@ venues:
             meaning: Forty minutes or so.
           - target: Μισή ώρα και κάτι, χωρίς σκιά.
             meaning: Over half an hour, with no shade.
+      museum-open:
+        target: Είναι ανοιχτό το μικρό μουσείο κάτω από τον ναό;
+        english: Is the little museum below the temple open?
+        responses:
+          - target: Ναι, ακολουθήστε το μονοπάτι.
+            meaning: Yes, follow the path.
+          - target: Σήμερα όχι, μόνο ο ναός.
+            meaning: Not today, only the temple.
   apollonas-kouros:
     name: Kouros of Apollonas
     localName: Κούρος του Απόλλωνα
@@ -222,8 +241,9 @@ venues:
     position: [37.0635, 25.4828]
     matchRadiusM: 70
     note: >-
-      The Vallindras family has distilled kítron in Halki since 1896. The liqueur is made from
-      citron leaves and comes in three colours. A short look round ends with a tasting.
+      The Vallindras family has distilled kítron in Halki since 1896. Look round the old stills, then ask “Na
+      dokimáso?” at the tasting counter. Green is the sweetest of the three colours and yellow the strongest;
+      buy a small bottle if you enjoy it.
     phrases:
       colours:
         target: Τι διαφορά έχουν τα τρία χρώματα στο κίτρο;
@@ -308,8 +328,9 @@ venues:
     position: [37.0750, 25.3490]
     matchRadiusM: 550
     note: >-
-      Coarse golden sand and clear water make this the island’s best-known beach. It is sheltered
-      from the north wind but shelves quickly. Buses from the port are frequent in summer.
+      Coarse golden sand and clear water make this the island’s best-known beach. The shore shelves quickly,
+      so stay close to children. Sunbeds belong to the cafés behind, so ask “Póso káni i xaplóstra?” for the
+      price before you lie down.
     phrases:
       lakes:
         target: Τι είναι οι ροζ λίμνες πίσω από την άμμο;
@@ -393,9 +414,9 @@ venues:
     position: [37.0812, 25.3682]
     matchRadiusM: 600
     note: >-
-      Only small propeller planes from Athens use this tiny airport. Cabin baggage limits are
-      tight, and there is little in the terminal. It is a few minutes from the town and the
-      beaches.
+      Only small propeller planes from Athens use this tiny airport. Cabin baggage limits are tight, so ask at
+      check-in what must go in the hold. Book a taxi before you land, and eat in town, as there is little in
+      the terminal.
     phrases:
       propeller:
         target: Χωράει η τσάντα μου στο ελικοφόρο;

@@ -11,9 +11,9 @@ venues:
     position: [36.4457, 28.2241]
     matchRadiusM: 100
     note: >-
-      The Knights’ citadel was rebuilt by the Italians in the 1930s. Its upper rooms are paved
-      with ancient mosaics brought from Kos. The main staircase is steep and has little to hold on
-      to.
+      The Knights’ citadel was rebuilt by the Italians in the 1930s. Locals call it the “Kastéllo”. Take the
+      steep main staircase slowly, keep behind the ropes round the mosaics from Kos, and ask at the desk
+      whether the walls are open.
     phrases:
       mosaics:
         target: Είναι αλήθεια ότι τα ψηφιδωτά ήρθαν από την Κω;
@@ -180,8 +180,8 @@ venues:
     position: [36.4400, 28.2107]
     matchRadiusM: 300
     note: >-
-      Locals call this hill Monte Smith, after a British admiral. An ancient stadium and a small
-      theatre lie among olive trees. It is a favourite evening walk.
+      Locals call this hill Monte Smith, after a British admiral. Use that name with a taxi driver, or you may
+      be offered Lindos. Come in the evening, and give way to the joggers in the ancient stadium.
     phrases:
       smith:
         target: Αυτός ο λόφος είναι το Μόντε Σμιθ;
@@ -223,9 +223,9 @@ venues:
     position: [36.3775, 28.2378]
     matchRadiusM: 200
     note: >-
-      The Italians built this domed spa in the 1920s beside a rocky cove. There is an entry
-      charge, and you swim in the sea rather than in spring water. Weddings sometimes close parts
-      of it.
+      The Italians built this domed spa in the 1920s beside a rocky cove. Pay at the gate, and bring water
+      shoes, as you swim off rocks in the sea rather than in spring water. Ask “Échei gámo símera?”, since
+      weddings close parts of it.
     phrases:
       water:
         target: Τρέχει ακόμα το ιαματικό νερό;
@@ -309,8 +309,9 @@ venues:
     position: [36.4495, 28.2260]
     matchRadiusM: 280
     note: >-
-      Excursion boats line this old harbour, whose entrance is marked by two bronze deer. Crews
-      sell the next day’s trips from the quay each evening. Large ferries use the other ports.
+      Excursion boats line this old harbour, whose entrance is marked by two bronze deer. Crews sell the next
+      day’s trips each evening, so compare a few and ask how long you get ashore. For a large ferry, show a
+      taxi driver your ticket, as those use other ports.
     phrases:
       symi:
         target: Η εκδρομή για Σύμη σταματάει στον Πανορμίτη;
@@ -351,8 +352,8 @@ venues:
     position: [36.4015, 28.0905]
     matchRadiusM: 1200
     note: >-
-      Diagoras airport is on the west coast at Paradisi. Buses go to Rhodes town, where you change
-      for the east coast. Taxi fares to each resort are posted at the rank.
+      Diagoras airport is on the west coast at Paradisi. For the east coast, take the bus to Rhodes town and
+      change. Read the posted fares at the taxi rank, and confirm yours with “Póso páei?” before loading bags.
     phrases:
       lindos:
         target: Για Λίνδο πρέπει να περάσω από την πόλη;
@@ -394,8 +395,9 @@ venues:
     position: [36.4424, 28.2305]
     matchRadiusM: 50
     note: >-
-      The oldest synagogue in Greece stands in the Old Town’s Jewish quarter. A small museum fills
-      the former women’s rooms. It is usually closed to sightseers on Saturdays and in winter.
+      The oldest synagogue in Greece stands in the Old Town’s Jewish quarter. Cover your shoulders, and men
+      should take a kippah at the door. Speak gently, as many visitors are descendants of those deported in
+      1944; it is usually shut to sightseers on Saturdays and in winter.
     phrases:
       age:
         target: Πότε χτίστηκε η συναγωγή;
@@ -437,8 +439,9 @@ venues:
     position: [36.4445, 28.2240]
     matchRadiusM: 40
     note: >-
-      This privately run tower gives the best view over the Old Town’s roofs. The wooden stairs
-      are very steep. The ticket has traditionally included a drink on the terrace.
+      This privately run tower gives the best view over the Old Town’s roofs. Ask for the “Rolói”, and check
+      whether your ticket includes a drink on the terrace. The wooden stairs are very steep, so let people
+      down before you start up.
     phrases:
       drink:
         target: Το εισιτήριο του πύργου έχει και ποτό;
@@ -480,8 +483,9 @@ venues:
     position: [36.3995, 28.1437]
     matchRadiusM: 250
     note: >-
-      The hilltop holds a restored monastery on the acropolis of ancient Ialysos. A tree-lined
-      avenue leads to a giant cross. Peacocks roam the car park.
+      The hilltop holds a restored monastery on the acropolis of ancient Ialysos. Buy a ticket for the
+      monastery and ruins, and cover your shoulders for the chapel. For the giant cross, ask for “o stavrós”,
+      and do not chase the peacocks on the way.
     phrases:
       cross:
         target: Ποιος δρόμος πάει στον μεγάλο σταυρό;
@@ -522,9 +526,9 @@ venues:
     position: [36.2295, 28.1485]
     matchRadiusM: 450
     note: >-
-      This broad, shallow beach lies under a peak topped by a chapel. Women hoping for a child
-      climb there, and many islanders are named Tsambikos or Tsambika as a result. There is no
-      village, only snack bars.
+      This broad, shallow beach lies under a peak topped by a chapel. Women hoping for a child climb to the
+      chapel in pilgrimage, so cover up if you go too. Tell a driver “stin paralía” for the beach, as the
+      chapel has a different turning.
     phrases:
       chapel:
         target: Πόσα σκαλιά έχει ως την Παναγία την Τσαμπίκα;
@@ -607,8 +611,9 @@ venues:
     position: [36.0929, 28.0850]
     matchRadiusM: 60
     note: >-
-      The same family has run this restaurant on the square in Lindos since the 1930s. It reworks
-      old Dodecanese recipes. Cars cannot stay in the village, so park above and walk down.
+      The same family has run this restaurant on the square in Lindos since the 1930s. Book for the terrace,
+      and ask the waiter “Ti protínete?”, as the old Dodecanese recipes are reworked here. Park above the
+      village and walk down.
     phrases:
       lindian:
         target: Ποιο πιάτο είναι παλιά συνταγή της Λίνδου;
@@ -650,8 +655,9 @@ venues:
     position: [36.4570, 28.2207]
     matchRadiusM: 70
     note: >-
-      This Italian-era marine station stands alone on the island’s northern tip. The tanks line an
-      underground passage made to look like a cave. A visit takes under an hour.
+      This Italian-era marine station stands alone on the island’s northern tip. Locals call it the “Enydrío”.
+      Ask for the stairs down to the cave-like passage of tanks, and keep to one side in it, with your flash
+      off.
     phrases:
       cave:
         target: Οι δεξαμενές είναι στο υπόγειο;
@@ -693,8 +699,9 @@ venues:
     position: [36.2535, 28.1140]
     matchRadiusM: 250
     note: >-
-      Springs under plane trees feed a small lake through a long, narrow tunnel. Visitors wade
-      through it in the dark. A path over the top reaches the same place.
+      Springs under plane trees feed a small lake through a long, narrow tunnel. Go through in single file,
+      with sandals and a torch, as there is no room to turn back. If you dislike the dark, ask for the
+      “monopáti”, the path over the top.
     phrases:
       tunnel:
         target: Πόσο μακρύ είναι το τούνελ με το νερό;

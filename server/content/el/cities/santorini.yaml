@@ -53,6 +53,14 @@ venues:
             meaning: To the viewpoint, ten minutes.
           - target: Μην κατεβείτε, πέφτουν βράχια.
             meaning: Don’t go down. Rocks fall there.
+      find-guide:
+        target: Υπάρχει ξεναγός στα αγγλικά για την ανασκαφή;
+        english: Is there an English-speaking guide for the excavation?
+        responses:
+          - target: Ρωτήστε στην είσοδο. Πληρώνεται ξεχωριστά.
+            meaning: Ask at the entrance. It’s paid for separately.
+          - target: Μόλις ξεκίνησε μία ομάδα. Περιμένετε την επόμενη.
+            meaning: A group has just set off. Wait for the next.
   prehistoric-thera:
     name: Museum of Prehistoric Thera
     localName: Μουσείο Προϊστορικής Θήρας
@@ -60,8 +68,9 @@ venues:
     position: [36.4163, 25.4326]
     matchRadiusM: 60
     note: >-
-      This compact museum near Fira’s bus station holds the finds from Akrotiri. It makes most
-      sense just before or after the site. It is not the same as the town’s Archaeological Museum.
+      This compact museum near Fira’s bus station holds the finds from Akrotiri. Ask for the “Proïstorikó”, as
+      the town’s Archaeological Museum is a different place. Check about a joint ticket with the site, and
+      keep your flash off near the wall paintings.
     phrases:
       monkeys:
         target: Πού είναι οι γαλάζιοι πίθηκοι;
@@ -102,9 +111,9 @@ venues:
     position: [36.3640, 25.4783]
     matchRadiusM: 400
     note: >-
-      The ruined city sits on the ridge between Kamari and Perissa. A hairpin road climbs from
-      Kamari, and there is more walking from the gate. It is windy, shadeless and usually closes
-      by mid-afternoon.
+      The ruined city sits on the ridge between Kamari and Perissa. Go early with water, as it is shadeless
+      and usually closes by mid-afternoon. If you ride up the hairpins from Kamari, agree the time of your
+      lift down before getting out.
     phrases:
       perissa:
         target: Βγάζει αυτό το μονοπάτι στην Περίσσα;
@@ -190,9 +199,9 @@ venues:
     position: [36.4207, 25.4302]
     matchRadiusM: 70
     note: >-
-      The cable car links Fira with the Old Port, used by cruise tenders and volcano boats.
-      Ferries do not call there. Afternoon queues can be very long, and the alternative is nearly
-      six hundred steps.
+      The cable car links Fira with the Old Port, used by cruise tenders and volcano boats. Ask for the
+      “teleferík”, and do not take it for a ferry, which leaves from Athinios. Cruise passengers should allow
+      for long afternoon queues, or walk down nearly six hundred steps.
     phrases:
       ship:
         target: Πόση αναμονή έχει; Φεύγει το κρουαζιερόπλοιο.
@@ -360,8 +369,9 @@ venues:
     position: [36.3745, 25.4855]
     matchRadiusM: 600
     note: >-
-      Black volcanic pebbles run below the rock of Mesa Vouno, backed by a promenade. They become
-      too hot for bare feet. Sunbeds belong to the café or hotel behind them.
+      Black volcanic pebbles run below the rock of Mesa Vouno, backed by a promenade. Keep sandals on to the
+      water’s edge, as they get too hot for bare feet. Sunbeds belong to the café behind them, so ask there
+      whether ordering covers the charge.
     phrases:
       shoes:
         target: Πού πουλάνε παπούτσια για τα μαύρα βότσαλα;
@@ -402,8 +412,8 @@ venues:
     position: [36.3535, 25.4735]
     matchRadiusM: 600
     note: >-
-      This long black beach continues south as Perivolos. The mountain shelters it from the summer
-      wind. A slippery rock shelf lies just under the water in places.
+      This long black beach continues south as Perivolos. A slippery rock shelf lies just under the water in
+      places, so ask the lifeguard “Apó poú na bo?”, where to go in. Wear sandals on the hot sand.
     phrases:
       slab:
         target: Από πού μπαίνω χωρίς να πατήσω την πλάκα;

@@ -53,8 +53,9 @@ venues:
     position: [40.6250, 22.9539]
     matchRadiusM: 90
     note: >-
-      The museum is famous for gold from Macedonian graves. The royal treasures of Philip II are
-      not here but at Vergina. The Museum of Byzantine Culture is across the road.
+      The museum is famous for gold from Macedonian graves. Ask for “ta chrysá”, the gold rooms, but do not
+      expect Philip II’s treasures, which are at Vergina. Ask about a joint ticket with the Byzantine museum
+      across the road.
     phrases:
       krater:
         target: Θέλω να δω τον κρατήρα του Δερβενίου.
@@ -95,9 +96,9 @@ venues:
     position: [40.6238, 22.9550]
     matchRadiusM: 80
     note: >-
-      The brick galleries rise along a gentle ramp in date order. They show mosaics, painted tombs
-      and icons from Byzantium’s second city. It is seldom crowded and the attendants have time to
-      talk.
+      The brick galleries rise along a gentle ramp in date order. Ask for the “Vyzantinó”, and simply follow
+      the ramp. The attendants have time to talk, so ask about the painted tombs, and keep your flash off near
+      icons and embroidery.
     phrases:
       tombs:
         target: Σε ποια αίθουσα είναι οι ζωγραφισμένοι τάφοι;
@@ -138,8 +139,9 @@ venues:
     scenario: archaeological_site
     position: [40.6333, 22.9529]
     note: >-
-      Built under the Emperor Galerius, the Rotunda has been a church and a mosque. Its gold
-      mosaics are high in the dome, so binoculars help. Occasional services are still held.
+      Built under the Emperor Galerius, the Rotunda has been a church and a mosque. Bring binoculars for the
+      gold mosaics high in the dome. It is still consecrated, so remove your hat, and ask “Échei litourgía?”
+      if you see chairs set out for a service.
     phrases:
       mosaics:
         target: Από πού φαίνονται καλύτερα τα ψηφιδωτά του θόλου;
@@ -173,6 +175,14 @@ venues:
             meaning: Yes, along with the palace.
           - target: Τα ένωνε ένας δρόμος με κολόνες.
             meaning: A colonnaded street joined them.
+      ticket-booth:
+        target: Πού βγάζουμε εισιτήριο για τη Ροτόντα;
+        english: Where do we get tickets for the Rotunda?
+        responses:
+          - target: Εδώ, στην πύλη. Πόσα άτομα είστε;
+            meaning: Here at the gate. How many of you are there?
+          - target: Εδώ, αλλά κλείνουμε σε δέκα λεπτά.
+            meaning: Here, but we close in ten minutes.
   agios-dimitrios:
     name: Church of Agios Dimitrios
     localName: Ιερός Ναός Αγίου Δημητρίου
@@ -258,6 +268,14 @@ venues:
             meaning: Opposite, below street level.
           - target: Βγείτε και κάντε αριστερά.
             meaning: Go out and turn left.
+      wedding-in-progress:
+        target: Έχει γάμο τώρα ή μπορούμε να μπούμε;
+        english: Is there a wedding on, or can we go in?
+        responses:
+          - target: Περάστε, αλλά μείνετε πίσω.
+            meaning: Go in, but stay at the back.
+          - target: Σε λίγο τελειώνει. Περιμένετε στην αυλή.
+            meaning: It finishes shortly. Wait in the courtyard.
   heptapyrgion:
     name: Heptapyrgion
     localName: Επταπύργιο
@@ -309,8 +327,8 @@ venues:
     position: [40.6376, 22.9458]
     matchRadiusM: 110
     note: >-
-      The forum fills a city block above Aristotelous Square. Much can be seen from the railings,
-      but a ticket admits you to the vaulted passage. The small museum is underground and easily
+      The forum fills a city block above Aristotelous Square. Locals call it the “Archéa Agorá”. Buy a ticket
+      to walk the vaulted passage, and ask the attendant for the “mousío”, which is underground and easily
       missed.
     phrases:
       passage:
@@ -481,9 +499,9 @@ venues:
     position: [40.6331, 22.9416]
     matchRadiusM: 40
     note: >-
-      The corner of Tsimiski and Aristotelous smells of this confectioner’s tsouréki, a sweet
-      plaited loaf. Visitors carry the filled ones home by the boxful. Staff will pack them for a
-      journey.
+      The corner of Tsimiski and Aristotelous smells of this confectioner’s tsouréki, a sweet plaited loaf.
+      Ask for it “me kástano”, filled with chestnut cream, the local favourite. Say “gia taxídi” and staff
+      will pack it for a journey.
     phrases:
       chestnut:
         target: Ένα τσουρέκι με κάστανο και λευκή σοκολάτα.
@@ -738,8 +756,9 @@ venues:
     position: [40.6419, 22.9545]
     matchRadiusM: 80
     note: >-
-      The city’s only Byzantine monastery still in use stands just below the upper walls. Its
-      terrace looks over the whole gulf. The old church keeps shorter hours than the grounds.
+      The city’s only Byzantine monastery still in use stands just below the upper walls. Cover shoulders and
+      knees even for the terrace, and keep out of the monks’ quarters. Ask “Íne anichtí i ekklisía?”, as the
+      old church keeps shorter hours than the grounds.
     phrases:
       paul:
         target: Εδώ κήρυξε ο Απόστολος Παύλος;
