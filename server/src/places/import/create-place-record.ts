@@ -4,11 +4,9 @@ import { type OsmTags, STATION_CATEGORIES } from '../osm-tags.js';
 import type { PlaceRecord } from '../replace-places.js';
 import type { OsmFeature } from './osm-element.js';
 
-// Twice the app's default search radius, so the centre of a smaller site is in range from all of
-// it. An outline on such a site would make it win the card at every shop within 40 m of its edge.
-const MIN_EXTENT_DIAGONAL_M = 300;
-// Travellers wait at the far ends of these sites: on platforms and at gates.
-const MIN_TRANSPORT_EXTENT_DIAGONAL_M = 100;
+const MIN_EXTENT_DIAGONAL_M = 150;
+const MIN_FULL_EXTENT_DIAGONAL_M = 300;
+// Travellers wait at the far ends of these sites, on platforms and at gates.
 const TRANSPORT_CATEGORIES = [
   ...STATION_CATEGORIES,
   'halt',
@@ -43,6 +41,18 @@ function selectNames(tags: OsmTags): Pick<PlaceRecord, 'name' | 'aliases'> {
   return { name, aliases: [...new Set(aliases)] };
 }
 
+/**
+ * The app names a venue up to 40 m beyond its extent. A market or a hotel would then hide every
+ * shop around it, so the extent of such a site is its outline at half size.
+ */
+function selectExtent(line: Position[], category: string): Position[] | undefined {
+  const { centre, diagonalM } = measureBounds(line);
+  if (!isRing(line) || diagonalM < MIN_EXTENT_DIAGONAL_M) return undefined;
+  if (diagonalM >= MIN_FULL_EXTENT_DIAGONAL_M || TRANSPORT_CATEGORIES.includes(category))
+    return line;
+  return line.map(({ lat, lon }) => ({ lat: (lat + centre.lat) / 2, lon: (lon + centre.lon) / 2 }));
+}
+
 /** A site of several parts is represented by the largest. */
 function selectGeometry(
   lines: Position[][],
@@ -54,14 +64,10 @@ function selectGeometry(
     .sort((first, second) => second.diagonalM - first.diagonalM);
   if (!largest) return undefined;
 
-  const { line, centre, diagonalM } = largest;
-  const minDiagonalM = TRANSPORT_CATEGORIES.includes(category)
-    ? MIN_TRANSPORT_EXTENT_DIAGONAL_M
-    : MIN_EXTENT_DIAGONAL_M;
-  const isLargeSite = isRing(line) && diagonalM >= minDiagonalM;
+  const { line, centre } = largest;
   // OpenStreetMap stores 7 decimals.
   const round = (degrees: number) => Math.round(degrees * 1e7) / 1e7;
-  return { lat: round(centre.lat), lon: round(centre.lon), extent: isLargeSite ? line : undefined };
+  return { lat: round(centre.lat), lon: round(centre.lon), extent: selectExtent(line, category) };
 }
 
 /** Returns undefined if the feature has no position. */
