@@ -9,7 +9,7 @@ venues:
     position: [48.7635, 8.2423]
     matchRadiusM: 50
     note: >-
-      Bathers follow a numbered sequence of hot air, steam and pools under a dome. It is traditionally nude and often mixed, so check the day’s rules.
+      Bathers follow a numbered sequence of hot air, steam and pools, traditionally nude and often mixed, so check the day’s rules. Tell the attendant “Ich bin zum ersten Mal hier” to be shown where to start. Leave your phone in the locker and speak softly.
     phrases:
       mixed:
         target: Baden Männer und Frauen heute gemeinsam?
@@ -49,7 +49,7 @@ venues:
     position: [48.7639, 8.2441]
     matchRadiusM: 70
     note: >-
-      These modern baths have indoor and outdoor pools where swimwear is worn. The sauna floor upstairs is nude.
+      Wear swimwear in the indoor and outdoor pools, but take it off for the sauna floor upstairs. Bring a towel big enough to go under your feet on the benches. An “Aufguss” is the steam ritual; go in before it starts.
     phrases:
       grotto:
         target: Welche der beiden Grotten ist die heiße?
@@ -130,7 +130,7 @@ venues:
     position: [48.7573, 8.2373]
     matchRadiusM: 45
     note: >-
-      Richard Meier’s white gallery stands in the park along Lichtentaler Allee. It closes briefly between exhibitions.
+      Richard Meier’s white gallery on Lichtentaler Allee closes briefly between exhibitions. Ask “Was läuft gerade?” before paying, as Burda’s own collection is not always on show. Check about photographs too, since lenders set their own terms.
     phrases:
       richter:
         target: Sind gerade Bilder von Gerhard Richter ausgestellt?
@@ -171,7 +171,7 @@ venues:
     position: [48.7668, 8.2325]
     matchRadiusM: 80
     note: >-
-      You enter Germany’s largest opera house through the town’s old railway station. Audiences dress up for festival nights.
+      You enter Germany’s largest opera house through the old railway station. Audiences dress up for festival nights and leave coats at the “Garderobe”. Show an usher your ticket early, as the upper balconies take a while to reach.
     phrases:
       counter:
         target: Ist die Abendkasse der alte Fahrkartenschalter?
@@ -212,7 +212,7 @@ venues:
     position: [48.7632, 8.2650]
     matchRadiusM: 120
     note: >-
-      A steep automatic funicular climbs the town’s local mountain. Buses from the centre stop at the bottom station.
+      This steep funicular runs without a driver, and buses from the centre stop at its foot. Ask for “Berg- und Talfahrt” unless you plan to walk down. At the top, keep off the paragliders’ launch slope.
     phrases:
       driver:
         target: Fährt die Merkurbahn ohne Fahrer?
@@ -252,7 +252,7 @@ venues:
     position: [48.7595, 8.2410]
     matchRadiusM: 35
     note: >-
-      This old-fashioned pastry shop is the town’s place for Black Forest gateau. The real thing is soaked in cherry brandy.
+      This old-fashioned pastry shop is the town’s place for Black Forest gateau. Look over the counter, then ask for “ein Stück Schwarzwälder” and say whether you are staying. It is soaked in cherry brandy, so choose something else for children.
     phrases:
       gateau:
         target: Ein Stück Schwarzwälder Kirschtorte, bitte.
@@ -293,7 +293,7 @@ venues:
     position: [48.7619, 8.2362]
     matchRadiusM: 55
     note: >-
-      Spa guests once strolled in this colonnade while taking the waters. Its murals illustrate Black Forest legends.
+      Spa guests once strolled this colonnade while taking the waters, and you can simply walk up the steps to its murals of Black Forest legends. Ask for it as the “Trinkhalle”, beside the Kurhaus. Before tasting from any spout, ask “Ist das Trinkwasser?”
     phrases:
       legends:
         target: Welche Sagen zeigen die Wandbilder?
@@ -334,7 +334,7 @@ venues:
     position: [48.7903, 8.1908]
     matchRadiusM: 150
     note: >-
-      The station is in the suburb of Oos, several kilometres from the spas. Frequent buses run to Leopoldsplatz in the centre.
+      The station is in the suburb of Oos, several kilometres from the spas, so do not set off on foot. Ask a bus driver outside “Zum Leopoldsplatz?” for the centre. Check whether your rail ticket covers the bus before you sit down.
     phrases:
       centre:
         target: Welcher Bus fährt zum Leopoldsplatz?

@@ -10,7 +10,7 @@ venues:
     position: [47.5564, 7.5924]
     matchRadiusM: 60
     note: >-
-      The red sandstone minster stands high over the Rhine. Walk through its cloisters to the terrace called the Pfalz.
+      The red sandstone minster is a working Reformed church, so save your tour for after the service. Ask at the desk inside about the “Turmbesteigung”, a narrow climb. Walk quietly through the cloisters, which hold graves, to the Rhine terrace called the Pfalz.
     phrases:
       erasmus:
         target: Wo ist das Grab von Erasmus?
@@ -50,7 +50,7 @@ venues:
     position: [47.5540, 7.5942]
     matchRadiusM: 90
     note: >-
-      The main building and its extension are linked under the street. A third house, for contemporary art, is by the river.
+      Staff call the old building the “Hauptbau” and the extension the “Neubau”; a passage links them under the street. Say whether you want only the “Sammlung”, the collection, or the exhibition too. Keep your ticket for the third house by the river.
     phrases:
       holbein:
         target: Wo hängt Holbeins Toter Christus?
@@ -90,7 +90,7 @@ venues:
     position: [47.5881, 7.6511]
     matchRadiusM: 120
     note: >-
-      Take tram 6 to Riehen for this gallery in a park. Big exhibitions often displace the permanent collection.
+      Tram 6 brings you to this gallery in a Riehen park. Big exhibitions often displace the permanent collection, so ask about the “Sammlung” at the desk if you came for one picture. Lock away rucksacks, and do not touch the sculptures on the lawn.
     phrases:
       monet:
         target: Hängen die Seerosen am Fenster zum Teich?
@@ -130,7 +130,7 @@ venues:
     position: [47.5591, 7.6122]
     matchRadiusM: 70
     note: >-
-      Jean Tinguely’s clattering machines are started by floor buttons. They rest between runs, so be patient.
+      Start Jean Tinguely’s clattering machines by stepping on the floor buttons, never by pushing the parts. They rest between runs, so stamping again will not help. Ask an attendant “Wann läuft sie wieder?” and warn small children about the noise.
     phrases:
       button:
         target: Warum passiert nichts, wenn ich auf den Knopf trete?
@@ -170,7 +170,7 @@ venues:
     position: [47.5547, 7.6031]
     matchRadiusM: 40
     note: >-
-      A waterwheel still drives this medieval paper mill. Visitors make paper, write and print on the different floors.
+      A waterwheel still drives this medieval mill, where visitors make paper, write and print. Ask the person at the vat “Darf ich auch mal?” and roll up your sleeves. Wait to be shown before handling a press or the type.
     phrases:
       paper:
         target: Darf ich selbst ein Blatt schöpfen?
@@ -211,7 +211,7 @@ venues:
     position: [47.5583, 7.5884]
     matchRadiusM: 30
     note: >-
-      The bright red town hall dominates the market square. Its painted courtyard is usually open, and the chambers are shown on tours.
+      The bright red town hall is still the seat of government, so leave its doorways clear. You can usually step into the painted courtyard without asking. For the chambers, ask Basel Tourism about a “Rathausführung”.
     phrases:
       courtyard:
         target: Darf ich in den bemalten Hof?
@@ -252,7 +252,7 @@ venues:
     position: [47.5475, 7.5788]
     matchRadiusM: 330
     note: >-
-      Locals call it the Zolli. It is a short walk from the Swiss station, and its aquarium is good in wet weather.
+      Call it the “Zolli”, as everyone in Basel does. Ask at the gate about the day’s “Fütterungen”, the feeds, and leave all feeding to the keepers. In wet weather head for the aquarium, signed “Vivarium”.
     phrases:
       penguins:
         target: Gehen die Pinguine heute spazieren?
@@ -292,7 +292,7 @@ venues:
     position: [47.5496, 7.5873]
     matchRadiusM: 60
     note: >-
-      Food stalls from many countries ring the tables under a huge concrete dome. Buy from different stalls and clear your own tray.
+      Food stalls from many countries ring the shared tables under a huge concrete dome. Order and pay at each stall separately, and ask “Isch do no frei?” before taking a seat. Clear your own tray afterwards.
     phrases:
       tables:
         target: Sind die Tische unter der Kuppel für alle Stände?
@@ -333,7 +333,7 @@ venues:
     position: [47.5563, 7.5881]
     matchRadiusM: 35
     note: >-
-      This shop in Gerbergasse sells Basel’s hard honey-and-spice biscuits. The decorated tins are the usual gift.
+      This Gerbergasse shop sells Basel’s honey-and-spice biscuits, which are meant to be firm. Ask for “Läckerli”, said LECK-er-lee, in a bag for yourself or a “Dose”, a decorated tin, as a gift. The classic recipe contains kirsch.
     phrases:
       original:
         target: Einen Beutel Basler Läckerli, bitte.
@@ -373,7 +373,7 @@ venues:
     position: [47.5604, 7.5876]
     matchRadiusM: 45
     note: >-
-      This grand hotel stands on the Rhine beside the Middle Bridge. Three carved kings watch over the door, and the bar welcomes visitors.
+      Three carved kings watch over this grand hotel, which locals also call the “Drei Könige”. Visitors are welcome at the bar: dress smartly, tell the doorman you have come for a drink and wait to be seated. Ask for a table “mit Rheinblick” to see the river.
     phrases:
       balcony:
         target: Haben Sie ein Zimmer mit Balkon zum Rhein?
@@ -413,7 +413,7 @@ venues:
     position: [47.5474, 7.5896]
     matchRadiusM: 220
     note: >-
-      Basel has Swiss, French and German stations. The French platforms adjoin this one, but the Badischer Bahnhof is across the river.
+      Basel has Swiss, French and German stations, so say “Bahnhof SBB” when you mean this one. Follow the signs for France to the adjoining platforms, and keep your passport handy. If your ticket says “Basel Bad Bf”, you need the station across the river.
     phrases:
       france:
         target: Wo sind die Gleise für die Züge ins Elsass?

@@ -146,7 +146,7 @@ venues:
     position: [52.5208, 13.3982]
     matchRadiusM: 60
     note: >-
-      This temple-like gallery shows nineteenth-century art. Start with the Romantics on the top floor and work down.
+      This temple-like gallery of nineteenth-century art can have a queue, so book a “Zeitfenster”, a time slot. Tell the desk if you are seeing other Museum Island houses that day, as one ticket can cover them. Start with the Romantics on the top floor and work down.
     phrases:
       monk:
         target: Hängt der Mönch am Meer oben?
@@ -180,13 +180,21 @@ venues:
             meaning: Frederick William the Fourth.
           - target: Der König, auf den die Museumsinsel zurückgeht.
             meaning: The king who conceived Museum Island.
+      step-free-entrance:
+        target: Komme ich auch ohne Treppe in die Nationalgalerie?
+        english: Can I get into the National Gallery without using stairs?
+        responses:
+          - target: Ja, an der Seite ist ein Aufzug.
+            meaning: Yes, there’s a lift at the side.
+          - target: Mit Rollstuhl? Ich hole einen Kollegen.
+            meaning: With a wheelchair? I’ll fetch a colleague.
   berliner-dom:
     name: Berliner Dom
     scenario: museum
     kind: Cathedral
     position: [52.5191, 13.4010]
     note: >-
-      The Protestant cathedral charges sightseers but not worshippers. The walkway round the dome is reached only by stairs.
+      The Protestant cathedral charges sightseers but not worshippers. Say “Zum Gottesdienst” at the door only if you will stay for the service, and keep your camera away during it. The walkway round the dome is reached by stairs alone.
     phrases:
       dome:
         target: Wie viele Stufen sind es zum Kuppelumgang?
@@ -260,6 +268,14 @@ venues:
             meaning: Behind the station, on Alexanderplatz.
           - target: Unter den Gleisen durch, dann rechts.
             meaning: Under the tracks, then right.
+      next-lift:
+        target: Wie lange wartet man ohne Zeitfenster auf den Aufzug?
+        english: How long is the wait for the lift without a time slot?
+        responses:
+          - target: Im Moment etwa eine Stunde.
+            meaning: About an hour at the moment.
+          - target: Heute geht es nur noch mit Reservierung.
+            meaning: It’s bookings only for the rest of today.
   east-side-gallery:
     name: East Side Gallery
     scenario: museum
@@ -389,7 +405,7 @@ venues:
     position: [52.5067, 13.3836]
     matchRadiusM: 120
     note: >-
-      This documentation centre stands where the Gestapo and SS had their headquarters. Texts are in German and English, and much of the display is distressing.
+      This documentation centre stands where the Gestapo and SS had their headquarters. Texts are in German and English; ask at the desk about a “Führung” if you want a guide. Much is distressing, so look ahead before bringing children through, and do not pose for pictures.
     phrases:
       gestapo:
         target: Wo genau stand die Zentrale der Gestapo?
@@ -470,7 +486,7 @@ venues:
     position: [52.5209, 13.2957]
     matchRadiusM: 250
     note: >-
-      The Old Palace and the New Wing have separate entrances. A combined ticket adds the smaller buildings in the gardens, some of which close in winter.
+      The palace has separate entrances, so tell the cashier “Altes Schloss”, “Neuer Flügel” or both. A combined ticket adds the garden buildings; ask which are open, especially in winter. Hand in large bags and keep clear of the silk walls.
     phrases:
       porcelain:
         target: Ist das Porzellankabinett im Alten Schloss?
@@ -633,7 +649,7 @@ venues:
     scenario: beer_garden
     position: [52.5401, 13.4097]
     note: >-
-      Berlin’s oldest beer garden hides behind a gateway on Kastanienallee. The garden is self-service and seasonal, with a restaurant alongside.
+      Berlin’s oldest beer garden hides behind a gateway on Kastanienallee. Nobody takes orders at the garden benches, so queue at the hatches and ask for “ein Prater Pils”. For table service, or in winter, go to the “Gaststätte” alongside.
     phrases:
       pils:
         target: Ein großes Prater Pils, bitte.
@@ -673,7 +689,7 @@ venues:
     position: [52.5022, 13.4317]
     matchRadiusM: 60
     note: >-
-      This nineteenth-century Kreuzberg hall mixes small producers with street-food stalls. The traders change by day, and the shared tables fill quickly on event evenings.
+      This nineteenth-century Kreuzberg hall mixes small producers with street food, and the traders change by day. Pay stall by stall, and ask “Darf ich probieren?” before taking a taste. On crowded evenings, eat and then free your place at the shared tables.
     phrases:
       thursday:
         target: Ist diesen Donnerstag Streetfood-Abend?
@@ -793,7 +809,7 @@ venues:
     position: [52.3640, 13.5090]
     matchRadiusM: 1500
     note: >-
-      The railway station is directly below Terminal 1, and Terminal 2 is a short walk away. The airport lies in fare zone C, outside the ordinary city ticket.
+      The railway station is directly below Terminal 1, and Terminal 2 is a short walk away. Ask for “Berlin ABC”, as the ordinary AB city ticket does not reach this far. Stamp a paper ticket before boarding if it says “Bitte entwerten”.
     phrases:
       zone:
         target: Gilt mein Berliner Stadtticket bis hierher?

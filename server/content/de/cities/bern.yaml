@@ -51,7 +51,7 @@ venues:
     position: [46.9472, 7.4514]
     matchRadiusM: 60
     note: >-
-      Switzerland’s tallest church tower rises over a portal carved with the Last Judgement. The terrace beside it overlooks the Aare.
+      Switzerland’s tallest church tower rises over a portal carved with the Last Judgement. Ask at the desk inside for “ein Billett für den Turm”, and mention if you are alone, as that can affect the climb. Picnics belong on the terrace outside, the “Pläfe” to locals.
     phrases:
       portal:
         target: Auf welcher Seite des Portals ist die Hölle?
@@ -133,7 +133,7 @@ venues:
     position: [46.9480, 7.4597]
     matchRadiusM: 100
     note: >-
-      The city’s bears live on a riverside slope beside the old pit. You watch from public paths, and feeding is forbidden.
+      Bern’s bears live on a riverside slope beside the old pit, and people still give directions to the “Bärengraben”. Watch from the public paths without a ticket, but never feed them or sit children on the wall. In winter they are usually asleep.
     phrases:
       awake:
         target: Halten die Bären noch Winterruhe?
@@ -173,7 +173,7 @@ venues:
     position: [46.9477, 7.4500]
     matchRadiusM: 25
     note: >-
-      Einstein rented this small flat in Kramgasse while working at the patent office. The stairs are narrow and numbers are limited.
+      Einstein rented this small Kramgasse flat while working at the patent office. Take the narrow stairs up from the arcade, and let people down first; you may have to wait if it is full. Ask for the “Einsteinhaus”, as the Einstein Museum is across the river.
     phrases:
       theory:
         target: Entstand hier die Relativitätstheorie?
@@ -207,13 +207,21 @@ venues:
             meaning: Yes, on Helvetiaplatz.
           - target: Ja, aber fragen Sie vorher, ob es offen ist.
             meaning: Yes, but check first that it’s open.
+      room-upstairs:
+        target: Ist in der Wohnung gerade Platz für zwei Personen?
+        english: Is there room in the flat for two people just now?
+        responses:
+          - target: Ja, kommen Sie nur herauf.
+            meaning: Yes, come on up.
+          - target: Erst wenn die Gruppe draußen ist.
+            meaning: Not until the group has left.
   zentrum-paul-klee:
     name: Zentrum Paul Klee
     scenario: museum
     position: [46.9490, 7.4742]
     matchRadiusM: 120
     note: >-
-      Renzo Piano’s three steel waves sit at the end of bus route 12. Klee’s fragile works are shown in rotation.
+      Renzo Piano’s three steel waves hold Klee’s fragile works, shown only in rotation. Name any picture you came for at the desk, saying Klee as “clay”, and keep your flash off. Families should ask for “Creaviva”, the children’s studio.
     phrases:
       parnassum:
         target: Hängt das Bild Ad Parnassum hier?
@@ -253,7 +261,7 @@ venues:
     position: [46.9490, 7.4473]
     matchRadiusM: 35
     note: >-
-      A staircase descends into the painted vaults of the old granary. The gallery bar lets you see the room without a full meal.
+      A staircase descends into the painted vaults of the old granary. Wait at the bottom to be seated for a meal, and order the “Berner Platte” only if you are very hungry. To see the room over a drink, say “Nur etwas trinken” and go to the gallery bar.
     phrases:
       platter:
         target: Was liegt alles auf der Berner Platte?
@@ -294,7 +302,7 @@ venues:
     position: [46.9476, 7.4602]
     matchRadiusM: 35
     note: >-
-      A former tram shed beside the bears now brews its own beer. The terrace looks across the Aare to the old town.
+      This former tram shed beside the bears brews its own beer. Order “ein Tram-Helles” for the pale one, or ask what the seasonal brew is. Mention the terrace as you arrive, since everyone is after its view of the old town.
     phrases:
       beer:
         target: Ein Tram-Märzen, bitte.
@@ -335,7 +343,7 @@ venues:
     position: [46.9425, 7.4442]
     matchRadiusM: 170
     note: >-
-      Bernese swimmers walk upstream and float back to this lido below parliament. The Aare is fast and cold, and is for strong swimmers only.
+      Bernese swimmers walk upstream and float back to this lido below parliament. The Aare is fast, cold and for strong swimmers only, so ask the “Badmeister”, the lifeguard, about conditions. Look at the exits on foot first, and get out well before the weir.
     phrases:
       temperature:
         target: Wie warm ist die Aare heute?
@@ -376,7 +384,7 @@ venues:
     position: [46.9195, 7.4430]
     matchRadiusM: 450
     note: >-
-      A funicular from Wabern climbs Bern’s local hill. The top is a car-free park with playgrounds and a view of the Alps.
+      A funicular from Wabern climbs Bern’s car-free local hill, the “Güsche” in dialect. Check whether your hotel’s Bern Ticket covers the ride before paying, and say “retour” for a return. Walk down by the footpaths, never the mountain bike trail.
     phrases:
       eiger:
         target: Welcher Gipfel ist der Eiger?
@@ -416,7 +424,7 @@ venues:
     position: [46.9467, 7.4467]
     matchRadiusM: 45
     note: >-
-      The government’s official guest house stands next to parliament. Politicians meet in its bar, and security tightens for state visits.
+      The government’s official guest house stands next to parliament, and security tightens for state visits. Tell the doorman whether you have come for the bar or the terrace, and dress smartly. If you spot a minister, do as the Swiss do and leave them in peace.
     phrases:
       alps:
         target: Hat das Zimmer Blick auf Aare und Alpen?
@@ -457,7 +465,7 @@ venues:
     position: [46.9490, 7.4391]
     matchRadiusM: 200
     note: >-
-      Platforms are reached from a busy underpass or from the wave-roofed bridge at the west end. Trains to the Oberland often divide at Spiez.
+      Reach the platforms by the busy underpass or by the “Welle”, the wave-roofed bridge at the west end. Oberland trains often divide at Spiez, so read the display on your own carriage. Buy your “Billett” before you get on.
     phrases:
       grindelwald:
         target: Wo steige ich nach Grindelwald um?

@@ -51,7 +51,7 @@ venues:
     position: [53.0762, 8.8074]
     matchRadiusM: 20
     note: >-
-      The bronze donkey, dog, cat and cockerel stand at the town hall’s west side. People take turns for a photograph.
+      The bronze donkey, dog, cat and cockerel stand at the town hall’s west side, and people take turns for a photograph. Hold both the donkey’s front legs and make a wish. Use only one hand and locals will say that one donkey is greeting another.
     phrases:
       legs:
         target: Muss man beide Beine des Esels anfassen?
@@ -92,7 +92,7 @@ venues:
     position: [53.0754, 8.8090]
     matchRadiusM: 55
     note: >-
-      The twin-towered cathedral has a climbable tower and a cellar of natural mummies, entered separately. A quiet garden lies alongside.
+      The twin-towered cathedral is a working Lutheran church, so stay at the back during prayers. Ask for the “Bleikeller” to find its natural mummies, which have their own entrance and ticket. These are real people’s remains; prepare children and keep your voice low.
     phrases:
       mummies:
         target: Wo ist der Eingang zum Bleikeller?
@@ -133,7 +133,7 @@ venues:
     position: [53.0749, 8.8057]
     matchRadiusM: 60
     note: >-
-      A coffee merchant rebuilt this short lane in Expressionist brick. It holds museums, workshops and a porcelain carillon.
+      A coffee merchant rebuilt this short lane in Expressionist brick; only its museums need a ticket. Ask a shopkeeper “Wann spielt das Glockenspiel?”, as the porcelain bells rest in frost. Leave a way through while you listen, and ask before photographing craftspeople.
     phrases:
       carillon:
         target: Wann dreht sich der Turm mit den Seefahrern?
@@ -214,7 +214,7 @@ venues:
     position: [53.0759, 8.8073]
     matchRadiusM: 25
     note: >-
-      The cellar under the town hall has kept German wine for six centuries. Ask for one of the little wooden booths.
+      The cellar under the town hall has kept German wine for six centuries, so let the waiter suggest a glass, “trocken” for dry. Ask for a “Priölken”, one of the little wooden booths, when you book. By tradition a couple alone leaves its door open.
     phrases:
       booth:
         target: Ist ein Priölken frei?
@@ -254,7 +254,7 @@ venues:
     position: [53.1066, 8.8463]
     matchRadiusM: 100
     note: >-
-      This silver science centre near the university looks like a whale or a mussel. Nearly everything is hands-on.
+      Nearly everything in this silver, whale-shaped science centre is meant to be touched, so have a go and then let the next child in. Ask staff “Wie funktioniert das?” if an experiment defeats you. Keep your ticket for the outdoor area.
     phrases:
       sofa:
         target: Wo steht das Erdbebensofa?
@@ -294,7 +294,7 @@ venues:
     position: [53.0835, 8.8105]
     matchRadiusM: 65
     note: >-
-      This museum beside the station combines nature, culture and trade from other continents. Its galleries are renewed in turn.
+      This museum beside the station mixes nature, culture and trade from other continents. Galleries are renewed in turn, so ask at the desk what is open, including the “Schaumagazin”, the visible store. Some objects are sacred to their makers; heed any request not to photograph.
     phrases:
       pacific:
         target: In welchem Lichthof geht es um Ozeanien?
@@ -334,7 +334,7 @@ venues:
     position: [53.0728, 8.8135]
     matchRadiusM: 55
     note: >-
-      A citizens’ art society still runs this gallery on the old ramparts. French painting and the Worpswede artists are its strengths.
+      A citizens’ art society still runs this gallery on the old ramparts. Tell the desk whether you want the “Sammlung” or the special exhibition, and lock away large bags. For the local painters, ask a guard for “die Worpsweder”.
     phrases:
       camille:
         target: Wo hängt Monets Camille im grünen Kleid?
@@ -374,7 +374,7 @@ venues:
     position: [53.0833, 8.8137]
     matchRadiusM: 170
     note: >-
-      Leave by the city exit for trams and the old town. The other side opens on to the fairground and exhibition halls.
+      Follow “City” for trams and the old town, or “Bürgerweide” for the fairground and exhibition halls. Ask for a tram to “Domsheide” to reach the cathedral and market. Look both ways on the forecourt, where trams and buses cross the walkway.
     phrases:
       bremerhaven:
         target: Welcher Zug fährt zum Auswandererhaus in Bremerhaven?
@@ -414,7 +414,7 @@ venues:
     position: [53.0530, 8.7860]
     matchRadiusM: 1000
     note: >-
-      The airport is unusually close to the centre. Tram 6 stops outside the door.
+      The airport is unusually close to the centre, and tram 6 stops outside the door. Buy a city ticket and listen for “Domsheide” for the old town or “Hauptbahnhof” for trains. A single “Moin” is greeting enough at any desk.
     phrases:
       tram:
         target: Fährt die Sechs direkt zur Domsheide?

@@ -58,7 +58,7 @@ venues:
     position: [50.9408, 6.9601]
     matchRadiusM: 60
     note: >-
-      The modern art museum sits between the cathedral and the Rhine. Part of the square outside is the concert hall’s roof and is closed during performances.
+      Leave coats and large bags at the cloakroom, then ask for “die Pop-Art” or Picasso, the two great draws. Part of the square outside is the concert hall’s roof. If stewards wave you round it, go round: footsteps can be heard by the musicians below.
     phrases:
       pop:
         target: Wo hängen Warhol und Lichtenstein?
@@ -98,7 +98,7 @@ venues:
     position: [50.9320, 6.9644]
     matchRadiusM: 80
     note: >-
-      A small swing bridge leads to this museum on the Rhine. It has a working production line and a chocolate fountain, and weekends are busy.
+      Book a slot for weekends at this museum on the Rhine, which has a working production line. At the “Schokobrunnen”, the fountain, queue and let staff dip a wafer for you. If you order a bar of your own, ask when it will be ready to collect.
     phrases:
       fountain:
         target: Darf jeder am Schokoladenbrunnen naschen?
@@ -302,7 +302,7 @@ venues:
     position: [50.9345, 6.9605]
     matchRadiusM: 40
     note: >-
-      This tavern at the south end of Heumarkt serves the malty Mühlen Kölsch and Rhineland cooking. Book for the evening, especially around Carnival.
+      This Heumarkt tavern serves the malty Mühlen Kölsch, and the waiter, the “Köbes”, keeps it coming until you put your mat on the glass. Book for the evening, especially around Carnival. Be warned that “Halve Hahn” is a cheese roll, not half a chicken.
     phrases:
       sauerbraten:
         target: Ist der Rheinische Sauerbraten vom Rind oder vom Pferd?
@@ -382,7 +382,7 @@ venues:
     position: [50.9533, 6.9800]
     matchRadiusM: 100
     note: >-
-      These Roman-style baths stand in the Rheinpark on the right bank. Swimwear is worn in the thermal pools but not in the sauna area.
+      Wear swimwear in the thermal pools of these Roman-style baths, but not in the sauna area. Say “mit Sauna” or “ohne Sauna” at the desk, and ask for a “Leihhandtuch” if you need to hire a towel. Shower first, and leave your phone in the locker.
     phrases:
       cable-car:
         target: Kann man aus der Seilbahn in den Saunagarten schauen?
@@ -462,7 +462,7 @@ venues:
     position: [50.8795, 7.1205]
     matchRadiusM: 1200
     note: >-
-      The railway station lies between the two terminals. Trains serve Cologne, while an express bus is usually simpler for Bonn.
+      The railway station lies between the two terminals. Say “Köln Hauptbahnhof” or “Bonn” when asking the way, as trains serve Cologne while the express bus is usually simpler for Bonn. A local ticket is not valid on an ICE.
     phrases:
       bonn:
         target: Wo hält der Schnellbus nach Bonn?

@@ -10,7 +10,7 @@ venues:
     position: [51.0519, 13.7415]
     matchRadiusM: 60
     note: >-
-      The church lay in ruins from 1945 until its rebuilding after reunification. It closes to sightseers for rehearsals and services, and the dome has a separate door.
+      The church lay in ruins from 1945 and is a memorial as well as a sight, so speak softly. It closes to sightseers for rehearsals and services; ask a volunteer when the next “Offene Kirche” is. For the dome, follow “Kuppelaufstieg” to its own door.
     phrases:
       stones:
         target: Sind die dunklen Steine die alten?
@@ -59,7 +59,7 @@ venues:
     position: [51.0530, 13.7338]
     matchRadiusM: 110
     note: >-
-      The Baroque courtyard and terraces are open to walkers, and the museums around them need tickets. Building work may close some gates.
+      Walk into the Baroque courtyard and up to the terraces without a ticket, but stay off the balustrades and statues. The museums do charge, so name the one you mean, such as the “Porzellansammlung”. If building work blocks a gate, go round to the next.
     phrases:
       nymphs:
         target: Wo versteckt sich das Nymphenbad?
@@ -99,7 +99,7 @@ venues:
     position: [51.0535, 13.7348]
     matchRadiusM: 50
     note: >-
-      The picture gallery forms one side of the Zwinger, with its entrance in the archway. Tickets and cloakroom are in the basement.
+      Enter the picture gallery from the Zwinger’s archway and go downstairs for tickets and the cloakroom. Ask a guard for “die Sixtina” to find Raphael’s Madonna. Keep your flash off, and step aside once you have seen the cherubs.
     phrases:
       madonna:
         target: Wo hängt die Sixtinische Madonna?
@@ -181,7 +181,7 @@ venues:
     position: [51.0545, 13.7351]
     matchRadiusM: 70
     note: >-
-      The opera house is seen on a tour or at a performance. Tours depend on rehearsals, and the box office is in the old guardhouse across the square.
+      You see the opera house only on a tour or at a performance, and tours depend on rehearsals. For opera tickets ask for the “Schinkelwache”, the old guardhouse across the square. In the evening dress smartly, hand in your coat and face people as you edge along their row.
     phrases:
       auditorium:
         target: Kommt man bei der Führung in den Zuschauerraum?
@@ -221,7 +221,7 @@ venues:
     position: [51.0519, 13.7444]
     matchRadiusM: 60
     note: >-
-      Art from the Romantics to the present fills a former arsenal at the end of Brühl’s Terrace. There are entrances at street and terrace level.
+      Art from the Romantics to the present fills this former arsenal on Brühl’s Terrace. Get your ticket and leave your bag at the big covered court, the “Lichthof”. Ask for the “Neue Meister” for paintings, and keep your hands off the unglazed sculpture.
     phrases:
       cross:
         target: Wo ist Friedrichs Kreuz im Gebirge?
@@ -261,7 +261,7 @@ venues:
     position: [51.0441, 13.7466]
     matchRadiusM: 90
     note: >-
-      Despite its name, this is a hands-on museum about the human body and society. It stands at the edge of the Great Garden.
+      Despite its name, this is a hands-on museum of the human body and society. Ask for the “Dauerausstellung” for the main galleries, or the “Kindermuseum” with children. Some displays on sex, illness and death are frank, so parents may like to look first.
     phrases:
       glass:
         target: Wo steht die Gläserne Frau?
@@ -302,7 +302,7 @@ venues:
     position: [51.0087, 13.8700]
     matchRadiusM: 350
     note: >-
-      This riverside summer palace has Chinese-style roofs and a large park. The interiors are seasonal, and a paddle steamer is the classic way to arrive.
+      This riverside palace has Chinese-style roofs and a large park. The interiors are seasonal, so ask what is open and say “nur Park” if the gardens are enough. If you came by paddle steamer, check the last sailing before you leave the pier.
     phrases:
       camellia:
         target: Blüht die alte Kamelie schon?
@@ -383,7 +383,7 @@ venues:
     position: [51.0522, 13.7426]
     matchRadiusM: 35
     note: >-
-      This café occupies a Baroque palace behind the Frauenkirche. Look over the cake display before you sit down.
+      This café occupies a Baroque palace behind the Frauenkirche. Look over the cake display before you sit down, and ask for “Eierschecke”, Dresden’s layered curd and custard cake. Order a “Kännchen” for a pot of coffee, and pay at the table.
     phrases:
       eierschecke:
         target: Ein Stück Dresdner Eierschecke, bitte.
@@ -423,7 +423,7 @@ venues:
     position: [51.0520, 13.7353]
     matchRadiusM: 40
     note: >-
-      Costumed staff recreate the court of Augustus the Strong in these vaults opposite the Zwinger. It is theatrical and popular with groups.
+      Costumed staff recreate the court of Augustus the Strong in these vaults opposite the Zwinger. Groups fill it, so give your booking name or wait to be placed. Play along if a performer stops at your table, and try the “Sächsischer Sauerbraten”.
     phrases:
       carousel:
         target: Können wir im Karussell sitzen?
@@ -463,7 +463,7 @@ venues:
     position: [51.0523, 13.8085]
     matchRadiusM: 70
     note: >-
-      This beer garden lies beside the Elbe under the Blue Wonder bridge. It is self-service outside, with a restaurant indoors.
+      This beer garden lies beside the Elbe under the bridge called the “Blaues Wunder”. Fetch your own food and drink outside, where “Selbstbedienung” means self-service, or go to the restaurant to be waited on. Look out for cyclists on the river path.
     phrases:
       bridge:
         target: Ist das da das Blaue Wunder?
@@ -504,7 +504,7 @@ venues:
     position: [51.0496, 13.7378]
     matchRadiusM: 100
     note: >-
-      The square hosts the Striezelmarkt in Advent and smaller markets in spring and autumn. Mugs carry a deposit and can be kept.
+      The square hosts the Striezelmarkt in Advent and smaller markets in spring and autumn. Your Glühwein costs more than the sign says because of the “Pfand”; return the mug for a refund, or keep it. For Stollen, look for the gold Dresden seal.
     phrases:
       stollen:
         target: Hat dieser Stollen das goldene Siegel?
@@ -544,7 +544,7 @@ venues:
     position: [51.0403, 13.7320]
     matchRadiusM: 200
     note: >-
-      Through platforms are raised on either side of a central terminus hall. The S1 runs one way to Meissen and the other to Saxon Switzerland.
+      Through platforms are raised on either side of a central terminus hall, so check the “Gleis” before climbing. The S1 runs both ways: ask for “Richtung Meißen” for porcelain or “Richtung Bad Schandau” for Saxon Switzerland. Stamp an undated ticket before boarding.
     phrases:
       bastei:
         target: Wo steige ich für die Bastei aus?

@@ -10,7 +10,7 @@ venues:
     position: [51.2179, 6.7617]
     matchRadiusM: 60
     note: >-
-      Slanting windows let you look straight down on the Rhine. After dark the lights up the shaft form a giant clock.
+      Buy your ticket at the foot of the tower, and ask “Wie ist die Sicht?” first on a grey day. The slanting windows look straight down on the Rhine, so stay by the inner wall if heights bother you. The restaurant needs its own booking.
     phrases:
       clock:
         target: Wie liest man die Lichtuhr am Turm?
@@ -44,13 +44,21 @@ venues:
             meaning: Yes, right at the foot of the tower.
           - target: Ja, von hier sieht man es am besten.
             meaning: Yes, this is the best view of it.
+      viewing-ticket:
+        target: Zweimal nur zur Aussicht, ohne Restaurant, bitte.
+        english: Two just for the view, without the restaurant, please.
+        responses:
+          - target: Gern, dann direkt zum Aufzug.
+            meaning: Certainly; go straight to the lift.
+          - target: Oben ist es gerade voll. Können Sie kurz warten?
+            meaning: It’s full at the top just now. Can you wait a little?
   k20:
     name: K20 Kunstsammlung Nordrhein-Westfalen
     scenario: museum
     position: [51.2285, 6.7760]
     matchRadiusM: 60
     note: >-
-      The black curved building on Grabbeplatz holds the state’s modern art. Its sister gallery, K21, shows contemporary work across town.
+      The black curved building on Grabbeplatz holds the state’s modern art; say “Kah zwanzig” when asking the way. Tell the cashier if you also plan to see K21, its contemporary sister across town, and ask about a “Kombiticket”. Rucksacks go in the cloakroom.
     phrases:
       klee:
         target: Wie viel von der Klee-Sammlung hängt gerade?
@@ -90,7 +98,7 @@ venues:
     position: [51.2350, 6.7732]
     matchRadiusM: 100
     note: >-
-      This Rhine-side museum mixes painting, design and glass. It also keeps the rebuilt interior of a 1960s artists’ club.
+      This Rhine-side museum mixes painting, design and glass. Say “Sammlung” at the desk for the collection, and ask for “Creamcheese” to find the rebuilt 1960s artists’ club. Children may try the tiny doors, which are meant for them.
     phrases:
       club:
         target: Ist die Bar aus dem alten Künstlerclub in Betrieb?
@@ -131,7 +139,7 @@ venues:
     position: [51.1613, 6.8706]
     matchRadiusM: 250
     note: >-
-      The pink pleasure palace is seen on a guided visit. Its wings hold separate museums, and the park runs down towards the Rhine.
+      The pink pleasure palace is seen on a guided visit, so ask for the next “Führung” before wandering into the park. Stay with the group, and put on felt overshoes if offered, to spare the floors. The wings hold separate museums; say which you would like.
     phrases:
       slippers:
         target: Muss man Filzpantoffeln anziehen?
@@ -213,7 +221,7 @@ venues:
     position: [51.2296, 6.7753]
     matchRadiusM: 35
     note: >-
-      The “little fox” on Ratinger Strasse brews its own Alt and is known for hearty food. Tables are shared.
+      The “little fox” on Ratinger Strasse brews its own beer, and “ein Alt” is all you need say. Join a shared table and keep your mat, as the waiter’s pencil marks on it are your bill. For hearty food, ask for the “Haxe”, the pork knuckle.
     phrases:
       knuckle:
         target: Ein Eisbein und ein Füchschen Alt.
@@ -254,7 +262,7 @@ venues:
     position: [51.2217, 6.7853]
     matchRadiusM: 40
     note: >-
-      The oldest of the Altbier house breweries lies between the station and the old town. It is calmer than its rivals and has a courtyard.
+      The oldest Altbier house brewery is calmer than its old-town rivals and has a courtyard. Call the waiter “Köbes”, and lay your mat over the glass when you have had enough. The stronger “Latzenbier” is tapped only on special days.
     phrases:
       latzen:
         target: Gibt es heute Latzenbier?
@@ -334,7 +342,7 @@ venues:
     position: [51.2236, 6.7732]
     matchRadiusM: 60
     note: >-
-      This roofed market at the edge of the old town is a favourite for lunch. Stalls have a few standing tables each.
+      This roofed market at the edge of the old town is a favourite for lunch. Each stall has its own few standing tables, so eat where you bought. Say “zum Hieressen” to stay, and look for “Reibekuchen”, potato fritters with apple sauce.
     phrases:
       fritters:
         target: Drei Reibekuchen mit Apfelmus, bitte.

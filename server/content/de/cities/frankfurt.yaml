@@ -10,7 +10,7 @@ venues:
     position: [50.1105, 8.6816]
     matchRadiusM: 70
     note: >-
-      The three-gabled town hall is still in daily use. Its Emperors’ Hall opens only when no reception is booked, and the entrance is round the side.
+      The three-gabled town hall is still in daily use, so give wedding parties room at the door. Go round the side and ask the porter “Ist der Kaisersaal heute offen?” The Emperors’ Hall closes whenever a reception is booked.
     phrases:
       hall:
         target: Ist der Kaisersaal heute zu besichtigen?
@@ -50,7 +50,7 @@ venues:
     position: [50.1031, 8.6741]
     matchRadiusM: 80
     note: >-
-      Seven centuries of painting are arranged from the top floor down to halls under the lawn. Major exhibitions use timed tickets.
+      Seven centuries of painting run from the top floor down to halls under the lawn. Book a slot for major exhibitions, and hand in rucksacks and umbrellas first. Ask for the “Alte Meister” for Vermeer or the “Gartenhallen” for contemporary art.
     phrases:
       goethe:
         target: Wo hängt Goethe mit dem großen Hut?
@@ -90,7 +90,7 @@ venues:
     position: [50.1112, 8.6776]
     matchRadiusM: 45
     note: >-
-      The poet’s birthplace was rebuilt after the war and furnished with what had been saved. It shares an entrance with the Romanticism museum.
+      The poet’s birthplace was rebuilt after the war and furnished with what had been saved. It shares a desk with the Romanticism museum, so say which you would like to see; Goethe sounds like “GUR-tuh”. Leave bulky bags behind, and do not sit on the old chairs.
     phrases:
       desk:
         target: Hat er an diesem Pult den Werther geschrieben?
@@ -131,7 +131,7 @@ venues:
     position: [50.1107, 8.6854]
     matchRadiusM: 60
     note: >-
-      Holy Roman emperors were elected and crowned in this red sandstone church. The tower has its own entrance and no lift.
+      Holy Roman emperors were elected and crowned in this Catholic church; wait until Mass is over to look round. The “Wahlkapelle”, the election chapel, is kept for silent prayer. For the “Domturm”, go to its own entrance outside, and expect stairs all the way.
     phrases:
       election:
         target: Wo wurden die Könige gewählt?
@@ -165,6 +165,14 @@ venues:
             meaning: No, “cathedral” is an honorary title.
           - target: Nein, der sitzt in Limburg.
             meaning: No, he’s in Limburg.
+      tower-tickets:
+        target: Wo bekomme ich Karten für den Domturm?
+        english: Where do I get tickets for the cathedral tower?
+        responses:
+          - target: Draußen, direkt am Eingang zum Turm.
+            meaning: Outside, right at the tower entrance.
+          - target: Der Turm bleibt heute wegen Sturm zu.
+            meaning: The tower is staying shut today because of the gale.
   main-tower:
     name: Main Tower
     scenario: museum
@@ -172,7 +180,7 @@ venues:
     position: [50.1124, 8.6721]
     matchRadiusM: 50
     note: >-
-      This office tower has an open-air viewing platform. Bags are screened, and the roof closes in high wind.
+      This office tower has an open-air viewing platform that closes in high wind, so ask “Ist die Plattform offen?” before paying. Bags are screened before the lift; leave penknives at your hotel. Say “Main” like the English “mine”.
     phrases:
       wind:
         target: Ist die Plattform bei dem Wind offen?
@@ -212,7 +220,7 @@ venues:
     position: [50.1175, 8.6517]
     matchRadiusM: 70
     note: >-
-      Dinosaur skeletons fill the central hall of this natural history museum. Wet weekends are crowded with families.
+      Dinosaur skeletons fill the central hall, and wet weekends are crowded, so book ahead and lock away coats. Children need only ask for “die Dinos”. Tell them that the bones are not for touching or climbing, however close they stand.
     phrases:
       bones:
         target: Welche Saurierskelette sind echt?
@@ -253,7 +261,7 @@ venues:
     position: [50.1232, 8.6580]
     matchRadiusM: 300
     note: >-
-      The botanical garden’s glasshouses make it a good winter visit. There are boats on the lake in summer.
+      This botanical garden charges at the gate, unlike the parks around it; take a plan and ask for the “Tropicarium” on a cold day. Shut glasshouse doors behind you and pick nothing. In the butterfly house, check your clothes for passengers before leaving.
     phrases:
       butterflies:
         target: Fliegen im Schmetterlingshaus schon Falter?
@@ -293,7 +301,7 @@ venues:
     position: [50.1128, 8.6836]
     matchRadiusM: 60
     note: >-
-      Behind a plain façade are produce stalls, a famous sausage hatch and a wine terrace. Saturday is the crush.
+      The long queue inside is for Schreiber’s sausage hatch: ask for “ein Stück Fleischwurst” and have cash ready. Herb stalls sell “Grüne Soße” bundled in white paper. On Saturdays take your wine up to the terrace and keep the aisles moving.
     phrases:
       sausage:
         target: Ist das die Schlange für Schreibers Fleischwurst?
@@ -375,7 +383,7 @@ venues:
     position: [50.1015, 8.6815]
     matchRadiusM: 35
     note: >-
-      Murals cover this cider house inside and out. Food is plain and fast, and cider arrives in diamond-ribbed glasses.
+      Murals cover this cider house inside and out. Share a bench and ask for “einen Schoppen”, a ribbed glass of cider, or a “Sauergespritzter” to have it with sparkling water. “Handkäs mit Musik”, cheese with onions, is traditionally eaten with just a knife.
     phrases:
       glass:
         target: Einen Sauergespritzten, bitte.
@@ -456,7 +464,7 @@ venues:
     position: [50.1081, 8.6822]
     matchRadiusM: 100
     note: >-
-      The iron footbridge links the old town with Sachsenhausen. River cruises leave from the quay at its northern end.
+      This iron footbridge links the old town with Sachsenhausen, which locals call “Dribbdebach”. Stand to the side for your skyline photograph, as it is a busy crossing. For a river cruise, ask for a “Rundfahrt” at the kiosks by the northern end.
     phrases:
       greek:
         target: Was heißt der griechische Satz über der Brücke?
@@ -496,7 +504,7 @@ venues:
     position: [50.1138, 8.6789]
     matchRadiusM: 110
     note: >-
-      This underground junction has many exits and several levels. Tickets from Frankfurt’s machines are valid at once and are not stamped.
+      This underground junction has many exits and several levels, so ask for “Ausgang Zeil” if you have come for the shops. Buy your ticket just before travelling: Frankfurt’s are valid at once and are not stamped. There are no barriers, but inspectors do check.
     phrases:
       zeil:
         target: Welcher Aufgang führt auf die Zeil?
@@ -536,7 +544,7 @@ venues:
     position: [50.1070, 8.6630]
     matchRadiusM: 230
     note: >-
-      Long-distance trains reverse in this terminus, and the S-Bahn runs underneath. The streets just outside can feel rough at night.
+      Long-distance trains reverse in this terminus, so check the coach order on the platform display. “Tief” on your ticket means the S-Bahn platforms underground. The streets outside can feel rough at night; take the U-Bahn or a taxi, and do not photograph people there.
     phrases:
       deep:
         target: Wo sind die Gleise ab hunderteins?

@@ -108,7 +108,7 @@ venues:
     position: [47.5550, 10.7494]
     matchRadiusM: 70
     note: >-
-      This footbridge over a gorge gives the famous view of Neuschwanstein. Numbers are limited, and it closes in ice and snow.
+      This footbridge over a gorge gives the famous view of Neuschwanstein. Numbers are limited, so queue, take your picture and make room, allowing plenty of time before a castle tour. “Gesperrt” means closed, often for ice; never climb round the barrier.
     phrases:
       open:
         target: Ist die Marienbrücke heute freigegeben?
@@ -148,7 +148,7 @@ venues:
     position: [47.5538, 10.7365]
     matchRadiusM: 55
     note: >-
-      This museum on the Alpsee shore tells the story of the Wittelsbach family. It makes good use of the wait between castle tours.
+      This museum on the Alpsee shore tells the Wittelsbach family’s story and fills the wait between castle tours. Tell the desk your tour time and ask “Schaffen wir das?” before paying. Remember that Neuschwanstein is a long uphill walk from here.
     phrases:
       cloak:
         target: Wo ist König Ludwigs blauer Mantel?
@@ -182,6 +182,14 @@ venues:
             meaning: About an hour and a half.
           - target: Im Winter ist der Weg gesperrt.
             meaning: The path is closed in winter.
+      before-castle-tour:
+        target: Reicht eine Stunde bis zu unserer Führung im Schloss?
+        english: Is an hour enough before our castle tour?
+        responses:
+          - target: Welches Schloss denn?
+            meaning: Which castle?
+          - target: Das wird knapp, kommen Sie lieber danach.
+            meaning: That’ll be tight; better come afterwards.
   hohes-schloss:
     name: Hohes Schloss
     scenario: museum
@@ -189,7 +197,7 @@ venues:
     position: [47.5673, 10.6973]
     matchRadiusM: 70
     note: >-
-      The bishops’ castle above Füssen is known for the illusionist painting in its courtyard. One wing is an art gallery.
+      The bishops’ castle above Füssen is known for the illusionist painting in its courtyard, which you can walk into. Part of it is offices, so follow the signs for the “Galerie”. Ask there about the tower, and about a joint ticket with the town museum.
     phrases:
       painted:
         target: Sind die Erker im Hof nur gemalt?
@@ -229,7 +237,7 @@ venues:
     position: [47.5666, 10.6995]
     matchRadiusM: 55
     note: >-
-      The town museum occupies the Baroque abbey of St Mang. Füssen was a cradle of European lute making.
+      The town museum occupies the Baroque abbey of St Mang; ask for the “Kloster” and enter from its courtyard. Have the desk point out the “Totentanz”, the Dance of Death, which is easily missed. The old lutes and violins are for looking at only.
     phrases:
       lutes:
         target: Wo sind die alten Lauten und Geigen?
@@ -269,7 +277,7 @@ venues:
     position: [47.5685, 10.7565]
     matchRadiusM: 250
     note: >-
-      The cable car climbs the mountain behind Neuschwanstein. Gentle ski slopes and a summer toboggan run lie at its foot.
+      The cable car climbs the mountain behind Neuschwanstein, with gentle slopes and a summer toboggan run at its foot. Tell the cashier which you mean, as tickets differ. Ask for the “letzte Talfahrt”, the last ride down, because the walk takes hours.
     phrases:
       castle:
         target: Sieht man Neuschwanstein aus der Gondel?
@@ -350,7 +358,7 @@ venues:
     position: [47.5765, 10.7370]
     matchRadiusM: 80
     note: >-
-      This brewery inn in Schwangau has a terrace facing the mountains. The food is from the Allgäu, so expect plenty of cheese.
+      This Schwangau brewery inn has a terrace facing the mountains. Greet the server with “Grüß Gott” and ask for “eine Halbe”, half a litre of the house beer. The Allgäu dish to order is “Kässpatzen”, cheese noodles with onions, and it is very filling.
     phrases:
       spaetzle:
         target: Sind die Kässpatzen mit Allgäuer Bergkäse?
@@ -391,7 +399,7 @@ venues:
     position: [47.5701, 10.6975]
     matchRadiusM: 100
     note: >-
-      The line from Munich ends here. Buses to the castles leave from beside the station and fill as each train arrives.
+      The line from Munich ends here, and castle buses fill as each train arrives, so walk straight to the stops beside the station. Ask the driver for “Hohenschwangau”, the village below both castles. Show your Bayern-Ticket before paying, as it usually covers the bus.
     phrases:
       castles:
         target: Welcher Bus fährt zu den Königsschlössern?

@@ -10,7 +10,7 @@ venues:
     position: [47.0736, 15.4377]
     matchRadiusM: 70
     note: >-
-      The clock tower stands partway up the Schlossberg, reached by steps, lift or funicular. Its long hand shows the hours.
+      The clock tower stands partway up the Schlossberg, and its long hand shows the hours. The steps cost nothing; to spare your legs, ask for the “Schlossberglift”, which comes out close by. The funicular goes higher, so you would walk down to the tower.
     phrases:
       hands:
         target: Warum sind die Zeiger vertauscht?
@@ -50,7 +50,7 @@ venues:
     position: [47.0714, 15.4340]
     matchRadiusM: 55
     note: >-
-      The blue bubble by the Mur is nicknamed the Friendly Alien. It has changing exhibitions and no permanent collection.
+      The blue bubble by the Mur, nicknamed the Friendly Alien, has no permanent collection, so ask “Was ist gerade zu sehen?” before paying. Ride the moving ramp up, and ask for the “Needle”, the glass viewing gallery. Mention any other Joanneum museums you plan to see.
     phrases:
       needle:
         target: Wie komme ich in den gläsernen Gang ganz oben?
@@ -124,6 +124,14 @@ venues:
             meaning: Around twenty kilos.
           - target: Der hier ist für Turniere und wiegt vierzig Kilo.
             meaning: This one is for tournaments and weighs forty kilos.
+      without-tour:
+        target: Darf man heute ohne Führung zu den Rüstungen?
+        english: Can you see the armour without a tour today?
+        responses:
+          - target: Ja, nur den Rucksack bitte einsperren.
+            meaning: Yes, just lock your rucksack away, please.
+          - target: Nein, im Winter nur mit Führung.
+            meaning: No, in winter it’s by guided tour only.
   eggenberg:
     name: Schloss Eggenberg
     scenario: museum
@@ -131,7 +139,7 @@ venues:
     position: [47.0739, 15.3913]
     matchRadiusM: 260
     note: >-
-      The palace was planned as a model of the calendar and cosmos. Its state rooms are shown by guided tour from spring to autumn.
+      The palace was planned as a model of the calendar and cosmos. Ask for a tour of the “Prunkräume”, the state rooms, shown from spring to autumn; a park ticket alone will not get you in. Give the peacocks room and keep your picnic from them.
     phrases:
       planets:
         target: Sieht man den Planetensaal nur mit Führung?
@@ -171,7 +179,7 @@ venues:
     position: [47.0732, 15.4346]
     matchRadiusM: 45
     note: >-
-      This steel shell in the river is both a footbridge and a café. Anyone may walk across.
+      This steel shell in the river is both a footbridge and a café, and anyone may walk across without buying anything. Sit on the open-air steps just to rest, or take a café table and order a “Verlängerter”, a long coffee. Tread carefully on the ramps in rain.
     phrases:
       float:
         target: Schwimmt die Insel wirklich?
@@ -253,7 +261,7 @@ venues:
     position: [47.0719, 15.4422]
     matchRadiusM: 45
     note: >-
-      The Gothic cathedral stands beside an emperor’s domed mausoleum. Look for the faded fresco on the outside wall.
+      The Gothic cathedral is in daily use, so take off your hat and wait if Mass is being said. Ask for the “Gottesplagenbild” to find the faded fresco on the outside wall. The emperor’s domed mausoleum next door is a separate visit.
     phrases:
       plagues:
         target: Wo ist das Gottesplagenbild?
@@ -293,7 +301,7 @@ venues:
     position: [47.0682, 15.4465]
     matchRadiusM: 70
     note: >-
-      Styrian farmers sell their own produce behind the opera house in the mornings. Pumpkin seed oil is the thing to take home.
+      Styrian farmers sell their own produce behind the opera house, so come in the morning with a bag and small change. Ask for “Kernöl”, pumpkin seed oil, and say “Darf ich kosten?” for a taste. Tomatoes are “Paradeiser” here, and horseradish is “Kren”.
     phrases:
       oil:
         target: Ist das Kernöl von Ihren eigenen Kürbissen?
@@ -333,7 +341,7 @@ venues:
     position: [47.0723, 15.4398]
     matchRadiusM: 30
     note: >-
-      A carved wooden shopfront with a gilded eagle marks this former court bakery. It specialises in biscuits named after the Habsburgs.
+      A carved shopfront with a gilded eagle marks this former court bakery; keep the doorway clear as you photograph it. Inside, ask for “Sissibusserl”, one of the biscuits named after the Habsburgs. A bag is a “Sackerl” here.
     phrases:
       sisi:
         target: Ein Sackerl Sissibusserl, bitte.
@@ -373,7 +381,7 @@ venues:
     position: [47.0693, 15.4340]
     matchRadiusM: 45
     note: >-
-      This inn near the river serves Styrian classics and small plates, with a wine shop attached. Book for the evening.
+      Book for the evening at this inn near the river. Order “Backhendl”, fried chicken that you may eat with your fingers, or share the small plates called “Steirische Tapas”. Wine comes by the “Achterl”, and bottles are sold in the shop attached.
     phrases:
       chicken:
         target: Ein steirisches Backhendl im Korb, bitte.
@@ -413,7 +421,7 @@ venues:
     position: [47.0727, 15.4170]
     matchRadiusM: 190
     note: >-
-      A red-patterned ceiling marks the main hall. Trams to the old town leave from a sunken stop outside.
+      A red-patterned ceiling marks the main hall, and trams leave from a sunken stop outside. Locals call the tram the “Bim”; ask for one to “Hauptplatz” for the old town. For trains, listen for “Bahnsteig” and the platform number.
     phrases:
       tram:
         target: Welche Bim fährt zum Hauptplatz?

@@ -98,7 +98,7 @@ venues:
     kind: Church
     position: [53.5484, 9.9789]
     note: >-
-      Locals call this Baroque church the Michel. The tower and crypt need tickets, and sightseeing pauses for midday prayers.
+      Ask for “der Michel”, as nobody uses this Baroque church’s full name. The tower and crypt need tickets, so say “Turm”, “Krypta” or both at the desk. Sightseeing pauses for midday prayers, when you are welcome to sit and hear the organs.
     phrases:
       tower:
         target: Fährt der Fahrstuhl bis ganz oben auf den Michel?
@@ -138,7 +138,7 @@ venues:
     position: [53.5551, 10.0029]
     matchRadiusM: 110
     note: >-
-      Three linked buildings beside the main station run from medieval altars to contemporary art. One ticket normally covers them all.
+      One ticket normally covers three linked buildings, from medieval altars to contemporary art, so keep it handy and take a plan. Ask for “der Wanderer” and any guard will know you mean Friedrich’s. Check at the desk first, as he sometimes travels.
     phrases:
       wanderer:
         target: Ist der Wanderer über dem Nebelmeer gerade ausgestellt?
@@ -179,7 +179,7 @@ venues:
     position: [53.5504, 9.9924]
     matchRadiusM: 80
     note: >-
-      The entrance hall and courtyard are open to visitors, but the state rooms are seen only on a tour. Official business often changes the timetable.
+      Walk into the entrance hall and courtyard freely, but the state rooms are seen only on a tour. Official business often changes the timetable, so ask at the desk in the hall for the next “Führung auf Englisch”. Stay with your guide, as parliament works here.
     phrases:
       senate:
         target: Sieht man bei der Führung die Ratsstube des Senats?
@@ -219,7 +219,7 @@ venues:
     position: [53.5450, 9.9515]
     matchRadiusM: 220
     note: >-
-      This early Sunday market mixes night owls with early risers. The criers’ insults are part of the show, and everything packs up by mid-morning.
+      Come early on Sunday, as everything packs up by mid-morning. The criers’ insults are part of the show; raise a hand only if you mean to buy the whole bag, and have cash ready. For breakfast, ask for a “Fischbrötchen” and follow the music to the auction hall.
     phrases:
       eel:
         target: Was ist alles im Aalpaket?
@@ -423,7 +423,7 @@ venues:
     position: [53.5446, 9.9728]
     matchRadiusM: 60
     note: >-
-      The green three-master is moored beside the piers. Stairs are steep and doorways low, and there is a restaurant below deck.
+      Pay as you board this green three-master, or say “Nur zum Restaurant” if you have come to eat below deck. Stairs are steep and doorways low, so go down backwards and mind your head. Stay out of the rigging unless you have booked a supervised climb.
     phrases:
       rigging:
         target: Darf man in die Masten klettern?
@@ -463,7 +463,7 @@ venues:
     position: [53.5483, 9.9805]
     matchRadiusM: 40
     note: >-
-      This panelled dining room opposite the Michel is known for Labskaus, a pink sailors’ hash. Booking is wise in the evening.
+      This panelled dining room opposite the Michel is known for “Labskaus”, a pink sailors’ hash topped with a fried egg. If you are unsure, ask “Gibt es eine kleine Portion?” before committing. Book for the evening and wait to be shown to your table.
     phrases:
       labskaus:
         target: Woraus wird Labskaus gemacht?
@@ -503,7 +503,7 @@ venues:
     position: [53.5497, 9.9583]
     matchRadiusM: 40
     note: >-
-      This Reeperbahn pub lies down an alley, behind a door painted with a pair of legs. It is for adults, and has a working boxing gym in the cellar.
+      This adults-only Reeperbahn pub lies down an alley, behind a door painted with a pair of legs. Order a beer first, then ask at the bar about the “Boxkeller”, the working gym downstairs. Do not wander down alone or photograph the regulars.
     phrases:
       ring:
         target: Dürfen wir den Boxkeller sehen?

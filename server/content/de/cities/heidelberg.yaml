@@ -10,7 +10,7 @@ venues:
     position: [49.4106, 8.7153]
     matchRadiusM: 170
     note: >-
-      The castle ticket covers the courtyard, the Great Tun and the funicular from Kornmarkt. Furnished rooms are seen only on a tour.
+      The “Schlossticket” covers the courtyard, the Great Tun and the funicular from Kornmarkt, so keep it for the ride down. Furnished rooms are seen only on a tour; ask for a “Führung” when you pay. Do not climb on the ruined walls.
     phrases:
       tun:
         target: Wo geht es zum Großen Fass?
@@ -58,7 +58,7 @@ venues:
     position: [49.4107, 8.7159]
     matchRadiusM: 25
     note: >-
-      The pharmacy museum lies in the castle’s vaults, entered from the courtyard. It shows whole shop interiors and an alchemist’s laboratory.
+      Enter the pharmacy museum from the castle courtyard, keeping your castle ticket handy. Ask for the “Offizin” to find the old shop interiors, and leave their drawers and jars alone. Nothing is dispensed here, so go down to town for real medicine.
     phrases:
       ticket:
         target: Reicht die Schlosskarte für das Apothekenmuseum?
@@ -99,7 +99,7 @@ venues:
     position: [49.4142, 8.7095]
     matchRadiusM: 100
     note: >-
-      The sandstone bridge has a twin-towered gate and a bronze monkey at its town end. Cross it for the classic view of the castle.
+      Cross this sandstone bridge for the classic view of the castle, watching for cyclists. The bronze monkey by the gate is the “Brückenaffe”. Wait your turn to put your head inside his, and touch the mirror for wealth or his fingers to return.
     phrases:
       monkey:
         target: Was bringt es, den Spiegel des Affen zu berühren?
@@ -139,7 +139,7 @@ venues:
     position: [49.4114, 8.7066]
     matchRadiusM: 35
     note: >-
-      Unruly students were locked up here until 1914 and painted every wall. The entrance is in the lane behind the Old University.
+      Unruly students were locked up here until 1914 and painted every wall; do not touch their work or add your own. Ask for the “Karzer” in Augustinergasse, behind the Old University. Check at the desk whether the “Alte Aula”, the Great Hall, is open too.
     phrases:
       offences:
         target: Wofür kam man in den Karzer?
@@ -180,7 +180,7 @@ venues:
     position: [49.4121, 8.7096]
     matchRadiusM: 45
     note: >-
-      Stalls have nestled between this church’s buttresses since the Middle Ages. The tower gives a close view of the castle.
+      Stalls have nestled between this church’s buttresses since the Middle Ages, but inside it is a quiet Protestant parish church. Ask the attendant “Kann man auf den Turm?” for a close view of the castle. The stairs are narrow, so let others pass at the landings.
     phrases:
       library:
         target: Stand die berühmte Bibliothek auf den Emporen?
@@ -214,6 +214,14 @@ venues:
             meaning: The red one in the aisle.
           - target: Dort, mit dem Datum von Hiroshima.
             meaning: There, with the date of Hiroshima.
+      tower-payment:
+        target: Bezahle ich den Turm hier bei Ihnen?
+        english: Do I pay you here for the tower?
+        responses:
+          - target: Ja, ich zeige Ihnen dann die Treppe.
+            meaning: Yes, then I’ll show you the stairs.
+          - target: Jetzt nicht, gleich beginnt die Andacht.
+            meaning: Not now; prayers are about to start.
   philosophenweg:
     name: Philosophenweg
     scenario: museum
@@ -221,7 +229,7 @@ venues:
     position: [49.4155, 8.7030]
     matchRadiusM: 400
     note: >-
-      This sunny path runs along the hillside opposite the old town. The first stretch from Neuenheim is steep, and then it levels out.
+      This sunny hillside path needs no ticket, but take water and good shoes for the steep start from Neuenheim. Ask for the “Schlangenweg” to come down by the steps to the Old Bridge. The gardens on either side are mostly private, fruit and all.
     phrases:
       garden:
         target: Ist es noch weit zum Philosophengärtchen?
@@ -302,7 +310,7 @@ venues:
     position: [49.4126, 8.7143]
     matchRadiusM: 30
     note: >-
-      One family has kept this student inn since the 1830s. Photographs and drinking horns cover the walls, and evenings can end in song.
+      One family has kept this student inn since the 1830s. Book for the evening, expect to share a table, and say “Zum Wohl” with eye contact when glasses go up. Join in if singing starts, but leave the drinking horns and photographs on the walls.
     phrases:
       piano:
         target: Spielt heute Abend jemand Klavier?
@@ -343,7 +351,7 @@ venues:
     position: [49.4127, 8.7098]
     matchRadiusM: 30
     note: >-
-      Copper kettles stand in the dining room of this brewpub on the lane to the Old Bridge. Its strongest beer is for sipping.
+      Copper kettles stand in this brewpub on the lane to the Old Bridge, where strangers share the long tables. Ask for “ein Helles” if you are thirsty. The famous “Vetter Dreiunddreißig” is as strong as wine, so order a small one and sip.
     phrases:
       strong:
         target: Ein kleines Vetter dreiunddreißig, bitte.

@@ -10,7 +10,7 @@ venues:
     position: [47.2686, 11.3933]
     matchRadiusM: 35
     note: >-
-      The gilded balcony is seen from the street, with a small museum behind it. In Tyrol you will hear “Griaß di” as well as “Grüß Gott”.
+      The gilded balcony is seen from the street, so you need a ticket only for the small museum behind it. Say “Grüß Gott” at the desk; the Tyrolean “Griaß di” is more familiar. The register office is here too, so keep out of wedding photographs.
     phrases:
       gold:
         target: Sind die Schindeln aus echtem Gold?
@@ -44,6 +44,14 @@ venues:
             meaning: People still puzzle over that.
           - target: Es gibt nur Vermutungen.
             meaning: There are only theories.
+      museum-entrance:
+        target: Wo geht es ins Museum hinter dem Dachl?
+        english: Where’s the way into the museum behind the Golden Roof?
+        responses:
+          - target: Gleich unten hinein und dann die Stiege hinauf.
+            meaning: In at the bottom and then up the stairs.
+          - target: Das hat heute leider zu.
+            meaning: It’s closed today, I’m afraid.
   hofburg:
     name: Hofburg Innsbruck
     scenario: museum
@@ -51,7 +59,7 @@ venues:
     position: [47.2689, 11.3950]
     matchRadiusM: 60
     note: >-
-      Maria Theresa remodelled this palace as a family monument. The state rooms are on the second floor.
+      Maria Theresa remodelled this palace as a family monument. Ask for the “Kaiserappartements”, the state rooms on the second floor, and show an Innsbruck Card before paying. Check at the desk about photographs, and stay behind the ropes.
     phrases:
       giants:
         target: Wo sind die Riesen im Riesensaal?
@@ -85,6 +93,14 @@ venues:
             meaning: Yes, his widow had it converted.
           - target: Ja, er starb während einer Hochzeitsfeier.
             meaning: Yes, he died during wedding celebrations.
+      state-rooms-lift:
+        target: Gibt es einen Lift zu den Räumen der Kaiserin?
+        english: Is there a lift to the empress’s rooms?
+        responses:
+          - target: Ja, fahren Sie in den zweiten Stock.
+            meaning: Yes, go up to the second floor.
+          - target: Ja, aber zuerst bitte zur Kassa.
+            meaning: Yes, but go to the ticket desk first, please.
   hofkirche:
     name: Hofkirche
     scenario: museum
@@ -92,7 +108,7 @@ venues:
     position: [47.2684, 11.3954]
     matchRadiusM: 35
     note: >-
-      Twenty-eight bronze figures guard Emperor Maximilian’s monument. Enter through the folk art museum next door.
+      Twenty-eight bronze figures guard Emperor Maximilian’s monument; locals call them the “Schwarze Mander”. Buy your ticket and enter through the folk art museum next door. This is still a church, so speak softly and do not rub the bronzes.
     phrases:
       empty:
         target: Liegt Kaiser Maximilian wirklich hier?
@@ -133,7 +149,7 @@ venues:
     position: [47.2682, 11.3935]
     matchRadiusM: 25
     note: >-
-      The old watchtower looks straight down on the Golden Roof. A double spiral stair separates those going up from those coming down.
+      The old watchtower looks straight down on the Golden Roof. Pay at the bottom and ask “Wo geht’s hinauf?”, as one spiral stair is for going up and the other for coming down. There is no lift, and the balcony is narrow, so keep moving round.
     phrases:
       spiral:
         target: Welche der beiden Wendeltreppen führt hinauf?
@@ -174,7 +190,7 @@ venues:
     position: [47.2567, 11.4347]
     matchRadiusM: 200
     note: >-
-      Archduke Ferdinand’s castle holds his armour and cabinet of curiosities. The rooms are cold in winter, and it usually shuts in November.
+      Archduke Ferdinand’s castle is cold in winter, so keep your coat on, and it usually shuts in November. Ask for the “Wunderkammer”, his cabinet of curiosities, in the lower castle. Hold on to your ticket, as you cross the grounds between buildings.
     phrases:
       cabinet:
         target: Wo ist die Wunderkammer?
@@ -215,7 +231,7 @@ venues:
     position: [47.2467, 11.3997]
     matchRadiusM: 200
     note: >-
-      Zaha Hadid’s ski jump has a viewing terrace and restaurant in its tower. A funicular saves the climb from the stadium.
+      Zaha Hadid’s ski jump has a terrace and restaurant in its tower, and a funicular saves the climb. Ask “Wird heute gesprungen?” at the gate to time your visit for a jump. Athletes train here, so stay behind the barriers and do not call out at the start.
     phrases:
       jumpers:
         target: Springt heute jemand von der Schanze?
@@ -255,7 +271,7 @@ venues:
     position: [47.3063, 11.3797]
     matchRadiusM: 400
     note: >-
-      A funicular and cable car climb from the city centre to this ledge on the Nordkette. The skiing is steep, and many people come just for the view.
+      A funicular and cable car climb from the city centre to this ledge on the Nordkette. Name your stop when buying: “Seegrube”, or “Hafelekar” for the top. The skiing is steep, so beginners should ask before setting off, and sightseers need a jacket even in summer.
     phrases:
       top:
         target: Fährt die Gondel weiter aufs Hafelekar?
@@ -295,7 +311,7 @@ venues:
     position: [47.2220, 11.4270]
     matchRadiusM: 400
     note: >-
-      Innsbruck’s Olympic mountain is reached by city bus from the centre. It has gentler slopes than the Nordkette, and a stone pine trail in summer.
+      Innsbruck’s Olympic mountain is reached by city bus and has gentler slopes than the Nordkette. In winter tell the cashier whether you need a “Skipass” or are a “Fußgänger”, on foot. In summer ask for the “Zirbenweg”, the stone pine trail, and note the last gondola down.
     phrases:
       olympic:
         target: Kann man die Olympiaabfahrt fahren?
@@ -336,7 +352,7 @@ venues:
     position: [47.2815, 11.3975]
     matchRadiusM: 160
     note: >-
-      This hillside zoo keeps only Alpine animals. Its paths are steep, and the Hungerburg funicular stops a short walk away.
+      This hillside zoo keeps only Alpine animals, and its paths are steep. If you are coming by the Hungerburg funicular, ask for a “Kombiticket” before you ride. In walk-through enclosures stay on the path, close the gates and offer no food.
     phrases:
       ibex:
         target: Kann man zu den Steinböcken hineingehen?
@@ -416,7 +432,7 @@ venues:
     position: [47.2683, 11.3947]
     matchRadiusM: 35
     note: >-
-      Beer halls and a courtyard garden occupy a former convent beside the Hofburg. The cooking is Tyrolean and the beer is from Munich.
+      Beer halls and a courtyard garden fill this former convent beside the Hofburg. Ask “Ist da noch frei?” at a long table and wait to be served. The beer is from Munich, but order Tyrolean food: “Gröstl” is a pan of potato and meat with an egg.
     phrases:
       groestl:
         target: Ein Tiroler Gröstl, bitte.
@@ -456,7 +472,7 @@ venues:
     position: [47.2633, 11.4010]
     matchRadiusM: 180
     note: >-
-      The ticket hall is below street level. Lines run to Italy, Bavaria and Switzerland, and valley buses leave from beside the station.
+      Go down a level for the ticket hall, and buy before boarding. Ask for “Brenner” for trains towards Italy, and keep your passport handy for either border. Valley buses leave from beside the station; name your village to the driver, not just the valley.
     phrases:
       brenner:
         target: Ich möchte nach Bozen. Muss ich am Brenner umsteigen?
@@ -496,7 +512,7 @@ venues:
     position: [47.2577, 11.3513]
     matchRadiusM: 1000
     note: >-
-      The runway lies between mountains, so wind can divert flights to Munich or Salzburg. Bus F runs to the city.
+      The runway lies between mountains, so wind can divert flights to Munich or Salzburg. If the board says “umgeleitet”, ask your airline’s desk about the transfer coach before making plans of your own. For the city, buy a ticket before boarding bus F.
     phrases:
       diverted:
         target: Wird unser Flug nach München umgeleitet?

@@ -85,6 +85,14 @@ venues:
             meaning: For the protest moving from the church on to the street.
           - target: Für die friedliche Revolution.
             meaning: For the peaceful revolution.
+      join-prayers:
+        target: Darf ich als Gast am Friedensgebet teilnehmen?
+        english: May I join the peace prayers as a visitor?
+        responses:
+          - target: Gern, nur bitte nicht fotografieren.
+            meaning: Please do; just don’t take photographs.
+          - target: Heute ist keins, kommen Sie am Montag.
+            meaning: There are none today; come on Monday.
   voelkerschlachtdenkmal:
     name: Völkerschlachtdenkmal
     scenario: museum
@@ -92,7 +100,7 @@ venues:
     position: [51.3123, 12.4132]
     matchRadiusM: 180
     note: >-
-      This colossal monument marks Napoleon’s defeat in 1813. Lifts go part of the way, and the last stairs are very narrow.
+      This colossal monument to the battle of 1813 is the “Völki” to locals. Lifts go part of the way; obey the traffic light on the last, very narrow stairs. The crypt honours the dead and every sound echoes, so keep your voice down.
     phrases:
       lift:
         target: Wie weit hinauf fährt der Aufzug im Denkmal?
@@ -132,7 +140,7 @@ venues:
     position: [51.3388, 12.3723]
     matchRadiusM: 30
     note: >-
-      The museum faces St Thomas’s, in the house of Bach’s neighbours. It has listening stations and a small room of manuscripts.
+      The museum faces St Thomas’s, in the house of Bach’s neighbours. Ask for the audio guide “auf Englisch”, and share the listening stations when it is busy. The “Schatzkammer” is kept dim for its manuscripts, so use no flash or torch.
     phrases:
       manuscripts:
         target: Sind das Noten in Bachs Handschrift?
@@ -166,6 +174,14 @@ venues:
             meaning: Yes, he tested the organ.
           - target: Ja, bitte trotzdem nicht anfassen.
             meaning: Yes, but please don’t touch.
+      cantata-headphones:
+        target: Brauche ich eigene Kopfhörer, um die Musik zu hören?
+        english: Do I need my own headphones to hear the music?
+        responses:
+          - target: Nein, die hängen an den Stationen.
+            meaning: No, they’re hanging at the listening stations.
+          - target: Nein. Möchten Sie auch einen Audioguide?
+            meaning: No. Would you like an audio guide too?
   runde-ecke:
     name: Museum in der Runden Ecke
     scenario: museum
@@ -207,13 +223,21 @@ venues:
             meaning: At the archive next door.
           - target: Nebenan, mit Ihrem Ausweis.
             meaning: Next door, with your ID.
+      english-audio-guide:
+        target: Erklärt der Audioguide die Stasi-Räume auf Englisch?
+        english: Does the audio guide explain the Stasi rooms in English?
+        responses:
+          - target: Ja, einfach die Nummer eingeben.
+            meaning: Yes, just key in the number.
+          - target: Ja, aber gerade sind alle verliehen.
+            meaning: Yes, but they’re all out at the moment.
   mdbk:
     name: Museum der bildenden Künste
     scenario: museum
     position: [51.3424, 12.3757]
     matchRadiusM: 60
     note: >-
-      The glass cube is tucked behind other buildings north of the market. Huge stairwells separate Old Masters from Leipzig’s own painters.
+      The glass cube is tucked behind other buildings north of the market; ask for the “Bildermuseum”, as locals do. Lock away large bags and use the lift, since the stairwells are huge. Ask for the “Leipziger Schule” to find the city’s own painters.
     phrases:
       beethoven:
         target: Wo steht Klingers Beethoven?
@@ -294,7 +318,7 @@ venues:
     position: [51.3393, 12.3750]
     matchRadiusM: 40
     note: >-
-      Goethe set a scene of Faust in this cellar under the Mädler arcade. The Great Cellar is the everyday restaurant, and the historic rooms are finer.
+      Goethe set a scene of Faust in this cellar under the Mädler arcade. Say “Großer Keller” for the everyday restaurant or book the finer “Historische Weinstuben”, and wait to be seated. On the way down, rub the bronze Faust’s shoe for luck.
     phrases:
       barrel:
         target: Dürfen wir den Fasskeller aus dem Faust sehen?
@@ -334,7 +358,7 @@ venues:
     position: [51.3408, 12.3769]
     matchRadiusM: 30
     note: >-
-      Two copper elephant heads guard the door of this former tea and cocoa merchant’s house. There is more seating upstairs.
+      Two copper elephant heads guard this former tea and cocoa merchant’s house. If the ground floor is full, ask “Ist oben noch Platz?” Look over the cakes and try a “Leipziger Lerche”, a marzipan tartlet named after the larks it replaced.
     phrases:
       lark:
         target: Eine Leipziger Lerche, bitte.
@@ -374,7 +398,7 @@ venues:
     position: [51.3295, 12.3820]
     matchRadiusM: 80
     note: >-
-      An old railway terminus now houses a brewery and beer garden. Its speciality is Gose, a sour, slightly salty wheat beer.
+      This old railway terminus now brews Gose, a sour, slightly salty wheat beer; say it as “GOH-zuh”. Ask for it “mit Sirup” if the plain one is too sharp. The local toast is “Goseanna!” rather than “Prost”.
     phrases:
       gose:
         target: Eine kleine Gose zum Probieren, bitte.
@@ -455,7 +479,7 @@ venues:
     position: [51.3455, 12.3820]
     matchRadiusM: 230
     note: >-
-      This huge terminus has two matching entrance halls and a shopping centre beneath. Most S-Bahn trains use the tunnel platforms.
+      This huge terminus has two matching entrance halls, so agree on “Westhalle” or “Osthalle” if you are meeting someone. Most S-Bahn trains leave from the tunnel, marked “tief” on tickets. Allow extra minutes to get down there past the shops.
     phrases:
       halls:
         target: Bin ich in der Westhalle oder der Osthalle?

@@ -51,7 +51,7 @@ venues:
     position: [47.0584, 8.3109]
     matchRadiusM: 45
     note: >-
-      The dying lion is carved into a cliff above a pond. It is a war memorial, and is quietest early in the morning.
+      The dying lion, carved into a cliff above a pond, needs no ticket; ask for the “Löwendenkmal”. It mourns Swiss Guards killed in Paris in 1792, so keep voices low and stay out of the water. Come early, or wait for a coach party to leave the rail.
     phrases:
       memory:
         target: An wen erinnert der sterbende Löwe?
@@ -85,6 +85,14 @@ venues:
             meaning: About ten metres long.
           - target: Größer, als er von hier wirkt.
             meaning: Bigger than he looks from here.
+      step-free-path:
+        target: Kommt man mit dem Kinderwagen bis zum Löwen?
+        english: Can you get to the lion with a pushchair?
+        responses:
+          - target: Ja, der Weg geht bis an den Teich.
+            meaning: Yes, the path goes right to the pond.
+          - target: Schon, aber lassen Sie erst die Gruppe durch.
+            meaning: You can, but let the group through first.
   gletschergarten:
     name: Gletschergarten
     scenario: museum
@@ -131,7 +139,7 @@ venues:
     position: [47.0528, 8.3358]
     matchRadiusM: 170
     note: >-
-      The transport museum can fill a day, and you can arrive by boat. The planetarium, cinema and chocolate ride cost extra.
+      The transport museum can fill a day, and you can arrive by boat. The planetarium, cinema and chocolate ride cost extra, so ask for the “Tagespass” or say “nur Museum”. Show any Swiss rail pass before paying, and reserve show times as you arrive.
     phrases:
       pass:
         target: Ist das Planetarium im Tagespass inbegriffen?
@@ -171,7 +179,7 @@ venues:
     position: [47.0495, 8.3072]
     matchRadiusM: 40
     note: >-
-      An art dealer’s personal collection of Picasso and Klee fills a former bank. It is small and calm.
+      An art dealer’s personal collection fills this small, calm former bank. Leave your bag in a locker, and ask “Darf man fotografieren?” before taking out a camera. Go downstairs for the Klees, which are easy to miss after the Picassos.
     phrases:
       klee:
         target: Hängen Klees Bilder im alten Tresor?
@@ -205,6 +213,14 @@ venues:
             meaning: Yes, here on the ground floor.
           - target: Ja, oben hängen auch Chagall und Monet.
             meaning: Yes; Chagall and Monet are upstairs too.
+      photographs:
+        target: Darf ich die Bilder von Klee ohne Blitz fotografieren?
+        english: May I photograph the Klees without flash?
+        responses:
+          - target: Bitte nicht, es gibt aber Postkarten.
+            meaning: Please don’t, but there are postcards.
+          - target: Wofür brauchen Sie die Fotos?
+            meaning: What do you need the photographs for?
   museggmauer:
     name: Museggmauer
     scenario: museum
@@ -212,7 +228,7 @@ venues:
     position: [47.0545, 8.3040]
     matchRadiusM: 300
     note: >-
-      Nine towers stand on the old wall above the town. Several can be climbed by steep stairs from spring to autumn.
+      Nine towers stand on the old wall, and several can be climbed from spring to autumn. Ask for the “Zytturm” to see the old clockwork. The stairs are very steep, so wait on a landing for people coming down, and leave the farm animals behind the wall unfed.
     phrases:
       towers:
         target: Welche der neun Türme sind offen?
@@ -294,7 +310,7 @@ venues:
     position: [47.0504, 8.3121]
     matchRadiusM: 70
     note: >-
-      A vast roof shelters the concert hall and art museum beside the station. Lake steamers leave from the piers in front.
+      A vast roof shelters both concert hall and art museum; ask for the “Kah-Kah-Ell”. The museum has its own ticket and is reached by lift. For a concert, hand in your coat, be seated early and hold your applause between movements.
     phrases:
       festival:
         target: Gibt es noch Karten für das Festival?
@@ -334,7 +350,7 @@ venues:
     position: [47.0508, 8.2985]
     matchRadiusM: 40
     note: >-
-      One family has run this plain wood-panelled inn for generations. Book, and expect old Lucerne dishes in large helpings.
+      One family has run this plain wood-panelled inn for generations, and regulars fill it, so book. Ask for the “Chügelipastete”, Lucerne’s puff pastry case of veal and mushrooms. Helpings are large, and “Kutteln” and “Kalbskopf” mean tripe and calf’s head.
     phrases:
       pastetli:
         target: Die Luzerner Chügelipastete, bitte.
@@ -375,7 +391,7 @@ venues:
     position: [47.0521, 8.3062]
     matchRadiusM: 35
     note: >-
-      Beer is brewed under the arches of the town hall, facing the Chapel Bridge. The riverside tables go first.
+      Beer is brewed under the town hall’s arches, facing the Chapel Bridge. Riverside tables go first, so ask for one “an der Reuss” and say whether you will be eating. Order “ein Rathausbier”, and do not worry that it is cloudy: it is unfiltered.
     phrases:
       house:
         target: Eine Stange vom naturtrüben Rathausbier.
@@ -457,7 +473,7 @@ venues:
     position: [47.0496, 8.3103]
     matchRadiusM: 170
     note: >-
-      Trains, buses and lake boats meet at this terminus. The travel centre sells combined tickets for the mountains.
+      Trains, buses and lake boats meet at this terminus. Ask in the “Reisezentrum” for a “Rundreise” to Pilatus or the Rigi, and show any rail pass first. Boats leave from numbered piers across the forecourt, so check yours before you walk over.
     phrases:
       rigi:
         target: Ein Billett auf die Rigi, mit Schiff und Bahn.

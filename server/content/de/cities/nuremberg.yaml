@@ -10,7 +10,7 @@ venues:
     position: [49.4579, 11.0759]
     matchRadiusM: 140
     note: >-
-      A steep cobbled climb leads to the imperial castle. The courtyards are open, while the halls, well and tower need a ticket.
+      A steep cobbled climb leads to the imperial castle, simply “die Burg” to locals. The courtyards are open, but the halls, well and tower need a ticket. Ask when the “Tiefer Brunnen” is next demonstrated, and plan the rest around it.
     phrases:
       well:
         target: Wann wird der Tiefe Brunnen vorgeführt?
@@ -50,7 +50,7 @@ venues:
     position: [49.4571, 11.0738]
     matchRadiusM: 35
     note: >-
-      Dürer lived and worked in this half-timbered house below the castle. The paintings are copies; the draw is the house and printing workshop.
+      Dürer lived and worked in this half-timbered house, though the paintings are copies. Take the audio guide, told in the voice of his wife Agnes, and ask “Wird heute gedruckt?” at the desk. Leave the press to the demonstrator, and mind the old stairs.
     phrases:
       press:
         target: Wird heute an der Presse gedruckt?
@@ -131,7 +131,7 @@ venues:
     position: [49.4546, 11.0484]
     matchRadiusM: 70
     note: >-
-      The Nuremberg trials were held in Courtroom 600 of this courthouse. The exhibition upstairs is detailed, and the audio guide supplies the English.
+      The Nuremberg trials were held in this courthouse; ask for “Saal sechshundert”, Courtroom 600. Take the audio guide, which supplies the English for the detailed exhibition upstairs. Sit quietly in the courtroom, and do not pose or joke for photographs.
     phrases:
       courtroom:
         target: Kann man Saal sechshundert gerade betreten?
@@ -172,7 +172,7 @@ venues:
     position: [49.4510, 11.0785]
     matchRadiusM: 60
     note: >-
-      This Gothic church is Lutheran but kept its medieval art. Visitors are asked for a contribution towards its upkeep.
+      This Gothic church is Lutheran but kept its medieval art. Have some change ready at the entrance, where visitors are asked to help with its upkeep. Ask for the “Engelsgruß”, Veit Stoss’s hanging Annunciation, and stay seated if prayers begin.
     phrases:
       annunciation:
         target: Ist das im Chor der Engelsgruß von Veit Stoß?
@@ -206,13 +206,21 @@ venues:
             meaning: In the bunker under the castle.
           - target: Manches wurde eingemauert.
             meaning: Some of it was walled in.
+      upkeep-contribution:
+        target: Wo zahle ich den Beitrag für den Erhalt der Kirche?
+        english: Where do I pay the contribution towards the church’s upkeep?
+        responses:
+          - target: Gleich hier am Eingang, vielen Dank.
+            meaning: Right here at the entrance, thank you.
+          - target: Zum Gottesdienst müssen Sie nichts zahlen.
+            meaning: You don’t have to pay to attend the service.
   hauptmarkt:
     name: Hauptmarkt
     scenario: market
     position: [49.4539, 11.0774]
     matchRadiusM: 80
     note: >-
-      Red-and-white stalls sell produce on weekdays, and the Christmas market takes over in Advent. The church clock performs at noon.
+      Red-and-white stalls sell produce here until the Christmas market takes over in Advent. Ask for “Drei im Weggla”, three little sausages in a roll, or “Elisenlebkuchen” for the best gingerbread. Turn the ring in the fountain’s railing for luck, and look up at the clock at noon.
     phrases:
       ring:
         target: Welchen Ring am Schönen Brunnen muss man drehen?
@@ -293,7 +301,7 @@ venues:
     position: [49.4567, 11.0752]
     matchRadiusM: 40
     note: >-
-      This small brewery below the castle revived Nuremberg’s red beer. Tours of the rock-cut cellars start nearby and are cold all year.
+      This small brewery below the castle revived Nuremberg’s red beer, so start with “ein Rotbier”. Tours of the rock-cut cellars are booked separately; ask for the “Felsengänge”. Take a jumper, as they are cold all year.
     phrases:
       red:
         target: Ein Seidla Rotbier, bitte.
@@ -333,7 +341,7 @@ venues:
     position: [49.4528, 11.0796]
     matchRadiusM: 50
     note: >-
-      The dining room of this medieval almshouse is built out over the river Pegnitz. It serves Franconian roasts and wines.
+      The dining room of this medieval almshouse is built out over the Pegnitz, so ask for a table “am Fenster” when booking. Order “Schäufele”, pork shoulder with a dumpling. Franconian wine comes by the “Schoppen”, a generous glass.
     phrases:
       river:
         target: Haben Sie einen Tisch über der Pegnitz?
@@ -373,7 +381,7 @@ venues:
     position: [49.4547, 11.0744]
     matchRadiusM: 35
     note: >-
-      The toy-making city shows dolls, tin toys and trains in a merchant’s house. Children can play on the top floor.
+      The toy-making city shows dolls, tin toys and trains in a merchant’s house, mostly behind glass. With children, ask for the “Kinderbereich” on the top floor, where they can play. The model railway runs only now and then, so check at the desk.
     phrases:
       tin:
         target: Wo ist das alte Blechspielzeug?
@@ -413,7 +421,7 @@ venues:
     position: [49.4455, 11.0745]
     matchRadiusM: 90
     note: >-
-      Germany’s railway museum is a short walk from the main station. Its locomotives are split between the main building and a hall across the road.
+      Germany’s railway museum keeps its locomotives in the main building and a hall across the road, so hold on to your ticket. Ask when the “Modellbahn” is next demonstrated, and for “KIBALA” if you have children. Climb aboard only where a sign invites you.
     phrases:
       adler:
         target: Steht der Adler gerade im Museum?
@@ -453,7 +461,7 @@ venues:
     position: [49.4460, 11.0825]
     matchRadiusM: 200
     note: >-
-      An underpass leads from the concourse straight to the city wall. One regional tariff covers Bamberg, Rothenburg and much of Franconia.
+      Take the underpass signed “Altstadt” from the concourse straight to the city wall. One regional tariff, the VGN, covers Bamberg and Rothenburg; ask for a “TagesTicket Plus” if you are going in company. It is not valid on ICE trains.
     phrases:
       rothenburg:
         target: Wie oft muss ich bis Rothenburg umsteigen?
@@ -493,7 +501,7 @@ venues:
     position: [49.4940, 11.0780]
     matchRadiusM: 1000
     note: >-
-      This compact airport has the U2 underground at its door. The ride to the main station takes under a quarter of an hour.
+      The U2 underground is at this compact airport’s door and reaches the main station in under a quarter of an hour. Buy a Nuremberg city ticket before going down, as there are no barriers to remind you. The trains are driverless, so never force the closing doors.
     phrases:
       fair:
         target: Wie komme ich von hier zur Nürnberger Messe?

@@ -58,7 +58,7 @@ venues:
     position: [47.8000, 13.0436]
     matchRadiusM: 35
     note: >-
-      The yellow house in Getreidegasse has narrow stairs and small rooms. The family’s later home is a separate museum across the river.
+      The yellow house in Getreidegasse has narrow stairs and small rooms, so come without luggage and follow the one-way route. This is the “Geburtshaus”; the “Wohnhaus”, the family’s later home, is across the river. Ask for a “Kombikarte” if you would like both.
     phrases:
       room:
         target: In welchem Zimmer kam Mozart zur Welt?
@@ -99,7 +99,7 @@ venues:
     position: [47.8056, 13.0420]
     matchRadiusM: 150
     note: >-
-      The palace holds the mayor’s offices, and the gardens are a public park. The Marble Hall is often in use for weddings and concerts.
+      The gardens are a public park, but keep off the flower beds when posing. The palace holds the mayor’s offices, so go in quietly and ask “Ist der Marmorsaal frei?” Weddings and concerts often occupy the Marble Hall; let the couple have the staircase.
     phrases:
       hall:
         target: Darf man kurz in den Marmorsaal schauen?
@@ -180,7 +180,7 @@ venues:
     kind: Cathedral
     position: [47.7979, 13.0467]
     note: >-
-      Mozart was baptised in this Baroque cathedral and later played its organ. Sightseers need a ticket, but worshippers do not.
+      Mozart was baptised in this Baroque cathedral and later played its organ. Sightseers need a ticket; say “Ich möchte beten” if you have come to pray, and put the camera away. Take off your hat, and note that the DomQuartier galleries are a separate visit.
     phrases:
       font:
         target: Wurde Mozart in diesem Becken getauft?
@@ -261,7 +261,7 @@ venues:
     position: [47.8016, 13.0395]
     matchRadiusM: 60
     note: >-
-      This rambling natural history museum is Salzburg’s rainy-day refuge. It includes an aquarium, a reptile zoo and a hands-on science centre.
+      This rambling natural history museum fills up as soon as it rains, so come early and take a plan. Ask at the desk about the “Fütterung” in the aquarium. Do not tap the tanks or use flash; children can save their hands for the science centre.
     phrases:
       sharks:
         target: Wann werden im Aquarium die Haie gefüttert?
@@ -342,7 +342,7 @@ venues:
     position: [47.7993, 13.0458]
     matchRadiusM: 35
     note: >-
-      The Mozartkugel was invented by this family and is still made by hand. The originals are wrapped in silver and blue.
+      This family invented the Mozartkugel and still makes it by hand, wrapped in silver and blue. Ask at the counter for the number you would like, such as “sechs Stück”, loose or boxed. Do not ask for the red and gold ones, which are other firms’ versions.
     phrases:
       ten:
         target: Zehn von den silbernen Mozartkugeln, bitte.
@@ -625,7 +625,7 @@ venues:
     position: [47.7930, 13.0020]
     matchRadiusM: 1000
     note: >-
-      The small airport is a short trolleybus ride from town. Winter Saturdays bring crowds of skiers, so allow extra time then.
+      The small airport is a short trolleybus ride from town; ask for the “Obus” and check whether it goes to the old town or the station. Winter Saturdays bring crowds of skiers, so allow extra time. Skis go to the “Sperrgepäck” counter for bulky bags.
     phrases:
       transfer:
         target: Wo stehen die Busse in die Skigebiete?

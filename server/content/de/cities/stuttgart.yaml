@@ -9,7 +9,7 @@ venues:
     position: [48.7882, 9.2340]
     matchRadiusM: 100
     note: >-
-      A lift takes you to the top, and two routes spiral down through motoring history. The nearest S-Bahn stop is Neckarpark.
+      Leave large bags at the cloakroom and collect an audio guide before the lift takes you to the top. Two routes spiral down: “Mythos” tells the history and “Collection” groups vehicles by theme. You can swap on each level, but do not lean on the cars.
     phrases:
       first:
         target: Steht das erste Auto ganz oben?
@@ -43,13 +43,21 @@ venues:
             meaning: Yes, on the banked curve.
           - target: Ja, beide Wege führen dorthin.
             meaning: Yes, both routes lead there.
+      start-of-route:
+        target: Wo ist der Aufzug zum Anfang des Rundgangs?
+        english: Where’s the lift to the start of the route?
+        responses:
+          - target: Gleich hinter der Kontrolle, er fährt ganz nach oben.
+            meaning: Just past the ticket check; it goes right to the top.
+          - target: Da vorne. Haben Sie schon Ihren Audioguide?
+            meaning: Just ahead. Have you got your audio guide yet?
   porsche-museum:
     name: Porsche Museum
     scenario: museum
     position: [48.8342, 9.1524]
     matchRadiusM: 90
     note: >-
-      The museum stands beside the Zuffenhausen factory at the Neuwirtshaus stop. Its cars are kept drivable, so the display changes.
+      The museum stands beside the Zuffenhausen factory; say the name with two syllables, “POR-shuh”. Its cars are kept drivable and come and go, so ask at the desk about any you came to see. A “Werksführung”, the factory tour, must be booked separately.
     phrases:
       first:
         target: Wo steht der allererste Porsche?
@@ -90,7 +98,7 @@ venues:
     position: [48.7558, 9.1901]
     matchRadiusM: 80
     note: >-
-      The first concrete television tower stands in woods above the city. Its platforms are open-air and windy.
+      The first concrete television tower stands in woods above the city. Ask “Sieht man heute weit?” at the ticket desk before taking the lift. The platforms are open-air and windy, so hold on to hats and phones, and warm up in the café below.
     phrases:
       first:
         target: Ist das wirklich der erste Fernsehturm aus Beton?
@@ -124,13 +132,21 @@ venues:
             meaning: Through the woods to Degerloch.
           - target: Zu Fuß etwa zwanzig Minuten.
             meaning: About twenty minutes on foot.
+      lift-to-platform:
+        target: Fährt der Aufzug bis zur offenen Plattform?
+        english: Does the lift go as far as the open platform?
+        responses:
+          - target: Ja, nur zur oberen geht eine Treppe.
+            meaning: Yes; only the upper one is reached by stairs.
+          - target: Heute nur bis zum Café, es ist zu windig.
+            meaning: Only to the café today; it’s too windy.
   staatsgalerie:
     name: Staatsgalerie Stuttgart
     scenario: museum
     position: [48.7802, 9.1870]
     matchRadiusM: 90
     note: >-
-      James Stirling’s colourful building is joined to the older gallery. Enter by the wavy green window.
+      Enter James Stirling’s colourful building by the wavy green window, and leave bags at the cloakroom. Say “Sammlung” for the collection, as special exhibitions are ticketed differently. Ask a guard for “das Triadische Ballett” to find Schlemmer’s figures.
     phrases:
       ballet:
         target: Wo stehen Schlemmers Ballettfiguren?
@@ -171,7 +187,7 @@ venues:
     position: [48.8050, 9.2050]
     matchRadiusM: 400
     note: >-
-      A king’s Moorish garden is now a zoo and botanical garden. It climbs a hillside, so allow most of a day.
+      A king’s Moorish garden is now a zoo and botanical garden; ask for “die Wilhelma” rather than the zoo. It climbs a hillside, so allow most of a day and ask for the step-free route with a pushchair. Check the feeding times at the gate, and feed nothing yourself.
     phrases:
       magnolias:
         target: Blühen die Magnolien im Maurischen Garten?
@@ -212,7 +228,7 @@ venues:
     position: [48.7770, 9.1794]
     matchRadiusM: 60
     note: >-
-      The old castle houses Württemberg’s state museum around an arcaded courtyard. There is a children’s museum too.
+      The old castle houses Württemberg’s state museum, so look for the “Landesmuseum” desk off the arcaded courtyard. Families should ask whether the “Junges Schloss”, the children’s museum, has a slot free. The courtyard itself needs no ticket.
     phrases:
       crown:
         target: Wo ist die württembergische Königskrone?
@@ -293,7 +309,7 @@ venues:
     position: [48.7762, 9.1794]
     matchRadiusM: 45
     note: >-
-      This Art Nouveau hall sells Swabian and Mediterranean food. It is for shopping more than snacking, with a view from the gallery.
+      This Art Nouveau hall is for shopping more than snacking, so let stallholders choose and weigh for you. Ask for “Maultaschen”, Swabian pasta parcels, by the piece. Take your photographs from the gallery rather than blocking an aisle, and say “Ade” as you go.
     phrases:
       maultaschen:
         target: Vier Maultaschen zum Mitnehmen, bitte.
@@ -333,7 +349,7 @@ venues:
     position: [48.7982, 9.2115]
     matchRadiusM: 110
     note: >-
-      These city baths beside the Neckar are fed by mineral springs. The cold pool is naturally fizzy, and there is a large children’s area.
+      These city baths beside the Neckar are fed by mineral springs. Shower first, wear swimwear in the pools and go without in the sauna. The cold pool is naturally fizzy, so heed the posted bathing times; with children, ask for the “Kinderland”.
     phrases:
       fizzy:
         target: In welchem Becken prickelt das Wasser?
@@ -373,7 +389,7 @@ venues:
     position: [48.7845, 9.1862]
     matchRadiusM: 80
     note: >-
-      This self-service beer garden is in the park behind the main station. It fills with football fans on match days.
+      This beer garden in the park behind the main station is self-service, so claim a bench and send someone to the counters. Ask for “eine Halbe”, or a “Radler” for shandy. On match days it fills with VfB fans, so come early or expect noise.
     phrases:
       spaetzle:
         target: Eine Portion Kässpätzle mit Zwiebeln, bitte.
@@ -453,7 +469,7 @@ venues:
     position: [48.6905, 9.1930]
     matchRadiusM: 1200
     note: >-
-      The terminals are joined in one row, with the S-Bahn below. The exhibition centre and coach station are within walking distance.
+      The terminals are joined in one row, with the S-Bahn below; buy your ticket before going down to the platform. Follow “Messe” to walk to the exhibition centre. For long-distance coaches, ask for the “Busterminal” and allow time for the walk.
     phrases:
       city:
         target: Nehme ich in die Stadt die S-Bahn oder die U sechs?

@@ -105,7 +105,7 @@ venues:
     scenario: museum
     position: [48.2077, 16.3660]
     note: >-
-      The entrance is under the great dome of the Hofburg on Michaelerplatz. The one-way route continues into the imperial apartments and is often crowded.
+      Enter under the Hofburg’s great dome on Michaelerplatz, ideally with a timed ticket. The crowded one-way route continues into the imperial apartments, so see each room before moving on. For the crown, ask for the “Schatzkammer”, a separate museum.
     phrases:
       apartments:
         target: Sind die Kaiserappartements inbegriffen?
@@ -225,7 +225,7 @@ venues:
     scenario: museum
     position: [48.2046, 16.3682]
     note: >-
-      An escalator leads up to the entrance on the old bastion. The famous drawings are too sensitive to stay on show, so facsimiles often stand in.
+      Take the escalator up the old bastion, and hand in rucksacks and umbrellas at the cloakroom. The famous drawings are too sensitive to stay on show, so ask “Original oder Faksimile?” if you came for Dürer’s Hare. Check that your ticket is not for Albertina Modern.
     phrases:
       hare:
         target: Ist Dürers Feldhase im Original zu sehen?
@@ -265,7 +265,7 @@ venues:
     position: [48.2026, 16.3591]
     matchRadiusM: 60
     note: >-
-      The white cube in the MuseumsQuartier courtyard holds the largest Schiele collection. The wider displays explain Vienna around 1900.
+      The white cube in the MuseumsQuartier holds the largest Schiele collection; say his name as “SHEE-luh”. Leave large bags at the cloakroom and ask for “Wien neunzehnhundert”, the display on Vienna around 1900. Some of the nudes are frank, which parents may like to know.
     phrases:
       wally:
         target: Hängt Schieles Bildnis der Wally hier?
@@ -346,7 +346,7 @@ venues:
     position: [48.2073, 16.3667]
     matchRadiusM: 50
     note: >-
-      Morning exercise is ordinary training, not the full performance. Photography is forbidden around the Lipizzaners, and the horses take a summer break.
+      Check what you are buying: “Morgenarbeit” is ordinary training, while a “Vorführung” is the full performance. Photography is forbidden around the Lipizzaners, and you must not stroke them. The horses take a summer break, so ask before planning around them.
     phrases:
       training:
         target: Sieht man bei der Morgenarbeit auch Sprünge?
@@ -386,7 +386,7 @@ venues:
     kind: Ferris Wheel
     position: [48.2167, 16.3959]
     note: >-
-      The giant wheel at the entrance to the Prater carries you in shared wooden cabins. It moves slowly, and you can walk about inside.
+      The Prater is open to walk into, but its giant wheel needs a ticket. Wait for the attendant to wave you into a shared wooden cabin, the “Waggon”; those laid for dinner are booked privately. It moves slowly, so walk about and take turns at the windows.
     phrases:
       turn:
         target: Wie lange dauert eine Runde im Waggon?
@@ -466,7 +466,7 @@ venues:
     position: [48.2039, 16.3697]
     matchRadiusM: 45
     note: >-
-      Expect a queue behind the opera unless you have booked. The chocolate cake comes with unsweetened whipped cream, which Austrians call Schlagobers.
+      Expect a queue unless you have booked, and wait to be seated. Order “eine Sachertorte und eine Melange” for the cake and a milky coffee. It comes with unsweetened whipped cream, which you should call “Schlagobers” here, never “Sahne”.
     phrases:
       torte:
         target: Eine Original Sachertorte mit Schlag, bitte.
@@ -506,7 +506,7 @@ venues:
     position: [48.2097, 16.3672]
     matchRadiusM: 40
     note: >-
-      The former court confectioner has a shop at the front and café rooms behind. There are often two queues, one for tables and one for takeaway Kaiserschmarrn.
+      The former court confectioner often has two queues, for tables and for takeaway Kaiserschmarrn, so ask “Ist das die Schlange fürs Café?” before joining one. For boxed sweets, go to the shop at the front. Its Sachertorte is a rival to the hotel’s, so compare with tact.
     phrases:
       kaiserschmarrn:
         target: Stehe ich hier für Kaiserschmarrn zum Mitnehmen an?
@@ -748,7 +748,7 @@ venues:
     position: [48.2043, 16.3688]
     matchRadiusM: 25
     note: >-
-      Opera-goers and taxi drivers share the counter at this stand below the Albertina. Sausages come sliced with bread or inside a hollowed baguette.
+      Opera-goers and taxi drivers share the counter at this stand below the Albertina. Ask for a cheese-filled “Käsekrainer”, either “aufgeschnitten”, sliced with bread, or as a hot dog. “Süß oder scharf?” is about the mustard; answer, pay and move along to eat.
     phrases:
       kaesekrainer:
         target: Eine Käsekrainer mit Brot, bitte.
@@ -949,7 +949,7 @@ venues:
     position: [48.1197, 16.5630]
     matchRadiusM: 1400
     note: >-
-      The green City Airport Train and ordinary ÖBB trains have separate tickets and machines. The airport is outside Vienna’s city fare zone.
+      The green City Airport Train and ordinary ÖBB trains have separate tickets and machines, so choose your train before paying. Say “Wien Mitte” or “Hauptbahnhof” at the counter. A Vienna city pass alone is not enough, as the airport lies outside its zone.
     phrases:
       train:
         target: Ist die Schnellbahn billiger als der grüne Flughafenzug?

@@ -51,7 +51,7 @@ venues:
     position: [47.3697, 8.5412]
     matchRadiusM: 50
     note: >-
-      Visitors come for Chagall’s five tall windows in the choir. There is an entry charge outside services, and chairs for sitting quietly.
+      Visitors come for Chagall’s five tall windows in the choir. Pay at the entrance outside service times, and ask for the guide “auf Englisch”. Take a chair and look in silence rather than standing in front of others, and check before photographing.
     phrases:
       light:
         target: Wann leuchten die Chagall-Fenster am schönsten?
@@ -91,7 +91,7 @@ venues:
     position: [47.3703, 8.5482]
     matchRadiusM: 100
     note: >-
-      Two buildings face each other across Heimplatz, joined by a tunnel. The Giacometti and Munch holdings are the great strengths.
+      Two buildings face each other across Heimplatz; staff call them the “Moser-Bau” and the “Chipperfield-Bau”. Leave coats and bags, then use the tunnel between them and keep your ticket handy. Give Giacometti’s thin figures a wide berth.
     phrases:
       giacometti:
         target: In welchem Bau stehen Giacomettis Figuren?
@@ -131,7 +131,7 @@ venues:
     position: [47.3791, 8.5405]
     matchRadiusM: 90
     note: >-
-      The national museum is the castle-like building behind the main station. Its concrete extension holds archaeology and temporary shows.
+      The national museum is the castle-like building behind the main station. Show a Swiss Travel Pass or Zürich Card before paying, and put luggage in a locker. If time is short, ask for “Geschichte Schweiz”, the Swiss history gallery.
     phrases:
       history:
         target: Wo beginnt die Ausstellung zur Schweizer Geschichte?
@@ -171,7 +171,7 @@ venues:
     position: [47.3589, 8.5303]
     matchRadiusM: 100
     note: >-
-      Art from Asia, Africa and the Americas is shown in villas in a park. Enter through the green glass pavilion.
+      Art from Asia, Africa and the Americas is shown in villas in a park. Buy your ticket in the green glass pavilion, the “Smaragd”, and keep it for the other houses. Many figures are sacred images, so do not touch or mimic them, and book ahead for a “Teezeremonie”.
     phrases:
       shiva:
         target: Wo steht der tanzende Shiva?
@@ -211,7 +211,7 @@ venues:
     position: [47.3180, 8.5510]
     matchRadiusM: 120
     note: >-
-      This museum stands beside the factory in Kilchberg, down the lake. Timed tickets sell out days ahead, but the shop and café need none.
+      Timed tickets for this Kilchberg museum sell out days ahead, so have yours ready and arrive for your slot. Without one, say “Nur zum Shop”, as the shop and café need none. At the tasting, take what is offered without filling your pockets.
     phrases:
       fountain:
         target: Kann man den Riesenbrunnen ohne Billett sehen?
@@ -252,7 +252,7 @@ venues:
     position: [47.3496, 8.4913]
     matchRadiusM: 400
     note: >-
-      The S10 climbs from the main station to within a short walk of the summit. A central-zone ticket does not reach this far.
+      The S10 climbs from the main station to within a short walk of the summit. A central-zone ticket does not reach this far, so choose “Uetliberg” by name at the machine. On the paths, walkers greet one another with “Grüezi”.
     phrases:
       tower:
         target: Brauche ich Münzen für den Aussichtsturm?
@@ -453,7 +453,7 @@ venues:
     position: [47.3678, 8.5453]
     matchRadiusM: 25
     note: >-
-      Exiles and Dadaists met in this Art Nouveau café at Bellevue. It serves coffee by day and turns into a bar at night.
+      Exiles and Dadaists met in this Art Nouveau café at Bellevue, which turns into a bar at night. Tables are close, so ask before squeezing in, and wait to be served. Order a “Schale” for a milky coffee, or a “Cüpli” for a glass of champagne.
     phrases:
       cuepli:
         target: Ein Cüpli, bitte.
@@ -494,7 +494,7 @@ venues:
     position: [47.3673, 8.5461]
     matchRadiusM: 25
     note: >-
-      Zurich’s best-known sausage counter hands you a bratwurst in paper and a crusty roll separately. The house mustard is fierce.
+      Join the takeaway queue and ask for “eine Bratwurst mit Bürli”. You get the sausage in paper and the crusty roll separately; bite each in turn rather than making a sandwich. The house mustard is fierce, so dip lightly at first.
     phrases:
       bratwurst:
         target: Eine Sankt Galler Bratwurst mit Bürli, bitte.
@@ -614,7 +614,7 @@ venues:
     position: [47.4504, 8.5619]
     matchRadiusM: 1400
     note: >-
-      Trains leave from beneath the Airport Centre and reach the city in about ten minutes. The E gates need a ride on the underground shuttle.
+      Trains leave from beneath the Airport Centre and reach the city in about ten minutes. Ask for a “Billett” to “Zürich HB” and buy it before boarding, as a city-zone ticket is not enough. Flying out from the E gates, allow time for the underground shuttle.
     phrases:
       shuttle:
         target: Fährt die Bahn mit den Kuhglocken zum Dock E?
