@@ -9,11 +9,11 @@ venues:
     scenario: museum
     position: [49.1945, 16.5993]
     matchRadiusM: 200
-    note: The hilltop fortress was the Habsburgs’ most feared prison and is now the city museum. The casemates are ticketed separately and stay cold in summer.
+    note: The hilltop fortress was the Habsburgs’ most feared prison and is now the city museum. Say “kasematy” at the ticket desk if the dungeons are what you came for, as they are sold separately. Take a layer for them even in summer.
     phrases:
       mainly-want-see-casemates:
-        target: Chci vidět hlavně kasematy.
-        english: I mainly want to see the casemates.
+        target: Zajímají mě hlavně kasematy.
+        english: I’m mainly interested in the casemates.
         responses:
           - target: Vchod je z příkopu.
             meaning: The entrance is from the moat.
@@ -41,7 +41,7 @@ venues:
         responses:
           - target: Ano, je v nich lapidárium.
             meaning: Yes, they hold the stonework collection.
-          - target: Jen v určené časy.
+          - target: Jen ve stanovených časech.
             meaning: Only at set times.
   tugendhat:
     name: Vila Tugendhat
@@ -51,8 +51,8 @@ venues:
     note: Tours of Mies van der Rohe’s villa sell out months ahead. Arrive early, wear the shoe covers and touch nothing; a garden ticket is the fallback.
     phrases:
       has-place-villa-come:
-        target: Neuvolnilo se dnes místo do vily?
-        english: Has a place for the villa come free today?
+        target: Neuvolnilo se dnes místo na prohlídku vily?
+        english: Has a place on a villa tour come free today?
         responses:
           - target: Jedno, ve čtyři.
             meaning: One, at four.
@@ -62,7 +62,7 @@ venues:
         target: Kdy slunce prosvítí onyxovou stěnu?
         english: When does the sun shine through the onyx wall?
         responses:
-          - target: V zimě před západem.
+          - target: V zimě před západem slunce.
             meaning: In winter, before sunset.
           - target: Jen když je slunce nízko.
             meaning: Only when the sun is low.
@@ -88,7 +88,7 @@ venues:
     kind: Cathedral
     scenario: museum
     position: [49.1910, 16.6074]
-    note: Locals call the cathedral Petrov, after its hill. The nave is free outside services, while the towers and treasury need a ticket.
+    note: Ask the way to “Petrov”, as locals call the cathedral after its hill. Look round the nave between services, and get a ticket for the towers and treasury. The noon bell rings at eleven, so do not set your watch by it.
     phrases:
       why-ring-noon-eleven:
         target: Proč zvoníte poledne v jedenáct?
@@ -99,8 +99,8 @@ venues:
           - target: Na památku obléhání Brna.
             meaning: In memory of the siege of Brno.
       go-up-both-petrov:
-        target: Pustíte nás na obě věže Petrova?
-        english: Can we go up both Petrov towers?
+        target: Dá se vystoupat na obě věže?
+        english: Can we go up both towers?
         responses:
           - target: Ano, lístek platí na obě.
             meaning: Yes, the ticket covers both.
@@ -128,7 +128,7 @@ venues:
     scenario: museum
     position: [49.1965, 16.6080]
     matchRadiusM: 40
-    note: Europe’s second-largest ossuary was rediscovered in 2001 beneath St James’s square. Numbers are limited, and it remains a burial place.
+    note: 'This vast ossuary was rediscovered in 2001, and you reach it by steps outside St James’s church. Ask for the “kostnice” and be ready to wait, as only a small group fits below. It is still a burial place: speak softly and touch no bones.'
     phrases:
       how-many-people-buried:
         target: Kolik lidí je tu pohřbeno?
@@ -162,6 +162,14 @@ venues:
             meaning: Miloš Štědroň composed it.
           - target: Vznikla přímo pro kostnici.
             meaning: It was written for the ossuary.
+      wait-for-next-entry:
+        target: Můžeme do kostnice hned, nebo musíme počkat?
+        english: Can we go into the ossuary now, or do we have to wait?
+        responses:
+          - target: Můžete hned, pozor na hlavu.
+            meaning: You can go now. Mind your head.
+          - target: Dole je plno, počkejte čtvrt hodiny.
+            meaning: It’s full below. Wait a quarter of an hour.
   capuchin-crypt:
     name: Kapucínská hrobka
     kind: Crypt
@@ -195,20 +203,28 @@ venues:
           - target: Ne, je to přirozené.
             meaning: No, it’s natural.
       what-inscription-above-friars:
-        target: Co stojí v tom nápisu nad mnichy?
-        english: What does the inscription above the friars say?
+        target: Co znamená ten nápis nad mnichy?
+        english: What does the inscription above the friars mean?
         responses:
           - target: Co jste vy, byli jsme i my.
             meaning: What you are, we once were.
           - target: Že jednou budeme jako oni.
             meaning: That one day we’ll be like them.
+      photograph-mummies:
+        target: Smí se ty mumie fotit?
+        english: May I photograph the mummies?
+        responses:
+          - target: Jen bez blesku, prosím.
+            meaning: Only without flash, please.
+          - target: Radši ne, je to hrobka.
+            meaning: Better not. It’s a tomb.
   old-town-hall:
     name: Stará radnice
     kind: Town hall
     scenario: museum
     position: [49.1931, 16.6087]
     matchRadiusM: 40
-    note: The passage holds Brno’s two emblems, a dragon and a wheel. Both are free to see, and the tourist office sells tower tickets.
+    note: Walk straight into the passage to see Brno’s dragon and wheel, and humour the locals by calling the crocodile “drak”. For the tower, ask for “věž” at the tourist office and expect stairs all the way.
     phrases:
       brno-dragon-crocodile:
         target: Ten brněnský drak je krokodýl?
@@ -227,11 +243,11 @@ venues:
           - target: Je to pomsta mistra Pilgrama.
             meaning: It’s Master Pilgram’s revenge.
       what-story-wheel:
-        target: Jaký příběh má to kolo?
-        english: What’s the story of the wheel?
+        target: Jaká pověst se váže k tomu kolu?
+        english: What’s the legend of the wheel?
         responses:
-          - target: Kolář ho vyrobil a dokutálel za den.
-            meaning: A wheelwright made it and rolled it here in a day.
+          - target: Kolář ho za jediný den vyrobil a dokutálel do Brna.
+            meaning: A wheelwright made it and rolled it to Brno in a single day.
           - target: Je z Lednice, šlo o sázku.
             meaning: It’s from Lednice. It was a bet.
       where-brno-clock-drop:
@@ -242,6 +258,14 @@ venues:
             meaning: On Freedom Square.
           - target: Kousek odsud, v jedenáct.
             meaning: Near here, at eleven.
+      tower-tickets:
+        target: Kde koupím lístek na radniční věž?
+        english: Where do I buy a ticket for the town hall tower?
+        responses:
+          - target: Po schodech nahoru, tam je pokladna.
+            meaning: Up the stairs. The ticket desk is there.
+          - target: Věž je dnes bohužel zavřená.
+            meaning: I’m afraid the tower is closed today.
   zelny-trh:
     name: Zelný trh
     kind: Market
@@ -286,7 +310,7 @@ venues:
     name: Mendelovo muzeum
     scenario: museum
     position: [49.1910, 16.5935]
-    note: Gregor Mendel worked out the laws of heredity in this Augustinian abbey. The basilica and library are visited by separate arrangement.
+    note: Gregor Mendel worked out the laws of heredity in this Augustinian abbey. Ask at the museum desk about the basilica and library, which are arranged separately. Friars still live here, so leave unmarked doors alone.
     phrases:
       where-did-mendel-grow:
         target: Kde Mendel pěstoval hrách?
@@ -313,13 +337,21 @@ venues:
           - target: Ano, ale jen s průvodcem.
             meaning: Yes, but only with a guide.
       augustinians-still-live-abbey:
-        target: Žijí v opatství dosud augustiniáni?
+        target: Žijí v opatství ještě augustiniáni?
         english: Do Augustinians still live in the abbey?
         responses:
           - target: Ano, malá komunita.
             meaning: Yes, a small community.
           - target: Ano, slouží v bazilice.
             meaning: Yes, they serve in the basilica.
+      abbey-tour:
+        target: Dá se jít i na prohlídku opatství?
+        english: Can I take a tour of the abbey too?
+        responses:
+          - target: Ano, ale musíte se objednat.
+            meaning: Yes, but you have to book.
+          - target: Dnes je otevřené jen muzeum.
+            meaning: Only the museum is open today.
   bunker-10z:
     name: Kryt 10-Z
     kind: Bunker
@@ -356,7 +388,7 @@ venues:
         target: Můžu si zkusit plynovou masku?
         english: Can I try on a gas mask?
         responses:
-          - target: Jen ty volně položené.
+          - target: Jen ty, co leží volně.
             meaning: Only the ones left out.
           - target: Tyhle jsou exponáty.
             meaning: These are exhibits.
@@ -447,8 +479,8 @@ venues:
     note: The Dietrichstein Palace tells Moravia’s story from the mammoth hunters onwards. The museum has several sites, so check that you are at the right one.
     phrases:
       venus-vestonice-real-one:
-        target: Je Věstonická venuše pravá?
-        english: Is the Venus of Věstonice the real one?
+        target: Je ta Věstonická venuše originál?
+        english: Is that Venus of Věstonice the original?
         responses:
           - target: Běžně ukazujeme kopii.
             meaning: We normally show a copy.
@@ -502,16 +534,16 @@ venues:
           - target: Ano, ale konec je smutný.
             meaning: Yes, but the ending is sad.
       when-janacek-festival-held:
-        target: Kdy se koná Janáčkův festival?
-        english: When is the Janáček festival held?
+        target: Kdy se koná festival Janáček Brno?
+        english: When is the Janáček Brno festival held?
         responses:
           - target: Na podzim, každý druhý rok.
             meaning: In autumn, every other year.
           - target: Program najdete tady.
             meaning: You’ll find the programme here.
       fountain-outside-lit-after:
-        target: Svítí po opeře ta fontána venku?
-        english: Is the fountain outside lit after the opera?
+        target: Svítí ta fontána venku i po představení?
+        english: Is the fountain outside still lit after the performance?
         responses:
           - target: V létě ano.
             meaning: In summer, yes.
@@ -523,16 +555,16 @@ venues:
     scenario: museum
     position: [49.2567, 16.4615]
     matchRadiusM: 180
-    note: This sprawling royal castle stands above the Brno reservoir. In season the pleasantest approach is by boat, followed by a steep path.
+    note: This sprawling royal castle stands above the reservoir that locals call “Prýgl”. If you came by boat, note the last sailing before you climb the steep path. Ask at the ticket desk when the next palace tour leaves, and explore the courtyards while you wait.
     phrases:
       when-last-boat-bystrc:
-        target: Kdy pluje poslední loď do Bystrce?
+        target: Kdy jede poslední loď do Bystrce?
         english: When is the last boat to Bystrc?
         responses:
           - target: Jízdní řád visí u brány.
             meaning: The timetable is by the gate.
-          - target: Už odplula, jede autobus.
-            meaning: It’s gone. There’s a bus.
+          - target: Už odjela, musíte autobusem.
+            meaning: It’s gone. You’ll need the bus.
       did-churchill-really-stay:
         target: Opravdu tu pobýval Churchill?
         english: Did Churchill really stay here?
@@ -581,13 +613,13 @@ venues:
           - target: Osobním, jede každou chvíli.
             meaning: The stopping train. It’s frequent.
       vienna-train-go-via:
-        target: Jede ten do Vídně přes Břeclav?
+        target: Jede vlak do Vídně přes Břeclav?
         english: Does the Vienna train go via Břeclav?
         responses:
           - target: Ano, bez přestupu.
             meaning: Yes, with no change.
-          - target: Ano, za půl hodiny jste tam.
-            meaning: Yes, you’re there in half an hour.
+          - target: Ano, v Břeclavi jste za půl hodiny.
+            meaning: Yes, you’re in Břeclav in half an hour.
       which-tram-salina-brno:
         target: Která šalina jede na Českou?
         english: Which tram, or “šalina” in Brno, goes to Česká?
@@ -601,7 +633,7 @@ venues:
     scenario: airport
     position: [49.1535, 16.6925]
     matchRadiusM: 1000
-    note: Brno’s airport has one small terminal and few scheduled flights. A city bus runs to the main station.
+    note: Locals call this small airport “Tuřany”. For town, take the city bus outside to “hlavní nádraží”, the main station, and tap a bank card on the reader as you board. Flights are few, so order a taxi ahead if you need one.
     phrases:
       bus-from-turany-main:
         target: Jede z Tuřan autobus na hlavní nádraží?
@@ -617,8 +649,8 @@ venues:
         responses:
           - target: Ano, u těchhle přepážek.
             meaning: Yes, at these desks.
-          - target: Dvě hodiny před odletem.
-            meaning: Two hours before departure.
+          - target: Ještě ne, až dvě hodiny před odletem.
+            meaning: Not yet. Two hours before departure.
       just-tap-card-bus:
         target: Můžu v tom autobuse jen pípnout kartou?
         english: Can I just tap my card on that bus?
@@ -679,7 +711,7 @@ venues:
     scenario: beer_hall
     position: [49.1966, 16.6063]
     matchRadiusM: 35
-    note: One of Moravia’s first modern brewpubs has its coppers in the panelled taproom. Sharing a table is normal.
+    note: 'One of Moravia’s first modern brewpubs has its coppers in the panelled taproom. Ask “Je tu volno?” before joining a long table. Order the house beer by type: “světlé” is pale, “tmavé” dark and “pšeničné” wheat.'
     phrases:
       pegas-wheat-beer-today:
         target: Máte dnes pšeničného Pegase?
@@ -721,8 +753,8 @@ venues:
     note: Behind a decorated façade on Česká, this old pub is devoted to Pilsner. Tell the waiter whether you want to eat or only drink.
     phrases:
       room-downstairs-stopka-taproom:
-        target: Je u Stopků místo dole ve výčepu?
-        english: Is there room downstairs in Stopka’s taproom?
+        target: Máte místo dole ve výčepu?
+        english: Do you have room downstairs in the taproom?
         responses:
           - target: U vysokého stolu.
             meaning: At a high table.
@@ -768,8 +800,8 @@ venues:
           - target: Už to nepočítáme.
             meaning: We’ve stopped counting.
       why-bar-not-exist:
-        target: Proč ten bar neexistuje?
-        english: Why does the bar not exist?
+        target: Proč se jmenujete Bar, který neexistuje?
+        english: Why are you called the Bar That Doesn’t Exist?
         responses:
           - target: Takový v Brně dlouho chyběl.
             meaning: Brno long lacked one like it.
@@ -799,7 +831,7 @@ venues:
     note: This nineteenth-century hotel faces the main station and a busy coach stop. Ask for a room away from the trams if you sleep lightly.
     phrases:
       room-where-trams-heard:
-        target: Máte pokoj, kam nejsou slyšet šaliny?
+        target: Máte pokoj, kde nejsou slyšet šaliny?
         english: Have you a room where the trams can’t be heard?
         responses:
           - target: Ano, na druhou stranu.

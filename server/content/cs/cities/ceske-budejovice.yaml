@@ -33,8 +33,8 @@ venues:
         responses:
           - target: Z vlastních hlubokých studní.
             meaning: From our own deep wells.
-          - target: Ze tří set metrů pod námi.
-            meaning: From three hundred metres below us.
+          - target: Z hloubky tří set metrů.
+            meaning: From a depth of three hundred metres.
       beer-drawn-from-lagering:
         target: Čepuje se na prohlídce z ležáckého tanku?
         english: Is beer drawn from the lagering tank on the tour?
@@ -43,13 +43,21 @@ venues:
             meaning: Yes, down in the cellar.
           - target: Ano, ale jen dospělým.
             meaning: Yes, but only for adults.
+      english-brewery-tour:
+        target: Kdy začíná exkurze do pivovaru v angličtině?
+        english: When does the brewery tour in English start?
+        responses:
+          - target: Ve dvě, sraz je tady.
+            meaning: At two. We meet here.
+          - target: Dnes už ne, můžu vás zapsat na zítra.
+            meaning: No more today. I can put you down for tomorrow.
   black-tower:
     name: Černá věž
     kind: Tower
     scenario: museum
     position: [48.9756, 14.4757]
     matchRadiusM: 30
-    note: The sixteenth-century watchtower stands just off the main square. Steep wooden stairs climb past the bells to the keeper’s flat.
+    note: Ask for the “Černá věž”, the sixteenth-century watchtower just off the main square. Steep wooden stairs climb past the bells, so keep both hands free and wait on a landing for people coming down. The keeper, the “věžný”, is at the top.
     phrases:
       pay-top-keeper:
         target: Platí se až nahoře u věžného?
@@ -96,7 +104,7 @@ venues:
         responses:
           - target: Ten je tu nejlepší.
             meaning: That’s the best one here.
-          - target: Velký? Hned je tu.
+          - target: Velký? Hned to bude.
             meaning: A large one? Coming up.
       what-krausened-beer-mean:
         target: Co znamená kroužkované pivo?
@@ -128,7 +136,7 @@ venues:
     scenario: museum
     position: [48.9745, 14.4743]
     matchRadiusM: 80
-    note: Arcades surround one of the country’s largest squares, with the Samson Fountain in the middle. The tourist office is in the blue town hall.
+    note: Arcades surround one of the country’s largest squares; “u Samsona”, by the fountain, is the place to meet. Ask at the tourist office in the blue town hall about tours of the building. Legend says not to step over the Wandering Stone at night.
     phrases:
       where-wandering-stone:
         target: Kde je bludný kámen?
@@ -150,13 +158,13 @@ venues:
         target: Je Samson na kašně originál?
         english: Is the Samson on the fountain the original?
         responses:
-          - target: Ne, je to kopie sochy.
-            meaning: No, it’s a copy of the statue.
+          - target: Ne, tohle je kopie.
+            meaning: No, this is a copy.
           - target: Původní je schovaný pod střechou.
             meaning: The original is kept indoors.
       visit-town-hall-dragons:
-        target: Dá se jít do radnice s draky?
-        english: Can I visit the town hall with the dragons?
+        target: Dá se jít na prohlídku té modré radnice?
+        english: Can I take a tour of the blue town hall?
         responses:
           - target: V létě jsou prohlídky.
             meaning: There are tours in summer.
@@ -168,7 +176,7 @@ venues:
     scenario: museum
     position: [49.0511, 14.4416]
     matchRadiusM: 180
-    note: The Schwarzenbergs rebuilt this white castle in English Gothic style, a short bus ride from the city. It is a steep walk from the village, and interiors are guided only.
+    note: 'The Schwarzenbergs rebuilt this white castle in English Gothic style, a steep walk above the village. Interiors are guided, so name your route first: “reprezentační pokoje” are the state rooms. If the tour is in Czech, ask for help in English before it leaves.'
     phrases:
       hluboka-modelled-windsor:
         target: Je Hluboká postavená podle Windsoru?
@@ -187,7 +195,7 @@ venues:
           - target: Na hlavní, v zimě se tam nechodí.
             meaning: The main one. It isn’t shown in winter.
       see-castle-kitchen-too:
-        target: Chceme vidět i zámeckou kuchyni.
+        target: Chtěli bychom vidět i zámeckou kuchyni.
         english: We’d like to see the castle kitchen too.
         responses:
           - target: To je samostatný okruh.
@@ -195,8 +203,8 @@ venues:
           - target: Další skupina jde ve dvě.
             meaning: The next group goes at two.
       why-raven-head-door:
-        target: Proč je na klice havran s hlavou?
-        english: Why is there a raven with a head on the door handle?
+        target: Proč je na klice havran a lidská hlava?
+        english: Why are there a raven and a human head on the door handle?
         responses:
           - target: Je to z rodového erbu.
             meaning: It’s from the family arms.
@@ -207,7 +215,7 @@ venues:
     scenario: museum
     position: [49.0516, 14.4403]
     matchRadiusM: 45
-    note: The regional gallery occupies Hluboká’s former riding school. It is independent of the castle and has its own ticket desk.
+    note: The regional gallery occupies Hluboká’s former riding school, so ask for the “jízdárna”. Buy a ticket at its own desk, as the castle’s is not valid. You go round without a guide, which suits a long wait for a castle tour.
     phrases:
       gallery-former-riding-school:
         target: Je galerie v bývalé jízdárně?
@@ -229,16 +237,16 @@ venues:
         target: Platí u vás vstupenka ze zámku?
         english: Is the castle ticket valid here?
         responses:
-          - target: Ne, jsme samostatní.
-            meaning: No, we’re separate.
+          - target: Ne, máme vlastní vstupné.
+            meaning: No, we have our own ticket.
           - target: Ne, ale nemusíte čekat na průvodce.
             meaning: No, but you needn’t wait for a guide.
       anything-by-mikolas-ales:
         target: Máte tu něco od Mikoláše Alše?
         english: Have you anything by Mikoláš Aleš?
         responses:
-          - target: Ve sbírce ano, teď nevisí.
-            meaning: In the collection, yes, but not on the walls now.
+          - target: Ve sbírce ano, ale teď to není vystavené.
+            meaning: In the collection, yes, but it isn’t on show now.
           - target: Podívejte se do katalogu.
             meaning: Have a look in the catalogue.
   south-bohemian-museum:
@@ -246,7 +254,7 @@ venues:
     scenario: museum
     position: [48.9724, 14.4790]
     matchRadiusM: 55
-    note: This neo-Renaissance museum covers the region’s nature, fishponds and folk life. It also runs a small branch about the horse-drawn railway.
+    note: This neo-Renaissance museum covers the region’s nature, fishponds and folk life. Ask for the “stálá expozice” to see the permanent displays. The horse-drawn railway, the “koněspřežka”, has a separate branch; check at the desk that it is open before walking over.
     phrases:
       where-keep-moldavites:
         target: Kde máte vltavíny?
@@ -285,7 +293,7 @@ venues:
     scenario: train_station
     position: [48.9745, 14.4885]
     matchRadiusM: 180
-    note: The restored station is ten minutes’ walk from the main square. Long-distance buses leave from the roof of the shopping centre across the road.
+    note: Locals shorten the city to “Budějovice” or “Budějce”. Say “autobusové nádraží” if you need a coach, as those leave from the roof of the shopping centre across the road. For the main square, follow pedestrian Lannova třída.
     phrases:
       when-local-train-krumlov:
         target: Kdy jede motorák do Krumlova?
@@ -293,14 +301,14 @@ venues:
         responses:
           - target: Za čtyřicet minut.
             meaning: In forty minutes.
-          - target: Dřív tam budete autobusem.
+          - target: Autobusem tam budete dřív.
             meaning: You’ll get there sooner by bus.
       bus-station-really-roof:
         target: Je autobusové nádraží opravdu na střeše?
         english: Is the bus station really on a roof?
         responses:
-          - target: Ano, na obchodním centru.
-            meaning: Yes, on the shopping centre.
+          - target: Ano, na střeše obchodního centra.
+            meaning: Yes, on the roof of the shopping centre.
           - target: Ano, vyjeďte po eskalátoru.
             meaning: Yes, take the escalator.
       train-go-through-linz:
@@ -327,11 +335,11 @@ venues:
     note: The Bell occupies three old houses on the main square. Room standards differ between them, so ask to see yours.
     phrases:
       window-face-samson-fountain:
-        target: Vede okno na Samsonovu kašnu?
-        english: Does the window face the Samson Fountain?
+        target: Je z okna vidět Samsonova kašna?
+        english: Can you see the Samson Fountain from the window?
         responses:
-          - target: Ano, přímo na náměstí.
-            meaning: Yes, right onto the square.
+          - target: Ano, okna vedou přímo na náměstí.
+            meaning: Yes, the windows look right onto the square.
           - target: Ne, ale můžu vás přestěhovat.
             meaning: No, but I can move you.
       which-three-houses-am:

@@ -36,13 +36,13 @@ venues:
           - target: Na druhé trase ne.
             meaning: Not on route two.
       cloak-bridge-free-cross:
-        target: Je Plášťový most bez vstupenky?
-        english: Is the Cloak Bridge free to cross?
+        target: Dá se na Plášťový most i bez vstupenky?
+        english: Can I go onto the Cloak Bridge without a ticket?
         responses:
           - target: Ano, projděte nádvořími.
             meaning: Yes, walk through the courtyards.
-          - target: Ano, jen kryté chodby ne.
-            meaning: Yes, except for the covered corridors.
+          - target: Ano, jen do krytých chodeb ne.
+            meaning: Yes, just not into the covered corridors.
   castle-tower:
     name: Zámecká věž
     kind: Tower
@@ -89,7 +89,7 @@ venues:
     scenario: museum
     position: [48.8123, 14.3120]
     matchRadiusM: 50
-    note: One of the world’s few complete Baroque theatres keeps its original scenery and machinery. Small tours sell out early, and the light is kept low.
+    note: This Baroque theatre keeps its original scenery and machinery. Ask for “barokní divadlo” at the castle ticket office early, as its small tours sell out, and allow time to walk up past the Cloak Bridge. Stay with the guide in the dim light and touch no scenery.
     phrases:
       go-under-stage-too:
         target: Půjdeme i pod jeviště?
@@ -184,8 +184,8 @@ venues:
         responses:
           - target: Místním vadily jeho akty.
             meaning: The locals objected to his nudes.
-          - target: Žil na ně moc volně.
-            meaning: He lived too freely for them.
+          - target: Na místní poměry žil moc volně.
+            meaning: He lived too freely by local standards.
       where-his-garden-studio:
         target: Kde stojí jeho zahradní ateliér?
         english: Where is his garden studio?
@@ -202,6 +202,14 @@ venues:
             meaning: Mainly those above the water.
           - target: Nahoře je srovnání s fotkami.
             meaning: There’s a comparison with photos upstairs.
+      ticket-all-floors:
+        target: Platí vstupenka na všechny výstavy v budově?
+        english: Is the ticket valid for all the exhibitions in the building?
+        responses:
+          - target: Ano, začněte úplně nahoře.
+            meaning: Yes, start at the very top.
+          - target: Ano, ale jedno patro je teď zavřené.
+            meaning: Yes, but one floor is closed at present.
   seidel:
     name: Museum Fotoateliér Seidel
     scenario: museum
@@ -213,8 +221,8 @@ venues:
         target: Vyfotíte nás v dobových kostýmech?
         english: Could you photograph us in period costume?
         responses:
-          - target: Ano, máte objednaný čas?
-            meaning: Yes, have you booked a time?
+          - target: Ano, máte rezervaci?
+            meaning: Yes, do you have a booking?
           - target: Volno máme až zítra.
             meaning: We’ve nothing free until tomorrow.
       when-portrait-ready:
@@ -282,12 +290,20 @@ venues:
             meaning: Yes, down and to the left.
           - target: Ano, když prší, kloužou.
             meaning: Yes. They’re slippery in the rain.
+      look-inside-now:
+        target: Můžeme si teď kostel prohlédnout?
+        english: May we look round the church now?
+        responses:
+          - target: Ano, jen nechoďte až k oltáři.
+            meaning: Yes, just don’t go right up to the altar.
+          - target: Za chvíli začíná mše, přijďte potom.
+            meaning: Mass starts shortly. Come afterwards.
   regional-museum:
     name: Regionální muzeum v Českém Krumlově
     scenario: museum
     position: [48.8106, 14.3178]
     matchRadiusM: 45
-    note: The former Jesuit seminary holds a large ceramic model of the town. The little garden beside it has the classic view of the castle.
+    note: The former Jesuit seminary holds a large ceramic model of the town; ask for the “keramický model” and the attendants will point you upstairs. The little garden next door has the classic castle view, so take your photograph and make room at the wall.
     phrases:
       where-ceramic-model-town:
         target: Kde je keramický model města?
@@ -298,13 +314,13 @@ venues:
           - target: Má vlastní místnost.
             meaning: It has its own room.
       which-year-model-show:
-        target: Ze kterého roku je město na modelu?
-        english: Which year does the model show?
+        target: Kterou dobu ten model zachycuje?
+        english: Which period does the model show?
         responses:
-          - target: Kolem roku osmnáct set.
+          - target: Dobu kolem roku osmnáct set.
             meaning: Around eighteen hundred.
-          - target: Je to před dvěma sty lety.
-            meaning: It’s two hundred years ago.
+          - target: Je to město před dvěma sty lety.
+            meaning: It’s the town two hundred years ago.
       jesuit-pharmacy-view:
         target: Je přístupná jezuitská lékárna?
         english: Is the Jesuit pharmacy on view?
@@ -314,8 +330,8 @@ venues:
           - target: Ano, ale jen od zábradlí.
             meaning: Yes, but only from the rail.
       castle-viewpoint-next-door:
-        target: Je ta vyhlídka na zámek vedle zdarma?
-        english: Is the castle viewpoint next door free?
+        target: Je ta vyhlídka vedle muzea zdarma?
+        english: Is the viewpoint beside the museum free?
         responses:
           - target: Ano, je to veřejná zahrada.
             meaning: Yes, it’s a public garden.
@@ -327,7 +343,7 @@ venues:
     scenario: museum
     position: [48.8137, 14.3190]
     matchRadiusM: 80
-    note: The joined houses of the Minorites and Poor Clares now hold exhibitions and craft workshops. Ask which crafts are being shown that day.
+    note: The joined houses of the Minorites and Poor Clares now hold exhibitions and craft workshops. Ask which “dílny”, workshops, are running before choosing a ticket. The church between them is still consecrated, so lower your voice there.
     phrases:
       which-crafts-try-today:
         target: Která řemesla si dnes můžeme zkusit?
@@ -386,7 +402,7 @@ venues:
           - target: Kus jedeme, pak jdeme pěšky.
             meaning: We ride part way, then walk.
       graphite-wash-out-clothes:
-        target: Pustí ten grafit z oblečení?
+        target: Dá se ten grafit z oblečení vyprat?
         english: Will the graphite wash out of clothes?
         responses:
           - target: Ano, v pračce.
@@ -422,8 +438,8 @@ venues:
         responses:
           - target: Ten chleba můžete sníst.
             meaning: You can eat the loaf.
-          - target: Je sytá, stačí vám k ní málo.
-            meaning: It’s filling. You won’t need much else.
+          - target: Je hodně sytá, počítejte s tím.
+            meaning: It’s very filling, so bear that in mind.
       table-further-from-fire:
         target: Máte stůl dál od ohniště?
         english: Is there a table further from the fire?
@@ -472,8 +488,8 @@ venues:
           - target: Teď jen nahoře uvnitř.
             meaning: Only inside upstairs now.
       hot-mead-go-buckwheat:
-        target: Máte k té pohance teplou medovinu?
-        english: Have you hot mead to go with the buckwheat?
+        target: Můžu k té pohance dostat teplou medovinu?
+        english: Could I have hot mead with the buckwheat?
         responses:
           - target: Ano, jeden pohárek?
             meaning: Yes, one cup?
@@ -516,14 +532,14 @@ venues:
         responses:
           - target: Ano, na odpoledne?
             meaning: Yes, for the afternoon?
-          - target: Dnes je moc vody.
+          - target: Dnes je moc vysoká voda.
             meaning: The river is too high today.
   station:
     name: Český Krumlov
     scenario: train_station
     position: [48.8225, 14.3170]
     matchRadiusM: 130
-    note: The small station stands on a hill north of the old town. Most journeys to Prague involve a change at České Budějovice.
+    note: The small station stands on a hill north of the old town, so take a taxi if you have cases for the cobbles. Ask whether your Prague train is “přímý”, direct, as most journeys change at České Budějovice. Coaches use a different station.
     phrases:
       through-train-prague-today:
         target: Jede dnes přímý vlak až do Prahy?
@@ -545,8 +561,8 @@ venues:
         target: Staví ten vlak ve Zlaté Koruně?
         english: Does that train stop at Zlatá Koruna?
         responses:
-          - target: Ano, klášter je pak dole.
-            meaning: Yes, the monastery is then down the hill.
+          - target: Ano, ke klášteru pak sejdete z kopce.
+            meaning: Yes, then you walk downhill to the monastery.
           - target: Ten expres ne.
             meaning: The express doesn’t.
       get-lake-lipno-by:

@@ -20,8 +20,8 @@ venues:
           - target: O kus níž, tady je jen kontrola.
             meaning: A little further down. We only check them here.
       chandelier-contain-every-human:
-        target: Je v lustru každá lidská kost?
-        english: Does the chandelier contain every human bone?
+        target: Jsou v lustru opravdu všechny kosti lidského těla?
+        english: Does the chandelier really contain every bone in the human body?
         responses:
           - target: Říká se to.
             meaning: So it’s said.
@@ -36,8 +36,8 @@ venues:
           - target: Rint, podepsal se tu kostmi.
             meaning: Rint. He signed his name here in bones.
       restoration-all-bone-pyramids:
-        target: Jsou kvůli opravě vidět všechny pyramidy?
-        english: With the restoration, are all the bone pyramids visible?
+        target: Jsou i během opravy vidět všechny pyramidy?
+        english: Are all the bone pyramids visible during the restoration?
         responses:
           - target: Jedna je teď rozebraná.
             meaning: One is dismantled at present.
@@ -89,7 +89,7 @@ venues:
     scenario: museum
     position: [49.9599, 15.2901]
     matchRadiusM: 70
-    note: Santini rebuilt this Cistercian church in his own Baroque Gothic style. It is a few minutes from the ossuary and much quieter.
+    note: Santini rebuilt this Cistercian church in his own Baroque Gothic style. Ask about the joint ticket with the “kostnice”, the ossuary, a few minutes away. Take the spiral stair to the loft, and pause your visit if a service begins.
     phrases:
       where-santini-spiral-staircase:
         target: Kde je Santiniho točité schodiště?
@@ -121,7 +121,7 @@ venues:
         responses:
           - target: O rovnodennosti.
             meaning: At the equinox.
-          - target: V březnu a v září, při západu.
+          - target: V březnu a v září, při západu slunce.
             meaning: In March and September, at sunset.
   italian-court:
     name: Vlašský dvůr
@@ -129,7 +129,7 @@ venues:
     scenario: museum
     position: [49.9485, 15.2684]
     matchRadiusM: 50
-    note: The royal mint struck Prague groschen here, and kings stayed upstairs. The mint and the royal rooms may be sold as separate tours.
+    note: The royal mint struck Prague groschen here, and kings stayed upstairs. Say “mincovna” for the mint or “královský palác” for the royal rooms, as they may be separate tours. Ask for an English text before the guide sets off.
     phrases:
       strike-own-prague-groschen:
         target: Můžu si vyrazit pražský groš?
@@ -151,8 +151,8 @@ venues:
         target: Proč se dvůr jmenuje Vlašský?
         english: Why is it called the Italian Court?
         responses:
-          - target: Podle odborníků z Florencie.
-            meaning: After experts from Florence.
+          - target: Pracovali tu mincíři z Florencie.
+            meaning: Minters from Florence worked here.
           - target: Vlaši je staré slovo pro Italy.
             meaning: Vlaši is an old word for Italians.
       was-decree-kutna-hora:
@@ -161,8 +161,8 @@ venues:
         responses:
           - target: Ano, Václavem Čtvrtým.
             meaning: Yes, by Wenceslas IV.
-          - target: Ano, nahoře je o tom obraz.
-            meaning: Yes, there’s a painting of it upstairs.
+          - target: Ano, nahoře to uvidíte na obraze.
+            meaning: Yes, you’ll see it in a painting upstairs.
   silver-museum:
     name: České muzeum stříbra
     scenario: museum
@@ -207,13 +207,13 @@ venues:
     scenario: museum
     position: [49.9464, 15.2645]
     matchRadiusM: 80
-    note: Known as GASK, the regional gallery fills the long Jesuit College with modern Czech art. Its statue-lined terrace leads to St Barbara’s.
+    note: 'Ask for “GASK”, said as one word: the regional gallery fills the long Jesuit College with modern Czech art. Pick up a plan at the desk, as the corridors are long and the shows scattered. The statue-lined walk outside leads on to St Barbara’s.'
     phrases:
       whole-jesuit-college-gallery:
-        target: Je celá jezuitská kolej galerie?
-        english: Is the whole Jesuit College a gallery?
+        target: Zabírá galerie celou jezuitskou kolej?
+        english: Does the gallery fill the whole Jesuit College?
         responses:
-          - target: Skoro celá.
+          - target: Skoro celou.
             meaning: Nearly all of it.
           - target: Ano, počítejte s dlouhými chodbami.
             meaning: Yes, expect long corridors.
@@ -246,7 +246,7 @@ venues:
     scenario: museum
     position: [49.9502, 15.2649]
     matchRadiusM: 45
-    note: This late Gothic merchant’s house is famous for its carved gable. The rooms inside show town life and are part of the silver museum.
+    note: Look up at the carved gable of this late Gothic merchant’s house before going in. It belongs to the silver museum, so mention it if you are also visiting the Hrádek, and ask when the next “prohlídka”, or tour, begins.
     phrases:
       those-adam-eve-gable:
         target: Jsou na štítu Adam a Eva?
@@ -315,8 +315,8 @@ venues:
         target: Stihneme oběd před prohlídkou dolu?
         english: Have we time for lunch before the mine tour?
         responses:
-          - target: Za tři čtvrtě hodiny ano.
-            meaning: In forty-five minutes, yes.
+          - target: Jestli máte tři čtvrtě hodiny, tak ano.
+            meaning: If you have forty-five minutes, yes.
           - target: Teď jen polévku, máme zájezd.
             meaning: Only soup just now. We have a coach party.
   main-station:
@@ -324,11 +324,11 @@ venues:
     scenario: train_station
     position: [49.9622, 15.3003]
     matchRadiusM: 150
-    note: Express trains stop here, nearly four kilometres from the old town. Sedlec is walkable, and a local train or bus continues to the centre.
+    note: Express trains stop here, nearly four kilometres from the old town. Go straight to the little connecting train for “Kutná Hora město”, as it does not linger. For the ossuary, ask for Sedlec, which is walkable.
     phrases:
       railcar-town-station-waiting:
-        target: Čeká motorák do stanice město?
-        english: Is the railcar to the town station waiting?
+        target: Čeká tu motorák do stanice Kutná Hora město?
+        english: Is the railcar to Kutná Hora town station waiting?
         responses:
           - target: Ano, stojí u budovy.
             meaning: Yes, it’s by the building.
@@ -348,8 +348,8 @@ venues:
         responses:
           - target: Rychlíkem ne.
             meaning: Not on the express.
-          - target: Z osobního vlaku ano.
-            meaning: From the stopping train, yes.
+          - target: Když pojedete osobním, tak ano.
+            meaning: If you take the stopping train, yes.
       which-bus-stops-nearest:
         target: Který autobus staví nejblíž Barboře?
         english: Which bus stops nearest St Barbara’s?
@@ -364,7 +364,7 @@ venues:
     scenario: museum
     position: [49.9818, 15.3460]
     matchRadiusM: 200
-    note: The Chotek family’s Empire-style palace stands in parkland north-east of town. It also houses the museum of the Czech countryside.
+    note: The Chotek family’s Empire-style palace also houses the museum of the Czech countryside. Ask which route includes the “knihovna”, the round library, before you pay. Buses to town are sparse, so check your return before walking into the park.
     phrases:
       tour-go-round-library:
         target: Vede prohlídka do kruhové knihovny?
@@ -391,7 +391,7 @@ venues:
           - target: Začíná za pokladnou.
             meaning: It starts beyond the ticket desk.
       where-bus-back-kutna:
-        target: Odkud jede autobus zpět do Kutné Hory?
+        target: Kde staví autobus zpět do Kutné Hory?
         english: Where does the bus back to Kutná Hora stop?
         responses:
           - target: U hlavní silnice.

@@ -71,8 +71,8 @@ venues:
         target: Je z radniční věže vidět Ještěd?
         english: Can you see Ještěd from the town hall tower?
         responses:
-          - target: Ano, přímo před sebou.
-            meaning: Yes, straight ahead.
+          - target: Ano, máte ho přímo před sebou.
+            meaning: Yes, it’s right in front of you.
           - target: Dnes je v mracích.
             meaning: It’s in cloud today.
       what-tank-track-by:
@@ -89,7 +89,7 @@ venues:
     scenario: museum
     position: [50.7775, 15.0810]
     matchRadiusM: 300
-    note: The country’s oldest zoo lies at the end of the villa quarter. It became famous for white tigers but now concentrates on endangered species.
+    note: This old zoo became famous for white tigers but now concentrates on endangered species, so ask at the gate if one animal is your reason for coming. Look for “komentované krmení”, feeding with a talk, on the day’s programme. The paths are hilly for a pushchair.
     phrases:
       still-keep-white-tigers:
         target: Chováte ještě bílé tygry?
@@ -97,8 +97,8 @@ venues:
         responses:
           - target: Jejich chov postupně končí.
             meaning: We’re phasing them out.
-          - target: Podívejte se do plánku k šelmám.
-            meaning: Check the carnivores on the plan.
+          - target: Zeptejte se v pavilonu šelem.
+            meaning: Ask at the carnivore house.
       where-find-takins:
         target: Kde najdu takiny?
         english: Where will I find the takins?
@@ -108,7 +108,7 @@ venues:
           - target: Na skalách, jsou zlatí.
             meaning: On the rocks. They’re golden.
       when-sea-lion-training:
-        target: Kdy cvičí lachtani?
+        target: Kdy je cvičení lachtanů?
         english: When is the sea lion training?
         responses:
           - target: Dopoledne a odpoledne.
@@ -153,8 +153,8 @@ venues:
         responses:
           - target: Některé přes dvě stě let.
             meaning: Some are over two hundred years old.
-          - target: Hodně, kvetou koncem zimy.
-            meaning: Very. They flower in late winter.
+          - target: Hodně staré, a pořád kvetou.
+            meaning: Very old, and they still flower.
       aquariums-among-glasshouses:
         target: Jsou tu mezi skleníky i akvária?
         english: Are there aquariums among the glasshouses?
@@ -169,7 +169,7 @@ venues:
     scenario: museum
     position: [50.7605, 15.0530]
     matchRadiusM: 70
-    note: This science centre with a planetarium suits school-age children and adults. A sister attraction across the street is for younger ones.
+    note: This science centre suits school-age children and adults; for younger ones, ask about iQPARK across the street. Choose a planetarium show when you buy your ticket, and ask whether it can be heard “anglicky”, in English.
     phrases:
       robot-speak-english-too:
         target: Mluví ten robot i anglicky?
@@ -188,10 +188,10 @@ venues:
           - target: Ten trenažér běží jen s obsluhou.
             meaning: The simulator only runs with an attendant.
       park-opposite-better-pre:
-        target: Je pro předškoláky lepší park naproti?
-        english: Is the park opposite better for pre-schoolers?
+        target: Je pro předškoláky lepší to dětské centrum naproti?
+        english: Is the children’s centre opposite better for pre-schoolers?
         responses:
-          - target: Ano, je dělaný pro ně.
+          - target: Ano, je dělané přímo pro ně.
             meaning: Yes, it’s made for them.
           - target: Ano, ale má vlastní vstupné.
             meaning: Yes, but it has its own ticket.
@@ -208,7 +208,7 @@ venues:
     scenario: museum
     position: [50.7742, 15.0700]
     matchRadiusM: 55
-    note: The museum is strong in the region’s glass, jewellery and textiles. Its tower copies that of Liberec’s demolished old town hall.
+    note: The museum is strong in the region’s glass, jewellery and textiles. Ask at the desk about the “věž”, its tower, before you pay. The mechanical instruments are played only by staff, so ask for an “ukázka”, a demonstration.
     phrases:
       where-jablonec-costume-jewellery:
         target: Kde je jablonecká bižuterie?
@@ -235,8 +235,8 @@ venues:
           - target: Ano, věž je na zvláštní lístek.
             meaning: Yes, the tower needs a separate ticket.
       anything-liebieg-mill-owners:
-        target: Máte něco o továrnících Liebiezích?
-        english: Is there anything on the Liebieg mill owners?
+        target: Máte něco o rodině Liebiegů?
+        english: Is there anything on the Liebieg family?
         responses:
           - target: Ano, v dějinách města.
             meaning: Yes, in the town history section.
@@ -247,7 +247,7 @@ venues:
     scenario: museum
     position: [50.7736, 15.0686]
     matchRadiusM: 50
-    note: The gallery occupies the former municipal baths, and locals simply call it Lázně. The old pool hall is now an exhibition space.
+    note: Ask for “Lázně”, as locals call this gallery in the former municipal baths. Leave bulky bags before you go round, and begin in the old pool hall. For the French landscapes, ask for the Liebieg collection.
     phrases:
       where-was-swimming-pool:
         target: Kde býval plavecký bazén?
@@ -290,8 +290,8 @@ venues:
     note: A former textile mill holds a water park, an indoor funfair and a hotel. It is a maze, so agree a meeting point with children.
     phrases:
       which-way-through-babylon:
-        target: Kudy přes Babylon do akvaparku?
-        english: Which way through Babylon to the water park?
+        target: Kudy se jde do akvaparku?
+        english: Which way to the water park?
         responses:
           - target: Touhle chodbou podle šipek.
             meaning: Along this corridor, following the arrows.
@@ -326,7 +326,7 @@ venues:
     scenario: train_station
     position: [50.7615, 15.0460]
     matchRadiusM: 180
-    note: Local lines run from here into the Jizera Mountains and across to Germany. For Prague, most people take the coach.
+    note: Local lines run from here into the Jizera Mountains and across to Germany. Ask for “Žitava” if you want Zittau, and carry your passport. For Prague, most people walk to the “autobusové nádraží” and take the coach.
     phrases:
       zittau-train-go-through:
         target: Jede vlak do Žitavy přes Polsko?

@@ -9,7 +9,7 @@ venues:
     scenario: spa
     position: [49.9772, 12.7064]
     matchRadiusM: 70
-    note: The cast-iron colonnade of 1889 is the heart of the spa. It is free to stroll, and cups and wafers are sold alongside.
+    note: 'The cast-iron colonnade of 1889 is the heart of the spa. Buy a spouted cup, a “pohárek”, and do as the patients do: sip slowly while you stroll. Ask for a “teplá oplatka” to get your wafer warm.'
     phrases:
       whole-colonnade-cast-iron:
         target: Je celá kolonáda z litiny?
@@ -167,7 +167,7 @@ venues:
     scenario: museum
     position: [49.9775, 12.7092]
     matchRadiusM: 50
-    note: The town museum occupies the house where Goethe stayed in 1823. His rooms keep their period furniture.
+    note: The town museum occupies the house where Goethe stayed in 1823, so locals also know it as “Goethův dům”. Ask at the desk whether the film about the spa can be shown in English. The period furniture in his rooms is not for sitting on.
     phrases:
       which-rooms-did-goethe:
         target: Ve kterých pokojích bydlel Goethe?
@@ -201,6 +201,14 @@ venues:
             meaning: Yes, I’ll put it on in English.
           - target: Až po téhle skupině.
             meaning: After this group.
+      goethe-rooms-included:
+        target: Jsou Goethovy pokoje v ceně vstupenky?
+        english: Are Goethe’s rooms included in the ticket?
+        responses:
+          - target: Ano, platí na celý dům.
+            meaning: Yes, it covers the whole house.
+          - target: Ano, ale teď je tam skupina.
+            meaning: Yes, but there’s a group in there now.
   boheminium:
     name: Park Boheminium
     kind: Miniature park
@@ -221,8 +229,8 @@ venues:
         target: Kde stojí malý Karlštejn?
         english: Where is the little Karlštejn?
         responses:
-          - target: Dál po cestě, je velký.
-            meaning: Further along the path. It’s a big one.
+          - target: Dál po cestě, nepřehlédnete ho.
+            meaning: Further along the path. You can’t miss it.
           - target: Číslo najdete v plánku.
             meaning: You’ll find its number on the plan.
       how-long-one-model:
@@ -239,15 +247,15 @@ venues:
         responses:
           - target: Ano, od hotelu Krakonoš.
             meaning: Yes, from the Krakonoš hotel.
-          - target: Dnes ne, jde se lesem.
-            meaning: Not today. You walk through the wood.
+          - target: Dnes ne, musíte pěšky lesem.
+            meaning: Not today. You’ll have to walk through the wood.
   kynzvart:
     name: Zámek Kynžvart
     kind: Palace
     scenario: museum
     position: [50.0042, 12.6055]
     matchRadiusM: 200
-    note: Chancellor Metternich’s summer seat lies in a large park north-west of the spa. His cabinet of curiosities is the highlight of the guided tours.
+    note: Chancellor Metternich’s summer seat is seen on guided tours. Ask for the “kabinet kuriozit” when buying, as his cabinet of curiosities is not on every route. If you have a wait, the park is large, so keep an eye on the time.
     phrases:
       cabinet-curiosities-tour:
         target: Je v prohlídce kabinet kuriozit?
@@ -286,7 +294,7 @@ venues:
     scenario: train_station
     position: [49.9475, 12.6960]
     matchRadiusM: 300
-    note: The station is about three kilometres below the spa quarter. Trolleybuses leave from the forecourt.
+    note: The station is about three kilometres below the spa quarter, so take a trolleybus from the forecourt and ask for “centrum”. The branch line to Karlovy Vary has its own operator; check that your ticket covers it.
     phrases:
       which-trolleybus-goes-colonnade:
         target: Který trolejbus jede ke kolonádě?

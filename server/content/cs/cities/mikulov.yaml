@@ -9,14 +9,14 @@ venues:
     scenario: museum
     position: [48.8066, 16.6362]
     matchRadiusM: 110
-    note: The Dietrichstein seat on its rock houses the regional museum. The terraced gardens are free, and the cellar and library are on different tours.
+    note: The Dietrichstein seat on its rock houses the regional museum. Say “obří sud” for the giant barrel or “knihovna” for the library, as they are on different tours. Walk the terraced gardens while you wait, and keep a layer for the cellar.
     phrases:
       which-tour-has-giant:
         target: Na kterém okruhu je obří sud?
         english: Which tour has the giant barrel?
         responses:
-          - target: Na tom do sklepa.
-            meaning: The cellar one.
+          - target: Na tom, který vede do sklepa.
+            meaning: The one that goes to the cellar.
           - target: Na vinařském, začíná v celou.
             meaning: The wine tour, starting on the hour.
       how-much-wine-did:
@@ -129,14 +129,14 @@ venues:
     scenario: museum
     position: [48.8073, 16.6345]
     matchRadiusM: 45
-    note: Mikulov was for centuries the seat of Moravia’s chief rabbis. Its surviving synagogue is now a museum, with the large cemetery a short walk uphill.
+    note: Mikulov was for centuries the seat of Moravia’s chief rabbis, and its surviving synagogue is now a museum. Ask here for the way to the “židovský hřbitov”, the Jewish cemetery, a short walk uphill. Men customarily cover their heads among the graves.
     phrases:
       did-rabbi-loew-serve:
         target: Působil rabi Löw i v Mikulově?
         english: Did Rabbi Loew serve in Mikulov too?
         responses:
-          - target: Ano, před Prahou.
-            meaning: Yes, before Prague.
+          - target: Ano, než odešel do Prahy.
+            meaning: Yes, before he left for Prague.
           - target: Ano, asi dvacet let.
             meaning: Yes, for about twenty years.
       why-four-columns-middle:
@@ -188,7 +188,7 @@ venues:
           - target: Ano, střílelo se odsud z děl.
             meaning: Yes, cannon were fired from here.
       where-best-photograph-castle:
-        target: Odkud nejlíp vyfotím zámek při západu?
+        target: Odkud nejlíp vyfotím zámek při západu slunce?
         english: Where’s best to photograph the castle at sunset?
         responses:
           - target: Z té skalky pod věží.
@@ -209,7 +209,7 @@ venues:
     scenario: museum
     position: [48.8016, 16.8055]
     matchRadiusM: 200
-    note: The Liechtensteins’ neo-Gothic summer palace stands in a vast free park east of Mikulov. The rooms, palm house and boats each need their own ticket.
+    note: The Liechtensteins’ neo-Gothic summer palace stands in a vast park. The rooms, the “skleník” or palm house, and the boats each need their own ticket. Fix your tour time first, as the walk to the minaret and back is longer than it looks.
     phrases:
       which-route-has-carved:
         target: Na které trase je vyřezávané točité schodiště?
@@ -249,7 +249,7 @@ venues:
     scenario: museum
     position: [48.8143, 16.8128]
     matchRadiusM: 80
-    note: This sixty-metre folly closes the view across Lednice’s park. The staircase is narrow and numbers are limited.
+    note: 'This sixty-metre folly across Lednice’s park was never a mosque, so there is no dress code. Numbers are limited: wait at the foot until you are let up, and give way on the narrow stairs. Ask about the boat, the “loď”, for the way back.'
     phrases:
       was-minaret-ever-used:
         target: Sloužil minaret někdy k modlitbě?
@@ -260,7 +260,7 @@ venues:
           - target: Ne, kníže tu měl sbírky.
             meaning: No, the prince kept collections here.
       how-many-steps-highest:
-        target: Kolik schodů je na nejvyšší ochoz?
+        target: Kolik schodů vede na nejvyšší ochoz?
         english: How many steps to the highest gallery?
         responses:
           - target: Tři sta dva.
@@ -276,20 +276,20 @@ venues:
           - target: Jen s výkladem.
             meaning: Only with a guided talk.
       shorter-palace-round-lake:
-        target: Je k zámku kratší cesta kolem rybníka?
-        english: Is it shorter to the palace round the lake?
+        target: Po které straně rybníka je to k zámku blíž?
+        english: Which side of the lake is the shorter way to the palace?
         responses:
-          - target: Obě strany jsou podobné.
-            meaning: Both sides are much the same.
-          - target: Přes ostrovy je to hezčí.
-            meaning: It’s prettier across the islands.
+          - target: Vyjde to nastejno.
+            meaning: It comes to the same.
+          - target: Jděte přes ostrovy, je to i hezčí.
+            meaning: Go across the islands. It’s prettier too.
   valtice:
     name: Zámek Valtice
     kind: Palace
     scenario: museum
     position: [48.7394, 16.7556]
     matchRadiusM: 110
-    note: The Liechtensteins’ main Baroque residence stands in a wine town south-east of Mikulov. The state rooms are guided; the wine cellars are run separately.
+    note: The Liechtensteins’ main Baroque residence shows its state rooms with a guide; ask for an English text with your ticket. The wine cellars are run separately, so ask for the “Salon vín” if you came to taste, and take the tour first.
     phrases:
       did-liechtensteins-live-here:
         target: Bydleli tu Lichtenštejnové celý rok?
@@ -300,7 +300,7 @@ venues:
           - target: V létě jezdili do Lednice.
             meaning: In summer they went to Lednice.
       baroque-chapel-route:
-        target: Je v okruhu i barokní kaple?
+        target: Je součástí okruhu i barokní kaple?
         english: Is the Baroque chapel on the route?
         responses:
           - target: Ano, uvidíte ji na konci.
@@ -347,15 +347,15 @@ venues:
           - target: Dovedu vás k němu.
             meaning: I’ll take you to it.
       pour-myself-salon:
-        target: Nalévám si v Salonu bez obsluhy?
-        english: Do I pour for myself in the Salon?
+        target: Nalévá si tu každý sám?
+        english: Does everyone pour their own here?
         responses:
           - target: Ano, vždy jen vzorek.
             meaning: Yes, just a sample each time.
           - target: Ano, someliér vám poradí.
             meaning: Yes, and the sommelier will advise.
       where-rieslings-from-palava:
-        target: Kde stojí ryzlinky z Pálavy?
+        target: Kde najdu ryzlinky z Pálavy?
         english: Where are the Rieslings from the Pálava hills?
         responses:
           - target: Mezi suchými bílými.
@@ -370,7 +370,7 @@ venues:
     note: This modern winery above Popice faces the Pálava hills across the reservoirs. Walk-in tastings are usual, but cellar tours should be booked.
     phrases:
       taste-terrace-facing-palava:
-        target: Můžeme ochutnávat na terase proti Pálavě?
+        target: Můžeme ochutnávat na terase s výhledem na Pálavu?
         english: Can we taste on the terrace facing the Pálava hills?
         responses:
           - target: Jistě, vezměte si skleničky.
@@ -391,11 +391,11 @@ venues:
         responses:
           - target: Architekt Josef Pleskot.
             meaning: The architect Josef Pleskot.
-          - target: Pleskot, podle okolních kopců.
-            meaning: Pleskot, after the surrounding hills.
+          - target: Pleskot, inspiroval se okolními kopci.
+            meaning: Pleskot. He was inspired by the surrounding hills.
       walk-through-vineyard-train:
-        target: Dojdu vinicí na vlak do Popic?
-        english: Can I walk through the vineyard to the train at Popice?
+        target: Dojdu přes vinice na nádraží v Popicích?
+        english: Can I walk through the vineyards to Popice station?
         responses:
           - target: Ano, za půl hodiny.
             meaning: Yes, in half an hour.
@@ -406,14 +406,14 @@ venues:
     scenario: train_station
     position: [48.8005, 16.6250]
     matchRadiusM: 200
-    note: Local trains between Břeclav and Znojmo stop here, below the town. They fill with bicycles in summer.
+    note: Local trains between Břeclav and Znojmo stop here, a walk below the town. Give the full name, “Mikulov na Moravě”, when buying a return, as there is another Mikulov in Bohemia. Mention a bike, a “kolo”, since it needs a ticket and space is tight in summer.
     phrases:
       breclav-train-stop-valtice:
         target: Staví vlak do Břeclavi ve Valticích?
         english: Does the Břeclav train stop at Valtice?
         responses:
-          - target: Ano, vystupte na zastávce město.
-            meaning: Yes, get off at the town halt.
+          - target: Ano, vystupte na zastávce Valtice město.
+            meaning: Yes, get off at Valtice město, the town halt.
           - target: Ano, za čtvrt hodiny.
             meaning: Yes, in a quarter of an hour.
       connection-vienna-breclav:
@@ -430,8 +430,8 @@ venues:
         responses:
           - target: Když bude místo.
             meaning: If there’s room.
-          - target: O víkendu to bývá těsné.
-            meaning: It’s usually tight at weekends.
+          - target: O víkendu bývá plno.
+            meaning: It’s usually full at weekends.
       extra-trains-wine-harvest:
         target: Jedou o vinobraní vlaky navíc?
         english: Are there extra trains for the wine harvest festival?

@@ -25,16 +25,16 @@ venues:
         responses:
           - target: Připomíná pruské obléhání.
             meaning: It recalls the Prussian siege.
-          - target: Tam ho zasáhlo dělo.
-            meaning: That’s where a cannon hit it.
+          - target: Tam ho zasáhla dělová koule.
+            meaning: That’s where a cannonball hit it.
       plague-column:
         target: Je to morový sloup?
         english: Is it a plague column?
         responses:
           - target: Ne, ten je na Dolním náměstí.
             meaning: No, that’s on the Lower Square.
-          - target: Ne, je čestný, na oslavu víry.
-            meaning: No, it’s honorary, to celebrate the faith.
+          - target: Ne, postavili ho na oslavu víry.
+            meaning: No, it was built to celebrate the faith.
       where-fountain-turtle:
         target: Kde je kašna se želvou?
         english: Where is the fountain with the turtle?
@@ -49,7 +49,7 @@ venues:
     scenario: museum
     position: [49.5938, 17.2514]
     matchRadiusM: 40
-    note: The astronomical clock was remade in the 1950s with workers instead of saints. Its main show is at noon, and the tourist office in the arcade sells tower tickets.
+    note: The astronomical clock, the “orloj”, was remade in the 1950s with workers instead of saints. Stand on the north side a little before noon for its main show. For the tower, ask at the tourist office in the arcade and wait there for the guide.
     phrases:
       olomouc-clock-only-perform:
         target: Hraje olomoucký orloj jen v poledne?
@@ -90,7 +90,7 @@ venues:
     scenario: museum
     position: [49.5979, 17.2625]
     matchRadiusM: 60
-    note: The archbishop’s cathedral has Moravia’s tallest church spire. Entry is free, but visitors stay seated or outside during Mass.
+    note: Locals call the archbishop’s cathedral simply “dóm”. Take off your hat, and stay seated or outside during Mass. Ask the attendant whether the “krypta” is open; Moravia’s tallest spire is only for looking at.
     phrases:
       where-was-wenceslas-iii:
         target: Kde byl zavražděn Václav Třetí?
@@ -169,7 +169,7 @@ venues:
     scenario: museum
     position: [49.5957, 17.2600]
     matchRadiusM: 60
-    note: The archbishops’ Baroque residence is still a working office. Its state rooms are seen with a guide.
+    note: The archbishops’ Baroque residence is still a working office, so wait by the ticket desk for your guide rather than wandering. Ask for an English text, and for the “Trůnní sál”, where Franz Joseph became emperor.
     phrases:
       which-hall-did-franz:
         target: Ve kterém sále se stal František Josef císařem?
@@ -203,6 +203,14 @@ venues:
             meaning: Yes, it was the summer seat.
           - target: Ano, stojí za výlet.
             meaning: Yes, it’s worth a trip.
+      next-state-rooms-tour:
+        target: Kdy je další prohlídka sálů?
+        english: When is the next tour of the state rooms?
+        responses:
+          - target: V celou, průvodce pro vás přijde.
+            meaning: On the hour. The guide will come for you.
+          - target: Dnes se neprovádí, arcibiskup má návštěvu.
+            meaning: There are no tours today. The archbishop has visitors.
   st-maurice:
     name: St Maurice Church
     localName: Kostel svatého Mořice
@@ -234,14 +242,14 @@ venues:
         responses:
           - target: Ano, jedno nahoru a druhé dolů.
             meaning: Yes, one up and one down.
-          - target: Ano, ale konec je po kovových schodech.
+          - target: Ano, ale poslední úsek vede po kovových schodech.
             meaning: Yes, but the last part is metal steps.
       why-each-tower-different:
         target: Proč je každá věž jiná?
         english: Why is each tower different?
         responses:
-          - target: Stavěly se v jiné době.
-            meaning: They were built at different times.
+          - target: Každá se stavěla v jiné době.
+            meaning: Each was built at a different time.
           - target: Ta jižní je starší.
             meaning: The south one is older.
   svaty-kopecek:
@@ -345,8 +353,8 @@ venues:
         responses:
           - target: Venku na římse.
             meaning: Outside, on the ledge.
-          - target: Je to socha, občas se rozjede.
-            meaning: It’s a sculpture. It moves now and then.
+          - target: Podívejte se z ulice nahoru.
+            meaning: Look up from the street.
       may-go-up-rooftop:
         target: Můžu do vyhlídkové věžičky na střeše?
         english: May I go up the rooftop turret?
@@ -374,15 +382,15 @@ venues:
         target: Jaký je rozdíl mezi Moritzem a Maislem?
         english: What’s the difference between the Moritz and the Maisel?
         responses:
-          - target: Jedenáctka a dvanáctka.
-            meaning: An eleven-degree and a twelve.
+          - target: Jeden je jedenáctka, druhý dvanáctka.
+            meaning: One is an eleven-degree, the other a twelve.
           - target: Ten druhý je silnější.
             meaning: The second is stronger.
       fried-olomouc-cheese:
         target: Dám si smažené tvarůžky.
         english: I’ll have the fried Olomouc cheese.
         responses:
-          - target: Víte, že hodně voní?
+          - target: Víte, že jsou hodně cítit?
             meaning: You know it’s very smelly?
           - target: S bramborem, nebo s chlebem?
             meaning: With potatoes or bread?
@@ -491,16 +499,16 @@ venues:
         target: Která tramvaj jede k Hornímu náměstí?
         english: Which tram goes to the Upper Square?
         responses:
-          - target: Každá přes zastávku U Svatého Mořice.
-            meaning: Any via the U Svatého Mořice stop.
+          - target: Každá, která staví U Svatého Mořice.
+            meaning: Any that stops at U Svatého Mořice.
           - target: Dvojka, čtyřka nebo šestka.
             meaning: Two, four or six.
       where-svaty-kopecek-bus:
         target: Odkud jede autobus na Svatý Kopeček?
         english: Where does the Svatý Kopeček bus leave from?
         responses:
-          - target: Před nádražím, jedenáctka.
-            meaning: Outside the station, number eleven.
+          - target: Jedenáctka staví před nádražím.
+            meaning: Number eleven stops outside the station.
           - target: Ze stanoviště za tramvajemi.
             meaning: From the stand beyond the trams.
       which-operator-leaves-prague:

@@ -12,7 +12,7 @@ venues:
     note: A coal mine, coking plant and blast furnaces stand together on one preserved site. The grounds are free, but furnace tours need a ticket, a helmet and sturdy shoes.
     phrases:
       tour-go-inside-blast:
-        target: Jde prohlídka dovnitř vysoké pece?
+        target: Jde se při prohlídce i dovnitř vysoké pece?
         english: Does the tour go inside the blast furnace?
         responses:
           - target: Ano, přímo do ní.
@@ -49,7 +49,7 @@ venues:
     scenario: museum
     position: [49.8178, 18.2780]
     matchRadiusM: 80
-    note: This science centre has a mirrored front that reflects the old ironworks. A second, smaller one nearby has its own ticket.
+    note: This science centre has a mirrored front that reflects the old ironworks. Say “Velký svět” at the desk, as the smaller “Malý svět” nearby has its own ticket. Ask about film and show times first, then try the exhibits for yourself.
     phrases:
       what-difference-between-big:
         target: Jaký je rozdíl mezi Velkým a Malým světem?
@@ -76,13 +76,13 @@ venues:
           - target: Ano, vezměte náhradní tričko.
             meaning: Yes, bring a spare T-shirt.
       film-cinema-english-sound:
-        target: Má film ve vašem kině anglický zvuk?
-        english: Does the film in your cinema have English sound?
+        target: Dá se film ve vašem kině poslouchat anglicky?
+        english: Can I listen to the film in your cinema in English?
         responses:
           - target: Zjistím, jestli máme sluchátka.
             meaning: I’ll see if we have headphones.
-          - target: Dnes jen český.
-            meaning: Only Czech today.
+          - target: Dnes jen česky.
+            meaning: Only in Czech today.
   landek:
     name: Landek Park
     kind: Mine
@@ -105,8 +105,8 @@ venues:
         responses:
           - target: Jen pár metrů.
             meaning: Only a few metres.
-          - target: Mělko, ale pocit je opravdový.
-            meaning: Not deep, but it feels real.
+          - target: Moc hluboko ne, ale zážitek to je.
+            meaning: Not very deep, but it’s quite an experience.
       why-clothes-hang-chains:
         target: Proč visí oblečení na řetězech?
         english: Why do the clothes hang on chains?
@@ -129,7 +129,7 @@ venues:
     scenario: museum
     position: [49.8420, 18.3445]
     matchRadiusM: 120
-    note: This colliery was left as if the last shift had just ended. Tours follow the miner’s route above ground.
+    note: This colliery was left as if the last shift had just ended. Wait for the guide, who follows the miner’s route above ground, and ask for an English text. Wear sturdy shoes and leave the tags, lamps and levers as they lie.
     phrases:
       michal-tour-go-underground:
         target: Jde se na Michalu i pod zem?
@@ -137,8 +137,8 @@ venues:
         responses:
           - target: Ne, jáma je zasypaná.
             meaning: No, the shaft is filled in.
-          - target: Ne, jen cestou horníka k těžní věži.
-            meaning: No, just the miner’s route to the headframe.
+          - target: Ne, jde se jen ze šatny k těžní věži.
+            meaning: No, only from the changing room to the headframe.
       run-old-steam-engine:
         target: Spouštíte starý parní stroj?
         english: Do you run the old steam engine?
@@ -209,7 +209,7 @@ venues:
     scenario: museum
     position: [49.8305, 18.2998]
     matchRadiusM: 90
-    note: This small castle near the meeting of two rivers sank as coal was mined beneath it. It now hosts fairs and family exhibitions.
+    note: This small castle sank as coal was mined beneath it, and now hosts fairs and family exhibitions. Ask at the gate whether there is an “akce”, an event, as it can change your ticket and what is open. The footbridge is the easy way back to the centre.
     phrases:
       how-far-did-castle:
         target: O kolik hrad klesl kvůli těžbě?
@@ -308,8 +308,8 @@ venues:
           - target: Radegast, je víc hořký.
             meaning: Radegast. It’s more bitter.
       which-club-street-plays:
-        target: Ve kterém klubu na ulici hrají rock?
-        english: Which club on the street plays rock?
+        target: Ve kterém klubu tu hrají rock?
+        english: Which club here plays rock?
         responses:
           - target: Zkuste to za rohem.
             meaning: Try round the corner.
@@ -328,7 +328,7 @@ venues:
     scenario: train_station
     position: [49.8213, 18.2095]
     matchRadiusM: 180
-    note: Most expresses call here before the main station, and it is often the handier stop. Trams leave from the road bridge above the tracks.
+    note: 'Say just “Svinov”: most expresses call here as well as at the main station, so check which your ticket names. Trams leave from the road bridge, at the stop “Svinov mosty”. Tap a bank card on board.'
     phrases:
       centre-get-off-here:
         target: Mám do centra vystoupit tady, nebo na hlavním?
@@ -344,8 +344,8 @@ venues:
         responses:
           - target: Ven doleva a nahoru.
             meaning: Out to the left and up.
-          - target: Za lidmi, je tam i výtah.
-            meaning: Follow the crowd. There’s a lift too.
+          - target: Jděte za ostatními, je tam i výtah.
+            meaning: Follow the others. There’s a lift too.
       train-from-here-mosnov:
         target: Jezdí odsud vlak na letiště Mošnov?
         english: Is there a train from here to Mošnov airport?

@@ -28,7 +28,7 @@ venues:
           - target: Málo, a je tam mokro.
             meaning: Cold, and it’s wet.
       bottling-line-running-today:
-        target: Běží dnes stáčírna?
+        target: Je dnes stáčírna v provozu?
         english: Is the bottling line running today?
         responses:
           - target: Ano, uvidíte ji z ochozu.
@@ -43,6 +43,14 @@ venues:
             meaning: Yes, we have our own.
           - target: Ano, sudy dělají ručně.
             meaning: Yes, they make the barrels by hand.
+      tour-meeting-point:
+        target: Kde je sraz na prohlídku pivovaru?
+        english: Where does the brewery tour meet?
+        responses:
+          - target: Tady v hale, průvodce vás zavolá.
+            meaning: Here in the hall. The guide will call you.
+          - target: Vaše skupina už odešla, zkusíme další.
+            meaning: Your group has left. We’ll try the next one.
   na-spilce:
     name: Na Spilce
     scenario: beer_hall
@@ -89,7 +97,7 @@ venues:
     scenario: museum
     position: [49.7475, 13.3776]
     matchRadiusM: 60
-    note: The Gothic cathedral has the tallest church spire in the country. The tower has its own entrance and about three hundred steps.
+    note: The Gothic cathedral has the tallest church spire in the country. Ask for the “věž”, which has its own entrance and about three hundred steep steps. Outside at the back, wait your turn to touch the worn little angel on the grille and make a wish.
     phrases:
       where-little-angel-touch:
         target: Kde je andělíček pro štěstí?
@@ -129,7 +137,7 @@ venues:
     scenario: museum
     position: [49.7467, 13.3729]
     matchRadiusM: 50
-    note: One of the largest synagogues in Europe now hosts exhibitions and concerts. It closes to visitors on Saturdays and Jewish holidays.
+    note: One of the largest synagogues in Europe now hosts exhibitions and concerts, but it is still a sacred building. Dress modestly, and plan around the Sabbath and Jewish holidays. Ask at the desk about the “Stará synagoga”, hidden in a courtyard nearby.
     phrases:
       really-second-largest-europe:
         target: Je opravdu druhá největší v Evropě?
@@ -176,8 +184,8 @@ venues:
         responses:
           - target: Ano, tady dostanete helmu.
             meaning: Yes, you get your helmet here.
-          - target: Ano, ale má jiný lístek.
-            meaning: Yes, but it’s a different ticket.
+          - target: Ano, ale potřebujete jiný lístek.
+            meaning: Yes, but you need a different ticket.
       where-use-beer-voucher:
         target: Kde uplatním poukaz na pivo?
         english: Where do I use the beer voucher?
@@ -192,16 +200,16 @@ venues:
         responses:
           - target: Ano, uvaří třicet litrů.
             meaning: Yes, it can brew thirty litres.
-          - target: Umí to, ale nepouštíme ho.
-            meaning: It can, but we don’t run it.
+          - target: Funguje, ale nepouštíme ho.
+            meaning: It does, but we don’t run it.
       what-was-brewing-right:
         target: Co bylo právo várečné?
         english: What was the brewing right?
         responses:
           - target: Právo měšťanů vařit pivo.
             meaning: The burghers’ right to brew beer.
-          - target: Patřilo k domu, i k tomuhle.
-            meaning: It went with a house, including this one.
+          - target: Vázalo se k domu, měl ho i tenhle.
+            meaning: It went with a house, and this one had it.
   na-parkanu:
     name: Šenk Na Parkánu
     scenario: beer_hall
@@ -292,8 +300,8 @@ venues:
         target: Kde jsou Spejbl a Hurvínek?
         english: Where are Spejbl and Hurvínek?
         responses:
-          - target: Ve druhém patře u Skupy.
-            meaning: On the second floor, with their creator Skupa.
+          - target: Ve druhém patře, v expozici Josefa Skupy.
+            meaning: On the second floor, in the Josef Skupa display.
           - target: Nahoře, i s Máničkou.
             meaning: Upstairs, with Mánička.
       try-working-marionette:
@@ -325,7 +333,7 @@ venues:
     scenario: museum
     position: [49.7492, 13.3695]
     matchRadiusM: 70
-    note: This small museum records the city’s liberation by the US Army in May 1945. It keeps short hours, and veterans’ families are warmly received.
+    note: This small museum records the city’s liberation by the US Army in May 1945. Tell the attendant if a relative served here, as veterans’ families are warmly received. Ask before photographing the personal keepsakes, many of them soldiers’ gifts.
     phrases:
       which-american-units-liberated:
         target: Které americké jednotky osvobodily Plzeň?
@@ -359,6 +367,14 @@ venues:
             meaning: At the end of Americká Avenue.
           - target: Deset minut odsud, za divadlem.
             meaning: Ten minutes away, beyond the theatre.
+      relative-served-here:
+        target: Můj dědeček osvobozoval Plzeň. Máte něco o jeho jednotce?
+        english: My grandfather helped liberate Plzeň. Have you anything on his unit?
+        responses:
+          - target: Víte, u které divize sloužil?
+            meaning: Do you know which division he served in?
+          - target: Napište mi jeho jméno, zeptám se kolegy.
+            meaning: Write down his name and I’ll ask a colleague.
   zoo:
     name: Zoo Plzeň
     kind: Zoo
@@ -368,13 +384,13 @@ venues:
     note: The zoo and botanical garden share a hillside with a dinosaur park. Decide at the gate whether you want the combined ticket.
     phrases:
       ticket-dinosaurs-too:
-        target: Chceme lístek i k dinosaurům.
-        english: We’d like a ticket for the dinosaurs too.
+        target: Chtěli bychom lístky i do Dinoparku.
+        english: We’d like tickets for the DinoPark too.
         responses:
-          - target: Takže kombinovaný.
-            meaning: So the combined one.
-          - target: Ti jsou přes zimu zavření.
-            meaning: They’re closed for the winter.
+          - target: Takže kombinované.
+            meaning: So the combined ones.
+          - target: Ten je přes zimu zavřený.
+            meaning: That’s closed for the winter.
       where-bears-woodland-enclosure:
         target: Kde je lesní výběh medvědů?
         english: Where is the bears’ woodland enclosure?
@@ -404,7 +420,7 @@ venues:
     scenario: train_station
     position: [49.7433, 13.3883]
     matchRadiusM: 180
-    note: The domed station building sits between two groups of tracks. The brewery is a short walk north, and trams stop under the railway bridges.
+    note: The domed building sits between two groups of tracks, so check the “nástupiště”, the platform, before choosing a side. Ask for “Prazdroj” to be pointed to the brewery, a short walk north. On the tram, tap a bank card to buy your ticket.
     phrases:
       which-exit-brewery:
         target: Kterým východem k pivovaru?
@@ -443,7 +459,7 @@ venues:
     scenario: beer_hall
     position: [49.7475, 13.3803]
     matchRadiusM: 35
-    note: Plzeň’s oldest beer hall is named after the carter who first took Pilsner to Prague. Expect classic dishes and full tables on match days.
+    note: Plzeň’s oldest beer hall is named after the carter who first took Pilsner to Prague. Ask for “jednu plzeň” and you will get a half-litre; say “malou” for less. Book on days when Viktoria play at home.
     phrases:
       plzen-oldest-beer-hall:
         target: Je tohle nejstarší plzeňská pivnice?
@@ -462,8 +478,9 @@ venues:
           - target: Vozil pivo k Pinkasům.
             meaning: He carted beer to U Pinkasů.
       roast-duck-go-urquell:
-        target: Máte k Prazdroji pečenou kachnu?
-        english: Have you roast duck to go with the Urquell?
+        target: K plzni bych si dal pečenou kachnu. Máte ji?
+        feminineForm: K plzni bych si dala pečenou kachnu. Máte ji?
+        english: I’d like roast duck with my Pilsner. Do you have it?
         responses:
           - target: Ano, čtvrtku, nebo půlku?
             meaning: Yes, a quarter or a half?
@@ -482,7 +499,7 @@ venues:
     scenario: museum
     position: [49.7448, 13.3797]
     matchRadiusM: 55
-    note: The grand main building is best known for the town armoury, kept together since the Middle Ages. Displays can be ticketed separately.
+    note: The grand main building is best known for the town armoury, kept together since the Middle Ages. Ask for the “zbrojnice” by name, as displays can be ticketed separately, and keep the ticket handy for the attendant on each floor.
     phrases:
       ticket-town-armoury-alone:
         target: Stačí mi lístek jen do městské zbrojnice.

@@ -37,8 +37,8 @@ sections:
           meaning: I only have hand luggage.
     three-kilos-over:
       speakerRole: staff
-      target: Máte o tři kila víc.
-      english: You’re three kilos over.
+      target: Kufr má o tři kila víc.
+      english: Your case is three kilos over.
       responses:
         - target: Něco přendám.
           meaning: I’ll move some things.
@@ -80,8 +80,8 @@ sections:
       target: Poletí kufr až do cíle?
       english: Is my case checked all the way through?
       responses:
-        - target: Ano, až do konce.
-          meaning: Yes, right to the end.
+        - target: Ano, vyzvednete si ho až tam.
+          meaning: Yes, you only collect it there.
         - target: Ne, musíte si ho vyzvednout.
           meaning: No, you have to collect it.
     where-oversized-luggage-go:
@@ -93,8 +93,8 @@ sections:
         - target: Nejdřív ho tady zvážíme.
           meaning: We’ll weigh it here first.
     keep-pushchair-up-plane:
-      target: Můžu mít kočárek až k letadlu?
-      english: Can I keep the pushchair up to the plane?
+      target: Můžu si vzít kočárek až k letadlu?
+      english: Can I take the pushchair right up to the plane?
       responses:
         - target: Ano, dám na něj štítek.
           meaning: Yes, I’ll put a tag on it.
@@ -223,7 +223,7 @@ sections:
       responses:
         - target: Dáme vás na ranní let.
           meaning: We’ll put you on the morning flight.
-        - target: Volejte své aerolince.
+        - target: Zavolejte své letecké společnosti.
           meaning: Ring your airline.
     get-meal-voucher:
       target: Dostaneme poukaz na jídlo?
@@ -288,8 +288,8 @@ sections:
       responses:
         - target: Můžete jít.
           meaning: You may go.
-        - target: Přesto otevřete kufr.
-          meaning: Open your case anyway.
+        - target: I tak prosím otevřete kufr.
+          meaning: Please open your case anyway.
     where-cash-machine-run:
       target: Kde je bankomat nějaké banky?
       english: Where is a cash machine run by a bank?
@@ -304,7 +304,7 @@ sections:
       responses:
         - target: Naproti terminálu.
           meaning: Opposite the terminal.
-        - target: Pro vás přijedou sem.
+        - target: Přijedou pro vás sem.
           meaning: They’ll come here for you.
     car-motorway-vignette:
       target: Má to auto dálniční známku?
@@ -315,7 +315,7 @@ sections:
         - target: Jen pro Česko.
           meaning: Only for Czechia.
     sell-data-sim-cards:
-      target: Prodáváte datové karty do mobilu?
+      target: Prodáváte datové simky?
       english: Do you sell data SIM cards?
       responses:
         - target: Ano, na jak dlouho?

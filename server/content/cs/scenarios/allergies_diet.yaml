@@ -24,7 +24,7 @@ sections:
       responses:
         - target: Hned za ním zajdu.
           meaning: I’ll go to him now.
-        - target: Kuchař přijde za vámi.
+        - target: Kuchař za vámi přijde.
           meaning: The cook will come to you.
     may-see-packet-ingredients:
       target: Můžu vidět obal se složením?
@@ -51,7 +51,7 @@ sections:
           suitability: unknown
     even-traces-gluten-harm:
       dietaryRestriction: coeliac
-      target: Škodí mi i stopy lepku. Připravíte to zvlášť, v čistém nádobí a oleji?
+      target: Škodí mi i stopy lepku. Připravíte to zvlášť, v čistém nádobí a na čistém oleji?
       english: Even traces of gluten harm me. Will you prepare it separately, with clean pans and oil?
       responses:
         - target: Připravíme to odděleně, bez stop lepku.
@@ -125,7 +125,7 @@ sections:
       target: Jsou v těstě nebo v náplni mleté ořechy, marcipán či jejich stopy?
       english: Does the pastry or filling have ground nuts, marzipan or traces of them?
       responses:
-        - target: Ořechy v tom nejsou ani ve stopách.
+        - target: Nejsou v tom ani stopy ořechů.
           meaning: There isn’t even a trace of nuts.
           suitability: suitable
         - target: V těstě jsou mleté ořechy.
@@ -179,13 +179,13 @@ sections:
           suitability: unknown
     egg-dumplings-coating-sauce:
       dietaryRestriction: egg
-      target: Je vejce v knedlíku, v obalu nebo v omáčce?
-      english: Is there egg in the dumplings, coating or sauce?
+      target: Je vejce v knedlíku, v trojobalu nebo v omáčce?
+      english: Is there egg in the dumplings, breadcrumb coating or sauce?
       responses:
         - target: Vejce není v ničem z toho.
           meaning: There’s no egg in any of those.
           suitability: suitable
-        - target: Do těsta i do obalu vejce dáváme.
+        - target: Do těsta i do trojobalu vejce dáváme.
           meaning: We put egg in both the dough and the coating.
           suitability: unsuitable
         - target: To musím ověřit u kuchaře.
@@ -325,8 +325,8 @@ sections:
       target: Je v tom sádlo, špek nebo masový vývar?
       english: Is there lard, bacon fat or meat stock in it?
       responses:
-        - target: Nic z masa v tom není.
-          meaning: There’s nothing from meat in it.
+        - target: Není v tom sádlo, špek ani masový vývar.
+          meaning: It has no lard, bacon fat or meat stock.
           suitability: suitable
         - target: Děláme to na sádle.
           meaning: We cook it in lard.
@@ -336,7 +336,7 @@ sections:
           suitability: unknown
     eat-no-animal-products:
       dietaryRestriction: vegan
-      target: Nejím nic živočišného, ani mléko, vejce a med. Je tohle jídlo veganské?
+      target: Nejím nic živočišného, ani mléko, vejce nebo med. Je tohle jídlo veganské?
       english: I eat no animal products, including milk, eggs and honey. Is this dish vegan?
       responses:
         - target: Je čistě rostlinné.
@@ -410,7 +410,7 @@ sections:
       target: Máte něco v uzavřeném obalu s označením košer?
       english: Have you anything in a sealed pack with a kosher mark?
       responses:
-        - target: Tohle je zavřené a označené jako košer.
+        - target: Tohle je v uzavřeném obalu a má označení košer.
           meaning: This is sealed and marked kosher.
           suitability: suitable
         - target: Nic košer tu nemáme.

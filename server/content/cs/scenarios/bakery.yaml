@@ -39,7 +39,7 @@ sections:
       target: Co je ještě teplé?
       english: What’s still warm?
       responses:
-        - target: Koláče jsou právě z pece.
+        - target: Koláče jsme právě vytáhli z pece.
           meaning: The sweet buns are just out of the oven.
         - target: Všechno je z rána.
           meaning: Everything is from this morning.
@@ -305,8 +305,8 @@ sections:
         - target: Ne, za deset deka.
           meaning: No, per hundred grams.
     take-cards-small-amount:
-      target: Berete karty i u malé částky?
-      english: Do you take cards for a small amount?
+      target: Berete karty i při malém nákupu?
+      english: Do you take cards for a small purchase?
       responses:
         - target: Bereme, přiložte.
           meaning: We do. Tap your card.

@@ -109,15 +109,16 @@ sections:
         - target: Došel nám tonik.
           meaning: We’re out of tonic.
     what-signature-cocktail:
-      target: Jaký je váš vlastní koktejl?
-      english: What’s your signature cocktail?
+      target: Máte nějaký vlastní koktejl?
+      english: Do you have a signature cocktail?
       responses:
         - target: Tenhle, s ginem a bezem.
           meaning: This one, with gin and elderflower.
         - target: Řekněte mi, co vám chutná.
           meaning: Tell me what you like.
     something-sour-not-too:
-      target: Chci něco kyselého a ne moc silného.
+      target: Dal bych si něco kyselého a ne moc silného.
+      feminineForm: Dala bych si něco kyselého a ne moc silného.
       english: I’d like something sour and not too strong.
       responses:
         - target: Může to být s rumem?
@@ -198,8 +199,8 @@ sections:
         - target: Tohle máme jen v lahvi.
           meaning: We only have this one by the bottle.
     anything-small-eat:
-      target: Je tu něco malého k jídlu?
-      english: Is there anything small to eat?
+      target: Máte něco malého k jídlu?
+      english: Do you have anything small to eat?
       responses:
         - target: Brambůrky a olivy.
           meaning: Crisps and olives.
@@ -330,8 +331,8 @@ sections:
         - target: Zkuste to v šatně.
           meaning: Try the cloakroom.
     where-still-open:
-      target: Kde je ještě otevřeno?
-      english: Where is still open?
+      target: Kde mají ještě otevřeno?
+      english: Is anywhere still open?
       responses:
         - target: V klubu za rohem.
           meaning: The club round the corner.

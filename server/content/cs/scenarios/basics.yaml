@@ -54,7 +54,7 @@ sections:
       english: Pleased to meet you.
       responses:
         - target: Mě taky.
-          meaning: You too.
+          meaning: Pleased to meet you too.
         - target: Jak se jmenujete?
           meaning: What’s your name?
     where-from:
@@ -201,7 +201,7 @@ sections:
       target: Kde jsou toalety?
       english: Where are the toilets?
       responses:
-        - target: Dole po schodech.
+        - target: Po schodech dolů.
           meaning: Down the stairs.
         - target: Vzadu, tady je klíč.
           meaning: At the back. Here’s the key.

@@ -129,8 +129,8 @@ sections:
       target: Tatarák a čtyři topinky.
       english: Steak tartare and four slices of fried bread.
       responses:
-        - target: Namíchaný, nebo si ho uděláte?
-          meaning: Ready mixed, or will you do it?
+        - target: Namíchaný, nebo si ho namícháte sami?
+          meaning: Ready mixed, or will you mix it yourself?
         - target: Česnek je na talíři.
           meaning: The garlic is on the plate.
     how-eat-beer-cheese:

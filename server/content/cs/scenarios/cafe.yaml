@@ -249,8 +249,8 @@ sections:
         - target: Ještě to dopiju.
           meaning: I’m still finishing my drink.
     what-internet-password:
-      target: Jaké je heslo na internet?
-      english: What’s the internet password?
+      target: Jaké je heslo na wifi?
+      english: What’s the Wi-Fi password?
       responses:
         - target: Je napsané na tabuli.
           meaning: It’s written on the board.
@@ -291,7 +291,7 @@ sections:
   Paying and problems:
     anything-else:
       speakerRole: staff
-      target: Ještě něco si budete přát?
+      target: Budete si přát ještě něco?
       english: Would you like anything else?
       responses:
         - target: Ještě jednu kávu.
@@ -312,8 +312,8 @@ sections:
       responses:
         - target: Děkuju moc.
           meaning: Thanks a lot.
-        - target: Na kartu to nejde, jen hotově.
-          meaning: I can’t add it to a card, only cash.
+        - target: Spropitné bereme jen v hotovosti.
+          meaning: We only take tips in cash.
     coffee-cold:
       target: Ta káva je studená.
       english: This coffee is cold.

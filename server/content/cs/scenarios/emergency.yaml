@@ -21,8 +21,8 @@ sections:
       target: Zavolejte policii!
       english: Call the police!
       responses:
-        - target: Volám tam.
-          meaning: I’m calling them.
+        - target: Už tam volám.
+          meaning: I’m calling them now.
         - target: Jste v bezpečí?
           meaning: Are you safe?
     fire:
@@ -137,7 +137,7 @@ sections:
       responses:
         - target: V nemocnici, odvezu vás.
           meaning: At the hospital. I’ll drive you.
-        - target: Pro dospělé, nebo dětská?
+        - target: Pro dospělé, nebo pro děti?
           meaning: For adults or children?
     where-hurt:
       speakerRole: staff
@@ -216,8 +216,8 @@ sections:
         - target: Musíme počkat na tlumočníka.
           meaning: We have to wait for an interpreter.
     want-speak-embassy:
-      target: Chci mluvit se svým velvyslanectvím.
-      english: I want to speak to my embassy.
+      target: Chci kontaktovat své velvyslanectví.
+      english: I want to contact my embassy.
       responses:
         - target: Z které jste země?
           meaning: Which country are you from?

@@ -11,7 +11,7 @@ sections:
           meaning: Could you show me the confirmation?
     passport:
       speakerRole: staff
-      target: Poprosím váš pas.
+      target: Poprosím vás o pas.
       english: Your passport, please.
       responses:
         - target: Tady je.
@@ -33,7 +33,7 @@ sections:
       responses:
         - target: Pro kolik osob?
           meaning: For how many people?
-        - target: Jsme plně obsazeni.
+        - target: Máme plně obsazeno.
           meaning: We’re fully booked.
     how-much-one-night:
       target: Kolik stojí jedna noc?
@@ -52,7 +52,7 @@ sections:
         - target: Až od dvou hodin.
           meaning: Not until two o’clock.
     twin-beds:
-      target: Chceme oddělené postele.
+      target: Chtěli bychom oddělené postele.
       english: We’d like twin beds.
       responses:
         - target: Dáme je od sebe.
@@ -227,7 +227,7 @@ sections:
       target: V pokoji je zima.
       english: The room is cold.
       responses:
-        - target: Pustíme víc topení.
+        - target: Přitopíme vám.
           meaning: We’ll turn the heating up.
         - target: Otočte ventilem pod oknem.
           meaning: Turn the valve under the window.
@@ -265,13 +265,13 @@ sections:
           meaning: Could you tell me your name?
   Checking out:
     when-must-vacate-room:
-      target: Do kdy musíme uvolnit pokoj?
-      english: When must we vacate the room?
+      target: Do kolika musíme uvolnit pokoj?
+      english: By what time must we vacate the room?
       responses:
         - target: Do deseti.
           meaning: By ten.
-        - target: V jedenáct, později za příplatek.
-          meaning: At eleven. Later costs extra.
+        - target: Do jedenácti, později za příplatek.
+          meaning: By eleven. Later costs extra.
     stay-extra-night:
       target: Můžeme zůstat o noc déle?
       english: Can we stay an extra night?
@@ -312,7 +312,7 @@ sections:
       responses:
         - target: Ano, do kolika?
           meaning: Yes, until what time?
-        - target: Dejte je tady za pult.
+        - target: Dejte je sem za pult.
           meaning: Put them here behind the desk.
     need-invoice-made-out:
       target: Potřebuji fakturu na firmu.

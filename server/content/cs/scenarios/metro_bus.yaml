@@ -13,7 +13,7 @@ sections:
       target: Jeden lístek na třicet minut.
       english: One thirty-minute ticket.
       responses:
-        - target: Plnou cenu?
+        - target: Za plnou cenu?
           meaning: Full fare?
         - target: Mám jen ty delší.
           meaning: I only have the longer ones.
@@ -55,7 +55,7 @@ sections:
       responses:
         - target: Za velký ano.
           meaning: For a big one, yes.
-        - target: S denní jízdenkou ne.
+        - target: S celodenní jízdenkou ne.
           meaning: Not with a day ticket.
     children-travel-free:
       target: Jezdí děti zdarma?
@@ -151,7 +151,7 @@ sections:
       target: Jezdí odsud noční linka?
       english: Is there a night service from here?
       responses:
-        - target: Ano, po půl hodině.
+        - target: Ano, každou půlhodinu.
           meaning: Yes, every half hour.
         - target: Ne, až z náměstí.
           meaning: No, only from the square.
@@ -246,7 +246,7 @@ sections:
         - target: V tašce ne.
           meaning: Not in a carrier.
     open-luggage-hold:
-      target: Otevřete mi prosím kufr?
+      target: Otevřete mi prosím zavazadlový prostor?
       english: Could you open the luggage hold, please?
       responses:
         - target: Ano, kde vystupujete?
@@ -298,8 +298,8 @@ sections:
         - target: Částka je tady na papíře.
           meaning: The amount is here on the form.
     proof-payment:
-      target: Chci potvrzení o zaplacení.
-      english: I’d like proof of payment.
+      target: Prosím potvrzení o zaplacení.
+      english: Proof of payment, please.
       responses:
         - target: Hned ho vytisknu.
           meaning: I’ll print it now.
@@ -325,7 +325,7 @@ sections:
       target: Kde jsou ztráty a nálezy?
       english: Where is the lost property office?
       responses:
-        - target: Zeptejte se v informacích.
+        - target: Zeptejte se na informacích.
           meaning: Ask at the information desk.
         - target: Co se vám ztratilo?
           meaning: What have you lost?

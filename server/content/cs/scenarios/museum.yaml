@@ -76,7 +76,7 @@ sections:
         - target: Načtěte si tenhle kód.
           meaning: Scan this code.
     audio-guide:
-      target: Máte zvukového průvodce?
+      target: Máte audioprůvodce?
       english: Is there an audio guide?
       responses:
         - target: Ano, v jakém jazyce?
@@ -192,8 +192,8 @@ sections:
           meaning: Only at weekends.
   Inside:
     what-shouldn-miss:
-      target: Co určitě nemám vynechat?
-      english: What shouldn’t I miss?
+      target: Co určitě stojí za vidění?
+      english: What is really worth seeing?
       responses:
         - target: Velký sál v prvním patře.
           meaning: The great hall on the first floor.

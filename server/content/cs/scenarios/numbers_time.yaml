@@ -86,7 +86,7 @@ sections:
       target: Půl kila, prosím.
       english: Half a kilo, please.
       responses:
-        - target: Je to o kousek víc.
+        - target: Je to o trochu víc.
           meaning: It’s slightly over.
         - target: Tolik už nemám.
           meaning: I haven’t that much left.

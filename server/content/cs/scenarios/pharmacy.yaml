@@ -1,4 +1,4 @@
-note: Look for a green cross and the word “Lékárna”; even ordinary painkillers are not sold in supermarkets. Wait behind the line, say “Dobrý den” and describe the symptom. The counter marked “Volný prodej” or “Bez receptu” needs no prescription, and doses in these replies are only examples.
+note: Look for a green cross and the word “Lékárna”; even ordinary painkillers are rarely sold in supermarkets. Wait behind the line, say “Dobrý den” and describe the symptom. The counter marked “Volný prodej” or “Bez receptu” needs no prescription, and doses in these replies are only examples.
 sections:
   At the counter:
     prescription:
@@ -99,7 +99,7 @@ sections:
       responses:
         - target: Tenhle sprej, nejdéle týden.
           meaning: This spray, for a week at most.
-        - target: Zkuste mořskou vodu.
+        - target: Zkuste sprej s mořskou vodou.
           meaning: Try a seawater spray.
     child-has-fever:
       target: Dítě má horečku.
@@ -147,8 +147,8 @@ sections:
       responses:
         - target: Chcete tablety, nebo kapky?
           meaning: Do you want tablets or drops?
-        - target: Po těchhle se nespí.
-          meaning: These won’t make you sleepy.
+        - target: Tyhle tablety nezpůsobují ospalost.
+          meaning: These tablets don’t cause drowsiness.
     toothache:
       target: Bolí mě zub.
       english: I have toothache.
@@ -161,8 +161,8 @@ sections:
       target: Mám klíště, čím ho vytáhnu?
       english: I have a tick. What do I remove it with?
       responses:
-        - target: Touhle pinzetou, pak dezinfekce.
-          meaning: These tweezers, then disinfectant.
+        - target: Touhle pinzetou, pak to vydezinfikujte.
+          meaning: With these tweezers. Then disinfect it.
         - target: Když to zčervená, jděte k lékaři.
           meaning: If it turns red, see a doctor.
     rash-very-itchy:

@@ -19,7 +19,8 @@ sections:
         - target: Máme bohužel plno.
           meaning: I’m afraid we’re full.
     book-table-tomorrow-evening:
-      target: Chci si zamluvit stůl na zítra večer.
+      target: Chtěl bych si zamluvit stůl na zítra večer.
+      feminineForm: Chtěla bych si zamluvit stůl na zítra večer.
       english: I’d like to book a table for tomorrow evening.
       responses:
         - target: Pro kolik osob?
@@ -155,7 +156,7 @@ sections:
       english: Is the side dish included?
       responses:
         - target: U hotových jídel ano.
-          meaning: With the ready dishes, yes.
+          meaning: With the dishes of the day, yes.
         - target: Ne, platí se zvlášť.
           meaning: No, it’s charged separately.
     half-portions:
@@ -291,7 +292,7 @@ sections:
         - target: Radši v hotovosti.
           meaning: Preferably in cash.
     fine-keep-change:
-      target: To je dobré, drobné si nechte.
+      target: To je v pořádku, drobné si nechte.
       english: That’s fine, keep the change.
       responses:
         - target: Děkuji, přijďte zas.

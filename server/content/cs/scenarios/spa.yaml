@@ -18,7 +18,8 @@ sections:
         - target: Všechny na téhle straně.
           meaning: All those on this page.
     try-mineral-bath:
-      target: Chci zkusit minerální koupel.
+      target: Chtěl bych zkusit minerální koupel.
+      feminineForm: Chtěla bych zkusit minerální koupel.
       english: I’d like to try a mineral bath.
       responses:
         - target: Trvá dvacet minut.
@@ -31,7 +32,7 @@ sections:
       responses:
         - target: Ano, v jedné kádi.
           meaning: Yes, in one tub.
-        - target: Jen na objednávku.
+        - target: Jen na objednání.
           meaning: Only by appointment.
     pool-entry-two-hours:
       target: Vstup do bazénu na dvě hodiny.
@@ -62,8 +63,8 @@ sections:
       target: Může mě masírovat žena?
       english: Can I be massaged by a woman?
       responses:
-        - target: Ano, kolegyně má volno.
-          meaning: Yes, my colleague is free.
+        - target: Ano, kolegyně má volný termín.
+          meaning: Yes, my female colleague has a free slot.
         - target: Dnes je tu jen masér.
           meaning: There’s only a male masseur today.
   Changing:
@@ -80,8 +81,8 @@ sections:
       target: Půjčujete župany a ručníky?
       english: Do you hire out robes and towels?
       responses:
-        - target: Ano, na zálohu.
-          meaning: Yes, for a deposit.
+        - target: Ano, platí se záloha.
+          meaning: Yes, you pay a deposit.
         - target: Dostanete jen prostěradlo.
           meaning: You just get a sheet.
     people-wear-swimwear-sauna:

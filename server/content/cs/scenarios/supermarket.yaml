@@ -58,8 +58,8 @@ sections:
         - target: Pojďte, ukážu vám to.
           meaning: Come, I’ll show you.
     where-gluten-free-shelf:
-      target: Kde máte bezlepkový regál?
-      english: Where is your gluten-free shelf?
+      target: Kde máte bezlepkové potraviny?
+      english: Where is your gluten-free food?
       responses:
         - target: U zdravé výživy.
           meaning: By the health foods.
@@ -74,7 +74,7 @@ sections:
         - target: Teď zrovna ne.
           meaning: Not at the moment.
     sell-batteries:
-      target: Prodáváte baterky?
+      target: Prodáváte baterie?
       english: Do you sell batteries?
       responses:
         - target: Visí u pokladny.
@@ -159,7 +159,7 @@ sections:
       target: Z jakého masa je ten salám?
       english: What meat is that salami made from?
       responses:
-        - target: Vepřové a hovězí.
+        - target: Z vepřového a hovězího.
           meaning: Pork and beef.
         - target: Ten je drůbeží.
           meaning: That one is poultry.

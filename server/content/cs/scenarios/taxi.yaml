@@ -18,7 +18,8 @@ sections:
         - target: Ne, čekám na zákazníka.
           meaning: No, I’m waiting for a customer.
     order-taxi:
-      target: Chci si objednat taxi.
+      target: Chtěl bych si objednat taxi.
+      feminineForm: Chtěla bych si objednat taxi.
       english: I’d like to order a taxi.
       responses:
         - target: Na jakou adresu?
@@ -48,7 +49,7 @@ sections:
       responses:
         - target: Je to bílá škodovka.
           meaning: It’s a white Škoda.
-        - target: Značka vám přijde ve zprávě.
+        - target: Poznávací značka vám přijde ve zprávě.
           meaning: You’ll get the number plate by text.
     what-name-booking-under:
       target: Na jaké jméno máte objednávku?
@@ -75,8 +76,8 @@ sections:
         - target: Ta se musí objednat předem.
           meaning: That has to be booked ahead.
     folding-wheelchair-fit:
-      target: Vejde se vám skládací vozík?
-      english: Will a folding wheelchair fit?
+      target: Vejde se vám do auta skládací invalidní vozík?
+      english: Will a folding wheelchair fit in your car?
       responses:
         - target: Ano, dám ho dozadu.
           meaning: Yes, I’ll put it in the back.
@@ -243,8 +244,8 @@ sections:
       target: Jedeme správným směrem?
       english: Are we going the right way?
       responses:
-        - target: Ano, je tu objížďka.
-          meaning: Yes, there’s a diversion.
+        - target: Ano, jen je tu objížďka.
+          meaning: Yes, it’s just that there’s a diversion.
         - target: Ukažte mi ještě tu adresu.
           meaning: Show me that address again.
     picking-someone-up-way:
@@ -298,10 +299,10 @@ sections:
         - target: Nic, je to zaplacené.
           meaning: Nothing, it’s been paid.
     give-change-from-three:
-      target: Vraťte mi na tři sta.
-      english: Give me change from three hundred, and keep the rest.
+      target: Zaokrouhlete to na tři sta.
+      english: Round it up to three hundred.
       responses:
-        - target: Díky, tady je zbytek.
+        - target: Díky, tady máte nazpátek.
           meaning: Thanks, here’s your change.
         - target: Nemáte menší?
           meaning: Haven’t you anything smaller?

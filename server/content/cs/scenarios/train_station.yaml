@@ -56,7 +56,7 @@ sections:
       target: Místo u okna, prosím.
       english: A window seat, please.
       responses:
-        - target: V kupé, nebo ve velkém voze?
+        - target: V kupé, nebo ve velkoprostorovém voze?
           meaning: In a compartment or the open carriage?
         - target: Jsou už jen do uličky.
           meaning: There are only aisle seats left.
@@ -88,12 +88,13 @@ sections:
       target: Můžu s sebou vzít kolo?
       english: Can I take a bike with me?
       responses:
-        - target: Ano, potřebuje vlastní lístek.
-          meaning: Yes, it needs its own ticket.
+        - target: Ano, ale musíte na něj mít lístek.
+          meaning: Yes, but you need a ticket for it.
         - target: Místa pro kola jsou plná.
           meaning: The bike spaces are full.
     refund-ticket:
-      target: Chci vrátit tuhle jízdenku.
+      target: Chtěl bych vrátit tuhle jízdenku.
+      feminineForm: Chtěla bych vrátit tuhle jízdenku.
       english: I’d like a refund on this ticket.
       responses:
         - target: Bude to s poplatkem.
@@ -166,7 +167,7 @@ sections:
         - target: Bohužel jen schody.
           meaning: Only stairs, I’m afraid.
     need-assistance-wheelchair:
-      target: Potřebuji pomoc s vozíkem.
+      target: Potřebuji pomoc s invalidním vozíkem.
       english: I need assistance with a wheelchair.
       responses:
         - target: Máte objednanou asistenci?
@@ -224,7 +225,7 @@ sections:
         - target: Jezdí jen vozík s kávou.
           meaning: There’s only a coffee trolley.
     help-lift-case:
-      target: Pomůžete mi s kufrem nahoru?
+      target: Pomůžete mi dát kufr nahoru?
       english: Could you help me lift my case?
       responses:
         - target: Jasně, dejte mi ho.

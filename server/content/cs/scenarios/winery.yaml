@@ -139,17 +139,17 @@ sections:
       responses:
         - target: Řekněte dost.
           meaning: Say when.
-        - target: Jen na jazyk.
-          meaning: Just enough to taste.
+        - target: Tak jen na ochutnání.
+          meaning: Just a taste, then.
   Buying:
     take-three-bottles:
-      target: Vezmu si tři lahve tohohle.
+      target: Od tohohle si vezmu tři lahve.
       english: I’ll take three bottles of this.
       responses:
         - target: Dám vám je do krabice.
           meaning: I’ll box them for you.
-        - target: Při šesti je sleva.
-          meaning: There’s a discount on six.
+        - target: Od šesti lahví je sleva.
+          meaning: There’s a discount on six bottles or more.
     sell-wine-from-cask:
       target: Prodáváte i sudové?
       english: Do you sell wine from the cask too?
