@@ -20,9 +20,9 @@ venues:
           - target: Une dizaine, d’habitude.
             pronunciation: ewn dee-zehn, dah-bee-tewd
             meaning: About ten, usually.
-          - target: Moins en ce moment, certains voyagent.
-            pronunciation: mwan ahn suh moh-mahn, sehr-tan vwah-yahzh
-            meaning: Fewer at present, some are travelling.
+          - target: Peu en ce moment, certains sont prêtés.
+            pronunciation: puh ahn suh moh-mahn, sehr-tan sohn preh-tay
+            meaning: Not many at present, some are on loan.
       planque:
         target: La collection Planque est dans la chapelle ?
         pronunciation: lah koh-lehk-syohn plahnk eh dahn lah shah-pehl
@@ -115,7 +115,7 @@ venues:
         english: Is there a slot left to go into the studio?
         responses:
           - target: Dans une heure. Vous êtes combien ?
-            pronunciation: dahn zewn uhr. voo zeht kohn-byan
+            pronunciation: dahn zewn uhr, voo zeht kohn-byan
             meaning: In an hour. How many of you are there?
           - target: Non, tout est réservé jusqu’à demain.
             pronunciation: nohn, too teh ray-zehr-vay zhews-kah duh-man
@@ -196,9 +196,9 @@ venues:
             pronunciation: nohn, lay voh-leh sohn fehr-may
             meaning: No, the panels are closed.
       cloister:
-        target: À quand la prochaine visite du cloître ?
-        pronunciation: ah kahn lah proh-shehn vee-zeet dew klwahtr
-        english: When’s the next visit to the cloister?
+        target: La prochaine visite du cloître est à quelle heure ?
+        pronunciation: lah proh-shehn vee-zeet dew klwahtr eh tah kehl uhr
+        english: What time is the next tour of the cloister?
         responses:
           - target: À la demie, attendez à cette porte.
             pronunciation: ah lah duh-mee, ah-tahn-day ah seht port
@@ -260,8 +260,8 @@ venues:
             pronunciation: seht, plews lehks-poh-zee-syohn ahn oh
             meaning: Seven, plus the exhibition upstairs.
       dizzy:
-        target: Ces motifs me donnent le tournis, où m’asseoir ?
-        pronunciation: say moh-teef muh don luh toor-nee, oo mah-swahr
+        target: Ces motifs me donnent le tournis, où est-ce que je peux m’asseoir ?
+        pronunciation: say moh-teef muh don luh toor-nee, oo ehs kuh zhuh puh mah-swahr
         english: These patterns make me dizzy. Where can I sit?
         responses:
           - target: Dans le hall, face au jardin.
@@ -360,9 +360,9 @@ venues:
         pronunciation: luh froh-mahzh dahn lay fuhy, seh dew bah-nohn
         english: Is the cheese wrapped in leaves Banon?
         responses:
-          - target: Oui, dans du châtaignier.
-            pronunciation: wee, dahn dew shah-teh-nyay
-            meaning: Yes, in chestnut leaves.
+          - target: Oui, ce sont des feuilles de châtaignier.
+            pronunciation: wee, suh sohn day fuhy duh shah-teh-nyay
+            meaning: Yes, they’re chestnut leaves.
           - target: Oui, un chèvre bien crémeux.
             pronunciation: wee, an shehvr byan kray-muh
             meaning: Yes, a really creamy goat’s cheese.
@@ -436,9 +436,9 @@ venues:
         pronunciation: ah pahr-teer duh kehl ahzh kohn-say-yay voo luh may-moh-ryahl
         english: From what age do you recommend the memorial?
         responses:
-          - target: Vers dix ans, accompagné.
-            pronunciation: vehr dee zahn, ah-kohn-pah-nyay
-            meaning: About ten, with an adult.
+          - target: À partir de dix ans, avec un adulte.
+            pronunciation: ah pahr-teer duh dee zahn, ah-vehk an nah-dewlt
+            meaning: From ten, with an adult.
           - target: Certains films sont durs pour les petits.
             pronunciation: sehr-tan feelm sohn dewr poor lay puh-tee
             meaning: Some films are hard for young children.
@@ -463,8 +463,8 @@ venues:
             pronunciation: ahn bah, vay-ree-fyay byan luh sahns
             meaning: Downstairs. Check the direction.
       train:
-        target: Aucun train ne va au centre d’Aix ?
-        pronunciation: oh-kan tran nuh vah oh sahntr dehks
+        target: Il n’y a pas de train pour le centre d’Aix ?
+        pronunciation: eel nyah pah duh tran poor luh sahntr dehks
         english: Is there no train to central Aix?
         responses:
           - target: Non, les deux gares ne sont pas reliées.
@@ -476,7 +476,7 @@ venues:
       airport:
         target: Marignane est à combien de temps d’ici ?
         pronunciation: mah-ree-nyahnn eh tah kohn-byan duh tahn dee-see
-        english: How long does it take to Marseille airport?
+        english: How long does it take to get to Marseille airport?
         responses:
           - target: Un petit quart d’heure en car.
             pronunciation: an puh-tee kahr duhr ahn kahr

@@ -25,9 +25,9 @@ venues:
             pronunciation: wee, ah-tahn-syohn ah lah teht
             meaning: Yes, mind your head.
       photo:
-        target: De quel côté le palais ressemble à un bateau ?
-        pronunciation: duh kehl koh-tay luh pah-leh ruh-sahnbl ah an bah-toh
-        english: From which side does the palace look like a ship?
+        target: D’où est-ce qu’on voit le mieux le palais de l’Île ?
+        pronunciation: doo ehs kohn vwah luh myuh luh pah-leh duh leel
+        english: Where do you get the best view of the Palais de l’Île?
         responses:
           - target: Depuis le pont Perrière.
             pronunciation: duh-pwee luh pohn peh-ryehr
@@ -40,8 +40,8 @@ venues:
         pronunciation: eel yah an bee-yeh koh-man ah-vehk luh shah-toh
         english: Is there a joint ticket with the castle?
         responses:
-          - target: Oui, il revient moins cher.
-            pronunciation: wee, eel ruh-vyan mwan shehr
+          - target: Oui, ça revient moins cher.
+            pronunciation: wee, sah ruh-vyan mwan shehr
             meaning: Yes, it works out cheaper.
           - target: Oui, mais le château ferme bientôt.
             pronunciation: wee, meh luh shah-toh fehrm byan-toh
@@ -134,9 +134,9 @@ venues:
             pronunciation: wee, doo lay port fehr-may
             meaning: Yes, hence the closed doors.
       bernard:
-        target: C’est le saint Bernard des chiens ?
-        pronunciation: seh luh san behr-nahr day shyan
-        english: Is he the Saint Bernard of the dogs?
+        target: C’est ce saint Bernard qui a donné son nom aux chiens ?
+        pronunciation: seh suh san behr-nahr kee ah doh-nay sohn nohn oh shyan
+        english: Is this the Saint Bernard that the dogs are named after?
         responses:
           - target: Oui, le patron des montagnards.
             pronunciation: wee, luh pah-trohn day mohn-tah-nyahr
@@ -152,8 +152,8 @@ venues:
           - target: On le raconte, sans preuve.
             pronunciation: ohn luh rah-kohnt, sahn pruhv
             meaning: So they say, but there’s no proof.
-          - target: Avouez qu’il y a un air !
-            pronunciation: ah-voo-ay keel yah an nehr
+          - target: Avouez qu’il y a une ressemblance !
+            pronunciation: ah-voo-ay keel yah ewn ruh-sahn-blahns
             meaning: You must admit there’s a likeness!
       library:
         target: La visite passe par la bibliothèque ?
@@ -279,7 +279,8 @@ venues:
     position: [45.898, 6.1275]
     matchRadiusM: 30
     note: >-
-      The queue under the arches of Rue Perrière moves quickly. Decide on the number of scoops first.
+      The queue under the arches of Rue Perrière moves quickly. Decide on the number of scoops first, then say “en
+      cornet” for a cone or “en pot” for a tub.
     phrases:
       blueberry:
         target: Deux boules, myrtille et génépi.
@@ -376,9 +377,9 @@ venues:
           - target: Avec leurs petits, oui.
             pronunciation: ah-vehk luhr puh-tee, wee
             meaning: When they have young, yes.
-          - target: Non, si vous ne les nourrissez pas.
-            pronunciation: nohn, see voo nuh lay noo-ree-say pah
-            meaning: Not if you don’t feed them.
+          - target: Pas si vous gardez vos distances.
+            pronunciation: pah see voo gahr-day voh dees-tahns
+            meaning: Not if you keep your distance.
   gare:
     name: Gare d’Annecy
     scenario: train_station

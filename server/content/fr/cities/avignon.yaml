@@ -21,9 +21,9 @@ venues:
           - target: Oui, les trois.
             pronunciation: wee, lay trwah
             meaning: Yes, all three.
-          - target: Le vôtre, seulement le pont.
-            pronunciation: luh vohtr, suhl-mahn luh pohn
-            meaning: Yours only adds the bridge.
+          - target: Celui-ci n’inclut que le palais et le pont.
+            pronunciation: suh-lwee see nan-klew kuh luh pah-leh ay luh pohn
+            meaning: This one only covers the palace and the bridge.
       stag:
         target: Où est la chambre du Cerf ?
         pronunciation: oo eh lah shahnbr dew sehr
@@ -43,9 +43,9 @@ venues:
           - target: Sept à Avignon, plus deux antipapes.
             pronunciation: seht ah ah-vee-nyohn, plews duh zahn-tee-pahp
             meaning: Seven in Avignon, plus two antipopes.
-          - target: Leurs portraits sont dans la visite.
-            pronunciation: luhr por-treh sohn dahn lah vee-zeet
-            meaning: Their portraits are on the route.
+          - target: Ça dépend si on compte les antipapes.
+            pronunciation: sah day-pahn see ohn kohnt lay zahn-tee-pahp
+            meaning: It depends whether you count the antipopes.
       stage:
         target: Ces gradins dans la cour, c’est pour le Festival ?
         pronunciation: say grah-dan dahn lah koor, seh poor luh fehs-tee-vahl
@@ -124,14 +124,14 @@ venues:
             meaning: The founder. His chapel is on the bridge.
       palace-ticket:
         target: Mon billet du palais des Papes donne accès au pont ?
-        pronunciation: mohn bee-yeh dew pah-leh day pahp donn ahk-seh oh pohn
+        pronunciation: mohn bee-yeh dew pah-leh day pahp don ahk-seh oh pohn
         english: Does my Palace of the Popes ticket let me on to the bridge?
         responses:
           - target: Oui, c’est le billet combiné, allez-y.
-            pronunciation: wee, seh luh bee-yeh kohn-bee-nay, ah-lay-zee
+            pronunciation: wee, seh luh bee-yeh kohn-bee-nay, ah-lay zee
             meaning: Yes, that’s the combined ticket. Go ahead.
           - target: Non, celui-là, c’est le palais seul.
-            pronunciation: nohn, suh-lwee-lah, seh luh pah-leh suhl
+            pronunciation: nohn, suh-lwee lah, seh luh pah-leh suhl
             meaning: No, that one is for the palace only.
   petit-palais:
     name: Musée du Petit Palais
@@ -269,8 +269,8 @@ venues:
           - target: Un grand couturier parisien.
             pronunciation: an grahn koo-tew-ryay pah-ree-zyan
             meaning: A great Paris couturier.
-          - target: Un collectionneur, il a eu Les Demoiselles d’Avignon.
-            pronunciation: an koh-lehk-syoh-nuhr, eel ah ew lay duh-mwah-zehl dah-vee-nyohn
+          - target: Un collectionneur, il a possédé Les Demoiselles d’Avignon.
+            pronunciation: an koh-lehk-syoh-nuhr, eel ah poh-say-day lay duh-mwah-zehl dah-vee-nyohn
             meaning: A collector. He once owned Les Demoiselles d’Avignon.
       modigliani:
         target: La Blouse rose est bien de Modigliani ?
@@ -365,8 +365,8 @@ venues:
           - target: Des chocolats roses à la liqueur d’origan.
             pronunciation: day shoh-koh-lah rohz ah lah lee-kuhr doh-ree-gahn
             meaning: Pink chocolates with oregano liqueur.
-          - target: Une spécialité d’ici, à gober en une fois.
-            pronunciation: ewn spay-syah-lee-tay dee-see, ah goh-bay ahn newn fwah
+          - target: Une spécialité d’ici, à manger en une bouchée.
+            pronunciation: ewn spay-syah-lee-tay dee-see, ah mahn-zhay ahn newn boo-shay
             meaning: A local speciality, eaten in one bite.
       tapenade:
         target: Un pot de tapenade noire et un d’anchoïade.
@@ -430,8 +430,8 @@ venues:
           - target: Oui, sur le fourneau à bois.
             pronunciation: wee, sewr luh foor-noh ah bwah
             meaning: Yes, on the wood-fired range.
-          - target: Il est complet, je vous mets en attente.
-            pronunciation: eel eh kohn-pleh, zhuh voo meh ahn nah-tahnt
+          - target: Il est complet, je vous mets sur liste d’attente.
+            pronunciation: eel eh kohn-pleh, zhuh voo meh sewr leest dah-tahnt
             meaning: It’s full, I’ll put you on the waiting list.
       patio:
         target: Nous aimerions prendre le thé dans le patio.
@@ -518,8 +518,8 @@ venues:
       and check that your ticket covers it. For a hire car, follow “Location de voitures” out of the building.
     phrases:
       centre:
-        target: Mon billet vaut pour la navette du centre-ville ?
-        pronunciation: mohn bee-yeh voh poor lah nah-veht dew sahntr veel
+        target: Mon billet est valable dans la navette pour le centre-ville ?
+        pronunciation: mohn bee-yeh eh vah-lahbl dahn lah nah-veht poor luh sahntr veel
         english: Is my ticket valid on the shuttle into town?
         responses:
           - target: S’il indique Avignon Centre.
@@ -529,13 +529,13 @@ venues:
             pronunciation: nohn, pruh-nay zahn an ah lah born
             meaning: No, get one from the machine.
       luberon:
-        target: Où récupérer ma voiture pour le Luberon ?
-        pronunciation: oo ray-kew-pay-ray mah vwah-tewr poor luh lew-buh-rohn
-        english: Where do I pick up my car for the Luberon?
+        target: Je pars dans le Luberon, où sont les loueurs de voitures ?
+        pronunciation: zhuh pahr dahn luh lew-buh-rohn, oo sohn lay loo-uhr duh vwah-tewr
+        english: I’m heading for the Luberon. Where is the car hire?
         responses:
-          - target: Les loueurs sont sur le parvis.
-            pronunciation: lay loo-uhr sohn sewr luh pahr-vee
-            meaning: The hire firms are on the forecourt.
+          - target: Dehors, sur le parvis.
+            pronunciation: duh-or, sewr luh pahr-vee
+            meaning: Outside, on the forecourt.
           - target: Suivez le panneau avec la clé.
             pronunciation: swee-vay luh pah-noh ah-vehk lah klay
             meaning: Follow the sign with the key.

@@ -43,9 +43,9 @@ venues:
           - target: Oui, à seize heures.
             pronunciation: wee, ah sehz uhr
             meaning: Yes, at four.
-          - target: Plus en anglais, désolé.
-            pronunciation: plew ahn nahn-gleh, day-zoh-lay
-            meaning: Not in English any more, sorry.
+          - target: Celui en anglais est complet, désolé.
+            pronunciation: suh-lwee ahn nahn-gleh eh kohn-pleh, day-zoh-lay
+            meaning: The English one is full, sorry.
       boat:
         target: On peut rentrer au centre par la Garonne ?
         pronunciation: ohn puh rahn-tray oh sahntr pahr lah gah-ron
@@ -192,9 +192,9 @@ venues:
           - target: Oui, entrez quand vous voulez.
             pronunciation: wee, ahn-tray kahn voo voo-lay
             meaning: Yes, go in whenever you like.
-          - target: Oui, restez autant qu’il vous plaît.
-            pronunciation: wee, rehs-tay oh-tahn keel voo pleh
-            meaning: Yes, stay as long as you please.
+          - target: Oui, restez aussi longtemps que vous voulez.
+            pronunciation: wee, rehs-tay oh-see lohn-tahn kuh voo voo-lay
+            meaning: Yes, stay as long as you like.
       cold:
         target: Il fait froid dans la base sous-marine ?
         pronunciation: eel feh frwah dahn lah bahz soo-mah-reen
@@ -207,27 +207,27 @@ venues:
             pronunciation: freh, mehm ahn nay-tay
             meaning: Cool, even in summer.
       water:
-        target: Les bassins sont protégés pour les enfants ?
-        pronunciation: lay bah-san sohn proh-tay-zhay poor lay zahn-fahn
-        english: Are the pools fenced off for children?
+        target: Il y a des barrières autour des bassins ?
+        pronunciation: eel yah day bah-ryehr oh-toor day bah-san
+        english: Are there railings round the pools?
         responses:
-          - target: Oui, mais tenez-les par la main.
-            pronunciation: wee, meh tuh-nay lay pahr lah man
-            meaning: Yes, but hold their hands.
-          - target: Il y a des barrières, l’eau est profonde.
-            pronunciation: eel yah day bah-ryehr, loh eh proh-fohnd
-            meaning: There are railings. The water is deep.
+          - target: Oui, mais tenez les enfants par la main.
+            pronunciation: wee, meh tuh-nay lay zahn-fahn pahr lah man
+            meaning: Yes, but hold the children’s hands.
+          - target: Oui, mais ne vous penchez pas, l’eau est profonde.
+            pronunciation: wee, meh nuh voo pahn-shay pah, loh eh proh-fohnd
+            meaning: Yes, but don’t lean over. The water is deep.
       built:
         target: Qui a construit ce bunker ?
         pronunciation: kee ah kohn-strwee suh boon-kehr
         english: Who built this bunker?
         responses:
-          - target: Les Allemands, par le travail forcé.
-            pronunciation: lay zahl-mahn, pahr luh trah-vahy for-say
-            meaning: The Germans, with forced labour.
-          - target: Beaucoup de républicains espagnols y ont peiné.
-            pronunciation: boh-koo duh ray-pew-blee-kan ehs-pah-nyol ee ohn peh-nay
-            meaning: Many Spanish Republicans toiled on it.
+          - target: Les Allemands, pendant l’Occupation.
+            pronunciation: lay zahl-mahn, pahn-dahn loh-kew-pah-syohn
+            meaning: The Germans, during the Occupation.
+          - target: Des travailleurs forcés, dont beaucoup d’Espagnols.
+            pronunciation: day trah-vah-yuhr for-say, dohn boh-koo dehs-pah-nyol
+            meaning: Forced labourers, many of them Spanish.
   grand-theatre:
     name: Grand Théâtre de Bordeaux
     kind: Opera House
@@ -239,8 +239,8 @@ venues:
       “la billetterie” about tours, and check for “visibilité réduite” before buying a seat at the side.
     phrases:
       blue:
-        target: La visite entre dans la salle bleu et or ?
-        pronunciation: lah vee-zeet ahntr dahn lah sahl bluh ay or
+        target: On entre dans la salle bleu et or pendant la visite ?
+        pronunciation: ohn nahntr dahn lah sahl bluh ay or pahn-dahn lah vee-zeet
         english: Does the tour go into the blue and gold auditorium?
         responses:
           - target: Oui, sauf répétition.
@@ -250,9 +250,9 @@ venues:
             pronunciation: wee, kehl-kuh mee-newt
             meaning: Yes, for a few minutes.
       statues:
-        target: Qui sont les douze statues du toit ?
-        pronunciation: kee sohn lay dooz stah-tew dew twah
-        english: Who are the twelve statues on the roof?
+        target: Que représentent les douze statues de la façade ?
+        pronunciation: kuh ruh-pray-zahnt lay dooz stah-tew duh lah fah-sahd
+        english: What do the twelve statues on the front represent?
         responses:
           - target: Neuf muses et trois déesses.
             pronunciation: nuhf mewz ay trwah day-ehs
@@ -477,8 +477,8 @@ venues:
             pronunciation: ay luh bor-doh duh lah meh-zohn
             meaning: And the house Bordeaux?
       chips:
-        target: On peut ravoir des frites allumettes ?
-        pronunciation: ohn puh rah-vwahr day freet ah-lew-meht
+        target: On peut avoir encore des frites allumettes ?
+        pronunciation: ohn puh ah-vwahr ahn-kor day freet ah-lew-meht
         english: Can we have more matchstick chips?
         responses:
           - target: C’est à volonté.
@@ -627,9 +627,9 @@ venues:
             pronunciation: luh pruh-myay pahp dah-vee-nyohn
             meaning: The first Avignon pope.
       white:
-        target: Votre pessac-léognan blanc est à la dégustation ?
-        pronunciation: votr peh-sahk lay-oh-nyahn blahn eh tah lah day-gews-tah-syohn
-        english: Is your white Pessac-Léognan in the tasting?
+        target: On va déguster votre pessac-léognan blanc ?
+        pronunciation: ohn vah day-gews-tay votr peh-sahk lay-oh-nyahn blahn
+        english: Will we be tasting your white Pessac-Léognan?
         responses:
           - target: Selon la formule choisie.
             pronunciation: suh-lohn lah for-mewl shwah-zee

@@ -14,9 +14,9 @@ venues:
       officially bilingual, and French is a safe opening. Belgians say “s’il vous plaît” when handing you something.
     phrases:
       tower:
-        target: On peut monter dans la tour de saint Michel ?
-        pronunciation: ohn puh mohn-tay dahn lah toor duh san mee-shehl
-        english: Can we go up Saint Michael’s tower?
+        target: On peut monter dans la tour de l’hôtel de ville ?
+        pronunciation: ohn puh mohn-tay dahn lah toor duh loh-tehl duh veel
+        english: Can we go up the town hall tower?
         responses:
           - target: Certains jours, en petit groupe.
             pronunciation: sehr-tan zhoor, ahn puh-tee groop
@@ -47,9 +47,9 @@ venues:
             pronunciation: lahr-shee-tehkt nee eh poor ryan
             meaning: It wasn’t the architect’s fault!
       luck:
-        target: Où est la statue qu’on touche pour la chance ?
-        pronunciation: oo eh lah stah-tew kohn toosh poor lah shahns
-        english: Where’s the statue people touch for luck?
+        target: Où est la statue qui porte bonheur ?
+        pronunciation: oo eh lah stah-tew kee port boh-nuhr
+        english: Where’s the statue that brings good luck?
         responses:
           - target: Sous l’arcade, à côté.
             pronunciation: soo lahr-kahd, ah koh-tay
@@ -98,9 +98,9 @@ venues:
           - target: Non, certaines sont fermées.
             pronunciation: nohn, sehr-tehn sohn fehr-may
             meaning: No, some are closed.
-          - target: Une bonne moitié seulement.
-            pronunciation: ewn bon mwah-tyay suhl-mahn
-            meaning: Only a good half of them.
+          - target: Non, un peu plus de la moitié.
+            pronunciation: nohn, an puh plews duh lah mwah-tyay
+            meaning: No, just over half of them.
       mini-europe:
         target: Il y a un billet combiné avec Mini-Europe ?
         pronunciation: eel yah an bee-yeh kohn-bee-nay ah-vehk mee-nee uh-rop
@@ -120,9 +120,9 @@ venues:
           - target: Oui, surtout en descente.
             pronunciation: wee, sewr-too ahn day-sahnt
             meaning: Yes, mostly going down.
-          - target: Oui, seul le panorama a l’ascenseur.
-            pronunciation: wee, suhl luh pah-noh-rah-mah ah lah-sahn-suhr
-            meaning: Yes, only the viewing deck has a lift.
+          - target: Oui, l’ascenseur ne dessert que la boule du haut.
+            pronunciation: wee, lah-sahn-suhr nuh day-sehr kuh lah bool dew oh
+            meaning: Yes, the lift only serves the top sphere.
       atom:
         target: Ça représente un atome ?
         pronunciation: sah ruh-pray-zahnt an nah-tohm
@@ -160,9 +160,9 @@ venues:
         pronunciation: voo zah-vay luh tah-bloh duh lah peep
         english: Do you have the painting of the pipe?
         responses:
-          - target: Le célèbre est à Los Angeles.
-            pronunciation: luh say-lehbr eh tah los ahn-zhuh-lehs
-            meaning: The famous one is in Los Angeles.
+          - target: Le plus célèbre est à Los Angeles.
+            pronunciation: luh plew say-lehbr eh tah los ahn-zhuh-lehs
+            meaning: The most famous one is in Los Angeles.
           - target: On a d’autres pipes, qui n’en sont pas !
             pronunciation: ohn nah dohtr peep, kee nahn sohn pah
             meaning: We have other pipes that aren’t pipes!
@@ -235,9 +235,9 @@ venues:
         pronunciation: oo sohn lay grahn ruh-tahbl duh rew-bans
         english: Where are the big Rubens altarpieces?
         responses:
-          - target: Dans la haute salle du fond.
-            pronunciation: dahn lah oht sahl dew fohn
-            meaning: In the tall room at the end.
+          - target: Dans la grande salle du fond.
+            pronunciation: dahn lah grahnd sahl dew fohn
+            meaning: In the big room at the end.
           - target: Faites le tour du balcon.
             pronunciation: feht luh toor dew bahl-kohn
             meaning: Go round the balcony.
@@ -417,9 +417,9 @@ venues:
           - target: Par le petit escalier de la nef.
             pronunciation: pahr luh puh-tee tehs-kah-lyay duh lah nehf
             meaning: Down the small stairs in the nave.
-          - target: Il y a une petite participation.
-            pronunciation: eel yah ewn puh-teet pahr-tee-see-pah-syohn
-            meaning: There’s a small charge.
+          - target: C’est par ici, mais c’est payant.
+            pronunciation: seh pahr ee-see, meh seh pay-yahn
+            meaning: It’s this way, but there’s a charge.
       pulpit:
         target: Qui est sculpté sous la chaire ?
         pronunciation: kee eh skewl-tay soo lah shehr
@@ -443,8 +443,8 @@ venues:
             pronunciation: ohn lay vwah myuh duh-pwee luh pahr-vee
             meaning: You see them best from the forecourt.
       charles:
-        target: Lequel des vitraux montre Charles Quint ?
-        pronunciation: luh-kehl day vee-troh mohntr shahrl kan
+        target: Quel vitrail représente Charles Quint ?
+        pronunciation: kehl vee-trahy ruh-pray-zahnt shahrl kan
         english: Which window shows Charles V?
         responses:
           - target: Celui du transept nord.
@@ -477,9 +477,9 @@ venues:
         pronunciation: lay day-pew-tay syehzh ah brew-sehl seht suh-mehn
         english: Are the MEPs sitting in Brussels this week?
         responses:
-          - target: Oui, en commissions.
+          - target: Oui, en commission.
             pronunciation: wee, ahn koh-mee-syohn
-            meaning: Yes, in committees.
+            meaning: Yes, in committee.
           - target: Non, ils sont à Strasbourg.
             pronunciation: nohn, eel sohn tah strahz-boor
             meaning: No, they’re in Strasbourg.

@@ -15,8 +15,8 @@ venues:
       steps, stay outside any barriers and check with security.
     phrases:
       steps:
-        target: On peut se photographier sur les marches ?
-        pronunciation: ohn puh suh foh-toh-grah-fyay sewr lay mahrsh
+        target: On peut se prendre en photo sur les marches ?
+        pronunciation: ohn puh suh prahndr ahn foh-toh sewr lay mahrsh
         english: Can we take our picture on the steps?
         responses:
           - target: Oui, quand il n’y a pas de congrès.
@@ -204,9 +204,9 @@ venues:
         pronunciation: lay frehr fohn uh mehm suh van
         english: Do the brothers make this wine themselves?
         responses:
-          - target: Oui, avec les vignes de l’île.
-            pronunciation: wee, ah-vehk lay veeny duh leel
-            meaning: Yes, from the island’s vines.
+          - target: Oui, avec le raisin de l’île.
+            pronunciation: wee, ah-vehk luh reh-zan duh leel
+            meaning: Yes, from the island’s grapes.
           - target: Oui, et des liqueurs aussi.
             pronunciation: wee, ay day lee-kuhr oh-see
             meaning: Yes, and liqueurs too.
@@ -307,8 +307,8 @@ venues:
             pronunciation: wee, ay sewr notr plahzh
             meaning: Yes, and on our beach.
       pontoon:
-        target: Les transats du ponton sont réservés aux résidents ?
-        pronunciation: lay trahn-zaht dew pohn-tohn sohn ray-zehr-vay oh ray-zee-dahn
+        target: Les transats du ponton sont réservés aux clients de l’hôtel ?
+        pronunciation: lay trahn-zaht dew pohn-tohn sohn ray-zehr-vay oh klee-yahn duh loh-tehl
         english: Are the loungers on the jetty only for guests?
         responses:
           - target: Ils ont la priorité.
@@ -331,7 +331,7 @@ venues:
       festival:
         target: Peut-on boire un verre ici pendant le Festival ?
         pronunciation: puh tohn bwahr an vehr ee-see pahn-dahn luh fehs-tee-vahl
-        english: Can one have a drink here during the festival?
+        english: Can we have a drink here during the festival?
         responses:
           - target: Avec une réservation seulement.
             pronunciation: ah-vehk ewn ray-zehr-vah-syohn suhl-mahn
@@ -371,8 +371,8 @@ venues:
             pronunciation: puh ahn nee-vehr, lay shehvr suh ruh-pohz
             meaning: Few in winter, the goats are resting.
       boat:
-        target: Vous livrez un plateau au Vieux Port ?
-        pronunciation: voo lee-vray an plah-toh oh vyuh por
+        target: Vous pouvez livrer un plateau de fromages au Vieux Port ?
+        pronunciation: voo poo-vay lee-vray an plah-toh duh froh-mahzh oh vyuh por
         english: Can you deliver a cheeseboard to the Old Port?
         responses:
           - target: Quel est le nom du bateau ?
@@ -481,9 +481,9 @@ venues:
         pronunciation: eel yah an tran poor san troh-pay
         english: Is there a train to Saint-Tropez?
         responses:
-          - target: Non, allez à Saint-Raphaël, puis en car.
-            pronunciation: nohn, ah-lay ah san rah-fah-ehl, pwee ahn kahr
-            meaning: No, go to Saint-Raphaël, then by bus.
+          - target: Non, il faut prendre le car à Saint-Raphaël.
+            pronunciation: nohn, eel foh prahndr luh kahr ah san rah-fah-ehl
+            meaning: No, you have to catch the bus at Saint-Raphaël.
           - target: Non, mais l’été il y a un bateau.
             pronunciation: nohn, meh lay-tay eel yah an bah-toh
             meaning: No, but there’s a boat in summer.

@@ -21,8 +21,8 @@ venues:
           - target: Oui, grand beau au-dessus des nuages.
             pronunciation: wee, grahn boh oh duh-sew day new-ahzh
             meaning: Yes, glorious above the clouds.
-          - target: Non, regardez la caméra avant de payer.
-            pronunciation: nohn, ruh-gahr-day lah kah-may-rah ah-vahn duh pay-yay
+          - target: Non, regardez la webcam avant de payer.
+            pronunciation: nohn, ruh-gahr-day lah wehb-kahm ah-vahn duh pay-yay
             meaning: No, look at the webcam before you pay.
       void:
         target: Où est la cage de verre, le Pas dans le vide ?
@@ -272,8 +272,8 @@ venues:
             pronunciation: ohn nah-tahn luh fuh vehr day pees-tuhr
             meaning: We’re waiting for the patrol’s go-ahead.
       transceiver:
-        target: Où tester mon détecteur d’avalanche ?
-        pronunciation: oo tehs-tay mohn day-tehk-tuhr dah-vah-lahnsh
+        target: Où est-ce que je peux tester mon détecteur d’avalanche ?
+        pronunciation: oo ehs kuh zhuh puh tehs-tay mohn day-tehk-tuhr dah-vah-lahnsh
         english: Where can I test my avalanche transceiver?
         responses:
           - target: Demandez au poste des pisteurs.
@@ -330,8 +330,8 @@ venues:
         pronunciation: ohn nee vwah myuh dahn lay sah-pan, pahr suh broo-yahr
         english: Is visibility better among the trees in this fog?
         responses:
-          - target: Oui, restez sur le bas.
-            pronunciation: wee, rehs-tay sewr luh bah
+          - target: Oui, restez sur les pistes du bas.
+            pronunciation: wee, rehs-tay sewr lay peest dew bah
             meaning: Yes, stay on the lower runs.
           - target: Oui, toute la vallée vient ici.
             pronunciation: wee, toot lah vah-lay vyan ee-see
@@ -342,8 +342,8 @@ venues:
     position: [45.9243, 6.8675]
     matchRadiusM: 45
     note: >-
-      Crystal hunters were the first to climb these mountains, and their finds are shown behind the church. Ask the
-      attendant which pieces come from the Mont Blanc range.
+      Crystal hunters were among the first to climb these mountains, and their finds are shown behind the church.
+      Ask the attendant which pieces come from the Mont Blanc range.
     phrases:
       fluorite:
         target: Où sont les fluorines roses ?

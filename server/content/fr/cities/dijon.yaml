@@ -58,8 +58,8 @@ venues:
             pronunciation: suhl-mahn poor lay zay-vehn-mahn
             meaning: Only for events.
       tower:
-        target: Où réserver pour la tour Philippe le Bon ?
-        pronunciation: oo ray-zehr-vay poor lah toor fee-leep luh bohn
+        target: Où est-ce qu’on réserve pour la tour Philippe le Bon ?
+        pronunciation: oo ehs kohn ray-zehrv poor lah toor fee-leep luh bohn
         english: Where do I book for Philip the Good’s tower?
         responses:
           - target: À l’office de tourisme, rue des Forges.
@@ -113,9 +113,9 @@ venues:
             pronunciation: day zoh-toh-maht, lay zahn-fahn son lay kahr
             meaning: Automata. The children strike the quarters.
       trail:
-        target: Les flèches à la chouette, au sol, mènent où ?
-        pronunciation: lay flehsh ah lah shweht, oh sol, mehn oo
-        english: Where do the owl arrows on the pavement lead?
+        target: Où mènent les petites chouettes au sol ?
+        pronunciation: oo mehn lay puh-teet shweht oh sol
+        english: Where do the little owls on the pavement lead?
         responses:
           - target: Elles font le tour du centre.
             pronunciation: ehl fohn luh toor dew sahntr
@@ -410,9 +410,9 @@ venues:
           - target: L’un d’eux, pour les fêtes.
             pronunciation: lan duh, poor lay feht
             meaning: One does, for festivals.
-          - target: Ils sont en chêne, et en bon état.
-            pronunciation: eel sohn tahn shehn, ay ahn bon ay-tah
-            meaning: They’re oak, and in good condition.
+          - target: Oui, mais on s’en sert très rarement.
+            pronunciation: wee, meh ohn sahn sehr treh rahr-mahn
+            meaning: Yes, but they’re very rarely used.
       owners:
         target: À qui appartiennent les vignes du Clos ?
         pronunciation: ah kee ah-pahr-tyehn lay veeny dew kloh
@@ -452,10 +452,10 @@ venues:
         english: Is there a guided tour of the press house in English?
         responses:
           - target: Oui, cet après-midi. Je vous inscris ?
-            pronunciation: wee, seht ah-preh-mee-dee. zhuh voo zan-skree
+            pronunciation: wee, seht ah-preh mee-dee, zhuh voo zan-skree
             meaning: Yes, this afternoon. Shall I put you down?
           - target: Pas aujourd’hui, mais j’ai un dépliant.
-            pronunciation: pah oh-zhoor-dwee, meh zhay an day-plee-ahn
+            pronunciation: pah oh-zhoor-dwee, meh zhay an day-plee-yahn
             meaning: Not today, but I have a leaflet.
   marsannay:
     name: Château de Marsannay
@@ -463,8 +463,8 @@ venues:
     position: [47.268, 4.99]
     matchRadiusM: 150
     note: >-
-      This estate is in the first wine village south of Dijon, at the start of the Côte de Nuits. Book a cellar visit
-      ahead, and ask for a spittoon if you are driving.
+      This estate is just south of Dijon, at the start of the Côte de Nuits. Book a cellar visit ahead, and ask for
+      a spittoon if you are driving.
     phrases:
       colours:
         target: Marsannay existe vraiment en trois couleurs ?
@@ -549,9 +549,9 @@ venues:
           - target: À droite, vers le sud.
             pronunciation: ah drwaht, vehr luh sewd
             meaning: On the right, heading south.
-          - target: Côté coteau, dès la sortie de Dijon.
-            pronunciation: koh-tay koh-toh, deh lah sor-tee duh dee-zhohn
-            meaning: On the hill side, as soon as you leave Dijon.
+          - target: Côté ouest, dès la sortie de Dijon.
+            pronunciation: koh-tay wehst, deh lah sor-tee duh dee-zhohn
+            meaning: On the west side, as soon as you leave Dijon.
       fontenay:
         target: Quelle gare pour l’abbaye de Fontenay ?
         pronunciation: kehl gahr poor lah-bay-ee duh fohnt-neh

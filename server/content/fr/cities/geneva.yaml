@@ -32,8 +32,8 @@ venues:
           - target: Oui, de la tour nord.
             pronunciation: wee, duh lah toor nor
             meaning: Yes, from the north tower.
-          - target: Oui, s’il n’est pas arrêté pour le vent.
-            pronunciation: wee, seel neh pah zah-reh-tay poor luh vahn
+          - target: Oui, s’il n’est pas arrêté à cause du vent.
+            pronunciation: wee, seel neh pah zah-reh-tay ah kohz dew vahn
             meaning: Yes, unless it’s off because of the wind.
       dig:
         target: Où est l’entrée du site archéologique ?
@@ -129,8 +129,8 @@ venues:
     position: [46.2335, 6.056]
     matchRadiusM: 200
     note: >-
-      The particle physics laboratory’s visitor centre is at the end of tram 18. Places on tours are few and are
-      given out on the day, so arrive early.
+      The particle physics laboratory’s visitor centre is at the end of tram line 18. Places on tours are few and
+      are given out on the day, so arrive early.
     phrases:
       collider:
         target: On peut descendre voir l’accélérateur ?
@@ -207,9 +207,9 @@ venues:
             pronunciation: wee, suh sohn lay zoh-ree-zhee-nahl
             meaning: Yes, these are the originals.
       relative:
-        target: Je peux retrouver un ancêtre prisonnier de guerre ?
-        pronunciation: zhuh puh ruh-troo-vay an nahn-sehtr pree-zoh-nyay duh gehr
-        english: Can I trace a relative who was a prisoner of war?
+        target: Je peux retrouver la trace d’un ancêtre prisonnier de guerre ?
+        pronunciation: zhuh puh ruh-troo-vay lah trahs dan nahn-sehtr pree-zoh-nyay duh gehr
+        english: Can I trace an ancestor who was a prisoner of war?
         responses:
           - target: Les archives sont en ligne.
             pronunciation: lay zahr-sheev sohn tahn leeny
@@ -479,8 +479,8 @@ venues:
           - target: Oui, cet après-midi.
             pronunciation: wee, seht ah-preh mee-dee
             meaning: Yes, this afternoon.
-          - target: Non, il hiverne.
-            pronunciation: nohn, eel ee-vehrn
+          - target: Non, il est fermé pour l’hiver.
+            pronunciation: nohn, eel eh fehr-may poor lee-vehr
             meaning: No, it’s shut for the winter.
       lake:
         target: On peut rejoindre le lac sans traverser la route ?
@@ -490,9 +490,9 @@ venues:
           - target: Oui, par le passage souterrain.
             pronunciation: wee, pahr luh pah-sahzh soo-teh-ran
             meaning: Yes, through the underpass.
-          - target: Oui, puis le quai ramène en ville.
-            pronunciation: wee, pwee luh keh rah-mehn ahn veel
-            meaning: Yes, then the lakeside path leads back to town.
+          - target: Oui, et de là, vous pouvez rentrer par les quais.
+            pronunciation: wee, ay duh lah, voo poo-vay rahn-tray pahr lay keh
+            meaning: Yes, and from there you can walk back along the waterfront.
   bains-des-paquis:
     name: Bains des Pâquis
     scenario: beach
@@ -813,9 +813,9 @@ venues:
           - target: Oui, mais pas tous les trains.
             pronunciation: wee, meh pah too lay tran
             meaning: Yes, but not every train.
-          - target: Celui-ci s’arrête à Annemasse.
-            pronunciation: suh-lwee see sah-reht ah ahnn-mahs
-            meaning: This one ends at Annemasse.
+          - target: Celui-ci ne va que jusqu’à Annemasse.
+            pronunciation: suh-lwee see nuh vah kuh zhews-kah ahnn-mahs
+            meaning: This one only goes as far as Annemasse.
   airport:
     name: Genève Aéroport
     scenario: airport

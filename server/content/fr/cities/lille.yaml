@@ -234,10 +234,10 @@ venues:
         english: Can we visit the birthplace without a booking?
         responses:
           - target: J’ai de la place dans une demi-heure.
-            pronunciation: zhay duh lah plahs dahn zewn duh-mee-uhr
+            pronunciation: zhay duh lah plahs dahn zewn duh-mee uhr
             meaning: I have room in half an hour.
           - target: Pas ce matin, on attend des scolaires.
-            pronunciation: pah suh mah-tan, ohn nah-tahn day sko-lehr
+            pronunciation: pah suh mah-tan, ohn nah-tahn day skoh-lehr
             meaning: Not this morning. We’re expecting school groups.
   beffroi:
     name: Beffroi de l’Hôtel de Ville
@@ -337,9 +337,9 @@ venues:
             pronunciation: wee, ehl eh treh moh-dehrn
             meaning: Yes, it’s very modern.
       statue:
-        target: Où est la Vierge à la treille ?
-        pronunciation: oo eh lah vyehrzh ah lah trehy
-        english: Where is Our Lady of the Trellis?
+        target: Où est la statue de Notre-Dame de la Treille ?
+        pronunciation: oo eh lah stah-tew duh notr dahm duh lah trehy
+        english: Where is the statue of Our Lady of the Trellis?
         responses:
           - target: Dans la chapelle derrière le chœur.
             pronunciation: dahn lah shah-pehl deh-ryehr luh kuhr
@@ -452,9 +452,9 @@ venues:
           - target: Pistache et griotte.
             pronunciation: pees-tahsh ay gree-yot
             meaning: Pistachio and sour cherry.
-          - target: Il y a spéculoos, aujourd’hui.
-            pronunciation: eel yah spay-kew-lohs, oh-zhoor-dwee
-            meaning: There’s speculoos today.
+          - target: En ce moment, c’est spéculoos.
+            pronunciation: ahn suh moh-mahn, seh spay-kew-lohs
+            meaning: At the moment it’s speculoos.
   merveilleux:
     name: Aux Merveilleux de Fred
     scenario: bakery
@@ -658,8 +658,8 @@ venues:
             pronunciation: kohn-tay kah-rahnt mee-newt
             meaning: Allow forty minutes.
       roubaix:
-        target: Le métro pour Roubaix, c’est la rouge ?
-        pronunciation: luh may-troh poor roo-beh, seh lah roozh
+        target: Le métro pour Roubaix, c’est la ligne rouge ?
+        pronunciation: luh may-troh poor roo-beh, seh lah leeny roozh
         english: Is the metro to Roubaix the red line?
         responses:
           - target: Oui, la ligne deux.
@@ -701,9 +701,9 @@ venues:
             pronunciation: luh proh-shan pahr duh leel flahndr
             meaning: The next leaves from Lille-Flandres.
       warm:
-        target: Où attendre mon train à l’abri des courants d’air ?
-        pronunciation: oo ah-tahndr mohn tran ah lah-bree day koo-rahn dehr
-        english: Where can I wait for my train out of the draught?
+        target: Où est-ce que je peux attendre à l’abri des courants d’air ?
+        pronunciation: oo ehs kuh zhuh puh ah-tahndr ah lah-bree day koo-rahn dehr
+        english: Where can I wait out of the draught?
         responses:
           - target: Dans la salle vitrée.
             pronunciation: dahn lah sahl vee-tray

@@ -800,9 +800,9 @@ venues:
             pronunciation: wee, oo day-sahn-day ah pyay duh foor-vyehr
             meaning: Yes, or walk down from Fourvière.
       ticket:
-        target: Mon ticket de métro vaut pour la ficelle ?
-        pronunciation: mohn tee-keh duh may-troh voh poor lah fee-sehl
-        english: Is my metro ticket good for the funicular?
+        target: Mon ticket de métro est valable pour la ficelle ?
+        pronunciation: mohn tee-keh duh may-troh eh vah-lahbl poor lah fee-sehl
+        english: Is my metro ticket valid on the funicular?
         responses:
           - target: Oui, c’est le même réseau.
             pronunciation: wee, seh luh mehm ray-zoh
@@ -950,9 +950,9 @@ venues:
             pronunciation: wee, ohn lay rehs-tor ee-see
             meaning: Yes, we restore them here.
       scary:
-        target: On peut éviter les monstres avec un petit ?
-        pronunciation: ohn puh ay-vee-tay lay mohnstr ah-vehk an puh-tee
-        english: Can we avoid the monsters with a small child?
+        target: On a un jeune enfant, on peut éviter les monstres ?
+        pronunciation: ohn nah an zhuhn ahn-fahn, ohn puh ay-vee-tay lay mohnstr
+        english: We have a young child. Can we avoid the monsters?
         responses:
           - target: La salle d’horreur est signalée.
             pronunciation: lah sahl doh-ruhr eh see-nyah-lay

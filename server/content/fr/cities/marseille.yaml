@@ -21,8 +21,8 @@ venues:
           - target: Ce sont des offrandes de marins.
             pronunciation: suh sohn day zoh-frahnd duh mah-ran
             meaning: They’re offerings from sailors.
-          - target: Pour remercier d’un sauvetage.
-            pronunciation: poor ruh-mehr-syay dan sohv-tahzh
+          - target: En remerciement d’un sauvetage.
+            pronunciation: ahn ruh-mehr-see-mahn dan sohv-tahzh
             meaning: To give thanks for a rescue.
       candle:
         target: Je voudrais mettre un cierge à la Bonne Mère.
@@ -183,8 +183,8 @@ venues:
     position: [43.2998, 5.3649]
     matchRadiusM: 100
     note: >-
-      The striped cathedral was built to impress passengers arriving by sea. Ask for “la Major”, as nobody uses its
-      full name. It is close to the waterfront but is a working church, so cover beachwear and stay at the back
+      The striped cathedral was built in the nineteenth century above the docks. Ask for “la Major”, as nobody uses
+      its full name. It is close to the waterfront but is a working church, so cover beachwear and stay at the back
       during Mass.
     phrases:
       stone:
@@ -252,9 +252,9 @@ venues:
             pronunciation: pah pahn-dahn luh mohn-tahzh
             meaning: Not while a show is being installed.
       egypt:
-        target: La collection égyptienne est sur quelle galerie ?
-        pronunciation: lah koh-lehk-syohn ay-zheep-syehn eh sewr kehl gahl-ree
-        english: Which gallery is the Egyptian collection on?
+        target: Où se trouve la collection égyptienne ?
+        pronunciation: oo suh troov lah koh-lehk-syohn ay-zheep-syehn
+        english: Where is the Egyptian collection?
         responses:
           - target: Au premier, sous les arcades.
             pronunciation: oh pruh-myay, soo lay zahr-kahd
@@ -314,9 +314,9 @@ venues:
           - target: En bas, dans sa chapelle.
             pronunciation: ahn bah, dahn sah shah-pehl
             meaning: Downstairs, in her chapel.
-          - target: Elle monte ici à la Chandeleur.
-            pronunciation: ehl mohnt ee-see ah lah shahnd-luhr
-            meaning: She’s brought up here at Candlemas.
+          - target: Dans la crypte. On la sort à la Chandeleur.
+            pronunciation: dahn lah kreept, ohn lah sor ah lah shahnd-luhr
+            meaning: In the crypt. She’s brought out at Candlemas.
       candles:
         target: Pourquoi les cierges sont verts ?
         pronunciation: poor-kwah lay syehrzh sohn vehr
@@ -426,9 +426,9 @@ venues:
             pronunciation: ah loh-poh-zay, feht luh toor
             meaning: On the opposite side, go round.
       family:
-        target: Le virage, c’est bien avec des enfants ?
-        pronunciation: luh vee-rahzh, seh byan ah-vehk day zahn-fahn
-        english: Are the ends all right with children?
+        target: Les virages, c’est adapté aux enfants ?
+        pronunciation: lay vee-rahzh, seh tah-dahp-tay oh zahn-fahn
+        english: Are the ends suitable for children?
         responses:
           - target: Non, tout le monde est debout.
             pronunciation: nohn, too luh mohnd eh duh-boo

@@ -174,9 +174,9 @@ venues:
           - target: Oui, il a servi à son équipe.
             pronunciation: wee, eel ah sehr-vee ah sohn nay-keep
             meaning: Yes, his team used it.
-          - target: Oui, il a dirigé le musée.
-            pronunciation: wee, eel ah dee-ree-zhay luh mew-zay
-            meaning: Yes, he was the museum’s director.
+          - target: Oui, il date des années soixante.
+            pronunciation: wee, eel daht day zah-nay swah-sahnt
+            meaning: Yes, it dates from the sixties.
   cathedrale:
     name: Cathédrale de Monaco
     kind: Cathedral
@@ -629,9 +629,9 @@ venues:
         pronunciation: lah puh-looz eh vreh-mahn sewr an pahr-keeng
         english: Is the pitch really on top of a car park?
         responses:
-          - target: Oui, à plusieurs étages du sol.
-            pronunciation: wee, ah plew-zyuhr zay-tahzh dew sol
-            meaning: Yes, several floors up.
+          - target: Oui, à plusieurs mètres au-dessus de la rue.
+            pronunciation: wee, ah plew-zyuhr mehtr oh duh-sew duh lah rew
+            meaning: Yes, several metres above the street.
           - target: Oui, il y a même une piscine dans le bâtiment.
             pronunciation: wee, eel yah mehm ewn pee-seen dahn luh bah-tee-mahn
             meaning: Yes, there’s even a pool in the building.

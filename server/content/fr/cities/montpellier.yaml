@@ -83,8 +83,8 @@ venues:
         pronunciation: ah kwah sehrv say duh zay-norm pee-lyay
         english: What are these two enormous pillars for?
         responses:
-          - target: Ils portent le porche.
-            pronunciation: eel port luh porsh
+          - target: Ils soutiennent le porche.
+            pronunciation: eel soo-tyehn luh porsh
             meaning: They hold up the porch.
           - target: À impressionner, surtout !
             pronunciation: ah an-preh-syoh-nay, sewr-too
@@ -155,9 +155,9 @@ venues:
             pronunciation: eel daht duh lah ray-voh-lew-syohn
             meaning: It dates from the Revolution.
       lotus:
-        target: Les lotus du bassin sont ouverts ?
-        pronunciation: lay loh-tews dew bah-san sohn too-vehr
-        english: Are the lotuses on the pond out?
+        target: Les lotus du bassin sont en fleur ?
+        pronunciation: lay loh-tews dew bah-san sohn tahn fluhr
+        english: Are the lotuses on the pond in flower?
         responses:
           - target: Oui, tout l’été.
             pronunciation: wee, too lay-tay
@@ -302,9 +302,9 @@ venues:
           - target: Elle est un peu piquante.
             pronunciation: ehl eh tan puh pee-kahnt
             meaning: It’s slightly spicy.
-          - target: Froide ou tiédie ?
-            pronunciation: frwahd oo tyay-dee
-            meaning: Cold or warmed?
+          - target: Je vous la réchauffe ?
+            pronunciation: zhuh voo lah ray-shohf
+            meaning: Shall I warm it up?
       pelardon:
         target: Deux pélardons des Cévennes, pas trop secs.
         pronunciation: duh pay-lahr-dohn day say-vehn, pah troh sehk
@@ -526,9 +526,9 @@ venues:
           - target: Un quart d’heure, sans bouchons.
             pronunciation: an kahr duhr, sahn boo-shohn
             meaning: A quarter of an hour, without traffic.
-          - target: Le double, un samedi d’août.
-            pronunciation: luh doobl, an sahm-dee doot
-            meaning: Twice as long on an August Saturday.
+          - target: Aujourd’hui, comptez une bonne demi-heure.
+            pronunciation: oh-zhoor-dwee, kohn-tay ewn bon duh-mee uhr
+            meaning: Today, allow a good half hour.
       flamingos:
         target: C’étaient des flamants roses, à l’atterrissage ?
         pronunciation: say-teh day flah-mahn rohz, ah lah-teh-ree-sahzh

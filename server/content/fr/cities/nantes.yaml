@@ -18,9 +18,9 @@ venues:
         pronunciation: eel rehst day plahs sewr lay-lay-fahn
         english: Are there any places left on the elephant?
         responses:
-          - target: Au voyage de seize heures.
-            pronunciation: oh vwah-yahzh duh sehz uhr
-            meaning: On the four o’clock ride.
+          - target: Oui, pour le départ de seize heures.
+            pronunciation: wee, poor luh day-pahr duh sehz uhr
+            meaning: Yes, on the four o’clock ride.
           - target: Non, mais on le voit mieux d’en bas.
             pronunciation: nohn, meh ohn luh vwah myuh dahn bah
             meaning: No, but you see it better from the ground.
@@ -65,9 +65,9 @@ venues:
           - target: Près de cinquante tonnes.
             pronunciation: preh duh san-kahnt ton
             meaning: Nearly fifty tonnes.
-          - target: Comme huit vrais, à peu près.
-            pronunciation: kom wee vreh, ah puh preh
-            meaning: About the same as eight real ones.
+          - target: À peu près autant que huit vrais éléphants.
+            pronunciation: ah puh preh oh-tahn kuh wee vreh zay-lay-fahn
+            meaning: About as much as eight real elephants.
   chateau:
     name: Château des ducs de Bretagne
     kind: Castle
@@ -410,9 +410,9 @@ venues:
           - target: Des chocolats au praliné croustillant.
             pronunciation: day shoh-koh-lah oh prah-lee-nay kroos-tee-yahn
             meaning: Chocolates with a crunchy praline.
-          - target: Ils portent un visage, comme nos façades.
-            pronunciation: eel port an vee-zahzh, kom noh fah-sahd
-            meaning: They have a face on, like our buildings.
+          - target: Des chocolats ornés d’un visage, comme nos façades.
+            pronunciation: day shoh-koh-lah or-nay dan vee-zahzh, kom noh fah-sahd
+            meaning: Chocolates decorated with a face, like our buildings.
       berlingots:
         target: Une boîte de berlingots nantais.
         pronunciation: ewn bwaht duh behr-lan-goh nahn-teh
@@ -452,7 +452,8 @@ venues:
     position: [47.2153, -1.5456]
     matchRadiusM: 60
     note: >-
-      The old LU biscuit factory is now an arts centre with a big canal-side bar. Order at the counter.
+      The old LU biscuit factory is now an arts centre with a big canal-side bar. Say “Bonjour”, order and pay at
+      the counter, and bring your glasses back if you sit outside.
     phrases:
       biscuits:
         target: C’est ici qu’on fabriquait le petit-beurre ?
@@ -488,9 +489,9 @@ venues:
             pronunciation: pruh-nay lay trahn-zaht leebr
             meaning: Take any free deckchairs.
       show:
-        target: Le spectacle de ce soir se comprend sans le français ?
-        pronunciation: luh spehk-tahkl duh suh swahr suh kohn-prahn sahn luh frahn-seh
-        english: Can you follow tonight’s show without French?
+        target: On peut suivre le spectacle de ce soir sans parler français ?
+        pronunciation: ohn puh sweevr luh spehk-tahkl duh suh swahr sahn pahr-lay frahn-seh
+        english: Can you follow tonight’s show without speaking French?
         responses:
           - target: Oui, c’est de la danse.
             pronunciation: wee, seh duh lah dahns
@@ -545,9 +546,9 @@ venues:
         pronunciation: luh tran duh lah lwahr prahn lay vay-loh
         english: Does the Loire valley train take bikes?
         responses:
-          - target: Oui, en réservant l’été.
-            pronunciation: wee, ahn ray-zehr-vahn lay-tay
-            meaning: Yes, with a booking in summer.
+          - target: Oui, mais l’été, il faut réserver.
+            pronunciation: wee, meh lay-tay, eel foh ray-zehr-vay
+            meaning: Yes, but in summer you have to book.
           - target: Oui, il y a une voiture exprès.
             pronunciation: wee, eel yah ewn vwah-tewr ehks-preh
             meaning: Yes, there’s a special coach.

@@ -127,10 +127,10 @@ venues:
         english: Is there a lift to the villa’s upper floors?
         responses:
           - target: Oui, mon collègue va vous accompagner.
-            pronunciation: wee, mohn ko-lehg vah voo zah-kohn-pah-nyay
+            pronunciation: wee, mohn koh-lehg vah voo zah-kohn-pah-nyay
             meaning: Yes, my colleague will take you.
           - target: Il est en panne ce matin, désolé.
-            pronunciation: eel eh tahn pahnn suh mah-tan, day-zo-lay
+            pronunciation: eel eh tahn pahnn suh mah-tan, day-zoh-lay
             meaning: It’s out of order this morning, sorry.
   chagall:
     name: Musée national Marc Chagall
@@ -163,9 +163,9 @@ venues:
             pronunciation: nohn, day mew-zee-syan ray-peht
             meaning: No, musicians are rehearsing.
       mosaic:
-        target: Qui est sur la mosaïque du bassin ?
-        pronunciation: kee eh sewr lah moh-zah-eek dew bah-san
-        english: Who is in the mosaic over the pool?
+        target: Que représente la mosaïque du bassin ?
+        pronunciation: kuh ruh-pray-zahnt lah moh-zah-eek dew bah-san
+        english: What does the mosaic over the pool show?
         responses:
           - target: Le prophète Élie, sur son char.
             pronunciation: luh proh-feht ay-lee, sewr sohn shahr
@@ -389,9 +389,9 @@ venues:
             pronunciation: zhuh voo zee ah-kohn-pahny
             meaning: I’ll take you there.
       bay:
-        target: Je souhaiterais une chambre sur la baie des Anges.
-        pronunciation: zhuh sweh-tuh-reh ewn shahnbr sewr lah beh day zahnzh
-        english: I would like a room facing the Baie des Anges.
+        target: Je souhaiterais une chambre avec vue sur la baie des Anges.
+        pronunciation: zhuh sweh-tuh-reh ewn shahnbr ah-vehk vew sewr lah beh day zahnzh
+        english: I would like a room with a view of the Baie des Anges.
         responses:
           - target: Avec ou sans balcon ?
             pronunciation: ah-vehk oo sahn bahl-kohn
@@ -512,8 +512,8 @@ venues:
     position: [43.6963, 7.2772]
     matchRadiusM: 40
     note: >-
-      The Acchiardo family has cooked Niçois food in Rue Droite since 1927. Book, and do not expect it to open at
-      weekends.
+      The Acchiardo family has cooked Niçois food in Rue Droite since 1927. Book ahead, checking which days it
+      opens, and ask for “les petits farcis”, Nice’s stuffed vegetables.
     phrases:
       farcis:
         target: Les petits farcis sont à la viande ?
@@ -556,9 +556,9 @@ venues:
           - target: Jamais, malheureux !
             pronunciation: zhah-meh, mah-luh-ruh
             meaning: Never, heaven forbid!
-          - target: Ni haricots verts, que des légumes crus.
-            pronunciation: nee ah-ree-koh vehr, kuh day lay-gewm krew
-            meaning: No green beans either, only raw vegetables.
+          - target: Non, et pas de haricots verts non plus.
+            pronunciation: nohn, ay pah duh ah-ree-koh vehr nohn plew
+            meaning: No, and no green beans either.
   auer:
     name: Maison Auer
     scenario: bakery
@@ -610,8 +610,8 @@ venues:
           - target: Oui, on n’y a pas touché.
             pronunciation: wee, ohn nee ah pah too-shay
             meaning: Yes, we haven’t touched it.
-          - target: Oui, il a vu cinq générations.
-            pronunciation: wee, eel ah vew sank zhay-nay-rah-syohn
+          - target: Oui, il a vu passer cinq générations.
+            pronunciation: wee, eel ah vew pah-say sank zhay-nay-rah-syohn
             meaning: Yes, it’s seen five generations.
   castel-plage:
     name: Castel Plage
@@ -646,9 +646,9 @@ venues:
             pronunciation: eel nuh rehst kuh luh trwah-zyehm rahn
             meaning: There’s only the third row left.
       sun:
-        target: Le soleil reste jusqu’à quand, sous la colline ?
-        pronunciation: luh soh-lehy rehst zhews-kah kahn, soo lah koh-leen
-        english: How late does the sun stay, under the hill?
+        target: Il y a du soleil jusqu’à quelle heure, au pied de la colline ?
+        pronunciation: eel yah dew soh-lehy zhews-kah kehl uhr, oh pyay duh lah koh-leen
+        english: How late do you get the sun, at the foot of the hill?
         responses:
           - target: Jusqu’au coucher, ou presque.
             pronunciation: zhews-koh koo-shay, oo prehsk

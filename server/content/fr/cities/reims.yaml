@@ -71,7 +71,7 @@ venues:
             meaning: Not at this time of year, sorry.
       tower-tickets:
         target: Où prend-on les billets pour les tours de la cathédrale ?
-        pronunciation: oo prahn-tohn lay bee-yeh poor lay toor duh lah kah-tay-drahl
+        pronunciation: oo prahn tohn lay bee-yeh poor lay toor duh lah kah-tay-drahl
         english: Where do we get tickets for the cathedral towers?
         responses:
           - target: Réservez en ligne, les places sont limitées.
@@ -179,13 +179,13 @@ venues:
             pronunciation: suh sohn noh klee-yahn, shehr-shay mahn-shehs-tehr
             meaning: They’re our customers. Look for Manchester!
       louise:
-        target: La cuvée Louise est dans la dégustation ?
-        pronunciation: lah kew-vay lweez eh dahn lah day-gews-tah-syohn
-        english: Is the Cuvée Louise in the tasting?
+        target: La cuvée Louise est comprise dans la dégustation ?
+        pronunciation: lah kew-vay lweez eh kohn-preez dahn lah day-gews-tah-syohn
+        english: Is the Cuvée Louise included in the tasting?
         responses:
-          - target: Avec le billet supérieur.
-            pronunciation: ah-vehk luh bee-yeh sew-pay-ryuhr
-            meaning: With the premium ticket.
+          - target: Seulement avec la formule prestige.
+            pronunciation: suhl-mahn ah-vehk lah for-mewl prehs-teezh
+            meaning: Only with the premium ticket.
           - target: Vous pouvez l’ajouter au bar.
             pronunciation: voo poo-vay lah-zhoo-tay oh bahr
             meaning: You can add it at the bar.

@@ -37,9 +37,9 @@ venues:
             pronunciation: pahr-tay deh kohn voo luh dee
             meaning: Leave as soon as we tell you.
       english:
-        target: Ce fort servait contre les Anglais ?
-        pronunciation: suh for sehr-veh kohntr lay zahn-gleh
-        english: Was this fort used against the English?
+        target: Ce fort servait à se défendre contre les Anglais ?
+        pronunciation: suh for sehr-veh ah suh day-fahndr kohntr lay zahn-gleh
+        english: Was this fort a defence against the English?
         responses:
           - target: Oui, sans rancune !
             pronunciation: wee, sahn rahn-kewn
@@ -142,9 +142,9 @@ venues:
           - target: Le corsaire avait la permission du roi.
             pronunciation: luh kor-sehr ah-veh lah pehr-mee-syohn dew rwah
             meaning: A privateer had the king’s permission.
-          - target: Une lettre ! Sans elle, on était pendu.
-            pronunciation: ewn lehtr, sahn zehl, ohn nay-teh pahn-dew
-            meaning: A letter! Without it you were hanged.
+          - target: La lettre de marque ! Sans elle, on était pendu.
+            pronunciation: lah lehtr duh mahrk, sahn zehl, ohn nay-teh pahn-dew
+            meaning: The letter of marque! Without it you were hanged.
       secret:
         target: On passe par les escaliers secrets ?
         pronunciation: ohn pahs pahr lay zehs-kah-lyay suh-kreh
@@ -180,7 +180,7 @@ venues:
             meaning: By luck, like a few of its neighbours.
       next-tour:
         target: À quelle heure part la prochaine visite de la demeure ?
-        pronunciation: ah kehl uhr pahr lah pro-shehn vee-zeet duh lah duh-muhr
+        pronunciation: ah kehl uhr pahr lah proh-shehn vee-zeet duh lah duh-muhr
         english: When does the next tour of the mansion start?
         responses:
           - target: À quinze heures, attendez dans la cour.
@@ -265,9 +265,9 @@ venues:
             pronunciation: ay-say-yay oh-see suh-lwee oh sehl few-may
             meaning: Try the smoked salt one too.
       paddles:
-        target: Vous le tapez devant nous, avec les palettes ?
-        pronunciation: voo luh tah-pay duh-vahn noo, ah-vehk lay pah-leht
-        english: Do you pat it into shape in front of us?
+        target: Vous façonnez le beurre devant nous ?
+        pronunciation: voo fah-soh-nay luh buhr duh-vahn noo
+        english: Do you pat the butter into shape in front of us?
         responses:
           - target: Oui, dites-moi le poids.
             pronunciation: wee, deet mwah luh pwah
@@ -308,9 +308,9 @@ venues:
       go gently on the swings.
     phrases:
       swings:
-        target: On peut boire sur les balançoires ?
-        pronunciation: ohn puh bwahr sewr lay bah-lahn-swahr
-        english: Can we drink on the swings?
+        target: On peut prendre un verre sur les balançoires ?
+        pronunciation: ohn puh prahndr an vehr sewr lay bah-lahn-swahr
+        english: Can we have a drink on the swings?
         responses:
           - target: Oui, sans trop d’élan !
             pronunciation: wee, sahn troh day-lahn
@@ -491,8 +491,8 @@ venues:
             pronunciation: ahn tahk-see, seh luh plew sewr
             meaning: A taxi is the surest way.
       cancale:
-        target: Il y a un bus pour manger des huîtres à Cancale ?
-        pronunciation: eel yah an bews poor mahn-zhay day zweetr ah kahn-kahl
+        target: Il y a un bus pour aller manger des huîtres à Cancale ?
+        pronunciation: eel yah an bews poor ah-lay mahn-zhay day zweetr ah kahn-kahl
         english: Is there a bus to Cancale for the oysters?
         responses:
           - target: Oui, sur le parvis.

@@ -119,9 +119,9 @@ venues:
           - target: Oui, l’embarcadère est sur l’Ill.
             pronunciation: wee, lahn-bahr-kah-dehr eh sewr leel
             meaning: Yes, the landing stage is on the Ill.
-          - target: Oui, réservez votre horaire.
-            pronunciation: wee, ray-zehr-vay votr oh-rehr
-            meaning: Yes, book your time.
+          - target: Oui, réservez votre créneau.
+            pronunciation: wee, ray-zehr-vay votr kray-noh
+            meaning: Yes, book a time slot.
   oeuvre-notre-dame:
     name: Musée de l’Œuvre Notre-Dame
     scenario: museum
@@ -185,7 +185,7 @@ venues:
             pronunciation: wee, seh tahn puh-tee groop
             meaning: Yes, it’s in small groups.
           - target: Elle n’ouvre pas aujourd’hui, désolée.
-            pronunciation: ehl noovr pah oh-zhoor-dwee, day-zo-lay
+            pronunciation: ehl noovr pah oh-zhoor-dwee, day-zoh-lay
             meaning: It isn’t opening today, sorry.
   mamcs:
     name: Musée d’Art moderne et contemporain
@@ -487,8 +487,8 @@ venues:
           - target: S’il fait beau, oui.
             pronunciation: seel feh boh, wee
             meaning: If it’s fine, yes.
-          - target: Elle est complète, mais j’ai une fenêtre.
-            pronunciation: ehl eh kohn-pleht, meh zhay ewn fuh-nehtr
+          - target: C’est complet, mais j’ai une table près de la fenêtre.
+            pronunciation: seh kohn-pleh, meh zhay ewn tahbl preh duh lah fuh-nehtr
             meaning: It’s full, but I have a window table.
       horseradish:
         target: Vous avez du raifort pour les saucisses ?

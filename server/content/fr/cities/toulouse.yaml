@@ -11,8 +11,8 @@ venues:
     matchRadiusM: 70
     note: >-
       The Capitole is both town hall and opera house. Its painted state rooms are open unless a wedding or reception
-      is under way. Ask the guard “La salle des Illustres est ouverte ?”, have your bag ready for checking, and give
-      wedding parties the staircase.
+      is under way. Ask the guard “La salle des Illustres est ouverte ?”, have your bag ready for checking, and make
+      way for wedding parties on the staircase.
     phrases:
       illustres:
         target: La salle des Illustres est ouverte au public ?
@@ -114,8 +114,8 @@ venues:
             pronunciation: seh sohn mahr-teer, doo lah rew dew tor
             meaning: It’s his martyrdom, hence Rue du Taur.
       organ:
-        target: Quand entend-on le grand orgue ?
-        pronunciation: kahn tahn-tahn tohn luh grahn torg
+        target: Quand peut-on entendre le grand orgue ?
+        pronunciation: kahn puh tohn ahn-tahndr luh grahn torg
         english: When can we hear the great organ?
         responses:
           - target: Le dimanche, à la messe.
@@ -336,9 +336,9 @@ venues:
           - target: Oui, celle de l’Aéropostale.
             pronunciation: wee, sehl duh lah-ay-roh-pos-tahl
             meaning: Yes, the airmail one.
-          - target: Oui, son musée est en face.
-            pronunciation: wee, sohn mew-zay eh tahn fahs
-            meaning: Yes, its museum is opposite.
+          - target: Oui, le musée de l’Aéropostale est tout près.
+            pronunciation: wee, luh mew-zay duh lah-ay-roh-pos-tahl eh too preh
+            meaning: Yes, the airmail museum is close by.
   bemberg:
     name: Fondation Bemberg
     scenario: museum
@@ -360,9 +360,9 @@ venues:
             pronunciation: too tahn oh, eel yahn nah ewn trahn-tehn
             meaning: At the top. There are about thirty.
       woad:
-        target: C’est le pastel qui a payé ce palais ?
-        pronunciation: seh luh pahs-tehl kee ah pay-yay suh pah-leh
-        english: Did woad pay for this mansion?
+        target: C’est le commerce du pastel qui a financé ce palais ?
+        pronunciation: seh luh koh-mehrs dew pahs-tehl kee ah fee-nahn-say suh pah-leh
+        english: Did the woad trade pay for this mansion?
         responses:
           - target: Oui, on l’appelait l’or bleu.
             pronunciation: wee, ohn lah-pleh lor bluh
@@ -410,8 +410,8 @@ venues:
           - target: Ne la piquez pas à la cuisson.
             pronunciation: nuh lah pee-kay pah ah lah kwee-sohn
             meaning: Don’t prick it when you cook it.
-          - target: Ça fait pour trois personnes.
-            pronunciation: sah feh poor trwah pehr-son
+          - target: Il y en a pour trois personnes.
+            pronunciation: eel yahn nah poor trwah pehr-son
             meaning: That’s enough for three.
       upstairs:
         target: Comment monte-t-on aux restaurants du marché ?
@@ -581,8 +581,8 @@ venues:
           - target: De l’écorce de quinquina.
             pronunciation: duh lay-kors duh kan-kee-nah
             meaning: Cinchona bark.
-          - target: C’est la même plante que le tonic.
-            pronunciation: seh lah mehm plahnt kuh luh toh-neek
+          - target: C’est la même plante que dans le tonic.
+            pronunciation: seh lah mehm plahnt kuh dahn luh toh-neek
             meaning: It’s the same plant as in tonic water.
       ham:
         target: Une assiette de porc noir de Bigorre.
@@ -616,8 +616,8 @@ venues:
       for “le TER”, the regional train, and check whether the board says “car”, which means a coach outside.
     phrases:
       carcassonne:
-        target: Le prochain pour Carcassonne est avec réservation ?
-        pronunciation: luh proh-shan poor kahr-kah-son eh tah-vehk ray-zehr-vah-syohn
+        target: Il faut une réservation dans le prochain train pour Carcassonne ?
+        pronunciation: eel foh ewn ray-zehr-vah-syohn dahn luh proh-shan tran poor kahr-kah-son
         english: Does the next Carcassonne train need a reservation?
         responses:
           - target: Non, c’est un régional.
@@ -649,9 +649,9 @@ venues:
             pronunciation: luh tran sah-reht ah-vahn lah frohn-tyehr
             meaning: The train stops short of the border.
       capitole:
-        target: Le métro pour le Capitole, c’est Marengo ?
-        pronunciation: luh may-troh poor luh kah-pee-tol, seh mah-ran-goh
-        english: Is Marengo the metro station for getting to the Capitole?
+        target: Pour le Capitole, je prends le métro à Marengo ?
+        pronunciation: poor luh kah-pee-tol, zhuh prahn luh may-troh ah mah-ran-goh
+        english: For the Capitole, do I take the metro from Marengo?
         responses:
           - target: Oui, ligne A, deux arrêts.
             pronunciation: wee, leeny ah, duh zah-reh
@@ -688,9 +688,9 @@ venues:
           - target: Le Beluga d’Airbus.
             pronunciation: luh bay-lew-gah dehr-bews
             meaning: The Airbus Beluga.
-          - target: Un cargo, il apporte les ailes.
-            pronunciation: an kahr-goh, eel ah-port lay zehl
-            meaning: A freighter. It brings the wings in.
+          - target: Un avion cargo, il apporte les ailes.
+            pronunciation: an nah-vyohn kahr-goh, eel ah-port lay zehl
+            meaning: A cargo plane. It brings the wings in.
       cassoulet:
         target: Une boîte de cassoulet passe au contrôle ?
         pronunciation: ewn bwaht duh kah-soo-leh pahs oh kohn-trohl

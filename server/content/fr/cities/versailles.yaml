@@ -43,9 +43,9 @@ venues:
           - target: Par la petite porte, près du lit.
             pronunciation: pahr lah puh-teet port, preh dew lee
             meaning: Through the little door by the bed.
-          - target: Là, elle est cachée dans la tenture.
-            pronunciation: lah, ehl eh kah-shay dahn lah tahn-tewr
-            meaning: There. The door is hidden in the wall hanging.
+          - target: Par là, la porte est cachée dans la tenture.
+            pronunciation: pahr lah, lah port eh kah-shay dahn lah tahn-tewr
+            meaning: That way. The door is hidden in the wall hanging.
       train:
         target: Où prend-on le petit train pour Trianon ?
         pronunciation: oo prahn tohn luh puh-tee tran poor tree-yah-nohn
@@ -91,8 +91,8 @@ venues:
       back is too much.
     phrases:
       passport:
-        target: Mon billet du château vaut pour Trianon ?
-        pronunciation: mohn bee-yeh dew shah-toh voh poor tree-yah-nohn
+        target: Mon billet pour le château est valable à Trianon ?
+        pronunciation: mohn bee-yeh poor luh shah-toh eh vah-lahbl ah tree-yah-nohn
         english: Is my palace ticket valid for Trianon?
         responses:
           - target: Oui, c’est un Passeport.
@@ -195,10 +195,10 @@ venues:
         english: Is this ticket valid for the Hamlet too?
         responses:
           - target: Oui, pour tout le domaine de Trianon.
-            pronunciation: wee, poor too luh do-mehn duh tree-ah-nohn
+            pronunciation: wee, poor too luh doh-mehn duh tree-yah-nohn
             meaning: Yes, for the whole Trianon estate.
           - target: Pour l’extérieur, oui. L’intérieur, c’est avec un guide.
-            pronunciation: poor lehks-tay-ryuhr, wee. lan-tay-ryuhr, seh tah-vehk an geed
+            pronunciation: poor lehks-tay-ryuhr, wee, lan-tay-ryuhr, seh tah-vehk an geed
             meaning: For the outside, yes. The inside is with a guide.
   potager-du-roi:
     name: Potager du Roi
@@ -251,9 +251,9 @@ venues:
           - target: La figue, il en avait des centaines en pots.
             pronunciation: lah feeg, eel ahn nah-veh day sahn-tehn ahn poh
             meaning: The fig. He had hundreds in pots.
-          - target: Il raffolait aussi des fraises.
-            pronunciation: eel rah-foh-leh oh-see day frehz
-            meaning: He was mad about strawberries too.
+          - target: Il raffolait des figues et des fraises.
+            pronunciation: eel rah-foh-leh day feeg ay day frehz
+            meaning: He was mad about figs and strawberries.
   jeu-de-paume:
     name: Salle du Jeu de Paume
     scenario: museum
@@ -276,9 +276,9 @@ venues:
             pronunciation: luh tehkst eh tay-kree sewr luh mewr
             meaning: The text is written on the wall.
       why:
-        target: Pourquoi les députés sont venus dans un gymnase ?
-        pronunciation: poor-kwah lay day-pew-tay sohn vuh-new dahn zan zheem-nahz
-        english: Why did the deputies come to a sports hall?
+        target: Pourquoi les députés se sont réunis ici ?
+        pronunciation: poor-kwah lay day-pew-tay suh sohn ray-ew-nee ee-see
+        english: Why did the deputies meet here?
         responses:
           - target: Le roi avait fermé leur salle.
             pronunciation: luh rwah ah-veh fehr-may luhr sahl
@@ -314,7 +314,7 @@ venues:
         english: Can we go into the hall of the oath without a guide?
         responses:
           - target: Oui, c’est en visite libre cet après-midi.
-            pronunciation: wee, seh tahn vee-zeet leebr seht ah-preh-mee-dee
+            pronunciation: wee, seh tahn vee-zeet leebr seht ah-preh mee-dee
             meaning: Yes, you can look round on your own this afternoon.
           - target: Attendez que le groupe sorte, s’il vous plaît.
             pronunciation: ah-tahn-day kuh luh groop sort, seel voo pleh

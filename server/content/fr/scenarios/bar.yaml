@@ -95,8 +95,8 @@ sections:
           pronunciation: zhuh shahnzh luh few, duh mee-newt
           meaning: I’m changing the keg, two minutes.
     on-tap:
-      target: Qu’est-ce que vous avez en pression ?
-      pronunciation: kehs kuh voo zah-vay ahn preh-syohn
+      target: Qu’est-ce que vous avez à la pression ?
+      pronunciation: kehs kuh voo zah-vay ah lah preh-syohn
       english: What’s on tap?
       responses:
         - target: Une blonde et une brune.
@@ -238,7 +238,7 @@ sections:
           meaning: Juices and fizzy drinks.
         - target: Je peux vous faire un cocktail de fruits.
           pronunciation: zhuh puh voo fehr an kok-tehl duh frwee
-          meaning: I can make you a fruit cocktail.
+          meaning: I can make you a fruit mocktail.
     ice:
       speakerRole: staff
       target: Avec ou sans glaçons ?

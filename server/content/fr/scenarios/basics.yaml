@@ -354,8 +354,8 @@ sections:
           pronunciation: zhuh voo lehs ruh-gahr-day
           meaning: I’ll leave you to browse.
     hearing:
-      target: J’entends mal, parlez face à moi.
-      pronunciation: zhahn-tahn mahl, pahr-lay fahs ah mwah
+      target: J’entends mal, parlez bien en face de moi, s’il vous plaît.
+      pronunciation: zhahn-tahn mahl, pahr-lay byan nahn fahs duh mwah, seel voo pleh
       english: I’m hard of hearing. Please face me when you speak.
       responses:
         - target: C’est mieux comme ça ?

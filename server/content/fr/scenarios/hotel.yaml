@@ -171,9 +171,9 @@ sections:
         - target: Je vous l’écris.
           pronunciation: zhuh voo lay-kree
           meaning: I’ll write it down.
-        - target: Il n’y en a pas besoin.
-          pronunciation: eel nyahn nah pah buh-zwan
-          meaning: You don’t need one.
+        - target: Il n’y en a pas, l’accès est libre.
+          pronunciation: eel nyahn nah pah, lahk-seh eh leebr
+          meaning: There isn’t one, it’s an open network.
     night-door:
       target: Comment on rentre la nuit ?
       pronunciation: koh-mahn ohn rahntr lah nwee
@@ -375,8 +375,8 @@ sections:
           pronunciation: ah mee-dee oh plew tahr
           meaning: By noon at the latest.
     late:
-      target: On peut garder la chambre un peu plus tard ?
-      pronunciation: ohn puh gahr-day lah shahnbr an puh plew tahr
+      target: On peut garder la chambre un peu plus longtemps ?
+      pronunciation: ohn puh gahr-day lah shahnbr an puh plew lohn-tahn
       english: Can we keep the room a bit longer?
       responses:
         - target: Jusqu’à treize heures, sans frais.

@@ -181,9 +181,9 @@ sections:
         - target: À la prochaine station.
           pronunciation: ah lah proh-shehn stah-syohn
           meaning: At the next station.
-        - target: Nulle part, restez dedans.
-          pronunciation: newl pahr, rehs-tay duh-dahn
-          meaning: Nowhere, stay on.
+        - target: Nulle part, c’est direct.
+          pronunciation: newl pahr, seh dee-rehkt
+          meaning: Nowhere, it’s direct.
     bus-stop:
       target: Je cherche l’arrêt de bus.
       pronunciation: zhuh shehrsh lah-reh duh bews

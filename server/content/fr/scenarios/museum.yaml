@@ -449,7 +449,7 @@ sections:
       responses:
         - target: Après la boutique.
           pronunciation: ah-preh lah boo-teek
-          meaning: Through the shop.
+          meaning: Past the shop.
         - target: En bas de l’escalier.
           pronunciation: ahn bah duh lehs-kah-lyay
           meaning: At the bottom of the stairs.

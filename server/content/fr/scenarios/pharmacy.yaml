@@ -434,8 +434,8 @@ sections:
           pronunciation: eel eh tahn rewp-tewr duh stok
           meaning: It’s out of stock.
     doctor:
-      target: Où voir un médecin sans rendez-vous ?
-      pronunciation: oo vwahr an mayd-san sahn rahn-day voo
+      target: Où est-ce que je peux voir un médecin sans rendez-vous ?
+      pronunciation: oo ehs kuh zhuh puh vwahr an mayd-san sahn rahn-day voo
       english: Where can I see a doctor without an appointment?
       responses:
         - target: Au centre médical, à côté.

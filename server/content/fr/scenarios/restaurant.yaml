@@ -340,9 +340,9 @@ sections:
         - target: Un café avec trois petits desserts.
           pronunciation: an kah-fay ah-vehk trwah puh-tee day-sehr
           meaning: An espresso with three mini desserts.
-        - target: Les douceurs changent chaque jour.
-          pronunciation: lay doo-suhr shahnzh shahk zhoor
-          meaning: The sweets change every day.
+        - target: Un café servi avec des mignardises.
+          pronunciation: an kah-fay sehr-vee ah-vehk day mee-nyahr-deez
+          meaning: A coffee served with little sweets.
     leftovers:
       target: Je peux emporter le reste ?
       pronunciation: zhuh puh ahn-por-tay luh rehst

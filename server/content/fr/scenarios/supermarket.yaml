@@ -373,9 +373,9 @@ sections:
           pronunciation: sah, zhuh lay ahsh-tay ah-yuhr
           meaning: I bought that somewhere else.
     large-note:
-      target: Vous acceptez les billets de cent ?
-      pronunciation: voo zahk-sehp-tay lay bee-yeh duh sahn
-      english: Do you take hundred notes?
+      target: Vous acceptez les billets de cent euros ?
+      pronunciation: voo zahk-sehp-tay lay bee-yeh duh sahn tuh-roh
+      english: Do you take hundred-euro notes?
       responses:
         - target: Oui, je dois le vérifier.
           pronunciation: wee, zhuh dwah luh vay-ree-fyay

@@ -57,9 +57,9 @@ sections:
         - target: Oui, c’est moi.
           pronunciation: wee, seh mwah
           meaning: Yes, that’s me.
-        - target: Vous avez quel nom ?
-          pronunciation: voo zah-vay kehl nohn
-          meaning: What name do you have?
+        - target: C’est à quel nom ?
+          pronunciation: seh tah kehl nohn
+          meaning: What name is it under?
     five:
       target: On est cinq, c’est possible ?
       pronunciation: ohn neh sank, seh poh-seebl
@@ -214,8 +214,8 @@ sections:
         - target: Oui, j’enlève mes affaires.
           pronunciation: wee, zhahn-lehv may zah-fehr
           meaning: Yes, I’ll move my things.
-        - target: Je préfère derrière.
-          pronunciation: zhuh pray-fehr deh-ryehr
+        - target: Plutôt à l’arrière, s’il vous plaît.
+          pronunciation: plew-toh ah lah-ryehr, seel voo pleh
           meaning: I’d rather you sat in the back.
   On the way:
     route:

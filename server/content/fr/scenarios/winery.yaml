@@ -231,9 +231,9 @@ sections:
           pronunciation: ahn vwah-tewr, zhay duh lah plahs
           meaning: By car, I have room.
     not-buying:
-      target: Merci pour votre temps, on va réfléchir.
-      pronunciation: mehr-see poor votr tahn, ohn vah ray-flay-sheer
-      english: Thank you for your time. We’ll think about it.
+      target: Merci pour votre accueil, on va réfléchir.
+      pronunciation: mehr-see poor votr ah-kuhy, ohn vah ray-flay-sheer
+      english: Thank you for having us. We’ll think about it.
       responses:
         - target: Prenez notre carte.
           pronunciation: pruh-nay notr kahrt
