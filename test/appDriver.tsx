@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, RefreshControl } from 'react-native';
 import { App } from '../src/App';
+import { DOUBLE_TAP_INTERVAL_MS } from '../src/components/ui/DoubleTapGuard';
 import { createFakePhone } from './fakes/createFakePhone';
 
 export function renderApp(phone) {
@@ -17,8 +18,11 @@ export async function launchApp(options = {}, configurePhone = () => undefined) 
   return phone;
 }
 
+/** Waits first, as a person does, so that the press is not taken for half of a double tap. */
 export async function pressControl(name, role = 'button') {
-  const control = await screen.findByRole(role, { name });
+  await screen.findByRole(role, { name });
+  await advanceTime(DOUBLE_TAP_INTERVAL_MS);
+  const control = screen.getByRole(role, { name });
   await act(async () => fireEvent.press(control));
 }
 

@@ -2,7 +2,7 @@ import type { Database, SqlStatement } from '../services/Database';
 import type { LanguageCode, PlaybackRate } from './models';
 
 export const RETENTION_DAYS = 90;
-export const RECENT_DAYS = 30;
+const RECENT_DAYS = 30;
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 

@@ -1,8 +1,9 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { prunePracticeEvents } from '../database/practiceRepository';
 import { useAccessFlag } from '../features/access/useAccessFlag';
 import { useWidgetSync } from '../features/widget/useRotationSet';
+import { useHasElapsed } from '../utils/useHasElapsed';
 import { queryScopes } from './queryClient';
 import { useRuntime } from './useRuntime';
 
@@ -41,12 +42,8 @@ function DeferredTasks() {
 
 /** Runs the work that belongs to no screen. */
 export function BackgroundTasks() {
-  const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
+  const hasDelayElapsed = useHasElapsed(START_DELAY_MS);
   useSystemStateRefresh();
   useAccessFlag();
-  useEffect(() => {
-    const timer = setTimeout(() => setHasDelayElapsed(true), START_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
   return hasDelayElapsed ? <DeferredTasks /> : null;
 }

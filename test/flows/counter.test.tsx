@@ -18,6 +18,12 @@ describe('My needs', () => {
     expect(targets).toEqual(['Il y a des arachides ?', 'Un café, merci.']);
   });
 
+  test('are listed once in Allergies & Diet', async () => {
+    await launchApp({ settings });
+    await openScenario('Allergies & Diet');
+    expect(await screen.findAllByText('Il y a des arachides ?')).toHaveLength(1);
+  });
+
   test('stay out of a scenario without food', async () => {
     await launchApp({ settings });
     await openScenario('Pharmacy');
@@ -57,6 +63,12 @@ describe('Show', () => {
       screen.queryByText('Short or long?') !== null,
       screen.queryByText('To have here?') !== null,
     ]).toEqual([true, false]);
+  });
+
+  test('does not take a double tap for the other person’s answer', async () => {
+    await openShow();
+    fireEvent.press(await screen.findByRole('radio', { name: 'Sur place ?' }));
+    expect(screen.queryByText('To have here?')).toBeNull();
   });
 
   test('keeps the meaning upright for the traveller when flipped', async () => {

@@ -169,6 +169,15 @@ describe('the card', () => {
     expect(await findCard(expectedName)).toBeVisible();
   });
 
+  test('forgets a manual choice after an hour', async () => {
+    await launchApp({}, standAtFlore);
+    await pressControl('Change place');
+    await setAppState('background');
+    await advanceTime(3_600_000);
+    await setAppState('active');
+    expect(await findCard('Café de Flore')).toBeVisible();
+  });
+
   test('opens Pharmacy at a Japanese drugstore', async () => {
     await launchApp(
       { installedCodes: ['ja'] },
@@ -236,6 +245,22 @@ describe('fallbacks', () => {
     await launchApp({}, configurePhone);
     await pressControl(/^Brasserie Lipp, 45 m/);
     expect(await screen.findByText('La choucroute.')).toBeVisible();
+  });
+
+  test('after a service failure, Try again appears once a query is allowed', async () => {
+    const phone = await launchApp({}, phone => (phone.server.placeStatus = 503));
+    await screen.findByText(/try again in half a minute/);
+    expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
+    await advanceTime(30_000);
+    Object.assign(phone.server, { placeStatus: 200, places: [createPlace()] });
+    await pressControl('Try again');
+    expect(await findCard('Café de Flore')).toBeVisible();
+  });
+
+  test('Essentials lists Japan’s numbers under a European language', async () => {
+    await launchApp();
+    await pressControl('Essentials');
+    expect(await screen.findByRole('button', { name: /^Call 119/ })).toBeVisible();
   });
 
   test('without a pack, Live asks for a language', async () => {

@@ -54,6 +54,7 @@ export function Button({
       accessibilityHint={hint}
       disabled={disabled}
       onPress={onPress}
+      pressedStyle={variant === 'primary' && styles.primaryPressed}
       style={[styles.button, styles[size], styles[variant], disabled && styles.disabled, style]}
     >
       {icon && <Icon icon={icon} size={size === 'small' ? 17 : 20} color={color} tone={tone} />}
@@ -83,6 +84,7 @@ const useStyles = createStyles(({ colors, tones }) => ({
   small: { minHeight: sizes.touchTarget, borderRadius: radius.m, paddingHorizontal: spacing.m },
   primary: { backgroundColor: colors.primary },
 
+  primaryPressed: { backgroundColor: colors.primaryPressed },
   secondary: { backgroundColor: colors.fill },
   tinted: { backgroundColor: tones.primary.background },
   plain: {},

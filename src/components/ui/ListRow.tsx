@@ -28,6 +28,7 @@ export function ListRow({ title, subtitle, leading, children, selection, onPress
       aria-checked={selection?.isChecked}
       onPress={onPress}
       style={styles.row}
+      isRow
       pressedStyle={styles.pressed}
     >
       {leading}

@@ -7,8 +7,10 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   /** The accessible name, which every control must have. */
   label: string;
   style?: StyleProp<ViewStyle>;
-  /** Replaces the default feedback, which scales the control down. */
+  /** Added while the control is pressed. */
   pressedStyle?: StyleProp<ViewStyle>;
+  /** A full-width row keeps its size when pressed; other controls scale down. */
+  isRow?: boolean;
   children?: ReactNode;
 }
 
@@ -20,6 +22,7 @@ export function Touchable({
   role = 'button',
   style,
   pressedStyle,
+  isRow,
   ...props
 }: TouchableProps) {
   const defaultPressedStyle = useReducedMotion() ? DIMMED_STYLE : SCALED_STYLE;
@@ -27,7 +30,7 @@ export function Touchable({
     <Pressable
       role={role}
       aria-label={label}
-      style={({ pressed }) => [style, pressed && (pressedStyle ?? defaultPressedStyle)]}
+      style={({ pressed }) => [style, pressed && [!isRow && defaultPressedStyle, pressedStyle]]}
       {...props}
     />
   );

@@ -42,11 +42,11 @@ export function useFavouriteActions() {
     onError: () => showToast({ tone: 'danger', message: 'Your favourites couldn’t be saved' }),
   });
   return {
-    star: (phrase: Phrase) => {
+    starPhrase: (phrase: Phrase) => {
       haptics.playTap();
       mutate(() => addFavourite(database, { phrase, createdAt: new Date().toISOString() }));
     },
-    unstar: (phrase: Phrase) => mutate(() => removeFavourite(database, phrase.id)),
+    unstarPhrase: (phrase: Phrase) => mutate(() => removeFavourite(database, phrase.id)),
     removeWithUndo: (favourite: Favourite) => {
       const action = {
         title: 'Undo',

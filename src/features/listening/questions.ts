@@ -8,6 +8,10 @@ const OPTION_COUNT = 4;
 const MIN_DISTRACTOR_WORD_COUNT = 4;
 const MAX_SHARED_WORD_RATIO = 0.4;
 
+/** Pleasantries that mean the same although they share no word. */
+const COURTESY_PATTERN =
+  /^(you’re welcome|not at all|(my|with|a) pleasure|no (problem|worries|trouble)|don’t (worry|mention)|(it|that)’s (all right|fine|nothing|ok)|never mind|of course|certainly|sure|gladly|go ahead|hello|good (morning|afternoon|evening|day)|welcome|goodbye|bye|see you|thank|same to you|you too|likewise)/i;
+
 export interface Question {
   /** What the traveller said. */
   phrase: Phrase;
@@ -30,10 +34,14 @@ function isDistinctMeaning(first: string, second: string): boolean {
   return sharedCount <= MAX_SHARED_WORD_RATIO * Math.min(firstWords.size, secondWords.size);
 }
 
+function isEquivalent(first: string, second: string): boolean {
+  return first === second || (COURTESY_PATTERN.test(first) && COURTESY_PATTERN.test(second));
+}
+
 /** The other replies to the same phrase are the most plausible, then replies of similar length. */
 function selectDistractors(answer: Response, responses: Response[], random: Random): string[] {
   const others = responses.filter(
-    other => other.target !== answer.target && other.meaning !== answer.meaning,
+    other => other.target !== answer.target && !isEquivalent(other.meaning, answer.meaning),
   );
   const siblings = others.filter(other => other.phraseId === answer.phraseId);
   const unrelated = others.filter(

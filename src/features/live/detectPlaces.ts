@@ -2,7 +2,7 @@ import type { DevicePosition } from '../../services/LocationProvider';
 import type { NearbyPlace } from '../../services/PlaceService';
 import type { Services } from '../../services/Services';
 
-export const MAX_ACCURACY_M = 200;
+const MAX_ACCURACY_M = 200;
 
 export type DetectionStatus =
   | 'notAsked'

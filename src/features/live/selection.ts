@@ -4,6 +4,7 @@ import { getDistanceM } from '../../utils/geometry';
 import type { LiveOption } from './liveOption';
 
 const MAX_DISPLACEMENT_M = { manual: 100, pinned: 25 };
+const MAX_AGE_MS = 60 * 60 * 1000;
 const MAX_AGE_WITHOUT_POSITION_MS = 10 * 60 * 1000;
 
 interface Observation {
@@ -22,8 +23,10 @@ export interface Selection extends Observation {
 
 /** A detection never replaces a choice, unless it shows that the user has moved on since. */
 export function isSelectionCurrent(selection: Selection, detection: Observation): boolean {
+  const ageMs = detection.timeMs - selection.timeMs;
+  if (ageMs >= MAX_AGE_MS) return false;
   if (!detection.position) return true;
-  if (!selection.position) return detection.timeMs - selection.timeMs < MAX_AGE_WITHOUT_POSITION_MS;
+  if (!selection.position) return ageMs < MAX_AGE_WITHOUT_POSITION_MS;
   const uncertaintyM = Math.max(selection.position.accuracyM, detection.position.accuracyM);
   return (
     getDistanceM(selection.position, detection.position) <=

@@ -31,7 +31,7 @@ function createSectionItems(title: string, phrases: Phrase[], canShow = false): 
     { type: 'section', key: `section:${title}`, title, count: phrases.length },
     ...phrases.map((phrase, index): PhraseListItem => ({
       type: 'phrase',
-      key: `${title}:${phrase.id}`,
+      key: phrase.id,
       phrase,
       canShow,
       ...getSegmentPosition(index, phrases.length),
@@ -44,16 +44,22 @@ export function createPhraseListItems(
   restrictions: DietaryRestriction[],
 ): PhraseListItem[] {
   const { scenario, venue, venuePhrases, scenarioPhrases, dietaryPhrases } = collection;
-  const needPhrases = restrictions.flatMap(restriction =>
-    dietaryPhrases
-      .filter(phrase => phrase.dietaryRestriction === restriction)
-      .slice(0, MAX_PHRASES_PER_NEED),
+  const needPhrases = restrictions.flatMap(restriction => {
+    const isRelevant = (phrase: Phrase) => phrase.dietaryRestriction === restriction;
+    return [
+      ...dietaryPhrases.filter(isRelevant).slice(0, MAX_PHRASES_PER_NEED),
+      ...venuePhrases.filter(isRelevant),
+    ];
+  });
+  const isUnlisted = (phrase: Phrase) => !needPhrases.includes(phrase);
+  const sections = groupBy(
+    scenarioPhrases.filter(isUnlisted),
+    phrase => phrase.section ?? scenario.title,
   );
-  const sections = groupBy(scenarioPhrases, phrase => phrase.section ?? scenario.title);
   return [
     ...createNoteItems('Good to know', venue ? venue.note : scenario.note),
     ...createSectionItems('Your needs', needPhrases, true),
-    ...createSectionItems(`At ${venue?.name}`, venuePhrases),
+    ...createSectionItems(`At ${venue?.name}`, venuePhrases.filter(isUnlisted)),
     ...createNoteItems(`${scenario.title} customs`, venue && scenario.note),
     ...[...sections].flatMap(([title, phrases]) => createSectionItems(title, phrases)),
   ];

@@ -13,6 +13,5 @@ export const UNIVERSAL_SCENARIO_KEYS = [
   'taxi',
 ];
 
-export const BASICS_KEY = 'basics';
 export const ALLERGIES_KEY = 'allergies_diet';
 export const MEDICAL_SCENARIO_KEYS = ['pharmacy', 'emergency', ALLERGIES_KEY];

@@ -1,5 +1,5 @@
 export const LINE_HEIGHT_RATIO = 1.25;
-export const MIN_FONT_SIZE = 18;
+const MIN_FONT_SIZE = 18;
 
 const MAX_FONT_SIZE = 52;
 const JAPANESE_CHARACTER = /[\u3040-\u9fff]/;

@@ -18,9 +18,10 @@ const MAX_JAPANESE_TARGET_LENGTH = 14;
 const MAX_ENGLISH_LENGTH = 34;
 const HOUR_MS = 60 * 60 * 1000;
 
-// Other scenarios also hold a few phrases about health or danger, such as a hotel's "I need a doctor".
+// Other scenarios also touch on health, danger or the toilet, mostly in these sections.
+const SENSITIVE_SECTION = /problem|security|allerg|diet|treatment/i;
 const SENSITIVE_ENGLISH =
-  /\b(allerg|ambulance|bleed|doctor|drown|emergenc|faint|hospital|hurt|ill\b|injur|medic|pain|police|pregnan|prescription|sick|seasick|stolen|stung|unwell|dizzy|help!)/i;
+  /\b(allerg|ambulance|bleed|dizzy|doctor|drown|drunk|emergenc|faint|hospital|hurt|ill\b|implant|injur|jellyfish|medic|naked|nude|pacemaker|pain|police|pregnan|prescription|seasick|sick|stolen|stung|toilet paper|unwell|urchin|wheelchair)/i;
 
 /** Anyone can read a lock screen, so medical and emergency scenarios stay off it. */
 export function selectWidgetScenarios(scenarios: Scenario[]): Scenario[] {
@@ -31,6 +32,7 @@ function isWidgetPhrase({
   languageCode,
   speakerRole,
   dietaryRestriction,
+  section,
   target,
   english,
 }: Phrase): boolean {
@@ -39,6 +41,7 @@ function isWidgetPhrase({
     dietaryRestriction === null &&
     target.length <= (languageCode === 'ja' ? MAX_JAPANESE_TARGET_LENGTH : MAX_TARGET_LENGTH) &&
     english.length <= MAX_ENGLISH_LENGTH &&
+    !SENSITIVE_SECTION.test(section ?? '') &&
     !SENSITIVE_ENGLISH.test(english)
   );
 }

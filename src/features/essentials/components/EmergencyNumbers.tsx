@@ -23,10 +23,11 @@ export function EmergencyNumbers({ numbers, onCall }: EmergencyNumbersProps) {
         const countries = formatList(countryCodes.map(getCountryName));
         return (
           <Touchable
-            key={`${number} ${label}`}
+            key={`${number} ${countries}`}
             label={`Call ${number}, ${label}, ${countries}`}
             onPress={() => onCall(number)}
             style={styles.row}
+            isRow
             pressedStyle={styles.pressed}
           >
             <Text variant="title" tone="danger" style={styles.number}>

@@ -7,14 +7,8 @@ import type { DietaryRestriction, EmergencyNumber, Scenario } from '../../../dat
 import { NeedsRow } from '../../needs/NeedsRow';
 import { NoPackState } from '../../packs/components/NoPackState';
 import { ScenarioGrid } from '../../scenarios/ScenarioGrid';
+import { getBundledNumbers } from '../bundledNumbers';
 import { EmergencyNumbers } from '../components/EmergencyNumbers';
-
-/** Shown until a pack brings its countries' own numbers. */
-const BUNDLED_NUMBERS: EmergencyNumber[] = [
-  { number: '112', label: 'All emergencies', countryCodes: ['EU', 'CH', 'TR'] },
-  { number: '119', label: 'Ambulance and fire', countryCodes: ['JP'] },
-  { number: '110', label: 'Police', countryCodes: ['JP'] },
-];
 
 interface EssentialsViewProps {
   scenarios: LoadState<Scenario[]>;
@@ -38,6 +32,7 @@ export function EssentialsView({
   onAddLanguage,
   onBack,
 }: EssentialsViewProps) {
+  const packNumbers = emergencyNumbers ?? [];
   return (
     <Screen header={<BackHeader title="Essentials" onBack={onBack} />}>
       <Loadable state={scenarios}>
@@ -55,7 +50,10 @@ export function EssentialsView({
               <NoPackState onAddLanguage={onAddLanguage} />
             )}
             <SectionHeader title="Emergency numbers" />
-            <EmergencyNumbers numbers={emergencyNumbers ?? BUNDLED_NUMBERS} onCall={onCall} />
+            <EmergencyNumbers
+              numbers={[...packNumbers, ...getBundledNumbers(packNumbers)]}
+              onCall={onCall}
+            />
           </ScreenScroll>
         )}
       </Loadable>

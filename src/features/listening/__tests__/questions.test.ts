@@ -34,6 +34,15 @@ test('a paraphrase of the answer is not an option', () => {
   );
 });
 
+test('two pleasantries are not offered together', () => {
+  const responses = [
+    createResponse('a', 'Not at all.'),
+    createResponse('a', 'You’re welcome.'),
+    createResponse('a', 'Mind the step.'),
+  ];
+  expect(getOptions(responses)).toEqual(['Not at all.', 'Mind the step.']);
+});
+
 test('another translation of the same reply is not an option', () => {
   const responses = [...ANSWERS, createResponse('b', 'Go and see our cashier.', ANSWERS[0].target)];
   expect(getOptions(responses)).not.toContain('Go and see our cashier.');

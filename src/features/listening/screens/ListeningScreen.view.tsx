@@ -1,6 +1,7 @@
 import Headphones from 'lucide-react-native/icons/headphones';
 import { View } from 'react-native';
 import { Button } from '../../../components/ui/Button';
+import { DoubleTapGuard } from '../../../components/ui/DoubleTapGuard';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { BackHeader } from '../../../components/ui/Header';
 import { Loadable, type LoadState } from '../../../components/ui/Loadable';
@@ -57,17 +58,19 @@ function QuestionPage({
           <MissingVoiceNotice code={question.phrase.languageCode} />
         </Stack>
         <SectionHeader title="What does it mean?" />
-        <Stack gap="s">
-          {question.options.map(meaning => (
-            <OptionButton
-              key={meaning}
-              meaning={meaning}
-              verdict={getVerdict(meaning)}
-              isDisabled={isAnswered}
-              onPress={() => onAnswer(meaning)}
-            />
-          ))}
-        </Stack>
+        <DoubleTapGuard>
+          <Stack gap="s">
+            {question.options.map(meaning => (
+              <OptionButton
+                key={meaning}
+                meaning={meaning}
+                verdict={getVerdict(meaning)}
+                isDisabled={isAnswered}
+                onPress={() => onAnswer(meaning)}
+              />
+            ))}
+          </Stack>
+        </DoubleTapGuard>
       </ScreenScroll>
       {isAnswered && (
         <ScreenFooter>

@@ -14,6 +14,8 @@ import type { DetectionStatus } from '../detectPlaces';
 export type FallbackStatus = Exclude<DetectionStatus, 'detected'> | 'locating' | 'nothingNearby';
 
 export interface StatusActions {
+  /** False while a retry would only repeat the last answer. */
+  canQueryAgain: boolean;
   onRetry: () => void;
   onRequestPermission: () => void;
   onOpenPermissionSettings: () => void;
@@ -28,6 +30,7 @@ interface StatusNoticeProps {
 
 function getNotice({ status, cityName, actions }: StatusNoticeProps): NoticeProps {
   const retry = { title: 'Try again', onPress: actions.onRetry };
+  const queryAgain = actions.canQueryAgain ? retry : undefined;
   const openSettings = { title: 'Open Settings', onPress: actions.onOpenPermissionSettings };
   const cityPrefix = cityName ? `You’re in ${cityName}. ` : '';
   const notices: Record<FallbackStatus, NoticeProps> = {
@@ -70,14 +73,14 @@ function getNotice({ status, cityName, actions }: StatusNoticeProps): NoticeProp
     serviceFailure: {
       tone: 'warning',
       icon: CloudOff,
-      message: 'Places couldn’t be looked up. Your phrases still work.',
-      action: retry,
+      message: 'Places couldn’t be looked up. Pick one below, or try again in half a minute.',
+      action: queryAgain,
     },
     nothingNearby: {
       tone: 'primary',
       icon: MapPin,
       message: `${cityPrefix}There’s no place that Earshot knows right here.`,
-      action: retry,
+      action: queryAgain,
     },
   };
   return notices[status];

@@ -2,10 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { showToast } from '../../../components/ui/Toast';
 import type { LanguageCode } from '../../../database/models';
+import { useHasElapsed } from '../../../utils/useHasElapsed';
 import type { FallbackStatus } from '../components/StatusNotice';
 import type { LiveOption } from '../liveOption';
 import { MAX_CHIP_COUNT } from '../rankPlaces';
 import { isSelectionCurrent, type Selection } from '../selection';
+import { QUERY_INTERVAL_MS } from '../throttlePlaceService';
 import { useDetection } from './useDetection';
 import { type Surroundings, useSurroundings } from './useSurroundings';
 
@@ -35,6 +37,7 @@ export function useLiveContext(languageCode: LanguageCode | null) {
   } = useDetection(languageCode !== null);
   const navigation = useNavigation();
   const surroundings = useSurroundings(languageCode, detection);
+  const canQueryAgain = useHasElapsed(QUERY_INTERVAL_MS, dataUpdatedAt);
   const [lastSelection, setSelection] = useState<Selection | null>(null);
   const [isRefreshing, setIsRefreshing] = useState(false);
 
@@ -43,6 +46,7 @@ export function useLiveContext(languageCode: LanguageCode | null) {
     isSelectionCurrent(lastSelection, { position: detection?.position, timeMs: dataUpdatedAt })
       ? lastSelection
       : null;
+  if (lastSelection && !selection) setSelection(null);
   const shownOption = selection ? selection.option : (surroundings?.detectedOption ?? null);
   const options = surroundings?.options ?? [];
 
@@ -51,7 +55,7 @@ export function useLiveContext(languageCode: LanguageCode | null) {
       showToast({ tone: 'warning', message: 'Nearby places unavailable' });
   }, [detection?.status, dataUpdatedAt]);
 
-  function select(option: LiveOption | null, origin: Selection['origin']) {
+  function saveSelection(option: LiveOption | null, origin: Selection['origin']) {
     // While a detection is running, the last position may be hours old.
     const position = isFetching ? undefined : detection?.position;
     setSelection({ option, origin, languageCode, position, timeMs: Date.now() });
@@ -59,7 +63,7 @@ export function useLiveContext(languageCode: LanguageCode | null) {
 
   // Position noise must not swap the list while the user is reading one of its phrases.
   const pinDetectedOption = useEffectEvent(() => {
-    if (!selection && shownOption && !isFetching) select(shownOption, 'pinned');
+    if (!selection && shownOption && !isFetching) saveSelection(shownOption, 'pinned');
   });
   useEffect(() => navigation.addListener('blur', () => pinDetectedOption()), [navigation]);
 
@@ -69,8 +73,9 @@ export function useLiveContext(languageCode: LanguageCode | null) {
     city: surroundings?.city,
     fallbackStatus: getFallbackStatus(surroundings, isFetching),
     isRefreshing,
-    select: (option: LiveOption | null) => select(option, 'manual'),
-    refresh: async () => {
+    canQueryAgain,
+    selectOption: (option: LiveOption | null) => saveSelection(option, 'manual'),
+    refreshDetection: async () => {
       setSelection(null);
       setIsRefreshing(true);
       await refetch();

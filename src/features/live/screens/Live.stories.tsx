@@ -55,6 +55,7 @@ export default {
     cityName: 'Paris',
     fallbackStatus: null,
     statusActions: {
+      canQueryAgain: true,
       onRetry: doNothing,
       onRequestPermission: doNothing,
       onOpenPermissionSettings: doNothing,

@@ -21,8 +21,16 @@ export function LiveScreen({ navigation }: TabScreenProps<'Live'>) {
   const languageCode = languageSelector.currentCode;
   const packs = useInstalledPacks();
   const scenarios = useScenarios(languageCode);
-  const { option, chips, city, fallbackStatus, isRefreshing, select, refresh } =
-    useLiveContext(languageCode);
+  const {
+    option,
+    chips,
+    city,
+    fallbackStatus,
+    isRefreshing,
+    canQueryAgain,
+    selectOption,
+    refreshDetection,
+  } = useLiveContext(languageCode);
   const locationAccess = useLocationAccess();
   const hasNewPack = useStore(packManager.store, activity => activity.hasNewPack);
   const [dismissedCityId, setDismissedCityId] = useState<string | null>(null);
@@ -37,7 +45,8 @@ export function LiveScreen({ navigation }: TabScreenProps<'Live'>) {
       cityName={city?.name}
       fallbackStatus={fallbackStatus}
       statusActions={{
-        onRetry: () => void refresh(),
+        canQueryAgain,
+        onRetry: () => void refreshDetection(),
         onRequestPermission: () => void locationAccess.requestPermission(),
         onOpenPermissionSettings: locationAccess.openPermissionSettings,
         onOpenLocationSettings: locationAccess.openLocationSettings,
@@ -57,8 +66,8 @@ export function LiveScreen({ navigation }: TabScreenProps<'Live'>) {
         actions: usePhraseActions(),
       }}
       isRefreshing={isRefreshing}
-      onRefresh={() => void refresh()}
-      onSelect={select}
+      onRefresh={() => void refreshDetection()}
+      onSelect={selectOption}
       onOpenEssentials={() => navigation.navigate('Essentials')}
       onOpenSearch={code => navigation.navigate('Search', { languageCode: code })}
     />

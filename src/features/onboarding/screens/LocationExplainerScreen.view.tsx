@@ -1,6 +1,7 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { Button } from '../../../components/ui/Button';
+import { DoubleTapGuard } from '../../../components/ui/DoubleTapGuard';
 import { FactRow } from '../../../components/ui/FactRow';
 import { Stack } from '../../../components/ui/Stack';
 import { PackList } from '../../packs/components/PackList';
@@ -29,10 +30,10 @@ export function LocationExplainerView({
       title="The right phrases, as you walk in"
       message="With your location, Earshot recognises the café, pharmacy or station that you’re in."
       footer={
-        <>
+        <DoubleTapGuard>
           <Button title="Allow" onPress={onAllow} />
           <Button title="Not now" variant="plain" onPress={onSkip} />
-        </>
+        </DoubleTapGuard>
       }
     >
       <Stack gap="l">

@@ -48,6 +48,7 @@ export function LineRow({
         accessibilityHint="Opens the phrase and its replies"
         onPress={onPress}
         style={StyleSheet.absoluteFill}
+        isRow
         pressedStyle={styles.pressed}
         {...accessibilityProps}
       />

@@ -9,13 +9,13 @@ export function PhraseDetailScreen({ navigation, route }: RootScreenProps<'Phras
   const { phraseId } = route.params;
   const detail = usePhraseDetail(phraseId);
   const isFavourite = useIsFavourite(phraseId);
-  const { star, unstar } = useFavouriteActions();
+  const { starPhrase, unstarPhrase } = useFavouriteActions();
   return (
     <PhraseDetailView
       detail={detail}
       pack={useInstalledPack(detail.data?.phrase.languageCode)}
       isFavourite={isFavourite}
-      onToggleFavourite={isFavourite ? unstar : star}
+      onToggleFavourite={isFavourite ? unstarPhrase : starPhrase}
       onShow={isFeminine => navigation.navigate('Show', { phraseId, isFeminine })}
       onBack={() => closeScreen(navigation)}
     />

@@ -2,6 +2,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import X from 'lucide-react-native/icons/x';
 import { ScrollView, StatusBar, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DoubleTapGuard } from '../../../components/ui/DoubleTapGuard';
 import { BackHeader } from '../../../components/ui/Header';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Loadable, type LoadState } from '../../../components/ui/Loadable';
@@ -88,7 +89,7 @@ function Stage({
             {phrase.english}
           </Text>
         </View>
-        <View
+        <DoubleTapGuard
           role="radiogroup"
           style={[styles.answers, !isFlipped && { paddingBottom: insets.bottom + spacing.l }]}
         >
@@ -105,7 +106,7 @@ function Stage({
               onPress={() => onSelect(response)}
             />
           ))}
-        </View>
+        </DoubleTapGuard>
       </ScrollView>
     </View>
   );

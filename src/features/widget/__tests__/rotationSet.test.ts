@@ -44,6 +44,7 @@ test('each link opens the phrase shown', () => {
 test.each([
   ['a long phrase', { target: 'Une phrase beaucoup trop longue pour le widget' }],
   ['a medical phrase of another scenario', { english: 'I need a doctor.' }],
+  ['a phrase about a problem', { section: 'Problems' }],
   ['a dietary phrase', { dietaryRestriction: 'halal' }],
 ])('%s is left out', (_, fields) => {
   expect(createRotationSet([], [createPhrase(0, fields)]).phrases).toEqual([]);
