@@ -21,7 +21,7 @@ venues:
           - target: Sì, ma ora c’è la liturgia ortodossa.
             meaning: Yes, but the Orthodox liturgy is on now.
       where-get-saints-holy:
-        target: Dove si trova la santa manna?
+        target: Dove posso prendere la santa manna?
         english: Where can I get the saint’s holy “manna” water?
         responses:
           - target: Al negozio, in boccette.
@@ -34,11 +34,11 @@ venues:
         responses:
           - target: Quella rossa dietro la grata.
             meaning: The red one behind the grille.
-          - target: Di sotto, piena di bigliettini.
-            meaning: Downstairs, surrounded by little notes.
+          - target: Quella nella cripta, con i bigliettini intorno.
+            meaning: The one in the crypt, with little notes around it.
       he-same-saint-father:
-        target: È lo stesso santo di Babbo Natale?
-        english: Is he the same saint as Father Christmas?
+        target: È il santo che ha ispirato Babbo Natale?
+        english: Is he the saint who inspired Father Christmas?
         responses:
           - target: Proprio lui.
             meaning: The very same.
@@ -64,8 +64,8 @@ venues:
           - target: Riapre alle quattro.
             meaning: It reopens at four.
       when-sun-line-up:
-        target: Quando il sole combacia con il rosone sul pavimento?
-        english: When does the sun line up with the rose on the floor?
+        target: Quand’è che la luce del rosone combacia con il disegno sul pavimento?
+        english: When does the light from the rose window line up with the design on the floor?
         responses:
           - target: Al solstizio d’estate.
             meaning: At the summer solstice.
@@ -77,7 +77,7 @@ venues:
         responses:
           - target: Negli scavi, con pesci e polpi.
             meaning: In the excavations, with fish and octopus.
-          - target: Sotto di noi, cinque metri.
+          - target: Cinque metri sotto di noi.
             meaning: Five metres below us.
       exultet-scrolls-here:
         target: I rotoli dell’Exultet sono qui?
@@ -123,12 +123,12 @@ venues:
           - target: Guardi anche i capitelli.
             meaning: Look at the capitals too.
       was-sea-moat:
-        target: Nel fossato c’era il mare?
-        english: Was there sea in the moat?
+        target: Il mare arrivava fino al castello?
+        english: Did the sea come right up to the castle?
         responses:
-          - target: Il mare toccava il lato nord.
-            meaning: The sea touched the north side.
-          - target: Sì, prima della strada.
+          - target: Sì, bagnava il lato nord.
+            meaning: Yes, it washed the north side.
+          - target: Sì, prima che facessero la strada.
             meaning: Yes, before the road was built.
   arco-basso:
     name: Arco Basso
@@ -154,8 +154,8 @@ venues:
         responses:
           - target: Sì, sono ancora morbide.
             meaning: Yes, they’re still soft.
-          - target: Quelle sono secche, per viaggiare.
-            meaning: Those are dried, for travelling.
+          - target: No, quelle sono secche, reggono il viaggio.
+            meaning: No, those are dried. They travel well.
       dark-ones-burnt-wheat:
         target: Quelle scure sono di grano arso?
         english: Are the dark ones burnt wheat?
@@ -226,7 +226,7 @@ venues:
       is working on stage.
     phrases:
       how-long-was-closed:
-        target: Quanto è rimasto chiuso dopo il rogo?
+        target: Quanto è rimasto chiuso dopo l’incendio?
         english: How long was it closed after the fire?
         responses:
           - target: Diciotto anni.
@@ -242,13 +242,13 @@ venues:
           - target: Sì, le mostro una foto.
             meaning: Yes, I’ll show you a photo.
       who-were-brothers-who:
-        target: Chi erano i fratelli che lo costruirono?
-        english: Who were the brothers who built it?
+        target: Chi erano i fratelli Petruzzelli?
+        english: Who were the Petruzzelli brothers?
         responses:
           - target: Due commercianti di tessuti.
             meaning: Two cloth merchants.
-          - target: Commercianti, con i loro soldi.
-            meaning: Merchants, using their own money.
+          - target: Quelli che hanno costruito il teatro, a spese loro.
+            meaning: The men who built the theatre, at their own expense.
       top-gallery-seats-concert:
         target: Ci sono posti nel loggione per il concerto?
         english: Are there top gallery seats for the concert?
@@ -329,9 +329,9 @@ venues:
         target: Avete dei De Nittis?
         english: Do you have any De Nittis?
         responses:
-          - target: Qualcuno, nell’Ottocento.
+          - target: Qualcuno, nelle sale dell’Ottocento.
             meaning: A few, in the nineteenth-century rooms.
-          - target: Sì, ma i più sono a Barletta.
+          - target: Sì, ma la maggior parte è a Barletta.
             meaning: Yes, but most are in Barletta.
       blue-square-pascalis-sea:
         target: Dove sono le Pozzanghere di Pascali?
@@ -352,7 +352,7 @@ venues:
       Bring your own towel and shade.
     phrases:
       swimming-banned-after-yesterdays:
-        target: Dopo la pioggia di ieri c’è il divieto?
+        target: Dopo la pioggia di ieri c’è il divieto di balneazione?
         english: Is swimming banned after yesterday’s rain?
         responses:
           - target: Sì, fino a domani.
@@ -363,10 +363,10 @@ venues:
         target: Perché la spiaggia ha questo nome?
         english: Why does the beach have this name?
         responses:
-          - target: Era il pranzo che ci si portava.
-            meaning: Bread and tomato was the lunch people brought.
-          - target: Perché è la spiaggia di tutti.
-            meaning: Because it’s the people’s beach.
+          - target: Era il pranzo che ci si portava da casa.
+            meaning: Bread and tomato was the lunch people brought from home.
+          - target: Perché qui si veniva a mangiare pane e pomodoro.
+            meaning: Because people came here to eat bread and tomato.
       sheltered-north-west-wind:
         target: Con il maestrale è riparata?
         english: Is it sheltered in the north-west wind?
@@ -376,8 +376,8 @@ venues:
           - target: No, oggi è per chi fa surf.
             meaning: No, today it’s for surfers.
       lamp-posts-lead-old:
-        target: Seguendo i lampioni arrivo a Bari Vecchia?
-        english: Will the lamp posts lead me to the old town?
+        target: Seguendo il lungomare arrivo a Bari Vecchia?
+        english: Will the seafront take me to the old town?
         responses:
           - target: Sì, con il mare a destra.
             meaning: Yes, with the sea on your right.
@@ -393,11 +393,11 @@ venues:
       on “cono” or “coppetta” while you wait. When asked “Panna?”, say yes if you want whipped cream on top.
     phrases:
       almonds-toritto:
-        target: La mandorla è quella di Toritto?
-        english: Are the almonds from Toritto?
+        target: Usate le mandorle di Toritto?
+        english: Do you use almonds from Toritto?
         responses:
-          - target: Sono pugliesi, la assaggi.
-            meaning: They’re Apulian. Have a taste.
+          - target: Sono pugliesi. Vuole assaggiare?
+            meaning: They’re Apulian. Would you like a taste?
           - target: Chiedo in laboratorio.
             meaning: I’ll ask in the kitchen.
       flavour-apulian-figs:
@@ -437,7 +437,7 @@ venues:
         target: Il treno per Matera parte da un’altra stazione?
         english: Does the Matera train leave from another station?
         responses:
-          - target: Sì, dalle Appulo Lucane, qui a sinistra.
+          - target: Sì, da quella delle Appulo Lucane, qui a sinistra.
             meaning: Yes, the Appulo Lucane one, to the left.
           - target: Sì, e spesso si cambia ad Altamura.
             meaning: Yes, and you often change at Altamura.
@@ -450,7 +450,7 @@ venues:
           - target: Dipende dall’orario, controllo.
             meaning: It depends on the time. I’ll check.
       lecce-train-stop-polignano:
-        target: Quello per Lecce ferma a Polignano?
+        target: Il treno per Lecce ferma a Polignano?
         english: Does the Lecce train stop at Polignano?
         responses:
           - target: Il regionale sì.

@@ -14,8 +14,8 @@ venues:
       charge.
     phrases:
       when-sun-hit-meridian:
-        target: A che ora il sole tocca la meridiana?
-        english: When does the sun hit the meridian line?
+        target: A che ora passa il sole sulla meridiana?
+        english: When does the sun cross the meridian line?
         responses:
           - target: Verso mezzogiorno, d’estate dopo l’una.
             meaning: Around noon, or after one in summer.
@@ -25,10 +25,10 @@ venues:
         target: Perché la facciata è rimasta a metà?
         english: Why was the façade left half done?
         responses:
-          - target: Mancarono i soldi e l’accordo.
-            meaning: They lacked money and agreement.
-          - target: Doveva superare San Pietro, dicono.
-            meaning: It was to outdo St Peter’s, they say.
+          - target: Mancavano i soldi e non si trovò un accordo.
+            meaning: Money was short, and they never agreed on a design.
+          - target: Dicono che il papa abbia bloccato i lavori.
+            meaning: They say the Pope stopped the work.
       which-chapel-fresco-hell:
         target: In quale cappella è l’affresco dell’Inferno?
         english: Which chapel has the fresco of Hell?
@@ -41,8 +41,8 @@ venues:
         target: Questo non è il duomo di Bologna?
         english: Isn’t this Bologna’s cathedral?
         responses:
-          - target: No, è in via Indipendenza.
-            meaning: No, that’s in Via Indipendenza.
+          - target: No, la cattedrale è in via Indipendenza.
+            meaning: No, the cathedral is in Via Indipendenza.
           - target: No, questa è la chiesa del Comune.
             meaning: No, this is the city’s own church.
       chapel-ticket:
@@ -75,24 +75,24 @@ venues:
         target: Le dissezioni si facevano su quel tavolo?
         english: Were dissections done on that table?
         responses:
-          - target: Lì al centro, d’inverno.
-            meaning: There in the middle, in winter.
+          - target: Lì al centro, ma il tavolo è una copia.
+            meaning: There in the middle, but the table is a copy.
           - target: Sì, a lume di candela.
             meaning: Yes, by candlelight.
       who-skinned-men:
         target: Chi sono gli Spellati?
         english: Who are the Skinned Men?
         responses:
-          - target: Le due statue sopra la cattedra.
-            meaning: The two statues above the lecturer’s chair.
-          - target: Modelli di muscoli, in legno.
-            meaning: Wooden models of the muscles.
+          - target: Le due statue ai lati della cattedra.
+            meaning: The two statues on either side of the lecturer’s chair.
+          - target: Due statue di legno con i muscoli in vista.
+            meaning: Two wooden statues with their muscles exposed.
       why-hall-called-stabat:
         target: Perché la sala si chiama Stabat Mater?
         english: Why is the hall called Stabat Mater?
         responses:
-          - target: Per l’opera di Rossini eseguita qui.
-            meaning: After Rossini’s work, performed here.
+          - target: Qui fu eseguito lo Stabat Mater di Rossini.
+            meaning: Rossini’s Stabat Mater was performed here.
           - target: Per un concerto diretto da Donizetti.
             meaning: After a concert conducted by Donizetti.
   basilica-di-santo-stefano:
@@ -116,7 +116,7 @@ venues:
         target: Qual è la copia del Santo Sepolcro?
         english: Which is the copy of the Holy Sepulchre?
         responses:
-          - target: Quella tonda, la porta a sinistra.
+          - target: Quella tonda, dalla porta a sinistra.
             meaning: The round one, through the left door.
           - target: È proprio questa!
             meaning: It’s this very one!
@@ -175,7 +175,7 @@ venues:
         target: Si può salire a vedere i colli dalla cupola?
         english: Can we go up the dome to see the hills?
         responses:
-          - target: Sì, per la scala a chiocciola.
+          - target: Sì, dalla scala a chiocciola.
             meaning: Yes, by the spiral staircase.
           - target: Riapre nel pomeriggio.
             meaning: It reopens this afternoon.
@@ -252,8 +252,8 @@ venues:
         responses:
           - target: Sì, quella che corre.
             meaning: Yes, the one running.
-          - target: Sì, guardi il velo nel vento.
-            meaning: Yes, look at her veil in the wind.
+          - target: Sì, guardi il velo gonfiato dal vento.
+            meaning: Yes, look at her veil billowing in the wind.
       was-hospital-here:
         target: Qui c’era un ospedale?
         english: Was there a hospital here?
@@ -300,8 +300,8 @@ venues:
         target: È questo l’organo che suonò Mozart?
         english: Is this the organ Mozart played?
         responses:
-          - target: È nella cappella del Rosario.
-            meaning: It’s in the Rosary chapel.
+          - target: No, quello è nella cappella del Rosario.
+            meaning: No, that one is in the Rosary chapel.
           - target: Sì, aveva quattordici anni.
             meaning: Yes, he was fourteen.
   mambo:
@@ -319,15 +319,15 @@ venues:
         responses:
           - target: Sì, al primo piano.
             meaning: Yes, on the first floor.
-          - target: Una parte è in viaggio.
-            meaning: Some are on tour.
+          - target: Sì, ma alcune sono in prestito.
+            meaning: Yes, but some are on loan.
       also-visit-studio-his:
         target: Si visita anche lo studio con le sue bottiglie?
         english: Can I also visit the studio with his bottles?
         responses:
           - target: È a casa sua, in via Fondazza.
             meaning: It’s at his house, in Via Fondazza.
-          - target: Sì, ma apre pochi giorni.
+          - target: Sì, ma apre solo in certi giorni.
             meaning: Yes, but it only opens some days.
       was-building-bakery:
         target: Questo edificio era un forno?
@@ -365,8 +365,8 @@ venues:
           - target: Strade e pozzi antichi.
             meaning: Ancient streets and wells.
       use-walkway-through-excavations:
-        target: Si può percorrere la passerella degli scavi?
-        english: Can we use the walkway through the excavations?
+        target: Si può scendere a vedere gli scavi?
+        english: Can we go down to see the excavations?
         responses:
           - target: Sì, scenda di un piano.
             meaning: Yes, go down one floor.
@@ -381,13 +381,13 @@ venues:
           - target: Sì, serve solo per il prestito.
             meaning: Yes, you only need one to borrow.
       whose-photos-wall-outside:
-        target: Di chi sono le foto sul muro fuori?
-        english: Whose are the photos on the wall outside?
+        target: Chi sono le persone nelle foto qui fuori?
+        english: Who are the people in the photos outside?
         responses:
-          - target: Dei partigiani caduti.
-            meaning: Partisans who were killed.
-          - target: Le misero le famiglie dopo la guerra.
-            meaning: Families put them up after the war.
+          - target: I partigiani caduti.
+            meaning: The partisans who were killed.
+          - target: Partigiani. Le prime foto le portarono le famiglie.
+            meaning: Partisans. Their families brought the first photos.
   mercato-delle-erbe:
     name: Mercato delle Erbe
     scenario: supermarket
@@ -403,12 +403,12 @@ venues:
         target: Un pezzo di parmigiano di trenta mesi.
         english: A piece of thirty-month Parmesan.
         responses:
-          - target: Con la crosta o il cuore?
-            meaning: With rind or from the centre?
+          - target: Con la crosta o senza?
+            meaning: With or without rind?
           - target: Ho il ventiquattro e il trentasei.
             meaning: I have twenty-four and thirty-six.
       squacquerone-cheese-go-tigelle:
-        target: Lo squacquerone va con le tigelle?
+        target: Lo squacquerone sta bene con le tigelle?
         english: Does squacquerone cheese go with tigelle breads?
         responses:
           - target: Benissimo, con un po’ di rucola.
@@ -424,8 +424,8 @@ venues:
           - target: No, per quelle è presto.
             meaning: No, it’s too early for those.
       eat-markets-wings-evening:
-        target: La sera si mangia nelle ali del mercato?
-        english: Can we eat in the market’s wings in the evening?
+        target: La sera si può cenare dentro il mercato?
+        english: Can we have dinner inside the market in the evening?
         responses:
           - target: Sì, entri da via Belvedere.
             meaning: Yes, come in from Via Belvedere.
@@ -441,7 +441,7 @@ venues:
       a long table.
     phrases:
       bring-own-food:
-        target: Possiamo portare da mangiare da fuori?
+        target: Possiamo portarci da mangiare?
         english: Can we bring in our own food?
         responses:
           - target: Certo, basta che beviate.
@@ -457,8 +457,8 @@ venues:
           - target: Vi conviene la bottiglia.
             meaning: You’re better off with a bottle.
       squeeze-big-table:
-        target: Possiamo stringerci a questo tavolone?
-        english: Can we squeeze in at this big table?
+        target: Possiamo sederci anche noi a questo tavolo?
+        english: Can we join you at this table?
         responses:
           - target: Venite, c’è posto.
             meaning: Come on, there’s room.
@@ -503,8 +503,8 @@ venues:
         target: Il culatello è più dolce del prosciutto?
         english: Is culatello sweeter than ham?
         responses:
-          - target: Più intenso, lo senta.
-            meaning: More intense. Try it.
+          - target: È più intenso, lo assaggi.
+            meaning: It’s more intense. Try it.
           - target: È la parte più pregiata.
             meaning: It’s the finest cut.
       what-were-hooks-ceiling:
@@ -526,8 +526,8 @@ venues:
       scatola”, the decorated box.
     phrases:
       two-diamonds-rice-cake:
-        target: Due rombi di torta di riso.
-        english: Two diamonds of rice cake.
+        target: Due pezzi di torta di riso.
+        english: Two pieces of rice cake.
         responses:
           - target: Sa che ci sono le mandorle?
             meaning: You know it has almonds?
@@ -537,7 +537,7 @@ venues:
         target: Il certosino si trova solo a Natale?
         english: Is certosino spice cake only sold at Christmas?
         responses:
-          - target: Da noi quasi tutto l’anno.
+          - target: Da noi c’è quasi tutto l’anno.
             meaning: We have it most of the year.
           - target: No, e dura per mesi.
             meaning: No, and it keeps for months.
@@ -553,7 +553,7 @@ venues:
         target: La sfoglia è tirata al mattarello?
         english: Is the pasta rolled by hand?
         responses:
-          - target: Questa sì, senta com’è ruvida.
+          - target: Questa sì, guardi com’è ruvida.
             meaning: This one is. See how rough it is.
           - target: Chiedo alle signore in laboratorio.
             meaning: I’ll ask the ladies in the kitchen.
@@ -635,8 +635,8 @@ venues:
         target: La panchina di Lucio Dalla è in questa piazza?
         english: Is the Lucio Dalla bench in this square?
         responses:
-          - target: Guardi nel giardino.
-            meaning: Look in the garden.
+          - target: Provi a guardare nel giardino.
+            meaning: Try looking in the garden.
           - target: Sì, lui abitava qui da bambino.
             meaning: Yes, he lived here as a boy.
   bologna-centrale:
@@ -645,9 +645,9 @@ venues:
     position: [44.5062, 11.3428]
     matchRadiusM: 280
     note: >-
-      High-speed trains use platforms deep underground, a good ten minutes from the entrance. Platforms marked “est”
-      or “ovest” are separate bays at either end. Look for “AV” beside your train and start down early. Platforms
-      marked “est” or “ovest” are separate bays, so repeat that word when asking the way.
+      High-speed trains use platforms deep underground, a good ten minutes from the entrance. Look for “AV” beside
+      your train and start down early. Platforms marked “est” or “ovest” are separate bays, so repeat that word when
+      asking the way.
     phrases:
       how-long-take-get:
         target: Quanto ci vuole per scendere ai binari dell’alta velocità?
@@ -655,11 +655,11 @@ venues:
         responses:
           - target: Dieci minuti buoni.
             meaning: A good ten minutes.
-          - target: Sono tre piani sotto, si muova ora.
+          - target: Sono tre piani sotto, si avvii subito.
             meaning: They’re three floors down. Go now.
       three-west-different-platform:
-        target: Il tre ovest è diverso dal binario tre?
-        english: Is three west different from platform three?
+        target: Il binario tre ovest è diverso dal binario tre?
+        english: Is platform three west different from platform three?
         responses:
           - target: Sì, è nel piazzale laterale.
             meaning: Yes, it’s in the side bay.
@@ -691,7 +691,7 @@ venues:
       own fare, and keep your ticket or bank card ready for the exit gate. Its cars are small, so allow for a queue.
     phrases:
       pay-monorail-barrier:
-        target: Sulla monorotaia si paga al tornello?
+        target: Per la monorotaia si paga al tornello?
         english: Do I pay for the monorail at the barrier?
         responses:
           - target: Sì, con la carta.

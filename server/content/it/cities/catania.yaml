@@ -62,8 +62,8 @@ venues:
         responses:
           - target: Alte un dito?
             meaning: A finger thick?
-          - target: Per arrostire le taglio sottili.
-            meaning: I’ll cut them thin for grilling.
+          - target: Se le fa alla griglia, le taglio sottili.
+            meaning: If you’re grilling them, I’ll cut them thin.
       what-little-anchovies-called:
         target: Come si chiamano queste alici piccole?
         english: What are these little anchovies called?
@@ -76,18 +76,18 @@ venues:
         target: Posso fotografare il banco con il tonno?
         english: May I photograph the stall with the tuna?
         responses:
-          - target: Faccia, e prenda anche me!
+          - target: Faccia pure, e fotografi anche me!
             meaning: Go on, and get me in too!
           - target: Sì, ma lasci passare i clienti.
             meaning: Yes, but let customers through.
       soda-lemon-salt-kiosk:
-        target: Un seltz limone e sale, per favore.
-        english: A soda water with lemon and salt, please.
+        target: Dov’è un chiosco per bere un seltz limone e sale?
+        english: Where’s a kiosk for a soda water with lemon and salt?
         responses:
-          - target: Lo beva tutto d’un fiato.
-            meaning: Drink it in one go.
-          - target: Poco sale o normale?
-            meaning: A little salt or the usual?
+          - target: Qui dietro, lo beva tutto d’un fiato.
+            meaning: Just behind here. Drink it in one go.
+          - target: Ce n’è uno appena fuori dal mercato.
+            meaning: There’s one just outside the market.
   monastero-dei-benedettini:
     name: Monastero dei Benedettini
     scenario: museum
@@ -108,13 +108,13 @@ venues:
           - target: Sì, sopra c’è un giardino.
             meaning: Yes, there’s a garden on top.
       monks-kitchens-tour:
-        target: Le cucine dei monaci sono nel giro?
-        english: Are the monks’ kitchens on the tour?
+        target: La visita comprende le cucine dei monaci?
+        english: Does the tour include the monks’ kitchens?
         responses:
-          - target: Sì, con le cantine.
-            meaning: Yes, with the cellars.
-          - target: Sì, solo con la guida.
-            meaning: Yes, only with the guide.
+          - target: Sì, e anche le cantine.
+            meaning: Yes, and the cellars too.
+          - target: Sì, ma solo quella guidata.
+            meaning: Yes, but only the guided one.
       enter-cloisters-during-classes:
         target: Posso entrare nei chiostri anche se c’è lezione?
         english: Can I enter the cloisters during classes?
@@ -191,11 +191,11 @@ venues:
         responses:
           - target: Guardi il cartellone della stagione.
             meaning: Have a look at the season’s programme.
-          - target: No, ma c’è un altro Bellini.
-            meaning: No, but there’s another Bellini.
+          - target: No, ma c’è un’altra opera di Bellini.
+            meaning: No, but there’s another Bellini opera.
       his-operas-painted-ceiling:
-        target: Sul soffitto sono dipinte le sue opere?
-        english: Are his operas painted on the ceiling?
+        target: Sul soffitto sono dipinte le opere di Bellini?
+        english: Are Bellini’s operas painted on the ceiling?
         responses:
           - target: Sì, con lui al centro.
             meaning: Yes, with him in the middle.
@@ -207,8 +207,8 @@ venues:
         responses:
           - target: Solo in rare occasioni.
             meaning: Only on rare occasions.
-          - target: Oggi è alzato per le scene.
-            meaning: It’s raised for the scenery today.
+          - target: Oggi no, stanno montando le scene.
+            meaning: Not today, they’re putting up the scenery.
       wheres-sound-best-stalls:
         target: Dove si sente meglio, in platea o in galleria?
         english: Where’s the sound best, stalls or gallery?
@@ -307,8 +307,8 @@ venues:
         responses:
           - target: A raffinare lo zolfo.
             meaning: Refining sulphur.
-          - target: Erano fabbriche di zolfo.
-            meaning: They were sulphur works.
+          - target: Erano le raffinerie di zolfo.
+            meaning: They were the sulphur refineries.
   pasticceria-savia:
     name: Pasticceria Savia
     scenario: pasticceria
@@ -365,8 +365,8 @@ venues:
         target: Granita mandorla e caffè, con la brioche.
         english: Almond and coffee granita, with a brioche.
         responses:
-          - target: La brioche calda?
-            meaning: The brioche warm?
+          - target: La brioche la vuole calda?
+            meaning: Would you like the brioche warm?
           - target: Panna sopra?
             meaning: Cream on top?
       dip-brioche-granita:
@@ -386,8 +386,8 @@ venues:
           - target: Solo d’estate, provi il pistacchio.
             meaning: Only in summer. Try pistachio.
       iris-bun-fried:
-        target: L’iris è fritto?
-        english: Is the iris bun fried?
+        target: L’iris lo fate fritto?
+        english: Do you fry the iris buns?
         responses:
           - target: Sì, ripieno di crema.
             meaning: Yes, and filled with custard.
@@ -434,8 +434,8 @@ venues:
         responses:
           - target: Tolga le foglie bruciate.
             meaning: Take off the burnt leaves.
-          - target: Ancora cinque minuti di fuoco.
-            meaning: Five more minutes on the fire.
+          - target: Ci vogliono ancora cinque minuti.
+            meaning: It needs another five minutes.
   funivia-dell-etna:
     name: Funivia dell’Etna
     scenario: ski_resort
@@ -469,7 +469,7 @@ venues:
         responses:
           - target: Sì, alla stazione di sopra.
             meaning: Yes, at the top station.
-          - target: Sì, con i sandali non sale.
+          - target: Sì, con i sandali non può salire.
             meaning: Yes. You can’t go up in sandals.
       walk-silvestri-craters:
         target: I Crateri Silvestri si raggiungono a piedi?
@@ -511,15 +511,15 @@ venues:
         responses:
           - target: Sì, a San Giovanni Li Cuti.
             meaning: Yes, at San Giovanni Li Cuti.
-          - target: Sì, a nord, qui è dorata.
-            meaning: Yes, to the north. It’s golden here.
+          - target: Sì, più a nord. Qui la sabbia è dorata.
+            meaning: Yes, further north. The sand here is golden.
       piazza-borsellino-bus-pass:
         target: L’autobus per piazza Borsellino passa qui davanti?
         english: Does the Piazza Borsellino bus pass outside?
         responses:
           - target: Sì, sull’altro lato del viale.
             meaning: Yes, on the other side of the avenue.
-          - target: Sì, ma fuori stagione è raro.
+          - target: Sì, ma fuori stagione passa di rado.
             meaning: Yes, but rarely out of season.
   catania-centrale:
     name: Catania Centrale
@@ -537,8 +537,8 @@ venues:
         responses:
           - target: Con l’autobus, a piedi è dura.
             meaning: By bus. It’s a hard walk.
-          - target: Da qui il pullman la porta in cima.
-            meaning: From here the coach takes you to the top.
+          - target: Le conviene il pullman da qui, arriva fin su.
+            meaning: You’re better off taking the coach from here. It goes right up.
       next-syracuse-train-stop:
         target: Il prossimo per Siracusa ferma all’aeroporto?
         english: Does the next Syracuse train stop at the airport?
@@ -581,26 +581,26 @@ venues:
           - target: No, il vento la porta via.
             meaning: No, the wind is carrying it away.
       moving-comiso-palermo:
-        target: Ci spostate a Comiso o a Palermo?
-        english: Are you moving us to Comiso or Palermo?
+        target: Ci fate partire da Comiso o da Palermo?
+        english: Are you flying us out of Comiso or Palermo?
         responses:
-          - target: A Palermo, in pullman.
-            meaning: Palermo, by coach.
+          - target: Da Palermo, vi portiamo in pullman.
+            meaning: From Palermo. We’ll take you by coach.
           - target: Ancora non si sa.
             meaning: We don’t know yet.
       where-buy-ticket-taormina:
-        target: Dove faccio il biglietto per Taormina?
-        english: Where do I buy a ticket to Taormina?
+        target: Dove faccio il biglietto del pullman per Taormina?
+        english: Where do I buy a coach ticket to Taormina?
         responses:
           - target: Ai chioschi, uscendo a destra.
             meaning: At the kiosks, to the right outside.
-          - target: Anche dal telefono.
-            meaning: You can use your phone too.
+          - target: Può farlo anche dal telefono.
+            meaning: You can buy it on your phone too.
       alibus-go-near-via:
         target: L’Alibus passa vicino a via Etnea?
         english: Does the Alibus go near Via Etnea?
         responses:
-          - target: Sì, chieda per piazza Stesicoro.
-            meaning: Yes, ask for Piazza Stesicoro.
+          - target: Sì, scenda a piazza Stesicoro.
+            meaning: Yes, get off at Piazza Stesicoro.
           - target: Sì, dopo la stazione centrale.
             meaning: Yes, after the central station.

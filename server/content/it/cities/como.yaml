@@ -65,13 +65,13 @@ venues:
           - target: C’è un’ora di coda, va bene?
             meaning: There’s an hour’s queue. All right?
       how-far-volta-lighthouse:
-        target: Quanto c’è da Brunate al faro di Volta?
-        english: How far is the Volta lighthouse from Brunate?
+        target: Quanto ci vuole da Brunate al Faro Voltiano?
+        english: How long does it take from Brunate to the Volta lighthouse?
         responses:
           - target: Mezz’ora, tutta in salita.
             meaning: Half an hour, all uphill.
-          - target: A volte c’è un pulmino.
-            meaning: There’s sometimes a minibus.
+          - target: Pochi minuti, se c’è la navetta.
+            meaning: A few minutes, if the shuttle is running.
       which-compartment-best-lake:
         target: In quale scompartimento si vede meglio il lago?
         english: Which compartment has the best lake view?
@@ -120,7 +120,7 @@ venues:
         responses:
           - target: Con il giornaliero sì.
             meaning: With the day ticket, yes.
-          - target: Con questo no, è corsa semplice.
+          - target: Con questo no, è una corsa semplice.
             meaning: Not with this. It’s a single.
       which-pier-cernobbio:
         target: Da che pontile si parte per Cernobbio?
@@ -144,10 +144,10 @@ venues:
         target: Si possono illuminare gli affreschi dell’abside?
         english: Can the apse frescoes be lit?
         responses:
-          - target: Sì, c’è un interruttore a moneta.
-            meaning: Yes, there’s a coin switch.
-          - target: Glieli accendo io.
-            meaning: I’ll switch them on for you.
+          - target: Sì, basta inserire una moneta.
+            meaning: Yes, just put in a coin.
+          - target: Le accendo io le luci.
+            meaning: I’ll switch the lights on for you.
       why-two-bell-towers:
         target: Perché ha due campanili?
         english: Why does it have two bell towers?
@@ -170,8 +170,8 @@ venues:
         responses:
           - target: Sì, ma può dare un’occhiata.
             meaning: Yes, but you can have a look.
-          - target: Sì, nel fine settimana è chiuso.
-            meaning: Yes, it’s shut at weekends.
+          - target: Sì, e nel fine settimana è chiuso.
+            meaning: Yes, and it’s shut at weekends.
   museo-della-seta:
     name: Museo della Seta
     scenario: museum
@@ -188,8 +188,8 @@ venues:
         responses:
           - target: Circa un chilometro.
             meaning: About a kilometre.
-          - target: Anche di più, ed è un filo unico.
-            meaning: Even more, in a single strand.
+          - target: Centinaia di metri, ed è un filo unico.
+            meaning: Hundreds of metres, in a single strand.
       looms-still-work:
         target: I telai funzionano ancora?
         english: Do the looms still work?
@@ -238,24 +238,24 @@ venues:
         responses:
           - target: Sulla terrazza e sotto la loggia.
             meaning: On the terrace and under the loggia.
-          - target: Lì, e anche James Bond.
-            meaning: There, and James Bond too.
+          - target: Lì, dove hanno girato anche James Bond.
+            meaning: Over there, where they filmed James Bond too.
       north-pole-sledge-show:
         target: Dentro si vede la slitta del Polo Nord?
         english: Is the North Pole sledge on show inside?
         responses:
           - target: Sì, nel museo delle spedizioni.
             meaning: Yes, in the expeditions museum.
-          - target: Sì, ma lei ha solo il giardino.
-            meaning: Yes, but you only have a garden ticket.
+          - target: Sì, ma il suo biglietto vale solo per il giardino.
+            meaning: Yes, but your ticket only covers the garden.
       how-clip-oak-into:
         target: Come potate quel leccio a ombrello?
         english: How do you clip that oak into an umbrella?
         responses:
-          - target: A mano, con le corde.
-            meaning: By hand, on ropes.
-          - target: Ci vogliono due settimane.
-            meaning: It takes two weeks.
+          - target: A mano, arrampicandoci con le corde.
+            meaning: By hand, climbing up on ropes.
+          - target: Con molta pazienza, ci vogliono giorni.
+            meaning: With a lot of patience. It takes days.
   villa-carlotta:
     name: Villa Carlotta
     scenario: museum
@@ -273,8 +273,8 @@ venues:
         responses:
           - target: Sì, è il momento migliore.
             meaning: Yes, it’s the best time.
-          - target: No, da aprile a maggio.
-            meaning: No, from April to May.
+          - target: No, fioriscono tra aprile e maggio.
+            meaning: No, they flower in April and May.
       cupid-psyche-canova:
         target: Amore e Psiche è di Canova?
         english: Is the Cupid and Psyche by Canova?
@@ -375,13 +375,13 @@ venues:
         responses:
           - target: Sì, alla scuola di fisica.
             meaning: Yes, at the physics school.
-          - target: Sì, c’è un’aula a suo nome.
+          - target: Sì, c’è un’aula dedicata a lui.
             meaning: Yes, a hall is named after him.
       how-long-walk-varenna:
         target: Quanto ci vuole fino alla stazione di Varenna?
         english: How long is the walk to Varenna station?
         responses:
-          - target: Un quarto d’ora, dalla piazza.
+          - target: Un quarto d’ora, passando dalla piazza.
             meaning: Fifteen minutes, via the square.
           - target: Venti minuti lungo il lago.
             meaning: Twenty minutes along the lake.
@@ -396,13 +396,13 @@ venues:
       about jackets when you reserve dinner.
     phrases:
       non-residents-book-lunch:
-        target: Senza camera si può prenotare un pranzo in terrazza?
-        english: Can non-residents book lunch on the terrace?
+        target: Si può pranzare in terrazza anche senza essere ospiti dell’albergo?
+        english: Can we have lunch on the terrace without staying at the hotel?
         responses:
-          - target: Sì, secondo disponibilità.
-            meaning: Yes, subject to availability.
-          - target: Questa settimana solo ospiti.
-            meaning: Only guests this week.
+          - target: Sì, su prenotazione.
+            meaning: Yes, if you book.
+          - target: Questa settimana è riservata agli ospiti.
+            meaning: This week it’s reserved for guests.
       pool-really-float-lake:
         target: La piscina galleggia davvero sul lago?
         english: Does the pool really float on the lake?
@@ -446,11 +446,11 @@ venues:
           - target: Sì, è a un quarto d’ora.
             meaning: Yes, it’s fifteen minutes away.
       lugano-checked-chiasso:
-        target: Per Lugano controllano i documenti a Chiasso?
-        english: For Lugano, is ID checked at Chiasso?
+        target: Andando a Lugano, controllano i documenti a Chiasso?
+        english: On the way to Lugano, is ID checked at Chiasso?
         responses:
-          - target: A volte, lo tenga pronto.
-            meaning: Sometimes. Have it ready.
+          - target: A volte, li tenga a portata di mano.
+            meaning: Sometimes. Keep it handy.
           - target: Può capitare, è la frontiera.
             meaning: It can happen. It’s the border.
       bellagio-bus-leave-here:
@@ -486,7 +486,7 @@ venues:
         responses:
           - target: Pesci di lago essiccati.
             meaning: Dried lake fish.
-          - target: Agoni, si scaldano con la polenta.
+          - target: Agoni, si scaldano e si mangiano con la polenta.
             meaning: Shad, warmed and eaten with polenta.
       perch-fillets-risotto:
         target: Avete filetti di persico per il risotto?

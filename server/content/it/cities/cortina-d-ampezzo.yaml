@@ -42,8 +42,8 @@ venues:
         target: È qui che hanno girato il film con Stallone?
         english: Is this where the Stallone film was shot?
         responses:
-          - target: Sì, la baita è vicino all’arrivo.
-            meaning: Yes, the hut is near the top station.
+          - target: Sì, la baita del film è vicino all’arrivo.
+            meaning: Yes, the hut from the film is near the top station.
           - target: Sì, fingendo che fosse il Colorado.
             meaning: Yes, pretending it was Colorado.
   freccia-nel-cielo:
@@ -77,7 +77,7 @@ venues:
         target: Dov’è la pista delle gare olimpiche?
         english: Where’s the Olympic downhill run?
         responses:
-          - target: Si prende da Pomedes.
+          - target: Ci si arriva da Pomedes.
             meaning: You reach it from Pomedes.
           - target: Tra quelle due rocce, è ripida.
             meaning: Between those two rocks. It’s steep.
@@ -130,7 +130,7 @@ venues:
         responses:
           - target: A due minuti.
             meaning: Two minutes away.
-          - target: Sì, ma per dormire si prenota.
+          - target: Sì, ma per dormire bisogna prenotare.
             meaning: Yes, but you must book to stay.
   rifugio-averau:
     name: Rifugio Averau
@@ -148,8 +148,8 @@ venues:
         responses:
           - target: Con burro e semi di papavero?
             meaning: With butter and poppy seeds?
-          - target: Li provi nel tris di primi.
-            meaning: Try them in the trio of pastas.
+          - target: Ci sono anche nel tris di primi, se vuole.
+            meaning: They’re in the trio of pastas too, if you like.
       how-long-here-nuvolau:
         target: Quanto ci vuole da qui al Nuvolau?
         english: How long is it from here to the Nuvolau?
@@ -186,16 +186,16 @@ venues:
       costume, so ask before photographing them.
     phrases:
       bell-tower-built-dolomite:
-        target: Il campanile è di pietra delle Dolomiti?
-        english: Is the bell tower built of Dolomite stone?
+        target: Il campanile è fatto di pietra locale?
+        english: Is the bell tower built of local stone?
         responses:
           - target: Sì, cavata qui in valle.
             meaning: Yes, quarried in this valley.
           - target: Sì, è alto quasi settanta metri.
             meaning: Yes, it’s nearly seventy metres high.
       hymns-ladin:
-        target: Qualche canto è in ladino?
-        english: Are any of the hymns in Ladin?
+        target: A messa si canta anche in ladino?
+        english: Is there any singing in Ladin at Mass?
         responses:
           - target: Nelle feste del paese.
             meaning: On village feast days.
@@ -215,8 +215,8 @@ venues:
         responses:
           - target: Quello della Madonna.
             meaning: The Madonna’s.
-          - target: Quello laterale, a sinistra.
-            meaning: The side one, on the left.
+          - target: Uno di quelli laterali, glielo mostro.
+            meaning: One of the side altars. I’ll show you.
   la-cooperativa-di-cortina:
     name: La Cooperativa di Cortina
     scenario: supermarket
@@ -282,8 +282,8 @@ venues:
         target: Al bar fate il Puccini al mandarino?
         english: Does the bar make the mandarin Puccini?
         responses:
-          - target: Certo, è nato qui.
-            meaning: Of course, it was invented here.
+          - target: Certo, è un nostro classico.
+            meaning: Of course, it’s one of our classics.
           - target: Solo quando ci sono i mandarini.
             meaning: Only when mandarins are in season.
       how-drive-here-if:
@@ -327,8 +327,8 @@ venues:
         responses:
           - target: Sì, poi due ore a piedi.
             meaning: Yes, then it’s a two-hour walk.
-          - target: Sì, il sentiero è esposto, attenzione.
-            meaning: Yes. Careful, the path is exposed.
+          - target: Sì, ma attenzione, il sentiero ha tratti esposti.
+            meaning: Yes, but take care. The path has steep drops in places.
       venice-coach-stop-airport:
         target: Il pullman per Venezia ferma all’aeroporto?
         english: Does the Venice coach stop at the airport?

@@ -24,12 +24,12 @@ venues:
         target: Il Corridoio Vasariano è compreso?
         english: Is the Vasari Corridor included?
         responses:
-          - target: No, serve il supplemento prenotato.
-            meaning: No, you need to book the supplement.
+          - target: No, va prenotato con un supplemento.
+            meaning: No, it has to be booked and costs extra.
           - target: Sì, si presenti all’orario indicato.
             meaning: Yes, turn up at the time shown.
       already-passed-michelangelos-doni:
-        target: Ho già superato il Tondo Doni?
+        target: Il Tondo Doni l’ho già passato?
         english: Have I already passed Michelangelo’s Doni Tondo?
         responses:
           - target: No, è nell’altra ala.
@@ -94,8 +94,8 @@ venues:
           - target: Quella sezione oggi è chiusa.
             meaning: That section is closed today.
       booked-queue:
-        target: Qual è la fila per chi ha prenotato il David?
-        english: Which is the queue for people who have booked to see David?
+        target: Ho la prenotazione per vedere il David, qual è la mia fila?
+        english: I’ve booked to see David. Which is my queue?
         responses:
           - target: Questa. Per che ora ha la prenotazione?
             meaning: This one. What time is your booking for?
@@ -123,15 +123,15 @@ venues:
         target: Se non ce la faccio, posso tornare giù a metà?
         english: If I can’t manage it, can I turn back halfway?
         responses:
-          - target: Avvisi il personale al ballatoio.
-            meaning: Tell the staff at the gallery.
+          - target: Lo dica al personale quando arriva al ballatoio.
+            meaning: Tell the staff when you reach the gallery.
           - target: È difficile, le scale sono strette.
             meaning: It’s hard, the stairs are narrow.
       giottos-bell-tower-same:
-        target: Il campanile di Giotto è nello stesso biglietto?
-        english: Is Giotto’s bell tower on the same ticket?
+        target: Il campanile di Giotto è compreso nel biglietto?
+        english: Is Giotto’s bell tower included in the ticket?
         responses:
-          - target: Sì, con il suo è compreso.
+          - target: Sì, nel suo è compreso.
             meaning: Yes, yours includes it.
           - target: No, lei ha solo battistero e museo.
             meaning: No, you only have the baptistery and museum.
@@ -141,8 +141,8 @@ venues:
         responses:
           - target: Al museo, dietro l’abside.
             meaning: In the museum, behind the apse.
-          - target: Al chiuso, quella fuori è una copia.
-            meaning: Indoors. The ones outside are copies.
+          - target: Al Museo dell’Opera, quella fuori è una copia.
+            meaning: In the cathedral museum. The ones outside are copies.
   palazzo-vecchio:
     name: Palazzo Vecchio
     scenario: museum
@@ -208,16 +208,16 @@ venues:
         responses:
           - target: È nella Sala di Saturno.
             meaning: It’s in the Saturn Room.
-          - target: Cerchi la cornice con il tondo.
-            meaning: Look for the frame with the round picture.
+          - target: Cerchi un quadro rotondo con la cornice dorata.
+            meaning: Look for a round picture in a gilt frame.
       see-royal-apartments-own:
         target: Gli appartamenti reali si visitano da soli?
         english: Can we see the royal apartments on our own?
         responses:
           - target: Solo accompagnati, a orari fissi.
             meaning: Only escorted, at set times.
-          - target: Chieda un turno in biglietteria.
-            meaning: Ask for a slot at the ticket office.
+          - target: No, prenoti la visita in biglietteria.
+            meaning: No, book the tour at the ticket office.
       fashion-museum-included:
         target: Il museo della moda è incluso?
         english: Is the fashion museum included?
@@ -267,8 +267,8 @@ venues:
         responses:
           - target: Esca dal lato del Forte Belvedere.
             meaning: Leave on the Forte Belvedere side.
-          - target: Sì, cinque minuti per strada.
-            meaning: Yes, five minutes along the road.
+          - target: Sì, sono cinque minuti a piedi.
+            meaning: Yes, it’s a five-minute walk.
   basilica-di-santa-croce:
     name: Basilica di Santa Croce
     scenario: museum
@@ -312,8 +312,8 @@ venues:
           - target: Esca e giri dietro la chiesa.
             meaning: Go out and round behind the church.
       visitor-entrance:
-        target: Per visitare le tombe si entra dal lato della basilica?
-        english: Do we go in at the side of the basilica to see the tombs?
+        target: Per vedere le tombe si passa dall’ingresso laterale?
+        english: Do we use the side entrance to see the tombs?
         responses:
           - target: Sì, a sinistra della facciata.
             meaning: Yes, to the left of the front.
@@ -383,10 +383,10 @@ venues:
         target: C’è posto per la stanza segreta di Michelangelo?
         english: Is there a place for Michelangelo’s secret room?
         responses:
-          - target: È prenotata per mesi.
-            meaning: It’s booked for months.
-          - target: Entrano in quattro, guardi sul sito.
-            meaning: Four go in at a time. Check online.
+          - target: No, è tutto prenotato per mesi.
+            meaning: No, it’s fully booked for months.
+          - target: Si entra in pochi alla volta, guardi sul sito.
+            meaning: Only a few go in at a time. Check online.
       which-statue-night:
         target: Quale statua è la Notte?
         english: Which statue is Night?
@@ -449,7 +449,7 @@ venues:
         target: Al piano di sopra i tavoli sono in comune?
         english: Are the upstairs tables shared?
         responses:
-          - target: Sì, si sieda dove trova.
+          - target: Sì, si sieda dove trova posto.
             meaning: Yes, sit wherever you can.
           - target: Sì, tranne quelli del ristorante.
             meaning: Yes, except the restaurant’s.
@@ -464,8 +464,8 @@ venues:
       on neighbours’ doorsteps, which can bring a fine.
     phrases:
       all-queues-lead-same:
-        target: Le file portano tutte alle stesse schiacciate?
-        english: Do all the queues lead to the same sandwiches?
+        target: Una fila vale l’altra?
+        english: Is one queue as good as another?
         responses:
           - target: Sì, scelga la più corta.
             meaning: Yes, pick the shortest.
@@ -477,8 +477,8 @@ venues:
         responses:
           - target: Sbriciolona, creme e melanzane piccanti.
             meaning: Fennel salami, spreads and spicy aubergine.
-          - target: Salame, pecorino e carciofi, da provare.
-            meaning: Salami, pecorino and artichoke. You must try it.
+          - target: Salame, crema di pecorino, crema di carciofi e melanzane.
+            meaning: Salami, pecorino spread, artichoke spread and aubergine.
       cut-schiacciata-half:
         target: Mi taglia la schiacciata a metà?
         english: Can you cut the schiacciata in half?
@@ -488,8 +488,8 @@ venues:
           - target: Fa bene, è enorme.
             meaning: Good idea, it’s huge.
       where-eat-without-being:
-        target: Dove la mangio senza prendere la multa?
-        english: Where can I eat it without being fined?
+        target: Dove posso mangiare la schiacciata senza prendere la multa?
+        english: Where can I eat my schiacciata without being fined?
         responses:
           - target: Cerchi una panchina in piazza.
             meaning: Find a bench in a square.
@@ -529,8 +529,8 @@ venues:
           - target: Sì, sono morbidi.
             meaning: Yes, they’re soft.
       pistachio-instead-custard-coffee:
-        target: Nella tazzina posso avere il pistacchio invece della crema?
-        english: Can I have pistachio instead of custard in the coffee cup?
+        target: L’affogato si può avere con il pistacchio invece della crema?
+        english: Can I have the affogato with pistachio instead of custard ice cream?
         responses:
           - target: Sì, lo dica alla cassa.
             meaning: Yes, say so at the till.
@@ -612,7 +612,7 @@ venues:
           - target: No, c’è la zuppa di fagioli.
             meaning: No, there’s bean soup.
       seat-other-people:
-        target: Ci mettete a tavola con altri?
+        target: Ci mettete al tavolo con altre persone?
         english: Will you seat us with other people?
         responses:
           - target: Sì, qui si usa così.
@@ -643,7 +643,7 @@ venues:
         responses:
           - target: Si piega e si brucia senza fiamma.
             meaning: Fold it and let it smoulder.
-          - target: Anche nei cassetti, profuma.
+          - target: Può anche metterla nei cassetti, per profumarli.
             meaning: You can also scent drawers with it.
       wheres-frescoed-sacristy:
         target: Dov’è la sacrestia affrescata?
@@ -684,11 +684,11 @@ venues:
         responses:
           - target: Il pullman arriva in centro.
             meaning: The coach goes to the centre.
-          - target: Il treno, se soffre le curve.
+          - target: Il treno, se soffre il mal d’auto.
             meaning: The train, if you get carsick.
       fast-pisa:
-        target: Questo per Pisa è quello veloce?
-        english: Is this the fast one to Pisa?
+        target: Questo è il regionale veloce per Pisa?
+        english: Is this the fast regional train to Pisa?
         responses:
           - target: Sì, ci mette un’ora.
             meaning: Yes, it takes an hour.
@@ -803,11 +803,11 @@ venues:
           - target: Il gusto della casa, lo provi.
             meaning: Our house flavour. Try it.
       cone-eat-bridge-ricotta:
-        target: Un cono da mangiare sul ponte, ricotta e fichi.
-        english: A cone to eat on the bridge, ricotta and fig.
+        target: Avete il gusto ricotta e fichi?
+        english: Do you have the ricotta and fig flavour?
         responses:
-          - target: Un gusto solo?
-            meaning: Just one flavour?
+          - target: Sì, cono o coppetta?
+            meaning: Yes. Cone or tub?
           - target: Oggi ho ricotta e pere.
             meaning: Today I have ricotta and pear.
       zuccotto-florentine-frozen-dome:

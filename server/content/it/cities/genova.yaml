@@ -34,13 +34,13 @@ venues:
         target: Si può tornare indietro dai pinguini?
         english: Can we go back to the penguins?
         responses:
-          - target: Sì, ma controcorrente è dura.
-            meaning: Yes, but it’s hard against the flow.
+          - target: Sì, ma con tutta questa gente è dura.
+            meaning: Yes, but it’s hard with all these people.
           - target: Non dopo questa porta.
             meaning: Not after this door.
       biosphere-ticket:
-        target: La Biosfera è nel nostro biglietto?
-        english: Is the Biosphere on our ticket?
+        target: La Biosfera è compresa nel nostro biglietto?
+        english: Is the Biosphere included in our ticket?
         responses:
           - target: Sì, è la bolla qui fuori.
             meaning: Yes, it’s the bubble outside.
@@ -98,8 +98,8 @@ venues:
       is visited with an attendant.
     phrases:
       ticket-cover-palazzo-bianco:
-        target: Il biglietto copre anche Palazzo Bianco e Tursi?
-        english: Does the ticket cover Palazzo Bianco and Tursi too?
+        target: Il biglietto vale anche per Palazzo Bianco e Palazzo Tursi?
+        english: Is the ticket valid for Palazzo Bianco and Palazzo Tursi too?
         responses:
           - target: Sì, sono di fronte.
             meaning: Yes, they’re opposite.
@@ -122,11 +122,11 @@ venues:
           - target: Nel municipio, qui accanto.
             meaning: The town hall, just along the street.
       van-dyck-portraits-family:
-        target: I ritratti di Van Dyck sono della famiglia?
-        english: Are the Van Dyck portraits of the family?
+        target: I ritratti di Van Dyck raffigurano i padroni di casa?
+        english: Do the Van Dyck portraits show the owners of the house?
         responses:
-          - target: Sì, i padroni di casa.
-            meaning: Yes, the owners of the house.
+          - target: Alcuni sì, sono i marchesi.
+            meaning: Some do. They’re the marquis and his family.
           - target: Sì, il marchese è quello a cavallo.
             meaning: Yes, the marquis is the one on horseback.
   palazzo-reale-di-genova:
@@ -149,7 +149,7 @@ venues:
           - target: Ancora due salotti.
             meaning: Two more drawing rooms.
       go-onto-terrace-facing:
-        target: Si esce sulla terrazza verso il porto?
+        target: Si può uscire sulla terrazza che dà sul porto?
         english: Can we go onto the terrace facing the port?
         responses:
           - target: Sì, se non piove.
@@ -168,10 +168,10 @@ venues:
         target: Che cosa sono i palazzi dei Rolli?
         english: What are the Rolli palaces?
         responses:
-          - target: Case scelte per ospitare i sovrani.
+          - target: Dimore scelte per ospitare i sovrani in visita.
             meaning: Houses chosen to host royal visitors.
-          - target: Molti aprono solo due volte l’anno.
-            meaning: Many only open twice a year.
+          - target: Palazzi nobiliari, molti aprono solo pochi giorni l’anno.
+            meaning: Noble palaces. Many open only a few days a year.
   cattedrale-di-san-lorenzo:
     name: Cattedrale di San Lorenzo
     scenario: museum
@@ -213,7 +213,7 @@ venues:
         responses:
           - target: Di San Giovanni Battista.
             meaning: St John the Baptist’s.
-          - target: Del patrono, portate dai crociati.
+          - target: Del patrono, le portarono i crociati.
             meaning: The patron saint’s, brought by crusaders.
   palazzo-ducale-di-genova:
     name: Palazzo Ducale di Genova
@@ -240,8 +240,8 @@ venues:
         responses:
           - target: Sì, al piano nobile.
             meaning: Yes, on the main floor.
-          - target: Solo con la mostra.
-            meaning: Only with the exhibition.
+          - target: Solo con il biglietto della mostra.
+            meaning: Only with an exhibition ticket.
       was-paganini-imprisoned-here:
         target: Paganini è stato in prigione qui?
         english: Was Paganini imprisoned here?
@@ -350,7 +350,7 @@ venues:
     matchRadiusM: 70
     note: >-
       Genoa’s main covered market was built in an unfinished cloister off Via Venti Settembre. Ask for “basilico di
-      Prà” for the true pesto basil, and let the stallholder pick it. The central food court is “il MOG”, where you
+      Pra’” for the true pesto basil, and let the stallholder pick it. The central food court is “il MOG”, where you
       order from each kitchen separately.
     phrases:
       basil-pra:
@@ -373,10 +373,10 @@ venues:
         target: Con la salsa di noci vanno i pansoti?
         english: Is it pansoti that go with walnut sauce?
         responses:
-          - target: Sì, le trofie con il pesto.
+          - target: Sì, le trofie invece vanno con il pesto.
             meaning: Yes, and trofie with pesto.
-          - target: Sì, tre etti in due.
-            meaning: Yes, three hundred grams for two.
+          - target: Sì, per due persone ne bastano tre etti.
+            meaning: Yes, three hundred grams is enough for two.
       hundred-grams-taggiasca-olives:
         target: Un etto di olive taggiasche.
         english: A hundred grams of Taggiasca olives.
@@ -401,7 +401,7 @@ venues:
         responses:
           - target: Sono amarognoli, li conosce?
             meaning: They’re slightly bitter. Do you know them?
-          - target: Interi, quanti ne metto?
+          - target: Sono interi, quanti gliene do?
             meaning: They’re whole. How many?
       violets-real-flowers:
         target: Le violette sono fiori veri?
@@ -500,7 +500,7 @@ venues:
         responses:
           - target: Certo, provi!
             meaning: Of course. Try it!
-          - target: Qualcuno anche quella con le cipolle.
+          - target: C’è chi inzuppa anche quella con le cipolle.
             meaning: Some even dunk the onion one.
       did-president-pertini-come:
         target: Qui veniva il presidente Pertini?
@@ -508,7 +508,7 @@ venues:
         responses:
           - target: Sì, quando dirigeva il giornale.
             meaning: Yes, when he ran the newspaper.
-          - target: Sì, c’è una saletta a suo nome.
+          - target: Sì, c’è una saletta dedicata a lui.
             meaning: Yes, a room is named after him.
   spiaggia-di-boccadasse:
     name: Spiaggia di Boccadasse
@@ -526,16 +526,16 @@ venues:
         responses:
           - target: Sì, ma lasci libero lo scivolo.
             meaning: Yes, but keep the slipway clear.
-          - target: Più in là, questa deve uscire.
-            meaning: Further along. This one’s going out.
+          - target: Si metta più in là, questa barca deve uscire.
+            meaning: Move further along. This boat’s going out.
       where-get-cone-fried:
         target: Dove prendo un cartoccio di acciughe fritte?
         english: Where can I get a cone of fried anchovies?
         responses:
           - target: In piazzetta, dove c’è la coda.
             meaning: In the little square, where the queue is.
-          - target: Aprono verso sera.
-            meaning: They open towards evening.
+          - target: Qui dietro, ma aprono verso sera.
+            meaning: Just behind here, but they open towards evening.
       steps-lead-capo-santa:
         target: Quella scaletta porta a Capo Santa Chiara?
         english: Do those steps lead to Capo Santa Chiara?
@@ -572,11 +572,11 @@ venues:
           - target: Guardi l’avviso, a volte è gratis.
             meaning: Check the notice. Sometimes it’s free.
       end-tunnel:
-        target: È in fondo a questa galleria?
-        english: Is it at the end of this tunnel?
+        target: L’ascensore è in fondo a questa galleria?
+        english: Is the lift at the end of this tunnel?
         responses:
-          - target: Sì, segua le piastrelle.
-            meaning: Yes, follow the tiles.
+          - target: Sì, sempre dritto.
+            meaning: Yes, straight on.
           - target: Sì, cento metri.
             meaning: Yes, a hundred metres.
       see-lighthouse-terrace:
@@ -588,13 +588,13 @@ venues:
           - target: Sì, faccia tutto il giro.
             meaning: Yes, walk all the way round.
       lane-down-via-garibaldi:
-        target: C’è una stradina per scendere a via Garibaldi?
+        target: C’è una stradina per scendere in via Garibaldi?
         english: Is there a lane down to Via Garibaldi?
         responses:
           - target: Sì, quella di mattoni rossi.
             meaning: Yes, the red brick one.
-          - target: Sì, ma bagnata è scivolosa.
-            meaning: Yes, but it’s slippery when wet.
+          - target: Sì, ma quando piove si scivola.
+            meaning: Yes, but it’s slippery when it rains.
   genova-piazza-principe:
     name: Genova Piazza Principe
     scenario: train_station
@@ -614,8 +614,8 @@ venues:
           - target: No, dal diciassette in superficie.
             meaning: No, from seventeen at ground level.
       stop-all-five-cinque:
-        target: Questo ferma in tutte le Cinque Terre?
-        english: Does this stop at all five Cinque Terre villages?
+        target: Questo treno ferma in tutti i paesi delle Cinque Terre?
+        english: Does this train stop at all the Cinque Terre villages?
         responses:
           - target: No, cambi a Levanto.
             meaning: No, change at Levanto.
@@ -676,5 +676,5 @@ venues:
         responses:
           - target: Circa venticinque euro.
             meaning: About twenty-five euros.
-          - target: Quale nave? Cambia il molo.
-            meaning: Which ship? The pier varies.
+          - target: Dipende dal molo. Che nave è?
+            meaning: It depends on the pier. Which ship is it?

@@ -22,8 +22,8 @@ venues:
           - target: Lecci, piantati in grandi aiuole.
             meaning: Holm oaks, planted in big beds.
       last-flights-open-drop:
-        target: Le ultime rampe sono aperte sul vuoto?
-        english: Are the last flights open to the drop?
+        target: Dalle ultime rampe di scale si vede il vuoto?
+        english: Can you see the drop from the last flights of stairs?
         responses:
           - target: Sono di metallo, con la ringhiera.
             meaning: They’re metal, with a handrail.
@@ -46,8 +46,8 @@ venues:
           - target: Come simbolo di rinascita.
             meaning: As a symbol of rebirth.
       next-climb:
-        target: A che ora è il prossimo turno per salire fino agli alberi?
-        english: When is the next slot for climbing up to the trees?
+        target: A che ora è il prossimo turno per salire sulla torre?
+        english: When is the next slot for climbing the tower?
         responses:
           - target: Tra venti minuti. Quanti siete?
             meaning: In twenty minutes. How many of you are there?
@@ -162,13 +162,13 @@ venues:
         target: Qual è il miracolo dei fiori?
         english: What’s the miracle of the flowers?
         responses:
-          - target: Il pane nel grembiule diventò fiori.
+          - target: Il pane che aveva nel grembiule si trasformò in fiori.
             meaning: The bread in her apron became flowers.
-          - target: Lo ricordiamo ad aprile con un mercato.
-            meaning: We mark it in April with a market.
+          - target: Quello di Santa Zita, lo ricordiamo ad aprile con un mercato.
+            meaning: St Zita’s. We mark it in April with a market.
       font-tell-story-moses:
-        target: Il fonte racconta la storia di Mosè?
-        english: Does the font tell the story of Moses?
+        target: Sul fonte battesimale c’è la storia di Mosè?
+        english: Is that the story of Moses on the font?
         responses:
           - target: Sì, con soldati vestiti da cavalieri.
             meaning: Yes, with soldiers dressed as knights.
@@ -178,8 +178,8 @@ venues:
         target: A che ora il sole illumina il mosaico?
         english: When does the sun light up the mosaic?
         responses:
-          - target: La mattina, guarda a est.
-            meaning: In the morning. It faces east.
+          - target: La mattina, la facciata guarda a est.
+            meaning: In the morning. The façade faces east.
           - target: Presto, verso le nove.
             meaning: Early, around nine.
   puccini-museum:
@@ -193,13 +193,13 @@ venues:
       house door.
     phrases:
       did-he-compose-turandot:
-        target: Su questo pianoforte ha composto Turandot?
-        english: Did he compose Turandot on this piano?
+        target: È su questo pianoforte che ha composto la Turandot?
+        english: Is this the piano he composed Turandot on?
         responses:
-          - target: Sì, gran parte.
+          - target: Sì, in gran parte.
             meaning: Yes, much of it.
-          - target: Sì, era a Viareggio.
-            meaning: Yes, it was in Viareggio then.
+          - target: Sì, all’epoca lo teneva a Viareggio.
+            meaning: Yes, he kept it in Viareggio at the time.
       which-room-was-composer:
         target: In quale stanza è nato il maestro?
         english: Which room was the composer born in?
@@ -267,7 +267,7 @@ venues:
           - target: Di un medico che fu anche sindaco.
             meaning: A doctor who was also mayor.
       was-portrait-lady-filmed:
-        target: Ci hanno girato Ritratto di signora?
+        target: È qui che hanno girato Ritratto di signora?
         english: Was The Portrait of a Lady filmed here?
         responses:
           - target: Sì, in giardino.
@@ -310,13 +310,13 @@ venues:
           - target: Sì, il suolo si è alzato.
             meaning: Yes, the ground has risen.
       which-exit-leads-via:
-        target: Da quale uscita vado in via Fillungo?
-        english: Which exit leads to Via Fillungo?
+        target: Da dove si esce per via Fillungo?
+        english: Which is the way out for Via Fillungo?
         responses:
-          - target: Da quella, poi subito a sinistra.
-            meaning: That one, then immediately left.
-          - target: Una qualsiasi, poi segua la curva.
-            meaning: Any, then follow the curve.
+          - target: Da quell’arco, è a due passi.
+            meaning: Through that arch. It’s very close.
+          - target: Da un arco qualsiasi, poi segua la curva.
+            meaning: Through any arch, then follow the curve.
   buccellato-taddeucci:
     name: Buccellato Taddeucci
     localName: Pasticceria Taddeucci
@@ -337,8 +337,8 @@ venues:
           - target: È di stamattina.
             meaning: It’s this morning’s.
       how-eat-when-stale:
-        target: Come lo mangiate quando è raffermo?
-        english: How do you eat it when it’s stale?
+        target: Come si mangia il buccellato quando è raffermo?
+        english: How do you eat buccellato when it’s stale?
         responses:
           - target: Tostato, o con fragole e vino.
             meaning: Toasted, or with strawberries and wine.
@@ -371,12 +371,12 @@ venues:
       bill.
     phrases:
       lucca-tordelli-filled-meat:
-        target: I tordelli lucchesi sono di carne?
+        target: I tordelli lucchesi sono ripieni di carne?
         english: Are the Lucca tordelli filled with meat?
         responses:
-          - target: Dentro e anche nel sugo.
-            meaning: Inside and in the sauce too.
-          - target: Sì, sono il nostro piatto.
+          - target: Sì, e c’è carne anche nel sugo.
+            meaning: Yes, and there’s meat in the sauce too.
+          - target: Sì, sono la nostra specialità.
             meaning: Yes, they’re our signature dish.
       garfagnana-spelt-soup:
         target: Una zuppa di farro della Garfagnana.
@@ -420,12 +420,12 @@ venues:
           - target: Gliela divido in due.
             meaning: I’ll cut it in two.
       do-you-have-the-cornmeal-one:
-        target: Avete quella con il granturco?
-        english: Do you have the cornmeal one?
+        target: Avete la focaccia di granturco?
+        english: Do you have the cornmeal focaccia?
         responses:
           - target: Sì, è questa gialla.
             meaning: Yes, it’s this yellow one.
-          - target: È finita, c’è con le cipolle.
+          - target: È finita, c’è quella con le cipolle.
             meaning: It’s gone. There’s an onion one.
       chestnut-cake:
         target: C’è il castagnaccio?
@@ -468,7 +468,7 @@ venues:
         responses:
           - target: Qui fuori, sul piazzale.
             meaning: Just outside, on the forecourt.
-          - target: Qui accanto, sono quattro chilometri.
+          - target: Qui accanto. Il giro è di quattro chilometri.
             meaning: Next door. The circuit is four kilometres.
       viareggio-train-arrive-near:
         target: Il treno per Viareggio arriva vicino al mare?
@@ -479,7 +479,7 @@ venues:
           - target: Sì, poi sempre dritto.
             meaning: Yes, then go straight on.
       extra-trains-comics-festival:
-        target: Ci sono treni in più per la fiera del fumetto?
+        target: Ci sono treni straordinari per il festival del fumetto?
         english: Are there extra trains for the comics festival?
         responses:
           - target: Sì, ma saranno pieni.

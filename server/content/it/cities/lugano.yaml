@@ -30,12 +30,12 @@ venues:
           - target: Sì, in seconda classe.
             meaning: Yes, in second class.
       zurich-train-use-base:
-        target: Questo per Zurigo passa dalla galleria di base?
-        english: Does this Zurich train use the base tunnel?
+        target: Il treno per Zurigo passa dalla galleria di base?
+        english: Does the Zurich train use the base tunnel?
         responses:
           - target: Sì, sono due ore.
             meaning: Yes, it’s two hours.
-          - target: Sì, per il panorama cambi a Bellinzona.
+          - target: Sì. Per la linea panoramica cambi a Bellinzona.
             meaning: Yes. For the scenic line, change at Bellinzona.
       wheres-little-train-ponte:
         target: Dov’è il trenino per Ponte Tresa?
@@ -62,8 +62,8 @@ venues:
         responses:
           - target: Con quello combinato sì.
             meaning: The combined one is.
-          - target: È l’altra sede, in centro.
-            meaning: That’s the other site, in the centre.
+          - target: Sì, è l’altra nostra sede, in centro.
+            meaning: Yes, that’s our other site, in the centre.
       accept-swiss-museum-pass:
         target: Accettate il passaporto musei svizzero?
         english: Do you accept the Swiss Museum Pass?
@@ -145,8 +145,8 @@ venues:
         target: La facciata è del Rinascimento?
         english: Is the façade Renaissance?
         responses:
-          - target: Sì, la chiesa è più antica.
-            meaning: Yes, the church is older.
+          - target: Sì, ma la chiesa è più antica.
+            meaning: Yes, but the church is older.
           - target: Sì, guardi i tre portali.
             meaning: Yes, look at the three doorways.
       which-mountain-see-forecourt:
@@ -155,8 +155,8 @@ venues:
         responses:
           - target: Il Brè, a sinistra.
             meaning: Brè, on the left.
-          - target: Quelli di fronte sono già in Italia.
-            meaning: The ones opposite are in Italy.
+          - target: Il Brè, e quelli in fondo sono già in Italia.
+            meaning: Brè, and the ones in the distance are in Italy.
       wheres-chapel-lady-grace:
         target: Dov’è la cappella della Madonna delle Grazie?
         english: Where’s the chapel of Our Lady of Grace?
@@ -190,8 +190,8 @@ venues:
         responses:
           - target: Sì, a Pazzallo.
             meaning: Yes, at Pazzallo.
-          - target: Sì, è lì di fronte.
-            meaning: Yes, it’s right opposite.
+          - target: Sì, l’altra la trova lì di fronte.
+            meaning: Yes, the other one is right opposite.
       how-much-summit-half:
         target: Con il metà prezzo quanto pago per la vetta?
         english: How much to the summit with a half-fare card?
@@ -209,7 +209,7 @@ venues:
           - target: Sì, cinque minuti dall’arrivo.
             meaning: Yes, five minutes from the top station.
       walk-top-morcote:
-        target: Dalla cima si cammina fino a Morcote?
+        target: Dalla cima si può arrivare a piedi a Morcote?
         english: Can we walk from the top to Morcote?
         responses:
           - target: Sì, tre ore passando da Carona.
@@ -257,8 +257,8 @@ venues:
         responses:
           - target: Molto, sono tanti scalini.
             meaning: Very, with lots of steps.
-          - target: Sì, poi torni in battello.
-            meaning: Yes, then come back by boat.
+          - target: Sì, al ritorno le conviene il battello.
+            meaning: Yes, you’re better off coming back by boat.
   lugano-centrale:
     name: Lugano Centrale
     scenario: metro_bus
@@ -320,7 +320,7 @@ venues:
           - target: Sì, le sdraio sono a parte.
             meaning: Yes, deckchairs are extra.
       how-warm-lake-today:
-        target: Quanti gradi ha il lago oggi?
+        target: Che temperatura ha l’acqua del lago oggi?
         english: How warm is the lake today?
         responses:
           - target: Ventitré.
@@ -339,8 +339,8 @@ venues:
         target: Se pago in euro, il resto è in franchi?
         english: If I pay in euros, is the change in francs?
         responses:
-          - target: Sì, e solo banconote.
-            meaning: Yes, and notes only.
+          - target: Sì, e in euro accettiamo solo banconote.
+            meaning: Yes, and we only take euros in notes.
           - target: Le conviene la carta.
             meaning: You’re better off using a card.
   grand-cafe-al-porto:
@@ -365,8 +365,8 @@ venues:
         target: Si può vedere il Cenacolo Fiorentino di sopra?
         english: May we see the Florentine refectory upstairs?
         responses:
-          - target: Se non è riservato, sì.
-            meaning: If it isn’t reserved, yes.
+          - target: Se non è occupato, sì.
+            meaning: If it isn’t in use, yes.
           - target: Oggi c’è un pranzo privato.
             meaning: There’s a private lunch today.
       why-name-when-lake:
@@ -482,8 +482,8 @@ venues:
       lane.
     phrases:
       did-he-write-siddhartha:
-        target: Ha scritto qui Siddharta?
-        english: Did he write Siddhartha here?
+        target: Hesse ha scritto qui Siddharta?
+        english: Did Hesse write Siddhartha here?
         responses:
           - target: Sì, nella casa accanto.
             meaning: Yes, in the house next door.
@@ -493,8 +493,8 @@ venues:
         target: Quella è la sua macchina da scrivere?
         english: Is that his typewriter?
         responses:
-          - target: Sì, con i suoi occhiali.
-            meaning: Yes, with his glasses.
+          - target: Sì, e quelli sono i suoi occhiali.
+            meaning: Yes, and those are his glasses.
           - target: Sì, rispondeva a migliaia di lettere.
             meaning: Yes, he answered thousands of letters.
       did-he-paint-watercolours:

@@ -14,11 +14,11 @@ venues:
       with a lift ticket there are steps on the roof.
     phrases:
       roof-ticket-lift-stairs:
-        target: Per le terrazze ho l’ascensore o le scale?
-        english: Is my roof ticket for the lift or the stairs?
+        target: Con questo biglietto salgo alle terrazze in ascensore o a piedi?
+        english: With this ticket, do I go up to the roof by lift or on foot?
         responses:
-          - target: Ascensore, dietro sulla sinistra.
-            meaning: The lift, round the back on the left.
+          - target: In ascensore, l’ingresso è sul retro.
+            meaning: By lift. The entrance is round the back.
           - target: A piedi, circa duecentocinquanta gradini.
             meaning: On foot, about two hundred and fifty steps.
       how-close-get-golden:
@@ -107,8 +107,8 @@ venues:
         responses:
           - target: Sì, con i veneti.
             meaning: Yes, with the Venetians.
-          - target: Sì, la prossima sala.
-            meaning: Yes, the next room.
+          - target: Sì, nella prossima sala.
+            meaning: Yes, in the next room.
       what-restorers-working:
         target: Su cosa lavorano i restauratori?
         english: What are the restorers working on?
@@ -320,7 +320,7 @@ venues:
       your ID. Tours change or stop on event days.
     phrases:
       tour-include-both-dressing:
-        target: Il giro comprende tutti e due gli spogliatoi?
+        target: La visita comprende tutti e due gli spogliatoi?
         english: Does the tour include both dressing rooms?
         responses:
           - target: Sì, Milan e Inter.
@@ -336,7 +336,7 @@ venues:
           - target: Che colore, rosso o arancio?
             meaning: Which colour, red or orange?
       wear-away-scarf-section:
-        target: In questo settore posso mettere la sciarpa degli ospiti?
+        target: In questo settore posso mettere la sciarpa della squadra ospite?
         english: Can I wear an away scarf in this section?
         responses:
           - target: Meglio tenerla in tasca.
@@ -369,13 +369,13 @@ venues:
           - target: Prima lo scontrino, grazie.
             meaning: Receipt first, please.
       whats-difference-between-americano:
-        target: Che differenza c’è tra americano e Milano Torino?
+        target: Che differenza c’è tra l’americano e il Milano Torino?
         english: What’s the difference between an Americano and a Milano-Torino?
         responses:
           - target: L’americano ha anche la soda.
             meaning: The Americano has soda too.
-          - target: Il secondo è più forte.
-            meaning: The second is stronger.
+          - target: Il Milano Torino è senza soda, quindi più forte.
+            meaning: The Milano-Torino has no soda, so it’s stronger.
       rhubarb-bitter:
         target: Mi fa un rabarbaro?
         english: Could I have a rhubarb bitter?
@@ -410,8 +410,8 @@ venues:
           - target: Solo al tavolo.
             meaning: Only at a table.
       was-really-invented-mistake:
-        target: Fu davvero inventato per errore?
-        english: Was it really invented by mistake?
+        target: Lo sbagliato è nato davvero per errore?
+        english: Was the sbagliato really invented by mistake?
         responses:
           - target: Così raccontava il signor Mirko.
             meaning: That’s how Mr Mirko told it.
@@ -468,7 +468,7 @@ venues:
           - target: Sì, sono di pasta frolla.
             meaning: Yes, they’re shortcrust.
       both-queues-go-same:
-        target: Le due file vanno allo stesso banco?
+        target: Le due file portano allo stesso banco?
         english: Do both queues go to the same counter?
         responses:
           - target: Sì, scorrono in fretta.
@@ -534,8 +534,8 @@ venues:
         responses:
           - target: Anche l’ossobuco?
             meaning: The braised veal shank too?
-          - target: Glielo consiglio saltato in padella.
-            meaning: I recommend frying it in a pan.
+          - target: Le consiglio di farlo al salto, in padella.
+            meaning: I recommend frying it until crisp.
       spoonable-gorgonzola-mild:
         target: Il gorgonzola al cucchiaio è quello dolce?
         english: Is the spoonable Gorgonzola the mild one?
@@ -558,8 +558,8 @@ venues:
         responses:
           - target: Prego, la scala è lì.
             meaning: Please do, the stairs are there.
-          - target: Sì, chieda al collega per i Barolo.
-            meaning: Yes, ask my colleague about the Barolos.
+          - target: Sì, di sotto trova il collega.
+            meaning: Yes, you’ll find my colleague downstairs.
   milano-centrale:
     name: Milano Centrale
     scenario: train_station
@@ -573,7 +573,7 @@ venues:
         target: Il Malpensa Express parte dai primi binari?
         english: Does the Malpensa Express leave from the low-numbered platforms?
         responses:
-          - target: Sì, tutto a sinistra.
+          - target: Sì, in fondo a sinistra.
             meaning: Yes, on the far left.
           - target: Di solito sì, guardi il tabellone.
             meaning: Usually. Check the board.
@@ -638,7 +638,7 @@ venues:
         target: C’è un treno diretto per Lugano?
         english: Is there a direct train to Lugano?
         responses:
-          - target: Sì, tenga a portata il passaporto.
+          - target: Sì, tenga il passaporto a portata di mano.
             meaning: Yes, keep your passport handy.
           - target: Il prossimo è tra un’ora.
             meaning: The next is in an hour.
@@ -698,8 +698,8 @@ venues:
         responses:
           - target: Vi lascia a due passi.
             meaning: It drops you very close.
-          - target: Oggi le chiamo un taxi.
-            meaning: I’ll call you a taxi today.
+          - target: Oggi non c’è, le chiamo un taxi.
+            meaning: It isn’t running today. I’ll call you a taxi.
       pool-top-floor:
         target: La piscina è all’ultimo piano?
         english: Is the pool on the top floor?
@@ -723,4 +723,4 @@ venues:
           - target: L’uno, va fino al Castello.
             meaning: The number one. It goes to the castle.
           - target: Prenda l’uno, ha le panche di legno.
-            meaning: Take the one. It has wooden benches.
+            meaning: Take the number one. It has wooden benches.

@@ -42,8 +42,8 @@ venues:
         responses:
           - target: Anche da Ercolano e Stabia.
             meaning: From Herculaneum and Stabiae too.
-          - target: Quasi, la casa è sulla didascalia.
-            meaning: Nearly. The house is named on the label.
+          - target: Quasi tutti, la provenienza è sulla didascalia.
+            meaning: Nearly all. The label says where each is from.
   museo-cappella-sansevero:
     name: Museo Cappella Sansevero
     scenario: museum
@@ -60,8 +60,8 @@ venues:
         responses:
           - target: Sì, tutto da un solo blocco.
             meaning: Yes, all from one block.
-          - target: Sì, l’alchimia è una leggenda.
-            meaning: Yes, the alchemy is a legend.
+          - target: Sì, la storia dell’alchimia è solo una leggenda.
+            meaning: Yes, the alchemy story is only a legend.
       anatomical-models-downstairs:
         target: Le macchine anatomiche sono di sotto?
         english: Are the anatomical models downstairs?
@@ -87,8 +87,8 @@ venues:
           - target: Ha ideato lui tutta la cappella.
             meaning: He devised the whole chapel.
       cancellations:
-        target: Si è liberato un posto per vedere il Cristo velato oggi?
-        english: Has a place come free to see the Veiled Christ today?
+        target: C’è ancora posto oggi per vedere il Cristo velato?
+        english: Are there any places left today to see the Veiled Christ?
         responses:
           - target: Mi dispiace, è tutto esaurito fino a sabato.
             meaning: Sorry, it’s sold out until Saturday.
@@ -104,13 +104,13 @@ venues:
       so ask about any painting you have come to see.
     phrases:
       caravaggios-flagellation-here-present:
-        target: La Flagellazione di Caravaggio è in sede?
-        english: Is Caravaggio’s Flagellation here at present?
+        target: La Flagellazione di Caravaggio è esposta in questo periodo?
+        english: Is Caravaggio’s Flagellation on show at present?
         responses:
           - target: Sì, al secondo piano.
             meaning: Yes, on the second floor.
-          - target: No, è prestata a un altro museo.
-            meaning: No, it’s lent to another museum.
+          - target: No, è in prestito a un altro museo.
+            meaning: No, it’s on loan to another museum.
       see-porcelain-boudoir:
         target: Si visita il salottino di porcellana?
         english: Can we see the porcelain boudoir?
@@ -150,8 +150,8 @@ venues:
         responses:
           - target: Nella cappella a destra, in cassaforte.
             meaning: In the chapel on the right, in a safe.
-          - target: Dietro l’altare, non è esposto.
-            meaning: Behind the altar. It isn’t on show.
+          - target: Dietro l’altare della cappella, ma non è esposto.
+            meaning: Behind the chapel’s altar, but it isn’t on show.
       when-miracle-happen:
         target: Quando avviene il miracolo?
         english: When does the miracle happen?
@@ -211,13 +211,13 @@ venues:
           - target: Sì, guardi i graffiti.
             meaning: Yes, look at the graffiti.
       tour-include-roman-theatre:
-        target: Il giro comprende il teatro romano?
+        target: La visita comprende il teatro romano?
         english: Does the tour include the Roman theatre?
         responses:
           - target: Sì, si entra da una casa.
             meaning: Yes, we go in through a house.
-          - target: Sì, dopo, non andate via.
-            meaning: Yes, afterwards. Don’t leave.
+          - target: Sì, alla fine, quindi non andate via.
+            meaning: Yes, at the end, so don’t leave.
   complesso-monumentale-di-santa-chiara:
     name: Complesso Monumentale di Santa Chiara
     scenario: museum
@@ -279,7 +279,7 @@ venues:
       ticket.
     phrases:
       walk-right-round-ramparts:
-        target: Si fa tutto il giro degli spalti?
+        target: Si può fare tutto il giro degli spalti?
         english: Can we walk right round the ramparts?
         responses:
           - target: Sì, in una ventina di minuti.
@@ -329,15 +329,15 @@ venues:
           - target: Si applaudiva solo dopo di lui.
             meaning: People only clapped after he did.
       older-than-la-scala:
-        target: È più antico della Scala?
-        english: Is it older than La Scala?
+        target: Il San Carlo è più antico della Scala?
+        english: Is the San Carlo older than La Scala?
         responses:
           - target: Di quarant’anni, e ci teniamo!
             meaning: By forty years, and we’re proud of it!
           - target: Sì, è del tempo di re Carlo.
             meaning: Yes, it dates from King Charles’s day.
       todays-tour-go-into:
-        target: Oggi la visita entra in platea?
+        target: Oggi durante la visita si entra in platea?
         english: Does today’s tour go into the stalls?
         responses:
           - target: Sì, e poi nel palco reale.
@@ -353,8 +353,8 @@ venues:
           - target: Sì, senza uscire in strada.
             meaning: Yes, without going into the street.
       english-tour:
-        target: A che ora è la visita del San Carlo in inglese?
-        english: What time is the San Carlo tour in English?
+        target: A che ora è la visita guidata del teatro in inglese?
+        english: What time is the theatre tour in English?
         responses:
           - target: Alle undici e mezza, si parte da qui.
             meaning: At half past eleven, starting from here.
@@ -396,11 +396,11 @@ venues:
           - target: Cartapesta e gesso.
             meaning: Papier mâché and plaster.
       alternative-grand-staircase:
-        target: C’è un’alternativa allo scalone d’onore?
-        english: Is there an alternative to the grand staircase?
+        target: Si può salire senza fare lo scalone d’onore?
+        english: Can I get upstairs without climbing the grand staircase?
         responses:
-          - target: L’ascensore, nel cortile.
-            meaning: The lift, in the courtyard.
+          - target: Sì, c’è l’ascensore nel cortile.
+            meaning: Yes, there’s a lift in the courtyard.
           - target: Sì, la accompagna il custode.
             meaning: Yes, the attendant will take you.
   catacombe-di-san-gennaro:
@@ -460,8 +460,8 @@ venues:
         target: Quali case sono aperte oggi?
         english: Which houses are open today?
         responses:
-          - target: I Vettii e il Fauno di sicuro.
-            meaning: The Vettii and the Faun for certain.
+          - target: Quella dei Vettii e quella del Fauno, di sicuro.
+            meaning: The House of the Vettii and the House of the Faun, for certain.
           - target: L’elenco è sul cartello all’ingresso.
             meaning: The list is on the board at the entrance.
       ticket-include-villa-mysteries:
@@ -538,8 +538,8 @@ venues:
         responses:
           - target: Dal piazzale della stazione.
             meaning: From the station forecourt.
-          - target: Lassù, ma il cratere va prenotato.
-            meaning: Up there, but the crater must be booked.
+          - target: Dalla stazione, ma l’ingresso al cratere va prenotato.
+            meaning: From the station, but entry to the crater must be booked.
   l-antica-pizzeria-da-michele:
     name: L’Antica Pizzeria da Michele
     scenario: pizzeria
@@ -555,8 +555,8 @@ venues:
         responses:
           - target: Al cinquantadue.
             meaning: Fifty-two.
-          - target: Ne ha trenta davanti.
-            meaning: There are thirty ahead of you.
+          - target: Al quaranta, ne ha trenta davanti.
+            meaning: Forty. There are thirty ahead of you.
       margherita-double-mozzarella:
         target: Una margherita doppia mozzarella.
         english: A margherita with double mozzarella.
@@ -577,8 +577,8 @@ venues:
         target: Per l’asporto serve lo stesso il numero?
         english: Do I still need a number for takeaway?
         responses:
-          - target: Paghi alla cassa e aspetti lì.
-            meaning: Pay at the till and wait there.
+          - target: No, paghi alla cassa e aspetti lì.
+            meaning: No, pay at the till and wait there.
           - target: C’è una fila a parte.
             meaning: There’s a separate queue.
   gino-e-toto-sorbillo:
@@ -592,21 +592,21 @@ venues:
       each, and expect it uncut with a soft middle.
     phrases:
       ginos-sorbillo:
-        target: È questo il Sorbillo di Gino?
-        english: Is this Gino’s Sorbillo?
+        target: È questa la pizzeria di Gino Sorbillo?
+        english: Is this Gino Sorbillo’s pizzeria?
         responses:
           - target: Sì, è la sede storica.
             meaning: Yes, it’s the original branch.
-          - target: Sì, gli altri sono parenti.
-            meaning: Yes, the others are relatives.
+          - target: Sì, è proprio questa. Quanti siete?
+            meaning: Yes, this is the one. How many of you are there?
       what-cartwheel-style-mean:
-        target: Cosa vuol dire a ruota di carro?
-        english: What does “cartwheel style” mean?
+        target: Cosa vuol dire pizza “a ruota di carro”?
+        english: What does “cartwheel” pizza mean?
         responses:
-          - target: Larga e sottile, più del piatto.
-            meaning: Wide and thin, bigger than the plate.
-          - target: È la pizza dei Tribunali.
-            meaning: It’s how pizza is made on this street.
+          - target: Che è sottile e più larga del piatto.
+            meaning: That it’s thin and wider than the plate.
+          - target: È la pizza grande e sottile, come si fa qui ai Tribunali.
+            meaning: It’s the big, thin pizza, as it’s made on this street.
       sausage-turnip-tops:
         target: Ne avete una con salsiccia e friarielli?
         english: Do you have one with sausage and turnip tops?
@@ -660,8 +660,8 @@ venues:
         target: Un babà e un caffè alla nocciola.
         english: A rum baba and a hazelnut coffee.
         responses:
-          - target: Ancora un po’ di rum?
-            meaning: A little more rum?
+          - target: Sul babà ci metto un altro po’ di rum?
+            meaning: Shall I put a little more rum on the baba?
           - target: Il dolce lo ritira all’altro banco.
             meaning: Collect the cake at the other counter.
   sfogliatelle-attanasio:
@@ -678,9 +678,9 @@ venues:
         target: Una riccia e una frolla, calde.
         english: One flaky and one shortcrust, warm.
         responses:
-          - target: Appena sfornate, piano.
-            meaning: Just out of the oven, go carefully.
-          - target: Per le ricce due minuti.
+          - target: Appena sfornate, attenzione che scottano.
+            meaning: Just out of the oven. Careful, they’re hot.
+          - target: Per le ricce ci vogliono due minuti.
             meaning: Two minutes for the flaky ones.
       filling-same-both:
         target: Il ripieno è uguale in tutte e due?
@@ -728,8 +728,8 @@ venues:
         target: Una pizza a portafoglio.
         english: A small folded pizza.
         responses:
-          - target: Eccola, la mangi dalla punta.
-            meaning: Here. Eat it from the tip.
+          - target: Eccola, attenzione che scotta.
+            meaning: Here. Careful, it’s hot.
           - target: Escono adesso.
             meaning: They’re just coming out.
       tripe-eaten-cold:
@@ -766,8 +766,8 @@ venues:
           - target: Sì, il biglietto si fa giù.
             meaning: Yes, you buy the ticket down there.
       get-off-villa-dei:
-        target: Per gli scavi scendo a Villa dei Misteri?
-        english: Do I get off at Villa dei Misteri for the ruins?
+        target: Per gli scavi di Pompei scendo a Villa dei Misteri?
+        english: Do I get off at Villa dei Misteri for the Pompeii ruins?
         responses:
           - target: Sì, linea per Sorrento.
             meaning: Yes, on the Sorrento line.
@@ -854,7 +854,7 @@ venues:
         responses:
           - target: Sì, era la sua casa napoletana.
             meaning: Yes, it was his Naples home.
-          - target: Sì, c’è una suite a suo nome.
+          - target: Sì, c’è una suite dedicata a lui.
             meaning: Yes, there’s a suite named after him.
       how-long-here-capri:
         target: Quanto ci vuole da qui agli aliscafi per Capri?
@@ -868,7 +868,7 @@ venues:
         target: Ci prenota un tavolo al Borgo Marinari?
         english: Could you book us a table in Borgo Marinari?
         responses:
-          - target: Volentieri, sull’acqua?
-            meaning: Gladly. By the water?
+          - target: Volentieri. Lo preferisce sul mare?
+            meaning: Gladly. Would you prefer one by the water?
           - target: Per che ora? È oltre il ponte.
             meaning: For what time? It’s over the bridge.

@@ -26,8 +26,8 @@ venues:
         target: Il soffitto di legno è opera di artisti arabi?
         english: Is the wooden ceiling by Arab artists?
         responses:
-          - target: Sì, per un re cristiano.
-            meaning: Yes, for a Christian king.
+          - target: Sì, lavoravano per un re cristiano.
+            meaning: Yes, they were working for a Christian king.
           - target: Sì, ci sono musicisti e danzatrici.
             meaning: Yes, it shows musicians and dancers.
       see-king-rogers-room:
@@ -125,13 +125,13 @@ venues:
           - target: Sì, con delle funi.
             meaning: Yes, with ropes.
       add-roof-terrace:
-        target: Si può aggiungere la terrazza sul tetto?
-        english: Can I add the roof terrace?
+        target: Si può aggiungere la visita alla terrazza?
+        english: Can I add the visit to the roof terrace?
         responses:
-          - target: Sì, ma sono tante scale.
-            meaning: Yes, but it’s a lot of stairs.
-          - target: Andava prenotata ieri.
-            meaning: It had to be booked yesterday.
+          - target: Sì, ma ci sono tante scale.
+            meaning: Yes, but there are a lot of stairs.
+          - target: No, andava prenotata prima.
+            meaning: No, it had to be booked ahead.
   catacombe-dei-cappuccini:
     name: Catacombe dei Cappuccini
     scenario: museum
@@ -155,7 +155,7 @@ venues:
         responses:
           - target: In una teca, segua le frecce.
             meaning: In a glass case. Follow the arrows.
-          - target: Verso la fine, in silenzio.
+          - target: Verso la fine. Mi raccomando, silenzio.
             meaning: Near the end. Please be silent.
       how-did-they-preserve:
         target: Come conservavano i corpi?
@@ -163,8 +163,8 @@ venues:
         responses:
           - target: Li facevano asciugare per mesi.
             meaning: They dried them for months.
-          - target: Poi li lavavano con l’aceto.
-            meaning: Afterwards they washed them in vinegar.
+          - target: Li essiccavano e poi li lavavano con l’aceto.
+            meaning: They dried them, then washed them in vinegar.
       corridors-divided-occupation:
         target: I corridoi sono divisi per mestiere?
         english: Are the corridors divided by occupation?
@@ -174,7 +174,7 @@ venues:
           - target: Sì, e le donne a parte.
             meaning: Yes, with the women separate.
       short-visit:
-        target: Se le mummie mi impressionano, posso uscire subito?
+        target: Se le mummie mi fanno impressione, posso uscire subito?
         english: If the mummies upset me, can I leave straight away?
         responses:
           - target: Certo, torni indietro verso le scale.
@@ -237,8 +237,8 @@ venues:
         target: Un cannolo con pistacchio e scorza d’arancia.
         english: A cannolo with pistachio and orange peel.
         responses:
-          - target: Uno per lato?
-            meaning: One on each end?
+          - target: Pistacchio da un lato e arancia dall’altro?
+            meaning: Pistachio on one end and orange on the other?
           - target: È grande, lo sa?
             meaning: It’s big, you know.
       whats-triumph-gluttony:
@@ -250,8 +250,8 @@ venues:
           - target: Il dolce del Gattopardo.
             meaning: The cake from The Leopard.
       eat-cloister-fountain:
-        target: Possiamo mangiarlo vicino alla fontana del chiostro?
-        english: Can we eat it by the cloister fountain?
+        target: Possiamo mangiare i dolci nel chiostro?
+        english: Can we eat the cakes in the cloister?
         responses:
           - target: Sì, sulle panche.
             meaning: Yes, on the benches.
@@ -282,16 +282,16 @@ venues:
         responses:
           - target: In alto a destra, vicino all’altare.
             meaning: Top right, near the altar.
-          - target: Lassù, poi giri in senso orario.
-            meaning: Up there, then go clockwise.
+          - target: Lassù, poi prosegue in senso orario.
+            meaning: Up there, then it continues clockwise.
       how-big-christ-apse:
         target: Quanto è grande il Cristo dell’abside?
         english: How big is the Christ in the apse?
         responses:
           - target: Tredici metri da mano a mano.
             meaning: Thirteen metres from hand to hand.
-          - target: Solo la testa è tre metri.
-            meaning: The head alone is three metres.
+          - target: Solo la testa è alta tre metri.
+            meaning: The head alone is three metres high.
       benedictine-cloister-another-entrance:
         target: Il chiostro dei benedettini ha un altro ingresso?
         english: Does the Benedictine cloister have another entrance?
@@ -304,8 +304,8 @@ venues:
         target: Dove riprendo l’autobus per piazza Indipendenza?
         english: Where do I catch the bus back to Piazza Indipendenza?
         responses:
-          - target: Dove è sceso, lungo la discesa.
-            meaning: Where you got off, down the hill.
+          - target: Alla stessa fermata dell’arrivo, più in basso.
+            meaning: At the stop where you arrived, down the hill.
           - target: Più giù, ma passa di rado.
             meaning: Further down, but it’s infrequent.
   palazzo-abatellis:
@@ -334,8 +334,8 @@ venues:
           - target: Ha una saletta tutta sua.
             meaning: She has a small room of her own.
       known-who-painted-skeleton:
-        target: Si sa chi ha dipinto il cavallo scheletro?
-        english: Is it known who painted the skeleton horse?
+        target: Si sa chi ha dipinto l’affresco con il cavallo scheletrico?
+        english: Is it known who painted the fresco with the skeletal horse?
         responses:
           - target: No, resta un mistero.
             meaning: No, it’s still a mystery.
@@ -473,7 +473,7 @@ venues:
         responses:
           - target: L’Immacolata? Dietro quel banco.
             meaning: The Immacolata? Behind that stall.
-          - target: Più avanti, da fuori non sembra.
+          - target: Più avanti, da fuori non si direbbe.
             meaning: Further on. You wouldn’t guess from outside.
   antica-focacceria-san-francesco:
     name: Antica Focacceria San Francesco
@@ -481,8 +481,8 @@ venues:
     position: [38.1163, 13.3662]
     matchRadiusM: 40
     note: >-
-      This hall of Palermo street food opened in 1834 and is known for refusing to pay the Mafia. Ask for “pane con
-      la milza”, the spleen roll, and answer “schietta” for plain or “maritata” with cheese. Say first whether you
+      This hall of Palermo street food opened in 1834 and is known for refusing to pay the Mafia. Ask for “un panino
+      con la milza”, the spleen roll, either “schietto”, plain, or “maritato”, with cheese. Say first whether you
       want the counter or table service.
     phrases:
       spleen-roll-cheese:
@@ -510,7 +510,7 @@ venues:
           - target: Sì, è un po’ agrodolce.
             meaning: Yes, it’s slightly sweet and sour.
       waiter-service-tables-facing:
-        target: Ai tavoli davanti alla basilica c’è il servizio?
+        target: Servite anche ai tavoli davanti alla basilica?
         english: Is it waiter service at the tables facing the basilica?
         responses:
           - target: Sì, con il menù del ristorante.
@@ -528,8 +528,8 @@ venues:
       softens quickly in the heat.
     phrases:
       slice-seven-layer-cake:
-        target: Una fetta della torta a sette strati.
-        english: A slice of the seven-layer cake.
+        target: Una fetta di setteveli, per favore.
+        english: A slice of the seven-layer cake, please.
         responses:
           - target: Cioccolato e nocciola, eccola.
             meaning: Chocolate and hazelnut, here you are.
@@ -625,8 +625,8 @@ venues:
         responses:
           - target: Sì, visse qui cinquant’anni.
             meaning: Yes, he lived here for fifty years.
-          - target: Il motivo non si è mai saputo.
-            meaning: Nobody ever knew why for sure.
+          - target: Sì, ma il motivo non si è mai saputo.
+            meaning: Yes, but nobody ever knew why.
       may-see-hall-mirrors:
         target: Si può vedere la sala degli specchi?
         english: May we see the hall of mirrors?
@@ -636,11 +636,11 @@ venues:
           - target: Oggi c’è un ricevimento.
             meaning: There’s a reception today.
       arrange-car-monreale:
-        target: Ci organizza un’auto per Monreale?
-        english: Could you arrange a car to Monreale?
+        target: Ci può prenotare un’auto per Monreale?
+        english: Could you book us a car to Monreale?
         responses:
-          - target: Con attesa e ritorno?
-            meaning: With waiting time and return?
+          - target: L’autista deve aspettarvi per il ritorno?
+            meaning: Should the driver wait to bring you back?
           - target: Sì, meglio di mattina.
             meaning: Yes, the morning is best.
   palermo-centrale:
@@ -654,7 +654,7 @@ venues:
       coach company sells its own tickets.
     phrases:
       take-messina-train-cefalu:
-        target: Per Cefalù prendo quello per Messina?
+        target: Per Cefalù prendo il treno per Messina?
         english: Do I take the Messina train for Cefalù?
         responses:
           - target: Sì, meno di un’ora.
@@ -670,7 +670,7 @@ venues:
           - target: Sì, sulla linea ci sono lavori.
             meaning: Yes, there are works on the line.
       agrigento-back-day:
-        target: Si va e si torna da Agrigento in giornata?
+        target: Si può andare ad Agrigento e tornare in giornata?
         english: Can I do Agrigento and back in a day?
         responses:
           - target: Sì, due ore a tratta.
@@ -701,8 +701,8 @@ venues:
         responses:
           - target: Il pullman ferma proprio lì.
             meaning: The coach stops right there.
-          - target: Con il traffico, il treno.
-            meaning: In traffic, the train.
+          - target: Se c’è traffico, meglio il treno.
+            meaning: If there’s traffic, the train is better.
       when-shared-taxi-palermo:
         target: Il taxi condiviso per Palermo quando parte?
         english: When does the shared taxi to Palermo leave?
@@ -720,8 +720,8 @@ venues:
           - target: Sì, chieda l’orario al banco.
             meaning: Yes, ask at the desk for times.
       board-tray-cannoli:
-        target: Posso imbarcarmi con un vassoio di cannoli?
-        english: Can I board with a tray of cannoli?
+        target: Posso portare in aereo un vassoio di cannoli?
+        english: Can I take a tray of cannoli on the plane?
         responses:
           - target: Lo fanno tutti!
             meaning: Everybody does!

@@ -27,8 +27,8 @@ venues:
         responses:
           - target: Dagli otto anni.
             meaning: From eight.
-          - target: Serve un documento per l’età.
-            meaning: We need ID to check the age.
+          - target: Dagli otto, e serve un documento.
+            meaning: From eight, and you need ID.
       feel-lean-climb:
         target: Salendo si sente la pendenza?
         english: Do you feel the lean as you climb?
@@ -38,8 +38,8 @@ venues:
           - target: Un po’, può far girare la testa.
             meaning: A little. It can make you dizzy.
       still-tilting-further:
-        target: Si sta ancora inclinando?
-        english: Is it still tilting further?
+        target: La torre continua a inclinarsi?
+        english: Is the tower still tilting further?
         responses:
           - target: No, è stata stabilizzata.
             meaning: No, it’s been stabilised.
@@ -68,7 +68,7 @@ venues:
         target: Entro con il biglietto della torre?
         english: Can I get in with my tower ticket?
         responses:
-          - target: Sì, senza orario.
+          - target: Sì, a qualsiasi ora.
             meaning: Yes, at any time.
           - target: Sì, ma dopo la funzione.
             meaning: Yes, but after the service.
@@ -77,7 +77,7 @@ venues:
         english: Is that Galileo’s lamp?
         responses:
           - target: La chiamano così, ma è più tarda.
-            meaning: That’s its name, but it’s later.
+            meaning: That’s what it’s called, but it was made later.
           - target: Quella vera è nel Camposanto.
             meaning: The real one is in the Camposanto.
       pulpit-giovanni-nicola-pisano:
@@ -163,7 +163,7 @@ venues:
         responses:
           - target: Secondo la tradizione, sì.
             meaning: According to tradition, yes.
-          - target: Dicono che la portarono le navi pisane.
+          - target: Dicono che l’abbiano portata le navi pisane.
             meaning: They say Pisan ships brought it.
       wheres-statue-fibonacci:
         target: Dov’è la statua di Fibonacci?
@@ -171,15 +171,15 @@ venues:
         responses:
           - target: In fondo alla galleria.
             meaning: At the end of the gallery.
-          - target: Sul lato corto, con il cappuccio.
-            meaning: On the short side, in a hood.
+          - target: Sul lato corto, è quello con il cappuccio.
+            meaning: On the short side. He’s the one in a hood.
       what-enormous-chains:
         target: Cosa sono quelle catene enormi?
         english: What are those enormous chains?
         responses:
           - target: Chiudevano il porto di Pisa.
             meaning: They closed off Pisa’s harbour.
-          - target: Un bottino restituito da Genova.
+          - target: Un bottino di guerra restituito da Genova.
             meaning: War booty returned by Genoa.
       tower-ticket:
         target: Con il biglietto della torre entro anche al Camposanto?
@@ -347,16 +347,16 @@ venues:
         responses:
           - target: Una magnolia del Settecento.
             meaning: An eighteenth-century magnolia.
-          - target: Sono due, nell’Orto del Cedro.
-            meaning: There are two, in the Cedar Garden.
+          - target: Sono due, una magnolia e un ginkgo.
+            meaning: There are two, a magnolia and a ginkgo.
       see-tower-through-trees:
         target: Tra gli alberi si vede la torre?
         english: Can you see the tower through the trees?
         responses:
           - target: La cima, dal fondo del giardino.
             meaning: The top, from the end of the garden.
-          - target: Meglio d’inverno, senza foglie.
-            meaning: Better in winter, without leaves.
+          - target: Si vede meglio d’inverno, senza le foglie.
+            meaning: You see it better in winter, without the leaves.
   gelateria-de-coltelli:
     name: Gelateria De’ Coltelli
     scenario: gelateria
@@ -384,11 +384,11 @@ venues:
           - target: Provi ricotta e cardamomo.
             meaning: Try ricotta and cardamom.
       almond-granita-river:
-        target: Una granita alla mandorla da bere sul lungarno.
-        english: An almond granita to have by the river.
+        target: Una granita alla mandorla, per favore.
+        english: An almond granita, please.
         responses:
-          - target: Ci vuole il cucchiaino, è densa.
-            meaning: You’ll need a spoon, it’s thick.
+          - target: Le do il cucchiaino, è bella densa.
+            meaning: I’ll give you a spoon, it’s nice and thick.
           - target: Con un po’ di panna?
             meaning: With a little cream?
       where-shops-name-come:
@@ -423,13 +423,13 @@ venues:
           - target: Con acciughe, capperi e grana.
             meaning: With anchovies, capers and hard cheese.
           - target: Cotta in teglia, saporita.
-            meaning: Baked in a pan, and salty.
+            meaning: Baked in a pan, and full of flavour.
       quarter-eat-standing-up:
-        target: Me ne dà un quarto da mangiare in piedi?
-        english: Can I have a quarter to eat standing up?
+        target: Mi dà un quarto di pizza da mangiare subito?
+        english: Can I have a quarter of a pizza to eat now?
         responses:
-          - target: Eccolo, nella carta.
-            meaning: Here, in paper.
+          - target: Eccolo, glielo metto nella carta.
+            meaning: Here, I’ll put it in some paper.
           - target: Margherita o pisana?
             meaning: Margherita or Pisan?
       glass-spuma-local-soda:
@@ -438,8 +438,8 @@ venues:
         responses:
           - target: Come i veri pisani!
             meaning: Like a true Pisan!
-          - target: Piccola o grande, la spuma?
-            meaning: A small or a large spuma?
+          - target: Bicchiere piccolo o grande?
+            meaning: A small or a large glass?
   pisa-centrale:
     name: Pisa Centrale
     scenario: train_station
@@ -516,7 +516,7 @@ venues:
           - target: Se è chiuso, ci sono i taxi.
             meaning: If it’s shut, there are taxis.
       whats-simplest-way-lucca:
-        target: Qual è il modo più semplice per Lucca?
+        target: Qual è il modo più semplice per arrivare a Lucca?
         english: What’s the simplest way to Lucca?
         responses:
           - target: Il treno da Pisa Centrale.

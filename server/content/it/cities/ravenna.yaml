@@ -26,18 +26,18 @@ venues:
         target: Giustiniano è mai venuto a Ravenna?
         english: Did Justinian ever come to Ravenna?
         responses:
-          - target: Mai, e neanche lei.
-            meaning: Never, and nor did she.
+          - target: Mai, e neanche Teodora.
+            meaning: Never, and nor did Theodora.
           - target: No, c’è solo il ritratto.
             meaning: No, there’s only his portrait.
       which-monuments-combined-ticket:
-        target: Quali monumenti copre il biglietto unico?
+        target: Quali monumenti comprende il biglietto unico?
         english: Which monuments does the combined ticket cover?
         responses:
-          - target: Fino a cinque, li segno qui.
-            meaning: Up to five. I’ll mark them here.
-          - target: Non Classe, quella è statale.
-            meaning: Not Classe. That’s run by the state.
+          - target: Fino a cinque, glieli segno sulla cartina.
+            meaning: Up to five. I’ll mark them on the map.
+          - target: Quelli in questo elenco. Classe è a parte.
+            meaning: The ones on this list. Classe is separate.
       wheres-maze-floor:
         target: Dov’è il labirinto sul pavimento?
         english: Where’s the maze on the floor?
@@ -57,13 +57,13 @@ venues:
       so let your eyes adjust.
     phrases:
       how-many-minutes-get:
-        target: Quanti minuti abbiamo sotto le stelle?
-        english: How many minutes do we get under the stars?
+        target: Quanti minuti possiamo restare nel mausoleo?
+        english: How many minutes can we stay in the mausoleum?
         responses:
           - target: Cinque, poi entra l’altro gruppo.
             meaning: Five, then the next group comes in.
-          - target: Oggi c’è calma, resti pure.
-            meaning: It’s quiet today. Stay on.
+          - target: Oggi c’è poca gente, fate con calma.
+            meaning: It’s quiet today. Take your time.
       windows-alabaster:
         target: Le finestre sono di alabastro?
         english: Are the windows alabaster?
@@ -105,8 +105,8 @@ venues:
         responses:
           - target: Di figure cancellate dai bizantini.
             meaning: Figures erased by the Byzantines.
-          - target: Della corte di Teodorico.
-            meaning: Theodoric’s courtiers’.
+          - target: Probabilmente dei cortigiani di Teodorico.
+            meaning: They probably belonged to Theodoric’s courtiers.
       where-three-kings:
         target: Dove sono i Re Magi?
         english: Where are the Three Kings?
@@ -151,20 +151,20 @@ venues:
       you go in.
     phrases:
       need-different-ticket-san:
-        target: Qui serve un biglietto diverso da San Vitale?
+        target: Qui serve un biglietto diverso da quello di San Vitale?
         english: Do I need a different ticket from San Vitale’s?
         responses:
           - target: Sì, lo fa qui.
             meaning: Yes, you buy it here.
-          - target: Sì, può abbinarlo a Teodorico.
-            meaning: Yes, you can combine it with Theodoric’s tomb.
+          - target: Sì, c’è anche il cumulativo con il Mausoleo di Teodorico.
+            meaning: Yes, there’s also a combined one with Theodoric’s mausoleum.
       twelve-sheep-apostles:
         target: Le dodici pecore sono gli apostoli?
         english: Are the twelve sheep the apostles?
         responses:
           - target: Sono i fedeli intorno al vescovo.
             meaning: They’re the faithful around their bishop.
-          - target: Molti le leggono così.
+          - target: Molti le interpretano così.
             meaning: Many read them that way.
       face-centre-cross:
         target: C’è un volto al centro della croce?
@@ -207,10 +207,10 @@ venues:
         responses:
           - target: Il pavimento antico è tre metri sotto.
             meaning: The old floor is three metres down.
-          - target: A Ravenna il terreno scende.
-            meaning: The ground sinks in Ravenna.
+          - target: A Ravenna il terreno si abbassa col tempo.
+            meaning: In Ravenna the ground sinks over time.
       how-differ-arian-baptistery:
-        target: In cosa è diverso da quello degli Ariani?
+        target: In cosa è diverso dal Battistero degli Ariani?
         english: How does it differ from the Arian baptistery?
         responses:
           - target: Questo è più antico e più ricco.
@@ -256,10 +256,10 @@ venues:
         target: Cos’è quel tumulo coperto di edera?
         english: What’s that ivy-covered mound?
         responses:
-          - target: Lì nascosero le ossa in guerra.
-            meaning: The bones were hidden there in the war.
-          - target: Un nascondiglio contro le bombe.
-            meaning: A hiding place from the bombs.
+          - target: Lì nascosero le ossa di Dante durante la guerra.
+            meaning: Dante’s bones were hidden there during the war.
+          - target: Servì a proteggere le ossa dai bombardamenti.
+            meaning: It protected the bones from the bombing.
       did-florence-try-get:
         target: Firenze ha provato a riprenderselo?
         english: Did Florence try to get him back?
@@ -301,8 +301,8 @@ venues:
         responses:
           - target: Dalla falda.
             meaning: From the water table.
-          - target: Dal suolo, siamo sotto il livello del mare.
-            meaning: From the ground. It’s below sea level.
+          - target: Dal sottosuolo, la cripta è sotto il livello del mare.
+            meaning: From underground. The crypt is below sea level.
       was-dantes-funeral-held:
         target: I funerali di Dante si tennero qui?
         english: Was Dante’s funeral held here?
@@ -352,8 +352,8 @@ venues:
         responses:
           - target: Lo dice la leggenda.
             meaning: That’s the legend.
-          - target: Più probabile un urto nel montaggio.
-            meaning: More likely a knock during building.
+          - target: È più probabile che si sia formata durante i lavori.
+            meaning: It’s more likely to have formed during building.
       upper-chamber:
         target: Si può salire alla camera superiore del mausoleo?
         english: Can we go up to the mausoleum’s upper chamber?
@@ -392,8 +392,8 @@ venues:
         target: Cosa sono i passatelli?
         english: What are passatelli?
         responses:
-          - target: Pasta di pane, uova e parmigiano.
-            meaning: Pasta made of bread, egg and Parmesan.
+          - target: Una pasta fatta con pangrattato, uova e parmigiano.
+            meaning: A pasta made of breadcrumbs, egg and Parmesan.
           - target: Vermicelli morbidi, buoni in brodo.
             meaning: Soft strands, good in broth.
       glass-albana-ring-cake:
@@ -464,8 +464,8 @@ venues:
         responses:
           - target: Tutti tranne Classe.
             meaning: All except Classe.
-          - target: Sì, cominci dritto per il viale.
-            meaning: Yes, start straight down the avenue.
+          - target: Quelli in centro sì, vada dritto lungo il viale.
+            meaning: The central ones, yes. Go straight down the avenue.
       direct-train-bologna-evening:
         target: Per Bologna c’è un diretto stasera?
         english: Is there a direct train to Bologna this evening?
@@ -475,8 +475,8 @@ venues:
           - target: No, deve cambiare a Castel Bolognese.
             meaning: No, you have to change at Castel Bolognese.
       which-bus-goes-sea:
-        target: Quale autobus va al mare, a Marina?
-        english: Which bus goes to the sea at Marina?
+        target: Quale autobus va a Marina di Ravenna?
+        english: Which bus goes to Marina di Ravenna?
         responses:
           - target: Guardi la pensilina di fronte.
             meaning: Check the shelter opposite.
@@ -515,8 +515,8 @@ venues:
         responses:
           - target: Sulla parete in fondo.
             meaning: On the far wall.
-          - target: A metà giro, sono in cerchio.
-            meaning: Halfway round. They’re in a ring.
+          - target: A metà percorso, è quella con le figure in cerchio.
+            meaning: Halfway round. It’s the one with the figures in a ring.
       was-found-while-digging:
         target: L’hanno scoperta scavando un garage?
         english: Was it found while digging a garage?

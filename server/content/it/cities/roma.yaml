@@ -14,8 +14,8 @@ venues:
       ticket types. Ignore the touts outside the metro.
     phrases:
       ticket-let-walk-arena:
-        target: Con questo biglietto si cammina sull’arena?
-        english: Does this ticket let me walk on the arena floor?
+        target: Con questo biglietto si può accedere all’arena?
+        english: Does this ticket let me onto the arena floor?
         responses:
           - target: Sì, dall’ingresso sul lato opposto.
             meaning: Yes, by the entrance on the far side.
@@ -64,11 +64,11 @@ venues:
       and shade is scarce, so bring a bottle for the fountains.
     phrases:
       colosseum-ticket-valid:
-        target: Vale il biglietto del Colosseo?
-        english: Is my Colosseum ticket valid?
+        target: Il biglietto del Colosseo vale anche qui?
+        english: Is my Colosseum ticket valid here too?
         responses:
-          - target: Sì, per un solo ingresso qui.
-            meaning: Yes, for one entry here.
+          - target: Sì, per un solo ingresso.
+            meaning: Yes, for one entry.
           - target: Il suo è scaduto ieri.
             meaning: Yours expired yesterday.
       wheres-way-up-palatine:
@@ -108,7 +108,7 @@ venues:
         target: Qual è il percorso breve per la Cappella Sistina?
         english: Which is the short route to the Sistine Chapel?
         responses:
-          - target: Dritto per le gallerie, mezz’ora.
+          - target: Sempre dritto lungo le gallerie, ci vuole mezz’ora.
             meaning: Straight through the galleries, half an hour.
           - target: Oggi c’è un percorso unico.
             meaning: There’s only one route today.
@@ -196,8 +196,8 @@ venues:
       during Mass.
     phrases:
       rain-come-through-hole:
-        target: Quando piove, entra l’acqua dal foro?
-        english: Does rain come in through the hole?
+        target: Quando piove, entra acqua dall’apertura nella cupola?
+        english: Does rain come in through the opening in the dome?
         responses:
           - target: Sì, e va via dai buchi nel pavimento.
             meaning: Yes, and drains through holes in the floor.
@@ -244,16 +244,16 @@ venues:
       be handed in.
     phrases:
       anyone-cancelled-next-slot:
-        target: Qualcuno ha rinunciato al prossimo turno?
-        english: Has anyone cancelled for the next slot?
+        target: Si è liberato qualche posto per il prossimo turno?
+        english: Have any places come free for the next slot?
         responses:
           - target: Aspetti qui, lo sapremo tra poco.
             meaning: Wait here, we’ll know shortly.
           - target: No, è pieno tutta la settimana.
             meaning: No, it’s full all week.
       which-room-apollo-daphne:
-        target: In quale sala sono Apollo e Dafne?
-        english: Which room has Apollo and Daphne?
+        target: In quale sala si trova la statua di Apollo e Dafne?
+        english: Which room has the statue of Apollo and Daphne?
         responses:
           - target: Nella terza, dopo il David.
             meaning: The third, after the David.
@@ -292,8 +292,8 @@ venues:
         responses:
           - target: Solo con la visita speciale.
             meaning: Only on the special tour.
-          - target: Oggi lo vede dai bastioni.
-            meaning: Today you can see it from the ramparts.
+          - target: Oggi no, ma può vederlo dai bastioni.
+            meaning: Not today, but you can see it from the ramparts.
       much-further-angels-terrace:
         target: Manca molto alla terrazza dell’angelo?
         english: Is it much further to the angel’s terrace?
@@ -382,8 +382,8 @@ venues:
         responses:
           - target: Di spalle, con la mano destra.
             meaning: Back turned, with your right hand.
-          - target: Sopra la spalla sinistra.
-            meaning: Over your left shoulder.
+          - target: All’indietro, sopra la spalla sinistra.
+            meaning: Backwards, over your left shoulder.
       what-happens-coins:
         target: Che fine fanno le monete?
         english: What happens to the coins?
@@ -424,8 +424,8 @@ venues:
         responses:
           - target: Strette ma alte e illuminate.
             meaning: Narrow, but high and lit.
-          - target: Se soffre il chiuso, lo dica alla guida.
-            meaning: If you dislike tight spaces, tell the guide.
+          - target: Se soffre di claustrofobia, lo dica alla guida.
+            meaning: If you get claustrophobic, tell the guide.
       see-st-cecilias-crypt:
         target: Vedremo la cripta di Santa Cecilia?
         english: Will we see St Cecilia’s crypt?
@@ -504,7 +504,7 @@ venues:
         responses:
           - target: Cioccolato, crema, zabaione e panna.
             meaning: Chocolate, custard, zabaglione and cream.
-          - target: Abbondante, basta per due.
+          - target: È abbondante, basta per due.
             meaning: Generous, enough for two.
       olympic-sundae-only-served:
         target: La Coppa Olimpica si serve solo in sala?
@@ -572,8 +572,8 @@ venues:
       you want and eat it outside.
     phrases:
       hands-width-pizza-bianca:
-        target: Un palmo di pizza bianca.
-        english: A hand’s width of pizza bianca.
+        target: Un pezzo di pizza bianca, grande così.
+        english: A piece of pizza bianca, this big.
         responses:
           - target: La piego in due?
             meaning: Shall I fold it?
@@ -593,7 +593,7 @@ venues:
         responses:
           - target: Sì, con le alici.
             meaning: Yes, with anchovies.
-          - target: Torna verso mezzogiorno.
+          - target: Ne esce altra verso mezzogiorno.
             meaning: There’ll be more around noon.
       wine-ring-biscuits:
         target: Mi dà delle ciambelline al vino?
@@ -613,8 +613,8 @@ venues:
       about cancellations rather than expecting to walk in.
     phrases:
       table-come-free-last:
-        target: Si è liberato un tavolo all’ultimo?
-        english: Has a table come free at the last minute?
+        target: Per caso si è liberato un tavolo?
+        english: Has a table come free, by any chance?
         responses:
           - target: Uno, ma solo per un’ora.
             meaning: One, but only for an hour.
@@ -626,7 +626,7 @@ venues:
         responses:
           - target: La gricia, se non vuole il pomodoro.
             meaning: Gricia, if you don’t want tomato.
-          - target: Una e una, e le dividete.
+          - target: Prendetene una e una, così le dividete.
             meaning: Have one of each and share.
       what-coratella:
         target: Che cos’è la coratella?
@@ -640,8 +640,8 @@ venues:
         target: Mi tiene una fetta di torta antica Roma?
         english: Will you save me a slice of “ancient Rome” cake?
         responses:
-          - target: Ricotta e fragole, segnata.
-            meaning: Ricotta and strawberry, noted.
+          - target: Certo, gliela metto da parte.
+            meaning: Of course, I’ll put one aside for you.
           - target: È appena andata via l’ultima.
             meaning: The last one has just gone.
   da-enzo-al-29:
@@ -718,13 +718,13 @@ venues:
           - target: Ho solo quelli di pasta.
             meaning: I only have pasta ones.
       call-when-new-trays:
-        target: Mi chiamate voi quando le teglie nuove sono fuori?
-        english: Will you call me when the new trays are out?
+        target: Mi avvisa quando escono le prossime teglie?
+        english: Will you tell me when the next trays come out?
         responses:
           - target: Resti qui, escono di continuo.
             meaning: Stay here, they come out all the time.
-          - target: Riprenda il numero.
-            meaning: Take another number.
+          - target: Sì, ma deve riprendere il numero.
+            meaning: Yes, but you’ll need to take another number.
   mercato-di-testaccio:
     name: Mercato di Testaccio
     scenario: restaurant
@@ -749,8 +749,8 @@ venues:
         responses:
           - target: Sì, è un po’ piccante.
             meaning: Yes, it’s a bit spicy.
-          - target: Le bagno il pane nel sugo?
-            meaning: Shall I dip the bread in the gravy?
+          - target: Certo. Le bagno il pane nel sugo?
+            meaning: Of course. Shall I dip the bread in the gravy?
       chicory-shoots-already-trimmed:
         target: Le puntarelle sono già pulite?
         english: Are the chicory shoots already trimmed?
@@ -801,8 +801,8 @@ venues:
           - target: Quella blu, verso Laurentina.
             meaning: The blue one, towards Laurentina.
       ciampino-coaches-via-marsala:
-        target: I pullman per Ciampino sono su via Marsala?
-        english: Are the Ciampino coaches on Via Marsala?
+        target: I pullman per Ciampino partono da via Marsala?
+        english: Do the Ciampino coaches leave from Via Marsala?
         responses:
           - target: Dipende dalla compagnia.
             meaning: It depends on the company.
@@ -832,7 +832,7 @@ venues:
         responses:
           - target: Sì, vale la tariffa fissa.
             meaning: Yes, the fixed fare applies.
-          - target: È appena fuori, va a tassametro.
+          - target: È appena fuori, si va a tassametro.
             meaning: It’s just outside, so it’s on the meter.
       walk-terminal-3-terminal:
         target: Dal terminal tre all’uno si va a piedi?
@@ -878,7 +878,7 @@ venues:
         target: Può entrare in Vaticano anche chi mi accompagna?
         english: Can my companion enter the Vatican too?
         responses:
-          - target: Solo se ha bisogno di assistenza.
+          - target: Solo se lei ha bisogno di assistenza.
             meaning: Only if you need assistance.
           - target: Deve aspettare fuori dal cancello.
             meaning: They must wait outside the gate.
@@ -924,7 +924,7 @@ venues:
           - target: Possiamo prestargliene una.
             meaning: We can lend you one.
       which-way-go-pincio:
-        target: Per il Pincio da che parte esco?
+        target: Da che parte si va per il Pincio?
         english: Which way do I go for the Pincio terrace?
         responses:
           - target: A destra, oltre Villa Medici.
@@ -1040,7 +1040,7 @@ venues:
         responses:
           - target: Sì, anche in formato piccolo.
             meaning: Yes, in a small size too.
-          - target: Solo su ordinazione oggi.
+          - target: Oggi solo su ordinazione.
             meaning: Only to order today.
       how-lenten-maritozzo-differ:
         target: Il quaresimale in cosa è diverso dal maritozzo normale?

@@ -39,11 +39,11 @@ venues:
           - target: Sì, va prenotato a parte.
             meaning: Yes, it’s booked separately.
       whose-all-heads-up:
-        target: Di chi sono tutte quelle teste lassù?
-        english: Whose are all those heads up there?
+        target: Chi rappresentano tutte quelle teste lassù?
+        english: Who do all those heads up there represent?
         responses:
-          - target: Dei papi.
-            meaning: The popes’.
+          - target: I papi.
+            meaning: The popes.
           - target: Papi sopra, imperatori sotto.
             meaning: Popes above, emperors below.
   museo-civico-di-siena:
@@ -85,8 +85,8 @@ venues:
         responses:
           - target: Sì, si vede la campagna.
             meaning: Yes, it looks over the countryside.
-          - target: Sì, per la scala ripida.
-            meaning: Yes, by the steep staircase.
+          - target: Sì, da quella scala ripida.
+            meaning: Yes, by that steep staircase.
   torre-del-mangia:
     name: Torre del Mangia
     scenario: museum
@@ -114,13 +114,13 @@ venues:
           - target: Poco, e attenzione alla testa.
             meaning: Not much, and mind your head.
       why-called-mangia:
-        target: Perché si chiama del Mangia?
-        english: Why is it called the Mangia?
+        target: Perché si chiama Torre del Mangia?
+        english: Why is it called the Torre del Mangia?
         responses:
           - target: Dal soprannome del primo campanaro.
             meaning: From the first bell ringer’s nickname.
           - target: Il campanaro si mangiava tutti i guadagni.
-            meaning: The bell ringer ate all his earnings.
+            meaning: The bell ringer squandered all his earnings.
       see-campos-nine-segments:
         target: Da sopra si vedono i nove spicchi del Campo?
         english: Can you see the Campo’s nine segments from the top?
@@ -252,8 +252,8 @@ venues:
         responses:
           - target: Arrivò la peste.
             meaning: The plague came.
-          - target: Anche i pilastri cedevano.
-            meaning: The pillars were giving way too.
+          - target: Per la peste, e poi i pilastri cedevano.
+            meaning: Because of the plague, and the pillars were giving way.
   basilica-di-san-domenico:
     name: Basilica di San Domenico
     scenario: museum
@@ -288,8 +288,8 @@ venues:
           - target: Cinque minuti, verso Fontebranda.
             meaning: Five minutes, towards Fontebranda.
       frescoes-her-swoon-sodoma:
-        target: Gli affreschi dello svenimento sono del Sodoma?
-        english: Are the frescoes of her swoon by Sodoma?
+        target: Lo Svenimento e l’Estasi della santa sono del Sodoma?
+        english: Are the saint’s Swoon and Ecstasy by Sodoma?
         responses:
           - target: Sì, ai lati dell’altare.
             meaning: Yes, either side of the altar.
@@ -373,11 +373,11 @@ venues:
           - target: Sì, vanno inzuppati nel vin santo.
             meaning: Yes, dip them in vin santo.
       singers-family:
-        target: È la famiglia della cantante?
-        english: Is this the singer’s family?
+        target: I Nannini sono la famiglia della cantante?
+        english: Are the Nanninis the singer’s family?
         responses:
-          - target: Sì, l’hanno fondata i suoi.
-            meaning: Yes, her family founded it.
+          - target: Sì, la pasticceria l’ha fondata la sua famiglia.
+            meaning: Yes, her family founded the shop.
           - target: Sì, Gianna è di Siena.
             meaning: Yes, Gianna is from Siena.
   osteria-le-logge:
@@ -395,8 +395,8 @@ venues:
         responses:
           - target: Sì, ho un tavolo lì.
             meaning: Yes, I have a table there.
-          - target: Mi resta solo di sopra.
-            meaning: I only have upstairs left.
+          - target: Ho posto solo di sopra.
+            meaning: I only have room upstairs.
       cinta-senese-pork:
         target: Avete qualcosa di cinta senese?
         english: Do you have any Cinta Senese pork?
@@ -432,15 +432,15 @@ venues:
       wine. Let the staff reach things down.
     phrases:
       cut-peppered-fruit-cake:
-        target: Il panpepato lo tagliate a peso?
-        english: Do you cut the peppered fruit cake by weight?
+        target: Il panpepato lo vendete a peso?
+        english: Do you sell the peppered fruit cake by weight?
         responses:
           - target: Sì, mi dica quanto.
             meaning: Yes, tell me how much.
           - target: C’è anche già incartato.
             meaning: It also comes ready wrapped.
       how-long-dried-pici:
-        target: Quanto cuociono i pici secchi?
+        target: Quanto devono cuocere i pici secchi?
         english: How long does dried pici pasta take?
         responses:
           - target: Una ventina di minuti, sono grossi.
@@ -498,11 +498,11 @@ venues:
           - target: È il marchio della zona storica.
             meaning: It’s the mark of the historic area.
       compare-gran-selezione-standard:
-        target: Vorrei confrontare la Gran Selezione con l’annata.
-        english: I’d like to compare the Gran Selezione with the standard wine.
+        target: Vorrei confrontare la Gran Selezione con il Chianti Classico d’annata.
+        english: I’d like to compare the Gran Selezione with the standard Chianti Classico.
         responses:
-          - target: Gliele verso affiancate.
-            meaning: I’ll pour them side by side.
+          - target: Glieli verso tutti e due, così li confronta.
+            meaning: I’ll pour you both so you can compare.
           - target: Sì, con un supplemento.
             meaning: Yes, for a supplement.
   stazione-di-siena:
@@ -517,8 +517,8 @@ venues:
       diretto?”, as some journeys mean changing at Empoli.
     phrases:
       escalators-town-shopping-centre:
-        target: Le scale mobili per il centro sono nel centro commerciale?
-        english: Are the escalators to town in the shopping centre?
+        target: Le scale mobili per salire in città partono dal centro commerciale?
+        english: Do the escalators up to town start in the shopping centre?
         responses:
           - target: Sì, attraversi la piazza.
             meaning: Yes, cross the square.
@@ -546,8 +546,8 @@ venues:
         responses:
           - target: Sì, dal piazzale.
             meaning: Yes, from the forecourt.
-          - target: Sì, ma la domenica quasi mai.
-            meaning: Yes, but hardly ever on Sundays.
+          - target: Sì, ma la domenica ci sono pochissime corse.
+            meaning: Yes, but there are very few on Sundays.
   grand-hotel-continental:
     name: Grand Hotel Continental
     scenario: hotel
@@ -582,10 +582,10 @@ venues:
           - target: Andava chiesto mesi fa.
             meaning: That needed asking months ago.
       why-drummers-passing-under:
-        target: Perché passano i tamburi sotto le finestre?
+        target: Perché passano i tamburini sotto le finestre?
         english: Why are drummers passing under the windows?
         responses:
           - target: Una contrada festeggia il patrono.
             meaning: A contrada is celebrating its saint.
-          - target: È il giro, dura tutto il giorno.
-            meaning: It’s their parade. It lasts all day.
+          - target: È il giro della contrada, dura tutto il giorno.
+            meaning: It’s the contrada’s parade. It lasts all day.

@@ -20,8 +20,8 @@ venues:
         responses:
           - target: Sì, ma prima faccia il biglietto.
             meaning: Yes, but get your ticket first.
-          - target: Sì, forse saliamo sul secondo.
-            meaning: Yes, we may get on the second bus.
+          - target: Sì, ma forse ci tocca aspettare il prossimo.
+            meaning: Yes, but we may have to wait for the next bus.
       which-side-sea-coast:
         target: Sull’autobus della costiera da che lato è il mare?
         english: Which side is the sea on the coast bus?
@@ -79,8 +79,8 @@ venues:
         responses:
           - target: Lo decidono alle nove.
             meaning: They decide at nine.
-          - target: No, c’è troppa onda.
-            meaning: No, there’s too much swell.
+          - target: No, il mare è troppo mosso.
+            meaning: No, the sea is too rough.
       how-get-up-piazza:
         target: Come risalgo a piazza Tasso senza scale?
         english: How do I get up to Piazza Tasso without steps?
@@ -116,13 +116,13 @@ venues:
           - target: D’autunno molto presto.
             meaning: Very early in autumn.
       fishermen-boat-trips:
-        target: Qualche pescatore fa il giro in barca?
+        target: C’è qualche pescatore che organizza giri in barca?
         english: Do any of the fishermen do boat trips?
         responses:
           - target: Chieda alla cooperativa sul molo.
             meaning: Ask at the cooperative on the quay.
-          - target: Sì, domattina se è calmo.
-            meaning: Yes, tomorrow morning if it’s calm.
+          - target: Sì, domattina, se il mare è calmo.
+            meaning: Yes, tomorrow morning if the sea is calm.
       was-sophia-loren-film:
         target: Qui hanno girato il film con Sophia Loren?
         english: Was the Sophia Loren film shot here?
@@ -150,13 +150,13 @@ venues:
           - target: Entrate, il prossimo è alle quattro.
             meaning: Come in. The next is at four.
       foreigners-get-married-here:
-        target: Ci si può sposare qui da stranieri?
+        target: Anche gli stranieri possono sposarsi qui?
         english: Can foreigners get married here?
         responses:
           - target: Sì, chieda in Comune.
             meaning: Yes, ask at the town hall.
-          - target: Sì, sono quasi tutti inglesi!
-            meaning: Yes, they’re nearly all British!
+          - target: Sì, vengono tanti inglesi!
+            meaning: Yes, lots of British couples come!
       why-arches-different-two:
         target: Perché gli archi sono diversi sui due lati?
         english: Why are the arches different on the two sides?
@@ -200,7 +200,7 @@ venues:
           - target: Di sopra, con quelle tedesche.
             meaning: Upstairs, with the German pieces.
       anything-torquato-tassos:
-        target: Avete ricordi di Torquato Tasso?
+        target: Avete dei cimeli di Torquato Tasso?
         english: Do you have anything of Torquato Tasso’s?
         responses:
           - target: Edizioni antiche delle sue opere.
@@ -273,22 +273,22 @@ venues:
         responses:
           - target: Un quarto d’ora in discesa.
             meaning: Fifteen minutes downhill.
-          - target: Poco, ma al ritorno è ripido.
-            meaning: Not long, but steep coming back.
+          - target: Non molto, ma al ritorno è tutto in salita.
+            meaning: Not very, but it’s all uphill coming back.
       swim-under-arch:
         target: Si può nuotare sotto l’arco?
         english: Can you swim under the arch?
         responses:
           - target: Solo con il mare piatto.
             meaning: Only when the sea is flat.
-          - target: Oggi no, sbatte sugli scogli.
-            meaning: Not today, it’s crashing on the rocks.
+          - target: Oggi no, le onde sbattono sugli scogli.
+            meaning: Not today, the waves are crashing on the rocks.
       ruins-roman-villa:
         target: Quei ruderi sono della villa romana?
         english: Are those ruins the Roman villa?
         responses:
-          - target: Sì, su tutta la punta.
-            meaning: Yes, all over the headland.
+          - target: Sì, occupava tutta la punta.
+            meaning: Yes, it covered the whole headland.
           - target: Sì, attenzione alle buche.
             meaning: Yes, watch out for holes.
       sorrento-bus-stop-top:
@@ -321,10 +321,10 @@ venues:
         target: La canzone Caruso fu scritta qui?
         english: Was the song Caruso written here?
         responses:
-          - target: Sì, Dalla dormì nella sua suite.
-            meaning: Yes, Dalla slept in his suite.
-          - target: Sì, gli si era rotta la barca.
-            meaning: Yes, his boat had broken down.
+          - target: Sì, Lucio Dalla dormì nella suite di Caruso.
+            meaning: Yes, Lucio Dalla slept in Caruso’s suite.
+          - target: Sì, Dalla si fermò qui per un guasto alla barca.
+            meaning: Yes, Dalla stopped here when his boat broke down.
       drink-terrace-over-bay:
         target: Possiamo prendere l’aperitivo sulla terrazza sul golfo?
         english: Can we have a drink on the terrace over the bay?
@@ -360,13 +360,13 @@ venues:
           - target: Ottima scelta, è nata qui in costiera.
             meaning: Good choice. It comes from this coast.
       limoncello-made-sorrento-lemons:
-        target: Il limoncello è di limoni di Sorrento?
+        target: Il limoncello è fatto con i limoni di Sorrento?
         english: Is the limoncello made with Sorrento lemons?
         responses:
           - target: Sì, lo porto ghiacciato.
             meaning: Yes, I’ll bring it ice-cold.
-          - target: Sì, c’è anche in crema.
-            meaning: Yes, there’s a creamy one too.
+          - target: Sì, e abbiamo anche la crema di limoncello.
+            meaning: Yes, and we have limoncello cream too.
       serve-sorrento-style-gnocchi:
         target: Gli gnocchi alla sorrentina li fate a quest’ora?
         english: Do you serve Sorrento-style gnocchi at this hour?
@@ -412,8 +412,8 @@ venues:
         target: Tutte queste persone famose sono state qui?
         english: Have all these famous people been here?
         responses:
-          - target: Quasi tutte, con il titolare.
-            meaning: Nearly all, pictured with the owner.
+          - target: Quasi tutte, quello nelle foto è il titolare.
+            meaning: Nearly all. That’s the owner in the photos.
           - target: Sì, guardi anche sul retro.
             meaning: Yes, look in the back too.
       which-lemon-flavours-least:
@@ -422,5 +422,5 @@ venues:
         responses:
           - target: Il sorbetto semplice.
             meaning: The plain sorbet.
-          - target: Non la delizia, quella è cremosa.
-            meaning: Not the delizia. That’s creamy.
+          - target: Il sorbetto. La delizia è più dolce e cremosa.
+            meaning: The sorbet. The delizia is sweeter and creamier.

@@ -77,10 +77,10 @@ venues:
         target: Chi sono i due automi all’ingresso?
         english: Who are the two figures at the entrance?
         responses:
-          - target: Battevano le ore sul municipio.
-            meaning: They struck the hours on the town hall.
-          - target: Gli originali dell’orologio di piazza.
-            meaning: The originals from the clock in the square.
+          - target: Sono quelli che battevano le ore sul municipio.
+            meaning: They’re the ones that struck the hours on the town hall.
+          - target: Gli originali dell’orologio di piazza Unità.
+            meaning: The originals from the clock in Piazza Unità.
       coast-slovenia-already:
         target: Quella costa è già Slovenia?
         english: Is that coast Slovenia already?
@@ -160,13 +160,13 @@ venues:
         target: Che c’entra il canale di Suez?
         english: What’s the link with the Suez Canal?
         responses:
-          - target: Il barone lo finanziò.
+          - target: Il barone fu tra i finanziatori.
             meaning: The baron helped finance it.
           - target: Era vicepresidente della compagnia.
             meaning: He was the company’s vice-president.
       scarpas-terrace-open:
-        target: La terrazza di Scarpa è accessibile?
-        english: Is Scarpa’s terrace open?
+        target: Si può salire sulla terrazza di Scarpa?
+        english: Can we go up to Scarpa’s terrace?
         responses:
           - target: Sì, al sesto piano.
             meaning: Yes, on the sixth floor.
@@ -253,8 +253,8 @@ venues:
         target: Cosa sono quei due tubi lunghissimi?
         english: What are those two very long tubes?
         responses:
-          - target: Pendoli che misurano la Terra.
-            meaning: Pendulums that measure the Earth.
+          - target: Pendoli che misurano i movimenti della crosta terrestre.
+            meaning: Pendulums that measure movements of the Earth’s crust.
           - target: Strumenti dell’università.
             meaning: The university’s instruments.
       how-old-tallest-stalagmite:
@@ -324,7 +324,7 @@ venues:
         english: A macchiato in a glass.
         responses:
           - target: Parla già triestino!
-            meaning: You speak Triestine already!
+            meaning: You’re already talking like a local!
           - target: Nel bicchiere, arriva.
             meaning: In a glass, coming up.
       how-ask-full-size:
@@ -362,8 +362,8 @@ venues:
       full-size cappuccino.
     phrases:
       espresso-out-square-facing:
-        target: Un nero in piazza, verso il mare.
-        english: An espresso out on the square, facing the sea.
+        target: Un nero, per favore. Posso sedermi fuori, in piazza?
+        english: An espresso, please. Can I sit outside on the square?
         responses:
           - target: Si accomodi in prima fila.
             meaning: Take a seat in the front row.
@@ -375,14 +375,14 @@ venues:
         responses:
           - target: Un caffè con una goccia di schiuma.
             meaning: An espresso with a drop of foam.
-          - target: Meno latte del capo.
-            meaning: Less milk than a capo.
+          - target: Un caffè con meno latte del capo.
+            meaning: An espresso with less milk than a capo.
       little-glass-chocolate-complimentary:
         target: Questo bicchierino di cioccolata è offerto?
         english: Is this little glass of chocolate complimentary?
         responses:
-          - target: Sì, viene con il caffè.
-            meaning: Yes, it comes with the coffee.
+          - target: Sì, lo serviamo insieme al caffè.
+            meaning: Yes, we serve it with the coffee.
           - target: Sì, è una nostra abitudine.
             meaning: Yes, it’s our custom.
       original-mirrors-still-here:
@@ -495,13 +495,13 @@ venues:
           - target: Da quella più grande.
             meaning: The bigger side.
       son-stay-his-mother:
-        target: Mio figlio può stare con la mamma?
-        english: Can my son stay with his mother?
+        target: I bambini maschi possono stare con la mamma?
+        english: Can boys stay with their mother?
         responses:
           - target: Sì, fino a dodici anni.
             meaning: Yes, up to the age of twelve.
-          - target: Se è più grande, va con gli uomini.
-            meaning: If he’s older, he goes with the men.
+          - target: Solo i piccoli, i più grandi vanno con gli uomini.
+            meaning: Only little ones. Older boys go with the men.
       where-couples-meet:
         target: Dove possono incontrarsi le coppie?
         english: Where can couples meet?
@@ -572,8 +572,8 @@ venues:
       expect a long spiral stair.
     phrases:
       which-ship-anchor-base:
-        target: L’ancora alla base di che nave è?
-        english: Which ship is the anchor at the base from?
+        target: Di quale nave è l’ancora ai piedi del faro?
+        english: Which ship is the anchor at the foot of the lighthouse from?
         responses:
           - target: Dell’Audace.
             meaning: The Audace.
@@ -585,8 +585,8 @@ venues:
         responses:
           - target: Sì, per resistere alla bora.
             meaning: Yes, to withstand the bora.
-          - target: Così il vento ci passa in mezzo.
-            meaning: So the wind passes through.
+          - target: Sì, per far passare il vento.
+            meaning: Yes, to let the wind through.
       watch-barcolana-regatta-here:
         target: Da qui si vede la Barcolana?
         english: Can you watch the Barcolana regatta from here?

@@ -19,22 +19,22 @@ venues:
         responses:
           - target: Sì, è dietro l’altare.
             meaning: Yes, it’s behind the altar.
-          - target: No, è nel suo biglietto.
-            meaning: No, it’s on your ticket.
+          - target: No, è compresa nel suo biglietto.
+            meaning: No, it’s included in your ticket.
       how-get-up-horses:
         target: Come si sale alla loggia dei cavalli?
         english: How do I get up to the horses’ balcony?
         responses:
-          - target: Per la scala ripida dell’atrio.
+          - target: Dalla scala ripida nell’atrio.
             meaning: By the steep stairs in the porch.
-          - target: Serve l’ingresso al museo.
-            meaning: You need museum entry.
+          - target: Dal museo, serve il biglietto.
+            meaning: Through the museum. You need a ticket.
       when-mosaics-lit:
         target: Quando illuminano i mosaici?
         english: When are the mosaics lit?
         responses:
-          - target: Durante le funzioni, sempre.
-            meaning: Always during services.
+          - target: Di solito durante le funzioni.
+            meaning: Usually during services.
           - target: Dipende dal giorno, chieda dentro.
             meaning: It depends on the day. Ask inside.
       still-get-high-water:
@@ -72,8 +72,8 @@ venues:
           - target: È nei Piombi, serve la guida.
             meaning: It’s under the roof. You need a guide.
       why-doges-portrait-blacked:
-        target: Perché quel ritratto di doge è coperto di nero?
-        english: Why is that doge’s portrait blacked out?
+        target: Perché al posto di quel doge c’è un drappo nero?
+        english: Why is there a black cloth in place of that doge?
         responses:
           - target: Fu decapitato per tradimento.
             meaning: He was beheaded for treason.
@@ -123,8 +123,8 @@ venues:
           - target: No, c’è foschia.
             meaning: No, it’s hazy.
       true-once-collapsed:
-        target: È vero che una volta è crollato?
-        english: Is it true that it once collapsed?
+        target: È vero che il campanile una volta è crollato?
+        english: Is it true that the bell tower once collapsed?
         responses:
           - target: Sì, ai primi del Novecento.
             meaning: Yes, in the early twentieth century.
@@ -145,8 +145,8 @@ venues:
         responses:
           - target: No, teme la luce.
             meaning: No, light damages it.
-          - target: Solo in rare mostre.
-            meaning: Only in rare exhibitions.
+          - target: No, lo espongono solo in rare occasioni.
+            meaning: No, it’s only shown on rare occasions.
       looking-giorgiones-tempest:
         target: Cerco la Tempesta di Giorgione.
         english: I’m looking for Giorgione’s Tempest.
@@ -194,8 +194,8 @@ venues:
         responses:
           - target: Sì, dove c’è il cavaliere di Marini.
             meaning: Yes, where Marini’s rider is.
-          - target: Oggi è chiusa per la marea.
-            meaning: It’s closed for the tide today.
+          - target: Oggi è chiusa per l’acqua alta.
+            meaning: It’s closed today because of high water.
       peggy-buried-garden:
         target: Peggy è sepolta in giardino?
         english: Is Peggy buried in the garden?
@@ -245,8 +245,8 @@ venues:
         responses:
           - target: Quasi solo i muri esterni.
             meaning: Little but the outer walls.
-          - target: La facciata, la sala è ricostruita.
-            meaning: The façade. The auditorium is rebuilt.
+          - target: La facciata. La sala è stata ricostruita.
+            meaning: The façade. The auditorium was rebuilt.
       listening-only-seat:
         target: Questo è un posto di solo ascolto?
         english: Is this a listening-only seat?
@@ -464,7 +464,7 @@ venues:
         responses:
           - target: Sì, per una contessa a dieta.
             meaning: Yes, for a countess on a diet.
-          - target: Sì, ha il nome del pittore.
+          - target: Sì, prende il nome dal pittore.
             meaning: Yes, it’s named after the painter.
       which-was-hemingways-table:
         target: Qual era il tavolo di Hemingway?
@@ -508,8 +508,8 @@ venues:
           - target: Questi, con granchio o radicchio.
             meaning: These, with crab or radicchio.
       three-cicchetti-choice:
-        target: Tre cicchetti a sua scelta.
-        english: Three cicchetti of your choice.
+        target: Tre cicchetti, scelga lei.
+        english: Three cicchetti. You choose.
         responses:
           - target: Mangia il pesce?
             meaning: Do you eat fish?
@@ -519,7 +519,7 @@ venues:
         target: Quelle pentole di rame sono antiche?
         english: Are those copper pots old?
         responses:
-          - target: Più di me, di sicuro.
+          - target: Più vecchie di me, di sicuro.
             meaning: Older than me, for sure.
           - target: Sì, servivano per l’acqua.
             meaning: Yes, they were used for water.
@@ -549,13 +549,13 @@ venues:
           - target: Sì, è il più richiesto.
             meaning: Yes, it’s the most popular.
       take-plate-out-canal:
-        target: Posso portare il piatto sul canale?
+        target: Posso portare il piatto fuori, lungo il canale?
         english: Can I take my plate out by the canal?
         responses:
           - target: Sì, ma occhio ai gabbiani.
             meaning: Yes, but watch out for gulls.
-          - target: Sì, non sui gradini del ponte.
-            meaning: Yes, but not on the bridge steps.
+          - target: Sì, ma non si sieda sui gradini del ponte.
+            meaning: Yes, but don’t sit on the bridge steps.
       gondola-yard-near-here:
         target: Il cantiere delle gondole è qui vicino?
         english: Is the gondola yard near here?
@@ -669,10 +669,10 @@ venues:
         target: Quanto costa il taxi acqueo fino all’albergo?
         english: How much is a water taxi to my hotel?
         responses:
-          - target: Circa centocinquanta, per la barca.
-            meaning: About a hundred and fifty for the boat.
-          - target: Meno, se lo divide con altri.
-            meaning: Less if you share it.
+          - target: Circa centocinquanta euro per tutta la barca.
+            meaning: About a hundred and fifty euros for the whole boat.
+          - target: Dipende. Lo vuole privato o condiviso?
+            meaning: It depends. Do you want a private one or a shared one?
       dock-far-arrivals:
         target: La darsena è lontana dagli arrivi?
         english: Is the dock far from arrivals?
@@ -703,9 +703,9 @@ venues:
         english: Is line one or two better for the Grand Canal?
         responses:
           - target: L’uno fa tutte le fermate.
-            meaning: The one makes every stop.
+            meaning: Line one makes every stop.
           - target: Il due, se ha fretta.
-            meaning: The two, if you’re in a hurry.
+            meaning: Line two, if you’re in a hurry.
       day-ticket-cover-murano:
         target: Il giornaliero vale per Murano e Burano?
         english: Does the day ticket cover Murano and Burano?
@@ -720,8 +720,8 @@ venues:
         responses:
           - target: Accanto al garage, è sopraelevata.
             meaning: Beside the car park. It’s elevated.
-          - target: Là in fondo, ha un biglietto suo.
-            meaning: Over there. It has its own ticket.
+          - target: Là in fondo, serve un biglietto a parte.
+            meaning: Over there. You need a separate ticket.
       station-over-glass-bridge:
         target: La stazione è oltre il ponte di vetro?
         english: Is the station over the glass bridge?
@@ -793,8 +793,8 @@ venues:
         target: Perché tenete i libri nelle vasche?
         english: Why do you keep books in bathtubs?
         responses:
-          - target: Così si salvano dalla marea.
-            meaning: It saves them from the tide.
+          - target: Così si salvano dall’acqua alta.
+            meaning: It saves them from the floods.
           - target: Torni a novembre e capirà!
             meaning: Come back in November and you’ll see!
       old-prints-venice:

@@ -36,16 +36,16 @@ venues:
         responses:
           - target: Dal numero uno.
             meaning: Number one.
-          - target: Guardi il cancello sul biglietto.
-            meaning: Check the gate on your ticket.
+          - target: Il numero dell’ingresso è sul biglietto.
+            meaning: The gate number is on your ticket.
       they-sing-without-microphones:
         target: Cantano senza microfono?
         english: Do they sing without microphones?
         responses:
           - target: L’acustica fa quasi tutto.
             meaning: The acoustics do nearly everything.
-          - target: Sentirà bene anche in alto.
-            meaning: You’ll hear well even at the top.
+          - target: Sì, ma sentirà bene anche in alto.
+            meaning: Yes, but you’ll hear well even at the top.
   casa-di-giulietta:
     name: Casa di Giulietta
     scenario: museum
@@ -81,8 +81,8 @@ venues:
           - target: Lì, metta l’indirizzo per la risposta.
             meaning: There. Add your address for a reply.
       balcony-period:
-        target: Il balcone è dell’epoca?
-        english: Is the balcony from the period?
+        target: Il balcone è originale?
+        english: Is the balcony original?
         responses:
           - target: No, fu aggiunto nel Novecento.
             meaning: No, it was added in the twentieth century.
@@ -127,8 +127,8 @@ venues:
         target: Cerco la Madonna della quaglia.
         english: I’m looking for the Madonna of the Quail.
         responses:
-          - target: Di Pisanello, nella reggia.
-            meaning: The Pisanello, in the residence wing.
+          - target: Quella di Pisanello? È nell’ala della Reggia.
+            meaning: The Pisanello? It’s in the residence wing.
           - target: Salga, è un quadro piccolo.
             meaning: Go up. It’s a small picture.
   torre-dei-lamberti:
@@ -156,7 +156,7 @@ venues:
         responses:
           - target: La più grande.
             meaning: The biggest.
-          - target: Quella che chiamava il consiglio.
+          - target: Quella che convocava il consiglio.
             meaning: The one that summoned the council.
       which-side-overlooks-piazza:
         target: Da che lato si vede piazza delle Erbe?
@@ -214,8 +214,8 @@ venues:
         responses:
           - target: Così vuole la leggenda.
             meaning: So the legend goes.
-          - target: Di sicuro c’è solo la tomba del santo.
-            meaning: Only the saint’s tomb is certain.
+          - target: È una leggenda, di vero c’è solo la tomba del santo.
+            meaning: It’s a legend. Only the saint’s tomb is real.
       church-pass:
         target: Il biglietto di Sant’Anastasia vale anche per San Zeno?
         english: Is the Sant’Anastasia ticket valid for San Zeno too?
@@ -249,8 +249,8 @@ venues:
         responses:
           - target: Così dicono i veronesi.
             meaning: So the Veronese say.
-          - target: Sì, reggono le acquasantiere.
-            meaning: Yes, they hold up the holy water basins.
+          - target: Pare di sì, sono quelli che reggono le acquasantiere.
+            meaning: Apparently. They’re the ones holding up the holy water basins.
       four-church-ticket:
         target: Vorrei il biglietto per le quattro chiese.
         english: I’d like the four-church ticket.
@@ -265,8 +265,8 @@ venues:
         responses:
           - target: Sì, ha più di cinque secoli.
             meaning: Yes, it’s over five centuries old.
-          - target: Sì, cerchi i fossili nel rosso.
-            meaning: Yes, look for fossils in the red stone.
+          - target: Sì, cerchi i fossili nel marmo rosso.
+            meaning: Yes, look for fossils in the red marble.
   duomo-di-verona:
     name: Duomo di Verona
     scenario: museum
@@ -278,12 +278,12 @@ venues:
       worship. Ask for “il battistero”, as the passage is easy to miss.
     phrases:
       which-chapel-titians-assumption:
-        target: Quale cappella ha l’Assunta di Tiziano?
+        target: In quale cappella è l’Assunta di Tiziano?
         english: Which chapel has Titian’s Assumption?
         responses:
-          - target: La prima a sinistra.
+          - target: Nella prima a sinistra.
             meaning: The first on the left.
-          - target: Quella vicino alla facciata.
+          - target: In quella vicino alla facciata.
             meaning: The one near the front doors.
       font-single-block:
         target: Il fonte battesimale è un blocco unico?
@@ -291,10 +291,10 @@ venues:
         responses:
           - target: Sì, di marmo scolpito.
             meaning: Yes, of carved marble.
-          - target: Sì, ci giri intorno per le scene.
-            meaning: Yes, walk round it for the scenes.
+          - target: Sì, ci giri intorno per vedere le scene.
+            meaning: Yes, walk round it to see the scenes.
       how-get-through-santelena:
-        target: Come passo a Sant’Elena?
+        target: Da dove si passa per Sant’Elena?
         english: How do I get through to Sant’Elena?
         responses:
           - target: Dalla porta sotto l’organo.
@@ -336,20 +336,20 @@ venues:
           - target: No, c’è un concerto jazz.
             meaning: No, there’s a jazz concert.
       older-than-arena:
-        target: È più antico dell’Arena?
-        english: Is it older than the Arena?
+        target: Il teatro è più antico dell’Arena?
+        english: Is the theatre older than the Arena?
         responses:
           - target: Sì, di qualche decennio.
             meaning: Yes, by some decades.
           - target: Sì, è del tempo di Augusto.
             meaning: Yes, it’s from Augustus’s time.
       why-church-among-seats:
-        target: Perché c’è una chiesa tra i gradini?
+        target: Perché c’è una chiesa in mezzo alle gradinate?
         english: Why is there a church among the seats?
         responses:
           - target: Fu costruita sulle rovine.
             meaning: It was built on the ruins.
-          - target: È l’unica che non hanno demolito.
+          - target: È l’unico edificio che non hanno demolito.
             meaning: It’s the one building they didn’t pull down.
   giardino-giusti:
     name: Giardino Giusti
@@ -406,16 +406,16 @@ venues:
       leave before you do.
     phrases:
       up-only-well-take:
-        target: Solo salita, scendiamo dalla scalinata.
-        english: Up only, we’ll take the steps down.
+        target: Solo andata, scendiamo dalla scalinata.
+        english: One way, we’ll take the steps down.
         responses:
           - target: Va bene, sbucate al ponte.
             meaning: Fine, you’ll come out at the bridge.
           - target: Allora corsa semplice.
             meaning: A single, then.
       still-run-after-sunset:
-        target: Funziona ancora dopo il tramonto?
-        english: Does it still run after sunset?
+        target: La funicolare funziona anche dopo il tramonto?
+        english: Does the funicular run after sunset too?
         responses:
           - target: D’estate sì.
             meaning: In summer, yes.
@@ -452,22 +452,22 @@ venues:
         responses:
           - target: Sì, ci vogliono venti minuti.
             meaning: Yes, it takes twenty minutes.
-          - target: Stasera minimo due.
-            meaning: Tonight it’s a minimum of two.
+          - target: No, minimo per due persone.
+            meaning: No, it’s for a minimum of two.
       pastissada-horse-meat:
         target: La pastissada è di cavallo?
         english: Is the pastissada horse meat?
         responses:
-          - target: Sì, stufato con la polenta.
-            meaning: Yes, stewed, with polenta.
+          - target: Sì, è uno stufato, servito con la polenta.
+            meaning: Yes, it’s a stew, served with polenta.
           - target: Sì, se preferisce c’è il manzo.
             meaning: Yes. There’s beef if you prefer.
       glass-ripasso-blackboard:
-        target: Un calice di Ripasso dalla lavagna.
-        english: A glass of Ripasso from the blackboard.
+        target: Un calice del Ripasso che avete sulla lavagna.
+        english: A glass of the Ripasso on your blackboard.
         responses:
-          - target: Ne ho due, quale?
-            meaning: I have two. Which?
+          - target: Ne ho due, quale preferisce?
+            meaning: I have two. Which would you like?
           - target: Anche mezzo uovo con le acciughe?
             meaning: Half an egg with anchovies too?
       look-cellar:
@@ -538,7 +538,7 @@ venues:
           - target: Sì, la comprò suo figlio Pietro.
             meaning: Yes, his son Pietro bought it.
       see-grapes-drying:
-        target: Si vedono le uve ad appassire?
+        target: Si può vedere l’uva messa ad appassire?
         english: Can we see the grapes drying?
         responses:
           - target: Sì, sui graticci di bambù.
@@ -554,8 +554,8 @@ venues:
           - target: È una tradizione di famiglia.
             meaning: It’s a family tradition.
       recioto-sweet-amarone:
-        target: Il Recioto è l’Amarone dolce?
-        english: Is Recioto sweet Amarone?
+        target: Il Recioto è una specie di Amarone dolce?
+        english: Is Recioto a sort of sweet Amarone?
         responses:
           - target: Stesse uve, ma è nato prima.
             meaning: Same grapes, but it came first.
@@ -577,8 +577,8 @@ venues:
         responses:
           - target: Quasi tutti quelli per il centro.
             meaning: Nearly all those for the centre.
-          - target: Guardi il marciapiede B.
-            meaning: Look at stand B.
+          - target: Vada al marciapiede B.
+            meaning: Go to stand B.
       sirmione-get-off-peschiera:
         target: Per Sirmione scendo a Peschiera o a Desenzano?
         english: For Sirmione, do I get off at Peschiera or Desenzano?
@@ -593,8 +593,8 @@ venues:
         responses:
           - target: Di solito no, è troppo tardi.
             meaning: Not usually, it’s too late.
-          - target: Solo speciali, in certe serate.
-            meaning: Only specials, on certain nights.
+          - target: Solo treni straordinari, in certe serate.
+            meaning: Only special trains, on certain nights.
       ticket-valid-austrian-train:
         target: Questo biglietto vale sul treno austriaco per Bolzano?
         english: Is this ticket valid on the Austrian train to Bolzano?
@@ -635,13 +635,13 @@ venues:
         responses:
           - target: Sui settanta euro.
             meaning: About seventy euros.
-          - target: Va a tassametro, è mezz’ora.
-            meaning: It’s on the meter, half an hour.
+          - target: Si va a tassametro, ci vuole mezz’ora.
+            meaning: It’s on the meter, and takes half an hour.
       where-val-gardena-coach:
-        target: Dove aspetta il pullman per la Val Gardena?
-        english: Where does the Val Gardena coach wait?
+        target: Da dove parte il pullman per la Val Gardena?
+        english: Where does the Val Gardena coach leave from?
         responses:
-          - target: Fuori a destra, con il cartello.
-            meaning: Outside on the right, with a sign.
+          - target: Fuori a destra, dove c’è il cartello.
+            meaning: Outside on the right, by the sign.
           - target: Cerchi l’autista agli arrivi.
             meaning: Look for the driver in arrivals.

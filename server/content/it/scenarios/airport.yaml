@@ -55,7 +55,7 @@ sections:
         - target: Il volo è pieno, chiedete a bordo.
           meaning: The flight’s full. Ask on board.
     bag-checked-through:
-      target: Il bagaglio va fino a destinazione?
+      target: Il bagaglio va direttamente alla destinazione finale?
       english: Is my bag checked through?
       responses:
         - target: Sì, lo ritira all’arrivo.

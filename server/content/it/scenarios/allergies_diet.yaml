@@ -10,8 +10,8 @@ sections:
       responses:
         - target: Lo chiamo subito.
           meaning: I’ll get him now.
-        - target: Me la scriva, la porto in cucina.
-          meaning: Write it down and I’ll take it to the kitchen.
+        - target: Mi scriva l’allergia, avviso io la cucina.
+          meaning: Write down the allergy and I’ll tell the kitchen.
     may-see-allergen-list:
       target: Posso vedere l’elenco degli allergeni?
       english: May I see the allergen list?
@@ -22,7 +22,7 @@ sections:
           meaning: They’re the numbers beside the dishes.
     allergies-intolerances:
       speakerRole: staff
-      target: Ci sono allergie o intolleranze?
+      target: Avete allergie o intolleranze?
       english: Any allergies or intolerances?
       responses:
         - target: Sì, è tutto scritto qui.
@@ -268,7 +268,7 @@ sections:
           suitability: unknown
     bread-breadsticks-sesame-even:
       dietaryRestriction: sesame
-      target: Il pane o i grissini hanno sesamo, anche in tracce?
+      target: Il pane o i grissini contengono sesamo, anche in tracce?
       english: Do the bread or breadsticks have sesame, even traces?
       responses:
         - target: Non contengono sesamo, neanche in tracce.
@@ -345,7 +345,7 @@ sections:
         - target: È vegano al cento per cento.
           meaning: It’s a hundred per cent vegan.
           suitability: suitable
-        - target: Contiene ingredienti animali.
+        - target: Contiene ingredienti di origine animale.
           meaning: It contains animal ingredients.
           suitability: unsuitable
         - target: Non lo so, lo chiedo al cuoco.

@@ -70,7 +70,7 @@ sections:
         - target: Solo di segale.
           meaning: Only rye.
     which-sourdough:
-      target: Qual è quello a lievito madre?
+      target: Qual è quello con il lievito madre?
       english: Which is the sourdough?
       responses:
         - target: Quello tondo in alto.
@@ -266,8 +266,8 @@ sections:
       target: Le ciambelle sono fritte?
       english: Are the doughnuts fried?
       responses:
-        - target: Sì, di stamattina.
-          meaning: Yes, this morning.
+        - target: Sì, fritte stamattina.
+          meaning: Yes, fried this morning.
         - target: No, al forno.
           meaning: No, baked.
     may-see-ingredients:

@@ -181,7 +181,7 @@ sections:
       target: Gli stuzzichini sono compresi?
       english: Are the nibbles included?
       responses:
-        - target: Sì, con la prima bevuta.
+        - target: Sì, con la prima consumazione.
           meaning: Yes, with the first drink.
         - target: Solo olive e patatine.
           meaning: Only olives and crisps.
@@ -273,8 +273,8 @@ sections:
       target: Possiamo pagare tutto alla fine?
       english: Can we pay for everything at the end?
       responses:
-        - target: Sì, segno sul tavolo.
-          meaning: Yes, I’ll put it on your table’s tab.
+        - target: Sì, segno tutto sul vostro conto.
+          meaning: Yes, I’ll put it all on your tab.
         - target: No, si paga ogni volta.
           meaning: No, you pay each time.
     paying-round:
@@ -302,8 +302,8 @@ sections:
         - target: Mi faccia sentire.
           meaning: Let me try it.
     person-bothering:
-      target: Quella persona mi sta dando fastidio.
-      english: That person is bothering me.
+      target: Quella persona mi sta importunando.
+      english: That person is harassing me.
       responses:
         - target: Resti qui, ci penso io.
           meaning: Stay here, I’ll deal with it.

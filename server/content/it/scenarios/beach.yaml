@@ -41,10 +41,10 @@ sections:
       target: Doccia e cabina sono comprese?
       english: Are the shower and changing hut included?
       responses:
-        - target: La doccia fredda sì.
-          meaning: The cold shower is.
-        - target: Per quella calda serve il gettone.
-          meaning: You need a token for the hot one.
+        - target: Solo la doccia fredda.
+          meaning: Only the cold shower.
+        - target: Sì, ma per l’acqua calda serve il gettone.
+          meaning: Yes, but you need a token for hot water.
     hire-out-beach-towels:
       target: Noleggiate i teli da mare?
       english: Do you hire out beach towels?
@@ -57,7 +57,7 @@ sections:
       target: C’è una passerella fino all’acqua?
       english: Is there a walkway to the water?
       responses:
-        - target: Sì, e anche la sedia da mare.
+        - target: Sì, e c’è anche la carrozzina da spiaggia.
           meaning: Yes, and a beach wheelchair too.
         - target: Arriva a metà spiaggia.
           meaning: It goes halfway down the beach.

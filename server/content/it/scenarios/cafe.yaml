@@ -213,7 +213,7 @@ sections:
       target: Posso prendere la brioche dalla vetrina?
       english: Can I take a pastry from the cabinet?
       responses:
-        - target: Sì, con il tovagliolo.
+        - target: Sì, usi il tovagliolino.
           meaning: Yes, use a napkin.
         - target: Gliela do io, quale vuole?
           meaning: I’ll get it. Which one?

@@ -21,7 +21,7 @@ sections:
         - target: Una coppetta media.
           meaning: A medium tub.
     how-many-flavours:
-      target: Quanti gusti posso mettere?
+      target: Quanti gusti posso scegliere?
       english: How many flavours can I have?
       responses:
         - target: Due nel piccolo.
@@ -184,8 +184,8 @@ sections:
       responses:
         - target: Sulle panchine sì.
           meaning: On the benches, yes.
-        - target: I tavoli sono con servizio.
-          meaning: The tables are waiter service.
+        - target: Ai tavoli si paga il servizio.
+          meaning: There’s a service charge at the tables.
     napkin-dripping:
       target: Mi dà un tovagliolino? Sta colando.
       english: Can I have a napkin? It’s dripping.

@@ -120,7 +120,7 @@ sections:
         - target: Dalle otto, al bar di fronte.
           meaning: From eight, at the café opposite.
     whats-wi-fi-password:
-      target: Qual è la password per internet?
+      target: Qual è la password del wifi?
       english: What’s the Wi-Fi password?
       responses:
         - target: È scritta sulla chiave.
@@ -180,8 +180,8 @@ sections:
       target: Fate servizio di lavanderia?
       english: Do you have a laundry service?
       responses:
-        - target: Sì, è pronto domani sera.
-          meaning: Yes, it’ll be ready tomorrow evening.
+        - target: Sì, riconsegniamo domani sera.
+          meaning: Yes, you’ll have it back tomorrow evening.
         - target: C’è una lavanderia all’angolo.
           meaning: There’s a launderette on the corner.
     where-go-dinner:

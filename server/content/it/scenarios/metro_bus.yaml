@@ -45,8 +45,8 @@ sections:
         - target: Solo il settimanale.
           meaning: Only a weekly one.
     tap-card-board:
-      target: Posso appoggiare la carta a bordo?
-      english: Can I tap my card on board?
+      target: Posso pagare a bordo con la carta?
+      english: Can I pay by card on board?
       responses:
         - target: Sì, una carta a persona.
           meaning: Yes, one card per person.
@@ -179,7 +179,7 @@ sections:
       responses:
         - target: Con questo traffico, sì.
           meaning: In this traffic, yes.
-        - target: No, è tutta salita.
+        - target: No, è tutta in salita.
           meaning: No, it’s all uphill.
   On board:
     go-near-cathedral:

@@ -18,8 +18,8 @@ sections:
       responses:
         - target: Anche per la mostra?
           meaning: For the exhibition too?
-        - target: Il primo ingresso è alle tre.
-          meaning: The first slot is at three.
+        - target: Il primo ingresso disponibile è alle tre.
+          meaning: The first available slot is at three.
     tickets-left-today:
       target: Ci sono ancora biglietti per oggi?
       english: Are there any tickets left for today?
@@ -234,7 +234,7 @@ sections:
         - target: È l’originale.
           meaning: It’s the original.
         - target: È una copia antica.
-          meaning: It’s an old copy.
+          meaning: It’s an ancient copy.
     which-century:
       target: Di che secolo è?
       english: Which century is it from?

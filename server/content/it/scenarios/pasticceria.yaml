@@ -137,10 +137,10 @@ sections:
       responses:
         - target: Per che giorno?
           meaning: For which day?
-        - target: Servono due giorni di anticipo.
-          meaning: We need two days’ notice.
+        - target: Va ordinata due giorni prima.
+          meaning: It has to be ordered two days ahead.
     write-happy-birthday:
-      target: Ci può scrivere sopra buon compleanno?
+      target: Ci può scrivere sopra “Buon compleanno”?
       english: Can you write “Happy birthday” on it?
       responses:
         - target: Con che nome?

@@ -112,7 +112,7 @@ sections:
         - target: Deve guidare dopo?
           meaning: Will you be driving afterwards?
     got-sunburnt:
-      target: Ho preso una scottatura al sole.
+      target: Ho una scottatura solare.
       english: I’ve got sunburnt.
       responses:
         - target: Metta questo gel.

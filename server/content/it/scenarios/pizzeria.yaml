@@ -175,7 +175,7 @@ sections:
         - target: Ripassi tra mezz’ora.
           meaning: Come back in half an hour.
     box-whats-left:
-      target: Mi dà un cartone per quella avanzata?
+      target: Mi dà un cartone per la pizza avanzata?
       english: Can I have a box for what’s left?
       responses:
         - target: Gliela metto via io.

@@ -144,8 +144,8 @@ sections:
       responses:
         - target: No, si ordina a parte.
           meaning: No, it’s ordered separately.
-        - target: Viene con le patate.
-          meaning: It comes with potatoes.
+        - target: Sì, è servito con le patate.
+          meaning: Yes, it comes with potatoes.
     how-meat:
       speakerRole: staff
       target: Come la vuole la carne?
@@ -282,7 +282,7 @@ sections:
         - target: Questo piatto si serve freddo.
           meaning: This dish is served cold.
     were-hurry-whats-quick:
-      target: Abbiamo fretta, cosa esce subito?
+      target: Abbiamo fretta, cosa c’è di veloce?
       english: We’re in a hurry. What’s quick?
       responses:
         - target: Le lasagne sono pronte.
@@ -299,7 +299,7 @@ sections:
         - target: Si paga alla cassa.
           meaning: You pay at the till.
     how-much-cover-charge:
-      target: Quanto è il coperto?
+      target: Quant’è il coperto?
       english: How much is the cover charge?
       responses:
         - target: Due euro a persona.

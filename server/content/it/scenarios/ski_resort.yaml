@@ -85,8 +85,8 @@ sections:
       responses:
         - target: Sì, nel deposito.
           meaning: Yes, in the ski store.
-        - target: Gli armadietti sono finiti.
-          meaning: There are no lockers left.
+        - target: Gli armadietti sono tutti occupati.
+          meaning: The lockers are all taken.
     instructor-who-speaks-english:
       target: C’è un maestro che parla inglese?
       english: Is there an instructor who speaks English?
@@ -101,7 +101,7 @@ sections:
       responses:
         - target: Dai quattro anni.
           meaning: From four.
-        - target: I più piccoli solo in privato.
+        - target: Per i più piccoli solo lezioni private.
           meaning: Little ones only in private lessons.
   On the mountain:
     hows-snow-today:
@@ -137,7 +137,7 @@ sections:
         - target: Legga il bollettino alla cassa.
           meaning: Read the bulletin at the ticket office.
     when-last-lift-up:
-      target: Quando c’è l’ultima risalita?
+      target: A che ora è l’ultima risalita?
       english: When is the last lift up?
       responses:
         - target: Alle quattro e un quarto.

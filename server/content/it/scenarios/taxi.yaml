@@ -127,8 +127,8 @@ sections:
         - target: Questa corsa è a prezzo fisso.
           meaning: This trip has a fixed price.
     pay-card-end:
-      target: Alla fine posso pagare con la carta?
-      english: Can I pay by card at the end?
+      target: Posso pagare la corsa con la carta?
+      english: Can I pay the fare by card?
       responses:
         - target: Sì, ho il lettore.
           meaning: Yes, I have a reader.
@@ -208,8 +208,8 @@ sections:
       responses:
         - target: Di là ci sono i lavori.
           meaning: There are roadworks the other way.
-        - target: È senso unico.
-          meaning: It’s one-way.
+        - target: Di là è senso unico.
+          meaning: It’s one-way over there.
     stop-cash-machine:
       target: Possiamo fermarci a un bancomat?
       english: Can we stop at a cash machine?
@@ -219,7 +219,7 @@ sections:
         - target: Accetto anche la carta.
           meaning: I take cards too.
     need-pick-someone-else:
-      target: Dobbiamo prendere un’altra persona.
+      target: Dobbiamo passare a prendere un’altra persona.
       english: We need to pick someone else up.
       responses:
         - target: In che via?

@@ -126,7 +126,7 @@ sections:
       responses:
         - target: Dal sette.
           meaning: From seven.
-        - target: Non è ancora uscito.
+        - target: Non l’hanno ancora annunciato.
           meaning: It hasn’t been announced yet.
     how-reach-other-platform:
       target: Come arrivo all’altro binario?

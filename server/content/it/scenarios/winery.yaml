@@ -20,7 +20,7 @@ sections:
         - target: Oggi no, siamo in vendemmia.
           meaning: Not today, we’re harvesting.
     how-many-wines-tasting:
-      target: Quanti vini comprende l’assaggio?
+      target: Quanti vini comprende la degustazione?
       english: How many wines does the tasting include?
       responses:
         - target: Quattro, con pane e olio.
@@ -158,14 +158,14 @@ sections:
       responses:
         - target: Sì, in che paese?
           meaning: Yes, to which country?
-        - target: No, le do il nostro importatore.
+        - target: No, le do il contatto del nostro importatore.
           meaning: No, I’ll give you our importer’s details.
     pack-them-suitcase:
       target: Me le imballa per la valigia?
       english: Could you pack them for my suitcase?
       responses:
-        - target: Ho le protezioni apposta.
-          meaning: I have special sleeves.
+        - target: Sì, ho gli imballaggi apposta.
+          meaning: Yes, I have special packaging.
         - target: Ho solo il cartone normale.
           meaning: I only have an ordinary box.
     sell-olive-oil-too:
