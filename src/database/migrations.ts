@@ -17,7 +17,7 @@ const MIGRATIONS: string[][] = [
       phraseCount INTEGER NOT NULL)`,
     'CREATE INDEX scenariosByLanguage ON scenarios (languageCode, sortOrder)',
     `CREATE TABLE cities (
-      id TEXT PRIMARY KEY, languageCode TEXT NOT NULL, name TEXT NOT NULL,
+      id TEXT PRIMARY KEY, languageCode TEXT NOT NULL, name TEXT NOT NULL, localName TEXT,
       countryCode TEXT NOT NULL, lat REAL NOT NULL, lon REAL NOT NULL, radiusKm REAL NOT NULL,
       venueCount INTEGER NOT NULL)`,
     `CREATE TABLE venues (

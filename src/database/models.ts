@@ -33,7 +33,10 @@ export interface Scenario {
   phraseCount: number;
 }
 
-export type City = Schemas['City'] & { venueCount: number };
+export type City = Omit<Schemas['City'], 'localName'> & {
+  localName: string | null;
+  venueCount: number;
+};
 
 export interface Venue {
   id: string;

@@ -46,6 +46,7 @@ function createPlaceStatements(pack: Pack): SqlStatement[] {
       id: city.id,
       languageCode,
       name: city.name,
+      localName: city.localName ?? null,
       countryCode: city.countryCode,
       lat: city.lat,
       lon: city.lon,

@@ -51,7 +51,17 @@ export function createCity(
   venueCount: number,
   languageCode: LanguageCode = 'fr',
 ): City {
-  return { id: name, languageCode, name, countryCode, lat: 0, lon: 0, radiusKm: 10, venueCount };
+  return {
+    id: name,
+    languageCode,
+    name,
+    localName: null,
+    countryCode,
+    lat: 0,
+    lon: 0,
+    radiusKm: 10,
+    venueCount,
+  };
 }
 
 export const paris = createCity('Paris', 'FR', 64);

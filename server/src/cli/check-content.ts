@@ -11,7 +11,7 @@ async function checkLanguage(code: LanguageCode): Promise<void> {
   const source = loadLanguageSource(code);
   const venueCount = source.cities.flatMap(({ data }) => Object.keys(data.venues)).length;
   console.log(
-    `${code}: ${source.scenarios.length} scenarios, ${source.cities.length} cities, ` +
+    `${source.language.name} (${code}): ${source.scenarios.length} scenarios, ${source.cities.length} cities, ` +
       `${venueCount} venues, ${listPhrases(source).length} phrases`,
   );
   const problems = [...checkSource(source), ...(await checkSpelling(source))];

@@ -33,11 +33,12 @@ function compilePlaces({ code, scenarios, cities }: LanguageSource) {
   };
   for (const { key: cityKey, data: city } of cities) {
     const cityId = `${code}.${cityKey}`;
-    const { name, countryCode, position, radiusKm } = city;
+    const { name, localName, countryCode, position, radiusKm } = city;
     places.cities.push({
       id: cityId,
       languageCode: code,
       name,
+      localName,
       countryCode,
       ...position,
       radiusKm,

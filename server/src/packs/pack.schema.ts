@@ -50,6 +50,7 @@ const citySchema = z
     id: z.string(),
     languageCode: languageCodeSchema,
     name: z.string(),
+    localName: z.string().optional(),
     countryCode: z.string(),
     lat: z.number(),
     lon: z.number(),

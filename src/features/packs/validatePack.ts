@@ -47,6 +47,7 @@ export const packSchema: v.GenericSchema<Pack> = v.object({
       id,
       languageCode,
       name: v.string(),
+      localName: v.optional(v.string()),
       countryCode: v.string(),
       ...position,
       radiusKm: v.number(),

@@ -1,3 +1,5 @@
+import type { LanguageCode, SpokenLine } from '../../database/models';
+
 const LATIN_AND_GREEK_MARKS = /[\u0300-\u036f]/g;
 const KATAKANA = /[\u30a1-\u30f6]/g;
 const KATAKANA_OFFSET = 0x60;
@@ -24,10 +26,42 @@ export function foldText(text: string): string {
     .replace(KATAKANA, kana => String.fromCharCode(kana.charCodeAt(0) - KATAKANA_OFFSET));
 }
 
-/** Makes `arigatō`, `arigatou` and `arigato` equal, and ignores word spacing. Takes folded text. */
-export function foldRomaji(foldedText: string): string {
+/** Sets punctuation apart with single spaces, and joins hyphenated words and syllables. */
+export function separateWords(foldedText: string): string {
   return foldedText
-    .replace(/[ '-]/g, '')
-    .replace(/o[ou]+/g, 'o')
-    .replace(/([aiue])\1+/g, '$1');
+    .replaceAll('-', '')
+    .replace(/ ?([.,?!;:'"¿¡、。]) ?/g, ' $1 ')
+    .replaceAll('  ', ' ');
+}
+
+/** Rewrites that make the usual ways of typing a word in Latin letters equal. */
+const SPELLING_FOLDS: Partial<Record<LanguageCode, [RegExp, string][]>> = {
+  // arigatō, arigatou, arigato
+  ja: [
+    [/o[ou]+/g, 'o'],
+    [/([aiue])\1+/g, '$1'],
+  ],
+  // ef-khah-ree-STOH, efharisto, efcharisto
+  el: [
+    [/ee|y/g, 'i'],
+    [/o[ou]/g, 'u'],
+    [/[kc]?h/g, ''],
+    [/(.)\1+/g, '$1'],
+  ],
+  // München, Muenchen
+  de: [[/([aou])e/g, '$1']],
+};
+
+/** The field that a traveller would try to type on a Latin keyboard. */
+export function getLooseSource(code: LanguageCode, line: SpokenLine): string {
+  return code === 'ja' || code === 'el' ? line.pronunciation : line.target;
+}
+
+/** A key that also ignores spacing, apostrophes and the language's spelling variants. */
+export function createLooseKey(code: LanguageCode, foldedText: string): string {
+  const foldedSpelling = (SPELLING_FOLDS[code] ?? []).reduce(
+    (text, [pattern, replacement]) => text.replace(pattern, replacement),
+    foldedText,
+  );
+  return foldedSpelling.replace(/[ ',-]/g, '');
 }

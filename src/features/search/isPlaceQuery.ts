@@ -4,8 +4,13 @@ import { foldText } from './foldText';
 const MAX_NAMED_PLACE_COUNT = 3;
 
 /** Whether `query` looks like the name of one of the matched places, rather than a phrase. */
-export function isPlaceQuery(query: string, places: { name: string }[]): boolean {
+export function isPlaceQuery(
+  query: string,
+  places: { name: string; localName?: string | null }[],
+): boolean {
   const wordStart = ` ${foldText(query).trim()}`;
-  const namedPlaces = places.filter(({ name }) => ` ${foldText(name)}`.includes(wordStart));
+  const namedPlaces = places.filter(({ name, localName }) =>
+    foldText(` ${name} ${localName ?? ''}`).includes(wordStart),
+  );
   return namedPlaces.length > 0 && namedPlaces.length <= MAX_NAMED_PLACE_COUNT;
 }

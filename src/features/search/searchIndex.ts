@@ -1,21 +1,20 @@
-import { toRomaji } from 'wanakana';
 import type { City, LanguageCode, Venue } from '../../database/models';
 import type { SearchableLine } from '../../database/phraseRepository';
-import { foldRomaji, foldText } from './foldText';
-
-export const MAX_QUERY_LENGTH = 100;
+import { createLooseKey, foldText, getLooseSource, separateWords } from './foldText';
+import { parseQuery, type Query } from './parseQuery';
 
 const MAX_LINE_COUNT = 40;
 const MAX_PLACE_COUNT = 8;
-const FIELD_SEPARATOR = '\n';
-const KANA = /[\u3041-\u3096]/;
+const FIELD_START = '\n';
+
+/** Lower is better. */
+const RANKS = { fieldStart: 0, wholeWords: 1, wordStart: 2, anywhere: 3, termsApart: 4 };
 
 interface Entry<Item> {
   item: Item;
-  /** Every searchable field, folded. Each field starts with FIELD_SEPARATOR. */
+  /** Every searchable field, folded, with a space on both sides of each word. */
   text: string;
-  /** Japanese only: the romanisation, folded by foldRomaji. */
-  romaji: string;
+  looseKey: string;
 }
 
 export interface SearchContent {
@@ -31,12 +30,6 @@ export interface SearchIndex {
   cities: Entry<City>[];
 }
 
-interface Query {
-  text: string;
-  terms: string[];
-  romaji: string;
-}
-
 export function createSearchIndex(
   code: LanguageCode,
   { lines, venues, cities }: SearchContent,
@@ -44,16 +37,32 @@ export function createSearchIndex(
   function createEntry<Item>(
     item: Item,
     fields: (string | null | undefined)[],
-    romanisation: string,
+    looseSource: string,
   ): Entry<Item> {
+    const text = `${FIELD_START} ${fields.filter(Boolean).join(` ${FIELD_START} `)} `;
     return {
       item,
-      text: foldText(FIELD_SEPARATOR + fields.filter(Boolean).join(FIELD_SEPARATOR)).replaceAll(
-        '-',
-        '',
-      ),
-      romaji: code === 'ja' ? foldRomaji(foldText(romanisation)) : '',
+      text: separateWords(foldText(text)),
+      looseKey: createLooseKey(code, foldText(looseSource)),
     };
+  }
+  function createLineEntry(line: SearchableLine) {
+    const { target, meaning, pronunciation, audioText, feminineForm } = line;
+    const fields = [
+      target,
+      meaning,
+      pronunciation,
+      feminineForm?.target,
+      audioText === target ? null : audioText,
+    ];
+    return createEntry(line, fields, getLooseSource(code, line));
+  }
+  function createPlaceEntry<Place extends City | Venue>(place: Place) {
+    return createEntry(
+      place,
+      [place.name, place.localName],
+      `${place.name} ${place.localName ?? ''}`,
+    );
   }
   // Shorter lines come first, so that each rank starts with its closest matches.
   const shortestFirst = [...lines].sort(
@@ -61,45 +70,31 @@ export function createSearchIndex(
   );
   return {
     code,
-    lines: shortestFirst.map(line => {
-      const { target, meaning, pronunciation, audioText, feminineForm } = line;
-      const fields = [
-        target,
-        meaning,
-        pronunciation,
-        feminineForm?.target,
-        audioText === target ? null : audioText,
-      ];
-      return createEntry(line, fields, pronunciation);
-    }),
-    venues: venues.map(venue => createEntry(venue, [venue.name, venue.localName], venue.name)),
-    cities: cities.map(city => createEntry(city, [city.name], city.name)),
+    lines: shortestFirst.map(createLineEntry),
+    venues: venues.map(createPlaceEntry),
+    cities: cities.map(createPlaceEntry),
   };
 }
 
-function parseQuery(code: LanguageCode, input: string): Query {
-  const text = foldText(input.slice(0, MAX_QUERY_LENGTH)).trim().replace(/\s+/g, ' ');
-  const romanisation = KANA.test(text) ? toRomaji(text.normalize('NFC')) : text;
-  return {
-    text: text.replaceAll('-', ''),
-    terms: text.split(/[ -]/).filter(Boolean),
-    romaji: code === 'ja' ? foldRomaji(romanisation) : '',
-  };
-}
+/** Returns a function that gives an entry's rank, or null when it has none up to `worstRank`. */
+function createRanker({ text: queryText, terms, looseKey: queryKey }: Query) {
+  const wordStart = ` ${queryText}`;
+  const wholeWords = `${wordStart} `;
+  const fieldStart = FIELD_START + wholeWords;
 
-/** Ranks from 0 (a field starts with the query) to 3 (its terms occur apart). Null is no match. */
-function rankEntry(
-  { text, romaji }: Entry<unknown>,
-  query: Query,
-  canMatchApart: boolean,
-): number | null {
-  if (text.includes(query.text)) {
-    if (text.includes(FIELD_SEPARATOR + query.text)) return 0;
-    return text.includes(` ${query.text}`) ? 1 : 2;
-  }
-  if (query.romaji !== '' && romaji.includes(query.romaji))
-    return romaji.startsWith(query.romaji) ? 0 : 2;
-  return canMatchApart && query.terms.every(term => text.includes(term)) ? 3 : null;
+  return ({ text, looseKey }: Entry<unknown>, worstRank: number): number | null => {
+    if (text.includes(wordStart)) {
+      if (!text.includes(wholeWords)) return RANKS.wordStart;
+      return text.includes(fieldStart) ? RANKS.fieldStart : RANKS.wholeWords;
+    }
+    if (worstRank < RANKS.anywhere) return null;
+    if (queryKey !== null && looseKey.includes(queryKey)) {
+      return looseKey.startsWith(queryKey) ? RANKS.wordStart : RANKS.anywhere;
+    }
+    if (text.includes(queryText)) return RANKS.anywhere;
+    if (worstRank < RANKS.termsApart || terms.length === 0) return null;
+    return terms.every(term => text.includes(term)) ? RANKS.termsApart : null;
+  };
 }
 
 function findMatches<Item>(
@@ -108,24 +103,27 @@ function findMatches<Item>(
   maxCount: number,
   getKey: (item: Item) => string,
 ): Item[] {
-  const ranks = [0, 1, 2, 3].map(() => new Map<string, Item>());
+  const rankEntry = createRanker(query);
+  const matchesByRank = Object.values(RANKS).map(() => new Map<string, Item>());
+  // Once a rank is full, only a better one can change the result.
+  let worstRank = RANKS.termsApart;
   for (const entry of entries) {
-    // Matching the terms apart is the slowest test, so it stops once its rank is full.
-    const rank = rankEntry(entry, query, query.terms.length > 1 && ranks[3]?.size !== maxCount);
-    const matches = rank === null ? undefined : ranks[rank];
-    if (!matches || matches.size >= maxCount) continue;
+    const rank = rankEntry(entry, worstRank);
+    if (rank === null || rank > worstRank) continue;
 
+    const matches = matchesByRank[rank];
     const key = getKey(entry.item);
-    if (!matches.has(key)) matches.set(key, entry.item);
-    if (ranks[0]?.size === maxCount) break;
+    if (matches && !matches.has(key)) matches.set(key, entry.item);
+    if (matches?.size === maxCount) worstRank = rank - 1;
+    if (worstRank < 0) break;
   }
-  return ranks.flatMap(matches => [...matches.values()]).slice(0, maxCount);
+  return matchesByRank.flatMap(matches => [...matches.values()]).slice(0, maxCount);
 }
 
 /** Returns null for a blank `input`. A line that repeats across scenarios is listed once. */
 export function searchContent(index: SearchIndex, input: string): SearchContent | null {
   const query = parseQuery(index.code, input);
-  if (query.terms.length === 0) return null;
+  if (query.text === '') return null;
   return {
     lines: findMatches(
       index.lines,

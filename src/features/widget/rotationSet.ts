@@ -21,7 +21,7 @@ const HOUR_MS = 60 * 60 * 1000;
 // Other scenarios also touch on health, danger or the toilet, mostly in these sections.
 const SENSITIVE_SECTION = /problem|security|allerg|diet|treatment/i;
 const SENSITIVE_ENGLISH =
-  /\b(allerg|ambulance|bleed|dizzy|doctor|drown|drunk|emergenc|faint|hospital|hurt|ill\b|implant|injur|jellyfish|medic|naked|nude|pacemaker|pain|police|pregnan|prescription|seasick|sick|stolen|stung|toilet paper|unwell|urchin|wheelchair)/i;
+  /\b(allerg|ambulance|aspirin|assistance|bleed|dizzy|doctor|drown|drunk|emergenc|faint|hospital|hurt|ill\b|implant|injur|jellyfish|medic|naked|nud(e|ist)|pacemaker|pain|police|pregnan|prescription|seasick|sick|stolen|stung|toilet paper|unwell|urchin|wheelchair)/i;
 
 /** Anyone can read a lock screen, so medical and emergency scenarios stay off it. */
 export function selectWidgetScenarios(scenarios: Scenario[]): Scenario[] {

@@ -71,6 +71,7 @@ const venueSchema = z.strictObject({
 
 export const cityFileSchema = z.strictObject({
   name: textSchema,
+  localName: textSchema.optional(),
   countryCode: countryCodeSchema,
   position: positionSchema,
   radiusKm: z.number().positive().max(60),

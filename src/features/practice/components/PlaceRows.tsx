@@ -7,6 +7,15 @@ import { formatCount, joinDetails } from '../../../utils/format';
 import { LANGUAGES } from '../../packs/languages';
 import { getScenarioTraits } from '../../scenarios/scenarioTraits';
 
+function LocalName({ place }: { place: City | Venue }) {
+  if (!place.localName || place.localName === place.name) return null;
+  return (
+    <Text variant="small" color="textSecondary" locale={LANGUAGES[place.languageCode].locale}>
+      {place.localName}
+    </Text>
+  );
+}
+
 export function CityRow({ city, onOpen }: { city: City; onOpen: (city: City) => void }) {
   return (
     <ListRow
@@ -14,12 +23,14 @@ export function CityRow({ city, onOpen }: { city: City; onOpen: (city: City) => 
       subtitle={formatCount(city.venueCount, 'venue')}
       leading={<IconTile icon={Building} tone="neutral" />}
       onPress={() => onOpen(city)}
-    />
+    >
+      <LocalName place={city} />
+    </ListRow>
   );
 }
 
 export function VenueRow({ venue, onOpen }: { venue: Venue; onOpen: (venue: Venue) => void }) {
-  const { name, localName, kind, scenarioKey, scenarioTitle, cityName, languageCode } = venue;
+  const { name, kind, scenarioKey, scenarioTitle, cityName } = venue;
   return (
     <ListRow
       title={name}
@@ -27,11 +38,7 @@ export function VenueRow({ venue, onOpen }: { venue: Venue; onOpen: (venue: Venu
       leading={<IconTile {...getScenarioTraits(scenarioKey)} />}
       onPress={() => onOpen(venue)}
     >
-      {localName !== null && localName !== name && (
-        <Text variant="small" color="textSecondary" locale={LANGUAGES[languageCode].locale}>
-          {localName}
-        </Text>
-      )}
+      <LocalName place={venue} />
     </ListRow>
   );
 }

@@ -44,6 +44,21 @@ test.each([
     createLine('Obrigado', { feminineForm: { target: 'Obrigada' } }),
     'obrigada',
   ],
+  ['a missing apostrophe', 'fr', createLine('S’il vous plaît'), 'sil vous plait'],
+  [
+    'a contraction',
+    'it',
+    createLine('Dov’è il bagno?', { meaning: 'Where’s the toilet?' }),
+    'where is the toilet?',
+  ],
+  ['an American word', 'it', createLine('Il bagno', { meaning: 'The toilet' }), 'restroom'],
+  ['a spelled-out umlaut', 'de', createLine('Nach München'), 'Muenchen'],
+  [
+    'Greek in Latin letters',
+    'el',
+    createLine('Ευχαριστώ', { pronunciation: 'ef-khah-ree-STOH' }),
+    'efharisto',
+  ],
   ['dotless ı', 'tr', createLine('Sıcak mı?'), 'SICAK mi'],
   ['dotted İ', 'tr', createLine('İskele'), 'iskele'],
   ['ß', 'de', createLine('Straße'), 'STRASSE'],
@@ -72,6 +87,20 @@ test('a line that starts with the query comes before one that contains it', () =
       'place',
     ),
   ).toEqual(['Place de la gare', 'Sur place', 'Déplacez']);
+});
+
+test('a whole word comes before a longer word that starts with it', () => {
+  const lines = [createLine('Billet'), createLine('L’addition', { meaning: 'The bill, please.' })];
+  expect(findTargets('fr', lines, 'bill')).toEqual(['L’addition', 'Billet']);
+});
+
+test('a city is found by its local name', () => {
+  const index = createSearchIndex('it', {
+    lines: [],
+    venues: [],
+    cities: [{ id: 'it.firenze', name: 'Florence', localName: 'Firenze' }],
+  });
+  expect(searchContent(index, 'firenze').cities).toHaveLength(1);
 });
 
 test('a repeated line is listed once', () => {
