@@ -29,7 +29,6 @@ const OPTIONAL_TERMS = new Set([
 const BRITISH_WORDS = new Map([
   ['restroom', 'toilet'],
   ['elevator', 'lift'],
-  ['subway', 'metro'],
   ['diaper', 'nappies'],
   ['diapers', 'nappies'],
   ['stroller', 'pushchair'],
