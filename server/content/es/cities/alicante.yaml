@@ -23,14 +23,14 @@ venues:
             meaning: Yes, but it isn’t running today.
       where-see-face-rock:
         target: ¿Desde dónde se ve la Cara del Moro?
-        english: Where can you see the Cara del Moro, the face in the rock, from?
+        english: Where can I get a view of the Cara del Moro, the face in the rock?
         responses:
           - target: Desde la playa, de perfil.
             meaning: From the beach, in profile.
           - target: Desde aquí no, estamos encima.
             meaning: Not from here, we’re on top of it.
       walk-down-santa-cruz:
-        target: ¿Se baja andando al barrio de Santa Cruz?
+        target: ¿Se puede bajar andando al barrio de Santa Cruz?
         english: Can I walk down to the Santa Cruz quarter?
         responses:
           - target: Sí, siguiendo la muralla.
@@ -69,7 +69,7 @@ venues:
         responses:
           - target: En la sala de arqueología submarina.
             meaning: In the underwater archaeology room.
-          - target: En el pasillo del centro.
+          - target: En la nave central.
             meaning: In the central hall.
       ticket-valid-lucentum-ruins:
         target: ¿La entrada vale para las ruinas de Lucentum?
@@ -168,7 +168,7 @@ venues:
         responses:
           - target: Rápido, tienen diez minutos.
             meaning: Quickly, you have ten minutes.
-          - target: Vuelvan mejor por la tarde.
+          - target: Mejor vuelvan por la tarde.
             meaning: Better come back this afternoon.
   hogueras:
     name: Museo de Hogueras
@@ -204,8 +204,8 @@ venues:
           - target: Sí, con su mantilla.
             meaning: Yes, with its lace mantilla.
       where-midday-firecrackers-let:
-        target: ¿Dónde tiran los petardos de mediodía?
-        english: Where are the midday firecrackers let off?
+        target: ¿Dónde se disparan las mascletás?
+        english: Where are the “mascletà” firecracker displays held?
         responses:
           - target: En la plaza de los Luceros.
             meaning: In Plaza de los Luceros.
@@ -215,7 +215,7 @@ venues:
         target: ¿Podemos hacernos una foto con las figuras?
         english: Can we have a photo with the figures?
         responses:
-          - target: Sí, pero sin tocarlos, que son muy frágiles.
+          - target: Sí, pero sin tocarlas, que son muy frágiles.
             meaning: Yes, but don’t touch them, they’re very fragile.
           - target: Desde aquí, sin acercarse más.
             meaning: From here, without going any closer.
@@ -246,7 +246,7 @@ venues:
           - target: Dan sabor y no pican.
             meaning: They add flavour and aren’t hot.
       little-cured-roe-tuna:
-        target: Un poco de hueva y mojama, cortadas finas.
+        target: Un poco de hueva y de mojama, en lonchas finas.
         english: A little cured roe and tuna, thinly sliced.
         responses:
           - target: Tómelas con almendras.
@@ -271,19 +271,19 @@ venues:
       little at a time and ask the price of seafood by weight.
     phrases:
       two-stools-counter-when:
-        target: Dos taburetes en la barra, cuando haya.
-        english: Two stools at the counter, when there are some.
+        target: ¿Nos avisa cuando haya sitio para dos en la barra?
+        english: Will you tell us when there’s room for two at the counter?
         responses:
-          - target: Les apunto, van terceros.
+          - target: Les apunto, son los terceros.
             meaning: I’ll put you down, you’re third.
           - target: Arriba tengo mesa ya.
             meaning: I have a table upstairs now.
       how-much-red-denia:
-        target: ¿A cuánto va hoy la gamba roja de Denia?
+        target: ¿A cuánto está hoy la gamba roja de Denia?
         english: How much are the red Dénia prawns today?
         responses:
-          - target: Va por cien gramos, mire la pizarra.
-            meaning: They’re per hundred grams, see the board.
+          - target: Va al peso, mire la pizarra.
+            meaning: They’re sold by weight, see the board.
           - target: Le peso dos y le digo.
             meaning: I’ll weigh two and tell you.
       serve-fishermen-rice-counter:
@@ -298,8 +298,8 @@ venues:
         target: Una copa de fondillón con el postre.
         english: A glass of Fondillón with dessert.
         responses:
-          - target: Nuestro vino más antiguo.
-            meaning: Our most historic wine.
+          - target: Buena elección, es el vino histórico de Alicante.
+            meaning: Good choice, it’s Alicante’s historic wine.
           - target: Va perfecto con el turrón.
             meaning: It’s perfect with nougat.
   postiguet:
@@ -328,7 +328,7 @@ venues:
           - target: Pasado el hotel, siga las palmeras.
             meaning: Past the hotel, follow the palms.
       bonfires-allowed-here-midsummer:
-        target: ¿Se pueden hacer hogueras aquí en San Juan?
+        target: ¿Se pueden hacer hogueras aquí la noche de San Juan?
         english: Are bonfires allowed here on midsummer night?
         responses:
           - target: En esta playa, no.
@@ -359,7 +359,7 @@ venues:
           - target: La línea uno.
             meaning: Line one.
           - target: El uno; tarda más de una hora.
-            meaning: The one; it takes over an hour.
+            meaning: Number one; it takes over an hour.
       change-altea:
         target: ¿Para Altea tengo que cambiar?
         english: Do I have to change for Altea?
@@ -373,15 +373,15 @@ venues:
         english: Two for San Juan beach.
         responses:
           - target: Cojan el tres o el cuatro.
-            meaning: Take the three or the four.
+            meaning: Take line three or four.
           - target: Es una sola zona.
             meaning: It’s just one zone.
       stop-villajoyosa:
         target: ¿Este para en Villajoyosa?
         english: Does this one stop at Villajoyosa?
         responses:
-          - target: Sí, sale con su nombre valenciano.
-            meaning: Yes, it’s shown by its Valencian name.
+          - target: Sí, pero la parada viene en valenciano.
+            meaning: Yes, but the stop is listed in Valencian.
           - target: No, este acaba en El Campello.
             meaning: No, this one ends at El Campello.
   station:
@@ -442,7 +442,7 @@ venues:
         responses:
           - target: En la de salidas.
             meaning: On the departures level.
-          - target: Arriba; es la línea seis.
+          - target: Arriba; es la línea ce seis.
             meaning: Upstairs; it’s the C6.
       where-benidorm-transfers-wait:
         target: ¿Dónde esperan los traslados a Benidorm?

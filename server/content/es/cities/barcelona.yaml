@@ -29,8 +29,8 @@ venues:
         responses:
           - target: Sí, por una escalera de caracol.
             meaning: Yes, by a spiral staircase.
-          - target: Sí; con vértigo no se lo aconsejo.
-            meaning: Yes; I don’t advise it with vertigo.
+          - target: Sí; si tiene vértigo, no se lo aconsejo.
+            meaning: Yes; I don’t advise it if you’re afraid of heights.
       when-stained-glass-its:
         target: ¿A qué hora lucen más las vidrieras?
         english: When is the stained glass at its best?
@@ -90,8 +90,8 @@ venues:
           - target: Con la combinada ya entra.
             meaning: It’s covered by the combined ticket.
       which-gate-least-climbing:
-        target: ¿Qué puerta tiene menos cuesta?
-        english: Which gate has the least climbing?
+        target: ¿Por qué entrada hay menos cuesta?
+        english: Which entrance involves the least climbing?
         responses:
           - target: La de la carretera del Carmel.
             meaning: The one on Carretera del Carmel.
@@ -113,8 +113,8 @@ venues:
         responses:
           - target: Sí, al final de la visita.
             meaning: Yes, at the end of the visit.
-          - target: No, tendría que mejorarla.
-            meaning: No, you’d need to upgrade it.
+          - target: No, tendría que pagar un suplemento.
+            meaning: No, you’d need to pay a supplement.
       where-mushroom-shaped-fireplace:
         target: ¿Dónde está la chimenea con forma de seta?
         english: Where’s the mushroom-shaped fireplace?
@@ -167,7 +167,7 @@ venues:
           - target: Las grandes son salidas de escalera.
             meaning: The big ones are stairway exits.
       visit-period-apartment:
-        target: ¿Se visita el piso amueblado de época?
+        target: ¿Se puede visitar el piso de época?
         english: Can we visit the period apartment?
         responses:
           - target: Sí, después del desván.
@@ -197,8 +197,8 @@ venues:
         target: ¿Por qué hay trece ocas en el claustro?
         english: Why are there thirteen geese in the cloister?
         responses:
-          - target: Por los años de santa Eulalia.
-            meaning: For Saint Eulalia’s age.
+          - target: Porque santa Eulalia murió con trece años.
+            meaning: Because Saint Eulalia died aged thirteen.
           - target: Es tradición; no les dé comida.
             meaning: It’s tradition; don’t feed them.
       lift-roof-running:
@@ -210,7 +210,7 @@ venues:
           - target: Hoy no, por el viento.
             meaning: Not today, because of the wind.
       go-down-saint-eulalia:
-        target: ¿Se baja a la cripta de santa Eulalia?
+        target: ¿Se puede bajar a la cripta de santa Eulalia?
         english: Can I go down to Saint Eulalia’s crypt?
         responses:
           - target: Hasta la reja, bajo el altar.
@@ -333,7 +333,7 @@ venues:
           - target: Sí, es un homenaje a Almadén.
             meaning: Yes, it’s a tribute to Almadén.
       go-out-sculpture-terrace:
-        target: ¿Se sale a la terraza de las esculturas?
+        target: ¿Se puede salir a la terraza de las esculturas?
         english: Can we go out on the sculpture terrace?
         responses:
           - target: Sí, desde la planta de arriba.
@@ -378,15 +378,15 @@ venues:
         target: ¿Podemos salir al balcón de las columnas?
         english: Can we go out on the balcony with the columns?
         responses:
-          - target: Sí, de pocos en pocos.
-            meaning: Yes, a few at a time.
+          - target: Sí, en grupos pequeños.
+            meaning: Yes, in small groups.
           - target: Al final del recorrido.
             meaning: At the end of the tour.
       guitar-concert-tonight:
         target: ¿Hay concierto de guitarra esta noche?
         english: Is there a guitar concert tonight?
         responses:
-          - target: Sí, quedan laterales.
+          - target: Sí, quedan butacas laterales.
             meaning: Yes, there are side seats left.
           - target: Hoy canta el coro.
             meaning: The choir is singing today.
@@ -509,20 +509,20 @@ venues:
           - target: Fuera, siguiendo la muralla.
             meaning: Outside, along the wall.
       how-late-cable-car:
-        target: ¿Hasta qué hora baja el teleférico?
-        english: How late does the cable car run down?
+        target: ¿A qué hora baja el último teleférico?
+        english: What time is the last cable car down?
         responses:
-          - target: Hoy, hasta las siete.
-            meaning: Until seven today.
-          - target: Si lo pierde, hay autobús.
-            meaning: If you miss it, there’s a bus.
+          - target: Hoy, a las siete.
+            meaning: At seven today.
+          - target: A las seis; si lo pierde, hay autobús.
+            meaning: At six; if you miss it, there’s a bus.
       which-bastion-overlooks-port:
         target: ¿Desde qué baluarte se ve el puerto?
         english: Which bastion overlooks the port?
         responses:
           - target: Desde los del lado del mar.
             meaning: The ones on the sea side.
-          - target: Suba mejor a la terraza.
+          - target: Mejor suba a la terraza.
             meaning: Better to go up on the roof.
   boqueria:
     name: Mercat de la Boqueria
@@ -539,19 +539,19 @@ venues:
         responses:
           - target: Cójalo del hielo.
             meaning: Take it from the ice.
-          - target: Con mango solo queda de naranja.
-            meaning: The only mango one left is with orange.
+          - target: Solo me queda de mango y naranja.
+            meaning: I only have mango and orange left.
       where-they-eggs-baby:
         target: ¿Dónde hacen los huevos con chipirones?
         english: Where do they do the eggs with baby squid?
         responses:
-          - target: En El Quim, por el centro.
-            meaning: At El Quim, near the middle.
+          - target: En El Quim, hacia el centro del mercado.
+            meaning: At El Quim, towards the middle of the market.
           - target: En aquella barra llena.
             meaning: At that packed counter.
       wait-behind-stool:
-        target: ¿Espero detrás de un taburete?
-        english: Do I wait behind a stool?
+        target: ¿Espero aquí a que quede libre un taburete?
+        english: Do I wait here for a stool to come free?
         responses:
           - target: Sí, estos ya están pagando.
             meaning: Yes, these people are paying.
@@ -561,8 +561,8 @@ venues:
         target: ¿Por dónde se ponen los payeses?
         english: Where do the local farmers set up?
         responses:
-          - target: Fuera, en la plaza del lado.
-            meaning: Outside, in the side square.
+          - target: Fuera, en la plaza de al lado.
+            meaning: Outside, in the square next door.
           - target: Hoy ya se han ido.
             meaning: They’ve already gone today.
   santa-caterina:
@@ -627,8 +627,8 @@ venues:
         target: ¿El cuadro del tándem es el auténtico?
         english: Is the tandem painting the real one?
         responses:
-          - target: Es copia; el bueno está en el museo.
-            meaning: It’s a copy; the real one is in the museum.
+          - target: Es una copia; el original está en el museo.
+            meaning: It’s a copy; the original is in the museum.
           - target: No, el de Casas está en Montjuïc.
             meaning: No, the one by Casas is on Montjuïc.
       picasso-draw-menu-cover:
@@ -641,7 +641,7 @@ venues:
             meaning: Yes, and he had his first show here.
       catalan-cream-dessert:
         target: De postre, crema catalana.
-        english: Catalan cream for dessert.
+        english: Crema catalana for dessert.
         responses:
           - target: Se la quemamos al momento.
             meaning: We caramelise it to order.
@@ -665,13 +665,13 @@ venues:
           - target: Sí, no se mancha las manos.
             meaning: Yes, you won’t get your hands dirty.
       who-once-sat-seat:
-        target: ¿Quién se sentó en este sitio?
-        english: Who once sat in this seat?
+        target: ¿Qué famoso se sentó en este sitio?
+        english: Which famous person once sat here?
         responses:
-          - target: Lo dice la placa del respaldo.
-            meaning: It says on the plaque behind you.
-          - target: Se lo pongo luego en la cuenta.
-            meaning: I’ll put the name on your bill.
+          - target: Lo pone en la placa del respaldo.
+            meaning: It’s on the plaque on the seat back.
+          - target: A ver, déjeme mirar la placa.
+            meaning: Let me have a look at the plaque.
       cannelloni-start:
         target: Canelones para empezar, por favor.
         english: Cannelloni to start, please.
@@ -709,8 +709,8 @@ venues:
         target: Butifarra con judías blancas.
         english: Catalan sausage with white beans.
         responses:
-          - target: ¿Con alioli al lado?
-            meaning: With aioli on the side?
+          - target: ¿Le traigo alioli aparte?
+            meaning: Shall I bring some aioli on the side?
           - target: Un clásico, marchando.
             meaning: A classic, coming up.
       wild-boar-stew-today:
@@ -727,8 +727,8 @@ venues:
         responses:
           - target: Sí, es un queso fresco.
             meaning: Yes, it’s a fresh cheese.
-          - target: Se la traigo aparte, si quiere.
-            meaning: I’ll bring it separately if you like.
+          - target: Sí, pero la miel se la puedo traer aparte.
+            meaning: Yes, but I can bring the honey separately.
   quimet:
     name: Quimet & Quimet
     scenario: tapas_bar
@@ -788,13 +788,13 @@ venues:
           - target: Les sale mejor la botella.
             meaning: A bottle is better value.
       cava-or-something-else:
-        target: ¿Es cava o es otra cosa?
-        english: Is it cava or something else?
+        target: ¿El espumoso de la casa es cava?
+        english: Is the house fizz cava?
         responses:
-          - target: Es un blanco con burbujas.
-            meaning: It’s a fizzy white.
-          - target: Si quiere cava, también hay.
-            meaning: If you want cava, we have that too.
+          - target: No, es un blanco con burbujas.
+            meaning: No, it’s a fizzy white.
+          - target: No, pero también tenemos cava.
+            meaning: No, but we have cava too.
       house-anchovies-tomato-bread:
         target: Anchoas de la casa con pan con tomate.
         english: House anchovies with tomato bread.
@@ -804,13 +804,13 @@ venues:
           - target: Las limpiamos nosotros.
             meaning: We prepare them ourselves.
       list-little-marble-tables:
-        target: ¿Hay lista para las mesitas de mármol?
-        english: Is there a list for the little marble tables?
+        target: ¿Hay lista de espera para las mesitas de mármol?
+        english: Is there a waiting list for the little marble tables?
         responses:
-          - target: No, según se van levantando.
-            meaning: No, it’s as people leave.
-          - target: Tienen a dos delante.
-            meaning: There are two ahead of you.
+          - target: No, se ocupan según van quedando libres.
+            meaning: No, people take them as they come free.
+          - target: Sí, tienen dos grupos delante.
+            meaning: Yes, there are two groups ahead of you.
   cova-fumada:
     name: La Cova Fumada
     scenario: tapas_bar
@@ -826,8 +826,8 @@ venues:
         responses:
           - target: ¿Y la otra solo con alioli?
             meaning: And the other with just aioli?
-          - target: Usted lo ha pedido.
-            meaning: You asked for it.
+          - target: Ojo, que pica de verdad.
+            meaning: Careful, it’s seriously hot.
       bomba-invented-here:
         target: ¿La bomba se inventó aquí?
         english: Was the bomba invented here?
@@ -878,16 +878,16 @@ venues:
           - target: Claro, en el chocolate.
             meaning: Of course, in the chocolate.
       cacaolat-chocolate-milk-since:
-        target: Un Cacaolat, que nació aquí.
-        english: A Cacaolat chocolate milk, since it was born here.
+        target: Un Cacaolat, por favor.
+        english: A Cacaolat chocolate milk, please.
         responses:
           - target: ¿Frío o caliente?
             meaning: Cold or hot?
-          - target: Lo inventó esta familia.
-            meaning: This family invented it.
+          - target: ¿Sabe que lo inventó esta familia?
+            meaning: Did you know this family invented it?
       what-mallorcan-milk:
         target: ¿Qué es la leche mallorquina?
-        english: What is Mallorcan milk?
+        english: What is “leche mallorquina”?
         responses:
           - target: Leche con canela y limón.
             meaning: Milk with cinnamon and lemon.
@@ -904,7 +904,7 @@ venues:
     phrases:
       sweet-rings-edible:
         target: ¿Los anillos de caramelo se comen?
-        english: Are the sweet rings edible?
+        english: Are the candy rings edible?
         responses:
           - target: Sí, son de azúcar.
             meaning: Yes, they’re made of sugar.
@@ -922,10 +922,10 @@ venues:
         target: Un xuixo de crema.
         english: A custard-filled xuixo pastry.
         responses:
-          - target: Tome servilleta, que lleva azúcar.
+          - target: Tome una servilleta, que lleva azúcar.
             meaning: Take a napkin, it’s sugary.
-          - target: Han volado esta mañana.
-            meaning: They sold out in no time this morning.
+          - target: Ya no quedan, han volado.
+            meaning: There are none left, they sold out in no time.
       why-front-say-casa:
         target: ¿Por qué pone Casa Figueras en la fachada?
         english: Why does the front say Casa Figueras?
@@ -947,8 +947,8 @@ venues:
         target: ¿Me lo prepara escanciado?
         english: Could you make it with the throwing technique?
         responses:
-          - target: Es la marca de la casa.
-            meaning: It’s our trademark.
+          - target: Claro, es el sello de la casa.
+            meaning: Of course, it’s our trademark.
           - target: Ese va mejor agitado.
             meaning: That one’s better shaken.
       daiquiri-havana-style:
@@ -1014,8 +1014,8 @@ venues:
         responses:
           - target: Cruce el barrio, diez minutos.
             meaning: Cross the neighbourhood, ten minutes.
-          - target: Por el puerto, y póngase la camiseta.
-            meaning: Along the harbour, and put your top on.
+          - target: Siga por el puerto, todo recto.
+            meaning: Carry straight on along the harbour.
   sants:
     name: Barcelona Sants
     scenario: train_station
@@ -1050,8 +1050,8 @@ venues:
           - target: Al centro va el regional.
             meaning: The regional goes to the centre.
       where-check-paris-train:
-        target: ¿Dónde es el control para el tren de París?
-        english: Where is the check for the Paris train?
+        target: ¿Dónde se pasa el control para el tren de París?
+        english: Where is security for the Paris train?
         responses:
           - target: En alta velocidad, con los demás.
             meaning: In the high-speed area, with the others.

@@ -50,8 +50,8 @@ venues:
         responses:
           - target: Titanio, piedra y cristal.
             meaning: Titanium, stone and glass.
-          - target: Solo la piel, y es finísima.
-            meaning: Only the skin, and it’s very thin.
+          - target: Solo el revestimiento, y es finísimo.
+            meaning: Only the cladding, and it’s very thin.
   bellas-artes:
     name: Museo de Bellas Artes de Bilbao
     scenario: museum
@@ -62,13 +62,13 @@ venues:
       with extension work, so ask which door and rooms are in use.
     phrases:
       which-part-open-extension:
-        target: ¿Qué parte está abierta con la ampliación?
-        english: Which part is open with the extension?
+        target: ¿Se puede visitar la ampliación del museo?
+        english: Can I visit the museum’s extension?
         responses:
-          - target: Se lo marco aquí.
-            meaning: I’ll mark it here.
-          - target: Entre por el edificio antiguo.
-            meaning: Go in through the old building.
+          - target: Sí, se la marco en el plano.
+            meaning: Yes, I’ll mark it on the plan.
+          - target: Hoy solo está abierto el edificio antiguo.
+            meaning: Only the old building is open today.
       interested-basque-painters:
         target: Me interesan los pintores vascos.
         english: I’m interested in the Basque painters.
@@ -81,8 +81,8 @@ venues:
         target: ¿Está expuesto el Gauguin?
         english: Is the Gauguin on display?
         responses:
-          - target: Las lavanderas, sí.
-            meaning: The Washerwomen, yes.
+          - target: Sí, el de las lavanderas.
+            meaning: Yes, the one of the washerwomen.
           - target: Ahora está en el almacén.
             meaning: It’s in storage at present.
       sculptures-chillida-oteiza:
@@ -91,8 +91,8 @@ venues:
         responses:
           - target: De los dos.
             meaning: By both.
-          - target: Sí, compare el hierro de cada uno.
-            meaning: Yes, compare how each uses iron.
+          - target: Sí, pero ahora no están todas expuestas.
+            meaning: Yes, but they aren’t all on show at the moment.
   san-mames:
     name: Estadio San Mamés
     kind: Stadium
@@ -104,8 +104,8 @@ venues:
       at the museum entrance whether tours are running.
     phrases:
       walk-out-through-lions:
-        target: ¿Se sale por el túnel de los leones?
-        english: Do we walk out through the Lions’ tunnel?
+        target: ¿Se sale al campo por el túnel de vestuarios?
+        english: Do we walk out through the players’ tunnel?
         responses:
           - target: Sí, hasta los banquillos.
             meaning: Yes, as far as the dugouts.
@@ -162,8 +162,8 @@ venues:
           - target: Sí, se ve a la gente nadar.
             meaning: Yes, you can see people swimming.
       swim-up-day-pass:
-        target: ¿Puedo nadar arriba con un pase de día?
-        english: Can I swim up there on a day pass?
+        target: ¿Puedo usar la piscina con una entrada de día?
+        english: Can I use the pool on a day ticket?
         responses:
           - target: Sí, con gorro y chanclas.
             meaning: Yes, with a cap and flip-flops.
@@ -230,8 +230,8 @@ venues:
       ordinary public transport, so queue and let passengers off first.
     phrases:
       up-down-funicular:
-        target: Subida y bajada en el funicular.
-        english: Up and down on the funicular.
+        target: Un billete de ida y vuelta para el funicular.
+        english: A return ticket for the funicular.
         responses:
           - target: Guarde el billete para bajar.
             meaning: Keep the ticket for coming down.
@@ -241,8 +241,8 @@ venues:
         target: ¿Sale más barato con la tarjeta Barik?
         english: Is it cheaper with the Barik card?
         responses:
-          - target: Bastante más.
-            meaning: Quite a lot cheaper.
+          - target: Sí, bastante.
+            meaning: Yes, quite a lot.
           - target: Sí, y vale para varios.
             meaning: Yes, and several can share it.
       foggy-top:
@@ -272,8 +272,8 @@ venues:
       transport, while the high walkway needs a different ticket.
     phrases:
       just-crossing-gondola:
-        target: Solo cruzar en la barquilla.
-        english: Just a crossing on the gondola.
+        target: Un billete solo para cruzar en la barquilla.
+        english: A ticket just to cross on the gondola.
         responses:
           - target: Sáquelo en la máquina.
             meaning: Get it from the machine.
@@ -293,7 +293,7 @@ venues:
         responses:
           - target: Sí, impresiona un poco.
             meaning: Yes, it’s a bit unnerving.
-          - target: Sí, pero va todo con reja.
+          - target: Sí, pero está todo protegido con rejas.
             meaning: Yes, but it’s all caged in.
       side-portugalete-or-getxo:
         target: ¿Este lado es Portugalete o Getxo?
@@ -379,7 +379,7 @@ venues:
             meaning: It’s laid for lunch.
       what-call-bilbao-water:
         target: ¿A qué llaman agua de Bilbao?
-        english: What do you call “Bilbao water”?
+        english: What do people mean by “Bilbao water”?
         responses:
           - target: Al champán.
             meaning: Champagne.
@@ -416,7 +416,7 @@ venues:
         responses:
           - target: Sí, con reserva.
             meaning: Yes, with a booking.
-          - target: Le pregunto si sale a barra.
+          - target: Voy a preguntar si lo sirven en la barra.
             meaning: I’ll ask if they’ll serve it at the bar.
       what-they-sell-under:
         target: ¿Qué venden el domingo bajo los arcos?
@@ -439,8 +439,8 @@ venues:
         target: Un zurito y una de rabas.
         english: A tiny beer and some fried squid strips.
         responses:
-          - target: Las rabas, cinco minutos.
-            meaning: Five minutes for the squid.
+          - target: Las rabas tardan cinco minutos.
+            meaning: The squid will take five minutes.
           - target: Solo las hacemos el fin de semana.
             meaning: We only do them at weekends.
       what-marianito:
@@ -477,8 +477,8 @@ venues:
       to ask for; “txangurro” is said “chan-GOO-rro”.
     phrases:
       spider-crab-gratin:
-        target: El de txangurro gratinado.
-        english: The spider crab gratin one.
+        target: Un pincho de txangurro gratinado.
+        english: A spider crab gratin pintxo.
         responses:
           - target: Se lo caliento un segundo.
             meaning: I’ll heat it for a second.
@@ -501,13 +501,13 @@ venues:
           - target: Varios; empiece por este.
             meaning: Several; start with this one.
       when-office-crowds-clear:
-        target: ¿Cuándo se vacía esto de oficinistas?
-        english: When do the office crowds clear out?
+        target: ¿A qué hora se va la gente de las oficinas?
+        english: When does the office crowd leave?
         responses:
           - target: Después de las cuatro.
             meaning: After four.
-          - target: Casi nunca, la verdad.
-            meaning: Hardly ever, to be honest.
+          - target: Esto está lleno a todas horas.
+            meaning: This place is full at all hours.
   arrese:
     name: Pastelería Arrese
     scenario: bakery
@@ -521,7 +521,7 @@ venues:
         target: Una docena de trufas variadas.
         english: A dozen assorted truffles.
         responses:
-          - target: Las de nata van en frío.
+          - target: Las de nata hay que guardarlas en frío.
             meaning: The cream ones need chilling.
           - target: ¿Le pongo alguna de licor?
             meaning: Shall I include any liqueur ones?
@@ -568,7 +568,7 @@ venues:
           - target: Es más rápido el autobús.
             meaning: The bus is quicker.
       where-great-stained-glass:
-        target: ¿Dónde está la gran vidriera?
+        target: ¿Dónde está la vidriera grande?
         english: Where’s the great stained-glass window?
         responses:
           - target: Arriba, frente a los andenes.

@@ -14,16 +14,16 @@ venues:
       people here speak fast and drop their s sounds, so ask them to slow down.
     phrases:
       clock-tower-climbed-ramp:
-        target: ¿La torre del Reloj se sube por rampa?
-        english: Is the clock tower climbed by a ramp?
+        target: ¿A la torre del Reloj se sube por una rampa?
+        english: Is it a ramp up the clock tower?
         responses:
-          - target: Casi todo, sí.
-            meaning: Nearly all the way.
+          - target: Sí, casi todo el camino.
+            meaning: Yes, nearly all the way.
           - target: Sí, con unos escalones al final.
             meaning: Yes, with a few steps at the end.
       manuel-de-falla-crypt:
-        target: ¿Está Manuel de Falla en la cripta?
-        english: Is Manuel de Falla in the crypt?
+        target: ¿Manuel de Falla está enterrado en la cripta?
+        english: Is Manuel de Falla buried in the crypt?
         responses:
           - target: Sí, a un lado.
             meaning: Yes, to one side.
@@ -33,8 +33,8 @@ venues:
         target: ¿Para qué son las redes del techo?
         english: What are the nets under the ceiling for?
         responses:
-          - target: La sal deshace la piedra.
-            meaning: Salt crumbles the stone.
+          - target: Es que la sal va deshaciendo la piedra.
+            meaning: The salt is gradually crumbling the stone.
           - target: Por si cae algún trocito.
             meaning: In case any bits fall.
       why-front-two-colours:
@@ -56,8 +56,8 @@ venues:
       session, and allow time for the stairs.
     phrases:
       when-camera-obscura-session:
-        target: ¿Cuándo es la cámara oscura en inglés?
-        english: When is the camera obscura session in English?
+        target: ¿A qué hora es la sesión en inglés de la cámara oscura?
+        english: What time is the camera obscura session in English?
         responses:
           - target: A las doce y media.
             meaning: At half past twelve.
@@ -85,8 +85,8 @@ venues:
         responses:
           - target: Sí, mire cómo vuelan las gaviotas.
             meaning: Yes, watch the gulls flying.
-          - target: Sí, solo un espejo y lentes.
-            meaning: Yes, just a mirror and lenses.
+          - target: Sí, funciona solo con un espejo y lentes.
+            meaning: Yes, it works with just a mirror and lenses.
   museo:
     name: Museo de Cádiz
     scenario: museum
@@ -113,7 +113,7 @@ venues:
           - target: Sí, allí hay una copia.
             meaning: Yes, there’s a copy there.
       tia-norica-puppets-show:
-        target: ¿Se ven los títeres de la Tía Norica?
+        target: ¿Están expuestos los títeres de la Tía Norica?
         english: Are the Tía Norica puppets on show?
         responses:
           - target: En la última planta, si está abierta.
@@ -206,7 +206,7 @@ venues:
           - target: Coja un programa.
             meaning: Take a programme.
       built-because-english-raid:
-        target: ¿Lo construyeron por el ataque inglés?
+        target: ¿Lo construyeron a raíz del ataque inglés?
         english: Was it built because of the English raid?
         responses:
           - target: Sí, justo después del saqueo.
@@ -228,12 +228,12 @@ venues:
     position: [36.5326, -6.2997]
     matchRadiusM: 30
     note: >-
-      Spain’s first liberal constitution was debated in this oval church in 1812. Call it “La Pepa”, as locals
-      do, and ask the attendant where the deputies sat. This is still a place of worship, so save your visit
-      for outside Mass.
+      Spain’s first liberal constitution was debated in this oval church in 1812. Call it “La
+      Pepa”, as locals do, and ask the attendant where the deputies sat. This is still a place
+      of worship, so avoid visiting during Mass.
     phrases:
       cadiz-constitution-drawn-up:
-        target: ¿Aquí se hizo la Constitución de Cádiz?
+        target: ¿Aquí se redactó la Constitución de Cádiz?
         english: Was the Cádiz Constitution drawn up here?
         responses:
           - target: Sí, aquí se reunían las Cortes.
@@ -324,10 +324,10 @@ venues:
     phrases:
       paper-sliced-pork-belly:
         target: Un papelito de chicharrones especiales.
-        english: A paper of your sliced pork belly.
+        english: A portion of your special sliced pork belly.
         responses:
-          - target: Con su limón.
-            meaning: With lemon, as it should be.
+          - target: ¿Se los pongo con limón?
+            meaning: Would you like lemon on it?
           - target: ¿Y un vinito?
             meaning: And a little wine?
       don-use-plates-here:
@@ -342,8 +342,8 @@ venues:
         target: ¿El torero de las fotos es el dueño?
         english: Is the bullfighter in the photos the owner?
         responses:
-          - target: Era el padre, Pepe.
-            meaning: That was the father, Pepe.
+          - target: Es Pepe, el padre de los dueños.
+            meaning: That’s Pepe, the owners’ father.
           - target: El fundador, de joven.
             meaning: The founder, as a young man.
       they-sing-round-here:
@@ -367,8 +367,8 @@ venues:
         target: Dos tortillitas de camarones.
         english: Two shrimp fritters.
         responses:
-          - target: Finas como un encaje.
-            meaning: As thin as lace.
+          - target: Marchando, se fríen al momento.
+            meaning: Coming up, they’re fried to order.
           - target: Cómalas recién hechas.
             meaning: Eat them straight away.
       what-ortiguillas:
@@ -381,18 +381,18 @@ venues:
             meaning: They taste of pure sea.
       bake-salt-marsh-bream:
         target: ¿Hacen la dorada de estero a la sal?
-        english: Do you bake the salt-marsh bream in salt?
+        english: Do you do the salt-marsh bream baked in salt?
         responses:
           - target: Sí, para dos personas.
             meaning: Yes, for two.
           - target: Sí, se la limpio en la mesa.
             meaning: Yes, I’ll fillet it at the table.
       dressed-potatoes-bar:
-        target: Unas papas aliñadas en la barra.
-        english: Some dressed potatoes at the bar.
+        target: Una tapa de papas aliñadas.
+        english: A tapa of Cádiz potato salad.
         responses:
-          - target: Con melva por encima.
-            meaning: With frigate tuna on top.
+          - target: ¿Con melva por encima?
+            meaning: With frigate tuna on top?
           - target: Se sirven templadas.
             meaning: They’re served just warm.
   las-flores:
@@ -413,8 +413,8 @@ venues:
           - target: Está saliendo ahora mismo.
             meaning: It’s just coming out.
       mix-cuttlefish-baby-squid:
-        target: ¿Me mezcla chocos y puntillitas?
-        english: Could you mix cuttlefish and baby squid?
+        target: ¿Me pone chocos y puntillitas en el mismo cartucho?
+        english: Could I have cuttlefish and baby squid in the same cone?
         responses:
           - target: Sí, se pesa cada cosa.
             meaning: Yes, each is weighed separately.
@@ -475,8 +475,8 @@ venues:
         responses:
           - target: Sí, hacía de La Habana.
             meaning: Yes, it stood in for Havana.
-          - target: Sí, ella salía del agua ahí.
-            meaning: Yes, she came out of the water there.
+          - target: Sí, la escena de la playa se rodó aquí.
+            meaning: Yes, the beach scene was shot here.
   station:
     name: Cádiz Station
     localName: Estación de Cádiz
@@ -488,8 +488,8 @@ venues:
       Seville trains use different tickets, so name your destination.
     phrases:
       local-return-jerez:
-        target: Un Cercanías a Jerez, ida y vuelta.
-        english: A local return to Jerez.
+        target: Un billete de Cercanías a Jerez, ida y vuelta.
+        english: A return to Jerez on the local train.
         responses:
           - target: Tarda unos cuarenta y cinco minutos.
             meaning: It takes about forty-five minutes.
@@ -515,7 +515,7 @@ venues:
         target: ¿Hay trenes de madrugada en carnaval?
         english: Are there night trains during carnival?
         responses:
-          - target: Sí, ponen especiales.
-            meaning: Yes, they put on specials.
+          - target: Sí, ponen trenes especiales.
+            meaning: Yes, they put on extra trains.
           - target: Sí, compre ya la vuelta.
             meaning: Yes, buy your return now.

@@ -30,8 +30,8 @@ venues:
           - target: La que da al patio, a la derecha.
             meaning: The part by the courtyard, on the right.
       minaret-inside-bell-tower:
-        target: ¿Dentro del campanario está el alminar?
-        english: Is the minaret inside the bell tower?
+        target: ¿Se puede ver el alminar dentro del campanario?
+        english: Can you see the minaret inside the bell tower?
         responses:
           - target: Sí, se ve al subir.
             meaning: Yes, you see it on the way up.
@@ -88,7 +88,7 @@ venues:
           - target: Aparecieron bajo un mercado.
             meaning: They turned up under a market.
       royal-stables-next-door:
-        target: ¿Las caballerizas reales son aquí al lado?
+        target: ¿Las caballerizas reales están aquí al lado?
         english: Are the royal stables next door?
         responses:
           - target: Sí, pasando el arco.
@@ -130,7 +130,7 @@ venues:
           - target: Suba primero, antes del calor.
             meaning: Go up first, before the heat.
       how-much-city-been:
-        target: ¿Cuánto de la ciudad está excavado?
+        target: ¿Qué parte de la ciudad se ha excavado?
         english: How much of the city has been excavated?
         responses:
           - target: Una décima parte, más o menos.
@@ -194,8 +194,8 @@ venues:
     position: [37.8886, -4.7740]
     matchRadiusM: 70
     note: >-
-      This mansion shows Córdoba’s courtyard tradition all year round. The patios are seen freely
-      and the rooms with a guide, so say which you want.
+      This mansion shows Córdoba’s courtyard tradition all year round. You can tour the patios
+      on your own or add a guided visit of the rooms, so say which you want.
     phrases:
       just-twelve-courtyards-not:
         target: Solo los doce patios, sin el interior.
@@ -243,8 +243,8 @@ venues:
         target: ¿La grabación de los filósofos está en inglés?
         english: Is the philosophers’ recording in English?
         responses:
-          - target: Sí, se lo pongo ahora.
-            meaning: Yes, I’ll set it now.
+          - target: Sí, ahora se la pongo en inglés.
+            meaning: Yes, I’ll set it to English now.
           - target: Sí, empieza sola en cada sala.
             meaning: Yes, it starts by itself in each room.
       see-whole-roman-bridge:
@@ -282,15 +282,15 @@ venues:
     phrases:
       where-his-girl-brazier:
         target: ¿Dónde está La chiquita piconera?
-        english: Where is his girl at the brazier, La chiquita piconera?
+        english: Where is the painting La chiquita piconera?
         responses:
           - target: Arriba, es la más famosa.
             meaning: Upstairs, it’s the most famous one.
           - target: En la última sala.
             meaning: In the last room.
       which-hundred-peseta-note:
-        target: ¿Cuál salía en el billete de cien pesetas?
-        english: Which one was on the hundred-peseta note?
+        target: ¿Qué cuadro salía en el billete de cien pesetas?
+        english: Which painting was on the hundred-peseta note?
         responses:
           - target: La Fuensanta.
             meaning: La Fuensanta.
@@ -308,9 +308,9 @@ venues:
         target: ¿La posada del Potro es la del Quijote?
         english: Is the Potro inn the one in Don Quixote?
         responses:
-          - target: Cervantes nombra esta plaza.
+          - target: Cervantes menciona esta plaza.
             meaning: Cervantes mentions this square.
-          - target: Está enfrente; ahora es de flamenco.
+          - target: Está enfrente; ahora es un centro de flamenco.
             meaning: It’s opposite; it’s a flamenco centre now.
   arqueologico:
     name: Museo Arqueológico de Córdoba
@@ -407,18 +407,18 @@ venues:
         target: El rabo de toro a la cordobesa.
         english: The Córdoba-style oxtail.
         responses:
-          - target: Se deshace solo.
-            meaning: It falls apart.
+          - target: Buena elección, está muy tierno.
+            meaning: Good choice, it’s very tender.
           - target: ¿Lo prefiere deshuesado?
             meaning: Would you prefer it boned?
       fino-montilla-not-jerez:
-        target: Un fino de Montilla, no de Jerez.
-        english: A fino from Montilla, not Jerez.
+        target: Una copa de fino de Montilla.
+        english: A glass of Montilla fino.
         responses:
-          - target: Aquí no servimos otro.
-            meaning: We serve no other here.
-          - target: Muy bien, de nuestra tierra.
-            meaning: Very good, from our own region.
+          - target: Ahora mismo, bien frío.
+            meaning: Right away, well chilled.
+          - target: ¿Le pongo unas aceitunas?
+            meaning: Would you like some olives with it?
       wander-round-courtyards-after:
         target: ¿Podemos recorrer los patios después de comer?
         english: May we wander round the courtyards after lunch?
@@ -442,14 +442,14 @@ venues:
     matchRadiusM: 30
     note: >-
       This tiled tavern has been serving home cooking since 1879. Wait in the little bar until a
-      table is free, and order plates for the middle.
+      table is free, and order plates to share.
     phrases:
       chopped-oranges-salt-cod:
         target: Naranjas picadas con bacalao.
         english: Chopped oranges with salt cod.
         responses:
-          - target: Con aceite de aquí.
-            meaning: With local olive oil.
+          - target: Van con aceite de aquí.
+            meaning: They come with local olive oil.
           - target: Es un plato frío, ¿vale?
             meaning: It’s a cold dish, OK?
       salmorejo-ham-side:
@@ -497,7 +497,7 @@ venues:
         target: ¿Enseñan la bodega a los clientes?
         english: Do you show diners the wine cellar?
         responses:
-          - target: Sí, al acabar les llevamos.
+          - target: Sí, cuando terminen les acompañamos.
             meaning: Yes, we’ll take you when you finish.
           - target: Hoy no puede ser.
             meaning: It isn’t possible today.
@@ -546,8 +546,8 @@ venues:
         target: ¿Me avisan cuando estén los pinchitos?
         english: Will you call me when the skewers are ready?
         responses:
-          - target: Le pita este aparato.
-            meaning: This gadget will beep.
+          - target: Sí, le pitará este aparato.
+            meaning: Yes, this pager will beep.
           - target: Vuelva en cinco minutos.
             meaning: Come back in five minutes.
       snail-season:
@@ -556,8 +556,8 @@ venues:
         responses:
           - target: En primavera, en los quioscos.
             meaning: In spring, at the kiosks.
-          - target: Ya se ha pasado.
-            meaning: It’s over now.
+          - target: Ya se ha acabado la temporada.
+            meaning: The season is over now.
   station:
     name: Córdoba Central
     localName: Estación de Córdoba
@@ -569,8 +569,8 @@ venues:
       briefly, so be on the platform early; the bus station is directly opposite.
     phrases:
       where-leave-cases-see:
-        target: ¿Dónde dejo las maletas para ver la Mezquita?
-        english: Where can I leave my cases to see the Mezquita?
+        target: ¿Dónde puedo dejar las maletas mientras visito la Mezquita?
+        english: Where can I leave my cases while I visit the Mezquita?
         responses:
           - target: Pregunte en la estación de autobuses.
             meaning: Ask at the bus station.
@@ -598,5 +598,5 @@ venues:
         responses:
           - target: Un palacio romano.
             meaning: A Roman palace.
-          - target: Salieron al hacer la estación.
-            meaning: They came up when the station was built.
+          - target: Aparecieron al construir la estación.
+            meaning: They were found when the station was built.

@@ -57,13 +57,13 @@ venues:
       ticket with the cathedral, so keep yours.
     phrases:
       what-story-saint-narcissus:
-        target: ¿Qué es la historia de las moscas de san Narciso?
-        english: What’s the story of Saint Narcissus’s flies?
+        target: ¿Cuál es la leyenda de las moscas de san Narciso?
+        english: What’s the legend of Saint Narcissus’s flies?
         responses:
-          - target: Salieron de su tumba contra los franceses.
-            meaning: They flew from his tomb at the French.
-          - target: Por eso son el símbolo de la ciudad.
-            meaning: That’s why they’re the city’s symbol.
+          - target: Salieron de su tumba y atacaron a los franceses.
+            meaning: They flew out of his tomb and attacked the French.
+          - target: Dicen que salvaron la ciudad de los franceses.
+            meaning: They’re said to have saved the city from the French.
       roman-sarcophagi-altar:
         target: ¿Los sarcófagos romanos están junto al altar?
         english: Are the Roman sarcophagi by the altar?
@@ -81,8 +81,8 @@ venues:
           - target: Por un rayo, hace siglos.
             meaning: Lightning, centuries ago.
       where-lioness-people-kiss:
-        target: ¿Dónde está la leona a la que se besa?
-        english: Where’s the lioness that people kiss?
+        target: ¿Dónde está la famosa leona de Girona?
+        english: Where’s the famous Girona lioness statue?
         responses:
           - target: Abajo, en la plaza.
             meaning: Down in the square.
@@ -123,11 +123,11 @@ venues:
           - target: Sí, y se quedaban a charlar.
             meaning: Yes, and they stayed to chat.
       go-roof-see-dome:
-        target: ¿Se sale al tejado a ver la cúpula?
+        target: ¿Se puede subir al tejado a ver la cúpula?
         english: Can we go on the roof to see the dome?
         responses:
-          - target: Sí, al final del circuito.
-            meaning: Yes, at the end of the circuit.
+          - target: Sí, al final del recorrido.
+            meaning: Yes, at the end of the route.
           - target: Si está mojado, no.
             meaning: Not if it’s wet.
       they-decorated-flower-festival:
@@ -177,8 +177,8 @@ venues:
         responses:
           - target: Esta y los callejones que suben.
             meaning: This one and the alleys going up.
-          - target: Véalo en la maqueta.
-            meaning: See it on the model.
+          - target: Puede verlo en la maqueta.
+            meaning: You can see it on the model.
   museu-cinema:
     name: Museu del Cinema
     scenario: museum
@@ -205,8 +205,8 @@ venues:
           - target: Sí, hacia el final.
             meaning: Yes, towards the end.
       start-shadow-puppets:
-        target: ¿Empieza por las sombras chinas?
-        english: Does it start with shadow puppets?
+        target: ¿La visita empieza por las sombras chinescas?
+        english: Does the visit start with the shadow puppets?
         responses:
           - target: Sí, en la planta de arriba.
             meaning: Yes, on the top floor.
@@ -235,8 +235,8 @@ venues:
         target: ¿En qué capitel están las sirenas?
         english: Which capital has the mermaids?
         responses:
-          - target: En el claustro, búsquelas con dos colas.
-            meaning: In the cloister, look for the two tails.
+          - target: En uno del claustro; tienen dos colas.
+            meaning: One in the cloister; they have two tails.
           - target: Se lo marco en la hoja.
             meaning: I’ll mark it on the sheet.
       finds-empuries:
@@ -248,13 +248,13 @@ venues:
           - target: Algunas; la mayoría está allí.
             meaning: Some; most are at the site.
       church-library-tv-series:
-        target: ¿Esta iglesia era la biblioteca de la serie?
-        english: Was this church the library in the TV series?
+        target: ¿Aquí se rodó Juego de tronos?
+        english: Was Game of Thrones filmed here?
         responses:
           - target: Sí, rodaron aquí dentro.
             meaning: Yes, they filmed in here.
-          - target: Sí, pero los libros eran decorado.
-            meaning: Yes, but the books were props.
+          - target: Sí, hacía de biblioteca.
+            meaning: Yes, it stood in for a library.
       where-get-onto-wall:
         target: ¿Por dónde se sube al paseo de la muralla?
         english: Where do I get onto the wall walk?
@@ -290,13 +290,13 @@ venues:
           - target: Sí, es la nariz de Jordi.
             meaning: Yes, it’s Jordi’s nose.
       want-hot-bun-filled:
-        target: Quiero el bollo caliente relleno de helado.
-        english: I want the hot bun filled with ice cream.
+        target: Quería el bollo caliente relleno de helado.
+        english: I’d like the hot bun filled with ice cream.
         responses:
           - target: ¿De qué sabor lo relleno?
             meaning: Which flavour shall I fill it with?
-          - target: Caliente por fuera y frío por dentro.
-            meaning: Hot outside and cold inside.
+          - target: Enseguida; cómalo antes de que se derrita.
+            meaning: Right away; eat it before it melts.
       desserts-rocas-restaurant:
         target: ¿Son postres del restaurante de los Roca?
         english: Are these desserts from the Rocas’ restaurant?
@@ -315,7 +315,7 @@ venues:
       the afternoon; state dietary needs in advance and greet staff with “Bon dia”.
     phrases:
       put-list-case-cancellation:
-        target: ¿Nos apunta en la lista de espera por si hay una baja?
+        target: ¿Nos apunta en la lista de espera por si hay una cancelación?
         english: Could you put us on the list in case of a cancellation?
         responses:
           - target: Sí, déjeme un teléfono.
@@ -326,8 +326,8 @@ venues:
         target: ¿Se puede ver la bodega de Josep?
         english: Could we see Josep’s wine cellar?
         responses:
-          - target: Lo consulto para después.
-            meaning: I’ll ask about afterwards.
+          - target: Pregunto si pueden verla después.
+            meaning: I’ll ask if you can see it afterwards.
           - target: Hoy va a ser difícil.
             meaning: It’ll be difficult today.
       share-wine-pairing:
@@ -359,7 +359,7 @@ venues:
         target: ¿La butifarra dulce lleva azúcar de verdad?
         english: Does the sweet sausage really have sugar in it?
         responses:
-          - target: Sí, y limón; se hace con manzana.
+          - target: Sí, y limón; se cocina con manzana.
             meaning: Yes, and lemon; you cook it with apple.
           - target: Sí, es típica del Ampurdán.
             meaning: Yes, it’s typical of the Empordà.
@@ -375,10 +375,10 @@ venues:
         target: ¿Han llegado las gambas de Palamós?
         english: Have the Palamós prawns come in?
         responses:
-          - target: De anoche, mire qué color.
-            meaning: Last night’s, look at the colour.
-          - target: Mañana, hoy no hubo subasta.
-            meaning: Tomorrow, there was no auction today.
+          - target: Sí, son de ayer tarde, mire qué color.
+            meaning: Yes, landed yesterday afternoon, look at the colour.
+          - target: No, ayer no salieron las barcas.
+            meaning: No, the boats didn’t go out yesterday.
       what-ratafia:
         target: ¿Qué es la ratafía?
         english: What is ratafia?
@@ -427,5 +427,5 @@ venues:
         responses:
           - target: A unos minutos en bici, hacia Salt.
             meaning: A few minutes by bike, towards Salt.
-          - target: Pida un mapa en turismo.
+          - target: Pida un mapa en la oficina de turismo.
             meaning: Ask for a map at the tourist office.

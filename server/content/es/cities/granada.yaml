@@ -47,7 +47,7 @@ venues:
           - target: Es el lema de los nazaríes.
             meaning: It’s the motto of the Nasrids.
       climb-vela-watchtower:
-        target: ¿Se sube a la torre de la Vela?
+        target: ¿Se puede subir a la torre de la Vela?
         english: Can we climb the Vela watchtower?
         responses:
           - target: Sí, al fondo de la Alcazaba.
@@ -107,7 +107,7 @@ venues:
       tickets. Politely refuse sprigs of rosemary outside, as payment will be demanded.
     phrases:
       get-through-royal-chapel:
-        target: ¿Se pasa por dentro a la Capilla Real?
+        target: ¿Se puede pasar desde dentro a la Capilla Real?
         english: Can I get through to the Royal Chapel from inside?
         responses:
           - target: No, hay que salir a la calle.
@@ -154,10 +154,10 @@ venues:
         responses:
           - target: El más bajo, con Fernando.
             meaning: The lower one, with Ferdinand.
-          - target: El otro es de Juana y Felipe.
-            meaning: The other is Joanna and Philip’s.
+          - target: Ese de ahí; el otro es el de Juana y Felipe.
+            meaning: That one; the other is Joanna and Philip’s.
       see-monarchs-coffins:
-        target: ¿Se ven los ataúdes de los reyes?
+        target: ¿Se pueden ver los ataúdes de los reyes?
         english: Can you see the monarchs’ coffins?
         responses:
           - target: Sí, bajando esos escalones.
@@ -220,8 +220,8 @@ venues:
         responses:
           - target: En la calle de abajo.
             meaning: In the street below.
-          - target: Va lleno; andando es un cuarto de hora.
-            meaning: It’s full; it’s a quarter of an hour on foot.
+          - target: Suele ir lleno; andando es un cuarto de hora.
+            meaning: It’s usually full; it’s a quarter of an hour on foot.
       go-into-mosque-garden:
         target: ¿Se puede entrar al jardín de la mezquita?
         english: Can we go into the mosque garden?
@@ -338,8 +338,8 @@ venues:
         responses:
           - target: Su lápida está ante el altar.
             meaning: His tombstone is before the altar.
-          - target: Sí, aunque se duda de los restos.
-            meaning: Yes, though the remains are disputed.
+          - target: Sí, aunque se duda de que los restos sean suyos.
+            meaning: Yes, though there’s doubt that the remains are his.
       hieronymite-nuns-sell-sweets:
         target: ¿Las monjas jerónimas venden dulces?
         english: Do the Hieronymite nuns sell sweets?
@@ -352,8 +352,8 @@ venues:
         target: ¿Se puede pasar al segundo claustro?
         english: Can we go into the second cloister?
         responses:
-          - target: No, es clausura.
-            meaning: No, it’s enclosed.
+          - target: No, es zona de clausura.
+            meaning: No, it’s for the nuns only.
           - target: Solo se puede mirar por la reja.
             meaning: You can only look through the grille.
       cloister-oranges-edible:
@@ -413,7 +413,7 @@ venues:
     matchRadiusM: 70
     note: >-
       The Lorca family’s summer house stands in a city park. It is shown in small guided groups,
-      so ask for the next place as soon as you arrive.
+      so ask for a place on the next tour as soon as you arrive.
     phrases:
       place-left-see-lorca:
         target: ¿Queda plaza para ver la casa de Lorca?
@@ -463,7 +463,7 @@ venues:
         responses:
           - target: Sí, en un taller de aquí.
             meaning: Yes, in a local workshop.
-          - target: Esa no; las artesanas son estas.
+          - target: Esa no; las artesanales son estas.
             meaning: Not that one; these are the handmade ones.
       looking-blue-green-fajalauza:
         target: Busco cerámica azul y verde de Fajalauza.
@@ -474,8 +474,8 @@ venues:
           - target: Es la de la granada pintada.
             meaning: It’s the one with the painted pomegranate.
       pack-lamp-well-travelling:
-        target: ¿Me protege bien la lámpara para viajar?
-        english: Could you pack the lamp well for travelling?
+        target: ¿Me embala bien la lámpara para el viaje?
+        english: Could you pack the lamp well for the journey?
         responses:
           - target: Con plástico de burbujas.
             meaning: In bubble wrap.
@@ -502,10 +502,10 @@ venues:
         target: Un calicasas, por favor.
         english: A calicasas, the house wine mix, please.
         responses:
-          - target: Es fuerte, aviso.
+          - target: Le aviso de que es fuerte.
             meaning: It’s strong, be warned.
-          - target: Sale de varios barriles.
-            meaning: It comes from several barrels.
+          - target: ¿Lo ha probado? Es una mezcla de varios vinos.
+            meaning: Have you tried it? It’s a mix of several wines.
       choose-tapa-or:
         target: ¿La tapa se elige o la ponen ustedes?
         english: Do we choose the tapa, or do you?
@@ -520,8 +520,8 @@ venues:
         responses:
           - target: ¿Media ración les va bien?
             meaning: Will a half portion do?
-          - target: Muy de Granada.
-            meaning: A real Granada dish.
+          - target: Marchando, es muy típico de aquí.
+            meaning: Coming up, it’s a real local dish.
       what-comes-hot-platter:
         target: ¿Qué trae la tabla caliente?
         english: What comes on the hot platter?
@@ -582,8 +582,8 @@ venues:
       winter. Decide while you wait, as the staff work fast.
     phrases:
       wedge-cassata-cone:
-        target: Una cassata en cucurucho.
-        english: A wedge of cassata in a cone.
+        target: Una cassata, por favor.
+        english: A cassata ice cream, please.
         responses:
           - target: Aquí la tiene, sujétela bien.
             meaning: Here you are, hold it tight.
@@ -628,8 +628,8 @@ venues:
         responses:
           - target: ¿Con chocolate o con café?
             meaning: With chocolate or coffee?
-          - target: Con una comen dos.
-            meaning: One is enough for two.
+          - target: Con una ración tienen para los dos.
+            meaning: One portion is enough for the two of you.
       leche-rizada-iced-cinnamon:
         target: ¿Tienen leche rizada?
         english: Do you have leche rizada, the iced cinnamon milk?
@@ -693,8 +693,8 @@ venues:
         responses:
           - target: Les pongo en la terraza.
             meaning: I’ll put you on the terrace.
-          - target: Para comer están todas dadas.
-            meaning: They’re all taken for lunch.
+          - target: Para comer están todas reservadas.
+            meaning: They’re all booked for lunch.
   station:
     name: Granada Station
     localName: Estación de Granada
@@ -703,7 +703,7 @@ venues:
     matchRadiusM: 150
     note: >-
       The station is small, with a luggage check before the platforms. For the coast and the
-      mountains you need the bus station, a few stops away on the metro tram.
+      mountains you need the bus station, a few stops away on the metro.
     phrases:
       change-antequera-ronda:
         target: ¿Para ir a Ronda cambio en Antequera?

@@ -60,8 +60,8 @@ venues:
         responses:
           - target: Huele a amontillado y sabe a oloroso.
             meaning: It smells of amontillado and tastes of oloroso.
-          - target: Un fino que cambió de camino.
-            meaning: A fino that changed course.
+          - target: Un vino que iba para fino y acabó siendo otra cosa.
+            meaning: A wine that started as a fino and turned into something else.
       see-layer-flor-yeast:
         target: ¿Se puede ver el velo de flor?
         english: Can we see the layer of flor yeast?
@@ -117,8 +117,8 @@ venues:
         responses:
           - target: Sí, y su pareja también.
             meaning: Yes, and so is its companion.
-          - target: Sí, es colección de la familia.
-            meaning: Yes, it’s the family’s collection.
+          - target: Sí, es de la colección de la familia.
+            meaning: Yes, it’s from the family’s collection.
       how-long-old-oloroso:
         target: ¿Cuánto dura abierto un oloroso viejo?
         english: How long does an old oloroso last once open?
@@ -145,8 +145,8 @@ venues:
           - target: Sí, casi por casualidad.
             meaning: Yes, almost by accident.
       visit-mezquita-cellar:
-        target: ¿Visitamos la bodega de la Mezquita?
-        english: Do we visit the Mezquita cellar?
+        target: ¿La visita incluye la bodega de la Mezquita?
+        english: Does the tour include the Mezquita cellar?
         responses:
           - target: Sí, la de los arcos.
             meaning: Yes, the one with the arches.
@@ -190,8 +190,8 @@ venues:
         target: ¿Se pueden visitar las cuadras?
         english: Can we visit the stables?
         responses:
-          - target: Solo con guía, y sin tocarlos.
-            meaning: Only with a guide, and no touching.
+          - target: Solo con guía, y sin tocar a los caballos.
+            meaning: Only with a guide, and no touching the horses.
           - target: En día de espectáculo, no.
             meaning: Not on a show day.
       they-all-pure-bred:
@@ -217,8 +217,8 @@ venues:
     position: [36.6798, -6.1397]
     matchRadiusM: 80
     note: >-
-      The Almohad fortress encloses a mosque, baths and a Baroque palace. It often closes after
-      lunch, so ask how long you have.
+      The Almohad fortress encloses a mosque, baths and a Baroque palace. It may be closed in
+      the afternoon, so ask how long you have.
     phrases:
       fortress-mosque-survive:
         target: ¿Se conserva la mezquita de la fortaleza?
@@ -237,7 +237,7 @@ venues:
           - target: Sí, del siglo dieciocho.
             meaning: Yes, from the eighteenth century.
       climb-octagonal-tower:
-        target: ¿Se sube a la torre octogonal?
+        target: ¿Se puede subir a la torre octogonal?
         english: Can we climb the octagonal tower?
         responses:
           - target: Sí, al fondo del jardín.
@@ -287,8 +287,8 @@ venues:
           - target: Sí, a primeros de septiembre.
             meaning: Yes, in early September.
       paid-tax-wine:
-        target: ¿Se pagó con un impuesto sobre el vino?
-        english: Was it paid for with a tax on wine?
+        target: ¿La catedral se pagó con un impuesto sobre el vino?
+        english: Was the cathedral paid for with a tax on wine?
         responses:
           - target: En buena parte.
             meaning: In large part.
@@ -320,8 +320,8 @@ venues:
           - target: Empieza ya, pida rápido.
             meaning: It’s starting, order quickly.
       watch-bar-without-booking:
-        target: ¿Desde la barra se ve sin reservar?
-        english: Can we watch from the bar without booking?
+        target: ¿Se puede ver el flamenco desde la barra sin reservar?
+        english: Can we watch the flamenco from the bar without booking?
         responses:
           - target: Sí, consumiendo.
             meaning: Yes, if you buy a drink.
@@ -420,8 +420,8 @@ venues:
           - target: Sí, mire también el vestíbulo.
             meaning: Yes, look at the booking hall too.
       transport-circuit-motorbike-race:
-        target: ¿Ponen transporte al circuito para las motos?
-        english: Is there transport to the circuit for the motorbike race?
+        target: ¿Hay transporte al circuito para el Gran Premio de motos?
+        english: Is there transport to the circuit for the motorcycle Grand Prix?
         responses:
           - target: Sí, lanzaderas desde la plaza.
             meaning: Yes, shuttles from the square.

@@ -118,7 +118,7 @@ venues:
         responses:
           - target: Son el símbolo de la isla.
             meaning: They’re the symbol of the island.
-          - target: Dicen que de ahí viene Canarias.
+          - target: Dicen que el nombre de Canarias viene de los perros.
             meaning: They say the Canaries are named after dogs.
       dark-stone-volcanic:
         target: ¿La piedra oscura es volcánica?
@@ -230,21 +230,21 @@ venues:
       the desk if you have a ship to catch.
     phrases:
       time-see-before-cruise:
-        target: ¿Da tiempo a verlo antes de que salga el crucero?
-        english: Is there time to see it before my cruise leaves?
+        target: ¿Da tiempo a ver el acuario antes de que salga el crucero?
+        english: Is there time to see the aquarium before my cruise leaves?
         responses:
           - target: Con dos horas tiene bastante.
             meaning: Two hours is enough.
           - target: El muelle está a cinco minutos.
             meaning: The quay is five minutes away.
       huge-curved-window-end:
-        target: ¿La gran ventana curva está al final?
+        target: ¿El ventanal curvo está al final?
         english: Is the huge curved window at the end?
         responses:
-          - target: Sí, en el mar profundo.
+          - target: Sí, en la zona del mar profundo.
             meaning: Yes, in the deep sea zone.
-          - target: Sí, guarde tiempo para ella.
-            meaning: Yes, save time for it.
+          - target: Sí, deje tiempo para verlo.
+            meaning: Yes, leave time to see it.
       species-canary-waters:
         target: ¿Hay especies de aguas canarias?
         english: Are there species from Canary waters?
@@ -314,12 +314,12 @@ venues:
     phrases:
       kilo-potatoes-wrinkling:
         target: Un kilo de papas para arrugar.
-        english: A kilo of potatoes for wrinkling.
+        english: A kilo of potatoes for making “papas arrugadas”.
         responses:
           - target: Estas pequeñas, mi niño.
             meaning: These small ones, my dear.
-          - target: Con piel y mucha sal.
-            meaning: Skins on, with plenty of salt.
+          - target: Guíselas con piel y mucha sal.
+            meaning: Boil them in their skins with plenty of salt.
       guia-thistle-flower-cheese:
         target: ¿Tiene queso de flor de Guía?
         english: Do you have Guía thistle-flower cheese?
@@ -362,13 +362,13 @@ venues:
           - target: Estuvo en la isla, desde luego.
             meaning: She was certainly on the island.
       balconies-canarian-woodwork:
-        target: ¿Los balcones son de madera canaria?
-        english: Are the balconies Canarian woodwork?
+        target: ¿Los balcones de madera son típicos de Canarias?
+        english: Are the wooden balconies typical of the Canaries?
         responses:
           - target: Sí, de estilo tradicional.
             meaning: Yes, in the traditional style.
-          - target: Sí, están restaurados.
-            meaning: Yes, they’ve been restored.
+          - target: Sí, verá muchos en Vegueta.
+            meaning: Yes, you’ll see lots in Vegueta.
       arucas-rum-bar-murals:
         target: Un ron de Arucas en el bar de los murales.
         english: An Arucas rum in the bar with the murals.
@@ -411,7 +411,7 @@ venues:
           - target: Hay pocas; salga temprano.
             meaning: There are few; leave early.
       yellow-bus-pass-valid:
-        target: ¿El bono de las amarillas vale en las azules?
+        target: ¿El bono de las guaguas amarillas vale en las azules?
         english: Is the yellow-bus pass valid on the blue ones?
         responses:
           - target: No, son empresas distintas.
@@ -459,7 +459,7 @@ venues:
         responses:
           - target: Alguno, se ve muy poco.
             meaning: A few, visibility is very poor.
-          - target: De momento se vuela normal.
+          - target: De momento se vuela con normalidad.
             meaning: Flights are normal so far.
       how-much-rum-take:
         target: ¿Cuánto ron puedo sacar de Canarias?

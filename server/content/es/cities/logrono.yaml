@@ -62,8 +62,8 @@ venues:
           - target: Si llueve, vamos directos al castillo.
             meaning: If it rains, we go straight to the castle.
       taste-castle-gran-reserva:
-        target: ¿Se cata el gran reserva del castillo?
-        english: Do we taste the castle’s gran reserva?
+        target: ¿Se cata el Castillo Ygay?
+        english: Do we taste the Castillo Ygay?
         responses:
           - target: Solo en la visita superior.
             meaning: Only on the premium tour.
@@ -95,7 +95,7 @@ venues:
       Rioja. The gate is controlled, so have your booking ready.
     phrases:
       tour-go-into-gehry:
-        target: ¿La visita entra en el edificio de Gehry?
+        target: ¿En la visita se entra en el edificio de Gehry?
         english: Does the tour go into the Gehry building?
         responses:
           - target: No, se ve por fuera.
@@ -160,7 +160,7 @@ venues:
           - target: Este mezcla varias viñas viejas.
             meaning: This one blends several old vineyards.
       walk-laguardia:
-        target: ¿Se llega andando a Laguardia?
+        target: ¿Se puede ir andando a Laguardia?
         english: Can we walk to Laguardia?
         responses:
           - target: En media hora, entre viñas.
@@ -185,8 +185,8 @@ venues:
           - target: Cojan servilletas, que gotea.
             meaning: Take napkins, it drips.
       mine-without-prawn-top:
-        target: ¿Me lo hace sin la gamba de arriba?
-        english: Could you do mine without the prawn on top?
+        target: ¿Me lo hace sin la gamba?
+        english: Could you do mine without the prawn?
         responses:
           - target: Sí, pero va en la misma plancha.
             meaning: Yes, but it’s on the same griddle.
@@ -223,14 +223,14 @@ venues:
         responses:
           - target: Se lo caliento.
             meaning: I’ll warm it up.
-          - target: ¿El corto, de cerveza sola?
-            meaning: The small one, just beer?
+          - target: ¿El corto, con limón o normal?
+            meaning: The small beer, with lemon or plain?
       why-called-marriage:
         target: ¿Por qué se llama matrimonio?
         english: Why is it called a marriage?
         responses:
-          - target: Junta anchoa y boquerón.
-            meaning: It joins a salted and a pickled anchovy.
+          - target: Porque lleva una anchoa y un boquerón.
+            meaning: Because it pairs a salted anchovy with a pickled one.
           - target: Uno blanco y otro negro, con pimiento.
             meaning: One white and one black, with pepper.
       grower-young-wine-year:
@@ -242,12 +242,12 @@ venues:
           - target: Se toma un poco fresco.
             meaning: It’s drunk slightly cool.
       why-they-call-elephants:
-        target: ¿Por qué dicen senda de los elefantes?
+        target: ¿Por qué la llaman la senda de los elefantes?
         english: Why do they call this the elephants’ trail?
         responses:
           - target: Porque se sale con trompa.
             meaning: Because you leave with a “trunk”, slang for drunk.
-          - target: Lo entenderá al quinto bar.
+          - target: Lo entenderá en el quinto bar.
             meaning: You’ll understand by the fifth bar.
   la-redonda:
     name: Concatedral de Santa María de la Redonda
@@ -308,11 +308,11 @@ venues:
       wine, so ask what has just been picked.
     phrases:
       jar-wood-roasted-peppers:
-        target: Un bote de pimientos asados a leña.
+        target: Un bote de pimientos asados con leña.
         english: A jar of wood-roasted peppers.
         responses:
-          - target: Pelados a mano.
-            meaning: Peeled by hand.
+          - target: Estos están pelados a mano.
+            meaning: These are peeled by hand.
           - target: ¿Enteros o en tiras?
             meaning: Whole or in strips?
       which-chorizo-goes-rioja:
@@ -333,7 +333,7 @@ venues:
             meaning: No; the red beans do.
       rioja-joys-peppers-very:
         target: ¿Las alegrías riojanas pican mucho?
-        english: Are the “Rioja joys” peppers very hot?
+        english: Are the “alegrías riojanas” peppers very hot?
         responses:
           - target: Muchísimo.
             meaning: Extremely.
@@ -380,7 +380,7 @@ venues:
           - target: La fachada y el escudo.
             meaning: The front and the coat of arms.
           - target: Poco; por dentro es todo nuevo.
-            meaning: Little; it’s all new inside.
+            meaning: Not much; it’s all new inside.
       lift-to-top:
         target: ¿Hay ascensor hasta la última planta?
         english: Is there a lift to the top floor?

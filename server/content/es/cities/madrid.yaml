@@ -84,8 +84,8 @@ venues:
         responses:
           - target: Sí, en esta misma planta.
             meaning: Yes, on this same floor.
-          - target: Ahora mismo está de viaje.
-            meaning: It’s away at the moment.
+          - target: Ahora mismo está prestada.
+            meaning: It’s out on loan at the moment.
       where-cross-nouvel-building:
         target: ¿Por dónde se cruza al edificio Nouvel?
         english: Where do I cross to the Nouvel building?
@@ -114,8 +114,8 @@ venues:
         target: Vengo a ver la habitación de hotel de Hopper.
         english: I’ve come to see Hopper’s Hotel Room.
         responses:
-          - target: Está con el siglo veinte.
-            meaning: It’s with the twentieth century.
+          - target: Está en las salas del siglo veinte.
+            meaning: It’s in the twentieth-century rooms.
           - target: Déjeme ver si está expuesta.
             meaning: Let me see if it’s on show.
       carmen-thyssen-collection-included:
@@ -127,13 +127,13 @@ venues:
           - target: Sí, empieza junto al vestíbulo.
             meaning: Yes, it starts by the foyer.
       which-rooms-impressionists:
-        target: ¿Qué salas tienen a los impresionistas?
-        english: Which rooms have the Impressionists?
+        target: ¿En qué salas están los impresionistas?
+        english: Which rooms are the Impressionists in?
         responses:
-          - target: Las de la primera planta.
+          - target: En las de la primera planta.
             meaning: Those on the first floor.
-          - target: Se las rodeo en el plano.
-            meaning: I’ll circle them on the plan.
+          - target: Se las marco en el plano.
+            meaning: I’ll mark them on the plan.
   palacio-real:
     name: Palacio Real de Madrid
     kind: Palace
@@ -145,8 +145,8 @@ venues:
       guard, show your ticket and expect a bag scan; photography is restricted in the state rooms.
     phrases:
       official-event-closing-palace:
-        target: ¿Hay algún acto oficial que cierre el palacio?
-        english: Is an official event closing the palace?
+        target: ¿Cierra hoy el palacio por algún acto oficial?
+        english: Is the palace closed today for an official event?
         responses:
           - target: Hoy abre con normalidad.
             meaning: It’s open as usual today.
@@ -334,8 +334,8 @@ venues:
         responses:
           - target: Pregunte por el tesoro de Guarrazar.
             meaning: Ask for the Guarrazar treasure.
-          - target: Están después de Roma.
-            meaning: They come after Rome.
+          - target: Están después de las salas romanas.
+            meaning: They come after the Roman rooms.
       exhibits-touch:
         target: ¿Hay piezas que se puedan tocar?
         english: Are there any exhibits we can touch?
@@ -373,8 +373,8 @@ venues:
         target: Un cucurucho de jamón para ir picando.
         english: A cone of ham to nibble as I go.
         responses:
-          - target: ¿Le mezclo queso?
-            meaning: Shall I mix in some cheese?
+          - target: ¿Le pongo también queso?
+            meaning: Shall I add some cheese too?
           - target: ¿En tacos o en lonchas?
             meaning: Cubed or sliced?
       three-different-olive-skewers:
@@ -445,8 +445,8 @@ venues:
           - target: ¿Uno solo para los dos?
             meaning: Just one between the two of you?
       how-porras-different:
-        target: ¿En qué se diferencian las porras?
-        english: How are porras different?
+        target: ¿En qué se diferencian las porras de los churros?
+        english: How are porras different from churros?
         responses:
           - target: Son más gordas y esponjosas.
             meaning: They’re fatter and fluffier.
@@ -461,8 +461,8 @@ venues:
           - target: Ahora solo en el pasadizo.
             meaning: Only out in the passage just now.
       come-small-hours:
-        target: ¿Puedo venir de madrugada?
-        english: Can I come in the small hours?
+        target: ¿Abren de madrugada?
+        english: Are you open in the small hours?
         responses:
           - target: El fin de semana no cerramos.
             meaning: We don’t close at the weekend.
@@ -478,8 +478,8 @@ venues:
       give your name at the door and ask before looking into the kitchen.
     phrases:
       suckling-pig-lamb-other:
-        target: Cochinillo para uno y cordero para otro.
-        english: Suckling pig for one and lamb for the other.
+        target: Una ración de cochinillo y otra de cordero.
+        english: One portion of suckling pig and one of lamb.
         responses:
           - target: Los dos van con patatas asadas.
             meaning: Both come with roast potatoes.
@@ -579,8 +579,8 @@ venues:
         target: ¿Lo siguen haciendo al carbón?
         english: Do you still cook it over charcoal?
         responses:
-          - target: De encina, como siempre.
-            meaning: Holm oak, as ever.
+          - target: Sí, con carbón de encina, como siempre.
+            meaning: Yes, over holm oak charcoal, as ever.
           - target: Desde primera hora de la mañana.
             meaning: From first thing in the morning.
       little-more-cabbage:
@@ -604,8 +604,8 @@ venues:
         target: Dos tajadas de bacalao.
         english: Two pieces of battered cod.
         responses:
-          - target: Recién fritas, queman.
-            meaning: Just fried, they’re hot.
+          - target: Cuidado, que están recién fritas.
+            meaning: Careful, they’ve just been fried.
           - target: ¿Alguna croqueta también?
             meaning: Any croquettes too?
       order-drinks-other-counter:
@@ -658,8 +658,8 @@ venues:
           - target: ¿Mayonesa no quiere?
             meaning: Don’t you want mayonnaise?
       line-takeaway-rolls:
-        target: ¿Esta fila es la de los bocadillos para llevar?
-        english: Is this the line for takeaway rolls?
+        target: ¿Esta cola es la de los bocadillos para llevar?
+        english: Is this the queue for takeaway rolls?
         responses:
           - target: Sí, va muy rápido.
             meaning: Yes, it moves very fast.
@@ -724,8 +724,8 @@ venues:
       be seated and tell the waiter which spirits you like.
     phrases:
       want-try-perico-chicote:
-        target: Quiero probar el cóctel de Perico Chicote.
-        english: I want to try Perico Chicote’s own cocktail.
+        target: Quería probar el cóctel de Perico Chicote.
+        english: I’d like to try Perico Chicote’s own cocktail.
         responses:
           - target: Lleva ginebra y vermú.
             meaning: It has gin and vermouth.
@@ -770,8 +770,8 @@ venues:
         responses:
           - target: ¿Copa o media botella?
             meaning: A glass or a half bottle?
-          - target: Con unas aceitunas.
-            meaning: With some olives.
+          - target: Aquí tiene, con unas aceitunas.
+            meaning: Here you are, with some olives.
       only-serve-sherry:
         target: ¿Solo sirven jerez?
         english: Do you only serve sherry?
@@ -811,10 +811,10 @@ venues:
         responses:
           - target: ¿Me dice el nombre de la reserva?
             meaning: May I have the name on the booking?
-          - target: Hoy solo tengo a las seis.
-            meaning: I only have six o’clock today.
+          - target: Hoy solo me queda mesa a las seis.
+            meaning: I only have a table at six today.
       garden-open-non-residents:
-        target: ¿Abre el jardín para quien no se aloja aquí?
+        target: ¿Se puede pasar al jardín sin alojarse en el hotel?
         english: Is the garden open to non-residents?
         responses:
           - target: Por supuesto, acompáñeme.
@@ -890,11 +890,11 @@ venues:
       scan.
     phrases:
       seville-high-speed-train:
-        target: ¿El AVE a Sevilla embarca arriba o abajo?
-        english: Does the Seville high-speed train board upstairs or down?
+        target: ¿El embarque del AVE a Sevilla es arriba o abajo?
+        english: Is boarding for the Seville high-speed train upstairs or downstairs?
         responses:
-          - target: En la planta primera.
-            meaning: On the first floor.
+          - target: Arriba, en la primera planta.
+            meaning: Upstairs, on the first floor.
           - target: Abajo, pasado el control.
             meaning: Downstairs, past security.
       toledo-train-leave-here:
@@ -1025,7 +1025,7 @@ venues:
             meaning: You only pay for the card once.
       which-exit-bear-strawberry:
         target: ¿Qué salida da al oso y el madroño?
-        english: Which exit is for the bear and strawberry tree?
+        english: Which exit is for the Bear and the Strawberry Tree statue?
         responses:
           - target: La de Alcalá.
             meaning: The Alcalá one.

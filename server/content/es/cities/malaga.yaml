@@ -30,7 +30,7 @@ venues:
           - target: Hoy está fuera de servicio.
             meaning: It’s out of service today.
       walk-through-castle-inside:
-        target: ¿Se pasa por dentro hasta el castillo?
+        target: ¿Se puede subir al castillo desde dentro?
         english: Can I walk through to the castle from inside?
         responses:
           - target: No, se sube por fuera.
@@ -56,7 +56,7 @@ venues:
       attendant about the bus if the steep path is too much.
     phrases:
       walk-right-round-ramparts:
-        target: ¿Se da la vuelta entera por las murallas?
+        target: ¿Se puede dar la vuelta entera por las murallas?
         english: Can you walk right round the ramparts?
         responses:
           - target: Sí, en media hora.
@@ -72,8 +72,8 @@ venues:
           - target: Mejor desde el mirador de la cuesta.
             meaning: Better from the viewpoint on the path.
       when-number-thirty-five:
-        target: ¿Cuándo baja el autobús treinta y cinco?
-        english: When does the number thirty-five go down?
+        target: ¿A qué hora pasa el treinta y cinco para bajar al centro?
+        english: What time is the number thirty-five bus down to the centre?
         responses:
           - target: Mire el horario en la parada.
             meaning: Check the timetable at the stop.
@@ -147,7 +147,7 @@ venues:
           - target: Muchas sí; otras son préstamos.
             meaning: Many, yes; others are loans.
       see-phoenician-remains-basement:
-        target: ¿Se visitan los restos fenicios del sótano?
+        target: ¿Se pueden visitar los restos fenicios del sótano?
         english: Can we see the Phoenician remains in the basement?
         responses:
           - target: Sí, con la misma entrada.
@@ -186,7 +186,7 @@ venues:
         responses:
           - target: En el primero.
             meaning: The first.
-          - target: Aquí arriba; se visita.
+          - target: Aquí arriba; se puede visitar.
             meaning: Just upstairs; you can visit.
       his-father-painter-too:
         target: ¿Su padre también era pintor?
@@ -329,8 +329,8 @@ venues:
           - target: En la segunda planta, con Sorolla.
             meaning: On the second floor, with Sorolla.
       go-down-roman-fountain:
-        target: ¿Se baja hoy al yacimiento de la fuente romana?
-        english: Can we go down to the Roman fountain site today?
+        target: ¿Se puede bajar hoy al yacimiento romano?
+        english: Can we go down to the Roman remains today?
         responses:
           - target: Solo en grupo y con reserva.
             meaning: Only in a booked group.
@@ -342,8 +342,8 @@ venues:
         responses:
           - target: No, esta es pintura española.
             meaning: No, this is Spanish painting.
-          - target: No, es la personal de la baronesa.
-            meaning: No, it’s the baroness’s own.
+          - target: No, es la colección personal de la baronesa.
+            meaning: No, it’s the baroness’s own collection.
   atarazanas:
     name: Mercado Central de Atarazanas
     scenario: market
@@ -419,7 +419,7 @@ venues:
           - target: Bacalao, naranja y aceitunas; es fría.
             meaning: Cod, orange and olives; it’s cold.
       prefer-terrace-facing-alcazaba:
-        target: Preferimos la terraza que mira a la Alcazaba.
+        target: Preferimos la terraza que da a la Alcazaba.
         english: We’d prefer the terrace facing the Alcazaba.
         responses:
           - target: Hay unos veinte minutos de espera.
@@ -444,8 +444,8 @@ venues:
           - target: Se lo apunto aquí.
             meaning: I’ll chalk it up here.
       which-barrel-least-sweet:
-        target: ¿Cuál de los barriles es el menos dulce?
-        english: Which barrel is the least sweet?
+        target: ¿Cuál de estos vinos es el menos dulce?
+        english: Which of these wines is the least sweet?
         responses:
           - target: El seco, el de la punta.
             meaning: The dry one, at the end.
@@ -479,7 +479,7 @@ venues:
     phrases:
       half-coffee-half-milk:
         target: Un mitad y tres churros.
-        english: A half-coffee, half-milk and three churros.
+        english: A “mitad” (half coffee, half milk) and three churros.
         responses:
           - target: Ya pide como un malagueño.
             meaning: You order like a local already.
@@ -540,14 +540,14 @@ venues:
         responses:
           - target: Sí, no los retire de la mesa.
             meaning: Yes, leave them on the table.
-          - target: Sí; el marisco, pregúntelo antes.
-            meaning: Yes; ask first about shellfish.
+          - target: Sí; el precio del marisco, pregúntelo antes.
+            meaning: Yes; ask the price of shellfish first.
       which-takes-money:
         target: ¿Quién es el que cobra?
         english: Which one takes the money?
         responses:
-          - target: El que grita que él cobra.
-            meaning: The one shouting that he’s collecting.
+          - target: "El que va gritando: ¡y yo cobro!"
+            meaning: The one who goes round shouting “And I take the money!”
           - target: Aquel; levante la mano.
             meaning: That one; put your hand up.
   malagueta:
@@ -617,13 +617,13 @@ venues:
           - target: Hay pocos trenes; mire la vuelta.
             meaning: There are few trains; check the return.
       where-get-off-benalmadena:
-        target: ¿En cuál me bajo para Benalmádena?
+        target: ¿En qué parada me bajo para ir a Benalmádena?
         english: Where do I get off for Benalmádena?
         responses:
           - target: En Arroyo de la Miel.
             meaning: At Arroyo de la Miel.
-          - target: Después de Torremolinos, ya lo anuncian.
-            meaning: After Torremolinos, it’s announced.
+          - target: Después de Torremolinos; lo anuncian por megafonía.
+            meaning: After Torremolinos; there’s an announcement.
       where-nerja-bus-leave:
         target: ¿De dónde sale el autobús de Nerja?
         english: Where does the Nerja bus leave from?

@@ -30,7 +30,7 @@ venues:
           - target: En el claustro bajo.
             meaning: In the lower cloister.
       go-into-old-library:
-        target: ¿Se entra en la biblioteca antigua?
+        target: ¿Se puede entrar en la biblioteca antigua?
         english: Can we go into the old library?
         responses:
           - target: Se ve a través de un cristal.
@@ -107,10 +107,10 @@ venues:
           - target: Nunca las he contado.
             meaning: I’ve never counted them.
       see-courtyard-without-being:
-        target: ¿Se puede ver el patio sin ser de la biblioteca?
+        target: ¿Se puede ver el patio sin ser socio de la biblioteca?
         english: Can I see the courtyard without being a library member?
         responses:
-          - target: Sí, es de paso libre.
+          - target: Sí, la entrada es libre.
             meaning: Yes, anyone can come in.
           - target: Sí, y subir a la galería.
             meaning: Yes, and go up to the gallery.
@@ -146,10 +146,10 @@ venues:
         responses:
           - target: Son casi doscientos escalones.
             meaning: It’s nearly two hundred steps.
-          - target: Tiene descansos por el camino.
-            meaning: There are rests on the way.
+          - target: Hay rellanos para descansar.
+            meaning: There are landings where you can rest.
       cross-belfry-other:
-        target: ¿Se cruza de un campanario al otro?
+        target: ¿Se puede cruzar de un campanario al otro?
         english: Can you cross from one belfry to the other?
         responses:
           - target: Sí, por un balcón.
@@ -157,7 +157,7 @@ venues:
           - target: Sí, con la catedral enfrente.
             meaning: Yes, with the cathedral facing you.
       see-baroque-cloister-own:
-        target: ¿El claustro barroco se ve por libre?
+        target: ¿El claustro barroco se puede ver por libre?
         english: Can I see the Baroque cloister on my own?
         responses:
           - target: No, solo con guía.
@@ -165,7 +165,7 @@ venues:
           - target: No, porque hay clases.
             meaning: No, because there are lectures.
       bells-ring-while-up:
-        target: ¿Tocan las campanas mientras estamos arriba?
+        target: ¿Van a sonar las campanas mientras estamos arriba?
         english: Will the bells ring while we’re up there?
         responses:
           - target: No se preocupe, ahora no.
@@ -260,8 +260,8 @@ venues:
         target: ¿Quién fue la monja africana que vivió aquí?
         english: Who was the African nun who lived here?
         responses:
-          - target: Sor Teresa, que llegó como esclava.
-            meaning: Sister Teresa, who arrived as a slave.
+          - target: Sor Teresa, que llegó a España como esclava.
+            meaning: Sister Teresa, who came to Spain as a slave.
           - target: Hay una sala sobre ella.
             meaning: There’s a room about her.
   casa-lis:
@@ -373,16 +373,16 @@ venues:
           - target: Cuando acaben esos señores.
             meaning: When those people have finished.
       unamuno-hold-his-discussions:
-        target: ¿Unamuno hacía aquí su tertulia?
-        english: Did Unamuno hold his discussions here?
+        target: ¿Unamuno venía aquí de tertulia?
+        english: Did Unamuno come here to talk with his circle?
         responses:
           - target: Casi a diario.
             meaning: Almost daily.
           - target: Sí, después de comer.
             meaning: Yes, after lunch.
       house-ice-cream-walk:
-        target: Un helado de la casa para pasear por la plaza.
-        english: A house ice cream to walk round the square with.
+        target: Un helado de la casa para llevar.
+        english: One of your own ice creams to take away.
         responses:
           - target: Pídalo en el mostrador de fuera.
             meaning: Order it at the outside counter.
@@ -443,8 +443,8 @@ venues:
         target: ¿Aquí daba clase el diablo?
         english: Is this where the Devil gave lessons?
         responses:
-          - target: A siete alumnos, siete años.
-            meaning: To seven pupils, for seven years.
+          - target: Sí, a siete alumnos durante siete años.
+            meaning: Yes, to seven pupils, for seven years.
           - target: Eso cuentan; era una sacristía.
             meaning: So they say; it was a sacristy.
       climb-villena-tower:
@@ -453,7 +453,7 @@ venues:
         responses:
           - target: Sí, por la escalera de metal.
             meaning: Yes, by the metal stairs.
-          - target: Hoy tiene el candado puesto.
+          - target: Hoy está cerrada con candado.
             meaning: It’s padlocked today.
       who-lost-his-shadow:
         target: ¿Quién perdió su sombra en la leyenda?

@@ -1,4 +1,5 @@
 name: San Sebastián
+localName: Donostia
 countryCode: ES
 position: [43.3183, -1.9812]
 radiusKm: 10
@@ -37,7 +38,7 @@ venues:
           - target: Ahora no es temporada.
             meaning: It’s out of season now.
       get-ondarreta-along-sand:
-        target: ¿Se pasa a Ondarreta por la arena?
+        target: ¿Se puede pasar a Ondarreta por la arena?
         english: Can I get to Ondarreta along the sand?
         responses:
           - target: Solo con marea baja.
@@ -67,7 +68,7 @@ venues:
         responses:
           - target: Hay una a las once.
             meaning: There’s one at eleven.
-          - target: Hoy hay demasiada ola.
+          - target: Hoy hay demasiado oleaje.
             meaning: The waves are too big today.
       wetsuit-included-board:
         target: ¿El neopreno va incluido con la tabla?
@@ -139,8 +140,8 @@ venues:
       public place; never cross barriers when the sea is rough.
     phrases:
       when-holes-ground-blow:
-        target: ¿Cuándo soplan los agujeros del suelo?
-        english: When do the holes in the ground blow?
+        target: ¿Cuándo sale aire por los agujeros del suelo?
+        english: When does air blow out of the holes in the ground?
         responses:
           - target: Con marea alta y olas.
             meaning: At high tide, with waves.
@@ -204,7 +205,7 @@ venues:
           - target: Sí; no se parece a ningún otro idioma.
             meaning: Yes; it’s like no other language.
       go-up-monte-urgull:
-        target: ¿Se sube al monte Urgull desde aquí?
+        target: ¿Se puede subir al monte Urgull desde aquí?
         english: Can I go up Monte Urgull from here?
         responses:
           - target: Por la escalera de fuera.
@@ -325,8 +326,8 @@ venues:
         target: ¿Puedo llevarme una tarta entera?
         english: Can I take a whole cheesecake?
         responses:
-          - target: Sí, sin meterla en la nevera.
-            meaning: Yes, don’t put it in the fridge.
+          - target: Sí, pero no la meta en la nevera.
+            meaning: Yes, but don’t put it in the fridge.
           - target: Encárguela para mañana.
             meaning: Order it for tomorrow.
       cheese-anchovy-cone:
@@ -352,7 +353,7 @@ venues:
         responses:
           - target: Sí, vuelva a la una en punto.
             meaning: Yes, come back at one sharp.
-          - target: Ya está toda dada.
+          - target: Ya está toda reservada.
             meaning: It’s all spoken for.
       steak-tomatoes-peppers-two:
         target: Chuleta, tomate y pimientos para dos.
@@ -368,8 +369,8 @@ venues:
         responses:
           - target: Pesa un kilo justo.
             meaning: It weighs exactly a kilo.
-          - target: Sale roja por dentro, ¿bien?
-            meaning: It comes red inside, all right?
+          - target: Se sirve poco hecha, ¿les va bien?
+            meaning: It’s served rare, is that all right?
       table-free:
         target: ¿Está libre la única mesa?
         english: Is your one table free?
@@ -433,8 +434,8 @@ venues:
         target: Una anchoa con crema de centollo.
         english: An anchovy with spider crab cream.
         responses:
-          - target: La más famosa.
-            meaning: The most famous one.
+          - target: Buena elección, es la más famosa.
+            meaning: Good choice, it’s the most famous one.
           - target: ¿Y otra distinta para comparar?
             meaning: And a different one to compare?
       really-blueberries:
@@ -474,8 +475,8 @@ venues:
         target: La carrillera al vino tinto.
         english: The beef cheek in red wine.
         responses:
-          - target: ¿Me dice un nombre?
-            meaning: Can I have a name?
+          - target: ¿A qué nombre?
+            meaning: What name is it?
           - target: Viene con puré.
             meaning: It comes with mash.
       pig-ear-crisp:
@@ -487,10 +488,10 @@ venues:
           - target: Sí, va a la plancha.
             meaning: Yes, it’s griddled.
       called-name-yet:
-        target: ¿Han gritado ya mi nombre?
+        target: ¿Han dicho ya mi nombre?
         english: Have you called my name yet?
         responses:
-          - target: Todavía no, va el siguiente.
+          - target: Todavía no, usted es el siguiente.
             meaning: Not yet, you’re next.
           - target: Sí, aquí lo tiene.
             meaning: Yes, here it is.
@@ -512,16 +513,16 @@ venues:
       pickled chilli. It is a locals’ place; greet the bar and keep count of what you eat.
     phrases:
       two-gildas-since-they:
-        target: Dos gildas, que nacieron aquí.
-        english: Two gildas, since they were born here.
+        target: Dos gildas, por favor.
+        english: Two gildas, please.
         responses:
-          - target: En esta misma barra.
-            meaning: At this very counter.
+          - target: ¿Sabe que se inventaron aquí?
+            meaning: Did you know they were invented here?
           - target: ¿Con un vino?
             meaning: With a wine?
       eat-bite:
-        target: ¿Se come de un solo bocado?
-        english: Do you eat it in one bite?
+        target: ¿La gilda se come de un solo bocado?
+        english: Do you eat a gilda in one bite?
         responses:
           - target: Sí, todo junto.
             meaning: Yes, all together.
@@ -594,7 +595,7 @@ venues:
       anyone neatly dressed can visit the bar; greet the doorman.
     phrases:
       room-overlook-river-urumea:
-        target: ¿Da mi habitación al río Urumea?
+        target: ¿Mi habitación da al río Urumea?
         english: Does my room overlook the river Urumea?
         responses:
           - target: Sí, con el mar al fondo.
@@ -621,7 +622,7 @@ venues:
         target: ¿Nos organiza una cena en una sidrería?
         english: Could you arrange dinner at a cider house?
         responses:
-          - target: Sí, en Astigarraga, con taxi.
-            meaning: Yes, in Astigarraga, with a taxi.
+          - target: Sí, en Astigarraga; les pido también un taxi.
+            meaning: Yes, in Astigarraga; I’ll book you a taxi too.
           - target: La temporada buena empieza en enero.
             meaning: The real season starts in January.

@@ -15,12 +15,12 @@ venues:
       included before paying.
     phrases:
       tour-go-into-symphony:
-        target: ¿La visita entra en la sala sinfónica?
-        english: Does the tour go into the symphony hall?
+        target: ¿La visita incluye la sala sinfónica?
+        english: Does the tour include the symphony hall?
         responses:
           - target: Si no hay ensayo, sí.
             meaning: Yes, unless there’s a rehearsal.
-          - target: Hoy solo en la de cámara.
+          - target: Hoy solo la de cámara.
             meaning: Only the chamber hall today.
       roof-meant-wave:
         target: ¿El techo representa una ola?
@@ -80,8 +80,8 @@ venues:
           - target: Sí, hay una proyección.
             meaning: Yes, there’s a film.
       want-see-giant-lizard:
-        target: Quiero ver el lagarto gigante.
-        english: I want to see the giant lizard.
+        target: Quería ver el lagarto gigante.
+        english: I’d like to see the giant lizard.
         responses:
           - target: Está con los fósiles.
             meaning: It’s with the fossils.
@@ -403,7 +403,7 @@ venues:
         responses:
           - target: Poco, la fiesta es más abajo.
             meaning: Not much, the party is further down.
-          - target: Le doy una al jardín, por si acaso.
+          - target: Le doy una que dé al jardín, por si acaso.
             meaning: I’ll give you a garden room, just in case.
       need-permit-climb-teide:
         target: ¿Necesito permiso para subir al pico del Teide?
@@ -447,7 +447,7 @@ venues:
           - target: Sale de arriba; hay muchas curvas.
             meaning: It leaves from upstairs; it’s very winding.
       direct-bus-los-cristianos:
-        target: ¿Hay directa a Los Cristianos?
+        target: ¿Hay guagua directa a Los Cristianos?
         english: Is there a direct bus to Los Cristianos?
         responses:
           - target: Sí, la ciento diez.
@@ -455,11 +455,11 @@ venues:
           - target: Sí, una hora por la autopista.
             meaning: Yes, an hour on the motorway.
       bus-go-teide-here:
-        target: ¿Sale alguna de aquí para el Teide?
+        target: ¿Sale de aquí alguna guagua para el Teide?
         english: Does any bus go to Teide from here?
         responses:
-          - target: No, del Puerto de la Cruz.
-            meaning: No, from Puerto de la Cruz.
+          - target: No, sale del Puerto de la Cruz.
+            meaning: No, it leaves from Puerto de la Cruz.
           - target: Desde aquí, solo excursiones.
             meaning: From here, only excursions.
   tenerife-norte:
@@ -473,8 +473,8 @@ venues:
       hour away, so check the code on your ticket: TFN is here and TFS is there.
     phrases:
       flight-leave-north-or:
-        target: ¿Mi vuelo sale del Norte o del Sur?
-        english: Does my flight leave from North or South?
+        target: ¿Mi vuelo sale de Tenerife Norte o de Tenerife Sur?
+        english: Does my flight leave from Tenerife North or Tenerife South?
         responses:
           - target: De aquí, del Norte.
             meaning: From here, North.

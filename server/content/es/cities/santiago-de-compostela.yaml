@@ -36,8 +36,8 @@ venues:
         responses:
           - target: Con entrada, desde el museo.
             meaning: With a ticket, from the museum.
-          - target: Para hoy ya no queda.
-            meaning: There’s nothing left for today.
+          - target: Para hoy ya no quedan entradas.
+            meaning: There are no tickets left for today.
       how-early-should-come:
         target: ¿Con cuánta antelación hay que venir a la misa del peregrino?
         english: How early should I come for the Pilgrims’ Mass?
@@ -111,8 +111,8 @@ venues:
         target: ¿Se pueden ver los cuatro claustros?
         english: May we see the four cloisters?
         responses:
-          - target: Si se aloja, libremente.
-            meaning: Freely, if you’re staying.
+          - target: Si se aloja aquí, sí.
+            meaning: Yes, if you’re staying here.
           - target: Sí, con la visita de pago.
             meaning: Yes, on the paid visit.
       still-feed-pilgrims:
@@ -132,7 +132,7 @@ venues:
           - target: En estas fechas, no.
             meaning: Not on these dates.
       drive-into-obradoiro-square:
-        target: ¿Puede entrar el coche en el Obradoiro?
+        target: ¿Se puede entrar en coche en el Obradoiro?
         english: Can I drive into the Obradoiro square?
         responses:
           - target: Solo para dejar el equipaje.
@@ -199,7 +199,7 @@ venues:
           - target: Sí, por la escalera que baja.
             meaning: Yes, by the steps leading down.
       go-behind-gilded-altarpiece:
-        target: ¿Se pasa detrás del retablo dorado?
+        target: ¿Se puede pasar detrás del retablo dorado?
         english: Can we go behind the gilded altarpiece?
         responses:
           - target: Sí, allí está el coro.
@@ -215,7 +215,7 @@ venues:
           - target: Arriba, con la imprenta.
             meaning: Upstairs, with the printing press.
       guest-house-pilgrim-rooms:
-        target: ¿La hospedería tiene cuartos para peregrinos?
+        target: ¿La hospedería tiene habitaciones para peregrinos?
         english: Does the guest house have pilgrim rooms?
         responses:
           - target: Sí, sencillos, en el último piso.
@@ -278,8 +278,8 @@ venues:
         responses:
           - target: Probaba que uno había llegado.
             meaning: It proved that you had arrived.
-          - target: Lo explica la primera planta.
-            meaning: The first floor explains it.
+          - target: Lo explican en la primera planta.
+            meaning: It’s explained on the first floor.
       models-romanesque-cathedral:
         target: ¿Hay maquetas de la catedral románica?
         english: Are there models of the Romanesque cathedral?
@@ -294,14 +294,14 @@ venues:
         responses:
           - target: Sí, por el techo de cristal.
             meaning: Yes, through the glass roof.
-          - target: Parece que se toca.
-            meaning: It feels close enough to touch.
+          - target: Sí, casi se puede tocar.
+            meaning: Yes, you can almost touch it.
       what-black-jet-figures:
         target: ¿Qué son esas figuras negras de azabache?
         english: What are those black jet figures?
         responses:
-          - target: Recuerdos de peregrinos antiguos.
-            meaning: Early pilgrims’ souvenirs.
+          - target: Recuerdos que compraban los peregrinos.
+            meaning: Souvenirs that pilgrims used to buy.
           - target: Amuletos; aún se hacen aquí.
             meaning: Charms; they’re still made here.
   cidade-da-cultura:
@@ -318,10 +318,10 @@ venues:
         target: ¿Qué hay ahora en el museo del Gaiás?
         english: What’s on at the Gaiás museum now?
         responses:
-          - target: Una temporal en dos plantas.
+          - target: Una exposición temporal en dos plantas.
             meaning: A temporary show on two floors.
-          - target: Estamos entre exposiciones.
-            meaning: We’re between exhibitions.
+          - target: Ahora nada, estamos montando la próxima exposición.
+            meaning: Nothing just now, we’re installing the next exhibition.
       walk-stone-roofs:
         target: ¿Se puede andar por los tejados de piedra?
         english: Can you walk on the stone roofs?
@@ -409,7 +409,7 @@ venues:
         target: Un trozo de empanada de pulpo.
         english: A piece of octopus pie.
         responses:
-          - target: Queda el último.
+          - target: Es el último que queda.
             meaning: It’s the last piece.
           - target: Hoy es de congrio.
             meaning: Today’s is conger eel.
@@ -444,8 +444,8 @@ venues:
         responses:
           - target: ¿Con un vasito de vino dulce?
             meaning: With a little glass of sweet wine?
-          - target: Es toda de almendra.
-            meaning: It’s all almond.
+          - target: Ahora mismo, la tarta es casera.
+            meaning: Right away, the cake is home-made.
       galician-coffee-liqueur:
         target: Un licor café gallego.
         english: A Galician coffee liqueur.
@@ -547,8 +547,8 @@ venues:
           - target: Sí, en unos cuarenta minutos.
             meaning: Yes, in about forty minutes.
       tetilla-cheese-get-through:
-        target: ¿Pasa el queso de tetilla por el control?
-        english: Will tetilla cheese get through security?
+        target: ¿Puedo pasar un queso de tetilla por el control?
+        english: Can I take a tetilla cheese through security?
         responses:
           - target: Si es muy blando, puede que no.
             meaning: If it’s very soft, maybe not.

@@ -25,7 +25,7 @@ venues:
         target: ¿Por qué escalera se sube para verlo desde arriba?
         english: Which steps go up for the view from above?
         responses:
-          - target: Por la de al lado de turismo.
+          - target: Por la que está junto a la oficina de turismo.
             meaning: The ones beside the tourist office.
           - target: Por esas, hasta la muralla.
             meaning: Those, up to the wall.
@@ -80,8 +80,8 @@ venues:
           - target: Siga; están junto al techo.
             meaning: Carry on; they’re up by the ceiling.
       where-look-ship:
-        target: ¿Desde dónde parece un barco?
-        english: From where does it look like a ship?
+        target: ¿Desde dónde se ve el Alcázar con forma de barco?
+        english: Where do I go to see the Alcázar looking like a ship?
         responses:
           - target: Desde la pradera de San Marcos.
             meaning: From San Marcos meadow.
@@ -148,7 +148,7 @@ venues:
           - target: Más bien los del Santo Sepulcro.
             meaning: More likely the Order of the Holy Sepulchre.
       go-up-into-central:
-        target: ¿Se sube al templete del centro?
+        target: ¿Se puede subir al templete del centro?
         english: Can I go up into the central shrine?
         responses:
           - target: Sí, por la escalera doble.
@@ -291,13 +291,13 @@ venues:
         target: Judiones de La Granja de primero.
         english: La Granja butter beans to start.
         responses:
-          - target: Uno para dos es bastante.
-            meaning: One between two is plenty.
+          - target: Con una ración para los dos tienen bastante.
+            meaning: One portion between the two of you is plenty.
           - target: Llevan oreja y chorizo.
             meaning: They have pig’s ear and chorizo in them.
       window-facing-aqueduct:
-        target: ¿Tiene una ventana que dé al acueducto?
-        english: Do you have a window facing the aqueduct?
+        target: ¿Tiene alguna mesa con vistas al acueducto?
+        english: Do you have a table with a view of the aqueduct?
         responses:
           - target: Me queda una mesa pequeña.
             meaning: I have one small table left.
@@ -321,7 +321,7 @@ venues:
       Push politely through to the desk and give your booking name.
     phrases:
       suckling-pig-prefer-ribs:
-        target: De cochinillo, prefiero la parte de las costillas.
+        target: Del cochinillo, prefiero la parte de las costillas.
         english: For my suckling pig, I’d prefer the ribs.
         responses:
           - target: Es la más crujiente.
@@ -342,16 +342,16 @@ venues:
         responses:
           - target: El de autor, muy bien.
             meaning: Our signature wine, very good.
-          - target: Con ella le pongo un pincho.
-            meaning: I’ll give you a snack with it.
+          - target: Se la pongo con un pincho.
+            meaning: I’ll serve it with a snack.
       rear-piglets-yourselves:
         target: ¿Crían ustedes los cochinillos?
         english: Do you rear the piglets yourselves?
         responses:
           - target: Son de granjas de la provincia.
             meaning: They’re from farms in the province.
-          - target: Sí, todos con sello de Segovia.
-            meaning: Yes, all with the Segovia seal.
+          - target: Sí, y todos llevan el sello de Segovia.
+            meaning: Yes, and they all carry the Segovia seal.
   la-granja:
     name: Palacio Real de La Granja de San Ildefonso
     kind: Palace
@@ -359,8 +359,8 @@ venues:
     position: [40.8975, -4.0047]
     matchRadiusM: 400
     note: >-
-      The Bourbon summer palace lies a short bus ride from Segovia. Its fountains run only on set
-      days, so ask before promising anyone a display.
+      The Bourbon summer palace lies a short bus ride from Segovia. Its fountains run only on
+      set days, so check the dates before you go.
     phrases:
       which-days-fountains-play:
         target: ¿Qué días corren las fuentes?
@@ -434,4 +434,4 @@ venues:
           - target: Menos de media hora.
             meaning: Under half an hour.
           - target: Muy poco, y llega a Chamartín.
-            meaning: Very little, and it arrives at Chamartín.
+            meaning: Not long, and it arrives at Chamartín.

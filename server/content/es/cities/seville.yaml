@@ -1,4 +1,5 @@
 name: Seville
+localName: Sevilla
 countryCode: ES
 position: [37.3891, -5.9845]
 radiusKm: 14
@@ -51,8 +52,8 @@ venues:
         responses:
           - target: Sí, en los jardines.
             meaning: Yes, in the gardens.
-          - target: Y en el salón de Embajadores.
-            meaning: And in the Hall of Ambassadors.
+          - target: Sí, en el salón de Embajadores.
+            meaning: Yes, in the Hall of Ambassadors.
   catedral:
     name: Catedral de Sevilla
     kind: Cathedral
@@ -75,8 +76,8 @@ venues:
         target: ¿Dónde está la tumba de Colón?
         english: Where is Columbus’s tomb?
         responses:
-          - target: La llevan a hombros cuatro figuras.
-            meaning: Four figures carry it on their shoulders.
+          - target: Allí, donde las cuatro figuras.
+            meaning: Over there, where the four figures are.
           - target: En el crucero, a la derecha.
             meaning: In the transept, on the right.
       ticket-valid-el-salvador:
@@ -135,8 +136,8 @@ venues:
         responses:
           - target: Es un regalo, para la suerte.
             meaning: It’s a gift, for luck.
-          - target: ¿Y leerle la mano?
-            meaning: How about a palm reading?
+          - target: ¿Le leo la mano?
+            meaning: Shall I read your palm?
   setas:
     name: Setas de Sevilla
     kind: Viewpoint
@@ -199,7 +200,7 @@ venues:
           - target: Eso es leyenda.
             meaning: That’s a legend.
       get-up-battlements:
-        target: ¿Se llega hasta las almenas?
+        target: ¿Se puede subir hasta las almenas?
         english: Can you get up to the battlements?
         responses:
           - target: Sí, son unos noventa escalones.
@@ -254,8 +255,8 @@ venues:
         responses:
           - target: Sí, hace cinco siglos.
             meaning: Yes, five centuries ago.
-          - target: Sí, hay más de cien dibujos.
-            meaning: Yes, there are over a hundred patterns.
+          - target: Sí, hay más de cien diseños distintos.
+            meaning: Yes, there are over a hundred different patterns.
       courtyard-statues-roman:
         target: ¿Las estatuas del patio son romanas?
         english: Are the courtyard statues Roman?
@@ -299,13 +300,13 @@ venues:
           - target: En mayo está en su mejor momento.
             meaning: It’s at its best in May.
       which-room-where-she:
-        target: ¿Cuál es el salón donde bailaba flamenco?
-        english: Which is the room where she danced flamenco?
+        target: ¿En qué salón bailaba flamenco la duquesa?
+        english: Which room did the Duchess dance flamenco in?
         responses:
-          - target: El del tablao pequeño.
+          - target: En el del tablao pequeño.
             meaning: The one with the little stage.
-          - target: El siguiente, con los carteles.
-            meaning: The next one, with the posters.
+          - target: En el siguiente.
+            meaning: The next one.
   bellas-artes:
     name: Museo de Bellas Artes de Sevilla
     scenario: museum
@@ -332,8 +333,8 @@ venues:
           - target: Venga, se la señalo.
             meaning: Come, I’ll point it out.
       want-see-zurbaran-monks:
-        target: Quiero ver los monjes de Zurbarán.
-        english: I want to see Zurbarán’s monks.
+        target: Quería ver los monjes de Zurbarán.
+        english: I’d like to see Zurbarán’s monks.
         responses:
           - target: En la planta alta.
             meaning: On the upper floor.
@@ -361,8 +362,8 @@ venues:
         target: ¿Se expone alguna carta de Colón?
         english: Is any letter by Columbus on show?
         responses:
-          - target: Solo en copia.
-            meaning: Only in facsimile.
+          - target: Solo se exponen copias.
+            meaning: Only copies are on show.
           - target: Depende de la exposición.
             meaning: It depends on the exhibition.
       boxes-shelves-hold-documents:
@@ -535,8 +536,8 @@ venues:
         target: Una tapa de espinacas con garbanzos.
         english: A tapa of spinach with chickpeas.
         responses:
-          - target: Con su pan frito.
-            meaning: With its fried bread.
+          - target: Marchando, van con pan frito.
+            meaning: Coming up, it comes with fried bread.
           - target: Llevan comino, ¿le gusta?
             meaning: It has cumin, do you like that?
       what-pavia:
@@ -584,8 +585,8 @@ venues:
         target: ¿Podemos comer fuera, junto a las columnas?
         english: Can we eat outside by the columns?
         responses:
-          - target: Sí, pero lo recogen aquí.
-            meaning: Yes, but you collect it here.
+          - target: Sí, pero tienen que recoger la comida aquí.
+            meaning: Yes, but you have to collect your food here.
           - target: Si hay mesa, sí.
             meaning: Yes, if there’s a table.
       follow-board-what-flamenquin:
@@ -598,7 +599,7 @@ venues:
             meaning: Pork loin with ham, fried.
       small-glass-orange-wine:
         target: Una copita de vino de naranja.
-        english: A small glass of orange wine.
+        english: A small glass of orange-flavoured wine.
         responses:
           - target: Es dulce, para el final.
             meaning: It’s sweet, for the end.
@@ -622,8 +623,8 @@ venues:
           - target: Dé la vuelta a la esquina.
             meaning: Go round the corner.
       still-keep-wine:
-        target: ¿Todavía guardan vino ahí dentro?
-        english: Do you still keep wine in those?
+        target: ¿Todavía guardan vino en las tinajas?
+        english: Do you still keep wine in the vats?
         responses:
           - target: Ya no, sirven de pizarra.
             meaning: Not now, they serve as blackboards.
@@ -720,8 +721,8 @@ venues:
           - target: Sí, se puede entrar a los patios.
             meaning: Yes, you can go into the courtyards.
       book-flamenco-show-tonight:
-        target: ¿Nos reserva un tablao para esta noche?
-        english: Could you book us a flamenco show for tonight?
+        target: ¿Nos reserva mesa en un tablao para esta noche?
+        english: Could you book us a table at a flamenco show tonight?
         responses:
           - target: ¿Con cena o solo el espectáculo?
             meaning: With dinner or just the show?
@@ -737,8 +738,8 @@ venues:
       is a long hot walk away, so ask about buses or use the rank outside.
     phrases:
       which-fastest-cordoba:
-        target: ¿Cuál es el más rápido a Córdoba?
-        english: Which is the fastest to Córdoba?
+        target: ¿Cuál es el tren más rápido a Córdoba?
+        english: Which is the fastest train to Córdoba?
         responses:
           - target: El AVE, unos tres cuartos de hora.
             meaning: The AVE, about three quarters of an hour.

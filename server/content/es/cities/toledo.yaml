@@ -30,7 +30,7 @@ venues:
           - target: Sí, y también hay un Goya.
             meaning: Yes, and there’s a Goya too.
       climb-up-see-great:
-        target: ¿Se sube a ver la campana gorda?
+        target: ¿Se puede subir a ver la campana gorda?
         english: Can we climb up to see the great bell?
         responses:
           - target: Solo con la entrada de la torre.
@@ -80,8 +80,8 @@ venues:
           - target: Esa zona no está abierta hoy.
             meaning: That area isn’t open today.
       want-see-charles-v:
-        target: Quiero ver el patio de Carlos Quinto.
-        english: I want to see Charles V’s courtyard.
+        target: Quería ver el patio de Carlos Quinto.
+        english: I’d like to see Charles V’s courtyard.
         responses:
           - target: Suba al edificio histórico.
             meaning: Go up to the historic building.
@@ -165,7 +165,7 @@ venues:
           - target: Cuesta verla; se la señalo.
             meaning: It’s hard to spot; I’ll point it out.
       pine-cones-capitals:
-        target: ¿Son piñas lo de los capiteles?
+        target: ¿Lo de los capiteles son piñas?
         english: Are those pine cones on the capitals?
         responses:
           - target: Sí, hechas de yeso.
@@ -242,7 +242,7 @@ venues:
           - target: Las trajeron de la guerra de Granada.
             meaning: They were brought from the Granada war.
       go-upper-cloister:
-        target: ¿Se sube al claustro alto?
+        target: ¿Se puede subir al claustro alto?
         english: Can I go to the upper cloister?
         responses:
           - target: Sí, por la escalera del rincón.
@@ -250,7 +250,7 @@ venues:
           - target: Sí, pero no hay ascensor.
             meaning: Yes, but there’s no lift.
       catholic-monarchs-going-buried:
-        target: ¿Iban a enterrarse aquí los Reyes Católicos?
+        target: ¿Los Reyes Católicos iban a ser enterrados aquí?
         english: Were the Catholic Monarchs going to be buried here?
         responses:
           - target: Sí, pero eligieron Granada.
@@ -444,7 +444,7 @@ venues:
         responses:
           - target: Las empiñonadas, muy bien.
             meaning: The empiñonadas, very good.
-          - target: ¿Se las doy en la mano?
+          - target: ¿Son para comer ahora?
             meaning: Do you want them to eat now?
   ludena:
     name: Bar Ludeña
@@ -502,18 +502,18 @@ venues:
         responses:
           - target: Pasen a la cafetería.
             meaning: Go through to the café.
-          - target: Las mesas son para consumir.
-            meaning: The tables are for customers.
+          - target: Las mesas son solo para clientes.
+            meaning: The tables are for customers only.
       balcony-face-cathedral:
-        target: ¿Mi balcón mira a la catedral?
-        english: Does my balcony face the cathedral?
+        target: ¿Desde mi balcón se ve la catedral?
+        english: Can I see the cathedral from my balcony?
         responses:
-          - target: Sí, y al Alcázar.
-            meaning: Yes, and the Alcázar.
+          - target: Sí, y también el Alcázar.
+            meaning: Yes, and the Alcázar too.
           - target: Con vistas hay un suplemento.
             meaning: There’s a supplement for the view.
       walk-down-old-town:
-        target: ¿Se puede bajar a pie al casco?
+        target: ¿Se puede bajar a pie al casco histórico?
         english: Can I walk down to the old town?
         responses:
           - target: Son unos cuarenta y cinco minutos.
@@ -536,7 +536,7 @@ venues:
     matchRadiusM: 120
     note: >-
       The neo-Mudéjar station is the end of the line from Madrid. Seats are reserved and evening
-      trains sell out, so settle your return on arrival.
+      trains sell out, so book your return in advance.
     phrases:
       take-earlier-train-back:
         target: ¿Puedo adelantar la vuelta a Atocha?
@@ -555,7 +555,7 @@ venues:
           - target: Ese de ahí es el turístico, más caro.
             meaning: That one’s the tourist bus, which costs more.
       where-escalators-old-town:
-        target: ¿Dónde están las escaleras mecánicas al casco?
+        target: ¿Dónde están las escaleras mecánicas que suben al casco histórico?
         english: Where are the escalators to the old town?
         responses:
           - target: Cruzando el río.

@@ -149,7 +149,7 @@ venues:
           - target: Otros ven cuerdas de barco.
             meaning: Others see ships’ ropes.
       go-up-maritime-court:
-        target: ¿Se sube al Consulado del Mar?
+        target: ¿Se puede subir al Consulado del Mar?
         english: Can I go up to the maritime court?
         responses:
           - target: Sí, por la escalera del patio.
@@ -280,8 +280,8 @@ venues:
     position: [39.4588, -0.3589]
     matchRadiusM: 50
     note: >-
-      Each year one festival figure, or “ninot”, is voted safe from the flames and comes here.
-      Captions joke in Valencian, and staff are happy to explain them.
+      Each year one festival figure, or “ninot”, is saved from the flames by a public vote and
+      comes here. Captions joke in Valencian, and staff are happy to explain them.
     phrases:
       who-decides-which-figure:
         target: ¿Quién decide qué figura se salva del fuego?
@@ -292,10 +292,10 @@ venues:
           - target: La gente que visita la exposición.
             meaning: The people who visit the exhibition.
       what-figures-made:
-        target: ¿De qué están hechos los muñecos?
+        target: ¿De qué están hechas las figuras?
         english: What are the figures made of?
         responses:
-          - target: Los antiguos, de cera y cartón.
+          - target: Las antiguas, de cera y cartón.
             meaning: The old ones, wax and card.
           - target: Ahora, de corcho blanco.
             meaning: Nowadays, polystyrene.
@@ -305,8 +305,8 @@ venues:
         responses:
           - target: Claro, es una broma sobre políticos.
             meaning: Of course, it’s a joke about politicians.
-          - target: Es un juego de palabras, difícil.
-            meaning: It’s a pun, a tricky one.
+          - target: Es un juego de palabras difícil de traducir.
+            meaning: It’s a pun that’s hard to translate.
       which-night-fallas-burnt:
         target: ¿Qué noche se queman las fallas?
         english: Which night are the fallas burnt?
@@ -433,8 +433,8 @@ venues:
           - target: Café y leche merengada.
             meaning: Coffee with cinnamon milk ice.
       coffee-over-ice-valencian:
-        target: Un café del tiempo, a la valenciana.
-        english: A coffee over ice, Valencian style.
+        target: Un café del tiempo, por favor.
+        english: A Valencian coffee over ice, please.
         responses:
           - target: ¿Con rodaja de limón?
             meaning: With a slice of lemon?
@@ -496,10 +496,10 @@ venues:
         responses:
           - target: Mínimo para dos.
             meaning: For two at least.
-          - target: Cuente media hora.
-            meaning: Allow half an hour.
+          - target: Tarda una media hora.
+            meaning: It takes about half an hour.
       eat-straight-pan:
-        target: ¿Podemos comerla directamente de la paella?
+        target: ¿Podemos comer directamente de la paella?
         english: Can we eat it straight from the pan?
         responses:
           - target: Claro, les traigo cucharas.
@@ -589,8 +589,8 @@ venues:
           - target: De todo menos agua.
             meaning: Everything but water.
       alcohol-free-version-jug:
-        target: ¿Tienen una versión sin alcohol de la jarra?
-        english: Is there an alcohol-free version of the jug?
+        target: ¿Tienen agua de Valencia sin alcohol?
+        english: Do you have an alcohol-free agua de Valencia?
         responses:
           - target: Le preparo algo con zumo.
             meaning: I’ll make you something with juice.
@@ -600,8 +600,8 @@ venues:
         target: ¿Nos puede sentar bajo el techo de estrellas?
         english: Could you seat us under the starry ceiling?
         responses:
-          - target: Esa mesa de las flores.
-            meaning: That table with the flowers.
+          - target: Sí, en esa mesa de las flores.
+            meaning: Yes, at that table with the flowers.
           - target: En cuanto se libere una.
             meaning: As soon as one comes free.
   malvarrosa:
@@ -622,7 +622,7 @@ venues:
           - target: El autobús del paseo es más directo.
             meaning: The bus on the promenade is more direct.
       walk-patacona-beach:
-        target: ¿Se llega andando a la Patacona?
+        target: ¿Se puede ir andando a la Patacona?
         english: Can I walk to Patacona beach?
         responses:
           - target: Sí, es la siguiente al norte.
@@ -638,7 +638,7 @@ venues:
           - target: Siga el paseo, ahora es museo.
             meaning: Follow the promenade, it’s a museum now.
       volleyball-nets-free-use:
-        target: ¿Las redes de voleibol son libres?
+        target: ¿Las redes de voleibol son de uso libre?
         english: Are the volleyball nets free to use?
         responses:
           - target: Esas sí, si trae balón.
@@ -717,8 +717,8 @@ venues:
         target: ¿Puedo llevar una paellera en el avión?
         english: Can I take a paella pan on the plane?
         responses:
-          - target: Mejor facturada.
-            meaning: Better checked in.
+          - target: Mejor factúrela.
+            meaning: Better check it in.
           - target: Depende del tamaño; enséñemela.
             meaning: It depends on the size; show me.
       direct-bus-gandia:

@@ -83,10 +83,10 @@ venues:
         target: ¿Por qué tiene Zaragoza dos catedrales?
         english: Why does Zaragoza have two cathedrals?
         responses:
-          - target: Se peleaban y el papa las unió.
-            meaning: They quarrelled, and the Pope joined them.
-          - target: Esta es la más antigua.
-            meaning: This is the older one.
+          - target: Eran rivales y el papa les dio el mismo rango.
+            meaning: They were rivals, and the Pope gave them equal rank.
+          - target: Es una larga historia; esta fue la primera.
+            meaning: It’s a long story; this one was the first.
       kings-aragon-crowned-here:
         target: ¿Coronaban aquí a los reyes de Aragón?
         english: Were the kings of Aragon crowned here?
@@ -164,7 +164,7 @@ venues:
           - target: Era de los mayores de Hispania.
             meaning: It was among the largest in Roman Spain.
       walk-stage:
-        target: ¿Se camina sobre el escenario?
+        target: ¿Se puede pisar el escenario?
         english: Can you walk on the stage?
         responses:
           - target: Por una tarima, sí.
@@ -198,7 +198,7 @@ venues:
           - target: Sí, por aquí mismo.
             meaning: Yes, right here.
       go-into-roman-sewer:
-        target: ¿Se entra en la cloaca romana?
+        target: ¿Se puede entrar en la cloaca romana?
         english: Can you go into the Roman sewer?
         responses:
           - target: Sí, un tramo, de pie.
@@ -206,8 +206,8 @@ venues:
           - target: Sí, y ya no huele.
             meaning: Yes, and it doesn’t smell now.
       walls-shops:
-        target: ¿Esos muros eran tiendas?
-        english: Were those walls shops?
+        target: ¿Esos muros son restos de tiendas?
+        english: Are those walls the remains of shops?
         responses:
           - target: Sí, del mercado.
             meaning: Yes, in the market.
@@ -243,8 +243,8 @@ venues:
         target: ¿Tienen el retrato de Greta Garbo?
         english: Do you have the portrait of Greta Garbo?
         responses:
-          - target: Mire en las salas de metal.
-            meaning: Look in the metalwork rooms.
+          - target: Mire entre las obras de metal.
+            meaning: Look among the metal pieces.
           - target: Están las plantillas de cartón.
             meaning: We have the cardboard templates.
       horses-door-his:
@@ -406,7 +406,7 @@ venues:
       then carry your glass to the yard outside.
     phrases:
       special-house-anchovies:
-        target: Una anchoa de las especiales de la casa.
+        target: Una de las anchoas especiales de la casa.
         english: One of your special house anchovies.
         responses:
           - target: ¿Se atreve con la de chocolate?
@@ -427,11 +427,11 @@ venues:
         responses:
           - target: Sí, estas cuatro o cinco.
             meaning: Yes, these four or five.
-          - target: Está usted en pleno centro.
-            meaning: You’re right in the middle of it.
+          - target: Sí, está usted en pleno Tubo.
+            meaning: Yes, you’re right in the middle of it.
       sell-bottle-tried:
-        target: ¿Me vende la botella que hemos probado?
-        english: Will you sell me the bottle we tried?
+        target: ¿Me vende una botella del vino que hemos probado?
+        english: Can I buy a bottle of the wine we tried?
         responses:
           - target: Sí, a precio de tienda.
             meaning: Yes, at the shop price.
@@ -476,8 +476,8 @@ venues:
         responses:
           - target: Sí, suban conmigo.
             meaning: Yes, come up with me.
-          - target: Hoy solo me queda abajo.
-            meaning: I only have downstairs today.
+          - target: Hoy solo me queda mesa abajo.
+            meaning: I only have a table downstairs today.
   delicias:
     name: Zaragoza-Delicias
     scenario: train_station
@@ -512,8 +512,8 @@ venues:
           - target: Cójalo en el lado de llegadas.
             meaning: Catch it on the arrivals side.
       waiting-room-out-north:
-        target: ¿Hay una sala donde no sople el cierzo?
-        english: Is there a waiting room out of the north wind?
+        target: ¿Hay alguna sala de espera para resguardarse del cierzo?
+        english: Is there a waiting room to shelter from the cold “cierzo” wind?
         responses:
           - target: Sí, la de embarque.
             meaning: Yes, the departure lounge.

@@ -5,7 +5,7 @@ note: >-
 sections:
   Checking in:
     where-check-flight:
-      target: ¿Dónde se factura para este vuelo?
+      target: ¿Dónde se factura este vuelo?
       english: Where do I check in for this flight?
       responses:
         - target: Mostradores del diez al quince.
@@ -310,8 +310,8 @@ sections:
       responses:
         - target: En la planta baja del aparcamiento.
           meaning: On the ground floor of the car park.
-        - target: Su empresa viene con una furgoneta.
-          meaning: Your company comes with a minibus.
+        - target: Los de su compañía le recogen en furgoneta.
+          meaning: Your hire company will pick you up in a minibus.
     how-get-other-terminal:
       target: ¿Cómo llego a la otra terminal?
       english: How do I get to the other terminal?
@@ -329,8 +329,8 @@ sections:
         - target: Si son cuatro, un taxi.
           meaning: If there are four of you, a taxi.
     where-buy-sim-card:
-      target: ¿Dónde venden tarjetas para el móvil?
-      english: Where can I buy a SIM card?
+      target: ¿Dónde venden tarjetas de prepago para el móvil?
+      english: Where can I buy a pay-as-you-go SIM card?
       responses:
         - target: En la tienda de llegadas.
           meaning: At the shop in arrivals.

@@ -23,8 +23,8 @@ sections:
           meaning: This lady was first.
     what-give:
       speakerRole: staff
-      target: ¿Qué le doy?
-      english: What can I give you?
+      target: ¿Qué le pongo?
+      english: What can I get you?
       responses:
         - target: Una barra, por favor.
           meaning: A baguette, please.
@@ -66,7 +66,7 @@ sections:
           meaning: The softest you have.
     sell-half-round-loaf:
       target: ¿Me vende media hogaza?
-      english: Will you sell me half a round loaf?
+      english: Can I buy half a round loaf?
       responses:
         - target: Sí, se la parto.
           meaning: Yes, I’ll cut it for you.

@@ -12,7 +12,7 @@ sections:
         - target: Dos cañas, por favor.
           meaning: Two small draught beers, please.
         - target: ¿Nos deja ver la carta?
-          meaning: Could we see the list?
+          meaning: Could we see the menu?
     room-bar:
       target: ¿Hay sitio en la barra?
       english: Is there room at the bar?

@@ -24,7 +24,7 @@ sections:
     come-collect-loungers:
       speakerRole: staff
       target: Vengo a cobrar las hamacas.
-      english: I’ve come to collect for the loungers.
+      english: I’ve come to take payment for the loungers.
       responses:
         - target: ¿Puedo pagar con tarjeta?
           meaning: Can I pay by card?
@@ -60,8 +60,8 @@ sections:
       responses:
         - target: En el paseo.
           meaning: On the promenade.
-        - target: No, no dejen nada solo.
-          meaning: No, don’t leave anything unattended.
+        - target: No, no pierdan de vista sus cosas.
+          meaning: No, keep an eye on your things.
     dogs-allowed-beach:
       target: ¿Se permiten perros en esta playa?
       english: Are dogs allowed on this beach?
@@ -77,8 +77,8 @@ sections:
       responses:
         - target: Sí, hay bandera verde.
           meaning: Yes, the flag is green.
-        - target: Solo donde haga pie, hay amarilla.
-          meaning: Only within your depth, it’s yellow.
+        - target: Solo donde haga pie, hay bandera amarilla.
+          meaning: Only within your depth, the flag is yellow.
         - target: No, hay bandera roja.
           meaning: No, the flag is red.
     currents:
@@ -150,7 +150,7 @@ sections:
       target: Me ha picado una medusa.
       english: I’ve been stung by a jellyfish.
       responses:
-        - target: No se frote; lave con agua de mar.
+        - target: No se frote; lávese con agua de mar.
           meaning: Don’t rub it; rinse with seawater.
         - target: Venga al puesto de socorro.
           meaning: Come to the first-aid post.

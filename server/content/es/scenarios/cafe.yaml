@@ -213,7 +213,7 @@ sections:
           meaning: I’ve already switched off the griddle.
     what-mixed-toastie:
       target: ¿Qué lleva el sándwich mixto?
-      english: What’s in the mixed toastie?
+      english: What’s in the “sándwich mixto”?
       responses:
         - target: Jamón cocido y queso.
           meaning: Cooked ham and cheese.

@@ -63,7 +63,7 @@ sections:
         - target: ¿En qué carretera y kilómetro?
           meaning: On which road, at which kilometre?
     someone-drowning:
-      target: ¡Alguien se está ahogando en el agua!
+      target: ¡Hay alguien ahogándose en el agua!
       english: Someone is drowning!
       responses:
         - target: ¡Aviso al socorrista!

@@ -119,8 +119,8 @@ sections:
       responses:
         - target: Con su apellido y el número de habitación.
           meaning: With your surname and room number.
-        - target: La clave está junto a la llave.
-          meaning: The password is with your key.
+        - target: La contraseña viene con la llave.
+          meaning: The password comes with your key.
     reception-staffed-night:
       target: ¿Hay alguien en recepción por la noche?
       english: Is reception staffed at night?
@@ -173,9 +173,9 @@ sections:
       target: ¿Hay servicio de lavandería?
       english: Is there a laundry service?
       responses:
-        - target: Sí, se la devolvemos mañana.
-          meaning: Yes, we’ll return it tomorrow.
-        - target: No, pero hay una aquí cerca.
+        - target: Sí, mañana tiene la ropa lista.
+          meaning: Yes, your clothes will be ready tomorrow.
+        - target: No, pero hay una lavandería aquí cerca.
           meaning: No, but there’s a launderette nearby.
     where-locals-dinner:
       target: ¿Dónde cena la gente del barrio?
@@ -255,7 +255,7 @@ sections:
       target: No consigo abrir la caja fuerte.
       english: I can’t get the safe open.
       responses:
-        - target: Se la abre el encargado.
+        - target: Ahora se la abre el encargado.
           meaning: The manager will open it for you.
         - target: Espere cinco minutos y repita el código.
           meaning: Wait five minutes and re-enter the code.
@@ -288,8 +288,8 @@ sections:
       target: Quería quedarme una noche más.
       english: I’d like to stay one more night.
       responses:
-        - target: Sí, en la misma habitación.
-          meaning: Yes, in the same room.
+        - target: Sin problema, en la misma habitación.
+          meaning: No problem, in the same room.
         - target: Tendría que cambiar de habitación.
           meaning: You’d have to change rooms.
     had-anything-minibar:

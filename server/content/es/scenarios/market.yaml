@@ -55,8 +55,8 @@ sections:
         - target: No, para dentro de dos días.
           meaning: No, for two days’ time.
     sell-just-two-pieces:
-      target: ¿Me vende solo dos piezas?
-      english: Will you sell me just two pieces?
+      target: ¿Puedo llevarme solo dos piezas?
+      english: Can I buy just two pieces?
       responses:
         - target: Las que quiera.
           meaning: As many as you like.

@@ -239,7 +239,7 @@ sections:
       target: ¿Va a salir?
       english: Are you getting off?
       responses:
-        - target: Sí, yo también salgo.
+        - target: Sí, yo también me bajo.
           meaning: Yes, I’m getting off too.
         - target: No, pase.
           meaning: No, go past.

@@ -95,8 +95,8 @@ sections:
         - target: No, son cuatro euros más.
           meaning: No, that’s four euros more.
     late-slot-go:
-      target: Llego tarde a mi hora, ¿puedo entrar?
-      english: I’m late for my slot. Can I go in?
+      target: Se me ha pasado la hora de la entrada, ¿puedo pasar?
+      english: I’ve missed the time on my ticket. Can I go in?
       responses:
         - target: Sí, pase rápido.
           meaning: Yes, go in quickly.
@@ -324,8 +324,8 @@ sections:
       responses:
         - target: En el mostrador de la salida.
           meaning: At the desk by the exit.
-        - target: Son para usted.
-          meaning: They’re yours to keep.
+        - target: Se los puede quedar.
+          meaning: You can keep them.
     locker-won-open:
       target: No se abre mi taquilla.
       english: My locker won’t open.

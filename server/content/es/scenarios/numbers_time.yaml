@@ -97,7 +97,7 @@ sections:
       target: Medio kilo, por favor.
       english: Half a kilo, please.
       responses:
-        - target: Pasa un poquito.
+        - target: Se pasa un poquito.
           meaning: It’s slightly over.
         - target: Solo queda un cuarto.
           meaning: There’s only a quarter left.

@@ -86,7 +86,7 @@ sections:
       target: Tengo la nariz taponada.
       english: I have a blocked nose.
       responses:
-        - target: Use esta agua de mar.
+        - target: Use este espray de agua de mar.
           meaning: Use this seawater spray.
         - target: ¿Es resfriado o alergia?
           meaning: Is it a cold or an allergy?
@@ -292,7 +292,7 @@ sections:
       responses:
         - target: ¿Para la cara o el cuerpo?
           meaning: For face or body?
-        - target: Esta resiste el agua.
+        - target: Esta es resistente al agua.
           meaning: This one is water resistant.
     looking-plasters-antiseptic:
       target: Busco tiritas y un desinfectante.

@@ -71,8 +71,8 @@ sections:
       responses:
         - target: Aquí la tienen.
           meaning: Here you are.
-        - target: Está en el código de la mesa.
-          meaning: It’s on the QR code on the table.
+        - target: Escanee el código de la mesa.
+          meaning: Scan the QR code on the table.
     what-drink:
       speakerRole: staff
       target: ¿Qué van a beber?

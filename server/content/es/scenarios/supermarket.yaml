@@ -59,8 +59,8 @@ sections:
       responses:
         - target: En la nevera, con los yogures.
           meaning: In the fridge, with the yoghurts.
-        - target: Solo de la de cartón, sin refrigerar.
-          meaning: Only long-life cartons.
+        - target: No, solo de larga duración.
+          meaning: No, only long-life.
     find-eggs:
       target: No encuentro los huevos.
       english: I can’t find the eggs.
@@ -97,7 +97,7 @@ sections:
       target: ¿En qué pasillo está el papel higiénico?
       english: Which aisle is the toilet paper in?
       responses:
-        - target: En el cinco, con la limpieza.
+        - target: En el cinco, con los productos de limpieza.
           meaning: Five, with the cleaning things.
         - target: En la planta de abajo.
           meaning: On the floor below.
@@ -184,7 +184,7 @@ sections:
           meaning: The one on offer?
     little-over-shall-leave:
       speakerRole: staff
-      target: Pasa un poco, ¿se lo dejo?
+      target: Se pasa un poco, ¿se lo dejo?
       english: It’s a little over. Shall I leave it?
       responses:
         - target: Sí, está bien así.
@@ -239,8 +239,8 @@ sections:
       responses:
         - target: Sí, una grande.
           meaning: Yes, a large one.
-        - target: No, ya traigo.
-          meaning: No, I’ve brought one.
+        - target: No, ya llevo una.
+          meaning: No, I already have one.
     loyalty-card:
       speakerRole: staff
       target: ¿Tiene tarjeta de cliente?

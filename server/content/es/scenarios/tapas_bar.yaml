@@ -70,7 +70,7 @@ sections:
       responses:
         - target: ¿Con alioli también?
           meaning: With aioli too?
-        - target: Pican bastante, aviso.
+        - target: Pican bastante, le aviso.
           meaning: They’re pretty hot, I warn you.
     what-croquettes:
       target: ¿De qué son las croquetas?

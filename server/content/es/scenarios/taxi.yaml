@@ -124,8 +124,8 @@ sections:
       target: ¿Acepta tarjeta?
       english: Do you take cards?
       responses:
-        - target: Sí, y también móvil.
-          meaning: Yes, and phones too.
+        - target: Sí, y también pago con el móvil.
+          meaning: Yes, and payment by phone too.
         - target: Hoy no me va el datáfono.
           meaning: My card reader isn’t working today.
     put-meter:
@@ -240,7 +240,7 @@ sections:
       target: ¿Me espera cinco minutos?
       english: Could you wait five minutes for me?
       responses:
-        - target: Sí, pero el taxímetro sigue.
+        - target: Sí, pero el taxímetro sigue corriendo.
           meaning: Yes, but the meter keeps running.
         - target: Aquí no puedo esperar.
           meaning: I can’t wait here.
@@ -317,8 +317,8 @@ sections:
       responses:
         - target: Sí, llámeme a este número.
           meaning: Yes, ring me on this number.
-        - target: Ya termino; llame a la central.
-          meaning: I’m finishing now; ring the office.
+        - target: Ya acabo el turno; llame a la central.
+          meaning: My shift is ending; ring the office.
   Problems:
     price-doesn-match-meter:
       target: El precio no coincide con el taxímetro.

@@ -76,8 +76,8 @@ sections:
       target: Queremos asientos juntos.
       english: We’d like seats together.
       responses:
-        - target: Les pongo en una mesa.
-          meaning: I’ll put you at a table.
+        - target: Les doy asientos con mesa.
+          meaning: I’ll give you seats at a table.
         - target: Solo quedan sueltos.
           meaning: Only separate seats are left.
     children-need-pay:
@@ -260,8 +260,8 @@ sections:
       responses:
         - target: Perdón, no lo sabía.
           meaning: Sorry, I didn’t know.
-        - target: Salgo a hablar fuera.
-          meaning: I’ll go out to talk.
+        - target: Ahora salgo a la plataforma.
+          meaning: I’ll step out into the vestibule.
   Problems:
     how-late-running:
       target: ¿Cuánto retraso lleva?

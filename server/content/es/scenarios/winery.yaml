@@ -10,8 +10,8 @@ sections:
       responses:
         - target: Empezamos en cinco minutos.
           meaning: We start in five minutes.
-        - target: ¿La de español o la de inglés?
-          meaning: The Spanish one or the English one?
+        - target: ¿En español o en inglés?
+          meaning: In Spanish or in English?
     taste-without-taking-tour:
       target: ¿Se puede catar sin hacer la visita?
       english: Can we taste without taking the tour?
@@ -76,8 +76,8 @@ sections:
       responses:
         - target: Un año, en roble americano.
           meaning: A year, in American oak.
-        - target: Este no toca la madera.
-          meaning: This one sees no wood.
+        - target: Este no pasa por barrica.
+          meaning: This one is unoaked.
     what-difference-between-crianza:
       target: ¿Qué diferencia hay entre crianza y reserva?
       english: What’s the difference between crianza and reserva?
@@ -166,7 +166,7 @@ sections:
       responses:
         - target: Con tres le hago descuento.
           meaning: I’ll give you a discount on three.
-        - target: ¿Se las protejo para el avión?
+        - target: ¿Se las embalo para el avión?
           meaning: Shall I pack them for the plane?
     how-many-years-keep:
       target: ¿Cuántos años se puede guardar?
