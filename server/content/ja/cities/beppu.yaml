@@ -1,4 +1,5 @@
 name: Beppu
+localName: 別府
 countryCode: JP
 position: [33.2846, 131.4914]
 radiusKm: 14
@@ -143,9 +144,9 @@ venues:
             audioText: 今日のスナユはいっぱいです。
             meaning: The sand bath is full today.
       robe:
-        target: 砂湯の浴衣の下は何も着ませんか？
-        pronunciation: sunayu no yukata no shita wa nani mo kimasen ka
-        audioText: すなゆの浴衣の下はなにも着ませんか？
+        target: 砂湯の浴衣の下は何も着ないんですか？
+        pronunciation: sunayu no yukata no shita wa nani mo kinai n desu ka
+        audioText: すなゆの浴衣の下はなにも着ないんですか？
         english: Do I wear nothing under the sand bath robe?
         responses:
           - target: はい、浴衣一枚でどうぞ。
@@ -224,9 +225,9 @@ venues:
             pronunciation: mizu o tasazu ni ondo o sageru mono desu
             meaning: It lowers the temperature without adding water.
       family:
-        target: 家族風呂のコインはどう使いますか？
-        pronunciation: kazokuburo no koin wa dō tsukaimasu ka
-        audioText: かぞくぶろのコインはどう使いますか？
+        target: 家族風呂のコインはどうやって使うんですか？
+        pronunciation: kazokuburo no koin wa dō yatte tsukau n desu ka
+        audioText: かぞくぶろのコインはどうやって使うんですか？
         english: How do I use the token for the family bath?
         responses:
           - target: 入れると新しいお湯が出ます。
@@ -257,9 +258,9 @@ venues:
             pronunciation: tadaima ichijikan machi desu. ashiyu de omachi kudasai
             meaning: It’s an hour’s wait. You can wait at the footbath.
       minutes:
-        target: 卵とさつまいもは何分蒸しますか？
-        pronunciation: tamago to satsumaimo wa nanpun mushimasu ka
-        audioText: 卵とさつまいもはなんぷん蒸しますか？
+        target: 卵とさつまいもは何分蒸せばいいですか？
+        pronunciation: tamago to satsumaimo wa nanpun museba ii desu ka
+        audioText: 卵とさつまいもはなんぷんむせばいいですか？
         english: How long do I steam eggs and sweet potato?
         responses:
           - target: 十五分ほどです。
@@ -384,8 +385,9 @@ venues:
             pronunciation: me ni hairu to abunai node, karada dake ni shite kudasai
             meaning: Only on your body, as it’s dangerous in the eyes.
       order:
-        target: どのお風呂から順に入りますか？
-        pronunciation: dono ofuro kara jun ni hairimasu ka
+        target: お風呂はどの順番で入ればいいですか？
+        pronunciation: ofuro wa dono junban de haireba ii desu ka
+        audioText: お風呂はどの順番でハイればいいですか？
         english: In what order do I use the baths?
         responses:
           - target: まず白いコロイド湯からです。
@@ -454,7 +456,7 @@ venues:
       sandwich:
         target: 温泉で蒸した卵のサンドイッチはありますか？
         pronunciation: onsen de mushita tamago no sandoitchi wa arimasu ka
-        english: Do you have the sandwich made with steamed eggs?
+        english: Do you have the sandwich made with hot-spring-steamed eggs?
         responses:
           - target: はい、今からお作りします。
             pronunciation: hai, ima kara otsukuri shimasu

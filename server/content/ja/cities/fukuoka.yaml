@@ -1,4 +1,5 @@
 name: Fukuoka
+localName: 福岡
 countryCode: JP
 position: [33.5902, 130.4017]
 radiusKm: 18
@@ -32,9 +33,9 @@ venues:
           - target: はい、同じホームの向かい側です。
             pronunciation: hai, onaji hōmu no mukaigawa desu
             meaning: Yes, just across the platform.
-          - target: はい、切符は一枚で通しです。
-            pronunciation: hai, kippu wa ichimai de tōshi desu
-            meaning: Yes, and one ticket covers both trains.
+          - target: はい、切符は通しで買えます。
+            pronunciation: hai, kippu wa tōshi de kaemasu
+            meaning: Yes, and you can buy a through ticket.
       chikushi:
         target: 筑紫口はこちら側ですか？
         pronunciation: chikushiguchi wa kochiragawa desu ka
@@ -49,9 +50,9 @@ venues:
             pronunciation: hai, shinkansen no kaisatsu no saki desu
             meaning: Yes, past the bullet train gates.
       nanzoin:
-        target: 南蔵院の寝ている大仏へはどの電車ですか？
-        pronunciation: nanzōin no nete iru daibutsu e wa dono densha desu ka
-        audioText: なんぞういんの寝ている大仏へはどの電車ですか？
+        target: 南蔵院の涅槃像へはどの電車ですか？
+        pronunciation: nanzōin no nehanzō e wa dono densha desu ka
+        audioText: なんぞういんのねはんぞうへはどの電車ですか？
         english: Which train goes to the reclining Buddha at Nanzō-in?
         responses:
           - target: 福北ゆたか線です。
@@ -188,7 +189,7 @@ venues:
             audioText: あちらのじゅよしょです。
             meaning: At the charm counter over there.
           - target: こちらです。受験用ですか？
-            pronunciation: kochira desu. jukenyō desu ka
+            pronunciation: kochira desu. juken’yō desu ka
             meaning: Right here. Is it for an entrance exam?
   kyushu-national-museum:
     name: Kyushu National Museum
@@ -392,7 +393,7 @@ venues:
         responses:
           - target: ちょうど二キロです。
             pronunciation: chōdo nikiro desu
-            meaning: Just two kilometres.
+            meaning: Exactly two kilometres.
           - target: 歩いて三十分くらいですね。
             pronunciation: aruite sanjuppun kurai desu ne
             audioText: 歩いてさんじゅっぷんくらいですね。
@@ -410,8 +411,8 @@ venues:
             pronunciation: ike no nantō no, kaidan no ue desu
             meaning: Up the steps south-east of the lake.
       castle:
-        target: 福岡城の跡へはどちらですか？
-        pronunciation: fukuokajō no ato e wa dochira desu ka
+        target: 福岡城の跡はどちらですか？
+        pronunciation: fukuokajō no ato wa dochira desu ka
         english: Which way are the ruins of Fukuoka Castle?
         responses:
           - target: 東隣の舞鶴公園です。
@@ -445,8 +446,8 @@ venues:
             audioText: 奥はキンインが見つかったしかのしまです。
             meaning: The far one is Shikanoshima, where the gold seal was found.
       lock:
-        target: ハートの鍵はどこに付けますか？
-        pronunciation: hāto no kagi wa doko ni tsukemasu ka
+        target: ハートの鍵はどこに付ければいいですか？
+        pronunciation: hāto no kagi wa doko ni tsukereba ii desu ka
         english: Where do we attach the heart padlock?
         responses:
           - target: 展望室の専用フェンスです。
@@ -521,9 +522,9 @@ venues:
         pronunciation: yaki rāmen wa dekimasu ka
         english: Do you do fried ramen?
         responses:
-          - target: できるよ。豚骨スープで炒めると。
-            pronunciation: dekiru yo. tonkotsu sūpu de itameru to
-            audioText: できるよ。とんこつスープで炒めると。
+          - target: できるよ。豚骨スープで炒めるとよ。
+            pronunciation: dekiru yo. tonkotsu sūpu de itameru to yo
+            audioText: できるよ。とんこつスープで炒めるとよ。
             meaning: We do. It’s fried with pork broth.
           - target: うちは汁のラーメンだけです。
             pronunciation: uchi wa shiru no rāmen dake desu
@@ -585,8 +586,8 @@ venues:
             pronunciation: sono seki wa kotei nan desu
             meaning: That one is fixed.
       plate:
-        target: 替え玉のプレートはどこに置きますか？
-        pronunciation: kaedama no purēto wa doko ni okimasu ka
+        target: 替え玉のプレートはどこに置けばいいですか？
+        pronunciation: kaedama no purēto wa doko ni okeba ii desu ka
         english: Where do I put the noodle refill plate?
         responses:
           - target: テーブルの奥のボタンの上です。

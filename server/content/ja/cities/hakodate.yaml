@@ -1,4 +1,5 @@
 name: Hakodate
+localName: 函館
 countryCode: JP
 position: [41.7737, 140.7265]
 radiusKm: 14
@@ -49,8 +50,8 @@ venues:
             pronunciation: misoshiru ga tsukimasu
             meaning: It comes with miso soup.
       kelp:
-        target: がごめ昆布はどう使いますか？
-        pronunciation: gagome konbu wa dō tsukaimasu ka
+        target: がごめ昆布はどうやって使うんですか？
+        pronunciation: gagome konbu wa dō yatte tsukau n desu ka
         english: How do I use gagome kelp?
         responses:
           - target: 味噌汁に入れると、とろっとするよ。
@@ -350,10 +351,9 @@ venues:
       The white church with green domes grew out of the Russian consulate’s chapel of 1860. It is an active parish, so sightseeing stops during services. A donation is asked at the door.
     phrases:
       bells:
-        target: ガンガン寺の鐘はいつ鳴りますか？
-        pronunciation: gangandera no kane wa itsu narimasu ka
-        audioText: ガンガンでらの鐘はいつ鳴りますか？
-        english: When do the famous bells ring?
+        target: 教会の鐘はいつ鳴りますか？
+        pronunciation: kyōkai no kane wa itsu narimasu ka
+        english: When do the church bells ring?
         responses:
           - target: 土曜の夕方と日曜の朝です。
             pronunciation: doyō no yūgata to nichiyō no asa desu
@@ -451,8 +451,8 @@ venues:
             pronunciation: aite ireba gojiyū ni dōzo
             audioText: あいていればご自由にどうぞ。
             meaning: Take one if it’s empty.
-          - target: 今は使われていますね。
-            pronunciation: ima wa tsukawarete imasu ne
+          - target: 今は埋まっていますね。
+            pronunciation: ima wa umatte imasu ne
             meaning: They’re taken just now.
       giant:
         target: フトッチョバーガーはまだ残っていますか？

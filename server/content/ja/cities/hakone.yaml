@@ -1,4 +1,5 @@
 name: Hakone
+localName: 箱根
 countryCode: JP
 position: [35.2324, 139.0500]
 radiusKm: 12
@@ -35,9 +36,9 @@ venues:
             pronunciation: yado no namae o oshiete kudasai
             meaning: Tell me the name of the inn.
       switchback:
-        target: 強羅行きの登山電車は途中で逆に走りますか？
-        pronunciation: gōra yuki no tozan densha wa tochū de gyaku ni hashirimasu ka
-        audioText: ゴウラゆきの登山電車は途中で逆に走りますか？
+        target: 強羅行きの登山電車は途中で進行方向が変わりますか？
+        pronunciation: gōra yuki no tozan densha wa tochū de shinkō hōkō ga kawarimasu ka
+        audioText: ゴウラゆきの登山電車は途中で進行方向が変わりますか？
         english: Does the mountain train to Gōra reverse on the way?
         responses:
           - target: はい、スイッチバックが三回あります。
@@ -135,9 +136,10 @@ venues:
             pronunciation: asa hayaku nara narabimasen yo
             meaning: There’s no queue early in the morning.
       dragon-water:
-        target: 九つの龍の水は持ち帰れますか？
-        pronunciation: kokonotsu no ryū no mizu wa mochikaeremasu ka
-        english: Can I take home water from the nine dragons?
+        target: 龍神水は持ち帰れますか？
+        pronunciation: ryūjinsui wa mochikaeremasu ka
+        audioText: りゅうじんすいは持ち帰れますか？
+        english: Can I take home some of the dragon god’s water?
         responses:
           - target: 専用のボトルをお分けしています。
             pronunciation: sen’yō no botoru o owake shite imasu
@@ -531,9 +533,9 @@ venues:
       Japan’s first resort hotel opened at Miyanoshita in 1878 and is a jumble of carved, temple-like wings. Book for the main dining room and dress neatly there. If you are only calling in, ask for the “raunji” for tea, and leave the guest wings to residents.
     phrases:
       flower:
-        target: 花御殿の部屋は花の名前なんですか？
-        pronunciation: hanagoten no heya wa hana no namae nan desu ka
-        audioText: ハナゴテンの部屋は花の名前なんですか？
+        target: 花御殿の部屋には花の名前が付いているんですか？
+        pronunciation: hanagoten no heya ni wa hana no namae ga tsuite iru n desu ka
+        audioText: ハナゴテンの部屋には花の名前が付いているんですか？
         english: Are the Flower Palace rooms named after flowers?
         responses:
           - target: はい、鍵にもその花が描かれております。

@@ -1,4 +1,5 @@
 name: Hiroshima
+localName: 広島
 countryCode: JP
 position: [34.3853, 132.4553]
 radiusKm: 22
@@ -22,7 +23,7 @@ venues:
             meaning: There are subtitled recordings.
           - target: 伝承者による英語の講話もございます。
             pronunciation: denshōsha ni yoru eigo no kōwa mo gozaimasu
-            meaning: There are also English talks by trained successors.
+            meaning: There are also talks in English by people trained to pass on survivors’ stories.
       children:
         target: 子どもには刺激の強い展示がありますか？
         pronunciation: kodomo ni wa shigeki no tsuyoi tenji ga arimasu ka
@@ -124,9 +125,9 @@ venues:
       The park covers what was the city’s busiest district. People queue to bow at the cenotaph, whose arch frames the flame and the Dome. Anyone may offer paper cranes.
     phrases:
       cranes:
-        target: 折ってきた千羽鶴はどこにささげますか？
-        pronunciation: otte kita senbazuru wa doko ni sasagemasu ka
-        audioText: 折ってきたセンバヅルはどこにささげますか？
+        target: 折ってきた千羽鶴はどこにささげればいいですか？
+        pronunciation: otte kita senbazuru wa doko ni sasagereba ii desu ka
+        audioText: 折ってきたセンバヅルはどこにささげればいいですか？
         english: Where do I offer the paper cranes I’ve folded?
         responses:
           - target: 原爆の子の像の後ろのブースです。
@@ -143,7 +144,7 @@ venues:
         responses:
           - target: 安らかに眠ってください、過ちは繰り返さない、という誓いです。
             pronunciation: yasuraka ni nemutte kudasai, ayamachi wa kurikaesanai, to iu chikai desu
-            meaning: A vow that the dead may rest, for the wrong will not be repeated.
+            meaning: 'It’s a vow: rest in peace, we will not repeat the error.'
           - target: 横に英語の説明板があります。
             pronunciation: yoko ni eigo no setsumeiban ga arimasu
             meaning: There’s an English plaque beside it.
@@ -446,9 +447,10 @@ venues:
             pronunciation: tokujō wa anago ga ōku narimasu ga
             meaning: The deluxe has more conger, if you prefer.
       reserve:
-        target: 島の帰りに受け取る弁当を予約できますか？
-        pronunciation: shima no kaeri ni uketoru bentō o yoyaku dekimasu ka
-        english: Can I reserve a box to collect after the island?
+        target: 宮島の帰りに受け取りたいのですが、お弁当を予約できますか？
+        pronunciation: miyajima no kaeri ni uketoritai no desu ga, obentō o yoyaku dekimasu ka
+        audioText: みやじまの帰りに受け取りたいのですが、お弁当を予約できますか？
+        english: Can I reserve a box to collect on my way back from Miyajima?
         responses:
           - target: お名前とお時間をどうぞ。
             pronunciation: onamae to ojikan o dōzo

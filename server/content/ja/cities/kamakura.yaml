@@ -1,4 +1,5 @@
 name: Kamakura
+localName: 鎌倉
 countryCode: JP
 position: [35.3192, 139.5467]
 radiusKm: 9
@@ -128,7 +129,7 @@ venues:
     position: [35.3125, 139.5331]
     matchRadiusM: 110
     note: >-
-      This hillside temple has a gilded Kannon over nine metres tall, a cave and a view of the bay. The rows of small Jizō statues commemorate lost children, so treat them gently.
+      This hillside temple has a gilded Kannon over nine metres tall, a cave and a view of the bay. The rows of small Jizō statues commemorate children who have died, so be quiet there and do not touch them.
     phrases:
       hydrangea:
         target: あじさいの道は何分待ちですか？
@@ -169,9 +170,9 @@ venues:
             pronunciation: hitotsu wa ishidan no tochū desu yo
             meaning: One is halfway up the steps.
       shell:
-        target: かきの殻の絵馬には何を書きますか？
-        pronunciation: kaki no kara no ema ni wa nani o kakimasu ka
-        audioText: かきの殻の絵馬にはなにを書きますか？
+        target: かきの殻の絵馬には何を書けばいいですか？
+        pronunciation: kaki no kara no ema ni wa nani o kakeba ii desu ka
+        audioText: かきの殻の絵馬にはなにを書けばいいですか？
         english: What do I write on the oyster shell plaque?
         responses:
           - target: 内側に願い事をどうぞ。
@@ -366,9 +367,9 @@ venues:
       You enter this shrine through a tunnel in the rock. Money washed in its cave spring is said to multiply. Get a “zaru”, a bamboo basket, with candle and incense at the office, then ladle water over your coins and return the basket.
     phrases:
       basket:
-        target: お金を洗うざるはどこで借りますか？
-        pronunciation: okane o arau zaru wa doko de karimasu ka
-        english: Where do I get a basket for washing money?
+        target: お金を洗うざるはどこで借りられますか？
+        pronunciation: okane o arau zaru wa doko de kariraremasu ka
+        english: Where can I borrow a basket for washing money?
         responses:
           - target: 社務所で、ろうそくと一緒にお渡しします。
             pronunciation: shamusho de, rōsoku to issho ni owatashi shimasu
@@ -390,8 +391,8 @@ venues:
             pronunciation: hai, hi de kawakasanaide kudasai ne
             meaning: Yes, but don’t dry them over a flame.
       spend:
-        target: 洗ったお金は使うべきですか？
-        pronunciation: aratta okane wa tsukau beki desu ka
+        target: 洗ったお金は使ったほうがいいですか？
+        pronunciation: aratta okane wa tsukatta hō ga ii desu ka
         english: Should I spend the money I’ve washed?
         responses:
           - target: 有意義に使うと戻ってくると言われます。
@@ -494,8 +495,8 @@ venues:
             audioText: ハセの往復だけなら普通の切符が安いです。
             meaning: If it’s just Hase and back, ordinary tickets are cheaper.
       buddha:
-        target: 大仏へはどの駅で降りますか？
-        pronunciation: daibutsu e wa dono eki de orimasu ka
+        target: 大仏へはどの駅で降りればいいですか？
+        pronunciation: daibutsu e wa dono eki de orireba ii desu ka
         english: Which stop is for the Great Buddha?
         responses:
           - target: 三つ目の長谷です。
@@ -622,7 +623,7 @@ venues:
             meaning: In the octagonal hall next door.
           - target: こちらです。拝観料をお願いします。
             pronunciation: kochira desu. haikanryō o onegai shimasu
-            meaning: In here. There’s a small fee.
+            meaning: In here. There’s an admission fee.
       caves:
         target: 島の奥の岩屋は開いていますか？
         pronunciation: shima no oku no iwaya wa aite imasu ka
@@ -637,9 +638,10 @@ venues:
             pronunciation: takanami de heisachū desu
             meaning: They’re closed for high waves.
       ring:
-        target: このわらの輪はどうくぐりますか？
-        pronunciation: kono wara no wa wa dō kugurimasu ka
-        english: How do I go through this straw ring?
+        target: この茅の輪はどうやってくぐるんですか？
+        pronunciation: kono chinowa wa dō yatte kuguru n desu ka
+        audioText: このちのわはどうやってくぐるんですか？
+        english: How do I go through this ring of woven grass?
         responses:
           - target: 一礼して、くぐってからお参りします。
             pronunciation: ichirei shite, kugutte kara omairi shimasu

@@ -1,4 +1,5 @@
 name: Kanazawa
+localName: 金沢
 countryCode: JP
 position: [36.5613, 136.6562]
 radiusKm: 10
@@ -109,9 +110,9 @@ venues:
             audioText: さわれる模型もありますよ。
             meaning: There are models you can handle too.
       garden:
-        target: 玉泉院丸庭園は今夜ライトアップしますか？
-        pronunciation: gyokusen’inmaru teien wa kon’ya raitoappu shimasu ka
-        audioText: ぎょくせんいんまる庭園は今夜ライトアップしますか？
+        target: 玉泉院丸庭園は今夜ライトアップされますか？
+        pronunciation: gyokusen’inmaru teien wa kon’ya raitoappu saremasu ka
+        audioText: ぎょくせんいんまる庭園は今夜ライトアップされますか？
         english: Is the Gyokusen’inmaru garden lit up tonight?
         responses:
           - target: はい、日没からです。

@@ -1,4 +1,5 @@
 name: Kobe
+localName: 神戸
 countryCode: JP
 position: [34.6901, 135.1956]
 radiusKm: 18
@@ -128,8 +129,8 @@ venues:
       One of Japan’s oldest shrines gave Kobe its name and is popular for prayers about love. Ask for “mizu mikuji”, a blank fortune slip, and float it on the water in the wood behind the hall until the words appear.
     phrases:
       water-fortune:
-        target: 水みくじはどこで浸しますか？
-        pronunciation: mizu mikuji wa doko de hitashimasu ka
+        target: 水みくじはどこで浸せばいいですか？
+        pronunciation: mizu mikuji wa doko de hitaseba ii desu ka
         english: Where do I dip the water fortune?
         responses:
           - target: 本殿の裏の森です。
@@ -396,9 +397,9 @@ venues:
             audioText: はい、おひとりひとコースでお願いします。
             meaning: Yes, with one set menu each.
       salt:
-        target: 最初の一切れは何をつけますか？
-        pronunciation: saisho no hitokire wa nani o tsukemasu ka
-        audioText: 最初のひときれはなにをつけますか？
+        target: 最初の一切れは何をつけるといいですか？
+        pronunciation: saisho no hitokire wa nani o tsukeru to ii desu ka
+        audioText: 最初のひときれはなにをつけるといいですか？
         english: What should I put on the first piece?
         responses:
           - target: まずはお塩だけでどうぞ。
@@ -424,7 +425,7 @@ venues:
         responses:
           - target: 竹の皮に包みますね。
             pronunciation: take no kawa ni tsutsumimasu ne
-            meaning: I’ll wrap them in a bamboo leaf.
+            meaning: I’ll wrap them in bamboo sheath.
           - target: すぐ食べるなら袋は開けておいてね。
             pronunciation: sugu taberu nara fukuro wa akete oite ne
             meaning: Leave the bag open if you’re eating soon.
@@ -472,7 +473,7 @@ venues:
     position: [34.6996, 135.1972]
     matchRadiusM: 60
     note: >-
-      A German baker founded this firm in 1924. For the café in the nave upstairs, check in with the staff and wait to be called. For bread and the ear-shaped pastries called “mimi”, go straight to the shop below.
+      A German baker founded this firm in 1924, and it now occupies a former church. For the café in the nave upstairs, check in with the staff and wait to be called. For bread and the ear-shaped pastries called “mimi”, go straight to the shop below.
     phrases:
       chapel:
         target: 礼拝堂のカフェはどのくらい待ちますか？

@@ -1,4 +1,5 @@
 name: Kyoto
+localName: 京都
 countryCode: JP
 position: [35.0116, 135.7681]
 radiusKm: 16
@@ -52,10 +53,10 @@ venues:
             pronunciation: tama ya makimono, inaho mo arimasu yo
             meaning: Some have jewels, scrolls or ears of rice.
       stone:
-        target: おもかる石はどうやって試しますか？
-        pronunciation: omokaru ishi wa dō yatte tameshimasu ka
-        audioText: おもかるイシはどうやって試しますか？
-        english: How do I try the wishing stone?
+        target: おもかる石のやり方を教えてください。
+        pronunciation: omokaru ishi no yarikata o oshiete kudasai
+        audioText: おもかるイシのやりかたを教えてください。
+        english: Please tell me how to try the wishing stone.
         responses:
           - target: 願い事をして持ち上げます。
             pronunciation: negaigoto o shite mochiagemasu
@@ -127,17 +128,17 @@ venues:
         pronunciation: yoru no tokubetsu haikan wa irekaesei desu ka
         english: Is the evening opening a separate session?
         responses:
-          - target: そのまま残っていただけます。
-            pronunciation: sono mama nokotte itadakemasu
-            meaning: You can stay on from the daytime.
+          - target: いいえ、昼からそのまま拝観できます。
+            pronunciation: iie, hiru kara sono mama haikan dekimasu
+            meaning: No, you can stay on from the daytime.
           - target: 今は夜の拝観はしておりません。
             pronunciation: ima wa yoru no haikan wa shite orimasen
             meaning: There’s no evening opening at present.
       sannenzaka:
-        target: 三年坂へはどう下りますか？
-        pronunciation: sannenzaka e wa dō orimasu ka
-        audioText: サンネンザカへはどうおりますか？
-        english: How do I get down to Sannenzaka?
+        target: 三年坂へはどう行けばいいですか？
+        pronunciation: sannenzaka e wa dō ikeba ii desu ka
+        audioText: サンネンザカへはどういけばいいですか？
+        english: How do I get to Sannenzaka?
         responses:
           - target: 参道の七味屋さんの角を右です。
             pronunciation: sandō no shichimiya-san no kado o migi desu
@@ -226,9 +227,8 @@ venues:
             pronunciation: ginpaku wa ichido mo hararete imasen
             audioText: ギンパクは一度も貼られていません。
             meaning: It never had any silver leaf.
-          - target: 金閣と比べて、後に付いた名前です。
-            pronunciation: kinkaku to kurabete, nochi ni tsuita namae desu
-            audioText: 金閣と比べて、のちに付いた名前です。
+          - target: 金閣にならって、あとから付いた名前です。
+            pronunciation: kinkaku ni naratte, ato kara tsuita namae desu
             meaning: The name came later, to match the Golden Pavilion.
       cone:
         target: あの砂の山は何のためですか？
@@ -426,9 +426,9 @@ venues:
             pronunciation: hai, demo fuyu wa unkyū desu yo
             meaning: Yes, but it doesn’t run in winter.
       bridge:
-        target: 渡月橋へはどう戻りますか？
-        pronunciation: togetsukyō e wa dō modorimasu ka
-        audioText: トゲツキョウへはどう戻りますか？
+        target: 渡月橋へはどう戻ればいいですか？
+        pronunciation: togetsukyō e wa dō modoreba ii desu ka
+        audioText: トゲツキョウへはどう戻ればいいですか？
         english: How do I get back to Togetsukyō bridge?
         responses:
           - target: 大通りに出て右です。
@@ -934,9 +934,9 @@ venues:
             pronunciation: surippa ni hakikaete osusumi kudasai
             meaning: Change into slippers and carry on.
       screen:
-        target: 風神雷神図は原本ですか？
-        pronunciation: fūjin raijinzu wa genpon desu ka
-        audioText: ふうじんライジンズは原本ですか？
+        target: 風神雷神図は本物ですか？
+        pronunciation: fūjin raijinzu wa honmono desu ka
+        audioText: ふうじんライジンズは本物ですか？
         english: Is the Wind and Thunder Gods screen the original?
         responses:
           - target: 高精細の複製です。
@@ -980,9 +980,9 @@ venues:
       The Phoenix Hall of 1053, in the tea town of Uji, appears on the ten-yen coin. Entry to the hall itself is by a separate timed ticket, so get one as soon as you arrive.
     phrases:
       interior:
-        target: 鳳凰堂の内部拝観は次は何時ですか？
-        pronunciation: hōōdō no naibu haikan wa tsugi wa nanji desu ka
-        audioText: ほうおうどうの内部拝観は次はなんじですか？
+        target: 次の鳳凰堂の内部拝観は何時ですか？
+        pronunciation: tsugi no hōōdō no naibu haikan wa nanji desu ka
+        audioText: 次のほうおうどうの内部拝観はなんじですか？
         english: When is the next visit inside the Phoenix Hall?
         responses:
           - target: 十一時十分の回です。
@@ -993,8 +993,8 @@ venues:
             pronunciation: nijikan saki made umatte imasu
             meaning: It’s full for the next two hours.
       coin:
-        target: 十円玉と同じ角度はどこですか？
-        pronunciation: jūendama to onaji kakudo wa doko desu ka
+        target: 十円玉と同じ角度で見られる場所はどこですか？
+        pronunciation: jūendama to onaji kakudo de mirareru basho wa doko desu ka
         english: Where’s the same view as on the ten-yen coin?
         responses:
           - target: 池の向こうの真正面です。
@@ -1483,9 +1483,10 @@ venues:
             pronunciation: kotchi wa daiichi asahi desu
             audioText: こっちはダイイチアサヒです。
             meaning: This one is for Daiichi Asahi.
-          - target: はい、黄色い看板のほうは向こうです。
-            pronunciation: hai, kiiroi kanban no hō wa mukō desu
-            meaning: Yes. The one with the yellow sign is over there.
+          - target: はい、第一旭の列は向こうです。
+            pronunciation: hai, daiichi asahi no retsu wa mukō desu
+            audioText: はい、ダイイチアサヒの列は向こうです。
+            meaning: Yes. The queue for Daiichi Asahi is over there.
   inoda-coffee:
     name: Inoda Coffee Honten
     localName: イノダコーヒ 本店
@@ -1649,8 +1650,8 @@ venues:
             pronunciation: aki dake nan desu
             meaning: They’re autumn only.
       river:
-        target: 鴨川で食べたいので、一つずつ包めますか？
-        pronunciation: kamogawa de tabetai node, hitotsu zutsu tsutsumemasu ka
+        target: 鴨川で食べたいので、一つずつ包んでもらえますか？
+        pronunciation: kamogawa de tabetai node, hitotsu zutsu tsutsunde moraemasu ka
         english: Can you wrap them singly to eat by the river?
         responses:
           - target: 小袋をお付けします。

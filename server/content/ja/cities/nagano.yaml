@@ -1,4 +1,5 @@
 name: Nagano
+localName: 長野
 countryCode: JP
 position: [36.6486, 138.1948]
 radiusKm: 42
@@ -51,8 +52,8 @@ venues:
             pronunciation: kono retsu desu. bōshi o totte atama o sagete kudasai
             meaning: In this line. Take off your hat and bow your head.
       binzuru:
-        target: びんずる様はどこをなでますか？
-        pronunciation: binzuru-sama wa doko o nademasu ka
+        target: びんずる様はどこをなでればいいですか？
+        pronunciation: binzuru-sama wa doko o nadereba ii desu ka
         english: Where do I rub the statue of Binzuru?
         responses:
           - target: ご自分の悪い所と同じ所です。
@@ -313,9 +314,9 @@ venues:
             pronunciation: ii kedo, deru toki wa tomete ne
             meaning: All right, but turn it off when you leave.
       donation:
-        target: 外湯のお金はどこに入れますか？
-        pronunciation: sotoyu no okane wa doko ni iremasu ka
-        audioText: そとゆのお金はどこに入れますか？
+        target: 外湯のお金はどこに入れればいいですか？
+        pronunciation: sotoyu no okane wa doko ni irereba ii desu ka
+        audioText: そとゆのお金はどこにいれればいいですか？
         english: Where do I put money for the public bath?
         responses:
           - target: 入口の箱に、気持ちだけ。
@@ -325,9 +326,9 @@ venues:
             pronunciation: soto no saisenbako desu. sōji ni tsukawaremasu
             meaning: In the box outside. It goes on upkeep.
       no-shower:
-        target: シャワーがない時は、どう体を洗いますか？
-        pronunciation: shawā ga nai toki wa, dō karada o araimasu ka
-        english: How do I wash when there’s no shower?
+        target: シャワーがないのですが、体はどう洗えばいいですか？
+        pronunciation: shawā ga nai no desu ga, karada wa dō araeba ii desu ka
+        english: There’s no shower, so how should I wash?
         responses:
           - target: おけでお湯をくんで流すんだよ。
             pronunciation: oke de oyu o kunde nagasu n da yo

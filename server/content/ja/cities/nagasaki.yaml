@@ -1,4 +1,5 @@
 name: Nagasaki
+localName: 長崎
 countryCode: JP
 position: [32.7503, 129.8779]
 radiusKm: 12
@@ -43,7 +44,7 @@ venues:
         responses:
           - target: 図書室に英語の本がございます。
             pronunciation: toshoshitsu ni eigo no hon ga gozaimasu
-            meaning: The library has his books in English.
+            meaning: The library has books in English.
           - target: 博士の家が、歩いて十五分の所に残っています。
             pronunciation: hakase no ie ga, aruite jūgofun no tokoro ni nokotte imasu
             audioText: 博士の家が、歩いてじゅうごふんの所に残っています。
@@ -131,9 +132,9 @@ venues:
       Merchants’ houses overlook the harbour here, among them that of the Scot Thomas Glover. Ride the moving walkways to the top and walk down.
     phrases:
       house:
-        target: グラバーさんの家は一番上ですか？
-        pronunciation: gurabā-san no ie wa ichiban ue desu ka
-        audioText: グラバーさんの家はいちばんうえですか？
+        target: 旧グラバー住宅は一番上ですか？
+        pronunciation: kyū gurabā jūtaku wa ichiban ue desu ka
+        audioText: きゅうグラバー住宅はいちばんうえですか？
         english: Is Glover’s house at the very top?
         responses:
           - target: いいえ、下のほうの出口近くです。
@@ -225,7 +226,7 @@ venues:
       martyrs:
         target: 二十六聖人の殉教地はどちらの方角ですか？
         pronunciation: nijūroku seijin no junkyōchi wa dochira no hōgaku desu ka
-        english: In which direction did the twenty-six martyrs die?
+        english: In which direction is the site where the twenty-six martyrs died?
         responses:
           - target: 教会の正面が向いている先です。
             pronunciation: kyōkai no shōmen ga muite iru saki desu
@@ -302,6 +303,7 @@ venues:
         responses:
           - target: 案内所で確認しますね。
             pronunciation: annaijo de kakunin shimasu ne
+            audioText: アンナイジョで確認しますね。
             meaning: I’ll check with the information desk.
           - target: 今は日本語だけです。英語の地図をどうぞ。
             pronunciation: ima wa nihongo dake desu. eigo no chizu o dōzo
@@ -387,8 +389,8 @@ venues:
             pronunciation: nami ga takai node, mawari o mawaru dake desu
             meaning: The swell is high, so we’ll only circle it.
       pledge:
-        target: 上陸の誓約書はどこに出しますか？
-        pronunciation: jōriku no seiyakusho wa doko ni dashimasu ka
+        target: 上陸の誓約書はどこに出せばいいですか？
+        pronunciation: jōriku no seiyakusho wa doko ni daseba ii desu ka
         english: Where do I hand in the landing declaration?
         responses:
           - target: この窓口で、全員分お願いします。
@@ -506,9 +508,9 @@ venues:
             pronunciation: hosomen wa paripari ni agete arimasu
             audioText: ホソメンはパリパリに揚げてあります。
             meaning: The thin noodles are fried crisp.
-          - target: 太麺はスープを吸わせた昔の形です。
-            pronunciation: futomen wa sūpu o suwaseta mukashi no katachi desu
-            audioText: フトメンはスープを吸わせた昔の形です。
+          - target: 太麺はスープを吸わせた昔ながらのものです。
+            pronunciation: futomen wa sūpu o suwaseta mukashinagara no mono desu
+            audioText: フトメンはスープを吸わせた昔ながらのものです。
             meaning: The thick ones soak up broth, the original way.
       sauce:
         target: 皿うどんにソースをかけるんですか？
@@ -530,10 +532,9 @@ venues:
           - target: 二階で、無料です。
             pronunciation: nikai de, muryō desu
             meaning: It’s on level two, and free.
-          - target: お呼びした時にいないと後になります。
-            pronunciation: oyobi shita toki ni inai to ato ni narimasu
-            audioText: お呼びした時にいないとあとになります。
-            meaning: If you’re away when called, you lose your turn.
+          - target: お呼びした際にご不在ですと、順番があとになります。
+            pronunciation: oyobi shita sai ni gofuzai desu to, junban ga ato ni narimasu
+            meaning: If you’re away when called, you move down the list.
   fukusaya:
     name: Fukusaya Honten
     localName: 福砂屋 本店
@@ -679,9 +680,9 @@ venues:
         audioText: 海の女神のマソサマはどのお堂ですか？
         english: Which hall is the sea goddess Mazu in?
         responses:
-          - target: 本堂の隣の奥です。
-            pronunciation: hondō no tonari no oku desu
-            meaning: At the back, beside the main hall.
+          - target: 本堂の横を入った所です。
+            pronunciation: hondō no yoko o haitta tokoro desu
+            meaning: Just in past the side of the main hall.
           - target: あの門の先です。船の守り神ですよ。
             pronunciation: ano mon no saki desu. fune no mamorigami desu yo
             meaning: Beyond that gate. She protects ships.
@@ -708,7 +709,7 @@ venues:
           - target: 木魚の原型です。たたかないでくださいね。
             pronunciation: mokugyo no genkei desu. tatakanaide kudasai ne
             audioText: もくぎょの原型です。たたかないでくださいね。
-            meaning: An early temple drum. Please don’t strike it.
+            meaning: The forerunner of the wooden temple drum. Please don’t strike it.
       admission:
         target: 拝観料はこちらで払えばいいですか？
         pronunciation: haikanryō wa kochira de haraeba ii desu ka

@@ -1,4 +1,5 @@
 name: Nagoya
+localName: 名古屋
 countryCode: JP
 position: [35.1815, 136.9066]
 radiusKm: 20
@@ -49,14 +50,14 @@ venues:
             pronunciation: hai, zaseki wa sono mama de kekkō desu
             meaning: Yes, but leave your seat as it is.
       meitetsu:
-        target: 名鉄の犬山行きはどの列に並びますか？
-        pronunciation: meitetsu no inuyama yuki wa dono retsu ni narabimasu ka
-        audioText: メイテツのいぬやまゆきはどの列に並びますか？
+        target: 名鉄の犬山行きはどの列に並べばいいですか？
+        pronunciation: meitetsu no inuyama yuki wa dono retsu ni narabeba ii desu ka
+        audioText: メイテツのいぬやまゆきはどの列に並べばいいですか？
         english: Which queue is for the Meitetsu train to Inuyama?
         responses:
-          - target: 頭の上の色の案内を見てください。
-            pronunciation: atama no ue no iro no annai o mite kudasai
-            meaning: Look at the coloured signs overhead.
+          - target: 上の案内板が色分けされていますよ。
+            pronunciation: ue no annaiban ga irowake sarete imasu yo
+            meaning: The signs overhead are colour-coded.
           - target: ここです。次の次の電車です。
             pronunciation: koko desu. tsugi no tsugi no densha desu
             meaning: This one. It’s the train after next.
@@ -620,9 +621,9 @@ venues:
             pronunciation: karashi ya goma o tasu to aji ga kawarimasu yo
             meaning: Mustard or sesame changes the flavour.
       sizzling:
-        target: 鉄板とんかつのキャベツは下にありますか？
-        pronunciation: teppan tonkatsu no kyabetsu wa shita ni arimasu ka
-        english: Is the cabbage underneath on the sizzling cutlet?
+        target: 鉄板とんかつは、下にキャベツが敷いてあるんですか？
+        pronunciation: teppan tonkatsu wa, shita ni kyabetsu ga shiite aru n desu ka
+        english: Does the sizzling cutlet come on a bed of cabbage?
         responses:
           - target: はい、みそが染みておいしいですよ。
             pronunciation: hai, miso ga shimite oishii desu yo

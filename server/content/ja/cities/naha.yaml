@@ -1,4 +1,5 @@
 name: Naha
+localName: 那覇
 countryCode: JP
 position: [26.2124, 127.6792]
 radiusKm: 14
@@ -49,10 +50,10 @@ venues:
             pronunciation: ē, sango no sekkaigan de dekite imasu
             meaning: Yes, and they’re made of coral limestone.
       stone-road:
-        target: 金城町の石畳へはどう下りますか？
-        pronunciation: kinjōchō no ishidatami e wa dō orimasu ka
-        audioText: きんじょうちょうの石畳へはどうおりますか？
-        english: How do I get down to the Kinjō stone-paved road?
+        target: 金城町の石畳へはどう行けばいいですか？
+        pronunciation: kinjōchō no ishidatami e wa dō ikeba ii desu ka
+        audioText: きんじょうちょうの石畳へはどういけばいいですか？
+        english: How do I get to the Kinjō stone-paved road?
         responses:
           - target: 南側の案内に沿って十分です。
             pronunciation: minamigawa no annai ni sotte juppun desu
@@ -106,9 +107,9 @@ venues:
             pronunciation: budai no nakama. sumiso de taberu yo
             meaning: A parrotfish. We eat it with vinegar miso.
       sea-grapes:
-        target: 海ぶどうは冷蔵庫に入れますか？
-        pronunciation: umibudō wa reizōko ni iremasu ka
-        english: Do sea grapes go in the fridge?
+        target: 海ぶどうは冷蔵庫に入れたほうがいいですか？
+        pronunciation: umibudō wa reizōko ni ireta hō ga ii desu ka
+        english: Should I keep sea grapes in the fridge?
         responses:
           - target: だめよ、しぼむから常温でね。
             pronunciation: dame yo, shibomu kara jōon de ne
@@ -275,8 +276,8 @@ venues:
             pronunciation: hai, minato o mawatte juppun desu
             audioText: はい、港を回ってじゅっぷんです。
             meaning: Yes, ten minutes round the harbour.
-          - target: はい、フェリーならこの前です。
-            pronunciation: hai, ferī nara kono mae desu
+          - target: はい、フェリーならすぐ目の前です。
+            pronunciation: hai, ferī nara sugu me no mae desu
             meaning: Yes. The slow ferry is right outside.
       sailing:
         target: 明日、船が出るかはいつ分かりますか？
@@ -507,8 +508,8 @@ venues:
             pronunciation: uchi de umareta ryōri de, butaniku mo hairimasu
             meaning: It was invented here, and has pork in it.
       tofuyo:
-        target: 豆腐ようはどう食べますか？
-        pronunciation: tōfuyō wa dō tabemasu ka
+        target: 豆腐ようはどうやって食べるんですか？
+        pronunciation: tōfuyō wa dō yatte taberu n desu ka
         english: How do I eat the fermented tofu?
         responses:
           - target: ようじで少しずつ削ってください。

@@ -1,4 +1,5 @@
 name: Nara
+localName: 奈良
 countryCode: JP
 position: [34.6851, 135.8048]
 radiusKm: 13
@@ -31,8 +32,8 @@ venues:
         audioText: だいぶつさまの手にはどんな意味がありますか？
         english: What do the Great Buddha’s hands mean?
         responses:
-          - target: 右手は「恐れなくてよい」です。
-            pronunciation: migite wa osorenakute yoi desu
+          - target: 右手は「恐れなくてよい」という意味です。
+            pronunciation: migite wa osorenakute yoi to iu imi desu
             meaning: The right says “do not be afraid”.
           - target: 左手は願いをかなえる形です。
             pronunciation: hidarite wa negai o kanaeru katachi desu
@@ -436,7 +437,7 @@ venues:
     position: [34.6834, 135.8365]
     matchRadiusM: 130
     note: >-
-      This is Japan’s leading museum of Buddhist art. Ask for “Butsuzōkan” for the sculpture hall. For the autumn “Shōsōin-ten”, the showing of eighth-century treasures, book a timed ticket and shuffle along with the line at each case.
+      This is Japan’s leading museum of Buddhist art. Ask whether “Butsuzōkan”, the sculpture hall, is open. For the autumn “Shōsōin-ten”, the showing of eighth-century treasures, book a timed ticket and shuffle along with the line at each case.
     phrases:
       shosoin:
         target: 正倉院展の券はここで買えますか？
@@ -463,9 +464,9 @@ venues:
             audioText: ただいま仏像館はヘイシツしております。
             meaning: The sculpture hall is closed at present.
       tell-apart:
-        target: 如来と菩薩はどう見分けますか？
-        pronunciation: nyorai to bosatsu wa dō miwakemasu ka
-        audioText: 如来とボサツはどう見分けますか？
+        target: 如来と菩薩はどうやって見分けるんですか？
+        pronunciation: nyorai to bosatsu wa dō yatte miwakeru n desu ka
+        audioText: 如来とボサツはどうやって見分けるんですか？
         english: How do I tell a buddha from a bodhisattva?
         responses:
           - target: 飾りを着けているのが菩薩です。
@@ -622,7 +623,7 @@ venues:
             meaning: Peel it off first.
           - target: いいえ、香りと保存のためです。
             pronunciation: iie, kaori to hozon no tame desu
-            meaning: No, it’s for scent and keeping.
+            meaning: No, it adds scent and helps the sushi to keep.
       mixed:
         target: さばと鮭を半分ずつください。
         pronunciation: saba to sake o hanbun zutsu kudasai
@@ -735,8 +736,8 @@ venues:
             pronunciation: robī no sakura no ma ni gozaimasu
             audioText: ロビーの「桜のま」にございます。
             meaning: In the Sakura room off the lobby.
-          - target: こちらです。お手は触れないようお願いします。
-            pronunciation: kochira desu. ote wa furenai yō onegai shimasu
+          - target: こちらです。お手を触れないようお願いします。
+            pronunciation: kochira desu. ote o furenai yō onegai shimasu
             meaning: Here. Please don’t touch it.
       main-building:
         target: 木造の本館に泊まりたいです。
@@ -761,8 +762,8 @@ venues:
             pronunciation: oseki de kakari ni omōshitsuke kudasai
             meaning: Just tell your waiter.
       fireplace:
-        target: 鳥居の付いた暖炉は今も使いますか？
-        pronunciation: torii no tsuita danro wa ima mo tsukaimasu ka
+        target: 鳥居の付いた暖炉は今も使っていますか？
+        pronunciation: torii no tsuita danro wa ima mo tsukatte imasu ka
         english: Is the fireplace with the shrine gate still used?
         responses:
           - target: 今は飾りとして残しております。

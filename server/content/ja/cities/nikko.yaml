@@ -1,4 +1,5 @@
 name: Nikkō
+localName: 日光
 countryCode: JP
 position: [36.7500, 139.6000]
 radiusKm: 16
@@ -227,7 +228,7 @@ venues:
             meaning: Look closely at the edges.
           - target: あちこちです。侍がお化けと間違えたんです。
             pronunciation: achikochi desu. samurai ga obake to machigaeta n desu
-            meaning: All over. Guards mistook it for a ghost.
+            meaning: All over. Samurai mistook it for a ghost.
       spring:
         target: 二荒霊泉の水は飲めますか？
         pronunciation: futara reisen no mizu wa nomemasu ka
@@ -255,9 +256,9 @@ venues:
             audioText: 門の横です。三本のほうはオヤコスギです。
             meaning: By the gate. The group of three is the family.
       mountain:
-        target: 男体山に登る受付はここですか？
-        pronunciation: nantaisan ni noboru uketsuke wa koko desu ka
-        audioText: なんたいさんに登る受付はここですか？
+        target: 男体山の登山受付はここですか？
+        pronunciation: nantaisan no tozan uketsuke wa koko desu ka
+        audioText: なんたいさんの登山受付はここですか？
         english: Do I register here to climb Mount Nantai?
         responses:
           - target: 中禅寺湖の中宮祠です。
@@ -279,7 +280,7 @@ venues:
             meaning: To the left of the prayer hall.
           - target: こちらです。入園料をお願いします。
             pronunciation: kochira desu. nyūenryō o onegai shimasu
-            meaning: Right here. There’s an entry fee, please.
+            meaning: Right here. There’s an entry fee.
   shinkyo:
     name: Shinkyō Bridge
     localName: 神橋
@@ -359,8 +360,8 @@ venues:
             pronunciation: kochira desu. ken wa ōfuku desu
             meaning: Here. The ticket covers both ways.
       fog:
-        target: 霧ですが、下から滝は見えますか？
-        pronunciation: kiri desu ga, shita kara taki wa miemasu ka
+        target: 霧が出ていますが、下から滝は見えますか？
+        pronunciation: kiri ga dete imasu ga, shita kara taki wa miemasu ka
         english: It’s foggy. Can the falls be seen from below?
         responses:
           - target: 今は音しか聞こえません。
@@ -521,9 +522,9 @@ venues:
       This wooden summer palace of 1899 has 106 rooms from three different eras. You tour it in socks, and the floors are icy in winter.
     phrases:
       audience:
-        target: 天皇が人と会った部屋はどれですか？
-        pronunciation: tennō ga hito to atta heya wa dore desu ka
-        english: Which room did the emperor receive people in?
+        target: 天皇が来客と会われた部屋はどこですか？
+        pronunciation: tennō ga raikyaku to awareta heya wa doko desu ka
+        english: In which room did the emperor receive visitors?
         responses:
           - target: この先の謁見所です。
             pronunciation: kono saki no ekkenjo desu
@@ -590,8 +591,9 @@ venues:
       This recreated Edo town has costumed residents, ninja shows and dressing-up. Staff stay in character, so try “katajikenai”, a samurai’s thank you. At some shows you are handed paper to wrap a coin in and toss on stage at the end.
     phrases:
       ninja:
-        target: 忍者の芝居は次はいつですか？
-        pronunciation: ninja no shibai wa tsugi wa itsu desu ka
+        target: 次の忍者ショーは何時からですか？
+        pronunciation: tsugi no ninja shō wa nanji kara desu ka
+        audioText: 次の忍者ショーはなんじからですか？
         english: When is the next ninja show?
         responses:
           - target: 一時からでござる。
@@ -659,8 +661,8 @@ venues:
             pronunciation: tonari no chaya de, ocha to issho ni meshiagaremasu yo
             meaning: You can have it with tea next door.
       hard:
-        target: 固くなったまんじゅうはどう食べますか？
-        pronunciation: kataku natta manjū wa dō tabemasu ka
+        target: 固くなったまんじゅうはどうやって食べればいいですか？
+        pronunciation: kataku natta manjū wa dō yatte tabereba ii desu ka
         english: How do I eat the buns once they’ve hardened?
         responses:
           - target: 焼くと香ばしくなります。

@@ -1,4 +1,5 @@
 name: Osaka
+localName: 大阪
 countryCode: JP
 position: [34.6937, 135.5023]
 radiusKm: 20
@@ -394,9 +395,8 @@ venues:
             pronunciation: kaze ga tsuyokute chūshi desu
             meaning: It’s shut because of the wind.
       weather:
-        target: てっぺんの光の色は何の意味ですか？
-        pronunciation: teppen no hikari no iro wa nan no imi desu ka
-        audioText: てっぺんの光の色はなんの意味ですか？
+        target: てっぺんの光の色にはどんな意味がありますか？
+        pronunciation: teppen no hikari no iro ni wa donna imi ga arimasu ka
         english: What do the coloured lights on top mean?
         responses:
           - target: 明日の天気予報です。
@@ -502,8 +502,8 @@ venues:
             pronunciation: achira desu. sanmoji soroete kudasai
             meaning: Over there. Collect all three characters.
       four-halls:
-        target: 四つの本殿はどの順にお参りしますか？
-        pronunciation: yottsu no honden wa dono jun ni omairi shimasu ka
+        target: 四つの本殿はどの順にお参りすればいいですか？
+        pronunciation: yottsu no honden wa dono jun ni omairi sureba ii desu ka
         english: In what order do I visit the four sanctuaries?
         responses:
           - target: 決まりはありません。
@@ -562,9 +562,9 @@ venues:
         pronunciation: shōbuun no omamori wa arimasu ka
         english: Is there a charm for winning?
         responses:
-          - target: 獅子の柄のこちらです。
-            pronunciation: shishi no gara no kochira desu
-            audioText: ししのがらのこちらです。
+          - target: こちらの獅子の柄のものです。
+            pronunciation: kochira no shishi no gara no mono desu
+            audioText: こちらのシシのがらのものです。
             meaning: This one with the lion design.
           - target: 試合にも就職にもいいですよ。
             pronunciation: shiai ni mo shūshoku ni mo ii desu yo
@@ -585,6 +585,7 @@ venues:
       lion-fortune:
         target: 獅子のおみくじはどこで引けますか？
         pronunciation: shishi no omikuji wa doko de hikemasu ka
+        audioText: シシのおみくじはどこで引けますか？
         english: Where can I draw a lion fortune?
         responses:
           - target: あちらの窓口でどうぞ。
@@ -1058,8 +1059,8 @@ venues:
       Daruma has fried breaded skewers in Shinsekai since 1929, and the original shop is a single small counter. If the sauce is in a shared tub, dip only once.
     phrases:
       no-double-dip:
-        target: ソースが足りない時はどうしますか？
-        pronunciation: sōsu ga tarinai toki wa dō shimasu ka
+        target: ソースが足りない時はどうすればいいですか？
+        pronunciation: sōsu ga tarinai toki wa dō sureba ii desu ka
         english: What do I do if I need more sauce?
         responses:
           - target: キャベツですくってください。二度づけは禁止です。
@@ -1129,8 +1130,8 @@ venues:
             audioText: 蒸し上がりまでさんぷんです。
             meaning: They’ll be out of the steamer in three minutes.
       reheat:
-        target: 冷めた豚まんはどう温めますか？
-        pronunciation: sameta butaman wa dō atatamemasu ka
+        target: 冷めた豚まんはどう温めればいいですか？
+        pronunciation: sameta butaman wa dō atatamereba ii desu ka
         english: How do I reheat a cold pork bun?
         responses:
           - target: 少しぬらして、ラップしてレンジです。
@@ -1210,8 +1211,8 @@ venues:
             pronunciation: shiroppu de taita hoshibudō desu
             meaning: Raisins simmered in syrup.
       box:
-        target: 温かいうちは箱を開けておきますか？
-        pronunciation: atatakai uchi wa hako o akete okimasu ka
+        target: 温かいうちは箱を開けておいたほうがいいですか？
+        pronunciation: atatakai uchi wa hako o akete oita hō ga ii desu ka
         english: Should I leave the box open while it’s warm?
         responses:
           - target: はい、湯気を逃がしてください。

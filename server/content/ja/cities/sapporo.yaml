@@ -1,4 +1,5 @@
 name: Sapporo
+localName: 札幌
 countryCode: JP
 position: [43.0618, 141.3545]
 radiusKm: 25
@@ -248,7 +249,7 @@ venues:
         responses:
           - target: 毎時ちょうどに鳴ります。
             pronunciation: maiji chōdo ni narimasu
-            meaning: On every hour.
+            meaning: Every hour, on the hour.
           - target: あと五分です。二階でよく聞こえますよ。
             pronunciation: ato gofun desu. nikai de yoku kikoemasu yo
             audioText: あとごふんです。二階でよく聞こえますよ。
@@ -375,8 +376,9 @@ venues:
             pronunciation: tēburu zen’in de no gochūmon ni narimasu
             meaning: The whole table has to order it.
       grill:
-        target: 肉と野菜はどう並べて焼きますか？
-        pronunciation: niku to yasai wa dō narabete yakimasu ka
+        target: 肉と野菜はどう並べて焼けばいいですか？
+        pronunciation: niku to yasai wa dō narabete yakeba ii desu ka
+        audioText: 肉と野菜はどうならべて焼けばいいですか？
         english: How do I arrange the meat and vegetables?
         responses:
           - target: 野菜は周り、お肉は真ん中です。
@@ -432,7 +434,7 @@ venues:
             meaning: Hairy crab, if you like the brown meat.
           - target: 食べごたえならタラバだよ。
             pronunciation: tabegotae nara taraba da yo
-            meaning: King crab, for a real mouthful.
+            meaning: King crab, if you want plenty of meat.
       shell:
         target: 買ったかにをここでむいてもらえますか？
         pronunciation: katta kani o koko de muite moraemasu ka
@@ -499,8 +501,8 @@ venues:
           - target: ありますよ。締めにちょうどいいです。
             pronunciation: arimasu yo. shime ni chōdo ii desu
             meaning: Yes, just right to end the night.
-          - target: 麺を少なめにならできます。
-            pronunciation: men o sukuname ni nara dekimasu
+          - target: 麺少なめならできますよ。
+            pronunciation: men sukuname nara dekimasu yo
             meaning: I can just give you fewer noodles.
       wok:
         target: スープは中華鍋で作るんですか？
@@ -572,9 +574,9 @@ venues:
             audioText: ろっかていのお店で焼いてくれます。
             meaning: The Rokkatei shop toasts them for you.
       winter-water:
-        target: 冬は手水が使えませんか？
-        pronunciation: fuyu wa temizu ga tsukaemasen ka
-        audioText: 冬はテミズが使えませんか？
+        target: 冬は手水が使えないんですか？
+        pronunciation: fuyu wa temizu ga tsukaenai n desu ka
+        audioText: 冬はテミズが使えないんですか？
         english: Is the purification basin out of use in winter?
         responses:
           - target: 凍るので止めています。

@@ -1,4 +1,5 @@
 name: Takayama
+localName: 高山
 countryCode: JP
 position: [36.1408, 137.2570]
 radiusKm: 35
@@ -65,9 +66,9 @@ venues:
             meaning: Patterned edging marks a senior person’s room.
       english-guide:
         target: 陣屋の英語ガイドはお願いできますか？
-        pronunciation: jinya no eigo gaido wa onegai dekimasu ka
+        pronunciation: jin’ya no eigo gaido wa onegai dekimasu ka
         audioText: じんやの英語ガイドはお願いできますか？
-        english: Could I have an English-speaking guide to the Jinya?
+        english: Could I have an English-speaking guide to the Jin’ya?
         responses:
           - target: 空いているか確認しますね。
             pronunciation: aite iru ka kakunin shimasu ne
@@ -98,10 +99,10 @@ venues:
             pronunciation: hai, iro mo shizen no mama desu
             meaning: Yes, and the colour is natural.
       apple:
-        target: 飛騨りんごを一つ、今食べたいです。
-        pronunciation: hida ringo o hitotsu, ima tabetai desu
-        audioText: ひだりんごを一つ、今食べたいです。
-        english: I’d like one Hida apple to eat now.
+        target: 飛騨りんごを一つください。ここで食べたいんですが。
+        pronunciation: hida ringo o hitotsu kudasai. koko de tabetai n desu ga
+        audioText: ひだりんごを一つください。ここで食べたいんですが。
+        english: One Hida apple, please. I’d like to eat it here.
         responses:
           - target: 切ってあげようか？
             pronunciation: kitte ageyō ka
@@ -122,9 +123,9 @@ venues:
             pronunciation: mukashi kara aru no wa aka ya ne
             meaning: Red is the traditional one.
       hoba:
-        target: 朴葉みそは家でどう焼きますか？
-        pronunciation: hōba miso wa ie de dō yakimasu ka
-        audioText: ほおばみそは家でどう焼きますか？
+        target: 朴葉みそは家でどう焼けばいいですか？
+        pronunciation: hōba miso wa ie de dō yakeba ii desu ka
+        audioText: ほおばみそは家でどう焼けばいいですか？
         english: How do I cook magnolia-leaf miso at home?
         responses:
           - target: 葉を水につけてから、フライパンでどうぞ。
@@ -203,9 +204,9 @@ venues:
       This old-town brewery has a courtyard, a shop and coin-operated tasting machines. Takayama’s breweries are all within a few minutes’ walk, so pace yourself.
     phrases:
       tokens:
-        target: 試飲のコインはどこで買いますか？
-        pronunciation: shiin no koin wa doko de kaimasu ka
-        english: Where do I buy tasting tokens?
+        target: 試飲のコインはどこで買えますか？
+        pronunciation: shiin no koin wa doko de kaemasu ka
+        english: Where can I buy tasting tokens?
         responses:
           - target: あちらの機械でどうぞ。
             pronunciation: achira no kikai de dōzo
@@ -294,9 +295,10 @@ venues:
             pronunciation: enki wa sezu, kura no tobira o akete omise shimasu
             meaning: It isn’t postponed. We open the store doors to show them.
       models:
-        target: 日光の模型の建物はどちらですか？
-        pronunciation: nikkō no mokei no tatemono wa dochira desu ka
-        english: Which building has the Nikkō models?
+        target: 日光東照宮の模型はどの建物にありますか？
+        pronunciation: nikkō tōshōgū no mokei wa dono tatemono ni arimasu ka
+        audioText: 日光とうしょうぐうの模型はどの建物にありますか？
+        english: Which building has the models of Nikkō’s Tōshō-gū?
         responses:
           - target: 出て隣です。
             pronunciation: dete tonari desu
@@ -376,8 +378,8 @@ venues:
             pronunciation: aruite nijuppun hodo noborimasu
             audioText: 歩いてにじゅっぷんほどのぼります。
             meaning: It’s about twenty minutes’ walk uphill.
-          - target: 雪で歩道が閉鎖なので、シャトルバスでどうぞ。
-            pronunciation: yuki de hodō ga heisa na node, shatoru basu de dōzo
+          - target: 雪で歩道が通行止めなので、シャトルバスでどうぞ。
+            pronunciation: yuki de hodō ga tsūkōdome na node, shatoru basu de dōzo
             meaning: The path is closed for snow, so take the shuttle.
       wada:
         target: 和田家の屋根裏に上がれますか？
@@ -612,10 +614,10 @@ venues:
             pronunciation: yogore de wa nai node, goanshin kudasai
             meaning: Don’t worry, it isn’t dirt.
       between-buses:
-        target: バスの乗り換えの一時間で入れますか？
-        pronunciation: basu no norikae no ichijikan de hairemasu ka
-        audioText: バスの乗り換えの一時間でハイれますか？
-        english: Can I fit in a bath in an hour between buses?
+        target: バスの待ち時間が一時間ですが、入れますか？
+        pronunciation: basu no machijikan ga ichijikan desu ga, hairemasu ka
+        audioText: バスの待ち時間が一時間ですが、ハイれますか？
+        english: I have an hour between buses. Is there time for a bath?
         responses:
           - target: ターミナルまで三分なので大丈夫です。
             pronunciation: tāminaru made sanpun na node daijōbu desu

@@ -1,4 +1,5 @@
 name: Tokyo
+localName: 東京
 countryCode: JP
 position: [35.6812, 139.7671]
 radiusKm: 25
@@ -254,7 +255,7 @@ venues:
     position: [35.6580, 139.7016]
     matchRadiusM: 200
     note: >-
-      The Hachikō exit leads to the dog’s statue and the scramble crossing. The Ginza metro line leaves from above ground, while the others are deep below. Keep moving on the crossing, even for photographs.
+      The Hachikō exit leads to the dog’s statue and the scramble crossing. The Ginza metro line leaves from above ground, while the other metro lines are deep below. Keep moving on the crossing, even for photographs.
     phrases:
       hachiko:
         target: ハチ公の像はどこですか？
@@ -671,8 +672,8 @@ venues:
             pronunciation: noboremasu ga, ishigaki dake desu yo
             meaning: You can, though only the stonework remains.
       tour:
-        target: 皇居の一般参観はどこで受け付けますか？
-        pronunciation: kōkyo no ippan sankan wa doko de uketsukemasu ka
+        target: 皇居の一般参観の受付はどこですか？
+        pronunciation: kōkyo no ippan sankan no uketsuke wa doko desu ka
         english: Where do I register for the palace tour?
         responses:
           - target: 桔梗門の前です。
@@ -1213,9 +1214,9 @@ venues:
             pronunciation: ima wa ensō jikangai desu
             meaning: It’s outside playing hours now.
       projection:
-        target: プロジェクションマッピングはどこから見ますか？
-        pronunciation: purojekushon mappingu wa doko kara mimasu ka
-        english: Where do I watch the projection show?
+        target: プロジェクションマッピングはどこから見られますか？
+        pronunciation: purojekushon mappingu wa doko kara miraremasu ka
+        english: Where can I watch the projection show?
         responses:
           - target: 下の都民広場からです。
             pronunciation: shita no tomin hiroba kara desu
@@ -1302,10 +1303,10 @@ venues:
             pronunciation: samui node kyō wa shitsunai desu
             meaning: It’s indoors today because of the cold.
       west:
-        target: 西園へはどう渡りますか？
-        pronunciation: nishien e wa dō watarimasu ka
-        audioText: ニシエンへはどう渡りますか？
-        english: How do I cross to the west garden?
+        target: 西園へはどう行けばいいですか？
+        pronunciation: nishien e wa dō ikeba ii desu ka
+        audioText: ニシエンへはどういけばいいですか？
+        english: How do I get to the west garden?
         responses:
           - target: いそっぷ橋を歩いてください。
             pronunciation: isoppubashi o aruite kudasai
@@ -1583,14 +1584,14 @@ venues:
           - target: ねぎをたっぷりのせてください。
             pronunciation: negi o tappuri nosete kudasai
             meaning: Pile plenty of spring onion on it.
-          - target: 火は通っているので、温まればどうぞ。
-            pronunciation: hi wa tōtte iru node, atatamareba dōzo
-            audioText: 火はとおっているので、温まればどうぞ。
+          - target: 火は通っているので、温まったらどうぞ。
+            pronunciation: hi wa tōtte iru node, atatamattara dōzo
+            audioText: 火はとおっているので、温まったらどうぞ。
             meaning: It’s already cooked, so eat once it’s hot.
       bones:
-        target: どじょうは骨ごと食べますか？
-        pronunciation: dojō wa honegoto tabemasu ka
-        english: Do I eat the loach bones and all?
+        target: どじょうは骨ごと食べられますか？
+        pronunciation: dojō wa honegoto taberaremasu ka
+        english: Can I eat the loach bones and all?
         responses:
           - target: はい、柔らかく煮てあります。
             pronunciation: hai, yawarakaku nite arimasu
@@ -1653,8 +1654,8 @@ venues:
             pronunciation: sochira wa sukoshi omachi itadakimasu
             meaning: There’s a short wait for that room.
       sauces:
-        target: とんかつにはどのソースをかけますか？
-        pronunciation: tonkatsu ni wa dono sōsu o kakemasu ka
+        target: とんかつにはどのソースをかければいいですか？
+        pronunciation: tonkatsu ni wa dono sōsu o kakereba ii desu ka
         english: Which sauce goes on the cutlet?
         responses:
           - target: 甘口と辛口、お好みでどうぞ。
@@ -2385,9 +2386,9 @@ venues:
             pronunciation: tan to hatsu kara yaku ne
             meaning: I’ll start with tongue and heart.
       hoppy:
-        target: ホッピーの中をおかわりください。
-        pronunciation: hoppī no naka o okawari kudasai
-        audioText: ホッピーのなかをおかわりください。
+        target: ホッピーの中、おかわりください。
+        pronunciation: hoppī no naka, okawari kudasai
+        audioText: ホッピーのなか、おかわりください。
         english: More shōchū for my Hoppy, please.
         responses:
           - target: 氷も足しとくね。
@@ -2471,7 +2472,7 @@ venues:
     position: [35.6724, 139.7584]
     matchRadiusM: 120
     note: >-
-      Opened in 1890 as a state guesthouse, the Imperial faces Hibiya Park. Traces of Frank Lloyd Wright’s 1923 building survive in the Old Imperial Bar. Dress smartly for the restaurants.
+      Opened in 1890 to receive foreign dignitaries, the Imperial faces Hibiya Park. Traces of Frank Lloyd Wright’s 1923 building survive in the Old Imperial Bar. Dress smartly for the restaurants.
     phrases:
       wright:
         target: ライトの時代の壁はどこで見られますか？
@@ -2513,8 +2514,8 @@ venues:
         audioText: 日比谷公園側の部屋はあいていますか？
         english: Is a room facing Hibiya Park available?
         responses:
-          - target: 差額でご用意できます。
-            pronunciation: sagaku de goyōi dekimasu
+          - target: 差額をいただければご用意できます。
+            pronunciation: sagaku o itadakereba goyōi dekimasu
             meaning: Yes, for a supplement.
           - target: 本日は銀座側のみでございます。
             pronunciation: honjitsu wa ginzagawa nomi de gozaimasu

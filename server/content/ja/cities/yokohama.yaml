@@ -1,4 +1,5 @@
 name: Yokohama
+localName: 横浜
 countryCode: JP
 position: [35.4437, 139.6380]
 radiusKm: 14
@@ -72,8 +73,8 @@ venues:
       Chinatown’s temple honours the general Guan Yu as a god of honest trade. The courtyard is free; buy incense if you wish to enter the hall.
     phrases:
       incense:
-        target: 五本のお線香はどの順で供えますか？
-        pronunciation: gohon no osenkō wa dono jun de sonaemasu ka
+        target: 五本のお線香はどの順で供えればいいですか？
+        pronunciation: gohon no osenkō wa dono jun de sonaereba ii desu ka
         english: In what order do I offer the five incense sticks?
         responses:
           - target: 香炉の番号順に一本ずつです。
@@ -83,8 +84,8 @@ venues:
             pronunciation: mazu ten no kamisama kara desu
             meaning: Start with the god of heaven.
       blocks:
-        target: 三日月の形の木はどう使いますか？
-        pronunciation: mikazuki no katachi no ki wa dō tsukaimasu ka
+        target: 三日月の形の木はどうやって使うんですか？
+        pronunciation: mikazuki no katachi no ki wa dō yatte tsukau n desu ka
         english: How do I use the crescent-shaped blocks?
         responses:
           - target: 二つ一緒に床に落とします。
@@ -107,9 +108,9 @@ venues:
             pronunciation: ē, shōbai no kamisama desu
             meaning: Yes, the god of business.
       paper:
-        target: 金色の紙はどこで燃やしますか？
-        pronunciation: kin’iro no kami wa doko de moyashimasu ka
-        audioText: きんいろの紙はどこで燃やしますか？
+        target: 金色の紙はどこで燃やせばいいですか？
+        pronunciation: kin’iro no kami wa doko de moyaseba ii desu ka
+        audioText: きんいろの紙はどこで燃やせばいいですか？
         english: Where do I burn the gold paper?
         responses:
           - target: お参りのあと、外の炉でどうぞ。
@@ -152,9 +153,9 @@ venues:
             pronunciation: yottsu de, onaji mono de mo daijōbu desu
             meaning: Four, and they can all be the same.
       air-bag:
-        target: この空気の袋は飛行機に載せられますか？
-        pronunciation: kono kūki no fukuro wa hikōki ni noseraremasu ka
-        english: Can this inflatable bag go on a plane?
+        target: このエアパッケージは飛行機に持ち込めますか？
+        pronunciation: kono ea pakkēji wa hikōki ni mochikomemasu ka
+        english: Can I take this inflatable bag on a plane?
         responses:
           - target: 空気を抜いてからお願いします。
             pronunciation: kūki o nuite kara onegai shimasu
@@ -163,9 +164,10 @@ venues:
             pronunciation: oniku iri wa, kuni ni yotte mochikomemasen
             meaning: Some countries won’t admit it if it has meat.
       shed:
-        target: 発明した小屋の再現はどこですか？
-        pronunciation: hatsumei shita koya no saigen wa doko desu ka
-        english: Where is the replica of the inventor’s shed?
+        target: 百福さんの研究小屋はどこですか？
+        pronunciation: momofuku-san no kenkyūgoya wa doko desu ka
+        audioText: ももふくさんの研究ごやはどこですか？
+        english: Where is the replica of Momofuku’s work shed?
         responses:
           - target: 二階のシアターの先です。
             pronunciation: nikai no shiatā no saki desu
@@ -445,9 +447,9 @@ venues:
             pronunciation: shashin deshitara tenji ga gozaimasu
             meaning: We have photographs on display.
       doria:
-        target: 発祥のドリアとナポリタンはどこで食べられますか？
-        pronunciation: hasshō no doria to naporitan wa doko de taberaremasu ka
-        english: Where can I eat the original doria and Napolitan?
+        target: このホテル発祥のドリアとナポリタンはどこで食べられますか？
+        pronunciation: kono hoteru hasshō no doria to naporitan wa doko de taberaremasu ka
+        english: Where can I eat the doria and Napolitan that were invented here?
         responses:
           - target: 本館一階のザ・カフェでございます。
             pronunciation: honkan ikkai no za kafe de gozaimasu
@@ -489,9 +491,9 @@ venues:
       This is the origin of iekei ramen, with thick noodles in pork and soy broth. Buy your plastic token before joining the long queue. Diners are seated in batches and eat briskly.
     phrases:
       token:
-        target: プラスチックの札はいつ見せますか？
-        pronunciation: purasuchikku no fuda wa itsu misemasu ka
-        audioText: プラスチックのフダはいつ見せますか？
+        target: プラスチックの札はいつ見せればいいですか？
+        pronunciation: purasuchikku no fuda wa itsu misereba ii desu ka
+        audioText: プラスチックのフダはいつ見せればいいですか？
         english: When do I show my plastic token?
         responses:
           - target: 並んでいる間に確認します。

@@ -54,8 +54,8 @@ sections:
           pronunciation: tabemono o motte imasu
           meaning: I have some food.
     qr:
-      target: QRコードはどこで読み取りますか？
-      pronunciation: kyūāru kōdo wa doko de yomitorimasu ka
+      target: QRコードはどこにかざせばいいですか？
+      pronunciation: kyūāru kōdo wa doko ni kazaseba ii desu ka
       english: Where do I scan my QR code?
       responses:
         - target: あちらの端末でお願いします。
@@ -131,7 +131,7 @@ sections:
           meaning: For how many days?
         - target: 隣の自動販売機で買えます。
           pronunciation: tonari no jidō hanbaiki de kaemasu
-          meaning: You can get one from the machine next door.
+          meaning: You can get one from the vending machine beside us.
     router:
       target: 予約したワイファイを受け取りに来ました。
       pronunciation: yoyaku shita waifai o uketori ni kimashita
@@ -271,9 +271,9 @@ sections:
           pronunciation: noritsugi no sai ni ichido ouketori kudasai
           meaning: You need to collect it when you change.
     skis:
-      target: スキー板はどこで預けますか？
-      pronunciation: sukī ita wa doko de azukemasu ka
-      audioText: スキーいたはどこで預けますか？
+      target: スキー板はどこで預ければいいですか？
+      pronunciation: sukī ita wa doko de azukereba ii desu ka
+      audioText: スキーいたはどこで預ければいいですか？
       english: Where do I check in skis?
       responses:
         - target: 大型手荷物のカウンターです。
@@ -296,8 +296,8 @@ sections:
           audioText: 階段ののぼりおりはできますか？
           meaning: Can you manage stairs?
     tax-free:
-      target: 免税品の手続きはどこでしますか？
-      pronunciation: menzeihin no tetsuzuki wa doko de shimasu ka
+      target: 免税品の手続きはどこですればいいですか？
+      pronunciation: menzeihin no tetsuzuki wa doko de sureba ii desu ka
       english: Where do I deal with my tax-free purchases?
       responses:
         - target: あちらの端末にパスポートをかざしてください。

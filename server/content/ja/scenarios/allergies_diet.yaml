@@ -512,10 +512,10 @@ sections:
       pronunciation: niku ya, ebi, kai, unagi nado wa tsukawazu, uroko to hire no aru sakana dake no ryōri desu ka
       english: Is it made only with fish that has scales and fins, with no meat, shellfish or eel?
       responses:
-        - target: うろこのある鮭だけを使っています。
-          pronunciation: uroko no aru sake dake o tsukatte imasu
-          audioText: うろこのあるサケだけを使っています。
-          meaning: It uses only salmon, which has scales.
+        - target: 鮭だけです。うろこもひれもある魚です。
+          pronunciation: sake dake desu. uroko mo hire mo aru sakana desu
+          audioText: サケだけです。うろこもひれもある魚です。
+          meaning: It’s only salmon, which has both scales and fins.
           suitability: suitable
         - target: 貝のだしが入っています。
           pronunciation: kai no dashi ga haitte imasu

@@ -146,8 +146,8 @@ sections:
           pronunciation: bin nara gozaimasu
           meaning: Only in bottles.
     whisky:
-      target: 日本のウイスキーを試したいです。
-      pronunciation: nihon no uisukī o tameshitai desu
+      target: 日本のウイスキーを飲んでみたいです。
+      pronunciation: nihon no uisukī o nonde mitai desu
       english: I’d like to try a Japanese whisky.
       responses:
         - target: スモーキーなものはお好きですか？

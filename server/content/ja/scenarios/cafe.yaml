@@ -76,8 +76,8 @@ sections:
           pronunciation: tōten wa zenseki kitsuenka desu
           meaning: Smoking is allowed at every table here.
     order-where:
-      target: 注文はレジでしますか？
-      pronunciation: chūmon wa reji de shimasu ka
+      target: レジで注文すればいいですか？
+      pronunciation: reji de chūmon sureba ii desu ka
       english: Do I order at the till?
       responses:
         - target: はい、先にレジでお願いします。

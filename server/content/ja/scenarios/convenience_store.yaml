@@ -122,8 +122,8 @@ sections:
           pronunciation: yōki ni gojibun de otori kudasai
           meaning: Please serve yourself into a tub.
     coffee:
-      target: コーヒーはどうやって買いますか？
-      pronunciation: kōhī wa dō yatte kaimasu ka
+      target: コーヒーはどうやって買えばいいですか？
+      pronunciation: kōhī wa dō yatte kaeba ii desu ka
       english: How do I buy a coffee?
       responses:
         - target: カップをお渡しするので、機械で入れてください。

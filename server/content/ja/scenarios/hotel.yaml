@@ -128,7 +128,7 @@ sections:
         - target: 二階で、七時からです。
           pronunciation: nikai de, shichiji kara desu
           audioText: 二階で、しちじからです。
-          meaning: One floor up, from seven.
+          meaning: On level two, from seven.
         - target: 朝食なしのプランでございます。
           pronunciation: chōshoku nashi no puran de gozaimasu
           meaning: Your rate doesn’t include breakfast.

@@ -129,8 +129,8 @@ sections:
           pronunciation: gyaku desu ne. mukai no hōmu desu
           meaning: It’s the other way. Use the opposite platform.
     change:
-      target: どこで乗り換えますか？
-      pronunciation: doko de norikaemasu ka
+      target: どこで乗り換えればいいですか？
+      pronunciation: doko de norikaereba ii desu ka
       english: Where do I change?
       responses:
         - target: 二つ先の駅です。

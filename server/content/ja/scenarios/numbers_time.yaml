@@ -172,7 +172,7 @@ sections:
           meaning: Ten of them?
         - target: 両替はお断りしています。
           pronunciation: ryōgae wa okotowari shite imasu
-          meaning: We don’t give change.
+          meaning: We don’t change money.
   Time:
     time-now:
       target: 今、何時ですか？

@@ -91,21 +91,21 @@ sections:
           pronunciation: nai node, koko de okaimotome kudasai
           meaning: No, so please buy them here.
     child:
-      target: 子どもは何歳まで親と一緒に入れますか？
-      pronunciation: kodomo wa nansai made oya to issho ni hairemasu ka
-      audioText: 子どもはなんさいまで親と一緒にハイれますか？
-      english: Up to what age can a child go in with either parent?
+      target: 子どもの混浴は何歳までですか？
+      pronunciation: kodomo no kon’yoku wa nansai made desu ka
+      audioText: 子どもの混浴はなんさいまでですか？
+      english: Up to what age can a child bathe with a parent of the other sex?
       responses:
         - target: 六歳までです。
           pronunciation: rokusai made desu
           meaning: Up to six.
-        - target: おむつのお子様は湯船に入れません。
-          pronunciation: omutsu no okosama wa yubune ni hairemasen
-          audioText: おむつのお子様は湯船にハイれません。
-          meaning: Children in nappies can’t go in the baths.
+        - target: 未就学のお子様までですが、おむつの子は入れません。
+          pronunciation: mishūgaku no okosama made desu ga, omutsu no ko wa hairemasen
+          audioText: 未就学のお子様までですが、おむつの子はハイれません。
+          meaning: Until they start school, but not if they’re in nappies.
     valuables:
-      target: 貴重品はどこに預けますか？
-      pronunciation: kichōhin wa doko ni azukemasu ka
+      target: 貴重品はどこに預ければいいですか？
+      pronunciation: kichōhin wa doko ni azukereba ii desu ka
       english: Where do I leave valuables?
       responses:
         - target: 受付横のロッカーへどうぞ。
@@ -117,9 +117,9 @@ sections:
           meaning: There are lockers with keys in the changing room.
   Bathing rules:
     which-side:
-      target: 女湯と男湯はどちらですか？
-      pronunciation: onnayu to otokoyu wa dochira desu ka
-      audioText: おんなゆとオトコユはどちらですか？
+      target: どちらが女湯で、どちらが男湯ですか？
+      pronunciation: dochira ga onnayu de, dochira ga otokoyu desu ka
+      audioText: どちらがおんなゆで、どちらがオトコユですか？
       english: Which is the women’s bath and which the men’s?
       responses:
         - target: 赤いのれんが女性、青が男性です。
@@ -245,9 +245,9 @@ sections:
         - target: 立たずに、ここで休んでください。
           pronunciation: tatazu ni, koko de yasunde kudasai
           meaning: Don’t stand up. Rest here.
-        - target: お水を持って、係を呼んできます。
-          pronunciation: omizu o motte, kakari o yonde kimasu
-          meaning: I’ll get water and call the staff.
+        - target: お水を持ってきます。係の人も呼びますね。
+          pronunciation: omizu o motte kimasu. kakari no hito mo yobimasu ne
+          meaning: I’ll bring some water, and call the staff too.
     rest:
       target: 湯上がりに休める部屋はありますか？
       pronunciation: yuagari ni yasumeru heya wa arimasu ka

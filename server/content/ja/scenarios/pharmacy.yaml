@@ -286,9 +286,9 @@ sections:
           pronunciation: ryokō hoken dake desu
           meaning: Only travel insurance.
     dose:
-      target: 一日に何回飲みますか？
-      pronunciation: ichinichi ni nankai nomimasu ka
-      audioText: いちにちになんかい飲みますか？
+      target: 一日に何回飲めばいいですか？
+      pronunciation: ichinichi ni nankai nomeba ii desu ka
+      audioText: いちにちになんかい飲めばいいですか？
       english: How many times a day do I take it?
       responses:
         - target: 三回、食後に飲んでください。

@@ -252,9 +252,9 @@ sections:
           pronunciation: osu desu. tochū de irete mite kudasai
           meaning: Vinegar. Try adding it halfway through.
     bowl:
-      target: 丼はカウンターに上げますか？
-      pronunciation: donburi wa kauntā ni agemasu ka
-      audioText: ドンブリはカウンターに上げますか？
+      target: 丼はカウンターに上げたほうがいいですか？
+      pronunciation: donburi wa kauntā ni ageta hō ga ii desu ka
+      audioText: ドンブリはカウンターに上げたほうがいいですか？
       english: Should I put my bowl up on the counter?
       responses:
         - target: はい、助かります。

@@ -85,7 +85,7 @@ sections:
           meaning: Just the one?
         - target: ソファー席ならございます。
           pronunciation: sofā seki nara gozaimasu
-          meaning: We only have bench seats to offer.
+          meaning: No, but we have a table with sofa seats.
   Ordering:
     english-menu:
       target: 英語のメニューはありますか？
@@ -476,9 +476,9 @@ sections:
           pronunciation: sābisuryō ga haitte orimasu
           meaning: It includes a service charge.
     cold:
-      target: 冷房が少し寒いのですが。
-      pronunciation: reibō ga sukoshi samui no desu ga
-      english: The air conditioning is a bit cold.
+      target: 冷房が少し強いのですが。
+      pronunciation: reibō ga sukoshi tsuyoi no desu ga
+      english: The air conditioning is a bit too strong.
       responses:
         - target: 温度を上げますね。
           pronunciation: ondo o agemasu ne

@@ -229,8 +229,8 @@ sections:
           pronunciation: hai, kaitara achira ni kakete kudasai
           meaning: Yes, then hang it over there.
     old-charm:
-      target: 古いお守りはどこに返しますか？
-      pronunciation: furui omamori wa doko ni kaeshimasu ka
+      target: 古いお守りはどこに返せばいいですか？
+      pronunciation: furui omamori wa doko ni kaeseba ii desu ka
       english: Where do I return an old charm?
       responses:
         - target: 門の横の箱に納めてください。

@@ -247,8 +247,8 @@ sections:
         - target: はい、税込みです。
           pronunciation: hai, zeikomi desu
           meaning: Yes, tax is included.
-        - target: 小さい数字のほうが税込みです。
-          pronunciation: chiisai sūji no hō ga zeikomi desu
+        - target: 小さく書いてあるほうが税込みです。
+          pronunciation: chiisaku kaite aru hō ga zeikomi desu
           meaning: The figure in small print includes tax.
     sticker:
       target: このシールはどういう意味ですか？
@@ -359,8 +359,8 @@ sections:
           pronunciation: dewa, torikeshimasu ne
           meaning: I’ll take it off, then.
     pack:
-      target: 袋詰めはどこでしますか？
-      pronunciation: fukurozume wa doko de shimasu ka
+      target: 袋詰めはどこですればいいですか？
+      pronunciation: fukurozume wa doko de sureba ii desu ka
       english: Where do I pack my shopping?
       responses:
         - target: あちらの台でお願いします。

@@ -47,9 +47,9 @@ sections:
         - target: うにが苦手です。
           pronunciation: uni ga nigate desu
           meaning: I don’t like sea urchin.
-        - target: 何でも試したいです。
-          pronunciation: nan de mo tameshitai desu
-          audioText: なんでも試したいです。
+        - target: 何でも食べてみたいです。
+          pronunciation: nan de mo tabete mitai desu
+          audioText: なんでも食べてみたいです。
           meaning: I’d like to try everything.
     wasabi:
       speakerRole: staff

@@ -168,6 +168,7 @@ sections:
     both-tickets:
       target: 切符は二枚とも入れますか？
       pronunciation: kippu wa nimai tomo iremasu ka
+      audioText: 切符は二枚ともイレますか？
       english: Do I put both tickets in?
       responses:
         - target: はい、重ねて入れてください。
