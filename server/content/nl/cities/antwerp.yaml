@@ -1,4 +1,5 @@
 name: Antwerp
+localName: Antwerpen
 countryCode: BE
 position: [51.2194, 4.4025]
 radiusKm: 12
@@ -34,15 +35,15 @@ venues:
         responses:
           - target: Die aan de Pelikaanstraat.
             meaning: The one on Pelikaanstraat.
-          - target: Opzij, maar zaterdag is veel toe.
-            meaning: At the side, but a lot is shut on Saturdays.
+          - target: De zijuitgang, maar op zaterdag is er veel gesloten.
+            meaning: The side exit, but a lot is shut on Saturdays.
       ticket-include-brussels:
         target: Zit de toeslag voor Zaventem in dit ticket?
         english: Does this ticket include the Brussels Airport supplement?
         responses:
           - target: Ja, die is meegerekend.
             meaning: Yes, it’s been included.
-          - target: Nee, die koopt u nog bij.
+          - target: Nee, die moet u er nog bij kopen.
             meaning: No, you need to buy that as well.
   onze-lieve-vrouwekathedraal:
     name: Onze-Lieve-Vrouwekathedraal
@@ -51,8 +52,9 @@ venues:
     position: [51.2203, 4.4015]
     matchRadiusM: 90
     note: >-
-      The cathedral holds several altarpieces by Rubens. Visitors pay to enter, and sightseeing stops during
-      Mass.
+      Sightseers buy a ticket just inside the door, and visits stop during Mass. Ask for the “Kruisafneming”,
+      Rubens’s Descent from the Cross, or whether a volunteer guide is free. Take off your hat and leave the
+      prayer chapel to those praying.
     phrases:
       where-rubens-descent:
         target: Waar hangt de Kruisafneming van Rubens?
@@ -60,8 +62,8 @@ venues:
         responses:
           - target: Rechts in de dwarsbeuk.
             meaning: On the right, in the transept.
-          - target: Aan de overzijde van de Kruisoprichting.
-            meaning: Across from the Raising of the Cross.
+          - target: Vooraan rechts, de Kruisoprichting hangt links.
+            meaning: At the front on the right; the Raising of the Cross is on the left.
       why-second-tower:
         target: Waarom is de tweede toren niet af?
         english: Why is the second tower unfinished?
@@ -86,13 +88,22 @@ venues:
             meaning: Nello and Patrasche, from a book.
           - target: In Japan kent iedereen ze.
             meaning: Everyone in Japan knows them.
+      visit-after-mass:
+        target: Wanneer kunnen we na de mis de schilderijen van Rubens bekijken?
+        english: When can we see the Rubens paintings after Mass?
+        responses:
+          - target: Vanaf één uur bent u welkom.
+            meaning: You’re welcome from one o’clock.
+          - target: De mis is juist gedaan, kom maar binnen.
+            meaning: Mass has just finished; come on in.
   museum-aan-de-stroom:
     name: Museum aan de Stroom
     scenario: museum
     position: [51.229, 4.4048]
     note: >-
-      Everyone calls this red sandstone tower the MAS. The escalators and roof are free, and the galleries
-      need a ticket.
+      Everyone calls this red tower “het MAS”, said as one word. For the roof, simply follow the escalators
+      up; only the galleries need a ticket, bought on the ground floor. Keep it handy, as it is checked at the
+      gallery doors.
     phrases:
       go-mas-roof:
         target: Mag ik zonder ticket naar het dak van het MAS?
@@ -108,18 +119,18 @@ venues:
         responses:
           - target: Dat is het symbool van Antwerpen.
             meaning: That’s the symbol of Antwerp.
-          - target: Ze zijn door schenkers betaald.
-            meaning: They were paid for by donors.
+          - target: Elk handje staat voor een schenker.
+            meaning: Each hand stands for a donor.
       which-floor-about:
-        target: Welk verdiep gaat over de haven?
+        target: Welke verdieping gaat over de haven?
         english: Which floor is about the port?
         responses:
-          - target: Het zesde, denk ik.
+          - target: De zesde, denk ik.
             meaning: The sixth, I think.
           - target: Ik duid het aan op uw plan.
             meaning: I’ll mark it on your plan.
       where-see-skull:
-        target: Vanwaar zie ik de schedel op het plein?
+        target: Van waaruit kan ik de schedel op het plein zien?
         english: Where can I see the skull on the square from?
         responses:
           - target: Van boven, door het golvende glas.
@@ -131,8 +142,9 @@ venues:
     scenario: museum
     position: [51.2183, 4.3981]
     note: >-
-      This was the home and workshop of a printing dynasty for three centuries. Rooms are kept dim to protect
-      the books.
+      This was a printing dynasty’s home and workshop for three centuries. Ask at the “onthaal”, the reception
+      desk, whether anyone is demonstrating a press today. Rooms are kept dim for the books, so use no flash,
+      and leave the type in its cases.
     phrases:
       where-world-oldest:
         target: Waar staan de oudste drukpersen ter wereld?
@@ -143,7 +155,7 @@ venues:
           - target: Op het gelijkvloers.
             meaning: On the ground floor.
       five-language-bible:
-        target: Ligt de bijbel in vijf talen open?
+        target: Is de bijbel in vijf talen te zien?
         english: Is the five-language Bible on display?
         responses:
           - target: Ja, één deel ervan.
@@ -151,7 +163,7 @@ venues:
           - target: Ja, op de eerste verdieping.
             meaning: Yes, on the first floor.
       rubens-paint-those:
-        target: Schilderde Rubens die familieportretten?
+        target: Heeft Rubens die familieportretten geschilderd?
         english: Did Rubens paint those family portraits?
         responses:
           - target: Ja, hij was een huisvriend.
@@ -166,14 +178,23 @@ venues:
             meaning: During a workshop.
           - target: U kunt wel een afdruk kopen.
             meaning: You can buy a print, though.
+      press-demonstration:
+        target: Is er vandaag een demonstratie op de drukpers?
+        english: Is there a demonstration on the press today?
+        responses:
+          - target: Ja, deze namiddag in de drukkerij.
+            meaning: Yes, this afternoon in the print shop.
+          - target: Nee, vandaag is de drukker er niet.
+            meaning: No, the printer isn’t in today.
   koninklijk-museum-voor-schone:
     name: Koninklijk Museum voor Schone Kunsten
     scenario: museum
     position: [51.2086, 4.3945]
     matchRadiusM: 100
     note: >-
-      Known as the KMSKA, this is two museums in one: old masters in the historic rooms and moderns in white
-      halls between them. Each has its own stairs.
+      The KMSKA is two museums in one, each with its own stairs. Tell an attendant whether you want the “oude
+      meesters” or the “moderne meesters” before you climb. Put large bags in a locker, and take care on the
+      dazzling white steps.
     phrases:
       where-fouquet-red:
         target: Waar is de rode en blauwe Madonna van Fouquet?
@@ -243,8 +264,8 @@ venues:
         target: Is de toren met zicht op de Schelde open?
         english: Is the tower overlooking the Scheldt open?
         responses:
-          - target: Ja, na uw bezoek.
-            meaning: Yes, after your visit.
+          - target: Ja, u kunt er na uw bezoek op.
+            meaning: Yes, you can go up after your visit.
           - target: Nee, de trappen zijn te glad.
             meaning: No, the steps are too slippery.
   zoo-antwerpen:
@@ -254,8 +275,9 @@ venues:
     position: [51.2163, 4.4237]
     matchRadiusM: 250
     note: >-
-      This nineteenth-century zoo is right beside the central station. Its old animal houses are monuments in
-      themselves.
+      Antwerpers call it “de Zoo”, rhyming with “go”, and the gate is on Astridplein beside the station. Ask
+      there for the feeding times, the “voedertijden”. The old animal houses are monuments; do not tap the
+      glass or use flash inside.
     phrases:
       where-okapis:
         target: Waar zitten de okapi’s?
@@ -271,8 +293,8 @@ venues:
         responses:
           - target: Ga eens kijken bij de giraffen.
             meaning: Go and see the giraffes.
-          - target: De heel grote.
-            meaning: The really big ones.
+          - target: Vooral grote dieren uit Afrika.
+            meaning: Mostly large African animals.
       when-penguins-fed:
         target: Wanneer krijgen de pinguïns eten?
         english: When are the penguins fed?
@@ -285,7 +307,7 @@ venues:
         target: Geldt dit ticket ook voor Planckendael?
         english: Is this ticket valid for Planckendael too?
         responses:
-          - target: Nee, enkel een abonnement.
+          - target: Nee, dat kan enkel met een abonnement.
             meaning: No, only a membership is.
           - target: Nee, dat park ligt bij Mechelen.
             meaning: No, that park is near Mechelen.
@@ -295,8 +317,9 @@ venues:
     kind: Castle
     position: [51.2227, 4.3974]
     note: >-
-      The riverside fortress now houses the visitor centre. The giant at the foot of the ramp is Lange Wapper,
-      a local bogeyman.
+      The riverside fortress is now the city’s visitor centre, so this is the place to ask for a “stadsplan”
+      or a guided walk. Walk up the ramp past the giant Lange Wapper. Ask for the “dakterras” if you want only
+      the view; the exhibition has its own ticket.
     phrases:
       who-giant-front:
         target: Wie is die reus voor de poort?
@@ -304,8 +327,8 @@ venues:
         responses:
           - target: Lange Wapper, een plaaggeest.
             meaning: Lange Wapper, a trickster.
-          - target: Hij jaagt dronkaards schrik aan.
-            meaning: He frightens drunkards.
+          - target: Lange Wapper, de schrik van de dronkaards.
+            meaning: Lange Wapper, the terror of drunkards.
       castle-roof-terrace:
         target: Is het dakterras van de burcht gratis?
         english: Is the castle’s roof terrace free?
@@ -335,8 +358,9 @@ venues:
     scenario: museum
     position: [51.2168, 4.3997]
     note: >-
-      The fashion museum sits among designers’ shops on the Nationalestraat. Textiles are fragile, so displays
-      change often.
+      Displays at the fashion museum change often, so ask which designers are on show before you pay. Many
+      garments stand without glass: keep your hands and bag well clear. Say “de Antwerpse Zes” for the Antwerp
+      Six.
     phrases:
       work-antwerp-six:
         target: Is er werk van de Antwerpse Zes te zien?
@@ -347,11 +371,11 @@ venues:
           - target: Een paar silhouetten.
             meaning: A few outfits.
       pieces-margiela:
-        target: Heeft u stukken van Margiela?
+        target: Hebt u stukken van Margiela?
         english: Do you have pieces by Margiela?
         responses:
-          - target: Veel, maar niet alles staat uit.
-            meaning: Many, but not all are out.
+          - target: Ja, veel, maar niet alles wordt getoond.
+            meaning: Yes, many, but not all are on display.
           - target: Kijk ook eens in de bibliotheek.
             meaning: Have a look in the library too.
       fashion-academy-building:
@@ -375,7 +399,9 @@ venues:
     scenario: museum
     position: [51.2214, 4.3982]
     note: >-
-      This museum near the Grote Markt covers diamonds, jewellery and silver. It does not value stones.
+      This museum of diamonds, jewellery and silver is best with its audio guide, so ask for “Engels” at the
+      desk. Staff do not value stones. If you plan to buy one, ask them how to recognise a certified Antwerp
+      jeweller.
     phrases:
       how-brilliant-cut:
         target: Hoe wordt een briljant geslepen?
@@ -394,21 +420,21 @@ venues:
           - target: Deze zeker wel.
             meaning: These certainly are.
       ring-valued:
-        target: Kunt u mijn ring laten schatten?
-        english: Can you have my ring valued?
+        target: Kan ik mijn ring hier laten schatten?
+        english: Can I have my ring valued here?
         responses:
           - target: Nee, dat doen wij niet.
             meaning: No, we don’t do that.
-          - target: Ga naar een erkende juwelier.
-            meaning: Go to a certified jeweller.
+          - target: Daarvoor gaat u best naar een erkende juwelier.
+            meaning: You’d best go to a certified jeweller for that.
       where-antwerp-silver:
         target: Waar staat het Antwerpse zilver?
         english: Where’s the Antwerp silver?
         responses:
           - target: In de volgende ruimte.
             meaning: In the next room.
-          - target: Zoek het handje als keurmerk.
-            meaning: Look for the little hand hallmark.
+          - target: Hier, u herkent het aan het handje als keurmerk.
+            meaning: Here; you can tell it by the little hand hallmark.
   middelheimmuseum:
     name: Middelheimmuseum
     scenario: museum
@@ -428,8 +454,8 @@ venues:
           - target: Ik zet een kruisje op uw plan.
             meaning: I’ll put a cross on your map.
       how-find-bent:
-        target: Hoe vind ik de kromme zeilboot?
-        english: How do I find the bent sailing boat?
+        target: Waar vind ik de kromme zeilboot?
+        english: Where do I find the bent sailing boat?
         responses:
           - target: Aan de rand van het water.
             meaning: At the edge of the water.
@@ -449,7 +475,7 @@ venues:
         responses:
           - target: Ja, daar staat nog veel.
             meaning: Yes, there’s lots more there.
-          - target: Ja, maar het sluit bij schemer.
+          - target: Ja, maar het sluit als het donker wordt.
             meaning: Yes, but it closes at dusk.
   de-koninck:
     name: De Koninck
@@ -488,7 +514,7 @@ venues:
         target: Waar zit de kaaswinkel op het terrein?
         english: Where’s the cheese shop on the site?
         responses:
-          - target: Over de binnenkoer.
+          - target: Aan de overkant van de binnenkoer.
             meaning: Across the courtyard.
           - target: Die is vandaag gesloten.
             meaning: It’s closed today.
@@ -497,8 +523,9 @@ venues:
     scenario: brown_cafe
     position: [51.2216, 4.3997]
     note: >-
-      This plain old pub stands beside the town hall on the Grote Markt. Councillors, newlyweds and regulars
-      all drink the same beer.
+      Councillors, newlyweds and regulars share this plain pub beside the town hall. Ask for a “bolleke”, the
+      local amber ale, or a “pintje” of lager. Sit down and a waiter will come; speak Dutch or English rather
+      than French.
     phrases:
       why-clock-say:
         target: Waarom staat de klok op vijf voor twaalf?
@@ -517,8 +544,8 @@ venues:
           - target: Buiten is het direct afrekenen.
             meaning: Outside you pay straight away.
       serve-yellow-elixir:
-        target: Schenkt u het gele elixir van Antwerpen?
-        english: Do you serve the yellow Elixir d’Anvers?
+        target: Hebt u dat gele elixir van Antwerpen?
+        english: Do you have the yellow Elixir d’Anvers?
         responses:
           - target: Ja, puur of met ijs?
             meaning: Yes, neat or with ice?
@@ -537,8 +564,9 @@ venues:
     scenario: restaurant
     position: [51.2208, 4.4017]
     note: >-
-      This ivy-covered tavern beside the cathedral is crammed with statues of saints. It serves Flemish
-      standards and abbey beers.
+      This ivy-covered tavern beside the cathedral is crammed with statues of saints. Wait to be shown a table
+      and leave the statues untouched. Order “stoofvlees”, beef stewed in beer, and ask the waiter which abbey
+      beer goes with it.
     phrases:
       where-all-these:
         target: Waar komen al die heiligen vandaan?
@@ -546,8 +574,8 @@ venues:
         responses:
           - target: Uit kerken en van rommelmarkten.
             meaning: From churches and flea markets.
-          - target: Ze zijn jarenlang verzameld.
-            meaning: They were collected over years.
+          - target: Van overal, we verzamelen ze al jaren.
+            meaning: From all over; we’ve collected them for years.
       what-eleventh-commandment:
         target: Wat is het elfde gebod?
         english: What is the eleventh commandment?
@@ -589,13 +617,13 @@ venues:
           - target: Lekker met goede boter.
             meaning: It’s good with real butter.
       antwerp-hand-biscuits:
-        target: Heeft u Antwerpse handjes?
+        target: Hebt u Antwerpse handjes?
         english: Do you have Antwerp hand biscuits?
         responses:
           - target: Ja, in een zakje.
             meaning: Yes, in a bag.
-          - target: Nu even niet meer.
-            meaning: None left just now.
+          - target: Die zijn juist op.
+            meaning: They’ve just run out.
       bake-sausage-rolls:
         target: Bakt u worstenbrood voor Verloren Maandag?
         english: Do you bake sausage rolls for Lost Monday?
@@ -633,8 +661,8 @@ venues:
         target: Hoe pikant is de samoeraisaus?
         english: How hot is the samurai sauce?
         responses:
-          - target: Goed pikant.
-            meaning: Properly hot.
+          - target: Redelijk pikant, hoor.
+            meaning: Pretty hot, mind.
           - target: Neem andalouse, die is zachter.
             meaning: Have andalouse, it’s milder.
       curryworst-same-frikandel:
@@ -659,8 +687,9 @@ venues:
     kind: Church
     position: [51.221, 4.4048]
     note: >-
-      Rubens helped decorate this Baroque Jesuit church. It stands on a quiet square, and is closed to
-      sightseers during Mass.
+      Rubens helped decorate this Baroque church, which locals shorten to “de Carolus”. Ask the volunteer by
+      the door whether the “Mariakapel” is open. During Mass, either take a seat and stay or come back later,
+      and put the camera away.
     phrases:
       altarpiece-really-swapped:
         target: Kan het altaarstuk echt gewisseld worden?
@@ -671,21 +700,21 @@ venues:
           - target: Een paar keer per jaar.
             meaning: A few times a year.
       what-happened-rubens:
-        target: Wat gebeurde er met de plafonds van Rubens?
+        target: Wat is er met de plafonds van Rubens gebeurd?
         english: What happened to Rubens’s ceilings?
         responses:
           - target: Verbrand na een blikseminslag.
             meaning: They burned after a lightning strike.
-          - target: Er zijn enkel schetsen over.
-            meaning: Only sketches remain.
+          - target: Die zijn verloren, er blijven enkel schetsen over.
+            meaning: They were lost; only sketches remain.
       marble-lady-chapel:
         target: Is de marmeren Mariakapel open?
         english: Is the marble Lady Chapel open?
         responses:
-          - target: Ja, rechts opzij.
+          - target: Ja, aan de rechterkant.
             meaning: Yes, off to the right.
-          - target: U mag door het hek kijken.
-            meaning: You may look through the gate.
+          - target: Nee, maar u mag door het hek kijken.
+            meaning: No, but you may look through the gate.
       when-artists-mass:
         target: Wanneer is de artiestenmis?
         english: When is the artists’ Mass?
@@ -700,8 +729,9 @@ venues:
     kind: Church
     position: [51.224, 4.4013]
     note: >-
-      This former Dominican church near the docks is rich in Baroque paintings and carving. Volunteers welcome
-      visitors, mainly in the afternoon.
+      Volunteers welcome visitors to this former Dominican church and enjoy being asked about its paintings.
+      Ask for the “Calvarietuin”, the statue garden that is easy to miss. Keep to its path, and do not walk
+      about during a service.
     phrases:
       how-into-calvary:
         target: Hoe kom ik in de Calvarietuin?
@@ -728,7 +758,7 @@ venues:
           - target: Ja, de keizer nam hem mee.
             meaning: Yes, the emperor took it.
       who-saved-art:
-        target: Wie redde de kunst bij de brand?
+        target: Wie heeft de kunstwerken uit de brand gered?
         english: Who saved the art in the fire?
         responses:
           - target: De hele buurt hielp mee.
@@ -742,7 +772,8 @@ venues:
     position: [51.189, 4.4505]
     matchRadiusM: 1000
     note: >-
-      Locals call this very small airport Deurne, after its district. Berchem is the nearest main-line station.
+      Tell a taxi driver “luchthaven Deurne”, or you may be taken to Brussels Airport. The terminal is tiny
+      and desks open only around flights. For onward trains, ask for the bus to Berchem station.
     phrases:
       bus-berchem-station:
         target: Rijdt er een bus naar station Berchem?
@@ -766,8 +797,8 @@ venues:
         responses:
           - target: Ja, er komt een bus.
             meaning: Yes, a bus is coming.
-          - target: Nee, hij landt gewoon hier.
-            meaning: No, it’s landing here as normal.
+          - target: Nee, het vliegtuig landt gewoon hier.
+            meaning: No, the plane’s landing here as normal.
       where-museum-biplanes:
         target: Waar is het museum met de dubbeldekkers?
         english: Where’s the museum with the biplanes?

@@ -1,4 +1,5 @@
 name: Bruges
+localName: Brugge
 countryCode: BE
 position: [51.2089, 3.2242]
 radiusKm: 16
@@ -26,8 +27,8 @@ venues:
         responses:
           - target: Zaterdag in de voormiddag.
             meaning: On Saturday morning.
-          - target: Nu hoort u de trommel.
-            meaning: What you hear now is the automatic drum.
+          - target: Straks pas, wat u nu hoort is de speeltrommel.
+            meaning: Not until later; what you hear now is the automatic drum.
       what-was-kept:
         target: Wat lag er in de schatkamer?
         english: What was kept in the treasury?
@@ -44,13 +45,22 @@ venues:
             meaning: On a clear day, the cranes of Zeebrugge.
           - target: Vandaag niet, het is te grijs.
             meaning: Not today, it’s too grey.
+      next-climb:
+        target: Wanneer kunnen we ten vroegste de toren op?
+        english: What’s the earliest we can go up the tower?
+        responses:
+          - target: Binnen een halfuur is er nog plaats.
+            meaning: There’s still room in half an hour.
+          - target: Vandaag is alles volzet.
+            meaning: Everything’s full today.
   groeningemuseum:
     name: Groeningemuseum
     scenario: museum
     position: [51.2058, 3.2266]
     note: >-
-      This compact museum holds the Flemish Primitives, set back in a garden off the Dijver. The desk is
-      called the “onthaal”, as everywhere in Flanders.
+      The home of the Flemish Primitives is set back in a garden off the Dijver. Ask at the “onthaal”, the
+      reception desk, whether the Van Eyck you came for is hanging. The detail tempts people close, so keep
+      your hands behind you and use no flash.
     phrases:
       where-madonna-canon:
         target: Waar hangt de Madonna met kanunnik Van der Paele?
@@ -69,7 +79,7 @@ venues:
           - target: Ja, het staat op de lijst.
             meaning: Yes, it says so on the frame.
       judgement-cambyses-too:
-        target: Is het Oordeel van Cambyses te eng voor kinderen?
+        target: Is het Oordeel van Cambyses te griezelig voor kinderen?
         english: Is The Judgement of Cambyses too frightening for children?
         responses:
           - target: Het is nogal gruwelijk.
@@ -77,7 +87,7 @@ venues:
           - target: U kunt die zaal overslaan.
             meaning: You can skip that room.
       anything-bosch-too:
-        target: Heeft u ook iets van Bosch?
+        target: Hebt u ook iets van Bosch?
         english: Do you have anything by Bosch too?
         responses:
           - target: Ja, het Laatste Oordeel.
@@ -90,8 +100,9 @@ venues:
     kind: Church
     position: [51.2047, 3.2244]
     note: >-
-      The nave is free, but Michelangelo’s Madonna and the ducal tombs are in a ticketed section. Visits stop
-      during services.
+      The nave is free, but Michelangelo’s Madonna and the ducal tombs are in a ticketed section. Ask for the
+      “museumgedeelte” and check where tickets are sold before you queue. Visits stop during services, and
+      hats come off at the door.
     phrases:
       need-ticket-michelangelo:
         target: Heb ik een ticket nodig voor de Madonna van Michelangelo?
@@ -121,7 +132,7 @@ venues:
         target: Hoe kom ik bij het bruggetje achter de kerk?
         english: How do I get to the little bridge behind the church?
         responses:
-          - target: Buiten rond het koor.
+          - target: Langs buiten, rond het koor.
             meaning: Outside, round the choir.
           - target: Langs het Gruuthuse.
             meaning: Past the Gruuthuse.
@@ -162,7 +173,7 @@ venues:
         target: Op welke dag is de processie?
         english: Which day is the procession?
         responses:
-          - target: Op Hemelvaart.
+          - target: Op Hemelvaartsdag.
             meaning: On Ascension Day.
           - target: In het voorjaar, hier is een folder.
             meaning: In spring; here’s a leaflet.
@@ -199,20 +210,21 @@ venues:
           - target: Ja, de zusters verzorgden hen.
             meaning: Yes, the sisters nursed them.
       memling-paint-hospital:
-        target: Schilderde Memling dit voor het hospitaal?
+        target: Heeft Memling dit voor het hospitaal geschilderd?
         english: Did Memling paint this for the hospital?
         responses:
           - target: Ja, voor het altaar hier.
             meaning: Yes, for the altar here.
-          - target: Dit portret kwam later.
-            meaning: This portrait came later.
+          - target: Nee, dit portret is hier later beland.
+            meaning: No, this portrait ended up here later.
   gruuthusemuseum:
     name: Gruuthusemuseum
     scenario: museum
     position: [51.2051, 3.2249]
     note: >-
-      This palace of a wealthy Bruges family tells the city’s story through tapestries, lace and manuscripts.
-      Its private chapel looks straight into the church next door.
+      This palace of a wealthy Bruges family is pronounced “KHRUET-hue-zuh”. Buy your ticket in the pavilion
+      in the courtyard before going to the door. Ask for the “bidkapel”, and whisper there: it opens straight
+      into the church next door.
     phrases:
       where-oratory-overlooking:
         target: Waar is de bidkapel met zicht op de kerk?
@@ -246,6 +258,14 @@ venues:
             meaning: This series was.
           - target: Dat staat in het boekje.
             meaning: It’s in the booklet.
+      ticket-with-church:
+        target: Is er een combiticket met de kerk hiernaast?
+        english: Is there a joint ticket with the church next door?
+        responses:
+          - target: Dat kijk ik even voor u na.
+            meaning: I’ll just check that for you.
+          - target: Ja, dan ziet u ook de Madonna van Michelangelo.
+            meaning: Yes, then you see Michelangelo’s Madonna too.
   stadhuis:
     name: Stadhuis
     localName: Stadhuis van Brugge
@@ -253,36 +273,37 @@ venues:
     kind: Town hall
     position: [51.2082, 3.2274]
     note: >-
-      Bruges has been governed from this building on the Burg for over six centuries. The Gothic Hall upstairs
-      is still used for weddings.
+      Bruges has been governed from this building for over six centuries. The hall upstairs is still used for
+      weddings, so ask whether the “Gotische Zaal” is open before you pay. Let a wedding party have the steps,
+      and keep out of their photographs.
     phrases:
       gothic-hall-free:
-        target: Is de Gotische Zaal vrij?
-        english: Is the Gothic Hall free to visit now?
+        target: Kan ik de Gotische Zaal nu bezoeken?
+        english: Can I visit the Gothic Hall now?
         responses:
           - target: Ja, de trap op.
             meaning: Yes, up the stairs.
-          - target: Er is een trouw bezig.
-            meaning: There’s a wedding going on.
+          - target: Nu niet, er is een trouw bezig.
+            meaning: Not now, there’s a wedding going on.
       what-story-murals:
-        target: Wat vertellen de muurschilderingen?
-        english: What story do the murals tell?
+        target: Wat stellen de muurschilderingen voor?
+        english: What do the murals show?
         responses:
           - target: De geschiedenis van Brugge.
             meaning: The history of Bruges.
-          - target: Begin bij de Guldensporenslag.
-            meaning: Start with the Battle of the Golden Spurs.
+          - target: Onder andere de Guldensporenslag.
+            meaning: The Battle of the Golden Spurs, among other things.
       where-charles-v:
         target: Waar is de schouw van keizer Karel?
         english: Where’s the Charles V fireplace?
         responses:
           - target: Hiernaast, in het Brugse Vrije.
             meaning: Next door, in the Brugse Vrije.
-          - target: Dat is een andere ingang.
-            meaning: That’s a different entrance.
+          - target: Daarvoor moet u een andere ingang nemen.
+            meaning: You need a different entrance for that.
       who-statues-front:
-        target: Wie zijn de beelden op de gevel?
-        english: Who are the statues on the front?
+        target: Wie stellen de beelden op de gevel voor?
+        english: Who do the statues on the front represent?
         responses:
           - target: Graven en gravinnen van Vlaanderen.
             meaning: Counts and countesses of Flanders.
@@ -336,8 +357,9 @@ venues:
     kind: Brewery
     position: [51.2025, 3.2242]
     note: >-
-      This family brewery on the Walplein pipes its beer under the city to the bottling plant. The tour has
-      many steep steps and ends with a glass.
+      Book the tour of this family brewery in your language, and tell the guide if steep steps are difficult.
+      Keep your ticket for the glass at the end. At the bar, ask for a “Brugse Zot”; the “Straffe Hendrik” is
+      much stronger.
     phrases:
       brugse-zot-draught:
         target: Een Brugse Zot van het vat, alstublieft.
@@ -351,8 +373,8 @@ venues:
         target: Hoe zwaar is de Straffe Hendrik?
         english: How strong is the Straffe Hendrik?
         responses:
-          - target: Negen graden, de tripel.
-            meaning: Nine per cent, the tripel.
+          - target: De tripel heeft negen graden.
+            meaning: The tripel is nine per cent.
           - target: De donkere is nog straffer.
             meaning: The dark one’s even stronger.
       see-beer-pipeline:
@@ -401,8 +423,8 @@ venues:
         responses:
           - target: In de winter wel.
             meaning: In winter it does.
-          - target: Zet u er maar dichtbij.
-            meaning: Sit yourself close to it.
+          - target: Ja, zet u er maar dicht bij.
+            meaning: Yes, sit yourself close to it.
       inn-its-own:
         target: Heeft de herberg een eigen bier?
         english: Does the inn have its own beer?
@@ -416,8 +438,9 @@ venues:
     scenario: bar
     position: [51.2085, 3.2261]
     note: >-
-      This small pub hides down an alley between the Markt and the Burg. The house tripel is about eleven per
-      cent, and staff limit how many you may have.
+      Look for the narrow alley off Breidelstraat, then find a seat, upstairs if need be, and wait to be
+      served. Ask for a “tripel van het huis”, which comes with cubes of cheese. It is about eleven per cent,
+      so do not argue when staff stop at three.
     phrases:
       two-house-tripels:
         target: Twee tripels van het huis, alstublieft.
@@ -460,31 +483,31 @@ venues:
       choose; each beer has its own glass.
     phrases:
       pick-west-flemish:
-        target: Kiest u een West-Vlaams bier voor mij?
-        english: Will you pick a West Flemish beer for me?
+        target: Kunt u mij een West-Vlaams bier aanraden?
+        english: Can you recommend a West Flemish beer?
         responses:
           - target: Mag het wat zurig zijn?
             meaning: Can it be a bit sour?
           - target: Dan breng ik een oud bruin.
             meaning: Then I’ll bring an old brown ale.
       which-trappist-beers:
-        target: Welke trappisten staan er in het boek?
-        english: Which Trappist beers are in the book?
+        target: Welke trappisten staan er op de bierkaart?
+        english: Which Trappist beers are on the beer list?
         responses:
           - target: Bijna alle Belgische.
             meaning: Nearly all the Belgian ones.
           - target: Westvleteren hebben we niet.
             meaning: We don’t have Westvleteren.
       should-yeast-go:
-        target: Moet de gist mee in het glas?
-        english: Should the yeast go into the glass?
+        target: Moet ik de gist mee uitschenken?
+        english: Should I pour the yeast in too?
         responses:
           - target: Zoals u wilt.
             meaning: As you like.
           - target: Laat een bodempje in de fles.
             meaning: Leave a little in the bottle.
       aged-orval:
-        target: Heeft u een oudere Orval?
+        target: Hebt u een oudere Orval?
         english: Do you have an aged Orval?
         responses:
           - target: Ik kijk eens in de kelder.
@@ -497,8 +520,9 @@ venues:
     kind: Chocolatier
     position: [51.2059, 3.2232]
     note: >-
-      Dominique Persoone’s shop is known for pralines with unexpected savoury fillings. In Belgium a “praline”
-      is any filled chocolate, and a gift box is a “ballotin”.
+      In Belgium a “praline” is any filled chocolate, and a gift box is a “ballotin”. Give the weight first,
+      then point while the assistant fills it. Dominique Persoone’s fillings include savoury surprises, so say
+      if you want only classic ones.
     phrases:
       what-strangest-chocolate:
         target: Wat is uw vreemdste praline?
@@ -578,19 +602,20 @@ venues:
     kind: Windmill
     position: [51.2143, 3.2385]
     note: >-
-      This wooden post mill stands on its original spot on the ramparts. It opens in the warmer months, and
-      the outside stair is almost a ladder.
+      This wooden post mill opens in the warmer months. The outside stair is almost a ladder: wait until it is
+      clear and come down backwards. Ask the “molenaar” before going near the machinery, and stay well away
+      from turning sails.
     phrases:
       mill-ramparts-still:
-        target: Maalt de molen op de vest nog graan?
-        english: Does the mill on the ramparts still grind grain?
+        target: Wordt er in deze molen nog graan gemalen?
+        english: Is grain still ground in this mill?
         responses:
           - target: Als er genoeg wind staat.
             meaning: If there’s enough wind.
           - target: Ja, de molenaar is boven.
             meaning: Yes, the miller’s upstairs.
       should-go-down:
-        target: Moet ik achteruit de trap af?
+        target: Moet ik achterwaarts de trap af?
         english: Should I go down the steps backwards?
         responses:
           - target: Ja, zoals op een ladder.
@@ -651,7 +676,7 @@ venues:
         target: Hoe geraak ik in Damme?
         english: How do I get to Damme?
         responses:
-          - target: Het mooist is per fiets.
+          - target: Het mooiste is met de fiets.
             meaning: By bike is nicest.
-          - target: Er rijden maar weinig bussen.
-            meaning: There are only a few buses.
+          - target: Met de bus, maar er rijden er niet veel.
+            meaning: By bus, but there aren’t many.

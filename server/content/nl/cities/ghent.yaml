@@ -1,4 +1,5 @@
 name: Ghent
+localName: Gent
 countryCode: BE
 position: [51.0543, 3.725]
 radiusKm: 10
@@ -9,8 +10,9 @@ venues:
     kind: Castle
     position: [51.0573, 3.7207]
     note: >-
-      The Castle of the Counts has a one-way route with spiral stairs and open battlements. Its audio guide is
-      deliberately comic.
+      Take the deliberately comic audio guide at the gate of the Castle of the Counts, and ask for “Engels”.
+      The route is one-way, up spiral stairs and along open walls. Leave pushchairs below and keep children
+      beside you.
     phrases:
       funny-audio-guide:
         target: Is de grappige audiogids er in het Engels?
@@ -18,7 +20,7 @@ venues:
         responses:
           - target: Ja, en even grappig.
             meaning: Yes, and it’s just as funny.
-          - target: Ja, hij zit bij de prijs.
+          - target: Ja, die is inbegrepen in de prijs.
             meaning: Yes, it’s included.
       go-battlements:
         target: Mogen we op de kantelen?
@@ -32,8 +34,8 @@ venues:
         target: Hebben studenten de burcht echt bezet?
         english: Did students really occupy the castle?
         responses:
-          - target: Ja, voor de bierprijs.
-            meaning: Yes, over the price of beer.
+          - target: Ja, uit protest tegen de bierprijs.
+            meaning: Yes, in protest at the price of beer.
           - target: Ja, dat vieren ze nog elk jaar.
             meaning: Yes, they still celebrate it every year.
       which-count-built:
@@ -44,14 +46,23 @@ venues:
             meaning: Philip of Alsace.
           - target: Dat hoort u bij het eerste nummer.
             meaning: You’ll hear that at the first stop.
+      leave-pushchair:
+        target: Kan de buggy beneden blijven terwijl we de burcht bezoeken?
+        english: Can the pushchair stay down here while we visit the castle?
+        responses:
+          - target: Ja, zet hem maar aan het onthaal.
+            meaning: Yes, just leave it at reception.
+          - target: Dat is het beste, want het zijn veel trappen.
+            meaning: That’s best, as there are a lot of stairs.
   sint-baafskathedraal:
     name: Sint-Baafskathedraal
     scenario: museum
     kind: Cathedral
     position: [51.053, 3.7271]
     note: >-
-      The cathedral is free, but the Van Eycks’ altarpiece needs a timed ticket. Some panels may be away for
-      restoration.
+      The cathedral is free, but the Van Eycks’ altarpiece needs a timed ticket. Ask for “het Lam Gods”, as
+      nobody here calls it the Ghent Altarpiece, and check whether panels are away for restoration. Keep your
+      voice low in front of it.
     phrases:
       ticket-ghent-altarpiece:
         target: Een ticket voor het Lam Gods, alstublieft.
@@ -62,8 +73,8 @@ venues:
           - target: Er is pas plaats om drie uur.
             meaning: There’s no space until three.
       all-panels-moment:
-        target: Zijn alle panelen nu aanwezig?
-        english: Are all the panels here at the moment?
+        target: Zijn alle panelen nu te zien?
+        english: Are all the panels on view at the moment?
         responses:
           - target: Enkele worden gerestaureerd.
             meaning: A few are being restored.
@@ -91,14 +102,15 @@ venues:
     kind: Tower
     position: [51.0536, 3.7249]
     note: >-
-      The belfry is entered through the Cloth Hall. A lift covers most of the height, but only after a flight
-      of stairs.
+      Enter the belfry through the Cloth Hall, the “Lakenhalle”. Ask at the desk about the lift, which starts
+      only after a flight of stairs. The gallery at the top is very narrow, so move round the same way as
+      everyone else.
     phrases:
       where-old-dragon:
         target: Waar staat de oude draak?
         english: Where’s the old dragon?
         responses:
-          - target: Binnen, op het eerste verdiep.
+          - target: Binnen, op de eerste verdieping.
             meaning: Inside, on the first floor.
           - target: Die op de spits is nieuwer.
             meaning: The one on the spire is newer.
@@ -122,7 +134,7 @@ venues:
         target: Gaat de lift tot aan de omloop?
         english: Does the lift go right to the gallery?
         responses:
-          - target: Bijna, er blijven wat treden.
+          - target: Bijna, daarna zijn het nog een paar treden.
             meaning: Nearly; a few steps remain.
           - target: Ja, maar eerst moet u een trap op.
             meaning: Yes, but there’s a staircase first.
@@ -131,8 +143,9 @@ venues:
     scenario: museum
     position: [51.0381, 3.724]
     note: >-
-      The MSK stands at the edge of the Citadelpark. It is known for Bosch and for hosting the restoration of
-      the Ghent Altarpiece.
+      Ask for “het MSK”, letter by letter, to avoid being sent to the SMAK opposite. Take a plan at the desk,
+      as rooms go by both numbers and letters. If restorers are working behind the glass, watch without
+      tapping or using flash.
     phrases:
       ghent-altarpiece-still:
         target: Wordt hier nog aan het Lam Gods gewerkt?
@@ -172,7 +185,9 @@ venues:
     scenario: museum
     position: [51.038, 3.7227]
     note: >-
-      The city’s contemporary art museum faces the fine arts museum. Say its initials as one word, “smak”.
+      Say the initials of the contemporary art museum as one word, “smak”. Displays change completely, so ask
+      at the desk what is on before paying. Some works may be walked through and others not; check with an
+      attendant first.
     phrases:
       anything-panamarenko-show:
         target: Hangt er iets van Panamarenko?
@@ -186,18 +201,18 @@ venues:
         target: Wie was Jan Hoet?
         english: Who was Jan Hoet?
         responses:
-          - target: Onze stichter.
-            meaning: Our founder.
-          - target: De man naar wie het plein heet.
-            meaning: The man the square is named after.
+          - target: Onze eerste directeur.
+            meaning: Our first director.
+          - target: De stichter, het plein is naar hem genoemd.
+            meaning: The founder; the square is named after him.
       broodthaers-pot-mussels:
-        target: Heeft u de mosselpot van Broodthaers?
+        target: Hebt u de mosselpot van Broodthaers?
         english: Do you have Broodthaers’s pot of mussels?
         responses:
           - target: Ja, die is van ons.
             meaning: Yes, that’s ours.
-          - target: Ja, maar hij reist veel.
-            meaning: Yes, but it travels a lot.
+          - target: Ja, maar die wordt vaak uitgeleend.
+            meaning: Yes, but it’s often out on loan.
       walk-through-installation:
         target: Mag ik door deze installatie lopen?
         english: May I walk through this installation?
@@ -212,8 +227,9 @@ venues:
     position: [51.044, 3.7175]
     matchRadiusM: 100
     note: >-
-      The city museum occupies the old Bijloke abbey. It is a good first stop, beginning with a huge aerial
-      photograph that you walk on.
+      The city museum in the old Bijloke abbey begins with a huge aerial photograph that you walk on. Put on
+      shoe covers if they are offered, and ask an attendant to help you find your street. Follow the
+      “parcours” signs round the cloister.
     phrases:
       where-hotel-aerial:
         target: Waar ligt mijn hotel op de luchtfoto?
@@ -229,8 +245,8 @@ venues:
         responses:
           - target: Door een straf van keizer Karel.
             meaning: Because of a punishment by Charles V.
-          - target: Nu zijn we er fier op.
-            meaning: Now we’re proud of it.
+          - target: Dat was een straf, maar nu zijn we er fier op.
+            meaning: It was a punishment, but now we’re proud of it.
       how-abbey-refectory:
         target: Hoe kom ik in de refter van de abdij?
         english: How do I get to the abbey refectory?
@@ -252,7 +268,9 @@ venues:
     scenario: museum
     position: [51.0574, 3.7236]
     note: >-
-      These whitewashed almshouses display everyday life in Flanders. A small pub opens on to the courtyard.
+      These whitewashed almshouses display everyday life in Flanders. Go through the gate on the Kraanlei and
+      ask at the desk for an English guide. For just a drink, ask for the pub on the “binnenkoer”, the
+      courtyard.
     phrases:
       when-pierke-puppet:
         target: Wanneer speelt Pierke in het poppentheater?
@@ -268,11 +286,11 @@ venues:
         responses:
           - target: Arme bejaarden.
             meaning: Poor elderly people.
-          - target: Het was een godshuis.
-            meaning: It was an almshouse.
+          - target: Armen en zieken, het was een godshuis.
+            meaning: The poor and the sick; it was an almshouse.
       just-go-pub:
-        target: Kan ik enkel naar het café op de binnenkoer?
-        english: Can I just go to the pub in the courtyard?
+        target: Kan ik ook enkel iets drinken in het café op de binnenkoer?
+        english: Can I just have a drink in the courtyard pub?
         responses:
           - target: Ja, zonder ticket.
             meaning: Yes, without a ticket.
@@ -291,8 +309,8 @@ venues:
     scenario: museum
     position: [51.0597, 3.7292]
     note: >-
-      This former cotton mill tells the story of textiles and printing. Start on the top floor, which has a
-      wide view of the towers.
+      Older locals still call this former cotton mill the MIAT. Take the lift to the top floor and work down.
+      Ask at the desk when the looms or presses will run, and keep hands and scarves clear while they do.
     phrases:
       where-smuggled-spinning:
         target: Waar staat de gesmokkelde spinmachine?
@@ -306,8 +324,8 @@ venues:
         target: Draaien de weefgetouwen vandaag?
         english: Are the looms running today?
         responses:
-          - target: Ja, het wordt luid.
-            meaning: Yes, it’ll get loud.
+          - target: Ja, en dat maakt veel lawaai.
+            meaning: Yes, and it’s very noisy.
           - target: Enkel als de vrijwilligers er zijn.
             meaning: Only when the volunteers are in.
       were-those-towels:
@@ -322,8 +340,8 @@ venues:
         target: Werkten er kinderen in deze fabriek?
         english: Did children work in this mill?
         responses:
-          - target: In de katoen was dat gewoon.
-            meaning: It was normal in cotton.
+          - target: Ja, dat was toen heel gewoon.
+            meaning: Yes, it was quite normal then.
           - target: Daar gaat het volgende deel over.
             meaning: The next section is about that.
   sint-pietersabdij:
@@ -333,7 +351,9 @@ venues:
     position: [51.042, 3.7268]
     matchRadiusM: 100
     note: >-
-      This Benedictine abbey hosts exhibitions. Behind it lies a quiet garden with ruins and a vineyard.
+      Exhibitions at this Benedictine abbey are ticketed separately, so say at the desk which you want. Ask
+      for the “abdijtuin” to reach the quiet garden behind. Students picnic on its grass, but leave the vines
+      and ruins alone.
     phrases:
       how-into-abbey:
         target: Hoe geraak ik in de abdijtuin?
@@ -385,10 +405,10 @@ venues:
           - target: Ja, blijf dus op de route.
             meaning: Yes, so keep to the route.
       what-dr-guislain:
-        target: Wat veranderde dokter Guislain?
+        target: Wat heeft dokter Guislain veranderd?
         english: What did Dr Guislain change?
         responses:
-          - target: Hij haalde de kettingen weg.
+          - target: Hij heeft de kettingen afgeschaft.
             meaning: He did away with the chains.
           - target: Hij behandelde patiënten als mensen.
             meaning: He treated patients as people.
@@ -414,8 +434,9 @@ venues:
     kind: Church
     position: [51.054, 3.7229]
     note: >-
-      This grey-blue Gothic church on the Korenmarkt is the first of Ghent’s three towers. Entry is free, and
-      donations help its long restoration.
+      This grey-blue Gothic church is the first of Ghent’s three towers. Walk in quietly, and stand under the
+      tower to see the light come down. A coin in the “offerblok”, the donation box, helps its long
+      restoration.
     phrases:
       why-stone-so:
         target: Waarom is de steen zo blauwgrijs?
@@ -426,21 +447,21 @@ venues:
           - target: Dat is typisch voor de Scheldegotiek.
             meaning: It’s typical of Scheldt Gothic.
       light-come-through:
-        target: Valt het licht door de toren naar binnen?
-        english: Does the light come in through the tower?
+        target: Valt het licht echt door de toren naar binnen?
+        english: Does the light really come in through the tower?
         responses:
           - target: Ja, zoals bij een lantaarn.
             meaning: Yes, like a lantern.
           - target: Ga er eens onder staan.
             meaning: Go and stand under it.
       french-organ-heard:
-        target: Is het Franse orgel te horen?
-        english: Can the French organ be heard?
+        target: Wordt het Franse orgel vandaag bespeeld?
+        english: Is the French organ being played today?
         responses:
           - target: Vandaag speelt er niemand.
             meaning: Nobody’s playing today.
-          - target: Kijk eens op de affiche.
-            meaning: Have a look at the poster.
+          - target: Kijk eens op de affiche aan de ingang.
+            meaning: Have a look at the poster by the entrance.
       where-see-three:
         target: Waar zie ik de drie torens op een rij?
         english: Where can I see the three towers in a row?
@@ -460,9 +481,11 @@ venues:
     phrases:
       which-tram-goes:
         target: Welke tram gaat naar de Korenmarkt?
+        pronunciation: WEL-kuh tram khaat naar duh KOH-ruhn-markt
         english: Which tram goes to the Korenmarkt?
         responses:
           - target: Tram één, normaal gezien.
+            pronunciation: tram ayn nor-MAAL khuh-ZEEN
             meaning: Tram one, normally.
           - target: Er zijn werken, kijk op het bord.
             meaning: There are roadworks; check the board.
@@ -495,8 +518,9 @@ venues:
     scenario: bar
     position: [51.0572, 3.725]
     note: >-
-      This beer pub on the Vrijdagmarkt takes a shoe as the deposit for its tall house glass. The shoe is
-      hoisted to the ceiling in a basket.
+      Order a “Max” in its tall glass and the waiter will ask for a shoe as the deposit, then hoist it to the
+      ceiling. You get it back when you return the glass. The beer is strong and the glass huge; any other
+      beer lets you keep both shoes.
     phrases:
       really-hand-over:
         target: Moet ik echt mijn schoen afgeven?
@@ -515,8 +539,8 @@ venues:
           - target: Dat is meer dan een liter, hoor.
             meaning: That’s more than a litre, mind.
       glass-empty-shoe:
-        target: Het glas is leeg, mag mijn schoen terug?
-        english: The glass is empty. May I have my shoe back?
+        target: Mijn glas is leeg, mag ik mijn schoen terug?
+        english: My glass is empty. May I have my shoe back?
         responses:
           - target: Ik laat de mand zakken.
             meaning: I’ll lower the basket.
@@ -542,8 +566,8 @@ venues:
         target: Een dreupel met vanille, alstublieft.
         english: A shot of vanilla jenever, please.
         responses:
-          - target: Eerste slok aan de toog.
-            meaning: First sip at the counter.
+          - target: De eerste slok drinkt u aan de toog.
+            meaning: You take the first sip at the counter.
           - target: Die is zoet en romig.
             meaning: That one’s sweet and creamy.
       which-grain-jenever:
@@ -576,15 +600,16 @@ venues:
     kind: Mustard shop
     position: [51.0558, 3.7222]
     note: >-
-      This old shop ladles fresh mustard from a wooden barrel into the jar you choose. It is much hotter than
-      it looks.
+      Choose a glass or stoneware jar first, then ask for “mosterd” and watch it ladled from the barrel. It is
+      much hotter than it looks. Ask before photographing the old interior, and pack the jar in hold luggage
+      if you are flying.
     phrases:
       small-jar-mustard:
         target: Een klein potje mosterd uit het vat, graag.
         english: A small jar of mustard from the barrel, please.
         responses:
-          - target: In glas of in steen?
-            meaning: Glass or stoneware?
+          - target: Een glazen of een stenen potje?
+            meaning: A glass or a stoneware jar?
           - target: Ik schep het vers voor u.
             meaning: I’ll ladle it fresh for you.
       refill-stoneware-jar:
@@ -604,8 +629,8 @@ venues:
           - target: Thuis meteen in de frigo.
             meaning: Straight in the fridge at home.
       made-cellar:
-        target: Wordt hij hier in de kelder gemaakt?
-        english: Is it made here in the cellar?
+        target: Wordt de mosterd hier in de kelder gemaakt?
+        english: Is the mustard made here in the cellar?
         responses:
           - target: Ja, onder uw voeten.
             meaning: Yes, under your feet.
@@ -617,8 +642,9 @@ venues:
     kind: Sweet shop
     position: [51.0577, 3.7243]
     note: >-
-      This old-fashioned sweet shop occupies a carved house on the Kraanlei. Ghent’s cone-shaped cuberdons are
-      called “neuzekes”, little noses.
+      Ask for “neuzekes”, little noses, as Ghent calls its cone-shaped cuberdons. Sweets in this carved house
+      are sold by weight, so order in grams and point to the jars rather than reaching. The shop is tiny; wait
+      outside if it is full.
     phrases:
       hundred-grams-cuberdons:
         target: Honderd gram neuzekes, alstublieft.
@@ -657,8 +683,9 @@ venues:
     scenario: restaurant
     position: [51.0527, 3.72]
     note: >-
-      This brasserie fills a cast-iron warehouse down a lane near the Korenmarkt. It is known for oysters and
-      Belgian classics.
+      This brasserie fills a cast-iron warehouse down a lane near the Korenmarkt. Wait at the entrance to be
+      seated, and ask for the “galerij” if you want to look down on the room. Oysters are “holle”, rock, or
+      “platte”, native.
     phrases:
       ghent-waterzooi-menu:
         target: Staat er Gentse waterzooi op de kaart?
@@ -674,16 +701,16 @@ venues:
         responses:
           - target: Ja, volgt u mij.
             meaning: Yes, follow me.
-          - target: Die is enkel vanavond open.
-            meaning: It’s only open this evening.
+          - target: Die gaat vanavond pas open.
+            meaning: It doesn’t open until this evening.
       which-oysters-counter:
-        target: Welke oesters liggen er aan de toog?
-        english: Which oysters are on the counter?
+        target: Welke oesters hebt u vandaag?
+        english: Which oysters do you have today?
         responses:
-          - target: Holle uit Zeeland.
+          - target: Holle oesters uit Zeeland.
             meaning: Rock oysters from Zeeland.
-          - target: Ik breng u een proefbordje.
-            meaning: I’ll bring you a tasting plate.
+          - target: Verschillende, ik breng u een proefbordje.
+            meaning: Several; I’ll bring you a tasting plate.
       shrimp-croquettes-made:
         target: Zijn de garnaalkroketten met grijze garnalen?
         english: Are the shrimp croquettes made with grey shrimps?

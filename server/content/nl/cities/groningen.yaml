@@ -18,24 +18,24 @@ venues:
         responses:
           - target: Online of in het Forum.
             meaning: Online or in the Forum.
-          - target: Niet hier bij het draaihek.
-            meaning: Not here at the turnstile.
+          - target: Niet hier, u moet bij het Forum zijn.
+            meaning: Not here; you need the Forum.
       climb-spire:
         target: Kan ik tot de spits klimmen?
         english: Can I climb to the spire?
         responses:
-          - target: Nee, tot ruim de helft.
+          - target: Nee, tot iets over de helft.
             meaning: No, just over halfway.
           - target: Alleen tot de omloop.
             meaning: Only to the gallery.
       why-called-old:
-        target: Waarom heet hij de oude grijze?
-        english: Why is it called the Old Grey One?
+        target: Waarom wordt de toren de oude grijze genoemd?
+        english: Why is the tower called the Old Grey One?
         responses:
           - target: Door de kleur van de steen.
             meaning: Because of the colour of the stone.
-          - target: Zo noemen Groningers hem liefkozend.
-            meaning: It’s Groningen’s pet name for it.
+          - target: Dat is hier gewoon zijn bijnaam.
+            meaning: That’s just its nickname here.
       those-bullet-holes:
         target: Zijn dat kogelgaten in de klok?
         english: Are those bullet holes in the bell?
@@ -49,8 +49,9 @@ venues:
     scenario: museum
     position: [53.2123, 6.566]
     note: >-
-      This brightly coloured museum sits in the canal opposite the station. Its pavilions were each designed
-      by a different architect.
+      You enter this bright museum from the footbridge opposite the station; cyclists cross it fast. The
+      galleries are down the mosaic staircase, in pavilions by different architects. Ask at the desk which are
+      open, and for “De Ploeg”, the local painters.
     phrases:
       work-de-ploeg:
         target: Hangt er werk van De Ploeg?
@@ -74,8 +75,8 @@ venues:
         responses:
           - target: Ja, net als het gebouw.
             meaning: Yes, like the building.
-          - target: Ja, daar begint alles.
-            meaning: Yes, everything starts there.
+          - target: Ja, en daar begint ook de route.
+            meaning: Yes, and the route starts there too.
       below-water-level:
         target: Lopen we hier onder de waterspiegel?
         english: Are we below water level here?
@@ -90,8 +91,9 @@ venues:
     kind: Cultural centre
     position: [53.2189, 6.5703]
     note: >-
-      This ten-storey public building holds the library, cinemas and the tourist desk. Anyone may ride the
-      escalators to the roof.
+      Walk straight in and ride the escalators to the roof; only the cinemas and exhibitions need tickets. The
+      tourist desk on the ground floor is the place to ask about the Martinitoren. The upper floors are a
+      library, so talk softly there.
     phrases:
       forum-roof-free:
         target: Is het dak van het Forum vrij toegankelijk?
@@ -139,26 +141,26 @@ venues:
         target: Is het plafond van de hal van papier?
         english: Is the hall ceiling made of paper?
         responses:
-          - target: Ja, van geperst papier.
+          - target: Ja, van papier-maché.
             meaning: Yes, papier mâché.
-          - target: Ja, het was jaren verstopt.
-            meaning: Yes, it was hidden for years.
+          - target: Ja, het zat jarenlang achter een verlaagd plafond.
+            meaning: Yes, it was behind a false ceiling for years.
       which-bus-goes:
         target: Welke bus gaat naar de boot naar Schiermonnikoog?
         english: Which bus goes to the Schiermonnikoog ferry?
         responses:
           - target: Die naar Lauwersoog.
             meaning: The one to Lauwersoog.
-          - target: Hij sluit aan op de boot.
-            meaning: It connects with the boat.
+          - target: Die daar, hij sluit aan op de boot.
+            meaning: That one; it connects with the boat.
       how-travel-leer:
         target: Hoe reis ik naar Leer in Duitsland?
         english: How do I travel to Leer in Germany?
         responses:
-          - target: Ik kijk of het trein of bus is.
+          - target: Ik kijk even of er een trein of een bus rijdt.
             meaning: I’ll check whether it’s a train or a bus.
-          - target: Neem uw paspoort mee.
-            meaning: Take your passport.
+          - target: Via Winschoten, en neem uw paspoort mee.
+            meaning: Via Winschoten, and take your passport.
       what-white-horse:
         target: Wat is dat witte paard voor het station?
         english: What’s that white horse outside the station?
@@ -173,8 +175,9 @@ venues:
     position: [53.2171, 6.564]
     matchRadiusM: 120
     note: >-
-      The food market fills the long square in front of the old corn exchange several days a week. Groningers
-      are people of few words, which is not rudeness.
+      Greet the stallholders with “Moi” and say plainly what you want. Groningers are people of few words,
+      which is not rudeness. Ask to taste the “droge worst”, dried sausage with cloves, and watch for bikes
+      along the edges of the square.
     phrases:
       groningen-deep-fried:
         target: Een eierbal, alstublieft.
@@ -201,10 +204,10 @@ venues:
           - target: Gepeld of ongepeld?
             meaning: Peeled or unpeeled?
       which-groningen-spice:
-        target: Welke Groninger koek is met sukade?
+        target: In welke Groninger koek zit sukade?
         english: Which Groningen spice cake has candied peel?
         responses:
-          - target: Deze met het groene etiket.
+          - target: In deze, met het groene etiket.
             meaning: This one with the green label.
           - target: Ik heb alleen nog gember.
             meaning: I only have ginger left.
@@ -214,8 +217,8 @@ venues:
     kind: Garden
     position: [53.2217, 6.569]
     note: >-
-      This walled Renaissance garden lies behind the Prinsenhof. It is free, with hedge tunnels, roses and a
-      sundial over the gate.
+      Enter this walled Renaissance garden by the gate with the sundial, leaving your bike outside. Keep to
+      the paths between the clipped hedges. In fine weather, ask whether the “theeschenkerij” is serving tea.
     phrases:
       how-read-sundial:
         target: Hoe lees ik de zonnewijzer boven de poort?
@@ -223,8 +226,8 @@ venues:
         responses:
           - target: Kijk waar de schaduw valt.
             meaning: See where the shadow falls.
-          - target: Hij kent geen zomertijd.
-            meaning: It doesn’t do summer time.
+          - target: Aan de schaduw, maar hij loopt niet op zomertijd.
+            meaning: By the shadow, but it doesn’t keep summer time.
       tea-kiosk-open:
         target: Is de theeschenkerij open?
         english: Is the tea kiosk open?
@@ -239,8 +242,8 @@ venues:
         responses:
           - target: Het zijn initialen van een stadhouder en zijn vrouw.
             meaning: They’re the initials of a stadtholder and his wife.
-          - target: Van bovenaf ziet u ze beter.
-            meaning: You see them better from above.
+          - target: Dat zijn initialen, van bovenaf ziet u het beter.
+            meaning: They’re initials; you see it better from above.
       walk-through-hedge:
         target: Mag ik door de loofgangen lopen?
         english: May I walk through the hedge tunnels?
@@ -254,8 +257,9 @@ venues:
     scenario: hotel
     position: [53.2211, 6.5693]
     note: >-
-      This hotel occupies a former religious house and stadtholders’ court behind the Martini church. No two
-      rooms are alike.
+      This hotel occupies a former religious house and stadtholders’ court. No two rooms are alike, so ask at
+      reception about steps, low beams and the sound of the Martini bells. If you are driving, ask for
+      directions first, as the centre restricts cars.
     phrases:
       hear-carillon-room:
         target: Hoor ik het carillon op mijn kamer?
@@ -317,8 +321,8 @@ venues:
         target: Heeft Groningen echt geen sluitingstijd?
         english: Does Groningen really have no closing time?
         responses:
-          - target: Klopt, we kiezen zelf.
-            meaning: That’s right, we choose.
+          - target: Klopt, dat bepalen we zelf.
+            meaning: That’s right, we decide for ourselves.
           - target: Wij gaan door tot het leeg is.
             meaning: We go on until it’s empty.
       how-back-grote:
@@ -334,8 +338,9 @@ venues:
     scenario: museum
     position: [53.2184, 6.5627]
     note: >-
-      The university’s small museum hides down a passage off the Oude Kijk in ’t Jatstraat. It includes
-      anatomical specimens, which are not for everyone.
+      Look for the passage off the Oude Kijk in ’t Jatstraat, and ask at the desk for the Aletta Jacobs room.
+      Say if you would rather skip the “anatomische zaal”. Its specimens are human remains, so ask before
+      taking photographs.
     phrases:
       where-aletta-jacobs:
         target: Waar is de kamer van Aletta Jacobs?
@@ -351,15 +356,15 @@ venues:
         responses:
           - target: Ja, van professor Stratingh.
             meaning: Yes, Professor Stratingh’s.
-          - target: Ja, het is maar een model.
-            meaning: Yes, it’s only a model.
+          - target: Ja, maar het is een schaalmodel.
+            meaning: Yes, but it’s a scale model.
       skip-anatomy-room:
         target: Kan ik de anatomische zaal overslaan?
         english: Can I skip the anatomy room?
         responses:
           - target: Ja, neem de andere deur.
             meaning: Yes, take the other door.
-          - target: Natuurlijk, dat doen er meer.
+          - target: Natuurlijk, dat doen wel meer mensen.
             meaning: Of course, others do too.
       anything-feringa-nobel:
         target: Is er iets over de Nobelprijs van Feringa?
@@ -375,15 +380,16 @@ venues:
     kind: Synagogue
     position: [53.2149, 6.5653]
     note: >-
-      This Moorish-style synagogue stands in the old Jewish quarter on the Folkingestraat. Part is still used
-      for worship, so it closes to visitors on the Sabbath.
+      Part of this Moorish-style synagogue is still used for worship, so do not plan a visit on the Sabbath.
+      Volunteers welcome questions and may offer a tour. Men should ask for a “keppeltje”, a skullcap, before
+      entering the prayer area.
     phrases:
       need-wear-skullcap:
         target: Moet ik een keppeltje op?
         english: Do I need to wear a skullcap?
         responses:
-          - target: Mannen graag, hier ligt er één.
-            meaning: Men, please; here’s one.
+          - target: Mannen wel graag, ze liggen hier.
+            meaning: Men should, please; they’re here.
           - target: In dit deel hoeft het niet.
             meaning: There’s no need in this part.
       was-laundry-after:
@@ -425,16 +431,16 @@ venues:
         responses:
           - target: Met de bus, soms met een overstap.
             meaning: By bus, sometimes with a change.
-          - target: Een taxi moet u bellen.
-            meaning: You have to ring for a taxi.
+          - target: Met een taxi, maar die moet u wel bellen.
+            meaning: By taxi, but you have to ring for one.
       terminal-open-between:
         target: Is de terminal open tussen de vluchten?
         english: Is the terminal open between flights?
         responses:
           - target: Overdag meestal.
             meaning: Usually, in the daytime.
-          - target: Niet in de nacht.
-            meaning: Not at night.
+          - target: Ja, alleen niet midden in de nacht.
+            meaning: Yes, just not in the middle of the night.
       those-small-planes:
         target: Zijn die kleine toestellen lesvliegtuigen?
         english: Are those small planes trainers?
@@ -447,8 +453,8 @@ venues:
         target: Gaat er ook een bus naar Assen?
         english: Is there a bus to Assen too?
         responses:
-          - target: Via een overstap.
-            meaning: With a change.
+          - target: Ja, maar dan moet u overstappen.
+            meaning: Yes, but you have to change.
           - target: Met de taxi bent u er sneller.
             meaning: You’ll be there sooner by taxi.
   martinikerk:
@@ -457,11 +463,12 @@ venues:
     kind: Church
     position: [53.2195, 6.569]
     note: >-
-      The city’s oldest church has a celebrated Baroque organ and painted choir. It opens to visitors mainly
-      in summer.
+      The church and its tower have separate entrances and tickets, so say whether you want the “kerk” or the
+      “toren”. Ask the volunteers if the painted choir is open. If the Baroque organ is being played, sit and
+      listen rather than talk.
     phrases:
       schnitger-work-organ:
-        target: Heeft Schnitger aan dit orgel gebouwd?
+        target: Heeft Schnitger aan dit orgel gewerkt?
         english: Did Schnitger work on this organ?
         responses:
           - target: Ja, vader en zoon.
@@ -472,8 +479,8 @@ venues:
         target: Zaten de schilderingen onder de kalk?
         english: Were the paintings under whitewash?
         responses:
-          - target: Ja, eeuwen achtereen.
-            meaning: Yes, for centuries on end.
+          - target: Ja, eeuwenlang.
+            meaning: Yes, for centuries.
           - target: Ja, daardoor zijn ze bewaard.
             meaning: Yes, that’s how they survived.
       into-tower-church:
@@ -482,8 +489,8 @@ venues:
         responses:
           - target: Nee, die ingang is buiten.
             meaning: No, that entrance is outside.
-          - target: Nee, de toren is van de stad.
-            meaning: No, the tower belongs to the city.
+          - target: Nee, daar heeft u een apart kaartje voor nodig.
+            meaning: No, you need a separate ticket for that.
       st-martin-day:
         target: Wordt Sint Maarten hier gevierd?
         english: Is St Martin’s Day celebrated here?
@@ -492,3 +499,11 @@ venues:
             meaning: Yes, on the eleventh of November.
           - target: Ja, met lampionnen.
             meaning: Yes, with paper lanterns.
+      choir-open:
+        target: Mag ik ook het koor in om de schilderingen te zien?
+        english: May I go into the choir to see the paintings too?
+        responses:
+          - target: Ja, loopt u maar door naar achteren.
+            meaning: Yes, just walk through to the back.
+          - target: Nee, daar is nu een bijeenkomst.
+            meaning: No, there’s a meeting in there now.

@@ -8,12 +8,13 @@ venues:
     scenario: museum
     position: [52.3766, 4.6336]
     note: >-
-      The museum occupies a seventeenth-century almshouse round a courtyard. Hals’s great group portraits are
-      the reason to come.
+      The rooms of this old almshouse run in a loop round the courtyard. Ask for the “schuttersstukken”,
+      Hals’s great civic guard portraits, and stand well back to see them whole. Coats and large bags stay in
+      the cloakroom.
     phrases:
       where-hals-civic:
-        target: Waar hangen de schutters van Hals?
-        english: Where are Hals’s civic guards?
+        target: Waar hangen de schuttersstukken van Hals?
+        english: Where are Hals’s civic guard portraits?
         responses:
           - target: Samen in de grote zaal.
             meaning: Together in the great hall.
@@ -41,15 +42,16 @@ venues:
         responses:
           - target: Ja, het oudemannenhuis.
             meaning: Yes, the old men’s home.
-          - target: Ja, hij schilderde ze op hoge leeftijd.
-            meaning: Yes, he painted them in his old age.
+          - target: Ja, Hals schilderde ze toen hij al oud was.
+            meaning: Yes, Hals painted them in his old age.
   teylers-museum:
     name: Teylers Museum
     scenario: museum
     position: [52.3804, 4.6403]
     note: >-
-      The oldest museum in the country keeps its original cases of fossils and instruments. Several rooms rely
-      on daylight, so go early in winter.
+      The country’s oldest museum keeps its original cases, so do not lean on the glass. Take the audio guide,
+      as many labels are antique and handwritten. Ask for the “Ovale Zaal”, and go early in winter because
+      several rooms rely on daylight.
     phrases:
       go-gallery-oval:
         target: Mag ik op de galerij van de Ovale Zaal?
@@ -57,16 +59,16 @@ venues:
         responses:
           - target: Nee, die is te kwetsbaar.
             meaning: No, it’s too fragile.
-          - target: U ziet hem het best van hier.
-            meaning: You see it best from here.
+          - target: Nee, maar vanaf hier ziet u alles goed.
+            meaning: No, but you can see it all well from here.
       great-electrostatic-generator:
         target: Werkt de grote elektriseermachine nog?
         english: Does the great electrostatic generator still work?
         responses:
           - target: We zetten hem niet meer aan.
             meaning: We no longer switch it on.
-          - target: Een replica wel.
-            meaning: A replica does.
+          - target: Deze niet, maar er is een replica die het doet.
+            meaning: Not this one, but there’s a replica that works.
       michelangelo-drawings-view:
         target: Zijn de tekeningen van Michelangelo te zien?
         english: Are the Michelangelo drawings on view?
@@ -83,14 +85,23 @@ venues:
             meaning: In the middle case.
           - target: Daar, het is maar een steentje.
             meaning: There; it’s only a small stone.
+      english-labels:
+        target: Is er Engelse uitleg bij de oude vitrines?
+        english: Is there an English explanation for the old cases?
+        responses:
+          - target: Ja, via de audiotour.
+            meaning: Yes, on the audio guide.
+          - target: Niet op de kaartjes, die zijn nog origineel.
+            meaning: Not on the labels; they’re still the originals.
   grote-of-sint-bavokerk:
     name: Grote of Sint-Bavokerk
     scenario: museum
     kind: Church
     position: [52.381, 4.6373]
     note: >-
-      The great church on the Grote Markt is famous for its Müller organ. Do not confuse it with the domed
-      Catholic cathedral of the same saint.
+      Ask for “de Grote Kerk” or “de oude Bavo”, since the Catholic cathedral has the same saint. The
+      visitors’ door is among the little shops built against the wall. During a recital on the Müller organ,
+      stay seated until the piece ends.
     phrases:
       mozart-play-organ:
         target: Heeft Mozart op dit orgel gespeeld?
@@ -130,12 +141,13 @@ venues:
     kind: Historic house
     position: [52.3823, 4.6353]
     note: >-
-      The Ten Boom family hid Jews above their watch shop during the war. Visits are by small guided tour,
-      told from the family’s Christian viewpoint.
+      The Ten Boom family hid Jews above their watch shop during the war. Reserve a tour in English and wait
+      at the side door in the alley until the guide opens it. The story is told from the family’s Christian
+      viewpoint; ask before taking photographs.
     phrases:
       next-group-english:
-        target: Is de volgende groep in het Engels?
-        english: Is the next group in English?
+        target: Is de volgende rondleiding in het Engels?
+        english: Is the next tour in English?
         responses:
           - target: Ja, heeft u zich aangemeld?
             meaning: Yes, have you registered?
@@ -153,12 +165,12 @@ venues:
         target: Zijn de onderduikers ontdekt?
         english: Were the people in hiding discovered?
         responses:
-          - target: Nee, zij ontkwamen.
+          - target: Nee, ze zijn ontkomen.
             meaning: No, they got away.
           - target: Nee, maar de familie werd opgepakt.
             meaning: No, but the family was arrested.
       wait-door-alley:
-        target: Wachten we bij de deur in het steegje?
+        target: Moeten we bij de deur in het steegje wachten?
         english: Do we wait at the door in the alley?
         responses:
           - target: Ja, de gids doet open.
@@ -171,8 +183,9 @@ venues:
     kind: Windmill
     position: [52.3838, 4.6427]
     note: >-
-      This windmill on the Spaarne was rebuilt after a fire. Volunteers lead you up steep ladders to the
-      outdoor stage.
+      Volunteers lead you through this rebuilt windmill on the Spaarne, so ask at the desk when the next
+      English tour starts. Come down the steep ladders backwards. On the “stelling”, the outdoor stage, stay
+      with the guide and away from the sails.
     phrases:
       stand-mill-outdoor:
         target: Mogen we op de stelling staan?
@@ -188,8 +201,8 @@ venues:
         responses:
           - target: In de jaren dertig.
             meaning: In the thirties.
-          - target: Zeventig jaar voor de herbouw.
-            meaning: Seventy years before the rebuilding.
+          - target: In negentien tweeëndertig.
+            meaning: In 1932.
       what-used-ground:
         target: Wat werd hier vroeger gemalen?
         english: What used to be ground here?
@@ -202,22 +215,31 @@ venues:
         target: Wat betekent de stand van de wieken?
         english: What does the position of the sails mean?
         responses:
-          - target: Zo betekent het feest.
-            meaning: Like that, it means a celebration.
-          - target: Nu gewoon korte rust.
-            meaning: Just a short rest, at the moment.
+          - target: Als ze zo staan, is het feest.
+            meaning: When they’re like that, it’s a celebration.
+          - target: Dat de molen even stilstaat.
+            meaning: That the mill has stopped for a short while.
+      next-english-tour:
+        target: Wanneer gaat de volgende gids de molen in?
+        english: When does the next guide go up into the mill?
+        responses:
+          - target: Over tien minuten, wilt u het in het Engels?
+            meaning: In ten minutes. Would you like it in English?
+          - target: De laatste groep is net naar boven.
+            meaning: The last group has just gone up.
   jopenkerk:
     name: Jopenkerk
     scenario: bar
     kind: Brewery
     position: [52.3812, 4.6297]
     note: >-
-      Jopen brews in a former church, with the kettles behind the bar. Some beers follow medieval Haarlem
-      recipes.
+      Jopen, said “YOH-puhn”, brews in a former church with the kettles behind the bar. The list is long, so
+      tell the staff what you like or ask for a “proeverij” of small glasses. For a medieval Haarlem recipe,
+      order the Koyt.
     phrases:
       which-beer-follows:
-        target: Welk bier is naar een middeleeuws recept?
-        english: Which beer follows a medieval recipe?
+        target: Welk bier wordt volgens een middeleeuws recept gebrouwen?
+        english: Which beer is brewed to a medieval recipe?
         responses:
           - target: De Koyt, met kruiden.
             meaning: The Koyt, with herbs.
@@ -254,8 +276,9 @@ venues:
     position: [52.3877, 4.6383]
     matchRadiusM: 180
     note: >-
-      This Art Nouveau station keeps its tiled signs and wooden waiting rooms. Beach trains are packed on hot
-      days.
+      The platforms of this Art Nouveau station are upstairs, with the old wooden waiting rooms between them.
+      For the beach ask for “Zandvoort”, and on hot days let people off before pushing on. Buses leave from
+      the square on the centre side.
     phrases:
       where-train-zandvoort:
         target: Waar staat de trein naar Zandvoort?
@@ -269,10 +292,10 @@ venues:
         target: Kan ik de oude wachtkamers bekijken?
         english: Can I see the old waiting rooms?
         responses:
-          - target: Van buiten altijd.
-            meaning: From outside, any time.
-          - target: Ze liggen op het middenperron.
-            meaning: They’re on the island platform.
+          - target: Alleen van buiten.
+            meaning: Only from outside.
+          - target: Ja, ze zijn op het middenperron.
+            meaning: Yes, they’re on the island platform.
       which-bus-goes:
         target: Welke bus gaat naar de bollenvelden?
         english: Which bus goes to the bulb fields?
@@ -282,7 +305,7 @@ venues:
           - target: Er bloeit nu nog niets.
             meaning: Nothing’s in flower yet.
       off-overveen-dunes:
-        target: Stap ik voor de duinen uit in Overveen?
+        target: Moet ik voor de duinen in Overveen uitstappen?
         english: Do I get off at Overveen for the dunes?
         responses:
           - target: Ja, de eerste halte.
@@ -294,8 +317,9 @@ venues:
     scenario: market
     position: [52.3814, 4.636]
     note: >-
-      Haarlem’s main square fills with food and flower stalls on Saturdays. Monday’s market is mostly fabric
-      and clothing.
+      Food and flower stalls fill Haarlem’s main square on Saturdays, while Monday is mostly fabric and
+      clothing. Ask for a “bos” of flowers, and say “een cadeautje” to have it wrapped as a gift. Café chairs
+      round the edge are not for market food.
     phrases:
       these-flowers-bulb:
         target: Komen deze bloemen uit de Bollenstreek?
@@ -306,21 +330,21 @@ venues:
           - target: Nee, van de veiling.
             meaning: No, from the auction.
       who-man-statue:
-        target: Wie is die man op het standbeeld?
-        english: Who’s that man on the statue?
+        target: Wie stelt dat standbeeld voor?
+        english: Who is that a statue of?
         responses:
           - target: Coster, onze boekdrukker.
             meaning: Coster, our printer.
-          - target: Wij noemen hem Loutje.
-            meaning: We call him Loutje.
+          - target: Dat is Coster, wij noemen hem Loutje.
+            meaning: That’s Coster; we call him Loutje.
       cheese-beemster:
         target: Heeft u kaas uit de Beemster?
         english: Do you have cheese from the Beemster?
         responses:
           - target: Ja, proef deze oude eens.
             meaning: Yes, taste this aged one.
-          - target: Wel van een andere polder.
-            meaning: From another polder, yes.
+          - target: Nee, wel uit een andere polder.
+            meaning: No, but I have some from another polder.
       where-buy-haarlem:
         target: Waar koop ik Haarlemmer halletjes?
         english: Where can I buy Haarlem’s spiced halletjes biscuits?
@@ -335,8 +359,9 @@ venues:
     kind: Cathedral
     position: [52.3765, 4.6222]
     note: >-
-      The Catholic cathedral of St Bavo mixes Romanesque, Moorish and Art Nouveau styles. It stands on the
-      Leidsevaart, outside the old centre.
+      Ask for “de nieuwe Bavo” or you will be sent to the church on the Grote Markt. Say at the desk whether
+      you want the treasury or the towers as well. It is a working Catholic cathedral, so sightseeing waits
+      until Mass is over.
     phrases:
       new-old-st:
         target: Is dit de nieuwe of de oude Bavo?
@@ -347,8 +372,8 @@ venues:
           - target: De oude staat op de Grote Markt.
             meaning: The old one’s on the Grote Markt.
       climb-up-towers:
-        target: Kan ik naar de torens klimmen?
-        english: Can I climb up to the towers?
+        target: Kan ik de torens beklimmen?
+        english: Can I climb the towers?
         responses:
           - target: Op bepaalde dagen.
             meaning: On certain days.
@@ -375,8 +400,9 @@ venues:
     scenario: museum
     position: [52.3893, 4.6378]
     note: >-
-      This museum about the mind occupies the Dolhuys, a former leper house and asylum. Its personal stories
-      can be intense.
+      Locals still call this museum of the mind “het Dolhuys”, after the old asylum. Much is told through
+      headphones, so ask for English at the desk. The personal stories can be intense; staff will show you a
+      quiet spot if you need a break.
     phrases:
       where-old-isolation:
         target: Waar zijn de oude dolcellen?
@@ -415,23 +441,24 @@ venues:
     scenario: museum
     position: [52.3768, 4.633]
     note: >-
-      The city’s history museum is in a former hospital opposite the Frans Hals Museum. It is named after the
-      painter Kees Verwey.
+      The city’s history museum faces the Frans Hals Museum, so check which door your ticket is for. Say
+      “vuhr-WEY” for the painter it is named after. Ask the volunteers which “hofjes”, the almshouse
+      courtyards, you may visit nearby.
     phrases:
       kees-verwey-flower:
-        target: Hangen de bloemen van Kees Verwey er?
-        english: Are Kees Verwey’s flower paintings up?
+        target: Zijn de bloemstillevens van Kees Verwey te zien?
+        english: Are Kees Verwey’s flower paintings on show?
         responses:
           - target: Een paar aquarellen.
             meaning: A few watercolours.
-          - target: Nu vooral zijn atelier.
-            meaning: Mainly his studio scenes now.
+          - target: Nu hangen er vooral schilderijen van zijn atelier.
+            meaning: At the moment it’s mainly paintings of his studio.
       who-was-kenau:
         target: Wie was Kenau?
         english: Who was Kenau?
         responses:
-          - target: Een heldin uit het beleg.
-            meaning: A heroine of the siege.
+          - target: Een heldin uit het beleg van Haarlem.
+            meaning: A heroine of the siege of Haarlem.
           - target: Een houthandelaar die meevocht, zegt men.
             meaning: A timber merchant said to have fought.
       route-round-almshouse:
@@ -456,8 +483,9 @@ venues:
     kind: Chemist
     position: [52.3797, 4.6328]
     note: >-
-      This nineteenth-century chemist refused to move, so a department store was built round it. It sells
-      herbs and home remedies rather than prescriptions.
+      This old chemist refused to move, so a department store was built round it. You are served over the
+      counter: name a herb or point to a jar of “drop”, liquorice, and give a weight. Take prescriptions to an
+      “apotheek” instead.
     phrases:
       still-sell-haarlem:
         target: Verkoopt u nog Haarlemmerolie?
@@ -473,8 +501,8 @@ venues:
         responses:
           - target: Het oude teken van de drogist.
             meaning: It’s the old chemist’s sign.
-          - target: Hij slikt zijn medicijn.
-            meaning: He’s taking his medicine.
+          - target: Zo herkende je vroeger de drogist.
+            meaning: That’s how you used to recognise a chemist’s.
       was-department-store:
         target: Is het warenhuis om u heen gebouwd?
         english: Was the department store built around you?
@@ -496,8 +524,9 @@ venues:
     scenario: brown_cafe
     position: [52.3812, 4.6378]
     note: >-
-      This small pub behind the Grote Markt is named after a famous KLM airliner. It is full of aviation
-      mementoes.
+      This small pub is named after a famous KLM airliner, and locals just say “de Uiver”. Order at the bar,
+      and ask for a “korenwijn” if you want a malty jenever. When musicians are playing, order between
+      numbers.
     phrases:
       what-was-uiver:
         target: Wat was de Uiver?
@@ -505,8 +534,8 @@ venues:
         responses:
           - target: Een vliegtuig uit de jaren dertig.
             meaning: A plane from the thirties.
-          - target: Die vloog de race naar Melbourne.
-            meaning: It flew the race to Melbourne.
+          - target: Het vliegtuig van de race naar Melbourne.
+            meaning: The plane from the race to Melbourne.
       use-fish-shop:
         target: Was dit vroeger een viswinkel?
         english: Did this use to be a fish shop?
@@ -519,8 +548,8 @@ venues:
         target: Is er deze week jazz?
         english: Is there jazz this week?
         responses:
-          - target: Kijk even op het raam.
-            meaning: Have a look on the window.
+          - target: Het programma hangt voor het raam.
+            meaning: The programme’s in the window.
           - target: Ja, kom vroeg, het is klein.
             meaning: Yes; come early, it’s small.
       korenwijn-haarlem-beer:
@@ -554,7 +583,7 @@ venues:
         responses:
           - target: Ja, in drie kwartier.
             meaning: Yes, in three quarters of an hour.
-          - target: Ja, houd de zee rechts.
+          - target: Ja, met de zee aan uw rechterhand.
             meaning: Yes, keep the sea on your right.
       when-last-bus:
         target: Wanneer gaat de laatste bus naar Haarlem?
@@ -568,7 +597,7 @@ venues:
         target: Is het rustiger bij Parnassia?
         english: Is it quieter at Parnassia?
         responses:
-          - target: Veel, daar is geen muziek.
-            meaning: Much; there’s no music there.
+          - target: Veel rustiger, daar is geen muziek.
+            meaning: Much quieter; there’s no music there.
           - target: Ja, een stuk naar het noorden.
             meaning: Yes, some way to the north.

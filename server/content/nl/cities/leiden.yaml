@@ -8,8 +8,9 @@ venues:
     scenario: museum
     position: [52.1584, 4.4859]
     note: >-
-      The national antiquities museum has a complete Egyptian temple in its entrance hall. Its Egyptian
-      collection is among the best in Europe.
+      Locals shorten the national antiquities museum to “Oudheden”. You may walk into the Egyptian temple in
+      the entrance hall, but keep your hands off the stone. Ask for a floor plan, and tell an attendant if
+      children would rather avoid the mummies.
     phrases:
       how-temple-taffeh:
         target: Hoe is de tempel van Taffeh hier gekomen?
@@ -31,10 +32,10 @@ venues:
         target: Ik zoek de beelden van Maya en Merit.
         english: I’m looking for the statues of Maya and Merit.
         responses:
-          - target: Die zitten midden in de zaal.
-            meaning: They’re seated in the middle of the room.
-          - target: Na de eerste hoek.
-            meaning: After the first corner.
+          - target: Die staan midden in de zaal.
+            meaning: They’re in the middle of the room.
+          - target: Meteen om de hoek.
+            meaning: Just round the corner.
       where-ommerschans-sword:
         target: Waar ligt het zwaard van Ommerschans?
         english: Where’s the Ommerschans sword?
@@ -49,8 +50,9 @@ venues:
     position: [52.1648, 4.4731]
     matchRadiusM: 100
     note: >-
-      The national natural history museum is a favourite with families. Book a time, and begin at the bottom
-      of its terraced staircase.
+      Book a time at the national natural history museum, then work up its terraced staircase. Ask for “Trix”
+      to find the T. rex. The researchers in the LiveScience hall expect questions, so let children ask their
+      own.
     phrases:
       which-floor-trix:
         target: Op welke verdieping staat Trix?
@@ -80,10 +82,10 @@ venues:
         target: Is de zaal over de dood geschikt voor kleuters?
         english: Is the gallery about death suitable for small children?
         responses:
-          - target: Het is er vooral donker.
-            meaning: It’s mainly just dark.
-          - target: De ijstijd vinden ze leuker.
-            meaning: They prefer the Ice Age.
+          - target: Ja hoor, het is er alleen wat donker.
+            meaning: Yes, it’s just a bit dark.
+          - target: Kan wel, maar de ijstijd vinden ze leuker.
+            meaning: It’s all right, but they prefer the Ice Age.
   hortus-botanicus-leiden:
     name: Hortus botanicus Leiden
     scenario: museum
@@ -91,8 +93,9 @@ venues:
     position: [52.157, 4.4845]
     matchRadiusM: 130
     note: >-
-      The country’s oldest botanical garden lies behind the university’s Academy Building. Clusius grew some
-      of Holland’s first tulips here.
+      Go through the gate of the Academy Building on the Rapenburg and ask for “de Hortus”. Staff at the desk
+      will tell you what is in flower. Shut glasshouse doors behind you, pick nothing, and keep clear of
+      graduation parties by the entrance.
     phrases:
       where-clusius-grow:
         target: Waar kweekte Clusius zijn tulpen?
@@ -106,10 +109,10 @@ venues:
         target: Bloeit de reuzenwaterlelie?
         english: Is the giant water lily in flower?
         responses:
-          - target: Alleen in de nacht.
-            meaning: Only at night.
-          - target: In de winter is ze er niet.
-            meaning: It isn’t there in winter.
+          - target: Ja, maar de bloem gaat pas in de avond open.
+            meaning: Yes, but the flower doesn’t open until evening.
+          - target: Nee, in de winter staat die er niet.
+            meaning: No, it isn’t there in winter.
       how-japanese-garden:
         target: Hoe kom ik bij de Japanse tuin?
         english: How do I get to the Japanese garden?
@@ -131,17 +134,18 @@ venues:
     scenario: museum
     position: [52.163, 4.4875]
     note: >-
-      The city museum occupies the hall where Leiden’s cloth was inspected. It shows Lucas van Leyden and the
-      young Rembrandt.
+      Cross the walled forecourt of the old cloth hall to reach the desk. Ask for the “Laatste Oordeel”, Lucas
+      van Leyden’s altarpiece, and walk round to see its back. The old and new wings join confusingly, so take
+      a plan.
     phrases:
       where-lucas-van:
         target: Waar hangt het Laatste Oordeel van Lucas van Leyden?
         english: Where’s Lucas van Leyden’s Last Judgement?
         responses:
-          - target: Op de begane grond, vrij in de zaal.
-            meaning: On the ground floor, free-standing.
-          - target: Daar, loop er ook omheen.
-            meaning: There; walk round it too.
+          - target: Op de begane grond, midden in de zaal.
+            meaning: On the ground floor, in the middle of the room.
+          - target: Daar, bekijk ook de achterkant.
+            meaning: There; look at the back too.
       early-work-rembrandt:
         target: Heeft u vroeg werk van Rembrandt?
         english: Do you have early work by Rembrandt?
@@ -151,7 +155,7 @@ venues:
           - target: Ja, uit zijn Leidse jaren.
             meaning: Yes, from his Leiden years.
       stew-pot-relief:
-        target: Is dat de hutspot van het ontzet?
+        target: Is dat de hutspotketel van Leidens Ontzet?
         english: Is that the stew pot from the relief of Leiden?
         responses:
           - target: Volgens het verhaal wel.
@@ -172,8 +176,9 @@ venues:
     position: [52.163, 4.4825]
     matchRadiusM: 100
     note: >-
-      Many locals still call this museum of world cultures Volkenkunde. Galleries are arranged by region, and
-      address how objects were acquired.
+      If a passer-by looks blank, ask for “Volkenkunde”, the museum’s old name. Galleries are arranged by
+      region, so name the one you want at the desk. Many objects are sacred to their makers; keep quiet in the
+      Buddha room and do not pose as the statues.
     phrases:
       former-museum-ethnology:
         target: Is dit het vroegere Volkenkunde?
@@ -181,7 +186,7 @@ venues:
         responses:
           - target: Ja, alleen de naam is nieuw.
             meaning: Yes, only the name is new.
-          - target: Ja, u bent hier goed.
+          - target: Ja hoor, u zit hier goed.
             meaning: Yes, you’re in the right place.
       where-room-buddhas:
         target: Waar is de zaal met de boeddha’s?
@@ -189,8 +194,8 @@ venues:
         responses:
           - target: Bij Japan.
             meaning: By the Japan gallery.
-          - target: Achter Azië, het is er stil.
-            meaning: Beyond Asia; it’s quiet there.
+          - target: Helemaal achter in de afdeling Azië.
+            meaning: Right at the back of the Asia section.
       objects-going-back:
         target: Gaan er voorwerpen terug naar Indonesië?
         english: Are objects going back to Indonesia?
@@ -200,7 +205,7 @@ venues:
           - target: Daar loopt onderzoek naar.
             meaning: That’s being researched.
       who-made-big:
-        target: Wie maakte de grote totempaal?
+        target: Wie heeft de grote totempaal gemaakt?
         english: Who made the big totem pole?
         responses:
           - target: Kunstenaars uit Canada.
@@ -212,8 +217,9 @@ venues:
     scenario: museum
     position: [52.1615, 4.4888]
     note: >-
-      This museum of science and medicine occupies an old hospital. The visit starts in a reconstructed
-      anatomical theatre.
+      Say “BOOR-haa-vuh” when asking the way to this science museum in an old hospital. Begin in the
+      anatomical theatre, and wait for the projection to finish before crossing it. Ask an attendant for Van
+      Leeuwenhoek’s microscopes, which are small enough to miss.
     phrases:
       when-projection-anatomical:
         target: Wanneer begint de projectie in het anatomisch theater?
@@ -247,14 +253,23 @@ venues:
             meaning: Yes, one of the oldest.
           - target: Ja, bij zijn lenzen.
             meaning: Yes, by his lenses.
+      hands-on-exhibits:
+        target: Waar kunnen kinderen zelf proefjes doen?
+        english: Where can children do experiments themselves?
+        responses:
+          - target: Buiten, in de binnentuin.
+            meaning: Outside, in the courtyard.
+          - target: In bijna elke zaal staat wel iets.
+            meaning: There’s something in almost every room.
   pieterskerk:
     name: Pieterskerk
     scenario: museum
     kind: Church
     position: [52.1576, 4.4878]
     note: >-
-      This vast Gothic church is linked with the Pilgrims, who lived beside it. It is now an events venue, so
-      it sometimes closes.
+      This Gothic church is now an events venue, so ask “Is de kerk vandaag open?” before you pay. For the
+      Pilgrims, who lived beside it, ask for John Robinson’s memorial. The almshouse opposite is lived in, so
+      look quietly.
     phrases:
       where-john-robinson:
         target: Waar is de gedenksteen van John Robinson?
@@ -278,8 +293,8 @@ venues:
         responses:
           - target: Die is ingestort.
             meaning: It collapsed.
-          - target: Hij is nooit herbouwd.
-            meaning: It was never rebuilt.
+          - target: Die is na een instorting nooit herbouwd.
+            meaning: It was never rebuilt after it collapsed.
       thanksgiving-service:
         target: Is er hier een dienst met Thanksgiving?
         english: Is there a Thanksgiving service here?
@@ -288,14 +303,22 @@ venues:
             meaning: Yes, every November.
           - target: Ja, in het Engels.
             meaning: Yes, in English.
+      open-between-events:
+        target: Kan ik de kerk in, of is er een evenement?
+        english: Can I go into the church, or is there an event on?
+        responses:
+          - target: Komt u maar, de kassa is hier.
+            meaning: Come on in, the ticket desk is here.
+          - target: Vandaag niet, er zijn tentamens.
+            meaning: Not today, there are university exams.
   molenmuseum-de-valk:
     name: Molenmuseum De Valk
     scenario: museum
     kind: Windmill
     position: [52.1645, 4.4863]
     note: >-
-      This tall tower mill keeps the miller’s home on its ground floor. Seven levels are linked by steep
-      ladders.
+      Start in the miller’s home on the ground floor, then climb the ladders through seven levels. Leave bulky
+      bags at the desk, and follow the signs for the way up and down. Always descend facing the ladder.
     phrases:
       miller-live-bottom:
         target: Woonde de molenaar onder in de molen?
@@ -311,7 +334,7 @@ venues:
         responses:
           - target: Zeven in totaal.
             meaning: Seven in all.
-          - target: Genoeg voor spierpijn.
+          - target: Genoeg om spierpijn van te krijgen.
             meaning: Enough for sore legs.
       sailcloths-going-today:
         target: Gaan de zeilen er vandaag op?
@@ -329,13 +352,22 @@ venues:
             meaning: Yes, but not at this one.
           - target: Ja, bij de Rijn.
             meaning: Yes, by the Rhine.
+      ladders-with-child:
+        target: Zijn de trappen in de molen te doen met een kind?
+        english: Are the ladders in the mill manageable with a child?
+        responses:
+          - target: Ja, als u er vlak onder blijft.
+            meaning: Yes, if you stay just below them.
+          - target: Voor een peuter zijn ze te steil.
+            meaning: They’re too steep for a toddler.
   japanmuseum-sieboldhuis:
     name: Japanmuseum SieboldHuis
     scenario: museum
     position: [52.1597, 4.4847]
     note: >-
-      The physician Siebold displayed his Japanese collection in this house on the Rapenburg. Upstairs
-      exhibitions change regularly.
+      The physician Siebold displayed his Japanese collection in this canal house. Ask at the desk for the
+      introductory film and what is on upstairs, where exhibitions change. Prints fade easily, so check before
+      photographing them.
     phrases:
       why-was-siebold:
         target: Waarom werd Siebold uit Japan verbannen?
@@ -375,11 +407,12 @@ venues:
     kind: Castle
     position: [52.1589, 4.4924]
     note: >-
-      A ring wall crowns this artificial mound where two arms of the Rhine meet. It is a free public park,
-      reached by steps.
+      Ask for “de Burcht” and look for the gate with the lion, off the Nieuwstraat. There is no ticket desk:
+      climb the steps and walk round inside the ring wall. Hold children’s hands on the walkway, and take your
+      litter down with you.
     phrases:
       walk-all-way:
-        target: Kun je helemaal rond over de muur?
+        target: Kun je over de muur helemaal rondlopen?
         english: Can you walk all the way round the wall?
         responses:
           - target: Ja, de trap is binnen.
@@ -400,11 +433,11 @@ venues:
         responses:
           - target: De Hooglandse Kerk.
             meaning: The Hooglandse Kerk.
-          - target: Die verder weg is de Pieterskerk.
+          - target: Die daar in de verte is de Pieterskerk.
             meaning: The one further off is the Pieterskerk.
       why-keys-everything:
-        target: Waarom staan overal sleutels op?
-        english: Why are there keys on everything?
+        target: Waarom zie je hier overal sleutels?
+        english: Why do you see keys everywhere here?
         responses:
           - target: Dat is het wapen van Leiden.
             meaning: That’s Leiden’s coat of arms.
@@ -416,28 +449,29 @@ venues:
     position: [52.1662, 4.4817]
     matchRadiusM: 200
     note: >-
-      Most museums are within fifteen minutes’ walk of the centre exit. In spring this is a main changing
-      point for Keukenhof.
+      Take the “centrum” exit for most museums, and the hospital side for Naturalis. In spring, book Keukenhof
+      before you arrive and ask the stewards where its bus leaves. Tap out at the gates before changing to a
+      bus.
     phrases:
       keukenhof-bus-leave:
         target: Vertrekt de bus naar de Keukenhof aan deze kant?
         english: Does the Keukenhof bus leave from this side?
         responses:
-          - target: Volg de rij maar.
-            meaning: Just follow the queue.
-          - target: Het park is nu dicht.
-            meaning: The park’s closed at present.
+          - target: Ja, u ziet de rij al staan.
+            meaning: Yes, you can see the queue already.
+          - target: Die rijdt nu niet, het park is dicht.
+            meaning: It isn’t running now; the park’s closed.
       which-exit-naturalis:
-        target: Welke uitgang is voor Naturalis?
+        target: Welke uitgang moet ik hebben voor Naturalis?
         english: Which exit is for Naturalis?
         responses:
-          - target: De achterkant, langs het ziekenhuis.
+          - target: Die aan de achterkant, langs het ziekenhuis.
             meaning: The back, past the hospital.
           - target: Volg de dinosporen.
             meaning: Follow the dinosaur tracks.
       how-sea-katwijk:
-        target: Hoe kom ik aan zee in Katwijk?
-        english: How do I get to the sea at Katwijk?
+        target: Hoe kom ik bij het strand van Katwijk?
+        english: How do I get to the beach at Katwijk?
         responses:
           - target: Met de bus, een half uur.
             meaning: By bus, half an hour.
@@ -463,8 +497,8 @@ venues:
         target: Begint de reis echt in de knie?
         english: Does the journey really start in the knee?
         responses:
-          - target: Ja, en eindigt in de hersenen.
-            meaning: Yes, and ends in the brain.
+          - target: Ja, en u eindigt in de hersenen.
+            meaning: Yes, and you end up in the brain.
           - target: Ja, met de roltrap omhoog.
             meaning: Yes, up the escalator.
       child-old-enough:
@@ -496,15 +530,15 @@ venues:
     scenario: restaurant
     position: [52.1638, 4.485]
     note: >-
-      This old pancake house near the station serves on huge Delft-blue plates. One pancake is a meal, whether
-      savoury or sweet.
+      One pancake here fills a huge Delft-blue plate, so order it as your whole meal. Say “hartig” for savoury
+      or “zoet” for sweet. Add the “stroop”, syrup, yourself; the Dutch put it on bacon too.
     phrases:
       pancake-whole-meal:
         target: Is één pannenkoek een hele maaltijd?
         english: Is one pancake a whole meal?
         responses:
-          - target: Ruim, kijk maar naar de borden.
-            meaning: Easily; look at the plates.
+          - target: Zeker, kijk maar hoe groot de borden zijn.
+            meaning: Certainly; look how big the plates are.
           - target: Voor de meeste mensen wel.
             meaning: For most people, yes.
       leiden-cheese:
@@ -516,8 +550,8 @@ venues:
           - target: Vandaag alleen met gewone kaas.
             meaning: Only with ordinary cheese today.
       syrup-go-savoury:
-        target: Hoort stroop ook op een hartige?
-        english: Does syrup go on a savoury one too?
+        target: Hoort er ook stroop op een hartige pannenkoek?
+        english: Does syrup go on a savoury pancake too?
         responses:
           - target: Juist op spek!
             meaning: Especially on bacon!
@@ -527,8 +561,8 @@ venues:
         target: Heeft Churchill hier gegeten?
         english: Did Churchill eat here?
         responses:
-          - target: Dat staat in het gastenboek.
-            meaning: It’s in the guest book.
+          - target: Ja, hij staat in het gastenboek.
+            meaning: Yes, he’s in the guest book.
           - target: Ja, vlak na de oorlog.
             meaning: Yes, just after the war.
   leidse-markt:
@@ -537,8 +571,9 @@ venues:
     position: [52.1582, 4.4915]
     matchRadiusM: 170
     note: >-
-      On Wednesdays and Saturdays stalls line both banks of the Nieuwe Rijn. The covered Koornbrug marks the
-      middle.
+      On Wednesdays and Saturdays stalls line both banks of the Nieuwe Rijn, and the covered Koornbrug is the
+      place to meet. Ask to taste “Leidse kaas”, the cumin cheese. Walk your bike, and eat herring under
+      cover, as the gulls snatch it.
     phrases:
       farmhouse-cheese-stamped:
         target: Heeft u boerenkaas met de sleutels erop?

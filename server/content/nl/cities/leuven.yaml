@@ -9,8 +9,9 @@ venues:
     kind: Church
     position: [50.8796, 4.7012]
     note: >-
-      The Gothic church on the Grote Markt keeps Dieric Bouts’s Last Supper where it was meant to hang. Entry
-      is free, with a charge for the digital tour.
+      Dieric Bouts’s Last Supper still hangs in the church it was painted for. Ask at the desk for “het
+      Laatste Avondmaal” and about the digital tour. The ambulatory is for visitors, but wait until any
+      service has finished.
     phrases:
       where-bouts-last:
         target: Waar hangt het Laatste Avondmaal van Bouts?
@@ -18,7 +19,7 @@ venues:
         responses:
           - target: In een kapel achter het koor.
             meaning: In a chapel behind the choir.
-          - target: Rechts rond, in de kooromgang.
+          - target: Langs rechts, in de kooromgang.
             meaning: Round to the right, in the ambulatory.
       why-towers-so:
         target: Waarom zijn de torens zo laag?
@@ -34,24 +35,32 @@ venues:
         responses:
           - target: Meester Jan, hij slaat het uur.
             meaning: Master Jan; he strikes the hour.
-          - target: U ziet hem buiten, hoog op de kerk.
-            meaning: You see him outside, high on the church.
+          - target: Dat is Meester Jan, buiten op de kerk.
+            meaning: That’s Master Jan, outside on the church.
       where-chapel-proud:
         target: Waar is de kapel van Fiere Margriet?
         english: Where’s the chapel of Proud Margaret?
         responses:
           - target: Helemaal achteraan.
             meaning: Right at the back.
-          - target: Haar beeld ligt ook aan de Dijle.
-            meaning: Her statue also lies by the Dijle.
+          - target: In de kooromgang, achter het altaar.
+            meaning: In the ambulatory, behind the altar.
+      digital-tour:
+        target: Is de digitale rondleiding over Bouts er ook in het Engels?
+        english: Is the digital tour about Bouts available in English too?
+        responses:
+          - target: Ja, ik stel de taal voor u in.
+            meaning: Yes, I’ll set the language for you.
+          - target: Ja, maar alle toestellen zijn nu in gebruik.
+            meaning: Yes, but all the devices are in use just now.
   museum:
     name: Museum M
     localName: M Leuven
     scenario: museum
     position: [50.8785, 4.705]
     note: >-
-      Museum M joins an old mansion to white modern galleries. It sets Brabant’s late Gothic art beside
-      contemporary work.
+      Locals call it simply “M”. An old mansion joins white modern galleries, so take a plan at the “onthaal”
+      and say whether you want old or contemporary art. Ask if the “dakterras”, the roof terrace, is open.
     phrases:
       where-wooden-sculptures:
         target: Waar staan de Brabantse houten beelden?
@@ -62,10 +71,10 @@ venues:
           - target: De opstelling is pas veranderd.
             meaning: The display has just changed.
       see-library-tower:
-        target: Zie ik de bibliotheektoren vanop het dak?
+        target: Kan ik de bibliotheektoren zien vanop het dak?
         english: Can I see the library tower from the roof?
         responses:
-          - target: Ja, heel dichtbij.
+          - target: Ja, van heel dichtbij.
             meaning: Yes, very close.
           - target: Het terras is nu toe.
             meaning: The terrace is shut now.
@@ -78,21 +87,22 @@ venues:
           - target: Ja, loop gewoon door.
             meaning: Yes, just walk through.
       work-constantin-meunier:
-        target: Heeft u werk van Constantin Meunier?
+        target: Hebt u werk van Constantin Meunier?
         english: Do you have work by Constantin Meunier?
         responses:
           - target: Ja, hij werkte in Leuven.
             meaning: Yes, he worked in Leuven.
-          - target: Veel zit in het depot.
-            meaning: A lot is in storage.
+          - target: Ja, maar veel zit in het depot.
+            meaning: Yes, but a lot is in storage.
   universiteitsbibliotheek:
     name: Universiteitsbibliotheek
     scenario: museum
     kind: Library
     position: [50.8779, 4.7074]
     note: >-
-      The university library was rebuilt with American gifts after its burning in 1914. Students work in the
-      reading room, so access is limited at exam time.
+      The library was rebuilt with American gifts after its burning in 1914. Say at the desk whether you want
+      the “toren” as well as the “leeszaal”; the tower has stairs only. Students work in the reading room, so
+      keep silent and do not photograph them.
     phrases:
       enter-reading-room:
         target: Mag ik de leeszaal in tijdens de blok?
@@ -161,8 +171,8 @@ venues:
           - target: Tweede straatje links.
             meaning: Second lane on the left.
       beguines-church-open:
-        target: Is de kerk van de begijnen open?
-        english: Is the beguines’ church open?
+        target: Is de begijnhofkerk open?
+        english: Is the beguinage church open?
         responses:
           - target: In de zomer, in de namiddag.
             meaning: In summer, in the afternoon.
@@ -175,7 +185,9 @@ venues:
     position: [50.878, 4.6908]
     matchRadiusM: 120
     note: >-
-      Belgium’s oldest botanical garden was founded for medical students. It is free, walled and calm.
+      Ask for “de Kruidtuin”, as nobody here says botanical garden. It is Belgium’s oldest, and you just walk
+      in at the gate on the Kapucijnenvoer. Leave bikes outside, pick nothing, and shut the door of the
+      “serre”, the greenhouse.
     phrases:
       where-medicinal-plants:
         target: Waar staan de geneeskrachtige planten?
@@ -216,8 +228,9 @@ venues:
     position: [50.8645, 4.718]
     matchRadiusM: 300
     note: >-
-      This Norbertine abbey keeps its farm, mill and fishponds. The grounds are free, and the interiors need a
-      ticket.
+      You may walk freely round the ponds of this Norbertine abbey, but ask at the “onthaal” for a ticket to
+      the cloister and library. A community still lives here, so respect doors marked “privé” and keep quiet
+      in the churchyard.
     phrases:
       see-library-stucco:
         target: Kan ik het stucplafond van de bibliotheek zien?
@@ -257,14 +270,15 @@ venues:
     kind: Brewery
     position: [50.8783, 4.7028]
     note: >-
-      This rambling pub is fed by a pipe from its own small brewery. It is popular with students and serves
-      filling Belgian food.
+      This rambling pub is fed by a pipe from its own brewery. Find a table and ask for a “huisbier”: the Con
+      Domus is the lager and the Nostra Domus the amber. Tell the waiter if you plan to eat, and ask about the
+      seasonal brew.
     phrases:
       beer-really-come:
         target: Komt het bier echt via een leiding?
         english: Does the beer really come through a pipe?
         responses:
-          - target: Ja, recht uit de brouwerij.
+          - target: Ja, rechtstreeks uit de brouwerij.
             meaning: Yes, straight from the brewery.
           - target: Ja, van hiernaast.
             meaning: Yes, from next door.
@@ -285,8 +299,8 @@ venues:
           - target: Iets, en wat voller.
             meaning: A little, and fuller.
       what-seasonal-beer:
-        target: Wat is het seizoensbier nu?
-        english: What’s the seasonal beer now?
+        target: Welk seizoensbier hebt u nu?
+        english: Which seasonal beer do you have now?
         responses:
           - target: Een donker winterbier.
             meaning: A dark winter ale.
@@ -316,8 +330,8 @@ venues:
         responses:
           - target: Nee, enkel gesloten schoenen.
             meaning: No, closed shoes only.
-          - target: Nee, en u krijgt een hesje.
-            meaning: No, and you’ll be given a safety vest.
+          - target: Nee, dat mag niet voor de veiligheid.
+            meaning: No, it isn’t allowed, for safety.
       bottling-line-running:
         target: Draait de bottelarij vandaag?
         english: Is the bottling line running today?
@@ -341,8 +355,9 @@ venues:
     position: [50.8813, 4.7158]
     matchRadiusM: 180
     note: >-
-      A straight avenue leads from the station to the Grote Markt. Trains are full of students on Friday
-      afternoons and Sunday evenings.
+      Buy your ticket before boarding, and say if you are going to the airport, which carries a supplement.
+      Ask for “Leuven”, never “Louvain”, or you may be sold Louvain-la-Neuve. For the centre, walk straight
+      down the Bondgenotenlaan.
     phrases:
       direct-train-airport:
         target: Is er een rechtstreekse trein naar de luchthaven?
@@ -383,8 +398,9 @@ venues:
     position: [50.8781, 4.6995]
     matchRadiusM: 100
     note: >-
-      This square is lined with so many pubs that it is called Europe’s longest bar. Raising a little finger
-      orders a lager.
+      So many pubs line this square that their terraces run together, so check whose chairs you take and order
+      from that waiter. Ask for a “pintje”, or raise a little finger if it is too loud. Expect to pay as each
+      round arrives.
     phrases:
       which-pub-terrace:
         target: Bij welk café hoort dit terras?
@@ -392,7 +408,7 @@ venues:
         responses:
           - target: Bij ons, zeg het maar.
             meaning: Ours. What would you like?
-          - target: Bij dat met de rode luifel.
+          - target: Bij dat café met de rode luifel.
             meaning: The one with the red awning.
       raised-little-finger:
         target: Betekent een pink omhoog een pintje?
@@ -408,16 +424,16 @@ venues:
         responses:
           - target: De kotmadam.
             meaning: The students’ landlady.
-          - target: Ga er gerust naast zitten.
-            meaning: Feel free to sit beside her.
+          - target: Onze kotmadam, ga er gerust naast zitten.
+            meaning: Our students’ landlady; feel free to sit beside her.
       which-night-students:
         target: Op welke avond gaan de studenten uit?
         english: Which night do the students go out?
         responses:
           - target: Donderdag, dan is het stampvol.
             meaning: Thursday; it’s packed then.
-          - target: In het weekend zijn ze naar huis.
-            meaning: At weekends they’ve gone home.
+          - target: Door de week, in het weekend zijn ze naar huis.
+            meaning: On weeknights; at weekends they’ve gone home.
   kasteel-van-arenberg:
     name: Kasteel van Arenberg
     scenario: museum
@@ -425,8 +441,9 @@ venues:
     position: [50.8633, 4.6832]
     matchRadiusM: 200
     note: >-
-      This Renaissance château in Heverlee belongs to the university’s engineers. The park is open to walkers,
-      but the rooms are workplaces.
+      This Renaissance château belongs to the university’s engineers, and there is no ticket desk. Walk in the
+      park, but ask before going beyond the courtyard, as the rooms are workplaces. Keep to the side of the
+      paths, where students cycle fast.
     phrases:
       go-into-castle:
         target: Mag ik op de binnenkoer van het kasteel?
@@ -440,8 +457,8 @@ venues:
         target: Wordt er in het kasteel lesgegeven?
         english: Are classes held in the castle?
         responses:
-          - target: Ja, aan de architecten.
-            meaning: Yes, for the architects.
+          - target: Ja, aan de studenten architectuur.
+            meaning: Yes, for the architecture students.
           - target: Ja, daarom is het geen museum.
             meaning: Yes, that’s why it isn’t a museum.
       where-old-watermill:
@@ -458,5 +475,5 @@ venues:
         responses:
           - target: Grotendeels, richting begijnhof.
             meaning: Most of the way, towards the beguinage.
-          - target: Ja, reken een halfuur.
+          - target: Ja, reken op een halfuur.
             meaning: Yes, allow half an hour.

@@ -9,8 +9,9 @@ venues:
     kind: Basilica
     position: [50.8488, 5.6872]
     note: >-
-      The basilica on the Vrijthof is built over the grave of the country’s first bishop. Visitors enter round
-      the side, through the cloister.
+      Visitors enter “de Servaas” from the Keizer Karelplein, through the cloister, rather than from the
+      Vrijthof. Ask for the “schatkamer”, the treasury that holds the saint’s shrine. Pilgrims still pray at
+      his grave, so keep silent in the crypt.
     phrases:
       where-shrine-st:
         target: Waar staat de Noodkist?
@@ -26,8 +27,8 @@ venues:
         responses:
           - target: Ja, in de crypte.
             meaning: Yes, in the crypt.
-          - target: Tot aan het hekje.
-            meaning: As far as the little gate.
+          - target: Ja, tot aan het hekje.
+            meaning: Yes, as far as the little gate.
       big-bell-garden:
         target: Is die grote klok in de tuin de Grameer?
         english: Is that big bell in the garden the Grameer?
@@ -44,14 +45,23 @@ venues:
             meaning: It’s every seven years.
           - target: Dat duurt nog even.
             meaning: Not for a while yet.
+      treasury-ticket:
+        target: Geldt dit kaartje voor de basiliek en de schatkamer?
+        english: Is this ticket for both the basilica and the treasury?
+        responses:
+          - target: Ja, begint u maar in de schatkamer.
+            meaning: Yes, start in the treasury.
+          - target: Ja, maar in de kerk is nu een mis.
+            meaning: Yes, but there’s a Mass in the church now.
   basiliek-van-onze-lieve:
     name: Basiliek van Onze-Lieve-Vrouw
     scenario: museum
     kind: Basilica
     position: [50.8474, 5.6935]
     note: >-
-      Locals drop into the chapel by the entrance to light a candle to the Star of the Sea. The church beyond
-      is very dark, so give your eyes time.
+      Locals drop into the chapel by the entrance to light a candle to the “Sterre der Zee”. Put your coin in
+      the box, take a candle and keep silent; do not photograph people praying. The church beyond is very
+      dark, so give your eyes time.
     phrases:
       where-lady-star:
         target: Waar is de Sterre der Zee?
@@ -65,15 +75,15 @@ venues:
         target: Mag ik een kaarsje voor iemand opsteken?
         english: May I light a candle for someone?
         responses:
-          - target: Ja, het geld kan in de bus.
-            meaning: Yes, the money goes in the box.
+          - target: Ja, het geld mag in het offerblok.
+            meaning: Yes, the money goes in the offering box.
           - target: Zet het maar waar plek is.
             meaning: Put it wherever there’s room.
       light-choir-go:
         target: Kan het licht in het koor aan?
         english: Can the light in the choir go on?
         responses:
-          - target: Ik vraag het de koster.
+          - target: Ik vraag het even aan de koster.
             meaning: I’ll ask the sexton.
           - target: Alleen tijdens de mis.
             meaning: Only during Mass.
@@ -95,7 +105,7 @@ venues:
       clear when taking photos.
     phrases:
       go-up-into:
-        target: Mag ik boven in de stalen boekenkast?
+        target: Mag ik de stalen boekenkast op?
         english: May I go up into the steel bookcase?
         responses:
           - target: Ja, daar ziet u de gewelven.
@@ -116,8 +126,8 @@ venues:
         responses:
           - target: Op de noordmuur.
             meaning: On the north wall.
-          - target: Daar, ze is erg vervaagd.
-            meaning: There; it’s very faded.
+          - target: Daar, maar hij is erg vervaagd.
+            meaning: There, but it’s very faded.
       was-really-bike:
         target: Was dit echt een fietsenstalling?
         english: Was this really a bike shed?
@@ -131,8 +141,9 @@ venues:
     scenario: museum
     position: [50.8425, 5.702]
     note: >-
-      Aldo Rossi’s museum on the Maas has a tower like a silver rocket. One long staircase links medieval
-      carving and contemporary art.
+      Aldo Rossi’s museum has one long staircase linking medieval carving and contemporary art; ask at the
+      desk for the lift if you need it. Say “oude kunst” for the old masters. Ask whether the “koepel”, the
+      rocket-like dome, is open.
     phrases:
       what-show-dome:
         target: Wat is er in de koepel te zien?
@@ -164,7 +175,7 @@ venues:
         responses:
           - target: Van een oud klooster.
             meaning: From an old convent.
-          - target: Uit het Frans, brave kinderen.
+          - target: Uit het Frans, het betekent brave kinderen.
             meaning: From the French for good children.
   fort-sint-pieter:
     name: Fort Sint Pieter
@@ -173,8 +184,9 @@ venues:
     position: [50.8365, 5.6843]
     matchRadiusM: 150
     note: >-
-      The hilltop fort and the nearby quarry tunnels are visited only with a guide. It is about eleven degrees
-      underground all year.
+      The fort and the quarry tunnels, called “de grotten”, are separate guided tours, so check your ticket’s
+      meeting point and language. Bring a jumper, as it is about eleven degrees underground. Never leave the
+      group.
     phrases:
       combine-fort-caves:
         target: Kan ik het fort met de grotten combineren?
@@ -182,8 +194,8 @@ venues:
         responses:
           - target: Ja, met een pauze ertussen.
             meaning: Yes, with a break in between.
-          - target: De grotten zijn al vol.
-            meaning: The caves are already full.
+          - target: De rondleiding in de grotten zit al vol.
+            meaning: The cave tour is already full.
       need-coat-limestone:
         target: Heb ik een jas nodig in de mergelgangen?
         english: Do I need a coat in the limestone tunnels?
@@ -214,8 +226,9 @@ venues:
     kind: Church
     position: [50.8482, 5.6874]
     note: >-
-      The Protestant church with the red tower stands right beside Sint Servaas. In season you can climb its
-      tight spiral stair.
+      The church with the red tower is the Protestant one, beside Sint Servaas. Ask the volunteer at the door
+      “Kan ik de toren op?” and pay there. The spiral stair is tight, so call out and wait if you hear people
+      coming down.
     phrases:
       why-tower-red:
         target: Waarom is de toren rood?
@@ -242,8 +255,8 @@ venues:
           - target: Ja, kijk maar op het bordje.
             meaning: Yes, look at the sign.
       was-baptistery-church:
-        target: Was dit de doopkerk van de buren?
-        english: Was this the baptistery of the church next door?
+        target: Was dit de doopkerk van de Sint Servaas?
+        english: Was this the baptismal church of St Servatius’s?
         responses:
           - target: Ja, in de middeleeuwen.
             meaning: Yes, in the Middle Ages.
@@ -255,8 +268,9 @@ venues:
     kind: City gate
     position: [50.8454, 5.6944]
     note: >-
-      The oldest surviving city gate in the Netherlands has a small museum run by volunteers. You can always
-      walk under it.
+      You can always walk under the oldest city gate in the Netherlands. If the door to the stairs is open, go
+      up and greet the volunteers, who enjoy explaining the fortifications. Leave a “bijdrage”, a donation, on
+      your way out.
     phrases:
       look-inside-top:
         target: Mag ik boven in de poort kijken?
@@ -267,21 +281,21 @@ venues:
           - target: We sluiten net af.
             meaning: We’re just locking up.
       why-called-hell:
-        target: Waarom heet hij de Helpoort?
+        target: Waarom heet dit de Helpoort?
         english: Why is it called Hell’s Gate?
         responses:
           - target: Naar een huis in deze straat.
             meaning: After a house in this street.
-          - target: Daar zijn meer verhalen over.
+          - target: Daar bestaan verschillende verhalen over.
             meaning: There are several stories about that.
       where-famous-musketeer:
-        target: Waar sneuvelde de beroemde musketier?
-        english: Where did the famous musketeer d’Artagnan fall?
+        target: Waar is d’Artagnan gesneuveld?
+        english: Where did d’Artagnan fall?
         responses:
           - target: Bij de Tongersepoort.
             meaning: At the Tongeren gate.
-          - target: Zijn beeld staat in het park.
-            meaning: His statue’s in the park.
+          - target: Verderop in het park, bij zijn standbeeld.
+            meaning: Further on in the park, by his statue.
       walk-along-city:
         target: Kan ik over de stadsmuur verder lopen?
         english: Can I walk on along the city wall?
@@ -295,8 +309,9 @@ venues:
     scenario: museum
     position: [50.845, 5.6877]
     note: >-
-      This small museum in the Jeker quarter shows fossils from the local limestone. Its stars are mosasaurs,
-      named after the Maas.
+      Ask at the desk for the “mosasaurus”, the sea reptile named after the Maas; one lies in a glass house
+      outside. Staff call the local limestone “mergel”. If you bring a fossil to show them, be ready to say
+      exactly where you found it.
     phrases:
       where-mosasaur:
         target: Waar ligt de mosasaurus?
@@ -304,14 +319,14 @@ venues:
         responses:
           - target: In het glazen huis buiten.
             meaning: In the glass house outside.
-          - target: We hebben er meer dan één.
-            meaning: We have more than one.
+          - target: Welke? We hebben er meerdere.
+            meaning: Which one? We have several.
       famous-skull-still:
         target: Is de beroemde schedel nog in Parijs?
         english: Is the famous skull still in Paris?
         responses:
-          - target: Wat u hier ziet is een afgietsel.
-            meaning: What you see here is a cast.
+          - target: Ja, wat u hier ziet is een afgietsel.
+            meaning: Yes, what you see here is a cast.
           - target: Ja, de Fransen namen hem mee.
             meaning: Yes, the French took it.
       someone-look-fossil:
@@ -335,20 +350,20 @@ venues:
     scenario: bakery
     position: [50.8463, 5.6926]
     note: >-
-      A working watermill grinds spelt for this bakery. Limburg’s fruit tart is “vlaai”, and locals say
-      “hojje” for goodbye.
+      Ask for “vlaai”, Limburg’s fruit tart, and do not call it “taart”. Order a “stuk” for one slice, and say
+      whether you are eating in. You may walk through to see the watermill; say “hojje” as you leave.
     phrases:
       slice-cherry-vlaai:
-        target: Een punt kersenvlaai, alstublieft.
+        target: Een stuk kersenvlaai, alstublieft.
         english: A slice of cherry vlaai, please.
         responses:
           - target: Hier opeten of meenemen?
             meaning: Eat in or take away?
-          - target: Kersen is op, wel abrikozen.
-            meaning: Cherry’s gone, but there’s apricot.
+          - target: De kersenvlaai is op, ik heb nog wel abrikozenvlaai.
+            meaning: The cherry’s gone, but I still have apricot.
       which-vlaai-gooseberries:
-        target: Welke vlaai is met kruisbessen en schuim?
-        english: Which vlaai has gooseberries and meringue?
+        target: Welke is de kruisbessenvlaai met schuim?
+        english: Which is the gooseberry vlaai with meringue?
         responses:
           - target: Die hoge, links.
             meaning: The tall one, on the left.
@@ -375,8 +390,9 @@ venues:
     scenario: brown_cafe
     position: [50.8489, 5.6895]
     note: >-
-      This old pub on the Vrijthof is called the living room of Maastricht. Regulars speak dialect and will
-      switch to Dutch for you.
+      Locals call this old pub on the Vrijthof “de Struys”. Take a seat and a waiter will come, but ask before
+      joining the regulars, who will switch from dialect for you. Order “zuurvlees”, the sweet-and-sour stew,
+      if you are hungry.
     phrases:
       portion-sweet-sour:
         target: Een portie zuurvlees met friet, graag.
@@ -392,16 +408,16 @@ venues:
         responses:
           - target: Stamgasten van vroeger.
             meaning: Regulars from the old days.
-          - target: Daar moet u lang voor komen.
-            meaning: You have to come for years to get one.
+          - target: Allemaal mensen die hier jaren kwamen.
+            meaning: All people who came here for years.
       hear-andre-rieu:
         target: Hoor je André Rieu vanaf het terras?
         english: Can you hear André Rieu from the terrace?
         responses:
           - target: Ja, maar dan moet u reserveren.
             meaning: Yes, but then you have to book.
-          - target: In juli, elke noot.
-            meaning: In July, every note.
+          - target: Ja, in juli hoort u elke noot.
+            meaning: Yes, in July you hear every note.
       limburg-cheese-apple:
         target: Heeft u Limburgse kaas met stroop?
         english: Do you have Limburg cheese with apple syrup?
@@ -418,7 +434,7 @@ venues:
       This small, crowded dining pub is known for regional cooking. Expect to wait at the bar for a table.
     phrases:
       zuurvlees-made-horsemeat:
-        target: Is het zuurvlees van paard?
+        target: Is het zuurvlees van paardenvlees gemaakt?
         english: Is the zuurvlees made with horsemeat?
         responses:
           - target: Ja, zoals het hoort.
@@ -437,8 +453,8 @@ venues:
         target: Schenkt u wijn uit Maastricht?
         english: Do you serve wine from Maastricht?
         responses:
-          - target: Ja, een witte van de heuvel.
-            meaning: Yes, a white from the hill.
+          - target: Ja, een witte uit het Jekerdal.
+            meaning: Yes, a white from the Jeker valley.
           - target: Alleen per fles.
             meaning: Only by the bottle.
       terrace-little-park:
@@ -454,8 +470,9 @@ venues:
     scenario: hotel
     position: [50.8497, 5.6838]
     note: >-
-      This design hotel is built inside a fifteenth-century monastery and its church. The entrance is a
-      shining copper tunnel.
+      Enter this former monastery through the copper tunnel; reception is inside the church. Ask there before
+      looking round if you are not staying, or take a seat in the wine bar. Sound carries under the vaults, so
+      keep calls for outside.
     phrases:
       breakfast-church-itself:
         target: Ontbijten we in de kerk zelf?
@@ -469,18 +486,18 @@ venues:
         target: Was mijn kamer een kloostercel?
         english: Was my room a monk’s cell?
         responses:
-          - target: Meerdere cellen samen.
-            meaning: Several cells together.
+          - target: Ja, een paar cellen bij elkaar.
+            meaning: Yes, a few cells put together.
           - target: Nee, u slaapt in het bijgebouw.
             meaning: No, you’re in the annexe.
       use-wine-bar:
-        target: Mag ik als bezoeker in de wijnbar?
-        english: May I use the wine bar as a visitor?
+        target: Mag ik in de wijnbar iets drinken als ik hier niet logeer?
+        english: May I have a drink in the wine bar if I’m not staying here?
         responses:
           - target: Zeker, die is in het koor.
             meaning: Certainly, it’s in the chancel.
-          - target: Vanavond alleen voor gasten.
-            meaning: Guests only tonight.
+          - target: Vanavond is die alleen voor hotelgasten.
+            meaning: It’s for hotel guests only tonight.
       how-cloister-garden:
         target: Hoe kom ik in de kloostertuin?
         english: How do I get to the cloister garden?
@@ -496,17 +513,17 @@ venues:
     position: [50.8498, 5.7055]
     matchRadiusM: 180
     note: >-
-      Two Dutch operators run from here, each with its own card readers. The old town is straight ahead
-      through Wyck and over the bridge.
+      Two Dutch operators run from here, so tap in at a post with your train’s logo, NS or Arriva. Ask for
+      “Luik” for Liège and “Aken” for Aachen. The old town is straight ahead through Wyck and over the bridge.
     phrases:
       tap-arriva-valkenburg:
-        target: Check ik voor Valkenburg in bij Arriva?
+        target: Moet ik voor Valkenburg bij Arriva inchecken?
         english: Do I tap in with Arriva for Valkenburg?
         responses:
           - target: Ja, let op het logo op de paal.
             meaning: Yes, watch for the logo on the post.
-          - target: Ja, en eerst uitchecken bij de andere.
-            meaning: Yes, and tap out with the other first.
+          - target: Ja, en check eerst uit bij de andere vervoerder.
+            meaning: Yes, and tap out with the other operator first.
       which-ticket-need:
         target: Welk kaartje heb ik nodig voor Luik?
         english: Which ticket do I need for Liège?
@@ -524,8 +541,8 @@ venues:
           - target: De bus rijdt wel vaker.
             meaning: The bus does run more often.
       walk-through-wyck:
-        target: Loop ik door Wyck naar het Vrijthof?
-        english: Do I walk through Wyck to the Vrijthof?
+        target: Kan ik door Wyck naar het Vrijthof lopen?
+        english: Can I walk through Wyck to the Vrijthof?
         responses:
           - target: Ja, over de oude brug.
             meaning: Yes, over the old bridge.
@@ -537,8 +554,9 @@ venues:
     position: [50.8513, 5.691]
     matchRadiusM: 110
     note: >-
-      Stalls surround the town hall on Wednesdays and Fridays, with fish on Fridays. Shoppers come from three
-      countries.
+      Stalls surround the town hall on Wednesdays and Fridays, with fish on Fridays. Traders serve shoppers
+      from three countries and may try French or German on you. Ask for “stroop”, the local apple syrup, and
+      let the seller pick your fruit.
     phrases:
       fish-market-only:
         target: Staat de vismarkt er alleen op vrijdag?
@@ -546,14 +564,14 @@ venues:
         responses:
           - target: Ja, bij het beeld met de vlam.
             meaning: Yes, by the statue with the flame.
-          - target: Ja, woensdag is het kleiner.
-            meaning: Yes, Wednesday is smaller.
+          - target: Ja, op woensdag is de markt kleiner.
+            meaning: Yes, on Wednesdays the market’s smaller.
       limburg-asparagus:
         target: Zijn dit Limburgse asperges?
         english: Is this Limburg asparagus?
         responses:
-          - target: Vanmorgen gestoken.
-            meaning: Cut this morning.
+          - target: Ja, vanmorgen gestoken.
+            meaning: Yes, cut this morning.
           - target: Ja, zal ik ze schillen?
             meaning: Yes, shall I peel them?
       jar-local-apple:
@@ -562,7 +580,7 @@ venues:
         responses:
           - target: Zoet of rins?
             meaning: Sweet or tart?
-          - target: Deze is met peer erbij.
+          - target: In deze zit ook peer.
             meaning: This one has pear in it too.
       fabric-carnival-costume:
         target: Heeft u stof voor een carnavalspak?
@@ -570,5 +588,5 @@ venues:
         responses:
           - target: Rood, geel en groen genoeg.
             meaning: Plenty of red, yellow and green.
-          - target: Hoeveel meter moet het zijn?
+          - target: Hoeveel meter mag het zijn?
             meaning: How many metres do you need?

@@ -1,4 +1,5 @@
 name: The Hague
+localName: Den Haag
 countryCode: NL
 position: [52.0787, 4.31]
 radiusKm: 12
@@ -20,8 +21,8 @@ venues:
           - target: Tegenover het Gezicht op Delft.
             meaning: Opposite the View of Delft.
       goldfinch-home:
-        target: Is het Puttertje thuis?
-        english: Is The Goldfinch at home?
+        target: Is het Puttertje vandaag te zien?
+        english: Is The Goldfinch on view today?
         responses:
           - target: Ja, het is kleiner dan u denkt.
             meaning: Yes, it’s smaller than you think.
@@ -33,8 +34,8 @@ venues:
         responses:
           - target: Dan moet u naar boven.
             meaning: Then you need to go upstairs.
-          - target: Bij de late zelfportretten in de buurt.
-            meaning: Near the late self-portraits.
+          - target: Die hangt boven, bij de andere Rembrandts.
+            meaning: It’s upstairs, with the other Rembrandts.
       how-big-potter:
         target: Hoe groot is de Stier van Potter?
         english: How big is Potter’s Bull?
@@ -43,21 +44,30 @@ venues:
             meaning: Almost life-size.
           - target: Hij vult een hele wand.
             meaning: It fills a whole wall.
+      quiet-time:
+        target: Wanneer is het het rustigst bij het Meisje met de parel?
+        english: When is it quietest at the Girl with a Pearl Earring?
+        responses:
+          - target: Meteen na opening, loop dan direct naar boven.
+            meaning: Right after opening; go straight upstairs.
+          - target: Aan het eind van de middag.
+            meaning: Late in the afternoon.
   kunstmuseum-den-haag:
     name: Kunstmuseum Den Haag
     scenario: museum
     position: [52.0897, 4.2806]
     matchRadiusM: 120
     note: >-
-      Berlage’s yellow-brick building holds the largest Mondrian collection anywhere. It is easy to get lost,
-      so take a plan.
+      Many locals still say “Gemeentemuseum” for Berlage’s yellow-brick building. It is easy to get lost, so
+      take a plan and ask for “Mondriaan”, with a long last syllable. Attendants are used to pointing the way
+      back to the “Tuinzaal” café.
     phrases:
       where-victory-boogie:
         target: Waar hangt de Victory Boogie Woogie?
         english: Where’s Victory Boogie Woogie?
         responses:
-          - target: Aan het eind van de zalen van Mondriaan.
-            meaning: At the end of the Mondrian rooms.
+          - target: In de laatste zaal van Mondriaan.
+            meaning: In the last Mondrian room.
           - target: Zoek het doek dat op zijn punt staat.
             meaning: Look for the canvas standing on its corner.
       mondrian-early-trees:
@@ -74,13 +84,13 @@ venues:
         responses:
           - target: In het midden van het gebouw.
             meaning: In the middle of the building.
-          - target: Dat gebeurt iedereen, kom maar.
+          - target: Dat overkomt iedereen, loopt u maar mee.
             meaning: It happens to everyone; come with me.
       berlage-last-building:
         target: Is dit het laatste gebouw van Berlage?
         english: Is this Berlage’s last building?
         responses:
-          - target: Ja, hij zag het nooit af.
+          - target: Ja, hij heeft het nooit af gezien.
             meaning: Yes, he never saw it finished.
           - target: Ja, let op het daglicht.
             meaning: Yes, notice the daylight.
@@ -89,8 +99,9 @@ venues:
     scenario: museum
     position: [52.0851, 4.3031]
     note: >-
-      A dark passage and a stair lead to the middle of a circular painting of Scheveningen in 1881. It is lit
-      by daylight and changes with the weather.
+      Follow the dark passage and climb the stair into the middle of a painting of Scheveningen in 1881. Ask
+      the attendant about commentary in English. The sand is real but part of the illusion, so stay behind the
+      rail and use no flash.
     phrases:
       sand-front-canvas:
         target: Is het zand voor het doek echt?
@@ -117,13 +128,21 @@ venues:
           - target: Op het strand, tussen de boten.
             meaning: On the beach, among the boats.
       how-long-he:
-        target: Hoe lang heeft hij eraan gewerkt?
-        english: How long did he work on it?
+        target: Hoe lang heeft Mesdag eraan gewerkt?
+        english: How long did Mesdag work on it?
         responses:
           - target: Maar vier maanden.
             meaning: Only four months.
           - target: Kort, hij had hulp.
             meaning: Not long; he had help.
+      platform-access:
+        target: Kan ik zonder trap op het platform komen?
+        english: Can I get on to the platform without using stairs?
+        responses:
+          - target: Ja, een collega helpt u met de lift.
+            meaning: Yes, a colleague will help you with the lift.
+          - target: Momentje, ik vraag of de lift vrij is.
+            meaning: One moment, I’ll ask whether the lift is free.
   madurodam:
     name: Madurodam
     scenario: museum
@@ -162,10 +181,10 @@ venues:
         target: Wie was George Maduro?
         english: Who was George Maduro?
         responses:
-          - target: Een oorlogsheld van Curaçao.
+          - target: Een oorlogsheld uit Curaçao.
             meaning: A war hero from Curaçao.
-          - target: Het park is zijn monument.
-            meaning: The park is his memorial.
+          - target: Een verzetsheld, het park is ter ere van hem gebouwd.
+            meaning: A resistance hero; the park was built in his honour.
   vredespaleis:
     name: Vredespaleis
     scenario: museum
@@ -177,21 +196,21 @@ venues:
       tours need advance booking and a passport.
     phrases:
       go-beyond-visitor:
-        target: Kan ik verder dan het bezoekerscentrum?
-        english: Can I go beyond the visitor centre?
+        target: Kan ik ook het paleis zelf bezoeken?
+        english: Can I visit the palace itself too?
         responses:
           - target: Alleen met een geboekte rondleiding.
             meaning: Only on a booked tour.
-          - target: Nee, het hof is aan het werk.
-            meaning: No, the court is working.
+          - target: Nee, vandaag zijn er zittingen.
+            meaning: No, there are hearings today.
       attend-court-hearing:
         target: Mag ik een zitting van het hof bijwonen?
         english: May I attend a court hearing?
         responses:
           - target: Soms, kijk op hun website.
             meaning: Sometimes; check their website.
-          - target: Deze week is er geen.
-            meaning: There’s none this week.
+          - target: Deze week zijn er geen zittingen.
+            meaning: There are no hearings this week.
       where-peace-flame:
         target: Waar brandt de vredesvlam?
         english: Where does the peace flame burn?
@@ -213,8 +232,9 @@ venues:
     scenario: museum
     position: [52.0797, 4.3103]
     note: >-
-      This medieval gate served as the prison of the Court of Holland. The cells and torture room can upset
-      young children.
+      This medieval gate was the prison of the Court of Holland. Ask at the desk whether there is a tour in
+      English, and mind the low doors. With young children, ask how to skip the “pijnkelder”, the torture
+      cellar.
     phrases:
       which-cell-was:
         target: In welke cel zat Cornelis de Witt?
@@ -230,32 +250,33 @@ venues:
         responses:
           - target: Vanaf een jaar of acht.
             meaning: From about eight.
-          - target: U mag hem overslaan.
-            meaning: You may skip it.
+          - target: Dat verschilt per kind, u kunt hem ook overslaan.
+            meaning: It depends on the child; you can also skip it.
       were-those-torture:
         target: Zijn die martelwerktuigen echt gebruikt?
         english: Were those torture instruments really used?
         responses:
           - target: Sommige wel.
             meaning: Some were.
-          - target: Ze komen uit het hele land.
-            meaning: They come from all over the country.
+          - target: Ja, ze komen uit het hele land.
+            meaning: Yes, they come from all over the country.
       where-prince-william:
         target: Waar is de galerij van prins Willem?
         english: Where’s Prince William’s Gallery?
         responses:
           - target: Hier direct naast.
             meaning: Right next door.
-          - target: Daar is een apart kaartje voor.
-            meaning: There’s a separate ticket for that.
+          - target: Hiernaast, maar daar heeft u een apart kaartje voor nodig.
+            meaning: Next door, but you need a separate ticket.
   louwman-museum:
     name: Louwman Museum
     scenario: museum
     position: [52.0999, 4.3503]
     matchRadiusM: 120
     note: >-
-      This large private car collection stands on the road to Wassenaar. The route is chronological and begins
-      on the top floor.
+      Take the lift to the top floor of this large car collection and follow the route down through time. Most
+      cars stand without barriers, so touch nothing and watch your bag and zips. Ask an attendant for the
+      “Spykers”, the Dutch marque.
     phrases:
       where-james-bond:
         target: Waar staat de auto van James Bond?
@@ -279,11 +300,11 @@ venues:
         responses:
           - target: Die kunt u niet missen.
             meaning: You can’t miss it.
-          - target: Het kleintje staat ernaast.
-            meaning: The little one is next to it.
+          - target: Verderop, met het kleine zwaantje ernaast.
+            meaning: Further on, with the little swan next to it.
       dutch-spykers-too:
-        target: Heeft u ook Nederlandse Spykers?
-        english: Do you have Dutch Spykers too?
+        target: Heeft u ook auto’s van Spyker?
+        english: Do you have any Spyker cars?
         responses:
           - target: Een hele zaal vol.
             meaning: A whole room full.
@@ -349,8 +370,8 @@ venues:
           - target: Er is nu een congres.
             meaning: There’s a conference on now.
       room-balcony-facing:
-        target: Heeft mijn kamer een balkon aan zee?
-        english: Does my room have a balcony facing the sea?
+        target: Heeft mijn kamer een balkon met zeezicht?
+        english: Does my room have a balcony with a sea view?
         responses:
           - target: Ja, op het westen.
             meaning: Yes, facing west.
@@ -386,7 +407,7 @@ venues:
         responses:
           - target: Ja, in de lounge.
             meaning: Yes, in the lounge.
-          - target: Ja, met hoeveel komt u?
+          - target: Ja, met hoeveel personen komt u?
             meaning: Yes, how many of you are coming?
       anna-pavlova-stay:
         target: Heeft Anna Pavlova hier gelogeerd?
@@ -418,8 +439,9 @@ venues:
     position: [52.0645, 4.296]
     matchRadiusM: 280
     note: >-
-      This huge fenced market serves the city’s Turkish, Moroccan and Surinamese neighbourhoods. It runs four
-      days a week, with produce sold cheaply by the bowl.
+      This huge fenced market serves the city’s Turkish, Moroccan and Surinamese neighbourhoods. Produce is
+      sold by the “schaal”, a bowl: point, and hold your bag open. Carry coins, keep moving in the aisles, and
+      ask before photographing anyone.
     phrases:
       which-row-fish:
         target: In welke rij staan de viskramen?
@@ -441,10 +463,10 @@ venues:
         target: Heeft u kousenband en cassave?
         english: Do you have yard-long beans and cassava?
         responses:
-          - target: Vers binnen vanochtend.
-            meaning: Fresh in this morning.
-          - target: Bij de overbuurman.
-            meaning: At the stall opposite.
+          - target: Ja, vanochtend vers binnengekomen.
+            meaning: Yes, fresh in this morning.
+          - target: Nee, maar de overbuurman wel.
+            meaning: No, but the stall opposite does.
       surinamese-bara-chicken:
         target: Een bara met kip, graag.
         english: A Surinamese bara with chicken, please.
@@ -473,8 +495,8 @@ venues:
         target: Wat is het verschil tussen lekkerbek en kibbeling?
         english: What’s the difference between lekkerbek and kibbeling?
         responses:
-          - target: Een hele filet of stukjes.
-            meaning: A whole fillet or pieces.
+          - target: Lekkerbek is een hele filet, kibbeling zijn stukjes.
+            meaning: Lekkerbek is a whole fillet; kibbeling is pieces.
           - target: Alleen de vorm.
             meaning: Only the shape.
       small-soles-harbour:
@@ -499,8 +521,9 @@ venues:
     position: [52.081, 4.3245]
     matchRadiusM: 200
     note: >-
-      This is a terminus, with trams crossing on an upper level. Some through trains call only at Hollands
-      Spoor, the city’s other main station.
+      This is a terminus, and some through trains call only at Hollands Spoor, shown as “Den Haag HS”, so ask
+      which station yours uses. Trams leave both upstairs and outside; give staff the line number. Tap out of
+      the train before tapping into a tram.
     phrases:
       which-tram-goes:
         target: Welke tram gaat naar het strand van Scheveningen?
@@ -511,7 +534,7 @@ venues:
           - target: Dezelfde als naar Madurodam.
             meaning: The same one as for Madurodam.
       train-leave-hollands:
-        target: Vertrekt mijn trein hier of van Hollands Spoor?
+        target: Vertrekt mijn trein van hier of van Hollands Spoor?
         english: Does my train leave from here or Hollands Spoor?
         responses:
           - target: Van Hollands Spoor, neem de tram.
@@ -539,8 +562,9 @@ venues:
     scenario: museum
     position: [52.1106, 4.2778]
     note: >-
-      This sculpture museum is sunk into a dune behind the promenade. The fairy-tale bronzes outside are free
-      to see.
+      The fairy-tale bronzes on the promenade are open to all, but the museum’s door is on the landward side
+      of the dune. Ask for the “terrassen” to see sculpture against the sea. Indoors and on the terraces, ask
+      before touching anything.
     phrases:
       fairy-tale-figures:
         target: Horen de sprookjesbeelden buiten bij het museum?
@@ -607,10 +631,10 @@ venues:
           - target: Aan de zijkant als u snel duizelig wordt.
             meaning: At the side if you get dizzy easily.
       fossils-children:
-        target: Hebben jullie fossielen voor kinderen?
-        english: Do you have fossils for children?
+        target: Heeft u fossielen die kinderen kunnen bekijken?
+        english: Do you have fossils that children can look at?
         responses:
           - target: Ja, boven in de grote zaal.
             meaning: Yes, upstairs in the main hall.
-          - target: In de winkel zijn ze te koop.
-            meaning: They’re on sale in the shop.
+          - target: Ja, en in de winkel zijn ze ook te koop.
+            meaning: Yes, and they’re on sale in the shop too.

@@ -33,7 +33,7 @@ sections:
       target: Waar geef ik mijn koffer af?
       english: Where do I drop my case?
       responses:
-        - target: Bij die machines.
+        - target: Bij die automaten daar.
           meaning: At those machines.
         - target: Zet hem maar op de band.
           meaning: Just put it on the belt.
@@ -87,12 +87,12 @@ sections:
         - target: Nee, u moet hem ophalen.
           meaning: No, you have to collect it.
     take-buggy-plane:
-      target: Mag de buggy mee tot het vliegtuig?
+      target: Mag de buggy mee tot aan het vliegtuig?
       english: Can I take the buggy to the plane?
       responses:
         - target: Ja, met dit label.
           meaning: Yes, with this tag.
-        - target: Nee, die gaat bij afwijkende bagage.
+        - target: Nee, die moet naar de balie voor afwijkende bagage.
           meaning: No, it goes to oversize baggage.
     requested-assistance:
       target: Ik heb assistentie aangevraagd.
@@ -100,7 +100,7 @@ sections:
       responses:
         - target: U wordt hier opgehaald.
           meaning: You’ll be collected here.
-        - target: Kunt u zelf trappen lopen?
+        - target: Kunt u zelf traplopen?
           meaning: Can you manage stairs?
   Security:
     how-long-security:
@@ -140,7 +140,7 @@ sections:
       target: Dit zijn mijn medicijnen.
       english: These are my medicines.
       responses:
-        - target: Heeft u een verklaring?
+        - target: Heeft u een doktersverklaring?
           meaning: Do you have a doctor’s letter?
         - target: Leg ze er apart in.
           meaning: Put them in separately.
@@ -150,7 +150,7 @@ sections:
       responses:
         - target: Dan controleren we met de hand.
           meaning: Then we’ll check by hand.
-        - target: Komt u maar langs deze kant.
+        - target: Komt u maar hierlangs.
           meaning: Come round this side.
     cheese-allowed-hand:
       target: Mag kaas in de handbagage?
@@ -161,7 +161,7 @@ sections:
         - target: Let op de regels van uw eigen land.
           meaning: Mind your own country’s rules.
     flight-about-go:
-      target: Mijn vlucht gaat bijna, mag ik voor?
+      target: Mijn vlucht vertrekt zo, mag ik even voor?
       english: My flight’s about to go. May I go ahead?
       responses:
         - target: Ga maar gauw.
@@ -175,8 +175,8 @@ sections:
       responses:
         - target: Een kwartier lopen.
           meaning: A fifteen-minute walk.
-        - target: Het is hier vlak achter.
-          meaning: It’s just behind here.
+        - target: Die is hier vlak om de hoek.
+          meaning: It’s just round the corner.
     when-boarding-start:
       target: Wanneer begint het instappen?
       english: When does boarding start?
@@ -191,8 +191,8 @@ sections:
       responses:
         - target: Tot nu toe wel.
           meaning: So far, yes.
-        - target: Een uur later door de mist.
-          meaning: An hour late because of fog.
+        - target: Nee, een uur vertraging door de mist.
+          meaning: No, it’s an hour late because of fog.
     gate-changed:
       target: Is de gate gewijzigd?
       english: Has the gate changed?
@@ -210,8 +210,8 @@ sections:
         - target: Verderop is een kraan.
           meaning: There’s a tap further on.
     where-claim-tax:
-      target: Waar vraag ik de belasting terug?
-      english: Where do I claim the tax back?
+      target: Waar kan ik de btw terugvragen?
+      english: Where can I claim the VAT back?
       responses:
         - target: Eerst langs de douane.
           meaning: Go to customs first.
@@ -303,7 +303,7 @@ sections:
         - target: Meld het voordat u de hal uit gaat.
           meaning: Report it before leaving the hall.
     missed-connection:
-      target: Ik heb mijn overstap gemist.
+      target: Ik heb mijn aansluiting gemist.
       english: I’ve missed my connection.
       responses:
         - target: U bent al omgeboekt.
@@ -327,7 +327,7 @@ sections:
         - target: Boek zelf en bewaar de bon.
           meaning: Book it yourself and keep the receipt.
     meal-voucher:
-      target: Krijgen we een bon voor eten?
+      target: Krijgen we een maaltijdbon?
       english: Do we get a meal voucher?
       responses:
         - target: Die staat op uw instapkaart.

@@ -20,11 +20,11 @@ sections:
           suitability: unknown
     even-crumb-makes:
       dietaryRestriction: coeliac
-      target: Van een kruimel word ik al ziek. Wordt het apart van gluten bereid?
-      english: Even a crumb makes me ill. Is it prepared away from gluten?
+      target: Van één kruimel met gluten word ik al ziek. Wordt het apart bereid?
+      english: Even one crumb containing gluten makes me ill. Is it prepared separately?
       responses:
-        - target: We maken het apart, met schoon gerei.
-          meaning: We make it separately, with clean utensils.
+        - target: We bereiden het apart en glutenvrij, met schoon keukengerei.
+          meaning: We prepare it separately and gluten-free, with clean utensils.
           suitability: suitable
         - target: Het komt in aanraking met gluten.
           meaning: It comes into contact with gluten.
@@ -37,19 +37,19 @@ sections:
       target: Gaat de friet in hetzelfde vet als snacks met gluten?
       english: Do the chips go in the same fat as snacks with gluten?
       responses:
-        - target: De friet is glutenvrij en heeft een eigen pan.
-          meaning: The chips are gluten-free and have their own fryer.
+        - target: De friet is glutenvrij en gaat in een aparte frituur.
+          meaning: The chips are gluten-free and go in a separate fryer.
           suitability: suitable
         - target: Alles gaat in hetzelfde vet.
           meaning: Everything goes in the same fat.
           suitability: unsuitable
-        - target: Ik weet niet welke pan ze gebruiken.
-          meaning: I don’t know which fryer they use.
+        - target: Ik weet niet in welke frituur de friet gaat.
+          meaning: I don’t know which fryer the chips go in.
           suitability: unknown
   Peanuts and nuts:
     severe-peanut-allergy:
       dietaryRestriction: peanuts
-      target: Ik heb een ernstige allergie voor pinda’s. Zit hier pinda in?
+      target: Ik ben ernstig allergisch voor pinda’s. Zit hier pinda in?
       english: I have a severe peanut allergy. Is there any peanut in this?
       responses:
         - target: Er zit geen pinda in, ook geen sporen.
@@ -72,22 +72,22 @@ sections:
         - target: Het kan met pinda in aanraking komen.
           meaning: It can come into contact with peanut.
           suitability: unsuitable
-        - target: Ik moet de olie nakijken.
-          meaning: I need to check the oil.
+        - target: Ik moet nakijken welke olie we gebruiken.
+          meaning: I need to check which oil we use.
           suitability: unknown
     allergic-tree-nuts:
       dietaryRestriction: tree_nuts
       target: Ik ben allergisch voor noten, zoals amandelen, hazelnoten en walnoten. Zitten die hierin?
       english: I’m allergic to tree nuts, such as almonds, hazelnuts and walnuts. Are there any in this?
       responses:
-        - target: Dit is vrij van noten.
-          meaning: This is free from nuts.
+        - target: Hier zitten helemaal geen noten in.
+          meaning: There are no nuts in this at all.
           suitability: suitable
         - target: Hier zitten noten in.
           meaning: This contains nuts.
           suitability: unsuitable
-        - target: Van noten weet ik het niet zeker.
-          meaning: I’m not sure about nuts.
+        - target: Ik weet niet zeker of er noten in zitten.
+          meaning: I’m not sure whether it contains nuts.
           suitability: unknown
     contain-almond-paste:
       dietaryRestriction: tree_nuts
@@ -97,11 +97,11 @@ sections:
         - target: Niets daarvan, en ook geen andere noten.
           meaning: None of those, and no other nuts either.
           suitability: suitable
-        - target: De vulling is van noten.
-          meaning: The filling is made of nuts.
+        - target: Er zitten noten in de vulling.
+          meaning: There are nuts in the filling.
           suitability: unsuitable
-        - target: Ik ken de vulling niet.
-          meaning: I don’t know what the filling is.
+        - target: Ik weet niet wat er in de vulling zit.
+          meaning: I don’t know what’s in the filling.
           suitability: unknown
   Milk and egg:
     allergic-milk-including:
@@ -120,8 +120,8 @@ sections:
           suitability: unknown
     fried-butter-lactose:
       dietaryRestriction: milk
-      target: Wordt het in boter gebakken? Lactosevrij is niet genoeg.
-      english: Is it fried in butter? Lactose-free isn’t enough.
+      target: Wordt het in boter gebakken? Ik mag geen melkproducten, ook geen lactosevrije.
+      english: Is it fried in butter? I can’t have dairy, not even lactose-free.
       responses:
         - target: We bakken het in olie, zonder zuivel.
           meaning: We fry it in oil, with no dairy.
@@ -129,8 +129,8 @@ sections:
         - target: Het wordt in boter gebakken.
           meaning: It’s fried in butter.
           suitability: unsuitable
-        - target: Ik vraag waar het in gebakken wordt.
-          meaning: I’ll ask what it’s fried in.
+        - target: Ik moet navragen waarin het gebakken wordt.
+          meaning: I need to ask what it’s fried in.
           suitability: unknown
     allergic-eggs-egg:
       dietaryRestriction: egg
@@ -148,7 +148,7 @@ sections:
           suitability: unknown
     egg-sauce-coating:
       dietaryRestriction: egg
-      target: Zit er ei in de saus of in het korstje?
+      target: Zit er ei in de saus of in de paneerlaag?
       english: Is there egg in the sauce or the coating?
       responses:
         - target: Er zit nergens ei in.
@@ -157,8 +157,8 @@ sections:
         - target: Daar gebruiken we ei voor.
           meaning: We use egg for that.
           suitability: unsuitable
-        - target: Ik moet het etiket lezen.
-          meaning: I need to read the label.
+        - target: Dat moet ik op het etiket nakijken.
+          meaning: I need to check the label.
           suitability: unknown
   Fish and shellfish:
     allergic-fish-fish:
@@ -172,16 +172,16 @@ sections:
         - target: Hier zit vis in.
           meaning: This contains fish.
           suitability: unsuitable
-        - target: Van vis weet ik het niet zeker.
-          meaning: I’m not sure about fish.
+        - target: Ik weet niet zeker of er vis in zit.
+          meaning: I’m not sure whether it contains fish.
           suitability: unknown
     use-anchovy-fish:
       dietaryRestriction: fish
       target: Gebruikt u ansjovis, vissaus of olie waar vis in is gebakken?
       english: Do you use anchovy, fish sauce or oil that fish was fried in?
       responses:
-        - target: Er komt niets van vis bij.
-          meaning: Nothing from fish goes near it.
+        - target: Er zit geen vis in en het komt er ook niet mee in aanraking.
+          meaning: It contains no fish and doesn’t come into contact with any.
           suitability: suitable
         - target: Het komt in aanraking met vis.
           meaning: It comes into contact with fish.
@@ -208,14 +208,14 @@ sections:
       target: Zit er trassi, kroepoek of oestersaus bij?
       english: Does it come with shrimp paste, prawn crackers or oyster sauce?
       responses:
-        - target: Het is vrij van schaaldieren en schelpdieren.
-          meaning: It’s free from all shellfish.
+        - target: Nee, er zitten helemaal geen schaaldieren of schelpdieren in.
+          meaning: No, there’s no shellfish in it at all.
           suitability: suitable
         - target: Er zit garnalenpasta in.
           meaning: It contains shrimp paste.
           suitability: unsuitable
-        - target: Van de sambal weet ik het niet.
-          meaning: I don’t know about the chilli paste.
+        - target: Ik weet niet wat er in de sambal zit.
+          meaning: I don’t know what’s in the chilli paste.
           suitability: unknown
   Sesame and soy:
     allergic-sesame-sesame:
@@ -265,8 +265,8 @@ sections:
       target: Zit er ketjap, tofoe of tempé in?
       english: Does it contain sweet soy sauce, tofu or tempeh?
       responses:
-        - target: Er zit niets van soja in.
-          meaning: There’s nothing made of soya in it.
+        - target: Er zit helemaal geen soja in.
+          meaning: There’s no soya in it at all.
           suitability: suitable
         - target: Er zit sojasaus in.
           meaning: It contains soy sauce.
@@ -291,11 +291,11 @@ sections:
           suitability: unknown
     use-beef-fat:
       dietaryRestriction: vegetarian
-      target: Gebruikt u hiervoor ossenwit of vleesbouillon?
+      target: Gebruikt u hiervoor rundvet of vleesbouillon?
       english: Do you use beef fat or meat stock for this?
       responses:
-        - target: Alleen plantaardige olie en bouillon.
-          meaning: Only vegetable oil and stock.
+        - target: Nee, alleen plantaardige olie en groentebouillon.
+          meaning: No, only vegetable oil and vegetable stock.
           suitability: suitable
         - target: Het is in rundvet gebakken.
           meaning: It’s fried in beef fat.
@@ -305,7 +305,7 @@ sections:
           suitability: unknown
     eat-no-animal:
       dietaryRestriction: vegan
-      target: Ik eet niets van dieren, ook geen zuivel, ei of honing. Is dit veganistisch?
+      target: Ik eet geen dierlijke producten, ook geen zuivel, ei of honing. Is dit veganistisch?
       english: I eat no animal products, including dairy, egg and honey. Is this vegan?
       responses:
         - target: Dit is volledig plantaardig.
@@ -343,26 +343,26 @@ sections:
         - target: Ons vlees is niet halal.
           meaning: Our meat isn’t halal.
           suitability: unsuitable
-        - target: Ik weet niet hoe het geslacht is.
-          meaning: I don’t know how it was slaughtered.
+        - target: Ik weet niet of het vlees halal is.
+          meaning: I don’t know whether the meat is halal.
           suitability: unknown
     made-pork-beer:
       dietaryRestriction: halal
       target: Is het bereid met varkensvlees, bier of wijn?
       english: Is it made with pork, beer or wine?
       responses:
-        - target: Het is halal, zonder varken of alcohol.
+        - target: Het is halal, zonder varkensvlees of alcohol.
           meaning: It’s halal, with no pork or alcohol.
           suitability: suitable
         - target: Er zit bier in de saus.
           meaning: There’s beer in the sauce.
           suitability: unsuitable
-        - target: Van de saus weet ik het niet.
-          meaning: I don’t know about the sauce.
+        - target: Ik weet niet wat er in de saus zit.
+          meaning: I don’t know what’s in the sauce.
           suitability: unknown
     only-eat-kosher:
       dietaryRestriction: kosher
-      target: Ik eet alleen koosjer. Heeft dit een koosjer certificaat?
+      target: Ik eet alleen koosjer. Is dit koosjer gecertificeerd?
       english: I only eat kosher. Is this certified kosher?
       responses:
         - target: Het is koosjer, hier is het certificaat.
@@ -385,8 +385,8 @@ sections:
         - target: We hebben niets koosjers.
           meaning: We have nothing kosher.
           suitability: unsuitable
-        - target: Ik moet het keurmerk zoeken.
-          meaning: I need to look for the kosher mark.
+        - target: Ik moet kijken of er een keurmerk op staat.
+          meaning: I need to see whether it has a kosher mark.
           suitability: unknown
   Checking:
     anyone-allergy:
@@ -402,8 +402,8 @@ sections:
       target: Mag ik de lijst met allergenen zien?
       english: May I see the allergen list?
       responses:
-        - target: Ik haal de map.
-          meaning: I’ll get the folder.
+        - target: Ja, ik pak hem er even bij.
+          meaning: Yes, I’ll just get it.
         - target: De kok komt het uitleggen.
           meaning: The chef will come and explain.
     show-chef:

@@ -10,7 +10,7 @@ sections:
       responses:
         - target: Ik, geloof ik.
           meaning: Me, I think.
-        - target: Die mevrouw was eerst.
+        - target: Die mevrouw was eerder.
           meaning: That lady was first.
     need-take-number:
       target: Moet ik een nummertje trekken?
@@ -32,8 +32,8 @@ sections:
       target: Bakt u alles zelf?
       english: Do you bake everything yourselves?
       responses:
-        - target: Ja, hier achter.
-          meaning: Yes, in the back.
+        - target: Ja, hierachter in de bakkerij.
+          meaning: Yes, in the bakehouse at the back.
         - target: Alleen het brood.
           meaning: Only the bread.
   Bread:
@@ -76,13 +76,13 @@ sections:
       responses:
         - target: Hard of zacht?
           meaning: Crusty or soft?
-        - target: Zes is goedkoper.
-          meaning: Six is cheaper.
+        - target: Per zes zijn ze goedkoper.
+          meaning: They’re cheaper by the six.
     baguette:
       target: Mag ik een stokbrood?
       english: May I have a baguette?
       responses:
-        - target: Zal ik het door de helft doen?
+        - target: Zal ik het doormidden snijden?
           meaning: Shall I cut it in half?
         - target: Over tien minuten is het klaar.
           meaning: It’ll be ready in ten minutes.
@@ -108,7 +108,7 @@ sections:
       responses:
         - target: Een dag of drie.
           meaning: About three days.
-        - target: Eet het liefst vandaag.
+        - target: Vandaag is het op zijn lekkerst.
           meaning: Best eaten today.
     slice-thicker:
       target: Kunt u het dikker snijden?
@@ -116,8 +116,8 @@ sections:
       responses:
         - target: Met de hand wel.
           meaning: By hand, yes.
-        - target: De machine heeft één stand.
-          meaning: The machine has one setting.
+        - target: Nee, de machine heeft maar één stand.
+          meaning: No, the machine has only one setting.
   Pastries:
     what-pastry-called:
       target: Hoe heet dat gebakje?
@@ -147,8 +147,8 @@ sections:
       target: Voor mij een gevulde koek.
       english: An almond-filled biscuit for me.
       responses:
-        - target: Uit het vuistje?
-          meaning: To eat from your hand?
+        - target: Voor nu, uit het vuistje?
+          meaning: To eat now, on the go?
         - target: In een zakje?
           meaning: In a bag?
     syrup-waffles-fresh:
@@ -165,8 +165,8 @@ sections:
       responses:
         - target: Pas op, hij is heet.
           meaning: Careful, it’s hot.
-        - target: Ik heb alleen nog kersen.
-          meaning: I only have cherry left.
+        - target: Ik heb alleen nog kersenflappen.
+          meaning: I only have cherry turnovers left.
     oliebollen-winter-doughnuts:
       target: Heeft u al oliebollen?
       english: Do you have oliebollen, the winter doughnuts, yet?
@@ -206,7 +206,7 @@ sections:
       responses:
         - target: Kaas, ham of ei.
           meaning: Cheese, ham or egg.
-        - target: Ik maak er één voor u.
+        - target: Ik maak er even eentje voor u.
           meaning: I’ll make you one.
     what-broodje-gezond:
       target: Wat zit er op een broodje gezond?
@@ -229,7 +229,7 @@ sections:
       target: Zal ik het opwarmen?
       english: Shall I warm it up?
       responses:
-        - target: Ja, even kort.
+        - target: Ja, heel even.
           meaning: Yes, just briefly.
         - target: Nee, het is voor later.
           meaning: No, it’s for later.
@@ -288,8 +288,8 @@ sections:
       responses:
         - target: Met een lintje erom?
           meaning: With a ribbon round it?
-        - target: Houd het wel recht.
-          meaning: Do keep it level.
+        - target: Ja hoor, wel recht houden.
+          meaning: Sure, but keep it level.
     open-sunday:
       target: Bent u zondag open?
       english: Are you open on Sunday?
@@ -306,8 +306,8 @@ sections:
       responses:
         - target: Dat was het.
           meaning: That’s all.
-        - target: Nog één van die.
-          meaning: One more of those.
+        - target: Nog zo eentje, graag.
+          meaning: One more of those, please.
     how-much-they:
       target: Wat kosten ze per stuk?
       english: How much are they each?

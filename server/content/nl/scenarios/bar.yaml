@@ -35,8 +35,8 @@ sections:
       responses:
         - target: Probeer het boven.
           meaning: Try upstairs.
-        - target: Alleen om te staan.
-          meaning: Only standing.
+        - target: Alleen nog staanplaatsen.
+          meaning: Standing room only.
     where-hang-coat:
       target: Waar kan ik mijn jas ophangen?
       english: Where can I hang my coat?
@@ -51,8 +51,8 @@ sections:
       responses:
         - target: Tot tien uur.
           meaning: Until ten.
-        - target: Nee, zelf halen.
-          meaning: No, fetch your own.
+        - target: Nee, u kunt het aan de bar halen.
+          meaning: No, you can get it at the bar.
   Ordering:
     what:
       speakerRole: staff
@@ -101,14 +101,14 @@ sections:
       responses:
         - target: Van de tap wel.
           meaning: From the tap, yes.
-        - target: Niet uit een flesje.
-          meaning: Not from a bottle.
+        - target: Bij flesjes gaat dat helaas niet.
+          meaning: Not with the bottled ones, I’m afraid.
     after-something-less:
       target: Ik zoek iets wat niet zo bitter is.
-      english: I’m after something less bitter.
+      english: I’m after something not too bitter.
       responses:
-        - target: Neem een witbier.
-          meaning: Have a wheat beer.
+        - target: Neem dan een witbiertje.
+          meaning: Have a wheat beer, then.
         - target: Mag het zoet zijn?
           meaning: Is sweet all right?
     glass-white-wine:
@@ -219,8 +219,8 @@ sections:
         - target: Alleen op vrijdag.
           meaning: Only on Fridays.
     showing-match:
-      target: Zendt u de wedstrijd uit?
-      english: Are you showing the match?
+      target: Kunnen we hier de wedstrijd kijken?
+      english: Can we watch the match here?
       responses:
         - target: Ja, op het grote scherm.
           meaning: Yes, on the big screen.
@@ -263,8 +263,8 @@ sections:
       target: Ik denk dat er iets in mijn drankje zit.
       english: I think my drink has been spiked.
       responses:
-        - target: Niet meer drinken, ik bel hulp.
-          meaning: Don’t drink any more, I’ll call for help.
+        - target: Niet meer van drinken, ik haal hulp.
+          meaning: Don’t drink any more of it, I’ll get help.
         - target: Is er iemand bij u?
           meaning: Is anyone with you?
     phone-been-found:
@@ -285,12 +285,12 @@ sections:
           meaning: It’s quieter at the back.
   Paying and leaving:
     open-tab:
-      target: Kan ik een rekening openen?
-      english: Can I open a tab?
+      target: Kunt u het op een rekening zetten?
+      english: Can you put it on a tab?
       responses:
         - target: Ja, wat is uw naam?
           meaning: Yes, what’s your name?
-        - target: Nee, per rondje betalen.
+        - target: Nee, u rekent per rondje af.
           meaning: No, pay by the round.
     last-orders:
       speakerRole: staff
@@ -299,8 +299,8 @@ sections:
       responses:
         - target: Dan nog twee bier.
           meaning: Two more beers, then.
-        - target: Wij willen betalen.
-          meaning: We’d like to pay.
+        - target: Dan willen we graag afrekenen.
+          meaning: Then we’d like to pay.
     how-much-owe:
       target: Hoeveel krijgt u van me?
       english: How much do I owe you?

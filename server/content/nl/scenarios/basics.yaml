@@ -1,7 +1,7 @@
 note: >-
   Use “u” with strangers, even though they may answer with the informal “je”. People often switch to English
   to be helpful, and will go back to Dutch if you ask. Directness is normal in the Netherlands, while Flemish
-  manners are more reserved.
+  manners are more reserved. In Flanders, say “met de kaart betalen” rather than “pinnen”.
 sections:
   Greetings:
     hello:
@@ -18,8 +18,8 @@ sections:
       responses:
         - target: Morgen!
           meaning: Morning!
-        - target: Goedemorgen, kan ik helpen?
-          meaning: Good morning, can I help?
+        - target: Goedemorgen, kan ik u helpen?
+          meaning: Good morning, can I help you?
     good-afternoon:
       target: Goedemiddag.
       english: Good afternoon.
@@ -114,7 +114,7 @@ sections:
       target: Ik begrijp het niet.
       english: I don’t understand.
       responses:
-        - target: Ik zeg het anders.
+        - target: Ik zal het anders zeggen.
           meaning: I’ll put it differently.
         - target: Liever in het Engels?
           meaning: Would you prefer English?
@@ -130,20 +130,20 @@ sections:
       target: Kunt u dat herhalen?
       english: Could you repeat that?
       responses:
-        - target: Ja, nog een keer.
-          meaning: Yes, once more.
+        - target: Natuurlijk, ik zeg het nog een keer.
+          meaning: Of course, I’ll say it again.
         - target: Welk stuk?
           meaning: Which part?
     write-down:
       target: Wilt u het opschrijven?
-      english: Please write it down.
+      english: Would you write it down, please?
       responses:
         - target: Heeft u een pen?
           meaning: Do you have a pen?
         - target: Ik typ het wel even.
           meaning: I’ll just type it.
     practise-dutch:
-      target: Ik wil graag Nederlands oefenen.
+      target: Ik wil graag mijn Nederlands oefenen.
       english: I’d like to practise my Dutch.
       responses:
         - target: Leuk, dan praat ik rustig.
@@ -172,7 +172,7 @@ sections:
       responses:
         - target: Kijk, daar.
           meaning: Look, there.
-        - target: Je ziet het niet van hier.
+        - target: Vanaf hier kunt u het niet zien.
           meaning: You can’t see it from here.
   Getting by:
     where-toilets:
@@ -219,8 +219,8 @@ sections:
       target: Ik kijk alleen even rond.
       english: I’m just looking.
       responses:
-        - target: Prima, roep maar.
-          meaning: Fine, just shout.
+        - target: Prima, als u iets zoekt, hoor ik het wel.
+          meaning: Fine, let me know if you’re after anything.
         - target: Boven is nog meer.
           meaning: There’s more upstairs.
     take-photo:

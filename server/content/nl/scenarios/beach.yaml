@@ -54,10 +54,10 @@ sections:
         - target: Ja, vanaf het bord.
           meaning: Yes, from the sign onwards.
     lend-beach-wheelchairs:
-      target: Heeft u een strandrolstoel te leen?
-      english: Do you lend beach wheelchairs?
+      target: Kan ik hier een strandrolstoel lenen?
+      english: Can I borrow a beach wheelchair here?
       responses:
-        - target: Ja, bij de post.
+        - target: Ja, bij de reddingspost.
           meaning: Yes, at the lifeguard post.
         - target: Die moet u reserveren.
           meaning: You have to reserve one.
@@ -108,22 +108,22 @@ sections:
       responses:
         - target: Tot zes uur.
           meaning: Until six.
-        - target: Buiten de zomer is er niemand.
-          meaning: There’s nobody outside summer.
+        - target: Buiten het seizoen is er geen toezicht.
+          meaning: There are no lifeguards out of season.
     too-far-out:
       speakerRole: staff
-      target: U bent te ver in zee!
+      target: U bent te ver de zee in!
       english: You’re too far out!
       responses:
         - target: Ik kom terug!
           meaning: I’m coming back!
-        - target: Help, ik kom niet terug!
+        - target: Help, ik kan niet meer terug!
           meaning: Help, I can’t get back!
     hire-out-surfboards:
       target: Verhuurt u surfplanken?
       english: Do you hire out surfboards?
       responses:
-        - target: Ja, met een pak erbij.
+        - target: Ja, met een wetsuit erbij.
           meaning: Yes, with a wetsuit.
         - target: Niet met deze wind.
           meaning: Not in this wind.
@@ -134,7 +134,7 @@ sections:
       responses:
         - target: Spoel het met zeewater.
           meaning: Rinse it with seawater.
-        - target: Kom mee naar de post.
+        - target: Kom maar mee naar de reddingspost.
           meaning: Come to the lifeguard post.
     wristband-child:
       target: Heeft u een polsbandje voor mijn kind?
@@ -142,7 +142,7 @@ sections:
       responses:
         - target: Schrijf uw nummer erop.
           meaning: Write your number on it.
-        - target: Vraag het de redders.
+        - target: Vraag het even aan de reddingsbrigade.
           meaning: Ask the lifeguards.
     sell-sun-cream:
       target: Verkoopt u zonnebrand?

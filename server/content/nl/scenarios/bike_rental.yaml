@@ -22,7 +22,7 @@ sections:
           meaning: Ordinary or electric?
     hand-brakes-back:
       speakerRole: staff
-      target: Handremmen of terugtraprem?
+      target: Handremmen of een terugtraprem?
       english: Hand brakes or a back-pedal brake?
       responses:
         - target: Handremmen, graag.
@@ -55,8 +55,8 @@ sections:
           meaning: Only in children’s sizes.
     need-deposit:
       speakerRole: staff
-      target: Ik heb een borg nodig.
-      english: I need a deposit.
+      target: We vragen wel een borg.
+      english: We do ask for a deposit.
       responses:
         - target: Kan dat met mijn creditcard?
           meaning: Can I use my credit card?
@@ -86,8 +86,8 @@ sections:
       responses:
         - target: Sleutel draaien en hendel omlaag.
           meaning: Turn the key and push the lever down.
-        - target: Doe de ketting ook om een rek.
-          meaning: Put the chain round a rack too.
+        - target: Zet hem ook met de ketting ergens aan vast.
+          meaning: Chain it to something as well.
     how-lights-go:
       target: Hoe gaat het licht aan?
       english: How do the lights go on?
@@ -102,13 +102,13 @@ sections:
       responses:
         - target: Volg de knooppunten langs de rivier.
           meaning: Follow the numbered junctions along the river.
-        - target: Hoeveel kilometer wilt u?
-          meaning: How many kilometres do you want?
+        - target: Hoeveel kilometer wilt u fietsen?
+          meaning: How many kilometres do you want to ride?
     who-right-way:
       target: Wie heeft hier voorrang?
       english: Who has right of way here?
       responses:
-        - target: Rechts, tenzij er borden staan.
+        - target: Verkeer van rechts, tenzij er borden staan.
           meaning: Traffic from the right, unless there are signs.
         - target: Stop altijd voor de tram.
           meaning: Always stop for trams.

@@ -18,7 +18,7 @@ sections:
       responses:
         - target: Een pilsje, graag.
           meaning: A lager, please.
-        - target: Wat drinkt men hier?
+        - target: Wat wordt hier veel gedronken?
           meaning: What do people drink here?
     how-old-pub:
       target: Hoe oud is dit café?
@@ -103,7 +103,7 @@ sections:
         - target: Nee, wel bessenjenever.
           meaning: No, but we have blackcurrant jenever.
     yourself:
-      target: Neem er zelf ook één.
+      target: Neem er zelf ook eentje.
       english: Have one yourself.
       responses:
         - target: Daar zeg ik geen nee tegen.
@@ -170,7 +170,7 @@ sections:
         - target: Nee, ik betaal meteen.
           meaning: No, I’ll pay now.
     road-then-pay:
-      target: Nog een afzakkertje, en dan betalen.
+      target: Nog een afzakkertje, en dan rekenen we af.
       english: One for the road, then we’ll pay.
       responses:
         - target: Vooruit, de laatste.

@@ -17,7 +17,7 @@ sections:
       target: Is dit tafeltje vrij?
       english: Is this table free?
       responses:
-        - target: Ja hoor, ga zitten.
+        - target: Ja hoor, gaat u maar zitten.
           meaning: Sure, sit down.
         - target: Nee, dat is gereserveerd.
           meaning: No, that one’s reserved.
@@ -33,12 +33,12 @@ sections:
       target: Moet ik aan de bar bestellen?
       english: Do I order at the counter?
       responses:
-        - target: Nee, we komen langs.
-          meaning: No, we’ll come round.
+        - target: Nee hoor, we komen bij u aan tafel.
+          meaning: No, we’ll come to your table.
         - target: U kunt de code op tafel scannen.
           meaning: You can scan the code on the table.
     just-drink:
-      target: Kunnen we alleen iets drinken?
+      target: Kunnen we ook alleen iets drinken?
       english: Can we just have a drink?
       responses:
         - target: Prima, kies maar een plek.
@@ -123,8 +123,8 @@ sections:
       target: Een warme chocolademelk, alstublieft.
       english: A hot chocolate, please.
       responses:
-        - target: Met een koekje erbij?
-          meaning: With a biscuit?
+        - target: Wilt u er slagroom op?
+          meaning: Would you like whipped cream on it?
         - target: Melk of puur?
           meaning: Milk or dark?
     orange-juice-fresh:
@@ -141,8 +141,8 @@ sections:
       responses:
         - target: Pak maar, daar staat een kan.
           meaning: Help yourself, there’s a jug there.
-        - target: We schenken alleen flessen.
-          meaning: We only serve bottles.
+        - target: We hebben alleen water uit de fles.
+          meaning: We only have bottled water.
     make-iced-coffee:
       target: Maakt u ook ijskoffie?
       english: Do you make iced coffee?
@@ -281,8 +281,8 @@ sections:
       target: Mijn koffie is koud.
       english: My coffee is cold.
       responses:
-        - target: Ik maak een nieuwe.
-          meaning: I’ll make a new one.
+        - target: Sorry, ik maak even een nieuwe.
+          meaning: Sorry, I’ll make a fresh one.
         - target: Wilt u hem extra heet?
           meaning: Do you want it extra hot?
     ordered-tea:

@@ -1,7 +1,8 @@
 note: >-
   Call 112 for an ambulance, the fire brigade or the police in both countries, and give your location first.
   For urgent care that is not life-threatening, ring a GP or the out-of-hours service: the “huisartsenpost” in
-  the Netherlands, or 1733 in Belgium. Dutch sirens are tested at noon on the first Monday of the month.
+  the Netherlands, or 1733 in Belgium. In Flanders, accident and emergency is “de spoed”. Dutch sirens are
+  tested at noon on the first Monday of the month.
 sections:
   Getting help:
     help:
@@ -41,8 +42,8 @@ sections:
       target: Waar bent u precies?
       english: Where exactly are you?
       responses:
-        - target: Ik lees het straatbord voor.
-          meaning: I’ll read out the street sign.
+        - target: Ik lees de straatnaam even voor.
+          meaning: I’ll read out the street name.
         - target: Ik weet het niet.
           meaning: I don’t know.
     police-fire-ambulance:
@@ -117,11 +118,11 @@ sections:
       responses:
         - target: Druk hard op de wond.
           meaning: Press hard on the wound.
-        - target: Ik haal verband en bel hulp.
-          meaning: I’ll get a dressing and call for help.
+        - target: Ik haal verband en bel een ambulance.
+          meaning: I’ll get a dressing and call an ambulance.
     diabetes-sugar-too:
-      target: Ik heb diabetes en mijn suiker is te laag.
-      english: I have diabetes and my sugar is too low.
+      target: Ik heb diabetes en mijn bloedsuiker is te laag.
+      english: I have diabetes and my blood sugar is too low.
       responses:
         - target: Hier, drink dit sap.
           meaning: Here, drink this juice.
@@ -167,7 +168,7 @@ sections:
       responses:
         - target: Heeft u een foto?
           meaning: Do you have a photo?
-        - target: Waar zag u uw kind voor het laatst?
+        - target: Waar heeft u uw kind voor het laatst gezien?
           meaning: Where did you last see your child?
     wallet-been-stolen:
       target: Mijn portemonnee is gestolen.

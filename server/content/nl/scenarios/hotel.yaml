@@ -82,9 +82,9 @@ sections:
       target: Ik wil graag een rustige kamer.
       english: I’d like a quiet room.
       responses:
-        - target: Dan geef ik u de achterkant.
+        - target: Dan geef ik u een kamer aan de achterkant.
           meaning: Then I’ll put you at the back.
-        - target: Alles ligt aan de straat.
+        - target: Alle kamers liggen aan de straatkant.
           meaning: They all face the street.
     twin-beds:
       target: Kunnen we twee losse bedden krijgen?
@@ -109,7 +109,7 @@ sections:
       responses:
         - target: In de garage hiernaast.
           meaning: In the car park next door.
-        - target: Buiten het centrum is goedkoper.
+        - target: Buiten het centrum is het goedkoper.
           meaning: Outside the centre is cheaper.
   Your stay:
     what-time-breakfast:
@@ -150,8 +150,8 @@ sections:
       responses:
         - target: Er ligt er één in de kast.
           meaning: There’s one in the wardrobe.
-        - target: Ook een deken?
-          meaning: A blanket too?
+        - target: Wilt u er ook een deken bij?
+          meaning: Would you like a blanket too?
     add-cot:
       target: Kan er een babybedje bij?
       english: Can you add a cot?
@@ -166,8 +166,8 @@ sections:
       responses:
         - target: Voor welk land?
           meaning: For which country?
-        - target: We verkopen ze alleen.
-          meaning: We only sell them.
+        - target: Nee, maar we verkopen ze wel.
+          meaning: No, but we do sell them.
     wash-clothes-anywhere:
       target: Kan ik ergens kleren wassen?
       english: Can I wash clothes anywhere?
@@ -201,10 +201,10 @@ sections:
         - target: Waar heeft u zin in?
           meaning: What do you fancy?
     room-doesn-need:
-      target: De kamer hoeft vandaag niet schoon.
+      target: De kamer hoeft vandaag niet schoongemaakt te worden.
       english: The room doesn’t need cleaning today.
       responses:
-        - target: Prima, ik meld het.
+        - target: Prima, ik geef het door.
           meaning: Fine, I’ll let them know.
         - target: Wel nieuwe handdoeken?
           meaning: Fresh towels, though?
@@ -247,7 +247,7 @@ sections:
       responses:
         - target: De monteur komt zo.
           meaning: Maintenance will be right there.
-        - target: Gebruik zolang dat op de gang.
+        - target: U kunt zolang het toilet op de gang gebruiken.
           meaning: Use the one in the corridor for now.
     mosquitoes-room:
       target: Er zitten muggen in de kamer.
@@ -258,8 +258,8 @@ sections:
         - target: Houd het raam vanavond dicht.
           meaning: Keep the window shut tonight.
     key-still-inside:
-      target: Mijn sleutel ligt nog binnen.
-      english: My key is still inside.
+      target: Mijn sleutel ligt nog op de kamer.
+      english: My key is still in the room.
       responses:
         - target: Ik loop met u mee.
           meaning: I’ll come with you.
@@ -286,8 +286,8 @@ sections:
       target: Mogen we de kamer wat langer houden?
       english: May we keep the room a little longer?
       responses:
-        - target: Tot één uur is gratis.
-          meaning: Until one is free.
+        - target: Tot één uur kan dat gratis.
+          meaning: You can until one, free of charge.
         - target: Vandaag lukt dat niet.
           meaning: That’s not possible today.
     book-extra-night:
@@ -296,7 +296,7 @@ sections:
       responses:
         - target: Ja, in dezelfde kamer.
           meaning: Yes, in the same room.
-        - target: Dan moet u wel verhuizen.
+        - target: Dan moet u wel van kamer wisselen.
           meaning: You’d have to move rooms.
     anything-minibar:
       speakerRole: staff

@@ -13,7 +13,7 @@ sections:
         - target: Ik kijk eerst even.
           meaning: I’ll look first.
     how-late-market:
-      target: Tot hoe laat is er markt?
+      target: Tot hoe laat is de markt open?
       english: How late is the market on?
       responses:
         - target: Tot een uur of vier.
@@ -24,8 +24,8 @@ sections:
       target: Staat u hier elke week?
       english: Are you here every week?
       responses:
-        - target: Weer of geen weer.
-          meaning: Come rain or shine.
+        - target: Ja, weer of geen weer.
+          meaning: Yes, come rain or shine.
         - target: Alleen in het seizoen.
           meaning: Only in season.
     choose-own:
@@ -49,8 +49,8 @@ sections:
       target: Komen deze appels uit Nederland?
       english: Are these apples from the Netherlands?
       responses:
-        - target: Ja, van eigen land.
-          meaning: Yes, from our own land.
+        - target: Ja, van Hollandse bodem.
+          meaning: Yes, Dutch-grown.
         - target: Nee, uit België.
           meaning: No, from Belgium.
     taste-piece-cheese:
@@ -84,8 +84,8 @@ sections:
       responses:
         - target: Ja, dan blijft het weken goed.
           meaning: Yes, then it keeps for weeks.
-        - target: Niet hier op de kraam.
-          meaning: Not here on the stall.
+        - target: Nee, dat kan hier op de markt niet.
+          meaning: No, I can’t do that here at the market.
     cheese-made-raw:
       target: Is deze kaas van rauwe melk?
       english: Is this cheese made from raw milk?
@@ -156,7 +156,7 @@ sections:
       target: Heeft u een pinapparaat?
       english: Do you have a card machine?
       responses:
-        - target: Ja, hier opzij.
+        - target: Ja, hier aan de zijkant.
           meaning: Yes, here at the side.
         - target: Nee, alleen contant.
           meaning: No, cash only.
@@ -166,7 +166,7 @@ sections:
       responses:
         - target: Dat lukt net.
           meaning: Just about.
-        - target: Ik vraag het de buurman.
+        - target: Ik vraag het even aan de buurman.
           meaning: I’ll ask next door.
     collect-later:
       target: Mag ik het straks ophalen?

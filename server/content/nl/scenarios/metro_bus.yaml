@@ -77,7 +77,7 @@ sections:
         - target: Nee, het is best ver.
           meaning: No, it’s quite far.
     network-map:
-      target: Heeft u een kaart van de lijnen?
+      target: Heeft u een lijnenkaart?
       english: Do you have a network map?
       responses:
         - target: Neem deze maar.
@@ -97,8 +97,8 @@ sections:
       target: Een dagkaart, alstublieft.
       english: A day ticket, please.
       responses:
-        - target: Voor hoeveel dagen?
-          meaning: For how many days?
+        - target: Voor één persoon?
+          meaning: For one person?
         - target: Die koopt u bij de automaat.
           meaning: You buy those at the machine.
     ticket-valid-bus:
@@ -134,7 +134,7 @@ sections:
         - target: Er is een kinderkaartje.
           meaning: There’s a child ticket.
     where-tap-card:
-      target: Waar houd ik mijn pas tegen?
+      target: Waar moet ik mijn pas tegenaan houden?
       english: Where do I tap my card?
       responses:
         - target: Hier, tot u een piep hoort.
@@ -209,12 +209,12 @@ sections:
         - target: Er staan er al twee.
           meaning: There are already two on.
     put-out-wheelchair:
-      target: Kunt u de rolstoelplank uitleggen?
+      target: Kunt u de rolstoelplank uitklappen?
       english: Can you put out the wheelchair ramp?
       responses:
         - target: Ja, ik kom naar achteren.
           meaning: Yes, I’ll come to the back.
-        - target: Deze tram heeft er geen.
+        - target: Die heeft deze tram helaas niet.
           meaning: This tram doesn’t have one.
     move-down-back:
       speakerRole: staff
@@ -253,8 +253,8 @@ sections:
       target: Pardon, ik moet eruit.
       english: Excuse me, I need to get off.
       responses:
-        - target: Ik ga opzij.
-          meaning: I’ll move aside.
+        - target: O, sorry, gaat uw gang.
+          meaning: Oh, sorry, go ahead.
         - target: Ik ook.
           meaning: So do I.
     where-change-metro:
@@ -272,17 +272,17 @@ sections:
       responses:
         - target: Gaat u ook weer terug?
           meaning: Are you going back again?
-        - target: Hoe kom ik verder?
+        - target: Hoe kom ik vanaf hier verder?
           meaning: How do I go on from here?
   Problems:
     missed-stop:
       target: Ik heb mijn halte gemist.
       english: I’ve missed my stop.
       responses:
-        - target: Neem er één terug.
-          meaning: Take one back.
-        - target: U kunt het stukje lopen.
-          meaning: You can walk that bit.
+        - target: Stap hier uit en ga één halte terug.
+          meaning: Get off here and go back one stop.
+        - target: Dat stukje kunt u wel teruglopen.
+          meaning: You can walk back that little way.
     open-back-door:
       target: Wilt u de achterdeur opendoen?
       english: Would you open the back door?
@@ -314,8 +314,8 @@ sections:
       responses:
         - target: Ja, er rijdt bijna niets.
           meaning: Yes, almost nothing’s running.
-        - target: Nee, er is een omleiding.
-          meaning: No, there’s a diversion.
+        - target: Nee, er is alleen een omleiding.
+          meaning: No, there’s just a diversion.
     card-being-refused:
       target: Mijn pas wordt geweigerd.
       english: My card is being refused.
@@ -326,15 +326,15 @@ sections:
           meaning: Do you have another?
     ticket-check-ticket:
       speakerRole: staff
-      target: Controle, mag ik uw kaartje?
-      english: Ticket check. May I have your ticket?
+      target: Controle, mag ik uw kaartje zien?
+      english: Ticket check. May I see your ticket?
       responses:
         - target: Hier is het.
           meaning: Here it is.
         - target: Ik heb met mijn telefoon betaald.
           meaning: I paid with my phone.
     where-lost-property:
-      target: Waar zijn de gevonden voorwerpen?
+      target: Waar kan ik terecht voor gevonden voorwerpen?
       english: Where’s lost property?
       responses:
         - target: Bij de servicebalie.

@@ -51,8 +51,8 @@ sections:
       responses:
         - target: Nee, maar ze hebben wel een kaartje nodig.
           meaning: No, but they do need a ticket.
-        - target: Half geld.
-          meaning: Half price.
+        - target: Ja, de halve prijs.
+          meaning: Yes, half price.
     time-slot-left:
       target: Is er vandaag nog een tijdslot vrij?
       english: Is there a time slot left today?
@@ -133,16 +133,16 @@ sections:
       responses:
         - target: Om half drie.
           meaning: At half past two.
-        - target: Vandaag is er geen meer.
-          meaning: There are no more today.
+        - target: Vandaag zijn er geen rondleidingen meer.
+          meaning: There are no more tours today.
     everywhere-wheelchair:
       target: Kan ik overal komen met een rolstoel?
       english: Can I get everywhere in a wheelchair?
       responses:
         - target: Ja, met de lift.
           meaning: Yes, by lift.
-        - target: Behalve op zolder.
-          meaning: Except the attic.
+        - target: Overal, behalve op zolder.
+          meaning: Everywhere except the attic.
     borrow-stool:
       target: Kan ik een krukje lenen?
       english: Can I borrow a stool?
@@ -177,7 +177,7 @@ sections:
         - target: U mag zelf kiezen.
           meaning: You can choose.
     what-must-not:
-      target: Wat moet ik zeker zien?
+      target: Wat mag ik echt niet missen?
       english: What must I not miss?
       responses:
         - target: De grote zaal.
@@ -280,7 +280,7 @@ sections:
       responses:
         - target: Ja, met een stempel.
           meaning: Yes, with a stamp.
-        - target: Nee, het kaartje geldt één keer.
+        - target: Nee, het kaartje is maar één keer geldig.
           meaning: No, the ticket’s valid once.
     cafe-museum:
       target: Is er een café in het museum?

@@ -47,8 +47,8 @@ sections:
       target: Is het vijftien of vijftig?
       english: Is it fifteen or fifty?
       responses:
-        - target: Vijftien maar.
-          meaning: Only fifteen.
+        - target: Vijftien, één vijf.
+          meaning: Fifteen, one five.
         - target: Vijftig, vijf nul.
           meaning: Fifty, five zero.
     change-hundred-euros:
@@ -85,7 +85,7 @@ sections:
           meaning: It’s only sold whole.
     how-many:
       speakerRole: staff
-      target: Met hoeveel bent u?
+      target: Met hoeveel personen bent u?
       english: How many of you are there?
       responses:
         - target: Met zijn tweeën.
@@ -110,7 +110,7 @@ sections:
         - target: Tien voor half vier.
           meaning: Twenty past three.
     half-drie-mean:
-      target: Is half drie veertien uur dertig?
+      target: Is half drie hetzelfde als veertien uur dertig?
       english: Does “half drie” mean 14:30?
       responses:
         - target: Ja, precies.
@@ -153,16 +153,16 @@ sections:
       target: Ik ben tien minuten later.
       english: I’ll be ten minutes late.
       responses:
-        - target: Fijn dat u het zegt.
-          meaning: Thanks for saying.
+        - target: Fijn dat u het even laat weten.
+          meaning: Thanks for letting us know.
         - target: Langer kunnen we niet wachten.
           meaning: We can’t wait any longer than that.
     earlier:
       target: Kan het eerder?
       english: Can it be earlier?
       responses:
-        - target: Om twaalf uur al.
-          meaning: As early as twelve.
+        - target: Ja, om twaalf uur kan het al.
+          meaning: Yes, as early as twelve.
         - target: Nee, alleen later.
           meaning: No, only later.
     what-time-suits:

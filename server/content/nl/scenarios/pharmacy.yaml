@@ -22,8 +22,8 @@ sections:
         - target: Een ogenblik, ik haal haar.
           meaning: One moment, I’ll get her.
     talk-private:
-      target: Kunnen we ergens apart praten?
-      english: Can we talk in private?
+      target: Kan ik u even onder vier ogen spreken?
+      english: Could I speak to you in private?
       responses:
         - target: Komt u maar mee.
           meaning: Come with me.
@@ -35,7 +35,7 @@ sections:
       responses:
         - target: Die bij het ziekenhuis.
           meaning: The one at the hospital.
-        - target: De apotheek van wacht staat op de deur.
+        - target: Op de deur staat welke apotheek dienst heeft.
           meaning: The duty pharmacy is listed on the door.
   Symptoms:
     something-headache:
@@ -44,7 +44,7 @@ sections:
       responses:
         - target: Begin met paracetamol.
           meaning: Start with paracetamol.
-        - target: Heeft u al iets genomen?
+        - target: Heeft u al iets ingenomen?
           meaning: Have you taken anything yet?
     sore-throat:
       target: Ik heb keelpijn.
@@ -120,7 +120,7 @@ sections:
         - target: Neem er één per dag.
           meaning: Take one a day.
     looking-blister-plasters:
-      target: Ik zoek pleisters voor blaren.
+      target: Ik zoek blarenpleisters.
       english: I’m looking for blister plasters.
       responses:
         - target: Voor de hiel of de teen?
@@ -136,16 +136,16 @@ sections:
         - target: Mag ik het even zien?
           meaning: May I have a look?
     tick:
-      target: Ik heb een teek.
-      english: I have a tick.
+      target: Ik ben door een teek gebeten.
+      english: I’ve been bitten by a tick.
       responses:
         - target: Haal hem er met dit pincet uit.
           meaning: Remove it with these tweezers.
         - target: Hoe lang zit hij er al?
           meaning: How long has it been there?
     skin-sunburnt:
-      target: Mijn huid is verbrand door de zon.
-      english: My skin is sunburnt.
+      target: Ik ben verbrand door de zon.
+      english: I’m sunburnt.
       responses:
         - target: Goed koelen en uit de zon blijven.
           meaning: Cool it well and stay out of the sun.
@@ -235,8 +235,8 @@ sections:
         - target: Ik zet het op het etiket.
           meaning: I’ll put it on the label.
     before-after-food:
-      target: Voor of na het eten?
-      english: Before or after food?
+      target: Moet ik het voor of na het eten innemen?
+      english: Should I take it before or after food?
       responses:
         - target: Bij de maaltijd.
           meaning: With a meal.
@@ -246,8 +246,8 @@ sections:
       target: Word ik hier slaperig van?
       english: Will this make me drowsy?
       responses:
-        - target: Ja, dus niet rijden.
-          meaning: Yes, so don’t drive.
+        - target: Ja, u mag er niet mee autorijden.
+          meaning: Yes, you mustn’t drive while taking it.
         - target: Meestal niet.
           meaning: Not usually.
     drink-alcohol:
@@ -262,8 +262,8 @@ sections:
       target: Ik ben zwanger, mag ik dit gebruiken?
       english: I’m pregnant. Can I use this?
       responses:
-        - target: Hoeveel weken bent u?
-          meaning: How many weeks are you?
+        - target: Hoeveel weken bent u zwanger?
+          meaning: How many weeks pregnant are you?
         - target: Nee, ik geef u iets anders.
           meaning: No, I’ll give you something else.
     come-liquid-too:
@@ -276,8 +276,8 @@ sections:
           meaning: Only as a suppository.
   Other needs:
     need-emergency-contraception:
-      target: Ik heb een noodpil nodig.
-      english: I need emergency contraception.
+      target: Ik heb de morning-afterpil nodig.
+      english: I need the morning-after pill.
       responses:
         - target: Hoe lang is het geleden?
           meaning: How long ago was it?

@@ -48,8 +48,8 @@ sections:
       target: Heeft u een kinderstoel?
       english: Do you have a high chair?
       responses:
-        - target: Ik haal er één.
-          meaning: I’ll fetch one.
+        - target: Ik pak er even eentje.
+          meaning: I’ll just fetch one.
         - target: Ze zijn allemaal in gebruik.
           meaning: They’re all in use.
     more-person-joining:
@@ -68,16 +68,16 @@ sections:
       responses:
         - target: Eerst wat water, graag.
           meaning: Some water first, please.
-        - target: Mogen we de wijnkaart?
-          meaning: May we have the wine list?
+        - target: Mogen we de wijnkaart zien?
+          meaning: May we see the wine list?
     english-menu:
       target: Heeft u een Engelse kaart?
       english: Do you have an English menu?
       responses:
         - target: Op de achterkant.
           meaning: On the back.
-        - target: Nee, maar ik leg het uit.
-          meaning: No, but I’ll explain it.
+        - target: Nee, maar ik kan het wel even vertalen.
+          meaning: No, but I can translate it for you.
     what-dish-day:
       target: Wat is de dagschotel?
       english: What’s the dish of the day?
@@ -125,7 +125,7 @@ sections:
       responses:
         - target: Natuur of in witte wijn?
           meaning: Plain or in white wine?
-        - target: Het is nog geen seizoen.
+        - target: Het is nog geen mosselseizoen.
           meaning: They’re not in season yet.
     how-steak:
       speakerRole: staff
@@ -134,7 +134,7 @@ sections:
       responses:
         - target: Medium, graag.
           meaning: Medium, please.
-        - target: Goed gaar, graag.
+        - target: Doorbakken, graag.
           meaning: Well done, please.
     come-chips:
       target: Zit er friet bij?
@@ -272,8 +272,8 @@ sections:
       target: De kip is niet gaar.
       english: The chicken isn’t cooked through.
       responses:
-        - target: Ik neem hem meteen terug.
-          meaning: I’ll take it straight back.
+        - target: Sorry, ik neem hem meteen mee terug.
+          meaning: Sorry, I’ll take it straight back.
         - target: Wilt u liever iets anders?
           meaning: Would you prefer something else?
     clean-knife:
@@ -321,8 +321,8 @@ sections:
       target: Kan ik de fooi ook pinnen?
       english: Can I add the tip by card?
       responses:
-        - target: Ja, noem maar het totaal.
-          meaning: Yes, just tell me the total.
+        - target: Ja, zegt u maar wat het mag worden.
+          meaning: Yes, just tell me what to make it.
         - target: Liever contant.
           meaning: Cash is better.
     pay-credit-card:
@@ -337,7 +337,7 @@ sections:
       target: Complimenten aan de kok.
       english: Compliments to the chef.
       responses:
-        - target: Dat zal ik zeggen.
+        - target: Ik zal het doorgeven.
           meaning: I’ll pass that on.
         - target: Fijn, graag tot ziens.
           meaning: Good, hope to see you again.

@@ -29,8 +29,8 @@ sections:
         - target: De automaat is vol.
           meaning: The machine is full.
     open-holiday:
-      target: Bent u op de feestdag open?
-      english: Are you open on the holiday?
+      target: Bent u op feestdagen open?
+      english: Are you open on public holidays?
       responses:
         - target: Ja, vanaf twaalf uur.
           meaning: Yes, from twelve.
@@ -82,7 +82,7 @@ sections:
       target: Welke drop is niet zout?
       english: Which liquorice isn’t salty?
       responses:
-        - target: Waar zoet op staat.
+        - target: Die waar zoet op staat.
           meaning: The ones marked “zoet”.
         - target: Probeer die met honing.
           meaning: Try the honey ones.
@@ -138,10 +138,10 @@ sections:
       target: Is er ook biologische groente?
       english: Are there organic vegetables too?
       responses:
-        - target: Met het groene label.
-          meaning: With the green label.
-        - target: Vandaag weinig.
-          meaning: Not many today.
+        - target: Ja, die met het groene label.
+          meaning: Yes, the ones with the green label.
+        - target: Vandaag hebben we niet veel.
+          meaning: We don’t have many today.
     sell-stamps:
       target: Verkoopt u postzegels?
       english: Do you sell stamps?
@@ -156,8 +156,8 @@ sections:
       responses:
         - target: Ik kijk in het magazijn.
           meaning: I’ll look in the stockroom.
-        - target: Morgen weer.
-          meaning: Again tomorrow.
+        - target: Morgen komt het weer binnen.
+          meaning: There’ll be more in tomorrow.
     reach:
       target: Kunt u dat voor me pakken?
       english: Can you reach that for me?
@@ -203,7 +203,7 @@ sections:
       target: Wat betekent deze sticker?
       english: What does this sticker mean?
       responses:
-        - target: Korting, de datum is bijna om.
+        - target: Dat is korting, het is bijna over de datum.
           meaning: Reduced, it’s nearly out of date.
         - target: Dat het nieuw is.
           meaning: That it’s new.
@@ -230,7 +230,7 @@ sections:
       responses:
         - target: Scannen en dan op betalen drukken.
           meaning: Scan, then press “betalen”.
-        - target: Ik zet hem op Engels.
+        - target: Ik zet hem even op Engels.
           meaning: I’ll switch it to English.
     loyalty-card:
       speakerRole: staff
@@ -266,7 +266,7 @@ sections:
       responses:
         - target: Ja, hier is mijn rijbewijs.
           meaning: Yes, here’s my driving licence.
-        - target: Ik heb geen bewijs bij me.
+        - target: Ik heb geen legitimatie bij me.
           meaning: I have no ID on me.
     carrier-bag:
       target: Mag ik een plastic tas?
@@ -324,7 +324,7 @@ sections:
       responses:
         - target: Steek hem er eens in.
           meaning: Try inserting it.
-        - target: Buiten is een geldautomaat.
+        - target: Buiten zit een geldautomaat.
           meaning: There’s a cash machine outside.
     how-exit-gate:
       target: Hoe gaat het hekje open?

@@ -9,13 +9,13 @@ sections:
       responses:
         - target: Voor het station.
           meaning: In front of the station.
-        - target: Hier moet u bellen.
-          meaning: You have to ring for one here.
+        - target: Die is er niet, u moet een taxi bellen.
+          meaning: There isn’t one; you have to ring for a taxi.
     free:
       target: Bent u vrij?
       english: Are you free?
       responses:
-        - target: Ja, stapt u in.
+        - target: Ja hoor, stapt u maar in.
           meaning: Yes, get in.
         - target: Nee, ik wacht op een klant.
           meaning: No, I’m waiting for a customer.
@@ -33,14 +33,14 @@ sections:
       responses:
         - target: Binnen tien minuten.
           meaning: Within ten minutes.
-        - target: Het is druk, een half uur.
+        - target: Het is druk, dus het wordt een half uur.
           meaning: It’s busy, half an hour.
     pick-up-five:
       target: Kunt u ons morgen om vijf uur ophalen?
       english: Can you pick us up at five tomorrow?
       responses:
-        - target: In de ochtend?
-          meaning: In the morning?
+        - target: Vijf uur in de ochtend?
+          meaning: Five in the morning?
         - target: Dan zit ik al vol.
           meaning: I’m already booked then.
     five:
@@ -55,7 +55,7 @@ sections:
       target: Heeft u een kinderzitje?
       english: Do you have a child seat?
       responses:
-        - target: Alleen een verhoger.
+        - target: Alleen een zitverhoger.
           meaning: Only a booster.
         - target: Dat moet u vooraf vragen.
           meaning: You have to ask in advance.
@@ -69,7 +69,7 @@ sections:
           meaning: I’ll call a wheelchair taxi.
     what-name-booking:
       speakerRole: staff
-      target: Op welke naam is de rit?
+      target: Op welke naam is de rit geboekt?
       english: What name is the booking in?
       responses:
         - target: Kijk, hier staat het.
@@ -122,8 +122,8 @@ sections:
       target: Kunnen we een vaste prijs afspreken?
       english: Can we agree a fixed price?
       responses:
-        - target: Vijftig, alles erin.
-          meaning: Fifty, all in.
+        - target: Vijftig euro, alles inbegrepen.
+          meaning: Fifty euros, all in.
         - target: Ik rijd alleen op de meter.
           meaning: I only go by the meter.
     turn-meter:
@@ -138,8 +138,8 @@ sections:
       target: Kan ik in de taxi pinnen?
       english: Can I pay by card in the taxi?
       responses:
-        - target: Ja, alle kaarten.
-          meaning: Yes, all cards.
+        - target: Ja hoor, met elke pas.
+          meaning: Yes, with any card.
         - target: Het apparaat is kapot.
           meaning: The machine is broken.
     put-case-boot:
@@ -222,8 +222,8 @@ sections:
       target: Kunt u bij een geldautomaat stoppen?
       english: Can you stop at a cash machine?
       responses:
-        - target: Er komt er zo één.
-          meaning: There’s one coming up.
+        - target: Ja, verderop zit er eentje.
+          meaning: Yes, there’s one further on.
         - target: U kunt ook bij mij pinnen.
           meaning: You can also pay me by card.
     picking-someone-up:
@@ -249,14 +249,14 @@ sections:
       responses:
         - target: Ja, voor het eerst.
           meaning: Yes, for the first time.
-        - target: Nee, voor zaken.
-          meaning: No, on business.
+        - target: Nee, voor mijn werk.
+          meaning: No, for work.
     stop-moment-feel:
       target: Stop even, ik word niet goed.
       english: Stop a moment, I feel ill.
       responses:
-        - target: Ik ga aan de kant.
-          meaning: I’ll pull over.
+        - target: Ik zet hem meteen aan de kant.
+          meaning: I’ll pull over right away.
         - target: Hier is een zakje.
           meaning: Here’s a bag.
   Arriving:
@@ -269,7 +269,7 @@ sections:
         - target: Hier mag ik niet stoppen.
           meaning: I can’t stop here.
     drive-up-door:
-      target: Kunt u tot de deur rijden?
+      target: Kunt u tot voor de deur rijden?
       english: Can you drive up to the door?
       responses:
         - target: Dat lukt wel.
@@ -293,7 +293,7 @@ sections:
         - target: De ingang is om de hoek.
           meaning: The entrance is round the corner.
     what-come:
-      target: Wat is het geworden?
+      target: Hoeveel is het geworden?
       english: What does it come to?
       responses:
         - target: Vierentwintig euro.
@@ -304,7 +304,7 @@ sections:
       target: Dat is meer dan afgesproken.
       english: That’s more than we agreed.
       responses:
-        - target: Het wachten komt erbij.
+        - target: De wachttijd komt er nog bij.
           meaning: The waiting time is extra.
         - target: U heeft gelijk.
           meaning: You’re right.
@@ -325,8 +325,8 @@ sections:
         - target: Bedankt, goede reis.
           meaning: Thanks, have a good trip.
     number-way-back:
-      target: Heeft u een nummer voor de terugweg?
-      english: Do you have a number for the way back?
+      target: Kan ik u bellen voor de terugrit?
+      english: Can I ring you for the journey back?
       responses:
         - target: Hier is mijn kaartje.
           meaning: Here’s my card.

@@ -74,7 +74,7 @@ sections:
       target: Moet ik een zitplaats reserveren?
       english: Do I need to reserve a seat?
       responses:
-        - target: Nee, u zit waar u wilt.
+        - target: Nee, u mag gaan zitten waar u wilt.
           meaning: No, sit where you like.
         - target: Voor de trein naar Parijs wel.
           meaning: For the Paris train you do.
@@ -117,8 +117,8 @@ sections:
       responses:
         - target: Over een kwartier.
           meaning: In a quarter of an hour.
-        - target: Nu, als u rent.
-          meaning: Now, if you run.
+        - target: Nu meteen, als u rent haalt u hem nog.
+          meaning: Right now; if you run you’ll still catch it.
     change:
       target: Moet ik overstappen?
       english: Do I have to change?
@@ -220,8 +220,8 @@ sections:
         - target: Kan ik bijbetalen?
           meaning: Can I pay the difference?
     train-divide:
-      target: Wordt de trein gesplitst?
-      english: Does the train divide?
+      target: Wordt de trein onderweg gesplitst?
+      english: Does the train divide on the way?
       responses:
         - target: Ja, ga voorin zitten.
           meaning: Yes, sit at the front.
@@ -323,8 +323,8 @@ sections:
       responses:
         - target: Vraag het online aan.
           meaning: Apply online.
-        - target: Daarvoor was het te kort.
-          meaning: It was too short for that.
+        - target: Daarvoor was de vertraging te kort.
+          meaning: The delay was too short for that.
     machine-isn-issuing:
       target: De automaat geeft geen kaartje.
       english: The machine isn’t issuing my ticket.
@@ -334,7 +334,7 @@ sections:
         - target: Probeer die ernaast.
           meaning: Try the one next to it.
     which-exit-centre:
-      target: Welke uitgang is voor het centrum?
+      target: Welke uitgang moet ik hebben voor het centrum?
       english: Which exit is for the centre?
       responses:
         - target: Trap af en dan links.
