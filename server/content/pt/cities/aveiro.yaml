@@ -30,7 +30,7 @@ venues:
           - target: Sim, não há que enganar.
             meaning: Yes, you can’t go wrong.
       where-catch-costa-nova:
-        target: Onde apanho o autocarro da Costa Nova?
+        target: Onde apanho o autocarro para a Costa Nova?
         english: Where do I catch the Costa Nova bus?
         responses:
           - target: No terminal, do outro lado.
@@ -41,7 +41,7 @@ venues:
         target: O Vouguinha para Águeda sai daqui?
         english: Does the little Vouga train to Águeda leave from here?
         responses:
-          - target: Sai, da linha estreita.
+          - target: Sai, da linha de via estreita.
             meaning: Yes, from the narrow-gauge platform.
           - target: Sai, mas o próximo é só à tarde.
             meaning: Yes, but the next isn’t until the afternoon.
@@ -69,8 +69,8 @@ venues:
         responses:
           - target: Por vocação, contra a vontade do pai.
             meaning: It was her calling, against her father’s wishes.
-          - target: Recusou casar com vários reis.
-            meaning: She refused to marry several kings.
+          - target: Quis ser freira em vez de casar.
+            meaning: She wanted to be a nun instead of marrying.
       was-her-portrait-painted:
         target: O retrato dela foi pintado em vida?
         english: Was her portrait painted in her lifetime?
@@ -80,11 +80,11 @@ venues:
           - target: É do século quinze, está lá em cima.
             meaning: It’s fifteenth-century; it’s upstairs.
       were-ovos-moles-invented:
-        target: Os ovos moles nasceram nesta cozinha?
-        english: Were ovos moles invented in this kitchen?
+        target: Os ovos moles nasceram neste convento?
+        english: Were ovos moles invented in this convent?
         responses:
-          - target: Diz-se que foi neste convento.
-            meaning: In this convent, it’s said.
+          - target: Diz-se que sim, era receita das freiras.
+            meaning: So it’s said; it was the nuns’ recipe.
           - target: Sim, para aproveitar as gemas.
             meaning: Yes, to use up the yolks.
       tomb-and-church:
@@ -463,8 +463,8 @@ venues:
         responses:
           - target: Sim, a doze de maio.
             meaning: Yes, on the twelfth of May.
-          - target: Junta-se aqui e no museu.
-            meaning: It gathers here and at the museum.
+          - target: Sai, e passa junto ao museu.
+            meaning: It does, and it goes past the museum.
       when-new-organ-played:
         target: Quando tocam o órgão novo?
         english: When is the new organ played?

@@ -79,7 +79,7 @@ venues:
           - target: Na plataforma não pode.
             meaning: Not on the platform.
       number-two-bus-stop:
-        target: O autocarro dois para aqui em baixo?
+        target: O autocarro número dois para aqui em baixo?
         english: Does the number two bus stop down here?
         responses:
           - target: Para mesmo em frente.
@@ -144,8 +144,8 @@ venues:
         responses:
           - target: Vem no copinho.
             meaning: It comes in a little glass.
-          - target: Estou a fazer fresco.
-            meaning: I’m making a fresh batch.
+          - target: Só um minuto, estou a acabar de o fazer.
+            meaning: Just a minute, I’ve nearly finished making it.
       filtered-one-weaker-than:
         target: O de saco é mais fraco do que o de máquina?
         english: Is the filtered one weaker than espresso?
@@ -155,7 +155,7 @@ venues:
           - target: Parece, mas acorda na mesma.
             meaning: It seems so, but it still wakes you up.
       connected-brasileira-lisbon:
-        target: Tem ligação com A Brasileira de Lisboa?
+        target: Têm alguma ligação à Brasileira de Lisboa?
         english: Are you connected with A Brasileira in Lisbon?
         responses:
           - target: Só na origem.
@@ -202,8 +202,8 @@ venues:
         responses:
           - target: Fica, contorne o edifício.
             meaning: Yes, go round the building.
-          - target: Sim, foi só o que sobrou.
-            meaning: Yes, it’s all that’s left.
+          - target: Sim, é tudo o que resta do castelo.
+            meaning: Yes, it’s all that’s left of the castle.
       hold-tables-saint-john:
         target: Guardam mesas para a noite de São João?
         english: Do you hold tables for Saint John’s Eve?
@@ -226,7 +226,7 @@ venues:
         target: Uma frigideira bem quente.
         english: One frigideira meat pastry, good and hot.
         responses:
-          - target: Da grande ou da pequena?
+          - target: Grande ou pequena?
             meaning: Large or small?
           - target: Com talheres?
             meaning: With cutlery?
@@ -234,8 +234,8 @@ venues:
         target: O recheio é de vaca ou de porco?
         english: Is the filling beef or pork?
         responses:
-          - target: É carne de vaca picada, mas confirmo o resto.
-            meaning: It’s minced beef, but I’ll check the rest.
+          - target: É de vaca, mas vou confirmar se leva porco.
+            meaning: It’s beef, but I’ll check whether it has pork.
           - target: Pode levar dos dois.
             meaning: It may contain both.
       what-ruins-under-floor:
@@ -339,11 +339,11 @@ venues:
           - target: Abrem a procissão, descalços.
             meaning: They lead the procession, barefoot.
       upper-floor:
-        target: Pode-se subir a escadaria ou há elevador?
-        english: Can we go up the staircase, or is there a lift?
+        target: Sobe-se pela escadaria ou há elevador?
+        english: Do we go up by the staircase, or is there a lift?
         responses:
-          - target: Pode subir. A visita continua lá em cima.
-            meaning: You can go up. The visit continues upstairs.
+          - target: Pela escadaria. A visita continua lá em cima.
+            meaning: By the staircase. The visit continues upstairs.
           - target: Se precisar de elevador, venha comigo.
             meaning: If you need the lift, come with me.
   theatro-circo:
@@ -373,7 +373,7 @@ venues:
           - target: Só plateia.
             meaning: Only stalls.
       follow-play-without-portuguese:
-        target: A peça percebe-se sem saber português?
+        target: Dá para perceber a peça sem saber português?
         english: Can I follow the play without Portuguese?
         responses:
           - target: É dança, não tem texto.
@@ -416,7 +416,7 @@ venues:
           - target: Hoje nem se vê Braga!
             meaning: You can’t even see Braga today!
       walk-down-bom-jesus:
-        target: Desce-se a pé até ao Bom Jesus?
+        target: Dá para descer a pé até ao Bom Jesus?
         english: Can I walk down to Bom Jesus?
         responses:
           - target: Sim, meia hora pela estrada.
@@ -531,8 +531,8 @@ venues:
         responses:
           - target: Foi, nunca saiu do sítio.
             meaning: Yes, it has never been moved.
-          - target: Apareceu ao construir o museu.
-            meaning: It turned up as the museum was built.
+          - target: Apareceu durante as obras do museu.
+            meaning: It turned up while the museum was being built.
       what-were-these-inscribed:
         target: Para que serviam estas colunas com letras?
         english: What were these inscribed columns for?
@@ -542,8 +542,8 @@ venues:
           - target: São marcos miliários.
             meaning: They’re Roman milestones.
       where-donated-greek-roman:
-        target: Onde está a coleção grega e romana doada?
-        english: Where’s the donated Greek and Roman collection?
+        target: Onde está a coleção de arte grega e romana?
+        english: Where’s the collection of Greek and Roman art?
         responses:
           - target: Na sala dos mármores.
             meaning: In the marble room.

@@ -27,8 +27,8 @@ venues:
         responses:
           - target: Nata com pedaços de chocolate.
             meaning: Cream with chocolate pieces.
-          - target: Quer provar uma colher?
-            meaning: Would you like a spoonful?
+          - target: Quer provar um bocadinho?
+            meaning: Would you like to try a little?
       melon-ice-cream-today:
         target: Hoje há gelado de meloa?
         english: Is there melon ice cream today?
@@ -77,7 +77,7 @@ venues:
         responses:
           - target: Fingiu que morreu aqui.
             meaning: He faked his death here.
-          - target: O Fernando Pessoa ajudou na partida.
+          - target: O Fernando Pessoa ajudou na encenação.
             meaning: Fernando Pessoa helped with the hoax.
       cycle-path-go-guincho:
         target: A ciclovia segue daqui até ao Guincho?
@@ -117,7 +117,7 @@ venues:
         target: Têm as gravuras das rimas infantis inglesas?
         english: Do you have the Nursery Rhymes etchings?
         responses:
-          - target: Estão em reserva.
+          - target: Estão nas reservas do museu.
             meaning: They’re in storage.
           - target: Há um livro com todas.
             meaning: There’s a book with all of them.
@@ -167,7 +167,7 @@ venues:
         target: O mar chega até à casa?
         english: Does the sea come right up to the house?
         responses:
-          - target: Na maré cheia, passa a ponte.
+          - target: Na maré cheia, passa por baixo da ponte.
             meaning: At high tide it comes under the bridge.
           - target: Agora só se vê areia.
             meaning: There’s only sand now.
@@ -215,8 +215,8 @@ venues:
           - target: Foi cedida pela Marinha.
             meaning: The Navy lent it.
       where-postcard-photo-taken:
-        target: De onde se tira a fotografia dos postais?
-        english: Where is the postcard photo taken from?
+        target: De onde se tira a melhor fotografia do farol?
+        english: Where’s the best spot to photograph the lighthouse?
         responses:
           - target: Da ponte, na estrada.
             meaning: From the bridge on the road.
@@ -260,8 +260,8 @@ venues:
         target: Há um bilhete para todo o Bairro dos Museus?
         english: Is there one ticket for the whole Museum Quarter?
         responses:
-          - target: Há, compensa se vir vários.
-            meaning: Yes, it pays if you see several.
+          - target: Há, compensa se visitar vários.
+            meaning: Yes, it pays if you visit several.
           - target: Há, mas veja quais estão abertos.
             meaning: Yes, but check which are open.
   mercado-da-vila:
@@ -305,8 +305,8 @@ venues:
         responses:
           - target: Poucas, e são caras.
             meaning: A few, and they’re dear.
-          - target: O mar não deixou.
-            meaning: The sea was too rough.
+          - target: Hoje não, o mar esteve bravo.
+            meaning: Not today; the sea has been rough.
   estacao:
     name: Estação de Cascais
     scenario: train_station
@@ -341,8 +341,8 @@ venues:
           - target: Atravesse a avenida e pergunte lá.
             meaning: Cross the avenue and ask there.
       walk-promenade-board-estoril:
-        target: Posso ir pelo paredão e embarcar no Estoril?
-        english: Can I walk the promenade and board at Estoril?
+        target: Posso ir pelo paredão e apanhar o comboio no Estoril?
+        english: Can I walk the promenade and catch the train at Estoril?
         responses:
           - target: Pode, é meia hora a pé.
             meaning: Yes, it’s a half-hour walk.
@@ -375,8 +375,8 @@ venues:
           - target: Hoje só para quem tem experiência.
             meaning: It’s for experienced riders only today.
       corner-sheltered-from-blowing:
-        target: Há algum canto abrigado da areia?
-        english: Is there a corner sheltered from the blowing sand?
+        target: Há algum canto abrigado do vento?
+        english: Is there a corner sheltered from the wind?
         responses:
           - target: Na ponta norte, junto às rochas.
             meaning: At the north end, by the rocks.
@@ -530,7 +530,7 @@ venues:
         target: É preciso encomendar o bolo-rei para o Natal?
         english: Do I need to order the bolo-rei for Christmas?
         responses:
-          - target: Convém, a fila dá a volta à rua.
+          - target: Convém, a fila dá a volta ao quarteirão.
             meaning: It’s wise; the queue goes round the block.
           - target: Já fechámos as encomendas.
             meaning: We’ve closed the order book.
@@ -556,7 +556,7 @@ venues:
         responses:
           - target: As areias vendem-se ao peso.
             meaning: The biscuits are sold by weight.
-          - target: Nozes, já só estas.
+          - target: Nozes, já só tenho estas.
             meaning: These are the last walnut sweets.
   parque-marechal-carmona:
     name: Parque Marechal Carmona
@@ -575,7 +575,7 @@ venues:
         responses:
           - target: Sempre, o parque é deles.
             meaning: Always; it’s their park.
-          - target: Sim, não deixe as crianças correr atrás.
+          - target: Sim, não deixe as crianças correr atrás deles.
             meaning: Yes, don’t let the children chase them.
       which-pond-has-terrapins:
         target: Em que lago estão as tartarugas?

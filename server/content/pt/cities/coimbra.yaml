@@ -33,8 +33,8 @@ venues:
         target: Estes livros ainda se consultam?
         english: Can these books still be consulted?
         responses:
-          - target: Sim, com pedido de investigador.
-            meaning: Yes, on a researcher’s request.
+          - target: Sim, mas é preciso fazer um pedido.
+            meaning: Yes, but you have to put in a request.
           - target: Sim, mas noutro edifício.
             meaning: Yes, but in another building.
       were-students-locked-up:
@@ -69,8 +69,8 @@ venues:
         responses:
           - target: Porque manda os alunos estudar.
             meaning: Because it sends students to their books.
-          - target: É alcunha dos estudantes.
-            meaning: It’s the students’ nickname for it.
+          - target: Foi a alcunha que os estudantes lhe deram.
+            meaning: It’s the nickname that the students gave it.
       knock-saint-michael-chapel:
         target: Bato à porta da Capela de São Miguel?
         english: Do I knock at Saint Michael’s Chapel?
@@ -248,16 +248,16 @@ venues:
           - target: Essa sala hoje não abre.
             meaning: That room isn’t open today.
       which-holy-queen-treasure:
-        target: Qual é o tesouro da Rainha Santa?
-        english: Which is the Holy Queen’s treasure?
+        target: Que peças são do tesouro da Rainha Santa?
+        english: Which pieces are from the Holy Queen’s treasure?
         responses:
-          - target: O da vitrina da ourivesaria.
-            meaning: It’s in the goldwork case.
+          - target: As daquela vitrina.
+            meaning: The ones in that case.
           - target: O colar e os relicários.
             meaning: The necklace and the reliquaries.
       loggia-above-old-cathedral:
-        target: A varanda sobre a Sé Velha é de acesso livre?
-        english: Is the loggia above the old cathedral free to enter?
+        target: A varanda com vista para a Sé Velha é de acesso livre?
+        english: Is the loggia overlooking the old cathedral free to enter?
         responses:
           - target: É, atravesse o pátio.
             meaning: Yes, cross the courtyard.
@@ -275,7 +275,7 @@ venues:
       “a Velha” when asking the way, as the newer convent is uphill.
     phrases:
       how-high-did-water:
-        target: Até que altura ficou debaixo de água?
+        target: Até que altura chegava a água?
         english: How high did the water come?
         responses:
           - target: Vê-se a marca nas paredes.
@@ -495,7 +495,7 @@ venues:
       approve a serenade is a soft cough.
     phrases:
       how-coimbra-fado-different:
-        target: Em que é diferente o fado de Coimbra?
+        target: O que é que o fado de Coimbra tem de diferente?
         english: How is Coimbra fado different?
         responses:
           - target: É canção de estudantes.
@@ -503,8 +503,8 @@ venues:
           - target: Até a guitarra tem outra afinação.
             meaning: Even the guitar is tuned differently.
       clap-cough:
-        target: Batem-se palmas ou tosse-se?
-        english: Do we clap or cough?
+        target: No fim, devemos bater palmas ou tossir?
+        english: Should we clap or cough at the end?
         responses:
           - target: Aqui pode bater palmas.
             meaning: You can clap here.
@@ -514,8 +514,8 @@ venues:
         target: Porque tem a capa rasgada?
         english: Why is your cape torn?
         responses:
-          - target: Cada rasgão é de alguém querido.
-            meaning: Each tear is for someone dear.
+          - target: Cada rasgão lembra alguém especial.
+            meaning: Each tear stands for someone special.
           - target: É costume dos estudantes.
             meaning: It’s a student custom.
       will-sing-farewell-ballad:
@@ -541,8 +541,8 @@ venues:
         responses:
           - target: Comem-se à mão.
             meaning: You eat them with your hands.
-          - target: Meia chega para dois.
-            meaning: A half is enough for two.
+          - target: Meia dose chega para dois.
+            meaning: A half portion is enough for two.
       wild-boar-bean-stew:
         target: Hoje há feijoada de javali?
         english: Is there wild boar and bean stew today?
@@ -638,15 +638,15 @@ venues:
         target: O regional da Figueira da Foz sai desta linha?
         english: Does the Figueira da Foz train leave from this platform?
         responses:
-          - target: Não, é a seguinte.
-            meaning: No, it’s the next one.
+          - target: Não, sai da linha ao lado.
+            meaning: No, it leaves from the next platform.
           - target: Sai, depois de passar o Alfa.
             meaning: Yes, once the Alfa has gone through.
       which-station-bucaco-forest:
         target: Qual é a estação para a mata do Buçaco?
         english: Which station is for Buçaco forest?
         responses:
-          - target: Luso, mas há poucos comboios.
+          - target: A do Luso, mas há poucos comboios.
             meaning: Luso, but there are few trains.
           - target: Vá até à Mealhada e apanhe um táxi.
             meaning: Go to Mealhada and take a taxi.

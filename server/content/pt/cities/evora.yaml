@@ -25,16 +25,16 @@ venues:
         target: De quem são estes ossos?
         english: Whose bones are these?
         responses:
-          - target: De gente dos cemitérios da cidade.
-            meaning: People from the town’s graveyards.
+          - target: Vieram dos cemitérios da cidade.
+            meaning: They came from the town’s graveyards.
           - target: De milhares de pessoas, sem nome.
             meaning: Thousands of nameless people.
       might-upset-child:
         target: Pode impressionar uma criança?
         english: Might it upset a child?
         responses:
-          - target: Algumas, há caveiras e múmias.
-            meaning: Some; there are skulls and mummies.
+          - target: Pode, há caveiras e múmias.
+            meaning: It might; there are skulls and mummies.
           - target: Espreite primeiro e decida.
             meaning: Have a look first and decide.
       collection-nativity-scenes-included:
@@ -115,7 +115,7 @@ venues:
           - target: A Senhora do Ó? No altar dourado.
             meaning: Our Lady of O? On the gilded altar.
       why-two-towers-different:
-        target: Porque são diferentes as duas torres?
+        target: Porque é que as duas torres são diferentes?
         english: Why are the two towers different?
         responses:
           - target: Foram acabadas em épocas diferentes.
@@ -123,8 +123,8 @@ venues:
           - target: Uma é a dos sinos.
             meaning: One is the bell tower.
       did-young-japanese-envoys:
-        target: Os jovens japoneses tocaram neste órgão?
-        english: Did the young Japanese envoys play this organ?
+        target: Foi neste órgão que tocaram os jovens embaixadores japoneses?
+        english: Is this the organ that the young Japanese envoys played?
         responses:
           - target: Diz-se que sim, no século dezasseis.
             meaning: So it’s said, in the sixteenth century.
@@ -141,7 +141,7 @@ venues:
       enter only those with an open door.
     phrases:
       may-go-into-rooms:
-        target: Posso entrar nas salas sem aulas?
+        target: Posso entrar nas salas onde não há aulas?
         english: May I go into rooms with no class?
         responses:
           - target: Se a porta estiver aberta.
@@ -196,7 +196,7 @@ venues:
         responses:
           - target: Alguns fragmentos.
             meaning: A few fragments.
-          - target: Veja na arqueologia.
+          - target: Veja na secção de arqueologia.
             meaning: Look in the archaeology section.
       paintings-by-josefa-de:
         target: Têm pinturas de Josefa de Óbidos?
@@ -253,8 +253,8 @@ venues:
         responses:
           - target: A sericaia, com ameixa de Elvas.
             meaning: The sericaia, with an Elvas plum.
-          - target: A encharcada, se gosta de muito doce.
-            meaning: The encharcada, if you like it very sweet.
+          - target: A encharcada, se gosta de coisas muito doces.
+            meaning: The encharcada, if you like very sweet things.
   pao-de-rala:
     name: Pastelaria Conventual Pão de Rala
     scenario: pastelaria
@@ -356,8 +356,8 @@ venues:
           - target: O tinto só se vende à garrafa.
             meaning: The red is only sold by the bottle.
       taste-olive-oils-too:
-        target: Também provamos os azeites?
-        english: Do we taste the olive oils too?
+        target: A prova também inclui os azeites?
+        english: Does the tasting include the olive oils too?
         responses:
           - target: Sim, antes dos vinhos.
             meaning: Yes, before the wines.
@@ -409,8 +409,8 @@ venues:
         target: O menir isolado fica longe?
         english: Is the lone standing stone far?
         responses:
-          - target: No caminho de volta à aldeia.
-            meaning: On the way back to the village.
+          - target: Não, fica no caminho de volta à aldeia.
+            meaning: No, it’s on the way back to the village.
           - target: Há um carreiro a partir da estrada.
             meaning: There’s a footpath from the road.
       what-numbers-cork-oaks:
@@ -478,8 +478,8 @@ venues:
         target: Posso comprar bilhete só para a igreja dos azulejos?
         english: Can I buy a ticket for just the tiled church?
         responses:
-          - target: Pode, ou o conjunto.
-            meaning: Yes, or the joint one.
+          - target: Pode, mas também há bilhete conjunto.
+            meaning: You can, but there’s also a joint ticket.
           - target: Hoje só o bilhete completo.
             meaning: Only the full ticket today.
       what-under-trapdoors:

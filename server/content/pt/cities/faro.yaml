@@ -14,21 +14,21 @@ venues:
       queues on British flights.
     phrases:
       which-bus-connects-faro:
-        target: Que autocarro liga à estação de Faro?
-        english: Which bus connects with Faro station?
+        target: Que autocarro vai para a estação de Faro?
+        english: Which bus goes to Faro station?
         responses:
           - target: O dezasseis, saia no terminal.
             meaning: The sixteen; get off at the bus station.
           - target: O do centro, depois anda dois minutos.
             meaning: The town one, then walk two minutes.
       where-drivers-albufeira-wait:
-        target: Onde esperam os motoristas para Albufeira?
-        english: Where do the drivers for Albufeira wait?
+        target: Onde encontro o motorista que me leva a Albufeira?
+        english: Where do I find the driver who’s taking me to Albufeira?
         responses:
-          - target: Nas chegadas, com o seu nome.
-            meaning: In arrivals, with your name.
-          - target: Qual é a empresa do transporte?
-            meaning: Which is your transfer company?
+          - target: Nas chegadas, deve ter uma placa com o seu nome.
+            meaning: In arrivals; they should have a sign with your name.
+          - target: Com que empresa marcou?
+            meaning: Which company did you book with?
       where-golf-clubs-come:
         target: Onde saem os tacos de golfe?
         english: Where do golf clubs come out?
@@ -65,7 +65,7 @@ venues:
           - target: Sim, e os aviões a aterrar.
             meaning: Yes, and the planes landing.
       why-organ-chinese-designs:
-        target: Porque tem o órgão desenhos chineses?
+        target: Porque é que o órgão tem desenhos chineses?
         english: Why does the organ have Chinese designs?
         responses:
           - target: Era moda no século dezoito.
@@ -252,8 +252,8 @@ venues:
         target: Em Olhão, o cais dos barcos é longe da estação?
         english: In Olhão, is the ferry pier far from the station?
         responses:
-          - target: Um quarto de hora a descer.
-            meaning: A quarter of an hour downhill.
+          - target: É um quarto de hora a pé.
+            meaning: It’s a quarter of an hour’s walk.
           - target: Não, vá em direção aos mercados.
             meaning: No, head for the markets.
   praia-de-faro:
@@ -358,7 +358,7 @@ venues:
           - target: Para a Deserta, é outra empresa.
             meaning: For Deserta; that’s another company.
       what-difference-between-ferry:
-        target: Qual é a diferença entre a carreira e a lancha?
+        target: Qual é a diferença entre o barco da carreira e a lancha?
         english: What’s the difference between the ferry and the speedboat?
         responses:
           - target: A lancha leva metade do tempo.
@@ -401,7 +401,7 @@ venues:
           - target: Veja dentro do tanque pequeno.
             meaning: Look inside the small pool.
       why-fish-so-fat:
-        target: Porque são os peixes tão gordos?
+        target: Porque é que os peixes são tão gordos?
         english: Why are the fish so fat?
         responses:
           - target: Debaixo de água pareciam normais.
@@ -439,8 +439,8 @@ venues:
         responses:
           - target: Podem, se não houver evento.
             meaning: Yes, if there’s no event.
-          - target: Podem, e tomar algo no terraço.
-            meaning: Yes, and have a drink on the terrace.
+          - target: Podem, e também servimos bebidas no terraço.
+            meaning: You may, and we serve drinks on the terrace too.
       bedrooms-pink-palace:
         target: Os quartos ficam no palácio cor-de-rosa?
         english: Are the bedrooms in the pink palace?
@@ -458,7 +458,7 @@ venues:
           - target: No jardim de baixo, se estiver aberto.
             meaning: In the lower garden, if it’s open.
       walk-milreu-ruins:
-        target: Vai-se a pé às ruínas de Milreu?
+        target: Dá para ir a pé às ruínas de Milreu?
         english: Can we walk to the Milreu ruins?
         responses:
           - target: Sim, atravessando a aldeia.

@@ -30,8 +30,8 @@ venues:
           - target: Prove este, é o regional.
             meaning: Try this; it’s the local one.
       sample-sugar:
-        target: A amostra tem açúcar?
-        english: Does the sample have sugar on it?
+        target: A fruta que dá a provar leva açúcar?
+        english: Is there sugar on the fruit that you offer to taste?
         responses:
           - target: Não, é só fruta.
             meaning: No, it’s just fruit.
@@ -72,8 +72,8 @@ venues:
           - target: Pergunte pelo combinado lá em cima.
             meaning: Ask about a combined ticket at the top.
       monte-clouds:
-        target: O Monte está dentro das nuvens?
-        english: Is Monte in the clouds?
+        target: Está nevoeiro lá em cima, no Monte?
+        english: Is it foggy up at Monte?
         responses:
           - target: Agora está limpo.
             meaning: It’s clear now.
@@ -99,13 +99,13 @@ venues:
       above the centre, so ask the fare before taking a taxi on.
     phrases:
       will-three-fit-one:
-        target: Cabemos três no mesmo cesto?
-        english: Will three of us fit in one toboggan?
+        target: Cabemos os três no mesmo carro de cesto?
+        english: Will the three of us fit in one toboggan?
         responses:
           - target: Cabem, no mais largo.
             meaning: Yes, in the wider one.
-          - target: É melhor irem em dois.
-            meaning: Better go in two.
+          - target: É melhor irem em dois carros.
+            meaning: Better take two toboggans.
       how-brake:
         target: Como é que travam?
         english: How do you brake?
@@ -120,8 +120,8 @@ venues:
         responses:
           - target: De autocarro ou de táxi.
             meaning: By bus or taxi.
-          - target: A pé é muito inclinado.
-            meaning: It’s very steep on foot.
+          - target: A pé, a descida é muito íngreme.
+            meaning: On foot, it’s a very steep way down.
       take-bends-more-slowly:
         target: Podem ir mais devagar nas curvas?
         english: Can you take the bends more slowly?
@@ -270,8 +270,8 @@ venues:
       Sercial up to rich Malmsey.
     phrases:
       taste-from-sercial-through:
-        target: Posso provar do Sercial até à Malvasia?
-        english: Can I taste from Sercial through to Malmsey?
+        target: Posso provar as várias castas, do Sercial à Malvasia?
+        english: Can I taste the different grapes, from Sercial to Malmsey?
         responses:
           - target: Sim, do seco ao doce.
             meaning: Yes, from dry to sweet.
@@ -391,7 +391,7 @@ venues:
     position: [32.6407, -16.924]
     matchRadiusM: 130
     note: >-
-      Reid’s has stood in clifftop gardens since 1891, and Churchill wintered here. Afternoon tea on the
+      Reid’s has stood in clifftop gardens since 1891, and Churchill stayed here. Afternoon tea on the
       terrace needs a booking and smart clothes.
     phrases:
       table-afternoon-tea-terrace:
@@ -403,11 +403,11 @@ venues:
           - target: Hoje, só no salão.
             meaning: Only in the lounge today.
       wear-shorts-tea:
-        target: Posso ir ao chá de calções?
-        english: Can I wear shorts to tea?
+        target: Posso ir de calções ao chá da tarde?
+        english: Can I wear shorts to afternoon tea?
         responses:
-          - target: Pedimos calças, por favor.
-            meaning: We ask for trousers, please.
+          - target: Pedimos que venha de calças.
+            meaning: We ask you to wear trousers.
           - target: Roupa de praia, não.
             meaning: No beachwear.
       where-did-churchill-go:
@@ -424,7 +424,7 @@ venues:
         responses:
           - target: Sim, até à plataforma de banhos.
             meaning: Yes, to the bathing platform.
-          - target: Hoje o acesso está fechado pela ondulação.
+          - target: Hoje o acesso está fechado por causa da ondulação.
             meaning: Access is closed today because of the swell.
   museu-cr7:
     name: Museu CR7
@@ -445,13 +445,13 @@ venues:
           - target: Veja a legenda de cada uma.
             meaning: Check each one’s label.
       number-seven-shirt-child:
-        target: Tem a camisola sete em tamanho de criança?
+        target: Tem a camisola número sete em tamanho de criança?
         english: Do you have the number seven shirt in a child’s size?
         responses:
           - target: Para que idade?
             meaning: For what age?
-          - target: Da seleção, está esgotada.
-            meaning: The national one is sold out.
+          - target: A da seleção está esgotada.
+            meaning: The national team one is sold out.
       which-neighbourhood-did-ronaldo:
         target: Em que bairro cresceu o Ronaldo?
         english: Which neighbourhood did Ronaldo grow up in?
@@ -492,8 +492,8 @@ venues:
         responses:
           - target: De cana, da Madeira.
             meaning: Cane, from Madeira.
-          - target: De cana, mas o bolo leva ingredientes de origem animal.
-            meaning: Cane, but the cake has animal ingredients.
+          - target: De cana, por isso é que o bolo é tão escuro.
+            meaning: Cane; that’s why the cake is so dark.
       which-fennel-sweets:
         target: Quais são os rebuçados de funcho?
         english: Which are the fennel sweets?
@@ -567,7 +567,7 @@ venues:
         responses:
           - target: Agora abriu, aproveite.
             meaning: It’s just cleared; make the most of it.
-          - target: Está branco, espere um pouco.
+          - target: Está tudo branco, espere um pouco.
             meaning: It’s all white; wait a bit.
       how-high-glass-floor:
         target: A que altura está o chão de vidro?
@@ -589,7 +589,7 @@ venues:
         target: Como chegam àqueles campos lá em baixo?
         english: How do people reach those fields down there?
         responses:
-          - target: De teleférico, desde o Rancho.
+          - target: De teleférico, a partir do Rancho.
             meaning: By cable car from Rancho.
           - target: Antigamente, só de barco.
             meaning: In the old days, only by boat.
@@ -607,8 +607,8 @@ venues:
         target: Zarco viveu nesta casa?
         english: Did Zarco live in this house?
         responses:
-          - target: Diz-se que neste lugar.
-            meaning: On this spot, it’s said.
+          - target: Diz-se que viveu neste lugar.
+            meaning: He’s said to have lived on this spot.
           - target: A casa mudou muito desde então.
             meaning: The house has changed a lot since then.
       which-sugar-crate-furniture:
@@ -625,10 +625,10 @@ venues:
         responses:
           - target: De um edifício demolido.
             meaning: From a demolished building.
-          - target: Foram salvas na cidade.
-            meaning: They were rescued in the town.
+          - target: Vieram de edifícios antigos da cidade.
+            meaning: They came from old buildings in the town.
       orchids-bloom:
-        target: As orquídeas estão a florir?
+        target: As orquídeas estão em flor?
         english: Are the orchids in bloom?
         responses:
           - target: Algumas, ao fundo do jardim.
@@ -692,7 +692,7 @@ venues:
         responses:
           - target: Todos os viajantes passavam aqui.
             meaning: Every traveller passed by here.
-          - target: Foi o Ferreira de Castro que o escreveu.
+          - target: Foi o escritor Ferreira de Castro que lhe deu esse nome.
             meaning: The writer Ferreira de Castro called it that.
       milky-coffee-madeiran-cheese:
         target: Uma chinesa e uma queijada da Madeira.
@@ -745,7 +745,7 @@ venues:
           - target: Os doadores, senhores do açúcar.
             meaning: The donors, sugar lords.
       tower-tile-panel-visited:
-        target: A torre com o painel de azulejos visita-se?
+        target: Pode-se visitar a torre com o painel de azulejos?
         english: Can the tower with the tile panel be visited?
         responses:
           - target: Sim, tem vista para o porto.

@@ -39,8 +39,8 @@ venues:
           - target: A fundadora da cidade.
             meaning: The town’s founder.
       baptismal-font-chapel:
-        target: A pia do batismo está naquela capela?
-        english: Is the baptismal font in that chapel?
+        target: A pia onde batizaram o rei está naquela capela?
+        english: Is the font where the king was baptised in that chapel?
         responses:
           - target: Está, em São Miguel.
             meaning: Yes, in São Miguel.
@@ -87,8 +87,8 @@ venues:
         responses:
           - target: Trinta e nove.
             meaning: Thirty-nine.
-          - target: Conte-as do castelo!
-            meaning: Count them from the castle!
+          - target: Muitas, veem-se bem do castelo.
+            meaning: Lots; you get a good view of them from the castle.
   alberto-sampaio:
     name: Museu de Alberto Sampaio
     scenario: museum
@@ -249,7 +249,7 @@ venues:
         responses:
           - target: Desça aqueles degraus de pedra.
             meaning: Go down those stone steps.
-          - target: É o do sono? Siga a placa.
+          - target: O padroeiro do sono? Siga a placa.
             meaning: The patron of sleep? Follow the sign.
       how-get-up-pope:
         target: Como subo à estátua do Papa?
@@ -302,7 +302,7 @@ venues:
           - target: É da paróquia, vou perguntar.
             meaning: It belongs to the parish; I’ll ask.
       easy-walk-down-old:
-        target: Desce-se bem a pé ao centro histórico?
+        target: É fácil descer a pé até ao centro histórico?
         english: Is it an easy walk down to the old town?
         responses:
           - target: A descer, vinte minutos.
@@ -333,8 +333,8 @@ venues:
         responses:
           - target: É um doce de ovo, amêndoa e chila.
             meaning: It’s a sweet of egg, almond and squash.
-          - target: Se não come porco, confirmo a gordura.
-            meaning: If you don’t eat pork, I’ll check the fat.
+          - target: Se não come porco, vou ver se leva banha.
+            meaning: If you don’t eat pork, I’ll check whether it has lard.
       did-recipe-come-from:
         target: A receita veio das freiras?
         english: Did the recipe come from the nuns?
@@ -344,8 +344,8 @@ venues:
           - target: Sim, e ficou na família.
             meaning: Yes, and it stayed in the family.
       how-get-these-layers:
-        target: Como fazem estas folhas tão finas?
-        english: How do you get these layers so thin?
+        target: Como conseguem uma massa tão fina?
+        english: How do you get the pastry so thin?
         responses:
           - target: À mão, com muita paciência.
             meaning: By hand, very patiently.
@@ -420,7 +420,7 @@ venues:
           - target: Desça a rua principal até ao fim.
             meaning: Go right down the main street.
       two-round-houses-reconstructions:
-        target: As duas casas redondas são reconstruídas?
+        target: As duas casas redondas são reconstruções?
         english: Are the two round houses reconstructions?
         responses:
           - target: São, do tempo de Sarmento.
@@ -469,8 +469,8 @@ venues:
           - target: Hoje o último é cedo.
             meaning: The last one is early today.
       one-call-vizela-spa:
-        target: Este passa nas termas de Vizela?
-        english: Does this one call at the Vizela spa?
+        target: Este comboio passa em Vizela? Vou às termas.
+        english: Does this train call at Vizela? I’m going to the spa.
         responses:
           - target: Passa, daqui a dez minutos.
             meaning: Yes, in ten minutes.
@@ -480,7 +480,7 @@ venues:
         target: Onde está a muralha que diz Aqui nasceu Portugal?
         english: Where’s the wall that says “Portugal was born here”?
         responses:
-          - target: Ao fundo da avenida, de frente.
+          - target: Ao fundo da avenida, mesmo em frente.
             meaning: Facing you at the foot of the avenue.
           - target: À entrada do centro.
             meaning: At the edge of the centre.

@@ -122,7 +122,7 @@ venues:
           - target: Por aí, há bancos a meio.
             meaning: About that; there are benches halfway.
       should-buy-water-up:
-        target: Compro água cá em cima antes de descer?
+        target: É melhor comprar água cá em cima antes de descer?
         english: Should I buy water up here before going down?
         responses:
           - target: Sim, lá em baixo não conte com nada.
@@ -156,8 +156,8 @@ venues:
           - target: Sim, mas não se atravessa.
             meaning: Yes, but you can’t cross it.
       where-hire-windsurfer:
-        target: Onde alugam pranchas à vela?
-        english: Where can I hire a windsurfer?
+        target: Onde alugam pranchas de windsurf?
+        english: Where can I hire a windsurfing board?
         responses:
           - target: No centro náutico, mais adiante.
             meaning: At the watersports centre, further on.
@@ -286,8 +286,8 @@ venues:
         responses:
           - target: Procure entre as figuras pequenas.
             meaning: Look among the small figures.
-          - target: Eu aponto, é difícil de achar.
-            meaning: I’ll point; it’s hard to find.
+          - target: Eu mostro-lhe, é difícil de encontrar.
+            meaning: I’ll show you; it’s hard to find.
       who-irishman-buried-floor:
         target: Quem é o irlandês sepultado no chão?
         english: Who’s the Irishman buried in the floor?
@@ -372,8 +372,8 @@ venues:
           - target: Para Sagres, vá à rodoviária.
             meaning: For Sagres, go to the bus station.
       silves-castle-near-train:
-        target: Em Silves, o castelo fica perto do comboio?
-        english: In Silves, is the castle near the train?
+        target: Em Silves, o castelo fica perto da estação?
+        english: In Silves, is the castle near the station?
         responses:
           - target: São uns dois quilómetros.
             meaning: It’s about two kilometres.
@@ -400,7 +400,7 @@ venues:
             meaning: Prince Henry lived here, but there was no school.
       circle-ground-wind-compass:
         target: O círculo no chão é uma rosa dos ventos?
-        english: Is the circle on the ground a wind compass?
+        english: Is the circle on the ground a compass rose?
         responses:
           - target: Talvez, ou um relógio de sol.
             meaning: Perhaps, or a sundial.
@@ -442,7 +442,7 @@ venues:
           - target: Está, mas fecha antes do pôr do sol.
             meaning: Yes, but it closes before sunset.
       where-last-sausage-before:
-        target: É aqui a última salsicha antes da América?
+        target: É aqui que vendem a última salsicha antes da América?
         english: Is this where the last sausage before America is sold?
         responses:
           - target: Naquela rulote, com diploma e tudo.

@@ -1,4 +1,5 @@
 name: Lisbon
+localName: Lisboa
 countryCode: PT
 position: [38.7139, -9.1394]
 radiusKm: 15
@@ -20,16 +21,16 @@ venues:
           - target: Leve a caixa direita, estão quentes.
             meaning: Keep the box level; they’re hot.
       which-queue-tearooms:
-        target: Qual é a fila para as salas?
-        english: Which queue is for the tearooms?
+        target: Qual é a fila para as mesas?
+        english: Which queue is for the tables?
         responses:
           - target: A da outra porta.
             meaning: The one at the other door.
           - target: Entre e siga até ao fundo.
             meaning: Go in and carry on to the back.
       how-they-differ-from:
-        target: Em que são diferentes dos pastéis de nata?
-        english: How do they differ from ordinary custard tarts?
+        target: Qual é a diferença entre estes e os pastéis de nata?
+        english: What’s the difference between these and ordinary custard tarts?
         responses:
           - target: A receita é só nossa.
             meaning: The recipe is ours alone.
@@ -137,8 +138,8 @@ venues:
           - target: Foi feita sobre umas rochas.
             meaning: It was built on some rocks.
       were-prisoners-kept-below:
-        target: Guardavam presos debaixo dos canhões?
-        english: Were prisoners kept below the cannons?
+        target: Havia presos por baixo da sala dos canhões?
+        english: Were prisoners kept below the cannon room?
         responses:
           - target: Sim, e entrava água.
             meaning: Yes, and water came in.
@@ -226,7 +227,7 @@ venues:
           - target: É o que se conta.
             meaning: So the story goes.
           - target: Dizem que vem da torneira da máquina.
-            meaning: They say it comes from the urn’s spout.
+            meaning: They say it comes from the machine’s spout.
       whose-paintings-above-mirrors:
         target: De quem são os quadros por cima dos espelhos?
         english: Whose paintings are above the mirrors?
@@ -253,16 +254,16 @@ venues:
           - target: Segue, e continua secreta.
             meaning: It does, and it’s still secret.
       still-broad-bean-inside:
-        target: Ainda traz a fava lá dentro?
-        english: Does it still have the broad bean inside?
+        target: O bolo-rei ainda traz a fava?
+        english: Does the bolo-rei still have the broad bean inside?
         responses:
           - target: Vou confirmar, mastigue com cuidado.
             meaning: I’ll check; chew carefully.
           - target: Brinde já não traz.
             meaning: There’s no trinket any more.
       first-floor-room-serving:
-        target: O salão do primeiro andar está a servir?
-        english: Is the first-floor room serving?
+        target: O salão do primeiro andar está aberto?
+        english: Is the first-floor room open?
         responses:
           - target: Está, suba pela escada.
             meaning: It is, take the stairs.
@@ -289,8 +290,8 @@ venues:
         target: Um carabineiro por pessoa.
         english: One scarlet prawn each.
         responses:
-          - target: Molhe o pão na cabeça.
-            meaning: Dip your bread in the head.
+          - target: O melhor é a cabeça, aproveite o molho com pão.
+            meaning: The head is the best part; mop up the juices with bread.
           - target: São ao quilo, quer ver o preço?
             meaning: They’re by the kilo; want to see the price?
       clams-garlic-coriander-toasted:
@@ -336,8 +337,8 @@ venues:
       when your buzzer goes; the traditional market trades next door in the morning.
     phrases:
       buzzer-go-off-when:
-        target: Este aparelho apita quando estiver pronto?
-        english: Does this buzzer go off when it’s ready?
+        target: Este aparelho apita quando o pedido estiver pronto?
+        english: Does this buzzer go off when the order is ready?
         responses:
           - target: Vibra e acende.
             meaning: It vibrates and lights up.
@@ -885,13 +886,13 @@ venues:
         target: Posso usar o saldo do metro neste comboio?
         english: Can I use my metro credit on this train?
         responses:
-          - target: Se for saldo em dinheiro, pode.
-            meaning: If it’s cash credit, you can.
+          - target: Se for Zapping, pode.
+            meaning: If it’s Zapping pay-as-you-go credit, you can.
           - target: Esse título é só do metro.
             meaning: That ticket is metro only.
       stop-queluz-palace:
-        target: Este para em Queluz, para o palácio?
-        english: Does this stop at Queluz, for the palace?
+        target: Este comboio para em Queluz? Vou ao palácio.
+        english: Does this train stop at Queluz? I’m going to the palace.
         responses:
           - target: Sim, depois são quinze minutos a pé.
             meaning: Yes, then it’s a fifteen-minute walk.
@@ -920,8 +921,8 @@ venues:
         responses:
           - target: Está, já pode embarcar.
             meaning: It is; you can board.
-          - target: Encosta daqui a dez minutos.
-            meaning: It pulls in in ten minutes.
+          - target: Ainda não, chega daqui a dez minutos.
+            meaning: Not yet; it comes in in ten minutes.
       algarve-trains-leave-from:
         target: Os comboios para o Algarve saem daqui?
         english: Do Algarve trains leave from here?
@@ -931,7 +932,7 @@ venues:
           - target: Apanhe este e mude no Oriente.
             meaning: Take this one and change at Oriente.
       walk-cruise-terminal:
-        target: Vai-se a pé ao terminal de cruzeiros?
+        target: Dá para ir a pé até ao terminal de cruzeiros?
         english: Can I walk to the cruise terminal?
         responses:
           - target: Sim, junto ao rio.
@@ -980,10 +981,10 @@ venues:
           - target: Sim, à direita vê Belém.
             meaning: Yes, you’ll see Belém on the right.
       cut-through-shopping-centre:
-        target: Corto pelo centro comercial para o Oceanário?
-        english: Do I cut through the shopping centre for the Oceanário?
+        target: Posso atravessar o centro comercial para ir ao Oceanário?
+        english: Can I cut through the shopping centre to get to the Oceanário?
         responses:
-          - target: Sim, e vire à direita no rio.
+          - target: Sim, e vire à direita quando chegar ao rio.
             meaning: Yes, then turn right at the river.
           - target: É o caminho mais curto.
             meaning: That’s the shortest way.
@@ -1018,8 +1019,8 @@ venues:
         responses:
           - target: Carcavelos, e anda dez minutos.
             meaning: Carcavelos, then walk ten minutes.
-          - target: Saia onde saírem as pranchas.
-            meaning: Get off where the surfboards do.
+          - target: Saia onde saírem os surfistas.
+            meaning: Get off where the surfers do.
       works-cascais-line-tonight:
         target: Há obras na linha de Cascais esta noite?
         english: Are there works on the Cascais line tonight?
@@ -1063,7 +1064,7 @@ venues:
           - target: Vem outro já atrás.
             meaning: There’s another right behind.
       where-get-off-graca:
-        target: Onde desço para o miradouro da Graça?
+        target: Onde saio para o miradouro da Graça?
         english: Where do I get off for the Graça viewpoint?
         responses:
           - target: No largo, eu aviso.
@@ -1192,8 +1193,8 @@ venues:
         responses:
           - target: Quase nada, os vidros são duplos.
             meaning: Hardly; there’s double glazing.
-          - target: Posso dar-lhe o outro lado.
-            meaning: I can give you the other side.
+          - target: Posso dar-lhe um quarto do outro lado.
+            meaning: I can give you a room on the other side.
   farmacia-barral:
     name: Farmácia Barral
     scenario: pharmacy
@@ -1331,10 +1332,10 @@ venues:
       Keep to the carpeted route through the rooms.
     phrases:
       crown-jewels-ticket:
-        target: As joias da coroa entram neste bilhete?
-        english: Are the crown jewels on this ticket?
+        target: Este bilhete inclui as joias da coroa?
+        english: Does this ticket include the crown jewels?
         responses:
-          - target: Não, são no Tesouro Real.
+          - target: Não, estão no Tesouro Real.
             meaning: No, they’re in the Royal Treasure Museum.
           - target: É outra entrada, do outro lado.
             meaning: That’s another entrance, on the other side.
@@ -1355,7 +1356,7 @@ venues:
           - target: O quarto azul é o dela.
             meaning: The blue bedroom is hers.
       why-was-palace-left:
-        target: Porque ficou o palácio por acabar?
+        target: Porque é que o palácio ficou por acabar?
         english: Why was the palace left unfinished?
         responses:
           - target: A corte foi para o Brasil.
@@ -1389,8 +1390,8 @@ venues:
           - target: Tenho, e também cavala.
             meaning: Yes, and mackerel too.
       will-wrap-tins-string:
-        target: Embrulha as latas com o cordel?
-        english: Will you wrap the tins with string?
+        target: Pode embrulhar as latas com papel e cordel?
+        english: Could you wrap the tins in paper and string?
         responses:
           - target: Como sempre se fez.
             meaning: As we always have.
@@ -1480,8 +1481,8 @@ venues:
           - target: Hoje é no Grande Auditório.
             meaning: Today’s is in the main auditorium.
       why-did-gulbenkian-leave:
-        target: Porque deixou Gulbenkian tudo a Lisboa?
-        english: Why did Gulbenkian leave everything to Lisbon?
+        target: Porque é que Gulbenkian deixou a coleção em Lisboa?
+        english: Why did Gulbenkian leave his collection in Lisbon?
         responses:
           - target: Veio durante a guerra e ficou.
             meaning: He came during the war and stayed.

@@ -19,8 +19,8 @@ venues:
         responses:
           - target: Está previsto sair.
             meaning: It’s expected to.
-          - target: Aguardamos que melhore lá.
-            meaning: We’re waiting for it to improve there.
+          - target: Estamos à espera que o tempo melhore por lá.
+            meaning: We’re waiting for the weather to improve there.
       will-cabin-bag-fit:
         target: A mala de mão cabe no avião entre ilhas?
         english: Will my cabin bag fit on the inter-island plane?
@@ -205,10 +205,10 @@ venues:
           - target: Não é ouro, e não pode tocar.
             meaning: It isn’t gold, and you mustn’t touch.
       will-helmet-adjust-fit:
-        target: O capacete ajusta-se a uma criança?
-        english: Will the helmet adjust to fit a child?
+        target: O capacete serve a uma criança?
+        english: Will the helmet fit a child?
         responses:
-          - target: Temos mais pequenos.
+          - target: Temos uns mais pequenos.
             meaning: We have smaller ones.
           - target: Aperte a roda atrás.
             meaning: Tighten the wheel at the back.
@@ -294,8 +294,8 @@ venues:
         responses:
           - target: Temos, é o pequeno de cabeça preta.
             meaning: Yes, the small one with the black cap.
-          - target: Sim, vivo só o vê no Nordeste.
-            meaning: Yes, you’ll only see a live one around Nordeste.
+          - target: Sim, mas ao vivo só o vê na zona do Nordeste.
+            meaning: Yes, but you’ll only see a live one around Nordeste.
   santo-cristo:
     name: Santuário do Senhor Santo Cristo dos Milagres
     scenario: museum
@@ -353,13 +353,13 @@ venues:
         target: Que partes do forte são zona militar?
         english: Which parts of the fort are military areas?
         responses:
-          - target: As que têm corrente.
-            meaning: Those chained off.
+          - target: As que estão vedadas.
+            meaning: The ones that are closed off.
           - target: O edifício do meio.
             meaning: The middle building.
       was-built-against-pirates:
-        target: Foi feito contra os piratas?
-        english: Was it built against pirates?
+        target: O forte foi construído por causa dos piratas?
+        english: Was the fort built because of pirates?
         responses:
           - target: Sim, piratas e corsários.
             meaning: Yes, pirates and privateers.
@@ -503,7 +503,7 @@ venues:
         target: Quando florescem as hortênsias?
         english: When do the hydrangeas bloom?
         responses:
-          - target: Em julho estão no melhor.
+          - target: Em julho é quando estão mais bonitas.
             meaning: They’re at their best in July.
           - target: No verão, a estrada fica azul.
             meaning: In summer the road turns blue.
@@ -529,8 +529,8 @@ venues:
         target: A poça da cascata é mais fria?
         english: Is the waterfall pool colder?
         responses:
-          - target: É, só morna.
-            meaning: Yes, only lukewarm.
+          - target: É, a água é apenas morna.
+            meaning: Yes, the water is only lukewarm.
           - target: É, as quentes são as de baixo.
             meaning: Yes, the hot ones are lower down.
       should-take-off-silver:

@@ -36,7 +36,7 @@ venues:
           - target: São, por isso têm manchas.
             meaning: Yes, that’s why they’re spotted.
       anyone-playing-piano-today:
-        target: Alguém toca o piano hoje?
+        target: Hoje há alguém a tocar piano?
         english: Is anyone playing the piano today?
         responses:
           - target: Mais ao fim da tarde.
@@ -61,8 +61,8 @@ venues:
       queue for your slot and keep moving on the stairs.
     phrases:
       ticket-count-towards-book:
-        target: O bilhete desconta num livro?
-        english: Does the ticket count towards a book?
+        target: O valor do bilhete é descontado na compra de um livro?
+        english: Is the ticket price taken off if I buy a book?
         responses:
           - target: Sim, mostre-o na caixa.
             meaning: Yes, show it at the till.
@@ -115,7 +115,7 @@ venues:
         responses:
           - target: Mais de duzentos.
             meaning: More than two hundred.
-          - target: Muitos, e não há elevador até lá.
+          - target: Muitos, e não há elevador até ao topo.
             meaning: A lot, and no lift to the top.
       still-slot-go-up:
         target: Ainda há vaga para subir ao pôr do sol?
@@ -139,8 +139,8 @@ venues:
         responses:
           - target: Às vezes, não se assuste.
             meaning: Sometimes; don’t be startled.
-          - target: Agora só mais logo.
-            meaning: Not until later now.
+          - target: Não, só tocam mais logo.
+            meaning: No, they don’t ring until later.
   sao-bento:
     name: Porto São Bento
     scenario: train_station
@@ -154,8 +154,8 @@ venues:
         target: Este bilhete dá para ir até Campanhã?
         english: Does this ticket cover the hop to Campanhã?
         responses:
-          - target: Dá, se seguir no longo curso.
-            meaning: Yes, if you’re going on by long-distance train.
+          - target: Dá, se for bilhete de longo curso.
+            meaning: Yes, if it’s a long-distance ticket.
           - target: Esse não, tire um na máquina.
             meaning: Not that one; get one from the machine.
       which-panel-shows-conquest:
@@ -550,7 +550,7 @@ venues:
         target: Que carnes leva lá dentro?
         english: Which meats are inside?
         responses:
-          - target: Bife, linguiça, salsicha e fiambre.
+          - target: Bife, linguiça, salsicha fresca e fiambre.
             meaning: Steak, smoked sausage, fresh sausage and ham.
           - target: Vaca e porco.
             meaning: Beef and pork.
@@ -577,7 +577,7 @@ venues:
         responses:
           - target: Só uma? Vai querer outra.
             meaning: Just one? You’ll want another.
-          - target: Come aqui ou leva?
+          - target: Para comer aqui ou para levar?
             meaning: Eating here or taking away?
       dip-bread-roasting-juices:
         target: Pode molhar o pão no molho do assado?
@@ -588,7 +588,7 @@ venues:
           - target: Ponho mais um bocado.
             meaning: I’ll add a bit more.
       carve-pork-without-fat:
-        target: Corta-me o pernil sem gordura?
+        target: Pode cortar-me o pernil sem gordura?
         english: Would you carve my pork without the fat?
         responses:
           - target: Escolho uma parte magra.
@@ -843,8 +843,8 @@ venues:
           - target: Com esta fila, não dá.
             meaning: Not with this queue.
       walk-bridge-top-deck:
-        target: Daqui passa-se a pé para o tabuleiro de cima da ponte?
-        english: Can I walk on to the bridge’s top deck from here?
+        target: Daqui dá para ir a pé até ao tabuleiro superior da ponte?
+        english: Can I walk to the bridge’s top deck from here?
         responses:
           - target: Sim, atenção ao metro.
             meaning: Yes, watch out for the metro.
@@ -861,8 +861,8 @@ venues:
       validate your Andante again whenever you change.
     phrases:
       validate-again-when-changing:
-        target: Valido outra vez ao mudar para a amarela?
-        english: Do I validate again when changing to the yellow line?
+        target: Tenho de validar outra vez ao mudar para a linha amarela?
+        english: Do I have to validate again when changing to the yellow line?
         responses:
           - target: Sim, mas não paga outra viagem.
             meaning: Yes, but you aren’t charged another trip.
@@ -872,8 +872,8 @@ venues:
         target: Este vai para Matosinhos ou para a Póvoa?
         english: Is this one for Matosinhos or Póvoa?
         responses:
-          - target: Para a Póvoa, espere pelo azul.
-            meaning: Póvoa; wait for the blue line.
+          - target: Para a Póvoa. O de Matosinhos é o da linha azul.
+            meaning: Póvoa. The Matosinhos one is the blue line.
           - target: Veja o destino na frente.
             meaning: Check the destination on the front.
       which-platform-dragao-stadium:
@@ -1009,11 +1009,11 @@ venues:
           - target: Hoje use o outro, por favor.
             meaning: Use the other today, please.
       where-watch-sao-joao:
-        target: Onde vemos o fogo de São João?
+        target: De onde podemos ver o fogo de São João?
         english: Where can we watch the São João fireworks?
         responses:
-          - target: Na Ribeira, mas vão cedo.
-            meaning: On the Ribeira, but go early.
+          - target: Da Ribeira, mas vão cedo.
+            meaning: From the Ribeira, but go early.
           - target: Do miradouro da Vitória.
             meaning: From the Vitória viewpoint.
   praia-de-matosinhos:
@@ -1030,8 +1030,8 @@ venues:
         target: Qual destas escolas aceita principiantes hoje?
         english: Which of these surf schools takes beginners today?
         responses:
-          - target: Nós, há aula às duas.
-            meaning: We do; there’s a lesson at two.
+          - target: A nossa, há aula às duas.
+            meaning: Ours; there’s a lesson at two.
           - target: Hoje não há ondas.
             meaning: There are no waves today.
       where-street-grilled-fish:
@@ -1087,8 +1087,8 @@ venues:
         target: Um príncipe para beber na praça.
         english: A tall draught beer to drink in the square.
         responses:
-          - target: Vai em plástico.
-            meaning: It’ll be in plastic.
+          - target: Vai em copo de plástico.
+            meaning: It’ll be in a plastic cup.
           - target: Pague ali e volte cá.
             meaning: Pay there and come back.
       student-band-coming-play:
@@ -1133,8 +1133,8 @@ venues:
           - target: Espere pelo fim do terço.
             meaning: Wait until the rosary ends.
       where-get-whole-blue:
-        target: De onde se apanha a parede azul toda?
-        english: Where can I get the whole blue wall in?
+        target: De onde se consegue fotografar a parede azul toda?
+        english: Where can I photograph the whole blue wall from?
         responses:
           - target: Do outro lado da rua.
             meaning: From across the street.
@@ -1187,7 +1187,7 @@ venues:
     position: [41.1446, -8.6063]
     matchRadiusM: 50
     note: >-
-      This snack bar near Praça da Batalha has made one thing since 1962: thin, crisp, spicy hot dogs cut into
+      This snack bar near Praça da Batalha dates from 1962 and is known for thin, crisp, spicy hot dogs cut into
       bites. Take a stool at the counter and eat with your fingers.
     phrases:
       two-little-hot-dogs:
@@ -1215,8 +1215,8 @@ venues:
           - target: Leva, são as duas de porco.
             meaning: Yes, both are pork.
       how-many-one-person:
-        target: Quantos costuma comer uma pessoa?
-        english: How many does one person usually eat?
+        target: Quantos cachorrinhos aconselha por pessoa?
+        english: How many little hot dogs do you suggest per person?
         responses:
           - target: Dois, para começar.
             meaning: Two, to start with.
@@ -1247,8 +1247,8 @@ venues:
         responses:
           - target: Capelães e o sacristão.
             meaning: Chaplains and the sacristan.
-          - target: Teve gente até aos anos oitenta.
-            meaning: It was lived in until the eighties.
+          - target: Morou cá gente até aos anos oitenta.
+            meaning: People lived here until the eighties.
       which-carmo-which-carmelitas:
         target: Qual é a do Carmo e qual é a dos Carmelitas?
         english: Which is the Carmo and which the Carmelitas?

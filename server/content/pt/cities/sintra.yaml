@@ -119,7 +119,7 @@ venues:
         target: Posso descer à vila pela Vila Sassetti?
         english: Can I walk down to town through Vila Sassetti?
         responses:
-          - target: Pode, antes de fechar o portão.
+          - target: Pode, antes de o portão fechar.
             meaning: Yes, before the gate shuts.
           - target: A esta hora vá por Santa Maria.
             meaning: At this hour, go by Santa Maria.
@@ -147,8 +147,7 @@ venues:
     matchRadiusM: 90
     note: >-
       Two huge white chimneys mark the medieval royal palace in the town centre. Ask for “o Palácio da Vila”,
-      or you may be sent up to Pena. Follow the one-way route, and look up in each room, as they are named
-      after their ceilings.
+      or you may be sent up to Pena. Follow the one-way route, and look up in each room, as several are named after their ceilings.
     phrases:
       why-magpies-painted-ceiling:
         target: Porque há pegas pintadas no teto?
@@ -214,16 +213,16 @@ venues:
         responses:
           - target: Podem, se não estiver a ser regado.
             meaning: Yes, if it’s not being watered.
-          - target: Hoje está em descanso.
-            meaning: It’s being rested today.
+          - target: Hoje não, a relva está a recuperar.
+            meaning: Not today; the grass is recovering.
       did-lord-byron-really:
         target: Lord Byron esteve mesmo aqui?
         english: Did Lord Byron really come here?
         responses:
-          - target: Esteve, antes deste palácio.
-            meaning: He did, before this palace.
-          - target: Sim, e pô-lo num poema.
-            meaning: Yes, and put it in a poem.
+          - target: Esteve, ainda antes de haver este palácio.
+            meaning: He did, before this palace was built.
+          - target: Sim, e fala deste sítio num poema.
+            meaning: Yes, and he mentions this place in a poem.
   piriquita:
     name: Piriquita
     scenario: pastelaria
@@ -247,8 +246,8 @@ venues:
         responses:
           - target: E açúcar, e um segredo.
             meaning: And sugar, and a secret.
-          - target: Não só, quer ver os alergénios?
-            meaning: Not only; do you want the allergen list?
+          - target: Leva mais coisas, quer ver a lista de alergénios?
+            meaning: It has other things too; do you want the allergen list?
       queue-shorter-second-shop:
         target: A segunda loja tem menos fila?
         english: Is the queue shorter at your second shop?
@@ -263,8 +262,8 @@ venues:
         responses:
           - target: Era a alcunha da fundadora.
             meaning: It was the founder’s nickname.
-          - target: Foi o rei Dom Carlos que o deu.
-            meaning: King Carlos came up with it.
+          - target: Dizem que foi ideia do rei Dom Carlos.
+            meaning: They say it was King Carlos’s idea.
   queijadas-da-sapa:
     name: Queijadas da Sapa
     scenario: pastelaria
@@ -371,16 +370,16 @@ venues:
         target: O que diz o verso no padrão?
         english: What does the verse on the monument say?
         responses:
-          - target: Onde a terra se acaba e o mar começa.
-            meaning: Where the land ends and the sea begins.
+          - target: Que aqui acaba a terra e começa o mar.
+            meaning: That the land ends here and the sea begins.
           - target: É de Camões, sobre o fim da terra.
             meaning: It’s by Camões, about the land’s end.
       trail-ursa-beach-dangerous:
         target: O trilho para a Ursa é perigoso?
         english: Is the trail to Ursa beach dangerous?
         responses:
-          - target: É, muito íngreme e solto.
-            meaning: Yes, very steep and loose.
+          - target: É, muito íngreme e com pedras soltas.
+            meaning: Yes, very steep, with loose stones.
           - target: Não aconselho a descida.
             meaning: I don’t advise going down.
       still-bus-after-sunset:
@@ -426,8 +425,8 @@ venues:
           - target: Siga o trilho depois da horta.
             meaning: Follow the path past the kitchen garden.
       signal-here-call-car:
-        target: Há rede aqui para chamar um carro?
-        english: Is there a signal here to call a car?
+        target: Há rede aqui para chamar um táxi?
+        english: Is there a signal here to call a taxi?
         responses:
           - target: Pouca, tente no estacionamento.
             meaning: Not much; try the car park.
@@ -537,7 +536,7 @@ venues:
           - target: Está ocupado até domingo.
             meaning: It’s taken until Sunday.
       hotel-novel-maias:
-        target: É este o hotel que aparece em Os Maias?
+        target: É este o hotel que aparece no romance Os Maias?
         english: Is this the hotel in the novel The Maias?
         responses:
           - target: É, o Eça era cliente.
@@ -579,7 +578,7 @@ venues:
           - target: Há pouco, sirvo só um copo.
             meaning: There’s little; I’ll pour just one glass.
       how-did-vines-escape:
-        target: Como escaparam as vinhas à filoxera?
+        target: Como é que as vinhas escaparam à filoxera?
         english: How did the vines escape phylloxera?
         responses:
           - target: O inseto não vive na areia.
@@ -595,7 +594,7 @@ venues:
           - target: Prove com ostras.
             meaning: Try it with oysters.
       why-bottles-so-small:
-        target: Porque são as garrafas tão pequenas?
+        target: Porque é que as garrafas são tão pequenas?
         english: Why are the bottles so small?
         responses:
           - target: A produção é mínima.
@@ -637,7 +636,7 @@ venues:
           - target: Fiquem antes deste lado.
             meaning: Stay on this side instead.
       walk-azenhas-mar:
-        target: Vai-se a pé às Azenhas do Mar?
+        target: Dá para ir a pé às Azenhas do Mar?
         english: Can you walk to Azenhas do Mar?
         responses:
           - target: Vinte minutos para norte.

@@ -19,7 +19,7 @@ venues:
         responses:
           - target: Depois dos dois primeiros claustros.
             meaning: After the first two cloisters.
-          - target: Siga em frente, não há como falhar.
+          - target: Siga em frente, não tem nada que enganar.
             meaning: Straight on; you can’t miss it.
       where-best-view-chapter:
         target: De onde se vê melhor a Janela do Capítulo?
@@ -86,15 +86,15 @@ venues:
         responses:
           - target: Só em ocasiões especiais.
             meaning: Only on special occasions.
-          - target: Às vezes, com grupos de visita.
-            meaning: Sometimes, by visiting groups.
+          - target: Às vezes, quando vêm grupos de fora.
+            meaning: Sometimes, when groups come from elsewhere.
       what-was-after-expulsion:
         target: O que foi este edifício depois da expulsão?
         english: What was this building after the expulsion?
         responses:
           - target: Cadeia, capela e armazém.
             meaning: A jail, a chapel and a warehouse.
-          - target: Muita coisa, até Samuel Schwarz a comprar.
+          - target: Muita coisa, até Samuel Schwarz o comprar.
             meaning: Many things, until Samuel Schwarz bought it.
       wait-for-group:
         target: Podemos entrar já ou esperamos que o grupo saia?
@@ -120,8 +120,8 @@ venues:
         responses:
           - target: Numa viagem à coroação de Isabel Segunda.
             meaning: On a trip to Elizabeth II’s coronation.
-          - target: Com uma americana que conheceu no navio.
-            meaning: With an American woman he met on the ship.
+          - target: Com uma americana que o colecionador conheceu no navio.
+            meaning: With an American woman whom the collector met on the ship.
       which-room-has-british:
         target: Em que sala estão as caixas britânicas?
         english: Which room has the British boxes?
@@ -139,8 +139,8 @@ venues:
           - target: Nunca as contei!
             meaning: I’ve never counted!
       they-still-matches-inside:
-        target: Ainda têm fósforos lá dentro?
-        english: Do they still have matches inside?
+        target: As caixas ainda têm fósforos lá dentro?
+        english: Do the boxes still have matches inside?
         responses:
           - target: Muitas estão vazias.
             meaning: Many are empty.
@@ -174,7 +174,7 @@ venues:
           - target: Todos perguntam, mas é lenda.
             meaning: Everyone asks, but it’s a legend.
       why-tower-separate-from:
-        target: Porque está a torre separada da igreja?
+        target: Porque é que a torre está separada da igreja?
         english: Why is the tower separate from the church?
         responses:
           - target: Era uma torre de vigia.
@@ -217,7 +217,7 @@ venues:
           - target: Sim, e levantam-nos todos ao mesmo tempo.
             meaning: Yes, and they’re all lifted at once.
       tray-really-as-tall:
-        target: O tabuleiro tem mesmo a altura da rapariga?
+        target: O tabuleiro tem mesmo a altura da rapariga que o leva?
         english: Is the tray really as tall as the girl who carries it?
         responses:
           - target: Tem, com trinta pães.
@@ -272,7 +272,7 @@ venues:
         responses:
           - target: Lá ao fundo, junto à janela.
             meaning: At the back, by the window.
-          - target: Vaga uma já a seguir.
+          - target: Vai já vagar uma.
             meaning: One will be free in a moment.
   cafe-paraiso:
     name: Café Paraíso
@@ -341,8 +341,8 @@ venues:
         responses:
           - target: A porta costuma estar fechada.
             meaning: The gate is usually shut.
-          - target: É mais certo ir pela estrada.
-            meaning: It’s safer to count on the road.
+          - target: É melhor ir pela estrada.
+            meaning: You’re better off taking the road.
       did-friars-make-olive:
         target: Os frades faziam azeite aqui?
         english: Did the friars make olive oil here?
@@ -429,8 +429,8 @@ venues:
           - target: A estação de lá fica longe do santuário.
             meaning: The station there is far from the shrine.
       which-stop-almourol-castle:
-        target: Qual é a paragem para o castelo de Almourol?
-        english: Which stop is for Almourol castle?
+        target: Como vou de comboio para o castelo de Almourol?
+        english: How do I get to Almourol castle by train?
         responses:
           - target: Tem de mudar para a linha da Beira Baixa.
             meaning: You need to change to the Beira Baixa line.

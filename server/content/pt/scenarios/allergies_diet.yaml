@@ -96,7 +96,7 @@ sections:
       target: O doce tem amêndoa moída ou esteve em contacto com frutos secos?
       english: Does the sweet contain ground almond, or has it touched nuts?
       responses:
-        - target: Não tem frutos secos nem esteve em contacto.
+        - target: Não tem frutos secos nem esteve em contacto com eles.
           meaning: It has no nuts and hasn’t touched any.
           suitability: suitable
         - target: Tem amêndoa na massa.
@@ -108,8 +108,8 @@ sections:
   Milk:
     allergic-milk-including-butter:
       dietaryRestriction: milk
-      target: Tenho alergia ao leite, incluindo manteiga, natas e queijo. Este prato leva algum?
-      english: I’m allergic to milk, including butter, cream and cheese. Does this dish contain any?
+      target: Tenho alergia ao leite, incluindo manteiga, natas e queijo. Este prato leva leite ou derivados?
+      english: I’m allergic to milk, including butter, cream and cheese. Does this dish contain milk or dairy products?
       responses:
         - target: Não leva leite nem derivados.
           meaning: It has no milk or dairy products.
@@ -166,7 +166,7 @@ sections:
   Fish:
     allergic-all-fish-including:
       dietaryRestriction: fish
-      target: Tenho alergia a todo o peixe, incluindo bacalhau e atum. Este prato leva peixe?
+      target: Tenho alergia a todo o tipo de peixe, incluindo bacalhau e atum. Este prato leva peixe?
       english: I’m allergic to all fish, including salt cod and tuna. Does this dish contain fish?
       responses:
         - target: Não leva peixe nenhum.

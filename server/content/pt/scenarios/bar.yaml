@@ -17,8 +17,8 @@ sections:
       target: Paga-se entrada?
       english: Is there an entry charge?
       responses:
-        - target: Hoje é livre.
-          meaning: It’s free tonight.
+        - target: Hoje a entrada é livre.
+          meaning: Entry is free tonight.
         - target: Dez euros, com uma bebida.
           meaning: Ten euros, with one drink.
     minimum-spend:
@@ -168,8 +168,8 @@ sections:
       responses:
         - target: Ponho meia medida.
           meaning: I’ll use a half measure.
-        - target: Já está feito, junto mais gelo?
-          meaning: It’s premixed; shall I add ice?
+        - target: Já está feito, quer mais gelo?
+          meaning: It’s already made; would you like more ice?
     what-house-drink:
       target: Qual é a bebida da casa?
       english: What’s the house drink?

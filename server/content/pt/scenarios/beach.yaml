@@ -35,8 +35,8 @@ sections:
       responses:
         - target: Pode, à vontade.
           meaning: Yes, feel free.
-        - target: Aqui é concessão, só depois da placa.
-          meaning: This is the concession; only past the sign.
+        - target: Aqui é zona concessionada, só depois da placa.
+          meaning: This area is for hired shades; only past the sign.
     hire-out-windbreaks:
       target: Alugam para-ventos?
       english: Do you hire out windbreaks?
@@ -76,8 +76,8 @@ sections:
       responses:
         - target: Pode, entre as bandeiras.
           meaning: Yes, between the flags.
-        - target: Está amarela, só molhar os pés.
-          meaning: It’s yellow; paddling only.
+        - target: A bandeira está amarela, só pode molhar os pés.
+          meaning: The flag is yellow; you can only paddle.
         - target: Está vermelha, ninguém entra.
           meaning: It’s red; nobody goes in.
     strong-currents:
@@ -157,7 +157,7 @@ sections:
         - target: Só para os pés.
           meaning: Only for feet.
     watch-things-minute:
-      target: Olha pelas minhas coisas um minuto?
+      target: Pode olhar pelas minhas coisas um minuto?
       english: Would you watch my things for a minute?
       responses:
         - target: Vá à vontade.

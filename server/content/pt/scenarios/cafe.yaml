@@ -249,7 +249,7 @@ sections:
       responses:
         - target: Debaixo da mesa.
           meaning: Under the table.
-        - target: Posso carregar aqui no balcão.
+        - target: Posso pô-lo a carregar aqui no balcão.
           meaning: I can charge it here at the counter.
     may-use-laptop-here:
       target: Posso usar o computador aqui?

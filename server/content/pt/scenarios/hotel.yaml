@@ -183,8 +183,8 @@ sections:
       responses:
         - target: Fica pronto amanhã.
           meaning: It’ll be ready tomorrow.
-        - target: Há uma nesta rua.
-          meaning: There’s a launderette in this street.
+        - target: Não, mas há uma lavandaria nesta rua.
+          meaning: No, but there’s a launderette in this street.
     kettle-making-tea:
       target: Há uma chaleira para fazer chá?
       english: Is there a kettle for making tea?

@@ -187,8 +187,8 @@ sections:
       target: Passa perto do hospital?
       english: Do you go near the hospital?
       responses:
-        - target: Fica mesmo à porta.
-          meaning: It stops right outside.
+        - target: Passa mesmo à porta.
+          meaning: It goes right past the door.
         - target: Não, apanhe o de trás.
           meaning: No, take the one behind.
     validate-card:

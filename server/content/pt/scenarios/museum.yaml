@@ -100,7 +100,7 @@ sections:
       responses:
         - target: Pode, guarde o bilhete.
           meaning: Yes, keep your ticket.
-        - target: Só vale uma entrada.
+        - target: Só dá para uma entrada.
           meaning: It’s valid for one entry only.
   Before you start:
     rucksack-must-go-locker:

@@ -103,8 +103,8 @@ sections:
       responses:
         - target: Do seco ou do húmido?
           meaning: The dry or the gooey kind?
-        - target: Só vendemos inteiros.
-          meaning: We only sell them whole.
+        - target: Só vendemos inteiro.
+          meaning: We only sell it whole.
     rissole-croquette:
       target: Um rissol e um croquete.
       english: A rissole and a croquette.
@@ -145,8 +145,8 @@ sections:
           suitability: unknown
   Taking away and paying:
     make-up-box-six:
-      target: Faz-me uma caixa com seis sortidos?
-      english: Could you make up a box of six assorted?
+      target: Faz-me uma caixa com seis bolos sortidos?
+      english: Could you make up a box of six assorted cakes?
       responses:
         - target: Escolhe ou escolho eu?
           meaning: Will you choose, or shall I?

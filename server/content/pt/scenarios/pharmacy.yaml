@@ -189,7 +189,7 @@ sections:
         - target: Esta não, precisa de um médico cá.
           meaning: Not this one; you need a doctor here.
     run-out-medicine-same:
-      target: Acabou-me este medicamento, tem igual?
+      target: Fiquei sem este medicamento, tem igual?
       english: I’ve run out of this medicine; do you have the same?
       responses:
         - target: Tenho, com outro nome.
@@ -206,8 +206,8 @@ sections:
         - target: O mais barato.
           meaning: The cheapest.
     how-many-times-day:
-      target: Quantas vezes por dia tomo?
-      english: How many times a day do I take it?
+      target: Quantas vezes por dia devo tomar?
+      english: How many times a day should I take it?
       responses:
         - target: De oito em oito horas.
           meaning: Every eight hours.

@@ -80,8 +80,8 @@ sections:
       target: Vendem pilhas?
       english: Do you sell batteries?
       responses:
-        - target: Estão nas caixas.
-          meaning: They’re at the tills.
+        - target: Estão junto às caixas.
+          meaning: They’re by the tills.
         - target: Tente na loja em frente.
           meaning: Try the shop opposite.
     coffee-ground-beans:
@@ -330,7 +330,7 @@ sections:
       target: Queria devolver isto, está estragado.
       english: I’d like to return this; it’s gone off.
       responses:
-        - target: Quer trocar ou o dinheiro?
+        - target: Quer trocar ou prefere o dinheiro?
           meaning: An exchange or your money back?
         - target: É no apoio ao cliente.
           meaning: That’s at customer service.

@@ -255,8 +255,8 @@ sections:
       target: É um pouco mais à frente.
       english: It’s a little further on.
       responses:
-        - target: Diga quando for.
-          meaning: Say when.
+        - target: Diga-me onde quer ficar.
+          meaning: Tell me where you want to get out.
         - target: Ao pé da porta verde?
           meaning: By the green door?
     what-meter:
@@ -309,8 +309,8 @@ sections:
         - target: Mostre-me outra vez a morada.
           meaning: Show me the address again.
     why-more-than-meter:
-      target: Porque é mais do que no taxímetro?
-      english: Why is it more than on the meter?
+      target: Porque é que pago mais do que marca o taxímetro?
+      english: Why am I paying more than the meter shows?
       responses:
         - target: É a bagagem e a chamada.
           meaning: It’s the luggage and the call-out.
