@@ -6,7 +6,7 @@ export interface ContentProblem {
   message: string;
 }
 
-export function formatProblem({ file, key, message }: ContentProblem): string {
+function formatProblem({ file, key, message }: ContentProblem): string {
   return [file, key, message].filter(Boolean).join(': ');
 }
 

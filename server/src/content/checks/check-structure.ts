@@ -1,5 +1,6 @@
 import { getDistanceM } from '../../places/geometry/distance.js';
 import { suitabilitySchema } from '../../packs/pack.schema.js';
+import { NON_LATIN_LETTER } from '../../text/script.js';
 import type { ContentProblem } from '../content-error.js';
 import { LANGUAGE_RULES } from '../language-rules.js';
 import { listPhrases } from '../source/list-source-items.js';
@@ -36,18 +37,22 @@ export function checkCities({ code, catalog, scenarios, cities }: LanguageSource
       problems.push({ file, key: '', message });
     }
     for (const [key, venue] of Object.entries(city.venues)) {
-      const report = (message: string) => problems.push({ file, key, message });
+      const reportProblem = (message: string) => problems.push({ file, key, message });
       const distanceKm = getDistanceM(city.position, venue.position) / 1000;
       const marginKm = venue.scenario === 'airport' ? AIRPORT_MARGIN_KM : CITY_MARGIN_KM;
       if (distanceKm > city.radiusKm + marginKm) {
-        report(`position is ${distanceKm.toFixed(1)} km from the city (radiusKm ${city.radiusKm})`);
+        reportProblem(
+          `position is ${distanceKm.toFixed(1)} km from the city (radiusKm ${city.radiusKm})`,
+        );
       }
       if (!venueScenarioKeys.includes(venue.scenario)) {
-        report(`scenario "${venue.scenario}" is not a universal or special scenario of ${code}`);
+        reportProblem(
+          `scenario "${venue.scenario}" is not a universal or special scenario of ${code}`,
+        );
       }
-      if (/[^\p{Script=Latin}\P{L}]/u.test(venue.name)) report('name must be in Latin script');
+      if (NON_LATIN_LETTER.test(venue.name)) reportProblem('name must be in Latin script');
       if (LANGUAGE_RULES[code].script !== 'Latin' && !venue.localName) {
-        report('localName is required');
+        reportProblem('localName is required');
       }
     }
   }
@@ -60,22 +65,23 @@ export function checkPhrases(source: LanguageSource): ContentProblem[] {
   const seenTargets = new Set<string>();
 
   for (const { file, key, id, ownerId, phrase } of listPhrases(source)) {
-    const report = (message: string) => problems.push({ file, key, message });
+    const reportProblem = (message: string) => problems.push({ file, key, message });
     const ownedTarget = `${ownerId} ${phrase.target}`;
-    if (seenIds.has(id)) report('Duplicate phrase key');
-    if (seenTargets.has(ownedTarget)) report(`Duplicate target "${phrase.target}"`);
+    if (seenIds.has(id)) reportProblem('Duplicate phrase key');
+    if (seenTargets.has(ownedTarget)) reportProblem(`Duplicate target "${phrase.target}"`);
     seenIds.add(id);
     seenTargets.add(ownedTarget);
 
     const suitabilities = phrase.responses.map(response => response.suitability);
     if (!phrase.dietaryRestriction) {
-      if (suitabilities.some(Boolean)) report('suitability needs a dietaryRestriction');
+      if (suitabilities.some(Boolean)) reportProblem('suitability needs a dietaryRestriction');
       continue;
     }
-    if (phrase.speakerRole === 'staff') report('dietaryRestriction needs speakerRole traveller');
-    if (suitabilities.includes(undefined)) report('Every response needs a suitability');
+    if (phrase.speakerRole === 'staff')
+      reportProblem('dietaryRestriction needs speakerRole traveller');
+    if (suitabilities.includes(undefined)) reportProblem('Every response needs a suitability');
     for (const suitability of suitabilitySchema.options) {
-      if (!suitabilities.includes(suitability)) report(`No response is "${suitability}"`);
+      if (!suitabilities.includes(suitability)) reportProblem(`No response is "${suitability}"`);
     }
   }
   return problems;

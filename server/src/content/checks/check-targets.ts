@@ -1,3 +1,4 @@
+import { NON_LATIN_LETTER } from '../../text/script.js';
 import type { ContentProblem } from '../content-error.js';
 import { LANGUAGE_RULES, type LanguageRules } from '../language-rules.js';
 import { listLines } from '../source/list-source-items.js';
@@ -7,7 +8,7 @@ const UNSPEAKABLE_CHARACTER = /[\p{Nd}/／\\()（）[\]{}<>_%€&+*#@=]/u;
 
 // Japanese signs use Latin capitals for initialisms and platform letters, such as JR and IC.
 const FOREIGN_LETTER: Record<LanguageRules['script'], RegExp> = {
-  Latin: /[^\p{Script=Latin}\P{L}]/u,
+  Latin: NON_LATIN_LETTER,
   Greek: /[^\p{Script=Greek}\P{L}]/u,
   Japanese: /[^\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}ーA-Z\P{L}]/u,
 };

@@ -1,3 +1,4 @@
+import { NON_LATIN_LETTER } from '../../text/script.js';
 import type { Position } from '../geometry/distance.js';
 import { isRing, measureBounds } from '../geometry/rings.js';
 import { type OsmTags, STATION_CATEGORIES } from '../osm-tags.js';
@@ -15,7 +16,6 @@ const TRANSPORT_CATEGORIES = [
   'bus_station',
   'ferry_terminal',
 ];
-const NON_LATIN_LETTER = /[^\p{Script=Latin}\P{L}]/u;
 const NAME_KEY = /^((alt|short|official|int|loc)_)?name(:([a-z]{2}|[a-z]{2}-Latn|ja_rm))?$/;
 const DISPLAY_NAME_KEYS = [
   'name',
@@ -66,8 +66,12 @@ function selectGeometry(
 
   const { line, centre } = largest;
   // OpenStreetMap stores 7 decimals.
-  const round = (degrees: number) => Math.round(degrees * 1e7) / 1e7;
-  return { lat: round(centre.lat), lon: round(centre.lon), extent: selectExtent(line, category) };
+  const roundDegrees = (degrees: number) => Math.round(degrees * 1e7) / 1e7;
+  return {
+    lat: roundDegrees(centre.lat),
+    lon: roundDegrees(centre.lon),
+    extent: selectExtent(line, category),
+  };
 }
 
 /** Returns undefined if the feature has no position. */
