@@ -1,4 +1,5 @@
 name: Athens
+localName: Αθήνα
 countryCode: GR
 position: [37.9755, 23.7348]
 radiusKm: 20
@@ -30,15 +31,15 @@ venues:
           - target: Οι πέντε είναι στο μουσείο, η μία στο Λονδίνο.
             meaning: Five are in the museum and one is in London.
       lift:
-        target: Λειτουργεί το ασανσέρ του βράχου;
-        english: Is the lift up the rock working?
+        target: Λειτουργεί το ασανσέρ της Ακρόπολης;
+        english: Is the Acropolis lift working?
         responses:
           - target: Ναι, για άτομα με αναπηρία.
             meaning: Yes, for disabled visitors.
           - target: Όχι σήμερα, λόγω αέρα.
             meaning: Not today, because of the wind.
       dionysus:
-        target: Κατεβαίνω από το θέατρο του Διονύσου;
+        target: Μπορώ να κατέβω από τη μεριά του θεάτρου του Διονύσου;
         english: Can I go down by the Theatre of Dionysus?
         responses:
           - target: Ναι, βγαίνετε κοντά στο μετρό.
@@ -51,8 +52,8 @@ venues:
         responses:
           - target: Από το μονοπάτι, καθώς ανεβαίνετε.
             meaning: From the path, as you go up.
-          - target: Κοιτάξτε κάτω από το νότιο τείχος.
-            meaning: Look down from the south wall.
+          - target: Από το νότιο τείχος, αν κοιτάξετε κάτω.
+            meaning: From the south wall, if you look down.
   acropolis-museum:
     name: Acropolis Museum
     localName: Μουσείο Ακρόπολης
@@ -78,8 +79,8 @@ venues:
         responses:
           - target: Τα κάτασπρα.
             meaning: The bright white ones.
-          - target: Όσα λείπουν, κυρίως στο Βρετανικό Μουσείο.
-            meaning: Those that are away, mainly in the British Museum.
+          - target: Αυτά εδώ. Τα πρωτότυπα είναι στο Βρετανικό Μουσείο.
+            meaning: These here. The originals are in the British Museum.
       caryatids:
         target: Μπορώ να δω τις Καρυάτιδες από πίσω;
         english: Can I see the Caryatids from behind?
@@ -153,8 +154,8 @@ venues:
         responses:
           - target: Πίσω από τα μυκηναϊκά.
             meaning: Beyond the Mycenaean hall.
-          - target: Στα γλυπτά, δεν θα το χάσετε.
-            meaning: Among the sculptures. You won’t miss it.
+          - target: Στα γλυπτά, θα το δείτε αμέσως.
+            meaning: Among the sculptures. You’ll see it at once.
   ancient-agora:
     name: Ancient Agora of Athens
     localName: Αρχαία Αγορά
@@ -188,8 +189,8 @@ venues:
         responses:
           - target: Ναι, μέσα στο μουσείο.
             meaning: Yes, inside the museum.
-          - target: Πολλά, με αυτά ψήφιζαν την εξορία.
-            meaning: Lots. They voted for exile with them.
+          - target: Πολλά, με αυτά ψήφιζαν ποιος θα εξοριστεί.
+            meaning: Lots. They used them to vote on who would be exiled.
       socrates:
         target: Ξέρουμε πού ήταν η φυλακή του Σωκράτη;
         english: Do we know where Socrates’ prison was?
@@ -215,7 +216,7 @@ venues:
         responses:
           - target: Εκατόν τέσσερις.
             meaning: A hundred and four.
-          - target: Πάνω από εκατό, μένουν όρθιες δεκαπέντε.
+          - target: Πάνω από εκατό, σήμερα στέκονται όρθιες δεκαπέντε.
             meaning: Over a hundred. Fifteen still stand.
       fallen:
         target: Πότε έπεσε εκείνη η κολόνα;
@@ -278,8 +279,8 @@ venues:
           - target: Μπείτε στο τούνελ, αριστερά.
             meaning: Go into the tunnel on the left.
       podium:
-        target: Μας βγάζετε μία πάνω στο βάθρο;
-        english: Could you take one of us on the podium?
+        target: Μας βγάζετε μια φωτογραφία πάνω στο βάθρο;
+        english: Could you take a photo of us on the podium?
         responses:
           - target: Ποιος παίρνει το χρυσό;
             meaning: Who gets the gold?
@@ -323,8 +324,8 @@ venues:
         target: Έχετε πρώιμα έργα του Θεοτοκόπουλου;
         english: Do you have early works by El Greco?
         responses:
-          - target: Δύο, από τα κρητικά του χρόνια.
-            meaning: Two, from his Cretan years.
+          - target: Δύο, από την εποχή που ζούσε στην Κρήτη.
+            meaning: Two, from when he lived in Crete.
           - target: Ναι, μαζί με τις εικόνες.
             meaning: Yes, with the icons.
       islamic:
@@ -390,7 +391,7 @@ venues:
       in a tunnel, so the view comes only at the top. Expect a queue before sunset.
     phrases:
       one-way:
-        target: Μόνο άνοδο, θα κατέβουμε τον Λυκαβηττό με τα πόδια.
+        target: Μόνο άνοδο, θα κατέβουμε από τον Λυκαβηττό με τα πόδια.
         english: Up only. We’ll walk down Lycabettus.
         responses:
           - target: Εντάξει, το μονοπάτι ξεκινάει από την εκκλησία.
@@ -398,8 +399,8 @@ venues:
           - target: Τη νύχτα είναι σκοτεινά, προσέξτε.
             meaning: It’s dark at night, so be careful.
       view:
-        target: Βλέπεις τίποτα καθώς ανεβαίνει το βαγόνι;
-        english: Can you see anything as the car goes up?
+        target: Έχει θέα καθώς ανεβαίνει το τελεφερίκ;
+        english: Is there a view as the funicular goes up?
         responses:
           - target: Όχι, πάει μέσα από τούνελ.
             meaning: No, it goes through a tunnel.
@@ -493,7 +494,7 @@ venues:
           - target: Της Αμαλίας, η αλλαγή γίνεται κάθε ώρα.
             meaning: Amalias Avenue. They change every hour.
       finds:
-        target: Βλέπω τα αρχαία του σταθμού χωρίς εισιτήριο;
+        target: Μπορώ να δω τα αρχαία του σταθμού χωρίς εισιτήριο;
         english: Can I see the station’s antiquities without a ticket?
         responses:
           - target: Ναι, είναι πριν από τις πύλες.
@@ -543,7 +544,7 @@ venues:
           - target: Και από την πλατεία, πίσω από το τζάμι.
             meaning: From the square too, behind the glass.
       psyrri:
-        target: Πάω με τα πόδια στου Ψυρρή;
+        target: Μπορώ να πάω με τα πόδια στου Ψυρρή;
         english: Can I walk to Psyrri?
         responses:
           - target: Ναι, περάστε απέναντι την Ερμού.
@@ -749,7 +750,7 @@ venues:
           - target: Πείτε μου ένα φρούτο και θα σας βάλω.
             meaning: Name a fruit and I’ll pour you one.
       brandy:
-        target: Θα πάρω το παλιό σας μπράντι.
+        target: Θα πάρω το παλαιωμένο μπράντι σας.
         english: I’ll have your aged brandy.
         responses:
           - target: Σκέτο θα το ευχαριστηθείτε.
@@ -913,7 +914,7 @@ venues:
       names this site before you queue.
     phrases:
       tower:
-        target: Μπαίνουμε μέσα στον Πύργο των Ανέμων;
+        target: Μπορούμε να μπούμε στον Πύργο των Ανέμων;
         english: Can we go inside the Tower of the Winds?
         responses:
           - target: Ναι, λίγοι λίγοι.
@@ -937,8 +938,8 @@ venues:
           - target: Ο γενειοφόρος με τον βαρύ μανδύα.
             meaning: The bearded one in the heavy cloak.
       mosque:
-        target: Ανοίγει το Φετιχιέ τζαμί;
-        english: Does the Fethiye Mosque open?
+        target: Είναι επισκέψιμο το Φετιχιέ τζαμί;
+        english: Is the Fethiye Mosque open to visitors?
         responses:
           - target: Όταν έχει έκθεση.
             meaning: When there’s an exhibition.
@@ -1003,7 +1004,7 @@ venues:
         responses:
           - target: Μαζί με τα άλλα του Θεοτοκόπουλου.
             meaning: With the other El Grecos.
-          - target: Να σας το δείξω στο σχέδιο.
+          - target: Να σας δείξω στο σχεδιάγραμμα.
             meaning: Let me show you on the plan.
       children:
         target: Ψάχνω την Παιδική Συναυλία του Ιακωβίδη.
@@ -1022,7 +1023,7 @@ venues:
           - target: Αρκετούς πίνακες, έναν όροφο πιο πάνω.
             meaning: Several paintings, one floor up.
       market:
-        target: Ποιος ζωγράφισε τη μεγάλη λαϊκή αγορά;
+        target: Ποιος ζωγράφισε τον μεγάλο πίνακα με τη λαϊκή αγορά;
         english: Who painted the big street market scene?
         responses:
           - target: Ο Παναγιώτης Τέτσης.
@@ -1047,8 +1048,8 @@ venues:
         responses:
           - target: Με το ασανσέρ, στον όγδοο.
             meaning: By lift, to the eighth floor.
-          - target: Περπατήστε το πάρκο ως την κορυφή.
-            meaning: Walk up the park to the top.
+          - target: Με τα πόδια, μέσα από το πάρκο.
+            meaning: On foot, through the park.
       fountains:
         target: Τι ώρα χορεύουν τα σιντριβάνια στο κανάλι;
         english: What time do the fountains dance in the canal?
@@ -1110,12 +1111,12 @@ venues:
           - target: Δείτε το πρόγραμμα στην πόρτα.
             meaning: See the schedule on the door.
       statue:
-        target: Ποιος είναι ο δεσπότης στο άγαλμα της πλατείας;
-        english: Who is the bishop in the statue in the square?
+        target: Ποιον ιεράρχη παριστάνει το άγαλμα στην πλατεία;
+        english: Which bishop does the statue in the square show?
         responses:
-          - target: Ο Αρχιεπίσκοπος Δαμασκηνός.
+          - target: Τον Αρχιεπίσκοπο Δαμασκηνό.
             meaning: Archbishop Damaskinos.
-          - target: Ο Δαμασκηνός, που βοήθησε τους Εβραίους στην Κατοχή.
+          - target: Τον Δαμασκηνό, που βοήθησε τους Εβραίους στην Κατοχή.
             meaning: Damaskinos, who helped the Jews during the Occupation.
   kifissos-bus-station:
     name: Kifissos Bus Station
@@ -1197,8 +1198,8 @@ venues:
           - target: Να ρωτήσω τον φαρμακοποιό.
             meaning: Let me ask the pharmacist.
       night:
-        target: Ποιο διανυκτερεύει κοντά στην Ομόνοια;
-        english: Which one is open all night near Omonia?
+        target: Ποιο φαρμακείο διανυκτερεύει κοντά στην Ομόνοια;
+        english: Which pharmacy is open all night near Omonia?
         responses:
           - target: Θα το κοιτάξω στη λίστα.
             meaning: I’ll look it up on the list.
@@ -1266,8 +1267,8 @@ venues:
           - target: Το θέλετε ξινό ή πιο γλυκό;
             meaning: Would you like it sharp or sweeter?
       neat:
-        target: Ποιο ρούμι προτείνετε για σκέτο;
-        english: Which rum do you suggest neat?
+        target: Ποιο ρούμι μού προτείνετε να πιω σκέτο;
+        english: Which rum do you suggest I drink neat?
         responses:
           - target: Ένα από την Τζαμάικα, πολύ αρωματικό.
             meaning: One from Jamaica, very aromatic.
@@ -1297,8 +1298,9 @@ venues:
     position: [37.9732, 23.7375]
     matchRadiusM: 280
     note: >-
-      The former royal garden behind Parliament is the coolest refuge in the centre. Its winding
-      paths are easy to lose your way on, and the gates shut around sunset. Gardeners and guards will show you the way out.
+      The former royal garden behind Parliament is the coolest refuge in the centre. Its winding paths are
+      easy to lose your way on, and the gates shut around sunset. Gardeners and guards will show you the way
+      out.
     phrases:
       turtles:
         target: Πού είναι η λιμνούλα με τις χελώνες;
@@ -1368,8 +1370,8 @@ venues:
           - target: Ναι, πριν είχε κήπο και δεξαμενή.
             meaning: Yes. Before that there was a garden and a pool.
       mosque:
-        target: Το τζαμί δίπλα στη βιβλιοθήκη ανοίγει;
-        english: Does the mosque beside the library open?
+        target: Είναι επισκέψιμο το τζαμί δίπλα στη βιβλιοθήκη;
+        english: Is the mosque beside the library open to visitors?
         responses:
           - target: Μόνο όταν φιλοξενεί έκθεση.
             meaning: Only when it hosts an exhibition.
@@ -1411,7 +1413,7 @@ venues:
           - target: Βαθαίνει αμέσως, να προσέχετε τα παιδιά.
             meaning: It gets deep at once, so watch children.
       cave:
-        target: Κολυμπάμε ως τη σπηλιά κάτω από τον βράχο;
+        target: Μπορούμε να κολυμπήσουμε ως τη σπηλιά κάτω από τον βράχο;
         english: Can we swim to the cave under the cliff?
         responses:
           - target: Όχι, μόνο ως τις σημαδούρες.

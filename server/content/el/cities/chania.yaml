@@ -1,4 +1,5 @@
 name: Chania
+localName: Χανιά
 countryCode: GR
 position: [35.5138, 24.0180]
 radiusKm: 58
@@ -82,7 +83,7 @@ venues:
           - target: Βρέθηκαν όλοι σε ένα ιερό.
             meaning: They were all found at one sanctuary.
       tanneries:
-        target: Κατεβαίνω από εδώ στα Ταμπακαριά;
+        target: Μπορώ να κατέβω από εδώ στα Ταμπακαριά με τα πόδια;
         english: Can I walk down to the old tanneries from here?
         responses:
           - target: Ναι, πέντε λεπτά προς τη θάλασσα.
@@ -189,8 +190,8 @@ venues:
       záchari” to have it with sugar, as many locals do.
     phrases:
       sugar:
-        target: Τη χανιώτικη την τρώνε με ζάχαρη;
-        english: Do people eat the Chania version with sugar?
+        target: Τη χανιώτικη μπουγάτσα την τρώνε με ζάχαρη;
+        english: Do people eat Chania bougatsa with sugar?
         responses:
           - target: Οι περισσότεροι, ναι.
             meaning: Most do.
@@ -283,24 +284,24 @@ venues:
           - target: Αύριο το φαράγγι είναι κλειστό.
             meaning: The gorge is closed tomorrow.
       elafonisi:
-        target: Πόσες ώρες μας αφήνει στο Ελαφονήσι;
-        english: How many hours does it leave us at Elafonisi?
+        target: Πόσες ώρες θα έχουμε στο Ελαφονήσι μέχρι την επιστροφή;
+        english: How many hours will we have at Elafonisi before the return trip?
         responses:
           - target: Τέσσερις με πέντε ώρες.
             meaning: Four to five hours.
-          - target: Γυρίζει το απόγευμα, το γράφει εδώ.
-            meaning: It returns in the afternoon. It says so here.
+          - target: Το λεωφορείο γυρίζει το απόγευμα, το γράφει εδώ.
+            meaning: The bus returns in the afternoon. It says so here.
       balos:
-        target: Ποιο συνδυάζεται με το καράβι για τον Μπάλο;
-        english: Which one connects with the boat to Balos?
+        target: Ποιο λεωφορείο έχει ανταπόκριση με το καράβι για τον Μπάλο;
+        english: Which bus connects with the boat to Balos?
         responses:
           - target: Το πρωινό για το λιμάνι Κισσάμου.
             meaning: The morning one to Kissamos port.
           - target: Δεν έχει καράβι αυτή την εποχή.
             meaning: There’s no boat at this time of year.
       bags:
-        target: Κρατάτε βαλίτσες όσο είμαστε στο φαράγγι;
-        english: Will you keep our cases while we’re in the gorge?
+        target: Μπορούμε να αφήσουμε τις βαλίτσες όσο θα είμαστε στο φαράγγι;
+        english: Can we leave our cases while we’re in the gorge?
         responses:
           - target: Ναι, στη φύλαξη αποσκευών.
             meaning: Yes, at left luggage.
@@ -368,7 +369,7 @@ venues:
           - target: Ναι, αλλά φεύγει μόλις γεμίσει.
             meaning: Yes, but it leaves as soon as it’s full.
       arrival:
-        target: Τι ώρα ξημερώνουμε στον Πειραιά;
+        target: Τι ώρα φτάνουμε το πρωί στον Πειραιά;
         english: What time in the morning do we reach Piraeus?
         responses:
           - target: Γύρω στις έξι και μισή.
@@ -379,8 +380,8 @@ venues:
         target: Πώς πάω στο συμμαχικό νεκροταφείο;
         english: How do I get to the Allied war cemetery?
         responses:
-          - target: Είναι στον μυχό του κόλπου, με ταξί πέντε λεπτά.
-            meaning: It’s at the head of the bay, five minutes by taxi.
+          - target: Με ταξί, είναι πέντε λεπτά από εδώ.
+            meaning: By taxi. It’s five minutes from here.
           - target: Με τα πόδια, μισή ώρα.
             meaning: On foot, half an hour.
       naval:
@@ -459,10 +460,10 @@ venues:
         responses:
           - target: Στο νησάκι, εκεί που σκάει το κύμα.
             meaning: On the islet, where the waves break.
-          - target: Αλλάζει με τον καιρό, σήμερα λίγο.
-            meaning: It changes with the weather. Not much today.
+          - target: Εξαρτάται από τον καιρό, σήμερα δεν φαίνεται πολύ.
+            meaning: It depends on the weather. It doesn’t show much today.
       wade:
-        target: Περνάμε στο νησάκι περπατώντας;
+        target: Μπορούμε να περάσουμε στο νησάκι με τα πόδια;
         english: Can we wade across to the islet?
         responses:
           - target: Ναι, το νερό είναι ως το γόνατο.
@@ -583,7 +584,7 @@ venues:
       walk from the main enclosure.
     phrases:
       cisterns:
-        target: Μπαίνουμε μέσα στις ρωμαϊκές δεξαμενές;
+        target: Μπορούμε να μπούμε στις ρωμαϊκές δεξαμενές;
         english: Can we go inside the Roman cisterns?
         responses:
           - target: Στη θολωτή, ναι.
@@ -677,12 +678,12 @@ venues:
           - target: Εκείνος με τη μεγάλη επιγραφή.
             meaning: That one with the long inscription.
       flag:
-        target: Ποιος είναι ο άντρας με τη σημαία στο άγαλμα;
-        english: Who is the man with the flag in the statue?
+        target: Ποιον παριστάνει το άγαλμα με τη σημαία;
+        english: Who does the statue with the flag show?
         responses:
-          - target: Ο Σπύρος Καγιαλές.
+          - target: Τον Σπύρο Καγιαλέ.
             meaning: Spyros Kayales.
-          - target: Ένας επαναστάτης που έκανε το σώμα του κοντάρι.
+          - target: Έναν επαναστάτη που έκανε το σώμα του κοντάρι.
             meaning: A rebel who made his body the flagpole.
       mountains:
         target: Εκείνα είναι τα Λευκά Όρη;

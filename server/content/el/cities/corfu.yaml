@@ -1,4 +1,5 @@
 name: Corfu
+localName: Κέρκυρα
 countryCode: GR
 position: [39.6243, 19.9217]
 radiusKm: 35
@@ -16,7 +17,7 @@ venues:
       shoulders for Saint George’s church.
     phrases:
       top:
-        target: Πόσο θέλει ως τον φάρο στην κορυφή;
+        target: Πόση ώρα θέλει ως τον φάρο στην κορυφή;
         english: How long is it to the lighthouse at the top?
         responses:
           - target: Ένα τέταρτο, από τη στοά.
@@ -73,8 +74,8 @@ venues:
         responses:
           - target: Γιατί το άλλο είναι ακόμα πιο παλιό.
             meaning: Because the other is even older.
-          - target: Είναι μόλις τετρακοσίων ετών και βάλε!
-            meaning: It’s a mere four hundred years old, and then some!
+          - target: Έτσι του έμεινε το όνομα, αν και είναι πάνω από τετρακοσίων ετών.
+            meaning: The name stuck, though it’s over four hundred years old.
       tunnels:
         target: Είναι ανοιχτές οι υπόγειες στοές;
         english: Are the underground galleries open?
@@ -162,8 +163,8 @@ venues:
           - target: Ναι, στην ιαπωνική πτέρυγα.
             meaning: Yes, in the Japanese wing.
       throne:
-        target: Βλέπουμε και την αίθουσα του θρόνου;
-        english: Do we see the throne room too?
+        target: Μπορούμε να δούμε και την αίθουσα του θρόνου;
+        english: Can we see the throne room too?
         responses:
           - target: Ναι, στον πρώτο όροφο.
             meaning: Yes, on the first floor.
@@ -238,8 +239,8 @@ venues:
         responses:
           - target: Ναι, μέσα στην έπαυλη.
             meaning: Yes, in the villa.
-          - target: Ναι, έχει πλάκα στην πύλη.
-            meaning: Yes, there’s a plaque at the gate.
+          - target: Ναι, το γράφει και η επιγραφή στην πύλη.
+            meaning: Yes, the plaque at the gate says so too.
       temple:
         target: Ποιο μονοπάτι πάει στον δωρικό ναό;
         english: Which path goes to the Doric temple?
@@ -325,8 +326,8 @@ venues:
         responses:
           - target: Στο μικρό μουσείο.
             meaning: In the little museum.
-          - target: Μαζί με τις εικόνες, στην αυλή δεξιά.
-            meaning: With the icons, right of the courtyard.
+          - target: Μαζί με τις εικόνες, θα σας δείξω.
+            meaning: With the icons. I’ll show you.
       press:
         target: Σώζεται το παλιό ελαιοτριβείο;
         english: Is the old olive press still there?
@@ -387,7 +388,7 @@ venues:
           - target: Όχι σήμερα, φρεσκάρει ο καιρός.
             meaning: Not today, the wind is getting up.
       hire:
-        target: Νοικιάζω βαρκάκι χωρίς δίπλωμα;
+        target: Μπορώ να νοικιάσω βαρκάκι χωρίς δίπλωμα;
         english: Can I hire a small boat without a licence?
         responses:
           - target: Ναι, τα μικρά, θα σας δείξουμε.
@@ -430,11 +431,11 @@ venues:
           - target: Τάφοι, δεν ξέρουμε ποιων.
             meaning: Graves. We don’t know whose.
       lakones:
-        target: Γυρίζω στην Παλαιοκαστρίτσα από τους Λάκωνες;
-        english: Do I get back to Paleokastritsa through Lakones?
+        target: Μπορώ να γυρίσω στην Παλαιοκαστρίτσα από τους Λάκωνες;
+        english: Can I get back to Paleokastritsa through Lakones?
         responses:
-          - target: Ναι, ο δρόμος είναι στενός.
-            meaning: Yes, the road is narrow.
+          - target: Ναι, αλλά ο δρόμος είναι στενός.
+            meaning: Yes, but the road is narrow.
           - target: Ναι, έχει και μονοπάτι από εκεί.
             meaning: Yes, there’s a footpath from there too.
   canal-damour:
@@ -448,7 +449,7 @@ venues:
       channel. The edges crumble, so stay behind the fences.
     phrases:
       channel:
-        target: Ποιο είναι το κανάλι που περνάνε τα ζευγάρια;
+        target: Ποιο είναι το κανάλι που περνάνε κολυμπώντας τα ζευγάρια;
         english: Which is the channel that couples swim through?
         responses:
           - target: Το στενό, ανάμεσα στα βράχια.
@@ -456,13 +457,13 @@ venues:
           - target: Εκείνο, αλλά όχι όταν έχει κύμα.
             meaning: That one, but not when it’s rough.
       cliffs:
-        target: Τρίβονται τα κίτρινα βράχια;
-        english: Do the yellow cliffs crumble?
+        target: Πέφτουν κομμάτια από τα κίτρινα βράχια;
+        english: Do pieces fall off the yellow cliffs?
         responses:
           - target: Ναι, μην κάθεστε από κάτω.
             meaning: Yes, don’t sit underneath.
-          - target: Πολύ, μείνετε πίσω από τον φράχτη.
-            meaning: A lot. Stay behind the fence.
+          - target: Συχνά, μείνετε πίσω από τον φράχτη.
+            meaning: Often. Stay behind the fence.
       clay:
         target: Γιατί αλείφονται όλοι με πηλό;
         english: Why is everyone smearing on clay?
@@ -491,7 +492,7 @@ venues:
       buses.
     phrases:
       green:
-        target: Σταματάει το αστικό στα πράσινα λεωφορεία;
+        target: Σταματάει το αστικό στο Πράσινο ΚΤΕΛ;
         english: Does the city bus stop at the green bus station?
         responses:
           - target: Ναι, σε πέντε λεπτά από εδώ.
@@ -574,14 +575,14 @@ venues:
     matchRadiusM: 70
     note: >-
       The French built this arcade of cafés facing the cricket ground. Choose a table and wait to be served;
-      you pay for the seat and may stay for hours. Ask for “tsitsibíra”, the ginger beer left by British rule.
+      one drink lets you stay as long as you like. Ask for “tsitsibíra”, the ginger beer left by British rule.
     phrases:
       ginger-beer:
         target: Μια τσιτσιμπίρα, παρακαλώ.
         english: A Corfiot ginger beer, please.
         responses:
-          - target: Παγωμένη, καίει λίγο.
-            meaning: Ice-cold. It has a bit of a kick.
+          - target: Αμέσως. Καίει λίγο, να ξέρετε.
+            meaning: Right away. It has a bit of a kick, mind.
           - target: Την έχουμε μόνο το καλοκαίρι.
             meaning: We only have it in summer.
       cricket:
@@ -606,8 +607,8 @@ venues:
         responses:
           - target: Ναι, το Μεγάλο Σάββατο το πρωί.
             meaning: Yes, on Holy Saturday morning.
-          - target: Από όλη την πόλη, γίνεται χαμός!
-            meaning: From all over town. It’s mayhem!
+          - target: Σε όλη την πόλη τούς ρίχνουν, γίνεται χαμός!
+            meaning: They throw them all over town. It’s mayhem!
   rex:
     name: Rex
     localName: Ρεξ
@@ -681,12 +682,12 @@ venues:
         target: Νοικιάζεται το σπίτι του συγγραφέα;
         english: Is the writer’s home available to rent?
         responses:
-          - target: Ναι, κλείνει όμως από νωρίς.
-            meaning: Yes, but it books up early.
+          - target: Ναι, αλλά πρέπει να το κλείσετε από νωρίς.
+            meaning: Yes, but you have to book it early.
           - target: Ναι, τώρα έχει κόσμο μέσα.
             meaning: Yes, it’s occupied at the moment.
       agni:
-        target: Πάει μονοπάτι από το Καλάμι στο Αγνί;
+        target: Υπάρχει μονοπάτι από το Καλάμι για το Αγνί;
         english: Is there a path from Kalami to Agni?
         responses:
           - target: Ναι, είκοσι λεπτά δίπλα στη θάλασσα.

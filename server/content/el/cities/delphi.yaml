@@ -1,4 +1,5 @@
 name: Delphi
+localName: Δελφοί
 countryCode: GR
 position: [38.4800, 22.4940]
 radiusKm: 28
@@ -59,8 +60,8 @@ venues:
         responses:
           - target: Ναι, αλλά πάρτε νερό μαζί σας.
             meaning: Yes, but take water with you.
-          - target: Όχι, σήμερα πάει μόνο μέχρι το θέατρο.
-            meaning: No, today it only goes as far as the theatre.
+          - target: Όχι, σήμερα μπορείτε να πάτε μόνο μέχρι το θέατρο.
+            meaning: No, today you can only go as far as the theatre.
   museum:
     name: Delphi Archaeological Museum
     localName: Αρχαιολογικό Μουσείο Δελφών
@@ -77,7 +78,7 @@ venues:
         responses:
           - target: Ναι, προσέξτε τα μάτια του.
             meaning: Yes, look at his eyes.
-          - target: Ναι, ακολουθήστε τη σειρά.
+          - target: Ναι, πάρτε τις αίθουσες με τη σειρά.
             meaning: Yes, follow the rooms in order.
       sphinx:
         target: Πόσο ψηλά στεκόταν η Σφίγγα των Ναξίων;
@@ -157,8 +158,8 @@ venues:
       Greece. Monks still live here, so dress modestly. You need a car or taxi.
     phrases:
       evangelist:
-        target: Είναι ο ευαγγελιστής Λουκάς ή άλλος;
-        english: Is this Luke the Evangelist or another?
+        target: Ο Όσιος Λουκάς είναι ο ευαγγελιστής ή κάποιος άλλος;
+        english: Is Hosios Loukas Luke the Evangelist or someone else?
         responses:
           - target: Άλλος, ένας ντόπιος ασκητής.
             meaning: Another, a local hermit.
@@ -216,7 +217,7 @@ venues:
           - target: Αισχύλο, στο αρχαίο θέατρο.
             meaning: Aeschylus, in the ancient theatre.
       poems:
-        target: Βρίσκω ποιήματα του Σικελιανού μεταφρασμένα;
+        target: Μπορώ να βρω ποιήματα του Σικελιανού μεταφρασμένα;
         english: Can I find Sikelianos’s poems in translation?
         responses:
           - target: Ναι, υπάρχουν στα αγγλικά.
@@ -251,8 +252,8 @@ venues:
           - target: Ναι, βρέθηκαν χιλιάδες αφιερώματα.
             meaning: Yes, thousands of offerings were found.
       deep:
-        target: Πόσο βαθιά μπαίνεις χωρίς εξοπλισμό;
-        english: How far in can you go without equipment?
+        target: Πόσο βαθιά μπορούμε να μπούμε χωρίς εξοπλισμό;
+        english: How far in can we go without equipment?
         responses:
           - target: Μόνο στην πρώτη αίθουσα.
             meaning: Only the first chamber.

@@ -1,4 +1,5 @@
 name: Heraklion
+localName: Ηράκλειο
 countryCode: GR
 position: [35.3387, 25.1332]
 radiusKm: 55
@@ -85,7 +86,7 @@ venues:
         target: Η τοιχογραφία με τα ταυροκαθάψια είναι εδώ κάτω;
         english: Is the bull-leaping fresco down here?
         responses:
-          - target: Ναι, οι πιο πολλές άλλες είναι πάνω.
+          - target: Ναι, οι υπόλοιπες είναι κυρίως πάνω.
             meaning: Yes. Most of the others are upstairs.
           - target: Ελάτε, θα σας πάω.
             meaning: Come, I’ll take you.
@@ -110,7 +111,7 @@ venues:
       running for it.
     phrases:
       roof:
-        target: Ανεβαίνουμε στην ταράτσα του Κούλε;
+        target: Μπορούμε να ανέβουμε στην ταράτσα του Κούλε;
         english: Can we go up on the roof of the Koules?
         responses:
           - target: Ναι, από τη ράμπα των κανονιών.
@@ -158,7 +159,7 @@ venues:
         responses:
           - target: Σε δική τους μικρή αίθουσα.
             meaning: In a small room of their own.
-          - target: Μετά τις εικόνες, στα σκοτεινά.
+          - target: Μετά τις εικόνες, στη σκοτεινή αίθουσα.
             meaning: After the icons, in the dim room.
       model:
         target: Πώς ανάβουν τα φώτα στη μακέτα του Χάνδακα;
@@ -254,7 +255,7 @@ venues:
           - target: Ρωτήστε τον νεωκόρο.
             meaning: Ask the verger.
       icons:
-        target: Πού βλέπω τις εικόνες του Δαμασκηνού;
+        target: Πού μπορώ να δω τις εικόνες του Δαμασκηνού;
         english: Where can I see the icons by Damaskinos?
         responses:
           - target: Στην Αγία Αικατερίνη, στην ίδια πλατεία.
@@ -367,8 +368,8 @@ venues:
       is hidden down an alley and needs booking. Expect raki at the end.
     phrases:
       snails:
-        target: Θα τολμήσω τους χοχλιούς μπουμπουριστούς.
-        english: I’ll brave the fried snails.
+        target: Λέω να δοκιμάσω τους χοχλιούς μπουμπουριστούς.
+        english: I think I’ll try the fried snails.
         responses:
           - target: Μπράβο, γίνονται με ξίδι και δεντρολίβανο.
             meaning: Good for you. They’re done with vinegar and rosemary.
@@ -391,8 +392,8 @@ venues:
           - target: Θα σας φέρω ένα απαλό και ένα πικρό.
             meaning: I’ll bring a mild one and a bitter one.
       smoked:
-        target: Ποιο είναι το χοιρινό που έρχεται με καπνό από βότανα;
-        english: Which is the pork that arrives in herb smoke?
+        target: Ποιο είναι το χοιρινό που καπνίζετε με βότανα;
+        english: Which is the pork that you smoke with herbs?
         responses:
           - target: Αυτό εδώ, με θυμάρι και φασκόμηλο.
             meaning: This one, with thyme and sage.
@@ -456,8 +457,8 @@ venues:
         target: Από ποια προβλήτα φεύγει το ταχύπλοο για Σαντορίνη;
         english: Which pier does the Santorini fast boat leave from?
         responses:
-          - target: Κοντά στον επιβατικό σταθμό.
-            meaning: Near the passenger terminal.
+          - target: Από αυτή κοντά στον επιβατικό σταθμό.
+            meaning: The one near the passenger terminal.
           - target: Σήμερα ακυρώθηκε λόγω καιρού.
             meaning: It’s cancelled today because of the weather.
       night:
@@ -469,7 +470,7 @@ venues:
           - target: Μπορείτε από τώρα.
             meaning: You can board now.
       day-trip:
-        target: Πόσες ώρες μένουμε στη Σαντορίνη με την ημερήσια;
+        target: Πόσες ώρες μένουμε στη Σαντορίνη με την ημερήσια εκδρομή;
         english: How many hours on Santorini does the day trip give us?
         responses:
           - target: Περίπου έξι.
@@ -622,8 +623,8 @@ venues:
     matchRadiusM: 220
     note: >-
       The second Minoan palace overlooks the Messara plain, over an hour south of Heraklion. Say “Festós”,
-      stressing the end, or you may not be understood. Nothing has been rebuilt, so bring a plan and a hat,
-      and ask at the gate about nearby Agia Triada.
+      stressing the end, or you may not be understood. Unlike Knossos it has not been rebuilt, so bring a plan
+      and a hat, and ask at the gate about nearby Agia Triada.
     phrases:
       disc:
         target: Σε ποιο σημείο βρέθηκε ο δίσκος;
@@ -637,8 +638,8 @@ venues:
         target: Η μεγάλη σκάλα είναι όπως τη βρήκαν;
         english: Is the grand staircase as they found it?
         responses:
-          - target: Ναι, εδώ δεν ξαναχτίσαμε.
-            meaning: Yes, we haven’t rebuilt here.
+          - target: Ναι, εδώ δεν ξαναχτίστηκε τίποτα.
+            meaning: Yes, nothing has been rebuilt here.
           - target: Σχεδόν, με λίγη συντήρηση.
             meaning: Almost, with a little conservation.
       mountain:
@@ -723,7 +724,7 @@ venues:
         target: Διαβάζεται και από τα δεξιά η επιγραφή;
         english: Is the inscription read from the right as well?
         responses:
-          - target: Ναι, η μία γραμμή δεξιά, η άλλη αριστερά.
+          - target: Ναι, η μία γραμμή πάει προς τα δεξιά, η άλλη προς τα αριστερά.
             meaning: Yes, one line to the right, the next to the left.
           - target: Ναι, όπως οργώνει το βόδι.
             meaning: Yes, the way an ox ploughs.

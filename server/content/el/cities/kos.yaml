@@ -1,4 +1,5 @@
 name: Kos
+localName: Κως
 countryCode: GR
 position: [36.8400, 27.1400]
 radiusKm: 24
@@ -164,8 +165,8 @@ venues:
         responses:
           - target: Ναι, η κόρη του Ασκληπιού.
             meaning: Yes, Asclepius’s daughter.
-          - target: Ναι, του δίνει ένα αυγό.
-            meaning: Yes, she’s offering it an egg.
+          - target: Ναι, δίνει στο φίδι ένα αυγό.
+            meaning: Yes, she’s offering the snake an egg.
       agora:
         target: Πώς μπαίνω από την πλατεία στην αρχαία αγορά;
         english: How do I get into the ancient agora from the square?
@@ -185,7 +186,7 @@ venues:
       Bodrum is a short crossing away but in Turkey. Bring your passport and allow for queues.
     phrases:
       bodrum:
-        target: Χρειάζομαι διαβατήριο για την ημερήσια στο Μπόντρουμ;
+        target: Χρειάζομαι διαβατήριο για την ημερήσια εκδρομή στο Μπόντρουμ;
         english: Do I need a passport for the day trip to Bodrum?
         responses:
           - target: Ναι, περνάτε σύνορα.
@@ -206,8 +207,8 @@ venues:
         responses:
           - target: Κάλυμνος, Ψέριμος και Πλάτη.
             meaning: Kalymnos, Pserimos and Plati.
-          - target: Θα σας τα δείξω, έχει και φαγητό.
-            meaning: I’ll show you. Lunch is included too.
+          - target: Ελάτε να σας τα δείξω στον χάρτη.
+            meaning: Come, I’ll show you them on the map.
       patmos:
         target: Πού δένει το καταμαράν για Πάτμο;
         english: Where does the Patmos catamaran dock?
@@ -287,16 +288,16 @@ venues:
           - target: Αν έχετε καρδιά ή πίεση, μην μπείτε.
             meaning: If you have heart or blood pressure trouble, don’t go in.
       silver:
-        target: Μαυρίζει το θειάφι τα ασημένια;
-        english: Does the sulphur blacken silver?
+        target: Μαυρίζουν τα ασημένια κοσμήματα από το θειάφι;
+        english: Does the sulphur blacken silver jewellery?
         responses:
-          - target: Ναι, βγάλτε τα κοσμήματα.
-            meaning: Yes, take off your jewellery.
+          - target: Ναι, καλύτερα να τα βγάλετε.
+            meaning: Yes, you’d better take it off.
           - target: Αμέσως, και μυρίζει το μαγιό.
             meaning: At once, and your swimsuit will smell.
       bus:
-        target: Το αστικό για την πόλη φεύγει από την κορυφή;
-        english: Does the town bus leave from the top?
+        target: Το αστικό για την πόλη φεύγει από τον δρόμο πάνω;
+        english: Does the town bus leave from the road above?
         responses:
           - target: Ναι, δίπλα στην καντίνα.
             meaning: Yes, beside the snack van.
@@ -313,8 +314,8 @@ venues:
       with its blue and white chapel, lies just offshore. Keep towels off the ancient walls.
     phrases:
       islet:
-        target: Φτάνεις κολυμπώντας στο Καστρί;
-        english: Can you swim to Kastri?
+        target: Μπορώ να πάω κολυμπώντας στο Καστρί;
+        english: Can I swim to Kastri?
         responses:
           - target: Αν κολυμπάτε καλά, ναι.
             meaning: If you’re a good swimmer, yes.

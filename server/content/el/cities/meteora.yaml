@@ -1,4 +1,5 @@
 name: Meteora
+localName: Μετέωρα
 countryCode: GR
 position: [39.7130, 21.6300]
 radiusKm: 8
@@ -24,8 +25,8 @@ venues:
           - target: Παλιών πατέρων της μονής.
             meaning: Former fathers of the monastery.
       kitchen:
-        target: Πού είναι η παλιά μαυρισμένη κουζίνα;
-        english: Where is the old blackened kitchen?
+        target: Πού είναι η παλιά κουζίνα της μονής;
+        english: Where is the monastery’s old kitchen?
         responses:
           - target: Δίπλα στην τράπεζα των μοναχών.
             meaning: Next to the monks’ refectory.
@@ -162,13 +163,13 @@ venues:
       break in the middle of the day. Address a nun as “Adelfí”, sister.
     phrases:
       no-steps:
-        target: Μπαίνουμε στον Άγιο Στέφανο χωρίς σκαλιά;
-        english: Can we enter Saint Stephen’s without steps?
+        target: Μπορούμε να μπούμε στον Άγιο Στέφανο χωρίς να ανέβουμε σκαλιά;
+        english: Can we enter Saint Stephen’s without climbing steps?
         responses:
           - target: Ναι, από τη γέφυρα.
             meaning: Yes, over the bridge.
-          - target: Σχεδόν, έχει λίγα μέσα.
-            meaning: Almost. There are a few inside.
+          - target: Ναι, μόνο μέσα έχει μερικά.
+            meaning: Yes, there are just a few inside.
       break:
         target: Αδελφή, τι ώρα ξανανοίγετε το απόγευμα;
         english: Sister, what time do you reopen in the afternoon?
@@ -230,8 +231,8 @@ venues:
           - target: Ναι, μπείτε ένας ένας.
             meaning: Yes, go in one at a time.
       cross:
-        target: Βγαίνουμε ως τον άσπρο σταυρό;
-        english: Can we go out as far as the white cross?
+        target: Μπορούμε να πάμε ως τον άσπρο σταυρό;
+        english: Can we go as far as the white cross?
         responses:
           - target: Ναι, προσοχή, δεν έχει παντού κάγκελα.
             meaning: Yes, but take care. It isn’t all fenced.
@@ -274,7 +275,7 @@ venues:
           - target: Μάλλον ήταν το όνομα ενός κτήτορα.
             meaning: It was probably a founder’s name.
       kastraki:
-        target: Γυρίζω με τα πόδια στο Καστράκι;
+        target: Μπορώ να γυρίσω με τα πόδια στο Καστράκι;
         english: Can I walk back to Kastraki?
         responses:
           - target: Ναι, είκοσι λεπτά κατηφόρα.
@@ -318,18 +319,18 @@ venues:
           - target: Ναι, προς το ιερό.
             meaning: Yes, towards the sanctuary.
       older:
-        target: Είναι παλιότερη από τα μοναστήρια;
-        english: Is it older than the monasteries?
+        target: Η εκκλησία είναι παλιότερη από τα μοναστήρια;
+        english: Is the church older than the monasteries?
         responses:
-          - target: Ναι, κατά αιώνες.
-            meaning: Yes, by centuries.
+          - target: Ναι, χτίστηκε αιώνες πριν.
+            meaning: Yes, it was built centuries earlier.
           - target: Βέβαια, ήταν η έδρα του επισκόπου.
             meaning: Certainly. It was the bishop’s seat.
       visit-now:
         target: Μπορούμε να δούμε τον ναό τώρα ή έχει λειτουργία;
         english: Can we see the church now, or is there a service?
         responses:
-          - target: Περάστε. Το εισιτήριο είναι εδώ.
+          - target: Περάστε. Εισιτήριο θα βγάλετε εδώ.
             meaning: Come in. You get your ticket here.
           - target: Τελειώνει σε λίγο. Περιμένετε έξω.
             meaning: It finishes shortly. Wait outside.
@@ -350,8 +351,8 @@ venues:
         responses:
           - target: Εδώ, για ποια μέρα;
             meaning: Here. For which day?
-          - target: Από την προηγούμενη, πάμε με σκυλιά.
-            meaning: The day before. We go with dogs.
+          - target: Τηλεφωνήστε μας μία μέρα πριν.
+            meaning: Phone us the day before.
       models:
         target: Είναι αληθινά τα μανιτάρια στις βιτρίνες;
         english: Are the mushrooms in the cases real?
@@ -412,7 +413,7 @@ venues:
           - target: Ναι, πάρτε και τη βαλίτσα σας.
             meaning: Yes, and take your case with you.
       ioannina:
-        target: Περνάει από το Μέτσοβο αυτό για Γιάννενα;
+        target: Το λεωφορείο για Γιάννενα περνάει από το Μέτσοβο;
         english: Does the Ioannina coach go through Metsovo?
         responses:
           - target: Σταματάει στη διασταύρωση.

@@ -1,4 +1,5 @@
 name: Mykonos
+localName: Μύκονος
 countryCode: GR
 position: [37.4450, 25.3400]
 radiusKm: 14
@@ -10,7 +11,7 @@ venues:
     position: [37.4000, 25.2670]
     matchRadiusM: 700
     note: >-
-      The sacred island of Apollo is one vast ruin, reached by boat from Mykonos. Nobody may stay
+      The sacred island of Apollo is one vast ruin, reached by boat from Mykonos. Visitors may not stay
       overnight, so note the last sailing. There is no shade and little to buy.
     phrases:
       lions:
@@ -86,16 +87,16 @@ venues:
         responses:
           - target: Όλο το καλοκαίρι, είναι το μελτέμι.
             meaning: All summer. It’s the meltemi.
-          - target: Σήμερα είναι και λίγο!
-            meaning: This is a light day!
+          - target: Αυτό δεν είναι τίποτα!
+            meaning: This is nothing!
       little-venice:
         target: Από πού κατεβαίνω στη Μικρή Βενετία;
         english: How do I get down to Little Venice?
         responses:
           - target: Από τα σκαλάκια, δεξιά.
             meaning: By the steps on the right.
-          - target: Είναι τα σπίτια που βλέπετε στο νερό.
-            meaning: It’s the houses you see on the water.
+          - target: Από εδώ, είναι εκείνα τα σπίτια πάνω στο κύμα.
+            meaning: This way. It’s those houses right on the water.
   paraportiani:
     name: Panagia Paraportiani
     localName: Παναγία Παραπορτιανή
@@ -132,8 +133,8 @@ venues:
           - target: Συχνά, την τρώει η αλμύρα.
             meaning: Often. The salt eats at it.
       light:
-        target: Πότε έχει το καλύτερο φως η εκκλησία;
-        english: When is the light on the church best?
+        target: Τι ώρα έχει το καλύτερο φως για να φωτογραφίσω την εκκλησία;
+        english: When is the light best for photographing the church?
         responses:
           - target: Λίγο πριν τη δύση.
             meaning: Just before sunset.
@@ -151,13 +152,13 @@ venues:
       may carry a minimum spend. Read a priced menu before you order.
     phrases:
       front:
-        target: Τι ελάχιστη χρέωση έχει το τραπέζι στο κύμα;
-        english: What’s the minimum charge for a table at the water’s edge?
+        target: Πόση είναι η ελάχιστη κατανάλωση στα τραπέζια δίπλα στο κύμα;
+        english: What’s the minimum spend at the tables by the water?
         responses:
           - target: Στο ηλιοβασίλεμα, πενήντα το άτομο.
             meaning: At sunset, fifty each.
-          - target: Καμία, μόνο τα ποτά σας.
-            meaning: None, just your drinks.
+          - target: Δεν υπάρχει, πληρώνετε μόνο τα ποτά σας.
+            meaning: There isn’t one. You just pay for your drinks.
       wet:
         target: Θα βραχούμε αν καθίσουμε εδώ;
         english: Will we get wet if we sit here?
@@ -331,13 +332,13 @@ venues:
           - target: Μόνο αν πάρετε την ξενάγηση.
             meaning: Only if you take the guided tour.
       any-boat:
-        target: Γυρίζουμε από τη Δήλο με όποιο θέλουμε;
+        target: Μπορούμε να γυρίσουμε από τη Δήλο με όποιο καραβάκι θέλουμε;
         english: Can we come back from Delos on any boat?
         responses:
           - target: Με όποιο δικό μας έχει θέση.
             meaning: On any of ours with room.
-          - target: Όχι, με την ώρα που γράφει.
-            meaning: No, at the time shown.
+          - target: Όχι, μόνο την ώρα που γράφει το εισιτήριο.
+            meaning: No, only at the time on the ticket.
       evening:
         target: Έχει απογευματινό δρομολόγιο για Δήλο;
         english: Is there a late afternoon sailing to Delos?
@@ -389,8 +390,8 @@ venues:
           - target: Ρωτήστε πρώτα αν την προσφέρει το ξενοδοχείο.
             meaning: First ask whether your hotel provides it.
       lanes:
-        target: Πώς πάνε οι βαλίτσες μέσα στα σοκάκια της Χώρας;
-        english: How do cases get through the lanes of the town?
+        target: Πώς θα πάμε τις βαλίτσες μέσα από τα σοκάκια της Χώρας;
+        english: How will we get our cases through the lanes of the town?
         responses:
           - target: Τις σέρνετε, δυστυχώς.
             meaning: You drag them, I’m afraid.
@@ -409,8 +410,8 @@ venues:
       the Old Port station.
     phrases:
       paradise:
-        target: Ποιο πάει στο Παραντάις;
-        english: Which one goes to Paradise Beach?
+        target: Ποιο λεωφορείο πάει στο Παραντάις;
+        english: Which bus goes to Paradise Beach?
         responses:
           - target: Το δεύτερο στη σειρά.
             meaning: The second in line.
@@ -425,7 +426,7 @@ venues:
           - target: Από τον άλλο σταθμό, ένα τέταρτο με τα πόδια.
             meaning: From the other station, fifteen minutes’ walk.
       night:
-        target: Γυρίζει λεωφορείο από τα κλαμπ τα ξημερώματα;
+        target: Έχει λεωφορείο για να γυρίσουμε από τα κλαμπ τα ξημερώματα;
         english: Is there a bus back from the clubs at dawn?
         responses:
           - target: Τον Ιούλιο και τον Αύγουστο, ναι.
@@ -452,7 +453,7 @@ venues:
       when the last one comes back.
     phrases:
       day-pass:
-        target: Έχει ημερήσιο το καΐκι για τις παραλίες;
+        target: Υπάρχει ημερήσιο εισιτήριο για το καΐκι που πάει στις παραλίες;
         english: Is there a day ticket for the beach boat?
         responses:
           - target: Ναι, ανεβοκατεβαίνετε όπου θέλετε.
@@ -468,7 +469,7 @@ venues:
           - target: Σήμερα μόνο ως το Αγράρι.
             meaning: Only as far as Agrari today.
       paraga:
-        target: Πάω περπατώντας στην Παράγκα;
+        target: Μπορώ να πάω με τα πόδια στην Παράγκα;
         english: Can I walk to Paraga?
         responses:
           - target: Ναι, ένα τέταρτο από το παραλιακό μονοπάτι.
@@ -481,8 +482,8 @@ venues:
         responses:
           - target: Ναι, σχεδόν στα μισά.
             meaning: Yes, nearly half.
-          - target: Σε εμάς είναι όλες ίδιες.
-            meaning: With us they’re all the same.
+          - target: Σε εμάς έχουν όλες την ίδια τιμή.
+            meaning: With us they’re all the same price.
   paradise-beach:
     name: Paradise Beach
     localName: Παραλία Παραντάις
@@ -511,8 +512,8 @@ venues:
           - target: Όχι, πάρτε το καΐκι.
             meaning: No, take the boat.
       lockers:
-        target: Έχει ντουλαπάκια για όσο χορεύουμε;
-        english: Are there lockers for while we dance?
+        target: Έχει ντουλαπάκια για τα πράγματά μας την ώρα του πάρτι;
+        english: Are there lockers for our things during the party?
         responses:
           - target: Ναι, κοντά στην είσοδο.
             meaning: Yes, near the entrance.
@@ -555,8 +556,8 @@ venues:
           - target: Εκείνη, είναι η προστάτιδα του νησιού.
             meaning: That one. She’s the island’s protector.
       wrap:
-        target: Ερχόμαστε από την παραλία, δανείζετε κάτι να σκεπαστούμε;
-        english: We’ve come from the beach. Do you lend cover-ups?
+        target: Ερχόμαστε από την παραλία, έχετε κάτι να ρίξουμε πάνω μας;
+        english: We’ve come from the beach. Do you have something we can cover up with?
         responses:
           - target: Ναι, πάρτε από την είσοδο.
             meaning: Yes, take one at the entrance.
@@ -610,5 +611,5 @@ venues:
         responses:
           - target: Ναι, δείξτε μου ποιες θέλετε.
             meaning: Yes, show me which you want.
-          - target: Ναι, μπορείτε και δύο μισές.
+          - target: Ναι, μπορείτε να πάρετε και δύο μισές.
             meaning: Yes, you can have two halves too.

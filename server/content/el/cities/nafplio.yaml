@@ -1,4 +1,5 @@
 name: Nafplio
+localName: Ναύπλιο
 countryCode: GR
 position: [37.5673, 22.8016]
 radiusKm: 30
@@ -31,7 +32,7 @@ venues:
           - target: Ακολουθήστε την ταμπέλα στον κεντρικό προμαχώνα.
             meaning: Follow the sign in the central bastion.
       down:
-        target: Αν ανέβω με ταξί, κατεβαίνω από τα σκαλιά;
+        target: Αν ανέβω με ταξί, μπορώ να κατέβω από τα σκαλιά;
         english: If I come up by taxi, can I go down the steps?
         responses:
           - target: Ναι, έτσι κάνουν οι πιο πολλοί.
@@ -80,8 +81,8 @@ venues:
         responses:
           - target: Ναι, ως τη δεκαετία του εξήντα περίπου.
             meaning: Yes, until about the sixties.
-          - target: Ναι, έμειναν πολλοί διάσημοι.
-            meaning: Yes, lots of famous people stayed.
+          - target: Ναι, έχουν μείνει εδώ πολλοί διάσημοι.
+            meaning: Yes, lots of famous people have stayed here.
       chain:
         target: Πώς έκλειναν το λιμάνι οι Βενετοί;
         english: How did the Venetians close the harbour?
@@ -174,8 +175,8 @@ venues:
         responses:
           - target: Ναι, είναι θεοσκότεινα.
             meaning: Yes, it’s pitch dark.
-          - target: Επιτρέπονται μόνο τα πρώτα σκαλιά.
-            meaning: Only the first steps are open.
+          - target: Μπορείτε να κατεβείτε μόνο τα πρώτα σκαλιά.
+            meaning: You can only go down the first few steps.
       cyclopean:
         target: Πώς σήκωσαν τις πέτρες στα κυκλώπεια τείχη;
         english: How did they lift the stones of the Cyclopean walls?
@@ -195,8 +196,8 @@ venues:
       is staged on summer weekends, with separate tickets. High heels are banned on the stone.
     phrases:
       acoustics:
-        target: Ακούγεται στ’ αλήθεια ένα κέρμα ως την τελευταία σειρά;
-        english: Can you really hear a coin from the back row?
+        target: Αν πέσει ένα κέρμα, ακούγεται στ’ αλήθεια ως την τελευταία σειρά;
+        english: If a coin drops, can you really hear it from the back row?
         responses:
           - target: Ανεβείτε και θα δείτε.
             meaning: Go up and find out.
@@ -278,8 +279,8 @@ venues:
           - target: Σχεδόν, η Τίρυνθα είχε λιμάνι.
             meaning: Almost. Tiryns had a port.
       bus-stop:
-        target: Πού σταματάει το λεωφορείο για πίσω στο Ναύπλιο;
-        english: Where does the bus back to Nafplio stop?
+        target: Πού είναι η στάση για να γυρίσω στο Ναύπλιο;
+        english: Where is the stop for the bus back to Nafplio?
         responses:
           - target: Στον κεντρικό δρόμο. Κάντε νόημα στον οδηγό.
             meaning: On the main road. Signal to the driver.
@@ -343,7 +344,7 @@ venues:
         target: Είστε στ’ αλήθεια Ιταλοί;
         english: Are you really Italian?
         responses:
-          - target: Ναι, αλλά χρόνια στο Ναύπλιο.
+          - target: Ναι, αλλά ζούμε χρόνια στο Ναύπλιο.
             meaning: Yes, but we’ve been in Nafplio for years.
           - target: Το αφεντικό ναι, εγώ όχι.
             meaning: The boss is. I’m not.
@@ -517,11 +518,11 @@ venues:
     matchRadiusM: 450
     note: >-
       The Temple of Zeus stands among vineyards, with the ancient stadium a short way up the road. Ask for
-      “Archaía Neméa”, not the modern town, and keep your ticket for the stadium. Ring wineries before calling
+      “Archéa Neméa”, not the modern town, and keep your ticket for the stadium. Ring wineries before calling
       in to taste the local Agiorgítiko.
     phrases:
       tunnel:
-        target: Περνάμε από το τούνελ των αθλητών;
+        target: Μπορούμε να περάσουμε από το τούνελ των αθλητών;
         english: Can we go through the athletes’ tunnel?
         responses:
           - target: Ναι, έχει και αρχαία χαράγματα.
@@ -545,7 +546,7 @@ venues:
           - target: Ναι, ήταν ο πρώτος του άθλος.
             meaning: Yes, it was his first labour.
       wine:
-        target: Πού δοκιμάζουμε αγιωργίτικο εδώ γύρω;
+        target: Πού μπορούμε να δοκιμάσουμε αγιωργίτικο εδώ γύρω;
         english: Where can we taste Agiorgitiko around here?
         responses:
           - target: Έχει οινοποιεία σε όλο τον δρόμο.

@@ -1,4 +1,5 @@
 name: Naxos
+localName: Νάξος
 countryCode: GR
 position: [37.0700, 25.4700]
 radiusKm: 22
@@ -31,11 +32,11 @@ venues:
           - target: Περίπου, βορειοδυτικά.
             meaning: Roughly, to the north-west.
       causeway:
-        target: Βρέχεται το πέρασμα προς την Πορτάρα;
-        english: Does the causeway to the Portara get wet?
+        target: Σκάει το κύμα στο δρομάκι για την Πορτάρα;
+        english: Are waves breaking over the causeway to the Portara?
         responses:
           - target: Σήμερα ναι, θα γίνετε μούσκεμα.
-            meaning: Today it does. You’ll get soaked.
+            meaning: Today they are. You’ll get soaked.
           - target: Όχι, έπεσε ο αέρας.
             meaning: No, the wind has dropped.
       ariadne:
@@ -52,8 +53,8 @@ venues:
         responses:
           - target: Λίγο. Προσέξτε στα σκαλιά.
             meaning: A little. Take care on the steps.
-          - target: Καλύτερα να ανάψετε το κινητό σας.
-            meaning: You’d better switch on your phone’s light.
+          - target: Καλύτερα να ανάψετε τον φακό στο κινητό σας.
+            meaning: You’d better switch on your phone’s torch.
   kastro:
     name: Kastro of Naxos
     localName: Κάστρο Νάξου
@@ -215,8 +216,8 @@ venues:
         responses:
           - target: Έτσι πιστεύουν οι αρχαιολόγοι.
             meaning: That’s what archaeologists believe.
-          - target: Πιθανόν, αλλά του έμεινε το όνομα.
-            meaning: Possibly, but the name has stuck.
+          - target: Πιθανόν, αλλά όλοι τον λένε κούρο.
+            meaning: Possibly, but everyone calls him a kouros.
       others:
         target: Υπάρχουν κι άλλοι κούροι στη Νάξο;
         english: Are there other kouroi on Naxos?
@@ -357,11 +358,11 @@ venues:
           - target: Στην άκρη με τα βραχάκια είναι ρηχά κι εδώ.
             meaning: At the rocky end it’s shallow here too.
       stelida:
-        target: Προς τη Στελίδα έχει ελεύθερη άμμο;
-        english: Is there open sand towards Stelida?
+        target: Προς τη Στελίδα έχει ελεύθερη παραλία;
+        english: Is there a free stretch of beach towards Stelida?
         responses:
-          - target: Μπόλικη, χωρίς ξαπλώστρες.
-            meaning: Plenty, with no sunbeds.
+          - target: Ναι, ένα μεγάλο κομμάτι χωρίς ξαπλώστρες.
+            meaning: Yes, a long stretch with no sunbeds.
           - target: Ναι, αλλά φέρτε δική σας ομπρέλα.
             meaning: Yes, but bring your own parasol.
   tziblakis:
@@ -387,7 +388,7 @@ venues:
         target: Κόψτε μου μισό κιλό ναξιώτικη γραβιέρα.
         english: Cut me half a kilo of Naxos graviera.
         responses:
-          - target: Φρέσκια ή παλιά;
+          - target: Φρέσκια ή παλαιωμένη;
             meaning: Young or mature?
           - target: Να την κλείσω για ταξίδι;
             meaning: Shall I seal it for travelling?

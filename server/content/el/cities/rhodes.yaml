@@ -1,4 +1,5 @@
 name: Rhodes
+localName: Ρόδος
 countryCode: GR
 position: [36.3000, 28.0900]
 radiusKm: 40
@@ -209,7 +210,7 @@ venues:
             meaning: Yes, the Italians put them back up.
       turkey:
         target: Τα βουνά απέναντι είναι η Τουρκία;
-        english: Are those mountains opposite Turkey?
+        english: Are those mountains across the water in Turkey?
         responses:
           - target: Ναι, και αριστερά η Σύμη.
             meaning: Yes, with Symi on the left.
@@ -233,10 +234,10 @@ venues:
         responses:
           - target: Όχι, δεν γίνονται πια θεραπείες.
             meaning: No, there are no treatments any more.
-          - target: Τώρα έρχονται μόνο για θάλασσα.
-            meaning: Now people only come for the sea.
+          - target: Όχι, τώρα ο κόσμος έρχεται μόνο για μπάνιο.
+            meaning: No, now people only come for a swim.
       rotunda:
-        target: Μπαίνουμε στη ροτόντα με μαγιό;
+        target: Μπορούμε να μπούμε στη ροτόντα με μαγιό;
         english: Can we go into the rotunda in swimwear?
         responses:
           - target: Ρίξτε κάτι πάνω σας.
@@ -267,8 +268,8 @@ venues:
     position: [36.3370, 28.0620]
     matchRadiusM: 450
     note: >-
-      Tiger moths gather in this shaded valley in high summer. They do not feed while resting, so
-      clapping to make them fly kills them. Outside the season it is simply a woodland walk.
+      Tiger moths gather in this shaded valley in high summer. They do not feed and flying exhausts them, so
+      never clap or shout to make them fly. Outside the season it is simply a woodland walk.
     phrases:
       season:
         target: Έχουν έρθει οι πεταλούδες;
@@ -461,7 +462,7 @@ venues:
             meaning: Yes, but there aren’t many steps.
       mosque:
         target: Το ροζ τζαμί από κάτω είναι του Σουλεϊμάν;
-        english: Is the pink mosque below Suleiman’s?
+        english: Is the pink mosque down there the Suleiman Mosque?
         responses:
           - target: Ναι, συνήθως είναι κλειστό.
             meaning: Yes, it’s usually closed.
@@ -547,21 +548,21 @@ venues:
           - target: Κι εμένα έτσι με λένε!
             meaning: That’s my name too!
       dune:
-        target: Ανεβαίνουν τα παιδιά στον αμμόλοφο;
+        target: Μπορούν να ανέβουν τα παιδιά στον αμμόλοφο;
         english: Can children climb the sand dune?
         responses:
-          - target: Το μεσημέρι καίει πολύ.
-            meaning: It’s scorching at midday.
+          - target: Ναι, αλλά το μεσημέρι η άμμος καίει.
+            meaning: Yes, but the sand is scorching at midday.
           - target: Ναι, αλλά μακριά από τα βράχια.
             meaning: Yes, but away from the rocks.
       bus:
-        target: Κατεβαίνει το λεωφορείο ως την άμμο της Τσαμπίκας;
-        english: Does the bus come right down to Tsambika’s sand?
+        target: Κατεβαίνει το λεωφορείο ως την παραλία της Τσαμπίκας;
+        english: Does the bus come right down to Tsambika beach?
         responses:
           - target: Μόνο λίγα τη μέρα.
             meaning: Only a few a day.
-          - target: Τα άλλα σταματούν πάνω, στην εθνική.
-            meaning: The others stop up on the main road.
+          - target: Τα περισσότερα σταματούν πάνω, στην εθνική.
+            meaning: Most stop up on the main road.
   anthony-quinn:
     name: Anthony Quinn Bay
     localName: Κόλπος Άντονι Κουίν
@@ -632,10 +633,10 @@ venues:
           - target: Σήμερα δεν έφεραν.
             meaning: None came in today.
       family:
-        target: Το έχει ακόμα η οικογένεια Μαυρίκου;
-        english: Does the Mavrikos family still run it?
+        target: Το εστιατόριο το έχει ακόμα η οικογένεια Μαυρίκου;
+        english: Does the Mavrikos family still run the restaurant?
         responses:
-          - target: Ναι, από τον παππού.
+          - target: Ναι, από την εποχή του παππού.
             meaning: Yes, since the grandfather’s day.
           - target: Βέβαια, είναι στην κουζίνα τώρα.
             meaning: Certainly, they’re in the kitchen now.

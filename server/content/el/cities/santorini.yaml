@@ -1,4 +1,5 @@
 name: Santorini
+localName: Σαντορίνη
 countryCode: GR
 position: [36.4050, 25.4350]
 radiusKm: 14
@@ -81,8 +82,8 @@ venues:
           - target: Με τις άλλες τοιχογραφίες.
             meaning: With the other wall paintings.
       ibex:
-        target: Το χρυσό αγρίμι είναι εδώ;
-        english: Is the gold ibex here?
+        target: Είναι εδώ το χρυσό ειδώλιο του αιγάγρου;
+        english: Is the gold ibex figurine here?
         responses:
           - target: Ναι, λίγο πριν την έξοδο.
             meaning: Yes, just before the exit.
@@ -200,7 +201,7 @@ venues:
     matchRadiusM: 70
     note: >-
       The cable car links Fira with the Old Port, used by cruise tenders and volcano boats. Ask for the
-      “teleferík”, and do not take it for a ferry, which leaves from Athinios. Cruise passengers should allow
+      “teleferík”, but note that ferries leave from Athinios, a different port. Cruise passengers should allow
       for long afternoon queues, or walk down nearly six hundred steps.
     phrases:
       ship:
@@ -209,7 +210,7 @@ venues:
         responses:
           - target: Πάνω από μία ώρα.
             meaning: Over an hour.
-          - target: Αν βιάζεστε, πάρτε τα σκαλιά.
+          - target: Αν βιάζεστε, κατεβείτε από τα σκαλιά.
             meaning: If you’re in a hurry, take the steps.
       old-port:
         target: Δύο για το παλιό λιμάνι.
@@ -305,18 +306,18 @@ venues:
           - target: Έχει ως τις έντεκα.
             meaning: They run until eleven.
       beaches:
-        target: Το ίδιο πάει Καμάρι και Περίσσα;
-        english: Does the same one go to Kamari and Perissa?
+        target: Το ίδιο λεωφορείο πάει Καμάρι και Περίσσα;
+        english: Does the same bus go to Kamari and Perissa?
         responses:
           - target: Όχι, είναι άλλες γραμμές.
             meaning: No, they’re different routes.
           - target: Όχι, τα χωρίζει το βουνό.
             meaning: No, the mountain separates them.
       port:
-        target: Ποιο προλαβαίνει το μεσημεριανό καράβι στον Αθηνιό;
-        english: Which one connects with the midday ferry at Athinios?
+        target: Με ποιο λεωφορείο προλαβαίνω το μεσημεριανό καράβι στον Αθηνιό;
+        english: Which bus will get me to Athinios for the midday ferry?
         responses:
-          - target: Των δέκα και μισή.
+          - target: Με αυτό των δέκα και μισή.
             meaning: The half past ten.
           - target: Τα γράφουμε κάθε μέρα στον πίνακα.
             meaning: We write them on the board each day.
@@ -331,7 +332,7 @@ venues:
       a transfer in advance. Cliffside hotels cannot be reached by car and may send a porter.
     phrases:
       imerovigli:
-        target: Υπάρχει κοινή μεταφορά για Ημεροβίγλι;
+        target: Υπάρχει ομαδική μεταφορά για Ημεροβίγλι;
         english: Is there a shared transfer to Imerovigli?
         responses:
           - target: Ναι, μόλις γεμίσει το βανάκι.
@@ -339,13 +340,13 @@ venues:
           - target: Μόνο με κράτηση.
             meaning: Only with a booking.
       porter:
-        target: Ποιος θα κατεβάσει τις βαλίτσες στην καλντέρα;
+        target: Ποιος θα μας κατεβάσει τις βαλίτσες από τα σκαλιά της καλντέρας;
         english: Who will carry our cases down the caldera steps?
         responses:
           - target: Πάρτε το ξενοδοχείο να στείλει κάποιον.
             meaning: Ring the hotel to send someone.
-          - target: Ο οδηγός σάς αφήνει στον δρόμο.
-            meaning: The driver drops you on the road.
+          - target: Μάλλον εσείς, ο οδηγός πάει μόνο ως τον δρόμο.
+            meaning: You, probably. The driver only goes as far as the road.
       wine:
         target: Μπορώ να πάρω το βινσάντο στη χειραποσκευή;
         english: Can I take the Vinsanto in my hand luggage?
@@ -370,17 +371,17 @@ venues:
     matchRadiusM: 600
     note: >-
       Black volcanic pebbles run below the rock of Mesa Vouno, backed by a promenade. Keep sandals on to the
-      water’s edge, as they get too hot for bare feet. Sunbeds belong to the café behind them, so ask there
-      whether ordering covers the charge.
+      water’s edge, as the pebbles get too hot for bare feet. Sunbeds belong to the café behind them, so ask
+      there whether ordering covers the charge.
     phrases:
       shoes:
-        target: Πού πουλάνε παπούτσια για τα μαύρα βότσαλα;
-        english: Where do they sell shoes for the black pebbles?
+        target: Πού πουλάνε παπούτσια θαλάσσης για τα βότσαλα;
+        english: Where do they sell water shoes for the pebbles?
         responses:
           - target: Σε όλα τα μαγαζιά του πεζόδρομου.
             meaning: In all the shops on the promenade.
-          - target: Εδώ δίπλα, πάρτε, γιατί καίνε.
-            meaning: Next door. Get some, because they burn.
+          - target: Εδώ δίπλα. Θα τα χρειαστείτε, τα βότσαλα καίνε.
+            meaning: Next door. You’ll need them, the pebbles are scorching.
       boat:
         target: Έχει βαρκάκι για Περίσσα;
         english: Is there a little boat to Perissa?
@@ -403,7 +404,7 @@ venues:
         responses:
           - target: Στον δρόμο προς τα Φηρά.
             meaning: On the road to Fira.
-          - target: Στην είσοδο του χωριού, πάτε νωρίς.
+          - target: Στην είσοδο του χωριού, να πάτε νωρίς.
             meaning: At the village entrance. Go early.
   perissa-beach:
     name: Perissa Beach
@@ -416,8 +417,8 @@ venues:
       places, so ask the lifeguard “Apó poú na bo?”, where to go in. Wear sandals on the hot sand.
     phrases:
       slab:
-        target: Από πού μπαίνω χωρίς να πατήσω την πλάκα;
-        english: Where can I get in without stepping on the rock shelf?
+        target: Από πού μπορώ να μπω στη θάλασσα χωρίς να πατήσω σε βράχια;
+        english: Where can I get into the sea without stepping on rock?
         responses:
           - target: Πιο κάτω έχει μόνο άμμο.
             meaning: Further along it’s just sand.
@@ -437,7 +438,7 @@ venues:
         responses:
           - target: Η Παναγία η Κατεφιανή.
             meaning: Panagia Katefiani.
-          - target: Της Παναγίας, ανεβαίνει μονοπάτι.
+          - target: Της Παναγίας, έχει μονοπάτι ως εκεί.
             meaning: It’s the Virgin’s. A path goes up.
       sand:
         target: Γιατί είναι μαύρη η άμμος;
@@ -522,14 +523,14 @@ venues:
         responses:
           - target: Καθόλου, εκεί παρκάρουν όλοι.
             meaning: Not at all, everyone parks there.
-          - target: Αρκεί να μην κλείνετε την πόρτα.
-            meaning: As long as you’re not blocking the gate.
+          - target: Όχι, αρκεί να μην κλείνετε την είσοδο.
+            meaning: No, as long as you’re not blocking the entrance.
       anafi:
         target: Από τη βεράντα φαίνεται η Ανάφη;
         english: Can you see Anafi from the terrace?
         responses:
-          - target: Όταν έχει καθαρό καιρό.
-            meaning: When the weather is clear.
+          - target: Όταν είναι καθαρή η ατμόσφαιρα.
+            meaning: When the air is clear.
           - target: Ναι, εκείνο το νησί στο βάθος.
             meaning: Yes, that island in the distance.
   lighthouse:
@@ -609,8 +610,8 @@ venues:
         responses:
           - target: Μόνο την ώρα της ακολουθίας.
             meaning: Only during a service.
-          - target: Ανοιχτό είναι το παρεκκλήσι.
-            meaning: The side chapel is open.
+          - target: Όχι, μόνο το παρεκκλήσι είναι ανοιχτό.
+            meaning: No, only the side chapel is open.
       masts:
         target: Πειράζει αν βγουν οι κεραίες στη φωτογραφία;
         english: Does it matter if the masts are in my photo?

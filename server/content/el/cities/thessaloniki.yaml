@@ -1,4 +1,5 @@
 name: Thessaloniki
+localName: Θεσσαλονίκη
 countryCode: GR
 position: [40.6329, 22.9418]
 radiusKm: 15
@@ -165,7 +166,7 @@ venues:
         responses:
           - target: Όχι, θάφτηκε στη σημερινή Σερβία.
             meaning: No, he was buried in what is now Serbia.
-          - target: Όχι, ίσως χτίστηκε για ναός.
+          - target: Όχι, ίσως χτίστηκε ως ναός.
             meaning: No, it may have been built as a temple.
       arch:
         target: Η Καμάρα ανήκε στο ίδιο συγκρότημα;
@@ -332,7 +333,7 @@ venues:
       missed.
     phrases:
       passage:
-        target: Περπατάμε μέσα στην κρυπτή στοά;
+        target: Μπορούμε να περπατήσουμε μέσα στην κρυπτή στοά;
         english: Can we walk through the vaulted passage?
         responses:
           - target: Ναι, κατεβείτε τα σκαλιά.
@@ -528,11 +529,11 @@ venues:
           - target: Τα μπαχαρικά, η συνταγή είναι μυστική.
             meaning: The spices. The recipe is secret.
       airport:
-        target: Θα σας βρω και στο αεροδρόμιο;
-        english: Will I find you at the airport too?
+        target: Έχετε κατάστημα και στο αεροδρόμιο;
+        english: Do you have a shop at the airport too?
         responses:
-          - target: Ναι, έχουμε κατάστημα.
-            meaning: Yes, we have a shop.
+          - target: Ναι, θα μας βρείτε και εκεί.
+            meaning: Yes, you’ll find us there too.
           - target: Ναι, αλλά εδώ έχει πιο πολλές γεύσεις.
             meaning: Yes, but there are more flavours here.
   bantis:
@@ -585,7 +586,8 @@ venues:
     position: [40.6444, 22.9293]
     matchRadiusM: 200
     note: >-
-      It is still called the New Station, though it opened in the 1960s. The metro and many city buses stop outside. Bring ID for the Athens train.
+      It is still called the New Station, though it opened in the 1960s. The metro and many city buses stop
+      outside. Bring ID for the Athens train.
     phrases:
       athens:
         target: Φτάνει σήμερα το τρένο ως την Αθήνα;
@@ -702,8 +704,8 @@ venues:
         responses:
           - target: Πέντε λεπτά, προς το λιμάνι.
             meaning: Five minutes, towards the port.
-          - target: Πολύ, να σας κλείσω τραπέζι;
-            meaning: Very. Shall I book you a table?
+          - target: Πολύ κοντά. Να σας κλείσω τραπέζι;
+            meaning: Very close. Shall I book you a table?
   modiano:
     name: Modiano Market
     localName: Αγορά Μοδιάνο
@@ -712,9 +714,9 @@ venues:
     position: [40.6347, 22.9416]
     matchRadiusM: 50
     note: >-
-      This glass-roofed hall was built in the 1920s by the engineer Eli Modiano and reopened after
-      restoration in 2022. It is now more food hall than daily market. Stalls change, so walk
-      round before choosing.
+      This glass-roofed hall was built in the 1920s by the engineer Eli Modiano and reopened after restoration
+      in 2022. It is now more food hall than daily market. Stalls and opening arrangements change, so check
+      that it is open and walk round before choosing.
     phrases:
       name:
         target: Από ποιον πήρε το όνομα η στοά;
@@ -733,7 +735,7 @@ venues:
           - target: Ο σκελετός ναι, τα τζάμια όχι.
             meaning: The frame is, but not the glass.
       gallery:
-        target: Καθόμαστε στο πατάρι με φαγητό από τους πάγκους;
+        target: Μπορούμε να καθίσουμε στο πατάρι με φαγητό από τους πάγκους;
         english: Can we sit upstairs with food from the stalls?
         responses:
           - target: Στα κοινά τραπέζια, ναι.

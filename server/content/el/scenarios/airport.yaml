@@ -136,7 +136,7 @@ sections:
       responses:
         - target: Μόνο σε πολύ μικρό βαζάκι.
           meaning: Only in a very small jar.
-        - target: Αυτό όχι, μετράει για υγρό.
+        - target: Αυτό όχι, θεωρείται υγρό.
           meaning: Not that one. It counts as a liquid.
     medicine:
       target: Αυτά είναι τα φάρμακα που παίρνω.
@@ -254,8 +254,8 @@ sections:
         - target: Ναι, αλλά κρατάει προμήθεια.
           meaning: Yes, but it charges a fee.
     sim:
-      target: Πού πουλάνε κάρτες για το κινητό;
-      english: Where do they sell SIM cards?
+      target: Πού μπορώ να αγοράσω κάρτα σιμ;
+      english: Where can I buy a SIM card?
       responses:
         - target: Στο μαγαζί με τα ηλεκτρονικά.
           meaning: In the electronics shop.

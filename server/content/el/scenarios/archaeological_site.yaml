@@ -1,7 +1,7 @@
 note: >-
   Greet the attendant with “Kaliméra” and go early, with water, a hat and shoes that grip. Sites
   may close at midday in a heatwave, and the busiest use timed tickets. Never climb on the ruins
-  or pick up a stone; a whistle means that someone has.
+  or pick up a stone; attendants blow a whistle at anyone who does.
 sections:
   Entering:
     combined:
@@ -168,7 +168,7 @@ sections:
       responses:
         - target: Μόνο με ειδική άδεια.
           meaning: Only with a special permit.
-        - target: Όχι, φωτογραφίζετε με το χέρι.
+        - target: Όχι, μόνο με τη μηχανή στο χέρι.
           meaning: No, hand-held photos only.
     sherd:
       target: Βρήκα ένα κομμάτι αγγείου στο χώμα.

@@ -356,7 +356,7 @@ sections:
           meaning: At seven, except on Sundays.
     put-aside:
       target: Μου κρατάτε δύο για αύριο;
-      english: Could you keep two for me tomorrow?
+      english: Could you keep me two for tomorrow?
       responses:
         - target: Ναι, ελάτε πριν τις έντεκα.
           meaning: Yes, come before eleven.

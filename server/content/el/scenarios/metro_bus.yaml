@@ -55,8 +55,8 @@ sections:
         - target: Για μία διαδρομή μόνο.
           meaning: For one journey only.
     transfer:
-      target: Ισχύει το ίδιο και στο λεωφορείο;
-      english: Is the same one valid on the bus?
+      target: Ισχύει το ίδιο εισιτήριο και στο λεωφορείο;
+      english: Is the same ticket valid on the bus?
       responses:
         - target: Ναι, το χτυπάτε ξανά.
           meaning: Yes, you tap it again.
@@ -300,8 +300,8 @@ sections:
       responses:
         - target: Πού θέλετε να πάτε;
           meaning: Where do you want to go?
-        - target: Κατεβείτε εδώ και πάρτε το αντίθετο.
-          meaning: Get off here and take one the other way.
+        - target: Κατεβείτε εδώ και πάρτε το λεωφορείο από απέναντι.
+          meaning: Get off here and catch the bus across the road.
     closed:
       target: Γιατί είναι κλειστός ο σταθμός;
       english: Why is the station closed?

@@ -99,8 +99,8 @@ sections:
       responses:
         - target: Πάρτε ηλεκτρολύτες και πολλά υγρά.
           meaning: Take rehydration salts and plenty of fluids.
-        - target: Αν έχετε αίμα ή πυρετό, πηγαίνετε σε γιατρό.
-          meaning: If there’s blood or fever, see a doctor.
+        - target: Αν δείτε αίμα ή έχετε πυρετό, πηγαίνετε σε γιατρό.
+          meaning: If you see blood or have a fever, go to a doctor.
     heartburn:
       target: Έχω καούρα στο στομάχι.
       english: I have heartburn.
@@ -312,8 +312,8 @@ sections:
         - target: Όχι, ρωτήστε πρώτα τον γιατρό σας.
           meaning: No, ask your doctor first.
     alcohol:
-      target: Κάνει να πιω αλκοόλ μαζί;
-      english: Is it all right to drink alcohol with it?
+      target: Κάνει να πιω αλκοόλ με αυτό το φάρμακο;
+      english: Is it all right to drink alcohol with this medicine?
       responses:
         - target: Όχι, καθόλου αλκοόλ.
           meaning: No, no alcohol at all.

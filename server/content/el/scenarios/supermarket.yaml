@@ -132,14 +132,14 @@ sections:
       responses:
         - target: Ναι, διαλέξτε ένα.
           meaning: Yes, pick one.
-        - target: Πάει μόνο ολόκληρο.
-          meaning: It’s only sold whole.
+        - target: Το δίνουμε μόνο ολόκληρο.
+          meaning: We only sell it whole.
     number:
       target: Παίρνω νούμερο για τα τυριά;
       english: Do I take a number for the cheese counter?
       responses:
-        - target: Ναι, από το μηχανάκι.
-          meaning: Yes, from the little machine.
+        - target: Ναι, από το μηχάνημα.
+          meaning: Yes, from the machine.
         - target: Όχι, πείτε μου.
           meaning: No, go ahead.
     feta:

@@ -13,7 +13,7 @@ sections:
         - target: Εκεί φυσάει, καλύτερα πιο μέσα.
           meaning: It’s windy there. Better further in.
     join:
-      target: Ενώνουμε δύο τραπέζια;
+      target: Μπορούμε να ενώσουμε δύο τραπέζια;
       english: Can we push two tables together?
       responses:
         - target: Αφήστε, θα το κάνω εγώ.
@@ -43,8 +43,8 @@ sections:
       responses:
         - target: Ναι, ψημένο με λάδι και ρίγανη.
           meaning: Yes, grilled with oil and oregano.
-        - target: Όχι ψωμί, ευχαριστούμε.
-          meaning: No bread, thank you.
+        - target: Όχι, ευχαριστούμε, δεν θέλουμε ψωμί.
+          meaning: No, thank you, we don’t want bread.
   Ordering:
     middle:
       target: Όλα στη μέση, να τα μοιραστούμε.
@@ -117,8 +117,8 @@ sections:
       responses:
         - target: Ψητό, με λαδολέμονο.
           meaning: Grilled, with oil and lemon.
-        - target: Όπως γίνεται καλύτερο.
-          meaning: Whichever way is best.
+        - target: Εσείς πώς το προτείνετε;
+          meaning: How do you recommend it?
     wine:
       target: Μισό κιλό χύμα λευκό.
       english: Half a litre of house white.

@@ -213,7 +213,7 @@ sections:
         - target: Όχι, έρχομαι κάθε χρόνο.
           meaning: No, I come every year.
     bank:
-      target: Σταματάμε σε μια τράπεζα για μετρητά;
+      target: Μπορούμε να σταματήσουμε σε μια τράπεζα για μετρητά;
       english: Can we stop at a bank for cash?
       responses:
         - target: Έχει μία στον δρόμο μας.
@@ -263,7 +263,7 @@ sections:
         - target: Δεν μπορώ να σταθώ εδώ.
           meaning: I can’t stop here.
     collect:
-      target: Έρχεστε να μας πάρετε στις πέντε;
+      target: Μπορείτε να έρθετε να μας πάρετε στις πέντε;
       english: Could you come and collect us at five?
       responses:
         - target: Ναι, στο ίδιο σημείο.

@@ -225,7 +225,7 @@ sections:
       responses:
         - target: Δώστε τη σε μένα.
           meaning: Give it to me.
-        - target: Αφήστε τη στο ράφι της πόρτας.
+        - target: Αφήστε τη στο ράφι δίπλα στην πόρτα.
           meaning: Leave it on the rack by the door.
     buffet:
       target: Έχει κυλικείο το τρένο;
@@ -286,8 +286,8 @@ sections:
         - target: Με το ίδιο εισιτήριο;
           meaning: On the same ticket?
     missed:
-      target: Έχασα το τρένο, ισχύει για το επόμενο;
-      english: I missed my train. Is this valid on the next?
+      target: Έχασα το τρένο, ισχύει το εισιτήριο για το επόμενο;
+      english: I missed my train. Is my ticket valid on the next one?
       responses:
         - target: Ναι, αν δεν έχει λήξει.
           meaning: Yes, if it hasn’t expired.
