@@ -15,6 +15,7 @@ pronunciationKey:
   sounds:
     ah: a in “father”, but short
     eh: e in “bed”
+    ehw: e in “bed” gliding into “oo”, in one syllable
     ee: ee in “see”, but short
     oh: o in “hot”, never as in “go”
     oo: oo in “food”, but short

@@ -17,6 +17,7 @@ pronunciationKey:
   sounds:
     ah: a in “father”, but shorter
     eh: e in “bed”
+    ehw: e in “bed” gliding into “oo”, in one syllable
     ee: ee in “see”, but shorter
     oh: o in “hot”, never as in “go”
     oo: oo in “food”, but shorter

@@ -1,4 +1,5 @@
 name: Brussels
+localName: Bruxelles
 countryCode: BE
 position: [50.8467, 4.3525]
 radiusKm: 14

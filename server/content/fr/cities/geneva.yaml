@@ -1,4 +1,5 @@
 name: Geneva
+localName: Genève
 countryCode: CH
 position: [46.2044, 6.1432]
 radiusKm: 10

@@ -2307,7 +2307,7 @@ venues:
         english: Is there a table left under the glass dome?
         responses:
           - target: À neuf heures et demie, oui.
-            pronunciation: ah nuhv uhr ay duh-mee, wee
+            pronunciation: ah nuh vuhr ay duh-mee, wee
             meaning: At half past nine, yes.
           - target: Non, seulement au salon Hansi.
             pronunciation: nohn, suhl-mahn oh sah-lohn ahn-see

@@ -336,7 +336,7 @@ sections:
       english: Is there live music tonight?
       responses:
         - target: Oui, à partir de neuf heures.
-          pronunciation: wee, ah pahr-teer duh nuhv uhr
+          pronunciation: wee, ah pahr-teer duh nuh vuhr
           meaning: Yes, from nine.
         - target: Non, c’est le vendredi.
           pronunciation: nohn, seh luh vahn-druh-dee

@@ -100,7 +100,7 @@ sections:
       english: Is there a lifeguard on duty?
       responses:
         - target: Jusqu’à dix-neuf heures.
-          pronunciation: zhews-kah deez-nuhv uhr
+          pronunciation: zhews-kah deez-nuh vuhr
           meaning: Until seven.
         - target: Non, pas hors saison.
           pronunciation: nohn, pah or seh-zohn

@@ -178,7 +178,7 @@ sections:
       english: What time does it open?
       responses:
         - target: À neuf heures et demie.
-          pronunciation: ah nuhv uhr ay duh-mee
+          pronunciation: ah nuh vuhr ay duh-mee
           meaning: At half past nine.
         - target: À quatorze heures.
           pronunciation: ah kah-torz uhr
@@ -189,7 +189,7 @@ sections:
       english: How late is it open?
       responses:
         - target: Jusqu’à dix-neuf heures.
-          pronunciation: zhews-kah deez-nuhv uhr
+          pronunciation: zhews-kah deez-nuh vuhr
           meaning: Until seven in the evening.
         - target: Toute la nuit.
           pronunciation: toot lah nwee

@@ -59,7 +59,7 @@ sections:
           pronunciation: ewn van-tehn duh mee-newt
           meaning: About twenty minutes.
         - target: Revenez à neuf heures.
-          pronunciation: ruh-vuh-nay ah nuhv uhr
+          pronunciation: ruh-vuh-nay ah nuh vuhr
           meaning: Come back at nine.
     kitchen-open:
       target: La cuisine est encore ouverte ?
