@@ -17,6 +17,7 @@ pronunciationKey:
     ee: ee in “see”, but shorter
     uh: a in “about”, even when stressed (Turkish ı)
     o: o in “hot”
+    aw: aw in “law”, held long (Turkish oğ)
     oo: oo in “foot”
     ur: ur in “fur”, with no r sound (Turkish ö); urr adds a tapped r
     ew: ee said with rounded lips, as in French “tu” (Turkish ü)

@@ -9,7 +9,7 @@ venues:
     kind: Mausoleum
     position: [39.9251, 32.8369]
     matchRadiusM: 450
-    note: Atatürk’s mausoleum is a place of deep respect. Remove your hat in the hall and keep silent.
+    note: Atatürk’s mausoleum is a place of deep respect. Expect a bag check at the gate, then walk up the Road of Lions. Remove your hat in the hall and keep silent, and do not sit on the steps or get in the way of the guards.
     phrases:
       whens-changing-guard:
         target: Nöbet değişimi kaçta?
@@ -29,12 +29,12 @@ venues:
             meaning: Across the square.
       may-leave-flowers-tomb:
         target: Mozoleye çiçek bırakabilir miyim?
-        english: May I leave flowers at the tomb?
+        english: May I leave flowers at the mausoleum?
         responses:
           - target: Görevliye verin.
             meaning: Give them to the attendant.
-          - target: Tören bitince.
-            meaning: When the ceremony ends.
+          - target: Tören bitince bırakabilirsiniz.
+            meaning: You can once the ceremony ends.
       wheres-war-independence-museum:
         target: Kurtuluş Savaşı müzesi nerede?
         english: Where’s the War of Independence museum?
@@ -48,16 +48,24 @@ venues:
     localName: Anadolu Medeniyetleri Müzesi
     scenario: museum
     position: [39.9384, 32.8619]
-    note: An Ottoman market hall holds Anatolia’s earliest art. The route runs in date order.
+    note: An Ottoman market hall holds Anatolia’s earliest art. Follow the outer gallery in date order, and save the Hittite reliefs in the central hall for last. Attendants know the finds by site, so ask for “Çatalhöyük” or “Gordion”.
     phrases:
+      walk-to-castle:
+        target: Buradan kaleye nasıl çıkarım?
+        english: How do I get up to the castle from here?
+        responses:
+          - target: Çıkınca yokuşu takip edin.
+            meaning: Follow the slope as you leave.
+          - target: Yürüyerek beş dakika ama yol dik.
+            meaning: It’s five minutes on foot, but steep.
       wheres-mother-goddess-figure:
         target: Ana tanrıça heykeli nerede?
         english: Where’s the mother goddess figure?
         responses:
           - target: Çatalhöyük bölümünde.
             meaning: In the Çatalhöyük section.
-          - target: Başta, sağda.
-            meaning: Near the start, on the right.
+          - target: Girişte, sağda.
+            meaning: By the entrance, on the right.
       which-hall-has-hittite:
         target: Hitit kabartmaları hangi salonda?
         english: Which hall has the Hittite reliefs?
@@ -67,7 +75,7 @@ venues:
           - target: Kubbelerin altında.
             meaning: Under the domes.
       what-were-sun-discs:
-        target: Güneş kursları ne içindi?
+        target: Güneş kursları ne için kullanılırdı?
         english: What were the sun discs for?
         responses:
           - target: Törenler için.
@@ -89,7 +97,7 @@ venues:
     kind: Castle
     position: [39.939, 32.865]
     matchRadiusM: 250
-    note: People still live inside the citadel. The ramparts have few railings.
+    note: People still live inside the citadel, so ask before photographing doorways or children. Tell a taxi driver “Kale” and walk in by the clock tower gate. The ramparts have few railings; keep back from the edge.
     phrases:
       which-lane-leads-up:
         target: Burca çıkan yol hangisi?
@@ -100,13 +108,13 @@ venues:
           - target: Düz, sonra merdiven.
             meaning: Straight on, then steps.
       statues-wall-roman:
-        target: Duvardaki heykeller Roma’dan mı?
+        target: Duvardaki heykeller Roma döneminden mi?
         english: Are the statues in the wall Roman?
         responses:
-          - target: Evet, eski taşlar.
-            meaning: Yes, reused stones.
-          - target: Sütunlar da öyle.
-            meaning: So are the columns.
+          - target: Evet, eski yapılardan alınmış.
+            meaning: Yes, taken from older buildings.
+          - target: Evet, sütunlar da öyle.
+            meaning: Yes, and so are the columns.
       see-anitkabir-from-here:
         target: Anıtkabir buradan görünür mü?
         english: Can you see Anıtkabir from here?
@@ -116,13 +124,13 @@ venues:
           - target: Yukarıdan görünür.
             meaning: From the top.
       coppersmiths-below-castle:
-        target: Bakırcılar kalenin altında mı?
+        target: Bakırcılar kalenin aşağısında mı?
         english: Are the coppersmiths below the castle?
         responses:
           - target: Evet, kapıdan inin.
             meaning: Yes, down from the gate.
-          - target: Pazar günü kapalılar.
-            meaning: They’re shut on Sundays.
+          - target: Evet ama bugün çoğu kapalı.
+            meaning: Yes, but most are shut today.
   kocatepe-mosque:
     name: Kocatepe Mosque
     localName: Kocatepe Camii
@@ -130,12 +138,11 @@ venues:
     kind: Mosque
     position: [39.9166, 32.8606]
     matchRadiusM: 120
-    note: This huge modern mosque follows classical Ottoman lines. Keep your distance from funerals in
-      the courtyard.
+    note: This huge modern mosque follows classical Ottoman lines, and is among the capital’s main places for funerals. If mourners are gathered in the courtyard, put your camera away and go round them. Carry your shoes to the racks inside.
     phrases:
       may-photograph-globe-chandelier:
-        target: Küre avizeyi çekebilir miyim?
-        english: May I photograph the globe chandelier?
+        target: Büyük avizenin fotoğrafını çekebilir miyim?
+        english: May I photograph the great chandelier?
         responses:
           - target: Flaşsız çekin.
             meaning: Without flash.
@@ -147,16 +154,16 @@ venues:
         responses:
           - target: Yirmi binden fazla.
             meaning: Over twenty thousand.
-          - target: Bayramda doluyor.
-            meaning: It fills on feast days.
+          - target: Binlerce kişi, bayramda doluyor.
+            meaning: Thousands; it fills on feast days.
       funeral-courtyard:
         target: Avluda cenaze mi var?
         english: Is there a funeral in the courtyard?
         responses:
           - target: Evet, biraz bekleyin.
             meaning: Yes, wait a little.
-          - target: Yan kapıyı kullanın.
-            meaning: Use the side door.
+          - target: Evet, siz yan kapıyı kullanın.
+            meaning: Yes, so use the side door.
       go-up-galleries:
         target: Üst balkonlara çıkılır mı?
         english: Can you go up to the galleries?
@@ -172,8 +179,16 @@ venues:
     kind: Mosque
     position: [39.9444, 32.8579]
     matchRadiusM: 100
-    note: A revered saint’s mosque adjoins the Temple of Augustus. Many visitors are pilgrims.
+    note: A revered saint’s mosque adjoins the Temple of Augustus, which you view from outside. Most visitors are pilgrims, so cover up and do not step in front of anyone praying at the tomb. Call the saint “Hacı Bayram Veli”.
     phrases:
+      enter-tomb-now:
+        target: Türbeyi şu an ziyaret edebilir miyim?
+        english: May I visit the tomb now?
+        responses:
+          - target: Tabii, ayakkabılarınızı çıkarın.
+            meaning: Of course; take off your shoes.
+          - target: Namaz bitince gelin.
+            meaning: Come when the prayer is over.
       which-temple-augustus:
         target: Augustus Tapınağı hangisi?
         english: Which is the Temple of Augustus?
@@ -204,18 +219,18 @@ venues:
         responses:
           - target: Evet, küçük kubbe.
             meaning: Yes, the small dome.
-          - target: Ön tarafa dolaşın.
-            meaning: Go round to the front.
+          - target: Ön taraftan dolaşın.
+            meaning: Go round by the front.
   atakule:
     name: Atakule
     scenario: museum
     kind: Tower
     position: [39.8861, 32.856]
     matchRadiusM: 100
-    note: The tower rises over a shopping centre in Çankaya. Ask whether the deck is open.
+    note: The tower rises over a shopping centre in Çankaya, with a bag check at the door. Ask at the “danışma”, the information desk, whether the “seyir terası” or viewing deck is open before you look for its lift.
     phrases:
       which-floor-tower-lift:
-        target: Kule asansörü hangi kattan?
+        target: Kule asansörüne hangi kattan biniliyor?
         english: Which floor does the tower lift leave from?
         responses:
           - target: Danışmaya sorun.
@@ -223,11 +238,11 @@ venues:
           - target: Giriş katından.
             meaning: The entrance floor.
       see-ankaras-lights:
-        target: Ankara’nın ışıklarını görebilir miyiz?
-        english: Can we see Ankara’s lights?
+        target: Akşam manzarası için kuleye çıkabilir miyiz?
+        english: Can we go up the tower for the evening view?
         responses:
-          - target: Akşam da açık.
-            meaning: It’s open evenings too.
+          - target: Tabii, akşam da açık.
+            meaning: Yes, it’s open in the evening too.
           - target: Bugün erken kapanıyor.
             meaning: It closes early today.
       exit-botanical-park:
@@ -242,8 +257,8 @@ venues:
         target: Tepedeki restoran dönüyor mu?
         english: Does the top restaurant revolve?
         responses:
-          - target: Çok yavaş.
-            meaning: Very slowly.
+          - target: Dönüyor ama çok yavaş.
+            meaning: It does, but very slowly.
           - target: Bugün dönmüyor.
             meaning: Not today.
   ethnography-museum:
@@ -251,7 +266,7 @@ venues:
     localName: Etnografya Müzesi
     scenario: museum
     position: [39.9329, 32.8548]
-    note: Atatürk lay here until Anıtkabir was ready. The galleries show Anatolian crafts.
+    note: Atatürk lay here until Anıtkabir was ready, and a marble slab in the domed hall marks the spot. Lower your voice as you pass it. For the Seljuk carving, ask for “ahşap eserler”, the woodwork.
     phrases:
       where-was-ataturks-first:
         target: Atatürk’ün ilk kabri nerede?
@@ -265,8 +280,8 @@ venues:
         target: Selçuklu tahtını arıyorum.
         english: I’m looking for the Seljuk throne.
         responses:
-          - target: Ahşap eserlerde.
-            meaning: With the woodwork.
+          - target: Ahşap eserler salonunda.
+            meaning: In the woodwork gallery.
           - target: Son salonda.
             meaning: In the last room.
       scene-henna-night:
@@ -275,8 +290,8 @@ venues:
         responses:
           - target: Evet, düğünden önce.
             meaning: Yes, before the wedding.
-          - target: Ortadaki gelin.
-            meaning: That’s the bride in the middle.
+          - target: Evet, ortadaki gelin.
+            meaning: Yes, the one in the middle is the bride.
       which-room-has-regional:
         target: Yöresel kıyafetler hangi salonda?
         english: Which room has the regional costumes?
@@ -290,7 +305,7 @@ venues:
     localName: Ankara Resim ve Heykel Müzesi
     scenario: museum
     position: [39.9337, 32.8555]
-    note: An ornate early Republican building shows Turkish painting. It also has a concert hall.
+    note: Locals call this ornate early Republican building “Resim Heykel”. Ask for a painting by its artist, as the English titles mean little to attendants. Check before opening the concert hall door, in case of a rehearsal.
     phrases:
       wheres-arms-dealer:
         target: Silah Taciri tablosu nerede?
@@ -317,7 +332,7 @@ venues:
           - target: Yan odada.
             meaning: In the next room.
       what-was-building-originally:
-        target: Bu bina önce neydi?
+        target: Bu bina eskiden neydi?
         english: What was this building originally?
         responses:
           - target: Türk Ocağı merkezi.
@@ -329,7 +344,7 @@ venues:
     localName: Cumhuriyet Müzesi
     scenario: museum
     position: [39.9408, 32.8523]
-    note: Turkey’s second parliament sat here until 1960. School groups are frequent.
+    note: Turkey’s second parliament sat here until 1960. Ask for “İkinci Meclis”, or you may be sent to the first one just up the road. View the chamber from behind the barrier, and let school groups go through ahead of you.
     phrases:
       wheres-debating-chamber:
         target: Meclis salonu nerede?
@@ -340,13 +355,13 @@ venues:
           - target: Karşıdaki kapı.
             meaning: The door opposite.
       was-ataturks-great-speech:
-        target: Nutuk burada mı okundu?
-        english: Was Atatürk’s Great Speech read here?
+        target: Nutuk bu salonda mı okundu?
+        english: Was Atatürk’s Great Speech read in this chamber?
         responses:
           - target: Evet, altı günde.
             meaning: Yes, over six days.
-          - target: Şu kürsüden.
-            meaning: From that rostrum.
+          - target: Evet, şu kürsüden.
+            meaning: Yes, from that rostrum.
       which-building-first-parliament:
         target: Birinci Meclis hangi bina?
         english: Which building is the first parliament?
@@ -356,13 +371,13 @@ venues:
           - target: Meydanın köşesinde.
             meaning: On the corner of the square.
       sit-members-benches:
-        target: Vekil sıralarına oturulur mu?
-        english: Can you sit on the members’ benches?
+        target: Milletvekili sıralarına oturabilir miyim?
+        english: May I sit on the members’ benches?
         responses:
           - target: Hayır, sadece bakın.
             meaning: No, just look.
-          - target: İpi geçmeyin.
-            meaning: Don’t cross the rope.
+          - target: Hayır, şeridi geçmeyin lütfen.
+            meaning: No, please don’t cross the rope.
   roman-baths:
     name: Roman Baths
     localName: Roma Hamamı
@@ -370,14 +385,22 @@ venues:
     kind: Ancient site
     position: [39.9465, 32.853]
     matchRadiusM: 150
-    note: These open-air ruins are not a working bath. Brick stacks show the underfloor heating.
+    note: These are open-air ruins, so say “Roma Hamamı müzesi” or a driver may think you want a wash. Enter from Çankırı Caddesi and keep to the paths. The brick stacks that held up the heated floor are not for standing on.
     phrases:
+      walk-among-ruins:
+        target: Kalıntıların arasında yürüyebilir miyim?
+        english: May I walk among the ruins?
+        responses:
+          - target: Yürüyüş yolundan ayrılmayın.
+            meaning: Stay on the walkway.
+          - target: Evet ama tuğlalara basmayın.
+            meaning: Yes, but don’t step on the bricks.
       what-did-these-bricks:
         target: Bu tuğlalar ne işe yarardı?
         english: What did these bricks do?
         responses:
-          - target: Yeri ısıtırdı.
-            meaning: They heated the floor.
+          - target: Zemini ısıtmaya yarardı.
+            meaning: They served to heat the floor.
           - target: Arasından sıcak hava geçerdi.
             meaning: Hot air passed between them.
       where-was-cold-pool:
@@ -410,24 +433,24 @@ venues:
     scenario: museum
     position: [39.9373, 32.8745]
     matchRadiusM: 100
-    note: Poets and politicians were held in this prison. Some displays are distressing.
+    note: Poets and politicians were held in this prison, and some visitors come to remember people they knew. Avoid playful photos, above all at the gallows. With children, ask at the door about the dark isolation cells.
     phrases:
       cells-frightening-children:
         target: Hücreler çocuklar için korkutucu mu?
         english: Are the cells frightening for children?
         responses:
-          - target: Evet, sesler var.
-            meaning: Yes, there are sound effects.
-          - target: O koridoru geçin.
-            meaning: Skip that corridor.
+          - target: Biraz, ses efektleri var.
+            meaning: A little; there are sound effects.
+          - target: Çocukla o koridora girmeyin.
+            meaning: Don’t take a child down that corridor.
       was-nazim-hikmet-held:
         target: Nazım Hikmet burada yattı mı?
         english: Was Nazım Hikmet held here?
         responses:
           - target: Evet, bir süre.
             meaning: Yes, for a time.
-          - target: Fotoğrafı içeride.
-            meaning: His photo’s inside.
+          - target: Evet, içeride fotoğrafı var.
+            meaning: Yes, there’s a photo of him inside.
       wheres-ward-nicknamed-hilton:
         target: Hilton koğuşu nerede?
         english: Where’s the ward nicknamed the Hilton?
@@ -450,7 +473,7 @@ venues:
     kind: Park
     position: [39.9019, 32.8602]
     matchRadiusM: 100
-    note: Swans give this small park its name. It is the meeting point for Tunalı Hilmi street.
+    note: Swans give this small park its name, and “Kuğulu” alone is enough for a taxi driver. Buy a dark Ankara simit from a cart, but do not share it with the birds. Ask “Boş mu?” before joining someone on a bench.
     phrases:
       swans-given-bread:
         target: Kuğulara ekmek verilir mi?
@@ -458,8 +481,8 @@ venues:
         responses:
           - target: Vermeyin, zararlı.
             meaning: Don’t; it harms them.
-          - target: Yemleri ayrı.
-            meaning: They have their own feed.
+          - target: Hayır, onların özel yemi var.
+            meaning: No, they have their own feed.
       where-black-swans:
         target: Siyah kuğular nerede?
         english: Where are the black swans?
@@ -474,7 +497,7 @@ venues:
         responses:
           - target: Hemen yukarıdaki.
             meaning: The one just above.
-          - target: Mağazaların olduğu.
+          - target: Mağazaların olduğu cadde.
             meaning: The one with the shops.
       one-ankara-simit:
         target: Bir Ankara simidi lütfen.
@@ -500,7 +523,7 @@ venues:
           - target: Son porsiyon.
             meaning: It’s the last portion.
       stuffed-aubergine-counter:
-        target: Tezgâhtaki karnıyarık mı?
+        target: Şu tezgâhtaki yemek karnıyarık mı?
         english: Is that stuffed aubergine on the counter?
         responses:
           - target: Evet, kıymalı.
@@ -508,7 +531,7 @@ venues:
           - target: O musakka.
             meaning: That’s moussaka.
       compote-go-with-lamb:
-        target: Tavanın yanına hoşaf olur mu?
+        target: Ankara tavanın yanına hoşaf gider mi?
         english: Does compote go with the lamb and rice?
         responses:
           - target: Çok yakışır.
@@ -532,15 +555,15 @@ venues:
     note: The high-speed terminal stands behind the 1930s station. Check which building your train uses.
     phrases:
       eastern-express-from-old:
-        target: Doğu Ekspresi eski gardan mı?
-        english: Is the Eastern Express from the old station?
+        target: Doğu Ekspresi eski gardan mı kalkıyor?
+        english: Does the Eastern Express leave from the old station?
         responses:
           - target: Evet, geçitten gidin.
             meaning: Yes, take the passage.
-          - target: Birinci perondan.
-            meaning: From platform one.
+          - target: Evet, birinci perondan.
+            meaning: Yes, from platform one.
       any-couchettes-left-kars:
-        target: Kars’a kuşet kaldı mı?
+        target: Kars’a kuşetlide yer kaldı mı?
         english: Any couchettes left to Kars?
         responses:
           - target: Bu hafta yok.
@@ -559,16 +582,16 @@ venues:
         target: Eskişehir’e günübirlik gidilir mi?
         english: Is Eskişehir possible as a day trip?
         responses:
-          - target: Rahat, bir buçuk saat.
+          - target: Rahat rahat, bir buçuk saat.
             meaning: Easily; ninety minutes.
-          - target: Dönüşü şimdi alın.
-            meaning: Buy the return now.
+          - target: Gidilir ama dönüş biletini şimdiden alın.
+            meaning: Yes, but buy the return ticket now.
   kizilay:
     name: Kızılay
     scenario: metro_bus
     position: [39.9208, 32.8541]
     matchRadiusM: 160
-    note: The metro and the Ankaray line cross here. Exits are many, so ask by street.
+    note: The metro and the Ankaray line cross here, so name your stop and let staff point to the right one. Exits are many; ask by street or landmark, such as “Güvenpark” for the minibuses. The same card works on both lines.
     phrases:
       wheres-way-ankaray-line:
         target: Ankaray’a nereden geçilir?
@@ -584,8 +607,8 @@ venues:
         responses:
           - target: Anadolu durağı.
             meaning: Anadolu.
-          - target: İnince on dakika yürüyün.
-            meaning: Then walk ten minutes.
+          - target: Anadolu’da inin, on dakika yürüyün.
+            meaning: Get off at Anadolu and walk ten minutes.
       wheres-guvenpark-exit:
         target: Güvenpark çıkışı nerede?
         english: Where’s the Güvenpark exit?
@@ -608,7 +631,7 @@ venues:
     scenario: airport
     position: [40.115, 32.993]
     matchRadiusM: 1400
-    note: The airport lies well north of Ankara. Shuttle buses leave from outside arrivals.
+    note: The airport lies well north of Ankara, and shuttle buses wait outside arrivals. Tell the driver “Kızılay” for the centre or “AŞTİ” for the coach station before your case is loaded. Ask how to pay, as operators differ.
     phrases:
       where-kizilay-bus-stop:
         target: Kızılay otobüsü nerede duruyor?
@@ -616,8 +639,8 @@ venues:
         responses:
           - target: Çıkışın önünde.
             meaning: Outside the exit.
-          - target: Dolunca kalkar.
-            meaning: It leaves when full.
+          - target: Şurada, dolunca kalkıyor.
+            meaning: Over there; it leaves when full.
       shuttle-pass-railway-station:
         target: Servis gardan geçiyor mu?
         english: Does the shuttle pass the railway station?
@@ -632,13 +655,13 @@ venues:
         responses:
           - target: Şehirdeki otogara.
             meaning: The city coach station.
-          - target: Servisin son durağı.
-            meaning: The shuttle’s last stop.
+          - target: Servise binin, son durakta inin.
+            meaning: Take the shuttle to the last stop.
       how-long-taxi-cankaya:
         target: Çankaya taksiyle ne kadar sürer?
         english: How long is a taxi to Çankaya?
         responses:
           - target: Kırk beş dakika.
             meaning: Forty-five minutes.
-          - target: Akşam daha uzun.
-            meaning: Longer in the evening.
+          - target: Akşam trafiğinde bir saati bulur.
+            meaning: Up to an hour in evening traffic.

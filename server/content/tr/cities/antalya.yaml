@@ -9,7 +9,7 @@ venues:
     scenario: museum
     kind: Monument
     position: [36.8853, 30.7087]
-    note: This Roman triple arch leads into the old town. Locals call it Üçkapılar.
+    note: This Roman triple arch leads into the old town, and locals know it as “Üçkapılar”. Have a taxi drop you on the avenue, since the gate is for walkers only. Steps lead down to the Roman paving, so wheeled cases need lifting.
     phrases:
       three-gates:
         target: Üçkapılar burası mı?
@@ -20,11 +20,11 @@ venues:
           - target: Tam önündesiniz.
             meaning: You’re right in front.
       those-ruts-from-wheels:
-        target: Yerdeki izler tekerlekten mi?
+        target: Yerdekiler tekerlek izi mi?
         english: Are those ruts from wheels?
         responses:
-          - target: Evet, Roma arabaları.
-            meaning: Yes, Roman carts.
+          - target: Evet, Roma döneminden kalma.
+            meaning: Yes, they date from Roman times.
           - target: Öyle diyorlar.
             meaning: So people say.
       way-into-old-town:
@@ -33,8 +33,8 @@ venues:
         responses:
           - target: Evet, kemerden geçin.
             meaning: Yes, through the arch.
-          - target: Araba giremez.
-            meaning: Cars can’t get in.
+          - target: Evet ama sadece yürüyerek.
+            meaning: Yes, but only on foot.
       when-did-hadrian-come:
         target: Hadrian buraya ne zaman geldi?
         english: When did Hadrian come here?
@@ -49,34 +49,42 @@ venues:
     scenario: museum
     kind: Mosque
     position: [36.8866, 30.7045]
-    note: The fluted Seljuk minaret is the city’s emblem. The mosque beside it is in use.
+    note: The fluted Seljuk minaret is the city’s emblem; ask for “Yivli Minare”, just below the clock tower. Admire it from the courtyard, as it is not for climbing. The mosque is in use, so go in between prayers, with beachwear covered.
     phrases:
+      way-down-to-mosque:
+        target: Meydandan camiye nereden inilir?
+        english: Where’s the way down to the mosque from the square?
+        responses:
+          - target: Saat kulesinin yanındaki yoldan.
+            meaning: By the lane next to the clock tower.
+          - target: Şu merdivenden inin, hemen aşağıda.
+            meaning: Go down those steps; it’s just below.
       how-many-flutes-has:
         target: Minarede kaç yiv var?
         english: How many flutes has the minaret?
         responses:
           - target: Sekiz tane.
             meaning: Eight.
-          - target: Sayın bakalım.
-            meaning: Try counting.
+          - target: Bildiğim kadarıyla sekiz.
+            meaning: Eight, as far as I know.
       what-channels-under-glass:
         target: Camın altındaki kanallar ne?
         english: What are the channels under the glass?
         responses:
           - target: Eski su yolları.
             meaning: Old water conduits.
-          - target: Kazıda çıktı.
-            meaning: They were found in a dig.
+          - target: Su kanalları, kazıda bulundu.
+            meaning: Water channels, found in a dig.
       which-building-dervish-lodge:
         target: Mevlevihane hangi bina?
         english: Which building is the dervish lodge?
         responses:
-          - target: Yukarıdaki kubbeli.
+          - target: Yukarıdaki kubbeli bina.
             meaning: The domed one above.
           - target: Avlunun öbür ucunda.
             meaning: Across the courtyard.
       minaret-seljuk:
-        target: Bu minare Selçuklu mu?
+        target: Bu minare Selçuklu eseri mi?
         english: Is this minaret Seljuk?
         responses:
           - target: Evet, sekiz asırlık.
@@ -96,24 +104,24 @@ venues:
         target: Tekne şelaleye kadar gidiyor mu?
         english: Does the boat go as far as the waterfall?
         responses:
-          - target: Uzun turda, evet.
-            meaning: On the long trip.
-          - target: Bugün dalga var.
-            meaning: It’s too rough today.
+          - target: Uzun turda gidiyor.
+            meaning: It does on the long trip.
+          - target: Bugün gitmiyor, deniz dalgalı.
+            meaning: Not today; the sea’s rough.
       boat-leave-before-its:
         target: Tekne dolmadan kalkar mı?
         english: Will the boat leave before it’s full?
         responses:
-          - target: Tam ikide kalkar.
-            meaning: It leaves at two sharp.
-          - target: Dört kişi daha lazım.
-            meaning: We need four more.
+          - target: Dolmasa da tam ikide kalkar.
+            meaning: It leaves at two sharp, full or not.
+          - target: Hayır, dört kişi daha bekliyoruz.
+            meaning: No, we’re waiting for four more.
       swim-stop-by-cliffs:
         target: Falezlerde yüzme molası var mı?
         english: Is there a swim stop by the cliffs?
         responses:
-          - target: Yarım saat var.
-            meaning: Half an hour.
+          - target: Var, yarım saat duruyoruz.
+            meaning: Yes, we stop for half an hour.
           - target: Bu turda yok.
             meaning: Not on this trip.
       lift-from-harbour-square:
@@ -130,16 +138,16 @@ venues:
     scenario: beach
     position: [36.876, 30.66]
     matchRadiusM: 600
-    note: This long pebble beach faces the mountains. It shelves steeply.
+    note: This long pebble beach shelves steeply, so wear water shoes and keep children within reach. You may lay a towel on the open stretches, while loungers belong to the cafés behind. Ask “Ücretli mi?” before you take one.
     phrases:
       pebbles-all-along:
-        target: Sahil boyunca hep çakıl mı?
+        target: Sahilin tamamı çakıl mı?
         english: Is it pebbles all along?
         responses:
           - target: Evet, terlik giyin.
             meaning: Yes, wear sandals.
-          - target: Kum için Lara’ya.
-            meaning: For sand, go to Lara.
+          - target: Evet, kum isterseniz Lara’ya gidin.
+            meaning: Yes; if you want sand, go to Lara.
       which-council-beach:
         target: Belediye plajı hangisi?
         english: Which is the council beach?
@@ -154,23 +162,23 @@ venues:
         responses:
           - target: Kaynak suyu karışıyor.
             meaning: Spring water flows in.
-          - target: İleride daha sıcak.
-            meaning: It’s warmer further on.
+          - target: Dağdan su geliyor, ilerisi daha sıcak.
+            meaning: Water comes off the mountains; it’s warmer further on.
       tram-top-hill:
-        target: Tramvay yokuşun üstünde mi?
-        english: Is the tram at the top of the hill?
+        target: Tramvay durağı yokuşun başında mı?
+        english: Is the tram stop at the top of the hill?
         responses:
           - target: Evet, müze durağı.
             meaning: Yes, the museum stop.
-          - target: Otobüs daha yakın.
-            meaning: The bus is nearer.
+          - target: Evet ama otobüs durağı daha yakın.
+            meaning: Yes, but the bus stop is nearer.
   lara-beach:
     name: Lara Beach
     localName: Lara Plajı
     scenario: beach
     position: [36.849, 30.835]
     matchRadiusM: 600
-    note: Dark sand runs east towards the resort hotels. It gets very hot underfoot.
+    note: Dark sand runs east towards the resort hotels and gets very hot underfoot, so keep your sandals on. Ask the driver for “Lara halk plajı”, because Lara is also a large district. Loungers in front of hotels are for their guests.
     phrases:
       which-way-sand-sculptures:
         target: Kum heykeller ne tarafta?
@@ -197,12 +205,12 @@ venues:
           - target: Hayır, halka açık.
             meaning: No, it’s public.
       wheres-bus-from-lara:
-        target: Lara’dan merkeze otobüs nerede?
-        english: Where’s the bus from Lara to town?
+        target: Merkeze giden otobüs nereden geçiyor?
+        english: Where does the bus into town pass?
         responses:
-          - target: Ana caddede.
+          - target: Ana caddeden.
             meaning: On the main road.
-          - target: Otoparkın çıkışında.
+          - target: Otoparkın çıkışından.
             meaning: At the car park exit.
   mermerli-beach:
     name: Mermerli Beach
@@ -228,19 +236,19 @@ venues:
           - target: Sabahtan doldu.
             meaning: It filled this morning.
       food-brought-down:
-        target: Yemek aşağıya geliyor mu?
+        target: Aşağıya yemek servisi var mı?
         english: Is food brought down?
         responses:
-          - target: Garsona söyleyin.
-            meaning: Tell the waiter.
+          - target: Var, garsona söyleyin.
+            meaning: Yes, tell the waiter.
           - target: Sadece içecek.
             meaning: Only drinks.
       see-old-town-come:
         target: Kaleiçi’ni gezip dönebilir miyim?
         english: Can I see the old town and come back?
         responses:
-          - target: Fişi saklayın.
-            meaning: Keep the receipt.
+          - target: Tabii, fişinizi saklayın.
+            meaning: Yes, keep your receipt.
           - target: Yerinizi tutamayız.
             meaning: We can’t hold your spot.
   upper-duden-waterfall:
@@ -250,7 +258,7 @@ venues:
     kind: Waterfall
     position: [36.9645, 30.7268]
     matchRadiusM: 200
-    note: A shaded park surrounds these falls. A wet cave leads behind the water.
+    note: There are two Düden falls, so tell your driver “Yukarı Düden” for this shaded park. A narrow stair leads to the cave behind the water; let people come up before you go down. It drips inside, so cover your camera.
     phrases:
       get-behind-falls:
         target: Şelalenin arkasına geçilir mi?
@@ -266,22 +274,22 @@ venues:
         responses:
           - target: Hayır, o Lara’da.
             meaning: No, that’s in Lara.
-          - target: Bu yukarı şelale.
-            meaning: This is the upper one.
+          - target: Hayır, burası Yukarı Düden.
+            meaning: No, this is the Upper Düden.
       pushchair-go-into-cave:
         target: Mağaraya pusetle inilir mi?
         english: Can a pushchair go into the cave?
         responses:
           - target: Hayır, merdiven dar.
             meaning: No, the stairs are narrow.
-          - target: Yukarıda bırakın.
-            meaning: Leave it at the top.
+          - target: Zor, puseti yukarıda bırakın.
+            meaning: Hardly; leave it at the top.
       gozleme-by-stream:
         target: Dere kenarında gözleme var mı?
         english: Is there gözleme by the stream?
         responses:
-          - target: Köprüyü geçince.
-            meaning: Over the bridge.
+          - target: Var, köprüyü geçince.
+            meaning: Yes, over the bridge.
           - target: Çıkışta yapıyorlar.
             meaning: They make it at the exit.
   perge:
@@ -290,8 +298,16 @@ venues:
     kind: Ancient city
     position: [36.961, 30.854]
     matchRadiusM: 600
-    note: Colonnaded streets cross this large Roman city. Bring a hat and water.
+    note: "Colonnaded streets cross this large Roman city with almost no shade, so bring a hat and water. The theatre stands apart on the approach road: ask about it at the ticket window and keep your ticket. Stay out of fenced digs."
     phrases:
+      ticket-covers-theatre:
+        target: Bu biletle tiyatroya da girebilir miyim?
+        english: Does this ticket get me into the theatre too?
+        responses:
+          - target: Evet, biletinizi orada gösterin.
+            meaning: Yes, show your ticket there.
+          - target: Tiyatro bugün ziyarete kapalı.
+            meaning: The theatre is closed to visitors today.
       where-enter-stadium:
         target: Stadyuma nereden girilir?
         english: Where do you enter the stadium?
@@ -301,13 +317,13 @@ venues:
           - target: Otoparka doğru.
             meaning: Towards the car park.
       what-was-street-channel:
-        target: Caddedeki kanal ne içindi?
+        target: Caddedeki kanal ne işe yarardı?
         english: What was the street channel for?
         responses:
           - target: Çeşmenin suyu akardı.
             meaning: The fountain’s water ran down it.
-          - target: Serinlik için.
-            meaning: For coolness.
+          - target: Caddeyi serinletirdi.
+            meaning: It cooled the street.
       what-period-round-towers:
         target: Yuvarlak kuleler hangi dönemden?
         english: What period are the round towers?
@@ -317,8 +333,8 @@ venues:
           - target: Roma’dan önce.
             meaning: Before the Romans.
       walk-aksu-tram:
-        target: Aksu tramvayına yürünür mü?
-        english: Can you walk to the Aksu tram?
+        target: Aksu tramvay durağına yürünür mü?
+        english: Can you walk to the Aksu tram stop?
         responses:
           - target: Yarım saat sürer.
             meaning: It takes half an hour.
@@ -330,22 +346,22 @@ venues:
     kind: Roman theatre
     position: [36.9389, 31.1722]
     matchRadiusM: 350
-    note: This Roman theatre still stages performances. The upper steps are steep and worn.
+    note: This Roman theatre still stages performances, which are ticketed apart from a daytime visit. Take the worn upper steps slowly, and bring a cushion for a show. If you came by taxi, agree a wait and a stop at the “su kemerleri”, the aqueducts.
     phrases:
       opera-theatre-tonight:
         target: Tiyatroda bu akşam opera var mı?
         english: Is there opera in the theatre tonight?
         responses:
-          - target: Festivalde oluyor.
-            meaning: That’s during the festival.
+          - target: Yok, festival zamanı oluyor.
+            meaning: No, that’s at festival time.
           - target: Var, bileti ayrı satılıyor.
             meaning: Yes, ticketed separately.
       sound-carry-top:
         target: Ses en üstten duyulur mu?
         english: Does sound carry to the top?
         responses:
-          - target: Çıkın, deneyin.
-            meaning: Go up and try.
+          - target: Duyulur, çıkıp deneyin.
+            meaning: It does; go up and try.
           - target: Çok net duyulur.
             meaning: Very clearly.
       where-aqueducts:
@@ -360,8 +376,8 @@ venues:
         target: Taş sıralar için minder var mı?
         english: Any cushions for the stone seats?
         responses:
-          - target: Konserde kiralanır.
-            meaning: They’re hired out at concerts.
+          - target: Konser günleri kiralıyoruz.
+            meaning: We hire them out on concert days.
           - target: Kendiniz getirin.
             meaning: Bring your own.
   termessos:
@@ -373,15 +389,15 @@ venues:
     note: These mountain ruins defied Alexander the Great. Wear boots and carry water.
     phrases:
       how-long-climb-theatre:
-        target: Tiyatroya tırmanış ne kadar?
+        target: Tiyatroya çıkmak ne kadar sürer?
         english: How long is the climb to the theatre?
         responses:
-          - target: Yarım saat, dik.
-            meaning: Half an hour, steep.
+          - target: Yarım saat ama yol dik.
+            meaning: Half an hour, but the path is steep.
           - target: Yavaş çıkarsanız kırk dakika.
             meaning: Forty minutes, taken slowly.
       descend-past-rock-tombs:
-        target: Kaya mezarlarından inebilir miyim?
+        target: Kaya mezarlarının olduğu yoldan inebilir miyim?
         english: Can I descend past the rock tombs?
         responses:
           - target: Evet, otoparka çıkar.
@@ -402,8 +418,8 @@ venues:
         responses:
           - target: Dokuz kilometre.
             meaning: Nine kilometres.
-          - target: Araba lazım.
-            meaning: You need a car.
+          - target: Epey var, araba lazım.
+            meaning: It’s a long way; you need a car.
   phaselis:
     name: Phaselis
     scenario: museum
@@ -418,8 +434,8 @@ venues:
         responses:
           - target: Evet, su sığ.
             meaning: Yes, it’s shallow.
-          - target: Taşlara dikkat edin.
-            meaning: Mind the stones.
+          - target: Yüzülür ama taşlara dikkat edin.
+            meaning: You can, but mind the stones.
       which-three-bays-sandy:
         target: Üç koydan hangisi kumlu?
         english: Which of the three bays is sandy?
@@ -432,18 +448,18 @@ venues:
         target: Tiyatrodan Tahtalı görünür mü?
         english: Is Mount Tahtalı visible from the theatre?
         responses:
-          - target: Evet, tam karşısı.
+          - target: Evet, tam karşıda.
             meaning: Yes, straight ahead.
-          - target: Bulut yoksa.
-            meaning: If there’s no cloud.
+          - target: Bulut yoksa görünür.
+            meaning: It is if there’s no cloud.
       kemer-minibus-come:
         target: Kemer dolmuşu içeri giriyor mu?
         english: Does the Kemer minibus come in?
         responses:
           - target: Bazıları giriyor.
             meaning: Some do.
-          - target: Ana yola yürüyün.
-            meaning: Walk to the main road.
+          - target: Girmiyor, ana yola çıkmanız lazım.
+            meaning: No, you need to go up to the main road.
   karaalioglu-park:
     name: Karaalioğlu Park
     localName: Karaalioğlu Parkı
@@ -451,7 +467,7 @@ venues:
     kind: Park
     position: [36.879, 30.707]
     matchRadiusM: 220
-    note: Clifftop terraces look across the gulf. Families stroll here at sunset.
+    note: Clifftop terraces look across the gulf, and families stroll here at sunset. Many locals say “Karaoğlan Parkı”, so try that if you get a blank look. Stay behind the walls, as the cliff edges crumble.
     phrases:
       which-way-hidirlik-tower:
         target: Hıdırlık Kulesi ne tarafta?
@@ -483,8 +499,8 @@ venues:
         responses:
           - target: İlerideki plajdan.
             meaning: At the beach further on.
-          - target: Buradan tehlikeli.
-            meaning: It’s dangerous here.
+          - target: Buradan inmeyin, tehlikeli.
+            meaning: Don’t go down here; it’s dangerous.
   7-mehmet:
     name: 7 Mehmet
     scenario: restaurant
@@ -493,13 +509,13 @@ venues:
     note: Generations of one family have cooked Antalya dishes here. Book for dinner.
     phrases:
       bean-salad-come-with:
-        target: Piyaz tahinli mi geliyor?
+        target: Piyazınız tahinli mi?
         english: Does the bean salad come with tahini?
         responses:
           - target: Evet, Antalya usulü.
             meaning: Yes, Antalya style.
-          - target: Yumurta da var.
-            meaning: There’s egg too.
+          - target: Evet, üstünde yumurta da var.
+            meaning: Yes, with egg on top too.
       what-hibes:
         target: Hibeş nedir?
         english: What is hibeş?
@@ -520,7 +536,7 @@ venues:
         target: Bergamotlu pilavı denemek istiyorum.
         english: I’d like to try the bergamot rice.
         responses:
-          - target: Ete çok yakışır.
+          - target: Etin yanına çok yakışır.
             meaning: It goes well with meat.
           - target: Bugün iç pilav var.
             meaning: Today it’s spiced pilaf.
@@ -530,7 +546,7 @@ venues:
     scenario: airport
     position: [36.8993, 30.8014]
     matchRadiusM: 1500
-    note: The terminals are far apart, so check yours. A tram runs to town.
+    note: The terminals are far apart, so tell your driver “iç hatlar” for domestic or give the international terminal number. Package transfers meet at the operators’ desks outside arrivals. For town, follow the signs to the Antray tram.
     phrases:
       terminal-one-or-two:
         target: Birinci terminal mi, ikinci mi?
@@ -541,7 +557,7 @@ venues:
           - target: Sizinki ikinci.
             meaning: Yours is two.
       which-tram-stop-old:
-        target: Kaleiçi için hangi durakta ineyim?
+        target: Kaleiçi için tramvaydan hangi durakta ineyim?
         english: Which tram stop for the old town?
         responses:
           - target: İsmetpaşa’da.
@@ -552,8 +568,8 @@ venues:
         target: Tur otobüsleri nerede bekliyor?
         english: Where do the tour coaches wait?
         responses:
-          - target: Dışarıdaki masalara sorun.
-            meaning: Ask at the desks outside.
+          - target: Dışarıdaki acentelere sorun.
+            meaning: Ask the tour operators outside.
           - target: Hangi acente?
             meaning: Which operator?
       shuttle-alanya:
@@ -586,8 +602,8 @@ venues:
         responses:
           - target: Evet, dört saat.
             meaning: Yes, four hours.
-          - target: Sola oturun, deniz orada.
-            meaning: Sit on the left for the sea.
+          - target: Evet, deniz manzarası için sola oturun.
+            meaning: Yes; sit on the left for the sea view.
       getting-off-olympos-junction:
         target: Olimpos kavşağında ineceğim.
         english: I’m getting off at the Olympos junction.
@@ -611,7 +627,7 @@ venues:
     kind: Waterfall
     position: [37.003, 30.821]
     matchRadiusM: 300
-    note: A woodland trail links green pools. Steps near the falls are slippery.
+    note: A woodland trail links green pools, which are for looking at rather than swimming. Pay at the park gate, and ask there when the bus returns. Hold the rail on the wet steps by the falls.
     phrases:
       swimming-allowed-pool:
         target: Gölette yüzmek serbest mi?
@@ -622,21 +638,21 @@ venues:
           - target: Sadece bakabilirsiniz.
             meaning: You can only look.
       forest-trail-loop-back:
-        target: Orman yolu başa dönüyor mu?
-        english: Does the forest trail loop back?
+        target: Orman yolu tekrar girişe çıkıyor mu?
+        english: Does the forest trail lead back to the entrance?
         responses:
           - target: Evet, kırk dakikada.
             meaning: Yes, in forty minutes.
-          - target: Çıkışa gider.
-            meaning: It leads to the exit.
+          - target: Hayır, çıkış kapısına gider.
+            meaning: No, it leads to the exit.
       much-water-season:
         target: Şelalede bu mevsim su çok mu?
         english: Is there much water this season?
         responses:
-          - target: Baharda daha çok.
-            meaning: More in spring.
-          - target: Şimdi çok güzel.
-            meaning: It’s lovely now.
+          - target: Biraz az, baharda daha çok olur.
+            meaning: It’s a bit low; there’s more in spring.
+          - target: Evet, şu an gürül gürül akıyor.
+            meaning: Yes, it’s in full flow now.
       wheres-watermill:
         target: Su değirmeni nerede?
         english: Where’s the watermill?

@@ -10,7 +10,7 @@ venues:
     kind: Castle
     position: [37.0317, 27.429]
     matchRadiusM: 150
-    note: The crusader castle houses an underwater archaeology museum. Expect many steps.
+    note: The crusader castle houses an underwater archaeology museum, with the wrecks in separate halls. Ask at the harbour-side entrance which are open, using the word “batık”, wreck. The steps are many and polished, so avoid flip-flops.
     phrases:
       wheres-uluburun-wreck:
         target: Uluburun batığı nerede?
@@ -37,29 +37,37 @@ venues:
           - target: Öğlen kapalı.
             meaning: It’s shut at midday.
       what-did-amphorae-carry:
-        target: Amforalar ne taşırdı?
-        english: What did the amphorae carry?
+        target: Amforalarla ne taşınırdı?
+        english: What was carried in the amphorae?
         responses:
-          - target: Şarap ve yağ.
-            meaning: Wine and oil.
-          - target: Bazen balık.
-            meaning: Sometimes fish.
+          - target: Şarap ve zeytinyağı.
+            meaning: Wine and olive oil.
+          - target: Çoğunlukla şarap, bazen de balık.
+            meaning: Mostly wine, sometimes fish.
   mausoleum-at-halicarnassus:
     name: Mausoleum at Halicarnassus
     localName: Halikarnas Mozolesi
     scenario: museum
     kind: Ancient site
     position: [37.0379, 27.4241]
-    note: Only foundations remain of this ancient Wonder. See the model first.
+    note: Only foundations remain of this ancient Wonder, behind a wall in a residential street. Ask for “Mozole”, uphill from the marina. See the model first to make sense of the pit, and do not climb on the column drums.
     phrases:
+      where-is-model:
+        target: Mozolenin maketi nerede?
+        english: Where’s the model of the Mausoleum?
+        responses:
+          - target: Kapalı bölümde, önce oraya bakın.
+            meaning: In the covered section; look there first.
+          - target: Şu sergi salonunda.
+            meaning: In that exhibition room.
       where-did-mausoleums-stones:
         target: Mozolenin taşları nereye gitti?
         english: Where did the Mausoleum’s stones go?
         responses:
           - target: Kalede kullanıldı.
             meaning: They were used in the castle.
-          - target: Heykeller Londra’da.
-            meaning: The statues are in London.
+          - target: Çoğu kalede, heykeller de Londra’da.
+            meaning: Most are in the castle, and the statues in London.
       where-was-burial-chamber:
         target: Mezar odası neredeydi?
         english: Where was the burial chamber?
@@ -69,21 +77,21 @@ venues:
           - target: Merdivenin altında.
             meaning: At the foot of the steps.
       how-tall-was-monument:
-        target: Anıt ne kadar yüksekti?
+        target: Anıtın yüksekliği ne kadardı?
         english: How tall was the monument?
         responses:
           - target: Kırk beş metre kadar.
             meaning: About forty-five metres.
-          - target: Makete bakın.
-            meaning: Look at the model.
+          - target: Epey yüksekmiş, makette görebilirsiniz.
+            meaning: Very tall; you can see it on the model.
       these-reliefs-copies:
         target: Bu kabartmalar kopya mı?
         english: Are these reliefs copies?
         responses:
           - target: Çoğu kopya.
             meaning: Most are.
-          - target: Şu parça gerçek.
-            meaning: That piece is real.
+          - target: Evet ama şu parça orijinal.
+            meaning: Yes, but that piece is original.
   ancient-theatre:
     name: Ancient Theatre
     localName: Bodrum Antik Tiyatrosu
@@ -109,8 +117,8 @@ venues:
           - target: Ortaya çıkın.
             meaning: Climb to the middle.
       where-cross-main-road:
-        target: Ana yolu nereden geçeyim?
-        english: Where do I cross the main road?
+        target: Karşıya nereden geçebilirim?
+        english: Where can I cross the road?
         responses:
           - target: İlerideki geçitten.
             meaning: At the crossing further on.
@@ -120,8 +128,8 @@ venues:
         target: Myndos Kapısı uzak mı?
         english: Is the Myndos Gate far?
         responses:
-          - target: On beş dakika batıda.
-            meaning: Fifteen minutes west.
+          - target: Yürüyerek on beş dakika.
+            meaning: Fifteen minutes on foot.
           - target: Yürünür, yokuş aşağı.
             meaning: It’s walkable, downhill.
   zeki-muren-arts-museum:
@@ -129,7 +137,7 @@ venues:
     localName: Zeki Müren Sanat Müzesi
     scenario: museum
     position: [37.0322, 27.4395]
-    note: The beloved singer spent his last years in this house. His stage costumes are the highlight.
+    note: The beloved singer spent his last years in this house, and fans speak of him as “Sanat Güneşi”, the Sun of Art. Ask for “Zeki Müren’in evi” in the street. The rooms are kept as he left them, so touch neither furniture nor costumes.
     phrases:
       where-stage-costumes:
         target: Sahne kostümleri nerede?
@@ -145,8 +153,8 @@ venues:
         responses:
           - target: Evet, kendi sesi.
             meaning: Yes, his own voice.
-          - target: Hep onu çalarız.
-            meaning: We always play him.
+          - target: Tabii, burada hep onun şarkıları çalar.
+            meaning: Of course, we always play his songs here.
       was-car-garden-his:
         target: Bahçedeki araba onun muydu?
         english: Was the car in the garden his?
@@ -159,19 +167,19 @@ venues:
         target: Bu desenleri kendisi mi çizdi?
         english: Did he draw these designs?
         responses:
-          - target: Evet, okulunu okudu.
-            meaning: Yes, he trained in it.
-          - target: Kostümleri de.
-            meaning: The costumes too.
+          - target: Evet, akademi mezunuydu.
+            meaning: Yes, he was an art school graduate.
+          - target: Evet, kostümlerini de kendi tasarladı.
+            meaning: Yes, he designed his costumes too.
   bodrum-maritime-museum:
     name: Bodrum Maritime Museum
     localName: Bodrum Deniz Müzesi
     scenario: museum
     position: [37.0343, 27.4303]
-    note: Model boats tell of the town’s sponge divers. A large shell collection is upstairs.
+    note: Model boats tell of the town’s sponge divers, and a large shell collection is upstairs. Ask for “Deniz Müzesi” in the bazaar, making clear that you do not mean the castle. It has its own ticket, bought at the door.
     phrases:
       how-gulet-tirhandil-differ:
-        target: Gulet ile tırhandil farkı ne?
+        target: Guletle tırhandilin farkı ne?
         english: How do a gulet and a tırhandil differ?
         responses:
           - target: Tırhandilin iki ucu sivri.
@@ -184,31 +192,31 @@ venues:
         responses:
           - target: Bu başlıkla.
             meaning: With this helmet.
-          - target: Önceleri nefesle.
-            meaning: At first on one breath.
+          - target: Önceleri nefeslerini tutarak.
+            meaning: At first by holding their breath.
       shells-upstairs:
-        target: Deniz kabukları üstte mi?
+        target: Deniz kabukları üst katta mı?
         english: Are the shells upstairs?
         responses:
           - target: Evet, binlerce.
             meaning: Yes, thousands.
-          - target: Merdiven solda.
-            meaning: Stairs on the left.
+          - target: Evet, merdiven solda.
+            meaning: Yes, the stairs are on the left.
       who-fisherman-halicarnassus:
         target: Halikarnas Balıkçısı kim?
         english: Who is the Fisherman of Halicarnassus?
         responses:
           - target: Ünlü bir yazar.
             meaning: A famous writer.
-          - target: Eşyaları burada.
-            meaning: His belongings are here.
+          - target: Yazar Cevat Şakir, eşyaları burada.
+            meaning: The writer Cevat Şakir; his belongings are here.
   bitez-beach:
     name: Bitez Beach
     localName: Bitez Plajı
     scenario: beach
     position: [37.0265, 27.383]
     matchRadiusM: 500
-    note: This shallow bay suits children and windsurfers. Cafés provide most loungers.
+    note: This shallow bay suits children and windsurfers. Most loungers belong to the café behind them, so ask the waiter whether ordering covers the seat. Swim clear of the windsurfing lane.
     phrases:
       where-windsurfing-lessons-given:
         target: Sörf dersi nerede veriliyor?
@@ -216,10 +224,10 @@ venues:
         responses:
           - target: Koyun ucunda.
             meaning: At the end of the bay.
-          - target: Rüzgâr öğlen çıkar.
-            meaning: The wind rises at noon.
+          - target: Şurada, rüzgâr çıkınca başlıyoruz.
+            meaning: Over there; we start when the wind gets up.
       wheres-bitez-ice-cream:
-        target: Bitez dondurması nerede?
+        target: Bitez dondurmacısı nerede?
         english: Where’s the Bitez ice cream shop?
         responses:
           - target: Sahil yolunda.
@@ -232,8 +240,8 @@ venues:
         responses:
           - target: Var, Bodrum malı.
             meaning: Yes, made in Bodrum.
-          - target: Taze suyu var.
-            meaning: There’s fresh juice.
+          - target: Yok, taze mandalina suyu var.
+            meaning: No, there’s fresh mandarin juice.
       any-boats-aquarium-bay:
         target: Akvaryum Koyu’na tekne var mı?
         english: Any boats to Aquarium Bay?
@@ -251,27 +259,27 @@ venues:
     note: Fish restaurants set tables at the water’s edge. Have fish weighed and priced first.
     phrases:
       wed-table-waters-edge:
-        target: Suyun kenarında masa istiyoruz.
+        target: Deniz kenarında bir masa istiyoruz.
         english: We’d like a table at the water’s edge.
         responses:
-          - target: Gün batımına dolu.
-            meaning: Full for sunset.
-          - target: Ayaklarınız ıslanabilir.
-            meaning: Your feet may get wet.
+          - target: Gün batımı için hepsi dolu.
+            meaning: They’re all taken for sunset.
+          - target: Buyurun ama ayaklarınız ıslanabilir.
+            meaning: Certainly, but your feet may get wet.
       cross-rabbit-island:
         target: Tavşan Adası’na geçiliyor mu?
         english: Can you cross to Rabbit Island?
         responses:
           - target: Ada kazı alanı, kapalı.
             meaning: It’s a dig site, and closed.
-          - target: Kıyıdan bakın.
-            meaning: Look from the shore.
+          - target: Hayır, sadece kıyıdan bakabilirsiniz.
+            meaning: No, you can only look from the shore.
       any-stuffed-courgette-flowers:
         target: Kabak çiçeği dolması var mı?
         english: Any stuffed courgette flowers?
         responses:
-          - target: Bu sabah yaptık.
-            meaning: We made them this morning.
+          - target: Var, bu sabah yaptık.
+            meaning: Yes, we made them this morning.
           - target: Sadece yazın olur.
             meaning: Only in summer.
       wheres-sunken-city:
@@ -288,7 +296,7 @@ venues:
     scenario: airport
     position: [37.248, 27.67]
     matchRadiusM: 1500
-    note: The airport is about forty minutes from Bodrum. Resorts on the peninsula need a further minibus.
+    note: The airport is about forty minutes from Bodrum, and shuttles are timed to flights, so go straight out with your bags. Tell the driver your resort rather than just Bodrum. Most need a further minibus from the “otogar”.
     phrases:
       bodrum-shuttle-wait-flight:
         target: Bodrum servisi uçağı bekler mi?
@@ -296,8 +304,8 @@ venues:
         responses:
           - target: Evet, uçağa göre kalkar.
             meaning: Yes, it’s timed to flights.
-          - target: Bagajı alıp hemen gelin.
-            meaning: Get your bags and come straight out.
+          - target: Bekler ama bagajı alıp hemen gelin.
+            meaning: It does, but get your bags and come straight out.
       how-get-yalikavak:
         target: Yalıkavak’a nasıl giderim?
         english: How do I get to Yalıkavak?
@@ -312,8 +320,8 @@ venues:
         responses:
           - target: Olur, hatırlatın.
             meaning: Yes, remind me.
-          - target: Bavulu öne koyun.
-            meaning: Put your case in front.
+          - target: Tabii, bavulunuzu en son koyalım.
+            meaning: Sure, we’ll load your case last.
       make-kos-ferry:
         target: Kos feribotuna yetişir miyim?
         english: Will I make the Kos ferry?

@@ -9,8 +9,16 @@ venues:
     scenario: museum
     kind: Mosque
     position: [40.1839, 29.0619]
-    note: Twenty domes cover an indoor fountain and giant calligraphy. Leave room for people washing.
+    note: Twenty domes cover an indoor fountain and giant calligraphy; ask for “Ulu Cami”. Men wash for prayer at the fountain, so leave its stools free and do not photograph them. Walk behind anyone who is praying.
     phrases:
+      visitors-door:
+        target: Ziyaretçiler hangi kapıdan giriyor?
+        english: Which door do visitors use?
+        responses:
+          - target: Buradan girebilirsiniz, ayakkabılar rafa.
+            meaning: You can come in here; shoes go on the rack.
+          - target: Şimdi namaz var, biraz bekleyin.
+            meaning: There’s a prayer now; wait a little.
       why-fountain-indoors:
         target: Şadırvan neden içeride?
         english: Why is the fountain indoors?
@@ -23,10 +31,10 @@ venues:
         target: Neden yirmi kubbe var?
         english: Why twenty domes?
         responses:
-          - target: Yirmi cami yerine.
-            meaning: In place of twenty mosques.
-          - target: Sultan söz vermiş.
-            meaning: The sultan had made a vow.
+          - target: Yirmi cami yerine yapılmış.
+            meaning: It was built in place of twenty mosques.
+          - target: Padişah yirmi cami adamış.
+            meaning: The sultan had vowed to build twenty mosques.
       wheres-kaaba-cloth:
         target: Kâbe örtüsü nerede?
         english: Where’s the Kaaba cloth?
@@ -36,31 +44,31 @@ venues:
           - target: Ön duvara yakın.
             meaning: Near the front wall.
       those-planets-pulpit:
-        target: Minberde gezegenler mi var?
-        english: Are those planets on the pulpit?
+        target: Minberdeki şekiller gezegen mi?
+        english: Are the shapes on the pulpit planets?
         responses:
           - target: Öyle söylenir.
             meaning: So it’s said.
-          - target: Yan yüzüne bakın.
-            meaning: Look at its side.
+          - target: Evet, yan yüzünde görebilirsiniz.
+            meaning: Yes, you can see them on its side.
   green-mosque:
     name: Green Mosque
     localName: Yeşil Cami
     scenario: museum
     kind: Mosque
     position: [40.1818, 29.0746]
-    note: This early Ottoman mosque is famed for its tiles. Step out of your shoes at the marble door.
+    note: This early Ottoman mosque is famed for its tiles, and “Yeşil” is all a taxi driver needs. Step out of your shoes at the marble door. Wait for anyone praying to finish before you approach the tiled niche.
     phrases:
       may-approach-tiled-prayer:
         target: Çinili mihraba yaklaşabilir miyim?
         english: May I approach the tiled prayer niche?
         responses:
-          - target: İpe kadar.
-            meaning: As far as the rope.
+          - target: Şeride kadar gidebilirsiniz.
+            meaning: You can go as far as the rope.
           - target: Şimdi namaz var.
             meaning: There’s a prayer now.
       wheres-sultans-box:
-        target: Sultanın locası nerede?
+        target: Hünkâr mahfili nerede?
         english: Where’s the sultan’s box?
         responses:
           - target: Kapının üstünde.
@@ -68,7 +76,7 @@ venues:
           - target: Dönüp yukarı bakın.
             meaning: Turn and look up.
       what-were-side-rooms:
-        target: Yan odalar ne içindi?
+        target: Yan odalar ne için kullanılırdı?
         english: What were the side rooms for?
         responses:
           - target: Misafirler için.
@@ -101,34 +109,34 @@ venues:
           - target: Beşinci padişah.
             meaning: The fifth sultan.
       outer-tiles-original:
-        target: Dış çiniler orijinal mi?
+        target: Dışarıdaki çiniler orijinal mi?
         english: Are the outer tiles original?
         responses:
           - target: Çoğu yenilendi.
             meaning: Most were replaced.
-          - target: İçeridekiler eski.
-            meaning: Those inside are old.
+          - target: Hayır ama içeridekiler orijinal.
+            meaning: No, but those inside are.
       whose-smaller-tombs:
         target: Küçük sandukalar kimin?
         english: Whose are the smaller tombs?
         responses:
           - target: Çocuklarının.
             meaning: His children’s.
-          - target: İsimler yazıyor.
-            meaning: The names are shown.
+          - target: İsimleri önlerinde yazıyor.
+            meaning: Their names are written in front.
       walk-emir-sultan:
         target: Emir Sultan’a yürünür mü?
         english: Can you walk to Emir Sultan?
         responses:
           - target: On beş dakika sürer.
             meaning: It takes fifteen minutes.
-          - target: Dolmuş da geçiyor.
-            meaning: A minibus passes too.
+          - target: Yürünür ama dolmuş da var.
+            meaning: You can, but there’s a minibus too.
   koza-han:
     name: Koza Han
     scenario: bazaar
     position: [40.1846, 29.0636]
-    note: Silk has been traded in this han since 1491. Shops ring a courtyard of tea tables.
+    note: Silk has been traded in this han since 1491. Browse the upper gallery, asking “Saf ipek mi?” because blends hang beside pure silk. Each group of courtyard tables has its own tea maker, who will come once you sit.
     phrases:
       scarf-pure-silk:
         target: Bu eşarp saf ipek mi?
@@ -136,15 +144,15 @@ venues:
         responses:
           - target: Yüzde yüz.
             meaning: A hundred per cent.
-          - target: Bu karışık.
-            meaning: This one’s a blend.
+          - target: Hayır, bu ipek karışımı.
+            meaning: No, this one’s a silk blend.
       how-silk-washed:
         target: İpek nasıl yıkanır?
         english: How is the silk washed?
         responses:
           - target: Elde, soğuk suyla.
             meaning: By hand, in cold water.
-          - target: Kuru temizleme.
+          - target: Kuru temizlemeye verin.
             meaning: Dry-clean it.
       cocoons-still-sold:
         target: Hâlâ koza satılıyor mu?
@@ -152,16 +160,16 @@ venues:
         responses:
           - target: Sadece süs için.
             meaning: Only as ornaments.
-          - target: O pazar bitti.
-            meaning: That market has ended.
+          - target: Koza pazarı artık kurulmuyor.
+            meaning: The cocoon market is no longer held.
       whats-middle-courtyard:
         target: Avlunun ortasındaki ne?
         english: What’s in the middle of the courtyard?
         responses:
           - target: Küçük bir mescit.
             meaning: A small prayer room.
-          - target: Altı şadırvan.
-            meaning: There’s a fountain beneath.
+          - target: Mescit, altında da şadırvan var.
+            meaning: A prayer room, with a fountain beneath.
   bursa-cable-car:
     name: Bursa Cable Car
     localName: Bursa Teleferik
@@ -199,10 +207,10 @@ venues:
         target: Kayakları kabine alabilir miyim?
         english: Can I bring skis in the cabin?
         responses:
-          - target: Görevli yardım eder.
-            meaning: The attendant will help.
-          - target: Yukarıda kiralık da var.
-            meaning: There’s hire up top too.
+          - target: Tabii, görevli yardım eder.
+            meaning: Of course; the attendant will help.
+          - target: Alabilirsiniz, yukarıda kiralık da var.
+            meaning: You can, and there’s ski hire at the top too.
   cumalikizik:
     name: Cumalıkızık
     scenario: museum
@@ -221,15 +229,15 @@ venues:
             meaning: Between two houses.
       serve-village-breakfast-garden:
         target: Bahçenizde köy kahvaltısı var mı?
-        english: Do you serve village breakfast in your garden?
+        english: Do you serve a village breakfast in your garden?
         responses:
           - target: Var, içeri buyurun.
             meaning: Yes, come in.
           - target: Sadece gözleme.
             meaning: Only gözleme.
       raspberry-jam-own:
-        target: Ahududu reçeli sizin mi?
-        english: Is the raspberry jam your own?
+        target: Ahududu reçelini kendiniz mi yapıyorsunuz?
+        english: Do you make the raspberry jam yourself?
         responses:
           - target: Ben yaptım.
             meaning: I made it.
@@ -239,10 +247,10 @@ venues:
         target: Bu ev kaç yıllık?
         english: How old is this house?
         responses:
-          - target: İki yüz vardır.
+          - target: İki yüz yıllık vardır.
             meaning: A good two hundred years.
-          - target: Dedemden kaldı.
-            meaning: It was my grandfather’s.
+          - target: Çok eski, dedemin dedesinden kalma.
+            meaning: Very old; it was my great-great-grandfather’s.
   muradiye-complex:
     name: Muradiye Complex
     localName: Muradiye Külliyesi
@@ -250,8 +258,16 @@ venues:
     kind: Mausoleum
     position: [40.1908, 29.0462]
     matchRadiusM: 120
-    note: Ottoman princes lie in a garden of domed tombs. Shoes come off at each door.
+    note: Ottoman princes lie in a garden of domed tombs. Shoes come off at each door, so wear a pair that slips on. If a “türbe” is shut, ask the attendant rather than trying the door, and keep silent while others pray.
     phrases:
+      which-tombs-open:
+        target: Hangi türbelerin içine girilebiliyor?
+        english: Which tombs can you go inside?
+        responses:
+          - target: Kapısı açık olanlara girebilirsiniz.
+            meaning: You can enter those whose doors are open.
+          - target: Hepsine, yalnız ayakkabıyla girmeyin.
+            meaning: All of them, but not in shoes.
       which-prince-cems-tomb:
         target: Cem Sultan’ın türbesi hangisi?
         english: Which is Prince Cem’s tomb?
@@ -269,8 +285,8 @@ venues:
           - target: Sultanın vasiyeti.
             meaning: It was the sultan’s last wish.
       prince-mustafa-here:
-        target: Şehzade Mustafa burada mı?
-        english: Is Prince Mustafa here?
+        target: Şehzade Mustafa burada mı yatıyor?
+        english: Is Prince Mustafa buried here?
         responses:
           - target: Evet, çinili türbede.
             meaning: Yes, in the tiled tomb.
@@ -291,7 +307,7 @@ venues:
     kind: Park
     position: [40.1868, 29.0574]
     matchRadiusM: 100
-    note: The first two Ottoman rulers lie by a clock tower. The terrace overlooks the city.
+    note: The first two Ottoman rulers lie here by a clock tower. People come to pray at the tombs, so remove your shoes and dress as for a mosque. Stand aside for the costumed guards, then take tea on the terrace behind.
     phrases:
       which-osman-gazis-tomb:
         target: Osman Gazi’nin türbesi hangisi?
@@ -299,13 +315,13 @@ venues:
         responses:
           - target: Girişte, soldaki.
             meaning: On the left as you enter.
-          - target: Karşısı oğlunun.
-            meaning: His son’s is opposite.
+          - target: Şuradaki, karşısındaki de oğlunun.
+            meaning: That one; the one opposite is his son’s.
       when-costumed-guards-change:
         target: Alpler ne zaman nöbet değiştiriyor?
         english: When do the costumed guards change?
         responses:
-          - target: Saat başı olur.
+          - target: Her saat başı.
             meaning: On the hour.
           - target: Bugünlük bitti.
             meaning: It’s over for today.
@@ -315,16 +331,16 @@ venues:
         responses:
           - target: Ramazanda, iftarda.
             meaning: In Ramadan, at sunset.
-          - target: Bugün atılmaz.
-            meaning: Not today.
+          - target: Sadece özel günlerde.
+            meaning: Only on special days.
       citadel-gate-downhill:
         target: Saltanat Kapısı aşağıda mı?
-        english: Is the citadel gate downhill?
+        english: Is the Saltanat Gate downhill?
         responses:
           - target: Evet, iki dakika.
             meaning: Yes, two minutes.
-          - target: Surları izleyin.
-            meaning: Follow the walls.
+          - target: Evet, surları takip edin.
+            meaning: Yes, follow the walls.
   kebapci-iskender:
     name: Kebapçı İskender
     scenario: restaurant
@@ -337,15 +353,15 @@ venues:
         target: Bir buçuk İskender lütfen.
         english: A portion and a half of İskender, please.
         responses:
-          - target: Yanına şıra?
-            meaning: Grape must with it?
-          - target: Hemen kesiliyor.
-            meaning: It’s being carved now.
+          - target: Yanına şıra ister misiniz?
+            meaning: Would you like grape juice with it?
+          - target: Hemen hazırlatıyorum.
+            meaning: I’ll have it made right away.
       pour-plenty-butter:
-        target: Tereyağını bol dökün.
-        english: Pour plenty of butter.
+        target: Tereyağı bol olsun lütfen.
+        english: Plenty of butter, please.
         responses:
-          - target: Yeter deyin.
+          - target: Yeterli olunca söyleyin.
             meaning: Say when.
           - target: Dikkat, çok sıcak.
             meaning: Careful, it’s very hot.
@@ -355,8 +371,8 @@ venues:
         responses:
           - target: Hayır, üzüm suyu.
             meaning: No, it’s grape juice.
-          - target: İsterseniz ayran var.
-            meaning: There’s ayran if you prefer.
+          - target: Değil ama isterseniz ayran da var.
+            meaning: No, but there’s ayran if you prefer.
       blue-shops-queue:
         target: Mavi dükkânın sırası bu mu?
         english: Is this the blue shop’s queue?
@@ -370,7 +386,7 @@ venues:
     scenario: hamam
     position: [40.202, 29.0235]
     matchRadiusM: 100
-    note: Hot springs feed this fourteenth-century bath in Çekirge. Men and women have separate sections.
+    note: Hot springs feed this fourteenth-century bath beside the Kervansaray hotel in Çekirge. Men and women have separate sections. Ask for “kese” when you pay if you want a scrub, and rinse at a basin before entering the pool.
     phrases:
       how-hot-spring-water:
         target: Kaplıca suyu kaç derece?
@@ -378,26 +394,26 @@ venues:
         responses:
           - target: Kırkın üstünde.
             meaning: Over forty degrees.
-          - target: Yavaş girin.
-            meaning: Get in slowly.
+          - target: Epey sıcak, yavaş yavaş girin.
+            meaning: It’s quite hot; get in slowly.
       how-long-should-stay:
         target: Termal havuzda ne kadar kalayım?
         english: How long should I stay in the hot pool?
         responses:
           - target: On dakikayı geçmeyin.
             meaning: No more than ten minutes.
-          - target: Ara verip su için.
-            meaning: Take breaks and drink water.
+          - target: Çok kalmayın, ara verip su için.
+            meaning: Not long; take breaks and drink water.
       come-without-staying-hotel:
         target: Otelde kalmadan girebilir miyim?
         english: Can I come without staying at the hotel?
         responses:
           - target: Evet, girişi ayrı.
             meaning: Yes, it has its own entrance.
-          - target: Ücreti kasada.
-            meaning: Pay at the till.
+          - target: Tabii, ücreti kasaya ödüyorsunuz.
+            meaning: Of course; you pay at the till.
       these-columns-byzantine:
-        target: Bu sütunlar Bizans’tan mı?
+        target: Bu sütunlar Bizans döneminden mi?
         english: Are these columns Byzantine?
         responses:
           - target: Evet, hamamdan eski.
@@ -409,7 +425,7 @@ venues:
     localName: Karagöz Müzesi
     scenario: museum
     position: [40.1985, 29.0335]
-    note: This small museum celebrates Turkish shadow theatre. Shows are in Turkish but easy to enjoy.
+    note: This small museum celebrates Turkish shadow theatre. Ask on arrival about a “gösteri”, a show, as schools often book them; they are in Turkish but easy to enjoy. Leave the front seats to children and keep your screen dark.
     phrases:
       shadow-play-today:
         target: Bugün gölge oyunu var mı?
@@ -423,18 +439,18 @@ venues:
         target: Hangisi Karagöz, hangisi Hacivat?
         english: Which is Karagöz and which Hacivat?
         responses:
-          - target: Sivri sakallı Hacivat.
+          - target: Sivri sakallı olan Hacivat.
             meaning: Hacivat has the pointed beard.
-          - target: Yuvarlak sakallı Karagöz.
+          - target: Yuvarlak sakallı olan Karagöz.
             meaning: Karagöz has the round beard.
       puppets-leather:
-        target: Kuklalar deriden mi?
+        target: Figürler deriden mi?
         english: Are the puppets leather?
         responses:
           - target: Evet, deve derisi.
             meaning: Yes, camel hide.
-          - target: Bazıları dana.
-            meaning: Some are calf.
+          - target: Evet, bazıları dana derisi.
+            meaning: Yes, some are calfskin.
       may-look-behind-screen:
         target: Perdenin arkasına bakabilir miyim?
         english: May I look behind the screen?
@@ -460,21 +476,21 @@ venues:
           - target: Öğleden sonra açılır.
             meaning: They open in the afternoon.
       may-watch-marbling-paper:
-        target: Ebru yaparken izleyebilir miyim?
+        target: Siz ebru yaparken izleyebilir miyim?
         english: May I watch you marbling paper?
         responses:
           - target: Gelin, başlıyorum.
             meaning: Come, I’m starting.
-          - target: Yarın ders var.
-            meaning: There’s a class tomorrow.
+          - target: Bugün bitti, yarın gelin.
+            meaning: I’ve finished for today; come tomorrow.
       box-real-mother-pearl:
         target: Bu kutu gerçek sedef mi?
         english: Is this box real mother-of-pearl?
         responses:
           - target: Evet, kendim yaptım.
             meaning: Yes, I made it.
-          - target: Şunlar gerçek.
-            meaning: Those ones are.
+          - target: O değil ama şunlar gerçek.
+            meaning: That one isn’t, but these are.
       where-see-bridges-arch:
         target: Köprünün kemeri nereden görünür?
         english: Where can I see the bridge’s arch?

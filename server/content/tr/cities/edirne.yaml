@@ -10,7 +10,7 @@ venues:
     kind: Mosque
     position: [41.6781, 26.5594]
     matchRadiusM: 120
-    note: Sinan called this his masterpiece. Stand under the dome between prayers.
+    note: Sinan called this his masterpiece. Go in between prayers, shoes in hand, and ask an attendant for the “ters lale”, a tiny upside-down tulip under the central platform. Look without touching, as fingers have worn it down.
     phrases:
       wheres-upside-down-tulip:
         target: Ters lale nerede?
@@ -21,21 +21,21 @@ venues:
           - target: Küçük, göstereyim.
             meaning: It’s tiny; I’ll show you.
       dome-bigger-than-hagia:
-        target: Kubbe Ayasofya’dan büyük mü?
+        target: Kubbesi Ayasofya’nınkinden büyük mü?
         english: Is the dome bigger than Hagia Sophia’s?
         responses:
-          - target: Çapı çok yakın.
-            meaning: The width is very close.
-          - target: Bize göre büyük.
-            meaning: We think so.
+          - target: Çapları hemen hemen aynı.
+            meaning: They’re almost the same width.
+          - target: Bize sorarsanız daha büyük.
+            meaning: If you ask us, it’s bigger.
       how-old-was-sinan:
-        target: Sinan o zaman kaç yaşındaydı?
-        english: How old was Sinan then?
+        target: Mimar Sinan burayı kaç yaşında yaptı?
+        english: How old was Sinan when he built this?
         responses:
           - target: Seksen civarı.
             meaning: About eighty.
-          - target: Ustalık eseri bu.
-            meaning: This is his masterpiece.
+          - target: Seksenini geçmişti, derler.
+            meaning: Over eighty, they say.
       way-down-arcade:
         target: Arastaya camiden iniş var mı?
         english: Is there a way down to the arcade?
@@ -50,8 +50,16 @@ venues:
     scenario: museum
     position: [41.6855, 26.5442]
     matchRadiusM: 150
-    note: This Ottoman hospital treated patients with music and water. Figures recreate its wards.
+    note: This Ottoman hospital treated patients with music and water. It lies across the Tunca, so ask a driver for “Sağlık Müzesi”. Keep your ticket for the medical school as well; the mosque next door is a place of worship.
     phrases:
+      ticket-covers-school:
+        target: Bu bilet medresede de geçiyor mu?
+        english: Is this ticket valid for the medical school too?
+        responses:
+          - target: Evet, bütün avlular dahil.
+            meaning: Yes, all the courtyards are included.
+          - target: Geçiyor, biletinizi saklayın.
+            meaning: It is; keep your ticket.
       where-was-music-therapy:
         target: Müzikle tedavi nerede yapılırdı?
         english: Where was the music therapy given?
@@ -74,8 +82,8 @@ venues:
         responses:
           - target: Küçük odalarda.
             meaning: In the small rooms.
-          - target: Çizimleri de var.
-            meaning: There are drawings too.
+          - target: Var, çizimleri de sergileniyor.
+            meaning: Yes, and drawings of them are on show too.
       did-patients-pay:
         target: Hastalar para öder miydi?
         english: Did patients pay?
@@ -90,11 +98,11 @@ venues:
     scenario: museum
     kind: Mosque
     position: [41.6767, 26.5557]
-    note: Giant black calligraphy covers these walls. People pray beneath it all day.
+    note: Giant black calligraphy covers the walls of “Eski Cami”. The inscriptions are sacred names, so do not lean on them for a photo. People pray beneath them all day; wait until a spot is free before going close.
     phrases:
       what-giant-writing-say:
-        target: Duvardaki dev yazı ne diyor?
-        english: What does the giant writing say?
+        target: Duvarda dev harflerle ne yazıyor?
+        english: What do the giant letters on the wall say?
         responses:
           - target: Allah yazıyor.
             meaning: It says Allah.
@@ -112,8 +120,8 @@ venues:
         target: İmam hutbeye kılıçla mı çıkıyor?
         english: Does the imam preach holding a sword?
         responses:
-          - target: Cuma günleri, evet.
-            meaning: On Fridays, yes.
+          - target: Evet, cuma günleri.
+            meaning: Yes, on Fridays.
           - target: Eski bir gelenek.
             meaning: It’s an old tradition.
       which-way-three-balcony:
@@ -122,15 +130,15 @@ venues:
         responses:
           - target: Meydanı geçin.
             meaning: Cross the square.
-          - target: Burmalı minareye bakın.
-            meaning: Look for the spiral minaret.
+          - target: Şu burmalı minaresi olan cami.
+            meaning: It’s that mosque with the spiral minaret.
   ali-pasa-bazaar:
     name: Ali Paşa Bazaar
     localName: Ali Paşa Çarşısı
     scenario: bazaar
     position: [41.6762, 26.552]
     matchRadiusM: 130
-    note: Sinan designed this long covered street. Fruit-shaped soaps are the local souvenir.
+    note: Sinan designed this long covered street, where locals shop for everyday things. Ask for “meyve sabunu”, the fruit-shaped soap, and have it wrapped apart from any sweets. Bargaining is gentle here, and best kept for buying several.
     phrases:
       these-fruits-soap:
         target: Bu meyveler sabun mu?
@@ -146,10 +154,10 @@ venues:
         responses:
           - target: Gelin çeyizi için.
             meaning: For a bride’s trousseau.
-          - target: Şimdi süs.
-            meaning: It’s an ornament now.
+          - target: Artık süs olarak alıyorlar.
+            meaning: People buy it as an ornament now.
       where-find-almond-paste:
-        target: Badem ezmesi nerede bulurum?
+        target: Badem ezmesini nerede bulabilirim?
         english: Where will I find almond paste?
         responses:
           - target: Orta kapının yanında.
@@ -157,19 +165,19 @@ venues:
           - target: Bizde var, taze.
             meaning: We have it, fresh.
       kavala-biscuits-crumble:
-        target: Kavala kurabiyesi dağılır mı?
-        english: Do the Kavala biscuits crumble?
+        target: Kavala kurabiyesi yolda dağılır mı?
+        english: Will the Kavala biscuits crumble on the journey?
         responses:
           - target: Kutuda dağılmaz.
             meaning: Not in the box.
-          - target: Üste koyun.
-            meaning: Pack them on top.
+          - target: Bavulun en üstüne koyun.
+            meaning: Pack them at the top of your case.
   aydin-tava-ciger:
     name: Aydın Tava Ciğer
     scenario: restaurant
     position: [41.675, 26.5528]
     matchRadiusM: 90
-    note: Thin-sliced fried liver is Edirne’s dish. Expect a queue, and treat the dried peppers with caution.
+    note: Thin-sliced fried liver is Edirne’s dish. Queue outside until a waiter calls you, then simply say how many portions. The fried dried peppers are fierce, so nibble one first, and free the table when you finish.
     phrases:
       one-portion-fried-liver:
         target: Bir porsiyon tava ciğer.
@@ -177,16 +185,16 @@ venues:
         responses:
           - target: Yanına cacık ister misiniz?
             meaning: Cucumber yoghurt with it?
-          - target: Hemen tavadan geliyor.
-            meaning: Coming straight from the pan.
+          - target: Hemen geliyor, sıcak sıcak.
+            meaning: Coming right up, piping hot.
       fried-pepper-very-hot:
         target: Kızarmış biber çok mu acı?
         english: Is the fried pepper very hot?
         responses:
-          - target: Çok, az ısırın.
-            meaning: Very; take a small bite.
-          - target: Ayran hazır olsun.
-            meaning: Have ayran ready.
+          - target: Çok acı, ucundan ısırın.
+            meaning: Very; just nibble the tip.
+          - target: Acıdır, yanına ayran alın.
+            meaning: It is; have an ayran with it.
       liver-calfs-or-lambs:
         target: Ciğer dana mı, kuzu mu?
         english: Is the liver calf’s or lamb’s?
@@ -199,9 +207,9 @@ venues:
         target: Ciğer sevmeyene ne var?
         english: What’s there for someone who dislikes liver?
         responses:
-          - target: Çorbayı sorayım.
-            meaning: I’ll ask about soup.
-          - target: Bizde sadece ciğer.
+          - target: Çorba var mı, bir sorayım.
+            meaning: Let me ask if there’s soup.
+          - target: Bizde sadece ciğer var.
             meaning: We only do liver.
   meric-bridge:
     name: Meriç Bridge
@@ -210,7 +218,7 @@ venues:
     kind: Bridge
     position: [41.6633, 26.5521]
     matchRadiusM: 200
-    note: This Ottoman stone bridge leads towards Karaağaç. Tea gardens line the far bank.
+    note: This Ottoman stone bridge leads towards Karaağaç, and its footway is narrow, so walk in single file. In the tea gardens on the far bank, sit first and ask for a “semaver” to share. The Greek border is near; photograph nothing military.
     phrases:
       whats-pavilion-mid-bridge:
         target: Köprünün ortasındaki köşk ne?
@@ -218,29 +226,29 @@ venues:
         responses:
           - target: Seyir köşkü.
             meaning: A viewing pavilion.
-          - target: Tavanı resimli.
-            meaning: Its ceiling is painted.
+          - target: Padişahın dinlenme yeriymiş.
+            meaning: They say it was the sultan’s resting spot.
       old-karaagac-station-far:
         target: Karaağaç’taki eski gar uzak mı?
         english: Is the old Karaağaç station far?
         responses:
           - target: İki kilometre kadar.
             meaning: About two kilometres.
-          - target: Minibüse binin.
-            meaning: Take the minibus.
+          - target: Biraz uzak, minibüse binin.
+            meaning: It’s a fair way; take the minibus.
       how-far-greek-border:
         target: Yunanistan sınırı ne kadar uzakta?
         english: How far is the Greek border?
         responses:
           - target: Birkaç kilometre.
             meaning: A few kilometres.
-          - target: Bu yolun devamında.
-            meaning: Further along this road.
+          - target: Çok yakın, arabayla on dakika.
+            meaning: Very close, ten minutes by car.
       get-samovar-by-river:
         target: Nehir kenarında semaver var mı?
         english: Can we get a samovar by the river?
         responses:
-          - target: Karşı kıyıda.
-            meaning: On the far bank.
+          - target: Var, karşı kıyıdaki çay bahçelerinde.
+            meaning: Yes, in the tea gardens on the far bank.
           - target: Su yüksek, bahçeler kapalı.
             meaning: The river’s high; the gardens are shut.

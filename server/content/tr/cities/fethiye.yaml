@@ -17,32 +17,32 @@ venues:
         responses:
           - target: Evet, hiç dalga yok.
             meaning: Yes, no waves at all.
-          - target: Ama daha kalabalık.
-            meaning: But it’s busier.
+          - target: Sakin ama daha kalabalık.
+            meaning: It’s calmer, but busier.
       pedalos-lagoon:
         target: Lagünde deniz bisikleti var mı?
         english: Are there pedalos on the lagoon?
         responses:
           - target: Saatlik kiralıyoruz.
             meaning: We hire them by the hour.
-          - target: Hepsi suda.
-            meaning: They’re all out.
+          - target: Var ama şu an hepsi dolu.
+            meaning: Yes, but they’re all taken just now.
       how-far-walk-sand:
-        target: Kumburnu’na ne kadar yürünür?
-        english: How far is the walk to the sand spit?
+        target: Kumburnu yürüyerek ne kadar sürer?
+        english: How long is the walk to the sand spit?
         responses:
           - target: On dakika kadar.
             meaning: About ten minutes.
-          - target: Tahta yolu izleyin.
-            meaning: Follow the boardwalk.
+          - target: Yakın, tahta yolu takip edin.
+            meaning: It’s close; follow the boardwalk.
       swim-across-channel:
         target: Kanalı yüzerek geçebilir miyim?
         english: Can I swim across the channel?
         responses:
           - target: Derin, tavsiye etmem.
             meaning: It’s deep; I wouldn’t.
-          - target: İpin içinde kalın.
-            meaning: Stay inside the rope.
+          - target: Hayır, şamandıraları geçmeyin.
+            meaning: No, don’t go past the buoys.
   belcekiz-beach:
     name: Belcekız Beach
     localName: Belcekız Plajı
@@ -81,8 +81,8 @@ venues:
         responses:
           - target: Şu küçük olan.
             meaning: That small one.
-          - target: Dalgadan kalkmıyor.
-            meaning: It’s not going in this swell.
+          - target: Deniz dalgalı, bugün kalkmıyor.
+            meaning: The sea’s rough; it isn’t going today.
   kayakoy:
     name: Kayaköy
     scenario: museum
@@ -92,13 +92,13 @@ venues:
     note: This Greek town emptied in the 1923 population exchange. Stay out of unstable houses.
     phrases:
       why-was-village-left:
-        target: Köy neden boş kaldı?
-        english: Why was the village left empty?
+        target: Köy neden terk edildi?
+        english: Why was the village abandoned?
         responses:
-          - target: Mübadeleden sonra.
-            meaning: After the population exchange.
-          - target: Sonra deprem de oldu.
-            meaning: An earthquake followed.
+          - target: Mübadelede Rumlar gitti.
+            meaning: The Greeks left in the population exchange.
+          - target: Önce mübadele, sonra deprem oldu.
+            meaning: First the population exchange, then an earthquake.
       enter-lower-church:
         target: Aşağı kiliseye girilir mi?
         english: Can you enter the lower church?
@@ -111,18 +111,18 @@ venues:
         target: Ölüdeniz patikası işaretli mi?
         english: Is the Ölüdeniz path marked?
         responses:
-          - target: Evet, boyaları izleyin.
-            meaning: Yes, follow the paint.
-          - target: Su almadan gitmeyin.
-            meaning: Don’t go without water.
+          - target: Evet, taşlardaki işaretleri takip edin.
+            meaning: Yes, follow the marks on the rocks.
+          - target: İşaretli ama yanınıza su alın.
+            meaning: It is, but take water.
       see-sea-from-hilltop:
         target: Tepedeki şapelden deniz görünür mü?
         english: Can you see the sea from the hilltop chapel?
         responses:
           - target: Evet, çıkmaya değer.
             meaning: Yes, it’s worth the climb.
-          - target: Yirmi dakika tırmanın.
-            meaning: Climb for twenty minutes.
+          - target: Görünür, yirmi dakikada çıkarsınız.
+            meaning: You can; it’s a twenty-minute climb.
   tomb-of-amyntas:
     name: Tomb of Amyntas
     localName: Amintas Kaya Mezarı
@@ -133,7 +133,7 @@ venues:
     note: A Lycian temple front is carved into the cliff. Climb the steps in the cooler evening.
     phrases:
       how-many-steps-tomb:
-        target: Mezara kaç basamak var?
+        target: Mezara kadar kaç basamak var?
         english: How many steps to the tomb?
         responses:
           - target: İki yüz kadar.
@@ -154,8 +154,8 @@ venues:
         responses:
           - target: Evet, soyulmuş.
             meaning: Yes, it was robbed.
-          - target: Küçük bir oda.
-            meaning: It’s one small room.
+          - target: Boş, küçük bir oda sadece.
+            meaning: Yes, it’s just a small room.
       wheres-sarcophagus-road:
         target: Yolun ortasındaki lahit nerede?
         english: Where’s the sarcophagus in the road?
@@ -179,16 +179,16 @@ venues:
         responses:
           - target: Izgara mı, tava mı?
             meaning: Grilled or fried?
-          - target: Balıkçı bize getirir.
-            meaning: The fishmonger will bring it over.
+          - target: Tabii, balıkçı bize getirir.
+            meaning: Of course; the fishmonger will bring it over.
       cooking-charge-per-person:
         target: Pişirme ücreti kişi başı mı?
         english: Is the cooking charge per person?
         responses:
           - target: Evet, salata dahil.
             meaning: Yes, salad included.
-          - target: Mezeler ayrı.
-            meaning: Meze are extra.
+          - target: Kişi başı, mezeler ayrı.
+            meaning: Per person; meze are extra.
       clean-two-sea-bass:
         target: İki levrek temizler misiniz?
         english: Would you clean two sea bass?
@@ -211,10 +211,10 @@ venues:
     scenario: beach
     position: [36.663, 29.108]
     matchRadiusM: 600
-    note: This breezy beach is known for sunsets. Turtles nest here in summer.
+    note: This breezy beach is known for sunsets; say its name “chah-LUHSH”. Turtles nest here in summer, so keep parasols away from the cages and leave the sand dark at night. Ask for the “dolmuş tekne” to return to Fethiye by water.
     phrases:
       wheres-water-taxi-fethiye:
-        target: Fethiye’ye dolmuş tekne nereden?
+        target: Fethiye’ye dolmuş tekne nereden kalkıyor?
         english: Where’s the water taxi to Fethiye?
         responses:
           - target: Kanaldaki iskeleden.
@@ -227,22 +227,22 @@ venues:
         responses:
           - target: Evet, yaklaşmayın.
             meaning: Yes, keep away.
-          - target: Şemsiye dikmeyin.
-            meaning: Don’t plant a parasol.
+          - target: Evet, yakınına şemsiye dikmeyin.
+            meaning: Yes; don’t put a parasol near them.
       sovalye-island-opposite:
         target: Karşıdaki Şövalye Adası mı?
         english: Is that Şövalye Island opposite?
         responses:
-          - target: Evet, evleri olan.
+          - target: Evet, üstünde evler olan.
             meaning: Yes, the one with houses.
-          - target: Soldaki o.
-            meaning: It’s the one on the left.
+          - target: Hayır, o daha solda.
+            meaning: No, that’s further left.
       which-end-has-kitesurfing:
-        target: Uçurtma sörfü hangi uçta?
-        english: Which end has kitesurfing?
+        target: Uçurtma sörfü nerede yapılıyor?
+        english: Where’s the kitesurfing?
         responses:
-          - target: Kuzey ucunda.
-            meaning: The north end.
+          - target: Plajın kuzey ucunda.
+            meaning: At the north end of the beach.
           - target: Epey ileride.
             meaning: A good way along.
   saklikent-gorge:
@@ -268,8 +268,8 @@ venues:
         responses:
           - target: Kaç numara?
             meaning: What size?
-          - target: Girişten önce.
-            meaning: Before the entrance.
+          - target: Evet, girişteki dükkânlarda.
+            meaning: Yes, at the shops by the entrance.
       any-flood-risk-today:
         target: Bugün sel tehlikesi var mı?
         english: Any flood risk today?
@@ -284,31 +284,31 @@ venues:
         responses:
           - target: Takın, taş düşebilir.
             meaning: Wear one; stones can fall.
-          - target: Şuradan alın.
-            meaning: Get one there.
+          - target: Evet, şuradan alabilirsiniz.
+            meaning: Yes, you can get one there.
   paspatur:
     name: Paspatur
     scenario: bazaar
     position: [36.6212, 29.1085]
     matchRadiusM: 130
-    note: The old town’s shaded lanes sell textiles and spices. Most branded goods are copies.
+    note: The old town’s shaded lanes sell textiles and spices, and most branded goods are copies. A smiling “Sadece bakıyorum”, just looking, satisfies most callers. Ask whether a price is in lira or pounds before you bargain.
     phrases:
       wheres-umbrella-street:
         target: Şemsiyeli sokak nerede?
         english: Where’s the umbrella street?
         responses:
-          - target: İlk soldan.
-            meaning: First left.
+          - target: İlk sokaktan sola dönün.
+            meaning: Take the first left.
           - target: Çarşının ortasında.
             meaning: In the middle of the bazaar.
       pine-honey-local:
-        target: Çam balı buranın mı?
+        target: Çam balı bu yörenin mi?
         english: Is the pine honey local?
         responses:
           - target: Evet, Muğla balı.
             meaning: Yes, Muğla honey.
-          - target: Bir kaşık tadın.
-            meaning: Taste a spoonful.
+          - target: Tabii, bir kaşık tadın.
+            meaning: Of course; taste a spoonful.
       which-way-duck-pond:
         target: Ördekli havuz ne tarafta?
         english: Which way is the duck pond?

@@ -10,32 +10,32 @@ venues:
     kind: Rock churches
     position: [38.64, 34.8453]
     matchRadiusM: 300
-    note: Painted churches are cut into this monastic valley. Photography is restricted inside them.
+    note: Painted churches are cut into this monastic valley. Wait your turn at the small doorways, and put your camera away where the guards ask. Keep your ticket for Tokalı Kilise, which is outside the gate and down the road.
     phrases:
       dark-church-separate-ticket:
-        target: Karanlık Kilise ayrı bilet mi?
+        target: Karanlık Kilise için ayrı bilet gerekiyor mu?
         english: Is the Dark Church a separate ticket?
         responses:
-          - target: Evet, kapısında alın.
+          - target: Evet, kapısından alabilirsiniz.
             meaning: Yes, buy it at its door.
-          - target: Ayrı ama değer.
-            meaning: Yes, but worth it.
+          - target: Gerekiyor ama görmeye değer.
+            meaning: Yes, but it’s worth seeing.
       wheres-buckle-church:
         target: Tokalı Kilise nerede?
         english: Where’s the Buckle Church?
         responses:
           - target: Dışarıda, aşağıda.
             meaning: Outside, downhill.
-          - target: Biletinizi atmayın.
-            meaning: Keep your ticket.
+          - target: Çıkıştan sonra, biletinizi atmayın.
+            meaning: Past the exit; keep your ticket.
       which-snake-church:
         target: Yılanlı Kilise hangisi?
         english: Which is the Snake Church?
         responses:
           - target: Bir sonraki.
             meaning: The next one.
-          - target: Sıra olan yer.
-            meaning: Where the queue is.
+          - target: Önünde sıra olan.
+            meaning: The one with the queue outside.
       where-did-monks-eat:
         target: Keşişler nerede yemek yerdi?
         english: Where did the monks eat?
@@ -51,7 +51,7 @@ venues:
     kind: Castle
     position: [38.6303, 34.8053]
     matchRadiusM: 130
-    note: Tunnels and open steps climb this rock. The summit is windy, with steep drops.
+    note: Tunnels and open steps climb this rock, which locals simply call “Kale”. Buy your ticket at the foot, and give way on the narrow stairs. The summit is windy, with steep drops, so hold on to hats and children.
     phrases:
       how-many-steps-up:
         target: Kayanın tepesine kaç basamak var?
@@ -75,16 +75,16 @@ venues:
         responses:
           - target: Her yerde yok.
             meaning: Not everywhere.
-          - target: Kenara gitmeyin.
-            meaning: Keep from the edge.
+          - target: Pek yok, kenara yaklaşmayın.
+            meaning: Not many; keep away from the edge.
       did-people-live-these:
-        target: Bu odalarda insan yaşadı mı?
+        target: Bu odalarda insanlar yaşamış mı?
         english: Did people live in these chambers?
         responses:
           - target: Evet, yüzyıllarca.
             meaning: Yes, for centuries.
-          - target: Bazıları depoydu.
-            meaning: Some were stores.
+          - target: Evet, bazıları da depoymuş.
+            meaning: Yes, and some were storerooms.
   derinkuyu-underground-city:
     name: Derinkuyu Underground City
     localName: Derinkuyu Yeraltı Şehri
@@ -100,8 +100,8 @@ venues:
         responses:
           - target: Sekiz kat.
             meaning: Eight.
-          - target: İstediğiniz yerden dönün.
-            meaning: Turn back where you like.
+          - target: Epey derin ama yarıda dönebilirsiniz.
+            meaning: It’s quite deep, but you can turn back halfway.
       tunnels-very-narrow:
         target: Tüneller çok dar mı?
         english: Are the tunnels very narrow?
@@ -119,13 +119,13 @@ venues:
           - target: Şu kuyudan.
             meaning: Through that well.
       round-stone-door:
-        target: Bu yuvarlak taş kapı mı?
+        target: Bu yuvarlak taş bir kapı mı?
         english: Is this round stone a door?
         responses:
           - target: Evet, içeriden kapanır.
             meaning: Yes, it shuts from inside.
-          - target: Düşmana karşı.
-            meaning: Against enemies.
+          - target: Evet, düşman gelince kapatırlarmış.
+            meaning: Yes, they shut it when enemies came.
   kaymakli-underground-city:
     name: Kaymaklı Underground City
     localName: Kaymaklı Yeraltı Şehri
@@ -139,10 +139,10 @@ venues:
         target: Mavi oklar çıkışa mı gidiyor?
         english: Do the blue arrows lead out?
         responses:
-          - target: Evet, kırmızı aşağı.
-            meaning: Yes; red goes down.
-          - target: Onları takip edin.
-            meaning: Follow them.
+          - target: Evet, kırmızılar aşağı iniyor.
+            meaning: Yes; the red ones lead down.
+          - target: Evet, mavileri takip edin.
+            meaning: Yes, follow the blue ones.
       where-did-they-make:
         target: Şarabı nerede yaparlardı?
         english: Where did they make wine?
@@ -157,8 +157,8 @@ venues:
         responses:
           - target: Evet, hayvanlar için.
             meaning: Yes, for animals.
-          - target: Bu bölüm öyle.
-            meaning: This part was.
+          - target: Evet, bu bölüm ahırmış.
+            meaning: Yes, this part was.
       guide-essential-underground:
         target: Yer altında rehber şart mı?
         english: Is a guide essential underground?
@@ -174,7 +174,7 @@ venues:
     kind: Cave village
     position: [38.6686, 34.864]
     matchRadiusM: 350
-    note: Villagers lived in these caves until the 1950s. Respect the rockfall barriers.
+    note: Villagers lived in these caves until the 1950s. Ask at the gate which of the three valleys are open, and whether the ticket also covers Paşabağ. Respect the rockfall barriers, however inviting a cave looks.
     phrases:
       all-three-valleys-open:
         target: Üç vadi de açık mı?
@@ -185,21 +185,21 @@ venues:
           - target: Biri kapalı.
             meaning: One’s closed.
       wheres-rock-mosque:
-        target: Kaya cami nerede?
-        english: Where’s the rock mosque?
+        target: Kayaya oyulmuş cami nerede?
+        english: Where’s the rock-cut mosque?
         responses:
           - target: Sağdaki vadide.
             meaning: In the right-hand valley.
-          - target: Minareye bakın.
-            meaning: Look for the minaret.
+          - target: Şu küçük minarenin olduğu yerde.
+            meaning: Where that little minaret is.
       why-did-villagers-move:
         target: Köylüler neden taşındı?
         english: Why did the villagers move?
         responses:
           - target: Kayalar düşüyordu.
             meaning: Rocks were falling.
-          - target: Tehlikeli oldu.
-            meaning: It became dangerous.
+          - target: Burada yaşamak tehlikeli hale geldi.
+            meaning: It became dangerous to live here.
       which-way-old-mill:
         target: Eski değirmen ne tarafta?
         english: Which way is the old mill?
@@ -246,8 +246,8 @@ venues:
         responses:
           - target: Üstteki taş daha sert.
             meaning: The top rock is harder.
-          - target: Yağmur ve rüzgârla.
-            meaning: By rain and wind.
+          - target: Yağmur ve rüzgâr aşındırmış.
+            meaning: Rain and wind wore the rock away.
   goreme-bus-station:
     name: Göreme Bus Station
     localName: Göreme Otogarı
@@ -258,7 +258,7 @@ venues:
       than Nevşehir.
     phrases:
       avanos-minibus-go-from:
-        target: Avanos dolmuşu buradan mı?
+        target: Avanos dolmuşu buradan mı kalkıyor?
         english: Does the Avanos minibus go from here?
         responses:
           - target: Evet, saat başı.
@@ -269,8 +269,8 @@ venues:
         target: Derinkuyu’ya nasıl giderim?
         english: How do I get to Derinkuyu?
         responses:
-          - target: Önce Nevşehir’e.
-            meaning: First to Nevşehir.
+          - target: Önce Nevşehir’e gidin, oradan dolmuş var.
+            meaning: Go to Nevşehir first; there’s a minibus from there.
           - target: Direkt araç yok.
             meaning: There’s no direct bus.
       balloons-fly-tomorrow:
@@ -287,8 +287,8 @@ venues:
         responses:
           - target: Alır, otelin adı ne?
             meaning: Yes; which hotel?
-          - target: Bir gün önce yazılın.
-            meaning: Book a day ahead.
+          - target: Alır ama bir gün önceden yer ayırtın.
+            meaning: Yes, but book a day ahead.
   pigeon-valley:
     name: Pigeon Valley
     localName: Güvercinlik Vadisi
@@ -305,7 +305,7 @@ venues:
         responses:
           - target: Şuradan aşağı.
             meaning: Down there.
-          - target: Bugün çamur, inmeyin.
+          - target: Bugün yol çamurlu, inmeyin.
             meaning: It’s muddy today; don’t.
       why-did-they-keep:
         target: Neden güvercin beslerlerdi?
@@ -313,13 +313,13 @@ venues:
         responses:
           - target: Gübresi için.
             meaning: For the manure.
-          - target: Bağlara iyi gelir.
-            meaning: It’s good for the vines.
+          - target: Gübresini bağlarda kullanırlardı.
+            meaning: They used the droppings on the vines.
       wheres-tree-blue-beads:
         target: Nazar boncuklu ağaç nerede?
         english: Where’s the tree of blue beads?
         responses:
-          - target: Seyir yerinde.
+          - target: Seyir terasında.
             meaning: At the viewpoint.
           - target: Yolun kenarında.
             meaning: By the road.
@@ -338,7 +338,7 @@ venues:
     kind: Valley
     position: [38.66, 34.82]
     matchRadiusM: 500
-    note: Tall rock pillars stand below a dawn viewpoint. The valley floor has a separate approach.
+    note: Tall rock pillars stand below a dawn viewpoint, and the valley floor has a separate approach. Tell your driver “seyir tepesi” for the view or “vadinin içi” to walk. The swings belong to the cafés, so ask before posing on one.
     phrases:
       when-balloons-pass-here:
         target: Balonlar buradan kaçta geçer?
@@ -352,13 +352,13 @@ venues:
         target: Vadinin içine nereden inilir?
         english: Where’s the way into the valley?
         responses:
-          - target: Giriş aşağı yolda.
+          - target: Aşağıdaki yoldan.
             meaning: From the lower road.
           - target: Buradan iniş yok.
             meaning: No way down here.
       photo-swing-charged:
-        target: Salıncakta fotoğraf ücretli mi?
-        english: Is a photo on the swing charged?
+        target: Salıncakta fotoğraf çekmek ücretli mi?
+        english: Is there a charge for photos on the swing?
         responses:
           - target: Çay alana bedava.
             meaning: Free if you buy tea.
@@ -370,8 +370,8 @@ venues:
         responses:
           - target: Evet, iki saatte.
             meaning: Yes, in two hours.
-          - target: Sonu biraz dik.
-            meaning: The end’s a bit steep.
+          - target: Çıkar ama sonu biraz dik.
+            meaning: It does, but the end’s a bit steep.
   devrent-valley:
     name: Devrent Valley
     localName: Devrent Vadisi
@@ -379,7 +379,7 @@ venues:
     kind: Valley
     position: [38.6718, 34.8853]
     matchRadiusM: 300
-    note: The rocks beside this road resemble animals. Watch for coaches as you cross.
+    note: The rocks beside this road resemble animals, and drivers also know it as “Hayal Vadisi”. Ask yours to wait, as little else passes. Watch for coaches as you cross to the camel rock, and do not climb its fence.
     phrases:
       which-rock-camel:
         target: Deve şeklindeki kaya hangisi?
@@ -387,8 +387,8 @@ venues:
         responses:
           - target: Yolun yanındaki.
             meaning: The one by the road.
-          - target: Buradan daha iyi görünür.
-            meaning: It shows better from here.
+          - target: Şuradaki, buradan daha iyi görünür.
+            meaning: That one; you can see it better from here.
       what-other-shapes:
         target: Başka hangi şekiller var?
         english: What other shapes are there?
@@ -401,17 +401,17 @@ venues:
         target: Kayaların arasında yürünür mü?
         english: Can you walk among the rocks?
         responses:
-          - target: Patikadan gidin.
-            meaning: Keep to the path.
-          - target: Dikkat, kayıyor.
-            meaning: Careful, it’s slippery.
+          - target: Yürünür ama patikadan ayrılmayın.
+            meaning: You can, but keep to the path.
+          - target: Yürünür ama zemin kaygan.
+            meaning: You can, but the ground’s slippery.
       urgup-minibus-stop-here:
         target: Ürgüp dolmuşu burada durur mu?
         english: Does the Ürgüp minibus stop here?
         responses:
-          - target: El kaldırın.
-            meaning: Put your hand up.
-          - target: Az geçer, taksi çağırın.
+          - target: El kaldırırsanız durur.
+            meaning: It will if you put your hand up.
+          - target: Seyrek geçer, taksi çağırın.
             meaning: Few pass; call a taxi.
   ortahisar-castle:
     name: Ortahisar Castle
@@ -419,7 +419,7 @@ venues:
     scenario: museum
     kind: Castle
     position: [38.6203, 34.8645]
-    note: A hollowed crag towers over a quiet village. The climb uses steep metal steps.
+    note: A hollowed crag towers over a quiet village. Ask at the ticket booth how high you may go, as the top is sometimes shut. The metal steps are steep and narrow, so keep both hands free and let people down first.
     phrases:
       top-castle-open:
         target: Kalenin tepesi açık mı?
@@ -428,15 +428,15 @@ venues:
           - target: Sadece terasa kadar.
             meaning: Only as far as the terrace.
           - target: Rüzgâr yoksa açık.
-            meaning: If there’s no wind.
+            meaning: It is if there’s no wind.
       iron-steps-all-right:
         target: Demir merdiven çocuklara uygun mu?
         english: Are the iron steps all right for children?
         responses:
           - target: Küçükler için zor.
             meaning: Hard for little ones.
-          - target: Elini bırakmayın.
-            meaning: Keep hold of their hand.
+          - target: Uygun ama ellerini bırakmayın.
+            meaning: Yes, but keep hold of their hands.
       where-lemon-storage-caves:
         target: Limon depoları nerede?
         english: Where are the lemon storage caves?
@@ -459,8 +459,7 @@ venues:
     scenario: museum
     position: [38.714, 34.831]
     matchRadiusM: 130
-    note: This ceramics museum is carved underground in Avanos. Watching the potters carries no duty to
-      buy.
+    note: This ceramics museum is carved underground in Avanos, and the visit ends in workshops and a showroom. Watching the potters carries no duty to buy. To try the “çark”, the wheel, speak up during the demonstration.
     phrases:
       try-making-pot:
         target: Çömlek yapmayı deneyebilir miyim?
@@ -468,32 +467,32 @@ venues:
         responses:
           - target: Önlüğü giyin.
             meaning: Put on the apron.
-          - target: Gruptan sonra.
-            meaning: After the group.
+          - target: Tabii, bu gruptan sonra.
+            meaning: Sure, after this group.
       clay-come-from-river:
         target: Çamur nehirden mi geliyor?
         english: Does the clay come from the river?
         responses:
-          - target: Kırmızı olan, evet.
-            meaning: The red one does.
-          - target: Beyazı dağdan.
-            meaning: The white’s from the hills.
+          - target: Kırmızısı Kızılırmak’tan geliyor.
+            meaning: The red clay comes from the Kızılırmak.
+          - target: Hepsi değil, beyazı dağdan.
+            meaning: Not all of it; the white’s from the hills.
       whats-ring-shaped-jug:
         target: Ortası delik testi ne için?
         english: What’s the ring-shaped jug for?
         responses:
           - target: Şarap için.
             meaning: For wine.
-          - target: Hitit modeli.
-            meaning: It’s a Hittite design.
+          - target: Hitit tarzı şarap testisi.
+            meaning: It’s a Hittite-style wine jug.
       how-deep-museum:
         target: Müze ne kadar derinde?
         english: How deep is the museum?
         responses:
           - target: Yirmi metre kadar.
             meaning: About twenty metres.
-          - target: Aşağısı serin.
-            meaning: It’s cool down there.
+          - target: Epey derinde, aşağısı serindir.
+            meaning: Quite deep; it’s cool down there.
   dibek:
     name: Dibek
     scenario: restaurant
@@ -507,14 +506,14 @@ venues:
         responses:
           - target: Kuzu mu, tavuk mu?
             meaning: Lamb or chicken?
-          - target: Bugün için geç.
+          - target: Bugün için geç kaldınız.
             meaning: It’s too late for today.
       may-break-pot:
         target: Testiyi ben kırabilir miyim?
         english: May I break the pot?
         responses:
-          - target: Tam buraya vurun.
-            meaning: Hit it right here.
+          - target: Tabii, tam buraya vurun.
+            meaning: Of course; hit it right here.
           - target: Çok sıcak, ben yapayım.
             meaning: It’s very hot; let me.
       sit-floor-table:
@@ -523,16 +522,16 @@ venues:
         responses:
           - target: Evet, minderde.
             meaning: Yes, on cushions.
-          - target: Normal masa da var.
-            meaning: There are ordinary tables too.
+          - target: Evet ama isterseniz normal masa da var.
+            meaning: Yes, but there are ordinary tables if you prefer.
       homemade-dumplings:
-        target: Ev mantısı alayım.
+        target: Ev yapımı mantı alayım.
         english: I’ll have the homemade dumplings.
         responses:
           - target: Sarımsaklı mı?
             meaning: With garlic?
-          - target: Yoğurtlu geliyor.
-            meaning: They come with yoghurt.
+          - target: Üstüne yoğurt olsun mu?
+            meaning: With yoghurt on top?
   museum-hotel:
     name: Museum Hotel
     scenario: hotel
@@ -541,7 +540,7 @@ venues:
       needs.
     phrases:
       room-real-cave:
-        target: Odam gerçek mağara mı?
+        target: Odam gerçek bir mağara odası mı?
         english: Is my room a real cave?
         responses:
           - target: Evet, kayaya oyma.
@@ -552,10 +551,10 @@ venues:
         target: Balonlar havuzdan görünür mü?
         english: Are the balloons visible from the pool?
         responses:
-          - target: Evet, tam karşıda uçar.
-            meaning: Yes, they fly right opposite.
-          - target: Hava uygunsa.
-            meaning: Weather permitting.
+          - target: Evet, tam karşıdan kalkıyorlar.
+            meaning: Yes, they take off right opposite.
+          - target: Hava uygunsa görürsünüz.
+            meaning: You’ll see them, weather permitting.
       when-balloon-firm-collect:
         target: Balon firması bizi kaçta alacak?
         english: When will the balloon firm collect us?
@@ -568,8 +567,8 @@ venues:
         target: Odadaki antikalar gerçek mi?
         english: Are the antiques in the room real?
         responses:
-          - target: Hepsi kayıtlı.
-            meaning: They’re all registered.
+          - target: Evet, hepsi müzeye kayıtlı.
+            meaning: Yes, they’re all registered with the museum.
           - target: Evet, lütfen dikkat edin.
             meaning: Yes, please take care.
   nevsehir-kapadokya-airport:
@@ -594,8 +593,8 @@ venues:
         responses:
           - target: Fiyatlar tabelada.
             meaning: Fares are on the board.
-          - target: Servis daha ucuz.
-            meaning: The shuttle’s cheaper.
+          - target: Epey tutar, servis daha ucuz.
+            meaning: Quite a lot; the shuttle’s cheaper.
       carry-pottery-cabin:
         target: Çömleği kabinde taşıyabilir miyim?
         english: Can I carry pottery in the cabin?
@@ -605,7 +604,7 @@ venues:
           - target: Kutuyu göreyim.
             meaning: Let me see the box.
       another-flight-from-kayseri:
-        target: Kayseri’den başka uçak var mı?
+        target: Kayseri’den kalkan başka uçak var mı?
         english: Is there another flight from Kayseri?
         responses:
           - target: Akşam bir tane var.

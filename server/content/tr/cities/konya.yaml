@@ -34,14 +34,14 @@ venues:
         responses:
           - target: Evet, avlunun çevresinde.
             meaning: Yes, round the courtyard.
-          - target: Mutfağı da görün.
-            meaning: See the kitchen too.
+          - target: Gezilir, mutfağı da mutlaka görün.
+            meaning: You can; be sure to see the kitchen too.
       need-shoe-covers-tomb:
         target: Türbe için galoş gerekli mi?
         english: Do I need shoe covers for the tomb?
         responses:
-          - target: Kapıdan alın.
-            meaning: Take some at the door.
+          - target: Evet, kapıdan alın.
+            meaning: Yes, take some at the door.
           - target: Bugün gerek yok.
             meaning: Not today.
   mevlana-cultural-centre:
@@ -67,16 +67,16 @@ venues:
         responses:
           - target: Lütfen sonunu bekleyin.
             meaning: Please wait for the end.
-          - target: Kapıya yakın oturun.
-            meaning: Sit near the door.
+          - target: Çıkacaksanız kapıya yakın oturun.
+            meaning: If you’ll be leaving, sit near the door.
       why-dervishs-hand-raised:
         target: Semazenin eli neden yukarıda?
         english: Why is the dervish’s hand raised?
         responses:
-          - target: Allah’tan alır, halka verir.
+          - target: Hak’tan alır, halka verir.
             meaning: He receives from God and gives to people.
-          - target: Başta anlatılacak.
-            meaning: It’s explained at the start.
+          - target: Törenden önce anlatacaklar.
+            meaning: They’ll explain before the ceremony.
       any-tickets-december-ceremonies:
         target: Aralık törenlerine bilet var mı?
         english: Any tickets for the December ceremonies?
@@ -92,8 +92,16 @@ venues:
     kind: Mosque
     position: [37.8735, 32.4927]
     matchRadiusM: 100
-    note: The Seljuk royal mosque stands on the central mound. Its columns came from older buildings.
+    note: The Seljuk royal mosque stands on the central mound; ask for “Alaeddin Tepesi” and walk up through the park. Konya is devout, so cover arms and legs. People pause to pray at the sultans’ tombs in the courtyard; give them room.
     phrases:
+      step-free-way-up:
+        target: Tepeye merdivensiz çıkan yol var mı?
+        english: Is there a way up the mound without steps?
+        responses:
+          - target: Var, öbür taraftan dolaşın.
+            meaning: Yes, go round the other side.
+          - target: Var ama biraz yokuş.
+            meaning: Yes, but it’s a bit of a slope.
       where-seljuk-sultans-buried:
         target: Selçuklu sultanları nerede yatıyor?
         english: Where are the Seljuk sultans buried?
@@ -108,8 +116,8 @@ venues:
         responses:
           - target: Eski yapılardan alınmış.
             meaning: They’re from older buildings.
-          - target: Çoğu Bizans.
-            meaning: Most are Byzantine.
+          - target: Çoğu Bizans yapılarından getirilmiş.
+            meaning: Most were brought from Byzantine buildings.
       pulpit-ebony:
         target: Minber abanoz mu?
         english: Is the pulpit ebony?
@@ -122,25 +130,33 @@ venues:
         target: Sarayın kalıntısı nerede?
         english: Where are the palace remains?
         responses:
-          - target: Tepenin altında.
+          - target: Tepenin eteğinde.
             meaning: At the foot of the hill.
-          - target: Kuzeye inin.
-            meaning: Go down the north side.
+          - target: Tepenin kuzey tarafında.
+            meaning: On the north side of the hill.
   karatay-madrasa:
     name: Karatay Madrasa
     localName: Karatay Medresesi
     scenario: museum
     position: [37.8749, 32.4929]
-    note: This Seljuk college is now a tile museum. Look up at the starry dome.
+    note: This Seljuk college is now a tile museum, across the road from the Alaeddin mound. Ask for “Karatay Müzesi”, since Karatay is also a whole district. Mind the pool in the floor as you look up at the starry dome.
     phrases:
+      photograph-dome:
+        target: Kubbedeki çinilerin fotoğrafını çekebilir miyim?
+        english: May I photograph the tiles in the dome?
+        responses:
+          - target: Çekebilirsiniz ama flaşsız.
+            meaning: You may, but without flash.
+          - target: Tabii, yalnız havuza dikkat edin.
+            meaning: Of course, just mind the pool.
       where-kubadabad-tiles:
         target: Kubadabad çinileri nerede?
         english: Where are the Kubadabad tiles?
         responses:
           - target: Yan odada, vitrinde.
             meaning: In cases in the side room.
-          - target: Yıldız şeklinde olanlar.
-            meaning: They’re the star-shaped ones.
+          - target: Şu yıldız şeklinde olanlar.
+            meaning: They’re those star-shaped ones.
       looking-double-headed-eagle:
         target: Çift başlı kartalı arıyorum.
         english: I’m looking for the double-headed eagle.
@@ -150,11 +166,11 @@ venues:
           - target: Ortadaki vitrinde.
             meaning: In the middle case.
       domes-pattern-sky:
-        target: Kubbedeki desen gökyüzü mü?
-        english: Is the dome’s pattern the sky?
+        target: Kubbedeki desen gökyüzünü mü anlatıyor?
+        english: Does the dome’s pattern represent the sky?
         responses:
-          - target: Evet, yıldızlar.
-            meaning: Yes, stars.
+          - target: Evet, yıldızları temsil ediyor.
+            meaning: Yes, it stands for the stars.
           - target: Öyle yorumlanır.
             meaning: That’s how it’s read.
       what-was-taught-here:
@@ -171,7 +187,7 @@ venues:
     kind: Village
     position: [37.9275, 32.418]
     matchRadiusM: 400
-    note: This old Greek and Turkish village lies in a dry valley. Konya families come for weekend breakfast.
+    note: This old Greek and Turkish village is where Konya families come for weekend breakfast. Ask for “serpme kahvaltı”, the shared spread, which is charged per person. Check the last bus back, and keep out of the crumbling caves.
     phrases:
       wheres-st-helenas-church:
         target: Aya Elenia Kilisesi nerede?
@@ -185,18 +201,18 @@ venues:
         target: Yamaçtaki mağaralara çıkılır mı?
         english: Can you climb to the hillside caves?
         responses:
-          - target: Bazılarına.
-            meaning: Some of them.
-          - target: Dikkat, taş düşüyor.
-            meaning: Careful, rocks fall.
+          - target: Bazılarına çıkılır.
+            meaning: You can to some of them.
+          - target: Çıkmayın, taş düşebilir.
+            meaning: Don’t; rocks may fall.
       time-museum-hill:
         target: Zaman Müzesi tepede mi?
         english: Is the Time Museum on the hill?
         responses:
           - target: Evet, küçük şapelde.
             meaning: Yes, in the little chapel.
-          - target: Kiliseden yukarı.
-            meaning: Up from the church.
+          - target: Evet, kiliseden yukarı çıkın.
+            meaning: Yes, go up from the church.
       where-sille-candles-made:
         target: Sille mumu nerede yapılıyor?
         english: Where are Sille candles made?
@@ -213,14 +229,22 @@ venues:
     matchRadiusM: 400
     note: This Neolithic town is about nine thousand years old. Arrange your return transport first.
     phrases:
+      transport-to-konya:
+        target: Buradan Konya’ya nasıl dönebilirim?
+        english: How can I get back to Konya from here?
+        responses:
+          - target: Taksiyle Çumra’ya gidin, oradan otobüs var.
+            meaning: Take a taxi to Çumra; there’s a bus from there.
+          - target: Buradan araç zor bulunur, taksi çağıralım.
+            meaning: Transport’s scarce here; let’s call a taxi.
       were-houses-entered-from:
         target: Evlere çatıdan mı girilirdi?
         english: Were the houses entered from the roof?
         responses:
           - target: Evet, merdivenle.
             meaning: Yes, by ladder.
-          - target: Sokak yoktu.
-            meaning: There were no streets.
+          - target: Evet, çünkü sokak yoktu.
+            meaning: Yes, because there were no streets.
       may-enter-replica-house:
         target: Örnek eve girebilir miyim?
         english: May I enter the replica house?
@@ -235,14 +259,14 @@ venues:
         responses:
           - target: İkisi de açık.
             meaning: Both are.
-          - target: Sadece kuzey.
+          - target: Sadece kuzeydeki açık.
             meaning: Only the north one.
       where-did-they-bury:
         target: Ölüleri nereye gömerlerdi?
         english: Where did they bury their dead?
         responses:
-          - target: Evin tabanına.
-            meaning: Under the house floor.
+          - target: Evlerin tabanının altına.
+            meaning: Under the floors of the houses.
           - target: Şu çukurlara.
             meaning: In those pits.
   konya-station:
@@ -251,10 +275,10 @@ venues:
     scenario: train_station
     position: [37.8655, 32.476]
     matchRadiusM: 180
-    note: Konya has this central station and another at Selçuklu. Check which is on your ticket.
+    note: Konya has this central station and another at Selçuklu. Check which is on your ticket, and tell the taxi driver “Konya Garı” or “Selçuklu Garı”. Have your passport ready for the high-speed ticket check.
     phrases:
       train-from-here-or:
-        target: Trenim buradan mı, Selçuklu’dan mı?
+        target: Trenim buradan mı kalkıyor, Selçuklu’dan mı?
         english: Is my train from here or Selçuklu?
         responses:
           - target: İkisinde de durur.
@@ -267,15 +291,15 @@ venues:
         responses:
           - target: Caddeden geçenler.
             meaning: Those on the main road.
-          - target: Taksiyle on dakika.
-            meaning: It’s ten minutes by taxi.
+          - target: Dolmuş beklemeyin, taksiyle on dakika.
+            meaning: Don’t wait for one; it’s ten minutes by taxi.
       any-ankara-train-after:
         target: Semadan sonra Ankara treni var mı?
         english: Any Ankara train after the ceremony?
         responses:
           - target: Son tren dokuzda.
             meaning: The last is at nine.
-          - target: Yetişmez, sabah gidin.
+          - target: Yetişemezsiniz, sabah gidin.
             meaning: You won’t make it; go in the morning.
       fast-train-karaman:
         target: Karaman’a hızlı tren var mı?

@@ -10,16 +10,16 @@ venues:
     kind: Natural site
     position: [37.9215, 29.1235]
     matchRadiusM: 350
-    note: You must cross the white terraces barefoot. Bring a bag for shoes, and sunglasses.
+    note: You must cross the white terraces barefoot, so bring a bag for shoes, and sunglasses. Paddle only in the pools beside the path. A guard’s whistle means that you have strayed onto a protected part; step back at once.
     phrases:
       walk-terraces-socks:
-        target: Travertende çorapla yürünür mü?
+        target: Travertenlerde çorapla yürünür mü?
         english: Can you walk the terraces in socks?
         responses:
-          - target: Çıplak ayak daha iyi.
-            meaning: Barefoot is better.
-          - target: Ayakkabı kesin yasak.
-            meaning: Shoes are strictly banned.
+          - target: Çorap kayar, çıplak ayakla yürüyün.
+            meaning: Socks slip; walk barefoot.
+          - target: Çorap olur ama ayakkabı kesinlikle yasak.
+            meaning: Socks are fine, but shoes are strictly banned.
       which-pools-may-enter:
         target: Hangi havuzlara girebilirim?
         english: Which pools may I enter?
@@ -34,23 +34,23 @@ venues:
         responses:
           - target: Su sırayla veriliyor.
             meaning: The water’s rotated.
-          - target: Beyaz kalsın diye.
-            meaning: To keep them white.
+          - target: Yosun tutmasın diye kurutuyorlar.
+            meaning: They dry them out to stop algae growing.
       walk-down-village-here:
         target: Köye buradan inebilir miyim?
         english: Can I walk down to the village here?
         responses:
           - target: Evet, yarım saat.
             meaning: Yes, half an hour.
-          - target: Dikkat, kaygan.
-            meaning: Careful, it’s slippery.
+          - target: İnebilirsiniz ama dikkat edin, kaygan.
+            meaning: You can, but take care; it’s slippery.
   hierapolis:
     name: Hierapolis
     scenario: museum
     kind: Ancient city
     position: [37.9268, 29.1285]
     matchRadiusM: 500
-    note: A Roman spa city spreads above the terraces. Distances are long and shadeless.
+    note: A Roman spa city spreads above the terraces, on the same ticket. Tell your driver “güney kapısı” or “kuzey kapısı”, the south or north gate, as they are far apart. Carry water, and do not climb on the tombs.
     phrases:
       buggy-up-theatre:
         target: Tiyatroya çıkan araç var mı?
@@ -66,18 +66,18 @@ venues:
         responses:
           - target: Tapınağın yanında.
             meaning: Beside the temple.
-          - target: Yaklaşmayın, gaz var.
-            meaning: Keep back; there’s gas.
+          - target: Şurada ama yaklaşmayın, gaz çıkıyor.
+            meaning: Over there, but keep back; it gives off gas.
       which-gate-necropolis:
-        target: Büyük mezarlık hangi kapıda?
-        english: Which gate is the necropolis at?
+        target: Nekropol hangi kapının yakınında?
+        english: Which gate is the necropolis near?
         responses:
-          - target: Kuzey kapısında.
-            meaning: The north gate.
-          - target: İki kilometre ileride.
-            meaning: Two kilometres on.
+          - target: Kuzey kapısının yakınında.
+            meaning: Near the north gate.
+          - target: Kuzey kapısı, iki kilometre ileride.
+            meaning: The north gate, two kilometres on.
       st-philips-tomb-far:
-        target: Aziz Filip’in mezarı uzak mı?
+        target: Aziz Filipus’un mezarı uzak mı?
         english: Is St Philip’s tomb far?
         responses:
           - target: Tepede, yirmi dakika.
@@ -89,7 +89,7 @@ venues:
     localName: Hierapolis Arkeoloji Müzesi
     scenario: museum
     position: [37.9248, 29.1238]
-    note: The museum occupies the Roman baths. Its vaulted halls are entered separately.
+    note: The museum occupies the Roman baths inside the main site. Put your shoes back on after the terraces, and ask at the door whether your ticket covers it. Each vaulted hall has its own entrance, so check that you have seen all three.
     phrases:
       was-building-baths:
         target: Bu bina hamam mıydı?
@@ -97,14 +97,14 @@ venues:
         responses:
           - target: Evet, Roma hamamı.
             meaning: Yes, Roman baths.
-          - target: Tavana bakın.
-            meaning: Look at the ceiling.
+          - target: Evet, tonozlardan belli oluyor.
+            meaning: Yes, you can tell from the vaults.
       which-hall-has-theatre:
         target: Tiyatro kabartmaları hangi salonda?
         english: Which hall has the theatre reliefs?
         responses:
-          - target: Son salon.
-            meaning: The last hall.
+          - target: En sondaki salonda.
+            meaning: In the very last hall.
           - target: Avludan geçin.
             meaning: Cross the courtyard.
       which-sarcophagus-from-laodicea:
@@ -119,10 +119,10 @@ venues:
         target: Antik havuz müzeye yakın mı?
         english: Is the Antique Pool near the museum?
         responses:
-          - target: Hemen arkasında.
-            meaning: Just behind.
-          - target: Yakın, açık mı sorun.
-            meaning: Yes; ask if it’s open.
+          - target: Evet, çok yakın.
+            meaning: Yes, very close.
+          - target: Yakın ama bugün kapalı olabilir.
+            meaning: Yes, but it may be closed today.
   laodicea:
     name: Laodicea
     localName: Laodikeia
@@ -130,16 +130,24 @@ venues:
     kind: Ancient city
     position: [37.8358, 29.1078]
     matchRadiusM: 600
-    note: One of the Seven Churches of Revelation is still being excavated. It is quieter than Hierapolis.
+    note: One of the Seven Churches of Revelation is still being excavated. Tell the Pamukkale minibus driver “Laodikya” as you board, and expect a shadeless walk from the road. Pilgrims sometimes pray in the church; pass quietly.
     phrases:
+      minibus-to-pamukkale:
+        target: Pamukkale minibüsüne nereden binebilirim?
+        english: Where can I catch the Pamukkale minibus?
+        responses:
+          - target: Ana yola inin, el kaldırın.
+            meaning: Go down to the main road and flag it down.
+          - target: Sapaktan geçiyor, on beş dakika yürürsünüz.
+            meaning: It passes the turning, a fifteen-minute walk away.
       church-mosaics-view:
-        target: Kilisenin mozaikleri açık mı?
+        target: Kilisenin mozaikleri görülebiliyor mu?
         english: Are the church mosaics on view?
         responses:
-          - target: Evet, cam yoldan.
+          - target: Evet, cam yürüyüş yolundan.
             meaning: Yes, from the glass walkway.
-          - target: Çatının altında.
-            meaning: Under the roof.
+          - target: Evet, şu çatının altında.
+            meaning: Yes, under that roof.
       syria-street:
         target: Suriye Caddesi bu mu?
         english: Is this Syria Street?
@@ -154,8 +162,8 @@ venues:
         responses:
           - target: Batıdaki.
             meaning: The western one.
-          - target: Öbürü harabe.
-            meaning: The other’s a ruin.
+          - target: Batı tiyatrosu, öbürü hâlâ harabe.
+            meaning: The west theatre; the other’s still a ruin.
       white-patch-pamukkale:
         target: Karşıdaki beyazlık Pamukkale mi?
         english: Is that white patch Pamukkale?
@@ -170,13 +178,13 @@ venues:
     scenario: metro_bus
     position: [37.7855, 29.0915]
     matchRadiusM: 180
-    note: Pamukkale minibuses leave from the lower level. The railway station is across the road.
+    note: Pamukkale minibuses leave from the lower level; ask for “Pamukkale minibüsü”, as a coach company is also called Pamukkale. Pay the driver, and ignore anyone offering hotels. The railway station is across the road.
     phrases:
       pamukkale-minibus-downstairs:
         target: Pamukkale minibüsü alt katta mı?
         english: Is the Pamukkale minibus downstairs?
         responses:
-          - target: Evet, yetmiş altıda.
+          - target: Evet, yetmiş altı numaralı peronda.
             meaning: Yes, at bay seventy-six.
           - target: Yürüyen merdivenle inin.
             meaning: Take the escalator down.
@@ -186,19 +194,19 @@ venues:
         responses:
           - target: Evet, son durak orası.
             meaning: Yes, that’s the last stop.
-          - target: Otelinizi söyleyin.
-            meaning: Tell me your hotel.
+          - target: Ediyor, oteliniz hangisi?
+            meaning: It does; which is your hotel?
       drop-laodicea-turning:
-        target: Laodikya yolunda indirir misiniz?
+        target: Laodikya sapağında indirir misiniz?
         english: Would you drop me at the Laodicea turning?
         responses:
           - target: Olur, sonra yürürsünüz.
             meaning: Yes, then you walk.
-          - target: Öne oturun.
-            meaning: Sit at the front.
+          - target: Tabii, öne oturun, söylerim.
+            meaning: Sure, sit at the front and I’ll tell you.
       leave-case-while-see:
-        target: Travertenleri gezerken bavul bırakabilir miyim?
-        english: Can I leave a case while I see the terraces?
+        target: Travertenleri gezerken bavulumu burada bırakabilir miyim?
+        english: Can I leave my case here while I see the terraces?
         responses:
           - target: Emanet aşağıda.
             meaning: Left luggage is downstairs.

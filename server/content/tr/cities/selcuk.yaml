@@ -10,7 +10,7 @@ venues:
     kind: Ancient city
     position: [37.9395, 27.341]
     matchRadiusM: 600
-    note: The ruins run downhill from the upper gate to the lower. The marble is slippery and shade scarce.
+    note: Ask for “Efes”. The ruins run downhill, so have a taxi leave you at the “üst kapı”, the upper gate, and walk out by the lower one. Ask about the Terrace Houses as you buy your ticket, and tread carefully on the polished marble.
     phrases:
       which-way-library-celsus:
         target: Celsus Kütüphanesi ne tarafta?
@@ -21,12 +21,12 @@ venues:
           - target: Tiyatrodan sonra.
             meaning: Past the theatre.
       terrace-houses-extra:
-        target: Yamaç Evler ayrı bilet mi?
-        english: Are the Terrace Houses extra?
+        target: Yamaç Evler için ayrı bilet gerekiyor mu?
+        english: Do the Terrace Houses need a separate ticket?
         responses:
-          - target: Evet, ayrı.
-            meaning: Yes, they are.
-          - target: Sizde dahil.
+          - target: Evet, oranın bileti ayrı.
+            meaning: Yes, they have their own ticket.
+          - target: Sizin biletinize dahil.
             meaning: Yours includes them.
       leave-by-lower-gate:
         target: Alt kapıdan çıkabilir miyim?
@@ -51,7 +51,7 @@ venues:
     kind: Shrine
     position: [37.9116, 27.334]
     matchRadiusM: 200
-    note: Christians and Muslims both visit this hillside chapel. Keep silent inside.
+    note: Christians and Muslims both visit this hillside chapel, known as “Meryem Ana”. Cover your shoulders, keep silent and take no photos inside. If you come by taxi, agree a fare that includes the wait.
     phrases:
       wheres-wishing-wall:
         target: Dilek duvarı nerede?
@@ -62,13 +62,13 @@ venues:
           - target: Çıkınca aşağıda.
             meaning: Below the exit.
       may-take-holy-water:
-        target: Kutsal sudan doldurabilir miyim?
+        target: Kutsal sudan biraz alabilir miyim?
         english: May I take some holy water?
         responses:
           - target: Şişeniz var mı?
             meaning: Have you a bottle?
-          - target: Musluklar aşağıda.
-            meaning: The taps are below.
+          - target: Tabii, çeşmeler aşağıda.
+            meaning: Of course; the fountains are below.
       did-mary-live-here:
         target: Meryem Ana burada mı yaşadı?
         english: Did Mary live here?
@@ -78,8 +78,8 @@ venues:
           - target: Son yıllarında, derler.
             meaning: In her last years, they say.
       find-taxi-back-down:
-        target: Dağdan dönüşe taksi bulunur mu?
-        english: Can I find a taxi back down?
+        target: Dönüşte burada taksi bulunur mu?
+        english: Can I find a taxi here for the way back?
         responses:
           - target: Zor, şoför beklesin.
             meaning: Unlikely; have your driver wait.
@@ -90,18 +90,26 @@ venues:
     localName: Efes Müzesi
     scenario: museum
     position: [37.9489, 27.3677]
-    note: The finds from Ephesus are shown in town. It makes a cool stop at midday.
+    note: The finds from Ephesus are shown in town, so say “Efes Müzesi, Selçuk’ta” or a driver may head for the ruins. Ask whether your site ticket includes it. Stay to the end of the route for the Artemis statues.
     phrases:
+      site-ticket-valid:
+        target: Efes antik kenti bileti burada geçiyor mu?
+        english: Is the Ephesus site ticket valid here?
+        responses:
+          - target: Hayır, müzenin bileti ayrı.
+            meaning: No, the museum has its own ticket.
+          - target: Kombine biletse geçiyor.
+            meaning: It is if it’s a combined ticket.
       where-artemis-statues:
         target: Artemis heykelleri nerede?
         english: Where are the Artemis statues?
         responses:
-          - target: Sona doğru.
-            meaning: Towards the end.
-          - target: Kendi salonunda.
-            meaning: In their own hall.
+          - target: Çıkışa yakın.
+            meaning: Near the exit.
+          - target: Artemis salonunda.
+            meaning: In the Artemis hall.
       which-finds-from-terrace:
-        target: Yamaç Evler’den çıkanlar hangileri?
+        target: Yamaç Evler’den çıkan eserler hangileri?
         english: Which finds are from the Terrace Houses?
         responses:
           - target: Bu odadakiler.
@@ -114,16 +122,16 @@ venues:
         responses:
           - target: Küçük, vitrinde.
             meaning: It’s small, in a case.
-          - target: Geride kaldı.
-            meaning: It’s back there.
+          - target: Geçtiniz, önceki salonda.
+            meaning: You’ve passed it; it’s in the previous hall.
       whose-giant-head:
         target: Bu dev baş kimin?
         english: Whose is this giant head?
         responses:
           - target: Bir Roma imparatorunun.
             meaning: A Roman emperor’s.
-          - target: Kolu da yanında.
-            meaning: His arm’s beside it.
+          - target: Bir imparatorun, kolu da yanında.
+            meaning: An emperor’s; his arm is beside it.
   temple-of-artemis:
     name: Temple of Artemis
     localName: Artemis Tapınağı
@@ -131,35 +139,43 @@ venues:
     kind: Ancient site
     position: [37.9497, 27.3639]
     matchRadiusM: 150
-    note: One re-erected column marks a Wonder of the World. Any “ancient” coins offered are fake or illegal.
+    note: One re-erected column marks a Wonder of the World, a short walk from town. Turn down any “ancient” coins with a firm “İstemiyorum”, as they are fake or illegal. The ground floods in winter, so keep to the path.
     phrases:
+      walk-to-column:
+        target: Sütunun yanına kadar gidebilir miyim?
+        english: Can I go right up to the column?
+        responses:
+          - target: Patikadan gidebilirsiniz.
+            meaning: You can by the path.
+          - target: Orayı su bastı, buradan bakın.
+            meaning: It’s flooded there; look from here.
       column-all-thats-left:
         target: Tapınaktan sadece bu sütun mu kaldı?
         english: Is this column all that’s left?
         responses:
           - target: Bir de temeller.
             meaning: And the foundations.
-          - target: Parçaları Londra’da.
-            meaning: Pieces are in London.
+          - target: Evet, bazı parçaları Londra’da.
+            meaning: Yes, some pieces are in London.
       storks-nest-top:
-        target: Tepedeki leylek yuvası mı?
-        english: Is that a stork’s nest on top?
+        target: Sütunun tepesindeki, leylek yuvası mı?
+        english: Is that a stork’s nest on top of the column?
         responses:
           - target: Evet, her yıl gelirler.
             meaning: Yes, they come yearly.
-          - target: Şimdi boş.
-            meaning: It’s empty now.
+          - target: Evet ama şu an boş.
+            meaning: Yes, but it’s empty now.
       how-many-columns-were:
         target: Eskiden kaç sütun vardı?
         english: How many columns were there?
         responses:
           - target: Yüz yirmi yedi.
             meaning: A hundred and twenty-seven.
-          - target: Yüzden çok.
-            meaning: More than a hundred.
+          - target: Yüzden fazlaymış.
+            meaning: More than a hundred, they say.
       dont-want-old-coins:
-        target: Eski para istemiyorum.
-        english: I don’t want old coins.
+        target: Sağ olun, eski para istemiyorum.
+        english: No thanks, I don’t want old coins.
         responses:
           - target: Kitap ister misiniz?
             meaning: Would you like a book?
@@ -172,7 +188,7 @@ venues:
     kind: Basilica
     position: [37.9525, 27.3679]
     matchRadiusM: 120
-    note: Justinian raised this church over the apostle’s reputed grave. The path continues to the castle.
+    note: Justinian raised this church over the apostle’s reputed grave, and locals call it “Sen Jan”. Pilgrims pray at the marble platform, so do not step onto it. Keep your ticket, as the path continues to the castle.
     phrases:
       wheres-saints-grave:
         target: Azizin mezarı nerede?
@@ -194,8 +210,8 @@ venues:
         target: Kilisenin maketi var mı?
         english: Is there a model of the church?
         responses:
-          - target: Camın içinde var.
-            meaning: In a glass case.
+          - target: Var, camekânın içinde.
+            meaning: Yes, in a glass case.
           - target: Panoda çizimi var.
             meaning: There’s a drawing on the board.
       ticket-cover-castle:
@@ -213,24 +229,24 @@ venues:
     kind: Castle
     position: [37.9556, 27.3681]
     matchRadiusM: 130
-    note: Byzantine and Turkish walls crown Selçuk. Enter through the basilica grounds.
+    note: "Byzantine and Turkish walls crown Selçuk. There is no street entrance: go in through the basilica grounds and ask “Kale açık mı?” as you buy that ticket. Stay on the marked path past the excavations."
     phrases:
       castles-little-mosque-open:
         target: Kaledeki küçük cami açık mı?
         english: Is the castle’s little mosque open?
         responses:
-          - target: Bakabilirsiniz.
-            meaning: You can look in.
+          - target: Açık, içine bakabilirsiniz.
+            meaning: Yes, you can look inside.
           - target: Kapısı kilitli.
             meaning: The door’s locked.
       did-sea-once-reach:
-        target: Deniz eskiden buraya gelir miydi?
+        target: Deniz eskiden buraya kadar geliyor muydu?
         english: Did the sea once reach here?
         responses:
           - target: Evet, ova denizdi.
             meaning: Yes, the plain was sea.
-          - target: Nehir doldurdu.
-            meaning: The river silted it up.
+          - target: Evet, sonra nehir zamanla doldurmuş.
+            meaning: Yes, then the river gradually silted it up.
       was-first-ephesus-hill:
         target: İlk Efes bu tepede miydi?
         english: Was the first Ephesus on this hill?
@@ -245,8 +261,8 @@ venues:
         responses:
           - target: Evet, tek kapı var.
             meaning: Yes, there’s one gate.
-          - target: Aynı yoldan inin.
-            meaning: Go down the same way.
+          - target: Evet, aynı yoldan ineceksiniz.
+            meaning: Yes, you go down the same way.
   sirince:
     name: Şirince
     scenario: bazaar
@@ -261,8 +277,8 @@ venues:
         responses:
           - target: Buyurun, biraz tatlı.
             meaning: Here; it’s rather sweet.
-          - target: Narlı da var.
-            meaning: There’s pomegranate too.
+          - target: Tabii, nar şarabı da var.
+            meaning: Of course; there’s pomegranate wine too.
       where-sand-brewed-coffee:
         target: Kumda kahve nerede içilir?
         english: Where can I have sand-brewed coffee?
@@ -277,8 +293,8 @@ venues:
         responses:
           - target: Evet, ev yapımı.
             meaning: Yes, homemade.
-          - target: Defneli de var.
-            meaning: There’s laurel too.
+          - target: Evet, defnelisi de var.
+            meaning: Yes, and there’s a laurel one too.
       whens-last-minibus-selcuk:
         target: Selçuk’a son dolmuş kaçta?
         english: When’s the last minibus to Selçuk?
@@ -293,7 +309,7 @@ venues:
     scenario: train_station
     position: [37.9511, 27.373]
     matchRadiusM: 100
-    note: Regional and suburban trains stop beside the aqueduct. They use different tickets.
+    note: Regional and suburban trains stop beside the aqueduct, and use different tickets. Buy at the window for the airport or Denizli on the regional train; “İZBAN” takes a travel card. Be on the platform early, as stops are brief.
     phrases:
       which-trains-quicker-airport:
         target: Havalimanına hangi tren daha hızlı?
@@ -309,31 +325,31 @@ venues:
         responses:
           - target: Evet, üç saat.
             meaning: Yes, three hours.
-          - target: Sonra minibüse binin.
-            meaning: Then take a minibus.
+          - target: Evet, oradan minibüse binin.
+            meaning: Yes, then take a minibus from there.
       ephesus-minibus-near-station:
-        target: Efes dolmuşu gara yakın mı?
-        english: Is the Ephesus minibus near the station?
+        target: Efes dolmuşlarının durağı gara yakın mı?
+        english: Is the Ephesus minibus stop near the station?
         responses:
           - target: Otogardan kalkar.
             meaning: It goes from the bus station.
-          - target: Beş dakika yürüyün.
-            meaning: Walk five minutes.
+          - target: Yakın, yürüyerek beş dakika.
+            meaning: Yes, five minutes on foot.
       what-arches-outside:
         target: Garın önündeki kemerler ne?
         english: What are the arches outside?
         responses:
           - target: Bizans su kemeri.
             meaning: A Byzantine aqueduct.
-          - target: Leylekler orada yaşar.
-            meaning: The storks live there.
+          - target: Eski su yolu, üstünde leylekler yaşar.
+            meaning: An old aqueduct; storks live on top.
   pamucak-beach:
     name: Pamucak Beach
     localName: Pamucak Plajı
     scenario: beach
     position: [37.943, 27.275]
     matchRadiusM: 600
-    note: This wide sandy beach is the nearest to Ephesus. Afternoons are often windy.
+    note: This wide sandy beach is the nearest to Ephesus. Ask the minibus driver for “halk plajı”, the public part, and when the last one returns. Swim in the morning before the wind rises, well away from the river mouth.
     phrases:
       ride-horses-sand:
         target: Kumsalda ata binilir mi?
@@ -341,7 +357,7 @@ venues:
         responses:
           - target: Gün batımında tur var.
             meaning: There’s a sunset ride.
-          - target: Çiftliğe sorun.
+          - target: At çiftliğine sorun.
             meaning: Ask at the ranch.
       safe-swim-river-mouth:
         target: Nehrin ağzında yüzmek güvenli mi?

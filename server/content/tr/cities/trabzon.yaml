@@ -10,30 +10,29 @@ venues:
     kind: Monastery
     position: [40.6901, 39.6584]
     matchRadiusM: 400
-    note: The monastery clings to a forested cliff. A shuttle and many steps lead up; check for rockfall
-      closures.
+    note: The monastery clings to a forested cliff; locals also call it “Meryem Ana”. Check for rockfall closures before setting out. Leave the car below, pay for the shuttle, and expect many steps after it; use no flash on the frescoes.
     phrases:
       wheres-shuttle-monastery:
-        target: Manastıra minibüs nereden kalkıyor?
+        target: Manastıra çıkan minibüs nereden kalkıyor?
         english: Where’s the shuttle to the monastery?
         responses:
           - target: Alt otoparktan.
             meaning: From the lower car park.
-          - target: Bileti şuradan alın.
-            meaning: Get the ticket there.
+          - target: Buradan, bileti şu gişeden alın.
+            meaning: From here; get a ticket at that window.
       enter-rock-church:
         target: Kaya kilisesine girilebiliyor mu?
         english: Can you enter the rock church?
         responses:
           - target: Evet, sırayla.
             meaning: Yes, in turn.
-          - target: Freskleri dışarıdan görün.
-            meaning: See the frescoes from outside.
+          - target: Bugün sadece dışarıdan bakabilirsiniz.
+            meaning: Today you can only look from outside.
       mist-lift-off-monastery:
         target: Manastırın üstündeki sis kalkar mı?
         english: Will the mist lift off the monastery?
         responses:
-          - target: Öğlene belki.
+          - target: Öğlene doğru belki.
             meaning: Perhaps by noon.
           - target: Bugün zor.
             meaning: Unlikely today.
@@ -52,16 +51,16 @@ venues:
     kind: Mosque
     position: [41.0033, 39.6961]
     matchRadiusM: 90
-    note: This thirteenth-century church by the sea is now a mosque. Many frescoes remain on view.
+    note: This thirteenth-century church by the sea is now a mosque; ask for an “Ayasofya” minibus from the main square. Visit between prayers, dressed for a mosque. Many frescoes remain on view, and should be photographed without flash.
     phrases:
       which-entrance-has-frescoes:
-        target: Freskler hangi girişte?
-        english: Which entrance has the frescoes?
+        target: Freskler hangi tarafta?
+        english: Where are the frescoes?
         responses:
           - target: Batı girişinde.
-            meaning: The west one.
-          - target: Kubbede de var.
-            meaning: There are some in the dome too.
+            meaning: In the west entrance.
+          - target: Girişte, kubbede de var.
+            meaning: In the entrance, and in the dome too.
       wheres-adam-eve-relief:
         target: Âdem ile Havva kabartması nerede?
         english: Where’s the Adam and Eve relief?
@@ -76,8 +75,8 @@ venues:
         responses:
           - target: Hayır, kilitli.
             meaning: No, it’s locked.
-          - target: Bahçeden bakın.
-            meaning: See it from the garden.
+          - target: Çıkılmıyor, bahçeden bakabilirsiniz.
+            meaning: No, but you can see it from the garden.
       where-nearby-eat-cheese:
         target: Yakında kuymak nerede yenir?
         english: Where nearby can I eat cheese and cornmeal kuymak?
@@ -93,7 +92,7 @@ venues:
     kind: Mansion
     position: [40.98, 39.6975]
     matchRadiusM: 90
-    note: This white villa stands in pine woods above town. Atatürk stayed on his visits.
+    note: Atatürk stayed in this white villa in the pines above town. Ask for the “Köşk” bus, and check the time of the return. Visitors treat the rooms as a memorial, so speak softly and ask before taking photos indoors.
     phrases:
       wheres-map-ataturk-marked:
         target: Atatürk’ün işaretlediği harita nerede?
@@ -107,7 +106,7 @@ venues:
         target: Vasiyetini burada mı yazdı?
         english: Did he write his will here?
         responses:
-          - target: Mallarını burada bağışladı.
+          - target: Mal varlığını burada bağışladı.
             meaning: He gave away his property here.
           - target: Şu odada, derler.
             meaning: In that room, they say.
@@ -120,32 +119,32 @@ venues:
           - target: Girişte anlatılıyor.
             meaning: It’s explained at the entrance.
       town-bus-stop-outside:
-        target: Meydan otobüsü köşkün önünden mi?
-        english: Does the town bus stop outside the villa?
+        target: Meydan otobüsü köşkün önünden geçiyor mu?
+        english: Does the town-centre bus pass the villa?
         responses:
-          - target: Evet, kapıdan.
-            meaning: Yes, at the gate.
-          - target: Yarım saatte bir.
-            meaning: Every half hour.
+          - target: Evet, durak kapının önünde.
+            meaning: Yes, the stop’s outside the gate.
+          - target: Evet, yarım saatte bir geçer.
+            meaning: Yes, every half hour.
   uzungol:
     name: Uzungöl
     scenario: museum
     kind: Lake
     position: [40.619, 40.295]
     matchRadiusM: 600
-    note: This mountain lake is ringed by wooden hotels. Bring a raincoat even in summer.
+    note: This mountain lake is ringed by wooden hotels; bring a raincoat even in summer. It is a conservative resort, so do not expect alcohol or swimming. If you come by minibus or tour, ask “Dönüş kaçta?” before walking off.
     phrases:
       how-long-walk-round:
-        target: Gölün çevresi kaç dakika?
+        target: Gölün çevresi yürüyerek ne kadar sürer?
         english: How long is the walk round the lake?
         responses:
           - target: Bir saat kadar.
             meaning: About an hour.
-          - target: Bisikletle yirmi.
-            meaning: Twenty minutes by bike.
+          - target: Bir saat, bisikletle yirmi dakika.
+            meaning: An hour, or twenty minutes by bike.
       wheres-view-with-mosque:
-        target: Camili manzara nereden çekilir?
-        english: Where’s the view with the mosque taken?
+        target: Cami ve göl manzarası en iyi nereden çekilir?
+        english: Where’s the best spot to photograph the mosque and lake?
         responses:
           - target: Seyir terasından.
             meaning: From the viewing terrace.
@@ -157,7 +156,7 @@ venues:
         responses:
           - target: Mısır ekmeğiyle mi?
             meaning: With cornbread?
-          - target: Önce lahana çorbası?
+          - target: Önden karalahana çorbası ister misiniz?
             meaning: Kale soup first?
       road-high-pasture-open:
         target: Yayla yolu açık mı?
@@ -165,7 +164,7 @@ venues:
         responses:
           - target: Açık ama sisli.
             meaning: Open, but foggy.
-          - target: Kardan kapalı.
+          - target: Kar yüzünden kapalı.
             meaning: Closed by snow.
   boztepe:
     name: Boztepe
@@ -173,7 +172,7 @@ venues:
     kind: Viewpoint
     position: [40.9975, 39.7325]
     matchRadiusM: 250
-    note: Tea gardens overlook the port from this hill. Tea comes by the samovar.
+    note: "Tea gardens overlook the port from this hill. Sit down, order a “semaver” for your number, and pour for yourselves: a little strong tea, then hot water. Tables marked “aile” are meant for families and mixed groups."
     phrases:
       samovar-two:
         target: İki kişilik semaver lütfen.
@@ -181,11 +180,11 @@ venues:
         responses:
           - target: Çekirdek de ister misiniz?
             meaning: Sunflower seeds too?
-          - target: Demlensin, bekleyin.
-            meaning: Wait for it to brew.
+          - target: Hemen getiriyorum, biraz demlensin.
+            meaning: I’ll bring it now; let it brew a little.
       how-pour-from-samovar:
-        target: Semaverden nasıl dolduruyorum?
-        english: How do I pour from the samovar?
+        target: Semaverden çay nasıl doldurulur?
+        english: How do you pour tea from the samovar?
         responses:
           - target: Önce dem, sonra su.
             meaning: Tea first, then water.
@@ -197,30 +196,30 @@ venues:
         responses:
           - target: Evet, yol üstünde.
             meaning: Yes, on the way down.
-          - target: On dakika inin.
-            meaning: Walk down ten minutes.
+          - target: Evet, yokuş aşağı on dakika.
+            meaning: Yes, ten minutes downhill.
       tea-from-black-sea:
-        target: Bu çay Karadeniz’den mi?
-        english: Is this tea from the Black Sea?
+        target: Bu, Karadeniz çayı mı?
+        english: Is this Black Sea tea?
         responses:
           - target: Tabii, Rize çayı.
             meaning: Of course, Rize tea.
-          - target: Başkasını içmeyiz.
-            meaning: We drink no other.
+          - target: Elbette, başka çay içmeyiz.
+            meaning: Of course; we drink no other.
   trabzon-airport:
     name: Trabzon Airport
     localName: Trabzon Havalimanı
     scenario: airport
     position: [40.9945, 39.785]
     matchRadiusM: 1000
-    note: The runway lies along the shore close to town. Minibuses pass on the main road.
+    note: The runway lies along the shore close to town. Flag down a minibus marked “Meydan” on the main road for the centre, and pay in cash. With large cases, use the taxi rank or the shuttle instead.
     phrases:
       where-town-centre-minibus:
         target: Meydan dolmuşu nereden geçiyor?
         english: Where does the town-centre minibus pass?
         responses:
-          - target: Kapının dışından.
-            meaning: Outside the gate.
+          - target: Havalimanının hemen önünden.
+            meaning: Right outside the airport.
           - target: Ana yola yürüyün.
             meaning: Walk to the main road.
       shuttle-rize:

@@ -72,7 +72,7 @@ sections:
         - target: Sadece orta koltuk kaldı.
           meaning: Only middle seats are left.
     bag-checked-all-way:
-      target: Bagajım son noktaya kadar gidiyor mu?
+      target: Bagajım son varış noktasına kadar gidiyor mu?
       english: Is my bag checked all the way?
       responses:
         - target: Evet, direkt gidiyor.
@@ -150,8 +150,8 @@ sections:
       target: Kalp pilim var.
       english: I have a pacemaker.
       responses:
-        - target: Elle arayacağız.
-          meaning: We’ll search by hand.
+        - target: O zaman elle arama yapacağız.
+          meaning: Then we’ll search you by hand.
         - target: Bu taraftan geçin.
           meaning: Come through this way.
     where-tax-refunds-done:
@@ -163,7 +163,7 @@ sections:
         - target: Pasaporttan sonra.
           meaning: After passport control.
     how-long-walk-gate:
-      target: Kapıya yürümek ne kadar sürer?
+      target: Kapıya yürüyerek ne kadar sürer?
       english: How long is the walk to the gate?
       responses:
         - target: On beş dakika.
@@ -217,7 +217,7 @@ sections:
       responses:
         - target: Sizi sonraki uçağa alalım.
           meaning: We’ll put you on the next one.
-        - target: Satış ofisine gidin.
+        - target: Bilet satış ofisine gidin.
           meaning: Go to the ticket desk.
     ive-missed-connection:
       target: Aktarmamı kaçırdım.
@@ -319,8 +319,8 @@ sections:
         - target: Kaç gün için?
           meaning: For how many days?
     where-city-bus-leave:
-      target: Şehre otobüs nereden kalkıyor?
-      english: Where does the city bus leave from?
+      target: Şehre giden otobüs nereden kalkıyor?
+      english: Where does the bus into town leave from?
       responses:
         - target: Çıkınca sağda.
           meaning: Outside, on the right.

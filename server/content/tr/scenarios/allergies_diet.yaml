@@ -20,10 +20,10 @@ sections:
           suitability: unknown
     cook-separately-without-touching:
       dietaryRestriction: coeliac
-      target: Ekmeğe ve una değmeden, ayrı yerde pişirebilir misiniz?
-      english: Can you cook it separately, without touching bread or flour?
+      target: Ekmeğe ve una değdirmeden, ayrı bir yerde pişirebilir misiniz?
+      english: Can you cook it separately, without letting it touch bread or flour?
       responses:
-        - target: Ayrı, temiz tavada yaparız.
+        - target: Ayrı, temiz bir tavada yaparız.
           meaning: We’ll use a separate, clean pan.
           suitability: suitable
         - target: Her şey ekmeğe değiyor.
@@ -34,8 +34,8 @@ sections:
           suitability: unknown
     contain-bulgur-vermicelli-semolina:
       dietaryRestriction: coeliac
-      target: İçinde bulgur, şehriye, irmik veya ekmek içi var mı?
-      english: Does it contain bulgur, vermicelli, semolina or breadcrumbs?
+      target: İçinde bulgur, şehriye, irmik, galeta unu veya ekmek içi var mı?
+      english: Does it contain bulgur, vermicelli, semolina, breadcrumbs or bread?
       responses:
         - target: Hiçbiri yok, glutensiz.
           meaning: None of them; it’s gluten-free.
@@ -63,7 +63,7 @@ sections:
           suitability: unknown
     peanuts-or-peanut-oil:
       dietaryRestriction: peanuts
-      target: Yer fıstığı veya yağı buna bulaşmış olabilir mi?
+      target: Buna yer fıstığı veya yer fıstığı yağı bulaşmış olabilir mi?
       english: Could peanuts or peanut oil have got into this?
       responses:
         - target: Mutfağa yer fıstığı hiç girmiyor.
@@ -92,7 +92,7 @@ sections:
           suitability: unknown
     pine-nuts-or-ground:
       dietaryRestriction: tree_nuts
-      target: İçinde veya üstünde çam fıstığı ya da toz fıstık var mı?
+      target: İçinde veya üstünde çam fıstığı ya da toz Antep fıstığı var mı?
       english: Are there pine nuts or ground pistachio in it or on it?
       responses:
         - target: Hiçbir kuruyemiş yok.
@@ -101,12 +101,12 @@ sections:
         - target: Çam fıstığı var.
           meaning: It has pine nuts.
           suitability: unsuitable
-        - target: İçini bilmiyorum.
+        - target: İçinde ne var, bilmiyorum.
           meaning: I don’t know what’s in it.
           suitability: unknown
     severely-allergic-sesame-tahini:
       dietaryRestriction: sesame
-      target: Susama ve tahine ciddi alerjim var. Bunda var mı?
+      target: Susama ve tahine ciddi alerjim var. Bunda susam veya tahin var mı?
       english: I’m severely allergic to sesame and tahini. Is there any in this?
       responses:
         - target: Susam da tahin de yok.
@@ -150,7 +150,7 @@ sections:
     cook-with-butter-or:
       dietaryRestriction: milk
       target: Pişirirken tereyağı veya yoğurtlu sos kullanıyor musunuz?
-      english: Do you cook it with butter or a yoghurt marinade?
+      english: Do you cook it with butter or a yoghurt sauce?
       responses:
         - target: Süt ürünü yok, sadece zeytinyağı.
           meaning: No dairy, only olive oil.
@@ -177,8 +177,8 @@ sections:
           suitability: unknown
     glazed-with-egg-or:
       dietaryRestriction: egg
-      target: Üstüne yumurta sürüldü mü, ya da mayonez var mı?
-      english: Is it glazed with egg, or is there mayonnaise?
+      target: Üstüne yumurta sürüldü mü? İçinde mayonez var mı?
+      english: Is it glazed with egg? Is there mayonnaise in it?
       responses:
         - target: Yumurta da mayonez de yok.
           meaning: There’s no egg or mayonnaise.
@@ -234,7 +234,7 @@ sections:
           suitability: unknown
     cooked-same-oil-or:
       dietaryRestriction: fish
-      target: Balıkla aynı yağda veya ızgarada mı pişiyor?
+      target: Balıkla aynı yağda veya aynı ızgarada mı pişiyor?
       english: Is it cooked in the same oil or on the same grill as fish?
       responses:
         - target: Ayrı pişiyor, balık değmiyor.
@@ -294,8 +294,8 @@ sections:
       target: Bunda et suyu veya tavuk suyu var mı?
       english: Is there meat or chicken stock in this?
       responses:
-        - target: Et suyu yok, suyla pişti.
-          meaning: No stock; it’s cooked in water.
+        - target: İkisi de yok, sadece suyla pişti.
+          meaning: Neither; it’s cooked in plain water.
           suitability: suitable
         - target: Tavuk suyuyla yapıyoruz.
           meaning: We make it with chicken stock.
@@ -339,7 +339,7 @@ sections:
         - target: Tamamen bitkisel yaparız.
           meaning: We’ll make it entirely plant-based.
           suitability: suitable
-        - target: Olmaz, tereyağıyla pişti.
+        - target: Olmaz, tereyağıyla pişirdik.
           meaning: We can’t; it was cooked in butter.
           suitability: unsuitable
         - target: Ustaya sormam lazım.
@@ -393,8 +393,8 @@ sections:
       target: Kapalı pakette koşer bir ürün var mı?
       english: Is there anything kosher in a sealed pack?
       responses:
-        - target: Bu kapalı ve koşer.
-          meaning: This is sealed and kosher.
+        - target: Bu koşer, paketi de açılmamış.
+          meaning: This is kosher, and the pack is unopened.
           suitability: suitable
         - target: Koşer ürünümüz yok.
           meaning: We have nothing kosher.
@@ -404,7 +404,7 @@ sections:
           suitability: unknown
   Any allergy:
     even-trace-dangerous:
-      target: Çok azı bile benim için tehlikeli.
+      target: Çok az miktarı bile benim için tehlikeli.
       english: Even a trace is dangerous for me.
       responses:
         - target: Mutfağı uyarıyorum.
@@ -426,5 +426,5 @@ sections:
       responses:
         - target: Benim var, göstereyim.
           meaning: I do; let me show you.
-        - target: Kimsenin yok.
-          meaning: Nobody has.
+        - target: Hayır, kimsenin alerjisi yok.
+          meaning: No, nobody has an allergy.

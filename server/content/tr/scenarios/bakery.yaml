@@ -112,8 +112,8 @@ sections:
         - target: Sadece ramazanda yapıyoruz.
           meaning: We only make it in Ramadan.
     give-well-baked-one:
-      target: İyi pişmiş olanı verin.
-      english: Give me the well-baked one.
+      target: İyi pişmiş olanı verir misiniz?
+      english: Could I have the well-baked one?
       responses:
         - target: Bu nasıl?
           meaning: How’s this one?
@@ -142,7 +142,7 @@ sections:
       responses:
         - target: Son parça.
           meaning: It’s the last piece.
-        - target: Kıymalı kaldı.
+        - target: Sadece kıymalı kaldı.
           meaning: Only the mince one is left.
     soft-olive-bun:
       target: Zeytinli açma alayım.
@@ -274,8 +274,8 @@ sections:
       responses:
         - target: Koymayın, şekerlenir.
           meaning: Don’t, the syrup crystallises.
-        - target: Evet, sütlü çünkü.
-          meaning: Yes, since it has milk in it.
+        - target: Evet, sütlü olduğu için bozulur.
+          meaning: Yes, it has milk in it and will spoil.
     pack-flight:
       target: Uçak için paketler misiniz?
       english: Would you pack it for a flight?

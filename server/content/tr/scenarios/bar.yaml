@@ -35,7 +35,7 @@ sections:
       responses:
         - target: Açık, en üst katta.
           meaning: Yes, on the top floor.
-        - target: Yağmurdan kapattık.
+        - target: Yağmur yüzünden kapattık.
           meaning: We closed it for the rain.
     dont-admit-men-without:
       speakerRole: staff
@@ -124,8 +124,8 @@ sections:
       target: Hangi kokteyli önerirsiniz?
       english: Which cocktail do you suggest?
       responses:
-        - target: Narlı olanı.
-          meaning: The pomegranate one.
+        - target: Narlı olanı öneririm.
+          meaning: I’d suggest the pomegranate one.
         - target: Ekşi sever misiniz?
           meaning: Do you like sour?
     gin-tonic:
@@ -159,7 +159,7 @@ sections:
       responses:
         - target: Limonata ve soda.
           meaning: Lemonade and sparkling water.
-        - target: Kokteyl yapabilirim.
+        - target: Alkolsüz kokteyl yapabilirim.
           meaning: I can make a mocktail.
     not-too-strong:
       target: Çok sert olmasın.

@@ -204,7 +204,7 @@ sections:
       english: I’m lost.
       responses:
         - target: Nereyi arıyorsunuz?
-          meaning: Where are you looking for?
+          meaning: What place are you looking for?
         - target: Gelin, götüreyim.
           meaning: Come, I’ll take you.
     show-map:

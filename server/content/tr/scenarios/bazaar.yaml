@@ -44,8 +44,8 @@ sections:
       responses:
         - target: Kırmızı ve yeşil var.
           meaning: There’s red and green.
-        - target: Bu son.
-          meaning: This is the last.
+        - target: Yok, bu sonuncusu.
+          meaning: No, this is the last one.
     real-leather:
       target: Gerçek deri mi?
       english: Is it real leather?
@@ -63,7 +63,7 @@ sections:
         - target: Pamuk karışık.
           meaning: It’s a cotton mix.
     may-try:
-      target: Üstümde deneyebilir miyim?
+      target: Bunu deneyebilir miyim?
       english: May I try it on?
       responses:
         - target: Ayna şurada.
@@ -129,8 +129,8 @@ sections:
         - target: Kurtarmaz.
           meaning: I’d make a loss.
     what-if-pay-cash:
-      target: Nakit ödersem ne olur?
-      english: What if I pay cash?
+      target: Nakit ödersem kaça olur?
+      english: How much if I pay cash?
       responses:
         - target: Yüzde on düşerim.
           meaning: I’ll knock off ten per cent.

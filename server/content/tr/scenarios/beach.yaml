@@ -30,7 +30,7 @@ sections:
         - target: Yemek yerseniz ücretsiz.
           meaning: Free if you eat here.
     minimum-spend:
-      target: Harcama limiti var mı?
+      target: Minimum harcama şartı var mı?
       english: Is there a minimum spend?
       responses:
         - target: Kişi başı bin lira.
@@ -67,7 +67,7 @@ sections:
       responses:
         - target: Olur, çöp bırakmayın.
           meaning: Yes, but leave no litter.
-        - target: Dışarıdan yasak.
+        - target: Dışarıdan yiyecek getirmek yasak.
           meaning: Outside food isn’t allowed.
   In the water:
     ok-swim-today:
@@ -125,7 +125,7 @@ sections:
       responses:
         - target: Kaç saat?
           meaning: For how many hours?
-        - target: Bugün rüzgâr çok.
+        - target: Bugün çok rüzgâr var.
           meaning: It’s too windy today.
     when-boat-trip-get:
       target: Tekne turu kaçta dönüyor?

@@ -144,7 +144,7 @@ sections:
       responses:
         - target: Şimdi sıkıyoruz.
           meaning: We squeeze it now.
-        - target: Hayır, hazır.
+        - target: Hayır, kutu meyve suyu.
           meaning: No, it’s from a carton.
     hot-salep-milky-orchid:
       target: Sıcak bir salep istiyorum.
@@ -166,8 +166,8 @@ sections:
       target: Buzsuz olsun.
       english: No ice, please.
       responses:
-        - target: Tamam, zaten soğuk.
-          meaning: OK, it’s cold anyway.
+        - target: Tamam, buz koymuyorum.
+          meaning: OK, I’ll leave the ice out.
         - target: İkisi de mi?
           meaning: Both of them?
     here-or-take-away:
@@ -326,8 +326,8 @@ sections:
       responses:
         - target: Evet, çıkarken.
           meaning: Yes, on the way out.
-        - target: Ben alayım.
-          meaning: I’ll take it.
+        - target: Yok, ben alayım.
+          meaning: No, you can pay me.
     take-contactless:
       target: Temassız geçiyor mu?
       english: Do you take contactless?

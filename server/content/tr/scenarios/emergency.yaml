@@ -43,7 +43,7 @@ sections:
       responses:
         - target: Oteldeyim.
           meaning: I’m at the hotel.
-        - target: Bilmiyorum, birine veriyorum.
+        - target: Bilmiyorum, telefonu birine veriyorum.
           meaning: I don’t know; I’m passing you to someone.
     need-someone-who-speaks:
       target: İngilizce bilen biri lazım.
@@ -116,7 +116,7 @@ sections:
       responses:
         - target: Nefes alıyor mu?
           meaning: Are they breathing?
-        - target: Ambulansı arıyorum.
+        - target: Hemen ambulans çağırıyorum.
           meaning: I’m ringing for an ambulance.
     bleeding-wont-stop:
       target: Kanama durmuyor.
@@ -190,7 +190,7 @@ sections:
       responses:
         - target: Tamam, gidiyorum.
           meaning: OK, I’m going.
-        - target: Yardım lazım mı?
+        - target: Yardıma ihtiyacınız var mı?
           meaning: Do you need help?
     someones-following:
       target: Biri beni takip ediyor.
@@ -209,8 +209,8 @@ sections:
         - target: Burada güvendesiniz.
           meaning: You’re safe here.
     police-report:
-      target: Polis tutanağı istiyorum.
-      english: I’d like a police report.
+      target: Tutanak tutturmak istiyorum.
+      english: I’d like to file a police report.
       responses:
         - target: İfadenizi alalım.
           meaning: We’ll take your statement.

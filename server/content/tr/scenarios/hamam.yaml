@@ -1,11 +1,11 @@
 note: >-
   Men and women bathe in separate sections or at separate hours, except in some tourist baths. You wear
-  a peştemal wrap and keep your lower half covered, warm up on the marble, and are then scrubbed and lathered.
+  a peştamal wrap and keep your lower half covered, warm up on the marble, and are then scrubbed and lathered.
   Agree the package first, and tip your attendant in cash.
 sections:
   Arriving:
     when-womens-hours:
-      target: Kadınlar saati ne zaman?
+      target: Kadınlar için hangi saatlerde açık?
       english: When are the women’s hours?
       responses:
         - target: Sabahtan dörde kadar.
@@ -77,7 +77,7 @@ sections:
       target: Eşyalarımı nereye kilitleyeyim?
       english: Where do I lock up my things?
       responses:
-        - target: Kabine, anahtar sizde kalır.
+        - target: Kabine bırakın, anahtar sizde kalır.
           meaning: In the cubicle; you keep the key.
         - target: Kasaya koyalım.
           meaning: We’ll put them in the safe.
@@ -117,8 +117,8 @@ sections:
           meaning: My back hurts; I can’t.
     turn-over-now-sit:
       speakerRole: staff
-      target: Dönün, şimdi oturun.
-      english: Turn over, now sit up.
+      target: Şimdi kalkıp oturun.
+      english: Now sit up.
       responses:
         - target: Tamam.
           meaning: OK.
@@ -144,8 +144,8 @@ sections:
       target: Su çok sıcak.
       english: The water’s too hot.
       responses:
-        - target: Soğuk ekliyorum.
-          meaning: I’ll add cold.
+        - target: Soğuk su ekliyorum.
+          meaning: I’ll add cold water.
         - target: Şimdi nasıl?
           meaning: How is it now?
     dont-wash-hair:

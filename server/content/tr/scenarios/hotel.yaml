@@ -111,8 +111,8 @@ sections:
       responses:
         - target: Dahil, açık büfe.
           meaning: Yes, it’s a buffet.
-        - target: Ayrıca ücretli.
-          meaning: It’s charged separately.
+        - target: Hayır, ayrı ücretli.
+          meaning: No, it’s charged separately.
     what-time-breakfast:
       target: Kahvaltı saat kaçta?
       english: What time is breakfast?

@@ -61,8 +61,8 @@ sections:
         - target: Yok, kart alın.
           meaning: No, buy a card.
     help-with-machine:
-      target: Makinede yardım eder misiniz?
-      english: Would you help me with the machine?
+      target: Makineyi kullanamadım, yardım eder misiniz?
+      english: I can’t work the machine; would you help?
       responses:
         - target: Önce dili seçin.
           meaning: Choose the language first.
@@ -111,7 +111,7 @@ sections:
         - target: Yakın, yürüyün.
           meaning: It’s close; walk.
     am-going-right-way:
-      target: Doğru yönde miyim?
+      target: Doğru yöne mi gidiyorum?
       english: Am I going the right way?
       responses:
         - target: Evet, doğru.
@@ -211,12 +211,12 @@ sections:
         - target: Ben şimdi ineceğim.
           meaning: I’m about to get off.
     tell-when-were:
-      target: Gelince haber verir misiniz?
+      target: Oraya gelince haber verir misiniz?
       english: Would you tell me when we’re there?
       responses:
         - target: Söylerim, merak etmeyin.
           meaning: I will, don’t worry.
-        - target: Ben önce iniyorum.
+        - target: Ben daha önce ineceğim.
           meaning: I get off before that.
     how-many-stops-go:
       target: Kaç durak kaldı?
@@ -317,8 +317,8 @@ sections:
         - target: Nereye gidiyorsunuz?
           meaning: Where are you going?
     step-free-exit:
-      target: Merdivensiz çıkış var mı?
-      english: Is there a step-free exit?
+      target: Asansörlü çıkış var mı?
+      english: Is there an exit with a lift?
       responses:
         - target: Asansör ileride.
           meaning: The lift’s further on.

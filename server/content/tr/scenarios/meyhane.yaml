@@ -138,8 +138,8 @@ sections:
         - target: Hamsi çok taze.
           meaning: The anchovies are very fresh.
     fish-priced-by-portion:
-      target: Balığın fiyatı porsiyon mu, kilo mu?
-      english: Is the fish priced by portion or kilo?
+      target: Balığın porsiyon fiyatı mı bu, kilo fiyatı mı?
+      english: Is that the price of the fish per portion or per kilo?
       responses:
         - target: Kilo, tartıp söyleyeyim.
           meaning: By kilo; I’ll weigh it and tell you.

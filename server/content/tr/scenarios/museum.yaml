@@ -35,8 +35,8 @@ sections:
       responses:
         - target: Kartınızı göreyim.
           meaning: Let me see your card.
-        - target: Sadece burada okuyanlara.
-          meaning: Only for those studying here.
+        - target: Sadece Türkiye’de okuyanlara.
+          meaning: Only for those studying in Turkey.
     children-go-free:
       target: Çocuklar ücretsiz mi?
       english: Do children go free?
@@ -150,10 +150,10 @@ sections:
       responses:
         - target: Bilet tek girişlik.
           meaning: The ticket’s single entry.
-        - target: Görevliye söyleyin.
-          meaning: Tell the attendant.
+        - target: Çıkarken görevliye söyleyin.
+          meaning: Tell the attendant as you go out.
     may-bring-water:
-      target: İçeri su sokabilir miyim?
+      target: İçeri suyla girebilir miyim?
       english: May I bring water in?
       responses:
         - target: Çantada kalırsa olur.
@@ -192,8 +192,8 @@ sections:
       responses:
         - target: Orijinal.
           meaning: The original.
-        - target: Kopya, aslı müzede.
-          meaning: A copy; the real one’s in a museum.
+        - target: Kopya, aslı başka müzede.
+          meaning: A copy; the original’s in another museum.
     what-say-here:
       target: Burada ne yazıyor?
       english: What does it say here?
@@ -277,7 +277,7 @@ sections:
         - target: Poşet var mı?
           meaning: Is there a bag?
     may-borrow-headscarf:
-      target: Başörtüsü ödünç alabilir miyim?
+      target: Ödünç başörtüsü alabilir miyim?
       english: May I borrow a headscarf?
       responses:
         - target: Çıkışta geri verin.
@@ -303,7 +303,7 @@ sections:
   Leaving:
     were-closing-exit:
       speakerRole: staff
-      target: Kapanıyoruz, çıkışa lütfen.
+      target: Kapatıyoruz, çıkışa doğru lütfen.
       english: We’re closing; to the exit, please.
       responses:
         - target: Çıkış nerede?

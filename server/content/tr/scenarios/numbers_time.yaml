@@ -106,8 +106,8 @@ sections:
       responses:
         - target: On iki.
           meaning: Twelve.
-        - target: Bir bile değil.
-          meaning: Not even one.
+        - target: Bir kilometre bile yok.
+          meaning: Less than a kilometre.
   Time:
     what-time:
       target: Saat kaç?
@@ -155,7 +155,7 @@ sections:
       responses:
         - target: Olur, burada.
           meaning: Fine, here.
-        - target: Dört olsa?
+        - target: Dörtte olsa olur mu?
           meaning: How about four?
     ten-minutes-late:
       target: On dakika gecikeceğim.
@@ -169,7 +169,7 @@ sections:
       target: Daha erken olur mu?
       english: Could it be earlier?
       responses:
-        - target: Onda olur.
+        - target: Saat onda olabilir.
           meaning: Ten is possible.
         - target: En erken bu.
           meaning: This is the earliest.

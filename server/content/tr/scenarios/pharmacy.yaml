@@ -34,8 +34,8 @@ sections:
       target: Eczacıyla konuşabilir miyim?
       english: May I speak to the pharmacist?
       responses:
-        - target: Benim, buyurun.
-          meaning: That’s me, go ahead.
+        - target: Eczacı benim, buyurun.
+          meaning: I’m the pharmacist; go ahead.
         - target: Birazdan gelir.
           meaning: They’ll be here shortly.
   Symptoms:
@@ -120,7 +120,7 @@ sections:
         - target: Nefes darlığı var mı?
           meaning: Any shortness of breath?
     cat-scratched:
-      target: Kedi tırmaladı.
+      target: Beni kedi tırmaladı.
       english: A cat scratched me.
       responses:
         - target: Sabunla yıkayın, hemen acile gidin.
@@ -136,7 +136,7 @@ sections:
         - target: Şişlik var mı?
           meaning: Is there any swelling?
     ive-sprained-ankle:
-      target: Bileğimi burktum.
+      target: Ayak bileğimi burktum.
       english: I’ve sprained my ankle.
       responses:
         - target: Basabiliyor musunuz?
@@ -147,9 +147,9 @@ sections:
       target: Beni araba tutuyor.
       english: I get carsick.
       responses:
-        - target: Yoldan önce bunu alın.
+        - target: Yola çıkmadan önce bunu alın.
           meaning: Take this before the journey.
-        - target: Siz mi süreceksiniz?
+        - target: Arabayı siz mi kullanacaksınız?
           meaning: Will you be driving?
   Medicines:
     do-you-have-a:
@@ -163,7 +163,7 @@ sections:
           meaning: No, is it needed?
     taking-any-medicine:
       speakerRole: staff
-      target: Kullandığınız ilaç var mı?
+      target: Kullandığınız bir ilaç var mı?
       english: Are you taking any medicine?
       responses:
         - target: Tansiyon ilacı.
@@ -192,8 +192,8 @@ sections:
       target: Bu ilacın muadili var mı?
       english: Is there an equivalent of this medicine?
       responses:
-        - target: Bu, aynı etken madde.
-          meaning: This has the same active ingredient.
+        - target: Bu var, etken maddesi aynı.
+          meaning: There’s this; it has the same active ingredient.
         - target: Yarın getirtebilirim.
           meaning: I can get it in tomorrow.
     buy-without-prescription:
@@ -202,14 +202,14 @@ sections:
       responses:
         - target: Evet, reçetesiz.
           meaning: Yes, over the counter.
-        - target: Hayır, doktor yazmalı.
+        - target: Hayır, doktorun yazması lazım.
           meaning: No, a doctor must prescribe it.
     pregnant-use:
       target: Hamileyim, kullanabilir miyim?
       english: I’m pregnant; can I use it?
       responses:
-        - target: Kaç aylık?
-          meaning: How many months?
+        - target: Kaç aylık hamilesiniz?
+          meaning: How many months pregnant are you?
         - target: Doktora sormadan almayın.
           meaning: Don’t take it without asking a doctor.
     suitable-children:
@@ -218,18 +218,18 @@ sections:
       responses:
         - target: Kaç yaşında, kaç kilo?
           meaning: What age and weight?
-        - target: Hayır, şurubu var.
-          meaning: No, there’s a syrup version.
+        - target: Bu olmaz, çocuklar için şurubu var.
+          meaning: Not this one; there’s a syrup for children.
     how-many-times-day:
       target: Günde kaç kere alayım?
       english: How many times a day do I take it?
       responses:
-        - target: Sabah akşam bir tane.
-          meaning: One morning and evening.
+        - target: Sabah akşam birer tane.
+          meaning: One in the morning and one in the evening.
         - target: Kutuya yazıyorum.
           meaning: I’ll write it on the box.
     before-or-after-food:
-      target: Aç mı, tok mu?
+      target: Aç karnına mı, tok karnına mı?
       english: Before or after food?
       responses:
         - target: Tok karnına.
@@ -258,8 +258,8 @@ sections:
       responses:
         - target: Evet, bugün gidin.
           meaning: Yes, go today.
-        - target: Yarına geçmezse gidin.
-          meaning: Go if it isn’t better tomorrow.
+        - target: Yarına kadar geçmezse gidin.
+          meaning: Go if it isn’t better by tomorrow.
     morning-after-pill:
       target: Ertesi gün hapı istiyorum.
       english: I’d like the morning-after pill.
@@ -283,7 +283,7 @@ sections:
       responses:
         - target: Yüz için mi?
           meaning: For the face?
-        - target: Otuz faktör kaldı.
+        - target: Sadece otuz faktör kaldı.
           meaning: Only factor thirty is left.
     looking-mosquito-repellent:
       target: Sivrisinek kovucu arıyorum.

@@ -52,7 +52,7 @@ sections:
       responses:
         - target: Tabii, geçin.
           meaning: Of course, go ahead.
-        - target: O masa ayrıldı.
+        - target: O masa rezerve.
           meaning: That table’s booked.
     high-chair:
       target: Mama sandalyesi var mı?
@@ -75,10 +75,10 @@ sections:
       target: İngilizce menü var mı?
       english: Is there an English menu?
       responses:
-        - target: Arka sayfada.
-          meaning: On the back page.
-        - target: Yok ama resimli.
-          meaning: No, but it has pictures.
+        - target: Var, arka sayfada.
+          meaning: Yes, on the back page.
+        - target: Yok ama menümüz resimli.
+          meaning: No, but our menu has pictures.
     have-you-decided:
       speakerRole: staff
       target: Karar verdiniz mi?
@@ -110,7 +110,7 @@ sections:
       responses:
         - target: Tezgâha buyurun.
           meaning: Come to the counter.
-        - target: Hepsi siparişle yapılıyor.
+        - target: Hepsi sipariş üzerine yapılıyor.
           meaning: Everything’s made to order.
     whats-in-this:
       target: Bunun içinde ne var?
@@ -158,8 +158,8 @@ sections:
       responses:
         - target: Tamam, soğansız.
           meaning: OK, no onion.
-        - target: İçinde var, çıkmaz.
-          meaning: It’s mixed in and can’t come out.
+        - target: İçinde var, ayıramayız.
+          meaning: It’s mixed in; we can’t take it out.
     meat-well-done:
       target: Et iyi pişsin.
       english: I’d like the meat well done.
@@ -215,8 +215,8 @@ sections:
       target: Biraz daha ekmek alabilir miyiz?
       english: Could we have more bread?
       responses:
-        - target: Sıcak geliyor.
-          meaning: Warm bread is coming.
+        - target: Hemen, sıcak sıcak getiriyorum.
+          meaning: I’ll bring some now, nice and hot.
         - target: Lavaş olur mu?
           meaning: Is flatbread OK?
     didnt-order:

@@ -143,7 +143,7 @@ sections:
         - target: Tadına bakın.
           meaning: Have a taste.
     slice-thinly:
-      target: İnce dilimler misiniz?
+      target: İnce ince dilimler misiniz?
       english: Would you slice it thinly?
       responses:
         - target: Kaç dilim?
@@ -259,7 +259,7 @@ sections:
       responses:
         - target: Doksan lira.
           meaning: Ninety lira.
-        - target: Barkod okumuyor.
+        - target: Barkodu okumuyor.
           meaning: The barcode won’t scan.
     shelf-showed-different-price:
       target: Rafta başka fiyat yazıyordu.
@@ -306,7 +306,7 @@ sections:
       english: Could you change two hundred lira?
       responses:
         - target: İki tane yüzlük olur mu?
-          meaning: Are two hundreds OK?
+          meaning: Are two hundred-lira notes OK?
         - target: Bozuk yok.
           meaning: I’ve no change.
   Afterwards:

@@ -104,8 +104,8 @@ sections:
         - target: Orası sabit fiyat.
           meaning: That’s a fixed fare.
     if-theres-no-meter:
-      target: Taksimetre yoksa ineyim.
-      english: If there’s no meter, I’ll get out.
+      target: Taksimetreyi açmayacaksanız ineyim.
+      english: If you won’t use the meter, I’ll get out.
       responses:
         - target: Tamam, açıyorum.
           meaning: OK, I’ll put it on.
@@ -115,8 +115,8 @@ sections:
       target: Kart geçiyor mu?
       english: Do you take cards?
       responses:
-        - target: Geçiyor.
-          meaning: I do.
+        - target: Geçiyor, sorun yok.
+          meaning: Yes, no problem.
         - target: Cihaz bozuk, nakit lazım.
           meaning: The reader’s broken; I need cash.
     open-boot:
@@ -291,7 +291,7 @@ sections:
       responses:
         - target: Geçiş ücreti ekledim.
           meaning: I added the toll.
-        - target: En düşük ücret bu.
+        - target: İndi bindi ücreti bu.
           meaning: This is the minimum fare.
     gave-two-hundred-lira:
       target: Size iki yüz lira verdim.
@@ -303,7 +303,7 @@ sections:
           meaning: Let me look again.
     havent-anything-smaller:
       speakerRole: staff
-      target: Daha küçük para yok mu?
+      target: Bozuk paranız yok mu?
       english: Haven’t you anything smaller?
       responses:
         - target: Sadece bu var.

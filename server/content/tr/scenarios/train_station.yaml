@@ -327,9 +327,9 @@ sections:
           meaning: Ask at lost property.
     replacement-bus:
       target: Tren yerine otobüs var mı?
-      english: Is there a replacement bus?
+      english: Is there a bus instead of the train?
       responses:
-        - target: Garın önünden kalkıyor.
-          meaning: It leaves from outside the station.
+        - target: Var, garın önünden kalkıyor.
+          meaning: Yes, from outside the station.
         - target: Yok, otogara gidin.
           meaning: No, go to the coach station.
