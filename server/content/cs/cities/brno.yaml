@@ -211,7 +211,7 @@ venues:
           - target: Že jednou budeme jako oni.
             meaning: That one day we’ll be like them.
       photograph-mummies:
-        target: Smí se ty mumie fotit?
+        target: Můžu si ty mumie vyfotit?
         english: May I photograph the mummies?
         responses:
           - target: Jen bez blesku, prosím.
@@ -283,8 +283,8 @@ venues:
           - target: Naše budou až v červenci.
             meaning: Ours won’t be ready until July.
       sauerkraut-here-cabbage-market:
-        target: Máte na Zelňáku i kysané zelí?
-        english: Is there sauerkraut here at the Cabbage Market?
+        target: Seženu tady na Zelňáku kysané zelí?
+        english: Can I get sauerkraut here at the Cabbage Market?
         responses:
           - target: Ano, ze sudu.
             meaning: Yes, from the barrel.
@@ -441,7 +441,7 @@ venues:
     phrases:
       where-open-store-glass:
         target: Kde je otevřený depozitář skla?
-        english: Where is the open store of glass?
+        english: Where is the open storeroom for the glass collection?
         responses:
           - target: O patro výš.
             meaning: One floor up.

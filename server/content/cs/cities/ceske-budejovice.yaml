@@ -107,8 +107,8 @@ venues:
           - target: Velký? Hned to bude.
             meaning: A large one? Coming up.
       what-krausened-beer-mean:
-        target: Co znamená kroužkované pivo?
-        english: What does kräusened beer mean?
+        target: Co je to kroužkované pivo?
+        english: What is kräusened beer?
         responses:
           - target: Přidává se do něj mladé pivo.
             meaning: Young beer is added to it.
@@ -204,7 +204,7 @@ venues:
             meaning: The next group goes at two.
       why-raven-head-door:
         target: Proč je na klice havran a lidská hlava?
-        english: Why are there a raven and a human head on the door handle?
+        english: Why does the door handle show a raven and a human head?
         responses:
           - target: Je to z rodového erbu.
             meaning: It’s from the family arms.
@@ -332,7 +332,7 @@ venues:
     scenario: hotel
     position: [48.9746, 14.4757]
     matchRadiusM: 35
-    note: The Bell occupies three old houses on the main square. Room standards differ between them, so ask to see yours.
+    note: The Bell occupies three old houses on the main square. Ask for a room “s výhledem na náměstí” if you want to face the square.
     phrases:
       window-face-samson-fountain:
         target: Je z okna vidět Samsonova kašna?

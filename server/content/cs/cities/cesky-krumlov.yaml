@@ -288,8 +288,8 @@ venues:
         responses:
           - target: Ano, dolů a doleva.
             meaning: Yes, down and to the left.
-          - target: Ano, když prší, kloužou.
-            meaning: Yes. They’re slippery in the rain.
+          - target: Ano, ale po dešti kloužou.
+            meaning: Yes, but they’re slippery after rain.
       look-inside-now:
         target: Můžeme si teď kostel prohlédnout?
         english: May we look round the church now?
@@ -407,8 +407,8 @@ venues:
         responses:
           - target: Ano, v pračce.
             meaning: Yes, in the machine.
-          - target: Bílé si radši sundejte.
-            meaning: Better take off anything white.
+          - target: Ano, ale bílé oblečení si radši neberte.
+            meaning: Yes, but better not wear white.
       very-cramped-tunnel:
         target: Je ve štole hodně těsno?
         english: Is it very cramped in the tunnel?

@@ -17,7 +17,7 @@ venues:
         responses:
           - target: Až dvanáct metrů.
             meaning: Up to twelve metres.
-          - target: Podle tlaku, dnes méně.
+          - target: Záleží na tlaku, dnes stříká méně.
             meaning: It depends on the pressure. Less today.
       which-fountain-gives-cooled:
         target: Ze které vázy teče ochlazená voda?
@@ -76,7 +76,7 @@ venues:
           - target: Jen v letní sezoně.
             meaning: Only in the summer season.
       what-twelve-statues-top:
-        target: Co znamená těch dvanáct soch nahoře?
+        target: Co představuje těch dvanáct soch nahoře?
         english: What do the twelve statues on top represent?
         responses:
           - target: Měsíce v roce.
@@ -371,7 +371,7 @@ venues:
     scenario: spa
     position: [50.2311, 12.8760]
     matchRadiusM: 70
-    note: Also known as Spa V, this public bathhouse of 1906 sells single treatments to visitors. Pay at the desk, then take your slip to the numbered cabin.
+    note: Also known as Spa V, this public bathhouse of 1906 sells single treatments to visitors. Pay at the desk first, and ask where to wait for your treatment.
     phrases:
       spa-v-building:
         target: Jsou tohle Lázně pět?
@@ -505,8 +505,8 @@ venues:
         target: Musí mít ženy v chrámu šátek?
         english: Must women wear a headscarf in the church?
         responses:
-          - target: Je to vhodné, půjčíme vám ho.
-            meaning: It’s proper. We’ll lend you one.
+          - target: Je to zvykem, půjčíme vám ho.
+            meaning: It’s the custom. We’ll lend you one.
           - target: Při bohoslužbě ano.
             meaning: During services, yes.
       which-icon-may-put:

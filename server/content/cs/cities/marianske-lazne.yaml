@@ -49,7 +49,7 @@ venues:
     scenario: museum
     position: [49.9762, 12.7066]
     matchRadiusM: 40
-    note: The fountain plays to music from spring to autumn, usually on odd hours. It is free; stand back on the downwind side.
+    note: The fountain plays to music from spring to autumn, usually on odd hours. It is free to watch; stand upwind to stay dry.
     phrases:
       fountain-play-every-odd:
         target: Hraje fontána každou lichou hodinu?
@@ -60,7 +60,7 @@ venues:
           - target: V zimě nehraje vůbec.
             meaning: In winter it doesn’t play at all.
       which-piece-next:
-        target: Která skladba bude příště?
+        target: Která skladba bude hrát jako další?
         english: Which piece is next?
         responses:
           - target: Myslím, že Chopin.
@@ -223,8 +223,8 @@ venues:
         responses:
           - target: Jedna ku dvaceti pěti.
             meaning: One to twenty-five.
-          - target: Všechny ve stejném.
-            meaning: All the same one.
+          - target: Jsou pětadvacetkrát menší než ve skutečnosti.
+            meaning: They’re twenty-five times smaller than the real thing.
       where-little-karlstejn:
         target: Kde stojí malý Karlštejn?
         english: Where is the little Karlštejn?

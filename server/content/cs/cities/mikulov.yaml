@@ -169,7 +169,7 @@ venues:
     scenario: museum
     position: [48.8100, 16.6378]
     matchRadiusM: 80
-    note: A ruined artillery tower crowns the smallest of Mikulov’s three hills. The rocks are unfenced, so hold on to children.
+    note: A ruined artillery tower crowns a rocky hill just north of the old town. The rocks are unfenced, so hold on to children.
     phrases:
       flag-mean-tower-open:
         target: Znamená vlajka, že je věž otevřená?
@@ -328,7 +328,7 @@ venues:
     scenario: winery
     position: [48.7398, 16.7562]
     matchRadiusM: 40
-    note: The cellars of Valtice palace hold each year’s hundred best Czech wines. You pay for a tasting programme and pour for yourself, so pace it and leave the car.
+    note: The cellars of Valtice palace hold each year’s hundred best Czech wines. You pay for a tasting programme and pour for yourself, so take it slowly and do not drive afterwards.
     phrases:
       may-taste-all-hundred:
         target: Můžu ochutnat všech sto vín?

@@ -90,7 +90,7 @@ venues:
     scenario: museum
     position: [49.5979, 17.2625]
     matchRadiusM: 60
-    note: Locals call the archbishop’s cathedral simply “dóm”. Take off your hat, and stay seated or outside during Mass. Ask the attendant whether the “krypta” is open; Moravia’s tallest spire is only for looking at.
+    note: Locals call the archbishop’s cathedral simply “dóm”. Take off your hat, and stay seated or outside during Mass. Ask the attendant whether the “krypta” is open; the tall south tower cannot be climbed.
     phrases:
       where-was-wenceslas-iii:
         target: Kde byl zavražděn Václav Třetí?
@@ -106,8 +106,8 @@ venues:
         responses:
           - target: V relikviáři u oltáře.
             meaning: In a reliquary by the altar.
-          - target: Tady, a kapli má ve městě.
-            meaning: Here, and he has a chapel in town.
+          - target: Tady v katedrále. Ve městě má i kapli.
+            meaning: Here in the cathedral. He has a chapel in town too.
       go-into-cathedral-crypt:
         target: Pustíte nás do krypty dómu?
         english: Can we go into the cathedral crypt?
@@ -185,8 +185,8 @@ venues:
         responses:
           - target: Ano, v soukromé části.
             meaning: Yes, in the private part.
-          - target: Ano, a sídlí tu úřady.
-            meaning: Yes, and the offices are here.
+          - target: Ano, a sídlí tu i arcibiskupství.
+            meaning: Yes, and the archdiocese has its offices here too.
       did-pope-john-paul:
         target: Byl tu papež Jan Pavel Druhý?
         english: Did Pope John Paul II come here?

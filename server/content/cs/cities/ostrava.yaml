@@ -305,7 +305,7 @@ venues:
         responses:
           - target: Ostravar, jsme v Ostravě.
             meaning: Ostravar. This is Ostrava.
-          - target: Radegast, je víc hořký.
+          - target: Radegast, ten je víc hořký.
             meaning: Radegast. It’s more bitter.
       which-club-street-plays:
         target: Ve kterém klubu tu hrají rock?

@@ -318,7 +318,7 @@ venues:
         responses:
           - target: Ano, posaďte se.
             meaning: Yes, take a seat.
-          - target: Za chvilku, až dojdou ostatní.
+          - target: Za chvilku, až přijdou ostatní.
             meaning: Shortly, when the others arrive.
       jiri-trnka-puppets-too:
         target: Máte i loutky Jiřího Trnky?
@@ -411,7 +411,7 @@ venues:
         target: Kudy do japonské zahrady?
         english: Which way to the Japanese garden?
         responses:
-          - target: Po hlavní cestě a pak vzhůru.
+          - target: Po hlavní cestě a pak nahoru.
             meaning: Along the main path, then up.
           - target: Označím vám ji v plánku.
             meaning: I’ll mark it on your plan.

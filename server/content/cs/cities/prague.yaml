@@ -1,4 +1,5 @@
 name: Prague
+localName: Praha
 countryCode: CZ
 position: [50.0875, 14.4213]
 radiusKm: 18
@@ -115,7 +116,7 @@ venues:
           - target: To je jen pověst.
             meaning: That’s only a legend.
           - target: Spíš střelci a zlatníci.
-            meaning: Marksmen and goldsmiths, rather.
+            meaning: Castle marksmen and goldsmiths, more likely.
       how-reach-corridor-armour:
         target: Kudy do chodby s brněním?
         english: How do I reach the corridor with the armour?
@@ -211,7 +212,7 @@ venues:
         responses:
           - target: Připomínají popravu českých pánů.
             meaning: They mark the execution of the Bohemian lords.
-          - target: Je jich dvacet sedm, za každého jeden.
+          - target: Je jich dvacet sedm, jeden za každého popraveného.
             meaning: There are twenty-seven, one for each man executed.
   old-new-synagogue:
     name: Old-New Synagogue
@@ -389,7 +390,7 @@ venues:
           - target: Nejezdí, musíte dolů pěšky.
             meaning: No, you’ll have to walk down.
       really-as-high-as:
-        target: Je opravdu vysoká jako Eiffelovka?
+        target: Je opravdu stejně vysoká jako Eiffelovka?
         english: Is it really as high as the Eiffel Tower?
         responses:
           - target: Jen když počítáte i kopec.
@@ -750,8 +751,8 @@ venues:
         responses:
           - target: Ano, při pobytu v Praze.
             meaning: Yes, during a stay in Prague.
-          - target: Večer je můžete slyšet.
-            meaning: You can hear it this evening.
+          - target: Ano, a večer si je můžete poslechnout.
+            meaning: Yes, and you can hear it this evening.
       go-up-skreta-paintings:
         target: Můžu nahoru ke Škrétovým obrazům?
         english: Can I go up to Škréta’s paintings?
@@ -1490,8 +1491,8 @@ venues:
     note: Farmers set up along the Vltava embankment on Saturdays. Bring a bag and small notes, and do not haggle.
     phrases:
       which-region-bring-from:
-        target: Z kterého kraje to na Náplavku vozíte?
-        english: Which region do you bring this from?
+        target: Odkud to sem na Náplavku vozíte?
+        english: Where does the produce you bring to Náplavka come from?
         responses:
           - target: Z Polabí.
             meaning: From the Elbe valley.
@@ -1506,8 +1507,8 @@ venues:
           - target: Berte, je nakrájený.
             meaning: Help yourself. It’s cut up.
       by-river-next-saturday:
-        target: Budete u řeky i příští sobotu?
-        english: Will you be by the river next Saturday too?
+        target: Budete na Náplavce i příští sobotu?
+        english: Will you be at Náplavka next Saturday too?
         responses:
           - target: Ano, na stejném místě.
             meaning: Yes, in the same spot.

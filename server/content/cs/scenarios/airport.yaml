@@ -90,7 +90,7 @@ sections:
       responses:
         - target: K poslední přepážce.
           meaning: To the last desk.
-        - target: Nejdřív ho tady zvážíme.
+        - target: Nejdřív je tady zvážíme.
           meaning: We’ll weigh it here first.
     keep-pushchair-up-plane:
       target: Můžu si vzít kočárek až k letadlu?

@@ -108,7 +108,7 @@ sections:
           suitability: unknown
     severe-nut-allergy-including:
       dietaryRestriction: tree_nuts
-      target: Mám silnou alergii na ořechy, včetně vlašských, lískových a mandlí. Jsou v tom ořechy?
+      target: Mám silnou alergii na ořechy, včetně vlašských a lískových ořechů i mandlí. Jsou v tom ořechy?
       english: I have a severe nut allergy, including walnuts, hazelnuts and almonds. Are there nuts in this?
       responses:
         - target: Je to úplně bez ořechů.

@@ -204,7 +204,7 @@ sections:
       responses:
         - target: Brambůrky a olivy.
           meaning: Crisps and olives.
-        - target: Kuchyň už má zavřeno.
+        - target: Kuchyně už je zavřená.
           meaning: The kitchen has closed.
   During the evening:
     same-again:

@@ -174,7 +174,7 @@ sections:
         - target: To by měl vidět lékař.
           meaning: A doctor should see that.
     back-sunburnt:
-      target: Mám spálená záda od slunce.
+      target: Mám záda spálená od slunce.
       english: My back is sunburnt.
       responses:
         - target: Pomůže chladivá pěna.

@@ -150,7 +150,7 @@ sections:
         - target: Vařené brambory.
           meaning: Boiled potatoes.
         - target: Jen zeleninový salát.
-          meaning: Just a mixed salad.
+          meaning: Just a vegetable salad.
     side-dish-included:
       target: Je příloha v ceně?
       english: Is the side dish included?

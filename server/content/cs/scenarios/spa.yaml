@@ -40,8 +40,8 @@ sections:
       responses:
         - target: I se saunou?
           meaning: With the sauna too?
-        - target: Bazén je teď jen pro hosty.
-          meaning: The pool is for residents only just now.
+        - target: Bazén je teď jen pro hotelové hosty.
+          meaning: The pool is only for hotel guests just now.
     being-treated-anything:
       speakerRole: staff
       target: Léčíte se s něčím?
@@ -66,7 +66,7 @@ sections:
         - target: Ano, kolegyně má volný termín.
           meaning: Yes, my female colleague has a free slot.
         - target: Dnes je tu jen masér.
-          meaning: There’s only a male masseur today.
+          meaning: There’s only a male therapist today.
   Changing:
     here-chip-locker:
       speakerRole: staff
