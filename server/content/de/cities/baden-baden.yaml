@@ -252,7 +252,7 @@ venues:
     position: [48.7595, 8.2410]
     matchRadiusM: 35
     note: >-
-      This old-fashioned pastry shop is the town’s place for Black Forest gateau. Look over the counter, then ask for “ein Stück Schwarzwälder” and say whether you are staying. It is soaked in cherry brandy, so choose something else for children.
+      This old-fashioned pastry shop is the town’s place for Black Forest gateau. Look over the counter, then ask for “ein Stück Schwarzwälder” and say whether you are staying. It is soaked in kirsch, a cherry spirit, so choose something else for children.
     phrases:
       gateau:
         target: Ein Stück Schwarzwälder Kirschtorte, bitte.

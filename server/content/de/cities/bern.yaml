@@ -208,8 +208,8 @@ venues:
           - target: Ja, aber fragen Sie vorher, ob es offen ist.
             meaning: Yes, but check first that it’s open.
       room-upstairs:
-        target: Ist in der Wohnung gerade Platz für zwei Personen?
-        english: Is there room in the flat for two people just now?
+        target: Wir sind zu zweit. Können wir schon in die Wohnung?
+        english: There are two of us. Can we go into the flat yet?
         responses:
           - target: Ja, kommen Sie nur herauf.
             meaning: Yes, come on up.
@@ -343,7 +343,7 @@ venues:
     position: [46.9425, 7.4442]
     matchRadiusM: 170
     note: >-
-      Bernese swimmers walk upstream and float back to this lido below parliament. The Aare is fast, cold and for strong swimmers only, so ask the “Badmeister”, the lifeguard, about conditions. Look at the exits on foot first, and get out well before the weir.
+      Bernese swimmers walk upstream and float back to this lido below parliament. The Aare is fast, cold and for strong swimmers only, so ask the “Badmeister”, the lifeguard, about conditions. Look at the marked exits on foot first, and never pass the last one, as a weir follows.
     phrases:
       temperature:
         target: Wie warm ist die Aare heute?

@@ -221,7 +221,7 @@ venues:
     position: [51.0519, 13.7444]
     matchRadiusM: 60
     note: >-
-      Art from the Romantics to the present fills this former arsenal on Brühl’s Terrace. Get your ticket and leave your bag at the big covered court, the “Lichthof”. Ask for the “Neue Meister” for paintings, and keep your hands off the unglazed sculpture.
+      Art from the Romantics to the present fills this former arsenal on Brühl’s Terrace. Get your ticket and leave your bag at the big covered court, the “Lichthof”. Ask for the “Neue Meister” for paintings, and keep your hands off the sculpture.
     phrases:
       cross:
         target: Wo ist Friedrichs Kreuz im Gebirge?
@@ -504,7 +504,7 @@ venues:
     position: [51.0496, 13.7378]
     matchRadiusM: 100
     note: >-
-      The square hosts the Striezelmarkt in Advent and smaller markets in spring and autumn. Your Glühwein costs more than the sign says because of the “Pfand”; return the mug for a refund, or keep it. For Stollen, look for the gold Dresden seal.
+      The square hosts the Striezelmarkt in Advent and smaller markets in spring and autumn. Glühwein comes with a “Pfand”, a deposit; return the mug for a refund, or keep it. For Stollen, look for the gold Dresden seal.
     phrases:
       stollen:
         target: Hat dieser Stollen das goldene Siegel?

@@ -45,8 +45,8 @@ venues:
           - target: Ja, von hier sieht man es am besten.
             meaning: Yes, this is the best view of it.
       viewing-ticket:
-        target: Zweimal nur zur Aussicht, ohne Restaurant, bitte.
-        english: Two just for the view, without the restaurant, please.
+        target: Zweimal zur Aussichtsplattform, bitte, ohne Restaurant.
+        english: Two for the viewing deck, please, without the restaurant.
         responses:
           - target: Gern, dann direkt zum Aufzug.
             meaning: Certainly; go straight to the lift.

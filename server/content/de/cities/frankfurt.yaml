@@ -261,7 +261,7 @@ venues:
     position: [50.1232, 8.6580]
     matchRadiusM: 300
     note: >-
-      This botanical garden charges at the gate, unlike the parks around it; take a plan and ask for the “Tropicarium” on a cold day. Shut glasshouse doors behind you and pick nothing. In the butterfly house, check your clothes for passengers before leaving.
+      This botanical garden charges at the gate, unlike the parks around it; take a plan and ask for the “Tropicarium” on a cold day. Shut glasshouse doors behind you and pick nothing. In the butterfly house, check your clothes for butterflies before leaving.
     phrases:
       butterflies:
         target: Fliegen im Schmetterlingshaus schon Falter?

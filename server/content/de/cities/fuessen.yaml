@@ -183,8 +183,8 @@ venues:
           - target: Im Winter ist der Weg gesperrt.
             meaning: The path is closed in winter.
       before-castle-tour:
-        target: Reicht eine Stunde bis zu unserer Führung im Schloss?
-        english: Is an hour enough before our castle tour?
+        target: Unsere Führung im Schloss ist in einer Stunde. Schaffen wir vorher das Museum?
+        english: Our castle tour is in an hour. Can we fit in the museum first?
         responses:
           - target: Welches Schloss denn?
             meaning: Which castle?

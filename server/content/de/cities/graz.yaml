@@ -125,7 +125,7 @@ venues:
           - target: Der hier ist für Turniere und wiegt vierzig Kilo.
             meaning: This one is for tournaments and weighs forty kilos.
       without-tour:
-        target: Darf man heute ohne Führung zu den Rüstungen?
+        target: Kann man die Rüstungen heute ohne Führung besichtigen?
         english: Can you see the armour without a tour today?
         responses:
           - target: Ja, nur den Rucksack bitte einsperren.

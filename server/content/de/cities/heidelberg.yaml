@@ -99,7 +99,7 @@ venues:
     position: [49.4142, 8.7095]
     matchRadiusM: 100
     note: >-
-      Cross this sandstone bridge for the classic view of the castle, watching for cyclists. The bronze monkey by the gate is the “Brückenaffe”. Wait your turn to put your head inside his, and touch the mirror for wealth or his fingers to return.
+      Cross this sandstone bridge for the classic view of the castle, watching for cyclists. The bronze monkey by the gate is the “Brückenaffe”. Wait your turn to put your head inside his. Touching the mirror is said to bring wealth, and his fingers a return to Heidelberg.
     phrases:
       monkey:
         target: Was bringt es, den Spiegel des Affen zu berühren?
@@ -215,13 +215,13 @@ venues:
           - target: Dort, mit dem Datum von Hiroshima.
             meaning: There, with the date of Hiroshima.
       tower-payment:
-        target: Bezahle ich den Turm hier bei Ihnen?
+        target: Bezahle ich den Eintritt für den Turm bei Ihnen?
         english: Do I pay you here for the tower?
         responses:
           - target: Ja, ich zeige Ihnen dann die Treppe.
             meaning: Yes, then I’ll show you the stairs.
-          - target: Jetzt nicht, gleich beginnt die Andacht.
-            meaning: Not now; prayers are about to start.
+          - target: Ja, aber erst nach der Andacht.
+            meaning: Yes, but not until after prayers.
   philosophenweg:
     name: Philosophenweg
     scenario: museum

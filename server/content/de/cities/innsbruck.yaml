@@ -94,8 +94,8 @@ venues:
           - target: Ja, er starb während einer Hochzeitsfeier.
             meaning: Yes, he died during wedding celebrations.
       state-rooms-lift:
-        target: Gibt es einen Lift zu den Räumen der Kaiserin?
-        english: Is there a lift to the empress’s rooms?
+        target: Gibt es einen Lift zu den Kaiserappartements?
+        english: Is there a lift to the imperial apartments?
         responses:
           - target: Ja, fahren Sie in den zweiten Stock.
             meaning: Yes, go up to the second floor.

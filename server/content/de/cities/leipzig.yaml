@@ -224,8 +224,8 @@ venues:
           - target: Nebenan, mit Ihrem Ausweis.
             meaning: Next door, with your ID.
       english-audio-guide:
-        target: Erklärt der Audioguide die Stasi-Räume auf Englisch?
-        english: Does the audio guide explain the Stasi rooms in English?
+        target: Gibt es den Audioguide für die Stasi-Räume auch auf Englisch?
+        english: Is the audio guide to the Stasi rooms available in English too?
         responses:
           - target: Ja, einfach die Nummer eingeben.
             meaning: Yes, just key in the number.

@@ -261,7 +261,7 @@ venues:
     position: [47.8016, 13.0395]
     matchRadiusM: 60
     note: >-
-      This rambling natural history museum fills up as soon as it rains, so come early and take a plan. Ask at the desk about the “Fütterung” in the aquarium. Do not tap the tanks or use flash; children can save their hands for the science centre.
+      This rambling natural history museum fills up as soon as it rains, so come early and take a plan. Ask at the desk about the “Fütterung” in the aquarium. Do not tap the tanks or use flash; the hands-on exhibits are in the science centre.
     phrases:
       sharks:
         target: Wann werden im Aquarium die Haie gefüttert?

@@ -136,7 +136,7 @@ venues:
         target: Fährt der Aufzug bis zur offenen Plattform?
         english: Does the lift go as far as the open platform?
         responses:
-          - target: Ja, nur zur oberen geht eine Treppe.
+          - target: Ja, nur zur oberen Plattform muss man die Treppe nehmen.
             meaning: Yes; only the upper one is reached by stairs.
           - target: Heute nur bis zum Café, es ist zu windig.
             meaning: Only to the café today; it’s too windy.
