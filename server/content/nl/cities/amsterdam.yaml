@@ -19,7 +19,7 @@ venues:
         responses:
           - target: Tweede verdieping, aan het eind van de Eregalerij.
             meaning: Second floor, at the end of the Gallery of Honour.
-          - target: Volg de drukte maar.
+          - target: Loop maar achter de mensen aan.
             meaning: Just follow the crowd.
       where-vermeer-milkmaid:
         target: Waar hangt het Melkmeisje van Vermeer?
@@ -402,7 +402,7 @@ venues:
         english: Where’s the fold-out pulpit?
         responses:
           - target: Links in het altaar.
-            meaning: In the left of the altar.
+            meaning: Inside the altar, on the left.
           - target: Die is nu ingeklapt, ik laat u een foto zien.
             meaning: It’s folded away now; I’ll show you a photo.
       mass-still-said:
@@ -579,8 +579,8 @@ venues:
         responses:
           - target: Ja, tussen twee pieren.
             meaning: Yes, between two piers.
-          - target: Ja, dus vanaf uw gate kunt u er niet komen.
-            meaning: Yes, so you can’t reach it from your gate.
+          - target: Ja, u moet eerst uw paspoort laten zien.
+            meaning: Yes, you have to show your passport first.
       how-viewing-terrace:
         target: Hoe kom ik op het panoramaterras?
         english: How do I get to the viewing terrace?
@@ -620,16 +620,16 @@ venues:
         responses:
           - target: Bij de Surinamer verderop.
             meaning: At the Surinamese place further on.
-          - target: Hier, met peper?
-            meaning: Here. With hot pepper?
+          - target: Hier bij mij. Wilt u er peper op?
+            meaning: Right here. Would you like hot pepper on it?
       which-way-sarphatipark:
         target: Welke kant op is het Sarphatipark?
         english: Which way is Sarphatipark?
         responses:
           - target: Die zijstraat in.
             meaning: Down that side street.
-          - target: Eén blok achter de kramen.
-            meaning: One block behind the stalls.
+          - target: Hier vlak achter de kramen.
+            meaning: Just behind the stalls here.
   bloemenmarkt:
     name: Bloemenmarkt
     scenario: market
@@ -772,7 +772,7 @@ venues:
             meaning: We’ve done it for centuries.
       which-side-sit:
         target: Aan welke kant kunnen we zitten?
-        english: Which side can we sit down in?
+        english: Which side of the pub has seats?
         responses:
           - target: Hiernaast, hier staat iedereen.
             meaning: Next door; everyone stands here.
@@ -803,8 +803,8 @@ venues:
       like, and bow to the brimming glass.
     phrases:
       which-liqueur-distil:
-        target: Welke likeur stookt u hiernaast?
-        english: Which liqueur do you distil next door?
+        target: Welke likeuren maakt u zelf?
+        english: Which liqueurs do you make yourselves?
         responses:
           - target: Bijna alles op deze plank.
             meaning: Almost everything on this shelf.
@@ -851,13 +851,13 @@ venues:
           - target: Let op, die is acht procent.
             meaning: Careful, that one’s eight per cent.
       how-natte-different:
-        target: Wat is het verschil met de Natte?
-        english: How is the Natte different?
+        target: Wat is het verschil tussen de Zatte en de Natte?
+        english: What’s the difference between the Zatte and the Natte?
         responses:
-          - target: Die is donker en zachter.
-            meaning: It’s dark and softer.
-          - target: Dat is een dubbel.
-            meaning: That’s a dubbel.
+          - target: De Natte is donkerder en minder sterk.
+            meaning: The Natte is darker and not as strong.
+          - target: De Zatte is een tripel, de Natte een dubbel.
+            meaning: The Zatte is a tripel, the Natte a dubbel.
       beer-brewed-windmill:
         target: Wordt er in de molen gebrouwen?
         english: Is the beer brewed in the windmill?
@@ -925,11 +925,11 @@ venues:
       includes peanut sauce.
     phrases:
       medium-mayonnaise-peanut:
-        target: Een middel friet oorlog, graag.
+        target: Een middelgrote friet oorlog, graag.
         english: Medium chips with mayonnaise, peanut sauce and onions, please.
         responses:
-          - target: Uitjes erop?
-            meaning: Onions on top?
+          - target: Met extra uitjes?
+            meaning: With extra onions?
           - target: Neem extra servetjes.
             meaning: Take extra napkins.
       which-mayonnaise-flemish:
@@ -1030,7 +1030,7 @@ venues:
           - target: Hoe laat wilt u varen?
             meaning: What time would you like to sail?
       carre-theatre-within:
-        target: Is Carré te voet te doen?
+        target: Is Carré op loopafstand?
         english: Is the Carré theatre within walking distance?
         responses:
           - target: Vijf minuten langs het water.

@@ -89,8 +89,8 @@ venues:
           - target: In Japan kent iedereen ze.
             meaning: Everyone in Japan knows them.
       visit-after-mass:
-        target: Wanneer kunnen we na de mis de schilderijen van Rubens bekijken?
-        english: When can we see the Rubens paintings after Mass?
+        target: Kunnen we na de mis de schilderijen van Rubens bekijken?
+        english: Can we see the Rubens paintings after Mass?
         responses:
           - target: Vanaf één uur bent u welkom.
             meaning: You’re welcome from one o’clock.
@@ -109,8 +109,8 @@ venues:
         target: Mag ik zonder ticket naar het dak van het MAS?
         english: May I go to the MAS roof without a ticket?
         responses:
-          - target: Ja, tien hoog met de roltrap.
-            meaning: Yes, ten floors up by escalator.
+          - target: Ja, neem de roltrappen maar tot boven.
+            meaning: Yes, just take the escalators to the top.
           - target: Vandaag niet, het stormt.
             meaning: Not today, there’s a gale.
       what-little-hands:
@@ -221,8 +221,8 @@ venues:
           - target: Ze zijn vooral voor kinderen.
             meaning: They’re mainly for children.
       lift-well-long:
-        target: Is er een lift naast de lange witte trap?
-        english: Is there a lift as well as the long white staircase?
+        target: Kan ik de lift nemen in plaats van de lange witte trap?
+        english: Can I take the lift instead of the long white staircase?
         responses:
           - target: Ja, om het hoekje.
             meaning: Yes, just round the corner.
@@ -291,8 +291,8 @@ venues:
         target: Welke dieren wonen in de Egyptische tempel?
         english: Which animals live in the Egyptian temple?
         responses:
-          - target: Ga eens kijken bij de giraffen.
-            meaning: Go and see the giraffes.
+          - target: De giraffen, onder andere.
+            meaning: The giraffes, among others.
           - target: Vooral grote dieren uit Afrika.
             meaning: Mostly large African animals.
       when-penguins-fed:
@@ -308,9 +308,9 @@ venues:
         english: Is this ticket valid for Planckendael too?
         responses:
           - target: Nee, dat kan enkel met een abonnement.
-            meaning: No, only a membership is.
-          - target: Nee, dat park ligt bij Mechelen.
-            meaning: No, that park is near Mechelen.
+            meaning: No, that only works with a membership.
+          - target: Nee, daarvoor hebt u een apart ticket nodig.
+            meaning: No, you need a separate ticket for that.
   het-steen:
     name: Het Steen
     scenario: museum
@@ -336,7 +336,7 @@ venues:
           - target: Ja, neem de lift maar.
             meaning: Yes, just take the lift.
           - target: Ja, enkel de expo is betalend.
-            meaning: Yes, only the exhibition is paid.
+            meaning: Yes, you only pay for the exhibition.
       where-ferry-left:
         target: Waar vertrekt het veer naar Linkeroever?
         english: Where does the ferry to the Left Bank leave from?
@@ -442,7 +442,7 @@ venues:
     position: [51.1815, 4.4135]
     matchRadiusM: 450
     note: >-
-      Sculptures are spread through a large, free park south of the centre. Wear shoes for grass, and do not
+      Sculptures are spread through a large park south of the centre. Wear shoes for grass, and do not
       climb on the works.
     phrases:
       where-rodin-balzac:
@@ -531,21 +531,21 @@ venues:
         target: Waarom staat de klok op vijf voor twaalf?
         english: Why does the clock say five to twelve?
         responses:
-          - target: Dan is er altijd tijd voor nog één.
+          - target: Dan is er altijd tijd voor nog eentje.
             meaning: So there’s always time for one more.
           - target: Die staat al jaren stil.
             meaning: It stopped years ago.
       two-bollekes-terrace:
-        target: Twee bollekes op het terras bij Brabo, graag.
-        english: Two bollekes on the terrace by the Brabo fountain, please.
+        target: Twee bollekes, graag. We gaan op het terras zitten.
+        english: Two bollekes, please. We’re going to sit on the terrace.
         responses:
           - target: Zet u, ik kom.
             meaning: Sit down, I’m coming.
           - target: Buiten is het direct afrekenen.
             meaning: Outside you pay straight away.
       serve-yellow-elixir:
-        target: Hebt u dat gele elixir van Antwerpen?
-        english: Do you have the yellow Elixir d’Anvers?
+        target: Hebt u elixir, die gele Antwerpse likeur?
+        english: Do you have Elixir, the yellow Antwerp liqueur?
         responses:
           - target: Ja, puur of met ijs?
             meaning: Yes, neat or with ice?
@@ -651,7 +651,7 @@ venues:
     phrases:
       small-chips-beef:
         target: Een kleintje met stoofvleessaus, alstublieft.
-        english: A small chips with beef stew gravy, please.
+        english: A small portion of chips with beef stew gravy, please.
         responses:
           - target: Ook mayonaise?
             meaning: Mayonnaise too?
@@ -705,7 +705,7 @@ venues:
         responses:
           - target: Verbrand na een blikseminslag.
             meaning: They burned after a lightning strike.
-          - target: Die zijn verloren, er blijven enkel schetsen over.
+          - target: Die zijn verloren gegaan, er zijn enkel nog schetsen.
             meaning: They were lost; only sketches remain.
       marble-lady-chapel:
         target: Is de marmeren Mariakapel open?
@@ -742,8 +742,8 @@ venues:
           - target: U passeert hem bij het buitengaan.
             meaning: You pass it on the way out.
       which-rosary-paintings:
-        target: Welk schilderij van de rozenkrans is van Rubens?
-        english: Which of the rosary paintings is by Rubens?
+        target: Welk schilderij uit de reeks over de rozenkrans is van Rubens?
+        english: Which painting in the rosary series is by Rubens?
         responses:
           - target: De Geseling.
             meaning: The Flagellation.

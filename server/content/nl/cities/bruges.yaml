@@ -341,8 +341,8 @@ venues:
         responses:
           - target: Om half zeven.
             meaning: At half past six.
-          - target: Straks al, dus wacht niet te lang.
-            meaning: Soon, so don’t leave it too long.
+          - target: Over een kwartier al, dus wacht niet te lang.
+            meaning: In just fifteen minutes, so don’t leave it too long.
       minnewater-lake-near:
         target: Is het Minnewater hier vlakbij?
         english: Is the Minnewater lake near here?
@@ -538,8 +538,8 @@ venues:
         responses:
           - target: Een kwart kilo?
             meaning: A quarter of a kilo?
-          - target: Zal ik ze zelf kiezen?
-            meaning: Shall I choose them myself?
+          - target: Zal ik ze voor u kiezen?
+            meaning: Shall I choose them for you?
       cocoa-own-plantation:
         target: Komt de cacao van uw eigen plantage?
         english: Is the cocoa from your own plantation?
@@ -676,7 +676,7 @@ venues:
         target: Hoe geraak ik in Damme?
         english: How do I get to Damme?
         responses:
-          - target: Het mooiste is met de fiets.
-            meaning: By bike is nicest.
+          - target: Het best met de fiets, langs de vaart.
+            meaning: Best by bike, along the canal.
           - target: Met de bus, maar er rijden er niet veel.
             meaning: By bus, but there aren’t many.

@@ -129,8 +129,8 @@ venues:
           - target: Ja, we sturen hem later op.
             meaning: Yes, we post it on later.
       where-night-watch:
-        target: Waar is de Nachtwacht van tegels?
-        english: Where’s The Night Watch made of tiles?
+        target: Waar hangt de Nachtwacht in Delfts blauw?
+        english: Where’s the Delft blue version of The Night Watch?
         responses:
           - target: Verderop in het museum.
             meaning: Further on in the museum.
@@ -170,16 +170,16 @@ venues:
           - target: Bij de haven, een kwartier lopen langs de gracht.
             meaning: By the harbour, fifteen minutes’ walk along the canal.
       little-street-still:
-        target: Bestaat het Straatje nog?
-        english: Does The Little Street still exist?
+        target: Bestaat het Straatje van Vermeer nog?
+        english: Does Vermeer’s Little Street still exist?
         responses:
           - target: Waarschijnlijk was het de Vlamingstraat.
             meaning: It was probably Vlamingstraat.
           - target: De huizen zelf zijn weg.
             meaning: The houses themselves are gone.
       vermeer-walk:
-        target: Heeft u een wandeling langs de plekken van Vermeer?
-        english: Do you have a walk round the places linked to Vermeer?
+        target: Heeft u een wandelroute door het Delft van Vermeer?
+        english: Do you have a walking route through Vermeer’s Delft?
         responses:
           - target: Ja, het boekje ligt in de winkel.
             meaning: Yes, the booklet’s in the shop.
@@ -493,7 +493,7 @@ venues:
           - target: Aan de gracht achter het stadhuis.
             meaning: On the canal behind the town hall.
           - target: Iets verderop, u ruikt het wel.
-            meaning: A bit further on; you’ll smell them.
+            meaning: A bit further on; you’ll smell it.
       antiques-along-canals:
         target: Is er zaterdag antiekmarkt langs de grachten?
         english: Is there an antiques market along the canals on Saturday?

@@ -52,8 +52,8 @@ venues:
         responses:
           - target: Ja, zet hem maar aan het onthaal.
             meaning: Yes, just leave it at reception.
-          - target: Dat is het beste, want het zijn veel trappen.
-            meaning: That’s best, as there are a lot of stairs.
+          - target: Ja, doe dat maar, want er zijn veel trappen.
+            meaning: Yes, do, as there are a lot of stairs.
   sint-baafskathedraal:
     name: Sint-Baafskathedraal
     scenario: museum
@@ -78,8 +78,8 @@ venues:
         responses:
           - target: Enkele worden gerestaureerd.
             meaning: A few are being restored.
-          - target: Op het gestolen paneel na.
-            meaning: All but the stolen one.
+          - target: Ja, op het gestolen paneel na.
+            meaning: Yes, all but the stolen one.
       were-just-judges:
         target: Zijn de Rechtvaardige Rechters ooit teruggevonden?
         english: Were The Just Judges ever found?
@@ -175,7 +175,7 @@ venues:
         target: Waar staan de knielende jongens van Minne?
         english: Where are Minne’s kneeling youths?
         responses:
-          - target: Bij de kunst rond negentienhonderd.
+          - target: Bij de kunst van rond negentienhonderd.
             meaning: With the art from around 1900.
           - target: Er staat ook een fontein in de stad.
             meaning: There’s a fountain in town too.
@@ -190,7 +190,7 @@ venues:
       attendant first.
     phrases:
       anything-panamarenko-show:
-        target: Hangt er iets van Panamarenko?
+        target: Is er werk van Panamarenko te zien?
         english: Is there anything by Panamarenko on show?
         responses:
           - target: Nu niet, het zit in het depot.
@@ -269,7 +269,7 @@ venues:
     position: [51.0574, 3.7236]
     note: >-
       These whitewashed almshouses display everyday life in Flanders. Go through the gate on the Kraanlei and
-      ask at the desk for an English guide. For just a drink, ask for the pub on the “binnenkoer”, the
+      ask at the desk for information in English. For just a drink, ask for the pub on the “binnenkoer”, the
       courtyard.
     phrases:
       when-pierke-puppet:
@@ -519,8 +519,7 @@ venues:
     position: [51.0572, 3.725]
     note: >-
       Order a “Max” in its tall glass and the waiter will ask for a shoe as the deposit, then hoist it to the
-      ceiling. You get it back when you return the glass. The beer is strong and the glass huge; any other
-      beer lets you keep both shoes.
+      ceiling. You get it back when you return the glass. The beer is strong and the glass huge, so take your time.
     phrases:
       really-hand-over:
         target: Moet ik echt mijn schoen afgeven?

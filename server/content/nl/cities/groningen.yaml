@@ -154,8 +154,8 @@ venues:
           - target: Die daar, hij sluit aan op de boot.
             meaning: That one; it connects with the boat.
       how-travel-leer:
-        target: Hoe reis ik naar Leer in Duitsland?
-        english: How do I travel to Leer in Germany?
+        target: Hoe kom ik in Leer, in Duitsland?
+        english: How do I get to Leer in Germany?
         responses:
           - target: Ik kijk even of er een trein of een bus rijdt.
             meaning: I’ll check whether it’s a train or a bus.
@@ -196,13 +196,13 @@ venues:
           - target: Hard of nog wat zacht?
             meaning: Hard or still a bit soft?
       shrimps-zoutkamp:
-        target: Zijn de garnalen uit Zoutkamp?
+        target: Komen de garnalen uit Zoutkamp?
         english: Are the shrimps from Zoutkamp?
         responses:
           - target: Ja, van het wad.
             meaning: Yes, from the Wadden Sea.
-          - target: Gepeld of ongepeld?
-            meaning: Peeled or unpeeled?
+          - target: Ja, wilt u ze gepeld of ongepeld?
+            meaning: Yes. Would you like them peeled or unpeeled?
       which-groningen-spice:
         target: In welke Groninger koek zit sukade?
         english: Which Groningen spice cake has candied peel?
@@ -226,8 +226,8 @@ venues:
         responses:
           - target: Kijk waar de schaduw valt.
             meaning: See where the shadow falls.
-          - target: Aan de schaduw, maar hij loopt niet op zomertijd.
-            meaning: By the shadow, but it doesn’t keep summer time.
+          - target: U kijkt naar de schaduw, maar hij geeft geen zomertijd aan.
+            meaning: You look at the shadow, but it doesn’t show summer time.
       tea-kiosk-open:
         target: Is de theeschenkerij open?
         english: Is the tea kiosk open?
@@ -315,8 +315,8 @@ venues:
         responses:
           - target: Ik ben de tel kwijt.
             meaning: I’ve lost count.
-          - target: Meer dan u vanavond haalt.
-            meaning: More than you’ll manage tonight.
+          - target: Te veel voor één avond.
+            meaning: Too many for one night.
       groningen-really-no:
         target: Heeft Groningen echt geen sluitingstijd?
         english: Does Groningen really have no closing time?
@@ -388,8 +388,8 @@ venues:
         target: Moet ik een keppeltje op?
         english: Do I need to wear a skullcap?
         responses:
-          - target: Mannen wel graag, ze liggen hier.
-            meaning: Men should, please; they’re here.
+          - target: Mannen wel, u kunt er hier eentje pakken.
+            meaning: Men do; you can take one here.
           - target: In dit deel hoeft het niet.
             meaning: There’s no need in this part.
       was-laundry-after:

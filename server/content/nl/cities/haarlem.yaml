@@ -220,8 +220,8 @@ venues:
           - target: Dat de molen even stilstaat.
             meaning: That the mill has stopped for a short while.
       next-english-tour:
-        target: Wanneer gaat de volgende gids de molen in?
-        english: When does the next guide go up into the mill?
+        target: Wanneer begint de volgende rondleiding door de molen?
+        english: When does the next tour of the mill start?
         responses:
           - target: Over tien minuten, wilt u het in het Engels?
             meaning: In ten minutes. Would you like it in English?
@@ -310,8 +310,8 @@ venues:
         responses:
           - target: Ja, de eerste halte.
             meaning: Yes, the first stop.
-          - target: Ja, vanaf daar is het lopen.
-            meaning: Yes, it’s a walk from there.
+          - target: Ja, vanaf daar kunt u lopen.
+            meaning: Yes, you can walk from there.
   grote-markt:
     name: Grote Markt
     scenario: market
@@ -467,7 +467,7 @@ venues:
         responses:
           - target: Ja, bij de kassa.
             meaning: Yes, at the desk.
-          - target: Ja, maar zondag zijn er veel dicht.
+          - target: Ja, maar veel hofjes zijn op zondag dicht.
             meaning: Yes, but many are shut on Sundays.
       harlem-america-named:
         target: Is Harlem in Amerika naar deze stad genoemd?
@@ -504,8 +504,8 @@ venues:
           - target: Zo herkende je vroeger de drogist.
             meaning: That’s how you used to recognise a chemist’s.
       was-department-store:
-        target: Is het warenhuis om u heen gebouwd?
-        english: Was the department store built around you?
+        target: Is het warenhuis om uw winkel heen gebouwd?
+        english: Was the department store built around your shop?
         responses:
           - target: Ja, wij wilden niet weg.
             meaning: Yes, we wouldn’t leave.

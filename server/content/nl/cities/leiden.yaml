@@ -139,8 +139,8 @@ venues:
       a plan.
     phrases:
       where-lucas-van:
-        target: Waar hangt het Laatste Oordeel van Lucas van Leyden?
-        english: Where’s Lucas van Leyden’s Last Judgement?
+        target: Waar vind ik het Laatste Oordeel van Lucas van Leyden?
+        english: Where do I find Lucas van Leyden’s Last Judgement?
         responses:
           - target: Op de begane grond, midden in de zaal.
             meaning: On the ground floor, in the middle of the room.
@@ -228,7 +228,7 @@ venues:
           - target: Om de paar minuten.
             meaning: Every few minutes.
           - target: Nu, ga maar op de tribune staan.
-            meaning: Now; go and stand in the tiers.
+            meaning: Now; go and stand on one of the tiers.
       where-van-leeuwenhoek:
         target: Waar liggen de microscopen van Van Leeuwenhoek?
         english: Where are Van Leeuwenhoek’s microscopes?
@@ -348,8 +348,8 @@ venues:
         target: Was de vader van Rembrandt ook molenaar?
         english: Was Rembrandt’s father a miller too?
         responses:
-          - target: Ja, maar niet op deze.
-            meaning: Yes, but not at this one.
+          - target: Ja, maar niet op deze molen.
+            meaning: Yes, but not at this mill.
           - target: Ja, bij de Rijn.
             meaning: Yes, by the Rhine.
       ladders-with-child:
@@ -505,10 +505,10 @@ venues:
         target: Is mijn kind oud genoeg voor de reis door de mens?
         english: Is my child old enough for the journey through the body?
         responses:
-          - target: Het mag vanaf zes.
-            meaning: It’s allowed from six.
-          - target: We raden acht jaar aan.
-            meaning: We recommend eight.
+          - target: Het mag vanaf zes jaar.
+            meaning: It’s allowed from age six.
+          - target: We raden het aan vanaf acht jaar.
+            meaning: We recommend it from age eight.
       floor-move-heart:
         target: Beweegt de vloer bij het hart?
         english: Does the floor move at the heart?

@@ -185,7 +185,7 @@ venues:
     position: [50.878, 4.6908]
     matchRadiusM: 120
     note: >-
-      Ask for “de Kruidtuin”, as nobody here says botanical garden. It is Belgium’s oldest, and you just walk
+      Ask for “de Kruidtuin”, the local name for the botanical garden. It is Belgium’s oldest, and you just walk
       in at the gate on the Kapucijnenvoer. Leave bikes outside, pick nothing, and shut the door of the
       “serre”, the greenhouse.
     phrases:
@@ -219,8 +219,8 @@ venues:
         responses:
           - target: Ja, vrij toegankelijk.
             meaning: Yes, free to enter.
-          - target: Nu staan de planten er binnen.
-            meaning: The plants are inside it now.
+          - target: Nee, nu staan er planten in.
+            meaning: No, it has plants in it at the moment.
   abdij-van-park:
     name: Abdij van Park
     scenario: museum
@@ -330,8 +330,8 @@ venues:
         responses:
           - target: Nee, enkel gesloten schoenen.
             meaning: No, closed shoes only.
-          - target: Nee, dat mag niet voor de veiligheid.
-            meaning: No, it isn’t allowed, for safety.
+          - target: Nee, dat is niet veilig.
+            meaning: No, that isn’t safe.
       bottling-line-running:
         target: Draait de bottelarij vandaag?
         english: Is the bottling line running today?
@@ -356,7 +356,7 @@ venues:
     matchRadiusM: 180
     note: >-
       Buy your ticket before boarding, and say if you are going to the airport, which carries a supplement.
-      Ask for “Leuven”, never “Louvain”, or you may be sold Louvain-la-Neuve. For the centre, walk straight
+      Ask for “Leuven”, never “Louvain”, or you may be sent to Louvain-la-Neuve. For the centre, walk straight
       down the Bondgenotenlaan.
     phrases:
       direct-train-airport:
@@ -416,8 +416,8 @@ venues:
         responses:
           - target: Ja, dat verstaat elke barman.
             meaning: Yes, every barman understands that.
-          - target: Ja, dus het komt eraan.
-            meaning: Yes, so it’s on its way.
+          - target: Ja, zal ik er eentje brengen?
+            meaning: Yes, shall I bring you one?
       who-bronze-woman:
         target: Wie is de bronzen vrouw op de bank?
         english: Who’s the bronze woman on the bench?
@@ -441,7 +441,7 @@ venues:
     position: [50.8633, 4.6832]
     matchRadiusM: 200
     note: >-
-      This Renaissance château belongs to the university’s engineers, and there is no ticket desk. Walk in the
+      This Renaissance château is used by the university’s engineering faculty, and there is no ticket desk. Walk in the
       park, but ask before going beyond the courtyard, as the rooms are workplaces. Keep to the side of the
       paths, where students cycle fast.
     phrases:

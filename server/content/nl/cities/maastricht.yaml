@@ -573,7 +573,7 @@ venues:
           - target: Ja, vanmorgen gestoken.
             meaning: Yes, cut this morning.
           - target: Ja, zal ik ze schillen?
-            meaning: Yes, shall I peel them?
+            meaning: Yes, shall I peel it?
       jar-local-apple:
         target: Een pot appelstroop uit de streek, graag.
         english: A jar of local apple syrup, please.

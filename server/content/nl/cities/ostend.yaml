@@ -30,7 +30,7 @@ venues:
           - target: Nee, maar het heeft hier wel gehangen.
             meaning: No, but it did hang here.
       where-ensor-his:
-        target: Waar haalde Ensor zijn maskers?
+        target: Waar haalde Ensor zijn maskers vandaan?
         english: Where did Ensor get his masks?
         responses:
           - target: Uit de winkel van de familie.
@@ -135,8 +135,8 @@ venues:
         responses:
           - target: Aan de haven, tien minuten stappen.
             meaning: At the harbour, ten minutes’ walk.
-          - target: Aan de kaai, maar het vaart niet tot laat.
-            meaning: At the quay, but it doesn’t run late.
+          - target: Aan de kaai, maar kijk na wanneer het laatste vertrekt.
+            meaning: At the quay, but check when the last one leaves.
       look-over-dunes:
         target: Kan ik vanop het dak over de duinen kijken?
         english: Can I look over the dunes from the roof?
@@ -379,8 +379,8 @@ venues:
           - target: Nu, zet hem maar op het deksel.
             meaning: Now; just stand it on the lid.
       exiled-writers-come:
-        target: Kwamen hier gevluchte schrijvers?
-        english: Did exiled writers come here?
+        target: Kwamen hier vroeger gevluchte schrijvers?
+        english: Did exiled writers use to come here?
         responses:
           - target: Ja, Zweig en Roth waren in Oostende.
             meaning: Yes, Zweig and Roth were in Ostend.
@@ -404,7 +404,7 @@ venues:
       Oostende” and change there. After a late flight, book a taxi ahead rather than counting on the rank.
     phrases:
       how-far-bruges:
-        target: Hoe ver is Brugge van deze luchthaven?
+        target: Hoe ver ligt Brugge van deze luchthaven?
         english: How far is Bruges from this airport?
         responses:
           - target: Een halfuur met de taxi.

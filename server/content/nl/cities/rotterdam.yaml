@@ -18,8 +18,8 @@ venues:
         responses:
           - target: De Hoorn des Overvloeds.
             meaning: The Horn of Plenty.
-          - target: Geen idee, ik zie het elke dag.
-            meaning: No idea, I see it every day.
+          - target: Geen idee, en ik zie het toch elke dag!
+            meaning: No idea, and yet I see it every day!
       people-live-behind:
         target: Wonen er mensen achter die ramen?
         english: Do people live behind those windows?
@@ -224,8 +224,8 @@ venues:
         responses:
           - target: Op alle schepen waar de loopplank uitligt.
             meaning: Any ship with its gangway out.
-          - target: Vandaag op geen enkel schip meer, de haven is al dicht.
-            meaning: None now; the harbour’s already closed for today.
+          - target: Vandaag kan dat niet meer, de haven is al dicht.
+            meaning: It’s too late today; the harbour’s already closed.
       old-grain-elevator:
         target: Werkt de oude graanzuiger nog?
         english: Does the old grain elevator still work?
@@ -248,8 +248,8 @@ venues:
         responses:
           - target: De Verwoeste Stad, van Zadkine.
             meaning: The Destroyed City, by Zadkine.
-          - target: Een monument voor het bombardement.
-            meaning: A memorial to the bombing.
+          - target: Een monument dat aan het bombardement herinnert.
+            meaning: A monument commemorating the bombing.
   hotel-new-york:
     name: Hotel New York
     scenario: hotel
@@ -284,8 +284,8 @@ venues:
           - target: Ja, dit was het hoofdkantoor.
             meaning: Yes, this was the head office.
       six-oysters-view:
-        target: Zes oesters, graag, en het liefst een tafel met zicht op de Maas.
-        english: Six oysters, please, and ideally a table with a view of the Maas.
+        target: Kunnen we oesters eten met uitzicht op de Maas?
+        english: Can we have oysters with a view of the Maas?
         responses:
           - target: Ik zoek een tafel aan het raam.
             meaning: I’ll find a window table.
@@ -360,8 +360,8 @@ venues:
           - target: Eerst met de metro, dan met de waterbus.
             meaning: First by metro, then by waterbus.
       how-travel-ferry:
-        target: Hoe reis ik naar de boot in Hoek van Holland?
-        english: How do I travel to the ferry at Hook of Holland?
+        target: Hoe kom ik bij de boot in Hoek van Holland?
+        english: How do I get to the ferry at Hook of Holland?
         responses:
           - target: Met de metro, overstappen op Beurs.
             meaning: By metro, changing at Beurs.
@@ -528,8 +528,8 @@ venues:
           - target: Ja, hun kerk staat hiernaast.
             meaning: Yes, their church is next door.
       taste-five-small:
-        target: Kan ik vijf kleine glaasjes proeven?
-        english: Can I taste five small glasses?
+        target: Kan ik vijf van uw eigen bieren proeven?
+        english: Can I taste five of your own beers?
         responses:
           - target: Ja, van licht naar donker.
             meaning: Yes, from light to dark.
@@ -553,8 +553,8 @@ venues:
       sharing.
     phrases:
       famous-apple-pie:
-        target: Uw beroemde appeltaart met kaneelijs, graag.
-        english: Your famous apple pie with cinnamon ice cream, please.
+        target: Een stuk appeltaart met kaneelijs, graag.
+        english: A slice of apple pie with cinnamon ice cream, please.
         responses:
           - target: Ook slagroom erbij?
             meaning: Whipped cream as well?
@@ -577,13 +577,13 @@ venues:
           - target: Op de hoek nog één stoel.
             meaning: One chair left at the corner.
       crumble-pie-survive:
-        target: Overleeft een kruimeltaart de treinreis?
-        english: Will a crumble pie survive the train journey?
+        target: Blijft de appeltaart heel als ik hem meeneem in de trein?
+        english: Will the apple pie stay in one piece if I take it on the train?
         responses:
           - target: In de doos wel.
             meaning: In the box it will.
-          - target: Zet er niets bovenop.
-            meaning: Don’t put anything on top.
+          - target: Ja, als u er niets bovenop zet.
+            meaning: Yes, if you don’t put anything on top.
   huis-sonneveld:
     name: Huis Sonneveld
     scenario: museum

@@ -90,8 +90,8 @@ venues:
         target: Is dit het laatste gebouw van Berlage?
         english: Is this Berlage’s last building?
         responses:
-          - target: Ja, hij heeft het nooit af gezien.
-            meaning: Yes, he never saw it finished.
+          - target: Ja, hij heeft de opening niet meer meegemaakt.
+            meaning: Yes, he didn’t live to see it open.
           - target: Ja, let op het daglicht.
             meaning: Yes, notice the daylight.
   panorama-mesdag:
@@ -264,7 +264,7 @@ venues:
         target: Waar is de galerij van prins Willem?
         english: Where’s Prince William’s Gallery?
         responses:
-          - target: Hier direct naast.
+          - target: Direct hiernaast.
             meaning: Right next door.
           - target: Hiernaast, maar daar heeft u een apart kaartje voor nodig.
             meaning: Next door, but you need a separate ticket.
@@ -287,7 +287,7 @@ venues:
           - target: Een eind verder op de route.
             meaning: A good way further along the route.
       which-oldest-car:
-        target: Welke is de oudste auto hier?
+        target: Wat is hier de oudste auto?
         english: Which is the oldest car here?
         responses:
           - target: Die staat boven, aan het begin.
@@ -308,8 +308,8 @@ venues:
         responses:
           - target: Een hele zaal vol.
             meaning: A whole room full.
-          - target: Meer dan wie ook.
-            meaning: More than anyone else.
+          - target: Meer dan elk ander museum.
+            meaning: More than any other museum.
   de-pier:
     name: De Pier
     scenario: beach
@@ -447,7 +447,7 @@ venues:
         target: In welke rij staan de viskramen?
         english: Which row are the fish stalls in?
         responses:
-          - target: Aan het uiteinde, bij de groente.
+          - target: Helemaal aan het eind, bij de groente.
             meaning: At the far end, by the vegetables.
           - target: Ga op de geur af.
             meaning: Follow the smell.
@@ -603,7 +603,7 @@ venues:
     scenario: museum
     position: [52.0888, 4.2808]
     note: >-
-      This family science museum shares a ticket desk and name with a giant dome cinema nearby. Ask whether
+      This family science museum shares its name with a giant dome cinema nearby. Ask whether
       your ticket covers a film.
     phrases:
       dome-film-included:

@@ -9,8 +9,7 @@ venues:
     kind: Tower
     position: [52.0907, 5.1214]
     note: >-
-      The tallest church tower in the country is climbed only with a guide, so book and report early across
-      the square. Bags stay in lockers, and there are 465 steps with rests. Tell the guide at the start if you
+      The tallest church tower in the country is climbed only with a guide, so book and check where to report. Bags stay in lockers, and there are 465 steps with rests. Tell the guide at the start if you
       need English or dislike heights.
     phrases:
       where-meet-climb:
@@ -197,8 +196,8 @@ venues:
         target: Waar staat de Arend?
         english: Where’s the Arend locomotive?
         responses:
-          - target: In de eerste wereld, met de mijnlift.
-            meaning: In the first “world”, by the mine lift.
+          - target: Neem de mijnlift, dan komt u er vanzelf.
+            meaning: Take the mine lift and you’ll come to it.
           - target: Binnen, het is een replica.
             meaning: Inside; it’s a replica.
       go-royal-train:
@@ -270,8 +269,8 @@ venues:
         target: Is het leuk voor een kind van twee?
         english: Is it fun for a two-year-old?
         responses:
-          - target: Dat is precies de leeftijd.
-            meaning: That’s exactly the age.
+          - target: Dat is precies de goede leeftijd.
+            meaning: That’s just the right age.
           - target: Ja, alles mag aangeraakt worden.
             meaning: Yes, everything can be touched.
       where-miffy-little:
@@ -371,11 +370,11 @@ venues:
         responses:
           - target: Onder het plein met het bollendak.
             meaning: Under the square with the bubble roof.
-          - target: Buiten de trap af.
-            meaning: Outside and down the steps.
+          - target: Naar buiten en dan de trap af.
+            meaning: Go outside, then down the steps.
       how-travel-de:
-        target: Hoe reis ik naar kasteel De Haar?
-        english: How do I travel to De Haar castle?
+        target: Hoe kom ik bij kasteel De Haar?
+        english: How do I get to De Haar castle?
         responses:
           - target: Met de sprinter naar Vleuten.
             meaning: By stopping train to Vleuten.
@@ -448,8 +447,8 @@ venues:
         responses:
           - target: Dan is er een lezing.
             meaning: Then there’s a talk.
-          - target: U ziet de telescopen toch.
-            meaning: You still see the telescopes.
+          - target: De telescopen kunt u dan wel bekijken.
+            meaning: You can still have a look at the telescopes.
       look-through-solar:
         target: Mag ik door de zonnekijker kijken?
         english: May I look through the solar telescope?
@@ -500,7 +499,7 @@ venues:
           - target: De zure hebben we op fles.
             meaning: We have the sour one in bottles.
       time-tripel-before:
-        target: Hebben we nog tijd voor een tripel voor de trein gaat?
+        target: Hebben we nog tijd voor een tripel voordat de trein gaat?
         english: Do we have time for a tripel before the train leaves?
         responses:
           - target: Vast wel, het station is vijf minuten lopen.
@@ -604,8 +603,8 @@ venues:
         responses:
           - target: Het witbier, onder andere.
             meaning: The wheat beer, among others.
-          - target: Alle vier op deze tap.
-            meaning: All four on this tap.
+          - target: Deze vier hier van de tap.
+            meaning: These four here on tap.
       see-copper-kettles:
         target: Mogen we de koperen ketels zien?
         english: May we see the copper kettles?

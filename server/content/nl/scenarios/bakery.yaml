@@ -1,6 +1,6 @@
 note: >-
   Greet the shop as you enter, and take a number or note who came before you. Loaves are sold whole or by the
-  half, and are sliced free. In Flanders a crusty roll is a “pistolet” and a breakfast pastry a “koffiekoek”.
+  half, and are sliced on request. In Flanders a crusty roll is a “pistolet” and a breakfast pastry a “koffiekoek”.
 sections:
   Arriving:
     who-next:
@@ -190,7 +190,7 @@ sections:
         - target: Probeer de kaasstengels.
           meaning: Try the cheese straws.
         - target: De notenkoek valt mee.
-          meaning: The nut biscuit isn’t too bad.
+          meaning: The nut biscuit isn’t too sweet.
     sell-cake-slice:
       target: Verkoopt u de taart ook per punt?
       english: Do you sell the cake by the slice?

@@ -82,8 +82,8 @@ sections:
       target: Zijn hier muien?
       english: Are there rip currents here?
       responses:
-        - target: Ja, blijf weg van de stenen.
-          meaning: Yes, keep away from the rocks.
+        - target: Ja, blijf uit de buurt van de golfbrekers.
+          meaning: Yes, keep away from the groynes.
         - target: Altijd, dus ga niet te diep.
           meaning: Always, so don’t go too deep.
     when-tide-come:
@@ -175,5 +175,5 @@ sections:
       responses:
         - target: We pakken onze spullen.
           meaning: We’ll pack up our things.
-        - target: Mag het nog tien minuten?
-          meaning: May we have ten more minutes?
+        - target: Mogen we nog tien minuten blijven liggen?
+          meaning: May we stay another ten minutes?

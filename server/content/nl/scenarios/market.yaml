@@ -65,7 +65,7 @@ sections:
       target: Twee ons komijnekaas, alstublieft.
       english: Two hundred grams of cumin cheese, please.
       responses:
-        - target: Aan een stuk of gesneden?
+        - target: Aan één stuk of gesneden?
           meaning: In one piece or sliced?
         - target: Zo’n stuk?
           meaning: A piece like this?

@@ -270,7 +270,7 @@ sections:
       target: Dit is het eindpunt.
       english: This is the last stop.
       responses:
-        - target: Gaat u ook weer terug?
+        - target: Rijdt u ook weer terug?
           meaning: Are you going back again?
         - target: Hoe kom ik vanaf hier verder?
           meaning: How do I go on from here?

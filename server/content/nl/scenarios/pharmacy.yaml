@@ -104,7 +104,7 @@ sections:
         - target: Neem kleine slokjes water.
           meaning: Take small sips of water.
     what-helps-heartburn:
-      target: Wat helpt tegen maagzuur?
+      target: Wat helpt tegen brandend maagzuur?
       english: What helps with heartburn?
       responses:
         - target: Deze kauwtabletten.

@@ -329,7 +329,7 @@ sections:
       target: Kan ik met een creditcard betalen?
       english: Can I pay by credit card?
       responses:
-        - target: Ja, houd hem er maar tegen.
+        - target: Ja, houd hem er maar tegenaan.
           meaning: Yes, just tap it.
         - target: Alleen met een bankpas.
           meaning: Only with a debit card.

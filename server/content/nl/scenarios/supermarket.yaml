@@ -223,7 +223,7 @@ sections:
         - target: Nee, alleen bij kassa één.
           meaning: No, only at till one.
         - target: Ja, kom maar.
-          meaning: Yes, come on.
+          meaning: Yes, come on over.
     how-self-checkout:
       target: Hoe werkt de zelfscan?
       english: How does the self-checkout work?

@@ -34,7 +34,7 @@ sections:
         - target: Binnen tien minuten.
           meaning: Within ten minutes.
         - target: Het is druk, dus het wordt een half uur.
-          meaning: It’s busy, half an hour.
+          meaning: It’s busy, so it’ll be half an hour.
     pick-up-five:
       target: Kunt u ons morgen om vijf uur ophalen?
       english: Can you pick us up at five tomorrow?
