@@ -23,8 +23,8 @@ venues:
         target: Aslanlı Yol ne tarafta?
         english: Which way is the Road of Lions?
         responses:
-          - target: Merdivenlerden sonra.
-            meaning: After the steps.
+          - target: Merdivenleri çıkınca.
+            meaning: At the top of the steps.
           - target: Meydanın karşısında.
             meaning: Across the square.
       may-leave-flowers-tomb:
@@ -105,8 +105,8 @@ venues:
         responses:
           - target: Sağdaki yokuş.
             meaning: The slope on the right.
-          - target: Düz, sonra merdiven.
-            meaning: Straight on, then steps.
+          - target: Düz gidin, sonra merdivenden çıkın.
+            meaning: Go straight on, then up the steps.
       statues-wall-roman:
         target: Duvardaki heykeller Roma döneminden mi?
         english: Are the statues in the wall Roman?
@@ -201,8 +201,8 @@ venues:
         target: Latince yazıt görünüyor mu?
         english: Is the Latin inscription visible?
         responses:
-          - target: Uzaktan, biraz.
-            meaning: A little, from afar.
+          - target: Uzaktan biraz görünüyor.
+            meaning: You can see a little from a distance.
           - target: İçeri girilmiyor.
             meaning: You can’t go inside.
       who-was-haci-bayram:
@@ -270,7 +270,7 @@ venues:
     phrases:
       where-was-ataturks-first:
         target: Atatürk’ün ilk kabri nerede?
-        english: Where was Atatürk’s first tomb?
+        english: Where’s Atatürk’s first tomb?
         responses:
           - target: Girişte, ortada.
             meaning: At the entrance, in the middle.
@@ -374,8 +374,8 @@ venues:
         target: Milletvekili sıralarına oturabilir miyim?
         english: May I sit on the members’ benches?
         responses:
-          - target: Hayır, sadece bakın.
-            meaning: No, just look.
+          - target: Hayır, oturmak yasak.
+            meaning: No, sitting isn’t allowed.
           - target: Hayır, şeridi geçmeyin lütfen.
             meaning: No, please don’t cross the rope.
   roman-baths:
@@ -542,8 +542,8 @@ venues:
         target: Ekmek kadayıfı kaymaklı olsun.
         english: I’ll have the syrup bread with cream.
         responses:
-          - target: Çayla mı?
-            meaning: With tea?
+          - target: Yanına çay ister misiniz?
+            meaning: Would you like tea with it?
           - target: Kalmadı, sütlaç var.
             meaning: None left; there’s rice pudding.
   ankara-high-speed-station:
@@ -568,8 +568,8 @@ venues:
         responses:
           - target: Bu hafta yok.
             meaning: None this week.
-          - target: Bir iptal var.
-            meaning: There’s a cancellation.
+          - target: Bir kişi iptal etti, tek yer var.
+            meaning: Someone cancelled; there’s one berth.
       which-istanbul-stop-should:
         target: İstanbul’da hangi durakta ineyim?
         english: Which Istanbul stop should I use?

@@ -314,8 +314,8 @@ venues:
         responses:
           - target: Kemerlerin altından.
             meaning: Under the arches.
-          - target: Otoparka doğru.
-            meaning: Towards the car park.
+          - target: Otopark tarafından.
+            meaning: From the car park side.
       what-was-street-channel:
         target: Caddedeki kanal ne işe yarardı?
         english: What was the street channel for?
@@ -562,8 +562,8 @@ venues:
         responses:
           - target: İsmetpaşa’da.
             meaning: At İsmetpaşa.
-          - target: Merkezde, söylerim.
-            meaning: In the centre; I’ll tell you.
+          - target: Merkezde ineceksiniz, ben size söylerim.
+            meaning: You get off in the centre; I’ll tell you when.
       where-tour-coaches-wait:
         target: Tur otobüsleri nerede bekliyor?
         english: Where do the tour coaches wait?
@@ -600,8 +600,8 @@ venues:
         target: Kaş otobüsü sahilden mi gidiyor?
         english: Does the Kaş bus take the coast road?
         responses:
-          - target: Evet, dört saat.
-            meaning: Yes, four hours.
+          - target: Evet, dört saat sürüyor.
+            meaning: Yes, it takes four hours.
           - target: Evet, deniz manzarası için sola oturun.
             meaning: Yes; sit on the left for the sea view.
       getting-off-olympos-junction:
@@ -616,8 +616,8 @@ venues:
         target: Side için Manavgat’ta mı ineyim?
         english: For Side, do I get off at Manavgat?
         responses:
-          - target: Evet, sonra dolmuş.
-            meaning: Yes, then a minibus.
+          - target: Evet, oradan dolmuşa binin.
+            meaning: Yes, take a minibus from there.
           - target: Biz direkt gidiyoruz.
             meaning: We go direct.
   kursunlu-waterfall:
@@ -646,8 +646,8 @@ venues:
           - target: Hayır, çıkış kapısına gider.
             meaning: No, it leads to the exit.
       much-water-season:
-        target: Şelalede bu mevsim su çok mu?
-        english: Is there much water this season?
+        target: Bu mevsimde şelalenin suyu bol mu?
+        english: Is there much water in the falls at this time of year?
         responses:
           - target: Biraz az, baharda daha çok olur.
             meaning: It’s a bit low; there’s more in spring.

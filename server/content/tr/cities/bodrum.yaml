@@ -114,8 +114,8 @@ venues:
         responses:
           - target: Üst sıralardan.
             meaning: The upper rows.
-          - target: Ortaya çıkın.
-            meaning: Climb to the middle.
+          - target: Orta sıralardan da görünür.
+            meaning: You can see it from the middle rows too.
       where-cross-main-road:
         target: Karşıya nereden geçebilirim?
         english: Where can I cross the road?
@@ -143,7 +143,7 @@ venues:
         target: Sahne kostümleri nerede?
         english: Where are the stage costumes?
         responses:
-          - target: Vitrinlerde, içeride.
+          - target: İçerideki vitrinlerde.
             meaning: In the cases inside.
           - target: Üst kata da bakın.
             meaning: Look upstairs too.
@@ -246,8 +246,8 @@ venues:
         target: Akvaryum Koyu’na tekne var mı?
         english: Any boats to Aquarium Bay?
         responses:
-          - target: Sabah iskeleden.
-            meaning: Mornings, from the jetty.
+          - target: Var, sabah iskeleden kalkıyor.
+            meaning: Yes, it leaves from the jetty in the morning.
           - target: Bugünkü kalktı.
             meaning: Today’s has left.
   gumusluk:

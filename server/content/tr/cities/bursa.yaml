@@ -186,7 +186,7 @@ venues:
           - target: Son inişi kaçırmayın.
             meaning: Don’t miss the last one down.
           - target: Lodos var, kapalıyız.
-            meaning: We’re shut for the south wind.
+            meaning: We’re closed because of the south-westerly wind.
       go-up-hotel-area:
         target: Oteller bölgesine kadar çıkıyor mu?
         english: Does it go up to the hotel area?
@@ -290,8 +290,8 @@ venues:
         responses:
           - target: Evet, çinili türbede.
             meaning: Yes, in the tiled tomb.
-          - target: Bahçenin ilerisinde.
-            meaning: Further into the garden.
+          - target: Evet, türbesi biraz ileride.
+            meaning: Yes, his tomb is a little further on.
       how-many-tombs-garden:
         target: Bahçede kaç türbe var?
         english: How many tombs are in the garden?
@@ -329,8 +329,8 @@ venues:
         target: Şu toplar hâlâ atılıyor mu?
         english: Are those cannon still fired?
         responses:
-          - target: Ramazanda, iftarda.
-            meaning: In Ramadan, at sunset.
+          - target: Ramazanda iftar vakti atılıyor.
+            meaning: They’re fired in Ramadan, when the fast ends.
           - target: Sadece özel günlerde.
             meaning: Only on special days.
       citadel-gate-downhill:

@@ -16,8 +16,8 @@ venues:
         target: Ters lale nerede?
         english: Where’s the upside-down tulip?
         responses:
-          - target: Ortadaki mermer ayakta.
-            meaning: On a marble leg in the middle.
+          - target: Ortadaki mahfilin mermer ayağında.
+            meaning: On a marble leg of the central platform.
           - target: Küçük, göstereyim.
             meaning: It’s tiny; I’ll show you.
       dome-bigger-than-hagia:
@@ -90,8 +90,8 @@ venues:
         responses:
           - target: Hayır, vakıf öderdi.
             meaning: No, the foundation did.
-          - target: İlaç da bedavaydı.
-            meaning: Medicine was free too.
+          - target: Hayır, ilaç bile bedavaydı.
+            meaning: No, even the medicine was free.
   old-mosque:
     name: Old Mosque
     localName: Eski Cami
@@ -114,16 +114,16 @@ venues:
         responses:
           - target: Mihrabın sağında.
             meaning: Right of the prayer niche.
-          - target: Küçük, camın içinde.
-            meaning: It’s small, behind glass.
+          - target: Şurada, camın arkasındaki küçük taş.
+            meaning: There, the small stone behind the glass.
       imam-preach-holding-sword:
         target: İmam hutbeye kılıçla mı çıkıyor?
         english: Does the imam preach holding a sword?
         responses:
           - target: Evet, cuma günleri.
             meaning: Yes, on Fridays.
-          - target: Eski bir gelenek.
-            meaning: It’s an old tradition.
+          - target: Evet, eski bir gelenek.
+            meaning: Yes, it’s an old tradition.
       which-way-three-balcony:
         target: Üç Şerefeli ne tarafta?
         english: Which way is the Three-Balcony Mosque?
@@ -201,8 +201,8 @@ venues:
         responses:
           - target: Dana ciğeri.
             meaning: Calf’s.
-          - target: Dana, una batırıyoruz.
-            meaning: Calf’s, dipped in flour.
+          - target: Dana, unlayıp kızartıyoruz.
+            meaning: Calf’s; we flour it and fry it.
       whats-someone-who-dislikes:
         target: Ciğer sevmeyene ne var?
         english: What’s there for someone who dislikes liver?
@@ -245,8 +245,8 @@ venues:
           - target: Çok yakın, arabayla on dakika.
             meaning: Very close, ten minutes by car.
       get-samovar-by-river:
-        target: Nehir kenarında semaver var mı?
-        english: Can we get a samovar by the river?
+        target: Nehir kenarında semaver çayı içebileceğimiz bir yer var mı?
+        english: Is there somewhere by the river to have samovar tea?
         responses:
           - target: Var, karşı kıyıdaki çay bahçelerinde.
             meaning: Yes, in the tea gardens on the far bank.

@@ -28,7 +28,7 @@ venues:
           - target: Var ama şu an hepsi dolu.
             meaning: Yes, but they’re all taken just now.
       how-far-walk-sand:
-        target: Kumburnu yürüyerek ne kadar sürer?
+        target: Kumburnu’na yürümek ne kadar sürer?
         english: How long is the walk to the sand spit?
         responses:
           - target: On dakika kadar.
@@ -291,7 +291,7 @@ venues:
     scenario: bazaar
     position: [36.6212, 29.1085]
     matchRadiusM: 130
-    note: The old town’s shaded lanes sell textiles and spices, and most branded goods are copies. A smiling “Sadece bakıyorum”, just looking, satisfies most callers. Ask whether a price is in lira or pounds before you bargain.
+    note: The old town’s shaded lanes sell textiles and spices, and most branded goods are copies. A smiling “Sadece bakıyorum”, just looking, satisfies most touts. Ask whether a price is in lira or pounds before you bargain.
     phrases:
       wheres-umbrella-street:
         target: Şemsiyeli sokak nerede?

@@ -144,8 +144,8 @@ venues:
           - target: Değil, o süs eşyası.
             meaning: No, that’s decorative.
       was-hammered-by-hand:
-        target: Bu el dövmesi mi?
-        english: Was it hammered by hand?
+        target: Bu bakır elde mi dövüldü?
+        english: Was this copper hammered by hand?
         responses:
           - target: Evet, çekiç izlerine bakın.
             meaning: Yes, look at the hammer marks.
@@ -193,8 +193,8 @@ venues:
         target: Beyranım yağsız olsun.
         english: I’d like my beyran without the fat.
         responses:
-          - target: Tamam, sade et.
-            meaning: OK, just meat.
+          - target: Tamam, yağ koymuyorum.
+            meaning: OK, I’ll leave the fat out.
           - target: Olur ama suyu yine biraz yağlıdır.
             meaning: OK, but the broth is still a bit fatty.
       may-watch-stove:
@@ -320,5 +320,5 @@ venues:
         responses:
           - target: Sadece nar.
             meaning: Just pomegranate.
-          - target: O sos, bu gerçek.
-            meaning: That’s a sauce; this is the real thing.
+          - target: O değil ama bu katkısız.
+            meaning: That one isn’t, but this one’s pure.

@@ -160,8 +160,8 @@ venues:
           - target: Evet, bu bölüm ahırmış.
             meaning: Yes, this part was.
       guide-essential-underground:
-        target: Yer altında rehber şart mı?
-        english: Is a guide essential underground?
+        target: Yeraltı şehrini gezmek için rehber şart mı?
+        english: Do I need a guide to visit the underground city?
         responses:
           - target: Şart değil.
             meaning: It’s not essential.
@@ -393,8 +393,8 @@ venues:
         target: Başka hangi şekiller var?
         english: What other shapes are there?
         responses:
-          - target: Şu foka benziyor.
-            meaning: That one’s like a seal.
+          - target: Şuradaki kaya foka benziyor.
+            meaning: That rock looks like a seal.
           - target: Hayal gücünüze bağlı.
             meaning: It’s up to your imagination.
       walk-among-rocks:
@@ -543,7 +543,7 @@ venues:
         target: Odam gerçek bir mağara odası mı?
         english: Is my room a real cave?
         responses:
-          - target: Evet, kayaya oyma.
+          - target: Evet, kayaya oyulmuş.
             meaning: Yes, cut into the rock.
           - target: Sizinki taş oda.
             meaning: Yours is stone-built.

@@ -279,7 +279,7 @@ venues:
           - target: Açık, tek yönde ilerleyin.
             meaning: Yes; keep moving one way round.
           - target: Rüzgâr yüzünden kapalı.
-            meaning: Closed for wind.
+            meaning: It’s closed because of the wind.
       up-by-sunset:
         target: Gün batımına yetişir miyim?
         english: Will I be up by sunset?
@@ -318,8 +318,8 @@ venues:
         target: Kristal merdiveni görecek miyiz?
         english: Will we see the crystal staircase?
         responses:
-          - target: Evet, yol üstünde.
-            meaning: Yes, it’s on the route.
+          - target: Evet, gezerken göreceksiniz.
+            meaning: Yes, you’ll see it as you go round.
           - target: Biraz sonra.
             meaning: In a moment.
       which-hall-has-great:
@@ -445,7 +445,7 @@ venues:
       closures.
     phrases:
       time-before-prayer:
-        target: Namaza kadar mozaikleri gezmeye vaktim var mı?
+        target: Namazdan önce mozaikleri görmeye vaktim var mı?
         english: Have I time to see the mosaics before the prayer?
         responses:
           - target: Var, daha bir saat var.
@@ -483,7 +483,7 @@ venues:
           - target: Evet, yokuş yukarı beş dakika.
             meaning: Yes, five minutes uphill.
           - target: Evet ama yokuş.
-            meaning: Yes, but it’s steep.
+            meaning: Yes, but it’s uphill.
   istanbul-modern:
     name: Istanbul Modern
     localName: İstanbul Modern
@@ -972,7 +972,7 @@ venues:
         responses:
           - target: Parkın sonunda.
             meaning: At the end of the park.
-          - target: Yukarı yoldan gidin.
+          - target: Yukarıdaki yoldan gidin.
             meaning: Take the upper path.
       way-from-park-palace:
         target: Parktan saraya geçiş var mı?
@@ -1027,8 +1027,8 @@ venues:
         responses:
           - target: Bahçedeki at heykelinden dolayı.
             meaning: Because of the horse statue in the garden.
-          - target: Atı görmediniz mi?
-            meaning: Didn’t you see the horse?
+          - target: Adını girişteki bronz attan alıyor.
+            meaning: It’s named after the bronze horse at the entrance.
   naval-museum:
     name: Naval Museum
     localName: Deniz Müzesi
@@ -1183,7 +1183,7 @@ venues:
             meaning: After Mass, please.
       which-pope-courtyard-statue:
         target: Avludaki heykel hangi papanın?
-        english: Which pope is the courtyard statue?
+        english: Which pope does the statue in the courtyard show?
         responses:
           - target: Papa Roncalli’nin.
             meaning: Pope Roncalli, John XXIII.
@@ -1254,8 +1254,8 @@ venues:
           - target: Sizi keseleyecek kişiye.
             meaning: The person who scrubs you.
       wash-myself-under-dome:
-        target: Kubbenin altında kendim yıkanabilir miyim?
-        english: Can I wash myself under the dome?
+        target: Kese yaptırmadan kendim yıkanabilir miyim?
+        english: Can I wash myself without having a scrub?
         responses:
           - target: Evet, kurna başında yıkanabilirsiniz.
             meaning: Yes, you can wash at a basin.
@@ -1266,7 +1266,7 @@ venues:
         english: Who had the bath built?
         responses:
           - target: Nurbanu Sultan.
-            meaning: Nurbanu, the sultan’s mother.
+            meaning: Nurbanu Sultan did.
           - target: Girişte yazıyor.
             meaning: It’s written at the entrance.
       leave-bazaar-shopping:
@@ -1274,7 +1274,7 @@ venues:
         english: Can I leave my shopping bags?
         responses:
           - target: Dolaba sığar.
-            meaning: It’ll fit in the locker.
+            meaning: They’ll fit in the locker.
           - target: Büyükleri bize verin.
             meaning: Give us the big ones.
   cagaloglu-hamami:
@@ -1327,8 +1327,8 @@ venues:
         responses:
           - target: Akşama doğru.
             meaning: Towards evening.
-          - target: Dört buçukta, beş için yerimiz var.
-            meaning: At half past four; we have a slot at five.
+          - target: Dört buçukta başlıyor, saat beşte yerimiz var.
+            meaning: It starts at half past four; we have a slot at five.
       what-flavour-welcome-sherbet:
         target: İkram ettiğiniz şerbet neli?
         english: What flavour is the sherbet you offer?
@@ -1423,7 +1423,7 @@ venues:
             meaning: From Hatay.
       eat-candied-walnut-shell:
         target: Ceviz tatlısı kabuğuyla mı yenir?
-        english: Do you eat the candied walnut shell and all?
+        english: Is the candied walnut eaten with its shell?
         responses:
           - target: Evet, yumuşak.
             meaning: Yes, it’s soft.
@@ -1516,10 +1516,10 @@ venues:
         target: Pandeli’ye bu merdivenden mi çıkılır?
         english: Are these the stairs to Pandeli?
         responses:
-          - target: Evet, bir kat.
-            meaning: Yes, one floor.
-          - target: Evet, hemen kapının içindeki merdiven.
-            meaning: Yes, the stairs just inside the gate.
+          - target: Evet, bir kat yukarıda.
+            meaning: Yes, it’s one floor up.
+          - target: Evet, buyurun, restoran üst katta.
+            meaning: Yes, go on up; the restaurant’s upstairs.
       aubergine-pie-with-doner:
         target: Dönerli patlıcan böreği istiyorum.
         english: I’d like the aubergine pie with döner.
@@ -1847,8 +1847,8 @@ venues:
         target: Atatürk’ün bardağı hangisi?
         english: Which is Atatürk’s glass?
         responses:
-          - target: Duvarda, camın içinde.
-            meaning: On the wall, behind glass.
+          - target: Duvarda, camekânın içinde.
+            meaning: On the wall, in a glass case.
           - target: Tam arkanızda.
             meaning: Right behind you.
   mandabatmaz:
@@ -2098,8 +2098,8 @@ venues:
         responses:
           - target: Tabii, şu masaya buyurun.
             meaning: Of course, take that table.
-          - target: Orası başka lokanta.
-            meaning: That’s another restaurant.
+          - target: O masalar başka lokantanın.
+            meaning: Those tables belong to another restaurant.
       were-flowers-sold-here:
         target: Burada çiçek mi satılırdı?
         english: Were flowers sold here?
@@ -2160,7 +2160,7 @@ venues:
         target: Moda’ya hangi yoldan gidilir?
         english: Which road leads to Moda?
         responses:
-          - target: Düz yukarı yürüyün.
+          - target: Dümdüz yukarı yürüyün.
             meaning: Walk straight up.
           - target: Tramvay da gider.
             meaning: The tram goes there too.
@@ -2188,7 +2188,7 @@ venues:
           - target: Evet, baskı.
             meaning: Yes, it’s a print.
       write-name-calligraphy:
-        target: Adımı hatla yazar mısınız?
+        target: Adımı hat sanatıyla yazar mısınız?
         english: Would you write my name in calligraphy?
         responses:
           - target: Yarım saatte hazır.
@@ -2382,8 +2382,8 @@ venues:
         target: Metrobüs ne tarafta?
         english: Which way is the Metrobüs?
         responses:
-          - target: Aşağıda, hemen yanda.
-            meaning: Below, right alongside.
+          - target: Hemen aşağıda, tabelayı takip edin.
+            meaning: Just below; follow the sign.
           - target: Kalabalığı takip edin, hemen şurada.
             meaning: Follow the crowd; it’s just there.
       train-stop-pendik:
@@ -2538,7 +2538,7 @@ venues:
           - target: Yirmi dakika sonra.
             meaning: In twenty minutes.
           - target: Lodos yüzünden iptal.
-            meaning: Cancelled for the south wind.
+            meaning: Cancelled because of the south-westerly wind.
       call-heybeliada:
         target: Heybeliada’ya uğruyor mu?
         english: Does it call at Heybeliada?
@@ -2722,7 +2722,7 @@ venues:
         responses:
           - target: Sahil kapısından.
             meaning: The shore gate.
-          - target: Hep aşağı yürüyün.
+          - target: Yokuş aşağı devam edin.
             meaning: Keep walking downhill.
   fatih-mosque:
     name: Fatih Mosque

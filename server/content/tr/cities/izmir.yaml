@@ -223,8 +223,8 @@ venues:
         responses:
           - target: Ağaçların arkasında.
             meaning: Behind the trees.
-          - target: Ortada, çukurda.
-            meaning: In the middle, in the hollow.
+          - target: Kalenin ortasında.
+            meaning: In the middle of the castle.
       selling-clay-oven-bread:
         target: Tandır ekmeği satıyor musunuz?
         english: Are you selling clay-oven bread?
@@ -293,8 +293,8 @@ venues:
         target: Lozan Kapısı ne tarafta?
         english: Which way is the Lausanne Gate?
         responses:
-          - target: Deniz yönünde.
-            meaning: Towards the sea.
+          - target: Deniz tarafında.
+            meaning: On the side nearest the sea.
           - target: Bu yolu izleyin.
             meaning: Follow this path.
       which-parachute-tower:
@@ -446,10 +446,10 @@ venues:
         target: Tuzda balık kaç kişilik?
         english: How many does the salt-baked fish serve?
         responses:
-          - target: En az iki.
-            meaning: At least two.
-          - target: Balığa göre.
-            meaning: It depends on the fish.
+          - target: En az iki kişilik.
+            meaning: At least two people.
+          - target: Balığın büyüklüğüne bağlı.
+            meaning: It depends on the size of the fish.
       which-aegean-greens-got:
         target: Ege otlarından neler var?
         english: Which Aegean greens have you got?
@@ -495,8 +495,8 @@ venues:
         target: Bostanlı’ya kaç dakika?
         english: How many minutes to Bostanlı?
         responses:
-          - target: Yirmi beş kadar.
-            meaning: About twenty-five.
+          - target: Yirmi beş dakika kadar.
+            meaning: About twenty-five minutes.
           - target: Direkt olan daha hızlı.
             meaning: The direct one’s quicker.
       simit-sold-board:

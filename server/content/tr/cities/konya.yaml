@@ -24,18 +24,18 @@ venues:
         target: En eski Mesnevi nerede?
         english: Where’s the oldest Masnavi?
         responses:
-          - target: Vitrinde, ileride.
+          - target: İlerideki vitrinde.
             meaning: In a case further on.
           - target: Yan bölümde.
             meaning: In the next section.
       visit-dervish-cells:
-        target: Derviş hücreleri gezilir mi?
+        target: Derviş hücreleri gezilebiliyor mu?
         english: Can you visit the dervish cells?
         responses:
           - target: Evet, avlunun çevresinde.
             meaning: Yes, round the courtyard.
-          - target: Gezilir, mutfağı da mutlaka görün.
-            meaning: You can; be sure to see the kitchen too.
+          - target: Tabii, mutfağı da mutlaka görün.
+            meaning: Of course; be sure to see the kitchen too.
       need-shoe-covers-tomb:
         target: Türbe için galoş gerekli mi?
         english: Do I need shoe covers for the tomb?
@@ -70,15 +70,15 @@ venues:
           - target: Çıkacaksanız kapıya yakın oturun.
             meaning: If you’ll be leaving, sit near the door.
       why-dervishs-hand-raised:
-        target: Semazenin eli neden yukarıda?
-        english: Why is the dervish’s hand raised?
+        target: Semazenin neden bir eli yukarı, bir eli aşağı bakıyor?
+        english: Why does the dervish turn one hand up and one hand down?
         responses:
           - target: Hak’tan alır, halka verir.
             meaning: He receives from God and gives to people.
           - target: Törenden önce anlatacaklar.
             meaning: They’ll explain before the ceremony.
       any-tickets-december-ceremonies:
-        target: Aralık törenlerine bilet var mı?
+        target: Aralık ayındaki törenlere bilet var mı?
         english: Any tickets for the December ceremonies?
         responses:
           - target: İnternetten satılıyor.
@@ -95,7 +95,7 @@ venues:
     note: The Seljuk royal mosque stands on the central mound; ask for “Alaeddin Tepesi” and walk up through the park. Konya is devout, so cover arms and legs. People pause to pray at the sultans’ tombs in the courtyard; give them room.
     phrases:
       step-free-way-up:
-        target: Tepeye merdivensiz çıkan yol var mı?
+        target: Tepeye çıkan merdivensiz bir yol var mı?
         english: Is there a way up the mound without steps?
         responses:
           - target: Var, öbür taraftan dolaşın.

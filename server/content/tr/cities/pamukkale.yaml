@@ -40,8 +40,8 @@ venues:
         target: Köye buradan inebilir miyim?
         english: Can I walk down to the village here?
         responses:
-          - target: Evet, yarım saat.
-            meaning: Yes, half an hour.
+          - target: Evet, yarım saat sürer.
+            meaning: Yes, it takes half an hour.
           - target: İnebilirsiniz ama dikkat edin, kaygan.
             meaning: You can, but take care; it’s slippery.
   hierapolis:
@@ -200,8 +200,8 @@ venues:
         target: Laodikya sapağında indirir misiniz?
         english: Would you drop me at the Laodicea turning?
         responses:
-          - target: Olur, sonra yürürsünüz.
-            meaning: Yes, then you walk.
+          - target: Olur ama oradan yürümeniz lazım.
+            meaning: Yes, but you’ll have to walk from there.
           - target: Tabii, öne oturun, söylerim.
             meaning: Sure, sit at the front and I’ll tell you.
       leave-case-while-see:

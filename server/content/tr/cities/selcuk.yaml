@@ -60,7 +60,7 @@ venues:
           - target: Çeşmelerin yanında.
             meaning: By the fountains.
           - target: Çıkınca aşağıda.
-            meaning: Below the exit.
+            meaning: Down below as you come out.
       may-take-holy-water:
         target: Kutsal sudan biraz alabilir miyim?
         english: May I take some holy water?
@@ -75,8 +75,8 @@ venues:
         responses:
           - target: Öyle inanılıyor.
             meaning: So it’s believed.
-          - target: Son yıllarında, derler.
-            meaning: In her last years, they say.
+          - target: Son yıllarını burada geçirdiği söylenir.
+            meaning: She’s said to have spent her last years here.
       find-taxi-back-down:
         target: Dönüşte burada taksi bulunur mu?
         english: Can I find a taxi here for the way back?
@@ -120,8 +120,8 @@ venues:
         target: Yunuslu Eros’u arıyorum.
         english: I’m looking for Eros on the dolphin.
         responses:
-          - target: Küçük, vitrinde.
-            meaning: It’s small, in a case.
+          - target: Şu vitrindeki küçük heykel.
+            meaning: It’s the small statue in that case.
           - target: Geçtiniz, önceki salonda.
             meaning: You’ve passed it; it’s in the previous hall.
       whose-giant-head:
@@ -153,8 +153,8 @@ venues:
         target: Tapınaktan sadece bu sütun mu kaldı?
         english: Is this column all that’s left?
         responses:
-          - target: Bir de temeller.
-            meaning: And the foundations.
+          - target: Bir de temelleri duruyor.
+            meaning: The foundations remain too.
           - target: Evet, bazı parçaları Londra’da.
             meaning: Yes, some pieces are in London.
       storks-nest-top:
@@ -218,8 +218,8 @@ venues:
         target: Bu biletle kaleye çıkılır mı?
         english: Does this ticket cover the castle?
         responses:
-          - target: Evet, arkadan.
-            meaning: Yes, from the back.
+          - target: Evet, kaleye arka taraftan çıkılıyor.
+            meaning: Yes, the way up to the castle is at the back.
           - target: Kale erken kapanıyor.
             meaning: The castle shuts early.
   ayasuluk-castle:
@@ -299,8 +299,8 @@ venues:
         target: Selçuk’a son dolmuş kaçta?
         english: When’s the last minibus to Selçuk?
         responses:
-          - target: Yedide, girişten.
-            meaning: At seven, from the entrance.
+          - target: Yedide, köyün girişinden kalkıyor.
+            meaning: At seven, from the entrance to the village.
           - target: Kışın daha erken.
             meaning: Earlier in winter.
   selcuk-station:
@@ -317,14 +317,14 @@ venues:
         responses:
           - target: Bölgesel tren.
             meaning: The regional one.
-          - target: Öbürü aktarmalı.
-            meaning: The other needs a change.
+          - target: Bölgesel trene binin, öbürü aktarmalı.
+            meaning: Take the regional train; the other needs a change.
       pamukkale-get-off-denizli:
         target: Pamukkale için Denizli’de mi ineyim?
         english: For Pamukkale, do I get off at Denizli?
         responses:
-          - target: Evet, üç saat.
-            meaning: Yes, three hours.
+          - target: Evet, yol üç saat sürüyor.
+            meaning: Yes, the journey takes three hours.
           - target: Evet, oradan minibüse binin.
             meaning: Yes, then take a minibus from there.
       ephesus-minibus-near-station:

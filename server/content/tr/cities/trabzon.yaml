@@ -100,16 +100,16 @@ venues:
         responses:
           - target: Üst katta, duvarda.
             meaning: Upstairs, on the wall.
-          - target: Merdivenden sonra.
-            meaning: After the stairs.
+          - target: Merdiveni çıkınca göreceksiniz.
+            meaning: You’ll see it at the top of the stairs.
       did-he-write-his:
         target: Vasiyetini burada mı yazdı?
         english: Did he write his will here?
         responses:
           - target: Mal varlığını burada bağışladı.
             meaning: He gave away his property here.
-          - target: Şu odada, derler.
-            meaning: In that room, they say.
+          - target: Şu odada yazdığı söylenir.
+            meaning: He’s said to have written it in that room.
       who-first-owned-villa:
         target: Köşkün ilk sahibi kimdi?
         english: Who first owned the villa?
@@ -154,8 +154,8 @@ venues:
         target: Tereyağında alabalık istiyorum.
         english: I’d like trout in butter.
         responses:
-          - target: Mısır ekmeğiyle mi?
-            meaning: With cornbread?
+          - target: Yanına mısır ekmeği ister misiniz?
+            meaning: Would you like cornbread with it?
           - target: Önden karalahana çorbası ister misiniz?
             meaning: Kale soup first?
       road-high-pasture-open:
@@ -172,7 +172,7 @@ venues:
     kind: Viewpoint
     position: [40.9975, 39.7325]
     matchRadiusM: 250
-    note: "Tea gardens overlook the port from this hill. Sit down, order a “semaver” for your number, and pour for yourselves: a little strong tea, then hot water. Tables marked “aile” are meant for families and mixed groups."
+    note: "Tea gardens overlook the port from this hill. Sit down, order a “semaver” for the table, and pour for yourselves: a little strong tea, then hot water. Tables marked “aile” are meant for families and mixed groups."
     phrases:
       samovar-two:
         target: İki kişilik semaver lütfen.

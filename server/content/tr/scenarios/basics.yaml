@@ -213,7 +213,7 @@ sections:
       responses:
         - target: Şu an buradayız.
           meaning: We’re here now.
-        - target: Ben de yabancıyım.
+        - target: Ben de buranın yabancısıyım.
           meaning: I’m a stranger here too.
     is-it-walkable:
       target: Yürüyerek gidilir mi?

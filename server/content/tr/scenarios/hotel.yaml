@@ -133,8 +133,8 @@ sections:
       target: Musluk suyu içilir mi?
       english: Is the tap water drinkable?
       responses:
-        - target: Şişe suyu için.
-          meaning: Drink bottled water.
+        - target: Şişe suyu içmeniz daha iyi.
+          meaning: You’re better off drinking bottled water.
         - target: İçmeyin, odada su var.
           meaning: Don’t; there’s water in the room.
     clean-towels:

@@ -163,7 +163,7 @@ sections:
       responses:
         - target: Bekleriz.
           meaning: We’ll wait.
-        - target: Daha geç kalmayın.
+        - target: Daha fazla gecikmeyin.
           meaning: Don’t be any later.
     could-it-be-earlier:
       target: Daha erken olur mu?

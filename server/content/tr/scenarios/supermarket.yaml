@@ -306,7 +306,7 @@ sections:
       english: Could you change two hundred lira?
       responses:
         - target: İki tane yüzlük olur mu?
-          meaning: Are two hundred-lira notes OK?
+          meaning: Will two notes of a hundred do?
         - target: Bozuk yok.
           meaning: I’ve no change.
   Afterwards:
