@@ -396,7 +396,7 @@ venues:
     name: VIDA! science centrum
     kind: Science centre
     scenario: museum
-    position: [49.1843, 16.5870]
+    position: [49.1864, 16.5840]
     matchRadiusM: 100
     note: This hands-on science centre stands beside the exhibition grounds. Ask for show times on arrival, as they are usually in Czech.
     phrases:
@@ -435,7 +435,7 @@ venues:
   applied-arts:
     name: Uměleckoprůmyslové muzeum
     scenario: museum
-    position: [49.1952, 16.6035]
+    position: [49.1943, 16.6048]
     matchRadiusM: 50
     note: The Moravian Gallery’s design museum shows Czech glass, porcelain and fashion. Ask which displays are free before paying.
     phrases:
@@ -709,7 +709,7 @@ venues:
   pegas:
     name: Pivnice Pegas
     scenario: beer_hall
-    position: [49.1966, 16.6063]
+    position: [49.1962, 16.6071]
     matchRadiusM: 35
     note: 'One of Moravia’s first modern brewpubs has its coppers in the panelled taproom. Ask “Je tu volno?” before joining a long table. Order the house beer by type: “světlé” is pale, “tmavé” dark and “pšeničné” wheat.'
     phrases:

@@ -213,7 +213,7 @@ venues:
   ales-gallery:
     name: Alšova jihočeská galerie
     scenario: museum
-    position: [49.0516, 14.4403]
+    position: [49.0518, 14.4415]
     matchRadiusM: 45
     note: The regional gallery occupies Hluboká’s former riding school, so ask for the “jízdárna”. Buy a ticket at its own desk, as the castle’s is not valid. You go round without a guide, which suits a long wait for a castle tour.
     phrases:

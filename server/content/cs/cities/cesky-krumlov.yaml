@@ -213,7 +213,7 @@ venues:
   seidel:
     name: Museum Fotoateliér Seidel
     scenario: museum
-    position: [48.8079, 14.3137]
+    position: [48.8083, 14.3164]
     matchRadiusM: 50
     note: The home and daylight studio of the Seidel photographers survives with its cameras and glass negatives. Costume portraits should be booked ahead.
     phrases:

@@ -497,7 +497,7 @@ venues:
     localName: Chrám svatého Petra a Pavla
     kind: Church
     scenario: museum
-    position: [50.2255, 12.8748]
+    position: [50.2246, 12.8749]
     matchRadiusM: 60
     note: The gold-domed Orthodox church was built for Russian spa guests in the 1890s. Cover your shoulders, and never pass behind the icon screen.
     phrases:

@@ -206,7 +206,7 @@ venues:
   north-bohemian-museum:
     name: Severočeské muzeum
     scenario: museum
-    position: [50.7742, 15.0700]
+    position: [50.7747, 15.0686]
     matchRadiusM: 55
     note: The museum is strong in the region’s glass, jewellery and textiles. Ask at the desk about the “věž”, its tower, before you pay. The mechanical instruments are played only by staff, so ask for an “ukázka”, a demonstration.
     phrases:

@@ -213,7 +213,7 @@ venues:
     name: Park Boheminium
     kind: Miniature park
     scenario: museum
-    position: [49.9722, 12.7185]
+    position: [49.9711, 12.7207]
     matchRadiusM: 180
     note: Detailed models of Czech landmarks stand in a hilltop park. Stay on the paths and do not touch the miniatures.
     phrases:
@@ -292,7 +292,7 @@ venues:
   station:
     name: Mariánské Lázně
     scenario: train_station
-    position: [49.9475, 12.6960]
+    position: [49.9571, 12.6951]
     matchRadiusM: 300
     note: The station is about three kilometres below the spa quarter, so take a trolleybus from the forecourt and ask for “centrum”. The branch line to Karlovy Vary has its own operator; check that your ticket covers it.
     phrases:

@@ -331,7 +331,7 @@ venues:
   patton:
     name: Patton Memorial Pilsen
     scenario: museum
-    position: [49.7492, 13.3695]
+    position: [49.7500, 13.3736]
     matchRadiusM: 70
     note: This small museum records the city’s liberation by the US Army in May 1945. Tell the attendant if a relative served here, as veterans’ families are warmly received. Ask before photographing the personal keepsakes, many of them soldiers’ gifts.
     phrases:

@@ -1249,7 +1249,7 @@ venues:
   u-pinkasu:
     name: U Pinkasů
     scenario: beer_hall
-    position: [50.0833, 14.4226]
+    position: [50.0832, 14.4234]
     matchRadiusM: 35
     note: This was the first pub in Prague to pour Pilsner, in 1843. Head for the ground-floor taproom for a quick beer or ask for the summer garden.
     phrases:

@@ -127,7 +127,7 @@ venues:
   frieder-burda:
     name: Museum Frieder Burda
     scenario: museum
-    position: [48.7573, 8.2373]
+    position: [48.7579, 8.2380]
     matchRadiusM: 45
     note: >-
       Richard Meier’s white gallery on Lichtentaler Allee closes briefly between exhibitions. Ask “Was läuft gerade?” before paying, as Burda’s own collection is not always on show. Check about photographs too, since lenders set their own terms.

@@ -1,4 +1,5 @@
 name: Cologne
+localName: Köln
 countryCode: DE
 position: [50.9384, 6.9599]
 radiusKm: 17
@@ -379,7 +380,7 @@ venues:
   claudius-therme:
     name: Claudius Therme
     scenario: thermal_spa
-    position: [50.9533, 6.9800]
+    position: [50.9507, 6.9805]
     matchRadiusM: 100
     note: >-
       Wear swimwear in the thermal pools of these Roman-style baths, but not in the sauna area. Say “mit Sauna” or “ohne Sauna” at the desk, and ask for a “Leihhandtuch” if you need to hire a towel. Shower first, and leave your phone in the locker.

@@ -460,7 +460,7 @@ venues:
   old-commercial-room:
     name: Old Commercial Room
     scenario: restaurant
-    position: [53.5483, 9.9805]
+    position: [53.5483, 9.9779]
     matchRadiusM: 40
     note: >-
       This panelled dining room opposite the Michel is known for “Labskaus”, a pink sailors’ hash topped with a fried egg. If you are unsure, ask “Gibt es eine kleine Portion?” before committing. Book for the evening and wait to be shown to your table.

@@ -186,7 +186,7 @@ venues:
     name: Museum in der Runden Ecke
     scenario: museum
     kind: Memorial
-    position: [51.3423, 12.3704]
+    position: [51.3417, 12.3700]
     matchRadiusM: 50
     note: >-
       The Stasi’s district headquarters has been left much as it was found. The displays are in German, so take the audio guide.

@@ -51,7 +51,7 @@ venues:
     name: Archaeological Museum of Chania
     localName: Αρχαιολογικό Μουσείο Χανίων
     scenario: museum
-    position: [35.5183, 24.0385]
+    position: [35.5167, 24.0369]
     matchRadiusM: 120
     note: >-
       The collection moved in 2022 to a new building in Chalepa, east of the centre. Tell a taxi driver “sti

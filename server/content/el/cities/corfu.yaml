@@ -313,7 +313,7 @@ venues:
     localName: Μονή Παλαιοκαστρίτσας
     kind: Monastery
     scenario: museum
-    position: [39.6700, 19.6942]
+    position: [39.6696, 19.7016]
     matchRadiusM: 120
     note: >-
       The yellow monastery crowns a headland above the bays. Traffic lights control the
@@ -656,7 +656,7 @@ venues:
     name: The White House
     localName: Λευκό Σπίτι
     scenario: taverna
-    position: [39.7412, 19.9355]
+    position: [39.7424, 19.9331]
     matchRadiusM: 90
     note: >-
       Lawrence Durrell lived in this house on Kalami bay in the 1930s. The ground floor is a

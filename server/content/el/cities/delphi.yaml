@@ -279,7 +279,7 @@ venues:
     name: Nautical Museum of Galaxidi
     localName: Ναυτικό Μουσείο Γαλαξιδίου
     scenario: museum
-    position: [38.3768, 22.3838]
+    position: [38.3764, 22.3857]
     matchRadiusM: 130
     note: >-
       Galaxidi was a great sailing-ship town, and its museum is filled with captains’ gifts. Ask for the

@@ -52,7 +52,7 @@ venues:
     localName: Πλάτανος του Ιπποκράτη
     kind: Landmark
     scenario: museum
-    position: [36.8944, 27.2905]
+    position: [36.8948, 27.2910]
     matchRadiusM: 50
     note: >-
       A hollow plane tree, held up by a frame, shades the square by the castle. Tradition says

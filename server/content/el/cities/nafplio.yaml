@@ -290,7 +290,7 @@ venues:
     name: Komboloi Museum
     localName: Μουσείο Κομπολογιού
     scenario: museum
-    position: [37.5652, 22.7968]
+    position: [37.5655, 22.7982]
     matchRadiusM: 50
     note: >-
       This small private museum above a workshop is devoted to worry beads and prayer beads. The

@@ -181,7 +181,7 @@ venues:
     name: Casa-Museo Pérez Galdós
     kind: Historic house
     scenario: museum
-    position: [28.1052, -15.4172]
+    position: [28.1040, -15.4159]
     matchRadiusM: 30
     note: >-
       The novelist was born in this Triana house in 1843. Rooms may be shown with a guide, so ask
@@ -223,7 +223,7 @@ venues:
     name: Poema del Mar
     kind: Aquarium
     scenario: museum
-    position: [28.1453, -15.4275]
+    position: [28.1442, -15.4282]
     matchRadiusM: 75
     note: >-
       The aquarium stands beside the cruise quay and runs one way, from jungle to deep sea. Tell

@@ -717,7 +717,7 @@ venues:
   chicote:
     name: Museo Chicote
     scenario: bar
-    position: [40.4198, -3.6996]
+    position: [40.4197, -3.6989]
     matchRadiusM: 30
     note: >-
       Despite its name, this is an art deco cocktail bar, open on the Gran Vía since 1931. Wait to
@@ -840,7 +840,7 @@ venues:
   reina-madre:
     name: Farmacia de la Reina Madre
     scenario: pharmacy
-    position: [40.4156, -3.7107]
+    position: [40.4156, -3.7098]
     matchRadiusM: 30
     note: >-
       One of Madrid’s oldest pharmacies still serves the neighbourhood on Calle Mayor. Let

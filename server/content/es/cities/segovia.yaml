@@ -182,7 +182,7 @@ venues:
   casa-de-moneda:
     name: Real Casa de Moneda
     scenario: museum
-    position: [40.9535, -4.1270]
+    position: [40.9542, -4.1283]
     matchRadiusM: 65
     note: >-
       Philip II’s water-powered mint stands by the river Eresma. The walk back to town is steep,

@@ -7,7 +7,7 @@ venues:
     name: Fort National
     kind: Fort
     scenario: museum
-    position: [48.6537, -2.0232]
+    position: [48.6547, -2.0233]
     matchRadiusM: 90
     note: >-
       Vauban’s fort stands on a rock that you can walk to only at low tide. It is open when the French flag is

@@ -474,7 +474,7 @@ venues:
   museo-hermann-hesse:
     name: Museo Hermann Hesse
     scenario: museum
-    position: [45.9830, 8.9178]
+    position: [45.9830, 8.9190]
     matchRadiusM: 60
     note: >-
       Hesse lived in the village of Montagnola for over forty years. Ask the postbus driver for “Montagnola”, and the

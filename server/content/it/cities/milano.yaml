@@ -396,7 +396,7 @@ venues:
   bar-basso:
     name: Bar Basso
     scenario: bar
-    position: [45.4793, 9.2189]
+    position: [45.4768, 9.2176]
     note: >-
       The Negroni sbagliato was born here, when sparkling wine replaced the gin. Catch a waiter’s eye and ask simply
       for “uno sbagliato”, adding “nel bicchierone” for the enormous glass. In design week the pavement is packed, so

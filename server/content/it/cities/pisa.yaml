@@ -192,7 +192,7 @@ venues:
   museo-delle-navi-antiche:
     name: Museo delle Navi Antiche
     scenario: museum
-    position: [43.7147, 10.3910]
+    position: [43.7146, 10.3929]
     matchRadiusM: 90
     note: >-
       Roman ships dug out of the mud near San Rossore station fill the Medici arsenals. Ask for “gli Arsenali

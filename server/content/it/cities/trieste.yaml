@@ -479,7 +479,7 @@ venues:
   bagno-marino-la-lanterna:
     name: Bagno Marino La Lanterna
     scenario: beach
-    position: [45.6478, 13.7555]
+    position: [45.6482, 13.7544]
     matchRadiusM: 90
     note: >-
       Everyone calls this municipal pebble beach the Pedocin. A wall divides it, with women and young children on one

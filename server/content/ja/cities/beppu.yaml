@@ -182,7 +182,7 @@ venues:
     name: Hyōtan Onsen
     localName: ひょうたん温泉
     scenario: onsen
-    position: [33.3150, 131.4799]
+    position: [33.3144, 131.4794]
     matchRadiusM: 70
     note: >-
       Founded in 1922, this Kannawa bathhouse has a row of pounding waterfall baths, a sand room and private family baths. Ask for “sunayu” for the sand room, where you wear a robe and bury yourself, or “kazokuburo” for a private bath.
@@ -296,7 +296,7 @@ venues:
     name: Kannawa Mushiyu
     localName: 鉄輪むし湯
     scenario: onsen
-    position: [33.3160, 131.4775]
+    position: [33.3164, 131.4781]
     matchRadiusM: 60
     note: >-
       In this steam bath, said to date from 1276, you lie on fragrant herbs in a low stone chamber. You wear a robe or a T-shirt and shorts, and staff call you out after a few minutes.

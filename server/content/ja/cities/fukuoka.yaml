@@ -711,7 +711,7 @@ venues:
     name: Karo no Uron
     localName: かろのうろん
     scenario: restaurant
-    position: [33.5937, 130.4094]
+    position: [33.5925, 130.4110]
     matchRadiusM: 50
     note: >-
       This corner shop has made soft Hakata udon since 1882. Photography is not allowed inside, and you should bring cash.

@@ -412,7 +412,7 @@ venues:
     name: Lucky Pierrot Bay Area
     localName: ラッキーピエロ ベイエリア本店
     scenario: restaurant
-    position: [41.7663, 140.7155]
+    position: [41.7658, 140.7149]
     matchRadiusM: 60
     note: >-
       This eccentric burger chain exists only around Hakodate, and the first branch has swings for seats. Order and pay first, and everything is cooked fresh.
@@ -527,7 +527,7 @@ venues:
     name: Ajisai Honten
     localName: 麺厨房あじさい 本店
     scenario: ramen_counter
-    position: [41.7938, 140.7535]
+    position: [41.7946, 140.7533]
     matchRadiusM: 60
     note: >-
       Opposite Goryōkaku Tower, up a flight of stairs, Ajisai serves Hakodate’s clear salt ramen. Queue along the wall and order “shio rāmen”. Taste the kelp, pork and chicken broth before adding anything from the table.
@@ -586,7 +586,7 @@ venues:
     name: Yachigashira Onsen
     localName: 谷地頭温泉
     scenario: onsen
-    position: [41.7533, 140.7160]
+    position: [41.7518, 140.7142]
     matchRadiusM: 80
     note: >-
       This big neighbourhood bath near the end of the tram line opens early and has iron-brown water. No soap is provided, so bring or buy your own.

@@ -831,7 +831,7 @@ venues:
     localName: 岩惣
     kind: Ryokan
     scenario: hotel
-    position: [34.2949, 132.3230]
+    position: [34.2952, 132.3218]
     matchRadiusM: 80
     note: >-
       This inn has stood at the entrance to Miyajima’s maple valley since 1854. Staying the night gives you the island after the day visitors leave. Shops close early, so book dinner.

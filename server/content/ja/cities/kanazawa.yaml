@@ -672,7 +672,7 @@ venues:
     name: Grill Ōtsuka
     localName: グリルオーツカ
     scenario: restaurant
-    position: [36.5617, 136.6529]
+    position: [36.5620, 136.6519]
     matchRadiusM: 50
     note: >-
       This family diner of 1957 is the best-known place for Hanton rice, Kanazawa’s omelette rice topped with fried fish and tartare sauce. Order “Hanton raisu”, adding “sukuname de” for a smaller helping, as portions are very large. Wait outside until you are called.

@@ -470,7 +470,7 @@ venues:
     name: Freundlieb
     localName: フロインドリーブ 本店
     scenario: bakery
-    position: [34.6996, 135.1972]
+    position: [34.7008, 135.1952]
     matchRadiusM: 60
     note: >-
       A German baker founded this firm in 1924, and it now occupies a former church. For the café in the nave upstairs, check in with the staff and wait to be called. For bread and the ear-shaped pastries called “mimi”, go straight to the shop below.
@@ -582,7 +582,7 @@ venues:
     localName: ソネ
     kind: Jazz Club
     scenario: bar
-    position: [34.6966, 135.1921]
+    position: [34.6974, 135.1915]
     matchRadiusM: 60
     note: >-
       This restaurant has put on live jazz since 1969, in the city where Japanese jazz began. Ask “Tsugi no sutēji wa nanji desu ka?” at the door to time your meal around a set. A music charge goes on the bill; keep talk low during solos.

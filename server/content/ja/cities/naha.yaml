@@ -542,7 +542,7 @@ venues:
     name: Jack’s Steak House
     localName: ジャッキーステーキハウス
     scenario: restaurant
-    position: [26.2141, 127.6722]
+    position: [26.2129, 127.6725]
     matchRadiusM: 70
     note: >-
       This diner of 1953 is a survivor of the American occupation. A traffic light over the door shows whether there are seats; on red, check in and wait to be called. Order by size, and try the “No. 1” sauce on the table.

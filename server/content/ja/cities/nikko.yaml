@@ -460,7 +460,7 @@ venues:
     name: Nikkō Kanaya Hotel
     localName: 日光金谷ホテル
     scenario: hotel
-    position: [36.7521, 139.6053]
+    position: [36.7521, 139.6041]
     matchRadiusM: 90
     note: >-
       Founded in 1873, this is Japan’s oldest surviving resort hotel, on a rise above the sacred bridge. Non-residents can ask for the “hyakunen karē”, a curry from an old hotel recipe. Check at reception before exploring the carved woodwork beyond the lobby.

@@ -481,7 +481,7 @@ venues:
     name: Masago Soba
     localName: まさごそば
     scenario: ramen_counter
-    position: [36.1415, 137.2565]
+    position: [36.1413, 137.2575]
     matchRadiusM: 80
     note: >-
       This small shop of 1938 is regarded as the origin of Takayama ramen. Order “chūka soba”, saying “nami” for regular or “ōmori” for large. Stock and soy are simmered in one pot, and the thin noodles soften fast, so start at once.
@@ -596,7 +596,7 @@ venues:
     name: Hirayu no Mori
     localName: ひらゆの森
     scenario: onsen
-    position: [36.1905, 137.5522]
+    position: [36.1892, 137.5513]
     matchRadiusM: 150
     note: >-
       Beside the bus terminal at Hirayu, this lodge has sixteen outdoor pools in the woods. Ask for “higaeri nyūyoku”, day bathing, and wash indoors before going out. The pools differ in heat, so test each, and leave time to dress before your bus.

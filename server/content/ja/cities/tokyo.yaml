@@ -1571,7 +1571,7 @@ venues:
     name: Komagata Dozeu
     localName: 駒形どぜう
     scenario: restaurant
-    position: [35.7069, 139.7946]
+    position: [35.7075, 139.7950]
     note: >-
       This house has served loach hotpot since 1801. On the ground floor you sit on reed matting, with a plank for a table and a charcoal burner. Heap on as much spring onion as you like.
     phrases:

@@ -485,7 +485,7 @@ venues:
     name: Yoshimuraya
     localName: 吉村家
     scenario: ramen_counter
-    position: [35.4627, 139.6160]
+    position: [35.4630, 139.6151]
     matchRadiusM: 80
     note: >-
       This is the origin of iekei ramen, with thick noodles in pork and soy broth. Buy your plastic token before joining the long queue. Diners are seated in batches and eat briskly.
@@ -543,7 +543,7 @@ venues:
     name: Kiyōken Honten
     localName: 崎陽軒本店
     scenario: restaurant
-    position: [35.4645, 139.6240]
+    position: [35.4642, 139.6230]
     matchRadiusM: 60
     note: >-
       Kiyōken’s pork and scallop dumplings have been Yokohama’s station food since 1928. At the takeaway counter, ask for “shiumai bentō”, which is meant to be eaten unheated. For hot dumplings, ask the way to the restaurants in the same building.
@@ -658,7 +658,7 @@ venues:
     name: Uchiki Pan
     localName: ウチキパン
     scenario: bakery
-    position: [35.4413, 139.6510]
+    position: [35.4409, 139.6506]
     matchRadiusM: 50
     note: >-
       This Motomachi bakery took over from an English baker in 1888 and helped to introduce the sandwich loaf to Japan. Take a tray and tongs for the buns, and ask for “Ingurando”, the loaf still raised with hops. Say “rokumai-giri” to have it cut in six slices.

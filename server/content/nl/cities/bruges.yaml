@@ -600,7 +600,7 @@ venues:
     name: Sint-Janshuismolen
     scenario: museum
     kind: Windmill
-    position: [51.2143, 3.2385]
+    position: [51.2154, 3.2381]
     note: >-
       This wooden post mill opens in the warmer months. The outside stair is almost a ladder: wait until it is
       clear and come down backwards. Ask the “molenaar” before going near the machinery, and stay well away

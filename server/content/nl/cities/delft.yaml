@@ -98,7 +98,7 @@ venues:
   royal-delft:
     name: Royal Delft
     scenario: museum
-    position: [52.003, 4.369]
+    position: [52.0013, 4.3670]
     matchRadiusM: 100
     note: >-
       De Porceleyne Fles is the last of Delft’s seventeenth-century potteries. Its shop sells both
@@ -231,7 +231,7 @@ venues:
     name: Museum Paul Tetar van Elven
     scenario: museum
     kind: Historic house
-    position: [52.0094, 4.3606]
+    position: [52.0097, 4.3586]
     note: >-
       This painter’s canal house is kept as he left it, and locals just say “Tetar”. Volunteers are glad to
       show you round, so ask if one speaks English. The rooms are small and full of porcelain; leave your

@@ -398,7 +398,7 @@ venues:
   museum-van-de-geest:
     name: Museum van de Geest
     scenario: museum
-    position: [52.3893, 4.6378]
+    position: [52.3903, 4.6378]
     note: >-
       Locals still call this museum of the mind “het Dolhuys”, after the old asylum. Much is told through
       headphones, so ask for English at the desk. The personal stories can be intense; staff will show you a
@@ -439,7 +439,7 @@ venues:
   verwey-museum-haarlem:
     name: Verwey Museum Haarlem
     scenario: museum
-    position: [52.3768, 4.633]
+    position: [52.3772, 4.6342]
     note: >-
       The city’s history museum faces the Frans Hals Museum, so check which door your ticket is for. Say
       “vuhr-WEY” for the painter it is named after. Ask the volunteers which “hofjes”, the almshouse

@@ -107,7 +107,7 @@ venues:
     name: Fort Napoleon
     scenario: museum
     kind: Fort
-    position: [51.2385, 2.9355]
+    position: [51.2389, 2.9342]
     matchRadiusM: 100
     note: >-
       Ask in town for “het veer”, the small ferry that saves the long way round the harbour, and check when

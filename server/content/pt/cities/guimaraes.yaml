@@ -487,7 +487,7 @@ venues:
   jose-de-guimaraes:
     name: Centro Internacional das Artes José de Guimarães
     scenario: museum
-    position: [41.4431, -8.2987]
+    position: [41.4428, -8.2976]
     matchRadiusM: 90
     note: >-
       Brass-clad galleries stand on the site of the old market. Locals know the place as the “Plataforma das

@@ -1198,7 +1198,7 @@ venues:
   farmacia-barral:
     name: Farmácia Barral
     scenario: pharmacy
-    position: [38.7108, -9.1388]
+    position: [38.7120, -9.1383]
     matchRadiusM: 50
     note: >-
       Barral has been a Baixa pharmacy name since 1835, and gave Portugal a household skin cream. Ask at the

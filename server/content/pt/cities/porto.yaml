@@ -565,7 +565,7 @@ venues:
   casa-guedes:
     name: Casa Guedes
     scenario: restaurant
-    position: [41.1449, -8.6021]
+    position: [41.1460, -8.6035]
     note: >-
       This corner tavern by the São Lázaro garden made its name with roast pork sandwiches. Ask for “uma
       sandes de pernil”, adding “com queijo da Serra” for the soft cheese. It has more than one address
@@ -1184,7 +1184,7 @@ venues:
   gazela:
     name: Cervejaria Gazela
     scenario: bar
-    position: [41.1446, -8.6063]
+    position: [41.1449, -8.6076]
     matchRadiusM: 50
     note: >-
       This snack bar near Praça da Batalha dates from 1962 and is known for thin, crisp, spicy hot dogs cut into

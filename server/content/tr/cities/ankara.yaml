@@ -431,7 +431,7 @@ venues:
     name: Ulucanlar Prison Museum
     localName: Ulucanlar Cezaevi Müzesi
     scenario: museum
-    position: [39.9373, 32.8745]
+    position: [39.9383, 32.8731]
     matchRadiusM: 100
     note: Poets and politicians were held in this prison, and some visitors come to remember people they knew. Avoid playful photos, above all at the gallows. With children, ask at the door about the dark isolation cells.
     phrases:

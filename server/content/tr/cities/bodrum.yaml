@@ -136,7 +136,7 @@ venues:
     name: Zeki Müren Arts Museum
     localName: Zeki Müren Sanat Müzesi
     scenario: museum
-    position: [37.0322, 27.4395]
+    position: [37.0303, 27.4397]
     note: The beloved singer spent his last years in this house, and fans speak of him as “Sanat Güneşi”, the Sun of Art. Ask for “Zeki Müren’in evi” in the street. The rooms are kept as he left them, so touch neither furniture nor costumes.
     phrases:
       where-stage-costumes:

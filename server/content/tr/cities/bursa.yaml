@@ -424,7 +424,7 @@ venues:
     name: Karagöz Museum
     localName: Karagöz Müzesi
     scenario: museum
-    position: [40.1985, 29.0335]
+    position: [40.2020, 29.0271]
     note: This small museum celebrates Turkish shadow theatre. Ask on arrival about a “gösteri”, a show, as schools often book them; they are in Turkish but easy to enjoy. Leave the front seats to children and keep your screen dark.
     phrases:
       shadow-play-today:

@@ -457,7 +457,7 @@ venues:
     name: Güray Museum
     localName: Güray Müze
     scenario: museum
-    position: [38.714, 34.831]
+    position: [38.7104, 34.8349]
     matchRadiusM: 130
     note: This ceramics museum is carved underground in Avanos, and the visit ends in workshops and a showroom. Watching the potters carries no duty to buy. To try the “çark”, the wheel, speak up during the demonstration.
     phrases:

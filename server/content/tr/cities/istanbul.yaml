@@ -1547,7 +1547,7 @@ venues:
   haci-abdullah-lokantasi:
     name: Hacı Abdullah Lokantası
     scenario: restaurant
-    position: [41.0354, 28.9814]
+    position: [41.0352, 28.9803]
     note: This old Ottoman-style lokanta is lined with jars of preserves. Walk up to the counter with your waiter and point at the day’s dishes. No alcohol is served, so do as regulars do and order “komposto”, stewed fruit in its juice.
     phrases:
       lamb-aubergine-puree:
@@ -1661,7 +1661,7 @@ venues:
   karakoy-gulluoglu:
     name: Karaköy Güllüoğlu
     scenario: bakery
-    position: [41.0243, 28.98]
+    position: [41.0249, 28.9810]
     note: This is Istanbul’s best-known baklava shop. Portions to eat in and boxes have separate counters, so say “burada” for here or “paket” to take away before you queue. Keep your receipt in hand, and ask for “kaymak” if you want cream.
     phrases:
       long-wedge-baklava:
@@ -1776,7 +1776,7 @@ venues:
     name: Kurukahveci Mehmet Efendi
     scenario: bazaar
     kind: Coffee shop
-    position: [41.0165, 28.9695]
+    position: [41.0166, 28.9703]
     matchRadiusM: 40
     note: Freshly ground coffee is sold through a window. The queue moves fast, so have your money ready.
     phrases:

@@ -325,7 +325,7 @@ venues:
     name: Atatürk Museum
     localName: Atatürk Müzesi
     scenario: museum
-    position: [38.4344, 27.14]
+    position: [38.4356, 27.1406]
     note: Atatürk stayed in this seafront mansion. Visitors keep their voices low.
     phrases:
       when-did-ataturk-stay:
