@@ -1,4 +1,5 @@
 name: Lucerne
+localName: Luzern
 countryCode: CH
 position: [47.0505, 8.3059]
 radiusKm: 14

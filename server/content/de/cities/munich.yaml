@@ -1,4 +1,5 @@
 name: Munich
+localName: München
 countryCode: DE
 position: [48.1372, 11.5755]
 radiusKm: 32

@@ -1,4 +1,5 @@
 name: Nuremberg
+localName: Nürnberg
 countryCode: DE
 position: [49.4539, 11.0775]
 radiusKm: 12

@@ -1,4 +1,5 @@
 name: Zurich
+localName: Zürich
 countryCode: CH
 position: [47.3744, 8.5410]
 radiusKm: 13
