@@ -15,7 +15,7 @@ async function downloadAllLanguages(configureServer = () => undefined) {
   publishAllLanguages(phone.server);
   configureServer(phone.server);
   const manager = await startPackManager(phone);
-  await Promise.all(LANGUAGE_CODES.map(manager.download));
+  await Promise.all(LANGUAGE_CODES.map(manager.downloadPack));
   return { phone, manager };
 }
 
@@ -42,9 +42,9 @@ describe('a delete', () => {
     const phone = await createPhoneWithUpdate();
     const manager = await startPackManager(phone);
     phone.server.isStalling = true;
-    void manager.download('fr');
+    void manager.downloadPack('fr');
     await flushPromises();
-    await manager.remove('fr');
+    await manager.removePack('fr');
     phone.server.resumeDownloads();
     await flushPromises();
     expect(await readStoredData(phone)).toEqual(
@@ -60,10 +60,10 @@ describe('a delete', () => {
     let removal;
     database.executeBatch = statements => {
       if (statements.some(({ sql }) => sql.startsWith('INSERT INTO phrases')))
-        removal = manager.remove('fr');
+        removal = manager.removePack('fr');
       return executeBatch(statements);
     };
-    await manager.download('fr');
+    await manager.downloadPack('fr');
     await removal;
     expect(await manager.getPack('fr')).toMatchObject({ state: 'absent' });
   });
@@ -73,7 +73,7 @@ describe('a delete', () => {
     const { database } = phone.services;
     const manager = await startPackManager(phone);
     database.connection.run('DROP TABLE practiceEvents');
-    await expect(manager.remove('fr')).rejects.toThrow('practiceEvents');
+    await expect(manager.removePack('fr')).rejects.toThrow('practiceEvents');
     expect(await listFavourites(database)).toHaveLength(1);
   });
 });

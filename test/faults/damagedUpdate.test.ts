@@ -10,12 +10,12 @@ async function expectUpdateToRecover(injectFault, expectedReason) {
   const storedData = await readStoredData(phone);
 
   const removeFault = injectFault(phone);
-  await manager.download('fr');
+  await manager.downloadPack('fr');
   expect((await manager.getPack('fr')).failureReason).toBe(expectedReason);
   expect(await readStoredData(phone)).toEqual(storedData);
 
   removeFault();
-  await manager.download('fr');
+  await manager.downloadPack('fr');
   expect(await manager.getPack('fr')).toMatchObject({ state: 'ready', installedVersion: 2 });
   phone.services.database.connection.close();
 }

@@ -9,7 +9,7 @@ async function updateFrench(configureServer) {
   phone.services.contentHost = createContentHost(phone.server.httpClient, MAX_PACK_BYTES);
   configureServer(phone.server);
   const manager = await startPackManager(phone);
-  await manager.download('fr');
+  await manager.downloadPack('fr');
   return { server: phone.server, pack: await manager.getPack('fr') };
 }
 

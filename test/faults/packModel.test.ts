@@ -39,7 +39,7 @@ function endDownload(model, code) {
 const ACTIONS = {
   download(model, { phone, manager }, code) {
     model.downloading[code] ??= phone.server.packs[code];
-    void manager.download(code);
+    void manager.downloadPack(code);
   },
 
   /** Publishes a version that lacks `withdrawnId`, and has every other phrase. */
@@ -70,14 +70,14 @@ const ACTIONS = {
 
   async cancel(model, { manager }, code) {
     if (model.downloading[code]) endDownload(model, code);
-    await manager.cancel(code);
+    await manager.cancelDownload(code);
   },
 
   async remove(model, { manager }, code) {
     endDownload(model, code);
     delete model.installed[code];
     for (const id of model.starredIds) if (getCode(id) === code) model.starredIds.delete(id);
-    await manager.remove(code);
+    await manager.removePack(code);
   },
 
   async star(model, { phone }, id) {

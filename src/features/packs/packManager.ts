@@ -27,10 +27,10 @@ export type PackEvent =
 export interface PackManager {
   store: StoreApi<PackActivity>;
   /** Also updates and retries. Never rejects: a failure goes to `store`. */
-  download(code: LanguageCode): Promise<void>;
-  cancel(code: LanguageCode): Promise<void>;
+  downloadPack(code: LanguageCode): Promise<void>;
+  cancelDownload(code: LanguageCode): Promise<void>;
   /** Ends a running download first. */
-  remove(code: LanguageCode): Promise<void>;
+  removePack(code: LanguageCode): Promise<void>;
 }
 
 interface PackManagerOptions extends Pick<Services, 'connectivity' | 'contentHost' | 'database'> {
@@ -100,7 +100,7 @@ export function createPackManager(options: PackManagerOptions): PackManager {
     await clearPackFailure(database, code);
   }
 
-  function download(code: LanguageCode): Promise<void> {
+  function downloadPack(code: LanguageCode): Promise<void> {
     const runningDownload = downloads.get(code);
     if (runningDownload) return runningDownload.completion;
 
@@ -123,18 +123,18 @@ export function createPackManager(options: PackManagerOptions): PackManager {
     return completion;
   }
 
-  async function cancel(code: LanguageCode): Promise<void> {
+  async function cancelDownload(code: LanguageCode): Promise<void> {
     const runningDownload = downloads.get(code);
     runningDownload?.controller.abort();
     await runningDownload?.completion;
   }
 
-  async function remove(code: LanguageCode): Promise<void> {
-    await cancel(code);
+  async function removePack(code: LanguageCode): Promise<void> {
+    await cancelDownload(code);
     await deletePack(database, code);
     setActivity(code);
     await onContentChange();
   }
 
-  return { store, download, cancel, remove };
+  return { store, downloadPack, cancelDownload, removePack };
 }

@@ -14,7 +14,7 @@ export function usePackDeletion() {
   function deletePack(deletedCode: LanguageCode) {
     const { name } = LANGUAGES[deletedCode];
     setCode(null);
-    packManager.remove(deletedCode).then(
+    packManager.removePack(deletedCode).then(
       () => showToast({ tone: 'reply', message: `${name} deleted` }),
       () => showToast({ tone: 'danger', message: `${name} couldn’t be deleted` }),
     );

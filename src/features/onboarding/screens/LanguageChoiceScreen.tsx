@@ -16,7 +16,7 @@ export function LanguageChoiceScreen({ navigation }: RootScreenProps<'LanguageCh
   const openExplainer = () => navigation.navigate('LocationExplainer');
 
   function downloadSelection() {
-    for (const code of selectedCodes) void packManager.download(code);
+    for (const code of selectedCodes) void packManager.downloadPack(code);
     updateSettings({ currentLanguage: selectedCodes[0], widgetLanguage: selectedCodes[0] });
     setSelectedCodes([]);
     openExplainer();

@@ -4,7 +4,7 @@ import type { PackActions } from '../components/PackRow';
 export function usePackActions(): PackActions {
   const { packManager } = useRuntime();
   return {
-    onDownload: code => void packManager.download(code),
-    onCancel: code => void packManager.cancel(code),
+    onDownload: code => void packManager.downloadPack(code),
+    onCancel: code => void packManager.cancelDownload(code),
   };
 }
