@@ -33,7 +33,7 @@ async function createOffsetArbitrary() {
 async function countUpdateStatements() {
   const phone = await createPhoneWithUpdate();
   const executeBatch = jest.spyOn(phone.services.database, 'executeBatch');
-  await (await startPackManager(phone)).download('fr');
+  await (await startPackManager(phone)).downloadPack('fr');
   return executeBatch.mock.calls.flat(2).length;
 }
 

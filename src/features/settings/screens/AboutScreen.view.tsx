@@ -39,7 +39,7 @@ const CREDITS: Fact[] = [
     icon: Map,
     tone: 'neutral',
     title: 'Places',
-    text: '© OpenStreetMap contributors, under the Open Database Licence. See openstreetmap.org/copyright.',
+    text: '© OpenStreetMap contributors, under the Open Database Licence. See openstreetmap.org/copyright. Some positions come from Wikidata, Wikipedia, Wikivoyage, GeoNames and Trainline.',
   },
   {
     icon: Type,
