@@ -1,8 +1,8 @@
 // Captures every story to screenshots/. Arguments limit the run to ids that contain one of them.
 import { chromium } from '@playwright/test';
 import { preview } from 'vite';
-import { getChromiumOptions } from './chromiumOptions.mts';
-import { scaleText } from './scaleText.mts';
+import { getChromiumOptions } from './chromiumOptions.ts';
+import { scaleText } from './scaleText.ts';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 /** Longer than the skeleton's delay and a sheet's entrance. */

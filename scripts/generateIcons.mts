@@ -2,7 +2,7 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { chromium } from '@playwright/test';
-import { getChromiumOptions } from './chromiumOptions.mts';
+import { getChromiumOptions } from './chromiumOptions.ts';
 
 const IOS_ASSETS = path.join(import.meta.dirname, '../ios/Earshot/Images.xcassets');
 const ANDROID_RESOURCES = path.join(import.meta.dirname, '../android/app/src/main/res');

@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { getChromiumOptions } from '../scripts/chromiumOptions.mts';
+import { getChromiumOptions } from '../scripts/chromiumOptions';
 
 const SERVER_PORT = '3100';
 const PREVIEW_PORT = '5273';

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
-import { scaleText } from '../scripts/scaleText.mts';
-import { completeOnboarding, getButton, getVisibleText, test } from './appTest.mts';
+import { scaleText } from '../scripts/scaleText';
+import { completeOnboarding, getButton, getVisibleText, test } from './appTest';
 
 const LANGUAGE_NAMES = {
   fr: 'French',

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { completeOnboarding, getButton, getVisibleText, reloadOffline, test } from './appTest.mts';
+import { completeOnboarding, getButton, getVisibleText, reloadOffline, test } from './appTest';
 
 const ASAKUSA_IMAHAN = '35.7141,139.7922';
 

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { HEADING_FONT, MAX_BAR_FONT_SCALE } from '../src/theme/tokens.ts';
+import { HEADING_FONT, MAX_BAR_FONT_SCALE } from '../src/theme/tokens';
 
 /** Imitates the system text size. Unlike a phone, it also enlarges flags and the text in Show. */
 export async function scaleText(page: Page, fontScale: number): Promise<void> {
