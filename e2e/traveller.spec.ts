@@ -94,3 +94,11 @@ test('the language sheet leads to the list of languages', async ({ page }) => {
   await getButton(page, 'Download Italian').tap();
   await expect(getButton(page, 'Delete Italian')).toBeVisible();
 });
+
+test('the section sheet jumps to the phrases for paying', async ({ page }) => {
+  await completeOnboarding(page, 'French');
+  await getButton(page, 'Jump to a section').first().tap();
+  await getButton(page, /^Paying/).tap();
+
+  await expect(page.getByRole('heading', { name: /^Paying/ })).toBeInViewport();
+});

@@ -1,6 +1,7 @@
 import type { Meta, StoryObj } from '@storybook/react';
 import {
   doNothing,
+  floreCollection,
   installedPack,
   mixedPacks,
   packActions,
@@ -9,6 +10,8 @@ import {
 import { LanguageSheet } from '../features/packs/components/LanguageSheet';
 import { NoPackView } from '../features/packs/components/NoPackState';
 import { PronunciationKeySheet } from '../features/phrases/components/PronunciationKeySheet';
+import { SectionSheet } from '../features/phrases/components/SectionSheet';
+import { createPhraseListItems } from '../features/phrases/phraseCollection';
 import { VoiceHelpSheet } from '../features/speech/components/VoiceHelpSheet';
 import { WidgetHelpSheet } from '../features/widget/components/WidgetSettings';
 import { FailureView } from './ErrorBoundary';
@@ -31,6 +34,15 @@ export const Languages: StoryObj = {
 };
 export const PronunciationKey: StoryObj = {
   render: () => <PronunciationKeySheet pack={installedPack} onClose={doNothing} />,
+};
+export const Sections: StoryObj = {
+  render: () => (
+    <SectionSheet
+      items={createPhraseListItems(floreCollection, [])}
+      onSelect={doNothing}
+      onClose={doNothing}
+    />
+  ),
 };
 export const VoiceHelp: StoryObj = {
   render: () => <VoiceHelpSheet code="pt" onClose={doNothing} />,

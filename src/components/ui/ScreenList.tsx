@@ -1,4 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { Ref } from 'react';
 import { useContentPadding } from './Screen';
 
 // Chat-style anchoring would hold the first row in place and push a growing header off screen.
@@ -6,7 +7,7 @@ const NO_ANCHORING = { disabled: true };
 
 /** A virtualised list that fills a screen. Rows of one `type` recycle each other. */
 export function ScreenList<Item extends { key: string; type: string }>(
-  props: FlashListProps<Item>,
+  props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
 ) {
   return (
     <FlashList

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { radius, spacing } from '../../theme/tokens';
 import { createStyles } from '../../theme/useTheme';
@@ -8,9 +9,11 @@ interface SectionHeaderProps {
   count?: number;
   /** Drops the space above a header that starts its screen. */
   isFirst?: boolean;
+  /** An IconButton at the trailing edge. */
+  children?: ReactNode;
 }
 
-export function SectionHeader({ title, count, isFirst }: SectionHeaderProps) {
+export function SectionHeader({ title, count, isFirst, children }: SectionHeaderProps) {
   const styles = useStyles();
   return (
     <View style={[styles.header, isFirst && styles.first]}>
@@ -24,12 +27,13 @@ export function SectionHeader({ title, count, isFirst }: SectionHeaderProps) {
           </Text>
         </View>
       )}
+      {children && <View style={styles.action}>{children}</View>}
     </View>
   );
 }
 
 /** The small heading above a group of settings rows. */
-export function GroupLabel({ title, isFirst }: Omit<SectionHeaderProps, 'count'>) {
+export function GroupLabel({ title, isFirst }: Pick<SectionHeaderProps, 'title' | 'isFirst'>) {
   const styles = useStyles();
   return (
     <Text
@@ -52,6 +56,7 @@ const useStyles = createStyles(({ tones }) => ({
     paddingBottom: spacing.s,
     paddingHorizontal: 2,
   },
+  action: { marginLeft: 'auto', marginVertical: -9 },
   first: { paddingTop: 0 },
   title: { flexShrink: 1 },
   count: {

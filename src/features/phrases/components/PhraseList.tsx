@@ -1,8 +1,10 @@
-import type { ListRenderItem } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import { type ReactElement, useCallback, useMemo } from 'react';
+import List from 'lucide-react-native/icons/list';
+import { type ReactElement, useCallback, useMemo, useRef, useState } from 'react';
 import { type RefreshControlProps, StyleSheet, View } from 'react-native';
 import { CardSegment } from '../../../components/ui/Card';
+import { IconButton } from '../../../components/ui/IconButton';
 import { LoadPlaceholder, type LoadState } from '../../../components/ui/Loadable';
 import { Notice } from '../../../components/ui/Notice';
 import { ScreenList } from '../../../components/ui/ScreenList';
@@ -15,6 +17,7 @@ import {
   type PhraseListItem,
 } from '../phraseCollection';
 import { type PhraseActions, PhraseRow } from './PhraseRow';
+import { SectionSheet } from './SectionSheet';
 
 export interface PhraseListProps {
   collection: LoadState<PhraseCollection | null>;
@@ -40,9 +43,24 @@ export function PhraseList({
     [data, restrictions],
   );
 
+  const listRef = useRef<FlashListRef<PhraseListItem>>(null);
+  const [isSectionSheetOpen, setIsSectionSheetOpen] = useState(false);
+
   const renderItem = useCallback<ListRenderItem<PhraseListItem>>(
     ({ item, index }) => {
-      if (item.type === 'section') return <SectionHeader title={item.title} count={item.count} />;
+      if (item.type === 'section') {
+        return (
+          <SectionHeader title={item.title} count={item.count}>
+            <IconButton
+              icon={List}
+              label="Jump to a section"
+              size={20}
+              color="textSecondary"
+              onPress={() => setIsSectionSheetOpen(true)}
+            />
+          </SectionHeader>
+        );
+      }
       if (item.type === 'note') {
         return (
           <View style={index > 0 && styles.laterNote}>
@@ -60,14 +78,24 @@ export function PhraseList({
   );
 
   return (
-    <ScreenList
-      data={items}
-      renderItem={renderItem}
-      refreshControl={refreshControl}
-      ListHeaderComponent={header}
-      ListHeaderComponentStyle={styles.header}
-      ListEmptyComponent={<LoadPlaceholder isError={isError} refetch={refetch} />}
-    />
+    <>
+      <ScreenList
+        ref={listRef}
+        data={items}
+        renderItem={renderItem}
+        refreshControl={refreshControl}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={styles.header}
+        ListEmptyComponent={<LoadPlaceholder isError={isError} refetch={refetch} />}
+      />
+      {isSectionSheetOpen && (
+        <SectionSheet
+          items={items}
+          onSelect={index => void listRef.current?.scrollToIndex({ index })}
+          onClose={() => setIsSectionSheetOpen(false)}
+        />
+      )}
+    </>
   );
 }
 
