@@ -1,5 +1,5 @@
 import { BackHeader } from '../../../components/ui/Header';
-import { Loadable, type LoadState } from '../../../components/ui/Loadable';
+import { LoadPlaceholder, type LoadState } from '../../../components/ui/Loadable';
 import { Screen, ScreenScroll } from '../../../components/ui/Screen';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { Stack } from '../../../components/ui/Stack';
@@ -33,30 +33,32 @@ export function EssentialsView({
   onBack,
 }: EssentialsViewProps) {
   const packNumbers = emergencyNumbers ?? [];
+
+  function renderPhraseSets() {
+    if (!scenarios.data)
+      return <LoadPlaceholder isError={scenarios.isError} refetch={scenarios.refetch} />;
+    if (!emergencyNumbers) return <NoPackState onAddLanguage={onAddLanguage} />;
+    return (
+      <Stack gap="s">
+        <ScenarioGrid
+          scenarios={scenarios.data.filter(scenario => scenario.group === 'essentials')}
+          onSelect={onOpenScenario}
+        />
+        <NeedsRow restrictions={restrictions} onPress={onOpenNeeds} />
+      </Stack>
+    );
+  }
+
   return (
     <Screen header={<BackHeader title="Essentials" onBack={onBack} />}>
-      <Loadable state={scenarios}>
-        {data => (
-          <ScreenScroll>
-            {emergencyNumbers ? (
-              <Stack gap="s">
-                <ScenarioGrid
-                  scenarios={data.filter(scenario => scenario.group === 'essentials')}
-                  onSelect={onOpenScenario}
-                />
-                <NeedsRow restrictions={restrictions} onPress={onOpenNeeds} />
-              </Stack>
-            ) : (
-              <NoPackState onAddLanguage={onAddLanguage} />
-            )}
-            <SectionHeader title="Emergency numbers" />
-            <EmergencyNumbers
-              numbers={[...packNumbers, ...getBundledNumbers(packNumbers)]}
-              onCall={onCall}
-            />
-          </ScreenScroll>
-        )}
-      </Loadable>
+      <ScreenScroll>
+        {renderPhraseSets()}
+        <SectionHeader title="Emergency numbers" />
+        <EmergencyNumbers
+          numbers={[...packNumbers, ...getBundledNumbers(packNumbers)]}
+          onCall={onCall}
+        />
+      </ScreenScroll>
     </Screen>
   );
 }
