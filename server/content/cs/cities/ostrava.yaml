@@ -47,7 +47,7 @@ venues:
     name: Velký svět techniky
     kind: Science centre
     scenario: museum
-    position: [49.8178, 18.2780]
+    position: [49.8196, 18.2825]
     matchRadiusM: 80
     note: This science centre has a mirrored front that reflects the old ironworks. Say “Velký svět” at the desk, as the smaller “Malý svět” nearby has its own ticket. Ask about film and show times first, then try the exhibits for yourself.
     phrases:
