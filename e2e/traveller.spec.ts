@@ -95,10 +95,10 @@ test('the language sheet leads to the list of languages', async ({ page }) => {
   await expect(getButton(page, 'Delete Italian')).toBeVisible();
 });
 
-test('the section sheet jumps to the phrases for paying', async ({ page }) => {
+test('the section sheet brings the phrases for paying into view', async ({ page }) => {
   await completeOnboarding(page, 'French');
-  await getButton(page, 'Jump to a section').first().tap();
-  await getButton(page, /^Paying/).tap();
+  await getButton(page, 'Choose a section').first().tap();
+  await page.getByRole('radio', { name: /^Paying/ }).tap();
 
   await expect(page.getByRole('heading', { name: /^Paying/ })).toBeInViewport();
 });

@@ -39,6 +39,7 @@ export const Sections: StoryObj = {
   render: () => (
     <SectionSheet
       items={createPhraseListItems(floreCollection, [])}
+      selectedTitle={null}
       onSelect={doNothing}
       onClose={doNothing}
     />

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { METRES_PER_LATITUDE_DEGREE } from '../../src/utils/geometry';
 import {
   advanceTime,
@@ -8,25 +8,10 @@ import {
   pullToRefresh,
   setAppState,
 } from '../appDriver';
-import { createPlace, FLORE, ROME } from '../fixtures/packs';
+import { createPlace, FLORE } from '../fixtures/packs';
+import { deferPosition, findCard, standAtFlore } from '../liveDriver';
 
 const FAR_FROM_VENUES = { lat: 48.87, lon: 2.36 };
-
-const findCard = name => screen.findByRole('heading', { name });
-const standAtFlore = ({ server }) =>
-  (server.places = [
-    createPlace(),
-    createPlace({ osmId: 'node/2', category: 'pharmacy', lat: 48.855, distanceM: 90 }),
-  ]);
-
-function deferPosition(phone) {
-  phone.services.locationProvider.getPosition.mockImplementation(
-    () =>
-      new Promise(
-        resolve => (phone.deliverPosition = () => act(async () => resolve(phone.positionResult))),
-      ),
-  );
-}
 
 describe('the place query', () => {
   test('sends only the position, rounded to 4 decimals, and the radius', async () => {
@@ -121,6 +106,16 @@ describe('the card', () => {
     expect(targets).toEqual(['En terrasse ?', 'Un café, merci.']);
   });
 
+  test('shows one chosen section until all phrases are asked for again', async () => {
+    await launchApp({}, standAtFlore);
+    await screen.findByText('En terrasse ?');
+    fireEvent.press(screen.getAllByRole('button', { name: 'Choose a section' })[0]);
+    await pressControl(/^Ordering/, 'radio');
+    expect(screen.queryByText('En terrasse ?')).toBeNull();
+    await pressControl('Show all phrases');
+    expect(await screen.findByText('En terrasse ?')).toBeVisible();
+  });
+
   test('switches to the place of a tapped chip', async () => {
     await launchApp({}, standAtFlore);
     await pressControl('Pharmacy, 90 m');
@@ -184,121 +179,5 @@ describe('the card', () => {
       ({ server }) => (server.places = [createPlace({ category: 'chemist' })]),
     );
     expect(await findCard('Pharmacy')).toBeVisible();
-  });
-});
-
-describe('fallbacks', () => {
-  test('"Not now" never asks the phone for a position', async () => {
-    const { services } = await launchApp({}, phone => (phone.permission = 'undetermined'));
-    await screen.findByRole('button', { name: 'Allow location' });
-    expect(services.locationProvider.getPosition).not.toHaveBeenCalled();
-  });
-
-  test('allowing location later detects the place', async () => {
-    await launchApp({}, phone => {
-      phone.permission = 'undetermined';
-      standAtFlore(phone);
-    });
-    await pressControl('Allow location');
-    expect(await findCard('Café de Flore')).toBeVisible();
-  });
-
-  test('location turned off leads to the location settings', async () => {
-    const { services } = await launchApp(
-      {},
-      phone => (phone.positionResult = { status: 'locationOff' }),
-    );
-    await pressControl('Turn on location');
-    expect(services.locationProvider.openLocationSettings).toHaveBeenCalled();
-  });
-
-  test('a scenario can be picked while the position is pending', async () => {
-    await launchApp({}, deferPosition);
-    await screen.findByText('Finding where you are…');
-    await pressControl(/^Pharmacy/);
-    expect(await screen.findByText('J’ai mal à la tête.')).toBeVisible();
-  });
-
-  test('the indicator ends at the timeout', async () => {
-    const phone = await launchApp({}, deferPosition);
-    await screen.findByText('Finding where you are…');
-    phone.positionResult = { status: 'timeout' };
-    await phone.deliverPosition();
-    await screen.findByText(/couldn’t find its position/);
-    expect(screen.queryByText('Finding where you are…')).toBeNull();
-  });
-
-  test('an accuracy of 2 km names the city, but no venue and no denial', async () => {
-    await launchApp({}, phone => {
-      phone.moveTo(FLORE, 2000);
-      standAtFlore(phone);
-    });
-    await screen.findByText(/You’re in Paris/);
-    expect(screen.getByText('Pick where you are')).toBeVisible();
-    expect(screen.queryByText(/Flore|denied|allowed/)).toBeNull();
-  });
-
-  test.each([
-    ['offline', phone => (phone.isOnline = false)],
-    ['after a service failure', phone => (phone.server.placeStatus = 503)],
-  ])('Near you offers installed venues %s', async (_, configurePhone) => {
-    await launchApp({}, configurePhone);
-    await pressControl(/^Brasserie Lipp, 45 m/);
-    expect(await screen.findByText('La choucroute.')).toBeVisible();
-  });
-
-  test('after a service failure, Try again appears once a query is allowed', async () => {
-    const phone = await launchApp({}, phone => (phone.server.placeStatus = 503));
-    await screen.findByText(/try again in half a minute/);
-    expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
-    await advanceTime(30_000);
-    Object.assign(phone.server, { placeStatus: 200, places: [createPlace()] });
-    await pressControl('Try again');
-    expect(await findCard('Café de Flore')).toBeVisible();
-  });
-
-  test('Essentials lists Japan’s numbers under a European language', async () => {
-    await launchApp();
-    await pressControl('Essentials');
-    expect(await screen.findByRole('button', { name: /^Call 119/ })).toBeVisible();
-  });
-
-  test('without a pack, Live asks for a language', async () => {
-    await launchApp({ installedCodes: [] });
-    expect(await screen.findByText('Load a language to start')).toBeVisible();
-  });
-
-  test.each([
-    ['a pack', ['fr']],
-    ['no pack', []],
-  ])('Essentials shows the emergency number with %s', async (_, installedCodes) => {
-    await launchApp({ installedCodes });
-    await pressControl('Essentials');
-    expect(await screen.findByRole('button', { name: /^Call 112/ })).toBeVisible();
-  });
-});
-
-describe('the language banner', () => {
-  const standInRomeOffline = phone => {
-    phone.moveTo(ROME);
-    phone.isOnline = false;
-  };
-
-  test('switches to the language of the city, also offline', async () => {
-    await launchApp({ installedCodes: ['fr', 'it'] }, standInRomeOffline);
-    await pressControl('Switch to Italian');
-    expect(await screen.findByRole('button', { name: /^Sant’Eustachio/ })).toBeVisible();
-  });
-
-  test('can be dismissed', async () => {
-    await launchApp({ installedCodes: ['fr', 'it'] }, standInRomeOffline);
-    await pressControl('Dismiss');
-    expect(screen.queryByText('You’re in Rome.')).toBeNull();
-  });
-
-  test('stays away when the city’s pack is not installed', async () => {
-    await launchApp({}, standInRomeOffline);
-    await screen.findByText(/You’re offline/);
-    expect(screen.queryByText(/Switch to/)).toBeNull();
   });
 });

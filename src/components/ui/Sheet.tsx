@@ -48,7 +48,11 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       modal?.dismiss();
       return true;
     });
-    return () => subscription.remove();
+    return () => {
+      subscription.remove();
+      // The library keeps a sheet mounted if it is removed before its opening animation starts.
+      modal?.dismiss();
+    };
   }, []);
 
   return (

@@ -64,3 +64,10 @@ export function createPhraseListItems(
     ...[...sections].flatMap(([title, phrases]) => createSectionItems(title, phrases)),
   ];
 }
+
+/** Returns the header and rows of the section named `title`, or all `items` if there is none. */
+export function selectSection(items: PhraseListItem[], title: string | null): PhraseListItem[] {
+  const index = items.findIndex(item => item.type === 'section' && item.title === title);
+  const header = items[index];
+  return header?.type === 'section' ? items.slice(index, index + 1 + header.count) : items;
+}

@@ -3,6 +3,7 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import List from 'lucide-react-native/icons/list';
 import { type ReactElement, useCallback, useMemo, useRef, useState } from 'react';
 import { type RefreshControlProps, StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/ui/Button';
 import { CardSegment } from '../../../components/ui/Card';
 import { IconButton } from '../../../components/ui/IconButton';
 import { LoadPlaceholder, type LoadState } from '../../../components/ui/Loadable';
@@ -15,6 +16,7 @@ import {
   createPhraseListItems,
   type PhraseCollection,
   type PhraseListItem,
+  selectSection,
 } from '../phraseCollection';
 import { type PhraseActions, PhraseRow } from './PhraseRow';
 import { SectionSheet } from './SectionSheet';
@@ -46,6 +48,14 @@ export function PhraseList({
   const listRef = useRef<FlashListRef<PhraseListItem>>(null);
   const [isSectionSheetOpen, setIsSectionSheetOpen] = useState(false);
 
+  const [sectionTitle, setSectionTitle] = useState<string | null>(null);
+  const shownItems = useMemo(() => selectSection(items, sectionTitle), [items, sectionTitle]);
+
+  function showSection(title: string | null) {
+    setSectionTitle(title);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false, skipFirstItemOffset: true });
+  }
+
   const renderItem = useCallback<ListRenderItem<PhraseListItem>>(
     ({ item, index }) => {
       if (item.type === 'section') {
@@ -53,7 +63,7 @@ export function PhraseList({
           <SectionHeader title={item.title} count={item.count}>
             <IconButton
               icon={List}
-              label="Jump to a section"
+              label="Choose a section"
               size={20}
               color="textSecondary"
               onPress={() => setIsSectionSheetOpen(true)}
@@ -81,17 +91,23 @@ export function PhraseList({
     <>
       <ScreenList
         ref={listRef}
-        data={items}
+        data={shownItems}
         renderItem={renderItem}
         refreshControl={refreshControl}
         ListHeaderComponent={header}
         ListHeaderComponentStyle={styles.header}
+        ListFooterComponent={
+          shownItems === items ? null : (
+            <Button title="Show all phrases" variant="plain" onPress={() => showSection(null)} />
+          )
+        }
         ListEmptyComponent={<LoadPlaceholder isError={isError} refetch={refetch} />}
       />
       {isSectionSheetOpen && (
         <SectionSheet
           items={items}
-          onSelect={index => void listRef.current?.scrollToIndex({ index })}
+          selectedTitle={sectionTitle}
+          onSelect={showSection}
           onClose={() => setIsSectionSheetOpen(false)}
         />
       )}

@@ -5,28 +5,33 @@ import type { PhraseListItem } from '../phraseCollection';
 
 interface SectionSheetProps {
   items: PhraseListItem[];
-  /** `index` is the position of the section's header in `items`. */
-  onSelect: (index: number) => void;
+  /** Null selects every section. */
+  selectedTitle: string | null;
+  onSelect: (title: string | null) => void;
   onClose: () => void;
 }
 
-export function SectionSheet({ items, onSelect, onClose }: SectionSheetProps) {
+export function SectionSheet({ items, selectedTitle, onSelect, onClose }: SectionSheetProps) {
+  const createRowProps = (title: string | null) => ({
+    selection: { role: 'radio' as const, isChecked: title === selectedTitle },
+    onPress: () => {
+      onSelect(title);
+      onClose();
+    },
+  });
   return (
-    <Sheet title="Jump to" onClose={onClose}>
-      {items.map(
-        (item, index) =>
-          item.type === 'section' && (
-            <ListRow
-              key={item.key}
-              title={item.title}
-              subtitle={formatCount(item.count, 'phrase')}
-              onPress={() => {
-                onSelect(index);
-                onClose();
-              }}
-            />
-          ),
-      )}
+    <Sheet title="Sections" onClose={onClose}>
+      <ListRow title="All phrases" {...createRowProps(null)} />
+      {items
+        .filter(item => item.type === 'section')
+        .map(({ title, count }) => (
+          <ListRow
+            key={title}
+            title={title}
+            subtitle={formatCount(count, 'phrase')}
+            {...createRowProps(title)}
+          />
+        ))}
     </Sheet>
   );
 }
