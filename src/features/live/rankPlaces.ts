@@ -4,7 +4,7 @@ import { dedupeBy, sortBy } from '../../utils/collections';
 import { getDistanceM, METRES_PER_LATITUDE_DEGREE } from '../../utils/geometry';
 import type { LocatedOption } from './liveOption';
 
-export const CANDIDATE_MARGIN_M = 40;
+const CANDIDATE_MARGIN_M = 40;
 export const MAX_CHIP_COUNT = 5;
 
 /** Lower wins the card. */
