@@ -3,7 +3,7 @@ import { checkSpelling } from '../content/checks/check-spelling.js';
 import { ContentError } from '../content/content-error.js';
 import { listPhrases } from '../content/source/list-source-items.js';
 import { loadLanguageSource } from '../content/source/load-source.js';
-import type { LanguageCode } from '../packs/pack.schema.js';
+import type { LanguageCode } from '../domain/pack.schema.js';
 import { parseLanguageCodes } from './parse-language-codes.js';
 import { runCommand } from './run-command.js';
 

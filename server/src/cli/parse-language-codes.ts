@@ -1,5 +1,5 @@
 import { listLanguageCodes } from '../content/source/load-source.js';
-import { type LanguageCode, languageCodeSchema } from '../packs/pack.schema.js';
+import { type LanguageCode, languageCodeSchema } from '../domain/pack.schema.js';
 
 export function parseLanguageCode(value: string | undefined): LanguageCode {
   const result = languageCodeSchema.safeParse(value);

@@ -1,4 +1,4 @@
-import { type Pack, PACK_SCHEMA_VERSION, type SpokenLine } from '../packs/pack.schema.js';
+import { type Pack, PACK_SCHEMA_VERSION, type SpokenLine } from '../domain/pack.schema.js';
 import { checkSource } from './checks/check-source.js';
 import { ContentError } from './content-error.js';
 import { Lexicon } from './pronunciation/lexicon.js';

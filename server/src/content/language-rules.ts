@@ -1,4 +1,4 @@
-import type { LanguageCode } from '../packs/pack.schema.js';
+import type { LanguageCode } from '../domain/pack.schema.js';
 
 /**
  * - `lexical`: one stressed syllable in each word of several syllables.

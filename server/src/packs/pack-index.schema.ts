@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { languageCodeSchema } from './pack.schema.js';
+import { languageCodeSchema } from '../domain/pack.schema.js';
 
 export const packIndexEntrySchema = z
   .object({

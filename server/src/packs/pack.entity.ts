@@ -1,5 +1,5 @@
 import { Column, Entity, PrimaryColumn } from 'typeorm';
-import type { LanguageCode, Venue } from './pack.schema.js';
+import type { LanguageCode, Venue } from '../domain/pack.schema.js';
 
 @Entity('packs')
 export class PackEntity {

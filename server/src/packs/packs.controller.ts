@@ -4,7 +4,7 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { ApiErrorResponses } from '../http/api-error-responses.js';
 import { type PackIndexEntry, packIndexEntrySchema } from './pack-index.schema.js';
-import { type LanguageCode, languageCodeSchema, packSchema } from './pack.schema.js';
+import { type LanguageCode, languageCodeSchema, packSchema } from '../domain/pack.schema.js';
 import { PacksService } from './packs.service.js';
 
 @Controller('packs')

@@ -5,7 +5,7 @@ import type { Repository } from 'typeorm';
 import { throwServiceUnavailable } from '../database/database-errors.js';
 import type { PackIndexEntry } from './pack-index.schema.js';
 import { PackEntity } from './pack.entity.js';
-import { type LanguageCode, languageCodeSchema } from './pack.schema.js';
+import { type LanguageCode, languageCodeSchema } from '../domain/pack.schema.js';
 
 export interface PackBody {
   hash: string;

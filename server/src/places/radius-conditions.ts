@@ -1,4 +1,4 @@
-import type { Position } from './geometry/distance.js';
+import type { Position } from '../domain/distance.js';
 import { formatPoint, getMercatorScale } from './geometry/mercator.js';
 
 /** $1 is the position, $2 the radius in Mercator units, and $3 the metres per unit. */

@@ -1,5 +1,5 @@
 import type { EntityManager } from 'typeorm';
-import type { Position } from './geometry/distance.js';
+import type { Position } from '../domain/distance.js';
 import { formatPoint, formatPolygon } from './geometry/mercator.js';
 
 const BATCH_SIZE = 2000;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { getDistanceM } from '../../src/places/geometry/distance.js';
+import { getDistanceM } from '../../src/domain/distance.js';
 import { catalog, CITY_CENTRE } from '../support/content-fixture.js';
 import {
   createCafes,

@@ -1,6 +1,6 @@
 import { crc32, gunzipSync } from 'node:zlib';
 import { beforeEach, expect, test } from 'vitest';
-import { packSchema } from '../../src/packs/pack.schema.js';
+import { packSchema } from '../../src/domain/pack.schema.js';
 import { publishPacks } from '../../src/packs/publication/publish-packs.js';
 import { createCity, createVenue, writeContent } from '../support/content-fixture.js';
 import { startApp } from '../support/test-app.js';

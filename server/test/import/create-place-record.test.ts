@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { getDistanceM } from '../../src/places/geometry/distance.js';
+import { getDistanceM } from '../../src/domain/distance.js';
 import { createPlaceRecord } from '../../src/places/import/create-place-record.js';
 import { createSquareWay } from '../support/osm-fixture.js';
 

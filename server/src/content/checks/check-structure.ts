@@ -1,6 +1,6 @@
-import { getDistanceM } from '../../places/geometry/distance.js';
-import { suitabilitySchema } from '../../packs/pack.schema.js';
-import { NON_LATIN_LETTER } from '../../text/script.js';
+import { getDistanceM } from '../../domain/distance.js';
+import { suitabilitySchema } from '../../domain/pack.schema.js';
+import { NON_LATIN_LETTER } from '../../domain/script.js';
 import type { ContentProblem } from '../content-error.js';
 import { LANGUAGE_RULES } from '../language-rules.js';
 import { listPhrases } from '../source/list-source-items.js';

@@ -1,4 +1,4 @@
-import { NON_LATIN_LETTER } from '../../text/script.js';
+import { NON_LATIN_LETTER } from '../../domain/script.js';
 import type { ContentProblem } from '../content-error.js';
 import { LANGUAGE_RULES, type LanguageRules } from '../language-rules.js';
 import { listLines } from '../source/list-source-items.js';

@@ -2,7 +2,7 @@ import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import type { z } from 'zod';
-import { type LanguageCode, languageCodeSchema } from '../../packs/pack.schema.js';
+import { type LanguageCode, languageCodeSchema } from '../../domain/pack.schema.js';
 import { ContentError, type ContentProblem } from '../content-error.js';
 import { LANGUAGE_RULES } from '../language-rules.js';
 import { type LexiconEntry, parseLexicon } from '../pronunciation/lexicon.js';

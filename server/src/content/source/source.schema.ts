@@ -4,8 +4,8 @@ import {
   scenarioGroupSchema,
   speakerRoleSchema,
   suitabilitySchema,
-} from '../../packs/pack.schema.js';
-import { getTagValue } from '../../places/osm-tags.js';
+} from '../../domain/pack.schema.js';
+import { getTagValue } from '../../domain/osm-tags.js';
 
 const DEFAULT_MATCH_RADIUS_M = 75;
 

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join, relative } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { type LanguageCode, PACK_SCHEMA_VERSION } from '../pack.schema.js';
+import { type LanguageCode, PACK_SCHEMA_VERSION } from '../../domain/pack.schema.js';
 
 const COMPILER_DIRECTORY = fileURLToPath(new URL('../../content', import.meta.url));
 

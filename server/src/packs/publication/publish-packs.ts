@@ -13,7 +13,7 @@ import { applyLink, linkVenues } from '../../places/linking/link-venues.js';
 import type { VenueLink } from '../../places/linking/select-place.js';
 import { replacePlaces } from '../../places/replace-places.js';
 import { PackEntity } from '../pack.entity.js';
-import type { LanguageCode, Pack } from '../pack.schema.js';
+import type { LanguageCode, Pack } from '../../domain/pack.schema.js';
 import { hashSource } from './hash-source.js';
 
 const MAX_PACK_BYTES = 20_000_000;

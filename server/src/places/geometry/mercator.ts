@@ -1,4 +1,4 @@
-import { EARTH_RADIUS_M, type Position, toRadians } from './distance.js';
+import { EARTH_RADIUS_M, type Position, toRadians } from '../../domain/distance.js';
 
 // The projection diverges at the poles.
 const MAX_LATITUDE = 89.9;

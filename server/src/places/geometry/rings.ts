@@ -1,4 +1,4 @@
-import { EARTH_RADIUS_M, getDistanceM, type Position, toRadians } from './distance.js';
+import { EARTH_RADIUS_M, getDistanceM, type Position, toRadians } from '../../domain/distance.js';
 import { getMercatorScale } from './mercator.js';
 
 const CIRCLE_VERTEX_COUNT = 48;

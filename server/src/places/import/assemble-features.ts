@@ -1,5 +1,5 @@
 import { joinLines } from '../geometry/rings.js';
-import type { OsmTags } from '../osm-tags.js';
+import type { OsmTags } from '../../domain/osm-tags.js';
 import { NodePositionIndex } from './node-position-index.js';
 import type { ElementReader, OsmFeature, OsmMember, TagFilter } from './osm-element.js';
 

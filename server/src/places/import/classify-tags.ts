@@ -1,5 +1,5 @@
 import type { ScenarioCatalog } from '../../content/source/source.schema.js';
-import type { OsmTags } from '../osm-tags.js';
+import type { OsmTags } from '../../domain/osm-tags.js';
 
 export type TagClassifier = (tags: OsmTags) => string | undefined;
 

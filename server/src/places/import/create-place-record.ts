@@ -1,7 +1,7 @@
-import { NON_LATIN_LETTER } from '../../text/script.js';
-import type { Position } from '../geometry/distance.js';
+import { NON_LATIN_LETTER } from '../../domain/script.js';
+import type { Position } from '../../domain/distance.js';
 import { isRing, measureBounds } from '../geometry/rings.js';
-import { type OsmTags, STATION_CATEGORIES } from '../osm-tags.js';
+import { type OsmTags, STATION_CATEGORIES } from '../../domain/osm-tags.js';
 import type { PlaceRecord } from '../replace-places.js';
 import type { OsmFeature } from './osm-element.js';
 

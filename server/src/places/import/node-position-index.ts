@@ -1,4 +1,4 @@
-import type { Position } from '../geometry/distance.js';
+import type { Position } from '../../domain/distance.js';
 
 /** Holds the positions of a fixed set of nodes in 24 bytes each; a country needs millions. */
 export class NodePositionIndex {

@@ -1,5 +1,5 @@
-import type { Position } from '../geometry/distance.js';
-import type { OsmTags } from '../osm-tags.js';
+import type { Position } from '../../domain/distance.js';
+import type { OsmTags } from '../../domain/osm-tags.js';
 
 export interface OsmMember {
   type: string;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import type { Position } from '../geometry/distance.js';
-import type { OsmTags } from '../osm-tags.js';
+import type { Position } from '../../domain/distance.js';
+import type { OsmTags } from '../../domain/osm-tags.js';
 import { positionSchema } from '../place.schema.js';
 import type { OsmFeature, TagFilter } from './osm-element.js';
 

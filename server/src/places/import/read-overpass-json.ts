@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Position } from '../geometry/distance.js';
+import type { Position } from '../../domain/distance.js';
 import { joinLines } from '../geometry/rings.js';
 import { positionSchema } from '../place.schema.js';
 import { assembleFeatures } from './assemble-features.js';

@@ -1,5 +1,5 @@
 import type { EntityManager } from 'typeorm';
-import type { Pack, Venue } from '../../packs/pack.schema.js';
+import type { Pack, Venue } from '../../domain/pack.schema.js';
 import {
   getRadiusParameters,
   IS_EXTENT_IN_RADIUS,

@@ -1,4 +1,4 @@
-import type { Pack } from '../../packs/pack.schema.js';
+import type { Pack } from '../../domain/pack.schema.js';
 import { createCircle } from '../geometry/rings.js';
 import type { PlaceRecord } from '../replace-places.js';
 import { applyLink } from './link-venues.js';

@@ -1,6 +1,6 @@
-import type { Venue } from '../../packs/pack.schema.js';
-import { getDistanceM } from '../geometry/distance.js';
-import { STATION_CATEGORIES } from '../osm-tags.js';
+import type { Venue } from '../../domain/pack.schema.js';
+import { getDistanceM } from '../../domain/distance.js';
+import { STATION_CATEGORIES } from '../../domain/osm-tags.js';
 import type { Place } from '../place.schema.js';
 import { compareNames, type NameMatch, parseName } from './compare-names.js';
 

@@ -1,5 +1,5 @@
-import type { Pack, Venue } from '../../packs/pack.schema.js';
-import { getTagValue } from '../osm-tags.js';
+import type { Pack, Venue } from '../../domain/pack.schema.js';
+import { getTagValue } from '../../domain/osm-tags.js';
 
 // Mappers and writers disagree on what is a café, a bar or a restaurant, so all of these can link.
 const FOOD_SCENARIO_KEYS = ['cafe', 'restaurant', 'bakery', 'bar', 'winery', 'fromagerie'];
