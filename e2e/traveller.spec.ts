@@ -56,10 +56,10 @@ test('offline at a Tokyo venue, show the peanut question and read the tapped rep
   await getButton(page, /^Show: .*peanut/i)
     .first()
     .tap();
-  const reply = page.getByRole('radio').first();
-  await reply.tap();
+  const response = page.getByRole('radio').first();
+  await response.tap();
 
-  await expect(reply.locator('..')).toContainText(
+  await expect(response.locator('..')).toContainText(
     /[a-z]{3,}.*(They say it’s suitable|Unsuitable|Not known)/,
   );
 });
@@ -77,11 +77,11 @@ test('a swipe removes a favourite', async ({ page }) => {
     .getByRole('button', { name: english, exact: true })
     .boundingBox();
   const session = await page.context().newCDPSession(page);
-  const touch = (type, touchPoints) =>
+  const dispatchTouch = (type, touchPoints) =>
     session.send('Input.dispatchTouchEvent', { type, touchPoints });
-  await touch('touchStart', [{ x: 280, y: y + height / 2 }]);
-  for (let x = 260; x >= 60; x -= 20) await touch('touchMove', [{ x, y: y + height / 2 }]);
-  await touch('touchEnd', []);
+  await dispatchTouch('touchStart', [{ x: 280, y: y + height / 2 }]);
+  for (let x = 260; x >= 60; x -= 20) await dispatchTouch('touchMove', [{ x, y: y + height / 2 }]);
+  await dispatchTouch('touchEnd', []);
 
   await expect(getVisibleText(page, 'Star phrases to keep them here')).toBeVisible();
 });

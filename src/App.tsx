@@ -1,6 +1,6 @@
-import { AppProviders } from './AppProviders';
+import { AppProviders } from './composition/AppProviders';
+import { BackgroundTasks } from './composition/BackgroundTasks';
 import { RootNavigator } from './navigation/RootNavigator';
-import { BackgroundTasks } from './runtime/BackgroundTasks';
 import type { Services } from './services/Services';
 import { useSystemTheme } from './theme/useTheme';
 

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { createPlace } from './fixtures/packs';
 
 export const findCard = name => screen.findByRole('heading', { name });
-export const standAtFlore = ({ server }) =>
+export const stubPlacesAtFlore = ({ server }) =>
   (server.places = [
     createPlace(),
     createPlace({ osmId: 'node/2', category: 'pharmacy', lat: 48.855, distanceM: 90 }),

@@ -1,4 +1,4 @@
-import { PackError } from '../../src/features/packs/PackError';
+import { PackError } from '../../src/domain/PackError';
 import type { Services } from '../../src/services/Services';
 import { createMemoryAccessFlagStore } from '../standIns/createMemoryAccessFlagStore';
 import { createMemoryStorage } from '../standIns/createMemoryStorage';
@@ -16,7 +16,7 @@ export function createStoryServices({
   isVoiceMissing = false,
   installedCodes = [],
 }: StoryServiceOptions): Services {
-  const doNothing = async () => undefined;
+  const noop = async () => undefined;
   const subscribe = () => () => undefined;
   const rejectOffline = () => Promise.reject(new PackError('offline'));
   const packRows = installedCodes.map(code => ({
@@ -31,7 +31,7 @@ export function createStoryServices({
     database: {
       executeQuery: async <Row>(sql: string) =>
         (sql.includes('FROM packs') ? packRows : []) as Row[],
-      executeBatch: doNothing,
+      executeBatch: noop,
     },
     deepLinkSource: { getInitialUrl: async () => null, subscribe },
     haptics: { playTap: () => undefined },
@@ -39,16 +39,16 @@ export function createStoryServices({
       getPermission: async () => 'granted',
       requestPermission: async () => 'granted',
       getPosition: async () => ({ status: 'timeout' }),
-      openPermissionSettings: doNothing,
-      openLocationSettings: doNothing,
+      openPermissionSettings: noop,
+      openLocationSettings: noop,
     },
     placeService: { nearby: async () => [] },
     speaker: {
       speak: () => new Promise(resolve => setTimeout(resolve, SPEECH_DURATION_MS)),
-      stop: doNothing,
+      stop: noop,
       hasVoice: async () => !isVoiceMissing,
     },
     storage: createMemoryStorage(),
-    widgetStore: { writeRotationSet: doNothing },
+    widgetStore: { writeRotationSet: noop },
   };
 }

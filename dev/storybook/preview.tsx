@@ -1,7 +1,7 @@
 import type { Preview } from '@storybook/react';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppProviders } from '../../src/AppProviders';
+import { AppProviders } from '../../src/composition/AppProviders';
 import { TabBar, type TabName } from '../../src/navigation/TabBar';
 import { themes } from '../../src/theme/tokens';
 import { useSystemTheme } from '../../src/theme/useTheme';

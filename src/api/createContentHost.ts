@@ -6,8 +6,8 @@ import {
 } from 'axios';
 import CRC32 from 'crc-32';
 import * as v from 'valibot';
-import { isLanguageCode } from '../features/packs/languages';
-import { PackError } from '../features/packs/PackError';
+import { isLanguageCode } from '../domain/languages';
+import { PackError } from '../domain/PackError';
 import type { ContentHost, DownloadOptions } from '../services/ContentHost';
 
 export const STALL_TIMEOUT_MS = 15_000;

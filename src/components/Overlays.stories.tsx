@@ -1,6 +1,6 @@
 import type { Meta, StoryObj } from '@storybook/react';
 import {
-  doNothing,
+  noop,
   floreCollection,
   installedPack,
   mixedPacks,
@@ -27,33 +27,30 @@ export const Languages: StoryObj = {
       title="Language"
       codes={['fr', 'pt', 'el', 'ja']}
       selectedCode="fr"
-      onSelect={doNothing}
-      onClose={doNothing}
+      onSelect={noop}
+      onClose={noop}
     />
   ),
 };
 export const PronunciationKey: StoryObj = {
-  render: () => <PronunciationKeySheet pack={installedPack} onClose={doNothing} />,
+  render: () => <PronunciationKeySheet pack={installedPack} onClose={noop} />,
 };
 export const Sections: StoryObj = {
   render: () => (
     <SectionSheet
       items={createPhraseListItems(floreCollection, [])}
       selectedTitle={null}
-      onSelect={doNothing}
-      onClose={doNothing}
+      onSelect={noop}
+      onClose={noop}
     />
   ),
 };
 export const VoiceHelp: StoryObj = {
-  render: () => <VoiceHelpSheet code="pt" onClose={doNothing} />,
+  render: () => <VoiceHelpSheet code="pt" onClose={noop} />,
 };
 export const WidgetHelp: StoryObj = {
   render: () => (
-    <WidgetHelpSheet
-      phrase={{ ...peanutDetail.phrase, locale: 'ja-JP', url: '' }}
-      onClose={doNothing}
-    />
+    <WidgetHelpSheet phrase={{ ...peanutDetail.phrase, locale: 'ja-JP', url: '' }} onClose={noop} />
   ),
 };
 export const Toasts: StoryObj = {
@@ -61,9 +58,9 @@ export const Toasts: StoryObj = {
     <Stack style={{ paddingTop: 24 }}>
       <Toast tone="warning" message="Nearby places unavailable" />
       <Toast
-        tone="reply"
+        tone="success"
         message="Removed from favourites"
-        action={{ title: 'Undo', onPress: doNothing }}
+        action={{ title: 'Undo', onPress: noop }}
       />
       <Toast tone="danger" message="Portuguese didn’t download. Sign in to this Wi-Fi first." />
     </Stack>
@@ -72,7 +69,7 @@ export const Toasts: StoryObj = {
 export const FirstDownload: StoryObj = {
   render: () => (
     <ScreenScroll>
-      <NoPackView packs={mixedPacks.slice(-2)} onAddLanguage={doNothing} {...packActions} />
+      <NoPackView packs={mixedPacks.slice(-2)} onAddLanguage={noop} {...packActions} />
     </ScreenScroll>
   ),
 };
@@ -82,7 +79,7 @@ export const Crash: StoryObj = {
       title="Something went wrong"
       message="Your languages and favourites are still on this phone."
       actionTitle="Back to Live"
-      onRetry={doNothing}
+      onRetry={noop}
     />
   ),
 };

@@ -1,5 +1,5 @@
+import type { Favourite, LanguageCode } from '../domain/models';
 import type { Database } from '../services/Database';
-import type { Favourite, LanguageCode } from './models';
 import { parseLineRow, type PhraseRow } from './phraseRepository';
 
 // An update can withdraw a phrase. Its favourite stays until the user has seen the notice.
@@ -33,7 +33,7 @@ export function removeFavourite(database: Database, phraseId: string): Promise<v
 }
 
 /** Lists the language of each favourite whose phrase is no longer installed. */
-export async function listWithdrawnFavourites(database: Database): Promise<LanguageCode[]> {
+export async function listWithdrawnFavouriteLanguages(database: Database): Promise<LanguageCode[]> {
   const rows = await database.executeQuery<{ languageCode: LanguageCode }>(
     `SELECT languageCode FROM favourites WHERE ${IS_WITHDRAWN}`,
   );

@@ -1,6 +1,6 @@
+import type { LanguageCode, Pack, SpokenLine } from '../domain/models';
 import type { Database, SqlStatement } from '../services/Database';
 import { countBy } from '../utils/collections';
-import type { LanguageCode, Pack, SpokenLine } from './models';
 import { createInsertStatements } from './sql';
 
 const CONTENT_TABLES = [
@@ -25,7 +25,7 @@ function serializeLine(line: SpokenLine | undefined): string | null {
   return line ? JSON.stringify(line) : null;
 }
 
-function createPlaceStatements(pack: Pack): SqlStatement[] {
+function createCatalogStatements(pack: Pack): SqlStatement[] {
   const languageCode = pack.code;
   const notesByOwner = new Map(pack.notes.map(note => [note.ownerId, note.text]));
   const phraseCounts = countBy(pack.phrases, phrase => phrase.ownerId);
@@ -117,7 +117,7 @@ export function importPack(database: Database, pack: Pack, sizeBytes: number): P
       pronunciationKey: JSON.stringify(pack.pronunciationKey),
       emergencyNumbers: JSON.stringify(pack.emergencyNumbers),
     })),
-    ...createPlaceStatements(pack),
+    ...createCatalogStatements(pack),
     ...createPhraseStatements(pack),
   ]);
 }

@@ -1,6 +1,11 @@
-import type { PackFailureReason } from '../features/packs/PackError';
+import type {
+  EmergencyNumber,
+  InstalledPack,
+  LanguageCode,
+  PronunciationKey,
+} from '../domain/models';
+import type { PackFailureReason } from '../domain/PackError';
 import type { Database } from '../services/Database';
-import type { EmergencyNumber, InstalledPack, LanguageCode, PronunciationKey } from './models';
 import type { StoredRow } from './sql';
 
 export type PackFailures = Partial<Record<LanguageCode, PackFailureReason>>;

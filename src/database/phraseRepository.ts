@@ -1,5 +1,5 @@
+import type { LanguageCode, Phrase, PhraseDetail, Response, SpokenLine } from '../domain/models';
 import type { Database } from '../services/Database';
-import type { LanguageCode, Phrase, PhraseDetail, Response, SpokenLine } from './models';
 import { createPlaceholders, type StoredRow } from './sql';
 
 export type PhraseRow = StoredRow<Phrase, 'feminineForm'>;

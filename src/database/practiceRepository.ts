@@ -1,5 +1,5 @@
+import type { LanguageCode, PlaybackRate } from '../domain/models';
 import type { Database, SqlStatement } from '../services/Database';
-import type { LanguageCode, PlaybackRate } from './models';
 
 export const RETENTION_DAYS = 90;
 const RECENT_DAYS = 30;

@@ -11,12 +11,12 @@ export function createPlaceholders(valueCount: number): string {
 export function createInsertStatements<Item>(
   table: string,
   items: Item[],
-  toRow: (item: Item) => Record<string, SqlValue>,
+  createRow: (item: Item) => Record<string, SqlValue>,
 ): SqlStatement[] {
   const [firstItem] = items;
   if (firstItem === undefined) return [];
 
-  const columns = Object.keys(toRow(firstItem));
+  const columns = Object.keys(createRow(firstItem));
   const rowPlaceholders = `(${createPlaceholders(columns.length)})`;
   const chunkSize = Math.floor(MAX_VARIABLE_COUNT / columns.length);
   const statements: SqlStatement[] = [];
@@ -24,7 +24,7 @@ export function createInsertStatements<Item>(
     const chunk = items.slice(start, start + chunkSize);
     const values = Array<string>(chunk.length).fill(rowPlaceholders).join(',');
     const params: SqlValue[] = [];
-    for (const item of chunk) params.push(...Object.values(toRow(item)));
+    for (const item of chunk) params.push(...Object.values(createRow(item)));
     statements.push({
       sql: `INSERT INTO ${table} (${columns.join(',')}) VALUES ${values}`,
       params,

@@ -18,12 +18,12 @@ import { SearchScreen } from '../features/search/screens/SearchScreen';
 import { AboutScreen } from '../features/settings/screens/AboutScreen';
 import { PrivacyScreen } from '../features/settings/screens/PrivacyScreen';
 import { ShowScreen } from '../features/show/screens/ShowScreen';
+import type { RootParamList } from '../routes/types';
 import { useRuntime } from '../runtime/useRuntime';
-import { useSetting } from '../store/useSettings';
+import { useSetting } from '../runtime/useSettings';
 import { motion } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import { TabNavigator } from './TabNavigator';
-import type { RootParamList } from './types';
 import { usePhraseLinks } from './usePhraseLinks';
 
 const Stack = createNativeStackNavigator<RootParamList>();

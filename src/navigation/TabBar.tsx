@@ -8,9 +8,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/ui/Icon';
 import { Text } from '../components/ui/Text';
 import { Touchable } from '../components/ui/Touchable';
+import type { TabParamList } from '../routes/types';
 import { fonts, MAX_BAR_FONT_SCALE, sizes, spacing } from '../theme/tokens';
 import { createStyles } from '../theme/useTheme';
-import type { TabParamList } from './types';
 
 export type TabName = keyof TabParamList;
 

@@ -3,8 +3,8 @@ import { FavouritesScreen } from '../features/favourites/screens/FavouritesScree
 import { LiveScreen } from '../features/live/screens/LiveScreen';
 import { PracticeScreen } from '../features/practice/screens/PracticeScreen';
 import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
+import type { TabParamList } from '../routes/types';
 import { TabBar } from './TabBar';
-import type { TabParamList } from './types';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 

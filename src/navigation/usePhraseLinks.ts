@@ -1,9 +1,9 @@
 import type { NavigationContainerRef } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { showToast } from '../components/ui/Toast';
+import { parsePhraseLink } from '../domain/phraseLink';
+import type { RootParamList } from '../routes/types';
 import { useRuntime } from '../runtime/useRuntime';
-import { parsePhraseLink } from './phraseLink';
-import type { RootParamList } from './types';
 
 /** Opens the phrase of each widget link, including the link that started the app. */
 export function usePhraseLinks(

@@ -1,13 +1,12 @@
-import { useQuery } from '@tanstack/react-query';
+import { type QueryKey, useQuery } from '@tanstack/react-query';
 import type { Database } from '../services/Database';
-import { queryScopes } from './queryClient';
 import { useRuntime } from './useRuntime';
 
-/** Reads from the installed packs, and reads again whenever a pack is imported or deleted. */
+/** Reads from the installed packs. `queryKey` comes from `contentKeys`. */
 export function useContentQuery<Data>(
-  key: unknown[],
+  queryKey: QueryKey,
   read: (database: Database) => Promise<Data> | Data,
 ) {
   const { database } = useRuntime();
-  return useQuery({ queryKey: [queryScopes.content, ...key], queryFn: () => read(database) });
+  return useQuery({ queryKey, queryFn: () => read(database) });
 }

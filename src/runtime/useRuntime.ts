@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import type { Runtime } from './createRuntime';
+import type { Runtime } from './Runtime';
 
 export const RuntimeContext = createContext<Runtime | null>(null);
 

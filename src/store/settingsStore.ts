@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand';
-import { RESTRICTION_KEYS } from '../features/needs/dietaryRestrictions';
-import { LANGUAGE_CODES } from '../features/packs/languages';
+import { RESTRICTION_KEYS } from '../domain/dietaryRestrictions';
+import { LANGUAGE_CODES } from '../domain/languages';
 import type { KeyValueStorage } from '../services/KeyValueStorage';
 import { parseStoredJson } from '../utils/parseStoredJson';
 

@@ -1,4 +1,4 @@
-export type ToneName = 'primary' | 'reply' | 'warning' | 'danger' | 'violet' | 'neutral';
+export type ToneName = 'primary' | 'success' | 'warning' | 'danger' | 'violet' | 'neutral';
 
 export interface Tone {
   foreground: string;
@@ -54,7 +54,7 @@ const darkColors: Record<ColorName, string> = {
 
 const lightTones: Record<ToneName, Tone> = {
   primary: { foreground: '#1344FF', background: '#F0F4FF', border: '#D5DFFF' },
-  reply: { foreground: '#047857', background: '#ECFDF5', border: '#B7EFD5' },
+  success: { foreground: '#047857', background: '#ECFDF5', border: '#B7EFD5' },
   warning: { foreground: '#B45309', background: '#FFFBEB', border: '#FDE68A' },
   danger: { foreground: '#B91C1C', background: '#FEF2F2', border: '#FECACA' },
   violet: { foreground: '#6D28D9', background: '#F5F3FF', border: '#DDD6FE' },
@@ -63,7 +63,7 @@ const lightTones: Record<ToneName, Tone> = {
 
 const darkTones: Record<ToneName, Tone> = {
   primary: { foreground: '#94ADFF', background: '#192243', border: '#283668' },
-  reply: { foreground: '#5EE0AE', background: '#102B23', border: '#1B4A3B' },
+  success: { foreground: '#5EE0AE', background: '#102B23', border: '#1B4A3B' },
   warning: { foreground: '#FBC56A', background: '#2D2310', border: '#51401A' },
   danger: { foreground: '#FCA5A5', background: '#341819', border: '#5C2729' },
   violet: { foreground: '#C4B5FD', background: '#261E44', border: '#3D3070' },

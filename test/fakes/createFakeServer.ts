@@ -13,7 +13,7 @@ export function createFakeServer() {
     /** Rewrites the body of a pack response. */
     transformBody: body => body,
     /** Rewrites the body in transit, after its checksum was computed. */
-    damageBody: body => body,
+    corruptBody: body => body,
     /** While true, a pack download waits at 50% for resumeDownloads, dropDownloads or an abort. */
     isStalling: false,
     requests: [],
@@ -57,7 +57,7 @@ export function createFakeServer() {
   async function sendPack(config) {
     const code = config.url.match(/(\w+)\.json$/)[1];
     const sentBody = server.transformBody(JSON.stringify(server.packs[code]));
-    const body = server.damageBody(sentBody);
+    const body = server.corruptBody(sentBody);
     const reportProgress = responseText =>
       config.onDownloadProgress({ event: { target: { responseText } } });
     reportProgress(body.slice(0, Math.ceil(body.length / 2)));

@@ -1,6 +1,6 @@
 import { listFavourites } from '../../src/database/favouriteRepository';
 import { listInstalledPacks } from '../../src/database/packRepository';
-import { LANGUAGE_CODES } from '../../src/features/packs/languages';
+import { LANGUAGE_CODES } from '../../src/domain/languages';
 import { createFakePhone } from '../fakes/createFakePhone';
 import {
   createPhoneWithUpdate,

@@ -13,7 +13,7 @@ async function updateFrench(configureServer) {
   return { server: phone.server, pack: await manager.getPack('fr') };
 }
 
-function announceLargePack(server) {
+function publishLargePack(server) {
   server.packs.fr.answerPrompt = PADDING;
 }
 
@@ -30,7 +30,7 @@ function sendLargeBodyWithoutProgress(server) {
 }
 
 test.each([
-  ['that the index announces', announceLargePack],
+  ['that the index announces', publishLargePack],
   ['that the index understates', sendLargeBody],
   ['that arrives before any progress event', sendLargeBodyWithoutProgress],
 ])('a pack over the limit %s fails and keeps the installed version', async (_, configureServer) => {
@@ -39,6 +39,6 @@ test.each([
 });
 
 test('a pack that the index puts over the limit is not requested', async () => {
-  const { server } = await updateFrench(announceLargePack);
+  const { server } = await updateFrench(publishLargePack);
   expect(server.requests.map(({ url }) => url)).toEqual(['/packs/index.json']);
 });

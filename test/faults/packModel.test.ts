@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import {
   addFavourite,
   listFavourites,
-  listWithdrawnFavourites,
+  listWithdrawnFavouriteLanguages,
   removeFavourite,
 } from '../../src/database/favouriteRepository';
 import { createFakePhone } from '../fakes/createFakePhone';
@@ -115,7 +115,7 @@ async function expectSystemToMatch(model, { phone, manager }) {
   expect((await listFavourites(database)).map(({ phrase }) => phrase.id).sort()).toEqual(
     [...model.starredIds].filter(id => !withdrawnIds.includes(id)).sort(),
   );
-  expect((await listWithdrawnFavourites(database)).sort()).toEqual(
+  expect((await listWithdrawnFavouriteLanguages(database)).sort()).toEqual(
     withdrawnIds.map(getCode).sort(),
   );
 }

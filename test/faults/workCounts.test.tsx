@@ -18,14 +18,14 @@ async function waitUntilIdle() {
   for (let step = 0; step < 10; step++) await advanceTime(100);
 }
 
-const waitForever = () => new Promise(() => undefined);
+const createPendingPromise = () => new Promise(() => undefined);
 
 function blockRemoteCalls({ server, services }) {
-  server.httpClient.defaults.adapter = waitForever;
-  services.connectivity.isOnline = waitForever;
-  services.accessFlagStore.read = waitForever;
-  services.locationProvider.getPermission = waitForever;
-  services.locationProvider.getPosition = waitForever;
+  server.httpClient.defaults.adapter = createPendingPromise;
+  services.connectivity.isOnline = createPendingPromise;
+  services.accessFlagStore.read = createPendingPromise;
+  services.locationProvider.getPermission = createPendingPromise;
+  services.locationProvider.getPosition = createPendingPromise;
 }
 
 async function createPhoneWithLongList(phraseCount) {
@@ -120,7 +120,9 @@ describe('rows', () => {
   });
 
   test('do not render again when another plays', async () => {
-    await launchApp({}, ({ services }) => services.speaker.speak.mockImplementation(waitForever));
+    await launchApp({}, ({ services }) =>
+      services.speaker.speak.mockImplementation(createPendingPromise),
+    );
     await openScenario('Café');
     expect(await listRenderedIds(() => pressControl('Play: A coffee, thanks.'))).toEqual([
       'fr.cafe.coffee',

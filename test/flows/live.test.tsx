@@ -9,7 +9,7 @@ import {
   setAppState,
 } from '../appDriver';
 import { createPlace, FLORE } from '../fixtures/packs';
-import { deferPosition, findCard, standAtFlore } from '../liveDriver';
+import { deferPosition, findCard, stubPlacesAtFlore } from '../liveDriver';
 
 const FAR_FROM_VENUES = { lat: 48.87, lon: 2.36 };
 
@@ -23,7 +23,7 @@ describe('the place query', () => {
   });
 
   test('is not repeated by a refresh within 30 s', async () => {
-    const { server } = await launchApp({}, standAtFlore);
+    const { server } = await launchApp({}, stubPlacesAtFlore);
     await findCard('Café de Flore');
     await advanceTime(20_000);
     await pullToRefresh();
@@ -31,7 +31,7 @@ describe('the place query', () => {
   });
 
   test('is repeated by a refresh after 30 s', async () => {
-    const { server } = await launchApp({}, standAtFlore);
+    const { server } = await launchApp({}, stubPlacesAtFlore);
     await findCard('Café de Flore');
     await advanceTime(30_000);
     await pullToRefresh();
@@ -51,7 +51,7 @@ describe('the place query', () => {
   });
 
   test('is sent again when the app returns to the foreground', async () => {
-    const { server } = await launchApp({}, standAtFlore);
+    const { server } = await launchApp({}, stubPlacesAtFlore);
     await findCard('Café de Flore');
     await setAppState('background');
     await advanceTime(60_000);
@@ -69,13 +69,13 @@ describe('the place query', () => {
   test('runs when the connection returns', async () => {
     const phone = await launchApp({}, phone => (phone.isOnline = false));
     await screen.findByText(/You’re offline/);
-    standAtFlore(phone);
+    stubPlacesAtFlore(phone);
     await act(async () => phone.setOnline(true));
     expect(await findCard('Café de Flore')).toBeVisible();
   });
 
   test('leaves nothing in storage', async () => {
-    const { services } = await launchApp({}, standAtFlore);
+    const { services } = await launchApp({}, stubPlacesAtFlore);
     const countChanges = () =>
       services.database.connection.exec('SELECT total_changes()')[0].values;
     const setItem = jest.spyOn(services.storage, 'setItem');
@@ -98,7 +98,7 @@ describe('the card', () => {
   });
 
   test('lists a venue’s own phrases before those of its scenario', async () => {
-    await launchApp({}, standAtFlore);
+    await launchApp({}, stubPlacesAtFlore);
     await screen.findByText('En terrasse ?');
     const targets = screen
       .getAllByText(/^(En terrasse \?|Un café, merci\.)$/)
@@ -107,7 +107,7 @@ describe('the card', () => {
   });
 
   test('shows one chosen section until all phrases are asked for again', async () => {
-    await launchApp({}, standAtFlore);
+    await launchApp({}, stubPlacesAtFlore);
     await screen.findByText('En terrasse ?');
     fireEvent.press(screen.getAllByRole('button', { name: 'Choose a section' })[0]);
     await pressControl(/^Ordering/, 'radio');
@@ -117,20 +117,20 @@ describe('the card', () => {
   });
 
   test('switches to the place of a tapped chip', async () => {
-    await launchApp({}, standAtFlore);
+    await launchApp({}, stubPlacesAtFlore);
     await pressControl('Pharmacy, 90 m');
     expect(await screen.findByText('Note on Pharmacy')).toBeVisible();
   });
 
   test('leads to the grid in one tap', async () => {
-    await launchApp({}, standAtFlore);
+    await launchApp({}, stubPlacesAtFlore);
     await pressControl('Change place');
     expect(screen.getByText('Pick where you are')).toBeVisible();
   });
 
   test('keeps a manual choice when a late result arrives', async () => {
     const phone = await launchApp({}, phone =>
-      [standAtFlore, deferPosition].forEach(configure => configure(phone)),
+      [stubPlacesAtFlore, deferPosition].forEach(configure => configure(phone)),
     );
     await pressControl(/^Airport/);
     await phone.deliverPosition();
@@ -145,7 +145,7 @@ describe('the card', () => {
     await setAppState('background');
     await advanceTime(60_000);
     phone.moveTo(FLORE);
-    standAtFlore(phone);
+    stubPlacesAtFlore(phone);
     await setAppState('active');
     expect(await findCard('Café de Flore')).toBeVisible();
   });
@@ -154,7 +154,7 @@ describe('the card', () => {
     [10, 'Café de Flore'],
     [60, 'Pharmacy'],
   ])('after reading a phrase and moving %i m shows %s', async (displacementM, expectedName) => {
-    const phone = await launchApp({}, standAtFlore);
+    const phone = await launchApp({}, stubPlacesAtFlore);
     await pressControl('On the terrace?');
     await advanceTime(60_000);
     phone.moveTo({ ...FLORE, lat: FLORE.lat + displacementM / METRES_PER_LATITUDE_DEGREE });
@@ -165,7 +165,7 @@ describe('the card', () => {
   });
 
   test('forgets a manual choice after an hour', async () => {
-    await launchApp({}, standAtFlore);
+    await launchApp({}, stubPlacesAtFlore);
     await pressControl('Change place');
     await setAppState('background');
     await advanceTime(3_600_000);

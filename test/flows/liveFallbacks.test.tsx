@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { advanceTime, launchApp, pressControl } from '../appDriver';
 import { createPlace, FLORE, ROME } from '../fixtures/packs';
-import { deferPosition, findCard, standAtFlore } from '../liveDriver';
+import { deferPosition, findCard, stubPlacesAtFlore } from '../liveDriver';
 
 describe('fallbacks', () => {
   test('"Not now" never asks the phone for a position', async () => {
@@ -13,7 +13,7 @@ describe('fallbacks', () => {
   test('allowing location later detects the place', async () => {
     await launchApp({}, phone => {
       phone.permission = 'undetermined';
-      standAtFlore(phone);
+      stubPlacesAtFlore(phone);
     });
     await pressControl('Allow location');
     expect(await findCard('Café de Flore')).toBeVisible();
@@ -47,7 +47,7 @@ describe('fallbacks', () => {
   test('an accuracy of 2 km names the city, but no venue and no denial', async () => {
     await launchApp({}, phone => {
       phone.moveTo(FLORE, 2000);
-      standAtFlore(phone);
+      stubPlacesAtFlore(phone);
     });
     await screen.findByText(/You’re in Paris/);
     expect(screen.getByText('Pick where you are')).toBeVisible();
@@ -95,25 +95,25 @@ describe('fallbacks', () => {
 });
 
 describe('the language banner', () => {
-  const standInRomeOffline = phone => {
+  const setOfflineInRome = phone => {
     phone.moveTo(ROME);
     phone.isOnline = false;
   };
 
   test('switches to the language of the city, also offline', async () => {
-    await launchApp({ installedCodes: ['fr', 'it'] }, standInRomeOffline);
+    await launchApp({ installedCodes: ['fr', 'it'] }, setOfflineInRome);
     await pressControl('Switch to Italian');
     expect(await screen.findByRole('button', { name: /^Sant’Eustachio/ })).toBeVisible();
   });
 
   test('can be dismissed', async () => {
-    await launchApp({ installedCodes: ['fr', 'it'] }, standInRomeOffline);
+    await launchApp({ installedCodes: ['fr', 'it'] }, setOfflineInRome);
     await pressControl('Dismiss');
     expect(screen.queryByText('You’re in Rome.')).toBeNull();
   });
 
   test('stays away when the city’s pack is not installed', async () => {
-    await launchApp({}, standInRomeOffline);
+    await launchApp({}, setOfflineInRome);
     await screen.findByText(/You’re offline/);
     expect(screen.queryByText(/Switch to/)).toBeNull();
   });

@@ -74,7 +74,7 @@ describe('speech', () => {
 });
 
 describe('practice history', () => {
-  async function rehearseOnePhrase() {
+  async function playOnePhraseTwice() {
     const phone = await launchApp();
     await openScenario('Café');
     await pressControl('Play: A coffee, thanks.');
@@ -84,12 +84,12 @@ describe('practice history', () => {
   }
 
   test('counts each rehearsed phrase once', async () => {
-    await rehearseOnePhrase();
+    await playOnePhraseTwice();
     expect(await screen.findByText('1/2 rehearsed')).toBeVisible();
   });
 
   test('can be cleared from Settings', async () => {
-    const { services } = await rehearseOnePhrase();
+    const { services } = await playOnePhraseTwice();
     await openTab('Settings');
     await pressControl(/^Privacy/);
     await pressControl('Clear practice history');

@@ -5,9 +5,9 @@ import { launchApp, openScenario, openTab, pressControl, renderApp } from '../ap
 import { createFakePhone } from '../fakes/createFakePhone';
 
 test('the error boundary offers a way back', async () => {
-  let isBroken = true;
+  let shouldThrow = true;
   function Content() {
-    if (isBroken) throw new Error('Render failed');
+    if (shouldThrow) throw new Error('Render failed');
     return <Text>Recovered</Text>;
   }
   const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
@@ -18,7 +18,7 @@ test('the error boundary offers a way back', async () => {
   );
   consoleError.mockRestore();
 
-  isBroken = false;
+  shouldThrow = false;
   await pressControl('Back to Live');
   expect(screen.getByText('Recovered')).toBeVisible();
 });

@@ -1,6 +1,6 @@
-import type { InstalledPack, LanguageCode } from '../../../src/database/models';
+import { LANGUAGE_CODES } from '../../../src/domain/languages';
+import type { InstalledPack, LanguageCode } from '../../../src/domain/models';
 import type { LanguagePack } from '../../../src/features/packs/languagePacks';
-import { LANGUAGE_CODES } from '../../../src/features/packs/languages';
 
 export const installedPack: InstalledPack = {
   code: 'fr',

@@ -1,4 +1,4 @@
-import type { LanguageCode, Phrase, PhraseDetail, Response } from '../../../src/database/models';
+import type { LanguageCode, Phrase, PhraseDetail, Response } from '../../../src/domain/models';
 import type { PhraseCollection } from '../../../src/features/phrases/phraseCollection';
 import { cafe, cluny, flore, museum, pharmacy, sensoji } from './places';
 

@@ -1,4 +1,4 @@
-import type { City, LanguageCode, Scenario, Venue } from '../../../src/database/models';
+import type { City, LanguageCode, Scenario, Venue } from '../../../src/domain/models';
 
 function createScenario(
   key: string,

@@ -1,14 +1,14 @@
-import type { LanguageCode } from '../../../src/database/models';
+import type { LanguageCode } from '../../../src/domain/models';
 
-export const doNothing = () => undefined;
+export const noop = () => undefined;
 export const LOADING = { data: undefined };
 export const FAILED = { data: undefined, isError: true };
 export const DARK = { parameters: { isDark: true } };
 export const VOICE_MISSING = { parameters: { isVoiceMissing: true } };
-export const phraseActions = { onOpen: doNothing, onShow: doNothing };
-export const packActions = { onDownload: doNothing, onCancel: doNothing };
+export const phraseActions = { onOpen: noop, onShow: noop };
+export const packActions = { onDownload: noop, onCancel: noop };
 
 export function createLanguageSelector(currentCode: LanguageCode | null) {
   const installedCodes: LanguageCode[] = currentCode ? ['fr', 'pt', 'el', 'ja'] : [];
-  return { currentCode, installedCodes, onSelect: doNothing, onAddLanguage: doNothing };
+  return { currentCode, installedCodes, onSelect: noop, onAddLanguage: noop };
 }

@@ -3,7 +3,7 @@ import type { Ref } from 'react';
 import { useContentPadding } from './Screen';
 
 // Chat-style anchoring would hold the first row in place and push a growing header off screen.
-const NO_ANCHORING = { disabled: true };
+const SCROLL_ANCHORING_DISABLED = { disabled: true };
 
 /** A virtualised list that fills a screen. Rows of one `type` recycle each other. */
 export function ScreenList<Item extends { key: string; type: string }>(
@@ -14,7 +14,7 @@ export function ScreenList<Item extends { key: string; type: string }>(
       keyExtractor={item => item.key}
       getItemType={item => item.type}
       contentContainerStyle={useContentPadding()}
-      maintainVisibleContentPosition={NO_ANCHORING}
+      maintainVisibleContentPosition={SCROLL_ANCHORING_DISABLED}
       {...props}
     />
   );

@@ -13,7 +13,7 @@ import { Text } from './Text';
 const DURATION_MS = 2500;
 const DURATION_WITH_ACTION_MS = 6000;
 const TAB_BAR_CLEARANCE = 68;
-const TONE_ICONS = { reply: CircleCheck, warning: TriangleAlert, danger: CircleAlert };
+const TONE_ICONS = { success: CircleCheck, warning: TriangleAlert, danger: CircleAlert };
 
 interface ToastProps {
   tone: keyof typeof TONE_ICONS;

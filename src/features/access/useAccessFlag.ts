@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { queryScopes } from '../../runtime/queryClient';
+import { accessFlagKeys } from '../../runtime/queryKeys';
 import { useRuntime } from '../../runtime/useRuntime';
 import { useInstalledPacks } from '../packs/hooks/usePacks';
 import { syncAccessFlag } from './syncAccessFlag';
@@ -9,7 +9,7 @@ export function useAccessFlag() {
   const { data: packs } = useInstalledPacks();
   const hasReadyPack = Boolean(packs?.length);
   return useQuery({
-    queryKey: [queryScopes.accessFlag, hasReadyPack],
+    queryKey: accessFlagKeys.sync(hasReadyPack),
     queryFn: () => syncAccessFlag(runtime, hasReadyPack),
     enabled: packs !== undefined,
   });

@@ -1,4 +1,4 @@
-import type { EmergencyNumber } from '../../database/models';
+import type { EmergencyNumber } from '../../domain/models';
 
 const EUROPEAN_NUMBERS: EmergencyNumber[] = [
   { number: '112', label: 'All emergencies', countryCodes: ['EU', 'CH', 'TR'] },

@@ -1,4 +1,4 @@
-import type { Phrase, Response } from '../../database/models';
+import type { Phrase, Response } from '../../domain/models';
 import { dedupeBy, sortBy } from '../../utils/collections';
 import { foldText } from '../search/foldText';
 
@@ -15,7 +15,7 @@ const COURTESY_PATTERN =
 export interface Question {
   /** What the traveller said. */
   phrase: Phrase;
-  /** The reply to recognise. Its meaning is the one right option. */
+  /** The reply to recognise. Its meaning is the one correct option. */
   response: Response;
   options: string[];
 }

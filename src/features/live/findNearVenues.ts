@@ -1,4 +1,4 @@
-import type { Scenario, Venue } from '../../database/models';
+import type { Scenario, Venue } from '../../domain/models';
 import { sortBy } from '../../utils/collections';
 import { getDistanceM, type Position } from '../../utils/geometry';
 import type { LocatedOption } from './liveOption';

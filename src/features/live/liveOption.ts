@@ -1,5 +1,5 @@
-import type { PhraseSource, Scenario, Venue } from '../../database/models';
-import { getScenarioSource, getVenueSource } from '../phrases/phraseSource';
+import type { PhraseSource, Scenario, Venue } from '../../domain/models';
+import { getScenarioSource, getVenueSource } from '../../domain/phraseSource';
 
 export const HERE_DISTANCE_M = 40;
 

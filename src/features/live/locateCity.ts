@@ -1,4 +1,4 @@
-import type { City, LanguageCode } from '../../database/models';
+import type { City, LanguageCode } from '../../domain/models';
 import { sortBy } from '../../utils/collections';
 import { getDistanceM, type Position } from '../../utils/geometry';
 

@@ -1,4 +1,4 @@
-import type { Scenario, Venue } from '../../database/models';
+import type { Scenario, Venue } from '../../domain/models';
 import type { NearbyPlace } from '../../services/PlaceService';
 import { dedupeBy, sortBy } from '../../utils/collections';
 import { getDistanceM, METRES_PER_LATITUDE_DEGREE } from '../../utils/geometry';

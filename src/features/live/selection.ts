@@ -1,4 +1,4 @@
-import type { LanguageCode } from '../../database/models';
+import type { LanguageCode } from '../../domain/models';
 import type { DevicePosition } from '../../services/LocationProvider';
 import { getDistanceM } from '../../utils/geometry';
 import type { LiveOption } from './liveOption';

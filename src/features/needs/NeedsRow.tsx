@@ -2,8 +2,8 @@ import WheatOff from 'lucide-react-native/icons/wheat-off';
 import { RowGroup } from '../../components/ui/Card';
 import { IconTile } from '../../components/ui/IconTile';
 import { ListRow } from '../../components/ui/ListRow';
-import type { DietaryRestriction } from '../../database/models';
-import { describeRestrictions } from './dietaryRestrictions';
+import { describeRestrictions } from '../../domain/dietaryRestrictions';
+import type { DietaryRestriction } from '../../domain/models';
 
 export function NeedsRow({
   restrictions,
@@ -17,7 +17,7 @@ export function NeedsRow({
       <ListRow
         title="My needs"
         subtitle={describeRestrictions(restrictions)}
-        leading={<IconTile icon={WheatOff} tone="reply" />}
+        leading={<IconTile icon={WheatOff} tone="success" />}
         onPress={onPress}
       />
     </RowGroup>

@@ -1,9 +1,9 @@
 import { AccessibilityInfo } from 'react-native';
 import { showToast } from '../../components/ui/Toast';
+import { LANGUAGES } from '../../domain/languages';
+import { PACK_FAILURE_MESSAGES } from '../../domain/PackError';
+import type { PackEvent } from '../../store/packManager';
 import { formatCount } from '../../utils/format';
-import { LANGUAGES } from './languages';
-import { PACK_FAILURE_MESSAGES } from './PackError';
-import type { PackEvent } from './packManager';
 
 export function announcePackEvent(event: PackEvent): void {
   const { name } = LANGUAGES[event.code];

@@ -1,8 +1,8 @@
-import type { InstalledPack, LanguageCode } from '../../database/models';
+import { LANGUAGE_CODES } from '../../domain/languages';
+import type { InstalledPack, LanguageCode } from '../../domain/models';
+import type { PackFailureReason } from '../../domain/PackError';
 import type { PackIndexEntry } from '../../services/ContentHost';
-import { LANGUAGE_CODES } from './languages';
-import type { PackFailureReason } from './PackError';
-import type { PackActivity } from './packManager';
+import type { DownloadState } from '../../store/packManager';
 
 export type PackState = 'absent' | 'downloading' | 'ready' | 'updateAvailable' | 'failed';
 
@@ -20,13 +20,13 @@ export interface LanguagePack {
 export function getLanguagePacks(
   installedPacks: InstalledPack[],
   index: PackIndexEntry[],
-  activity: PackActivity,
+  downloadState: DownloadState,
 ): LanguagePack[] {
   return LANGUAGE_CODES.map(code => {
     const installed = installedPacks.find(pack => pack.code === code);
     const published = index.find(entry => entry.code === code);
-    const progress = activity.progress[code];
-    const failureReason = activity.failures[code] ?? null;
+    const progress = downloadState.progress[code];
+    const failureReason = downloadState.failures[code] ?? null;
 
     function getState(): PackState {
       if (progress !== undefined) return 'downloading';

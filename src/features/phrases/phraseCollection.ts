@@ -1,9 +1,9 @@
-import type { DietaryRestriction, Phrase, Scenario, Venue } from '../../database/models';
 import { getSegmentPosition, type SegmentPosition } from '../../components/ui/Card';
+import type { DietaryRestriction, Phrase, Scenario, Venue } from '../../domain/models';
 import { groupBy } from '../../utils/collections';
 
 /** More would push the venue's own phrases too far down. */
-const MAX_PHRASES_PER_NEED = 2;
+const MAX_PHRASES_PER_RESTRICTION = 2;
 
 /** Everything that one phrase list shows. */
 export interface PhraseCollection {
@@ -44,21 +44,21 @@ export function createPhraseListItems(
   restrictions: DietaryRestriction[],
 ): PhraseListItem[] {
   const { scenario, venue, venuePhrases, scenarioPhrases, dietaryPhrases } = collection;
-  const needPhrases = restrictions.flatMap(restriction => {
+  const restrictionPhrases = restrictions.flatMap(restriction => {
     const isRelevant = (phrase: Phrase) => phrase.dietaryRestriction === restriction;
     return [
-      ...dietaryPhrases.filter(isRelevant).slice(0, MAX_PHRASES_PER_NEED),
+      ...dietaryPhrases.filter(isRelevant).slice(0, MAX_PHRASES_PER_RESTRICTION),
       ...venuePhrases.filter(isRelevant),
     ];
   });
-  const isUnlisted = (phrase: Phrase) => !needPhrases.includes(phrase);
+  const isUnlisted = (phrase: Phrase) => !restrictionPhrases.includes(phrase);
   const sections = groupBy(
     scenarioPhrases.filter(isUnlisted),
     phrase => phrase.section ?? scenario.title,
   );
   return [
     ...createNoteItems('Good to know', venue ? venue.note : scenario.note),
-    ...createSectionItems('Your needs', needPhrases, true),
+    ...createSectionItems('Your needs', restrictionPhrases, true),
     ...createSectionItems(`At ${venue?.name}`, venuePhrases.filter(isUnlisted)),
     ...createNoteItems(`${scenario.title} customs`, venue && scenario.note),
     ...[...sections].flatMap(([title, phrases]) => createSectionItems(title, phrases)),

@@ -1,16 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { showToast } from '../../components/ui/Toast';
-import type { LanguageCode } from '../../database/models';
 import { clearPracticeEvents, countRehearsedPhrases } from '../../database/practiceRepository';
-import { PRACTICE_KEY } from '../../runtime/queryClient';
+import type { LanguageCode } from '../../domain/models';
+import { practiceKeys } from '../../runtime/queryKeys';
 import { useRuntime } from '../../runtime/useRuntime';
 
 /** Counts only while its screen has focus, so that playback elsewhere runs no query. */
 export function useRehearsedCounts(code: LanguageCode | null): Record<string, number> | undefined {
   const { database } = useRuntime();
   return useQuery({
-    queryKey: [...PRACTICE_KEY, code],
+    queryKey: practiceKeys.rehearsedCounts(code),
     queryFn: () => (code ? countRehearsedPhrases(database, code) : {}),
     enabled: useIsFocused(),
   }).data;
@@ -21,8 +21,8 @@ export function useClearPracticeHistory(): () => void {
   const { mutate } = useMutation({
     mutationFn: () => clearPracticeEvents(database),
     onSuccess: () => {
-      showToast({ tone: 'reply', message: 'Practice history cleared' });
-      return queryClient.invalidateQueries({ queryKey: PRACTICE_KEY });
+      showToast({ tone: 'success', message: 'Practice history cleared' });
+      return queryClient.invalidateQueries({ queryKey: practiceKeys.all });
     },
     onError: () => showToast({ tone: 'danger', message: 'Practice history couldn’t be cleared' }),
   });

@@ -3,14 +3,14 @@ import Download from 'lucide-react-native/icons/download';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import VolumeOff from 'lucide-react-native/icons/volume-x';
 import { useState } from 'react';
-import type { LanguageCode } from '../../database/models';
+import { LANGUAGES } from '../../domain/languages';
+import type { LanguageCode } from '../../domain/models';
 import { useRuntime } from '../../runtime/useRuntime';
-import { useLocationAccess, useLocationPermission } from '../live/hooks/useLocationAccess';
+import { useLocationAccess, useLocationPermission } from '../location/useLocationAccess';
 import { useInstalledCodes } from '../packs/hooks/usePacks';
-import { LANGUAGES } from '../packs/languages';
 import { VoiceHelpSheet } from '../speech/components/VoiceHelpSheet';
 import { createVoiceQuery, MISSING_VOICE_HINT } from '../speech/useSpeech';
-import { type ReadinessGap, ReadinessView } from './ReadinessCard.view';
+import { type MissingRequirement, ReadinessView } from './ReadinessCard.view';
 
 interface ReadinessCardProps {
   onAddLanguage: () => void;
@@ -27,11 +27,11 @@ export function ReadinessCard({ onAddLanguage, onDismiss }: ReadinessCardProps) 
   const [helpCode, setHelpCode] = useState<LanguageCode | null>(null);
 
   const completedTitles: string[] = [];
-  const gaps: ReadinessGap[] = [];
+  const missingRequirements: MissingRequirement[] = [];
 
   if (codes.length > 0) completedTitles.push('Phrases');
   else
-    gaps.push({
+    missingRequirements.push({
       icon: Download,
       title: 'Phrases',
       message: 'No language is downloaded yet',
@@ -40,7 +40,7 @@ export function ReadinessCard({ onAddLanguage, onDismiss }: ReadinessCardProps) 
 
   if (codes.length > 0 && voices.every(voice => voice.data)) completedTitles.push('Offline voice');
   for (const code of codes.filter((_, index) => voices[index]?.data === false)) {
-    gaps.push({
+    missingRequirements.push({
       icon: VolumeOff,
       title: `${LANGUAGES[code].name} voice`,
       message: MISSING_VOICE_HINT,
@@ -53,7 +53,7 @@ export function ReadinessCard({ onAddLanguage, onDismiss }: ReadinessCardProps) 
   } else if (permission) {
     const onPress =
       permission === 'denied' ? openPermissionSettings : () => void requestPermission();
-    gaps.push({
+    missingRequirements.push({
       icon: MapPinOff,
       title: 'Location',
       message: 'Lets Live find the place you’re in',
@@ -63,7 +63,11 @@ export function ReadinessCard({ onAddLanguage, onDismiss }: ReadinessCardProps) 
 
   return (
     <>
-      <ReadinessView completedTitles={completedTitles} gaps={gaps} onDismiss={onDismiss} />
+      <ReadinessView
+        completedTitles={completedTitles}
+        missingRequirements={missingRequirements}
+        onDismiss={onDismiss}
+      />
       {helpCode && <VoiceHelpSheet code={helpCode} onClose={() => setHelpCode(null)} />}
     </>
   );

@@ -11,7 +11,7 @@ import { Text } from '../../components/ui/Text';
 import { spacing } from '../../theme/tokens';
 import { formatCount } from '../../utils/format';
 
-export interface ReadinessGap {
+export interface MissingRequirement {
   icon: LucideIcon;
   title: string;
   message: string;
@@ -21,18 +21,22 @@ export interface ReadinessGap {
 export interface ReadinessViewProps {
   /** What is already in place. */
   completedTitles: string[];
-  gaps: ReadinessGap[];
+  missingRequirements: MissingRequirement[];
   onDismiss?: () => void;
 }
 
-export function ReadinessView({ completedTitles, gaps, onDismiss }: ReadinessViewProps) {
+export function ReadinessView({
+  completedTitles,
+  missingRequirements,
+  onDismiss,
+}: ReadinessViewProps) {
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
         <Text variant="bodyStrong" role="heading" style={styles.title}>
-          {gaps.length === 0
+          {missingRequirements.length === 0
             ? 'Ready to travel'
-            : `Ready to travel? ${formatCount(gaps.length, 'step')} left`}
+            : `Ready to travel? ${formatCount(missingRequirements.length, 'step')} left`}
         </Text>
         {onDismiss && (
           <View style={styles.dismiss}>
@@ -49,14 +53,14 @@ export function ReadinessView({ completedTitles, gaps, onDismiss }: ReadinessVie
       {completedTitles.length > 0 && (
         <View style={styles.completed}>
           {completedTitles.map(title => (
-            <Badge key={title} text={title} tone="reply" icon={CircleCheck} />
+            <Badge key={title} text={title} tone="success" icon={CircleCheck} />
           ))}
         </View>
       )}
-      {gaps.map(({ icon, title, message, action }) => (
-        <View key={title} style={styles.gap}>
+      {missingRequirements.map(({ icon, title, message, action }) => (
+        <View key={title} style={styles.requirement}>
           <IconTile icon={icon} tone="warning" />
-          <View style={styles.gapText}>
+          <View style={styles.requirementText}>
             <Text variant="smallStrong">{title}</Text>
             <Text variant="caption" color="textMuted">
               {message}
@@ -75,7 +79,7 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
   dismiss: { margin: -11 },
   completed: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  gap: {
+  requirement: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
@@ -83,5 +87,5 @@ const styles = StyleSheet.create({
     rowGap: spacing.s,
     marginTop: spacing.xs,
   },
-  gapText: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  requirementText: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
 });

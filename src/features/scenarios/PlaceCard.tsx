@@ -5,12 +5,12 @@ import { Gradient } from '../../components/ui/Gradient';
 import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
-import type { Scenario, Venue } from '../../database/models';
+import { LANGUAGES } from '../../domain/languages';
+import type { Scenario, Venue } from '../../domain/models';
 import { radius, sizes, spacing } from '../../theme/tokens';
 import { useLayoutDensity } from '../../theme/useLayoutDensity';
 import { createStyles } from '../../theme/useTheme';
 import { joinDetails } from '../../utils/format';
-import { LANGUAGES } from '../packs/languages';
 import { getScenarioTraits } from './scenarioTraits';
 
 const LONG_TITLE_LENGTH = 22;

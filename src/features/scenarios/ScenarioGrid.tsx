@@ -3,7 +3,7 @@ import { IconTile } from '../../components/ui/IconTile';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
-import type { Scenario } from '../../database/models';
+import type { Scenario } from '../../domain/models';
 import { radius, spacing } from '../../theme/tokens';
 import { useLayoutDensity } from '../../theme/useLayoutDensity';
 import { createStyles } from '../../theme/useTheme';

@@ -1,13 +1,13 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
-import type { LanguageCode } from '../../database/models';
-import { listCities, listScenarios } from '../../database/placeRepository';
-import { queryScopes } from '../../runtime/queryClient';
+import { listCities, listScenarios } from '../../database/catalogRepository';
+import type { LanguageCode } from '../../domain/models';
+import { contentKeys } from '../../runtime/queryKeys';
 import { useRuntime } from '../../runtime/useRuntime';
 import type { Database } from '../../services/Database';
 
 export function createScenariosQuery(database: Database, languageCode: LanguageCode | null) {
   return queryOptions({
-    queryKey: [queryScopes.content, 'scenarios', languageCode],
+    queryKey: contentKeys.scenarios(languageCode),
     queryFn: () => (languageCode ? listScenarios(database, languageCode) : []),
   });
 }
@@ -19,7 +19,7 @@ export function useScenarios(languageCode: LanguageCode | null) {
 /** The cities of every installed pack. */
 export function createCitiesQuery(database: Database) {
   return queryOptions({
-    queryKey: [queryScopes.content, 'cities'],
+    queryKey: contentKeys.cities(),
     queryFn: () => listCities(database),
   });
 }

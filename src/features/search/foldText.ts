@@ -1,4 +1,4 @@
-import type { LanguageCode, SpokenLine } from '../../database/models';
+import type { LanguageCode, SpokenLine } from '../../domain/models';
 
 const LATIN_AND_GREEK_MARKS = /[\u0300-\u036f]/g;
 const KATAKANA = /[\u30a1-\u30f6]/g;
@@ -53,7 +53,7 @@ const SPELLING_FOLDS: Partial<Record<LanguageCode, [RegExp, string][]>> = {
 };
 
 /** The field that a traveller would try to type on a Latin keyboard. */
-export function getLooseSource(code: LanguageCode, line: SpokenLine): string {
+export function getLooseKeyInput(code: LanguageCode, line: SpokenLine): string {
   return code === 'ja' || code === 'el' ? line.pronunciation : line.target;
 }
 

@@ -1,6 +1,6 @@
-import type { LanguageCode } from '../../database/models';
+import { listCities, listLanguageVenues } from '../../database/catalogRepository';
 import { listSearchableLines } from '../../database/phraseRepository';
-import { listCities, listLanguageVenues } from '../../database/placeRepository';
+import type { LanguageCode } from '../../domain/models';
 import type { Database } from '../../services/Database';
 import type { SearchContent } from './searchIndex';
 

@@ -1,5 +1,5 @@
 import { toRomaji } from 'wanakana';
-import type { LanguageCode } from '../../database/models';
+import type { LanguageCode } from '../../domain/models';
 import { createLooseKey, foldText, separateWords } from './foldText';
 
 export const MAX_QUERY_LENGTH = 100;

@@ -1,6 +1,6 @@
-import type { City, LanguageCode, Venue } from '../../database/models';
 import type { SearchableLine } from '../../database/phraseRepository';
-import { createLooseKey, foldText, getLooseSource, separateWords } from './foldText';
+import type { City, LanguageCode, Venue } from '../../domain/models';
+import { createLooseKey, foldText, getLooseKeyInput, separateWords } from './foldText';
 import { parseQuery, type Query } from './parseQuery';
 
 const MAX_LINE_COUNT = 40;
@@ -37,13 +37,13 @@ export function createSearchIndex(
   function createEntry<Item>(
     item: Item,
     fields: (string | null | undefined)[],
-    looseSource: string,
+    looseKeyInput: string,
   ): Entry<Item> {
     const text = `${FIELD_START} ${fields.filter(Boolean).join(` ${FIELD_START} `)} `;
     return {
       item,
       text: separateWords(foldText(text)),
-      looseKey: createLooseKey(code, foldText(looseSource)),
+      looseKey: createLooseKey(code, foldText(looseKeyInput)),
     };
   }
   function createLineEntry(line: SearchableLine) {
@@ -55,7 +55,7 @@ export function createSearchIndex(
       feminineForm?.target,
       audioText === target ? null : audioText,
     ];
-    return createEntry(line, fields, getLooseSource(code, line));
+    return createEntry(line, fields, getLooseKeyInput(code, line));
   }
   function createPlaceEntry<Place extends City | Venue>(place: Place) {
     return createEntry(

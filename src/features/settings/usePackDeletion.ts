@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { showToast } from '../../components/ui/Toast';
-import type { LanguageCode } from '../../database/models';
+import { LANGUAGES } from '../../domain/languages';
+import type { LanguageCode } from '../../domain/models';
 import { useRuntime } from '../../runtime/useRuntime';
-import { useFavourites } from '../favourites/useFavourites';
-import { LANGUAGES } from '../packs/languages';
+import { useFavourites } from '../phrases/hooks/useFavourites';
 import type { DeletePackDialogProps } from './components/DeletePackDialog';
 
 export function usePackDeletion() {
@@ -15,7 +15,7 @@ export function usePackDeletion() {
     const { name } = LANGUAGES[deletedCode];
     setCode(null);
     packManager.removePack(deletedCode).then(
-      () => showToast({ tone: 'reply', message: `${name} deleted` }),
+      () => showToast({ tone: 'success', message: `${name} deleted` }),
       () => showToast({ tone: 'danger', message: `${name} couldn’t be deleted` }),
     );
   }

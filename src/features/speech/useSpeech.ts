@@ -1,17 +1,17 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
-import type { LanguageCode, PlaybackRate } from '../../database/models';
-import { queryScopes } from '../../runtime/queryClient';
+import { LANGUAGES } from '../../domain/languages';
+import type { LanguageCode, PlaybackRate } from '../../domain/models';
+import { deviceKeys } from '../../runtime/queryKeys';
 import { useRuntime } from '../../runtime/useRuntime';
 import type { Speaker } from '../../services/Speaker';
-import { LANGUAGES } from '../packs/languages';
-import type { PlayableLine } from './player';
+import type { PlayableLine } from '../../store/player';
 
 export const MISSING_VOICE_HINT = 'Voice not installed on this device';
 
 export function createVoiceQuery(speaker: Speaker, code: LanguageCode) {
   return queryOptions({
-    queryKey: [queryScopes.device, 'voice', code],
+    queryKey: deviceKeys.voice(code),
     queryFn: () => speaker.hasVoice(LANGUAGES[code].locale),
   });
 }

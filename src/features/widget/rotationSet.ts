@@ -1,13 +1,13 @@
-import type { Phrase, Scenario } from '../../database/models';
-import { createPhraseLink } from '../../navigation/phraseLink';
+import { LANGUAGES } from '../../domain/languages';
+import type { Phrase, Scenario } from '../../domain/models';
+import { createPhraseLink } from '../../domain/phraseLink';
+import { MEDICAL_SCENARIO_KEYS } from '../../domain/scenarioKeys';
 import {
   type RotationSet,
   WIDGET_INTERVAL_HOURS,
   type WidgetPhrase,
 } from '../../services/WidgetStore';
 import { dedupeBy, sortBy } from '../../utils/collections';
-import { LANGUAGES } from '../packs/languages';
-import { MEDICAL_SCENARIO_KEYS } from '../scenarios/scenarioKeys';
 
 export const EMPTY_MESSAGE = 'Load a language to start';
 
@@ -46,7 +46,7 @@ function isWidgetPhrase({
   );
 }
 
-function toWidgetPhrase({
+function createWidgetPhrase({
   id,
   target,
   pronunciation,
@@ -84,7 +84,7 @@ export function createRotationSet(
   return {
     intervalHours: WIDGET_INTERVAL_HOURS,
     emptyMessage: EMPTY_MESSAGE,
-    phrases: phrases.slice(0, MAX_PHRASE_COUNT).map(toWidgetPhrase),
+    phrases: phrases.slice(0, MAX_PHRASE_COUNT).map(createWidgetPhrase),
   };
 }
 

@@ -1,15 +1,16 @@
 import { useEffect, useMemo } from 'react';
-import type { LanguageCode } from '../../database/models';
+import { listScenarios } from '../../database/catalogRepository';
 import { listPhrases } from '../../database/phraseRepository';
-import { listScenarios } from '../../database/placeRepository';
+import { resolveLanguage } from '../../domain/languages';
+import type { LanguageCode } from '../../domain/models';
+import { contentKeys } from '../../runtime/queryKeys';
 import { useContentQuery } from '../../runtime/useContentQuery';
 import { useRuntime } from '../../runtime/useRuntime';
+import { useSetting } from '../../runtime/useSettings';
 import type { Database } from '../../services/Database';
 import type { RotationSet } from '../../services/WidgetStore';
-import { useSetting } from '../../store/useSettings';
-import { useFavourites } from '../favourites/useFavourites';
 import { useInstalledCodes, useInstalledPacks } from '../packs/hooks/usePacks';
-import { resolveLanguage } from '../packs/languages';
+import { useFavourites } from '../phrases/hooks/useFavourites';
 import { createRotationSet, selectWidgetScenarios } from './rotationSet';
 
 async function listWidgetCandidates(database: Database, code: LanguageCode) {
@@ -31,7 +32,7 @@ export function useRotationSet(): RotationSet | undefined {
   const source = useSetting('widgetSource');
   const arePacksLoaded = useInstalledPacks().isSuccess;
   const { data: favourites } = useFavourites();
-  const { data: candidates } = useContentQuery(['widget', code], database =>
+  const { data: candidates } = useContentQuery(contentKeys.widgetCandidates(code), database =>
     code ? listWidgetCandidates(database, code) : [],
   );
 

@@ -1,7 +1,7 @@
 import { listInstalledPacks, listPackFailures } from '../../../src/database/packRepository';
+import { LANGUAGE_CODES } from '../../../src/domain/languages';
 import { getLanguagePacks } from '../../../src/features/packs/languagePacks';
-import { LANGUAGE_CODES } from '../../../src/features/packs/languages';
-import { createPackManager } from '../../../src/features/packs/packManager';
+import { createPackManager } from '../../../src/store/packManager';
 import { SETTINGS_KEY } from '../../../src/store/settingsStore';
 import { createFakePhone } from '../../fakes/createFakePhone';
 import { createItalianPack } from '../../fixtures/packs';

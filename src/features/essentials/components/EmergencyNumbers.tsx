@@ -4,11 +4,11 @@ import { RowGroup } from '../../../components/ui/Card';
 import { IconTile } from '../../../components/ui/IconTile';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
-import type { EmergencyNumber } from '../../../database/models';
+import { getCountryName } from '../../../domain/countries';
+import type { EmergencyNumber } from '../../../domain/models';
 import { spacing } from '../../../theme/tokens';
 import { createStyles } from '../../../theme/useTheme';
 import { formatList } from '../../../utils/format';
-import { getCountryName } from '../../practice/countries';
 
 interface EmergencyNumbersProps {
   numbers: EmergencyNumber[];

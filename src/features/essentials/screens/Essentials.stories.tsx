@@ -1,7 +1,7 @@
 import type { Meta, StoryObj } from '@storybook/react';
 import {
   DARK,
-  doNothing,
+  noop,
   FAILED,
   installedPack,
   LOADING,
@@ -16,11 +16,11 @@ export default {
     scenarios: { data: scenarios },
     emergencyNumbers: installedPack.emergencyNumbers,
     restrictions: ['peanuts', 'vegan'],
-    onCall: doNothing,
-    onOpenScenario: doNothing,
-    onOpenNeeds: doNothing,
-    onAddLanguage: doNothing,
-    onBack: doNothing,
+    onCall: noop,
+    onOpenScenario: noop,
+    onOpenNeeds: noop,
+    onAddLanguage: noop,
+    onBack: noop,
   },
 } satisfies Meta<typeof EssentialsView>;
 

@@ -1,10 +1,10 @@
 import { Linking } from 'react-native';
 import { showToast } from '../../../components/ui/Toast';
-import { closeScreen } from '../../../navigation/closeScreen';
-import type { RootScreenProps } from '../../../navigation/types';
-import { useSetting } from '../../../store/useSettings';
+import { getScenarioSource } from '../../../domain/phraseSource';
+import { closeScreen } from '../../../routes/closeScreen';
+import type { RootScreenProps } from '../../../routes/types';
+import { useSetting } from '../../../runtime/useSettings';
 import { useCurrentLanguage, useInstalledPack } from '../../packs/hooks/usePacks';
-import { getScenarioSource } from '../../phrases/phraseSource';
 import { useScenarios } from '../../scenarios/catalogQueries';
 import { EssentialsView } from './EssentialsScreen.view';
 

@@ -3,7 +3,7 @@ import { LoadPlaceholder, type LoadState } from '../../../components/ui/Loadable
 import { Screen, ScreenScroll } from '../../../components/ui/Screen';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { Stack } from '../../../components/ui/Stack';
-import type { DietaryRestriction, EmergencyNumber, Scenario } from '../../../database/models';
+import type { DietaryRestriction, EmergencyNumber, Scenario } from '../../../domain/models';
 import { NeedsRow } from '../../needs/NeedsRow';
 import { NoPackState } from '../../packs/components/NoPackState';
 import { ScenarioGrid } from '../../scenarios/ScenarioGrid';

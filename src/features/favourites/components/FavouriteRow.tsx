@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Icon } from '../../../components/ui/Icon';
 import { Text } from '../../../components/ui/Text';
-import type { Favourite } from '../../../database/models';
+import type { Favourite } from '../../../domain/models';
 import { spacing } from '../../../theme/tokens';
 import { createStyles } from '../../../theme/useTheme';
 import { type PhraseActions, PhraseRow } from '../../phrases/components/PhraseRow';

@@ -1,7 +1,7 @@
 import type { Meta, StoryObj } from '@storybook/react';
 import {
   DARK,
-  doNothing,
+  noop,
   FAILED,
   greekDetail,
   LOADING,
@@ -25,9 +25,9 @@ export default {
     favourites: { data: FAVOURITES },
     withdrawnCount: 0,
     actions: phraseActions,
-    onRemove: doNothing,
-    onDismissWithdrawn: doNothing,
-    onBrowse: doNothing,
+    onRemove: noop,
+    onDismissWithdrawn: noop,
+    onBrowse: noop,
   },
 } satisfies Meta<typeof FavouritesView>;
 

@@ -1,7 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { TabScreenProps } from '../../../navigation/types';
+import type { TabScreenProps } from '../../../routes/types';
+import {
+  useFavouriteActions,
+  useFavourites,
+  useWithdrawnCount,
+} from '../../phrases/hooks/useFavourites';
 import { usePhraseActions } from '../../phrases/hooks/usePhraseActions';
-import { useFavouriteActions, useFavourites, useWithdrawnCount } from '../useFavourites';
 import { FavouritesView } from './FavouritesScreen.view';
 
 export function FavouritesScreen({ navigation }: TabScreenProps<'Favourites'>) {

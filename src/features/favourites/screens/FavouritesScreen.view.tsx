@@ -8,11 +8,11 @@ import { Notice } from '../../../components/ui/Notice';
 import { Screen } from '../../../components/ui/Screen';
 import { SectionedList } from '../../../components/ui/SectionedList';
 import { Text } from '../../../components/ui/Text';
-import type { Favourite } from '../../../database/models';
+import { LANGUAGE_CODES, LANGUAGES } from '../../../domain/languages';
+import type { Favourite } from '../../../domain/models';
 import { spacing } from '../../../theme/tokens';
 import { groupBy } from '../../../utils/collections';
 import { formatCount } from '../../../utils/format';
-import { LANGUAGE_CODES, LANGUAGES } from '../../packs/languages';
 import type { PhraseActions } from '../../phrases/components/PhraseRow';
 import { FavouriteRow } from '../components/FavouriteRow';
 

@@ -9,12 +9,12 @@ const createResponse = (phraseId, meaning, target = meaning) => ({
   target,
 });
 
-function drawQuestions(phrases, responses, preferredOwnerId) {
+function createSeededQuestions(phrases, responses, preferredOwnerId) {
   return createQuestions(phrases, responses, preferredOwnerId, () => 0.5);
 }
 
 function getOptions(responses) {
-  return drawQuestions([createPhrase('a'), createPhrase('b')], responses).find(
+  return createSeededQuestions([createPhrase('a'), createPhrase('b')], responses).find(
     question => question.phrase.id === 'a',
   ).options;
 }
@@ -49,13 +49,13 @@ test('another translation of the same reply is not an option', () => {
 });
 
 test('the traveller’s own answers are not asked', () => {
-  expect(drawQuestions([createPhrase('a', { speakerRole: 'staff' })], ANSWERS)).toEqual([]);
+  expect(createSeededQuestions([createPhrase('a', { speakerRole: 'staff' })], ANSWERS)).toEqual([]);
 });
 
 test('a venue’s phrases come before its scenario’s', () => {
   const phrases = [createPhrase('a'), createPhrase('b', { ownerId: 'flore' })];
   const responses = [...ANSWERS, createResponse('b', 'Upstairs.'), createResponse('b', 'Outside.')];
-  expect(drawQuestions(phrases, responses, 'flore')[0].phrase.id).toBe('b');
+  expect(createSeededQuestions(phrases, responses, 'flore')[0].phrase.id).toBe('b');
 });
 
 test('every question has its answer exactly once, among distinct options', () => {
@@ -69,7 +69,7 @@ test('every question has its answer exactly once, among distinct options', () =>
     .map(([phraseId, words]) => createResponse(phraseId, words.join(' ')));
   fc.assert(
     fc.property(fc.array(response, { maxLength: 12 }), responses => {
-      for (const question of drawQuestions(phrases, responses)) {
+      for (const question of createSeededQuestions(phrases, responses)) {
         expect(question.options).toContain(question.response.meaning);
         expect(new Set(question.options).size).toBe(question.options.length);
       }

@@ -6,39 +6,39 @@ import { Touchable } from '../../../components/ui/Touchable';
 import { radius, sizes, spacing } from '../../../theme/tokens';
 import { createStyles, useTheme } from '../../../theme/useTheme';
 
-const VERDICTS = {
-  right: { tone: 'reply', icon: CircleCheck, label: 'Right answer' },
-  wrong: { tone: 'danger', icon: CircleX, label: 'Wrong answer' },
+const RESULT_STYLES = {
+  correct: { tone: 'success', icon: CircleCheck, label: 'Right answer' },
+  incorrect: { tone: 'danger', icon: CircleX, label: 'Wrong answer' },
 } as const;
 
 interface OptionButtonProps {
   meaning: string;
-  verdict: keyof typeof VERDICTS | null;
+  result: keyof typeof RESULT_STYLES | null;
   isDisabled: boolean;
   onPress: () => void;
 }
 
-export function OptionButton({ meaning, verdict, isDisabled, onPress }: OptionButtonProps) {
+export function OptionButton({ meaning, result, isDisabled, onPress }: OptionButtonProps) {
   const styles = useStyles();
   const { tones } = useTheme();
-  const mark = verdict && VERDICTS[verdict];
+  const resultStyle = result && RESULT_STYLES[result];
   return (
     <Touchable
-      label={mark ? `${mark.label}: ${meaning}` : meaning}
+      label={resultStyle ? `${resultStyle.label}: ${meaning}` : meaning}
       disabled={isDisabled}
       onPress={onPress}
       style={[
         styles.option,
-        mark && {
-          borderColor: tones[mark.tone].foreground,
-          backgroundColor: tones[mark.tone].background,
+        resultStyle && {
+          borderColor: tones[resultStyle.tone].foreground,
+          backgroundColor: tones[resultStyle.tone].background,
         },
       ]}
     >
-      <Text variant="bodyMedium" tone={mark?.tone} style={styles.meaning}>
+      <Text variant="bodyMedium" tone={resultStyle?.tone} style={styles.meaning}>
         {meaning}
       </Text>
-      {mark && <Icon icon={mark.icon} tone={mark.tone} />}
+      {resultStyle && <Icon icon={resultStyle.icon} tone={resultStyle.tone} />}
     </Touchable>
   );
 }

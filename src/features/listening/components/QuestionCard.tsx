@@ -2,8 +2,8 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/ui/Card';
 import { Stack } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
+import { LANGUAGES } from '../../../domain/languages';
 import { radius, spacing } from '../../../theme/tokens';
-import { LANGUAGES } from '../../packs/languages';
 import { Pronunciation } from '../../phrases/components/Pronunciation';
 import { PlaybackControls } from '../../speech/components/PlaybackControls';
 import { useIsVoiceMissing } from '../../speech/useSpeech';
@@ -19,7 +19,7 @@ export function QuestionCard({
   const { phrase, response } = question;
   const { languageCode } = phrase;
   // Without a voice, the exercise becomes reading practice.
-  const isReplyVisible = useIsVoiceMissing(languageCode) || isAnswered;
+  const isResponseVisible = useIsVoiceMissing(languageCode) || isAnswered;
   return (
     <Card style={styles.card}>
       <Stack gap="xs">
@@ -29,15 +29,15 @@ export function QuestionCard({
         <Text color="textSecondary">{phrase.english}</Text>
       </Stack>
       <Stack gap="xs">
-        <Text variant="captionStrong" tone="reply">
+        <Text variant="captionStrong" tone="success">
           They reply
         </Text>
-        {isReplyVisible ? (
+        {isResponseVisible ? (
           <>
             <Text variant="target" locale={LANGUAGES[languageCode].locale}>
               {response.target}
             </Text>
-            <Pronunciation text={response.pronunciation} tone="reply" />
+            <Pronunciation text={response.pronunciation} tone="success" />
           </>
         ) : (
           <Text variant="target">Play it and listen</Text>

@@ -13,7 +13,7 @@ export function RoundSummary({ round, onRestart }: { round: Round; onRestart: ()
     <ScreenScroll>
       <EmptyState
         icon={Trophy}
-        tone="reply"
+        tone="success"
         title={`${questionCount - missedQuestions.length} of ${questionCount} right first time`}
         message={
           hasMisses ? 'You got the rest when they came back.' : 'You understood every reply.'

@@ -1,9 +1,7 @@
 import type { Meta, StoryObj } from '@storybook/react';
-import type { PhraseDetail } from '../../../database/models';
-import { type Round, startRound } from '../round';
 import {
   DARK,
-  doNothing,
+  noop,
   FAILED,
   greekDetail,
   LOADING,
@@ -12,6 +10,8 @@ import {
   terraceDetail,
   VOICE_MISSING,
 } from '../../../../dev/storybook/data';
+import type { PhraseDetail } from '../../../domain/models';
+import { type Round, startRound } from '../round';
 import { ListeningView } from './ListeningScreen.view';
 
 function createRound({ phrase, responses }: PhraseDetail): Round {
@@ -27,20 +27,20 @@ export default {
   component: ListeningView,
   args: {
     round: { data: createRound(terraceDetail) },
-    onAnswer: doNothing,
-    onNext: doNothing,
-    onRestart: doNothing,
-    onBack: doNothing,
+    onAnswer: noop,
+    onNext: noop,
+    onRestart: noop,
+    onBack: noop,
   },
 } satisfies Meta<typeof ListeningView>;
 
 type Story = StoryObj<typeof ListeningView>;
 
 export const Question: Story = {};
-export const Right: Story = {
+export const Correct: Story = {
   args: { round: { data: { ...createRound(peanutDetail), answer: 'Yes, it contains them.' } } },
 };
-export const Wrong: Story = {
+export const Incorrect: Story = {
   args: {
     round: { data: { ...createRound(greekDetail), answer: 'One tablet every eight hours.' } },
   },

@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import type { PhraseSource } from '../../../database/models';
 import { listResponses } from '../../../database/phraseRepository';
-import { closeScreen } from '../../../navigation/closeScreen';
-import type { RootScreenProps } from '../../../navigation/types';
-import type { Runtime } from '../../../runtime/createRuntime';
+import type { PhraseSource } from '../../../domain/models';
+import { closeScreen } from '../../../routes/closeScreen';
+import type { RootScreenProps } from '../../../routes/types';
+import { contentKeys } from '../../../runtime/queryKeys';
+import type { Runtime } from '../../../runtime/Runtime';
 import { useContentQuery } from '../../../runtime/useContentQuery';
 import { useRuntime } from '../../../runtime/useRuntime';
 import { loadPhraseCollection } from '../../phrases/hooks/phraseQueries';
@@ -30,15 +31,15 @@ export function ListeningScreen({ navigation, route }: RootScreenProps<'Listenin
     data: exchanges,
     isError,
     refetch,
-  } = useContentQuery(['exchanges', source], () => loadExchanges(runtime, source));
+  } = useContentQuery(contentKeys.exchanges(source), () => loadExchanges(runtime, source));
   const [round, setRound] = useState<Round>();
 
-  const drawRound = () =>
+  const createRound = () =>
     exchanges &&
     startRound(
       createQuestions(exchanges.phrases, exchanges.responses, source.venueId, Math.random),
     );
-  if (exchanges && !round) setRound(drawRound());
+  if (exchanges && !round) setRound(createRound());
 
   function submitAnswer(answer: string) {
     const meaning = round?.queue[0]?.response.meaning;
@@ -56,7 +57,7 @@ export function ListeningScreen({ navigation, route }: RootScreenProps<'Listenin
         runtime.player.stop();
         setRound(current => current && advanceRound(current));
       }}
-      onRestart={() => setRound(drawRound())}
+      onRestart={() => setRound(createRound())}
       onBack={() => closeScreen(navigation)}
     />
   );

@@ -37,11 +37,11 @@ function QuestionPage({
   const { answer, questionCount, queue } = round;
   const completedCount = questionCount - queue.length;
   const isAnswered = answer !== null;
-  const isRight = answer === question.response.meaning;
+  const isCorrect = answer === question.response.meaning;
 
-  function getVerdict(meaning: string) {
-    if (isAnswered && meaning === question.response.meaning) return 'right';
-    return meaning === answer ? 'wrong' : null;
+  function getResult(meaning: string) {
+    if (isAnswered && meaning === question.response.meaning) return 'correct';
+    return meaning === answer ? 'incorrect' : null;
   }
 
   return (
@@ -64,7 +64,7 @@ function QuestionPage({
               <OptionButton
                 key={meaning}
                 meaning={meaning}
-                verdict={getVerdict(meaning)}
+                result={getResult(meaning)}
                 isDisabled={isAnswered}
                 onPress={() => onAnswer(meaning)}
               />
@@ -75,8 +75,8 @@ function QuestionPage({
       {isAnswered && (
         <ScreenFooter>
           <Stack gap="s">
-            <Text variant="smallStrong" tone={isRight ? 'reply' : 'danger'}>
-              {isRight ? 'That’s right.' : 'Not quite. This one will come back.'}
+            <Text variant="smallStrong" tone={isCorrect ? 'success' : 'danger'}>
+              {isCorrect ? 'That’s right.' : 'Not quite. This one will come back.'}
             </Text>
             <Button title="Next" onPress={onNext} />
           </Stack>

@@ -131,7 +131,7 @@ describe('for any places and venues', () => {
     'hotel',
     'taxi',
   );
-  const surroundings = fc
+  const resolvedDetection = fc
     .record({
       placeSeeds: fc.uniqueArray(fc.tuple(category, offset), {
         minLength: 1,
@@ -147,7 +147,7 @@ describe('for any places and venues', () => {
   const assertProperty = check =>
     fc.assert(
       fc.property(
-        surroundings,
+        resolvedDetection,
         ({ places, venues }) => void check(rankPlaces(places, venues, SCENARIOS), places, venues),
       ),
       { seed: 20270111, numRuns: 300 },

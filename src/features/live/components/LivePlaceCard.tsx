@@ -3,9 +3,9 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
+import { LANGUAGES } from '../../../domain/languages';
 import { motion } from '../../../theme/tokens';
 import { formatDistance, joinDetails } from '../../../utils/format';
-import { LANGUAGES } from '../../packs/languages';
 import { PlaceCard } from '../../scenarios/PlaceCard';
 import { getOptionTitle, HERE_DISTANCE_M, type LiveOption } from '../liveOption';
 

@@ -15,7 +15,7 @@ export type FallbackStatus = Exclude<DetectionStatus, 'detected'> | 'locating' |
 
 export interface StatusActions {
   /** False while a retry would only repeat the last answer. */
-  canQueryAgain: boolean;
+  canRetryQuery: boolean;
   onRetry: () => void;
   onRequestPermission: () => void;
   onOpenPermissionSettings: () => void;
@@ -30,7 +30,7 @@ interface StatusNoticeProps {
 
 function getNotice({ status, cityName, actions }: StatusNoticeProps): NoticeProps {
   const retry = { title: 'Try again', onPress: actions.onRetry };
-  const queryAgain = actions.canQueryAgain ? retry : undefined;
+  const retryQuery = actions.canRetryQuery ? retry : undefined;
   const openSettings = { title: 'Open Settings', onPress: actions.onOpenPermissionSettings };
   const cityPrefix = cityName ? `You’re in ${cityName}. ` : '';
   const notices: Record<FallbackStatus, NoticeProps> = {
@@ -74,13 +74,13 @@ function getNotice({ status, cityName, actions }: StatusNoticeProps): NoticeProp
       tone: 'warning',
       icon: CloudOff,
       message: 'Places couldn’t be looked up. Pick one below, or try again in half a minute.',
-      action: queryAgain,
+      action: retryQuery,
     },
     nothingNearby: {
       tone: 'primary',
       icon: MapPin,
       message: `${cityPrefix}There’s no place that Earshot knows right here.`,
-      action: queryAgain,
+      action: retryQuery,
     },
   };
   return notices[status];

@@ -1,13 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { queryScopes } from '../../../runtime/queryClient';
+import { detectionKeys } from '../../../runtime/queryKeys';
 import { useIsForeground } from '../../../runtime/useIsForeground';
 import { useRuntime } from '../../../runtime/useRuntime';
 import { detectPlaces } from '../detectPlaces';
 import { QUERY_INTERVAL_MS } from '../throttlePlaceService';
-
-const DETECTION_KEY = [queryScopes.detection];
 
 /** Detects whenever Live comes to the foreground, and stops when it leaves. */
 export function useDetection(isEnabled: boolean) {
@@ -16,11 +14,11 @@ export function useDetection(isEnabled: boolean) {
   const isActive = useIsForeground() && isFocused && isEnabled;
 
   useEffect(() => {
-    if (!isActive) void runtime.queryClient.cancelQueries({ queryKey: DETECTION_KEY });
+    if (!isActive) void runtime.queryClient.cancelQueries({ queryKey: detectionKeys.all });
   }, [runtime, isActive]);
 
   return useQuery({
-    queryKey: DETECTION_KEY,
+    queryKey: detectionKeys.all,
     queryFn: ({ signal }) =>
       detectPlaces(runtime, runtime.settingsStore.getState().radiusM, signal),
     enabled: isActive,

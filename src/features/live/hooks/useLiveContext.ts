@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { showToast } from '../../../components/ui/Toast';
-import type { LanguageCode } from '../../../database/models';
+import type { LanguageCode } from '../../../domain/models';
 import { useHasElapsed } from '../../../utils/useHasElapsed';
 import type { FallbackStatus } from '../components/StatusNotice';
 import type { LiveOption } from '../liveOption';
@@ -9,16 +9,16 @@ import { MAX_CHIP_COUNT } from '../rankPlaces';
 import { isSelectionCurrent, type Selection } from '../selection';
 import { QUERY_INTERVAL_MS } from '../throttlePlaceService';
 import { useDetection } from './useDetection';
-import { type Surroundings, useSurroundings } from './useSurroundings';
+import { type ResolvedDetection, useResolvedDetection } from './useResolvedDetection';
 
 function getFallbackStatus(
-  surroundings: Surroundings | undefined,
+  resolvedDetection: ResolvedDetection | undefined,
   isLocating: boolean,
 ): FallbackStatus | null {
-  if (!surroundings || isLocating) return 'locating';
-  const { status } = surroundings.detection;
+  if (!resolvedDetection || isLocating) return 'locating';
+  const { status } = resolvedDetection.detection;
   if (status !== 'detected') return status;
-  return surroundings.detectedOption ? null : 'nothingNearby';
+  return resolvedDetection.detectedOption ? null : 'nothingNearby';
 }
 
 /** A chosen place takes its distance from the latest detection, or loses it once out of range. */
@@ -36,8 +36,8 @@ export function useLiveContext(languageCode: LanguageCode | null) {
     refetch,
   } = useDetection(languageCode !== null);
   const navigation = useNavigation();
-  const surroundings = useSurroundings(languageCode, detection);
-  const canQueryAgain = useHasElapsed(QUERY_INTERVAL_MS, dataUpdatedAt);
+  const resolvedDetection = useResolvedDetection(languageCode, detection);
+  const canRetryQuery = useHasElapsed(QUERY_INTERVAL_MS, dataUpdatedAt);
   const [lastSelection, setSelection] = useState<Selection | null>(null);
   const [isRefreshing, setIsRefreshing] = useState(false);
 
@@ -47,8 +47,8 @@ export function useLiveContext(languageCode: LanguageCode | null) {
       ? lastSelection
       : null;
   if (lastSelection && !selection) setSelection(null);
-  const shownOption = selection ? selection.option : (surroundings?.detectedOption ?? null);
-  const options = surroundings?.options ?? [];
+  const shownOption = selection ? selection.option : (resolvedDetection?.detectedOption ?? null);
+  const options = resolvedDetection?.options ?? [];
 
   useEffect(() => {
     if (detection?.status === 'serviceFailure')
@@ -70,10 +70,10 @@ export function useLiveContext(languageCode: LanguageCode | null) {
   return {
     option: shownOption && updateDistance(shownOption, options),
     chips: options.filter(({ id }) => id !== shownOption?.id).slice(0, MAX_CHIP_COUNT),
-    city: surroundings?.city,
-    fallbackStatus: getFallbackStatus(surroundings, isFetching),
+    city: resolvedDetection?.city,
+    fallbackStatus: getFallbackStatus(resolvedDetection, isFetching),
     isRefreshing,
-    canQueryAgain,
+    canRetryQuery,
     selectOption: (option: LiveOption | null) => saveSelection(option, 'manual'),
     refreshDetection: async () => {
       setSelection(null);

@@ -1,14 +1,11 @@
 import type { Meta, StoryObj } from '@storybook/react';
-import type { Scenario, Venue } from '../../../database/models';
-import type { PhraseCollection } from '../../phrases/phraseCollection';
-import { ReadinessView } from '../../readiness/ReadinessCard.view';
 import {
   cafeCollection,
   cluny,
   createCity,
   createLanguageSelector,
   DARK,
-  doNothing,
+  noop,
   FAILED,
   floreCollection,
   greekCollection,
@@ -23,6 +20,9 @@ import {
   scenarios,
   VOICE_MISSING,
 } from '../../../../dev/storybook/data';
+import type { Scenario, Venue } from '../../../domain/models';
+import type { PhraseCollection } from '../../phrases/phraseCollection';
+import { ReadinessView } from '../../readiness/ReadinessCard.view';
 import { LiveView } from './LiveScreen.view';
 
 function createOption<Distance>(scenario: Scenario, venue: Venue | null, distanceM: Distance) {
@@ -55,19 +55,19 @@ export default {
     cityName: 'Paris',
     fallbackStatus: null,
     statusActions: {
-      canQueryAgain: true,
-      onRetry: doNothing,
-      onRequestPermission: doNothing,
-      onOpenPermissionSettings: doNothing,
-      onOpenLocationSettings: doNothing,
+      canRetryQuery: true,
+      onRetry: noop,
+      onRequestPermission: noop,
+      onOpenPermissionSettings: noop,
+      onOpenLocationSettings: noop,
     },
     languageBanner: null,
     readinessCard: null,
     isRefreshing: false,
-    onRefresh: doNothing,
-    onSelect: doNothing,
-    onOpenEssentials: doNothing,
-    onOpenSearch: doNothing,
+    onRefresh: noop,
+    onSelect: noop,
+    onOpenEssentials: noop,
+    onOpenSearch: noop,
   },
 } satisfies Meta<typeof LiveView>;
 
@@ -94,15 +94,15 @@ export const LongText: Story = {
 };
 export const VoiceMissing: Story = VOICE_MISSING;
 export const LanguageBanner: Story = {
-  args: { languageBanner: { city: createCity('Rome', 'IT', 40, 'it'), onDismiss: doNothing } },
+  args: { languageBanner: { city: createCity('Rome', 'IT', 40, 'it'), onDismiss: noop } },
 };
 export const AfterDownload: Story = {
   args: {
     readinessCard: (
       <ReadinessView
         completedTitles={['Phrases', 'Offline voice', 'Location']}
-        gaps={[]}
-        onDismiss={doNothing}
+        missingRequirements={[]}
+        onDismiss={noop}
       />
     ),
   },

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
-import type { TabScreenProps } from '../../../navigation/types';
+import type { TabScreenProps } from '../../../routes/types';
 import { useRuntime } from '../../../runtime/useRuntime';
-import { useSetting } from '../../../store/useSettings';
+import { useSetting } from '../../../runtime/useSettings';
+import { useLocationAccess } from '../../location/useLocationAccess';
 import { useLanguageSelector } from '../../packs/hooks/useLanguageSelector';
 import { useInstalledPacks } from '../../packs/hooks/usePacks';
 import { usePhraseCollection } from '../../phrases/hooks/phraseQueries';
@@ -10,7 +11,6 @@ import { usePhraseActions } from '../../phrases/hooks/usePhraseActions';
 import { ReadinessCard } from '../../readiness/ReadinessCard';
 import { useScenarios } from '../../scenarios/catalogQueries';
 import { useLiveContext } from '../hooks/useLiveContext';
-import { useLocationAccess } from '../hooks/useLocationAccess';
 import { getOptionSource } from '../liveOption';
 import { LiveView } from './LiveScreen.view';
 
@@ -27,12 +27,12 @@ export function LiveScreen({ navigation }: TabScreenProps<'Live'>) {
     city,
     fallbackStatus,
     isRefreshing,
-    canQueryAgain,
+    canRetryQuery,
     selectOption,
     refreshDetection,
   } = useLiveContext(languageCode);
   const locationAccess = useLocationAccess();
-  const hasNewPack = useStore(packManager.store, activity => activity.hasNewPack);
+  const hasNewPack = useStore(packManager.store, downloadState => downloadState.hasNewPack);
   const [dismissedCityId, setDismissedCityId] = useState<string | null>(null);
   const isBannerCity = city && city.languageCode !== languageCode && city.id !== dismissedCityId;
 
@@ -45,7 +45,7 @@ export function LiveScreen({ navigation }: TabScreenProps<'Live'>) {
       cityName={city?.name}
       fallbackStatus={fallbackStatus}
       statusActions={{
-        canQueryAgain,
+        canRetryQuery,
         onRetry: () => void refreshDetection(),
         onRequestPermission: () => void locationAccess.requestPermission(),
         onOpenPermissionSettings: locationAccess.openPermissionSettings,

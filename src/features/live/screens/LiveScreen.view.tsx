@@ -12,14 +12,14 @@ import { Screen, ScreenScroll } from '../../../components/ui/Screen';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { Stack } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
-import type { City, LanguageCode, Scenario } from '../../../database/models';
+import { LANGUAGES } from '../../../domain/languages';
+import type { City, LanguageCode, Scenario } from '../../../domain/models';
 import { useTheme } from '../../../theme/useTheme';
 import {
   LanguageSelector,
   type LanguageSelectorProps,
 } from '../../packs/components/LanguageSelector';
 import { NoPackState } from '../../packs/components/NoPackState';
-import { LANGUAGES } from '../../packs/languages';
 import { PhraseList, type PhraseListProps } from '../../phrases/components/PhraseList';
 import { ScenarioGrid } from '../../scenarios/ScenarioGrid';
 import { MissingVoiceNotice } from '../../speech/components/MissingVoiceNotice';

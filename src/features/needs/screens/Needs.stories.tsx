@@ -1,11 +1,11 @@
 import type { Meta, StoryObj } from '@storybook/react';
-import { DARK, doNothing } from '../../../../dev/storybook/data';
+import { DARK, noop } from '../../../../dev/storybook/data';
 import { NeedsView } from './NeedsScreen.view';
 
 export default {
   title: 'My needs',
   component: NeedsView,
-  args: { restrictions: [], onToggle: doNothing, onBack: doNothing },
+  args: { restrictions: [], onToggle: noop, onBack: noop },
 } satisfies Meta<typeof NeedsView>;
 
 type Story = StoryObj<typeof NeedsView>;

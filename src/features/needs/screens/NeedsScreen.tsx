@@ -1,6 +1,6 @@
-import { closeScreen } from '../../../navigation/closeScreen';
-import type { RootScreenProps } from '../../../navigation/types';
-import { useSetting, useUpdateSettings } from '../../../store/useSettings';
+import { closeScreen } from '../../../routes/closeScreen';
+import type { RootScreenProps } from '../../../routes/types';
+import { useSetting, useUpdateSettings } from '../../../runtime/useSettings';
 import { toggleItem } from '../../../utils/collections';
 import { NeedsView } from './NeedsScreen.view';
 

@@ -11,9 +11,13 @@ import { BackHeader } from '../../../components/ui/Header';
 import { Notice } from '../../../components/ui/Notice';
 import { Screen, ScreenFooter, ScreenScroll } from '../../../components/ui/Screen';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
-import type { DietaryRestriction } from '../../../database/models';
+import {
+  DIETARY_CAUTION,
+  DIETARY_RESTRICTIONS,
+  RESTRICTION_KEYS,
+} from '../../../domain/dietaryRestrictions';
+import type { DietaryRestriction } from '../../../domain/models';
 import { spacing } from '../../../theme/tokens';
-import { DIETARY_CAUTION, DIETARY_RESTRICTIONS, RESTRICTION_KEYS } from '../dietaryRestrictions';
 
 const GROUPS = [
   { kind: 'allergy', title: 'Allergies' },
@@ -33,7 +37,7 @@ export function NeedsView({ restrictions, onToggle, onBack }: NeedsViewProps) {
         <Card>
           <FactRow
             icon={WheatOff}
-            tone="reply"
+            tone="success"
             title="Pick them once"
             text="Wherever there’s food, these phrases come first, ready to show. Your choices stay on this phone."
           />

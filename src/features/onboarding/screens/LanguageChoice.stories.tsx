@@ -1,5 +1,5 @@
 import type { Meta, StoryObj } from '@storybook/react';
-import { createPacks, DARK, doNothing, mixedPacks } from '../../../../dev/storybook/data';
+import { createPacks, DARK, noop, mixedPacks } from '../../../../dev/storybook/data';
 import { LanguageChoiceView } from './LanguageChoiceScreen.view';
 
 export default {
@@ -9,10 +9,10 @@ export default {
     packs: createPacks(),
     selectedCodes: [],
     indexFailure: null,
-    onToggle: doNothing,
-    onReloadIndex: doNothing,
-    onDownload: doNothing,
-    onContinue: doNothing,
+    onToggle: noop,
+    onReloadIndex: noop,
+    onDownload: noop,
+    onContinue: noop,
   },
 } satisfies Meta<typeof LanguageChoiceView>;
 

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import type { LanguageCode } from '../../../database/models';
-import type { RootScreenProps } from '../../../navigation/types';
+import type { LanguageCode } from '../../../domain/models';
+import { getFailureReason } from '../../../domain/PackError';
+import type { RootScreenProps } from '../../../routes/types';
 import { useRuntime } from '../../../runtime/useRuntime';
-import { useUpdateSettings } from '../../../store/useSettings';
+import { useUpdateSettings } from '../../../runtime/useSettings';
 import { toggleItem } from '../../../utils/collections';
 import { useLanguagePacks, usePackIndex } from '../../packs/hooks/usePacks';
-import { getFailureReason } from '../../packs/PackError';
 import { LanguageChoiceView } from './LanguageChoiceScreen.view';
 
 export function LanguageChoiceScreen({ navigation }: RootScreenProps<'LanguageChoice'>) {

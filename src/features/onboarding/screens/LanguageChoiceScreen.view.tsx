@@ -5,15 +5,16 @@ import { Button } from '../../../components/ui/Button';
 import { ListRow } from '../../../components/ui/ListRow';
 import { Logo } from '../../../components/ui/Logo';
 import { Notice } from '../../../components/ui/Notice';
-import type { LanguageCode } from '../../../database/models';
+import { LANGUAGES } from '../../../domain/languages';
+import type { LanguageCode } from '../../../domain/models';
+import { PACK_FAILURE_MESSAGES, type PackFailureReason } from '../../../domain/PackError';
+import { spacing } from '../../../theme/tokens';
 import { useLayoutDensity } from '../../../theme/useLayoutDensity';
+import { createStyles } from '../../../theme/useTheme';
 import { formatCount, formatSize, joinDetails } from '../../../utils/format';
 import { FlagTile } from '../../packs/components/FlagTile';
 import type { LanguagePack } from '../../packs/languagePacks';
-import { LANGUAGES } from '../../packs/languages';
-import { PACK_FAILURE_MESSAGES, type PackFailureReason } from '../../packs/PackError';
 import { OnboardingLayout } from '../components/OnboardingLayout';
-import { useStyles } from './LanguageChoiceScreen.styles';
 
 interface LanguageChoiceViewProps {
   packs: LanguagePack[];
@@ -98,3 +99,8 @@ export function LanguageChoiceView({
     </OnboardingLayout>
   );
 }
+
+const useStyles = createStyles(({ colors }) => ({
+  list: { marginHorizontal: -spacing.l },
+  divider: { height: 1, marginHorizontal: spacing.l, backgroundColor: colors.divider },
+}));

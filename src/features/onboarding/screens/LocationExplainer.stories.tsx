@@ -1,5 +1,5 @@
 import type { Meta, StoryObj } from '@storybook/react';
-import { DARK, doNothing, mixedPacks, packActions } from '../../../../dev/storybook/data';
+import { DARK, noop, mixedPacks, packActions } from '../../../../dev/storybook/data';
 import { LocationExplainerView } from './LocationExplainerScreen.view';
 
 export default {
@@ -8,8 +8,8 @@ export default {
   args: {
     packs: mixedPacks.filter(pack => pack.state === 'downloading'),
     packActions,
-    onAllow: doNothing,
-    onSkip: doNothing,
+    onAllow: noop,
+    onSkip: noop,
   },
 } satisfies Meta<typeof LocationExplainerView>;
 

@@ -1,5 +1,5 @@
-import { useUpdateSettings } from '../../../store/useSettings';
-import { useLocationAccess } from '../../live/hooks/useLocationAccess';
+import { useUpdateSettings } from '../../../runtime/useSettings';
+import { useLocationAccess } from '../../location/useLocationAccess';
 import { usePackActions } from '../../packs/hooks/usePackActions';
 import { useLanguagePacks } from '../../packs/hooks/usePacks';
 import { LocationExplainerView } from './LocationExplainerScreen.view';

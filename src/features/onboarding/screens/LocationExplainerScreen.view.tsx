@@ -45,7 +45,7 @@ export function LocationExplainerView({
         />
         <FactRow
           icon={ShieldCheck}
-          tone="reply"
+          tone="success"
           title="Anonymous, and never kept"
           text="A rounded position goes to Earshot’s server, with nothing that says who you are."
         />

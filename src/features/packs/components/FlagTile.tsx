@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import { Text } from '../../../components/ui/Text';
-import type { LanguageCode } from '../../../database/models';
+import { LANGUAGES } from '../../../domain/languages';
+import type { LanguageCode } from '../../../domain/models';
 import { radius } from '../../../theme/tokens';
 import { createStyles } from '../../../theme/useTheme';
-import { LANGUAGES } from '../languages';
 
 export function FlagTile({ code }: { code: LanguageCode }) {
   const styles = useStyles();

@@ -6,11 +6,11 @@ import { IconTile } from '../../../components/ui/IconTile';
 import { ListRow } from '../../../components/ui/ListRow';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
-import type { LanguageCode } from '../../../database/models';
+import { LANGUAGES } from '../../../domain/languages';
+import type { LanguageCode } from '../../../domain/models';
 import { MAX_BAR_FONT_SCALE, radius, sizes, spacing } from '../../../theme/tokens';
 import { useLayoutDensity } from '../../../theme/useLayoutDensity';
 import { createStyles } from '../../../theme/useTheme';
-import { LANGUAGES } from '../languages';
 import { LanguageSheet } from './LanguageSheet';
 
 export interface LanguageSelectorProps {

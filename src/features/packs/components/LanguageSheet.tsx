@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { ListRow } from '../../../components/ui/ListRow';
 import { Sheet } from '../../../components/ui/Sheet';
-import type { LanguageCode } from '../../../database/models';
+import { LANGUAGES } from '../../../domain/languages';
+import type { LanguageCode } from '../../../domain/models';
 import { joinDetails } from '../../../utils/format';
-import { LANGUAGES } from '../languages';
 import { FlagTile } from './FlagTile';
 
 interface LanguageSheetProps {

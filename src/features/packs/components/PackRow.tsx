@@ -6,13 +6,13 @@ import { Button } from '../../../components/ui/Button';
 import { IconButton } from '../../../components/ui/IconButton';
 import { ProgressBar } from '../../../components/ui/ProgressBar';
 import { Text } from '../../../components/ui/Text';
-import type { LanguageCode } from '../../../database/models';
+import { LANGUAGES } from '../../../domain/languages';
+import type { LanguageCode } from '../../../domain/models';
+import { PACK_FAILURE_MESSAGES } from '../../../domain/PackError';
 import { spacing } from '../../../theme/tokens';
 import { useLayoutDensity } from '../../../theme/useLayoutDensity';
 import { formatSize, joinDetails } from '../../../utils/format';
 import type { LanguagePack, PackState } from '../languagePacks';
-import { LANGUAGES } from '../languages';
-import { PACK_FAILURE_MESSAGES } from '../PackError';
 import { FlagTile } from './FlagTile';
 
 export interface PackActions {
@@ -55,7 +55,7 @@ function PackStatus({ pack }: { pack: LanguagePack }) {
   }
   return (
     <View style={styles.status}>
-      {pack.state === 'ready' && <Badge text="Ready" tone="reply" />}
+      {pack.state === 'ready' && <Badge text="Ready" tone="success" />}
       {pack.failureReason && <Badge text="Failed" tone="danger" />}
       {pack.failureReason && <Detail text={PACK_FAILURE_MESSAGES[pack.failureReason]} />}
       {isInstalled && <Detail text={joinDetails(`Version ${pack.installedVersion}`, size)} />}

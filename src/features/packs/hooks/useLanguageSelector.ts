@@ -1,4 +1,4 @@
-import { useUpdateSettings } from '../../../store/useSettings';
+import { useUpdateSettings } from '../../../runtime/useSettings';
 import type { LanguageSelectorProps } from '../components/LanguageSelector';
 import { useCurrentLanguage, useInstalledCodes } from './usePacks';
 

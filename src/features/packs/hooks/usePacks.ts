@@ -1,20 +1,20 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import type { InstalledPack, LanguageCode } from '../../../database/models';
 import { listInstalledPacks } from '../../../database/packRepository';
-import { queryScopes } from '../../../runtime/queryClient';
+import { LANGUAGE_CODES, resolveLanguage } from '../../../domain/languages';
+import type { InstalledPack, LanguageCode } from '../../../domain/models';
+import { PackError } from '../../../domain/PackError';
+import { contentKeys, packIndexKeys } from '../../../runtime/queryKeys';
 import { useContentQuery } from '../../../runtime/useContentQuery';
 import { useRuntime } from '../../../runtime/useRuntime';
-import { useSetting } from '../../../store/useSettings';
+import { useSetting } from '../../../runtime/useSettings';
 import { getLanguagePacks, type LanguagePack } from '../languagePacks';
-import { LANGUAGE_CODES, resolveLanguage } from '../languages';
-import { PackError } from '../PackError';
 
 const INDEX_STALE_TIME_MS = 60_000;
 
 export function useInstalledPacks() {
-  return useContentQuery(['packs'], listInstalledPacks);
+  return useContentQuery(contentKeys.packs(), listInstalledPacks);
 }
 
 export function useInstalledPack(code: LanguageCode | null | undefined): InstalledPack | undefined {
@@ -38,7 +38,7 @@ export function useCurrentLanguage(): LanguageCode | null {
 export function usePackIndex(isEnabled: boolean) {
   const { connectivity, contentHost } = useRuntime();
   return useQuery({
-    queryKey: [queryScopes.packIndex],
+    queryKey: packIndexKeys.all,
     queryFn: async () => {
       if (!(await connectivity.isOnline())) throw new PackError('offline');
       return contentHost.fetchIndex();

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
-import type { SpokenLine } from '../../../database/models';
+import { LANGUAGES } from '../../../domain/languages';
+import type { SpokenLine } from '../../../domain/models';
+import type { PlayableLine } from '../../../store/player';
 import { spacing } from '../../../theme/tokens';
 import { createStyles } from '../../../theme/useTheme';
-import { LANGUAGES } from '../../packs/languages';
 import { SpeakerButton } from '../../speech/components/SpeakerButton';
-import type { PlayableLine } from '../../speech/player';
 import { Pronunciation } from './Pronunciation';
 
 export interface LineRowProps extends Pick<
@@ -40,7 +40,7 @@ export function LineRow({
   ...accessibilityProps
 }: LineRowProps) {
   const styles = useStyles();
-  const tone = isHeard ? 'reply' : 'primary';
+  const tone = isHeard ? 'success' : 'primary';
   return (
     <View style={styles.row}>
       <Touchable

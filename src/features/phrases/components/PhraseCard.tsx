@@ -5,10 +5,10 @@ import { Card } from '../../../components/ui/Card';
 import { SegmentedControl } from '../../../components/ui/SegmentedControl';
 import { Stack } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
-import type { Phrase } from '../../../database/models';
+import { LANGUAGES } from '../../../domain/languages';
+import type { Phrase } from '../../../domain/models';
 import { radius, spacing } from '../../../theme/tokens';
 import { useLayoutDensity } from '../../../theme/useLayoutDensity';
-import { LANGUAGES } from '../../packs/languages';
 import { PlaybackControls } from '../../speech/components/PlaybackControls';
 import { Pronunciation } from './Pronunciation';
 
@@ -25,7 +25,7 @@ export function PhraseCard({ phrase, onShow }: PhraseCardProps) {
   const { id, languageCode, english, feminineForm } = phrase;
   const form = isFeminine && feminineForm ? feminineForm : phrase;
   const isHeard = phrase.speakerRole === 'staff';
-  const tone = isHeard ? 'reply' : 'primary';
+  const tone = isHeard ? 'success' : 'primary';
   return (
     <Card style={styles.card}>
       <Stack gap="s">

@@ -10,7 +10,7 @@ import { LoadPlaceholder, type LoadState } from '../../../components/ui/Loadable
 import { Notice } from '../../../components/ui/Notice';
 import { ScreenList } from '../../../components/ui/ScreenList';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
-import type { DietaryRestriction } from '../../../database/models';
+import type { DietaryRestriction } from '../../../domain/models';
 import { spacing } from '../../../theme/tokens';
 import {
   createPhraseListItems,

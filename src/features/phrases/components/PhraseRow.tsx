@@ -7,7 +7,7 @@ import { Badge } from '../../../components/ui/Badge';
 import { Icon } from '../../../components/ui/Icon';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
-import type { Phrase } from '../../../database/models';
+import type { Phrase } from '../../../domain/models';
 import { radius, sizes, spacing } from '../../../theme/tokens';
 import { createStyles } from '../../../theme/useTheme';
 import { formatCount } from '../../../utils/format';
@@ -35,14 +35,14 @@ export const PhraseRow = memo(function PhraseRow({
 }: PhraseRowProps) {
   const styles = useStyles();
   const isHeard = phrase.speakerRole === 'staff';
-  const responseTone = isHeard ? 'primary' : 'reply';
+  const responseTone = isHeard ? 'primary' : 'success';
   return (
     <LineRow
       line={{ ...phrase, phraseId: phrase.id }}
       meaning={phrase.english}
       isHeard={isHeard}
       onPress={() => actions.onOpen(phrase.id)}
-      header={isHeard && <Badge text="They say" tone="reply" icon={Ear} />}
+      header={isHeard && <Badge text="They say" tone="success" icon={Ear} />}
       footer={
         <View aria-hidden style={styles.responses}>
           <Icon icon={CornerDownRight} size={14} tone={responseTone} />

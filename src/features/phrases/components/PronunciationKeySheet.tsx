@@ -2,9 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import { Sheet } from '../../../components/ui/Sheet';
 import { Stack } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
-import type { InstalledPack } from '../../../database/models';
+import { LANGUAGES } from '../../../domain/languages';
+import type { InstalledPack } from '../../../domain/models';
 import { spacing } from '../../../theme/tokens';
-import { LANGUAGES } from '../../packs/languages';
 
 export function PronunciationKeySheet({
   pack,

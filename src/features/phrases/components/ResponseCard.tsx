@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 import { Card } from '../../../components/ui/Card';
 import { Text } from '../../../components/ui/Text';
-import type { LanguageCode, Response, SpokenLine } from '../../../database/models';
+import { LANGUAGES } from '../../../domain/languages';
+import type { LanguageCode, Response, SpokenLine } from '../../../domain/models';
 import { spacing } from '../../../theme/tokens';
 import { createStyles } from '../../../theme/useTheme';
-import { LANGUAGES } from '../../packs/languages';
 import { SpeakerButton } from '../../speech/components/SpeakerButton';
 import { Pronunciation } from './Pronunciation';
 import { SuitabilityBadge } from './SuitabilityBadge';
@@ -19,7 +19,7 @@ interface ResponseCardProps {
 export function ResponseCard({ response, languageCode, isHeard }: ResponseCardProps) {
   const styles = useStyles();
   const { id, phraseId, meaning, suitability, feminineForm } = response;
-  const tone = isHeard ? 'reply' : 'primary';
+  const tone = isHeard ? 'success' : 'primary';
 
   const renderForm = (form: SpokenLine, isFeminine: boolean) => (
     <View style={[styles.form, isFeminine && styles.feminineForm]}>

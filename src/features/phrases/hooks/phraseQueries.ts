@@ -1,11 +1,12 @@
-import type { PhraseSource } from '../../../database/models';
+import { findVenue } from '../../../database/catalogRepository';
 import { findPhraseDetail, listPhrases } from '../../../database/phraseRepository';
-import { findVenue } from '../../../database/placeRepository';
-import type { Runtime } from '../../../runtime/createRuntime';
+import type { PhraseSource } from '../../../domain/models';
+import { ALLERGIES_KEY } from '../../../domain/scenarioKeys';
+import { contentKeys } from '../../../runtime/queryKeys';
+import type { Runtime } from '../../../runtime/Runtime';
 import { useContentQuery } from '../../../runtime/useContentQuery';
 import { useRuntime } from '../../../runtime/useRuntime';
 import { createScenariosQuery } from '../../scenarios/catalogQueries';
-import { ALLERGIES_KEY } from '../../scenarios/scenarioKeys';
 import { getScenarioTraits } from '../../scenarios/scenarioTraits';
 import type { PhraseCollection } from '../phraseCollection';
 
@@ -40,12 +41,14 @@ export async function loadPhraseCollection(
 export function usePhraseCollection(source: PhraseSource | null) {
   const runtime = useRuntime();
   return useContentQuery(
-    ['collection', source],
+    contentKeys.collection(source),
     () => source && loadPhraseCollection(runtime, source),
   );
 }
 
 /** The data is null when no installed pack has the phrase. */
 export function usePhraseDetail(phraseId: string) {
-  return useContentQuery(['phrase', phraseId], database => findPhraseDetail(database, phraseId));
+  return useContentQuery(contentKeys.phrase(phraseId), database =>
+    findPhraseDetail(database, phraseId),
+  );
 }

@@ -1,7 +1,7 @@
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
-import type { RootParamList } from '../../../navigation/types';
+import type { RootParamList } from '../../../routes/types';
 import type { PhraseActions } from '../components/PhraseRow';
 
 /** The result is stable, so memoised rows do not re-render with their screen. */

@@ -1,7 +1,7 @@
 import type { Meta, StoryObj } from '@storybook/react';
 import {
   DARK,
-  doNothing,
+  noop,
   FAILED,
   feminineDetail,
   greekDetail,
@@ -22,9 +22,9 @@ export default {
     detail: { data: terraceDetail },
     pack: installedPack,
     isFavourite: false,
-    onToggleFavourite: doNothing,
-    onShow: doNothing,
-    onBack: doNothing,
+    onToggleFavourite: noop,
+    onShow: noop,
+    onBack: noop,
   },
 } satisfies Meta<typeof PhraseDetailView>;
 

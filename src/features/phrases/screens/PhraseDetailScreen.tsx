@@ -1,8 +1,8 @@
-import { closeScreen } from '../../../navigation/closeScreen';
-import type { RootScreenProps } from '../../../navigation/types';
-import { useFavouriteActions, useIsFavourite } from '../../favourites/useFavourites';
+import { closeScreen } from '../../../routes/closeScreen';
+import type { RootScreenProps } from '../../../routes/types';
 import { useInstalledPack } from '../../packs/hooks/usePacks';
 import { usePhraseDetail } from '../hooks/phraseQueries';
+import { useFavouriteActions, useIsFavourite } from '../hooks/useFavourites';
 import { PhraseDetailView } from './PhraseDetailScreen.view';
 
 export function PhraseDetailScreen({ navigation, route }: RootScreenProps<'PhraseDetail'>) {

@@ -2,7 +2,7 @@ import type { Meta, StoryObj } from '@storybook/react';
 import {
   cafeCollection,
   DARK,
-  doNothing,
+  noop,
   FAILED,
   floreCollection,
   greekCollection,
@@ -21,8 +21,8 @@ export default {
     collection: { data: cafeCollection },
     restrictions: ['peanuts'],
     actions: phraseActions,
-    onListen: doNothing,
-    onBack: doNothing,
+    onListen: noop,
+    onBack: noop,
   },
 } satisfies Meta<typeof PhraseListView>;
 

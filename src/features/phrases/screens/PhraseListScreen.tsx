@@ -1,6 +1,6 @@
-import { closeScreen } from '../../../navigation/closeScreen';
-import type { RootScreenProps } from '../../../navigation/types';
-import { useSetting } from '../../../store/useSettings';
+import { closeScreen } from '../../../routes/closeScreen';
+import type { RootScreenProps } from '../../../routes/types';
+import { useSetting } from '../../../runtime/useSettings';
 import { usePhraseCollection } from '../hooks/phraseQueries';
 import { usePhraseActions } from '../hooks/usePhraseActions';
 import { PhraseListView } from './PhraseListScreen.view';

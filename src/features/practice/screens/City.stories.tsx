@@ -2,7 +2,7 @@ import type { Meta, StoryObj } from '@storybook/react';
 import {
   cluny,
   DARK,
-  doNothing,
+  noop,
   FAILED,
   flore,
   lipp,
@@ -17,8 +17,8 @@ export default {
   args: {
     cityName: 'Paris',
     venues: { data: [flore, lipp, cluny] },
-    onOpenVenue: doNothing,
-    onBack: doNothing,
+    onOpenVenue: noop,
+    onBack: noop,
   },
 } satisfies Meta<typeof CityView>;
 

@@ -1,8 +1,9 @@
-import { listCityVenues } from '../../../database/placeRepository';
-import { closeScreen } from '../../../navigation/closeScreen';
-import type { RootScreenProps } from '../../../navigation/types';
+import { listCityVenues } from '../../../database/catalogRepository';
+import { getVenueSource } from '../../../domain/phraseSource';
+import { closeScreen } from '../../../routes/closeScreen';
+import type { RootScreenProps } from '../../../routes/types';
+import { contentKeys } from '../../../runtime/queryKeys';
 import { useContentQuery } from '../../../runtime/useContentQuery';
-import { getVenueSource } from '../../phrases/phraseSource';
 import { CityView } from './CityScreen.view';
 
 export function CityScreen({ navigation, route }: RootScreenProps<'City'>) {
@@ -10,7 +11,9 @@ export function CityScreen({ navigation, route }: RootScreenProps<'City'>) {
   return (
     <CityView
       cityName={cityName}
-      venues={useContentQuery(['cityVenues', cityId], database => listCityVenues(database, cityId))}
+      venues={useContentQuery(contentKeys.cityVenues(cityId), database =>
+        listCityVenues(database, cityId),
+      )}
       onOpenVenue={venue => navigation.navigate('PhraseList', getVenueSource(venue))}
       onBack={() => closeScreen(navigation)}
     />

@@ -4,9 +4,9 @@ import { BackHeader } from '../../../components/ui/Header';
 import { Loadable, type LoadState } from '../../../components/ui/Loadable';
 import { Screen } from '../../../components/ui/Screen';
 import { SectionedList } from '../../../components/ui/SectionedList';
-import type { Venue } from '../../../database/models';
+import type { Venue } from '../../../domain/models';
 import { groupBy } from '../../../utils/collections';
-import { VenueRow } from '../components/PlaceRows';
+import { VenueRow } from '../components/CatalogRows';
 
 interface CityViewProps {
   cityName: string;

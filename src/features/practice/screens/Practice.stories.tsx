@@ -3,7 +3,7 @@ import {
   createCity,
   createLanguageSelector,
   DARK,
-  doNothing,
+  noop,
   FAILED,
   LOADING,
   paris,
@@ -20,9 +20,9 @@ export default {
     scenarios: { data: scenarios },
     cities: [paris, createCity('Lyon', 'FR', 20), createCity('Brussels', 'BE', 18)],
     rehearsedCounts: { 'fr.cafe': 12, 'fr.hotel': 42 },
-    onOpenScenario: doNothing,
-    onOpenCity: doNothing,
-    onOpenSearch: doNothing,
+    onOpenScenario: noop,
+    onOpenCity: noop,
+    onOpenSearch: noop,
   },
 } satisfies Meta<typeof PracticeView>;
 

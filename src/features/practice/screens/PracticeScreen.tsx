@@ -1,6 +1,6 @@
-import type { TabScreenProps } from '../../../navigation/types';
+import { getScenarioSource } from '../../../domain/phraseSource';
+import type { TabScreenProps } from '../../../routes/types';
 import { useLanguageSelector } from '../../packs/hooks/useLanguageSelector';
-import { getScenarioSource } from '../../phrases/phraseSource';
 import { useCities, useScenarios } from '../../scenarios/catalogQueries';
 import { useRehearsedCounts } from '../usePracticeHistory';
 import { PracticeView } from './PracticeScreen.view';

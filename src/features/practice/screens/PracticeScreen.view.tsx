@@ -6,17 +6,17 @@ import { IconButton } from '../../../components/ui/IconButton';
 import { Loadable, type LoadState } from '../../../components/ui/Loadable';
 import { Screen, ScreenScroll } from '../../../components/ui/Screen';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
-import type { City, LanguageCode, Scenario } from '../../../database/models';
+import { getCountryName } from '../../../domain/countries';
+import { LANGUAGES } from '../../../domain/languages';
+import type { City, LanguageCode, Scenario } from '../../../domain/models';
 import { groupBy } from '../../../utils/collections';
 import {
   LanguageSelector,
   type LanguageSelectorProps,
 } from '../../packs/components/LanguageSelector';
 import { NoPackState } from '../../packs/components/NoPackState';
-import { LANGUAGES } from '../../packs/languages';
 import { ScenarioGrid } from '../../scenarios/ScenarioGrid';
-import { CityRow } from '../components/PlaceRows';
-import { getCountryName } from '../countries';
+import { CityRow } from '../components/CatalogRows';
 
 interface PracticeViewProps {
   languageSelector: LanguageSelectorProps;

@@ -1,10 +1,8 @@
 import type { Meta, StoryObj } from '@storybook/react';
-import type { PhraseDetail } from '../../../database/models';
-import type { SearchableLine } from '../../../database/phraseRepository';
 import {
   cluny,
   DARK,
-  doNothing,
+  noop,
   FAILED,
   flore,
   LOADING,
@@ -14,9 +12,11 @@ import {
   staffDetail,
   terraceDetail,
 } from '../../../../dev/storybook/data';
+import type { SearchableLine } from '../../../database/phraseRepository';
+import type { PhraseDetail } from '../../../domain/models';
 import { SearchView } from './SearchScreen.view';
 
-function toSearchableLine({ phrase }: PhraseDetail): SearchableLine {
+function createSearchableLine({ phrase }: PhraseDetail): SearchableLine {
   return {
     ...phrase,
     phraseId: phrase.id,
@@ -32,13 +32,17 @@ export default {
     languageCode: 'fr',
     query: 'sur place',
     results: {
-      data: { lines: [staffDetail, terraceDetail].map(toSearchableLine), venues: [], cities: [] },
+      data: {
+        lines: [staffDetail, terraceDetail].map(createSearchableLine),
+        venues: [],
+        cities: [],
+      },
     },
-    onChangeQuery: doNothing,
-    onOpenPhrase: doNothing,
-    onOpenVenue: doNothing,
-    onOpenCity: doNothing,
-    onBack: doNothing,
+    onChangeQuery: noop,
+    onOpenPhrase: noop,
+    onOpenVenue: noop,
+    onOpenCity: noop,
+    onBack: noop,
   },
 } satisfies Meta<typeof SearchView>;
 
@@ -52,7 +56,9 @@ export const Japanese: Story = {
   args: {
     languageCode: 'ja',
     query: 'pinattsu',
-    results: { data: { lines: [toSearchableLine(peanutDetail)], venues: [sensoji], cities: [] } },
+    results: {
+      data: { lines: [createSearchableLine(peanutDetail)], venues: [sensoji], cities: [] },
+    },
   },
 };
 export const Blank: Story = { args: { query: '', results: { data: null } } };

@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { useDeferredValue, useMemo, useState } from 'react';
-import { closeScreen } from '../../../navigation/closeScreen';
-import type { RootScreenProps } from '../../../navigation/types';
-import { queryScopes } from '../../../runtime/queryClient';
+import { getVenueSource } from '../../../domain/phraseSource';
+import { closeScreen } from '../../../routes/closeScreen';
+import type { RootScreenProps } from '../../../routes/types';
+import { contentKeys } from '../../../runtime/queryKeys';
 import { useRuntime } from '../../../runtime/useRuntime';
-import { getVenueSource } from '../../phrases/phraseSource';
 import { loadSearchContent } from '../loadSearchContent';
 import { createSearchIndex, searchContent } from '../searchIndex';
 import { SearchView } from './SearchScreen.view';
@@ -17,7 +17,7 @@ export function SearchScreen({ navigation, route }: RootScreenProps<'Search'>) {
     isError,
     refetch,
   } = useQuery({
-    queryKey: [queryScopes.content, 'searchIndex', languageCode],
+    queryKey: contentKeys.searchIndex(languageCode),
     queryFn: async () =>
       createSearchIndex(languageCode, await loadSearchContent(database, languageCode)),
     structuralSharing: false,

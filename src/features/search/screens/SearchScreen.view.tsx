@@ -12,11 +12,11 @@ import { Loadable, type LoadState } from '../../../components/ui/Loadable';
 import { Screen, ScreenScroll } from '../../../components/ui/Screen';
 import { type ListSection, SectionedList } from '../../../components/ui/SectionedList';
 import { Stack } from '../../../components/ui/Stack';
-import type { City, LanguageCode, Venue } from '../../../database/models';
 import type { SearchableLine } from '../../../database/phraseRepository';
-import { LANGUAGES } from '../../packs/languages';
+import { LANGUAGES } from '../../../domain/languages';
+import type { City, LanguageCode, Venue } from '../../../domain/models';
 import { LineRow } from '../../phrases/components/LineRow';
-import { CityRow, VenueRow } from '../../practice/components/PlaceRows';
+import { CityRow, VenueRow } from '../../practice/components/CatalogRows';
 import { SearchField } from '../components/SearchField';
 import { isPlaceQuery } from '../isPlaceQuery';
 import type { SearchContent } from '../searchIndex';
@@ -53,16 +53,18 @@ function createSections(
       />
     ),
   });
-  const said = {
+  const travellerSection = {
     title: 'You can say',
     rows: lines.filter(line => !line.isHeard).map(createLineRow),
   };
-  const heard = {
+  const staffSection = {
     title: 'You may hear',
     rows: lines.filter(line => line.isHeard).map(createLineRow),
   };
   // The section that holds the best match comes first.
-  const lineSections = lines[0]?.isHeard ? [heard, said] : [said, heard];
+  const lineSections = lines[0]?.isHeard
+    ? [staffSection, travellerSection]
+    : [travellerSection, staffSection];
   const placeSections = [
     {
       title: 'Cities',
@@ -96,7 +98,7 @@ function SearchTips({ languageName }: { languageName: string }) {
           />
           <FactRow
             icon={Ear}
-            tone="reply"
+            tone="success"
             title="Something you heard"
             text={`Type it in ${languageName}, or as it sounded. Accents don’t matter.`}
           />

@@ -1,7 +1,7 @@
 import { ConfirmDialog } from '../../../components/ui/ConfirmDialog';
-import type { LanguageCode } from '../../../database/models';
+import { LANGUAGES } from '../../../domain/languages';
+import type { LanguageCode } from '../../../domain/models';
 import { formatCount } from '../../../utils/format';
-import { LANGUAGES } from '../../packs/languages';
 
 export interface DeletePackDialogProps {
   code: LanguageCode;

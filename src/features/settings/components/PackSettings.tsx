@@ -2,10 +2,10 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { Notice } from '../../../components/ui/Notice';
 import { GroupLabel } from '../../../components/ui/SectionHeader';
 import { Stack } from '../../../components/ui/Stack';
+import { PACK_FAILURE_MESSAGES, type PackFailureReason } from '../../../domain/PackError';
 import { PackList } from '../../packs/components/PackList';
 import type { PackActions } from '../../packs/components/PackRow';
 import type { LanguagePack } from '../../packs/languagePacks';
-import { PACK_FAILURE_MESSAGES, type PackFailureReason } from '../../packs/PackError';
 
 export interface PackSettingsProps {
   packs: LanguagePack[];

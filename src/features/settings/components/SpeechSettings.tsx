@@ -1,8 +1,8 @@
 import { RowGroup } from '../../../components/ui/Card';
 import { SliderRow } from '../../../components/ui/SliderRow';
-import type { LanguageCode } from '../../../database/models';
+import { LANGUAGES } from '../../../domain/languages';
+import type { LanguageCode } from '../../../domain/models';
 import { SETTING_RANGES, type Settings } from '../../../store/settingsStore';
-import { LANGUAGES } from '../../packs/languages';
 import { SpeakerButton } from '../../speech/components/SpeakerButton';
 
 const RATE_SETTINGS = [

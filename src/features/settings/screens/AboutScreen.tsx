@@ -1,6 +1,6 @@
 import { version } from '../../../../app.json';
-import { closeScreen } from '../../../navigation/closeScreen';
-import type { RootScreenProps } from '../../../navigation/types';
+import { closeScreen } from '../../../routes/closeScreen';
+import type { RootScreenProps } from '../../../routes/types';
 import { AboutView } from './AboutScreen.view';
 
 export function AboutScreen({ navigation }: RootScreenProps<'About'>) {

@@ -1,11 +1,11 @@
 import type { Meta, StoryObj } from '@storybook/react';
-import { DARK, doNothing } from '../../../../dev/storybook/data';
+import { DARK, noop } from '../../../../dev/storybook/data';
 import { PrivacyView } from './PrivacyScreen.view';
 
 export default {
   title: 'Privacy',
   component: PrivacyView,
-  args: { isFlagSet: true, isFlagCloudBacked: true, onClearHistory: doNothing, onBack: doNothing },
+  args: { isFlagSet: true, isFlagCloudBacked: true, onClearHistory: noop, onBack: noop },
 } satisfies Meta<typeof PrivacyView>;
 
 type Story = StoryObj<typeof PrivacyView>;

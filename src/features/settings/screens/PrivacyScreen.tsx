@@ -1,5 +1,5 @@
-import { closeScreen } from '../../../navigation/closeScreen';
-import type { RootScreenProps } from '../../../navigation/types';
+import { closeScreen } from '../../../routes/closeScreen';
+import type { RootScreenProps } from '../../../routes/types';
 import { useRuntime } from '../../../runtime/useRuntime';
 import { useAccessFlag } from '../../access/useAccessFlag';
 import { useClearPracticeHistory } from '../../practice/usePracticeHistory';

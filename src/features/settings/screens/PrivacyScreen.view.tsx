@@ -65,7 +65,7 @@ export function PrivacyView({
     <Screen header={<BackHeader title="Privacy" onBack={onBack} />}>
       <ScreenScroll>
         <Notice
-          tone="reply"
+          tone="success"
           icon={ShieldCheck}
           title="Nothing identifies you"
           message="Earshot has no accounts, analytics, tracking or advertising identifiers."

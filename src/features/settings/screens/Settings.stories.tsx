@@ -1,14 +1,14 @@
 import type { Meta, StoryObj } from '@storybook/react';
-import { DEFAULT_SETTINGS } from '../../../store/settingsStore';
 import {
   createPacks,
   DARK,
-  doNothing,
+  noop,
   mixedPacks,
   packActions,
   terraceDetail,
   VOICE_MISSING,
 } from '../../../../dev/storybook/data';
+import { DEFAULT_SETTINGS } from '../../../store/settingsStore';
 import { SettingsView } from './SettingsScreen.view';
 
 export default {
@@ -18,7 +18,7 @@ export default {
   args: {
     settings: DEFAULT_SETTINGS,
     packs: mixedPacks,
-    packActions: { ...packActions, onDelete: doNothing },
+    packActions: { ...packActions, onDelete: noop },
     indexFailure: null,
     deleteDialog: null,
     currentCode: 'fr',
@@ -27,11 +27,11 @@ export default {
       languageCode: 'fr',
       installedCodes: ['fr'],
       source: 'all',
-      onChange: doNothing,
+      onChange: noop,
     },
-    onChange: doNothing,
-    onReloadIndex: doNothing,
-    onOpen: doNothing,
+    onChange: noop,
+    onReloadIndex: noop,
+    onOpen: noop,
   },
 } satisfies Meta<typeof SettingsView>;
 
@@ -51,13 +51,13 @@ export const NoPack: Story = {
       languageCode: null,
       installedCodes: [],
       source: 'all',
-      onChange: doNothing,
+      onChange: noop,
     },
   },
 };
 export const ConfirmDelete: Story = {
   args: {
-    deleteDialog: { code: 'it', favouriteCount: 2, onConfirm: doNothing, onCancel: doNothing },
+    deleteDialog: { code: 'it', favouriteCount: 2, onConfirm: noop, onCancel: noop },
   },
 };
 export const Dark: Story = DARK;

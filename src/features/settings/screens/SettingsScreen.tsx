@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
-import type { TabScreenProps } from '../../../navigation/types';
-import { useSettings, useUpdateSettings } from '../../../store/useSettings';
+import { getFailureReason } from '../../../domain/PackError';
+import type { TabScreenProps } from '../../../routes/types';
+import { useSettings, useUpdateSettings } from '../../../runtime/useSettings';
 import { usePackActions } from '../../packs/hooks/usePackActions';
 import {
   useCurrentLanguage,
@@ -9,9 +10,8 @@ import {
   useLanguagePacks,
   usePackIndex,
 } from '../../packs/hooks/usePacks';
-import { getFailureReason } from '../../packs/PackError';
-import { useRotationSet, useWidgetLanguage } from '../../widget/useRotationSet';
 import { getWidgetPhrase } from '../../widget/rotationSet';
+import { useRotationSet, useWidgetLanguage } from '../../widget/useRotationSet';
 import { usePackDeletion } from '../usePackDeletion';
 import { SettingsView } from './SettingsScreen.view';
 

@@ -9,7 +9,7 @@ import { ListRow } from '../../../components/ui/ListRow';
 import { Screen, ScreenScroll } from '../../../components/ui/Screen';
 import { GroupLabel } from '../../../components/ui/SectionHeader';
 import { SliderRow } from '../../../components/ui/SliderRow';
-import type { LanguageCode } from '../../../database/models';
+import type { LanguageCode } from '../../../domain/models';
 import { SETTING_RANGES, type Settings } from '../../../store/settingsStore';
 import { NeedsRow } from '../../needs/NeedsRow';
 import { ReadinessCard } from '../../readiness/ReadinessCard';
@@ -68,7 +68,7 @@ export function SettingsView({
           <ListRow
             title="Privacy"
             subtitle="No account, no analytics, no tracking"
-            leading={<IconTile icon={ShieldCheck} tone="reply" />}
+            leading={<IconTile icon={ShieldCheck} tone="success" />}
             onPress={() => onOpen('Privacy')}
           />
           <ListRow

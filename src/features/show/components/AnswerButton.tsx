@@ -1,7 +1,7 @@
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
-import type { Response } from '../../../database/models';
+import type { Response } from '../../../domain/models';
 import { radius, spacing } from '../../../theme/tokens';
 import { createStyles, useTheme } from '../../../theme/useTheme';
 import { SUITABILITY_STYLES, SuitabilityBadge } from '../../phrases/components/SuitabilityBadge';
@@ -24,7 +24,7 @@ export function AnswerButton({
 }: AnswerButtonProps) {
   const styles = useStyles();
   const { target, meaning, suitability } = response;
-  const tone = suitability ? SUITABILITY_STYLES[suitability].tone : 'reply';
+  const tone = suitability ? SUITABILITY_STYLES[suitability].tone : 'success';
   const { foreground, background } = useTheme().tones[tone];
   return (
     <View

@@ -1,7 +1,7 @@
 import type { Meta, StoryObj } from '@storybook/react';
 import {
   DARK,
-  doNothing,
+  noop,
   FAILED,
   greekDetail,
   LOADING,
@@ -19,9 +19,9 @@ export default {
     isFeminine: false,
     isFlipped: false,
     selectedId: null,
-    onFlip: doNothing,
-    onSelect: doNothing,
-    onClose: doNothing,
+    onFlip: noop,
+    onSelect: noop,
+    onClose: noop,
   },
 } satisfies Meta<typeof ShowView>;
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import type { Response } from '../../../database/models';
-import { closeScreen } from '../../../navigation/closeScreen';
-import type { RootScreenProps } from '../../../navigation/types';
+import type { Response } from '../../../domain/models';
+import { closeScreen } from '../../../routes/closeScreen';
+import type { RootScreenProps } from '../../../routes/types';
 import { joinDetails } from '../../../utils/format';
 import { useInstalledPack } from '../../packs/hooks/usePacks';
 import { SUITABILITY_STYLES } from '../../phrases/components/SuitabilityBadge';

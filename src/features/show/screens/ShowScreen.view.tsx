@@ -8,18 +8,19 @@ import { IconButton } from '../../../components/ui/IconButton';
 import { Loadable, type LoadState } from '../../../components/ui/Loadable';
 import { Screen } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
-import type { PhraseDetail, Response } from '../../../database/models';
+import { LANGUAGES } from '../../../domain/languages';
+import type { PhraseDetail, Response } from '../../../domain/models';
 import { spacing } from '../../../theme/tokens';
-import { LANGUAGES } from '../../packs/languages';
+import { createStyles } from '../../../theme/useTheme';
 import { MissingContent } from '../../phrases/components/MissingContent';
 import { AnswerButton } from '../components/AnswerButton';
 import { fitText, LINE_HEIGHT_RATIO } from '../fitText';
-import { STAGE_PADDING, useStyles } from './ShowScreen.styles';
 
 /** The share of the screen's height that the target text may fill. The replies take the rest. */
 const TEXT_HEIGHT_SHARE = 0.32;
+const TARGET_PADDING = spacing.xl;
 
-interface StageProps {
+interface ShowContentProps {
   answerPrompt: string;
   isFeminine: boolean;
   isFlipped: boolean;
@@ -30,7 +31,7 @@ interface StageProps {
   onClose: () => void;
 }
 
-function Stage({
+function ShowContent({
   phrase,
   responses,
   answerPrompt,
@@ -40,7 +41,7 @@ function Stage({
   onFlip,
   onSelect,
   onClose,
-}: StageProps & PhraseDetail) {
+}: ShowContentProps & PhraseDetail) {
   const styles = useStyles();
   const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
@@ -48,7 +49,7 @@ function Stage({
   const { locale } = LANGUAGES[phrase.languageCode];
   const { target } = isFeminine && phrase.feminineForm ? phrase.feminineForm : phrase;
   const { text, fontSize } = fitText(target, {
-    width: frame.width - 2 * STAGE_PADDING,
+    width: frame.width - 2 * TARGET_PADDING,
     height: frame.height * TEXT_HEIGHT_SHARE,
   });
   const flipStyle = isFlipped && styles.flipped;
@@ -75,7 +76,7 @@ function Stage({
         style={[styles.scroll, flipStyle]}
         contentContainerStyle={styles.content}
       >
-        <View style={styles.stage}>
+        <View style={styles.targetArea}>
           <Text
             variant="display"
             color="onPrimary"
@@ -114,12 +115,35 @@ function Stage({
 
 export function ShowView({
   detail,
-  ...stageProps
-}: StageProps & { detail: LoadState<PhraseDetail | null> }) {
-  if (detail.data) return <Stage {...detail.data} {...stageProps} />;
+  ...contentProps
+}: ShowContentProps & { detail: LoadState<PhraseDetail | null> }) {
+  if (detail.data) return <ShowContent {...detail.data} {...contentProps} />;
   return (
-    <Screen header={<BackHeader title="Show" onBack={stageProps.onClose} />}>
-      <Loadable state={detail}>{() => <MissingContent onBack={stageProps.onClose} />}</Loadable>
+    <Screen header={<BackHeader title="Show" onBack={contentProps.onClose} />}>
+      <Loadable state={detail}>{() => <MissingContent onBack={contentProps.onClose} />}</Loadable>
     </Screen>
   );
 }
+
+const useStyles = createStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.primary },
+  toolbar: { flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: spacing.m },
+  scroll: { flex: 1 },
+  content: { flexGrow: 1 },
+  flipped: { transform: [{ rotate: '180deg' }] },
+  targetArea: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.m,
+    paddingHorizontal: TARGET_PADDING,
+    paddingVertical: spacing.l,
+  },
+  answers: {
+    gap: spacing.s,
+    padding: spacing.l,
+    borderTopLeftRadius: spacing.xl,
+    borderTopRightRadius: spacing.xl,
+    backgroundColor: colors.card,
+  },
+  prompt: { paddingHorizontal: spacing.xs, paddingBottom: 2 },
+}));

@@ -1,7 +1,7 @@
 import VolumeOff from 'lucide-react-native/icons/volume-x';
 import { useState } from 'react';
 import { Notice } from '../../../components/ui/Notice';
-import type { LanguageCode } from '../../../database/models';
+import type { LanguageCode } from '../../../domain/models';
 import { MISSING_VOICE_HINT, useIsVoiceMissing } from '../useSpeech';
 import { VoiceHelpSheet } from './VoiceHelpSheet';
 

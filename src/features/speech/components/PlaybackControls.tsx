@@ -4,8 +4,8 @@ import Volume from 'lucide-react-native/icons/volume-2';
 import { StyleSheet, View } from 'react-native';
 import { type Action, Button } from '../../../components/ui/Button';
 import type { LucideIcon } from 'lucide-react-native';
+import type { PlayableLine } from '../../../store/player';
 import { spacing } from '../../../theme/tokens';
-import type { PlayableLine } from '../player';
 import { usePlayback } from '../useSpeech';
 
 interface PlaybackControlsProps {
@@ -14,25 +14,25 @@ interface PlaybackControlsProps {
 }
 
 export function PlaybackControls({ line, extraAction }: PlaybackControlsProps) {
-  const normal = usePlayback(line, 'normal');
-  const slow = usePlayback(line, 'slow');
+  const normalPlayback = usePlayback(line, 'normal');
+  const slowPlayback = usePlayback(line, 'slow');
   return (
     <View style={styles.controls}>
       <Button
         title="Play"
-        icon={normal.isPlaying ? AudioLines : Volume}
-        hint={normal.hint}
-        disabled={normal.isDisabled}
-        onPress={normal.play}
+        icon={normalPlayback.isPlaying ? AudioLines : Volume}
+        hint={normalPlayback.hint}
+        disabled={normalPlayback.isDisabled}
+        onPress={normalPlayback.play}
         style={styles.button}
       />
       <Button
         title="Slow"
-        icon={slow.isPlaying ? AudioLines : Turtle}
-        variant={slow.isPlaying ? 'tinted' : 'secondary'}
-        hint={slow.hint}
-        disabled={slow.isDisabled}
-        onPress={slow.play}
+        icon={slowPlayback.isPlaying ? AudioLines : Turtle}
+        variant={slowPlayback.isPlaying ? 'tinted' : 'secondary'}
+        hint={slowPlayback.hint}
+        disabled={slowPlayback.isDisabled}
+        onPress={slowPlayback.play}
         style={styles.button}
       />
       {extraAction && <Button {...extraAction} variant="secondary" style={styles.button} />}

@@ -4,16 +4,16 @@ import VolumeOff from 'lucide-react-native/icons/volume-x';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../../../components/ui/Icon';
 import { Touchable } from '../../../components/ui/Touchable';
-import type { PlaybackRate } from '../../../database/models';
+import type { PlaybackRate } from '../../../domain/models';
+import type { PlayableLine } from '../../../store/player';
 import { radius, sizes } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
-import type { PlayableLine } from '../player';
 import { usePlayback } from '../useSpeech';
 
 interface SpeakerButtonProps {
   line: PlayableLine;
   label: string;
-  tone?: 'primary' | 'reply';
+  tone?: 'primary' | 'success';
   rate?: PlaybackRate;
 }
 

@@ -4,10 +4,10 @@ import { NumberedSteps } from '../../../components/ui/NumberedSteps';
 import { Sheet } from '../../../components/ui/Sheet';
 import { Stack } from '../../../components/ui/Stack';
 import { showToast } from '../../../components/ui/Toast';
-import type { LanguageCode } from '../../../database/models';
+import { LANGUAGES } from '../../../domain/languages';
+import type { LanguageCode } from '../../../domain/models';
 import { useRuntime } from '../../../runtime/useRuntime';
 import { spacing } from '../../../theme/tokens';
-import { LANGUAGES } from '../../packs/languages';
 
 function getInstallSteps(languageName: string): string[] {
   const steps =

@@ -1,4 +1,4 @@
-import { parsePhraseLink } from '../../../navigation/phraseLink';
+import { parsePhraseLink } from '../../../domain/phraseLink';
 import { createRotationSet, getWidgetPhrase } from '../rotationSet';
 
 const HOUR_MS = 3_600_000;

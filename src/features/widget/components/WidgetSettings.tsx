@@ -5,12 +5,12 @@ import { ListRow } from '../../../components/ui/ListRow';
 import { NumberedSteps } from '../../../components/ui/NumberedSteps';
 import { Sheet } from '../../../components/ui/Sheet';
 import { Stack } from '../../../components/ui/Stack';
-import type { LanguageCode } from '../../../database/models';
+import { LANGUAGES } from '../../../domain/languages';
+import type { LanguageCode } from '../../../domain/models';
 import { WIDGET_INTERVAL_HOURS, type WidgetPhrase } from '../../../services/WidgetStore';
 import type { Settings } from '../../../store/settingsStore';
 import { spacing } from '../../../theme/tokens';
 import { LanguageSheet } from '../../packs/components/LanguageSheet';
-import { LANGUAGES } from '../../packs/languages';
 import { WidgetPreview } from './WidgetPreview';
 
 const ANDROID_STEPS = [

@@ -1,9 +1,10 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useState } from 'react';
 import { FailureView } from '../components/ErrorBoundary';
+import type { Runtime } from '../runtime/Runtime';
+import { RuntimeContext } from '../runtime/useRuntime';
 import type { Services } from '../services/Services';
-import { createRuntime, type Runtime } from './createRuntime';
-import { RuntimeContext } from './useRuntime';
+import { createRuntime } from './createRuntime';
 
 interface RuntimeProviderProps {
   services: Services;

@@ -1,4 +1,4 @@
-import type { LanguageCode } from '../../database/models';
+import type { LanguageCode } from './models';
 
 export interface Language {
   name: string;

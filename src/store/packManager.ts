@@ -1,18 +1,14 @@
 import { createStore, type StoreApi } from 'zustand';
-import { listWithdrawnFavourites } from '../../database/favouriteRepository';
-import type { LanguageCode } from '../../database/models';
-import { deletePack, importPack } from '../../database/packImport';
-import {
-  clearPackFailure,
-  type PackFailures,
-  savePackFailure,
-} from '../../database/packRepository';
-import type { PackIndexEntry } from '../../services/ContentHost';
-import type { Services } from '../../services/Services';
-import { getFailureReason, PackError, type PackFailureReason } from './PackError';
-import { validatePack } from './validatePack';
+import { listWithdrawnFavouriteLanguages } from '../database/favouriteRepository';
+import { deletePack, importPack } from '../database/packImport';
+import { clearPackFailure, type PackFailures, savePackFailure } from '../database/packRepository';
+import type { LanguageCode } from '../domain/models';
+import { getFailureReason, PackError, type PackFailureReason } from '../domain/PackError';
+import { validatePack } from '../domain/validatePack';
+import type { PackIndexEntry } from '../services/ContentHost';
+import type { Services } from '../services/Services';
 
-export interface PackActivity {
+export interface DownloadState {
   /** Holds a value from 0 to 1 for each running download. */
   progress: Partial<Record<LanguageCode, number>>;
   failures: PackFailures;
@@ -25,7 +21,7 @@ export type PackEvent =
   | { type: 'failed'; code: LanguageCode; reason: PackFailureReason };
 
 export interface PackManager {
-  store: StoreApi<PackActivity>;
+  store: StoreApi<DownloadState>;
   /** Also updates and retries. Never rejects: a failure goes to `store`. */
   downloadPack(code: LanguageCode): Promise<void>;
   cancelDownload(code: LanguageCode): Promise<void>;
@@ -42,7 +38,7 @@ interface PackManagerOptions extends Pick<Services, 'connectivity' | 'contentHos
 
 export function createPackManager(options: PackManagerOptions): PackManager {
   const { connectivity, contentHost, database, onIndex, onContentChange, onEvent } = options;
-  const store = createStore<PackActivity>(() => ({
+  const store = createStore<DownloadState>(() => ({
     progress: {},
     failures: options.initialFailures,
     hasNewPack: false,
@@ -52,7 +48,11 @@ export function createPackManager(options: PackManagerOptions): PackManager {
     { controller: AbortController; completion: Promise<void> }
   >();
 
-  function setActivity(code: LanguageCode, progress?: number, failure?: PackFailureReason): void {
+  function setDownloadState(
+    code: LanguageCode,
+    progress?: number,
+    failure?: PackFailureReason,
+  ): void {
     store.setState(state => ({
       progress: { ...state.progress, [code]: progress },
       failures: { ...state.failures, [code]: failure },
@@ -71,17 +71,17 @@ export function createPackManager(options: PackManagerOptions): PackManager {
 
     const body = await contentHost.downloadPack(entry, {
       signal,
-      onProgress: progress => setActivity(code, progress),
+      onProgress: progress => setDownloadState(code, progress),
     });
-    setActivity(code, 1);
+    setDownloadState(code, 1);
     await importPack(database, validatePack(body, code), entry.sizeBytes);
   }
 
   async function reportSuccess(code: LanguageCode): Promise<void> {
     await onContentChange();
-    setActivity(code);
+    setDownloadState(code);
     store.setState({ hasNewPack: true });
-    const withdrawnCodes = await listWithdrawnFavourites(database);
+    const withdrawnCodes = await listWithdrawnFavouriteLanguages(database);
     onEvent({
       type: 'installed',
       code,
@@ -90,13 +90,13 @@ export function createPackManager(options: PackManagerOptions): PackManager {
   }
 
   async function reportFailure(code: LanguageCode, reason: PackFailureReason): Promise<void> {
-    setActivity(code, undefined, reason);
+    setDownloadState(code, undefined, reason);
     onEvent({ type: 'failed', code, reason });
     await savePackFailure(database, code, reason);
   }
 
   async function reportCancellation(code: LanguageCode): Promise<void> {
-    setActivity(code);
+    setDownloadState(code);
     await clearPackFailure(database, code);
   }
 
@@ -105,7 +105,7 @@ export function createPackManager(options: PackManagerOptions): PackManager {
     if (runningDownload) return runningDownload.completion;
 
     const controller = new AbortController();
-    setActivity(code, 0);
+    setDownloadState(code, 0);
     const completion = installPack(code, controller.signal)
       .then(
         () => reportSuccess(code),
@@ -132,7 +132,7 @@ export function createPackManager(options: PackManagerOptions): PackManager {
   async function removePack(code: LanguageCode): Promise<void> {
     await cancelDownload(code);
     await deletePack(database, code);
-    setActivity(code);
+    setDownloadState(code);
     await onContentChange();
   }
 

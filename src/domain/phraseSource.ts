@@ -1,4 +1,4 @@
-import type { PhraseSource, Scenario, Venue } from '../../database/models';
+import type { PhraseSource, Scenario, Venue } from './models';
 
 export function getScenarioSource({ languageCode, id }: Scenario): PhraseSource {
   return { languageCode, scenarioId: id };

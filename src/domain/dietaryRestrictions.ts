@@ -1,4 +1,4 @@
-import type { DietaryRestriction } from '../../database/models';
+import type { DietaryRestriction } from './models';
 
 interface RestrictionDefinition {
   title: string;

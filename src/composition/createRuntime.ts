@@ -1,23 +1,15 @@
-import type { QueryClient } from '@tanstack/react-query';
-import type { StoreApi } from 'zustand';
 import { showToast } from '../components/ui/Toast';
 import { migrateDatabase } from '../database/migrations';
 import { listPackFailures } from '../database/packRepository';
 import { throttlePlaceService } from '../features/live/throttlePlaceService';
 import { announcePackEvent } from '../features/packs/announcePackEvent';
-import { createPackManager, type PackManager } from '../features/packs/packManager';
-import { createPlayer, type Player } from '../features/speech/player';
+import { contentKeys, packIndexKeys, practiceKeys } from '../runtime/queryKeys';
+import type { Runtime } from '../runtime/Runtime';
 import type { Services } from '../services/Services';
-import { createSettingsStore, type Settings } from '../store/settingsStore';
-import { createQueryClient, PRACTICE_KEY, queryScopes } from './queryClient';
-
-/** The services, and the state that lives as long as the app. */
-export interface Runtime extends Services {
-  queryClient: QueryClient;
-  settingsStore: StoreApi<Settings>;
-  packManager: PackManager;
-  player: Player;
-}
+import { createPackManager } from '../store/packManager';
+import { createPlayer } from '../store/player';
+import { createSettingsStore } from '../store/settingsStore';
+import { createQueryClient } from './createQueryClient';
 
 /** Reads local storage only, so that launch never waits for a network. */
 export async function createRuntime(services: Services): Promise<Runtime> {
@@ -37,14 +29,14 @@ export async function createRuntime(services: Services): Promise<Runtime> {
     packManager: createPackManager({
       ...services,
       initialFailures: await listPackFailures(services.database),
-      onIndex: index => queryClient.setQueryData([queryScopes.packIndex], index),
-      onContentChange: () => queryClient.invalidateQueries({ queryKey: [queryScopes.content] }),
+      onIndex: index => queryClient.setQueryData(packIndexKeys.all, index),
+      onContentChange: () => queryClient.invalidateQueries({ queryKey: contentKeys.all }),
       onEvent: announcePackEvent,
     }),
     player: createPlayer({
       ...services,
       settingsStore,
-      onPracticeEvent: () => void queryClient.invalidateQueries({ queryKey: PRACTICE_KEY }),
+      onPracticeEvent: () => void queryClient.invalidateQueries({ queryKey: practiceKeys.all }),
       onError: () => showToast({ tone: 'danger', message: 'This phrase couldn’t be played' }),
     }),
   };

@@ -1,4 +1,4 @@
-import { createFrenchPack } from '../../../../test/fixtures/packs';
+import { createFrenchPack } from '../../../test/fixtures/packs';
 import { validatePack } from '../validatePack';
 
 const INVALID = expect.objectContaining({ reason: 'invalid' });

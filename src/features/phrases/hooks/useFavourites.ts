@@ -1,21 +1,21 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { showToast } from '../../components/ui/Toast';
+import { showToast } from '../../../components/ui/Toast';
 import {
   addFavourite,
   listFavourites,
-  listWithdrawnFavourites,
+  listWithdrawnFavouriteLanguages,
   removeFavourite,
   removeWithdrawnFavourites,
-} from '../../database/favouriteRepository';
-import type { Favourite, Phrase } from '../../database/models';
-import { FAVOURITES_KEY } from '../../runtime/queryClient';
-import { useRuntime } from '../../runtime/useRuntime';
+} from '../../../database/favouriteRepository';
+import type { Favourite, Phrase } from '../../../domain/models';
+import { favouriteKeys } from '../../../runtime/queryKeys';
+import { useRuntime } from '../../../runtime/useRuntime';
 
 /** The caller does not re-render while `isSubscribed` is false. */
 export function useFavourites(isSubscribed = true) {
   const { database } = useRuntime();
   return useQuery({
-    queryKey: FAVOURITES_KEY,
+    queryKey: favouriteKeys.list(),
     queryFn: () => listFavourites(database),
     subscribed: isSubscribed,
   });
@@ -28,8 +28,8 @@ export function useIsFavourite(phraseId: string): boolean {
 export function useWithdrawnCount(): number {
   const { database } = useRuntime();
   const { data } = useQuery({
-    queryKey: [...FAVOURITES_KEY, 'withdrawn'],
-    queryFn: () => listWithdrawnFavourites(database),
+    queryKey: favouriteKeys.withdrawn(),
+    queryFn: () => listWithdrawnFavouriteLanguages(database),
   });
   return data?.length ?? 0;
 }
@@ -38,7 +38,7 @@ export function useFavouriteActions() {
   const { database, haptics, queryClient } = useRuntime();
   const { mutate } = useMutation({
     mutationFn: (write: () => Promise<void>) => write(),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: FAVOURITES_KEY }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: favouriteKeys.all }),
     onError: () => showToast({ tone: 'danger', message: 'Your favourites couldn’t be saved' }),
   });
   return {
@@ -53,7 +53,7 @@ export function useFavouriteActions() {
         onPress: () => mutate(() => addFavourite(database, favourite)),
       };
       mutate(() => removeFavourite(database, favourite.phrase.id), {
-        onSuccess: () => showToast({ tone: 'reply', message: 'Removed from favourites', action }),
+        onSuccess: () => showToast({ tone: 'success', message: 'Removed from favourites', action }),
       });
     },
     dismissWithdrawn: () => mutate(() => removeWithdrawnFavourites(database)),

@@ -1,7 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { LanguageCode, PhraseSource } from '../database/models';
+import type { LanguageCode, PhraseSource } from '../domain/models';
 
 export type TabParamList = {
   Live: undefined;

@@ -1,9 +1,9 @@
 import * as v from 'valibot';
-import type { LanguageCode, Pack } from '../../database/models';
-import { RESTRICTION_KEYS } from '../needs/dietaryRestrictions';
-import { UNIVERSAL_SCENARIO_KEYS } from '../scenarios/scenarioKeys';
+import { RESTRICTION_KEYS } from './dietaryRestrictions';
 import { LANGUAGE_CODES } from './languages';
+import type { LanguageCode, Pack } from './models';
 import { PackError } from './PackError';
+import { UNIVERSAL_SCENARIO_KEYS } from './scenarioKeys';
 
 const SUPPORTED_SCHEMA_VERSION = 1;
 

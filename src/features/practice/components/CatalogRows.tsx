@@ -2,9 +2,9 @@ import Building from 'lucide-react-native/icons/building-2';
 import { IconTile } from '../../../components/ui/IconTile';
 import { ListRow } from '../../../components/ui/ListRow';
 import { Text } from '../../../components/ui/Text';
-import type { City, Venue } from '../../../database/models';
+import { LANGUAGES } from '../../../domain/languages';
+import type { City, Venue } from '../../../domain/models';
 import { formatCount, joinDetails } from '../../../utils/format';
-import { LANGUAGES } from '../../packs/languages';
 import { getScenarioTraits } from '../../scenarios/scenarioTraits';
 
 function LocalName({ place }: { place: City | Venue }) {

@@ -1,6 +1,6 @@
+import type { City, LanguageCode, Scenario, Venue } from '../domain/models';
 import type { Database } from '../services/Database';
 import { getBoundingBox, type Position } from '../utils/geometry';
-import type { City, LanguageCode, Scenario, Venue } from './models';
 import type { StoredRow } from './sql';
 
 const SELECT_VENUES = `

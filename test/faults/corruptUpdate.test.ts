@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { createPhoneWithUpdate, readStoredData, startPackManager } from './support/packDriver';
 
-const SAMPLING = { seed: 20270111, numRuns: 200 };
+const PROPERTY_OPTIONS = { seed: 20270111, numRuns: 200 };
 
 /** `injectFault` returns the function that removes the fault. */
 async function expectUpdateToRecover(injectFault, expectedReason) {
@@ -20,9 +20,9 @@ async function expectUpdateToRecover(injectFault, expectedReason) {
   phone.services.database.connection.close();
 }
 
-function damageTransfer({ server }, damageBody) {
-  server.damageBody = damageBody;
-  return () => (server.damageBody = body => body);
+function corruptTransfer({ server }, corruptBody) {
+  server.corruptBody = corruptBody;
+  return () => (server.corruptBody = body => body);
 }
 
 async function createOffsetArbitrary() {
@@ -54,11 +54,11 @@ describe('an update changes nothing, and Retry succeeds', () => {
   test('when the body is cut at any of 200 offsets', async () => {
     const property = fc.asyncProperty(await createOffsetArbitrary(), offset =>
       expectUpdateToRecover(
-        phone => damageTransfer(phone, body => body.slice(0, offset)),
+        phone => corruptTransfer(phone, body => body.slice(0, offset)),
         'connectionLost',
       ),
     );
-    await fc.assert(property, SAMPLING);
+    await fc.assert(property, PROPERTY_OPTIONS);
   });
 
   test('when one bit is flipped at any of 200 offsets', async () => {
@@ -70,10 +70,10 @@ describe('an update changes nothing, and Retry succeeds', () => {
           body.slice(0, offset) +
           String.fromCharCode(body.charCodeAt(offset) ^ (1 << bitIndex)) +
           body.slice(offset + 1);
-        return expectUpdateToRecover(phone => damageTransfer(phone, flipBit), 'invalid');
+        return expectUpdateToRecover(phone => corruptTransfer(phone, flipBit), 'invalid');
       },
     );
-    await fc.assert(property, SAMPLING);
+    await fc.assert(property, PROPERTY_OPTIONS);
   });
 
   test('when any one statement fails', async () => {

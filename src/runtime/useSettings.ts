@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
-import { useRuntime } from '../runtime/useRuntime';
-import type { Settings } from './settingsStore';
+import type { Settings } from '../store/settingsStore';
+import { useRuntime } from './useRuntime';
 
 export function useSetting<Key extends keyof Settings>(key: Key): Settings[Key] {
   return useStore(useRuntime().settingsStore, settings => settings[key]);

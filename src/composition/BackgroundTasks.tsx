@@ -1,11 +1,12 @@
+import type { QueryKey } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { prunePracticeEvents } from '../database/practiceRepository';
 import { useAccessFlag } from '../features/access/useAccessFlag';
 import { useWidgetSync } from '../features/widget/useRotationSet';
+import { detectionKeys, deviceKeys, packIndexKeys } from '../runtime/queryKeys';
+import { useRuntime } from '../runtime/useRuntime';
 import { useHasElapsed } from '../utils/useHasElapsed';
-import { queryScopes } from './queryClient';
-import { useRuntime } from './useRuntime';
 
 /** Keeps the tasks' SQL from queueing ahead of the first screen's. */
 const START_DELAY_MS = 500;
@@ -13,14 +14,14 @@ const START_DELAY_MS = 500;
 function useSystemStateRefresh(): void {
   const { connectivity, queryClient } = useRuntime();
   useEffect(() => {
-    const invalidateScope = (scope: string) =>
-      void queryClient.invalidateQueries({ queryKey: [scope] });
+    const invalidateQueries = (queryKey: QueryKey) =>
+      void queryClient.invalidateQueries({ queryKey });
     const unsubscribe = connectivity.subscribe(() => {
-      invalidateScope(queryScopes.detection);
-      invalidateScope(queryScopes.packIndex);
+      invalidateQueries(detectionKeys.all);
+      invalidateQueries(packIndexKeys.all);
     });
     const subscription = AppState.addEventListener('change', state => {
-      if (state === 'active') invalidateScope(queryScopes.device);
+      if (state === 'active') invalidateQueries(deviceKeys.all);
     });
     return () => {
       unsubscribe();

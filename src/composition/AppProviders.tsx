@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { ErrorBoundary } from './components/ErrorBoundary';
-import { SheetProvider } from './components/ui/SheetProvider';
-import { ToastHost } from './components/ui/Toast';
-import { RuntimeProvider } from './runtime/RuntimeProvider';
-import type { Services } from './services/Services';
-import type { Theme } from './theme/tokens';
-import { ThemeContext } from './theme/useTheme';
+import { ErrorBoundary } from '../components/ErrorBoundary';
+import { SheetProvider } from '../components/ui/SheetProvider';
+import { ToastHost } from '../components/ui/Toast';
+import type { Services } from '../services/Services';
+import type { Theme } from '../theme/tokens';
+import { ThemeContext } from '../theme/useTheme';
+import { RuntimeProvider } from './RuntimeProvider';
 
 interface AppProvidersProps {
   services: Services;

@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from 'zustand';
-import type { LanguageCode, PlaybackRate } from '../../database/models';
-import { addPracticeEvent } from '../../database/practiceRepository';
-import type { Services } from '../../services/Services';
-import type { Settings } from '../../store/settingsStore';
-import { LANGUAGES } from '../packs/languages';
+import { addPracticeEvent } from '../database/practiceRepository';
+import { LANGUAGES } from '../domain/languages';
+import type { LanguageCode, PlaybackRate } from '../domain/models';
+import type { Services } from '../services/Services';
+import type { Settings } from './settingsStore';
 
 export interface PlayableLine {
   /** Identifies the line on screen, so that its button can show playback. */

@@ -1,12 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
-import { showToast } from '../../../components/ui/Toast';
-import { queryScopes } from '../../../runtime/queryClient';
-import { useRuntime } from '../../../runtime/useRuntime';
+import { showToast } from '../../components/ui/Toast';
+import { detectionKeys, deviceKeys } from '../../runtime/queryKeys';
+import { useRuntime } from '../../runtime/useRuntime';
 
 export function useLocationPermission() {
   const { locationProvider } = useRuntime();
   return useQuery({
-    queryKey: [queryScopes.device, 'locationPermission'],
+    queryKey: deviceKeys.locationPermission(),
     queryFn: () => locationProvider.getPermission(),
   }).data;
 }
@@ -20,8 +20,8 @@ export function useLocationAccess() {
   return {
     requestPermission: async () => {
       await locationProvider.requestPermission();
-      void queryClient.invalidateQueries({ queryKey: [queryScopes.device] });
-      void queryClient.invalidateQueries({ queryKey: [queryScopes.detection] });
+      void queryClient.invalidateQueries({ queryKey: deviceKeys.all });
+      void queryClient.invalidateQueries({ queryKey: detectionKeys.all });
     },
     openPermissionSettings: () =>
       void locationProvider.openPermissionSettings().catch(reportSettingsFailure),

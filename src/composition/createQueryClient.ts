@@ -1,0 +1,11 @@
+import { QueryClient } from '@tanstack/react-query';
+
+export function createQueryClient(): QueryClient {
+  // The default network mode would pause SQLite reads while the phone is offline.
+  return new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', retry: false, staleTime: Infinity },
+      mutations: { networkMode: 'always' },
+    },
+  });
+}

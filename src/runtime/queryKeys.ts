@@ -1,0 +1,50 @@
+import type { LanguageCode, PhraseSource } from '../domain/models';
+
+/** Reads from the installed packs. Importing or deleting a pack invalidates `all`. */
+export const contentKeys = {
+  all: ['content'] as const,
+  packs: () => [...contentKeys.all, 'packs'],
+  cities: () => [...contentKeys.all, 'cities'],
+  cityVenues: (cityId: string) => [...contentKeys.all, 'cityVenues', cityId],
+  scenarios: (code: LanguageCode | null) => [...contentKeys.all, 'scenarios', code],
+  collection: (source: PhraseSource | null) => [...contentKeys.all, 'collection', source],
+  exchanges: (source: PhraseSource) => [...contentKeys.all, 'exchanges', source],
+  phrase: (phraseId: string) => [...contentKeys.all, 'phrase', phraseId],
+  searchIndex: (code: LanguageCode) => [...contentKeys.all, 'searchIndex', code],
+  widgetCandidates: (code: LanguageCode | null) => [...contentKeys.all, 'widgetCandidates', code],
+};
+
+export const favouriteKeys = {
+  all: [...contentKeys.all, 'favourites'] as const,
+  list: () => [...favouriteKeys.all, 'list'],
+  withdrawn: () => [...favouriteKeys.all, 'withdrawn'],
+};
+
+export const practiceKeys = {
+  all: [...contentKeys.all, 'practice'] as const,
+  rehearsedCounts: (code: LanguageCode | null) => [...practiceKeys.all, 'rehearsedCounts', code],
+};
+
+/** System state that can change in the background. Returning to the foreground invalidates `all`. */
+export const deviceKeys = {
+  all: ['device'] as const,
+  voice: (code: LanguageCode) => [...deviceKeys.all, 'voice', code],
+  locationPermission: () => [...deviceKeys.all, 'locationPermission'],
+};
+
+export const detectionKeys = {
+  all: ['detection'] as const,
+  /** Under `contentKeys`, because it matches `detection` against the installed packs. */
+  resolved: (code: LanguageCode | null, detection: object | undefined) => [
+    ...contentKeys.all,
+    'resolvedDetection',
+    code,
+    detection,
+  ],
+};
+
+export const packIndexKeys = { all: ['packIndex'] as const };
+
+export const accessFlagKeys = {
+  sync: (hasReadyPack: boolean) => ['accessFlag', hasReadyPack],
+};
