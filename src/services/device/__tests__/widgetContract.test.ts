@@ -1,7 +1,7 @@
 // Compares the native sources as text with the TypeScript side. No Swift or Kotlin runs here.
 import { readFileSync } from 'node:fs';
 import { createRotationSet, getWidgetPhrase } from '../../../features/widget/rotationSet';
-import { parsePhraseLink, URL_SCHEME } from '../../../navigation/phraseLink';
+import { parsePhraseLink, URL_SCHEME } from '../../../domain/phraseLink';
 
 const HOUR_MS = 3_600_000;
 const KOTLIN_DIRECTORY = 'android/app/src/main/java/app/earshot/phrasebook/widget';
