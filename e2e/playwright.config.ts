@@ -20,7 +20,7 @@ export default defineConfig({
   },
   webServer: [
     {
-      command: 'node --import tsx test/e2e-server.ts',
+      command: 'node --import @oxc-node/core/register test/e2e-server.ts',
       cwd: '../server',
       env: { PORT: SERVER_PORT },
       url: `http://127.0.0.1:${SERVER_PORT}/health/ready`,

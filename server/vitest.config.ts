@@ -4,6 +4,7 @@ export default defineConfig({
   test: {
     include: ['test/**/*.test.ts'],
     setupFiles: ['test/support/setup.ts'],
+    unstubEnvs: true,
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

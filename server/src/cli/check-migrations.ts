@@ -13,7 +13,9 @@ await runCommand(async () => {
     );
     if (upQueries.length > 0) {
       const statements = upQueries.map(({ query }) => `${query};`).join('\n');
-      throw new Error(`The entities differ from the migrations. Add a migration:\n${statements}`);
+      throw new Error(
+        `The entities differ from the migrations. Run "npm run migration:generate" for:\n${statements}`,
+      );
     }
     console.log('The migrations match the entities.');
   } finally {

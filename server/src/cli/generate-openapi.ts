@@ -3,12 +3,11 @@ import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter } from '@nestjs/platform-fastify';
 import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
 import { AppModule } from '../app.module.js';
-import { parseConfig } from '../config/config.js';
 import { runCommand } from './run-command.js';
 
 await runCommand(async () => {
   // Preview mode instantiates no provider, so it needs no database.
-  const app = await NestFactory.create(AppModule.forRoot(parseConfig({})), new FastifyAdapter(), {
+  const app = await NestFactory.create(AppModule, new FastifyAdapter(), {
     preview: true,
     logger: ['error'],
   });

@@ -2,9 +2,9 @@ import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { loadConfig } from '../config/config.js';
 import { loadScenarioCatalog } from '../content/source/load-source.js';
-import { assertMigrated, withDatabase } from '../database/connect-database.js';
 import { createTagClassifier } from '../places/import/classify-tags.js';
-import { importPlaces, type ImportReport } from '../places/import/import-places.js';
+import { type ImportReport, PlaceImporter } from '../places/import/place-importer.service.js';
+import { withCommandContext } from './command.module.js';
 import { runCommand } from './run-command.js';
 
 const USAGE = 'Usage: places:import -- [--source NAME] [--force] FILE…';
@@ -38,12 +38,13 @@ await runCommand(async () => {
   // npm changes to the package directory, and keeps the caller's in INIT_CWD.
   const paths = positionals.map(path => resolve(process.env.INIT_CWD ?? '', path));
 
-  const { DATABASE_URL, CONTENT_DIRECTORY } = loadConfig();
+  const { CONTENT_DIRECTORY } = loadConfig();
   const classifyTags = createTagClassifier(loadScenarioCatalog(CONTENT_DIRECTORY));
-  const reports = await withDatabase(DATABASE_URL, async dataSource => {
-    await assertMigrated(dataSource);
-    return importPlaces(dataSource, paths, { ...values, classifyTags, onProgress: printProgress });
-  });
+  const reports = await withCommandContext(context =>
+    context
+      .get(PlaceImporter)
+      .importFiles(paths, { ...values, classifyTags, onProgress: printProgress }),
+  );
   reports.forEach(printReport);
   console.log('Run "npm run content:publish" to link the venues to these places.');
 });

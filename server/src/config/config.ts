@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
+import { ConfigModule } from '@nestjs/config';
 import { z } from 'zod';
 
 const DEVELOPMENT_DATABASE_URL = 'postgres://localhost:5432/earshot';
@@ -52,6 +53,12 @@ export function parseConfig(environment: NodeJS.ProcessEnv): Config {
 }
 
 export function loadConfig(): Config {
-  if (existsSync('.env')) process.loadEnvFile();
   return parseConfig(process.env);
 }
+
+/** Adds `.env` to `process.env` on import. Each application calls `loadConfig` when it starts. */
+export const configModule = await ConfigModule.forRoot({
+  isGlobal: true,
+  skipProcessEnv: true,
+  load: [loadConfig],
+});

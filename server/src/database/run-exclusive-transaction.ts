@@ -7,6 +7,8 @@ export function runExclusiveTransaction<Result>(
   operation: (manager: EntityManager) => Promise<Result>,
 ): Promise<Result> {
   return dataSource.transaction(async manager => {
+    // The role or a pooler may have a timeout that is meant for requests.
+    await manager.query('SET LOCAL statement_timeout = 0');
     await manager.query('SELECT pg_advisory_xact_lock(hashtext($1))', [lockName]);
     return operation(manager);
   });

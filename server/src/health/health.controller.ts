@@ -1,26 +1,31 @@
-import { Controller, Get, Header, HttpStatus, Inject } from '@nestjs/common';
+import { Controller, Get, Header, HttpStatus } from '@nestjs/common';
 import { ApiOkResponse } from '@nestjs/swagger';
+import {
+  type HealthCheckResult,
+  HealthCheckService,
+  HealthIndicatorService,
+} from '@nestjs/terminus';
 import { z } from 'zod';
 import { ApiErrorResponses } from '../http/api-error-responses.js';
 import { PacksService } from '../packs/packs.service.js';
 import { PlacesService } from '../places/places.service.js';
 
-const healthSchema = z.object({ status: z.literal('ok') }).meta({ id: 'Health' });
-
-type Health = z.infer<typeof healthSchema>;
+const healthSchema = z.looseObject({ status: z.literal('ok') }).meta({ id: 'Health' });
 
 @Controller('health')
 export class HealthController {
   constructor(
-    @Inject(PacksService) private readonly packs: PacksService,
-    @Inject(PlacesService) private readonly places: PlacesService,
+    private readonly health: HealthCheckService,
+    private readonly indicators: HealthIndicatorService,
+    private readonly packs: PacksService,
+    private readonly places: PlacesService,
   ) {}
 
   @Get()
   @Header('Cache-Control', 'no-store')
   @ApiOkResponse({ standardSchema: healthSchema })
-  checkLiveness(): Health {
-    return { status: 'ok' };
+  checkLiveness(): Promise<HealthCheckResult> {
+    return this.health.check([]);
   }
 
   /** Runs the real queries, which covers both the primary database and the places replica. */
@@ -28,11 +33,14 @@ export class HealthController {
   @Header('Cache-Control', 'no-store')
   @ApiOkResponse({ standardSchema: healthSchema })
   @ApiErrorResponses(HttpStatus.SERVICE_UNAVAILABLE)
-  async checkReadiness(): Promise<Health> {
-    await Promise.all([
-      this.packs.listPacks(),
-      this.places.getNearbyJson({ lat: 0, lon: 0, radiusM: 50 }),
+  checkReadiness(): Promise<HealthCheckResult> {
+    return this.health.check([
+      this.indicators.check('packs').attempt(async () => {
+        await this.packs.listPacks();
+      }),
+      this.indicators.check('places').attempt(async () => {
+        await this.places.getNearbyJson({ lat: 0, lon: 0, radiusM: 50 });
+      }),
     ]);
-    return { status: 'ok' };
   }
 }

@@ -16,7 +16,7 @@ function toApiError(exception: unknown): ApiError {
   }
   const response = exception.getResponse();
   const message =
-    typeof response === 'object' && 'message' in response ? response.message : response;
+    typeof response === 'object' && 'message' in response ? response.message : exception.message;
   return { statusCode: exception.getStatus(), message: [message].flat().join('; ') };
 }
 

@@ -1,4 +1,4 @@
-import { Controller, Get, Header, HttpStatus, Inject, Param, Req, Res } from '@nestjs/common';
+import { Controller, Get, Header, HttpStatus, Param, Req, Res } from '@nestjs/common';
 import { ApiOkResponse, ApiResponse } from '@nestjs/swagger';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
@@ -9,7 +9,7 @@ import { PacksService } from './packs.service.js';
 
 @Controller('packs')
 export class PacksController {
-  constructor(@Inject(PacksService) private readonly packs: PacksService) {}
+  constructor(private readonly packs: PacksService) {}
 
   @Get('index.json')
   @Header('Cache-Control', 'no-cache')

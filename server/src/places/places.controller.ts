@@ -1,4 +1,4 @@
-import { Body, Controller, Header, HttpCode, HttpStatus, Inject, Post } from '@nestjs/common';
+import { Body, Controller, Header, HttpCode, HttpStatus, Post } from '@nestjs/common';
 import { RouteConfig } from '@nestjs/platform-fastify';
 import { ApiOkResponse } from '@nestjs/swagger';
 import { z } from 'zod';
@@ -8,7 +8,7 @@ import { PlacesService } from './places.service.js';
 
 @Controller('places')
 export class PlacesController {
-  constructor(@Inject(PlacesService) private readonly places: PlacesService) {}
+  constructor(private readonly places: PlacesService) {}
 
   @Post('nearby')
   @HttpCode(HttpStatus.OK)

@@ -21,18 +21,20 @@ export interface Replacement {
   removedCount: number;
 }
 
-const COLUMNS = 'id, osm_id, name, aliases, category, lat, lon, location, extent';
+const COLUMNS = ['id', 'osm_id', 'name', 'aliases', 'category', 'lat', 'lon', 'location', 'extent'];
+const COLUMN_LIST = COLUMNS.join(', ');
+const STORED_VALUES = COLUMNS.map(column => `places.${column}`).join(', ');
+const NEW_VALUES = COLUMNS.map(column => `excluded.${column}`).join(', ');
 
 // The order keeps neighbouring places on the same pages, which the nearby query then reads together.
 const UPSERT_STATEMENT = `
-  INSERT INTO places (${COLUMNS}, sources)
+  INSERT INTO places (${COLUMN_LIST}, sources)
   SELECT *, ARRAY[$1] FROM staged_places ORDER BY round(lat * 200), lon
   ON CONFLICT (id) DO UPDATE SET
-    (${COLUMNS}) = (${COLUMNS.replace(/\w+/g, 'excluded.$&')}),
+    (${COLUMN_LIST}) = (${NEW_VALUES}),
     sources = ARRAY(SELECT DISTINCT unnest(places.sources || excluded.sources) ORDER BY 1)
   WHERE NOT places.sources @> excluded.sources
-    OR (${COLUMNS.replace(/\w+/g, 'places.$&')})::text
-      <> (${COLUMNS.replace(/\w+/g, 'excluded.$&')})::text`;
+    OR (${STORED_VALUES})::text <> (${NEW_VALUES})::text`;
 
 const IS_WITHDRAWN = `
   sources @> ARRAY[$1] AND NOT EXISTS (SELECT FROM staged_places WHERE id = places.id)`;
@@ -56,7 +58,7 @@ async function stagePlaces(
   places: Iterable<PlaceRecord> | AsyncIterable<PlaceRecord>,
 ): Promise<void> {
   await manager.query(`
-    CREATE TEMPORARY TABLE staged_places AS SELECT ${COLUMNS} FROM places WITH NO DATA;
+    CREATE TEMPORARY TABLE staged_places AS SELECT ${COLUMN_LIST} FROM places WITH NO DATA;
     ALTER TABLE staged_places ADD PRIMARY KEY (id)`);
   const batch: PlaceRecord[] = [];
   for await (const place of places) {

@@ -1,7 +1,6 @@
 import { crc32, gunzipSync } from 'node:zlib';
 import { beforeEach, expect, test } from 'vitest';
 import { packSchema } from '../../src/domain/pack.schema.js';
-import { publishPacks } from '../../src/packs/publication/publish-packs.js';
 import { createCity, createVenue, writeContent } from '../support/content-fixture.js';
 import { startApp } from '../support/test-app.js';
 import { setUpDatabase } from '../support/test-database.js';
@@ -12,7 +11,7 @@ let app;
 const getFrenchPack = headers => app.inject({ url: '/packs/fr.json', headers });
 
 beforeEach(async () => {
-  await publishPacks(database.dataSource, writeContent('fr'));
+  await database.publisher.publishPacks(writeContent('fr'));
   app = await startApp(database.url);
 });
 
@@ -59,7 +58,7 @@ test('the current ETag gets 304', async () => {
 test('a running server answers an old ETag with the new version', async () => {
   const { etag } = (await getFrenchPack()).headers;
   const files = { 'cities/paris.yaml': createCity({ flore: createVenue() }) };
-  await publishPacks(database.dataSource, writeContent('fr', files));
+  await database.publisher.publishPacks(writeContent('fr', files));
   expect((await getFrenchPack({ 'if-none-match': etag })).json().version).toBe(2);
 });
 

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { getSourceName } from '../../src/places/import/import-places.js';
+import { getSourceName } from '../../src/places/import/place-importer.service.js';
 import { replacePlaces } from '../../src/places/replace-places.js';
 import { createCafes, createNode, importElements, importFiles } from '../support/osm-fixture.js';
 import { listNearbyPlaces, startApp } from '../support/test-app.js';

@@ -1,7 +1,6 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { createTagClassifier } from '../../src/places/import/classify-tags.js';
-import { importPlaces } from '../../src/places/import/import-places.js';
 import { catalog, CITY_CENTRE, createTemporaryDirectory } from './content-fixture.js';
 
 const METRES_PER_DEGREE = 111_195.08;
@@ -46,8 +45,8 @@ export function writeTemporaryFile(name, content) {
   return path;
 }
 
-export function importFiles({ dataSource }, paths, options = {}) {
-  return importPlaces(dataSource, paths, { classifyTags, ...options });
+export function importFiles({ importer }, paths, options = {}) {
+  return importer.importFiles(paths, { classifyTags, ...options });
 }
 
 export function importElements(database, elements, options) {

@@ -5,7 +5,7 @@ import { waitUntil } from './wait-until.js';
 
 /** Runs an entry point in a child process, and collects its standard output and error. */
 export function startScript(path, environment, args = []) {
-  const child = spawn(process.execPath, ['--import', 'tsx', path, ...args], {
+  const child = spawn(process.execPath, ['--import', '@oxc-node/core/register', path, ...args], {
     env: { ...process.env, HOST: '127.0.0.1', PORT: '0', ...environment },
   });
   const script = { child, output: '', exitCode: once(child, 'close').then(([code]) => code) };

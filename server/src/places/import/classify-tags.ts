@@ -1,4 +1,3 @@
-import type { ScenarioCatalog } from '../../content/source/source.schema.js';
 import type { OsmTags } from '../../domain/osm-tags.js';
 
 export type TagClassifier = (tags: OsmTags) => string | undefined;
@@ -34,7 +33,7 @@ function inferStationKind(tags: OsmTags): string | undefined {
 }
 
 /** The classifier returns the value of the most specific tag that `catalog` lists. */
-export function createTagClassifier(catalog: ScenarioCatalog): TagClassifier {
+export function createTagClassifier(catalog: Record<string, { osmTags: string[] }>): TagClassifier {
   const knownTags = new Set(Object.values(catalog).flatMap(({ osmTags }) => osmTags));
   const keys = new Set([...KEY_PRIORITY, ...[...knownTags].map(tag => tag.replace(/=.*/, ''))]);
 

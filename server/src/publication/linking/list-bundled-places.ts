@@ -1,6 +1,6 @@
 import type { Pack } from '../../domain/pack.schema.js';
-import { createCircle } from '../geometry/rings.js';
-import type { PlaceRecord } from '../replace-places.js';
+import { createCircle } from '../../places/geometry/rings.js';
+import type { PlaceRecord } from '../../places/replace-places.js';
 import { applyLink } from './link-venues.js';
 import type { VenueLink } from './select-place.js';
 import { getVenueCategory } from './venue-categories.js';

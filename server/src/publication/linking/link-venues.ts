@@ -4,7 +4,7 @@ import {
   getRadiusParameters,
   IS_EXTENT_IN_RADIUS,
   IS_POINT_IN_RADIUS,
-} from '../radius-conditions.js';
+} from '../../places/radius-conditions.js';
 import {
   type Candidate,
   MAX_LINK_DISTANCE_M,

@@ -1,5 +1,6 @@
 import { basename } from 'node:path';
-import type { DataSource, EntityManager } from 'typeorm';
+import { Injectable } from '@nestjs/common';
+import { DataSource, type EntityManager } from 'typeorm';
 import { ZodError } from 'zod';
 import { runExclusiveTransaction } from '../../database/run-exclusive-transaction.js';
 import { type Replacement, replacePlaces } from '../replace-places.js';
@@ -70,29 +71,30 @@ async function importFile(
   return { source, unlocatedCount, ...replacement };
 }
 
-/** Imports all `paths` in one transaction: on any error, nothing changes. */
-export async function importPlaces(
-  dataSource: DataSource,
-  paths: string[],
-  options: ImportOptions,
-): Promise<ImportReport[]> {
-  const sources = paths.map(path => options.source ?? getSourceName(path));
-  const repeatedSource = sources.find((source, index) => sources.indexOf(source) !== index);
-  if (repeatedSource !== undefined) {
-    throw new Error(`Several files are the source "${repeatedSource}"; each needs its own name.`);
-  }
+@Injectable()
+export class PlaceImporter {
+  constructor(private readonly dataSource: DataSource) {}
 
-  return runExclusiveTransaction(dataSource, 'import', async manager => {
-    const reports: ImportReport[] = [];
-    for (const path of paths) {
-      try {
-        reports.push(await importFile(manager, path, options));
-      } catch (error) {
-        const message = `Cannot import ${path}: ${describeError(error)}. Nothing was changed.`;
-        throw new Error(message, { cause: error });
-      }
+  /** Imports all `paths` in one transaction: on any error, nothing changes. */
+  async importFiles(paths: string[], options: ImportOptions): Promise<ImportReport[]> {
+    const sources = paths.map(path => options.source ?? getSourceName(path));
+    const repeatedSource = sources.find((source, index) => sources.indexOf(source) !== index);
+    if (repeatedSource !== undefined) {
+      throw new Error(`Several files are the source "${repeatedSource}"; each needs its own name.`);
     }
-    await manager.query('ANALYZE places');
-    return reports;
-  });
+
+    return runExclusiveTransaction(this.dataSource, 'import', async manager => {
+      const reports: ImportReport[] = [];
+      for (const path of paths) {
+        try {
+          reports.push(await importFile(manager, path, options));
+        } catch (error) {
+          const message = `Cannot import ${path}: ${describeError(error)}. Nothing was changed.`;
+          throw new Error(message, { cause: error });
+        }
+      }
+      await manager.query('ANALYZE places');
+      return reports;
+    });
+  }
 }

@@ -2,9 +2,9 @@ import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join, relative } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { type LanguageCode, PACK_SCHEMA_VERSION } from '../../domain/pack.schema.js';
+import { type LanguageCode, PACK_SCHEMA_VERSION } from '../domain/pack.schema.js';
 
-const COMPILER_DIRECTORY = fileURLToPath(new URL('../../content', import.meta.url));
+const COMPILER_DIRECTORY = fileURLToPath(new URL('../content', import.meta.url));
 
 /** Hashes all that a compiled pack depends on: its source, the catalog and the compiler's code. */
 export function hashSource(code: LanguageCode, contentDirectory: string): string {

@@ -1,7 +1,7 @@
 import type { Venue } from '../../domain/pack.schema.js';
 import { getDistanceM } from '../../domain/distance.js';
 import { STATION_CATEGORIES } from '../../domain/osm-tags.js';
-import type { Place } from '../place.schema.js';
+import type { Place } from '../../places/place.schema.js';
 import { compareNames, type NameMatch, parseName } from './compare-names.js';
 
 export const MAX_LINK_DISTANCE_M = 500;
@@ -38,15 +38,15 @@ function getDistanceLimitM(venue: Venue, place: Candidate, limitM: number): numb
     : limitM;
 }
 
-/** `rivals` are namesakes that lie farther from the venue than `nearest`. */
-function linkUnlessAmbiguous(venue: Venue, nearest: Candidate, rivals: Candidate[]): VenueLink {
-  const rival = rivals.find(
+/** `namesakes` lie farther from the venue than `nearest`. */
+function linkUnlessAmbiguous(venue: Venue, nearest: Candidate, namesakes: Candidate[]): VenueLink {
+  const alternative = namesakes.find(
     other =>
       other.distanceM < 2 * nearest.distanceM &&
       getDistanceM(other, nearest) > SAME_SITE_DISTANCE_M,
   );
-  return rival && !STATION_CATEGORIES.includes(nearest.category)
-    ? { venue, reason: `ambiguous between ${nearest.osmId} and ${rival.osmId}` }
+  return alternative && !STATION_CATEGORIES.includes(nearest.category)
+    ? { venue, reason: `ambiguous between ${nearest.osmId} and ${alternative.osmId}` }
     : { venue, place: nearest };
 }
 
@@ -59,11 +59,11 @@ function selectByName(venue: Venue, candidates: Candidate[]): VenueLink | undefi
     ),
   }));
   for (const [match, limitM] of DISTANCE_LIMITS) {
-    const [nearest, ...rivals] = comparisons
+    const [nearest, ...namesakes] = comparisons
       .filter(({ matches }) => matches.includes(match))
       .map(({ place }) => place)
       .filter(place => place.distanceM <= getDistanceLimitM(venue, place, limitM));
-    if (nearest) return linkUnlessAmbiguous(venue, nearest, rivals);
+    if (nearest) return linkUnlessAmbiguous(venue, nearest, namesakes);
   }
   return undefined;
 }

@@ -1,19 +1,20 @@
 import { createHash } from 'node:crypto';
 import { gunzipSync, gzipSync } from 'node:zlib';
-import type { DataSource, EntityManager } from 'typeorm';
-import { compilePack } from '../../content/compile-pack.js';
+import { Injectable } from '@nestjs/common';
+import { DataSource, type EntityManager } from 'typeorm';
+import { compilePack } from '../content/compile-pack.js';
 import {
   CONTENT_DIRECTORY,
   listLanguageCodes,
   loadLanguageSource,
-} from '../../content/source/load-source.js';
-import { runExclusiveTransaction } from '../../database/run-exclusive-transaction.js';
-import { listBundledPlaces } from '../../places/linking/list-bundled-places.js';
-import { applyLink, linkVenues } from '../../places/linking/link-venues.js';
-import type { VenueLink } from '../../places/linking/select-place.js';
-import { replacePlaces } from '../../places/replace-places.js';
-import { PackEntity } from '../pack.entity.js';
-import type { LanguageCode, Pack } from '../../domain/pack.schema.js';
+} from '../content/source/load-source.js';
+import { runExclusiveTransaction } from '../database/run-exclusive-transaction.js';
+import { listBundledPlaces } from './linking/list-bundled-places.js';
+import { applyLink, linkVenues } from './linking/link-venues.js';
+import type { VenueLink } from './linking/select-place.js';
+import { replacePlaces } from '../places/replace-places.js';
+import { PackEntity } from '../packs/pack.entity.js';
+import type { LanguageCode, Pack } from '../domain/pack.schema.js';
 import { hashSource } from './hash-source.js';
 
 const MAX_PACK_BYTES = 20_000_000;
@@ -71,17 +72,19 @@ async function publishPack(
   return { code, version, isChanged, links };
 }
 
-/** Publishes every language in one transaction, so invalid content changes nothing. */
-export async function publishPacks(
-  dataSource: DataSource,
-  contentDirectory = CONTENT_DIRECTORY,
-): Promise<PublicationReport[]> {
-  const codes = listLanguageCodes(contentDirectory);
-  if (codes.length === 0) throw new Error(`${contentDirectory} contains no language directory.`);
+@Injectable()
+export class PackPublisher {
+  constructor(private readonly dataSource: DataSource) {}
 
-  return runExclusiveTransaction(dataSource, 'publication', async manager => {
-    const reports: PublicationReport[] = [];
-    for (const code of codes) reports.push(await publishPack(manager, code, contentDirectory));
-    return reports;
-  });
+  /** Publishes every language in one transaction, so invalid content changes nothing. */
+  async publishPacks(contentDirectory = CONTENT_DIRECTORY): Promise<PublicationReport[]> {
+    const codes = listLanguageCodes(contentDirectory);
+    if (codes.length === 0) throw new Error(`${contentDirectory} contains no language directory.`);
+
+    return runExclusiveTransaction(this.dataSource, 'publication', async manager => {
+      const reports: PublicationReport[] = [];
+      for (const code of codes) reports.push(await publishPack(manager, code, contentDirectory));
+      return reports;
+    });
+  }
 }

@@ -1,5 +1,5 @@
-import type { VenueLink } from '../../places/linking/select-place.js';
-import type { PublicationReport } from './publish-packs.js';
+import type { VenueLink } from './linking/select-place.js';
+import type { PublicationReport } from './pack-publisher.service.js';
 
 export function formatSummary({ code, version, isChanged, links }: PublicationReport): string {
   const linkedCount = links.filter(link => link.place).length;

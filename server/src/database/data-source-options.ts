@@ -1,0 +1,19 @@
+import type { DataSourceOptions } from 'typeorm';
+import { PackEntity } from '../packs/pack.entity.js';
+import { PlaceEntity } from '../places/place.entity.js';
+import { CreatePacksAndPlaces1799630000000 } from './migrations/1799630000000-create-packs-and-places.js';
+
+const CONNECT_TIMEOUT_MS = 5000;
+
+export type PostgresOptions = Extract<DataSourceOptions, { type: 'postgres' }> & { url: string };
+
+export function getDataSourceOptions(url: string): PostgresOptions {
+  return {
+    type: 'postgres',
+    url,
+    entities: [PackEntity, PlaceEntity],
+    migrations: [CreatePacksAndPlaces1799630000000],
+    installExtensions: false,
+    connectTimeoutMS: CONNECT_TIMEOUT_MS,
+  };
+}
