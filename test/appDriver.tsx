@@ -41,11 +41,6 @@ export async function openPhrase(scenarioTitle, english) {
   await screen.findByRole('button', { name: 'Slow' });
 }
 
-/** Finds text that a screen reader skips because a neighbouring element already speaks it. */
-export function findDisplayedText(text) {
-  return screen.findByText(text, { includeHiddenElements: true });
-}
-
 export function advanceTime(durationMs) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }

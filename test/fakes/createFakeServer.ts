@@ -21,7 +21,6 @@ export function createFakeServer() {
     resumeDownloads: () => stalledDownloads.splice(0).forEach(({ resolve }) => resolve()),
     dropDownloads: () =>
       stalledDownloads.splice(0).forEach(({ reject }) => reject(new AxiosError('Network Error'))),
-    getStalledCount: () => stalledDownloads.length,
     getPlaceQueries: () =>
       server.requests
         .filter(({ url }) => url === '/places/nearby')

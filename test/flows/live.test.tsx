@@ -74,17 +74,24 @@ describe('the place query', () => {
     expect(await findCard('Café de Flore')).toBeVisible();
   });
 
-  test('leaves nothing in storage', async () => {
+  test('writes nothing to the database', async () => {
     const { services } = await launchApp({}, stubPlacesAtFlore);
     const countChanges = () =>
       services.database.connection.exec('SELECT total_changes()')[0].values;
-    const setItem = jest.spyOn(services.storage, 'setItem');
     await findCard('Café de Flore');
     await advanceTime(30_000);
     const changesBefore = countChanges();
-    setItem.mockClear();
     await pullToRefresh();
-    expect([countChanges(), setItem.mock.calls]).toEqual([changesBefore, []]);
+    expect(countChanges()).toEqual(changesBefore);
+  });
+
+  test('writes nothing to key-value storage', async () => {
+    const { services } = await launchApp({}, stubPlacesAtFlore);
+    await findCard('Café de Flore');
+    await advanceTime(30_000);
+    const setItem = jest.spyOn(services.storage, 'setItem');
+    await pullToRefresh();
+    expect(setItem).not.toHaveBeenCalled();
   });
 });
 

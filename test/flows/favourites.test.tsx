@@ -1,0 +1,45 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { launchApp, openPhrase, openTab, pressControl, swipeLeft } from '../appDriver';
+
+describe('favourites', () => {
+  const favouriteIds = ['fr.cafe.coffee'];
+
+  test('starring gives a haptic cue', async () => {
+    const { services } = await launchApp();
+    await openPhrase('Café', 'A coffee, thanks.');
+    await pressControl('Add to favourites');
+    expect(services.haptics.playTap).toHaveBeenCalledTimes(1);
+  });
+
+  test('are grouped by language', async () => {
+    await launchApp({
+      installedCodes: ['fr', 'it'],
+      favouriteIds: ['it.cafe.bill', ...favouriteIds],
+    });
+    await openTab('Favourites');
+    await screen.findByText('Il conto.');
+    const texts = screen
+      .getAllByText(/ French$| Italian$|^Il conto|^Un café/)
+      .map(text => text.props.children);
+    expect(texts).toEqual(['🇫🇷 French', 'Un café, merci.', '🇮🇹 Italian', 'Il conto.']);
+  });
+
+  test('Undo restores a removed favourite', async () => {
+    await launchApp({ favouriteIds });
+    await openTab('Favourites');
+    await swipeLeft('favourite-fr.cafe.coffee');
+    await screen.findByText('Star phrases to keep them here');
+    await pressControl('Undo');
+    expect(await screen.findByText('Un café, merci.')).toBeVisible();
+  });
+
+  test('an accessibility action removes a favourite', async () => {
+    await launchApp({ favouriteIds });
+    await openTab('Favourites');
+    const row = await screen.findByRole('button', { name: 'A coffee, thanks.' });
+    fireEvent(row, 'accessibilityAction', {
+      nativeEvent: { actionName: row.props.accessibilityActions[0].name },
+    });
+    expect(await screen.findByText('Star phrases to keep them here')).toBeVisible();
+  });
+});
