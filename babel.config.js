@@ -1,7 +1,7 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
-    ['module:react-native-dotenv', { allowlist: ['API_URL'], quiet: true }],
+    ['module:react-native-dotenv', { allowlist: ['API_URL', 'PRIVACY_POLICY_URL'], quiet: true }],
     'react-native-worklets/plugin',
   ],
 };

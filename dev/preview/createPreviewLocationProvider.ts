@@ -2,6 +2,7 @@ import {
   LOCATION_TIMEOUT_MS,
   type LocationPermission,
   type LocationProvider,
+  type PositionResult,
 } from '../../src/services/LocationProvider';
 import type { PreviewOptions } from './previewOptions';
 
@@ -14,6 +15,14 @@ export function createPreviewLocationProvider({
   async function getPermission(): Promise<LocationPermission> {
     if (locationFailure === 'denied') return 'denied';
     return localStorage.getItem(PERMISSION_KEY) ? 'granted' : 'undetermined';
+  }
+
+  async function getPosition(): Promise<PositionResult> {
+    if ((await getPermission()) !== 'granted') return { status: 'denied' };
+    if (locationFailure === 'off') return { status: 'locationOff' };
+    if (locationFailure !== 'timeout') return { status: 'located', position };
+    await new Promise(resolve => setTimeout(resolve, LOCATION_TIMEOUT_MS));
+    return { status: 'timeout' };
   }
 
   // The preview has no system settings, so opening them removes the simulated failure.
@@ -31,11 +40,12 @@ export function createPreviewLocationProvider({
       localStorage.setItem(PERMISSION_KEY, 'granted');
       return getPermission();
     },
-    async getPosition() {
-      if (locationFailure === 'off') return { status: 'locationOff' };
-      if (locationFailure !== 'timeout') return { status: 'located', position };
-      await new Promise(resolve => setTimeout(resolve, LOCATION_TIMEOUT_MS));
-      return { status: 'timeout' };
+    getPosition,
+    // The simulated position changes only with a page load, so a watch has one result.
+    watchPosition(listener) {
+      let isStopped = false;
+      void getPosition().then(result => isStopped || listener(result));
+      return () => void (isStopped = true);
     },
     openPermissionSettings: clearLocationFailure,
     openLocationSettings: clearLocationFailure,

@@ -16,9 +16,11 @@ import type { PreviewOptions } from './previewOptions';
 const DATABASE_KEY = 'earshot.db';
 
 async function openSavedDatabase(): Promise<Database> {
-  const SQL = await initSqlJs({ locateFile: () => sqlWasmUrl });
-  const connection = new SQL.Database(await get<Uint8Array>(DATABASE_KEY));
-  return createSqlJsDatabase(connection, () => set(DATABASE_KEY, connection.export()));
+  return createSqlJsDatabase(
+    await initSqlJs({ locateFile: () => sqlWasmUrl }),
+    await get<Uint8Array>(DATABASE_KEY),
+    connection => set(DATABASE_KEY, connection.export()),
+  );
 }
 
 export async function createPreviewServices(options: PreviewOptions): Promise<Services> {
@@ -35,6 +37,8 @@ export async function createPreviewServices(options: PreviewOptions): Promise<Se
     placeService: options.placeMode
       ? createFakePlaceService(options.placeMode)
       : createPlaceService(httpClient),
+    // The preview has no share sheet, so a dialog shows the text.
+    sharing: { shareText: async text => alert(text) },
     speaker: createBrowserSpeaker(options.isVoiceMissing),
     storage: {
       getItem: async key => localStorage.getItem(key),

@@ -1,12 +1,18 @@
-import type { Database as SqlJsDatabase } from 'sql.js';
+import type { Database as Connection, SqlJsStatic } from 'sql.js';
 import type { Database } from '../../src/services/Database';
 
-/** `onCommit` runs after each committed batch, and before that batch resolves. */
+/** `onCommit` runs after each committed batch and each `recreate`, before that call resolves. */
 export function createSqlJsDatabase(
-  connection: SqlJsDatabase,
-  onCommit?: () => Promise<void>,
-): Database {
+  sqlModule: SqlJsStatic,
+  fileContent?: Uint8Array,
+  onCommit?: (connection: Connection) => Promise<void>,
+): Database & { readonly connection: Connection } {
+  let connection = new sqlModule.Database(fileContent);
   return {
+    get connection() {
+      return connection;
+    },
+
     async executeQuery<Row>(sql: string, params: (string | number)[] = []) {
       // Android binds a query's parameters as text, so this does too.
       const statement = connection.prepare(sql, params.map(String));
@@ -28,7 +34,13 @@ export function createSqlJsDatabase(
         connection.run('ROLLBACK');
         throw error;
       }
-      await onCommit?.();
+      await onCommit?.(connection);
+    },
+
+    async recreate() {
+      connection.close();
+      connection = new sqlModule.Database();
+      await onCommit?.(connection);
     },
   };
 }

@@ -32,6 +32,7 @@ export function createStoryServices({
       executeQuery: async <Row>(sql: string) =>
         (sql.includes('FROM packs') ? packRows : []) as Row[],
       executeBatch: noop,
+      recreate: noop,
     },
     deepLinkSource: { getInitialUrl: async () => null, subscribe },
     haptics: { playTap: () => undefined },
@@ -39,10 +40,12 @@ export function createStoryServices({
       getPermission: async () => 'granted',
       requestPermission: async () => 'granted',
       getPosition: async () => ({ status: 'timeout' }),
+      watchPosition: subscribe,
       openPermissionSettings: noop,
       openLocationSettings: noop,
     },
     placeService: { nearby: async () => [] },
+    sharing: { shareText: noop },
     speaker: {
       speak: () => new Promise(resolve => setTimeout(resolve, SPEECH_DURATION_MS)),
       stop: noop,

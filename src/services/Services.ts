@@ -7,6 +7,7 @@ import type { Haptics } from './Haptics';
 import type { KeyValueStorage } from './KeyValueStorage';
 import type { LocationProvider } from './LocationProvider';
 import type { PlaceService } from './PlaceService';
+import type { Sharing } from './Sharing';
 import type { Speaker } from './Speaker';
 import type { WidgetStore } from './WidgetStore';
 
@@ -19,6 +20,9 @@ export interface Services {
   haptics: Haptics;
   locationProvider: LocationProvider;
   placeService: PlaceService;
+  /** The publisher's privacy policy and contact page. Every release build has one. */
+  privacyPolicyUrl?: string;
+  sharing: Sharing;
   speaker: Speaker;
   storage: KeyValueStorage;
   widgetStore: WidgetStore;

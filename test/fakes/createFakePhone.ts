@@ -12,6 +12,7 @@ import { createTestDatabase } from './createTestDatabase';
 function createEmitter() {
   const listeners = new Set();
   return {
+    getListenerCount: () => listeners.size,
     emit: value => listeners.forEach(listener => listener(value)),
     subscribe(listener) {
       listeners.add(listener);
@@ -29,6 +30,20 @@ export async function createFakePhone({ installedCodes, settings = {}, favourite
   const database = await createTestDatabase();
   const connectivityChanges = createEmitter();
   const links = createEmitter();
+  const positions = createEmitter();
+
+  function watchPosition(listener) {
+    let isStopped = false;
+    const reportResult = () =>
+      isStopped ||
+      listener(phone.permission === 'granted' ? phone.positionResult : { status: 'denied' });
+    const unsubscribe = positions.subscribe(reportResult);
+    queueMicrotask(reportResult);
+    return () => {
+      isStopped = true;
+      unsubscribe();
+    };
+  }
 
   const phone = {
     server,
@@ -43,8 +58,13 @@ export async function createFakePhone({ installedCodes, settings = {}, favourite
       phone.isOnline = isOnline;
       connectivityChanges.emit();
     },
+    getWatchCount: positions.getListenerCount,
+    setPositionResult(result) {
+      phone.positionResult = result;
+      positions.emit();
+    },
     moveTo(position, accuracyM = 10) {
-      phone.positionResult = { status: 'located', position: { ...position, accuracyM } };
+      phone.setPositionResult({ status: 'located', position: { ...position, accuracyM } });
     },
     services: {
       accessFlagStore: createMemoryAccessFlagStore(),
@@ -63,10 +83,13 @@ export async function createFakePhone({ installedCodes, settings = {}, favourite
           return phone.permission;
         }),
         getPosition: jest.fn(async () => phone.positionResult),
+        watchPosition: jest.fn(watchPosition),
         openPermissionSettings: jest.fn(async () => undefined),
         openLocationSettings: jest.fn(async () => undefined),
       },
       placeService: createPlaceService(server.httpClient),
+      privacyPolicyUrl: 'https://earshot.example/privacy',
+      sharing: { shareText: jest.fn(async () => undefined) },
       speaker: {
         speak: jest.fn(async () => undefined),
         stop: jest.fn(async () => undefined),

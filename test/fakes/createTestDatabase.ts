@@ -3,8 +3,7 @@ import { createSqlJsDatabase } from '../../dev/standIns/createSqlJsDatabase';
 
 const sqlModule = initSqlJs();
 
-/** An empty in-memory SQLite database, with the connection for direct inspection. */
-export async function createTestDatabase() {
-  const connection = new (await sqlModule).Database();
-  return { connection, ...createSqlJsDatabase(connection) };
+/** An in-memory SQLite database, empty without `fileContent`. It exposes its `connection`. */
+export async function createTestDatabase(fileContent) {
+  return createSqlJsDatabase(await sqlModule, fileContent);
 }

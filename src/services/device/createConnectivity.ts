@@ -9,7 +9,8 @@ export function createConnectivity(): Connectivity {
   // The default reachability test sends requests to a Google address on iOS.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   return {
-    isOnline: () => NetInfo.fetch().then(isOnlineState, () => true),
+    // `NetInfo.fetch` returns the last event, and events are missed in the background.
+    isOnline: () => NetInfo.refresh().then(isOnlineState, () => true),
     subscribe(listener) {
       // NetInfo also emits the current state, and changes of detail such as signal strength.
       let wasOnline: boolean | undefined;

@@ -1,7 +1,11 @@
 import SQLite, { type ResultSet } from 'react-native-sqlite-storage';
 import type { Database, SqlValue } from '../Database';
+import { createTaskQueue } from './createTaskQueue';
 
-type ErrorCallback = (error: { message: string }) => void;
+// On iOS, `default` is a directory that is excluded from backups.
+const DATABASE_FILE = { name: 'earshot.db', location: 'default' } as const;
+
+type ErrorCallback = (error?: string | { message: string }) => void;
 
 /** The published type declarations omit `sqlBatch` and misstate the callbacks of `executeSql`. */
 interface Connection {
@@ -12,58 +16,78 @@ interface Connection {
     onError: ErrorCallback,
   ): void;
   sqlBatch(statements: [string, SqlValue[]][], onSuccess: () => void, onError: ErrorCallback): void;
+  close(onSuccess: () => void, onError: ErrorCallback): void;
 }
 
-/** The library reports a failed statement as a plain object, not an Error. */
-function createErrorCallback(reject: (error: Error) => void): ErrorCallback {
-  return ({ message }) => reject(new Error(message));
+/** The library reports a failure as a string or a plain object, not as an Error. */
+function callLibrary<Result = void>(
+  call: (onSuccess: (result: Result) => void, onError: ErrorCallback) => void,
+): Promise<Result> {
+  return new Promise((resolve, reject) =>
+    call(resolve, error => reject(new Error(typeof error === 'object' ? error.message : error))),
+  );
 }
 
 function openConnection(): Promise<Connection> {
-  return new Promise((resolve, reject) => {
-    // On iOS, `default` is a directory that is excluded from backups.
+  return callLibrary((onSuccess, onError) => {
     const connection: unknown = SQLite.openDatabase(
-      { name: 'earshot.db', location: 'default' },
-      () => resolve(connection as Connection),
-      createErrorCallback(reject),
+      { ...DATABASE_FILE },
+      () => onSuccess(connection as Connection),
+      onError,
     );
   });
 }
 
-/** The library runs `executeSql` and `sqlBatch` calls from one queue, so they never interleave. */
 export function createDatabase(): Database {
-  let connectionPromise: Promise<Connection> | undefined;
+  // The library refuses to close during a transaction, so `recreate` must wait for earlier calls.
+  const enqueueTask = createTaskQueue();
+  let connection: Connection | undefined;
 
-  function getConnection(): Promise<Connection> {
-    connectionPromise ??= openConnection().catch((error: unknown) => {
-      connectionPromise = undefined;
-      throw error;
+  function enqueueCall<Result>(
+    call: (
+      connection: Connection,
+      onSuccess: (result: Result) => void,
+      onError: ErrorCallback,
+    ) => void,
+  ): Promise<Result> {
+    return enqueueTask(async () => {
+      const openedConnection = (connection ??= await openConnection());
+      return callLibrary<Result>((onSuccess, onError) =>
+        call(openedConnection, onSuccess, onError),
+      );
     });
-    return connectionPromise;
   }
 
   return {
     async executeQuery<Row>(sql: string, params: (string | number)[] = []) {
-      const connection = await getConnection();
-      return new Promise<Row[]>((resolve, reject) =>
-        connection.executeSql(
-          sql,
-          params,
-          result => resolve(result.rows.raw() as Row[]),
-          createErrorCallback(reject),
-        ),
+      const { rows } = await enqueueCall<ResultSet>((connection, onSuccess, onError) =>
+        connection.executeSql(sql, params, onSuccess, onError),
       );
+      return rows.raw() as Row[];
     },
 
-    async executeBatch(statements) {
-      const connection = await getConnection();
-      return new Promise((resolve, reject) =>
+    executeBatch: statements =>
+      enqueueCall<void>((connection, onSuccess, onError) =>
         connection.sqlBatch(
           statements.map(({ sql, params = [] }) => [sql, params]),
-          resolve,
-          createErrorCallback(reject),
+          onSuccess,
+          onError,
         ),
-      );
-    },
+      ),
+
+    recreate: () =>
+      enqueueTask(async () => {
+        // Opening creates a missing file, whose deletion would fail. A corrupt file may not open.
+        const oldConnection = connection ?? (await openConnection().catch(() => undefined));
+        connection = undefined;
+        // On iOS, `deleteDatabase` does not close the connection.
+        if (oldConnection) {
+          await callLibrary((onSuccess, onError) => oldConnection.close(onSuccess, onError));
+        }
+        await callLibrary((onSuccess, onError) =>
+          SQLite.deleteDatabase(DATABASE_FILE, onSuccess, onError),
+        );
+        connection = await openConnection();
+      }),
   };
 }

@@ -1,4 +1,4 @@
-import { API_URL } from '@env';
+import { API_URL, PRIVACY_POLICY_URL } from '@env';
 import { createContentHost } from '../../api/createContentHost';
 import { createHttpClient } from '../../api/createHttpClient';
 import { createPlaceService } from '../../api/createPlaceService';
@@ -10,13 +10,13 @@ import { createDeepLinkSource } from './createDeepLinkSource';
 import { createHaptics } from './createHaptics';
 import { createKeyValueStorage } from './createKeyValueStorage';
 import { createLocationProvider } from './createLocationProvider';
+import { createSharing } from './createSharing';
 import { createSpeaker } from './createSpeaker';
 import { createWidgetStore } from './createWidgetStore';
 import { resolveApiUrl } from './resolveApiUrl';
 
 export function createDeviceServices(): Services {
   const httpClient = createHttpClient(resolveApiUrl(API_URL, __DEV__));
-  const storage = createKeyValueStorage();
   return {
     accessFlagStore: createAccessFlagStore(),
     connectivity: createConnectivity(),
@@ -24,10 +24,12 @@ export function createDeviceServices(): Services {
     database: createDatabase(),
     deepLinkSource: createDeepLinkSource(),
     haptics: createHaptics(),
-    locationProvider: createLocationProvider(storage),
+    locationProvider: createLocationProvider(),
     placeService: createPlaceService(httpClient),
+    privacyPolicyUrl: PRIVACY_POLICY_URL,
+    sharing: createSharing(),
     speaker: createSpeaker(),
-    storage,
+    storage: createKeyValueStorage(),
     widgetStore: createWidgetStore(),
   };
 }

@@ -1,19 +1,25 @@
 import Geolocation from '@react-native-community/geolocation';
 import { Linking, PermissionsAndroid, Platform } from 'react-native';
-import type { KeyValueStorage } from '../KeyValueStorage';
 import type { LocationPermission, LocationProvider, PositionResult } from '../LocationProvider';
+import { coalesceCalls } from './coalesceCalls';
 import { readPosition } from './readPosition';
 import NativeEarshot from './specs/NativeEarshot';
+import { watchPosition } from './watchPosition';
 
-const REFUSAL_KEY = 'earshot.locationRefused';
-
-async function getSystemPermission(): Promise<LocationPermission> {
-  const permission = await NativeEarshot.getLocationPermission();
-  return permission === 'granted' || permission === 'denied' ? permission : 'undetermined';
+function promptOnIos(): Promise<LocationPermission> {
+  return new Promise(resolve =>
+    Geolocation.requestAuthorization(
+      () => resolve('granted'),
+      () => resolve('denied'),
+    ),
+  );
 }
 
-export function createLocationProvider(storage: KeyValueStorage): LocationProvider {
+export function createLocationProvider(): LocationProvider {
   const isAndroid = Platform.OS === 'android';
+  // Android reveals this only in a request's result. It is not persisted, because the app cannot
+  // detect that the user has selected "Ask every time" since.
+  let isPromptBlocked = false;
 
   Geolocation.setRNConfiguration({
     skipPermissionRequests: true,
@@ -23,57 +29,48 @@ export function createLocationProvider(storage: KeyValueStorage): LocationProvid
     locationProvider: 'android',
   });
 
-  /** Android does not distinguish a refusal from a permission that was never requested. */
-  async function getAndroidPermission(): Promise<LocationPermission> {
-    const isGranted = (await getSystemPermission()) === 'granted';
-    const wasRefused = (await storage.getItem(REFUSAL_KEY)) === 'true';
-    if (!isGranted) return wasRefused ? 'denied' : 'undetermined';
-    // A grant can expire ("Only this time"), and the app must then be able to prompt again.
-    if (wasRefused) await storage.setItem(REFUSAL_KEY, 'false');
-    return 'granted';
+  async function getPermission(): Promise<LocationPermission> {
+    const permission = await NativeEarshot.getLocationPermission();
+    if (permission === 'granted') return 'granted';
+    return permission === 'denied' || isPromptBlocked ? 'denied' : 'undetermined';
   }
 
-  async function promptOnAndroid(): Promise<LocationPermission> {
+  async function requestAndroidPermission(): Promise<LocationPermission> {
+    // Requesting both under an approximate grant would prompt for a precise one.
+    if ((await getPermission()) === 'granted') return 'granted';
     const results = await PermissionsAndroid.requestMultiple([
       'android.permission.ACCESS_FINE_LOCATION',
       'android.permission.ACCESS_COARSE_LOCATION',
     ]);
-    if (Object.values(results).includes('granted')) return 'granted';
-    await storage.setItem(REFUSAL_KEY, 'true');
-    return 'denied';
+    // A precise grant includes the coarse permission.
+    const result = results['android.permission.ACCESS_COARSE_LOCATION'];
+    isPromptBlocked = result === 'never_ask_again';
+    if (result === 'granted') return 'granted';
+    return isPromptBlocked ? 'denied' : 'undetermined';
   }
 
-  function promptOnIos(): Promise<LocationPermission> {
-    return new Promise(resolve =>
-      Geolocation.requestAuthorization(
-        () => resolve('granted'),
-        () => resolve('denied'),
-      ),
-    );
+  async function requestIosPermission(): Promise<LocationPermission> {
+    // `requestAuthorization` never calls back once the status is settled.
+    const permission = await getPermission();
+    return permission === 'undetermined' ? promptOnIos() : permission;
   }
 
-  let pendingRead: Promise<PositionResult> | undefined;
+  const getPosition = coalesceCalls(readPosition);
 
-  /** Concurrent callers share one read, since the library's ids of overlapping watches collide. */
-  function getPosition(): Promise<PositionResult> {
-    pendingRead ??= readPosition().finally(() => {
-      pendingRead = undefined;
-    });
-    return pendingRead;
+  /** Without a grant, Android reports that location is off, and iOS may report nothing. */
+  async function getPermittedPosition(): Promise<PositionResult> {
+    return (await getPermission()) === 'granted' ? getPosition() : { status: 'denied' };
   }
-
-  const getPermission = isAndroid ? getAndroidPermission : getSystemPermission;
 
   return {
     getPermission,
-    async requestPermission() {
-      // On iOS, `requestAuthorization` never calls back once the status is settled.
-      const permission = await getPermission();
-      if (permission !== 'undetermined') return permission;
-      return isAndroid ? promptOnAndroid() : promptOnIos();
-    },
+    requestPermission: coalesceCalls(isAndroid ? requestAndroidPermission : requestIosPermission),
     getPosition,
-    openPermissionSettings: () => Linking.openSettings(),
+    watchPosition: listener => watchPosition(getPermittedPosition, listener),
+    openPermissionSettings() {
+      isPromptBlocked = false;
+      return Linking.openSettings();
+    },
     openLocationSettings: () =>
       isAndroid
         ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')

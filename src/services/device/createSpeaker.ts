@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 import Tts from 'react-native-tts';
 import type { Speaker, Utterance } from '../Speaker';
+import { createTaskQueue } from './createTaskQueue';
 import { filterVoicesByLanguage, selectVoice } from './selectVoice';
 import { trackUtterance, type UtteranceTracker } from './trackUtterance';
 
@@ -9,6 +10,7 @@ const IOS_NORMAL_RATE = 0.5;
 
 /** Resolves with no `voiceId` when the engine accepted `locale` without listing a voice for it. */
 async function resolveVoice(locale: string): Promise<{ voiceId?: string }> {
+  // On Android, the patched method also binds to an engine that was installed or selected since.
   await Tts.getInitStatus();
   const voices = await Tts.voices();
   const voice = selectVoice(voices, locale);
@@ -38,15 +40,9 @@ async function startUtterance({ audioText, locale, rate }: Utterance, tracker: U
 }
 
 export function createSpeaker(): Speaker {
-  let queueTail: Promise<unknown> = Promise.resolve();
+  // The voice and rate are engine-wide state, so tasks that touch the engine run one at a time.
+  const enqueueTask = createTaskQueue();
   let currentTracker: UtteranceTracker | undefined;
-
-  /** The voice and rate are engine-wide state, so tasks that touch the engine run one at a time. */
-  function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = queueTail.then(task);
-    queueTail = result.catch(() => undefined);
-    return result;
-  }
 
   async function stop(): Promise<void> {
     currentTracker?.stop();

@@ -1,4 +1,5 @@
 /** react-native-dotenv inlines these values from .env at bundle time. */
 declare module '@env' {
   export const API_URL: string | undefined;
+  export const PRIVACY_POLICY_URL: string | undefined;
 }

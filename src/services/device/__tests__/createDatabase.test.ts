@@ -1,69 +1,43 @@
-import { readFileSync } from 'node:fs';
 import { NativeModules } from 'react-native';
 import SQLite from 'react-native-sqlite-storage';
 import initSqlJs from 'sql.js';
+import { createNativeSqlite } from '../../../../test/fakes/createNativeSqlite';
+import { isCorruptionError } from '../../Database';
 import { createDatabase } from '../createDatabase';
 
-// The library's JavaScript runs unchanged, above a mock of its native module that uses sql.js.
+// The library's JavaScript runs unchanged, above a fake of its native module.
 jest.mock('react-native-sqlite-storage', () => {
   // The library captures setImmediate when it loads.
   jest.useRealTimers();
   return jest.requireActual('react-native-sqlite-storage');
 });
 
-const STATEMENT_ERROR_FORMATS = {
-  ios: message => ({ code: 1, message }),
-  android: message => ({ message }),
-};
-
-/** Each native loop's source file, and the end of its error branch. */
-const NATIVE_LOOPS = {
-  ios: ['ios/SQLite.m', /forKey:@"error"\];[^}]*\bbreak;/],
-  android: ['android/src/main/java/org/pgsqlite/SQLitePlugin.java', /"result", er\);[^}]*\bbreak;/],
-};
-
-function doesNativeLoopStopOnError(platform) {
-  const [sourcePath, pattern] = NATIVE_LOOPS[platform];
-  const filePath = require.resolve(`react-native-sqlite-storage/platforms/${sourcePath}`);
-  return pattern.test(readFileSync(filePath, 'utf8'));
-}
+const PAGE_SIZE = 4096;
 
 const createTable = { sql: 'CREATE TABLE words (text TEXT PRIMARY KEY)' };
 const createInsert = text => ({ sql: 'INSERT INTO words VALUES (?)', params: [text] });
+
+async function createCorruptFile(zeroedPageIndex) {
+  const engine = new (await initSqlJs()).Database();
+  engine.run(
+    `PRAGMA page_size = ${PAGE_SIZE}; ${createTable.sql}; INSERT INTO words VALUES ('oui')`,
+  );
+  return engine.export().fill(0, zeroedPageIndex * PAGE_SIZE, (zeroedPageIndex + 1) * PAGE_SIZE);
+}
+
+const LIST_TABLES = 'SELECT name FROM sqlite_master';
 
 describe.each(['ios', 'android'])('on %s', platform => {
   let database;
   let nativeSqlite;
 
-  beforeEach(async () => {
-    const engine = new (await initSqlJs()).Database();
-    function executeStatement({ sql, params }) {
-      try {
-        const rows = [];
-        engine.each(sql, params, row => rows.push(row));
-        return { type: 'success', result: { rows } };
-      } catch (error) {
-        return { type: 'error', result: STATEMENT_ERROR_FORMATS[platform](error.message) };
-      }
-    }
-    function executeStatements(statements) {
-      const results = [];
-      for (const statement of statements) {
-        results.push(executeStatement(statement));
-        if (results.at(-1).type === 'error' && doesNativeLoopStopOnError(platform)) break;
-      }
-      return results;
-    }
-    nativeSqlite = {
-      open: jest.fn((_options, onSuccess) => setTimeout(onSuccess)),
-      backgroundExecuteSqlBatch: jest.fn(({ executes }, onSuccess) =>
-        setTimeout(() => onSuccess(executeStatements(executes))),
-      ),
-      close: jest.fn((_options, onSuccess) => onSuccess()),
-    };
+  async function setUpDatabase(fileContent) {
+    nativeSqlite = await createNativeSqlite(platform, fileContent);
     NativeModules.SQLite = nativeSqlite;
     database = createDatabase();
-  });
+  }
+
+  beforeEach(() => setUpDatabase());
 
   // The library caches open connections by name.
   afterEach(() => SQLite.openDatabase({ name: 'earshot.db' }).close());
@@ -136,11 +110,58 @@ describe.each(['ios', 'android'])('on %s', platform => {
     expect(await database.executeQuery('SELECT 1 AS one')).toEqual([{ one: 1 }]);
   });
 
-  test('a failed open rejects, and the next call opens again', async () => {
+  test('the call after a failed open opens again', async () => {
     nativeSqlite.open.mockImplementationOnce((_options, _onSuccess, onError) =>
-      setTimeout(onError),
+      setTimeout(() => onError('disk I/O error')),
     );
-    await expect(database.executeQuery('SELECT 1')).rejects.toThrow('Could not open database');
+    await expect(database.executeQuery('SELECT 1')).rejects.toThrow('disk I/O error');
     expect(await database.executeQuery('SELECT 1 AS one')).toEqual([{ one: 1 }]);
+  });
+
+  test('a missing table is not a corruption error', async () => {
+    expect(await database.executeQuery('SELECT * FROM words').catch(isCorruptionError)).toBe(false);
+  });
+
+  describe.each([
+    ['header', 0],
+    ['table page', 1],
+  ])('with a zeroed %s', (_name, pageIndex) => {
+    beforeEach(async () => setUpDatabase(await createCorruptFile(pageIndex)));
+
+    test('a query rejects with a corruption error', async () => {
+      const query = database.executeQuery('SELECT * FROM words NOT INDEXED');
+      expect(await query.catch(isCorruptionError)).toBe(true);
+    });
+
+    test('a batch rejects with a corruption error', async () => {
+      expect(await database.executeBatch([createInsert('non')]).catch(isCorruptionError)).toBe(
+        true,
+      );
+    });
+
+    test('recreate leaves an empty database', async () => {
+      await database.recreate();
+      expect(await database.executeQuery(LIST_TABLES)).toEqual([]);
+    });
+  });
+
+  test('recreate runs after earlier calls and before later ones', async () => {
+    const [, , tables] = await Promise.all([
+      database.executeBatch([createTable]),
+      database.recreate(),
+      database.executeQuery(LIST_TABLES),
+    ]);
+    expect(tables).toEqual([]);
+  });
+
+  test('recreate succeeds when no file exists', async () => {
+    await expect(database.recreate()).resolves.toBeUndefined();
+  });
+
+  test('recreate rejects with the cause of a failed deletion', async () => {
+    nativeSqlite.delete.mockImplementationOnce((_options, _onSuccess, onError) =>
+      onError("couldn't delete database"),
+    );
+    await expect(database.recreate()).rejects.toThrow("couldn't delete database");
   });
 });
