@@ -1,7 +1,8 @@
+import { checkCoverage } from '../content/checks/check-coverage.js';
 import { checkSource } from '../content/checks/check-source.js';
 import { checkSpelling } from '../content/checks/check-spelling.js';
 import { ContentError } from '../content/content-error.js';
-import { listPhrases } from '../content/source/list-source-items.js';
+import { listPhrases } from '../content/source/list-phrases.js';
 import { loadLanguageSource } from '../content/source/load-source.js';
 import type { LanguageCode } from '../domain/pack.schema.js';
 import { parseLanguageCodes } from './parse-language-codes.js';
@@ -14,7 +15,11 @@ async function checkLanguage(code: LanguageCode): Promise<void> {
     `${source.language.name} (${code}): ${source.scenarios.length} scenarios, ${source.cities.length} cities, ` +
       `${venueCount} venues, ${listPhrases(source).length} phrases`,
   );
-  const problems = [...checkSource(source), ...(await checkSpelling(source))];
+  const problems = [
+    ...checkSource(source),
+    ...checkCoverage(source),
+    ...(await checkSpelling(source)),
+  ];
   if (problems.length > 0) throw new ContentError(problems);
 }
 

@@ -3,7 +3,8 @@ import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import kuromoji from 'kuromoji';
 import { toRomaji } from 'wanakana';
-import { listLines } from '../content/source/list-source-items.js';
+import { removePlaceholders } from '../content/placeholders.js';
+import { listSpokenLines } from '../content/source/list-lines.js';
 import { loadLanguageSource } from '../content/source/load-source.js';
 import { runCommand } from './run-command.js';
 
@@ -29,12 +30,14 @@ await runCommand(async () => {
   const tokenizer = await promisify(builder.build.bind(builder))();
   const fileFilters = process.argv.slice(2);
 
-  for (const { file, key, line } of listLines(loadLanguageSource('ja'))) {
+  for (const { file, key, line } of listSpokenLines(loadLanguageSource('ja'))) {
     if (fileFilters.length > 0 && !fileFilters.some(filter => file.includes(filter))) continue;
-    const spokenText = line.audioText ?? line.target;
+    const spokenText = removePlaceholders(line.audioText ?? line.target);
     const kana = tokenizer.tokenize(spokenText).map(t => t.pronunciation ?? t.surface_form);
     const reading = toRomaji(kana.join(''));
-    if (normalizeRomaji(reading) !== normalizeRomaji(line.pronunciation ?? '')) {
+    if (
+      normalizeRomaji(reading) !== normalizeRomaji(removePlaceholders(line.pronunciation ?? ''))
+    ) {
       console.log([`${file} ${key}`, spokenText, line.pronunciation, reading].join(' | '));
     }
   }

@@ -220,7 +220,7 @@ venues:
             meaning: Better not. It’s a tomb.
   old-town-hall:
     name: Stará radnice
-    kind: Town hall
+    kind: Town Hall
     scenario: museum
     position: [49.1931, 16.6087]
     matchRadiusM: 40
@@ -394,7 +394,7 @@ venues:
             meaning: These are exhibits.
   vida:
     name: VIDA! science centrum
-    kind: Science centre
+    kind: Science Centre
     scenario: museum
     position: [49.1864, 16.5840]
     matchRadiusM: 100

@@ -407,7 +407,7 @@ venues:
             meaning: Yes, ever since they opened.
   imperial-baths:
     name: Císařské lázně
-    kind: Historic baths
+    kind: Historic Baths
     scenario: museum
     position: [50.2190, 12.8812]
     matchRadiusM: 55

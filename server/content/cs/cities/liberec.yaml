@@ -5,7 +5,7 @@ radiusKm: 12
 venues:
   jested:
     name: Ještěd
-    kind: Tower hotel
+    kind: Tower Hotel
     scenario: hotel
     position: [50.7326, 14.9847]
     matchRadiusM: 120
@@ -45,7 +45,7 @@ venues:
             meaning: Walk round the hotel. It’s small.
   town-hall:
     name: Liberecká radnice
-    kind: Town hall
+    kind: Town Hall
     scenario: museum
     position: [50.7700, 15.0585]
     matchRadiusM: 55
@@ -165,7 +165,7 @@ venues:
             meaning: Yes, the route passes them.
   iqlandia:
     name: iQLANDIA
-    kind: Science centre
+    kind: Science Centre
     scenario: museum
     position: [50.7605, 15.0530]
     matchRadiusM: 70
@@ -283,7 +283,7 @@ venues:
             meaning: Yes, and we have a book on them.
   babylon:
     name: Centrum Babylon
-    kind: Water park
+    kind: Water Park
     scenario: spa
     position: [50.7595, 15.0520]
     matchRadiusM: 90

@@ -211,7 +211,7 @@ venues:
             meaning: Yes, but there’s a group in there now.
   boheminium:
     name: Park Boheminium
-    kind: Miniature park
+    kind: Miniature Park
     scenario: museum
     position: [49.9711, 12.7207]
     matchRadiusM: 180

@@ -45,7 +45,7 @@ venues:
             meaning: From those fields onwards.
   holy-hill:
     name: Svatý kopeček
-    kind: Pilgrimage hill
+    kind: Pilgrimage Hill
     scenario: museum
     position: [48.8068, 16.6475]
     matchRadiusM: 300

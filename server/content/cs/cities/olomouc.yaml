@@ -45,7 +45,7 @@ venues:
             meaning: That’s the Arion Fountain, over there.
   town-hall:
     name: Olomoucká radnice
-    kind: Town hall
+    kind: Town Hall
     scenario: museum
     position: [49.5938, 17.2514]
     matchRadiusM: 40

@@ -45,7 +45,7 @@ venues:
             meaning: In the late nineties.
   world-of-technology:
     name: Velký svět techniky
-    kind: Science centre
+    kind: Science Centre
     scenario: museum
     position: [49.8196, 18.2825]
     matchRadiusM: 80
@@ -285,7 +285,7 @@ venues:
             meaning: Not until May.
   stodolni:
     name: Stodolní ulice
-    kind: Bar street
+    kind: Bar Street
     scenario: bar
     position: [49.8355, 18.2835]
     matchRadiusM: 180

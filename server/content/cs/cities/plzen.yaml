@@ -251,7 +251,7 @@ venues:
             meaning: When it’s warmer.
   techmania:
     name: Techmania Science Center
-    kind: Science centre
+    kind: Science Centre
     scenario: museum
     position: [49.7405, 13.3620]
     matchRadiusM: 130

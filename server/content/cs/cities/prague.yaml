@@ -96,7 +96,7 @@ venues:
   golden-lane:
     name: Golden Lane
     localName: Zlatá ulička
-    kind: Historic street
+    kind: Historic Street
     scenario: museum
     position: [50.0921, 14.4041]
     note: These tiny houses are built into the castle wall, and entry by day is on the castle ticket. Let people out of each low doorway before you go in.
@@ -177,7 +177,7 @@ venues:
   old-town-hall:
     name: Old Town Hall
     localName: Staroměstská radnice
-    kind: Town hall
+    kind: Town Hall
     scenario: museum
     position: [50.0870, 14.4207]
     note: The astronomical clock, the “orloj”, performs on the hour; come a few minutes early and keep your bag closed in the crowd. Tickets are sold inside. Ask for “věž” to go up the tower, and say if you need the lift.
@@ -455,7 +455,7 @@ venues:
             meaning: From that rock over there.
   municipal-house:
     name: Obecní dům
-    kind: Concert hall
+    kind: Concert Hall
     scenario: museum
     position: [50.0877, 14.4281]
     note: Prague’s great Art Nouveau building holds a concert hall, a café and ceremonial rooms seen on a tour. Concertgoers dress smartly and leave coats in the cloakroom.
@@ -1730,7 +1730,7 @@ venues:
             meaning: A table booking is enough.
   rudolfinum:
     name: Rudolfinum
-    kind: Concert hall
+    kind: Concert Hall
     scenario: museum
     position: [50.0899, 14.4155]
     note: The Czech Philharmonic’s home faces the square, while the gallery has its own door on the river side. Dress smartly for a concert and leave your coat at the “šatna”. Latecomers wait for a break in the music, and applause waits for the last movement.
@@ -1937,7 +1937,7 @@ venues:
             meaning: Yes, by Jaroslav Róna.
   letna-beer-garden:
     name: Letenský zámeček
-    kind: Beer garden
+    kind: Beer Garden
     scenario: beer_hall
     position: [50.0960, 14.4255]
     matchRadiusM: 100

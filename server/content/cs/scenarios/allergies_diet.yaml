@@ -42,7 +42,7 @@ sections:
       responses:
         - target: Tohle jídlo je úplně bez lepku.
           meaning: This dish is completely gluten-free.
-          suitability: suitable
+          suitability: unknown
         - target: Obsahuje lepek, to nejezte.
           meaning: It contains gluten. Don’t eat it.
           suitability: unsuitable
@@ -56,7 +56,7 @@ sections:
       responses:
         - target: Připravíme to odděleně, bez stop lepku.
           meaning: We’ll prepare it separately, with no trace of gluten.
-          suitability: suitable
+          suitability: unknown
         - target: Odděleně to neumíme, mouka je všude.
           meaning: We can’t keep it separate. Flour is everywhere.
           suitability: unsuitable
@@ -70,7 +70,7 @@ sections:
       responses:
         - target: Nic z toho, omáčka je bez lepku.
           meaning: None of those. The sauce is gluten-free.
-          suitability: suitable
+          suitability: unknown
         - target: Je zahuštěná pšeničnou moukou.
           meaning: It’s thickened with wheat flour.
           suitability: unsuitable
@@ -85,7 +85,7 @@ sections:
       responses:
         - target: Žádné arašídy v tom nejsou.
           meaning: There are no peanuts in it.
-          suitability: suitable
+          suitability: unknown
         - target: Arašídy v tom jsou, to nejezte.
           meaning: It has peanuts. Don’t eat it.
           suitability: unsuitable
@@ -99,7 +99,7 @@ sections:
       responses:
         - target: Arašídy ani olej z nich vůbec nepoužíváme.
           meaning: We use no peanuts or peanut oil at all.
-          suitability: suitable
+          suitability: unknown
         - target: Pracujeme s arašídy na stejném místě.
           meaning: We handle peanuts in the same place.
           suitability: unsuitable
@@ -113,7 +113,7 @@ sections:
       responses:
         - target: Je to úplně bez ořechů.
           meaning: It’s completely free of nuts.
-          suitability: suitable
+          suitability: unknown
         - target: Jsou v tom ořechy, to si nedávejte.
           meaning: It has nuts. Don’t have it.
           suitability: unsuitable
@@ -127,7 +127,7 @@ sections:
       responses:
         - target: Nejsou v tom ani stopy ořechů.
           meaning: There isn’t even a trace of nuts.
-          suitability: suitable
+          suitability: unknown
         - target: V těstě jsou mleté ořechy.
           meaning: There are ground nuts in the pastry.
           suitability: unsuitable
@@ -142,7 +142,7 @@ sections:
       responses:
         - target: Nic mléčného v tom není.
           meaning: There’s no dairy in it.
-          suitability: suitable
+          suitability: unknown
         - target: Je v tom smetana, to nemůžete.
           meaning: It has cream. You can’t have it.
           suitability: unsuitable
@@ -156,7 +156,7 @@ sections:
       responses:
         - target: Příloha je úplně bez mléka a másla.
           meaning: The side dish has no milk or butter at all.
-          suitability: suitable
+          suitability: unknown
         - target: V knedlíku je mléko.
           meaning: There’s milk in the dumplings.
           suitability: unsuitable
@@ -170,7 +170,7 @@ sections:
       responses:
         - target: Je to úplně bez vajec.
           meaning: It’s completely egg-free.
-          suitability: suitable
+          suitability: unknown
         - target: Vejce v tom je, vyberte si něco jiného.
           meaning: It has egg. Choose something else.
           suitability: unsuitable
@@ -184,7 +184,7 @@ sections:
       responses:
         - target: Vejce není v ničem z toho.
           meaning: There’s no egg in any of those.
-          suitability: suitable
+          suitability: unknown
         - target: Do těsta i do trojobalu vejce dáváme.
           meaning: We put egg in both the dough and the coating.
           suitability: unsuitable
@@ -199,7 +199,7 @@ sections:
       responses:
         - target: Žádná ryba v tom není.
           meaning: There’s no fish in it.
-          suitability: suitable
+          suitability: unknown
         - target: Je v tom ryba, to nejezte.
           meaning: It has fish. Don’t eat it.
           suitability: unsuitable
@@ -213,7 +213,7 @@ sections:
       responses:
         - target: Je to bez ančoviček a s rybou to nepřijde do styku.
           meaning: It has no anchovies and never touches fish.
-          suitability: suitable
+          suitability: unknown
         - target: Smaží se to ve stejném oleji jako ryby.
           meaning: It’s fried in the same oil as fish.
           suitability: unsuitable
@@ -227,7 +227,7 @@ sections:
       responses:
         - target: Korýši ani měkkýši v tom nejsou.
           meaning: It has no crustaceans or molluscs.
-          suitability: suitable
+          suitability: unknown
         - target: Jsou v tom krevety, to nemůžete.
           meaning: It has prawns. You can’t have it.
           suitability: unsuitable
@@ -241,7 +241,7 @@ sections:
       responses:
         - target: Nic z mořských plodů v kuchyni nemáme.
           meaning: We have no seafood products in the kitchen.
-          suitability: suitable
+          suitability: unknown
         - target: Dělá se to na stejné pánvi jako krevety.
           meaning: It’s cooked in the same pan as prawns.
           suitability: unsuitable
@@ -256,7 +256,7 @@ sections:
       responses:
         - target: Je to úplně bez sezamu.
           meaning: It’s completely sesame-free.
-          suitability: suitable
+          suitability: unknown
         - target: Sezam v tom je, to nejezte.
           meaning: It has sesame. Don’t eat it.
           suitability: unsuitable
@@ -270,7 +270,7 @@ sections:
       responses:
         - target: Pečivo i strouhanka jsou bez sezamu.
           meaning: Both bread and breadcrumbs are sesame-free.
-          suitability: suitable
+          suitability: unknown
         - target: V pečivu sezam je.
           meaning: There is sesame in the bread.
           suitability: unsuitable
@@ -284,7 +284,7 @@ sections:
       responses:
         - target: Žádná sója v tom není.
           meaning: There’s no soya in it.
-          suitability: suitable
+          suitability: unknown
         - target: Je v tom sójová omáčka.
           meaning: It has soy sauce in it.
           suitability: unsuitable
@@ -298,7 +298,7 @@ sections:
       responses:
         - target: Podle obalu je obojí bez sóji.
           meaning: According to the packets, both are soya-free.
-          suitability: suitable
+          suitability: unknown
         - target: Uzenina sóju obsahuje.
           meaning: The sausage contains soya.
           suitability: unsuitable
@@ -313,7 +313,7 @@ sections:
       responses:
         - target: Je čistě vegetariánské.
           meaning: It’s fully vegetarian.
-          suitability: suitable
+          suitability: unknown
         - target: Vegetariánské není, je v něm slanina.
           meaning: It isn’t vegetarian. It has bacon.
           suitability: unsuitable
@@ -327,7 +327,7 @@ sections:
       responses:
         - target: Není v tom sádlo, špek ani masový vývar.
           meaning: It has no lard, bacon fat or meat stock.
-          suitability: suitable
+          suitability: unknown
         - target: Děláme to na sádle.
           meaning: We cook it in lard.
           suitability: unsuitable
@@ -341,7 +341,7 @@ sections:
       responses:
         - target: Je čistě rostlinné.
           meaning: It’s entirely plant-based.
-          suitability: suitable
+          suitability: unknown
         - target: Veganské není, je v něm máslo.
           meaning: It isn’t vegan. It has butter.
           suitability: unsuitable
@@ -355,7 +355,7 @@ sections:
       responses:
         - target: Uděláme to celé vegansky.
           meaning: We’ll make the whole dish vegan.
-          suitability: suitable
+          suitability: unknown
         - target: Vegansky to nejde, už je to hotové.
           meaning: It can’t be made vegan. It’s already cooked.
           suitability: unsuitable
@@ -370,7 +370,7 @@ sections:
       responses:
         - target: Je halal, na maso máme certifikát.
           meaning: It’s halal. We have a certificate for the meat.
-          suitability: suitable
+          suitability: unknown
         - target: Naše maso halal není.
           meaning: Our meat isn’t halal.
           suitability: unsuitable
@@ -384,7 +384,7 @@ sections:
       responses:
         - target: Je to bez vepřového i bez alkoholu.
           meaning: It has no pork and no alcohol.
-          suitability: suitable
+          suitability: unknown
         - target: Je v tom sádlo a pivo.
           meaning: It has lard and beer in it.
           suitability: unsuitable
@@ -398,7 +398,7 @@ sections:
       responses:
         - target: Je košer, tady je certifikát.
           meaning: It’s kosher. Here’s the certificate.
-          suitability: suitable
+          suitability: unknown
         - target: Naše kuchyně košer není.
           meaning: Our kitchen isn’t kosher.
           suitability: unsuitable
@@ -412,7 +412,7 @@ sections:
       responses:
         - target: Tohle je v uzavřeném obalu a má označení košer.
           meaning: This is sealed and marked kosher.
-          suitability: suitable
+          suitability: unknown
         - target: Nic košer tu nemáme.
           meaning: We have nothing kosher here.
           suitability: unsuitable

@@ -261,7 +261,7 @@ sections:
       responses:
         - target: Tohle je bez lepku a zatavené.
           meaning: This is gluten-free and sealed.
-          suitability: suitable
+          suitability: unknown
         - target: Všechno tu obsahuje lepek.
           meaning: Everything here contains gluten.
           suitability: unsuitable

@@ -9,7 +9,7 @@ sections:
       responses:
         - target: Das Gericht ist glutenfrei.
           meaning: The dish is gluten-free.
-          suitability: suitable
+          suitability: unknown
         - target: Da ist Gluten drin, das geht nicht.
           meaning: It contains gluten; you can’t have it.
           suitability: unsuitable
@@ -23,7 +23,7 @@ sections:
       responses:
         - target: Wir kochen es getrennt, mit sauberem Geschirr.
           meaning: We cook it separately, with clean utensils.
-          suitability: suitable
+          suitability: unknown
         - target: Das können wir in unserer Küche nicht trennen.
           meaning: We can’t keep it separate in our kitchen.
           suitability: unsuitable
@@ -37,7 +37,7 @@ sections:
       responses:
         - target: Die sind glutenfrei und haben eine eigene Fritteuse.
           meaning: They’re gluten-free and have their own fryer.
-          suitability: suitable
+          suitability: unknown
         - target: Alles kommt in dasselbe Öl.
           meaning: Everything goes in the same oil.
           suitability: unsuitable
@@ -51,7 +51,7 @@ sections:
       responses:
         - target: Weder noch, die Soße ist glutenfrei.
           meaning: Neither; the gravy is gluten-free.
-          suitability: suitable
+          suitability: unknown
         - target: Sie ist mit Mehl gebunden.
           meaning: It’s thickened with flour.
           suitability: unsuitable
@@ -66,7 +66,7 @@ sections:
       responses:
         - target: Es ist ohne Erdnüsse, auch ohne Spuren.
           meaning: It has no peanuts, not even traces.
-          suitability: suitable
+          suitability: unknown
         - target: Da sind Erdnüsse drin.
           meaning: It contains peanuts.
           suitability: unsuitable
@@ -80,7 +80,7 @@ sections:
       responses:
         - target: Wir verwenden nichts mit Erdnüssen.
           meaning: We use nothing with peanuts.
-          suitability: suitable
+          suitability: unknown
         - target: Wir braten mit Erdnussöl.
           meaning: We fry in peanut oil.
           suitability: unsuitable
@@ -94,7 +94,7 @@ sections:
       responses:
         - target: Es ist ganz ohne Nüsse, auch ohne Spuren.
           meaning: It has no nuts at all, not even traces.
-          suitability: suitable
+          suitability: unknown
         - target: Da sind Walnüsse drin.
           meaning: It contains walnuts.
           suitability: unsuitable
@@ -108,7 +108,7 @@ sections:
       responses:
         - target: Er ist ohne Nüsse und Mandeln und wird getrennt gebacken.
           meaning: It has no nuts or almonds and is baked separately.
-          suitability: suitable
+          suitability: unknown
         - target: Im Boden sind gemahlene Mandeln.
           meaning: There are ground almonds in the base.
           suitability: unsuitable
@@ -123,7 +123,7 @@ sections:
       responses:
         - target: Es ist ganz ohne Milchprodukte.
           meaning: It’s completely dairy-free.
-          suitability: suitable
+          suitability: unknown
         - target: In der Soße ist Sahne.
           meaning: There’s cream in the sauce.
           suitability: unsuitable
@@ -137,7 +137,7 @@ sections:
       responses:
         - target: Wir nehmen Öl und eine saubere Pfanne.
           meaning: We’ll use oil and a clean pan.
-          suitability: suitable
+          suitability: unknown
         - target: Die Butter ist schon drin.
           meaning: The butter is already in it.
           suitability: unsuitable
@@ -151,7 +151,7 @@ sections:
       responses:
         - target: Das ist ganz ohne Ei.
           meaning: It has no egg at all.
-          suitability: suitable
+          suitability: unknown
         - target: In der Panade ist Ei.
           meaning: There’s egg in the breadcrumb coating.
           suitability: unsuitable
@@ -165,7 +165,7 @@ sections:
       responses:
         - target: Die Salzkartoffeln sind ohne Ei.
           meaning: The boiled potatoes have no egg.
-          suitability: suitable
+          suitability: unknown
         - target: In allen Beilagen ist heute Ei.
           meaning: All today’s sides contain egg.
           suitability: unsuitable
@@ -180,7 +180,7 @@ sections:
       responses:
         - target: Da ist keinerlei Fisch drin.
           meaning: There’s no fish of any kind in it.
-          suitability: suitable
+          suitability: unknown
         - target: Das wird mit Fischfond gekocht.
           meaning: It’s cooked with fish stock.
           suitability: unsuitable
@@ -194,7 +194,7 @@ sections:
       responses:
         - target: Beides ist ohne Sardellen und ohne Fisch.
           meaning: Both are free of anchovies and fish.
-          suitability: suitable
+          suitability: unknown
         - target: Da sind Sardellen drin.
           meaning: They contain anchovies.
           suitability: unsuitable
@@ -208,7 +208,7 @@ sections:
       responses:
         - target: Es ist ganz ohne Meeresfrüchte.
           meaning: It has no shellfish at all.
-          suitability: suitable
+          suitability: unknown
         - target: Da sind Krabben drin.
           meaning: It contains shrimps.
           suitability: unsuitable
@@ -222,7 +222,7 @@ sections:
       responses:
         - target: Es wird völlig getrennt zubereitet.
           meaning: It’s prepared completely separately.
-          suitability: suitable
+          suitability: unknown
         - target: Alles kommt auf denselben Grill.
           meaning: Everything goes on the same grill.
           suitability: unsuitable
@@ -237,7 +237,7 @@ sections:
       responses:
         - target: Da ist überhaupt kein Sesam drin.
           meaning: There’s no sesame in it at all.
-          suitability: suitable
+          suitability: unknown
         - target: In der Soße ist Sesam.
           meaning: There’s sesame in the sauce.
           suitability: unsuitable
@@ -251,7 +251,7 @@ sections:
       responses:
         - target: Es ist ohne Sesam und extra verpackt.
           meaning: It’s sesame-free and packed separately.
-          suitability: suitable
+          suitability: unknown
         - target: Es liegt neben den Sesambrötchen.
           meaning: It’s kept next to the sesame rolls.
           suitability: unsuitable
@@ -265,7 +265,7 @@ sections:
       responses:
         - target: Das ist frei von Soja.
           meaning: It’s free of soya.
-          suitability: suitable
+          suitability: unknown
         - target: In der Marinade ist Sojasoße.
           meaning: There’s soy sauce in the marinade.
           suitability: unsuitable
@@ -279,7 +279,7 @@ sections:
       responses:
         - target: Beides ist ohne Soja.
           meaning: Both are soya-free.
-          suitability: suitable
+          suitability: unknown
         - target: Im Brot ist Sojamehl.
           meaning: There’s soya flour in the bread.
           suitability: unsuitable
@@ -294,7 +294,7 @@ sections:
       responses:
         - target: Das ist komplett vegetarisch.
           meaning: It’s completely vegetarian.
-          suitability: suitable
+          suitability: unknown
         - target: Da ist Schinken drin.
           meaning: It has ham in it.
           suitability: unsuitable
@@ -308,7 +308,7 @@ sections:
       responses:
         - target: Weder noch, er ist vegetarisch.
           meaning: Neither; it’s vegetarian.
-          suitability: suitable
+          suitability: unknown
         - target: Er ist mit Fleischbrühe gemacht.
           meaning: It’s made with meat stock.
           suitability: unsuitable
@@ -322,7 +322,7 @@ sections:
       responses:
         - target: Nur mit Öl, es ist vegetarisch.
           meaning: Only with oil; it’s vegetarian.
-          suitability: suitable
+          suitability: unknown
         - target: Da ist Gänseschmalz drin.
           meaning: It has goose fat in it.
           suitability: unsuitable
@@ -336,7 +336,7 @@ sections:
       responses:
         - target: Das Gericht ist vegan.
           meaning: The dish is vegan.
-          suitability: suitable
+          suitability: unknown
         - target: Es ist nicht vegan, da ist Butter drin.
           meaning: It isn’t vegan; it has butter in it.
           suitability: unsuitable
@@ -350,7 +350,7 @@ sections:
       responses:
         - target: Sie ist vegan, nur Essig und Öl.
           meaning: It’s vegan, just vinegar and oil.
-          suitability: suitable
+          suitability: unknown
         - target: Sie ist mit Joghurt.
           meaning: It’s made with yoghurt.
           suitability: unsuitable
@@ -365,7 +365,7 @@ sections:
       responses:
         - target: Es ist halal, mit Zertifikat.
           meaning: It’s halal, with a certificate.
-          suitability: suitable
+          suitability: unknown
         - target: Unser Fleisch ist nicht halal.
           meaning: Our meat isn’t halal.
           suitability: unsuitable
@@ -379,7 +379,7 @@ sections:
       responses:
         - target: Es ist halal, nichts davon ist drin.
           meaning: It’s halal; none of those is in it.
-          suitability: suitable
+          suitability: unknown
         - target: In der Soße ist Wein.
           meaning: There’s wine in the sauce.
           suitability: unsuitable
@@ -393,7 +393,7 @@ sections:
       responses:
         - target: Es ist koscher, hier ist das Zertifikat.
           meaning: It’s kosher; here’s the certificate.
-          suitability: suitable
+          suitability: unknown
         - target: Unsere Küche ist nicht koscher.
           meaning: Our kitchen isn’t kosher.
           suitability: unsuitable
@@ -407,7 +407,7 @@ sections:
       responses:
         - target: Das hier ist koscher und versiegelt.
           meaning: This is kosher and sealed.
-          suitability: suitable
+          suitability: unknown
         - target: Wir haben nichts Koscheres.
           meaning: We have nothing kosher.
           suitability: unsuitable

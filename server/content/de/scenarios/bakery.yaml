@@ -206,7 +206,7 @@ sections:
       responses:
         - target: Das ist ohne Nüsse und Mandeln und wird getrennt gebacken.
           meaning: It has no nuts or almonds and is baked separately.
-          suitability: suitable
+          suitability: unknown
         - target: Da sind Haselnüsse drin.
           meaning: It contains hazelnuts.
           suitability: unsuitable
@@ -220,7 +220,7 @@ sections:
       responses:
         - target: Ja, die ist rein pflanzlich.
           meaning: Yes, it’s entirely plant-based.
-          suitability: suitable
+          suitability: unknown
         - target: Nein, im Teig ist Schweineschmalz.
           meaning: No, there’s lard in the dough.
           suitability: unsuitable

@@ -207,7 +207,7 @@ sections:
       responses:
         - target: Dieser ist glutenfrei und einzeln verpackt.
           meaning: This one is gluten-free and individually wrapped.
-          suitability: suitable
+          suitability: unknown
         - target: Bei uns kann überall Mehl dran sein.
           meaning: There may be flour on anything here.
           suitability: unsuitable

@@ -149,7 +149,7 @@ sections:
       responses:
         - target: Ja, ganz ohne Fleisch und Fisch.
           meaning: Yes, with no meat or fish at all.
-          suitability: suitable
+          suitability: unknown
         - target: Nein, da ist Speck drin.
           meaning: No, it has bacon in it.
           suitability: unsuitable

@@ -212,7 +212,7 @@ sections:
       responses:
         - target: Ja, das ist vegetarisch.
           meaning: Yes, it’s vegetarian.
-          suitability: suitable
+          suitability: unknown
         - target: Nein, da ist Gelatine drin.
           meaning: No, it contains gelatine.
           suitability: unsuitable

@@ -1121,7 +1121,7 @@ venues:
   kifissos-bus-station:
     name: Kifissos Bus Station
     localName: Σταθμός Υπεραστικών Λεωφορείων Κηφισού
-    kind: Coach Station
+    kind: Bus Station
     scenario: metro_bus
     position: [37.9990, 23.6985]
     matchRadiusM: 220

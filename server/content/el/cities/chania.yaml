@@ -267,7 +267,7 @@ venues:
   bus-station:
     name: Chania Bus Station
     localName: ΚΤΕΛ Χανίων Ρεθύμνου
-    kind: Coach Station
+    kind: Bus Station
     scenario: metro_bus
     position: [35.5120, 24.0168]
     matchRadiusM: 80

@@ -488,7 +488,7 @@ venues:
   bus-station:
     name: Heraklion Central Bus Station
     localName: ΚΤΕΛ Ηρακλείου Λασιθίου
-    kind: Coach Station
+    kind: Bus Station
     scenario: metro_bus
     position: [35.3394, 25.1420]
     matchRadiusM: 140

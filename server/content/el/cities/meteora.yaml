@@ -380,7 +380,7 @@ venues:
   kalambaka-bus:
     name: Kalambaka Bus Station
     localName: ΚΤΕΛ Καλαμπάκας
-    kind: Coach Station
+    kind: Bus Station
     scenario: metro_bus
     position: [39.7055, 21.6250]
     matchRadiusM: 130

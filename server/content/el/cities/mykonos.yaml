@@ -57,7 +57,7 @@ venues:
   windmills:
     name: Windmills of Mykonos
     localName: Κάτω Μύλοι
-    kind: Windmills
+    kind: Windmill
     scenario: museum
     position: [37.4442, 25.3259]
     matchRadiusM: 90

@@ -12,7 +12,7 @@ sections:
       responses:
         - target: Δεν έχει καθόλου γλουτένη.
           meaning: It has no gluten at all.
-          suitability: suitable
+          suitability: unknown
         - target: Έχει αλεύρι, μην το φάτε.
           meaning: It contains flour. Don’t eat it.
           suitability: unsuitable
@@ -26,7 +26,7 @@ sections:
       responses:
         - target: Το ετοιμάζουμε χωριστά, με καθαρά σκεύη.
           meaning: We prepare it separately, with clean utensils.
-          suitability: suitable
+          suitability: unknown
         - target: Ψήνεται στην ίδια σχάρα με το ψωμί.
           meaning: It’s cooked on the same grill as the bread.
           suitability: unsuitable
@@ -40,7 +40,7 @@ sections:
       responses:
         - target: Έχουν δικό τους λάδι, χωρίς αλεύρι.
           meaning: They have their own oil, with no flour.
-          suitability: suitable
+          suitability: unknown
         - target: Όλα μπαίνουν στο ίδιο λάδι.
           meaning: Everything goes in the same oil.
           suitability: unsuitable
@@ -54,7 +54,7 @@ sections:
       responses:
         - target: Δεν έχει τίποτα από αυτά, ούτε αλεύρι.
           meaning: It has none of those, and no flour.
-          suitability: suitable
+          suitability: unknown
         - target: Έχει ψωμί στο μείγμα.
           meaning: There’s bread in the mixture.
           suitability: unsuitable
@@ -69,7 +69,7 @@ sections:
       responses:
         - target: Δεν περιέχει καθόλου αράπικο φιστίκι.
           meaning: It contains no peanuts at all.
-          suitability: suitable
+          suitability: unknown
         - target: Περιέχει αράπικο φιστίκι, μην το φάτε.
           meaning: It contains peanuts. Don’t eat it.
           suitability: unsuitable
@@ -83,7 +83,7 @@ sections:
       responses:
         - target: Δεν έχουμε τίποτα με αράπικο φιστίκι στην κουζίνα.
           meaning: We have nothing with peanuts in the kitchen.
-          suitability: suitable
+          suitability: unknown
         - target: Τα χρησιμοποιούμε, μπορεί να έχει ίχνη.
           meaning: We use them. There may be traces.
           suitability: unsuitable
@@ -97,7 +97,7 @@ sections:
       responses:
         - target: Δεν έχει κανέναν ξηρό καρπό.
           meaning: It contains no nuts of any kind.
-          suitability: suitable
+          suitability: unknown
         - target: Έχει καρύδια, μην το φάτε.
           meaning: It contains walnuts. Don’t eat it.
           suitability: unsuitable
@@ -111,7 +111,7 @@ sections:
       responses:
         - target: Δεν έχει ούτε ξηρούς καρπούς ούτε κουκουνάρι.
           meaning: It has neither nuts nor pine nuts.
-          suitability: suitable
+          suitability: unknown
         - target: Έχει τριμμένο αμύγδαλο.
           meaning: It contains ground almond.
           suitability: unsuitable
@@ -126,7 +126,7 @@ sections:
       responses:
         - target: Δεν έχει κανένα γαλακτοκομικό.
           meaning: It contains no dairy at all.
-          suitability: suitable
+          suitability: unknown
         - target: Έχει τυρί, μην το φάτε.
           meaning: It contains cheese. Don’t eat it.
           suitability: unsuitable
@@ -140,7 +140,7 @@ sections:
       responses:
         - target: Θα το φτιάξουμε από την αρχή χωρίς γαλακτοκομικά.
           meaning: We’ll make it from scratch without dairy.
-          suitability: suitable
+          suitability: unknown
         - target: Δεν γίνεται, το τυρί είναι ήδη μέσα.
           meaning: It can’t be done. The cheese is already in it.
           suitability: unsuitable
@@ -154,7 +154,7 @@ sections:
       responses:
         - target: Δεν περιέχει καθόλου αυγό.
           meaning: It contains no egg at all.
-          suitability: suitable
+          suitability: unknown
         - target: Περιέχει αυγό, μην το φάτε.
           meaning: It contains egg. Don’t eat it.
           suitability: unsuitable
@@ -168,7 +168,7 @@ sections:
       responses:
         - target: Δεν έχει αυγό πουθενά.
           meaning: There’s no egg in any of it.
-          suitability: suitable
+          suitability: unknown
         - target: Η σάλτσα γίνεται με αυγό.
           meaning: The sauce is made with egg.
           suitability: unsuitable
@@ -183,7 +183,7 @@ sections:
       responses:
         - target: Δεν έχει τίποτα από ψάρι.
           meaning: It contains nothing from fish.
-          suitability: suitable
+          suitability: unknown
         - target: Έχει ψάρι, μην το φάτε.
           meaning: It contains fish. Don’t eat it.
           suitability: unsuitable
@@ -197,7 +197,7 @@ sections:
       responses:
         - target: Μαγειρεύεται χωριστά από τα ψάρια.
           meaning: It’s cooked separately from the fish.
-          suitability: suitable
+          suitability: unknown
         - target: Είναι η ίδια σχάρα με τα ψάρια.
           meaning: It’s the same grill as the fish.
           suitability: unsuitable
@@ -211,7 +211,7 @@ sections:
       responses:
         - target: Δεν έχει καθόλου θαλασσινά.
           meaning: It contains no shellfish or molluscs at all.
-          suitability: suitable
+          suitability: unknown
         - target: Έχει γαρίδες, μην το φάτε.
           meaning: It contains prawns. Don’t eat it.
           suitability: unsuitable
@@ -225,7 +225,7 @@ sections:
       responses:
         - target: Τα θαλασσινά έχουν ξεχωριστό τηγάνι και λάδι.
           meaning: The seafood has its own pan and oil.
-          suitability: suitable
+          suitability: unknown
         - target: Τα τηγανίζουμε όλα στο ίδιο λάδι.
           meaning: We fry it all in the same oil.
           suitability: unsuitable
@@ -240,7 +240,7 @@ sections:
       responses:
         - target: Δεν έχει σουσάμι σε καμία μορφή.
           meaning: It contains no sesame in any form.
-          suitability: suitable
+          suitability: unknown
         - target: Έχει ταχίνι, μην το φάτε.
           meaning: It contains tahini. Don’t eat it.
           suitability: unsuitable
@@ -254,7 +254,7 @@ sections:
       responses:
         - target: Δεν έχει σουσάμι και φυλάγεται χωριστά.
           meaning: It has no sesame and is kept separately.
-          suitability: suitable
+          suitability: unknown
         - target: Είναι μαζί με τα σουσαμένια.
           meaning: It’s kept with the sesame loaves.
           suitability: unsuitable
@@ -268,7 +268,7 @@ sections:
       responses:
         - target: Δεν περιέχει καθόλου σόγια.
           meaning: It contains no soya at all.
-          suitability: suitable
+          suitability: unknown
         - target: Η μαρινάδα έχει σόγια.
           meaning: The marinade contains soya.
           suitability: unsuitable
@@ -282,7 +282,7 @@ sections:
       responses:
         - target: Το έλεγξα, δεν έχει τίποτα από σόγια.
           meaning: I’ve checked. It has nothing from soya.
-          suitability: suitable
+          suitability: unknown
         - target: Γράφει ότι έχει πρωτεΐνη σόγιας.
           meaning: It says it contains soya protein.
           suitability: unsuitable
@@ -297,7 +297,7 @@ sections:
       responses:
         - target: Μπορείτε, είναι χορτοφαγικό.
           meaning: You can. It’s vegetarian.
-          suitability: suitable
+          suitability: unknown
         - target: Δεν κάνει, έχει κρέας.
           meaning: It won’t do. It contains meat.
           suitability: unsuitable
@@ -311,7 +311,7 @@ sections:
       responses:
         - target: Έχουν μόνο ρύζι και μυρωδικά.
           meaning: They have only rice and herbs.
-          suitability: suitable
+          suitability: unknown
         - target: Είναι με κιμά.
           meaning: They’re made with mince.
           suitability: unsuitable
@@ -325,7 +325,7 @@ sections:
       responses:
         - target: Είναι εντελώς φυτικό.
           meaning: It’s entirely plant-based.
-          suitability: suitable
+          suitability: unknown
         - target: Δεν είναι φυτικό, έχει γιαούρτι.
           meaning: It isn’t plant-based. It contains yoghurt.
           suitability: unsuitable
@@ -339,7 +339,7 @@ sections:
       responses:
         - target: Έχει μόνο λαχανικά και λάδι.
           meaning: It has only vegetables and oil.
-          suitability: suitable
+          suitability: unknown
         - target: Έχει ταραμά, δηλαδή αυγά ψαριού.
           meaning: It contains tarama, which is fish roe.
           suitability: unsuitable
@@ -354,7 +354,7 @@ sections:
       responses:
         - target: Είναι χαλάλ, με πιστοποίηση.
           meaning: It’s certified halal.
-          suitability: suitable
+          suitability: unknown
         - target: Το κρέας μας δεν είναι χαλάλ.
           meaning: Our meat isn’t halal.
           suitability: unsuitable
@@ -368,7 +368,7 @@ sections:
       responses:
         - target: Δεν έχει κρασί ούτε επαφή με χοιρινό.
           meaning: It has no wine and no contact with pork.
-          suitability: suitable
+          suitability: unknown
         - target: Το σβήνουμε με κρασί.
           meaning: We add wine to the pan.
           suitability: unsuitable
@@ -382,7 +382,7 @@ sections:
       responses:
         - target: Έχει πιστοποίηση κοσέρ, δείτε τη σφραγίδα.
           meaning: It’s certified kosher. Look at the seal.
-          suitability: suitable
+          suitability: unknown
         - target: Δεν είναι κοσέρ.
           meaning: It isn’t kosher.
           suitability: unsuitable
@@ -396,7 +396,7 @@ sections:
       responses:
         - target: Αυτό είναι κοσέρ και σφραγισμένο.
           meaning: This is kosher and sealed.
-          suitability: suitable
+          suitability: unknown
         - target: Δεν έχουμε τίποτα κοσέρ.
           meaning: We have nothing kosher.
           suitability: unsuitable

@@ -260,7 +260,7 @@ sections:
       responses:
         - target: Δεν έχει καθόλου ξηρούς καρπούς.
           meaning: It has no nuts at all.
-          suitability: suitable
+          suitability: unknown
         - target: Έχει καρύδια και αμύγδαλα.
           meaning: It contains walnuts and almonds.
           suitability: unsuitable
@@ -274,7 +274,7 @@ sections:
       responses:
         - target: Αυτά είναι σφραγισμένα και χωρίς γλουτένη.
           meaning: These are sealed and gluten-free.
-          suitability: suitable
+          suitability: unknown
         - target: Όλα εδώ έχουν αλεύρι σίτου.
           meaning: Everything here contains wheat flour.
           suitability: unsuitable
@@ -288,7 +288,7 @@ sections:
       responses:
         - target: Είναι εντελώς φυτικό.
           meaning: It’s entirely plant-based.
-          suitability: suitable
+          suitability: unknown
         - target: Έχει βούτυρο στο φύλλο.
           meaning: There’s butter in the pastry.
           suitability: unsuitable

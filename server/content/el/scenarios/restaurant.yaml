@@ -176,7 +176,7 @@ sections:
       responses:
         - target: Είναι μόνο με λαχανικά.
           meaning: It’s made with vegetables only.
-          suitability: suitable
+          suitability: unknown
         - target: Έχει κιμά μέσα.
           meaning: It has mince in it.
           suitability: unsuitable

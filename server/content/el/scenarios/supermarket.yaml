@@ -231,7 +231,7 @@ sections:
       responses:
         - target: Γράφει ότι δεν περιέχει γάλα.
           meaning: It says it contains no milk.
-          suitability: suitable
+          suitability: unknown
         - target: Περιέχει γάλα σε σκόνη.
           meaning: It contains milk powder.
           suitability: unsuitable
@@ -245,7 +245,7 @@ sections:
       responses:
         - target: Το γράφει καθαρά, χωρίς γλουτένη.
           meaning: It clearly says gluten-free.
-          suitability: suitable
+          suitability: unknown
         - target: Περιέχει σιτάρι.
           meaning: It contains wheat.
           suitability: unsuitable

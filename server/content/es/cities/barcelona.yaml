@@ -99,7 +99,7 @@ venues:
             meaning: It’s best to come up by bus.
   casa-batllo:
     name: Casa Batlló
-    kind: Historic house
+    kind: Historic House
     scenario: museum
     position: [41.3917, 2.1649]
     matchRadiusM: 40
@@ -142,7 +142,7 @@ venues:
   casa-mila:
     name: La Pedrera
     localName: Casa Milà
-    kind: Historic house
+    kind: Historic House
     scenario: museum
     position: [41.3954, 2.1619]
     matchRadiusM: 50
@@ -350,7 +350,7 @@ venues:
             meaning: Yes, and it connects with the metro.
   palau-musica:
     name: Palau de la Música Catalana
-    kind: Concert hall
+    kind: Concert Hall
     scenario: museum
     position: [41.3876, 2.1753]
     matchRadiusM: 50

@@ -137,7 +137,7 @@ venues:
             meaning: They’re by the till.
   azkuna:
     name: Azkuna Zentroa
-    kind: Arts centre
+    kind: Arts Centre
     scenario: museum
     position: [43.2597, -2.9369]
     matchRadiusM: 75

@@ -170,7 +170,7 @@ venues:
             meaning: From what evaporates.
   real-escuela:
     name: Real Escuela Andaluza del Arte Ecuestre
-    kind: Riding school
+    kind: Riding School
     scenario: museum
     position: [36.6932, -6.1370]
     matchRadiusM: 170

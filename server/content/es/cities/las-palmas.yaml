@@ -179,7 +179,7 @@ venues:
             meaning: They can wait outside while you go in.
   perez-galdos:
     name: Casa-Museo Pérez Galdós
-    kind: Historic house
+    kind: Historic House
     scenario: museum
     position: [28.1040, -15.4159]
     matchRadiusM: 30

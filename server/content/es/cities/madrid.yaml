@@ -387,7 +387,7 @@ venues:
             meaning: That one has chilli.
   rastro:
     name: El Rastro
-    kind: Flea market
+    kind: Flea Market
     scenario: market
     position: [40.4087, -3.7074]
     matchRadiusM: 300

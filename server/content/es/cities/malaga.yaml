@@ -172,7 +172,7 @@ venues:
             meaning: Next to the bookshop.
   casa-natal:
     name: Museo Casa Natal de Picasso
-    kind: Historic house
+    kind: Historic House
     scenario: museum
     position: [36.7238, -4.4176]
     matchRadiusM: 35

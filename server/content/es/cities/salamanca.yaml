@@ -90,7 +90,7 @@ venues:
             meaning: In one off the old cloister.
   conchas:
     name: Casa de las Conchas
-    kind: Historic house
+    kind: Historic House
     scenario: museum
     position: [40.9629, -5.6659]
     matchRadiusM: 30

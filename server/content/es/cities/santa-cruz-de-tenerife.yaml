@@ -5,7 +5,7 @@ radiusKm: 14
 venues:
   auditorio:
     name: Auditorio de Tenerife
-    kind: Concert hall
+    kind: Concert Hall
     scenario: museum
     position: [28.4560, -16.2513]
     matchRadiusM: 100

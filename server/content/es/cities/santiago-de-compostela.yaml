@@ -57,7 +57,7 @@ venues:
   oficina-peregrino:
     name: Pilgrim’s Reception Office
     localName: Oficina de Acogida al Peregrino
-    kind: Pilgrim office
+    kind: Pilgrim Office
     scenario: museum
     position: [42.8822, -8.5472]
     matchRadiusM: 45
@@ -306,7 +306,7 @@ venues:
             meaning: Charms; they’re still made here.
   cidade-da-cultura:
     name: Cidade da Cultura
-    kind: Arts centre
+    kind: Arts Centre
     scenario: museum
     position: [42.8697, -8.5268]
     matchRadiusM: 300

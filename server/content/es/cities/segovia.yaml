@@ -222,7 +222,7 @@ venues:
             meaning: Yes, but it opens only briefly.
   machado:
     name: Casa-Museo de Antonio Machado
-    kind: Historic house
+    kind: Historic House
     scenario: museum
     position: [40.9515, -4.1262]
     matchRadiusM: 30

@@ -46,7 +46,7 @@ sections:
       responses:
         - target: Es sin gluten y se prepara aparte.
           meaning: It’s gluten-free and prepared separately.
-          suitability: suitable
+          suitability: unknown
         - target: Lleva gluten, no lo puede tomar.
           meaning: It contains gluten, you can’t have it.
           suitability: unsuitable
@@ -60,7 +60,7 @@ sections:
       responses:
         - target: Para los platos sin gluten usamos aceite y utensilios aparte.
           meaning: We use separate oil and utensils for gluten-free dishes.
-          suitability: suitable
+          suitability: unknown
         - target: Se hace todo junto con los rebozados.
           meaning: It’s all cooked together with battered food.
           suitability: unsuitable
@@ -74,7 +74,7 @@ sections:
       responses:
         - target: No llevan harina, pan ni nada con gluten.
           meaning: They have no flour, bread or anything with gluten.
-          suitability: suitable
+          suitability: unknown
         - target: Están espesadas con pan.
           meaning: They’re thickened with bread.
           suitability: unsuitable
@@ -89,7 +89,7 @@ sections:
       responses:
         - target: No lleva cacahuete ni trazas.
           meaning: It contains no peanut, and no traces.
-          suitability: suitable
+          suitability: unknown
         - target: Lleva cacahuete, no lo pida.
           meaning: It contains peanut, don’t order it.
           suitability: unsuitable
@@ -103,7 +103,7 @@ sections:
       responses:
         - target: En esta cocina no entra el cacahuete.
           meaning: No peanuts come into this kitchen.
-          suitability: suitable
+          suitability: unknown
         - target: Se prepara donde usamos cacahuetes.
           meaning: It’s prepared where we use peanuts.
           suitability: unsuitable
@@ -117,7 +117,7 @@ sections:
       responses:
         - target: No lleva ningún fruto seco ni trazas.
           meaning: It contains no nuts, and no traces.
-          suitability: suitable
+          suitability: unknown
         - target: Lleva frutos secos, no lo tome.
           meaning: It contains nuts, don’t eat it.
           suitability: unsuitable
@@ -131,7 +131,7 @@ sections:
       responses:
         - target: La salsa se hace sin frutos secos.
           meaning: The sauce is made without nuts.
-          suitability: suitable
+          suitability: unknown
         - target: Lleva almendra y avellana molidas.
           meaning: It contains ground almond and hazelnut.
           suitability: unsuitable
@@ -146,7 +146,7 @@ sections:
       responses:
         - target: No lleva ningún lácteo.
           meaning: It contains no dairy.
-          suitability: suitable
+          suitability: unknown
         - target: Lleva lácteos, no lo puede tomar.
           meaning: It contains dairy, you can’t have it.
           suitability: unsuitable
@@ -160,7 +160,7 @@ sections:
       responses:
         - target: 'Lo he comprobado: no llevan nada de leche.'
           meaning: 'I’ve checked: they contain no milk at all.'
-          suitability: suitable
+          suitability: unknown
         - target: El embutido lleva leche en polvo.
           meaning: The sausage contains milk powder.
           suitability: unsuitable
@@ -174,7 +174,7 @@ sections:
       responses:
         - target: No lleva nada de huevo.
           meaning: It contains no egg at all.
-          suitability: suitable
+          suitability: unknown
         - target: Lleva huevo y no se puede quitar.
           meaning: It contains egg, which can’t be left out.
           suitability: unsuitable
@@ -188,7 +188,7 @@ sections:
       responses:
         - target: Ni el rebozado ni la salsa llevan huevo.
           meaning: Neither the coating nor the sauce contains egg.
-          suitability: suitable
+          suitability: unknown
         - target: Va rebozado con huevo.
           meaning: It’s coated with egg.
           suitability: unsuitable
@@ -203,7 +203,7 @@ sections:
       responses:
         - target: No lleva pescado, tampoco en el caldo.
           meaning: It contains no fish, not even in the stock.
-          suitability: suitable
+          suitability: unknown
         - target: Está hecho con caldo de pescado.
           meaning: It’s made with fish stock.
           suitability: unsuitable
@@ -217,7 +217,7 @@ sections:
       responses:
         - target: Se hace aparte, sin contacto con pescado.
           meaning: It’s cooked separately, with no contact with fish.
-          suitability: suitable
+          suitability: unknown
         - target: Se fríe en el mismo aceite.
           meaning: It’s fried in the same oil.
           suitability: unsuitable
@@ -231,7 +231,7 @@ sections:
       responses:
         - target: No lleva crustáceos ni moluscos.
           meaning: It contains no crustaceans or molluscs.
-          suitability: suitable
+          suitability: unknown
         - target: Lleva gambas y calamar.
           meaning: It contains prawns and squid.
           suitability: unsuitable
@@ -245,7 +245,7 @@ sections:
       responses:
         - target: No tiene ningún contacto con marisco.
           meaning: It has no contact with shellfish.
-          suitability: suitable
+          suitability: unknown
         - target: El caldo se hace con cabezas de gamba.
           meaning: The stock is made with prawn heads.
           suitability: unsuitable
@@ -260,7 +260,7 @@ sections:
       responses:
         - target: No lleva sésamo de ninguna forma.
           meaning: It contains no sesame in any form.
-          suitability: suitable
+          suitability: unknown
         - target: Lleva sésamo, no lo tome.
           meaning: It contains sesame, don’t eat it.
           suitability: unsuitable
@@ -274,7 +274,7 @@ sections:
       responses:
         - target: No tienen sésamo ni trazas.
           meaning: They have no sesame, and no traces.
-          suitability: suitable
+          suitability: unknown
         - target: Se hornean junto al pan de sésamo.
           meaning: They’re baked alongside the sesame bread.
           suitability: unsuitable
@@ -288,7 +288,7 @@ sections:
       responses:
         - target: No lleva soja ni derivados.
           meaning: It contains no soya or soya products.
-          suitability: suitable
+          suitability: unknown
         - target: Lleva salsa de soja.
           meaning: It contains soy sauce.
           suitability: unsuitable
@@ -302,7 +302,7 @@ sections:
       responses:
         - target: Lo he mirado y ninguno lleva soja.
           meaning: I’ve looked, and none contains soya.
-          suitability: suitable
+          suitability: unknown
         - target: El embutido lleva proteína de soja.
           meaning: The sausage contains soya protein.
           suitability: unsuitable
@@ -318,7 +318,7 @@ sections:
       responses:
         - target: Es totalmente vegetariano.
           meaning: It’s completely vegetarian.
-          suitability: suitable
+          suitability: unknown
         - target: Lleva trocitos de jamón.
           meaning: It has little pieces of ham in it.
           suitability: unsuitable
@@ -332,7 +332,7 @@ sections:
       responses:
         - target: Nada de eso, solo verdura y aceite.
           meaning: None of those, just vegetables and oil.
-          suitability: suitable
+          suitability: unknown
         - target: El caldo lleva hueso de jamón.
           meaning: The stock is made with ham bone.
           suitability: unsuitable
@@ -347,7 +347,7 @@ sections:
       responses:
         - target: No lleva nada de origen animal.
           meaning: It contains nothing of animal origin.
-          suitability: suitable
+          suitability: unknown
         - target: No es vegano, lleva huevo.
           meaning: It isn’t vegan, it contains egg.
           suitability: unsuitable
@@ -361,7 +361,7 @@ sections:
       responses:
         - target: Se lo hacemos vegano, con aceite de oliva.
           meaning: We’ll make it vegan, with olive oil.
-          suitability: suitable
+          suitability: unknown
         - target: No se puede, ya lleva mantequilla.
           meaning: We can’t, it already has butter in it.
           suitability: unsuitable
@@ -376,7 +376,7 @@ sections:
       responses:
         - target: Es halal, tenemos el certificado.
           meaning: It’s halal, we have the certificate.
-          suitability: suitable
+          suitability: unknown
         - target: Esta carne no es halal.
           meaning: This meat isn’t halal.
           suitability: unsuitable
@@ -390,7 +390,7 @@ sections:
       responses:
         - target: No lleva alcohol ni nada de cerdo.
           meaning: It contains no alcohol and no pork at all.
-          suitability: suitable
+          suitability: unknown
         - target: La salsa lleva vino y jamón.
           meaning: The sauce contains wine and ham.
           suitability: unsuitable
@@ -404,7 +404,7 @@ sections:
       responses:
         - target: Está certificado y viene precintado.
           meaning: It’s certified and comes sealed.
-          suitability: suitable
+          suitability: unknown
         - target: No tenemos nada kosher.
           meaning: We have nothing kosher.
           suitability: unsuitable
@@ -418,7 +418,7 @@ sections:
       responses:
         - target: La cocina es kosher y está supervisada.
           meaning: The kitchen is kosher and supervised.
-          suitability: suitable
+          suitability: unknown
         - target: Usamos los mismos utensilios para todo.
           meaning: We use the same utensils for everything.
           suitability: unsuitable

@@ -135,7 +135,7 @@ sections:
       responses:
         - target: Tenemos uno sin gluten, envasado y certificado.
           meaning: We have a gluten-free one, sealed and certified.
-          suitability: suitable
+          suitability: unknown
         - target: Aquí todo tiene contacto con harina de trigo.
           meaning: Everything here comes into contact with wheat flour.
           suitability: unsuitable
@@ -222,7 +222,7 @@ sections:
       responses:
         - target: No lleva frutos secos ni trazas.
           meaning: It contains no nuts, and no traces.
-          suitability: suitable
+          suitability: unknown
         - target: Lleva almendra molida.
           meaning: It contains ground almonds.
           suitability: unsuitable

@@ -152,7 +152,7 @@ sections:
       responses:
         - target: Es vegano, no usamos nada animal.
           meaning: It’s vegan, we use no animal products.
-          suitability: suitable
+          suitability: unknown
         - target: Se clarifica con clara de huevo.
           meaning: It’s fined with egg white.
           suitability: unsuitable

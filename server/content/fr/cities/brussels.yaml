@@ -828,7 +828,7 @@ venues:
             meaning: Yes. For something cooked, have the beef stew.
   maison-antoine:
     name: Maison Antoine
-    kind: Chip Stand
+    kind: Chip Shop
     scenario: restaurant
     position: [50.8367, 4.3813]
     matchRadiusM: 50

@@ -125,7 +125,7 @@ venues:
             meaning: Yes, don’t miss the drums.
   fort-royal:
     name: Fort Royal
-    kind: Fort
+    kind: Fortress
     scenario: museum
     position: [43.5232, 7.0452]
     matchRadiusM: 150

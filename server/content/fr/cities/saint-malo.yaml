@@ -5,7 +5,7 @@ radiusKm: 8
 venues:
   fort-national:
     name: Fort National
-    kind: Fort
+    kind: Fortress
     scenario: museum
     position: [48.6547, -2.0233]
     matchRadiusM: 90

@@ -13,7 +13,7 @@ sections:
         - target: Ce plat est sans gluten.
           pronunciation: suh plah eh sahn glew-tehn
           meaning: This dish is gluten-free.
-          suitability: suitable
+          suitability: unknown
         - target: Ce plat contient du gluten.
           pronunciation: suh plah kohn-tyan dew glew-tehn
           meaning: This dish contains gluten.
@@ -33,7 +33,7 @@ sections:
         - target: Ce sera préparé à part, sans contact.
           pronunciation: suh suh-rah pray-pah-ray ah pahr, sahn kohn-tahkt
           meaning: It will be prepared separately, with no contact.
-          suitability: suitable
+          suitability: unknown
         - target: On ne peut pas éviter les traces.
           pronunciation: ohn nuh puh pah ay-vee-tay lay trahs
           meaning: We can’t avoid traces.
@@ -51,7 +51,7 @@ sections:
         - target: Pur sarrasin, sur une plaque réservée.
           pronunciation: pewr sah-rah-zan, sewr ewn plahk ray-zehr-vay
           meaning: Pure buckwheat, on its own griddle.
-          suitability: suitable
+          suitability: unknown
         - target: Elle est en contact avec du blé.
           pronunciation: ehl eh tahn kohn-tahkt ah-vehk dew blay
           meaning: It comes into contact with wheat.
@@ -69,7 +69,7 @@ sections:
         - target: Elles sont sans gluten et ont leur propre friteuse.
           pronunciation: ehl sohn sahn glew-tehn ay ohn luhr propr free-tuhz
           meaning: They’re gluten-free and have their own fryer.
-          suitability: suitable
+          suitability: unknown
         - target: Tout cuit dans la même huile.
           pronunciation: too kwee dahn lah mehm weel
           meaning: Everything is fried in the same oil.
@@ -88,7 +88,7 @@ sections:
         - target: Il n’y a aucune arachide dans ce plat.
           pronunciation: eel nyah oh-kewn ah-rah-sheed dahn suh plah
           meaning: There is no peanut in this dish.
-          suitability: suitable
+          suitability: unknown
         - target: Ce plat contient de l’arachide.
           pronunciation: suh plah kohn-tyan duh lah-rah-sheed
           meaning: This dish contains peanut.
@@ -106,7 +106,7 @@ sections:
         - target: Aucune arachide n’entre dans notre cuisine.
           pronunciation: oh-kewn ah-rah-sheed nahntr dahn notr kwee-zeen
           meaning: No peanut comes into our kitchen.
-          suitability: suitable
+          suitability: unknown
         - target: On utilise de l’arachide en cuisine.
           pronunciation: ohn new-tee-leez duh lah-rah-sheed ahn kwee-zeen
           meaning: We use peanut in the kitchen.
@@ -127,7 +127,7 @@ sections:
         - target: Il n’y a aucun fruit à coque.
           pronunciation: eel nyah oh-kan frwee ah kok
           meaning: There are no tree nuts.
-          suitability: suitable
+          suitability: unknown
         - target: Ça contient des fruits à coque.
           pronunciation: sah kohn-tyan day frwee ah kok
           meaning: It contains tree nuts.
@@ -146,7 +146,7 @@ sections:
         - target: Rien de tout ça, et aucune trace.
           pronunciation: ryan duh too sah, ay oh-kewn trahs
           meaning: None of those, and no traces.
-          suitability: suitable
+          suitability: unknown
         - target: Il y en a, ne le prenez pas.
           pronunciation: eel yahn nah, nuh luh pruh-nay pah
           meaning: There is some, so don’t have it.
@@ -167,7 +167,7 @@ sections:
         - target: Il n’y a aucun produit laitier.
           pronunciation: eel nyah oh-kan proh-dwee leh-tyay
           meaning: There is no dairy in it.
-          suitability: suitable
+          suitability: unknown
         - target: Il contient des produits laitiers.
           pronunciation: eel kohn-tyan day proh-dwee leh-tyay
           meaning: It contains dairy.
@@ -185,7 +185,7 @@ sections:
         - target: On le fera à l’huile, sans aucun laitage.
           pronunciation: ohn luh fuh-rah ah lweel, sahn zoh-kan leh-tahzh
           meaning: We’ll do it in oil, with no dairy at all.
-          suitability: suitable
+          suitability: unknown
         - target: Il est déjà préparé au beurre.
           pronunciation: eel eh day-zhah pray-pah-ray oh buhr
           meaning: It’s already prepared with butter.
@@ -203,7 +203,7 @@ sections:
         - target: Ce plat est sans œuf.
           pronunciation: suh plah eh sahn zuhf
           meaning: This dish is egg-free.
-          suitability: suitable
+          suitability: unknown
         - target: Ce plat contient de l’œuf.
           pronunciation: suh plah kohn-tyan duh luhf
           meaning: This dish contains egg.
@@ -221,7 +221,7 @@ sections:
         - target: Il n’y a pas du tout d’œuf.
           pronunciation: eel nyah pah dew too duhf
           meaning: There’s no egg at all.
-          suitability: suitable
+          suitability: unknown
         - target: Il y a du jaune d’œuf.
           pronunciation: eel yah dew zhohnn duhf
           meaning: There is egg yolk.
@@ -240,7 +240,7 @@ sections:
         - target: Il ne contient aucun poisson.
           pronunciation: eel nuh kohn-tyan oh-kan pwah-sohn
           meaning: It contains no fish.
-          suitability: suitable
+          suitability: unknown
         - target: Il y a du poisson dedans.
           pronunciation: eel yah dew pwah-sohn duh-dahn
           meaning: There is fish in it.
@@ -258,7 +258,7 @@ sections:
         - target: Ni anchois, ni fumet, ni contact.
           pronunciation: nee ahn-shwah, nee few-meh, nee kohn-tahkt
           meaning: No anchovies, no stock and no contact.
-          suitability: suitable
+          suitability: unknown
         - target: La sauce contient du poisson.
           pronunciation: lah sohs kohn-tyan dew pwah-sohn
           meaning: The sauce contains fish.
@@ -276,7 +276,7 @@ sections:
         - target: Il n’y a ni crustacés ni mollusques.
           pronunciation: eel nyah nee krews-tah-say nee moh-lewsk
           meaning: There are no crustaceans or molluscs.
-          suitability: suitable
+          suitability: unknown
         - target: Il contient des fruits de mer.
           pronunciation: eel kohn-tyan day frwee duh mehr
           meaning: It contains shellfish.
@@ -294,7 +294,7 @@ sections:
         - target: Aucun fruit de mer, et c’est cuit à part.
           pronunciation: oh-kan frwee duh mehr, ay seh kwee ah pahr
           meaning: No shellfish, and it’s cooked separately.
-          suitability: suitable
+          suitability: unknown
         - target: C’est en contact avec des fruits de mer.
           pronunciation: seh tahn kohn-tahkt ah-vehk day frwee duh mehr
           meaning: It comes into contact with shellfish.
@@ -313,7 +313,7 @@ sections:
         - target: Ce plat est sans sésame.
           pronunciation: suh plah eh sahn say-zahm
           meaning: This dish is sesame-free.
-          suitability: suitable
+          suitability: unknown
         - target: Ce plat contient du sésame.
           pronunciation: suh plah kohn-tyan dew say-zahm
           meaning: This dish contains sesame.
@@ -331,7 +331,7 @@ sections:
         - target: Il est garanti sans sésame.
           pronunciation: eel eh gah-rahn-tee sahn say-zahm
           meaning: It’s guaranteed sesame-free.
-          suitability: suitable
+          suitability: unknown
         - target: Il est en contact avec des pains au sésame.
           pronunciation: eel eh tahn kohn-tahkt ah-vehk day pan oh say-zahm
           meaning: It comes into contact with sesame loaves.
@@ -349,7 +349,7 @@ sections:
         - target: Il n’y a pas du tout de soja.
           pronunciation: eel nyah pah dew too duh soh-zhah
           meaning: There is no soy at all.
-          suitability: suitable
+          suitability: unknown
         - target: Il contient du soja.
           pronunciation: eel kohn-tyan dew soh-zhah
           meaning: It contains soy.
@@ -367,7 +367,7 @@ sections:
         - target: Pas de soja, sous aucune forme.
           pronunciation: pah duh soh-zhah, soo zoh-kewn form
           meaning: No soy in any form.
-          suitability: suitable
+          suitability: unknown
         - target: Il y a de la lécithine de soja.
           pronunciation: eel yah duh lah lay-see-teen duh soh-zhah
           meaning: There is soy lecithin.
@@ -386,7 +386,7 @@ sections:
         - target: Il n’y a ni viande ni poisson.
           pronunciation: eel nyah nee vyahnd nee pwah-sohn
           meaning: There is no meat or fish.
-          suitability: suitable
+          suitability: unknown
         - target: Ce plat n’est pas végétarien.
           pronunciation: suh plah neh pah vay-zhay-tah-ryan
           meaning: This dish is not vegetarian.
@@ -407,7 +407,7 @@ sections:
         - target: Rien de tout ça, c’est végétarien.
           pronunciation: ryan duh too sah, seh vay-zhay-tah-ryan
           meaning: None of those, it’s vegetarian.
-          suitability: suitable
+          suitability: unknown
         - target: Il y en a, ce n’est pas végétarien.
           pronunciation: eel yahn nah, suh neh pah vay-zhay-tah-ryan
           meaning: There is some, so it’s not vegetarian.
@@ -426,7 +426,7 @@ sections:
         - target: Il est cent pour cent végétal.
           pronunciation: eel eh sahn poor sahn vay-zhay-tahl
           meaning: It’s entirely plant-based.
-          suitability: suitable
+          suitability: unknown
         - target: Il contient des produits animaux.
           pronunciation: eel kohn-tyan day proh-dwee ah-nee-moh
           meaning: It contains animal products.
@@ -444,7 +444,7 @@ sections:
         - target: Il vous fait une assiette végane.
           pronunciation: eel voo feh ewn ah-syeht vay-gahnn
           meaning: He’ll make you a vegan plate.
-          suitability: suitable
+          suitability: unknown
         - target: Tous les légumes sont déjà au beurre.
           pronunciation: too lay lay-gewm sohn day-zhah oh buhr
           meaning: All the vegetables are already buttered.
@@ -463,7 +463,7 @@ sections:
         - target: Elle est certifiée halal.
           pronunciation: ehl eh sehr-tee-fyay ah-lahl
           meaning: It’s certified halal.
-          suitability: suitable
+          suitability: unknown
         - target: Notre viande n’est pas halal.
           pronunciation: notr vyahnd neh pah ah-lahl
           meaning: Our meat is not halal.
@@ -481,7 +481,7 @@ sections:
         - target: Ni porc, ni gélatine, ni alcool.
           pronunciation: nee por, nee zhay-lah-teen, nee ahl-kol
           meaning: No pork, no gelatine and no alcohol.
-          suitability: suitable
+          suitability: unknown
         - target: Il y en a dans la recette.
           pronunciation: eel yahn nah dahn lah ruh-seht
           meaning: There is some in the recipe.
@@ -499,7 +499,7 @@ sections:
         - target: Elle est casher, voici le certificat.
           pronunciation: ehl eh kah-shehr, vwah-see luh sehr-tee-fee-kah
           meaning: It’s kosher, here’s the certificate.
-          suitability: suitable
+          suitability: unknown
         - target: Notre cuisine n’est pas casher.
           pronunciation: notr kwee-zeen neh pah kah-shehr
           meaning: Our kitchen is not kosher.
@@ -517,7 +517,7 @@ sections:
         - target: Celui-ci est certifié et scellé.
           pronunciation: suh-lwee see eh sehr-tee-fyay ay seh-lay
           meaning: This one is certified and sealed.
-          suitability: suitable
+          suitability: unknown
         - target: Nous n’avons rien de casher.
           pronunciation: noo nah-vohn ryan duh kah-shehr
           meaning: We have nothing kosher.

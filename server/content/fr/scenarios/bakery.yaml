@@ -149,7 +149,7 @@ sections:
         - target: Celui-ci est certifié sans gluten et emballé.
           pronunciation: suh-lwee see eh sehr-tee-fyay sahn glew-tehn ay ahn-bah-lay
           meaning: This one is certified gluten-free and sealed.
-          suitability: suitable
+          suitability: unknown
         - target: Il y a de la farine de blé partout.
           pronunciation: eel yah duh lah fah-reen duh blay pahr-too
           meaning: There’s wheat flour on everything.
@@ -256,7 +256,7 @@ sections:
         - target: Aucun fruit à coque, même en traces.
           pronunciation: oh-kan frwee ah kok, mehm ahn trahs
           meaning: No tree nuts, not even traces.
-          suitability: suitable
+          suitability: unknown
         - target: Il y a de la poudre d’amande.
           pronunciation: eel yah duh lah poodr dah-mahnd
           meaning: It contains ground almonds.

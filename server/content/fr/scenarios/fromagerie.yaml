@@ -103,7 +103,7 @@ sections:
         - target: Sa présure est végétale.
           pronunciation: sah pray-zewr eh vay-zhay-tahl
           meaning: Its rennet is plant-based.
-          suitability: suitable
+          suitability: unknown
         - target: Il contient de la présure de veau.
           pronunciation: eel kohn-tyan duh lah pray-zewr duh voh
           meaning: It contains calf rennet.

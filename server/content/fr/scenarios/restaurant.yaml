@@ -220,7 +220,7 @@ sections:
         - target: Il est entièrement végétarien.
           pronunciation: eel eh tahn-tyehr-mahn vay-zhay-tah-ryan
           meaning: It’s completely vegetarian.
-          suitability: suitable
+          suitability: unknown
         - target: Il y a des lardons dedans.
           pronunciation: eel yah day lahr-dohn duh-dahn
           meaning: It has bacon in it.

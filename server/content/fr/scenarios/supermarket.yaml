@@ -168,7 +168,7 @@ sections:
         - target: Il est certifié sans gluten, voici le logo.
           pronunciation: eel eh sehr-tee-fyay sahn glew-tehn, vwah-see luh loh-goh
           meaning: It’s certified gluten-free, here’s the logo.
-          suitability: suitable
+          suitability: unknown
         - target: Il contient du blé.
           pronunciation: eel kohn-tyan dew blay
           meaning: It contains wheat.

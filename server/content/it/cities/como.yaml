@@ -91,7 +91,7 @@ venues:
   navigazione-lago-di-como:
     name: Navigazione Lago di Como
     scenario: metro_bus
-    kind: Boat Pier
+    kind: Pier
     position: [45.8143, 9.0805]
     matchRadiusM: 110
     note: >-

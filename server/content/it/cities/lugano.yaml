@@ -262,7 +262,7 @@ venues:
   lugano-centrale:
     name: Lugano Centrale
     scenario: metro_bus
-    kind: Boat Pier
+    kind: Pier
     position: [46.0029, 8.9519]
     matchRadiusM: 60
     note: >-

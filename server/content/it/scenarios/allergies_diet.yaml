@@ -45,7 +45,7 @@ sections:
       responses:
         - target: È senza glutine, preparato a parte.
           meaning: It’s gluten-free and prepared separately.
-          suitability: suitable
+          suitability: unknown
         - target: Contiene glutine, non può mangiarlo.
           meaning: It contains gluten. You can’t eat it.
           suitability: unsuitable
@@ -59,7 +59,7 @@ sections:
       responses:
         - target: Acqua, pentola e scolapasta sono separati.
           meaning: The water, pan and colander are separate.
-          suitability: suitable
+          suitability: unknown
         - target: Usiamo la stessa acqua dell’altra pasta.
           meaning: We use the same water as for the other pasta.
           suitability: unsuitable
@@ -73,7 +73,7 @@ sections:
       responses:
         - target: È riservata ai cibi senza glutine.
           meaning: It’s kept for gluten-free food.
-          suitability: suitable
+          suitability: unknown
         - target: Ci friggiamo anche cibi con glutine.
           meaning: We fry food containing gluten in it too.
           suitability: unsuitable
@@ -88,7 +88,7 @@ sections:
       responses:
         - target: Non contiene arachidi, neanche in tracce.
           meaning: It has no peanuts, not even traces.
-          suitability: suitable
+          suitability: unknown
         - target: Può contenere arachidi, lo eviti.
           meaning: It may contain peanuts. Avoid it.
           suitability: unsuitable
@@ -102,7 +102,7 @@ sections:
       responses:
         - target: Non usiamo mai olio di arachidi.
           meaning: We never use peanut oil.
-          suitability: suitable
+          suitability: unknown
         - target: Friggiamo in olio di arachidi.
           meaning: We fry in peanut oil.
           suitability: unsuitable
@@ -116,7 +116,7 @@ sections:
       responses:
         - target: Niente frutta a guscio, neanche in tracce.
           meaning: No tree nuts, not even traces.
-          suitability: suitable
+          suitability: unknown
         - target: Contiene frutta a guscio.
           meaning: It contains tree nuts.
           suitability: unsuitable
@@ -130,7 +130,7 @@ sections:
       responses:
         - target: Né pinoli né altra frutta a guscio.
           meaning: No pine nuts or any other nuts.
-          suitability: suitable
+          suitability: unknown
         - target: C’è il pesto, con pinoli e anacardi.
           meaning: There’s pesto, with pine nuts and cashews.
           suitability: unsuitable
@@ -145,7 +145,7 @@ sections:
       responses:
         - target: Non contiene latte né derivati.
           meaning: It has no milk or dairy.
-          suitability: suitable
+          suitability: unknown
         - target: Contiene derivati del latte.
           meaning: It contains dairy.
           suitability: unsuitable
@@ -159,7 +159,7 @@ sections:
       responses:
         - target: Solo olio, nessun latticino.
           meaning: Only oil, no dairy at all.
-          suitability: suitable
+          suitability: unknown
         - target: Il burro è già dentro.
           meaning: The butter is already in it.
           suitability: unsuitable
@@ -173,7 +173,7 @@ sections:
       responses:
         - target: È completamente senza uova.
           meaning: It’s completely egg-free.
-          suitability: suitable
+          suitability: unknown
         - target: Contiene uova.
           meaning: It contains egg.
           suitability: unsuitable
@@ -187,7 +187,7 @@ sections:
       responses:
         - target: Non c’è uovo in nessun ingrediente.
           meaning: There’s no egg in any ingredient.
-          suitability: suitable
+          suitability: unknown
         - target: C’è uovo, non lo prenda.
           meaning: There’s egg in it. Don’t have it.
           suitability: unsuitable
@@ -202,7 +202,7 @@ sections:
       responses:
         - target: Niente pesce, nemmeno nel brodo.
           meaning: No fish, not even in the stock.
-          suitability: suitable
+          suitability: unknown
         - target: È fatto con brodo di pesce.
           meaning: It’s made with fish stock.
           suitability: unsuitable
@@ -216,7 +216,7 @@ sections:
       responses:
         - target: Non c’è nessun derivato del pesce.
           meaning: There’s nothing made from fish.
-          suitability: suitable
+          suitability: unknown
         - target: Ci sono acciughe sciolte nel sugo.
           meaning: There are anchovies melted into the sauce.
           suitability: unsuitable
@@ -230,7 +230,7 @@ sections:
       responses:
         - target: Non contiene né crostacei né molluschi.
           meaning: It has no crustaceans or molluscs.
-          suitability: suitable
+          suitability: unknown
         - target: Contiene frutti di mare.
           meaning: It contains shellfish.
           suitability: unsuitable
@@ -244,7 +244,7 @@ sections:
       responses:
         - target: Si cuoce a parte, senza contatto.
           meaning: It’s cooked separately, with no contact.
-          suitability: suitable
+          suitability: unknown
         - target: Si cuoce tutto insieme ai frutti di mare.
           meaning: It’s all cooked together with the shellfish.
           suitability: unsuitable
@@ -259,7 +259,7 @@ sections:
       responses:
         - target: Non c’è sesamo in nessuna forma.
           meaning: There’s no sesame in any form.
-          suitability: suitable
+          suitability: unknown
         - target: Contiene sesamo.
           meaning: It contains sesame.
           suitability: unsuitable
@@ -273,7 +273,7 @@ sections:
       responses:
         - target: Non contengono sesamo, neanche in tracce.
           meaning: They contain no sesame, not even traces.
-          suitability: suitable
+          suitability: unknown
         - target: Hanno il sesamo sopra.
           meaning: They have sesame on top.
           suitability: unsuitable
@@ -287,7 +287,7 @@ sections:
       responses:
         - target: È senza soia.
           meaning: It’s soya-free.
-          suitability: suitable
+          suitability: unknown
         - target: Contiene soia.
           meaning: It contains soya.
           suitability: unsuitable
@@ -301,7 +301,7 @@ sections:
       responses:
         - target: Non usiamo nessun derivato della soia.
           meaning: We use nothing made from soya.
-          suitability: suitable
+          suitability: unknown
         - target: C’è la lecitina di soia.
           meaning: There’s soya lecithin in it.
           suitability: unsuitable
@@ -316,7 +316,7 @@ sections:
       responses:
         - target: È del tutto vegetariano.
           meaning: It’s completely vegetarian.
-          suitability: suitable
+          suitability: unknown
         - target: Dentro c’è la pancetta.
           meaning: It has bacon in it.
           suitability: unsuitable
@@ -330,7 +330,7 @@ sections:
       responses:
         - target: Non c’è nessuna di queste cose.
           meaning: There’s none of those in it.
-          suitability: suitable
+          suitability: unknown
         - target: C’è il parmigiano, che ha caglio animale.
           meaning: There’s Parmesan, which has animal rennet.
           suitability: unsuitable
@@ -344,7 +344,7 @@ sections:
       responses:
         - target: È vegano al cento per cento.
           meaning: It’s a hundred per cent vegan.
-          suitability: suitable
+          suitability: unknown
         - target: Contiene ingredienti di origine animale.
           meaning: It contains animal ingredients.
           suitability: unsuitable
@@ -358,7 +358,7 @@ sections:
       responses:
         - target: Lo facciamo tutto vegetale.
           meaning: We’ll make it entirely plant-based.
-          suitability: suitable
+          suitability: unknown
         - target: Abbiamo solo pasta all’uovo.
           meaning: We only have egg pasta.
           suitability: unsuitable
@@ -373,7 +373,7 @@ sections:
       responses:
         - target: È halal, ecco il certificato.
           meaning: It’s halal. Here’s the certificate.
-          suitability: suitable
+          suitability: unknown
         - target: La nostra carne non è halal.
           meaning: Our meat isn’t halal.
           suitability: unsuitable
@@ -387,7 +387,7 @@ sections:
       responses:
         - target: Niente maiale, strutto, gelatina né alcol.
           meaning: No pork, lard, gelatine or alcohol.
-          suitability: suitable
+          suitability: unknown
         - target: È cucinato con il vino.
           meaning: It’s cooked with wine.
           suitability: unsuitable
@@ -401,7 +401,7 @@ sections:
       responses:
         - target: Siamo certificati kosher, guardi.
           meaning: We’re certified kosher, look.
-          suitability: suitable
+          suitability: unknown
         - target: La nostra cucina non è kosher.
           meaning: Our kitchen isn’t kosher.
           suitability: unsuitable
@@ -415,7 +415,7 @@ sections:
       responses:
         - target: Questi sono sigillati e certificati kosher.
           meaning: These are sealed and certified kosher.
-          suitability: suitable
+          suitability: unknown
         - target: Non abbiamo prodotti kosher.
           meaning: We have no kosher products.
           suitability: unsuitable

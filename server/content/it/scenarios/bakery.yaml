@@ -199,7 +199,7 @@ sections:
       responses:
         - target: Niente strutto, solo olio d’oliva.
           meaning: No lard, only olive oil.
-          suitability: suitable
+          suitability: unknown
         - target: Sì, contiene strutto.
           meaning: Yes, it contains lard.
           suitability: unsuitable
@@ -213,7 +213,7 @@ sections:
       responses:
         - target: Sì, certificato, in busta sigillata.
           meaning: Yes, certified, in a sealed bag.
-          suitability: suitable
+          suitability: unknown
         - target: No, qui c’è farina dappertutto.
           meaning: No, there’s flour everywhere here.
           suitability: unsuitable

@@ -110,7 +110,7 @@ sections:
       responses:
         - target: È senza latte, uso una paletta pulita.
           meaning: It’s milk-free. I’ll use a clean scoop.
-          suitability: suitable
+          suitability: unknown
         - target: Contiene un po’ di latte.
           meaning: It contains a little milk.
           suitability: unsuitable
@@ -124,7 +124,7 @@ sections:
       responses:
         - target: Sì, senza glutine e tenuti a parte.
           meaning: Yes, gluten-free and kept separate.
-          suitability: suitable
+          suitability: unknown
         - target: No, c’è contaminazione con le cialde.
           meaning: No, there’s contamination from the wafers.
           suitability: unsuitable
@@ -138,7 +138,7 @@ sections:
       responses:
         - target: Nessuna traccia, è prodotto a parte.
           meaning: No traces. It’s made separately.
-          suitability: suitable
+          suitability: unknown
         - target: Può averne, la macchina è la stessa.
           meaning: It may. We use the same machine.
           suitability: unsuitable

@@ -83,7 +83,7 @@ sections:
       responses:
         - target: Non contengono uova, neanche in tracce.
           meaning: They have no egg, not even traces.
-          suitability: suitable
+          suitability: unknown
         - target: Contengono albume.
           meaning: They contain egg white.
           suitability: unsuitable
@@ -97,7 +97,7 @@ sections:
       responses:
         - target: È vegano, senza burro, uova o miele.
           meaning: It’s vegan, with no butter, eggs or honey.
-          suitability: suitable
+          suitability: unknown
         - target: È fatto con burro e uova.
           meaning: It’s made with butter and eggs.
           suitability: unsuitable

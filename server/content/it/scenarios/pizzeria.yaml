@@ -125,7 +125,7 @@ sections:
       responses:
         - target: Ha un banco e un forno dedicati.
           meaning: It has its own worktop and oven.
-          suitability: suitable
+          suitability: unknown
         - target: Il forno è lo stesso, non va bene per i celiaci.
           meaning: It’s the same oven, so not suitable for coeliacs.
           suitability: unsuitable

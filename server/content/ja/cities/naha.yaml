@@ -529,7 +529,7 @@ venues:
             pronunciation: daizu no shimadōfu de, rakkasei wa tsukatte imasen
             audioText: 大豆のしまどうふで、落花生は使っていません。
             meaning: It’s soya tofu, with no peanuts.
-            suitability: suitable
+            suitability: unknown
           - target: 落花生の豆腐です。食べないでください。
             pronunciation: rakkasei no tōfu desu. tabenaide kudasai
             meaning: It’s made of peanuts. Don’t eat it.

@@ -1898,7 +1898,7 @@ venues:
           - target: 麺もスープも植物性だけです。
             pronunciation: men mo sūpu mo shokubutsusei dake desu
             meaning: Both are entirely plant-based.
-            suitability: suitable
+            suitability: unknown
           - target: そちらの品には動物性のだしが入ります。
             pronunciation: sochira no shina ni wa dōbutsusei no dashi ga hairimasu
             audioText: そちらのしなには動物性のだしが入ります。

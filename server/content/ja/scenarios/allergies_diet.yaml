@@ -11,7 +11,7 @@ sections:
         - target: 調味料も含めて、麦は使っていません。
           pronunciation: chōmiryō mo fukumete, mugi wa tsukatte imasen
           meaning: It has none of those grains, even in the seasonings.
-          suitability: suitable
+          suitability: unknown
         - target: この料理には小麦が入っています。
           pronunciation: kono ryōri ni wa komugi ga haitte imasu
           meaning: This dish contains wheat.
@@ -29,7 +29,7 @@ sections:
         - target: どちらも使わず、塩だけで作れます。
           pronunciation: dochira mo tsukawazu, shio dake de tsukuremasu
           meaning: We can use neither, just salt.
-          suitability: suitable
+          suitability: unknown
         - target: 下味に醤油を使っているので抜けません。
           pronunciation: shitaaji ni shōyu o tsukatte iru node nukemasen
           meaning: It’s marinated in soy sauce, so we can’t leave it out.
@@ -48,7 +48,7 @@ sections:
         - target: すべて小麦とは別にしています。
           pronunciation: subete komugi to wa betsu ni shite imasu
           meaning: They’re all kept separate from wheat.
-          suitability: suitable
+          suitability: unknown
         - target: 小麦の料理と同じものを使っています。
           pronunciation: komugi no ryōri to onaji mono o tsukatte imasu
           meaning: We use the same ones as for wheat dishes.
@@ -67,7 +67,7 @@ sections:
         - target: 落花生は一切使っていません。
           pronunciation: rakkasei wa issai tsukatte imasen
           meaning: It has no peanuts at all.
-          suitability: suitable
+          suitability: unknown
         - target: 落花生が入っています。
           pronunciation: rakkasei ga haitte imasu
           meaning: It contains peanuts.
@@ -85,7 +85,7 @@ sections:
         - target: どれにもピーナッツは使っていません。
           pronunciation: dore ni mo pīnattsu wa tsukatte imasen
           meaning: There’s no peanut in any of them.
-          suitability: suitable
+          suitability: unknown
         - target: ピーナッツバターを使っています。
           pronunciation: pīnattsu batā o tsukatte imasu
           meaning: We use peanut butter.
@@ -103,7 +103,7 @@ sections:
         - target: ナッツ類は一切入っていません。
           pronunciation: nattsurui wa issai haitte imasen
           meaning: It has no nuts at all.
-          suitability: suitable
+          suitability: unknown
         - target: くるみが入っています。
           pronunciation: kurumi ga haitte imasu
           meaning: It contains walnuts.
@@ -121,7 +121,7 @@ sections:
         - target: 厨房でナッツは扱っていません。
           pronunciation: chūbō de nattsu wa atsukatte imasen
           meaning: We have no nuts in the kitchen.
-          suitability: suitable
+          suitability: unknown
         - target: ナッツと同じ器具を使っています。
           pronunciation: nattsu to onaji kigu o tsukatte imasu
           meaning: We use the same utensils as for nuts.
@@ -140,7 +140,7 @@ sections:
         - target: 乳製品は一切使っていません。
           pronunciation: nyūseihin wa issai tsukatte imasen
           meaning: It has no dairy at all.
-          suitability: suitable
+          suitability: unknown
         - target: バターを使っています。
           pronunciation: batā o tsukatte imasu
           meaning: It’s made with butter.
@@ -160,7 +160,7 @@ sections:
           pronunciation: hyōji o mimashita ga, nyūseibun wa arimasen
           audioText: 表示を見ましたが、ニュウセイブンはありません。
           meaning: I’ve read the label, and there’s no milk in them.
-          suitability: suitable
+          suitability: unknown
         - target: 脱脂粉乳が入っています。
           pronunciation: dasshi funnyū ga haitte imasu
           meaning: There’s skimmed milk powder in it.
@@ -178,7 +178,7 @@ sections:
         - target: 卵は一切使っていません。
           pronunciation: tamago wa issai tsukatte imasen
           meaning: It has no egg at all.
-          suitability: suitable
+          suitability: unknown
         - target: 卵が入っています。
           pronunciation: tamago ga haitte imasu
           meaning: It contains egg.
@@ -197,7 +197,7 @@ sections:
         - target: どれにも卵は使っていません。
           pronunciation: dore ni mo tamago wa tsukatte imasen
           meaning: There’s no egg in any of them.
-          suitability: suitable
+          suitability: unknown
         - target: つなぎに卵白を使っています。
           pronunciation: tsunagi ni ranpaku o tsukatte imasu
           meaning: Egg white is used to bind it.
@@ -216,7 +216,7 @@ sections:
         - target: 魚も魚のだしも使っていません。
           pronunciation: sakana mo sakana no dashi mo tsukatte imasen
           meaning: It has neither fish nor fish stock.
-          suitability: suitable
+          suitability: unknown
         - target: かつおだしを使っています。
           pronunciation: katsuo dashi o tsukatte imasu
           meaning: It’s made with bonito fish stock.
@@ -235,7 +235,7 @@ sections:
         - target: 魚の加工品は使っていません。
           pronunciation: sakana no kakōhin wa tsukatte imasen
           meaning: We use no fish products in it.
-          suitability: suitable
+          suitability: unknown
         - target: 魚の粉が入っています。
           pronunciation: sakana no kona ga haitte imasu
           meaning: It contains fish powder.
@@ -253,7 +253,7 @@ sections:
         - target: エキスも含めて、どれも入っていません。
           pronunciation: ekisu mo fukumete, dore mo haitte imasen
           meaning: It has none of them, not even as extract.
-          suitability: suitable
+          suitability: unknown
         - target: えびが入っています。
           pronunciation: ebi ga haitte imasu
           meaning: It contains prawns.
@@ -271,7 +271,7 @@ sections:
         - target: 油も鉄板も、それらとは完全に分けています。
           pronunciation: abura mo teppan mo, sorera to wa kanzen ni wakete imasu
           meaning: Both the oil and the griddle are kept completely separate from those.
-          suitability: suitable
+          suitability: unknown
         - target: えびと同じ油で揚げています。
           pronunciation: ebi to onaji abura de agete imasu
           meaning: It’s fried in the same oil as prawns.
@@ -291,7 +291,7 @@ sections:
           pronunciation: goma mo goma abura mo tsukatte imasen
           audioText: ごまもごまあぶらも使っていません。
           meaning: It has neither sesame nor sesame oil.
-          suitability: suitable
+          suitability: unknown
         - target: すりごまが入っています。
           pronunciation: surigoma ga haitte imasu
           meaning: It contains ground sesame.
@@ -310,7 +310,7 @@ sections:
         - target: この料理には、ごまの入ったものは使いません。
           pronunciation: kono ryōri ni wa, goma no haitta mono wa tsukaimasen
           meaning: Nothing with sesame goes into this dish.
-          suitability: suitable
+          suitability: unknown
         - target: 油にごま油を混ぜています。
           pronunciation: abura ni goma abura o mazete imasu
           audioText: 油にごまあぶらを混ぜています。
@@ -329,7 +329,7 @@ sections:
         - target: 大豆製品は一切使っていません。
           pronunciation: daizu seihin wa issai tsukatte imasen
           meaning: It has no soya products at all.
-          suitability: suitable
+          suitability: unknown
         - target: 醤油を使っています。
           pronunciation: shōyu o tsukatte imasu
           meaning: It’s made with soy sauce.
@@ -349,7 +349,7 @@ sections:
           pronunciation: dore mo tsukatte imasen. abura wa natane dake desu
           audioText: どれも使っていません。油はナタネだけです。
           meaning: We use none of them. The oil is pure rapeseed.
-          suitability: suitable
+          suitability: unknown
         - target: 油に大豆が含まれています。
           pronunciation: abura ni daizu ga fukumarete imasu
           meaning: The oil contains soya.
@@ -368,7 +368,7 @@ sections:
         - target: だしも含めて、肉と魚介は使っていません。
           pronunciation: dashi mo fukumete, niku to gyokai wa tsukatte imasen
           meaning: It has no meat or seafood, even in the stock.
-          suitability: suitable
+          suitability: unknown
         - target: スープに豚を使っています。
           pronunciation: sūpu ni buta o tsukatte imasu
           meaning: There’s pork in the broth.
@@ -386,7 +386,7 @@ sections:
         - target: 昆布だしだけで作れます。
           pronunciation: konbu dashi dake de tsukuremasu
           meaning: We can make it with kelp stock alone.
-          suitability: suitable
+          suitability: unknown
         - target: だしには必ずかつおが入ります。
           pronunciation: dashi ni wa kanarazu katsuo ga hairimasu
           meaning: Our stock always contains bonito.
@@ -404,7 +404,7 @@ sections:
         - target: 肉由来のものは入っていません。
           pronunciation: niku yurai no mono wa haitte imasen
           meaning: It contains nothing made from meat.
-          suitability: suitable
+          suitability: unknown
         - target: ベーコンが少し入っています。
           pronunciation: bēkon ga sukoshi haitte imasu
           meaning: It contains a little bacon.
@@ -422,7 +422,7 @@ sections:
         - target: だしも含めて、すべて植物性です。
           pronunciation: dashi mo fukumete, subete shokubutsusei desu
           meaning: It’s all plant-based, including the stock.
-          suitability: suitable
+          suitability: unknown
         - target: 動物性の材料が入っています。
           pronunciation: dōbutsusei no zairyō ga haitte imasu
           meaning: It contains animal ingredients.
@@ -441,7 +441,7 @@ sections:
         - target: 動物性のものは全部抜いて作れます。
           pronunciation: dōbutsusei no mono wa zenbu nuite tsukuremasu
           meaning: We can make it with no animal products.
-          suitability: suitable
+          suitability: unknown
         - target: 魚のだしが入っていて抜けません。
           pronunciation: sakana no dashi ga haitte ite nukemasen
           meaning: It has fish stock that we can’t leave out.
@@ -460,7 +460,7 @@ sections:
         - target: 肉も調味料もハラール認証のものです。
           pronunciation: niku mo chōmiryō mo harāru ninshō no mono desu
           meaning: Both the meat and the seasonings are certified halal.
-          suitability: suitable
+          suitability: unknown
         - target: この料理はハラールではありません。
           pronunciation: kono ryōri wa harāru de wa arimasen
           meaning: This dish is not halal.
@@ -479,7 +479,7 @@ sections:
         - target: お酒も豚も一切使っていません。
           pronunciation: osake mo buta mo issai tsukatte imasen
           meaning: We use no alcohol or pork at all.
-          suitability: suitable
+          suitability: unknown
         - target: たれにみりんが入っています。
           pronunciation: tare ni mirin ga haitte imasu
           meaning: There’s mirin, a rice wine, in the sauce.
@@ -497,7 +497,7 @@ sections:
         - target: コーシャ認証を受けています。
           pronunciation: kōsha ninshō o ukete imasu
           meaning: It is certified kosher.
-          suitability: suitable
+          suitability: unknown
         - target: コーシャ認証はありません。
           pronunciation: kōsha ninshō wa arimasen
           meaning: It is not certified kosher.
@@ -516,7 +516,7 @@ sections:
           pronunciation: sake dake desu. uroko mo hire mo aru sakana desu
           audioText: サケだけです。うろこもひれもある魚です。
           meaning: It’s only salmon, which has both scales and fins.
-          suitability: suitable
+          suitability: unknown
         - target: 貝のだしが入っています。
           pronunciation: kai no dashi ga haitte imasu
           meaning: It contains shellfish stock.

@@ -198,7 +198,7 @@ sections:
         - target: どれも入っていません。
           pronunciation: dore mo haitte imasen
           meaning: It has none of those.
-          suitability: suitable
+          suitability: unknown
         - target: 生地にラードを使っています。
           pronunciation: kiji ni rādo o tsukatte imasu
           audioText: きじにラードを使っています。

@@ -195,7 +195,7 @@ sections:
           pronunciation: kono tori rāmen wa harāru ninshō desu
           audioText: このとりラーメンはハラール認証です。
           meaning: This chicken ramen is certified halal.
-          suitability: suitable
+          suitability: unknown
         - target: 全部に豚を使っています。
           pronunciation: zenbu ni buta o tsukatte imasu
           meaning: They all contain pork.

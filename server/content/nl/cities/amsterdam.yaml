@@ -105,7 +105,7 @@ venues:
   anne-frank-huis:
     name: Anne Frank Huis
     scenario: museum
-    kind: Historic house
+    kind: Historic House
     position: [52.3752, 4.884]
     note: >-
       Entry is only with a timed ticket from the museum’s own website. The stairs are steep, photography is
@@ -918,7 +918,7 @@ venues:
   vleminckx:
     name: Vleminckx
     scenario: restaurant
-    kind: Chip shop
+    kind: Chip Shop
     position: [52.368, 4.891]
     note: >-
       This hatch in the Voetboogstraat sells only chips. Choose a size and sauce while you queue; “oorlog”

@@ -438,7 +438,7 @@ venues:
   middelheimmuseum:
     name: Middelheimmuseum
     scenario: museum
-    kind: Sculpture park
+    kind: Sculpture Park
     position: [51.1815, 4.4135]
     matchRadiusM: 450
     note: >-
@@ -643,7 +643,7 @@ venues:
   frituur-no:
     name: Frituur No. 1
     scenario: restaurant
-    kind: Chip shop
+    kind: Chip Shop
     position: [51.2203, 4.3988]
     note: >-
       This busy chip shop off the Grote Markt stays open late. Give the size first, then the sauce; Belgian

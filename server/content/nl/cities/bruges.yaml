@@ -270,7 +270,7 @@ venues:
     name: Stadhuis
     localName: Stadhuis van Brugge
     scenario: museum
-    kind: Town hall
+    kind: Town Hall
     position: [51.2082, 3.2274]
     note: >-
       Bruges has been governed from this building for over six centuries. The hall upstairs is still used for
@@ -517,7 +517,7 @@ venues:
   the-chocolate-line:
     name: The Chocolate Line
     scenario: bakery
-    kind: Chocolatier
+    kind: Chocolate Shop
     position: [51.2059, 3.2232]
     note: >-
       In Belgium a “praline” is any filled chocolate, and a gift box is a “ballotin”. Give the weight first,

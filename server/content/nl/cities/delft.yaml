@@ -230,7 +230,7 @@ venues:
   museum-paul-tetar-van:
     name: Museum Paul Tetar van Elven
     scenario: museum
-    kind: Historic house
+    kind: Historic House
     position: [52.0097, 4.3586]
     note: >-
       This painter’s canal house is kept as he left it, and locals just say “Tetar”. Volunteers are glad to
@@ -521,7 +521,7 @@ venues:
   oostpoort:
     name: Oostpoort
     scenario: museum
-    kind: City gate
+    kind: City Gate
     position: [52.0107, 4.3692]
     note: >-
       Delft’s only surviving city gate is seen from outside, so put your questions to a passer-by and do not

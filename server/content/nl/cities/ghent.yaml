@@ -596,7 +596,7 @@ venues:
   tierenteyn-verlent:
     name: Tierenteyn-Verlent
     scenario: supermarket
-    kind: Mustard shop
+    kind: Mustard Shop
     position: [51.0558, 3.7222]
     note: >-
       Choose a glass or stoneware jar first, then ask for “mosterd” and watch it ladled from the barrel. It is
@@ -638,7 +638,7 @@ venues:
   confiserie-temmerman:
     name: Confiserie Temmerman
     scenario: bakery
-    kind: Sweet shop
+    kind: Sweet Shop
     position: [51.0577, 3.7243]
     note: >-
       Ask for “neuzekes”, little noses, as Ghent calls its cone-shaped cuberdons. Sweets in this carved house

@@ -88,7 +88,7 @@ venues:
   forum-groningen:
     name: Forum Groningen
     scenario: museum
-    kind: Cultural centre
+    kind: Cultural Centre
     position: [53.2189, 6.5703]
     note: >-
       Walk straight in and ride the escalators to the roof; only the cinemas and exhibitions need tickets. The

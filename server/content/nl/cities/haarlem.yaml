@@ -138,7 +138,7 @@ venues:
   corrie-ten-boomhuis:
     name: Corrie ten Boomhuis
     scenario: museum
-    kind: Historic house
+    kind: Historic House
     position: [52.3823, 4.6353]
     note: >-
       The Ten Boom family hid Jews above their watch shop during the war. Reserve a tour in English and wait

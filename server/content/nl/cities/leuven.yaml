@@ -394,7 +394,7 @@ venues:
   oude-markt:
     name: Oude Markt
     scenario: bar
-    kind: Square of bars
+    kind: Square of Bars
     position: [50.8781, 4.6995]
     matchRadiusM: 100
     note: >-

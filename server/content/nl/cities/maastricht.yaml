@@ -180,7 +180,7 @@ venues:
   fort-sint-pieter:
     name: Fort Sint Pieter
     scenario: museum
-    kind: Fort
+    kind: Fortress
     position: [50.8365, 5.6843]
     matchRadiusM: 150
     note: >-
@@ -265,7 +265,7 @@ venues:
   helpoort:
     name: Helpoort
     scenario: museum
-    kind: City gate
+    kind: City Gate
     position: [50.8454, 5.6944]
     note: >-
       You can always walk under the oldest city gate in the Netherlands. If the door to the stairs is open, go

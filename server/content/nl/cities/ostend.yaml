@@ -56,7 +56,7 @@ venues:
   mercator:
     name: Mercator
     scenario: museum
-    kind: Museum ship
+    kind: Museum Ship
     position: [51.2269, 2.9205]
     note: >-
       Buy your ticket before crossing the gangway of Belgium’s old training ship. Wear flat shoes, go down the
@@ -106,7 +106,7 @@ venues:
   fort-napoleon:
     name: Fort Napoleon
     scenario: museum
-    kind: Fort
+    kind: Fortress
     position: [51.2389, 2.9342]
     matchRadiusM: 100
     note: >-
@@ -438,7 +438,7 @@ venues:
   kursaal-oostende:
     name: Kursaal Oostende
     scenario: museum
-    kind: Concert hall
+    kind: Concert Hall
     position: [51.232, 2.9115]
     matchRadiusM: 100
     note: >-

@@ -47,7 +47,7 @@ venues:
   kijk-kubus:
     name: Kijk-Kubus
     scenario: museum
-    kind: Show house
+    kind: Show House
     position: [51.9203, 4.4906]
     note: >-
       One of Piet Blom’s tilted cube houses is open to visitors. The others are homes, so keep your voice down
@@ -587,7 +587,7 @@ venues:
   huis-sonneveld:
     name: Huis Sonneveld
     scenario: museum
-    kind: Historic house
+    kind: Historic House
     position: [51.9152, 4.472]
     note: >-
       This 1930s villa is furnished as its first owners had it. The Nieuwe Instituut across the road manages

@@ -146,7 +146,7 @@ venues:
   madurodam:
     name: Madurodam
     scenario: museum
-    kind: Miniature park
+    kind: Miniature Park
     position: [52.0995, 4.2975]
     matchRadiusM: 170
     note: >-

@@ -97,7 +97,7 @@ venues:
   domunder:
     name: DOMunder
     scenario: museum
-    kind: Archaeological site
+    kind: Archaeological Site
     position: [52.0906, 5.1219]
     note: >-
       A guide takes you beneath the cathedral square to explore with a torch. Book ahead, and ask which
@@ -300,7 +300,7 @@ venues:
   rietveld-schroderhuis:
     name: Rietveld Schröderhuis
     scenario: museum
-    kind: Historic house
+    kind: Historic House
     position: [52.0853, 5.1476]
     note: >-
       This small De Stijl house of 1924 admits only a few people at a time. Book well ahead, and touch nothing

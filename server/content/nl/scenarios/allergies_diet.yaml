@@ -11,7 +11,7 @@ sections:
       responses:
         - target: Dit is helemaal glutenvrij.
           meaning: This is completely gluten-free.
-          suitability: suitable
+          suitability: unknown
         - target: Hier zitten gluten in.
           meaning: This contains gluten.
           suitability: unsuitable
@@ -25,7 +25,7 @@ sections:
       responses:
         - target: We bereiden het apart en glutenvrij, met schoon keukengerei.
           meaning: We prepare it separately and gluten-free, with clean utensils.
-          suitability: suitable
+          suitability: unknown
         - target: Het komt in aanraking met gluten.
           meaning: It comes into contact with gluten.
           suitability: unsuitable
@@ -39,7 +39,7 @@ sections:
       responses:
         - target: De friet is glutenvrij en gaat in een aparte frituur.
           meaning: The chips are gluten-free and go in a separate fryer.
-          suitability: suitable
+          suitability: unknown
         - target: Alles gaat in hetzelfde vet.
           meaning: Everything goes in the same fat.
           suitability: unsuitable
@@ -54,7 +54,7 @@ sections:
       responses:
         - target: Er zit geen pinda in, ook geen sporen.
           meaning: There’s no peanut in it, not even traces.
-          suitability: suitable
+          suitability: unknown
         - target: Hier zit pinda in.
           meaning: This contains peanut.
           suitability: unsuitable
@@ -68,7 +68,7 @@ sections:
       responses:
         - target: We gebruiken helemaal geen pinda.
           meaning: We don’t use peanut at all.
-          suitability: suitable
+          suitability: unknown
         - target: Het kan met pinda in aanraking komen.
           meaning: It can come into contact with peanut.
           suitability: unsuitable
@@ -82,7 +82,7 @@ sections:
       responses:
         - target: Hier zitten helemaal geen noten in.
           meaning: There are no nuts in this at all.
-          suitability: suitable
+          suitability: unknown
         - target: Hier zitten noten in.
           meaning: This contains nuts.
           suitability: unsuitable
@@ -96,7 +96,7 @@ sections:
       responses:
         - target: Niets daarvan, en ook geen andere noten.
           meaning: None of those, and no other nuts either.
-          suitability: suitable
+          suitability: unknown
         - target: Er zitten noten in de vulling.
           meaning: There are nuts in the filling.
           suitability: unsuitable
@@ -111,7 +111,7 @@ sections:
       responses:
         - target: Er zit geen enkel melkproduct in.
           meaning: There’s no dairy in it at all.
-          suitability: suitable
+          suitability: unknown
         - target: Hier zit melk in.
           meaning: This contains milk.
           suitability: unsuitable
@@ -125,7 +125,7 @@ sections:
       responses:
         - target: We bakken het in olie, zonder zuivel.
           meaning: We fry it in oil, with no dairy.
-          suitability: suitable
+          suitability: unknown
         - target: Het wordt in boter gebakken.
           meaning: It’s fried in butter.
           suitability: unsuitable
@@ -139,7 +139,7 @@ sections:
       responses:
         - target: Dit is helemaal zonder ei.
           meaning: This is completely egg-free.
-          suitability: suitable
+          suitability: unknown
         - target: Hier zit ei in.
           meaning: This contains egg.
           suitability: unsuitable
@@ -153,7 +153,7 @@ sections:
       responses:
         - target: Er zit nergens ei in.
           meaning: There’s no egg in any of it.
-          suitability: suitable
+          suitability: unknown
         - target: Daar gebruiken we ei voor.
           meaning: We use egg for that.
           suitability: unsuitable
@@ -168,7 +168,7 @@ sections:
       responses:
         - target: Er zit geen vis in.
           meaning: There’s no fish in it.
-          suitability: suitable
+          suitability: unknown
         - target: Hier zit vis in.
           meaning: This contains fish.
           suitability: unsuitable
@@ -182,7 +182,7 @@ sections:
       responses:
         - target: Er zit geen vis in en het komt er ook niet mee in aanraking.
           meaning: It contains no fish and doesn’t come into contact with any.
-          suitability: suitable
+          suitability: unknown
         - target: Het komt in aanraking met vis.
           meaning: It comes into contact with fish.
           suitability: unsuitable
@@ -196,7 +196,7 @@ sections:
       responses:
         - target: Er zitten geen schaaldieren of schelpdieren in.
           meaning: There’s no shellfish of any kind in it.
-          suitability: suitable
+          suitability: unknown
         - target: Er zitten garnalen in.
           meaning: It contains prawns.
           suitability: unsuitable
@@ -210,7 +210,7 @@ sections:
       responses:
         - target: Nee, er zitten helemaal geen schaaldieren of schelpdieren in.
           meaning: No, there’s no shellfish in it at all.
-          suitability: suitable
+          suitability: unknown
         - target: Er zit garnalenpasta in.
           meaning: It contains shrimp paste.
           suitability: unsuitable
@@ -225,7 +225,7 @@ sections:
       responses:
         - target: Er zit geen sesam in.
           meaning: There’s no sesame in it.
-          suitability: suitable
+          suitability: unknown
         - target: Hier zit sesam in.
           meaning: This contains sesame.
           suitability: unsuitable
@@ -239,7 +239,7 @@ sections:
       responses:
         - target: We hebben geen sesam in huis.
           meaning: We have no sesame on the premises.
-          suitability: suitable
+          suitability: unknown
         - target: Er kan sesam op zitten.
           meaning: There may be sesame on it.
           suitability: unsuitable
@@ -253,7 +253,7 @@ sections:
       responses:
         - target: Dit is helemaal zonder soja.
           meaning: This is completely soya-free.
-          suitability: suitable
+          suitability: unknown
         - target: Hier zit soja in.
           meaning: This contains soya.
           suitability: unsuitable
@@ -267,7 +267,7 @@ sections:
       responses:
         - target: Er zit helemaal geen soja in.
           meaning: There’s no soya in it at all.
-          suitability: suitable
+          suitability: unknown
         - target: Er zit sojasaus in.
           meaning: It contains soy sauce.
           suitability: unsuitable
@@ -282,7 +282,7 @@ sections:
       responses:
         - target: Dit is vegetarisch.
           meaning: This is vegetarian.
-          suitability: suitable
+          suitability: unknown
         - target: Er zitten spekjes in.
           meaning: It has bacon bits in it.
           suitability: unsuitable
@@ -296,7 +296,7 @@ sections:
       responses:
         - target: Nee, alleen plantaardige olie en groentebouillon.
           meaning: No, only vegetable oil and vegetable stock.
-          suitability: suitable
+          suitability: unknown
         - target: Het is in rundvet gebakken.
           meaning: It’s fried in beef fat.
           suitability: unsuitable
@@ -310,7 +310,7 @@ sections:
       responses:
         - target: Dit is volledig plantaardig.
           meaning: This is entirely plant-based.
-          suitability: suitable
+          suitability: unknown
         - target: Dit is niet veganistisch.
           meaning: This isn’t vegan.
           suitability: unsuitable
@@ -324,7 +324,7 @@ sections:
       responses:
         - target: Er zit niets dierlijks in.
           meaning: There’s nothing from animals in it.
-          suitability: suitable
+          suitability: unknown
         - target: Er zit gelatine in.
           meaning: It contains gelatine.
           suitability: unsuitable
@@ -339,7 +339,7 @@ sections:
       responses:
         - target: Het vlees is halal, met certificaat.
           meaning: The meat is certified halal.
-          suitability: suitable
+          suitability: unknown
         - target: Ons vlees is niet halal.
           meaning: Our meat isn’t halal.
           suitability: unsuitable
@@ -353,7 +353,7 @@ sections:
       responses:
         - target: Het is halal, zonder varkensvlees of alcohol.
           meaning: It’s halal, with no pork or alcohol.
-          suitability: suitable
+          suitability: unknown
         - target: Er zit bier in de saus.
           meaning: There’s beer in the sauce.
           suitability: unsuitable
@@ -367,7 +367,7 @@ sections:
       responses:
         - target: Het is koosjer, hier is het certificaat.
           meaning: It’s kosher, here’s the certificate.
-          suitability: suitable
+          suitability: unknown
         - target: Onze keuken is niet koosjer.
           meaning: Our kitchen isn’t kosher.
           suitability: unsuitable
@@ -381,7 +381,7 @@ sections:
       responses:
         - target: Dit is verzegeld en koosjer.
           meaning: This is sealed and kosher.
-          suitability: suitable
+          suitability: unknown
         - target: We hebben niets koosjers.
           meaning: We have nothing kosher.
           suitability: unsuitable

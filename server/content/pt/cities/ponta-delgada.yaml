@@ -342,7 +342,7 @@ venues:
   forte-de-sao-bras:
     name: Forte de São Brás
     scenario: museum
-    kind: Fort
+    kind: Fortress
     position: [37.7367, -25.673]
     matchRadiusM: 80
     note: >-
@@ -510,7 +510,7 @@ venues:
   caldeira-velha:
     name: Caldeira Velha
     scenario: museum
-    kind: Hot Springs
+    kind: Hot Spring
     position: [37.783, -25.5003]
     matchRadiusM: 250
     note: >-

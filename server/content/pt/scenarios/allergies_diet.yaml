@@ -11,7 +11,7 @@ sections:
       responses:
         - target: É sem glúten e preparado à parte.
           meaning: It’s gluten-free and prepared separately.
-          suitability: suitable
+          suitability: unknown
         - target: Leva farinha de trigo, não pode comer.
           meaning: It has wheat flour; you can’t eat it.
           suitability: unsuitable
@@ -25,7 +25,7 @@ sections:
       responses:
         - target: É tudo separado, sem contacto com glúten.
           meaning: It’s all separate, with no gluten contact.
-          suitability: suitable
+          suitability: unknown
         - target: Fritamos tudo no óleo dos panados.
           meaning: We fry everything in the same oil as breaded food.
           suitability: unsuitable
@@ -39,7 +39,7 @@ sections:
       responses:
         - target: Não leva nada com glúten.
           meaning: It has nothing containing gluten.
-          suitability: suitable
+          suitability: unknown
         - target: Leva pão, por isso tem glúten.
           meaning: It has bread, so it contains gluten.
           suitability: unsuitable
@@ -54,7 +54,7 @@ sections:
       responses:
         - target: Não leva amendoim nenhum.
           meaning: It contains no peanuts at all.
-          suitability: suitable
+          suitability: unknown
         - target: Leva amendoim, não coma.
           meaning: It contains peanuts; don’t eat it.
           suitability: unsuitable
@@ -68,7 +68,7 @@ sections:
       responses:
         - target: Não entra amendoim nesta cozinha.
           meaning: No peanut comes into this kitchen.
-          suitability: suitable
+          suitability: unknown
         - target: Fritamos em óleo de amendoim.
           meaning: We fry in peanut oil.
           suitability: unsuitable
@@ -84,7 +84,7 @@ sections:
       responses:
         - target: Não leva frutos de casca rija.
           meaning: It contains no tree nuts.
-          suitability: suitable
+          suitability: unknown
         - target: Leva amêndoa, não coma.
           meaning: It contains almond; don’t eat it.
           suitability: unsuitable
@@ -98,7 +98,7 @@ sections:
       responses:
         - target: Não tem frutos secos nem esteve em contacto com eles.
           meaning: It has no nuts and hasn’t touched any.
-          suitability: suitable
+          suitability: unknown
         - target: Tem amêndoa na massa.
           meaning: There’s almond in the mixture.
           suitability: unsuitable
@@ -113,7 +113,7 @@ sections:
       responses:
         - target: Não leva leite nem derivados.
           meaning: It has no milk or dairy products.
-          suitability: suitable
+          suitability: unknown
         - target: Leva natas, não pode comer.
           meaning: It has cream; you can’t eat it.
           suitability: unsuitable
@@ -127,7 +127,7 @@ sections:
       responses:
         - target: Só usamos azeite, nada de manteiga.
           meaning: We use only olive oil, no butter.
-          suitability: suitable
+          suitability: unknown
         - target: Leva sempre manteiga.
           meaning: It always has butter.
           suitability: unsuitable
@@ -142,7 +142,7 @@ sections:
       responses:
         - target: É feito sem ovo.
           meaning: It’s made without egg.
-          suitability: suitable
+          suitability: unknown
         - target: Leva ovo, não coma.
           meaning: It contains egg; don’t eat it.
           suitability: unsuitable
@@ -156,7 +156,7 @@ sections:
       responses:
         - target: Não tem ovo de forma nenhuma.
           meaning: It has no egg in any form.
-          suitability: suitable
+          suitability: unknown
         - target: É passado por ovo.
           meaning: It’s dipped in egg.
           suitability: unsuitable
@@ -171,7 +171,7 @@ sections:
       responses:
         - target: Não leva peixe nenhum.
           meaning: It contains no fish at all.
-          suitability: suitable
+          suitability: unknown
         - target: Leva caldo de peixe, não coma.
           meaning: It has fish stock; don’t eat it.
           suitability: unsuitable
@@ -185,7 +185,7 @@ sections:
       responses:
         - target: É feito à parte, sem tocar em peixe.
           meaning: It’s cooked separately, without touching fish.
-          suitability: suitable
+          suitability: unknown
         - target: Vai à mesma grelha que o peixe.
           meaning: It goes on the same grill as the fish.
           suitability: unsuitable
@@ -201,7 +201,7 @@ sections:
       responses:
         - target: Não leva marisco nem moluscos.
           meaning: It has no shellfish or molluscs.
-          suitability: suitable
+          suitability: unknown
         - target: Leva amêijoas, não coma.
           meaning: It has clams; don’t eat it.
           suitability: unsuitable
@@ -215,7 +215,7 @@ sections:
       responses:
         - target: Não tem qualquer contacto com marisco.
           meaning: It has no contact with shellfish.
-          suitability: suitable
+          suitability: unknown
         - target: O molho leva caldo de camarão.
           meaning: The sauce has prawn stock.
           suitability: unsuitable
@@ -230,7 +230,7 @@ sections:
       responses:
         - target: Não leva sésamo nenhum.
           meaning: It contains no sesame at all.
-          suitability: suitable
+          suitability: unknown
         - target: Leva sésamo, não coma.
           meaning: It contains sesame; don’t eat it.
           suitability: unsuitable
@@ -244,7 +244,7 @@ sections:
       responses:
         - target: São feitos sem contacto com sésamo.
           meaning: They’re made with no sesame contact.
-          suitability: suitable
+          suitability: unknown
         - target: Vêm misturados com pão de sésamo.
           meaning: They come mixed with sesame bread.
           suitability: unsuitable
@@ -259,7 +259,7 @@ sections:
       responses:
         - target: Não leva soja nenhuma.
           meaning: It contains no soya at all.
-          suitability: suitable
+          suitability: unknown
         - target: O tempero tem soja, não coma.
           meaning: The seasoning has soya; don’t eat it.
           suitability: unsuitable
@@ -273,7 +273,7 @@ sections:
       responses:
         - target: Vi os rótulos e nenhum tem soja.
           meaning: I checked the labels and none has soya.
-          suitability: suitable
+          suitability: unknown
         - target: O óleo é de soja.
           meaning: The oil is soya oil.
           suitability: unsuitable
@@ -289,7 +289,7 @@ sections:
       responses:
         - target: Pode, é totalmente vegetariano.
           meaning: You can, it’s completely vegetarian.
-          suitability: suitable
+          suitability: unknown
         - target: Leva presunto, não é vegetariano.
           meaning: It has ham; it isn’t vegetarian.
           suitability: unsuitable
@@ -303,7 +303,7 @@ sections:
       responses:
         - target: É só de legumes e azeite.
           meaning: It’s just vegetables and olive oil.
-          suitability: suitable
+          suitability: unknown
         - target: É cozida com chouriço.
           meaning: It’s cooked with chouriço.
           suitability: unsuitable
@@ -317,7 +317,7 @@ sections:
       responses:
         - target: É cem por cento vegetal.
           meaning: It’s entirely plant-based.
-          suitability: suitable
+          suitability: unknown
         - target: Leva ovo, não é vegano.
           meaning: It has egg; it isn’t vegan.
           suitability: unsuitable
@@ -331,7 +331,7 @@ sections:
       responses:
         - target: Só azeite, nada de origem animal.
           meaning: Only olive oil, nothing from animals.
-          suitability: suitable
+          suitability: unknown
         - target: São feitos com banha.
           meaning: They’re made with lard.
           suitability: unsuitable
@@ -346,7 +346,7 @@ sections:
       responses:
         - target: É halal, temos certificado.
           meaning: It’s halal; we have a certificate.
-          suitability: suitable
+          suitability: unknown
         - target: A nossa carne não é halal.
           meaning: Our meat isn’t halal.
           suitability: unsuitable
@@ -360,7 +360,7 @@ sections:
       responses:
         - target: Não leva álcool nem porco.
           meaning: It has no alcohol or pork.
-          suitability: suitable
+          suitability: unknown
         - target: É temperado com vinho branco.
           meaning: It’s marinated in white wine.
           suitability: unsuitable
@@ -374,7 +374,7 @@ sections:
       responses:
         - target: Tem certificado kosher e vem selado.
           meaning: It’s certified kosher and comes sealed.
-          suitability: suitable
+          suitability: unknown
         - target: A nossa cozinha não é kosher.
           meaning: Our kitchen isn’t kosher.
           suitability: unsuitable
@@ -388,7 +388,7 @@ sections:
       responses:
         - target: Este está fechado e tem selo kosher.
           meaning: This one is sealed and has a kosher mark.
-          suitability: suitable
+          suitability: unknown
         - target: Não temos nada kosher.
           meaning: We have nothing kosher.
           suitability: unsuitable

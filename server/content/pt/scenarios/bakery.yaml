@@ -167,7 +167,7 @@ sections:
       responses:
         - target: Temos, embalado e certificado sem glúten.
           meaning: We do, sealed and certified gluten-free.
-          suitability: suitable
+          suitability: unknown
         - target: Aqui tudo apanha farinha de trigo.
           meaning: Everything here gets wheat flour on it.
           suitability: unsuitable

@@ -136,7 +136,7 @@ sections:
       responses:
         - target: Não leva frutos secos e é feito à parte.
           meaning: It has no nuts and is made separately.
-          suitability: suitable
+          suitability: unknown
         - target: Leva amêndoa moída.
           meaning: It contains ground almond.
           suitability: unsuitable

@@ -382,7 +382,7 @@ venues:
     name: Roman Baths
     localName: Roma Hamamı
     scenario: museum
-    kind: Ancient site
+    kind: Ancient Site
     position: [39.9465, 32.853]
     matchRadiusM: 150
     note: These are open-air ruins, so say “Roma Hamamı müzesi” or a driver may think you want a wash. Enter from Çankırı Caddesi and keep to the paths. The brick stacks that held up the heated floor are not for standing on.

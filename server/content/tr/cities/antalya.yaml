@@ -295,7 +295,7 @@ venues:
   perge:
     name: Perge
     scenario: museum
-    kind: Ancient city
+    kind: Ancient City
     position: [36.961, 30.854]
     matchRadiusM: 600
     note: "Colonnaded streets cross this large Roman city with almost no shade, so bring a hat and water. The theatre stands apart on the approach road: ask about it at the ticket window and keep your ticket. Stay out of fenced digs."
@@ -343,7 +343,7 @@ venues:
   aspendos:
     name: Aspendos
     scenario: museum
-    kind: Roman theatre
+    kind: Roman Theatre
     position: [36.9389, 31.1722]
     matchRadiusM: 350
     note: This Roman theatre still stages performances, which are ticketed apart from a daytime visit. Take the worn upper steps slowly, and bring a cushion for a show. If you came by taxi, agree a wait and a stop at the “su kemerleri”, the aqueducts.
@@ -383,7 +383,7 @@ venues:
   termessos:
     name: Termessos
     scenario: museum
-    kind: Ancient city
+    kind: Ancient City
     position: [36.9825, 30.4647]
     matchRadiusM: 600
     note: These mountain ruins defied Alexander the Great. Wear boots and carry water.
@@ -423,7 +423,7 @@ venues:
   phaselis:
     name: Phaselis
     scenario: museum
-    kind: Ancient city
+    kind: Ancient City
     position: [36.525, 30.552]
     matchRadiusM: 500
     note: Ruins stand in pine woods between three bays. Bring swimwear and light no fires.

@@ -48,7 +48,7 @@ venues:
     name: Mausoleum at Halicarnassus
     localName: Halikarnas Mozolesi
     scenario: museum
-    kind: Ancient site
+    kind: Ancient Site
     position: [37.0379, 27.4241]
     note: Only foundations remain of this ancient Wonder, behind a wall in a residential street. Ask for “Mozole”, uphill from the marina. See the model first to make sense of the pit, and do not climb on the column drums.
     phrases:
@@ -96,7 +96,7 @@ venues:
     name: Ancient Theatre
     localName: Bodrum Antik Tiyatrosu
     scenario: museum
-    kind: Ancient theatre
+    kind: Ancient Theatre
     position: [37.04, 27.4216]
     note: The theatre faces the castle from above the main road. Cross with care.
     phrases:
@@ -253,7 +253,7 @@ venues:
   gumusluk:
     name: Gümüşlük
     scenario: meyhane
-    kind: Fishing village
+    kind: Fishing Village
     position: [37.054, 27.235]
     matchRadiusM: 400
     note: Fish restaurants set tables at the water’s edge. Have fish weighed and priced first.

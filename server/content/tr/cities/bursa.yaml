@@ -174,7 +174,7 @@ venues:
     name: Bursa Cable Car
     localName: Bursa Teleferik
     scenario: metro_bus
-    kind: Cable car
+    kind: Cable Car
     position: [40.1718, 29.0835]
     matchRadiusM: 120
     note: Cabins climb Uludağ from Teferrüç. Take a coat, and expect closures in wind.

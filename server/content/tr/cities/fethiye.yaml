@@ -86,7 +86,7 @@ venues:
   kayakoy:
     name: Kayaköy
     scenario: museum
-    kind: Abandoned village
+    kind: Abandoned Village
     position: [36.575, 29.091]
     matchRadiusM: 400
     note: This Greek town emptied in the 1923 population exchange. Stay out of unstable houses.
@@ -127,7 +127,7 @@ venues:
     name: Tomb of Amyntas
     localName: Amintas Kaya Mezarı
     scenario: museum
-    kind: Rock tomb
+    kind: Rock Tomb
     position: [36.6184, 29.1178]
     matchRadiusM: 100
     note: A Lycian temple front is carved into the cliff. Climb the steps in the cooler evening.
@@ -168,7 +168,7 @@ venues:
     name: Fethiye Fish Market
     localName: Fethiye Balık Pazarı
     scenario: meyhane
-    kind: Fish market
+    kind: Fish Market
     position: [36.6222, 29.1123]
     note: Buy fish at the central stalls and have a surrounding restaurant cook it. Agree both prices
       first.

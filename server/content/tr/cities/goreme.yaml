@@ -7,7 +7,7 @@ venues:
     name: Göreme Open-Air Museum
     localName: Göreme Açık Hava Müzesi
     scenario: museum
-    kind: Rock churches
+    kind: Rock Churches
     position: [38.64, 34.8453]
     matchRadiusM: 300
     note: Painted churches are cut into this monastic valley. Wait your turn at the small doorways, and put your camera away where the guards ask. Keep your ticket for Tokalı Kilise, which is outside the gate and down the road.
@@ -89,7 +89,7 @@ venues:
     name: Derinkuyu Underground City
     localName: Derinkuyu Yeraltı Şehri
     scenario: museum
-    kind: Underground city
+    kind: Underground City
     position: [38.3735, 34.7348]
     matchRadiusM: 130
     note: Low tunnels descend many levels here. Skip it if confined spaces trouble you.
@@ -130,7 +130,7 @@ venues:
     name: Kaymaklı Underground City
     localName: Kaymaklı Yeraltı Şehri
     scenario: museum
-    kind: Underground city
+    kind: Underground City
     position: [38.4599, 34.7524]
     matchRadiusM: 130
     note: This warren is wider and shallower than Derinkuyu. Agree any guide’s fee first.
@@ -171,7 +171,7 @@ venues:
     name: Zelve Open-Air Museum
     localName: Zelve Açık Hava Müzesi
     scenario: museum
-    kind: Cave village
+    kind: Cave Village
     position: [38.6686, 34.864]
     matchRadiusM: 350
     note: Villagers lived in these caves until the 1950s. Ask at the gate which of the three valleys are open, and whether the ticket also covers Paşabağ. Respect the rockfall barriers, however inviting a cave looks.
@@ -211,7 +211,7 @@ venues:
   pasabag:
     name: Paşabağ
     scenario: museum
-    kind: Fairy chimneys
+    kind: Fairy Chimneys
     position: [38.6778, 34.8545]
     matchRadiusM: 300
     note: Capped fairy chimneys rise among vines. Stay on the paths, as the rock is soft.

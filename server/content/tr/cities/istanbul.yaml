@@ -1775,7 +1775,7 @@ venues:
   kurukahveci-mehmet-efendi:
     name: Kurukahveci Mehmet Efendi
     scenario: bazaar
-    kind: Coffee shop
+    kind: Coffee Shop
     position: [41.0166, 28.9703]
     matchRadiusM: 40
     note: Freshly ground coffee is sold through a window. The queue moves fast, so have your money ready.
@@ -2048,7 +2048,7 @@ venues:
   buyuk-londra-oteli:
     name: Büyük Londra Oteli
     scenario: bar
-    kind: Hotel bar
+    kind: Hotel Bar
     position: [41.0324, 28.9751]
     matchRadiusM: 50
     note: This faded Victorian-era hotel has an antique lobby and a roof bar, and non-residents are welcome for a drink. Say “Terasa çıkıyoruz” at reception to be pointed to the lift. Come before sunset for a seat facing the Golden Horn.
@@ -2484,7 +2484,7 @@ venues:
     name: Eminönü Pier
     localName: Eminönü İskelesi
     scenario: metro_bus
-    kind: Ferry pier
+    kind: Ferry Pier
     position: [41.0177, 28.9741]
     matchRadiusM: 180
     note: Each ferry route has its own pier building. Public Bosphorus cruises are run by Şehir Hatları,
@@ -2526,7 +2526,7 @@ venues:
     name: Kabataş Pier
     localName: Kabataş İskelesi
     scenario: metro_bus
-    kind: Ferry pier
+    kind: Ferry Pier
     position: [41.0337, 28.994]
     matchRadiusM: 150
     note: Tram, funicular and island ferries meet here. Ask for “Adalar”, and check that the boat calls at your island, as companies have separate gates. Board early on summer weekends, and wait for the gangway before stepping off.

@@ -125,7 +125,7 @@ venues:
     name: Agora of Smyrna
     localName: Smyrna Agorası
     scenario: museum
-    kind: Ancient site
+    kind: Ancient Site
     position: [38.419, 27.1384]
     matchRadiusM: 150
     note: The Roman marketplace survives amid the modern city. Say “Agora ören yeri” to a driver, as a shopping centre shares the name. Ask at the gate which vaults are open, and do not drink from the channel running through them.
@@ -165,7 +165,7 @@ venues:
   tarihi-asansor:
     name: Tarihi Asansör
     scenario: museum
-    kind: Historic lift
+    kind: Historic Lift
     position: [38.4087, 27.1176]
     note: This 1907 lift joins a lower street to the clifftop. Ask for “Asansör” and queue at the end of Dario Moreno Sokağı, letting people out first. The railing at the top is for everyone, but the tables are for customers.
     phrases:
@@ -478,7 +478,7 @@ venues:
     name: Konak Ferry Terminal
     localName: Konak İskelesi
     scenario: metro_bus
-    kind: Ferry pier
+    kind: Ferry Pier
     position: [38.4187, 27.1257]
     matchRadiusM: 100
     note: Ferries cross the gulf from here. Ask for “vapur iskelesi”, since Konak Pier is a shopping centre further along. Tap in at the turnstile, and check whether the gate shows Karşıyaka or Bostanlı.

@@ -48,7 +48,7 @@ venues:
     name: Mevlana Cultural Centre
     localName: Mevlana Kültür Merkezi
     scenario: museum
-    kind: Ceremony hall
+    kind: Ceremony Hall
     position: [37.87, 32.518]
     matchRadiusM: 200
     note: Whirling ceremonies are held in this large hall. They are worship, so avoid flash and applause.
@@ -224,7 +224,7 @@ venues:
   catalhoyuk:
     name: Çatalhöyük
     scenario: museum
-    kind: Ancient site
+    kind: Ancient Site
     position: [37.6675, 32.8283]
     matchRadiusM: 400
     note: This Neolithic town is about nine thousand years old. Arrange your return transport first.

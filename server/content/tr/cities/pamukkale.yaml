@@ -7,7 +7,7 @@ venues:
     name: Pamukkale Travertines
     localName: Pamukkale Travertenleri
     scenario: museum
-    kind: Natural site
+    kind: Natural Site
     position: [37.9215, 29.1235]
     matchRadiusM: 350
     note: You must cross the white terraces barefoot, so bring a bag for shoes, and sunglasses. Paddle only in the pools beside the path. A guard’s whistle means that you have strayed onto a protected part; step back at once.
@@ -47,7 +47,7 @@ venues:
   hierapolis:
     name: Hierapolis
     scenario: museum
-    kind: Ancient city
+    kind: Ancient City
     position: [37.9268, 29.1285]
     matchRadiusM: 500
     note: A Roman spa city spreads above the terraces, on the same ticket. Tell your driver “güney kapısı” or “kuzey kapısı”, the south or north gate, as they are far apart. Carry water, and do not climb on the tombs.
@@ -127,7 +127,7 @@ venues:
     name: Laodicea
     localName: Laodikeia
     scenario: museum
-    kind: Ancient city
+    kind: Ancient City
     position: [37.8358, 29.1078]
     matchRadiusM: 600
     note: One of the Seven Churches of Revelation is still being excavated. Tell the Pamukkale minibus driver “Laodikya” as you board, and expect a shadeless walk from the road. Pilgrims sometimes pray in the church; pass quietly.

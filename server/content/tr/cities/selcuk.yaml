@@ -7,7 +7,7 @@ venues:
     name: Ephesus
     localName: Efes Antik Kenti
     scenario: museum
-    kind: Ancient city
+    kind: Ancient City
     position: [37.9395, 27.341]
     matchRadiusM: 600
     note: Ask for “Efes”. The ruins run downhill, so have a taxi leave you at the “üst kapı”, the upper gate, and walk out by the lower one. Ask about the Terrace Houses as you buy your ticket, and tread carefully on the polished marble.
@@ -136,7 +136,7 @@ venues:
     name: Temple of Artemis
     localName: Artemis Tapınağı
     scenario: museum
-    kind: Ancient site
+    kind: Ancient Site
     position: [37.9497, 27.3639]
     matchRadiusM: 150
     note: One re-erected column marks a Wonder of the World, a short walk from town. Turn down any “ancient” coins with a firm “İstemiyorum”, as they are fake or illegal. The ground floods in winter, so keep to the path.

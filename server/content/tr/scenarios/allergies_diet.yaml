@@ -11,7 +11,7 @@ sections:
       responses:
         - target: Bunda gluten yok.
           meaning: There’s no gluten in this.
-          suitability: suitable
+          suitability: unknown
         - target: İçinde un var, yemeyin.
           meaning: It has flour in it; don’t eat it.
           suitability: unsuitable
@@ -25,7 +25,7 @@ sections:
       responses:
         - target: Ayrı, temiz bir tavada yaparız.
           meaning: We’ll use a separate, clean pan.
-          suitability: suitable
+          suitability: unknown
         - target: Her şey ekmeğe değiyor.
           meaning: Everything touches bread.
           suitability: unsuitable
@@ -39,7 +39,7 @@ sections:
       responses:
         - target: Hiçbiri yok, glutensiz.
           meaning: None of them; it’s gluten-free.
-          suitability: suitable
+          suitability: unknown
         - target: İçinde bulgur var.
           meaning: It contains bulgur.
           suitability: unsuitable
@@ -54,7 +54,7 @@ sections:
       responses:
         - target: Bunda yer fıstığı yok.
           meaning: There’s no peanut in this.
-          suitability: suitable
+          suitability: unknown
         - target: İçinde yer fıstığı var.
           meaning: It contains peanuts.
           suitability: unsuitable
@@ -68,7 +68,7 @@ sections:
       responses:
         - target: Mutfağa yer fıstığı hiç girmiyor.
           meaning: Peanuts never enter the kitchen.
-          suitability: suitable
+          suitability: unknown
         - target: Aynı yerde kullanıyoruz, yemeyin.
           meaning: We use them in the same place; don’t eat it.
           suitability: unsuitable
@@ -83,7 +83,7 @@ sections:
       responses:
         - target: Hiç kuruyemiş yok.
           meaning: There are no nuts at all.
-          suitability: suitable
+          suitability: unknown
         - target: İçinde ceviz var.
           meaning: It contains walnuts.
           suitability: unsuitable
@@ -97,7 +97,7 @@ sections:
       responses:
         - target: Hiçbir kuruyemiş yok.
           meaning: There are no nuts of any kind.
-          suitability: suitable
+          suitability: unknown
         - target: Çam fıstığı var.
           meaning: It has pine nuts.
           suitability: unsuitable
@@ -111,7 +111,7 @@ sections:
       responses:
         - target: Susam da tahin de yok.
           meaning: There’s no sesame or tahini.
-          suitability: suitable
+          suitability: unknown
         - target: İçinde tahin var.
           meaning: It contains tahini.
           suitability: unsuitable
@@ -125,7 +125,7 @@ sections:
       responses:
         - target: Ayrı pişti, susam değmedi.
           meaning: It was baked apart and touched no sesame.
-          suitability: suitable
+          suitability: unknown
         - target: Aynı tepside pişti.
           meaning: It was baked on the same tray.
           suitability: unsuitable
@@ -140,7 +140,7 @@ sections:
       responses:
         - target: Hiç süt ürünü yok.
           meaning: There’s no dairy at all.
-          suitability: suitable
+          suitability: unknown
         - target: İçinde yoğurt var.
           meaning: It contains yoghurt.
           suitability: unsuitable
@@ -154,7 +154,7 @@ sections:
       responses:
         - target: Süt ürünü yok, sadece zeytinyağı.
           meaning: No dairy, only olive oil.
-          suitability: suitable
+          suitability: unknown
         - target: Tereyağı kullanıyoruz.
           meaning: We use butter.
           suitability: unsuitable
@@ -168,7 +168,7 @@ sections:
       responses:
         - target: Bunda yumurta yok.
           meaning: There’s no egg in this.
-          suitability: suitable
+          suitability: unknown
         - target: Hamurunda yumurta var.
           meaning: There’s egg in the dough.
           suitability: unsuitable
@@ -182,7 +182,7 @@ sections:
       responses:
         - target: Yumurta da mayonez de yok.
           meaning: There’s no egg or mayonnaise.
-          suitability: suitable
+          suitability: unknown
         - target: Üstüne yumurta sürdük.
           meaning: We glazed it with egg.
           suitability: unsuitable
@@ -196,7 +196,7 @@ sections:
       responses:
         - target: Bunda soya yok.
           meaning: There’s no soya in this.
-          suitability: suitable
+          suitability: unknown
         - target: İçinde soya sosu var.
           meaning: It contains soy sauce.
           suitability: unsuitable
@@ -210,7 +210,7 @@ sections:
       responses:
         - target: Hiç soya kullanmıyoruz.
           meaning: We use no soya at all.
-          suitability: suitable
+          suitability: unknown
         - target: Yağın içinde soya var.
           meaning: There’s soya in the oil.
           suitability: unsuitable
@@ -225,7 +225,7 @@ sections:
       responses:
         - target: Bunda hiç balık yok.
           meaning: There’s no fish at all in this.
-          suitability: suitable
+          suitability: unknown
         - target: İçinde hamsi var.
           meaning: It contains anchovy.
           suitability: unsuitable
@@ -239,7 +239,7 @@ sections:
       responses:
         - target: Ayrı pişiyor, balık değmiyor.
           meaning: It’s cooked apart and touches no fish.
-          suitability: suitable
+          suitability: unknown
         - target: Aynı yağda pişiyor.
           meaning: It’s cooked in the same oil.
           suitability: unsuitable
@@ -253,7 +253,7 @@ sections:
       responses:
         - target: Hiç deniz ürünü yok.
           meaning: There’s no seafood at all.
-          suitability: suitable
+          suitability: unknown
         - target: İçinde karides var.
           meaning: It contains prawns.
           suitability: unsuitable
@@ -267,7 +267,7 @@ sections:
       responses:
         - target: Onların yağı ayrı.
           meaning: They have separate oil.
-          suitability: suitable
+          suitability: unknown
         - target: Hepsi aynı yağda.
           meaning: It all goes in the same oil.
           suitability: unsuitable
@@ -282,7 +282,7 @@ sections:
       responses:
         - target: Uygun, sadece sebze.
           meaning: It’s suitable, just vegetables.
-          suitability: suitable
+          suitability: unknown
         - target: İçinde kıyma var.
           meaning: It contains mince.
           suitability: unsuitable
@@ -296,7 +296,7 @@ sections:
       responses:
         - target: İkisi de yok, sadece suyla pişti.
           meaning: Neither; it’s cooked in plain water.
-          suitability: suitable
+          suitability: unknown
         - target: Tavuk suyuyla yapıyoruz.
           meaning: We make it with chicken stock.
           suitability: unsuitable
@@ -310,7 +310,7 @@ sections:
       responses:
         - target: İkisi de yok.
           meaning: It has neither.
-          suitability: suitable
+          suitability: unknown
         - target: İçinde tavuk var.
           meaning: It contains chicken.
           suitability: unsuitable
@@ -324,7 +324,7 @@ sections:
       responses:
         - target: Uygun, tamamen bitkisel.
           meaning: It’s suitable, entirely plant-based.
-          suitability: suitable
+          suitability: unknown
         - target: İçinde tereyağı var.
           meaning: It contains butter.
           suitability: unsuitable
@@ -338,7 +338,7 @@ sections:
       responses:
         - target: Tamamen bitkisel yaparız.
           meaning: We’ll make it entirely plant-based.
-          suitability: suitable
+          suitability: unknown
         - target: Olmaz, tereyağıyla pişirdik.
           meaning: We can’t; it was cooked in butter.
           suitability: unsuitable
@@ -353,7 +353,7 @@ sections:
       responses:
         - target: Bütün etlerimiz helal.
           meaning: All our meat is halal.
-          suitability: suitable
+          suitability: unknown
         - target: Bu et helal değil.
           meaning: This meat isn’t halal.
           suitability: unsuitable
@@ -367,7 +367,7 @@ sections:
       responses:
         - target: Alkol de domuz da yok.
           meaning: There’s no alcohol or pork.
-          suitability: suitable
+          suitability: unknown
         - target: Sosunda şarap var.
           meaning: There’s wine in the sauce.
           suitability: unsuitable
@@ -381,7 +381,7 @@ sections:
       responses:
         - target: Koşer sertifikası var.
           meaning: It’s certified kosher.
-          suitability: suitable
+          suitability: unknown
         - target: Bu koşer değil.
           meaning: This isn’t kosher.
           suitability: unsuitable
@@ -395,7 +395,7 @@ sections:
       responses:
         - target: Bu koşer, paketi de açılmamış.
           meaning: This is kosher, and the pack is unopened.
-          suitability: suitable
+          suitability: unknown
         - target: Koşer ürünümüz yok.
           meaning: We have nothing kosher.
           suitability: unsuitable

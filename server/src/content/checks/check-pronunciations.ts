@@ -1,9 +1,10 @@
 import type { ContentProblem } from '../content-error.js';
 import { LANGUAGE_RULES } from '../language-rules.js';
+import { removePlaceholders } from '../placeholders.js';
 import { matchesWrittenAccent } from '../pronunciation/greek-stress.js';
 import { Lexicon } from '../pronunciation/lexicon.js';
 import { createRespellingValidator } from '../pronunciation/respelling.js';
-import { listLines } from '../source/list-source-items.js';
+import { listSpokenLines } from '../source/list-lines.js';
 import type { LanguageSource } from '../source/load-source.js';
 
 export function checkLexicon({ code, language, lexiconEntries }: LanguageSource): ContentProblem[] {
@@ -34,10 +35,14 @@ export function checkLinePronunciations(source: LanguageSource): ContentProblem[
   const problems: ContentProblem[] = [];
   const fileByMissingWord = new Map<string, string>();
 
-  for (const { file, key, line } of listLines(source)) {
+  for (const { file, key, line } of listSpokenLines(source)) {
     if (line.pronunciation) {
       problems.push(
-        ...validateRespelling(line.pronunciation).map(message => ({ file, key, message })),
+        ...validateRespelling(removePlaceholders(line.pronunciation)).map(message => ({
+          file,
+          key,
+          message,
+        })),
       );
     } else if (hasLexicon) {
       for (const word of lexicon.composePronunciation(line.target).missingWords) {

@@ -1,8 +1,9 @@
 import { loadModule } from 'hunspell-asm';
 import type { ContentProblem } from '../content-error.js';
 import { LANGUAGE_RULES } from '../language-rules.js';
+import { removePlaceholders } from '../placeholders.js';
 import { splitWords } from '../pronunciation/split-words.js';
-import { listLines } from '../source/list-source-items.js';
+import { listSpokenLines } from '../source/list-lines.js';
 import type { LanguageSource } from '../source/load-source.js';
 import { groupWordsByFile } from './check-pronunciations.js';
 
@@ -35,8 +36,12 @@ export async function checkSpelling(source: LanguageSource): Promise<ContentProb
 
   const checkedWords = new Set<string>();
   const fileByUnknownWord = new Map<string, string>();
-  for (const { file, line } of listLines(source)) {
-    for (const word of splitWords(line.target)) {
+  const labels = Object.values(source.language.showLabels).map(target => ({
+    file: `${source.code}/language.yaml`,
+    line: { target },
+  }));
+  for (const { file, line } of [...listSpokenLines(source), ...labels]) {
+    for (const word of splitWords(removePlaceholders(line.target))) {
       if (checkedWords.has(word)) continue;
       checkedWords.add(word);
       if (!isKnown(word) && !word.split(/[’-]/).filter(Boolean).every(isKnown)) {

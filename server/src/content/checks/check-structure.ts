@@ -1,11 +1,9 @@
 import { getDistanceM } from '../../domain/distance.js';
-import { suitabilitySchema } from '../../domain/pack.schema.js';
 import { NON_LATIN_LETTER } from '../../domain/script.js';
 import type { ContentProblem } from '../content-error.js';
 import { LANGUAGE_RULES } from '../language-rules.js';
-import { listPhrases } from '../source/list-source-items.js';
+import { keySchema } from '../schemas/line.schema.js';
 import type { LanguageSource } from '../source/load-source.js';
-import { keySchema } from '../source/source.schema.js';
 
 // Airports commonly lie well outside the city that they serve.
 const CITY_MARGIN_KM = 10;
@@ -46,42 +44,16 @@ export function checkCities({ code, catalog, scenarios, cities }: LanguageSource
         );
       }
       if (!venueScenarioKeys.includes(venue.scenario)) {
-        reportProblem(
-          `scenario "${venue.scenario}" is not a universal or special scenario of ${code}`,
-        );
+        reportProblem(`scenario "${venue.scenario}" is not a place scenario of ${code}`);
+      }
+      const phrases = Object.values(venue.phrases);
+      if (phrases[0]?.isSmallTalk && !phrases.every(phrase => phrase.isSmallTalk)) {
+        reportProblem('The most useful phrase must come first, before small talk');
       }
       if (NON_LATIN_LETTER.test(venue.name)) reportProblem('name must be in Latin script');
       if (LANGUAGE_RULES[code].script !== 'Latin' && !venue.localName) {
         reportProblem('localName is required');
       }
-    }
-  }
-  return problems;
-}
-
-export function checkPhrases(source: LanguageSource): ContentProblem[] {
-  const problems: ContentProblem[] = [];
-  const seenIds = new Set<string>();
-  const seenTargets = new Set<string>();
-
-  for (const { file, key, id, ownerId, phrase } of listPhrases(source)) {
-    const reportProblem = (message: string) => problems.push({ file, key, message });
-    const ownedTarget = `${ownerId} ${phrase.target}`;
-    if (seenIds.has(id)) reportProblem('Duplicate phrase key');
-    if (seenTargets.has(ownedTarget)) reportProblem(`Duplicate target "${phrase.target}"`);
-    seenIds.add(id);
-    seenTargets.add(ownedTarget);
-
-    const suitabilities = phrase.responses.map(response => response.suitability);
-    if (!phrase.dietaryRestriction) {
-      if (suitabilities.some(Boolean)) reportProblem('suitability needs a dietaryRestriction');
-      continue;
-    }
-    if (phrase.speakerRole === 'staff')
-      reportProblem('dietaryRestriction needs speakerRole traveller');
-    if (suitabilities.includes(undefined)) reportProblem('Every response needs a suitability');
-    for (const suitability of suitabilitySchema.options) {
-      if (!suitabilities.includes(suitability)) reportProblem(`No response is "${suitability}"`);
     }
   }
   return problems;

@@ -1,7 +1,8 @@
 import { NON_LATIN_LETTER } from '../../domain/script.js';
 import type { ContentProblem } from '../content-error.js';
 import { LANGUAGE_RULES, type LanguageRules } from '../language-rules.js';
-import { listLines } from '../source/list-source-items.js';
+import { removePlaceholders } from '../placeholders.js';
+import { listSpokenLines } from '../source/list-lines.js';
 import type { LanguageSource } from '../source/load-source.js';
 
 const UNSPEAKABLE_CHARACTER = /[\p{Nd}/／\\()（）[\]{}<>_%€&+*#@=]/u;
@@ -14,13 +15,14 @@ const FOREIGN_LETTER: Record<LanguageRules['script'], RegExp> = {
 };
 
 // A speech engine picks the wrong reading of these often enough that the line must spell it out.
-const AMBIGUOUS_KANJI = /辛|何|十分/u;
+const AMBIGUOUS_KANJI = /辛|何|十分|人気|開い|(?<!\p{Script=Han})(生|方(?!\p{Script=Han}))/u;
 
 export function checkTargets(source: LanguageSource): ContentProblem[] {
   const { script } = LANGUAGE_RULES[source.code];
-  return listLines(source).flatMap(({ file, key, line }) => {
-    const unspeakable = UNSPEAKABLE_CHARACTER.exec(line.target)?.[0];
-    const foreign = FOREIGN_LETTER[script].exec(line.target)?.[0];
+  return listSpokenLines(source).flatMap(({ file, key, line }) => {
+    const target = removePlaceholders(line.target);
+    const unspeakable = UNSPEAKABLE_CHARACTER.exec(target)?.[0];
+    const foreign = FOREIGN_LETTER[script].exec(target)?.[0];
     const ambiguous = AMBIGUOUS_KANJI.exec(line.audioText ?? line.target)?.[0];
     return [
       unspeakable && `target contains "${unspeakable}", which cannot be spoken as written`,

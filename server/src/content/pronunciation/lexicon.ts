@@ -41,11 +41,14 @@ export class Lexicon {
     this.pronunciations = new Map(entries.map(entry => [entry.words, entry.pronunciation]));
   }
 
-  /** Keeps the pauses inside `target` and drops its final punctuation. */
+  /** Keeps the pauses and placeholders inside `target` and drops its final punctuation. */
   composePronunciation(target: string): ComposedPronunciation {
     const missingWords: string[] = [];
     const clauses = [...target.matchAll(CLAUSE_PATTERN)].flatMap(([, text = '', mark = '']) => {
-      const words = splitWords(text.toLocaleLowerCase(this.locale));
+      const words = text
+        .toLocaleLowerCase(this.locale)
+        .split(/(\{\w+\})/)
+        .flatMap(part => (part.startsWith('{') ? [part] : splitWords(part)));
       if (words.length === 0) return [];
       return [this.composeClause(words, missingWords) + this.getPauseMark(mark)];
     });
@@ -65,6 +68,7 @@ export class Lexicon {
   }
 
   private findLongestEntry(words: string[]) {
+    if (words[0]?.startsWith('{')) return { pronunciation: words[0], wordCount: 1 };
     for (let wordCount = words.length; wordCount > 0; wordCount--) {
       const pronunciation = this.pronunciations.get(words.slice(0, wordCount).join(' '));
       if (pronunciation !== undefined) return { pronunciation, wordCount };

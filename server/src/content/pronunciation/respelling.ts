@@ -1,5 +1,5 @@
 import type { StressRule } from '../language-rules.js';
-import type { LanguageFile } from '../source/source.schema.js';
+import type { LanguageFile } from '../schemas/language.schema.js';
 
 export type RespellingValidator = (pronunciation: string) => string[];
 

@@ -1,40 +1,57 @@
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
-import { basename, join } from 'node:path';
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import type { z } from 'zod';
 import { type LanguageCode, languageCodeSchema } from '../../domain/pack.schema.js';
-import { ContentError, type ContentProblem } from '../content-error.js';
-import { LANGUAGE_RULES } from '../language-rules.js';
 import { type LexiconEntry, parseLexicon } from '../pronunciation/lexicon.js';
-import { readYamlFile } from './read-yaml-file.js';
+import { type CardsFile, cardsFileSchema } from '../schemas/cards.schema.js';
+import {
+  type IntentCatalog,
+  intentCatalogSchema,
+  type ScenarioCatalog,
+  scenarioCatalogSchema,
+  type VocabularyCatalog,
+  vocabularyCatalogSchema,
+} from '../schemas/catalog.schema.js';
+import {
+  type LanguageFile,
+  languageFileSchema,
+  withdrawnFileSchema,
+} from '../schemas/language.schema.js';
+import { type ListFile, listFileSchema } from '../schemas/list.schema.js';
 import {
   type CityFile,
   cityFileSchema,
-  type LanguageFile,
-  languageFileSchema,
-  type ScenarioCatalog,
-  scenarioCatalogSchema,
   type ScenarioFile,
   scenarioFileSchema,
-} from './source.schema.js';
+} from '../schemas/phrase.schema.js';
+import {
+  menuFileSchema,
+  numberFileSchema,
+  signFileSchema,
+  vocabularyFileSchema,
+  type WordFiles,
+} from '../schemas/words.schema.js';
+import { readTextFile } from './read-text-file.js';
+import { readYamlDirectory, type SourceFile } from './read-yaml-directory.js';
+import { readYamlFile } from './read-yaml-file.js';
 
 export const CONTENT_DIRECTORY = fileURLToPath(new URL('../../../content', import.meta.url));
-
-export interface SourceFile<Data> {
-  file: string;
-  /** The file name without its extension. */
-  key: string;
-  data: Data;
-}
 
 export interface LanguageSource {
   code: LanguageCode;
   catalog: ScenarioCatalog;
+  intents: IntentCatalog;
+  vocabulary: VocabularyCatalog;
   language: LanguageFile;
+  cards: CardsFile;
   scenarios: SourceFile<ScenarioFile>[];
   cities: SourceFile<CityFile>[];
+  lists: SourceFile<ListFile>[];
+  words: WordFiles;
   lexiconEntries: LexiconEntry[];
   acceptedWords: string[];
+  withdrawnIds: string[];
 }
 
 export function listLanguageCodes(contentDirectory = CONTENT_DIRECTORY): LanguageCode[] {
@@ -45,49 +62,35 @@ export function loadScenarioCatalog(contentDirectory = CONTENT_DIRECTORY): Scena
   return readYamlFile(contentDirectory, 'scenarios.yaml', scenarioCatalogSchema);
 }
 
-export function readOptionalFile(path: string): string {
-  return existsSync(path) ? readFileSync(path, 'utf8').normalize('NFC') : '';
-}
-
-/** Throws one ContentError with the syntax and schema errors of all the language's files. */
+/** Throws a ContentError for a syntax or schema error. */
 export function loadLanguageSource(
   code: LanguageCode,
   contentDirectory = CONTENT_DIRECTORY,
 ): LanguageSource {
-  const problems: ContentProblem[] = [];
+  const readText = (name: string) => readTextFile(contentDirectory, `${code}/${name}`) ?? '';
+  const readFile = <Data>(name: string, schema: z.ZodType<Data>, fallback?: NoInfer<Data>) =>
+    readYamlFile(contentDirectory, `${code}/${name}`, schema, fallback);
+  const readDirectory = <Data>(name: string, schema: z.ZodType<Data>) =>
+    readYamlDirectory(contentDirectory, `${code}/${name}`, schema);
 
-  function readDirectory<Data>(directory: string, schema: z.ZodType<Data>): SourceFile<Data>[] {
-    const path = join(contentDirectory, directory);
-    const fileNames = existsSync(path) ? readdirSync(path).filter(isYamlFileName).sort() : [];
-    return fileNames.flatMap(fileName => {
-      const file = `${directory}/${fileName}`;
-      try {
-        const data = readYamlFile(contentDirectory, file, schema);
-        return [{ file, key: basename(fileName, '.yaml'), data }];
-      } catch (error) {
-        if (!(error instanceof ContentError)) throw error;
-        problems.push(...error.problems);
-        return [];
-      }
-    });
-  }
-
-  const readLanguageFile = (name: string) => readOptionalFile(join(contentDirectory, code, name));
-  const source: LanguageSource = {
+  return {
     code,
     catalog: loadScenarioCatalog(contentDirectory),
-    language: readYamlFile(contentDirectory, `${code}/language.yaml`, languageFileSchema),
-    scenarios: readDirectory(`${code}/scenarios`, scenarioFileSchema),
-    cities: readDirectory(`${code}/cities`, cityFileSchema),
-    lexiconEntries: LANGUAGE_RULES[code].hasLexicon
-      ? parseLexicon(readLanguageFile('lexicon.tsv'))
-      : [],
-    acceptedWords: readLanguageFile('accepted-words.txt').split(/\s+/).filter(Boolean),
+    intents: readYamlFile(contentDirectory, 'intents.yaml', intentCatalogSchema),
+    vocabulary: readYamlFile(contentDirectory, 'vocabulary.yaml', vocabularyCatalogSchema),
+    language: readFile('language.yaml', languageFileSchema),
+    cards: readFile('cards.yaml', cardsFileSchema),
+    scenarios: readDirectory('scenarios', scenarioFileSchema),
+    cities: readDirectory('cities', cityFileSchema),
+    lists: readDirectory('lists', listFileSchema),
+    words: {
+      menu: readFile('words/menu.yaml', menuFileSchema, {}),
+      sign: readFile('words/sign.yaml', signFileSchema, {}),
+      number: readFile('words/number.yaml', numberFileSchema, {}),
+      vocabulary: readFile('words/vocabulary.yaml', vocabularyFileSchema, {}),
+    },
+    lexiconEntries: parseLexicon(readText('lexicon.tsv')),
+    acceptedWords: readText('accepted-words.txt').split(/\s+/).filter(Boolean),
+    withdrawnIds: Object.keys(readFile('withdrawn.yaml', withdrawnFileSchema, {})),
   };
-  if (problems.length > 0) throw new ContentError(problems);
-  return source;
-}
-
-function isYamlFileName(fileName: string): boolean {
-  return fileName.endsWith('.yaml');
 }

@@ -1,5 +1,6 @@
+import type { IntentCatalog } from '../schemas/catalog.schema.js';
+import type { SourcePhrase } from '../schemas/phrase.schema.js';
 import type { LanguageSource } from './load-source.js';
-import type { SourceLine, SourcePhrase } from './source.schema.js';
 
 export interface PhraseItem {
   file: string;
@@ -9,16 +10,17 @@ export interface PhraseItem {
   ownerId: string;
   section?: string;
   sortOrder: number;
-  phrase: SourcePhrase;
+  phrase: SourcePhrase & { keywords?: string[] };
 }
 
-export interface LineItem {
-  file: string;
-  key: string;
-  line: SourceLine;
+/** A phrase takes these properties from its intent, unless it sets them itself. */
+function applyIntent(phrase: SourcePhrase, intents: IntentCatalog): PhraseItem['phrase'] {
+  const { keywords, isKeyPhrase, isWidgetEligible, answerInput } =
+    intents.get(phrase.intent ?? '') ?? {};
+  return { keywords, isKeyPhrase, isWidgetEligible, answerInput, ...phrase };
 }
 
-export function listPhrases({ code, scenarios, cities }: LanguageSource): PhraseItem[] {
+export function listPhrases({ code, intents, scenarios, cities }: LanguageSource): PhraseItem[] {
   const scenarioPhrases = scenarios.flatMap(({ file, key: scenarioKey, data }) =>
     Object.entries(data.sections)
       .flatMap(([section, phrases]) =>
@@ -26,6 +28,7 @@ export function listPhrases({ code, scenarios, cities }: LanguageSource): Phrase
       )
       .map((item, sortOrder): PhraseItem => ({
         ...item,
+        phrase: applyIntent(item.phrase, intents),
         file,
         id: `${code}.${scenarioKey}.${item.key}`,
         ownerType: 'scenario',
@@ -47,17 +50,4 @@ export function listPhrases({ code, scenarios, cities }: LanguageSource): Phrase
     ),
   );
   return [...scenarioPhrases, ...venuePhrases];
-}
-
-/** Lists every line that can be spoken: phrases, responses and their feminine forms. */
-export function listLines(source: LanguageSource): LineItem[] {
-  return listPhrases(source)
-    .flatMap(({ file, key, phrase }) => [
-      { file, key, line: phrase },
-      ...phrase.responses.map((line, index) => ({ file, key: `${key}.responses.${index}`, line })),
-    ])
-    .flatMap(({ file, key, line }) => [
-      { file, key, line },
-      ...(line.feminineForm ? [{ file, key: `${key}.feminineForm`, line: line.feminineForm }] : []),
-    ]);
 }
