@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from '../components/ErrorBoundary';
@@ -21,7 +20,6 @@ export function AppProviders({ services, theme, children }: AppProvidersProps) {
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.card }}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ThemeContext value={theme}>
-          <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
           <RuntimeProvider services={services}>
             <ErrorBoundary>
               <SheetProvider>{children}</SheetProvider>

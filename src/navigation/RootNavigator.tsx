@@ -53,6 +53,7 @@ export function RootNavigator() {
           headerShown: false,
           animation: isMotionReduced ? 'none' : 'simple_push',
           animationDuration: motion.pushMs,
+          statusBarStyle: isDark ? 'light' : 'dark',
         }}
       >
         {isOnboarded ? (
@@ -64,7 +65,7 @@ export function RootNavigator() {
             <Stack.Screen
               name="Show"
               component={ShowScreen}
-              options={{ animation: isMotionReduced ? 'none' : 'fade' }}
+              options={{ animation: isMotionReduced ? 'none' : 'fade', statusBarStyle: 'light' }}
             />
             <Stack.Screen name="Listening" component={ListeningScreen} />
             <Stack.Screen name="Search" component={SearchScreen} />

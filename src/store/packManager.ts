@@ -60,11 +60,13 @@ export function createPackManager(options: PackManagerOptions): PackManager {
   }
 
   async function installPack(code: LanguageCode, signal: AbortSignal): Promise<void> {
-    if (!(await connectivity.isOnline())) throw new PackError('offline');
     // The import clears this record. If the app is killed first, the next launch reports it.
     await savePackFailure(database, code, 'interrupted');
 
-    const index = await contentHost.fetchIndex(signal);
+    // The reported network state can be wrong, so it only explains a request that has failed.
+    const index = await contentHost.fetchIndex(signal).catch(async (error: unknown) => {
+      throw (await connectivity.isOnline()) ? error : new PackError('offline', error);
+    });
     onIndex(index);
     const entry = index.find(candidate => candidate.code === code);
     if (!entry) throw new PackError('notPublished');

@@ -1,3 +1,4 @@
+import { AxiosError } from 'axios';
 import { createMemoryAccessFlagStore } from '../../dev/standIns/createMemoryAccessFlagStore';
 import { createMemoryStorage } from '../../dev/standIns/createMemoryStorage';
 import { createContentHost } from '../../src/api/createContentHost';
@@ -100,6 +101,13 @@ export async function createFakePhone({ installedCodes, settings = {}, favourite
         writeRotationSet: async rotationSet => void (phone.rotationSet = rotationSet),
       },
     },
+  };
+
+  const sendRequest = server.httpClient.defaults.adapter;
+  server.httpClient.defaults.adapter = async config => {
+    if (phone.isOnline) return sendRequest(config);
+    server.requests.push(config);
+    throw new AxiosError('Network Error');
   };
 
   if (installedCodes) {

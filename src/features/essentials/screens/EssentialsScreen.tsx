@@ -8,13 +8,18 @@ import { useCurrentLanguage, useInstalledPack } from '../../packs/hooks/usePacks
 import { useScenarios } from '../../scenarios/catalogQueries';
 import { EssentialsView } from './EssentialsScreen.view';
 
-function openDialler(number: string): void {
-  Linking.openURL(`tel:${number}`).catch(() =>
+async function openDialler(number: string): Promise<void> {
+  const url = `tel:${number}`;
+  try {
+    await Linking.openURL(url);
+  } catch {
+    // On iOS, `openURL` also rejects when the user cancels the call prompt.
+    if (await Linking.canOpenURL(url).catch(() => false)) return;
     showToast({
       tone: 'danger',
       message: `This device can’t make calls. Dial ${number} on a phone.`,
-    }),
-  );
+    });
+  }
 }
 
 export function EssentialsScreen({ navigation }: RootScreenProps<'Essentials'>) {
@@ -24,7 +29,7 @@ export function EssentialsScreen({ navigation }: RootScreenProps<'Essentials'>) 
       scenarios={useScenarios(code)}
       emergencyNumbers={useInstalledPack(code)?.emergencyNumbers ?? null}
       restrictions={useSetting('dietaryRestrictions')}
-      onCall={openDialler}
+      onCall={number => void openDialler(number)}
       onOpenScenario={scenario => navigation.navigate('PhraseList', getScenarioSource(scenario))}
       onOpenNeeds={() => navigation.navigate('Needs')}
       onAddLanguage={() => navigation.popTo('Tabs', { screen: 'Settings' })}

@@ -5,7 +5,13 @@ import { PrivacyView } from './PrivacyScreen.view';
 export default {
   title: 'Privacy',
   component: PrivacyView,
-  args: { isFlagSet: true, isFlagCloudBacked: true, onClearHistory: noop, onBack: noop },
+  args: {
+    isFlagSet: true,
+    isFlagCloudBacked: true,
+    onClearHistory: noop,
+    onOpenPolicy: noop,
+    onBack: noop,
+  },
 } satisfies Meta<typeof PrivacyView>;
 
 type Story = StoryObj<typeof PrivacyView>;

@@ -1,3 +1,5 @@
+import { Linking } from 'react-native';
+import { showToast } from '../../../components/ui/Toast';
 import { closeScreen } from '../../../routes/closeScreen';
 import type { RootScreenProps } from '../../../routes/types';
 import { useRuntime } from '../../../runtime/useRuntime';
@@ -5,12 +7,20 @@ import { useAccessFlag } from '../../access/useAccessFlag';
 import { useClearPracticeHistory } from '../../practice/usePracticeHistory';
 import { PrivacyView } from './PrivacyScreen.view';
 
+function openPolicy(url: string): void {
+  Linking.openURL(url).catch(() =>
+    showToast({ tone: 'warning', message: `Open ${url} in a browser` }),
+  );
+}
+
 export function PrivacyScreen({ navigation }: RootScreenProps<'Privacy'>) {
+  const { accessFlagStore, privacyPolicyUrl } = useRuntime();
   return (
     <PrivacyView
       isFlagSet={useAccessFlag().data?.unlocked ?? false}
-      isFlagCloudBacked={useRuntime().accessFlagStore.isCloudBacked}
+      isFlagCloudBacked={accessFlagStore.isCloudBacked}
       onClearHistory={useClearPracticeHistory()}
+      onOpenPolicy={privacyPolicyUrl ? () => openPolicy(privacyPolicyUrl) : undefined}
       onBack={() => closeScreen(navigation)}
     />
   );

@@ -1,5 +1,6 @@
 import Cloud from 'lucide-react-native/icons/cloud';
 import Download from 'lucide-react-native/icons/download';
+import ExternalLink from 'lucide-react-native/icons/external-link';
 import Headphones from 'lucide-react-native/icons/headphones';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -46,6 +47,8 @@ interface PrivacyViewProps {
   isFlagSet: boolean;
   isFlagCloudBacked: boolean;
   onClearHistory: () => void;
+  /** Absent in a development build without a policy URL. */
+  onOpenPolicy?: () => void;
   onBack: () => void;
 }
 
@@ -53,6 +56,7 @@ export function PrivacyView({
   isFlagSet,
   isFlagCloudBacked,
   onClearHistory,
+  onOpenPolicy,
   onBack,
 }: PrivacyViewProps) {
   const [isConfirming, setIsConfirming] = useState(false);
@@ -84,6 +88,15 @@ export function PrivacyView({
             onPress={() => setIsConfirming(true)}
           />
         </FactGroup>
+        {onOpenPolicy && (
+          <Button
+            title="Privacy policy and contact"
+            hint="Opens in your browser"
+            icon={ExternalLink}
+            variant="plain"
+            onPress={onOpenPolicy}
+          />
+        )}
       </ScreenScroll>
       {isConfirming && (
         <ConfirmDialog

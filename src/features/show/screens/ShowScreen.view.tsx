@@ -1,6 +1,6 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import X from 'lucide-react-native/icons/x';
-import { ScrollView, StatusBar, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DoubleTapGuard } from '../../../components/ui/DoubleTapGuard';
 import { BackHeader } from '../../../components/ui/Header';
@@ -61,7 +61,6 @@ function ShowContent({
         { paddingTop: insets.top + spacing.xs, paddingBottom: isFlipped ? insets.bottom : 0 },
       ]}
     >
-      <StatusBar barStyle="light-content" />
       <View style={styles.toolbar}>
         <IconButton icon={X} label="Close" color="onPrimary" onPress={onClose} />
         <IconButton
