@@ -1,0 +1,3 @@
+import { testBoot } from './testBoot';
+
+testBoot('ios');
