@@ -3,7 +3,15 @@ import { checkAndroidResources } from './checkAndroidResources.mts';
 import { checkFonts, checkImageSets } from './checkAssets.mts';
 import { checkAutolinking } from './checkAutolinking.mts';
 import { checkCodegen } from './checkCodegen.mts';
+import {
+  checkDiallerQuery,
+  checkForegroundLocation,
+  checkReleaseHooks,
+  checkStatusBar,
+} from './checkDeclarations.mts';
+import { checkPatches } from './checkPatches.mts';
 import { checkSourceSyntax, checkXmlSyntax } from './checkSyntax.mts';
+import { checkWidgetContract } from './checkWidgetContract.mts';
 import { checkXcodeProject } from './checkXcodeProject.mts';
 
 const CHECKS: Record<string, () => string[]> = {
@@ -15,6 +23,12 @@ const CHECKS: Record<string, () => string[]> = {
   'Android resources': checkAndroidResources,
   fonts: checkFonts,
   'iOS images': checkImageSets,
+  patches: checkPatches,
+  'widget contract': checkWidgetContract,
+  'foreground location': checkForegroundLocation,
+  'status bar': checkStatusBar,
+  'dialler query': checkDiallerQuery,
+  'release hooks': checkReleaseHooks,
 };
 
 function runCheck(check: () => string[]): string[] {

@@ -24,3 +24,8 @@ export function listFiles(directory: string, pattern = /./): string[] {
 export function findCaptures(text: string, pattern: RegExp): string[] {
   return [...text.matchAll(pattern)].flatMap(match => match[1] ?? []);
 }
+
+/** Returns a problem if the file at `filePath` does not contain `expectedText`. */
+export function findMissingText(filePath: string, expectedText: string): string[] {
+  return readText(filePath).includes(expectedText) ? [] : [`${filePath} lacks ${expectedText}`];
+}
