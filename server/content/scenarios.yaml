@@ -1,12 +1,14 @@
 # Every scenario, in display order. The packs and the place importer both read osmTags from here.
 # A special scenario wins over a universal one that lists the same tag.
 # A place's category is a tag's value, so one value must not occur under two keys.
+# A venue may link to a place of any scenario in its linkGroup; see docs/deployment.md.
 cafe:
   title: Café
   group: universal
   iconName: coffee
   tone: warning
   servesFood: true
+  linkGroup: food
   osmTags: [amenity=cafe, amenity=ice_cream]
 restaurant:
   title: Restaurant
@@ -14,6 +16,7 @@ restaurant:
   iconName: utensils
   tone: danger
   servesFood: true
+  linkGroup: food
   osmTags: [amenity=restaurant, amenity=fast_food, amenity=food_court, cuisine=ramen, cuisine=sushi, cuisine=pizza, cuisine=tapas, cuisine=greek, cuisine=meyhane]
 bakery:
   title: Bakery
@@ -21,6 +24,7 @@ bakery:
   iconName: croissant
   tone: warning
   servesFood: true
+  linkGroup: food
   osmTags: [shop=bakery, shop=pastry, shop=confectionery]
 bar:
   title: Bar
@@ -28,6 +32,7 @@ bar:
   iconName: martini
   tone: danger
   servesFood: true
+  linkGroup: food
   osmTags: [amenity=bar, amenity=pub, amenity=biergarten]
 hotel:
   title: Hotel
@@ -65,6 +70,7 @@ museum:
   iconName: landmark
   tone: violet
   cardKinds: [access]
+  linkGroup: sight
   osmTags: [tourism=museum, tourism=gallery, historic=archaeological_site]
 pharmacy:
   title: Pharmacy
@@ -79,6 +85,7 @@ supermarket:
   iconName: shopping-basket
   tone: success
   servesFood: true
+  linkGroup: retail
   osmTags: [shop=supermarket, shop=convenience]
 taxi:
   title: Taxi
@@ -117,6 +124,7 @@ shopping:
   group: trip
   iconName: shirt
   tone: violet
+  linkGroup: retail
   osmTags: [shop=clothes, shop=shoes, shop=gift, shop=department_store, shop=mall]
 bank_post:
   title: Bank & Post
@@ -159,12 +167,14 @@ place_of_worship:
   group: trip
   iconName: church
   tone: violet
+  linkGroup: sight
   osmTags: [amenity=place_of_worship]
 outdoor_sight:
   title: Parks & Views
   group: trip
   iconName: tree-deciduous
   tone: success
+  linkGroup: sight
   osmTags: [leisure=park, tourism=viewpoint]
 attraction:
   title: Attraction
@@ -172,6 +182,7 @@ attraction:
   iconName: ferris-wheel
   tone: danger
   cardKinds: [access]
+  linkGroup: sight
   osmTags: [tourism=zoo, tourism=aquarium, tourism=theme_park, amenity=theatre, leisure=stadium]
 market:
   title: Market
@@ -179,6 +190,7 @@ market:
   iconName: carrot
   tone: success
   servesFood: true
+  linkGroup: retail
   osmTags: [amenity=marketplace]
 boat_cable_car:
   title: Boat & Cable Car
@@ -193,6 +205,7 @@ ramen_counter:
   iconName: soup
   tone: warning
   servesFood: true
+  linkGroup: food
   osmTags: [cuisine=ramen]
 sushi_bar:
   title: Sushi Bar
@@ -200,6 +213,7 @@ sushi_bar:
   iconName: fish
   tone: danger
   servesFood: true
+  linkGroup: food
   osmTags: [cuisine=sushi]
 izakaya:
   title: Izakaya
@@ -207,6 +221,7 @@ izakaya:
   iconName: flame
   tone: warning
   servesFood: true
+  linkGroup: food
   osmTags: [amenity=pub]
 convenience_store:
   title: Convenience Store
@@ -214,6 +229,7 @@ convenience_store:
   iconName: store
   tone: success
   servesFood: true
+  linkGroup: retail
   osmTags: [shop=convenience]
 onsen:
   title: Onsen
@@ -226,6 +242,7 @@ shrine_temple:
   group: special
   iconName: bell-ring
   tone: violet
+  linkGroup: sight
   osmTags: [religion=shinto, religion=buddhist]
 gelateria:
   title: Gelateria
@@ -233,6 +250,7 @@ gelateria:
   iconName: ice-cream-cone
   tone: violet
   servesFood: true
+  linkGroup: food
   osmTags: [amenity=ice_cream]
 pasticceria:
   title: Pasticceria
@@ -240,6 +258,7 @@ pasticceria:
   iconName: cake-slice
   tone: warning
   servesFood: true
+  linkGroup: food
   osmTags: [shop=pastry, shop=confectionery]
 pizzeria:
   title: Pizzeria
@@ -247,6 +266,7 @@ pizzeria:
   iconName: pizza
   tone: danger
   servesFood: true
+  linkGroup: food
   osmTags: [cuisine=pizza]
 tapas_bar:
   title: Tapas Bar
@@ -254,6 +274,7 @@ tapas_bar:
   iconName: ham
   tone: danger
   servesFood: true
+  linkGroup: food
   osmTags: [cuisine=tapas]
 beer_garden:
   title: Beer Garden
@@ -261,6 +282,7 @@ beer_garden:
   iconName: trees
   tone: success
   servesFood: true
+  linkGroup: food
   osmTags: [amenity=biergarten]
 thermal_spa:
   title: Thermal Spa
@@ -274,6 +296,7 @@ pastelaria:
   iconName: cookie
   tone: warning
   servesFood: true
+  linkGroup: food
   osmTags: [shop=pastry, shop=confectionery]
 fado_house:
   title: Fado House
@@ -281,6 +304,7 @@ fado_house:
   iconName: guitar
   tone: violet
   servesFood: true
+  linkGroup: food
   osmTags: []
 bike_rental:
   title: Bike Rental
@@ -294,6 +318,7 @@ brown_cafe:
   iconName: beer
   tone: warning
   servesFood: true
+  linkGroup: food
   osmTags: [amenity=pub]
 hamam:
   title: Hamam
@@ -307,6 +332,7 @@ bazaar:
   iconName: shopping-bag
   tone: warning
   servesFood: true
+  linkGroup: retail
   osmTags: [amenity=marketplace]
 meyhane:
   title: Meyhane
@@ -314,6 +340,7 @@ meyhane:
   iconName: glass-water
   tone: danger
   servesFood: true
+  linkGroup: food
   osmTags: [cuisine=meyhane]
 taverna:
   title: Taverna
@@ -321,6 +348,7 @@ taverna:
   iconName: salad
   tone: danger
   servesFood: true
+  linkGroup: food
   osmTags: [cuisine=greek]
 ferry:
   title: Ferry
@@ -335,6 +363,7 @@ archaeological_site:
   group: special
   iconName: amphora
   tone: violet
+  linkGroup: sight
   osmTags: [historic=archaeological_site]
 beer_hall:
   title: Beer Hall
@@ -342,6 +371,7 @@ beer_hall:
   iconName: beer
   tone: warning
   servesFood: true
+  linkGroup: food
   osmTags: [amenity=pub, amenity=biergarten]
 spa:
   title: Spa
@@ -355,6 +385,7 @@ fromagerie:
   iconName: milk
   tone: warning
   servesFood: true
+  linkGroup: food
   osmTags: [shop=cheese]
 winery:
   title: Winery
@@ -362,6 +393,7 @@ winery:
   iconName: grape
   tone: violet
   servesFood: true
+  linkGroup: food
   osmTags: [craft=winery, shop=wine]
 beach:
   title: Beach

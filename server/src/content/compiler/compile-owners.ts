@@ -11,6 +11,8 @@ export function compileScenarios({ code, catalog, scenarios }: LanguageSource): 
       languageCode: definition.group === 'universal' ? null : code,
       key,
       ...definition,
+      // Only publication reads it, from the catalog.
+      linkGroup: undefined,
       sortOrder,
     }));
 }

@@ -11,6 +11,7 @@ const scenarioDefinitionSchema = z.strictObject({
   tone: z.enum(['primary', 'success', 'warning', 'danger', 'violet']).optional(),
   servesFood: z.boolean().optional(),
   cardKinds: z.array(z.enum(CARD_KINDS)).optional(),
+  linkGroup: z.enum(['food', 'sight', 'retail']).optional(),
   osmTags: z.array(z.string().regex(/^[a-z_:]+=[a-z_]+$/)),
 });
 
