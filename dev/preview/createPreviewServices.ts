@@ -1,3 +1,4 @@
+import { AxiosError } from 'axios';
 import { get, set } from 'idb-keyval';
 import initSqlJs from 'sql.js';
 import sqlWasmUrl from 'sql.js/dist/sql-wasm.wasm?url';
@@ -26,6 +27,9 @@ async function openSavedDatabase(): Promise<Database> {
 export async function createPreviewServices(options: PreviewOptions): Promise<Services> {
   // Vite proxies the API paths to the server.
   const httpClient = createHttpClient('/');
+  if (options.isOffline) {
+    httpClient.defaults.adapter = () => Promise.reject(new AxiosError('Network Error'));
+  }
   return {
     accessFlagStore: createMemoryAccessFlagStore(),
     connectivity: { isOnline: async () => !options.isOffline, subscribe: () => () => undefined },
