@@ -9,7 +9,7 @@ function listDefinedResources(): string[] {
     const [, type, name] = /\/res\/([a-z]+)[^/]*\/(\w+)\./.exec(filePath) ?? [];
     const xml = filePath.endsWith('.xml') ? readText(filePath) : '';
     if (type !== 'values') return [`${type}/${name}`, ...findCaptures(xml, /@\+(id\/\w+)/g)];
-    return [...xml.matchAll(/<(string|color|style) name="(\w+)"/g)].map(
+    return [...xml.matchAll(/<(bool|string|color|style) name="(\w+)"/g)].map(
       ([, valueType, valueName]) => `${valueType}/${valueName}`,
     );
   });

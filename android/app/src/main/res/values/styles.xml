@@ -3,6 +3,8 @@
         <item name="colorAccent">@color/primary</item>
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
         <item name="android:windowBackground">@color/page</item>
+        <!-- Applies until the navigator mounts and sets statusBarStyle. -->
+        <item name="android:windowLightStatusBar">@bool/is_light_theme</item>
     </style>
 
     <style name="LaunchTheme" parent="AppTheme">
