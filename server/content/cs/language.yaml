@@ -2,6 +2,28 @@ name: Czech
 nativeName: Čeština
 locale: cs-CZ
 answerPrompt: Klepněte prosím na svou odpověď
+showLabels:
+  noneOfThese: Nic z toho
+  dontKnow: Nevím
+  otherAnswer: Jiná odpověď
+  enterNumber: Zadejte prosím číslo
+  enterPlatform: Zadejte prosím číslo nástupiště
+  enterPrice: Zadejte prosím cenu
+  enterTime: Zadejte prosím čas
+  platform: Nástupiště {number}
+  deleteDigit: Smazat
+  doseAmount: Kolik v jedné dávce?
+  tablets: Tablety
+  millilitres: Mililitry
+  drops: Kapky
+  sachets: Sáčky
+  puffs: Vdechy
+  doseFrequency: Kolikrát denně?
+  doseMeal: S jídlem?
+  withFood: S jídlem
+  beforeFood: Před jídlem
+  afterFood: Po jídle
+  withOrWithoutFood: Nezávisle na jídle
 emergencyNumbers:
   - { number: '112', label: All emergencies, countryCodes: [CZ] }
   - { number: '155', label: Ambulance, countryCodes: [CZ] }
