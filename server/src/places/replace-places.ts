@@ -15,10 +15,8 @@ export interface PlaceRecord extends Position {
 
 export interface Replacement {
   countsByCategory: { category: string; count: number }[];
-  /** The number of places that the source had before. */
-  previousCount: number;
-  /** How many of those it no longer has. */
-  removedCount: number;
+  /** The places that the source had before, by the prefix of their ids, such as `way`. */
+  previousCounts: { type: string; count: number; removedCount: number }[];
 }
 
 const COLUMNS = ['id', 'osm_id', 'name', 'aliases', 'category', 'lat', 'lon', 'location', 'extent'];
@@ -38,6 +36,12 @@ const UPSERT_STATEMENT = `
 
 const IS_WITHDRAWN = `
   sources @> ARRAY[$1] AND NOT EXISTS (SELECT FROM staged_places WHERE id = places.id)`;
+
+const PREVIOUS_COUNTS_QUERY = `
+  SELECT split_part(id, '/', 1) AS type, count(*)::integer,
+    (count(*) - count(staged_places.id))::integer AS "removedCount"
+  FROM places LEFT JOIN staged_places USING (id)
+  WHERE sources @> ARRAY[$1] GROUP BY 1 ORDER BY 1`;
 
 async function stageBatch(manager: EntityManager, places: PlaceRecord[]): Promise<void> {
   const rows = places.map(place => ({
@@ -77,16 +81,9 @@ export async function replacePlaces(
   source: string,
   places: Iterable<PlaceRecord> | AsyncIterable<PlaceRecord>,
 ): Promise<Replacement> {
-  const countPlaces = async (condition: string) => {
-    const statement = `SELECT count(*)::integer FROM places WHERE ${condition}`;
-    const [{ count }] = await manager.query<[{ count: number }]>(statement, [source]);
-    return count;
-  };
-
   await stagePlaces(manager, places);
   const replacement: Replacement = {
-    previousCount: await countPlaces('sources @> ARRAY[$1]'),
-    removedCount: await countPlaces(IS_WITHDRAWN),
+    previousCounts: await manager.query(PREVIOUS_COUNTS_QUERY, [source]),
     countsByCategory: await manager.query(
       'SELECT category, count(*)::integer FROM staged_places GROUP BY 1 ORDER BY 2 DESC, 1',
     ),

@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { gzipSync } from 'node:zlib';
 import { describe, expect, test } from 'vitest';
 import { CITY_CENTRE } from '../support/content-fixture.js';
 import {
@@ -28,17 +29,20 @@ function createGeoJson(geometry, properties = { '@id': 'way/1', ...MUSEUM }) {
   return { type: 'FeatureCollection', features: [{ type: 'Feature', properties, geometry }] };
 }
 
-describe('PBF', () => {
-  test('imports nodes, ways and relations', async () => {
-    await importFiles(database, [PBF_PATH]);
-    expect(await listPlaces()).toEqual([
-      { id: 'node/1', category: 'cafe', ...CITY_CENTRE, hasExtent: false },
-      { id: 'relation/1', category: 'aerodrome', lat: 49.02, lon: 2.53, hasExtent: true },
-      { id: 'way/1', category: 'chemist', lat: 48.8571, lon: 2.3531, hasExtent: false },
-    ]);
-  });
+describe('the town', () => {
+  test.each(['town.osm.pbf', 'town-raw.osm.pbf', 'town-locations.osm.pbf', 'town.geojson'])(
+    'has its nodes, ways and relations in %s',
+    async name => {
+      await importFiles(database, [`test/fixtures/${name}`]);
+      expect(await listPlaces()).toEqual([
+        { id: 'node/1', category: 'cafe', ...CITY_CENTRE, hasExtent: false },
+        { id: 'relation/1', category: 'aerodrome', lat: 49.02, lon: 2.53, hasExtent: true },
+        { id: 'way/1', category: 'chemist', lat: 48.8571, lon: 2.3531, hasExtent: false },
+      ]);
+    },
+  );
 
-  test('counts a way whose nodes are outside the extract', async () => {
+  test('has a way whose nodes are outside the extract', async () => {
     expect(await importFiles(database, [PBF_PATH])).toMatchObject([{ unlocatedCount: 1 }]);
   });
 });
@@ -96,8 +100,25 @@ test.each([
 });
 
 test.each([
+  ['osmium export --attributes', { '@type': 'relation', '@id': 7 }],
+  ['QuickOSM', { full_id: 'r7', osm_id: '7', osm_type: 'relation' }],
+  ['QuickOSM without full_id', { osm_id: '7', osm_type: 'relation' }],
+])('reads the id that %s writes', async (_tool, properties) => {
+  const document = createGeoJson(
+    { type: 'Point', coordinates: [2, 48] },
+    { ...properties, ...MUSEUM },
+  );
+  await importFiles(database, [writeTemporaryFile('export.geojson', document)]);
+  expect(await listPlaces()).toMatchObject([{ id: 'relation/7' }]);
+});
+
+test.each([
   ['a truncated PBF', readFileSync(PBF_PATH).subarray(0, -10), 'truncated or corrupt'],
   ['a corrupt PBF', readFileSync(PBF_PATH).fill(0, 120, 160), 'truncated or corrupt'],
+  ['an LZ4 PBF', readFileSync('test/fixtures/town-lz4.osm.pbf'), 'LZ4 .*osmium cat'],
+  ['gzip', gzipSync(readFileSync(PBF_PATH)), 'gunzip'],
+  ['bzip2', 'BZh91AY&SY', 'bunzip2'],
+  ['a GeoJSON sequence', '\x1e{"type":"Feature"}\n', '-f geojson'],
   ['truncated JSON', '{"elements": [{"type"', 'truncated or invalid'],
   ['an empty file', '', 'the file is empty'],
   ['OSM XML', '<?xml version="1.0"?>\n<osm version="0.6"/>', 'osmium cat'],
@@ -112,9 +133,13 @@ test.each([
   [
     'projected coordinates',
     createGeoJson({ type: 'Point', coordinates: [3e5, 6e6] }),
-    'features.0',
+    'features.0.*EPSG:4326',
   ],
-  ['GeoJSON without ids', createGeoJson({ type: 'Point', coordinates: [2, 48] }, MUSEUM), 'no id'],
+  [
+    'GeoJSON without ids',
+    createGeoJson({ type: 'Point', coordinates: [2, 48] }, MUSEUM),
+    'no id.*--add-unique-id',
+  ],
 ])('%s changes nothing, and the error names the file and cause', async (_name, content, cause) => {
   const path = writeTemporaryFile('input', content);
   await expect(importFiles(database, [PBF_PATH, path])).rejects.toThrow(

@@ -1,4 +1,3 @@
-import { basename } from 'node:path';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { ZodError } from 'zod';
@@ -6,29 +5,24 @@ import { runExclusiveTransaction } from '../../database/run-exclusive-transactio
 import { type Replacement, replacePlaces } from '../replace-places.js';
 import type { TagClassifier } from './classify-tags.js';
 import { createPlaceRecord } from './create-place-record.js';
+import { assertCompleteFile, assertDistinctSource, countRemovedPlaces } from './import-guards.js';
+import { getSourceName, listSources, type PlaceSource, SOURCE_PREFIX } from './place-sources.js';
 import { readFeatures } from './read-features.js';
-
-// Below this count, losing half of a source is an ordinary update.
-const MIN_SUSPICIOUS_REMOVAL_COUNT = 10;
 
 export interface ImportOptions {
   classifyTags: TagClassifier;
   /** Overrides the source name that is derived from the file name. */
   source?: string;
-  /** Allows an import to remove more than half of its source's places. */
+  /** Allows an import to remove most of its source's places, or all of its areas. */
   force?: boolean;
   onProgress?: (path: string, passNumber: number, fraction: number) => void;
 }
 
 export interface ImportReport extends Replacement {
   source: string;
+  removedCount: number;
   /** The number of matching elements whose geometry is not in the file. */
   unlocatedCount: number;
-}
-
-/** `france-latest.osm.pbf` and `france-270110.osm.pbf` are both the source `france`. */
-export function getSourceName(path: string): string {
-  return basename(path).replace(/(-latest|-\d{6})?(\.(osm|pbf|json|geojson))*$/i, '');
 }
 
 function describeError(error: unknown): string {
@@ -57,18 +51,9 @@ async function importFile(
     }
   }
 
-  const replacement = await replacePlaces(manager, `import/${source}`, readPlaces());
-  const { countsByCategory, previousCount, removedCount } = replacement;
-  if (countsByCategory.length === 0 && !force) {
-    throw new Error('no element has both a position and a tag from scenarios.yaml');
-  }
-  if (removedCount >= MIN_SUSPICIOUS_REMOVAL_COUNT && removedCount > previousCount / 2 && !force) {
-    throw new Error(
-      `it lacks ${removedCount} of the ${previousCount} places of source "${source}"; ` +
-        'pass --source NAME if it covers another area, or --force to remove them',
-    );
-  }
-  return { source, unlocatedCount, ...replacement };
+  const replacement = await replacePlaces(manager, SOURCE_PREFIX + source, readPlaces());
+  if (!force) assertCompleteFile(source, replacement);
+  return { source, unlocatedCount, removedCount: countRemovedPlaces(replacement), ...replacement };
 }
 
 @Injectable()
@@ -87,7 +72,11 @@ export class PlaceImporter {
       const reports: ImportReport[] = [];
       for (const path of paths) {
         try {
-          reports.push(await importFile(manager, path, options));
+          const report = await importFile(manager, path, options);
+          if (report.previousCounts.length === 0 && options.source === undefined) {
+            assertDistinctSource(report.source, await listSources(manager, report.source), sources);
+          }
+          reports.push(report);
         } catch (error) {
           const message = `Cannot import ${path}: ${describeError(error)}. Nothing was changed.`;
           throw new Error(message, { cause: error });
@@ -95,6 +84,23 @@ export class PlaceImporter {
       }
       await manager.query('ANALYZE places');
       return reports;
+    });
+  }
+
+  listSources(): Promise<PlaceSource[]> {
+    return listSources(this.dataSource.manager);
+  }
+
+  /** Returns the number of places that `source` had. Those that another source has stay. */
+  removeSource(source: string): Promise<number> {
+    return runExclusiveTransaction(this.dataSource, 'import', async manager => {
+      const removedCount = countRemovedPlaces(
+        await replacePlaces(manager, SOURCE_PREFIX + source, []),
+      );
+      if (removedCount > 0) return removedCount;
+      throw new Error(
+        `There is no source "${source}". Run "npm run places:sources" for the names.`,
+      );
     });
   }
 }

@@ -1,15 +1,32 @@
 import { createReadStream } from 'node:fs';
 import { readFile } from 'node:fs/promises';
-import { text } from 'node:stream/consumers';
+import { buffer } from 'node:stream/consumers';
 import { assembleFeatures } from './assemble-features.js';
 import type { OsmFeature, TagFilter } from './osm-element.js';
+import { createPbfReader, type ProgressListener } from './pbf/create-pbf-reader.js';
 import { readGeoJson } from './read-geojson.js';
 import { readOverpassJson } from './read-overpass-json.js';
-import { readPbf } from './read-pbf.js';
 
-const SIGNATURE_BYTES = 256;
+const SIGNATURE_BYTES = 1024;
 const PBF_SIGNATURE = /^.{6}OSMHeader/s;
-const SUPPORTED_FORMATS = 'expected .osm.pbf, Overpass JSON or Overpass turbo GeoJSON in UTF-8';
+const JSON_SIGNATURE = /^(\xef\xbb\xbf)?\s*\{/;
+const UNSUPPORTED_FORMAT =
+  'unsupported format; expected .osm.pbf, Overpass JSON or GeoJSON in UTF-8';
+
+/* eslint-disable no-control-regex -- File signatures are bytes. */
+const MESSAGES_BY_SIGNATURE: [RegExp, string][] = [
+  [/^$/, 'the file is empty'],
+  [/^\x1f\x8b/, 'the file is compressed with gzip; run "gunzip FILE" first'],
+  [/^BZh/, 'the file is compressed with bzip2; run "bunzip2 FILE" first'],
+  [/^\xfd7zXZ/, 'the file is compressed with xz; run "unxz FILE" first'],
+  [/^PK\x03\x04/, 'the file is a ZIP archive; run "unzip FILE" first'],
+  [/<osm\b/, 'OSM XML is not supported; convert it with "osmium cat FILE -o FILE.pbf"'],
+  [
+    /^\x1e|^\{.*"Feature".*\}\r?\n\{/,
+    'a GeoJSON sequence is not supported; use "osmium export -f geojson"',
+  ],
+];
+/* eslint-enable no-control-regex */
 
 async function readJsonObject(path: string): Promise<object> {
   const json = new TextDecoder('utf-8', { fatal: true }).decode(await readFile(path));
@@ -26,22 +43,19 @@ async function readJsonObject(path: string): Promise<object> {
 export async function* readFeatures(
   path: string,
   isRelevant: TagFilter,
-  onProgress: (passNumber: number, fraction: number) => void,
+  onProgress: ProgressListener,
 ): AsyncGenerator<OsmFeature> {
-  const signature = await text(createReadStream(path, { end: SIGNATURE_BYTES }));
+  const signature = (await buffer(createReadStream(path, { end: SIGNATURE_BYTES }))).toString(
+    'latin1',
+  );
   if (PBF_SIGNATURE.test(signature)) {
-    let passCount = 0;
-    return yield* assembleFeatures(() => {
-      passCount++;
-      return readPbf(path, fraction => onProgress(passCount, fraction));
-    }, isRelevant);
+    return yield* assembleFeatures(createPbfReader(path, onProgress), isRelevant);
   }
-  if (signature === '') throw new Error('the file is empty');
-  if (/<osm\b/.test(signature)) {
-    throw new Error('OSM XML is not supported; convert it with "osmium cat FILE -o FILE.pbf"');
-  }
-  const document = signature.trimStart().startsWith('{') ? await readJsonObject(path) : {};
+  const [, message] = MESSAGES_BY_SIGNATURE.find(([pattern]) => pattern.test(signature)) ?? [];
+  if (message) throw new Error(message);
+
+  const document = JSON_SIGNATURE.test(signature) ? await readJsonObject(path) : {};
   if ('elements' in document) return yield* readOverpassJson(document, isRelevant);
   if ('features' in document) return yield* readGeoJson(document, isRelevant);
-  throw new Error(`unsupported format; ${SUPPORTED_FORMATS}`);
+  throw new Error(UNSUPPORTED_FORMAT);
 }

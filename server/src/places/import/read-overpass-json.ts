@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import type { Position } from '../../domain/distance.js';
-import { joinLines } from '../geometry/rings.js';
 import { positionSchema } from '../place.schema.js';
-import { assembleFeatures } from './assemble-features.js';
+import { assembleFeatures, joinMembers } from './assemble-features.js';
 import type { OsmElement, OsmFeature, TagFilter } from './osm-element.js';
 
 // "out geom" with a bounding box writes null for each position outside it.
@@ -46,23 +45,28 @@ function toOsmElements({
   lat,
   lon,
   nodes,
+  geometry,
   members,
 }: OverpassElement): OsmElement[] {
-  if (type === 'way') return [{ type, id, tags, refs: nodes }];
+  if (type === 'way') return [{ type, id, tags, refs: nodes, positions: geometry }];
   if (type === 'relation') return [{ type, id, tags, members }];
   if (type !== 'node' || lat === undefined || lon === undefined) return [];
   return [{ type, id, tags, lat, lon }];
 }
 
-/** Reads what "out geom", "out center" or "out bb" adds to a way or relation. */
-function getInlineLines({ geometry, members, center, bounds }: OverpassElement): Position[][] {
-  const memberLines = members.flatMap(m => (m.geometry && m.role !== 'inner' ? [m.geometry] : []));
-  if (geometry) return [geometry];
-  if (memberLines.length > 0) return joinLines(memberLines);
-  if (center) return [[center]];
+/** Reads what "out center" or "out bb" adds to a way or relation. */
+function listCentres({ center, bounds }: OverpassElement): Position[] {
+  if (center) return [center];
   if (!bounds) return [];
   const { minlat, minlon, maxlat, maxlon } = bounds;
-  return [[{ lat: (minlat + maxlat) / 2, lon: (minlon + maxlon) / 2 }]];
+  return [{ lat: (minlat + maxlat) / 2, lon: (minlon + maxlon) / 2 }];
+}
+
+/** Prefers the member lines of "out geom", then the assembled lines, then the centre. */
+function applyInlineGeometry(feature: OsmFeature, element: OverpassElement): OsmFeature {
+  const memberGeometry = joinMembers(element.members, ({ geometry = [] }) => geometry);
+  if (memberGeometry.lines.length > 0) return { ...feature, ...memberGeometry };
+  return feature.lines.flat().length > 0 ? feature : { ...feature, lines: [listCentres(element)] };
 }
 
 export async function* readOverpassJson(
@@ -79,7 +83,6 @@ export async function* readOverpassJson(
   const osmElements = elements.flatMap(toOsmElements);
   for await (const feature of assembleFeatures(() => [osmElements], isRelevant)) {
     const element = elementsByOsmId.get(feature.osmId);
-    const inlineLines = element ? getInlineLines(element) : [];
-    yield { ...feature, lines: [...inlineLines, ...feature.lines] };
+    yield element ? applyInlineGeometry(feature, element) : feature;
   }
 }
