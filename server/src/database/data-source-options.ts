@@ -2,6 +2,7 @@ import type { DataSourceOptions } from 'typeorm';
 import { PackEntity } from '../packs/pack.entity.js';
 import { PlaceEntity } from '../places/place.entity.js';
 import { CreatePacksAndPlaces1799630000000 } from './migrations/1799630000000-create-packs-and-places.js';
+import { AddContentHash1799640000000 } from './migrations/1799640000000-add-content-hash.js';
 
 const CONNECT_TIMEOUT_MS = 5000;
 
@@ -12,7 +13,7 @@ export function getDataSourceOptions(url: string): PostgresOptions {
     type: 'postgres',
     url,
     entities: [PackEntity, PlaceEntity],
-    migrations: [CreatePacksAndPlaces1799630000000],
+    migrations: [CreatePacksAndPlaces1799630000000, AddContentHash1799640000000],
     installExtensions: false,
     connectTimeoutMS: CONNECT_TIMEOUT_MS,
   };

@@ -28,7 +28,7 @@ async function runMaintenanceStatement(databaseUrl: string, statement: string): 
   await withDatabase(replaceDatabaseName(databaseUrl, 'postgres'), db => db.query(statement));
 }
 
-async function createDatabase(databaseUrl: string): Promise<void> {
+export async function createDatabase(databaseUrl: string): Promise<void> {
   const name = pg.escapeIdentifier(getDatabaseName(databaseUrl));
   try {
     const statement = `CREATE DATABASE ${name} TEMPLATE template0 ENCODING 'UTF8'`;

@@ -5,6 +5,7 @@ export const packIndexEntrySchema = z
   .object({
     code: languageCodeSchema,
     version: z.int(),
+    contentHash: z.string().meta({ description: "Changes whenever the pack's content does." }),
     sizeBytes: z.int().meta({ description: 'Size of the uncompressed JSON in UTF-8.' }),
     textLength: z.int().meta({ description: 'UTF-16 length of the uncompressed JSON.' }),
   })

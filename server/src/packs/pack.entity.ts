@@ -9,6 +9,10 @@ export class PackEntity {
   @Column('integer')
   version!: number;
 
+  /** Unlike `bodyHash`, it does not depend on `version`. */
+  @Column('text', { name: 'content_hash' })
+  contentHash!: string;
+
   @Column('integer', { name: 'size_bytes' })
   sizeBytes!: number;
 

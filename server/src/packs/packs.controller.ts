@@ -28,13 +28,13 @@ export class PacksController {
     @Req() request: FastifyRequest,
     @Res() reply: FastifyReply,
   ): Promise<void> {
-    const { hash, checksum, gzip, identity } = await this.packs.getPackBody(code);
+    const { hash, gzip, identity } = await this.packs.getPackBody(code);
     // The ETag is weak because both encodings share it.
     reply.headers({ ETag: `W/"${hash}"`, 'Cache-Control': 'no-cache', Vary: 'Accept-Encoding' });
     if (request.headers['if-none-match']?.includes(`"${hash}"`)) {
       return reply.status(HttpStatus.NOT_MODIFIED).send();
     }
-    reply.type('application/json; charset=utf-8').header('Content-CRC32', checksum);
+    reply.type('application/json; charset=utf-8');
     return request.encoding(['gzip'])
       ? reply.header('Content-Encoding', 'gzip').send(gzip)
       : reply.send(identity);

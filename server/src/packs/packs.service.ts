@@ -9,21 +9,24 @@ import { type LanguageCode, languageCodeSchema } from '../domain/pack.schema.js'
 
 export interface PackBody {
   hash: string;
-  /** The CRC-32 of `identity`. */
-  checksum: number;
   gzip: Buffer;
   identity: Buffer;
 }
 
 @Injectable()
 export class PacksService {
-  private readonly bodiesByCode = new Map<LanguageCode, PackBody>();
+  private readonly bodiesByCode = new Map<
+    LanguageCode,
+    { hash: string; body: Promise<PackBody> }
+  >();
 
   constructor(@InjectRepository(PackEntity) private readonly packs: Repository<PackEntity>) {}
 
   async listPacks(): Promise<PackIndexEntry[]> {
     const entries = await this.packs
-      .find({ select: { code: true, version: true, sizeBytes: true, textLength: true } })
+      .find({
+        select: { code: true, version: true, contentHash: true, sizeBytes: true, textLength: true },
+      })
       .catch(throwServiceUnavailable);
     return languageCodeSchema.options.flatMap(code => entries.filter(entry => entry.code === code));
   }
@@ -35,18 +38,20 @@ export class PacksService {
       .catch(throwServiceUnavailable);
     if (!pack) throw new NotFoundException(`Pack "${code}" is not published.`);
 
-    const cachedBody = this.bodiesByCode.get(code);
-    return cachedBody?.hash === pack.bodyHash ? cachedBody : this.loadPackBody(code);
+    const cached = this.bodiesByCode.get(code);
+    if (cached?.hash === pack.bodyHash) return cached.body;
+
+    // The cache holds the promise, so that simultaneous requests share one read.
+    const body = this.loadPackBody(code);
+    this.bodiesByCode.set(code, { hash: pack.bodyHash, body });
+    body.catch(() => this.bodiesByCode.delete(code));
+    return body;
   }
 
   private async loadPackBody(code: LanguageCode): Promise<PackBody> {
     const { bodyHash, gzipBody } = await this.packs
-      .findOneByOrFail({ code })
+      .findOneOrFail({ select: { code: true, bodyHash: true, gzipBody: true }, where: { code } })
       .catch(throwServiceUnavailable);
-    // A gzip stream ends with the CRC-32 and the length of its input, 4 bytes each.
-    const checksum = gzipBody.readUInt32LE(gzipBody.length - 8);
-    const body = { hash: bodyHash, checksum, gzip: gzipBody, identity: gunzipSync(gzipBody) };
-    this.bodiesByCode.set(code, body);
-    return body;
+    return { hash: bodyHash, gzip: gzipBody, identity: gunzipSync(gzipBody) };
   }
 }

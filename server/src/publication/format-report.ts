@@ -1,9 +1,11 @@
 import type { VenueLink } from './linking/select-place.js';
 import type { PublicationReport } from './pack-publisher.service.js';
 
-export function formatSummary({ code, version, isChanged, links }: PublicationReport): string {
+export function formatSummary({ code, version, outcome, links }: PublicationReport): string {
+  if (outcome === 'kept') {
+    return `${code}: version ${version} stays published, but the directory ${code}/ is missing`;
+  }
   const linkedCount = links.filter(link => link.place).length;
-  const outcome = isChanged ? 'published' : 'unchanged';
   return `${code}: version ${version} ${outcome}, ${linkedCount} of ${links.length} venues linked`;
 }
 

@@ -1,47 +1,40 @@
-import { createHash } from 'node:crypto';
-import { gunzipSync, gzipSync } from 'node:zlib';
 import { Injectable } from '@nestjs/common';
-import { DataSource, type EntityManager } from 'typeorm';
+import { DataSource, type EntityManager, In, Not } from 'typeorm';
 import { compilePack } from '../content/compile-pack.js';
 import {
   CONTENT_DIRECTORY,
   listLanguageCodes,
   loadLanguageSource,
+  loadScenarioCatalog,
 } from '../content/source/load-source.js';
 import { runExclusiveTransaction } from '../database/run-exclusive-transaction.js';
-import { listBundledPlaces } from './linking/list-bundled-places.js';
-import { applyLink, linkVenues } from './linking/link-venues.js';
-import type { VenueLink } from './linking/select-place.js';
-import { replacePlaces } from '../places/replace-places.js';
-import { PackEntity } from '../packs/pack.entity.js';
 import type { LanguageCode, Pack } from '../domain/pack.schema.js';
+import { PackEntity } from '../packs/pack.entity.js';
+import { replacePlaces } from '../places/replace-places.js';
+import { assertNothingLost } from './assert-nothing-lost.js';
 import { hashSource } from './hash-source.js';
-
-const MAX_PACK_BYTES = 20_000_000;
+import { applyLink, linkVenues } from './linking/link-venues.js';
+import { listBundledPlaces } from './linking/list-bundled-places.js';
+import type { VenueLink } from './linking/select-place.js';
+import { decodeCompiledPack, encodePack, hashContent } from './pack-encoding.js';
 
 export interface PublicationReport {
   code: LanguageCode;
   version: number;
-  isChanged: boolean;
+  /** A pack is `kept` as it is when its language's directory is missing. */
+  outcome: 'published' | 'unchanged' | 'kept';
   links: VenueLink[];
 }
 
-function hashBody(json: string): string {
-  return createHash('sha256').update(json).digest('base64url');
-}
-
-function restoreCompiledPack({ gzipBody, sourceVenues }: PackEntity): Pack {
-  return { ...(JSON.parse(gunzipSync(gzipBody).toString()) as Pack), venues: sourceVenues };
-}
-
-function encodePack(pack: Pack) {
-  const json = JSON.stringify(pack);
-  const sizeBytes = Buffer.byteLength(json);
-  if (sizeBytes > MAX_PACK_BYTES) {
-    throw new Error(`Pack "${pack.code}" has ${sizeBytes} bytes; the limit is ${MAX_PACK_BYTES}.`);
-  }
-  const gzipBody = gzipSync(json, { level: 9 });
-  return { sizeBytes, textLength: json.length, bodyHash: hashBody(json), gzipBody };
+function compileSuccessor(
+  code: LanguageCode,
+  contentDirectory: string,
+  stored: PackEntity | null,
+): Pack {
+  const source = loadLanguageSource(code, contentDirectory);
+  const pack = compilePack(source);
+  if (stored) assertNothingLost(decodeCompiledPack(stored), pack, source.withdrawnIds);
+  return pack;
 }
 
 async function publishPack(
@@ -53,23 +46,23 @@ async function publishPack(
   const sourceHash = hashSource(code, contentDirectory);
   const compiledPack =
     stored?.sourceHash === sourceHash
-      ? restoreCompiledPack(stored)
-      : compilePack(loadLanguageSource(code, contentDirectory));
+      ? decodeCompiledPack(stored)
+      : compileSuccessor(code, contentDirectory, stored);
 
-  const links = await linkVenues(manager, compiledPack);
+  const links = await linkVenues(manager, compiledPack, loadScenarioCatalog(contentDirectory));
   await replacePlaces(manager, `content/${code}`, listBundledPlaces(compiledPack, links));
 
-  const pack = { ...compiledPack, version: stored?.version ?? 0, venues: links.map(applyLink) };
-  const isChanged = hashBody(JSON.stringify(pack)) !== stored?.bodyHash;
-  const version = isChanged ? pack.version + 1 : pack.version;
+  const pack = { ...compiledPack, venues: links.map(applyLink) };
+  const contentHash = hashContent(pack);
   const source = { sourceHash, sourceVenues: compiledPack.venues };
-  if (isChanged) {
-    const row = { code, version, ...source, ...encodePack({ ...pack, version }) };
-    await manager.upsert(PackEntity, row, ['code']);
-  } else {
+  if (stored?.contentHash === contentHash) {
     await manager.update(PackEntity, { code }, source);
+    return { code, version: stored.version, outcome: 'unchanged', links };
   }
-  return { code, version, isChanged, links };
+  const version = (stored?.version ?? 0) + 1;
+  const row = { ...source, ...encodePack({ ...pack, version, contentHash }) };
+  await manager.upsert(PackEntity, row, ['code']);
+  return { code, version, outcome: 'published', links };
 }
 
 @Injectable()
@@ -84,6 +77,12 @@ export class PackPublisher {
     return runExclusiveTransaction(this.dataSource, 'publication', async manager => {
       const reports: PublicationReport[] = [];
       for (const code of codes) reports.push(await publishPack(manager, code, contentDirectory));
+      const keptPacks = await manager.find(PackEntity, {
+        select: { code: true, version: true },
+        where: { code: Not(In(codes)) },
+      });
+      for (const { code, version } of keptPacks)
+        reports.push({ code, version, outcome: 'kept', links: [] });
       return reports;
     });
   }

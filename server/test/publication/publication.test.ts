@@ -1,3 +1,5 @@
+import { appendFileSync, symlinkSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { describe, expect, test, vi } from 'vitest';
 import { compilePack } from '../../src/content/compile-pack.js';
 import {
@@ -28,9 +30,13 @@ async function publishVenues(venues = { flore: createVenue() }, files = {}) {
   return report;
 }
 
-async function getPublishedVenues() {
+async function getPublishedPack() {
   const app = await startApp(database.url);
-  return (await app.inject({ url: '/packs/fr.json' })).json().venues;
+  return (await app.inject({ url: '/packs/fr.json' })).json();
+}
+
+async function getPublishedVenues() {
+  return (await getPublishedPack()).venues;
 }
 
 async function listPlacesAt(position) {
@@ -41,7 +47,7 @@ describe('versions', () => {
   test('an unchanged source is not compiled again', async () => {
     await publishVenues();
     vi.mocked(compilePack).mockClear();
-    expect(await publishVenues()).toMatchObject({ version: 1, isChanged: false });
+    expect(await publishVenues()).toMatchObject({ version: 1, outcome: 'unchanged' });
     expect(compilePack).not.toHaveBeenCalled();
   });
 
@@ -58,10 +64,50 @@ describe('versions', () => {
     expect((await publishVenues()).version).toBe(2);
   });
 
+  test('a change to a catalog is compiled', async () => {
+    const directory = writeContent('fr');
+    await database.publisher.publishPacks(directory);
+    vi.mocked(compilePack).mockClear();
+    appendFileSync(join(directory, 'intents.yaml'), '\n# Changed\n');
+    await database.publisher.publishPacks(directory);
+    expect(compilePack).toHaveBeenCalledOnce();
+  });
+
+  test('a dot file is not a change', async () => {
+    const directory = writeContent('fr');
+    await database.publisher.publishPacks(directory);
+    vi.mocked(compilePack).mockClear();
+    writeFileSync(join(directory, '.DS_Store'), '');
+    symlinkSync('editor@host.1234', join(directory, 'fr/.#language.yaml'));
+    await database.publisher.publishPacks(directory);
+    expect(compilePack).not.toHaveBeenCalled();
+  });
+
   test('one invalid language prevents the whole publication', async () => {
     const directory = writeContent('it', { 'scenarios/taxi.yaml': null }, writeContent('fr'));
     await expect(database.publisher.publishPacks(directory)).rejects.toThrow('it/scenarios/taxi');
     expect(await database.dataSource.query('SELECT code FROM packs')).toEqual([]);
+  });
+});
+
+describe('contentHash', () => {
+  test('differs when a restored database repeats a version', async () => {
+    await publishVenues();
+    const { contentHash } = await getPublishedPack();
+    await database.dataSource.query('DELETE FROM packs');
+    await publishVenues({ flore: createVenue({ note: 'Correction.' }) });
+    expect(await getPublishedPack()).toMatchObject({
+      version: 1,
+      contentHash: expect.not.stringContaining(contentHash),
+    });
+  });
+
+  test('is equal for the same content under another version', async () => {
+    await publishVenues();
+    const { contentHash } = await getPublishedPack();
+    await publishVenues({ flore: createVenue({ note: 'Mistake.' }) });
+    await publishVenues();
+    expect(await getPublishedPack()).toMatchObject({ version: 3, contentHash });
   });
 });
 
@@ -81,7 +127,7 @@ describe('an unlinked venue', () => {
 
   test('disappears when the content withdraws it', async () => {
     await publishVenues();
-    await publishVenues({});
+    await publishVenues({}, { 'withdrawn.yaml': { 'fr.paris.flore': 'Closed.' } });
     expect(await listPlacesAt()).toEqual([]);
   });
 
@@ -139,6 +185,22 @@ test('a namesake of another category is not linked', async () => {
     { ...FLORE, tags: { highway: 'bus_stop', name: 'Café de Flore' } },
   ]);
   expect((await publishVenues()).links[0].reason).toMatch('no place of its category');
+});
+
+test.each([
+  ['place_of_worship', { amenity: 'place_of_worship' }, 'Saint-Roch', 'node/7'],
+  ['outdoor_sight', { leisure: 'park' }, 'Saint-Roch', 'node/7'],
+  ['market', { amenity: 'marketplace' }, 'Marché Saint-Roch', 'node/7'],
+  ['boat_cable_car', { amenity: 'ferry_terminal' }, 'Saint-Roch', 'node/7'],
+  ['shopping', { shop: 'supermarket' }, 'Saint-Roch', 'node/7'],
+  ['attraction', { tourism: 'museum' }, 'Saint-Roch', 'node/7'],
+  ['place_of_worship', { tourism: 'museum' }, 'Musée Saint-Roch', null],
+  ['hotel', { amenity: 'restaurant' }, 'Saint-Roch', null],
+])('Saint-Roch in %s, beside %j named "%s", links to %s', async (scenario, tags, name, osmId) => {
+  await importElements(database, [createNode(7, { ...tags, name })]);
+  const files = { [`scenarios/${scenario}.yaml`]: createScenario({ first: createPhrase('fr') }) };
+  await publishVenues({ roch: createVenue({ name: 'Saint-Roch', scenario }) }, files);
+  expect(await getPublishedVenues()).toMatchObject([{ osmId }]);
 });
 
 test('a place is linked to the nearer of two venues', async () => {

@@ -1,4 +1,5 @@
 import type { EntityManager } from 'typeorm';
+import type { ScenarioCatalog } from '../../content/schemas/catalog.schema.js';
 import type { Pack, Venue } from '../../domain/pack.schema.js';
 import {
   getRadiusParameters,
@@ -7,11 +8,12 @@ import {
 } from '../../places/radius-conditions.js';
 import {
   type Candidate,
+  listNameMatches,
   MAX_LINK_DISTANCE_M,
   selectPlace,
   type VenueLink,
 } from './select-place.js';
-import { listCompatibleCategories } from './venue-categories.js';
+import { listLinkCategories } from './venue-categories.js';
 
 const CANDIDATES_QUERY = `
   SELECT osm_id AS "osmId", name, aliases, category, lat, lon, extent IS NOT NULL AS "hasExtent",
@@ -36,13 +38,22 @@ function resolveConflicts(links: VenueLink[]): VenueLink[] {
 }
 
 /** Returns one result for each of the pack's venues, in the same order. */
-export async function linkVenues(manager: EntityManager, pack: Pack): Promise<VenueLink[]> {
+export async function linkVenues(
+  manager: EntityManager,
+  pack: Pack,
+  catalog: ScenarioCatalog,
+): Promise<VenueLink[]> {
   const links: VenueLink[] = [];
   for (const venue of pack.venues) {
-    const candidates = await manager.query<Candidate[]>(CANDIDATES_QUERY, [
+    const { compatible, related } = listLinkCategories(pack, venue, catalog);
+    const places = await manager.query<Candidate[]>(CANDIDATES_QUERY, [
       ...getRadiusParameters(venue, MAX_LINK_DISTANCE_M),
-      listCompatibleCategories(pack, venue),
+      related,
     ]);
+    const candidates = places.filter(
+      place =>
+        compatible.includes(place.category) || listNameMatches(venue, place).includes('identical'),
+    );
     links.push(selectPlace(venue, candidates));
   }
   return resolveConflicts(links);

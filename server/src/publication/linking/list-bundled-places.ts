@@ -5,15 +5,12 @@ import { applyLink } from './link-venues.js';
 import type { VenueLink } from './select-place.js';
 import { getVenueCategory } from './venue-categories.js';
 
-const LARGE_VENUE_MIN_RADIUS_M = 300;
-
 /** Lists the unlinked venues, and the large venues whose linked place has no extent of its own. */
 export function listBundledPlaces(pack: Pack, links: VenueLink[]): PlaceRecord[] {
   return links.flatMap(link => {
     const { place } = link;
     const venue = applyLink(link);
-    const isLarge = venue.matchRadiusM >= LARGE_VENUE_MIN_RADIUS_M;
-    if (place && (place.hasExtent || !isLarge)) return [];
+    if (place && (place.hasExtent || !venue.isLargeSite)) return [];
     return {
       id: `venue/${venue.id}`,
       osmId: venue.osmId ?? `venue/${venue.id}`,
@@ -22,7 +19,7 @@ export function listBundledPlaces(pack: Pack, links: VenueLink[]): PlaceRecord[]
       category: place?.category ?? getVenueCategory(pack, venue),
       lat: venue.lat,
       lon: venue.lon,
-      extent: isLarge ? createCircle(venue, venue.matchRadiusM) : undefined,
+      extent: venue.isLargeSite ? createCircle(venue, venue.matchRadiusM) : undefined,
     };
   });
 }

@@ -31,6 +31,14 @@ function parseNames(names: (string | null | undefined)[]) {
   return names.flatMap(name => (name ? [parseName(name)] : []));
 }
 
+/** Compares each of the venue's names with each of the place's. */
+export function listNameMatches(venue: Venue, place: Candidate): (NameMatch | undefined)[] {
+  const venueNames = parseNames([venue.name, venue.localName, venue.englishName]);
+  return parseNames([place.name, ...place.aliases]).flatMap(placeName =>
+    venueNames.map(venueName => compareNames(venueName, placeName)),
+  );
+}
+
 /** One station has a node for each operator or line, anywhere on its site. */
 function getDistanceLimitM(venue: Venue, place: Candidate, limitM: number): number {
   return STATION_CATEGORIES.includes(place.category)
@@ -51,13 +59,7 @@ function linkUnlessAmbiguous(venue: Venue, nearest: Candidate, namesakes: Candid
 }
 
 function selectByName(venue: Venue, candidates: Candidate[]): VenueLink | undefined {
-  const venueNames = parseNames([venue.name, venue.localName]);
-  const comparisons = candidates.map(place => ({
-    place,
-    matches: parseNames([place.name, ...place.aliases]).flatMap(placeName =>
-      venueNames.map(venueName => compareNames(venueName, placeName)),
-    ),
-  }));
+  const comparisons = candidates.map(place => ({ place, matches: listNameMatches(venue, place) }));
   for (const [match, limitM] of DISTANCE_LIMITS) {
     const [nearest, ...namesakes] = comparisons
       .filter(({ matches }) => matches.includes(match))
