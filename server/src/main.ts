@@ -5,7 +5,7 @@ import { createApp } from './create-app.js';
 await runCommand(async () => {
   const { PORT, HOST } = loadConfig();
   const app = await createApp();
-  app.enableShutdownHooks();
+  app.enableShutdownHooks(['SIGTERM', 'SIGINT'], { useProcessExit: true });
   try {
     await app.listen(PORT, HOST);
   } catch (error) {

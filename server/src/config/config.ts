@@ -36,6 +36,7 @@ const configSchema = z.object({
     .optional(),
   NEARBY_REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(600),
   QUERY_TIMEOUT_MS: z.coerce.number().int().positive().default(2000),
+  SHUTDOWN_TIMEOUT_MS: z.coerce.number().int().positive().default(25_000),
   CONTENT_DIRECTORY: z.string().refine(existsSync, 'The directory does not exist').optional(),
 });
 

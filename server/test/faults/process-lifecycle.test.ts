@@ -2,11 +2,16 @@ import { expect, test } from 'vitest';
 import { migrateDatabase } from '../../src/database/manage-database.js';
 import { CITY_CENTRE, writeContent } from '../support/content-fixture.js';
 import { createCafes, importElements, writeTemporaryFile } from '../support/osm-fixture.js';
-import { postNearby, runScript, startScript, startServer } from '../support/run-script.js';
+import {
+  postNearby,
+  runScript,
+  startScript,
+  startServer,
+  waitUntilDraining,
+} from '../support/run-script.js';
 import { holdLock, waitUntilQueryIsBlocked } from '../support/database-lock.js';
 import { startDatabaseProxy } from '../support/tcp-proxy.js';
 import { reserveDatabaseUrl, setUpDatabase } from '../support/test-database.js';
-import { waitUntil } from '../support/wait-until.js';
 
 const database = setUpDatabase();
 
@@ -55,12 +60,7 @@ test('SIGTERM lets a request in flight finish', async () => {
   await waitUntilQueryIsBlocked(database);
 
   server.child.kill('SIGTERM');
-  await waitUntil(() =>
-    fetch(`${server.url}/health`).then(
-      ({ ok }) => !ok,
-      () => true,
-    ),
-  );
+  await waitUntilDraining(server);
   await unlock();
 
   expect(await status).toBe(200);

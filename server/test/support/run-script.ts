@@ -39,3 +39,12 @@ export async function postNearby(url, body, headers = {}) {
   await response.arrayBuffer();
   return response.status;
 }
+
+export function waitUntilDraining({ url }) {
+  return waitUntil(() =>
+    fetch(`${url}/health`).then(
+      ({ ok }) => !ok,
+      () => true,
+    ),
+  );
+}
