@@ -36,3 +36,27 @@ pronunciationKey:
     sh: sh in “ship”
     ts: ts in “cats”, also at the start of a word
     y: y in “yes”, never a vowel, so kyo is one syllable
+showLabels:
+  noneOfThese: どれも当てはまりません
+  dontKnow: 分かりません
+  otherAnswer: ほかの答え
+  enterNumber: 数字を入力してください
+  enterPlatform: 何番線か入力してください
+  enterPrice: 金額を入力してください
+  enterTime: 時刻を入力してください
+  platform: '{number}番線'
+  deleteDigit: 削除
+  doseAmount: 一回の量はどのくらいですか？
+  tablets: 錠
+  millilitres: ミリリットル
+  drops: 滴
+  sachets: 包
+  puffs: 吸入
+  doseFrequency: 一日に何回ですか？
+  doseMeal: 服用は食前ですか、食後ですか？
+  withFood: 食事と一緒に
+  beforeFood: 食前
+  afterFood: 食後
+  withOrWithoutFood: 食事に関係なく
+excludedIntents:
+  ask_cross_border: Japan has no land border.

@@ -1,0 +1,4 @@
+label: Medicine
+picker: choice
+default: ibuprofen
+wordCategories: [medicine]
