@@ -2,6 +2,28 @@ name: Greek
 nativeName: Ελληνικά
 locale: el-GR
 answerPrompt: Πατήστε την απάντησή σας
+showLabels:
+  noneOfThese: Τίποτα από αυτά
+  dontKnow: Δεν ξέρω
+  otherAnswer: Άλλη απάντηση
+  enterNumber: Παρακαλώ, γράψτε τον αριθμό
+  enterPlatform: Παρακαλώ, γράψτε την αποβάθρα
+  enterPrice: Παρακαλώ, γράψτε την τιμή
+  enterTime: Παρακαλώ, γράψτε την ώρα
+  platform: 'Αποβάθρα {number}'
+  deleteDigit: Διαγραφή
+  doseAmount: Πόσο κάθε φορά;
+  tablets: Χάπια
+  millilitres: Χιλιοστόλιτρα
+  drops: Σταγόνες
+  sachets: Φακελάκια
+  puffs: Εισπνοές
+  doseFrequency: Πόσες φορές την ημέρα;
+  doseMeal: Με φαγητό;
+  withFood: Μαζί με το φαγητό
+  beforeFood: Πριν από το φαγητό
+  afterFood: Μετά το φαγητό
+  withOrWithoutFood: Με ή χωρίς φαγητό
 emergencyNumbers:
   - { number: '112', label: All emergencies, countryCodes: [GR] }
   - { number: '166', label: Ambulance, countryCodes: [GR] }

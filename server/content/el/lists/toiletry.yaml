@@ -1,0 +1,113 @@
+label: Item
+picker: choice
+default: tampons
+wordCategories: [toiletries]
+items:
+  plasters:
+    label: Plasters
+    target: τσιρότα
+    english: plasters
+  bandage:
+    label: Bandage
+    target: επίδεσμο
+    english: a bandage
+  antiseptic:
+    label: Antiseptic
+    target: αντισηπτικό
+    english: antiseptic
+  thermometer:
+    label: Thermometer
+    target: θερμόμετρο
+    english: a thermometer
+  nappies:
+    label: Nappies
+    target: πάνες
+    english: nappies
+  baby_wipes:
+    label: Baby wipes
+    target: μωρομάντιλα
+    english: baby wipes
+  baby_formula:
+    label: Baby formula
+    target: βρεφικό γάλα
+    english: baby formula
+  dummy:
+    label: Baby’s dummy
+    target: πιπίλα
+    english: a baby’s dummy
+  tampons:
+    label: Tampons
+    target: ταμπόν
+    english: tampons
+  sanitary_towels:
+    label: Sanitary towels
+    target: σερβιέτες
+    english: sanitary towels
+  condoms:
+    label: Condoms
+    target: προφυλακτικά
+    english: condoms
+  pregnancy_test:
+    label: Pregnancy test
+    target: τεστ εγκυμοσύνης
+    english: a pregnancy test
+  sun_cream:
+    label: Sun cream
+    target: αντηλιακό
+    english: sun cream
+  insect_repellent:
+    label: Insect repellent
+    target: εντομοαπωθητικό
+    english: insect repellent
+  toothbrush:
+    label: Toothbrush
+    target: οδοντόβουρτσα
+    english: a toothbrush
+  toothpaste:
+    label: Toothpaste
+    target: οδοντόκρεμα
+    english: toothpaste
+  soap:
+    label: Soap
+    target: σαπούνι
+    english: soap
+  shampoo:
+    label: Shampoo
+    target: σαμπουάν
+    english: shampoo
+  deodorant:
+    label: Deodorant
+    target: αποσμητικό
+    english: deodorant
+  razor:
+    label: Razor
+    target: ξυραφάκι
+    english: a razor
+  tissues:
+    label: Tissues
+    target: χαρτομάντιλα
+    english: tissues
+  toilet_paper:
+    label: Toilet paper
+    target: χαρτί υγείας
+    english: toilet paper
+  contact_lens_solution:
+    label: Contact lens solution
+    target: υγρό φακών επαφής
+    english: contact lens solution
+  eye_drops:
+    label: Eye drops
+    target: κολλύριο
+    english: eye drops
+  earplugs:
+    label: Earplugs
+    target: ωτοασπίδες
+    english: earplugs
+  hand_sanitiser:
+    label: Hand sanitiser
+    target: αντισηπτικό χεριών
+    english: hand sanitiser
+  face_mask:
+    label: Face mask
+    target: μάσκα προστασίας
+    english: a face mask
