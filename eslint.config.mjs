@@ -48,8 +48,8 @@ const FEATURES = readdirSync(new URL('src/features', import.meta.url));
 function restrictImports(glob, directories) {
   const patterns = [
     {
-      // The generated API types belong to no layer.
-      regex: `^(\\.\\./)+(?!api/schema$)(${['App', ...directories].join('|')})(/|$)`,
+      // The generated API types and validators belong to no layer.
+      regex: `^(\\.\\./)+(?!api/schema(/|$))(${['App', ...directories].join('|')})(/|$)`,
       caseSensitive: true,
       message: 'See LAYERS and FEATURE_IMPORTS in eslint.config.mjs.',
     },
@@ -82,7 +82,7 @@ const featureConfigs = FEATURES.map(feature => {
 });
 
 export default defineConfig(
-  globalIgnores(['**/dist/', 'android/', 'ios/', 'src/api/schema.ts', '**/storybook.requires.ts']),
+  globalIgnores(['**/dist/', 'android/', 'ios/', 'src/api/schema/', '**/storybook.requires.ts']),
   js.configs.recommended,
   typescript.configs.recommended,
   {

@@ -21,6 +21,8 @@ export function createStoryServices({
   const rejectOffline = () => Promise.reject(new PackError('offline'));
   const packRows = installedCodes.map(code => ({
     code,
+    showLabels: null,
+    cardParts: null,
     pronunciationKey: '{}',
     emergencyNumbers: '[]',
   }));

@@ -1,26 +1,14 @@
-import {
-  type AxiosInstance,
-  type AxiosProgressEvent,
-  type AxiosResponse,
-  isAxiosError,
-} from 'axios';
-import CRC32 from 'crc-32';
+import { type AxiosInstance, type AxiosProgressEvent, isAxiosError } from 'axios';
 import * as v from 'valibot';
 import { isLanguageCode } from '../domain/languages';
 import { PackError } from '../domain/PackError';
 import type { ContentHost, DownloadOptions } from '../services/ContentHost';
+import { vPackIndexEntry } from './schema/valibot.gen';
 
 export const STALL_TIMEOUT_MS = 15_000;
 export const MAX_PACK_BYTES = 20_000_000;
 
-const indexSchema = v.array(
-  v.object({
-    code: v.string(),
-    version: v.number(),
-    sizeBytes: v.number(),
-    textLength: v.number(),
-  }),
-);
+const indexSchema = v.array(v.object({ ...vPackIndexEntry.entries, code: v.string() }));
 
 /** Android reports no byte count for a text body, so progress is the length of the text so far. */
 function getReceivedLength({ event }: AxiosProgressEvent): number {
@@ -38,12 +26,6 @@ function parseBody(text: string, expectedLength = 0): unknown {
   }
 }
 
-/** A changed letter leaves the JSON valid. A host that sends no checksum is trusted. */
-function hasWrongChecksum({ data, headers }: AxiosResponse<string>): boolean {
-  const checksum: unknown = headers['content-crc32'];
-  return checksum !== undefined && Number(checksum) !== CRC32.str(data) >>> 0;
-}
-
 export function createContentHost(
   httpClient: AxiosInstance,
   maxPackBytes = MAX_PACK_BYTES,
@@ -53,7 +35,7 @@ export function createContentHost(
     path: string,
     signal?: AbortSignal,
     onReceive?: (textLength: number) => void,
-  ): Promise<AxiosResponse<string>> {
+  ): Promise<string> {
     const controller = new AbortController();
     let abortError: PackError | undefined;
     const abortRequest = (error?: PackError) => {
@@ -67,7 +49,7 @@ export function createContentHost(
     signal?.addEventListener('abort', () => abortRequest());
     if (signal?.aborted) abortRequest();
     try {
-      return await httpClient.get<string>(path, {
+      const response = await httpClient.get<string>(path, {
         responseType: 'text',
         signal: controller.signal,
         onDownloadProgress: event => {
@@ -80,6 +62,7 @@ export function createContentHost(
           else onReceive?.(textLength);
         },
       });
+      return response.data;
     } catch (error) {
       const hasErrorStatus = isAxiosError(error) && Boolean(error.response);
       throw abortError ?? new PackError(hasErrorStatus ? 'serverError' : 'connectionLost', error);
@@ -91,7 +74,7 @@ export function createContentHost(
 
   return {
     async fetchIndex(signal) {
-      const body = parseBody((await fetchText('/packs/index.json', signal)).data);
+      const body = parseBody(await fetchText('/packs/index.json', signal));
       const result = v.safeParse(indexSchema, body);
       if (!result.success) throw new PackError('invalid', result.issues[0].message);
       // A newer server may list languages that this release does not know.
@@ -102,13 +85,11 @@ export function createContentHost(
 
     async downloadPack(entry, { signal, onProgress }: DownloadOptions) {
       if (entry.sizeBytes > maxPackBytes) throw new PackError('tooLarge');
-      const response = await fetchText(`/packs/${entry.code}.json`, signal, textLength =>
+      const text = await fetchText(`/packs/${entry.code}.json`, signal, textLength =>
         onProgress(Math.min(1, textLength / entry.textLength)),
       );
-      if (response.data.length > maxPackBytes) throw new PackError('tooLarge');
-      const body = parseBody(response.data, entry.textLength);
-      if (hasWrongChecksum(response)) throw new PackError('invalid');
-      return body;
+      if (text.length > maxPackBytes) throw new PackError('tooLarge');
+      return parseBody(text, entry.textLength);
     },
   };
 }

@@ -1,7 +1,7 @@
 import type { AxiosInstance } from 'axios';
 import * as v from 'valibot';
 import type { NearbyPlace, PlaceService } from '../services/PlaceService';
-import type { components } from './schema';
+import type { NearbyRequest } from './schema';
 
 const PLACE_QUERY_TIMEOUT_MS = 5000;
 
@@ -23,7 +23,7 @@ function roundCoordinate(degrees: number): number {
 export function createPlaceService(httpClient: AxiosInstance): PlaceService {
   return {
     async nearby(lat, lon, radiusM) {
-      const body: components['schemas']['NearbyRequest'] = {
+      const body: NearbyRequest = {
         lat: roundCoordinate(lat),
         lon: roundCoordinate(lon),
         radiusM,

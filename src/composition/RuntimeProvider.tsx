@@ -1,10 +1,17 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useState } from 'react';
-import { FailureView } from '../components/ErrorBoundary';
+import { rebuildDatabase } from '../database/rebuildDatabase';
+import { watchCorruption } from '../database/watchCorruption';
 import type { Runtime } from '../runtime/Runtime';
 import { RuntimeContext } from '../runtime/useRuntime';
 import type { Services } from '../services/Services';
 import { createRuntime } from './createRuntime';
+import { StorageFailure } from './StorageFailure';
+
+type RuntimeState =
+  | { status: 'starting' | 'rebuilding' }
+  | { status: 'ready'; runtime: Runtime }
+  | { status: 'failed'; error: unknown };
 
 interface RuntimeProviderProps {
   services: Services;
@@ -12,27 +19,38 @@ interface RuntimeProviderProps {
 }
 
 export function RuntimeProvider({ services, children }: RuntimeProviderProps) {
-  const [state, setState] = useState<Runtime | 'starting' | 'failed'>('starting');
-  const isStarting = state === 'starting';
+  const [state, setState] = useState<RuntimeState>({ status: 'starting' });
+  const { status } = state;
 
   useEffect(() => {
-    if (isStarting) createRuntime(services).then(setState, () => setState('failed'));
-  }, [services, isStarting]);
+    const reportFailure = (error: unknown) => setState({ status: 'failed', error });
+    if (status === 'starting') {
+      const database = watchCorruption(services.database, reportFailure);
+      createRuntime({ ...services, database }).then(
+        runtime => setState({ status: 'ready', runtime }),
+        reportFailure,
+      );
+    } else if (status === 'rebuilding') {
+      rebuildDatabase(services.database).then(
+        () => setState({ status: 'starting' }),
+        reportFailure,
+      );
+    }
+  }, [services, status]);
 
-  if (state === 'starting') return null;
-  if (state === 'failed') {
+  if (state.status === 'failed') {
     return (
-      <FailureView
-        title="Earshot couldn’t start"
-        message="It couldn’t open its storage. Free up some space on this phone, then try again."
-        actionTitle="Try again"
-        onRetry={() => setState('starting')}
+      <StorageFailure
+        error={state.error}
+        onRetry={() => setState({ status: 'starting' })}
+        onRebuild={() => setState({ status: 'rebuilding' })}
       />
     );
   }
+  if (state.status !== 'ready') return null;
   return (
-    <RuntimeContext value={state}>
-      <QueryClientProvider client={state.queryClient}>{children}</QueryClientProvider>
+    <RuntimeContext value={state.runtime}>
+      <QueryClientProvider client={state.runtime.queryClient}>{children}</QueryClientProvider>
     </RuntimeContext>
   );
 }

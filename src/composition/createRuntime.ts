@@ -1,3 +1,4 @@
+import { createStore } from 'zustand';
 import { showToast } from '../components/ui/Toast';
 import { migrateDatabase } from '../database/migrations';
 import { listPackFailures } from '../database/packRepository';
@@ -26,6 +27,7 @@ export async function createRuntime(services: Services): Promise<Runtime> {
     placeService: throttlePlaceService(services.placeService),
     queryClient,
     settingsStore,
+    countryStore: createStore(() => ({ countryCode: null as string | null })),
     packManager: createPackManager({
       ...services,
       initialFailures: await listPackFailures(services.database),

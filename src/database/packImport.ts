@@ -1,7 +1,7 @@
-import type { LanguageCode, Pack, SpokenLine } from '../domain/models';
+import type { LanguageCode, Pack } from '../domain/models';
 import type { Database, SqlStatement } from '../services/Database';
-import { countBy } from '../utils/collections';
-import { createInsertStatements } from './sql';
+import { countBy, groupBy } from '../utils/collections';
+import { createInsertStatements, serializeJson } from './sql';
 
 const CONTENT_TABLES = [
   'packs',
@@ -11,8 +11,10 @@ const CONTENT_TABLES = [
   'venues',
   'phrases',
   'responses',
+  'slotLists',
+  'words',
 ];
-const USER_TABLES = ['favourites', 'practiceEvents'];
+export const USER_TABLES = ['favourites', 'practiceEvents'];
 
 function createDeleteStatements(tables: string[], languageCode: LanguageCode): SqlStatement[] {
   return tables.map(table => ({
@@ -21,27 +23,30 @@ function createDeleteStatements(tables: string[], languageCode: LanguageCode): S
   }));
 }
 
-function serializeLine(line: SpokenLine | undefined): string | null {
-  return line ? JSON.stringify(line) : null;
-}
-
 function createCatalogStatements(pack: Pack): SqlStatement[] {
   const languageCode = pack.code;
-  const notesByOwner = new Map(pack.notes.map(note => [note.ownerId, note.text]));
+  const notesByOwner = groupBy(pack.notes, note => note.ownerId);
+  const getNote = (ownerId: string) =>
+    notesByOwner.get(ownerId)?.find(note => !note.countryCodes)?.text ?? null;
   const phraseCounts = countBy(pack.phrases, phrase => phrase.ownerId);
   const venueCounts = countBy(pack.venues, venue => venue.cityId);
   return [
-    ...createInsertStatements('scenarios', pack.scenarios, scenario => ({
-      id: scenario.id,
-      languageCode,
-      key: scenario.key,
-      title: scenario.title,
-      groupName: scenario.group,
-      osmTags: JSON.stringify(scenario.osmTags),
-      sortOrder: scenario.sortOrder,
-      note: notesByOwner.get(scenario.id) ?? null,
-      phraseCount: phraseCounts.get(scenario.id) ?? 0,
-    })),
+    ...createInsertStatements('scenarios', pack.scenarios, scenario => {
+      const { id, key, title, group, osmTags, sortOrder, ...details } = scenario;
+      const countryNotes = notesByOwner.get(id)?.filter(note => note.countryCodes);
+      return {
+        id,
+        languageCode,
+        key,
+        title,
+        groupName: group,
+        osmTags: JSON.stringify(osmTags),
+        sortOrder,
+        note: getNote(id),
+        phraseCount: phraseCounts.get(id) ?? 0,
+        details: JSON.stringify({ ...details, languageCode, countryNotes }),
+      };
+    }),
     ...createInsertStatements('cities', pack.cities, city => ({
       id: city.id,
       languageCode,
@@ -65,7 +70,8 @@ function createCatalogStatements(pack: Pack): SqlStatement[] {
       lon: venue.lon,
       osmId: venue.osmId,
       matchRadiusM: venue.matchRadiusM,
-      note: notesByOwner.get(venue.id) ?? null,
+      note: getNote(venue.id),
+      details: JSON.stringify({ englishName: venue.englishName, isLargeSite: venue.isLargeSite }),
     })),
   ];
 }
@@ -86,8 +92,19 @@ function createPhraseStatements(pack: Pack): SqlStatement[] {
       section: phrase.section ?? null,
       speakerRole: phrase.speakerRole,
       dietaryRestriction: phrase.dietaryRestriction ?? null,
-      feminineForm: serializeLine(phrase.feminineForm),
+      feminineForm: serializeJson(phrase.feminineForm),
       responseCount: responseCounts.get(phrase.id) ?? 0,
+      isKeyPhrase: phrase.isKeyPhrase ? 1 : 0,
+      isWidgetEligible: phrase.isWidgetEligible ? 1 : 0,
+      details: JSON.stringify({
+        slots: phrase.slots,
+        template: phrase.template,
+        intent: phrase.intent,
+        keywords: phrase.keywords,
+        isSmallTalk: phrase.isSmallTalk,
+        answerInput: phrase.answerInput,
+        countryCodes: phrase.countryCodes,
+      }),
     })),
     ...createInsertStatements('responses', pack.responses, response => ({
       id: response.id,
@@ -99,7 +116,22 @@ function createPhraseStatements(pack: Pack): SqlStatement[] {
       meaning: response.meaning,
       sortOrder: response.sortOrder,
       suitability: response.suitability ?? null,
-      feminineForm: serializeLine(response.feminineForm),
+      feminineForm: serializeJson(response.feminineForm),
+      details: JSON.stringify({
+        slots: response.slots,
+        template: response.template,
+        answers: response.answers,
+        countryCodes: response.countryCodes,
+      }),
+    })),
+    ...createInsertStatements('slotLists', pack.slotLists, list => ({
+      languageCode,
+      details: JSON.stringify(list),
+    })),
+    ...createInsertStatements('words', pack.words, word => ({
+      languageCode,
+      topic: word.topic,
+      details: JSON.stringify(word),
     })),
   ];
 }
@@ -111,9 +143,12 @@ export function importPack(database: Database, pack: Pack, sizeBytes: number): P
     ...createInsertStatements('packs', [pack], () => ({
       languageCode: pack.code,
       version: pack.version,
+      contentHash: pack.contentHash,
       sizeBytes,
       downloadedAt: new Date().toISOString(),
       answerPrompt: pack.answerPrompt,
+      showLabels: JSON.stringify(pack.showLabels),
+      cardParts: JSON.stringify(pack.cardParts),
       pronunciationKey: JSON.stringify(pack.pronunciationKey),
       emergencyNumbers: JSON.stringify(pack.emergencyNumbers),
     })),

@@ -1,13 +1,48 @@
-import type { LanguageCode, Phrase, PhraseDetail, Response, SpokenLine } from '../domain/models';
+import type {
+  LanguageCode,
+  Phrase,
+  PhraseDetail,
+  Response,
+  SlotList,
+  SpokenLine,
+} from '../domain/models';
 import type { Database } from '../services/Database';
-import { createPlaceholders, type StoredRow } from './sql';
+import { createPlaceholders, type DetailedRow, expandDetails, parseJson } from './sql';
 
-export type PhraseRow = StoredRow<Phrase, 'feminineForm'>;
-type ResponseRow = StoredRow<Response, 'feminineForm'>;
+interface LineRow extends DetailedRow {
+  feminineForm: string | null;
+}
 
-export function parseLineRow<Row extends { feminineForm: string | null }>(row: Row) {
-  const feminineForm = row.feminineForm ? (JSON.parse(row.feminineForm) as SpokenLine) : null;
-  return { ...row, feminineForm };
+export interface PhraseRow extends LineRow {
+  section: string | null;
+  dietaryRestriction: string | null;
+  isKeyPhrase: number;
+  isWidgetEligible: number;
+}
+
+interface ResponseRow extends LineRow {
+  meaning: string;
+  suitability: string | null;
+}
+
+export function parsePhraseRow(row: PhraseRow): Phrase {
+  return {
+    ...expandDetails<Phrase>(row),
+    feminineForm: parseJson<SpokenLine>(row.feminineForm),
+    section: row.section ?? undefined,
+    dietaryRestriction: row.dietaryRestriction ?? undefined,
+    isKeyPhrase: row.isKeyPhrase === 1,
+    isWidgetEligible: row.isWidgetEligible === 1,
+  };
+}
+
+function parseResponseRow({ meaning, suitability, ...row }: ResponseRow): Response {
+  return {
+    ...expandDetails<Response>(row),
+    feminineForm: parseJson<SpokenLine>(row.feminineForm),
+    english: meaning,
+    isUnsuitable: suitability === 'unsuitable',
+  };
 }
 
 export async function listPhrases(
@@ -21,7 +56,31 @@ export async function listPhrases(
      ORDER BY ownerId, sortOrder`,
     [languageCode, ...ownerIds],
   );
-  return rows.map(parseLineRow);
+  return rows.map(parsePhraseRow);
+}
+
+/** Lists the language's phrases that have `flag`, in the order of the pack. */
+export async function listFlaggedPhrases(
+  database: Database,
+  languageCode: LanguageCode,
+  flag: 'isKeyPhrase' | 'isWidgetEligible',
+): Promise<Phrase[]> {
+  const rows = await database.executeQuery<PhraseRow>(
+    `SELECT * FROM phrases WHERE languageCode = ? AND ${flag} = 1 ORDER BY rowid`,
+    [languageCode],
+  );
+  return rows.map(parsePhraseRow);
+}
+
+export async function countPhrases(
+  database: Database,
+  languageCode: LanguageCode,
+): Promise<number> {
+  const [row] = await database.executeQuery<{ phraseCount: number }>(
+    'SELECT COUNT(*) AS phraseCount FROM phrases WHERE languageCode = ?',
+    [languageCode],
+  );
+  return row?.phraseCount ?? 0;
 }
 
 export async function listResponses(
@@ -35,7 +94,7 @@ export async function listResponses(
      ORDER BY phraseId, sortOrder`,
     [languageCode, ...phraseIds],
   );
-  return rows.map(parseLineRow);
+  return rows.map(parseResponseRow);
 }
 
 export async function findPhraseDetail(
@@ -52,9 +111,21 @@ export async function findPhraseDetail(
   );
   if (!row) return null;
 
-  const { ownerTitle, ...phrase } = parseLineRow(row);
+  const { ownerTitle, ...phraseRow } = row;
+  const phrase = parsePhraseRow(phraseRow);
   const responses = await listResponses(database, phrase.languageCode, [phraseId]);
   return { phrase, ownerTitle, responses };
+}
+
+export async function listSlotLists(
+  database: Database,
+  languageCode: LanguageCode,
+): Promise<SlotList[]> {
+  const rows = await database.executeQuery<DetailedRow>(
+    'SELECT details FROM slotLists WHERE languageCode = ?',
+    [languageCode],
+  );
+  return rows.map(row => expandDetails(row));
 }
 
 /** A phrase or a response, with what a search result shows. */
@@ -65,14 +136,16 @@ export interface SearchableLine extends SpokenLine {
   meaning: string;
   /** 1 when staff say the line, 0 when the traveller does. */
   isHeard: 0 | 1;
-  feminineForm: SpokenLine | null;
+  feminineForm?: SpokenLine;
 }
 
 export async function listSearchableLines(
   database: Database,
   languageCode: LanguageCode,
 ): Promise<SearchableLine[]> {
-  const rows = await database.executeQuery<StoredRow<SearchableLine, 'feminineForm'>>(
+  const rows = await database.executeQuery<
+    Omit<SearchableLine, 'feminineForm'> & { feminineForm: string | null }
+  >(
     `SELECT id, id AS phraseId, ownerId, target, pronunciation, audioText, english AS meaning,
        speakerRole = 'staff' AS isHeard, feminineForm
      FROM phrases WHERE languageCode = ?
@@ -82,5 +155,5 @@ export async function listSearchableLines(
      FROM responses r JOIN phrases p ON p.id = r.phraseId WHERE r.languageCode = ?`,
     [languageCode, languageCode],
   );
-  return rows.map(parseLineRow);
+  return rows.map(row => ({ ...row, feminineForm: parseJson<SpokenLine>(row.feminineForm) }));
 }

@@ -33,7 +33,19 @@ export function createInsertStatements<Item>(
   return statements;
 }
 
-/** `Model` as SQLite returns it, with each of `JsonColumn` still serialised. */
-export type StoredRow<Model, JsonColumn extends keyof Model> = Omit<Model, JsonColumn> & {
-  [Column in JsonColumn]: null extends Model[Column] ? string | null : string;
-};
+export function serializeJson(value: unknown): string | null {
+  return value === undefined ? null : JSON.stringify(value);
+}
+
+export function parseJson<Value>(text: string | null): Value | undefined {
+  return text === null ? undefined : (JSON.parse(text) as Value);
+}
+
+/** Merges the optional fields of a row's `details` column into the row. */
+export function expandDetails<Model>({ details, ...columns }: DetailedRow): Model {
+  return { ...columns, ...parseJson<object>(details) } as Model;
+}
+
+export interface DetailedRow {
+  details: string | null;
+}

@@ -8,7 +8,7 @@ export const PACK_FAILURE_MESSAGES = {
   emptyBody: 'The server sent nothing',
   captivePortal: 'Sign in to this Wi-Fi first',
   invalid: 'The download was damaged',
-  incomplete: 'The download is missing scenarios',
+  incomplete: 'The download is missing phrases',
   tooLarge: 'The download is too large',
   newerSchema: 'Update Earshot to get this language',
   storageFull: 'Free up some space on this phone',

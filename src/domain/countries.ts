@@ -25,3 +25,11 @@ const COUNTRY_NAMES: Record<string, string> = {
 export function getCountryName(countryCode: string): string {
   return COUNTRY_NAMES[countryCode] ?? countryCode;
 }
+
+/** Whether a line or note applies in `countryCode`. Where the country is unknown, all apply. */
+export function holdsInCountry(
+  { countryCodes }: { countryCodes?: string[] },
+  countryCode: string | null,
+): boolean {
+  return countryCode === null || (countryCodes?.includes(countryCode) ?? true);
+}

@@ -24,7 +24,9 @@ export const DIETARY_RESTRICTIONS: Record<DietaryRestriction, RestrictionDefinit
 export const RESTRICTION_KEYS = Object.keys(DIETARY_RESTRICTIONS) as DietaryRestriction[];
 
 export function describeRestrictions(restrictions: DietaryRestriction[]): string {
-  const titles = restrictions.map(restriction => DIETARY_RESTRICTIONS[restriction].title);
+  const titles = restrictions.map(
+    restriction => DIETARY_RESTRICTIONS[restriction]?.title ?? restriction,
+  );
   return titles.length > 0 ? titles.join(', ') : 'Choose allergies and diets';
 }
 

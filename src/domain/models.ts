@@ -1,53 +1,70 @@
-import type { components } from '../api/schema';
+import type * as Api from '../api/schema';
 
-type Schemas = components['schemas'];
+export type {
+  Answer,
+  CardParts,
+  EmergencyNumber,
+  LanguageCode,
+  Line,
+  Pack,
+  PronunciationKey,
+  ShowLabels,
+  Slot,
+  SlotItem,
+  SlotList,
+  SpokenLine,
+} from '../api/schema';
 
-export type Pack = Schemas['Pack'];
-export type LanguageCode = Schemas['LanguageCode'];
-export type DietaryRestriction = Schemas['DietaryRestriction'];
-export type SpokenLine = Schemas['SpokenLine'];
-export type PronunciationKey = Schemas['PronunciationKey'];
-export type EmergencyNumber = Schemas['EmergencyNumber'];
-export type Suitability = NonNullable<Schemas['Response']['suitability']>;
-export type SpeakerRole = Schemas['Phrase']['speakerRole'];
+export type DietaryRestriction = string;
+export type SpeakerRole = Api.Phrase['speakerRole'];
+export type SpeakerGender = 'masculine' | 'feminine';
 export type PlaybackRate = 'normal' | 'slow';
 
+/** The `value` of a list item, or the text that the user typed. */
+export type SlotValue = string | { text: string };
+/** By slot name. A slot without an entry has its default. */
+export type SlotValues = Record<string, SlotValue>;
+
 export interface InstalledPack {
-  code: LanguageCode;
+  code: Api.LanguageCode;
   version: number;
+  /** Empty for a pack of schema 1. */
+  contentHash: string;
   sizeBytes: number;
   downloadedAt: string;
   answerPrompt: string;
-  pronunciationKey: PronunciationKey;
-  emergencyNumbers: EmergencyNumber[];
+  /** Null for a pack of schema 1. */
+  showLabels: Api.ShowLabels | null;
+  pronunciationKey: Api.PronunciationKey;
+  emergencyNumbers: Api.EmergencyNumber[];
 }
 
-export interface Scenario {
-  id: string;
-  languageCode: LanguageCode;
-  key: string;
-  title: string;
-  group: Schemas['Scenario']['group'];
-  osmTags: string[];
+export interface CountryNote {
+  countryCodes: string[];
+  text: string;
+}
+
+export interface Scenario extends Omit<Api.Scenario, 'languageCode' | 'sortOrder'> {
+  languageCode: Api.LanguageCode;
   note: string | null;
+  countryNotes?: CountryNote[];
   phraseCount: number;
 }
 
-export type City = Omit<Schemas['City'], 'localName'> & {
+export type City = Omit<Api.City, 'localName'> & {
   localName: string | null;
   venueCount: number;
 };
 
-export interface Venue {
+export interface Venue extends Pick<Api.Venue, 'englishName' | 'isLargeSite'> {
   id: string;
-  languageCode: LanguageCode;
+  languageCode: Api.LanguageCode;
   cityName: string;
+  countryCode: string;
   name: string;
   localName: string | null;
   kind: string | null;
-  scenarioId: string;
-  scenarioKey: string;
-  scenarioTitle: string;
+  scenario: Pick<Scenario, 'id' | 'title' | 'iconName' | 'tone'>;
   lat: number;
   lon: number;
   osmId: string | null;
@@ -55,24 +72,19 @@ export interface Venue {
   note: string | null;
 }
 
-export interface Phrase extends SpokenLine {
-  id: string;
-  languageCode: LanguageCode;
-  ownerId: string;
-  english: string;
-  section: string | null;
-  speakerRole: SpeakerRole;
-  dietaryRestriction: DietaryRestriction | null;
-  feminineForm: SpokenLine | null;
+export interface Phrase extends Omit<Api.Phrase, 'ownerType' | 'sortOrder'> {
   responseCount: number;
 }
 
-export interface Response extends SpokenLine {
+export interface Response extends Api.Answer, Pick<Api.Response, 'answers' | 'countryCodes'> {
   id: string;
   phraseId: string;
-  meaning: string;
-  suitability: Suitability | null;
-  feminineForm: SpokenLine | null;
+  /** The reply rules the food out. No reply to a phrase can clear it. */
+  isUnsuitable: boolean;
+}
+
+export interface Word extends Api.Word {
+  languageCode: Api.LanguageCode;
 }
 
 export interface PhraseDetail {
@@ -84,12 +96,13 @@ export interface PhraseDetail {
 
 export interface Favourite {
   phrase: Phrase;
+  slotValues: SlotValues;
   createdAt: string;
 }
 
 /** Identifies a phrase list: a scenario, or a venue together with its scenario. */
 export interface PhraseSource {
-  languageCode: LanguageCode;
+  languageCode: Api.LanguageCode;
   scenarioId: string;
   venueId?: string;
 }

@@ -4,6 +4,6 @@ export function getScenarioSource({ languageCode, id }: Scenario): PhraseSource 
   return { languageCode, scenarioId: id };
 }
 
-export function getVenueSource({ languageCode, scenarioId, id }: Venue): PhraseSource {
-  return { languageCode, scenarioId, venueId: id };
+export function getVenueSource({ languageCode, scenario, id }: Venue): PhraseSource {
+  return { languageCode, scenarioId: scenario.id, venueId: id };
 }

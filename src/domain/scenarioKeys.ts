@@ -14,4 +14,3 @@ export const UNIVERSAL_SCENARIO_KEYS = [
 ];
 
 export const ALLERGIES_KEY = 'allergies_diet';
-export const MEDICAL_SCENARIO_KEYS = ['pharmacy', 'emergency', ALLERGIES_KEY];

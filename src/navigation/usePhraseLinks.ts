@@ -15,8 +15,8 @@ export function usePhraseLinks(
     if (!isReady) return;
     const openLink = (url: string | null) => {
       if (!url) return;
-      const phraseId = parsePhraseLink(url);
-      if (phraseId) navigation.navigate('PhraseDetail', { phraseId });
+      const link = parsePhraseLink(url);
+      if (link) navigation.navigate('PhraseDetail', link);
       else showToast({ tone: 'warning', message: 'That link doesn’t lead to a phrase' });
     };
     void deepLinkSource.getInitialUrl().then(openLink);

@@ -9,6 +9,8 @@ import type { Settings } from '../store/settingsStore';
 export interface Runtime extends Services {
   queryClient: QueryClient;
   settingsStore: StoreApi<Settings>;
+  /** The country of the latest position. It is held in memory only. */
+  countryStore: StoreApi<{ countryCode: string | null }>;
   packManager: PackManager;
   player: Player;
 }

@@ -1,6 +1,6 @@
-import type { components } from '../api/schema';
+import type { PackIndexEntry } from '../api/schema';
 
-export type PackIndexEntry = components['schemas']['PackIndexEntry'];
+export type { PackIndexEntry };
 
 export interface DownloadOptions {
   signal: AbortSignal;

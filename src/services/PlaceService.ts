@@ -1,6 +1,6 @@
-import type { components } from '../api/schema';
+import type { Place } from '../api/schema';
 
-export type NearbyPlace = components['schemas']['Place'];
+export type NearbyPlace = Place;
 
 export interface PlaceService {
   nearby(lat: number, lon: number, radiusM: number): Promise<NearbyPlace[]>;

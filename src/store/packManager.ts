@@ -1,7 +1,8 @@
 import { createStore, type StoreApi } from 'zustand';
-import { listWithdrawnFavouriteLanguages } from '../database/favouriteRepository';
+import { listWithdrawnFavourites } from '../database/favouriteRepository';
 import { deletePack, importPack } from '../database/packImport';
 import { clearPackFailure, type PackFailures, savePackFailure } from '../database/packRepository';
+import { countPhrases } from '../database/phraseRepository';
 import type { LanguageCode } from '../domain/models';
 import { getFailureReason, PackError, type PackFailureReason } from '../domain/PackError';
 import { validatePack } from '../domain/validatePack';
@@ -76,22 +77,27 @@ export function createPackManager(options: PackManagerOptions): PackManager {
       onProgress: progress => setDownloadState(code, progress),
     });
     setDownloadState(code, 1);
-    await importPack(database, validatePack(body, code), entry.sizeBytes);
+    const pack = validatePack(body, code, await countPhrases(database, code));
+    await importPack(database, pack, entry.sizeBytes);
   }
 
   async function reportSuccess(code: LanguageCode): Promise<void> {
     await onContentChange();
     setDownloadState(code);
     store.setState({ hasNewPack: true });
-    const withdrawnCodes = await listWithdrawnFavouriteLanguages(database);
+    const withdrawnFavourites = await listWithdrawnFavourites(database);
     onEvent({
       type: 'installed',
       code,
-      withdrawnCount: withdrawnCodes.filter(other => other === code).length,
+      withdrawnCount: withdrawnFavourites.filter(({ languageCode }) => languageCode === code)
+        .length,
     });
   }
 
-  async function reportFailure(code: LanguageCode, reason: PackFailureReason): Promise<void> {
+  async function reportFailure(code: LanguageCode, error: unknown): Promise<void> {
+    const reason = getFailureReason(error);
+    const detail = error instanceof PackError ? error.detail : error;
+    if (detail) console.warn(`Pack "${code}" failed with reason "${reason}"`, detail);
     setDownloadState(code, undefined, reason);
     onEvent({ type: 'failed', code, reason });
     await savePackFailure(database, code, reason);
@@ -112,9 +118,7 @@ export function createPackManager(options: PackManagerOptions): PackManager {
       .then(
         () => reportSuccess(code),
         (error: unknown) =>
-          controller.signal.aborted
-            ? reportCancellation(code)
-            : reportFailure(code, getFailureReason(error)),
+          controller.signal.aborted ? reportCancellation(code) : reportFailure(code, error),
       )
       // The store already holds the outcome; a full disk only keeps it from the next launch.
       .catch((error: unknown) =>

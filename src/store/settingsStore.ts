@@ -1,6 +1,5 @@
 import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand';
-import { RESTRICTION_KEYS } from '../domain/dietaryRestrictions';
 import { LANGUAGE_CODES } from '../domain/languages';
 import type { KeyValueStorage } from '../services/KeyValueStorage';
 import { parseStoredJson } from '../utils/parseStoredJson';
@@ -29,7 +28,9 @@ const settingsSchema = v.object({
   radiusM: v.fallback(createRangeSchema(SETTING_RANGES.radiusM), 150),
   /** True once the user has answered the location explainer, which ends onboarding. */
   locationPrompted: v.fallback(v.boolean(), false),
-  dietaryRestrictions: v.fallback(v.array(v.picklist(RESTRICTION_KEYS)), []),
+  dietaryRestrictions: v.fallback(v.array(v.string()), []),
+  /** Null until the user has been asked. */
+  speakerGender: v.fallback(v.nullable(v.picklist(['masculine', 'feminine'])), null),
 });
 
 export type Settings = v.InferOutput<typeof settingsSchema>;

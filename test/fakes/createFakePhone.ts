@@ -112,13 +112,13 @@ export async function createFakePhone({ installedCodes, settings = {}, favourite
 
   if (installedCodes) {
     await migrateDatabase(database);
-    for (const code of installedCodes) await importPack(database, server.packs[code], 1_600_000);
+    for (const code of installedCodes)
+      await importPack(database, server.getPublishedPack(code), 1_600_000);
     for (const id of favouriteIds)
-      database.connection.run('INSERT INTO favourites VALUES (?, ?, ?)', [
-        id,
-        id.slice(0, 2),
-        '2027-01-01T00:00:00.000Z',
-      ]);
+      database.connection.run(
+        'INSERT INTO favourites (phraseId, languageCode, createdAt) VALUES (?, ?, ?)',
+        [id, id.slice(0, 2), '2027-01-01T00:00:00.000Z'],
+      );
     await phone.services.storage.setItem(
       SETTINGS_KEY,
       JSON.stringify({ locationPrompted: true, ...settings }),

@@ -1,7 +1,17 @@
 import { AxiosError, CanceledError } from 'axios';
-import CRC32 from 'crc-32';
+import { createHash } from 'node:crypto';
+import { gunzipSync, gzipSync } from 'node:zlib';
 import { createHttpClient } from '../../src/api/createHttpClient';
 import { createFrenchPack, createItalianPack, createJapanesePack } from '../fixtures/packs';
+
+/** The phone's HTTP stack decodes gzip, and fails the request when the stream is damaged. */
+function decodeBody(bytes) {
+  try {
+    return gunzipSync(bytes).toString();
+  } catch {
+    throw new AxiosError('Network Error');
+  }
+}
 
 /** The content host and the place endpoint, behind the app's real HTTP client. */
 export function createFakeServer() {
@@ -12,8 +22,8 @@ export function createFakeServer() {
     packStatus: 200,
     /** Rewrites the body of a pack response. */
     transformBody: body => body,
-    /** Rewrites the body in transit, after its checksum was computed. */
-    corruptBody: body => body,
+    /** Rewrites the gzip stream of a pack response in transit. */
+    corruptGzip: bytes => bytes,
     /** While true, a pack download waits at 50% for resumeDownloads, dropDownloads or an abort. */
     isStalling: false,
     requests: [],
@@ -21,6 +31,11 @@ export function createFakeServer() {
     resumeDownloads: () => stalledDownloads.splice(0).forEach(({ resolve }) => resolve()),
     dropDownloads: () =>
       stalledDownloads.splice(0).forEach(({ reject }) => reject(new AxiosError('Network Error'))),
+    getPublishedPack(code) {
+      const pack = server.packs[code];
+      const contentHash = createHash('sha256').update(JSON.stringify(pack)).digest('hex');
+      return { ...pack, contentHash };
+    },
     getPlaceQueries: () =>
       server.requests
         .filter(({ url }) => url === '/places/nearby')
@@ -28,8 +43,8 @@ export function createFakeServer() {
   };
   const stalledDownloads = [];
 
-  function createResponse(config, status, data, headers = {}) {
-    const response = { config, status, data, headers };
+  function createResponse(config, status, data) {
+    const response = { config, status, data, headers: {} };
     if (status !== 200)
       throw new AxiosError(
         `Request failed with status code ${status}`,
@@ -42,11 +57,13 @@ export function createFakeServer() {
   }
 
   function createIndex() {
-    return Object.values(server.packs).map(pack => {
+    return Object.keys(server.packs).map(code => {
+      const pack = server.getPublishedPack(code);
       const body = JSON.stringify(pack);
       return {
         code: pack.code,
         version: pack.version,
+        contentHash: pack.contentHash,
         sizeBytes: Buffer.byteLength(body),
         textLength: body.length,
       };
@@ -55,8 +72,8 @@ export function createFakeServer() {
 
   async function sendPack(config) {
     const code = config.url.match(/(\w+)\.json$/)[1];
-    const sentBody = server.transformBody(JSON.stringify(server.packs[code]));
-    const body = server.corruptBody(sentBody);
+    const sentBody = server.transformBody(JSON.stringify(server.getPublishedPack(code)));
+    const body = decodeBody(server.corruptGzip(gzipSync(sentBody)));
     const reportProgress = responseText =>
       config.onDownloadProgress({ event: { target: { responseText } } });
     reportProgress(body.slice(0, Math.ceil(body.length / 2)));
@@ -67,9 +84,7 @@ export function createFakeServer() {
       });
     }
     reportProgress(body);
-    return createResponse(config, server.packStatus, body, {
-      'content-crc32': String(CRC32.str(sentBody) >>> 0),
-    });
+    return createResponse(config, server.packStatus, body);
   }
 
   server.httpClient.defaults.adapter = async config => {

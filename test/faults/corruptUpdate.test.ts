@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 import { createPhoneWithUpdate, readStoredData, startPackManager } from './support/packDriver';
 
+beforeEach(() => jest.spyOn(console, 'warn').mockImplementation(() => undefined));
+
 const PROPERTY_OPTIONS = { seed: 20270111, numRuns: 200 };
 
 /** `injectFault` returns the function that removes the fault. */
@@ -20,9 +22,10 @@ async function expectUpdateToRecover(injectFault, expectedReason) {
   phone.services.database.connection.close();
 }
 
-function corruptTransfer({ server }, corruptBody) {
-  server.corruptBody = corruptBody;
-  return () => (server.corruptBody = body => body);
+function replaceHook({ server }, hookName, hook) {
+  const originalHook = server[hookName];
+  server[hookName] = hook;
+  return () => (server[hookName] = originalHook);
 }
 
 async function createOffsetArbitrary() {
@@ -54,26 +57,41 @@ describe('an update changes nothing, and Retry succeeds', () => {
   test('when the body is cut at any of 200 offsets', async () => {
     const property = fc.asyncProperty(await createOffsetArbitrary(), offset =>
       expectUpdateToRecover(
-        phone => corruptTransfer(phone, body => body.slice(0, offset)),
+        phone => replaceHook(phone, 'transformBody', body => body.slice(0, offset)),
         'connectionLost',
       ),
     );
     await fc.assert(property, PROPERTY_OPTIONS);
   });
 
-  test('when one bit is flipped at any of 200 offsets', async () => {
-    const property = fc.asyncProperty(
-      await createOffsetArbitrary(),
-      fc.nat(6),
-      (offset, bitIndex) => {
-        const flipBit = body =>
-          body.slice(0, offset) +
-          String.fromCharCode(body.charCodeAt(offset) ^ (1 << bitIndex)) +
-          body.slice(offset + 1);
-        return expectUpdateToRecover(phone => corruptTransfer(phone, flipBit), 'invalid');
-      },
-    );
+  test('when one bit of the gzip stream is flipped at any of 200 offsets', async () => {
+    // The 10 bytes of the gzip header, and the padding bits before its trailer, hold no content.
+    const property = fc.asyncProperty(fc.noBias(fc.nat()), fc.nat(7), (offset, bitIndex) => {
+      const flipBit = bytes => {
+        bytes[10 + (offset % (bytes.length - 19))] ^= 1 << bitIndex;
+        return bytes;
+      };
+      return expectUpdateToRecover(
+        phone => replaceHook(phone, 'corruptGzip', flipBit),
+        'connectionLost',
+      );
+    });
     await fc.assert(property, PROPERTY_OPTIONS);
+  });
+
+  test.each([
+    ['no phrases', () => ({ phrases: [] })],
+    ['no responses', () => ({ responses: [] })],
+    ['under half of the phrases', pack => ({ phrases: pack.phrases.slice(0, 2) })],
+  ])('when it has %s', async (_name, getChanges) => {
+    const removeContent = body => {
+      const pack = JSON.parse(body);
+      return JSON.stringify({ ...pack, ...getChanges(pack) });
+    };
+    await expectUpdateToRecover(
+      phone => replaceHook(phone, 'transformBody', removeContent),
+      'incomplete',
+    );
   });
 
   test('when any one statement fails', async () => {

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import {
   addFavourite,
   listFavourites,
-  listWithdrawnFavouriteLanguages,
+  listWithdrawnFavourites,
   removeFavourite,
 } from '../../src/database/favouriteRepository';
 import { createFakePhone } from '../fakes/createFakePhone';
@@ -82,12 +82,16 @@ const ACTIONS = {
 
   async star(model, { phone }, id) {
     if (hasPhrase(model.installed[getCode(id)], id)) model.starredIds.add(id);
-    await addFavourite(phone.services.database, { phrase: { id }, createdAt: '2027-01-01' });
+    await addFavourite(phone.services.database, {
+      phrase: { id },
+      slotValues: {},
+      createdAt: '2027-01-01',
+    });
   },
 
   async unstar(model, { phone }, id) {
     model.starredIds.delete(id);
-    await removeFavourite(phone.services.database, id);
+    await removeFavourite(phone.services.database, { phrase: { id }, slotValues: {} });
   },
 
   async restart(model, system) {
@@ -115,7 +119,8 @@ async function expectSystemToMatch(model, { phone, manager }) {
   expect((await listFavourites(database)).map(({ phrase }) => phrase.id).sort()).toEqual(
     [...model.starredIds].filter(id => !withdrawnIds.includes(id)).sort(),
   );
-  expect((await listWithdrawnFavouriteLanguages(database)).sort()).toEqual(
+  const withdrawnFavourites = await listWithdrawnFavourites(database);
+  expect(withdrawnFavourites.map(({ languageCode }) => languageCode).sort()).toEqual(
     withdrawnIds.map(getCode).sort(),
   );
 }

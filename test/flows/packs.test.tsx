@@ -56,11 +56,11 @@ describe('a failed download', () => {
     [
       'a missing universal scenario',
       body => body.replace('"key":"taxi"', '"key":"tram"'),
-      'The download is missing scenarios',
+      'The download is missing phrases',
     ],
     [
       'a newer schema',
-      body => body.replace('"schemaVersion":1', '"schemaVersion":2'),
+      body => body.replace('"schemaVersion":2', '"schemaVersion":3'),
       'Update Earshot to get this language',
     ],
   ])('with %s names the cause, and Retry succeeds', async (_, transformBody, expectedCause) => {

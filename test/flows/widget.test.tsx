@@ -7,8 +7,8 @@ function expectWidgetIds(phone, expectedIds) {
   );
 }
 
-test('the widget leaves out medical, emergency, dietary and staff phrases', async () => {
-  await expectWidgetIds(await launchApp(), ['fr.basics.lost', 'fr.cafe.coffee']);
+test('the widget has only the phrases that the pack marks as eligible', async () => {
+  await expectWidgetIds(await launchApp(), ['fr.cafe.coffee']);
 });
 
 test('a medical phrase reaches the widget as a favourite', async () => {
@@ -27,10 +27,10 @@ test('changing the source rewrites the rotation set', async () => {
 
 test('the widget uses its own language', async () => {
   const phone = await launchApp({
-    installedCodes: ['fr', 'ja'],
-    settings: { widgetLanguage: 'ja' },
+    installedCodes: ['fr', 'it'],
+    settings: { widgetLanguage: 'it' },
   });
-  await waitFor(() => expect(phone.rotationSet?.phrases).toMatchObject([{ locale: 'ja-JP' }]));
+  await waitFor(() => expect(phone.rotationSet?.phrases).toMatchObject([{ locale: 'it-IT' }]));
 });
 
 test('without a pack, the widget asks for a language', async () => {

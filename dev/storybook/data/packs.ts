@@ -5,9 +5,11 @@ import type { LanguagePack } from '../../../src/features/packs/languagePacks';
 export const installedPack: InstalledPack = {
   code: 'fr',
   version: 3,
+  contentHash: 'hash',
   sizeBytes: 1_600_000,
   downloadedAt: '2027-01-01T00:00:00.000Z',
   answerPrompt: 'Touchez votre réponse',
+  showLabels: null,
   pronunciationKey: {
     summary: 'Read each syllable as English, with even weight.',
     sounds: [

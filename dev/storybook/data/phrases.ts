@@ -15,8 +15,6 @@ function createDetail(
     ownerId: ownerTitle,
     section: 'Ordering',
     speakerRole: 'traveller',
-    dietaryRestriction: null,
-    feminineForm: null,
   } as const;
   const phrase = {
     ...defaults,
@@ -29,18 +27,14 @@ function createDetail(
     responseCount: replies.length,
     ...fields,
   };
-  const suitabilities = fields.dietaryRestriction
-    ? (['unsuitable', 'suitable', 'unknown'] as const)
-    : [];
   const responses = replies.map(([text, respelling, meaning], index): Response => ({
     id: meaning,
     phraseId: english,
     target: text,
     pronunciation: respelling,
     audioText: text,
-    meaning,
-    suitability: suitabilities[index] ?? null,
-    feminineForm: null,
+    english: meaning,
+    isUnsuitable: fields.dietaryRestriction !== undefined && index === 0,
   }));
   return { phrase, ownerTitle, responses };
 }

@@ -3,6 +3,8 @@ import type { City, LanguageCode, Scenario, Venue } from '../../../src/domain/mo
 function createScenario(
   key: string,
   title: string,
+  iconName: string,
+  tone: string,
   group: Scenario['group'] = 'universal',
 ): Scenario {
   return {
@@ -10,6 +12,8 @@ function createScenario(
     languageCode: 'fr',
     key,
     title,
+    iconName,
+    tone,
     group,
     osmTags: [],
     note: null,
@@ -18,31 +22,35 @@ function createScenario(
 }
 
 export const cafe: Scenario = {
-  ...createScenario('cafe', 'Café'),
+  ...createScenario('cafe', 'Café', 'coffee', 'warning'),
   note: 'Say “Bonjour” before anything else. Your waiter won’t bring the bill until you ask, and service is included.',
 };
-export const pharmacy = createScenario('pharmacy', 'Pharmacy');
-export const restaurant = createScenario('restaurant', 'Restaurant');
-export const museum = createScenario('museum', 'Museum');
+export const pharmacy = createScenario('pharmacy', 'Pharmacy', 'pill', 'success');
+export const restaurant = createScenario('restaurant', 'Restaurant', 'utensils', 'danger');
+export const museum = createScenario('museum', 'Museum', 'landmark', 'violet');
 export const scenarios = [
   cafe,
   restaurant,
-  createScenario('bakery', 'Bakery'),
-  createScenario('bar', 'Bar'),
-  createScenario('hotel', 'Hotel'),
-  createScenario('train_station', 'Train Station'),
-  createScenario('metro_bus', 'Metro & Bus'),
-  createScenario('airport', 'Airport'),
+  createScenario('bakery', 'Bakery', 'croissant', 'warning'),
+  createScenario('bar', 'Bar', 'martini', 'danger'),
+  createScenario('hotel', 'Hotel', 'bed-double', 'violet'),
+  createScenario('train_station', 'Train Station', 'train-front', 'primary'),
+  createScenario('metro_bus', 'Metro & Bus', 'bus', 'primary'),
+  createScenario('airport', 'Airport', 'plane', 'primary'),
   museum,
   pharmacy,
-  createScenario('supermarket', 'Supermarket'),
-  createScenario('taxi', 'Taxi'),
-  createScenario('fromagerie', 'Fromagerie', 'special'),
-  createScenario('archaeological_site', 'Archaeological Site', 'special'),
-  createScenario('basics', 'Basics', 'essentials'),
-  createScenario('numbers_time', 'Numbers & Time', 'essentials'),
-  createScenario('emergency', 'Emergency', 'essentials'),
-  createScenario('allergies_diet', 'Allergies & Diet', 'essentials'),
+  createScenario('supermarket', 'Supermarket', 'shopping-basket', 'success'),
+  createScenario('taxi', 'Taxi', 'car-taxi-front', 'primary'),
+  createScenario('fromagerie', 'Fromagerie', 'milk', 'warning', 'special'),
+  createScenario('archaeological_site', 'Archaeological Site', 'amphora', 'violet', 'special'),
+  createScenario('doctor', 'Doctor', 'stethoscope', 'success', 'trip'),
+  createScenario('police', 'Police', 'shield', 'primary', 'trip'),
+  createScenario('place_of_worship', 'Place of Worship', 'church', 'violet', 'trip'),
+  createScenario('boat_cable_car', 'Boat & Cable Car', 'cable-car', 'primary', 'trip'),
+  createScenario('basics', 'Basics', 'message-circle', 'primary', 'essentials'),
+  createScenario('numbers_time', 'Numbers & Time', 'clock', 'violet', 'essentials'),
+  createScenario('emergency', 'Emergency', 'siren', 'danger', 'essentials'),
+  createScenario('allergies_diet', 'Allergies & Diet', 'wheat-off', 'success', 'essentials'),
 ];
 
 export function createCity(
@@ -67,7 +75,6 @@ export function createCity(
 export const paris = createCity('Paris', 'FR', 64);
 
 function createVenue(name: string, scenario: Scenario, fields: Partial<Venue> = {}): Venue {
-  const { id: scenarioId, key: scenarioKey, title: scenarioTitle } = scenario;
   const defaults = {
     localName: null,
     kind: null,
@@ -83,9 +90,8 @@ function createVenue(name: string, scenario: Scenario, fields: Partial<Venue> = 
     languageCode: 'fr',
     cityName: 'Paris',
     name,
-    scenarioId,
-    scenarioKey,
-    scenarioTitle,
+    countryCode: 'FR',
+    scenario,
     ...fields,
   };
 }

@@ -25,11 +25,13 @@ export const lineSchema = z
   })
   .meta({ id: 'Line' });
 
-const slotSchema = z.object({ listId: z.string(), defaultValue: z.string() }).meta({ id: 'Slot' });
+const slotSchema = z
+  .object({ name: z.string(), listId: z.string(), defaultValue: z.string() })
+  .meta({ id: 'Slot' });
 
 /** A fill-in has both fields. `template` marks each slot as `{name}`. */
 export const fillInShape = {
-  slots: z.record(z.string(), slotSchema).optional(),
+  slots: z.array(slotSchema).optional(),
   template: lineSchema.optional(),
 };
 

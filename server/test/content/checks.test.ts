@@ -58,7 +58,7 @@ describe('files', () => {
 });
 
 describe('phrases', () => {
-  const responses = createResponses('suitable', 'unsuitable', 'unknown');
+  const responses = createResponses('unknown', 'unsuitable');
   const dietary = { dietaryRestriction: 'egg', responses };
 
   test.each([
@@ -67,7 +67,12 @@ describe('phrases', () => {
     ['fr', 'suitability needs a dietaryRestriction', { responses }],
     ['fr', 'needs speakerRole traveller', { ...dietary, speakerRole: 'staff' }],
     ['fr', 'Every response needs a suitability', { dietaryRestriction: 'egg' }],
-    ['fr', 'No response is "unknown"', { ...dietary, responses: responses.slice(0, 2) }],
+    ['fr', 'No response is "unsuitable"', { ...dietary, responses: responses.slice(0, 1) }],
+    ['fr', 'suitability: Invalid option', { ...dietary, responses: createResponses('suitable') }],
+    ['fr', 'A diet stays off the widget', { ...dietary, isWidgetEligible: true }],
+    ['fr', 'Unknown intent "fly"', { intent: 'fly' }],
+    ['fr', 'JP has no emergency number', { countryCodes: ['JP'] }],
+    ['ja', '"方" has several readings', { target: 'この方' }],
     ['fr', '"2", which cannot be spoken', { target: '2 cafés' }],
     ['fr', 'feminineForm: target contains "("', { feminineForm: 'Prêt(e)' }],
     ['fr', 'not in Latin script', { target: 'Un cαfé' }],

@@ -64,7 +64,7 @@ test('text is normalised to NFC with typographic apostrophes', () => {
   expect(compilePhrase('fr', { target: "L'e\u0301te\u0301" }).target).toBe('L’été');
 });
 
-describe('field case 5: a Japanese reply contains 辛い', () => {
+describe('a Japanese reply contains 辛い', () => {
   const response = { target: '辛いです', pronunciation: 'karai desu', meaning: 'It is spicy.' };
 
   test('it is rejected without a reading', () => {

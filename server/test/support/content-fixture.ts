@@ -8,12 +8,15 @@ import {
   loadLanguageSource,
   loadScenarioCatalog,
 } from '../../src/content/source/load-source.js';
+import { SHOW_LABEL_KEYS } from '../../src/domain/pack-cards.schema.js';
+import { createCards } from './cards-fixture.js';
 
 export const CITY_CENTRE = { lat: 48.8566, lon: 2.3522 };
 
 const LANGUAGES = {
   fr: { locale: 'fr-FR', line: { target: 'Un café', pronunciation: 'uhn kah-fay' } },
   it: { locale: 'it-IT', line: { target: 'Grazie' }, lexicon: 'grazie\tGRAH-tsyeh\n' },
+  tr: { locale: 'tr-TR', line: { target: 'Evet' }, lexicon: 'evet\tEH-veht\n' },
   cs: { locale: 'cs-CZ', line: { target: 'Prosím' }, lexicon: 'prosím\tPROH-seem\n' },
   el: { locale: 'el-GR', line: { target: 'Νερό' }, lexicon: 'νερό\tneh-ROH\n' },
   ja: { locale: 'ja-JP', line: { target: 'はい', pronunciation: 'hai' } },
@@ -48,7 +51,7 @@ export function createCity(venues) {
 
 /** Writes the smallest valid language. `files` adds or replaces files by path; null omits one. */
 export function writeContent(code, files = {}, directory = createTemporaryDirectory()) {
-  const { locale, lexicon } = LANGUAGES[code];
+  const { locale, line, lexicon } = LANGUAGES[code];
   const universalScenarios = Object.keys(catalog)
     .filter(key => catalog[key].group === 'universal')
     .map(key => [`scenarios/${key}.yaml`, createScenario({ first: createPhrase(code) })]);
@@ -58,6 +61,7 @@ export function writeContent(code, files = {}, directory = createTemporaryDirect
       nativeName: 'Native name',
       locale,
       answerPrompt: 'Prompt',
+      showLabels: Object.fromEntries(SHOW_LABEL_KEYS.map(key => [key, `${line.target} {number}`])),
       emergencyNumbers: [{ number: '112', label: 'All emergencies', countryCodes: ['FR'] }],
       pronunciationKey: {
         summary: 'Summary.',
@@ -65,14 +69,22 @@ export function writeContent(code, files = {}, directory = createTemporaryDirect
         sounds: { ah: 'a in “father”' },
       },
     },
+    'cards.yaml': createCards(line),
     'lexicon.tsv': lexicon,
+    '../intents.yaml': {},
+    '../vocabulary.yaml': {},
     ...Object.fromEntries(universalScenarios),
     ...files,
   };
   for (const [file, data] of Object.entries(allFiles).filter(([, value]) => value)) {
     const path = join(directory, code, file);
     mkdirSync(dirname(path), { recursive: true });
-    writeFileSync(path, typeof data === 'string' ? data : stringify(data));
+    writeFileSync(
+      path,
+      typeof data === 'string' || Buffer.isBuffer(data)
+        ? data
+        : stringify(data, { aliasDuplicateObjects: false }),
+    );
   }
   copyFileSync(join(CONTENT_DIRECTORY, 'scenarios.yaml'), join(directory, 'scenarios.yaml'));
   return directory;

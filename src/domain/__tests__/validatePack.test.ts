@@ -33,3 +33,22 @@ test('a pack of another language is invalid', () => {
 test('a venue of an unknown city is invalid', () => {
   expect(() => validatePack({ ...createFrenchPack(), cities: [] }, 'fr')).toThrow(INVALID);
 });
+
+test.each([
+  ['dietaryRestriction', 'nightshades'],
+  ['answerInput', 'date'],
+])('an unknown %s is accepted', (field, value) => {
+  const pack = createFrenchPack();
+  pack.phrases[0][field] = value;
+  expect(validatePack(pack, 'fr').phrases).toHaveLength(pack.phrases.length);
+});
+
+test('a rejection names the field and the id', () => {
+  const pack = createFrenchPack();
+  pack.phrases[1].target = 7;
+  expect(() => validatePack(pack, 'fr')).toThrow(
+    expect.objectContaining({
+      detail: expect.stringContaining('phrases.1.target of "fr.cafe.greeting"'),
+    }),
+  );
+});

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { accessFlagKeys } from '../../runtime/queryKeys';
 import { useRuntime } from '../../runtime/useRuntime';
-import { useInstalledPacks } from '../packs/hooks/usePacks';
+import { useInstalledPacks } from '../../runtime/useInstalledPacks';
 import { syncAccessFlag } from './syncAccessFlag';
 
 export function useAccessFlag() {

@@ -41,19 +41,19 @@ function isEquivalent(first: string, second: string): boolean {
 /** The other replies to the same phrase are the most plausible, then replies of similar length. */
 function selectDistractors(answer: Response, responses: Response[], random: Random): string[] {
   const others = responses.filter(
-    other => other.target !== answer.target && !isEquivalent(other.meaning, answer.meaning),
+    other => other.target !== answer.target && !isEquivalent(other.english, answer.english),
   );
   const siblings = others.filter(other => other.phraseId === answer.phraseId);
   const unrelated = others.filter(
     other =>
-      listWords(other.meaning).length >= MIN_DISTRACTOR_WORD_COUNT &&
-      isDistinctMeaning(other.meaning, answer.meaning),
+      listWords(other.english).length >= MIN_DISTRACTOR_WORD_COUNT &&
+      isDistinctMeaning(other.english, answer.english),
   );
   const similarLengthFirst = sortBy(
     unrelated,
-    other => Math.abs(other.meaning.length - answer.meaning.length) + random() * 20,
+    other => Math.abs(other.english.length - answer.english.length) + random() * 20,
   );
-  const meanings = [...siblings, ...similarLengthFirst].map(other => other.meaning);
+  const meanings = [...siblings, ...similarLengthFirst].map(other => other.english);
   return [...new Set(meanings)].slice(0, OPTION_COUNT - 1);
 }
 
@@ -83,7 +83,7 @@ export function createQuestions(
       phrase,
       response,
       options: sortBy(
-        [response.meaning, ...selectDistractors(response, heardResponses, random)],
+        [response.english, ...selectDistractors(response, heardResponses, random)],
         random,
       ),
     }))

@@ -21,7 +21,7 @@ export function answerQuestion(round: Round, answer: string): Round {
 export function advanceRound(round: Round): Round {
   const [question, ...laterQuestions] = round.queue;
   if (!question || round.answer === null) return round;
-  if (round.answer === question.response.meaning)
+  if (round.answer === question.response.english)
     return { ...round, queue: laterQuestions, answer: null };
   return {
     ...round,

@@ -26,7 +26,7 @@ export function findNearVenues(
   const options = venues.flatMap(venue => {
     const distanceM = getVenueDistanceM(position, venue);
     const scenario =
-      distanceM <= NEAR_RADIUS_M && scenarios.find(({ id }) => id === venue.scenarioId);
+      distanceM <= NEAR_RADIUS_M && scenarios.find(({ id }) => id === venue.scenario.id);
     return scenario ? [{ id: venue.id, scenario, venue, placeName: null, distanceM }] : [];
   });
   return sortBy(options, option => option.distanceM).slice(0, MAX_CHIP_COUNT);

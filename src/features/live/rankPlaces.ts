@@ -69,12 +69,12 @@ function listMatches(places: NearbyPlace[], venues: Venue[], scenarios: Scenario
 
   for (const venue of venues) {
     const hasOwnScenario = (place: NearbyPlace) =>
-      scenariosByCategory.get(place.category)?.id === venue.scenarioId;
+      scenariosByCategory.get(place.category)?.id === venue.scenario.id;
     const linkedPlace = placesByMapId.get(getMapId(venue));
     if (!linkedPlace && !mayBeInRange(venue)) continue;
 
     const place = linkedPlace ?? findPlaceByDistance(venue, places, hasOwnScenario);
-    const scenario = scenariosById.get(venue.scenarioId);
+    const scenario = scenariosById.get(venue.scenario.id);
     if (!place || !scenario) continue;
 
     if (hasOwnScenario(place)) coveredPlaces.add(place);

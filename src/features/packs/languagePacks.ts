@@ -32,7 +32,8 @@ export function getLanguagePacks(
       if (progress !== undefined) return 'downloading';
       if (failureReason) return 'failed';
       if (!installed) return 'absent';
-      return published && published.version !== installed.version ? 'updateAvailable' : 'ready';
+      const isOutdated = published && published.contentHash !== installed.contentHash;
+      return isOutdated ? 'updateAvailable' : 'ready';
     }
 
     return {

@@ -73,7 +73,7 @@ export function PlaceCard({ scenario, venue, subtitle, badge, action }: PlaceCar
         </View>
         {!hasLargeText && (
           <Icon
-            icon={getScenarioTraits(scenario.key).icon}
+            icon={getScenarioTraits(scenario).icon}
             size={isCompact ? 52 : 68}
             strokeWidth={1.2}
             color="onPrimary"

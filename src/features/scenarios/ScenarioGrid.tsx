@@ -23,7 +23,7 @@ export function ScenarioGrid({ scenarios, rehearsedCounts = {}, onSelect }: Scen
   return (
     <View style={styles.grid}>
       {scenarios.map(scenario => {
-        const { icon, tone } = getScenarioTraits(scenario.key);
+        const { icon, tone } = getScenarioTraits(scenario);
         const rehearsedCount = rehearsedCounts[scenario.id] ?? 0;
         const detail =
           rehearsedCount > 0

@@ -1,7 +1,7 @@
 import { LANGUAGES } from '../../domain/languages';
-import type { Phrase, Scenario } from '../../domain/models';
+import type { Favourite, Phrase, SlotValues } from '../../domain/models';
 import { createPhraseLink } from '../../domain/phraseLink';
-import { MEDICAL_SCENARIO_KEYS } from '../../domain/scenarioKeys';
+import { type LineContext, resolveLine } from '../../domain/resolveLine';
 import {
   type RotationSet,
   WIDGET_INTERVAL_HOURS,
@@ -11,6 +11,12 @@ import { dedupeBy, sortBy } from '../../utils/collections';
 
 export const EMPTY_MESSAGE = 'Load a language to start';
 
+export const EMPTY_ROTATION_SET: RotationSet = {
+  intervalHours: WIDGET_INTERVAL_HOURS,
+  emptyMessage: EMPTY_MESSAGE,
+  phrases: [],
+};
+
 /** Two weeks without a repeat. */
 const MAX_PHRASE_COUNT = 112;
 const MAX_TARGET_LENGTH = 28;
@@ -18,49 +24,9 @@ const MAX_JAPANESE_TARGET_LENGTH = 14;
 const MAX_ENGLISH_LENGTH = 34;
 const HOUR_MS = 60 * 60 * 1000;
 
-// Other scenarios also touch on health, danger or the toilet, mostly in these sections.
-const SENSITIVE_SECTION = /problem|security|allerg|diet|treatment/i;
-const SENSITIVE_ENGLISH =
-  /\b(allerg|ambulance|aspirin|assistance|bleed|dizzy|doctor|drown|drunk|emergenc|faint|hospital|hurt|ill\b|implant|injur|jellyfish|medic|naked|nud(e|ist)|pacemaker|pain|police|pregnan|prescription|seasick|sick|stolen|stung|toilet paper|unwell|urchin|wheelchair)/i;
-
-/** Anyone can read a lock screen, so medical and emergency scenarios stay off it. */
-export function selectWidgetScenarios(scenarios: Scenario[]): Scenario[] {
-  return scenarios.filter(scenario => !MEDICAL_SCENARIO_KEYS.includes(scenario.key));
-}
-
-function isWidgetPhrase({
-  languageCode,
-  speakerRole,
-  dietaryRestriction,
-  section,
-  target,
-  english,
-}: Phrase): boolean {
-  return (
-    speakerRole === 'traveller' &&
-    dietaryRestriction === null &&
-    target.length <= (languageCode === 'ja' ? MAX_JAPANESE_TARGET_LENGTH : MAX_TARGET_LENGTH) &&
-    english.length <= MAX_ENGLISH_LENGTH &&
-    !SENSITIVE_SECTION.test(section ?? '') &&
-    !SENSITIVE_ENGLISH.test(english)
-  );
-}
-
-function createWidgetPhrase({
-  id,
-  target,
-  pronunciation,
-  english,
-  languageCode,
-}: Phrase): WidgetPhrase {
-  return {
-    id,
-    target,
-    pronunciation,
-    english,
-    locale: LANGUAGES[languageCode].locale,
-    url: createPhraseLink(id),
-  };
+function fitsWidget({ target, english, locale }: WidgetPhrase): boolean {
+  const maxTargetLength = locale.startsWith('ja') ? MAX_JAPANESE_TARGET_LENGTH : MAX_TARGET_LENGTH;
+  return target.length <= maxTargetLength && english.length <= MAX_ENGLISH_LENGTH;
 }
 
 /** Takes one phrase from each scenario in turn, so that consecutive phrases differ in subject. */
@@ -73,18 +39,40 @@ function interleaveScenarios(phrases: Phrase[]): Phrase[] {
   });
 }
 
-/** Rotates `favouritePhrases`, or the short `scenarioPhrases` when there is no favourite. */
+function createWidgetPhrases(
+  phrase: Phrase,
+  slotValues: SlotValues,
+  context: LineContext,
+): WidgetPhrase[] {
+  const line = resolveLine(phrase, slotValues, context);
+  if (!line) return [];
+  const { target, pronunciation, english } = line;
+  const { locale } = LANGUAGES[phrase.languageCode];
+  const url = createPhraseLink(phrase.id, slotValues);
+  return [{ id: phrase.id, target, pronunciation, english, locale, url }];
+}
+
+/** Anyone can read a lock screen, so a name or an address that the user typed stays off it. */
+export function canShowOnWidget({ slotValues }: Favourite): boolean {
+  return Object.values(slotValues).every(value => typeof value === 'string');
+}
+
+/** Rotates `favourites`, or the short `eligiblePhrases` when there is no favourite. */
 export function createRotationSet(
-  favouritePhrases: Phrase[],
-  scenarioPhrases: Phrase[],
+  favourites: Favourite[],
+  eligiblePhrases: Phrase[],
+  context: LineContext,
 ): RotationSet {
-  const shortPhrases = dedupeBy(scenarioPhrases.filter(isWidgetPhrase), phrase => phrase.target);
-  const phrases =
-    favouritePhrases.length > 0 ? favouritePhrases : interleaveScenarios(shortPhrases);
+  const starredPhrases = favourites
+    .filter(canShowOnWidget)
+    .flatMap(({ phrase, slotValues }) => createWidgetPhrases(phrase, slotValues, context));
+  const shortPhrases = interleaveScenarios(eligiblePhrases)
+    .flatMap(phrase => createWidgetPhrases(phrase, {}, context))
+    .filter(fitsWidget);
+  const phrases = starredPhrases.length > 0 ? starredPhrases : shortPhrases;
   return {
-    intervalHours: WIDGET_INTERVAL_HOURS,
-    emptyMessage: EMPTY_MESSAGE,
-    phrases: phrases.slice(0, MAX_PHRASE_COUNT).map(createWidgetPhrase),
+    ...EMPTY_ROTATION_SET,
+    phrases: dedupeBy(phrases, phrase => phrase.target).slice(0, MAX_PHRASE_COUNT),
   };
 }
 

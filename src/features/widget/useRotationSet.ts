@@ -1,26 +1,17 @@
 import { useEffect, useMemo } from 'react';
-import { listScenarios } from '../../database/catalogRepository';
-import { listPhrases } from '../../database/phraseRepository';
+import { listFlaggedPhrases } from '../../database/phraseRepository';
 import { resolveLanguage } from '../../domain/languages';
 import type { LanguageCode } from '../../domain/models';
 import { contentKeys } from '../../runtime/queryKeys';
 import { useContentQuery } from '../../runtime/useContentQuery';
+import { useLineContext } from '../../runtime/useLineContext';
 import { useRuntime } from '../../runtime/useRuntime';
 import { useSetting } from '../../runtime/useSettings';
-import type { Database } from '../../services/Database';
 import type { RotationSet } from '../../services/WidgetStore';
-import { useInstalledCodes, useInstalledPacks } from '../packs/hooks/usePacks';
+import { useInstalledPacks } from '../../runtime/useInstalledPacks';
+import { useInstalledCodes } from '../packs/hooks/usePacks';
 import { useFavourites } from '../phrases/hooks/useFavourites';
-import { createRotationSet, selectWidgetScenarios } from './rotationSet';
-
-async function listWidgetCandidates(database: Database, code: LanguageCode) {
-  const scenarios = selectWidgetScenarios(await listScenarios(database, code));
-  return listPhrases(
-    database,
-    code,
-    scenarios.map(scenario => scenario.id),
-  );
-}
+import { createRotationSet, EMPTY_ROTATION_SET } from './rotationSet';
 
 export function useWidgetLanguage(): LanguageCode | null {
   return resolveLanguage(useSetting('widgetLanguage'), useInstalledCodes());
@@ -32,17 +23,19 @@ export function useRotationSet(): RotationSet | undefined {
   const source = useSetting('widgetSource');
   const arePacksLoaded = useInstalledPacks().isSuccess;
   const { data: favourites } = useFavourites();
+  const context = useLineContext(code);
   const { data: candidates } = useContentQuery(contentKeys.widgetCandidates(code), database =>
-    code ? listWidgetCandidates(database, code) : [],
+    code ? listFlaggedPhrases(database, code, 'isWidgetEligible') : [],
   );
 
   return useMemo(() => {
-    if (!arePacksLoaded || !favourites || !candidates) return undefined;
-    const favouritePhrases = favourites
-      .map(({ phrase }) => phrase)
-      .filter(phrase => source === 'favourites' && phrase.languageCode === code);
-    return createRotationSet(favouritePhrases, candidates);
-  }, [arePacksLoaded, favourites, candidates, source, code]);
+    if (arePacksLoaded && !code) return EMPTY_ROTATION_SET;
+    if (!favourites || !candidates || !context) return undefined;
+    const widgetFavourites = favourites.filter(
+      ({ phrase }) => source === 'favourites' && phrase.languageCode === code,
+    );
+    return createRotationSet(widgetFavourites, candidates, context);
+  }, [arePacksLoaded, favourites, candidates, context, source, code]);
 }
 
 export function useWidgetSync(): void {

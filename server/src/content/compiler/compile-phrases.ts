@@ -1,6 +1,5 @@
 import type { Answer, SlotList } from '../../domain/pack-line.schema.js';
 import type { Pack } from '../../domain/pack.schema.js';
-import { mapValues } from '../map-values.js';
 import type { Lexicon } from '../pronunciation/lexicon.js';
 import type { SourceFillInLine } from '../schemas/line.schema.js';
 import { listPhrases } from '../source/list-phrases.js';
@@ -17,14 +16,16 @@ export function compilePhrases(
     const template = compileLine(line, lexicon);
     if (!line.slots) return template;
 
-    const slots = mapValues(line.slots, ({ listKey, defaultValue }) => ({
+    const slots = Object.entries(line.slots).map(([name, { listKey, defaultValue }]) => ({
+      name,
       listId: `${source.code}.${listKey}`,
       defaultValue:
         defaultValue ?? source.lists.find(({ key }) => key === listKey)?.data.default ?? '',
     }));
     const getDefaultItem = (slotName: string) => {
-      const list = slotLists.find(({ id }) => id === slots[slotName]?.listId);
-      const item = list?.items.find(({ value }) => value === slots[slotName]?.defaultValue);
+      const slot = slots.find(({ name }) => name === slotName);
+      const list = slotLists.find(({ id }) => id === slot?.listId);
+      const item = list?.items.find(({ value }) => value === slot?.defaultValue);
       if (!item) throw new Error(`Slot "${slotName}" of "${line.target}" has no default item.`);
       return item;
     };

@@ -40,7 +40,7 @@ export const FOOD_ITEM_KEYS = [
   'alcohol',
 ] as const;
 
-const ACCESS_ITEM_KEYS = [
+export const ACCESS_ITEM_KEYS = [
   'wheelchair',
   'limited_walking',
   'blind',

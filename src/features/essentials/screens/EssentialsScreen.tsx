@@ -4,7 +4,8 @@ import { getScenarioSource } from '../../../domain/phraseSource';
 import { closeScreen } from '../../../routes/closeScreen';
 import type { RootScreenProps } from '../../../routes/types';
 import { useSetting } from '../../../runtime/useSettings';
-import { useCurrentLanguage, useInstalledPack } from '../../packs/hooks/usePacks';
+import { useInstalledPack } from '../../../runtime/useInstalledPacks';
+import { useCurrentLanguage } from '../../packs/hooks/usePacks';
 import { useScenarios } from '../../scenarios/catalogQueries';
 import { EssentialsView } from './EssentialsScreen.view';
 

@@ -14,6 +14,7 @@ import { FavouritesView } from './FavouritesScreen.view';
 
 const FAVOURITES = [terraceDetail, greekDetail, peanutDetail].map(({ phrase }) => ({
   phrase,
+  slotValues: {},
   createdAt: '',
 }));
 
@@ -35,7 +36,7 @@ type Story = StoryObj<typeof FavouritesView>;
 
 export const ByLanguage: Story = {};
 export const LongText: Story = {
-  args: { favourites: { data: [{ phrase: longDetail.phrase, createdAt: '' }] } },
+  args: { favourites: { data: [{ phrase: longDetail.phrase, slotValues: {}, createdAt: '' }] } },
 };
 export const Withdrawn: Story = { args: { withdrawnCount: 2 } };
 export const Empty: Story = { args: { favourites: { data: [] } } };

@@ -5,7 +5,7 @@ const createPhrase = (id, fields) => ({ id, ownerId: 'cafe', speakerRole: 'trave
 const createResponse = (phraseId, meaning, target = meaning) => ({
   id: `${phraseId}:${meaning}`,
   phraseId,
-  meaning,
+  english: meaning,
   target,
 });
 
@@ -70,7 +70,7 @@ test('every question has its answer exactly once, among distinct options', () =>
   fc.assert(
     fc.property(fc.array(response, { maxLength: 12 }), responses => {
       for (const question of createSeededQuestions(phrases, responses)) {
-        expect(question.options).toContain(question.response.meaning);
+        expect(question.options).toContain(question.response.english);
         expect(new Set(question.options).size).toBe(question.options.length);
       }
     }),

@@ -15,7 +15,7 @@ import { type Round, startRound } from '../round';
 import { ListeningView } from './ListeningScreen.view';
 
 function createRound({ phrase, responses }: PhraseDetail): Round {
-  const options = responses.map(response => response.meaning);
+  const options = responses.map(response => response.english);
   return {
     ...startRound(responses.map(response => ({ phrase, response, options }))),
     questionCount: 10,

@@ -42,7 +42,7 @@ export function ListeningScreen({ navigation, route }: RootScreenProps<'Listenin
   if (exchanges && !round) setRound(createRound());
 
   function submitAnswer(answer: string) {
-    const meaning = round?.queue[0]?.response.meaning;
+    const meaning = round?.queue[0]?.response.english;
     AccessibilityInfo.announceForAccessibility(
       answer === meaning ? 'That’s right' : `Not quite. It means: ${meaning}`,
     );

@@ -37,10 +37,10 @@ function QuestionPage({
   const { answer, questionCount, queue } = round;
   const completedCount = questionCount - queue.length;
   const isAnswered = answer !== null;
-  const isCorrect = answer === question.response.meaning;
+  const isCorrect = answer === question.response.english;
 
   function getResult(meaning: string) {
-    if (isAnswered && meaning === question.response.meaning) return 'correct';
+    if (isAnswered && meaning === question.response.english) return 'correct';
     return meaning === answer ? 'incorrect' : null;
   }
 

@@ -24,7 +24,7 @@ export function OptionChips({ options, onSelect }: OptionChipsProps) {
           key={option.id}
           title={getOptionTitle(option)}
           detail={option.distanceM === 0 ? 'Here' : formatDistance(option.distanceM)}
-          icon={getScenarioTraits(option.scenario.key).icon}
+          icon={getScenarioTraits(option.scenario).icon}
           onPress={() => onSelect(option)}
         />
       ))}

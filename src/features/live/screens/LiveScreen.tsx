@@ -5,7 +5,7 @@ import { useRuntime } from '../../../runtime/useRuntime';
 import { useSetting } from '../../../runtime/useSettings';
 import { useLocationAccess } from '../../location/useLocationAccess';
 import { useLanguageSelector } from '../../packs/hooks/useLanguageSelector';
-import { useInstalledPacks } from '../../packs/hooks/usePacks';
+import { useInstalledPacks } from '../../../runtime/useInstalledPacks';
 import { usePhraseCollection } from '../../phrases/hooks/phraseQueries';
 import { usePhraseActions } from '../../phrases/hooks/usePhraseActions';
 import { ReadinessCard } from '../../readiness/ReadinessCard';

@@ -46,12 +46,12 @@ export function NeedsView({ restrictions, onToggle, onBack }: NeedsViewProps) {
           <View key={kind}>
             <SectionHeader title={title} />
             <View style={styles.chips}>
-              {RESTRICTION_KEYS.filter(key => DIETARY_RESTRICTIONS[key].kind === kind).map(key => {
+              {RESTRICTION_KEYS.filter(key => DIETARY_RESTRICTIONS[key]?.kind === kind).map(key => {
                 const isChecked = restrictions.includes(key);
                 return (
                   <Chip
                     key={key}
-                    title={DIETARY_RESTRICTIONS[key].title}
+                    title={DIETARY_RESTRICTIONS[key]?.title ?? ''}
                     icon={isChecked ? Check : Plus}
                     isChecked={isChecked}
                     onPress={() => onToggle(key)}

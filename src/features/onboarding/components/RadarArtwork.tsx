@@ -9,10 +9,10 @@ import { getScenarioTraits } from '../../scenarios/scenarioTraits';
 
 const RING_SIZES = [96, 180, 270];
 const MARKERS = [
-  { key: 'cafe', left: '15%', top: 22 },
-  { key: 'pharmacy', left: '72%', top: 18 },
-  { key: 'train_station', left: '22%', top: 92 },
-  { key: 'museum', left: '67%', top: 94 },
+  { iconName: 'coffee', tone: 'warning', left: '15%', top: 22 },
+  { iconName: 'pill', tone: 'success', left: '72%', top: 18 },
+  { iconName: 'train-front', tone: 'primary', left: '22%', top: 92 },
+  { iconName: 'landmark', tone: 'violet', left: '67%', top: 94 },
 ] as const;
 
 export function RadarArtwork() {
@@ -26,9 +26,9 @@ export function RadarArtwork() {
       <View>
         <Icon icon={MapPin} size={44} strokeWidth={1.7} color="onPrimary" />
       </View>
-      {MARKERS.map(({ key, left, top }) => (
-        <View key={key} style={[styles.marker, { left, top }]}>
-          <IconTile {...getScenarioTraits(key)} />
+      {MARKERS.map(({ left, top, ...artwork }) => (
+        <View key={left} style={[styles.marker, { left, top }]}>
+          <IconTile {...getScenarioTraits(artwork)} />
         </View>
       ))}
     </View>

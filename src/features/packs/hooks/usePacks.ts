@@ -1,25 +1,16 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import { listInstalledPacks } from '../../../database/packRepository';
 import { LANGUAGE_CODES, resolveLanguage } from '../../../domain/languages';
-import type { InstalledPack, LanguageCode } from '../../../domain/models';
+import type { LanguageCode } from '../../../domain/models';
 import { PackError } from '../../../domain/PackError';
-import { contentKeys, packIndexKeys } from '../../../runtime/queryKeys';
-import { useContentQuery } from '../../../runtime/useContentQuery';
+import { packIndexKeys } from '../../../runtime/queryKeys';
+import { useInstalledPacks } from '../../../runtime/useInstalledPacks';
 import { useRuntime } from '../../../runtime/useRuntime';
 import { useSetting } from '../../../runtime/useSettings';
 import { getLanguagePacks, type LanguagePack } from '../languagePacks';
 
 const INDEX_STALE_TIME_MS = 60_000;
-
-export function useInstalledPacks() {
-  return useContentQuery(contentKeys.packs(), listInstalledPacks);
-}
-
-export function useInstalledPack(code: LanguageCode | null | undefined): InstalledPack | undefined {
-  return useInstalledPacks().data?.find(pack => pack.code === code);
-}
 
 export function useInstalledCodes(): LanguageCode[] {
   const { data } = useInstalledPacks();

@@ -7,7 +7,7 @@ import { spacing } from '../../../theme/tokens';
 import { createStyles } from '../../../theme/useTheme';
 import { SpeakerButton } from '../../speech/components/SpeakerButton';
 import { Pronunciation } from './Pronunciation';
-import { SuitabilityBadge } from './SuitabilityBadge';
+import { UnsuitableBadge } from './UnsuitableBadge';
 
 interface ResponseCardProps {
   response: Response;
@@ -18,7 +18,7 @@ interface ResponseCardProps {
 
 export function ResponseCard({ response, languageCode, isHeard }: ResponseCardProps) {
   const styles = useStyles();
-  const { id, phraseId, meaning, suitability, feminineForm } = response;
+  const { id, phraseId, english: meaning, isUnsuitable, feminineForm } = response;
   const tone = isHeard ? 'success' : 'primary';
 
   const renderForm = (form: SpokenLine, isFeminine: boolean) => (
@@ -54,7 +54,7 @@ export function ResponseCard({ response, languageCode, isHeard }: ResponseCardPr
 
   return (
     <Card style={[styles.card, isHeard ? styles.heardBubble : styles.saidBubble]}>
-      {suitability && <SuitabilityBadge suitability={suitability} />}
+      {isUnsuitable && <UnsuitableBadge />}
       {renderForm(response, false)}
       {feminineForm && renderForm(feminineForm, true)}
     </Card>

@@ -7,7 +7,6 @@ import type { Runtime } from '../../../runtime/Runtime';
 import { useContentQuery } from '../../../runtime/useContentQuery';
 import { useRuntime } from '../../../runtime/useRuntime';
 import { createScenariosQuery } from '../../scenarios/catalogQueries';
-import { getScenarioTraits } from '../../scenarios/scenarioTraits';
 import type { PhraseCollection } from '../phraseCollection';
 
 /** Resolves with null when the source's pack is no longer installed. */
@@ -19,7 +18,7 @@ export async function loadPhraseCollection(
   const scenario = scenarios.find(({ id }) => id === scenarioId);
   if (!scenario) return null;
 
-  const dietaryId = getScenarioTraits(scenario.key).servesFood
+  const dietaryId = scenario.servesFood
     ? scenarios.find(({ key }) => key === ALLERGIES_KEY)?.id
     : undefined;
   const ownerIds = [scenarioId, venueId, dietaryId].filter(id => id !== undefined);

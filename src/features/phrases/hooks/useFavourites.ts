@@ -3,11 +3,12 @@ import { showToast } from '../../../components/ui/Toast';
 import {
   addFavourite,
   listFavourites,
-  listWithdrawnFavouriteLanguages,
+  listWithdrawnFavourites,
   removeFavourite,
   removeWithdrawnFavourites,
 } from '../../../database/favouriteRepository';
-import type { Favourite, Phrase } from '../../../domain/models';
+import { completeSlotValues, getFavouriteKey } from '../../../domain/favourites';
+import type { Favourite, Phrase, SlotValues } from '../../../domain/models';
 import { favouriteKeys } from '../../../runtime/queryKeys';
 import { useRuntime } from '../../../runtime/useRuntime';
 
@@ -21,15 +22,16 @@ export function useFavourites(isSubscribed = true) {
   });
 }
 
-export function useIsFavourite(phraseId: string): boolean {
-  return useFavourites().data?.some(({ phrase }) => phrase.id === phraseId) ?? false;
+export function useFavourite(phrase: Phrase | undefined, slotValues: SlotValues) {
+  const key = phrase && getFavouriteKey({ phrase, slotValues });
+  return useFavourites().data?.find(favourite => getFavouriteKey(favourite) === key);
 }
 
 export function useWithdrawnCount(): number {
   const { database } = useRuntime();
   const { data } = useQuery({
     queryKey: favouriteKeys.withdrawn(),
-    queryFn: () => listWithdrawnFavouriteLanguages(database),
+    queryFn: () => listWithdrawnFavourites(database),
   });
   return data?.length ?? 0;
 }
@@ -42,17 +44,20 @@ export function useFavouriteActions() {
     onError: () => showToast({ tone: 'danger', message: 'Your favourites couldn’t be saved' }),
   });
   return {
-    starPhrase: (phrase: Phrase) => {
+    starPhrase: (phrase: Phrase, values: SlotValues) => {
+      const slotValues = completeSlotValues(phrase, values);
       haptics.playTap();
-      mutate(() => addFavourite(database, { phrase, createdAt: new Date().toISOString() }));
+      mutate(() =>
+        addFavourite(database, { phrase, slotValues, createdAt: new Date().toISOString() }),
+      );
     },
-    unstarPhrase: (phrase: Phrase) => mutate(() => removeFavourite(database, phrase.id)),
+    unstarPhrase: (favourite: Favourite) => mutate(() => removeFavourite(database, favourite)),
     removeWithUndo: (favourite: Favourite) => {
       const action = {
         title: 'Undo',
         onPress: () => mutate(() => addFavourite(database, favourite)),
       };
-      mutate(() => removeFavourite(database, favourite.phrase.id), {
+      mutate(() => removeFavourite(database, favourite), {
         onSuccess: () => showToast({ tone: 'success', message: 'Removed from favourites', action }),
       });
     },

@@ -1,21 +1,21 @@
 import { closeScreen } from '../../../routes/closeScreen';
 import type { RootScreenProps } from '../../../routes/types';
-import { useInstalledPack } from '../../packs/hooks/usePacks';
+import { useInstalledPack } from '../../../runtime/useInstalledPacks';
 import { usePhraseDetail } from '../hooks/phraseQueries';
-import { useFavouriteActions, useIsFavourite } from '../hooks/useFavourites';
+import { useFavouriteActions, useFavourite } from '../hooks/useFavourites';
 import { PhraseDetailView } from './PhraseDetailScreen.view';
 
 export function PhraseDetailScreen({ navigation, route }: RootScreenProps<'PhraseDetail'>) {
   const { phraseId } = route.params;
   const detail = usePhraseDetail(phraseId);
-  const isFavourite = useIsFavourite(phraseId);
+  const favourite = useFavourite(detail.data?.phrase, {});
   const { starPhrase, unstarPhrase } = useFavouriteActions();
   return (
     <PhraseDetailView
       detail={detail}
       pack={useInstalledPack(detail.data?.phrase.languageCode)}
-      isFavourite={isFavourite}
-      onToggleFavourite={isFavourite ? unstarPhrase : starPhrase}
+      isFavourite={favourite !== undefined}
+      onToggleFavourite={phrase => (favourite ? unstarPhrase(favourite) : starPhrase(phrase, {}))}
       onShow={isFeminine => navigation.navigate('Show', { phraseId, isFeminine })}
       onBack={() => closeScreen(navigation)}
     />

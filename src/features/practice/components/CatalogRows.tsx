@@ -30,12 +30,12 @@ export function CityRow({ city, onOpen }: { city: City; onOpen: (city: City) => 
 }
 
 export function VenueRow({ venue, onOpen }: { venue: Venue; onOpen: (venue: Venue) => void }) {
-  const { name, kind, scenarioKey, scenarioTitle, cityName } = venue;
+  const { name, kind, scenario, cityName } = venue;
   return (
     <ListRow
       title={name}
-      subtitle={joinDetails(kind ?? scenarioTitle, cityName)}
-      leading={<IconTile {...getScenarioTraits(scenarioKey)} />}
+      subtitle={joinDetails(kind ?? scenario.title, cityName)}
+      leading={<IconTile {...getScenarioTraits(scenario)} />}
       onPress={() => onOpen(venue)}
     >
       <LocalName place={venue} />

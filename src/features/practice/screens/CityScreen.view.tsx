@@ -15,18 +15,16 @@ interface CityViewProps {
   onBack: () => void;
 }
 
-// Cathedrals, castles and parks use the Museum scenario too.
-function getSectionTitle({ scenarioKey, scenarioTitle }: Venue): string {
-  return scenarioKey === 'museum' ? 'Museums & Sights' : scenarioTitle;
-}
-
 export function CityView({ cityName, venues, onOpenVenue, onBack }: CityViewProps) {
   return (
     <Screen header={<BackHeader title={cityName} onBack={onBack} />}>
       <Loadable state={venues}>
         {data => (
           <SectionedList
-            sections={[...groupBy(data, getSectionTitle)].map(([title, rows]) => ({ title, rows }))}
+            sections={[...groupBy(data, venue => venue.scenario.title)].map(([title, rows]) => ({
+              title,
+              rows,
+            }))}
             getRowKey={venue => venue.id}
             renderRow={venue => <VenueRow venue={venue} onOpen={onOpenVenue} />}
             emptyState={

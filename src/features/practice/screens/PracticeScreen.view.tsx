@@ -36,7 +36,8 @@ function Catalog({
   onOpenScenario,
   onOpenCity,
 }: PracticeViewProps & { code: LanguageCode; catalog: Scenario[] }) {
-  const groupTitles = {
+  const groupTitles: Record<string, string> = {
+    trip: 'Around the trip',
     universal: 'Everyday places',
     special: `${LANGUAGES[code].name} specials`,
     essentials: 'Essentials',
@@ -46,7 +47,7 @@ function Catalog({
       {[...groupBy(catalog, scenario => scenario.group)].map(([group, scenarios], index) => (
         <View key={group}>
           <SectionHeader
-            title={groupTitles[group]}
+            title={groupTitles[group] ?? 'More'}
             count={scenarios.length}
             isFirst={index === 0}
           />

@@ -4,7 +4,7 @@ import { Touchable } from '../../../components/ui/Touchable';
 import type { Response } from '../../../domain/models';
 import { radius, spacing } from '../../../theme/tokens';
 import { createStyles, useTheme } from '../../../theme/useTheme';
-import { SUITABILITY_STYLES, SuitabilityBadge } from '../../phrases/components/SuitabilityBadge';
+import { UnsuitableBadge } from '../../phrases/components/UnsuitableBadge';
 
 interface AnswerButtonProps {
   response: Response;
@@ -23,8 +23,8 @@ export function AnswerButton({
   onPress,
 }: AnswerButtonProps) {
   const styles = useStyles();
-  const { target, meaning, suitability } = response;
-  const tone = suitability ? SUITABILITY_STYLES[suitability].tone : 'success';
+  const { target, english: meaning, isUnsuitable } = response;
+  const tone = isUnsuitable ? 'danger' : 'neutral';
   const { foreground, background } = useTheme().tones[tone];
   return (
     <View
@@ -50,9 +50,9 @@ export function AnswerButton({
           <Text variant="bodyStrong" tone={tone}>
             {meaning}
           </Text>
-          {suitability && (
+          {isUnsuitable && (
             <View style={styles.badge}>
-              <SuitabilityBadge suitability={suitability} />
+              <UnsuitableBadge />
             </View>
           )}
         </View>

@@ -4,8 +4,7 @@ import type { Response } from '../../../domain/models';
 import { closeScreen } from '../../../routes/closeScreen';
 import type { RootScreenProps } from '../../../routes/types';
 import { joinDetails } from '../../../utils/format';
-import { useInstalledPack } from '../../packs/hooks/usePacks';
-import { SUITABILITY_STYLES } from '../../phrases/components/SuitabilityBadge';
+import { useInstalledPack } from '../../../runtime/useInstalledPacks';
 import { usePhraseDetail } from '../../phrases/hooks/phraseQueries';
 import { ShowView } from './ShowScreen.view';
 
@@ -16,11 +15,9 @@ export function ShowScreen({ navigation, route }: RootScreenProps<'Show'>) {
   const [isFlipped, setIsFlipped] = useState(false);
   const [selectedId, setSelectedId] = useState<string | null>(null);
 
-  function selectResponse({ id, meaning, suitability }: Response) {
+  function selectResponse({ id, english, isUnsuitable }: Response) {
     setSelectedId(id);
-    AccessibilityInfo.announceForAccessibility(
-      joinDetails(meaning, suitability && SUITABILITY_STYLES[suitability].text),
-    );
+    AccessibilityInfo.announceForAccessibility(joinDetails(english, isUnsuitable && 'Unsuitable'));
   }
 
   return (

@@ -1,0 +1,16 @@
+import type { LanguageCode, Word } from '../domain/models';
+import type { Database } from '../services/Database';
+import { createPlaceholders, type DetailedRow, expandDetails } from './sql';
+
+export async function listWords(
+  database: Database,
+  languageCode: LanguageCode,
+  topics: string[],
+): Promise<Word[]> {
+  const rows = await database.executeQuery<DetailedRow>(
+    `SELECT languageCode, details FROM words
+     WHERE languageCode = ? AND topic IN (${createPlaceholders(topics.length)}) ORDER BY rowid`,
+    [languageCode, ...topics],
+  );
+  return rows.map(row => expandDetails(row));
+}

@@ -1,0 +1,57 @@
+import { screen } from '@testing-library/react-native';
+import { listFavourites } from '../../src/database/favouriteRepository';
+import { SETTINGS_KEY } from '../../src/store/settingsStore';
+import { openScenario, openTab, pressControl, renderApp } from '../appDriver';
+import { createFakePhone } from '../fakes/createFakePhone';
+import { createTestDatabase } from '../fakes/createTestDatabase';
+
+const PAGE_SIZE = 4096;
+
+/** Zeroes the first page of `table`. The page of `sqlite_master` starts with the file's header. */
+async function launchWithDamagedTable(table) {
+  const phone = await createFakePhone({
+    installedCodes: ['fr'],
+    favouriteIds: ['fr.cafe.coffee'],
+    settings: { radiusM: 200 },
+  });
+  const { database } = phone.services;
+  const [{ rootpage } = { rootpage: 1 }] = await database.executeQuery(
+    'SELECT rootpage FROM sqlite_master WHERE name = ?',
+    [table],
+  );
+  const bytes = database.connection
+    .export()
+    .fill(0, (rootpage - 1) * PAGE_SIZE, rootpage * PAGE_SIZE);
+  phone.services.database = await createTestDatabase(bytes);
+  renderApp(phone);
+  return phone;
+}
+
+test.each(['sqlite_master', 'packs'])('damage to %s is named at launch', async table => {
+  await launchWithDamagedTable(table);
+  expect(await screen.findByText('Earshot’s storage is damaged')).toBeVisible();
+});
+
+test('a damaged page is named when it is first read', async () => {
+  await launchWithDamagedTable('responses');
+  await openScenario('Café');
+  await pressControl('A coffee, thanks.');
+  expect(await screen.findByText('Earshot’s storage is damaged')).toBeVisible();
+});
+
+test('a rebuild keeps the settings', async () => {
+  const { services } = await launchWithDamagedTable('sqlite_master');
+  await pressControl('Rebuild storage');
+  await screen.findByRole('tab', { name: 'Live' });
+  expect(JSON.parse(await services.storage.getItem(SETTINGS_KEY)).radiusM).toBe(200);
+});
+
+test('a rebuild keeps the readable favourites for the next download', async () => {
+  const { services } = await launchWithDamagedTable('packs');
+  await pressControl('Rebuild storage');
+  await openTab('Settings');
+  await pressControl('Download French');
+  await openTab('Favourites');
+  await screen.findByRole('button', { name: 'A coffee, thanks.' });
+  expect(await listFavourites(services.database)).toHaveLength(1);
+});
