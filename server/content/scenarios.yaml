@@ -1,5 +1,6 @@
 # Every scenario, in display order. The packs and the place importer both read osmTags from here.
-# A special scenario wins over a universal one that lists the same tag.
+# Of the scenarios that list one tag, a special one wins, then a trip one, then a universal one.
+# minorOsmTags names the numerous kinds of place, which must not hide a café; see docs/api.md.
 # A place's category is a tag's value, so one value must not occur under two keys.
 # A venue may link to a place of any scenario in its linkGroup; see docs/deployment.md.
 cafe:
@@ -48,7 +49,8 @@ train_station:
   iconName: train-front
   tone: primary
   cardKinds: [access]
-  osmTags: [railway=station, railway=halt]
+  osmTags: [railway=station, railway=halt, railway=platform]
+  minorOsmTags: [railway=platform]
 metro_bus:
   title: Metro & Bus
   group: universal
@@ -56,6 +58,7 @@ metro_bus:
   tone: primary
   cardKinds: [access]
   osmTags: [station=subway, station=light_rail, station=monorail, station=funicular, railway=subway_entrance, railway=tram_stop, amenity=bus_station, highway=bus_stop]
+  minorOsmTags: [highway=bus_stop]
 airport:
   title: Airport
   group: universal
@@ -71,7 +74,7 @@ museum:
   tone: violet
   cardKinds: [access]
   linkGroup: sight
-  osmTags: [tourism=museum, tourism=gallery, historic=archaeological_site]
+  osmTags: [tourism=museum, tourism=gallery, historic=archaeological_site, historic=castle]
 pharmacy:
   title: Pharmacy
   group: universal
@@ -101,6 +104,7 @@ doctor:
   tone: success
   cardKinds: [health]
   osmTags: [amenity=doctors, amenity=clinic, amenity=hospital, amenity=dentist]
+  minorOsmTags: [amenity=doctors, amenity=dentist]
 police:
   title: Police
   group: trip
@@ -118,32 +122,36 @@ driving:
   group: trip
   iconName: fuel
   tone: warning
-  osmTags: [amenity=fuel, shop=car_repair]
+  osmTags: [amenity=fuel, shop=car_repair, amenity=charging_station]
+  minorOsmTags: [amenity=charging_station]
 shopping:
   title: Shopping
   group: trip
   iconName: shirt
   tone: violet
   linkGroup: retail
-  osmTags: [shop=clothes, shop=shoes, shop=gift, shop=department_store, shop=mall]
+  osmTags: [shop=clothes, shop=shoes, shop=gift, shop=department_store, shop=mall, shop=souvenir]
+  minorOsmTags: [shop=clothes, shop=shoes, shop=gift, shop=department_store, shop=mall, shop=souvenir]
 bank_post:
   title: Bank & Post
   group: trip
   iconName: banknote
   tone: success
-  osmTags: [amenity=bank, amenity=post_office, amenity=bureau_de_change]
+  osmTags: [amenity=bank, amenity=post_office, amenity=bureau_de_change, amenity=atm]
+  minorOsmTags: [amenity=bank, amenity=atm]
 phone_shop:
   title: Phone Shop
   group: trip
   iconName: smartphone
   tone: violet
-  osmTags: [shop=mobile_phone]
+  osmTags: [shop=mobile_phone, shop=telecommunication]
 holiday_rental:
   title: Holiday Rental
   group: trip
   iconName: house
   tone: warning
-  osmTags: [tourism=apartment, tourism=camp_site, shop=laundry]
+  osmTags: [tourism=apartment, tourism=chalet, tourism=camp_site, shop=laundry]
+  minorOsmTags: [tourism=apartment]
 tourist_office:
   title: Tourist Office
   group: trip
@@ -168,14 +176,15 @@ place_of_worship:
   iconName: church
   tone: violet
   linkGroup: sight
-  osmTags: [amenity=place_of_worship]
+  osmTags: [amenity=place_of_worship, religion=shinto, religion=buddhist]
 outdoor_sight:
   title: Parks & Views
   group: trip
   iconName: tree-deciduous
   tone: success
   linkGroup: sight
-  osmTags: [leisure=park, tourism=viewpoint]
+  osmTags: [leisure=park, tourism=viewpoint, leisure=garden, historic=monument, place=square, tourism=attraction]
+  minorOsmTags: [leisure=park, tourism=viewpoint, leisure=garden, historic=monument, place=square, tourism=attraction]
 attraction:
   title: Attraction
   group: trip
@@ -198,7 +207,7 @@ boat_cable_car:
   iconName: cable-car
   tone: primary
   cardKinds: [access]
-  osmTags: [amenity=ferry_terminal]
+  osmTags: [amenity=ferry_terminal, station=funicular, station=aerialway]
 ramen_counter:
   title: Ramen Counter
   group: special
@@ -312,6 +321,7 @@ bike_rental:
   iconName: bike
   tone: success
   osmTags: [amenity=bicycle_rental]
+  minorOsmTags: [amenity=bicycle_rental]
 brown_cafe:
   title: Brown Café
   group: special

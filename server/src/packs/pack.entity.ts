@@ -1,5 +1,6 @@
 import { Column, Entity, PrimaryColumn } from 'typeorm';
 import type { LanguageCode, Venue } from '../domain/pack.schema.js';
+import type { PlaceIndexEntry } from '../domain/place-index.schema.js';
 
 @Entity('packs')
 export class PackEntity {
@@ -32,4 +33,7 @@ export class PackEntity {
   /** The venues before linking, so that linking again needs no compilation. */
   @Column('json', { name: 'source_venues' })
   sourceVenues!: Venue[];
+
+  @Column('json', { name: 'place_indexes', default: [] })
+  placeIndexes!: PlaceIndexEntry[];
 }

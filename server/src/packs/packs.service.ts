@@ -25,7 +25,14 @@ export class PacksService {
   async listPacks(): Promise<PackIndexEntry[]> {
     const entries = await this.packs
       .find({
-        select: { code: true, version: true, contentHash: true, sizeBytes: true, textLength: true },
+        select: {
+          code: true,
+          version: true,
+          contentHash: true,
+          sizeBytes: true,
+          textLength: true,
+          placeIndexes: true,
+        },
       })
       .catch(throwServiceUnavailable);
     return languageCodeSchema.options.flatMap(code => entries.filter(entry => entry.code === code));

@@ -40,4 +40,18 @@ export class PlaceEntity {
   @Index('places_sources_index', { type: 'gin' })
   @Column('text', { array: true })
   sources!: string[];
+
+  @Column('text', { name: 'other_categories', array: true, default: '{}' })
+  otherCategories!: string[];
+
+  @Column('boolean', { name: 'is_minor', default: false })
+  isMinor!: boolean;
+
+  /** The parts of `extent` that are not the site, in Mercator coordinates. */
+  @Column('polygon', { array: true, nullable: true })
+  holes!: string[] | null;
+
+  /** `extent` and `holes` in degrees. A guessed circle has none. */
+  @Column('json', { nullable: true })
+  outline!: [lat: number, lon: number][][] | null;
 }

@@ -16,6 +16,12 @@ export const placeSchema = z
     }),
     name: z.string().nullable(),
     category: z.string().meta({ description: "The value of one of a scenario's osmTags." }),
+    otherCategories: z.array(z.string()).optional().meta({ description: 'Its further uses.' }),
+    isMinor: z.boolean().optional().meta({ description: 'A numerous kind, such as a bus stop.' }),
+    outline: z
+      .array(z.array(z.array(z.number())))
+      .nullish()
+      .meta({ description: "A mapped site's outer ring, then its holes, as [lat, lon] pairs." }),
     lat: z.number(),
     lon: z.number(),
     distanceM: z

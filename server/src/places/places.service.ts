@@ -8,18 +8,30 @@ import {
 } from './radius-conditions.js';
 
 const MAX_PLACE_COUNT = 50;
+const MAX_MINOR_PLACE_COUNT = 15;
+
+function selectPoints(condition: string, limit: number): string {
+  return `(SELECT *, location <-> $1::point AS distance FROM places
+    WHERE ${IS_POINT_IN_RADIUS} AND ${condition} ORDER BY distance LIMIT ${limit})`;
+}
 
 // A large venue that is linked to a node has two rows, and DISTINCT keeps the nearer. A site that
 // contains the position has distance 0 and wins ties, so the limit never drops it.
 const NEARBY_QUERY = `
   WITH candidates AS (
-    (SELECT *, location <-> $1::point AS distance FROM places WHERE ${IS_POINT_IN_RADIUS}
-     ORDER BY distance LIMIT ${MAX_PLACE_COUNT})
+    ${selectPoints('NOT is_minor', MAX_PLACE_COUNT)}
     UNION ALL
-    SELECT *, extent <-> $1::point FROM places WHERE ${IS_EXTENT_IN_RADIUS}
+    ${selectPoints('is_minor', MAX_MINOR_PLACE_COUNT)}
+    UNION ALL
+    SELECT *, coalesce(
+      (SELECT min(path(hole) <-> $1::point) FROM unnest(holes) AS hole WHERE hole @> $1::point),
+      extent <-> $1::point)
+    FROM places WHERE ${IS_EXTENT_IN_RADIUS}
   ), nearest AS (
-    SELECT osm_id AS "osmId", name, category, lat, lon, round(distance * $3 * 10) / 10 AS "distanceM"
+    SELECT osm_id AS "osmId", name, category, other_categories AS "otherCategories",
+      is_minor AS "isMinor", lat, lon, round(distance * $3 * 10) / 10 AS "distanceM", outline
     FROM (SELECT DISTINCT ON (osm_id) * FROM candidates ORDER BY osm_id, distance) AS distinct_places
+    WHERE distance <= $2
     ORDER BY distance, extent IS NULL LIMIT ${MAX_PLACE_COUNT}
   )
   SELECT array_to_json(ARRAY(SELECT nearest FROM nearest))::text AS json`;

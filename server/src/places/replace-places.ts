@@ -10,6 +10,11 @@ export interface PlaceRecord extends Position {
   name: string | null;
   aliases: string[];
   category: string;
+  otherCategories?: string[];
+  isMinor?: boolean;
+  /** A mapped site's outer ring, followed by its holes. */
+  outline?: Position[][];
+  /** The guessed circle of a large venue that has no outline. */
   extent?: Position[];
 }
 
@@ -19,7 +24,21 @@ export interface Replacement {
   previousCounts: { type: string; count: number; removedCount: number }[];
 }
 
-const COLUMNS = ['id', 'osm_id', 'name', 'aliases', 'category', 'lat', 'lon', 'location', 'extent'];
+const COLUMNS = [
+  'id',
+  'osm_id',
+  'name',
+  'aliases',
+  'category',
+  'lat',
+  'lon',
+  'location',
+  'extent',
+  'other_categories',
+  'is_minor',
+  'holes',
+  'outline',
+];
 const COLUMN_LIST = COLUMNS.join(', ');
 const STORED_VALUES = COLUMNS.map(column => `places.${column}`).join(', ');
 const NEW_VALUES = COLUMNS.map(column => `excluded.${column}`).join(', ');
@@ -43,17 +62,25 @@ const PREVIOUS_COUNTS_QUERY = `
   FROM places LEFT JOIN staged_places USING (id)
   WHERE sources @> ARRAY[$1] GROUP BY 1 ORDER BY 1`;
 
-async function stageBatch(manager: EntityManager, places: PlaceRecord[]): Promise<void> {
-  const rows = places.map(place => ({
+function createRow(place: PlaceRecord) {
+  const [extent = place.extent, ...holes] = place.outline ?? [];
+  return {
     ...place,
     osm_id: place.osmId,
+    other_categories: place.otherCategories ?? [],
+    is_minor: place.isMinor ?? false,
     location: formatPoint(place),
-    extent: place.extent && formatPolygon(place.extent),
-  }));
+    extent: extent && formatPolygon(extent),
+    holes: holes.length > 0 ? holes.map(formatPolygon) : null,
+    outline: place.outline?.map(ring => ring.map(({ lat, lon }) => [lat, lon])),
+  };
+}
+
+async function stageBatch(manager: EntityManager, places: PlaceRecord[]): Promise<void> {
   await manager.query(
     `INSERT INTO staged_places SELECT * FROM json_populate_recordset(NULL::staged_places, $1)
      ON CONFLICT (id) DO NOTHING`,
-    [JSON.stringify(rows)],
+    [JSON.stringify(places.map(createRow))],
   );
 }
 

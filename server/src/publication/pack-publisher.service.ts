@@ -17,6 +17,7 @@ import { applyLink, linkVenues } from './linking/link-venues.js';
 import { listBundledPlaces } from './linking/list-bundled-places.js';
 import type { VenueLink } from './linking/select-place.js';
 import { decodeCompiledPack, encodePack, hashContent } from './pack-encoding.js';
+import { publishPlaceIndexes } from './publish-place-indexes.js';
 
 export interface PublicationReport {
   code: LanguageCode;
@@ -83,6 +84,7 @@ export class PackPublisher {
       });
       for (const { code, version } of keptPacks)
         reports.push({ code, version, outcome: 'kept', links: [] });
+      await publishPlaceIndexes(manager);
       return reports;
     });
   }

@@ -26,6 +26,9 @@ test('a drugstore tagged shop=chemist has a pharmacy category', async () => {
     osmId: 'node/1',
     name: null,
     category: 'chemist',
+    otherCategories: [],
+    isMinor: false,
+    outline: null,
     ...CITY_CENTRE,
     distanceM: 40,
   });
@@ -54,6 +57,19 @@ test('the result equals the 50 nearest by haversine distance', async () => {
       );
     }),
   );
+});
+
+test('a hotel with a restaurant has both uses', async () => {
+  await importElements(database, [createNode(1, { tourism: 'hotel', amenity: 'restaurant' })]);
+  expect(await listNearbyPlaces(app)).toMatchObject([
+    { category: 'hotel', otherCategories: ['restaurant'] },
+  ]);
+});
+
+test('80 nearer shops leave room for a café', async () => {
+  const shops = createCafes(80).map(node => ({ ...node, tags: { shop: 'clothes' } }));
+  await importElements(database, [...shops, createNode(99, { amenity: 'cafe' }, getPosition(120))]);
+  expect((await listNearbyPlaces(app)).at(-1).category).toBe('cafe');
 });
 
 test('the response must not be cached', async () => {
@@ -85,6 +101,31 @@ describe('a large site', () => {
   test('it is omitted when its corner is outside the radius', async () => {
     await importElements(database, [airport]);
     expect(await listNearbyPlaces(app, getPosition(2140, 2140))).toEqual([]);
+  });
+
+  test('it has its outline, from which a client measures the next position', async () => {
+    await importElements(database, [airport]);
+    const [{ outline }] = await listNearbyPlaces(app);
+    expect(outline).toEqual([
+      airport.geometry.map(({ lat, lon }) => [expect.closeTo(lat, 4), expect.closeTo(lon, 4)]),
+    ]);
+  });
+
+  test.each([
+    [0, []],
+    [400, [expect.closeTo(100, -0.5)]],
+    [600, [0]],
+  ])('%i m from the centre of its 1 km hole, the distances are %j', async (northM, expected) => {
+    const createMember = (role, halfSideM) => ({
+      ...createSquareWay(1, {}, halfSideM),
+      ref: halfSideM,
+      role,
+    });
+    const members = [createMember('outer', 2000), createMember('inner', 500)];
+    const tags = { type: 'multipolygon', landuse: 'winter_sports' };
+    await importElements(database, [{ type: 'relation', id: 1, tags, members }]);
+    const places = await listNearbyPlaces(app, getPosition(northM));
+    expect(places.map(place => place.distanceM)).toEqual(expected);
   });
 
   test('the limit of 50 keeps it when it contains the traveller', async () => {

@@ -22,6 +22,7 @@ test('the index describes the uncompressed body', async () => {
   expect((await app.inject({ url: '/packs/index.json' })).json()).toEqual([
     {
       code: 'fr',
+      placeIndexes: [],
       version: 1,
       contentHash: JSON.parse(body).contentHash,
       sizeBytes: rawPayload.length,

@@ -16,8 +16,48 @@ test.each([
   [{ railway: 'station', subway: 'yes', train: 'yes' }, 'station'],
   [{ amenity: 'place_of_worship', religion: 'shinto' }, 'shinto'],
   [{ amenity: 'cafe', 'disused:amenity': 'bank' }, 'cafe'],
+  [{ healthcare: 'pharmacy' }, 'pharmacy'],
+  [{ healthcare: 'doctor' }, 'doctors'],
+  [{ public_transport: 'platform', bus: 'yes' }, 'bus_stop'],
+  [{ public_transport: 'stop_position', tram: 'yes' }, 'tram_stop'],
+  [{ public_transport: 'platform', railway: 'platform', tram: 'yes' }, 'tram_stop'],
+  [{ public_transport: 'platform', railway: 'platform', train: 'yes' }, 'platform'],
+  [{ public_transport: 'station', train: 'yes' }, 'station'],
+  [{ public_transport: 'station', subway: 'yes' }, 'subway'],
+  [{ public_transport: 'station', bus: 'yes' }, 'bus_station'],
+  [{ public_transport: 'station', ferry: 'yes' }, 'ferry_terminal'],
+  [{ aerialway: 'station' }, 'aerialway'],
+  [{ tourism: 'information', information: 'office' }, 'office'],
+  [
+    { aeroway: 'aerodrome', 'aerodrome:type': 'military/public', military: 'airfield' },
+    'aerodrome',
+  ],
+  [{ aeroway: 'aerodrome', iata: 'ORY', access: 'private' }, 'aerodrome'],
 ])('%j has the category %s', (tags, expectedCategory) => {
-  expect(classifyTags(tags)).toBe(expectedCategory);
+  expect(classifyTags(tags).category).toBe(expectedCategory);
+});
+
+test.each([
+  [{ tourism: 'hotel', amenity: 'restaurant' }, ['hotel', 'restaurant']],
+  [{ amenity: 'cafe;bar' }, ['cafe', 'bar']],
+  [{ amenity: 'bar;restaurant', cuisine: 'pizza' }, ['pizza', 'bar']],
+  [{ tourism: 'apartment', amenity: 'cafe' }, ['cafe', 'apartment']],
+  [{ amenity: 'restaurant', cuisine: 'ramen' }, ['ramen']],
+  [{ amenity: 'pharmacy', healthcare: 'pharmacy' }, ['pharmacy']],
+  [{ amenity: 'place_of_worship', tourism: 'attraction', name: 'Duomo' }, ['place_of_worship']],
+])('%j has the uses %j', (tags, expectedCategories) => {
+  const { category, otherCategories } = classifyTags(tags);
+  expect([category, ...otherCategories]).toEqual(expectedCategories);
+});
+
+test.each([
+  [{ highway: 'bus_stop' }, true],
+  [{ shop: 'clothes' }, true],
+  [{ leisure: 'park' }, true],
+  [{ shop: 'gift', amenity: 'cafe' }, false],
+  [{ amenity: 'bus_station' }, false],
+])('%j is minor: %s', (tags, isMinor) => {
+  expect(classifyTags(tags).isMinor).toBe(isMinor);
 });
 
 test.each([
@@ -29,6 +69,14 @@ test.each([
   { amenity: 'cafe', opening_hours: 'closed' },
   { railway: 'station', station: 'subway', 'disused:railway': 'station' },
   { railway: 'station', station: 'disused' },
+  { railway: 'station', station: 'miniature' },
+  { railway: 'station', 'railway:traffic_mode': 'freight' },
+  { railway: 'station', passenger: 'no' },
+  { railway: 'platform', public_transport: 'platform', subway: 'yes' },
+  { aeroway: 'aerodrome', military: 'airfield', iata: 'RMS' },
+  { aeroway: 'aerodrome', 'aerodrome:type': 'private' },
+  { amenity: 'restaurant', access: 'private' },
+  { leisure: 'garden' },
 ])('%j is skipped', tags => {
   expect(classifyTags(tags)).toBeUndefined();
 });
@@ -41,6 +89,6 @@ test.each([
   [{ name: ' ' }, null],
   [{ name: 'Two\nlines\0' }, 'Two lines'],
 ])('%j has the name %s', (tags, expectedName) => {
-  const feature = { osmId: 'node/1', tags, lines: [[CITY_CENTRE]] };
-  expect(createPlaceRecord(feature, 'cafe').name).toBe(expectedName);
+  const feature = { osmId: 'node/1', tags, lines: [[CITY_CENTRE]], innerLines: [] };
+  expect(createPlaceRecord(feature, { category: 'cafe' }).name).toBe(expectedName);
 });

@@ -1,16 +1,30 @@
 import { expect, test } from 'vitest';
-import { getDistanceM } from '../../src/domain/distance.js';
+import { createCircle } from '../../src/places/geometry/rings.js';
 import { createPlaceRecord } from '../../src/places/import/create-place-record.js';
+import { CITY_CENTRE } from '../support/content-fixture.js';
 import { createSquareWay } from '../support/osm-fixture.js';
 
-test.each([
-  ['marketplace', 100, undefined],
-  ['marketplace', 200, 100],
-  ['marketplace', 220, 220],
-  ['station', 100, undefined],
-  ['station', 200, 200],
-])('a %s with sides of %d m has an extent with sides of %s m', (category, sideM, expectedSideM) => {
-  const { geometry } = createSquareWay(1, {}, sideM / 2);
-  const { extent } = createPlaceRecord({ osmId: 'way/1', tags: {}, lines: [geometry] }, category);
-  expect(extent && Math.round(getDistanceM(extent[0], extent[1]))).toBe(expectedSideM);
+const createSquare = sideM => createSquareWay(1, {}, sideM / 2).geometry;
+
+function getOutline(line, innerLines = []) {
+  const feature = { osmId: 'way/1', tags: {}, lines: [line], innerLines };
+  return createPlaceRecord(feature, { category: 'marketplace' }).outline;
+}
+
+test('an area with sides of 100 m is a point', () => {
+  expect(getOutline(createSquare(100))).toBeUndefined();
+});
+
+test('an area with sides of 200 m keeps its outline', () => {
+  expect(getOutline(createSquare(200))).toHaveLength(1);
+});
+
+test('an outline keeps a wide hole and drops a light well', () => {
+  expect(getOutline(createSquare(400), [createSquare(100), createSquare(10)])).toHaveLength(2);
+});
+
+test('an outline drops the vertices that lie within metres of a straight edge', () => {
+  const circle = createCircle(CITY_CENTRE, 100);
+  const [ring] = getOutline([...circle, circle[0]]);
+  expect(ring.length).toBeLessThan(circle.length / 2);
 });

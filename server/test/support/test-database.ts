@@ -26,7 +26,9 @@ export function setUpDatabase() {
     database.publisher = module.get(PackPublisher);
   });
   beforeEach(async () => {
-    await database.dataSource.query('DELETE FROM packs; DELETE FROM places');
+    await database.dataSource.query(
+      'DELETE FROM packs; DELETE FROM places; DELETE FROM place_index_parts',
+    );
   });
   afterAll(async () => {
     await module?.close();

@@ -11,8 +11,9 @@ export function compileScenarios({ code, catalog, scenarios }: LanguageSource): 
       languageCode: definition.group === 'universal' ? null : code,
       key,
       ...definition,
-      // Only publication reads it, from the catalog.
+      // Only the server reads these, from the catalog.
       linkGroup: undefined,
+      minorOsmTags: undefined,
       sortOrder,
     }));
 }

@@ -13,6 +13,7 @@ const scenarioDefinitionSchema = z.strictObject({
   cardKinds: z.array(z.enum(CARD_KINDS)).optional(),
   linkGroup: z.enum(['food', 'sight', 'retail']).optional(),
   osmTags: z.array(z.string().regex(/^[a-z_:]+=[a-z_]+$/)),
+  minorOsmTags: z.array(z.string()).optional(),
 });
 
 export const scenarioCatalogSchema = z
@@ -22,6 +23,9 @@ export const scenarioCatalogSchema = z
     for (const tag of tags) {
       const firstTag = tags.find(other => getTagValue(other) === getTagValue(tag));
       if (firstTag !== tag) context.addIssue(`${firstTag} and ${tag} would be the same category`);
+    }
+    for (const tag of Object.values(catalog).flatMap(({ minorOsmTags = [] }) => minorOsmTags)) {
+      if (!tags.includes(tag)) context.addIssue(`${tag} is in minorOsmTags, but in no osmTags`);
     }
   });
 

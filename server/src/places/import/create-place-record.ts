@@ -1,21 +1,14 @@
 import { NON_LATIN_LETTER } from '../../domain/script.js';
 import type { Position } from '../../domain/distance.js';
 import { isRing, measureBounds } from '../geometry/rings.js';
-import { type OsmTags, STATION_CATEGORIES } from '../../domain/osm-tags.js';
+import { simplifyRing } from '../geometry/simplify-ring.js';
+import type { OsmTags } from '../../domain/osm-tags.js';
 import type { PlaceRecord } from '../replace-places.js';
+import type { Classification } from './classify-tags.js';
 import type { OsmFeature } from './osm-element.js';
 
-const MIN_EXTENT_DIAGONAL_M = 150;
-const MIN_FULL_EXTENT_DIAGONAL_M = 300;
-// Travellers wait at the far ends of these sites, on platforms and at gates.
-const TRANSPORT_CATEGORIES = [
-  ...STATION_CATEGORIES,
-  'halt',
-  'aerodrome',
-  'terminal',
-  'bus_station',
-  'ferry_terminal',
-];
+const MIN_OUTLINE_DIAGONAL_M = 150;
+const MIN_HOLE_DIAGONAL_M = 40;
 const NAME_KEY = /^((alt|short|official|int|loc)_)?name(:([a-z]{2}|[a-z]{2}-Latn|ja_rm))?$/;
 const DISPLAY_NAME_KEYS = [
   'name',
@@ -41,23 +34,18 @@ function selectNames(tags: OsmTags): Pick<PlaceRecord, 'name' | 'aliases'> {
   return { name, aliases: [...new Set(aliases)] };
 }
 
-/**
- * The app names a venue up to 40 m beyond its extent. A market or a hotel would then hide every
- * shop around it, so the extent of such a site is its outline at half size.
- */
-function selectExtent(line: Position[], category: string): Position[] | undefined {
-  const { centre, diagonalM } = measureBounds(line);
-  if (!isRing(line) || diagonalM < MIN_EXTENT_DIAGONAL_M) return undefined;
-  if (diagonalM >= MIN_FULL_EXTENT_DIAGONAL_M || TRANSPORT_CATEGORIES.includes(category))
-    return line;
-  return line.map(({ lat, lon }) => ({ lat: (lat + centre.lat) / 2, lon: (lon + centre.lon) / 2 }));
+function simplifyRings(lines: Position[][], minDiagonalM: number): Position[][] {
+  return lines
+    .filter(line => isRing(line) && measureBounds(line).diagonalM >= minDiagonalM)
+    .map(simplifyRing)
+    .filter(isRing);
 }
 
 /** A site of several parts is represented by the largest. */
-function selectGeometry(
-  lines: Position[][],
-  category: string,
-): (Position & { extent?: Position[] }) | undefined {
+function selectGeometry({
+  lines,
+  innerLines,
+}: OsmFeature): Pick<PlaceRecord, 'lat' | 'lon' | 'outline'> | undefined {
   const [largest] = lines
     .filter(line => line.length > 0)
     .map(line => ({ line, ...measureBounds(line) }))
@@ -65,20 +53,22 @@ function selectGeometry(
   if (!largest) return undefined;
 
   const { line, centre } = largest;
+  const [outerRing] = simplifyRings([line], MIN_OUTLINE_DIAGONAL_M);
   // OpenStreetMap stores 7 decimals.
   const roundDegrees = (degrees: number) => Math.round(degrees * 1e7) / 1e7;
   return {
     lat: roundDegrees(centre.lat),
     lon: roundDegrees(centre.lon),
-    extent: selectExtent(line, category),
+    outline: outerRing && [outerRing, ...simplifyRings(innerLines, MIN_HOLE_DIAGONAL_M)],
   };
 }
 
 /** Returns undefined if the feature has no position. */
 export function createPlaceRecord(
-  { osmId, tags, lines }: OsmFeature,
-  category: string,
+  feature: OsmFeature,
+  classification: Classification,
 ): PlaceRecord | undefined {
-  const geometry = selectGeometry(lines, category);
-  return geometry && { id: osmId, osmId, category, ...selectNames(tags), ...geometry };
+  const { osmId, tags } = feature;
+  const geometry = selectGeometry(feature);
+  return geometry && { id: osmId, osmId, ...classification, ...selectNames(tags), ...geometry };
 }

@@ -44,8 +44,8 @@ async function importFile(
       (passNumber, fraction) => onProgress?.(path, passNumber, fraction),
     );
     for await (const feature of features) {
-      const category = classifyTags(feature.tags);
-      const place = category && createPlaceRecord(feature, category);
+      const classification = classifyTags(feature.tags);
+      const place = classification && createPlaceRecord(feature, classification);
       if (place) yield place;
       else unlocatedCount++;
     }

@@ -17,7 +17,7 @@ const DISTANCE_LIMITS: [NameMatch, number][] = [
 const SAME_SITE_DISTANCE_M = 60;
 
 // These are often named after the station beside them, which is then the better link.
-const STOP_CATEGORIES = ['bus_stop', 'tram_stop', 'subway_entrance'];
+const STOP_CATEGORIES = ['bus_stop', 'tram_stop', 'subway_entrance', 'platform'];
 
 export interface Candidate extends Place {
   aliases: string[];

@@ -1,0 +1,55 @@
+import { iso1A2Codes } from '@rapideditor/country-coder';
+import type { EntityManager } from 'typeorm';
+import type { IndexPlace } from './build-tiles.js';
+
+const BATCH_SIZE = 20_000;
+
+/** The places of these states go to the neighbour's index, unless a pack has a city there. */
+const NEIGHBOURS: Partial<Record<string, string>> = { LI: 'CH', MC: 'FR', SM: 'IT', VA: 'IT' };
+
+// The order makes the content hash independent of the table's physical order.
+const CURSOR_STATEMENT = `
+  DECLARE imported_places CURSOR FOR
+  SELECT lat, lon, outline, category || other_categories AS categories, is_minor AS "isMinor", id
+  FROM places WHERE id NOT LIKE 'venue/%' ORDER BY id COLLATE "C"`;
+
+interface PlaceRow extends Omit<IndexPlace, 'traits'> {
+  id: string;
+  categories: string[];
+  isMinor: boolean;
+}
+
+async function* readPlaceRows(manager: EntityManager): AsyncGenerator<PlaceRow[]> {
+  await manager.query(CURSOR_STATEMENT);
+  let rows: PlaceRow[];
+  do {
+    rows = await manager.query(`FETCH ${BATCH_SIZE} FROM imported_places`);
+    yield rows;
+  } while (rows.length === BATCH_SIZE);
+  await manager.query('CLOSE imported_places');
+}
+
+/** Returns the imported places of each of `countryCodes`. `manager` must be inside a transaction. */
+export async function readCountryPlaces(
+  manager: EntityManager,
+  countryCodes: string[],
+  linkedIds: Set<string | null>,
+): Promise<Map<string, IndexPlace[]>> {
+  const placesByCountry = new Map(countryCodes.map(code => [code, [] as IndexPlace[]]));
+  const traitsByKey = new Map<string, IndexPlace['traits']>();
+
+  for await (const rows of readPlaceRows(manager)) {
+    for (const { id, lat, lon, outline, categories, isMinor } of rows) {
+      const osmId = linkedIds.has(id) ? id : undefined;
+      const key = osmId ?? [isMinor, ...categories].join();
+      const traits = traitsByKey.get(key) ?? { categories, isMinor: isMinor || undefined, osmId };
+      traitsByKey.set(key, traits);
+      // A territory is listed before its country: the Canary Islands give IC, then ES.
+      const countryCode = iso1A2Codes([lon, lat])
+        .flatMap(code => [code, NEIGHBOURS[code] ?? code])
+        .find(code => placesByCountry.has(code));
+      placesByCountry.get(countryCode ?? '')?.push({ lat, lon, outline, traits });
+    }
+  }
+  return placesByCountry;
+}

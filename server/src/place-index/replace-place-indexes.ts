@@ -1,0 +1,44 @@
+import { createHash } from 'node:crypto';
+import { gzipSync } from 'node:zlib';
+import { type EntityManager, In, Not } from 'typeorm';
+import type { PlaceIndexEntry } from '../domain/place-index.schema.js';
+import { buildTiles } from './build-tiles.js';
+import { encodeParts } from './encode-parts.js';
+import { PlaceIndexPartEntity } from './place-index-part.entity.js';
+import { readCountryPlaces } from './read-country-places.js';
+
+async function storeParts(
+  manager: EntityManager,
+  countryCode: string,
+  parts: string[],
+): Promise<PlaceIndexEntry> {
+  const hash = parts.reduce((state, part) => state.update(part), createHash('sha256'));
+  const contentHash = hash.digest('base64url');
+  if (!(await manager.existsBy(PlaceIndexPartEntity, { contentHash }))) {
+    for (const [partNumber, part] of parts.entries()) {
+      const gzipBody = gzipSync(part, { level: 9 });
+      await manager.insert(PlaceIndexPartEntity, { contentHash, partNumber, gzipBody });
+    }
+  }
+  const sizeBytes = parts.reduce((sum, part) => sum + part.length, 0);
+  return { countryCode, contentHash, partCount: parts.length, sizeBytes };
+}
+
+/**
+ * Builds the index of each of `countryCodes` that has imported places, and deletes all others.
+ * The places in `linkedIds` keep their ids. `manager` must be inside a transaction.
+ */
+export async function replacePlaceIndexes(
+  manager: EntityManager,
+  countryCodes: string[],
+  linkedIds: Set<string | null>,
+): Promise<PlaceIndexEntry[]> {
+  const entries: PlaceIndexEntry[] = [];
+  for (const [countryCode, places] of await readCountryPlaces(manager, countryCodes, linkedIds)) {
+    if (places.length === 0) continue;
+    entries.push(await storeParts(manager, countryCode, encodeParts(buildTiles(places))));
+  }
+  const contentHashes = entries.map(entry => entry.contentHash);
+  await manager.delete(PlaceIndexPartEntity, { contentHash: Not(In(contentHashes)) });
+  return entries;
+}
