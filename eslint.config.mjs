@@ -81,6 +81,27 @@ const featureConfigs = FEATURES.map(feature => {
   ]);
 });
 
+/** The server's modules that know nothing of each other. Publication uses all three. */
+const SERVER_MODULES = ['content', 'packs', 'places'];
+
+const serverModuleConfigs = SERVER_MODULES.map(module => {
+  const forbiddenModules = [
+    ...SERVER_MODULES.filter(other => other !== module),
+    'publication',
+    'cli',
+  ];
+  const patterns = [
+    {
+      regex: `^(\\.\\./)+(${forbiddenModules.join('|')})/`,
+      message: 'Share it through server/src/domain, or move the code to publication.',
+    },
+  ];
+  return {
+    files: [`server/src/${module}/**/*.ts`],
+    rules: { 'no-restricted-imports': ['error', { patterns }] },
+  };
+});
+
 export default defineConfig(
   globalIgnores(['**/dist/', 'android/', 'ios/', 'src/api/schema/', '**/storybook.requires.ts']),
   js.configs.recommended,
@@ -92,7 +113,7 @@ export default defineConfig(
   { files: ['**/*.config.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: ['{src,dev}/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
   {
-    files: ['src/**/*.{ts,tsx}', 'server/src/**/*.ts'],
+    files: ['src/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     languageOptions: { parserOptions: { projectService: true } },
     rules: {
@@ -107,6 +128,12 @@ export default defineConfig(
     rules: { 'no-restricted-globals': ['error', 'structuredClone', 'TextDecoder'] },
   },
   restrictImports('*.{ts,tsx}', []),
+  {
+    files: ['server/src/**/*.ts'],
+    extends: [typescript.configs.recommendedTypeChecked],
+    languageOptions: { parserOptions: { projectService: true } },
+  },
+  serverModuleConfigs,
   layerConfigs,
   featureConfigs,
   // The composition root of the device's services also builds the HTTP clients.
