@@ -19,8 +19,13 @@ export class NodeIdList {
     this.length += nodeIds.length;
   }
 
+  /** Sorts and deduplicates in place, since a copy would double the memory. */
   sortIds(): Float64Array {
-    return this.ids.subarray(0, this.length).sort();
+    let distinctCount = 0;
+    for (const id of this.ids.subarray(0, this.length).sort()) {
+      if (id !== this.ids[distinctCount - 1]) this.ids[distinctCount++] = id;
+    }
+    return this.ids.subarray(0, distinctCount);
   }
 }
 

@@ -32,10 +32,15 @@ export function createPbfReader(path: string, onProgress: ProgressListener): Ele
         const data = await readBlob(file, blob);
         if (blob.type === 'OSMHeader') assertSupportedFeatures(decodeRequiredFeatures(data));
         if (blob.type !== 'OSMData') continue;
-        const elements = decodeDataBlock(data);
-        typesByOffset.set(blob.offset, new Set(elements.map(({ type }) => type)));
-        hasUntaggedNode ||= elements.some(({ type, tags }) => type === 'node' && !tags);
-        yield elements;
+        const blockTypes = new Set<ElementType>();
+        typesByOffset.set(blob.offset, blockTypes);
+        for (const elements of decodeDataBlock(data)) {
+          for (const { type, tags } of elements) {
+            blockTypes.add(type);
+            hasUntaggedNode ||= type === 'node' && !tags;
+          }
+          yield elements;
+        }
         onProgress(passCount, blob.offset / size);
       }
     } catch (error) {

@@ -4,6 +4,8 @@ import { type BlockContext, DECODERS_BY_FIELD } from './decode-elements.js';
 
 const DEFAULT_GRANULARITY = 100;
 const NANODEGREES_PER_DEGREE = 1e9;
+// A whole block of 8,000 ways would outlive the young generation, and double the heap.
+const BATCH_SIZE = 200;
 
 /** Returns the `required_features` of a HeaderBlock. */
 export function decodeRequiredFeatures(data: Uint8Array): string[] {
@@ -12,8 +14,8 @@ export function decodeRequiredFeatures(data: Uint8Array): string[] {
   }, []);
 }
 
-/** Returns the elements of a PrimitiveBlock. */
-export function decodeDataBlock(data: Uint8Array): OsmElement[] {
+/** Yields the elements of a PrimitiveBlock in batches. */
+export function* decodeDataBlock(data: Uint8Array): Generator<OsmElement[]> {
   const strings: string[] = [];
   const groups: Uint8Array[] = [];
   let [granularity, latOffset, lonOffset] = [DEFAULT_GRANULARITY, 0, 0];
@@ -43,8 +45,10 @@ export function decodeDataBlock(data: Uint8Array): OsmElement[] {
     for (let field; (field = reader.nextField());) {
       const decode = DECODERS_BY_FIELD[field];
       const messageElements = decode?.(reader, reader.readVarint() + reader.pos, context) ?? [];
-      for (const element of messageElements) elements.push(element);
+      for (const element of messageElements) {
+        if (elements.push(element) === BATCH_SIZE) yield elements.splice(0);
+      }
     }
   }
-  return elements;
+  yield elements;
 }
