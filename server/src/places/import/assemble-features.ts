@@ -66,7 +66,7 @@ export function joinMembers<Member extends OsmMember>(
 export async function* assembleFeatures(
   readElements: ElementReader,
   isRelevant: TagFilter,
-): AsyncGenerator<OsmFeature> {
+): AsyncGenerator<OsmFeature, void> {
   const nodeIds = new NodeIdList();
   const relations: Relation[] = [];
   for await (const elements of readElements()) {

@@ -44,7 +44,7 @@ export async function* readFeatures(
   path: string,
   isRelevant: TagFilter,
   onProgress: ProgressListener,
-): AsyncGenerator<OsmFeature> {
+): AsyncGenerator<OsmFeature, void> {
   const signature = (await buffer(createReadStream(path, { end: SIGNATURE_BYTES }))).toString(
     'latin1',
   );

@@ -72,7 +72,7 @@ function applyInlineGeometry(feature: OsmFeature, element: OverpassElement): Osm
 export async function* readOverpassJson(
   document: unknown,
   isRelevant: TagFilter,
-): AsyncGenerator<OsmFeature> {
+): AsyncGenerator<OsmFeature, void> {
   const { remark, elements } = responseSchema.parse(document);
   // Overpass answers a timeout with status 200 and the elements found so far.
   if (remark?.includes('error')) throw new Error(`the Overpass response is incomplete (${remark})`);
