@@ -2,6 +2,28 @@ name: Turkish
 nativeName: Türkçe
 locale: tr-TR
 answerPrompt: Lütfen cevabınıza dokunun
+showLabels:
+  noneOfThese: Hiçbiri
+  dontKnow: Bilmiyorum
+  otherAnswer: Başka bir cevap
+  enterNumber: Lütfen sayıyı yazın
+  enterPlatform: Lütfen peron numarasını yazın
+  enterPrice: Lütfen fiyatı yazın
+  enterTime: Lütfen saati yazın
+  platform: 'Peron {number}'
+  deleteDigit: Sil
+  doseAmount: Her seferinde ne kadar?
+  tablets: tablet
+  millilitres: mililitre
+  drops: damla
+  sachets: saşe
+  puffs: fıs
+  doseFrequency: Günde kaç kere?
+  doseMeal: Aç karnına mı, tok karnına mı?
+  withFood: Yemekle birlikte
+  beforeFood: Yemekten önce
+  afterFood: Yemekten sonra
+  withOrWithoutFood: Aç veya tok fark etmez
 emergencyNumbers:
   - { number: '112', label: All emergencies, countryCodes: [TR] }
 pronunciationKey:

@@ -1,0 +1,53 @@
+label: Item
+picker: choice
+default: hairdryer
+wordCategories: [home, belongings, toiletries]
+items:
+  hairdryer:
+    label: Hairdryer
+    target: saç kurutma makinesi
+    english: a hairdryer
+  iron:
+    label: Iron
+    target: ütü
+    english: an iron
+  kettle:
+    label: Kettle
+    target: su ısıtıcısı
+    english: a kettle
+  fan:
+    label: Fan
+    target: vantilatör
+    english: a fan
+  towel:
+    label: Towel
+    target: havlu
+    english: a towel
+  pillow:
+    label: Pillow
+    target: yastık
+    english: a pillow
+  blanket:
+    label: Blanket
+    target: battaniye
+    english: a blanket
+  charger:
+    label: Charger
+    target: şarj aleti
+    english: a charger
+  plug_adapter:
+    label: Plug adapter
+    target: priz adaptörü
+    english: a plug adapter
+  umbrella:
+    label: Umbrella
+    target: şemsiye
+    english: an umbrella
+  thermometer:
+    label: Thermometer
+    target: ateş ölçer
+    english: a thermometer
+  wheelchair:
+    label: Wheelchair
+    target: tekerlekli sandalye
+    english: a wheelchair

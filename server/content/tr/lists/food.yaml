@@ -1,0 +1,4 @@
+label: Food
+picker: choice
+default: peanuts
+wordCategories: [food]

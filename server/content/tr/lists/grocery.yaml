@@ -1,0 +1,4 @@
+label: Item
+picker: choice
+default: milk
+wordCategories: [food, drink]

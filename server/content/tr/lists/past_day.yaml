@@ -1,0 +1,24 @@
+label: Day
+picker: choice
+default: today
+items:
+  today:
+    label: Today
+    target: bugün
+    english: today
+  yesterday:
+    label: Yesterday
+    target: dün
+    english: yesterday
+  two_days_ago:
+    label: Two days ago
+    target: iki gün önce
+    english: two days ago
+  three_days_ago:
+    label: Three days ago
+    target: üç gün önce
+    english: three days ago
+  last_week:
+    label: Last week
+    target: geçen hafta
+    english: last week

@@ -1,0 +1,4 @@
+label: Place
+picker: choice
+default: supermarket
+wordCategories: [place]
