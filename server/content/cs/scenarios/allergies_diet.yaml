@@ -1,7 +1,11 @@
-note: "Czech menus usually mark allergens with numbers: 1 gluten, 2 crustaceans, 3 egg, 4 fish, 5 peanuts, 6 soya, 7 milk, 8 nuts, 11 sesame and 14 molluscs. Show your statement before ordering and ask for the cook if the answer is vague. Flour thickens most sauces, and lard or bacon can turn up even under the heading “bezmasá jídla”, meatless dishes."
+note: >-
+  Czech menus usually mark allergens with numbers: 1 gluten, 2 crustaceans, 3 egg, 4 fish, 5 peanuts, 6 soya, 7 milk, 8 nuts, 11 sesame and
+  14 molluscs. Show your statement before ordering and ask for the cook if the answer is vague. Flour thickens most sauces, and lard or
+  bacon can turn up even under the heading “bezmasá jídla”, meatless dishes.
 sections:
   Before ordering:
     show-allergen-list:
+      intent: ask_allergen_list
       target: Ukážete mi seznam alergenů?
       english: Could you show me the allergen list?
       responses:
@@ -18,6 +22,9 @@ sections:
           meaning: Yes, a serious one. Please read this.
         - target: Nemám žádnou.
           meaning: I have none.
+        - target: Ano, {food}.
+          meaning: Yes, {food}.
+          slots: {food: to_food}
     show-cook:
       target: Ukažte to prosím kuchaři.
       english: Please show this to the cook.
@@ -34,14 +41,102 @@ sections:
           meaning: I’ll bring it now.
         - target: Obal už nemáme.
           meaning: We no longer have the packet.
+    state-food-allergy:
+      intent: state_food_allergy
+      target: Mám silnou alergii {food}. Obsahuje to tuhle složku, třeba jen stopy?
+      english: I have a severe allergy {food}. Does this contain any, even traces?
+      slots: {food: to_food}
+      responses:
+        - target: Neobsahuje, ani ve stopách.
+          meaning: It doesn’t, not even traces.
+        - target: Obsahuje nebo může obsahovat, to nejezte.
+          meaning: It does, or it may. Don’t eat it.
+        - target: Nevím, zeptám se kuchaře.
+          meaning: I don’t know. I’ll ask the cook.
+    state-child-food-allergy:
+      intent: state_child_food_allergy
+      target: Moje dítě má silnou alergii {food}. Obsahuje to tuhle složku, třeba jen stopy?
+      english: My child has a severe allergy {food}. Does this contain any, even traces?
+      slots: {food: to_food=egg}
+      responses:
+        - target: Neobsahuje, ani ve stopách.
+          meaning: It doesn’t, not even traces.
+        - target: Obsahuje nebo může obsahovat, to dítěti nedávejte.
+          meaning: It does, or it may. Don’t give it to your child.
+        - target: Nevím, zeptám se kuchaře.
+          meaning: I don’t know. I’ll ask the cook.
+    ask-dish-ingredients:
+      intent: ask_dish_ingredients
+      target: Co všechno je v tomhle jídle?
+      english: What exactly is in this dish?
+      responses:
+        - target: Napíšu vám složení.
+          meaning: I’ll write down the ingredients for you.
+        - target: Přesně nevím, zeptám se v kuchyni.
+          meaning: I’m not sure. I’ll ask in the kitchen.
+    ask-contains-food:
+      intent: ask_contains_food
+      target: Obsahuje to {food}?
+      english: Does this contain {food}?
+      slots: {food: food}
+      responses:
+        - target: Ano, obsahuje.
+          meaning: Yes, it does.
+        - target: Podle receptu ne.
+          meaning: Not according to the recipe.
+        - target: Nevím, zjistím to.
+          meaning: I don’t know. I’ll find out.
+    state-food-intolerance:
+      intent: state_food_intolerance
+      target: Mám intoleranci {food}.
+      english: I have an intolerance {food}.
+      slots: {food: to_food=onion}
+      responses:
+        - target: Řeknu to v kuchyni.
+          meaning: I’ll tell the kitchen.
+        - target: Vadí vám i malé množství?
+          meaning: Does even a small amount affect you?
+          answers:
+            - target: Ano, i malé množství.
+              english: Yes, even a small amount.
+            - target: Malé množství nevadí.
+              english: A small amount is all right.
+    state-food-avoided:
+      intent: state_food_avoided
+      target: Nejím {food}.
+      english: I don’t eat {food}.
+      slots: {food: food=pork}
+      responses:
+        - target: Ukážu vám, co si můžete dát.
+          meaning: I’ll show you what you can have.
+        - target: Tak tohle si nedávejte.
+          meaning: Then don’t have this.
+    ask-clean-utensils:
+      intent: ask_clean_utensils
+      target: Můžete použít čisté pánve, prkénka a náčiní?
+      english: Can you use clean pans, boards and utensils?
+      responses:
+        - target: Ano, připravíme to zvlášť.
+          meaning: Yes, we’ll prepare it separately.
+        - target: To bohužel nezaručíme.
+          meaning: I’m afraid we can’t guarantee that.
+    ask-check-with-chef:
+      intent: ask_check_with_chef
+      target: Můžete to ověřit u kuchaře?
+      english: Could you check with the chef?
+      responses:
+        - target: Jistě, hned jsem zpátky.
+          meaning: Certainly, I’ll be right back.
+        - target: Vaří se to jinde, takže to nezjistím.
+          meaning: It’s cooked elsewhere, so I can’t find out.
   Gluten:
     coeliac-disease-gluten-meaning:
       dietaryRestriction: coeliac
-      target: Mám celiakii a nesmím lepek, tedy pšenici, žito ani ječmen. Je tohle jídlo bez lepku?
-      english: I have coeliac disease and can’t have gluten, meaning wheat, rye or barley. Is this dish gluten-free?
+      target: Mám celiakii a nesmím lepek, tedy pšenici, žito, ječmen ani oves. Je tohle jídlo bez lepku, i bez jeho stop?
+      english: I have coeliac disease and can’t have gluten, meaning wheat, rye, barley or oats. Is this dish free of gluten, even traces?
       responses:
-        - target: Tohle jídlo je úplně bez lepku.
-          meaning: This dish is completely gluten-free.
+        - target: Není v tom lepek, ani ve stopách.
+          meaning: It has no gluten, not even traces.
           suitability: unknown
         - target: Obsahuje lepek, to nejezte.
           meaning: It contains gluten. Don’t eat it.
@@ -77,14 +172,26 @@ sections:
         - target: Nevím, čím je zahuštěná.
           meaning: I don’t know what it’s thickened with.
           suitability: unknown
+    ask-gluten-free-options:
+      intent: ask_gluten_free_options
+      dietaryRestriction: coeliac
+      target: Máte bezlepková jídla?
+      english: Do you have gluten-free dishes?
+      responses:
+        - target: Některá jsou bez lepku, na stopy se zeptám.
+          meaning: Some have no gluten. I’ll ask about traces.
+          suitability: unknown
+        - target: Nemáme, mouka je skoro ve všem.
+          meaning: We don’t. There’s flour in nearly everything.
+          suitability: unsuitable
   Peanuts and nuts:
     severe-peanut-allergy-peanuts:
       dietaryRestriction: peanuts
-      target: Mám silnou alergii na arašídy. Jsou v tomhle jídle arašídy?
-      english: I have a severe peanut allergy. Are there peanuts in this dish?
+      target: Mám silnou alergii na arašídy. Jsou v tomhle jídle arašídy, třeba jen stopy?
+      english: I have a severe peanut allergy. Are there peanuts in this dish, even traces?
       responses:
-        - target: Žádné arašídy v tom nejsou.
-          meaning: There are no peanuts in it.
+        - target: Žádné arašídy v tom nejsou, ani stopy.
+          meaning: There are no peanuts in it, not even traces.
           suitability: unknown
         - target: Arašídy v tom jsou, to nejezte.
           meaning: It has peanuts. Don’t eat it.
@@ -108,11 +215,11 @@ sections:
           suitability: unknown
     severe-nut-allergy-including:
       dietaryRestriction: tree_nuts
-      target: Mám silnou alergii na ořechy, včetně vlašských a lískových ořechů i mandlí. Jsou v tom ořechy?
-      english: I have a severe nut allergy, including walnuts, hazelnuts and almonds. Are there nuts in this?
+      target: Mám silnou alergii na ořechy, včetně vlašských a lískových ořechů i mandlí. Jsou v tom ořechy, třeba jen stopy?
+      english: I have a severe nut allergy, including walnuts, hazelnuts and almonds. Are there nuts in this, even traces?
       responses:
-        - target: Je to úplně bez ořechů.
-          meaning: It’s completely free of nuts.
+        - target: Žádné ořechy v tom nejsou, ani stopy.
+          meaning: There are no nuts in it, not even traces.
           suitability: unknown
         - target: Jsou v tom ořechy, to si nedávejte.
           meaning: It has nuts. Don’t have it.
@@ -137,11 +244,11 @@ sections:
   Milk and egg:
     allergic-milk-including-butter:
       dietaryRestriction: milk
-      target: Mám alergii na mléko, včetně másla, smetany a sýra. Je v tom něco mléčného?
-      english: I’m allergic to milk, including butter, cream and cheese. Is there any dairy in this?
+      target: Mám alergii na mléko, včetně másla, smetany a sýra. Je v tom něco mléčného, třeba jen stopy?
+      english: I’m allergic to milk, including butter, cream and cheese. Is there any dairy in this, even traces?
       responses:
-        - target: Nic mléčného v tom není.
-          meaning: There’s no dairy in it.
+        - target: Nic mléčného v tom není, ani stopy.
+          meaning: There’s no dairy in it, not even traces.
           suitability: unknown
         - target: Je v tom smetana, to nemůžete.
           meaning: It has cream. You can’t have it.
@@ -165,11 +272,11 @@ sections:
           suitability: unknown
     allergic-eggs-dish-contain:
       dietaryRestriction: egg
-      target: Mám alergii na vejce. Obsahuje tohle jídlo vejce?
-      english: I’m allergic to eggs. Does this dish contain egg?
+      target: Mám alergii na vejce. Obsahuje tohle jídlo vejce, třeba jen stopy?
+      english: I’m allergic to eggs. Does this dish contain egg, even traces?
       responses:
-        - target: Je to úplně bez vajec.
-          meaning: It’s completely egg-free.
+        - target: Vejce v tom není, ani stopy.
+          meaning: There’s no egg in it, not even traces.
           suitability: unknown
         - target: Vejce v tom je, vyberte si něco jiného.
           meaning: It has egg. Choose something else.
@@ -191,14 +298,26 @@ sections:
         - target: To musím ověřit u kuchaře.
           meaning: I need to check that with the cook.
           suitability: unknown
+    ask-lactose-free-options:
+      intent: ask_lactose_free_options
+      dietaryRestriction: lactose
+      target: Máte něco bez laktózy?
+      english: Do you have anything lactose-free?
+      responses:
+        - target: Něco by se našlo, ověřím to v kuchyni.
+          meaning: There should be something. I’ll check with the kitchen.
+          suitability: unknown
+        - target: Dnes je ve všem mléko nebo smetana.
+          meaning: Everything has milk or cream today.
+          suitability: unsuitable
   Fish and shellfish:
     allergic-fish-fish-dish:
       dietaryRestriction: fish
-      target: Mám alergii na ryby. Je v tomhle jídle ryba?
-      english: I’m allergic to fish. Is there fish in this dish?
+      target: Mám alergii na ryby. Je v tomhle jídle ryba, třeba jen stopy?
+      english: I’m allergic to fish. Is there fish in this dish, even traces?
       responses:
-        - target: Žádná ryba v tom není.
-          meaning: There’s no fish in it.
+        - target: Žádná ryba v tom není, ani stopy.
+          meaning: There’s no fish in it, not even traces.
           suitability: unknown
         - target: Je v tom ryba, to nejezte.
           meaning: It has fish. Don’t eat it.
@@ -222,11 +341,11 @@ sections:
           suitability: unknown
     allergic-shellfish-such-as:
       dietaryRestriction: shellfish
-      target: Mám alergii na korýše a měkkýše, třeba krevety a mušle. Jsou v tomhle jídle?
-      english: I’m allergic to shellfish, such as prawns and mussels. Are there any in this dish?
+      target: Mám alergii na korýše a měkkýše, třeba krevety, mušle, kalamáry a chobotnice. Jsou v tomhle jídle, byť jen ve stopách?
+      english: I’m allergic to shellfish, such as prawns, mussels, squid and octopus. Are there any in this dish, even traces?
       responses:
-        - target: Korýši ani měkkýši v tom nejsou.
-          meaning: It has no crustaceans or molluscs.
+        - target: Korýši ani měkkýši v tom nejsou, ani ve stopách.
+          meaning: It has no crustaceans or molluscs, not even traces.
           suitability: unknown
         - target: Jsou v tom krevety, to nemůžete.
           meaning: It has prawns. You can’t have it.
@@ -251,11 +370,11 @@ sections:
   Sesame and soya:
     allergic-sesame-sesame-sesame:
       dietaryRestriction: sesame
-      target: Mám alergii na sezam. Je v tom sezam nebo sezamový olej?
-      english: I’m allergic to sesame. Is there sesame or sesame oil in this?
+      target: Mám alergii na sezam. Je v tom sezam nebo sezamový olej, třeba jen stopy?
+      english: I’m allergic to sesame. Is there sesame or sesame oil in this, even traces?
       responses:
-        - target: Je to úplně bez sezamu.
-          meaning: It’s completely sesame-free.
+        - target: Žádný sezam v tom není, ani stopy.
+          meaning: There’s no sesame in it, not even traces.
           suitability: unknown
         - target: Sezam v tom je, to nejezte.
           meaning: It has sesame. Don’t eat it.
@@ -279,11 +398,11 @@ sections:
           suitability: unknown
     allergic-soya-dish-contain:
       dietaryRestriction: soy
-      target: Mám alergii na sóju. Obsahuje tohle jídlo sóju?
-      english: I’m allergic to soya. Does this dish contain soya?
+      target: Mám alergii na sóju. Obsahuje tohle jídlo sóju, třeba jen stopy?
+      english: I’m allergic to soya. Does this dish contain soya, even traces?
       responses:
-        - target: Žádná sója v tom není.
-          meaning: There’s no soya in it.
+        - target: Žádná sója v tom není, ani stopy.
+          meaning: There’s no soya in it, not even traces.
           suitability: unknown
         - target: Je v tom sójová omáčka.
           meaning: It has soy sauce in it.
@@ -362,6 +481,30 @@ sections:
         - target: Zeptám se, jestli to půjde.
           meaning: I’ll ask whether it’s possible.
           suitability: unknown
+    ask-vegetarian-options:
+      intent: ask_vegetarian_options
+      dietaryRestriction: vegetarian
+      target: Máte vegetariánská jídla?
+      english: Do you have vegetarian dishes?
+      responses:
+        - target: Máme smažený sýr a saláty.
+          meaning: We have fried cheese and salads.
+          suitability: unknown
+        - target: Dnes je všechno s masem.
+          meaning: Everything has meat today.
+          suitability: unsuitable
+    ask-vegan-options:
+      intent: ask_vegan_options
+      dietaryRestriction: vegan
+      target: Máte veganská jídla?
+      english: Do you have vegan dishes?
+      responses:
+        - target: Jedno ano, ukážu vám ho.
+          meaning: One, yes. I’ll show you.
+          suitability: unknown
+        - target: Nic veganského nemáme.
+          meaning: We have nothing vegan.
+          suitability: unsuitable
   Halal and kosher:
     only-eat-halal-no:
       dietaryRestriction: halal
@@ -419,3 +562,27 @@ sections:
         - target: Nevím, podívám se na obaly.
           meaning: I don’t know. I’ll look at the packets.
           suitability: unknown
+    ask-halal-options:
+      intent: ask_halal_options
+      dietaryRestriction: halal
+      target: Máte halal jídla?
+      english: Do you have halal food?
+      responses:
+        - target: Zeptám se, jestli máme na maso certifikát.
+          meaning: I’ll ask whether we have a certificate for the meat.
+          suitability: unknown
+        - target: Halal nevaříme.
+          meaning: We don’t cook halal.
+          suitability: unsuitable
+    ask-kosher-options:
+      intent: ask_kosher_options
+      dietaryRestriction: kosher
+      target: Máte košer jídla?
+      english: Do you have kosher food?
+      responses:
+        - target: Možná něco baleného, podívám se.
+          meaning: Perhaps something packaged. I’ll have a look.
+          suitability: unknown
+        - target: Košer nevaříme.
+          meaning: We don’t cook kosher.
+          suitability: unsuitable

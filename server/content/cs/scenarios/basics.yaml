@@ -1,23 +1,38 @@
-note: Say “Dobrý den” whenever you enter a shop, lift or train compartment, and “Na shledanou” as you leave; keep “Ahoj” for friends. “Prosím” covers please, here you are and you’re welcome. Beware that “no” is short for “ano” and means yes.
+note: >-
+  Say “Dobrý den” whenever you enter a shop, lift or train compartment, and “Na shledanou” as you leave; keep “Ahoj” for friends. “Prosím”
+  covers please, here you are and you’re welcome. Beware that “no” is short for “ano” and means yes.
 sections:
   Greetings:
     hello:
+      intent: say_hello
       target: Dobrý den.
       english: Hello.
       responses:
         - target: Dobrý den, co si přejete?
           meaning: Hello, what would you like?
+          answers:
+            - target: Jen se dívám, děkuji.
+              english: I’m just looking, thanks.
+            - target: Potřebuji poradit.
+              english: I need some advice.
         - target: Dobrý den, moment prosím.
           meaning: Hello, one moment please.
     good-morning:
+      intent: say_good_morning
       target: Dobré ráno.
       english: Good morning.
       responses:
         - target: Dobré ráno, jak se spalo?
           meaning: Good morning, how did you sleep?
+          answers:
+            - target: Výborně, děkuji.
+              english: Very well, thank you.
+            - target: Nic moc.
+              english: Not very well.
         - target: Dobré ráno, pojďte dál.
           meaning: Good morning, come in.
     good-evening:
+      intent: say_good_evening
       target: Dobrý večer.
       english: Good evening.
       responses:
@@ -26,6 +41,7 @@ sections:
         - target: Dobrý večer, už zavíráme.
           meaning: Good evening, we’re just closing.
     goodbye:
+      intent: say_goodbye
       target: Na shledanou.
       english: Goodbye.
       responses:
@@ -34,6 +50,7 @@ sections:
         - target: Mějte se.
           meaning: Take care.
     good-night:
+      intent: say_good_night
       target: Dobrou noc.
       english: Good night.
       responses:
@@ -47,6 +64,11 @@ sections:
       responses:
         - target: Dobře, a vy?
           meaning: Fine, and you?
+          answers:
+            - target: Taky dobře, děkuji.
+              english: Fine too, thank you.
+            - target: Ujde to.
+              english: Not too bad.
         - target: Ujde to.
           meaning: Not too bad.
     pleased-meet:
@@ -57,17 +79,25 @@ sections:
           meaning: Pleased to meet you too.
         - target: Jak se jmenujete?
           meaning: What’s your name?
+          answers:
+            - target: Jmenuji se {name}.
+              english: My name is {name}.
+              slots: {name: first_name}
+            - target: Napíšu vám to.
+              english: I’ll write it down for you.
     where-from:
       speakerRole: staff
       target: Odkud jste?
       english: Where are you from?
       responses:
-        - target: Z Británie.
-          meaning: From Britain.
+        - target: '{country}.'
+          meaning: '{country}.'
+          slots: {country: from_country}
         - target: Z Irska.
           meaning: From Ireland.
   Courtesy:
     thank-very-much:
+      intent: say_thank_you
       target: Děkuji mnohokrát.
       english: Thank you very much.
       responses:
@@ -76,6 +106,7 @@ sections:
         - target: Prosím.
           meaning: Not at all.
     yes:
+      intent: say_yes
       target: Ano, prosím.
       english: Yes, please.
       responses:
@@ -84,6 +115,7 @@ sections:
         - target: Hned to bude.
           meaning: Coming right up.
     no-thank:
+      intent: say_no
       target: Ne, děkuji.
       english: No, thank you.
       responses:
@@ -91,7 +123,13 @@ sections:
           meaning: All right.
         - target: Určitě ne?
           meaning: Are you sure?
+          answers:
+            - target: Určitě ne, děkuji.
+              english: Quite sure, thank you.
+            - target: Tak tedy ano.
+              english: All right then, yes.
     excuse-may-ask-something:
+      intent: say_excuse_me
       target: Promiňte, můžu se na něco zeptat?
       english: Excuse me, may I ask something?
       responses:
@@ -100,6 +138,7 @@ sections:
         - target: Promiňte, spěchám.
           meaning: Sorry, I’m in a hurry.
     sorry:
+      intent: say_sorry
       target: Omlouvám se.
       english: I’m sorry.
       responses:
@@ -108,6 +147,7 @@ sections:
         - target: To je v pořádku.
           meaning: That’s all right.
     excuse-may-get-past:
+      intent: ask_get_past
       target: S dovolením.
       english: Excuse me, may I get past?
       responses:
@@ -123,8 +163,45 @@ sections:
           meaning: Thank you, you too.
         - target: Nápodobně.
           meaning: Likewise.
+    say-please:
+      intent: say_please
+      target: Prosím.
+      english: Please.
+      responses:
+        - target: Samozřejmě.
+          meaning: Of course.
+        - target: To bohužel nejde.
+          meaning: I’m afraid that’s not possible.
+    say-welcome:
+      intent: say_welcome
+      target: Není zač.
+      english: You’re welcome.
+      responses:
+        - target: Hezký den.
+          meaning: Have a nice day.
+        - target: Jste moc laskaví.
+          meaning: You’re very kind.
+    say-ok:
+      intent: say_ok
+      target: To je v pořádku.
+      english: That’s fine.
+      responses:
+        - target: Tak dobře.
+          meaning: All right, then.
+        - target: Děkuji za pochopení.
+          meaning: Thank you for understanding.
+    ask-moment:
+      intent: ask_moment
+      target: Moment, prosím.
+      english: One moment, please.
+      responses:
+        - target: Nespěchejte.
+          meaning: Take your time.
+        - target: Zatím vezmu dalšího.
+          meaning: I’ll serve the next person meanwhile.
   Understanding:
     speak-english:
+      intent: ask_speak_english
       target: Mluvíte anglicky?
       english: Do you speak English?
       responses:
@@ -140,7 +217,13 @@ sections:
           meaning: Never mind.
         - target: A německy?
           meaning: What about German?
+          answers:
+            - target: Německy trochu.
+              english: A little German.
+            - target: Ne, jen anglicky.
+              english: No, only English.
     don-understand:
+      intent: say_not_understand
       target: Nerozumím.
       english: I don’t understand.
       responses:
@@ -149,6 +232,7 @@ sections:
         - target: Ukážu vám to.
           meaning: I’ll show you.
     slower:
+      intent: ask_speak_slowly
       target: Pomaleji, prosím.
       english: Slower, please.
       responses:
@@ -157,6 +241,7 @@ sections:
         - target: Pardon, mluvím moc rychle.
           meaning: Sorry, I talk too fast.
     repeat:
+      intent: ask_repeat
       target: Můžete to zopakovat?
       english: Could you repeat that?
       responses:
@@ -165,14 +250,21 @@ sections:
         - target: Radši to napíšu.
           meaning: I’d better write it.
     write-down:
+      intent: ask_write_down
       target: Napište mi to, prosím.
       english: Please write it down.
       responses:
         - target: Máte tužku?
           meaning: Have you got a pencil?
+          answers:
+            - target: Ano, tady.
+              english: Yes, here.
+            - target: Ne, napište to do mobilu.
+              english: No, type it on the phone.
         - target: Napíšu to do mobilu.
           meaning: I’ll type it on the phone.
     what-mean:
+      intent: ask_meaning
       target: Co to znamená?
       english: What does this mean?
       responses:
@@ -196,8 +288,32 @@ sections:
           meaning: I’ll speak up.
         - target: Mám to napsat?
           meaning: Shall I write it down?
+          answers:
+            - target: Ano, prosím.
+              english: Yes, please.
+            - target: Stačí mluvit pomalu.
+              english: Just speak slowly.
+    state-limited-language:
+      intent: state_limited_language
+      target: Mluvím česky jen trochu.
+      english: I only speak a little Czech.
+      responses:
+        - target: Jde vám to dobře.
+          meaning: You’re doing well.
+        - target: Budu mluvit pomalu.
+          meaning: I’ll speak slowly.
+    say-not-know:
+      intent: say_not_know
+      target: Nevím.
+      english: I don’t know.
+      responses:
+        - target: Nevadí, zjistíme to.
+          meaning: Never mind, we’ll find out.
+        - target: Bez toho to bohužel nepůjde.
+          meaning: I’m afraid we can’t manage without that.
   Getting by:
     where-toilets:
+      intent: ask_toilet
       target: Kde jsou toalety?
       english: Where are the toilets?
       responses:
@@ -206,6 +322,7 @@ sections:
         - target: Vzadu, tady je klíč.
           meaning: At the back. Here’s the key.
     how-much:
+      intent: ask_price
       target: Kolik to stojí?
       english: How much is it?
       responses:
@@ -214,6 +331,7 @@ sections:
         - target: To je zdarma.
           meaning: It’s free.
     pay-by-card:
+      intent: ask_pay_by_card
       target: Můžu platit kartou?
       english: Can I pay by card?
       responses:
@@ -254,7 +372,13 @@ sections:
           meaning: Sure, smile!
         - target: Na výšku, nebo na šířku?
           meaning: Portrait or landscape?
+          answers:
+            - target: Na výšku.
+              english: Portrait.
+            - target: Na šířku.
+              english: Landscape.
     how-many-crowns-get:
+      answerInput: price
       target: Kolik korun dostanu celkem?
       english: How many crowns will I get in total?
       responses:
@@ -262,3 +386,132 @@ sections:
           meaning: I’ll write down the exact amount.
         - target: Kolik chcete vyměnit?
           meaning: How much do you want to change?
+          answers:
+            - target: Tady tu částku.
+              english: This amount here.
+            - target: Napíšu vám to.
+              english: I’ll write it down for you.
+    ask-help:
+      intent: ask_help
+      target: Můžete mi prosím pomoct?
+      english: Could you help me, please?
+      responses:
+        - target: Jistě, co potřebujete?
+          meaning: Certainly, what do you need?
+          answers:
+            - target: Ukážu vám to.
+              english: I’ll show you.
+            - target: Hledám tuhle adresu.
+              english: I’m looking for this address.
+        - target: Promiňte, teď nemůžu.
+          meaning: Sorry, I can’t just now.
+    ask-pay-cash:
+      intent: ask_pay_cash
+      target: Můžu platit hotově?
+      english: Can I pay in cash?
+      responses:
+        - target: Ano, ale jen v korunách.
+          meaning: Yes, but only in crowns.
+        - target: Bereme jen karty.
+          meaning: We only take cards.
+    ask-receipt:
+      intent: ask_receipt
+      target: Účtenku, prosím.
+      english: A receipt, please.
+      responses:
+        - target: Tady ji máte.
+          meaning: Here you are.
+        - target: Hned ji vytisknu.
+          meaning: I’ll print it now.
+    ask-water-drinkable:
+      intent: ask_water_drinkable
+      target: Dá se tu pít voda z kohoutku?
+      english: Is the tap water safe to drink here?
+      responses:
+        - target: Ano, je pitná.
+          meaning: Yes, it’s drinking water.
+        - target: Tahle ne, ta je užitková.
+          meaning: Not this. It isn’t drinking water.
+  Access and children:
+    state-wheelchair-user:
+      intent: state_wheelchair_user
+      target: Jsem na invalidním vozíku.
+      english: I use a wheelchair.
+      responses:
+        - target: Potřebujete s něčím pomoct?
+          meaning: Do you need help with anything?
+          answers:
+            - target: Ano, s dveřmi.
+              english: Yes, with the door.
+            - target: Ne, zvládnu to, děkuji.
+              english: No, I can manage, thank you.
+        - target: Otevřu vám boční vchod.
+          meaning: I’ll open the side entrance for you.
+    ask-ramp:
+      intent: ask_ramp
+      target: Je tu rampa nebo bezbariérový vchod?
+      english: Is there a ramp or a step-free entrance?
+      responses:
+        - target: Ano, ze dvora.
+          meaning: Yes, from the courtyard.
+        - target: Bohužel jsou tu jen schody.
+          meaning: I’m afraid there are only steps.
+    ask-accessible-toilet:
+      intent: ask_accessible_toilet
+      target: Je tu bezbariérová toaleta?
+      english: Is there an accessible toilet?
+      responses:
+        - target: Ano, v přízemí. Dám vám klíč.
+          meaning: Yes, on the ground floor. I’ll give you the key.
+        - target: Tady ne, nejbližší je v obchodním centru.
+          meaning: Not here. The nearest is in the shopping centre.
+    state-hard-of-hearing:
+      intent: state_hard_of_hearing
+      target: Mám vadu sluchu. Napište mi to, prosím.
+      english: I’m deaf or hard of hearing. Please write it down.
+      responses:
+        - target: Jistě, vezmu si papír.
+          meaning: Certainly, I’ll get some paper.
+        - target: Napíšu to do mobilu.
+          meaning: I’ll type it on the phone.
+    state-visual-impairment:
+      intent: state_visual_impairment
+      target: Špatně vidím. Přečtete mi to, prosím?
+      english: I can’t see well. Could you read this to me?
+      responses:
+        - target: Jistě, ukažte.
+          meaning: Certainly, let me see.
+        - target: Moment, zavolám někoho, kdo umí anglicky.
+          meaning: One moment, I’ll call someone who speaks English.
+    state-assistance-dog:
+      intent: state_assistance_dog
+      target: Tohle je můj asistenční pes.
+      english: This is my assistance dog.
+      responses:
+        - target: V pořádku, může s vámi.
+          meaning: That’s fine, it can come with you.
+        - target: Máte k němu průkaz?
+          meaning: Do you have its ID card?
+          answers:
+            - target: Ano, tady.
+              english: Yes, here.
+            - target: U sebe ho nemám.
+              english: I don’t have it with me.
+    ask-baby-changing:
+      intent: ask_baby_changing
+      target: Kde můžu přebalit dítě?
+      english: Where can I change my baby?
+      responses:
+        - target: Přebalovací pult je na toaletě.
+          meaning: There’s a changing table in the toilets.
+        - target: Pult nemáme, ale můžete tady vzadu.
+          meaning: We have no changing table, but you can do it back here.
+    ask-breastfeeding-place:
+      intent: ask_breastfeeding_place
+      target: Můžu tu někde nakojit?
+      english: Is there somewhere I can breastfeed?
+      responses:
+        - target: Kdekoli, klidně tady.
+          meaning: Anywhere. Here is fine.
+        - target: Vzadu je klidný koutek.
+          meaning: There’s a quiet corner at the back.

@@ -1,14 +1,116 @@
-note: Begin with “Dobrý den” and have your passport ready, as hotels must register foreign guests. A small local tax is often collected separately. The ground floor is “přízemí”, and night-time quiet runs from ten until six.
+note: >-
+  Begin with “Dobrý den” and have your passport ready, as hotels must register foreign guests. A small local tax is often collected
+  separately. The ground floor is “přízemí”, and night-time quiet runs from ten until six.
 sections:
+  Finding a room:
+    ask-room-for-nights:
+      intent: ask_room_for_nights
+      target: Máte volný pokoj {people} {nights}?
+      english: Do you have a room {people} {nights}?
+      slots: {people: for_people, nights: for_nights}
+      responses:
+        - target: Ano, od kdy?
+          meaning: Yes, from when?
+          answers:
+            - target: Od dneška.
+              english: From today.
+            - target: Příjezd {day}.
+              english: Arriving {day}.
+              slots: {day: on_day}
+        - target: Máme bohužel plno.
+          meaning: I’m afraid we’re full.
+    room-tonight:
+      target: Máte na dnešek volný pokoj?
+      english: Do you have a room for tonight?
+      responses:
+        - target: Pro kolik osob?
+          meaning: For how many people?
+          answers:
+            - target: '{people}.'
+              english: '{people}.'
+              slots: {people: for_people}
+            - target: Jen pro mě.
+              english: Just for me.
+        - target: Máme plně obsazeno.
+          meaning: We’re fully booked.
+    how-much-one-night:
+      intent: ask_room_price
+      target: Kolik stojí jedna noc?
+      english: How much is one night?
+      responses:
+        - target: Dva tisíce se snídaní.
+          meaning: Two thousand with breakfast.
+        - target: Záleží na pokoji.
+          meaning: It depends on the room.
+    twin-beds:
+      intent: ask_twin_beds
+      target: Chtěli bychom oddělené postele.
+      english: We’d like twin beds.
+      responses:
+        - target: Dáme je od sebe.
+          meaning: We’ll move them apart.
+        - target: Zbyla jen manželská postel.
+          meaning: There’s only a double left.
+    ask-double-bed:
+      intent: ask_double_bed
+      target: Chtěli bychom manželskou postel.
+      english: We’d like a double bed.
+      responses:
+        - target: Ano, takový pokoj máme.
+          meaning: Yes, we have a room like that.
+        - target: Můžeme srazit dvě postele k sobě.
+          meaning: We can push two beds together.
+    quiet-room-facing-courtyard:
+      target: Máte tichý pokoj do dvora?
+      english: Is there a quiet room facing the courtyard?
+      responses:
+        - target: Ano, ve třetím patře.
+          meaning: Yes, on the third floor.
+        - target: Až od zítřka.
+          meaning: Not until tomorrow.
+    put-cot-room:
+      intent: ask_cot
+      target: Dáte nám do pokoje dětskou postýlku?
+      english: Could you put a cot in our room?
+      responses:
+        - target: Ano, je zdarma.
+          meaning: Yes, it’s free.
+        - target: Jen do většího pokoje.
+          meaning: Only in a larger room.
+    ask-accessible-room:
+      intent: ask_accessible_room
+      target: Potřebuji bezbariérový pokoj se sprchou, do které se dá vjet na vozíku.
+      english: I need a wheelchair-accessible room with a roll-in shower.
+      responses:
+        - target: Jeden takový máme v přízemí.
+          meaning: We have one on the ground floor.
+        - target: Sprcha má bohužel schůdek.
+          meaning: I’m afraid the shower has a step.
+    ask-breakfast-included:
+      intent: ask_breakfast_included
+      target: Je snídaně v ceně?
+      english: Is breakfast included?
+      responses:
+        - target: Ano, formou bufetu.
+          meaning: Yes, it’s a buffet.
+        - target: Ne, platí se zvlášť.
+          meaning: No, it’s charged separately.
   Checking in:
     room-booked:
-      target: Mám u vás rezervovaný pokoj.
-      english: I have a room booked with you.
+      intent: check_in_hotel
+      target: Mám u vás rezervovaný pokoj na jméno {name}.
+      english: I have a room booked with you in the name of {name}.
+      slots: {name: surname}
       responses:
-        - target: Na jaké jméno?
-          meaning: In what name?
+        - target: Ano, mám to tady. Vítejte.
+          meaning: Yes, I have it here. Welcome.
         - target: Ukážete mi potvrzení?
           meaning: Could you show me the confirmation?
+          answers:
+            - target: Ano, tady.
+              english: Yes, here.
+            - target: Ukážu vám to v mobilu.
+              english: I’ll show you on my phone.
     passport:
       speakerRole: staff
       target: Poprosím vás o pas.
@@ -27,23 +129,8 @@ sections:
           meaning: Do you have a pen?
         - target: Co mám napsat sem?
           meaning: What should I write here?
-    room-tonight:
-      target: Máte na dnešek volný pokoj?
-      english: Do you have a room for tonight?
-      responses:
-        - target: Pro kolik osob?
-          meaning: For how many people?
-        - target: Máme plně obsazeno.
-          meaning: We’re fully booked.
-    how-much-one-night:
-      target: Kolik stojí jedna noc?
-      english: How much is one night?
-      responses:
-        - target: Dva tisíce se snídaní.
-          meaning: Two thousand with breakfast.
-        - target: Záleží na pokoji.
-          meaning: It depends on the room.
     check-now:
+      intent: ask_room_ready
       target: Můžeme se ubytovat už teď?
       english: Can we check in now?
       responses:
@@ -51,30 +138,6 @@ sections:
           meaning: Yes, the room is ready.
         - target: Až od dvou hodin.
           meaning: Not until two o’clock.
-    twin-beds:
-      target: Chtěli bychom oddělené postele.
-      english: We’d like twin beds.
-      responses:
-        - target: Dáme je od sebe.
-          meaning: We’ll move them apart.
-        - target: Zbyla jen manželská postel.
-          meaning: There’s only a double left.
-    quiet-room-facing-courtyard:
-      target: Máte tichý pokoj do dvora?
-      english: Is there a quiet room facing the courtyard?
-      responses:
-        - target: Ano, ve třetím patře.
-          meaning: Yes, on the third floor.
-        - target: Až od zítřka.
-          meaning: Not until tomorrow.
-    put-cot-room:
-      target: Dáte nám do pokoje dětskou postýlku?
-      english: Could you put a cot in our room?
-      responses:
-        - target: Ano, je zdarma.
-          meaning: Yes, it’s free.
-        - target: Jen do většího pokoje.
-          meaning: Only in a larger room.
     also-tourist-tax-pay:
       speakerRole: staff
       target: Ještě se platí poplatek z pobytu.
@@ -85,6 +148,7 @@ sections:
         - target: Můžu až při odjezdu?
           meaning: Can I pay when I leave?
     lift:
+      intent: ask_hotel_lift
       target: Je tu výtah?
       english: Is there a lift?
       responses:
@@ -93,6 +157,7 @@ sections:
         - target: Není, pomůžu vám s kufry.
           meaning: No. I’ll help with your cases.
     where-park:
+      intent: ask_hotel_parking
       target: Kde můžu zaparkovat?
       english: Where can I park?
       responses:
@@ -102,6 +167,7 @@ sections:
           meaning: In the street, but not in the blue zone.
   During your stay:
     when-breakfast-served:
+      intent: ask_breakfast_time
       target: Kdy se podává snídaně?
       english: When is breakfast served?
       responses:
@@ -125,30 +191,6 @@ sections:
           meaning: Yes, all the time.
         - target: Ne, dveře otevřete kartou.
           meaning: No, open the door with your card.
-    one-more-towel:
-      target: Prosím ještě jeden ručník.
-      english: One more towel, please.
-      responses:
-        - target: Pošlu vám ho nahoru.
-          meaning: I’ll send it up.
-        - target: Malý, nebo osušku?
-          meaning: A small one or a bath towel?
-    another-blanket:
-      target: Můžu dostat další deku?
-      english: Could I have another blanket?
-      responses:
-        - target: Jedna je ve skříni.
-          meaning: There’s one in the wardrobe.
-        - target: Ano, i polštář?
-          meaning: Yes. A pillow too?
-    lend-plug-adaptor:
-      target: Půjčíte mi adaptér do zásuvky?
-      english: Could you lend me a plug adaptor?
-      responses:
-        - target: Anglický? Tady je.
-          meaning: A British one? Here it is.
-        - target: Všechny jsou půjčené.
-          meaning: They’ve all been lent out.
     safe-room:
       target: Je v pokoji trezor?
       english: Is there a safe in the room?
@@ -157,14 +199,6 @@ sections:
           meaning: Yes, in the wardrobe.
         - target: Ne, jen tady na recepci.
           meaning: No, only here at reception.
-    get-laundry-done-here:
-      target: Dá se tu vyprat prádlo?
-      english: Can I get laundry done here?
-      responses:
-        - target: Ano, bude zítra.
-          meaning: Yes, it’ll be ready tomorrow.
-        - target: Prádelna je za rohem.
-          meaning: There’s a launderette round the corner.
     tap-water-drinkable:
       target: Je voda z kohoutku pitná?
       english: Is the tap water drinkable?
@@ -173,14 +207,6 @@ sections:
           meaning: Yes, no need to worry.
         - target: Dnes ne, opravují potrubí.
           meaning: Not today. They’re repairing the pipes.
-    wake-six:
-      target: Vzbudíte mě v šest?
-      english: Could you wake me at six?
-      responses:
-        - target: Jistě, číslo pokoje?
-          meaning: Certainly. Room number?
-        - target: Radši si nastavte i budík.
-          meaning: Best set an alarm as well.
     room-cleaned-today:
       speakerRole: staff
       target: Chcete dnes uklidit pokoj?
@@ -206,8 +232,81 @@ sections:
           meaning: In the cellar. Here’s the key.
         - target: Jen na dvůr.
           meaning: Only in the yard.
+  Requests:
+    one-more-towel:
+      intent: ask_more_towels
+      target: Prosím ještě jeden ručník.
+      english: One more towel, please.
+      responses:
+        - target: Pošlu vám ho nahoru.
+          meaning: I’ll send it up.
+        - target: Malý, nebo osušku?
+          meaning: A small one or a bath towel?
+          answers:
+            - target: Malý.
+              english: Small.
+            - target: Osušku.
+              english: A bath towel.
+    another-blanket:
+      target: Můžu dostat další deku?
+      english: Could I have another blanket?
+      responses:
+        - target: Jedna je ve skříni.
+          meaning: There’s one in the wardrobe.
+        - target: Ano, i polštář?
+          meaning: Yes. A pillow too?
+          answers:
+            - target: Ano, prosím.
+              english: Yes, please.
+            - target: Ne, děkuji.
+              english: No, thank you.
+    lend-plug-adaptor:
+      intent: ask_borrow_item
+      target: Půjčíte mi {item}?
+      english: Could you lend me {item}?
+      slots: {item: loan_item=plug_adapter}
+      responses:
+        - target: Jistě, tady máte.
+          meaning: Certainly, here you are.
+        - target: To teď bohužel nemáme.
+          meaning: I’m afraid we don’t have that at the moment.
+    get-laundry-done-here:
+      intent: ask_laundry_service
+      target: Dá se tu vyprat prádlo?
+      english: Can I get laundry done here?
+      responses:
+        - target: Ano, bude zítra.
+          meaning: Yes, it’ll be ready tomorrow.
+        - target: Prádelna je za rohem.
+          meaning: There’s a launderette round the corner.
+    wake-six:
+      intent: ask_wake_up_call
+      target: Vzbudíte mě {time}?
+      english: Could you wake me {time}?
+      slots: {time: at_time=06:00}
+      responses:
+        - target: Jistě, číslo pokoje?
+          meaning: Certainly. Room number?
+          answers:
+            - target: Pokoj {room}.
+              english: Room {room}.
+              slots: {room: room_number}
+            - target: Číslo si nepamatuji.
+              english: I don’t remember the number.
+        - target: Radši si nastavte i budík.
+          meaning: Best set an alarm as well.
+    ask-medicine-fridge:
+      intent: ask_medicine_fridge
+      target: Můžete mi uložit léky do lednice?
+      english: Could you keep my medicine in a fridge?
+      responses:
+        - target: Jistě, napište na ně své jméno.
+          meaning: Certainly, write your name on it.
+        - target: Lednici máte na pokoji.
+          meaning: There’s a fridge in your room.
   Problems:
     key-card-doesn-work:
+      intent: report_key_fault
       target: Karta od pokoje nefunguje.
       english: My key card doesn’t work.
       responses:
@@ -215,7 +314,14 @@ sections:
           meaning: I’ll reprogram it for you.
         - target: Který pokoj to je?
           meaning: Which room is it?
+          answers:
+            - target: Pokoj {room}.
+              english: Room {room}.
+              slots: {room: room_number}
+            - target: Číslo si nepamatuji.
+              english: I don’t remember the number.
     no-hot-water:
+      intent: report_no_hot_water
       target: Neteče teplá voda.
       english: There’s no hot water.
       responses:
@@ -232,13 +338,21 @@ sections:
         - target: Otočte ventilem pod oknem.
           meaning: Turn the valve under the window.
     air-conditioning-isn-working:
-      target: Nejde klimatizace.
-      english: The air conditioning isn’t working.
+      intent: report_room_fault
+      target: Nefunguje {fixture}.
+      english: '{fixture} isn’t working.'
+      slots: {fixture: fixture}
       responses:
-        - target: Máte zavřené okno?
-          meaning: Is your window closed?
-        - target: Přinesu vám větrák.
-          meaning: I’ll bring you a fan.
+        - target: V kterém pokoji?
+          meaning: In which room?
+          answers:
+            - target: Pokoj {room}.
+              english: Room {room}.
+              slots: {room: room_number}
+            - target: Číslo si nepamatuji.
+              english: I don’t remember the number.
+        - target: Hned se na to někdo podívá.
+          meaning: Someone will look at it right away.
     neighbours-being-noisy:
       target: Sousedé dělají hluk.
       english: The neighbours are being noisy.
@@ -247,6 +361,11 @@ sections:
           meaning: I’ll ring them now.
         - target: Chcete jiný pokoj?
           meaning: Would you like another room?
+          answers:
+            - target: Ano, prosím.
+              english: Yes, please.
+            - target: Ne, stačí, když se ztiší.
+              english: No, it’s enough if they quieten down.
     toilet-blocked:
       target: Záchod je ucpaný.
       english: The toilet is blocked.
@@ -263,8 +382,47 @@ sections:
           meaning: Here’s a spare.
         - target: Řeknete mi své jméno?
           meaning: Could you tell me your name?
+          answers:
+            - target: Jmenuji se {name}.
+              english: My name is {name}.
+              slots: {name: surname}
+            - target: Napíšu vám to.
+              english: I’ll write it down for you.
+    report-room-dirty:
+      intent: report_room_dirty
+      target: Pokoj není uklizený.
+      english: The room hasn’t been cleaned.
+      responses:
+        - target: Omlouvám se, hned pošlu pokojskou.
+          meaning: I’m sorry, I’ll send housekeeping at once.
+        - target: Uklízíme jen na požádání.
+          meaning: We only clean on request.
+    report-bed-bugs:
+      intent: report_bed_bugs
+      target: V pokoji jsou štěnice.
+      english: There are bedbugs in the room.
+      responses:
+        - target: Hned vás přestěhujeme.
+          meaning: We’ll move you at once.
+        - target: Můžete mi je ukázat?
+          meaning: Could you show me?
+          answers:
+            - target: Ukážu vám fotku.
+              english: I’ll show you a photo.
+            - target: Ano, pojďte se mnou.
+              english: Yes, come with me.
+    ask-change-room:
+      intent: ask_change_room
+      target: Je tam moc hluku. Můžu dostat jiný pokoj?
+      english: It’s too noisy. Can I change rooms?
+      responses:
+        - target: Ano, dám vám pokoj do dvora.
+          meaning: Yes, I’ll give you one facing the courtyard.
+        - target: Až zítra, dnes máme plno.
+          meaning: Not until tomorrow. We’re full today.
   Checking out:
     when-must-vacate-room:
+      intent: ask_checkout_time
       target: Do kolika musíme uvolnit pokoj?
       english: By what time must we vacate the room?
       responses:
@@ -273,6 +431,7 @@ sections:
         - target: Do jedenácti, později za příplatek.
           meaning: By eleven. Later costs extra.
     stay-extra-night:
+      intent: ask_extra_night
       target: Můžeme zůstat o noc déle?
       english: Can we stay an extra night?
       responses:
@@ -281,11 +440,17 @@ sections:
         - target: Zítra máme plno.
           meaning: We’re full tomorrow.
     checking-out-here-key:
+      intent: check_out_hotel
       target: Odjíždíme, tady je klíč.
       english: We’re checking out. Here’s the key.
       responses:
         - target: Bylo všechno v pořádku?
           meaning: Was everything all right?
+          answers:
+            - target: Ano, moc se nám tu líbilo.
+              english: Yes, we liked it here very much.
+            - target: Jen tu byl trochu hluk.
+              english: It was just a bit noisy.
         - target: Moment, vytisknu účet.
           meaning: One moment, I’ll print the bill.
     did-anything-from-minibar:
@@ -307,11 +472,13 @@ sections:
         - target: Jaký máte kurz?
           meaning: What’s your exchange rate?
     may-leave-luggage-here:
-      target: Můžeme si tu nechat zavazadla?
-      english: May we leave our luggage here?
+      intent: ask_leave_luggage
+      target: Můžeme si tu nechat zavazadla? Vyzvedneme je {time}.
+      english: May we leave our luggage here? We’ll collect it {time}.
+      slots: {time: at_time=17:00}
       responses:
-        - target: Ano, do kolika?
-          meaning: Yes, until what time?
+        - target: Ano, tady máte lístek.
+          meaning: Yes, here’s your ticket.
         - target: Dejte je sem za pult.
           meaning: Put them here behind the desk.
     need-invoice-made-out:
@@ -336,5 +503,26 @@ sections:
       responses:
         - target: Na kolikátou?
           meaning: For what time?
+          answers:
+            - target: Odjezd {time}.
+              english: Leaving {time}.
+              slots: {time: at_time=07:00}
+            - target: Napíšu vám to.
+              english: I’ll write it down for you.
         - target: Ano, kam pojedete?
           meaning: Yes, where are you going?
+          answers:
+            - target: '{place}.'
+              english: '{place}.'
+              slots: {place: to_place=airport}
+            - target: Ukážu vám to v mobilu.
+              english: I’ll show you on my phone.
+    ask-late-checkout:
+      intent: ask_late_checkout
+      target: Můžeme pokoj uvolnit později?
+      english: Can we check out later?
+      responses:
+        - target: Do dvanácti je to zdarma.
+          meaning: It’s free until twelve.
+        - target: Dnes to nejde, přijíždějí další hosté.
+          meaning: Not today. Other guests are arriving.

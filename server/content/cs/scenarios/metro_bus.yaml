@@ -1,7 +1,11 @@
-note: City tickets are usually valid for a set time, and paper ones must be stamped once, at the start of the first ride. Inspectors show a badge and fine on the spot. Give up your seat to older passengers, and remember that trams have priority even at most pedestrian crossings.
+note: >-
+  City tickets are usually valid for a set time, and paper ones must be stamped once, at the start of the first ride. Inspectors show a
+  badge and fine on the spot. Give up your seat to older passengers, and remember that trams have priority even at most pedestrian
+  crossings.
 sections:
   Tickets:
     where-buy-tram-ticket:
+      intent: ask_where_buy_ticket
       target: Kde si koupím lístek na tramvaj?
       english: Where can I buy a tram ticket?
       responses:
@@ -10,14 +14,21 @@ sections:
         - target: Přímo ve voze, kartou.
           meaning: On board, by card.
     one-thirty-minute-ticket:
+      answerInput: price
       target: Jeden lístek na třicet minut.
       english: One thirty-minute ticket.
       responses:
         - target: Za plnou cenu?
           meaning: Full fare?
+          answers:
+            - target: Ano, za plnou.
+              english: Yes, full fare.
+            - target: Ne, zlevněný.
+              english: No, reduced.
         - target: Mám jen ty delší.
           meaning: I only have the longer ones.
     day-ticket:
+      intent: buy_day_pass
       target: Máte celodenní jízdenku?
       english: Do you have a day ticket?
       responses:
@@ -25,14 +36,6 @@ sections:
           meaning: Yes, it’s valid for twenty-four hours.
         - target: Jen v automatu.
           meaning: Only from the machine.
-    change-ticket:
-      target: Můžu s tím lístkem přestupovat?
-      english: Can I change with this ticket?
-      responses:
-        - target: Ano, dokud platí.
-          meaning: Yes, as long as it’s valid.
-        - target: Ne, je na jednu jízdu.
-          meaning: No, it’s for one ride.
     where-stamp-ticket:
       target: Kde se označuje jízdenka?
       english: Where do I stamp the ticket?
@@ -49,6 +52,66 @@ sections:
           meaning: Yes, have change ready.
         - target: Ne, přiložte kartu u dveří.
           meaning: No, tap your card by the door.
+    where-going:
+      speakerRole: staff
+      target: Kam jedete?
+      english: Where are you going?
+      responses:
+        - target: Na náměstí.
+          meaning: To the square.
+        - target: Až na konečnou.
+          meaning: All the way to the terminus.
+        - target: '{place}.'
+          meaning: '{place}.'
+          slots: {place: to_place}
+    buy-transit-tickets:
+      intent: buy_transit_tickets
+      target: '{tickets}, prosím.'
+      english: '{tickets}, please.'
+      slots: {tickets: travel_tickets=2}
+      responses:
+        - target: Na jak dlouho?
+          meaning: For how long?
+          answers:
+            - target: Na nejkratší dobu.
+              english: For the shortest time.
+            - target: Na celý den.
+              english: For the whole day.
+        - target: Jízdenky mi došly, zkuste automat.
+          meaning: I’ve run out of tickets. Try the machine.
+    ask-contactless-fare:
+      intent: ask_contactless_fare
+      target: Můžu jízdné zaplatit přiložením platební karty?
+      english: Can I tap my bank card to travel?
+      responses:
+        - target: Ano, u terminálu ve voze.
+          meaning: Yes, at the reader on board.
+        - target: Ne, jízdenku si kupte předem.
+          meaning: No, buy your ticket beforehand.
+    top-up-travel-card:
+      intent: top_up_travel_card
+      target: Potřebuji dobít tuhle kartu.
+      english: I’d like to top up this card.
+      responses:
+        - target: Za kolik?
+          meaning: By how much?
+          answers:
+            - target: Dobijte mi {sum}.
+              english: Put {sum} on it.
+              slots: {sum: crowns}
+            - target: Chci měsíční kupon.
+              english: I want a monthly pass.
+        - target: To jde jen v automatu nebo v aplikaci.
+          meaning: That can only be done at the machine or in the app.
+  Fares:
+    change-ticket:
+      target: Můžu s tím lístkem přestupovat?
+      english: Can I change with this ticket?
+      responses:
+        - target: Ano, dokud platí.
+          meaning: Yes, as long as it’s valid.
+        - target: Ne, je na jednu jízdu.
+          meaning: No, it’s for one ride.
     charge-suitcase:
       target: Platí se za kufr?
       english: Is there a charge for a suitcase?
@@ -66,6 +129,7 @@ sections:
         - target: Starší mají poloviční.
           meaning: Older ones pay half.
     how-many-zones-need:
+      answerInput: number
       target: Kolik pásem potřebuji?
       english: How many zones do I need?
       responses:
@@ -81,15 +145,6 @@ sections:
           meaning: It depends on your age.
         - target: Od sedmdesáti ne, stačí pas.
           meaning: Not from seventy. A passport is enough.
-    where-going:
-      speakerRole: staff
-      target: Kam jedete?
-      english: Where are you going?
-      responses:
-        - target: Na náměstí.
-          meaning: To the square.
-        - target: Až na konečnou.
-          meaning: All the way to the terminus.
   Finding your way:
     where-nearest-stop:
       target: Kde je nejbližší zastávka?
@@ -100,22 +155,27 @@ sections:
         - target: Hned přes ulici.
           meaning: Just across the street.
     what-take-centre:
-      target: Čím se dostanu do centra?
-      english: What do I take to the centre?
+      answerInput: number
+      target: Čím se dostanu {place}?
+      english: What do I take {place}?
+      slots: {place: to_place=town_centre}
       responses:
         - target: Tramvají číslo devět.
           meaning: Tram number nine.
         - target: Pěšky je to rychlejší.
           meaning: It’s quicker on foot.
     go-station:
-      target: Jedete na nádraží?
-      english: Do you go to the station?
+      intent: confirm_bus
+      target: Jedete {place}?
+      english: Do you go {place}?
+      slots: {place: to_place}
       responses:
         - target: Ano, pojďte.
           meaning: Yes, hop on.
         - target: Musíte na druhou stranu.
           meaning: You need the other side.
     where-should-change:
+      intent: ask_where_change
       target: Kde mám přestoupit?
       english: Where should I change?
       responses:
@@ -124,6 +184,7 @@ sections:
         - target: Nikde, jede to přímo.
           meaning: Nowhere, it goes direct.
     how-many-stops:
+      answerInput: number
       target: Kolik je to zastávek?
       english: How many stops is it?
       responses:
@@ -131,31 +192,8 @@ sections:
           meaning: Four.
         - target: Jen jedna, to dojdete.
           meaning: Only one. You could walk.
-    how-often-run:
-      target: Jak často to jezdí?
-      english: How often does it run?
-      responses:
-        - target: Každých deset minut.
-          meaning: Every ten minutes.
-        - target: O víkendu jednou za hodinu.
-          meaning: Once an hour at weekends.
-    when-last-metro:
-      target: Kdy jede poslední metro?
-      english: When is the last metro?
-      responses:
-        - target: Kolem půlnoci.
-          meaning: Around midnight.
-        - target: Už jelo, musíte tramvají.
-          meaning: It’s gone. You’ll need a tram.
-    night-service-from-here:
-      target: Jezdí odsud noční linka?
-      english: Is there a night service from here?
-      responses:
-        - target: Ano, každou půlhodinu.
-          meaning: Yes, every half hour.
-        - target: Ne, až z náměstí.
-          meaning: No, only from the square.
     which-stand-bus-leave:
+      answerInput: number
       target: Z kterého stanoviště jede autobus?
       english: Which stand does the bus leave from?
       responses:
@@ -187,6 +225,70 @@ sections:
           meaning: The very next one.
         - target: Až za čtvrt hodiny.
           meaning: Not for a quarter of an hour.
+    ask-nearest-metro:
+      intent: ask_nearest_metro
+      target: Kde je nejbližší stanice metra?
+      english: Where’s the nearest metro station?
+      responses:
+        - target: Na náměstí, asi pět minut odsud.
+          meaning: On the square, about five minutes from here.
+        - target: Metro je jen v Praze, jeďte tramvají.
+          meaning: Only Prague has a metro. Take the tram.
+    ask-which-bus:
+      intent: ask_which_bus
+      target: Který autobus jede {place}?
+      english: Which bus goes {place}?
+      slots: {place: to_place=town_centre}
+      responses:
+        - target: Číslo dvanáct.
+          meaning: Number twelve.
+        - target: Odsud žádný, musíte přestoupit.
+          meaning: None from here. You have to change.
+  Times:
+    ask-next-bus:
+      intent: ask_next_bus
+      target: Kdy jede další autobus?
+      english: When’s the next bus?
+      responses:
+        - target: Za sedm minut.
+          meaning: In seven minutes.
+        - target: Dnes už nic nejede.
+          meaning: There’s nothing more today.
+    ask-last-service:
+      intent: ask_last_service
+      target: Kdy jede poslední spoj?
+      english: When does the last one leave?
+      responses:
+        - target: Ve čtvrt na dvanáct.
+          meaning: At quarter past eleven.
+        - target: Už jel.
+          meaning: It’s already gone.
+    how-often-run:
+      answerInput: number
+      target: Jak často to jezdí?
+      english: How often does it run?
+      responses:
+        - target: Každých deset minut.
+          meaning: Every ten minutes.
+        - target: O víkendu jednou za hodinu.
+          meaning: Once an hour at weekends.
+    when-last-metro:
+      answerInput: time
+      target: Kdy jede poslední metro?
+      english: When is the last metro?
+      responses:
+        - target: Kolem půlnoci.
+          meaning: Around midnight.
+        - target: Už jelo, musíte tramvají.
+          meaning: It’s gone. You’ll need a tram.
+    night-service-from-here:
+      target: Jezdí odsud noční linka?
+      english: Is there a night service from here?
+      responses:
+        - target: Ano, každou půlhodinu.
+          meaning: Yes, every half hour.
+        - target: Ne, až z náměstí.
+          meaning: No, only from the square.
   On board:
     board-by-front-door:
       speakerRole: staff
@@ -198,6 +300,7 @@ sections:
         - target: I s kočárkem?
           meaning: Even with a pushchair?
     tell-where-get-off:
+      intent: ask_tell_stop
       target: Řeknete mi, kde mám vystoupit?
       english: Will you tell me where to get off?
       responses:
@@ -214,6 +317,7 @@ sections:
         - target: Ne, už budu vystupovat.
           meaning: No, I’m about to get off.
     excuse-getting-off:
+      intent: announce_getting_off
       target: S dovolením, vystupuji.
       english: Excuse me, I’m getting off.
       responses:
@@ -251,6 +355,12 @@ sections:
       responses:
         - target: Ano, kde vystupujete?
           meaning: Yes, where are you getting off?
+          answers:
+            - target: Na konečné.
+              english: At the terminus.
+            - target: Jedu {destination}.
+              english: I’m going {destination}.
+              slots: {destination: to_city=cesky_krumlov}
         - target: Tu tašku si vezměte dovnitř.
           meaning: Take that bag inside with you.
     terminus-get-off:
@@ -262,6 +372,33 @@ sections:
           meaning: Where does it go back from?
         - target: Kde to jsme?
           meaning: Where are we?
+    ask-bus-ramp:
+      intent: ask_bus_ramp
+      target: Vyklopíte mi prosím plošinu?
+      english: Could you put the ramp out, please?
+      responses:
+        - target: Jistě, u druhých dveří.
+          meaning: Certainly, at the second door.
+        - target: Tenhle vůz plošinu nemá.
+          meaning: This vehicle has no ramp.
+    ask-pushchair-on-bus:
+      intent: ask_pushchair_on_bus
+      target: Můžu nastoupit s kočárkem?
+      english: Can I get on with a pushchair?
+      responses:
+        - target: Ano, prostředními dveřmi.
+          meaning: Yes, by the middle door.
+        - target: Už se nevejde, počkejte na další.
+          meaning: There’s no room left. Wait for the next one.
+    ask-priority-seat:
+      intent: ask_priority_seat
+      target: Pustíte mě prosím sednout? Špatně se mi stojí.
+      english: May I sit down, please? I find it hard to stand.
+      responses:
+        - target: Samozřejmě, posaďte se.
+          meaning: Of course, have a seat.
+        - target: Já taky nemůžu stát, promiňte.
+          meaning: I can’t stand either, sorry.
   Inspections and problems:
     ticket-inspection:
       speakerRole: staff
@@ -290,6 +427,7 @@ sections:
         - target: Jistě, podívejte se.
           meaning: Certainly, have a look.
     how-much-fine:
+      answerInput: price
       target: Kolik je pokuta?
       english: How much is the fine?
       responses:
@@ -322,6 +460,7 @@ sections:
         - target: Jděte podle šipek.
           meaning: Follow the arrows.
     where-lost-property-office:
+      intent: ask_lost_property
       target: Kde jsou ztráty a nálezy?
       english: Where is the lost property office?
       responses:
@@ -329,6 +468,12 @@ sections:
           meaning: Ask at the information desk.
         - target: Co se vám ztratilo?
           meaning: What have you lost?
+          answers:
+            - target: Nemůžu najít {item}.
+              english: I can’t find {item}.
+              slots: {item: belonging=phone}
+            - target: Ukážu vám fotku.
+              english: I’ll show you a photo.
     machine-won-take-card:
       target: Automat nebere moji kartu.
       english: The machine won’t take my card.
@@ -337,3 +482,12 @@ sections:
           meaning: Try the one next to it.
         - target: Tenhle je jen na mince.
           meaning: This one only takes coins.
+    report-ticket-machine:
+      intent: report_ticket_machine
+      target: Automat mi vzal peníze, ale nevydal jízdenku.
+      english: The machine took my money but gave no ticket.
+      responses:
+        - target: Zavolejte na číslo na automatu.
+          meaning: Ring the number on the machine.
+        - target: Peníze vám vrátí v infocentru.
+          meaning: The information centre will refund you.

@@ -1,15 +1,25 @@
-note: Czech counts towards the coming hour, so “půl třetí”, half of the third, is 2.30. Timetables use the 24-hour clock, and dates put the day first. When a number goes by too fast, ask to see it written.
+note: >-
+  Czech counts towards the coming hour, so “půl třetí”, half of the third, is 2.30. Timetables use the 24-hour clock, and dates put the day
+  first. When a number goes by too fast, ask to see it written.
 sections:
   Numbers:
     one-two-three-four:
+      intent: count_one_to_five
       target: Jedna, dvě, tři, čtyři, pět.
       english: One, two, three, four, five.
       responses:
         - target: Takže pět?
           meaning: So, five?
+          answers:
+            - target: Ano, pět.
+              english: Yes, five.
+            - target: Ne, {number}.
+              english: No, {number}.
+              slots: {number: number}
         - target: Ano, přesně.
           meaning: Yes, exactly.
     six-seven-eight-nine:
+      intent: count_six_to_ten
       target: Šest, sedm, osm, devět, deset.
       english: Six, seven, eight, nine, ten.
       responses:
@@ -58,6 +68,7 @@ sections:
         - target: Na tisícovku nemám nazpátek.
           meaning: I have no change for a thousand.
     fifteen-fifty:
+      answerInput: number
       target: Patnáct, nebo padesát?
       english: Fifteen or fifty?
       responses:
@@ -66,6 +77,7 @@ sections:
         - target: Padesát, pět a nula.
           meaning: Fifty, five and zero.
     show-number:
+      answerInput: number
       target: Ukážete mi to číslo?
       english: Could you show me the number?
       responses:
@@ -80,16 +92,56 @@ sections:
       responses:
         - target: Jsme dva.
           meaning: There are two of us.
-        - target: Jsme čtyři.
-          meaning: There are four of us.
-    half-kilo:
-      target: Půl kila, prosím.
-      english: Half a kilo, please.
+        - target: '{group}.'
+          meaning: '{group}.'
+          slots: {group: group_size=4}
+    ask-digits-singly:
+      intent: ask_digits_singly
+      target: Můžete to říct po jednotlivých číslicích?
+      english: Could you say the digits one at a time?
       responses:
-        - target: Je to o trochu víc.
-          meaning: It’s slightly over.
-        - target: Tolik už nemám.
-          meaning: I haven’t that much left.
+        - target: Dva, pět, nula.
+          meaning: Two, five, zero.
+        - target: Radši vám to napíšu.
+          meaning: I’d better write it down for you.
+    ask-floor:
+      intent: ask_floor
+      target: V kterém je to patře?
+      english: Which floor is it on?
+      responses:
+        - target: Ve druhém.
+          meaning: On the second.
+        - target: V přízemí.
+          meaning: On the ground floor.
+  Prices:
+    ask-total:
+      intent: ask_total
+      target: Kolik to dělá dohromady?
+      english: How much is it altogether?
+      responses:
+        - target: Čtyři sta dvacet korun.
+          meaning: Four hundred and twenty crowns.
+        - target: Moment, spočítám to.
+          meaning: One moment, I’ll add it up.
+    confirm-price:
+      intent: confirm_price
+      target: Takže {sum}?
+      english: So that’s {sum}?
+      slots: {sum: crowns}
+      responses:
+        - target: Ano, přesně.
+          meaning: Yes, exactly.
+        - target: Ne, napíšu vám to.
+          meaning: No, I’ll write it down for you.
+    ask-per-person:
+      intent: ask_per_person
+      target: Je to cena za osobu?
+      english: Is that the price per person?
+      responses:
+        - target: Ano, za každého.
+          meaning: Yes, for each person.
+        - target: Ne, za všechny dohromady.
+          meaning: No, for everyone together.
     comes-three-hundred-fifty:
       speakerRole: staff
       target: Dělá to tři sta padesát korun.
@@ -105,10 +157,24 @@ sections:
       responses:
         - target: Stačí pětistovky?
           meaning: Will five-hundreds do?
+          answers:
+            - target: Ano, stačí.
+              english: Yes, they will.
+            - target: Radši stovky.
+              english: I’d prefer hundreds.
         - target: Tolik v kase nemám.
           meaning: I haven’t that much in the till.
+    half-kilo:
+      target: Půl kila, prosím.
+      english: Half a kilo, please.
+      responses:
+        - target: Je to o trochu víc.
+          meaning: It’s slightly over.
+        - target: Tolik už nemám.
+          meaning: I haven’t that much left.
   Time:
     what-time:
+      intent: ask_time
       target: Kolik je hodin?
       english: What time is it?
       responses:
@@ -117,6 +183,7 @@ sections:
         - target: Za pět minut šest.
           meaning: Five to six.
     what-time-start:
+      answerInput: time
       target: V kolik to začíná?
       english: What time does it start?
       responses:
@@ -125,6 +192,7 @@ sections:
         - target: Ve tři čtvrtě na osm.
           meaning: At quarter to eight.
     mean-fourteen-thirty:
+      answerInput: time
       target: Myslíte čtrnáct třicet?
       english: Do you mean fourteen thirty?
       responses:
@@ -141,6 +209,7 @@ sections:
         - target: Až večer.
           meaning: Not until the evening.
     what-opening-hours:
+      answerInput: time
       target: Jaká je otevírací doba?
       english: What are the opening hours?
       responses:
@@ -149,6 +218,7 @@ sections:
         - target: V poledne máme pauzu.
           meaning: We take a break at midday.
     how-long-take:
+      intent: ask_duration
       target: Jak dlouho to potrvá?
       english: How long will it take?
       responses:
@@ -157,8 +227,10 @@ sections:
         - target: Hodinu a půl.
           meaning: An hour and a half.
     ten-minutes-late:
-      target: Přijdu o deset minut později.
-      english: I’ll be ten minutes late.
+      intent: state_running_late
+      target: Přijdu {delay} později.
+      english: I’ll be {delay} late.
+      slots: {delay: late_by}
       responses:
         - target: Počkáme na vás.
           meaning: We’ll wait for you.
@@ -173,8 +245,39 @@ sections:
           meaning: This afternoon.
         - target: Zítra dopoledne.
           meaning: Tomorrow morning.
+        - target: '{day} {time}.'
+          meaning: '{day} {time}.'
+          slots: {day: on_day, time: at_time=10:00}
+    ask-opening-time:
+      intent: ask_opening_time
+      target: V kolik otevíráte?
+      english: What time do you open?
+      responses:
+        - target: V devět.
+          meaning: At nine.
+        - target: Dnes máme zavřeno.
+          meaning: We’re closed today.
+    ask-closing-time:
+      intent: ask_closing_time
+      target: V kolik zavíráte?
+      english: What time do you close?
+      responses:
+        - target: V šest večer.
+          meaning: At six in the evening.
+        - target: Právě zavíráme.
+          meaning: We’re just closing.
+    ask-wait-time:
+      intent: ask_wait_time
+      target: Jak dlouho se čeká?
+      english: How long is the wait?
+      responses:
+        - target: Asi dvacet minut.
+          meaning: About twenty minutes.
+        - target: Můžete hned.
+          meaning: You can go straight away.
   Days and dates:
     what-date-today:
+      answerInput: number
       target: Kolikátého je dnes?
       english: What’s the date today?
       responses:
@@ -220,5 +323,23 @@ sections:
       responses:
         - target: Do kterého dne?
           meaning: Until which day?
+          answers:
+            - target: Odjíždíme {day}.
+              english: We leave {day}.
+              slots: {day: on_day=wednesday}
+            - target: Ještě nevíme.
+              english: We don’t know yet.
         - target: To máte dost času.
           meaning: Then you have plenty of time.
+    ask-open-on-day:
+      intent: ask_open_on_day
+      target: Máte {day} otevřeno?
+      english: Are you open {day}?
+      slots: {day: on_day=sunday}
+      responses:
+        - target: Ano, jako obvykle.
+          meaning: Yes, as usual.
+        - target: Jen dopoledne.
+          meaning: Only in the morning.
+        - target: Ne, máme zavřeno.
+          meaning: No, we’re closed.

@@ -1,7 +1,10 @@
-note: Ordering by phone or app is usually cheaper than taking a cab parked by a tourist sight. Greet the driver with “Dobrý den”, ask the price before you set off and show the address in writing. Round the fare up and ask for a printed receipt.
+note: >-
+  Ordering by phone or app is usually cheaper than taking a cab parked by a tourist sight. Greet the driver with “Dobrý den”, ask the price
+  before you set off and show the address in writing. Round the fare up and ask for a printed receipt.
 sections:
   Finding a taxi:
     where-taxi-rank:
+      intent: ask_taxi_rank
       target: Kde je stanoviště taxi?
       english: Where is the taxi rank?
       responses:
@@ -24,9 +27,22 @@ sections:
       responses:
         - target: Na jakou adresu?
           meaning: To what address?
+          answers:
+            - target: Jsem {address}.
+              english: I’m {address}.
+              slots: {address: at_address}
+            - target: Pošlu vám polohu.
+              english: I’ll send you my location.
         - target: Hned, nebo na později?
           meaning: Now or for later?
+          answers:
+            - target: Hned, prosím.
+              english: Now, please.
+            - target: '{day} {time}.'
+              english: '{day} {time}.'
+              slots: {day: on_day, time: at_time=06:00}
     how-soon-here:
+      answerInput: number
       target: Za jak dlouho tu budete?
       english: How soon will you be here?
       responses:
@@ -59,15 +75,50 @@ sections:
           meaning: I have it here on my phone.
         - target: Jméno nemám, jen adresu.
           meaning: I have no name, only the address.
-    need-car-six:
-      target: Potřebujeme auto pro šest lidí.
-      english: We need a car for six.
+    ask-call-taxi:
+      intent: ask_call_taxi
+      target: Zavoláte mi prosím taxi?
+      english: Could you call me a taxi?
       responses:
-        - target: Pošlu dodávku.
-          meaning: I’ll send a van.
-        - target: Musíte jet dvěma auty.
-          meaning: You’ll have to take two cars.
+        - target: Jistě, kam pojedete?
+          meaning: Certainly, where are you going?
+          answers:
+            - target: '{place}.'
+              english: '{place}.'
+              slots: {place: to_place}
+            - target: Ukážu vám to v mobilu.
+              english: I’ll show you on my phone.
+        - target: Bude tu za deset minut.
+          meaning: It’ll be here in ten minutes.
+    book-taxi:
+      intent: book_taxi
+      target: Potřebuji taxi {day}, odjezd {time}.
+      english: I need a taxi {day}, leaving {time}.
+      slots: {day: for_day=tomorrow, time: at_time=06:00}
+      responses:
+        - target: Na jaké jméno?
+          meaning: In what name?
+          answers:
+            - target: Na jméno {name}.
+              english: In the name of {name}.
+              slots: {name: surname}
+            - target: Napíšu vám to.
+              english: I’ll write it down for you.
+        - target: Na tu dobu už nic nemáme.
+          meaning: We have nothing left at that time.
+  Special requests:
+    need-car-six:
+      intent: ask_taxi_capacity
+      target: Potřebujeme auto {people}.
+      english: We need a car {people}.
+      slots: {people: for_people=6}
+      responses:
+        - target: To není problém.
+          meaning: That’s no problem.
+        - target: Vhodné auto teď nemám.
+          meaning: I haven’t a suitable car at the moment.
     child-seat:
+      intent: ask_taxi_child_seat
       target: Máte dětskou sedačku?
       english: Do you have a child seat?
       responses:
@@ -91,25 +142,43 @@ sections:
           meaning: Yes, if it stays on the floor.
         - target: Zvířata nevozím.
           meaning: I don’t carry animals.
+    ask-wheelchair-taxi:
+      intent: ask_wheelchair_taxi
+      target: Potřebuji taxi, které uveze invalidní vozík.
+      english: I need a taxi that takes a wheelchair.
+      responses:
+        - target: Je ten vozík skládací?
+          meaning: Does the wheelchair fold?
+          answers:
+            - target: Ano, dá se složit.
+              english: Yes, it folds.
+            - target: Ne, potřebuji auto s rampou.
+              english: No, I need a car with a ramp.
+        - target: Takové auto se musí objednat předem.
+          meaning: That kind of car has to be booked ahead.
   Setting off:
     so-where-going:
       speakerRole: staff
       target: Tak kam pojedeme?
       english: So where are we going?
       responses:
-        - target: Na hlavní nádraží.
-          meaning: To the main station.
+        - target: '{place}.'
+          meaning: '{place}.'
+          slots: {place: to_place=main_station}
         - target: Do tohohle hotelu.
           meaning: To this hotel.
     address:
-      target: Na tuhle adresu, prosím.
-      english: To this address, please.
+      intent: ride_to_address
+      target: '{address}, prosím.'
+      english: '{address}, please.'
+      slots: {address: to_address}
       responses:
         - target: Jasně, to znám.
           meaning: Sure, I know it.
         - target: Dám si to do navigace.
           meaning: I’ll put it in the satnav.
     roughly-how-much-cost:
+      intent: ask_taxi_fare
       target: Kolik to bude přibližně stát?
       english: Roughly how much will it cost?
       responses:
@@ -118,6 +187,7 @@ sections:
         - target: Záleží na provozu.
           meaning: It depends on the traffic.
     fixed-fare-airport:
+      answerInput: price
       target: Máte pevnou cenu na letiště?
       english: Is there a fixed fare to the airport?
       responses:
@@ -126,6 +196,7 @@ sections:
         - target: Ne, jezdím na taxametr.
           meaning: No, I go by the meter.
     switch-meter:
+      intent: ask_taxi_meter
       target: Zapněte prosím taxametr.
       english: Please switch on the meter.
       responses:
@@ -134,6 +205,7 @@ sections:
         - target: Cenu máte v aplikaci.
           meaning: Your fare is in the app.
     what-rate-per-kilometre:
+      answerInput: price
       target: Jaká je sazba za kilometr?
       english: What’s the rate per kilometre?
       responses:
@@ -157,6 +229,12 @@ sections:
           meaning: As you wish.
         - target: Tak za kolik?
           meaning: How much, then?
+          answers:
+            - target: Dám vám {sum}.
+              english: I’ll give you {sum}.
+              slots: {sum: crowns=300}
+            - target: Jen podle taxametru.
+              english: Only by the meter.
     put-bags-boot:
       target: Dáte mi tašky do kufru?
       english: Could you put my bags in the boot?
@@ -182,8 +260,19 @@ sections:
           meaning: Done.
         - target: Ten pás nejde zapnout.
           meaning: This belt won’t fasten.
+    ride-to-place:
+      intent: ride_to_place
+      target: '{place}, prosím.'
+      english: '{place}, please.'
+      slots: {place: to_place=airport}
+      responses:
+        - target: Jasně, jedeme.
+          meaning: Sure, off we go.
+        - target: Až tam se nedostanu, vysadím vás kousek vedle.
+          meaning: I can’t get right there. I’ll drop you close by.
   On the way:
     how-long-drive-take:
+      answerInput: number
       target: Jak dlouho pojedeme?
       english: How long will the drive take?
       responses:
@@ -197,6 +286,12 @@ sections:
       responses:
         - target: V kolik vám jede?
           meaning: What time does it leave?
+          answers:
+            - target: '{time}.'
+              english: '{time}.'
+              slots: {time: at_time}
+            - target: Za půl hodiny.
+              english: In half an hour.
         - target: To stihneme.
           meaning: We’ll make it.
     jam-may-go-round:
@@ -209,6 +304,7 @@ sections:
         - target: O kolik to bude dražší?
           meaning: How much more will it cost?
     drive-more-slowly:
+      intent: ask_drive_slower
       target: Jeďte prosím pomaleji.
       english: Please drive more slowly.
       responses:
@@ -216,6 +312,11 @@ sections:
           meaning: All right, I’ll slow down.
         - target: Není vám dobře?
           meaning: Are you unwell?
+          answers:
+            - target: Je mi trochu špatně.
+              english: I feel a bit sick.
+            - target: Nic mi není, jen nespěchám.
+              english: I’m fine. I’m just not in a hurry.
     turn-radio-down:
       target: Můžete ztlumit rádio?
       english: Could you turn the radio down?
@@ -224,6 +325,11 @@ sections:
           meaning: I’ll switch it off.
         - target: Je to takhle lepší?
           meaning: Is that better?
+          answers:
+            - target: Ano, děkuji.
+              english: Yes, thank you.
+            - target: Ještě trochu, prosím.
+              english: A little more, please.
     may-charge-phone-car:
       target: Můžu si u vás nabít telefon?
       english: May I charge my phone in the car?
@@ -254,9 +360,17 @@ sections:
       responses:
         - target: Kde bude čekat?
           meaning: Where will they be waiting?
+          answers:
+            - target: '{address}.'
+              english: '{address}.'
+              slots: {address: at_address}
+            - target: '{place}.'
+              english: '{place}.'
+              slots: {place: near_place}
         - target: Bude to trochu dražší.
           meaning: It’ll cost a bit more.
     feel-sick-stop:
+      intent: ask_pull_over
       target: Dělá se mi špatně, zastavte.
       english: I feel sick. Please stop.
       responses:
@@ -275,6 +389,7 @@ sections:
         - target: Kudy mám jít?
           meaning: Which way should I go?
     get-out-here-corner:
+      intent: ask_stop_here
       target: Vystoupím tady na rohu.
       english: I’ll get out here on the corner.
       responses:
@@ -283,6 +398,7 @@ sections:
         - target: Zastavím až za přechodem.
           meaning: I’ll stop after the crossing.
     wait-five-minutes:
+      intent: ask_taxi_wait
       target: Počkáte na mě pět minut?
       english: Could you wait five minutes for me?
       responses:
@@ -291,6 +407,7 @@ sections:
         - target: Nemůžu, mám další jízdu.
           meaning: I can’t. I have another fare.
     how-much-owe:
+      answerInput: price
       target: Kolik platím?
       english: How much do I owe?
       responses:
@@ -306,6 +423,11 @@ sections:
           meaning: Thanks, here’s your change.
         - target: Nemáte menší?
           meaning: Haven’t you anything smaller?
+          answers:
+            - target: Bohužel nemám.
+              english: I’m afraid not.
+            - target: Tak zaplatím kartou.
+              english: Then I’ll pay by card.
     receipt-from-meter:
       target: Prosím účtenku z taxametru.
       english: A receipt from the meter, please.
@@ -315,6 +437,7 @@ sections:
         - target: Přijde vám mailem.
           meaning: You’ll get it by email.
     agreed-different-price:
+      intent: dispute_taxi_fare
       target: Domluvili jsme se na jiné ceně.
       english: We agreed a different price.
       responses:
@@ -331,10 +454,22 @@ sections:
         - target: Zavolejte na dispečink.
           meaning: Ring the office.
     left-bag-car:
-      target: Ve vašem autě mi zůstala taška.
-      english: I left a bag in your car.
+      intent: report_left_in_taxi
+      target: Nechal jsem ve vašem autě {item}.
+      feminineForm: Nechala jsem ve vašem autě {item}.
+      english: I left {item} in your car.
+      slots: {item: belonging=handbag}
       responses:
-        - target: Mám ji, přivezu vám ji.
-          meaning: I have it. I’ll bring it to you.
+        - target: Mám to tu, přivezu vám to.
+          meaning: I have it here. I’ll bring it to you.
         - target: Nic tu nevidím.
           meaning: I can’t see anything here.
+    leave-tip:
+      intent: leave_tip
+      target: Drobné si nechte.
+      english: Keep the change.
+      responses:
+        - target: Děkuji, šťastnou cestu.
+          meaning: Thank you, have a good trip.
+        - target: Díky, pomůžu vám s taškami.
+          meaning: Thanks, I’ll help with your bags.
