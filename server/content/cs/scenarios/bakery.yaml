@@ -1,4 +1,6 @@
-note: Say “Dobrý den”, join the queue and point if a name defeats you. Rolls are sold by the piece and bread by the whole, half or quarter loaf. A “pekárna” sells bread and buns, while a “cukrárna” sells cream cakes.
+note: >-
+  Say “Dobrý den”, join the queue and point if a name defeats you. Rolls are sold by the piece and bread by the whole, half or quarter loaf.
+  A “pekárna” sells bread and buns, while a “cukrárna” sells cream cakes.
 sections:
   At the counter:
     who-next:
@@ -43,29 +45,71 @@ sections:
           meaning: The sweet buns are just out of the oven.
         - target: Všechno je z rána.
           meaning: Everything is from this morning.
+    ask-last-in-queue:
+      intent: ask_last_in_queue
+      target: Kdo je poslední?
+      english: Who’s last in the queue?
+      responses:
+        - target: Já, jste za mnou.
+          meaning: I am. You’re behind me.
+        - target: Já nečekám, běžte.
+          meaning: I’m not waiting. Go ahead.
+    ask-filling:
+      intent: ask_filling
+      target: Čím je to plněné?
+      english: What’s it filled with?
+      responses:
+        - target: Tvarohem.
+          meaning: Curd cheese.
+        - target: Ořechovou náplní.
+          meaning: A nut filling.
+        - target: Ničím, je to bez náplně.
+          meaning: Nothing, it has no filling.
   Bread:
     five-rolls:
-      target: Pět rohlíků, prosím.
-      english: Five rolls, please.
+      intent: order_bread_rolls
+      target: '{rolls}, prosím.'
+      english: '{rolls}, please.'
+      slots: {rolls: rolls}
       responses:
-        - target: Obyčejné, nebo celozrnné?
-          meaning: Plain or wholemeal?
-        - target: Mám poslední tři.
-          meaning: I’m down to the last three.
+        - target: Z bílé mouky, nebo z celozrnné?
+          meaning: White or wholemeal?
+          answers:
+            - target: Z bílé.
+              english: White.
+            - target: Z celozrnné.
+              english: Wholemeal.
+        - target: Rohlíky už došly.
+          meaning: The rolls have sold out.
     half-loaf:
       target: Půlku chleba, prosím.
       english: Half a loaf, please.
       responses:
         - target: Kmínový, nebo žitný?
           meaning: Caraway or rye?
+          answers:
+            - target: Kmínový.
+              english: Caraway.
+            - target: Žitný.
+              english: Rye.
         - target: Chcete ho nakrájet?
           meaning: Do you want it sliced?
+          answers:
+            - target: Ano, prosím.
+              english: Yes, please.
+            - target: Ne, děkuji.
+              english: No, thank you.
     sell-just-quarter-loaf:
       target: Prodáte mi jen čtvrtku?
       english: Would you sell me just a quarter loaf?
       responses:
         - target: Jistě, z kterého?
           meaning: Certainly, from which one?
+          answers:
+            - target: Z tohohle.
+              english: From this one.
+            - target: Z toho tmavého.
+              english: From the dark one.
         - target: Nejmíň půlku.
           meaning: A half is the minimum.
     bread-sourdough:
@@ -85,6 +129,7 @@ sections:
         - target: Kmín je ve všech.
           meaning: They all have caraway.
     slice:
+      intent: ask_slice_bread
       target: Můžete ho nakrájet?
       english: Could you slice it?
       responses:
@@ -106,6 +151,12 @@ sections:
       responses:
         - target: Tady jsou. Dál?
           meaning: Here they are. What else?
+          answers:
+            - target: To je všechno.
+              english: That’s all.
+            - target: Ještě {rolls}.
+              english: '{rolls} as well.'
+              slots: {rolls: rolls=2}
         - target: Ty budou až zítra.
           meaning: There won’t be any until tomorrow.
     darker-loaf:
@@ -114,8 +165,41 @@ sections:
       responses:
         - target: Tenhle nahoře?
           meaning: This one at the top?
+          answers:
+            - target: Ano, ten.
+              english: Yes, that one.
+            - target: Ne, ten vedle.
+              english: No, the one next to it.
         - target: Ten je zamluvený.
           meaning: That one is reserved.
+    order-loaf:
+      intent: order_loaf
+      target: Jeden chleba, prosím.
+      english: A loaf of bread, please.
+      responses:
+        - target: Celý, nebo půlku?
+          meaning: Whole or half?
+          answers:
+            - target: Celý.
+              english: Whole.
+            - target: Půlku.
+              english: Half.
+        - target: Už mám jen krájený.
+          meaning: I only have sliced left.
+    order-croissant:
+      intent: order_croissant
+      target: Jeden croissant, prosím.
+      english: A croissant, please.
+      responses:
+        - target: Máslový, nebo čokoládový?
+          meaning: Butter or chocolate?
+          answers:
+            - target: Máslový.
+              english: Butter.
+            - target: Čokoládový.
+              english: Chocolate.
+        - target: Už nejsou, vezměte si loupák.
+          meaning: They’re gone. Have a soft crescent roll.
   Sweet things:
     what-those-round-sweet:
       target: S čím jsou ty koláče?
@@ -131,6 +215,11 @@ sections:
       responses:
         - target: S marmeládou, nebo s krémem?
           meaning: With jam or custard?
+          answers:
+            - target: S marmeládou.
+              english: With jam.
+            - target: S krémem.
+              english: With custard.
         - target: Koblihy už nejsou.
           meaning: The doughnuts are gone.
     take-two-poppy-seed:
@@ -139,6 +228,11 @@ sections:
       responses:
         - target: Mám je pocukrovat?
           meaning: Shall I dust them with sugar?
+          answers:
+            - target: Ano, prosím.
+              english: Yes, please.
+            - target: Ne, děkuji.
+              english: No, thank you.
         - target: Zbyly jen tvarohové.
           meaning: Only curd cheese ones are left.
     many-raisins-plaited-loaf:
@@ -155,6 +249,11 @@ sections:
       responses:
         - target: Velký, nebo malý?
           meaning: Large or small?
+          answers:
+            - target: Velký.
+              english: Large.
+            - target: Malý.
+              english: Small.
         - target: Dám vám ho do krabičky.
           meaning: I’ll put it in a box for you.
     what-inside-cream-horn:
@@ -171,6 +270,12 @@ sections:
       responses:
         - target: Ano, kolik chcete?
           meaning: Yes, how many do you want?
+          answers:
+            - target: '{pieces}, prosím.'
+              english: '{pieces}, please.'
+              slots: {pieces: pieces=2}
+            - target: Polovinu, prosím.
+              english: Half of it, please.
         - target: Jen vcelku.
           meaning: Only whole.
     what-isn-too-sweet:
@@ -195,6 +300,11 @@ sections:
       responses:
         - target: Mám to namíchat?
           meaning: Shall I make it a mixture?
+          answers:
+            - target: Ano, prosím.
+              english: Yes, please.
+            - target: Ne, jen tyhle.
+              english: No, just these.
         - target: Cukroví máme jen před Vánoci.
           meaning: We only have those before Christmas.
     what-one-called:
@@ -205,6 +315,20 @@ sections:
           meaning: That’s a věneček, an iced choux ring.
         - target: Laskonka, je s kokosem.
           meaning: Laskonka, a coconut meringue.
+    order-cake-slice:
+      intent: order_cake_slice
+      target: Kousek tamtoho dortu, prosím.
+      english: A slice of that cake, please.
+      responses:
+        - target: Tady, nebo s sebou?
+          meaning: For here or to take away?
+          answers:
+            - target: Tady.
+              english: For here.
+            - target: S sebou.
+              english: To take away.
+        - target: Ten prodáváme jen celý.
+          meaning: We only sell that one whole.
   Savouries:
     two-open-ham-sandwiches:
       target: Dva chlebíčky se šunkou.
@@ -212,9 +336,15 @@ sections:
       responses:
         - target: Na talířek, nebo zabalit?
           meaning: On a plate or wrapped?
+          answers:
+            - target: Na talířek.
+              english: On a plate.
+            - target: Zabalit, prosím.
+              english: Wrapped, please.
         - target: Už jsou jen vajíčkové.
           meaning: There are only egg ones left.
     filled-baguettes:
+      intent: ask_sandwiches
       target: Máte obložené bagety?
       english: Have you any filled baguettes?
       responses:
@@ -231,6 +361,7 @@ sections:
         - target: Z brambor a sádla.
           meaning: Potatoes and lard.
     heat-up:
+      intent: ask_heat_up
       target: Ohřejete mi to?
       english: Could you heat it up for me?
       responses:
@@ -252,6 +383,11 @@ sections:
       responses:
         - target: Ano, jakou chcete?
           meaning: Yes, what kind do you want?
+          answers:
+            - target: Espreso.
+              english: An espresso.
+            - target: Kávu s mlékem.
+              english: A coffee with milk.
         - target: Jen z automatu.
           meaning: Only from the machine.
     packaged-gluten-free-bread:
@@ -321,6 +457,7 @@ sections:
         - target: Jen venku na lavičce.
           meaning: Only outside on the bench.
     what-time-open-morning:
+      answerInput: time
       target: V kolik ráno otevíráte?
       english: What time do you open in the morning?
       responses:
@@ -334,6 +471,12 @@ sections:
       responses:
         - target: Ano, na jaké jméno?
           meaning: Yes, in what name?
+          answers:
+            - target: Na jméno {name}.
+              english: In the name of {name}.
+              slots: {name: surname}
+            - target: Napíšu vám to.
+              english: I’ll write it down for you.
         - target: Zítra nepečeme.
           meaning: We aren’t baking tomorrow.
     order-cake-from:
@@ -344,3 +487,17 @@ sections:
           meaning: Yes, three days ahead.
         - target: To zkuste v cukrárně.
           meaning: Try the cake shop for that.
+    finish-order:
+      intent: finish_order
+      target: To je všechno, děkuji.
+      english: That’s all, thank you.
+      responses:
+        - target: Osmdesát šest korun, prosím.
+          meaning: Eighty-six crowns, please.
+        - target: Hotově, nebo kartou?
+          meaning: Cash or card?
+          answers:
+            - target: Hotově.
+              english: In cash.
+            - target: Kartou.
+              english: By card.

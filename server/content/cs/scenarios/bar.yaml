@@ -1,4 +1,6 @@
-note: Greet the bartender with “Dobrý večer”; many bars serve at the table and keep a tab. Say “Na zdraví” and look each person in the eye as you clink glasses. Smoking is banned indoors, the drinking age is eighteen and drivers may drink no alcohol at all.
+note: >-
+  Greet the bartender with “Dobrý večer”; many bars serve at the table and keep a tab. Say “Na zdraví” and look each person in the eye as
+  you clink glasses. Smoking is banned indoors, the drinking age is eighteen and drivers may drink no alcohol at all.
 sections:
   Arriving:
     may-see-id:
@@ -43,6 +45,7 @@ sections:
         - target: Do šatny u vchodu.
           meaning: In the cloakroom by the entrance.
     how-late-open:
+      answerInput: time
       target: Do kolika máte otevřeno?
       english: How late are you open?
       responses:
@@ -77,27 +80,135 @@ sections:
         - target: Pivo máme jen v lahvi.
           meaning: We only have bottled beer.
     two-decilitre-glass-white:
+      intent: order_white_wine
       target: Dvě deci bílého, prosím.
       english: A two-decilitre glass of white, please.
       responses:
         - target: Suché, nebo polosladké?
           meaning: Dry or medium sweet?
+          answers:
+            - target: Suché.
+              english: Dry.
+            - target: Polosladké.
+              english: Medium sweet.
         - target: Může být veltlín?
           meaning: Will Grüner Veltliner do?
+          answers:
+            - target: Ano, může.
+              english: Yes, it will.
+            - target: Máte i něco jiného?
+              english: Have you anything else?
     one-wine-spritzer:
       target: Jeden vinný střik.
       english: One wine spritzer.
       responses:
         - target: Z bílého?
           meaning: With white wine?
+          answers:
+            - target: Ano, z bílého.
+              english: Yes, with white.
+            - target: Z růžového.
+              english: With rosé.
         - target: Půl na půl?
           meaning: Half and half?
+          answers:
+            - target: Ano, půl na půl.
+              english: Yes, half and half.
+            - target: Víc sodovky, prosím.
+              english: More soda, please.
+    what-without-alcohol:
+      intent: ask_alcohol_free
+      target: Co máte bez alkoholu?
+      english: What do you have without alcohol?
+      responses:
+        - target: Kofolu nebo mošt.
+          meaning: Kofola, the Czech cola, or apple juice.
+        - target: Umím i nealko koktejl.
+          meaning: I can do an alcohol-free cocktail too.
+    how-much-whole-bottle:
+      answerInput: price
+      target: Kolik stojí celá lahev?
+      english: How much is a whole bottle?
+      responses:
+        - target: Šest set korun.
+          meaning: Six hundred crowns.
+        - target: Tohle prodáváme jen po skleničkách.
+          meaning: We only sell this by the glass.
+    mulled-wine:
+      target: Máte svařák?
+      english: Do you have mulled wine?
+      responses:
+        - target: Ano, z červeného.
+          meaning: Yes, made with red.
+        - target: Jen v zimě.
+          meaning: Only in winter.
+    may-taste-wine-first:
+      target: Můžu to víno nejdřív ochutnat?
+      english: May I taste the wine first?
+      responses:
+        - target: Jistě, tady máte.
+          meaning: Certainly, here you are.
+        - target: Tohle máme jen v lahvi.
+          meaning: We only have this one by the bottle.
+    anything-small-eat:
+      intent: ask_bar_snacks
+      target: Máte něco malého k jídlu?
+      english: Do you have anything small to eat?
+      responses:
+        - target: Brambůrky a olivy.
+          meaning: Crisps and olives.
+        - target: Kuchyně už je zavřená.
+          meaning: The kitchen has closed.
+    order-beers:
+      intent: order_beers
+      target: '{beers}, prosím.'
+      english: '{beers}, please.'
+      slots: {beers: beers}
+      responses:
+        - target: Půllitr, nebo třetinku?
+          meaning: Half a litre or a third?
+          answers:
+            - target: Půllitr.
+              english: Half a litre.
+            - target: Třetinku.
+              english: A third.
+        - target: Hned to natočím.
+          meaning: I’ll pour that now.
+    ask-local-beer:
+      intent: ask_local_beer
+      target: Máte nějaké místní pivo?
+      english: Do you have a local beer?
+      responses:
+        - target: Ano, z malého pivovaru tady ve městě.
+          meaning: Yes, from a small brewery here in town.
+        - target: Ne, jen Plzeň.
+          meaning: No, only Pilsner Urquell.
+    order-red-wine:
+      intent: order_red_wine
+      target: Skleničku červeného, prosím.
+      english: A glass of red wine, please.
+      responses:
+        - target: Deci, nebo dvě?
+          meaning: One decilitre or two?
+          answers:
+            - target: Jednu deci.
+              english: One decilitre.
+            - target: Dvě deci.
+              english: Two decilitres.
+        - target: Rozléváme frankovku.
+          meaning: We have Blaufränkisch by the glass.
+  Spirits and cocktails:
     two-plum-brandies:
       target: Dvakrát slivovici, prosím.
       english: Two plum brandies, please.
       responses:
         - target: Malou, nebo velkou?
           meaning: Single or double?
+          answers:
+            - target: Malou.
+              english: Single.
+            - target: Velkou.
+              english: Double.
         - target: Máme jen hruškovici.
           meaning: We only have pear brandy.
     mix-becherovka-tonic:
@@ -106,6 +217,11 @@ sections:
       responses:
         - target: Jasně, s citronem?
           meaning: Sure, with lemon?
+          answers:
+            - target: Ano, prosím.
+              english: Yes, please.
+            - target: Ne, děkuji.
+              english: No, thank you.
         - target: Došel nám tonik.
           meaning: We’re out of tonic.
     what-signature-cocktail:
@@ -123,16 +239,13 @@ sections:
       responses:
         - target: Může to být s rumem?
           meaning: Can it have rum in it?
+          answers:
+            - target: Ano, může.
+              english: Yes, it can.
+            - target: Radši s ginem.
+              english: I’d prefer gin.
         - target: Nechte to na mně.
           meaning: Leave it to me.
-    what-without-alcohol:
-      target: Co máte bez alkoholu?
-      english: What do you have without alcohol?
-      responses:
-        - target: Kofolu nebo mošt.
-          meaning: Kofola, the Czech cola, or apple juice.
-        - target: Umím i nealko koktejl.
-          meaning: I can do an alcohol-free cocktail too.
     ice:
       speakerRole: staff
       target: S ledem?
@@ -148,6 +261,11 @@ sections:
       responses:
         - target: Máme tři, chcete přivonět?
           meaning: We have three. Want to smell them?
+          answers:
+            - target: Ano, prosím.
+              english: Yes, please.
+            - target: Ne, vyberte vy.
+              english: No, you choose.
         - target: Jen anglický.
           meaning: Only English.
     how-absinthe-drunk:
@@ -159,6 +277,7 @@ sections:
         - target: Hlavně ho nezapalujte.
           meaning: Above all, don’t set it alight.
     what-percentage:
+      answerInput: number
       target: Kolik to má procent?
       english: What percentage is it?
       responses:
@@ -166,22 +285,6 @@ sections:
           meaning: Forty.
         - target: Přes padesát, opatrně.
           meaning: Over fifty. Go carefully.
-    how-much-whole-bottle:
-      target: Kolik stojí celá lahev?
-      english: How much is a whole bottle?
-      responses:
-        - target: Šest set korun.
-          meaning: Six hundred crowns.
-        - target: Tohle prodáváme jen po skleničkách.
-          meaning: We only sell this by the glass.
-    mulled-wine:
-      target: Máte svařák?
-      english: Do you have mulled wine?
-      responses:
-        - target: Ano, z červeného.
-          meaning: Yes, made with red.
-        - target: Jen v zimě.
-          meaning: Only in winter.
     straw:
       target: Dáte mi k tomu brčko?
       english: Could I have a straw with that?
@@ -190,22 +293,15 @@ sections:
           meaning: We only have paper ones.
         - target: Vezměte si ho na baru.
           meaning: Take one from the bar.
-    may-taste-wine-first:
-      target: Můžu to víno nejdřív ochutnat?
-      english: May I taste the wine first?
+    order-without-ice:
+      intent: order_without_ice
+      target: Bez ledu, prosím.
+      english: No ice, please.
       responses:
-        - target: Jistě, tady máte.
-          meaning: Certainly, here you are.
-        - target: Tohle máme jen v lahvi.
-          meaning: We only have this one by the bottle.
-    anything-small-eat:
-      target: Máte něco malého k jídlu?
-      english: Do you have anything small to eat?
-      responses:
-        - target: Brambůrky a olivy.
-          meaning: Crisps and olives.
-        - target: Kuchyně už je zavřená.
-          meaning: The kitchen has closed.
+        - target: Jasně, je to vychlazené.
+          meaning: Sure, it’s chilled.
+        - target: Tenhle koktejl bez ledu udělat nejde.
+          meaning: This cocktail can’t be made without ice.
   During the evening:
     same-again:
       speakerRole: staff
@@ -217,6 +313,7 @@ sections:
         - target: Teď už jen vodu.
           meaning: Just water now.
     cheers:
+      intent: make_toast
       target: Na zdraví!
       english: Cheers!
       responses:
@@ -225,6 +322,7 @@ sections:
         - target: Počkejte, ještě nemám nalito.
           meaning: Wait, my glass isn’t filled yet.
     round:
+      intent: offer_round
       target: Tuhle rundu platím já.
       english: This round is on me.
       responses:
@@ -233,6 +331,7 @@ sections:
         - target: Pro mě ne, řídím.
           meaning: Not for me, I’m driving.
     when-music-start:
+      answerInput: time
       target: Kdy začíná hudba?
       english: When does the music start?
       responses:
@@ -249,6 +348,7 @@ sections:
         - target: Televizi tu nemáme.
           meaning: We don’t have a television.
     where-smoking-allowed:
+      intent: ask_smoking_area
       target: Kde se tu smí kouřit?
       english: Where is smoking allowed?
       responses:
@@ -272,6 +372,15 @@ sections:
           meaning: Sure, sorry.
         - target: Dobře, hezký večer.
           meaning: All right, have a good evening.
+    order-same-again:
+      intent: order_same_again
+      target: Ještě jednou to samé, prosím.
+      english: The same again, please.
+      responses:
+        - target: Už to nesu.
+          meaning: On its way.
+        - target: Bar už je bohužel zavřený.
+          meaning: I’m afraid the bar has closed.
   Paying and problems:
     last-orders-about-close:
       speakerRole: staff
@@ -291,11 +400,18 @@ sections:
         - target: U nás se platí hned.
           meaning: Here you pay straight away.
     pay-just-own-drinks:
+      answerInput: price
       target: Zaplatím jen svoje pití.
       english: I’ll pay for just my own drinks.
       responses:
         - target: Co to bylo?
           meaning: What did you have?
+          answers:
+            - target: '{beers}.'
+              english: '{beers}.'
+              slots: {beers: beers}
+            - target: Ukážu vám to v lístku.
+              english: I’ll show you on the list.
         - target: Dělá to dvě stě deset.
           meaning: That comes to two hundred and ten.
     deposit-cup:
@@ -315,8 +431,9 @@ sections:
         - target: Nepijte to, udělám nové.
           meaning: Don’t drink it. I’ll make a fresh one.
     person-harassing:
-      target: Ten člověk mě obtěžuje.
-      english: That person is harassing me.
+      intent: report_harassment
+      target: Ten člověk mě obtěžuje. Pomůžete mi?
+      english: That person is harassing me. Can you help?
       responses:
         - target: Zavolám ochranku.
           meaning: I’ll call security.
@@ -328,6 +445,12 @@ sections:
       responses:
         - target: Jakou má barvu?
           meaning: What colour is it?
+          answers:
+            - target: '{colour}.'
+              english: '{colour}.'
+              slots: {colour: colour}
+            - target: Ukážu vám fotku.
+              english: I’ll show you a photo.
         - target: Zkuste to v šatně.
           meaning: Try the cloakroom.
     where-still-open:
@@ -338,3 +461,17 @@ sections:
           meaning: The club round the corner.
         - target: Teď už asi nikde.
           meaning: Probably nowhere by now.
+    report-spiked-drink:
+      intent: report_spiked_drink
+      target: Myslím, že mi někdo něco dal do pití.
+      english: I think my drink has been spiked.
+      responses:
+        - target: Už to nepijte, volám záchranku.
+          meaning: Don’t drink any more. I’m calling an ambulance.
+        - target: Je tu s vámi někdo?
+          meaning: Is anyone here with you?
+          answers:
+            - target: Ano, najděte prosím moje přátele.
+              english: Yes, please find my friends.
+            - target: Ne, zůstaňte prosím se mnou.
+              english: No, please stay with me.

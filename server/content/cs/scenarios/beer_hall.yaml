@@ -1,7 +1,12 @@
-note: "Ask before joining a shared table, then put a beer mat in front of you and wait to be served. Each beer is a pencil stroke on a slip that stays on the table, so do not lose it. Degrees measure the wort, not the alcohol: a “desítka” is about four per cent and a “dvanáctka” about five."
+note: >-
+  Ask before joining a shared table, then put a beer mat in front of you and wait to be served. Each beer is a pencil stroke on a slip that
+  stays on the table, so do not lose it. Degrees measure the wort, not the alcohol: a “desítka” is about four per cent and a “dvanáctka”
+  about five.
 sections:
   Sitting down:
     seat-free:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Je tu volno?
       english: Is this seat free?
       responses:
@@ -18,6 +23,9 @@ sections:
           meaning: Yes, two large ones.
         - target: Pro mě malé.
           meaning: A small one for me.
+        - target: Ano, {beers}.
+          meaning: Yes, {beers}.
+          slots: {beers: beers=3}
     beer-garden-open:
       target: Máte otevřenou zahrádku?
       english: Is the beer garden open?
@@ -28,11 +36,18 @@ sections:
           meaning: Not today. It’s going to rain.
   Beer:
     one-twelve-degree-lager:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Jednu dvanáctku, prosím.
       english: One twelve-degree lager, please.
       responses:
         - target: Světlou, nebo tmavou?
           meaning: Pale or dark?
+          answers:
+            - target: Světlou.
+              english: Pale.
+            - target: Tmavou.
+              english: Dark.
         - target: Máme jen jedenáctku.
           meaning: We only have the eleven-degree.
     lighter-ten-degree-too:
@@ -41,6 +56,11 @@ sections:
       responses:
         - target: Máme, velkou?
           meaning: We do. A large one?
+          answers:
+            - target: Ano, velkou.
+              english: Yes, a large one.
+            - target: Ne, malou.
+              english: No, a small one.
         - target: Ne, jen ležák.
           meaning: No, only the premium lager.
     pale-dark-mixed:
@@ -57,6 +77,11 @@ sections:
       responses:
         - target: Jasně, na rozloučenou?
           meaning: Sure, one for the road?
+          answers:
+            - target: Ano, a zaplatím.
+              english: Yes, and I’ll pay.
+            - target: Ne, ještě zůstanu.
+              english: No, I’m staying a while.
         - target: Šnyt neděláme, jen malé.
           meaning: We don’t do that, only a small one.
     beer-from-tank:
@@ -84,11 +109,17 @@ sections:
         - target: Dám vám ochutnat.
           meaning: I’ll give you a taste.
     one-alcohol-free-beer:
+      isKeyPhrase: true
       target: Jedno nealkoholické pivo.
       english: One alcohol-free beer.
       responses:
         - target: Točené, nebo z lahve?
           meaning: Draught or bottled?
+          answers:
+            - target: Točené.
+              english: Draught.
+            - target: Z lahve.
+              english: Bottled.
         - target: Máme jen ochucené.
           meaning: We only have flavoured.
     another-one:
@@ -102,6 +133,8 @@ sections:
           meaning: No, I’ve had enough.
   Food:
     what-snacks-go-beer:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Co máte k pivu?
       english: What snacks go with the beer?
       responses:
@@ -115,6 +148,11 @@ sections:
       responses:
         - target: S chlebem, nebo s topinkou?
           meaning: With bread or fried bread?
+          answers:
+            - target: S chlebem.
+              english: With bread.
+            - target: S topinkou.
+              english: With fried bread.
         - target: Ještě není uleželý.
           meaning: It hasn’t matured yet.
     one-pork-knuckle-enough:
@@ -131,6 +169,11 @@ sections:
       responses:
         - target: Namíchaný, nebo si ho namícháte sami?
           meaning: Ready mixed, or will you mix it yourself?
+          answers:
+            - target: Namíchaný, prosím.
+              english: Ready mixed, please.
+            - target: Namíchám si ho.
+              english: I’ll mix it myself.
         - target: Česnek je na talíři.
           meaning: The garlic is on the plate.
     how-eat-beer-cheese:
@@ -168,18 +211,32 @@ sections:
         - target: To je to, co právě nesu.
           meaning: That’s the one I’m bringing now.
     paying-three-beers-goulash:
-      target: Platím tři piva a guláš.
-      english: I’m paying for three beers and a goulash.
+      isKeyPhrase: true
+      answerInput: price
+      target: Platím {beers} a guláš.
+      english: I’m paying for {beers} and a goulash.
+      slots: {beers: beers=3}
       responses:
-        - target: Čtyři sta deset.
-          meaning: Four hundred and ten.
+        - target: Moment, spočítám to.
+          meaning: One moment, I’ll add it up.
         - target: A nějaké pečivo?
           meaning: Any bread?
+          answers:
+            - target: Ano, {rolls}.
+              english: Yes, {rolls}.
+              slots: {rolls: rolls=2}
+            - target: Ne, žádné.
+              english: No, none.
     pour-beer-take-away:
       target: Natočíte mi pivo s sebou?
       english: Could you pour me some beer to take away?
       responses:
         - target: Do litrové lahve?
           meaning: Into a litre bottle?
+          answers:
+            - target: Ano, litr stačí.
+              english: Yes, a litre is enough.
+            - target: Radši dva litry.
+              english: Two litres, preferably.
         - target: S sebou máme jen plechovky.
           meaning: We only have cans to take away.

@@ -1,4 +1,6 @@
-note: Say “Dobrý den” as you walk in and “Na shledanou” as you leave. Traditional cafés have table service, while modern ones often take orders at the counter. Tip by naming a rounded-up total as you pay.
+note: >-
+  Say “Dobrý den” as you walk in and “Na shledanou” as you leave. Traditional cafés have table service, while modern ones often take orders
+  at the counter. Tip by naming a rounded-up total as you pay.
 sections:
   Arriving:
     hello-here-take-away:
@@ -27,6 +29,7 @@ sections:
         - target: Zahrádka je dnes zavřená.
           meaning: The terrace is closed today.
     order-counter:
+      intent: ask_order_at_counter
       target: Objednává se u pultu?
       english: Do I order at the counter?
       responses:
@@ -58,6 +61,38 @@ sections:
           meaning: Yes, all day.
         - target: Už ne, jen do jedenácti.
           meaning: Not now, only until eleven.
+    ask-seat-free:
+      intent: ask_seat_free
+      target: Je tohle místo volné?
+      english: Is this seat free?
+      responses:
+        - target: Ano, posaďte se.
+          meaning: Yes, have a seat.
+        - target: Ne, tady někdo sedí.
+          meaning: No, someone is sitting here.
+    order-takeaway:
+      intent: order_takeaway
+      target: S sebou, prosím.
+      english: To take away, please.
+      responses:
+        - target: Chcete víčko?
+          meaning: Do you want a lid?
+          answers:
+            - target: Ano, prosím.
+              english: Yes, please.
+            - target: Ne, děkuji.
+              english: No, thank you.
+        - target: Kelímek je za příplatek.
+          meaning: There’s a charge for the cup.
+    order-for-here:
+      intent: order_for_here
+      target: Dám si to tady.
+      english: I’ll have it here.
+      responses:
+        - target: Posaďte se, přinesu vám to.
+          meaning: Sit down and I’ll bring it over.
+        - target: Teď bohužel nemáme volný stůl.
+          meaning: I’m afraid we have no free table just now.
   Ordering:
     what:
       speakerRole: staff
@@ -69,19 +104,35 @@ sections:
         - target: Ještě chvilku, prosím.
           meaning: Another moment, please.
     coffee-milk:
+      intent: order_milky_coffee
       target: Dám si kávu s mlékem.
       english: I’ll have a coffee with milk.
       responses:
         - target: Teplé mléko, nebo studené?
           meaning: Warm milk or cold?
+          answers:
+            - target: Teplé.
+              english: Warm.
+            - target: Studené.
+              english: Cold.
         - target: Malou, nebo velkou?
           meaning: Small or large?
+          answers:
+            - target: Malou.
+              english: Small.
+            - target: Velkou.
+              english: Large.
     two-cappuccinos:
       target: Dvakrát kapučíno, prosím.
       english: Two cappuccinos, please.
       responses:
         - target: Chcete na to skořici?
           meaning: Do you want cinnamon on top?
+          answers:
+            - target: Ano, prosím.
+              english: Yes, please.
+            - target: Ne, děkuji.
+              english: No, thank you.
         - target: Hned to bude.
           meaning: Coming right up.
     make-coffee-grounds:
@@ -90,6 +141,11 @@ sections:
       responses:
         - target: Jasně, do skla?
           meaning: Sure, in a glass?
+          answers:
+            - target: Ano, do skla.
+              english: Yes, in a glass.
+            - target: Radši do hrnku.
+              english: In a mug, preferably.
         - target: Turka neděláme, jen espreso.
           meaning: We don’t do that, only espresso.
     viennese-coffee-whipped-cream:
@@ -101,6 +157,7 @@ sections:
         - target: Došla nám šlehačka.
           meaning: We’ve run out of whipped cream.
     decaf-coffee:
+      intent: ask_decaf
       target: Máte kávu bez kofeinu?
       english: Is there decaf coffee?
       responses:
@@ -108,7 +165,13 @@ sections:
           meaning: Yes, for the same price.
         - target: Nemáme, co třeba čaj?
           meaning: No. How about tea?
+          answers:
+            - target: Ano, dám si čaj.
+              english: Yes, I’ll have tea.
+            - target: Ne, děkuji.
+              english: No, thank you.
     made-oat-milk:
+      intent: ask_oat_milk
       target: Jde to s ovesným mlékem?
       english: Can it be made with oat milk?
       responses:
@@ -124,6 +187,73 @@ sections:
           meaning: Yes, it’s fresh.
         - target: Udělám ji, ale chvíli to trvá.
           meaning: I’ll make some, but it takes a while.
+    iced-coffee:
+      intent: ask_iced_coffee
+      target: Ledovou kávu, prosím.
+      english: An iced coffee, please.
+      responses:
+        - target: Se zmrzlinou, nebo jen s ledem?
+          meaning: With ice cream, or just ice?
+          answers:
+            - target: Se zmrzlinou.
+              english: With ice cream.
+            - target: Jen s ledem.
+              english: Just ice.
+        - target: Tu děláme jen v létě.
+          meaning: We only make that in summer.
+    come-glass-water:
+      target: Dostanu k tomu sklenici vody?
+      english: Does it come with a glass of water?
+      responses:
+        - target: Ano, ke každé kávě.
+          meaning: Yes, with every coffee.
+        - target: Nalijte si ze džbánu.
+          meaning: Pour yourself some from the jug.
+    order-espresso:
+      intent: order_espresso
+      target: Jedno espreso, prosím.
+      english: An espresso, please.
+      responses:
+        - target: Jednoduché, nebo dvojité?
+          meaning: Single or double?
+          answers:
+            - target: Jednoduché.
+              english: Single.
+            - target: Dvojité.
+              english: Double.
+        - target: Hned to bude.
+          meaning: Coming right up.
+    order-black-coffee:
+      intent: order_black_coffee
+      target: Velkou černou kávu, prosím.
+      english: A large black coffee, please.
+      responses:
+        - target: Překapávanou, nebo espreso s horkou vodou?
+          meaning: Filter, or espresso with hot water?
+          answers:
+            - target: Překapávanou.
+              english: Filter.
+            - target: Espreso s horkou vodou.
+              english: Espresso with hot water.
+        - target: Cukr je na pultu.
+          meaning: The sugar is on the counter.
+  Tea and cold drinks:
+    order-tea:
+      intent: order_tea
+      target: Jeden čaj, prosím.
+      english: A tea, please.
+      responses:
+        - target: Černý, zelený, nebo ovocný?
+          meaning: Black, green or fruit?
+          answers:
+            - target: Černý.
+              english: Black.
+            - target: Zelený.
+              english: Green.
+            - target: Ovocný.
+              english: Fruit.
+        - target: Přinesu k němu citron a med.
+          meaning: I’ll bring lemon and honey with it.
     what-teas:
       target: Jaké máte čaje?
       english: What teas do you have?
@@ -140,14 +270,29 @@ sections:
           meaning: I’ll give you the milk separately.
         - target: Hrnek, nebo konvičku?
           meaning: A mug or a pot?
+          answers:
+            - target: Hrnek.
+              english: A mug.
+            - target: Konvičku.
+              english: A pot.
     one-hot-chocolate:
       target: Jednu horkou čokoládu, prosím.
       english: One hot chocolate, please.
       responses:
         - target: Se šlehačkou?
           meaning: With whipped cream?
+          answers:
+            - target: Ano, prosím.
+              english: Yes, please.
+            - target: Ne, děkuji.
+              english: No, thank you.
         - target: Hořkou, nebo mléčnou?
           meaning: Dark or milk?
+          answers:
+            - target: Hořkou.
+              english: Dark.
+            - target: Mléčnou.
+              english: Milk.
     what-home-made-lemonade:
       target: Jakou máte domácí limonádu?
       english: What home-made lemonade is there?
@@ -156,22 +301,20 @@ sections:
           meaning: Raspberry and elderflower.
         - target: Dnes jen citronovou.
           meaning: Only lemon today.
-    iced-coffee:
-      target: Ledovou kávu, prosím.
-      english: An iced coffee, please.
+    order-orange-juice:
+      intent: order_orange_juice
+      target: Pomerančový džus, prosím.
+      english: An orange juice, please.
       responses:
-        - target: Se zmrzlinou, nebo jen s ledem?
-          meaning: With ice cream, or just ice?
-        - target: Tu děláme jen v létě.
-          meaning: We only make that in summer.
-    come-glass-water:
-      target: Dostanu k tomu sklenici vody?
-      english: Does it come with a glass of water?
-      responses:
-        - target: Ano, ke každé kávě.
-          meaning: Yes, with every coffee.
-        - target: Nalijte si ze džbánu.
-          meaning: Pour yourself some from the jug.
+        - target: Čerstvý, nebo z lahvičky?
+          meaning: Fresh or bottled?
+          answers:
+            - target: Čerstvý.
+              english: Fresh.
+            - target: Z lahvičky.
+              english: Bottled.
+        - target: Máme jen jablečný.
+          meaning: We only have apple.
   Something to eat:
     something-sweet:
       speakerRole: staff
@@ -190,12 +333,22 @@ sections:
           meaning: Definitely the honey cake.
         - target: Chcete čokoládový, nebo ovocný?
           meaning: Do you want chocolate or fruit?
+          answers:
+            - target: Čokoládový.
+              english: Chocolate.
+            - target: Ovocný.
+              english: Fruit.
     one-apple-strudel:
       target: Jeden jablečný závin, prosím.
       english: One apple strudel, please.
       responses:
         - target: Mám ho ohřát?
           meaning: Shall I warm it?
+          answers:
+            - target: Ano, prosím.
+              english: Yes, please.
+            - target: Ne, děkuji.
+              english: No, thank you.
         - target: Závin už došel.
           meaning: The strudel has sold out.
     anything-savoury-too:
@@ -212,8 +365,20 @@ sections:
       responses:
         - target: S cibulkou, nebo se šunkou?
           meaning: With onion or with ham?
+          answers:
+            - target: S cibulkou.
+              english: With onion.
+            - target: Se šunkou.
+              english: With ham.
+            - target: Jen samotná.
+              english: Just plain.
         - target: Chleba, nebo rohlík?
           meaning: Bread or a roll?
+          answers:
+            - target: Chleba.
+              english: Bread.
+            - target: Rohlík.
+              english: A roll.
     what-pancakes-filled:
       target: S čím jsou palačinky?
       english: What are the pancakes filled with?
@@ -228,6 +393,11 @@ sections:
       responses:
         - target: Do kornoutu, nebo do kelímku?
           meaning: In a cone or a tub?
+          answers:
+            - target: Do kornoutu.
+              english: In a cone.
+            - target: Do kelímku.
+              english: In a tub.
         - target: Zbyla jen jahodová.
           meaning: There’s only strawberry left.
     share-one-slice:
@@ -238,6 +408,11 @@ sections:
           meaning: I’ll bring two forks.
         - target: Mám ho rozkrojit?
           meaning: Shall I cut it in two?
+          answers:
+            - target: Ano, prosím.
+              english: Yes, please.
+            - target: Ne, děkuji.
+              english: No, thank you.
   At the table:
     may-clear-away:
       speakerRole: staff
@@ -249,6 +424,7 @@ sections:
         - target: Ještě to dopiju.
           meaning: I’m still finishing my drink.
     what-internet-password:
+      intent: ask_wifi_password
       target: Jaké je heslo na wifi?
       english: What’s the Wi-Fi password?
       responses:
@@ -278,6 +454,11 @@ sections:
       responses:
         - target: Bílý, nebo hnědý?
           meaning: White or brown?
+          answers:
+            - target: Bílý.
+              english: White.
+            - target: Hnědý.
+              english: Brown.
         - target: Je tamhle na pultu.
           meaning: It’s over there on the counter.
     pour-into-own-cup:
@@ -288,6 +469,24 @@ sections:
           meaning: Sure, you get a discount.
         - target: Do toho se to nevejde.
           meaning: It won’t fit in that.
+    ask-charge-phone:
+      intent: ask_charge_phone
+      target: Můžu si tu nabít telefon?
+      english: May I charge my phone here?
+      responses:
+        - target: Jistě, zásuvka je u zdi.
+          meaning: Certainly, the socket is by the wall.
+        - target: Dejte mi ho, nabiju ho za barem.
+          meaning: Give it to me and I’ll charge it behind the bar.
+    ask-warm-baby-bottle:
+      intent: ask_warm_baby_bottle
+      target: Ohřejete mi prosím lahvičku pro miminko?
+      english: Could you warm up my baby’s bottle?
+      responses:
+        - target: Jistě, dejte mi ji.
+          meaning: Certainly, give it to me.
+        - target: Přinesu vám na ni horkou vodu.
+          meaning: I’ll bring you some hot water for it.
   Paying and problems:
     anything-else:
       speakerRole: staff
@@ -322,6 +521,11 @@ sections:
           meaning: I’ll make you a new one.
         - target: Pardon, neměla být ledová?
           meaning: Sorry, wasn’t it meant to be iced?
+          answers:
+            - target: Ne, měla být horká.
+              english: No, it was meant to be hot.
+            - target: Nevadí, nechám si ji.
+              english: Never mind, I’ll keep it.
     still-waiting-tea:
       target: Ještě čekáme na čaj.
       english: We’re still waiting for the tea.
@@ -330,6 +534,13 @@ sections:
           meaning: I’m just bringing it.
         - target: Promiňte, jaký to byl?
           meaning: Sorry, which one was it?
+          answers:
+            - target: Černý.
+              english: Black.
+            - target: Zelený.
+              english: Green.
+            - target: Ovocný.
+              english: Fruit.
     coffee-has-spilt:
       target: Rozlila se mi káva.
       english: My coffee has spilt.
@@ -338,3 +549,17 @@ sections:
           meaning: No harm done, I’ll wipe it up.
         - target: Tady máte ubrousky.
           meaning: Here are some napkins.
+    ask-amount-owed:
+      intent: ask_amount_owed
+      target: Kolik platím?
+      english: How much do I owe you?
+      responses:
+        - target: Sto čtyřicet korun.
+          meaning: A hundred and forty crowns.
+        - target: Dohromady, nebo zvlášť?
+          meaning: Together or separately?
+          answers:
+            - target: Dohromady.
+              english: Together.
+            - target: Zvlášť.
+              english: Separately.

@@ -1,14 +1,28 @@
-note: Say “Dobrý den” at the ticket desk and to the room attendants. Many museums close on Mondays, and castle interiors are often shown only on timed tours and shut for winter. If the tour is in Czech, ask for the English text.
+note: >-
+  Say “Dobrý den” at the ticket desk and to the room attendants. Many museums close on Mondays, and castle interiors are often shown only on
+  timed tours and shut for winter. If the tour is in Czech, ask for the English text.
 sections:
   Tickets:
     two-adult-tickets:
-      target: Dvě vstupenky pro dospělé, prosím.
-      english: Two adult tickets, please.
+      intent: buy_museum_tickets
+      target: '{tickets}, prosím.'
+      english: '{tickets}, please.'
+      slots: {tickets: adult_tickets}
       responses:
         - target: Jen na stálou expozici?
           meaning: Just for the permanent collection?
+          answers:
+            - target: Ano, jen na ni.
+              english: Yes, just that.
+            - target: Ne, na všechno.
+              english: No, for everything.
         - target: I na výstavu?
           meaning: For the exhibition too?
+          answers:
+            - target: Ano, prosím.
+              english: Yes, please.
+            - target: Ne, děkuji.
+              english: No, thank you.
     full-price-reduced:
       speakerRole: staff
       target: Plné, nebo snížené?
@@ -19,6 +33,7 @@ sections:
         - target: Kdo má nárok na slevu?
           meaning: Who qualifies for a discount?
     student-discount:
+      intent: ask_student_discount
       target: Máte studentskou slevu?
       english: Is there a student discount?
       responses:
@@ -42,56 +57,8 @@ sections:
           meaning: Go straight to the entrance.
         - target: Zvětšete mi ten kód.
           meaning: Enlarge the code for me.
-    which-tour-route-want:
-      speakerRole: staff
-      target: Který okruh chcete?
-      english: Which tour route do you want?
-      responses:
-        - target: Ten základní.
-          meaning: The basic one.
-        - target: Jaký je mezi nimi rozdíl?
-          meaning: What’s the difference between them?
-    go-round-without-guide:
-      target: Dá se jít bez průvodce?
-      english: Can I go round without a guide?
-      responses:
-        - target: Ano, vlastním tempem.
-          meaning: Yes, at your own pace.
-        - target: Dovnitř jen s průvodcem.
-          meaning: Inside only with a guide.
-    when-tour-english:
-      target: Kdy je prohlídka v angličtině?
-      english: When is the tour in English?
-      responses:
-        - target: Ve dvě hodiny.
-          meaning: At two o’clock.
-        - target: Dnes jsou jen české.
-          meaning: They’re all in Czech today.
-    borrow-english-text:
-      target: Půjčíte mi anglický text?
-      english: Could I borrow the English text?
-      responses:
-        - target: Ano, na konci ho vraťte.
-          meaning: Yes, return it at the end.
-        - target: Načtěte si tenhle kód.
-          meaning: Scan this code.
-    audio-guide:
-      target: Máte audioprůvodce?
-      english: Is there an audio guide?
-      responses:
-        - target: Ano, v jakém jazyce?
-          meaning: Yes, in which language?
-        - target: Jen jako aplikaci.
-          meaning: Only as an app.
-    how-long-visit-take:
-      target: Jak dlouho trvá prohlídka?
-      english: How long does the visit take?
-      responses:
-        - target: Padesát minut.
-          meaning: Fifty minutes.
-        - target: Počítejte se dvěma hodinami.
-          meaning: Allow two hours.
     when-last-entry:
+      intent: ask_last_entry
       target: Kdy je poslední vstup?
       english: When is last entry?
       responses:
@@ -115,6 +82,106 @@ sections:
           meaning: Yes, the ticket is valid all day.
         - target: Ne, je na jeden vstup.
           meaning: No, it’s for one entry.
+    state-online-booking:
+      intent: state_online_booking
+      target: Mám rezervaci přes internet.
+      english: I’ve booked online.
+      responses:
+        - target: Ukažte mi prosím kód.
+          meaning: Please show me the code.
+        - target: Na jaké jméno?
+          meaning: In what name?
+          answers:
+            - target: Na jméno {name}.
+              english: In the name of {name}.
+              slots: {name: surname}
+            - target: Ukážu vám to v mobilu.
+              english: I’ll show you on my phone.
+    ask-senior-discount:
+      intent: ask_senior_discount
+      target: Máte slevu pro seniory?
+      english: Is there a discount for seniors?
+      responses:
+        - target: Ano, od pětašedesáti let.
+          meaning: Yes, from sixty-five.
+        - target: Ne, vstupné je jednotné.
+          meaning: No, there’s one price for everyone.
+    ask-children-free:
+      intent: ask_children_free
+      target: Mají děti vstup zdarma?
+      english: Do children get in free?
+      responses:
+        - target: Do šesti let ano.
+          meaning: Under six, yes.
+        - target: Ne, platí snížené vstupné.
+          meaning: No, they pay the reduced price.
+    ask-companion-free:
+      intent: ask_companion_free
+      target: Platí doprovod návštěvníka s postižením vstupné?
+      english: Does a disabled visitor’s companion pay?
+      responses:
+        - target: Ne, doprovod má vstup zdarma.
+          meaning: No, the companion gets in free.
+        - target: Platí snížené, ukažte mi prosím průkaz.
+          meaning: They pay the reduced price. Please show me the disability card.
+  Tours:
+    which-tour-route-want:
+      speakerRole: staff
+      target: Který okruh chcete?
+      english: Which tour route do you want?
+      responses:
+        - target: Ten základní.
+          meaning: The basic one.
+        - target: Jaký je mezi nimi rozdíl?
+          meaning: What’s the difference between them?
+    go-round-without-guide:
+      target: Dá se jít bez průvodce?
+      english: Can I go round without a guide?
+      responses:
+        - target: Ano, vlastním tempem.
+          meaning: Yes, at your own pace.
+        - target: Dovnitř jen s průvodcem.
+          meaning: Inside only with a guide.
+    when-tour-english:
+      intent: ask_guided_tour_time
+      target: Kdy je prohlídka v angličtině?
+      english: When is the tour in English?
+      responses:
+        - target: Ve dvě hodiny.
+          meaning: At two o’clock.
+        - target: Dnes jsou jen české.
+          meaning: They’re all in Czech today.
+    borrow-english-text:
+      target: Půjčíte mi anglický text?
+      english: Could I borrow the English text?
+      responses:
+        - target: Ano, na konci ho vraťte.
+          meaning: Yes, return it at the end.
+        - target: Načtěte si tenhle kód.
+          meaning: Scan this code.
+    audio-guide:
+      intent: ask_audio_guide
+      target: Máte audioprůvodce v angličtině?
+      english: Is there an audio guide in English?
+      responses:
+        - target: Ano, chcete k němu sluchátka?
+          meaning: Yes, do you want headphones with it?
+          answers:
+            - target: Ano, prosím.
+              english: Yes, please.
+            - target: Ne, mám vlastní.
+              english: No, I have my own.
+        - target: Jen jako aplikaci.
+          meaning: Only as an app.
+    how-long-visit-take:
+      answerInput: number
+      target: Jak dlouho trvá prohlídka?
+      english: How long does the visit take?
+      responses:
+        - target: Padesát minut.
+          meaning: Fifty minutes.
+        - target: Počítejte se dvěma hodinami.
+          meaning: Allow two hours.
   Going in:
     leave-rucksack-cloakroom:
       speakerRole: staff
@@ -151,6 +218,7 @@ sections:
         - target: Počkejte tady u dveří.
           meaning: Wait here by the door.
     route-step-free:
+      intent: ask_step_free_route
       target: Je trasa bezbariérová?
       english: Is the route step-free?
       responses:
@@ -167,6 +235,7 @@ sections:
         - target: Visí u schodů.
           meaning: It’s on the wall by the stairs.
     photography-allowed:
+      intent: ask_photos_allowed
       target: Smí se tu fotit?
       english: Is photography allowed?
       responses:
@@ -190,8 +259,27 @@ sections:
           meaning: Activity sheets and a playroom.
         - target: Jen o víkendu.
           meaning: Only at weekends.
+    ask-cloakroom:
+      intent: ask_cloakroom
+      target: Kde je šatna?
+      english: Where’s the cloakroom?
+      responses:
+        - target: Po schodech dolů.
+          meaning: Down the stairs.
+        - target: Šatnu nemáme, jen skříňky.
+          meaning: We have no cloakroom, only lockers.
+    ask-borrow-wheelchair:
+      intent: ask_borrow_wheelchair
+      target: Můžu si půjčit invalidní vozík?
+      english: Can I borrow a wheelchair?
+      responses:
+        - target: Ano, zdarma v šatně.
+          meaning: Yes, free of charge at the cloakroom.
+        - target: Vozík nemáme, jen skládací stoličky.
+          meaning: We have no wheelchair, only folding stools.
   Inside:
     what-shouldn-miss:
+      intent: ask_museum_highlights
       target: Co určitě stojí za vidění?
       english: What is really worth seeing?
       responses:
@@ -199,6 +287,11 @@ sections:
           meaning: The great hall on the first floor.
         - target: Kolik máte času?
           meaning: How much time do you have?
+          answers:
+            - target: Asi hodinu.
+              english: About an hour.
+            - target: Celé odpoledne.
+              english: All afternoon.
     which-way-go-next:
       target: Kudy se pokračuje?
       english: Which way do I go next?
@@ -328,6 +421,12 @@ sections:
       responses:
         - target: Jaké má číslo?
           meaning: What’s its number?
+          answers:
+            - target: Číslo {number}.
+              english: Number {number}.
+              slots: {number: number}
+            - target: Ukážu vám ji.
+              english: I’ll show you.
         - target: Dojdu pro klíč.
           meaning: I’ll fetch the key.
     thank-lovely-tour:

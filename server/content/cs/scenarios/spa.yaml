@@ -1,7 +1,12 @@
-note: Czech spas are medical as much as recreational, and some treatments need a doctor’s approval. Greet the receptionist with “Dobrý den” and arrive ten minutes early. Pools require swimwear, while saunas are usually mixed and used in just a sheet.
+note: >-
+  Czech spas are medical as much as recreational, and some treatments need a doctor’s approval. Greet the receptionist with “Dobrý den” and
+  arrive ten minutes early. Pools require swimwear, while saunas are usually mixed and used in just a sheet.
 sections:
   Booking:
     massage-slot-free-today:
+      isKeyPhrase: true
+      isWidgetEligible: true
+      answerInput: time
       target: Máte dnes volný termín na masáž?
       english: Is there a massage slot free today?
       responses:
@@ -18,6 +23,7 @@ sections:
         - target: Všechny na téhle straně.
           meaning: All those on this page.
     try-mineral-bath:
+      isKeyPhrase: true
       target: Chtěl bych zkusit minerální koupel.
       feminineForm: Chtěla bych zkusit minerální koupel.
       english: I’d like to try a mineral bath.
@@ -35,11 +41,19 @@ sections:
         - target: Jen na objednání.
           meaning: Only by appointment.
     pool-entry-two-hours:
+      isKeyPhrase: true
+      isWidgetEligible: true
+      answerInput: price
       target: Vstup do bazénu na dvě hodiny.
       english: Pool entry for two hours.
       responses:
         - target: I se saunou?
           meaning: With the sauna too?
+          answers:
+            - target: Ano, prosím.
+              english: Yes, please.
+            - target: Ne, jen bazén.
+              english: No, just the pool.
         - target: Bazén je teď jen pro hotelové hosty.
           meaning: The pool is only for hotel guests just now.
     being-treated-anything:
@@ -47,8 +61,9 @@ sections:
       target: Léčíte se s něčím?
       english: Are you being treated for anything?
       responses:
-        - target: Mám vysoký tlak.
-          meaning: I have high blood pressure.
+        - target: Mám {condition}.
+          meaning: I have {condition}.
+          slots: {condition: condition=high_blood_pressure}
         - target: Ne, s ničím.
           meaning: No, nothing.
     suitable-during-pregnancy:
@@ -78,6 +93,8 @@ sections:
         - target: Kde jsou šatny?
           meaning: Where are the changing rooms?
     hire-out-robes-towels:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Půjčujete župany a ručníky?
       english: Do you hire out robes and towels?
       responses:
@@ -121,11 +138,17 @@ sections:
         - target: Přidejte trochu studené.
           meaning: Add a little cold.
     little-more-gently:
+      isKeyPhrase: true
       target: Trochu jemněji, prosím.
       english: A little more gently, please.
       responses:
         - target: Takhle je to lepší?
           meaning: Is this better?
+          answers:
+            - target: Ano, děkuji.
+              english: Yes, thank you.
+            - target: Ještě jemněji, prosím.
+              english: More gently still, please.
         - target: Tohle místo vynechám.
           meaning: I’ll avoid this spot.
     shoulders-hurt-most:
@@ -145,6 +168,7 @@ sections:
         - target: Pomůžu vám z vany.
           meaning: I’ll help you out of the bath.
     how-long-should-rest:
+      answerInput: number
       target: Jak dlouho mám potom odpočívat?
       english: How long should I rest afterwards?
       responses:
@@ -170,6 +194,7 @@ sections:
         - target: Máme je na recepci.
           meaning: We have them at reception.
     owe-anything-extra-time:
+      answerInput: price
       target: Doplácím něco za čas navíc?
       english: Do I owe anything for extra time?
       responses:

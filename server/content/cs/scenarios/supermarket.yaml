@@ -1,4 +1,6 @@
-note: Greet the cashier with “Dobrý den” and pack your own bag. Cheese and ham are ordered in “deka”, units of ten grams, so “deset deka” is 100 g. Cash totals are rounded to whole crowns, and larger shops close on some public holidays.
+note: >-
+  Greet the cashier with “Dobrý den” and pack your own bag. Cheese and ham are ordered in “deka”, units of ten grams, so “deset deka” is 100
+  g. Cash totals are rounded to whole crowns, and larger shops close on some public holidays.
 sections:
   Finding things:
     where-baskets:
@@ -18,13 +20,15 @@ sections:
         - target: Vezměte si žeton.
           meaning: Take a token.
     where-find-milk:
-      target: Kde najdu mléko?
-      english: Where will I find the milk?
+      intent: ask_find_food
+      target: Kde najdu {food}?
+      english: Where will I find {food}?
+      slots: {food: grocery}
       responses:
-        - target: Vzadu v lednici.
-          meaning: In the fridge at the back.
-        - target: Čerstvé, nebo trvanlivé?
-          meaning: Fresh or long-life?
+        - target: Vzadu vlevo, ukážu vám to.
+          meaning: At the back on the left. I’ll show you.
+        - target: To bohužel nevedeme.
+          meaning: I’m afraid we don’t stock that.
     find-eggs:
       target: Nemůžu najít vajíčka.
       english: I can’t find the eggs.
@@ -34,6 +38,7 @@ sections:
         - target: Dnes už došla.
           meaning: They’ve sold out today.
     which-water-still:
+      intent: ask_water_still
       target: Která voda je neperlivá?
       english: Which water is still?
       responses:
@@ -41,22 +46,6 @@ sections:
           meaning: The one with the blue cap.
         - target: Celá spodní police.
           meaning: The whole bottom shelf.
-    stock-nappies:
-      target: Vedete dětské plenky?
-      english: Do you stock nappies?
-      responses:
-        - target: Ano, v poslední uličce.
-          meaning: Yes, in the last aisle.
-        - target: Ne, zkuste drogerii.
-          meaning: No, try the toiletries shop.
-    looking-toothpaste:
-      target: Hledám zubní pastu.
-      english: I’m looking for toothpaste.
-      responses:
-        - target: Je u šamponů.
-          meaning: It’s by the shampoo.
-        - target: Pojďte, ukážu vám to.
-          meaning: Come, I’ll show you.
     where-gluten-free-shelf:
       target: Kde máte bezlepkové potraviny?
       english: Where is your gluten-free food?
@@ -73,14 +62,6 @@ sections:
           meaning: Oat and soya.
         - target: Teď zrovna ne.
           meaning: Not at the moment.
-    sell-batteries:
-      target: Prodáváte baterie?
-      english: Do you sell batteries?
-      responses:
-        - target: Visí u pokladny.
-          meaning: They’re hanging by the till.
-        - target: Jaké potřebujete?
-          meaning: Which ones do you need?
     more-stockroom:
       target: Nemáte toho víc ve skladu?
       english: Is there more of this in the stockroom?
@@ -90,11 +71,17 @@ sections:
         - target: Přivezou to zítra.
           meaning: It’s being delivered tomorrow.
     pass-from-top-shelf:
+      intent: ask_reach_shelf
       target: Podáte mi to z horní police?
       english: Could you pass me that from the top shelf?
       responses:
         - target: Tohle?
           meaning: This one?
+          answers:
+            - target: Ano, děkuji.
+              english: Yes, thank you.
+            - target: Ne, to vedle.
+              english: No, the one next to it.
         - target: Moment, dojdu pro schůdky.
           meaning: One moment, I’ll fetch the steps.
     which-flour-pancakes:
@@ -121,15 +108,68 @@ sections:
           meaning: In the fridge by the tills.
         - target: Jen z regálu.
           meaning: Only off the shelf.
+  Household and baby:
+    stock-nappies:
+      target: Vedete dětské plenky?
+      english: Do you stock nappies?
+      responses:
+        - target: Ano, v poslední uličce.
+          meaning: Yes, in the last aisle.
+        - target: Ne, zkuste drogerii.
+          meaning: No, try the toiletries shop.
+    looking-toothpaste:
+      target: Hledám zubní pastu.
+      english: I’m looking for toothpaste.
+      responses:
+        - target: Je u šamponů.
+          meaning: It’s by the shampoo.
+        - target: Pojďte, ukážu vám to.
+          meaning: Come, I’ll show you.
+    sell-batteries:
+      target: Prodáváte baterie?
+      english: Do you sell batteries?
+      responses:
+        - target: Visí u pokladny.
+          meaning: They’re hanging by the till.
+        - target: Jaké potřebujete?
+          meaning: Which ones do you need?
+          answers:
+            - target: Tužkové.
+              english: AA.
+            - target: Mikrotužkové.
+              english: AAA.
+            - target: Takovéhle.
+              english: Ones like this.
+    ask-baby-products:
+      intent: ask_baby_products
+      target: Kde máte plenky a dětskou výživu?
+      english: Where are the nappies and baby food?
+      responses:
+        - target: V uličce s drogerií.
+          meaning: In the toiletries aisle.
+        - target: Máme jen přesnídávky.
+          meaning: We only have fruit purées.
   Fresh food:
     hundred-grams-ham:
-      target: Deset deka šunky, prosím.
-      english: A hundred grams of ham, please.
+      intent: order_deli_weight
+      target: '{weight} {food}, prosím.'
+      english: '{weight} {food}, please.'
+      slots: {weight: weight, food: of_deli}
       responses:
-        - target: Dušenou, nebo od kosti?
-          meaning: Cooked or off the bone?
-        - target: Které? Téhle v akci?
-          meaning: Which? This one on offer?
+        - target: Může být o trochu víc?
+          meaning: Is a little over all right?
+          answers:
+            - target: Ano, může.
+              english: Yes, it is.
+            - target: Ne, trochu uberte.
+              english: No, take a little off.
+        - target: Který druh?
+          meaning: Which kind?
+          answers:
+            - target: Tenhle.
+              english: This one.
+            - target: Ten v akci.
+              english: The one on offer.
     little-over-all-right:
       speakerRole: staff
       target: Může být o trochu víc?
@@ -145,14 +185,29 @@ sections:
       responses:
         - target: Plátky, nebo vcelku?
           meaning: Sliced or in one piece?
+          answers:
+            - target: Plátky.
+              english: Sliced.
+            - target: Vcelku.
+              english: In one piece.
         - target: Toho uzeného?
           meaning: The smoked one?
+          answers:
+            - target: Ano, toho.
+              english: Yes, that one.
+            - target: Ne, toho vedle.
+              english: No, the one next to it.
     small-tub-salami-mayonnaise:
       target: Malý kelímek vlašského salátu.
       english: A small tub of the salami and mayonnaise salad.
       responses:
         - target: Stačí takhle?
           meaning: Is this much enough?
+          answers:
+            - target: Ano, to stačí.
+              english: Yes, that’s enough.
+            - target: Ještě trochu.
+              english: A little more.
         - target: Zbyl jen bramborový.
           meaning: There’s only potato salad left.
     what-meat-salami-made:
@@ -164,6 +219,7 @@ sections:
         - target: Ten je drůbeží.
           meaning: That one is poultry.
     weigh-fruit:
+      intent: ask_weigh_produce
       target: Musím si ovoce zvážit?
       english: Do I have to weigh the fruit?
       responses:
@@ -180,6 +236,7 @@ sections:
         - target: Ne, z Polska.
           meaning: No, from Poland.
     what-use-by-date:
+      intent: ask_use_by_date
       target: Do kdy se to musí spotřebovat?
       english: What’s the use-by date?
       responses:
@@ -197,6 +254,7 @@ sections:
           meaning: These aren’t returnable.
   At the till:
     till-open:
+      intent: ask_till_open
       target: Je tahle pokladna otevřená?
       english: Is this till open?
       responses:
@@ -213,22 +271,14 @@ sections:
           meaning: I don’t.
         - target: Dá se založit hned?
           meaning: Can I get one now?
-    want-bag:
-      speakerRole: staff
-      target: Budete chtít tašku?
-      english: Will you want a bag?
-      responses:
-        - target: Jednu papírovou.
-          meaning: One paper one.
-        - target: Mám svoji.
-          meaning: I have my own.
     how-many-rolls-got:
       speakerRole: staff
       target: Kolik máte rohlíků?
       english: How many rolls have you got?
       responses:
-        - target: Šest.
-          meaning: Six.
+        - target: '{rolls}.'
+          meaning: '{rolls}.'
+          slots: {rolls: rolls=6}
         - target: Čtyři a jednu housku.
           meaning: Four, and one plaited roll.
     eighteen-over:
@@ -296,10 +346,55 @@ sections:
       responses:
         - target: Ano, kolik chcete?
           meaning: Yes, how much do you want?
+          answers:
+            - target: '{sum}.'
+              english: '{sum}.'
+              slots: {sum: crowns=1000}
+            - target: Kolik nejvíc můžu?
+              english: What’s the most I can have?
         - target: Na zahraniční kartu to nejde.
           meaning: It doesn’t work with a foreign card.
+  Bags:
+    want-bag:
+      speakerRole: staff
+      target: Budete chtít tašku?
+      english: Will you want a bag?
+      responses:
+        - target: Jednu papírovou.
+          meaning: One paper one.
+        - target: Mám svoji.
+          meaning: I have my own.
+    ask-carrier-bag:
+      intent: ask_carrier_bag
+      target: Jednu tašku, prosím.
+      english: A bag, please.
+      responses:
+        - target: Papírovou, nebo igelitovou?
+          meaning: Paper or plastic?
+          answers:
+            - target: Papírovou.
+              english: Paper.
+            - target: Igelitovou.
+              english: Plastic.
+        - target: Tašky jsou pod pásem.
+          meaning: The bags are under the belt.
+    decline-carrier-bag:
+      intent: decline_carrier_bag
+      target: Tašku nepotřebuji.
+      english: I don’t need a bag.
+      responses:
+        - target: Dobře.
+          meaning: All right.
+        - target: Ani sáček na pečivo?
+          meaning: Not even a small bag for the bread?
+          answers:
+            - target: Sáček ano, děkuji.
+              english: A small bag, yes, thank you.
+            - target: Ne, děkuji.
+              english: No, thank you.
   Problems:
     shelf-showed-different-price:
+      intent: report_wrong_price
       target: Na regálu byla jiná cena.
       english: The shelf showed a different price.
       responses:
@@ -339,6 +434,11 @@ sections:
           meaning: I’m sorry, take another.
         - target: Máte účtenku?
           meaning: Do you have the receipt?
+          answers:
+            - target: Ano, tady.
+              english: Yes, here.
+            - target: Ne, nemám.
+              english: No, I don’t.
     open-public-holiday:
       target: Budete mít ve svátek otevřeno?
       english: Will you be open on the public holiday?
@@ -347,3 +447,12 @@ sections:
           meaning: Yes, as usual.
         - target: Ne, jen večerka naproti.
           meaning: No, only the corner shop opposite.
+    ask-self-checkout-help:
+      intent: ask_self_checkout_help
+      target: Pomůžete mi se samoobslužnou pokladnou?
+      english: Could you help me with the self-checkout?
+      responses:
+        - target: Už jdu, přepnu vám ji do angličtiny.
+          meaning: Coming. I’ll switch it to English for you.
+        - target: Tahle nefunguje, jděte k vedlejší.
+          meaning: This one isn’t working. Use the next one.

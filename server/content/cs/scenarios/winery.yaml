@@ -1,7 +1,11 @@
-note: Most Czech wine comes from South Moravia, where small cellars like you to phone ahead. Greet the winemaker with “Dobrý den”, take a jumper and expect to go from dry whites to sweet. “Pozdní sběr”, late harvest, describes ripeness and is often dry; drivers may not drink at all.
+note: >-
+  Most Czech wine comes from South Moravia, where small cellars like you to phone ahead. Greet the winemaker with “Dobrý den”, take a jumper
+  and expect to go from dry whites to sweet. “Pozdní sběr”, late harvest, describes ripeness and is often dry; drivers may not drink at all.
 sections:
   Arriving:
     taste-wine-here:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Dá se u vás ochutnat víno?
       english: Can we taste wine here?
       responses:
@@ -10,6 +14,8 @@ sections:
         - target: Jen po domluvě.
           meaning: Only by arrangement.
     how-many-samples-tasting:
+      isKeyPhrase: true
+      answerInput: number
       target: Kolik vzorků je v degustaci?
       english: How many samples are in the tasting?
       responses:
@@ -45,6 +51,8 @@ sections:
         - target: Zkusím obojí.
           meaning: I’ll try both.
     what-grape-variety:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Co je to za odrůdu?
       english: What grape variety is this?
       responses:
@@ -69,6 +77,7 @@ sections:
         - target: Děláme jen bílá a růžová.
           meaning: We only make whites and rosés.
     which-vintage:
+      answerInput: number
       target: Který je to ročník?
       english: Which vintage is it?
       responses:
@@ -134,6 +143,8 @@ sections:
         - target: Na mě je moc kyselé.
           meaning: It’s too sharp for me.
     only-drop:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Mně jen malinko, prosím.
       english: Only a drop for me, please.
       responses:
@@ -143,11 +154,14 @@ sections:
           meaning: Just a taste, then.
   Buying:
     take-three-bottles:
-      target: Od tohohle si vezmu tři lahve.
-      english: I’ll take three bottles of this.
+      isKeyPhrase: true
+      answerInput: price
+      target: Od tohohle si vezmu {bottles}.
+      english: I’ll take {bottles} of this.
+      slots: {bottles: bottles}
       responses:
-        - target: Dám vám je do krabice.
-          meaning: I’ll box them for you.
+        - target: Dám vám to do krabice.
+          meaning: I’ll box that for you.
         - target: Od šesti lahví je sleva.
           meaning: There’s a discount on six bottles or more.
     sell-wine-from-cask:
