@@ -29,7 +29,11 @@ export function createStoryServices({
   return {
     accessFlagStore: createMemoryAccessFlagStore(),
     connectivity: { isOnline: async () => false, subscribe },
-    contentHost: { fetchIndex: rejectOffline, downloadPack: rejectOffline },
+    contentHost: {
+      fetchIndex: rejectOffline,
+      downloadPack: rejectOffline,
+      downloadPlaceTiles: rejectOffline,
+    },
     database: {
       executeQuery: async <Row>(sql: string) =>
         (sql.includes('FROM packs') ? packRows : []) as Row[],

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { isLanguageCode } from '../domain/languages';
 import { PackError } from '../domain/PackError';
 import type { ContentHost, DownloadOptions } from '../services/ContentHost';
-import { vPackIndexEntry } from './schema/valibot.gen';
+import { vGetPlaceIndexPartResponse, vPackIndexEntry } from './schema/valibot.gen';
 
 export const STALL_TIMEOUT_MS = 15_000;
 export const MAX_PACK_BYTES = 20_000_000;
@@ -24,6 +24,12 @@ function parseBody(text: string, expectedLength = 0): unknown {
   } catch (error) {
     throw new PackError(text.length < expectedLength ? 'connectionLost' : 'invalid', error);
   }
+}
+
+function parseValidBody<Output>(schema: v.GenericSchema<unknown, Output>, text: string): Output {
+  const result = v.safeParse(schema, parseBody(text));
+  if (!result.success) throw new PackError('invalid', result.issues[0].message);
+  return result.output;
 }
 
 export function createContentHost(
@@ -74,11 +80,9 @@ export function createContentHost(
 
   return {
     async fetchIndex(signal) {
-      const body = parseBody(await fetchText('/packs/index.json', signal));
-      const result = v.safeParse(indexSchema, body);
-      if (!result.success) throw new PackError('invalid', result.issues[0].message);
+      const entries = parseValidBody(indexSchema, await fetchText('/packs/index.json', signal));
       // A newer server may list languages that this release does not know.
-      return result.output.flatMap(({ code, ...entry }) =>
+      return entries.flatMap(({ code, ...entry }) =>
         isLanguageCode(code) ? [{ code, ...entry }] : [],
       );
     },
@@ -90,6 +94,11 @@ export function createContentHost(
       );
       if (text.length > maxPackBytes) throw new PackError('tooLarge');
       return parseBody(text, entry.textLength);
+    },
+
+    async downloadPlaceTiles({ contentHash }, partNumber, signal) {
+      const path = `/places/index/${encodeURIComponent(contentHash)}/${partNumber}.json`;
+      return parseValidBody(vGetPlaceIndexPartResponse, await fetchText(path, signal));
     },
   };
 }

@@ -1,6 +1,7 @@
 import type { LanguageCode, Pack } from '../domain/models';
 import type { Database, SqlStatement } from '../services/Database';
 import { countBy, groupBy } from '../utils/collections';
+import { DELETE_UNUSED_PLACE_INDEXES } from './placeIndexRepository';
 import { createInsertStatements, serializeJson } from './sql';
 
 const CONTENT_TABLES = [
@@ -159,7 +160,8 @@ export function importPack(database: Database, pack: Pack, sizeBytes: number): P
 
 /** Removes the language's content together with its favourites and practice events. */
 export function deletePack(database: Database, languageCode: LanguageCode): Promise<void> {
-  return database.executeBatch(
-    createDeleteStatements([...CONTENT_TABLES, ...USER_TABLES], languageCode),
-  );
+  return database.executeBatch([
+    ...createDeleteStatements([...CONTENT_TABLES, ...USER_TABLES], languageCode),
+    ...DELETE_UNUSED_PLACE_INDEXES,
+  ]);
 }

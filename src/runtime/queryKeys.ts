@@ -4,6 +4,7 @@ import type { LanguageCode, PhraseSource } from '../domain/models';
 export const contentKeys = {
   all: ['content'] as const,
   packs: () => [...contentKeys.all, 'packs'],
+  placeIndexes: () => [...contentKeys.all, 'placeIndexes'],
   cities: () => [...contentKeys.all, 'cities'],
   cityVenues: (cityId: string) => [...contentKeys.all, 'cityVenues', cityId],
   scenarios: (code: LanguageCode | null) => [...contentKeys.all, 'scenarios', code],

@@ -1,4 +1,4 @@
-import type { PackIndexEntry } from '../api/schema';
+import type { PackIndexEntry, PlaceIndexEntry, PlaceTile } from '../api/schema';
 
 export type { PackIndexEntry };
 
@@ -8,9 +8,14 @@ export interface DownloadOptions {
   onProgress(progress: number): void;
 }
 
-/** Both methods reject with a PackError that names the cause. */
+/** Every method rejects with a PackError that names the cause. */
 export interface ContentHost {
   fetchIndex(signal?: AbortSignal): Promise<PackIndexEntry[]>;
   /** Resolves with the parsed, unvalidated body. */
   downloadPack(entry: PackIndexEntry, options: DownloadOptions): Promise<unknown>;
+  downloadPlaceTiles(
+    entry: PlaceIndexEntry,
+    partNumber: number,
+    signal: AbortSignal,
+  ): Promise<PlaceTile[]>;
 }

@@ -3,11 +3,17 @@ import { listWithdrawnFavourites } from '../database/favouriteRepository';
 import { deletePack, importPack } from '../database/packImport';
 import { clearPackFailure, type PackFailures, savePackFailure } from '../database/packRepository';
 import { countPhrases } from '../database/phraseRepository';
+import { listPlaceIndexes } from '../database/placeIndexRepository';
 import type { LanguageCode } from '../domain/models';
 import { getFailureReason, PackError, type PackFailureReason } from '../domain/PackError';
 import { validatePack } from '../domain/validatePack';
 import type { PackIndexEntry } from '../services/ContentHost';
 import type { Services } from '../services/Services';
+import {
+  createPlaceIndexInstaller,
+  listMissingPlaceIndexes,
+  sumSizeBytes,
+} from './placeIndexInstaller';
 
 export interface DownloadState {
   /** Holds a value from 0 to 1 for each running download. */
@@ -19,7 +25,7 @@ export interface DownloadState {
 
 export type PackEvent =
   | { type: 'installed'; code: LanguageCode; withdrawnCount: number }
-  | { type: 'failed'; code: LanguageCode; reason: PackFailureReason };
+  | { type: 'failed' | 'placeIndexFailed'; code: LanguageCode; reason: PackFailureReason };
 
 export interface PackManager {
   store: StoreApi<DownloadState>;
@@ -48,6 +54,7 @@ export function createPackManager(options: PackManagerOptions): PackManager {
     LanguageCode,
     { controller: AbortController; completion: Promise<void> }
   >();
+  const installPlaceIndexes = createPlaceIndexInstaller(options);
 
   function setDownloadState(
     code: LanguageCode,
@@ -72,13 +79,26 @@ export function createPackManager(options: PackManagerOptions): PackManager {
     const entry = index.find(candidate => candidate.code === code);
     if (!entry) throw new PackError('notPublished');
 
+    const placeIndexes = listMissingPlaceIndexes(entry, await listPlaceIndexes(database));
+    const packShare = entry.sizeBytes / sumSizeBytes([entry, ...placeIndexes]);
     const body = await contentHost.downloadPack(entry, {
       signal,
-      onProgress: progress => setDownloadState(code, progress),
+      onProgress: progress => setDownloadState(code, progress * packShare),
     });
-    setDownloadState(code, 1);
+    setDownloadState(code, packShare);
     const pack = validatePack(body, code, await countPhrases(database, code));
     await importPack(database, pack, entry.sizeBytes);
+    if (placeIndexes.length === 0) return;
+
+    // The language is usable from here on. Without its indexes, it has an update available.
+    await onContentChange();
+    await installPlaceIndexes(placeIndexes, {
+      signal,
+      onProgress: progress => setDownloadState(code, packShare + progress * (1 - packShare)),
+    }).catch((error: unknown) => {
+      const reason = getFailureReason(error);
+      if (!signal.aborted) onEvent({ type: 'placeIndexFailed', code, reason });
+    });
   }
 
   async function reportSuccess(code: LanguageCode): Promise<void> {

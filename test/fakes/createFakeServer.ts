@@ -18,6 +18,10 @@ export function createFakeServer() {
   const server = {
     packs: { fr: createFrenchPack(), it: createItalianPack(), ja: createJapanesePack() },
     places: [],
+    /** From createPlaceIndex. A pack lists those of its cities' countries. */
+    placeIndexes: [],
+    /** Runs before a part of a place index is sent, and may delay or fail it. */
+    interceptPart: async () => undefined,
     placeStatus: 200,
     packStatus: 200,
     /** Rewrites the body of a pack response. */
@@ -66,6 +70,9 @@ export function createFakeServer() {
         contentHash: pack.contentHash,
         sizeBytes: Buffer.byteLength(body),
         textLength: body.length,
+        placeIndexes: server.placeIndexes
+          .map(({ entry }) => entry)
+          .filter(entry => pack.cities.some(city => city.countryCode === entry.countryCode)),
       };
     });
   }
@@ -87,13 +94,20 @@ export function createFakeServer() {
     return createResponse(config, server.packStatus, body);
   }
 
+  async function sendPart(config) {
+    const [, contentHash, partNumber] = config.url.match(/([^/]+)\/(\d+)\.json$/);
+    await server.interceptPart(Number(partNumber), config.signal);
+    const { parts } = server.placeIndexes.find(({ entry }) => entry.contentHash === contentHash);
+    return createResponse(config, 200, parts[partNumber]);
+  }
+
   server.httpClient.defaults.adapter = async config => {
     server.requests.push(config);
     if (config.url === '/places/nearby')
       return createResponse(config, server.placeStatus, JSON.stringify(server.places));
     if (config.url === '/packs/index.json')
       return createResponse(config, 200, JSON.stringify(createIndex()));
-    return sendPack(config);
+    return config.url.startsWith('/places/index/') ? sendPart(config) : sendPack(config);
   };
   return server;
 }

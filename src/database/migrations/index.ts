@@ -1,12 +1,13 @@
 import type { Database } from '../../services/Database';
 import { ADD_PACK_SCHEMA_2 } from './addPackSchema2';
+import { ADD_PLACE_INDEX } from './addPlaceIndex';
 import { CREATE_TABLES } from './createTables';
 
 /**
  * Append only: entry N upgrades a database from `user_version` N. There are no foreign keys,
  * because a cascade would delete favourites whenever an update replaces a pack's rows.
  */
-const MIGRATIONS: string[][] = [CREATE_TABLES, ADD_PACK_SCHEMA_2];
+const MIGRATIONS: string[][] = [CREATE_TABLES, ADD_PACK_SCHEMA_2, ADD_PLACE_INDEX];
 
 export async function migrateDatabase(database: Database): Promise<void> {
   const [row] = await database.executeQuery<{ user_version: number }>('PRAGMA user_version');

@@ -7,10 +7,14 @@ import { formatCount } from '../../utils/format';
 
 export function announcePackEvent(event: PackEvent): void {
   const { name } = LANGUAGES[event.code];
-  if (event.type === 'failed') {
+  if (event.type !== 'installed') {
+    const outcome =
+      event.type === 'failed'
+        ? 'didn’t download'
+        : 'is ready, but its offline places didn’t download';
     showToast({
-      tone: 'danger',
-      message: `${name} didn’t download. ${PACK_FAILURE_MESSAGES[event.reason]}.`,
+      tone: event.type === 'failed' ? 'danger' : 'warning',
+      message: `${name} ${outcome}. ${PACK_FAILURE_MESSAGES[event.reason]}.`,
     });
   } else if (event.withdrawnCount > 0) {
     showToast({

@@ -1,8 +1,10 @@
+import type { InstalledPlaceIndex } from '../../database/placeIndexRepository';
 import { LANGUAGE_CODES } from '../../domain/languages';
 import type { InstalledPack, LanguageCode } from '../../domain/models';
 import type { PackFailureReason } from '../../domain/PackError';
 import type { PackIndexEntry } from '../../services/ContentHost';
 import type { DownloadState } from '../../store/packManager';
+import { listMissingPlaceIndexes, sumSizeBytes } from '../../store/placeIndexInstaller';
 
 export type PackState = 'absent' | 'downloading' | 'ready' | 'updateAvailable' | 'failed';
 
@@ -11,7 +13,7 @@ export interface LanguagePack {
   state: PackState;
   /** Independent of `state`: an installed version keeps working during and after a failed update. */
   installedVersion: number | null;
-  /** Null when the pack is not installed and the index is unreachable. */
+  /** With its countries' place indexes. Null when the pack is not installed and the index is unreachable. */
   sizeBytes: number | null;
   progress: number;
   failureReason: PackFailureReason | null;
@@ -21,18 +23,23 @@ export function getLanguagePacks(
   installedPacks: InstalledPack[],
   index: PackIndexEntry[],
   downloadState: DownloadState,
+  installedPlaceIndexes: InstalledPlaceIndex[] = [],
 ): LanguagePack[] {
   return LANGUAGE_CODES.map(code => {
     const installed = installedPacks.find(pack => pack.code === code);
     const published = index.find(entry => entry.code === code);
     const progress = downloadState.progress[code];
     const failureReason = downloadState.failures[code] ?? null;
+    const pack = installed ?? published;
 
     function getState(): PackState {
       if (progress !== undefined) return 'downloading';
       if (failureReason) return 'failed';
       if (!installed) return 'absent';
-      const isOutdated = published && published.contentHash !== installed.contentHash;
+      const isOutdated =
+        published &&
+        (published.contentHash !== installed.contentHash ||
+          listMissingPlaceIndexes(published, installedPlaceIndexes).length > 0);
       return isOutdated ? 'updateAvailable' : 'ready';
     }
 
@@ -40,7 +47,7 @@ export function getLanguagePacks(
       code,
       state: getState(),
       installedVersion: installed?.version ?? null,
-      sizeBytes: (installed ?? published)?.sizeBytes ?? null,
+      sizeBytes: pack ? sumSizeBytes([pack, ...(published?.placeIndexes ?? [])]) : null,
       progress: progress ?? (installed ? 1 : 0),
       failureReason,
     };

@@ -1,10 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import { listPlaceIndexes } from '../../../database/placeIndexRepository';
 import { LANGUAGE_CODES, resolveLanguage } from '../../../domain/languages';
 import type { LanguageCode } from '../../../domain/models';
 import { PackError } from '../../../domain/PackError';
-import { packIndexKeys } from '../../../runtime/queryKeys';
+import { contentKeys, packIndexKeys } from '../../../runtime/queryKeys';
+import { useContentQuery } from '../../../runtime/useContentQuery';
 import { useInstalledPacks } from '../../../runtime/useInstalledPacks';
 import { useRuntime } from '../../../runtime/useRuntime';
 import { useSetting } from '../../../runtime/useSettings';
@@ -43,5 +45,7 @@ export function usePackIndex(isEnabled: boolean) {
 export function useLanguagePacks(): LanguagePack[] {
   const installedPacks = useInstalledPacks().data ?? [];
   const index = usePackIndex(false).data ?? [];
-  return getLanguagePacks(installedPacks, index, useStore(useRuntime().packManager.store));
+  const placeIndexes = useContentQuery(contentKeys.placeIndexes(), listPlaceIndexes).data;
+  const downloadState = useStore(useRuntime().packManager.store);
+  return getLanguagePacks(installedPacks, index, downloadState, placeIndexes);
 }
