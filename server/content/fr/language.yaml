@@ -2,6 +2,28 @@ name: French
 nativeName: Français
 locale: fr-FR
 answerPrompt: Touchez votre réponse
+showLabels:
+  noneOfThese: Aucune de ces réponses
+  dontKnow: Je ne sais pas
+  otherAnswer: Autre réponse
+  enterNumber: Tapez le nombre, s’il vous plaît
+  enterPlatform: Tapez le numéro de la voie, s’il vous plaît
+  enterPrice: Tapez le prix, s’il vous plaît
+  enterTime: Tapez l’heure, s’il vous plaît
+  platform: Voie {number}
+  deleteDigit: Effacer
+  doseAmount: Combien à chaque prise ?
+  tablets: Comprimés
+  millilitres: Millilitres
+  drops: Gouttes
+  sachets: Sachets
+  puffs: Bouffées
+  doseFrequency: Combien de fois par jour ?
+  doseMeal: Pendant le repas ?
+  withFood: Pendant le repas
+  beforeFood: Avant le repas
+  afterFood: Après le repas
+  withOrWithoutFood: Pendant ou en dehors des repas
 emergencyNumbers:
   - { number: '112', label: All emergencies, countryCodes: [FR, BE, CH, MC] }
   - { number: '15', label: Ambulance, countryCodes: [FR] }
@@ -11,6 +33,7 @@ emergencyNumbers:
   - { number: '144', label: Ambulance, countryCodes: [CH] }
   - { number: '117', label: Police, countryCodes: [CH] }
   - { number: '118', label: Fire, countryCodes: [CH] }
+  - { number: '1414', label: Air rescue (Rega), countryCodes: [CH] }
 pronunciationKey:
   summary: >-
     Read each syllable as English and give them all the same weight. In ahn, ohn and an the n is

@@ -9,8 +9,8 @@ venues:
     position: [43.5254, 5.4526]
     matchRadiusM: 55
     note: >-
-      The city’s art museum is in a former priory of the Knights of Malta. Its modern collection hangs in a chapel a
-      short walk away. Ask for “Granet vingtième” to find it, and keep your ticket to show there.
+      The city’s art museum is in a former priory of the Knights of Malta. Its modern collection hangs in a chapel a short walk away. Ask
+      for “Granet vingtième” to find it, and keep your ticket to show there.
     phrases:
       cezanne:
         target: Combien de Cézanne exposez-vous ?
@@ -62,8 +62,8 @@ venues:
     position: [43.5385, 5.4463]
     matchRadiusM: 60
     note: >-
-      Cézanne’s last studio is a single room on a hill north of the centre. Book a time, and ask for “l’atelier des
-      Lauves” if you lose your way. The fragile objects on the shelves were his own, so look without touching.
+      Cézanne’s last studio is a single room on a hill north of the centre. Book a time, and ask for “l’atelier des Lauves” if you lose your
+      way. The fragile objects on the shelves were his own, so look without touching.
     phrases:
       objects:
         target: Ce sont les objets de ses natures mortes ?
@@ -126,9 +126,8 @@ venues:
     position: [43.5255, 5.4491]
     matchRadiusM: 50
     note: >-
-      This eighteenth-century mansion in the Mazarin quarter stages temporary exhibitions. “Hôtel” here means a town
-      house. Tell the desk whether you want “l’exposition” or only the rooms and garden, and ask for a table in the
-      café separately.
+      This eighteenth-century mansion in the Mazarin quarter stages temporary exhibitions. “Hôtel” here means a town house. Tell the desk
+      whether you want “l’exposition” or only the rooms and garden, and ask for a table in the café separately.
     phrases:
       garden:
         target: Il y a un billet juste pour le jardin et les salons ?
@@ -181,8 +180,8 @@ venues:
     position: [43.5319, 5.4472]
     matchRadiusM: 55
     note: >-
-      The cathedral mixes fifteen centuries of building on the site of the Roman forum. Volunteers open the cloister
-      for short visits. Ask for “le cloître”, wait by its door for the guide, and stay with the group.
+      The cathedral mixes fifteen centuries of building on the site of the Roman forum. Volunteers open the cloister for short visits. Ask
+      for “le cloître”, wait by its door for the guide, and stay with the group.
     phrases:
       bush:
         target: Le triptyque du Buisson ardent est ouvert ?
@@ -234,8 +233,8 @@ venues:
     position: [43.5212, 5.4245]
     matchRadiusM: 110
     note: >-
-      The father of Op Art designed this building of hexagonal halls for his own giant works. Ask for “les alvéoles”,
-      as the halls are called. Walk slowly past each work to see it shift, and keep your hands off the surfaces.
+      The father of Op Art designed this building of hexagonal halls for his own giant works. Ask for “les alvéoles”, as the halls are
+      called. Walk slowly past each work to see it shift, and keep your hands off the surfaces.
     phrases:
       flat:
         target: Ce mur est plat ou en relief ?
@@ -287,9 +286,8 @@ venues:
     position: [43.5262, 5.4472]
     matchRadiusM: 35
     note: >-
-      This pastry shop has been on the Cours Mirabeau since the nineteenth century. The local sweet is the calisson,
-      a lozenge of almond and candied melon. Wait for an assistant, and say “C’est pour offrir” if your box is a
-      present.
+      This pastry shop has been on the Cours Mirabeau since the nineteenth century. The local sweet is the calisson, a lozenge of almond and
+      candied melon. Wait for an assistant, and say “C’est pour offrir” if your box is a present.
     phrases:
       calissons:
         target: Une petite boîte de calissons d’Aix.
@@ -341,8 +339,8 @@ venues:
     position: [43.5293, 5.448]
     matchRadiusM: 45
     note: >-
-      Local growers sell under the plane trees here every morning. Greet the grower and ask “C’est votre
-      production ?” to learn what comes from their own farm. Bring a bag and coins, and do not squeeze the melons.
+      Local growers sell under the plane trees here every morning. Greet the grower and ask “C’est votre production ?” to learn what comes
+      from their own farm. Bring a bag and coins, and do not squeeze the melons.
     phrases:
       oil:
         target: Cette huile d’olive vient du pays d’Aix ?
@@ -395,8 +393,8 @@ venues:
     position: [43.5035, 5.383]
     matchRadiusM: 200
     note: >-
-      This tile factory was an internment and deportation camp from 1939 to 1942. Allow three hours, dress warmly
-      in winter and visit quietly.
+      This tile factory was an internment and deportation camp from 1939 to 1942. Allow three hours, dress warmly in winter and visit
+      quietly.
     phrases:
       murals:
         target: Où sont les peintures des internés ?
@@ -448,8 +446,8 @@ venues:
     position: [43.4552, 5.3172]
     matchRadiusM: 250
     note: >-
-      The high-speed station is on a plateau well outside the city. Coaches run to central Aix and to Marseille
-      airport. Ask for “la navette” and name which of the two you want before your case goes in the hold.
+      The high-speed station is on a plateau well outside the city. Coaches run to central Aix and to Marseille airport. Ask for “la
+      navette” and name which of the two you want before your case goes in the hold.
     phrases:
       centre:
         target: Où prend-on le car pour Aix centre ?

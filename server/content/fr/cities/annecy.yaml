@@ -10,8 +10,8 @@ venues:
     position: [45.8985, 6.127]
     matchRadiusM: 40
     note: >-
-      The little stone building in the middle of the river has been a prison, a court and a mint. The stairs are
-      narrow and the doorways low, so let others pass.
+      The little stone building in the middle of the river has been a prison, a court and a mint. The stairs are narrow and the doorways
+      low, so let others pass.
     phrases:
       cells:
         target: On visite les anciens cachots ?
@@ -64,9 +64,8 @@ venues:
     position: [45.8975, 6.1258]
     matchRadiusM: 75
     note: >-
-      The castle of the Counts of Geneva is a steep, short climb from the old town. Ask for “le Musée-Château” on the
-      way up. If you also plan to see the Palais de l’Île, say so at the desk before paying, as there is a joint
-      ticket.
+      The castle of the Counts of Geneva is a steep, short climb from the old town. Ask for “le Musée-Château” on the way up. If you also
+      plan to see the Palais de l’Île, say so at the desk before paying, as there is a joint ticket.
     phrases:
       lakes:
         target: Où est l’observatoire des lacs alpins ?
@@ -119,8 +118,8 @@ venues:
     position: [45.8638, 6.204]
     matchRadiusM: 120
     note: >-
-      The same family has lived in this turreted castle above the lake for centuries. Ask at the gate how the day’s
-      visit works and whether there is anything in English. It is still a home, so leave closed doors closed.
+      The same family has lived in this turreted castle above the lake for centuries. Ask at the gate how the day’s visit works and whether
+      there is anything in English. It is still a home, so leave closed doors closed.
     phrases:
       family:
         target: La famille de Menthon habite toujours ici ?
@@ -172,8 +171,8 @@ venues:
     position: [45.8986, 6.1238]
     matchRadiusM: 110
     note: >-
-      Stalls fill the arcaded streets of the old town three mornings a week. Say “Bonjour” and ask “Je peux goûter ?”
-      before choosing a tomme or a sausage. On crowded Sundays, step aside under the arches to pack your bag.
+      Stalls fill the arcaded streets of the old town three mornings a week. Say “Bonjour” and ask “Je peux goûter ?” before choosing a
+      tomme or a sausage. On crowded Sundays, step aside under the arches to pack your bag.
     phrases:
       reblochon:
         target: La pastille verte, c’est le reblochon fermier ?
@@ -225,8 +224,8 @@ venues:
     position: [45.902, 6.126]
     matchRadiusM: 40
     note: >-
-      This family shop on Rue Carnot is run by a holder of France’s top craft title. You can see the ripening cellar
-      through the floor. For a fondue or raclette, say how many are eating and let the staff work out the weight.
+      This family shop on Rue Carnot is run by a holder of France’s top craft title. You can see the ripening cellar through the floor. For
+      a fondue or raclette, say how many are eating and let the staff work out the weight.
     phrases:
       floor:
         target: C’est la cave, sous le plancher vitré ?
@@ -279,8 +278,8 @@ venues:
     position: [45.898, 6.1275]
     matchRadiusM: 30
     note: >-
-      The queue under the arches of Rue Perrière moves quickly. Decide on the number of scoops first, then say “en
-      cornet” for a cone or “en pot” for a tub.
+      The queue under the arches of Rue Perrière moves quickly. Decide on the number of scoops first, then say “en cornet” for a cone or “en
+      pot” for a tub.
     phrases:
       blueberry:
         target: Deux boules, myrtille et génépi.
@@ -332,9 +331,8 @@ venues:
     position: [45.8915, 6.1375]
     matchRadiusM: 120
     note: >-
-      This lawn and pebble beach is the nearest to the old town. The lake is very clear and gets deep quickly. Ask
-      for “la zone surveillée” to find the water that lifeguards watch in summer, and stay inside the buoys, clear of
-      the boats.
+      This lawn and pebble beach is the nearest to the old town. The lake is very clear and gets deep quickly. Ask for “la zone surveillée”
+      to find the water that lifeguards watch in summer, and stay inside the buoys, clear of the boats.
     phrases:
       itch:
         target: Il y a des puces de canard en ce moment ?
@@ -386,8 +384,8 @@ venues:
     position: [45.902, 6.1218]
     matchRadiusM: 120
     note: >-
-      The coach station adjoins the railway station and serves the lake villages and ski resorts. Name your village at
-      the desk, and check the last bus back.
+      The coach station adjoins the railway station and serves the lake villages and ski resorts. Name your village at the desk, and check
+      the last bus back.
     phrases:
       clusaz:
         target: Le car pour La Clusaz part d’ici ?

@@ -10,8 +10,8 @@ venues:
     position: [43.9508, 4.8075]
     matchRadiusM: 110
     note: >-
-      The popes ruled from this fortress in the fourteenth century. Say at the desk if you want “le pont” on the same
-      ticket. Expect vast halls and many stairs, and follow the signs restricting photography in the frescoed rooms.
+      The popes ruled from this fortress in the fourteenth century. Say at the desk if you want “le pont” on the same ticket. Expect vast
+      halls and many stairs, and follow the signs restricting photography in the frescoed rooms.
     phrases:
       bridge:
         target: Le billet combiné inclut le pont et les jardins ?
@@ -75,8 +75,7 @@ venues:
     position: [43.9538, 4.805]
     matchRadiusM: 100
     note: >-
-      The bridge of the nursery rhyme stops halfway across the Rhône. Hold on to hats and children when the mistral
-      blows.
+      The bridge of the nursery rhyme stops halfway across the Rhône. Hold on to hats and children when the mistral blows.
     phrases:
       dance:
         target: On a le droit de danser sur le pont ?
@@ -139,8 +138,8 @@ venues:
     position: [43.9526, 4.8063]
     matchRadiusM: 55
     note: >-
-      The archbishops’ palace holds hundreds of early Italian paintings. It is usually quiet, even in summer. Ask an
-      attendant for “le Botticelli”, and stand well back from the gilded wooden panels, which are fragile.
+      The archbishops’ palace holds hundreds of early Italian paintings. It is usually quiet, even in summer. Ask an attendant for “le
+      Botticelli”, and stand well back from the gilded wooden panels, which are fragile.
     phrases:
       botticelli:
         target: Dans quelle salle est la Vierge de Botticelli ?
@@ -192,9 +191,8 @@ venues:
     position: [43.947, 4.8034]
     matchRadiusM: 50
     note: >-
-      Avignon’s fine art museum is in an eighteenth-century mansion with a pebbled courtyard. Its classical stonework
-      is in a separate chapel. For Greek and Roman sculpture, ask the way to “le musée lapidaire” on Rue de la
-      République.
+      Avignon’s fine art museum is in an eighteenth-century mansion with a pebbled courtyard. Its classical stonework is in a separate
+      chapel. For Greek and Roman sculpture, ask the way to “le musée lapidaire” on Rue de la République.
     phrases:
       bara:
         target: Je voudrais voir le jeune Bara de David.
@@ -246,9 +244,8 @@ venues:
     position: [43.946, 4.8073]
     matchRadiusM: 40
     note: >-
-      The heirs of the couturier Jacques Doucet left their house and his paintings to the public. Ask for “le Van
-      Gogh” if time is short. The furnished rooms upstairs are as the owners left them, so carry bags by hand and do
-      not sit on the antique chairs.
+      The heirs of the couturier Jacques Doucet left their house and his paintings to the public. Ask for “le Van Gogh” if time is short.
+      The furnished rooms upstairs are as the owners left them, so carry bags by hand and do not sit on the antique chairs.
     phrases:
       van-gogh:
         target: Où sont les Wagons de Van Gogh ?
@@ -301,8 +298,7 @@ venues:
     position: [43.9662, 4.7966]
     matchRadiusM: 130
     note: >-
-      This great charterhouse is across the river in Villeneuve. Playwrights now work in the monks’ cells, so keep
-      quiet in the cloisters.
+      This great charterhouse is across the river in Villeneuve. Playwrights now work in the monks’ cells, so keep quiet in the cloisters.
     phrases:
       cell:
         target: On peut entrer dans une cellule de chartreux ?
@@ -354,8 +350,8 @@ venues:
     position: [43.948, 4.81]
     matchRadiusM: 60
     note: >-
-      A wall of plants covers the front of this morning market on Place Pie. Greet each stallholder with “Bonjour”,
-      and let them pick the fruit.
+      A wall of plants covers the front of this morning market on Place Pie. Greet each stallholder with “Bonjour”, and let them pick the
+      fruit.
     phrases:
       papalines:
         target: C’est quoi, les papalines ?
@@ -407,9 +403,8 @@ venues:
     position: [43.9497, 4.8083]
     matchRadiusM: 40
     note: >-
-      A cardinal’s mansion behind the papal palace is now a hotel furnished in eighteenth-century style.
-      Non-residents can come for tea or a cookery class. Tell reception “C’est pour le salon de thé” and wait to be
-      shown through.
+      A cardinal’s mansion behind the papal palace is now a hotel furnished in eighteenth-century style. Non-residents can come for tea or a
+      cookery class. Tell reception “C’est pour le salon de thé” and wait to be shown through.
     phrases:
       view:
         target: Voit-on le palais des Papes depuis la chambre ?
@@ -461,8 +456,8 @@ venues:
     position: [43.9418, 4.8053]
     matchRadiusM: 130
     note: >-
-      The town station faces the ramparts. Most high-speed trains use the other station, a few minutes away by
-      shuttle train. If your ticket says “Avignon TGV”, ask for “la navette” and allow time to change.
+      The town station faces the ramparts. Most high-speed trains use the other station, a few minutes away by shuttle train. If your ticket
+      says “Avignon TGV”, ask for “la navette” and allow time to change.
     phrases:
       shuttle:
         target: Quand part la navette pour l’autre gare ?
@@ -514,8 +509,8 @@ venues:
     position: [43.9217, 4.786]
     matchRadiusM: 250
     note: >-
-      The high-speed station is outside town by the Durance. For the old town, ask for the train to “Avignon Centre”
-      and check that your ticket covers it. For a hire car, follow “Location de voitures” out of the building.
+      The high-speed station is outside town by the Durance. For the old town, ask for the train to “Avignon Centre” and check that your
+      ticket covers it. For a hire car, follow “Location de voitures” out of the building.
     phrases:
       centre:
         target: Mon billet est valable dans la navette pour le centre-ville ?

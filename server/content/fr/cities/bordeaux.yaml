@@ -9,9 +9,8 @@ venues:
     position: [44.8625, -0.5501]
     matchRadiusM: 100
     note: >-
-      This swirling building covers the wines of the whole world. A handheld guide triggers the displays, and the
-      visit ends with a glass on the top floor. Ask for the guide “en anglais”, and keep your ticket for the tasting
-      at “le Belvédère”.
+      This swirling building covers the wines of the whole world. A handheld guide triggers the displays, and the visit ends with a glass on
+      the top floor. Ask for the guide “en anglais”, and keep your ticket for the tasting at “le Belvédère”.
     phrases:
       belvedere:
         target: Le verre au belvédère est compris ?
@@ -75,9 +74,8 @@ venues:
     position: [44.8377, -0.5776]
     matchRadiusM: 80
     note: >-
-      Eleanor of Aquitaine married the future Louis VII here in 1137. The bell tower stands apart and has its own
-      ticket. Ask for “la tour Pey-Berland” if you want the climb, and save your walk round the nave until any Mass
-      has ended.
+      Eleanor of Aquitaine married the future Louis VII here in 1137. The bell tower stands apart and has its own ticket. Ask for “la tour
+      Pey-Berland” if you want the climb, and save your walk round the nave until any Mass has ended.
     phrases:
       tower:
         target: La tour Pey-Berland, c’est la même entrée ?
@@ -128,8 +126,8 @@ venues:
     scenario: museum
     position: [44.8355, -0.575]
     note: >-
-      The museum runs from prehistory to the modern port, and deals frankly with the city’s part in the slave trade.
-      The route is long, so name the period that you want at the desk.
+      The museum runs from prehistory to the modern port, and deals frankly with the city’s part in the slave trade. The route is long, so
+      name the period that you want at the desk.
     phrases:
       venus:
         target: Où est la Vénus à la corne ?
@@ -181,8 +179,8 @@ venues:
     position: [44.8698, -0.559]
     matchRadiusM: 160
     note: >-
-      Paintings are projected over the water inside a wartime submarine base. It is dark, loud and cool all year.
-      Locals know it as “la base sous-marine”. Keep children beside you near the pools, and leave your flash off.
+      Paintings are projected over the water inside a wartime submarine base. It is dark, loud and cool all year. Locals know it as “la base
+      sous-marine”. Keep children beside you near the pools, and leave your flash off.
     phrases:
       loop:
         target: La projection tourne en boucle ?
@@ -235,8 +233,8 @@ venues:
     position: [44.8426, -0.5741]
     matchRadiusM: 60
     note: >-
-      The opera house of 1780 has a blue and gold auditorium. You see it at a performance or on a booked tour. Ask at
-      “la billetterie” about tours, and check for “visibilité réduite” before buying a seat at the side.
+      The opera house of 1780 has a blue and gold auditorium. You see it at a performance or on a booked tour. Ask at “la billetterie” about
+      tours, and check for “visibilité réduite” before buying a seat at the side.
     phrases:
       blue:
         target: On entre dans la salle bleu et or pendant la visite ?
@@ -289,9 +287,8 @@ venues:
     position: [44.8388, -0.5685]
     matchRadiusM: 40
     note: >-
-      This turreted gate of the 1490s was the city’s entrance from the river. Ask “On peut monter ?” before you
-      climb, as there is little room inside. Duck at the low doorways, and let people coming down the spiral stair
-      pass first.
+      This turreted gate of the 1490s was the city’s entrance from the river. Ask “On peut monter ?” before you climb, as there is little
+      room inside. Duck at the low doorways, and let people coming down the spiral stair pass first.
     phrases:
       view:
         target: On voit le pont de pierre de là-haut ?
@@ -343,8 +340,8 @@ venues:
     position: [44.8305, -0.568]
     matchRadiusM: 90
     note: >-
-      Locals call the covered market “les Capus”. At weekends they eat oysters here in the morning with a glass of
-      white wine. Give your name at the oyster stall for a table, and order by “la demi-douzaine”, the half-dozen.
+      Locals call the covered market “les Capus”. At weekends they eat oysters here in the morning with a glass of white wine. Give your
+      name at the oyster stall for a table, and order by “la demi-douzaine”, the half-dozen.
     phrases:
       oysters:
         target: Six huîtres d’Arcachon et un verre d’entre-deux-mers.
@@ -396,9 +393,8 @@ venues:
     position: [44.833, -0.5622]
     matchRadiusM: 50
     note: >-
-      South-western food has been cooked over the open hearth here since 1968. Duck fat goes into most things, and
-      portions are large. Book, ask “Qu’est-ce qu’il y a dans la cheminée ?” to hear what is roasting, and check with
-      the cook before going near the fire.
+      South-western food has been cooked over the open hearth here since 1968. Duck fat goes into most things, and portions are large. Book,
+      ask “Qu’est-ce qu’il y a dans la cheminée ?” to hear what is roasting, and check with the cook before going near the fire.
     phrases:
       hearth:
         target: Qu’est-ce qui tourne à la broche ?
@@ -450,9 +446,8 @@ venues:
     position: [44.8436, -0.5745]
     matchRadiusM: 35
     note: >-
-      There are no bookings and only one meal, walnut salad followed by steak and chips. Join the queue before the
-      doors open. The waiter will ask “Quelle cuisson ?”: answer “bleu”, “saignant” or “à point”, from rarest to
-      medium.
+      There are no bookings and only one meal, walnut salad followed by steak and chips. Join the queue before the doors open. The waiter
+      will ask “Quelle cuisson ?”: answer “bleu”, “saignant” or “à point”, from rarest to medium.
     phrases:
       queue:
         target: D’ici, on en a pour combien de temps de queue ?
@@ -504,9 +499,8 @@ venues:
     position: [44.8434, -0.5741]
     matchRadiusM: 35
     note: >-
-      The Bordeaux wine council runs this bar on the ground floor of its headquarters. Wait to be seated, then order
-      by the glass. Say “rive gauche” for a Cabernet-led red or “rive droite” for Merlot, and ask the sommelier to
-      compare them.
+      The Bordeaux wine council runs this bar on the ground floor of its headquarters. Wait to be seated, then order by the glass. Say “rive
+      gauche” for a Cabernet-led red or “rive droite” for Merlot, and ask the sommelier to compare them.
     phrases:
       banks:
         target: Je voudrais comparer rive gauche et rive droite.
@@ -559,8 +553,8 @@ venues:
     position: [44.8431, -0.5749]
     matchRadiusM: 30
     note: >-
-      A spiral staircase climbs through thousands of bottles, all from Bordeaux. The wines get grander as you go up.
-      Give your budget with “Je cherche une bouteille autour de…”, and let the staff lift down the old vintages.
+      A spiral staircase climbs through thousands of bottles, all from Bordeaux. The wines get grander as you go up. Give your budget with
+      “Je cherche une bouteille autour de…”, and let the staff lift down the old vintages.
     phrases:
       stairs:
         target: Les grands crus sont en haut de l’escalier ?
@@ -612,8 +606,8 @@ venues:
     position: [44.806, -0.647]
     matchRadiusM: 250
     note: >-
-      This ancient Graves vineyard, once owned by a pope, is now surrounded by the suburb of Pessac. Book tours and
-      workshops ahead. Ask for “un crachoir” at the tasting, as spitting is quite polite.
+      This ancient Graves vineyard, once owned by a pope, is now surrounded by the suburb of Pessac. Book tours and workshops ahead. Ask for
+      “un crachoir” at the tasting, as spitting is quite polite.
     phrases:
       pope:
         target: Quel pape a donné son nom au château ?
@@ -666,8 +660,8 @@ venues:
     position: [44.8441, -0.5765]
     matchRadiusM: 40
     note: >-
-      This chocolate shop on the Allées de Tourny dates from 1826. Several of its sweets contain wine or brandy. Ask
-      “Lesquels sont sans alcool ?” if that matters, then point and let the assistant fill your box.
+      This chocolate shop on the Allées de Tourny dates from 1826. Several of its sweets contain wine or brandy. Ask “Lesquels sont sans
+      alcool ?” if that matters, then point and let the assistant fill your box.
     phrases:
       guinettes:
         target: Les guinettes ont encore leur noyau ?
@@ -719,8 +713,8 @@ venues:
     position: [44.8256, -0.556]
     matchRadiusM: 220
     note: >-
-      The station is a tram ride south of the centre. Locals say just “Saint-Jean”. For Saint-Émilion or Arcachon,
-      ask for “le TER”, the regional train, and buy your ticket before boarding.
+      The station is a tram ride south of the centre. Locals say just “Saint-Jean”. For Saint-Émilion or Arcachon, ask for “le TER”, the
+      regional train, and buy your ticket before boarding.
     phrases:
       emilion:
         target: Un aller-retour pour Saint-Émilion.
@@ -772,8 +766,8 @@ venues:
     position: [44.8305, -0.703]
     matchRadiusM: 1100
     note: >-
-      The tram runs from outside the terminal to the city centre. Ask for “le tram pour le centre”, buy at the stop
-      and validate on board. Pack wine bought in town in your hold luggage before you reach the check-in desk.
+      The tram runs from outside the terminal to the city centre. Ask for “le tram pour le centre”, buy at the stop and validate on board.
+      Pack wine bought in town in your hold luggage before you reach the check-in desk.
     phrases:
       tram:
         target: Le tram va jusqu’à Sainte-Catherine ?

@@ -11,8 +11,8 @@ venues:
     position: [50.8465, 4.3517]
     matchRadiusM: 70
     note: >-
-      The Gothic town hall dominates the Grand-Place and is still in use, so visits are at set times. Brussels is
-      officially bilingual, and French is a safe opening. Belgians say “s’il vous plaît” when handing you something.
+      The Gothic town hall dominates the Grand-Place and is still in use, so visits are at set times. Brussels is officially bilingual, and
+      French is a safe opening. Belgians say “s’il vous plaît” when handing you something.
     phrases:
       tower:
         target: On peut monter dans la tour de l’hôtel de ville ?
@@ -76,9 +76,8 @@ venues:
     position: [50.8949, 4.3415]
     matchRadiusM: 120
     note: >-
-      The giant iron crystal was built for the 1958 World’s Fair. A lift goes to the top sphere, and stairs and
-      escalators link the others. Ask for “la file pour l’ascenseur”, since the lift has its own queue, and keep your
-      ticket for both parts of the visit.
+      The giant iron crystal was built for the 1958 World’s Fair. A lift goes to the top sphere, and stairs and escalators link the others.
+      Ask for “la file pour l’ascenseur”, since the lift has its own queue, and keep your ticket for both parts of the visit.
     phrases:
       top:
         target: On commence par la boule du haut ?
@@ -141,9 +140,8 @@ venues:
     position: [50.8423, 4.359]
     matchRadiusM: 50
     note: >-
-      The visit starts on the top floor and follows Magritte’s life downwards. His house in Jette is a different
-      museum. Leave coats and large bags at “le vestiaire” before taking the lift, and ask for the English of the
-      quotations on the walls.
+      The visit starts on the top floor and follows Magritte’s life downwards. His house in Jette is a different museum. Leave coats and
+      large bags at “le vestiaire” before taking the lift, and ask for the English of the quotations on the walls.
     phrases:
       empire:
         target: Où est L’Empire des lumières ?
@@ -195,8 +193,7 @@ venues:
     position: [50.8417, 4.3578]
     matchRadiusM: 70
     note: >-
-      The Old Masters galleries have a whole room of Bruegel. Several museums share the entrance hall, so say which
-      you want.
+      The Old Masters galleries have a whole room of Bruegel. Several museums share the entrance hall, so say which you want.
     phrases:
       icarus:
         target: Je cherche La Chute d’Icare.
@@ -248,8 +245,7 @@ venues:
     position: [50.8428, 4.359]
     matchRadiusM: 40
     note: >-
-      The collection fills the Art Nouveau Old England department store. Take the audio guide, since hearing the
-      instruments is the point.
+      The collection fills the Art Nouveau Old England department store. Take the audio guide, since hearing the instruments is the point.
     phrases:
       listen:
         target: Comment on écoute les instruments ?
@@ -301,8 +297,8 @@ venues:
     position: [50.851, 4.36]
     matchRadiusM: 50
     note: >-
-      The comic strip museum occupies a warehouse by Victor Horta. Say “BD”, pronounced “bay-day”, for comics, and
-      ask for characters by their French names: Snowy is “Milou” and the Smurfs are “les Schtroumpfs”.
+      The comic strip museum occupies a warehouse by Victor Horta. Say “BD”, pronounced “bay-day”, for comics, and ask for characters by
+      their French names: Snowy is “Milou” and the Smurfs are “les Schtroumpfs”.
     phrases:
       rocket:
         target: On peut poser devant la fusée de Tintin ?
@@ -354,8 +350,7 @@ venues:
     position: [50.8242, 4.3555]
     matchRadiusM: 50
     note: >-
-      Victor Horta designed every detail of his own house. Numbers are limited, so book, and expect to leave your
-      bag at the door.
+      Victor Horta designed every detail of his own house. Numbers are limited, so book, and expect to leave your bag at the door.
     phrases:
       skylight:
         target: On peut monter jusqu’à la verrière ?
@@ -407,8 +402,8 @@ venues:
     scenario: museum
     position: [50.8479, 4.36]
     note: >-
-      Belgium’s royal weddings and funerals take place here. Locals call it simply “Sainte-Gudule”. Ask an attendant
-      for “les vestiges romans” to see the older church under the nave, and stay at the back during a service.
+      Belgium’s royal weddings and funerals take place here. Locals call it simply “Sainte-Gudule”. Ask an attendant for “les vestiges
+      romans” to see the older church under the nave, and stay at the back during a service.
     phrases:
       remains:
         target: Comment voir les vestiges romans ?
@@ -459,8 +454,7 @@ venues:
     scenario: museum
     position: [50.8401, 4.3743]
     note: >-
-      The European Parliament’s visitor centre works in every official EU language. Bring identification and expect
-      a security check.
+      The European Parliament’s visitor centre works in every official EU language. Bring identification and expect a security check.
     phrases:
       chamber:
         target: L’hémicycle se visite aujourd’hui ?
@@ -512,8 +506,7 @@ venues:
     position: [50.8369, 4.3766]
     matchRadiusM: 90
     note: >-
-      A herd of iguanodons, dug out of a Belgian coal mine, stands in a glass hall here. The building has many half-levels,
-      so take a map.
+      A herd of iguanodons, dug out of a Belgian coal mine, stands in a glass hall here. The building has many half-levels, so take a map.
     phrases:
       iguanodons:
         target: Où sont les iguanodons de Bernissart ?
@@ -566,8 +559,8 @@ venues:
     position: [50.8415, 4.3355]
     matchRadiusM: 50
     note: >-
-      This family brewery has made lambic with wild yeast since 1900. The beer is meant to be sour. Leave the cobwebs
-      alone, as the spiders keep insects off the barrels.
+      This family brewery has made lambic with wild yeast since 1900. The beer is meant to be sour. Leave the cobwebs alone, as the spiders
+      keep insects off the barrels.
     phrases:
       gueuze:
         target: Quelle différence entre lambic et gueuze ?
@@ -619,8 +612,7 @@ venues:
     position: [50.8486, 4.3566]
     matchRadiusM: 40
     note: >-
-      This mirrored café has hardly changed since 1928. Its name, “sudden death”, comes from a dice game. Sit down
-      and a waiter will come.
+      This mirrored café has hardly changed since 1928. Its name, “sudden death”, comes from a dice game. Sit down and a waiter will come.
     phrases:
       faro:
         target: Un faro au fût, s’il vous plaît.
@@ -672,8 +664,8 @@ venues:
     position: [50.8484, 4.3539]
     matchRadiusM: 40
     note: >-
-      This loud cellar holds a record for its number of beers. Order and pay at the bar. Many Belgian beers are
-      twice the strength of a British pint.
+      This loud cellar holds a record for its number of beers. Order and pay at the bar. Many Belgian beers are twice the strength of a
+      British pint.
     phrases:
       catalogue:
         target: Je peux voir le gros catalogue des bières ?
@@ -725,8 +717,8 @@ venues:
     position: [50.8483, 4.3507]
     matchRadiusM: 40
     note: >-
-      This gilded café beside the Bourse opened in 1886. The house drink is poured to the very brim at your table.
-      Sit down, ask the waiter for “un half-en-half”, still and sparkling wine mixed, and lean in for the first sip.
+      This gilded café beside the Bourse opened in 1886. The house drink is poured to the very brim at your table. Sit down, ask the waiter
+      for “un half-en-half”, still and sparkling wine mixed, and lean in for the first sip.
     phrases:
       half:
         target: Un half-en-half, s’il vous plaît.
@@ -778,9 +770,8 @@ venues:
     position: [50.8481, 4.354]
     matchRadiusM: 40
     note: >-
-      Mussels and chips have been served here since 1893. Wait at the door for a table, ask for “des moules-frites”
-      and drop the shells in the spare bowl. In Belgium “dîner” can mean lunch, and restaurants usually charge for
-      water.
+      Mussels and chips have been served here since 1893. Wait at the door for a table, ask for “des moules-frites” and drop the shells in
+      the spare bowl. In Belgium “dîner” can mean lunch, and restaurants usually charge for water.
     phrases:
       mussels:
         target: Une casserole de moules spéciales, avec des frites.
@@ -833,8 +824,8 @@ venues:
     position: [50.8367, 4.3813]
     matchRadiusM: 50
     note: >-
-      This chip stand has been on Place Jourdan since 1948. Name your size and then your sauce. Several cafés on
-      the square let you bring your cone if you buy a drink.
+      This chip stand has been on Place Jourdan since 1948. Name your size and then your sauce. Several cafés on the square let you bring
+      your cone if you buy a drink.
     phrases:
       cone:
         target: Un grand cornet, sauce andalouse.
@@ -889,8 +880,8 @@ venues:
     position: [50.8475, 4.3511]
     matchRadiusM: 40
     note: >-
-      The Dandoy family has baked speculoos biscuits since 1829. This old shop on Rue au Beurre is for biscuits, so
-      ask for “un sachet de spéculoos”. For a waffle, ask the way to the tea room beyond the Grand-Place.
+      The Dandoy family has baked speculoos biscuits since 1829. This old shop on Rue au Beurre is for biscuits, so ask for “un sachet de
+      spéculoos”. For a waffle, ask the way to the tea room beyond the Grand-Place.
     phrases:
       speculoos:
         target: Un paquet de spéculoos traditionnels.
@@ -943,9 +934,8 @@ venues:
     position: [50.8475, 4.3547]
     matchRadiusM: 40
     note: >-
-      The filled chocolate was invented in this shop in the Galerie de la Reine in 1912. In Belgium “une praline”
-      means any filled chocolate. Ask for “un ballotin”, the traditional box, give a size and point while the
-      assistant fills it.
+      The filled chocolate was invented in this shop in the Galerie de la Reine in 1912. In Belgium “une praline” means any filled
+      chocolate. Ask for “un ballotin”, the traditional box, give a size and point while the assistant fills it.
     phrases:
       ballotin:
         target: Un ballotin de deux cent cinquante grammes.
@@ -998,8 +988,8 @@ venues:
     position: [50.837, 4.3457]
     matchRadiusM: 90
     note: >-
-      House clearances are tipped on to the cobbles of the Marolles every morning. Bring cash and haggle. Listen
-      for “septante”, seventy, and “nonante”, ninety.
+      House clearances are tipped on to the cobbles of the Marolles every morning. Bring cash and haggle. Listen for “septante”, seventy,
+      and “nonante”, ninety.
     phrases:
       box:
         target: Je peux fouiller dans ces caisses ?
@@ -1051,8 +1041,8 @@ venues:
     position: [50.8358, 4.3365]
     matchRadiusM: 250
     note: >-
-      International trains use this station, signed “Zuid” in Dutch. London trains have their own terminal with
-      passport control. Watch your bags here.
+      International trains use this station, signed “Zuid” in Dutch. London trains have their own terminal with passport control. Watch your
+      bags here.
     phrases:
       london:
         target: Où est le terminal pour Londres ?
@@ -1104,9 +1094,8 @@ venues:
     position: [50.8455, 4.3571]
     matchRadiusM: 120
     note: >-
-      The underground station nearest the Grand-Place has only six platforms, and trains follow each other closely.
-      Destinations may be shown in Dutch. Look for Brugge if you want Bruges and Luik for Liège, and ask “C’est bien
-      le train pour… ?” before stepping on.
+      The underground station nearest the Grand-Place has only six platforms, and trains follow each other closely. Destinations may be
+      shown in Dutch. Look for Brugge if you want Bruges and Luik for Liège, and ask “C’est bien le train pour… ?” before stepping on.
     phrases:
       grand-place:
         target: Quelle sortie pour la Grand-Place ?
@@ -1158,9 +1147,8 @@ venues:
     position: [50.898, 4.483]
     matchRadiusM: 1500
     note: >-
-      The airport is at Zaventem in Flanders, so staff may prefer Dutch or English to French. The railway station is
-      under the terminal. Ask “Français ou anglais ?” first, and keep your train ticket out, as you scan it at the
-      station gates.
+      The airport is at Zaventem in Flanders, so staff may prefer Dutch or English to French. The railway station is under the terminal. Ask
+      “Français ou anglais ?” first, and keep your train ticket out, as you scan it at the station gates.
     phrases:
       supplement:
         target: Le supplément aéroport est compris dans mon billet de train ?

@@ -10,9 +10,9 @@ venues:
     position: [43.5508, 7.0178]
     matchRadiusM: 130
     note: >-
-      The film festival’s home is a working conference centre, closed to the public during most events. The tourist
-      office runs occasional tours. Ask there about “la visite du Palais”. To pose on “les marches”, the famous
-      steps, stay outside any barriers and check with security.
+      The film festival’s home is a working conference centre, closed to the public during most events. The tourist office runs occasional
+      tours. Ask there about “la visite du Palais”. To pose on “les marches”, the famous steps, stay outside any barriers and check with
+      security.
     phrases:
       steps:
         target: On peut se prendre en photo sur les marches ?
@@ -75,9 +75,8 @@ venues:
     position: [43.55, 7.0103]
     matchRadiusM: 55
     note: >-
-      The castle at the top of Le Suquet, the old town, holds objects brought back by nineteenth-century travellers.
-      Locals still call it “la Castre”. Use that name for directions, and ask at the desk about “la tour” for the
-      view over the bay.
+      The castle at the top of Le Suquet, the old town, holds objects brought back by nineteenth-century travellers. Locals still call it
+      “la Castre”. Use that name for directions, and ask at the desk about “la tour” for the view over the bay.
     phrases:
       tower:
         target: La tour carrée est comprise dans l’entrée ?
@@ -130,9 +129,8 @@ venues:
     position: [43.5232, 7.0452]
     matchRadiusM: 150
     note: >-
-      The Man in the Iron Mask was held in this fort on Sainte-Marguerite island. Ask for “la cellule du Masque de
-      fer”, and check the last boat back before you start. Do not smoke on the forest paths, where the fire risk is
-      serious.
+      The Man in the Iron Mask was held in this fort on Sainte-Marguerite island. Ask for “la cellule du Masque de fer”, and check the last
+      boat back before you start. Do not smoke on the forest paths, where the fire risk is serious.
     phrases:
       mask:
         target: Où était enfermé le Masque de fer ?
@@ -185,8 +183,7 @@ venues:
     position: [43.5063, 7.0472]
     matchRadiusM: 200
     note: >-
-      Monks have lived on Saint-Honorat island since the fifth century, and they make wine. Dress modestly and keep
-      silence near the abbey.
+      Monks have lived on Saint-Honorat island since the fifth century, and they make wine. Dress modestly and keep silence near the abbey.
     phrases:
       office:
         target: On peut écouter les moines chanter ?
@@ -238,8 +235,8 @@ venues:
     position: [43.5522, 7.0122]
     matchRadiusM: 65
     note: >-
-      Cannes shops at this covered market below the old town. On Mondays it turns into a flea market. Look for “les
-      producteurs”, the local growers, say “Bonjour” and ask for a basket before picking out any fruit.
+      Cannes shops at this covered market below the old town. On Mondays it turns into a flea market. Look for “les producteurs”, the local
+      growers, say “Bonjour” and ask for a basket before picking out any fruit.
     phrases:
       fishermen:
         target: Où sont les pêcheurs cannois ?
@@ -291,9 +288,9 @@ venues:
     position: [43.5497, 7.0272]
     matchRadiusM: 75
     note: >-
-      The twin-domed Carlton has presided over the Croisette since before the First World War. Tell the doorman “Nous
-      venons prendre un verre” if you have come for a drink, and cover up beachwear. During the film festival expect
-      checks at the door, and leave famous guests in peace.
+      The twin-domed Carlton has presided over the Croisette since before the First World War. Tell the doorman “Nous venons prendre un
+      verre” if you have come for a drink, and cover up beachwear. During the film festival expect checks at the door, and leave famous
+      guests in peace.
     phrases:
       hitchcock:
         target: La Main au collet a été tourné ici ?
@@ -345,8 +342,8 @@ venues:
     position: [43.5526, 7.015]
     matchRadiusM: 35
     note: >-
-      This family cheesemonger on pedestrian Rue Meynadier supplies the Riviera’s grand hotels. Say “Bonjour”, then
-      say when you will eat the cheese and let the staff choose.
+      This family cheesemonger on pedestrian Rue Meynadier supplies the Riviera’s grand hotels. Say “Bonjour”, then say when you will eat
+      the cheese and let the staff choose.
     phrases:
       truffle:
         target: Une part de votre brie à la truffe.
@@ -398,8 +395,8 @@ venues:
     position: [43.5505, 7.0212]
     matchRadiusM: 100
     note: >-
-      This public patch of sand lies between the festival hall and the private beaches of the Croisette. Bring your
-      own towel, and ask before using a lounger next door.
+      This public patch of sand lies between the festival hall and the private beaches of the Croisette. Bring your own towel, and ask
+      before using a lounger next door.
     phrases:
       cinema:
         target: Le cinéma de la plage, c’est ici ce soir ?
@@ -451,8 +448,8 @@ venues:
     position: [43.554, 7.0197]
     matchRadiusM: 130
     note: >-
-      The station is a few streets behind the seafront. Ask for “le TER” for Antibes, Nice or the perfume town of
-      Grasse, and buy before boarding. Check the final destination, since Grasse trains leave the coast line here.
+      The station is a few streets behind the seafront. Ask for “le TER” for Antibes, Nice or the perfume town of Grasse, and buy before
+      boarding. Check the final destination, since Grasse trains leave the coast line here.
     phrases:
       croisette:
         target: La Croisette, c’est tout droit en sortant ?

@@ -10,8 +10,8 @@ venues:
     position: [45.9183, 6.8702]
     matchRadiusM: 90
     note: >-
-      Two cable cars climb to nearly 3,800 metres, where it can freeze in August. Book a time, bring sunglasses
-      and move slowly at the top. It is not for infants.
+      Two cable cars climb to nearly 3,800 metres, where it can freeze in August. Book a time, bring sunglasses and move slowly at the top.
+      It is not for infants.
     phrases:
       clear:
         target: Le sommet est dégagé ce matin ?
@@ -74,8 +74,8 @@ venues:
     position: [45.9225, 6.8755]
     matchRadiusM: 70
     note: >-
-      A red rack railway climbs from here to the Mer de Glace glacier. Its station is behind the main-line one, over
-      the footbridge. Ask whether “la grotte de glace” is open before you pay, and note the last train down.
+      A red rack railway climbs from here to the Mer de Glace glacier. Its station is behind the main-line one, over the footbridge. Ask
+      whether “la grotte de glace” is open before you pay, and note the last train down.
     phrases:
       cave:
         target: La grotte de glace est ouverte ?
@@ -127,9 +127,8 @@ venues:
     position: [45.924, 6.863]
     matchRadiusM: 90
     note: >-
-      The Brévent lifts climb the sunny side of the valley, facing Mont Blanc. The base station is at the top of a
-      very steep street. Say “Planpraz” for the halfway station or “le sommet” for the top, and ask whether it is in
-      cloud before paying.
+      The Brévent lifts climb the sunny side of the valley, facing Mont Blanc. The base station is at the top of a very steep street. Say
+      “Planpraz” for the halfway station or “le sommet” for the top, and ask whether it is in cloud before paying.
     phrases:
       top:
         target: Le billet va jusqu’au sommet du Brévent ?
@@ -181,8 +180,8 @@ venues:
     position: [45.9415, 6.8855]
     matchRadiusM: 110
     note: >-
-      The gondola from Les Praz serves skiers in winter and the walk to Lac Blanc in summer. Ask about the path and
-      the last gondola down before you set off.
+      The gondola from Les Praz serves skiers in winter and the walk to Lac Blanc in summer. Ask about the path and the last gondola down
+      before you set off.
     phrases:
       lac-blanc:
         target: Le lac Blanc est à combien d’heures de marche ?
@@ -234,9 +233,8 @@ venues:
     position: [45.979, 6.9265]
     matchRadiusM: 250
     note: >-
-      The north-facing slopes above Argentière are steep and hold their snow late. Ask “Quelles remontées sont
-      ouvertes ?” before buying a pass, as wind shuts the upper lifts. Beyond the markers lies crevassed glacier, so
-      go there only with a mountain guide.
+      The north-facing slopes above Argentière are steep and hold their snow late. Ask “Quelles remontées sont ouvertes ?” before buying a
+      pass, as wind shuts the upper lifts. Beyond the markers lies crevassed glacier, so go there only with a mountain guide.
     phrases:
       level:
         target: Il y a des pistes faciles à Lognan ?
@@ -288,9 +286,8 @@ venues:
     position: [45.89, 6.7895]
     matchRadiusM: 110
     note: >-
-      Les Houches has the valley’s tree-lined runs, which are the best choice in bad weather. Say “lay zoosh”, and
-      tell the cashier whether you want Bellevue or Prarion, as the two lifts start in different places. On foot, ask
-      for “un billet piéton”.
+      Les Houches has the valley’s tree-lined runs, which are the best choice in bad weather. Say “lay zoosh”, and tell the cashier whether
+      you want Bellevue or Prarion, as the two lifts start in different places. On foot, ask for “un billet piéton”.
     phrases:
       kandahar:
         target: La Verte des Houches est vraiment une verte ?
@@ -342,8 +339,8 @@ venues:
     position: [45.9243, 6.8675]
     matchRadiusM: 45
     note: >-
-      Crystal hunters were among the first to climb these mountains, and their finds are shown behind the church.
-      Ask the attendant which pieces come from the Mont Blanc range.
+      Crystal hunters were among the first to climb these mountains, and their finds are shown behind the church. Ask the attendant which
+      pieces come from the Mont Blanc range.
     phrases:
       fluorite:
         target: Où sont les fluorines roses ?
@@ -395,9 +392,8 @@ venues:
     position: [45.9228, 6.869]
     matchRadiusM: 35
     note: >-
-      Old skis, bells and copper pans fill this Savoyard restaurant, run by one family since 1946. Book for winter
-      evenings. Fondue and raclette are often for two or more, so agree as a table and ask “C’est pour deux
-      minimum ?” before ordering.
+      Old skis, bells and copper pans fill this Savoyard restaurant, run by one family since 1946. Book for winter evenings. Fondue and
+      raclette are often for two or more, so agree as a table and ask “C’est pour deux minimum ?” before ordering.
     phrases:
       tartiflette:
         target: Une tartiflette au reblochon, avec une salade.
@@ -449,9 +445,8 @@ venues:
     position: [45.925, 6.8738]
     matchRadiusM: 70
     note: >-
-      The Carrier family has run this hotel since 1903. Read the “1er” on its sign as “premier”. The rooms and dining
-      rooms are spread over several buildings, so give reception your booking name and ask where ski boots should be
-      left.
+      The Carrier family has run this hotel since 1903. Read the “1er” on its sign as “premier”. The rooms and dining rooms are spread over
+      several buildings, so give reception your booking name and ask where ski boots should be left.
     phrases:
       farm:
         target: Ma chambre est à la Ferme ou dans l’hôtel ?
@@ -503,8 +498,8 @@ venues:
     position: [45.9228, 6.8738]
     matchRadiusM: 60
     note: >-
-      The narrow-gauge Mont-Blanc Express links the valley’s villages and continues into Switzerland. Some halts are
-      request stops, so tell the conductor where you are going.
+      The narrow-gauge Mont-Blanc Express links the valley’s villages and continues into Switzerland. Some halts are request stops, so tell
+      the conductor where you are going.
     phrases:
       guest-card:
         target: La carte d’hôte est valable dans ce train ?

@@ -9,9 +9,9 @@ venues:
     position: [47.3216, 5.0427]
     matchRadiusM: 60
     note: >-
-      The museum occupies the palace of the Dukes of Burgundy. Their tombs, ringed by small alabaster mourners, are
-      the highlight. Ask for “les tombeaux des ducs”, and crouch to see the little faces without reaching in. The
-      tower is booked separately, through the tourist office.
+      The museum occupies the palace of the Dukes of Burgundy. Their tombs, ringed by small alabaster mourners, are the highlight. Ask for
+      “les tombeaux des ducs”, and crouch to see the little faces without reaching in. The tower is booked separately, through the tourist
+      office.
     phrases:
       tombs:
         target: Où sont les tombeaux des ducs ?
@@ -75,9 +75,8 @@ venues:
     position: [47.3228, 5.0413]
     matchRadiusM: 45
     note: >-
-      Rows of false gargoyles cover the front of this Gothic church. A worn stone owl on the north side is the city’s
-      lucky charm. Ask for “la chouette”, wait your turn in the lane, and stroke it with your left hand as you make a
-      wish.
+      Rows of false gargoyles cover the front of this Gothic church. A worn stone owl on the north side is the city’s lucky charm. Ask for
+      “la chouette”, wait your turn in the lane, and stroke it with your left hand as you make a wish.
     phrases:
       owl:
         target: Où est la chouette porte-bonheur ?
@@ -130,8 +129,8 @@ venues:
     position: [47.3212, 5.0165]
     matchRadiusM: 90
     note: >-
-      Claus Sluter’s six prophets are what remains of the dukes’ charterhouse. They stand in the grounds of a psychiatric
-      hospital, so keep to the signed path and photograph no patients.
+      Claus Sluter’s six prophets are what remains of the dukes’ charterhouse. They stand in the grounds of a psychiatric hospital, so keep
+      to the signed path and photograph no patients.
     phrases:
       hospital:
         target: Il faut vraiment entrer dans l’hôpital ?
@@ -183,8 +182,8 @@ venues:
     position: [47.318, 5.029]
     matchRadiusM: 150
     note: >-
-      The old city hospital now holds exhibitions on French food and Burgundy wine, with shops and a tasting cellar.
-      Say at the desk whether you want the exhibitions, a tasting or both.
+      The old city hospital now holds exhibitions on French food and Burgundy wine, with shops and a tasting cellar. Say at the desk whether
+      you want the exhibitions, a tasting or both.
     phrases:
       climats:
         target: Que veut dire climat, en Bourgogne ?
@@ -236,9 +235,8 @@ venues:
     position: [47.3237, 5.0397]
     matchRadiusM: 60
     note: >-
-      Animal heads decorate this iron market hall of the 1870s. Greet the charcutier and ask for “une tranche de
-      jambon persillé”, Burgundy’s ham in parsley jelly. Let stallholders serve you, and take a stool at the central
-      bar only if you are ordering.
+      Animal heads decorate this iron market hall of the 1870s. Greet the charcutier and ask for “une tranche de jambon persillé”,
+      Burgundy’s ham in parsley jelly. Let stallholders serve you, and take a stool at the central bar only if you are ordering.
     phrases:
       ham:
         target: Une tranche de jambon persillé, épaisse comme ça.
@@ -291,8 +289,8 @@ venues:
     position: [47.3222, 5.038]
     matchRadiusM: 30
     note: >-
-      Maille has had a shop on Rue de la Liberté since 1845. Fresh mustard is drawn from pumps into stoneware pots.
-      Ask to taste “la moutarde à la pompe” before choosing a size, and let the staff fill and cork the pot.
+      Maille has had a shop on Rue de la Liberté since 1845. Fresh mustard is drawn from pumps into stoneware pots. Ask to taste “la
+      moutarde à la pompe” before choosing a size, and let the staff fill and cork the pot.
     phrases:
       pump:
         target: Un pot de moutarde fraîche, à la pompe.
@@ -344,8 +342,8 @@ venues:
     position: [47.3203, 5.0372]
     matchRadiusM: 35
     note: >-
-      Dijon’s gingerbread maker, founded in 1796, keeps its original shop in a timbered house on Place Bossuet. Say
-      “Bonjour”, and ask for “nonnettes” if you want the small filled cakes.
+      Dijon’s gingerbread maker, founded in 1796, keeps its original shop in a timbered house on Place Bossuet. Say “Bonjour”, and ask for
+      “nonnettes” if you want the small filled cakes.
     phrases:
       nonnettes:
         target: Un rouleau de nonnettes à l’orange.
@@ -398,9 +396,9 @@ venues:
     position: [47.1749, 4.9555]
     matchRadiusM: 150
     note: >-
-      Cistercian monks made wine in this walled vineyard south of Dijon from the twelfth century. The château is a
-      monument and banqueting hall, not a wine producer. Ask for “la cuverie” to see the great presses. The vines
-      belong to many growers, so keep out of the rows and pick nothing.
+      Cistercian monks made wine in this walled vineyard south of Dijon from the twelfth century. The château is a monument and banqueting
+      hall, not a wine producer. Ask for “la cuverie” to see the great presses. The vines belong to many growers, so keep out of the rows
+      and pick nothing.
     phrases:
       presses:
         target: Les pressoirs des moines fonctionnent encore ?
@@ -463,8 +461,8 @@ venues:
     position: [47.268, 4.99]
     matchRadiusM: 150
     note: >-
-      This estate is just south of Dijon, at the start of the Côte de Nuits. Book a cellar visit ahead, and ask for
-      a spittoon if you are driving.
+      This estate is just south of Dijon, at the start of the Côte de Nuits. Book a cellar visit ahead, and ask for a spittoon if you are
+      driving.
     phrases:
       colours:
         target: Marsannay existe vraiment en trois couleurs ?
@@ -516,8 +514,8 @@ venues:
     position: [47.3234, 5.0272]
     matchRadiusM: 150
     note: >-
-      The station is a short walk from the centre. Tickets call it “Dijon-Ville”. For the wine villages, ask “Il
-      s’arrête à… ?” with the name, since the faster trains to Beaune pass most of them by.
+      The station is a short walk from the centre. Tickets call it “Dijon-Ville”. For the wine villages, ask “Il s’arrête à… ?” with the
+      name, since the faster trains to Beaune pass most of them by.
     phrases:
       beaune:
         target: Un aller-retour pour Beaune, s’il vous plaît.

@@ -10,9 +10,8 @@ venues:
     scenario: museum
     position: [46.2011, 6.1485]
     note: >-
-      Calvin preached in this deliberately bare cathedral. Ask for “les tours” or “le site archéologique”, which need
-      tickets, priced in Swiss francs. It is a working Protestant church, so wait until a service ends before walking
-      round.
+      Calvin preached in this deliberately bare cathedral. Ask for “les tours” or “le site archéologique”, which need tickets, priced in
+      Swiss francs. It is a working Protestant church, so wait until a service ends before walking round.
     phrases:
       chair:
         target: Où est la chaise de Calvin ?
@@ -76,8 +75,7 @@ venues:
     position: [46.2266, 6.1404]
     matchRadiusM: 400
     note: >-
-      The United Nations can be seen only on a booked tour. Bring your passport, leave luggage behind and arrive
-      early for security.
+      The United Nations can be seen only on a booked tour. Bring your passport, leave luggage behind and arrive early for security.
     phrases:
       entrance:
         target: L’entrée des visiteurs, c’est près des drapeaux ?
@@ -130,8 +128,8 @@ venues:
     position: [46.2335, 6.056]
     matchRadiusM: 200
     note: >-
-      The particle physics laboratory’s visitor centre is at the end of tram line 18. Places on tours are few and
-      are given out on the day, so arrive early.
+      The particle physics laboratory’s visitor centre is at the end of tram line 18. Places on tours are few and are given out on the day,
+      so arrive early.
     phrases:
       collider:
         target: On peut descendre voir l’accélérateur ?
@@ -182,8 +180,7 @@ venues:
     scenario: museum
     position: [46.2274, 6.1369]
     note: >-
-      Life-size witnesses tell their stories on screens here. Some of the testimony is hard to hear, so ask if you
-      have children with you.
+      Life-size witnesses tell their stories on screens here. Some of the testimony is hard to hear, so ask if you have children with you.
     phrases:
       witnesses:
         target: Comment fait-on parler les témoins ?
@@ -234,9 +231,8 @@ venues:
     scenario: museum
     position: [46.1985, 6.1378]
     note: >-
-      Five centuries of watches fill a former workshop in Plainpalais. Security is strict, so put bags in a locker
-      and ask “Les photos sont permises ?” before taking out your phone. Attendants can point you to “les automates”,
-      the moving pieces.
+      Five centuries of watches fill a former workshop in Plainpalais. Security is strict, so put bags in a locker and ask “Les photos sont
+      permises ?” before taking out your phone. Attendants can point you to “les automates”, the moving pieces.
     phrases:
       antique:
         target: Les montres du seizième siècle sont à quel étage ?
@@ -287,8 +283,7 @@ venues:
     scenario: museum
     position: [46.1993, 6.1515]
     note: >-
-      Geneva’s largest museum ranges from archaeology to Swiss painting. Displays are rearranged often, so ask where
-      things are.
+      Geneva’s largest museum ranges from archaeology to Swiss painting. Displays are rearranged often, so ask where things are.
     phrases:
       witz:
         target: Où est La Pêche miraculeuse de Witz ?
@@ -340,9 +335,8 @@ venues:
     position: [46.2014, 6.147]
     matchRadiusM: 35
     note: >-
-      The oldest private house in Geneva tells the story of the town. Ask for “le relief Magnin”, the huge model of
-      the walled city in the attic. Its commentary is worth hearing, so check with the attendant whether it can be
-      played in English.
+      The oldest private house in Geneva tells the story of the town. Ask for “le relief Magnin”, the huge model of the walled city in the
+      attic. Its commentary is worth hearing, so check with the attendant whether it can be played in English.
     phrases:
       model:
         target: Le grand relief de Genève est sous le toit ?
@@ -393,8 +387,7 @@ venues:
     scenario: museum
     position: [46.2254, 6.1388]
     note: >-
-      Switzerland’s museum of ceramics and glass is a domed palace next to the United Nations. Carry bags low and
-      keep children close.
+      Switzerland’s museum of ceramics and glass is a domed palace next to the United Nations. Carry bags low and keep children close.
     phrases:
       nyon:
         target: Où est la porcelaine de Nyon ?
@@ -447,8 +440,8 @@ venues:
     position: [46.2272, 6.147]
     matchRadiusM: 300
     note: >-
-      The botanical garden runs down to the lake, with glasshouses, rock gardens and a small animal park. Pick nothing,
-      even in the scented garden.
+      The botanical garden runs down to the lake, with glasshouses, rock gardens and a small animal park. Pick nothing, even in the scented
+      garden.
     phrases:
       edelweiss:
         target: Il y a des edelweiss dans les rocailles ?
@@ -500,9 +493,8 @@ venues:
     position: [46.2103, 6.1545]
     matchRadiusM: 130
     note: >-
-      All Geneva swims from this jetty in summer and comes for sauna and fondue in winter. You order at the hatch and
-      share long tables. Ask for “la buvette” to eat, say “C’est libre ?” before sitting, and never photograph the
-      bathers.
+      All Geneva swims from this jetty in summer and comes for sauna and fondue in winter. You order at the hatch and share long tables. Ask
+      for “la buvette” to eat, say “C’est libre ?” before sitting, and never photograph the bathers.
     phrases:
       fondue:
         target: Une fondue au crémant pour deux.
@@ -554,9 +546,8 @@ venues:
     position: [46.2012, 6.1474]
     matchRadiusM: 35
     note: >-
-      This old-town dining room behind the cannons is known for fondue and raclette. Book, and ask for “une
-      moitié-moitié”, half Gruyère and half Vacherin. Keep your bread stirring in the pot, and order white wine or
-      tea with it, as the Swiss do.
+      This old-town dining room behind the cannons is known for fondue and raclette. Book, and ask for “une moitié-moitié”, half Gruyère and
+      half Vacherin. Keep your bread stirring in the pot, and order white wine or tea with it, as the Swiss do.
     phrases:
       moitie:
         target: La moitié-moitié, c’est quels fromages ?
@@ -608,9 +599,8 @@ venues:
     position: [46.2088, 6.1437]
     matchRadiusM: 40
     note: >-
-      This restaurant near the station has served one dish since the 1930s, steak in a secret herb butter. You only
-      need to say how you like it: “saignant” is rare and “à point” medium. It keeps cooking over a burner at your
-      table, so order it rarer than usual.
+      This restaurant near the station has served one dish since the 1930s, steak in a secret herb butter. You only need to say how you like
+      it: “saignant” is rare and “à point” medium. It keeps cooking over a burner at your table, so order it rarer than usual.
     phrases:
       one-dish:
         target: Il n’y a vraiment que l’entrecôte ?
@@ -662,9 +652,8 @@ venues:
     position: [46.2003, 6.149]
     matchRadiusM: 40
     note: >-
-      Students and lawyers share this terrace on Place du Bourg-de-Four. Take a free table and wait for the waiter.
-      Ask for “un renversé” if you want a milky coffee, and expect “service” in reply to your thanks, meaning “you’re
-      welcome”.
+      Students and lawyers share this terrace on Place du Bourg-de-Four. Take a free table and wait for the waiter. Ask for “un renversé” if
+      you want a milky coffee, and expect “service” in reply to your thanks, meaning “you’re welcome”.
     phrases:
       renverse:
         target: Un renversé et un croissant.
@@ -716,9 +705,8 @@ venues:
     position: [46.2088, 6.1497]
     matchRadiusM: 60
     note: >-
-      This lakeside hotel opened in 1865, and Empress Elisabeth of Austria died here. Dress neatly and ask the
-      concierge about “Sissi” before exploring. If you are staying, ask reception for “la carte de transport”, which
-      covers local buses, trams and lake shuttles.
+      This lakeside hotel opened in 1865, and Empress Elisabeth of Austria died here. Dress neatly and ask the concierge about “Sissi”
+      before exploring. If you are staying, ask reception for “la carte de transport”, which covers local buses, trams and lake shuttles.
     phrases:
       fountain:
         target: La chambre a vue sur le Jet d’eau ?
@@ -770,8 +758,8 @@ venues:
     position: [46.2102, 6.1425]
     matchRadiusM: 180
     note: >-
-      Swiss trains need no seat reservation, but you must have a ticket before boarding. Long-distance trains to
-      France use separate platforms beyond customs.
+      Swiss trains need no seat reservation, but you must have a ticket before boarding. Long-distance trains to France use separate
+      platforms beyond customs.
     phrases:
       france:
         target: Les trains pour Paris partent après la douane ?
@@ -823,8 +811,8 @@ venues:
     position: [46.231, 6.109]
     matchRadiusM: 1100
     note: >-
-      The airport lies on the border, with a Swiss side and a small French sector. Check which side your hire car
-      is on. Winter Saturdays are very busy with skiers.
+      The airport lies on the border, with a Swiss side and a small French sector. Check which side your hire car is on. Winter Saturdays
+      are very busy with skiers.
     phrases:
       french:
         target: Comment passer dans le secteur France ?

@@ -9,8 +9,8 @@ venues:
     position: [50.6305, 3.0628]
     matchRadiusM: 90
     note: >-
-      One of France’s richest museums is strong on Flemish painting. Ask for “les plans-reliefs” to find the models
-      of fortified towns in the basement. They are kept in dim light to protect them, so leave the flash off.
+      One of France’s richest museums is strong on Flemish painting. Ask for “les plans-reliefs” to find the models of fortified towns in
+      the basement. They are kept in dim light to protect them, so leave the flash off.
     phrases:
       models:
         target: Où sont les plans-reliefs ?
@@ -63,8 +63,8 @@ venues:
     position: [50.6371, 3.0641]
     matchRadiusM: 40
     note: >-
-      Second-hand booksellers and chess players occupy the courtyard of the 1653 exchange in the afternoons. Leaf
-      through gently, and ask before unwrapping anything.
+      Second-hand booksellers and chess players occupy the courtyard of the 1653 exchange in the afternoons. Leaf through gently, and ask
+      before unwrapping anything.
     phrases:
       posters:
         target: Vous avez de vieilles affiches de Lille ?
@@ -127,9 +127,8 @@ venues:
     position: [50.6412, 3.063]
     matchRadiusM: 55
     note: >-
-      A countess of Flanders founded this hospital in 1237. Its rooms are furnished like a Flemish religious house.
-      Ask for “la salle des malades”, the old ward, which may hold a separate exhibition, and keep your hands off the
-      kitchen tiles.
+      A countess of Flanders founded this hospital in 1237. Its rooms are furnished like a Flemish religious house. Ask for “la salle des
+      malades”, the old ward, which may hold a separate exhibition, and keep your hands off the kitchen tiles.
     phrases:
       kitchen:
         target: Où est la cuisine aux carreaux bleus ?
@@ -181,8 +180,8 @@ venues:
     position: [50.646, 3.0588]
     matchRadiusM: 40
     note: >-
-      De Gaulle was born in his grandparents’ house in 1890. The rooms are small, so numbers are limited. Book ahead,
-      ask for “la maison natale” and let one group leave a room before you enter. Staff call him simply “le Général”.
+      De Gaulle was born in his grandparents’ house in 1890. The rooms are small, so numbers are limited. Book ahead, ask for “la maison
+      natale” and let one group leave a room before you enter. Staff call him simply “le Général”.
     phrases:
       born:
         target: Dans quelle chambre est né le Général ?
@@ -246,8 +245,7 @@ venues:
     position: [50.6307, 3.0698]
     matchRadiusM: 70
     note: >-
-      The brick and concrete belfry of the town hall is over a hundred metres high. Book a time, and expect some
-      stairs before the lift.
+      The brick and concrete belfry of the town hall is over a hundred metres high. Book a time, and expect some stairs before the lift.
     phrases:
       lift:
         target: L’ascenseur du beffroi part d’en bas ?
@@ -300,8 +298,8 @@ venues:
     position: [50.64, 3.0622]
     matchRadiusM: 60
     note: >-
-      The cathedral was finished only in 1999. Its grey modern front glows orange from the inside. Locals call it “la
-      Treille”. Walk well into the nave and turn round to see the glow, keeping your voice low for those at prayer.
+      The cathedral was finished only in 1999. Its grey modern front glows orange from the inside. Locals call it “la Treille”. Walk well
+      into the nave and turn round to see the glow, keeping your voice low for those at prayer.
     phrases:
       marble:
         target: La façade est vraiment translucide ?
@@ -353,9 +351,8 @@ venues:
     position: [50.6928, 3.1672]
     matchRadiusM: 80
     note: >-
-      Roubaix’s Art Deco swimming baths are now an art museum, with statues along the water. Say “le musée La
-      Piscine” when asking the way, or you may be sent for a swim. Ask for “le grand bassin”, and keep children back
-      from the water and the statues.
+      Roubaix’s Art Deco swimming baths are now an art museum, with statues along the water. Say “le musée La Piscine” when asking the way,
+      or you may be sent for a swim. Ask for “le grand bassin”, and keep children back from the water and the statues.
     phrases:
       sounds:
         target: On entend des cris de baigneurs, non ?
@@ -407,9 +404,8 @@ venues:
     position: [50.6377, 3.0613]
     matchRadiusM: 35
     note: >-
-      This ornate confectioner’s is famous for thin, soft waffles filled with vanilla. The shop and the tea room have
-      separate queues. Tell staff “à emporter” to take away or “pour le salon” to sit, and ask for “une gaufre à la
-      vanille”.
+      This ornate confectioner’s is famous for thin, soft waffles filled with vanilla. The shop and the tea room have separate queues. Tell
+      staff “à emporter” to take away or “pour le salon” to sit, and ask for “une gaufre à la vanille”.
     phrases:
       waffles:
         target: Un paquet de six gaufres à la vanille.
@@ -461,8 +457,7 @@ venues:
     position: [50.6412, 3.062]
     matchRadiusM: 30
     note: >-
-      Meringue and cream cakes are rolled in chocolate shavings in the window. Each flavour has its own name, so
-      point if in doubt.
+      Meringue and cream cakes are rolled in chocolate shavings in the window. Each flavour has its own name, so point if in doubt.
     phrases:
       classic:
         target: Un merveilleux individuel au chocolat noir.
@@ -514,9 +509,8 @@ venues:
     position: [50.6418, 3.0665]
     matchRadiusM: 35
     note: >-
-      An estaminet is a Flemish tavern, hung with hops and old kitchenware. The cooking relies on beer and strong
-      Maroilles cheese. Book ahead, expect close tables, and ask for “le potch” if you cannot pronounce potjevleesch,
-      cold meats in jelly.
+      An estaminet is a Flemish tavern, hung with hops and old kitchenware. The cooking relies on beer and strong Maroilles cheese. Book
+      ahead, expect close tables, and ask for “le potch” if you cannot pronounce potjevleesch, cold meats in jelly.
     phrases:
       carbonnade:
         target: Une carbonnade flamande, avec des frites.
@@ -568,8 +562,8 @@ venues:
     position: [50.6266, 3.0495]
     matchRadiusM: 130
     note: >-
-      On Sunday mornings this market spreads for streets around its brick hall, mixing Flemish and North African
-      stalls. Keep your purse zipped away.
+      On Sunday mornings this market spreads for streets around its brick hall, mixing Flemish and North African stalls. Keep your purse
+      zipped away.
     phrases:
       mimolette:
         target: Un morceau de mimolette extra-vieille.
@@ -621,8 +615,8 @@ venues:
     position: [50.6364, 3.071]
     matchRadiusM: 160
     note: >-
-      The older of Lille’s two stations handles regional trains and many to Paris. Check your ticket, since Lille-Europe
-      is a separate station up the road.
+      The older of Lille’s two stations handles regional trains and many to Paris. Check your ticket, since Lille-Europe is a separate
+      station up the road.
     phrases:
       europe:
         target: Lille-Europe est à combien de minutes à pied ?
@@ -674,9 +668,9 @@ venues:
     position: [50.6391, 3.0757]
     matchRadiusM: 170
     note: >-
-      High-speed trains pass through this draughty modern station and stop only briefly. London passengers clear both
-      borders before boarding. Ask for “l’embarquement Eurostar” with your passport ready. For other trains, find
-      your coach’s letter on the platform display and wait there.
+      High-speed trains pass through this draughty modern station and stop only briefly. London passengers clear both borders before
+      boarding. Ask for “l’embarquement Eurostar” with your passport ready. For other trains, find your coach’s letter on the platform
+      display and wait there.
     phrases:
       london:
         target: Le contrôle pour Londres ferme quand ?

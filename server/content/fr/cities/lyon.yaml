@@ -10,8 +10,8 @@ venues:
     position: [45.7623, 4.8226]
     matchRadiusM: 100
     note: >-
-      The basilica stands above the old town and is lined with gold mosaics. Take the funicular up and walk down
-      through the gardens. Sightseeing pauses during Mass.
+      The basilica stands above the old town and is lined with gold mosaics. Take the funicular up and walk down through the gardens.
+      Sightseeing pauses during Mass.
     phrases:
       roofs:
         target: Il y a une visite des toits aujourd’hui ?
@@ -74,8 +74,8 @@ venues:
     scenario: museum
     position: [45.7607, 4.8273]
     note: >-
-      Lyon’s cathedral is known for its medieval astronomical clock. The old town’s traboules, passages through
-      private buildings, begin just outside and should be walked in silence.
+      Lyon’s cathedral is known for its medieval astronomical clock. The old town’s traboules, passages through private buildings, begin
+      just outside and should be walked in silence.
     phrases:
       clock:
         target: L’horloge astronomique s’anime à quelle heure ?
@@ -127,9 +127,8 @@ venues:
     position: [45.7326, 4.818]
     matchRadiusM: 120
     note: >-
-      This steel and glass museum of science and societies stands where the Rhône meets the Saône. Ask for “le
-      parcours permanent” to find the main galleries on the second level. Some objects are put out to be handled, so
-      check “On peut toucher ?” with an attendant.
+      This steel and glass museum of science and societies stands where the Rhône meets the Saône. Ask for “le parcours permanent” to find
+      the main galleries on the second level. Some objects are put out to be handled, so check “On peut toucher ?” with an attendant.
     phrases:
       mammoth:
         target: Où est le mammouth trouvé à Lyon ?
@@ -180,9 +179,8 @@ venues:
     scenario: museum
     position: [45.7669, 4.8336]
     note: >-
-      The museum fills a former abbey on Place des Terreaux. The way in is through the cloister garden, where locals
-      come for quiet. Take a plan at the desk, and ask for “la chapelle” if you want the sculpture, as it is easy to
-      miss.
+      The museum fills a former abbey on Place des Terreaux. The way in is through the cloister garden, where locals come for quiet. Take a
+      plan at the desk, and ask for “la chapelle” if you want the sculpture, as it is easy to miss.
     phrases:
       cloister:
         target: Le jardin du cloître est en accès libre ?
@@ -234,8 +232,8 @@ venues:
     position: [45.7604, 4.82]
     matchRadiusM: 150
     note: >-
-      The Roman museum is buried in the hillside beside two ancient theatres. A ramp spirals down through it. Ask
-      “Les théâtres sont ouverts ?” in summer, when concerts limit access, and keep off the ruined walls.
+      The Roman museum is buried in the hillside beside two ancient theatres. A ramp spirals down through it. Ask “Les théâtres sont ouverts
+      ?” in summer, when concerts limit access, and keep off the ruined walls.
     phrases:
       tablet:
         target: Où est la Table claudienne ?
@@ -286,9 +284,8 @@ venues:
     scenario: museum
     position: [45.7451, 4.8706]
     note: >-
-      The Lumière family’s villa stands beside the factory gate where they shot their first film in 1895. Screenings
-      are in a separate building across the garden. Say “le musée” or “une séance” at the desk, and look for “VO” if
-      you want a film in its original language.
+      The Lumière family’s villa stands beside the factory gate where they shot their first film in 1895. Screenings are in a separate
+      building across the garden. Say “le musée” or “une séance” at the desk, and look for “VO” if you want a film in its original language.
     phrases:
       first-film:
         target: Où a été tourné le premier film ?
@@ -339,8 +336,7 @@ venues:
     scenario: museum
     position: [45.7771, 4.8337]
     note: >-
-      The canuts were the silk weavers of the Croix-Rousse hill. The looms run only during guided visits, so ask
-      for the next one.
+      The canuts were the silk weavers of the Croix-Rousse hill. The looms run only during guided visits, so ask for the next one.
     phrases:
       loom:
         target: Quand fait-on marcher le métier Jacquard ?
@@ -393,8 +389,7 @@ venues:
     position: [45.7772, 4.8553]
     matchRadiusM: 600
     note: >-
-      Lyon’s great park holds a lake, a zoo and a botanical garden. It is large, so note which gate you came in
-      by.
+      Lyon’s great park holds a lake, a zoo and a botanical garden. It is large, so note which gate you came in by.
     phrases:
       giraffes:
         target: Les girafes sont de quel côté ?
@@ -445,8 +440,8 @@ venues:
     scenario: market
     position: [45.763, 4.8505]
     note: >-
-      Lyon’s indoor market is where its chefs shop. Many stalls have a counter for lunch, and Sunday morning is for
-      oysters. Ask “On peut manger sur place ?” before taking a stool, and eat only that stall’s food at its tables.
+      Lyon’s indoor market is where its chefs shop. Many stalls have a counter for lunch, and Sunday morning is for oysters. Ask “On peut
+      manger sur place ?” before taking a stool, and eat only that stall’s food at its tables.
     phrases:
       marcellin:
         target: Un saint-marcellin de la Mère Richard, bien coulant.
@@ -508,9 +503,8 @@ venues:
     scenario: restaurant
     position: [45.7483, 4.8283]
     note: >-
-      This enormous hall beside Perrache station dates from 1836 and brews its own beer. The lights dim and a barrel
-      organ plays for birthdays. Wait at the entrance to be seated, and quietly tell the waiter “C’est son
-      anniversaire” if you want the tune.
+      This enormous hall beside Perrache station dates from 1836 and brews its own beer. The lights dim and a barrel organ plays for
+      birthdays. Wait at the entrance to be seated, and quietly tell the waiter “C’est son anniversaire” if you want the tune.
     phrases:
       beer:
         target: Quelle bière brassez-vous en ce moment ?
@@ -561,8 +555,8 @@ venues:
     scenario: restaurant
     position: [45.7665, 4.832]
     note: >-
-      This is a bouchon, with checked cloths, close tables and teasing service. Starters arrive in shared bowls
-      before you choose a main course. Ask what things are, as much of it is offal.
+      This is a bouchon, with checked cloths, close tables and teasing service. Starters arrive in shared bowls before you choose a main
+      course. Ask what things are, as much of it is offal.
     phrases:
       tablier:
         target: C’est quoi, le tablier de sapeur ?
@@ -613,9 +607,8 @@ venues:
     scenario: restaurant
     position: [45.7535, 4.8274]
     note: >-
-      One of Lyon’s oldest bouchons stands by the Ainay arch, in dark panelled rooms. Book, greet the room as you
-      come in, and ask for “la quenelle”, a rich pike dumpling. House wine comes in “un pot”, Lyon’s thick-bottomed
-      bottle.
+      One of Lyon’s oldest bouchons stands by the Ainay arch, in dark panelled rooms. Book, greet the room as you come in, and ask for “la
+      quenelle”, a rich pike dumpling. House wine comes in “un pot”, Lyon’s thick-bottomed bottle.
     phrases:
       quenelle:
         target: La quenelle de brochet, il faut l’attendre longtemps ?
@@ -666,9 +659,8 @@ venues:
     scenario: bakery
     position: [45.769, 4.8459]
     note: >-
-      The Bernachon family makes chocolate from the bean in the workshop behind the shop. Assistants fill the boxes
-      for you, and sell by weight. Ask for “des palets d’or”, the gold-flecked house chocolates, and point without
-      reaching over the trays.
+      The Bernachon family makes chocolate from the bean in the workshop behind the shop. Assistants fill the boxes for you, and sell by
+      weight. Ask for “des palets d’or”, the gold-flecked house chocolates, and point without reaching over the trays.
     phrases:
       president:
         target: Vous avez le Président en petite taille ?
@@ -720,9 +712,8 @@ venues:
     position: [45.7606, 4.8594]
     matchRadiusM: 220
     note: >-
-      Lyon’s main station is crowded and has exits on two sides. The metro is on the city side, and the airport tram
-      is on the Villette side. Ask for “le Rhônexpress” to find that tram, and buy its own ticket, as city ones are
-      not valid.
+      Lyon’s main station is crowded and has exits on two sides. The metro is on the city side, and the airport tram is on the Villette
+      side. Ask for “le Rhônexpress” to find that tram, and buy its own ticket, as city ones are not valid.
     phrases:
       airport:
         target: D’où part le Rhônexpress pour l’aéroport ?
@@ -774,8 +765,8 @@ venues:
     position: [45.76, 4.8262]
     matchRadiusM: 60
     note: >-
-      Two funiculars leave from above the metro platforms here. Locals call them “la ficelle”, the string. Check
-      the sign, since only one goes to the basilica.
+      Two funiculars leave from above the metro platforms here. Locals call them “la ficelle”, the string. Check the sign, since only one
+      goes to the basilica.
     phrases:
       which:
         target: Quel funiculaire monte à la basilique ?
@@ -827,8 +818,8 @@ venues:
     position: [45.7215, 5.079]
     matchRadiusM: 1400
     note: >-
-      Locals call the airport “Saint-Ex”. Follow “Gare” to the wing-shaped station for both long-distance trains and
-      the Lyon tram. Ask for “le Rhônexpress” and buy before boarding, as it has its own ticket.
+      Locals call the airport “Saint-Ex”. Follow “Gare” to the wing-shaped station for both long-distance trains and the Lyon tram. Ask for
+      “le Rhônexpress” and buy before boarding, as it has its own ticket.
     phrases:
       tram:
         target: Le tram pour Lyon part de la gare en forme d’oiseau ?
@@ -880,9 +871,8 @@ venues:
     position: [45.7637, 4.8273]
     matchRadiusM: 50
     note: >-
-      This hotel joins several Renaissance houses around a glass-roofed courtyard. The cobbled streets outside are
-      closed to most cars. Ask reception how a taxi gets past “les bornes”, the bollards, and check with them before
-      wandering into the galleries.
+      This hotel joins several Renaissance houses around a glass-roofed courtyard. The cobbled streets outside are closed to most cars. Ask
+      reception how a taxi gets past “les bornes”, the bollards, and check with them before wandering into the galleries.
     phrases:
       courtyard:
         target: On peut prendre un verre dans la cour Renaissance ?
@@ -934,9 +924,8 @@ venues:
     position: [45.7619, 4.8273]
     matchRadiusM: 50
     note: >-
-      Film props and tiny hand-built rooms fill a Renaissance house on Rue Saint-Jean. Some of the creatures can
-      frighten small children. Tell the desk your child’s age and ask which rooms to skip. Look closely, but do not
-      lean on the cases.
+      Film props and tiny hand-built rooms fill a Renaissance house on Rue Saint-Jean. Some of the creatures can frighten small children.
+      Tell the desk your child’s age and ask which rooms to skip. Look closely, but do not lean on the cases.
     phrases:
       props:
         target: Ces accessoires ont vraiment servi dans les films ?

@@ -10,8 +10,8 @@ venues:
     position: [43.284, 5.3712]
     matchRadiusM: 130
     note: >-
-      Marseille calls its hilltop basilica “la Bonne Mère”. Model boats hang inside as thanks for rescue at sea.
-      People come to pray, so keep quiet and cover your shoulders.
+      Marseille calls its hilltop basilica “la Bonne Mère”. Model boats hang inside as thanks for rescue at sea. People come to pray, so
+      keep quiet and cover your shoulders.
     phrases:
       boats:
         target: Pourquoi ces bateaux sont suspendus ?
@@ -74,9 +74,9 @@ venues:
     position: [43.2967, 5.361]
     matchRadiusM: 160
     note: >-
-      The museum of Mediterranean civilisations is a cube of concrete lace, joined by a footbridge to Fort
-      Saint-Jean. You need a ticket only for the exhibitions. Say “mew-sem”, have your bag open for the check at
-      either entrance, and ask for “la passerelle” to cross between them.
+      The museum of Mediterranean civilisations is a cube of concrete lace, joined by a footbridge to Fort Saint-Jean. You need a ticket
+      only for the exhibitions. Say “mew-sem”, have your bag open for the check at either entrance, and ask for “la passerelle” to cross
+      between them.
     phrases:
       bridge:
         target: Où prend-on la passerelle vers le fort ?
@@ -129,8 +129,8 @@ venues:
     position: [43.2799, 5.3251]
     matchRadiusM: 180
     note: >-
-      The island prison of The Count of Monte Cristo is reached by boat from the Old Port. Landings stop in rough
-      seas. There is little shade, so bring water.
+      The island prison of The Count of Monte Cristo is reached by boat from the Old Port. Landings stop in rough seas. There is little
+      shade, so bring water.
     phrases:
       dantes:
         target: Laquelle est la cellule d’Edmond Dantès ?
@@ -183,9 +183,8 @@ venues:
     position: [43.2998, 5.3649]
     matchRadiusM: 100
     note: >-
-      The striped cathedral was built in the nineteenth century above the docks. Ask for “la Major”, as nobody uses
-      its full name. It is close to the waterfront but is a working church, so cover beachwear and stay at the back
-      during Mass.
+      The striped cathedral was built in the nineteenth century above the docks. Ask for “la Major”, as nobody uses its full name. It is
+      close to the waterfront but is a working church, so cover beachwear and stay at the back during Mass.
     phrases:
       stone:
         target: D’où vient la pierre verte des rayures ?
@@ -236,9 +235,8 @@ venues:
     scenario: museum
     position: [43.3003, 5.3678]
     note: >-
-      This seventeenth-century almshouse in the Panier has three tiers of arcades around a domed chapel. Several
-      museums open off the galleries. Tell the desk whether you want “l’archéologie”, the world arts or the temporary
-      show, and ask which floor before climbing.
+      This seventeenth-century almshouse in the Panier has three tiers of arcades around a domed chapel. Several museums open off the
+      galleries. Tell the desk whether you want “l’archéologie”, the world arts or the temporary show, and ask which floor before climbing.
     phrases:
       chapel:
         target: On peut entrer sous le dôme ovale ?
@@ -291,9 +289,8 @@ venues:
     position: [43.2903, 5.3656]
     matchRadiusM: 60
     note: >-
-      The fortified abbey stands over early Christian crypts. Ask for “les cryptes” at the back of the nave, where
-      you pay to go down. Locals come to pray to the Black Virgin there, so speak softly and do not lean on the
-      sarcophagi.
+      The fortified abbey stands over early Christian crypts. Ask for “les cryptes” at the back of the nave, where you pay to go down.
+      Locals come to pray to the Black Virgin there, so speak softly and do not lean on the sarcophagi.
     phrases:
       crypts:
         target: Où prend-on le ticket pour les cryptes ?
@@ -346,8 +343,8 @@ venues:
     position: [43.2614, 5.3964]
     matchRadiusM: 110
     note: >-
-      Le Corbusier’s concrete block is still home to hundreds of people. Check in with the caretaker, keep to the
-      public floors and talk quietly.
+      Le Corbusier’s concrete block is still home to hundreds of people. Check in with the caretaker, keep to the public floors and talk
+      quietly.
     phrases:
       roof:
         target: Le toit-terrasse est ouvert aux visiteurs ?
@@ -400,8 +397,8 @@ venues:
     position: [43.2698, 5.3959]
     matchRadiusM: 220
     note: >-
-      Olympique de Marseille play here, and the city takes it personally. The ends, “les virages”, belong to the
-      supporters’ clubs. Do not wear Paris colours.
+      Olympique de Marseille play here, and the city takes it personally. The ends, “les virages”, belong to the supporters’ clubs. Do not
+      wear Paris colours.
     phrases:
       tour:
         target: La visite passe par les vestiaires ?
@@ -453,8 +450,8 @@ venues:
     position: [43.2907, 5.3666]
     matchRadiusM: 40
     note: >-
-      Marseille’s oldest bakery has made hard, boat-shaped biscuits since 1781. Ask for “une douzaine de navettes”,
-      or just one to try. They taste of orange blossom and are meant to be hard, so do not take them back as stale.
+      Marseille’s oldest bakery has made hard, boat-shaped biscuits since 1781. Ask for “une douzaine de navettes”, or just one to try. They
+      taste of orange blossom and are meant to be hard, so do not take them back as stale.
     phrases:
       dozen:
         target: Une douzaine de navettes, s’il vous plaît.
@@ -506,8 +503,8 @@ venues:
     position: [43.2855, 5.3511]
     matchRadiusM: 50
     note: >-
-      This bouillabaisse house overlooks the fishing cove of Vallon des Auffes. The dish is a whole, costly meal,
-      with the broth first and the fish after. Book ahead.
+      This bouillabaisse house overlooks the fishing cove of Vallon des Auffes. The dish is a whole, costly meal, with the broth first and
+      the fish after. Book ahead.
     phrases:
       bouillabaisse:
         target: Deux bouillabaisses, s’il vous plaît.
@@ -559,8 +556,8 @@ venues:
     position: [43.2992, 5.37]
     matchRadiusM: 50
     note: >-
-      A Sicilian family has run this Panier pizzeria since the 1940s. Locals share a pizza as a starter, then order
-      squid or meat. Come early and bring cash.
+      A Sicilian family has run this Panier pizzeria since the 1940s. Locals share a pizza as a starter, then order squid or meat. Come
+      early and bring cash.
     phrases:
       half:
         target: Une pizza moitié-moitié pour commencer.
@@ -612,8 +609,8 @@ venues:
     position: [43.2965, 5.3712]
     matchRadiusM: 40
     note: >-
-      This old sailors’ bar is on the first floor of the Hôtel Belle-Vue. Its narrow balcony looks across the Old
-      Port, and the few seats go early.
+      This old sailors’ bar is on the first floor of the Hôtel Belle-Vue. Its narrow balcony looks across the Old Port, and the few seats go
+      early.
     phrases:
       balcony:
         target: Il reste une place sur le balcon ?
@@ -665,8 +662,8 @@ venues:
     position: [43.2948, 5.3784]
     matchRadiusM: 40
     note: >-
-      This herbalist and pharmacy in Noailles has blended plants since 1815. Tell staff about any medicines you
-      take, because herbs can interact with them.
+      This herbalist and pharmacy in Noailles has blended plants since 1815. Tell staff about any medicines you take, because herbs can
+      interact with them.
     phrases:
       blend:
         target: Vous pouvez me préparer une tisane pour dormir ?
@@ -718,9 +715,8 @@ venues:
     position: [43.295, 5.374]
     matchRadiusM: 60
     note: >-
-      Fishing boats sell their catch on the quay each morning. The number of stalls depends on the weather. Ask
-      “Qu’est-ce que vous avez pêché ?” and point rather than handle, as some rockfish sting. Check before
-      photographing a seller.
+      Fishing boats sell their catch on the quay each morning. The number of stalls depends on the weather. Ask “Qu’est-ce que vous avez
+      pêché ?” and point rather than handle, as some rockfish sting. Check before photographing a seller.
     phrases:
       soup:
         target: Vous avez des poissons de roche pour la soupe ?
@@ -772,9 +768,8 @@ venues:
     position: [43.303, 5.381]
     matchRadiusM: 220
     note: >-
-      The station stands at the top of a monumental staircase, with the coach station under the same roof. Ask for
-      “la gare routière” if you want the airport or Aix coach. With luggage, take the metro to “Vieux-Port” rather
-      than carrying it down the steps.
+      The station stands at the top of a monumental staircase, with the coach station under the same roof. Ask for “la gare routière” if you
+      want the airport or Aix coach. With luggage, take the metro to “Vieux-Port” rather than carrying it down the steps.
     phrases:
       airport:
         target: La navette pour Marignane part d’où ?

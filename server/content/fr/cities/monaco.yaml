@@ -10,8 +10,8 @@ venues:
     position: [43.7392, 7.4281]
     matchRadiusM: 60
     note: >-
-      The gaming rooms open for sightseeing in the morning and for play later on. To play you must be eighteen,
-      show a passport and be properly dressed. Never photograph the players.
+      The gaming rooms open for sightseeing in the morning and for play later on. To play you must be eighteen, show a passport and be
+      properly dressed. Never photograph the players.
     phrases:
       look:
         target: On peut voir les salons sans jouer ?
@@ -76,9 +76,8 @@ venues:
     position: [43.7313, 7.4203]
     matchRadiusM: 110
     note: >-
-      The Grimaldi family still lives here, and the state apartments open for only part of the year. The guard
-      changes in the square just before noon. Ask for “la relève de la garde”, stand behind the chains, and never
-      touch or distract a sentry.
+      The Grimaldi family still lives here, and the state apartments open for only part of the year. The guard changes in the square just
+      before noon. Ask for “la relève de la garde”, stand behind the chains, and never touch or distract a sentry.
     phrases:
       guard:
         target: Où se placer pour la relève de la garde ?
@@ -130,8 +129,8 @@ venues:
     scenario: museum
     position: [43.7307, 7.4255]
     note: >-
-      Prince Albert I built this museum into the cliff, and Jacques Cousteau ran it for thirty years. The aquariums
-      are downstairs. Do not use flash or tap the glass.
+      Prince Albert I built this museum into the cliff, and Jacques Cousteau ran it for thirty years. The aquariums are downstairs. Do not
+      use flash or tap the glass.
     phrases:
       sharks:
         target: Le lagon aux requins est en bas ?
@@ -184,8 +183,7 @@ venues:
     position: [43.7303, 7.4226]
     matchRadiusM: 60
     note: >-
-      Grace Kelly married Prince Rainier here, and both are buried behind the altar. Cover your shoulders and file
-      past quietly.
+      Grace Kelly married Prince Rainier here, and both are buried behind the altar. Cover your shoulders and file past quietly.
     phrases:
       grace:
         target: Où repose la princesse Grace ?
@@ -248,8 +246,7 @@ venues:
     position: [43.7355, 7.422]
     matchRadiusM: 80
     note: >-
-      Prince Rainier’s cars are displayed by the harbour, on the Grand Prix circuit. Do not lean on or open any
-      of them.
+      Prince Rainier’s cars are displayed by the harbour, on the Grand Prix circuit. Do not lean on or open any of them.
     phrases:
       formula-one:
         target: Où sont les Formule un ?
@@ -354,8 +351,7 @@ venues:
     position: [43.7387, 7.4272]
     matchRadiusM: 50
     note: >-
-      The hotel has stood on Casino Square since 1864. Tell the doorman where you are going, as the lobby is not
-      open to sightseers.
+      The hotel has stood on Casino Square since 1864. Tell the doorman where you are going, as the lobby is not open to sightseers.
     phrases:
       horse:
         target: C’est le cheval dont on frotte le genou ?
@@ -407,8 +403,7 @@ venues:
     position: [43.7398, 7.4278]
     matchRadiusM: 45
     note: >-
-      People come to this terrace to watch the cars pull up at the casino. Wait to be seated, and read the prices
-      before you order.
+      People come to this terrace to watch the cars pull up at the casino. Wait to be seated, and read the prices before you order.
     phrases:
       front-row:
         target: Une table au premier rang, face au casino ?
@@ -460,8 +455,8 @@ venues:
     position: [43.7325, 7.419]
     matchRadiusM: 70
     note: >-
-      Monaco’s everyday market on Place d’Armes is the place for local snacks at ordinary prices. Stalls may move
-      during building work, so ask.
+      Monaco’s everyday market on Place d’Armes is the place for local snacks at ordinary prices. Stalls may move during building work, so
+      ask.
     phrases:
       barbajuans:
         target: Six barbajuans, s’il vous plaît.
@@ -513,8 +508,8 @@ venues:
     position: [43.746, 7.4345]
     matchRadiusM: 220
     note: >-
-      Monaco’s beach is fine gravel, with public stretches between the private clubs. Put clothes and shoes on before
-      you leave, as swimwear is not allowed in the streets.
+      Monaco’s beach is fine gravel, with public stretches between the private clubs. Put clothes and shoes on before you leave, as swimwear
+      is not allowed in the streets.
     phrases:
       net:
         target: Le filet anti-méduses est en place ?
@@ -566,8 +561,8 @@ venues:
     position: [43.7385, 7.4195]
     matchRadiusM: 200
     note: >-
-      The station is inside the mountain, and its exits come out at very different heights. Choose the right one
-      before you leave the platform.
+      The station is inside the mountain, and its exits come out at very different heights. Choose the right one before you leave the
+      platform.
     phrases:
       port:
         target: Quelle sortie descend au port Hercule ?
@@ -620,9 +615,8 @@ venues:
     position: [43.7276, 7.4155]
     matchRadiusM: 150
     note: >-
-      AS Monaco’s pitch is laid on the roof of a car park and sports complex. Say “Louis Deux” when asking the way,
-      and show a steward your ticket to find the right side. Away supporters should ask for “le parcage visiteurs”;
-      everyone should expect a bag search.
+      AS Monaco’s pitch is laid on the roof of a car park and sports complex. Say “Louis Deux” when asking the way, and show a steward your
+      ticket to find the right side. Away supporters should ask for “le parcage visiteurs”; everyone should expect a bag search.
     phrases:
       pitch:
         target: La pelouse est vraiment sur un parking ?

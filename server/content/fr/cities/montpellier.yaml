@@ -9,8 +9,8 @@ venues:
     position: [43.6117, 3.8802]
     matchRadiusM: 70
     note: >-
-      The museum is known for Courbet, for the local Impressionist Bazille, and for a wing of black paintings by
-      Soulages. The route winds through several buildings, so ask for the painter by name.
+      The museum is known for Courbet, for the local Impressionist Bazille, and for a wing of black paintings by Soulages. The route winds
+      through several buildings, so ask for the painter by name.
     phrases:
       soulages:
         target: Où est l’aile Soulages ?
@@ -74,9 +74,9 @@ venues:
     position: [43.6133, 3.8742]
     matchRadiusM: 55
     note: >-
-      Two huge round pillars hold up the porch of this fortress-like cathedral. The medical school occupies its
-      former monastery. That is a working faculty, so ask the tourist office about tours of “la faculté de médecine”
-      rather than walking in. In the nave, keep still during Mass.
+      Two huge round pillars hold up the porch of this fortress-like cathedral. The medical school occupies its former monastery. That is a
+      working faculty, so ask the tourist office about tours of “la faculté de médecine” rather than walking in. In the nave, keep still
+      during Mass.
     phrases:
       porch:
         target: À quoi servent ces deux énormes piliers ?
@@ -129,8 +129,8 @@ venues:
     position: [43.6145, 3.8718]
     matchRadiusM: 150
     note: >-
-      France’s oldest botanical garden was founded in 1593 to teach medical students. It still belongs to the university,
-      so stay off the beds.
+      France’s oldest botanical garden was founded in 1593 to teach medical students. It still belongs to the university, so stay off the
+      beds.
     phrases:
       wishes:
         target: Où est l’arbre où l’on glisse des vœux ?
@@ -183,8 +183,8 @@ venues:
     position: [43.603, 3.918]
     matchRadiusM: 90
     note: >-
-      An aquarium and a planetarium share one building at the Odysseum centre, on tram line 1. Ask for the day’s show
-      times as you go in, and do not tap the glass.
+      An aquarium and a planetarium share one building at the Odysseum centre, on tram line 1. Ask for the day’s show times as you go in,
+      and do not tap the glass.
     phrases:
       storm:
         target: Le simulateur de tempête donne le mal de mer ?
@@ -236,9 +236,8 @@ venues:
     position: [43.6108, 3.9205]
     matchRadiusM: 150
     note: >-
-      The city has grown around this seventeenth-century country house and its vines. The family still lives here, so
-      the interior is by guided visit. Say on arrival whether you want “les jardins”, “le château” or “une
-      dégustation” of the estate’s wine.
+      The city has grown around this seventeenth-century country house and its vines. The family still lives here, so the interior is by
+      guided visit. Say on arrival whether you want “les jardins”, “le château” or “une dégustation” of the estate’s wine.
     phrases:
       mejanelle:
         target: Vos vins viennent du terroir de la Méjanelle ?
@@ -290,9 +289,8 @@ venues:
     position: [43.6101, 3.8768]
     matchRadiusM: 45
     note: >-
-      This iron market hall sits in the middle of the old town, which locals call “l’Écusson”. Greet the stallholder
-      and ask for “une tielle”, the spicy octopus pie from Sète. Say “à manger tout de suite” if you would like it
-      warmed, and pay at each stall.
+      This iron market hall sits in the middle of the old town, which locals call “l’Écusson”. Greet the stallholder and ask for “une
+      tielle”, the spicy octopus pie from Sète. Say “à manger tout de suite” if you would like it warmed, and pay at each stall.
     phrases:
       tielle:
         target: Une tielle sétoise, s’il vous plaît.
@@ -344,8 +342,8 @@ venues:
     position: [43.6117, 3.866]
     matchRadiusM: 130
     note: >-
-      Farmers set up under the arches of the aqueduct twice a week. Many are organic growers, and most prefer small
-      notes. Ask “C’est à qui ?” to find whose turn it is, and try a “pélardon”, the little Cévennes goat’s cheese.
+      Farmers set up under the arches of the aqueduct twice a week. Many are organic growers, and most prefer small notes. Ask “C’est à qui
+      ?” to find whose turn it is, and try a “pélardon”, the little Cévennes goat’s cheese.
     phrases:
       oysters:
         target: Vos huîtres viennent de Bouzigues ?
@@ -397,8 +395,7 @@ venues:
     position: [43.6084, 3.8798]
     matchRadiusM: 70
     note: >-
-      Trams cross the main square with no kerb or barrier, so look both ways. Residents travel free, but visitors
-      need a ticket.
+      Trams cross the main square with no kerb or barrier, so look both ways. Residents travel free, but visitors need a ticket.
     phrases:
       free:
         target: Le tram est gratuit aussi pour les touristes ?
@@ -450,8 +447,7 @@ venues:
     position: [43.6047, 3.8807]
     matchRadiusM: 160
     note: >-
-      This is the central station. Some high-speed trains use Sud de France instead, well outside town, so read
-      your ticket.
+      This is the central station. Some high-speed trains use Sud de France instead, well outside town, so read your ticket.
     phrases:
       sud:
         target: Mon train part de Sud de France, c’est loin ?
@@ -503,9 +499,8 @@ venues:
     position: [43.579, 3.959]
     matchRadiusM: 1000
     note: >-
-      This small airport lies among the lagoons between the city and the sea. A shuttle bus connects with the tram.
-      Ask for “la navette pour le tram”, and check that your ticket covers both. Older locals still call the airport
-      “Fréjorgues”.
+      This small airport lies among the lagoons between the city and the sea. A shuttle bus connects with the tram. Ask for “la navette pour
+      le tram”, and check that your ticket covers both. Older locals still call the airport “Fréjorgues”.
     phrases:
       shuttle:
         target: La navette rejoint le tram à quel arrêt ?

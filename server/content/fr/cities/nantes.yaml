@@ -9,9 +9,9 @@ venues:
     position: [47.2065, -1.5643]
     matchRadiusM: 180
     note: >-
-      Mechanical animals have taken over the old shipyards. The elephant, the gallery and the carousel each need a
-      ticket, but anyone can watch the elephant walk. Name the one you want at “la billetterie”, and follow the
-      stewards’ directions when the elephant sets off, as it sprays water.
+      Mechanical animals have taken over the old shipyards. The elephant, the gallery and the carousel each need a ticket, but anyone can
+      watch the elephant walk. Name the one you want at “la billetterie”, and follow the stewards’ directions when the elephant sets off, as
+      it sprays water.
     phrases:
       elephant:
         target: Il reste des places sur l’éléphant ?
@@ -75,9 +75,9 @@ venues:
     position: [47.216, -1.5494]
     matchRadiusM: 120
     note: >-
-      The courtyard and ramparts of the Breton dukes’ castle are open to all. The museum inside tells the city’s
-      history, including its slave trade. Ask for “le musée d’histoire” to buy a ticket. Whether Nantes is Breton is
-      a sensitive subject, so ask rather than declare.
+      The courtyard and ramparts of the Breton dukes’ castle are open to all. The museum inside tells the city’s history, including its
+      slave trade. Ask for “le musée d’histoire” to buy a ticket. Whether Nantes is Breton is a sensitive subject, so ask rather than
+      declare.
     phrases:
       ramparts:
         target: On peut faire le tour complet des remparts ?
@@ -129,9 +129,8 @@ venues:
     position: [47.2195, -1.5472]
     matchRadiusM: 70
     note: >-
-      A nineteenth-century palace, a chapel and a marble cube make up the city’s art museum. Contemporary work is in
-      the Cube. Locals may still say “les Beaux-Arts”. Leave large bags in a locker, and ask for “le passage vers le
-      Cube”, which is easy to miss.
+      A nineteenth-century palace, a chapel and a marble cube make up the city’s art museum. Contemporary work is in the Cube. Locals may
+      still say “les Beaux-Arts”. Leave large bags in a locker, and ask for “le passage vers le Cube”, which is easy to miss.
     phrases:
       la-tour:
         target: Où sont les trois Georges de La Tour ?
@@ -183,8 +182,8 @@ venues:
     position: [47.2017, -1.5773]
     matchRadiusM: 50
     note: >-
-      This small museum looks down on the Loire, where the young Verne watched the ships. It stands on a steep
-      hillside, so ask about the stairs if you need to.
+      This small museum looks down on the Loire, where the young Verne watched the ships. It stands on a steep hillside, so ask about the
+      stairs if you need to.
     phrases:
       lived:
         target: Jules Verne a habité cette maison ?
@@ -237,8 +236,8 @@ venues:
     position: [47.2193, -1.5426]
     matchRadiusM: 220
     note: >-
-      The botanical garden is directly opposite the station. Ask a gardener for “les camélias”, its pride, or “le
-      banc géant” for the giant bench. Sit only on the lawns signed for it, and do not feed the goats your picnic.
+      The botanical garden is directly opposite the station. Ask a gardener for “les camélias”, its pride, or “le banc géant” for the giant
+      bench. Sit only on the lawns signed for it, and do not feed the goats your picnic.
     phrases:
       camellias:
         target: Les camélias sont encore en fleur ?
@@ -290,9 +289,8 @@ venues:
     position: [47.213, -1.5619]
     matchRadiusM: 35
     note: >-
-      This brasserie of 1895 is covered in Art Nouveau tiles. Come for breakfast or tea if you only want to see the
-      rooms. Wait at the door to be seated, say “juste pour un thé” if you are not dining, and keep other diners out
-      of your pictures.
+      This brasserie of 1895 is covered in Art Nouveau tiles. Come for breakfast or tea if you only want to see the rooms. Wait at the door
+      to be seated, say “juste pour un thé” if you are not dining, and keep other diners out of your pictures.
     phrases:
       beurre-blanc:
         target: Quel poisson servez-vous au beurre blanc ?
@@ -344,8 +342,8 @@ venues:
     position: [47.221, -1.558]
     matchRadiusM: 90
     note: >-
-      The city’s main market has been here since 1937. Ask the fishmonger “Vous pouvez me le préparer ?” to have your
-      fish gutted, and the cheesemonger for “du Curé nantais”. You queue and pay at each stall.
+      The city’s main market has been here since 1937. Ask the fishmonger “Vous pouvez me le préparer ?” to have your fish gutted, and the
+      cheesemonger for “du Curé nantais”. You queue and pay at each stall.
     phrases:
       langoustines:
         target: Une livre de langoustines vivantes.
@@ -398,9 +396,8 @@ venues:
     position: [47.2133, -1.5593]
     matchRadiusM: 35
     note: >-
-      This chocolate shop on Rue de la Fosse keeps its nineteenth-century woodwork and chandelier. Wait for an
-      assistant to serve you, and ask for “des mascarons”, the house chocolates, or “des berlingots”, the city’s
-      boiled sweets. Check before photographing the room.
+      This chocolate shop on Rue de la Fosse keeps its nineteenth-century woodwork and chandelier. Wait for an assistant to serve you, and
+      ask for “des mascarons”, the house chocolates, or “des berlingots”, the city’s boiled sweets. Check before photographing the room.
     phrases:
       mascarons:
         target: C’est quoi, les mascarons nantais ?
@@ -452,8 +449,8 @@ venues:
     position: [47.2153, -1.5456]
     matchRadiusM: 60
     note: >-
-      The old LU biscuit factory is now an arts centre with a big canal-side bar. Say “Bonjour”, order and pay at
-      the counter, and bring your glasses back if you sit outside.
+      The old LU biscuit factory is now an arts centre with a big canal-side bar. Say “Bonjour”, order and pay at the counter, and bring
+      your glasses back if you sit outside.
     phrases:
       biscuits:
         target: C’est ici qu’on fabriquait le petit-beurre ?
@@ -505,8 +502,8 @@ venues:
     position: [47.2172, -1.542]
     matchRadiusM: 150
     note: >-
-      A raised concourse joins the north and south sides. Go north for the tram and the castle. Ask for “la sortie
-      nord”, and agree on a side if someone is meeting you, since both have taxis and cafés.
+      A raised concourse joins the north and south sides. Go north for the tram and the castle. Ask for “la sortie nord”, and agree on a
+      side if someone is meeting you, since both have taxis and cafés.
     phrases:
       north:
         target: Le château, c’est sortie nord ou sud ?
@@ -558,8 +555,8 @@ venues:
     position: [47.1575, -1.601]
     matchRadiusM: 1000
     note: >-
-      The single terminal is south-west of the city. Ask for “la navette aéroport” to reach the station and the
-      centre. It has its own fare, so buy the airport ticket rather than an ordinary tram one.
+      The single terminal is south-west of the city. Ask for “la navette aéroport” to reach the station and the centre. It has its own fare,
+      so buy the airport ticket rather than an ordinary tram one.
     phrases:
       shuttle:
         target: La navette s’arrête à la gare sud ?

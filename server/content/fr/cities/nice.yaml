@@ -9,9 +9,8 @@ venues:
     position: [43.6955, 7.2755]
     matchRadiusM: 130
     note: >-
-      Flowers and produce fill this long square behind the seafront, and antiques take over on Mondays. Ask for “une
-      part de socca”, the hot chickpea pancake, and eat it with pepper and your fingers. Let the florists pull out
-      the stems, and bargain only over antiques.
+      Flowers and produce fill this long square behind the seafront, and antiques take over on Mondays. Ask for “une part de socca”, the hot
+      chickpea pancake, and eat it with pepper and your fingers. Let the florists pull out the stems, and bargain only over antiques.
     phrases:
       socca:
         target: Une part de socca, bien poivrée.
@@ -73,9 +72,8 @@ venues:
     scenario: museum
     position: [43.7194, 7.2762]
     note: >-
-      The red villa stands in an olive grove at Cimiez, where Matisse lived. The entrance is down the steps in the
-      modern wing. Expect to leave large bags, and ask for “les papiers découpés” to learn which cut-outs are on
-      show, as they are rested from the light.
+      The red villa stands in an olive grove at Cimiez, where Matisse lived. The entrance is down the steps in the modern wing. Expect to
+      leave large bags, and ask for “les papiers découpés” to learn which cut-outs are on show, as they are rested from the light.
     phrases:
       cut-outs:
         target: Où sont les papiers découpés ?
@@ -137,8 +135,7 @@ venues:
     scenario: museum
     position: [43.7092, 7.2695]
     note: >-
-      Chagall helped design this museum for his large biblical paintings. It may close over lunch, so ask before
-      you start.
+      Chagall helped design this museum for his large biblical paintings. It may close over lunch, so ask before you start.
     phrases:
       song:
         target: Où est la salle du Cantique des cantiques ?
@@ -191,9 +188,9 @@ venues:
     position: [43.6953, 7.2805]
     matchRadiusM: 250
     note: >-
-      There is no castle left on Castle Hill, only a park with the best view of the bay. Locals still say “le
-      Château”. Ask for “l’ascenseur” at the seafront end to avoid the steps, and start down when the wardens
-      announce closing. The bang at noon is only a custom.
+      There is no castle left on Castle Hill, only a park with the best view of the bay. Locals still say “le Château”. Ask for
+      “l’ascenseur” at the seafront end to avoid the steps, and start down when the wardens announce closing. The bang at noon is only a
+      custom.
     phrases:
       lift:
         target: L’ascenseur dans le rocher fonctionne ?
@@ -245,8 +242,7 @@ venues:
     scenario: museum
     position: [43.7038, 7.2539]
     note: >-
-      The onion-domed Russian cathedral is a working Orthodox church. Cover shoulders and knees, and stay in front
-      of the icon screen.
+      The onion-domed Russian cathedral is a working Orthodox church. Cover shoulders and knees, and stay in front of the icon screen.
     phrases:
       scarf:
         target: Les femmes doivent se couvrir la tête ?
@@ -299,9 +295,8 @@ venues:
     position: [43.6977, 7.2773]
     matchRadiusM: 40
     note: >-
-      This baroque town house hides in a narrow street of the old town. Its painted rooms hold a collection of
-      antique musical instruments. Ask for “l’étage noble” to find the state rooms, and resist plucking a string,
-      however close you stand.
+      This baroque town house hides in a narrow street of the old town. Its painted rooms hold a collection of antique musical instruments.
+      Ask for “l’étage noble” to find the state rooms, and resist plucking a string, however close you stand.
     phrases:
       harps:
         target: Où sont les harpes anciennes ?
@@ -352,8 +347,8 @@ venues:
     scenario: hotel
     position: [43.6944, 7.2581]
     note: >-
-      The pink dome has marked the Promenade des Anglais since 1913. The art-filled halls are for guests, so ask
-      the doorman about the bar or restaurants.
+      The pink dome has marked the Promenade des Anglais since 1913. The art-filled halls are for guests, so ask the doorman about the bar
+      or restaurants.
     phrases:
       salon:
         target: Peut-on voir le salon Royal en allant au bar ?
@@ -406,8 +401,8 @@ venues:
     position: [43.6972, 7.2764]
     matchRadiusM: 40
     note: >-
-      This family ice cream counter on Place Rossetti has dozens of flavours, including flowers and herbs. Walk
-      the length of the display before you order.
+      This family ice cream counter on Place Rossetti has dozens of flavours, including flowers and herbs. Walk the length of the display
+      before you order.
     phrases:
       lavender:
         target: Une boule lavande et une boule violette.
@@ -459,8 +454,7 @@ venues:
     position: [43.7003, 7.2855]
     matchRadiusM: 50
     note: >-
-      Socca has come out of this wood oven behind the port since 1923. It is baked in batches, so order other local
-      snacks while you wait.
+      Socca has come out of this wood oven behind the port since 1923. It is baked in batches, so order other local snacks while you wait.
     phrases:
       batch:
         target: La prochaine plaque de socca sort quand ?
@@ -512,8 +506,8 @@ venues:
     position: [43.6963, 7.2772]
     matchRadiusM: 40
     note: >-
-      The Acchiardo family has cooked Niçois food in Rue Droite since 1927. Book ahead, checking which days it
-      opens, and ask for “les petits farcis”, Nice’s stuffed vegetables.
+      The Acchiardo family has cooked Niçois food in Rue Droite since 1927. Book ahead, checking which days it opens, and ask for “les
+      petits farcis”, Nice’s stuffed vegetables.
     phrases:
       farcis:
         target: Les petits farcis sont à la viande ?
@@ -565,9 +559,8 @@ venues:
     position: [43.6958, 7.2724]
     matchRadiusM: 40
     note: >-
-      This gilded confectioner’s opposite the opera house dates from 1820. Whole candied fruits are the speciality,
-      sold by weight. Ask for “des fruits confits” and point to each one for the assistant to lift out. Have them
-      weighed as you go, since they are heavy.
+      This gilded confectioner’s opposite the opera house dates from 1820. Whole candied fruits are the speciality, sold by weight. Ask for
+      “des fruits confits” and point to each one for the assistant to lift out. Have them weighed as you go, since they are heavy.
     phrases:
       clementines:
         target: Quatre clémentines confites, s’il vous plaît.
@@ -619,9 +612,8 @@ venues:
     position: [43.6942, 7.2785]
     matchRadiusM: 70
     note: >-
-      This private beach lies under Castle Hill at the sheltered end of the bay. Wait at the foot of the steps and
-      say “deux transats” for loungers or “pour déjeuner” for a table. Leave picnics behind, and wear shoes on the
-      pebbles, which shelve steeply.
+      This private beach lies under Castle Hill at the sheltered end of the bay. Wait at the foot of the steps and say “deux transats” for
+      loungers or “pour déjeuner” for a table. Leave picnics behind, and wear shoes on the pebbles, which shelve steeply.
     phrases:
       shoes:
         target: Il faut des chaussures pour les galets ?
@@ -673,8 +665,7 @@ venues:
     position: [43.7046, 7.2619]
     matchRadiusM: 170
     note: >-
-      Coastal trains run from here to Cannes one way and Monaco and Italy the other. Ticket machine queues are long
-      in summer, so buy ahead.
+      Coastal trains run from here to Cannes one way and Monaco and Italy the other. Ticket machine queues are long in summer, so buy ahead.
     phrases:
       monaco:
         target: Pour Monaco, c’est le train de Vintimille ?
@@ -726,9 +717,8 @@ venues:
     position: [43.66, 7.2055]
     matchRadiusM: 1200
     note: >-
-      The runways are built into the sea at the end of the Promenade. The tram links both terminals with the city
-      centre and the port. Ask “Il va au centre-ville ?” before boarding, as more than one line leaves from here, and
-      validate your ticket inside.
+      The runways are built into the sea at the end of the Promenade. The tram links both terminals with the city centre and the port. Ask
+      “Il va au centre-ville ?” before boarding, as more than one line leaves from here, and validate your ticket inside.
     phrases:
       tram:
         target: Quel tram va à Jean-Médecin ?
@@ -780,9 +770,8 @@ venues:
     position: [43.7004, 7.2795]
     matchRadiusM: 40
     note: >-
-      Nice has eaten shellfish under these arcades on Place Garibaldi since 1908. Oysters are ordered by size, and a
-      lower number means a bigger oyster. Wait for a table, then give both quantity and size, as in “six numéro
-      trois”.
+      Nice has eaten shellfish under these arcades on Place Garibaldi since 1908. Oysters are ordered by size, and a lower number means a
+      bigger oyster. Wait for a table, then give both quantity and size, as in “six numéro trois”.
     phrases:
       urchins:
         target: C’est la saison des oursins ?

@@ -10,9 +10,8 @@ venues:
     position: [49.2538, 4.034]
     matchRadiusM: 90
     note: >-
-      The kings of France were crowned here. The city’s name is pronounced roughly “rance”, through the nose. Look
-      for “l’Ange au sourire”, the Smiling Angel, by the left doorway, and leave the walk to Chagall’s windows until
-      any Mass is over.
+      The kings of France were crowned here. The city’s name is pronounced roughly “rance”, through the nose. Look for “l’Ange au sourire”,
+      the Smiling Angel, by the left doorway, and leave the walk to Chagall’s windows until any Mass is over.
     phrases:
       angel:
         target: Où est l’ange au sourire ?
@@ -87,9 +86,8 @@ venues:
     position: [49.2431, 4.0419]
     matchRadiusM: 80
     note: >-
-      This long, dim Romanesque basilica holds the tomb of the bishop who baptised Clovis. Locals say “Saint-Remi”
-      with no accent, like “ruh-mee”. Ask for “le tombeau”, leave room for those praying there, and go next door for
-      the museum, which has its own ticket.
+      This long, dim Romanesque basilica holds the tomb of the bishop who baptised Clovis. Locals say “Saint-Remi” with no accent, like
+      “ruh-mee”. Ask for “le tombeau”, leave room for those praying there, and go next door for the museum, which has its own ticket.
     phrases:
       tomb:
         target: Le tombeau de saint Remi est dans le chœur ?
@@ -141,9 +139,8 @@ venues:
     position: [49.2428, 4.0535]
     matchRadiusM: 200
     note: >-
-      A grand staircase leads down to Gallo-Roman chalk pits, where contemporary art is shown among the bottles. The
-      cellars are cold all year. Say whether you booked “la visite guidée” or the self-guided one, keep your coat on
-      and do not touch the racks.
+      A grand staircase leads down to Gallo-Roman chalk pits, where contemporary art is shown among the bottles. The cellars are cold all
+      year. Say whether you booked “la visite guidée” or the self-guided one, keep your coat on and do not touch the racks.
     phrases:
       stairs:
         target: On peut éviter le grand escalier des caves ?
@@ -195,8 +192,7 @@ venues:
     position: [49.2448, 4.0462]
     matchRadiusM: 90
     note: >-
-      The cellars run through chalk pits and the crypts of a vanished abbey. Tours are booked by language, so arrive
-      on time.
+      The cellars run through chalk pits and the crypts of a vanished abbey. Tours are booked by language, so arrive on time.
     phrases:
       abbey:
         target: Que reste-t-il de l’abbaye Saint-Nicaise ?
@@ -300,9 +296,8 @@ venues:
     position: [49.2648, 4.038]
     matchRadiusM: 100
     note: >-
-      The house with the red sash is within walking distance of the station. Say “moom”, and give your booking name
-      and tour language at reception. Take a jumper for the cellars, and ask your guide about “la chapelle Foujita”
-      across the street.
+      The house with the red sash is within walking distance of the station. Say “moom”, and give your booking name and tour language at
+      reception. Take a jumper for the cellars, and ask your guide about “la chapelle Foujita” across the street.
     phrases:
       ribbon:
         target: Que représente le cordon rouge ?
@@ -354,9 +349,8 @@ venues:
     position: [49.2553, 4.03]
     matchRadiusM: 45
     note: >-
-      Fossier has baked the pink biscuits of Reims since the eighteenth century. Ask for “des biscuits roses”, and
-      say “en boîte métal” if they must survive a suitcase. They are dry on purpose: dip one briefly in champagne or
-      coffee.
+      Fossier has baked the pink biscuits of Reims since the eighteenth century. Ask for “des biscuits roses”, and say “en boîte métal” if
+      they must survive a suitcase. They are dry on purpose: dip one briefly in champagne or coffee.
     phrases:
       pink:
         target: Un paquet de biscuits roses, s’il vous plaît.
@@ -411,9 +405,8 @@ venues:
     position: [49.2548, 4.0312]
     matchRadiusM: 30
     note: >-
-      The same family has run this cluttered, art-filled café since 1930. Champagne by the glass is an everyday order
-      here. Ask for “une coupe”, and say at the door whether you are eating, since tables are kept for meals at
-      lunchtime.
+      The same family has run this cluttered, art-filled café since 1930. Champagne by the glass is an everyday order here. Ask for “une
+      coupe”, and say at the door whether you are eating, since tables are kept for meals at lunchtime.
     phrases:
       ham:
         target: Une assiette de jambon de Reims.
@@ -465,8 +458,8 @@ venues:
     position: [49.2603, 4.0315]
     matchRadiusM: 70
     note: >-
-      A single concrete vault of the 1920s covers this market. Stalls trade on only a few days a week, so check
-      before you go. Greet the charcutier and ask for “du jambon de Reims” by the slice, paying at each stall.
+      A single concrete vault of the 1920s covers this market. Stalls trade on only a few days a week, so check before you go. Greet the
+      charcutier and ask for “du jambon de Reims” by the slice, paying at each stall.
     phrases:
       langres:
         target: On verse du champagne dans le creux du langres ?
@@ -518,9 +511,8 @@ venues:
     position: [49.259, 4.0243]
     matchRadiusM: 140
     note: >-
-      The central station faces a park, a quarter of an hour’s walk from the cathedral. Some Paris trains leave from
-      Champagne-Ardenne, outside town. Check your ticket, and ask for “la correspondance pour Champagne-Ardenne TGV”
-      if yours is one of them.
+      The central station faces a park, a quarter of an hour’s walk from the cathedral. Some Paris trains leave from Champagne-Ardenne,
+      outside town. Check your ticket, and ask for “la correspondance pour Champagne-Ardenne TGV” if yours is one of them.
     phrases:
       epernay:
         target: Le train des vignes pour Épernay part quand ?

@@ -10,9 +10,8 @@ venues:
     position: [48.6547, -2.0233]
     matchRadiusM: 90
     note: >-
-      Vauban’s fort stands on a rock that you can walk to only at low tide. It is open when the French flag is
-      flying. Ask “La mer remonte à quelle heure ?” before you go in, and leave when told, as the tide comes in very
-      fast.
+      Vauban’s fort stands on a rock that you can walk to only at low tide. It is open when the French flag is flying. Ask “La mer remonte à
+      quelle heure ?” before you go in, and leave when told, as the tide comes in very fast.
     phrases:
       flag:
         target: Le drapeau est hissé, on peut visiter ?
@@ -76,9 +75,8 @@ venues:
     position: [48.6495, -2.0255]
     matchRadiusM: 50
     note: >-
-      The cathedral, like most of the walled town, was rebuilt after 1944. The explorer Jacques Cartier is buried
-      here. Ask for “la tombe de Cartier”, mind the steps between nave and choir, and cover up if you have come from
-      the beach.
+      The cathedral, like most of the walled town, was rebuilt after 1944. The explorer Jacques Cartier is buried here. Ask for “la tombe de
+      Cartier”, mind the steps between nave and choir, and cover up if you have come from the beach.
     phrases:
       cartier:
         target: Où est la tombe de Jacques Cartier ?
@@ -130,9 +128,8 @@ venues:
     position: [48.647, -2.0235]
     matchRadiusM: 40
     note: >-
-      This shipowner’s mansion of 1725 survived the war. Visits are guided and go down to cellars below sea level.
-      Ask at the door for the next tour and an English text. Say “corsaire”, never “pirate”: the town is proud of the
-      difference.
+      This shipowner’s mansion of 1725 survived the war. Visits are guided and go down to cellars below sea level. Ask at the door for the
+      next tour and an English text. Say “corsaire”, never “pirate”: the town is proud of the difference.
     phrases:
       pirate:
         target: Quelle différence entre corsaire et pirate ?
@@ -196,8 +193,8 @@ venues:
     position: [48.62, -1.994]
     matchRadiusM: 110
     note: >-
-      The aquarium is on the southern edge of town and is busiest when it rains. Book ahead on wet days, and ask an
-      attendant before touching any animal.
+      The aquarium is on the southern edge of town and is busiest when it rains. Book ahead on wet days, and ask an attendant before
+      touching any animal.
     phrases:
       submarine:
         target: Le petit sous-marin est compris ?
@@ -249,9 +246,8 @@ venues:
     position: [48.6478, -2.0262]
     matchRadiusM: 35
     note: >-
-      Bordier’s butter is kneaded on a wooden table and patted into shape with paddles. The shop on Rue de l’Orme
-      sells cheese as well. Ask for “doux” if you want it unsalted or “demi-sel” for salted, and say how long it will
-      be out of a fridge.
+      Bordier’s butter is kneaded on a wooden table and patted into shape with paddles. The shop on Rue de l’Orme sells cheese as well. Ask
+      for “doux” if you want it unsalted or “demi-sel” for salted, and say how long it will be out of a fridge.
     phrases:
       seaweed:
         target: Une plaquette de beurre aux algues.
@@ -303,9 +299,8 @@ venues:
     position: [48.6503, -2.0237]
     matchRadiusM: 30
     note: >-
-      Hundreds of dolls watch over this eccentric café, which has swings for bar stools. Its full name runs to a
-      whole sentence, but “la Java” will do. Ask for “une bolée de cidre”, check before photographing the dolls, and
-      go gently on the swings.
+      Hundreds of dolls watch over this eccentric café, which has swings for bar stools. Its full name runs to a whole sentence, but “la
+      Java” will do. Ask for “une bolée de cidre”, check before photographing the dolls, and go gently on the swings.
     phrases:
       swings:
         target: On peut prendre un verre sur les balançoires ?
@@ -357,8 +352,8 @@ venues:
     position: [48.6495, -2.0305]
     matchRadiusM: 120
     note: >-
-      This beach below the ramparts has a sea-water pool that the tide refills. The causeway to Grand Bé island
-      floods fast, so check the times.
+      This beach below the ramparts has a sea-water pool that the tide refills. The causeway to Grand Bé island floods fast, so check the
+      times.
     phrases:
       pool:
         target: La piscine de mer est découverte à quelle heure ?
@@ -410,9 +405,8 @@ venues:
     position: [48.656, -2.005]
     matchRadiusM: 600
     note: >-
-      Three kilometres of sand run east from the walled town. At the highest tides, waves break over the sea wall and
-      can knock people down. Ask “La marée haute est à quelle heure ?” before settling down, and stay behind any
-      barriers on the promenade.
+      Three kilometres of sand run east from the walled town. At the highest tides, waves break over the sea wall and can knock people down.
+      Ask “La marée haute est à quelle heure ?” before settling down, and stay behind any barriers on the promenade.
     phrases:
       trunks:
         target: À quoi servent ces troncs plantés dans le sable ?
@@ -464,9 +458,8 @@ venues:
     position: [48.6467, -2.004]
     matchRadiusM: 130
     note: >-
-      The terminus is a twenty-minute walk from the walled town, signed “Intra-Muros”. Buses leave from the
-      forecourt. Ask the driver “Vous allez à Intra-Muros ?”. For Mont-Saint-Michel, check the return connection at
-      the desk before you buy.
+      The terminus is a twenty-minute walk from the walled town, signed “Intra-Muros”. Buses leave from the forecourt. Ask the driver “Vous
+      allez à Intra-Muros ?”. For Mont-Saint-Michel, check the return connection at the desk before you buy.
     phrases:
       walls:
         target: Intra-Muros, c’est tout droit par les bassins ?

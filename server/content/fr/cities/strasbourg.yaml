@@ -10,9 +10,9 @@ venues:
     position: [48.5818, 7.7509]
     matchRadiusM: 70
     note: >-
-      The pink sandstone cathedral was the world’s tallest building for two centuries. It is cleared late in the
-      morning for the ticketed showing of the astronomical clock. Ask about “l’horloge astronomique” at the side
-      door. For “la plateforme”, the rooftop climb, join its separate queue outside.
+      The pink sandstone cathedral was the world’s tallest building for two centuries. It is cleared late in the morning for the ticketed
+      showing of the astronomical clock. Ask about “l’horloge astronomique” at the side door. For “la plateforme”, the rooftop climb, join
+      its separate queue outside.
     phrases:
       apostles:
         target: À quelle heure défilent les apôtres de l’horloge ?
@@ -128,9 +128,8 @@ venues:
     position: [48.5809, 7.7514]
     matchRadiusM: 35
     note: >-
-      The cathedral’s original statues and glass are kept in the house of its masons. The rooms wind through several
-      old buildings. Follow “sens de la visite”, and ask the desk about “les dessins”, as the builders’ drawings are
-      shown only at set times.
+      The cathedral’s original statues and glass are kept in the house of its masons. The rooms wind through several old buildings. Follow
+      “sens de la visite”, and ask the desk about “les dessins”, as the builders’ drawings are shown only at set times.
     phrases:
       synagogue:
         target: Où sont les statues de l’Église et de la Synagogue ?
@@ -193,9 +192,8 @@ venues:
     position: [48.5795, 7.736]
     matchRadiusM: 100
     note: >-
-      The glass museum stands by the Vauban dam at the edge of Petite France. Ask for “le musée d’art moderne” rather
-      than trying the initials. Leave large bags at the cloakroom, and check with an attendant where to find the
-      works of Doré and Arp, both born here.
+      The glass museum stands by the Vauban dam at the edge of Petite France. Ask for “le musée d’art moderne” rather than trying the
+      initials. Leave large bags at the cloakroom, and check with an attendant where to find the works of Doré and Arp, both born here.
     phrases:
       dore:
         target: Où est l’immense toile de Gustave Doré ?
@@ -248,9 +246,8 @@ venues:
     position: [48.5975, 7.769]
     matchRadiusM: 200
     note: >-
-      MEPs meet here for about four days a month. Visitors need an original passport or identity card. Have it ready
-      for security, and ask for “l’hémicycle”. In the public gallery during a sitting, stay silent and do not
-      applaud.
+      MEPs meet here for about four days a month. Visitors need an original passport or identity card. Have it ready for security, and ask
+      for “l’hémicycle”. In the public gallery during a sitting, stay silent and do not applaud.
     phrases:
       gallery:
         target: On peut assister à la séance plénière ?
@@ -303,9 +300,8 @@ venues:
     position: [48.5915, 7.775]
     matchRadiusM: 350
     note: >-
-      The city’s oldest park is where Alsace’s storks were brought back from near extinction. They nest freely on the
-      roofs and trees. Ask for “les cigognes”, look up around the Pavillon Joséphine, and do not feed or chase any
-      that land.
+      The city’s oldest park is where Alsace’s storks were brought back from near extinction. They nest freely on the roofs and trees. Ask
+      for “les cigognes”, look up around the Pavillon Joséphine, and do not feed or chase any that land.
     phrases:
       storks:
         target: Où voit-on les nids de cigognes ?
@@ -357,9 +353,8 @@ venues:
     position: [48.5819, 7.7497]
     matchRadiusM: 30
     note: >-
-      The most ornate timber house in the city stands beside the cathedral. Its frescoed dining rooms are reached by
-      a spiral stair. Say when you book if steps are difficult, and ask for “la choucroute aux trois poissons”, the
-      house’s sauerkraut with fish.
+      The most ornate timber house in the city stands beside the cathedral. Its frescoed dining rooms are reached by a spiral stair. Say
+      when you book if steps are difficult, and ask for “la choucroute aux trois poissons”, the house’s sauerkraut with fish.
     phrases:
       fish:
         target: La choucroute aux trois poissons, s’il vous plaît.
@@ -411,9 +406,8 @@ venues:
     position: [48.5826, 7.749]
     matchRadiusM: 35
     note: >-
-      This is a winstub, a snug Alsatian wine room, and it dates from 1873. Wine comes in jugs and green-stemmed
-      glasses. Book, greet the neighbours at your elbow, and ask for “un pichet de riesling”. Staff are used to
-      explaining the Alsatian dish names.
+      This is a winstub, a snug Alsatian wine room, and it dates from 1873. Wine comes in jugs and green-stemmed glasses. Book, greet the
+      neighbours at your elbow, and ask for “un pichet de riesling”. Staff are used to explaining the Alsatian dish names.
     phrases:
       presskopf:
         target: Le presskopf, c’est du fromage de tête ?
@@ -465,8 +459,8 @@ venues:
     position: [48.5812, 7.7415]
     matchRadiusM: 40
     note: >-
-      This tanners’ house of 1572 leans over the river in Petite France. Sauerkraut is the speciality, in very large
-      helpings. Ask for a table “côté rivière” when you book, and think twice before ordering a starter.
+      This tanners’ house of 1572 leans over the river in Petite France. Sauerkraut is the speciality, in very large helpings. Ask for a
+      table “côté rivière” when you book, and think twice before ordering a starter.
     phrases:
       garnish:
         target: Quelles viandes garnissent la choucroute ?
@@ -518,9 +512,8 @@ venues:
     position: [48.5773, 7.748]
     matchRadiusM: 70
     note: >-
-      The city hospital has had a wine cellar since 1395, when patients paid in vineyards. Alsace growers still age
-      their wines in its casks. Ask for “la cave historique”, greet the shop staff before walking through, and keep
-      quiet in the hospital grounds.
+      The city hospital has had a wine cellar since 1395, when patients paid in vineyards. Alsace growers still age their wines in its
+      casks. Ask for “la cave historique”, greet the shop staff before walking through, and keep quiet in the hospital grounds.
     phrases:
       oldest:
         target: Où est le tonneau du plus vieux vin ?
@@ -625,9 +618,8 @@ venues:
     position: [48.5852, 7.75]
     matchRadiusM: 120
     note: >-
-      Strasbourg’s Christmas market dates from 1570 and fills Place Broglie during Advent. Expect bag checks on the
-      bridges and a deposit on cups. Ask for “un vin chaud”, red or white, and hand the cup back with “Je rends le
-      gobelet”.
+      Strasbourg’s Christmas market dates from 1570 and fills Place Broglie during Advent. Expect bag checks on the bridges and a deposit on
+      cups. Ask for “un vin chaud”, red or white, and hand the cup back with “Je rends le gobelet”.
     phrases:
       wine:
         target: Un vin chaud blanc, s’il vous plaît.
@@ -679,9 +671,9 @@ venues:
     position: [48.585, 7.7345]
     matchRadiusM: 180
     note: >-
-      A glass bubble covers the old German station. Some trams stop deep underground and others on the square. Check
-      your line’s letter before taking the escalators. For the cathedral, ask for the stop “Langstross Grand’Rue”,
-      and validate on the platform before boarding.
+      A glass bubble covers the old German station. Some trams stop deep underground and others on the square. Check your line’s letter
+      before taking the escalators. For the cathedral, ask for the stop “Langstross Grand’Rue”, and validate on the platform before
+      boarding.
     phrases:
       colmar:
         target: Pour Colmar, je prends le train de Bâle ?
@@ -734,9 +726,8 @@ venues:
     position: [48.5797, 7.7455]
     matchRadiusM: 50
     note: >-
-      The city’s main Lutheran church has an organ that Mozart played. A theatrical marble tomb fills the choir. Ask
-      for “l’orgue Silbermann” or “le mausolée”. A Protestant service is “le culte”, and sightseeing waits until it
-      ends.
+      The city’s main Lutheran church has an organ that Mozart played. A theatrical marble tomb fills the choir. Ask for “l’orgue
+      Silbermann” or “le mausolée”. A Protestant service is “le culte”, and sightseeing waits until it ends.
     phrases:
       mozart:
         target: Mozart a joué sur cet orgue ?

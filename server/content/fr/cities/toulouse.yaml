@@ -10,9 +10,8 @@ venues:
     position: [43.6045, 1.4442]
     matchRadiusM: 70
     note: >-
-      The Capitole is both town hall and opera house. Its painted state rooms are open unless a wedding or reception
-      is under way. Ask the guard “La salle des Illustres est ouverte ?”, have your bag ready for checking, and make
-      way for wedding parties on the staircase.
+      The Capitole is both town hall and opera house. Its painted state rooms are open unless a wedding or reception is under way. Ask the
+      guard “La salle des Illustres est ouverte ?”, have your bag ready for checking, and make way for wedding parties on the staircase.
     phrases:
       illustres:
         target: La salle des Illustres est ouverte au public ?
@@ -76,9 +75,8 @@ venues:
     position: [43.6084, 1.4419]
     matchRadiusM: 80
     note: >-
-      This huge Romanesque church was built for pilgrims bound for Santiago, who still call in. The crypts have
-      shorter hours than the nave. Ask about “les cryptes” first, or say “Je suis pèlerin” to have a pilgrim’s
-      passport stamped. Stay out of the choir during Mass.
+      This huge Romanesque church was built for pilgrims bound for Santiago, who still call in. The crypts have shorter hours than the nave.
+      Ask about “les cryptes” first, or say “Je suis pèlerin” to have a pilgrim’s passport stamped. Stay out of the choir during Mass.
     phrases:
       relics:
         target: On peut descendre voir les reliques ?
@@ -131,9 +129,8 @@ venues:
     position: [43.6036, 1.4401]
     matchRadiusM: 70
     note: >-
-      The brick church of the first Dominicans has a vault shaped like a palm tree. The church is open to all, and
-      the cloister needs a ticket. Ask for “le palmier”, take your turn at the mirror beneath it, and keep quiet by
-      the altar, where Thomas Aquinas lies.
+      The brick church of the first Dominicans has a vault shaped like a palm tree. The church is open to all, and the cloister needs a
+      ticket. Ask for “le palmier”, take your turn at the mirror beneath it, and keep quiet by the altar, where Thomas Aquinas lies.
     phrases:
       palm:
         target: Où est le fameux palmier ?
@@ -185,8 +182,7 @@ venues:
     position: [43.5866, 1.4932]
     matchRadiusM: 250
     note: >-
-      Europe’s space capital shows off full-size rockets and spacecraft in a park. Shows run at fixed times, so
-      plan the day when you arrive.
+      Europe’s space capital shows off full-size rockets and spacecraft in a park. Shows run at fixed times, so plan the day when you arrive.
     phrases:
       mir:
         target: On peut entrer dans la station Mir ?
@@ -238,8 +234,8 @@ venues:
     position: [43.6604, 1.3603]
     matchRadiusM: 200
     note: >-
-      The aviation museum stands next to the Airbus works at Blagnac. Factory tours are booked separately, in advance
-      and with identification.
+      The aviation museum stands next to the Airbus works at Blagnac. Factory tours are booked separately, in advance and with
+      identification.
     phrases:
       concorde:
         target: On monte à bord du Concorde ?
@@ -291,9 +287,8 @@ venues:
     position: [43.5735, 1.478]
     matchRadiusM: 130
     note: >-
-      Giant street-theatre machines live beside the old airmail runway. The machinists tell tall tales, so do not
-      believe everything. Ask one “Ça marche comment ?” to see a machine run, and touch no lever yourself. Riding the
-      Minotaur needs its own ticket.
+      Giant street-theatre machines live beside the old airmail runway. The machinists tell tall tales, so do not believe everything. Ask
+      one “Ça marche comment ?” to see a machine run, and touch no lever yourself. Riding the Minotaur needs its own ticket.
     phrases:
       minotaur:
         target: On peut voyager sur le dos du Minotaure ?
@@ -345,8 +340,8 @@ venues:
     position: [43.6003, 1.442]
     matchRadiusM: 45
     note: >-
-      A private art collection fills the Hôtel d’Assézat, a Renaissance mansion built on the woad trade. Old masters
-      and modern paintings hang separately, so ask for the painter by name.
+      A private art collection fills the Hôtel d’Assézat, a Renaissance mansion built on the woad trade. Old masters and modern paintings
+      hang separately, so ask for the painter by name.
     phrases:
       bonnard:
         target: Où est la salle des Bonnard ?
@@ -398,9 +393,8 @@ venues:
     position: [43.6063, 1.4466]
     matchRadiusM: 70
     note: >-
-      The city’s best food market is under a concrete car park. Lunch restaurants upstairs cook produce from the
-      stalls. Go up early and ask for a table, or say “à manger sur place” at a stall and take your food to one of
-      the market bars for a glass.
+      The city’s best food market is under a concrete car park. Lunch restaurants upstairs cook produce from the stalls. Go up early and ask
+      for a table, or say “à manger sur place” at a stall and take your food to one of the market bars for a glass.
     phrases:
       sausage:
         target: Un demi-mètre de saucisse de Toulouse.
@@ -452,8 +446,7 @@ venues:
     position: [43.6062, 1.446]
     matchRadiusM: 30
     note: >-
-      This cheesemonger beside the Victor Hugo market ripens its cheeses in its own cellars. Ask for the Pyrenean
-      ones.
+      This cheesemonger beside the Victor Hugo market ripens its cheeses in its own cellars. Ask for the Pyrenean ones.
     phrases:
       pave:
         target: Je voudrais goûter votre pavé toulousain.
@@ -505,9 +498,8 @@ venues:
     position: [43.6022, 1.4478]
     matchRadiusM: 35
     note: >-
-      This narrow house on Place Saint-Georges has served cassoulet for decades. It is a very filling dish, best
-      eaten at lunchtime. Book, asking for “la terrasse” in fine weather, and let the bubbling dish cool before you
-      start.
+      This narrow house on Place Saint-Georges has served cassoulet for decades. It is a very filling dish, best eaten at lunchtime. Book,
+      asking for “la terrasse” in fine weather, and let the bubbling dish cool before you start.
     phrases:
       cassoulet:
         target: Le cassoulet est au confit de canard ?
@@ -559,8 +551,8 @@ venues:
     position: [43.6013, 1.4428]
     matchRadiusM: 30
     note: >-
-      Wine barrels have served as tables in this little bar since 1889. The house drink is a bitter-sweet fortified
-      wine. Ask at the counter for “un quinquina”, and expect to drink it standing, sharing a barrel with strangers.
+      Wine barrels have served as tables in this little bar since 1889. The house drink is a bitter-sweet fortified wine. Ask at the counter
+      for “un quinquina”, and expect to drink it standing, sharing a barrel with strangers.
     phrases:
       quinquina:
         target: Un quinquina maison, s’il vous plaît.
@@ -612,8 +604,8 @@ venues:
     position: [43.6112, 1.4537]
     matchRadiusM: 180
     note: >-
-      The station faces the Canal du Midi. Carcassonne, Albi and the Pyrenees are all within reach for the day. Ask
-      for “le TER”, the regional train, and check whether the board says “car”, which means a coach outside.
+      The station faces the Canal du Midi. Carcassonne, Albi and the Pyrenees are all within reach for the day. Ask for “le TER”, the
+      regional train, and check whether the board says “car”, which means a coach outside.
     phrases:
       carcassonne:
         target: Il faut une réservation dans le prochain train pour Carcassonne ?
@@ -665,9 +657,8 @@ venues:
     position: [43.6305, 1.374]
     matchRadiusM: 1000
     note: >-
-      The airport shares its runways with Airbus, so odd aircraft are a common sight. Ask for “la navette” to reach
-      the centre, and say “Matabiau” for the railway station. It has its own fare, so buy that ticket before joining
-      the queue.
+      The airport shares its runways with Airbus, so odd aircraft are a common sight. Ask for “la navette” to reach the centre, and say
+      “Matabiau” for the railway station. It has its own fare, so buy that ticket before joining the queue.
     phrases:
       shuttle:
         target: La navette dessert Jean-Jaurès et Matabiau ?

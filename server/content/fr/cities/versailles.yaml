@@ -10,8 +10,8 @@ venues:
     position: [48.8047, 2.1215]
     matchRadiusM: 330
     note: >-
-      Book a timed ticket and wear shoes that can cope with cobbles. The gardens need their own ticket on days when
-      the fountains or music play. The estate is far too big to cover quickly.
+      Book a timed ticket and wear shoes that can cope with cobbles. The gardens need their own ticket on days when the fountains or music
+      play. The estate is far too big to cover quickly.
     phrases:
       mirrors:
         target: La galerie des Glaces est encore loin ?
@@ -86,9 +86,8 @@ venues:
     position: [48.8146, 2.1048]
     matchRadiusM: 130
     note: >-
-      Louis XIV built this pink marble retreat to escape his own court. It usually opens later in the day than the
-      main palace. Check that your ticket includes “le domaine de Trianon”, and ask for “le petit train” if the walk
-      back is too much.
+      Louis XIV built this pink marble retreat to escape his own court. It usually opens later in the day than the main palace. Check that
+      your ticket includes “le domaine de Trianon”, and ask for “le petit train” if the walk back is too much.
     phrases:
       passport:
         target: Mon billet pour le château est valable à Trianon ?
@@ -141,9 +140,8 @@ venues:
     position: [48.8157, 2.1097]
     matchRadiusM: 130
     note: >-
-      This was Marie Antoinette’s private house. Her make-believe village lies beyond the English garden. Ask for “le
-      Hameau”, keep your ticket with you, and do not feed the farm animals. The rooms are small, so wear rucksacks in
-      front.
+      This was Marie Antoinette’s private house. Her make-believe village lies beyond the English garden. Ask for “le Hameau”, keep your
+      ticket with you, and do not feed the farm animals. The rooms are small, so wear rucksacks in front.
     phrases:
       hamlet:
         target: Le hameau de la Reine est de quel côté ?
@@ -207,8 +205,8 @@ venues:
     position: [48.7985, 2.122]
     matchRadiusM: 200
     note: >-
-      Louis XIV’s kitchen garden is still cultivated, now by the national landscape school. It is separate from
-      the palace. Do not pick anything.
+      Louis XIV’s kitchen garden is still cultivated, now by the national landscape school. It is separate from the palace. Do not pick
+      anything.
     phrases:
       pears:
         target: Ces poiriers taillés ont quel âge ?
@@ -260,9 +258,8 @@ venues:
     position: [48.8009, 2.1239]
     matchRadiusM: 40
     note: >-
-      In this real tennis court, in June 1789, deputies swore to give France a constitution. Ask for “la salle du Jeu
-      de paume” in full, as Paris has a gallery of the same name. It is one room, often shared with a guided group,
-      so talk softly and ask before joining in.
+      In this real tennis court, in June 1789, deputies swore to give France a constitution. Ask for “la salle du Jeu de paume” in full, as
+      Paris has a gallery of the same name. It is one room, often shared with a guided group, so talk softly and ask before joining in.
     phrases:
       oath:
         target: Que disait le serment ?
@@ -325,9 +322,8 @@ venues:
     position: [48.8067, 2.132]
     matchRadiusM: 90
     note: >-
-      Four covered halls frame a square that has held a market since Louis XIV. Outdoor stalls join them three
-      mornings a week. Each hall is a “carré”, so ask which one has what you need. Say “C’est pour un pique-nique” to
-      have cheese or ham cut ready for the park.
+      Four covered halls frame a square that has held a market since Louis XIV. Outdoor stalls join them three mornings a week. Each hall is
+      a “carré”, so ask which one has what you need. Say “C’est pour un pique-nique” to have cheese or ham cut ready for the park.
     phrases:
       fish:
         target: Les poissonniers sont dans quel carré ?
@@ -379,9 +375,8 @@ venues:
     position: [48.8003, 2.1292]
     matchRadiusM: 110
     note: >-
-      This terminus of RER line C is the closest station to the palace. Ticket queues are long in the late afternoon.
-      Buy your ticket back before you visit, and tell anyone helping you the full name, “Château Rive Gauche”, as the
-      town has other stations.
+      This terminus of RER line C is the closest station to the palace. Ticket queues are long in the late afternoon. Buy your ticket back
+      before you visit, and tell anyone helping you the full name, “Château Rive Gauche”, as the town has other stations.
     phrases:
       palace:
         target: Le château, c’est à droite en sortant ?
@@ -433,8 +428,8 @@ venues:
     position: [48.8108, 2.1212]
     matchRadiusM: 110
     note: >-
-      This hotel of 1910 stands at the edge of the royal park, with sheep grazing beyond the terrace. Ask the
-      concierge which park gate is nearest and when it closes.
+      This hotel of 1910 stands at the edge of the royal park, with sheep grazing beyond the terrace. Ask the concierge which park gate is
+      nearest and when it closes.
     phrases:
       sheep:
         target: La chambre donne sur le parc et les moutons ?

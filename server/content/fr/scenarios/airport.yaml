@@ -1,7 +1,6 @@
 note: >-
-  Open with “Bonjour” at every desk, including security and passport control. Many staff speak some English, but
-  signs and announcements come in French first. “Enregistrement” is check-in, “embarquement” is boarding, and “la
-  soute” is the hold.
+  Open with “Bonjour” at every desk, including security and passport control. Many staff speak some English, but signs and announcements
+  come in French first. “Enregistrement” is check-in, “embarquement” is boarding, and “la soute” is the hold.
 sections:
   Checking in:
     desk:

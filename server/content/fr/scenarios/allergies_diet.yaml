@@ -1,18 +1,285 @@
 note: >-
-  Tell the waiter before you order, show the sentence, and ask for the kitchen to check. Restaurants in France must
-  have written allergen information, so ask to see it. Butter, flour, almonds, bacon and meat stock often go unmentioned
-  on menus. If the answer is unsure, do not eat the dish.
+  Tell the waiter before you order, show the sentence, and ask for the kitchen to check. Butter, flour, almonds, bacon and meat stock often
+  go unmentioned on menus. If the answer is unsure, do not eat the dish.
+countryNotes:
+  - countryCodes: [FR]
+    text: >-
+      Restaurants in France must have written allergen information, so ask to see it.
+  - countryCodes: [BE, CH]
+    text: >-
+      Staff here may give allergen information by word of mouth, so ask for someone who knows the recipes.
 sections:
+  Any allergy:
+    list:
+      intent: ask_allergen_list
+      target: Je peux voir la liste des allergènes ?
+      pronunciation: zhuh puh vwahr lah leest day zah-lehr-zhehn
+      english: May I see the allergen list?
+      responses:
+        - target: Je vous apporte le tableau.
+          pronunciation: zhuh voo zah-port luh tah-bloh
+          meaning: I’ll bring you the chart.
+        - target: Elle est à la fin de la carte.
+          pronunciation: ehl eh tah lah fan duh lah kahrt
+          meaning: It’s at the end of the menu.
+    show-chef:
+      target: Montrez ce message au chef, c’est très important.
+      pronunciation: mohn-tray suh meh-sahzh oh shehf, seh treh zan-por-tahn
+      english: Please show this message to the chef. It’s very important.
+      responses:
+        - target: J’y vais tout de suite.
+          pronunciation: zhee veh toot sweet
+          meaning: I’ll go right now.
+        - target: Il va venir vous voir.
+          pronunciation: eel vah vuh-neer voo vwahr
+          meaning: He’ll come and see you.
+    allergy-or-preference:
+      speakerRole: staff
+      target: C’est une allergie ou une préférence ?
+      pronunciation: seh tewn ah-lehr-zhee oo ewn pray-fay-rahns
+      english: Is it an allergy or a preference?
+      responses:
+        - target: Une allergie, qui peut être mortelle.
+          pronunciation: ewn ah-lehr-zhee, kee puh tehtr mor-tehl
+          meaning: An allergy, and it can be fatal.
+        - target: Une intolérance.
+          pronunciation: ewn an-toh-lay-rahns
+          meaning: An intolerance.
+        - target: Juste une préférence.
+          pronunciation: zhewst ewn pray-fay-rahns
+          meaning: Just a preference.
+    remake:
+      target: L’enlever ne suffit pas, il faut refaire l’assiette.
+      pronunciation: lahnl-vay nuh sew-fee pah, eel foh ruh-fehr lah-syeht
+      english: Taking it off isn’t enough. The plate must be made again.
+      responses:
+        - target: On refait tout, à part.
+          pronunciation: ohn ruh-feh too, ah pahr
+          meaning: We’ll remake it all, separately.
+        - target: Mieux vaut choisir un autre plat.
+          pronunciation: myuh voh shwah-zeer an nohtr plah
+          meaning: It’s better to choose another dish.
+    state-food-allergy:
+      intent: state_food_allergy
+      target: 'J’ai une allergie grave à cet aliment : {food}. Ce plat en contient-il, même des traces ?'
+      pronunciation: zhay ewn ah-lehr-zhee grahv ah seht ah-lee-mahn, {food}, suh plah ahn kohn-tyan teel, mehm day trahs
+      english: I have a severe allergy to {food}. Does this dish contain any, even traces?
+      slots: {food: food=peanuts}
+      responses:
+        - target: Il n’en contient pas, pas même des traces.
+          pronunciation: eel nahn kohn-tyan pah, pah mehm day trahs
+          meaning: It contains none, not even traces.
+        - target: Il en contient, ou peut en contenir.
+          pronunciation: eel ahn kohn-tyan, oo puh ahn kohnt-neer
+          meaning: It contains some, or may do.
+        - target: Je ne sais pas, je demande en cuisine.
+          pronunciation: zhuh nuh seh pah, zhuh duh-mahnd ahn kwee-zeen
+          meaning: I don’t know, I’ll ask the kitchen.
+    state-child-food-allergy:
+      intent: state_child_food_allergy
+      target: 'Mon enfant a une allergie grave à cet aliment : {food}. Ce plat en contient-il, même des traces ?'
+      pronunciation: mohn nahn-fahn ah ewn ah-lehr-zhee grahv ah seht ah-lee-mahn, {food}, suh plah ahn kohn-tyan teel, mehm day trahs
+      english: My child has a severe allergy to {food}. Does this dish contain any, even traces?
+      slots: {food: food=egg}
+      responses:
+        - target: Il n’en contient pas, pas même des traces.
+          pronunciation: eel nahn kohn-tyan pah, pah mehm day trahs
+          meaning: It contains none, not even traces.
+        - target: Il peut en contenir, ne lui en donnez pas.
+          pronunciation: eel puh ahn kohnt-neer, nuh lwee ahn doh-nay pah
+          meaning: It may contain some, so don’t give it to your child.
+        - target: Je ne sais pas, je demande au chef.
+          pronunciation: zhuh nuh seh pah, zhuh duh-mahnd oh shehf
+          meaning: I don’t know, I’ll ask the chef.
+    ask-dish-ingredients:
+      intent: ask_dish_ingredients
+      target: Qu’est-ce qu’il y a dans ce plat ?
+      pronunciation: kehs keel yah dahn suh plah
+      english: What’s in this dish?
+      responses:
+        - target: Je vous apporte la liste des ingrédients.
+          pronunciation: zhuh voo zah-port lah leest day zan-gray-dyahn
+          meaning: I’ll bring you the list of ingredients.
+        - target: Je vais demander la recette.
+          pronunciation: zhuh veh duh-mahn-day lah ruh-seht
+          meaning: I’ll ask for the recipe.
+    ask-contains-food:
+      intent: ask_contains_food
+      target: 'Est-ce que ça contient cet ingrédient : {food} ?'
+      pronunciation: ehs kuh sah kohn-tyan seht an-gray-dyan, {food}
+      english: Does this contain {food}?
+      slots: {food: food=milk}
+      responses:
+        - target: Oui, il y en a.
+          pronunciation: wee, eel yahn nah
+          meaning: Yes, it does.
+        - target: Pas dans la recette, mais des traces sont possibles.
+          pronunciation: pah dahn lah ruh-seht, meh day trahs sohn poh-seebl
+          meaning: Not in the recipe, but there may be traces.
+        - target: Je dois vérifier.
+          pronunciation: zhuh dwah vay-ree-fyay
+          meaning: I need to check.
+    state-food-intolerance:
+      intent: state_food_intolerance
+      target: 'J’ai une intolérance à cet aliment : {food}.'
+      pronunciation: zhay ewn an-toh-lay-rahns ah seht ah-lee-mahn, {food}
+      english: I have an intolerance to {food}.
+      slots: {food: food}
+      responses:
+        - target: Je préviens la cuisine.
+          pronunciation: zhuh pray-vyan lah kwee-zeen
+          meaning: I’ll tell the kitchen.
+        - target: Même en petite quantité ?
+          pronunciation: mehm ahn puh-teet kahn-tee-tay
+          meaning: Even in small amounts?
+          answers:
+            - target: Oui, même un peu me rend malade.
+              pronunciation: wee, mehm an puh muh rahn mah-lahd
+              english: Yes, even a little makes me ill.
+            - target: Un tout petit peu, ça va.
+              pronunciation: an too puh-tee puh, sah vah
+              english: A tiny amount is all right.
+    ask-clean-utensils:
+      intent: ask_clean_utensils
+      target: Pouvez-vous utiliser des poêles, des planches et des ustensiles propres ?
+      pronunciation: poo-vay voo ew-tee-lee-zay day pwahl, day plahnsh ay day zews-tahn-seel propr
+      english: Can you use clean pans, boards and utensils?
+      responses:
+        - target: Oui, ce sera préparé à part.
+          pronunciation: wee, suh suh-rah pray-pah-ray ah pahr
+          meaning: Yes, it will be prepared separately.
+        - target: On ne peut pas le garantir.
+          pronunciation: ohn nuh puh pah luh gah-rahn-teer
+          meaning: We can’t guarantee it.
+    ask-check-with-chef:
+      intent: ask_check_with_chef
+      target: Vous pouvez vérifier auprès du chef ?
+      pronunciation: voo poo-vay vay-ree-fyay oh-preh dew shehf
+      english: Could you check with the chef?
+      responses:
+        - target: J’y vais tout de suite.
+          pronunciation: zhee veh toot sweet
+          meaning: I’ll go right now.
+        - target: Le chef n’est pas là, je ne peux rien garantir.
+          pronunciation: luh shehf neh pah lah, zhuh nuh puh ryan gah-rahn-teer
+          meaning: The chef isn’t here, so I can’t guarantee anything.
+  What can I eat?:
+    ask-vegetarian-options:
+      intent: ask_vegetarian_options
+      target: Vous avez des plats végétariens ?
+      pronunciation: voo zah-vay day plah vay-zhay-tah-ryan
+      english: Do you have vegetarian dishes?
+      responses:
+        - target: Oui, je vous les montre sur la carte.
+          pronunciation: wee, zhuh voo lay mohntr sewr lah kahrt
+          meaning: Yes, I’ll show you them on the menu.
+        - target: Vous mangez du poisson ?
+          pronunciation: voo mahn-zhay dew pwah-sohn
+          meaning: Do you eat fish?
+          answers:
+            - target: Non, ni viande ni poisson.
+              pronunciation: nohn, nee vyahnd nee pwah-sohn
+              english: No, neither meat nor fish.
+            - target: Oui, le poisson, ça va.
+              pronunciation: wee, luh pwah-sohn, sah vah
+              english: Yes, fish is fine.
+    ask-vegan-options:
+      intent: ask_vegan_options
+      target: Vous avez des plats véganes ?
+      pronunciation: voo zah-vay day plah vay-gahnn
+      english: Do you have vegan dishes?
+      responses:
+        - target: Oui, il y en a un à la carte.
+          pronunciation: wee, eel yahn nah an ah lah kahrt
+          meaning: Yes, there’s one on the menu.
+        - target: Non, il y a du beurre dans tout.
+          pronunciation: nohn, eel yah dew buhr dahn too
+          meaning: No, there’s butter in everything.
+    ask-gluten-free-options:
+      intent: ask_gluten_free_options
+      target: Vous avez des plats sans gluten ?
+      pronunciation: voo zah-vay day plah sahn glew-tehn
+      english: Do you have gluten-free dishes?
+      responses:
+        - target: Oui, mais on utilise de la farine en cuisine.
+          pronunciation: wee, meh ohn new-tee-leez duh lah fah-reen ahn kwee-zeen
+          meaning: Yes, but we use flour in the kitchen.
+        - target: Vous avez la maladie cœliaque ?
+          pronunciation: voo zah-vay lah mah-lah-dee say-lyahk
+          meaning: Do you have coeliac disease?
+          answers:
+            - target: Oui, même des traces me rendent malade.
+              pronunciation: wee, mehm day trahs muh rahn-dahn mah-lahd
+              english: Yes, even traces make me ill.
+            - target: Non, c’est une intolérance.
+              pronunciation: nohn, seh tewn an-toh-lay-rahns
+              english: No, it’s an intolerance.
+    ask-lactose-free-options:
+      intent: ask_lactose_free_options
+      target: Vous avez quelque chose sans lactose ?
+      pronunciation: voo zah-vay kehl-kuh shohz sahn lahk-tohz
+      english: Do you have anything lactose-free?
+      responses:
+        - target: Je regarde avec la cuisine.
+          pronunciation: zhuh ruh-gahrd ah-vehk lah kwee-zeen
+          meaning: I’ll check with the kitchen.
+        - target: Non, tout est à la crème ou au lait.
+          pronunciation: nohn, too teh tah lah krehm oo oh leh
+          meaning: No, everything has cream or milk in it.
+    ask-halal-options:
+      intent: ask_halal_options
+      target: Vous avez des plats halal ?
+      pronunciation: voo zah-vay day plah ah-lahl
+      english: Do you have halal food?
+      responses:
+        - target: Oui, voici le certificat.
+          pronunciation: wee, vwah-see luh sehr-tee-fee-kah
+          meaning: Yes, here’s the certificate.
+        - target: Non, mais on a du poisson.
+          pronunciation: nohn, meh ohn nah dew pwah-sohn
+          meaning: No, but we have fish.
+    ask-kosher-options:
+      intent: ask_kosher_options
+      target: Vous avez des plats casher ?
+      pronunciation: voo zah-vay day plah kah-shehr
+      english: Do you have kosher food?
+      responses:
+        - target: Oui, le certificat est affiché à l’entrée.
+          pronunciation: wee, luh sehr-tee-fee-kah eh tah-fee-shay ah lahn-tray
+          meaning: Yes, the certificate is displayed at the entrance.
+        - target: Non, rien de certifié.
+          pronunciation: nohn, ryan duh sehr-tee-fyay
+          meaning: No, nothing certified.
+    state-food-avoided:
+      intent: state_food_avoided
+      target: 'Je ne mange pas ceci : {food}.'
+      pronunciation: zhuh nuh mahnzh pah suh-see, {food}
+      english: I don’t eat {food}.
+      slots: {food: food=pork}
+      responses:
+        - target: Je vous montre les plats qui n’en ont pas.
+          pronunciation: zhuh voo mohntr lay plah kee nahn nohn pah
+          meaning: I’ll show you the dishes without it.
+        - target: C’est une allergie ?
+          pronunciation: seh tewn ah-lehr-zhee
+          meaning: Is it an allergy?
+          answers:
+            - target: Oui, une allergie grave.
+              pronunciation: wee, ewn ah-lehr-zhee grahv
+              english: Yes, a severe allergy.
+            - target: Non, c’est un choix.
+              pronunciation: nohn, seh tan shwah
+              english: No, it’s a choice.
   Coeliac disease:
     coeliac:
       dietaryRestriction: coeliac
-      target: J’ai la maladie cœliaque. Ce plat est-il sans gluten, sans blé, orge ni seigle ?
-      pronunciation: zhay lah mah-lah-dee say-lyahk, suh plah eh teel sahn glew-tehn, sahn blay, orzh nee sehgl
-      english: I have coeliac disease. Is this dish gluten-free, with no wheat, barley or rye?
+      target: J’ai la maladie cœliaque. Ce plat est-il sans gluten, sans blé, orge, seigle ni avoine, même à l’état de traces ?
+      pronunciation: zhay lah mah-lah-dee say-lyahk, suh plah eh teel sahn glew-tehn, sahn blay, orzh, sehgl nee ah-vwahnn, mehm ah lay-tah duh trahs
+      english: I have coeliac disease. Is this dish gluten-free, with no wheat, barley, rye or oats, not even traces?
       responses:
-        - target: Ce plat est sans gluten.
-          pronunciation: suh plah eh sahn glew-tehn
-          meaning: This dish is gluten-free.
+        - target: Ce plat est sans gluten, sans aucune trace.
+          pronunciation: suh plah eh sahn glew-tehn, sahn zoh-kewn trahs
+          meaning: This dish is gluten-free, with no traces at all.
           suitability: unknown
         - target: Ce plat contient du gluten.
           pronunciation: suh plah kohn-tyan dew glew-tehn
@@ -24,10 +291,8 @@ sections:
           suitability: unknown
     coeliac-traces:
       dietaryRestriction: coeliac
-      target: Même une trace de gluten me rend malade. Pouvez-vous cuisiner à part, avec des ustensiles propres
-        ?
-      pronunciation: mehm ewn trahs duh glew-tehn muh rahn mah-lahd, poo-vay voo kwee-zee-nay ah pahr, ah-vehk day
-        zews-tahn-seel propr
+      target: Même une trace de gluten me rend malade. Pouvez-vous cuisiner à part, avec des ustensiles propres ?
+      pronunciation: mehm ewn trahs duh glew-tehn muh rahn mah-lahd, poo-vay voo kwee-zee-nay ah pahr, ah-vehk day zews-tahn-seel propr
       english: Even a trace of gluten makes me ill. Can you cook separately, with clean utensils?
       responses:
         - target: Ce sera préparé à part, sans contact.
@@ -81,13 +346,13 @@ sections:
   Peanuts and tree nuts:
     peanuts:
       dietaryRestriction: peanuts
-      target: J’ai une allergie grave à l’arachide, aux cacahuètes. Ce plat en contient-il ?
-      pronunciation: zhay ewn ah-lehr-zhee grahv ah lah-rah-sheed, oh kah-kah-weht, suh plah ahn kohn-tyan teel
-      english: I have a severe peanut allergy. Does this dish contain any?
+      target: J’ai une allergie grave à l’arachide, aux cacahuètes. Ce plat en contient-il, même des traces ?
+      pronunciation: zhay ewn ah-lehr-zhee grahv ah lah-rah-sheed, oh kah-kah-weht, suh plah ahn kohn-tyan teel, mehm day trahs
+      english: I have a severe peanut allergy. Does this dish contain any, even traces?
       responses:
-        - target: Il n’y a aucune arachide dans ce plat.
-          pronunciation: eel nyah oh-kewn ah-rah-sheed dahn suh plah
-          meaning: There is no peanut in this dish.
+        - target: Il n’y a aucune arachide dans ce plat, pas même des traces.
+          pronunciation: eel nyah oh-kewn ah-rah-sheed dahn suh plah, pah mehm day trahs
+          meaning: There is no peanut in this dish, not even traces.
           suitability: unknown
         - target: Ce plat contient de l’arachide.
           pronunciation: suh plah kohn-tyan duh lah-rah-sheed
@@ -117,16 +382,13 @@ sections:
           suitability: unknown
     tree-nuts:
       dietaryRestriction: tree_nuts
-      target: J’ai une allergie grave à tous les fruits à coque, comme les noix, noisettes et amandes. Y en a-t-il
-        ?
-      pronunciation: zhay ewn ah-lehr-zhee grahv ah too lay frwee ah kok, kom lay nwah, nwah-zeht ay ah-mahnd, yahn
-        nah teel
-      english: I have a severe allergy to all tree nuts, such as walnuts, hazelnuts and almonds. Are there any in
-        this?
+      target: J’ai une allergie grave à tous les fruits à coque, comme les noix, noisettes et amandes. Y en a-t-il, même des traces ?
+      pronunciation: zhay ewn ah-lehr-zhee grahv ah too lay frwee ah kok, kom lay nwah, nwah-zeht ay ah-mahnd, yahn nah teel, mehm day trahs
+      english: I have a severe allergy to all tree nuts, such as walnuts, hazelnuts and almonds. Are there any in this, even traces?
       responses:
-        - target: Il n’y a aucun fruit à coque.
-          pronunciation: eel nyah oh-kan frwee ah kok
-          meaning: There are no tree nuts.
+        - target: Il n’y a aucun fruit à coque, pas même des traces.
+          pronunciation: eel nyah oh-kan frwee ah kok, pah mehm day trahs
+          meaning: There are no tree nuts, not even traces.
           suitability: unknown
         - target: Ça contient des fruits à coque.
           pronunciation: sah kohn-tyan day frwee ah kok
@@ -139,8 +401,7 @@ sections:
     hidden-nuts:
       dietaryRestriction: tree_nuts
       target: Y a-t-il du praliné, de la frangipane, de l’huile de noix ou des traces de fruits à coque ?
-      pronunciation: yah teel dew prah-lee-nay, duh lah frahn-zhee-pahnn, duh lweel duh nwah oo day trahs duh frwee
-        ah kok
+      pronunciation: yah teel dew prah-lee-nay, duh lah frahn-zhee-pahnn, duh lweel duh nwah oo day trahs duh frwee ah kok
       english: Is there any praline, frangipane, walnut oil or trace of tree nuts?
       responses:
         - target: Rien de tout ça, et aucune trace.
@@ -158,15 +419,13 @@ sections:
   Milk and egg:
     milk:
       dietaryRestriction: milk
-      target: Je suis allergique au lait, y compris au beurre, à la crème et au fromage. Ce plat en contient-il
-        ?
-      pronunciation: zhuh swee zah-lehr-zheek oh leh, ee kohn-pree oh buhr, ah lah krehm ay oh froh-mahzh, suh plah
-        ahn kohn-tyan teel
-      english: I’m allergic to milk, including butter, cream and cheese. Does this dish contain any?
+      target: Je suis allergique au lait, y compris au beurre, à la crème et au fromage. Ce plat en contient-il, même des traces ?
+      pronunciation: zhuh swee zah-lehr-zheek oh leh, ee kohn-pree oh buhr, ah lah krehm ay oh froh-mahzh, suh plah ahn kohn-tyan teel, mehm day trahs
+      english: I’m allergic to milk, including butter, cream and cheese. Does this dish contain any, even traces?
       responses:
-        - target: Il n’y a aucun produit laitier.
-          pronunciation: eel nyah oh-kan proh-dwee leh-tyay
-          meaning: There is no dairy in it.
+        - target: Il n’y a aucun produit laitier, pas même des traces.
+          pronunciation: eel nyah oh-kan proh-dwee leh-tyay, pah mehm day trahs
+          meaning: There is no dairy in it, not even traces.
           suitability: unknown
         - target: Il contient des produits laitiers.
           pronunciation: eel kohn-tyan day proh-dwee leh-tyay
@@ -196,13 +455,13 @@ sections:
           suitability: unknown
     egg:
       dietaryRestriction: egg
-      target: Je suis allergique aux œufs. Y en a-t-il dans ce plat ?
-      pronunciation: zhuh swee zah-lehr-zheek oh zuh, yahn nah teel dahn suh plah
-      english: I’m allergic to eggs. Are there any in this dish?
+      target: Je suis allergique aux œufs. Y en a-t-il dans ce plat, même des traces ?
+      pronunciation: zhuh swee zah-lehr-zheek oh zuh, yahn nah teel dahn suh plah, mehm day trahs
+      english: I’m allergic to eggs. Are there any in this dish, even traces?
       responses:
-        - target: Ce plat est sans œuf.
-          pronunciation: suh plah eh sahn zuhf
-          meaning: This dish is egg-free.
+        - target: Ce plat est sans œuf, sans aucune trace.
+          pronunciation: suh plah eh sahn zuhf, sahn zoh-kewn trahs
+          meaning: This dish is egg-free, with no traces at all.
           suitability: unknown
         - target: Ce plat contient de l’œuf.
           pronunciation: suh plah kohn-tyan duh luhf
@@ -233,13 +492,13 @@ sections:
   Fish and shellfish:
     fish:
       dietaryRestriction: fish
-      target: Je suis allergique au poisson. Ce plat en contient-il ?
-      pronunciation: zhuh swee zah-lehr-zheek oh pwah-sohn, suh plah ahn kohn-tyan teel
-      english: I’m allergic to fish. Does this dish contain any?
+      target: Je suis allergique au poisson. Ce plat en contient-il, même des traces ?
+      pronunciation: zhuh swee zah-lehr-zheek oh pwah-sohn, suh plah ahn kohn-tyan teel, mehm day trahs
+      english: I’m allergic to fish. Does this dish contain any, even traces?
       responses:
-        - target: Il ne contient aucun poisson.
-          pronunciation: eel nuh kohn-tyan oh-kan pwah-sohn
-          meaning: It contains no fish.
+        - target: Il ne contient aucun poisson, pas même des traces.
+          pronunciation: eel nuh kohn-tyan oh-kan pwah-sohn, pah mehm day trahs
+          meaning: It contains no fish, not even traces.
           suitability: unknown
         - target: Il y a du poisson dedans.
           pronunciation: eel yah dew pwah-sohn duh-dahn
@@ -269,13 +528,14 @@ sections:
           suitability: unknown
     shellfish:
       dietaryRestriction: shellfish
-      target: Je suis allergique aux crustacés et aux mollusques. Y en a-t-il dans ce plat ?
-      pronunciation: zhuh swee zah-lehr-zheek oh krews-tah-say ay oh moh-lewsk, yahn nah teel dahn suh plah
-      english: I’m allergic to shellfish, both crustaceans and molluscs. Are there any in this dish?
+      target: Je suis allergique aux crustacés et aux mollusques, y compris les calamars et le poulpe. Y en a-t-il dans ce plat, même des traces ?
+      pronunciation: zhuh swee zah-lehr-zheek oh krews-tah-say ay oh moh-lewsk, ee kohn-pree lay kah-lah-mahr ay luh poolp, yahn nah teel dahn suh
+        plah, mehm day trahs
+      english: I’m allergic to shellfish, both crustaceans and molluscs, including squid and octopus. Are there any in this dish, even traces?
       responses:
-        - target: Il n’y a ni crustacés ni mollusques.
-          pronunciation: eel nyah nee krews-tah-say nee moh-lewsk
-          meaning: There are no crustaceans or molluscs.
+        - target: Il n’y a ni crustacés ni mollusques, pas même des traces.
+          pronunciation: eel nyah nee krews-tah-say nee moh-lewsk, pah mehm day trahs
+          meaning: There are no crustaceans or molluscs, not even traces.
           suitability: unknown
         - target: Il contient des fruits de mer.
           pronunciation: eel kohn-tyan day frwee duh mehr
@@ -306,13 +566,13 @@ sections:
   Sesame and soy:
     sesame:
       dietaryRestriction: sesame
-      target: Je suis allergique au sésame, en graines comme en huile. Ce plat en contient-il ?
-      pronunciation: zhuh swee zah-lehr-zheek oh say-zahm, ahn grehn kom ahn nweel, suh plah ahn kohn-tyan teel
-      english: I’m allergic to sesame, both seeds and oil. Does this dish contain any?
+      target: Je suis allergique au sésame, en graines comme en huile. Ce plat en contient-il, même des traces ?
+      pronunciation: zhuh swee zah-lehr-zheek oh say-zahm, ahn grehn kom ahn nweel, suh plah ahn kohn-tyan teel, mehm day trahs
+      english: I’m allergic to sesame, both seeds and oil. Does this dish contain any, even traces?
       responses:
-        - target: Ce plat est sans sésame.
-          pronunciation: suh plah eh sahn say-zahm
-          meaning: This dish is sesame-free.
+        - target: Ce plat est sans sésame, sans aucune trace.
+          pronunciation: suh plah eh sahn say-zahm, sahn zoh-kewn trahs
+          meaning: This dish is sesame-free, with no traces at all.
           suitability: unknown
         - target: Ce plat contient du sésame.
           pronunciation: suh plah kohn-tyan dew say-zahm
@@ -342,13 +602,13 @@ sections:
           suitability: unknown
     soy:
       dietaryRestriction: soy
-      target: Je suis allergique au soja. Y en a-t-il dans ce plat ?
-      pronunciation: zhuh swee zah-lehr-zheek oh soh-zhah, yahn nah teel dahn suh plah
-      english: I’m allergic to soy. Is there any in this dish?
+      target: Je suis allergique au soja. Y en a-t-il dans ce plat, même des traces ?
+      pronunciation: zhuh swee zah-lehr-zheek oh soh-zhah, yahn nah teel dahn suh plah, mehm day trahs
+      english: I’m allergic to soy. Is there any in this dish, even traces?
       responses:
-        - target: Il n’y a pas du tout de soja.
-          pronunciation: eel nyah pah dew too duh soh-zhah
-          meaning: There is no soy at all.
+        - target: Il n’y a pas de soja, pas même des traces.
+          pronunciation: eel nyah pah duh soh-zhah, pah mehm day trahs
+          meaning: There is no soy, not even traces.
           suitability: unknown
         - target: Il contient du soja.
           pronunciation: eel kohn-tyan dew soh-zhah
@@ -381,6 +641,9 @@ sections:
       dietaryRestriction: vegetarian
       target: Je suis végétarien. Ce plat est-il sans viande ni poisson ?
       pronunciation: zhuh swee vay-zhay-tah-ryan, suh plah eh teel sahn vyahnd nee pwah-sohn
+      feminineForm:
+        target: Je suis végétarienne. Ce plat est-il sans viande ni poisson ?
+        pronunciation: zhuh swee vay-zhay-tah-ryehn, suh plah eh teel sahn vyahnd nee pwah-sohn
       english: I’m vegetarian. Is this dish free of meat and fish?
       responses:
         - target: Il n’y a ni viande ni poisson.
@@ -395,9 +658,6 @@ sections:
           pronunciation: zhuh vay-ree-fee oh-preh duh lah kwee-zeen
           meaning: I’ll check with the kitchen.
           suitability: unknown
-      feminineForm:
-        target: Je suis végétarienne. Ce plat est-il sans viande ni poisson ?
-        pronunciation: zhuh swee vay-zhay-tah-ryehn, suh plah eh teel sahn vyahnd nee pwah-sohn
     stock:
       dietaryRestriction: vegetarian
       target: Y a-t-il des lardons, du bouillon de viande, de la graisse de canard ou de la gélatine ?
@@ -419,8 +679,7 @@ sections:
     vegan:
       dietaryRestriction: vegan
       target: Je ne mange ni viande, ni poisson, ni œufs, ni laitages, ni miel. Ce plat est-il végane ?
-      pronunciation: zhuh nuh mahnzh nee vyahnd, nee pwah-sohn, nee uh, nee leh-tahzh, nee myehl, suh plah eh teel
-        vay-gahnn
+      pronunciation: zhuh nuh mahnzh nee vyahnd, nee pwah-sohn, nee uh, nee leh-tahzh, nee myehl, suh plah eh teel vay-gahnn
       english: I don’t eat meat, fish, eggs, dairy or honey. Is this dish vegan?
       responses:
         - target: Il est cent pour cent végétal.
@@ -526,52 +785,3 @@ sections:
           pronunciation: zhuh nuh koh-neh pah lay loh-goh, ruh-gahr-day
           meaning: I don’t know the symbols, have a look.
           suitability: unknown
-  Any allergy:
-    list:
-      target: Je peux voir la liste des allergènes ?
-      pronunciation: zhuh puh vwahr lah leest day zah-lehr-zhehn
-      english: May I see the allergen list?
-      responses:
-        - target: Je vous apporte le tableau.
-          pronunciation: zhuh voo zah-port luh tah-bloh
-          meaning: I’ll bring you the chart.
-        - target: Elle est à la fin de la carte.
-          pronunciation: ehl eh tah lah fan duh lah kahrt
-          meaning: It’s at the end of the menu.
-    show-chef:
-      target: Montrez ce message au chef, c’est très important.
-      pronunciation: mohn-tray suh meh-sahzh oh shehf, seh treh zan-por-tahn
-      english: Please show this message to the chef. It’s very important.
-      responses:
-        - target: J’y vais tout de suite.
-          pronunciation: zhee veh toot sweet
-          meaning: I’ll go right now.
-        - target: Il va venir vous voir.
-          pronunciation: eel vah vuh-neer voo vwahr
-          meaning: He’ll come and see you.
-    allergy-or-preference:
-      speakerRole: staff
-      target: C’est une allergie ou une préférence ?
-      pronunciation: seh tewn ah-lehr-zhee oo ewn pray-fay-rahns
-      english: Is it an allergy or a preference?
-      responses:
-        - target: Une allergie, qui peut être mortelle.
-          pronunciation: ewn ah-lehr-zhee, kee puh tehtr mor-tehl
-          meaning: An allergy, and it can be fatal.
-        - target: Une intolérance.
-          pronunciation: ewn an-toh-lay-rahns
-          meaning: An intolerance.
-        - target: Juste une préférence.
-          pronunciation: zhewst ewn pray-fay-rahns
-          meaning: Just a preference.
-    remake:
-      target: L’enlever ne suffit pas, il faut refaire l’assiette.
-      pronunciation: lahnl-vay nuh sew-fee pah, eel foh ruh-fehr lah-syeht
-      english: Taking it off isn’t enough. The plate must be made again.
-      responses:
-        - target: On refait tout, à part.
-          pronunciation: ohn ruh-feh too, ah pahr
-          meaning: We’ll remake it all, separately.
-        - target: Mieux vaut choisir un autre plat.
-          pronunciation: myuh voh shwah-zeer an nohtr plah
-          meaning: It’s better to choose another dish.

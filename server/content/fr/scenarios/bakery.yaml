@@ -1,7 +1,16 @@
 note: >-
-  Say “Bonjour” as you walk in, and choose while you queue because the line moves fast. Point rather than touch.
-  A “tradition” is the better baguette, made without additives. Put your coins in the dish or the machine, and leave
-  with “Merci, au revoir”.
+  Say “Bonjour” as you walk in, and choose while you queue because the line moves fast. Point rather than touch. Put your coins in the dish
+  or the machine, and leave with “Merci, au revoir”.
+countryNotes:
+  - countryCodes: [FR]
+    text: >-
+      A “tradition” is the better baguette, made without additives.
+  - countryCodes: [BE]
+    text: >-
+      In Belgium a bread roll is “un pistolet” and a pastry is “une couque”.
+  - countryCodes: [CH]
+    text: >-
+      In Switzerland a round roll is “un ballon”, and the plaited Sunday loaf is “une tresse”.
 sections:
   Arriving:
     next:
@@ -50,8 +59,21 @@ sections:
         - target: Notre pain au levain.
           pronunciation: notr pan oh luh-van
           meaning: Our sourdough.
+    ask-last-in-queue:
+      intent: ask_last_in_queue
+      target: C’est qui, le dernier dans la file ?
+      pronunciation: seh kee, luh dehr-nyay dahn lah feel
+      english: Who’s last in the queue?
+      responses:
+        - target: C’est moi.
+          pronunciation: seh mwah
+          meaning: I am.
+        - target: Personne, c’est à vous.
+          pronunciation: pehr-son, seh tah voo
+          meaning: Nobody, it’s your turn.
   Bread:
     tradition:
+      countryCodes: [FR, MC]
       target: Une tradition, s’il vous plaît.
       pronunciation: ewn trah-dee-syohn, seel voo pleh
       english: A traditional baguette, please.
@@ -86,6 +108,7 @@ sections:
           pronunciation: nohn, meh zhay day puh-tee pan
           meaning: No, but I have rolls.
     country-loaf:
+      intent: order_loaf
       target: Un pain de campagne, s’il vous plaît.
       pronunciation: an pan duh kahn-pahny, seel voo pleh
       english: A country loaf, please.
@@ -93,10 +116,18 @@ sections:
         - target: Entier ou la moitié ?
           pronunciation: ahn-tyay oo lah mwah-tyay
           meaning: Whole or half?
+          answers:
+            - target: Entier.
+              pronunciation: ahn-tyay
+              english: Whole.
+            - target: La moitié.
+              pronunciation: lah mwah-tyay
+              english: Half.
         - target: C’est au poids, celui-là.
           pronunciation: seh toh pwah, suh-lwee lah
           meaning: That one is sold by weight.
     slice:
+      intent: ask_slice_bread
       target: Vous pouvez le trancher ?
       pronunciation: voo poo-vay luh trahn-shay
       english: Could you slice it?
@@ -104,6 +135,13 @@ sections:
         - target: Fin ou épais ?
           pronunciation: fan oo ay-peh
           meaning: Thin or thick?
+          answers:
+            - target: Fin.
+              pronunciation: fan
+              english: Thin.
+            - target: Épais.
+              pronunciation: ay-peh
+              english: Thick.
         - target: Il est encore trop chaud.
           pronunciation: eel eh tahn-kor troh shoh
           meaning: It’s still too warm.
@@ -130,6 +168,7 @@ sections:
           pronunciation: luh luh-van, dahn zan tor-shohn
           meaning: Sourdough, wrapped in a tea towel.
     next-batch:
+      answerInput: time
       target: La prochaine fournée sort quand ?
       pronunciation: lah proh-shehn foor-nay sor kahn
       english: When is the next batch out?
@@ -158,18 +197,47 @@ sections:
           pronunciation: zhuh nuh puh pah luh gah-rahn-teer
           meaning: I can’t guarantee it.
           suitability: unknown
+    order-bread-rolls:
+      intent: order_bread_rolls
+      target: '{rolls}, s’il vous plaît.'
+      pronunciation: '{rolls}, seel voo pleh'
+      english: '{rolls}, please.'
+      slots: {rolls: rolls}
+      responses:
+        - target: Farine blanche ou complète ?
+          pronunciation: fah-reen blahnsh oo kohn-pleht
+          meaning: White or wholemeal?
+          answers:
+            - target: Blanche.
+              pronunciation: blahnsh
+              english: White.
+            - target: Complète.
+              pronunciation: kohn-pleht
+              english: Wholemeal.
+        - target: Je n’en ai plus.
+          pronunciation: zhuh nahn nay plew
+          meaning: I’ve none left.
   Pastries and cakes:
     croissants:
-      target: Deux croissants au beurre, s’il vous plaît.
-      pronunciation: duh krwah-sahn oh buhr, seel voo pleh
-      english: Two butter croissants, please.
+      intent: order_croissant
+      target: '{croissants} au beurre, s’il vous plaît.'
+      pronunciation: '{croissants} oh buhr, seel voo pleh'
+      english: '{croissants}, please.'
+      slots: {croissants: croissants}
       responses:
-        - target: Dans le même sachet ?
-          pronunciation: dahn luh mehm sah-sheh
-          meaning: In the same bag?
-        - target: Je n’en ai plus qu’un.
-          pronunciation: zhuh nahn nay plew kan
-          meaning: I’ve only one left.
+        - target: Je vous mets un sachet ?
+          pronunciation: zhuh voo meh an sah-sheh
+          meaning: Would you like a bag?
+          answers:
+            - target: Oui, s’il vous plaît.
+              pronunciation: wee, seel voo pleh
+              english: Yes, please.
+            - target: Non, merci.
+              pronunciation: nohn, mehr-see
+              english: No, thank you.
+        - target: Je n’en ai plus, désolé.
+          pronunciation: zhuh nahn nay plew, day-zoh-lay
+          meaning: I’ve none left, sorry.
     pain-au-chocolat:
       target: Je vais prendre un pain au chocolat.
       pronunciation: zhuh veh prahndr an pan oh shoh-koh-lah
@@ -204,6 +272,7 @@ sections:
           pronunciation: ohn nahn feh kuh luh mah-tan
           meaning: We only make them in the morning.
     filling:
+      intent: ask_filling
       target: Il y a quoi dans ce gâteau ?
       pronunciation: eel yah kwah dahn suh gah-toh
       english: What’s in this cake?
@@ -222,20 +291,23 @@ sections:
         - target: Café ou chocolat ?
           pronunciation: kah-fay oo shoh-koh-lah
           meaning: Coffee or chocolate?
+          answers:
+            - target: Café.
+              pronunciation: kah-fay
+              english: Coffee.
+            - target: Chocolat.
+              pronunciation: shoh-koh-lah
+              english: Chocolate.
         - target: Je le mets dans une boîte ?
           pronunciation: zhuh luh meh dahn zewn bwaht
           meaning: Shall I put it in a box?
-    by-slice:
-      target: Vous vendez la tarte à la part ?
-      pronunciation: voo vahn-day lah tahrt ah lah pahr
-      english: Do you sell the tart by the slice?
-      responses:
-        - target: Oui, combien de parts ?
-          pronunciation: wee, kohn-byan duh pahr
-          meaning: Yes, how many slices?
-        - target: Seulement entière.
-          pronunciation: suhl-mahn ahn-tyehr
-          meaning: Only whole.
+          answers:
+            - target: Oui, s’il vous plaît.
+              pronunciation: wee, seel voo pleh
+              english: Yes, please.
+            - target: Non, merci.
+              pronunciation: nohn, mehr-see
+              english: No, thank you.
     that-one:
       target: Celui-là, juste devant.
       pronunciation: suh-lwee lah, zhewst duh-vahn
@@ -244,14 +316,21 @@ sections:
         - target: Celui aux fraises ?
           pronunciation: suh-lwee oh frehz
           meaning: The strawberry one?
+          answers:
+            - target: Oui, c’est ça.
+              pronunciation: wee, seh sah
+              english: Yes, that’s right.
+            - target: Non, celui d’à côté.
+              pronunciation: nohn, suh-lwee dah koh-tay
+              english: No, the one next to it.
         - target: Montrez-moi lequel.
           pronunciation: mohn-tray mwah luh-kehl
           meaning: Show me which.
     nuts:
       dietaryRestriction: tree_nuts
-      target: Il y a des fruits à coque dedans ?
-      pronunciation: eel yah day frwee ah kok duh-dahn
-      english: Are there any tree nuts in it?
+      target: Il y a des fruits à coque dedans, même des traces ?
+      pronunciation: eel yah day frwee ah kok duh-dahn, mehm day trahs
+      english: Are there any tree nuts in it, even traces?
       responses:
         - target: Aucun fruit à coque, même en traces.
           pronunciation: oh-kan frwee ah kok, mehm ahn trahs
@@ -276,6 +355,26 @@ sections:
         - target: Pas une goutte.
           pronunciation: pah zewn goot
           meaning: Not a drop.
+  Whole cakes:
+    by-slice:
+      target: Vous vendez la tarte à la part ?
+      pronunciation: voo vahn-day lah tahrt ah lah pahr
+      english: Do you sell the tart by the slice?
+      responses:
+        - target: Oui, combien de parts ?
+          pronunciation: wee, kohn-byan duh pahr
+          meaning: Yes, how many slices?
+          answers:
+            - target: Une seule.
+              pronunciation: ewn suhl
+              english: Just one.
+            - target: Une part par personne, pour {people}.
+              pronunciation: ewn pahr pahr pehr-son, poor {people}
+              english: One slice each, for {people}.
+              slots: {people: people}
+        - target: Seulement entière.
+          pronunciation: suhl-mahn ahn-tyehr
+          meaning: Only whole.
     birthday:
       target: Je voudrais commander un gâteau d’anniversaire.
       pronunciation: zhuh voo-dreh koh-mahn-day an gah-toh dah-nee-vehr-sehr
@@ -284,6 +383,14 @@ sections:
         - target: Pour combien de personnes ?
           pronunciation: poor kohn-byan duh pehr-son
           meaning: For how many people?
+          answers:
+            - target: Pour {people}.
+              pronunciation: poor {people}
+              english: For {people}.
+              slots: {people: people=6}
+            - target: Le plus petit possible.
+              pronunciation: luh plew puh-tee poh-seebl
+              english: The smallest you do.
         - target: Il faut deux jours de délai.
           pronunciation: eel foh duh zhoor duh day-leh
           meaning: We need two days’ notice.
@@ -298,8 +405,21 @@ sections:
         - target: Non, juste au sec.
           pronunciation: nohn, zhewst oh sehk
           meaning: No, just somewhere dry.
+    order-cake-slice:
+      intent: order_cake_slice
+      target: Une part de ce gâteau, s’il vous plaît.
+      pronunciation: ewn pahr duh suh gah-toh, seel voo pleh
+      english: A slice of that cake, please.
+      responses:
+        - target: Je vous la mets dans une boîte.
+          pronunciation: zhuh voo lah meh dahn zewn bwaht
+          meaning: I’ll put it in a box for you.
+        - target: Celui-là se vend entier.
+          pronunciation: suh-lwee lah suh vahn ahn-tyay
+          meaning: That one is sold whole.
   Lunch:
     sandwiches:
+      intent: ask_sandwiches
       target: Qu’est-ce que vous avez comme sandwichs ?
       pronunciation: kehs kuh voo zah-vay kom sahnd-weetsh
       english: What sandwiches do you have?
@@ -318,9 +438,23 @@ sections:
         - target: Avec des cornichons ?
           pronunciation: ah-vehk day kor-nee-shohn
           meaning: With gherkins?
+          answers:
+            - target: Oui, s’il vous plaît.
+              pronunciation: wee, seel voo pleh
+              english: Yes, please.
+            - target: Non, merci.
+              pronunciation: nohn, mehr-see
+              english: No, thank you.
         - target: Seul ou en formule ?
           pronunciation: suhl oo ahn for-mewl
           meaning: On its own or as a meal deal?
+          answers:
+            - target: Seul.
+              pronunciation: suhl
+              english: On its own.
+            - target: En formule.
+              pronunciation: ahn for-mewl
+              english: As a meal deal.
     deal:
       target: La boisson est comprise dans la formule ?
       pronunciation: lah bwah-sohn eh kohn-preez dahn lah for-mewl
@@ -340,9 +474,23 @@ sections:
         - target: Lorraine ou poireaux ?
           pronunciation: loh-rehn oo pwah-roh
           meaning: Bacon or leek?
+          answers:
+            - target: Lorraine.
+              pronunciation: loh-rehn
+              english: Bacon.
+            - target: Poireaux.
+              pronunciation: pwah-roh
+              english: Leek.
         - target: C’est pour manger tout de suite ?
           pronunciation: seh poor mahn-zhay toot sweet
           meaning: Is it to eat straight away?
+          answers:
+            - target: Oui, tout de suite.
+              pronunciation: wee, toot sweet
+              english: Yes, straight away.
+            - target: Non, c’est pour plus tard.
+              pronunciation: nohn, seh poor plew tahr
+              english: No, it’s for later.
     heat:
       speakerRole: staff
       target: Je vous la réchauffe ?
@@ -377,6 +525,18 @@ sections:
         - target: C’est à côté de la caisse.
           pronunciation: seh tah koh-tay duh lah kehs
           meaning: They’re next to the till.
+    ask-heat-up:
+      intent: ask_heat_up
+      target: Vous pouvez me le réchauffer ?
+      pronunciation: voo poo-vay muh luh ray-shoh-fay
+      english: Could you heat it up?
+      responses:
+        - target: Oui, deux minutes.
+          pronunciation: wee, duh mee-newt
+          meaning: Yes, two minutes.
+        - target: Ça se mange froid.
+          pronunciation: sah suh mahnzh frwah
+          meaning: It’s eaten cold.
   Paying:
     and-with-that:
       speakerRole: staff
@@ -418,9 +578,9 @@ sections:
       pronunciation: voo pruh-nay luh sahn kohn-tahkt
       english: Do you take contactless?
       responses:
-        - target: Oui, dès un euro.
-          pronunciation: wee, deh zan nuh-roh
-          meaning: Yes, from one euro.
+        - target: Oui, sans minimum.
+          pronunciation: wee, sahn mee-nee-mom
+          meaning: Yes, with no minimum.
         - target: Espèces uniquement.
           pronunciation: ehs-pehs ew-neek-mahn
           meaning: Cash only.
@@ -447,6 +607,7 @@ sections:
           pronunciation: eel foh ray-glay dah-vahns
           meaning: You need to pay in advance.
     tomorrow:
+      answerInput: time
       target: Vous ouvrez à quelle heure demain ?
       pronunciation: voo zoo-vray ah kehl uhr duh-man
       english: What time do you open tomorrow?
@@ -468,3 +629,22 @@ sections:
         - target: Il est dans l’autre sac.
           pronunciation: eel eh dahn lohtr sahk
           meaning: It’s in the other bag.
+    finish-order:
+      intent: finish_order
+      target: Ce sera tout, merci.
+      pronunciation: suh suh-rah too, mehr-see
+      english: That’s all, thank you.
+      responses:
+        - target: Ça fait sept quarante.
+          pronunciation: sah feh seht kah-rahnt
+          meaning: That’s seven forty.
+        - target: Vous réglez comment ?
+          pronunciation: voo ray-glay koh-mahn
+          meaning: How are you paying?
+          answers:
+            - target: Par carte.
+              pronunciation: pahr kahrt
+              english: By card.
+            - target: En espèces.
+              pronunciation: ahn nehs-pehs
+              english: In cash.

@@ -1,6 +1,17 @@
 note: >-
-  Greet the bartender with “Bonsoir” before you order. In France “un demi” is a quarter of a litre of draught beer,
-  and “une pinte” is half a litre. Wait until everyone is served, and meet each person’s eye as you say “Santé”.
+  Greet the bartender with “Bonsoir” before you order. Draught beer is “une pression”. Wait until everyone is served, and meet each person’s
+  eye as you say “Santé”.
+countryNotes:
+  - countryCodes: [FR, MC]
+    text: >-
+      “Un demi” is a quarter of a litre of draught beer, and “une pinte” is half a litre.
+  - countryCodes: [BE]
+    text: >-
+      In Belgium an ordinary lager is “une pils” or “une chope”, and “un demi” can be half a litre. Check the strength, as many beers are
+      over eight per cent.
+  - countryCodes: [CH]
+    text: >-
+      In Switzerland draught beer and wine are measured in decilitres, or “décis”. “Un demi” is half a litre of wine.
 sections:
   Arriving:
     room:
@@ -60,6 +71,7 @@ sections:
           pronunciation: sah vyan duh fee-neer
           meaning: It’s just finished.
     closing:
+      answerInput: time
       target: Vous fermez à quelle heure ce soir ?
       pronunciation: voo fehr-may ah kehl uhr suh swahr
       english: What time do you close tonight?
@@ -70,7 +82,7 @@ sections:
         - target: Vers minuit.
           pronunciation: vehr mee-nwee
           meaning: Around midnight.
-  Beer and wine:
+  Beer:
     drinking:
       speakerRole: staff
       target: Qu’est-ce que vous buvez ?
@@ -84,6 +96,7 @@ sections:
           pronunciation: zhuh puh vwahr lah kahrt
           meaning: Can I see the menu?
     demi:
+      countryCodes: [FR, MC]
       target: Un demi, s’il vous plaît.
       pronunciation: an duh-mee, seel voo pleh
       english: A small draught beer, please.
@@ -91,6 +104,16 @@ sections:
         - target: Blonde, blanche ou ambrée ?
           pronunciation: blohnd, blahnsh oo ahn-bray
           meaning: Lager, wheat or amber?
+          answers:
+            - target: Blonde.
+              pronunciation: blohnd
+              english: Lager.
+            - target: Blanche.
+              pronunciation: blahnsh
+              english: Wheat.
+            - target: Ambrée.
+              pronunciation: ahn-bray
+              english: Amber.
         - target: Je change le fût, deux minutes.
           pronunciation: zhuh shahnzh luh few, duh mee-newt
           meaning: I’m changing the keg, two minutes.
@@ -107,6 +130,7 @@ sections:
           meaning: We only have bottles.
     size:
       speakerRole: staff
+      countryCodes: [FR, MC]
       target: En demi ou en pinte ?
       pronunciation: ahn duh-mee oo ahn pant
       english: A half or a pint?
@@ -118,6 +142,7 @@ sections:
           pronunciation: an duh-mee, sah sew-fee
           meaning: A half is enough.
     local-beer:
+      intent: ask_local_beer
       target: Vous avez une bière du coin ?
       pronunciation: voo zah-vay ewn byehr dew kwan
       english: Do you have a local beer?
@@ -129,6 +154,7 @@ sections:
           pronunciation: pah ahn suh moh-mahn
           meaning: Not at the moment.
     strength:
+      answerInput: number
       target: Elle fait combien de degrés ?
       pronunciation: ehl feh kohn-byan duh duh-gray
       english: How strong is this beer?
@@ -147,10 +173,89 @@ sections:
         - target: Avec de la grenadine ?
           pronunciation: ah-vehk duh lah gruh-nah-deen
           meaning: With grenadine?
+          answers:
+            - target: Oui, s’il vous plaît.
+              pronunciation: wee, seel voo pleh
+              english: Yes, please.
+            - target: Non, merci.
+              pronunciation: nohn, mehr-see
+              english: No, thank you.
         - target: Je n’ai plus de limonade.
           pronunciation: zhuh nay plew duh lee-moh-nahd
           meaning: I’m out of lemonade.
+    order-beers:
+      intent: order_beers
+      target: '{beers}, s’il vous plaît.'
+      pronunciation: '{beers}, seel voo pleh'
+      english: '{beers}, please.'
+      slots: {beers: beers}
+      responses:
+        - target: Pression ou bouteille ?
+          pronunciation: preh-syohn oo boo-tehy
+          meaning: Draught or bottled?
+          answers:
+            - target: Pression.
+              pronunciation: preh-syohn
+              english: Draught.
+            - target: En bouteille.
+              pronunciation: ahn boo-tehy
+              english: Bottled.
+        - target: Je vous sers ça.
+          pronunciation: zhuh voo sehr sah
+          meaning: Coming up.
+    pils:
+      countryCodes: [BE]
+      target: Une pils au fût, s’il vous plaît.
+      pronunciation: ewn peel oh few, seel voo pleh
+      english: A draught lager, please.
+      responses:
+        - target: Vingt-cinq ou trente-trois centilitres ?
+          pronunciation: vant-sank oo trahnt-trwah sahn-tee-leetr
+          meaning: Twenty-five or thirty-three centilitres?
+          answers:
+            - target: Une vingt-cinq.
+              pronunciation: ewn vant-sank
+              english: A twenty-five.
+            - target: Une trente-trois.
+              pronunciation: ewn trahnt-trwah
+              english: A thirty-three.
+        - target: S’il vous plaît !
+          pronunciation: seel voo pleh
+          meaning: There you are!
+    three-decis:
+      countryCodes: [CH]
+      target: Une pression de trois décis, s’il vous plaît.
+      pronunciation: ewn preh-syohn duh trwah day-see, seel voo pleh
+      english: A three-decilitre draught beer, please.
+      responses:
+        - target: Volontiers.
+          pronunciation: voh-lohn-tyay
+          meaning: With pleasure.
+        - target: On ne fait que des deux et des cinq décis.
+          pronunciation: ohn nuh feh kuh day duh ay day sank day-see
+          meaning: We only do two and five decilitres.
+  Wine:
+    order-red-wine:
+      intent: order_red_wine
+      target: Un verre de vin rouge, s’il vous plaît.
+      pronunciation: an vehr duh van roozh, seel voo pleh
+      english: A glass of red wine, please.
+      responses:
+        - target: Le vin de la maison ?
+          pronunciation: luh van duh lah meh-zohn
+          meaning: The house wine?
+          answers:
+            - target: Oui, très bien.
+              pronunciation: wee, treh byan
+              english: Yes, that’s fine.
+            - target: Qu’est-ce que vous me conseillez ?
+              pronunciation: kehs kuh voo muh kohn-say-yay
+              english: What do you recommend?
+        - target: Je vous fais goûter.
+          pronunciation: zhuh voo feh goo-tay
+          meaning: I’ll give you a taste.
     white:
+      intent: order_white_wine
       target: Un verre de blanc bien sec.
       pronunciation: an vehr duh blahn byan sehk
       english: A glass of really dry white.
@@ -158,6 +263,13 @@ sections:
         - target: Un muscadet, ça vous va ?
           pronunciation: an mews-kah-deh, sah voo vah
           meaning: Will a Muscadet do?
+          answers:
+            - target: Oui, très bien.
+              pronunciation: wee, treh byan
+              english: Yes, that’s fine.
+            - target: Vous avez autre chose ?
+              pronunciation: voo zah-vay ohtr shohz
+              english: Do you have anything else?
         - target: J’ai un bon sauvignon.
           pronunciation: zhay an bohn soh-vee-nyohn
           meaning: I have a good Sauvignon.
@@ -172,6 +284,13 @@ sections:
         - target: Léger ou corsé ?
           pronunciation: lay-zhay oo kor-say
           meaning: Light or full-bodied?
+          answers:
+            - target: Léger.
+              pronunciation: lay-zhay
+              english: Light.
+            - target: Corsé.
+              pronunciation: kor-say
+              english: Full-bodied.
     taste:
       target: Je peux goûter avant ?
       pronunciation: zhuh puh goo-tay ah-vahn
@@ -191,6 +310,14 @@ sections:
         - target: Combien de verres ?
           pronunciation: kohn-byan duh vehr
           meaning: How many glasses?
+          answers:
+            - target: '{glasses}.'
+              pronunciation: '{glasses}'
+              english: '{glasses}.'
+              slots: {glasses: glasses}
+            - target: Un par personne.
+              pronunciation: an pahr pehr-son
+              english: One each.
         - target: Je vous mets un seau à glace.
           pronunciation: zhuh voo meh an soh ah glahs
           meaning: I’ll bring an ice bucket.
@@ -203,9 +330,26 @@ sections:
         - target: Cassis, mûre ou pêche ?
           pronunciation: kah-sees, mewr oo pehsh
           meaning: Blackcurrant, blackberry or peach?
+          answers:
+            - target: Cassis.
+              pronunciation: kah-sees
+              english: Blackcurrant.
+            - target: Mûre.
+              pronunciation: mewr
+              english: Blackberry.
+            - target: Pêche.
+              pronunciation: pehsh
+              english: Peach.
         - target: Au vin blanc ou royal ?
           pronunciation: oh van blahn oo rwah-yahl
           meaning: With white wine or champagne?
+          answers:
+            - target: Au vin blanc.
+              pronunciation: oh van blahn
+              english: With white wine.
+            - target: Royal.
+              pronunciation: rwah-yahl
+              english: With champagne.
     pastis:
       target: Un pastis, avec l’eau à part.
       pronunciation: an pahs-tees, ah-vehk loh ah pahr
@@ -217,6 +361,13 @@ sections:
         - target: Un glaçon ou deux ?
           pronunciation: an glah-sohn oo duh
           meaning: One ice cube or two?
+          answers:
+            - target: Un seul.
+              pronunciation: an suhl
+              english: Just one.
+            - target: Deux, s’il vous plaît.
+              pronunciation: duh, seel voo pleh
+              english: Two, please.
     cocktail:
       target: Je voudrais un cocktail pas trop sucré.
       pronunciation: zhuh voo-dreh an kok-tehl pah troh sew-kray
@@ -225,10 +376,25 @@ sections:
         - target: Plutôt gin ou rhum ?
           pronunciation: plew-toh dzheen oo rom
           meaning: Gin or rum?
+          answers:
+            - target: Gin.
+              pronunciation: dzheen
+              english: Gin.
+            - target: Rhum.
+              pronunciation: rom
+              english: Rum.
         - target: Vous aimez l’amertume ?
           pronunciation: voo zeh-may lah-mehr-tewm
           meaning: Do you like bitter flavours?
+          answers:
+            - target: Oui, beaucoup.
+              pronunciation: wee, boh-koo
+              english: Yes, very much.
+            - target: Pas trop.
+              pronunciation: pah troh
+              english: Not much.
     no-alcohol:
+      intent: ask_alcohol_free
       target: Qu’est-ce que vous avez sans alcool ?
       pronunciation: kehs kuh voo zah-vay sahn zahl-kol
       english: What do you have without alcohol?
@@ -273,8 +439,28 @@ sections:
         - target: Du robinet, ça ira ?
           pronunciation: dew roh-bee-neh, sah ee-rah
           meaning: Is tap water all right?
+          answers:
+            - target: Oui, très bien.
+              pronunciation: wee, treh byan
+              english: Yes, that’s fine.
+            - target: Non, en bouteille.
+              pronunciation: nohn, ahn boo-tehy
+              english: No, bottled.
+    order-without-ice:
+      intent: order_without_ice
+      target: Sans glaçons, s’il vous plaît.
+      pronunciation: sahn glah-sohn, seel voo pleh
+      english: No ice, please.
+      responses:
+        - target: Sans glaçons, ça marche.
+          pronunciation: sahn glah-sohn, sah mahrsh
+          meaning: No ice, sure.
+        - target: La bouteille n’est pas très fraîche.
+          pronunciation: lah boo-tehy neh pah treh frehsh
+          meaning: The bottle isn’t very cold.
   During the evening:
     snacks:
+      intent: ask_bar_snacks
       target: Vous avez quelque chose à grignoter ?
       pronunciation: voo zah-vay kehl-kuh shohz ah gree-nyoh-tay
       english: Have you anything to nibble?
@@ -293,9 +479,26 @@ sections:
         - target: Fromage, charcuterie ou mixte ?
           pronunciation: froh-mahzh, shahr-kew-tree oo meekst
           meaning: Cheese, cold meats or mixed?
+          answers:
+            - target: Fromage.
+              pronunciation: froh-mahzh
+              english: Cheese.
+            - target: Charcuterie.
+              pronunciation: shahr-kew-tree
+              english: Cold meats.
+            - target: Mixte.
+              pronunciation: meekst
+              english: Mixed.
         - target: La petite ou la grande ?
           pronunciation: lah puh-teet oo lah grahnd
           meaning: Small or large?
+          answers:
+            - target: La petite.
+              pronunciation: lah puh-teet
+              english: The small one.
+            - target: La grande.
+              pronunciation: lah grahnd
+              english: The large one.
     another:
       speakerRole: staff
       target: Je vous ressers ?
@@ -309,6 +512,7 @@ sections:
           pronunciation: nohn mehr-see, sah ee-rah
           meaning: No thanks, I’m fine.
     cheers:
+      intent: make_toast
       target: À votre santé !
       pronunciation: ah votr sahn-tay
       english: Cheers!
@@ -364,8 +568,33 @@ sections:
         - target: Non, on y va.
           pronunciation: nohn, ohn nee vah
           meaning: No, we’re off.
+    order-same-again:
+      intent: order_same_again
+      target: La même chose, s’il vous plaît.
+      pronunciation: lah mehm shohz, seel voo pleh
+      english: The same again, please.
+      responses:
+        - target: C’est parti.
+          pronunciation: seh pahr-tee
+          meaning: Coming up.
+        - target: Désolé, on ne sert plus.
+          pronunciation: day-zoh-lay, ohn nuh sehr plew
+          meaning: Sorry, we’ve stopped serving.
+    ask-smoking-area:
+      intent: ask_smoking_area
+      target: Où est-ce qu’on peut fumer ?
+      pronunciation: oo ehs kohn puh few-may
+      english: Where can I smoke?
+      responses:
+        - target: Dehors, sur le trottoir.
+          pronunciation: duh-or, sewr luh troh-twahr
+          meaning: Outside, on the pavement.
+        - target: Un peu plus loin de l’entrée.
+          pronunciation: an puh plew lwan duh lahn-tray
+          meaning: A little further from the entrance.
   Paying:
     round:
+      intent: offer_round
       target: C’est ma tournée.
       pronunciation: seh mah toor-nay
       english: It’s my round.
@@ -388,6 +617,7 @@ sections:
           pronunciation: nohn, ah shahk koh-mahnd
           meaning: No, with each order.
     settle:
+      answerInput: price
       target: Je viens régler mes consommations.
       pronunciation: zhuh vyan ray-glay may kohn-soh-mah-syohn
       english: I’ve come to pay for my drinks.
@@ -395,17 +625,29 @@ sections:
         - target: Vous étiez à quelle table ?
           pronunciation: voo zay-tyay ah kehl tahbl
           meaning: Which table were you at?
-        - target: Ça fait dix-huit euros.
+          answers:
+            - target: Celle-là.
+              pronunciation: sehl lah
+              english: That one.
+            - target: J’étais au bar.
+              pronunciation: zhay-teh oh bahr
+              english: I was at the bar.
+        - countryCodes: [FR, BE, MC]
+          target: Ça fait dix-huit euros.
           pronunciation: sah feh deez-weet uh-roh
           meaning: That’s eighteen euros.
+        - countryCodes: [CH]
+          target: Ça fait vingt-six francs.
+          pronunciation: sah feh vant-see frahn
+          meaning: That’s twenty-six francs.
     deposit:
       target: Le gobelet est consigné ?
       pronunciation: luh gob-leh eh kohn-see-nyay
       english: Is there a deposit on the cup?
       responses:
-        - target: Oui, un euro, rendu au retour.
-          pronunciation: wee, an nuh-roh, rahn-dew oh ruh-toor
-          meaning: Yes, one euro, refunded on return.
+        - target: Oui, on vous rembourse au retour.
+          pronunciation: wee, ohn voo rahn-boors oh ruh-toor
+          meaning: Yes, it’s refunded when you bring it back.
         - target: Non, laissez-le sur la table.
           pronunciation: nohn, leh-say luh sewr lah tahbl
           meaning: No, leave it on the table.
@@ -422,6 +664,7 @@ sections:
           pronunciation: zhahn noovr ewn ohtr
           meaning: I’ll open another.
     harassed:
+      intent: report_harassment
       target: Cette personne me harcèle, aidez-moi.
       pronunciation: seht pehr-son muh ahr-sehl, eh-day mwah
       english: This person is harassing me, help me.
@@ -433,6 +676,7 @@ sections:
           pronunciation: vuh-nay deh-ryehr luh bahr
           meaning: Come behind the bar.
     spiked:
+      intent: report_spiked_drink
       target: Je crois qu’on a mis quelque chose dans mon verre.
       pronunciation: zhuh krwah kohn nah mee kehl-kuh shohz dahn mohn vehr
       english: I think my drink has been spiked.
@@ -443,6 +687,16 @@ sections:
         - target: Asseyez-vous. Vous êtes avec qui ?
           pronunciation: ah-say-yay voo, voo zeht ah-vehk kee
           meaning: Sit down. Who are you with?
+          answers:
+            - target: Avec des amis, là-bas.
+              pronunciation: ah-vehk day zah-mee, lah bah
+              english: With friends, over there.
+            - target: Je suis seul.
+              pronunciation: zhuh swee suhl
+              feminineForm:
+                target: Je suis seule.
+                pronunciation: zhuh swee suhl
+              english: I’m alone.
     jacket:
       target: Je ne retrouve plus ma veste.
       pronunciation: zhuh nuh ruh-troov plew mah vehst
@@ -451,6 +705,16 @@ sections:
         - target: Elle est de quelle couleur ?
           pronunciation: ehl eh duh kehl koo-luhr
           meaning: What colour is it?
+          answers:
+            - target: Voici une photo.
+              pronunciation: vwah-see ewn foh-toh
+              english: Here’s a photo.
+            - target: Foncée.
+              pronunciation: fohn-say
+              english: Dark.
+            - target: Claire.
+              pronunciation: klehr
+              english: Light.
         - target: Regardez au vestiaire.
           pronunciation: ruh-gahr-day oh vehs-tyehr
           meaning: Look in the cloakroom.
@@ -462,6 +726,14 @@ sections:
         - target: Oui, pour aller où ?
           pronunciation: wee, poor ah-lay oo
           meaning: Yes, where to?
+          answers:
+            - target: Je vais {place}.
+              pronunciation: zhuh veh {place}
+              english: I’m going {place}.
+              slots: {place: to_place}
+            - target: Ici, sur le plan.
+              pronunciation: ee-see, sewr luh plahn
+              english: Here, on the map.
         - target: Il y a une station au coin.
           pronunciation: eel yah ewn stah-syohn oh kwan
           meaning: There’s a rank on the corner.

@@ -1,9 +1,15 @@
 note: >-
-  Begin every exchange with “Bonjour”, or “Bonsoir” from early evening, because skipping it sounds rude. Use “vous”
-  with any adult you do not know. A few words of French before you ask for English change how you are received.
+  Begin every exchange with “Bonjour”, or “Bonsoir” from early evening, because skipping it sounds rude. Use “vous” with any adult you do
+  not know. A few words of French before you ask for English change how you are received.
+countryNotes:
+  - countryCodes: [BE]
+    text: >-
+      In Belgium people also say “s’il vous plaît” as they hand you something. French is the language of Wallonia and most of Brussels; in
+      Flanders, start in English or Dutch.
 sections:
   Greetings:
     hello:
+      intent: say_hello
       target: Bonjour.
       pronunciation: bohn-zhoor
       english: Hello.
@@ -11,10 +17,18 @@ sections:
         - target: Bonjour, je peux vous aider ?
           pronunciation: bohn-zhoor, zhuh puh voo zeh-day
           meaning: Hello, can I help you?
+          answers:
+            - target: Oui, j’ai une question.
+              pronunciation: wee, zhay ewn kehs-tyohn
+              english: Yes, I have a question.
+            - target: Non, merci.
+              pronunciation: nohn, mehr-see
+              english: No, thank you.
         - target: Bonjour, j’arrive.
           pronunciation: bohn-zhoor, zhah-reev
           meaning: Hello, I’ll be right with you.
     good-evening:
+      intent: say_good_evening
       target: Bonsoir.
       pronunciation: bohn-swahr
       english: Good evening.
@@ -33,10 +47,18 @@ sections:
         - target: Très bien, et vous ?
           pronunciation: treh byan, ay voo
           meaning: Very well, and you?
+          answers:
+            - target: Très bien, merci.
+              pronunciation: treh byan, mehr-see
+              english: Very well, thank you.
+            - target: Ça peut aller.
+              pronunciation: sah puh ah-lay
+              english: Not too bad.
         - target: Ça va, merci.
           pronunciation: sah vah, mehr-see
           meaning: Fine, thanks.
     name:
+      intent: ask_name
       target: Comment vous appelez-vous ?
       pronunciation: koh-mahn voo zah-play voo
       english: What’s your name?
@@ -44,6 +66,14 @@ sections:
         - target: Camille, et vous ?
           pronunciation: kah-meey, ay voo
           meaning: Camille, and you?
+          answers:
+            - target: Je m’appelle {name}.
+              pronunciation: zhuh mah-pehl {name}
+              english: My name is {name}.
+              slots: {name: first_name}
+            - target: Je vous l’écris.
+              pronunciation: zhuh voo lay-kree
+              english: I’ll write it down for you.
         - target: Appelez-moi Paul.
           pronunciation: ah-play mwah pol
           meaning: Call me Paul.
@@ -55,17 +85,19 @@ sections:
       responses:
         - target: Je suis anglais.
           pronunciation: zhuh swee zahn-gleh
-          meaning: I’m English.
           feminineForm:
             target: Je suis anglaise.
             pronunciation: zhuh swee zahn-glehz
-        - target: Je viens d’Écosse.
-          pronunciation: zhuh vyan day-kos
-          meaning: I’m from Scotland.
+          meaning: I’m English.
+        - target: Je viens {country}.
+          pronunciation: zhuh vyan {country}
+          meaning: I’m {country}.
+          slots: {country: from_country=scotland}
         - target: Du pays de Galles.
           pronunciation: dew pay-ee duh gahl
           meaning: From Wales.
     goodbye:
+      intent: say_goodbye
       target: Au revoir, bonne journée.
       pronunciation: oh ruh-vwahr, bon zhoor-nay
       english: Goodbye, have a good day.
@@ -76,8 +108,40 @@ sections:
         - target: À bientôt !
           pronunciation: ah byan-toh
           meaning: See you soon!
+    say-good-morning:
+      intent: say_good_morning
+      target: Bonjour à vous !
+      pronunciation: bohn-zhoor ah voo
+      english: Good morning!
+      responses:
+        - target: Bonjour, bien dormi ?
+          pronunciation: bohn-zhoor, byan dor-mee
+          meaning: Good morning, did you sleep well?
+          answers:
+            - target: Très bien, merci.
+              pronunciation: treh byan, mehr-see
+              english: Very well, thank you.
+            - target: Pas très bien.
+              pronunciation: pah treh byan
+              english: Not very well.
+        - target: Bonjour, bienvenue !
+          pronunciation: bohn-zhoor, byan-vuh-new
+          meaning: Good morning, welcome!
+    say-good-night:
+      intent: say_good_night
+      target: Bonne nuit !
+      pronunciation: bon nwee
+      english: Good night!
+      responses:
+        - target: Bonne nuit, à demain.
+          pronunciation: bon nwee, ah duh-man
+          meaning: Good night, see you tomorrow.
+        - target: Dormez bien.
+          pronunciation: dor-may byan
+          meaning: Sleep well.
   Being polite:
     thanks:
+      intent: say_thank_you
       target: Merci beaucoup.
       pronunciation: mehr-see boh-koo
       english: Thank you very much.
@@ -89,6 +153,7 @@ sections:
           pronunciation: duh ryan
           meaning: Not at all.
     yes-please:
+      intent: say_yes
       target: Oui, s’il vous plaît.
       pronunciation: wee, seel voo pleh
       english: Yes, please.
@@ -99,7 +164,15 @@ sections:
         - target: Comme ça ?
           pronunciation: kom sah
           meaning: Like this?
+          answers:
+            - target: Oui, très bien.
+              pronunciation: wee, treh byan
+              english: Yes, that’s fine.
+            - target: Non, pas tout à fait.
+              pronunciation: nohn, pah too tah feh
+              english: No, not quite.
     no-thanks:
+      intent: say_no
       target: Non, merci.
       pronunciation: nohn, mehr-see
       english: No, thank you.
@@ -110,7 +183,15 @@ sections:
         - target: Sans regret ?
           pronunciation: sahn ruh-greh
           meaning: Are you sure?
+          answers:
+            - target: Sans regret, merci.
+              pronunciation: sahn ruh-greh, mehr-see
+              english: Quite sure, thanks.
+            - target: Bon, d’accord.
+              pronunciation: bohn, dah-kor
+              english: Oh, all right then.
     excuse-me:
+      intent: say_excuse_me
       target: Excusez-moi de vous déranger.
       pronunciation: ehks-kew-zay mwah duh voo day-rahn-zhay
       english: Sorry to bother you.
@@ -122,8 +203,12 @@ sections:
           pronunciation: day-zoh-lay, zhuh nay pah luh tahn
           meaning: Sorry, I haven’t got time.
     sorry:
+      intent: say_sorry
       target: Je suis vraiment désolé.
       pronunciation: zhuh swee vreh-mahn day-zoh-lay
+      feminineForm:
+        target: Je suis vraiment désolée.
+        pronunciation: zhuh swee vreh-mahn day-zoh-lay
       english: I’m really sorry.
       responses:
         - target: Ce n’est rien.
@@ -132,11 +217,69 @@ sections:
         - target: Il n’y a pas de mal.
           pronunciation: eel nyah pah duh mahl
           meaning: No harm done.
-      feminineForm:
-        target: Je suis vraiment désolée.
-        pronunciation: zhuh swee vreh-mahn day-zoh-lay
+    say-please:
+      intent: say_please
+      target: S’il vous plaît.
+      pronunciation: seel voo pleh
+      english: Please.
+      responses:
+        - target: Oui, j’arrive.
+          pronunciation: wee, zhah-reev
+          meaning: Yes, I’m coming.
+        - target: Un instant.
+          pronunciation: an nan-stahn
+          meaning: One moment.
+    say-welcome:
+      intent: say_welcome
+      target: Je vous en prie.
+      pronunciation: zhuh voo zahn pree
+      english: You’re welcome.
+      responses:
+        - target: C’est très gentil.
+          pronunciation: seh treh zhahn-tee
+          meaning: That’s very kind.
+        - target: Bonne journée !
+          pronunciation: bon zhoor-nay
+          meaning: Have a good day!
+    say-ok:
+      intent: say_ok
+      target: C’est très bien comme ça.
+      pronunciation: seh treh byan kom sah
+      english: That’s fine.
+      responses:
+        - target: Parfait.
+          pronunciation: pahr-feh
+          meaning: Perfect.
+        - target: Alors on fait comme ça.
+          pronunciation: ah-lor ohn feh kom sah
+          meaning: That’s settled, then.
+    ask-get-past:
+      intent: ask_get_past
+      target: Pardon, je peux passer ?
+      pronunciation: pahr-dohn, zhuh puh pah-say
+      english: Excuse me, may I get past?
+      responses:
+        - target: Allez-y.
+          pronunciation: ah-lay zee
+          meaning: Go ahead.
+        - target: Attendez, je me pousse.
+          pronunciation: ah-tahn-day, zhuh muh poos
+          meaning: Hang on, I’ll move over.
+    ask-moment:
+      intent: ask_moment
+      target: Un instant, s’il vous plaît.
+      pronunciation: an nan-stahn, seel voo pleh
+      english: One moment, please.
+      responses:
+        - target: Prenez votre temps.
+          pronunciation: pruh-nay votr tahn
+          meaning: Take your time.
+        - target: Je reviens tout à l’heure.
+          pronunciation: zhuh ruh-vyan too tah luhr
+          meaning: I’ll come back in a bit.
   Understanding:
     english:
+      intent: ask_speak_english
       target: Vous parlez anglais ?
       pronunciation: voo pahr-lay ahn-gleh
       english: Do you speak English?
@@ -148,6 +291,7 @@ sections:
           pronunciation: nohn, zhuh veh shehr-shay kehl-kan
           meaning: No, I’ll get someone.
     little-french:
+      intent: state_limited_language
       target: Je parle très peu français.
       pronunciation: zhuh pahrl treh puh frahn-seh
       english: I speak very little French.
@@ -159,6 +303,7 @@ sections:
           pronunciation: pruh-nay votr tahn
           meaning: Take your time.
     not-understand:
+      intent: say_not_understand
       target: Je ne comprends pas.
       pronunciation: zhuh nuh kohn-prahn pah
       english: I don’t understand.
@@ -170,6 +315,7 @@ sections:
           pronunciation: ah-tahn-day, zhuh ruh-koh-mahns
           meaning: Hang on, I’ll start again.
     slower:
+      intent: ask_speak_slowly
       target: Plus lentement, s’il vous plaît.
       pronunciation: plew lahnt-mahn, seel voo pleh
       english: Slower, please.
@@ -180,7 +326,15 @@ sections:
         - target: Comme ça, ça va ?
           pronunciation: kom sah, sah vah
           meaning: Is this all right?
+          answers:
+            - target: Oui, c’est mieux.
+              pronunciation: wee, seh myuh
+              english: Yes, that’s better.
+            - target: Encore plus lentement.
+              pronunciation: ahn-kor plew lahnt-mahn
+              english: Slower still.
     repeat:
+      intent: ask_repeat
       target: Vous pouvez répéter ?
       pronunciation: voo poo-vay ray-pay-tay
       english: Could you say that again?
@@ -191,7 +345,15 @@ sections:
         - target: Depuis le début ?
           pronunciation: duh-pwee luh day-bew
           meaning: From the beginning?
+          answers:
+            - target: Oui, s’il vous plaît.
+              pronunciation: wee, seel voo pleh
+              english: Yes, please.
+            - target: Juste la fin.
+              pronunciation: zhewst lah fan
+              english: Just the end.
     write:
+      intent: ask_write_down
       target: Vous pouvez l’écrire, s’il vous plaît ?
       pronunciation: voo poo-vay lay-kreer, seel voo pleh
       english: Please write it down.
@@ -199,10 +361,18 @@ sections:
         - target: Vous avez un stylo ?
           pronunciation: voo zah-vay an stee-loh
           meaning: Do you have a pen?
+          answers:
+            - target: Oui, tenez.
+              pronunciation: wee, tuh-nay
+              english: Yes, here you are.
+            - target: Non, tapez-le sur mon téléphone.
+              pronunciation: nohn, tah-pay luh sewr mohn tay-lay-fon
+              english: No, type it on my phone.
         - target: Je le tape sur votre téléphone.
           pronunciation: zhuh luh tahp sewr votr tay-lay-fon
           meaning: I’ll type it on your phone.
     meaning:
+      intent: ask_meaning
       target: Qu’est-ce que ça veut dire ?
       pronunciation: kehs kuh sah vuh deer
       english: What does that mean?
@@ -236,8 +406,21 @@ sections:
         - target: Pas tout.
           pronunciation: pah too
           meaning: Not all of it.
+    say-not-know:
+      intent: say_not_know
+      target: Je ne sais pas.
+      pronunciation: zhuh nuh seh pah
+      english: I don’t know.
+      responses:
+        - target: Ce n’est pas grave.
+          pronunciation: suh neh pah grahv
+          meaning: Never mind.
+        - target: On va se renseigner.
+          pronunciation: ohn vah suh rahn-seh-nyay
+          meaning: We’ll find out.
   Getting by:
     toilets:
+      intent: ask_toilet
       target: Où sont les toilettes ?
       pronunciation: oo sohn lay twah-leht
       english: Where are the toilets?
@@ -249,6 +432,7 @@ sections:
           pronunciation: seh ray-zehr-vay oh klee-yahn
           meaning: They’re for customers only.
     help:
+      intent: ask_help
       target: Vous pouvez m’aider ?
       pronunciation: voo poo-vay meh-day
       english: Can you help me?
@@ -256,45 +440,39 @@ sections:
         - target: Qu’est-ce qu’il vous faut ?
           pronunciation: kehs keel voo foh
           meaning: What do you need?
+          answers:
+            - target: Je vous montre.
+              pronunciation: zhuh voo mohntr
+              english: I’ll show you.
+            - target: Je cherche {address}.
+              pronunciation: zhuh shehrsh {address}
+              english: I’m looking for {address}.
+              slots: {address: address}
         - target: Je ne suis pas d’ici.
           pronunciation: zhuh nuh swee pah dee-see
           meaning: I’m not from round here.
-    how-much:
-      target: C’est combien ?
-      pronunciation: seh kohn-byan
-      english: How much is it?
-      responses:
-        - target: Six euros.
-          pronunciation: see zuh-roh
-          meaning: Six euros.
-        - target: C’est gratuit.
-          pronunciation: seh grah-twee
-          meaning: It’s free.
-    this:
-      target: Je voudrais ça, s’il vous plaît.
-      pronunciation: zhuh voo-dreh sah, seel voo pleh
-      english: I’d like this, please.
-      responses:
-        - target: Un seul ?
-          pronunciation: an suhl
-          meaning: Just one?
-        - target: Il n’y en a plus.
-          pronunciation: eel nyahn nah plew
-          meaning: There’s none left.
     lost:
       target: Je suis perdu.
       pronunciation: zhuh swee pehr-dew
+      feminineForm:
+        target: Je suis perdue.
+        pronunciation: zhuh swee pehr-dew
       english: I’m lost.
       responses:
         - target: Vous allez où ?
           pronunciation: voo zah-lay oo
           meaning: Where are you going?
+          answers:
+            - target: Je vais {place}.
+              pronunciation: zhuh veh {place}
+              english: I’m going {place}.
+              slots: {place: to_place}
+            - target: Ici, sur le plan.
+              pronunciation: ee-see, sewr luh plahn
+              english: Here, on the map.
         - target: Regardez, on est ici.
           pronunciation: ruh-gahr-day, ohn neh tee-see
           meaning: Look, we’re here.
-      feminineForm:
-        target: Je suis perdue.
-        pronunciation: zhuh swee pehr-dew
     way:
       target: C’est par où ?
       pronunciation: seh pahr oo
@@ -342,6 +520,13 @@ sections:
         - target: J’appuie où ?
           pronunciation: zhah-pwee oo
           meaning: Where do I press?
+          answers:
+            - target: Ici, sur le rond.
+              pronunciation: ee-see, sewr luh rohn
+              english: Here, on the circle.
+            - target: Sur le bouton du dessus.
+              pronunciation: sewr luh boo-tohn dew duh-sew
+              english: On the button on top.
     looking:
       target: Je regarde seulement, merci.
       pronunciation: zhuh ruh-gahrd suhl-mahn, mehr-see
@@ -353,6 +538,92 @@ sections:
         - target: Je vous laisse regarder.
           pronunciation: zhuh voo lehs ruh-gahr-day
           meaning: I’ll leave you to browse.
+    ask-water-drinkable:
+      intent: ask_water_drinkable
+      target: L’eau du robinet est potable ?
+      pronunciation: loh dew roh-bee-neh eh poh-tahbl
+      english: Is the tap water safe to drink?
+      responses:
+        - target: Oui, sans problème.
+          pronunciation: wee, sahn proh-blehm
+          meaning: Yes, no problem.
+        - target: Pas à ce robinet.
+          pronunciation: pah ah suh roh-bee-neh
+          meaning: Not from this tap.
+  Paying:
+    how-much:
+      intent: ask_price
+      target: C’est combien ?
+      pronunciation: seh kohn-byan
+      english: How much is it?
+      responses:
+        - countryCodes: [FR, BE, MC]
+          target: Six euros.
+          pronunciation: see zuh-roh
+          meaning: Six euros.
+        - target: C’est gratuit.
+          pronunciation: seh grah-twee
+          meaning: It’s free.
+        - countryCodes: [CH]
+          target: Six francs.
+          pronunciation: see frahn
+          meaning: Six francs.
+    this:
+      target: Je voudrais ça, s’il vous plaît.
+      pronunciation: zhuh voo-dreh sah, seel voo pleh
+      english: I’d like this, please.
+      responses:
+        - target: Un seul ?
+          pronunciation: an suhl
+          meaning: Just one?
+          answers:
+            - target: Oui, un seul.
+              pronunciation: wee, an suhl
+              english: Yes, just one.
+            - target: '{count}, s’il vous plaît.'
+              pronunciation: '{count}, seel voo pleh'
+              english: '{count}, please.'
+              slots: {count: count}
+        - target: Il n’y en a plus.
+          pronunciation: eel nyahn nah plew
+          meaning: There’s none left.
+    ask-pay-by-card:
+      intent: ask_pay_by_card
+      target: Je peux payer par carte ?
+      pronunciation: zhuh puh pay-yay pahr kahrt
+      english: Can I pay by card?
+      responses:
+        - target: Oui, allez-y.
+          pronunciation: wee, ah-lay zee
+          meaning: Yes, go ahead.
+        - target: Non, en espèces seulement.
+          pronunciation: nohn, ahn nehs-pehs suhl-mahn
+          meaning: No, cash only.
+    ask-pay-cash:
+      intent: ask_pay_cash
+      target: Je peux payer en espèces ?
+      pronunciation: zhuh puh pay-yay ahn nehs-pehs
+      english: Can I pay in cash?
+      responses:
+        - target: Oui, bien sûr.
+          pronunciation: wee, byan sewr
+          meaning: Yes, of course.
+        - target: On ne prend que la carte.
+          pronunciation: ohn nuh prahn kuh lah kahrt
+          meaning: We only take cards.
+    ask-receipt:
+      intent: ask_receipt
+      target: Un reçu, s’il vous plaît.
+      pronunciation: an ruh-sew, seel voo pleh
+      english: A receipt, please.
+      responses:
+        - target: Je vous l’imprime.
+          pronunciation: zhuh voo lan-preem
+          meaning: I’ll print it for you.
+        - target: Il est dans le sac.
+          pronunciation: eel eh dahn luh sahk
+          meaning: It’s in the bag.
+  Access and babies:
     hearing:
       target: J’entends mal, parlez bien en face de moi, s’il vous plaît.
       pronunciation: zhahn-tahn mahl, pahr-lay byan nahn fahs duh mwah, seel voo pleh
@@ -361,6 +632,123 @@ sections:
         - target: C’est mieux comme ça ?
           pronunciation: seh myuh kom sah
           meaning: Is that better?
+          answers:
+            - target: Oui, c’est mieux.
+              pronunciation: wee, seh myuh
+              english: Yes, that’s better.
+            - target: Non, écrivez-le, s’il vous plaît.
+              pronunciation: nohn, ay-kree-vay luh, seel voo pleh
+              english: No, please write it down.
         - target: Je peux écrire.
           pronunciation: zhuh puh ay-kreer
           meaning: I can write it down.
+    state-hard-of-hearing:
+      intent: state_hard_of_hearing
+      target: Je n’entends pas bien. Écrivez-le, s’il vous plaît.
+      pronunciation: zhuh nahn-tahn pah byan, ay-kree-vay luh, seel voo pleh
+      english: I can’t hear well. Please write it down.
+      responses:
+        - target: Je vais chercher un stylo.
+          pronunciation: zhuh veh shehr-shay an stee-loh
+          meaning: I’ll get a pen.
+        - target: Je le tape sur mon téléphone.
+          pronunciation: zhuh luh tahp sewr mohn tay-lay-fon
+          meaning: I’ll type it on my phone.
+    state-visual-impairment:
+      intent: state_visual_impairment
+      target: Je vois très mal. Vous pouvez me lire ça ?
+      pronunciation: zhuh vwah treh mahl, voo poo-vay muh leer sah
+      english: I can’t see well. Could you read this to me?
+      responses:
+        - target: Bien sûr, donnez-le-moi.
+          pronunciation: byan sewr, doh-nay luh mwah
+          meaning: Of course, give it to me.
+        - target: Attendez, je mets mes lunettes.
+          pronunciation: ah-tahn-day, zhuh meh may lew-neht
+          meaning: Hang on, I’ll put my glasses on.
+    state-wheelchair-user:
+      intent: state_wheelchair_user
+      target: Je suis en fauteuil roulant.
+      pronunciation: zhuh swee zahn foh-tuhy roo-lahn
+      english: I use a wheelchair.
+      responses:
+        - target: Passez par ici, c’est de plain-pied.
+          pronunciation: pah-say pahr ee-see, seh duh plan pyay
+          meaning: Come this way, it’s level.
+        - target: Vous avez besoin d’aide ?
+          pronunciation: voo zah-vay buh-zwan dehd
+          meaning: Do you need help?
+          answers:
+            - target: Oui, s’il vous plaît.
+              pronunciation: wee, seel voo pleh
+              english: Yes, please.
+            - target: Non, merci.
+              pronunciation: nohn, mehr-see
+              english: No, thank you.
+    ask-ramp:
+      intent: ask_ramp
+      target: Il y a une rampe ou une entrée sans marches ?
+      pronunciation: eel yah ewn rahnp oo ewn ahn-tray sahn mahrsh
+      english: Is there a ramp or a step-free entrance?
+      responses:
+        - target: Oui, sur le côté.
+          pronunciation: wee, sewr luh koh-tay
+          meaning: Yes, at the side.
+        - target: Non, il y a trois marches.
+          pronunciation: nohn, eel yah trwah mahrsh
+          meaning: No, there are three steps.
+    ask-accessible-toilet:
+      intent: ask_accessible_toilet
+      target: Il y a des toilettes accessibles en fauteuil roulant ?
+      pronunciation: eel yah day twah-leht ahk-seh-seebl ahn foh-tuhy roo-lahn
+      english: Is there a wheelchair-accessible toilet?
+      responses:
+        - target: Oui, je vous donne la clé.
+          pronunciation: wee, zhuh voo don lah klay
+          meaning: Yes, I’ll give you the key.
+        - target: Non, les toilettes sont au sous-sol.
+          pronunciation: nohn, lay twah-leht sohn toh soo-sol
+          meaning: No, the toilets are in the basement.
+    state-assistance-dog:
+      intent: state_assistance_dog
+      target: C’est mon chien d’assistance.
+      pronunciation: seh mohn shyan dah-sees-tahns
+      english: This is my assistance dog.
+      responses:
+        - target: Pas de problème, entrez.
+          pronunciation: pah duh proh-blehm, ahn-tray
+          meaning: No problem, come in.
+        - target: Vous avez un justificatif ?
+          pronunciation: voo zah-vay an zhews-tee-fee-kah-teef
+          meaning: Do you have any proof?
+          answers:
+            - target: Oui, tenez.
+              pronunciation: wee, tuh-nay
+              english: Yes, here you are.
+            - target: Non, pas sur moi.
+              pronunciation: nohn, pah sewr mwah
+              english: No, not on me.
+    ask-baby-changing:
+      intent: ask_baby_changing
+      target: Où est-ce que je peux changer mon bébé ?
+      pronunciation: oo ehs kuh zhuh puh shahn-zhay mohn bay-bay
+      english: Where can I change my baby?
+      responses:
+        - target: Il y a une table à langer aux toilettes.
+          pronunciation: eel yah ewn tahbl ah lahn-zhay oh twah-leht
+          meaning: There’s a changing table in the toilets.
+        - target: On n’a rien de prévu, désolé.
+          pronunciation: ohn nah ryan duh pray-vew, day-zoh-lay
+          meaning: We have no facilities, sorry.
+    ask-breastfeeding-place:
+      intent: ask_breastfeeding_place
+      target: Il y a un endroit où je peux allaiter ?
+      pronunciation: eel yah an nahn-drwah oo zhuh puh ah-leh-tay
+      english: Is there somewhere I can breastfeed?
+      responses:
+        - target: Où vous voulez.
+          pronunciation: oo voo voo-lay
+          meaning: Wherever you like.
+        - target: Vous serez au calme ici.
+          pronunciation: voo suh-ray oh kahlm ee-see
+          meaning: It’s quiet over here.

@@ -1,7 +1,6 @@
 note: >-
-  Swim between the red and yellow flags, where lifeguards watch, and never under a red flag. On the Atlantic and
-  Channel coasts, ask about tides and currents first. At a private beach, greet the attendant and wait to be given
-  a lounger.
+  Swim between the red and yellow flags, where lifeguards watch, and never under a red flag. On the Atlantic and Channel coasts, ask about
+  tides and currents first. At a private beach, greet the attendant and wait to be given a lounger.
 sections:
   Settling in:
     public:
@@ -210,6 +209,9 @@ sections:
     jellyfish:
       target: Une méduse m’a piqué.
       pronunciation: ewn may-dewz mah pee-kay
+      feminineForm:
+        target: Une méduse m’a piquée.
+        pronunciation: ewn may-dewz mah pee-kay
       english: I’ve been stung by a jellyfish.
       responses:
         - target: Rincez à l’eau de mer, sans frotter.
@@ -218,9 +220,6 @@ sections:
         - target: Venez au poste de secours.
           pronunciation: vuh-nay oh post duh suh-koor
           meaning: Come to the lifeguard post.
-      feminineForm:
-        target: Une méduse m’a piquée.
-        pronunciation: ewn may-dewz mah pee-kay
     urchin:
       target: J’ai marché sur un oursin.
       pronunciation: zhay mahr-shay sewr an noor-san

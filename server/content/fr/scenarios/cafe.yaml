@@ -1,7 +1,18 @@
 note: >-
-  Say “Bonjour” before anything else. You can usually take any table that is not laid for a meal, and a waiter will
-  come to you. “Un café” is an espresso, and it often costs less at the counter. Service is included, and nobody
-  calls the waiter “garçon”.
+  Say “Bonjour” before anything else. You can usually take any table that is not laid for a meal, and a waiter will come to you. Service is
+  included, and nobody calls the waiter “garçon”.
+countryNotes:
+  - countryCodes: [FR, MC]
+    text: >-
+      “Un café” is an espresso, and it often costs less at the counter.
+  - countryCodes: [BE]
+    text: >-
+      In Belgium “un café” is a longer cup, often with a biscuit, so ask for “un espresso” if you want it short. A milky coffee is “un lait
+      russe”.
+  - countryCodes: [CH]
+    text: >-
+      In Switzerland “un café” is a longer cup with a pot of cream, so ask for “un espresso” if you want it short. A milky coffee is “un
+      renversé”.
 sections:
   Arriving:
     terrace:
@@ -50,6 +61,7 @@ sections:
           pronunciation: ohn nuh sehr kah tahbl
           meaning: We only serve at tables.
     table-service:
+      intent: ask_order_at_counter
       target: Vous servez à table ?
       pronunciation: voo sehr-vay ah tahbl
       english: Is it table service?
@@ -72,6 +84,7 @@ sections:
           pronunciation: too teh toh soh-lehy, day-zoh-lay
           meaning: They’re all in the sun, sorry.
     chair:
+      intent: ask_seat_free
       target: Cette chaise est libre ?
       pronunciation: seht shehz eh leebr
       english: Is this chair free?
@@ -82,7 +95,7 @@ sections:
         - target: Non, j’attends quelqu’un.
           pronunciation: nohn, zhah-tahn kehl-kan
           meaning: No, I’m waiting for someone.
-  Drinks:
+  Coffee:
     what-can-i-get-you:
       speakerRole: staff
       target: Qu’est-ce que je vous sers ?
@@ -96,6 +109,8 @@ sections:
           pronunciation: ahn-kor ewn mee-newt, mehr-see
           meaning: One more minute, thanks.
     espresso:
+      intent: order_espresso
+      countryCodes: [FR, MC]
       target: Un café et un verre d’eau, s’il vous plaît.
       pronunciation: an kah-fay ay an vehr doh, seel voo pleh
       english: An espresso and a glass of water, please.
@@ -103,10 +118,19 @@ sections:
         - target: Serré ou allongé ?
           pronunciation: seh-ray oo ah-lohn-zhay
           meaning: Short or long?
+          answers:
+            - target: Serré, s’il vous plaît.
+              pronunciation: seh-ray, seel voo pleh
+              english: Short, please.
+            - target: Allongé, s’il vous plaît.
+              pronunciation: ah-lohn-zhay, seel voo pleh
+              english: Long, please.
         - target: Je vous apporte ça.
           pronunciation: zhuh voo zah-port sah
           meaning: I’ll bring that over.
     white-coffee:
+      intent: order_milky_coffee
+      countryCodes: [FR, MC]
       target: Un café crème, s’il vous plaît.
       pronunciation: an kah-fay krehm, seel voo pleh
       english: A white coffee, please.
@@ -114,10 +138,25 @@ sections:
         - target: Petit ou grand ?
           pronunciation: puh-tee oo grahn
           meaning: Small or large?
+          answers:
+            - target: Un petit.
+              pronunciation: an puh-tee
+              english: A small one.
+            - target: Un grand.
+              pronunciation: an grahn
+              english: A large one.
         - target: Un croissant avec ?
           pronunciation: an krwah-sahn ah-vehk
           meaning: A croissant with it?
+          answers:
+            - target: Oui, s’il vous plaît.
+              pronunciation: wee, seel voo pleh
+              english: Yes, please.
+            - target: Non, merci.
+              pronunciation: nohn, mehr-see
+              english: No, thank you.
     long-black:
+      intent: order_black_coffee
       target: Je vais prendre un allongé.
       pronunciation: zhuh veh prahndr an nah-lohn-zhay
       english: I’ll have a long black coffee.
@@ -125,10 +164,18 @@ sections:
         - target: Avec du lait à côté ?
           pronunciation: ah-vehk dew leh ah koh-tay
           meaning: With milk on the side?
+          answers:
+            - target: Oui, s’il vous plaît.
+              pronunciation: wee, seel voo pleh
+              english: Yes, please.
+            - target: Non, merci.
+              pronunciation: nohn, mehr-see
+              english: No, thank you.
         - target: Un allongé, ça marche.
           pronunciation: an nah-lohn-zhay, sah mahrsh
           meaning: One long coffee, coming up.
     noisette:
+      countryCodes: [FR, MC]
       target: Une noisette pour moi.
       pronunciation: ewn nwah-zeht poor mwah
       english: An espresso with a dash of milk for me.
@@ -136,10 +183,25 @@ sections:
         - target: Lait chaud ou froid ?
           pronunciation: leh shoh oo frwah
           meaning: Hot or cold milk?
+          answers:
+            - target: Chaud.
+              pronunciation: shoh
+              english: Hot.
+            - target: Froid.
+              pronunciation: frwah
+              english: Cold.
         - target: Simple ou double ?
           pronunciation: sanpl oo doobl
           meaning: Single or double?
+          answers:
+            - target: Simple.
+              pronunciation: sanpl
+              english: Single.
+            - target: Double.
+              pronunciation: doobl
+              english: Double.
     decaf:
+      intent: ask_decaf
       target: Vous faites du déca ?
       pronunciation: voo feht dew day-kah
       english: Do you do decaf?
@@ -147,10 +209,25 @@ sections:
         - target: Oui, noir ou crème ?
           pronunciation: wee, nwahr oo krehm
           meaning: Yes, black or white?
+          answers:
+            - target: Noir.
+              pronunciation: nwahr
+              english: Black.
+            - target: Avec du lait.
+              pronunciation: ah-vehk dew leh
+              english: With milk.
         - target: Je n’en ai plus. Une tisane ?
           pronunciation: zhuh nahn nay plew, ewn tee-zahnn
           meaning: I’ve run out. A herbal tea?
+          answers:
+            - target: Oui, s’il vous plaît.
+              pronunciation: wee, seel voo pleh
+              english: Yes, please.
+            - target: Non, merci.
+              pronunciation: nohn, mehr-see
+              english: No, thank you.
     oat-milk:
+      intent: ask_oat_milk
       target: Vous avez du lait d’avoine ?
       pronunciation: voo zah-vay dew leh dah-vwahnn
       english: Do you have oat milk?
@@ -161,7 +238,74 @@ sections:
         - target: Que du lait de vache.
           pronunciation: kuh dew leh duh vahsh
           meaning: Only cow’s milk.
+    iced-coffee:
+      intent: ask_iced_coffee
+      target: C’est possible d’avoir un café glacé ?
+      pronunciation: seh poh-seebl dah-vwahr an kah-fay glah-say
+      english: Could I get an iced coffee?
+      responses:
+        - target: Oui, sucré ou pas ?
+          pronunciation: wee, sew-kray oo pah
+          meaning: Yes, sweetened or not?
+          answers:
+            - target: Sucré.
+              pronunciation: sew-kray
+              english: Sweetened.
+            - target: Sans sucre.
+              pronunciation: sahn sewkr
+              english: No sugar.
+        - target: Je peux vous mettre des glaçons à part.
+          pronunciation: zhuh puh voo mehtr day glah-sohn ah pahr
+          meaning: I can give you ice on the side.
+    espresso-by-name:
+      intent: order_espresso
+      countryCodes: [BE, CH]
+      target: Un espresso, s’il vous plaît.
+      pronunciation: an nehs-preh-soh, seel voo pleh
+      english: An espresso, please.
+      responses:
+        - target: Avec un verre d’eau ?
+          pronunciation: ah-vehk an vehr doh
+          meaning: With a glass of water?
+          answers:
+            - target: Oui, s’il vous plaît.
+              pronunciation: wee, seel voo pleh
+              english: Yes, please.
+            - target: Non, merci.
+              pronunciation: nohn, mehr-see
+              english: No, thank you.
+        - target: Je vous apporte ça.
+          pronunciation: zhuh voo zah-port sah
+          meaning: I’ll bring that over.
+    lait-russe:
+      intent: order_milky_coffee
+      countryCodes: [BE]
+      target: Un lait russe, s’il vous plaît.
+      pronunciation: an leh rews, seel voo pleh
+      english: A milky coffee, please.
+      responses:
+        - target: Tout de suite.
+          pronunciation: toot sweet
+          meaning: Right away.
+        - target: Attention, le verre est chaud.
+          pronunciation: ah-tahn-syohn, luh vehr eh shoh
+          meaning: Careful, the glass is hot.
+    renverse:
+      intent: order_milky_coffee
+      countryCodes: [CH]
+      target: Un renversé, s’il vous plaît.
+      pronunciation: an rahn-vehr-say, seel voo pleh
+      english: A milky coffee, please.
+      responses:
+        - target: Volontiers.
+          pronunciation: voh-lohn-tyay
+          meaning: With pleasure.
+        - target: Le sucre est sur la table.
+          pronunciation: luh sewkr eh sewr lah tahbl
+          meaning: The sugar is on the table.
+  Drinks:
     tea:
+      intent: order_tea
       target: Un thé avec du lait froid, s’il vous plaît.
       pronunciation: an tay ah-vehk dew leh frwah, seel voo pleh
       english: A tea with cold milk, please.
@@ -169,6 +313,13 @@ sections:
         - target: Nature ou à la bergamote ?
           pronunciation: nah-tewr oo ah lah behr-gah-mot
           meaning: Plain or Earl Grey?
+          answers:
+            - target: Nature.
+              pronunciation: nah-tewr
+              english: Plain.
+            - target: À la bergamote.
+              pronunciation: ah lah behr-gah-mot
+              english: Earl Grey.
         - target: Je n’ai que du thé vert.
           pronunciation: zhuh nay kuh dew tay vehr
           meaning: I only have green tea.
@@ -184,6 +335,7 @@ sections:
           pronunciation: nohn, seh duh lah poodr
           meaning: No, it’s from powder.
     orange-juice:
+      intent: order_orange_juice
       target: Une orange pressée, s’il vous plaît.
       pronunciation: ewn oh-rahnzh preh-say, seel voo pleh
       english: A freshly squeezed orange juice, please.
@@ -191,20 +343,16 @@ sections:
         - target: Avec des glaçons ?
           pronunciation: ah-vehk day glah-sohn
           meaning: With ice?
+          answers:
+            - target: Oui, s’il vous plaît.
+              pronunciation: wee, seel voo pleh
+              english: Yes, please.
+            - target: Non, merci.
+              pronunciation: nohn, mehr-see
+              english: No, thank you.
         - target: Je n’ai que du jus en bouteille.
           pronunciation: zhuh nay kuh dew zhew ahn boo-tehy
           meaning: I only have bottled juice.
-    iced-coffee:
-      target: C’est possible d’avoir un café glacé ?
-      pronunciation: seh poh-seebl dah-vwahr an kah-fay glah-say
-      english: Could I get an iced coffee?
-      responses:
-        - target: Oui, sucré ou pas ?
-          pronunciation: wee, sew-kray oo pah
-          meaning: Yes, sweetened or not?
-        - target: Je peux vous mettre des glaçons à part.
-          pronunciation: zhuh puh voo mehtr day glah-sohn ah pahr
-          meaning: I can give you ice on the side.
     cordial:
       target: Un sirop à l’eau pour le petit.
       pronunciation: an see-roh ah loh poor luh puh-tee
@@ -213,9 +361,23 @@ sections:
         - target: Menthe ou grenadine ?
           pronunciation: mahnt oo gruh-nah-deen
           meaning: Mint or grenadine?
+          answers:
+            - target: Menthe.
+              pronunciation: mahnt
+              english: Mint.
+            - target: Grenadine.
+              pronunciation: gruh-nah-deen
+              english: Grenadine.
         - target: Avec une paille ?
           pronunciation: ah-vehk ewn pahy
           meaning: With a straw?
+          answers:
+            - target: Oui, s’il vous plaît.
+              pronunciation: wee, seel voo pleh
+              english: Yes, please.
+            - target: Non, merci.
+              pronunciation: nohn, mehr-see
+              english: No, thank you.
     here-or-takeaway:
       speakerRole: staff
       target: Sur place ou à emporter ?
@@ -228,6 +390,30 @@ sections:
         - target: À emporter, s’il vous plaît.
           pronunciation: ah ahn-por-tay, seel voo pleh
           meaning: To take away, please.
+    order-takeaway:
+      intent: order_takeaway
+      target: À emporter, s’il vous plaît.
+      pronunciation: ah ahn-por-tay, seel voo pleh
+      english: To take away, please.
+      responses:
+        - target: Je vous mets un couvercle.
+          pronunciation: zhuh voo meh an koo-vehrkl
+          meaning: I’ll put a lid on it.
+        - target: On ne fait pas à emporter.
+          pronunciation: ohn nuh feh pah ah ahn-por-tay
+          meaning: We don’t do takeaway.
+    order-for-here:
+      intent: order_for_here
+      target: Sur place, s’il vous plaît.
+      pronunciation: sewr plahs, seel voo pleh
+      english: To have here, please.
+      responses:
+        - target: Installez-vous, je vous l’apporte.
+          pronunciation: an-stah-lay voo, zhuh voo lah-port
+          meaning: Take a seat, I’ll bring it over.
+        - target: Il reste de la place au fond.
+          pronunciation: eel rehst duh lah plahs oh fohn
+          meaning: There’s room at the back.
   Something to eat:
     breakfast:
       target: Vous servez encore le petit déjeuner ?
@@ -270,9 +456,23 @@ sections:
         - target: Fraise ou abricot ?
           pronunciation: frehz oo ah-bree-koh
           meaning: Strawberry or apricot?
+          answers:
+            - target: Fraise.
+              pronunciation: frehz
+              english: Strawberry.
+            - target: Abricot.
+              pronunciation: ah-bree-koh
+              english: Apricot.
         - target: Je vous la fais griller ?
           pronunciation: zhuh voo lah feh gree-yay
           meaning: Shall I toast it?
+          answers:
+            - target: Oui, s’il vous plaît.
+              pronunciation: wee, seel voo pleh
+              english: Yes, please.
+            - target: Non, merci.
+              pronunciation: nohn, mehr-see
+              english: No, thank you.
     croque:
       target: Un croque-monsieur, s’il vous plaît.
       pronunciation: an krok muh-syuh, seel voo pleh
@@ -281,6 +481,13 @@ sections:
         - target: Frites ou salade ?
           pronunciation: freet oo sah-lahd
           meaning: Chips or salad?
+          answers:
+            - target: Des frites.
+              pronunciation: day freet
+              english: Chips.
+            - target: De la salade.
+              pronunciation: duh lah sah-lahd
+              english: Salad.
         - target: La cuisine ouvre à midi.
           pronunciation: lah kwee-zeen oovr ah mee-dee
           meaning: The kitchen opens at noon.
@@ -320,6 +527,7 @@ sections:
           pronunciation: nohn, pah zee-see
           meaning: No, not here.
     socket:
+      intent: ask_charge_phone
       target: Il y a une prise pour mon téléphone ?
       pronunciation: eel yah ewn preez poor mohn tay-lay-fon
       english: Is there a socket for my phone?
@@ -342,6 +550,7 @@ sections:
           pronunciation: pah pahn-dahn luh day-zhuh-nay, mehr-see
           meaning: Not during lunch, please.
     toilet-code:
+      answerInput: number
       target: Il faut un code pour les toilettes ?
       pronunciation: eel foh tan kod poor lay twah-leht
       english: Do I need a code for the toilets?
@@ -364,18 +573,48 @@ sections:
         - target: Je n’ai pas fini.
           pronunciation: zhuh nay pah fee-nee
           meaning: I haven’t finished.
+    ask-wifi-password:
+      intent: ask_wifi_password
+      target: Quel est le code du wifi ?
+      pronunciation: kehl eh luh kod dew wee-fee
+      english: What’s the wifi password?
+      responses:
+        - target: Il est écrit sur l’ardoise.
+          pronunciation: eel eh tay-kree sewr lahr-dwahz
+          meaning: It’s on the blackboard.
+        - target: Il n’y a pas de code.
+          pronunciation: eel nyah pah duh kod
+          meaning: There’s no password.
+    ask-warm-baby-bottle:
+      intent: ask_warm_baby_bottle
+      target: Vous pouvez réchauffer le biberon ?
+      pronunciation: voo poo-vay ray-shoh-fay luh beeb-rohn
+      english: Could you warm up the baby’s bottle?
+      responses:
+        - target: Oui, donnez-le-moi.
+          pronunciation: wee, doh-nay luh mwah
+          meaning: Yes, give it to me.
+        - target: Je vous apporte un pot d’eau chaude.
+          pronunciation: zhuh voo zah-port an poh doh shohd
+          meaning: I’ll bring you a jug of hot water.
   Paying:
     how-much:
+      intent: ask_amount_owed
       target: Je vous dois combien ?
       pronunciation: zhuh voo dwah kohn-byan
       english: How much do I owe you?
       responses:
-        - target: Quatre euros cinquante.
+        - countryCodes: [FR, BE, MC]
+          target: Quatre euros cinquante.
           pronunciation: kahtr uh-roh san-kahnt
           meaning: Four euros fifty.
         - target: Le ticket est sous la soucoupe.
           pronunciation: luh tee-keh eh soo lah soo-koop
           meaning: The bill is under the saucer.
+        - countryCodes: [CH]
+          target: Quatre francs cinquante.
+          pronunciation: kahtr frahn san-kahnt
+          meaning: Four francs fifty.
     settle-now:
       speakerRole: staff
       target: Je peux vous encaisser ? Je finis mon service.
@@ -389,16 +628,22 @@ sections:
           pronunciation: wee, seh kohn-byan
           meaning: Yes, how much is it?
     card-minimum:
+      answerInput: price
       target: Il y a un minimum pour la carte ?
       pronunciation: eel yah an mee-nee-mom poor lah kahrt
       english: Is there a minimum for cards?
       responses:
-        - target: C’est à partir de cinq euros.
+        - countryCodes: [FR, BE, MC]
+          target: C’est à partir de cinq euros.
           pronunciation: seh tah pahr-teer duh sank uh-roh
           meaning: It’s from five euros.
         - target: Non, aucun.
           pronunciation: nohn, oh-kan
           meaning: No, none.
+        - countryCodes: [CH]
+          target: C’est à partir de dix francs.
+          pronunciation: seh tah pahr-teer duh dee frahn
+          meaning: It’s from ten francs.
     keep-change:
       target: Gardez la monnaie.
       pronunciation: gahr-day lah moh-neh
@@ -407,9 +652,9 @@ sections:
         - target: Merci, c’est gentil.
           pronunciation: mehr-see, seh zhahn-tee
           meaning: Thanks, that’s kind.
-        - target: Pardon, il manque un euro.
-          pronunciation: pahr-dohn, eel mahnk an nuh-roh
-          meaning: Sorry, it’s one euro short.
+        - target: Pardon, le compte n’y est pas.
+          pronunciation: pahr-dohn, luh kohnt nyeh pah
+          meaning: Sorry, it’s a little short.
   Problems:
     cold:
       target: Excusez-moi, mon café est froid.

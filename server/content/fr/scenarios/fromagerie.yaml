@@ -1,7 +1,6 @@
 note: >-
-  Say “Bonjour”, then tell the cheesemonger how many people you are feeding and when. Do not touch the cheeses,
-  and show the size you want with your fingers. “Au lait cru” means unpasteurised. Check your country’s import rules
-  before buying cheese to take home.
+  Say “Bonjour”, then tell the cheesemonger how many people you are feeding and when. Do not touch the cheeses, and show the size you want
+  with your fingers. “Au lait cru” means unpasteurised. Check your country’s import rules before buying cheese to take home.
 sections:
   Choosing:
     mild-or-strong:

@@ -1,19 +1,35 @@
 note: >-
-  Greet the receptionist each time you pass the desk. Breakfast and the nightly tourist tax are often charged on
-  top of the room. “Le rez-de-chaussée” is the ground floor, and old buildings may have a tiny lift or none.
+  Greet the receptionist each time you pass the desk. Breakfast and the nightly tourist tax are often charged on top of the room. “Le
+  rez-de-chaussée” is the ground floor, and old buildings may have a tiny lift or none.
 sections:
   Checking in:
     reservation:
-      target: Bonjour, j’ai une réservation.
-      pronunciation: bohn-zhoor, zhay ewn ray-zehr-vah-syohn
-      english: Hello, I have a booking.
+      intent: check_in_hotel
+      target: Bonjour, j’ai une réservation. Mon nom est {name}.
+      pronunciation: bohn-zhoor, zhay ewn ray-zehr-vah-syohn, mohn nohn eh {name}
+      english: Hello, I have a booking. The name is {name}.
+      slots: {name: surname}
       responses:
-        - target: À quel nom ?
-          pronunciation: ah kehl nohn
-          meaning: Under what name?
+        - target: Vous pouvez l’épeler ?
+          pronunciation: voo poo-vay layp-lay
+          meaning: Could you spell it?
+          answers:
+            - target: Je vous l’écris.
+              pronunciation: zhuh voo lay-kree
+              english: I’ll write it down for you.
+            - target: Voici mon passeport.
+              pronunciation: vwah-see mohn pahs-por
+              english: Here’s my passport.
         - target: Vous avez le numéro de dossier ?
           pronunciation: voo zah-vay luh new-may-roh duh doh-syay
           meaning: Do you have the booking reference?
+          answers:
+            - target: Oui, tenez.
+              pronunciation: wee, tuh-nay
+              english: Yes, here you are.
+            - target: Non, pas sur moi.
+              pronunciation: nohn, pah sewr mwah
+              english: No, not on me.
     vacancy:
       target: Vous avez une chambre pour ce soir ?
       pronunciation: voo zah-vay ewn shahnbr poor suh swahr
@@ -22,6 +38,13 @@ sections:
         - target: Oui, simple ou double ?
           pronunciation: wee, sanpl oo doobl
           meaning: Yes, single or double?
+          answers:
+            - target: Simple.
+              pronunciation: sanpl
+              english: Single.
+            - target: Double.
+              pronunciation: doobl
+              english: Double.
         - target: L’hôtel est complet.
           pronunciation: loh-tehl eh kohn-pleh
           meaning: The hotel is full.
@@ -34,20 +57,27 @@ sections:
         - target: Une seule nuit.
           pronunciation: ewn suhl nwee
           meaning: Just one night.
-        - target: Trois nuits.
-          pronunciation: trwah nwee
-          meaning: Three nights.
+        - target: '{nights}.'
+          pronunciation: '{nights}'
+          meaning: '{nights}.'
+          slots: {nights: nights}
     price:
+      intent: ask_room_price
       target: C’est combien la nuit ?
       pronunciation: seh kohn-byan lah nwee
       english: How much is it per night?
       responses:
-        - target: Cent dix euros, plus la taxe.
+        - countryCodes: [FR, BE, MC]
+          target: Cent dix euros, plus la taxe.
           pronunciation: sahn dee zuh-roh, plews lah tahks
           meaning: A hundred and ten euros, plus tax.
         - target: Ça dépend de la chambre.
           pronunciation: sah day-pahn duh lah shahnbr
           meaning: It depends on the room.
+        - countryCodes: [CH]
+          target: Cent soixante francs, plus la taxe.
+          pronunciation: sahn swah-sahnt frahn, plew lah tahks
+          meaning: A hundred and sixty francs, plus tax.
     passport:
       speakerRole: staff
       target: Votre passeport et une carte bancaire, s’il vous plaît.
@@ -60,6 +90,64 @@ sections:
         - target: J’ai déjà payé en ligne.
           pronunciation: zhay day-zhah pay-yay ahn leeny
           meaning: I’ve already paid online.
+    ready:
+      intent: ask_room_ready
+      target: La chambre est déjà prête ?
+      pronunciation: lah shahnbr eh day-zhah preht
+      english: Is the room ready yet?
+      responses:
+        - target: Oui, voici votre clé.
+          pronunciation: wee, vwah-see votr klay
+          meaning: Yes, here’s your key.
+        - target: Pas avant quinze heures.
+          pronunciation: pah zah-vahn kanz uhr
+          meaning: Not before three.
+    lift:
+      intent: ask_hotel_lift
+      target: Il y a un ascenseur ?
+      pronunciation: eel yah an nah-sahn-suhr
+      english: Is there a lift?
+      responses:
+        - target: Au bout du couloir.
+          pronunciation: oh boo dew koo-lwahr
+          meaning: At the end of the corridor.
+        - target: Non, je vous aide à monter.
+          pronunciation: nohn, zhuh voo zehd ah mohn-tay
+          meaning: No, I’ll help you up.
+    parking:
+      intent: ask_hotel_parking
+      target: Où est-ce que je peux me garer ?
+      pronunciation: oo ehs kuh zhuh puh muh gah-ray
+      english: Where can I park?
+      responses:
+        - target: Dans notre garage, c’est payant.
+          pronunciation: dahn notr gah-rahzh, seh pay-yahn
+          meaning: In our garage, for a fee.
+        - target: Au parking public, en face.
+          pronunciation: oh pahr-keeng pew-bleek, ahn fahs
+          meaning: In the public car park opposite.
+    ask-room-for-nights:
+      intent: ask_room_for_nights
+      target: Vous avez une chambre pour {people}, pour {nights} ?
+      pronunciation: voo zah-vay ewn shahnbr poor {people}, poor {nights}
+      english: Do you have a room for {people} for {nights}?
+      slots: {people: people, nights: nights}
+      responses:
+        - target: À partir de quand ?
+          pronunciation: ah pahr-teer duh kahn
+          meaning: From when?
+          answers:
+            - target: Ce soir.
+              pronunciation: suh swahr
+              english: Tonight.
+            - target: '{day}.'
+              pronunciation: '{day}'
+              english: '{day}.'
+              slots: {day: day=tomorrow}
+        - target: Désolé, on est complet.
+          pronunciation: day-zoh-lay, ohn neh kohn-pleh
+          meaning: Sorry, we’re full.
+  The room:
     beds:
       speakerRole: staff
       target: Un grand lit ou deux lits séparés ?
@@ -72,17 +160,6 @@ sections:
         - target: Deux lits, si possible.
           pronunciation: duh lee, see poh-seebl
           meaning: Twins, if possible.
-    ready:
-      target: La chambre est déjà prête ?
-      pronunciation: lah shahnbr eh day-zhah preht
-      english: Is the room ready yet?
-      responses:
-        - target: Oui, voici votre clé.
-          pronunciation: wee, vwah-see votr klay
-          meaning: Yes, here’s your key.
-        - target: Pas avant quinze heures.
-          pronunciation: pah zah-vahn kanz uhr
-          meaning: Not before three.
     quiet:
       target: Je préférerais une chambre calme.
       pronunciation: zhuh pray-fay-ruh-reh ewn shahnbr kahlm
@@ -94,18 +171,8 @@ sections:
         - target: Il ne reste que côté rue.
           pronunciation: eel nuh rehst kuh koh-tay rew
           meaning: There’s only the street side left.
-    lift:
-      target: Il y a un ascenseur ?
-      pronunciation: eel yah an nah-sahn-suhr
-      english: Is there a lift?
-      responses:
-        - target: Au bout du couloir.
-          pronunciation: oh boo dew koo-lwahr
-          meaning: At the end of the corridor.
-        - target: Non, je vous aide à monter.
-          pronunciation: nohn, zhuh voo zehd ah mohn-tay
-          meaning: No, I’ll help you up.
     cot:
+      intent: ask_cot
       target: Vous pouvez ajouter un lit bébé ?
       pronunciation: voo poo-vay ah-zhoo-tay an lee bay-bay
       english: Could you add a cot?
@@ -116,19 +183,45 @@ sections:
         - target: La chambre est trop petite.
           pronunciation: lah shahnbr eh troh puh-teet
           meaning: The room is too small.
-    parking:
-      target: Où est-ce que je peux me garer ?
-      pronunciation: oo ehs kuh zhuh puh muh gah-ray
-      english: Where can I park?
+    ask-twin-beds:
+      intent: ask_twin_beds
+      target: On voudrait deux lits séparés.
+      pronunciation: ohn voo-dreh duh lee say-pah-ray
+      english: We’d like two separate beds.
       responses:
-        - target: Dans notre garage, c’est payant.
-          pronunciation: dahn notr gah-rahzh, seh pay-yahn
-          meaning: In our garage, for a fee.
-        - target: Au parking public, en face.
-          pronunciation: oh pahr-keeng pew-bleek, ahn fahs
-          meaning: In the public car park opposite.
-  Your stay:
+        - target: Pas de problème, on les sépare.
+          pronunciation: pah duh proh-blehm, ohn lay say-pahr
+          meaning: No problem, we’ll separate them.
+        - target: Il ne reste que des grands lits.
+          pronunciation: eel nuh rehst kuh day grahn lee
+          meaning: There are only double beds left.
+    ask-double-bed:
+      intent: ask_double_bed
+      target: On voudrait un grand lit.
+      pronunciation: ohn voo-dreh an grahn lee
+      english: We’d like a double bed.
+      responses:
+        - target: C’est bien ce qui est prévu.
+          pronunciation: seh byan suh kee eh pray-vew
+          meaning: That’s what you have.
+        - target: On peut rapprocher les deux lits.
+          pronunciation: ohn puh rah-proh-shay lay duh lee
+          meaning: We can push the two beds together.
+    ask-accessible-room:
+      intent: ask_accessible_room
+      target: Il me faut une chambre accessible en fauteuil roulant, avec une douche de plain-pied.
+      pronunciation: eel muh foh ewn shahnbr ahk-seh-seebl ahn foh-tuhy roo-lahn, ah-vehk ewn doosh duh plan pyay
+      english: I need a wheelchair-accessible room with a roll-in shower.
+      responses:
+        - target: On en a une au rez-de-chaussée.
+          pronunciation: ohn nahn nah ewn oh rayd-shoh-say
+          meaning: We have one on the ground floor.
+        - target: La chambre adaptée est déjà prise.
+          pronunciation: lah shahnbr ah-dahp-tay eh day-zhah preez
+          meaning: The accessible room is already taken.
+  Breakfast:
     breakfast-included:
+      intent: ask_breakfast_included
       target: Le petit déjeuner est compris ?
       pronunciation: luh puh-tee day-zhuh-nay eh kohn-pree
       english: Is breakfast included?
@@ -145,21 +238,36 @@ sections:
       pronunciation: voo prahn-dray luh puh-tee day-zhuh-nay duh-man
       english: Will you be having breakfast tomorrow?
       responses:
-        - target: Oui, pour deux.
-          pronunciation: wee, poor duh
-          meaning: Yes, for two.
+        - target: Oui, pour {people}.
+          pronunciation: wee, poor {people}
+          meaning: Yes, for {people}.
+          slots: {people: people}
         - target: Non merci, on part tôt.
           pronunciation: nohn mehr-see, ohn pahr toh
           meaning: No thanks, we’re leaving early.
+    ask-breakfast-time:
+      intent: ask_breakfast_time
+      target: Le petit déjeuner est à quelle heure ?
+      pronunciation: luh puh-tee day-zhuh-nay eh tah kehl uhr
+      english: What time is breakfast?
+      responses:
+        - target: De sept heures à dix heures.
+          pronunciation: duh seht uhr ah dee zuhr
+          meaning: From seven to ten.
+        - target: À partir de huit heures le week-end.
+          pronunciation: ah pahr-teer duh weet uhr luh wee-kehnd
+          meaning: From eight at weekends.
+  Your stay:
     room-number:
       speakerRole: staff
       target: Quel est votre numéro de chambre ?
       pronunciation: kehl eh votr new-may-roh duh shahnbr
       english: What’s your room number?
       responses:
-        - target: La douze.
-          pronunciation: lah dooz
-          meaning: Twelve.
+        - target: La {room}.
+          pronunciation: lah {room}
+          meaning: Room {room}.
+          slots: {room: room_number}
         - target: Il est sur ma clé.
           pronunciation: eel eh sewr mah klay
           meaning: It’s on my key.
@@ -185,7 +293,46 @@ sections:
         - target: Il y a un code à la porte.
           pronunciation: eel yah an kod ah lah port
           meaning: There’s a door code.
+    dinner:
+      target: Vous connaissez un bon restaurant dans le quartier ?
+      pronunciation: voo koh-neh-say an bohn rehs-toh-rahn dahn luh kahr-tyay
+      english: Do you know a good restaurant nearby?
+      responses:
+        - target: Le bistrot du coin. Je réserve ?
+          pronunciation: luh bees-troh dew kwan, zhuh ray-zehrv
+          meaning: The bistro on the corner. Shall I book?
+          answers:
+            - target: Oui, s’il vous plaît.
+              pronunciation: wee, seel voo pleh
+              english: Yes, please.
+            - target: Non, merci.
+              pronunciation: nohn, mehr-see
+              english: No, thank you.
+        - target: Vous avez quel budget ?
+          pronunciation: voo zah-vay kehl bewd-zheh
+          meaning: What’s your budget?
+          answers:
+            - target: Pas trop cher.
+              pronunciation: pah troh shehr
+              english: Not too expensive.
+            - target: Peu importe.
+              pronunciation: puh an-port
+              english: I don’t mind.
+    extend:
+      intent: ask_extra_night
+      target: Je voudrais rester une nuit de plus.
+      pronunciation: zhuh voo-dreh rehs-tay ewn nwee duh plews
+      english: I’d like to stay another night.
+      responses:
+        - target: Il faudra changer de chambre.
+          pronunciation: eel foh-drah shahn-zhay duh shahnbr
+          meaning: You’ll have to change rooms.
+        - target: C’est bon, au même tarif.
+          pronunciation: seh bohn, oh mehm tah-reef
+          meaning: That’s fine, at the same rate.
+  Requests:
     towels:
+      intent: ask_more_towels
       target: Il nous faudrait des serviettes propres.
       pronunciation: eel noo foh-dreh day sehr-vyeht propr
       english: We need some clean towels.
@@ -196,6 +343,14 @@ sections:
         - target: Combien en voulez-vous ?
           pronunciation: kohn-byan ahn voo-lay voo
           meaning: How many would you like?
+          answers:
+            - target: Une seule.
+              pronunciation: ewn suhl
+              english: Just one.
+            - target: Pour {people}.
+              pronunciation: poor {people}
+              english: For {people}.
+              slots: {people: people}
     pillow:
       target: Je peux avoir un oreiller en plus ?
       pronunciation: zhuh puh ah-vwahr an noh-ray-yay ahn plews
@@ -207,17 +362,26 @@ sections:
         - target: Oui, une couverture aussi ?
           pronunciation: wee, ewn koo-vehr-tewr oh-see
           meaning: Yes, a blanket too?
+          answers:
+            - target: Oui, s’il vous plaît.
+              pronunciation: wee, seel voo pleh
+              english: Yes, please.
+            - target: Non, merci.
+              pronunciation: nohn, mehr-see
+              english: No, thank you.
     kettle:
-      target: Vous pourriez me prêter une bouilloire ?
-      pronunciation: voo poo-ryay muh preh-tay ewn booy-wahr
-      english: Could you lend me a kettle?
+      intent: ask_borrow_item
+      target: Vous pourriez me prêter {item} ?
+      pronunciation: voo poo-ryay muh preh-tay {item}
+      english: Could you lend me {item}?
+      slots: {item: borrowed_item}
       responses:
-        - target: Je vous en trouve une.
-          pronunciation: zhuh voo zahn troov ewn
-          meaning: I’ll find you one.
-        - target: Il y a de l’eau chaude au salon.
-          pronunciation: eel yah duh loh shohd oh sah-lohn
-          meaning: There’s hot water in the lounge.
+        - target: Oui, je vous fais monter ça.
+          pronunciation: wee, zhuh voo feh mohn-tay sah
+          meaning: Yes, I’ll have one sent up.
+        - target: Désolé, on n’en a pas.
+          pronunciation: day-zoh-lay, ohn nahn nah pah
+          meaning: Sorry, we don’t have one.
     adaptor:
       target: Vous avez un adaptateur pour prise anglaise ?
       pronunciation: voo zah-vay an nah-dahp-tah-tuhr poor preez ahn-glehz
@@ -240,41 +404,46 @@ sections:
         - target: On s’en charge pour demain.
           pronunciation: ohn sahn shahrzh poor duh-man
           meaning: We can do it by tomorrow.
-    dinner:
-      target: Vous connaissez un bon restaurant dans le quartier ?
-      pronunciation: voo koh-neh-say an bohn rehs-toh-rahn dahn luh kahr-tyay
-      english: Do you know a good restaurant nearby?
-      responses:
-        - target: Le bistrot du coin. Je réserve ?
-          pronunciation: luh bees-troh dew kwan, zhuh ray-zehrv
-          meaning: The bistro on the corner. Shall I book?
-        - target: Vous avez quel budget ?
-          pronunciation: voo zah-vay kehl bewd-zheh
-          meaning: What’s your budget?
     wake-up:
-      target: Vous pouvez me réveiller à six heures ?
-      pronunciation: voo poo-vay muh ray-vay-yay ah see zuhr
-      english: Could you wake me at six?
+      intent: ask_wake_up_call
+      target: Vous pouvez me réveiller à {time} ?
+      pronunciation: voo poo-vay muh ray-vay-yay ah {time}
+      english: Could you wake me at {time}?
+      slots: {time: time=06:00}
       responses:
         - target: Entendu, on vous appellera.
           pronunciation: ahn-tahn-dew, ohn voo zah-pehl-rah
           meaning: Certainly, we’ll ring you.
-        - target: La réception n’ouvre qu’à sept heures.
-          pronunciation: lah ray-sehp-syohn noovr kah seht uhr
-          meaning: Reception doesn’t open until seven.
-    extend:
-      target: Je voudrais rester une nuit de plus.
-      pronunciation: zhuh voo-dreh rehs-tay ewn nwee duh plews
-      english: I’d like to stay another night.
+        - target: La réception est fermée à cette heure-là.
+          pronunciation: lah ray-sehp-syohn eh fehr-may ah seht uhr lah
+          meaning: Reception is closed at that time.
+    ask-laundry-service:
+      intent: ask_laundry_service
+      target: Vous avez un service de blanchisserie ?
+      pronunciation: voo zah-vay an sehr-vees duh blahn-shees-ree
+      english: Do you have a laundry service?
       responses:
-        - target: Il faudra changer de chambre.
-          pronunciation: eel foh-drah shahn-zhay duh shahnbr
-          meaning: You’ll have to change rooms.
-        - target: C’est bon, au même tarif.
-          pronunciation: seh bohn, oh mehm tah-reef
-          meaning: That’s fine, at the same rate.
+        - target: Oui, le sac est dans l’armoire.
+          pronunciation: wee, luh sahk eh dahn lahr-mwahr
+          meaning: Yes, the bag is in the wardrobe.
+        - target: Non, mais il y a une laverie à côté.
+          pronunciation: nohn, meh eel yah ewn lahv-ree ah koh-tay
+          meaning: No, but there’s a launderette next door.
+    ask-medicine-fridge:
+      intent: ask_medicine_fridge
+      target: Vous pouvez garder mon médicament au frigo ? Il ne doit pas geler.
+      pronunciation: voo poo-vay gahr-day mohn may-dee-kah-mahn oh free-goh, eel nuh dwah pah zhuh-lay
+      english: Could you keep my medicine in a fridge? It mustn’t freeze.
+      responses:
+        - target: Oui, je note votre nom dessus.
+          pronunciation: wee, zhuh not votr nohn duh-sew
+          meaning: Yes, I’ll put your name on it.
+        - target: Il y a un frigo dans la chambre.
+          pronunciation: eel yah an free-goh dahn lah shahnbr
+          meaning: There’s a fridge in the room.
   Problems:
     key:
+      intent: report_key_fault
       target: Ma carte n’ouvre plus la porte.
       pronunciation: mah kahrt noovr plew lah port
       english: My key card has stopped working.
@@ -296,7 +465,16 @@ sections:
         - target: Rappelez-moi votre nom ?
           pronunciation: rah-play mwah votr nohn
           meaning: What’s your name again?
+          answers:
+            - target: Mon nom est {name}.
+              pronunciation: mohn nohn eh {name}
+              english: The name is {name}.
+              slots: {name: surname}
+            - target: Je vous l’écris.
+              pronunciation: zhuh voo lay-kree
+              english: I’ll write it down for you.
     hot-water:
+      intent: report_no_hot_water
       target: Il n’y a pas d’eau chaude.
       pronunciation: eel nyah pah doh shohd
       english: There’s no hot water.
@@ -308,16 +486,26 @@ sections:
           pronunciation: zhahn-vwah kehl-kan
           meaning: I’ll send someone.
     air-conditioning:
-      target: La climatisation ne marche pas.
-      pronunciation: lah klee-mah-tee-zah-syohn nuh mahrsh pah
-      english: The air conditioning isn’t working.
+      intent: report_room_fault
+      target: '{fixture} ne marche pas.'
+      pronunciation: '{fixture} nuh mahrsh pah'
+      english: '{fixture} isn’t working.'
+      slots: {fixture: room_fixture}
       responses:
-        - target: La fenêtre est bien fermée ?
-          pronunciation: lah fuh-nehtr eh byan fehr-may
-          meaning: Is the window properly shut?
-        - target: Je vous apporte un ventilateur.
-          pronunciation: zhuh voo zah-port an vahn-tee-lah-tuhr
-          meaning: I’ll bring you a fan.
+        - target: Vous êtes dans quelle chambre ?
+          pronunciation: voo zeht dahn kehl shahnbr
+          meaning: Which room are you in?
+          answers:
+            - target: Chambre {room}.
+              pronunciation: shahnbr {room}
+              english: Room {room}.
+              slots: {room: room_number}
+            - target: C’est écrit sur ma clé.
+              pronunciation: seh tay-kree sewr mah klay
+              english: It’s on my key.
+        - target: J’envoie quelqu’un tout de suite.
+          pronunciation: zhahn-vwah kehl-kan toot sweet
+          meaning: I’ll send someone right away.
     cold:
       target: Il fait froid dans la chambre.
       pronunciation: eel feh frwah dahn lah shahnbr
@@ -330,6 +518,7 @@ sections:
           pronunciation: luh tehr-moh-stah eh preh dew lee
           meaning: The thermostat is by the bed.
     noise:
+      intent: ask_change_room
       target: C’est trop bruyant, on peut changer de chambre ?
       pronunciation: seh troh brwee-yahn, ohn puh shahn-zhay duh shahnbr
       english: It’s too noisy. Can we change rooms?
@@ -352,6 +541,7 @@ sections:
           pronunciation: ew-tee-lee-zay sehl dew pah-lyay ahn nah-tahn-dahn
           meaning: Use the one on the landing for now.
     not-cleaned:
+      intent: report_room_dirty
       target: La chambre n’a pas été faite.
       pronunciation: lah shahnbr nah pah zay-tay feht
       english: The room hasn’t been cleaned.
@@ -362,8 +552,28 @@ sections:
         - target: Le ménage est sur demande.
           pronunciation: luh may-nahzh eh sewr duh-mahnd
           meaning: Cleaning is on request.
+    report-bed-bugs:
+      intent: report_bed_bugs
+      target: Il y a des punaises de lit dans la chambre.
+      pronunciation: eel yah day pew-nehz duh lee dahn lah shahnbr
+      english: There are bedbugs in the room.
+      responses:
+        - target: On vous change de chambre tout de suite.
+          pronunciation: ohn voo shahnzh duh shahnbr toot sweet
+          meaning: We’ll move you straight away.
+        - target: Vous pouvez me montrer ?
+          pronunciation: voo poo-vay muh mohn-tray
+          meaning: Can you show me?
+          answers:
+            - target: Voici une photo.
+              pronunciation: vwah-see ewn foh-toh
+              english: Here’s a photo.
+            - target: Oui, venez voir.
+              pronunciation: wee, vuh-nay vwahr
+              english: Yes, come and look.
   Leaving:
     checkout-time:
+      intent: ask_checkout_time
       target: Il faut libérer la chambre à quelle heure ?
       pronunciation: eel foh lee-bay-ray lah shahnbr ah kehl uhr
       english: What time is check-out?
@@ -375,6 +585,8 @@ sections:
           pronunciation: ah mee-dee oh plew tahr
           meaning: By noon at the latest.
     late:
+      intent: ask_late_checkout
+      answerInput: time
       target: On peut garder la chambre un peu plus longtemps ?
       pronunciation: ohn puh gahr-day lah shahnbr an puh plew lohn-tahn
       english: Can we keep the room a bit longer?
@@ -386,6 +598,8 @@ sections:
           pronunciation: nohn, ehl eh ruh-loo-ay
           meaning: No, it’s booked again.
     pay:
+      intent: check_out_hotel
+      answerInput: price
       target: Je voudrais régler ma note.
       pronunciation: zhuh voo-dreh ray-glay mah not
       english: I’d like to settle my bill.
@@ -427,20 +641,29 @@ sections:
         - target: À quelle adresse ?
           pronunciation: ah kehl ah-drehs
           meaning: To what address?
+          answers:
+            - target: Je vous l’écris.
+              pronunciation: zhuh voo lay-kree
+              english: I’ll write it down for you.
+            - target: Celle de la réservation.
+              pronunciation: sehl duh lah ray-zehr-vah-syohn
+              english: The one on the booking.
         - target: Je vous l’imprime, plutôt.
           pronunciation: zhuh voo lan-preem, plew-toh
           meaning: I’ll print it for you instead.
     luggage:
-      target: On peut vous laisser nos bagages ?
-      pronunciation: ohn puh voo leh-say noh bah-gahzh
-      english: Can we leave our luggage with you?
+      intent: ask_leave_luggage
+      target: On peut vous laisser nos bagages jusqu’à {time} ?
+      pronunciation: ohn puh voo leh-say noh bah-gahzh zhews-kah {time}
+      english: Can we leave our luggage with you until {time}?
+      slots: {time: time=17:00}
       responses:
         - target: Oui, gardez ce ticket.
           pronunciation: wee, gahr-day suh tee-keh
           meaning: Yes, keep this ticket.
-        - target: Jusqu’à quelle heure ?
-          pronunciation: zhews-kah kehl uhr
-          meaning: Until what time?
+        - target: Désolé, on n’a pas de bagagerie.
+          pronunciation: day-zoh-lay, ohn nah pah duh bah-gahzh-ree
+          meaning: Sorry, we have no luggage room.
     airport-taxi:
       target: Il me faut un taxi pour l’aéroport demain matin.
       pronunciation: eel muh foh an tahk-see poor lah-ay-roh-por duh-man mah-tan
@@ -449,6 +672,14 @@ sections:
         - target: Votre vol est à quelle heure ?
           pronunciation: votr vol eh tah kehl uhr
           meaning: What time is your flight?
+          answers:
+            - target: À {time}.
+              pronunciation: ah {time}
+              english: At {time}.
+              slots: {time: time}
+            - target: Je vous l’écris.
+              pronunciation: zhuh voo lay-kree
+              english: I’ll write it down for you.
         - target: Je le réserve maintenant.
           pronunciation: zhuh luh ray-zehrv mant-nahn
           meaning: I’ll book it now.

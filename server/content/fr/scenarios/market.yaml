@@ -1,7 +1,6 @@
 note: >-
-  Greet the stallholder with “Bonjour” and let them pick the produce, unless there are bags or baskets for you to
-  fill. Say when you plan to eat it and they will choose the right ripeness. Nobody haggles over food, and most
-  markets pack up around lunchtime.
+  Greet the stallholder with “Bonjour” and let them pick the produce, unless there are bags or baskets for you to fill. Say when you plan to
+  eat it and they will choose the right ripeness. Nobody haggles over food, and most markets pack up around lunchtime.
 sections:
   At the stall:
     whose-turn:

@@ -1,7 +1,6 @@
 note: >-
-  Say “Bonjour” to the bus driver, and validate your ticket every time you board. Lines are signposted by their
-  last stop, so know your direction. Keep your ticket until you are out on the street, and say “Pardon” to get through
-  a crowd.
+  Say “Bonjour” to the bus driver, and validate your ticket every time you board. Lines are signposted by their last stop, so know your
+  direction. Keep your ticket until you are out on the street, and say “Pardon” to get through a crowd.
 sections:
   Tickets:
     buy:

@@ -1,7 +1,6 @@
 note: >-
-  Say “Bonjour” to the guard who checks your bag, and to any attendant before you ask a question. Popular sights
-  need a timed ticket, and many museums close on Monday or Tuesday. Bring proof of age for reductions, and leave
-  suitcases elsewhere.
+  Say “Bonjour” to the guard who checks your bag, and to any attendant before you ask a question. Popular sights need a timed ticket, and
+  many museums close on Monday or Tuesday. Bring proof of age for reductions, and leave suitcases elsewhere.
 sections:
   Getting in:
     queue:

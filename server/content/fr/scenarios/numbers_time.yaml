@@ -1,10 +1,18 @@
 note: >-
-  Timetables and bookings use the twenty-four-hour clock, so “dix-neuf heures” is seven in the evening. In France
-  seventy is “soixante-dix” and ninety is “quatre-vingt-dix”, while Belgium and Switzerland say “septante” and “nonante”.
-  A comma marks the decimals in a price.
+  Timetables and bookings use the twenty-four-hour clock, so “dix-neuf heures” is seven in the evening. In France seventy is “soixante-dix”
+  and ninety is “quatre-vingt-dix”, while Belgium and Switzerland say “septante” and “nonante”. A comma marks the decimals in a price.
+countryNotes:
+  - countryCodes: [BE]
+    text: >-
+      Belgians say “septante” and “nonante”, but “quatre-vingts” for eighty. “Dîner” often means lunch, and “souper” the evening meal.
+  - countryCodes: [CH]
+    text: >-
+      Prices are in Swiss francs and centimes. Seventy is “septante” and ninety “nonante”; eighty is “huitante” in Vaud, Valais and
+      Fribourg, and “quatre-vingts” in Geneva.
 sections:
   Counting:
     one-to-five:
+      intent: count_one_to_five
       target: Un, deux, trois, quatre, cinq.
       pronunciation: an, duh, trwah, kahtr, sank
       english: One, two, three, four, five.
@@ -12,10 +20,19 @@ sections:
         - target: Cinq en tout ?
           pronunciation: sank ahn too
           meaning: Five altogether?
+          answers:
+            - target: Oui, c’est ça.
+              pronunciation: wee, seh sah
+              english: Yes, that’s right.
+            - target: Non, {count}.
+              pronunciation: nohn, {count}
+              english: No, {count}.
+              slots: {count: count}
         - target: Le compte est bon.
           pronunciation: luh kohnt eh bohn
           meaning: That’s the right number.
     six-to-ten:
+      intent: count_six_to_ten
       target: Six, sept, huit, neuf, dix.
       pronunciation: sees, seht, weet, nuhf, dees
       english: Six, seven, eight, nine, ten.
@@ -78,9 +95,23 @@ sections:
         - target: En euros ?
           pronunciation: ahn nuh-roh
           meaning: In euros?
+          answers:
+            - target: Oui, en euros.
+              pronunciation: wee, ahn nuh-roh
+              english: Yes, in euros.
+            - target: Non, en francs suisses.
+              pronunciation: nohn, ahn frahn swees
+              english: No, in Swiss francs.
         - target: En francs suisses ?
           pronunciation: ahn frahn swees
           meaning: In Swiss francs?
+          answers:
+            - target: Oui, en francs.
+              pronunciation: wee, ahn frahn
+              english: Yes, in francs.
+            - target: Non, en euros.
+              pronunciation: nohn, ahn nuh-roh
+              english: No, in euros.
     how-many:
       speakerRole: staff
       target: Vous en voulez combien ?
@@ -93,8 +124,37 @@ sections:
         - target: Une demi-douzaine.
           pronunciation: ewn duh-mee doo-zehn
           meaning: Half a dozen.
+        - target: '{count}, s’il vous plaît.'
+          pronunciation: '{count}, seel voo pleh'
+          meaning: '{count}, please.'
+          slots: {count: count}
+    belgian-tens:
+      countryCodes: [BE]
+      target: Septante, quatre-vingts, nonante, cent.
+      pronunciation: sehp-tahnt, kah-truh-van, noh-nahnt, sahn
+      english: Seventy, eighty, ninety, a hundred.
+      responses:
+        - target: Nonante, c’est ça.
+          pronunciation: noh-nahnt, seh sah
+          meaning: Ninety, that’s right.
+        - target: Vous comptez comme un Belge !
+          pronunciation: voo kohn-tay kom an behlzh
+          meaning: You count like a Belgian!
+    swiss-tens:
+      countryCodes: [CH]
+      target: Septante, huitante, nonante, cent.
+      pronunciation: sehp-tahnt, wee-tahnt, noh-nahnt, sahn
+      english: Seventy, eighty, ninety, a hundred.
+      responses:
+        - target: Huitante, tout juste.
+          pronunciation: wee-tahnt, too zhewst
+          meaning: Eighty, exactly right.
+        - target: À Genève, on dit quatre-vingts.
+          pronunciation: ah zhuh-nehv, ohn dee kah-truh-van
+          meaning: In Geneva we say quatre-vingts for 80.
   Prices and numbers:
     two-or-twelve:
+      answerInput: number
       target: Vous avez dit deux ou douze ?
       pronunciation: voo zah-vay dee duh oo dooz
       english: Did you say two or twelve?
@@ -106,6 +166,7 @@ sections:
           pronunciation: dooz, dees plews duh
           meaning: Twelve, ten plus two.
     show-price:
+      answerInput: price
       target: Vous pouvez me montrer le montant ?
       pronunciation: voo poo-vay muh mohn-tray luh mohn-tahn
       english: Can you show me the amount?
@@ -117,6 +178,8 @@ sections:
           pronunciation: zhuh voo luh not
           meaning: I’ll jot it down.
     digits:
+      intent: ask_digits_singly
+      answerInput: number
       target: Chiffre par chiffre, s’il vous plaît.
       pronunciation: sheefr pahr sheefr, seel voo pleh
       english: One digit at a time, please.
@@ -128,6 +191,7 @@ sections:
           pronunciation: zhuh voo lahn-vwah pahr meh-sahzh
           meaning: I’ll text it to you.
     each:
+      intent: ask_per_person
       target: C’est par personne ou en tout ?
       pronunciation: seh pahr pehr-son oo ahn too
       english: Is that each or altogether?
@@ -150,6 +214,7 @@ sections:
           pronunciation: nohn, mah kehs eh veed
           meaning: No, my till is empty.
     floor:
+      intent: ask_floor
       target: C’est à quel étage ?
       pronunciation: seh tah kehl ay-tahzh
       english: Which floor is it on?
@@ -160,8 +225,49 @@ sections:
         - target: Au troisième.
           pronunciation: oh trwah-zyehm
           meaning: The third.
+    ask-total:
+      intent: ask_total
+      target: Ça fait combien en tout ?
+      pronunciation: sah feh kohn-byan ahn too
+      english: How much is it altogether?
+      responses:
+        - target: Vingt-quatre cinquante.
+          pronunciation: vant-kahtr san-kahnt
+          meaning: Twenty-four fifty.
+        - target: Je fais le calcul.
+          pronunciation: zhuh feh luh kahl-kewl
+          meaning: I’ll add it up.
+    confirm-price:
+      intent: confirm_price
+      countryCodes: [FR, BE, MC]
+      target: C’est bien {sum} ?
+      pronunciation: seh byan {sum}
+      english: Is that {sum}?
+      slots: {sum: euros}
+      responses:
+        - target: Oui, c’est ça.
+          pronunciation: wee, seh sah
+          meaning: Yes, that’s right.
+        - target: Non, je vous l’écris.
+          pronunciation: nohn, zhuh voo lay-kree
+          meaning: No, I’ll write it down.
+    confirm-price-francs:
+      intent: confirm_price
+      countryCodes: [CH]
+      target: C’est bien {sum} ?
+      pronunciation: seh byan {sum}
+      english: Is that {sum}?
+      slots: {sum: francs}
+      responses:
+        - target: Oui, tout juste.
+          pronunciation: wee, too zhewst
+          meaning: Yes, exactly.
+        - target: Non, regardez l’écran.
+          pronunciation: nohn, ruh-gahr-day lay-krahn
+          meaning: No, look at the screen.
   The time:
     time:
+      intent: ask_time
       target: Quelle heure est-il ?
       pronunciation: kehl uhr eh teel
       english: What time is it?
@@ -173,6 +279,7 @@ sections:
           pronunciation: mee-dee mwan dees
           meaning: Ten to twelve.
     open:
+      intent: ask_opening_time
       target: Ça ouvre à quelle heure ?
       pronunciation: sah oovr ah kehl uhr
       english: What time does it open?
@@ -184,6 +291,7 @@ sections:
           pronunciation: ah kah-torz uhr
           meaning: At two in the afternoon.
     close:
+      intent: ask_closing_time
       target: C’est ouvert jusqu’à quelle heure ?
       pronunciation: seh too-vehr zhews-kah kehl uhr
       english: How late is it open?
@@ -217,6 +325,7 @@ sections:
           pronunciation: dew swahr, van tuhr
           meaning: In the evening, 20.00.
     how-long:
+      intent: ask_duration
       target: Ça prend combien de temps ?
       pronunciation: sah prahn kohn-byan duh tahn
       english: How long does it take?
@@ -228,9 +337,11 @@ sections:
           pronunciation: ewn uhr ay duh-mee
           meaning: An hour and a half.
     late:
-      target: J’aurai dix minutes de retard.
-      pronunciation: zhoh-ray dee mee-newt duh ruh-tahr
-      english: I’ll be ten minutes late.
+      intent: state_running_late
+      target: J’aurai {minutes} de retard.
+      pronunciation: zhoh-ray {minutes} duh ruh-tahr
+      english: I’ll be {minutes} late.
+      slots: {minutes: minutes}
       responses:
         - target: Merci de prévenir.
           pronunciation: mehr-see duh prayv-neer
@@ -244,12 +355,25 @@ sections:
       pronunciation: kehl uhr voo zah-rahnzh
       english: What time suits you?
       responses:
-        - target: Vers dix heures.
-          pronunciation: vehr dee zuhr
-          meaning: Around ten.
+        - target: Vers {time}.
+          pronunciation: vehr {time}
+          meaning: Around {time}.
+          slots: {time: time}
         - target: En fin d’après-midi.
           pronunciation: ahn fan dah-preh mee-dee
           meaning: Late afternoon.
+    ask-wait-time:
+      intent: ask_wait_time
+      target: Il faut attendre combien de temps ?
+      pronunciation: eel foh ah-tahndr kohn-byan duh tahn
+      english: How long is the wait?
+      responses:
+        - target: Dix minutes, pas plus.
+          pronunciation: dee mee-newt, pah plews
+          meaning: Ten minutes, no more.
+        - target: Au moins une heure.
+          pronunciation: oh mwan ewn uhr
+          meaning: At least an hour.
   Days and dates:
     weekdays:
       target: Lundi, mardi, mercredi, jeudi, vendredi.
@@ -285,6 +409,7 @@ sections:
           pronunciation: say-teh yehr
           meaning: It was yesterday.
     date:
+      answerInput: number
       target: On est le combien ?
       pronunciation: ohn neh luh kohn-byan
       english: What’s the date?
@@ -317,3 +442,19 @@ sections:
         - target: Oui, et huit jours, une semaine.
           pronunciation: wee, ay wee zhoor, ewn suh-mehn
           meaning: Yes, and eight days means a week.
+    ask-open-on-day:
+      intent: ask_open_on_day
+      target: Vous êtes ouverts {day} ?
+      pronunciation: voo zeht oo-vehr {day}
+      english: Are you open {day}?
+      slots: {day: day=sunday}
+      responses:
+        - target: Oui, aux heures habituelles.
+          pronunciation: wee, oh zuhr ah-bee-tew-ehl
+          meaning: Yes, at the usual times.
+        - target: Seulement le matin.
+          pronunciation: suhl-mahn luh mah-tan
+          meaning: Only in the morning.
+        - target: Non, c’est fermé.
+          pronunciation: nohn, seh fehr-may
+          meaning: No, we’re closed.

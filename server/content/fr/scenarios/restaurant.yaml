@@ -1,13 +1,25 @@
 note: >-
-  Say “Bonjour” or “Bonsoir” at the door and wait to be seated. “La carte” is the menu, “le menu” is a set meal,
-  and “l’entrée” is the starter. In France, bread and tap water come free with a meal and service is included. The
-  bill usually arrives only when you ask for it.
+  Say “Bonjour” or “Bonsoir” at the door and wait to be seated. “La carte” is the menu, “le menu” is a set meal, and “l’entrée” is the
+  starter. Service is included, and the bill usually arrives only when you ask for it.
+countryNotes:
+  - countryCodes: [FR]
+    text: >-
+      In France, bread and a jug of tap water come free with a meal.
+  - countryCodes: [BE]
+    text: >-
+      In Belgium many restaurants serve only bottled water. “Dîner” can mean lunch, and “souper” the evening meal.
+  - countryCodes: [CH]
+    text: >-
+      In Switzerland tap water may be charged for, and wine by the glass is priced by the decilitre. “Dîner” is lunch, and “souper” the
+      evening meal.
 sections:
   Arriving:
     table-for-two:
-      target: Bonsoir, une table pour deux, s’il vous plaît.
-      pronunciation: bohn-swahr, ewn tahbl poor duh, seel voo pleh
-      english: Good evening, a table for two, please.
+      intent: ask_table
+      target: Une table pour {people}, s’il vous plaît.
+      pronunciation: ewn tahbl poor {people}, seel voo pleh
+      english: A table for {people}, please.
+      slots: {people: people}
       responses:
         - target: Suivez-moi.
           pronunciation: swee-vay mwah
@@ -33,24 +45,44 @@ sections:
       pronunciation: voo zeht kohn-byan
       english: How many of you are there?
       responses:
-        - target: Nous sommes quatre.
-          pronunciation: noo som kahtr
-          meaning: There are four of us.
+        - target: Nous sommes {count}.
+          pronunciation: noo som {count}
+          meaning: There are {count} of us.
+          slots: {count: group_size}
         - target: Une seule personne.
           pronunciation: ewn suhl pehr-son
           meaning: Just one.
     book:
-      target: Je voudrais réserver pour demain soir.
-      pronunciation: zhuh voo-dreh ray-zehr-vay poor duh-man swahr
-      english: I’d like to book for tomorrow evening.
+      intent: book_table
+      target: Je voudrais réserver pour {people}, {day} à {time}.
+      pronunciation: zhuh voo-dreh ray-zehr-vay poor {people}, {day} ah {time}
+      english: I’d like to book for {people} {day} at {time}.
+      slots: {people: people, day: day=tomorrow, time: time=20:00}
       responses:
-        - target: À quelle heure ?
-          pronunciation: ah kehl uhr
-          meaning: What time?
+        - target: C’est complet. Une autre heure ?
+          pronunciation: seh kohn-pleh, ewn ohtr uhr
+          meaning: We’re full. Another time?
+          answers:
+            - target: À {time}, alors.
+              pronunciation: ah {time}, ah-lor
+              english: At {time}, then.
+              slots: {time: time=21:00}
+            - target: Non, merci.
+              pronunciation: nohn, mehr-see
+              english: No, thank you.
         - target: C’est à quel nom ?
           pronunciation: seh tah kehl nohn
           meaning: What name is it?
+          answers:
+            - target: Au nom de famille {name}.
+              pronunciation: oh nohn duh fah-meey {name}
+              english: Under the surname {name}.
+              slots: {name: surname}
+            - target: Je vous l’écris.
+              pronunciation: zhuh voo lay-kree
+              english: I’ll write it down for you.
     wait:
+      answerInput: number
       target: Il y a combien d’attente ?
       pronunciation: eel yah kohn-byan dah-tahnt
       english: How long is the wait?
@@ -62,6 +94,7 @@ sections:
           pronunciation: ruh-vuh-nay ah nuh vuhr
           meaning: Come back at nine.
     kitchen-open:
+      intent: ask_kitchen_open
       target: La cuisine est encore ouverte ?
       pronunciation: lah kwee-zeen eh tahn-kor oo-vehrt
       english: Is the kitchen still open?
@@ -73,6 +106,7 @@ sections:
           pronunciation: nohn, luh sehr-vees eh fee-nee
           meaning: No, we’ve stopped serving.
     high-chair:
+      intent: ask_high_chair
       target: Vous avez une chaise haute ?
       pronunciation: voo zah-vay ewn shehz oht
       english: Do you have a high chair?
@@ -83,8 +117,66 @@ sections:
         - target: Seulement un rehausseur.
           pronunciation: suhl-mahn an ruh-oh-suhr
           meaning: Only a booster seat.
-  Ordering:
+    state-table-booking:
+      intent: state_table_booking
+      target: J’ai réservé une table, mon nom est {name}.
+      pronunciation: zhay ray-zehr-vay ewn tahbl, mohn nohn eh {name}
+      english: I’ve booked a table. The name is {name}.
+      slots: {name: surname}
+      responses:
+        - target: Oui, suivez-moi.
+          pronunciation: wee, swee-vay mwah
+          meaning: Yes, follow me.
+        - target: Je ne trouve pas. Pour quelle heure ?
+          pronunciation: zhuh nuh troov pah, poor kehl uhr
+          meaning: I can’t find it. For what time?
+          answers:
+            - target: Pour {time}.
+              pronunciation: poor {time}
+              english: For {time}.
+              slots: {time: time=20:00}
+            - target: Voici la confirmation.
+              pronunciation: vwah-see lah kohn-feer-mah-syohn
+              english: Here’s the confirmation.
+    ask-sit-outside:
+      intent: ask_sit_outside
+      target: On peut manger en terrasse ?
+      pronunciation: ohn puh mahn-zhay ahn teh-rahs
+      english: Can we sit outside?
+      responses:
+        - target: Oui, choisissez votre table.
+          pronunciation: wee, shwah-zee-say votr tahbl
+          meaning: Yes, pick your table.
+        - target: La terrasse est complète.
+          pronunciation: lah teh-rahs eh kohn-pleht
+          meaning: The terrace is full.
+    ask-wheelchair-table:
+      intent: ask_wheelchair_table
+      target: Vous avez une table avec de la place pour un fauteuil roulant ?
+      pronunciation: voo zah-vay ewn tahbl ah-vehk duh lah plahs poor an foh-tuhy roo-lahn
+      english: Do you have a table with room for a wheelchair?
+      responses:
+        - target: Oui, j’enlève une chaise.
+          pronunciation: wee, zhahn-lehv ewn shehz
+          meaning: Yes, I’ll take a chair away.
+        - target: Seulement en terrasse.
+          pronunciation: suhl-mahn ahn teh-rahs
+          meaning: Only on the terrace.
+  The menu:
+    ask-menu:
+      intent: ask_menu
+      target: La carte, s’il vous plaît.
+      pronunciation: lah kahrt, seel voo pleh
+      english: The menu, please.
+      responses:
+        - target: Je vous l’apporte.
+          pronunciation: zhuh voo lah-port
+          meaning: I’ll bring it.
+        - target: Tout est sur l’ardoise.
+          pronunciation: too teh sewr lahr-dwahz
+          meaning: It’s all on the blackboard.
     english-menu:
+      intent: ask_english_menu
       target: Vous avez la carte en anglais ?
       pronunciation: voo zah-vay lah kahrt ahn nahn-gleh
       english: Do you have the menu in English?
@@ -107,18 +199,6 @@ sections:
         - target: Non merci, juste de l’eau.
           pronunciation: nohn mehr-see, zhewst duh loh
           meaning: No thanks, just water.
-    chosen:
-      speakerRole: staff
-      target: Vous avez choisi ?
-      pronunciation: voo zah-vay shwah-zee
-      english: Are you ready to order?
-      responses:
-        - target: Oui, je vais prendre ça.
-          pronunciation: wee, zhuh veh prahndr sah
-          meaning: Yes, I’ll have this.
-        - target: Pas encore, deux minutes.
-          pronunciation: pah zahn-kor, duh mee-newt
-          meaning: Not yet, two minutes.
     dish-of-day:
       target: Quel est le plat du jour ?
       pronunciation: kehl eh luh plah dew zhoor
@@ -131,6 +211,7 @@ sections:
           pronunciation: eel nyahn nah plew
           meaning: There’s none left.
     recommend:
+      intent: ask_recommendation
       target: Qu’est-ce que vous me conseillez ?
       pronunciation: kehs kuh voo muh kohn-say-yay
       english: What do you recommend?
@@ -141,17 +222,16 @@ sections:
         - target: Plutôt viande ou poisson ?
           pronunciation: plew-toh vyahnd oo pwah-sohn
           meaning: Do you prefer meat or fish?
-    set-menu:
-      target: Je vais prendre le menu.
-      pronunciation: zhuh veh prahndr luh muh-new
-      english: I’ll have the set meal.
-      responses:
-        - target: Avec entrée ou dessert ?
-          pronunciation: ah-vehk ahn-tray oo day-sehr
-          meaning: With a starter or a dessert?
-        - target: C’est seulement le midi.
-          pronunciation: seh suhl-mahn luh mee-dee
-          meaning: That’s only at lunchtime.
+          answers:
+            - target: Plutôt viande.
+              pronunciation: plew-toh vyahnd
+              english: Meat.
+            - target: Plutôt poisson.
+              pronunciation: plew-toh pwah-sohn
+              english: Fish.
+            - target: Ni l’un ni l’autre.
+              pronunciation: nee lan nee lohtr
+              english: Neither.
     offal:
       target: Ce plat, ce sont des abats ?
       pronunciation: suh plah, suh sohn day zah-bah
@@ -163,21 +243,6 @@ sections:
         - target: Non, c’est du filet.
           pronunciation: nohn, seh dew fee-leh
           meaning: No, it’s fillet.
-    cooking:
-      speakerRole: staff
-      target: Quelle cuisson pour la viande ?
-      pronunciation: kehl kwee-sohn poor lah vyahnd
-      english: How would you like the meat cooked?
-      responses:
-        - target: Saignant, s’il vous plaît.
-          pronunciation: seh-nyahn, seel voo pleh
-          meaning: Rare, please.
-        - target: À point.
-          pronunciation: ah pwan
-          meaning: Medium, still pink.
-        - target: Bien cuit.
-          pronunciation: byan kwee
-          meaning: Well done.
     side:
       target: C’est servi avec quoi ?
       pronunciation: seh sehr-vee ah-vehk kwah
@@ -189,28 +254,6 @@ sections:
         - target: Riz ou légumes, au choix.
           pronunciation: ree oo lay-gewm, oh shwah
           meaning: Your choice of rice or vegetables.
-    swap:
-      target: Je peux avoir des légumes à la place ?
-      pronunciation: zhuh puh ah-vwahr day lay-gewm ah lah plahs
-      english: Can I have vegetables instead?
-      responses:
-        - target: Des haricots verts, ça vous va ?
-          pronunciation: day ah-ree-koh vehr, sah voo vah
-          meaning: Are green beans all right?
-        - target: Le chef ne change pas les plats.
-          pronunciation: luh shehf nuh shahnzh pah lay plah
-          meaning: The chef doesn’t alter dishes.
-    sauce:
-      target: La sauce à part, s’il vous plaît.
-      pronunciation: lah sohs ah pahr, seel voo pleh
-      english: The sauce on the side, please.
-      responses:
-        - target: C’est noté.
-          pronunciation: seh noh-tay
-          meaning: Got it.
-        - target: C’est cuit dans la sauce.
-          pronunciation: seh kwee dahn lah sohs
-          meaning: It’s cooked in the sauce.
     vegetarian:
       dietaryRestriction: vegetarian
       target: Ce plat est végétarien ?
@@ -240,6 +283,105 @@ sections:
         - target: On peut faire une demi-portion.
           pronunciation: ohn puh fehr ewn duh-mee por-syohn
           meaning: We can do a half portion.
+    ask-set-menu:
+      intent: ask_set_menu
+      target: Vous avez un menu ou une formule ?
+      pronunciation: voo zah-vay an muh-new oo ewn for-mewl
+      english: Is there a set menu?
+      responses:
+        - target: Oui, entrée, plat et dessert.
+          pronunciation: wee, ahn-tray, plah ay day-sehr
+          meaning: Yes, starter, main and dessert.
+        - target: Le soir, c’est à la carte.
+          pronunciation: luh swahr, seh tah lah kahrt
+          meaning: In the evening it’s à la carte.
+    ask-dish-spicy:
+      intent: ask_dish_spicy
+      target: C’est piquant ?
+      pronunciation: seh pee-kahn
+      english: Is it spicy?
+      responses:
+        - target: Non, pas du tout.
+          pronunciation: nohn, pah dew too
+          meaning: No, not at all.
+        - target: Oui, c’est assez relevé.
+          pronunciation: wee, seh tah-say ruhl-vay
+          meaning: Yes, it’s quite hot.
+  Ordering:
+    chosen:
+      speakerRole: staff
+      target: Vous avez choisi ?
+      pronunciation: voo zah-vay shwah-zee
+      english: Are you ready to order?
+      responses:
+        - target: Oui, je vais prendre ça.
+          pronunciation: wee, zhuh veh prahndr sah
+          meaning: Yes, I’ll have this.
+        - target: Pas encore, deux minutes.
+          pronunciation: pah zahn-kor, duh mee-newt
+          meaning: Not yet, two minutes.
+    set-menu:
+      target: Je vais prendre le menu.
+      pronunciation: zhuh veh prahndr luh muh-new
+      english: I’ll have the set meal.
+      responses:
+        - target: Avec entrée ou dessert ?
+          pronunciation: ah-vehk ahn-tray oo day-sehr
+          meaning: With a starter or a dessert?
+          answers:
+            - target: Avec l’entrée.
+              pronunciation: ah-vehk lahn-tray
+              english: With the starter.
+            - target: Avec le dessert.
+              pronunciation: ah-vehk luh day-sehr
+              english: With the dessert.
+        - target: C’est seulement le midi.
+          pronunciation: seh suhl-mahn luh mee-dee
+          meaning: That’s only at lunchtime.
+    cooking:
+      speakerRole: staff
+      target: Quelle cuisson pour la viande ?
+      pronunciation: kehl kwee-sohn poor lah vyahnd
+      english: How would you like the meat cooked?
+      responses:
+        - target: Saignant, s’il vous plaît.
+          pronunciation: seh-nyahn, seel voo pleh
+          meaning: Rare, please.
+        - target: À point.
+          pronunciation: ah pwan
+          meaning: Medium, still pink.
+        - target: Bien cuit.
+          pronunciation: byan kwee
+          meaning: Well done.
+    swap:
+      target: Je peux avoir des légumes à la place ?
+      pronunciation: zhuh puh ah-vwahr day lay-gewm ah lah plahs
+      english: Can I have vegetables instead?
+      responses:
+        - target: Des haricots verts, ça vous va ?
+          pronunciation: day ah-ree-koh vehr, sah voo vah
+          meaning: Are green beans all right?
+          answers:
+            - target: Oui, très bien.
+              pronunciation: wee, treh byan
+              english: Yes, that’s fine.
+            - target: Plutôt une salade.
+              pronunciation: plew-toh ewn sah-lahd
+              english: I’d rather have a salad.
+        - target: Le chef ne change pas les plats.
+          pronunciation: luh shehf nuh shahnzh pah lay plah
+          meaning: The chef doesn’t alter dishes.
+    sauce:
+      target: La sauce à part, s’il vous plaît.
+      pronunciation: lah sohs ah pahr, seel voo pleh
+      english: The sauce on the side, please.
+      responses:
+        - target: C’est noté.
+          pronunciation: seh noh-tay
+          meaning: Got it.
+        - target: C’est cuit dans la sauce.
+          pronunciation: seh kwee dahn lah sohs
+          meaning: It’s cooked in the sauce.
     share:
       target: On va partager l’entrée.
       pronunciation: ohn vah pahr-tah-zhay lahn-tray
@@ -251,8 +393,104 @@ sections:
         - target: D’accord, et ensuite ?
           pronunciation: dah-kor, ay ahn-sweet
           meaning: All right, and to follow?
+          answers:
+            - target: Ensuite, ce plat.
+              pronunciation: ahn-sweet, suh plah
+              english: This dish to follow.
+            - target: Ce sera tout.
+              pronunciation: suh suh-rah too
+              english: That’s all.
+    order-dish:
+      intent: order_dish
+      target: '{dish}, s’il vous plaît.'
+      pronunciation: '{dish}, seel voo pleh'
+      english: '{dish}, please.'
+      slots: {dish: dish}
+      responses:
+        - target: Très bien, c’est noté.
+          pronunciation: treh byan, seh noh-tay
+          meaning: Very good, I’ve got that.
+        - target: Désolé, il n’y en a plus.
+          pronunciation: day-zoh-lay, eel nyahn nah plew
+          meaning: Sorry, there’s none left.
+    order-without-food:
+      intent: order_without_food
+      target: Sans {food}, s’il vous plaît.
+      pronunciation: sahn {food}, seel voo pleh
+      english: Without {food}, please.
+      slots: {food: left_out}
+      responses:
+        - target: Pas de problème.
+          pronunciation: pah duh proh-blehm
+          meaning: No problem.
+        - target: C’est déjà dans la préparation.
+          pronunciation: seh day-zhah dahn lah pray-pah-rah-syohn
+          meaning: It’s already mixed in.
+    order-meat-well-done:
+      intent: order_meat_well_done
+      target: Bien cuit, s’il vous plaît.
+      pronunciation: byan kwee, seel voo pleh
+      english: Well done, please.
+      responses:
+        - target: Bien cuit, c’est noté.
+          pronunciation: byan kwee, seh noh-tay
+          meaning: Well done, got it.
+        - target: Le chef le conseille rosé.
+          pronunciation: luh shehf luh kohn-sehy roh-zay
+          meaning: The chef recommends it pink.
+    order-meat-medium-rare:
+      intent: order_meat_medium_rare
+      target: Entre saignant et à point, s’il vous plaît.
+      pronunciation: ahntr seh-nyahn ay ah pwan, seel voo pleh
+      english: Medium rare, please.
+      responses:
+        - target: Très bien, rouge à cœur.
+          pronunciation: treh byan, roozh ah kuhr
+          meaning: Very good, red in the middle.
+        - target: Quelle sauce avec ?
+          pronunciation: kehl sohs ah-vehk
+          meaning: Which sauce with it?
+          answers:
+            - target: Au poivre.
+              pronunciation: oh pwahvr
+              english: Pepper sauce.
+            - target: Sans sauce, merci.
+              pronunciation: sahn sohs, mehr-see
+              english: No sauce, thanks.
+    ask-plain-child-dish:
+      intent: ask_plain_child_dish
+      target: Vous pouvez faire quelque chose de simple pour mon enfant ?
+      pronunciation: voo poo-vay fehr kehl-kuh shohz duh sanpl poor mohn nahn-fahn
+      english: Could you make something plain for my child?
+      responses:
+        - target: Des pâtes au beurre, ça ira ?
+          pronunciation: day paht oh buhr, sah ee-rah
+          meaning: Will pasta with butter do?
+          answers:
+            - target: Oui, très bien.
+              pronunciation: wee, treh byan
+              english: Yes, that’s fine.
+            - target: Plutôt du riz, si possible.
+              pronunciation: plew-toh dew ree, see poh-seebl
+              english: Rice instead, if possible.
+        - target: On a du jambon et de la purée.
+          pronunciation: ohn nah dew zhahn-bohn ay duh lah pew-ray
+          meaning: We have ham and mash.
+    order-to-share:
+      intent: order_to_share
+      target: C’est pour partager.
+      pronunciation: seh poor pahr-tah-zhay
+      english: We’d like to share this.
+      responses:
+        - target: Je le mets au milieu.
+          pronunciation: zhuh luh meh oh mee-lyuh
+          meaning: I’ll put it in the middle.
+        - target: C’est un plat par personne.
+          pronunciation: seh tan plah pahr pehr-son
+          meaning: It’s one dish per person.
   Drinks:
     tap-water:
+      intent: ask_tap_water
       target: Une carafe d’eau, s’il vous plaît.
       pronunciation: ewn kah-rahf doh, seel voo pleh
       english: A jug of tap water, please.
@@ -286,6 +524,13 @@ sections:
         - target: Au verre ou en bouteille ?
           pronunciation: oh vehr oo ahn boo-tehy
           meaning: By the glass or the bottle?
+          answers:
+            - target: Au verre.
+              pronunciation: oh vehr
+              english: By the glass.
+            - target: Une bouteille.
+              pronunciation: ewn boo-tehy
+              english: A bottle.
     house-red:
       target: Un pichet de rouge, s’il vous plaît.
       pronunciation: an pee-sheh duh roozh, seel voo pleh
@@ -294,11 +539,38 @@ sections:
         - target: Un quart ou un demi ?
           pronunciation: an kahr oo an duh-mee
           meaning: A quarter or half a litre?
+          answers:
+            - target: Un quart.
+              pronunciation: an kahr
+              english: A quarter.
+            - target: Un demi-litre.
+              pronunciation: an duh-mee leetr
+              english: Half a litre.
         - target: On ne le fait qu’au verre.
           pronunciation: ohn nuh luh feh koh vehr
           meaning: We only do it by the glass.
+    order-bottled-water:
+      intent: order_bottled_water
+      target: Une bouteille d’eau plate, s’il vous plaît.
+      pronunciation: ewn boo-tehy doh plaht, seel voo pleh
+      english: A bottle of still water, please.
+      responses:
+        - target: Un litre ou un demi ?
+          pronunciation: an leetr oo an duh-mee
+          meaning: A litre or a half?
+          answers:
+            - target: Un litre.
+              pronunciation: an leetr
+              english: A litre.
+            - target: Un demi-litre.
+              pronunciation: an duh-mee leetr
+              english: Half a litre.
+        - target: Je vous l’apporte.
+          pronunciation: zhuh voo lah-port
+          meaning: I’ll bring it.
   During the meal:
     bread:
+      intent: ask_more_bread
       target: On peut avoir encore du pain ?
       pronunciation: ohn puh ah-vwahr ahn-kor dew pan
       english: Could we have more bread?
@@ -309,6 +581,13 @@ sections:
         - target: Oui, et de l’eau aussi ?
           pronunciation: wee, ay duh loh oh-see
           meaning: Yes, and water too?
+          answers:
+            - target: Oui, s’il vous plaît.
+              pronunciation: wee, seel voo pleh
+              english: Yes, please.
+            - target: Non, merci.
+              pronunciation: nohn, mehr-see
+              english: No, thank you.
     how-was-it:
       speakerRole: staff
       target: Ça a été ?
@@ -332,6 +611,13 @@ sections:
         - target: Un peu de fromage avant ?
           pronunciation: an puh duh froh-mahzh ah-vahn
           meaning: Some cheese first?
+          answers:
+            - target: Oui, s’il vous plaît.
+              pronunciation: wee, seel voo pleh
+              english: Yes, please.
+            - target: Non, merci.
+              pronunciation: nohn, mehr-see
+              english: No, thank you.
     gourmand:
       target: C’est quoi, le café gourmand ?
       pronunciation: seh kwah, luh kah-fay goor-mahn
@@ -344,6 +630,7 @@ sections:
           pronunciation: an kah-fay sehr-vee ah-vehk day mee-nyahr-deez
           meaning: A coffee served with little sweets.
     leftovers:
+      intent: ask_pack_leftovers
       target: Je peux emporter le reste ?
       pronunciation: zhuh puh ahn-por-tay luh rehst
       english: Can I take the rest away?
@@ -354,8 +641,33 @@ sections:
         - target: Pas le tartare, c’est cru.
           pronunciation: pah luh tahr-tahr, seh krew
           meaning: Not the tartare, it’s raw.
+    ask-cutlery:
+      intent: ask_cutlery
+      target: Je peux avoir un couteau et une fourchette ?
+      pronunciation: zhuh puh ah-vwahr an koo-toh ay ewn foor-sheht
+      english: Could I have a knife and fork?
+      responses:
+        - target: Je vous apporte ça.
+          pronunciation: zhuh voo zah-port sah
+          meaning: I’ll bring them.
+        - target: Ils sont dans le pot, sur la table.
+          pronunciation: eel sohn dahn luh poh, sewr lah tahbl
+          meaning: They’re in the pot on the table.
+    praise-food:
+      intent: praise_food
+      target: C’était délicieux !
+      pronunciation: say-teh day-lee-syuh
+      english: That was delicious!
+      responses:
+        - target: Merci, je le dirai au chef.
+          pronunciation: mehr-see, zhuh luh dee-ray oh shehf
+          meaning: Thank you, I’ll tell the chef.
+        - target: Ça fait plaisir.
+          pronunciation: sah feh pleh-zeer
+          meaning: That’s nice to hear.
   Paying:
     bill:
+      intent: ask_bill
       target: L’addition, s’il vous plaît.
       pronunciation: lah-dee-syohn, seel voo pleh
       english: The bill, please.
@@ -363,10 +675,18 @@ sections:
         - target: Par carte ou en espèces ?
           pronunciation: pahr kahrt oo ahn nehs-pehs
           meaning: Card or cash?
+          answers:
+            - target: Par carte.
+              pronunciation: pahr kahrt
+              english: By card.
+            - target: En espèces.
+              pronunciation: ahn nehs-pehs
+              english: In cash.
         - target: Vous réglez au comptoir.
           pronunciation: voo ray-glay oh kohn-twahr
           meaning: You pay at the counter.
     split:
+      intent: ask_split_bill
       target: On peut payer séparément ?
       pronunciation: ohn puh pay-yay say-pah-ray-mahn
       english: Can we pay separately?
@@ -374,6 +694,14 @@ sections:
         - target: Je divise en deux ?
           pronunciation: zhuh dee-veez ahn duh
           meaning: Shall I split it in half?
+          answers:
+            - target: Oui, s’il vous plaît.
+              pronunciation: wee, seel voo pleh
+              english: Yes, please.
+            - target: Non, en {count}, s’il vous plaît.
+              pronunciation: nohn, ahn {count}, seel voo pleh
+              english: No, {count} ways, please.
+              slots: {count: group_size=3}
         - target: Dites-moi qui a pris quoi.
           pronunciation: deet mwah kee ah pree kwah
           meaning: Tell me who had what.
@@ -385,11 +713,31 @@ sections:
         - target: Merci, j’ajoute combien ?
           pronunciation: mehr-see, zhah-zhoot kohn-byan
           meaning: Thank you, how much shall I add?
+          answers:
+            - target: Dix pour cent.
+              pronunciation: dees poor sahn
+              english: Ten per cent.
+            - target: Arrondissez, s’il vous plaît.
+              pronunciation: ah-rohn-dee-say, seel voo pleh
+              english: Round it up, please.
         - target: Non, mais le service est compris.
           pronunciation: nohn, meh luh sehr-vees eh kohn-pree
           meaning: No, but service is included.
+    ask-service-included:
+      intent: ask_service_included
+      target: Le service est compris ?
+      pronunciation: luh sehr-vees eh kohn-pree
+      english: Is service included?
+      responses:
+        - target: Oui, toujours.
+          pronunciation: wee, too-zhoor
+          meaning: Yes, always.
+        - target: Oui, le pourboire est libre.
+          pronunciation: wee, luh poor-bwahr eh leebr
+          meaning: Yes, tipping is up to you.
   Problems:
     wrong-dish:
+      intent: report_wrong_order
       target: Ce n’est pas ce que j’ai commandé.
       pronunciation: suh neh pah suh kuh zhay koh-mahn-day
       english: This isn’t what I ordered.
@@ -397,6 +745,14 @@ sections:
         - target: Pardon, vous aviez pris quoi ?
           pronunciation: pahr-dohn, voo zah-vyay pree kwah
           meaning: Sorry, what did you order?
+          answers:
+            - target: '{dish}.'
+              pronunciation: '{dish}'
+              english: '{dish}.'
+              slots: {dish: dish}
+            - target: Je vous montre sur la carte.
+              pronunciation: zhuh voo mohntr sewr lah kahrt
+              english: I’ll show you on the menu.
         - target: Je me suis trompé de table.
           pronunciation: zhuh muh swee trohn-pay duh tahbl
           meaning: I got the wrong table.
@@ -411,7 +767,15 @@ sections:
         - target: Plus du tout rosé ?
           pronunciation: plew dew too roh-zay
           meaning: No pink at all?
+          answers:
+            - target: Bien cuit, s’il vous plaît.
+              pronunciation: byan kwee, seel voo pleh
+              english: Well done, please.
+            - target: Un peu rosé, ça va.
+              pronunciation: an puh roh-zay, sah vah
+              english: A little pink is fine.
     still-waiting:
+      intent: report_food_waiting
       target: On attend toujours nos plats.
       pronunciation: ohn nah-tahn too-zhoor noh plah
       english: We’re still waiting for our food.
@@ -434,6 +798,7 @@ sections:
           pronunciation: sah reesk dehtr zhewst
           meaning: That might be tight.
     bill-error:
+      intent: report_bill_error
       target: Je crois qu’il y a une erreur dans l’addition.
       pronunciation: zhuh krwah keel yah ewn eh-ruhr dahn lah-dee-syohn
       english: I think there’s a mistake in the bill.
@@ -466,3 +831,15 @@ sections:
         - target: Tout est pris, mais je ferme la porte.
           pronunciation: too teh pree, meh zhuh fehrm lah port
           meaning: Everything’s taken, but I’ll shut the door.
+    report-undercooked:
+      intent: report_undercooked
+      target: Ce n’est pas cuit à l’intérieur.
+      pronunciation: suh neh pah kwee ah lan-tay-ryuhr
+      english: This isn’t cooked through.
+      responses:
+        - target: Pardon, on vous le refait.
+          pronunciation: pahr-dohn, ohn voo luh ruh-feh
+          meaning: Sorry, we’ll make it again.
+        - target: Ça se sert rosé, mais on peut le recuire.
+          pronunciation: sah suh sehr roh-zay, meh ohn puh luh ruh-kweer
+          meaning: It’s served pink, but we can cook it more.

@@ -1,7 +1,6 @@
 note: >-
-  A lift pass is “un forfait”, and runs go from green through blue and red to black. Greet the lift attendant, and
-  know your height, weight and European shoe size at the hire shop. Piste rescue is charged for in France, so check
-  your insurance.
+  A lift pass is “un forfait”, and runs go from green through blue and red to black. Greet the lift attendant, and know your height, weight
+  and European shoe size at the hire shop. Piste rescue is charged for in France, so check your insurance.
 sections:
   Lift passes:
     pass:

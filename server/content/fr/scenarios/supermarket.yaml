@@ -1,6 +1,6 @@
 note: >-
-  Greet the cashier with “Bonjour” and pack your own shopping. In many shops you weigh and label fruit and vegetables
-  yourself before the till. Bring a bag, and expect shorter hours or closed doors on Sunday.
+  Greet the cashier with “Bonjour” and pack your own shopping. In many shops you weigh and label fruit and vegetables yourself before the
+  till. Bring a bag, and expect shorter hours or closed doors on Sunday.
 sections:
   Arriving:
     baskets:
@@ -22,9 +22,9 @@ sections:
         - target: Tenez, gardez-le.
           pronunciation: tuh-nay, gahr-day luh
           meaning: Here, keep it.
-        - target: Une pièce d’un euro marche aussi.
-          pronunciation: ewn pyehs dan nuh-roh mahrsh oh-see
-          meaning: A one-euro coin works too.
+        - target: Une pièce de monnaie marche aussi.
+          pronunciation: ewn pyehs duh moh-neh mahrsh oh-see
+          meaning: A coin works too.
     sunday:
       target: Le magasin ouvre le dimanche ?
       pronunciation: luh mah-gah-zan oovr luh dee-mahnsh
@@ -72,6 +72,7 @@ sections:
           pronunciation: zhuh voo mohntr
           meaning: I’ll show you.
     water:
+      intent: ask_water_still
       target: Cette eau est plate ?
       pronunciation: seht oh eh plaht
       english: Is this water still?
@@ -115,50 +116,6 @@ sections:
         - target: Non, c’est du beurre doux.
           pronunciation: nohn, seh dew buhr doo
           meaning: No, it’s unsalted.
-    nappies:
-      target: Où sont les couches pour bébé ?
-      pronunciation: oo sohn lay koosh poor bay-bay
-      english: Where are the nappies?
-      responses:
-        - target: Allée huit, en bas.
-          pronunciation: ah-lay weet, ahn bah
-          meaning: Aisle eight, bottom shelf.
-        - target: Quelle taille il vous faut ?
-          pronunciation: kehl tahy eel voo foh
-          meaning: What size do you need?
-    period:
-      target: Je cherche les serviettes hygiéniques.
-      pronunciation: zhuh shehrsh lay sehr-vyeht ee-zhyay-neek
-      english: I’m looking for sanitary towels.
-      responses:
-        - target: Après les shampoings.
-          pronunciation: ah-preh lay shahn-pwan
-          meaning: After the shampoos.
-        - target: À l’étage, rayon hygiène.
-          pronunciation: ah lay-tahzh, ray-yohn ee-zhyehn
-          meaning: Upstairs, in toiletries.
-    painkillers:
-      target: Vous vendez de l’aspirine ?
-      pronunciation: voo vahn-day duh lahs-pee-reen
-      english: Do you sell aspirin?
-      responses:
-        - target: Non, c’est en pharmacie.
-          pronunciation: nohn, seh tahn fahr-mah-see
-          meaning: No, that’s only in pharmacies.
-        - target: On n’a que des pansements.
-          pronunciation: ohn nah kuh day pahns-mahn
-          meaning: We only have plasters.
-    corkscrew:
-      target: Il me faudrait un tire-bouchon.
-      pronunciation: eel muh foh-dreh an teer boo-shohn
-      english: I need a corkscrew.
-      responses:
-        - target: Au bout du rayon vin.
-          pronunciation: oh boo dew ray-yohn van
-          meaning: At the end of the wine aisle.
-        - target: Prenez une bouteille à vis.
-          pronunciation: pruh-nay ewn boo-tehy ah vees
-          meaning: Get a screw-top bottle.
     gluten:
       dietaryRestriction: coeliac
       target: Ce produit est certifié sans gluten ?
@@ -200,6 +157,7 @@ sections:
           pronunciation: nohn, ohn neh lee-vray duh-man
           meaning: No, the delivery is tomorrow.
     reach:
+      intent: ask_reach_shelf
       target: Vous pouvez m’attraper ça, là-haut ?
       pronunciation: voo poo-vay mah-trah-pay sah, lah oh
       english: Could you reach that down for me?
@@ -207,11 +165,100 @@ sections:
         - target: Le paquet bleu ?
           pronunciation: luh pah-keh bluh
           meaning: The blue packet?
+          answers:
+            - target: Oui, c’est ça.
+              pronunciation: wee, seh sah
+              english: Yes, that’s right.
+            - target: Non, celui d’à côté.
+              pronunciation: nohn, suh-lwee dah koh-tay
+              english: No, the one next to it.
         - target: Je vais chercher l’escabeau.
           pronunciation: zhuh veh shehr-shay lehs-kah-boh
           meaning: I’ll fetch the steps.
+    ask-find-food:
+      intent: ask_find_food
+      target: 'Je cherche ce produit : {product}.'
+      pronunciation: zhuh shehrsh suh proh-dwee, {product}
+      english: Where can I find {product}?
+      slots: {product: grocery}
+      responses:
+        - target: Suivez-moi, je vous montre.
+          pronunciation: swee-vay mwah, zhuh voo mohntr
+          meaning: Follow me, I’ll show you.
+        - target: Dans l’allée suivante.
+          pronunciation: dahn lah-lay swee-vahnt
+          meaning: In the next aisle.
+        - target: On n’en vend pas.
+          pronunciation: ohn nahn vahn pah
+          meaning: We don’t sell that.
+  Baby and household:
+    nappies:
+      target: Où sont les couches pour bébé ?
+      pronunciation: oo sohn lay koosh poor bay-bay
+      english: Where are the nappies?
+      responses:
+        - target: Allée huit, en bas.
+          pronunciation: ah-lay weet, ahn bah
+          meaning: Aisle eight, bottom shelf.
+        - target: Quelle taille il vous faut ?
+          pronunciation: kehl tahy eel voo foh
+          meaning: What size do you need?
+          answers:
+            - target: Taille {size}.
+              pronunciation: tahy {size}
+              english: Size {size}.
+              slots: {size: nappy_size}
+            - target: Pour un nouveau-né.
+              pronunciation: poor an noo-voh nay
+              english: For a newborn.
+    period:
+      target: Je cherche les serviettes hygiéniques.
+      pronunciation: zhuh shehrsh lay sehr-vyeht ee-zhyay-neek
+      english: I’m looking for sanitary towels.
+      responses:
+        - target: Après les shampoings.
+          pronunciation: ah-preh lay shahn-pwan
+          meaning: After the shampoos.
+        - target: À l’étage, rayon hygiène.
+          pronunciation: ah lay-tahzh, ray-yohn ee-zhyehn
+          meaning: Upstairs, in toiletries.
+    painkillers:
+      target: Vous vendez de l’aspirine ?
+      pronunciation: voo vahn-day duh lahs-pee-reen
+      english: Do you sell aspirin?
+      responses:
+        - target: Non, c’est en pharmacie.
+          pronunciation: nohn, seh tahn fahr-mah-see
+          meaning: No, that’s only in pharmacies.
+        - target: On n’a que des pansements.
+          pronunciation: ohn nah kuh day pahns-mahn
+          meaning: We only have plasters.
+    corkscrew:
+      target: Il me faudrait un tire-bouchon.
+      pronunciation: eel muh foh-dreh an teer boo-shohn
+      english: I need a corkscrew.
+      responses:
+        - target: Au bout du rayon vin.
+          pronunciation: oh boo dew ray-yohn van
+          meaning: At the end of the wine aisle.
+        - target: Prenez une bouteille à vis.
+          pronunciation: pruh-nay ewn boo-tehy ah vees
+          meaning: Get a screw-top bottle.
+    ask-baby-products:
+      intent: ask_baby_products
+      target: Où sont les couches et les petits pots ?
+      pronunciation: oo sohn lay koosh ay lay puh-tee poh
+      english: Where are the nappies and baby food?
+      responses:
+        - target: Au rayon bébé, au fond.
+          pronunciation: oh ray-yohn bay-bay, oh fohn
+          meaning: In the baby aisle, at the back.
+        - target: On n’a que des couches.
+          pronunciation: ohn nah kuh day koosh
+          meaning: We only have nappies.
   Fresh food:
     weigh:
+      intent: ask_weigh_produce
       target: Il faut peser les fruits soi-même ?
       pronunciation: eel foh puh-zay lay frwee swah mehm
       english: Do I weigh the fruit myself?
@@ -234,17 +281,33 @@ sections:
           pronunciation: sah, seh tah lah pyehs
           meaning: Those are priced each.
     ham:
-      target: Quatre tranches de jambon, s’il vous plaît.
-      pronunciation: kahtr trahnsh duh zhahn-bohn, seel voo pleh
-      english: Four slices of ham, please.
+      target: '{slices} de jambon, s’il vous plaît.'
+      pronunciation: '{slices} duh zhahn-bohn, seel voo pleh'
+      english: '{slices} of ham, please.'
+      slots: {slices: slices}
       responses:
         - target: Blanc ou cru ?
           pronunciation: blahn oo krew
           meaning: Cooked or cured?
-        - target: Fines, les tranches ?
-          pronunciation: feen, lay trahnsh
-          meaning: Thin slices?
+          answers:
+            - target: Du jambon blanc.
+              pronunciation: dew zhahn-bohn blahn
+              english: Cooked ham.
+            - target: Du jambon cru.
+              pronunciation: dew zhahn-bohn krew
+              english: Cured ham.
+        - target: Je coupe fin ?
+          pronunciation: zhuh koop fan
+          meaning: Shall I slice it thin?
+          answers:
+            - target: Oui, s’il vous plaît.
+              pronunciation: wee, seel voo pleh
+              english: Yes, please.
+            - target: Non, plutôt épais.
+              pronunciation: nohn, plew-toh ay-peh
+              english: No, on the thick side.
     use-by:
+      intent: ask_use_by_date
       target: Où est la date limite ?
       pronunciation: oo eh lah daht lee-meet
       english: Where’s the use-by date?
@@ -267,6 +330,7 @@ sections:
           pronunciation: nohn, eel foh luh kweer
           meaning: No, it needs cooking.
     price:
+      answerInput: price
       target: Le prix n’est pas affiché.
       pronunciation: luh pree neh pah zah-fee-shay
       english: The price isn’t shown.
@@ -274,11 +338,32 @@ sections:
         - target: Je vais le scanner.
           pronunciation: zhuh veh luh skah-nay
           meaning: I’ll scan it.
-        - target: C’est trois euros vingt.
-          pronunciation: seh trwah zuh-roh van
-          meaning: It’s three euros twenty.
+        - target: C’est trois vingt.
+          pronunciation: seh trwah van
+          meaning: It’s three twenty.
+    order-deli-weight:
+      intent: order_deli_weight
+      target: '{weight} {food}, s’il vous plaît.'
+      pronunciation: '{weight} {food}, seel voo pleh'
+      english: '{weight} of {food}, please.'
+      slots: {weight: weight=200, food: deli_food}
+      responses:
+        - target: Il y en a un peu plus, ça va ?
+          pronunciation: eel yahn nah an puh plews, sah vah
+          meaning: It’s a bit over. Is that all right?
+          answers:
+            - target: Oui, très bien.
+              pronunciation: wee, treh byan
+              english: Yes, that’s fine.
+            - target: Un peu moins, s’il vous plaît.
+              pronunciation: an puh mwan, seel voo pleh
+              english: A little less, please.
+        - target: Il ne m’en reste plus.
+          pronunciation: eel nuh mahn rehst plew
+          meaning: I’ve none left.
   At the till:
     till-open:
+      intent: ask_till_open
       target: Cette caisse est ouverte ?
       pronunciation: seht kehs eh too-vehrt
       english: Is this till open?
@@ -372,17 +457,6 @@ sections:
         - target: Ça, je l’ai acheté ailleurs.
           pronunciation: sah, zhuh lay ahsh-tay ah-yuhr
           meaning: I bought that somewhere else.
-    large-note:
-      target: Vous acceptez les billets de cent euros ?
-      pronunciation: voo zahk-sehp-tay lay bee-yeh duh sahn tuh-roh
-      english: Do you take hundred-euro notes?
-      responses:
-        - target: Oui, je dois le vérifier.
-          pronunciation: wee, zhuh dwah luh vay-ree-fyay
-          meaning: Yes, I have to check it.
-        - target: Vous n’avez pas plus petit ?
-          pronunciation: voo nah-vay pah plew puh-tee
-          meaning: Haven’t you anything smaller?
     remove:
       target: Finalement, je ne prends pas ça.
       pronunciation: fee-nahl-mahn, zhuh nuh prahn pah sah
@@ -394,6 +468,69 @@ sections:
         - target: Laissez-le-moi.
           pronunciation: leh-say luh mwah
           meaning: Leave it with me.
+  Bags and money:
+    ask-carrier-bag:
+      intent: ask_carrier_bag
+      target: Un sac, s’il vous plaît.
+      pronunciation: an sahk, seel voo pleh
+      english: A bag, please.
+      responses:
+        - target: Un petit ou un grand ?
+          pronunciation: an puh-tee oo an grahn
+          meaning: Small or large?
+          answers:
+            - target: Un petit.
+              pronunciation: an puh-tee
+              english: A small one.
+            - target: Un grand.
+              pronunciation: an grahn
+              english: A large one.
+        - target: Ils sont payants, sous la caisse.
+          pronunciation: eel sohn pay-yahn, soo lah kehs
+          meaning: There’s a charge. They’re under the till.
+    decline-carrier-bag:
+      intent: decline_carrier_bag
+      target: Je n’ai pas besoin de sac.
+      pronunciation: zhuh nay pah buh-zwan duh sahk
+      english: I don’t need a bag.
+      responses:
+        - target: Très bien.
+          pronunciation: treh byan
+          meaning: Very good.
+        - target: Gardez bien le ticket.
+          pronunciation: gahr-day byan luh tee-keh
+          meaning: Do keep the receipt.
+    large-note:
+      countryCodes: [FR, BE, MC]
+      target: Vous acceptez les billets de cent euros ?
+      pronunciation: voo zahk-sehp-tay lay bee-yeh duh sahn tuh-roh
+      english: Do you take hundred-euro notes?
+      responses:
+        - target: Oui, je dois le vérifier.
+          pronunciation: wee, zhuh dwah luh vay-ree-fyay
+          meaning: Yes, I have to check it.
+        - target: Vous n’avez pas plus petit ?
+          pronunciation: voo nah-vay pah plew puh-tee
+          meaning: Haven’t you anything smaller?
+          answers:
+            - target: Si, attendez.
+              pronunciation: see, ah-tahn-day
+              english: Yes, hang on.
+            - target: Non, je vais payer par carte.
+              pronunciation: nohn, zhuh veh pay-yay pahr kahrt
+              english: No, I’ll pay by card.
+    pay-in-euros:
+      countryCodes: [CH]
+      target: Vous acceptez les euros ?
+      pronunciation: voo zahk-sehp-tay lay zuh-roh
+      english: Do you take euros?
+      responses:
+        - target: Les billets, oui, mais je rends en francs.
+          pronunciation: lay bee-yeh, wee, meh zhuh rahn ahn frahn
+          meaning: Notes, yes, but I give change in francs.
+        - target: Non, seulement les francs.
+          pronunciation: nohn, suhl-mahn lay frahn
+          meaning: No, only francs.
   Problems:
     self-checkout:
       target: La caisse automatique est bloquée.
@@ -407,6 +544,7 @@ sections:
           pronunciation: ahnl-vay votr sahk dew plah-toh
           meaning: Take your bag off the tray.
     wrong-price:
+      intent: report_wrong_price
       target: Ce n’était pas ce prix en rayon.
       pronunciation: suh nay-teh pah suh pree ahn ray-yohn
       english: That wasn’t the price on the shelf.
@@ -439,6 +577,13 @@ sections:
         - target: Vous en avez une autre ?
           pronunciation: voo zahn nah-vay ewn ohtr
           meaning: Do you have another?
+          answers:
+            - target: Oui, tenez.
+              pronunciation: wee, tuh-nay
+              english: Yes, here you are.
+            - target: Non, je vais payer en espèces.
+              pronunciation: nohn, zhuh veh pay-yay ahn nehs-pehs
+              english: No, I’ll pay in cash.
     expired:
       target: Ce produit est périmé.
       pronunciation: suh proh-dwee eh pay-ree-may
@@ -450,6 +595,13 @@ sections:
         - target: Vous avez le ticket de caisse ?
           pronunciation: voo zah-vay luh tee-keh duh kehs
           meaning: Do you have the receipt?
+          answers:
+            - target: Oui, tenez.
+              pronunciation: wee, tuh-nay
+              english: Yes, here you are.
+            - target: Non, je ne l’ai plus.
+              pronunciation: nohn, zhuh nuh lay plew
+              english: No, I don’t have it any more.
     barrier:
       target: Comment on ouvre la barrière ?
       pronunciation: koh-mahn ohn noovr lah bah-ryehr
@@ -461,3 +613,15 @@ sections:
         - target: Sans achat, c’est par là.
           pronunciation: sahn zah-shah, seh pahr lah
           meaning: If you’ve bought nothing, it’s that way.
+    ask-self-checkout-help:
+      intent: ask_self_checkout_help
+      target: Vous pouvez m’aider à la caisse automatique ?
+      pronunciation: voo poo-vay meh-day ah lah kehs oh-toh-mah-teek
+      english: Could you help me with the self-checkout?
+      responses:
+        - target: J’arrive.
+          pronunciation: zhah-reev
+          meaning: I’m coming.
+        - target: Elle ne prend que la carte.
+          pronunciation: ehl nuh prahn kuh lah kahrt
+          meaning: It only takes cards.

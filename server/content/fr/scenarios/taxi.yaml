@@ -1,7 +1,6 @@
 note: >-
-  Use a rank or book ahead, and ignore anyone who offers a ride inside a station or airport. Say “Bonjour”, sit
-  in the back, and show the address in writing. In France a green roof light means that the taxi is free. Rounding
-  up is enough of a tip.
+  Use a rank or book ahead, and ignore anyone who offers a ride inside a station or airport. Say “Bonjour”, sit in the back, and show the
+  address in writing. In France a green roof light means that the taxi is free. Rounding up is enough of a tip.
 sections:
   Finding a taxi:
     rank:

@@ -1,7 +1,7 @@
 note: >-
-  Start with “Bonjour” at the desk and with the conductor. French high-speed trains need a seat reservation, and
-  boarding closes a few minutes before departure. The platform, “la voie”, is often shown only about twenty minutes
-  ahead. Times are given on the twenty-four-hour clock.
+  Start with “Bonjour” at the desk and with the conductor. French high-speed trains need a seat reservation, and boarding closes a few
+  minutes before departure. The platform, “la voie”, is often shown only about twenty minutes ahead. Times are given on the twenty-four-hour
+  clock.
 sections:
   Tickets:
     ticket-office:

@@ -1,7 +1,6 @@
 note: >-
-  Ring ahead at small estates, where the person pouring may be the winemaker, and avoid lunchtime and harvest. French
-  wines are named by place more than by grape. Spitting is normal. After a free tasting it is polite to buy a bottle
-  or two.
+  Ring ahead at small estates, where the person pouring may be the winemaker, and avoid lunchtime and harvest. French wines are named by
+  place more than by grape. Spitting is normal. After a free tasting it is polite to buy a bottle or two.
 sections:
   Arriving:
     tasting:

@@ -1,0 +1,4 @@
+label: Food
+picker: choice
+default: onion
+wordCategories: [food]

@@ -1,0 +1,54 @@
+label: Day
+picker: day
+default: today
+items:
+  today:
+    label: Today
+    target: aujourd’hui
+    pronunciation: oh-zhoor-dwee
+    english: today
+  tomorrow:
+    label: Tomorrow
+    target: demain
+    pronunciation: duh-man
+    english: tomorrow
+  day_after_tomorrow:
+    label: Day after tomorrow
+    target: après-demain
+    pronunciation: ah-preh duh-man
+    english: the day after tomorrow
+  monday:
+    label: Monday
+    target: lundi
+    pronunciation: lan-dee
+    english: Monday
+  tuesday:
+    label: Tuesday
+    target: mardi
+    pronunciation: mahr-dee
+    english: Tuesday
+  wednesday:
+    label: Wednesday
+    target: mercredi
+    pronunciation: mehr-kruh-dee
+    english: Wednesday
+  thursday:
+    label: Thursday
+    target: jeudi
+    pronunciation: zhuh-dee
+    english: Thursday
+  friday:
+    label: Friday
+    target: vendredi
+    pronunciation: vahn-druh-dee
+    english: Friday
+  saturday:
+    label: Saturday
+    target: samedi
+    pronunciation: sahm-dee
+    english: Saturday
+  sunday:
+    label: Sunday
+    target: dimanche
+    pronunciation: dee-mahnsh
+    english: Sunday

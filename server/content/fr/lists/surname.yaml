@@ -1,0 +1,12 @@
+label: Name
+picker: choice
+default: smith
+typed:
+  target: '{text}'
+  pronunciation: '{text}'
+  english: '{text}'
+items:
+  smith:
+    target: Smith
+    pronunciation: smeet
+    english: Smith
