@@ -4,6 +4,7 @@ note: >-
 sections:
   Checking in:
     desk:
+      intent: ask_check_in_desk
       target: Où est l’enregistrement pour ce vol ?
       pronunciation: oo eh lahn-ruh-zhees-truh-mahn poor suh vol
       english: Where is check-in for this flight?
@@ -31,12 +32,92 @@ sections:
       pronunciation: kehl eh votr dehs-tee-nah-syohn
       english: Where are you flying to?
       responses:
-        - target: Londres.
-          pronunciation: lohndr
-          meaning: London.
+        - target: '{destination}.'
+          pronunciation: '{destination}'
+          meaning: '{destination}.'
+          slots: {destination: flight_destination}
         - target: Édimbourg, avec une escale.
           pronunciation: ay-dan-boor, ah-vehk ewn ehs-kahl
           meaning: Edinburgh, with one stop.
+    together:
+      intent: ask_seats_together
+      target: On peut avoir des sièges côte à côte ?
+      pronunciation: ohn puh ah-vwahr day syehzh koht ah koht
+      english: Can we have seats together?
+      responses:
+        - target: Oui, au rang vingt.
+          pronunciation: wee, oh rahn van
+          meaning: Yes, in row twenty.
+        - target: Le vol est plein, voyez à bord.
+          pronunciation: luh vol eh plan, vwah-yay ah bor
+          meaning: The flight’s full, ask on board.
+    boarding-pass:
+      target: Vous pouvez imprimer ma carte d’embarquement ?
+      pronunciation: voo poo-vay an-pree-may mah kahrt dahn-bahr-kuh-mahn
+      english: Could you print my boarding pass?
+      responses:
+        - target: Oui, votre passeport ?
+          pronunciation: wee, votr pahs-por
+          meaning: Yes, your passport?
+          answers:
+            - target: Le voici.
+              pronunciation: luh vwah-see
+              english: Here it is.
+            - target: Un instant, je le cherche.
+              pronunciation: an nan-stahn, zhuh luh shehrsh
+              english: One moment, I’m looking for it.
+        - target: C’est payant au comptoir.
+          pronunciation: seh pay-yahn oh kohn-twahr
+          meaning: There’s a charge at the desk.
+    pushchair:
+      intent: ask_pushchair_to_gate
+      target: Je peux garder la poussette jusqu’à l’avion ?
+      pronunciation: zhuh puh gahr-day lah poo-seht zhews-kah lah-vyohn
+      english: Can I keep the pushchair as far as the plane?
+      responses:
+        - target: Oui, je lui mets une étiquette.
+          pronunciation: wee, zhuh lwee meh ewn ay-tee-keht
+          meaning: Yes, I’ll tag it.
+        - target: Non, déposez-la au hors format.
+          pronunciation: nohn, day-poh-zay lah oh or for-mah
+          meaning: No, leave it at oversize baggage.
+    wheelchair:
+      intent: state_special_assistance
+      target: J’ai demandé un fauteuil roulant.
+      pronunciation: zhay duh-mahn-day an foh-tuhy roo-lahn
+      english: I requested a wheelchair.
+      responses:
+        - target: On vient vous chercher.
+          pronunciation: ohn vyan voo shehr-shay
+          meaning: Someone’s coming for you.
+        - target: Je ne le vois pas, j’appelle.
+          pronunciation: zhuh nuh luh vwah pah, zhah-pehl
+          meaning: I can’t see it here, I’ll ring them.
+    tax-refund:
+      target: Où est-ce que je fais la détaxe ?
+      pronunciation: oo ehs kuh zhuh feh lah day-tahks
+      english: Where do I do the tax refund?
+      responses:
+        - target: Aux bornes, avant d’enregistrer.
+          pronunciation: oh born, ah-vahn dahn-ruh-zhees-tray
+          meaning: At the machines, before you check in.
+        - target: Au guichet de la douane.
+          pronunciation: oh gee-sheh duh lah dwahnn
+          meaning: At the customs desk.
+  Bags:
+    check-in-bags:
+      intent: check_in_bags
+      target: J’ai {bags} à enregistrer.
+      pronunciation: zhay {bags} ah ahn-ruh-zhees-tray
+      english: I have {bags} to check in.
+      slots: {bags: bags}
+      responses:
+        - target: Posez tout sur le tapis.
+          pronunciation: poh-zay too sewr luh tah-pee
+          meaning: Put everything on the belt.
+        - target: Ce n’est pas compris dans votre billet.
+          pronunciation: suh neh pah kohn-pree dahn votr bee-yeh
+          meaning: That isn’t included in your ticket.
     hold-bags:
       speakerRole: staff
       target: Vous avez des bagages en soute ?
@@ -84,6 +165,7 @@ sections:
           pronunciation: nohn, sah pahs
           meaning: No, it’s fine.
     cabin:
+      intent: ask_cabin_bag
       target: Je peux garder ce sac en cabine ?
       pronunciation: zhuh puh gahr-day suh sahk ahn kah-been
       english: Can I keep this bag in the cabin?
@@ -94,28 +176,6 @@ sections:
         - target: Non, il part en soute.
           pronunciation: nohn, eel pahr ahn soot
           meaning: No, it goes in the hold.
-    together:
-      target: On peut avoir des sièges côte à côte ?
-      pronunciation: ohn puh ah-vwahr day syehzh koht ah koht
-      english: Can we have seats together?
-      responses:
-        - target: Oui, au rang vingt.
-          pronunciation: wee, oh rahn van
-          meaning: Yes, in row twenty.
-        - target: Le vol est plein, voyez à bord.
-          pronunciation: luh vol eh plan, vwah-yay ah bor
-          meaning: The flight’s full, ask on board.
-    boarding-pass:
-      target: Vous pouvez imprimer ma carte d’embarquement ?
-      pronunciation: voo poo-vay an-pree-may mah kahrt dahn-bahr-kuh-mahn
-      english: Could you print my boarding pass?
-      responses:
-        - target: Oui, votre passeport ?
-          pronunciation: wee, votr pahs-por
-          meaning: Yes, your passport?
-        - target: C’est payant au comptoir.
-          pronunciation: seh pay-yahn oh kohn-twahr
-          meaning: There’s a charge at the desk.
     through:
       target: Mes bagages suivent jusqu’à l’arrivée ?
       pronunciation: may bah-gahzh sweev zhews-kah lah-ree-vay
@@ -127,39 +187,6 @@ sections:
         - target: Non, récupérez-les à l’escale.
           pronunciation: nohn, ray-kew-pay-ray lay ah lehs-kahl
           meaning: No, collect them at the stopover.
-    pushchair:
-      target: Je peux garder la poussette jusqu’à l’avion ?
-      pronunciation: zhuh puh gahr-day lah poo-seht zhews-kah lah-vyohn
-      english: Can I keep the pushchair as far as the plane?
-      responses:
-        - target: Oui, je lui mets une étiquette.
-          pronunciation: wee, zhuh lwee meh ewn ay-tee-keht
-          meaning: Yes, I’ll tag it.
-        - target: Non, déposez-la au hors format.
-          pronunciation: nohn, day-poh-zay lah oh or for-mah
-          meaning: No, leave it at oversize baggage.
-    wheelchair:
-      target: J’ai demandé un fauteuil roulant.
-      pronunciation: zhay duh-mahn-day an foh-tuhy roo-lahn
-      english: I requested a wheelchair.
-      responses:
-        - target: On vient vous chercher.
-          pronunciation: ohn vyan voo shehr-shay
-          meaning: Someone’s coming for you.
-        - target: Je ne le vois pas, j’appelle.
-          pronunciation: zhuh nuh luh vwah pah, zhah-pehl
-          meaning: I can’t see it here, I’ll ring them.
-    tax-refund:
-      target: Où est-ce que je fais la détaxe ?
-      pronunciation: oo ehs kuh zhuh feh lah day-tahks
-      english: Where do I do the tax refund?
-      responses:
-        - target: Aux bornes, avant d’enregistrer.
-          pronunciation: oh born, ah-vahn dahn-ruh-zhees-tray
-          meaning: At the machines, before you check in.
-        - target: Au guichet de la douane.
-          pronunciation: oh gee-sheh duh lah dwahnn
-          meaning: At the customs desk.
   Security and passports:
     laptop:
       target: Je dois sortir mon ordinateur ?
@@ -197,6 +224,7 @@ sections:
           pronunciation: wee, ah-tahn-syohn, seh frah-zheel
           meaning: Yes, careful, it’s fragile.
     medicine:
+      intent: declare_medicines
       target: Ce sont des médicaments, j’ai l’ordonnance.
       pronunciation: suh sohn day may-dee-kah-mahn, zhay lor-doh-nahns
       english: These are medicines. I have the prescription.
@@ -208,6 +236,7 @@ sections:
           pronunciation: ohn vah zhewst lay tehs-tay
           meaning: We’ll just test them.
     pacemaker:
+      intent: declare_pacemaker
       target: Je porte un stimulateur cardiaque.
       pronunciation: zhuh port an stee-mew-lah-tuhr kahr-dyahk
       english: I have a pacemaker.
@@ -246,13 +275,15 @@ sections:
       pronunciation: kehl eh luh moh-teef duh votr say-zhoor
       english: What’s the purpose of your visit?
       responses:
-        - target: Des vacances, une semaine.
-          pronunciation: day vah-kahns, ewn suh-mehn
-          meaning: A holiday, for a week.
+        - target: Des vacances, pour {duration}.
+          pronunciation: day vah-kahns, poor {duration}
+          meaning: A holiday, for {duration}.
+          slots: {duration: duration=one_week}
         - target: Je viens pour le travail.
           pronunciation: zhuh vyan poor luh trah-vahy
           meaning: I’m here for work.
     late:
+      intent: ask_go_ahead
       target: Mon vol part bientôt, je peux passer ?
       pronunciation: mohn vol pahr byan-toh, zhuh puh pah-say
       english: My flight leaves soon. May I go ahead?
@@ -263,6 +294,65 @@ sections:
         - target: Vous avez encore le temps.
           pronunciation: voo zah-vay ahn-kor luh tahn
           meaning: You still have time.
+    state-trip-purpose:
+      intent: state_trip_purpose
+      target: Je suis ici en vacances pour {duration}.
+      pronunciation: zhuh swee zee-see ahn vah-kahns poor {duration}
+      english: I’m here on holiday for {duration}.
+      slots: {duration: duration=one_week}
+      responses:
+        - target: Vous logez où ?
+          pronunciation: voo loh-zhay oo
+          meaning: Where are you staying?
+          answers:
+            - target: À l’hôtel, voici la réservation.
+              pronunciation: ah loh-tehl, vwah-see lah ray-zehr-vah-syohn
+              english: At a hotel. Here’s the booking.
+            - target: Chez des amis.
+              pronunciation: shay day zah-mee
+              english: With friends.
+        - target: Vous avez un billet de retour ?
+          pronunciation: voo zah-vay an bee-yeh duh ruh-toor
+          meaning: Do you have a return ticket?
+          answers:
+            - target: Oui, tenez.
+              pronunciation: wee, tuh-nay
+              english: Yes, here you are.
+            - target: Non, pas encore.
+              pronunciation: nohn, pah ahn-kor
+              english: No, not yet.
+    state-business-trip:
+      intent: state_business_trip
+      target: Je suis en voyage d’affaires.
+      pronunciation: zhuh swee zahn vwah-yahzh dah-fehr
+      english: I’m here on business.
+      responses:
+        - target: Pour combien de temps ?
+          pronunciation: poor kohn-byan duh tahn
+          meaning: For how long?
+          answers:
+            - target: Pour {duration}.
+              pronunciation: poor {duration}
+              english: For {duration}.
+              slots: {duration: duration}
+            - target: Juste pour aujourd’hui.
+              pronunciation: zhewst poor oh-zhoor-dwee
+              english: Just for today.
+        - target: C’est bon, bon séjour.
+          pronunciation: seh bohn, bohn say-zhoor
+          meaning: That’s fine, enjoy your stay.
+    ask-border-biometrics:
+      intent: ask_border_biometrics
+      target: Il vous faut mes empreintes et une photo ?
+      pronunciation: eel voo foh may zahn-prant ay ewn foh-toh
+      english: Do you need my fingerprints and a photograph?
+      responses:
+        - target: Oui, posez quatre doigts ici et regardez la caméra.
+          pronunciation: wee, poh-zay kahtr dwah ee-see ay ruh-gahr-day lah kah-may-rah
+          meaning: Yes, put four fingers here and look at the camera.
+        - target: Non, vous êtes déjà dans le système.
+          pronunciation: nohn, voo zeht day-zhah dahn luh sees-tehm
+          meaning: No, you’re already in the system.
   At the gate:
     gate:
       target: La porte d’embarquement est loin ?
@@ -298,6 +388,7 @@ sections:
           pronunciation: duh-mahn-day oh kah-fay
           meaning: Ask at the café.
     on-time:
+      intent: ask_flight_delayed
       target: Le vol est à l’heure ?
       pronunciation: luh vol eh tah luhr
       english: Is the flight on time?
@@ -308,8 +399,21 @@ sections:
         - target: Il est retardé d’une heure.
           pronunciation: eel eh ruh-tahr-day dewn uhr
           meaning: It’s delayed by an hour.
+    ask-gate:
+      intent: ask_gate
+      target: Mon vol part de quelle porte ?
+      pronunciation: mohn vol pahr duh kehl port
+      english: Which gate is my flight?
+      responses:
+        - target: Porte vingt-deux.
+          pronunciation: port vant-duh
+          meaning: Gate twenty-two.
+        - target: Ce n’est pas encore affiché.
+          pronunciation: suh neh pah zahn-kor ah-fee-shay
+          meaning: It’s not on the board yet.
   Arriving:
     carousel:
+      intent: ask_baggage_belt
       target: Les bagages arrivent sur quel tapis ?
       pronunciation: lay bah-gahzh ah-reev sewr kehl tah-pee
       english: Which belt will the bags be on?
@@ -320,6 +424,14 @@ sections:
         - target: Vous arrivez d’où ?
           pronunciation: voo zah-ree-vay doo
           meaning: Where have you come from?
+          answers:
+            - target: De ce vol, regardez.
+              pronunciation: duh suh vol, ruh-gahr-day
+              english: From this flight. Have a look.
+            - target: J’arrive {country}.
+              pronunciation: zhah-reev {country}
+              english: I’ve come {country}.
+              slots: {country: from_country}
     trolley:
       target: Où sont les chariots ?
       pronunciation: oo sohn lay shah-ryoh
@@ -339,10 +451,28 @@ sections:
         - target: De quoi s’agit-il ?
           pronunciation: duh kwah sah-zhee teel
           meaning: What is it?
+          answers:
+            - target: De l’alcool et du tabac.
+              pronunciation: duh lahl-kol ay dew tah-bah
+              english: Alcohol and tobacco.
+            - target: De la nourriture.
+              pronunciation: duh lah noo-ree-tewr
+              english: Food.
+            - target: De l’argent liquide.
+              pronunciation: duh lahr-zhahn lee-keed
+              english: Cash.
         - target: Vous avez la facture ?
           pronunciation: voo zah-vay lah fahk-tewr
           meaning: Do you have the receipt?
+          answers:
+            - target: Oui, tenez.
+              pronunciation: wee, tuh-nay
+              english: Yes, here you are.
+            - target: Non, pas sur moi.
+              pronunciation: nohn, pah sewr mwah
+              english: No, not on me.
     town:
+      intent: ask_way_into_town
       target: Quel est le moyen le plus simple pour aller en ville ?
       pronunciation: kehl eh luh mwah-yan luh plew sanpl poor ah-lay ahn veel
       english: What’s the easiest way into town?
@@ -375,8 +505,21 @@ sections:
         - target: Après la douane.
           pronunciation: ah-preh lah dwahnn
           meaning: After customs.
+    declare-nothing:
+      intent: declare_nothing
+      target: Je n’ai rien à déclarer.
+      pronunciation: zhuh nay ryan nah day-klah-ray
+      english: I have nothing to declare.
+      responses:
+        - target: Allez-y, passez.
+          pronunciation: ah-lay zee, pah-say
+          meaning: Go on through.
+        - target: Ouvrez votre valise, s’il vous plaît.
+          pronunciation: oo-vray votr vah-leez, seel voo pleh
+          meaning: Open your suitcase, please.
   Problems:
     cancelled:
+      intent: report_flight_cancelled
       target: Mon vol est annulé, quand part le prochain ?
       pronunciation: mohn vol eh tah-new-lay, kahn pahr luh proh-shan
       english: My flight is cancelled. When is the next?
@@ -410,6 +553,7 @@ sections:
           pronunciation: ah-lay oh kohn-twahr duh lah kohn-pah-nyee
           meaning: Go to the airline’s desk.
     lost-case:
+      intent: report_lost_luggage
       target: Ma valise n’est pas arrivée.
       pronunciation: mah vah-leez neh pah zah-ree-vay
       english: My suitcase hasn’t arrived.
@@ -417,10 +561,18 @@ sections:
         - target: Vous avez le reçu bagage ?
           pronunciation: voo zah-vay luh ruh-sew bah-gahzh
           meaning: Do you have the baggage receipt?
+          answers:
+            - target: Oui, tenez.
+              pronunciation: wee, tuh-nay
+              english: Yes, here you are.
+            - target: Non, je ne l’ai plus.
+              pronunciation: nohn, zhuh nuh lay plew
+              english: No, I don’t have it any more.
         - target: Elle est sur le prochain vol.
           pronunciation: ehl eh sewr luh proh-shan vol
           meaning: It’s on the next flight.
     deliver:
+      intent: ask_luggage_delivery
       target: Vous pouvez la livrer à mon hôtel ?
       pronunciation: voo poo-vay lah lee-vray ah mohn noh-tehl
       english: Can you deliver it to my hotel?
@@ -432,6 +584,7 @@ sections:
           pronunciation: wee, meh pah zah-vahn duh-man swahr
           meaning: Yes, but not before tomorrow evening.
     damaged:
+      intent: report_damaged_luggage
       target: Ma valise a été abîmée.
       pronunciation: mah vah-leez ah ay-tay ah-bee-may
       english: My suitcase has been damaged.
@@ -450,6 +603,13 @@ sections:
         - target: À quel siège ?
           pronunciation: ah kehl syehzh
           meaning: At which seat?
+          answers:
+            - target: C’est sur ma carte d’embarquement.
+              pronunciation: seh sewr mah kahrt dahn-bahr-kuh-mahn
+              english: It’s on my boarding pass.
+            - target: Je ne sais plus.
+              pronunciation: zhuh nuh seh plew
+              english: I can’t remember.
         - target: Attendez ici, j’appelle l’équipage.
           pronunciation: ah-tahn-day ee-see, zhah-pehl lay-kee-pahzh
           meaning: Wait here, I’ll call the crew.
@@ -464,3 +624,27 @@ sections:
         - target: Demandez-la sur notre site.
           pronunciation: duh-mahn-day lah sewr notr seet
           meaning: Request it on our website.
+    report-missed-flight:
+      intent: report_missed_flight
+      target: J’ai raté mon vol.
+      pronunciation: zhay rah-tay mohn vol
+      english: I’ve missed my flight.
+      responses:
+        - target: Je regarde s’il reste de la place sur le suivant.
+          pronunciation: zhuh ruh-gahrd seel rehst duh lah plahs sewr luh swee-vahn
+          meaning: I’ll see whether there’s room on the next one.
+        - target: Il faudra racheter un billet.
+          pronunciation: eel foh-drah rahsh-tay an bee-yeh
+          meaning: You’ll have to buy a new ticket.
+    ask-delay-vouchers:
+      intent: ask_delay_vouchers
+      target: Vous prenez en charge les repas et l’hôtel ?
+      pronunciation: voo pruh-nay ahn shahrzh lay ruh-pah ay loh-tehl
+      english: Will you provide meals and a hotel?
+      responses:
+        - target: Oui, voici vos bons.
+          pronunciation: wee, vwah-see voh bohn
+          meaning: Yes, here are your vouchers.
+        - target: Avancez les frais et gardez les factures.
+          pronunciation: ah-vahn-say lay freh ay gahr-day lay fahk-tewr
+          meaning: Pay for now and keep the receipts.

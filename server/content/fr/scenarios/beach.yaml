@@ -1,9 +1,18 @@
 note: >-
-  Swim between the red and yellow flags, where lifeguards watch, and never under a red flag. On the Atlantic and Channel coasts, ask about
-  tides and currents first. At a private beach, greet the attendant and wait to be given a lounger.
+  Swim where lifeguards watch, and never under a red flag. Ask about tides and currents first, above all on the Atlantic and Channel coasts.
+  At a private beach, greet the attendant and wait to be given a lounger.
+countryNotes:
+  - countryCodes: [FR]
+    text: >-
+      In France the lifeguarded area lies between the red and yellow flags.
+  - countryCodes: [CH]
+    text: >-
+      Lake water can be cold and deepen suddenly. Flashing orange lights on the shore warn of strong wind or a storm.
 sections:
   Settling in:
     public:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Cette plage est publique ?
       pronunciation: seht plahzh eh pew-bleek
       english: Is this beach public?
@@ -15,13 +24,23 @@ sections:
           pronunciation: suhl-mahn ah-preh lah bah-ryehr
           meaning: Only beyond the fence.
     loungers:
-      target: Deux transats et un parasol, s’il vous plaît.
-      pronunciation: duh trahn-zaht ay an pah-rah-sol, seel voo pleh
-      english: Two loungers and a parasol, please.
+      isKeyPhrase: true
+      answerInput: price
+      target: '{loungers} et un parasol, s’il vous plaît.'
+      pronunciation: '{loungers} ay an pah-rah-sol, seel voo pleh'
+      english: '{loungers} and a parasol, please.'
+      slots: {loungers: loungers}
       responses:
         - target: Au bord de l’eau ?
           pronunciation: oh bor duh loh
           meaning: At the water’s edge?
+          answers:
+            - target: Oui, s’il vous plaît.
+              pronunciation: wee, seel voo pleh
+              english: Yes, please.
+            - target: Non, plutôt en arrière.
+              pronunciation: nohn, plew-toh ahn nah-ryehr
+              english: No, further back.
         - target: Tout est loué aujourd’hui.
           pronunciation: too teh loo-ay oh-zhoor-dwee
           meaning: They’re all taken today.
@@ -38,6 +57,8 @@ sections:
           pronunciation: zhewst lah-preh mee-dee
           meaning: Just the afternoon.
     showers:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Il y a des douches ?
       pronunciation: eel yah day doosh
       english: Are there showers?
@@ -94,6 +115,8 @@ sections:
           meaning: Sorry, we’re leaving.
   In the water:
     lifeguard:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: La baignade est surveillée ?
       pronunciation: lah beh-nyahd eh sewr-vay-yay
       english: Is there a lifeguard on duty?
@@ -105,6 +128,8 @@ sections:
           pronunciation: nohn, pah or seh-zohn
           meaning: No, not out of season.
     flag:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Que veut dire ce drapeau ?
       pronunciation: kuh vuh deer suh drah-poh
       english: What does this flag mean?
@@ -120,13 +145,14 @@ sections:
       pronunciation: eel yah dew koo-rahn ee-see
       english: Are there currents here?
       responses:
-        - target: Oui, ça tire vers le large.
-          pronunciation: wee, sah teer vehr luh lahrzh
-          meaning: Yes, it pulls out to sea.
+        - target: Oui, ça vous éloigne du bord.
+          pronunciation: wee, sah voo zay-lwahnny dew bor
+          meaning: Yes, it pulls you away from the shore.
         - target: C’est calme entre les drapeaux.
           pronunciation: seh kahlm ahntr lay drah-poh
           meaning: It’s calm between the flags.
     tide:
+      countryCodes: [FR, BE]
       target: La marée monte ou descend ?
       pronunciation: lah mah-ray mohnt oo day-sahn
       english: Is the tide coming in or going out?
@@ -160,16 +186,22 @@ sections:
           pronunciation: an puh frehsh oh day-bew
           meaning: A bit chilly at first.
     pedalo:
+      answerInput: price
       target: C’est combien, une heure de pédalo ?
       pronunciation: seh kohn-byan, ewn uhr duh pay-dah-loh
       english: How much is an hour on a pedalo?
       responses:
-        - target: Vingt euros, gilets compris.
+        - countryCodes: [FR, BE, MC]
+          target: Vingt euros, gilets compris.
           pronunciation: van tuh-roh, zhee-leh kohn-pree
           meaning: Twenty euros, with life jackets.
         - target: On ne sort pas, trop de vent.
           pronunciation: ohn nuh sor pah, troh duh vahn
           meaning: We’re not going out, it’s too windy.
+        - countryCodes: [CH]
+          target: Vingt-cinq francs, gilets compris.
+          pronunciation: vant-sank frahn, zhee-leh kohn-pree
+          meaning: Twenty-five francs, with life jackets.
     swim:
       speakerRole: staff
       target: Vous savez tous nager ?
@@ -207,6 +239,7 @@ sections:
           pronunciation: rehs-tay sewr lah plahzh, ohn nee vah
           meaning: Stay on the beach, we’re going in.
     jellyfish:
+      countryCodes: [FR, BE, MC]
       target: Une méduse m’a piqué.
       pronunciation: ewn may-dewz mah pee-kay
       feminineForm:
@@ -221,6 +254,7 @@ sections:
           pronunciation: vuh-nay oh post duh suh-koor
           meaning: Come to the lifeguard post.
     urchin:
+      countryCodes: [FR, MC]
       target: J’ai marché sur un oursin.
       pronunciation: zhay mahr-shay sewr an noor-san
       english: I’ve trodden on a sea urchin.

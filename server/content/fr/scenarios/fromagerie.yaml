@@ -28,13 +28,22 @@ sections:
           pronunciation: too sohf dew shehvr
           meaning: Anything but goat’s.
     board:
-      target: Je voudrais un plateau pour quatre.
-      pronunciation: zhuh voo-dreh an plah-toh poor kahtr
-      english: I’d like a cheeseboard for four.
+      isKeyPhrase: true
+      target: Je voudrais un plateau pour {people}.
+      pronunciation: zhuh voo-dreh an plah-toh poor {people}
+      english: I’d like a cheeseboard for {people}.
+      slots: {people: people=4}
       responses:
         - target: En fin de repas ou en plat ?
           pronunciation: ahn fan duh ruh-pah oo ahn plah
           meaning: After a meal or as the meal?
+          answers:
+            - target: En fin de repas.
+              pronunciation: ahn fan duh ruh-pah
+              english: After a meal.
+            - target: En plat principal.
+              pronunciation: ahn plah pran-see-pahl
+              english: As the meal.
         - target: Trois fromages, ça suffira.
           pronunciation: trwah froh-mahzh, sah sew-fee-rah
           meaning: Three cheeses will be enough.
@@ -50,6 +59,8 @@ sections:
           pronunciation: lay puh-tee shehvr
           meaning: The little goat’s cheeses.
     local:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Vous avez un fromage de la région ?
       pronunciation: voo zah-vay an froh-mahzh duh lah ray-zhyohn
       english: Do you have a cheese from this region?
@@ -61,6 +72,8 @@ sections:
           pronunciation: toot seht rahn-zhay
           meaning: This whole row.
     taste:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Je pourrais en goûter un petit bout ?
       pronunciation: zhuh poo-reh ahn goo-tay an puh-tee boo
       english: Could I taste a little piece?
@@ -72,6 +85,7 @@ sections:
           pronunciation: pah suh-lwee lah, eel suh vahn ahn-tyay
           meaning: Not that one, it’s sold whole.
     raw:
+      isKeyPhrase: true
       target: Il est au lait cru ?
       pronunciation: eel eh toh leh krew
       english: Is it made with raw milk?
@@ -120,9 +134,23 @@ sections:
         - target: Jeune ou vieux ?
           pronunciation: zhuhn oo vyuh
           meaning: Young or aged?
+          answers:
+            - target: Jeune.
+              pronunciation: zhuhn
+              english: Young.
+            - target: Vieux.
+              pronunciation: vyuh
+              english: Aged.
         - target: Douze ou vingt-quatre mois ?
           pronunciation: dooz oo vant-kahtr mwah
           meaning: Twelve or twenty-four months?
+          answers:
+            - target: Douze mois.
+              pronunciation: dooz mwah
+              english: Twelve months.
+            - target: Vingt-quatre mois.
+              pronunciation: vant-kahtr mwah
+              english: Twenty-four months.
     like-this:
       speakerRole: staff
       target: Comme ça, ou plus gros ?
@@ -157,6 +185,13 @@ sections:
         - target: Nature ou cendré ?
           pronunciation: nah-tewr oo sahn-dray
           meaning: Plain or ash-coated?
+          answers:
+            - target: Nature.
+              pronunciation: nah-tewr
+              english: Plain.
+            - target: Cendré.
+              pronunciation: sahn-dray
+              english: Ash-coated.
     blue:
       target: Il me faudrait un bleu pas trop fort.
       pronunciation: eel muh foh-dreh an bluh pah troh for
@@ -169,16 +204,31 @@ sections:
           pronunciation: ay-vee-tay luh rok-for, ah-lor
           meaning: Avoid the Roquefort, then.
     raclette:
-      target: Du fromage à raclette pour six.
-      pronunciation: dew froh-mahzh ah rah-kleht poor sees
-      english: Raclette cheese for six.
+      target: Du fromage à raclette pour {people}.
+      pronunciation: dew froh-mahzh ah rah-kleht poor {people}
+      english: Raclette cheese for {people}.
+      slots: {people: people=6}
       responses:
         - target: Je vous le tranche ?
           pronunciation: zhuh voo luh trahnsh
           meaning: Shall I slice it?
+          answers:
+            - target: Oui, s’il vous plaît.
+              pronunciation: wee, seel voo pleh
+              english: Yes, please.
+            - target: Non, merci.
+              pronunciation: nohn, mehr-see
+              english: No, thank you.
         - target: Nature ou fumé ?
           pronunciation: nah-tewr oo few-may
           meaning: Plain or smoked?
+          answers:
+            - target: Nature.
+              pronunciation: nah-tewr
+              english: Plain.
+            - target: Fumé.
+              pronunciation: few-may
+              english: Smoked.
     butter:
       target: Vous avez du beurre à la motte ?
       pronunciation: voo zah-vay dew buhr ah lah mot
@@ -225,6 +275,8 @@ sections:
           pronunciation: ay-say-yay an seedr brewt
           meaning: Try a dry cider.
     vacuum:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Vous pouvez le mettre sous vide ?
       pronunciation: voo poo-vay luh mehtr soo veed
       english: Can you vacuum-pack it?
@@ -232,6 +284,13 @@ sections:
         - target: Oui, c’est pour voyager ?
           pronunciation: wee, seh poor vwah-yah-zhay
           meaning: Yes, is it for a journey?
+          answers:
+            - target: Oui, en avion.
+              pronunciation: wee, ahn nah-vyohn
+              english: Yes, by plane.
+            - target: Oui, en train ou en voiture.
+              pronunciation: wee, ahn tran oo ahn vwah-tewr
+              english: Yes, by train or car.
         - target: Il est trop coulant pour ça.
           pronunciation: eel eh troh koo-lahn poor sah
           meaning: It’s too runny for that.

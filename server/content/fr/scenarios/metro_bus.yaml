@@ -1,9 +1,18 @@
 note: >-
-  Say “Bonjour” to the bus driver, and validate your ticket every time you board. Lines are signposted by their last stop, so know your
-  direction. Keep your ticket until you are out on the street, and say “Pardon” to get through a crowd.
+  Say “Bonjour” to the bus driver. Lines are signposted by their last stop, so know your direction. Keep your ticket until you are out on
+  the street, and say “Pardon” to get through a crowd.
+countryNotes:
+  - countryCodes: [FR, BE, MC]
+    text: >-
+      Validate your ticket or card every time you board, even when you change.
+  - countryCodes: [CH]
+    text: >-
+      Buy your ticket from the machine or the app before you board. There are no gates, but inspectors check, and many hotels give guests a
+      free transport card.
 sections:
   Tickets:
     buy:
+      intent: ask_where_buy_ticket
       target: Où est-ce qu’on achète les tickets ?
       pronunciation: oo ehs kohn nah-sheht lay tee-keh
       english: Where do you buy tickets?
@@ -15,17 +24,27 @@ sections:
           pronunciation: sewr lah-plee oo oh tah-bah
           meaning: On the app or at the tobacconist’s.
     one:
-      target: Un ticket, s’il vous plaît.
-      pronunciation: an tee-keh, seel voo pleh
-      english: One ticket, please.
+      intent: buy_transit_tickets
+      target: '{tickets}, s’il vous plaît.'
+      pronunciation: '{tickets}, seel voo pleh'
+      english: '{tickets}, please.'
+      slots: {tickets: transit_tickets}
       responses:
         - target: Vous avez la monnaie ?
           pronunciation: voo zah-vay lah moh-neh
           meaning: Do you have change?
+          answers:
+            - target: Oui, tenez.
+              pronunciation: wee, tuh-nay
+              english: Yes, here you are.
+            - target: Non, seulement une carte.
+              pronunciation: nohn, suhl-mahn ewn kahrt
+              english: No, only a card.
         - target: Je n’en vends pas à bord.
           pronunciation: zhuh nahn vahn pah ah bor
           meaning: I don’t sell them on board.
     day-pass:
+      answerInput: price
       target: Il existe un forfait à la journée ?
       pronunciation: eel ehg-zeest an for-feh ah lah zhoor-nay
       english: Is there a day pass?
@@ -45,9 +64,10 @@ sections:
         - target: Juste aujourd’hui.
           pronunciation: zhewst oh-zhoor-dwee
           meaning: Just today.
-        - target: Toute la semaine.
-          pronunciation: toot lah suh-mehn
-          meaning: All week.
+        - target: '{duration}.'
+          pronunciation: '{duration}'
+          meaning: '{duration}.'
+          slots: {duration: duration=one_week}
     have-card:
       speakerRole: staff
       target: Vous avez déjà une carte de transport ?
@@ -61,6 +81,7 @@ sections:
           pronunciation: wee, meh ehl eh veed
           meaning: Yes, but it’s empty.
     top-up:
+      intent: top_up_travel_card
       target: Je voudrais recharger ma carte.
       pronunciation: zhuh voo-dreh ruh-shahr-zhay mah kahrt
       english: I’d like to top up my card.
@@ -68,10 +89,19 @@ sections:
         - target: Combien de voyages ?
           pronunciation: kohn-byan duh vwah-yahzh
           meaning: How many journeys?
+          answers:
+            - target: '{count}, s’il vous plaît.'
+              pronunciation: '{count}, seel voo pleh'
+              english: '{count}, please.'
+              slots: {count: count}
+            - target: Un forfait pour la journée.
+              pronunciation: an for-feh poor lah zhoor-nay
+              english: A day pass.
         - target: Posez-la sur le lecteur.
           pronunciation: poh-zay lah sewr luh lehk-tuhr
           meaning: Put it on the reader.
     bank-card:
+      intent: ask_contactless_fare
       target: Je peux valider avec ma carte bancaire ?
       pronunciation: zhuh puh vah-lee-day ah-vehk mah kahrt bahn-kehr
       english: Can I tap in with my bank card?
@@ -126,8 +156,28 @@ sections:
         - target: Il est affiché sur le quai.
           pronunciation: eel eh tah-fee-shay sewr luh keh
           meaning: It’s displayed on the platform.
+    buy-day-pass:
+      intent: buy_day_pass
+      target: Un ticket pour la journée, s’il vous plaît.
+      pronunciation: an tee-keh poor lah zhoor-nay, seel voo pleh
+      english: A day pass, please.
+      responses:
+        - target: Pour quelles zones ?
+          pronunciation: poor kehl zohnn
+          meaning: For which zones?
+          answers:
+            - target: Juste le centre.
+              pronunciation: zhewst luh sahntr
+              english: Just the centre.
+            - target: Avec l’aéroport.
+              pronunciation: ah-vehk lah-ay-roh-por
+              english: Including the airport.
+        - target: Prenez-le au distributeur.
+          pronunciation: pruh-nay luh oh dees-tree-bew-tuhr
+          meaning: Get it from the machine.
   Finding the way:
     nearest:
+      intent: ask_nearest_metro
       target: Où est le métro le plus proche ?
       pronunciation: oo eh luh may-troh luh plew prosh
       english: Where’s the nearest metro?
@@ -139,6 +189,7 @@ sections:
           pronunciation: seh lwan, pruh-nay luh bews
           meaning: It’s a long way, take the bus.
     line:
+      answerInput: number
       target: Quelle ligne va au centre-ville ?
       pronunciation: kehl leeny vah oh sahntr veel
       english: Which line goes to the centre?
@@ -161,6 +212,10 @@ sections:
         - target: Ici, sur le plan.
           pronunciation: ee-see, sewr luh plahn
           meaning: Here, on the map.
+        - target: Je vais {place}.
+          pronunciation: zhuh veh {place}
+          meaning: I’m going {place}.
+          slots: {place: to_place}
     direction:
       target: C’est la bonne direction pour la gare ?
       pronunciation: seh lah bon dee-rehk-syohn poor lah gahr
@@ -173,6 +228,7 @@ sections:
           pronunciation: nohn, seh luh keh dahn fahs
           meaning: No, it’s the opposite platform.
     change:
+      intent: ask_where_change
       target: Je dois changer où ?
       pronunciation: zhuh dwah shahn-zhay oo
       english: Where do I change?
@@ -194,7 +250,45 @@ sections:
         - target: Il est déplacé pour travaux.
           pronunciation: eel eh day-plah-say poor trah-voh
           meaning: It’s been moved for roadworks.
+    step-free:
+      target: La station est accessible en fauteuil roulant ?
+      pronunciation: lah stah-syohn eh tahk-seh-seebl ahn foh-tuhy roo-lahn
+      english: Is the station wheelchair accessible?
+      responses:
+        - target: Oui, il y a un ascenseur.
+          pronunciation: wee, eel yah an nah-sahn-suhr
+          meaning: Yes, there’s a lift.
+        - target: Non, prenez plutôt le bus.
+          pronunciation: nohn, pruh-nay plew-toh luh bews
+          meaning: No, take the bus instead.
+    exit:
+      answerInput: number
+      target: Je prends quelle sortie pour cette adresse ?
+      pronunciation: zhuh prahn kehl sor-tee poor seht ah-drehs
+      english: Which exit do I take for this address?
+      responses:
+        - target: La sortie trois.
+          pronunciation: lah sor-tee trwah
+          meaning: Exit three.
+        - target: Il n’y en a qu’une.
+          pronunciation: eel nyahn nah kewn
+          meaning: There’s only one.
+    ask-which-bus:
+      intent: ask_which_bus
+      target: Quel bus faut-il prendre pour aller {place} ?
+      pronunciation: kehl bews foh teel prahndr poor ah-lay {place}
+      english: Which bus goes {place}?
+      slots: {place: to_place=town_centre}
+      responses:
+        - target: Le douze, de l’autre côté de la rue.
+          pronunciation: luh dooz, duh lohtr koh-tay duh lah rew
+          meaning: The twelve, on the other side of the road.
+        - target: Aucun n’y va directement.
+          pronunciation: oh-kan nee vah dee-rehk-tuh-mahn
+          meaning: None goes there directly.
+  Times:
     next-bus:
+      intent: ask_next_bus
       target: Le prochain bus passe dans combien de temps ?
       pronunciation: luh proh-shan bews pahs dahn kohn-byan duh tahn
       english: How long until the next bus?
@@ -217,6 +311,7 @@ sections:
           pronunciation: nohn, suhl-mahn ahn suh-mehn
           meaning: No, only on weekdays.
     last-metro:
+      answerInput: time
       target: Le dernier métro est à quelle heure ?
       pronunciation: luh dehr-nyay may-troh eh tah kehl uhr
       english: When is the last metro?
@@ -238,28 +333,18 @@ sections:
         - target: Seulement le week-end.
           pronunciation: suhl-mahn luh wee-kehnd
           meaning: Only at weekends.
-    step-free:
-      target: La station est accessible en fauteuil roulant ?
-      pronunciation: lah stah-syohn eh tahk-seh-seebl ahn foh-tuhy roo-lahn
-      english: Is the station wheelchair accessible?
+    ask-last-service:
+      intent: ask_last_service
+      target: Le dernier part à quelle heure ?
+      pronunciation: luh dehr-nyay pahr ah kehl uhr
+      english: When does the last one leave?
       responses:
-        - target: Oui, il y a un ascenseur.
-          pronunciation: wee, eel yah an nah-sahn-suhr
-          meaning: Yes, there’s a lift.
-        - target: Non, prenez plutôt le bus.
-          pronunciation: nohn, pruh-nay plew-toh luh bews
-          meaning: No, take the bus instead.
-    exit:
-      target: Je prends quelle sortie pour cette adresse ?
-      pronunciation: zhuh prahn kehl sor-tee poor seht ah-drehs
-      english: Which exit do I take for this address?
-      responses:
-        - target: La sortie trois.
-          pronunciation: lah sor-tee trwah
-          meaning: Exit three.
-        - target: Il n’y en a qu’une.
-          pronunciation: eel nyahn nah kewn
-          meaning: There’s only one.
+        - target: À vingt-trois heures quinze.
+          pronunciation: ah vant-trwah zuhr kanz
+          meaning: At quarter past eleven.
+        - target: Il est déjà passé.
+          pronunciation: eel eh day-zhah pah-say
+          meaning: It’s already gone.
   On board:
     goes-there:
       target: Vous passez par l’hôtel de ville ?
@@ -273,6 +358,7 @@ sections:
           pronunciation: nohn, seh luh bews deh-ryehr
           meaning: No, it’s the bus behind.
     tell-me:
+      intent: ask_tell_stop
       target: Vous pourrez me dire où descendre ?
       pronunciation: voo poo-ray muh deer oo day-sahndr
       english: Could you tell me where to get off?
@@ -285,6 +371,7 @@ sections:
           meaning: The stops show on the screen.
     validate:
       speakerRole: staff
+      countryCodes: [FR, BE, MC]
       target: Il faut valider, s’il vous plaît.
       pronunciation: eel foh vah-lee-day, seel voo pleh
       english: You need to validate your ticket, please.
@@ -296,6 +383,7 @@ sections:
           pronunciation: seh day-zhah feh
           meaning: I’ve already done it.
     pushchair:
+      intent: ask_pushchair_on_bus
       target: Je peux monter avec la poussette ?
       pronunciation: zhuh puh mohn-tay ah-vehk lah poo-seht
       english: Can I get on with the pushchair?
@@ -307,6 +395,7 @@ sections:
           pronunciation: eel foh lah plee-yay
           meaning: You’ll have to fold it.
     ramp:
+      intent: ask_bus_ramp
       target: Vous pouvez sortir la rampe ?
       pronunciation: voo poo-vay sor-teer lah rahnp
       english: Could you put the ramp out?
@@ -329,6 +418,7 @@ sections:
           pronunciation: nohn, zhuh day-sahn byan-toh
           meaning: No, I’m getting off soon.
     getting-off:
+      intent: announce_getting_off
       target: Pardon, je descends ici.
       pronunciation: pahr-dohn, zhuh day-sahn ee-see
       english: Excuse me, this is my stop.
@@ -374,6 +464,31 @@ sections:
         - target: Merci, bonne journée.
           pronunciation: mehr-see, bon zhoor-nay
           meaning: Thanks, have a good day.
+    confirm-bus:
+      intent: confirm_bus
+      target: Ce bus va bien {place} ?
+      pronunciation: suh bews vah byan {place}
+      english: Does this bus go {place}?
+      slots: {place: to_place}
+      responses:
+        - target: Oui, montez.
+          pronunciation: wee, mohn-tay
+          meaning: Yes, hop on.
+        - target: Non, prenez-le dans l’autre sens.
+          pronunciation: nohn, pruh-nay luh dahn lohtr sahns
+          meaning: No, take it in the other direction.
+    ask-priority-seat:
+      intent: ask_priority_seat
+      target: Je peux m’asseoir ? J’ai du mal à rester debout.
+      pronunciation: zhuh puh mah-swahr, zhay dew mahl ah rehs-tay duh-boo
+      english: May I sit down? I find it hard to stand.
+      responses:
+        - target: Bien sûr, prenez ma place.
+          pronunciation: byan sewr, pruh-nay mah plahs
+          meaning: Of course, take my seat.
+        - target: Moi aussi, désolé.
+          pronunciation: mwah oh-see, day-zoh-lay
+          meaning: So do I, sorry.
   Problems:
     ticket-fails:
       target: Mon ticket ne marche pas.
@@ -398,9 +513,10 @@ sections:
           pronunciation: pruh-nay luh pah-sahzh lahrzh
           meaning: Use the wide gate.
     swallowed:
-      target: La machine a gardé mon argent.
-      pronunciation: lah mah-sheen ah gahr-day mohn nahr-zhahn
-      english: The machine has kept my money.
+      intent: report_ticket_machine
+      target: La machine a gardé mon argent sans donner de ticket.
+      pronunciation: lah mah-sheen ah gahr-day mohn nahr-zhahn sahn doh-nay duh tee-keh
+      english: The machine kept my money and gave no ticket.
       responses:
         - target: Laquelle ? Je viens voir.
           pronunciation: lah-kehl, zhuh vyan vwahr
@@ -431,6 +547,7 @@ sections:
           pronunciation: sah ruh-prahn dahn van mee-newt
           meaning: It restarts in twenty minutes.
     did-not-know:
+      countryCodes: [FR, BE, MC]
       target: Je ne savais pas qu’il fallait valider.
       pronunciation: zhuh nuh sah-veh pah keel fah-leh vah-lee-day
       english: I didn’t know I had to validate it.
@@ -453,13 +570,33 @@ sections:
           pronunciation: wee, zhuh voo feh an ruh-sew
           meaning: Yes, I’ll give you a receipt.
     lost:
-      target: J’ai laissé mon téléphone dans le bus.
-      pronunciation: zhay leh-say mohn tay-lay-fon dahn luh bews
-      english: I left my phone on the bus.
+      target: J’ai laissé {item} dans le bus.
+      pronunciation: zhay leh-say {item} dahn luh bews
+      english: I left {item} on the bus.
+      slots: {item: portable_item}
       responses:
         - target: Sur quelle ligne ?
           pronunciation: sewr kehl leeny
           meaning: On which line?
+          answers:
+            - target: Je vous l’écris.
+              pronunciation: zhuh voo lay-kree
+              english: I’ll write it down for you.
+            - target: Je ne sais plus.
+              pronunciation: zhuh nuh seh plew
+              english: I can’t remember.
         - target: J’appelle le dépôt.
           pronunciation: zhah-pehl luh day-poh
           meaning: I’ll ring the depot.
+    ask-lost-property:
+      intent: ask_lost_property
+      target: Où est le bureau des objets trouvés ?
+      pronunciation: oo eh luh bew-roh day zob-zheh troo-vay
+      english: Where’s the lost property office?
+      responses:
+        - target: Je vous note l’adresse.
+          pronunciation: zhuh voo not lah-drehs
+          meaning: I’ll write down the address.
+        - target: Faites d’abord une déclaration en ligne.
+          pronunciation: feht dah-bor ewn day-klah-rah-syohn ahn leeny
+          meaning: Report it online first.

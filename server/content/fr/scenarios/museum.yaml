@@ -2,6 +2,134 @@ note: >-
   Say “Bonjour” to the guard who checks your bag, and to any attendant before you ask a question. Popular sights need a timed ticket, and
   many museums close on Monday or Tuesday. Bring proof of age for reductions, and leave suitcases elsewhere.
 sections:
+  Tickets:
+    buy-museum-tickets:
+      intent: buy_museum_tickets
+      target: '{adults}, s’il vous plaît.'
+      pronunciation: '{adults}, seel voo pleh'
+      english: '{adults}, please.'
+      slots: {adults: adults}
+      responses:
+        - target: Avec l’audioguide ?
+          pronunciation: ah-vehk loh-dyoh-geed
+          meaning: With the audio guide?
+          answers:
+            - target: Oui, s’il vous plaît.
+              pronunciation: wee, seel voo pleh
+              english: Yes, please.
+            - target: Non, merci.
+              pronunciation: nohn, mehr-see
+              english: No, thank you.
+        - target: Il n’y a plus de place avant quinze heures.
+          pronunciation: eel nyah plew duh plahs ah-vahn kanz uhr
+          meaning: There’s no space until three.
+    tickets:
+      answerInput: price
+      target: '{tickets}, s’il vous plaît.'
+      pronunciation: '{tickets}, seel voo pleh'
+      english: '{tickets}, please.'
+      slots: {tickets: entries}
+      responses:
+        - target: Plein tarif ?
+          pronunciation: plan tah-reef
+          meaning: Full price?
+          answers:
+            - target: Oui, plein tarif.
+              pronunciation: wee, plan tah-reef
+              english: Yes, full price.
+            - target: Non, tarif réduit.
+              pronunciation: nohn, tah-reef ray-dwee
+              english: No, the reduced rate.
+        - target: Avec l’exposition temporaire ?
+          pronunciation: ah-vehk lehks-poh-zee-syohn tahn-poh-rehr
+          meaning: Including the temporary exhibition?
+          answers:
+            - target: Oui, s’il vous plaît.
+              pronunciation: wee, seel voo pleh
+              english: Yes, please.
+            - target: Non, merci.
+              pronunciation: nohn, mehr-see
+              english: No, thank you.
+    student:
+      intent: ask_student_discount
+      target: Il y a un tarif étudiant ?
+      pronunciation: eel yah an tah-reef ay-tew-dyahn
+      english: Is there a student rate?
+      responses:
+        - target: Oui, avec un justificatif.
+          pronunciation: wee, ah-vehk an zhews-tee-fee-kah-teef
+          meaning: Yes, with proof.
+        - target: Ça dépend de votre âge.
+          pronunciation: sah day-pahn duh votr ahzh
+          meaning: It depends on your age.
+    children:
+      intent: ask_children_free
+      target: C’est gratuit pour les enfants ?
+      pronunciation: seh grah-twee poor lay zahn-fahn
+      english: Is it free for children?
+      responses:
+        - target: Oui, jusqu’à dix-huit ans.
+          pronunciation: wee, zhews-kah deez-weet ahn
+          meaning: Yes, until they turn eighteen.
+        - target: Ils ont quel âge ?
+          pronunciation: eel zohn kehl ahzh
+          meaning: How old are they?
+          answers:
+            - target: Le plus grand a {age}.
+              pronunciation: luh plew grahn ah {age}
+              english: The eldest is {age}.
+              slots: {age: child_age=10}
+            - target: Je vous l’écris.
+              pronunciation: zhuh voo lay-kree
+              english: I’ll write it down for you.
+    senior:
+      intent: ask_senior_discount
+      target: Vous faites une réduction pour les retraités ?
+      pronunciation: voo feht ewn ray-dewk-syohn poor lay ruh-treh-tay
+      english: Do you give a discount to pensioners?
+      responses:
+        - target: Oui, dès soixante-cinq ans.
+          pronunciation: wee, deh swah-sahnt-sank ahn
+          meaning: Yes, from sixty-five.
+        - target: Non, c’est le plein tarif.
+          pronunciation: nohn, seh luh plan tah-reef
+          meaning: No, it’s full price.
+    companion:
+      intent: ask_companion_free
+      target: L’accompagnateur d’une personne handicapée paie ?
+      pronunciation: lah-kohn-pah-nyah-tuhr dewn pehr-son ahn-dee-kah-pay peh
+      english: Does a disabled visitor’s companion pay?
+      responses:
+        - target: Non, avec un justificatif.
+          pronunciation: nohn, ah-vehk an zhews-tee-fee-kah-teef
+          meaning: Not if you have proof.
+        - target: Il a droit au tarif réduit.
+          pronunciation: eel ah drwah oh tah-reef ray-dwee
+          meaning: They get the reduced rate.
+    country:
+      speakerRole: staff
+      target: Vous venez de quel pays ?
+      pronunciation: voo vuh-nay duh kehl pay-ee
+      english: Which country are you from?
+      responses:
+        - target: '{country}.'
+          pronunciation: '{country}'
+          meaning: '{country}.'
+          slots: {country: from_country}
+        - target: D’Irlande.
+          pronunciation: deer-lahnd
+          meaning: Ireland.
+    pass:
+      target: Ce pass est accepté ici ?
+      pronunciation: suh pahs eh tahk-sehp-tay ee-see
+      english: Is this pass accepted here?
+      responses:
+        - target: Oui, je le scanne.
+          pronunciation: wee, zhuh luh skahnn
+          meaning: Yes, I’ll scan it.
+        - target: Pas pour l’exposition.
+          pronunciation: pah poor lehks-poh-zee-syohn
+          meaning: Not for the exhibition.
   Getting in:
     queue:
       target: C’est la file pour ceux qui ont un billet ?
@@ -20,9 +148,10 @@ sections:
       pronunciation: voo zah-vay ray-zehr-vay an kray-noh
       english: Have you booked a time slot?
       responses:
-        - target: Oui, à onze heures.
-          pronunciation: wee, ah ohnz uhr
-          meaning: Yes, at eleven.
+        - target: Oui, à {time}.
+          pronunciation: wee, ah {time}
+          meaning: Yes, at {time}.
+          slots: {time: time=11:00}
         - target: Non, il reste des places ?
           pronunciation: nohn, eel rehst day plahs
           meaning: No, are there any places left?
@@ -38,73 +167,6 @@ sections:
         - target: J’ai une gourde, ça va ?
           pronunciation: zhay ewn goord, sah vah
           meaning: I have a water bottle. Is that all right?
-    tickets:
-      target: Deux entrées, s’il vous plaît.
-      pronunciation: duh zahn-tray, seel voo pleh
-      english: Two tickets, please.
-      responses:
-        - target: Plein tarif ?
-          pronunciation: plan tah-reef
-          meaning: Full price?
-        - target: Avec l’exposition temporaire ?
-          pronunciation: ah-vehk lehks-poh-zee-syohn tahn-poh-rehr
-          meaning: Including the temporary exhibition?
-    student:
-      target: Il y a un tarif étudiant ?
-      pronunciation: eel yah an tah-reef ay-tew-dyahn
-      english: Is there a student rate?
-      responses:
-        - target: Oui, avec un justificatif.
-          pronunciation: wee, ah-vehk an zhews-tee-fee-kah-teef
-          meaning: Yes, with proof.
-        - target: Ça dépend de votre âge.
-          pronunciation: sah day-pahn duh votr ahzh
-          meaning: It depends on your age.
-    children:
-      target: C’est gratuit pour les enfants ?
-      pronunciation: seh grah-twee poor lay zahn-fahn
-      english: Is it free for children?
-      responses:
-        - target: Oui, jusqu’à dix-huit ans.
-          pronunciation: wee, zhews-kah deez-weet ahn
-          meaning: Yes, until they turn eighteen.
-        - target: Ils ont quel âge ?
-          pronunciation: eel zohn kehl ahzh
-          meaning: How old are they?
-    senior:
-      target: Vous faites une réduction pour les retraités ?
-      pronunciation: voo feht ewn ray-dewk-syohn poor lay ruh-treh-tay
-      english: Do you give a discount to pensioners?
-      responses:
-        - target: Oui, dès soixante-cinq ans.
-          pronunciation: wee, deh swah-sahnt-sank ahn
-          meaning: Yes, from sixty-five.
-        - target: Non, c’est le plein tarif.
-          pronunciation: nohn, seh luh plan tah-reef
-          meaning: No, it’s full price.
-    country:
-      speakerRole: staff
-      target: Vous venez de quel pays ?
-      pronunciation: voo vuh-nay duh kehl pay-ee
-      english: Which country are you from?
-      responses:
-        - target: Du Royaume-Uni.
-          pronunciation: dew rwah-yohm ew-nee
-          meaning: The United Kingdom.
-        - target: D’Irlande.
-          pronunciation: deer-lahnd
-          meaning: Ireland.
-    pass:
-      target: Ce pass est accepté ici ?
-      pronunciation: suh pahs eh tahk-sehp-tay ee-see
-      english: Is this pass accepted here?
-      responses:
-        - target: Oui, je le scanne.
-          pronunciation: wee, zhuh luh skahnn
-          meaning: Yes, I’ll scan it.
-        - target: Pas pour l’exposition.
-          pronunciation: pah poor lehks-poh-zee-syohn
-          meaning: Not for the exhibition.
     late:
       target: On a raté notre créneau, on peut entrer ?
       pronunciation: ohn nah rah-tay notr kray-noh, ohn puh ahn-tray
@@ -117,6 +179,7 @@ sections:
           pronunciation: vwah-yay ah-vehk lah bee-yeh-tree
           meaning: Ask at the ticket office.
     last-entry:
+      intent: ask_last_entry
       target: La dernière entrée est à quelle heure ?
       pronunciation: lah dehr-nyehr ahn-tray eh tah kehl uhr
       english: When is last entry?
@@ -127,19 +190,21 @@ sections:
         - target: La caisse vient de fermer.
           pronunciation: lah kehs vyan duh fehr-may
           meaning: The ticket desk has just closed.
-    companion:
-      target: L’accompagnateur d’une personne handicapée paie ?
-      pronunciation: lah-kohn-pah-nyah-tuhr dewn pehr-son ahn-dee-kah-pay peh
-      english: Does a disabled visitor’s companion pay?
+    state-online-booking:
+      intent: state_online_booking
+      target: J’ai réservé en ligne.
+      pronunciation: zhay ray-zehr-vay ahn leeny
+      english: I’ve booked online.
       responses:
-        - target: Non, avec un justificatif.
-          pronunciation: nohn, ah-vehk an zhews-tee-fee-kah-teef
-          meaning: Not if you have proof.
-        - target: Il a droit au tarif réduit.
-          pronunciation: eel ah drwah oh tah-reef ray-dwee
-          meaning: They get the reduced rate.
+        - target: Montrez-moi le code.
+          pronunciation: mohn-tray mwah luh kod
+          meaning: Show me the code.
+        - target: Prenez la file de droite.
+          pronunciation: pruh-nay lah feel duh drwaht
+          meaning: Take the queue on the right.
   Before you start:
     cloakroom:
+      intent: ask_cloakroom
       target: Il y a un vestiaire ?
       pronunciation: eel yah an vehs-tyehr
       english: Is there a cloakroom?
@@ -163,6 +228,7 @@ sections:
           pronunciation: zhuh puh luh day-poh-zay kehl-kuh pahr
           meaning: Can I leave it somewhere?
     audio-guide:
+      intent: ask_audio_guide
       target: Vous avez un audioguide en anglais ?
       pronunciation: voo zah-vay an noh-dyoh-geed ahn nahn-gleh
       english: Do you have an audio guide in English?
@@ -192,10 +258,18 @@ sections:
         - target: En quelle langue ?
           pronunciation: ahn kehl lahng
           meaning: In which language?
+          answers:
+            - target: En anglais.
+              pronunciation: ahn nahn-gleh
+              english: In English.
+            - target: En français.
+              pronunciation: ahn frahn-seh
+              english: In French.
         - target: Servez-vous sur le présentoir.
           pronunciation: sehr-vay voo sewr luh pray-zahn-twahr
           meaning: Take one from the stand.
     duration:
+      answerInput: number
       target: Il faut combien de temps pour tout voir ?
       pronunciation: eel foh kohn-byan duh tahn poor too vwahr
       english: How long does it take to see everything?
@@ -207,6 +281,7 @@ sections:
           pronunciation: ewn uhr sew-fee
           meaning: An hour is enough.
     highlights:
+      intent: ask_museum_highlights
       target: Qu’est-ce qu’il ne faut pas manquer ?
       pronunciation: kehs keel nuh foh pah mahn-kay
       english: What shouldn’t we miss?
@@ -229,6 +304,7 @@ sections:
           pronunciation: suhl-mahn ahn frahn-seh
           meaning: Only in French.
     step-free:
+      intent: ask_step_free_route
       target: On peut visiter sans prendre d’escalier ?
       pronunciation: ohn puh vee-zee-tay sahn prahndr dehs-kah-lyay
       english: Can we get round without using stairs?
@@ -250,6 +326,30 @@ sections:
         - target: Non, mais il y a des bancs.
           pronunciation: nohn, meh eel yah day bahn
           meaning: No, but there are benches.
+    ask-guided-tour-time:
+      intent: ask_guided_tour_time
+      target: La prochaine visite en anglais est à quelle heure ?
+      pronunciation: lah proh-shehn vee-zeet ahn nahn-gleh eh tah kehl uhr
+      english: When’s the next tour in English?
+      responses:
+        - target: À quatorze heures trente.
+          pronunciation: ah kah-torz uhr trahnt
+          meaning: At half past two.
+        - target: Il n’y en a pas aujourd’hui.
+          pronunciation: eel nyahn nah pah oh-zhoor-dwee
+          meaning: There isn’t one today.
+    ask-borrow-wheelchair:
+      intent: ask_borrow_wheelchair
+      target: Je peux emprunter un fauteuil roulant ?
+      pronunciation: zhuh puh ahn-pran-tay an foh-tuhy roo-lahn
+      english: Can I borrow a wheelchair?
+      responses:
+        - target: Oui, contre une pièce d’identité.
+          pronunciation: wee, kohntr ewn pyehs dee-dahn-tee-tay
+          meaning: Yes, if you leave some ID.
+        - target: Ils sont tous pris pour le moment.
+          pronunciation: eel sohn toos pree poor luh moh-mahn
+          meaning: They’re all in use at the moment.
   Looking round:
     start:
       target: La visite commence par où ?
@@ -263,6 +363,7 @@ sections:
           pronunciation: oh dehr-nyay ray-tahzh
           meaning: On the top floor.
     photos:
+      intent: ask_photos_allowed
       target: On a le droit de prendre des photos ?
       pronunciation: ohn nah luh drwah duh prahndr day foh-toh
       english: Are we allowed to take photos?
@@ -426,6 +527,13 @@ sections:
         - target: C’est quel numéro ?
           pronunciation: seh kehl new-may-roh
           meaning: Which number is it?
+          answers:
+            - target: Je vous montre.
+              pronunciation: zhuh voo mohntr
+              english: I’ll show you.
+            - target: Je ne sais plus.
+              pronunciation: zhuh nuh seh plew
+              english: I can’t remember.
         - target: J’arrive avec la clé.
           pronunciation: zhah-reev ah-vehk lah klay
           meaning: I’m coming with the key.

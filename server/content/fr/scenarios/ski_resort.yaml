@@ -1,19 +1,43 @@
 note: >-
-  A lift pass is “un forfait”, and runs go from green through blue and red to black. Greet the lift attendant, and know your height, weight
-  and European shoe size at the hire shop. Piste rescue is charged for in France, so check your insurance.
+  A lift pass is “un forfait”, and the hardest runs are black. Greet the lift attendant, and know your height, weight and European shoe size
+  at the hire shop. Piste rescue is charged for, so check your insurance.
+countryNotes:
+  - countryCodes: [FR]
+    text: >-
+      French runs go from green through blue and red to black.
+  - countryCodes: [CH]
+    text: >-
+      Swiss runs go from blue through red to black, and a lift pass is often called “un abonnement”. Air rescue is on 1414, or 144 in Valais.
 sections:
   Lift passes:
     pass:
-      target: Deux forfaits journée, s’il vous plaît.
-      pronunciation: duh for-feh zhoor-nay, seel voo pleh
-      english: Two day passes, please.
+      isKeyPhrase: true
+      answerInput: price
+      target: '{passes}, s’il vous plaît.'
+      pronunciation: '{passes}, seel voo pleh'
+      english: '{passes}, please.'
+      slots: {passes: day_passes}
       responses:
         - target: Pour tout le domaine ?
           pronunciation: poor too luh doh-mehn
           meaning: For the whole ski area?
+          answers:
+            - target: Oui, tout le domaine.
+              pronunciation: wee, too luh doh-mehn
+              english: Yes, the whole area.
+            - target: Non, juste ce secteur.
+              pronunciation: nohn, zhewst suh sehk-tuhr
+              english: No, just this sector.
         - target: Vous avez déjà les cartes ?
           pronunciation: voo zah-vay day-zhah lay kahrt
           meaning: Do you already have the cards?
+          answers:
+            - target: Oui, tenez.
+              pronunciation: wee, tuh-nay
+              english: Yes, here you are.
+            - target: Non, pas encore.
+              pronunciation: nohn, pah ahn-kor
+              english: No, not yet.
     insurance:
       speakerRole: staff
       target: Vous prenez l’assurance ?
@@ -38,6 +62,8 @@ sections:
           pronunciation: luh tah-pee eh grah-twee
           meaning: The magic carpet is free.
     lifts-open:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Toutes les remontées sont ouvertes ?
       pronunciation: toot lay ruh-mohn-tay sohn too-vehrt
       english: Are all the lifts open?
@@ -50,6 +76,8 @@ sections:
           meaning: Opening is delayed this morning.
   Hire and lessons:
     hire:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Je voudrais louer des skis et des chaussures.
       pronunciation: zhuh voo-dreh loo-ay day skee ay day shoh-sewr
       english: I’d like to hire skis and boots.
@@ -57,9 +85,25 @@ sections:
         - target: Pour combien de jours ?
           pronunciation: poor kohn-byan duh zhoor
           meaning: For how many days?
+          answers:
+            - target: Pour {duration}.
+              pronunciation: poor {duration}
+              english: For {duration}.
+              slots: {duration: duration}
+            - target: Juste pour aujourd’hui.
+              pronunciation: zhewst poor oh-zhoor-dwee
+              english: Just for today.
         - target: Vous faites quelle pointure ?
           pronunciation: voo feht kehl pwan-tewr
           meaning: What’s your shoe size?
+          answers:
+            - target: Je fais du {size}.
+              pronunciation: zhuh feh dew {size}
+              english: I’m a European size {size}.
+              slots: {size: shoe_size}
+            - target: Vous pouvez mesurer ?
+              pronunciation: voo poo-vay muh-zew-ray
+              english: Could you measure?
     level:
       speakerRole: staff
       target: Quel est votre niveau ?
@@ -78,9 +122,10 @@ sections:
       pronunciation: votr pwah, poor ray-glay lay feek-sah-syohn
       english: Your weight, to set the bindings?
       responses:
-        - target: Je vous l’écris en kilos.
-          pronunciation: zhuh voo lay-kree ahn kee-loh
-          meaning: I’ll write it down in kilos.
+        - target: '{weight}.'
+          pronunciation: '{weight}'
+          meaning: '{weight}.'
+          slots: {weight: body_weight}
         - target: Vous avez une balance ?
           pronunciation: voo zah-vay ewn bah-lahns
           meaning: Do you have scales?
@@ -141,6 +186,8 @@ sections:
           pronunciation: vehr-glah-say suh mah-tan
           meaning: Icy this morning.
     easy-way:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Quelle est la piste la plus facile pour descendre ?
       pronunciation: kehl eh lah peest lah plew fah-seel poor day-sahndr
       english: Which is the easiest run down?
@@ -175,6 +222,7 @@ sections:
           pronunciation: ah-tahn-day, may bah-tohn
           meaning: Wait, my poles!
     avalanche:
+      answerInput: number
       target: Quel est le risque d’avalanche ?
       pronunciation: kehl eh luh reesk dah-vah-lahnsh
       english: What’s the avalanche risk?
@@ -186,6 +234,8 @@ sections:
           pronunciation: for, rehs-tay sewr lay peest oo-vehrt
           meaning: High, so stay on the open pistes.
     last-lift:
+      isKeyPhrase: true
+      answerInput: time
       target: La liaison ferme à quelle heure ?
       pronunciation: lah lyeh-zohn fehrm ah kehl uhr
       english: When does the connecting lift close?
@@ -216,6 +266,13 @@ sections:
         - target: Quelle piste, quelle balise ?
           pronunciation: kehl peest, kehl bah-leez
           meaning: Which run, and which marker number?
+          answers:
+            - target: Ici, sur le plan.
+              pronunciation: ee-see, sewr luh plahn
+              english: Here, on the map.
+            - target: Je vous lis le panneau.
+              pronunciation: zhuh voo lee luh pah-noh
+              english: I’ll read you the sign.
         - target: Ne le déplacez pas, les pisteurs arrivent.
           pronunciation: nuh luh day-plah-say pah, lay pees-tuhr ah-reev
           meaning: Don’t move them, the ski patrol is coming.
@@ -238,6 +295,13 @@ sections:
         - target: Il reste une paire semblable ?
           pronunciation: eel rehst ewn pehr sahn-blahbl
           meaning: Is there a similar pair left behind?
+          answers:
+            - target: Oui, celle-ci.
+              pronunciation: wee, sehl see
+              english: Yes, this one.
+            - target: Non, aucune.
+              pronunciation: nohn, oh-kewn
+              english: No, none.
         - target: Appelez votre loueur.
           pronunciation: ah-play votr loo-uhr
           meaning: Ring your hire shop.

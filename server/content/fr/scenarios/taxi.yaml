@@ -1,9 +1,14 @@
 note: >-
   Use a rank or book ahead, and ignore anyone who offers a ride inside a station or airport. Say “Bonjour”, sit in the back, and show the
-  address in writing. In France a green roof light means that the taxi is free. Rounding up is enough of a tip.
+  address in writing. Rounding up is enough of a tip.
+countryNotes:
+  - countryCodes: [FR]
+    text: >-
+      In France a green roof light means that the taxi is free, and a red one that it is taken.
 sections:
   Finding a taxi:
     rank:
+      intent: ask_taxi_rank
       target: Où est la station de taxis ?
       pronunciation: oo eh lah stah-syohn duh tahk-see
       english: Where’s the taxi rank?
@@ -33,17 +38,36 @@ sections:
         - target: Vous êtes à quelle adresse ?
           pronunciation: voo zeht ah kehl ah-drehs
           meaning: What address are you at?
+          answers:
+            - target: À {address}.
+              pronunciation: ah {address}
+              english: At {address}.
+              slots: {address: address}
+            - target: '{place}.'
+              pronunciation: '{place}'
+              english: '{place}.'
+              slots: {place: near_place}
         - target: Je n’ai aucune voiture disponible.
           pronunciation: zhuh nay oh-kewn vwah-tewr dees-poh-neebl
           meaning: I have no cars available.
     book:
-      target: Je peux réserver pour demain à sept heures ?
-      pronunciation: zhuh puh ray-zehr-vay poor duh-man ah seht uhr
-      english: Can I book for seven tomorrow?
+      intent: book_taxi
+      target: Je peux réserver un taxi pour {day} à {time} ?
+      pronunciation: zhuh puh ray-zehr-vay an tahk-see poor {day} ah {time}
+      english: Can I book a taxi for {day} at {time}?
+      slots: {day: for_day=tomorrow, time: time=07:00}
       responses:
-        - target: Du matin ou du soir ?
-          pronunciation: dew mah-tan oo dew swahr
-          meaning: Morning or evening?
+        - target: Pour aller où ?
+          pronunciation: poor ah-lay oo
+          meaning: Where to?
+          answers:
+            - target: '{place}.'
+              pronunciation: '{place}'
+              english: '{place}.'
+              slots: {place: to_place=airport}
+            - target: Je vous l’écris.
+              pronunciation: zhuh voo lay-kree
+              english: I’ll write it down for you.
         - target: Oui, laissez-moi un numéro.
           pronunciation: wee, leh-say mwah an new-may-roh
           meaning: Yes, leave me a number.
@@ -60,17 +84,20 @@ sections:
           pronunciation: seh tah kehl nohn
           meaning: What name is it under?
     five:
-      target: On est cinq, c’est possible ?
-      pronunciation: ohn neh sank, seh poh-seebl
-      english: There are five of us. Is that possible?
+      intent: ask_taxi_capacity
+      target: On est {count}, c’est possible ?
+      pronunciation: ohn neh {count}, seh poh-seebl
+      english: There are {count} of us. Is that possible?
+      slots: {count: group_size=5}
       responses:
-        - target: Oui, avec un supplément.
-          pronunciation: wee, ah-vehk an sew-play-mahn
-          meaning: Yes, for an extra charge.
-        - target: Non, quatre au maximum.
-          pronunciation: nohn, kahtr oh mahk-see-mom
-          meaning: No, four at most.
+        - target: Oui, il y a de la place.
+          pronunciation: wee, eel yah duh lah plahs
+          meaning: Yes, there’s room.
+        - target: Non, il faut une voiture plus grande.
+          pronunciation: nohn, eel foh ewn vwah-tewr plew grahnd
+          meaning: No, you need a bigger car.
     child-seat:
+      intent: ask_taxi_child_seat
       target: Vous avez un siège enfant ?
       pronunciation: voo zah-vay an syehzh ahn-fahn
       english: Do you have a child seat?
@@ -114,6 +141,37 @@ sections:
         - target: Il y a beaucoup d’attente.
           pronunciation: eel yah boh-koo dah-tahnt
           meaning: There’s a long wait.
+    ask-call-taxi:
+      intent: ask_call_taxi
+      target: Vous pouvez m’appeler un taxi ?
+      pronunciation: voo poo-vay mah-play an tahk-see
+      english: Could you call me a taxi?
+      responses:
+        - target: Il sera là dans dix minutes.
+          pronunciation: eel suh-rah lah dahn dee mee-newt
+          meaning: It’ll be here in ten minutes.
+        - target: Ça ne répond pas, je réessaie.
+          pronunciation: sah nuh ray-pohn pah, zhuh ray-eh-seh
+          meaning: There’s no answer. I’ll try again.
+    ask-wheelchair-taxi:
+      intent: ask_wheelchair_taxi
+      target: Il me faut un taxi adapté aux fauteuils roulants.
+      pronunciation: eel muh foh an tahk-see ah-dahp-tay oh foh-tuhy roo-lahn
+      english: I need a taxi that takes a wheelchair.
+      responses:
+        - target: Vous restez dans le fauteuil ?
+          pronunciation: voo rehs-tay dahn luh foh-tuhy
+          meaning: Do you stay in the wheelchair?
+          answers:
+            - target: Oui, il me faut une rampe.
+              pronunciation: wee, eel muh foh ewn rahnp
+              english: Yes, I need a ramp.
+            - target: Non, il se plie.
+              pronunciation: nohn, eel suh plee
+              english: No, it folds.
+        - target: Il faut réserver la veille.
+          pronunciation: eel foh ray-zehr-vay lah vehy
+          meaning: You have to book the day before.
   Setting off:
     where:
       speakerRole: staff
@@ -121,16 +179,19 @@ sections:
       pronunciation: zhuh voo zahn-mehn oo
       english: Where can I take you?
       responses:
-        - target: Au centre-ville.
-          pronunciation: oh sahntr veel
-          meaning: To the town centre.
+        - target: '{place}.'
+          pronunciation: '{place}'
+          meaning: '{place}.'
+          slots: {place: to_place=town_centre}
         - target: À cet hôtel.
           pronunciation: ah seht oh-tehl
           meaning: To this hotel.
     address:
-      target: À cette adresse, s’il vous plaît.
-      pronunciation: ah seht ah-drehs, seel voo pleh
-      english: To this address, please.
+      intent: ride_to_address
+      target: Conduisez-moi à {address}, s’il vous plaît.
+      pronunciation: kohn-dwee-zay mwah ah {address}, seel voo pleh
+      english: Please take me to {address}.
+      slots: {address: address}
       responses:
         - target: Je vois où c’est.
           pronunciation: zhuh vwah oo seh
@@ -146,20 +207,41 @@ sections:
         - target: Quel terminal ?
           pronunciation: kehl tehr-mee-nahl
           meaning: Which terminal?
+          answers:
+            - target: Terminal {terminal}.
+              pronunciation: tehr-mee-nahl {terminal}
+              english: Terminal {terminal}.
+              slots: {terminal: count=2}
+            - target: Je ne sais pas.
+              pronunciation: zhuh nuh seh pah
+              english: I don’t know.
         - target: Avec quelle compagnie ?
           pronunciation: ah-vehk kehl kohn-pah-nyee
           meaning: Which airline?
+          answers:
+            - target: C’est écrit sur mon billet.
+              pronunciation: seh tay-kree sewr mohn bee-yeh
+              english: It’s on my ticket.
+            - target: Je vous l’écris.
+              pronunciation: zhuh voo lay-kree
+              english: I’ll write it down for you.
     estimate:
+      intent: ask_taxi_fare
       target: Ça va coûter combien, à peu près ?
       pronunciation: sah vah koo-tay kohn-byan, ah puh preh
       english: Roughly how much will it be?
       responses:
-        - target: Dans les vingt-cinq euros.
+        - countryCodes: [FR, BE, MC]
+          target: Dans les vingt-cinq euros.
           pronunciation: dahn lay vant-sank uh-roh
           meaning: Around twenty-five euros.
         - target: Ça dépend de la circulation.
           pronunciation: sah day-pahn duh lah seer-kew-lah-syohn
           meaning: It depends on the traffic.
+        - countryCodes: [CH]
+          target: Dans les quarante francs.
+          pronunciation: dahn lay kah-rahnt frahn
+          meaning: Around forty francs.
     fixed:
       target: C’est un prix fixe ?
       pronunciation: seh tan pree feeks
@@ -195,6 +277,7 @@ sections:
           pronunciation: zhuh gahrd suh sahk ah-vehk mwah
           meaning: I’ll keep this bag with me.
     meter:
+      intent: ask_taxi_meter
       target: Vous pouvez mettre le compteur ?
       pronunciation: voo poo-vay mehtr luh kohn-tuhr
       english: Could you put the meter on?
@@ -216,6 +299,19 @@ sections:
         - target: Plutôt à l’arrière, s’il vous plaît.
           pronunciation: plew-toh ah lah-ryehr, seel voo pleh
           meaning: I’d rather you sat in the back.
+    ride-to-place:
+      intent: ride_to_place
+      target: '{place}, s’il vous plaît.'
+      pronunciation: '{place}, seel voo pleh'
+      english: '{place}, please.'
+      slots: {place: to_place}
+      responses:
+        - target: C’est parti.
+          pronunciation: seh pahr-tee
+          meaning: Off we go.
+        - target: C’est tout près, vous irez plus vite à pied.
+          pronunciation: seh too preh, voo zee-ray plew veet ah pyay
+          meaning: It’s very close. You’d be quicker walking.
   On the way:
     route:
       speakerRole: staff
@@ -242,6 +338,7 @@ sections:
           pronunciation: nohn, ahn day-plahs-mahn
           meaning: No, on business.
     how-long:
+      answerInput: number
       target: On arrive dans combien de temps ?
       pronunciation: ohn nah-reev dahn kohn-byan duh tahn
       english: How long until we get there?
@@ -253,17 +350,19 @@ sections:
           pronunciation: ewn duh-mee uhr, sah boo-shon
           meaning: Half an hour, it’s jammed.
     train:
-      target: J’ai un train dans trente minutes.
-      pronunciation: zhay an tran dahn trahnt mee-newt
-      english: I have a train in thirty minutes.
+      target: J’ai un train dans {minutes}.
+      pronunciation: zhay an tran dahn {minutes}
+      english: I have a train in {minutes}.
+      slots: {minutes: minutes=30}
       responses:
         - target: On y sera.
           pronunciation: ohn nee suh-rah
           meaning: We’ll make it.
-        - target: Le métro irait plus vite.
-          pronunciation: luh may-troh ee-reh plew veet
-          meaning: The metro would be quicker.
+        - target: Ça va être juste.
+          pronunciation: sah vah ehtr zhewst
+          meaning: It’s going to be tight.
     slow:
+      intent: ask_drive_slower
       target: Vous pouvez rouler moins vite ?
       pronunciation: voo poo-vay roo-lay mwan veet
       english: Could you drive more slowly?
@@ -274,6 +373,13 @@ sections:
         - target: Vous avez mal au cœur ?
           pronunciation: voo zah-vay mahl oh kuhr
           meaning: Are you feeling sick?
+          answers:
+            - target: Oui, un peu.
+              pronunciation: wee, an puh
+              english: Yes, a little.
+            - target: Non, mais j’ai peur.
+              pronunciation: nohn, meh zhay puhr
+              english: No, but I’m frightened.
     window:
       target: Je peux ouvrir la fenêtre ?
       pronunciation: zhuh puh oo-vreer lah fuh-nehtr
@@ -304,6 +410,15 @@ sections:
         - target: À quel endroit ?
           pronunciation: ah kehl ahn-drwah
           meaning: Whereabouts?
+          answers:
+            - target: À {address}.
+              pronunciation: ah {address}
+              english: At {address}.
+              slots: {address: address}
+            - target: '{place}.'
+              pronunciation: '{place}'
+              english: '{place}.'
+              slots: {place: near_place}
         - target: Ça fait un petit détour.
           pronunciation: sah feh an puh-tee day-toor
           meaning: It’s a slight detour.
@@ -319,6 +434,7 @@ sections:
           pronunciation: ruh-mohn-tray mwah lah-drehs
           meaning: Show me the address again.
     sick:
+      intent: ask_pull_over
       target: Arrêtez-vous, je vais vomir.
       pronunciation: ah-reh-tay voo, zhuh veh voh-meer
       english: Stop, I’m going to be sick.
@@ -354,6 +470,7 @@ sections:
           pronunciation: zhuh nuh puh pah mah-reh-tay lah
           meaning: I can’t stop there.
     wait:
+      intent: ask_taxi_wait
       target: Vous pouvez m’attendre cinq minutes ?
       pronunciation: voo poo-vay mah-tahndr sank mee-newt
       english: Could you wait five minutes for me?
@@ -365,16 +482,22 @@ sections:
           pronunciation: nohn, zhay ewn ohtr koors
           meaning: No, I have another fare.
     fare:
+      answerInput: price
       target: Ça fait combien, la course ?
       pronunciation: sah feh kohn-byan, lah koors
       english: How much is the fare?
       responses:
-        - target: Dix-neuf euros tout rond.
+        - countryCodes: [FR, BE, MC]
+          target: Dix-neuf euros tout rond.
           pronunciation: deez-nuhf uh-roh too rohn
           meaning: Exactly nineteen euros.
-        - target: Trente, avec le péage.
-          pronunciation: trahnt, ah-vehk luh pay-ahzh
-          meaning: Thirty, with the toll.
+        - target: Trente, supplément compris.
+          pronunciation: trahnt, sew-play-mahn kohn-pree
+          meaning: Thirty, including the extra charge.
+        - countryCodes: [CH]
+          target: Trente-deux francs tout rond.
+          pronunciation: trahnt-duh frahn too rohn
+          meaning: Exactly thirty-two francs.
     more-than-meter:
       target: Pourquoi c’est plus cher qu’au compteur ?
       pronunciation: poor-kwah seh plew shehr koh kohn-tuhr
@@ -420,6 +543,30 @@ sections:
         - target: J’enverrai un collègue.
           pronunciation: zhahn-veh-ray an koh-lehg
           meaning: I’ll send a colleague.
+    ask-stop-here:
+      intent: ask_stop_here
+      target: Vous pouvez me déposer ici.
+      pronunciation: voo poo-vay muh day-poh-zay ee-see
+      english: You can drop me here.
+      responses:
+        - target: Je me gare.
+          pronunciation: zhuh muh gahr
+          meaning: I’ll pull in.
+        - target: Pas ici, un peu plus loin.
+          pronunciation: pah ee-see, an puh plew lwan
+          meaning: Not here, a little further on.
+    leave-tip:
+      intent: leave_tip
+      target: Gardez la monnaie.
+      pronunciation: gahr-day lah moh-neh
+      english: Keep the change.
+      responses:
+        - target: Merci beaucoup !
+          pronunciation: mehr-see boh-koo
+          meaning: Thank you very much!
+        - target: C’est gentil, bonne journée.
+          pronunciation: seh zhahn-tee, bon zhoor-nay
+          meaning: That’s kind, have a good day.
   Problems:
     not-arrived:
       target: Mon taxi n’est toujours pas là.
@@ -433,6 +580,7 @@ sections:
           pronunciation: eel voo zah-tahn duh lohtr koh-tay
           meaning: It’s waiting on the other side.
     change:
+      countryCodes: [FR, BE, MC]
       target: Il manque dix euros sur la monnaie.
       pronunciation: eel mahnk dee zuh-roh sewr lah moh-neh
       english: The change is ten euros short.
@@ -444,13 +592,46 @@ sections:
           pronunciation: ohn ruh-kohnt ahn-sahnbl
           meaning: Let’s count it again together.
     left-behind:
-      target: J’ai oublié mon sac dans un de vos taxis.
-      pronunciation: zhay oo-blee-yay mohn sahk dahn zan duh voh tahk-see
-      english: I left my bag in one of your taxis.
+      intent: report_left_in_taxi
+      target: J’ai oublié {item} dans un de vos taxis.
+      pronunciation: zhay oo-blee-yay {item} dahn zan duh voh tahk-see
+      english: I left {item} in one of your taxis.
+      slots: {item: portable_item=bag}
       responses:
         - target: Vous avez gardé le reçu ?
           pronunciation: voo zah-vay gahr-day luh ruh-sew
           meaning: Did you keep the receipt?
+          answers:
+            - target: Oui, tenez.
+              pronunciation: wee, tuh-nay
+              english: Yes, here you are.
+            - target: Non, je ne l’ai plus.
+              pronunciation: nohn, zhuh nuh lay plew
+              english: No, I don’t have it any more.
         - target: Je contacte le chauffeur.
           pronunciation: zhuh kohn-tahkt luh shoh-fuhr
           meaning: I’ll contact the driver.
+    change-francs:
+      countryCodes: [CH]
+      target: Il manque dix francs sur la monnaie.
+      pronunciation: eel mahnk dee frahn sewr lah moh-neh
+      english: The change is ten francs short.
+      responses:
+        - target: C’est juste, excusez-moi.
+          pronunciation: seh zhewst, ehks-kew-zay mwah
+          meaning: That’s right, I’m sorry.
+        - target: Recomptons ensemble.
+          pronunciation: ruh-kohnp-tohn ahn-sahnbl
+          meaning: Let’s count it again together.
+    dispute-taxi-fare:
+      intent: dispute_taxi_fare
+      target: C’est plus que le prix convenu.
+      pronunciation: seh plews kuh luh pree kohnv-new
+      english: That’s more than we agreed.
+      responses:
+        - target: Il y a un supplément pour les bagages.
+          pronunciation: eel yah an sew-play-mahn poor lay bah-gahzh
+          meaning: There’s an extra charge for luggage.
+        - target: D’accord, on reste sur le prix convenu.
+          pronunciation: dah-kor, ohn rehst sewr luh pree kohnv-new
+          meaning: All right, we’ll stick to the agreed price.

@@ -1,9 +1,15 @@
 note: >-
-  Ring ahead at small estates, where the person pouring may be the winemaker, and avoid lunchtime and harvest. French wines are named by
-  place more than by grape. Spitting is normal. After a free tasting it is polite to buy a bottle or two.
+  Ring ahead at small estates, where the person pouring may be the winemaker, and avoid lunchtime and harvest. Spitting is normal. After a
+  free tasting it is polite to buy a bottle or two.
+countryNotes:
+  - countryCodes: [FR]
+    text: >-
+      French wines are named by place more than by grape.
 sections:
   Arriving:
     tasting:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Bonjour, on peut faire une dégustation ?
       pronunciation: bohn-zhoor, ohn puh fehr ewn day-gews-tah-syohn
       english: Hello, can we do a tasting?
@@ -15,6 +21,8 @@ sections:
           pronunciation: suhl-mahn sewr rahn-day voo
           meaning: Only by appointment.
     fee:
+      isKeyPhrase: true
+      answerInput: price
       target: La dégustation est payante ?
       pronunciation: lah day-gews-tah-syohn eh pay-yahnt
       english: Is there a charge for the tasting?
@@ -22,9 +30,14 @@ sections:
         - target: Elle est offerte si vous achetez.
           pronunciation: ehl eh toh-fehrt see voo zahsh-tay
           meaning: It’s free if you buy.
-        - target: Dix euros pour cinq vins.
+        - countryCodes: [FR, BE, MC]
+          target: Dix euros pour cinq vins.
           pronunciation: dee zuh-roh poor sank van
           meaning: Ten euros for five wines.
+        - countryCodes: [CH]
+          target: Quinze francs pour cinq vins.
+          pronunciation: kanz frahn poor sank van
+          meaning: Fifteen francs for five wines.
     cellar:
       target: On peut visiter le chai ?
       pronunciation: ohn puh vee-zee-tay luh sheh
@@ -73,6 +86,8 @@ sections:
           pronunciation: suhl-mahn lay roozh poor mwah
           meaning: Only the reds for me.
     grape:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: C’est quel cépage ?
       pronunciation: seh kehl say-pahzh
       english: Which grape is it?
@@ -84,6 +99,7 @@ sections:
           pronunciation: seh tan nah-sahn-blahzh
           meaning: It’s a blend.
     vintage:
+      answerInput: number
       target: C’est quel millésime ?
       pronunciation: seh kehl mee-lay-zeem
       english: Which vintage is it?
@@ -117,6 +133,7 @@ sections:
           pronunciation: mwah-luh, poor luh day-sehr
           meaning: Sweet, for dessert.
     spit:
+      isKeyPhrase: true
       target: Je conduis, vous avez un crachoir ?
       pronunciation: zhuh kohn-dwee, voo zah-vay an krah-shwahr
       english: I’m driving. Do you have a spittoon?
@@ -174,6 +191,7 @@ sections:
           meaning: Rinse with water first.
   Buying:
     keep:
+      answerInput: number
       target: Il se garde combien de temps ?
       pronunciation: eel suh gahrd kohn-byan duh tahn
       english: How long will it keep?
@@ -185,6 +203,8 @@ sections:
           pronunciation: bew-vay luh zhuhn
           meaning: Drink it young.
     prices:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Je peux voir vos tarifs ?
       pronunciation: zhuh puh vwahr voh tah-reef
       english: May I see your price list?
@@ -207,9 +227,10 @@ sections:
           pronunciation: wee, sohf ah-vehk lay mahg-nom
           meaning: Yes, except for magnums.
     ship:
-      target: Vous livrez au Royaume-Uni ?
-      pronunciation: voo lee-vray oh rwah-yohm ew-nee
-      english: Do you deliver to the UK?
+      target: Vous livrez {country} ?
+      pronunciation: voo lee-vray {country}
+      english: Do you deliver {country}?
+      slots: {country: to_country}
       responses:
         - target: On a un importateur là-bas.
           pronunciation: ohn nah an nan-por-tah-tuhr lah bah
