@@ -2,6 +2,28 @@ name: Italian
 nativeName: Italiano
 locale: it-IT
 answerPrompt: Tocchi la sua risposta
+showLabels:
+  noneOfThese: Nessuna di queste
+  dontKnow: Non lo so
+  otherAnswer: Un’altra risposta
+  enterNumber: Digiti il numero, per favore
+  enterPlatform: Digiti il binario, per favore
+  enterPrice: Digiti il prezzo, per favore
+  enterTime: Digiti l’orario, per favore
+  platform: Binario {number}
+  deleteDigit: Cancella
+  doseAmount: Quanto ogni volta?
+  tablets: Compresse
+  millilitres: Millilitri
+  drops: Gocce
+  sachets: Bustine
+  puffs: Spruzzi
+  doseFrequency: Quante volte al giorno?
+  doseMeal: Con i pasti?
+  withFood: Durante i pasti
+  beforeFood: Prima dei pasti
+  afterFood: Dopo i pasti
+  withOrWithoutFood: Con o senza cibo
 emergencyNumbers:
   - { number: '112', label: All emergencies, countryCodes: [IT, CH] }
   - { number: '118', label: Ambulance and mountain rescue, countryCodes: [IT] }
@@ -9,6 +31,7 @@ emergencyNumbers:
   - { number: '144', label: Ambulance, countryCodes: [CH] }
   - { number: '117', label: Police, countryCodes: [CH] }
   - { number: '118', label: Fire brigade, countryCodes: [CH] }
+  - { number: '1414', label: Air rescue (Rega), countryCodes: [CH] }
 pronunciationKey:
   summary: >-
     Stress the syllable in capitals, and keep every vowel short and clear. Where a consonant ends one

@@ -1,0 +1,37 @@
+label: People
+picker: stepper
+default: '5'
+items:
+  '2':
+    target: due
+    english: two
+  '3':
+    target: tre
+    english: three
+  '4':
+    target: quattro
+    english: four
+  '5':
+    target: cinque
+    english: five
+  '6':
+    target: sei
+    english: six
+  '7':
+    target: sette
+    english: seven
+  '8':
+    target: otto
+    english: eight
+  '9':
+    target: nove
+    english: nine
+  '10':
+    target: dieci
+    english: ten
+  '11':
+    target: undici
+    english: eleven
+  '12':
+    target: dodici
+    english: twelve

@@ -1,0 +1,10 @@
+label: Room
+picker: choice
+default: '12'
+items:
+  '12':
+    target: dodici
+    english: twelve
+typed:
+  target: '{text}'
+  english: '{text}'
