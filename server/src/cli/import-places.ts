@@ -15,7 +15,7 @@ let lastProgressTime = -Infinity;
 function printProgress(path: string, passNumber: number, fraction: number): void {
   if (performance.now() - lastProgressTime < PROGRESS_INTERVAL_MS) return;
   lastProgressTime = performance.now();
-  console.error(`${path}: pass ${passNumber} of at most 4, ${Math.round(fraction * 100)}%`);
+  console.error(`${path}: pass ${passNumber}, ${Math.round(fraction * 100)}%`);
 }
 
 function printReport({ source, countsByCategory, removedCount, unlocatedCount }: ImportReport) {

@@ -6,8 +6,8 @@ const NO_POSITION = 2 ** 31 - 1;
 
 /** Collects node ids outside the JavaScript heap, in 8 bytes each. */
 export class NodeIdList {
+  length = 0;
   private ids = new Float64Array(1024);
-  private length = 0;
 
   addIds(nodeIds: number[]): void {
     if (this.length + nodeIds.length > this.ids.length) {

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import type { Position } from '../../domain/distance.js';
 import { positionSchema } from '../place.schema.js';
-import { assembleFeatures, joinMembers } from './assemble-features.js';
+import { assembleFeatures } from './assemble-features.js';
+import { joinMembers } from './assemble-relations.js';
 import type { OsmElement, OsmFeature, TagFilter } from './osm-element.js';
 
 // "out geom" with a bounding box writes null for each position outside it.
