@@ -195,6 +195,7 @@ test.each([
   ['shopping', { shop: 'supermarket' }, 'Saint-Roch', 'node/7'],
   ['attraction', { tourism: 'museum' }, 'Saint-Roch', 'node/7'],
   ['place_of_worship', { tourism: 'museum' }, 'Musée Saint-Roch', null],
+  ['restaurant', { tourism: 'hotel', amenity: 'restaurant' }, 'Saint-Roch', 'node/7'],
   ['hotel', { amenity: 'restaurant' }, 'Saint-Roch', null],
 ])('Saint-Roch in %s, beside %j named "%s", links to %s', async (scenario, tags, name, osmId) => {
   await importElements(database, [createNode(7, { ...tags, name })]);

@@ -17,9 +17,10 @@ import { listLinkCategories } from './venue-categories.js';
 
 const CANDIDATES_QUERY = `
   SELECT osm_id AS "osmId", name, aliases, category, lat, lon, extent IS NOT NULL AS "hasExtent",
+    (category || other_categories) && $5 AS "isCompatible",
     coalesce(extent <-> $1::point, location <-> $1::point) * $3 AS "distanceM"
   FROM places
-  WHERE category = ANY($4) AND id NOT LIKE 'venue/%'
+  WHERE (category || other_categories) && $4 AND id NOT LIKE 'venue/%'
     AND (${IS_POINT_IN_RADIUS} OR ${IS_EXTENT_IN_RADIUS})
   ORDER BY "distanceM", id`;
 
@@ -46,13 +47,12 @@ export async function linkVenues(
   const links: VenueLink[] = [];
   for (const venue of pack.venues) {
     const { compatible, related } = listLinkCategories(pack, venue, catalog);
-    const places = await manager.query<Candidate[]>(CANDIDATES_QUERY, [
-      ...getRadiusParameters(venue, MAX_LINK_DISTANCE_M),
-      related,
-    ]);
+    const places = await manager.query<(Candidate & { isCompatible: boolean })[]>(
+      CANDIDATES_QUERY,
+      [...getRadiusParameters(venue, MAX_LINK_DISTANCE_M), related, compatible],
+    );
     const candidates = places.filter(
-      place =>
-        compatible.includes(place.category) || listNameMatches(venue, place).includes('identical'),
+      place => place.isCompatible || listNameMatches(venue, place).includes('identical'),
     );
     links.push(selectPlace(venue, candidates));
   }
