@@ -5,44 +5,15 @@ radiusKm: 13
 venues:
   budvar:
     name: Budějovický Budvar
+    englishName: Budweiser Budvar Brewery
     kind: Brewery
-    scenario: museum
+    scenario: attraction
     position: [48.9935, 14.4765]
     matchRadiusM: 250
-    note: The state-owned brewery runs tours from its visitor centre north of the old town. Wear closed shoes and bring a layer for the lager cellars.
+    note: >-
+      The state-owned brewery runs tours from its visitor centre north of the old town. Wear closed shoes and bring a layer for the lager
+      cellars.
     phrases:
-      lager-really-mature-ninety:
-        target: Opravdu ležák zraje devadesát dní?
-        english: Does the lager really mature for ninety days?
-        responses:
-          - target: Ano, ten klasický.
-            meaning: Yes, the classic one.
-          - target: Ano, a speciál ještě déle.
-            meaning: Yes, and the special even longer.
-      anything-american-beer:
-        target: Máte něco společného s tím americkým pivem?
-        english: Have you anything to do with the American beer?
-        responses:
-          - target: Jen spor o jméno.
-            meaning: Only a dispute over the name.
-          - target: Ne, patříme českému státu.
-            meaning: No, we belong to the Czech state.
-      where-water-budvar-come:
-        target: Odkud berete vodu na Budvar?
-        english: Where does the water for Budvar come from?
-        responses:
-          - target: Z vlastních hlubokých studní.
-            meaning: From our own deep wells.
-          - target: Z hloubky tří set metrů.
-            meaning: From a depth of three hundred metres.
-      beer-drawn-from-lagering:
-        target: Čepuje se na prohlídce z ležáckého tanku?
-        english: Is beer drawn from the lagering tank on the tour?
-        responses:
-          - target: Ano, dole ve sklepě.
-            meaning: Yes, down in the cellar.
-          - target: Ano, ale jen dospělým.
-            meaning: Yes, but only for adults.
       english-brewery-tour:
         target: Kdy začíná exkurze do pivovaru v angličtině?
         english: When does the brewery tour in English start?
@@ -51,13 +22,51 @@ venues:
             meaning: At two. We meet here.
           - target: Dnes už ne, můžu vás zapsat na zítra.
             meaning: No more today. I can put you down for tomorrow.
+      beer-drawn-from-lagering:
+        target: Čepuje se na prohlídce z ležáckého tanku?
+        english: Is beer drawn from the lagering tank on the tour?
+        responses:
+          - target: Ano, dole ve sklepě.
+            meaning: Yes, down in the cellar.
+          - target: Ano, ale jen dospělým.
+            meaning: Yes, but only for adults.
+      lager-really-mature-ninety:
+        isSmallTalk: true
+        target: Opravdu ležák zraje devadesát dní?
+        english: Does the lager really mature for ninety days?
+        responses:
+          - target: Ano, ten klasický.
+            meaning: Yes, the classic one.
+          - target: Ano, a speciál ještě déle.
+            meaning: Yes, and the special even longer.
+      anything-american-beer:
+        isSmallTalk: true
+        target: Máte něco společného s tím americkým pivem?
+        english: Have you anything to do with the American beer?
+        responses:
+          - target: Jen spor o jméno.
+            meaning: Only a dispute over the name.
+          - target: Ne, patříme českému státu.
+            meaning: No, we belong to the Czech state.
+      where-water-budvar-come:
+        isSmallTalk: true
+        target: Odkud berete vodu na Budvar?
+        english: Where does the water for Budvar come from?
+        responses:
+          - target: Z vlastních hlubokých studní.
+            meaning: From our own deep wells.
+          - target: Z hloubky tří set metrů.
+            meaning: From a depth of three hundred metres.
   black-tower:
     name: Černá věž
+    englishName: Black Tower
     kind: Tower
-    scenario: museum
+    scenario: attraction
     position: [48.9756, 14.4757]
     matchRadiusM: 30
-    note: Ask for the “Černá věž”, the sixteenth-century watchtower just off the main square. Steep wooden stairs climb past the bells, so keep both hands free and wait on a landing for people coming down. The keeper, the “věžný”, is at the top.
+    note: >-
+      Ask for the “Černá věž”, the sixteenth-century watchtower just off the main square. Steep wooden stairs climb past the bells, so keep
+      both hands free and wait on a landing for people coming down. The keeper, the “věžný”, is at the top.
     phrases:
       pay-top-keeper:
         target: Platí se až nahoře u věžného?
@@ -67,22 +76,6 @@ venues:
             meaning: Yes, once you’ve climbed up.
           - target: Ano, připravte si drobné.
             meaning: Yes, have some change ready.
-      did-keeper-really-keep:
-        target: Opravdu tu věžný choval kozu?
-        english: Did the keeper really keep a goat up here?
-        responses:
-          - target: Ano, kvůli mléku.
-            meaning: Yes, for the milk.
-          - target: Prý i husy.
-            meaning: Geese too, they say.
-      what-biggest-bell-called:
-        target: Jak se jmenuje největší zvon?
-        english: What is the biggest bell called?
-        responses:
-          - target: Bumerin.
-            meaning: Bumerin.
-          - target: Je to na ceduli u schodů.
-            meaning: It’s on the sign by the stairs.
       see-hluboka-castle-from:
         target: Je odsud vidět zámek Hluboká?
         english: Can you see Hluboká castle from here?
@@ -91,12 +84,31 @@ venues:
             meaning: Yes, to the north.
           - target: Jen za jasného počasí.
             meaning: Only in clear weather.
+      did-keeper-really-keep:
+        isSmallTalk: true
+        target: Opravdu tu věžný choval kozu?
+        english: Did the keeper really keep a goat up here?
+        responses:
+          - target: Ano, kvůli mléku.
+            meaning: Yes, for the milk.
+          - target: Prý i husy.
+            meaning: Geese too, they say.
+      what-biggest-bell-called:
+        isSmallTalk: true
+        target: Jak se jmenuje největší zvon?
+        english: What is the biggest bell called?
+        responses:
+          - target: Bumerin.
+            meaning: Bumerin.
+          - target: Je to na ceduli u schodů.
+            meaning: It’s on the sign by the stairs.
   masne-kramy:
     name: Masné krámy
     scenario: beer_hall
     position: [48.9759, 14.4735]
     matchRadiusM: 35
-    note: The town’s Renaissance butchers’ hall is now Budvar’s flagship pub. The old stalls form alcoves along both sides; book one for dinner.
+    note: >-
+      The town’s Renaissance butchers’ hall is now Budvar’s flagship pub. The old stalls form alcoves along both sides; book one for dinner.
     phrases:
       one-krausened-budvar-lager:
         target: Jeden kroužkovaný ležák.
@@ -114,14 +126,6 @@ venues:
             meaning: Young beer is added to it.
           - target: Má v sobě živé kvasnice.
             meaning: It has live yeast in it.
-      was-meat-sold-those:
-        target: Prodávalo se v těch výklencích maso?
-        english: Was meat sold in those alcoves?
-        responses:
-          - target: Ano, každý řezník měl svůj.
-            meaning: Yes, each butcher had his own.
-          - target: Ano, po celá staletí.
-            meaning: Yes, for centuries.
       south-bohemian-carp:
         target: Máte jihočeského kapra?
         english: Do you have South Bohemian carp?
@@ -130,14 +134,34 @@ venues:
             meaning: Yes, fried.
           - target: Dnes jen candáta.
             meaning: Only pike-perch today.
+      was-meat-sold-those:
+        isSmallTalk: true
+        target: Prodávalo se v těch výklencích maso?
+        english: Was meat sold in those alcoves?
+        responses:
+          - target: Ano, každý řezník měl svůj.
+            meaning: Yes, each butcher had his own.
+          - target: Ano, po celá staletí.
+            meaning: Yes, for centuries.
   square:
     name: Náměstí Přemysla Otakara II.
+    englishName: Přemysl Otakar II Square
     kind: Square
-    scenario: museum
+    scenario: outdoor_sight
     position: [48.9745, 14.4743]
     matchRadiusM: 80
-    note: Arcades surround one of the country’s largest squares; “u Samsona”, by the fountain, is the place to meet. Ask at the tourist office in the blue town hall about tours of the building. Legend says not to step over the Wandering Stone at night.
+    note: >-
+      Arcades surround one of the country’s largest squares; “u Samsona”, by the fountain, is the place to meet. Ask at the tourist office
+      in the blue town hall about tours of the building. Legend says not to step over the Wandering Stone at night.
     phrases:
+      visit-town-hall-dragons:
+        target: Dá se jít na prohlídku té modré radnice?
+        english: Can I take a tour of the blue town hall?
+        responses:
+          - target: V létě jsou prohlídky.
+            meaning: There are tours in summer.
+          - target: Zeptejte se dole v infocentru.
+            meaning: Ask at the tourist office downstairs.
       where-wandering-stone:
         target: Kde je bludný kámen?
         english: Where is the Wandering Stone?
@@ -147,6 +171,7 @@ venues:
           - target: Hledejte kulatý kámen v dlažbě.
             meaning: Look for a rounded stone in the paving.
       what-happens-if-step:
+        isSmallTalk: true
         target: Co se stane, když ho večer překročím?
         english: What happens if I step over it at night?
         responses:
@@ -155,6 +180,7 @@ venues:
           - target: Budete bloudit až do rána.
             meaning: You’ll wander until morning.
       samson-fountain-original:
+        isSmallTalk: true
         target: Je Samson na kašně originál?
         english: Is the Samson on the fountain the original?
         responses:
@@ -162,30 +188,17 @@ venues:
             meaning: No, this is a copy.
           - target: Původní je schovaný pod střechou.
             meaning: The original is kept indoors.
-      visit-town-hall-dragons:
-        target: Dá se jít na prohlídku té modré radnice?
-        english: Can I take a tour of the blue town hall?
-        responses:
-          - target: V létě jsou prohlídky.
-            meaning: There are tours in summer.
-          - target: Zeptejte se dole v infocentru.
-            meaning: Ask at the tourist office downstairs.
   hluboka:
     name: Státní zámek Hluboká
+    englishName: Hluboká Castle
     kind: Castle
     scenario: museum
     position: [49.0511, 14.4416]
     matchRadiusM: 180
-    note: 'The Schwarzenbergs rebuilt this white castle in English Gothic style, a steep walk above the village. Interiors are guided, so name your route first: “reprezentační pokoje” are the state rooms. If the tour is in Czech, ask for help in English before it leaves.'
+    note: >-
+      The Schwarzenbergs rebuilt this white castle in English Gothic style, a steep walk above the village. Interiors are guided, so name
+      your route first: “reprezentační pokoje” are the state rooms. If the tour is in Czech, ask for help in English before it leaves.
     phrases:
-      hluboka-modelled-windsor:
-        target: Je Hluboká postavená podle Windsoru?
-        english: Is Hluboká modelled on Windsor?
-        responses:
-          - target: Ano, kněžna milovala Anglii.
-            meaning: Yes, the princess loved England.
-          - target: Byl to hlavní vzor.
-            meaning: That was the main model.
       which-route-has-carved:
         target: Na které trase je vyřezávaná knihovna?
         english: Which route has the carved library?
@@ -202,7 +215,17 @@ venues:
             meaning: That’s a separate tour.
           - target: Další skupina jde ve dvě.
             meaning: The next group goes at two.
+      hluboka-modelled-windsor:
+        isSmallTalk: true
+        target: Je Hluboká postavená podle Windsoru?
+        english: Is Hluboká modelled on Windsor?
+        responses:
+          - target: Ano, kněžna milovala Anglii.
+            meaning: Yes, the princess loved England.
+          - target: Byl to hlavní vzor.
+            meaning: That was the main model.
       why-raven-head-door:
+        isSmallTalk: true
         target: Proč je na klice havran a lidská hlava?
         english: Why does the door handle show a raven and a human head?
         responses:
@@ -212,11 +235,22 @@ venues:
             meaning: It recalls a victory over the Turks.
   ales-gallery:
     name: Alšova jihočeská galerie
+    englishName: Aleš South Bohemian Gallery
     scenario: museum
     position: [49.0518, 14.4415]
     matchRadiusM: 45
-    note: The regional gallery occupies Hluboká’s former riding school, so ask for the “jízdárna”. Buy a ticket at its own desk, as the castle’s is not valid. You go round without a guide, which suits a long wait for a castle tour.
+    note: >-
+      The regional gallery occupies Hluboká’s former riding school, so ask for the “jízdárna”. Buy a ticket at its own desk, as the castle’s
+      is not valid. You go round without a guide, which suits a long wait for a castle tour.
     phrases:
+      castle-ticket-valid-here:
+        target: Platí u vás vstupenka ze zámku?
+        english: Is the castle ticket valid here?
+        responses:
+          - target: Ne, máme vlastní vstupné.
+            meaning: No, we have our own ticket.
+          - target: Ne, ale nemusíte čekat na průvodce.
+            meaning: No, but you needn’t wait for a guide.
       gallery-former-riding-school:
         target: Je galerie v bývalé jízdárně?
         english: Is the gallery in the former riding school?
@@ -233,14 +267,6 @@ venues:
             meaning: Yes, in the permanent display.
           - target: Teď jen výběr.
             meaning: Only a selection at present.
-      castle-ticket-valid-here:
-        target: Platí u vás vstupenka ze zámku?
-        english: Is the castle ticket valid here?
-        responses:
-          - target: Ne, máme vlastní vstupné.
-            meaning: No, we have our own ticket.
-          - target: Ne, ale nemusíte čekat na průvodce.
-            meaning: No, but you needn’t wait for a guide.
       anything-by-mikolas-ales:
         target: Máte tu něco od Mikoláše Alše?
         english: Have you anything by Mikoláš Aleš?
@@ -251,10 +277,13 @@ venues:
             meaning: Have a look in the catalogue.
   south-bohemian-museum:
     name: Jihočeské muzeum
+    englishName: South Bohemian Museum
     scenario: museum
-    position: [48.9724, 14.4790]
+    position: [48.9724, 14.479]
     matchRadiusM: 55
-    note: This neo-Renaissance museum covers the region’s nature, fishponds and folk life. Ask for the “stálá expozice” to see the permanent displays. The horse-drawn railway, the “koněspřežka”, has a separate branch; check at the desk that it is open before walking over.
+    note: >-
+      This neo-Renaissance museum covers the region’s nature, fishponds and folk life. Ask for the “stálá expozice” to see the permanent
+      displays. The horse-drawn railway, the “koněspřežka”, has a separate branch; check at the desk that it is open before walking over.
     phrases:
       where-keep-moldavites:
         target: Kde máte vltavíny?
@@ -293,7 +322,9 @@ venues:
     scenario: train_station
     position: [48.9745, 14.4885]
     matchRadiusM: 180
-    note: Locals shorten the city to “Budějovice” or “Budějce”. Say “autobusové nádraží” if you need a coach, as those leave from the roof of the shopping centre across the road. For the main square, follow pedestrian Lannova třída.
+    note: >-
+      Locals shorten the city to “Budějovice” or “Budějce”. Say “autobusové nádraží” if you need a coach, as those leave from the roof of
+      the shopping centre across the road. For the main square, follow pedestrian Lannova třída.
     phrases:
       when-local-train-krumlov:
         target: Kdy jede motorák do Krumlova?
@@ -332,7 +363,8 @@ venues:
     scenario: hotel
     position: [48.9746, 14.4757]
     matchRadiusM: 35
-    note: The Bell occupies three old houses on the main square. Ask for a room “s výhledem na náměstí” if you want to face the square.
+    note: >-
+      The Bell occupies three old houses on the main square. Ask for a room “s výhledem na náměstí” if you want to face the square.
     phrases:
       window-face-samson-fountain:
         target: Je z okna vidět Samsonova kašna?
@@ -342,14 +374,6 @@ venues:
             meaning: Yes, the windows look right onto the square.
           - target: Ne, ale můžu vás přestěhovat.
             meaning: No, but I can move you.
-      which-three-houses-am:
-        target: Ve kterém z těch tří domů bydlím?
-        english: Which of the three houses am I in?
-        responses:
-          - target: V prostředním.
-            meaning: The middle one.
-          - target: V rohovém, dovedu vás tam.
-            meaning: The corner one. I’ll take you.
       hear-black-tower-bells:
         target: Jsou v noci slyšet zvony z Černé věže?
         english: Can you hear the Black Tower bells at night?
@@ -366,3 +390,12 @@ venues:
             meaning: Yes, with a driver?
           - target: Najdu vám autobus.
             meaning: I’ll find you a bus.
+      which-three-houses-am:
+        isSmallTalk: true
+        target: Ve kterém z těch tří domů bydlím?
+        english: Which of the three houses am I in?
+        responses:
+          - target: V prostředním.
+            meaning: The middle one.
+          - target: V rohovém, dovedu vás tam.
+            meaning: The corner one. I’ll take you.

@@ -5,11 +5,14 @@ radiusKm: 10
 venues:
   castle:
     name: Státní hrad a zámek Český Krumlov
+    englishName: Český Krumlov Castle
     kind: Castle
     scenario: museum
     position: [48.8126, 14.3152]
     matchRadiusM: 200
-    note: The courtyards are free all year, while the interiors are seen on timed tours from spring to autumn. Buy tickets in the second courtyard and never feed the bears in the moat.
+    note: >-
+      The courtyards are free all year, while the interiors are seen on timed tours from spring to autumn. Buy tickets in the second
+      courtyard and never feed the bears in the moat.
     phrases:
       which-route-includes-masquerade:
         target: Na které trase je Maškarní sál?
@@ -45,11 +48,13 @@ venues:
             meaning: Yes, just not into the covered corridors.
   castle-tower:
     name: Zámecká věž
+    englishName: Castle Tower
     kind: Tower
-    scenario: museum
+    scenario: attraction
     position: [48.8123, 14.3163]
     matchRadiusM: 35
-    note: The painted round tower is climbed without a guide, usually on a joint ticket with the Castle Museum. Give way on the narrow stairs.
+    note: >-
+      The painted round tower is climbed without a guide, usually on a joint ticket with the Castle Museum. Give way on the narrow stairs.
     phrases:
       tower-ticket-valid-castle:
         target: Platí lístek na věž i do Hradního muzea?
@@ -67,14 +72,6 @@ venues:
             meaning: A hundred and sixty-two.
           - target: Přes sto padesát, výtah není.
             meaning: Over a hundred and fifty. There’s no lift.
-      tower-decoration-only-painted:
-        target: Je ta výzdoba věže jen namalovaná?
-        english: Is the tower’s decoration only painted on?
-        responses:
-          - target: Většinou ano, je renesanční.
-            meaning: Mostly, yes. It’s Renaissance.
-          - target: Sloupy nahoře jsou pravé.
-            meaning: The columns at the top are real.
       see-whole-vltava-bend:
         target: Je shora vidět celý meandr Vltavy?
         english: Can you see the whole Vltava bend from the top?
@@ -83,13 +80,25 @@ venues:
             meaning: Yes, laid out before you.
           - target: Dnes je bohužel mlha.
             meaning: It’s foggy today, unfortunately.
+      tower-decoration-only-painted:
+        isSmallTalk: true
+        target: Je ta výzdoba věže jen namalovaná?
+        english: Is the tower’s decoration only painted on?
+        responses:
+          - target: Většinou ano, je renesanční.
+            meaning: Mostly, yes. It’s Renaissance.
+          - target: Sloupy nahoře jsou pravé.
+            meaning: The columns at the top are real.
   baroque-theatre:
     name: Zámecké barokní divadlo
+    englishName: Castle Baroque Theatre
     kind: Theatre
     scenario: museum
-    position: [48.8123, 14.3120]
+    position: [48.8123, 14.312]
     matchRadiusM: 50
-    note: This Baroque theatre keeps its original scenery and machinery. Ask for “barokní divadlo” at the castle ticket office early, as its small tours sell out, and allow time to walk up past the Cloak Bridge. Stay with the guide in the dim light and touch no scenery.
+    note: >-
+      This Baroque theatre keeps its original scenery and machinery. Ask for “barokní divadlo” at the castle ticket office early, as its
+      small tours sell out, and allow time to walk up past the Cloak Bridge. Stay with the guide in the dim light and touch no scenery.
     phrases:
       go-under-stage-too:
         target: Půjdeme i pod jeviště?
@@ -108,6 +117,7 @@ venues:
           - target: Ano, a taky hrom.
             meaning: Yes, and the thunder.
       baroque-opera-still-staged:
+        isSmallTalk: true
         target: Hraje se tu ještě barokní opera?
         english: Is Baroque opera still staged here?
         responses:
@@ -116,6 +126,7 @@ venues:
           - target: Ano, při festivalu.
             meaning: Yes, during the festival.
       how-fast-scenery-change:
+        isSmallTalk: true
         target: Jak rychle se vymění kulisy?
         english: How fast can the scenery change?
         responses:
@@ -125,11 +136,13 @@ venues:
             meaning: At once, in front of the audience.
   castle-garden:
     name: Zámecká zahrada
+    englishName: Castle Garden
     kind: Garden
-    scenario: museum
+    scenario: outdoor_sight
     position: [48.8108, 14.3075]
     matchRadiusM: 300
-    note: The long Baroque garden lies uphill beyond the castle and closes in winter. It is free; keep to the gravel paths.
+    note: >-
+      The long Baroque garden lies uphill beyond the castle and closes in winter. It is free; keep to the gravel paths.
     phrases:
       where-cascade-fountain:
         target: Kde je kaskádová fontána?
@@ -168,40 +181,10 @@ venues:
     scenario: museum
     position: [48.8108, 14.3133]
     matchRadiusM: 45
-    note: A former brewery shows changing modern art and an exhibition on Schiele, whose mother was born in Krumlov. Ask what is original before buying if you came only for him.
+    note: >-
+      A former brewery shows changing modern art and an exhibition on Schiele, whose mother was born in Krumlov. Ask what is original before
+      buying if you came only for him.
     phrases:
-      schiele-originals-here:
-        target: Máte tu Schieleho originály?
-        english: Do you have Schiele originals here?
-        responses:
-          - target: Několik kreseb a grafik.
-            meaning: A few drawings and prints.
-          - target: Obrazy jsou hlavně ve Vídni.
-            meaning: The paintings are mainly in Vienna.
-      why-did-he-leave:
-        target: Proč musel z Krumlova odejít?
-        english: Why did he have to leave Krumlov?
-        responses:
-          - target: Místním vadily jeho akty.
-            meaning: The locals objected to his nudes.
-          - target: Na místní poměry žil moc volně.
-            meaning: He lived too freely by local standards.
-      where-his-garden-studio:
-        target: Kde stojí jeho zahradní ateliér?
-        english: Where is his garden studio?
-        responses:
-          - target: U řeky za městským parkem.
-            meaning: By the river beyond the town park.
-          - target: Zakreslím vám ho do mapy.
-            meaning: I’ll mark it on your map.
-      which-krumlov-houses-did:
-        target: Které krumlovské domy maloval?
-        english: Which Krumlov houses did he paint?
-        responses:
-          - target: Hlavně ty nad vodou.
-            meaning: Mainly those above the water.
-          - target: Nahoře je srovnání s fotkami.
-            meaning: There’s a comparison with photos upstairs.
       ticket-all-floors:
         target: Platí vstupenka na všechny výstavy v budově?
         english: Is the ticket valid for all the exhibitions in the building?
@@ -210,12 +193,49 @@ venues:
             meaning: Yes, start at the very top.
           - target: Ano, ale jedno patro je teď zavřené.
             meaning: Yes, but one floor is closed at present.
+      schiele-originals-here:
+        target: Máte tu Schieleho originály?
+        english: Do you have Schiele originals here?
+        responses:
+          - target: Několik kreseb a grafik.
+            meaning: A few drawings and prints.
+          - target: Obrazy jsou hlavně ve Vídni.
+            meaning: The paintings are mainly in Vienna.
+      where-his-garden-studio:
+        target: Kde stojí jeho zahradní ateliér?
+        english: Where is his garden studio?
+        responses:
+          - target: U řeky za městským parkem.
+            meaning: By the river beyond the town park.
+          - target: Zakreslím vám ho do mapy.
+            meaning: I’ll mark it on your map.
+      why-did-he-leave:
+        isSmallTalk: true
+        target: Proč musel z Krumlova odejít?
+        english: Why did he have to leave Krumlov?
+        responses:
+          - target: Místním vadily jeho akty.
+            meaning: The locals objected to his nudes.
+          - target: Na místní poměry žil moc volně.
+            meaning: He lived too freely by local standards.
+      which-krumlov-houses-did:
+        isSmallTalk: true
+        target: Které krumlovské domy maloval?
+        english: Which Krumlov houses did he paint?
+        responses:
+          - target: Hlavně ty nad vodou.
+            meaning: Mainly those above the water.
+          - target: Nahoře je srovnání s fotkami.
+            meaning: There’s a comparison with photos upstairs.
   seidel:
     name: Museum Fotoateliér Seidel
+    englishName: Seidel Photographic Studio Museum
     scenario: museum
     position: [48.8083, 14.3164]
     matchRadiusM: 50
-    note: The home and daylight studio of the Seidel photographers survives with its cameras and glass negatives. Costume portraits should be booked ahead.
+    note: >-
+      The home and daylight studio of the Seidel photographers survives with its cameras and glass negatives. Costume portraits should be
+      booked ahead.
     phrases:
       photograph-period-costume:
         target: Vyfotíte nás v dobových kostýmech?
@@ -242,6 +262,7 @@ venues:
           - target: Byli vaši předkové ze Šumavy?
             meaning: Were your ancestors from Šumava?
       darkroom-original:
+        isSmallTalk: true
         target: Je temná komora původní?
         english: Is the darkroom original?
         responses:
@@ -253,43 +274,13 @@ venues:
     name: St Vitus Church
     localName: Kostel svatého Víta
     kind: Church
-    scenario: museum
-    position: [48.8100, 14.3163]
+    scenario: place_of_worship
+    position: [48.81, 14.3163]
     matchRadiusM: 45
-    note: The Gothic parish church rises above the river opposite the castle. It is a place of prayer first, so stay at the back if a service is on.
+    note: >-
+      The Gothic parish church rises above the river opposite the castle. It is a place of prayer first, so stay at the back if a service is
+      on.
     phrases:
-      william-rosenberg-buried-here:
-        target: Je tu pohřbený Vilém z Rožmberka?
-        english: Is William of Rosenberg buried here?
-        responses:
-          - target: Ano, v hrobce před oltářem.
-            meaning: Yes, in the vault before the altar.
-          - target: Ano, i se svou ženou.
-            meaning: Yes, with his wife.
-      where-schwarzenbergs-hearts-kept:
-        target: Kde jsou uložena srdce Schwarzenbergů?
-        english: Where are the Schwarzenbergs’ hearts kept?
-        responses:
-          - target: V kapli Jana Nepomuckého.
-            meaning: In the chapel of John of Nepomuk.
-          - target: V boční kapli vlevo.
-            meaning: In the side chapel on the left.
-      how-old-net-vaulting:
-        target: Z jaké doby je ta síťová klenba?
-        english: How old is the net vaulting?
-        responses:
-          - target: Z patnáctého století.
-            meaning: It’s fifteenth-century.
-          - target: Je gotická, starší než věž.
-            meaning: It’s Gothic, older than the spire.
-      steps-lead-from-church:
-        target: Vedou od kostela schody k náměstí?
-        english: Do steps lead from the church towards the square?
-        responses:
-          - target: Ano, dolů a doleva.
-            meaning: Yes, down and to the left.
-          - target: Ano, ale po dešti kloužou.
-            meaning: Yes, but they’re slippery after rain.
       look-inside-now:
         target: Můžeme si teď kostel prohlédnout?
         english: May we look round the church now?
@@ -298,12 +289,50 @@ venues:
             meaning: Yes, just don’t go right up to the altar.
           - target: Za chvíli začíná mše, přijďte potom.
             meaning: Mass starts shortly. Come afterwards.
+      steps-lead-from-church:
+        target: Vedou od kostela schody k náměstí?
+        english: Do steps lead from the church towards the square?
+        responses:
+          - target: Ano, dolů a doleva.
+            meaning: Yes, down and to the left.
+          - target: Ano, ale po dešti kloužou.
+            meaning: Yes, but they’re slippery after rain.
+      william-rosenberg-buried-here:
+        isSmallTalk: true
+        target: Je tu pohřbený Vilém z Rožmberka?
+        english: Is William of Rosenberg buried here?
+        responses:
+          - target: Ano, v hrobce před oltářem.
+            meaning: Yes, in the vault before the altar.
+          - target: Ano, i se svou ženou.
+            meaning: Yes, with his wife.
+      where-schwarzenbergs-hearts-kept:
+        isSmallTalk: true
+        target: Kde jsou uložena srdce Schwarzenbergů?
+        english: Where are the Schwarzenbergs’ hearts kept?
+        responses:
+          - target: V kapli Jana Nepomuckého.
+            meaning: In the chapel of John of Nepomuk.
+          - target: V boční kapli vlevo.
+            meaning: In the side chapel on the left.
+      how-old-net-vaulting:
+        isSmallTalk: true
+        target: Z jaké doby je ta síťová klenba?
+        english: How old is the net vaulting?
+        responses:
+          - target: Z patnáctého století.
+            meaning: It’s fifteenth-century.
+          - target: Je gotická, starší než věž.
+            meaning: It’s Gothic, older than the spire.
   regional-museum:
     name: Regionální muzeum v Českém Krumlově
+    englishName: Český Krumlov Regional Museum
     scenario: museum
     position: [48.8106, 14.3178]
     matchRadiusM: 45
-    note: The former Jesuit seminary holds a large ceramic model of the town; ask for the “keramický model” and the attendants will point you upstairs. The little garden next door has the classic castle view, so take your photograph and make room at the wall.
+    note: >-
+      The former Jesuit seminary holds a large ceramic model of the town; ask for the “keramický model” and the attendants will point you
+      upstairs. The little garden next door has the classic castle view, so take your photograph and make room at the wall.
     phrases:
       where-ceramic-model-town:
         target: Kde je keramický model města?
@@ -313,14 +342,6 @@ venues:
             meaning: On the top floor.
           - target: Má vlastní místnost.
             meaning: It has its own room.
-      which-year-model-show:
-        target: Kterou dobu ten model zachycuje?
-        english: Which period does the model show?
-        responses:
-          - target: Dobu kolem roku osmnáct set.
-            meaning: Around eighteen hundred.
-          - target: Je to město před dvěma sty lety.
-            meaning: It’s the town two hundred years ago.
       jesuit-pharmacy-view:
         target: Je přístupná jezuitská lékárna?
         english: Is the Jesuit pharmacy on view?
@@ -337,13 +358,25 @@ venues:
             meaning: Yes, it’s a public garden.
           - target: Ano, ráno tam nikdo není.
             meaning: Yes, and it’s empty in the morning.
+      which-year-model-show:
+        isSmallTalk: true
+        target: Kterou dobu ten model zachycuje?
+        english: Which period does the model show?
+        responses:
+          - target: Dobu kolem roku osmnáct set.
+            meaning: Around eighteen hundred.
+          - target: Je to město před dvěma sty lety.
+            meaning: It’s the town two hundred years ago.
   monasteries:
     name: Kláštery Český Krumlov
+    englishName: Český Krumlov Monasteries
     kind: Monastery
     scenario: museum
-    position: [48.8137, 14.3190]
+    position: [48.8137, 14.319]
     matchRadiusM: 80
-    note: The joined houses of the Minorites and Poor Clares now hold exhibitions and craft workshops. Ask which “dílny”, workshops, are running before choosing a ticket. The church between them is still consecrated, so lower your voice there.
+    note: >-
+      The joined houses of the Minorites and Poor Clares now hold exhibitions and craft workshops. Ask which “dílny”, workshops, are running
+      before choosing a ticket. The church between them is still consecrated, so lower your voice there.
     phrases:
       which-crafts-try-today:
         target: Která řemesla si dnes můžeme zkusit?
@@ -379,11 +412,14 @@ venues:
             meaning: Yes, just don’t pick anything.
   graphite-mine:
     name: Grafitový důl
+    englishName: Graphite Mine
     kind: Mine
-    scenario: museum
-    position: [48.8180, 14.3065]
+    scenario: attraction
+    position: [48.818, 14.3065]
     matchRadiusM: 120
-    note: Visitors ride a miners’ train into a disused graphite mine. It is cold and dirty underground, so wear the overalls provided and obey the guide.
+    note: >-
+      Visitors ride a miners’ train into a disused graphite mine. It is cold and dirty underground, so wear the overalls provided and obey
+      the guide.
     phrases:
       get-overalls-wellingtons:
         target: Dostaneme kombinézu a holínky?
@@ -393,14 +429,6 @@ venues:
             meaning: Yes, and a helmet with a lamp.
           - target: Jaké máte číslo bot?
             meaning: What’s your shoe size?
-      how-far-mine-train:
-        target: Jak daleko jede důlní vláček?
-        english: How far does the mine train go?
-        responses:
-          - target: Přes kilometr.
-            meaning: Over a kilometre.
-          - target: Kus jedeme, pak jdeme pěšky.
-            meaning: We ride part way, then walk.
       graphite-wash-out-clothes:
         target: Dá se ten grafit z oblečení vyprat?
         english: Will the graphite wash out of clothes?
@@ -417,12 +445,22 @@ venues:
             meaning: On the train, yes.
           - target: Jestli se bojíte, radši nejezděte.
             meaning: If you’re nervous, better not go.
+      how-far-mine-train:
+        isSmallTalk: true
+        target: Jak daleko jede důlní vláček?
+        english: How far does the mine train go?
+        responses:
+          - target: Přes kilometr.
+            meaning: Over a kilometre.
+          - target: Kus jedeme, pak jdeme pěšky.
+            meaning: We ride part way, then walk.
   satlava:
     name: Krčma Šatlava
     scenario: restaurant
     position: [48.8108, 14.3159]
     matchRadiusM: 30
-    note: Meat is grilled over an open fire in the vaults of the old town jail. It is dark, smoky and popular, so book.
+    note: >-
+      Meat is grilled over an open fire in the vaults of the old town jail. It is dark, smoky and popular, so book.
     phrases:
       what-grilling-fire-now:
         target: Co se právě griluje na ohni?
@@ -449,6 +487,7 @@ venues:
           - target: Jen tenhle, jinak je plno.
             meaning: Only this one. We’re otherwise full.
       was-town-jail:
+        isSmallTalk: true
         target: Tady bývalo městské vězení?
         english: Was this the town jail?
         responses:
@@ -459,9 +498,11 @@ venues:
   dwau-maryi:
     name: U Dwau Maryí
     scenario: restaurant
-    position: [48.8117, 14.3160]
+    position: [48.8117, 14.316]
     matchRadiusM: 30
-    note: This medieval house on Parkán cooks old Bohemian food with millet, buckwheat and herbs. The riverside benches look straight up at the castle.
+    note: >-
+      This medieval house on Parkán cooks old Bohemian food with millet, buckwheat and herbs. The riverside benches look straight up at the
+      castle.
     phrases:
       old-bohemian-feast-two:
         target: Staročeskou hostinu pro dva, prosím.
@@ -500,7 +541,9 @@ venues:
     scenario: hotel
     position: [48.8101, 14.3172]
     matchRadiusM: 40
-    note: The hotel occupies a sixteenth-century Jesuit college above the river. Cars need instructions to enter the old town, so ask before you drive in.
+    note: >-
+      The hotel occupies a sixteenth-century Jesuit college above the river. Cars need instructions to enter the old town, so ask before you
+      drive in.
     phrases:
       may-drive-hotel-through:
         target: Smím k hotelu vjet přes pěší zónu?
@@ -510,22 +553,6 @@ venues:
             meaning: Only with a permit. We’ll arrange it.
           - target: Nejdřív nám zavolejte.
             meaning: Ring us first.
-      did-jesuits-live-these:
-        target: Bydleli v těch pokojích jezuité?
-        english: Did Jesuits live in these rooms?
-        responses:
-          - target: Ano, byla to jejich kolej.
-            meaning: Yes, it was their college.
-          - target: Ano, ale méně pohodlně.
-            meaning: Yes, but less comfortably.
-      why-five-petalled-rose:
-        target: Proč je všude pětilistá růže?
-        english: Why is the five-petalled rose everywhere?
-        responses:
-          - target: Je to znak Rožmberků.
-            meaning: It’s the Rosenbergs’ emblem.
-          - target: Po ní se jmenujeme.
-            meaning: We’re named after it.
       arrange-timber-raft-trip:
         target: Zařídíte nám plavbu na voru?
         english: Could you arrange a timber raft trip?
@@ -534,12 +561,32 @@ venues:
             meaning: Yes, for the afternoon?
           - target: Dnes je moc vysoká voda.
             meaning: The river is too high today.
+      did-jesuits-live-these:
+        isSmallTalk: true
+        target: Bydleli v těch pokojích jezuité?
+        english: Did Jesuits live in these rooms?
+        responses:
+          - target: Ano, byla to jejich kolej.
+            meaning: Yes, it was their college.
+          - target: Ano, ale méně pohodlně.
+            meaning: Yes, but less comfortably.
+      why-five-petalled-rose:
+        isSmallTalk: true
+        target: Proč je všude pětilistá růže?
+        english: Why is the five-petalled rose everywhere?
+        responses:
+          - target: Je to znak Rožmberků.
+            meaning: It’s the Rosenbergs’ emblem.
+          - target: Po ní se jmenujeme.
+            meaning: We’re named after it.
   station:
     name: Český Krumlov
     scenario: train_station
-    position: [48.8225, 14.3170]
+    position: [48.8225, 14.317]
     matchRadiusM: 130
-    note: The small station stands on a hill north of the old town, so take a taxi if you have cases for the cobbles. Ask whether your Prague train is “přímý”, direct, as most journeys change at České Budějovice. Coaches use a different station.
+    note: >-
+      The small station stands on a hill north of the old town, so take a taxi if you have cases for the cobbles. Ask whether your Prague
+      train is “přímý”, direct, as most journeys change at České Budějovice. Coaches use a different station.
     phrases:
       through-train-prague-today:
         target: Jede dnes přímý vlak až do Prahy?

@@ -5,20 +5,15 @@ radiusKm: 12
 venues:
   jested:
     name: Ještěd
+    englishName: Ještěd Tower
     kind: Tower Hotel
     scenario: hotel
     position: [50.7326, 14.9847]
     matchRadiusM: 120
-    note: The silver spire on the summit is both a transmitter and a 1970s hotel. The weather changes fast, so ask how you will get down before you settle in.
+    note: >-
+      The silver spire on the summit is both a transmitter and a 1970s hotel. The weather changes fast, so ask how you will get down before
+      you settle in.
     phrases:
-      room-original-furniture:
-        target: Máte pokoj s původním nábytkem?
-        english: Have you a room with the original furniture?
-        responses:
-          - target: Ano, retro pokoj.
-            meaning: Yes, a retro room.
-          - target: Ty jsou na dnešek obsazené.
-            meaning: Those are taken tonight.
       how-get-down-horni:
         target: Jak se dostanu dolů do Horního Hanychova?
         english: How do I get down to Horní Hanychov?
@@ -27,6 +22,14 @@ venues:
             meaning: On foot, in about an hour.
           - target: Zavoláme vám taxi.
             meaning: We’ll call you a taxi.
+      room-original-furniture:
+        target: Máte pokoj s původním nábytkem?
+        english: Have you a room with the original furniture?
+        responses:
+          - target: Ano, retro pokoj.
+            meaning: Yes, a retro room.
+          - target: Ty jsou na dnešek obsazené.
+            meaning: Those are taken tonight.
       sunrise-visible-above-clouds:
         target: Bude ráno nad mraky vidět východ slunce?
         english: Will the sunrise be visible above the clouds?
@@ -45,20 +48,14 @@ venues:
             meaning: Walk round the hotel. It’s small.
   town-hall:
     name: Liberecká radnice
+    englishName: Liberec Town Hall
     kind: Town Hall
     scenario: museum
-    position: [50.7700, 15.0585]
+    position: [50.77, 15.0585]
     matchRadiusM: 55
-    note: Textile wealth built this neo-Renaissance town hall in the 1890s. It is a working office, so arrange a tour at the information centre.
+    note: >-
+      Textile wealth built this neo-Renaissance town hall in the 1890s. It is a working office, so arrange a tour at the information centre.
     phrases:
-      why-look-vienna-town:
-        target: Proč vypadá jako vídeňská radnice?
-        english: Why does it look like Vienna’s town hall?
-        responses:
-          - target: Architekt byl z Vídně.
-            meaning: The architect was from Vienna.
-          - target: Město se chtělo Vídni vyrovnat.
-            meaning: The town wanted to match Vienna.
       see-stained-glass-ceremonial:
         target: Uvidíme vitráže v obřadní síni?
         english: Will we see the stained glass in the ceremonial hall?
@@ -75,7 +72,17 @@ venues:
             meaning: Yes, it’s right in front of you.
           - target: Dnes je v mracích.
             meaning: It’s in cloud today.
+      why-look-vienna-town:
+        isSmallTalk: true
+        target: Proč vypadá jako vídeňská radnice?
+        english: Why does it look like Vienna’s town hall?
+        responses:
+          - target: Architekt byl z Vídně.
+            meaning: The architect was from Vienna.
+          - target: Město se chtělo Vídni vyrovnat.
+            meaning: The town wanted to match Vienna.
       what-tank-track-by:
+        isSmallTalk: true
         target: Co připomíná ten tankový pás u vchodu?
         english: What does the tank track by the entrance commemorate?
         responses:
@@ -85,12 +92,23 @@ venues:
             meaning: People killed in the invasion.
   zoo:
     name: Zoo Liberec
+    englishName: Liberec Zoo
     kind: Zoo
-    scenario: museum
-    position: [50.7775, 15.0810]
+    scenario: attraction
+    position: [50.7775, 15.081]
     matchRadiusM: 300
-    note: This old zoo became famous for white tigers but now concentrates on endangered species, so ask at the gate if one animal is your reason for coming. Look for “komentované krmení”, feeding with a talk, on the day’s programme. The paths are hilly for a pushchair.
+    note: >-
+      This old zoo became famous for white tigers but now concentrates on endangered species, so ask at the gate if one animal is your
+      reason for coming. Look for “komentované krmení”, feeding with a talk, on the day’s programme. The paths are hilly for a pushchair.
     phrases:
+      when-sea-lion-training:
+        target: Kdy je cvičení lachtanů?
+        english: When is the sea lion training?
+        responses:
+          - target: Dopoledne a odpoledne.
+            meaning: Morning and afternoon.
+          - target: Časy visí u bazénu.
+            meaning: The times are up by the pool.
       still-keep-white-tigers:
         target: Chováte ještě bílé tygry?
         english: Do you still keep white tigers?
@@ -107,14 +125,6 @@ venues:
             meaning: In the upper part.
           - target: Na skalách, jsou zlatí.
             meaning: On the rocks. They’re golden.
-      when-sea-lion-training:
-        target: Kdy je cvičení lachtanů?
-        english: When is the sea lion training?
-        responses:
-          - target: Dopoledne a odpoledne.
-            meaning: Morning and afternoon.
-          - target: Časy visí u bazénu.
-            meaning: The times are up by the pool.
       tram-run-from-zoo:
         target: Jede od zoo tramvaj až pod Ještěd?
         english: Does a tram run from the zoo to the foot of Ještěd?
@@ -125,20 +135,14 @@ venues:
             meaning: Yes, all the way to the terminus.
   botanical-garden:
     name: Botanická zahrada Liberec
+    englishName: Liberec Botanical Garden
     kind: Garden
-    scenario: museum
+    scenario: attraction
     position: [50.7768, 15.0762]
     matchRadiusM: 90
-    note: A cluster of crystal-shaped glasshouses makes this a good wet-weather visit. Leave your coat, as the tropical rooms are hot.
+    note: >-
+      A cluster of crystal-shaped glasshouses makes this a good wet-weather visit. Leave your coat, as the tropical rooms are hot.
     phrases:
-      giant-water-lily-flower:
-        target: Kvete teď viktorie královská?
-        english: Is the giant water lily in flower?
-        responses:
-          - target: Kvete v létě, a jen v noci.
-            meaning: It flowers in summer, and only at night.
-          - target: Teď uvidíte jen listy.
-            meaning: You’ll only see the leaves now.
       which-glasshouse-has-carnivorous:
         target: Ve kterém skleníku jsou masožravky?
         english: Which glasshouse has the carnivorous plants?
@@ -147,14 +151,14 @@ venues:
             meaning: One of the very first.
           - target: Ve vitrínách, nesahejte na ně.
             meaning: In the cases. Don’t touch them.
-      how-old-camellias:
-        target: Jak staré jsou vaše kamélie?
-        english: How old are your camellias?
+      giant-water-lily-flower:
+        target: Kvete teď viktorie královská?
+        english: Is the giant water lily in flower?
         responses:
-          - target: Některé přes dvě stě let.
-            meaning: Some are over two hundred years old.
-          - target: Hodně staré, a pořád kvetou.
-            meaning: Very old, and they still flower.
+          - target: Kvete v létě, a jen v noci.
+            meaning: It flowers in summer, and only at night.
+          - target: Teď uvidíte jen listy.
+            meaning: You’ll only see the leaves now.
       aquariums-among-glasshouses:
         target: Jsou tu mezi skleníky i akvária?
         english: Are there aquariums among the glasshouses?
@@ -163,14 +167,33 @@ venues:
             meaning: Yes, in the water pavilion.
           - target: Ano, trasa vede kolem nich.
             meaning: Yes, the route passes them.
+      how-old-camellias:
+        isSmallTalk: true
+        target: Jak staré jsou vaše kamélie?
+        english: How old are your camellias?
+        responses:
+          - target: Některé přes dvě stě let.
+            meaning: Some are over two hundred years old.
+          - target: Hodně staré, a pořád kvetou.
+            meaning: Very old, and they still flower.
   iqlandia:
     name: iQLANDIA
     kind: Science Centre
-    scenario: museum
-    position: [50.7605, 15.0530]
+    scenario: attraction
+    position: [50.7605, 15.053]
     matchRadiusM: 70
-    note: This science centre suits school-age children and adults; for younger ones, ask about iQPARK across the street. Choose a planetarium show when you buy your ticket, and ask whether it can be heard “anglicky”, in English.
+    note: >-
+      This science centre suits school-age children and adults; for younger ones, ask about iQPARK across the street. Choose a planetarium
+      show when you buy your ticket, and ask whether it can be heard “anglicky”, in English.
     phrases:
+      park-opposite-better-pre:
+        target: Je pro předškoláky lepší to dětské centrum naproti?
+        english: Is the children’s centre opposite better for pre-schoolers?
+        responses:
+          - target: Ano, je dělané přímo pro ně.
+            meaning: Yes, it’s made for them.
+          - target: Ano, ale má vlastní vstupné.
+            meaning: Yes, but it has its own ticket.
       robot-speak-english-too:
         target: Mluví ten robot i anglicky?
         english: Does the robot speak English too?
@@ -187,14 +210,6 @@ venues:
             meaning: In the space exhibition.
           - target: Ten trenažér běží jen s obsluhou.
             meaning: The simulator only runs with an attendant.
-      park-opposite-better-pre:
-        target: Je pro předškoláky lepší to dětské centrum naproti?
-        english: Is the children’s centre opposite better for pre-schoolers?
-        responses:
-          - target: Ano, je dělané přímo pro ně.
-            meaning: Yes, it’s made for them.
-          - target: Ano, ale má vlastní vstupné.
-            meaning: Yes, but it has its own ticket.
       when-fire-tornado-lit:
         target: Kdy se zapaluje ohnivé tornádo?
         english: When is the fire tornado lit?
@@ -205,10 +220,13 @@ venues:
             meaning: We’ll announce it.
   north-bohemian-museum:
     name: Severočeské muzeum
+    englishName: North Bohemian Museum
     scenario: museum
     position: [50.7747, 15.0686]
     matchRadiusM: 55
-    note: The museum is strong in the region’s glass, jewellery and textiles. Ask at the desk about the “věž”, its tower, before you pay. The mechanical instruments are played only by staff, so ask for an “ukázka”, a demonstration.
+    note: >-
+      The museum is strong in the region’s glass, jewellery and textiles. Ask at the desk about the “věž”, its tower, before you pay. The
+      mechanical instruments are played only by staff, so ask for an “ukázka”, a demonstration.
     phrases:
       where-jablonec-costume-jewellery:
         target: Kde je jablonecká bižuterie?
@@ -244,19 +262,14 @@ venues:
             meaning: Their villas are near here.
   regional-gallery:
     name: Oblastní galerie Liberec
+    englishName: Liberec Regional Gallery
     scenario: museum
     position: [50.7736, 15.0686]
     matchRadiusM: 50
-    note: Ask for “Lázně”, as locals call this gallery in the former municipal baths. Leave bulky bags before you go round, and begin in the old pool hall. For the French landscapes, ask for the Liebieg collection.
+    note: >-
+      Ask for “Lázně”, as locals call this gallery in the former municipal baths. Leave bulky bags before you go round, and begin in the old
+      pool hall. For the French landscapes, ask for the Liebieg collection.
     phrases:
-      where-was-swimming-pool:
-        target: Kde býval plavecký bazén?
-        english: Where was the swimming pool?
-        responses:
-          - target: V hlavní hale.
-            meaning: In the main hall.
-          - target: Přímo pod vámi.
-            meaning: Right beneath you.
       where-liebieg-collection-hang:
         target: Kde visí Liebiegova sbírka?
         english: Where does the Liebieg collection hang?
@@ -281,13 +294,23 @@ venues:
             meaning: Yes, we specialise in them.
           - target: Ano, máme o nich i knihu.
             meaning: Yes, and we have a book on them.
+      where-was-swimming-pool:
+        isSmallTalk: true
+        target: Kde býval plavecký bazén?
+        english: Where was the swimming pool?
+        responses:
+          - target: V hlavní hale.
+            meaning: In the main hall.
+          - target: Přímo pod vámi.
+            meaning: Right beneath you.
   babylon:
     name: Centrum Babylon
     kind: Water Park
-    scenario: spa
-    position: [50.7595, 15.0520]
+    scenario: attraction
+    position: [50.7595, 15.052]
     matchRadiusM: 90
-    note: A former textile mill holds a water park, an indoor funfair and a hotel. It is a maze, so agree a meeting point with children.
+    note: >-
+      A former textile mill holds a water park, an indoor funfair and a hotel. It is a maze, so agree a meeting point with children.
     phrases:
       which-way-through-babylon:
         target: Kudy se jde do akvaparku?
@@ -324,9 +347,11 @@ venues:
   station:
     name: Liberec
     scenario: train_station
-    position: [50.7615, 15.0460]
+    position: [50.7615, 15.046]
     matchRadiusM: 180
-    note: Local lines run from here into the Jizera Mountains and across to Germany. Ask for “Žitava” if you want Zittau, and carry your passport. For Prague, most people walk to the “autobusové nádraží” and take the coach.
+    note: >-
+      Local lines run from here into the Jizera Mountains and across to Germany. Ask for “Žitava” if you want Zittau, and carry your
+      passport. For Prague, most people walk to the “autobusové nádraží” and take the coach.
     phrases:
       zittau-train-go-through:
         target: Jede vlak do Žitavy přes Polsko?

@@ -5,28 +5,15 @@ radiusKm: 11
 venues:
   colonnade:
     name: Hlavní kolonáda
+    englishName: Main Colonnade
     kind: Colonnade
-    scenario: spa
+    scenario: outdoor_sight
     position: [49.9772, 12.7064]
     matchRadiusM: 70
-    note: 'The cast-iron colonnade of 1889 is the heart of the spa. Buy a spouted cup, a “pohárek”, and do as the patients do: sip slowly while you stroll. Ask for a “teplá oplatka” to get your wafer warm.'
+    note: >-
+      The cast-iron colonnade of 1889 is the heart of the spa. Buy a spouted cup, a “pohárek”, and do as the patients do: sip slowly while
+      you stroll. Ask for a “teplá oplatka” to get your wafer warm.
     phrases:
-      whole-colonnade-cast-iron:
-        target: Je celá kolonáda z litiny?
-        english: Is the whole colonnade cast iron?
-        responses:
-          - target: Ano, odlili ji v Blansku.
-            meaning: Yes, it was cast in Blansko.
-          - target: Konstrukce ano, strop je dřevěný.
-            meaning: The frame is. The ceiling is wood.
-      what-ceiling-paintings-show:
-        target: Co je na těch stropních malbách?
-        english: What do the ceiling paintings show?
-        responses:
-          - target: Touha člověka létat.
-            meaning: Mankind’s longing to fly.
-          - target: Je tam i kosmonaut.
-            meaning: There’s even a cosmonaut.
       one-warm-kolonada-wafer:
         target: Jednu teplou oplatku Kolonáda.
         english: One warm Kolonáda wafer.
@@ -43,13 +30,33 @@ venues:
             meaning: In May.
           - target: Na začátku lázeňské sezony.
             meaning: At the start of the spa season.
+      whole-colonnade-cast-iron:
+        isSmallTalk: true
+        target: Je celá kolonáda z litiny?
+        english: Is the whole colonnade cast iron?
+        responses:
+          - target: Ano, odlili ji v Blansku.
+            meaning: Yes, it was cast in Blansko.
+          - target: Konstrukce ano, strop je dřevěný.
+            meaning: The frame is. The ceiling is wood.
+      what-ceiling-paintings-show:
+        isSmallTalk: true
+        target: Co je na těch stropních malbách?
+        english: What do the ceiling paintings show?
+        responses:
+          - target: Touha člověka létat.
+            meaning: Mankind’s longing to fly.
+          - target: Je tam i kosmonaut.
+            meaning: There’s even a cosmonaut.
   singing-fountain:
     name: Zpívající fontána
+    englishName: Singing Fountain
     kind: Fountain
-    scenario: museum
+    scenario: outdoor_sight
     position: [49.9762, 12.7066]
     matchRadiusM: 40
-    note: The fountain plays to music from spring to autumn, usually on odd hours. It is free to watch; stand upwind to stay dry.
+    note: >-
+      The fountain plays to music from spring to autumn, usually on odd hours. It is free to watch; stand upwind to stay dry.
     phrases:
       fountain-play-every-odd:
         target: Hraje fontána každou lichou hodinu?
@@ -85,11 +92,14 @@ venues:
             meaning: In this wind, a bit everywhere.
   cross-spring:
     name: Křížový pramen
+    englishName: Cross Spring
     kind: Spring
     scenario: spa
     position: [49.9785, 12.7058]
     matchRadiusM: 45
-    note: The town’s best-known spring is served in a domed pavilion with several others. The water is cold, salty and laxative, so take only a little.
+    note: >-
+      The town’s best-known spring is served in a domed pavilion with several others. The water is cold, salty and laxative, so take only a
+      little.
     phrases:
       cross-spring-laxative:
         target: Je Křížový pramen projímavý?
@@ -107,14 +117,6 @@ venues:
             meaning: The labelled one on the right.
           - target: Tenhle, chutná jemněji.
             meaning: This one. It tastes milder.
-      why-springs-here-cold:
-        target: Proč jsou zdejší prameny studené?
-        english: Why are the springs here cold?
-        responses:
-          - target: Jsou to kyselky, ne vřídla.
-            meaning: They’re carbonated springs, not hot ones.
-          - target: Horké mají ve Varech.
-            meaning: The hot ones are in Karlovy Vary.
       may-fill-bottle:
         target: Můžu si ho natočit do lahve?
         english: May I fill a bottle with it?
@@ -123,12 +125,23 @@ venues:
             meaning: You may, but it soon goes cloudy.
           - target: Nejlepší je hned u pramene.
             meaning: It’s best right at the spring.
+      why-springs-here-cold:
+        isSmallTalk: true
+        target: Proč jsou zdejší prameny studené?
+        english: Why are the springs here cold?
+        responses:
+          - target: Jsou to kyselky, ne vřídla.
+            meaning: They’re carbonated springs, not hot ones.
+          - target: Horké mají ve Varech.
+            meaning: The hot ones are in Karlovy Vary.
   nove-lazne:
     name: Nové Lázně
     scenario: spa
     position: [49.9735, 12.7072]
     matchRadiusM: 80
-    note: This palatial spa hotel keeps its Roman Baths of 1896 and the cabin built for Edward VII. Non-residents should ask at spa reception first.
+    note: >-
+      This palatial spa hotel keeps its Roman Baths of 1896 and the cabin built for Edward VII. Non-residents should ask at spa reception
+      first.
     phrases:
       non-residents-use-roman:
         target: Smějí do Římských lázní i lidé zvenku?
@@ -164,27 +177,22 @@ venues:
             meaning: Yes, follow the signs.
   town-museum:
     name: Městské muzeum
+    englishName: Town Museum
     scenario: museum
     position: [49.9775, 12.7092]
     matchRadiusM: 50
-    note: The town museum occupies the house where Goethe stayed in 1823, so locals also know it as “Goethův dům”. Ask at the desk whether the film about the spa can be shown in English. The period furniture in his rooms is not for sitting on.
+    note: >-
+      The town museum occupies the house where Goethe stayed in 1823, so locals also know it as “Goethův dům”. Ask at the desk whether the
+      film about the spa can be shown in English. The period furniture in his rooms is not for sitting on.
     phrases:
-      which-rooms-did-goethe:
-        target: Ve kterých pokojích bydlel Goethe?
-        english: Which rooms did Goethe stay in?
+      goethe-rooms-included:
+        target: Jsou Goethovy pokoje v ceně vstupenky?
+        english: Are Goethe’s rooms included in the ticket?
         responses:
-          - target: V prvním patře.
-            meaning: On the first floor.
-          - target: Nahoře, nábytek je původní.
-            meaning: Upstairs. The furniture is original.
-      who-was-ulrike:
-        target: Kdo byla Ulrika?
-        english: Who was Ulrike?
-        responses:
-          - target: Jeho poslední láska.
-            meaning: His last love.
-          - target: Dívka, kterou požádal o ruku.
-            meaning: The girl he proposed to.
+          - target: Ano, platí na celý dům.
+            meaning: Yes, it covers the whole house.
+          - target: Ano, ale teď je tam skupina.
+            meaning: Yes, but there’s a group in there now.
       anything-king-edward:
         target: Máte něco o králi Edwardovi?
         english: Have you anything on King Edward?
@@ -201,46 +209,33 @@ venues:
             meaning: Yes, I’ll put it on in English.
           - target: Až po téhle skupině.
             meaning: After this group.
-      goethe-rooms-included:
-        target: Jsou Goethovy pokoje v ceně vstupenky?
-        english: Are Goethe’s rooms included in the ticket?
+      which-rooms-did-goethe:
+        isSmallTalk: true
+        target: Ve kterých pokojích bydlel Goethe?
+        english: Which rooms did Goethe stay in?
         responses:
-          - target: Ano, platí na celý dům.
-            meaning: Yes, it covers the whole house.
-          - target: Ano, ale teď je tam skupina.
-            meaning: Yes, but there’s a group in there now.
+          - target: V prvním patře.
+            meaning: On the first floor.
+          - target: Nahoře, nábytek je původní.
+            meaning: Upstairs. The furniture is original.
+      who-was-ulrike:
+        isSmallTalk: true
+        target: Kdo byla Ulrika?
+        english: Who was Ulrike?
+        responses:
+          - target: Jeho poslední láska.
+            meaning: His last love.
+          - target: Dívka, kterou požádal o ruku.
+            meaning: The girl he proposed to.
   boheminium:
     name: Park Boheminium
     kind: Miniature Park
-    scenario: museum
+    scenario: attraction
     position: [49.9711, 12.7207]
     matchRadiusM: 180
-    note: Detailed models of Czech landmarks stand in a hilltop park. Stay on the paths and do not touch the miniatures.
+    note: >-
+      Detailed models of Czech landmarks stand in a hilltop park. Stay on the paths and do not touch the miniatures.
     phrases:
-      what-scale-models:
-        target: V jakém měřítku jsou ty modely?
-        english: What scale are the models?
-        responses:
-          - target: Jedna ku dvaceti pěti.
-            meaning: One to twenty-five.
-          - target: Jsou pětadvacetkrát menší než ve skutečnosti.
-            meaning: They’re twenty-five times smaller than the real thing.
-      where-little-karlstejn:
-        target: Kde stojí malý Karlštejn?
-        english: Where is the little Karlštejn?
-        responses:
-          - target: Dál po cestě, nepřehlédnete ho.
-            meaning: Further along the path. You can’t miss it.
-          - target: Číslo najdete v plánku.
-            meaning: You’ll find its number on the plan.
-      how-long-one-model:
-        target: Jak dlouho se jeden model staví?
-        english: How long does one model take to build?
-        responses:
-          - target: Měsíce, někdy roky.
-            meaning: Months, sometimes years.
-          - target: Ty velké i dva roky.
-            meaning: The big ones up to two years.
       cable-car-down-town:
         target: Jede dolů do města kabinková lanovka?
         english: Is the cable car down to town running?
@@ -249,13 +244,42 @@ venues:
             meaning: Yes, from the Krakonoš hotel.
           - target: Dnes ne, musíte pěšky lesem.
             meaning: Not today. You’ll have to walk through the wood.
+      where-little-karlstejn:
+        target: Kde stojí malý Karlštejn?
+        english: Where is the little Karlštejn?
+        responses:
+          - target: Dál po cestě, nepřehlédnete ho.
+            meaning: Further along the path. You can’t miss it.
+          - target: Číslo najdete v plánku.
+            meaning: You’ll find its number on the plan.
+      what-scale-models:
+        isSmallTalk: true
+        target: V jakém měřítku jsou ty modely?
+        english: What scale are the models?
+        responses:
+          - target: Jedna ku dvaceti pěti.
+            meaning: One to twenty-five.
+          - target: Jsou pětadvacetkrát menší než ve skutečnosti.
+            meaning: They’re twenty-five times smaller than the real thing.
+      how-long-one-model:
+        isSmallTalk: true
+        target: Jak dlouho se jeden model staví?
+        english: How long does one model take to build?
+        responses:
+          - target: Měsíce, někdy roky.
+            meaning: Months, sometimes years.
+          - target: Ty velké i dva roky.
+            meaning: The big ones up to two years.
   kynzvart:
     name: Zámek Kynžvart
+    englishName: Kynžvart Chateau
     kind: Palace
     scenario: museum
     position: [50.0042, 12.6055]
     matchRadiusM: 200
-    note: Chancellor Metternich’s summer seat is seen on guided tours. Ask for the “kabinet kuriozit” when buying, as his cabinet of curiosities is not on every route. If you have a wait, the park is large, so keep an eye on the time.
+    note: >-
+      Chancellor Metternich’s summer seat is seen on guided tours. Ask for the “kabinet kuriozit” when buying, as his cabinet of curiosities
+      is not on every route. If you have a wait, the park is large, so keep an eye on the time.
     phrases:
       cabinet-curiosities-tour:
         target: Je v prohlídce kabinet kuriozit?
@@ -265,14 +289,6 @@ venues:
             meaning: That’s on the second route.
           - target: Ano, pokud máte tenhle lístek.
             meaning: Yes, if you have this ticket.
-      really-egyptian-mummies:
-        target: Máte tu opravdu egyptské mumie?
-        english: Do you really have Egyptian mummies?
-        responses:
-          - target: Ano, dvě.
-            meaning: Yes, two.
-          - target: Ano, kancléř je dostal darem.
-            meaning: Yes, they were a gift to the chancellor.
       where-metternich-study:
         target: Kde je Metternichova pracovna?
         english: Where is Metternich’s study?
@@ -289,12 +305,23 @@ venues:
             meaning: Only a copy.
           - target: Originál nesnese světlo.
             meaning: The original can’t stand light.
+      really-egyptian-mummies:
+        isSmallTalk: true
+        target: Máte tu opravdu egyptské mumie?
+        english: Do you really have Egyptian mummies?
+        responses:
+          - target: Ano, dvě.
+            meaning: Yes, two.
+          - target: Ano, kancléř je dostal darem.
+            meaning: Yes, they were a gift to the chancellor.
   station:
     name: Mariánské Lázně
     scenario: train_station
     position: [49.9571, 12.6951]
     matchRadiusM: 300
-    note: The station is about three kilometres below the spa quarter, so take a trolleybus from the forecourt and ask for “centrum”. The branch line to Karlovy Vary has its own operator; check that your ticket covers it.
+    note: >-
+      The station is about three kilometres below the spa quarter, so take a trolleybus from the forecourt and ask for “centrum”. The branch
+      line to Karlovy Vary has its own operator; check that your ticket covers it.
     phrases:
       which-trolleybus-goes-colonnade:
         target: Který trolejbus jede ke kolonádě?

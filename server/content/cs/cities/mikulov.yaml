@@ -5,11 +5,14 @@ radiusKm: 16
 venues:
   castle:
     name: Zámek Mikulov
+    englishName: Mikulov Castle
     kind: Castle
     scenario: museum
     position: [48.8066, 16.6362]
     matchRadiusM: 110
-    note: The Dietrichstein seat on its rock houses the regional museum. Say “obří sud” for the giant barrel or “knihovna” for the library, as they are on different tours. Walk the terraced gardens while you wait, and keep a layer for the cellar.
+    note: >-
+      The Dietrichstein seat on its rock houses the regional museum. Say “obří sud” for the giant barrel or “knihovna” for the library, as
+      they are on different tours. Walk the terraced gardens while you wait, and keep a layer for the cellar.
     phrases:
       which-tour-has-giant:
         target: Na kterém okruhu je obří sud?
@@ -20,6 +23,7 @@ venues:
           - target: Na vinařském, začíná v celou.
             meaning: The wine tour, starting on the hour.
       how-much-wine-did:
+        isSmallTalk: true
         target: Kolik vína se do něj vešlo?
         english: How much wine did it hold?
         responses:
@@ -28,6 +32,7 @@ venues:
           - target: Asi tisíc hektolitrů.
             meaning: About a thousand hectolitres.
       did-library-survive-castle:
+        isSmallTalk: true
         target: Přežila knihovna požár zámku?
         english: Did the library survive the castle fire?
         responses:
@@ -36,6 +41,7 @@ venues:
           - target: Ano, a můžete ji vidět.
             meaning: Yes, and you can see it.
       plain-below-already-austria:
+        isSmallTalk: true
         target: Je ta rovina pod námi už Rakousko?
         english: Is the plain below us already Austria?
         responses:
@@ -45,11 +51,14 @@ venues:
             meaning: From those fields onwards.
   holy-hill:
     name: Svatý kopeček
+    englishName: Holy Hill
     kind: Pilgrimage Hill
-    scenario: museum
+    scenario: outdoor_sight
     position: [48.8068, 16.6475]
     matchRadiusM: 300
-    note: A Way of the Cross climbs this white limestone hill above the town. It is a nature reserve with no shade, so carry water and keep to the path.
+    note: >-
+      A Way of the Cross climbs this white limestone hill above the town. It is a nature reserve with no shade, so carry water and keep to
+      the path.
     phrases:
       where-way-cross-begin:
         target: Kde začíná křížová cesta?
@@ -85,36 +94,14 @@ venues:
             meaning: Yes, but entry is limited.
   dietrichstein-tomb:
     name: Dietrichsteinská hrobka
+    englishName: Dietrichstein Tomb
     kind: Tomb
     scenario: museum
     position: [48.8061, 16.6392]
     matchRadiusM: 40
-    note: A burnt-out Loreto church on the square became the ruling family’s mausoleum. The coffins are still here, so keep your voice down.
+    note: >-
+      A burnt-out Loreto church on the square became the ruling family’s mausoleum. The coffins are still here, so keep your voice down.
     phrases:
-      how-many-coffins-here:
-        target: Kolik rakví tu je?
-        english: How many coffins are here?
-        responses:
-          - target: Přes čtyřicet.
-            meaning: Over forty.
-          - target: Několik desítek, v bočních chodbách.
-            meaning: Several dozen, in the side passages.
-      why-has-nave-no:
-        target: Proč nemá hlavní loď střechu?
-        english: Why has the nave no roof?
-        responses:
-          - target: Kostel kdysi vyhořel.
-            meaning: The church once burnt down.
-          - target: Po požáru z ní udělali nádvoří.
-            meaning: After the fire it was made a courtyard.
-      cardinal-dietrichstein-buried-here:
-        target: Leží tu i kardinál Dietrichstein?
-        english: Is Cardinal Dietrichstein buried here too?
-        responses:
-          - target: Ne, ten je v Olomouci.
-            meaning: No, he’s in Olomouc.
-          - target: Ne, jen jeho příbuzní.
-            meaning: No, only his relatives.
       go-onto-terrace-above:
         target: Smí se na terasu nad průčelím?
         english: Can we go onto the terrace above the façade?
@@ -123,30 +110,44 @@ venues:
             meaning: Yes, with the guide.
           - target: Jen když neprší.
             meaning: Only when it isn’t raining.
+      how-many-coffins-here:
+        isSmallTalk: true
+        target: Kolik rakví tu je?
+        english: How many coffins are here?
+        responses:
+          - target: Přes čtyřicet.
+            meaning: Over forty.
+          - target: Několik desítek, v bočních chodbách.
+            meaning: Several dozen, in the side passages.
+      why-has-nave-no:
+        isSmallTalk: true
+        target: Proč nemá hlavní loď střechu?
+        english: Why has the nave no roof?
+        responses:
+          - target: Kostel kdysi vyhořel.
+            meaning: The church once burnt down.
+          - target: Po požáru z ní udělali nádvoří.
+            meaning: After the fire it was made a courtyard.
+      cardinal-dietrichstein-buried-here:
+        isSmallTalk: true
+        target: Leží tu i kardinál Dietrichstein?
+        english: Is Cardinal Dietrichstein buried here too?
+        responses:
+          - target: Ne, ten je v Olomouci.
+            meaning: No, he’s in Olomouc.
+          - target: Ne, jen jeho příbuzní.
+            meaning: No, only his relatives.
   synagogue:
     name: Horní synagoga
+    englishName: Upper Synagogue
     kind: Synagogue
-    scenario: museum
+    scenario: place_of_worship
     position: [48.8073, 16.6345]
     matchRadiusM: 45
-    note: Mikulov was for centuries the seat of Moravia’s chief rabbis, and its surviving synagogue is now a museum. Ask here for the way to the “židovský hřbitov”, the Jewish cemetery, a short walk uphill. Men customarily cover their heads among the graves.
+    note: >-
+      Mikulov was for centuries the seat of Moravia’s chief rabbis, and its surviving synagogue is now a museum. Ask here for the way to the
+      “židovský hřbitov”, the Jewish cemetery, a short walk uphill. Men customarily cover their heads among the graves.
     phrases:
-      did-rabbi-loew-serve:
-        target: Působil rabi Löw i v Mikulově?
-        english: Did Rabbi Loew serve in Mikulov too?
-        responses:
-          - target: Ano, než odešel do Prahy.
-            meaning: Yes, before he left for Prague.
-          - target: Ano, asi dvacet let.
-            meaning: Yes, for about twenty years.
-      why-four-columns-middle:
-        target: Proč jsou uprostřed čtyři sloupy?
-        english: Why are there four columns in the middle?
-        responses:
-          - target: Mezi nimi se četla Tóra.
-            meaning: The Torah was read between them.
-          - target: Je to synagoga polského typu.
-            meaning: It’s a Polish-type synagogue.
       which-way-rabbis-hill:
         target: Kudy na Rabínský vršek?
         english: Which way to the Rabbis’ Hill?
@@ -163,13 +164,33 @@ venues:
             meaning: Only with a guide.
           - target: Domluvte to v infocentru.
             meaning: Arrange it at the tourist office.
+      did-rabbi-loew-serve:
+        isSmallTalk: true
+        target: Působil rabi Löw i v Mikulově?
+        english: Did Rabbi Loew serve in Mikulov too?
+        responses:
+          - target: Ano, než odešel do Prahy.
+            meaning: Yes, before he left for Prague.
+          - target: Ano, asi dvacet let.
+            meaning: Yes, for about twenty years.
+      why-four-columns-middle:
+        isSmallTalk: true
+        target: Proč jsou uprostřed čtyři sloupy?
+        english: Why are there four columns in the middle?
+        responses:
+          - target: Mezi nimi se četla Tóra.
+            meaning: The Torah was read between them.
+          - target: Je to synagoga polského typu.
+            meaning: It’s a Polish-type synagogue.
   kozi-hradek:
     name: Kozí hrádek
+    englishName: Goat Tower
     kind: Tower
-    scenario: museum
-    position: [48.8100, 16.6378]
+    scenario: outdoor_sight
+    position: [48.81, 16.6378]
     matchRadiusM: 80
-    note: A ruined artillery tower crowns a rocky hill just north of the old town. The rocks are unfenced, so hold on to children.
+    note: >-
+      A ruined artillery tower crowns a rocky hill just north of the old town. The rocks are unfenced, so hold on to children.
     phrases:
       flag-mean-tower-open:
         target: Znamená vlajka, že je věž otevřená?
@@ -179,14 +200,6 @@ venues:
             meaning: Yes, when it flies we’re here.
           - target: Ano, večer ji stahujeme.
             meaning: Yes, we take it down in the evening.
-      did-tower-guard-road:
-        target: Hlídala věž cestu do Vídně?
-        english: Did the tower guard the road to Vienna?
-        responses:
-          - target: Ano, i tu do Brna.
-            meaning: Yes, and the one to Brno.
-          - target: Ano, střílelo se odsud z děl.
-            meaning: Yes, cannon were fired from here.
       where-best-photograph-castle:
         target: Odkud nejlíp vyfotím zámek při západu slunce?
         english: Where’s best to photograph the castle at sunset?
@@ -203,13 +216,25 @@ venues:
             meaning: North, a quarter of an hour.
           - target: Po značce, ale v zimě má zavřeno.
             meaning: Along the trail, but it’s closed in winter.
+      did-tower-guard-road:
+        isSmallTalk: true
+        target: Hlídala věž cestu do Vídně?
+        english: Did the tower guard the road to Vienna?
+        responses:
+          - target: Ano, i tu do Brna.
+            meaning: Yes, and the one to Brno.
+          - target: Ano, střílelo se odsud z děl.
+            meaning: Yes, cannon were fired from here.
   lednice:
     name: Zámek Lednice
+    englishName: Lednice Chateau
     kind: Palace
     scenario: museum
     position: [48.8016, 16.8055]
     matchRadiusM: 200
-    note: The Liechtensteins’ neo-Gothic summer palace stands in a vast park. The rooms, the “skleník” or palm house, and the boats each need their own ticket. Fix your tour time first, as the walk to the minaret and back is longer than it looks.
+    note: >-
+      The Liechtensteins’ neo-Gothic summer palace stands in a vast park. The rooms, the “skleník” or palm house, and the boats each need
+      their own ticket. Fix your tour time first, as the walk to the minaret and back is longer than it looks.
     phrases:
       which-route-has-carved:
         target: Na které trase je vyřezávané točité schodiště?
@@ -245,20 +270,15 @@ venues:
             meaning: You can go by boat or carriage.
   minaret:
     name: Minaret
+    englishName: Lednice Minaret
     kind: Tower
-    scenario: museum
+    scenario: attraction
     position: [48.8143, 16.8128]
     matchRadiusM: 80
-    note: 'This sixty-metre folly across Lednice’s park was never a mosque, so there is no dress code. Numbers are limited: wait at the foot until you are let up, and give way on the narrow stairs. Ask about the boat, the “loď”, for the way back.'
+    note: >-
+      This sixty-metre folly across Lednice’s park was never a mosque, so there is no dress code. Numbers are limited: wait at the foot
+      until you are let up, and give way on the narrow stairs. Ask about the boat, the “loď”, for the way back.
     phrases:
-      was-minaret-ever-used:
-        target: Sloužil minaret někdy k modlitbě?
-        english: Was the minaret ever used for prayer?
-        responses:
-          - target: Ne, je to jen rozhledna.
-            meaning: No, it’s only a lookout.
-          - target: Ne, kníže tu měl sbírky.
-            meaning: No, the prince kept collections here.
       how-many-steps-highest:
         target: Kolik schodů vede na nejvyšší ochoz?
         english: How many steps to the highest gallery?
@@ -283,22 +303,26 @@ venues:
             meaning: It comes to the same.
           - target: Jděte přes ostrovy, je to i hezčí.
             meaning: Go across the islands. It’s prettier too.
+      was-minaret-ever-used:
+        isSmallTalk: true
+        target: Sloužil minaret někdy k modlitbě?
+        english: Was the minaret ever used for prayer?
+        responses:
+          - target: Ne, je to jen rozhledna.
+            meaning: No, it’s only a lookout.
+          - target: Ne, kníže tu měl sbírky.
+            meaning: No, the prince kept collections here.
   valtice:
     name: Zámek Valtice
+    englishName: Valtice Chateau
     kind: Palace
     scenario: museum
     position: [48.7394, 16.7556]
     matchRadiusM: 110
-    note: The Liechtensteins’ main Baroque residence shows its state rooms with a guide; ask for an English text with your ticket. The wine cellars are run separately, so ask for the “Salon vín” if you came to taste, and take the tour first.
+    note: >-
+      The Liechtensteins’ main Baroque residence shows its state rooms with a guide; ask for an English text with your ticket. The wine
+      cellars are run separately, so ask for the “Salon vín” if you came to taste, and take the tour first.
     phrases:
-      did-liechtensteins-live-here:
-        target: Bydleli tu Lichtenštejnové celý rok?
-        english: Did the Liechtensteins live here all year?
-        responses:
-          - target: Bylo to jejich hlavní sídlo.
-            meaning: It was their main seat.
-          - target: V létě jezdili do Lednice.
-            meaning: In summer they went to Lednice.
       baroque-chapel-route:
         target: Je součástí okruhu i barokní kaple?
         english: Is the Baroque chapel on the route?
@@ -323,12 +347,24 @@ venues:
             meaning: Uphill through the vineyards.
           - target: Po červené, asi půl hodiny.
             meaning: On the red trail, about half an hour.
+      did-liechtensteins-live-here:
+        isSmallTalk: true
+        target: Bydleli tu Lichtenštejnové celý rok?
+        english: Did the Liechtensteins live here all year?
+        responses:
+          - target: Bylo to jejich hlavní sídlo.
+            meaning: It was their main seat.
+          - target: V létě jezdili do Lednice.
+            meaning: In summer they went to Lednice.
   wine-salon:
     name: Salon vín České republiky
+    englishName: Wine Salon of the Czech Republic
     scenario: winery
     position: [48.7398, 16.7562]
     matchRadiusM: 40
-    note: The cellars of Valtice palace hold each year’s hundred best Czech wines. You pay for a tasting programme and pour for yourself, so take it slowly and do not drive afterwards.
+    note: >-
+      The cellars of Valtice palace hold each year’s hundred best Czech wines. You pay for a tasting programme and pour for yourself, so
+      take it slowly and do not drive afterwards.
     phrases:
       may-taste-all-hundred:
         target: Můžu ochutnat všech sto vín?
@@ -364,10 +400,13 @@ venues:
             meaning: We arrange them by variety.
   sonberk:
     name: Vinařství Sonberk
+    englishName: Sonberk Winery
     scenario: winery
-    position: [48.9310, 16.7040]
+    position: [48.931, 16.704]
     matchRadiusM: 300
-    note: This modern winery above Popice faces the Pálava hills across the reservoirs. Walk-in tastings are usual, but cellar tours should be booked.
+    note: >-
+      This modern winery above Popice faces the Pálava hills across the reservoirs. Walk-in tastings are usual, but cellar tours should be
+      booked.
     phrases:
       taste-terrace-facing-palava:
         target: Můžeme ochutnávat na terase s výhledem na Pálavu?
@@ -377,22 +416,6 @@ venues:
             meaning: Certainly, take your glasses.
           - target: Dnes je tam svatba.
             meaning: There’s a wedding there today.
-      how-long-dry-grapes:
-        target: Jak dlouho sušíte hrozny na slámové?
-        english: How long do you dry the grapes for straw wine?
-        responses:
-          - target: Několik měsíců.
-            meaning: Several months.
-          - target: Až do jara.
-            meaning: Right through to spring.
-      who-designed-wavy-roof:
-        target: Kdo navrhl tu zvlněnou střechu?
-        english: Who designed the wavy roof?
-        responses:
-          - target: Architekt Josef Pleskot.
-            meaning: The architect Josef Pleskot.
-          - target: Pleskot, inspiroval se okolními kopci.
-            meaning: Pleskot. He was inspired by the surrounding hills.
       walk-through-vineyard-train:
         target: Dojdu přes vinice na nádraží v Popicích?
         english: Can I walk through the vineyards to Popice station?
@@ -401,12 +424,32 @@ venues:
             meaning: Yes, in half an hour.
           - target: Ano, držte se cesty.
             meaning: Yes, keep to the track.
+      how-long-dry-grapes:
+        isSmallTalk: true
+        target: Jak dlouho sušíte hrozny na slámové?
+        english: How long do you dry the grapes for straw wine?
+        responses:
+          - target: Několik měsíců.
+            meaning: Several months.
+          - target: Až do jara.
+            meaning: Right through to spring.
+      who-designed-wavy-roof:
+        isSmallTalk: true
+        target: Kdo navrhl tu zvlněnou střechu?
+        english: Who designed the wavy roof?
+        responses:
+          - target: Architekt Josef Pleskot.
+            meaning: The architect Josef Pleskot.
+          - target: Pleskot, inspiroval se okolními kopci.
+            meaning: Pleskot. He was inspired by the surrounding hills.
   station:
     name: Mikulov na Moravě
     scenario: train_station
-    position: [48.8005, 16.6250]
+    position: [48.8005, 16.625]
     matchRadiusM: 200
-    note: Local trains between Břeclav and Znojmo stop here, a walk below the town. Give the full name, “Mikulov na Moravě”, when buying a return, as there is another Mikulov in Bohemia. Mention a bike, a “kolo”, since it needs a ticket and space is tight in summer.
+    note: >-
+      Local trains between Břeclav and Znojmo stop here, a walk below the town. Give the full name, “Mikulov na Moravě”, when buying a
+      return, as there is another Mikulov in Bohemia. Mention a bike, a “kolo”, since it needs a ticket and space is tight in summer.
     phrases:
       breclav-train-stop-valtice:
         target: Staví vlak do Břeclavi ve Valticích?

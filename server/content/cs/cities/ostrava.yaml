@@ -1,15 +1,18 @@
 name: Ostrava
 countryCode: CZ
-position: [49.8347, 18.2820]
+position: [49.8347, 18.282]
 radiusKm: 14
 venues:
   dolni-vitkovice:
     name: Dolní Vítkovice
+    englishName: Lower Vítkovice
     kind: Ironworks
-    scenario: museum
-    position: [49.8195, 18.2790]
+    scenario: attraction
+    position: [49.8195, 18.279]
     matchRadiusM: 400
-    note: A coal mine, coking plant and blast furnaces stand together on one preserved site. The grounds are free, but furnace tours need a ticket, a helmet and sturdy shoes.
+    note: >-
+      A coal mine, coking plant and blast furnaces stand together on one preserved site. The grounds are free, but furnace tours need a
+      ticket, a helmet and sturdy shoes.
     phrases:
       tour-go-inside-blast:
         target: Jde se při prohlídce i dovnitř vysoké pece?
@@ -28,6 +31,7 @@ venues:
           - target: Dnes ne, moc fouká.
             meaning: Not today. It’s too windy.
       was-gong-really-gasholder:
+        isSmallTalk: true
         target: Byl Gong opravdu plynojem?
         english: Was the Gong really a gasholder?
         responses:
@@ -36,6 +40,7 @@ venues:
           - target: Ano, plášť je původní.
             meaning: Yes, the shell is original.
       when-was-iron-last:
+        isSmallTalk: true
         target: Kdy se tu naposledy tavilo železo?
         english: When was iron last smelted here?
         responses:
@@ -45,11 +50,14 @@ venues:
             meaning: In the late nineties.
   world-of-technology:
     name: Velký svět techniky
+    englishName: Big World of Technology
     kind: Science Centre
-    scenario: museum
+    scenario: attraction
     position: [49.8196, 18.2825]
     matchRadiusM: 80
-    note: This science centre has a mirrored front that reflects the old ironworks. Say “Velký svět” at the desk, as the smaller “Malý svět” nearby has its own ticket. Ask about film and show times first, then try the exhibits for yourself.
+    note: >-
+      This science centre has a mirrored front that reflects the old ironworks. Say “Velký svět” at the desk, as the smaller “Malý svět”
+      nearby has its own ticket. Ask about film and show times first, then try the exhibits for yourself.
     phrases:
       what-difference-between-big:
         target: Jaký je rozdíl mezi Velkým a Malým světem?
@@ -87,9 +95,10 @@ venues:
     name: Landek Park
     kind: Mine
     scenario: museum
-    position: [49.8665, 18.2620]
+    position: [49.8665, 18.262]
     matchRadiusM: 300
-    note: The mining museum occupies the Anselm colliery under Landek hill. Guides are often former miners and like the greeting “Zdař Bůh”.
+    note: >-
+      The mining museum occupies the Anselm colliery under Landek hill. Guides are often former miners and like the greeting “Zdař Bůh”.
     phrases:
       good-luck-as-miners:
         target: Zdař Bůh! Kdy se fárá?
@@ -100,6 +109,7 @@ venues:
           - target: Za chvíli, vezměte si helmu.
             meaning: Shortly. Take a helmet.
       how-deep-cage-go:
+        isSmallTalk: true
         target: Jak hluboko ta klec sjede?
         english: How deep does the cage go?
         responses:
@@ -108,6 +118,7 @@ venues:
           - target: Moc hluboko ne, ale zážitek to je.
             meaning: Not very deep, but it’s quite an experience.
       why-clothes-hang-chains:
+        isSmallTalk: true
         target: Proč visí oblečení na řetězech?
         english: Why do the clothes hang on chains?
         responses:
@@ -116,6 +127,7 @@ venues:
           - target: Tak vypadala hornická šatna.
             meaning: That’s how a miners’ changing room looked.
       where-was-landek-venus:
+        isSmallTalk: true
         target: Kde se našla Landecká venuše?
         english: Where was the Landek Venus found?
         responses:
@@ -125,11 +137,14 @@ venues:
             meaning: In a mammoth hunters’ camp.
   michal-mine:
     name: Důl Michal
+    englishName: Michal Mine
     kind: Mine
     scenario: museum
-    position: [49.8420, 18.3445]
+    position: [49.842, 18.3445]
     matchRadiusM: 120
-    note: This colliery was left as if the last shift had just ended. Wait for the guide, who follows the miner’s route above ground, and ask for an English text. Wear sturdy shoes and leave the tags, lamps and levers as they lie.
+    note: >-
+      This colliery was left as if the last shift had just ended. Wait for the guide, who follows the miner’s route above ground, and ask
+      for an English text. Wear sturdy shoes and leave the tags, lamps and levers as they lie.
     phrases:
       michal-tour-go-underground:
         target: Jde se na Michalu i pod zem?
@@ -148,6 +163,7 @@ venues:
           - target: Dnes ne, ale uvidíte ho.
             meaning: Not today, but you’ll see it.
       what-were-metal-tags:
+        isSmallTalk: true
         target: K čemu byly ty kovové známky?
         english: What were the metal tags for?
         responses:
@@ -156,6 +172,7 @@ venues:
           - target: Každý horník měl své číslo.
             meaning: Each miner had his number.
       was-left-as-was:
+        isSmallTalk: true
         target: Zůstalo to tu jako po poslední směně?
         english: Was it left as it was after the last shift?
         responses:
@@ -165,28 +182,15 @@ venues:
             meaning: Yes, we didn’t even repaint.
   new-city-hall:
     name: Nová radnice
+    englishName: New City Hall
     kind: Tower
-    scenario: museum
+    scenario: attraction
     position: [49.8417, 18.2913]
     matchRadiusM: 90
-    note: The country’s tallest town hall tower has a lift to an open deck. Buy tickets at the information centre and ask the guide to name the landmarks.
+    note: >-
+      The country’s tallest town hall tower has a lift to an open deck. Buy tickets at the information centre and ask the guide to name the
+      landmarks.
     phrases:
-      which-hill-ema-slag:
-        target: Který kopec je halda Ema?
-        english: Which hill is the Ema slag heap?
-        responses:
-          - target: Ten špičatý za řekou.
-            meaning: The pointed one beyond the river.
-          - target: Tamhle, občas z ní jde kouř.
-            meaning: Over there. It sometimes smokes.
-      see-into-poland-from:
-        target: Je odsud vidět do Polska?
-        english: Can you see into Poland from here?
-        responses:
-          - target: Ano, je to deset kilometrů.
-            meaning: Yes, it’s ten kilometres away.
-          - target: Ano, a na druhé straně Beskydy.
-            meaning: Yes, with the Beskids on the other side.
       may-ride-paternoster-lift:
         target: Můžu se svézt páternosterem?
         english: May I ride the paternoster lift?
@@ -195,7 +199,26 @@ venues:
             meaning: Ask the porter.
           - target: Na věž jede jiný výtah.
             meaning: A different lift goes up the tower.
+      which-hill-ema-slag:
+        isSmallTalk: true
+        target: Který kopec je halda Ema?
+        english: Which hill is the Ema slag heap?
+        responses:
+          - target: Ten špičatý za řekou.
+            meaning: The pointed one beyond the river.
+          - target: Tamhle, občas z ní jde kouř.
+            meaning: Over there. It sometimes smokes.
+      see-into-poland-from:
+        isSmallTalk: true
+        target: Je odsud vidět do Polska?
+        english: Can you see into Poland from here?
+        responses:
+          - target: Ano, je to deset kilometrů.
+            meaning: Yes, it’s ten kilometres away.
+          - target: Ano, a na druhé straně Beskydy.
+            meaning: Yes, with the Beskids on the other side.
       where-moravia-silesia-border:
+        isSmallTalk: true
         target: Kudy vede hranice Moravy a Slezska?
         english: Where does the Moravia–Silesia border run?
         responses:
@@ -205,20 +228,15 @@ venues:
             meaning: Across the bridge it’s Silesia.
   castle:
     name: Slezskoostravský hrad
+    englishName: Silesian Ostrava Castle
     kind: Castle
     scenario: museum
     position: [49.8305, 18.2998]
     matchRadiusM: 90
-    note: This small castle sank as coal was mined beneath it, and now hosts fairs and family exhibitions. Ask at the gate whether there is an “akce”, an event, as it can change your ticket and what is open. The footbridge is the easy way back to the centre.
+    note: >-
+      This small castle sank as coal was mined beneath it, and now hosts fairs and family exhibitions. Ask at the gate whether there is an
+      “akce”, an event, as it can change your ticket and what is open. The footbridge is the easy way back to the centre.
     phrases:
-      how-far-did-castle:
-        target: O kolik hrad klesl kvůli těžbě?
-        english: How far did the castle sink because of mining?
-        responses:
-          - target: O šestnáct metrů.
-            meaning: By sixteen metres.
-          - target: O tolik, že už není na kopci.
-            meaning: So far that it’s no longer on a hill.
       witchcraft-exhibition-cellar:
         target: Je ve sklepě výstava o čarodějnicích?
         english: Is the witchcraft exhibition in the cellar?
@@ -243,14 +261,33 @@ venues:
             meaning: Yes, to Černá louka.
           - target: Ano, jste tam za deset minut.
             meaning: Yes, you’re there in ten minutes.
+      how-far-did-castle:
+        isSmallTalk: true
+        target: O kolik hrad klesl kvůli těžbě?
+        english: How far did the castle sink because of mining?
+        responses:
+          - target: O šestnáct metrů.
+            meaning: By sixteen metres.
+          - target: O tolik, že už není na kopci.
+            meaning: So far that it’s no longer on a hill.
   zoo:
     name: Zoo Ostrava
+    englishName: Ostrava Zoo
     kind: Zoo
-    scenario: museum
+    scenario: attraction
     position: [49.8455, 18.3235]
     matchRadiusM: 500
-    note: One of the country’s largest zoos spreads through woods and ponds. Trolleybuses stop at the gate; allow plenty of walking time.
+    note: >-
+      One of the country’s largest zoos spreads through woods and ponds. Trolleybuses stop at the gate; allow plenty of walking time.
     phrases:
+      when-elephant-talk:
+        target: Kdy je povídání u slonů?
+        english: When is the elephant talk?
+        responses:
+          - target: Kolem poledne.
+            meaning: Around midday.
+          - target: V zimě jen o víkendu.
+            meaning: Only at weekends in winter.
       where-bears-live-together:
         target: Kde jsou medvědi společně s opicemi?
         english: Where do the bears live together with monkeys?
@@ -267,14 +304,6 @@ venues:
             meaning: Yes, or in the enclosure beside it.
           - target: Ano, zavírá dřív než zoo.
             meaning: Yes. It shuts before the zoo does.
-      when-elephant-talk:
-        target: Kdy je povídání u slonů?
-        english: When is the elephant talk?
-        responses:
-          - target: Kolem poledne.
-            meaning: Around midday.
-          - target: V zimě jen o víkendu.
-            meaning: Only at weekends in winter.
       rhododendrons-out-botanical-park:
         target: Kvetou už rododendrony v botanickém parku?
         english: Are the rhododendrons out in the botanical park?
@@ -285,11 +314,14 @@ venues:
             meaning: Not until May.
   stodolni:
     name: Stodolní ulice
+    englishName: Stodolní Street
     kind: Bar Street
     scenario: bar
     position: [49.8355, 18.2835]
     matchRadiusM: 180
-    note: Ostrava’s nightlife street is lined with bars and is liveliest on Friday and Saturday. Door staff check ages; keep an eye on your drink.
+    note: >-
+      Ostrava’s nightlife street is lined with bars and is liveliest on Friday and Saturday. Door staff check ages; keep an eye on your
+      drink.
     phrases:
       when-stodolni-come-alive:
         target: Kdy to na Stodolní ožívá?
@@ -328,7 +360,9 @@ venues:
     scenario: train_station
     position: [49.8213, 18.2095]
     matchRadiusM: 180
-    note: 'Say just “Svinov”: most expresses call here as well as at the main station, so check which your ticket names. Trams leave from the road bridge, at the stop “Svinov mosty”. Tap a bank card on board.'
+    note: >-
+      Say just “Svinov”: most expresses call here as well as at the main station, so check which your ticket names. Trams leave from the
+      road bridge, at the stop “Svinov mosty”. Tap a bank card on board.
     phrases:
       centre-get-off-here:
         target: Mám do centra vystoupit tady, nebo na hlavním?
@@ -364,10 +398,13 @@ venues:
             meaning: No, tap when you get on and off.
   airport:
     name: Letiště Leoše Janáčka Ostrava
+    englishName: Ostrava Airport
     scenario: airport
-    position: [49.6960, 18.1205]
+    position: [49.696, 18.1205]
     matchRadiusM: 1200
-    note: The airport at Mošnov has its own railway station beside the terminal. Connections are sparse, so check the next one as soon as you land.
+    note: >-
+      The airport at Mošnov has its own railway station beside the terminal. Connections are sparse, so check the next one as soon as you
+      land.
     phrases:
       train-svinov-connect-arrival:
         target: Navazuje na přílet vlak do Svinova?

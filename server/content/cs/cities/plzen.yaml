@@ -5,12 +5,23 @@ radiusKm: 12
 venues:
   prazdroj:
     name: Plzeňský Prazdroj
+    englishName: Pilsner Urquell Brewery
     kind: Brewery
-    scenario: museum
+    scenario: attraction
     position: [49.7475, 13.3875]
     matchRadiusM: 250
-    note: Pilsner lager was first brewed here in 1842. Book an English tour at the visitor centre inside the double gate, and take a jacket for the cellars.
+    note: >-
+      Pilsner lager was first brewed here in 1842. Book an English tour at the visitor centre inside the double gate, and take a jacket for
+      the cellars.
     phrases:
+      tour-meeting-point:
+        target: Kde je sraz na prohlídku pivovaru?
+        english: Where does the brewery tour meet?
+        responses:
+          - target: Tady v hale, průvodce vás zavolá.
+            meaning: Here in the hall. The guide will call you.
+          - target: Vaše skupina už odešla, zkusíme další.
+            meaning: Your group has left. We’ll try the next one.
       taste-beer-straight-from:
         target: Ochutnáme pivo přímo z dubového sudu?
         english: Will we taste beer straight from the oak barrel?
@@ -36,6 +47,7 @@ venues:
           - target: Dnes stojí, čistí se.
             meaning: It’s stopped for cleaning today.
       coopers-still-work-here:
+        isSmallTalk: true
         target: Pracují tu ještě bednáři?
         english: Do coopers still work here?
         responses:
@@ -43,37 +55,14 @@ venues:
             meaning: Yes, we have our own.
           - target: Ano, sudy dělají ručně.
             meaning: Yes, they make the barrels by hand.
-      tour-meeting-point:
-        target: Kde je sraz na prohlídku pivovaru?
-        english: Where does the brewery tour meet?
-        responses:
-          - target: Tady v hale, průvodce vás zavolá.
-            meaning: Here in the hall. The guide will call you.
-          - target: Vaše skupina už odešla, zkusíme další.
-            meaning: Your group has left. We’ll try the next one.
   na-spilce:
     name: Na Spilce
     scenario: beer_hall
-    position: [49.7470, 13.3882]
+    position: [49.747, 13.3882]
     matchRadiusM: 45
-    note: This huge restaurant occupies a former fermenting cellar inside the brewery. Tour groups arrive in waves, so ask the host for a table.
+    note: >-
+      This huge restaurant occupies a former fermenting cellar inside the brewery. Tour groups arrive in waves, so ask the host for a table.
     phrases:
-      what-word-spilka-mean:
-        target: Co znamená slovo spilka?
-        english: What does the word “spilka” mean?
-        responses:
-          - target: Místo, kde pivo kvasí.
-            meaning: The place where beer ferments.
-          - target: Kvasný sklep, právě v něm sedíte.
-            meaning: A fermenting cellar. You’re sitting in one.
-      beer-same-as-cellar:
-        target: Máte stejné pivo jako ve sklepě na prohlídce?
-        english: Is your beer the same as in the cellar on the tour?
-        responses:
-          - target: To z dubového sudu je jen tam.
-            meaning: The oak-barrel one is only there.
-          - target: Máme tankové, úplně čerstvé.
-            meaning: We have tank beer, completely fresh.
       one-pilsen-goulash:
         target: Jednou plzeňský guláš.
         english: One Pilsen goulash.
@@ -82,6 +71,14 @@ venues:
             meaning: With dumplings or potato pancakes?
           - target: Je trochu ostrý, nevadí?
             meaning: It’s a bit spicy. Is that all right?
+      beer-same-as-cellar:
+        target: Máte stejné pivo jako ve sklepě na prohlídce?
+        english: Is your beer the same as in the cellar on the tour?
+        responses:
+          - target: To z dubového sudu je jen tam.
+            meaning: The oak-barrel one is only there.
+          - target: Máme tankové, úplně čerstvé.
+            meaning: We have tank beer, completely fresh.
       hold-table-until-tour:
         target: Podržíte nám stůl, než skončí exkurze?
         english: Could you hold a table until our tour ends?
@@ -90,14 +87,25 @@ venues:
             meaning: Yes, when do you finish?
           - target: Není třeba, místa je dost.
             meaning: No need. There’s plenty of room.
+      what-word-spilka-mean:
+        isSmallTalk: true
+        target: Co znamená slovo spilka?
+        english: What does the word “spilka” mean?
+        responses:
+          - target: Místo, kde pivo kvasí.
+            meaning: The place where beer ferments.
+          - target: Kvasný sklep, právě v něm sedíte.
+            meaning: A fermenting cellar. You’re sitting in one.
   cathedral:
     name: St Bartholomew’s Cathedral
     localName: Katedrála svatého Bartoloměje
     kind: Cathedral
-    scenario: museum
+    scenario: place_of_worship
     position: [49.7475, 13.3776]
     matchRadiusM: 60
-    note: The Gothic cathedral has the tallest church spire in the country. Ask for the “věž”, which has its own entrance and about three hundred steep steps. Outside at the back, wait your turn to touch the worn little angel on the grille and make a wish.
+    note: >-
+      The Gothic cathedral has the tallest church spire in the country. Ask for the “věž”, which has its own entrance and about three
+      hundred steep steps. Outside at the back, wait your turn to touch the worn little angel on the grille and make a wish.
     phrases:
       where-little-angel-touch:
         target: Kde je andělíček pro štěstí?
@@ -116,6 +124,7 @@ venues:
           - target: Ano, je z opuky.
             meaning: Yes, she’s carved from marlstone.
       see-alps-from-tower:
+        isSmallTalk: true
         target: Jsou z věže vidět Alpy?
         english: Can you see the Alps from the tower?
         responses:
@@ -124,6 +133,7 @@ venues:
           - target: Spíš Šumava.
             meaning: More likely Šumava.
       what-gold-fountains-square:
+        isSmallTalk: true
         target: Co představují zlaté kašny na náměstí?
         english: What do the gold fountains on the square represent?
         responses:
@@ -133,28 +143,15 @@ venues:
             meaning: Figures from the city’s arms.
   great-synagogue:
     name: Velká synagoga
+    englishName: Great Synagogue
     kind: Synagogue
-    scenario: museum
+    scenario: place_of_worship
     position: [49.7467, 13.3729]
     matchRadiusM: 50
-    note: One of the largest synagogues in Europe now hosts exhibitions and concerts, but it is still a sacred building. Dress modestly, and plan around the Sabbath and Jewish holidays. Ask at the desk about the “Stará synagoga”, hidden in a courtyard nearby.
+    note: >-
+      One of the largest synagogues in Europe now hosts exhibitions and concerts, but it is still a sacred building. Dress modestly, and
+      plan around the Sabbath and Jewish holidays. Ask at the desk about the “Stará synagoga”, hidden in a courtyard nearby.
     phrases:
-      really-second-largest-europe:
-        target: Je opravdu druhá největší v Evropě?
-        english: Is it really the second largest in Europe?
-        responses:
-          - target: Ano, po budapešťské.
-            meaning: Yes, after Budapest’s.
-          - target: Uvádí se to tak.
-            meaning: That’s how it’s usually described.
-      how-did-synagogue-survive:
-        target: Jak synagoga přežila válku?
-        english: How did the synagogue survive the war?
-        responses:
-          - target: Sloužila jako sklad.
-            meaning: It was used as a warehouse.
-          - target: Stála moc blízko jiných domů.
-            meaning: It stood too close to other houses.
       may-go-up-women:
         target: Můžu na ženskou galerii k varhanám?
         english: May I go up to the women’s gallery and organ?
@@ -171,12 +168,33 @@ venues:
             meaning: In a courtyard off Smetanovy sady.
           - target: Pět minut odsud, je schovaná.
             meaning: Five minutes away. It’s hidden.
+      really-second-largest-europe:
+        isSmallTalk: true
+        target: Je opravdu druhá největší v Evropě?
+        english: Is it really the second largest in Europe?
+        responses:
+          - target: Ano, po budapešťské.
+            meaning: Yes, after Budapest’s.
+          - target: Uvádí se to tak.
+            meaning: That’s how it’s usually described.
+      how-did-synagogue-survive:
+        isSmallTalk: true
+        target: Jak synagoga přežila válku?
+        english: How did the synagogue survive the war?
+        responses:
+          - target: Sloužila jako sklad.
+            meaning: It was used as a warehouse.
+          - target: Stála moc blízko jiných domů.
+            meaning: It stood too close to other houses.
   brewery-museum:
     name: Pivovarské muzeum
+    englishName: Brewery Museum
     scenario: museum
-    position: [49.7490, 13.3808]
+    position: [49.749, 13.3808]
     matchRadiusM: 35
-    note: The museum occupies a medieval brewing house, and tours of the town’s underground passages start here too. Keep your ticket in case it includes a beer.
+    note: >-
+      The museum occupies a medieval brewing house, and tours of the town’s underground passages start here too. Keep your ticket in case it
+      includes a beer.
     phrases:
       historic-underground-tour-start:
         target: Začíná tady prohlídka historického podzemí?
@@ -195,6 +213,7 @@ venues:
           - target: Podniky jsou napsané vzadu.
             meaning: The pubs are listed on the back.
       model-steam-brewery-work:
+        isSmallTalk: true
         target: Funguje ten model parního pivovaru?
         english: Does the model steam brewery work?
         responses:
@@ -203,6 +222,7 @@ venues:
           - target: Funguje, ale nepouštíme ho.
             meaning: It does, but we don’t run it.
       what-was-brewing-right:
+        isSmallTalk: true
         target: Co bylo právo várečné?
         english: What was the brewing right?
         responses:
@@ -215,7 +235,8 @@ venues:
     scenario: beer_hall
     position: [49.7492, 13.3812]
     matchRadiusM: 30
-    note: The tavern beside the Brewery Museum is known for unfiltered Pilsner Urquell. Ask for it by name, or you may get the ordinary one.
+    note: >-
+      The tavern beside the Brewery Museum is known for unfiltered Pilsner Urquell. Ask for it by name, or you may get the ordinary one.
     phrases:
       one-unfiltered-pilsner:
         target: Jednu nefiltrovanou plzeň.
@@ -252,10 +273,11 @@ venues:
   techmania:
     name: Techmania Science Center
     kind: Science Centre
-    scenario: museum
-    position: [49.7405, 13.3620]
+    scenario: attraction
+    position: [49.7405, 13.362]
     matchRadiusM: 130
-    note: Hands-on science fills old Škoda factory halls, with a planetarium next door. Reserve a planetarium slot when you arrive.
+    note: >-
+      Hands-on science fills old Škoda factory halls, with a planetarium next door. Reserve a planetarium slot when you arrive.
     phrases:
       planetarium-included:
         target: Je planetárium v ceně?
@@ -291,10 +313,12 @@ venues:
             meaning: Today it’s liquid nitrogen.
   puppet-museum:
     name: Muzeum loutek
+    englishName: Puppet Museum
     scenario: museum
-    position: [49.7470, 13.3790]
+    position: [49.747, 13.379]
     matchRadiusM: 35
-    note: Plzeň is the home of the puppets Spejbl and Hurvínek. Handle only the marionettes in the play area.
+    note: >-
+      Plzeň is the home of the puppets Spejbl and Hurvínek. Handle only the marionettes in the play area.
     phrases:
       where-spejbl-hurvinek:
         target: Kde jsou Spejbl a Hurvínek?
@@ -331,34 +355,12 @@ venues:
   patton:
     name: Patton Memorial Pilsen
     scenario: museum
-    position: [49.7500, 13.3736]
+    position: [49.75, 13.3736]
     matchRadiusM: 70
-    note: This small museum records the city’s liberation by the US Army in May 1945. Tell the attendant if a relative served here, as veterans’ families are warmly received. Ask before photographing the personal keepsakes, many of them soldiers’ gifts.
+    note: >-
+      This small museum records the city’s liberation by the US Army in May 1945. Tell the attendant if a relative served here, as veterans’
+      families are warmly received. Ask before photographing the personal keepsakes, many of them soldiers’ gifts.
     phrases:
-      which-american-units-liberated:
-        target: Které americké jednotky osvobodily Plzeň?
-        english: Which American units liberated Plzeň?
-        responses:
-          - target: Hlavně šestnáctá obrněná divize.
-            meaning: Mainly the Sixteenth Armored Division.
-          - target: Pomáhali i Belgičané.
-            meaning: Belgians helped too.
-      why-didn-patton-go:
-        target: Proč Patton nepokračoval do Prahy?
-        english: Why didn’t Patton go on to Prague?
-        responses:
-          - target: Měl rozkaz zastavit.
-            meaning: He had orders to stop.
-          - target: Kvůli dohodě se Sověty.
-            meaning: Because of an agreement with the Soviets.
-      when-liberation-festival:
-        target: Kdy jsou Slavnosti svobody?
-        english: When is the Liberation Festival?
-        responses:
-          - target: Začátkem května.
-            meaning: At the start of May.
-          - target: Kolem šestého května, i s konvojem.
-            meaning: Around the sixth of May, with a convoy.
       where-thank-america-monument:
         target: Kde stojí pomník Díky, Ameriko?
         english: Where is the Thank You, America monument?
@@ -367,6 +369,14 @@ venues:
             meaning: At the end of Americká Avenue.
           - target: Deset minut odsud, za divadlem.
             meaning: Ten minutes away, beyond the theatre.
+      when-liberation-festival:
+        target: Kdy jsou Slavnosti svobody?
+        english: When is the Liberation Festival?
+        responses:
+          - target: Začátkem května.
+            meaning: At the start of May.
+          - target: Kolem šestého května, i s konvojem.
+            meaning: Around the sixth of May, with a convoy.
       relative-served-here:
         target: Můj dědeček osvobozoval Plzeň. Máte něco o jeho jednotce?
         english: My grandfather helped liberate Plzeň. Have you anything on his unit?
@@ -375,13 +385,33 @@ venues:
             meaning: Do you know which division he served in?
           - target: Napište mi jeho jméno, zeptám se kolegy.
             meaning: Write down his name and I’ll ask a colleague.
+      which-american-units-liberated:
+        isSmallTalk: true
+        target: Které americké jednotky osvobodily Plzeň?
+        english: Which American units liberated Plzeň?
+        responses:
+          - target: Hlavně šestnáctá obrněná divize.
+            meaning: Mainly the Sixteenth Armored Division.
+          - target: Pomáhali i Belgičané.
+            meaning: Belgians helped too.
+      why-didn-patton-go:
+        isSmallTalk: true
+        target: Proč Patton nepokračoval do Prahy?
+        english: Why didn’t Patton go on to Prague?
+        responses:
+          - target: Měl rozkaz zastavit.
+            meaning: He had orders to stop.
+          - target: Kvůli dohodě se Sověty.
+            meaning: Because of an agreement with the Soviets.
   zoo:
     name: Zoo Plzeň
+    englishName: Plzeň Zoo
     kind: Zoo
-    scenario: museum
-    position: [49.7580, 13.3590]
+    scenario: attraction
+    position: [49.758, 13.359]
     matchRadiusM: 400
-    note: The zoo and botanical garden share a hillside with a dinosaur park. Decide at the gate whether you want the combined ticket.
+    note: >-
+      The zoo and botanical garden share a hillside with a dinosaur park. Decide at the gate whether you want the combined ticket.
     phrases:
       ticket-dinosaurs-too:
         target: Chtěli bychom lístky i do Dinoparku.
@@ -417,10 +447,13 @@ venues:
             meaning: I’ll mark it on your plan.
   main-station:
     name: Plzeň hlavní nádraží
+    englishName: Plzeň Main Station
     scenario: train_station
     position: [49.7433, 13.3883]
     matchRadiusM: 180
-    note: The domed building sits between two groups of tracks, so check the “nástupiště”, the platform, before choosing a side. Ask for “Prazdroj” to be pointed to the brewery, a short walk north. On the tram, tap a bank card to buy your ticket.
+    note: >-
+      The domed building sits between two groups of tracks, so check the “nástupiště”, the platform, before choosing a side. Ask for
+      “Prazdroj” to be pointed to the brewery, a short walk north. On the tram, tap a bank card to buy your ticket.
     phrases:
       which-exit-brewery:
         target: Kterým východem k pivovaru?
@@ -459,24 +492,10 @@ venues:
     scenario: beer_hall
     position: [49.7475, 13.3803]
     matchRadiusM: 35
-    note: Plzeň’s oldest beer hall is named after the carter who first took Pilsner to Prague. Ask for “jednu plzeň” and you will get a half-litre; say “malou” for less. Book on days when Viktoria play at home.
+    note: >-
+      Plzeň’s oldest beer hall is named after the carter who first took Pilsner to Prague. Ask for “jednu plzeň” and you will get a
+      half-litre; say “malou” for less. Book on days when Viktoria play at home.
     phrases:
-      plzen-oldest-beer-hall:
-        target: Je tohle nejstarší plzeňská pivnice?
-        english: Is this Plzeň’s oldest beer hall?
-        responses:
-          - target: Ano, jsme na to hrdí.
-            meaning: Yes, we’re proud of it.
-          - target: Ano, i když dům je přestavěný.
-            meaning: Yes, though the house was rebuilt.
-      what-was-salzmann-carter:
-        target: Čím se proslavil forman Salzmann?
-        english: What was Salzmann the carter famous for?
-        responses:
-          - target: Dovezl první plzeň do Prahy.
-            meaning: He took the first Pilsner to Prague.
-          - target: Vozil pivo k Pinkasům.
-            meaning: He carted beer to U Pinkasů.
       roast-duck-go-urquell:
         target: K plzni bych si dal pečenou kachnu. Máte ji?
         feminineForm: K plzni bych si dala pečenou kachnu. Máte ji?
@@ -494,12 +513,33 @@ venues:
             meaning: Definitely. Book a table.
           - target: Dnes hrají venku, bude klid.
             meaning: They’re away today, so it’ll be quiet.
+      plzen-oldest-beer-hall:
+        isSmallTalk: true
+        target: Je tohle nejstarší plzeňská pivnice?
+        english: Is this Plzeň’s oldest beer hall?
+        responses:
+          - target: Ano, jsme na to hrdí.
+            meaning: Yes, we’re proud of it.
+          - target: Ano, i když dům je přestavěný.
+            meaning: Yes, though the house was rebuilt.
+      what-was-salzmann-carter:
+        isSmallTalk: true
+        target: Čím se proslavil forman Salzmann?
+        english: What was Salzmann the carter famous for?
+        responses:
+          - target: Dovezl první plzeň do Prahy.
+            meaning: He took the first Pilsner to Prague.
+          - target: Vozil pivo k Pinkasům.
+            meaning: He carted beer to U Pinkasů.
   west-bohemian-museum:
     name: Západočeské muzeum
+    englishName: West Bohemian Museum
     scenario: museum
     position: [49.7448, 13.3797]
     matchRadiusM: 55
-    note: The grand main building is best known for the town armoury, kept together since the Middle Ages. Ask for the “zbrojnice” by name, as displays can be ticketed separately, and keep the ticket handy for the attendant on each floor.
+    note: >-
+      The grand main building is best known for the town armoury, kept together since the Middle Ages. Ask for the “zbrojnice” by name, as
+      displays can be ticketed separately, and keep the ticket handy for the attendant on each floor.
     phrases:
       ticket-town-armoury-alone:
         target: Stačí mi lístek jen do městské zbrojnice.
@@ -509,14 +549,6 @@ venues:
             meaning: Fine, it’s on the ground floor.
           - target: Celé muzeum je jen o málo dražší.
             meaning: The whole museum is only a little more.
-      how-old-those-hook:
-        target: Jak staré jsou ty hákovnice?
-        english: How old are those hook guns?
-        responses:
-          - target: Některé z doby husitů.
-            meaning: Some date from Hussite times.
-          - target: Přes pět set let.
-            meaning: Over five hundred years.
       where-meissen-porcelain:
         target: Kde je míšeňský porcelán?
         english: Where is the Meissen porcelain?
@@ -533,3 +565,12 @@ venues:
             meaning: No, the tourist office has those.
           - target: Ne, rezervují se přes internet.
             meaning: No, they’re booked online.
+      how-old-those-hook:
+        isSmallTalk: true
+        target: Jak staré jsou ty hákovnice?
+        english: How old are those hook guns?
+        responses:
+          - target: Některé z doby husitů.
+            meaning: Some date from Hussite times.
+          - target: Přes pět set let.
+            meaning: Over five hundred years.
