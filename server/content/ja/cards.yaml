@@ -19,27 +19,27 @@ groups:
     statements:
       self:
         target: 私には重度のアレルギーがあります。次のものを含む食品は一切口にできません：
-        pronunciation: 'watashi ni wa jūdo no arerugī ga arimasu. tsugi no mono o fukumu shokuhin wa issai kuchi ni dekimasen:'
+        pronunciation: 'watashi ni wa jūdo no arerugī ga arimasu. tsugi no mono o fukumu shokuhin wa issai kuchi ni dekimasen'
         audioText: 私には重度のアレルギーがあります。次のものを含む食品はいっさいくちにできません：
         english: "I have a severe allergy. I must not have anything containing:"
       son:
         target: 息子には重度のアレルギーがあります。次のものを含む食品は一切口にできません：
-        pronunciation: 'musuko ni wa jūdo no arerugī ga arimasu. tsugi no mono o fukumu shokuhin wa issai kuchi ni dekimasen:'
+        pronunciation: 'musuko ni wa jūdo no arerugī ga arimasu. tsugi no mono o fukumu shokuhin wa issai kuchi ni dekimasen'
         audioText: 息子には重度のアレルギーがあります。次のものを含む食品はいっさいくちにできません：
         english: "My son has a severe allergy. He must not have anything containing:"
       daughter:
         target: 娘には重度のアレルギーがあります。次のものを含む食品は一切口にできません：
-        pronunciation: 'musume ni wa jūdo no arerugī ga arimasu. tsugi no mono o fukumu shokuhin wa issai kuchi ni dekimasen:'
+        pronunciation: 'musume ni wa jūdo no arerugī ga arimasu. tsugi no mono o fukumu shokuhin wa issai kuchi ni dekimasen'
         audioText: 娘には重度のアレルギーがあります。次のものを含む食品はいっさいくちにできません：
         english: "My daughter has a severe allergy. She must not have anything containing:"
       malePartner:
         target: パートナーには重度のアレルギーがあります。彼は次のものを含む食品を一切口にできません：
-        pronunciation: 'pātonā ni wa jūdo no arerugī ga arimasu. kare wa tsugi no mono o fukumu shokuhin o issai kuchi ni dekimasen:'
+        pronunciation: 'pātonā ni wa jūdo no arerugī ga arimasu. kare wa tsugi no mono o fukumu shokuhin o issai kuchi ni dekimasen'
         audioText: パートナーには重度のアレルギーがあります。彼は次のものを含む食品をいっさいくちにできません：
         english: "My partner has a severe allergy. He must not have anything containing:"
       femalePartner:
         target: パートナーには重度のアレルギーがあります。彼女は次のものを含む食品を一切口にできません：
-        pronunciation: 'pātonā ni wa jūdo no arerugī ga arimasu. kanojo wa tsugi no mono o fukumu shokuhin o issai kuchi ni dekimasen:'
+        pronunciation: 'pātonā ni wa jūdo no arerugī ga arimasu. kanojo wa tsugi no mono o fukumu shokuhin o issai kuchi ni dekimasen'
         audioText: パートナーには重度のアレルギーがあります。彼女は次のものを含む食品をいっさいくちにできません：
         english: "My partner has a severe allergy. She must not have anything containing:"
   coeliac:
@@ -50,27 +50,27 @@ groups:
     statements:
       self:
         target: 私はセリアック病という病気です。次のものを含む食品は一切口にできません：
-        pronunciation: 'watashi wa seriakkubyō to iu byōki desu. tsugi no mono o fukumu shokuhin wa issai kuchi ni dekimasen:'
+        pronunciation: 'watashi wa seriakkubyō to iu byōki desu. tsugi no mono o fukumu shokuhin wa issai kuchi ni dekimasen'
         audioText: 私はセリアック病という病気です。次のものを含む食品はいっさいくちにできません：
         english: "I have an illness called coeliac disease. I must not have anything containing:"
       son:
         target: 息子はセリアック病という病気です。次のものを含む食品は一切口にできません：
-        pronunciation: 'musuko wa seriakkubyō to iu byōki desu. tsugi no mono o fukumu shokuhin wa issai kuchi ni dekimasen:'
+        pronunciation: 'musuko wa seriakkubyō to iu byōki desu. tsugi no mono o fukumu shokuhin wa issai kuchi ni dekimasen'
         audioText: 息子はセリアック病という病気です。次のものを含む食品はいっさいくちにできません：
         english: "My son has an illness called coeliac disease. He must not have anything containing:"
       daughter:
         target: 娘はセリアック病という病気です。次のものを含む食品は一切口にできません：
-        pronunciation: 'musume wa seriakkubyō to iu byōki desu. tsugi no mono o fukumu shokuhin wa issai kuchi ni dekimasen:'
+        pronunciation: 'musume wa seriakkubyō to iu byōki desu. tsugi no mono o fukumu shokuhin wa issai kuchi ni dekimasen'
         audioText: 娘はセリアック病という病気です。次のものを含む食品はいっさいくちにできません：
         english: "My daughter has an illness called coeliac disease. She must not have anything containing:"
       malePartner:
         target: パートナーはセリアック病という病気です。彼は次のものを含む食品を一切口にできません：
-        pronunciation: 'pātonā wa seriakkubyō to iu byōki desu. kare wa tsugi no mono o fukumu shokuhin o issai kuchi ni dekimasen:'
+        pronunciation: 'pātonā wa seriakkubyō to iu byōki desu. kare wa tsugi no mono o fukumu shokuhin o issai kuchi ni dekimasen'
         audioText: パートナーはセリアック病という病気です。彼は次のものを含む食品をいっさいくちにできません：
         english: "My partner has an illness called coeliac disease. He must not have anything containing:"
       femalePartner:
         target: パートナーはセリアック病という病気です。彼女は次のものを含む食品を一切口にできません：
-        pronunciation: 'pātonā wa seriakkubyō to iu byōki desu. kanojo wa tsugi no mono o fukumu shokuhin o issai kuchi ni dekimasen:'
+        pronunciation: 'pātonā wa seriakkubyō to iu byōki desu. kanojo wa tsugi no mono o fukumu shokuhin o issai kuchi ni dekimasen'
         audioText: パートナーはセリアック病という病気です。彼女は次のものを含む食品をいっさいくちにできません：
         english: "My partner has an illness called coeliac disease. She must not have anything containing:"
   intolerance:
@@ -82,27 +82,27 @@ groups:
     statements:
       self:
         target: 私には不耐症があり、次のものを口にすると具合が悪くなります：
-        pronunciation: 'watashi ni wa futaishō ga ari, tsugi no mono o kuchi ni suru to guai ga waruku narimasu:'
+        pronunciation: 'watashi ni wa futaishō ga ari, tsugi no mono o kuchi ni suru to guai ga waruku narimasu'
         audioText: 私にはふたいしょうがあり、次のものを口にすると具合が悪くなります：
         english: "I have an intolerance. These make me ill:"
       son:
         target: 息子には不耐症があり、次のものを口にすると具合が悪くなります：
-        pronunciation: 'musuko ni wa futaishō ga ari, tsugi no mono o kuchi ni suru to guai ga waruku narimasu:'
+        pronunciation: 'musuko ni wa futaishō ga ari, tsugi no mono o kuchi ni suru to guai ga waruku narimasu'
         audioText: 息子にはふたいしょうがあり、次のものを口にすると具合が悪くなります：
         english: "My son has an intolerance. These make him ill:"
       daughter:
         target: 娘には不耐症があり、次のものを口にすると具合が悪くなります：
-        pronunciation: 'musume ni wa futaishō ga ari, tsugi no mono o kuchi ni suru to guai ga waruku narimasu:'
+        pronunciation: 'musume ni wa futaishō ga ari, tsugi no mono o kuchi ni suru to guai ga waruku narimasu'
         audioText: 娘にはふたいしょうがあり、次のものを口にすると具合が悪くなります：
         english: "My daughter has an intolerance. These make her ill:"
       malePartner:
         target: パートナーには不耐症があります。彼は次のものを口にすると具合が悪くなります：
-        pronunciation: 'pātonā ni wa futaishō ga arimasu. kare wa tsugi no mono o kuchi ni suru to guai ga waruku narimasu:'
+        pronunciation: 'pātonā ni wa futaishō ga arimasu. kare wa tsugi no mono o kuchi ni suru to guai ga waruku narimasu'
         audioText: パートナーにはふたいしょうがあります。彼は次のものを口にすると具合が悪くなります：
         english: "My partner has an intolerance. These make him ill:"
       femalePartner:
         target: パートナーには不耐症があります。彼女は次のものを口にすると具合が悪くなります：
-        pronunciation: 'pātonā ni wa futaishō ga arimasu. kanojo wa tsugi no mono o kuchi ni suru to guai ga waruku narimasu:'
+        pronunciation: 'pātonā ni wa futaishō ga arimasu. kanojo wa tsugi no mono o kuchi ni suru to guai ga waruku narimasu'
         audioText: パートナーにはふたいしょうがあります。彼女は次のものを口にすると具合が悪くなります：
         english: "My partner has an intolerance. These make her ill:"
   diet:
@@ -113,23 +113,23 @@ groups:
     statements:
       self:
         target: 私は主義や信仰により、次のものは口にしません：
-        pronunciation: 'watashi wa shugi ya shinkō ni yori, tsugi no mono wa kuchi ni shimasen:'
+        pronunciation: 'watashi wa shugi ya shinkō ni yori, tsugi no mono wa kuchi ni shimasen'
         english: "By choice or belief, I do not eat or drink:"
       son:
         target: 息子は主義や信仰により、次のものは口にしません：
-        pronunciation: 'musuko wa shugi ya shinkō ni yori, tsugi no mono wa kuchi ni shimasen:'
+        pronunciation: 'musuko wa shugi ya shinkō ni yori, tsugi no mono wa kuchi ni shimasen'
         english: "By choice or belief, my son does not eat or drink:"
       daughter:
         target: 娘は主義や信仰により、次のものは口にしません：
-        pronunciation: 'musume wa shugi ya shinkō ni yori, tsugi no mono wa kuchi ni shimasen:'
+        pronunciation: 'musume wa shugi ya shinkō ni yori, tsugi no mono wa kuchi ni shimasen'
         english: "By choice or belief, my daughter does not eat or drink:"
       malePartner:
         target: パートナーは主義や信仰により、次のものは口にしません：
-        pronunciation: 'pātonā wa shugi ya shinkō ni yori, tsugi no mono wa kuchi ni shimasen:'
+        pronunciation: 'pātonā wa shugi ya shinkō ni yori, tsugi no mono wa kuchi ni shimasen'
         english: "By choice or belief, my partner does not eat or drink:"
       femalePartner:
         target: パートナーは主義や信仰により、次のものは口にしません：
-        pronunciation: 'pātonā wa shugi ya shinkō ni yori, tsugi no mono wa kuchi ni shimasen:'
+        pronunciation: 'pātonā wa shugi ya shinkō ni yori, tsugi no mono wa kuchi ni shimasen'
         english: "By choice or belief, my partner does not eat or drink:"
   condition:
     title:
@@ -139,23 +139,23 @@ groups:
     statements:
       self:
         target: 私の持病や体の状態は次のとおりです：
-        pronunciation: 'watashi no jibyō ya karada no jōtai wa tsugi no tōri desu:'
+        pronunciation: 'watashi no jibyō ya karada no jōtai wa tsugi no tōri desu'
         english: "I have these conditions:"
       son:
         target: 息子の持病や体の状態は次のとおりです：
-        pronunciation: 'musuko no jibyō ya karada no jōtai wa tsugi no tōri desu:'
+        pronunciation: 'musuko no jibyō ya karada no jōtai wa tsugi no tōri desu'
         english: "My son has these conditions:"
       daughter:
         target: 娘の持病や体の状態は次のとおりです：
-        pronunciation: 'musume no jibyō ya karada no jōtai wa tsugi no tōri desu:'
+        pronunciation: 'musume no jibyō ya karada no jōtai wa tsugi no tōri desu'
         english: "My daughter has these conditions:"
       malePartner:
         target: パートナーの持病や体の状態は次のとおりです：
-        pronunciation: 'pātonā no jibyō ya karada no jōtai wa tsugi no tōri desu:'
+        pronunciation: 'pātonā no jibyō ya karada no jōtai wa tsugi no tōri desu'
         english: "My partner has these conditions:"
       femalePartner:
         target: パートナーの持病や体の状態は次のとおりです：
-        pronunciation: 'pātonā no jibyō ya karada no jōtai wa tsugi no tōri desu:'
+        pronunciation: 'pātonā no jibyō ya karada no jōtai wa tsugi no tōri desu'
         english: "My partner has these conditions:"
   medicine:
     title:
@@ -165,23 +165,23 @@ groups:
     statements:
       self:
         target: 私は次の薬を使っています：
-        pronunciation: 'watashi wa tsugi no kusuri o tsukatte imasu:'
+        pronunciation: 'watashi wa tsugi no kusuri o tsukatte imasu'
         english: "I take:"
       son:
         target: 息子は次の薬を使っています：
-        pronunciation: 'musuko wa tsugi no kusuri o tsukatte imasu:'
+        pronunciation: 'musuko wa tsugi no kusuri o tsukatte imasu'
         english: "My son takes:"
       daughter:
         target: 娘は次の薬を使っています：
-        pronunciation: 'musume wa tsugi no kusuri o tsukatte imasu:'
+        pronunciation: 'musume wa tsugi no kusuri o tsukatte imasu'
         english: "My daughter takes:"
       malePartner:
         target: パートナーは次の薬を使っています：
-        pronunciation: 'pātonā wa tsugi no kusuri o tsukatte imasu:'
+        pronunciation: 'pātonā wa tsugi no kusuri o tsukatte imasu'
         english: "My partner takes:"
       femalePartner:
         target: パートナーは次の薬を使っています：
-        pronunciation: 'pātonā wa tsugi no kusuri o tsukatte imasu:'
+        pronunciation: 'pātonā wa tsugi no kusuri o tsukatte imasu'
         english: "My partner takes:"
   medicineAllergy:
     title:
@@ -191,23 +191,23 @@ groups:
     statements:
       self:
         target: 私は次のものにアレルギーがあります。絶対に投与や使用をしないでください：
-        pronunciation: 'watashi wa tsugi no mono ni arerugī ga arimasu. zettai ni tōyo ya shiyō o shinaide kudasai:'
+        pronunciation: 'watashi wa tsugi no mono ni arerugī ga arimasu. zettai ni tōyo ya shiyō o shinaide kudasai'
         english: "I am allergic to these and must not be given them:"
       son:
         target: 息子は次のものにアレルギーがあります。絶対に投与や使用をしないでください：
-        pronunciation: 'musuko wa tsugi no mono ni arerugī ga arimasu. zettai ni tōyo ya shiyō o shinaide kudasai:'
+        pronunciation: 'musuko wa tsugi no mono ni arerugī ga arimasu. zettai ni tōyo ya shiyō o shinaide kudasai'
         english: "My son is allergic to these and must not be given them:"
       daughter:
         target: 娘は次のものにアレルギーがあります。絶対に投与や使用をしないでください：
-        pronunciation: 'musume wa tsugi no mono ni arerugī ga arimasu. zettai ni tōyo ya shiyō o shinaide kudasai:'
+        pronunciation: 'musume wa tsugi no mono ni arerugī ga arimasu. zettai ni tōyo ya shiyō o shinaide kudasai'
         english: "My daughter is allergic to these and must not be given them:"
       malePartner:
         target: パートナーは次のものにアレルギーがあります。彼には絶対に投与や使用をしないでください：
-        pronunciation: 'pātonā wa tsugi no mono ni arerugī ga arimasu. kare ni wa zettai ni tōyo ya shiyō o shinaide kudasai:'
+        pronunciation: 'pātonā wa tsugi no mono ni arerugī ga arimasu. kare ni wa zettai ni tōyo ya shiyō o shinaide kudasai'
         english: "My partner is allergic to these and he must not be given them:"
       femalePartner:
         target: パートナーは次のものにアレルギーがあります。彼女には絶対に投与や使用をしないでください：
-        pronunciation: 'pātonā wa tsugi no mono ni arerugī ga arimasu. kanojo ni wa zettai ni tōyo ya shiyō o shinaide kudasai:'
+        pronunciation: 'pātonā wa tsugi no mono ni arerugī ga arimasu. kanojo ni wa zettai ni tōyo ya shiyō o shinaide kudasai'
         english: "My partner is allergic to these and she must not be given them:"
   access:
     title:
@@ -217,23 +217,23 @@ groups:
     statements:
       self:
         target: 私は次の点で配慮が必要です：
-        pronunciation: 'watashi wa tsugi no ten de hairyo ga hitsuyō desu:'
+        pronunciation: 'watashi wa tsugi no ten de hairyo ga hitsuyō desu'
         english: "My access needs:"
       son:
         target: 息子は次の点で配慮が必要です：
-        pronunciation: 'musuko wa tsugi no ten de hairyo ga hitsuyō desu:'
+        pronunciation: 'musuko wa tsugi no ten de hairyo ga hitsuyō desu'
         english: "My son’s access needs:"
       daughter:
         target: 娘は次の点で配慮が必要です：
-        pronunciation: 'musume wa tsugi no ten de hairyo ga hitsuyō desu:'
+        pronunciation: 'musume wa tsugi no ten de hairyo ga hitsuyō desu'
         english: "My daughter’s access needs:"
       malePartner:
         target: パートナーは次の点で配慮が必要です：
-        pronunciation: 'pātonā wa tsugi no ten de hairyo ga hitsuyō desu:'
+        pronunciation: 'pātonā wa tsugi no ten de hairyo ga hitsuyō desu'
         english: "My partner’s access needs:"
       femalePartner:
         target: パートナーは次の点で配慮が必要です：
-        pronunciation: 'pātonā wa tsugi no ten de hairyo ga hitsuyō desu:'
+        pronunciation: 'pātonā wa tsugi no ten de hairyo ga hitsuyō desu'
         english: "My partner’s access needs:"
 questions:
   allergy:
@@ -373,8 +373,8 @@ items:
     english: cashews
     detail:
       target: カレーや炒め物、ドレッシングに入っていることもあります。
-      pronunciation: karē ya itame mono, doresshingu ni haitte iru koto mo arimasu
-      audioText: カレーや炒めもの、ドレッシングに入っていることもあります。
+      pronunciation: karē ya itamemono, doresshingu ni haitte iru koto mo arimasu
+      audioText: カレーやいためもの、ドレッシングに入っていることもあります。
       english: May be in curry, stir-fries and dressings.
   milk:
     target: 牛乳、乳製品
@@ -614,6 +614,6 @@ items:
     english: assistance dog
     detail:
       target: ペットではなく、訓練を受けた補助犬です。常に一緒にいる必要があります。
-      pronunciation: petto de wa naku, kunren o uketa hojoken desu. tsuneni issho ni iru hitsuyō ga arimasu
+      pronunciation: petto de wa naku, kunren o uketa hojoken desu. tsune ni issho ni iru hitsuyō ga arimasu
       audioText: ペットではなく、訓練を受けたほじょけんです。常に一緒にいる必要があります。
       english: This is a trained assistance dog, not a pet. It needs to stay with its handler at all times.

@@ -13,8 +13,9 @@ items:
     english: police box
   cash_machine:
     label: Cash machine
-    target: undefined
-    pronunciation: x
+    target: ATM
+    pronunciation: ētīemu
+    audioText: エーティーエム
     english: cash machine
   bank:
     label: Bank
@@ -90,7 +91,7 @@ items:
   petrol_station:
     label: Petrol station
     target: ガソリンスタンド
-    pronunciation: gasorinsutando
+    pronunciation: gasorin sutando
     english: petrol station
   car_park:
     label: Car park

@@ -17,11 +17,11 @@ items:
     english: US dollars
   australian_dollars:
     target: オーストラリアドル
-    pronunciation: ōsutorariadoru
+    pronunciation: ōsutoraria doru
     english: Australian dollars
   canadian_dollars:
     target: カナダドル
-    pronunciation: kanadadoru
+    pronunciation: kanada doru
     english: Canadian dollars
   new_zealand_dollars:
     target: ニュージーランドドル
@@ -33,5 +33,5 @@ items:
     english: Singapore dollars
   swiss_francs:
     target: スイスフラン
-    pronunciation: suisufuran
+    pronunciation: suisu furan
     english: Swiss francs

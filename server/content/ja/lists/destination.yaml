@@ -23,7 +23,7 @@ items:
     english: Osaka
   shin_osaka:
     target: 新大阪
-    pronunciation: shin’ōsaka
+    pronunciation: shin-ōsaka
     audioText: しんおおさか
     english: Shin-Osaka
   nagoya:
@@ -38,7 +38,7 @@ items:
     english: Yokohama
   shin_yokohama:
     target: 新横浜
-    pronunciation: shin’yokohama
+    pronunciation: shin-yokohama
     audioText: シンヨコハマ
     english: Shin-Yokohama
   nara:
@@ -93,7 +93,7 @@ items:
     english: Kumamoto
   kagoshima_chuo:
     target: 鹿児島中央
-    pronunciation: kagoshimachūō
+    pronunciation: kagoshima-chūō
     audioText: かごしまちゅうおう
     english: Kagoshima-Chūō
   beppu:
@@ -158,7 +158,7 @@ items:
     english: Odawara
   hakone_yumoto:
     target: 箱根湯本
-    pronunciation: hakoneyumoto
+    pronunciation: hakone-yumoto
     audioText: ハコネユモト
     english: Hakone-Yumoto
   atami:

@@ -54,8 +54,8 @@ items:
     english: '10'
   '11':
     target: 十一番
-    pronunciation: jū ichiban
-    audioText: 十いちばん
+    pronunciation: jūichiban
+    audioText: じゅういちばん
     english: '11'
   '12':
     target: 十二番

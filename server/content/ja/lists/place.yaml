@@ -98,3 +98,9 @@ items:
     pronunciation: chūshajō
     audioText: ちゅうしゃじょう
     english: the car park
+  taxi_rank:
+    label: Taxi rank
+    target: タクシー乗り場
+    pronunciation: takushī noriba
+    audioText: タクシーのりば
+    english: the taxi rank

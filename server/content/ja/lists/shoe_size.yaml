@@ -4,7 +4,7 @@ default: cm_25
 items:
   cm_15:
     target: 十五センチ
-    pronunciation: jūgosenchi
+    pronunciation: jūgo senchi
     audioText: じゅうごせんち
     english: 15 cm
   cm_15_5:
@@ -14,7 +14,7 @@ items:
     english: 15.5 cm
   cm_16:
     target: 十六センチ
-    pronunciation: jūrokusenchi
+    pronunciation: jūroku senchi
     audioText: じゅうろくせんち
     english: 16 cm
   cm_16_5:
@@ -24,7 +24,7 @@ items:
     english: 16.5 cm
   cm_17:
     target: 十七センチ
-    pronunciation: jūnanasenchi
+    pronunciation: jūnana senchi
     audioText: じゅうななせんち
     english: 17 cm
   cm_17_5:
@@ -44,7 +44,7 @@ items:
     english: 18.5 cm
   cm_19:
     target: 十九センチ
-    pronunciation: jūkyūsenchi
+    pronunciation: jūkyū senchi
     audioText: じゅうきゅうせんち
     english: 19 cm
   cm_19_5:
@@ -74,7 +74,7 @@ items:
     english: 21.5 cm
   cm_22:
     target: 二十二センチ
-    pronunciation: nijūnisenchi
+    pronunciation: nijūni senchi
     audioText: にじゅうにせんち
     english: 22 cm
   cm_22_5:
@@ -84,7 +84,7 @@ items:
     english: 22.5 cm
   cm_23:
     target: 二十三センチ
-    pronunciation: nijūsansenchi
+    pronunciation: nijūsan senchi
     audioText: にじゅうさんせんち
     english: 23 cm
   cm_23_5:
@@ -94,7 +94,7 @@ items:
     english: 23.5 cm
   cm_24:
     target: 二十四センチ
-    pronunciation: nijūyonsenchi
+    pronunciation: nijūyon senchi
     audioText: にじゅうよんせんち
     english: 24 cm
   cm_24_5:
@@ -104,7 +104,7 @@ items:
     english: 24.5 cm
   cm_25:
     target: 二十五センチ
-    pronunciation: nijūgosenchi
+    pronunciation: nijūgo senchi
     audioText: にじゅうごせんち
     english: 25 cm
   cm_25_5:
@@ -114,7 +114,7 @@ items:
     english: 25.5 cm
   cm_26:
     target: 二十六センチ
-    pronunciation: nijūrokusenchi
+    pronunciation: nijūroku senchi
     audioText: にじゅうろくせんち
     english: 26 cm
   cm_26_5:
@@ -124,7 +124,7 @@ items:
     english: 26.5 cm
   cm_27:
     target: 二十七センチ
-    pronunciation: nijūnanasenchi
+    pronunciation: nijūnana senchi
     audioText: にじゅうななせんち
     english: 27 cm
   cm_27_5:
@@ -144,7 +144,7 @@ items:
     english: 28.5 cm
   cm_29:
     target: 二十九センチ
-    pronunciation: nijūkyūsenchi
+    pronunciation: nijūkyū senchi
     audioText: にじゅうきゅうせんち
     english: 29 cm
   cm_29_5:

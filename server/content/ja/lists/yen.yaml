@@ -4,156 +4,156 @@ default: '2000'
 items:
   '100':
     target: 百円
-    pronunciation: hyakuen
+    pronunciation: hyaku en
     audioText: ひゃくえん
     english: 100 yen
   '200':
     target: 二百円
-    pronunciation: nihyakuen
+    pronunciation: nihyaku en
     audioText: にひゃくえん
     english: 200 yen
   '300':
     target: 三百円
-    pronunciation: sanbyakuen
+    pronunciation: sanbyaku en
     audioText: さんびゃくえん
     english: 300 yen
   '400':
     target: 四百円
-    pronunciation: yonhyakuen
+    pronunciation: yonhyaku en
     audioText: よんひゃくえん
     english: 400 yen
   '500':
     target: 五百円
-    pronunciation: gohyakuen
+    pronunciation: gohyaku en
     audioText: ごひゃくえん
     english: 500 yen
   '600':
     target: 六百円
-    pronunciation: roppyakuen
+    pronunciation: roppyaku en
     audioText: ろっぴゃくえん
     english: 600 yen
   '700':
     target: 七百円
-    pronunciation: nanahyakuen
+    pronunciation: nanahyaku en
     audioText: ななひゃくえん
     english: 700 yen
   '800':
     target: 八百円
-    pronunciation: happyakuen
+    pronunciation: happyaku en
     audioText: ハッピャクエン
     english: 800 yen
   '900':
     target: 九百円
-    pronunciation: kyūhyakuen
+    pronunciation: kyūhyaku en
     audioText: きゅうひゃくえん
     english: 900 yen
   '1000':
     target: 千円
-    pronunciation: sen’en
+    pronunciation: sen en
     audioText: せんえん
     english: 1,000 yen
   '1500':
     target: 千五百円
-    pronunciation: sengohyakuen
+    pronunciation: sengohyaku en
     audioText: せんごひゃくえん
     english: 1,500 yen
   '2000':
     target: 二千円
-    pronunciation: nisen’en
+    pronunciation: nisen en
     audioText: にせんえん
     english: 2,000 yen
   '3000':
     target: 三千円
-    pronunciation: sanzen’en
+    pronunciation: sanzen en
     audioText: さんぜんえん
     english: 3,000 yen
   '4000':
     target: 四千円
-    pronunciation: yonsen’en
+    pronunciation: yonsen en
     audioText: よんせんえん
     english: 4,000 yen
   '5000':
     target: 五千円
-    pronunciation: gosen’en
+    pronunciation: gosen en
     audioText: ごせんえん
     english: 5,000 yen
   '6000':
     target: 六千円
-    pronunciation: rokusen’en
+    pronunciation: rokusen en
     audioText: ろくせんえん
     english: 6,000 yen
   '7000':
     target: 七千円
-    pronunciation: nanasen’en
+    pronunciation: nanasen en
     audioText: ななせんえん
     english: 7,000 yen
   '8000':
     target: 八千円
-    pronunciation: hassen’en
+    pronunciation: hassen en
     audioText: ハッセンエン
     english: 8,000 yen
   '9000':
     target: 九千円
-    pronunciation: kyūsen’en
+    pronunciation: kyūsen en
     audioText: きゅうせんえん
     english: 9,000 yen
   '10000':
     target: 一万円
-    pronunciation: ichiman’en
+    pronunciation: ichiman en
     audioText: いちまんえん
     english: 10,000 yen
   '15000':
     target: 一万五千円
-    pronunciation: ichimangosen’en
+    pronunciation: ichimangosen en
     audioText: いちまんごせんえん
     english: 15,000 yen
   '20000':
     target: 二万円
-    pronunciation: niman’en
+    pronunciation: niman en
     audioText: にまんえん
     english: 20,000 yen
   '30000':
     target: 三万円
-    pronunciation: sanman’en
+    pronunciation: sanman en
     audioText: さんまんえん
     english: 30,000 yen
   '40000':
     target: 四万円
-    pronunciation: yonman’en
+    pronunciation: yonman en
     audioText: よんまんえん
     english: 40,000 yen
   '50000':
     target: 五万円
-    pronunciation: goman’en
+    pronunciation: goman en
     audioText: ごまんえん
     english: 50,000 yen
   '70000':
     target: 七万円
-    pronunciation: nanaman’en
+    pronunciation: nanaman en
     audioText: ななまんえん
     english: 70,000 yen
   '100000':
     target: 十万円
-    pronunciation: jūman’en
+    pronunciation: jūman en
     audioText: じゅうまんえん
     english: 100,000 yen
   '150000':
     target: 十五万円
-    pronunciation: jūgoman’en
+    pronunciation: jūgoman en
     audioText: じゅうごまんえん
     english: 150,000 yen
   '200000':
     target: 二十万円
-    pronunciation: nijūman’en
+    pronunciation: nijūman en
     audioText: にじゅうまんえん
     english: 200,000 yen
   '300000':
     target: 三十万円
-    pronunciation: sanjūman’en
+    pronunciation: sanjūman en
     audioText: さんじゅうまんえん
     english: 300,000 yen
   '500000':
     target: 五十万円
-    pronunciation: gojūman’en
+    pronunciation: gojūman en
     audioText: ごじゅうまんえん
     english: 500,000 yen

@@ -1,16 +1,195 @@
 note: >-
-  Show the sentence before you sit down, and give staff time to ask the kitchen. Fish stock is in most savoury dishes, and soy sauce normally contains wheat as well as soya. Restaurants need not list allergens and may decline to serve you if unsure; take an uncertain answer as a no.
+  Show the sentence before you sit down, and give staff time to ask the kitchen. Dashi, a fish stock, is in most savoury dishes; soy sauce
+  normally contains wheat as well as soya; and mirin, a sweet rice wine, is in most sauces. Restaurants need not list allergens and may
+  decline to serve you if unsure; take an uncertain answer as a no.
 sections:
+  Any allergy:
+    any-allergies:
+      speakerRole: staff
+      target: アレルギーや苦手な食材はございますか？
+      pronunciation: arerugī ya nigate na shokuzai wa gozaimasu ka
+      english: Do you have any allergies or dislikes?
+      responses:
+        - target: アレルギーがあります。これを見てください。
+          pronunciation: arerugī ga arimasu. kore o mite kudasai
+          meaning: I have an allergy. Please read this.
+        - target: 何でも食べられます。
+          pronunciation: nan de mo taberaremasu
+          audioText: なんでも食べられます。
+          meaning: I can eat anything.
+        - target: '{food}のアレルギーがあります。'
+          pronunciation: '{food} no arerugī ga arimasu'
+          meaning: I’m allergic to {food}.
+          slots: {food: food}
+    chart:
+      intent: ask_allergen_list
+      target: アレルゲンの一覧表はありますか？
+      pronunciation: arerugen no ichiranhyō wa arimasu ka
+      english: Do you have an allergen chart?
+      responses:
+        - target: はい、丸の付いた材料が入っています。
+          pronunciation: hai, maru no tsuita zairyō ga haitte imasu
+          meaning: Yes. A circle means the dish contains that ingredient.
+        - target: 一覧はご用意しておりません。
+          pronunciation: ichiran wa goyōi shite orimasen
+          meaning: We don’t have one.
+    serious:
+      target: 少量でも命に関わります。料理する方に伝えてください。
+      pronunciation: shōryō de mo inochi ni kakawarimasu. ryōri suru kata ni tsutaete kudasai
+      audioText: 少量でも命に関わります。料理するかたに伝えてください。
+      english: Even a trace could kill me. Please tell the cook.
+      responses:
+        - target: この画面を厨房に見せてきます。
+          pronunciation: kono gamen o chūbō ni misete kimasu
+          meaning: I’ll show this screen to the kitchen.
+        - target: 安全をお約束できないので、お出しできません。
+          pronunciation: anzen o oyakusoku dekinai node, odashi dekimasen
+          meaning: We can’t promise it’s safe, so we can’t serve it.
+    state-food-allergy:
+      intent: state_food_allergy
+      target: '{food}に重度のアレルギーがあります。これに微量でも入っていますか？'
+      pronunciation: '{food} ni jūdo no arerugī ga arimasu. kore ni biryō de mo haitte imasu ka'
+      english: I have a severe allergy to {food}. Does this contain any, even traces?
+      slots: {food: food}
+      responses:
+        - target: 入っていません。微量の混入もありません。
+          pronunciation: haitte imasen. biryō no konnyū mo arimasen
+          meaning: It contains none, not even traces.
+        - target: 入っています。召し上がらないでください。
+          pronunciation: haitte imasu. meshiagaranaide kudasai
+          meaning: It does contain some. Please don’t eat it.
+        - target: 分かりません。厨房に確認します。
+          pronunciation: wakarimasen. chūbō ni kakunin shimasu
+          meaning: I don’t know. I’ll check with the kitchen.
+    state-child-food-allergy:
+      intent: state_child_food_allergy
+      target: 子どもは{food}に重度のアレルギーがあります。これに微量でも入っていますか？
+      pronunciation: kodomo wa {food} ni jūdo no arerugī ga arimasu. kore ni biryō de mo haitte imasu ka
+      english: My child has a severe allergy to {food}. Does this contain any, even traces?
+      slots: {food: food=egg}
+      responses:
+        - target: 入っていません。微量の混入もありません。
+          pronunciation: haitte imasen. biryō no konnyū mo arimasen
+          meaning: It contains none, not even traces.
+        - target: 入っています。お子様にはあげないでください。
+          pronunciation: haitte imasu. okosama ni wa agenaide kudasai
+          meaning: It does contain some. Please don’t give it to your child.
+        - target: 分かりません。厨房に確認します。
+          pronunciation: wakarimasen. chūbō ni kakunin shimasu
+          meaning: I don’t know. I’ll check with the kitchen.
+    ask-dish-ingredients:
+      intent: ask_dish_ingredients
+      target: この料理には何が入っていますか？
+      pronunciation: kono ryōri ni wa nani ga haitte imasu ka
+      audioText: この料理にはなにが入っていますか？
+      english: What’s in this dish?
+      responses:
+        - target: 材料を書いてお持ちします。
+          pronunciation: zairyō o kaite omochi shimasu
+          meaning: I’ll bring you the ingredients in writing.
+        - target: 避けたい食材はございますか？
+          pronunciation: saketai shokuzai wa gozaimasu ka
+          meaning: Is there something you need to avoid?
+          answers:
+            - target: '{food}のアレルギーがあります。'
+              pronunciation: '{food} no arerugī ga arimasu'
+              english: I’m allergic to {food}.
+              slots: {food: food}
+            - target: '{food}は食べません。'
+              pronunciation: '{food} wa tabemasen'
+              english: I don’t eat {food}.
+              slots: {food: food=pork}
+    ask-contains-food:
+      intent: ask_contains_food
+      target: これに{food}は入っていますか？
+      pronunciation: kore ni {food} wa haitte imasu ka
+      english: Does this contain {food}?
+      slots: {food: food=milk}
+      responses:
+        - target: はい、入っています。
+          pronunciation: hai, haitte imasu
+          meaning: Yes, it does.
+        - target: 材料としては使っていません。
+          pronunciation: zairyō to shite wa tsukatte imasen
+          meaning: It isn’t used as an ingredient.
+        - target: 分かりません。厨房に確認します。
+          pronunciation: wakarimasen. chūbō ni kakunin shimasu
+          meaning: I don’t know. I’ll check with the kitchen.
+    state-food-intolerance:
+      intent: state_food_intolerance
+      target: 不耐症で、{food}を食べると具合が悪くなります。
+      pronunciation: futaishō de, {food} o taberu to guai ga waruku narimasu
+      audioText: ふたいしょうで、{food}を食べると具合が悪くなります。
+      english: I have an intolerance to {food}, and get ill if I eat any.
+      slots: {food: food=onion}
+      responses:
+        - target: 入っていない料理を確認します。
+          pronunciation: haitte inai ryōri o kakunin shimasu
+          meaning: I’ll check which dishes don’t have any.
+        - target: 少量でもだめですか？
+          pronunciation: shōryō de mo dame desu ka
+          meaning: Is even a little a problem?
+          answers:
+            - target: 少量でも食べられません。
+              pronunciation: shōryō de mo taberaremasen
+              english: I can’t eat even a little.
+            - target: 少量なら食べられます。
+              pronunciation: shōryō nara taberaremasu
+              english: I can eat a little.
+    state-food-avoided:
+      intent: state_food_avoided
+      target: '{food}は食べません。'
+      pronunciation: '{food} wa tabemasen'
+      english: I don’t eat {food}.
+      slots: {food: food=pork}
+      responses:
+        - target: だしや調味料に入っているものも避けますか？
+          pronunciation: dashi ya chōmiryō ni haitte iru mono mo sakemasu ka
+          meaning: Do you avoid it in stock and seasonings too?
+          answers:
+            - target: はい、すべて避けています。
+              pronunciation: hai, subete sakete imasu
+              english: Yes, I avoid all of it.
+            - target: だしや調味料なら大丈夫です。
+              pronunciation: dashi ya chōmiryō nara daijōbu desu
+              english: In stock or seasonings it’s fine.
+        - target: 抜けるかどうか聞いてきます。
+          pronunciation: nukeru ka dō ka kiite kimasu
+          meaning: I’ll ask whether we can leave it out.
+    ask-clean-utensils:
+      intent: ask_clean_utensils
+      target: きれいに洗った鍋、まな板、調理器具を使ってもらえますか？
+      pronunciation: kirei ni aratta nabe, manaita, chōri kigu o tsukatte moraemasu ka
+      english: Can you use freshly washed pans, boards and utensils?
+      responses:
+        - target: はい、洗ったものを使います。
+          pronunciation: hai, aratta mono o tsukaimasu
+          meaning: Yes, we’ll use washed ones.
+        - target: 申し訳ありません、完全には分けられません。
+          pronunciation: mōshiwake arimasen, kanzen ni wa wakeraremasen
+          meaning: I’m sorry, we can’t keep things completely separate.
+    ask-check-with-chef:
+      intent: ask_check_with_chef
+      target: 料理長に確認していただけますか？
+      pronunciation: ryōrichō ni kakunin shite itadakemasu ka
+      english: Could you check with the chef?
+      responses:
+        - target: はい、すぐ聞いてまいります。
+          pronunciation: hai, sugu kiite mairimasu
+          meaning: Yes, I’ll ask right away.
+        - target: ここでは調理していないので、確認できません。
+          pronunciation: koko de wa chōri shite inai node, kakunin dekimasen
+          meaning: It isn’t cooked here, so we can’t check.
   Coeliac disease:
     coeliac:
       dietaryRestriction: coeliac
-      target: セリアック病で、小麦、大麦、ライ麦は少量でも食べられません。この料理に入っていますか？
-      pronunciation: seriakkubyō de, komugi, ōmugi, raimugi wa shōryō de mo taberaremasen. kono ryōri ni haitte imasu ka
-      english: I have coeliac disease and can’t eat even a little wheat, barley or rye. Are they in this dish?
+      target: セリアック病で、小麦、大麦、ライ麦、オーツ麦は食べられません。この料理に微量でも入っていますか？
+      pronunciation: seriakkubyō de, komugi, ōmugi, raimugi, ōtsu mugi wa taberaremasen. kono ryōri ni biryō de mo haitte imasu ka
+      english: I have coeliac disease and can’t eat wheat, barley, rye or oats. Are they in this dish, even traces?
       responses:
-        - target: 調味料も含めて、麦は使っていません。
-          pronunciation: chōmiryō mo fukumete, mugi wa tsukatte imasen
-          meaning: It has none of those grains, even in the seasonings.
+        - target: 調味料も含めて、麦は微量も入っていません。
+          pronunciation: chōmiryō mo fukumete, mugi wa biryō mo haitte imasen
+          meaning: It has none of those grains, not even traces in the seasonings.
           suitability: unknown
         - target: この料理には小麦が入っています。
           pronunciation: kono ryōri ni wa komugi ga haitte imasu
@@ -57,16 +236,71 @@ sections:
           pronunciation: mazaranai to wa iikiremasen
           meaning: I can’t be sure that nothing gets mixed in.
           suitability: unknown
+    ask-gluten-free-options:
+      intent: ask_gluten_free_options
+      dietaryRestriction: gluten
+      target: 醤油も含めて、グルテンフリーの料理はありますか？
+      pronunciation: shōyu mo fukumete, guruten furī no ryōri wa arimasu ka
+      english: Do you have gluten-free dishes, soy sauce included?
+      responses:
+        - target: ございますが、調理場は同じです。
+          pronunciation: gozaimasu ga, chōriba wa onaji desu
+          meaning: We do, but they’re made in the same kitchen.
+          suitability: unknown
+        - target: どの料理にも小麦入りの醤油を使っています。
+          pronunciation: dono ryōri ni mo komugi iri no shōyu o tsukatte imasu
+          audioText: どの料理にも小麦いりの醤油を使っています。
+          meaning: Every dish has soy sauce made with wheat.
+          suitability: unsuitable
+  Wheat and buckwheat:
+    buckwheat:
+      dietaryRestriction: buckwheat
+      target: そばアレルギーです。そば粉やそばのゆで汁は、微量でも入っていますか？
+      pronunciation: soba arerugī desu. sobako ya soba no yudejiru wa, biryō de mo haitte imasu ka
+      audioText: そばアレルギーです。そばこやそばのゆでじるは、微量でも入っていますか？
+      english: I’m allergic to buckwheat. Is there any buckwheat flour or soba cooking water in this, even traces?
+      responses:
+        - target: 当店ではそばを扱っていないので、微量も入っていません。
+          pronunciation: tōten de wa soba o atsukatte inai node, biryō mo haitte imasen
+          meaning: We have no buckwheat on the premises, so there are not even traces.
+          suitability: unknown
+        - target: うどんもそばと同じ釜でゆでています。
+          pronunciation: udon mo soba to onaji kama de yudete imasu
+          meaning: The udon is boiled in the same pot as the soba.
+          suitability: unsuitable
+        - target: そば粉が入っているか分かりません。
+          pronunciation: sobako ga haitte iru ka wakarimasen
+          audioText: そばこが入っているか分かりません。
+          meaning: I don’t know whether it has buckwheat flour.
+          suitability: unknown
+    wheat:
+      dietaryRestriction: wheat
+      target: 小麦アレルギーで、普通の醤油も食べられません。この料理に小麦は微量でも入っていますか？
+      pronunciation: komugi arerugī de, futsū no shōyu mo taberaremasen. kono ryōri ni komugi wa biryō de mo haitte imasu ka
+      english: I’m allergic to wheat, including ordinary soy sauce. Is there wheat in this dish, even traces?
+      responses:
+        - target: 調味料も含めて、小麦は微量も入っていません。
+          pronunciation: chōmiryō mo fukumete, komugi wa biryō mo haitte imasen
+          meaning: It has no wheat, not even traces in the seasonings.
+          suitability: unknown
+        - target: 醤油に小麦が入っています。
+          pronunciation: shōyu ni komugi ga haitte imasu
+          meaning: There’s wheat in the soy sauce.
+          suitability: unsuitable
+        - target: 小麦が入っているか分かりません。
+          pronunciation: komugi ga haitte iru ka wakarimasen
+          meaning: I don’t know whether it contains wheat.
+          suitability: unknown
   Peanuts and tree nuts:
     peanuts:
       dietaryRestriction: peanuts
-      target: 重度のピーナッツアレルギーがあります。この料理に落花生は入っていますか？
-      pronunciation: jūdo no pīnattsu arerugī ga arimasu. kono ryōri ni rakkasei wa haitte imasu ka
-      english: I have a severe peanut allergy. Are there peanuts in this dish?
+      target: 重度のピーナッツアレルギーがあります。この料理に落花生は微量でも入っていますか？
+      pronunciation: jūdo no pīnattsu arerugī ga arimasu. kono ryōri ni rakkasei wa biryō de mo haitte imasu ka
+      english: I have a severe peanut allergy. Are there peanuts in this dish, even traces?
       responses:
-        - target: 落花生は一切使っていません。
-          pronunciation: rakkasei wa issai tsukatte imasen
-          meaning: It has no peanuts at all.
+        - target: 落花生は微量も入っていません。
+          pronunciation: rakkasei wa biryō mo haitte imasen
+          meaning: It has no peanuts, not even traces.
           suitability: unknown
         - target: 落花生が入っています。
           pronunciation: rakkasei ga haitte imasu
@@ -96,13 +330,13 @@ sections:
           suitability: unknown
     tree-nuts:
       dietaryRestriction: tree_nuts
-      target: くるみ、カシューナッツ、アーモンドなど、ナッツ類のアレルギーです。これに入っていますか？
-      pronunciation: kurumi, kashūnattsu, āmondo nado, nattsurui no arerugī desu. kore ni haitte imasu ka
-      english: I’m allergic to tree nuts such as walnuts, cashews and almonds. Are there any in this?
+      target: くるみ、カシューナッツ、アーモンドなど、ナッツ類のアレルギーです。これに微量でも入っていますか？
+      pronunciation: kurumi, kashū nattsu, āmondo nado, nattsurui no arerugī desu. kore ni biryō de mo haitte imasu ka
+      english: I’m allergic to tree nuts such as walnuts, cashews and almonds. Are there any in this, even traces?
       responses:
-        - target: ナッツ類は一切入っていません。
-          pronunciation: nattsurui wa issai haitte imasen
-          meaning: It has no nuts at all.
+        - target: ナッツ類は微量も入っていません。
+          pronunciation: nattsurui wa biryō mo haitte imasen
+          meaning: It has no nuts, not even traces.
           suitability: unknown
         - target: くるみが入っています。
           pronunciation: kurumi ga haitte imasu
@@ -133,13 +367,13 @@ sections:
   Milk and egg:
     milk:
       dietaryRestriction: milk
-      target: 牛乳アレルギーがあります。この料理に乳製品は入っていますか？
-      pronunciation: gyūnyū arerugī ga arimasu. kono ryōri ni nyūseihin wa haitte imasu ka
-      english: I have a milk allergy. Is there any dairy in this dish?
+      target: 牛乳アレルギーがあります。この料理に乳製品は微量でも入っていますか？
+      pronunciation: gyūnyū arerugī ga arimasu. kono ryōri ni nyūseihin wa biryō de mo haitte imasu ka
+      english: I have a milk allergy. Is there any dairy in this dish, even traces?
       responses:
-        - target: 乳製品は一切使っていません。
-          pronunciation: nyūseihin wa issai tsukatte imasen
-          meaning: It has no dairy at all.
+        - target: 乳製品は微量も入っていません。
+          pronunciation: nyūseihin wa biryō mo haitte imasen
+          meaning: It has no dairy, not even traces.
           suitability: unknown
         - target: バターを使っています。
           pronunciation: batā o tsukatte imasu
@@ -171,13 +405,13 @@ sections:
           suitability: unknown
     egg:
       dietaryRestriction: egg
-      target: 卵アレルギーがあります。この料理に卵は入っていますか？
-      pronunciation: tamago arerugī ga arimasu. kono ryōri ni tamago wa haitte imasu ka
-      english: I have an egg allergy. Is there egg in this dish?
+      target: 卵アレルギーがあります。この料理に卵は微量でも入っていますか？
+      pronunciation: tamago arerugī ga arimasu. kono ryōri ni tamago wa biryō de mo haitte imasu ka
+      english: I have an egg allergy. Is there egg in this dish, even traces?
       responses:
-        - target: 卵は一切使っていません。
-          pronunciation: tamago wa issai tsukatte imasen
-          meaning: It has no egg at all.
+        - target: 卵は微量も入っていません。
+          pronunciation: tamago wa biryō mo haitte imasen
+          meaning: It has no egg, not even traces.
           suitability: unknown
         - target: 卵が入っています。
           pronunciation: tamago ga haitte imasu
@@ -206,16 +440,33 @@ sections:
           pronunciation: shiireta mono na node wakarimasen
           meaning: It comes from a supplier, so I don’t know.
           suitability: unknown
+    ask-lactose-free-options:
+      intent: ask_lactose_free_options
+      dietaryRestriction: lactose
+      target: 乳糖の入っていないものはありますか？
+      pronunciation: nyūtō no haitte inai mono wa arimasu ka
+      english: Do you have anything lactose-free?
+      responses:
+        - target: 乳製品を使わないものをお調べします。
+          pronunciation: nyūseihin o tsukawanai mono o oshirabe shimasu
+          meaning: I’ll check which are made without dairy.
+          suitability: unknown
+        - target: どれも牛乳を使っています。
+          pronunciation: dore mo gyūnyū o tsukatte imasu
+          meaning: They’re all made with milk.
+          suitability: unsuitable
   Fish and shellfish:
     fish:
       dietaryRestriction: fish
-      target: 魚アレルギーで、魚のだしも食べられません。この料理に魚は入っていますか？
-      pronunciation: sakana arerugī de, sakana no dashi mo taberaremasen. kono ryōri ni sakana wa haitte imasu ka
-      english: I’m allergic to fish, including fish stock. Is there fish in this dish?
+      target: 魚アレルギーで、魚のだしも食べられません。この料理に魚は微量でも入っていますか？
+      pronunciation: sakana arerugī de, sakana no dashi mo taberaremasen. kono ryōri ni sakana wa biryō de mo haitte imasu ka
+      audioText: さかなアレルギーで、さかなのだしも食べられません。この料理にさかなは微量でも入っていますか？
+      english: I’m allergic to fish, including fish stock. Is there fish in this dish, even traces?
       responses:
-        - target: 魚も魚のだしも使っていません。
-          pronunciation: sakana mo sakana no dashi mo tsukatte imasen
-          meaning: It has neither fish nor fish stock.
+        - target: 魚も魚のだしも、微量も入っていません。
+          pronunciation: sakana mo sakana no dashi mo, biryō mo haitte imasen
+          audioText: さかなもさかなのだしも、微量も入っていません。
+          meaning: It has neither fish nor fish stock, not even traces.
           suitability: unknown
         - target: かつおだしを使っています。
           pronunciation: katsuo dashi o tsukatte imasu
@@ -246,13 +497,13 @@ sections:
           suitability: unknown
     shellfish:
       dietaryRestriction: shellfish
-      target: えび、かに、貝類、いか、たこのアレルギーがあります。この料理に入っていますか？
-      pronunciation: ebi, kani, kairui, ika, tako no arerugī ga arimasu. kono ryōri ni haitte imasu ka
-      english: I’m allergic to shellfish, including prawns, crab, clams, squid and octopus. Are any in this dish?
+      target: えび、かに、貝類、いか、たこのアレルギーがあります。この料理に微量でも入っていますか？
+      pronunciation: ebi, kani, kairui, ika, tako no arerugī ga arimasu. kono ryōri ni biryō de mo haitte imasu ka
+      english: I’m allergic to shellfish, including prawns, crab, clams, squid and octopus. Are any in this dish, even traces?
       responses:
-        - target: エキスも含めて、どれも入っていません。
-          pronunciation: ekisu mo fukumete, dore mo haitte imasen
-          meaning: It has none of them, not even as extract.
+        - target: エキスも含めて、どれも微量も入っていません。
+          pronunciation: ekisu mo fukumete, dore mo biryō mo haitte imasen
+          meaning: It has none of them, not even traces or extract.
           suitability: unknown
         - target: えびが入っています。
           pronunciation: ebi ga haitte imasu
@@ -283,14 +534,14 @@ sections:
   Sesame and soya:
     sesame:
       dietaryRestriction: sesame
-      target: ごまアレルギーがあります。この料理にごまは入っていますか？
-      pronunciation: goma arerugī ga arimasu. kono ryōri ni goma wa haitte imasu ka
-      english: I have a sesame allergy. Is there sesame in this dish?
+      target: ごまアレルギーがあります。この料理にごまは微量でも入っていますか？
+      pronunciation: goma arerugī ga arimasu. kono ryōri ni goma wa biryō de mo haitte imasu ka
+      english: I have a sesame allergy. Is there sesame in this dish, even traces?
       responses:
-        - target: ごまもごま油も使っていません。
-          pronunciation: goma mo goma abura mo tsukatte imasen
-          audioText: ごまもごまあぶらも使っていません。
-          meaning: It has neither sesame nor sesame oil.
+        - target: ごまもごま油も、微量も入っていません。
+          pronunciation: goma mo gomaabura mo, biryō mo haitte imasen
+          audioText: ごまもごまあぶらも、微量も入っていません。
+          meaning: It has neither sesame nor sesame oil, not even traces.
           suitability: unknown
         - target: すりごまが入っています。
           pronunciation: surigoma ga haitte imasu
@@ -322,13 +573,13 @@ sections:
           suitability: unknown
     soy:
       dietaryRestriction: soy
-      target: 大豆アレルギーで、醤油、味噌、豆腐も食べられません。この料理に大豆は入っていますか？
-      pronunciation: daizu arerugī de, shōyu, miso, tōfu mo taberaremasen. kono ryōri ni daizu wa haitte imasu ka
-      english: I’m allergic to soya, including soy sauce, miso and tofu. Is there soya in this dish?
+      target: 大豆アレルギーで、醤油、味噌、豆腐も食べられません。この料理に大豆は微量でも入っていますか？
+      pronunciation: daizu arerugī de, shōyu, miso, tōfu mo taberaremasen. kono ryōri ni daizu wa biryō de mo haitte imasu ka
+      english: I’m allergic to soya, including soy sauce, miso and tofu. Is there soya in this dish, even traces?
       responses:
-        - target: 大豆製品は一切使っていません。
-          pronunciation: daizu seihin wa issai tsukatte imasen
-          meaning: It has no soya products at all.
+        - target: 大豆は微量も入っていません。
+          pronunciation: daizu wa biryō mo haitte imasen
+          meaning: It has no soya, not even traces.
           suitability: unknown
         - target: 醤油を使っています。
           pronunciation: shōyu o tsukatte imasu
@@ -450,6 +701,38 @@ sections:
           pronunciation: zenbu nukeru ka, chūbō ni kikanai to wakarimasen
           meaning: I don’t know without asking the kitchen.
           suitability: unknown
+    ask-vegetarian-options:
+      intent: ask_vegetarian_options
+      dietaryRestriction: vegetarian
+      target: 肉も魚も、そのだしも使わないベジタリアン料理はありますか？
+      pronunciation: niku mo sakana mo, sono dashi mo tsukawanai bejitarian ryōri wa arimasu ka
+      audioText: 肉もさかなも、そのだしも使わないベジタリアン料理はありますか？
+      english: Do you have vegetarian dishes, with no meat, fish or their stock?
+      responses:
+        - target: この印の料理がベジタリアン向けです。
+          pronunciation: kono shirushi no ryōri ga bejitarianmuke desu
+          meaning: The dishes with this mark are for vegetarians.
+          suitability: unknown
+        - target: どの料理にも魚のだしを使っています。
+          pronunciation: dono ryōri ni mo sakana no dashi o tsukatte imasu
+          audioText: どの料理にもさかなのだしを使っています。
+          meaning: Every dish is made with fish dashi.
+          suitability: unsuitable
+    ask-vegan-options:
+      intent: ask_vegan_options
+      dietaryRestriction: vegan
+      target: 動物性のものを一切使わないヴィーガン料理はありますか？
+      pronunciation: dōbutsusei no mono o issai tsukawanai vīgan ryōri wa arimasu ka
+      english: Do you have vegan dishes, with no animal products at all?
+      responses:
+        - target: ヴィーガンのメニューをお持ちします。
+          pronunciation: vīgan no menyū o omochi shimasu
+          meaning: I’ll bring the vegan menu.
+          suitability: unknown
+        - target: 申し訳ありません、ご用意がございません。
+          pronunciation: mōshiwake arimasen, goyōi ga gozaimasen
+          meaning: I’m sorry, we have none.
+          suitability: unsuitable
   Halal and kosher:
     halal:
       dietaryRestriction: halal
@@ -525,56 +808,33 @@ sections:
           pronunciation: sakana no shurui ga wakarimasen
           meaning: I don’t know what kind of fish it is.
           suitability: unknown
-  Any allergy:
-    any-allergies:
-      speakerRole: staff
-      target: アレルギーや苦手な食材はございますか？
-      pronunciation: arerugī ya nigate na shokuzai wa gozaimasu ka
-      english: Do you have any allergies or dislikes?
+    ask-halal-options:
+      intent: ask_halal_options
+      dietaryRestriction: halal
+      target: ハラールの料理はありますか？
+      pronunciation: harāru no ryōri wa arimasu ka
+      english: Do you have halal food?
       responses:
-        - target: アレルギーがあります。これを見てください。
-          pronunciation: arerugī ga arimasu. kore o mite kudasai
-          meaning: I have an allergy. Please read this.
-        - target: 何でも食べられます。
-          pronunciation: nan de mo taberaremasu
-          audioText: なんでも食べられます。
-          meaning: I can eat anything.
-    chart:
-      target: アレルゲンの一覧表はありますか？
-      pronunciation: arerugen no ichiranhyō wa arimasu ka
-      english: Do you have an allergen chart?
+        - target: ハラールのメニューをお持ちします。
+          pronunciation: harāru no menyū o omochi shimasu
+          meaning: I’ll bring the halal menu.
+          suitability: unknown
+        - target: ハラールには対応しておりません。
+          pronunciation: harāru ni wa taiō shite orimasen
+          meaning: We don’t cater for halal.
+          suitability: unsuitable
+    ask-kosher-options:
+      intent: ask_kosher_options
+      dietaryRestriction: kosher
+      target: ユダヤ教のコーシャの料理はありますか？
+      pronunciation: yudaya kyō no kōsha no ryōri wa arimasu ka
+      english: Do you have kosher food?
       responses:
-        - target: はい、丸の付いた材料が入っています。
-          pronunciation: hai, maru no tsuita zairyō ga haitte imasu
-          meaning: Yes. A circle means the dish contains that ingredient.
-        - target: 一覧はご用意しておりません。
-          pronunciation: ichiran wa goyōi shite orimasen
-          meaning: We don’t have one.
-    serious:
-      target: 少量でも命に関わります。料理する方に伝えてください。
-      pronunciation: shōryō de mo inochi ni kakawarimasu. ryōri suru kata ni tsutaete kudasai
-      audioText: 少量でも命に関わります。料理するかたに伝えてください。
-      english: Even a trace could kill me. Please tell the cook.
-      responses:
-        - target: この画面を厨房に見せてきます。
-          pronunciation: kono gamen o chūbō ni misete kimasu
-          meaning: I’ll show this screen to the kitchen.
-        - target: 安全をお約束できないので、お出しできません。
-          pronunciation: anzen o oyakusoku dekinai node, odashi dekimasen
-          meaning: We can’t promise it’s safe, so we can’t serve it.
-    buckwheat:
-      target: そばアレルギーです。そば粉やそばのゆで汁は使っていますか？
-      pronunciation: soba arerugī desu. sobako ya soba no yudejiru wa tsukatte imasu ka
-      audioText: そばアレルギーです。そばこやそばのゆでじるは使っていますか？
-      english: I’m allergic to buckwheat. Do you use buckwheat flour or soba cooking water?
-      responses:
-        - target: 当店ではそばを扱っていません。
-          pronunciation: tōten de wa soba o atsukatte imasen
-          meaning: We have no buckwheat on the premises.
-        - target: うどんもそばと同じ釜でゆでています。
-          pronunciation: udon mo soba to onaji kama de yudete imasu
-          meaning: The udon is boiled in the same pot as the soba.
-        - target: そば粉が入っているか分かりません。
-          pronunciation: sobako ga haitte iru ka wakarimasen
-          audioText: そばこが入っているか分かりません。
-          meaning: I don’t know whether it has buckwheat flour.
+        - target: 認証のある商品があるか調べます。
+          pronunciation: ninshō no aru shōhin ga aru ka shirabemasu
+          meaning: I’ll see whether we have anything certified.
+          suitability: unknown
+        - target: コーシャには対応しておりません。
+          pronunciation: kōsha ni wa taiō shite orimasen
+          meaning: We don’t cater for kosher.
+          suitability: unsuitable

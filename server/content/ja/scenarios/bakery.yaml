@@ -1,5 +1,6 @@
 note: >-
-  Take a tray and tongs at the door, choose your own bread and carry it to the till; never put back what you have picked up. Cakes and traditional sweets are ordered at the counter and wrapped with care. Savoury buns often hide meat or fish, so ask about the filling.
+  Take a tray and tongs at the door, choose your own bread and carry it to the till; never put back what you have picked up. Cakes and
+  traditional sweets are ordered at the counter and wrapped with care. Savoury buns often hide meat or fish, so ask about the filling.
 sections:
   Arriving:
     tray:
@@ -59,8 +60,21 @@ sections:
           pronunciation: mentai furansu desu ne
           audioText: めんたいフランスですね。
           meaning: The baguette with spicy cod roe.
+    ask-last-in-queue:
+      intent: ask_last_in_queue
+      target: 列の最後はどなたですか？
+      pronunciation: retsu no saigo wa donata desu ka
+      english: Who’s last in the queue?
+      responses:
+        - target: 私です。後ろへどうぞ。
+          pronunciation: watashi desu. ushiro e dōzo
+          meaning: I am. You’re after me.
+        - target: 列は外まで続いていますよ。
+          pronunciation: retsu wa soto made tsuzuite imasu yo
+          meaning: The queue carries on outside.
   Bread:
     filling:
+      intent: ask_filling
       target: 中に何が入っていますか？
       pronunciation: naka ni nani ga haitte imasu ka
       audioText: 中になにが入っていますか？
@@ -83,17 +97,6 @@ sections:
         - target: バゲットはお砂糖なしです。
           pronunciation: bagetto wa osatō nashi desu
           meaning: The baguette has no sugar.
-    melon-pan:
-      target: メロンパンを二つください。
-      pronunciation: meronpan o futatsu kudasai
-      english: Two melon buns, please.
-      responses:
-        - target: プレーンでよろしいですか？
-          pronunciation: purēn de yoroshii desu ka
-          meaning: The plain ones?
-        - target: 残り一つなんです。
-          pronunciation: nokori hitotsu nan desu
-          meaning: There’s only one left.
     curry-bun:
       target: カレーパンは辛いですか？
       pronunciation: karēpan wa karai desu ka
@@ -118,31 +121,6 @@ sections:
         - target: なめらかなこしあんです。
           pronunciation: nameraka na koshian desu
           meaning: It’s the smooth kind.
-    loaf:
-      target: 食パンを一斤ください。
-      pronunciation: shokupan o ikkin kudasai
-      audioText: 食パンをいっきんください。
-      english: One white loaf, please.
-      responses:
-        - target: そのままでよろしいですか？
-          pronunciation: sono mama de yoroshii desu ka
-          meaning: Unsliced?
-        - target: ご予約分で完売です。
-          pronunciation: goyoyakubun de kanbai desu
-          meaning: They’ve all been reserved.
-    slices:
-      speakerRole: staff
-      target: 何枚切りになさいますか？
-      pronunciation: nanmaigiri ni nasaimasu ka
-      audioText: なんまいぎりになさいますか？
-      english: How many slices shall I cut it into?
-      responses:
-        - target: 六枚切りでお願いします。
-          pronunciation: rokumaigiri de onegai shimasu
-          meaning: Six, please.
-        - target: 切らなくて大丈夫です。
-          pronunciation: kiranakute daijōbu desu
-          meaning: No need to slice it.
     wholemeal:
       target: 全粒粉のパンはありますか？
       pronunciation: zenryūfun no pan wa arimasu ka
@@ -155,18 +133,8 @@ sections:
         - target: ライ麦ならございます。
           pronunciation: raimugi nara gozaimasu
           meaning: We have rye instead.
-    half:
-      target: バゲットは半分でも買えますか？
-      pronunciation: bagetto wa hanbun de mo kaemasu ka
-      english: Can I buy half a baguette?
-      responses:
-        - target: ハーフサイズがございます。
-          pronunciation: hāfu saizu ga gozaimasu
-          meaning: There’s a half size.
-        - target: 一本からになります。
-          pronunciation: ippon kara ni narimasu
-          meaning: We only sell them whole.
     sandwich:
+      intent: ask_sandwiches
       target: サンドイッチはどこにありますか？
       pronunciation: sandoitchi wa doko ni arimasu ka
       english: Where are the sandwiches?
@@ -208,6 +176,135 @@ sections:
           pronunciation: sumimasen, wakarikanemasu
           meaning: Sorry, I can’t tell you.
           suitability: unknown
+  Ordering:
+    order-bread-rolls:
+      intent: order_bread_rolls
+      target: ロールパンを{rolls}ください。
+      pronunciation: rōrupan o {rolls} kudasai
+      english: '{rolls}, please.'
+      slots: {rolls: rolls}
+      responses:
+        - target: はい、お包みします。
+          pronunciation: hai, otsutsumi shimasu
+          meaning: Yes, I’ll wrap that for you.
+        - target: 次の焼き上がりまで十分かかります。
+          pronunciation: tsugi no yakiagari made juppun kakarimasu
+          audioText: 次の焼き上がりまでじゅっぷんかかります。
+          meaning: The next batch will be ten minutes.
+    order-croissant:
+      intent: order_croissant
+      target: クロワッサンを一つください。
+      pronunciation: kurowassan o hitotsu kudasai
+      english: A croissant, please.
+      responses:
+        - target: ちょうど焼きたてです。
+          pronunciation: chōdo yakitate desu
+          meaning: They’re just out of the oven.
+        - target: 本日は売り切れました。
+          pronunciation: honjitsu wa urikiremashita
+          meaning: They’ve sold out for today.
+    loaf:
+      intent: order_loaf
+      target: 食パンを一斤ください。
+      pronunciation: shokupan o ikkin kudasai
+      audioText: 食パンをいっきんください。
+      english: One white loaf, please.
+      responses:
+        - target: そのままでよろしいですか？
+          pronunciation: sono mama de yoroshii desu ka
+          meaning: Unsliced?
+          answers:
+            - target: はい、それで大丈夫です。
+              pronunciation: hai, sore de daijōbu desu
+              english: Yes, that’s fine.
+            - target: 六枚切りにしてください。
+              pronunciation: rokumaigiri ni shite kudasai
+              audioText: ろくまい切りにしてください。
+              english: Cut into six slices, please.
+        - target: ご予約分で完売です。
+          pronunciation: goyoyakubun de kanbai desu
+          meaning: They’ve all been reserved.
+    melon-pan:
+      target: メロンパンを{melon_buns}ください。
+      pronunciation: meron pan o {melon_buns} kudasai
+      english: '{melon_buns}, please.'
+      slots: {melon_buns: melon_buns}
+      responses:
+        - target: プレーンでよろしいですか？
+          pronunciation: purēn de yoroshii desu ka
+          meaning: The plain ones?
+          answers:
+            - target: はい、それで大丈夫です。
+              pronunciation: hai, sore de daijōbu desu
+              english: Yes, that’s fine.
+            - target: チョコチップのをください。
+              pronunciation: choko chippu no o kudasai
+              english: The chocolate chip kind, please.
+        - target: すみません、売り切れました。
+          pronunciation: sumimasen, urikiremashita
+          meaning: Sorry, they’ve sold out.
+    half:
+      target: バゲットは半分でも買えますか？
+      pronunciation: bagetto wa hanbun de mo kaemasu ka
+      english: Can I buy half a baguette?
+      responses:
+        - target: ハーフサイズがございます。
+          pronunciation: hāfu saizu ga gozaimasu
+          meaning: There’s a half size.
+        - target: 一本からになります。
+          pronunciation: ippon kara ni narimasu
+          meaning: We only sell them whole.
+    slices:
+      speakerRole: staff
+      target: 何枚切りになさいますか？
+      pronunciation: nanmaigiri ni nasaimasu ka
+      audioText: なんまいぎりになさいますか？
+      english: How many slices shall I cut it into?
+      responses:
+        - target: 六枚切りでお願いします。
+          pronunciation: rokumaigiri de onegai shimasu
+          meaning: Six, please.
+        - target: 切らなくて大丈夫です。
+          pronunciation: kiranakute daijōbu desu
+          meaning: No need to slice it.
+    ask-slice-bread:
+      intent: ask_slice_bread
+      target: スライスしてもらえますか？
+      pronunciation: suraisu shite moraemasu ka
+      english: Could you slice it?
+      responses:
+        - target: 厚さはどうなさいますか？
+          pronunciation: atsusa wa dō nasaimasu ka
+          meaning: How thick would you like it?
+          answers:
+            - target: 薄めでお願いします。
+              pronunciation: usume de onegai shimasu
+              english: Thin, please.
+            - target: 厚めでお願いします。
+              pronunciation: atsume de onegai shimasu
+              english: Thick, please.
+        - target: まだ温かいので切れません。
+          pronunciation: mada atatakai node kiremasen
+          meaning: It’s still too warm to cut.
+    finish-order:
+      intent: finish_order
+      target: 以上でお願いします。
+      pronunciation: ijō de onegai shimasu
+      english: That’s all, thank you.
+      responses:
+        - target: では、お会計いたします。
+          pronunciation: de wa, okaikei itashimasu
+          meaning: I’ll ring it up, then.
+        - target: 袋はご利用ですか？
+          pronunciation: fukuro wa goriyō desu ka
+          meaning: Do you need a bag?
+          answers:
+            - target: はい、お願いします。
+              pronunciation: hai, onegai shimasu
+              english: Yes, please.
+            - target: いいえ、結構です。
+              pronunciation: iie, kekkō desu
+              english: No, thank you.
   Cakes and sweets:
     shortcake:
       target: いちごのショートケーキをください。
@@ -217,9 +314,24 @@ sections:
         - target: カットですか、ホールですか？
           pronunciation: katto desu ka, hōru desu ka
           meaning: A slice or a whole cake?
+          answers:
+            - target: カットでお願いします。
+              pronunciation: katto de onegai shimasu
+              english: A slice, please.
+            - target: ホールでお願いします。
+              pronunciation: hōru de onegai shimasu
+              english: A whole cake, please.
         - target: おいくつになさいますか？
           pronunciation: oikutsu ni nasaimasu ka
           meaning: How many would you like?
+          answers:
+            - target: 一つでいいです。
+              pronunciation: hitotsu de ii desu
+              english: Just one.
+            - target: '{count}お願いします。'
+              pronunciation: '{count} onegai shimasu'
+              english: '{count}, please.'
+              slots: {count: count}
     seasonal:
       target: 季節限定のお菓子はありますか？
       pronunciation: kisetsu gentei no okashi wa arimasu ka
@@ -254,6 +366,7 @@ sections:
           pronunciation: osake wa tsukatte orimasen
           meaning: We use no alcohol in it.
     keeps:
+      answerInput: number
       target: どのくらい日持ちしますか？
       pronunciation: dono kurai himochi shimasu ka
       english: How long does it keep?
@@ -283,6 +396,14 @@ sections:
         - target: ご予算はおいくらですか？
           pronunciation: goyosan wa oikura desu ka
           meaning: What’s your budget?
+          answers:
+            - target: '{yen}くらいです。'
+              pronunciation: '{yen} kurai desu'
+              english: About {yen}.
+              slots: {yen: yen}
+            - target: まだ決めていません。
+              pronunciation: mada kimete imasen
+              english: I haven’t decided yet.
         - target: 箱代が別にかかります。
           pronunciation: hakodai ga betsu ni kakarimasu
           meaning: The box costs extra.
@@ -295,6 +416,15 @@ sections:
           pronunciation: nanbon otsuke shimasu ka
           audioText: なんぼんお付けしますか？
           meaning: How many?
+          answers:
+            - target: 一本でいいです。
+              pronunciation: ippon de ii desu
+              audioText: いっぽんでいいです。
+              english: Just one.
+            - target: '{age}になります。'
+              pronunciation: '{age} ni narimasu'
+              english: It’s for someone turning {age}.
+              slots: {age: age=5}
         - target: プレートにお名前も書けますよ。
           pronunciation: purēto ni onamae mo kakemasu yo
           meaning: We can write a name on a plaque too.
@@ -309,6 +439,26 @@ sections:
         - target: 試食はご用意がございません。
           pronunciation: shishoku wa goyōi ga gozaimasen
           meaning: We don’t have samples.
+    order-cake-slice:
+      intent: order_cake_slice
+      target: そのケーキを一切れください。
+      pronunciation: sono kēki o hitokire kudasai
+      audioText: そのケーキをひときれください。
+      english: A slice of that cake, please.
+      responses:
+        - target: お持ち帰りですか？
+          pronunciation: omochikaeri desu ka
+          meaning: Is it to take away?
+          answers:
+            - target: はい、そうです。
+              pronunciation: hai, sō desu
+              english: Yes, that’s right.
+            - target: ここで食べます。
+              pronunciation: koko de tabemasu
+              english: I’ll eat it here.
+        - target: こちらはホールのみです。
+          pronunciation: kochira wa hōru nomi desu
+          meaning: This one is only sold whole.
   At the till:
     gift:
       speakerRole: staff
@@ -371,6 +521,7 @@ sections:
           pronunciation: horei baggu wa betsuuri desu
           meaning: Cool bags are sold separately.
     heat:
+      intent: ask_heat_up
       target: このパンを温めてもらえますか？
       pronunciation: kono pan o atatamete moraemasu ka
       english: Could you warm this bread?
@@ -390,6 +541,13 @@ sections:
         - target: 別々にお包みしますか？
           pronunciation: betsubetsu ni otsutsumi shimasu ka
           meaning: Shall I wrap the halves separately?
+          answers:
+            - target: はい、お願いします。
+              pronunciation: hai, onegai shimasu
+              english: Yes, please.
+            - target: 一緒で大丈夫です。
+              pronunciation: issho de daijōbu desu
+              english: Together is fine.
         - target: 焼きたては切れないんです。
           pronunciation: yakitate wa kirenai n desu
           meaning: We can’t cut it while it’s hot.
@@ -426,6 +584,13 @@ sections:
         - target: 細かいのはございませんか？
           pronunciation: komakai no wa gozaimasen ka
           meaning: Do you have anything smaller?
+          answers:
+            - target: これしかありません。
+              pronunciation: kore shika arimasen
+              english: This is all I have.
+            - target: カードでお願いします。
+              pronunciation: kādo de onegai shimasu
+              english: By card, please.
     reserve:
       target: 明日の分を取り置きできますか？
       pronunciation: ashita no bun o torioki dekimasu ka
@@ -435,10 +600,19 @@ sections:
           pronunciation: nanji ni irasshaimasu ka
           audioText: なんじにいらっしゃいますか？
           meaning: What time will you come?
+          answers:
+            - target: '{time}頃に来ます。'
+              pronunciation: '{time} goro ni kimasu'
+              english: I’ll come at about {time}.
+              slots: {time: time=10:00}
+            - target: 開店の時間に来ます。
+              pronunciation: kaiten no jikan ni kimasu
+              english: I’ll come when you open.
         - target: 明日は定休日です。
           pronunciation: ashita wa teikyūbi desu
           meaning: We’re closed tomorrow.
     opens:
+      answerInput: time
       target: 朝は何時から開いていますか？
       pronunciation: asa wa nanji kara aite imasu ka
       audioText: 朝はなんじからあいていますか？

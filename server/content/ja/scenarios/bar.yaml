@@ -1,5 +1,6 @@
 note: >-
-  Many bars have only a few seats, so open the door and ask before walking in. A seat charge, often with a small snack, is normal and takes the place of a tip. Keep your voice low in a cocktail bar, and ask before taking photographs.
+  Many bars have only a few seats, so open the door and ask before walking in. A seat charge, often with a small snack, is normal and takes
+  the place of a tip. Keep your voice low in a cocktail bar, and ask before taking photographs.
 sections:
   Arriving:
     alone:
@@ -27,6 +28,7 @@ sections:
           pronunciation: hachiji kara desu
           meaning: We open at eight.
     cover:
+      answerInput: price
       target: チャージはかかりますか？
       pronunciation: chāji wa kakarimasu ka
       english: Is there a cover charge?
@@ -97,6 +99,19 @@ sections:
         - target: 店内は禁煙です。
           pronunciation: tennai wa kin’en desu
           meaning: It’s no smoking inside.
+    ask-smoking-area:
+      intent: ask_smoking_area
+      target: たばこはどこで吸えますか？
+      pronunciation: tabako wa doko de suemasu ka
+      english: Where can I smoke?
+      responses:
+        - target: 奥に喫煙室がございます。
+          pronunciation: oku ni kitsuenshitsu ga gozaimasu
+          meaning: There’s a smoking room at the back.
+        - target: 路上は禁煙なので、駅前の喫煙所へどうぞ。
+          pronunciation: rojō wa kin’en na node, ekimae no kitsuenjo e dōzo
+          audioText: 路上は禁煙なので、駅前のきつえんじょへどうぞ。
+          meaning: Not in the street. Use the smoking area by the station.
   Ordering:
     what-drink:
       speakerRole: staff
@@ -134,7 +149,106 @@ sections:
         - target: メニューはなく、一杯千五百円前後です。
           pronunciation: menyū wa naku, ippai sen gohyaku en zengo desu
           meaning: There’s no menu. Drinks are around 1,500 yen.
+    no-alcohol:
+      intent: ask_alcohol_free
+      target: ノンアルコールで何か作れますか？
+      pronunciation: non’arukōru de nanika tsukuremasu ka
+      audioText: ノンアルコールでなにか作れますか？
+      english: Can you make something without alcohol?
+      responses:
+        - target: 炭酸は大丈夫ですか？
+          pronunciation: tansan wa daijōbu desu ka
+          meaning: Is fizzy all right?
+          answers:
+            - target: はい、大丈夫です。
+              pronunciation: hai, daijōbu desu
+              english: Yes, that’s fine.
+            - target: 炭酸なしでお願いします。
+              pronunciation: tansan nashi de onegai shimasu
+              english: Nothing fizzy, please.
+        - target: ゆずのモヒートはいかがですか？
+          pronunciation: yuzu no mohīto wa ikaga desu ka
+          meaning: How about a yuzu mojito?
+          answers:
+            - target: はい、お願いします。
+              pronunciation: hai, onegai shimasu
+              english: Yes, please.
+            - target: ほかのものはありますか？
+              pronunciation: hoka no mono wa arimasu ka
+              english: Is there anything else?
+    strong:
+      target: これは強いお酒ですか？
+      pronunciation: kore wa tsuyoi osake desu ka
+      english: Is this a strong drink?
+      responses:
+        - target: 三十度くらいあります。
+          pronunciation: sanjūdo kurai arimasu
+          meaning: It’s about thirty per cent.
+        - target: ビールと同じくらいです。
+          pronunciation: bīru to onaji kurai desu
+          meaning: About the same as beer.
+    snack:
+      intent: ask_bar_snacks
+      target: 何かおつまみはありますか？
+      pronunciation: nanika otsumami wa arimasu ka
+      audioText: なにかおつまみはありますか？
+      english: Do you have any nibbles?
+      responses:
+        - target: ナッツとチーズがございます。
+          pronunciation: nattsu to chīzu ga gozaimasu
+          meaning: We have nuts and cheese.
+        - target: フードは終わってしまいました。
+          pronunciation: fūdo wa owatte shimaimashita
+          meaning: The kitchen has closed.
+    order-without-ice:
+      intent: order_without_ice
+      target: 氷なしでお願いします。
+      pronunciation: kōri nashi de onegai shimasu
+      english: No ice, please.
+      responses:
+        - target: 氷なしですね。
+          pronunciation: kōri nashi desu ne
+          meaning: No ice, then.
+        - target: グラスを冷やしてお出しします。
+          pronunciation: gurasu o hiyashite odashi shimasu
+          meaning: I’ll serve it in a chilled glass.
+    order-same-again:
+      intent: order_same_again
+      target: 同じものをもう一杯ください。
+      pronunciation: onaji mono o mō ippai kudasai
+      audioText: 同じものをもういっぱいください。
+      english: The same again, please.
+      responses:
+        - target: すぐお作りします。
+          pronunciation: sugu otsukuri shimasu
+          meaning: I’ll make it now.
+        - target: すみません、ラストオーダーは終わりました。
+          pronunciation: sumimasen, rasuto ōdā wa owarimashita
+          meaning: Sorry, last orders have passed.
+  Beer and wine:
+    order-beers:
+      intent: order_beers
+      target: ビールを{beers}ください。
+      pronunciation: bīru o {beers} kudasai
+      english: '{beers}, please.'
+      slots: {beers: beers}
+      responses:
+        - target: 生でよろしいですか？
+          pronunciation: nama de yoroshii desu ka
+          audioText: なまでよろしいですか？
+          meaning: Is draught all right?
+          answers:
+            - target: はい、それで大丈夫です。
+              pronunciation: hai, sore de daijōbu desu
+              english: Yes, that’s fine.
+            - target: 瓶でお願いします。
+              pronunciation: bin de onegai shimasu
+              english: Bottled, please.
+        - target: はい、ただいま。
+          pronunciation: hai, tadaima
+          meaning: Coming right up.
     craft:
+      intent: ask_local_beer
       target: 地元のクラフトビールはありますか？
       pronunciation: jimoto no kurafuto bīru wa arimasu ka
       english: Do you have a local craft beer?
@@ -145,6 +259,67 @@ sections:
         - target: 瓶ならございます。
           pronunciation: bin nara gozaimasu
           meaning: Only in bottles.
+    wine:
+      target: グラスワインはありますか？
+      pronunciation: gurasu wain wa arimasu ka
+      english: Do you have wine by the glass?
+      responses:
+        - target: 赤と白、どちらになさいますか？
+          pronunciation: aka to shiro, dochira ni nasaimasu ka
+          meaning: Red or white?
+          answers:
+            - target: 赤をください。
+              pronunciation: aka o kudasai
+              english: Red, please.
+            - target: 白をください。
+              pronunciation: shiro o kudasai
+              english: White, please.
+        - target: ワインはボトルのみです。
+          pronunciation: wain wa botoru nomi desu
+          meaning: Wine is by the bottle only.
+    order-red-wine:
+      intent: order_red_wine
+      target: 赤ワインをグラスでください。
+      pronunciation: akawain o gurasu de kudasai
+      english: A glass of red wine, please.
+      responses:
+        - target: 軽めと重め、どちらがお好みですか？
+          pronunciation: karume to omome, dochira ga okonomi desu ka
+          audioText: かるめとおもめ、どちらがお好みですか？
+          meaning: Do you prefer light or full-bodied?
+          answers:
+            - target: 軽めがいいです。
+              pronunciation: karume ga ii desu
+              audioText: かるめがいいです。
+              english: Light, please.
+            - target: 重めがいいです。
+              pronunciation: omome ga ii desu
+              audioText: おもめがいいです。
+              english: Full-bodied, please.
+        - target: ワインは置いていないんです。
+          pronunciation: wain wa oite inai n desu
+          meaning: We don’t stock wine.
+    order-white-wine:
+      intent: order_white_wine
+      target: 白ワインをグラスでください。
+      pronunciation: shiro wain o gurasu de kudasai
+      english: A glass of white wine, please.
+      responses:
+        - target: 辛口でよろしいですか？
+          pronunciation: karakuchi de yoroshii desu ka
+          audioText: からくちでよろしいですか？
+          meaning: Is dry all right?
+          answers:
+            - target: はい、それで大丈夫です。
+              pronunciation: hai, sore de daijōbu desu
+              english: Yes, that’s fine.
+            - target: 甘口がいいです。
+              pronunciation: amakuchi ga ii desu
+              english: I’d prefer sweet.
+        - target: 白はボトルのみです。
+          pronunciation: shiro wa botoru nomi desu
+          meaning: White is by the bottle only.
+  Spirits:
     whisky:
       target: 日本のウイスキーを飲んでみたいです。
       pronunciation: nihon no uisukī o nonde mitai desu
@@ -153,6 +328,13 @@ sections:
         - target: スモーキーなものはお好きですか？
           pronunciation: sumōkī na mono wa osuki desu ka
           meaning: Do you like it smoky?
+          answers:
+            - target: はい、好きです。
+              pronunciation: hai, suki desu
+              english: Yes, I do.
+            - target: まろやかなほうがいいです。
+              pronunciation: maroyaka na hō ga ii desu
+              english: I’d prefer something mellow.
         - target: まずは白州がおすすめです。
           pronunciation: mazu wa hakushū ga osusume desu
           audioText: まずはハクシュウがおすすめです。
@@ -180,9 +362,24 @@ sections:
         - target: 銘柄のご希望はございますか？
           pronunciation: meigara no gokibō wa gozaimasu ka
           meaning: Any particular brand?
+          answers:
+            - target: お任せします。
+              pronunciation: omakase shimasu
+              english: I’ll leave it to you.
+            - target: 日本のウイスキーでお願いします。
+              pronunciation: nihon no uisukī de onegai shimasu
+              audioText: にほんのウイスキーでお願いします。
+              english: A Japanese whisky, please.
         - target: レモンはお入れしますか？
           pronunciation: remon wa oire shimasu ka
           meaning: With lemon?
+          answers:
+            - target: はい、お願いします。
+              pronunciation: hai, onegai shimasu
+              english: Yes, please.
+            - target: いいえ、結構です。
+              pronunciation: iie, kekkō desu
+              english: No, thank you.
     half-measure:
       target: ハーフショットでも頼めますか？
       pronunciation: hāfu shotto de mo tanomemasu ka
@@ -195,6 +392,7 @@ sections:
           pronunciation: shinguru kara ni narimasu
           meaning: A single is the smallest.
     bottle-price:
+      answerInput: price
       target: あのボトルは一杯いくらですか？
       pronunciation: ano botoru wa ippai ikura desu ka
       english: How much is a glass from that bottle?
@@ -205,63 +403,6 @@ sections:
         - target: あれはお客様のボトルです。
           pronunciation: are wa okyakusama no botoru desu
           meaning: That’s a customer’s own bottle.
-    fruit:
-      target: 旬の果物でカクテルを作ってください。
-      pronunciation: shun no kudamono de kakuteru o tsukutte kudasai
-      english: Please make me a cocktail with seasonal fruit.
-      responses:
-        - target: 今日は桃と梨がございます。
-          pronunciation: kyō wa momo to nashi ga gozaimasu
-          meaning: Today we have peach and pear.
-        - target: ベースはジンでよろしいですか？
-          pronunciation: bēsu wa jin de yoroshii desu ka
-          meaning: Is gin all right as the base?
-    plum:
-      target: 梅酒をソーダ割りでください。
-      pronunciation: umeshu o sōdawari de kudasai
-      english: Plum liqueur with soda, please.
-      responses:
-        - target: 自家製のものでお作りします。
-          pronunciation: jikasei no mono de otsukuri shimasu
-          meaning: I’ll use our home-made one.
-        - target: ゆず酒しかないんです。
-          pronunciation: yuzushu shika nai n desu
-          audioText: ゆずしゅしかないんです。
-          meaning: We only have yuzu liqueur.
-    wine:
-      target: グラスワインはありますか？
-      pronunciation: gurasu wain wa arimasu ka
-      english: Do you have wine by the glass?
-      responses:
-        - target: 赤と白、どちらになさいますか？
-          pronunciation: aka to shiro, dochira ni nasaimasu ka
-          meaning: Red or white?
-        - target: ワインはボトルのみです。
-          pronunciation: wain wa botoru nomi desu
-          meaning: Wine is by the bottle only.
-    no-alcohol:
-      target: ノンアルコールで何か作れますか？
-      pronunciation: non’arukōru de nanika tsukuremasu ka
-      audioText: ノンアルコールでなにか作れますか？
-      english: Can you make something without alcohol?
-      responses:
-        - target: 炭酸は大丈夫ですか？
-          pronunciation: tansan wa daijōbu desu ka
-          meaning: Is fizzy all right?
-        - target: ゆずのモヒートはいかがですか？
-          pronunciation: yuzu no mohīto wa ikaga desu ka
-          meaning: How about a yuzu mojito?
-    strong:
-      target: これは強いお酒ですか？
-      pronunciation: kore wa tsuyoi osake desu ka
-      english: Is this a strong drink?
-      responses:
-        - target: 三十度くらいあります。
-          pronunciation: sanjūdo kurai arimasu
-          meaning: It’s about thirty per cent.
-        - target: ビールと同じくらいです。
-          pronunciation: bīru to onaji kurai desu
-          meaning: About the same as beer.
     gin:
       target: 国産のジンは置いていますか？
       pronunciation: kokusan no jin wa oite imasu ka
@@ -274,18 +415,36 @@ sections:
         - target: あいにく切らしております。
           pronunciation: ainiku kirashite orimasu
           meaning: I’m afraid we’ve run out.
-    snack:
-      target: 何かおつまみはありますか？
-      pronunciation: nanika otsumami wa arimasu ka
-      audioText: なにかおつまみはありますか？
-      english: Do you have any nibbles?
+    fruit:
+      target: 旬の果物でカクテルを作ってください。
+      pronunciation: shun no kudamono de kakuteru o tsukutte kudasai
+      english: Please make me a cocktail with seasonal fruit.
       responses:
-        - target: ナッツとチーズがございます。
-          pronunciation: nattsu to chīzu ga gozaimasu
-          meaning: We have nuts and cheese.
-        - target: フードは終わってしまいました。
-          pronunciation: fūdo wa owatte shimaimashita
-          meaning: The kitchen has closed.
+        - target: 今日は桃と梨がございます。
+          pronunciation: kyō wa momo to nashi ga gozaimasu
+          meaning: Today we have peach and pear.
+        - target: ベースはジンでよろしいですか？
+          pronunciation: bēsu wa jin de yoroshii desu ka
+          meaning: Is gin all right as the base?
+          answers:
+            - target: はい、それで大丈夫です。
+              pronunciation: hai, sore de daijōbu desu
+              english: Yes, that’s fine.
+            - target: ウォッカでお願いします。
+              pronunciation: wokka de onegai shimasu
+              english: Vodka, please.
+    plum:
+      target: 梅酒をソーダ割りでください。
+      pronunciation: umeshu o sōdawari de kudasai
+      english: Plum liqueur with soda, please.
+      responses:
+        - target: 自家製のものでお作りします。
+          pronunciation: jikasei no mono de otsukuri shimasu
+          meaning: I’ll use our home-made one.
+        - target: ゆず酒しかないんです。
+          pronunciation: yuzushu shika nai n desu
+          audioText: ゆずしゅしかないんです。
+          meaning: We only have yuzu liqueur.
   At the counter:
     another:
       speakerRole: staff
@@ -319,6 +478,13 @@ sections:
         - target: 氷はお入れしますか？
           pronunciation: kōri wa oire shimasu ka
           meaning: With ice?
+          answers:
+            - target: はい、お願いします。
+              pronunciation: hai, onegai shimasu
+              english: Yes, please.
+            - target: いいえ、結構です。
+              pronunciation: iie, kekkō desu
+              english: No, thank you.
         - target: 常温のお水をどうぞ。
           pronunciation: jōon no omizu o dōzo
           meaning: Here’s some at room temperature.
@@ -379,6 +545,7 @@ sections:
           pronunciation: kyakuhiki ni wa tsuite ikanaide kudasai ne
           meaning: Just don’t follow any street touts.
     until:
+      answerInput: time
       target: 今夜は何時までやっていますか？
       pronunciation: kon’ya wa nanji made yatte imasu ka
       audioText: 今夜はなんじまでやっていますか？
@@ -390,6 +557,31 @@ sections:
         - target: そろそろ閉店です。
           pronunciation: sorosoro heiten desu
           meaning: We’re about to close.
+    make-toast:
+      intent: make_toast
+      target: 乾杯！
+      pronunciation: kanpai
+      english: Cheers!
+      responses:
+        - target: 乾杯！お疲れさまです。
+          pronunciation: kanpai! otsukaresama desu
+          meaning: Cheers! Here’s to the end of the day.
+        - target: いい旅になりますように。
+          pronunciation: ii tabi ni narimasu yō ni
+          meaning: Here’s to a good trip.
+    offer-round:
+      intent: offer_round
+      target: この一杯は私がおごります。
+      pronunciation: kono ippai wa watashi ga ogorimasu
+      audioText: このいっぱいは私がおごります。
+      english: This round is on me.
+      responses:
+        - target: ありがとうございます。ごちそうになります。
+          pronunciation: arigatō gozaimasu. gochisō ni narimasu
+          meaning: Thank you, that’s generous.
+        - target: いえいえ、割り勘にしましょう。
+          pronunciation: ieie, warikan ni shimashō
+          meaning: No, no, let’s split it.
   Paying and leaving:
     each-time:
       target: 支払いは一杯ごとですか？
@@ -403,6 +595,7 @@ sections:
           pronunciation: okaeri no sai de kekkō desu
           meaning: Just pay when you leave.
     settle:
+      answerInput: price
       target: チェックをお願いします。
       pronunciation: chekku o onegai shimasu
       english: I’d like to settle up.
@@ -413,6 +606,13 @@ sections:
         - target: ご一緒でよろしいですか？
           pronunciation: goissho de yoroshii desu ka
           meaning: All together?
+          answers:
+            - target: はい、一緒でお願いします。
+              pronunciation: hai, issho de onegai shimasu
+              english: Yes, all together.
+            - target: 別々でお願いします。
+              pronunciation: betsubetsu de onegai shimasu
+              english: Separately, please.
     my-round:
       target: 二人分、私が払います。
       pronunciation: futaribun, watashi ga haraimasu
@@ -450,9 +650,10 @@ sections:
           pronunciation: shin’ya ryōkin desu
           meaning: It’s the late-night surcharge.
     bothered:
-      target: あの人がしつこくて困っています。
-      pronunciation: ano hito ga shitsukokute komatte imasu
-      english: That person won’t leave me alone.
+      intent: report_harassment
+      target: あの人がしつこくて困っています。助けてもらえますか？
+      pronunciation: ano hito ga shitsukokute komatte imasu. tasukete moraemasu ka
+      english: That person won’t leave me alone. Can you help?
       responses:
         - target: 私から注意します。
           pronunciation: watashi kara chūi shimasu
@@ -471,6 +672,13 @@ sections:
         - target: 救急車を呼びましょうか？
           pronunciation: kyūkyūsha o yobimashō ka
           meaning: Shall I call an ambulance?
+          answers:
+            - target: はい、救急車を呼んでください。
+              pronunciation: hai, kyūkyūsha o yonde kudasai
+              english: Yes, call an ambulance.
+            - target: タクシーを呼んでください。
+              pronunciation: takushī o yonde kudasai
+              english: Please call a taxi.
     broke-glass:
       target: グラスを割ってしまいました。
       pronunciation: gurasu o watte shimaimashita
@@ -479,6 +687,26 @@ sections:
         - target: おけがはありませんか？
           pronunciation: okega wa arimasen ka
           meaning: Are you hurt?
+          answers:
+            - target: けがはありません。
+              pronunciation: kega wa arimasen
+              english: I’m not hurt.
+            - target: 少し切りました。
+              pronunciation: sukoshi kirimashita
+              english: I’ve cut myself a little.
         - target: 危ないので触らないでください。
           pronunciation: abunai node sawaranaide kudasai
           meaning: Don’t touch it, it’s sharp.
+    report-spiked-drink:
+      intent: report_spiked_drink
+      target: 飲み物に薬を入れられたかもしれません。
+      pronunciation: nomimono ni kusuri o irerareta kamo shiremasen
+      english: I think my drink has been spiked.
+      responses:
+        - target: もう飲まないでください。救急車と警察を呼びます。
+          pronunciation: mō nomanaide kudasai. kyūkyūsha to keisatsu o yobimasu
+          meaning: Don’t drink any more. I’m calling an ambulance and the police.
+        - target: 一人にならず、ここにいてください。
+          pronunciation: hitori ni narazu, koko ni ite kudasai
+          audioText: ひとりにならず、ここにいてください。
+          meaning: Stay here, and don’t be on your own.

@@ -1,8 +1,10 @@
 note: >-
-  “Sumimasen” is the most useful word you have: it gets attention, apologises and says thank you. A slight bow goes with any greeting. People rarely say a flat no, so take “chotto” with a pause, or crossed hands, as a refusal.
+  “Sumimasen” is the most useful word you have: it gets attention, apologises and says thank you. A slight bow goes with any greeting.
+  People rarely say a flat no, so take “chotto” with a pause, or crossed hands, as a refusal.
 sections:
   Greetings:
     hello:
+      intent: say_hello
       target: こんにちは。
       pronunciation: konnichiwa
       english: Hello.
@@ -10,10 +12,18 @@ sections:
         - target: こんにちは。いい天気ですね。
           pronunciation: konnichiwa. ii tenki desu ne
           meaning: Hello. Lovely weather, isn’t it?
+          answers:
+            - target: 本当にそうですね。
+              pronunciation: hontō ni sō desu ne
+              english: It really is.
+            - target: はい、気持ちがいいですね。
+              pronunciation: hai, kimochi ga ii desu ne
+              english: Yes, it feels lovely.
         - target: いらっしゃいませ。
           pronunciation: irasshaimase
           meaning: Welcome.
     good-morning:
+      intent: say_good_morning
       target: おはようございます。
       pronunciation: ohayō gozaimasu
       english: Good morning.
@@ -24,7 +34,15 @@ sections:
         - target: よく眠れましたか？
           pronunciation: yoku nemuremashita ka
           meaning: Did you sleep well?
+          answers:
+            - target: はい、よく眠れました。
+              pronunciation: hai, yoku nemuremashita
+              english: Yes, I slept well.
+            - target: あまり眠れませんでした。
+              pronunciation: amari nemuremasen deshita
+              english: I didn’t sleep much.
     good-evening:
+      intent: say_good_evening
       target: こんばんは。
       pronunciation: konbanwa
       english: Good evening.
@@ -36,6 +54,7 @@ sections:
           pronunciation: okaerinasaimase
           meaning: Welcome back.
     good-night:
+      intent: say_good_night
       target: おやすみなさい。
       pronunciation: oyasuminasai
       english: Good night.
@@ -47,6 +66,7 @@ sections:
           pronunciation: mata ashita
           meaning: See you tomorrow.
     goodbye:
+      intent: say_goodbye
       target: では、失礼します。
       pronunciation: dewa, shitsurei shimasu
       english: Goodbye, then.
@@ -68,15 +88,25 @@ sections:
         - target: お名前は？
           pronunciation: onamae wa
           meaning: What’s your name?
+          answers:
+            - target: '{first_name}と申します。'
+              pronunciation: '{first_name} to mōshimasu'
+              english: My name is {first_name}.
+              slots: {first_name: first_name}
+            - target: '{first_name}と呼んでください。'
+              pronunciation: '{first_name} to yonde kudasai'
+              english: Please call me {first_name}.
+              slots: {first_name: first_name}
     where-from:
       speakerRole: staff
       target: どちらからいらっしゃいましたか？
       pronunciation: dochira kara irasshaimashita ka
       english: Where are you from?
       responses:
-        - target: イギリスから来ました。
-          pronunciation: igirisu kara kimashita
-          meaning: I’m from the UK.
+        - target: '{country}から来ました。'
+          pronunciation: '{country} kara kimashita'
+          meaning: I’m from {country}.
+          slots: {country: country}
         - target: アメリカから来ました。
           pronunciation: amerika kara kimashita
           meaning: I’m from the US.
@@ -85,6 +115,7 @@ sections:
           meaning: I’m from Australia.
   Courtesy:
     thanks:
+      intent: say_thank_you
       target: ありがとうございます。
       pronunciation: arigatō gozaimasu
       english: Thank you.
@@ -96,6 +127,7 @@ sections:
           pronunciation: ieie
           meaning: Not at all.
     excuse-me:
+      intent: say_excuse_me
       target: すみません。
       pronunciation: sumimasen
       english: Excuse me.
@@ -104,10 +136,18 @@ sections:
           pronunciation: hai, nan deshō
           audioText: はい、なんでしょう？
           meaning: Yes, what is it?
+          answers:
+            - target: ちょっとお聞きしたいのですが。
+              pronunciation: chotto okiki shitai no desu ga
+              english: I’d like to ask you something.
+            - target: これを見てください。
+              pronunciation: kore o mite kudasai
+              english: Please look at this.
         - target: 少々お待ちください。
           pronunciation: shōshō omachi kudasai
           meaning: One moment, please.
     sorry:
+      intent: say_sorry
       target: ごめんなさい。
       pronunciation: gomennasai
       english: I’m sorry.
@@ -119,6 +159,7 @@ sections:
           pronunciation: ki ni shinaide kudasai
           meaning: Don’t worry about it.
     yes-please:
+      intent: say_yes
       target: はい、お願いします。
       pronunciation: hai, onegai shimasu
       english: Yes, please.
@@ -130,6 +171,7 @@ sections:
           pronunciation: sugu goyōi shimasu
           meaning: I’ll get it ready now.
     no-thanks:
+      intent: say_no
       target: いいえ、結構です。
       pronunciation: iie, kekkō desu
       english: No, thank you.
@@ -162,8 +204,57 @@ sections:
         - target: 熱いので気をつけてください。
           pronunciation: atsui node ki o tsukete kudasai
           meaning: Careful, it’s hot.
+    say-please:
+      intent: say_please
+      target: お願いします。
+      pronunciation: onegai shimasu
+      english: Please.
+      responses:
+        - target: 承知しました。
+          pronunciation: shōchi shimashita
+          meaning: Certainly.
+        - target: 少々お待ちください。
+          pronunciation: shōshō omachi kudasai
+          meaning: One moment, please.
+    say-welcome:
+      intent: say_welcome
+      target: どういたしまして。
+      pronunciation: dō itashimashite
+      english: You’re welcome.
+      responses:
+        - target: 本当に助かりました。
+          pronunciation: hontō ni tasukarimashita
+          meaning: That was a real help.
+        - target: ご親切にどうも。
+          pronunciation: goshinsetsu ni dōmo
+          meaning: That was kind of you.
+    say-ok:
+      intent: say_ok
+      target: それで大丈夫です。
+      pronunciation: sore de daijōbu desu
+      english: That’s fine.
+      responses:
+        - target: ありがとうございます。
+          pronunciation: arigatō gozaimasu
+          meaning: Thank you.
+        - target: では、そうしますね。
+          pronunciation: de wa, sō shimasu ne
+          meaning: That’s what I’ll do, then.
+    ask-get-past:
+      intent: ask_get_past
+      target: すみません、通してください？
+      pronunciation: sumimasen, tōshite kudasai
+      english: Excuse me, may I get past?
+      responses:
+        - target: あ、どうぞ。
+          pronunciation: a, dōzo
+          meaning: Oh, go ahead.
+        - target: この先は通れませんよ。
+          pronunciation: kono saki wa tōremasen yo
+          meaning: You can’t get through this way.
   Understanding:
     english:
+      intent: ask_speak_english
       target: 英語は話せますか？
       pronunciation: eigo wa hanasemasu ka
       english: Do you speak English?
@@ -175,6 +266,7 @@ sections:
           pronunciation: hanaseru mono o yonde kimasu
           meaning: I’ll fetch someone who does.
     little-japanese:
+      intent: state_limited_language
       target: 日本語はあまり分かりません。
       pronunciation: nihongo wa amari wakarimasen
       english: I don’t understand much Japanese.
@@ -187,6 +279,7 @@ sections:
           pronunciation: kantan ni iimasu ne
           meaning: I’ll put it simply.
     slower:
+      intent: ask_speak_slowly
       target: もう少しゆっくりお願いします。
       pronunciation: mō sukoshi yukkuri onegai shimasu
       english: Slower, please.
@@ -197,7 +290,15 @@ sections:
         - target: これくらいでいいですか？
           pronunciation: kore kurai de ii desu ka
           meaning: Is this speed all right?
+          answers:
+            - target: はい、よく分かります。
+              pronunciation: hai, yoku wakarimasu
+              english: Yes, I understand well.
+            - target: もっとゆっくりお願いします。
+              pronunciation: motto yukkuri onegai shimasu
+              english: Slower still, please.
     again:
+      intent: ask_repeat
       target: もう一度言ってください。
       pronunciation: mō ichido itte kudasai
       english: Please say that again.
@@ -208,7 +309,15 @@ sections:
         - target: 書いたほうがいいですか？
           pronunciation: kaita hō ga ii desu ka
           meaning: Would it help if I wrote it?
+          answers:
+            - target: はい、お願いします。
+              pronunciation: hai, onegai shimasu
+              english: Yes, please.
+            - target: ローマ字でお願いします。
+              pronunciation: rōmaji de onegai shimasu
+              english: In Roman letters, please.
     write:
+      intent: ask_write_down
       target: 紙に書いてください。
       pronunciation: kami ni kaite kudasai
       english: Please write it down.
@@ -219,6 +328,13 @@ sections:
         - target: ペンはありますか？
           pronunciation: pen wa arimasu ka
           meaning: Do you have a pen?
+          answers:
+            - target: はい、これです。
+              pronunciation: hai, kore desu
+              english: Yes, here it is.
+            - target: スマホに入力してください。
+              pronunciation: sumaho ni nyūryoku shite kudasai
+              english: Please type it on my phone.
     read:
       target: これは何と読みますか？
       pronunciation: kore wa nan to yomimasu ka
@@ -242,6 +358,13 @@ sections:
         - target: ここに話せばいいですか？
           pronunciation: koko ni hanaseba ii desu ka
           meaning: Do I speak into this?
+          answers:
+            - target: はい、ここに話してください。
+              pronunciation: hai, koko ni hanashite kudasai
+              english: Yes, speak into this.
+            - target: 文字で入力してください。
+              pronunciation: moji de nyūryoku shite kudasai
+              english: Please type it.
     understood:
       target: 分かりました。
       pronunciation: wakarimashita
@@ -253,7 +376,15 @@ sections:
         - target: ほかにご質問はありますか？
           pronunciation: hoka ni goshitsumon wa arimasu ka
           meaning: Any other questions?
+          answers:
+            - target: もう大丈夫です。
+              pronunciation: mō daijōbu desu
+              english: That’s everything.
+            - target: もう一つあります。
+              pronunciation: mō hitotsu arimasu
+              english: I have one more.
     moment:
+      intent: ask_moment
       target: ちょっと待ってください。
       pronunciation: chotto matte kudasai
       english: Just a moment, please.
@@ -264,8 +395,46 @@ sections:
         - target: あとでまた来ますね。
           pronunciation: ato de mata kimasu ne
           meaning: I’ll come back later.
+    say-not-understand:
+      intent: say_not_understand
+      target: すみません、意味が分かりません。
+      pronunciation: sumimasen, imi ga wakarimasen
+      english: Sorry, I don’t understand.
+      responses:
+        - target: 翻訳アプリを使いますね。
+          pronunciation: hon’yaku apuri o tsukaimasu ne
+          meaning: I’ll use a translation app.
+        - target: もう一度、ゆっくり言いますね。
+          pronunciation: mō ichido, yukkuri iimasu ne
+          audioText: もういちど、ゆっくり言いますね。
+          meaning: I’ll say it again slowly.
+    say-not-know:
+      intent: say_not_know
+      target: すみません、知りません。
+      pronunciation: sumimasen, shirimasen
+      english: Sorry, I don’t know.
+      responses:
+        - target: 大丈夫ですよ。
+          pronunciation: daijōbu desu yo
+          meaning: That’s all right.
+        - target: では、ほかの人に聞いてみます。
+          pronunciation: de wa, hoka no hito ni kiite mimasu
+          meaning: I’ll ask someone else, then.
+    ask-meaning:
+      intent: ask_meaning
+      target: これはどういう意味ですか？
+      pronunciation: kore wa dō iu imi desu ka
+      english: What does this mean?
+      responses:
+        - target: 英語で調べてみますね。
+          pronunciation: eigo de shirabete mimasu ne
+          meaning: I’ll look it up in English.
+        - target: 説明するのが難しいですね。
+          pronunciation: setsumei suru no ga muzukashii desu ne
+          meaning: It’s hard to explain.
   Getting by:
     toilet:
+      intent: ask_toilet
       target: トイレはどこですか？
       pronunciation: toire wa doko desu ka
       english: Where are the toilets?
@@ -284,6 +453,14 @@ sections:
         - target: お一つですか？
           pronunciation: ohitotsu desu ka
           meaning: Just one?
+          answers:
+            - target: はい、一つです。
+              pronunciation: hai, hitotsu desu
+              english: Yes, one.
+            - target: '{count}お願いします。'
+              pronunciation: '{count} onegai shimasu'
+              english: '{count}, please.'
+              slots: {count: count}
         - target: それは見本です。新しいのを出しますね。
           pronunciation: sore wa mihon desu. atarashii no o dashimasu ne
           meaning: That’s a sample. I’ll get you a new one.
@@ -321,6 +498,13 @@ sections:
         - target: 縦と横、どちらにしますか？
           pronunciation: tate to yoko, dochira ni shimasu ka
           meaning: Portrait or landscape?
+          answers:
+            - target: 縦でお願いします。
+              pronunciation: tate de onegai shimasu
+              english: Portrait, please.
+            - target: 横でお願いします。
+              pronunciation: yoko de onegai shimasu
+              english: Landscape, please.
     bin:
       target: ごみ箱はありますか？
       pronunciation: gomibako wa arimasu ka
@@ -343,6 +527,96 @@ sections:
         - target: すみません、ここはちょっと。
           pronunciation: sumimasen, koko wa chotto
           meaning: Sorry, not in here.
+    ask-help:
+      intent: ask_help
+      target: 手伝っていただけますか？
+      pronunciation: tetsudatte itadakemasu ka
+      english: Could you help me?
+      responses:
+        - target: はい、どうしましたか？
+          pronunciation: hai, dō shimashita ka
+          meaning: Yes, what’s the matter?
+          answers:
+            - target: これを見てください。
+              pronunciation: kore o mite kudasai
+              english: Please look at this.
+            - target: 道に迷いました。
+              pronunciation: michi ni mayoimashita
+              english: I’m lost.
+        - target: すみません、急いでいまして。
+          pronunciation: sumimasen, isoide imashite
+          meaning: Sorry, I’m in a hurry.
+    ask-water-drinkable:
+      intent: ask_water_drinkable
+      target: 水道の水は飲めますか？
+      pronunciation: suidō no mizu wa nomemasu ka
+      english: Is the tap water safe to drink?
+      responses:
+        - target: はい、そのまま飲めます。
+          pronunciation: hai, sono mama nomemasu
+          meaning: Yes, you can drink it as it is.
+        - target: ここの水は飲めません。
+          pronunciation: koko no mizu wa nomemasen
+          meaning: The water here isn’t for drinking.
+  Paying:
+    ask-price:
+      intent: ask_price
+      target: これはおいくらですか？
+      pronunciation: kore wa oikura desu ka
+      english: How much is this?
+      responses:
+        - target: 税込みで千百円です。
+          pronunciation: zeikomi de senhyaku en desu
+          audioText: 税込みでせんひゃくえんです。
+          meaning: It’s 1,100 yen with tax.
+        - target: 値段を確認してきます。
+          pronunciation: nedan o kakunin shite kimasu
+          meaning: I’ll go and check the price.
+    ask-pay-by-card:
+      intent: ask_pay_by_card
+      target: カードで払えますか？
+      pronunciation: kādo de haraemasu ka
+      english: Can I pay by card?
+      responses:
+        - target: はい、お使いいただけます。
+          pronunciation: hai, otsukai itadakemasu
+          meaning: Yes, you can.
+        - target: すみません、現金のみです。
+          pronunciation: sumimasen, genkin nomi desu
+          meaning: Sorry, it’s cash only.
+    ask-pay-cash:
+      intent: ask_pay_cash
+      target: 現金で払えますか？
+      pronunciation: genkin de haraemasu ka
+      english: Can I pay in cash?
+      responses:
+        - target: はい、トレーに置いてください。
+          pronunciation: hai, torē ni oite kudasai
+          meaning: Yes, put it in the tray.
+        - target: 当店はキャッシュレスのみです。
+          pronunciation: tōten wa kyasshuresu nomi desu
+          meaning: We’re cashless only.
+    ask-receipt:
+      intent: ask_receipt
+      target: レシートをお願いします。
+      pronunciation: reshīto o onegai shimasu
+      english: A receipt, please.
+      responses:
+        - target: はい、どうぞ。
+          pronunciation: hai, dōzo
+          meaning: Here you are.
+        - target: 宛名入りの領収書も必要ですか？
+          pronunciation: atena iri no ryōshūsho mo hitsuyō desu ka
+          audioText: 宛名いりの領収書も必要ですか？
+          meaning: Do you need a formal one with your name too?
+          answers:
+            - target: はい、お願いします。
+              pronunciation: hai, onegai shimasu
+              english: Yes, please.
+            - target: いいえ、結構です。
+              pronunciation: iie, kekkō desu
+              english: No, thank you.
+  Access and babies:
     hearing:
       target: 耳が聞こえにくいです。
       pronunciation: mimi ga kikoenikui desu
@@ -354,3 +628,118 @@ sections:
         - target: スマホに打ちますね。
           pronunciation: sumaho ni uchimasu ne
           meaning: I’ll type it on my phone.
+    state-hard-of-hearing:
+      intent: state_hard_of_hearing
+      target: 耳が不自由なので、書いていただけますか？
+      pronunciation: mimi ga fujiyū na node, kaite itadakemasu ka
+      english: I’m deaf or hard of hearing. Could you write it down?
+      responses:
+        - target: はい、紙に書きますね。
+          pronunciation: hai, kami ni kakimasu ne
+          meaning: Yes, I’ll write it on paper.
+        - target: スマホの画面でお見せします。
+          pronunciation: sumaho no gamen de omise shimasu
+          meaning: I’ll show you on my phone.
+    state-visual-impairment:
+      intent: state_visual_impairment
+      target: 目が不自由なので、これを読んでいただけますか？
+      pronunciation: me ga fujiyū na node, kore o yonde itadakemasu ka
+      english: I can’t see well. Could you read this to me?
+      responses:
+        - target: はい、上から読みますね。
+          pronunciation: hai, ue kara yomimasu ne
+          meaning: Yes, I’ll read from the top.
+        - target: 英語ができる者を呼びます。
+          pronunciation: eigo ga dekiru mono o yobimasu
+          meaning: I’ll call someone who speaks English.
+    state-wheelchair-user:
+      intent: state_wheelchair_user
+      target: 車椅子を使っています。
+      pronunciation: kurumaisu o tsukatte imasu
+      audioText: くるまいすを使っています。
+      english: I use a wheelchair.
+      responses:
+        - target: お手伝いしましょうか？
+          pronunciation: otetsudai shimashō ka
+          meaning: Shall I give you a hand?
+          answers:
+            - target: はい、お願いします。
+              pronunciation: hai, onegai shimasu
+              english: Yes, please.
+            - target: いいえ、結構です。
+              pronunciation: iie, kekkō desu
+              english: No, thank you.
+        - target: 段差のない道をご案内します。
+          pronunciation: dansa no nai michi o goannai shimasu
+          meaning: I’ll show you the step-free way.
+    ask-ramp:
+      intent: ask_ramp
+      target: スロープか、段差のない入口はありますか？
+      pronunciation: surōpu ka, dansa no nai iriguchi wa arimasu ka
+      audioText: スロープか、段差のないいりぐちはありますか？
+      english: Is there a ramp or a step-free entrance?
+      responses:
+        - target: 建物の横にございます。
+          pronunciation: tatemono no yoko ni gozaimasu
+          meaning: It’s at the side of the building.
+        - target: 申し訳ありません、階段だけです。
+          pronunciation: mōshiwake arimasen, kaidan dake desu
+          meaning: I’m sorry, there are only stairs.
+    ask-accessible-toilet:
+      intent: ask_accessible_toilet
+      target: 車椅子で使えるトイレはありますか？
+      pronunciation: kurumaisu de tsukaeru toire wa arimasu ka
+      audioText: くるまいすで使えるトイレはありますか？
+      english: Is there an accessible toilet?
+      responses:
+        - target: 一階に多目的トイレがあります。
+          pronunciation: ikkai ni tamokuteki toire ga arimasu
+          audioText: いっかいに多目的トイレがあります。
+          meaning: There’s one on the ground floor.
+        - target: ここにはないですが、駅にあります。
+          pronunciation: koko ni wa nai desu ga, eki ni arimasu
+          meaning: Not here, but the station has one.
+    state-assistance-dog:
+      intent: state_assistance_dog
+      target: この犬は私の補助犬です。
+      pronunciation: kono inu wa watashi no hojoken desu
+      audioText: この犬は私のほじょけんです。
+      english: This is my assistance dog.
+      responses:
+        - target: どうぞ、ご一緒にお入りください。
+          pronunciation: dōzo, goissho ni ohairi kudasai
+          meaning: Please come in together.
+        - target: 証明書はお持ちですか？
+          pronunciation: shōmeisho wa omochi desu ka
+          meaning: Do you have its certificate?
+          answers:
+            - target: はい、これです。
+              pronunciation: hai, kore desu
+              english: Yes, here it is.
+            - target: 今は持っていません。
+              pronunciation: ima wa motte imasen
+              english: I don’t have it with me.
+    ask-baby-changing:
+      intent: ask_baby_changing
+      target: おむつはどこで替えられますか？
+      pronunciation: omutsu wa doko de kaeraremasu ka
+      english: Where can I change my baby?
+      responses:
+        - target: トイレに交換台があります。
+          pronunciation: toire ni kōkandai ga arimasu
+          meaning: There’s a changing table in the toilets.
+        - target: すみません、ここにはありません。
+          pronunciation: sumimasen, koko ni wa arimasen
+          meaning: Sorry, there’s nowhere here.
+    ask-breastfeeding-place:
+      intent: ask_breastfeeding_place
+      target: 授乳できる場所はありますか？
+      pronunciation: junyū dekiru basho wa arimasu ka
+      english: Is there somewhere I can breastfeed?
+      responses:
+        - target: 上の階に授乳室があります。
+          pronunciation: ue no kai ni junyūshitsu ga arimasu
+          meaning: There’s a feeding room upstairs.
+        - target: 専用の部屋はありませんが、奥の席をどうぞ。
+          pronunciation: sen’yō no heya wa arimasen ga, oku no seki o dōzo
+          meaning: There’s no special room, but take a seat at the back.

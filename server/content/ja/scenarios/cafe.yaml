@@ -1,5 +1,6 @@
 note: >-
-  In a chain, claim a seat first and then order at the counter; in an old-style kissaten, wait to be seated and pay on the way out. You need not answer the welcoming “irasshaimase” with more than a nod. Each person orders at least one item, and nobody tips.
+  In a chain, claim a seat first and then order at the counter; in an old-style kissaten, wait to be seated and pay on the way out. You need
+  not answer the welcoming “irasshaimase” with more than a nod. Each person orders at least one item, and nobody tips.
 sections:
   Arriving:
     how-many:
@@ -13,10 +14,10 @@ sections:
           pronunciation: hitori desu
           audioText: ひとりです。
           meaning: Just me.
-        - target: 二人です。
-          pronunciation: futari desu
-          audioText: ふたりです。
-          meaning: Two of us.
+        - target: '{people}です。'
+          pronunciation: '{people} desu'
+          meaning: '{people}.'
+          slots: {people: people}
     eat-in:
       speakerRole: staff
       target: 店内でお召し上がりですか？
@@ -42,6 +43,7 @@ sections:
           pronunciation: mada desu. mite kimasu
           meaning: Not yet. I’ll go and look.
     seat-free:
+      intent: ask_seat_free
       target: この席は空いていますか？
       pronunciation: kono seki wa aite imasu ka
       audioText: この席はあいていますか？
@@ -76,6 +78,7 @@ sections:
           pronunciation: tōten wa zenseki kitsuenka desu
           meaning: Smoking is allowed at every table here.
     order-where:
+      intent: ask_order_at_counter
       target: レジで注文すればいいですか？
       pronunciation: reji de chūmon sureba ii desu ka
       english: Do I order at the till?
@@ -86,6 +89,180 @@ sections:
         - target: お席で伺います。
           pronunciation: oseki de ukagaimasu
           meaning: We’ll take it at your table.
+    order-takeaway:
+      intent: order_takeaway
+      target: 持ち帰りでお願いします。
+      pronunciation: mochikaeri de onegai shimasu
+      english: To take away, please.
+      responses:
+        - target: 袋にお入れしますか？
+          pronunciation: fukuro ni oire shimasu ka
+          meaning: Would you like it in a bag?
+          answers:
+            - target: はい、お願いします。
+              pronunciation: hai, onegai shimasu
+              english: Yes, please.
+            - target: いいえ、結構です。
+              pronunciation: iie, kekkō desu
+              english: No, thank you.
+        - target: お持ち帰りはやっておりません。
+          pronunciation: omochikaeri wa yatte orimasen
+          meaning: We don’t do takeaway.
+    order-for-here:
+      intent: order_for_here
+      target: 店内でお願いします。
+      pronunciation: tennai de onegai shimasu
+      english: To have here, please.
+      responses:
+        - target: マグカップでよろしいですか？
+          pronunciation: magukappu de yoroshii desu ka
+          meaning: Is a mug all right?
+          answers:
+            - target: はい、それで大丈夫です。
+              pronunciation: hai, sore de daijōbu desu
+              english: Yes, that’s fine.
+            - target: 紙コップでお願いします。
+              pronunciation: kami koppu de onegai shimasu
+              english: A paper cup, please.
+        - target: ただいま満席でございます。
+          pronunciation: tadaima manseki de gozaimasu
+          meaning: We’re full at the moment.
+  Coffee:
+    order-espresso:
+      intent: order_espresso
+      target: エスプレッソをください。
+      pronunciation: esupuresso o kudasai
+      english: An espresso, please.
+      responses:
+        - target: シングルとダブル、どちらになさいますか？
+          pronunciation: shinguru to daburu, dochira ni nasaimasu ka
+          meaning: Single or double?
+          answers:
+            - target: シングルでお願いします。
+              pronunciation: shinguru de onegai shimasu
+              english: Single, please.
+            - target: ダブルでお願いします。
+              pronunciation: daburu de onegai shimasu
+              english: Double, please.
+        - target: ドリップコーヒーのみになります。
+          pronunciation: dorippu kōhī nomi ni narimasu
+          meaning: We only do filter coffee.
+    order-black-coffee:
+      intent: order_black_coffee
+      target: ブラックコーヒーの大きいサイズをください。
+      pronunciation: burakku kōhī no ōkii saizu o kudasai
+      english: A large black coffee, please.
+      responses:
+        - target: ホットですか、アイスですか？
+          pronunciation: hotto desu ka, aisu desu ka
+          meaning: Hot or iced?
+          answers:
+            - target: ホットでお願いします。
+              pronunciation: hotto de onegai shimasu
+              english: Hot, please.
+            - target: アイスでお願いします。
+              pronunciation: aisu de onegai shimasu
+              english: Iced, please.
+        - target: サイズは一つだけです。
+          pronunciation: saizu wa hitotsu dake desu
+          meaning: There’s only one size.
+    blend:
+      target: ブレンドを一つください。
+      pronunciation: burendo o hitotsu kudasai
+      english: One house coffee, please.
+      responses:
+        - target: ホットでよろしいですか？
+          pronunciation: hotto de yoroshii desu ka
+          meaning: Is hot all right?
+          answers:
+            - target: ホットでお願いします。
+              pronunciation: hotto de onegai shimasu
+              english: Hot, please.
+            - target: アイスでお願いします。
+              pronunciation: aisu de onegai shimasu
+              english: Iced, please.
+        - target: お淹れするのに五分ほどかかります。
+          pronunciation: oire suru no ni gofun hodo kakarimasu
+          audioText: おいれするのにごふんほどかかります。
+          meaning: It takes about five minutes to brew.
+    latte:
+      intent: order_milky_coffee
+      target: カフェラテをお願いします。
+      pronunciation: kaferate o onegai shimasu
+      english: A latte, please.
+      responses:
+        - target: 右のカウンターでお渡しします。
+          pronunciation: migi no kauntā de owatashi shimasu
+          meaning: Collect it from the counter on the right.
+        - target: カフェオレならございます。
+          pronunciation: kafeore nara gozaimasu
+          meaning: We only do café au lait.
+    decaf:
+      intent: ask_decaf
+      target: カフェインレスはありますか？
+      pronunciation: kafeinresu wa arimasu ka
+      english: Do you have decaf?
+      responses:
+        - target: はい、デカフェに変更できます。
+          pronunciation: hai, dekafe ni henkō dekimasu
+          meaning: Yes, we can make it decaf.
+        - target: ハーブティーだけになります。
+          pronunciation: hābutī dake ni narimasu
+          meaning: Only herbal tea.
+    oat-milk:
+      intent: ask_oat_milk
+      target: オーツミルクに変えられますか？
+      pronunciation: ōtsu miruku ni kaeraremasu ka
+      english: Can I switch to oat milk?
+      responses:
+        - target: プラス五十円でできます。
+          pronunciation: purasu gojū en de dekimasu
+          meaning: Yes, for fifty yen extra.
+        - target: 豆乳ならございます。
+          pronunciation: tōnyū nara gozaimasu
+          meaning: We only have soya milk.
+    beans:
+      target: 酸味の少ない豆はどれですか？
+      pronunciation: sanmi no sukunai mame wa dore desu ka
+      english: Which beans are least acidic?
+      responses:
+        - target: 深煎りのマンデリンです。
+          pronunciation: fukairi no manderin desu
+          audioText: ふかいりのマンデリンです。
+          meaning: The dark-roast Mandheling.
+        - target: ブラジルが飲みやすいですよ。
+          pronunciation: burajiru ga nomiyasui desu yo
+          meaning: The Brazilian is easy to drink.
+    extra-shot:
+      target: ショットを追加できますか？
+      pronunciation: shotto o tsuika dekimasu ka
+      english: Can you add an extra shot?
+      responses:
+        - target: はい、ダブルにしますね。
+          pronunciation: hai, daburu ni shimasu ne
+          meaning: Yes, I’ll make it a double.
+        - target: 当店はドリップのみです。
+          pronunciation: tōten wa dorippu nomi desu
+          meaning: We only do filter coffee.
+    ask-iced-coffee:
+      intent: ask_iced_coffee
+      target: アイスコーヒーはありますか？
+      pronunciation: aisu kōhī wa arimasu ka
+      english: Do you do iced coffee?
+      responses:
+        - target: はい、ガムシロップはお使いですか？
+          pronunciation: hai, gamu shiroppu wa otsukai desu ka
+          meaning: Yes. Would you like sugar syrup?
+          answers:
+            - target: はい、お願いします。
+              pronunciation: hai, onegai shimasu
+              english: Yes, please.
+            - target: いいえ、結構です。
+              pronunciation: iie, kekkō desu
+              english: No, thank you.
+        - target: 夏だけのメニューです。
+          pronunciation: natsu dake no menyū desu
+          meaning: It’s only on the menu in summer.
   Drinks:
     hot-or-iced:
       speakerRole: staff
@@ -123,52 +300,8 @@ sections:
         - target: ブラックで大丈夫です。
           pronunciation: burakku de daijōbu desu
           meaning: Black is fine.
-    blend:
-      target: ブレンドを一つください。
-      pronunciation: burendo o hitotsu kudasai
-      english: One house coffee, please.
-      responses:
-        - target: ホットでよろしいですか？
-          pronunciation: hotto de yoroshii desu ka
-          meaning: Is hot all right?
-        - target: お淹れするのに五分ほどかかります。
-          pronunciation: oire suru no ni gofun hodo kakarimasu
-          audioText: おいれするのにごふんほどかかります。
-          meaning: It takes about five minutes to brew.
-    latte:
-      target: カフェラテをお願いします。
-      pronunciation: kaferate o onegai shimasu
-      english: A latte, please.
-      responses:
-        - target: 右のカウンターでお渡しします。
-          pronunciation: migi no kauntā de owatashi shimasu
-          meaning: Collect it from the counter on the right.
-        - target: カフェオレならございます。
-          pronunciation: kafeore nara gozaimasu
-          meaning: We only do café au lait.
-    decaf:
-      target: カフェインレスはありますか？
-      pronunciation: kafeinresu wa arimasu ka
-      english: Do you have decaf?
-      responses:
-        - target: はい、デカフェに変更できます。
-          pronunciation: hai, dekafe ni henkō dekimasu
-          meaning: Yes, we can make it decaf.
-        - target: ハーブティーだけになります。
-          pronunciation: hābutī dake ni narimasu
-          meaning: Only herbal tea.
-    oat-milk:
-      target: オーツミルクに変えられますか？
-      pronunciation: ōtsu miruku ni kaeraremasu ka
-      english: Can I switch to oat milk?
-      responses:
-        - target: プラス五十円でできます。
-          pronunciation: purasu gojū en de dekimasu
-          meaning: Yes, for fifty yen extra.
-        - target: 豆乳ならございます。
-          pronunciation: tōnyū nara gozaimasu
-          meaning: We only have soya milk.
     tea:
+      intent: order_tea
       target: 温かい紅茶をください。
       pronunciation: atatakai kōcha o kudasai
       english: A hot black tea, please.
@@ -176,6 +309,16 @@ sections:
         - target: ミルクかレモンはお付けしますか？
           pronunciation: miruku ka remon wa otsuke shimasu ka
           meaning: With milk or lemon?
+          answers:
+            - target: いいえ、結構です。
+              pronunciation: iie, kekkō desu
+              english: No, thank you.
+            - target: ミルクをお願いします。
+              pronunciation: miruku o onegai shimasu
+              english: Milk, please.
+            - target: レモンをお願いします。
+              pronunciation: remon o onegai shimasu
+              english: Lemon, please.
         - target: ポットでお持ちします。
           pronunciation: potto de omochi shimasu
           meaning: I’ll bring it in a pot.
@@ -201,29 +344,13 @@ sections:
         - target: 量が少し減りますが、よろしいですか？
           pronunciation: ryō ga sukoshi herimasu ga, yoroshii desu ka
           meaning: The glass will be less full. Is that all right?
-    beans:
-      target: 酸味の少ない豆はどれですか？
-      pronunciation: sanmi no sukunai mame wa dore desu ka
-      english: Which beans are least acidic?
-      responses:
-        - target: 深煎りのマンデリンです。
-          pronunciation: fukairi no manderin desu
-          audioText: ふかいりのマンデリンです。
-          meaning: The dark-roast Mandheling.
-        - target: ブラジルが飲みやすいですよ。
-          pronunciation: burajiru ga nomiyasui desu yo
-          meaning: The Brazilian is easy to drink.
-    extra-shot:
-      target: ショットを追加できますか？
-      pronunciation: shotto o tsuika dekimasu ka
-      english: Can you add an extra shot?
-      responses:
-        - target: はい、ダブルにしますね。
-          pronunciation: hai, daburu ni shimasu ne
-          meaning: Yes, I’ll make it a double.
-        - target: 当店はドリップのみです。
-          pronunciation: tōten wa dorippu nomi desu
-          meaning: We only do filter coffee.
+          answers:
+            - target: はい、それで大丈夫です。
+              pronunciation: hai, sore de daijōbu desu
+              english: Yes, that’s fine.
+            - target: では、普通でお願いします。
+              pronunciation: de wa, futsū de onegai shimasu
+              english: The usual amount, then.
     child-drink:
       target: 子ども向けの飲み物はありますか？
       pronunciation: kodomo muke no nomimono wa arimasu ka
@@ -235,6 +362,32 @@ sections:
         - target: ココアはいかがですか？
           pronunciation: kokoa wa ikaga desu ka
           meaning: How about cocoa?
+          answers:
+            - target: はい、お願いします。
+              pronunciation: hai, onegai shimasu
+              english: Yes, please.
+            - target: お水で大丈夫です。
+              pronunciation: omizu de daijōbu desu
+              english: Water is fine.
+    order-orange-juice:
+      intent: order_orange_juice
+      target: オレンジジュースをください。
+      pronunciation: orenji jūsu o kudasai
+      english: An orange juice, please.
+      responses:
+        - target: 氷はお入れしますか？
+          pronunciation: kōri wa oire shimasu ka
+          meaning: With ice?
+          answers:
+            - target: はい、お願いします。
+              pronunciation: hai, onegai shimasu
+              english: Yes, please.
+            - target: いいえ、結構です。
+              pronunciation: iie, kekkō desu
+              english: No, thank you.
+        - target: りんごジュースしかございません。
+          pronunciation: ringo jūsu shika gozaimasen
+          meaning: We only have apple juice.
   Food:
     morning-set:
       target: モーニングはまだ頼めますか？
@@ -305,6 +458,7 @@ sections:
           meaning: Please take them from over there.
   At the table:
     wifi:
+      intent: ask_wifi_password
       target: ワイファイのパスワードを教えてください。
       pronunciation: waifai no pasuwādo o oshiete kudasai
       english: Please tell me the Wi-Fi password.
@@ -360,6 +514,7 @@ sections:
           pronunciation: tsūjō no onedan ni narimasu
           meaning: It’s the usual price.
     closing:
+      answerInput: time
       target: ラストオーダーは何時ですか？
       pronunciation: rasuto ōdā wa nanji desu ka
       audioText: ラストオーダーはなんじですか？
@@ -373,6 +528,30 @@ sections:
           pronunciation: ato gofun desu
           audioText: あとごふんです。
           meaning: In five minutes.
+    ask-charge-phone:
+      intent: ask_charge_phone
+      target: ここでスマホを充電してもいいですか？
+      pronunciation: koko de sumaho o jūden shite mo ii desu ka
+      english: May I charge my phone here?
+      responses:
+        - target: 足元のコンセントをどうぞ。
+          pronunciation: ashimoto no konsento o dōzo
+          meaning: Use the socket by your feet.
+        - target: すみません、お断りしております。
+          pronunciation: sumimasen, okotowari shite orimasu
+          meaning: Sorry, we don’t allow it.
+    ask-warm-baby-bottle:
+      intent: ask_warm_baby_bottle
+      target: 赤ちゃんのミルクを温めてもらえますか？
+      pronunciation: akachan no miruku o atatamete moraemasu ka
+      english: Could you warm up my baby’s bottle?
+      responses:
+        - target: 湯せん用のお湯をお持ちします。
+          pronunciation: yusen’yō no oyu o omochi shimasu
+          meaning: I’ll bring hot water to stand it in.
+        - target: 申し訳ありません、お預かりできないんです。
+          pronunciation: mōshiwake arimasen, oazukari dekinai n desu
+          meaning: I’m sorry, we aren’t allowed to take it.
   Paying and leaving:
     pay-where:
       target: 支払いは席でできますか？
@@ -428,9 +607,29 @@ sections:
         - target: はい、お挽きしますか？
           pronunciation: hai, ohiki shimasu ka
           meaning: Yes. Shall I grind them?
+          answers:
+            - target: はい、お願いします。
+              pronunciation: hai, onegai shimasu
+              english: Yes, please.
+            - target: 豆のままでください。
+              pronunciation: mame no mama de kudasai
+              english: Whole beans, please.
         - target: 豆の販売はしておりません。
           pronunciation: mame no hanbai wa shite orimasen
           meaning: We don’t sell beans.
+    ask-amount-owed:
+      intent: ask_amount_owed
+      target: お会計はいくらですか？
+      pronunciation: okaikei wa ikura desu ka
+      english: How much do I owe you?
+      responses:
+        - target: 六百五十円です。
+          pronunciation: roppyakugojū en desu
+          audioText: ろっぴゃくごじゅうえんです。
+          meaning: That’s 650 yen.
+        - target: お会計はお帰りの際で結構です。
+          pronunciation: okaikei wa okaeri no sai de kekkō desu
+          meaning: You can pay when you leave.
   Problems:
     not-come:
       target: 飲み物がまだ来ていません。
@@ -444,6 +643,13 @@ sections:
           pronunciation: bangōfuda o haiken dekimasu ka
           audioText: ばんごうふだを拝見できますか？
           meaning: May I see your number?
+          answers:
+            - target: はい、これです。
+              pronunciation: hai, kore desu
+              english: Yes, here it is.
+            - target: もらっていません。
+              pronunciation: moratte imasen
+              english: I wasn’t given one.
     wrong-drink:
       target: アイスではなくホットを頼みました。
       pronunciation: aisu de wa naku hotto o tanomimashita
@@ -463,6 +669,13 @@ sections:
         - target: お洋服は大丈夫ですか？
           pronunciation: oyōfuku wa daijōbu desu ka
           meaning: Are your clothes all right?
+          answers:
+            - target: はい、大丈夫です。
+              pronunciation: hai, daijōbu desu
+              english: Yes, they’re fine.
+            - target: おしぼりをもらえますか？
+              pronunciation: oshibori o moraemasu ka
+              english: Could I have a damp towel?
         - target: こちらで拭きますね。
           pronunciation: kochira de fukimasu ne
           meaning: We’ll wipe it up.
@@ -474,6 +687,20 @@ sections:
         - target: こちらでしょうか？
           pronunciation: kochira deshō ka
           meaning: Is it this one?
+          answers:
+            - target: はい、そうです。
+              pronunciation: hai, sō desu
+              english: Yes, that’s right.
+            - target: いいえ、違います。
+              pronunciation: iie, chigaimasu
+              english: No, that’s not it.
         - target: どちらのお席でしたか？
           pronunciation: dochira no oseki deshita ka
           meaning: Where were you sitting?
+          answers:
+            - target: あそこの席です。
+              pronunciation: asoko no seki desu
+              english: That seat over there.
+            - target: 覚えていません。
+              pronunciation: oboete imasen
+              english: I don’t remember.

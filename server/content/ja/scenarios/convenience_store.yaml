@@ -1,5 +1,6 @@
 note: >-
-  The cashier asks the same few quick questions every time: heating, chopsticks, a bag and a points card. “Onegai shimasu” accepts and “daijōbu desu” declines. Queue at the footprints on the floor, and choose how to pay on the screen facing you.
+  The cashier asks the same few quick questions every time: heating, chopsticks, a bag and a points card. “Onegai shimasu” accepts and
+  “daijōbu desu” declines. Queue at the footprints on the floor, and choose how to pay on the screen facing you.
 sections:
   At the till:
     next:
@@ -75,9 +76,11 @@ sections:
           pronunciation: kōtsūkei de onegai shimasu
           meaning: With my travel card, please.
     top-up:
-      target: スイカに二千円チャージしてください。
-      pronunciation: suika ni nisen en chāji shite kudasai
-      english: Please put two thousand yen on my Suica.
+      isKeyPhrase: true
+      target: スイカに{yen}チャージしてください。
+      pronunciation: suika ni {yen} chāji shite kudasai
+      english: Please put {yen} on my Suica.
+      slots: {yen: yen}
       responses:
         - target: カードをここに置いてください。
           pronunciation: kādo o koko ni oite kudasai
@@ -87,6 +90,7 @@ sections:
           meaning: That has to be cash.
   Food and drink:
     chicken:
+      isKeyPhrase: true
       target: レジ横のチキンを一つください。
       pronunciation: reji yoko no chikin o hitotsu kudasai
       english: One of the chicken pieces by the till, please.
@@ -107,6 +111,13 @@ sections:
         - target: はい、からしは付けますか？
           pronunciation: hai, karashi wa tsukemasu ka
           meaning: Yes. Do you want mustard?
+          answers:
+            - target: はい、お願いします。
+              pronunciation: hai, onegai shimasu
+              english: Yes, please.
+            - target: いいえ、結構です。
+              pronunciation: iie, kekkō desu
+              english: No, thank you.
         - target: まだ準備中です。
           pronunciation: mada junbichū desu
           meaning: They’re not ready yet.
@@ -118,10 +129,19 @@ sections:
         - target: つゆは多めにしますか？
           pronunciation: tsuyu wa ōme ni shimasu ka
           meaning: With plenty of broth?
+          answers:
+            - target: はい、お願いします。
+              pronunciation: hai, onegai shimasu
+              english: Yes, please.
+            - target: 普通でお願いします。
+              pronunciation: futsū de onegai shimasu
+              english: The usual amount, please.
         - target: 容器にご自分でお取りください。
           pronunciation: yōki ni gojibun de otori kudasai
           meaning: Please serve yourself into a tub.
     coffee:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: コーヒーはどうやって買えばいいですか？
       pronunciation: kōhī wa dō yatte kaeba ii desu ka
       english: How do I buy a coffee?
@@ -133,6 +153,7 @@ sections:
           pronunciation: aisu wa reitōko no kappu o omochi kudasai
           meaning: For iced, bring a cup from the freezer.
     onigiri:
+      isWidgetEligible: true
       target: このおにぎりの具は何ですか？
       pronunciation: kono onigiri no gu wa nan desu ka
       audioText: このおにぎりの具はなんですか？
@@ -145,6 +166,7 @@ sections:
           pronunciation: ume desu. suppai desu yo
           meaning: Pickled plum. It’s sour.
     hot-water:
+      isWidgetEligible: true
       target: カップ麺のお湯はありますか？
       pronunciation: kappumen no oyu wa arimasu ka
       english: Is there hot water for cup noodles?
@@ -168,6 +190,7 @@ sections:
           meaning: It’s closed at night.
   Services:
     toilet:
+      isKeyPhrase: true
       target: トイレをお借りできますか？
       pronunciation: toire o okari dekimasu ka
       english: May I use the toilet?
@@ -179,6 +202,7 @@ sections:
           pronunciation: tōten wa kashidashite orimasen
           meaning: It isn’t open to customers here.
     atm:
+      isKeyPhrase: true
       target: このATMで海外のカードは使えますか？
       pronunciation: kono ētīemu de kaigai no kādo wa tsukaemasu ka
       english: Does this cash machine take foreign cards?
@@ -231,6 +255,15 @@ sections:
           pronunciation: nanmai desu ka
           audioText: なんまいですか？
           meaning: How many?
+          answers:
+            - target: '{sheets}お願いします。'
+              pronunciation: '{sheets} onegai shimasu'
+              english: '{sheets}, please.'
+              slots: {sheets: sheets}
+            - target: 一枚だけです。
+              pronunciation: ichimai dake desu
+              audioText: いちまいだけです。
+              english: Just one.
         - target: その金額の切手は切らしています。
           pronunciation: sono kingaku no kitte wa kirashite imasu
           meaning: We’re out of that value.

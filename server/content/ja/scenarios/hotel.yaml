@@ -1,6 +1,154 @@
 note: >-
-  Hotels must copy the passports of guests who live abroad, so have them ready. Check-in times are kept strictly, but the desk will hold your bags. In a traditional inn, leave your shoes at the entrance, take slippers off on tatami and be punctual for dinner; there is no tipping.
+  Hotels must copy the passports of guests who live abroad, so have them ready. Check-in times are kept strictly, but the desk will hold
+  your bags. In a traditional inn, leave your shoes at the entrance, take slippers off on tatami and be punctual for dinner; there is no
+  tipping.
 sections:
+  Booking:
+    vacancy:
+      target: 今夜、空いている部屋はありますか？
+      pronunciation: kon’ya, aite iru heya wa arimasu ka
+      audioText: 今夜、あいている部屋はありますか？
+      english: Do you have a room for tonight?
+      responses:
+        - target: ツインが一室ございます。
+          pronunciation: tsuin ga isshitsu gozaimasu
+          meaning: We have one twin room.
+        - target: あいにく満室でございます。
+          pronunciation: ainiku manshitsu de gozaimasu
+          meaning: I’m afraid we’re full.
+    ask-room-for-nights:
+      intent: ask_room_for_nights
+      target: '{people}で{nights}できる部屋はありますか？'
+      pronunciation: '{people} de {nights} dekiru heya wa arimasu ka'
+      english: Do you have a room for {people} for {nights}?
+      slots: {people: people, nights: nights}
+      responses:
+        - target: はい、ご用意できます。
+          pronunciation: hai, goyōi dekimasu
+          meaning: Yes, we can do that.
+        - target: いつからのご宿泊ですか？
+          pronunciation: itsu kara no goshukuhaku desu ka
+          meaning: From which night?
+          answers:
+            - target: '{day}の到着です。'
+              pronunciation: '{day} no tōchaku desu'
+              english: Arriving {day}.
+              slots: {day: day=today}
+            - target: 日付を書きます。
+              pronunciation: hizuke o kakimasu
+              english: I’ll write down the date.
+        - target: あいにく満室でございます。
+          pronunciation: ainiku manshitsu de gozaimasu
+          meaning: I’m afraid we’re full.
+    ask-room-price:
+      intent: ask_room_price
+      target: 一泊いくらですか？
+      pronunciation: ippaku ikura desu ka
+      audioText: いっぱくいくらですか？
+      english: How much is it per night?
+      responses:
+        - target: 一部屋一万二千円です。
+          pronunciation: hitoheya ichimannisen en desu
+          audioText: ヒトヘヤいちまんにせんえんです。
+          meaning: It’s 12,000 yen a room.
+        - target: お食事付きで、お一人様二万円です。
+          pronunciation: oshokujitsuki de, ohitori-sama niman en desu
+          audioText: お食事付きで、おひとり様にまんえんです。
+          meaning: It’s 20,000 yen a person, with meals.
+    ask-twin-beds:
+      intent: ask_twin_beds
+      target: ベッドが二つの部屋をお願いします。
+      pronunciation: beddo ga futatsu no heya o onegai shimasu
+      english: We’d like two separate beds.
+      responses:
+        - target: ツインのお部屋をご用意します。
+          pronunciation: tsuin no oheya o goyōi shimasu
+          meaning: We’ll give you a twin room.
+        - target: 和室にお布団を二組なら、ご用意できます。
+          pronunciation: washitsu ni ofuton o futakumi nara, goyōi dekimasu
+          audioText: 和室にお布団をふたくみなら、ご用意できます。
+          meaning: We can only offer two futons in a tatami room.
+    ask-double-bed:
+      intent: ask_double_bed
+      target: ダブルベッドの部屋をお願いします。
+      pronunciation: daburu beddo no heya o onegai shimasu
+      english: We’d like a double bed.
+      responses:
+        - target: はい、ダブルでご用意します。
+          pronunciation: hai, daburu de goyōi shimasu
+          meaning: Yes, we’ll give you a double.
+        - target: 少し狭いセミダブルのみです。
+          pronunciation: sukoshi semai semi daburu nomi desu
+          meaning: We only have a narrower small double.
+    ask-cot:
+      intent: ask_cot
+      target: ベビーベッドを用意してもらえますか？
+      pronunciation: bebībeddo o yōi shite moraemasu ka
+      english: Could we have a cot for the baby?
+      responses:
+        - target: お部屋に入れておきます。
+          pronunciation: oheya ni irete okimasu
+          meaning: We’ll put one in your room.
+        - target: ベビーベッドはございませんが、お布団ならあります。
+          pronunciation: bebībeddo wa gozaimasen ga, ofuton nara arimasu
+          meaning: We have no cots, but there are futons.
+    ask-accessible-room:
+      intent: ask_accessible_room
+      target: 車椅子のまま入れるシャワーがある、バリアフリーの部屋が必要です。
+      pronunciation: kurumaisu no mama haireru shawā ga aru, bariafurī no heya ga hitsuyō desu
+      audioText: くるまいすのままハイれるシャワーがある、バリアフリーの部屋が必要です。
+      english: I need a wheelchair-accessible room with a roll-in shower.
+      responses:
+        - target: ユニバーサルルームがございます。
+          pronunciation: yunibāsaru rūmu ga gozaimasu
+          meaning: We have an accessible room.
+        - target: 申し訳ございません、どの浴室にも段差がございます。
+          pronunciation: mōshiwake gozaimasen, dono yokushitsu ni mo dansa ga gozaimasu
+          meaning: I’m sorry, every bathroom has a step.
+    ask-hotel-lift:
+      intent: ask_hotel_lift
+      target: エレベーターはありますか？
+      pronunciation: erebētā wa arimasu ka
+      english: Is there a lift?
+      responses:
+        - target: フロントの奥にございます。
+          pronunciation: furonto no oku ni gozaimasu
+          meaning: It’s beyond the front desk.
+        - target: 階段のみですが、お荷物はお運びします。
+          pronunciation: kaidan nomi desu ga, onimotsu wa ohakobi shimasu
+          meaning: Only stairs, but we’ll carry your bags.
+    ask-breakfast-included:
+      intent: ask_breakfast_included
+      target: 朝食は付いていますか？
+      pronunciation: chōshoku wa tsuite imasu ka
+      english: Is breakfast included?
+      responses:
+        - target: はい、朝食付きでございます。
+          pronunciation: hai, chōshokutsuki de gozaimasu
+          meaning: Yes, it’s included.
+        - target: 別料金です。お付けしますか？
+          pronunciation: betsuryōkin desu. otsuke shimasu ka
+          meaning: It costs extra. Shall I add it?
+          answers:
+            - target: はい、お願いします。
+              pronunciation: hai, onegai shimasu
+              english: Yes, please.
+            - target: いいえ、結構です。
+              pronunciation: iie, kekkō desu
+              english: No, thank you.
+    ask-hotel-parking:
+      intent: ask_hotel_parking
+      target: 駐車場はありますか？
+      pronunciation: chūshajō wa arimasu ka
+      english: Do you have parking?
+      responses:
+        - target: はい、一泊千五百円です。
+          pronunciation: hai, ippaku sengohyaku en desu
+          audioText: はい、いっぱくせんごひゃくえんです。
+          meaning: Yes, it’s 1,500 yen a night.
+        - target: 近くのコインパーキングをご利用ください。
+          pronunciation: chikaku no koin pākingu o goriyō kudasai
+          meaning: Please use the paid car park nearby.
   Checking in:
     check-in:
       target: チェックインをお願いします。
@@ -10,6 +158,14 @@ sections:
         - target: ご予約のお名前をお願いします。
           pronunciation: goyoyaku no onamae o onegai shimasu
           meaning: What name is the booking under?
+          answers:
+            - target: '{name}です。'
+              pronunciation: '{name} desu'
+              english: It’s {name}.
+              slots: {name: name}
+            - target: これが予約の確認メールです。
+              pronunciation: kore ga yoyaku no kakunin mēru desu
+              english: This is my confirmation email.
         - target: お部屋は三時からでございます。
           pronunciation: oheya wa sanji kara de gozaimasu
           meaning: Rooms are ready from three.
@@ -49,18 +205,6 @@ sections:
         - target: 今払います。
           pronunciation: ima haraimasu
           meaning: I’ll pay it now.
-    vacancy:
-      target: 今夜、空いている部屋はありますか？
-      pronunciation: kon’ya, aite iru heya wa arimasu ka
-      audioText: 今夜、あいている部屋はありますか？
-      english: Do you have a room for tonight?
-      responses:
-        - target: ツインが一室ございます。
-          pronunciation: tsuin ga isshitsu gozaimasu
-          meaning: We have one twin room.
-        - target: あいにく満室でございます。
-          pronunciation: ainiku manshitsu de gozaimasu
-          meaning: I’m afraid we’re full.
     bags-early:
       target: チェックインまで荷物を預かってもらえますか？
       pronunciation: chekkuin made nimotsu o azukatte moraemasu ka
@@ -73,6 +217,13 @@ sections:
         - target: 貴重品は入っていませんか？
           pronunciation: kichōhin wa haitte imasen ka
           meaning: Are there any valuables in them?
+          answers:
+            - target: 貴重品は入っていません。
+              pronunciation: kichōhin wa haitte imasen
+              english: There are no valuables.
+            - target: 入っているので、今出します。
+              pronunciation: haitte iru node, ima dashimasu
+              english: There are, so I’ll take them out.
     prepaid:
       target: 宿泊代は支払い済みですか？
       pronunciation: shukuhakudai wa shiharaizumi desu ka
@@ -95,31 +246,78 @@ sections:
         - target: 本日は通り側のみです。
           pronunciation: honjitsu wa tōrigawa nomi desu
           meaning: Only street-side rooms are left today.
-    dinner-time:
-      speakerRole: staff
-      target: ご夕食は何時になさいますか？
-      pronunciation: goyūshoku wa nanji ni nasaimasu ka
-      audioText: ご夕食はなんじになさいますか？
-      english: What time would you like dinner?
+    curfew:
+      answerInput: time
+      target: 門限はありますか？
+      pronunciation: mongen wa arimasu ka
+      english: Is there a curfew?
       responses:
-        - target: 六時半でお願いします。
-          pronunciation: rokuji han de onegai shimasu
-          meaning: Half past six, please.
-        - target: 一番遅い時間がいいです。
-          pronunciation: ichiban osoi jikan ga ii desu
-          meaning: The latest sitting, please.
-    breakfast-style:
-      speakerRole: staff
-      target: ご朝食は和食と洋食からお選びいただけます。
-      pronunciation: gochōshoku wa washoku to yōshoku kara oerabi itadakemasu
-      english: You can choose a Japanese or Western breakfast.
+        - target: 十一時に玄関を閉めます。
+          pronunciation: jūichiji ni genkan o shimemasu
+          meaning: We lock the front door at eleven.
+        - target: カードキーでいつでも入れます。
+          pronunciation: kādo kī de itsu de mo hairemasu
+          audioText: カードキーでいつでもハイれます。
+          meaning: Your key card lets you in at any time.
+    check-in-hotel:
+      intent: check_in_hotel
+      target: '{name}の名前で予約しています。'
+      pronunciation: '{name} no namae de yoyaku shite imasu'
+      english: I have a booking in the name of {name}.
+      slots: {name: name}
       responses:
-        - target: 和食にします。
-          pronunciation: washoku ni shimasu
-          meaning: I’ll have Japanese.
-        - target: 洋食でお願いします。
-          pronunciation: yōshoku de onegai shimasu
-          meaning: Western, please.
+        - target: お待ちしておりました。パスポートをお願いします。
+          pronunciation: omachi shite orimashita. pasupōto o onegai shimasu
+          meaning: We’ve been expecting you. Your passport, please.
+        - target: 見当たりません。予約番号はございますか？
+          pronunciation: miatarimasen. yoyaku bangō wa gozaimasu ka
+          meaning: I can’t find it. Do you have a booking number?
+          answers:
+            - target: これが予約の確認メールです。
+              pronunciation: kore ga yoyaku no kakunin mēru desu
+              english: This is my confirmation email.
+            - target: 今、探します。
+              pronunciation: ima, sagashimasu
+              english: I’ll look for it now.
+    ask-room-ready:
+      intent: ask_room_ready
+      target: もう部屋に入れますか？
+      pronunciation: mō heya ni hairemasu ka
+      audioText: もう部屋にハイれますか？
+      english: Is the room ready yet?
+      responses:
+        - target: はい、ご用意できております。
+          pronunciation: hai, goyōi dekite orimasu
+          meaning: Yes, it’s ready.
+        - target: 三時からご案内できます。
+          pronunciation: sanji kara goannai dekimasu
+          audioText: さんじからご案内できます。
+          meaning: It will be ready from three.
+  Meals:
+    ask-breakfast-time:
+      intent: ask_breakfast_time
+      target: 朝食は何時ですか？
+      pronunciation: chōshoku wa nanji desu ka
+      audioText: 朝食はなんじですか？
+      english: What time is breakfast?
+      responses:
+        - target: 七時から九時半までです。
+          pronunciation: shichiji kara kujihan made desu
+          audioText: しちじからくじ半までです。
+          meaning: From seven until half past nine.
+        - target: 七時と八時、どちらになさいますか？
+          pronunciation: shichiji to hachiji, dochira ni nasaimasu ka
+          audioText: しちじとハチジ、どちらになさいますか？
+          meaning: Would you like seven or eight?
+          answers:
+            - target: 七時でお願いします。
+              pronunciation: shichiji de onegai shimasu
+              audioText: しちじでお願いします。
+              english: Seven, please.
+            - target: 八時でお願いします。
+              pronunciation: hachiji de onegai shimasu
+              audioText: ハチジでお願いします。
+              english: Eight, please.
     breakfast:
       target: 朝食の会場はどこですか？
       pronunciation: chōshoku no kaijō wa doko desu ka
@@ -132,54 +330,32 @@ sections:
         - target: 朝食なしのプランでございます。
           pronunciation: chōshoku nashi no puran de gozaimasu
           meaning: Your rate doesn’t include breakfast.
-    curfew:
-      target: 門限はありますか？
-      pronunciation: mongen wa arimasu ka
-      english: Is there a curfew?
+    breakfast-style:
+      speakerRole: staff
+      target: ご朝食は和食と洋食からお選びいただけます。
+      pronunciation: gochōshoku wa washoku to yōshoku kara oerabi itadakemasu
+      english: You can choose a Japanese or Western breakfast.
       responses:
-        - target: 十一時に玄関を閉めます。
-          pronunciation: jūichiji ni genkan o shimemasu
-          meaning: We lock the front door at eleven.
-        - target: カードキーでいつでも入れます。
-          pronunciation: kādo kī de itsu de mo hairemasu
-          audioText: カードキーでいつでもハイれます。
-          meaning: Your key card lets you in at any time.
-  During your stay:
-    wifi:
-      target: 部屋でワイファイは使えますか？
-      pronunciation: heya de waifai wa tsukaemasu ka
-      english: Is there Wi-Fi in the room?
+        - target: 和食にします。
+          pronunciation: washoku ni shimasu
+          meaning: I’ll have Japanese.
+        - target: 洋食でお願いします。
+          pronunciation: yōshoku de onegai shimasu
+          meaning: Western, please.
+    dinner-time:
+      speakerRole: staff
+      target: ご夕食は何時になさいますか？
+      pronunciation: goyūshoku wa nanji ni nasaimasu ka
+      audioText: ご夕食はなんじになさいますか？
+      english: What time would you like dinner?
       responses:
-        - target: パスワードはテレビに表示されます。
-          pronunciation: pasuwādo wa terebi ni hyōji saremasu
-          meaning: The password is shown on the television.
-        - target: ロビーのみとなります。
-          pronunciation: robī nomi to narimasu
-          meaning: Only in the lobby.
-    bath:
-      target: 大浴場は何時まで入れますか？
-      pronunciation: daiyokujō wa nanji made hairemasu ka
-      audioText: 大浴場はなんじまでハイれますか？
-      english: How late is the communal bath open?
-      responses:
-        - target: 深夜一時までです。
-          pronunciation: shin’ya ichiji made desu
-          meaning: Until one in the morning.
-        - target: 一晩中ご利用いただけます。
-          pronunciation: hitobanjū goriyō itadakemasu
-          audioText: ひとばんじゅうご利用いただけます。
-          meaning: You can use it all night.
-    yukata-size:
-      target: もっと大きい浴衣はありますか？
-      pronunciation: motto ōkii yukata wa arimasu ka
-      english: Do you have a larger cotton robe?
-      responses:
-        - target: 特大をお持ちします。
-          pronunciation: tokudai o omochi shimasu
-          meaning: I’ll bring an extra large.
-        - target: そちらが一番大きいサイズです。
-          pronunciation: sochira ga ichiban ōkii saizu desu
-          meaning: That’s the largest size.
+        - target: '{time}でお願いします。'
+          pronunciation: '{time} de onegai shimasu'
+          meaning: '{time}, please.'
+          slots: {time: time=18:30}
+        - target: 一番遅い時間がいいです。
+          pronunciation: ichiban osoi jikan ga ii desu
+          meaning: The latest sitting, please.
     yukata-wear:
       target: 浴衣で食事に行ってもいいですか？
       pronunciation: yukata de shokuji ni itte mo ii desu ka
@@ -192,6 +368,40 @@ sections:
         - target: お部屋の中だけでお願いします。
           pronunciation: oheya no naka dake de onegai shimasu
           meaning: Only in your room, please.
+    book-restaurant:
+      target: レストランに予約の電話をしてもらえますか？
+      pronunciation: resutoran ni yoyaku no denwa o shite moraemasu ka
+      english: Could you ring a restaurant to book for me?
+      responses:
+        - target: お店とお時間を教えてください。
+          pronunciation: omise to ojikan o oshiete kudasai
+          meaning: Tell me the place and time.
+        - target: そのお店はネット予約のみです。
+          pronunciation: sono omise wa netto yoyaku nomi desu
+          meaning: That one only takes bookings online.
+  Your room:
+    wifi:
+      target: 部屋でワイファイは使えますか？
+      pronunciation: heya de waifai wa tsukaemasu ka
+      english: Is there Wi-Fi in the room?
+      responses:
+        - target: パスワードはテレビに表示されます。
+          pronunciation: pasuwādo wa terebi ni hyōji saremasu
+          meaning: The password is shown on the television.
+        - target: ロビーのみとなります。
+          pronunciation: robī nomi to narimasu
+          meaning: Only in the lobby.
+    yukata-size:
+      target: もっと大きい浴衣はありますか？
+      pronunciation: motto ōkii yukata wa arimasu ka
+      english: Do you have a larger cotton robe?
+      responses:
+        - target: 特大をお持ちします。
+          pronunciation: tokudai o omochi shimasu
+          meaning: I’ll bring an extra large.
+        - target: そちらが一番大きいサイズです。
+          pronunciation: sochira ga ichiban ōkii saizu desu
+          meaning: That’s the largest size.
     futon:
       target: 布団は自分で敷きますか？
       pronunciation: futon wa jibun de shikimasu ka
@@ -227,16 +437,73 @@ sections:
           pronunciation: senmendai ni goyōi shite orimasu
           meaning: There’s one by your basin.
     adapter:
-      target: 変換プラグを借りられますか？
-      pronunciation: henkan puragu o kariraremasu ka
-      english: Can I borrow a plug adapter?
+      intent: ask_borrow_item
+      target: '{loan_item}を借りられますか？'
+      pronunciation: '{loan_item} o kariraremasu ka'
+      english: Can I borrow {loan_item}?
+      slots: {loan_item: loan_item=plug_adapter}
       responses:
-        - target: どちらの国のものですか？
-          pronunciation: dochira no kuni no mono desu ka
-          meaning: For which country?
+        - target: はい、すぐご用意します。
+          pronunciation: hai, sugu goyōi shimasu
+          meaning: Yes, I’ll get one now.
         - target: すべて貸し出し中です。
           pronunciation: subete kashidashichū desu
           meaning: They’re all out on loan.
+    no-cleaning:
+      target: 今日は掃除は要りません。
+      pronunciation: kyō wa sōji wa irimasen
+      english: I don’t need the room cleaned today.
+      responses:
+        - target: タオルだけドアにお掛けします。
+          pronunciation: taoru dake doa ni okake shimasu
+          meaning: We’ll just hang towels on the door.
+        - target: お部屋番号をお願いします。
+          pronunciation: oheya bangō o onegai shimasu
+          meaning: Your room number, please.
+          answers:
+            - target: '{room}です。'
+              pronunciation: '{room} desu'
+              english: It’s {room}.
+              slots: {room: room}
+            - target: このカードキーの部屋です。
+              pronunciation: kono kādo kī no heya desu
+              english: The room on this key card.
+    ask-more-towels:
+      intent: ask_more_towels
+      target: タオルを追加でもらえますか？
+      pronunciation: taoru o tsuika de moraemasu ka
+      english: Could we have more towels?
+      responses:
+        - target: 何枚お持ちしましょうか？
+          pronunciation: nanmai omochi shimashō ka
+          audioText: なんまいお持ちしましょうか？
+          meaning: How many shall I bring?
+          answers:
+            - target: '{sheets}お願いします。'
+              pronunciation: '{sheets} onegai shimasu'
+              english: '{sheets}, please.'
+              slots: {sheets: sheets}
+            - target: 人数分お願いします。
+              pronunciation: ninzūbun onegai shimasu
+              english: One for each of us, please.
+        - target: フロントでお渡しします。
+          pronunciation: furonto de owatashi shimasu
+          meaning: You can get them at the front desk.
+  During your stay:
+    bath:
+      answerInput: time
+      target: 大浴場は何時まで入れますか？
+      pronunciation: daiyokujō wa nanji made hairemasu ka
+      audioText: 大浴場はなんじまでハイれますか？
+      english: How late is the communal bath open?
+      responses:
+        - target: 深夜一時までです。
+          pronunciation: shin’ya ichiji made desu
+          meaning: Until one in the morning.
+        - target: 一晩中ご利用いただけます。
+          pronunciation: hitobanjū goriyō itadakemasu
+          audioText: ひとばんじゅうご利用いただけます。
+          meaning: You can use it all night.
     laundry:
       target: コインランドリーはありますか？
       pronunciation: koin randorī wa arimasu ka
@@ -250,28 +517,6 @@ sections:
           pronunciation: aruite gofun no tokoro ni gozaimasu
           audioText: 歩いてごふんの所にございます。
           meaning: There’s one five minutes’ walk away.
-    no-cleaning:
-      target: 今日は掃除は要りません。
-      pronunciation: kyō wa sōji wa irimasen
-      english: I don’t need the room cleaned today.
-      responses:
-        - target: タオルだけドアにお掛けします。
-          pronunciation: taoru dake doa ni okake shimasu
-          meaning: We’ll just hang towels on the door.
-        - target: お部屋番号をお願いします。
-          pronunciation: oheya bangō o onegai shimasu
-          meaning: Your room number, please.
-    book-restaurant:
-      target: レストランに予約の電話をしてもらえますか？
-      pronunciation: resutoran ni yoyaku no denwa o shite moraemasu ka
-      english: Could you ring a restaurant to book for me?
-      responses:
-        - target: お店とお時間を教えてください。
-          pronunciation: omise to ojikan o oshiete kudasai
-          meaning: Tell me the place and time.
-        - target: そのお店はネット予約のみです。
-          pronunciation: sono omise wa netto yoyaku nomi desu
-          meaning: That one only takes bookings online.
     umbrella:
       target: 傘を貸してもらえますか？
       pronunciation: kasa o kashite moraemasu ka
@@ -295,6 +540,7 @@ sections:
           pronunciation: mada todoite orimasen
           meaning: It hasn’t come yet.
     extend:
+      intent: ask_extra_night
       target: もう一泊できますか？
       pronunciation: mō ippaku dekimasu ka
       english: Can I stay another night?
@@ -305,6 +551,52 @@ sections:
         - target: お部屋の移動が必要です。
           pronunciation: oheya no idō ga hitsuyō desu
           meaning: You’d need to change rooms.
+    ask-medicine-fridge:
+      intent: ask_medicine_fridge
+      target: 薬を冷蔵庫で預かってもらえますか？凍らせないでください。
+      pronunciation: kusuri o reizōko de azukatte moraemasu ka? kōrasenaide kudasai
+      english: Could you keep my medicine in a fridge? It mustn’t freeze.
+      responses:
+        - target: はい、お名前を書いてお預かりします。
+          pronunciation: hai, onamae o kaite oazukari shimasu
+          meaning: Yes, we’ll label it and keep it for you.
+        - target: お部屋の冷蔵庫をお使いください。
+          pronunciation: oheya no reizōko o otsukai kudasai
+          meaning: Please use the fridge in your room.
+    ask-laundry-service:
+      intent: ask_laundry_service
+      target: クリーニングのサービスはありますか？
+      pronunciation: kurīningu no sābisu wa arimasu ka
+      english: Do you have a laundry service?
+      responses:
+        - target: 朝お預かりすれば、夕方に仕上がります。
+          pronunciation: asa oazukari sureba, yūgata ni shiagarimasu
+          meaning: Hand it in by morning and it’s ready by evening.
+        - target: コインランドリーのみでございます。
+          pronunciation: koin randorī nomi de gozaimasu
+          meaning: We only have a coin laundry.
+    ask-wake-up-call:
+      intent: ask_wake_up_call
+      target: '{time}にモーニングコールをお願いできますか？'
+      pronunciation: '{time} ni mōningu kōru o onegai dekimasu ka'
+      english: Could you give me a wake-up call at {time}?
+      slots: {time: time=06:00}
+      responses:
+        - target: はい、お部屋番号は何番ですか？
+          pronunciation: hai, oheya bangō wa nanban desu ka
+          audioText: はい、お部屋番号はなんばんですか？
+          meaning: Yes. What’s your room number?
+          answers:
+            - target: '{room}です。'
+              pronunciation: '{room} desu'
+              english: It’s {room}.
+              slots: {room: room}
+            - target: このカードキーの部屋です。
+              pronunciation: kono kādo kī no heya desu
+              english: The room on this key card.
+        - target: お部屋の電話で設定できます。
+          pronunciation: oheya no denwa de settei dekimasu
+          meaning: You can set it on your room phone.
   Problems:
     locked-out:
       target: 鍵を部屋に置いたまま出てしまいました。
@@ -329,6 +621,7 @@ sections:
           pronunciation: ondo wa zenkan kyōtsū desu
           meaning: The temperature is set for the whole building.
     hot-water:
+      intent: report_no_hot_water
       target: お湯が出ません。
       pronunciation: oyu ga demasen
       english: There’s no hot water.
@@ -363,6 +656,13 @@ sections:
         - target: お部屋をお替えしましょうか？
           pronunciation: oheya o okae shimashō ka
           meaning: Shall we move you?
+          answers:
+            - target: はい、お願いします。
+              pronunciation: hai, onegai shimasu
+              english: Yes, please.
+            - target: この部屋のままで大丈夫です。
+              pronunciation: kono heya no mama de daijōbu desu
+              english: I’ll stay in this room.
     not-found:
       target: これが予約の確認メールです。
       pronunciation: kore ga yoyaku no kakunin mēru desu
@@ -385,8 +685,74 @@ sections:
         - target: ドアの案内図をご覧ください。
           pronunciation: doa no annaizu o goran kudasai
           meaning: See the plan on your door.
+    report-room-fault:
+      intent: report_room_fault
+      target: '{fixture}が故障しています。'
+      pronunciation: '{fixture} ga koshō shite imasu'
+      english: The {fixture} isn’t working.
+      slots: {fixture: fixture}
+      responses:
+        - target: すぐ係の者が伺います。
+          pronunciation: sugu kakari no mono ga ukagaimasu
+          meaning: Someone will come right away.
+        - target: 今日は直せないので、お部屋をお替えします。
+          pronunciation: kyō wa naosenai node, oheya o okae shimasu
+          audioText: きょうは直せないので、お部屋をお替えします。
+          meaning: We can’t fix it today, so we’ll move you.
+    report-key-fault:
+      intent: report_key_fault
+      target: この鍵でドアが開きません。
+      pronunciation: kono kagi de doa ga akimasen
+      audioText: この鍵でドアがあきません。
+      english: My key doesn’t work.
+      responses:
+        - target: カードを作り直します。
+          pronunciation: kādo o tsukurinaoshimasu
+          meaning: I’ll make you a new card.
+        - target: お部屋までご一緒します。
+          pronunciation: oheya made goissho shimasu
+          meaning: I’ll come to the room with you.
+    report-room-dirty:
+      intent: report_room_dirty
+      target: 部屋が掃除されていません。
+      pronunciation: heya ga sōji sarete imasen
+      english: The room hasn’t been cleaned.
+      responses:
+        - target: 申し訳ございません。すぐ清掃いたします。
+          pronunciation: mōshiwake gozaimasen. sugu seisō itashimasu
+          meaning: I’m very sorry. We’ll clean it now.
+        - target: 連泊中の清掃は、お申し込みが必要です。
+          pronunciation: renpakuchū no seisō wa, omōshikomi ga hitsuyō desu
+          audioText: れんぱく中の清掃は、お申し込みが必要です。
+          meaning: During a stay, cleaning has to be requested.
+    report-bed-bugs:
+      intent: report_bed_bugs
+      target: 部屋にトコジラミがいます。
+      pronunciation: heya ni tokojirami ga imasu
+      english: There are bedbugs in the room.
+      responses:
+        - target: すぐ別のお部屋をご用意します。
+          pronunciation: sugu betsu no oheya o goyōi shimasu
+          meaning: We’ll find you another room at once.
+        - target: 確認に伺います。お荷物は動かさないでください。
+          pronunciation: kakunin ni ukagaimasu. onimotsu wa ugokasanaide kudasai
+          meaning: We’ll come and check. Please don’t move your luggage.
+    ask-change-room:
+      intent: ask_change_room
+      target: うるさいので、部屋を替えてもらえますか？
+      pronunciation: urusai node, heya o kaete moraemasu ka
+      english: It’s too noisy. Can I change rooms?
+      responses:
+        - target: 静かなお部屋をご用意します。
+          pronunciation: shizuka na oheya o goyōi shimasu
+          meaning: We’ll find you a quiet room.
+        - target: 本日は満室ですが、明日なら可能です。
+          pronunciation: honjitsu wa manshitsu desu ga, ashita nara kanō desu
+          audioText: 本日は満室ですが、あしたなら可能です。
+          meaning: We’re full today, but we can tomorrow.
   Checking out:
     late:
+      intent: ask_late_checkout
       target: チェックアウトを遅らせられますか？
       pronunciation: chekkuauto o okuraseraremasu ka
       english: Can I check out later?
@@ -398,6 +764,7 @@ sections:
           pronunciation: honjitsu wa jūji made de onegai shimasu
           meaning: It has to be by ten today.
     check-out:
+      intent: check_out_hotel
       target: チェックアウトします。お世話になりました。
       pronunciation: chekkuauto shimasu. osewa ni narimashita
       english: I’m checking out. Thank you for everything.
@@ -467,6 +834,50 @@ sections:
           pronunciation: nanji ni goshuppatsu desu ka
           audioText: なんじにご出発ですか？
           meaning: What time are you leaving?
+          answers:
+            - target: '{time}でお願いします。'
+              pronunciation: '{time} de onegai shimasu'
+              english: At {time}, please.
+              slots: {time: time=07:00}
+            - target: まだ決めていません。
+              pronunciation: mada kimete imasen
+              english: I haven’t decided yet.
         - target: 玄関前に待機しております。
           pronunciation: genkan mae ni taiki shite orimasu
           meaning: There are always some waiting outside.
+    ask-checkout-time:
+      intent: ask_checkout_time
+      target: チェックアウトは何時ですか？
+      pronunciation: chekkuauto wa nanji desu ka
+      audioText: チェックアウトはなんじですか？
+      english: What time is check-out?
+      responses:
+        - target: 十時でございます。
+          pronunciation: jūji de gozaimasu
+          audioText: じゅうじでございます。
+          meaning: At ten.
+        - target: 十一時までにお願いします。
+          pronunciation: jūichiji made ni onegai shimasu
+          audioText: じゅういちじまでにお願いします。
+          meaning: By eleven, please.
+    ask-leave-luggage:
+      intent: ask_leave_luggage
+      target: '{time}まで荷物を預かってもらえますか？'
+      pronunciation: '{time} made nimotsu o azukatte moraemasu ka'
+      english: Can we leave our luggage here until {time}?
+      slots: {time: time=17:00}
+      responses:
+        - target: はい、お荷物はいくつですか？
+          pronunciation: hai, onimotsu wa ikutsu desu ka
+          meaning: Yes. How many bags?
+          answers:
+            - target: '{bags}です。'
+              pronunciation: '{bags} desu'
+              english: '{bags}.'
+              slots: {bags: bags}
+            - target: これだけです。
+              pronunciation: kore dake desu
+              english: Just this.
+        - target: 申し訳ございません、駅のロッカーをご利用ください。
+          pronunciation: mōshiwake gozaimasen, eki no rokkā o goriyō kudasai
+          meaning: I’m sorry, please use the station lockers.

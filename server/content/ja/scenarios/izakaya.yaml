@@ -1,5 +1,6 @@
 note: >-
-  An izakaya is a pub where everyone eats: order drinks first, then small dishes to share as you go. The little starter that arrives unasked is the otōshi and serves as the seat charge. Wait for “kanpai” before drinking, and pour for others rather than yourself.
+  An izakaya is a pub where everyone eats: order drinks first, then small dishes to share as you go. The little starter that arrives unasked
+  is the otōshi and serves as the seat charge. Wait for “kanpai” before drinking, and pour for others rather than yourself.
 sections:
   Sitting down:
     time-limit:
@@ -66,6 +67,7 @@ sections:
           meaning: Press the bell when you’ve decided.
   Drinks:
     all-you-can-drink:
+      isKeyPhrase: true
       target: 飲み放題はありますか？
       pronunciation: nomihōdai wa arimasu ka
       english: Is there an all-you-can-drink deal?
@@ -78,6 +80,7 @@ sections:
           pronunciation: hai, zen’in de no gochūmon ni narimasu
           meaning: Yes, but the whole table has to take it.
     sake:
+      isKeyPhrase: true
       target: 辛口の地酒を一合ください。
       pronunciation: karakuchi no jizake o ichigō kudasai
       audioText: からくちの地酒をいちごうください。
@@ -86,9 +89,25 @@ sections:
         - target: おちょこはいくつお持ちしますか？
           pronunciation: ochoko wa ikutsu omochi shimasu ka
           meaning: How many cups?
+          answers:
+            - target: 一つでいいです。
+              pronunciation: hitotsu de ii desu
+              english: Just one.
+            - target: '{count}お願いします。'
+              pronunciation: '{count} onegai shimasu'
+              english: '{count}, please.'
+              slots: {count: count}
         - target: 冷やしたものでよろしいですか？
           pronunciation: hiyashita mono de yoroshii desu ka
           meaning: Is chilled all right?
+          answers:
+            - target: はい、それで大丈夫です。
+              pronunciation: hai, sore de daijōbu desu
+              english: Yes, that’s fine.
+            - target: 熱燗でお願いします。
+              pronunciation: atsukan de onegai shimasu
+              audioText: あつかんでお願いします。
+              english: Hot, please.
     hot-sake:
       target: 熱燗にできますか？
       pronunciation: atsukan ni dekimasu ka
@@ -111,9 +130,23 @@ sections:
         - target: 梅干しは入れますか？
           pronunciation: umeboshi wa iremasu ka
           meaning: With a pickled plum?
+          answers:
+            - target: はい、お願いします。
+              pronunciation: hai, onegai shimasu
+              english: Yes, please.
+            - target: いいえ、結構です。
+              pronunciation: iie, kekkō desu
+              english: No, thank you.
         - target: 麦しかないですが、いいですか？
           pronunciation: mugi shika nai desu ga, ii desu ka
           meaning: We only have barley. Is that all right?
+          answers:
+            - target: はい、それで大丈夫です。
+              pronunciation: hai, sore de daijōbu desu
+              english: Yes, that’s fine.
+            - target: では、やめておきます。
+              pronunciation: de wa, yamete okimasu
+              english: I’ll leave it, then.
     sour:
       target: レモンサワーのおかわりをください。
       pronunciation: remon sawā no okawari o kudasai
@@ -139,6 +172,8 @@ sections:
           meaning: We have alcohol-free beer too.
   Food:
     quick:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: すぐ出るおつまみは何ですか？
       pronunciation: sugu deru otsumami wa nan desu ka
       audioText: すぐ出るおつまみはなんですか？
@@ -161,7 +196,16 @@ sections:
         - target: 人気のものを三つ選びましょうか？
           pronunciation: ninki no mono o mittsu erabimashō ka
           meaning: Shall I pick three favourites for you?
+          answers:
+            - target: はい、お願いします。
+              pronunciation: hai, onegai shimasu
+              english: Yes, please.
+            - target: 自分で選びます。
+              pronunciation: jibun de erabimasu
+              english: I’ll choose for myself.
     yakitori:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: 焼き鳥の盛り合わせをください。
       pronunciation: yakitori no moriawase o kudasai
       english: A mixed plate of chicken skewers, please.
@@ -169,9 +213,24 @@ sections:
         - target: 五本でよろしいですか？
           pronunciation: gohon de yoroshii desu ka
           meaning: Is five skewers all right?
+          answers:
+            - target: はい、それで大丈夫です。
+              pronunciation: hai, sore de daijōbu desu
+              english: Yes, that’s fine.
+            - target: 十本でお願いします。
+              pronunciation: juppon de onegai shimasu
+              audioText: じゅっぽんでお願いします。
+              english: Ten, please.
         - target: レバーも入りますが、大丈夫ですか？
           pronunciation: rebā mo hairimasu ga, daijōbu desu ka
           meaning: It includes liver. Is that all right?
+          answers:
+            - target: はい、それで大丈夫です。
+              pronunciation: hai, sore de daijōbu desu
+              english: Yes, that’s fine.
+            - target: 内臓は抜いてください。
+              pronunciation: naizō wa nuite kudasai
+              english: No offal, please.
     salt-or-sauce:
       speakerRole: staff
       target: 塩とたれ、どちらにしますか？
@@ -196,6 +255,7 @@ sections:
           pronunciation: yasai no kushi mo arimasu yo
           meaning: We have vegetable skewers too.
     sashimi:
+      isWidgetEligible: true
       target: 刺身の盛り合わせを二人前ください。
       pronunciation: sashimi no moriawase o nininmae kudasai
       audioText: 刺身の盛り合わせをににんまえください。
@@ -205,10 +265,20 @@ sections:
           pronunciation: santenmori to gotenmori ga arimasu
           audioText: さんてんもりとごてんもりがあります。
           meaning: With three kinds of fish or five?
+          answers:
+            - target: 三点盛りでお願いします。
+              pronunciation: santenmori de onegai shimasu
+              audioText: さんてんもりでお願いします。
+              english: Three kinds, please.
+            - target: 五点盛りでお願いします。
+              pronunciation: gotenmori de onegai shimasu
+              audioText: ごてんもりでお願いします。
+              english: Five kinds, please.
         - target: 今日はもう終わってしまいました。
           pronunciation: kyō wa mō owatte shimaimashita
           meaning: It’s all gone for today.
     portion:
+      answerInput: number
       target: 唐揚げは一皿に何個ですか？
       pronunciation: karaage wa hitosara ni nanko desu ka
       audioText: からあげはひとさらになんこですか？
@@ -245,6 +315,8 @@ sections:
           pronunciation: mō daijōbu desu. okaikei o onegai shimasu
           meaning: We’re fine. The bill, please.
     split:
+      isKeyPhrase: true
+      answerInput: price
       target: 割り勘だと一人いくらですか？
       pronunciation: warikan da to hitori ikura desu ka
       audioText: 割り勘だとひとりいくらですか？

@@ -1,15 +1,19 @@
 note: >-
-  Many museums close on Mondays, and last entry is usually half an hour before closing. Photography rules change from room to room, so look for the signs or ask. Castles and old houses have you take off your shoes, which makes socks a good idea.
+  Many museums close on Mondays, and last entry is usually half an hour before closing. Photography rules change from room to room, so look
+  for the signs or ask. Castles and old houses have you take off your shoes, which makes socks a good idea.
 sections:
   Tickets:
     adults:
-      target: 大人二枚お願いします。
-      pronunciation: otona nimai onegai shimasu
-      english: Two adults, please.
+      intent: buy_museum_tickets
+      target: '{adults}でお願いします。'
+      pronunciation: '{adults} de onegai shimasu'
+      english: '{adults}, please.'
+      slots: {adults: adults}
       responses:
-        - target: 二千円でございます。
-          pronunciation: nisen en de gozaimasu
-          meaning: That’s two thousand yen.
+        - target: お一人様、千円でございます。
+          pronunciation: ohitori-sama, sen en de gozaimasu
+          audioText: おひとり様、せんえんでございます。
+          meaning: It’s a thousand yen each.
         - target: あちらの券売機でお求めください。
           pronunciation: achira no kenbaiki de omotome kudasai
           meaning: Please buy them from that machine.
@@ -49,6 +53,7 @@ sections:
           pronunciation: honjitsubun wa kanbai shimashita
           meaning: Today is sold out.
     student:
+      intent: ask_student_discount
       target: 学生割引はありますか？
       pronunciation: gakusei waribiki wa arimasu ka
       english: Is there a student discount?
@@ -60,6 +65,7 @@ sections:
           pronunciation: kōkōsei made to narimasu
           meaning: Only up to secondary school.
     senior:
+      intent: ask_senior_discount
       target: シニア料金はありますか？
       pronunciation: shinia ryōkin wa arimasu ka
       english: Is there a rate for seniors?
@@ -72,6 +78,7 @@ sections:
           audioText: 市内にお住まいのかたのみです。
           meaning: Only for city residents.
     child:
+      intent: ask_children_free
       target: 子どもも入場料がかかりますか？
       pronunciation: kodomo mo nyūjōryō ga kakarimasu ka
       english: Do children have to pay?
@@ -94,6 +101,7 @@ sections:
           pronunciation: sorezore betsu ni narimasu
           meaning: Each is separate.
     last-entry:
+      intent: ask_last_entry
       target: 最終入場は何時ですか？
       pronunciation: saishū nyūjō wa nanji desu ka
       audioText: 最終入場はなんじですか？
@@ -129,6 +137,18 @@ sections:
           pronunciation: chiketto o omochi nara narabazu hairemasu
           audioText: チケットをお持ちなら並ばずハイれます。
           meaning: With a ticket you can go straight in.
+    state-online-booking:
+      intent: state_online_booking
+      target: ネットで予約しています。
+      pronunciation: netto de yoyaku shite imasu
+      english: I’ve booked online.
+      responses:
+        - target: QRコードをお見せください。
+          pronunciation: kyūāru kōdo o omise kudasai
+          meaning: Please show your QR code.
+        - target: ご予約の時間まで、こちらでお待ちください。
+          pronunciation: goyoyaku no jikan made, kochira de omachi kudasai
+          meaning: Please wait here until your time slot.
   Going in:
     locker:
       speakerRole: staff
@@ -173,6 +193,13 @@ sections:
         - target: 英語でよろしいですか？
           pronunciation: eigo de yoroshii desu ka
           meaning: In English?
+          answers:
+            - target: はい、英語でお願いします。
+              pronunciation: hai, eigo de onegai shimasu
+              english: Yes, in English, please.
+            - target: ほかの言語はありますか？
+              pronunciation: hoka no gengo wa arimasu ka
+              english: Are there other languages?
         - target: ご自分のスマホで聞けます。
           pronunciation: gojibun no sumaho de kikemasu
           meaning: You can listen on your own phone.
@@ -188,6 +215,7 @@ sections:
           pronunciation: nihongo nomi desu
           meaning: Only in Japanese.
     duration:
+      answerInput: number
       target: 全部見るのにどのくらいかかりますか？
       pronunciation: zenbu miru no ni dono kurai kakarimasu ka
       english: How long does it take to see everything?
@@ -198,6 +226,60 @@ sections:
         - target: じっくり見ると半日です。
           pronunciation: jikkuri miru to hannichi desu
           meaning: Half a day if you take your time.
+    re-entry:
+      target: 再入場はできますか？
+      pronunciation: sainyūjō wa dekimasu ka
+      english: Can I come back in?
+      responses:
+        - target: 当日なら半券で入れます。
+          pronunciation: tōjitsu nara hanken de hairemasu
+          audioText: 当日なら半券でハイれます。
+          meaning: Yes, today, with your stub.
+        - target: 一度出ると入れません。
+          pronunciation: ichido deru to hairemasen
+          audioText: 一度出るとハイれません。
+          meaning: Not once you’ve left.
+    ask-audio-guide:
+      intent: ask_audio_guide
+      target: 英語の音声ガイドはありますか？
+      pronunciation: eigo no onsei gaido wa arimasu ka
+      english: Do you have an audio guide in English?
+      responses:
+        - target: はい、一台六百円です。
+          pronunciation: hai, ichidai roppyaku en desu
+          audioText: はい、いちだいろっぴゃくえんです。
+          meaning: Yes, it’s six hundred yen.
+        - target: 申し訳ありません、日本語のみです。
+          pronunciation: mōshiwake arimasen, nihongo nomi desu
+          audioText: 申し訳ありません、にほんごのみです。
+          meaning: I’m sorry, only in Japanese.
+    ask-guided-tour-time:
+      intent: ask_guided_tour_time
+      target: 次の英語のツアーは何時ですか？
+      pronunciation: tsugi no eigo no tsuā wa nanji desu ka
+      audioText: 次の英語のツアーはなんじですか？
+      english: When’s the next tour in English?
+      responses:
+        - target: 午後二時からです。
+          pronunciation: gogo niji kara desu
+          audioText: 午後にじからです。
+          meaning: At two in the afternoon.
+        - target: 本日は英語のツアーがございません。
+          pronunciation: honjitsu wa eigo no tsuā ga gozaimasen
+          meaning: There’s no English tour today.
+    ask-cloakroom:
+      intent: ask_cloakroom
+      target: クロークはどこですか？
+      pronunciation: kurōku wa doko desu ka
+      english: Where’s the cloakroom?
+      responses:
+        - target: 受付の左手です。
+          pronunciation: uketsuke no hidarite desu
+          meaning: To the left of reception.
+        - target: クロークはないので、ロッカーをお使いください。
+          pronunciation: kurōku wa nai node, rokkā o otsukai kudasai
+          meaning: There isn’t one, so please use the lockers.
+  Access:
     wheelchair:
       target: 車椅子で回れますか？
       pronunciation: kurumaisu de mawaremasu ka
@@ -221,19 +303,62 @@ sections:
           pronunciation: sono mama ohairi itadakemasu
           audioText: そのままおハイりいただけます。
           meaning: You can take it in.
-    re-entry:
-      target: 再入場はできますか？
-      pronunciation: sainyūjō wa dekimasu ka
-      english: Can I come back in?
+    rest:
+      target: 座って休める所はありますか？
+      pronunciation: suwatte yasumeru tokoro wa arimasu ka
+      english: Is there somewhere to sit down?
       responses:
-        - target: 当日なら半券で入れます。
-          pronunciation: tōjitsu nara hanken de hairemasu
-          audioText: 当日なら半券でハイれます。
-          meaning: Yes, today, with your stub.
-        - target: 一度出ると入れません。
-          pronunciation: ichido deru to hairemasen
-          audioText: 一度出るとハイれません。
-          meaning: Not once you’ve left.
+        - target: 廊下にベンチがございます。
+          pronunciation: rōka ni benchi ga gozaimasu
+          meaning: There are benches in the corridor.
+        - target: 休憩室は一階です。
+          pronunciation: kyūkeishitsu wa ikkai desu
+          meaning: The rest area is on the ground floor.
+    ask-companion-free:
+      intent: ask_companion_free
+      target: 障害のある人の付き添いも料金がかかりますか？
+      pronunciation: shōgai no aru hito no tsukisoi mo ryōkin ga kakarimasu ka
+      english: Does a disabled visitor’s companion pay?
+      responses:
+        - target: 付き添いの方は一名まで無料です。
+          pronunciation: tsukisoi no kata wa ichimei made muryō desu
+          audioText: 付き添いのかたはいちめいまで無料です。
+          meaning: One companion goes free.
+        - target: 障害の証明書はお持ちですか？
+          pronunciation: shōgai no shōmeisho wa omochi desu ka
+          meaning: Do you have proof of disability?
+          answers:
+            - target: はい、これです。
+              pronunciation: hai, kore desu
+              english: Yes, here it is.
+            - target: 今は持っていません。
+              pronunciation: ima wa motte imasen
+              english: I don’t have it with me.
+    ask-step-free-route:
+      intent: ask_step_free_route
+      target: 段差のない順路はありますか？
+      pronunciation: dansa no nai junro wa arimasu ka
+      english: Is there a step-free route?
+      responses:
+        - target: エレベーターでご案内します。
+          pronunciation: erebētā de goannai shimasu
+          meaning: We’ll take you by the lift.
+        - target: 古い建物なので、階段がございます。
+          pronunciation: furui tatemono na node, kaidan ga gozaimasu
+          meaning: It’s an old building, so there are stairs.
+    ask-borrow-wheelchair:
+      intent: ask_borrow_wheelchair
+      target: 車椅子を借りられますか？
+      pronunciation: kurumaisu o kariraremasu ka
+      audioText: くるまいすを借りられますか？
+      english: Can I borrow a wheelchair?
+      responses:
+        - target: はい、無料でお貸ししています。
+          pronunciation: hai, muryō de okashi shite imasu
+          meaning: Yes, we lend them free.
+        - target: ただいま、すべて使用中です。
+          pronunciation: tadaima, subete shiyōchū desu
+          meaning: They’re all in use at the moment.
   Looking round:
     route:
       target: 順路はどちらですか？
@@ -247,6 +372,7 @@ sections:
           pronunciation: osuki na tokoro kara dōzo
           meaning: Start wherever you like.
     highlight:
+      intent: ask_museum_highlights
       target: 一番の見どころは何ですか？
       pronunciation: ichiban no midokoro wa nan desu ka
       audioText: 一番の見どころはなんですか？
@@ -260,6 +386,7 @@ sections:
           pronunciation: chizu ni maru o tsukemasu ne
           meaning: I’ll circle it on the map.
     photos:
+      intent: ask_photos_allowed
       target: ここは撮影してもいいですか？
       pronunciation: koko wa satsuei shite mo ii desu ka
       english: May I take photos here?
@@ -349,17 +476,6 @@ sections:
         - target: どこなら飲めますか？
           pronunciation: doko nara nomemasu ka
           meaning: Where can I have a drink?
-    rest:
-      target: 座って休める所はありますか？
-      pronunciation: suwatte yasumeru tokoro wa arimasu ka
-      english: Is there somewhere to sit down?
-      responses:
-        - target: 廊下にベンチがございます。
-          pronunciation: rōka ni benchi ga gozaimasu
-          meaning: There are benches in the corridor.
-        - target: 休憩室は一階です。
-          pronunciation: kyūkeishitsu wa ikkai desu
-          meaning: The rest area is on the ground floor.
     film:
       target: 映像に英語の字幕は付きますか？
       pronunciation: eizō ni eigo no jimaku wa tsukimasu ka
@@ -449,6 +565,14 @@ sections:
         - target: 番号は覚えていらっしゃいますか？
           pronunciation: bangō wa oboete irasshaimasu ka
           meaning: Do you remember the number?
+          answers:
+            - target: '{number}です。'
+              pronunciation: '{number} desu'
+              english: It’s number {number}.
+              slots: {number: number}
+            - target: 覚えていません。
+              pronunciation: oboete imasen
+              english: I don’t remember.
         - target: 一つ届いておりますよ。
           pronunciation: hitotsu todoite orimasu yo
           meaning: One has been handed in.
@@ -460,6 +584,13 @@ sections:
         - target: 館内放送をいたしましょうか？
           pronunciation: kannai hōsō o itashimashō ka
           meaning: Shall we make an announcement?
+          answers:
+            - target: はい、お願いします。
+              pronunciation: hai, onegai shimasu
+              english: Yes, please.
+            - target: もう少し自分で探します。
+              pronunciation: mō sukoshi jibun de sagashimasu
+              english: I’ll look a little longer myself.
         - target: 出口は一つなので、こちらでお待ちください。
           pronunciation: deguchi wa hitotsu na node, kochira de omachi kudasai
           meaning: There’s only one exit, so wait here.

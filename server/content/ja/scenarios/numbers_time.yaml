@@ -1,5 +1,6 @@
 note: >-
-  Japanese changes its number words with the thing counted, but hitotsu, futatsu and mittsu work for almost any order. Large prices are counted in units of ten thousand, called man. Dates run year, month, day, and the first floor is the one at street level.
+  Japanese changes its number words with the thing counted, but hitotsu, futatsu and mittsu work for almost any order. Large prices are
+  counted in units of ten thousand, called man. Dates run year, month, day, and the first floor is the one at street level.
 sections:
   Counting:
     one:
@@ -13,6 +14,13 @@ sections:
         - target: どれにしますか？
           pronunciation: dore ni shimasu ka
           meaning: Which one?
+          answers:
+            - target: これです。
+              pronunciation: kore desu
+              english: This one.
+            - target: お任せします。
+              pronunciation: omakase shimasu
+              english: I’ll leave it to you.
     two:
       target: 二つください。
       pronunciation: futatsu kudasai
@@ -21,6 +29,13 @@ sections:
         - target: 同じものを二つですか？
           pronunciation: onaji mono o futatsu desu ka
           meaning: Two of the same?
+          answers:
+            - target: はい、同じものです。
+              pronunciation: hai, onaji mono desu
+              english: Yes, the same.
+            - target: これとこれです。
+              pronunciation: kore to kore desu
+              english: This one and this one.
         - target: 二つで五百円です。
           pronunciation: futatsu de gohyaku en desu
           meaning: Five hundred yen for two.
@@ -43,6 +58,13 @@ sections:
         - target: 袋は分けますか？
           pronunciation: fukuro wa wakemasu ka
           meaning: In separate bags?
+          answers:
+            - target: はい、お願いします。
+              pronunciation: hai, onegai shimasu
+              english: Yes, please.
+            - target: 一緒で大丈夫です。
+              pronunciation: issho de daijōbu desu
+              english: Together is fine.
         - target: 五つのほうがお得ですよ。
           pronunciation: itsutsu no hō ga otoku desu yo
           meaning: Five is better value.
@@ -78,9 +100,10 @@ sections:
       audioText: 全部でなんにんですか？
       english: How many people altogether?
       responses:
-        - target: 三人です。
-          pronunciation: sannin desu
-          meaning: Three.
+        - target: '{people}です。'
+          pronunciation: '{people} desu'
+          meaning: '{people}.'
+          slots: {people: people=3}
         - target: 四人です。
           pronunciation: yonin desu
           audioText: よにんです。
@@ -89,18 +112,28 @@ sections:
           pronunciation: rokunin desu
           meaning: Six.
     family:
-      target: 大人二人と子ども一人です。
-      pronunciation: otona futari to kodomo hitori desu
-      audioText: 大人ふたりと子どもひとりです。
-      english: Two adults and one child.
+      target: '{adults}と{children}です。'
+      pronunciation: '{adults} to {children} desu'
+      english: '{adults} and {children}.'
+      slots: {adults: adults, children: children=1}
       responses:
         - target: お子様はおいくつですか？
           pronunciation: okosama wa oikutsu desu ka
           meaning: How old is the child?
-        - target: 三名様ですね。
-          pronunciation: sanmei-sama desu ne
-          meaning: Three in all, then.
+          answers:
+            - target: '{child_age}です。'
+              pronunciation: '{child_age} desu'
+              english: Aged {child_age}.
+              slots: {child_age: child_age}
+            - target: まだ一歳になっていません。
+              pronunciation: mada issai ni natte imasen
+              audioText: まだいっさいになっていません。
+              english: Under a year old.
+        - target: では、こちらへどうぞ。
+          pronunciation: de wa, kochira e dōzo
+          meaning: This way, then.
     floor:
+      intent: ask_floor
       target: 何階ですか？
       pronunciation: nangai desu ka
       audioText: なんがいですか？
@@ -112,8 +145,50 @@ sections:
         - target: 地下二階です。
           pronunciation: chika nikai desu
           meaning: The second basement level.
+    count-one-to-five:
+      intent: count_one_to_five
+      target: 一、二、三、四、五。
+      pronunciation: ichi, ni, san, yon, go
+      audioText: いち、に、さん、よん、ご。
+      english: One, two, three, four, five.
+      responses:
+        - target: お上手ですね。
+          pronunciation: ojōzu desu ne
+          meaning: That’s very good.
+        - target: 四は「し」とも読みます。
+          pronunciation: yon wa shi to mo yomimasu
+          audioText: よんは「し」とも読みます。
+          meaning: Four can also be read as “shi”.
+    count-six-to-ten:
+      intent: count_six_to_ten
+      target: 六、七、八、九、十。
+      pronunciation: roku, nana, hachi, kyū, jū
+      audioText: ろく、なな、ハチ、きゅう、じゅう。
+      english: Six, seven, eight, nine, ten.
+      responses:
+        - target: よくできました。
+          pronunciation: yoku dekimashita
+          meaning: Well done.
+        - target: 七は「しち」とも読みます。
+          pronunciation: nana wa shichi to mo yomimasu
+          audioText: ななは「しち」とも読みます。
+          meaning: Seven can also be read as “shichi”.
+    ask-digits-singly:
+      intent: ask_digits_singly
+      target: 数字を一つずつ言ってもらえますか？
+      pronunciation: sūji o hitotsu zutsu itte moraemasu ka
+      english: Could you say the digits one at a time?
+      responses:
+        - target: 三、八、ゼロです。
+          pronunciation: san, hachi, zero desu
+          audioText: さん、ハチ、ゼロです。
+          meaning: Three, eight, zero.
+        - target: 書いたほうが早いですね。
+          pronunciation: kaita hō ga hayai desu ne
+          meaning: It’s quicker if I write it.
   Prices:
     price:
+      answerInput: price
       target: これはいくらですか？
       pronunciation: kore wa ikura desu ka
       english: How much is this?
@@ -128,6 +203,7 @@ sections:
           pronunciation: ichiman gosen en desu
           meaning: 15,000 yen.
     total:
+      intent: ask_total
       target: 全部でいくらになりますか？
       pronunciation: zenbu de ikura ni narimasu ka
       english: How much is it altogether?
@@ -139,6 +215,7 @@ sections:
           pronunciation: niman sanzen en desu
           meaning: 23,000 yen.
     per-person:
+      intent: ask_per_person
       target: 一人あたりの値段ですか？
       pronunciation: hitori atari no nedan desu ka
       audioText: ひとりあたりの値段ですか？
@@ -152,6 +229,7 @@ sections:
           pronunciation: zen’inbun desu
           meaning: It’s for everyone.
     figures:
+      answerInput: number
       target: 数字で見せてもらえますか？
       pronunciation: sūji de misete moraemasu ka
       english: Could you show me in figures?
@@ -170,11 +248,33 @@ sections:
         - target: 十枚でいいですか？
           pronunciation: jūmai de ii desu ka
           meaning: Ten of them?
+          answers:
+            - target: はい、それで大丈夫です。
+              pronunciation: hai, sore de daijōbu desu
+              english: Yes, that’s fine.
+            - target: 半分は五百円玉でお願いします。
+              pronunciation: hanbun wa gohyakuendama de onegai shimasu
+              audioText: 半分はごひゃくえん玉でお願いします。
+              english: Half as a five-hundred-yen coin, please.
         - target: 両替はお断りしています。
           pronunciation: ryōgae wa okotowari shite imasu
           meaning: We don’t change money.
+    confirm-price:
+      intent: confirm_price
+      target: '{yen}ですか？'
+      pronunciation: '{yen} desu ka'
+      english: Is that {yen}?
+      slots: {yen: yen}
+      responses:
+        - target: はい、そのとおりです。
+          pronunciation: hai, sono tōri desu
+          meaning: Yes, that’s right.
+        - target: いいえ、こちらの金額です。
+          pronunciation: iie, kochira no kingaku desu
+          meaning: No, it’s this amount.
   Time:
     time-now:
+      intent: ask_time
       target: 今、何時ですか？
       pronunciation: ima, nanji desu ka
       audioText: 今、なんじですか？
@@ -189,6 +289,7 @@ sections:
           audioText: くじじゅっぷんです。
           meaning: Ten past nine.
     starts:
+      answerInput: time
       target: 何時に始まりますか？
       pronunciation: nanji ni hajimarimasu ka
       audioText: なんじに始まりますか？
@@ -201,6 +302,7 @@ sections:
           pronunciation: ichiji han kara desu
           meaning: At half past one.
     closes:
+      intent: ask_closing_time
       target: 何時に閉まりますか？
       pronunciation: nanji ni shimarimasu ka
       audioText: なんじに閉まりますか？
@@ -225,6 +327,7 @@ sections:
           pronunciation: gogo hachiji desu
           meaning: Eight in the evening.
     hours:
+      answerInput: number
       target: 何時間かかりますか？
       pronunciation: nanjikan kakarimasu ka
       audioText: なんじかんかかりますか？
@@ -237,23 +340,30 @@ sections:
           pronunciation: ichijikan mo kakarimasen
           meaning: Less than one.
     back-soon:
-      target: 十分で戻ります。
-      pronunciation: juppun de modorimasu
-      audioText: じゅっぷんで戻ります。
-      english: I’ll be back in ten minutes.
+      target: '{minutes}で戻ります。'
+      pronunciation: '{minutes} de modorimasu'
+      english: I’ll be back in {minutes}.
+      slots: {minutes: minutes}
       responses:
         - target: お待ちしています。
           pronunciation: omachi shite imasu
           meaning: We’ll be waiting.
-        - target: 五分でお願いできますか？
-          pronunciation: gofun de onegai dekimasu ka
-          audioText: ごふんでお願いできますか？
-          meaning: Could you make it five?
+        - target: なるべく早くお願いできますか？
+          pronunciation: narubeku hayaku onegai dekimasu ka
+          meaning: Could you be as quick as possible?
+          answers:
+            - target: はい、急ぎます。
+              pronunciation: hai, isogimasu
+              english: Yes, I’ll hurry.
+            - target: すみません、難しいです。
+              pronunciation: sumimasen, muzukashii desu
+              english: Sorry, that’s difficult.
     late:
-      target: 十五分ほど遅れます。
-      pronunciation: jūgofun hodo okuremasu
-      audioText: じゅうごふんほど遅れます。
-      english: I’ll be about fifteen minutes late.
+      intent: state_running_late
+      target: '{minutes}ほど遅れます。'
+      pronunciation: '{minutes} hodo okuremasu'
+      english: I’ll be about {minutes} late.
+      slots: {minutes: minutes=15}
       responses:
         - target: ご連絡ありがとうございます。
           pronunciation: gorenraku arigatō gozaimasu
@@ -261,8 +371,50 @@ sections:
         - target: それ以上遅れるとキャンセルになります。
           pronunciation: sore ijō okureru to kyanseru ni narimasu
           meaning: Any later and the booking is cancelled.
+    ask-opening-time:
+      intent: ask_opening_time
+      target: 何時に開きますか？
+      pronunciation: nanji ni akimasu ka
+      audioText: なんじにあきますか？
+      english: What time do you open?
+      responses:
+        - target: 朝十時からです。
+          pronunciation: asa jūji kara desu
+          audioText: 朝じゅうじからです。
+          meaning: At ten in the morning.
+        - target: 今日はお休みです。
+          pronunciation: kyō wa oyasumi desu
+          audioText: きょうはお休みです。
+          meaning: We’re closed today.
+    ask-duration:
+      intent: ask_duration
+      target: 時間はどのくらいかかりますか？
+      pronunciation: jikan wa dono kurai kakarimasu ka
+      english: How long does it take?
+      responses:
+        - target: 三十分くらいです。
+          pronunciation: sanjuppun kurai desu
+          audioText: さんじゅっぷんくらいです。
+          meaning: About thirty minutes.
+        - target: 混み具合によります。
+          pronunciation: komi guai ni yorimasu
+          meaning: It depends how busy it is.
+    ask-wait-time:
+      intent: ask_wait_time
+      target: 待ち時間はどのくらいですか？
+      pronunciation: machijikan wa dono kurai desu ka
+      english: How long is the wait?
+      responses:
+        - target: 二十分ほどです。
+          pronunciation: nijuppun hodo desu
+          audioText: にじゅっぷんほどです。
+          meaning: About twenty minutes.
+        - target: すぐご案内できます。
+          pronunciation: sugu goannai dekimasu
+          meaning: There’s no wait.
   Days and dates:
     date:
+      answerInput: number
       target: 今日は何日ですか？
       pronunciation: kyō wa nannichi desu ka
       audioText: 今日はなんにちですか？
@@ -316,13 +468,15 @@ sections:
       pronunciation: itsu made gotaizai desu ka
       english: How long are you staying?
       responses:
-        - target: あさってまでです。
-          pronunciation: asatte made desu
-          meaning: Until the day after tomorrow.
+        - target: '{day}に出発します。'
+          pronunciation: '{day} ni shuppatsu shimasu'
+          meaning: I leave {day}.
+          slots: {day: day=day_after_tomorrow}
         - target: 来週までです。
           pronunciation: raishū made desu
           meaning: Until next week.
     fourth-eighth:
+      answerInput: number
       target: 四日ですか、八日ですか？
       pronunciation: yokka desu ka, yōka desu ka
       audioText: よっかですか、ようかですか？
@@ -336,3 +490,16 @@ sections:
           pronunciation: sūji no hachi desu
           audioText: 数字のハチです。
           meaning: The number eight.
+    ask-open-on-day:
+      intent: ask_open_on_day
+      target: '{day}は営業していますか？'
+      pronunciation: '{day} wa eigyō shite imasu ka'
+      english: Are you open {day}?
+      slots: {day: day=sunday}
+      responses:
+        - target: はい、いつもどおりです。
+          pronunciation: hai, itsumo dōri desu
+          meaning: Yes, as usual.
+        - target: その日はお休みです。
+          pronunciation: sono hi wa oyasumi desu
+          meaning: We’re closed that day.

@@ -1,8 +1,12 @@
 note: >-
-  Leave your shoes at the door, then undress fully behind the curtain marked 女 for women or 男 for men. Wash and rinse while seated before you get in, and keep hair and the small towel out of the water. Ask about tattoos before paying, never take a phone in, and dry off before going back to the lockers.
+  Leave your shoes at the door, then undress fully behind the curtain marked 女 for women or 男 for men. Wash and rinse while seated before
+  you get in, and keep hair and the small towel out of the water. Ask about tattoos before paying, never take a phone in, and dry off before
+  going back to the lockers.
 sections:
   At reception:
     day-visit:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: 日帰り入浴はできますか？
       pronunciation: higaeri nyūyoku wa dekimasu ka
       english: Can I bathe without staying the night?
@@ -15,6 +19,7 @@ sections:
           audioText: ご宿泊のかたのみです。
           meaning: It’s for overnight guests only.
     tattoo:
+      isKeyPhrase: true
       target: タトゥーがあっても入れますか？
       pronunciation: tatū ga atte mo hairemasu ka
       audioText: タトゥーがあってもハイれますか？
@@ -31,6 +36,8 @@ sections:
           audioText: もうしわけございませんが、お断りしております。
           meaning: I’m sorry, but we don’t allow them.
     private:
+      isKeyPhrase: true
+      answerInput: price
       target: 貸切風呂はありますか？
       pronunciation: kashikiriburo wa arimasu ka
       audioText: かしきりぶろはありますか？
@@ -80,6 +87,7 @@ sections:
           pronunciation: taoru tsuki nara kochira desu
           meaning: This one includes a towel.
     soap:
+      isWidgetEligible: true
       target: 石けんやシャンプーは中にありますか？
       pronunciation: sekken ya shanpū wa naka ni arimasu ka
       english: Are there soap and shampoo inside?
@@ -91,6 +99,7 @@ sections:
           pronunciation: nai node, koko de okaimotome kudasai
           meaning: No, so please buy them here.
     child:
+      answerInput: number
       target: 子どもの混浴は何歳までですか？
       pronunciation: kodomo no kon’yoku wa nansai made desu ka
       audioText: 子どもの混浴はなんさいまでですか？
@@ -117,6 +126,7 @@ sections:
           meaning: There are lockers with keys in the changing room.
   Bathing rules:
     which-side:
+      isKeyPhrase: true
       target: どちらが女湯で、どちらが男湯ですか？
       pronunciation: dochira ga onnayu de, dochira ga otokoyu desu ka
       audioText: どちらがおんなゆで、どちらがオトコユですか？
@@ -129,6 +139,7 @@ sections:
           pronunciation: asa to yoru de irekawaru node gochūi kudasai
           meaning: Take care, as they swap between morning and night.
     first-time:
+      isKeyPhrase: true
       target: 温泉は初めてです。入り方を教えてください。
       pronunciation: onsen wa hajimete desu. hairikata o oshiete kudasai
       audioText: 温泉は初めてです。はいりかたを教えてください。
@@ -214,6 +225,7 @@ sections:
           pronunciation: roten no hō ga nurui desu yo
           meaning: The outdoor one is cooler.
     outdoor:
+      isWidgetEligible: true
       target: 露天風呂へはどこから出ますか？
       pronunciation: rotenburo e wa doko kara demasu ka
       english: How do I get to the outdoor bath?

@@ -1,8 +1,10 @@
 note: >-
-  Buy a ticket from the machine by the door, often with cash only, and put it on the counter as you sit. Everyone orders a bowl, slurping is fine, and you need not finish the broth. Eat while it is hot, then give up your seat with a “gochisōsama”.
+  Buy a ticket from the machine by the door, often with cash only, and put it on the counter as you sit. Everyone orders a bowl, slurping is
+  fine, and you need not finish the broth. Eat while it is hot, then give up your seat with a “gochisōsama”.
 sections:
   The queue and ticket machine:
     ticket-first:
+      isKeyPhrase: true
       target: 並ぶ前に食券を買いますか？
       pronunciation: narabu mae ni shokken o kaimasu ka
       english: Do I buy a ticket before queuing?
@@ -14,6 +16,8 @@ sections:
           pronunciation: oyobi shite kara de daijōbu desu
           meaning: You can wait until we call you.
     which-button:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: 定番のラーメンはどのボタンですか？
       pronunciation: teiban no rāmen wa dono botan desu ka
       english: Which button is the standard ramen?
@@ -55,6 +59,13 @@ sections:
         - target: どれに変えますか？
           pronunciation: dore ni kaemasu ka
           meaning: What would you like instead?
+          answers:
+            - target: これに変えてください。
+              pronunciation: kore ni kaete kudasai
+              english: This one instead, please.
+            - target: 返金してもらえますか？
+              pronunciation: henkin shite moraemasu ka
+              english: Could I have a refund?
         - target: 差額は現金でいただきます。
           pronunciation: sagaku wa genkin de itadakimasu
           meaning: You can pay the difference in cash.
@@ -123,6 +134,7 @@ sections:
           pronunciation: nashi de onegai shimasu
           meaning: None, please.
     broth:
+      isKeyPhrase: true
       target: スープは何でとっていますか？
       pronunciation: sūpu wa nani de totte imasu ka
       audioText: スープはなにでとっていますか？
@@ -137,6 +149,7 @@ sections:
           audioText: とりと煮干しです。
           meaning: Chicken and dried sardines.
     light:
+      isWidgetEligible: true
       target: あっさりしているのはどれですか？
       pronunciation: assari shite iru no wa dore desu ka
       english: Which one is light?
@@ -217,6 +230,8 @@ sections:
           pronunciation: sumimasen, oite nai n desu
           meaning: Sorry, we don’t have any.
     kaedama:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: 替え玉をお願いします。
       pronunciation: kaedama o onegai shimasu
       english: Another helping of noodles, please.
@@ -224,6 +239,13 @@ sections:
         - target: はい、硬さは？
           pronunciation: hai, katasa wa
           meaning: Right, how firm?
+          answers:
+            - target: 硬めでお願いします。
+              pronunciation: katame de onegai shimasu
+              english: Firm, please.
+            - target: 普通でお願いします。
+              pronunciation: futsū de onegai shimasu
+              english: Regular, please.
         - target: うちは替え玉をやっていません。
           pronunciation: uchi wa kaedama o yatte imasen
           meaning: We don’t do noodle refills.

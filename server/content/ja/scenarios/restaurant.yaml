@@ -1,5 +1,6 @@
 note: >-
-  Wait at the door and show your number with your fingers; if there is a list, write your name on it. Staff come when you call “sumimasen” or press the bell, and water or tea is free. Take the slip to the till, leave no tip, and say “gochisōsama deshita” as you go.
+  Wait at the door and show your number with your fingers; if there is a list, write your name on it. Staff come when you call “sumimasen”
+  or press the bell, and water or tea is free. Take the slip to the till, leave no tip, and say “gochisōsama deshita” as you go.
 sections:
   Arriving:
     booked:
@@ -8,18 +9,20 @@ sections:
       pronunciation: goyoyaku wa itadaite orimasu ka
       english: Do you have a booking?
       responses:
-        - target: はい、七時に予約しています。
-          pronunciation: hai, shichiji ni yoyaku shite imasu
-          audioText: はい、しちじに予約しています。
-          meaning: Yes, for seven o’clock.
+        - target: はい、{time}に予約しています。
+          pronunciation: hai, {time} ni yoyaku shite imasu
+          meaning: Yes, for {time}.
+          slots: {time: time=19:00}
         - target: いいえ、していません。
           pronunciation: iie, shite imasen
           meaning: No, I haven’t booked.
     table-two:
-      target: 二人ですが、入れますか？
-      pronunciation: futari desu ga, hairemasu ka
-      audioText: ふたりですが、はいれますか？
-      english: Do you have room for two?
+      intent: ask_table
+      target: '{people}ですが、入れますか？'
+      pronunciation: '{people} desu ga, hairemasu ka'
+      audioText: '{people}ですが、ハイれますか？'
+      english: Do you have room for {people}?
+      slots: {people: people}
       responses:
         - target: こちらへどうぞ。
           pronunciation: kochira e dōzo
@@ -28,6 +31,7 @@ sections:
           pronunciation: tadaima manseki desu
           meaning: We’re full at the moment.
     wait:
+      answerInput: number
       target: どのくらい待ちますか？
       pronunciation: dono kurai machimasu ka
       english: How long is the wait?
@@ -61,6 +65,15 @@ sections:
           pronunciation: nanji kara nanmei-sama desu ka
           audioText: なんじからなんめい様ですか？
           meaning: What time, and for how many?
+          answers:
+            - target: '{time}に{people}です。'
+              pronunciation: '{time} ni {people} desu'
+              english: At {time}, for {people}.
+              slots: {time: time=19:00, people: people}
+            - target: 何時なら空いていますか？
+              pronunciation: nanji nara aite imasu ka
+              audioText: なんじならあいていますか？
+              english: What times are free?
         - target: あいにく予約でいっぱいです。
           pronunciation: ainiku yoyaku de ippai desu
           meaning: I’m afraid we’re fully booked.
@@ -76,6 +89,7 @@ sections:
           pronunciation: horigotatsu de ashi wa nobasemasu
           meaning: There’s a well under the table for your legs.
     high-chair:
+      intent: ask_high_chair
       target: 子ども用の椅子はありますか？
       pronunciation: kodomoyō no isu wa arimasu ka
       english: Do you have a high chair?
@@ -83,11 +97,103 @@ sections:
         - target: 一つでよろしいですか？
           pronunciation: hitotsu de yoroshii desu ka
           meaning: Just the one?
+          answers:
+            - target: はい、それで大丈夫です。
+              pronunciation: hai, sore de daijōbu desu
+              english: Yes, that’s fine.
+            - target: 二つお願いします。
+              pronunciation: futatsu onegai shimasu
+              english: Two, please.
         - target: ソファー席ならございます。
           pronunciation: sofā seki nara gozaimasu
           meaning: No, but we have a table with sofa seats.
-  Ordering:
+    book-table:
+      intent: book_table
+      target: '{day}の{time}に{people}で予約したいです。'
+      pronunciation: '{day} no {time} ni {people} de yoyaku shitai desu'
+      english: I’d like to book a table for {people} {day} at {time}.
+      slots: {day: day, time: time=19:00, people: people}
+      responses:
+        - target: お名前を伺えますか？
+          pronunciation: onamae o ukagaemasu ka
+          meaning: May I have your name?
+          answers:
+            - target: '{name}です。'
+              pronunciation: '{name} desu'
+              english: It’s {name}.
+              slots: {name: name}
+            - target: 紙に書きます。
+              pronunciation: kami ni kakimasu
+              english: I’ll write it down.
+        - target: そのお時間は満席でございます。
+          pronunciation: sono ojikan wa manseki de gozaimasu
+          meaning: We’re full at that time.
+    state-table-booking:
+      intent: state_table_booking
+      target: '{name}の名前で席を予約しています。'
+      pronunciation: '{name} no namae de seki o yoyaku shite imasu'
+      english: I’ve booked a table in the name of {name}.
+      slots: {name: name}
+      responses:
+        - target: お待ちしておりました。こちらへどうぞ。
+          pronunciation: omachi shite orimashita. kochira e dōzo
+          meaning: We’ve been expecting you. This way, please.
+        - target: お席の準備まで、少々お待ちください。
+          pronunciation: oseki no junbi made, shōshō omachi kudasai
+          meaning: Please wait a moment while we get it ready.
+    ask-sit-outside:
+      intent: ask_sit_outside
+      target: 外の席に座れますか？
+      pronunciation: soto no seki ni suwaremasu ka
+      english: Can we sit outside?
+      responses:
+        - target: テラス席へどうぞ。
+          pronunciation: terasu seki e dōzo
+          meaning: Yes, take a table on the terrace.
+        - target: お席は店内のみです。
+          pronunciation: oseki wa tennai nomi desu
+          meaning: We only have seats inside.
+    ask-kitchen-open:
+      intent: ask_kitchen_open
+      target: まだ食事はできますか？
+      pronunciation: mada shokuji wa dekimasu ka
+      english: Is the kitchen still open?
+      responses:
+        - target: はい、九時がラストオーダーです。
+          pronunciation: hai, kuji ga rasuto ōdā desu
+          audioText: はい、くじがラストオーダーです。
+          meaning: Yes, last orders are at nine.
+        - target: すみません、もう終わりました。
+          pronunciation: sumimasen, mō owarimashita
+          meaning: Sorry, it has closed.
+    ask-wheelchair-table:
+      intent: ask_wheelchair_table
+      target: 車椅子のまま座れるテーブルはありますか？
+      pronunciation: kurumaisu no mama suwareru tēburu wa arimasu ka
+      audioText: くるまいすのまま座れるテーブルはありますか？
+      english: Do you have a table with room for a wheelchair?
+      responses:
+        - target: はい、椅子を一つ外しますね。
+          pronunciation: hai, isu o hitotsu hazushimasu ne
+          meaning: Yes, I’ll take a chair away.
+        - target: 申し訳ありません、お座敷だけなんです。
+          pronunciation: mōshiwake arimasen, ozashiki dake na n desu
+          meaning: I’m sorry, we only have raised tatami seating.
+  The menu:
+    ask-menu:
+      intent: ask_menu
+      target: メニューをお願いします。
+      pronunciation: menyū o onegai shimasu
+      english: The menu, please.
+      responses:
+        - target: はい、どうぞ。
+          pronunciation: hai, dōzo
+          meaning: Here you are.
+        - target: こちらのQRコードからご覧ください。
+          pronunciation: kochira no kyūāru kōdo kara goran kudasai
+          meaning: Please view it through this QR code.
     english-menu:
+      intent: ask_english_menu
       target: 英語のメニューはありますか？
       pronunciation: eigo no menyū wa arimasu ka
       english: Do you have an English menu?
@@ -98,30 +204,8 @@ sections:
         - target: 写真付きのものならございます。
           pronunciation: shashin tsuki no mono nara gozaimasu
           meaning: We only have one with photos.
-    ready:
-      speakerRole: staff
-      target: ご注文はお決まりですか？
-      pronunciation: gochūmon wa okimari desu ka
-      english: Are you ready to order?
-      responses:
-        - target: はい、お願いします。
-          pronunciation: hai, onegai shimasu
-          meaning: Yes, please.
-        - target: もう少し待ってください。
-          pronunciation: mō sukoshi matte kudasai
-          meaning: A little longer, please.
-    call:
-      target: すみません、注文をお願いします。
-      pronunciation: sumimasen, chūmon o onegai shimasu
-      english: Excuse me, I’d like to order.
-      responses:
-        - target: ただいま伺います。
-          pronunciation: tadaima ukagaimasu
-          meaning: I’ll be right with you.
-        - target: タブレットからお願いします。
-          pronunciation: taburetto kara onegai shimasu
-          meaning: Please use the tablet.
     recommend:
+      intent: ask_recommendation
       target: おすすめは何ですか？
       pronunciation: osusume wa nan desu ka
       audioText: おすすめはなんですか？
@@ -133,6 +217,17 @@ sections:
         - target: お肉とお魚、どちらがお好きですか？
           pronunciation: oniku to osakana, dochira ga osuki desu ka
           meaning: Do you prefer meat or fish?
+          answers:
+            - target: 肉がいいです。
+              pronunciation: niku ga ii desu
+              english: Meat, please.
+            - target: 魚がいいです。
+              pronunciation: sakana ga ii desu
+              audioText: さかながいいです。
+              english: Fish, please.
+            - target: どちらも食べません。
+              pronunciation: dochira mo tabemasen
+              english: I don’t eat either.
     daily:
       target: 今日の日替わりは何ですか？
       pronunciation: kyō no higawari wa nan desu ka
@@ -145,17 +240,6 @@ sections:
         - target: 日替わりは平日のみです。
           pronunciation: higawari wa heijitsu nomi desu
           meaning: The special is weekdays only.
-    this-one:
-      target: この写真の料理をください。
-      pronunciation: kono shashin no ryōri o kudasai
-      english: The dish in this photo, please.
-      responses:
-        - target: 単品ですか、定食ですか？
-          pronunciation: tanpin desu ka, teishoku desu ka
-          meaning: On its own or as a set meal?
-        - target: そちらは夜のメニューです。
-          pronunciation: sochira wa yoru no menyū desu
-          meaning: That’s on the evening menu.
     set-includes:
       target: 定食には何が付きますか？
       pronunciation: teishoku ni wa nani ga tsukimasu ka
@@ -169,6 +253,7 @@ sections:
           pronunciation: sarada to kobachi ga tsukimasu
           meaning: A salad and a small side dish.
     spicy:
+      intent: ask_dish_spicy
       target: これは辛いですか？
       pronunciation: kore wa karai desu ka
       audioText: これはからいですか？
@@ -209,6 +294,84 @@ sections:
           pronunciation: gyū to buta no aibiki desu
           audioText: ぎゅうと豚の合いびきです。
           meaning: Minced beef and pork.
+    quick:
+      target: 早くできる料理はどれですか？
+      pronunciation: hayaku dekiru ryōri wa dore desu ka
+      english: Which dish is quickest?
+      responses:
+        - target: カレーならすぐお出しできます。
+          pronunciation: karē nara sugu odashi dekimasu
+          meaning: The curry can come straight away.
+        - target: どれも十五分はかかります。
+          pronunciation: dore mo jūgofun wa kakarimasu
+          audioText: どれもじゅうごふんはかかります。
+          meaning: Everything takes at least fifteen minutes.
+    ask-set-menu:
+      intent: ask_set_menu
+      target: 定食やコースはありますか？
+      pronunciation: teishoku ya kōsu wa arimasu ka
+      english: Is there a set menu?
+      responses:
+        - target: はい、こちらのページです。
+          pronunciation: hai, kochira no pēji desu
+          meaning: Yes, on this page.
+        - target: 夜は単品のみです。
+          pronunciation: yoru wa tanpin nomi desu
+          meaning: In the evening it’s single dishes only.
+    ask-plain-child-dish:
+      intent: ask_plain_child_dish
+      target: 子ども用に、味の薄いものを作ってもらえますか？
+      pronunciation: kodomoyō ni, aji no usui mono o tsukutte moraemasu ka
+      english: Could you make something plain for my child?
+      responses:
+        - target: うどんか、白いご飯ならできます。
+          pronunciation: udon ka, shiroi gohan nara dekimasu
+          meaning: We can do udon or plain rice.
+        - target: すみません、メニューにあるものだけです。
+          pronunciation: sumimasen, menyū ni aru mono dake desu
+          meaning: Sorry, only what’s on the menu.
+  Ordering:
+    ready:
+      speakerRole: staff
+      target: ご注文はお決まりですか？
+      pronunciation: gochūmon wa okimari desu ka
+      english: Are you ready to order?
+      responses:
+        - target: はい、お願いします。
+          pronunciation: hai, onegai shimasu
+          meaning: Yes, please.
+        - target: もう少し待ってください。
+          pronunciation: mō sukoshi matte kudasai
+          meaning: A little longer, please.
+    call:
+      target: すみません、注文をお願いします。
+      pronunciation: sumimasen, chūmon o onegai shimasu
+      english: Excuse me, I’d like to order.
+      responses:
+        - target: ただいま伺います。
+          pronunciation: tadaima ukagaimasu
+          meaning: I’ll be right with you.
+        - target: タブレットからお願いします。
+          pronunciation: taburetto kara onegai shimasu
+          meaning: Please use the tablet.
+    this-one:
+      target: この写真の料理をください。
+      pronunciation: kono shashin no ryōri o kudasai
+      english: The dish in this photo, please.
+      responses:
+        - target: 単品ですか、定食ですか？
+          pronunciation: tanpin desu ka, teishoku desu ka
+          meaning: On its own or as a set meal?
+          answers:
+            - target: 単品でお願いします。
+              pronunciation: tanpin de onegai shimasu
+              english: On its own, please.
+            - target: 定食でお願いします。
+              pronunciation: teishoku de onegai shimasu
+              english: As a set meal, please.
+        - target: そちらは夜のメニューです。
+          pronunciation: sochira wa yoru no menyū desu
+          meaning: That’s on the evening menu.
     rice-size:
       speakerRole: staff
       target: ご飯は無料で大盛りにできますが。
@@ -222,16 +385,18 @@ sections:
           pronunciation: futsū de daijōbu desu
           meaning: Regular is fine.
     no-onion:
-      target: ねぎ抜きにできますか？
-      pronunciation: negi nuki ni dekimasu ka
-      english: Can you leave out the spring onion?
+      intent: order_without_food
+      target: '{ingredient}抜きにできますか？'
+      pronunciation: '{ingredient} nuki ni dekimasu ka'
+      english: Can you leave out the {ingredient}?
+      slots: {ingredient: ingredient}
       responses:
         - target: はい、抜いてお作りします。
           pronunciation: hai, nuite otsukuri shimasu
           meaning: Yes, we’ll make it without.
-        - target: たれに入っているので抜けません。
-          pronunciation: tare ni haitte iru node nukemasen
-          meaning: We can’t, as it’s in the sauce.
+        - target: もう混ぜてあるので抜けません。
+          pronunciation: mō mazete aru node nukemasen
+          meaning: We can’t, as it’s already mixed in.
     drink-when:
       speakerRole: staff
       target: お飲み物はいつお持ちしますか？
@@ -256,18 +421,82 @@ sections:
         - target: これも追加してください。
           pronunciation: kore mo tsuika shite kudasai
           meaning: Please add this too.
-    quick:
-      target: 早くできる料理はどれですか？
-      pronunciation: hayaku dekiru ryōri wa dore desu ka
-      english: Which dish is quickest?
+    order-dish:
+      intent: order_dish
+      target: '{dish}をお願いします。'
+      pronunciation: '{dish} o onegai shimasu'
+      english: '{dish}, please.'
+      slots: {dish: dish}
       responses:
-        - target: カレーならすぐお出しできます。
-          pronunciation: karē nara sugu odashi dekimasu
-          meaning: The curry can come straight away.
-        - target: どれも十五分はかかります。
-          pronunciation: dore mo jūgofun wa kakarimasu
-          audioText: どれもじゅうごふんはかかります。
-          meaning: Everything takes at least fifteen minutes.
+        - target: はい、かしこまりました。
+          pronunciation: hai, kashikomarimashita
+          meaning: Certainly.
+        - target: おいくつになさいますか？
+          pronunciation: oikutsu ni nasaimasu ka
+          meaning: How many would you like?
+          answers:
+            - target: 一つでいいです。
+              pronunciation: hitotsu de ii desu
+              english: Just one.
+            - target: '{count}お願いします。'
+              pronunciation: '{count} onegai shimasu'
+              english: '{count}, please.'
+              slots: {count: count}
+        - target: すみません、それはございません。
+          pronunciation: sumimasen, sore wa gozaimasen
+          meaning: Sorry, we don’t have that.
+    order-meat-well-done:
+      intent: order_meat_well_done
+      target: 中までよく焼いてください。
+      pronunciation: naka made yoku yaite kudasai
+      english: Well done, please.
+      responses:
+        - target: ウェルダンですね。
+          pronunciation: werudan desu ne
+          meaning: Well done it is.
+        - target: 少しお時間がかかります。
+          pronunciation: sukoshi ojikan ga kakarimasu
+          meaning: It will take a little longer.
+    order-meat-medium-rare:
+      intent: order_meat_medium_rare
+      target: ミディアムレアでお願いします。
+      pronunciation: midiamu rea de onegai shimasu
+      english: Medium rare, please.
+      responses:
+        - target: はい、かしこまりました。
+          pronunciation: hai, kashikomarimashita
+          meaning: Certainly.
+        - target: このお肉は中まで火を通します。
+          pronunciation: kono oniku wa naka made hi o tōshimasu
+          meaning: We cook this meat right through.
+    order-to-share:
+      intent: order_to_share
+      target: これをみんなで分けたいです。
+      pronunciation: kore o minna de waketai desu
+      english: We’d like to share this.
+      responses:
+        - target: 取り皿をお持ちします。
+          pronunciation: torizara o omochi shimasu
+          audioText: とりざらをお持ちします。
+          meaning: I’ll bring small plates.
+        - target: お一人様一品のご注文をお願いしています。
+          pronunciation: ohitori-sama ippin no gochūmon o onegai shite imasu
+          audioText: おひとり様いっぴんのご注文をお願いしています。
+          meaning: We ask each person to order one dish.
+    order-bottled-water:
+      intent: order_bottled_water
+      target: 炭酸なしのミネラルウォーターを一本ください。
+      pronunciation: tansan nashi no mineraru wōtā o ippon kudasai
+      audioText: 炭酸なしのミネラルウォーターをいっぽんください。
+      english: A bottle of still water, please.
+      responses:
+        - target: はい、お持ちします。
+          pronunciation: hai, omochi shimasu
+          meaning: Yes, I’ll bring one.
+        - target: ボトルはありませんが、お冷は無料です。
+          pronunciation: botoru wa arimasen ga, ohiya wa muryō desu
+          audioText: ボトルはありませんが、おひやは無料です。
+          meaning: We have no bottles, but iced water is free.
   During the meal:
     how-eat:
       target: どうやって食べればいいですか？
@@ -300,6 +529,14 @@ sections:
           pronunciation: nanmai omochi shimasu ka
           audioText: なんまいお持ちしますか？
           meaning: How many shall I bring?
+          answers:
+            - target: '{sheets}お願いします。'
+              pronunciation: '{sheets} onegai shimasu'
+              english: '{sheets}, please.'
+              slots: {sheets: sheets}
+            - target: 人数分お願いします。
+              pronunciation: ninzūbun onegai shimasu
+              english: One for each of us, please.
         - target: テーブルの端にございます。
           pronunciation: tēburu no hashi ni gozaimasu
           audioText: テーブルのハシにございます。
@@ -312,6 +549,13 @@ sections:
         - target: 同じ量でよろしいですか？
           pronunciation: onaji ryō de yoroshii desu ka
           meaning: The same amount?
+          answers:
+            - target: はい、それで大丈夫です。
+              pronunciation: hai, sore de daijōbu desu
+              english: Yes, that’s fine.
+            - target: 少なめでお願いします。
+              pronunciation: sukuname de onegai shimasu
+              english: A little less, please.
         - target: おかわりは百円になります。
           pronunciation: okawari wa hyaku en ni narimasu
           meaning: A second helping is a hundred yen.
@@ -351,6 +595,7 @@ sections:
           pronunciation: kōsu ni fukumarete orimasu
           meaning: One is included in your set menu.
     leftovers:
+      intent: ask_pack_leftovers
       target: 残りを持ち帰れますか？
       pronunciation: nokori o mochikaeremasu ka
       english: Can I take the leftovers away?
@@ -361,8 +606,52 @@ sections:
         - target: 衛生上、お断りしております。
           pronunciation: eiseijō, okotowari shite orimasu
           meaning: We don’t allow it, for hygiene reasons.
+    ask-tap-water:
+      intent: ask_tap_water
+      target: お水をください。
+      pronunciation: omizu o kudasai
+      english: Some tap water, please.
+      responses:
+        - target: ただいまお持ちします。
+          pronunciation: tadaima omochi shimasu
+          meaning: I’ll bring it right away.
+        - target: あちらからご自由にどうぞ。
+          pronunciation: achira kara gojiyū ni dōzo
+          meaning: Help yourself over there.
+    ask-more-bread:
+      intent: ask_more_bread
+      target: パンのおかわりをください。
+      pronunciation: pan no okawari o kudasai
+      english: Some more bread, please.
+      responses:
+        - target: すぐお持ちします。
+          pronunciation: sugu omochi shimasu
+          meaning: I’ll bring some straight away.
+        - target: 追加料金になりますが、よろしいですか？
+          pronunciation: tsuika ryōkin ni narimasu ga, yoroshii desu ka
+          meaning: It costs extra. Is that all right?
+          answers:
+            - target: はい、それで大丈夫です。
+              pronunciation: hai, sore de daijōbu desu
+              english: Yes, that’s fine.
+            - target: では、やめておきます。
+              pronunciation: de wa, yamete okimasu
+              english: I’ll leave it, then.
+    ask-cutlery:
+      intent: ask_cutlery
+      target: ナイフとフォークをいただけますか？
+      pronunciation: naifu to fōku o itadakemasu ka
+      english: Could I have a knife and fork?
+      responses:
+        - target: はい、お持ちします。
+          pronunciation: hai, omochi shimasu
+          meaning: Yes, I’ll bring them.
+        - target: フォークだけならございます。
+          pronunciation: fōku dake nara gozaimasu
+          meaning: We only have forks.
   Paying:
     bill:
+      intent: ask_bill
       target: お会計をお願いします。
       pronunciation: okaikei o onegai shimasu
       english: The bill, please.
@@ -374,6 +663,7 @@ sections:
           pronunciation: sanzen nihyaku en de gozaimasu
           meaning: That’s 3,200 yen.
     separately:
+      intent: ask_split_bill
       target: 別々に払えますか？
       pronunciation: betsubetsu ni haraemasu ka
       english: Can we pay separately?
@@ -382,6 +672,13 @@ sections:
           pronunciation: nani o meshiagarimashita ka
           audioText: なにを召し上がりましたか？
           meaning: What did you have?
+          answers:
+            - target: 私はこれです。
+              pronunciation: watashi wa kore desu
+              english: I had this.
+            - target: 人数で割ってください。
+              pronunciation: ninzū de watte kudasai
+              english: Please split it evenly.
         - target: まとめてお願いしております。
           pronunciation: matomete onegai shite orimasu
           meaning: We ask for one payment per table.
@@ -404,10 +701,19 @@ sections:
         - target: お宛名はいかがなさいますか？
           pronunciation: oatena wa ikaga nasaimasu ka
           meaning: Who shall I make it out to?
+          answers:
+            - target: '{name}でお願いします。'
+              pronunciation: '{name} de onegai shimasu'
+              english: To {name}, please.
+              slots: {name: name}
+            - target: 空欄で大丈夫です。
+              pronunciation: kūran de daijōbu desu
+              english: You can leave it blank.
         - target: レシートが領収書になります。
           pronunciation: reshīto ga ryōshūsho ni narimasu
           meaning: The till receipt serves as one.
     thanks:
+      intent: praise_food
       target: ごちそうさまでした。おいしかったです。
       pronunciation: gochisōsama deshita. oishikatta desu
       english: Thank you for the meal. It was delicious.
@@ -418,8 +724,21 @@ sections:
         - target: お口に合ってよかったです。
           pronunciation: okuchi ni atte yokatta desu
           meaning: I’m glad you liked it.
+    ask-service-included:
+      intent: ask_service_included
+      target: サービス料は含まれていますか？
+      pronunciation: sābisuryō wa fukumarete imasu ka
+      english: Is service included?
+      responses:
+        - target: はい、含まれています。チップは要りません。
+          pronunciation: hai, fukumarete imasu. chippu wa irimasen
+          meaning: Yes, it is. There’s no need to tip.
+        - target: 別に十パーセントかかります。
+          pronunciation: betsu ni juppāsento kakarimasu
+          meaning: Ten per cent is added.
   Problems:
     not-ordered:
+      intent: report_wrong_order
       target: これは頼んでいません。
       pronunciation: kore wa tanonde imasen
       english: I didn’t order this.
@@ -465,6 +784,7 @@ sections:
           pronunciation: kochira de hiroimasu ne
           meaning: We’ll pick them up.
     bill-wrong:
+      intent: report_bill_error
       target: 金額が違うようです。
       pronunciation: kingaku ga chigau yō desu
       english: The total doesn’t look right.
@@ -486,3 +806,42 @@ sections:
         - target: お席を移られますか？
           pronunciation: oseki o utsuraremasu ka
           meaning: Would you like to move?
+          answers:
+            - target: はい、お願いします。
+              pronunciation: hai, onegai shimasu
+              english: Yes, please.
+            - target: ここで大丈夫です。
+              pronunciation: koko de daijōbu desu
+              english: I’m fine here.
+    report-food-waiting:
+      intent: report_food_waiting
+      target: 料理がまだ来ていません。
+      pronunciation: ryōri ga mada kite imasen
+      english: We’re still waiting for our food.
+      responses:
+        - target: 申し訳ございません。すぐ確認します。
+          pronunciation: mōshiwake gozaimasen. sugu kakunin shimasu
+          meaning: I’m very sorry. I’ll check right away.
+        - target: まもなくお持ちします。
+          pronunciation: mamonaku omochi shimasu
+          meaning: It will be with you shortly.
+    report-undercooked:
+      intent: report_undercooked
+      target: 中まで火が通っていません。
+      pronunciation: naka made hi ga tōtte imasen
+      audioText: 中まで火がとおっていません。
+      english: This isn’t cooked through.
+      responses:
+        - target: 失礼しました。作り直します。
+          pronunciation: shitsurei shimashita. tsukurinaoshimasu
+          meaning: I’m sorry. We’ll make it again.
+        - target: レアでお出しする料理ですが、焼きましょうか？
+          pronunciation: rea de odashi suru ryōri desu ga, yakimashō ka
+          meaning: It’s served rare, but shall we cook it more?
+          answers:
+            - target: はい、お願いします。
+              pronunciation: hai, onegai shimasu
+              english: Yes, please.
+            - target: このままで大丈夫です。
+              pronunciation: kono mama de daijōbu desu
+              english: It’s fine as it is.

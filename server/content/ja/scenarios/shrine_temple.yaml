@@ -1,8 +1,12 @@
 note: >-
-  At a shrine, bow at the gate and rinse your hands, then offer a coin, bow twice, clap twice and bow again. At a Buddhist temple, put your palms together without clapping. Take off shoes and hats indoors, and do not photograph altars or people at prayer.
+  At a shrine, bow at the gate and rinse your hands, then offer a coin, bow twice, clap twice and bow again. At a Buddhist temple, put your
+  palms together without clapping. Take off shoes and hats indoors, and do not photograph altars or people at prayer.
 sections:
   Arriving:
     fee:
+      isKeyPhrase: true
+      isWidgetEligible: true
+      answerInput: price
       target: 拝観料はかかりますか？
       pronunciation: haikanryō wa kakarimasu ka
       english: Is there an entrance fee?
@@ -26,6 +30,7 @@ sections:
           pronunciation: kengaku dake de mo kekkō desu yo
           meaning: It’s fine just to look, too.
     purify:
+      isKeyPhrase: true
       target: 手の清め方を教えてください。
       pronunciation: te no kiyomekata o oshiete kudasai
       audioText: 手の清めかたを教えてください。
@@ -38,6 +43,8 @@ sections:
           pronunciation: hishaku ni kuchi o tsukenaide kudasai ne
           meaning: Don’t put the ladle to your lips.
     gate-closes:
+      isWidgetEligible: true
+      answerInput: time
       target: 門は何時に閉まりますか？
       pronunciation: mon wa nanji ni shimarimasu ka
       audioText: 門はなんじに閉まりますか？
@@ -63,6 +70,7 @@ sections:
           meaning: Shoes as well?
   Praying:
     clap:
+      isKeyPhrase: true
       target: ここでは手をたたきますか？
       pronunciation: koko de wa te o tatakimasu ka
       english: Do I clap here?
@@ -75,6 +83,7 @@ sections:
           pronunciation: otera na node, shizuka ni te o awasemasu
           meaning: This is a temple, so just join your hands quietly.
     offering:
+      answerInput: price
       target: お賽銭はいくらがいいですか？
       pronunciation: osaisen wa ikura ga ii desu ka
       audioText: おさいせんはいくらがいいですか？
@@ -159,6 +168,7 @@ sections:
           meaning: May I photograph the garden?
   Charms and seals:
     goshuin:
+      isKeyPhrase: true
       target: 御朱印をお願いします。
       pronunciation: goshuin o onegai shimasu
       audioText: ごしゅいんをお願いします。
@@ -184,6 +194,7 @@ sections:
           pronunciation: issatsu itadakitai desu
           meaning: I’d like to get one.
     charm:
+      isKeyPhrase: true
       target: 旅の安全のお守りはどれですか？
       pronunciation: tabi no anzen no omamori wa dore desu ka
       english: Which charm is for safe travel?
@@ -195,6 +206,7 @@ sections:
           pronunciation: kōtsū anzen no omamori ga yoi deshō
           meaning: The road safety charm would suit.
     fortune:
+      isWidgetEligible: true
       target: 英語のおみくじはありますか？
       pronunciation: eigo no omikuji wa arimasu ka
       english: Are there fortune slips in English?

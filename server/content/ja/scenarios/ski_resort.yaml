@@ -1,8 +1,13 @@
 note: >-
-  Sizes are in centimetres, including boots, so work yours out before you reach the hire desk. Runs are graded green, red and black, with red meaning intermediate. Never duck a rope: leave the resort only by an open gate and with avalanche equipment, as a rescue may be charged to you.
+  Sizes are in centimetres, including boots, so work yours out before you reach the hire desk. Runs are graded green, red and black, with
+  red meaning intermediate. Never duck a rope: leave the resort only by an open gate and with avalanche equipment, as a rescue may be
+  charged to you.
 sections:
   Passes and hire:
     lift-pass:
+      isKeyPhrase: true
+      isWidgetEligible: true
+      answerInput: price
       target: リフトの一日券をください。
       pronunciation: rifuto no ichinichiken o kudasai
       audioText: リフトのいちにちけんをください。
@@ -27,6 +32,7 @@ sections:
           pronunciation: kono eria dake desu
           meaning: Only this area.
     hire:
+      isKeyPhrase: true
       target: 板とブーツとストックを借りたいです。
       pronunciation: ita to būtsu to sutokku o karitai desu
       english: I’d like to hire skis, boots and poles.
@@ -44,9 +50,10 @@ sections:
       audioText: 足のサイズはなんセンチですか？
       english: What’s your foot size in centimetres?
       responses:
-        - target: 二十七センチです。
-          pronunciation: nijūnana senchi desu
-          meaning: Twenty-seven.
+        - target: '{shoe_size}です。'
+          pronunciation: '{shoe_size} desu'
+          meaning: '{shoe_size}.'
+          slots: {shoe_size: shoe_size=cm_27}
         - target: 測ってもらえますか？
           pronunciation: hakatte moraemasu ka
           meaning: Could you measure me?
@@ -100,6 +107,16 @@ sections:
         - target: どこが当たりますか？
           pronunciation: doko ga atarimasu ka
           meaning: Where do they pinch?
+          answers:
+            - target: つま先です。
+              pronunciation: tsumasaki desu
+              english: At the toes.
+            - target: すねです。
+              pronunciation: sune desu
+              english: At the shin.
+            - target: くるぶしです。
+              pronunciation: kurubushi desu
+              english: At the ankle bone.
     powder:
       target: パウダー用の板に替えられますか？
       pronunciation: paudāyō no ita ni kaeraremasu ka
@@ -125,6 +142,7 @@ sections:
           meaning: You need to book by the day before.
   On the mountain:
     snow:
+      isWidgetEligible: true
       target: 今日の雪の状態はどうですか？
       pronunciation: kyō no yuki no jōtai wa dō desu ka
       english: What’s the snow like today?
@@ -136,6 +154,8 @@ sections:
           pronunciation: shita no hō wa kōtte imasu
           meaning: It’s icy lower down.
     easy:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: 初心者向けのコースはどれですか？
       pronunciation: shoshinsha muke no kōsu wa dore desu ka
       english: Which run is for beginners?
@@ -147,6 +167,7 @@ sections:
           pronunciation: kono rifuto no ue wa jōkyūsha sen’yō desu
           meaning: Above this lift it’s experts only.
     top-lift:
+      isKeyPhrase: true
       target: 山頂のリフトは動いていますか？
       pronunciation: sanchō no rifuto wa ugoite imasu ka
       english: Is the summit lift running?
@@ -167,6 +188,13 @@ sections:
           pronunciation: aite imasu. bīkon wa omochi desu ka
           audioText: あいています。ビーコンはお持ちですか？
           meaning: Yes. Do you have a transceiver?
+          answers:
+            - target: はい、これです。
+              pronunciation: hai, kore desu
+              english: Yes, here it is.
+            - target: 持っていません。
+              pronunciation: motte imasen
+              english: I don’t have one.
         - target: 雪崩の危険があるため閉鎖中です。
           pronunciation: nadare no kiken ga aru tame heisachū desu
           audioText: なだれの危険があるため閉鎖中です。
@@ -208,6 +236,7 @@ sections:
           meaning: Yes, take your skis off to board.
   Problems and returns:
     patrol:
+      isKeyPhrase: true
       target: けが人がいます。パトロールを呼んでください。
       pronunciation: keganin ga imasu. patorōru o yonde kudasai
       english: Someone is injured. Please call the ski patrol.
@@ -215,6 +244,14 @@ sections:
         - target: どのコースのどの辺りですか？
           pronunciation: dono kōsu no dono atari desu ka
           meaning: Which run, and whereabouts?
+          answers:
+            - target: 地図でお見せします。
+              pronunciation: chizu de omise shimasu
+              english: I’ll show you on the map.
+            - target: '{number}の支柱の近くです。'
+              pronunciation: '{number} no shichū no chikaku desu'
+              english: Near pylon number {number}.
+              slots: {number: number}
         - target: 動かさずに待っていてください。
           pronunciation: ugokasazu ni matte ite kudasai
           meaning: Wait there and don’t move them.
@@ -227,11 +264,20 @@ sections:
           pronunciation: nanban no shichū no chikaku desu ka
           audioText: なんばんの支柱の近くですか？
           meaning: Near which pylon number?
+          answers:
+            - target: 覚えていません。
+              pronunciation: oboete imasen
+              english: I don’t remember.
+            - target: '{number}の支柱の近くです。'
+              pronunciation: '{number} no shichū no chikaku desu'
+              english: Near pylon number {number}.
+              slots: {number: number}
         - target: 係が拾って、乗り場に届けます。
           pronunciation: kakari ga hirotte, noriba ni todokemasu
           audioText: 係が拾って、のりばに届けます。
           meaning: Staff will bring it to the bottom station.
     return:
+      answerInput: time
       target: レンタルは何時までに返せばいいですか？
       pronunciation: rentaru wa nanji made ni kaeseba ii desu ka
       audioText: レンタルはなんじまでに返せばいいですか？
@@ -254,3 +300,11 @@ sections:
         - target: どちらにお泊まりですか？
           pronunciation: dochira ni otomari desu ka
           meaning: Where are you staying?
+          answers:
+            - target: '{address}です。'
+              pronunciation: '{address} desu'
+              english: At {address}.
+              slots: {address: address}
+            - target: 地図でお見せします。
+              pronunciation: chizu de omise shimasu
+              english: I’ll show you on the map.

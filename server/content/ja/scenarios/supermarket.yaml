@@ -1,5 +1,6 @@
 note: >-
-  The cashier scans your shopping into another basket, and you often pay at a machine and pack at a separate table. Put cash in the small tray rather than the cashier’s hand. Bags cost a few yen, and ready meals are marked down in the evening.
+  The cashier scans your shopping into another basket, and you often pay at a machine and pack at a separate table. Put cash in the small
+  tray rather than the cashier’s hand. Bags cost a few yen, and ready meals are marked down in the evening.
 sections:
   Finding things:
     basket:
@@ -27,16 +28,18 @@ sections:
           pronunciation: mite iru dake desu
           meaning: I’m just looking.
     milk:
-      target: 牛乳の売り場はどこですか？
-      pronunciation: gyūnyū no uriba wa doko desu ka
-      english: Where is the milk?
+      intent: ask_find_food
+      target: '{grocery}の売り場はどこですか？'
+      pronunciation: '{grocery} no uriba wa doko desu ka'
+      english: Where can I find {grocery}?
+      slots: {grocery: grocery}
       responses:
-        - target: 突き当たりの冷蔵コーナーです。
-          pronunciation: tsukiatari no reizō kōnā desu
-          meaning: In the chillers at the far end.
-        - target: 卵の隣です。
-          pronunciation: tamago no tonari desu
-          meaning: Next to the eggs.
+        - target: 突き当たりの右側です。
+          pronunciation: tsukiatari no migigawa desu
+          meaning: At the far end, on the right.
+        - target: すみません、取り扱いがございません。
+          pronunciation: sumimasen, toriatsukai ga gozaimasen
+          meaning: Sorry, we don’t stock that.
     water:
       target: 炭酸の入っていない水はどれですか？
       pronunciation: tansan no haitte inai mizu wa dore desu ka
@@ -104,6 +107,7 @@ sections:
           pronunciation: eki no baiten no hō ga ōi desu yo
           meaning: The station shop has more.
     reach:
+      intent: ask_reach_shelf
       target: 上の商品を取ってもらえますか？
       pronunciation: ue no shōhin o totte moraemasu ka
       english: Could you get that down for me?
@@ -111,21 +115,30 @@ sections:
         - target: こちらですか？
           pronunciation: kochira desu ka
           meaning: This one?
+          answers:
+            - target: はい、そうです。
+              pronunciation: hai, sō desu
+              english: Yes, that’s right.
+            - target: その隣のです。
+              pronunciation: sono tonari no desu
+              english: The one next to it.
         - target: 踏み台を持ってきます。
           pronunciation: fumidai o motte kimasu
           meaning: I’ll fetch a step.
-  Labels and fresh food:
-    salt-sugar:
-      target: これは塩ですか、砂糖ですか？
-      pronunciation: kore wa shio desu ka, satō desu ka
-      english: Is this salt or sugar?
+    ask-baby-products:
+      intent: ask_baby_products
+      target: おむつと離乳食はどこですか？
+      pronunciation: omutsu to rinyūshoku wa doko desu ka
+      english: Where are the nappies and baby food?
       responses:
-        - target: お塩です。
-          pronunciation: oshio desu
-          meaning: Salt.
-        - target: お砂糖です。
-          pronunciation: osatō desu
-          meaning: Sugar.
+        - target: 日用品の奥のベビーコーナーです。
+          pronunciation: nichiyōhin no oku no bebī kōnā desu
+          audioText: にちようひんの奥のベビーコーナーです。
+          meaning: In the baby section, beyond the household goods.
+        - target: ドラッグストアのほうがそろっています。
+          pronunciation: doraggusutoa no hō ga sorotte imasu
+          meaning: A drugstore has a better range.
+  Fresh food:
     raw-fish:
       target: この魚は生で食べられますか？
       pronunciation: kono sakana wa nama de taberaremasu ka
@@ -146,17 +159,33 @@ sections:
         - target: 三枚おろしでいいですか？
           pronunciation: sanmai oroshi de ii desu ka
           meaning: Filleted?
+          answers:
+            - target: はい、それで大丈夫です。
+              pronunciation: hai, sore de daijōbu desu
+              english: Yes, that’s fine.
+            - target: 刺身にしてください。
+              pronunciation: sashimi ni shite kudasai
+              english: As sashimi, please.
         - target: 担当の者が帰ってしまいました。
           pronunciation: tantō no mono ga kaette shimaimashita
           meaning: The fishmonger has gone home.
     weight:
-      target: これを二百グラムください。
-      pronunciation: kore o nihyaku guramu kudasai
-      english: Two hundred grams of this, please.
+      intent: order_deli_weight
+      target: '{deli_food}を{grams}ください。'
+      pronunciation: '{deli_food} o {grams} kudasai'
+      english: '{grams} of {deli_food}, please.'
+      slots: {deli_food: deli_food, grams: grams}
       responses:
         - target: 少し超えてもよろしいですか？
           pronunciation: sukoshi koete mo yoroshii desu ka
           meaning: Is a little over all right?
+          answers:
+            - target: はい、それで大丈夫です。
+              pronunciation: hai, sore de daijōbu desu
+              english: Yes, that’s fine.
+            - target: 少し減らしてください。
+              pronunciation: sukoshi herashite kudasai
+              english: A little less, please.
         - target: パック売りのみです。
           pronunciation: pakku uri nomi desu
           meaning: It’s only sold in packs.
@@ -171,18 +200,6 @@ sections:
         - target: レンジで温めてください。
           pronunciation: renji de atatamete kudasai
           meaning: Heat it in a microwave.
-    date:
-      target: 消費期限はどこに書いてありますか？
-      pronunciation: shōhi kigen wa doko ni kaite arimasu ka
-      english: Where is the use-by date?
-      responses:
-        - target: ここです。年、月、日の順です。
-          pronunciation: koko desu. nen, tsuki, hi no jun desu
-          audioText: ここです。ねん、つき、ひの順です。
-          meaning: Here. It goes year, month, day.
-        - target: 底にあります。明日までです。
-          pronunciation: soko ni arimasu. ashita made desu
-          meaning: On the bottom. It’s tomorrow.
     ripe:
       target: このメロンは食べ頃ですか？
       pronunciation: kono meron wa tabegoro desu ka
@@ -206,6 +223,44 @@ sections:
         - target: 袋入りだけです。
           pronunciation: fukuroiri dake desu
           meaning: Only by the bag.
+    ask-weigh-produce:
+      intent: ask_weigh_produce
+      target: これは自分で量りますか？
+      pronunciation: kore wa jibun de hakarimasu ka
+      english: Do I weigh this myself?
+      responses:
+        - target: レジでお量りします。
+          pronunciation: reji de ohakari shimasu
+          meaning: We’ll weigh it at the till.
+        - target: 一個ずつの値段なので、量らなくて大丈夫です。
+          pronunciation: ikko zutsu no nedan na node, hakaranakute daijōbu desu
+          audioText: いっこずつの値段なので、量らなくて大丈夫です。
+          meaning: It’s priced by the piece, so there’s no need.
+  Labels:
+    salt-sugar:
+      target: これは塩ですか、砂糖ですか？
+      pronunciation: kore wa shio desu ka, satō desu ka
+      english: Is this salt or sugar?
+      responses:
+        - target: お塩です。
+          pronunciation: oshio desu
+          meaning: Salt.
+        - target: お砂糖です。
+          pronunciation: osatō desu
+          meaning: Sugar.
+    date:
+      intent: ask_use_by_date
+      target: 消費期限はどこに書いてありますか？
+      pronunciation: shōhi kigen wa doko ni kaite arimasu ka
+      english: Where is the use-by date?
+      responses:
+        - target: ここです。年、月、日の順です。
+          pronunciation: koko desu. nen, tsuki, hi no jun desu
+          audioText: ここです。ねん、つき、ひの順です。
+          meaning: Here. It goes year, month, day.
+        - target: 底にあります。明日までです。
+          pronunciation: soko ni arimasu. ashita made desu
+          meaning: On the bottom. It’s tomorrow.
     unsweetened:
       target: このヨーグルトは無糖ですか？
       pronunciation: kono yōguruto wa mutō desu ka
@@ -262,6 +317,7 @@ sections:
           pronunciation: reji de niwaribiki ni narimasu
           meaning: Twenty per cent comes off at the till.
     markdown:
+      answerInput: time
       target: 値引きは何時頃からですか？
       pronunciation: nebiki wa nanji goro kara desu ka
       audioText: 値引きはなんじごろからですか？
@@ -274,6 +330,20 @@ sections:
         - target: 日によって違います。
           pronunciation: hi ni yotte chigaimasu
           meaning: It depends on the day.
+    ask-water-still:
+      intent: ask_water_still
+      target: この水は炭酸入りですか、炭酸なしですか？
+      pronunciation: kono mizu wa tansan iri desu ka, tansan nashi desu ka
+      audioText: この水は炭酸いりですか、炭酸なしですか？
+      english: Is this water sparkling or still?
+      responses:
+        - target: 炭酸なしです。
+          pronunciation: tansan nashi desu
+          meaning: It’s still.
+        - target: 炭酸入りです。
+          pronunciation: tansan iri desu
+          audioText: 炭酸いりです。
+          meaning: It’s sparkling.
   At the till:
     points:
       speakerRole: staff
@@ -358,6 +428,65 @@ sections:
         - target: では、取り消しますね。
           pronunciation: dewa, torikeshimasu ne
           meaning: I’ll take it off, then.
+    ask-till-open:
+      intent: ask_till_open
+      target: このレジは開いていますか？
+      pronunciation: kono reji wa aite imasu ka
+      audioText: このレジはあいていますか？
+      english: Is this till open?
+      responses:
+        - target: はい、どうぞ。
+          pronunciation: hai, dōzo
+          meaning: Yes, go ahead.
+        - target: 隣のレジへお願いします。
+          pronunciation: tonari no reji e onegai shimasu
+          meaning: Please use the next till.
+    ask-self-checkout-help:
+      intent: ask_self_checkout_help
+      target: セルフレジの操作を手伝ってもらえますか？
+      pronunciation: serufu reji no sōsa o tetsudatte moraemasu ka
+      english: Could you help me with the self-checkout?
+      responses:
+        - target: はい、英語の画面にしますね。
+          pronunciation: hai, eigo no gamen ni shimasu ne
+          meaning: Yes, I’ll switch the screen to English.
+        - target: こちらのレジで承ります。
+          pronunciation: kochira no reji de uketamawarimasu
+          meaning: I can serve you at this till.
+  Packing:
+    ask-carrier-bag:
+      intent: ask_carrier_bag
+      target: レジ袋を一枚ください。
+      pronunciation: rejibukuro o ichimai kudasai
+      audioText: レジ袋をいちまいください。
+      english: A bag, please.
+      responses:
+        - target: 大きいのと小さいの、どちらにしますか？
+          pronunciation: ōkii no to chiisai no, dochira ni shimasu ka
+          meaning: Large or small?
+          answers:
+            - target: 大きいのをください。
+              pronunciation: ōkii no o kudasai
+              english: Large, please.
+            - target: 小さいのをください。
+              pronunciation: chiisai no o kudasai
+              english: Small, please.
+        - target: 一枚五円になります。
+          pronunciation: ichimai go en ni narimasu
+          audioText: いちまいごえんになります。
+          meaning: They’re five yen each.
+    decline-carrier-bag:
+      intent: decline_carrier_bag
+      target: 袋は要りません。
+      pronunciation: fukuro wa irimasen
+      english: I don’t need a bag.
+      responses:
+        - target: では、シールを貼りますね。
+          pronunciation: de wa, shīru o harimasu ne
+          meaning: I’ll put a sticker on it, then.
+        - target: ご協力ありがとうございます。
+          pronunciation: gokyōryoku arigatō gozaimasu
+          meaning: Thank you, that helps.
     pack:
       target: 袋詰めはどこですればいいですか？
       pronunciation: fukurozume wa doko de sureba ii desu ka
@@ -436,6 +565,13 @@ sections:
         - target: 別のカードはお持ちですか？
           pronunciation: betsu no kādo wa omochi desu ka
           meaning: Do you have another card?
+          answers:
+            - target: はい、これです。
+              pronunciation: hai, kore desu
+              english: Yes, here it is.
+            - target: 現金で払います。
+              pronunciation: genkin de haraimasu
+              english: I’ll pay cash.
     return:
       target: 間違えて買いました。返品できますか？
       pronunciation: machigaete kaimashita. henpin dekimasu ka
@@ -458,6 +594,13 @@ sections:
         - target: どのレジでしたか？
           pronunciation: dono reji deshita ka
           meaning: Which till was it?
+          answers:
+            - target: あのレジです。
+              pronunciation: ano reji desu
+              english: That till.
+            - target: 覚えていません。
+              pronunciation: oboete imasen
+              english: I don’t remember.
     recycle:
       target: ペットボトルはどこに捨てればいいですか？
       pronunciation: petto botoru wa doko ni sutereba ii desu ka
@@ -469,3 +612,16 @@ sections:
         - target: キャップとラベルは外してください。
           pronunciation: kyappu to raberu wa hazushite kudasai
           meaning: Please remove the cap and label.
+    report-wrong-price:
+      intent: report_wrong_price
+      target: 棚の値段と違います。
+      pronunciation: tana no nedan to chigaimasu
+      english: The price on the shelf was different.
+      responses:
+        - target: 棚の表示は税抜きの値段です。
+          pronunciation: tana no hyōji wa zeinuki no nedan desu
+          audioText: 棚の表示はぜいぬきの値段です。
+          meaning: The shelf shows the price before tax.
+        - target: 失礼しました。確認してまいります。
+          pronunciation: shitsurei shimashita. kakunin shite mairimasu
+          meaning: I’m sorry. I’ll go and check.

@@ -1,8 +1,11 @@
 note: >-
-  At a counter, order a couple of pieces at a time or say “omakase” to leave it to the chef, and agree a budget first. Eat each piece straight away, in one bite, with fingers or chopsticks, dipping the fish rather than the rice. Avoid strong perfume, and keep phones and watches off the wood.
+  At a counter, order a couple of pieces at a time or say “omakase” to leave it to the chef, and agree a budget first. Eat each piece
+  straight away, in one bite, with fingers or chopsticks, dipping the fish rather than the rice. Avoid strong perfume, and keep phones and
+  watches off the wood.
 sections:
   Sitting down:
     counter:
+      isKeyPhrase: true
       target: 板前さんの前に座れますか？
       pronunciation: itamae-san no mae ni suwaremasu ka
       english: Can I sit in front of the chef?
@@ -26,18 +29,19 @@ sections:
           pronunciation: jibun de erabimasu
           meaning: I’ll choose for myself.
     budget:
-      target: 一人一万円くらいで握ってもらえますか？
-      pronunciation: hitori ichiman en kurai de nigitte moraemasu ka
-      audioText: ひとり一万円くらいで握ってもらえますか？
-      english: Could you keep it to about ten thousand yen each?
+      isKeyPhrase: true
+      target: 一人{yen}くらいで握ってもらえますか？
+      pronunciation: hitori {yen} kurai de nigitte moraemasu ka
+      audioText: ひとり{yen}くらいで握ってもらえますか？
+      english: Could you keep it to about {yen} each?
+      slots: {yen: yen=10000}
       responses:
-        - target: はい、十貫ほどお出しします。
-          pronunciation: hai, jukkan hodo odashi shimasu
-          audioText: はい、じゅっかんほどお出しします。
-          meaning: Yes, that’s about ten pieces.
-        - target: 夜は一万五千円からです。
-          pronunciation: yoru wa ichiman gosen en kara desu
-          meaning: Dinner starts at fifteen thousand.
+        - target: はい、ご予算に合わせてお出しします。
+          pronunciation: hai, goyosan ni awasete odashi shimasu
+          meaning: Yes, I’ll keep to your budget.
+        - target: すみません、そのご予算では難しいです。
+          pronunciation: sumimasen, sono goyosan de wa muzukashii desu
+          meaning: Sorry, that budget would be difficult.
     dislikes:
       speakerRole: staff
       target: 苦手なネタはありますか？
@@ -65,6 +69,8 @@ sections:
           meaning: No wasabi, please.
   Ordering:
     today:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: 今日のおすすめのネタは何ですか？
       pronunciation: kyō no osusume no neta wa nan desu ka
       audioText: 今日のおすすめのネタはなんですか？
@@ -77,6 +83,8 @@ sections:
           pronunciation: buri ni abura ga notte imasu
           meaning: The yellowtail is lovely and rich.
     tuna:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: 中トロを二貫ください。
       pronunciation: chūtoro o nikan kudasai
       audioText: ちゅうトロをにかんください。
@@ -104,6 +112,7 @@ sections:
           audioText: ひとさらにかんになります。
           meaning: They come two to a plate.
     market-price:
+      answerInput: price
       target: 時価のものは、今日はいくらですか？
       pronunciation: jika no mono wa, kyō wa ikura desu ka
       english: How much are the market-price items today?
@@ -123,10 +132,18 @@ sections:
         - target: このくらいでどうですか？
           pronunciation: kono kurai de dō desu ka
           meaning: How about this size?
+          answers:
+            - target: ちょうどいいです。
+              pronunciation: chōdo ii desu
+              english: That’s just right.
+            - target: もう少し小さくしてください。
+              pronunciation: mō sukoshi chiisaku shite kudasai
+              english: A little smaller, please.
         - target: 次から小さくしますね。
           pronunciation: tsugi kara chiisaku shimasu ne
           meaning: I’ll do that from the next one.
     cooked:
+      isKeyPhrase: true
       target: 生ではないネタはありますか？
       pronunciation: nama de wa nai neta wa arimasu ka
       audioText: なまではないネタはありますか？
@@ -157,9 +174,23 @@ sections:
         - target: 手巻きにしますか？
           pronunciation: temaki ni shimasu ka
           meaning: As a hand roll?
+          answers:
+            - target: はい、お願いします。
+              pronunciation: hai, onegai shimasu
+              english: Yes, please.
+            - target: 細巻きでお願いします。
+              pronunciation: hosomaki de onegai shimasu
+              english: As a thin roll, please.
         - target: お椀もお付けしますか？
           pronunciation: owan mo otsuke shimasu ka
           meaning: Would you like soup with it?
+          answers:
+            - target: はい、お願いします。
+              pronunciation: hai, onegai shimasu
+              english: Yes, please.
+            - target: いいえ、結構です。
+              pronunciation: iie, kekkō desu
+              english: No, thank you.
     belt:
       target: 回っているお皿は取っていいですか？
       pronunciation: mawatte iru osara wa totte ii desu ka
@@ -207,6 +238,7 @@ sections:
           pronunciation: yubi wa kono nuno de fuite kudasai
           meaning: Wipe your fingers on this cloth.
     ginger:
+      isWidgetEligible: true
       target: ガリをもう少しください。
       pronunciation: gari o mō sukoshi kudasai
       english: A little more pickled ginger, please.

@@ -1,20 +1,20 @@
 note: >-
-  The driver opens and closes the rear left door for you, so stand clear and leave it alone. A red 空車 sign means the taxi is free. Show your destination in Japanese or on a map, wear your seat belt, and pay the meter with no tip.
+  The driver opens and closes the rear left door for you, so stand clear and leave it alone. A red 空車 sign means the taxi is free. Show your
+  destination in Japanese or on a map, wear your seat belt, and pay the meter with no tip.
 sections:
-  Finding a taxi:
-    rank:
-      target: タクシー乗り場はどこですか？
-      pronunciation: takushī noriba wa doko desu ka
-      audioText: タクシーのりばはどこですか？
-      english: Where is the taxi rank?
+  Booking:
+    ask-call-taxi:
+      intent: ask_call_taxi
+      target: タクシーを呼んでいただけますか？
+      pronunciation: takushī o yonde itadakemasu ka
+      english: Could you call me a taxi?
       responses:
-        - target: 駅を出て正面です。
-          pronunciation: eki o dete shōmen desu
-          meaning: Straight ahead as you leave the station.
-        - target: この辺は呼ばないと来ません。
-          pronunciation: kono hen wa yobanai to kimasen
-          audioText: このヘンは呼ばないと来ません。
-          meaning: Round here you have to call one.
+        - target: はい、すぐお呼びします。
+          pronunciation: hai, sugu oyobi shimasu
+          meaning: Yes, I’ll call one now.
+        - target: 今は混んでいて、つかまりません。
+          pronunciation: ima wa konde ite, tsukamarimasen
+          meaning: It’s busy now, and I can’t get one.
     call:
       target: タクシーを一台お願いします。
       pronunciation: takushī o ichidai onegai shimasu
@@ -27,6 +27,63 @@ sections:
         - target: ただいま空車がございません。
           pronunciation: tadaima kūsha ga gozaimasen
           meaning: We have no cars free just now.
+    book-taxi:
+      intent: book_taxi
+      target: '{day}の{time}にタクシーをお願いします。'
+      pronunciation: '{day} no {time} ni takushī o onegai shimasu'
+      english: I’d like a taxi {day} at {time}.
+      slots: {day: day, time: time=06:00}
+      responses:
+        - target: お迎えはどちらですか？
+          pronunciation: omukae wa dochira desu ka
+          meaning: Where shall we pick you up?
+          answers:
+            - target: '{address}です。'
+              pronunciation: '{address} desu'
+              english: At {address}.
+              slots: {address: address}
+            - target: このホテルの前です。
+              pronunciation: kono hoteru no mae desu
+              english: In front of this hotel.
+        - target: その時間は予約がいっぱいです。
+          pronunciation: sono jikan wa yoyaku ga ippai desu
+          meaning: We’re fully booked at that time.
+    ask-wheelchair-taxi:
+      intent: ask_wheelchair_taxi
+      target: 車椅子で乗れるタクシーをお願いします。
+      pronunciation: kurumaisu de noreru takushī o onegai shimasu
+      audioText: くるまいすで乗れるタクシーをお願いします。
+      english: I need a taxi that takes a wheelchair.
+      responses:
+        - target: スロープ付きの車を手配します。
+          pronunciation: surōputsuki no kuruma o tehai shimasu
+          meaning: I’ll arrange a car with a ramp.
+        - target: 車椅子は折りたためますか？
+          pronunciation: kurumaisu wa oritatamemasu ka
+          audioText: くるまいすは折りたためますか？
+          meaning: Does the wheelchair fold?
+          answers:
+            - target: はい、折りたためます。
+              pronunciation: hai, oritatamemasu
+              english: Yes, it folds.
+            - target: 座ったまま乗る必要があります。
+              pronunciation: suwatta mama noru hitsuyō ga arimasu
+              english: I need to stay seated in it.
+  Finding a taxi:
+    rank:
+      intent: ask_taxi_rank
+      target: タクシー乗り場はどこですか？
+      pronunciation: takushī noriba wa doko desu ka
+      audioText: タクシーのりばはどこですか？
+      english: Where is the taxi rank?
+      responses:
+        - target: 駅を出て正面です。
+          pronunciation: eki o dete shōmen desu
+          meaning: Straight ahead as you leave the station.
+        - target: この辺は呼ばないと来ません。
+          pronunciation: kono hen wa yobanai to kimasen
+          audioText: このヘンは呼ばないと来ません。
+          meaning: Round here you have to call one.
     free:
       target: 乗ってもいいですか？
       pronunciation: notte mo ii desu ka
@@ -51,17 +108,26 @@ sections:
           pronunciation: iie, chigaimasu
           meaning: No, that’s not me.
     five:
-      target: 五人乗れますか？
-      pronunciation: gonin noremasu ka
-      english: Can you take five people?
+      intent: ask_taxi_capacity
+      target: '{people}乗れますか？'
+      pronunciation: '{people} noremasu ka'
+      english: Can you take {people}?
+      slots: {people: people=5}
       responses:
-        - target: 四人までです。
-          pronunciation: yonin made desu
-          audioText: よにんまでです。
-          meaning: Four at most.
+        - target: 一台に四人まで乗れます。
+          pronunciation: ichidai ni yonin made noremasu
+          audioText: いちだいによにんまで乗れます。
+          meaning: One car takes up to four.
         - target: ジャンボタクシーを呼びましょうか？
           pronunciation: janbo takushī o yobimashō ka
           meaning: Shall I call a people carrier?
+          answers:
+            - target: はい、お願いします。
+              pronunciation: hai, onegai shimasu
+              english: Yes, please.
+            - target: 普通のタクシーに分かれて乗ります。
+              pronunciation: futsū no takushī ni wakarete norimasu
+              english: We’ll split up into ordinary taxis.
     boot:
       target: トランクを開けてもらえますか？
       pronunciation: toranku o akete moraemasu ka
@@ -85,6 +151,7 @@ sections:
           pronunciation: kono kuruma wa tatande tsumu katachi ni narimasu
           meaning: In this car it has to be folded and stowed.
     child-seat:
+      intent: ask_taxi_child_seat
       target: チャイルドシートはありますか？
       pronunciation: chairudo shīto wa arimasu ka
       english: Do you have a child seat?
@@ -113,16 +180,19 @@ sections:
       pronunciation: dochira made ikaremasu ka
       english: Where to?
       responses:
-        - target: このホテルまでお願いします。
-          pronunciation: kono hoteru made onegai shimasu
-          meaning: To this hotel, please.
+        - target: '{place}までお願いします。'
+          pronunciation: '{place} made onegai shimasu'
+          meaning: To {place}, please.
+          slots: {place: place=hotel}
         - target: 最寄りの駅までお願いします。
           pronunciation: moyori no eki made onegai shimasu
           meaning: The nearest station, please.
     address:
-      target: この住所までお願いします。
-      pronunciation: kono jūsho made onegai shimasu
-      english: To this address, please.
+      intent: ride_to_address
+      target: '{address}までお願いします。'
+      pronunciation: '{address} made onegai shimasu'
+      english: To {address}, please.
+      slots: {address: address}
       responses:
         - target: ナビに入れますね。
           pronunciation: nabi ni iremasu ne
@@ -130,7 +200,15 @@ sections:
         - target: そこの電話番号は分かりますか？
           pronunciation: soko no denwa bangō wa wakarimasu ka
           meaning: Do you know their phone number?
+          answers:
+            - target: はい、この番号です。
+              pronunciation: hai, kono bangō desu
+              english: Yes, it’s this number.
+            - target: 分かりません。
+              pronunciation: wakarimasen
+              english: I don’t know.
     estimate:
+      intent: ask_taxi_fare
       target: だいたいいくらかかりますか？
       pronunciation: daitai ikura kakarimasu ka
       english: Roughly how much will it be?
@@ -142,6 +220,7 @@ sections:
           pronunciation: michi no komiguai ni yorimasu
           meaning: It depends on the traffic.
     time:
+      answerInput: number
       target: 何分くらいで着きますか？
       pronunciation: nanpun kurai de tsukimasu ka
       audioText: なんぷんくらいで着きますか？
@@ -156,6 +235,7 @@ sections:
           audioText: この時間はよんじゅっぷんかかります。
           meaning: Forty minutes at this time of day.
     flat-fare:
+      answerInput: price
       target: 空港まで定額で行けますか？
       pronunciation: kūkō made teigaku de ikemasu ka
       english: Is there a fixed fare to the airport?
@@ -225,6 +305,39 @@ sections:
         - target: 会社に確認しますね。
           pronunciation: kaisha ni kakunin shimasu ne
           meaning: I’ll check with the office.
+    ride-to-place:
+      intent: ride_to_place
+      target: '{place}まで行ってください。'
+      pronunciation: '{place} made itte kudasai'
+      audioText: '{place}までいってください。'
+      english: To {place}, please.
+      slots: {place: place=airport}
+      responses:
+        - target: かしこまりました。
+          pronunciation: kashikomarimashita
+          meaning: Certainly.
+        - target: 場所を地図で見せてもらえますか？
+          pronunciation: basho o chizu de misete moraemasu ka
+          meaning: Could you show me where on a map?
+          answers:
+            - target: はい、ここです。
+              pronunciation: hai, koko desu
+              english: Yes, it’s here.
+            - target: 住所ならあります。
+              pronunciation: jūsho nara arimasu
+              english: I have the address instead.
+    ask-taxi-meter:
+      intent: ask_taxi_meter
+      target: メーターを使ってもらえますか？
+      pronunciation: mētā o tsukatte moraemasu ka
+      english: Could you put the meter on?
+      responses:
+        - target: はい、今入れます。
+          pronunciation: hai, ima iremasu
+          meaning: Yes, I’m starting it now.
+        - target: この区間は定額です。
+          pronunciation: kono kukan wa teigaku desu
+          meaning: This route has a fixed fare.
   On the way:
     hurry:
       target: 九時の電車に間に合いますか？
@@ -247,6 +360,14 @@ sections:
         - target: どの辺りですか？
           pronunciation: dono atari desu ka
           meaning: Whereabouts?
+          answers:
+            - target: '{place}の近くです。'
+              pronunciation: '{place} no chikaku desu'
+              english: Near {place}.
+              slots: {place: place}
+            - target: 地図でお見せします。
+              pronunciation: chizu de omise shimasu
+              english: I’ll show you on the map.
         - target: では、そちらへ先に寄ります。
           pronunciation: dewa, sochira e saki ni yorimasu
           meaning: I’ll go there first, then.
@@ -269,10 +390,18 @@ sections:
         - target: どうぞ。暑いですか？
           pronunciation: dōzo. atsui desu ka
           meaning: Go ahead. Are you hot?
+          answers:
+            - target: はい、少し暑いです。
+              pronunciation: hai, sukoshi atsui desu
+              english: Yes, a little.
+            - target: 外の空気を吸いたいだけです。
+              pronunciation: soto no kūki o suitai dake desu
+              english: I’d just like some fresh air.
         - target: こちらで開けますね。
           pronunciation: kochira de akemasu ne
           meaning: I’ll open it from here.
     carsick:
+      intent: ask_pull_over
       target: 車に酔いました。少し止めてください。
       pronunciation: kuruma ni yoimashita. sukoshi tomete kudasai
       english: I feel carsick. Please stop for a moment.
@@ -296,6 +425,14 @@ sections:
           pronunciation: nani ga tabetai desu ka
           audioText: なにが食べたいですか？
           meaning: What do you fancy?
+          answers:
+            - target: '{dish}がいいです。'
+              pronunciation: '{dish} ga ii desu'
+              english: I’d like {dish}.
+              slots: {dish: dish}
+            - target: 地元の料理が食べたいです。
+              pronunciation: jimoto no ryōri ga tabetai desu
+              english: I’d like local food.
     building:
       target: あの建物は何ですか？
       pronunciation: ano tatemono wa nan desu ka
@@ -341,9 +478,36 @@ sections:
         - target: はい、どちらへ？
           pronunciation: hai, dochira e
           meaning: Yes, where to?
+          answers:
+            - target: '{place}までです。'
+              pronunciation: '{place} made desu'
+              english: To {place}.
+              slots: {place: place}
+            - target: 地図でお見せします。
+              pronunciation: chizu de omise shimasu
+              english: I’ll show you on the map.
         - target: 一度止めて伺いますね。
           pronunciation: ichido tomete ukagaimasu ne
           meaning: Let me pull over first.
+    ask-drive-slower:
+      intent: ask_drive_slower
+      target: もう少しゆっくり走ってもらえますか？
+      pronunciation: mō sukoshi yukkuri hashitte moraemasu ka
+      english: Could you slow down, please?
+      responses:
+        - target: 失礼しました。速度を落とします。
+          pronunciation: shitsurei shimashita. sokudo o otoshimasu
+          meaning: I’m sorry. I’ll slow down.
+        - target: ご気分が悪いですか？
+          pronunciation: gokibun ga warui desu ka
+          meaning: Are you feeling unwell?
+          answers:
+            - target: はい、少し酔いました。
+              pronunciation: hai, sukoshi yoimashita
+              english: Yes, I’m a little carsick.
+            - target: いいえ、大丈夫です。
+              pronunciation: iie, daijōbu desu
+              english: No, I’m fine.
   Arriving and paying:
     here:
       speakerRole: staff
@@ -358,6 +522,7 @@ sections:
           pronunciation: iriguchi no mae made onegai shimasu
           meaning: Up to the entrance, please.
     stop:
+      intent: ask_stop_here
       target: ここで止めてください。
       pronunciation: koko de tomete kudasai
       english: Please stop here.
@@ -369,10 +534,11 @@ sections:
           pronunciation: kōsaten o sugite kara tomemasu ne
           meaning: I’ll stop once we’re past the junction.
     wait:
-      target: ここで五分待っていてもらえますか？
-      pronunciation: koko de gofun matte ite moraemasu ka
-      audioText: ここでごふん待っていてもらえますか？
-      english: Could you wait here for five minutes?
+      intent: ask_taxi_wait
+      target: ここで{minutes}待っていてもらえますか？
+      pronunciation: koko de {minutes} matte ite moraemasu ka
+      english: Could you wait here for {minutes}?
+      slots: {minutes: minutes=5}
       responses:
         - target: 待ち料金がかかりますが、いいですよ。
           pronunciation: machi ryōkin ga kakarimasu ga, ii desu yo
@@ -381,6 +547,7 @@ sections:
           pronunciation: koko wa teisha dekinai n desu
           meaning: I’m not allowed to wait here.
     how-much:
+      answerInput: price
       target: おいくらですか？
       pronunciation: oikura desu ka
       english: How much do I owe you?
@@ -402,6 +569,13 @@ sections:
         - target: 小銭が多くなりますが、いいですか？
           pronunciation: kozeni ga ōku narimasu ga, ii desu ka
           meaning: It’ll be mostly coins. Is that all right?
+          answers:
+            - target: はい、それで大丈夫です。
+              pronunciation: hai, sore de daijōbu desu
+              english: Yes, that’s fine.
+            - target: カードでお願いします。
+              pronunciation: kādo de onegai shimasu
+              english: By card, please.
     receipt:
       target: レシートをください。
       pronunciation: reshīto o kudasai
@@ -422,9 +596,29 @@ sections:
           pronunciation: nanji ni shimashō
           audioText: なんじにしましょう？
           meaning: What time?
+          answers:
+            - target: '{time}でお願いします。'
+              pronunciation: '{time} de onegai shimasu'
+              english: At {time}, please.
+              slots: {time: time}
+            - target: 終わったら電話します。
+              pronunciation: owattara denwa shimasu
+              english: I’ll ring when I’ve finished.
         - target: この番号にお電話ください。
           pronunciation: kono bangō ni odenwa kudasai
           meaning: Ring this number.
+    leave-tip:
+      intent: leave_tip
+      target: お釣りは結構です。
+      pronunciation: otsuri wa kekkō desu
+      english: Keep the change.
+      responses:
+        - target: 恐れ入ります。ありがとうございます。
+          pronunciation: osoreirimasu. arigatō gozaimasu
+          meaning: That’s very kind. Thank you.
+        - target: いえいえ、お受け取りください。
+          pronunciation: ieie, ouketori kudasai
+          meaning: No, no, please take it.
   Problems:
     wrong-place:
       target: ここではないようです。
@@ -461,9 +655,11 @@ sections:
           pronunciation: supīkā ni shite kudasai
           meaning: Put it on speaker.
     left-item:
-      target: タクシーに財布を忘れました。
-      pronunciation: takushī ni saifu o wasuremashita
-      english: I left my wallet in a taxi.
+      intent: report_left_in_taxi
+      target: タクシーに{belonging}を忘れました。
+      pronunciation: takushī ni {belonging} o wasuremashita
+      english: I left my {belonging} in a taxi.
+      slots: {belonging: belonging}
       responses:
         - target: レシートの車両番号を教えてください。
           pronunciation: reshīto no sharyō bangō o oshiete kudasai
@@ -471,3 +667,15 @@ sections:
         - target: 営業所で保管しています。
           pronunciation: eigyōsho de hokan shite imasu
           meaning: We’re holding it at the depot.
+    dispute-taxi-fare:
+      intent: dispute_taxi_fare
+      target: 最初に聞いた金額より高いです。
+      pronunciation: saisho ni kiita kingaku yori takai desu
+      english: That’s more than we agreed.
+      responses:
+        - target: 高速代が別にかかっています。
+          pronunciation: kōsokudai ga betsu ni kakatte imasu
+          meaning: The motorway toll is on top.
+        - target: 失礼しました。確認します。
+          pronunciation: shitsurei shimashita. kakunin shimasu
+          meaning: I’m sorry. I’ll check.

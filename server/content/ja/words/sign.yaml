@@ -6,8 +6,8 @@ Doors and buildings:
     english: Entrance
   exit:
     target: 出口
-    pronunciation: ideguchi
-    audioText: いでぐち
+    pronunciation: deguchi
+    audioText: でぐち
     english: Exit
   emergency_exit:
     target: 非常口
@@ -195,7 +195,7 @@ Stations:
     english: Ticket gates
   tickets:
     target: きっぷうりば
-    pronunciation: kippu uri ba
+    pronunciation: kippu uriba
     english: Tickets
   jr_ticket_office:
     target: みどりの窓口
@@ -210,7 +210,7 @@ Stations:
     description: Pay any extra fare here before the exit gates.
   boarding_point:
     target: のりば
-    pronunciation: nori ba
+    pronunciation: noriba
     english: Platform or stop
   transfer:
     target: 乗り換え
@@ -267,17 +267,17 @@ Stations:
     english: Bullet train
   reserved_seat:
     target: 指定席
-    pronunciation: shitei seki
+    pronunciation: shiteiseki
     audioText: していせき
     english: Reserved seats
   unreserved_seat:
     target: 自由席
-    pronunciation: jiyū seki
+    pronunciation: jiyūseki
     audioText: じゆうせき
     english: Unreserved seats
   priority_seat:
     target: 優先席
-    pronunciation: yūsen seki
+    pronunciation: yūsenseki
     audioText: ゆうせんせき
     english: Priority seats
   women_only:
@@ -598,8 +598,8 @@ Machines and bins:
     english: Heating
   dehumidify:
     target: 除湿
-    pronunciation: jo shime
-    audioText: じょしめ
+    pronunciation: joshitsu
+    audioText: じょしつ
     english: Dehumidify
   run:
     target: 運転

@@ -1285,7 +1285,7 @@ yellow:
   audioText: きいろ
 orange_colour:
   target: オレンジ色
-  pronunciation: orenji iro
+  pronunciation: orenjiiro
   audioText: オレンジいろ
 pink:
   target: ピンク
@@ -1580,7 +1580,10 @@ rubbish_bin:
   target: ごみ箱
   pronunciation: gomibako
   audioText: ごみばこ
-cash_machine: ATM
+cash_machine:
+  target: ATM
+  pronunciation: ētīemu
+  audioText: エーティーエム
 bank:
   target: 銀行
   pronunciation: ginkō
@@ -1630,7 +1633,7 @@ taxi_rank:
   audioText: タクシーのりば
 petrol_station:
   target: ガソリンスタンド
-  pronunciation: gasorinsutando
+  pronunciation: gasorin sutando
 car_park:
   target: 駐車場
   pronunciation: chūshajō
