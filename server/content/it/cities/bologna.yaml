@@ -5,46 +5,13 @@ radiusKm: 12
 venues:
   basilica-di-san-petronio:
     name: Basilica di San Petronio
-    scenario: museum
     kind: Basilica
+    scenario: place_of_worship
     position: [44.4929, 11.3431]
     note: >-
-      The huge church on Piazza Maggiore has a famously unfinished front. Cover your shoulders and have your bag open
-      for the check at the door. Ask for “la cappella dei Magi” to see the fresco of Hell, which has a separate
-      charge.
+      The huge church on Piazza Maggiore has a famously unfinished front. Cover your shoulders and have your bag open for the check at the
+      door. Ask for “la cappella dei Magi” to see the fresco of Hell, which has a separate charge.
     phrases:
-      when-sun-hit-meridian:
-        target: A che ora passa il sole sulla meridiana?
-        english: When does the sun cross the meridian line?
-        responses:
-          - target: Verso mezzogiorno, d’estate dopo l’una.
-            meaning: Around noon, or after one in summer.
-          - target: Oggi è nuvolo, non si vede.
-            meaning: It’s cloudy today, so you won’t see it.
-      why-was-facade-left:
-        target: Perché la facciata è rimasta a metà?
-        english: Why was the façade left half done?
-        responses:
-          - target: Mancavano i soldi e non si trovò un accordo.
-            meaning: Money was short, and they never agreed on a design.
-          - target: Dicono che il papa abbia bloccato i lavori.
-            meaning: They say the Pope stopped the work.
-      which-chapel-fresco-hell:
-        target: In quale cappella è l’affresco dell’Inferno?
-        english: Which chapel has the fresco of Hell?
-        responses:
-          - target: Nella quarta a sinistra.
-            meaning: The fourth on the left.
-          - target: In quella dei Magi, a pagamento.
-            meaning: The Magi chapel, which you pay for.
-      isnt-bolognas-cathedral:
-        target: Questo non è il duomo di Bologna?
-        english: Isn’t this Bologna’s cathedral?
-        responses:
-          - target: No, la cattedrale è in via Indipendenza.
-            meaning: No, the cathedral is in Via Indipendenza.
-          - target: No, questa è la chiesa del Comune.
-            meaning: No, this is the city’s own church.
       chapel-ticket:
         target: Dove si paga per entrare nella cappella dei Magi?
         english: Where do I pay to go into the Magi chapel?
@@ -53,15 +20,49 @@ venues:
             meaning: At the desk in the left aisle.
           - target: Adesso è chiusa, riapre nel pomeriggio.
             meaning: It’s closed now. It reopens in the afternoon.
+      when-sun-hit-meridian:
+        target: A che ora passa il sole sulla meridiana?
+        english: When does the sun cross the meridian line?
+        responses:
+          - target: Verso mezzogiorno, d’estate dopo l’una.
+            meaning: Around noon, or after one in summer.
+          - target: Oggi è nuvolo, non si vede.
+            meaning: It’s cloudy today, so you won’t see it.
+      which-chapel-fresco-hell:
+        target: In quale cappella è l’affresco dell’Inferno?
+        english: Which chapel has the fresco of Hell?
+        responses:
+          - target: Nella quarta a sinistra.
+            meaning: The fourth on the left.
+          - target: In quella dei Magi, a pagamento.
+            meaning: The Magi chapel, which you pay for.
+      why-was-facade-left:
+        isSmallTalk: true
+        target: Perché la facciata è rimasta a metà?
+        english: Why was the façade left half done?
+        responses:
+          - target: Mancavano i soldi e non si trovò un accordo.
+            meaning: Money was short, and they never agreed on a design.
+          - target: Dicono che il papa abbia bloccato i lavori.
+            meaning: They say the Pope stopped the work.
+      isnt-bolognas-cathedral:
+        isSmallTalk: true
+        target: Questo non è il duomo di Bologna?
+        english: Isn’t this Bologna’s cathedral?
+        responses:
+          - target: No, la cattedrale è in via Indipendenza.
+            meaning: No, the cathedral is in Via Indipendenza.
+          - target: No, questa è la chiesa del Comune.
+            meaning: No, this is the city’s own church.
   archiginnasio:
     name: Archiginnasio
-    scenario: museum
     kind: Palace
-    position: [44.4920, 11.3434]
+    scenario: museum
+    position: [44.492, 11.3434]
     matchRadiusM: 45
     note: >-
-      The old seat of the university is covered in students’ coats of arms. Book for the wooden anatomical theatre
-      upstairs. The library is for readers only.
+      The old seat of the university is covered in students’ coats of arms. Book for the wooden anatomical theatre upstairs. The library is
+      for readers only.
     phrases:
       booked-anatomical-theatre:
         target: Ho prenotato per il Teatro Anatomico.
@@ -72,6 +73,7 @@ venues:
           - target: È in anticipo, guardi il cortile.
             meaning: You’re early. Have a look at the courtyard.
       were-dissections-done-table:
+        isSmallTalk: true
         target: Le dissezioni si facevano su quel tavolo?
         english: Were dissections done on that table?
         responses:
@@ -80,6 +82,7 @@ venues:
           - target: Sì, a lume di candela.
             meaning: Yes, by candlelight.
       who-skinned-men:
+        isSmallTalk: true
         target: Chi sono gli Spellati?
         english: Who are the Skinned Men?
         responses:
@@ -88,6 +91,7 @@ venues:
           - target: Due statue di legno con i muscoli in vista.
             meaning: Two wooden statues with their muscles exposed.
       why-hall-called-stabat:
+        isSmallTalk: true
         target: Perché la sala si chiama Stabat Mater?
         english: Why is the hall called Stabat Mater?
         responses:
@@ -97,29 +101,13 @@ venues:
             meaning: After a concert conducted by Donizetti.
   basilica-di-santo-stefano:
     name: Basilica di Santo Stefano
-    scenario: museum
+    englishName: Seven Churches
     kind: Basilica
+    scenario: place_of_worship
     position: [44.4921, 11.3488]
     note: >-
-      Known as the Seven Churches, this is a maze of linked chapels and cloisters. Friars look after it, and quiet is
-      expected throughout.
+      Known as the Seven Churches, this is a maze of linked chapels and cloisters. Friars look after it, and quiet is expected throughout.
     phrases:
-      still-seven-churches:
-        target: Le chiese sono ancora sette?
-        english: Are there still seven churches?
-        responses:
-          - target: Oggi ne restano quattro.
-            meaning: Four remain today.
-          - target: No, ma il nome è rimasto.
-            meaning: No, but the name has stuck.
-      which-copy-holy-sepulchre:
-        target: Qual è la copia del Santo Sepolcro?
-        english: Which is the copy of the Holy Sepulchre?
-        responses:
-          - target: Quella tonda, dalla porta a sinistra.
-            meaning: The round one, through the left door.
-          - target: È proprio questa!
-            meaning: It’s this very one!
       how-reach-pilates-courtyard:
         target: Come si arriva al Cortile di Pilato?
         english: How do I reach Pilate’s Courtyard?
@@ -128,6 +116,14 @@ venues:
             meaning: Behind the round church.
           - target: Sempre avanti, c’è un catino al centro.
             meaning: Keep going. There’s a basin in the middle.
+      which-copy-holy-sepulchre:
+        target: Qual è la copia del Santo Sepolcro?
+        english: Which is the copy of the Holy Sepulchre?
+        responses:
+          - target: Quella tonda, dalla porta a sinistra.
+            meaning: The round one, through the left door.
+          - target: È proprio questa!
+            meaning: It’s this very one!
       wheres-medieval-wooden-nativity:
         target: Dov’è il presepe di legno medievale?
         english: Where’s the medieval wooden nativity?
@@ -136,25 +132,34 @@ venues:
             meaning: In the church at the back.
           - target: Dietro il vetro, sulla sinistra.
             meaning: Behind glass, on the left.
+      still-seven-churches:
+        isSmallTalk: true
+        target: Le chiese sono ancora sette?
+        english: Are there still seven churches?
+        responses:
+          - target: Oggi ne restano quattro.
+            meaning: Four remain today.
+          - target: No, ma il nome è rimasto.
+            meaning: No, but the name has stuck.
   santuario-della-madonna-di-san-luca:
     name: Santuario della Madonna di San Luca
-    scenario: museum
+    englishName: Sanctuary of San Luca
     kind: Sanctuary
+    scenario: place_of_worship
     position: [44.4792, 11.2981]
     matchRadiusM: 120
     note: >-
-      A portico nearly four kilometres long climbs from Porta Saragozza to this hilltop shrine. Ask for the “San Luca
-      Express” if you would rather ride. Carry something to cover sportswear at the top, and let pilgrims go first on
-      the steps to the icon.
+      A portico nearly four kilometres long climbs from Porta Saragozza to this hilltop shrine. Ask for the “San Luca Express” if you would
+      rather ride. Carry something to cover sportswear at the top, and let pilgrims go first on the steps to the icon.
     phrases:
-      really-six-hundred-sixty:
-        target: Gli archi sono davvero seicentosessantasei?
-        english: Are there really six hundred and sixty-six arches?
+      go-up-dome-see:
+        target: Si può salire a vedere i colli dalla cupola?
+        english: Can we go up the dome to see the hills?
         responses:
-          - target: Così dicono, li ha contati?
-            meaning: So they say. Did you count?
-          - target: Più o meno, sono numerati.
-            meaning: More or less. They’re numbered.
+          - target: Sì, dalla scala a chiocciola.
+            meaning: Yes, by the spiral staircase.
+          - target: Riapre nel pomeriggio.
+            meaning: It reopens this afternoon.
       icon-madonna-here-moment:
         target: L’icona della Madonna è qui in questi giorni?
         english: Is the icon of the Madonna here at the moment?
@@ -171,22 +176,23 @@ venues:
             meaning: Just below, on the road.
           - target: Nel piazzale, ma va prenotato.
             meaning: In the forecourt, but you must book.
-      go-up-dome-see:
-        target: Si può salire a vedere i colli dalla cupola?
-        english: Can we go up the dome to see the hills?
+      really-six-hundred-sixty:
+        isSmallTalk: true
+        target: Gli archi sono davvero seicentosessantasei?
+        english: Are there really six hundred and sixty-six arches?
         responses:
-          - target: Sì, dalla scala a chiocciola.
-            meaning: Yes, by the spiral staircase.
-          - target: Riapre nel pomeriggio.
-            meaning: It reopens this afternoon.
+          - target: Così dicono, li ha contati?
+            meaning: So they say. Did you count?
+          - target: Più o meno, sono numerati.
+            meaning: More or less. They’re numbered.
   pinacoteca-nazionale-di-bologna:
     name: Pinacoteca Nazionale di Bologna
+    englishName: National Gallery of Bologna
     scenario: museum
     position: [44.4977, 11.3535]
     note: >-
-      This quiet gallery in the university quarter follows Bolognese painting from the Middle Ages to Guido Reni.
-      Some wings open only at set times. Ask “Quali sale sono aperte?” before paying, and say “i Carracci” or
-      “Raffaello” to be pointed the right way.
+      This quiet gallery in the university quarter follows Bolognese painting from the Middle Ages to Guido Reni. Some wings open only at
+      set times. Ask “Quali sale sono aperte?” before paying, and say “i Carracci” or “Raffaello” to be pointed the right way.
     phrases:
       wheres-raphaels-st-cecilia:
         target: Dov’è la Santa Cecilia di Raffaello?
@@ -204,14 +210,6 @@ venues:
             meaning: They have a whole room.
           - target: Allora vada dritto al Seicento.
             meaning: Then go straight to the seventeenth century.
-      polyptych-really-giotto:
-        target: Il polittico è proprio di Giotto?
-        english: Is the polyptych really by Giotto?
-        responses:
-          - target: Sì, è firmato.
-            meaning: Yes, it’s signed.
-          - target: Sì, con aiuti di bottega.
-            meaning: Yes, with workshop help.
       looking-renis-massacre-innocents:
         target: Cerco la Strage degli innocenti di Reni.
         english: I’m looking for Reni’s Massacre of the Innocents.
@@ -220,15 +218,24 @@ venues:
             meaning: In the big hall, near the Samson.
           - target: Salga quei pochi gradini.
             meaning: Go up those few steps.
+      polyptych-really-giotto:
+        isSmallTalk: true
+        target: Il polittico è proprio di Giotto?
+        english: Is the polyptych really by Giotto?
+        responses:
+          - target: Sì, è firmato.
+            meaning: Yes, it’s signed.
+          - target: Sì, con aiuti di bottega.
+            meaning: Yes, with workshop help.
   santa-maria-della-vita:
     name: Santa Maria della Vita
-    scenario: museum
     kind: Church
+    scenario: place_of_worship
     position: [44.4933, 11.3446]
     matchRadiusM: 35
     note: >-
-      This church just off Piazza Maggiore holds Niccolò dell’Arca’s life-size terracotta Lamentation. Prayer is free,
-      but viewing the sculpture is ticketed.
+      This church just off Piazza Maggiore holds Niccolò dell’Arca’s life-size terracotta Lamentation. Prayer is free, but viewing the
+      sculpture is ticketed.
     phrases:
       ticket-lamentation:
         target: Un ingresso per il Compianto.
@@ -239,6 +246,7 @@ venues:
           - target: Aspetti la fine della messa.
             meaning: Wait until Mass ends.
       figures-terracotta:
+        isSmallTalk: true
         target: Le figure sono di terracotta?
         english: Are the figures terracotta?
         responses:
@@ -247,6 +255,7 @@ venues:
           - target: Sì, del Quattrocento.
             meaning: Yes, from the fifteenth century.
       screaming-woman-mary-magdalene:
+        isSmallTalk: true
         target: La donna che urla è la Maddalena?
         english: Is the screaming woman Mary Magdalene?
         responses:
@@ -255,6 +264,7 @@ venues:
           - target: Sì, guardi il velo gonfiato dal vento.
             meaning: Yes, look at her veil billowing in the wind.
       was-hospital-here:
+        isSmallTalk: true
         target: Qui c’era un ospedale?
         english: Was there a hospital here?
         responses:
@@ -264,14 +274,21 @@ venues:
             meaning: Yes, that’s where the name comes from.
   basilica-di-san-domenico:
     name: Basilica di San Domenico
-    scenario: museum
     kind: Basilica
+    scenario: place_of_worship
     position: [44.4895, 11.3444]
     note: >-
-      St Dominic lies here in a marble shrine that the young Michelangelo helped to finish. Ask for “l’Arca”, as the
-      shrine is called, and walk round it only when no Mass is being said there. Check with a friar or attendant
-      before entering the inlaid choir.
+      St Dominic lies here in a marble shrine that the young Michelangelo helped to finish. Ask for “l’Arca”, as the shrine is called, and
+      walk round it only when no Mass is being said there. Check with a friar or attendant before entering the inlaid choir.
     phrases:
+      visit-inlaid-choir-stalls:
+        target: Il coro intarsiato è visitabile?
+        english: Can we visit the inlaid choir stalls?
+        responses:
+          - target: Chieda al sacrestano.
+            meaning: Ask the sacristan.
+          - target: Sì, con una piccola offerta.
+            meaning: Yes, for a small donation.
       which-angel-michelangelos:
         target: Quale angelo è di Michelangelo?
         english: Which angel is Michelangelo’s?
@@ -288,15 +305,8 @@ venues:
             meaning: Yes, the reliquary is there.
           - target: Non mentre pregano.
             meaning: Not while people are praying.
-      visit-inlaid-choir-stalls:
-        target: Il coro intarsiato è visitabile?
-        english: Can we visit the inlaid choir stalls?
-        responses:
-          - target: Chieda al sacrestano.
-            meaning: Ask the sacristan.
-          - target: Sì, con una piccola offerta.
-            meaning: Yes, for a small donation.
       organ-mozart-played:
+        isSmallTalk: true
         target: È questo l’organo che suonò Mozart?
         english: Is this the organ Mozart played?
         responses:
@@ -307,11 +317,12 @@ venues:
   mambo:
     name: MAMbo
     localName: Museo d’Arte Moderna di Bologna
+    englishName: Bologna Museum of Modern Art
     scenario: museum
     position: [44.5026, 11.3368]
     note: >-
-      The modern art museum occupies the old municipal bakery. Most visitors come for Giorgio Morandi’s still lifes, so
-      ask where they are currently hung.
+      The modern art museum occupies the old municipal bakery. Most visitors come for Giorgio Morandi’s still lifes, so ask where they are
+      currently hung.
     phrases:
       morandis-still-lifes-here:
         target: Le nature morte di Morandi sono qui?
@@ -329,14 +340,6 @@ venues:
             meaning: It’s at his house, in Via Fondazza.
           - target: Sì, ma apre solo in certi giorni.
             meaning: Yes, but it only opens some days.
-      was-building-bakery:
-        target: Questo edificio era un forno?
-        english: Was this building a bakery?
-        responses:
-          - target: Sì, faceva il pane per la città.
-            meaning: Yes, it made the city’s bread.
-          - target: Sì, si vedono ancora i camini.
-            meaning: Yes, you can still see the chimneys.
       wheres-big-guttuso-red:
         target: Dov’è il grande quadro di Guttuso con le bandiere rosse?
         english: Where’s the big Guttuso with the red flags?
@@ -345,25 +348,26 @@ venues:
             meaning: In the permanent collection.
           - target: I Funerali di Togliatti? Di sopra.
             meaning: Togliatti’s Funeral? Upstairs.
+      was-building-bakery:
+        isSmallTalk: true
+        target: Questo edificio era un forno?
+        english: Was this building a bakery?
+        responses:
+          - target: Sì, faceva il pane per la città.
+            meaning: Yes, it made the city’s bread.
+          - target: Sì, si vedono ancora i camini.
+            meaning: Yes, you can still see the chimneys.
   biblioteca-salaborsa:
     name: Biblioteca Salaborsa
-    scenario: museum
+    englishName: Salaborsa Library
     kind: Library
+    scenario: attraction
     position: [44.4947, 11.3419]
     matchRadiusM: 40
     note: >-
-      The public library by the Neptune fountain was once the stock exchange. Anyone may walk in and look through the
-      glass floor at Roman Bologna. Ask for “gli scavi” to walk through the remains below. People are studying, so
-      whisper and keep them out of photographs.
+      The public library by the Neptune fountain was once the stock exchange. Anyone may walk in and look through the glass floor at Roman
+      Bologna. Ask for “gli scavi” to walk through the remains below. People are studying, so whisper and keep them out of photographs.
     phrases:
-      whats-under-glass-floor:
-        target: Cosa c’è sotto il pavimento di vetro?
-        english: What’s under the glass floor?
-        responses:
-          - target: I resti della città romana.
-            meaning: Remains of the Roman city.
-          - target: Strade e pozzi antichi.
-            meaning: Ancient streets and wells.
       use-walkway-through-excavations:
         target: Si può scendere a vedere gli scavi?
         english: Can we go down to see the excavations?
@@ -380,7 +384,17 @@ venues:
             meaning: Yes, up on the gallery.
           - target: Sì, serve solo per il prestito.
             meaning: Yes, you only need one to borrow.
+      whats-under-glass-floor:
+        isSmallTalk: true
+        target: Cosa c’è sotto il pavimento di vetro?
+        english: What’s under the glass floor?
+        responses:
+          - target: I resti della città romana.
+            meaning: Remains of the Roman city.
+          - target: Strade e pozzi antichi.
+            meaning: Ancient streets and wells.
       whose-photos-wall-outside:
+        isSmallTalk: true
         target: Chi sono le persone nelle foto qui fuori?
         english: Who are the people in the photos outside?
         responses:
@@ -390,14 +404,14 @@ venues:
             meaning: Partisans. Their families brought the first photos.
   mercato-delle-erbe:
     name: Mercato delle Erbe
-    scenario: supermarket
     kind: Market
+    scenario: market
     position: [44.4963, 11.3383]
     matchRadiusM: 60
     note: >-
-      This covered market off Via Ugo Bassi has produce stalls in the middle and places to eat in the wings. The
-      wings stay lively in the evening. Let the greengrocer choose your fruit, and ask “Di chi sono questi tavoli?”
-      before sitting, to learn which kitchen a table belongs to.
+      This covered market off Via Ugo Bassi has produce stalls in the middle and places to eat in the wings. The wings stay lively in the
+      evening. Let the greengrocer choose your fruit, and ask “Di chi sono questi tavoli?” before sitting, to learn which kitchen a table
+      belongs to.
     phrases:
       piece-thirty-month-parmesan:
         target: Un pezzo di parmigiano di trenta mesi.
@@ -437,8 +451,7 @@ venues:
     position: [44.4935, 11.3451]
     matchRadiusM: 30
     note: >-
-      This inn has poured wine since 1465 and serves no food. Buy a picnic in the market lanes, order a drink and share
-      a long table.
+      This inn has poured wine since 1465 and serves no food. Buy a picnic in the market lanes, order a drink and share a long table.
     phrases:
       bring-own-food:
         target: Possiamo portarci da mangiare?
@@ -474,14 +487,13 @@ venues:
             meaning: Anywhere, and get bread too.
   tamburini:
     name: Tamburini
-    scenario: supermarket
     kind: Delicatessen
+    scenario: supermarket
     position: [44.4937, 11.3457]
     matchRadiusM: 30
     note: >-
-      This delicatessen has stood in the Quadrilatero market since the 1930s. At the counter, order by the “etto”, a
-      hundred grams, as in “un etto di mortadella”. To sit and eat, ask for “un tagliere”, a board of meats and
-      cheeses.
+      This delicatessen has stood in the Quadrilatero market since the 1930s. At the counter, order by the “etto”, a hundred grams, as in
+      “un etto di mortadella”. To sit and eat, ask for “un tagliere”, a board of meats and cheeses.
     phrases:
       two-hundred-grams-mortadella:
         target: Due etti di mortadella, a fette sottilissime.
@@ -508,6 +520,7 @@ venues:
           - target: È la parte più pregiata.
             meaning: It’s the finest cut.
       what-were-hooks-ceiling:
+        isSmallTalk: true
         target: A cosa servivano i ganci sul soffitto?
         english: What were the hooks on the ceiling for?
         responses:
@@ -521,9 +534,8 @@ venues:
     position: [44.4936, 11.3461]
     matchRadiusM: 30
     note: >-
-      The Atti family has sold bread, fresh pasta and Bolognese cakes for well over a century. Tell the assistant how
-      many are eating and let them weigh the tortellini, which are for cooking in broth. For a present, ask for “la
-      scatola”, the decorated box.
+      The Atti family has sold bread, fresh pasta and Bolognese cakes for well over a century. Tell the assistant how many are eating and
+      let them weigh the tortellini, which are for cooking in broth. For a present, ask for “la scatola”, the decorated box.
     phrases:
       two-diamonds-rice-cake:
         target: Due pezzi di torta di riso.
@@ -560,11 +572,11 @@ venues:
   osteria-dell-orsa:
     name: Osteria dell’Orsa
     scenario: restaurant
-    position: [44.4970, 11.3471]
+    position: [44.497, 11.3471]
     matchRadiusM: 40
     note: >-
-      This informal student favourite seats people together at long tables. Give your name at the door. Ragù comes with
-      tagliatelle here, never spaghetti.
+      This informal student favourite seats people together at long tables. Give your name at the door. Ragù comes with tagliatelle here,
+      never spaghetti.
     phrases:
       tagliatelle-ragu-two:
         target: Tagliatelle al ragù per due.
@@ -601,11 +613,11 @@ venues:
   cremeria-cavour:
     name: Cremeria Cavour
     scenario: gelateria
-    position: [44.4907, 11.3440]
+    position: [44.4907, 11.344]
     matchRadiusM: 40
     note: >-
-      This polished gelateria stands under the painted arcades of Piazza Cavour. The house flavours have names rather
-      than descriptions, so ask what is in them.
+      This polished gelateria stands under the painted arcades of Piazza Cavour. The house flavours have names rather than descriptions, so
+      ask what is in them.
     phrases:
       explain-flavours-made-up:
         target: Mi spiega i gusti con i nomi di fantasia?
@@ -641,13 +653,13 @@ venues:
             meaning: Yes, he lived here as a boy.
   bologna-centrale:
     name: Bologna Centrale
+    englishName: Bologna Central Station
     scenario: train_station
     position: [44.5062, 11.3428]
     matchRadiusM: 280
     note: >-
-      High-speed trains use platforms deep underground, a good ten minutes from the entrance. Look for “AV” beside
-      your train and start down early. Platforms marked “est” or “ovest” are separate bays, so repeat that word when
-      asking the way.
+      High-speed trains use platforms deep underground, a good ten minutes from the entrance. Look for “AV” beside your train and start down
+      early. Platforms marked “est” or “ovest” are separate bays, so repeat that word when asking the way.
     phrases:
       how-long-take-get:
         target: Quanto ci vuole per scendere ai binari dell’alta velocità?
@@ -683,12 +695,13 @@ venues:
             meaning: It shows the time of the bomb.
   aeroporto-di-bologna-guglielmo-marconi:
     name: Aeroporto di Bologna Guglielmo Marconi
+    englishName: Bologna Airport
     scenario: airport
     position: [44.5308, 11.2929]
     matchRadiusM: 1200
     note: >-
-      A monorail links the terminal to the central station in minutes. Ask for the “Marconi Express”, which has its
-      own fare, and keep your ticket or bank card ready for the exit gate. Its cars are small, so allow for a queue.
+      A monorail links the terminal to the central station in minutes. Ask for the “Marconi Express”, which has its own fare, and keep your
+      ticket or bank card ready for the exit gate. Its cars are small, so allow for a queue.
     phrases:
       pay-monorail-barrier:
         target: Per la monorotaia si paga al tornello?

@@ -5,15 +5,23 @@ radiusKm: 28
 venues:
   cattedrale-di-sant-agata:
     name: Cattedrale di Sant’Agata
-    scenario: museum
+    englishName: Catania Cathedral
     kind: Cathedral
+    scenario: place_of_worship
     position: [37.5024, 15.0882]
     matchRadiusM: 60
     note: >-
-      The cathedral is dedicated to St Agatha, whose February festival fills the city. Cover your shoulders and leave
-      the gate of her chapel to those praying. Ask for “le Terme Achilliane” to see the Roman baths below, which are
-      ticketed separately.
+      The cathedral is dedicated to St Agatha, whose February festival fills the city. Cover your shoulders and leave the gate of her chapel
+      to those praying. Ask for “le Terme Achilliane” to see the Roman baths below, which are ticketed separately.
     phrases:
+      wheres-way-down-achillian:
+        target: Da dove si scende alle Terme Achilliane?
+        english: Where’s the way down to the Achillian Baths?
+        responses:
+          - target: A destra della facciata.
+            meaning: To the right of the façade.
+          - target: Chieda al museo diocesano.
+            meaning: Ask at the diocesan museum.
       wheres-bellinis-tomb:
         target: Dov’è la tomba di Bellini?
         english: Where’s Bellini’s tomb?
@@ -30,15 +38,8 @@ venues:
             meaning: Only in February and August.
           - target: No, è chiuso dietro la cancellata.
             meaning: No, it’s locked behind the railings.
-      wheres-way-down-achillian:
-        target: Da dove si scende alle Terme Achilliane?
-        english: Where’s the way down to the Achillian Baths?
-        responses:
-          - target: A destra della facciata.
-            meaning: To the right of the façade.
-          - target: Chieda al museo diocesano.
-            meaning: Ask at the diocesan museum.
       why-elephant-square:
+        isSmallTalk: true
         target: Perché c’è un elefante in piazza?
         english: Why is there an elephant in the square?
         responses:
@@ -48,13 +49,14 @@ venues:
             meaning: They say it protects us from Etna.
   la-pescheria:
     name: La Pescheria
-    scenario: supermarket
+    englishName: Catania Fish Market
     kind: Market
+    scenario: market
     position: [37.5016, 15.0867]
     matchRadiusM: 70
     note: >-
-      Catania’s fish market is down the steps behind the Amenano fountain. It is a morning affair, loud and wet
-      underfoot. Watch from the railing if you are not buying.
+      Catania’s fish market is down the steps behind the Amenano fountain. It is a morning affair, loud and wet underfoot. Watch from the
+      railing if you are not buying.
     phrases:
       two-swordfish-steaks:
         target: Due fette di pesce spada.
@@ -90,23 +92,15 @@ venues:
             meaning: There’s one just outside the market.
   monastero-dei-benedettini:
     name: Monastero dei Benedettini
-    scenario: museum
+    englishName: Benedictine Monastery
     kind: Monastery
+    scenario: museum
     position: [37.5036, 15.0805]
     matchRadiusM: 120
     note: >-
-      This enormous baroque monastery is now part of the university. You may wander the corridors, but the cellars
-      and kitchens need the guided tour. Ask for “la visita guidata” at the information point, and lower your voice
-      outside the lecture rooms.
+      This enormous baroque monastery is now part of the university. You may wander the corridors, but the cellars and kitchens need the
+      guided tour. Ask for “la visita guidata” at the information point, and lower your voice outside the lecture rooms.
     phrases:
-      see-where-lava-stopped:
-        target: Si vede dove si fermò la lava?
-        english: Can we see where the lava stopped?
-        responses:
-          - target: Sì, a pochi metri dal muro.
-            meaning: Yes, a few metres from the wall.
-          - target: Sì, sopra c’è un giardino.
-            meaning: Yes, there’s a garden on top.
       monks-kitchens-tour:
         target: La visita comprende le cucine dei monaci?
         english: Does the tour include the monks’ kitchens?
@@ -115,6 +109,14 @@ venues:
             meaning: Yes, and the cellars too.
           - target: Sì, ma solo quella guidata.
             meaning: Yes, but only the guided one.
+      see-where-lava-stopped:
+        target: Si vede dove si fermò la lava?
+        english: Can we see where the lava stopped?
+        responses:
+          - target: Sì, a pochi metri dal muro.
+            meaning: Yes, a few metres from the wall.
+          - target: Sì, sopra c’è un giardino.
+            meaning: Yes, there’s a garden on top.
       enter-cloisters-during-classes:
         target: Posso entrare nei chiostri anche se c’è lezione?
         english: Can I enter the cloisters during classes?
@@ -124,6 +126,7 @@ venues:
           - target: In quello di levante sì.
             meaning: The east one, yes.
       roman-house-under-library:
+        isSmallTalk: true
         target: C’è una casa romana sotto la biblioteca?
         english: Is there a Roman house under the library?
         responses:
@@ -133,31 +136,15 @@ venues:
             meaning: Yes, we see it from the walkway.
   teatro-romano-di-catania:
     name: Teatro Romano di Catania
-    scenario: museum
+    englishName: Roman Theatre of Catania
     kind: Archaeological Site
+    scenario: museum
     position: [37.5028, 15.0837]
     matchRadiusM: 60
     note: >-
-      An ordinary doorway on Via Vittorio Emanuele opens onto a Roman theatre hemmed in by houses. Buy your ticket
-      just inside, and ask for “l’Odeon”, the smaller theatre behind, which is easy to miss. Keep to the marked
-      route, as the lava steps are uneven.
+      An ordinary doorway on Via Vittorio Emanuele opens onto a Roman theatre hemmed in by houses. Buy your ticket just inside, and ask for
+      “l’Odeon”, the smaller theatre behind, which is easy to miss. Keep to the marked route, as the lava steps are uneven.
     phrases:
-      why-water-theatre-floor:
-        target: Perché c’è acqua nell’orchestra?
-        english: Why is there water on the theatre floor?
-        responses:
-          - target: È un fiume sotterraneo.
-            meaning: It’s an underground river.
-          - target: È l’Amenano, ci sono anche i pesci.
-            meaning: It’s the Amenano. There are even fish.
-      were-houses-top:
-        target: Qui sopra c’erano delle case?
-        english: Were there houses on top of this?
-        responses:
-          - target: Un quartiere intero.
-            meaning: A whole neighbourhood.
-          - target: Sì, una è diventata il museo.
-            meaning: Yes, one has become the museum.
       how-get-odeon:
         target: Come arrivo all’Odeon?
         english: How do I get to the Odeon?
@@ -166,7 +153,26 @@ venues:
             meaning: Go to the top, on the left.
           - target: Oggi si vede solo dalla strada.
             meaning: Today you can only see it from the street.
+      why-water-theatre-floor:
+        isSmallTalk: true
+        target: Perché c’è acqua nell’orchestra?
+        english: Why is there water on the theatre floor?
+        responses:
+          - target: È un fiume sotterraneo.
+            meaning: It’s an underground river.
+          - target: È l’Amenano, ci sono anche i pesci.
+            meaning: It’s the Amenano. There are even fish.
+      were-houses-top:
+        isSmallTalk: true
+        target: Qui sopra c’erano delle case?
+        english: Were there houses on top of this?
+        responses:
+          - target: Un quartiere intero.
+            meaning: A whole neighbourhood.
+          - target: Sì, una è diventata il museo.
+            meaning: Yes, one has become the museum.
       black-steps-lava-stone:
+        isSmallTalk: true
         target: I gradini neri sono di pietra lavica?
         english: Are the black steps lava stone?
         responses:
@@ -176,39 +182,14 @@ venues:
             meaning: Yes, like half the city.
   teatro-massimo-bellini:
     name: Teatro Massimo Bellini
-    scenario: museum
     kind: Opera House
+    scenario: attraction
     position: [37.5039, 15.0904]
     matchRadiusM: 55
     note: >-
-      Catania’s opera house opened in 1890 with Bellini’s Norma. Ask “Ci sono visite oggi?” at the box office, known
-      as “il botteghino”, since rehearsals come first. For a performance, “platea” means the stalls and “palco” a
-      box.
+      Catania’s opera house opened in 1890 with Bellini’s Norma. Ask “Ci sono visite oggi?” at the box office, known as “il botteghino”,
+      since rehearsals come first. For a performance, “platea” means the stalls and “palco” a box.
     phrases:
-      staging-norma-year:
-        target: Quest’anno date la Norma?
-        english: Are you staging Norma this year?
-        responses:
-          - target: Guardi il cartellone della stagione.
-            meaning: Have a look at the season’s programme.
-          - target: No, ma c’è un’altra opera di Bellini.
-            meaning: No, but there’s another Bellini opera.
-      his-operas-painted-ceiling:
-        target: Sul soffitto sono dipinte le opere di Bellini?
-        english: Are Bellini’s operas painted on the ceiling?
-        responses:
-          - target: Sì, con lui al centro.
-            meaning: Yes, with him in the middle.
-          - target: Sì, quattro scene.
-            meaning: Yes, four scenes.
-      see-historic-curtain:
-        target: Si vede il sipario storico?
-        english: Can we see the historic curtain?
-        responses:
-          - target: Solo in rare occasioni.
-            meaning: Only on rare occasions.
-          - target: Oggi no, stanno montando le scene.
-            meaning: Not today, they’re putting up the scenery.
       wheres-sound-best-stalls:
         target: Dove si sente meglio, in platea o in galleria?
         english: Where’s the sound best, stalls or gallery?
@@ -217,48 +198,41 @@ venues:
             meaning: It’s good everywhere here.
           - target: Gli intenditori vanno in alto.
             meaning: Connoisseurs sit high up.
+      staging-norma-year:
+        target: Quest’anno date la Norma?
+        english: Are you staging Norma this year?
+        responses:
+          - target: Guardi il cartellone della stagione.
+            meaning: Have a look at the season’s programme.
+          - target: No, ma c’è un’altra opera di Bellini.
+            meaning: No, but there’s another Bellini opera.
+      see-historic-curtain:
+        target: Si vede il sipario storico?
+        english: Can we see the historic curtain?
+        responses:
+          - target: Solo in rare occasioni.
+            meaning: Only on rare occasions.
+          - target: Oggi no, stanno montando le scene.
+            meaning: Not today, they’re putting up the scenery.
+      his-operas-painted-ceiling:
+        isSmallTalk: true
+        target: Sul soffitto sono dipinte le opere di Bellini?
+        english: Are Bellini’s operas painted on the ceiling?
+        responses:
+          - target: Sì, con lui al centro.
+            meaning: Yes, with him in the middle.
+          - target: Sì, quattro scene.
+            meaning: Yes, four scenes.
   palazzo-biscari:
     name: Palazzo Biscari
-    scenario: museum
     kind: Palace
-    position: [37.5020, 15.0904]
+    scenario: museum
+    position: [37.502, 15.0904]
     matchRadiusM: 55
     note: >-
-      The family still lives in this exuberant baroque palace. Visits are short and escorted, and private events can
-      close it. Ask “Si può visitare?” in the courtyard, wait for your escort and do not stray through other doors.
+      The family still lives in this exuberant baroque palace. Visits are short and escorted, and private events can close it. Ask “Si può
+      visitare?” in the courtyard, wait for your escort and do not stray through other doors.
     phrases:
-      family-still-live-here:
-        target: La famiglia abita ancora qui?
-        english: Does the family still live here?
-        responses:
-          - target: Sì, in un’altra ala.
-            meaning: Yes, in another wing.
-          - target: Sì, da tre secoli.
-            meaning: Yes, for three centuries.
-      where-did-orchestra-sit:
-        target: Dove stava l’orchestra nel salone da ballo?
-        english: Where did the orchestra sit in the ballroom?
-        responses:
-          - target: Lassù, nella cupola.
-            meaning: Up there, in the dome.
-          - target: Sopra, nascosta agli ospiti.
-            meaning: Above, hidden from the guests.
-      see-cloud-shaped-staircase:
-        target: Possiamo vedere la scala a fiocco di nuvola?
-        english: Can we see the cloud-shaped staircase?
-        responses:
-          - target: Sì, è nella galleria.
-            meaning: Yes, it’s in the gallery.
-          - target: Sì, ma non ci si sale.
-            meaning: Yes, but you can’t climb it.
-      did-sea-come-up:
-        target: Il mare arrivava sotto la terrazza?
-        english: Did the sea come up to the terrace?
-        responses:
-          - target: Sì, dove ora passa il treno.
-            meaning: Yes, where the train now runs.
-          - target: Sì, si arrivava in barca.
-            meaning: Yes, people arrived by boat.
       next-visit:
         target: Bisogna aspettare la guida per vedere il salone?
         english: Do we have to wait for the guide to see the ballroom?
@@ -267,15 +241,50 @@ venues:
             meaning: Yes, the guide will be here in ten minutes.
           - target: Oggi non si visita, c’è un ricevimento.
             meaning: There are no visits today. There’s a reception.
+      see-cloud-shaped-staircase:
+        target: Possiamo vedere la scala a fiocco di nuvola?
+        english: Can we see the cloud-shaped staircase?
+        responses:
+          - target: Sì, è nella galleria.
+            meaning: Yes, it’s in the gallery.
+          - target: Sì, ma non ci si sale.
+            meaning: Yes, but you can’t climb it.
+      family-still-live-here:
+        isSmallTalk: true
+        target: La famiglia abita ancora qui?
+        english: Does the family still live here?
+        responses:
+          - target: Sì, in un’altra ala.
+            meaning: Yes, in another wing.
+          - target: Sì, da tre secoli.
+            meaning: Yes, for three centuries.
+      where-did-orchestra-sit:
+        isSmallTalk: true
+        target: Dove stava l’orchestra nel salone da ballo?
+        english: Where did the orchestra sit in the ballroom?
+        responses:
+          - target: Lassù, nella cupola.
+            meaning: Up there, in the dome.
+          - target: Sopra, nascosta agli ospiti.
+            meaning: Above, hidden from the guests.
+      did-sea-come-up:
+        isSmallTalk: true
+        target: Il mare arrivava sotto la terrazza?
+        english: Did the sea come up to the terrace?
+        responses:
+          - target: Sì, dove ora passa il treno.
+            meaning: Yes, where the train now runs.
+          - target: Sì, si arrivava in barca.
+            meaning: Yes, people arrived by boat.
   museo-storico-dello-sbarco-in-sicilia:
     name: Museo Storico dello Sbarco in Sicilia
+    englishName: Museum of the Allied Landings in Sicily
     scenario: museum
     position: [37.5113, 15.1035]
     matchRadiusM: 80
     note: >-
-      This museum in an old sulphur refinery tells of the 1943 Allied landings. The visit includes a simulated air
-      raid, with noise and shaking. Tell staff beforehand if you want to skip “il rifugio”, the shelter. Many local
-      families lost people, so visit soberly.
+      This museum in an old sulphur refinery tells of the 1943 Allied landings. The visit includes a simulated air raid, with noise and
+      shaking. Tell staff beforehand if you want to skip “il rifugio”, the shelter. Many local families lost people, so visit soberly.
     phrases:
       skip-air-raid-simulation:
         target: Posso evitare la simulazione del bombardamento?
@@ -285,14 +294,6 @@ venues:
             meaning: Yes, I’ll take you round the side.
           - target: Certo, è piuttosto forte.
             meaning: Of course, it’s rather intense.
-      where-did-british-land:
-        target: Dove sbarcarono gli inglesi?
-        english: Where did the British land?
-        responses:
-          - target: A sud di Siracusa.
-            meaning: South of Syracuse.
-          - target: Glielo mostro sul plastico.
-            meaning: I’ll show you on the model.
       grandfather-fought-here-wheres:
         target: Mio nonno ha combattuto qui, dov’è il cimitero di guerra?
         english: My grandfather fought here. Where’s the war cemetery?
@@ -301,7 +302,17 @@ venues:
             meaning: Near the airport.
           - target: Fuori città, serve un taxi.
             meaning: Outside town. You’ll need a taxi.
+      where-did-british-land:
+        isSmallTalk: true
+        target: Dove sbarcarono gli inglesi?
+        english: Where did the British land?
+        responses:
+          - target: A sud di Siracusa.
+            meaning: South of Syracuse.
+          - target: Glielo mostro sul plastico.
+            meaning: I’ll show you on the model.
       what-were-chimneys-outside:
+        isSmallTalk: true
         target: Le ciminiere qui fuori a cosa servivano?
         english: What were the chimneys outside for?
         responses:
@@ -315,8 +326,8 @@ venues:
     position: [37.5105, 15.0856]
     matchRadiusM: 40
     note: >-
-      Savia has faced the Villa Bellini gardens since 1897. Ask for “un arancino”, never “arancina”, which is
-      Palermo’s word. Tell staff “al banco” to eat standing or “al tavolo” to be served at a table.
+      Savia has faced the Villa Bellini gardens since 1897. Ask for “un arancino”, never “arancina”, which is Palermo’s word. Tell staff “al
+      banco” to eat standing or “al tavolo” to be served at a table.
     phrases:
       meat-arancino-pointed:
         target: Un arancino al ragù, quello a punta.
@@ -357,9 +368,8 @@ venues:
     position: [37.5027, 15.0868]
     matchRadiusM: 40
     note: >-
-      This café by the cathedral square is a place for the Catanese summer breakfast, granita with a warm brioche.
-      Order by flavour, such as “mandorla”, almond, and add “con la brioche”. Tear off the topknot, “il tuppo”, and
-      dip it first.
+      This café by the cathedral square is a place for the Catanese summer breakfast, granita with a warm brioche. Order by flavour, such as
+      “mandorla”, almond, and add “con la brioche”. Tear off the topknot, “il tuppo”, and dip it first.
     phrases:
       almond-coffee-granita-brioche:
         target: Granita mandorla e caffè, con la brioche.
@@ -395,14 +405,13 @@ venues:
             meaning: Yes. Custard or chocolate?
   fera-o-luni:
     name: Fera ’o Luni
-    scenario: supermarket
     kind: Market
-    position: [37.5095, 15.0890]
+    scenario: market
+    position: [37.5095, 15.089]
     matchRadiusM: 150
     note: >-
-      The big everyday market spreads around Piazza Carlo Alberto, selling food, clothes and hardware. Locals say
-      just “a fera”. Produce is priced by the kilo, so ask for “mezzo chilo” if you want less, pay in small notes and
-      keep your bag in front of you.
+      The big everyday market spreads around Piazza Carlo Alberto, selling food, clothes and hardware. Locals say just “a fera”. Produce is
+      priced by the kilo, so ask for “mezzo chilo” if you want less, pay in small notes and keep your bag in front of you.
     phrases:
       oranges-red-inside:
         target: Queste arance sono rosse dentro?
@@ -438,14 +447,14 @@ venues:
             meaning: It needs another five minutes.
   funivia-dell-etna:
     name: Funivia dell’Etna
-    scenario: ski_resort
+    englishName: Etna Cable Car
     kind: Cable Car
-    position: [37.7005, 14.9990]
+    scenario: boat_cable_car
+    position: [37.7005, 14.999]
     matchRadiusM: 300
     note: >-
-      The cable car climbs Etna’s south side from Rifugio Sapienza. Ask “Fino a che quota si sale oggi?” before
-      paying, as the volcano sets the limit and the upper slopes need a guide. Wear closed shoes and a jacket even in
-      summer.
+      The cable car climbs Etna’s south side from Rifugio Sapienza. Ask “Fino a che quota si sale oggi?” before paying, as the volcano sets
+      the limit and the upper slopes need a guide. Wear closed shoes and a jacket even in summer.
     phrases:
       how-high-go-today:
         target: Fino a che quota si può salire oggi?
@@ -482,12 +491,11 @@ venues:
   la-playa:
     name: La Playa
     scenario: beach
-    position: [37.4720, 15.0870]
+    position: [37.472, 15.087]
     matchRadiusM: 900
     note: >-
-      Catania’s long sandy beach runs south from the port, lined with lidos. Tell the bus driver which lido you want,
-      or ask for “la spiaggia libera”, the public stretch. At a lido, pay at the entrance and let staff assign your
-      umbrella.
+      Catania’s long sandy beach runs south from the port, lined with lidos. Tell the bus driver which lido you want, or ask for “la
+      spiaggia libera”, the public stretch. At a lido, pay at the entrance and let staff assign your umbrella.
     phrases:
       which-free-beach-number:
         target: Qual è la spiaggia libera numero uno?
@@ -523,14 +531,23 @@ venues:
             meaning: Yes, but rarely out of season.
   catania-centrale:
     name: Catania Centrale
+    englishName: Catania Central Station
     scenario: train_station
-    position: [37.5066, 15.1000]
+    position: [37.5066, 15.1]
     matchRadiusM: 180
     note: >-
-      The station is on the seafront, twenty minutes’ walk from the cathedral. Long-distance coaches leave from the
-      streets opposite. Ask for your coach company by name, as each has its own ticket office. For Taormina by train,
-      ask for “Taormina-Giardini”, which lies well below the town.
+      The station is on the seafront, twenty minutes’ walk from the cathedral. Long-distance coaches leave from the streets opposite. Ask
+      for your coach company by name, as each has its own ticket office. For Taormina by train, ask for “Taormina-Giardini”, which lies well
+      below the town.
     phrases:
+      etna-bus-leave-square:
+        target: La corriera per l’Etna parte dalla piazza?
+        english: Does the Etna bus leave from the square?
+        responses:
+          - target: Sì, la mattina presto.
+            meaning: Yes, early in the morning.
+          - target: Sì, ma oggi è già partita.
+            meaning: Yes, but today’s has gone.
       how-get-up-taormina:
         target: Dalla stazione di Taormina come salgo in paese?
         english: How do I get up to Taormina from its station?
@@ -547,14 +564,6 @@ venues:
             meaning: Yes, at Fontanarossa.
           - target: Sì, poi c’è una navetta.
             meaning: Yes, then there’s a shuttle.
-      etna-bus-leave-square:
-        target: La corriera per l’Etna parte dalla piazza?
-        english: Does the Etna bus leave from the square?
-        responses:
-          - target: Sì, la mattina presto.
-            meaning: Yes, early in the morning.
-          - target: Sì, ma oggi è già partita.
-            meaning: Yes, but today’s has gone.
       where-catch-railway-round:
         target: Dove prendo la Circumetnea?
         english: Where do I catch the railway round Etna?
@@ -565,13 +574,22 @@ venues:
             meaning: The first stretch is by bus now.
   aeroporto-di-catania-fontanarossa:
     name: Aeroporto di Catania-Fontanarossa
+    englishName: Catania Airport
     scenario: airport
     position: [37.4705, 15.0665]
     matchRadiusM: 1200
     note: >-
-      Sicily’s busiest airport is just south of the city. Ash from Etna sometimes closes it at short notice, so check
-      your flight before setting out.
+      Sicily’s busiest airport is just south of the city. Ash from Etna sometimes closes it at short notice, so check your flight before
+      setting out.
     phrases:
+      alibus-go-near-via:
+        target: L’Alibus passa vicino a via Etnea?
+        english: Does the Alibus go near Via Etnea?
+        responses:
+          - target: Sì, scenda a piazza Stesicoro.
+            meaning: Yes, get off at Piazza Stesicoro.
+          - target: Sì, dopo la stazione centrale.
+            meaning: Yes, after the central station.
       flights-suspended-because-ash:
         target: I voli sono sospesi per la cenere?
         english: Are flights suspended because of the ash?
@@ -596,11 +614,3 @@ venues:
             meaning: At the kiosks, to the right outside.
           - target: Può farlo anche dal telefono.
             meaning: You can buy it on your phone too.
-      alibus-go-near-via:
-        target: L’Alibus passa vicino a via Etnea?
-        english: Does the Alibus go near Via Etnea?
-        responses:
-          - target: Sì, scenda a piazza Stesicoro.
-            meaning: Yes, get off at Piazza Stesicoro.
-          - target: Sì, dopo la stazione centrale.
-            meaning: Yes, after the central station.

@@ -5,14 +5,14 @@ radiusKm: 28
 venues:
   cappella-palatina:
     name: Cappella Palatina
-    scenario: museum
+    englishName: Palatine Chapel
     kind: Chapel
-    position: [38.1110, 13.3535]
+    scenario: place_of_worship
+    position: [38.111, 13.3535]
     matchRadiusM: 100
     note: >-
-      The gold mosaic chapel is inside the Norman Palace, seat of Sicily’s parliament. The royal apartments close
-      when it sits, and the chapel closes for Mass. Ask “Che cosa è aperto oggi?” before paying, cover shoulders and
-      knees, and expect a security check.
+      The gold mosaic chapel is inside the Norman Palace, seat of Sicily’s parliament. The royal apartments close when it sits, and the
+      chapel closes for Mass. Ask “Che cosa è aperto oggi?” before paying, cover shoulders and knees, and expect a security check.
     phrases:
       royal-apartments-open-today:
         target: Oggi gli appartamenti reali sono aperti o c’è seduta?
@@ -22,14 +22,6 @@ venues:
             meaning: They’re open. Go up to the third floor.
           - target: C’è seduta, solo la cappella.
             meaning: It’s sitting. Chapel only.
-      wooden-ceiling-arab-artists:
-        target: Il soffitto di legno è opera di artisti arabi?
-        english: Is the wooden ceiling by Arab artists?
-        responses:
-          - target: Sì, lavoravano per un re cristiano.
-            meaning: Yes, they were working for a Christian king.
-          - target: Sì, ci sono musicisti e danzatrici.
-            meaning: Yes, it shows musicians and dancers.
       see-king-rogers-room:
         target: Si vede la sala di re Ruggero?
         english: Can we see King Roger’s room?
@@ -46,16 +38,25 @@ venues:
             meaning: On the wall before the chapel.
           - target: Lì, in latino, greco e arabo.
             meaning: There, in Latin, Greek and Arabic.
+      wooden-ceiling-arab-artists:
+        isSmallTalk: true
+        target: Il soffitto di legno è opera di artisti arabi?
+        english: Is the wooden ceiling by Arab artists?
+        responses:
+          - target: Sì, lavoravano per un re cristiano.
+            meaning: Yes, they were working for a Christian king.
+          - target: Sì, ci sono musicisti e danzatrici.
+            meaning: Yes, it shows musicians and dancers.
   cattedrale-di-palermo:
     name: Cattedrale di Palermo
-    scenario: museum
+    englishName: Palermo Cathedral
     kind: Cathedral
+    scenario: place_of_worship
     position: [38.1144, 13.3561]
     matchRadiusM: 90
     note: >-
-      The nave is free, while the royal tombs, treasury and roof are ticketed. Roof visits leave at set times by a
-      narrow spiral stair. Ask for “i tetti” at the desk inside and be back for your group’s time. Keep shoulders
-      covered, even for the roof.
+      The nave is free, while the royal tombs, treasury and roof are ticketed. Roof visits leave at set times by a narrow spiral stair. Ask
+      for “i tetti” at the desk inside and be back for your group’s time. Keep shoulders covered, even for the roof.
     phrases:
       when-next-group-go:
         target: Quando parte il prossimo gruppo per i tetti?
@@ -91,39 +92,14 @@ venues:
             meaning: Outside. You walked past it.
   teatro-massimo:
     name: Teatro Massimo
-    scenario: museum
     kind: Opera House
+    scenario: attraction
     position: [38.1202, 13.3572]
     matchRadiusM: 90
     note: >-
-      Italy’s largest opera house is shown on short guided tours. The roof terrace needs a separate booking. Ask at
-      the box office for “la visita in inglese”, adding “con la terrazza” if you want it. During rehearsals, stay
-      silent and take no pictures of the stage.
+      Italy’s largest opera house is shown on short guided tours. The roof terrace needs a separate booking. Ask at the box office for “la
+      visita in inglese”, adding “con la terrazza” if you want it. During rehearsals, stay silent and take no pictures of the stage.
     phrases:
-      steps-godfather:
-        target: È questa la scalinata del Padrino?
-        english: Are these the steps from The Godfather?
-        responses:
-          - target: Sì, il finale del terzo film.
-            meaning: Yes, the end of the third film.
-          - target: Sì, proprio tra i due leoni.
-            meaning: Yes, right between the two lions.
-      try-echo-round-room:
-        target: Possiamo provare l’eco nella sala rotonda?
-        english: Can we try the echo in the round room?
-        responses:
-          - target: Si metta al centro e parli.
-            meaning: Stand in the middle and speak.
-          - target: Sì, uno per volta.
-            meaning: Yes, one at a time.
-      ceilings-petals-really-open:
-        target: I petali del soffitto si aprono davvero?
-        english: Do the ceiling’s petals really open?
-        responses:
-          - target: Sì, per far uscire il caldo.
-            meaning: Yes, to let the heat out.
-          - target: Sì, con delle funi.
-            meaning: Yes, with ropes.
       add-roof-terrace:
         target: Si può aggiungere la visita alla terrazza?
         english: Can I add the visit to the roof terrace?
@@ -132,14 +108,41 @@ venues:
             meaning: Yes, but there are a lot of stairs.
           - target: No, andava prenotata prima.
             meaning: No, it had to be booked ahead.
+      try-echo-round-room:
+        target: Possiamo provare l’eco nella sala rotonda?
+        english: Can we try the echo in the round room?
+        responses:
+          - target: Si metta al centro e parli.
+            meaning: Stand in the middle and speak.
+          - target: Sì, uno per volta.
+            meaning: Yes, one at a time.
+      steps-godfather:
+        isSmallTalk: true
+        target: È questa la scalinata del Padrino?
+        english: Are these the steps from The Godfather?
+        responses:
+          - target: Sì, il finale del terzo film.
+            meaning: Yes, the end of the third film.
+          - target: Sì, proprio tra i due leoni.
+            meaning: Yes, right between the two lions.
+      ceilings-petals-really-open:
+        isSmallTalk: true
+        target: I petali del soffitto si aprono davvero?
+        english: Do the ceiling’s petals really open?
+        responses:
+          - target: Sì, per far uscire il caldo.
+            meaning: Yes, to let the heat out.
+          - target: Sì, con delle funi.
+            meaning: Yes, with ropes.
   catacombe-dei-cappuccini:
     name: Catacombe dei Cappuccini
-    scenario: museum
+    englishName: Capuchin Catacombs
     kind: Catacombs
+    scenario: museum
     position: [38.1117, 13.3392]
     note: >-
-      The Capuchins’ corridors display hundreds of clothed mummies, including children. It is a cemetery and can be
-      upsetting. Do not take photographs.
+      The Capuchins’ corridors display hundreds of clothed mummies, including children. It is a cemetery and can be upsetting. Do not take
+      photographs.
     phrases:
       too-upsetting-child:
         target: È troppo impressionante per un bambino?
@@ -157,22 +160,6 @@ venues:
             meaning: In a glass case. Follow the arrows.
           - target: Verso la fine. Mi raccomando, silenzio.
             meaning: Near the end. Please be silent.
-      how-did-they-preserve:
-        target: Come conservavano i corpi?
-        english: How did they preserve the bodies?
-        responses:
-          - target: Li facevano asciugare per mesi.
-            meaning: They dried them for months.
-          - target: Li essiccavano e poi li lavavano con l’aceto.
-            meaning: They dried them, then washed them in vinegar.
-      corridors-divided-occupation:
-        target: I corridoi sono divisi per mestiere?
-        english: Are the corridors divided by occupation?
-        responses:
-          - target: Sì, frati, preti e professionisti.
-            meaning: Yes, friars, priests and professionals.
-          - target: Sì, e le donne a parte.
-            meaning: Yes, with the women separate.
       short-visit:
         target: Se le mummie mi fanno impressione, posso uscire subito?
         english: If the mummies upset me, can I leave straight away?
@@ -181,17 +168,43 @@ venues:
             meaning: Of course. Go back towards the stairs.
           - target: Sì, ma il biglietto non si rimborsa.
             meaning: Yes, but the ticket isn’t refundable.
+      how-did-they-preserve:
+        isSmallTalk: true
+        target: Come conservavano i corpi?
+        english: How did they preserve the bodies?
+        responses:
+          - target: Li facevano asciugare per mesi.
+            meaning: They dried them for months.
+          - target: Li essiccavano e poi li lavavano con l’aceto.
+            meaning: They dried them, then washed them in vinegar.
+      corridors-divided-occupation:
+        isSmallTalk: true
+        target: I corridoi sono divisi per mestiere?
+        english: Are the corridors divided by occupation?
+        responses:
+          - target: Sì, frati, preti e professionisti.
+            meaning: Yes, friars, priests and professionals.
+          - target: Sì, e le donne a parte.
+            meaning: Yes, with the women separate.
   chiesa-della-martorana:
     name: Chiesa della Martorana
-    scenario: museum
+    englishName: Martorana Church
     kind: Church
+    scenario: place_of_worship
     position: [38.1148, 13.3629]
     matchRadiusM: 35
     note: >-
-      This church of Byzantine mosaics serves Sicily’s Italo-Albanian community. Ask “Si può entrare?” at the door,
-      as weddings are frequent, and never step behind the altar screen. Red-domed San Cataldo next door has its own
-      ticket.
+      This church of Byzantine mosaics serves Sicily’s Italo-Albanian community. Ask “Si può entrare?” at the door, as weddings are
+      frequent, and never step behind the altar screen. Red-domed San Cataldo next door has its own ticket.
     phrases:
+      church-red-domes-included:
+        target: La chiesa con le cupole rosse è compresa?
+        english: Is the church with the red domes included?
+        responses:
+          - target: No, San Cataldo è a parte.
+            meaning: No, San Cataldo is separate.
+          - target: No, ma chieda se c’è lo sconto.
+            meaning: No, but ask about a discount.
       wheres-mosaic-roger-being:
         target: Dov’è il mosaico di Ruggero incoronato?
         english: Where’s the mosaic of Roger being crowned?
@@ -201,6 +214,7 @@ venues:
           - target: Dietro di lei, in basso.
             meaning: Behind you, low down.
       liturgy-here-greek:
+        isSmallTalk: true
         target: La liturgia qui è in greco?
         english: Is the liturgy here in Greek?
         responses:
@@ -208,15 +222,8 @@ venues:
             meaning: In Greek and Albanian.
           - target: Sì, siamo cattolici di rito bizantino.
             meaning: Yes, we’re Byzantine-rite Catholics.
-      church-red-domes-included:
-        target: La chiesa con le cupole rosse è compresa?
-        english: Is the church with the red domes included?
-        responses:
-          - target: No, San Cataldo è a parte.
-            meaning: No, San Cataldo is separate.
-          - target: No, ma chieda se c’è lo sconto.
-            meaning: No, but ask about a discount.
       did-marzipan-fruit-originate:
+        isSmallTalk: true
         target: La frutta di marzapane è nata qui?
         english: Did marzipan fruit originate here?
         responses:
@@ -227,11 +234,10 @@ venues:
   i-segreti-del-chiostro:
     name: I Segreti del Chiostro
     scenario: pasticceria
-    position: [38.1153, 13.3630]
+    position: [38.1153, 13.363]
     matchRadiusM: 35
     note: >-
-      This bakery inside the convent of Santa Caterina revives the recipes of Sicily’s nuns. Take a number and eat in
-      the tiled cloister.
+      This bakery inside the convent of Santa Caterina revives the recipes of Sicily’s nuns. Take a number and eat in the tiled cloister.
     phrases:
       cannolo-pistachio-orange-peel:
         target: Un cannolo con pistacchio e scorza d’arancia.
@@ -258,6 +264,7 @@ venues:
           - target: Sì, ma usate i cestini.
             meaning: Yes, but use the bins.
       still-nuns-kitchen:
+        isSmallTalk: true
         target: Ci sono ancora le suore in cucina?
         english: Are there still nuns in the kitchen?
         responses:
@@ -267,31 +274,15 @@ venues:
             meaning: No, they left years ago.
   duomo-di-monreale:
     name: Duomo di Monreale
-    scenario: museum
+    englishName: Monreale Cathedral
     kind: Cathedral
+    scenario: place_of_worship
     position: [38.0819, 13.2921]
     matchRadiusM: 100
     note: >-
-      The Norman cathedral above Palermo is lined with gold mosaics. The cloister has its own entrance, and the
-      church often closes at midday. Cover shoulders and knees, see the church first, and say “anche il chiostro”
-      when buying if you want both.
+      The Norman cathedral above Palermo is lined with gold mosaics. The cloister has its own entrance, and the church often closes at
+      midday. Cover shoulders and knees, see the church first, and say “anche il chiostro” when buying if you want both.
     phrases:
-      where-story-creation-begin:
-        target: Da dove comincia la storia della Creazione?
-        english: Where does the story of the Creation begin?
-        responses:
-          - target: In alto a destra, vicino all’altare.
-            meaning: Top right, near the altar.
-          - target: Lassù, poi prosegue in senso orario.
-            meaning: Up there, then it continues clockwise.
-      how-big-christ-apse:
-        target: Quanto è grande il Cristo dell’abside?
-        english: How big is the Christ in the apse?
-        responses:
-          - target: Tredici metri da mano a mano.
-            meaning: Thirteen metres from hand to hand.
-          - target: Solo la testa è alta tre metri.
-            meaning: The head alone is three metres high.
       benedictine-cloister-another-entrance:
         target: Il chiostro dei benedettini ha un altro ingresso?
         english: Does the Benedictine cloister have another entrance?
@@ -300,6 +291,14 @@ venues:
             meaning: Yes, right of the façade.
           - target: Sì, esca sulla piazza.
             meaning: Yes, go out into the square.
+      where-story-creation-begin:
+        target: Da dove comincia la storia della Creazione?
+        english: Where does the story of the Creation begin?
+        responses:
+          - target: In alto a destra, vicino all’altare.
+            meaning: Top right, near the altar.
+          - target: Lassù, poi prosegue in senso orario.
+            meaning: Up there, then it continues clockwise.
       where-catch-bus-back:
         target: Dove riprendo l’autobus per piazza Indipendenza?
         english: Where do I catch the bus back to Piazza Indipendenza?
@@ -308,23 +307,23 @@ venues:
             meaning: At the stop where you arrived, down the hill.
           - target: Più giù, ma passa di rado.
             meaning: Further down, but it’s infrequent.
+      how-big-christ-apse:
+        isSmallTalk: true
+        target: Quanto è grande il Cristo dell’abside?
+        english: How big is the Christ in the apse?
+        responses:
+          - target: Tredici metri da mano a mano.
+            meaning: Thirteen metres from hand to hand.
+          - target: Solo la testa è alta tre metri.
+            meaning: The head alone is three metres high.
   palazzo-abatellis:
     name: Palazzo Abatellis
     scenario: museum
     position: [38.1166, 13.3711]
     note: >-
-      Sicily’s regional art gallery occupies a Gothic palace in the Kalsa quarter. Ask for “il Trionfo della Morte”,
-      the huge fresco, and “l’Annunciata”, Antonello’s small Virgin. Only a few people can see her at once, so take
-      your turn and step aside.
+      Sicily’s regional art gallery occupies a Gothic palace in the Kalsa quarter. Ask for “il Trionfo della Morte”, the huge fresco, and
+      “l’Annunciata”, Antonello’s small Virgin. Only a few people can see her at once, so take your turn and step aside.
     phrases:
-      triumph-death-seen-above:
-        target: Il Trionfo della Morte si vede anche dall’alto?
-        english: Can the Triumph of Death be seen from above too?
-        responses:
-          - target: Sì, dal primo piano.
-            meaning: Yes, from the first floor.
-          - target: Sì, c’è un affaccio apposta.
-            meaning: Yes, there’s a balcony for it.
       see-antonellos-virgin-annunciate:
         target: Vorrei vedere l’Annunciata di Antonello.
         english: I’d like to see Antonello’s Virgin Annunciate.
@@ -333,14 +332,14 @@ venues:
             meaning: Upstairs, the one in the blue veil.
           - target: Ha una saletta tutta sua.
             meaning: She has a small room of her own.
-      known-who-painted-skeleton:
-        target: Si sa chi ha dipinto l’affresco con il cavallo scheletrico?
-        english: Is it known who painted the fresco with the skeletal horse?
+      triumph-death-seen-above:
+        target: Il Trionfo della Morte si vede anche dall’alto?
+        english: Can the Triumph of Death be seen from above too?
         responses:
-          - target: No, resta un mistero.
-            meaning: No, it’s still a mystery.
-          - target: Forse è l’uomo che ci guarda a sinistra.
-            meaning: Perhaps the man looking at us on the left.
+          - target: Sì, dal primo piano.
+            meaning: Yes, from the first floor.
+          - target: Sì, c’è un affaccio apposta.
+            meaning: Yes, there’s a balcony for it.
       wheres-bust-eleanor-aragon:
         target: Dov’è il busto di Eleonora d’Aragona?
         english: Where’s the bust of Eleanor of Aragon?
@@ -349,14 +348,23 @@ venues:
             meaning: Ground floor, against the green panel.
           - target: Dopo l’affresco.
             meaning: After the fresco.
+      known-who-painted-skeleton:
+        isSmallTalk: true
+        target: Si sa chi ha dipinto l’affresco con il cavallo scheletrico?
+        english: Is it known who painted the fresco with the skeletal horse?
+        responses:
+          - target: No, resta un mistero.
+            meaning: No, it’s still a mystery.
+          - target: Forse è l’uomo che ci guarda a sinistra.
+            meaning: Perhaps the man looking at us on the left.
   museo-archeologico-antonino-salinas:
     name: Museo Archeologico Antonino Salinas
+    englishName: Salinas Archaeological Museum
     scenario: museum
     position: [38.1209, 13.3607]
     note: >-
-      This former convent holds the temple sculptures of Selinunte around quiet cloisters. Locals say “il Salinas”.
-      Ask at the desk which floors are open and where to find “le metope”, and do not rest bags on the ancient stones
-      in the cloisters.
+      This former convent holds the temple sculptures of Selinunte around quiet cloisters. Locals say “il Salinas”. Ask at the desk which
+      floors are open and where to find “le metope”, and do not rest bags on the ancient stones in the cloisters.
     phrases:
       where-selinunte-metopes:
         target: Dove sono le metope di Selinunte?
@@ -367,6 +375,7 @@ venues:
           - target: Nella sala grande in fondo.
             meaning: In the big room at the back.
       palermo-stone-egyptian:
+        isSmallTalk: true
         target: La Pietra di Palermo è egizia?
         english: Is the Palermo Stone Egyptian?
         responses:
@@ -375,6 +384,7 @@ venues:
           - target: Sì, è qui dall’Ottocento.
             meaning: Yes, it’s been here since the nineteenth century.
       sarcophagi-phoenician:
+        isSmallTalk: true
         target: Questi sarcofagi sono fenici?
         english: Are these sarcophagi Phoenician?
         responses:
@@ -383,6 +393,7 @@ venues:
           - target: Quei due sì, gli altri romani.
             meaning: Those two are. The others are Roman.
       terrapins-fountain:
+        isSmallTalk: true
         target: Ci sono le tartarughe nella fontana?
         english: Are there terrapins in the fountain?
         responses:
@@ -392,13 +403,14 @@ venues:
             meaning: They hide when it’s cold.
   mercato-di-ballaro:
     name: Mercato di Ballarò
-    scenario: supermarket
+    englishName: Ballarò Market
     kind: Market
+    scenario: market
     position: [38.1107, 13.3626]
     matchRadiusM: 180
     note: >-
-      Palermo’s loudest market runs through the Albergheria lanes. Sellers sing out their wares and grill food on the
-      spot. Agree the price before you accept a plate.
+      Palermo’s loudest market runs through the Albergheria lanes. Sellers sing out their wares and grill food on the spot. Agree the price
+      before you accept a plate.
     phrases:
       piece-sfincione-thick-onion:
         target: Un pezzo di sfincione.
@@ -434,14 +446,14 @@ venues:
             meaning: Red or yellow?
   mercato-del-capo:
     name: Mercato del Capo
-    scenario: supermarket
+    englishName: Capo Market
     kind: Market
-    position: [38.1190, 13.3533]
+    scenario: market
+    position: [38.119, 13.3533]
     matchRadiusM: 150
     note: >-
-      The Capo market starts at Porta Carini, behind the Teatro Massimo. Come in the morning and ask for “pane e
-      panelle”, chickpea fritters in a roll. Ask “Quanto costa?” before taking a table or a plate, and step aside for
-      scooters in the narrow lane.
+      The Capo market starts at Porta Carini, behind the Teatro Massimo. Come in the morning and ask for “pane e panelle”, chickpea fritters
+      in a roll. Ask “Quanto costa?” before taking a table or a plate, and step aside for scooters in the narrow lane.
     phrases:
       rice-ball-ham-cheese:
         target: Un’arancina al burro.
@@ -481,9 +493,8 @@ venues:
     position: [38.1163, 13.3662]
     matchRadiusM: 40
     note: >-
-      This hall of Palermo street food opened in 1834 and is known for refusing to pay the Mafia. Ask for “un panino
-      con la milza”, the spleen roll, either “schietto”, plain, or “maritato”, with cheese. Say first whether you
-      want the counter or table service.
+      This hall of Palermo street food opened in 1834 and is known for refusing to pay the Mafia. Ask for “un panino con la milza”, the
+      spleen roll, either “schietto”, plain, or “maritato”, with cheese. Say first whether you want the counter or table service.
     phrases:
       spleen-roll-cheese:
         target: Un panino con la milza, maritato.
@@ -523,9 +534,8 @@ venues:
     position: [38.1127, 13.3487]
     matchRadiusM: 50
     note: >-
-      The Cappello family’s shop stands a short walk behind the Norman Palace. Ask for “una setteveli monoporzione”
-      to try the seven-layer chocolate cake without buying a whole one. Say how far you are carrying it, as it
-      softens quickly in the heat.
+      The Cappello family’s shop stands a short walk behind the Norman Palace. Ask for “una setteveli monoporzione” to try the seven-layer
+      chocolate cake without buying a whole one. Say how far you are carrying it, as it softens quickly in the heat.
     phrases:
       slice-seven-layer-cake:
         target: Una fetta di setteveli, per favore.
@@ -561,13 +571,14 @@ venues:
             meaning: Yes, with chocolate chips.
   spiaggia-di-mondello:
     name: Spiaggia di Mondello
+    englishName: Mondello Beach
     scenario: beach
-    position: [38.1990, 13.3290]
+    position: [38.199, 13.329]
     matchRadiusM: 600
     note: >-
-      Palermo’s beach is a shallow bay of pale sand between two headlands. Much of it is hired out in summer, and the
-      bus from town gets very full. Ask for “la spiaggia libera” for the public sand, or book a lido ahead. Buy your
-      bus ticket back to town before the evening crush.
+      Palermo’s beach is a shallow bay of pale sand between two headlands. Much of it is hired out in summer, and the bus from town gets
+      very full. Ask for “la spiaggia libera” for the public sand, or book a lido ahead. Buy your bus ticket back to town before the evening
+      crush.
     phrases:
       free-stretch-towards-valdesi:
         target: C’è un tratto libero verso Valdesi?
@@ -577,14 +588,6 @@ venues:
             meaning: Yes, but come early.
           - target: Sì, anche vicino al paese.
             meaning: Yes, near the village too.
-      whats-building-water:
-        target: Cos’è quel palazzo sull’acqua?
-        english: What’s that building on the water?
-        responses:
-          - target: L’antico stabilimento balneare.
-            meaning: The old bathing establishment.
-          - target: Lo chiamiamo il Charleston.
-            meaning: We call it the Charleston.
       boiled-corn-cob:
         target: Una pannocchia bollita, per favore.
         english: A boiled corn on the cob, please.
@@ -601,40 +604,24 @@ venues:
             meaning: On the avenue, behind the trees.
           - target: Di là, dove c’è la folla.
             meaning: Over there, where the crowd is.
+      whats-building-water:
+        isSmallTalk: true
+        target: Cos’è quel palazzo sull’acqua?
+        english: What’s that building on the water?
+        responses:
+          - target: L’antico stabilimento balneare.
+            meaning: The old bathing establishment.
+          - target: Lo chiamiamo il Charleston.
+            meaning: We call it the Charleston.
   grand-hotel-et-des-palmes:
     name: Grand Hotel et des Palmes
     scenario: hotel
     position: [38.1238, 13.3597]
     matchRadiusM: 50
     note: >-
-      This historic hotel on Via Roma began as an English merchant family’s house. Taxi drivers know it as “le
-      Palme”. Visitors may come in for the bar, so greet the doorman, and ask the concierge before looking for the
-      rooms linked with Wagner, who finished Parsifal here.
+      This historic hotel on Via Roma began as an English merchant family’s house. Taxi drivers know it as “le Palme”. Visitors may come in
+      for the bar, so greet the doorman, and ask the concierge before looking for the rooms linked with Wagner, who finished Parsifal here.
     phrases:
-      did-wagner-finish-parsifal:
-        target: Wagner ha finito qui il Parsifal?
-        english: Did Wagner finish Parsifal here?
-        responses:
-          - target: Sì, c’è il suo busto.
-            meaning: Yes, there’s a bust of him.
-          - target: Sì, rimase tutto un inverno.
-            meaning: Yes, he stayed a whole winter.
-      story-baron-who-never:
-        target: È vera la storia del barone che non usciva mai?
-        english: Is the story of the baron who never left true?
-        responses:
-          - target: Sì, visse qui cinquant’anni.
-            meaning: Yes, he lived here for fifty years.
-          - target: Sì, ma il motivo non si è mai saputo.
-            meaning: Yes, but nobody ever knew why.
-      may-see-hall-mirrors:
-        target: Si può vedere la sala degli specchi?
-        english: May we see the hall of mirrors?
-        responses:
-          - target: Se è libera, la accompagno.
-            meaning: If it’s free, I’ll take you.
-          - target: Oggi c’è un ricevimento.
-            meaning: There’s a reception today.
       arrange-car-monreale:
         target: Ci può prenotare un’auto per Monreale?
         english: Could you book us a car to Monreale?
@@ -643,15 +630,41 @@ venues:
             meaning: Should the driver wait to bring you back?
           - target: Sì, meglio di mattina.
             meaning: Yes, the morning is best.
+      may-see-hall-mirrors:
+        target: Si può vedere la sala degli specchi?
+        english: May we see the hall of mirrors?
+        responses:
+          - target: Se è libera, la accompagno.
+            meaning: If it’s free, I’ll take you.
+          - target: Oggi c’è un ricevimento.
+            meaning: There’s a reception today.
+      did-wagner-finish-parsifal:
+        isSmallTalk: true
+        target: Wagner ha finito qui il Parsifal?
+        english: Did Wagner finish Parsifal here?
+        responses:
+          - target: Sì, c’è il suo busto.
+            meaning: Yes, there’s a bust of him.
+          - target: Sì, rimase tutto un inverno.
+            meaning: Yes, he stayed a whole winter.
+      story-baron-who-never:
+        isSmallTalk: true
+        target: È vera la storia del barone che non usciva mai?
+        english: Is the story of the baron who never left true?
+        responses:
+          - target: Sì, visse qui cinquant’anni.
+            meaning: Yes, he lived here for fifty years.
+          - target: Sì, ma il motivo non si è mai saputo.
+            meaning: Yes, but nobody ever knew why.
   palermo-centrale:
     name: Palermo Centrale
+    englishName: Palermo Central Station
     scenario: train_station
-    position: [38.1090, 13.3675]
+    position: [38.109, 13.3675]
     matchRadiusM: 220
     note: >-
-      The terminus stands at the foot of Via Roma, with the coach station alongside. For some Sicilian cities the
-      coach is quicker than the train. Ask “Conviene il treno o il pullman?” before buying, and remember that each
-      coach company sells its own tickets.
+      The terminus stands at the foot of Via Roma, with the coach station alongside. For some Sicilian cities the coach is quicker than the
+      train. Ask “Conviene il treno o il pullman?” before buying, and remember that each coach company sells its own tickets.
     phrases:
       take-messina-train-cefalu:
         target: Per Cefalù prendo il treno per Messina?
@@ -678,6 +691,7 @@ venues:
           - target: Sì, se parte presto.
             meaning: Yes, if you leave early.
       rome-train-really-go:
+        isSmallTalk: true
         target: Il treno per Roma sale davvero sul traghetto?
         english: Does the Rome train really go on the ferry?
         responses:
@@ -687,13 +701,13 @@ venues:
             meaning: Yes, and you can go up on deck.
   aeroporto-di-palermo-falcone-e-borsellino:
     name: Aeroporto di Palermo Falcone e Borsellino
+    englishName: Palermo Airport
     scenario: airport
     position: [38.1865, 13.1045]
     matchRadiusM: 1500
     note: >-
-      Locals and timetables call the airport “Punta Raisi”. Trains leave from beneath the terminal and coaches from
-      outside, each with its own ticket. For a shared taxi, ask for “il taxi condiviso” and confirm the price per
-      person first.
+      Locals and timetables call the airport “Punta Raisi”. Trains leave from beneath the terminal and coaches from outside, each with its
+      own ticket. For a shared taxi, ask for “il taxi condiviso” and confirm the price per person first.
     phrases:
       train-coach-better-politeama:
         target: Per il Politeama è meglio il treno o il pullman?

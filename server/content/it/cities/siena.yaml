@@ -5,14 +5,14 @@ radiusKm: 22
 venues:
   duomo-di-siena:
     name: Duomo di Siena
-    scenario: museum
+    englishName: Siena Cathedral
     kind: Cathedral
-    position: [43.3177, 11.3290]
+    scenario: place_of_worship
+    position: [43.3177, 11.329]
     matchRadiusM: 60
     note: >-
-      The striped cathedral has an inlaid marble floor that is fully uncovered only part of the year. A combined pass
-      adds the baptistery, crypt and museum. Ask “Il pavimento è scoperto?” before choosing a ticket, cover your
-      shoulders and stay behind the ropes.
+      The striped cathedral has an inlaid marble floor that is fully uncovered only part of the year. A combined pass adds the baptistery,
+      crypt and museum. Ask “Il pavimento è scoperto?” before choosing a ticket, cover your shoulders and stay behind the ropes.
     phrases:
       floor-uncovered-moment:
         target: In questo periodo il pavimento è scoperto?
@@ -39,6 +39,7 @@ venues:
           - target: Sì, va prenotato a parte.
             meaning: Yes, it’s booked separately.
       whose-all-heads-up:
+        isSmallTalk: true
         target: Chi rappresentano tutte quelle teste lassù?
         english: Who do all those heads up there represent?
         responses:
@@ -48,12 +49,13 @@ venues:
             meaning: Popes above, emperors below.
   museo-civico-di-siena:
     name: Museo Civico di Siena
+    englishName: Siena Civic Museum
     scenario: museum
-    position: [43.3180, 11.3322]
+    position: [43.318, 11.3322]
     matchRadiusM: 40
     note: >-
-      The museum fills the state rooms of the town hall on the Campo. Ask about Lorenzetti’s Good and Bad Government
-      before paying, as conservation can limit access.
+      The museum fills the state rooms of the town hall on the Campo. Ask about Lorenzetti’s Good and Bad Government before paying, as
+      conservation can limit access.
     phrases:
       good-government-fresco-seen:
         target: Il Buon Governo è visibile oggi?
@@ -71,14 +73,6 @@ venues:
             meaning: Yes, turn round.
           - target: No, in quella del Mappamondo.
             meaning: No, in the Map Room.
-      whos-horseman-opposite-wall:
-        target: Chi è il cavaliere sulla parete di fronte?
-        english: Who’s the horseman on the opposite wall?
-        responses:
-          - target: Guidoriccio, un condottiero.
-            meaning: Guidoriccio, a mercenary captain.
-          - target: Un capitano al servizio di Siena.
-            meaning: A captain in Siena’s service.
       go-up-loggia-back:
         target: Si può salire alla loggia sul retro?
         english: Can we go up to the loggia at the back?
@@ -87,15 +81,24 @@ venues:
             meaning: Yes, it looks over the countryside.
           - target: Sì, da quella scala ripida.
             meaning: Yes, by that steep staircase.
+      whos-horseman-opposite-wall:
+        isSmallTalk: true
+        target: Chi è il cavaliere sulla parete di fronte?
+        english: Who’s the horseman on the opposite wall?
+        responses:
+          - target: Guidoriccio, un condottiero.
+            meaning: Guidoriccio, a mercenary captain.
+          - target: Un capitano al servizio di Siena.
+            meaning: A captain in Siena’s service.
   torre-del-mangia:
     name: Torre del Mangia
-    scenario: museum
     kind: Tower
+    scenario: attraction
     position: [43.3183, 11.3324]
     matchRadiusM: 30
     note: >-
-      About four hundred narrow steps lead to the top, with no lift. Places are limited and go early in the day. Ask
-      for “il primo orario libero” in the town hall courtyard, put your bag in a locker and give way at the corners.
+      About four hundred narrow steps lead to the top, with no lift. Places are limited and go early in the day. Ask for “il primo orario
+      libero” in the town hall courtyard, put your bag in a locker and give way at the corners.
     phrases:
       whens-first-free-slot:
         target: A che ora è il primo turno libero per la torre?
@@ -113,14 +116,6 @@ venues:
             meaning: Not much. You wait at the corners.
           - target: Poco, e attenzione alla testa.
             meaning: Not much, and mind your head.
-      why-called-mangia:
-        target: Perché si chiama Torre del Mangia?
-        english: Why is it called the Torre del Mangia?
-        responses:
-          - target: Dal soprannome del primo campanaro.
-            meaning: From the first bell ringer’s nickname.
-          - target: Il campanaro si mangiava tutti i guadagni.
-            meaning: The bell ringer squandered all his earnings.
       see-campos-nine-segments:
         target: Da sopra si vedono i nove spicchi del Campo?
         english: Can you see the Campo’s nine segments from the top?
@@ -129,15 +124,24 @@ venues:
             meaning: Very well. It looks like a shell.
           - target: Sì, già dal primo terrazzo.
             meaning: Yes, even from the first terrace.
+      why-called-mangia:
+        isSmallTalk: true
+        target: Perché si chiama Torre del Mangia?
+        english: Why is it called the Torre del Mangia?
+        responses:
+          - target: Dal soprannome del primo campanaro.
+            meaning: From the first bell ringer’s nickname.
+          - target: Il campanaro si mangiava tutti i guadagni.
+            meaning: The bell ringer squandered all his earnings.
   piazza-del-campo:
     name: Piazza del Campo
-    scenario: museum
     kind: Square
+    scenario: outdoor_sight
     position: [43.3185, 11.3315]
     matchRadiusM: 70
     note: >-
-      The Palio horse race is run round this square on 2 July and 16 August. It is a serious matter for the seventeen
-      contrade, so never mock their colours or push into their groups.
+      The Palio horse race is run round this square on 2 July and 16 August. It is a serious matter for the seventeen contrade, so never
+      mock their colours or push into their groups.
     phrases:
       palio-free-watch-middle:
         target: Dal centro della piazza il Palio si vede gratis?
@@ -147,14 +151,6 @@ venues:
             meaning: Yes, but you can’t leave once in.
           - target: Sì, venga ore prima e porti acqua.
             meaning: Yes, come hours early and bring water.
-      which-contrada-belong:
-        target: Lei di che contrada è?
-        english: Which contrada do you belong to?
-        responses:
-          - target: Della Torre, dalla nascita.
-            meaning: The Tower, from birth.
-          - target: Dell’Oca, e guai a chi la tocca!
-            meaning: The Goose, and don’t you dare knock it!
       which-san-martino-bend:
         target: Qual è la curva di San Martino?
         english: Which is the San Martino bend?
@@ -163,7 +159,17 @@ venues:
             meaning: The downhill one, near the tower.
           - target: Quella, la più pericolosa.
             meaning: That one, the most dangerous.
+      which-contrada-belong:
+        isSmallTalk: true
+        target: Lei di che contrada è?
+        english: Which contrada do you belong to?
+        responses:
+          - target: Della Torre, dalla nascita.
+            meaning: The Tower, from birth.
+          - target: Dell’Oca, e guai a chi la tocca!
+            meaning: The Goose, and don’t you dare knock it!
       horse-win-without-jockey:
+        isSmallTalk: true
         target: Un cavallo può vincere senza fantino?
         english: Can a horse win without its jockey?
         responses:
@@ -177,25 +183,8 @@ venues:
     position: [43.3167, 11.3286]
     matchRadiusM: 60
     note: >-
-      This medieval hospital opposite the cathedral descends several floors into the hill. It is far larger than it
-      looks, so take a plan.
+      This medieval hospital opposite the cathedral descends several floors into the hill. It is far larger than it looks, so take a plan.
     phrases:
-      was-pilgrims-hall-hospital:
-        target: Il Pellegrinaio era una corsia d’ospedale?
-        english: Was the Pilgrims’ Hall a hospital ward?
-        responses:
-          - target: Sì, fino a pochi decenni fa.
-            meaning: Yes, until a few decades ago.
-          - target: Sì, con i letti sotto gli affreschi.
-            meaning: Yes, with beds under the frescoes.
-      where-original-fonte-gaia:
-        target: Dove sono i marmi originali di Fonte Gaia?
-        english: Where are the original Fonte Gaia marbles?
-        responses:
-          - target: Un piano sotto, nel fienile.
-            meaning: One floor down, in the hayloft.
-          - target: Scenda, quelli in piazza sono copie.
-            meaning: Go down. Those in the square are copies.
       how-find-way-out:
         target: Come ritrovo l’uscita da questi cunicoli?
         english: How do I find my way out of these tunnels?
@@ -204,6 +193,14 @@ venues:
             meaning: Go up three levels.
           - target: Si perdono tutti, mi segua.
             meaning: Everyone gets lost. Follow me.
+      where-original-fonte-gaia:
+        target: Dove sono i marmi originali di Fonte Gaia?
+        english: Where are the original Fonte Gaia marbles?
+        responses:
+          - target: Un piano sotto, nel fienile.
+            meaning: One floor down, in the hayloft.
+          - target: Scenda, quelli in piazza sono copie.
+            meaning: Go down. Those in the square are copies.
       wheres-oratory-where-st:
         target: Dov’è l’oratorio dove pregava Santa Caterina?
         english: Where’s the oratory where St Catherine prayed?
@@ -212,15 +209,25 @@ venues:
             meaning: Downstairs. It’s very dark.
           - target: Cerchi Santa Caterina della Notte.
             meaning: Look for Santa Caterina della Notte.
+      was-pilgrims-hall-hospital:
+        isSmallTalk: true
+        target: Il Pellegrinaio era una corsia d’ospedale?
+        english: Was the Pilgrims’ Hall a hospital ward?
+        responses:
+          - target: Sì, fino a pochi decenni fa.
+            meaning: Yes, until a few decades ago.
+          - target: Sì, con i letti sotto gli affreschi.
+            meaning: Yes, with beds under the frescoes.
   museo-dell-opera-del-duomo:
     name: Museo dell’Opera del Duomo
+    englishName: Cathedral Museum
     scenario: museum
     position: [43.3173, 11.3299]
     matchRadiusM: 35
     note: >-
-      The museum stands in the aisle of a vast cathedral extension that was never finished. It holds Duccio’s Maestà
-      and gives access to the Facciatone viewpoint. Ask “Quanto si aspetta per il Facciatone?” as you enter, since
-      small groups go up in turn and the queue is inside.
+      The museum stands in the aisle of a vast cathedral extension that was never finished. It holds Duccio’s Maestà and gives access to the
+      Facciatone viewpoint. Ask “Quanto si aspetta per il Facciatone?” as you enter, since small groups go up in turn and the queue is
+      inside.
     phrases:
       how-long-wait-facciatone:
         target: Quanta attesa c’è per il Facciatone?
@@ -231,6 +238,7 @@ venues:
           - target: Adesso poca, salga subito.
             meaning: Not long now. Go straight up.
       was-duccios-maesta-painted:
+        isSmallTalk: true
         target: La Maestà di Duccio era dipinta su due lati?
         english: Was Duccio’s Maestà painted on both sides?
         responses:
@@ -239,6 +247,7 @@ venues:
           - target: Sì, poi fu segata.
             meaning: Yes, it was later sawn apart.
       round-window-real:
+        isSmallTalk: true
         target: La vetrata rotonda è quella vera?
         english: Is the round window the real one?
         responses:
@@ -247,6 +256,7 @@ venues:
           - target: Sì, disegnata da Duccio.
             meaning: Yes, designed by Duccio.
       why-was-new-cathedral:
+        isSmallTalk: true
         target: Perché il Duomo Nuovo non fu finito?
         english: Why was the New Cathedral never finished?
         responses:
@@ -256,12 +266,12 @@ venues:
             meaning: Because of the plague, and the pillars were giving way.
   basilica-di-san-domenico:
     name: Basilica di San Domenico
-    scenario: museum
     kind: Basilica
+    scenario: place_of_worship
     position: [43.3198, 11.3266]
     note: >-
-      This bare brick church keeps the relic of St Catherine’s head. Pilgrims come to pray, so stay quiet and follow the
-      signs about photography.
+      This bare brick church keeps the relic of St Catherine’s head. Pilgrims come to pray, so stay quiet and follow the signs about
+      photography.
     phrases:
       wheres-relic-st-catherines:
         target: Dov’è la reliquia della testa di Santa Caterina?
@@ -271,14 +281,6 @@ venues:
             meaning: In the chapel on the right.
           - target: A metà navata, dietro la grata.
             meaning: Halfway down, behind the grille.
-      was-portrait-made-someone:
-        target: Quel ritratto fu fatto da chi la conosceva?
-        english: Was that portrait made by someone who knew her?
-        responses:
-          - target: Sì, da un suo discepolo.
-            meaning: Yes, by one of her followers.
-          - target: Sì, è l’unico dal vero.
-            meaning: Yes, it’s the only one from life.
       how-get-down-saints:
         target: Come scendo alla casa della santa?
         english: How do I get down to the saint’s house?
@@ -287,7 +289,17 @@ venues:
             meaning: By the lane on the right.
           - target: Cinque minuti, verso Fontebranda.
             meaning: Five minutes, towards Fontebranda.
+      was-portrait-made-someone:
+        isSmallTalk: true
+        target: Quel ritratto fu fatto da chi la conosceva?
+        english: Was that portrait made by someone who knew her?
+        responses:
+          - target: Sì, da un suo discepolo.
+            meaning: Yes, by one of her followers.
+          - target: Sì, è l’unico dal vero.
+            meaning: Yes, it’s the only one from life.
       frescoes-her-swoon-sodoma:
+        isSmallTalk: true
         target: Lo Svenimento e l’Estasi della santa sono del Sodoma?
         english: Are the saint’s Swoon and Ecstasy by Sodoma?
         responses:
@@ -297,13 +309,13 @@ venues:
             meaning: Yes, they’re his masterpiece.
   pinacoteca-nazionale-di-siena:
     name: Pinacoteca Nazionale di Siena
+    englishName: National Gallery of Siena
     scenario: museum
     position: [43.3157, 11.3306]
     matchRadiusM: 50
     note: >-
-      Gold-ground Sienese painting fills two Gothic palaces. The earliest works are on the second floor, so the visit
-      starts there. Leave large bags at the entrance, and ask for “Duccio” or “i Lorenzetti” by name. Stand back from
-      the panels, as many have no glass.
+      Gold-ground Sienese painting fills two Gothic palaces. The earliest works are on the second floor, so the visit starts there. Leave
+      large bags at the entrance, and ask for “Duccio” or “i Lorenzetti” by name. Stand back from the panels, as many have no glass.
     phrases:
       gold-ground-paintings-start:
         target: I fondi oro cominciano dal secondo piano?
@@ -330,6 +342,7 @@ venues:
           - target: Più avanti, è piccolissima.
             meaning: Further on. It’s tiny.
       were-beccafumis-cartoons-cathedral:
+        isSmallTalk: true
         target: I cartoni di Beccafumi erano per il pavimento del duomo?
         english: Were Beccafumi’s cartoons for the cathedral floor?
         responses:
@@ -341,21 +354,12 @@ venues:
     name: Nannini
     localName: Nannini Conca d’Oro
     scenario: pasticceria
-    position: [43.3202, 11.3310]
+    position: [43.3202, 11.331]
     matchRadiusM: 40
     note: >-
-      Siena’s best-known pastry shop and bar stands on Banchi di Sopra. Pay at the till for coffee and take your
-      receipt to the long counter. At the cake counter, ask for “una fetta di panforte” or a few “ricciarelli”, both
-      sold by weight.
+      Siena’s best-known pastry shop and bar stands on Banchi di Sopra. Pay at the till for coffee and take your receipt to the long
+      counter. At the cake counter, ask for “una fetta di panforte” or a few “ricciarelli”, both sold by weight.
     phrases:
-      whats-difference-between-white:
-        target: Che differenza c’è tra panforte bianco e nero?
-        english: What’s the difference between white and black panforte?
-        responses:
-          - target: Il nero è più speziato.
-            meaning: The black is spicier.
-          - target: Il bianco è più delicato, si chiama Margherita.
-            meaning: The white is milder. It’s called Margherita.
       six-loose-ricciarelli-almond:
         target: Sei ricciarelli sfusi.
         english: Six loose ricciarelli almond biscuits.
@@ -364,6 +368,14 @@ venues:
             meaning: Classic or chocolate?
           - target: Li mangi entro la settimana.
             meaning: Eat them within the week.
+      whats-difference-between-white:
+        target: Che differenza c’è tra panforte bianco e nero?
+        english: What’s the difference between white and black panforte?
+        responses:
+          - target: Il nero è più speziato.
+            meaning: The black is spicier.
+          - target: Il bianco è più delicato, si chiama Margherita.
+            meaning: The white is milder. It’s called Margherita.
       cavallucci-taste-aniseed:
         target: I cavallucci sanno di anice?
         english: Do cavallucci taste of aniseed?
@@ -373,6 +385,7 @@ venues:
           - target: Sì, vanno inzuppati nel vin santo.
             meaning: Yes, dip them in vin santo.
       singers-family:
+        isSmallTalk: true
         target: I Nannini sono la famiglia della cantante?
         english: Are the Nanninis the singer’s family?
         responses:
@@ -386,8 +399,8 @@ venues:
     position: [43.3185, 11.3335]
     matchRadiusM: 40
     note: >-
-      This restaurant just off the Campo occupies an old grocer’s shop with its cabinets intact. Book, and say if you
-      want the ground-floor room.
+      This restaurant just off the Campo occupies an old grocer’s shop with its cabinets intact. Book, and say if you want the ground-floor
+      room.
     phrases:
       sit-room-old-cabinets:
         target: Possiamo stare nella sala con le vecchie vetrine?
@@ -414,6 +427,7 @@ venues:
           - target: Quello sì, ma ne abbiamo molti altri.
             meaning: That one is, but we have many others.
       true-cellar-ancient-tunnel:
+        isSmallTalk: true
         target: È vero che la cantina è in un cunicolo antico?
         english: Is it true the cellar is in an ancient tunnel?
         responses:
@@ -423,13 +437,13 @@ venues:
             meaning: Yes, a few steps from here.
   antica-drogheria-manganelli:
     name: Antica Drogheria Manganelli
-    scenario: supermarket
     kind: Grocer
+    scenario: supermarket
     position: [43.3175, 11.3307]
     matchRadiusM: 35
     note: >-
-      This grocer on Via di Città has kept its nineteenth-century shelves and drawers. It sells spiced cakes, pasta and
-      wine. Let the staff reach things down.
+      This grocer on Via di Città has kept its nineteenth-century shelves and drawers. It sells spiced cakes, pasta and wine. Let the staff
+      reach things down.
     phrases:
       cut-peppered-fruit-cake:
         target: Il panpepato lo vendete a peso?
@@ -465,22 +479,15 @@ venues:
             meaning: How much would you like to spend?
   castello-di-brolio:
     name: Castello di Brolio
+    englishName: Brolio Castle
     scenario: winery
     position: [43.4136, 11.4607]
     matchRadiusM: 500
     note: >-
-      The Ricasoli family’s castle and winery stand in the Chianti hills north-east of Siena. Tastings are held below
-      the castle, and you will need a car or driver. Tell staff whether you booked “i giardini” or “la degustazione”,
-      as they start in different places. The family’s rooms are private.
+      The Ricasoli family’s castle and winery stand in the Chianti hills north-east of Siena. Tastings are held below the castle, and you
+      will need a car or driver. Tell staff whether you booked “i giardini” or “la degustazione”, as they start in different places. The
+      family’s rooms are private.
     phrases:
-      was-recipe-chianti-created:
-        target: La ricetta del Chianti è nata qui?
-        english: Was the recipe for Chianti created here?
-        responses:
-          - target: Sì, grazie al barone Bettino.
-            meaning: Yes, thanks to Baron Bettino.
-          - target: Sì, nell’Ottocento.
-            meaning: Yes, in the nineteenth century.
       garden-ticket-include-tasting:
         target: Il biglietto dei giardini comprende un assaggio?
         english: Does the garden ticket include a tasting?
@@ -489,14 +496,6 @@ venues:
             meaning: Yes, down in the wine shop.
           - target: Dipende da quale ha preso.
             meaning: It depends which you bought.
-      what-black-cockerel-mean:
-        target: Che cosa indica il gallo nero?
-        english: What does the black cockerel mean?
-        responses:
-          - target: Che è Chianti Classico.
-            meaning: That it’s Chianti Classico.
-          - target: È il marchio della zona storica.
-            meaning: It’s the mark of the historic area.
       compare-gran-selezione-standard:
         target: Vorrei confrontare la Gran Selezione con il Chianti Classico d’annata.
         english: I’d like to compare the Gran Selezione with the standard Chianti Classico.
@@ -505,16 +504,34 @@ venues:
             meaning: I’ll pour you both so you can compare.
           - target: Sì, con un supplemento.
             meaning: Yes, for a supplement.
+      was-recipe-chianti-created:
+        isSmallTalk: true
+        target: La ricetta del Chianti è nata qui?
+        english: Was the recipe for Chianti created here?
+        responses:
+          - target: Sì, grazie al barone Bettino.
+            meaning: Yes, thanks to Baron Bettino.
+          - target: Sì, nell’Ottocento.
+            meaning: Yes, in the nineteenth century.
+      what-black-cockerel-mean:
+        isSmallTalk: true
+        target: Che cosa indica il gallo nero?
+        english: What does the black cockerel mean?
+        responses:
+          - target: Che è Chianti Classico.
+            meaning: That it’s Chianti Classico.
+          - target: È il marchio della zona storica.
+            meaning: It’s the mark of the historic area.
   stazione-di-siena:
     name: Stazione di Siena
     localName: Siena
+    englishName: Siena Station
     scenario: train_station
     position: [43.3316, 11.3229]
     matchRadiusM: 150
     note: >-
-      The station lies well below the old town. A long chain of escalators climbs from the shopping centre opposite
-      towards Porta Camollia. Ask for “le scale mobili” rather than walking up the road. For Florence, check “È
-      diretto?”, as some journeys mean changing at Empoli.
+      The station lies well below the old town. A long chain of escalators climbs from the shopping centre opposite towards Porta Camollia.
+      Ask for “le scale mobili” rather than walking up the road. For Florence, check “È diretto?”, as some journeys mean changing at Empoli.
     phrases:
       escalators-town-shopping-centre:
         target: Le scale mobili per salire in città partono dal centro commerciale?
@@ -554,8 +571,8 @@ venues:
     position: [43.3208, 11.3307]
     matchRadiusM: 40
     note: >-
-      This hotel occupies a frescoed seventeenth-century palace on Siena’s main pedestrian street. Arrange your arrival
-      by car beforehand, as the centre is closed to traffic.
+      This hotel occupies a frescoed seventeenth-century palace on Siena’s main pedestrian street. Arrange your arrival by car beforehand,
+      as the centre is closed to traffic.
     phrases:
       which-city-gate-drive:
         target: Da quale porta delle mura entro con l’auto?
@@ -582,6 +599,7 @@ venues:
           - target: Andava chiesto mesi fa.
             meaning: That needed asking months ago.
       why-drummers-passing-under:
+        isSmallTalk: true
         target: Perché passano i tamburini sotto le finestre?
         english: Why are drummers passing under the windows?
         responses:

@@ -6,13 +6,14 @@ radiusKm: 16
 venues:
   basilica-di-san-marco:
     name: Basilica di San Marco
-    scenario: museum
+    englishName: St Mark’s Basilica
     kind: Basilica
+    scenario: place_of_worship
     position: [45.4345, 12.3397]
     matchRadiusM: 60
     note: >-
-      Book a time, cover shoulders and knees, and leave large bags elsewhere. The golden altarpiece and the museum with
-      the bronze horses are extras. Worshippers use the side door.
+      Book a time, cover shoulders and knees, and leave large bags elsewhere. The golden altarpiece and the museum with the bronze horses
+      are extras. Worshippers use the side door.
     phrases:
       golden-altarpiece-extra:
         target: La Pala d’Oro si paga a parte?
@@ -48,14 +49,23 @@ venues:
             meaning: If it rises further, we’ll close.
   palazzo-ducale:
     name: Palazzo Ducale
-    scenario: museum
+    englishName: Doge’s Palace
     kind: Palace
+    scenario: museum
     position: [45.4337, 12.3404]
     matchRadiusM: 70
     note: >-
-      The route runs through the council halls and over the Bridge of Sighs to the prisons. The Secret Itineraries tour
-      is booked separately. Enter from the waterfront.
+      The route runs through the council halls and over the Bridge of Sighs to the prisons. The Secret Itineraries tour is booked
+      separately. Enter from the waterfront.
     phrases:
+      ticket-cover-correr-museum:
+        target: Il biglietto vale anche per il Correr?
+        english: Does the ticket cover the Correr Museum too?
+        responses:
+          - target: Sì, in fondo alla piazza.
+            meaning: Yes, at the far end of the square.
+          - target: Sì, non lo butti.
+            meaning: Yes, don’t throw it away.
       cross-bridge-sighs:
         target: Si attraversa il Ponte dei Sospiri?
         english: Do we cross the Bridge of Sighs?
@@ -73,6 +83,7 @@ venues:
           - target: È nei Piombi, serve la guida.
             meaning: It’s under the roof. You need a guide.
       why-doges-portrait-blacked:
+        isSmallTalk: true
         target: Perché al posto di quel doge c’è un drappo nero?
         english: Why is there a black cloth in place of that doge?
         responses:
@@ -80,24 +91,16 @@ venues:
             meaning: He was beheaded for treason.
           - target: Vollero cancellarne la memoria.
             meaning: They wanted to erase his memory.
-      ticket-cover-correr-museum:
-        target: Il biglietto vale anche per il Correr?
-        english: Does the ticket cover the Correr Museum too?
-        responses:
-          - target: Sì, in fondo alla piazza.
-            meaning: Yes, at the far end of the square.
-          - target: Sì, non lo butti.
-            meaning: Yes, don’t throw it away.
   campanile-di-san-marco:
     name: Campanile di San Marco
-    scenario: museum
+    englishName: St Mark’s Campanile
     kind: Tower
-    position: [45.4340, 12.3390]
+    scenario: attraction
+    position: [45.434, 12.339]
     matchRadiusM: 30
     note: >-
-      A lift takes you to the bell chamber for a view of the whole lagoon. It is windy at the top, and the bells ring
-      just above your head. Tell the steward “Ho la prenotazione” if you have booked, as the queues differ, and warn
-      children before the hour strikes.
+      A lift takes you to the bell chamber for a view of the whole lagoon. It is windy at the top, and the bells ring just above your head.
+      Tell the steward “Ho la prenotazione” if you have booked, as the queues differ, and warn children before the hour strikes.
     phrases:
       lift-only-way-up:
         target: Si sale solo in ascensore?
@@ -124,6 +127,7 @@ venues:
           - target: No, c’è foschia.
             meaning: No, it’s hazy.
       true-once-collapsed:
+        isSmallTalk: true
         target: È vero che il campanile una volta è crollato?
         english: Is it true that the bell tower once collapsed?
         responses:
@@ -133,13 +137,22 @@ venues:
             meaning: Yes, they rebuilt it exactly the same.
   gallerie-dell-accademia:
     name: Gallerie dell’Accademia
+    englishName: Accademia Galleries
     scenario: museum
     position: [45.4313, 12.3283]
     note: >-
-      The great collection of Venetian painting stands at the foot of the wooden Accademia bridge. Leonardo’s
-      Vitruvian Man belongs here but is almost never on show. Put large bags in a locker, and ask for “la Tempesta”
-      or any other picture by name, since rooms are often rehung.
+      The great collection of Venetian painting stands at the foot of the wooden Accademia bridge. Leonardo’s Vitruvian Man belongs here but
+      is almost never on show. Put large bags in a locker, and ask for “la Tempesta” or any other picture by name, since rooms are often
+      rehung.
     phrases:
+      closed-rooms:
+        target: Le sale di Bellini e Giorgione sono aperte oggi?
+        english: Are the Bellini and Giorgione rooms open today?
+        responses:
+          - target: Sì, al primo piano. Lo zaino va lasciato qui.
+            meaning: Yes, on the first floor. Your backpack has to stay here.
+          - target: Una è chiusa, ma i quadri sono stati spostati.
+            meaning: One is closed, but the pictures have been moved.
       vitruvian-man-display:
         target: È esposto l’Uomo vitruviano?
         english: Is the Vitruvian Man on display?
@@ -156,14 +169,6 @@ venues:
             meaning: On the first floor. It’s small.
           - target: Dopo le sale di Bellini.
             meaning: After the Bellini rooms.
-      why-did-veronese-rename:
-        target: Perché Veronese cambiò il titolo a questa cena?
-        english: Why did Veronese rename this feast?
-        responses:
-          - target: Per evitare guai con l’Inquisizione.
-            meaning: To avoid trouble with the Inquisition.
-          - target: C’erano troppi buffoni per un’Ultima Cena.
-            meaning: It had too many jesters for a Last Supper.
       wheres-st-ursula-cycle:
         target: Dove sono le storie di Sant’Orsola?
         english: Where’s the St Ursula cycle?
@@ -172,22 +177,23 @@ venues:
             meaning: In the Carpaccio room.
           - target: Verso la fine del giro.
             meaning: Towards the end of the circuit.
-      closed-rooms:
-        target: Le sale di Bellini e Giorgione sono aperte oggi?
-        english: Are the Bellini and Giorgione rooms open today?
+      why-did-veronese-rename:
+        isSmallTalk: true
+        target: Perché Veronese cambiò il titolo a questa cena?
+        english: Why did Veronese rename this feast?
         responses:
-          - target: Sì, al primo piano. Lo zaino va lasciato qui.
-            meaning: Yes, on the first floor. Your backpack has to stay here.
-          - target: Una è chiusa, ma i quadri sono stati spostati.
-            meaning: One is closed, but the pictures have been moved.
+          - target: Per evitare guai con l’Inquisizione.
+            meaning: To avoid trouble with the Inquisition.
+          - target: C’erano troppi buffoni per un’Ultima Cena.
+            meaning: It had too many jesters for a Last Supper.
   collezione-peggy-guggenheim:
     name: Collezione Peggy Guggenheim
+    englishName: Peggy Guggenheim Collection
     scenario: museum
     position: [45.4308, 12.3315]
     note: >-
-      Modern art fills the collector’s low, unfinished palace on the Grand Canal. The entrance is in the lane behind,
-      through the sculpture garden. Ask for “la Guggenheim”, and expect to leave larger bags in a locker. Peggy’s
-      ashes lie in a garden corner, so be quiet there.
+      Modern art fills the collector’s low, unfinished palace on the Grand Canal. The entrance is in the lane behind, through the sculpture
+      garden. Ask for “la Guggenheim”, and expect to leave larger bags in a locker. Peggy’s ashes lie in a garden corner, so be quiet there.
     phrases:
       go-onto-grand-canal:
         target: Si può uscire sulla terrazza sul Canal Grande?
@@ -198,6 +204,7 @@ venues:
           - target: Oggi è chiusa per l’acqua alta.
             meaning: It’s closed today because of high water.
       peggy-buried-garden:
+        isSmallTalk: true
         target: Peggy è sepolta in giardino?
         english: Is Peggy buried in the garden?
         responses:
@@ -206,6 +213,7 @@ venues:
           - target: Sì, nell’angolo in fondo.
             meaning: Yes, in the far corner.
       which-was-her-bedroom:
+        isSmallTalk: true
         target: Qual era la sua camera da letto?
         english: Which was her bedroom?
         responses:
@@ -214,6 +222,7 @@ venues:
           - target: Guardi le foto sulle pareti.
             meaning: Look at the photos on the walls.
       why-palace-only-storey:
+        isSmallTalk: true
         target: Perché il palazzo ha un solo piano?
         english: Why does the palace have only one storey?
         responses:
@@ -223,14 +232,15 @@ venues:
             meaning: Perhaps the money ran out.
   teatro-la-fenice:
     name: Teatro La Fenice
-    scenario: museum
+    englishName: La Fenice
     kind: Opera House
+    scenario: attraction
     position: [45.4336, 12.3338]
     matchRadiusM: 50
     note: >-
-      The opera house was rebuilt after a fire in 1996. Daytime visits depend on rehearsals, and some box seats have
-      little or no view of the stage. Ask “La sala è visitabile?” before paying for a visit. When buying a seat,
-      remember that “solo ascolto” means listening only.
+      The opera house was rebuilt after a fire in 1996. Daytime visits depend on rehearsals, and some box seats have little or no view of
+      the stage. Ask “La sala è visitabile?” before paying for a visit. When buying a seat, remember that “solo ascolto” means listening
+      only.
     phrases:
       visit-include-royal-box:
         target: Durante la visita si entra nel palco reale?
@@ -240,14 +250,6 @@ venues:
             meaning: Yes, a few at a time.
           - target: Non durante le prove.
             meaning: Not during rehearsals.
-      what-survived-fire:
-        target: Che cosa si è salvato dall’incendio?
-        english: What survived the fire?
-        responses:
-          - target: Quasi solo i muri esterni.
-            meaning: Little but the outer walls.
-          - target: La facciata. La sala è stata ricostruita.
-            meaning: The façade. The auditorium was rebuilt.
       listening-only-seat:
         target: Questo è un posto di solo ascolto?
         english: Is this a listening-only seat?
@@ -264,49 +266,26 @@ venues:
             meaning: Yes, a few seats are left.
           - target: Torna in autunno.
             meaning: It’s back in the autumn.
+      what-survived-fire:
+        isSmallTalk: true
+        target: Che cosa si è salvato dall’incendio?
+        english: What survived the fire?
+        responses:
+          - target: Quasi solo i muri esterni.
+            meaning: Little but the outer walls.
+          - target: La facciata. La sala è stata ricostruita.
+            meaning: The façade. The auditorium was rebuilt.
   basilica-di-santa-maria-gloriosa-dei-frari:
     name: Basilica di Santa Maria Gloriosa dei Frari
-    scenario: museum
+    englishName: Frari Church
     kind: Basilica
+    scenario: place_of_worship
     position: [45.4369, 12.3266]
     matchRadiusM: 60
     note: >-
-      This huge brick church holds Titian’s Assumption and his tomb. Visitors pay at the side door, and sightseeing
-      pauses for Mass. Ask for “i Frari” on the way and “l’Assunta” inside, with shoulders and knees covered. Do not
-      miss the Bellini in the sacristy.
+      This huge brick church holds Titian’s Assumption and his tomb. Visitors pay at the side door, and sightseeing pauses for Mass. Ask for
+      “i Frari” on the way and “l’Assunta” inside, with shoulders and knees covered. Do not miss the Bellini in the sacristy.
     phrases:
-      wheres-best-place-admire:
-        target: Da dove si ammira meglio l’Assunta?
-        english: Where’s the best place to admire the Assumption?
-        responses:
-          - target: Dal fondo, attraverso l’arco del coro.
-            meaning: From the back, through the choir arch.
-          - target: Dai primi banchi.
-            meaning: From the front pews.
-      whose-pyramid-tomb:
-        target: Di chi è la tomba a piramide?
-        english: Whose is the pyramid tomb?
-        responses:
-          - target: Di Canova, c’è solo il cuore.
-            meaning: Canova’s. Only his heart is there.
-          - target: Di Canova, Tiziano è di fronte.
-            meaning: Canova’s. Titian is opposite.
-      bellinis-triptych-sacristy:
-        target: Il trittico di Bellini è in sacrestia?
-        english: Is Bellini’s triptych in the sacristy?
-        responses:
-          - target: Sì, la porta a destra.
-            meaning: Yes, the door on the right.
-          - target: Sì, nella sua cornice originale.
-            meaning: Yes, in its original frame.
-      who-leaves-roses-monteverdi:
-        target: Chi lascia le rose per Monteverdi?
-        english: Who leaves the roses for Monteverdi?
-        responses:
-          - target: Musicisti da tutto il mondo.
-            meaning: Musicians from all over the world.
-          - target: Spesso i cori di passaggio.
-            meaning: Often visiting choirs.
       visiting-now:
         target: Si può entrare a vedere l’Assunta o c’è la messa?
         english: Can we go in to see the Assumption, or is there a Mass?
@@ -315,16 +294,49 @@ venues:
             meaning: Do go in. You buy your ticket here.
           - target: Sta per cominciare, torni tra un’ora.
             meaning: It’s about to start. Come back in an hour.
+      wheres-best-place-admire:
+        target: Da dove si ammira meglio l’Assunta?
+        english: Where’s the best place to admire the Assumption?
+        responses:
+          - target: Dal fondo, attraverso l’arco del coro.
+            meaning: From the back, through the choir arch.
+          - target: Dai primi banchi.
+            meaning: From the front pews.
+      bellinis-triptych-sacristy:
+        target: Il trittico di Bellini è in sacrestia?
+        english: Is Bellini’s triptych in the sacristy?
+        responses:
+          - target: Sì, la porta a destra.
+            meaning: Yes, the door on the right.
+          - target: Sì, nella sua cornice originale.
+            meaning: Yes, in its original frame.
+      whose-pyramid-tomb:
+        isSmallTalk: true
+        target: Di chi è la tomba a piramide?
+        english: Whose is the pyramid tomb?
+        responses:
+          - target: Di Canova, c’è solo il cuore.
+            meaning: Canova’s. Only his heart is there.
+          - target: Di Canova, Tiziano è di fronte.
+            meaning: Canova’s. Titian is opposite.
+      who-leaves-roses-monteverdi:
+        isSmallTalk: true
+        target: Chi lascia le rose per Monteverdi?
+        english: Who leaves the roses for Monteverdi?
+        responses:
+          - target: Musicisti da tutto il mondo.
+            meaning: Musicians from all over the world.
+          - target: Spesso i cori di passaggio.
+            meaning: Often visiting choirs.
   scuola-grande-di-san-rocco:
     name: Scuola Grande di San Rocco
-    scenario: museum
     kind: Guildhall
+    scenario: museum
     position: [45.4366, 12.3254]
     matchRadiusM: 45
     note: >-
-      Tintoretto spent over twenty years painting this confraternity’s halls. Say “la Scuola”, as the church opposite
-      shares its name. Upstairs, ask for “uno specchio”, a mirror for studying the ceiling, and put it back
-      afterwards. Keep your coat on in winter.
+      Tintoretto spent over twenty years painting this confraternity’s halls. Say “la Scuola”, as the church opposite shares its name.
+      Upstairs, ask for “uno specchio”, a mirror for studying the ceiling, and put it back afterwards. Keep your coat on in winter.
     phrases:
       may-borrow-mirror-ceiling:
         target: Posso prendere uno specchio per il soffitto?
@@ -343,6 +355,7 @@ venues:
           - target: Sì, dalla porta in fondo al salone.
             meaning: Yes, through the door at the end of the hall.
       did-tintoretto-paint-all:
+        isSmallTalk: true
         target: Ha dipinto tutto Tintoretto?
         english: Did Tintoretto paint all of it?
         responses:
@@ -351,6 +364,7 @@ venues:
           - target: Sì, in più di vent’anni.
             meaning: Yes, over more than twenty years.
       why-called-school:
+        isSmallTalk: true
         target: Perché si chiama scuola?
         english: Why is it called a school?
         responses:
@@ -360,22 +374,15 @@ venues:
             meaning: It was a charitable society.
   mercato-di-rialto:
     name: Mercato di Rialto
-    scenario: supermarket
+    englishName: Rialto Market
     kind: Market
+    scenario: market
     position: [45.4396, 12.3346]
     matchRadiusM: 90
     note: >-
-      Come in the morning for the fish hall and the produce stalls by the Grand Canal. The fish market rests on Sundays
-      and Mondays. Let the stallholder pick, and keep out of shoppers’ way.
+      Come in the morning for the fish hall and the produce stalls by the Grand Canal. The fish market rests on Sundays and Mondays. Let the
+      stallholder pick, and keep out of shoppers’ way.
     phrases:
-      soft-shell-crabs:
-        target: Ci sono le moeche?
-        english: Are there any soft-shell crabs?
-        responses:
-          - target: Sì, ancora vive.
-            meaning: Yes, still alive.
-          - target: Solo in primavera e in autunno.
-            meaning: Only in spring and autumn.
       fish-lagoon:
         target: Questo pesce è di laguna?
         english: Is this fish from the lagoon?
@@ -384,6 +391,14 @@ venues:
             meaning: Yes, it’s marked “nostrano”, local.
           - target: No, viene dall’Atlantico.
             meaning: No, it’s from the Atlantic.
+      soft-shell-crabs:
+        target: Ci sono le moeche?
+        english: Are there any soft-shell crabs?
+        responses:
+          - target: Sì, ancora vive.
+            meaning: Yes, still alive.
+          - target: Solo in primavera e in autunno.
+            meaning: Only in spring and autumn.
       santerasmo-artichokes:
         target: Sono i carciofi di Sant’Erasmo?
         english: Are these the Sant’Erasmo artichokes?
@@ -406,8 +421,8 @@ venues:
     position: [45.4337, 12.3382]
     matchRadiusM: 40
     note: >-
-      Florian has served coffee under the arcades of St Mark’s Square since 1720. A music charge may be added when the
-      orchestra plays, so ask before you sit.
+      Florian has served coffee under the arcades of St Mark’s Square since 1720. A music charge may be added when the orchestra plays, so
+      ask before you sit.
     phrases:
       supplement-orchestra:
         target: C’è un supplemento per l’orchestra?
@@ -447,10 +462,18 @@ venues:
     position: [45.4323, 12.3372]
     matchRadiusM: 40
     note: >-
-      The Bellini and beef carpaccio were both invented in this small room by the San Marco landing stage. Prices are
-      very high and shorts may be refused. Wait just inside for the head waiter, say “solo per un Bellini” if you are
-      not dining, and keep other guests out of photographs.
+      The Bellini and beef carpaccio were both invented in this small room by the San Marco landing stage. Prices are very high and shorts
+      may be refused. Wait just inside for the head waiter, say “solo per un Bellini” if you are not dining, and keep other guests out of
+      photographs.
     phrases:
+      come-bellini-dressed:
+        target: Vestiti così possiamo entrare per un Bellini?
+        english: Can we come in for a Bellini dressed like this?
+        responses:
+          - target: Certo, accomodatevi.
+            meaning: Of course, come in.
+          - target: Mi spiace, servono i pantaloni lunghi.
+            meaning: Sorry, long trousers are required.
       two-bellinis-way-cipriani:
         target: Due Bellini, come li faceva Cipriani.
         english: Two Bellinis, the way Cipriani made them.
@@ -460,6 +483,7 @@ venues:
           - target: Al banco o a un tavolino?
             meaning: At the bar or a small table?
       was-carpaccio-really-invented:
+        isSmallTalk: true
         target: Il carpaccio è nato proprio qui?
         english: Was carpaccio really invented here?
         responses:
@@ -468,6 +492,7 @@ venues:
           - target: Sì, prende il nome dal pittore.
             meaning: Yes, it’s named after the painter.
       which-was-hemingways-table:
+        isSmallTalk: true
         target: Qual era il tavolo di Hemingway?
         english: Which was Hemingway’s table?
         responses:
@@ -475,22 +500,14 @@ venues:
             meaning: The one in the corner.
           - target: Quello, ma è riservato.
             meaning: That one, but it’s reserved.
-      come-bellini-dressed:
-        target: Vestiti così possiamo entrare per un Bellini?
-        english: Can we come in for a Bellini dressed like this?
-        responses:
-          - target: Certo, accomodatevi.
-            meaning: Of course, come in.
-          - target: Mi spiace, servono i pantaloni lunghi.
-            meaning: Sorry, long trousers are required.
   cantina-do-mori:
     name: Cantina Do Mori
     scenario: bar
-    position: [45.4390, 12.3340]
+    position: [45.439, 12.334]
     matchRadiusM: 40
     note: >-
-      This narrow bacaro near the Rialto market claims to date from 1462. Stand under the copper pots, point at the
-      cicchetti snacks and ask for an “ombra”, a small glass of wine.
+      This narrow bacaro near the Rialto market claims to date from 1462. Stand under the copper pots, point at the cicchetti snacks and ask
+      for an “ombra”, a small glass of wine.
     phrases:
       small-glass-white-wine:
         target: Un’ombra di bianco.
@@ -517,6 +534,7 @@ venues:
           - target: Le metto anche una polpetta.
             meaning: I’ll put in a meatball too.
       copper-pots-old:
+        isSmallTalk: true
         target: Quelle pentole di rame sono antiche?
         english: Are those copper pots old?
         responses:
@@ -530,8 +548,8 @@ venues:
     position: [45.4309, 12.3266]
     matchRadiusM: 40
     note: >-
-      This family wine shop on the San Trovaso canal is known for inventive crostini. Order at the counter and stand
-      outside, keeping the bridge clear and an eye on the gulls.
+      This family wine shop on the San Trovaso canal is known for inventive crostini. Order at the counter and stand outside, keeping the
+      bridge clear and an eye on the gulls.
     phrases:
       two-crostini-whipped-cod:
         target: Due crostini con il baccalà mantecato.
@@ -541,14 +559,6 @@ venues:
             meaning: With or without garlic?
           - target: Li sto rifacendo adesso.
             meaning: I’m making more now.
-      really-tuna-cocoa:
-        target: Quello è davvero tonno con il cacao?
-        english: Is that really tuna with cocoa?
-        responses:
-          - target: Sì, cacao amaro, si fidi.
-            meaning: Yes, bitter cocoa. Trust me.
-          - target: Sì, è il più richiesto.
-            meaning: Yes, it’s the most popular.
       take-plate-out-canal:
         target: Posso portare il piatto fuori, lungo il canale?
         english: Can I take my plate out by the canal?
@@ -565,15 +575,24 @@ venues:
             meaning: A hundred metres, on the other bank.
           - target: Lo vede andando verso le Zattere.
             meaning: You’ll see it on the way to the Zattere.
+      really-tuna-cocoa:
+        isSmallTalk: true
+        target: Quello è davvero tonno con il cacao?
+        english: Is that really tuna with cocoa?
+        responses:
+          - target: Sì, cacao amaro, si fidi.
+            meaning: Yes, bitter cocoa. Trust me.
+          - target: Sì, è il più richiesto.
+            meaning: Yes, it’s the most popular.
   pasticceria-tonolo:
     name: Pasticceria Tonolo
     scenario: pasticceria
-    position: [45.4360, 12.3258]
+    position: [45.436, 12.3258]
     matchRadiusM: 40
     note: >-
-      Students and neighbours crowd the counter of this pastry shop near San Pantalon. There are no seats or tidy
-      queue, so catch an assistant’s eye, point and eat standing. During Carnival ask for “una frittella”, plain
-      “veneziana” or filled with “crema” or “zabaione”.
+      Students and neighbours crowd the counter of this pastry shop near San Pantalon. There are no seats or tidy queue, so catch an
+      assistant’s eye, point and eat standing. During Carnival ask for “una frittella”, plain “veneziana” or filled with “crema” or
+      “zabaione”.
     phrases:
       carnival-doughnut-zabaglione:
         target: Una frittella allo zabaione.
@@ -609,13 +628,13 @@ venues:
             meaning: We need these ones!
   venezia-santa-lucia:
     name: Venezia Santa Lucia
+    englishName: Venice Santa Lucia Station
     scenario: train_station
-    position: [45.4414, 12.3210]
+    position: [45.4414, 12.321]
     matchRadiusM: 180
     note: >-
-      The station steps lead straight to the Grand Canal. Venezia Mestre is a different station, on the mainland. For
-      the water bus, ask for “il vaporetto” at the Ferrovia piers and validate before boarding. On certain days, day
-      visitors must show an access fee code outside.
+      The station steps lead straight to the Grand Canal. Venezia Mestre is a different station, on the mainland. For the water bus, ask for
+      “il vaporetto” at the Ferrovia piers and validate before boarding. On certain days, day visitors must show an access fee code outside.
     phrases:
       which-pier-rialto-water:
         target: Da quale pontile parte il vaporetto per Rialto?
@@ -651,12 +670,13 @@ venues:
             meaning: Too many. Get a porter.
   aeroporto-di-venezia-marco-polo:
     name: Aeroporto di Venezia Marco Polo
+    englishName: Venice Marco Polo Airport
     scenario: airport
     position: [45.5046, 12.3395]
     matchRadiusM: 1200
     note: >-
-      Buses run to Piazzale Roma, where the road ends. Boats and water taxis leave from a dock at the end of a long
-      moving walkway. Find out your hotel’s nearest landing stage first.
+      Buses run to Piazzale Roma, where the road ends. Boats and water taxis leave from a dock at the end of a long moving walkway. Find out
+      your hotel’s nearest landing stage first.
     phrases:
       which-alilaguna-boat-goes:
         target: Quale linea Alilaguna va a San Marco?
@@ -696,8 +716,8 @@ venues:
     position: [45.4381, 12.3183]
     matchRadiusM: 120
     note: >-
-      Every road into Venice ends at this bus and tram terminus. From here you walk or take a vaporetto. Tap your ticket
-      before stepping onto the floating pier.
+      Every road into Venice ends at this bus and tram terminus. From here you walk or take a vaporetto. Tap your ticket before stepping
+      onto the floating pier.
     phrases:
       line-two-better-grand:
         target: Per il Canal Grande è meglio l’uno o il due?
@@ -733,12 +753,12 @@ venues:
             meaning: Yes. Go slowly, it’s slippery.
   museo-del-vetro:
     name: Museo del Vetro
+    englishName: Murano Glass Museum
     scenario: museum
     position: [45.4566, 12.3569]
     note: >-
-      Murano’s glass museum traces the craft from Roman times in a former bishop’s palace. Get off the water bus at
-      “Museo”. There is no furnace here, so ask the desk where to watch “la lavorazione del vetro”, and carry your
-      bag in your hand between the cases.
+      Murano’s glass museum traces the craft from Roman times in a former bishop’s palace. Get off the water bus at “Museo”. There is no
+      furnace here, so ask the desk where to watch “la lavorazione del vetro”, and carry your bag in your hand between the cases.
     phrases:
       watch-glassblowing-here:
         target: Qui si vede soffiare il vetro?
@@ -765,6 +785,7 @@ venues:
           - target: Chieda chi è il maestro.
             meaning: Ask who the master glassmaker is.
       how-murrine-patterns-made:
+        isSmallTalk: true
         target: Come si fanno le murrine?
         english: How are murrine patterns made?
         responses:
@@ -774,13 +795,13 @@ venues:
             meaning: The video in that room shows it.
   libreria-acqua-alta:
     name: Libreria Acqua Alta
-    scenario: museum
     kind: Bookshop
-    position: [45.4380, 12.3423]
+    scenario: shopping
+    position: [45.438, 12.3423]
     matchRadiusM: 40
     note: >-
-      This second-hand bookshop keeps its stock in bathtubs and a gondola against the floods. It is a cramped working
-      shop, so keep moving and consider buying something.
+      This second-hand bookshop keeps its stock in bathtubs and a gondola against the floods. It is a cramped working shop, so keep moving
+      and consider buying something.
     phrases:
       staircase-books-back:
         target: La scala di libri è in fondo?
@@ -790,14 +811,6 @@ venues:
             meaning: Yes, in the little yard.
           - target: Sì, si sale uno alla volta.
             meaning: Yes, you climb it one at a time.
-      why-keep-books-bathtubs:
-        target: Perché tenete i libri nelle vasche?
-        english: Why do you keep books in bathtubs?
-        responses:
-          - target: Così si salvano dall’acqua alta.
-            meaning: It saves them from the floods.
-          - target: Torni a novembre e capirà!
-            meaning: Come back in November and you’ll see!
       old-prints-venice:
         target: Avete vecchie stampe di Venezia?
         english: Do you have old prints of Venice?
@@ -814,3 +827,12 @@ venues:
             meaning: If he’s awake, yes.
           - target: Quello no, graffia.
             meaning: Not that one, he scratches.
+      why-keep-books-bathtubs:
+        isSmallTalk: true
+        target: Perché tenete i libri nelle vasche?
+        english: Why do you keep books in bathtubs?
+        responses:
+          - target: Così si salvano dall’acqua alta.
+            meaning: It saves them from the floods.
+          - target: Torni a novembre e capirà!
+            meaning: Come back in November and you’ll see!

@@ -1,9 +1,11 @@
 note: >-
-  Airport staff usually speak some English, but a “Buongiorno” is still the way to begin. “Partenze” means departures,
-  “arrivi” arrivals and “imbarco” boarding. Outside, use the official taxi rank and ignore offers of a lift in the hall.
+  Airport staff usually speak some English, but a “Buongiorno” is still the way to begin. “Partenze” means departures, “arrivi” arrivals and
+  “imbarco” boarding. Outside, use the official taxi rank and ignore offers of a lift in the hall.
 sections:
   Checking in:
     wheres-desk-flight:
+      intent: ask_check_in_desk
+      answerInput: number
       target: Dov’è il banco per questo volo?
       english: Where’s the desk for this flight?
       responses:
@@ -29,7 +31,11 @@ sections:
           meaning: One suitcase.
         - target: Solo il bagaglio a mano.
           meaning: Only hand luggage.
+        - target: Sì, {bags}.
+          meaning: Yes, {bags}.
+          slots: {bags: bag_count}
     take-cabin:
+      intent: ask_cabin_bag
       target: Questo lo posso portare in cabina?
       english: Can I take this in the cabin?
       responses:
@@ -47,6 +53,7 @@ sections:
         - target: Quanto devo pagare?
           meaning: How much do I have to pay?
     seats-together:
+      intent: ask_seats_together
       target: Possiamo avere posti vicini?
       english: Can we have seats together?
       responses:
@@ -70,22 +77,6 @@ sections:
           meaning: At the last desk.
         - target: Prima mettiamo l’etichetta.
           meaning: We’ll tag it first.
-    keep-pushchair-up-plane:
-      target: Posso tenere il passeggino fino all’aereo?
-      english: Can I keep the pushchair up to the plane?
-      responses:
-        - target: Sì, lo lasci alla scaletta.
-          meaning: Yes, leave it at the steps.
-        - target: Questo va spedito qui.
-          meaning: This one must be checked in here.
-    requested-special-assistance:
-      target: Ho richiesto l’assistenza speciale.
-      english: I’ve requested special assistance.
-      responses:
-        - target: Vengono a prenderla qui.
-          meaning: They’ll come for you here.
-        - target: Riesce a fare le scale?
-          meaning: Can you manage stairs?
     where-claim-vat-refund:
       target: Dove si chiede il rimborso dell’IVA?
       english: Where do I claim my VAT refund?
@@ -102,6 +93,55 @@ sections:
           meaning: Yes, give me the reference.
         - target: Sì, ma è a pagamento.
           meaning: Yes, but there’s a fee.
+    check-in-bags:
+      intent: check_in_bags
+      target: Ho {bags} da imbarcare.
+      english: I have {bags} to check in.
+      slots: {bags: bag_count}
+      responses:
+        - target: Sul nastro, per favore.
+          meaning: On the belt, please.
+        - target: La sua tariffa non include il bagaglio in stiva.
+          meaning: Your fare doesn’t include hold luggage.
+  Assistance:
+    requested-special-assistance:
+      target: Ho richiesto l’assistenza speciale.
+      english: I’ve requested special assistance.
+      responses:
+        - target: Vengono a prenderla qui.
+          meaning: They’ll come for you here.
+        - target: Riesce a fare le scale?
+          meaning: Can you manage stairs?
+          answers:
+            - target: Sì, piano piano.
+              english: Yes, slowly.
+            - target: No, non riesco.
+              english: No, I can’t.
+    state-special-assistance:
+      intent: state_special_assistance
+      target: Ho prenotato l’assistenza con sedia a rotelle.
+      english: I’ve booked wheelchair assistance.
+      responses:
+        - target: L’addetto arriva subito.
+          meaning: The assistant will be right here.
+        - target: Viaggia con la sua sedia?
+          meaning: Are you travelling with your own chair?
+          answers:
+            - target: Sì, è manuale.
+              english: Yes, it’s a manual one.
+            - target: Sì, è elettrica.
+              english: Yes, it’s electric.
+            - target: No, me ne serve una.
+              english: No, I need one.
+    keep-pushchair-up-plane:
+      intent: ask_pushchair_to_gate
+      target: Posso tenere il passeggino fino all’aereo?
+      english: Can I keep the pushchair up to the plane?
+      responses:
+        - target: Sì, lo lasci alla scaletta.
+          meaning: Yes, leave it at the steps.
+        - target: Questo va spedito qui.
+          meaning: This one must be checked in here.
   Security and passports:
     take-liquids-out:
       target: Devo tirare fuori i liquidi?
@@ -130,6 +170,7 @@ sections:
         - target: Posso sedermi?
           meaning: May I sit down?
     medicines-prescription:
+      intent: declare_medicines
       target: Sono medicine, ho la ricetta.
       english: These are medicines. I have the prescription.
       responses:
@@ -138,6 +179,7 @@ sections:
         - target: Dobbiamo controllarle.
           meaning: We need to check them.
     i-have-a-pacemaker:
+      intent: declare_pacemaker
       target: Ho un pacemaker.
       english: I have a pacemaker.
       responses:
@@ -146,6 +188,7 @@ sections:
         - target: Facciamo un controllo manuale.
           meaning: We’ll do a manual search.
     flight-leaves-soon-may:
+      intent: ask_go_ahead
       target: Il mio volo parte tra poco, posso passare?
       english: My flight leaves soon. May I go ahead?
       responses:
@@ -166,12 +209,54 @@ sections:
       target: Qual è il motivo del viaggio?
       english: What’s the purpose of your trip?
       responses:
-        - target: Turismo, una settimana.
-          meaning: Tourism, for a week.
+        - target: Turismo, {duration}.
+          meaning: Tourism, for {duration}.
+          slots: {duration: duration=one_week}
         - target: Sono qui per lavoro.
           meaning: I’m here for work.
+    state-trip-purpose:
+      intent: state_trip_purpose
+      target: Sono qui in vacanza per {duration}.
+      english: I’m here on holiday for {duration}.
+      slots: {duration: duration=one_week}
+      responses:
+        - target: Dove alloggia?
+          meaning: Where are you staying?
+          answers:
+            - target: In albergo, ecco la prenotazione.
+              english: At a hotel. Here’s the booking.
+            - target: Da amici.
+              english: With friends.
+        - target: Mi mostri il biglietto di ritorno.
+          meaning: Show me your return ticket.
+    state-business-trip:
+      intent: state_business_trip
+      target: Sono qui per lavoro.
+      english: I’m here on business.
+      responses:
+        - target: Quanto si ferma?
+          meaning: How long are you staying?
+          answers:
+            - target: Per {duration}.
+              english: For {duration}.
+              slots: {duration: duration}
+            - target: Riparto {day}.
+              english: I leave {day}.
+              slots: {day: on_day=friday}
+        - target: Va bene, può andare.
+          meaning: All right, you can go.
+    ask-border-biometrics:
+      intent: ask_border_biometrics
+      target: Servono le impronte digitali e la foto?
+      english: Do you need my fingerprints and a photograph?
+      responses:
+        - target: Sì, appoggi le dita e guardi la telecamera.
+          meaning: Yes, put your fingers down and look at the camera.
+        - target: No, è già nel sistema.
+          meaning: No, you’re already in the system.
   Boarding:
     how-long-take-reach:
+      answerInput: number
       target: Quanto ci vuole fino all’uscita d’imbarco?
       english: How long does it take to reach the gate?
       responses:
@@ -212,8 +297,18 @@ sections:
           meaning: I’ll get my medicines out first.
         - target: È gratuito?
           meaning: Is it free?
+    ask-gate:
+      intent: ask_gate
+      target: Qual è l’uscita del mio volo?
+      english: Which gate is my flight?
+      responses:
+        - target: La dodici, in fondo a destra.
+          meaning: Twelve, at the end on the right.
+        - target: Non è ancora sul tabellone.
+          meaning: It isn’t on the board yet.
   Delays:
     flight-delayed:
+      intent: ask_flight_delayed
       target: Il volo è in ritardo?
       english: Is the flight delayed?
       responses:
@@ -222,6 +317,7 @@ sections:
         - target: No, parte puntuale.
           meaning: No, it’s leaving on time.
     flights-been-cancelled-what:
+      intent: report_flight_cancelled
       target: Il mio volo è stato cancellato, cosa faccio?
       english: My flight’s been cancelled. What do I do?
       responses:
@@ -230,6 +326,7 @@ sections:
         - target: Vada al banco della compagnia.
           meaning: Go to the airline’s desk.
     entitled-meals-hotel:
+      intent: ask_delay_vouchers
       target: Ci spettano i pasti e l’albergo?
       english: Are we entitled to meals and a hotel?
       responses:
@@ -238,6 +335,7 @@ sections:
         - target: Conservi gli scontrini per il rimborso.
           meaning: Keep your receipts for a refund.
     missed-flight:
+      intent: report_missed_flight
       target: Ho perso il volo.
       english: I’ve missed my flight.
       responses:
@@ -253,8 +351,9 @@ sections:
           meaning: I’ll print it for you.
         - target: Deve chiederlo sul sito.
           meaning: You have to request it online.
-  Arriving:
+  Luggage:
     which-belt-bags:
+      intent: ask_baggage_belt
       target: Su quale nastro arrivano i bagagli?
       english: Which belt are the bags on?
       responses:
@@ -262,15 +361,36 @@ sections:
           meaning: On four.
         - target: Da dove arriva?
           meaning: Where have you come from?
+          answers:
+            - target: '{country}.'
+              english: '{country}.'
+              slots: {country: from_country}
+            - target: Ecco la carta d’imbarco.
+              english: Here’s my boarding pass.
+    where-trolleys:
+      target: Dove sono i carrelli?
+      english: Where are the trolleys?
+      responses:
+        - target: Accanto ai nastri.
+          meaning: Beside the belts.
+        - target: Laggiù, serve una moneta.
+          meaning: Over there. You need a coin.
     case-hasnt-arrived:
+      intent: report_lost_luggage
       target: La mia valigia non è arrivata.
       english: My case hasn’t arrived.
       responses:
         - target: Ha il tagliando?
           meaning: Do you have the bag tag?
+          answers:
+            - target: Sì, ecco.
+              english: Yes, here you are.
+            - target: No, non ce l’ho.
+              english: No, I don’t have it.
         - target: Compili questo modulo.
           meaning: Fill in this form.
     deliver-hotel:
+      intent: ask_luggage_delivery
       target: Potete consegnarla in albergo?
       english: Can you deliver it to my hotel?
       responses:
@@ -279,6 +399,7 @@ sections:
         - target: La chiamiamo appena arriva.
           meaning: We’ll call as soon as it comes.
     case-been-damaged:
+      intent: report_damaged_luggage
       target: Mi hanno rotto la valigia.
       english: My case has been damaged.
       responses:
@@ -286,6 +407,7 @@ sections:
           meaning: Report it before you leave.
         - target: Mi mostri il danno.
           meaning: Show me the damage.
+  Arriving:
     anything-declare:
       speakerRole: staff
       target: Qualcosa da dichiarare?
@@ -295,15 +417,8 @@ sections:
           meaning: No, nothing.
         - target: Solo dei regali.
           meaning: Only some presents.
-    where-trolleys:
-      target: Dove sono i carrelli?
-      english: Where are the trolleys?
-      responses:
-        - target: Accanto ai nastri.
-          meaning: Beside the belts.
-        - target: Laggiù, serve una moneta.
-          meaning: Over there. You need a coin.
     how-get-into-town:
+      intent: ask_way_into_town
       target: Come arrivo in città?
       english: How do I get into town?
       responses:
@@ -336,10 +451,25 @@ sections:
         - target: In città costa meno.
           meaning: It’s cheaper in town.
     left-phone-plane:
-      target: Ho lasciato il telefono sull’aereo.
-      english: I left my phone on the plane.
+      target: Ho lasciato {item} sull’aereo.
+      english: I left {item} on the plane.
+      slots: {item: small_belonging=phone}
       responses:
         - target: Che posto aveva?
           meaning: What was your seat?
+          answers:
+            - target: È sulla carta d’imbarco.
+              english: It’s on my boarding pass.
+            - target: Non ricordo.
+              english: I don’t remember.
         - target: Chiamo l’equipaggio.
           meaning: I’ll call the crew.
+    declare-nothing:
+      intent: declare_nothing
+      target: Non ho niente da dichiarare.
+      english: I have nothing to declare.
+      responses:
+        - target: Vada pure.
+          meaning: Go ahead.
+        - target: Apra la valigia, per favore.
+          meaning: Open your case, please.

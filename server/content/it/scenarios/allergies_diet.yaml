@@ -1,7 +1,6 @@
 note: >-
-  Tell the waiter before you order, and show the phrase so that it can be taken to the kitchen. Restaurants must have
-  allergen information, so ask for the “elenco degli allergeni”. If an answer is unsure, choose something else, and
-  always carry your own medication.
+  Tell the waiter before you order, and show the phrase so that it can be taken to the kitchen. Restaurants must have allergen information,
+  so ask for the “elenco degli allergeni”. If an answer is unsure, choose something else, and always carry your own medication.
 sections:
   Before ordering:
     severe-food-allergy-may:
@@ -13,6 +12,7 @@ sections:
         - target: Mi scriva l’allergia, avviso io la cucina.
           meaning: Write down the allergy and I’ll tell the kitchen.
     may-see-allergen-list:
+      intent: ask_allergen_list
       target: Posso vedere l’elenco degli allergeni?
       english: May I see the allergen list?
       responses:
@@ -30,21 +30,112 @@ sections:
         - target: No, nessuna.
           meaning: No, none.
     use-clean-pans-utensils:
-      target: Potete usare padelle e utensili puliti?
-      english: Can you use clean pans and utensils?
+      intent: ask_clean_utensils
+      target: Potete usare padelle, taglieri e utensili puliti?
+      english: Can you use clean pans, boards and utensils?
       responses:
         - target: Sì, lo prepariamo a parte.
           meaning: Yes, we’ll prepare it separately.
         - target: Non possiamo evitare contaminazioni.
           meaning: We can’t prevent cross-contamination.
+    state-food-allergy:
+      intent: state_food_allergy
+      target: 'Ho una grave allergia a questo ingrediente: {food}. Il piatto ne contiene, anche in tracce?'
+      english: I have a severe allergy to {food}. Does the dish contain any, even traces?
+      slots: {food: food}
+      responses:
+        - target: Non ne contiene, neanche in tracce.
+          meaning: It contains none, not even traces.
+        - target: Ne contiene o può contenerne, lo eviti.
+          meaning: It contains some, or may do. Avoid it.
+        - target: Non lo so, chiedo in cucina.
+          meaning: I don’t know. I’ll ask the kitchen.
+    state-child-food-allergy:
+      intent: state_child_food_allergy
+      target: 'Mio figlio ha una grave allergia a questo ingrediente: {food}. Il piatto ne contiene, anche in tracce?'
+      english: My child has a severe allergy to {food}. Does the dish contain any, even traces?
+      slots: {food: food=egg}
+      responses:
+        - target: Non ne contiene, neanche in tracce.
+          meaning: It contains none, not even traces.
+        - target: Ne contiene o può contenerne, non glielo dia.
+          meaning: It contains some, or may do. Don’t give it to your child.
+        - target: Non lo so, chiedo al cuoco.
+          meaning: I don’t know. I’ll ask the chef.
+    ask-dish-ingredients:
+      intent: ask_dish_ingredients
+      target: Che cosa c’è in questo piatto?
+      english: What’s in this dish?
+      responses:
+        - target: Le scrivo gli ingredienti.
+          meaning: I’ll write down the ingredients.
+        - target: C’è qualcosa che non può mangiare?
+          meaning: Is there something you can’t eat?
+          answers:
+            - target: Non posso mangiare {food}.
+              english: I can’t eat {food}.
+              slots: {food: food}
+            - target: No, mangio tutto.
+              english: No, I eat everything.
+    ask-contains-food:
+      intent: ask_contains_food
+      target: Questo contiene {food}?
+      english: Does this contain {food}?
+      slots: {food: food=milk}
+      responses:
+        - target: Sì, ne contiene.
+          meaning: Yes, it does.
+        - target: Nella ricetta no, ma non escludo tracce.
+          meaning: Not in the recipe, but I can’t rule out traces.
+        - target: Non lo so, controllo.
+          meaning: I don’t know. I’ll check.
+    state-food-intolerance:
+      intent: state_food_intolerance
+      target: 'Ho un’intolleranza a questo ingrediente: {food}.'
+      english: I have an intolerance to {food}.
+      slots: {food: food=onion}
+      responses:
+        - target: Avviso la cucina.
+          meaning: I’ll tell the kitchen.
+        - target: Anche in piccole quantità?
+          meaning: Even in small amounts?
+          answers:
+            - target: Sì, anche poco mi fa male.
+              english: Yes, even a little makes me ill.
+            - target: No, le tracce non sono un problema.
+              english: No, traces aren’t a problem.
+    state-food-avoided:
+      intent: state_food_avoided
+      target: Non mangio {food}.
+      english: I don’t eat {food}.
+      slots: {food: food=pork}
+      responses:
+        - target: Le indico i piatti che può prendere.
+          meaning: I’ll show you which dishes you can have.
+        - target: È un’allergia?
+          meaning: Is it an allergy?
+          answers:
+            - target: Sì, un’allergia grave.
+              english: Yes, a severe allergy.
+            - target: No, è una scelta.
+              english: No, it’s a choice.
+    ask-check-with-chef:
+      intent: ask_check_with_chef
+      target: Può chiedere al cuoco, per favore?
+      english: Could you check with the chef, please?
+      responses:
+        - target: Vado subito.
+          meaning: I’ll go now.
+        - target: Il cuoco non può garantirlo.
+          meaning: The chef can’t guarantee it.
   Gluten:
     coeliac-disease-no-gluten:
       dietaryRestriction: coeliac
-      target: "Ho la celiachia: niente glutine, neanche in tracce. Questo piatto è senza glutine?"
-      english: "I have coeliac disease: no gluten, not even traces. Is this dish gluten-free?"
+      target: 'Ho la celiachia: niente glutine, neanche in tracce. Questo piatto è senza glutine?'
+      english: 'I have coeliac disease: no gluten, not even traces. Is this dish gluten-free?'
       responses:
-        - target: È senza glutine, preparato a parte.
-          meaning: It’s gluten-free and prepared separately.
+        - target: Non contiene glutine, neanche in tracce, ed è preparato a parte.
+          meaning: It has no gluten, not even traces, and is prepared separately.
           suitability: unknown
         - target: Contiene glutine, non può mangiarlo.
           meaning: It contains gluten. You can’t eat it.
@@ -80,6 +171,20 @@ sections:
         - target: Non saprei, mi informo.
           meaning: I’m not sure. I’ll find out.
           suitability: unknown
+    ask-gluten-free-options:
+      intent: ask_gluten_free_options
+      target: Avete piatti senza glutine?
+      english: Do you have gluten-free dishes?
+      responses:
+        - target: Sì, è per celiachia?
+          meaning: Yes. Is it for coeliac disease?
+          answers:
+            - target: Sì, niente glutine, neanche in tracce.
+              english: Yes, no gluten, not even traces.
+            - target: No, è un’intolleranza.
+              english: No, it’s an intolerance.
+        - target: No, non possiamo evitare contaminazioni.
+          meaning: No, we can’t prevent cross-contamination.
   Peanuts and nuts:
     severe-peanut-allergy-dish:
       dietaryRestriction: peanuts
@@ -111,8 +216,8 @@ sections:
           suitability: unknown
     severe-allergy-tree-nuts:
       dietaryRestriction: tree_nuts
-      target: Ho una grave allergia alla frutta a guscio, come noci, nocciole, mandorle e pistacchi. Questo piatto ne contiene?
-      english: I have a severe allergy to tree nuts, such as walnuts, hazelnuts, almonds and pistachios. Does this dish contain any?
+      target: Ho una grave allergia alla frutta a guscio, come noci, nocciole, mandorle e pistacchi. Questo piatto ne contiene, anche in tracce?
+      english: I have a severe allergy to tree nuts, such as walnuts, hazelnuts, almonds and pistachios. Does this dish contain any, even traces?
       responses:
         - target: Niente frutta a guscio, neanche in tracce.
           meaning: No tree nuts, not even traces.
@@ -140,11 +245,11 @@ sections:
   Milk and egg:
     milk-protein-allergy-not:
       dietaryRestriction: milk
-      target: Ho un’allergia alle proteine del latte, non un’intolleranza al lattosio. Questo piatto contiene latte o derivati?
-      english: I have a milk protein allergy, not lactose intolerance. Does this dish contain milk or any dairy?
+      target: Ho un’allergia alle proteine del latte, non un’intolleranza al lattosio. Questo piatto contiene latte o derivati, anche in tracce?
+      english: I have a milk protein allergy, not lactose intolerance. Does this dish contain milk or any dairy, even traces?
       responses:
-        - target: Non contiene latte né derivati.
-          meaning: It has no milk or dairy.
+        - target: Non contiene latte né derivati, neanche in tracce.
+          meaning: It has no milk or dairy, not even traces.
           suitability: unknown
         - target: Contiene derivati del latte.
           meaning: It contains dairy.
@@ -168,11 +273,11 @@ sections:
           suitability: unknown
     egg-allergy-dish-contain:
       dietaryRestriction: egg
-      target: Ho un’allergia alle uova. Questo piatto ne contiene?
-      english: I have an egg allergy. Does this dish contain any?
+      target: Ho un’allergia alle uova. Questo piatto ne contiene, anche in tracce?
+      english: I have an egg allergy. Does this dish contain any, even traces?
       responses:
-        - target: È completamente senza uova.
-          meaning: It’s completely egg-free.
+        - target: Non contiene uova, neanche in tracce.
+          meaning: It has no egg, not even traces.
           suitability: unknown
         - target: Contiene uova.
           meaning: It contains egg.
@@ -194,14 +299,23 @@ sections:
         - target: Per il formaggio devo controllare.
           meaning: I need to check the cheese.
           suitability: unknown
+    ask-lactose-free-options:
+      intent: ask_lactose_free_options
+      target: Avete qualcosa senza lattosio?
+      english: Do you have anything lactose-free?
+      responses:
+        - target: Sì, le indico quali piatti.
+          meaning: Yes, I’ll show you which dishes.
+        - target: No, usiamo latte e panna normali.
+          meaning: No, we use ordinary milk and cream.
   Fish and shellfish:
     fish-allergy-dish-including:
       dietaryRestriction: fish
-      target: Ho un’allergia al pesce. Ce n’è in questo piatto, anche nel brodo?
-      english: I have a fish allergy. Is there any in this dish, including the stock?
+      target: Ho un’allergia al pesce. Ce n’è in questo piatto, anche nel brodo o in tracce?
+      english: I have a fish allergy. Is there any in this dish, even in the stock or as traces?
       responses:
-        - target: Niente pesce, nemmeno nel brodo.
-          meaning: No fish, not even in the stock.
+        - target: Niente pesce, né nel brodo né in tracce.
+          meaning: No fish, neither in the stock nor as traces.
           suitability: unknown
         - target: È fatto con brodo di pesce.
           meaning: It’s made with fish stock.
@@ -225,11 +339,11 @@ sections:
           suitability: unknown
     allergic-crustaceans-molluscs-dish:
       dietaryRestriction: shellfish
-      target: Ho un’allergia a crostacei e molluschi. Questo piatto ne contiene?
-      english: I’m allergic to crustaceans and molluscs. Does this dish contain any?
+      target: Ho un’allergia a crostacei e molluschi, compresi calamari e polpo. Questo piatto ne contiene, anche in tracce?
+      english: I’m allergic to crustaceans and molluscs, including squid and octopus. Does this dish contain any, even traces?
       responses:
-        - target: Non contiene né crostacei né molluschi.
-          meaning: It has no crustaceans or molluscs.
+        - target: Non contiene né crostacei né molluschi, neanche in tracce.
+          meaning: It has no crustaceans or molluscs, not even traces.
           suitability: unknown
         - target: Contiene frutti di mare.
           meaning: It contains shellfish.
@@ -254,11 +368,11 @@ sections:
   Sesame and soya:
     sesame-allergy-sesame-seeds:
       dietaryRestriction: sesame
-      target: Ho un’allergia al sesamo. Questo piatto contiene semi, olio o pasta di sesamo?
-      english: I have a sesame allergy. Does this dish contain sesame seeds, oil or paste?
+      target: Ho un’allergia al sesamo. Questo piatto contiene semi, olio o pasta di sesamo, anche in tracce?
+      english: I have a sesame allergy. Does this dish contain sesame seeds, oil or paste, even traces?
       responses:
-        - target: Non c’è sesamo in nessuna forma.
-          meaning: There’s no sesame in any form.
+        - target: Non c’è sesamo in nessuna forma, neanche in tracce.
+          meaning: There’s no sesame in any form, not even traces.
           suitability: unknown
         - target: Contiene sesamo.
           meaning: It contains sesame.
@@ -282,11 +396,11 @@ sections:
           suitability: unknown
     soya-allergy-dish-contain:
       dietaryRestriction: soy
-      target: Ho un’allergia alla soia. Questo piatto ne contiene?
-      english: I have a soya allergy. Does this dish contain any?
+      target: Ho un’allergia alla soia. Questo piatto ne contiene, anche in tracce?
+      english: I have a soya allergy. Does this dish contain any, even traces?
       responses:
-        - target: È senza soia.
-          meaning: It’s soya-free.
+        - target: Non contiene soia, neanche in tracce.
+          meaning: It has no soya, not even traces.
           suitability: unknown
         - target: Contiene soia.
           meaning: It contains soya.
@@ -365,6 +479,29 @@ sections:
         - target: Chiedo se si può fare.
           meaning: I’ll ask whether it can be done.
           suitability: unknown
+    ask-vegetarian-options:
+      intent: ask_vegetarian_options
+      target: Avete piatti vegetariani?
+      english: Do you have vegetarian dishes?
+      responses:
+        - target: Sì, il pesce lo mangia?
+          meaning: Yes. Do you eat fish?
+          answers:
+            - target: No, né carne né pesce.
+              english: No, neither meat nor fish.
+            - target: Sì, il pesce sì.
+              english: Yes, I do eat fish.
+        - target: Solo i contorni.
+          meaning: Only the side dishes.
+    ask-vegan-options:
+      intent: ask_vegan_options
+      target: Avete piatti vegani?
+      english: Do you have vegan dishes?
+      responses:
+        - target: Sì, sono segnati sul menù.
+          meaning: Yes, they’re marked on the menu.
+        - target: No, ma chiedo al cuoco cosa può fare.
+          meaning: No, but I’ll ask the chef what can be done.
   Halal and kosher:
     only-eat-halal-meat:
       dietaryRestriction: halal
@@ -422,3 +559,21 @@ sections:
         - target: Non saprei, guardiamo le etichette.
           meaning: I’m not sure. Let’s look at the labels.
           suitability: unknown
+    ask-halal-options:
+      intent: ask_halal_options
+      target: Avete piatti halal?
+      english: Do you have halal food?
+      responses:
+        - target: Sì, le mostro quali.
+          meaning: Yes, I’ll show you which.
+        - target: No, la nostra carne non è halal.
+          meaning: No, our meat isn’t halal.
+    ask-kosher-options:
+      intent: ask_kosher_options
+      target: Avete cibo kosher?
+      english: Do you have kosher food?
+      responses:
+        - target: Solo prodotti confezionati.
+          meaning: Only packaged products.
+        - target: No, provi a chiedere alla comunità ebraica.
+          meaning: No, try asking the Jewish community.

@@ -1,6 +1,6 @@
 note: >-
-  Look for “panificio” or “forno”, greet the counter and take a number if there is a dispenser. Bread and focaccia are
-  sold by weight: “un etto” is a hundred grams. Point, and let the staff handle the food.
+  Look for “panificio” or “forno”, greet the counter and take a number if there is a dispenser. Bread and focaccia are sold by weight: “un
+  etto” is a hundred grams. Point, and let the staff handle the food.
 sections:
   Queuing:
     need-take-number:
@@ -12,6 +12,7 @@ sections:
         - target: No, dica pure.
           meaning: No, go ahead.
     whos-last-queue:
+      intent: ask_last_in_queue
       target: Chi è l’ultimo?
       english: Who’s last in the queue?
       responses:
@@ -38,19 +39,32 @@ sections:
           meaning: No, we’re on thirty.
   Bread:
     four-rolls:
-      target: Quattro panini, per favore.
-      english: Four rolls, please.
+      intent: order_bread_rolls
+      target: '{rolls}, per favore.'
+      english: '{rolls}, please.'
+      slots: {rolls: roll_count}
       responses:
-        - target: Morbidi o croccanti?
+        - target: Pane morbido o croccante?
           meaning: Soft or crusty?
-        - target: Me ne restano tre.
-          meaning: I have three left.
+          answers:
+            - target: Morbido, grazie.
+              english: Soft, please.
+            - target: Croccante, grazie.
+              english: Crusty, please.
+        - target: I panini sono finiti.
+          meaning: The rolls are sold out.
     half-kilo-country-bread:
-      target: Mezzo chilo di pane casereccio.
-      english: Half a kilo of country bread.
+      target: '{weight} di pane casereccio.'
+      english: '{weight} of country bread.'
+      slots: {weight: weight=500}
       responses:
         - target: Questo pezzo va bene?
           meaning: Is this piece all right?
+          answers:
+            - target: Sì, va bene.
+              english: Yes, that’s fine.
+            - target: Un po’ più piccolo.
+              english: A bit smaller.
         - target: È finito, ho la ciabatta.
           meaning: It’s sold out. I have ciabatta.
     buy-half-loaf:
@@ -78,11 +92,17 @@ sections:
         - target: Lo facciamo il sabato.
           meaning: We make it on Saturdays.
     could-you-slice-it-for-me:
+      intent: ask_slice_bread
       target: Me lo può affettare?
       english: Could you slice it for me?
       responses:
         - target: Fette sottili o spesse?
           meaning: Thin or thick slices?
+          answers:
+            - target: Sottili, grazie.
+              english: Thin, please.
+            - target: Spesse, grazie.
+              english: Thick, please.
         - target: È ancora troppo caldo.
           meaning: It’s still too warm.
     darker-paler:
@@ -94,6 +114,43 @@ sections:
           meaning: Well baked, please.
         - target: Quello più chiaro.
           meaning: The paler one.
+    packet-breadsticks:
+      target: Un pacchetto di grissini.
+      english: A packet of breadsticks.
+      responses:
+        - target: Classici o al rosmarino?
+          meaning: Plain or rosemary?
+          answers:
+            - target: Classici.
+              english: Plain.
+            - target: Al rosmarino.
+              english: Rosemary.
+        - target: Li vendiamo sfusi.
+          meaning: We sell them loose.
+    how-much-per-kilo:
+      answerInput: price
+      target: Quanto viene al chilo?
+      english: How much is it per kilo?
+      responses:
+        - target: Cinque e cinquanta.
+          meaning: Five fifty.
+        - target: Questo va al pezzo.
+          meaning: This one is priced by the piece.
+    order-loaf:
+      intent: order_loaf
+      target: Una pagnotta, per favore.
+      english: A loaf of bread, please.
+      responses:
+        - target: Bianca o integrale?
+          meaning: White or wholemeal?
+          answers:
+            - target: Bianca, grazie.
+              english: White, please.
+            - target: Integrale, grazie.
+              english: Wholemeal, please.
+        - target: Mi è rimasta solo questa.
+          meaning: This is the only one left.
+  About the bread:
     whats-just-come-out:
       target: Cosa è appena uscito dal forno?
       english: What’s just come out of the oven?
@@ -126,72 +183,6 @@ sections:
           meaning: A rosetta. It’s hollow inside.
         - target: È una tartaruga.
           meaning: It’s a tartaruga, a “tortoise” roll.
-    packet-breadsticks:
-      target: Un pacchetto di grissini.
-      english: A packet of breadsticks.
-      responses:
-        - target: Classici o al rosmarino?
-          meaning: Plain or rosemary?
-        - target: Li vendiamo sfusi.
-          meaning: We sell them loose.
-    how-much-per-kilo:
-      target: Quanto viene al chilo?
-      english: How much is it per kilo?
-      responses:
-        - target: Cinque euro.
-          meaning: Five euros.
-        - target: Questo va al pezzo.
-          meaning: This one is priced by the piece.
-  Savoury snacks:
-    piece-focaccia:
-      target: Un pezzo di focaccia, per favore.
-      english: A piece of focaccia, please.
-      responses:
-        - target: Semplice o con le olive?
-          meaning: Plain or with olives?
-        - target: Quanta ne faccio?
-          meaning: How much shall I cut?
-    enough-more:
-      speakerRole: staff
-      target: Va bene così o di più?
-      english: Is that enough, or more?
-      responses:
-        - target: Così è perfetto.
-          meaning: That’s perfect.
-        - target: Un po’ meno.
-          meaning: A little less.
-    two-hundred-grams-tomato:
-      target: Due etti di pizza rossa.
-      english: Two hundred grams of tomato pizza.
-      responses:
-        - target: Sono due e mezzo, lascio?
-          meaning: It’s two hundred and fifty. Is that OK?
-        - target: Esce tra cinque minuti.
-          meaning: It’ll be out in five minutes.
-    corner-piece:
-      target: Mi dà un pezzo d’angolo?
-      english: Can I have a corner piece?
-      responses:
-        - target: Ecco, bello croccante.
-          meaning: Here, nice and crisp.
-        - target: È rimasto solo il centro.
-          meaning: Only the middle is left.
-    make-filled-rolls:
-      target: Fate panini imbottiti?
-      english: Do you make filled rolls?
-      responses:
-        - target: Sì, prosciutto o mortadella?
-          meaning: Yes, ham or mortadella?
-        - target: No, provi in salumeria.
-          meaning: No, try the deli.
-    whats-savoury-pie:
-      target: Cosa c’è nella torta salata?
-      english: What’s in the savoury pie?
-      responses:
-        - target: Ricotta e spinaci.
-          meaning: Ricotta and spinach.
-        - target: Zucchine e pancetta.
-          meaning: Courgettes and bacon.
     lard-dough:
       dietaryRestriction: vegetarian
       target: Nell’impasto c’è lo strutto?
@@ -220,6 +211,93 @@ sections:
         - target: Non so se è adatto, leggo l’etichetta.
           meaning: I don’t know if it’s suitable. I’ll read the label.
           suitability: unknown
+    may-see-ingredients:
+      target: Posso vedere gli ingredienti?
+      english: May I see the ingredients?
+      responses:
+        - target: Sono in quel libro.
+          meaning: They’re in that book.
+        - target: Di quale prodotto?
+          meaning: For which item?
+          answers:
+            - target: Di questo.
+              english: For this one.
+            - target: Di quello accanto.
+              english: For the one next to it.
+  Savoury snacks:
+    piece-focaccia:
+      target: Un pezzo di focaccia, per favore.
+      english: A piece of focaccia, please.
+      responses:
+        - target: Semplice o con le olive?
+          meaning: Plain or with olives?
+          answers:
+            - target: Semplice.
+              english: Plain.
+            - target: Con le olive.
+              english: With olives.
+        - target: Quanta ne faccio?
+          meaning: How much shall I cut?
+          answers:
+            - target: '{weight}, grazie.'
+              english: '{weight}, please.'
+              slots: {weight: weight}
+            - target: Tanto così.
+              english: This much.
+    enough-more:
+      speakerRole: staff
+      target: Va bene così o di più?
+      english: Is that enough, or more?
+      responses:
+        - target: Così è perfetto.
+          meaning: That’s perfect.
+        - target: Un po’ meno.
+          meaning: A little less.
+    two-hundred-grams-tomato:
+      target: Due etti di pizza rossa.
+      english: Two hundred grams of tomato pizza.
+      responses:
+        - target: Sono due e mezzo, lascio?
+          meaning: It’s two hundred and fifty. Is that OK?
+          answers:
+            - target: Sì, va bene.
+              english: Yes, that’s fine.
+            - target: Un po’ meno, per favore.
+              english: A little less, please.
+        - target: Esce tra cinque minuti.
+          meaning: It’ll be out in five minutes.
+    corner-piece:
+      target: Mi dà un pezzo d’angolo?
+      english: Can I have a corner piece?
+      responses:
+        - target: Ecco, bello croccante.
+          meaning: Here, nice and crisp.
+        - target: È rimasto solo il centro.
+          meaning: Only the middle is left.
+    make-filled-rolls:
+      intent: ask_sandwiches
+      target: Fate panini imbottiti?
+      english: Do you make filled rolls?
+      responses:
+        - target: Sì, prosciutto o mortadella?
+          meaning: Yes, ham or mortadella?
+          answers:
+            - target: Prosciutto, grazie.
+              english: Ham, please.
+            - target: Mortadella, grazie.
+              english: Mortadella, please.
+            - target: Solo formaggio, si può?
+              english: Could I have just cheese?
+        - target: No, provi in salumeria.
+          meaning: No, try the deli.
+    whats-savoury-pie:
+      target: Cosa c’è nella torta salata?
+      english: What’s in the savoury pie?
+      responses:
+        - target: Ricotta e spinaci.
+          meaning: Ricotta and spinach.
+        - target: Zucchine e pancetta.
+          meaning: Courgettes and bacon.
     eating-now:
       speakerRole: staff
       target: La mangia subito?
@@ -235,8 +313,23 @@ sections:
       responses:
         - target: In quanti?
           meaning: How many?
+          answers:
+            - target: In {count}.
+              english: Into {count}.
+              slots: {count: group_size=4}
+            - target: Faccia lei.
+              english: I’ll leave it to you.
         - target: La metto su un vassoio.
           meaning: I’ll put it on a tray.
+    ask-heat-up:
+      intent: ask_heat_up
+      target: Me lo può scaldare?
+      english: Could you heat it up?
+      responses:
+        - target: Sì, un minuto.
+          meaning: Yes, one minute.
+        - target: È ancora caldo di forno.
+          meaning: It’s still warm from the oven.
   Sweet things:
     slice-jam-tart:
       target: Una fetta di crostata.
@@ -244,6 +337,11 @@ sections:
       responses:
         - target: Albicocca o ciliegia?
           meaning: Apricot or cherry?
+          answers:
+            - target: Albicocca.
+              english: Apricot.
+            - target: Ciliegia.
+              english: Cherry.
         - target: Ho solo quelle piccole intere.
           meaning: I only have small whole ones.
     hundred-grams-biscuits:
@@ -252,6 +350,11 @@ sections:
       responses:
         - target: Glieli faccio misti?
           meaning: Shall I mix them?
+          answers:
+            - target: Sì, grazie.
+              english: Yes, please.
+            - target: No, solo quelli.
+              english: No, just those.
         - target: Sono cinque o sei.
           meaning: That’s five or six.
     something-not-too-sweet:
@@ -270,14 +373,40 @@ sections:
           meaning: Yes, fried this morning.
         - target: No, al forno.
           meaning: No, baked.
-    may-see-ingredients:
-      target: Posso vedere gli ingredienti?
-      english: May I see the ingredients?
+    order-croissant:
+      intent: order_croissant
+      target: Un cornetto, per favore.
+      english: A croissant, please.
       responses:
-        - target: Sono in quel libro.
-          meaning: They’re in that book.
-        - target: Di quale prodotto?
-          meaning: For which item?
+        - target: Vuoto o ripieno?
+          meaning: Plain or filled?
+          answers:
+            - target: Vuoto, grazie.
+              english: Plain, please.
+            - target: Alla marmellata.
+              english: With jam.
+            - target: Al cioccolato.
+              english: With chocolate.
+        - target: Sono finiti, mi dispiace.
+          meaning: They’re sold out, I’m sorry.
+    ask-filling:
+      intent: ask_filling
+      target: Che cosa c’è dentro?
+      english: What’s it filled with?
+      responses:
+        - target: Marmellata di albicocche.
+          meaning: Apricot jam.
+        - target: Crema alle nocciole.
+          meaning: Hazelnut cream.
+    order-cake-slice:
+      intent: order_cake_slice
+      target: Una fetta di quella torta, per favore.
+      english: A slice of that cake, please.
+      responses:
+        - target: Ecco, gliela incarto.
+          meaning: Here, I’ll wrap it for you.
+        - target: Quella si vende solo intera.
+          meaning: That one is only sold whole.
   Paying and ordering ahead:
     anything-else:
       speakerRole: staff
@@ -297,19 +426,29 @@ sections:
         - target: Qui da me.
           meaning: Here, with me.
     only-fifty-change:
-      target: Ho solo cinquanta euro, ha il resto?
+      target: Ho solo una banconota da cinquanta, ha il resto?
       english: I only have a fifty. Do you have change?
       responses:
         - target: Sì, non c’è problema.
           meaning: Yes, no problem.
         - target: No, ha la carta?
           meaning: No, do you have a card?
+          answers:
+            - target: Sì, pago con la carta.
+              english: Yes, I’ll pay by card.
+            - target: No, solo contanti.
+              english: No, only cash.
     put-them-two-bags:
       target: Me li mette in due sacchetti?
       english: Could you put them in two bags?
       responses:
         - target: Dolce e salato separati?
           meaning: Sweet and savoury apart?
+          answers:
+            - target: Sì, grazie.
+              english: Yes, please.
+            - target: No, metà e metà.
+              english: No, half and half.
         - target: Certo, metà e metà.
           meaning: Of course, half and half.
     need-carrier-bag:
@@ -330,6 +469,7 @@ sections:
         - target: Domani siamo chiusi.
           meaning: We’re closed tomorrow.
     what-time-open-morning:
+      answerInput: time
       target: A che ora aprite la mattina?
       english: What time do you open in the morning?
       responses:
@@ -351,5 +491,20 @@ sections:
       responses:
         - target: Questo con i semi?
           meaning: This one with seeds?
+          answers:
+            - target: Sì, esatto.
+              english: Yes, that’s right.
+            - target: No, l’altro.
+              english: No, the other one.
         - target: Glielo cambio subito.
           meaning: I’ll swap it right away.
+    finish-order:
+      intent: finish_order
+      answerInput: price
+      target: Basta così, grazie.
+      english: That’s all, thank you.
+      responses:
+        - target: Sono quattro e venti.
+          meaning: That’s four twenty.
+        - target: Paghi pure alla cassa.
+          meaning: Please pay at the till.

@@ -1,6 +1,6 @@
 note: >-
-  Early evening is aperitivo time, when a drink usually comes with snacks. Say “Buonasera” and ask whether to order at
-  the table. Italians drink slowly and with food; meet people’s eyes when you say “Cin cin”.
+  Early evening is aperitivo time, when a drink usually comes with snacks. Say “Buonasera” and ask whether to order at the table. Italians
+  drink slowly and with food; meet people’s eyes when you say “Cin cin”.
 sections:
   Arriving:
     room-drink:
@@ -21,6 +21,7 @@ sections:
         - target: Mangiamo anche qualcosa.
           meaning: We’ll eat something too.
     when-aperitivo-start:
+      answerInput: time
       target: A che ora inizia l’aperitivo?
       english: When does aperitivo start?
       responses:
@@ -37,11 +38,12 @@ sections:
         - target: Allora spostatevi là.
           meaning: Then move over there.
     entry-charge:
+      answerInput: price
       target: Si paga l’ingresso?
       english: Is there an entry charge?
       responses:
-        - target: Dieci euro con consumazione.
-          meaning: Ten euros including a drink.
+        - target: Sì, con una consumazione inclusa.
+          meaning: Yes, with one drink included.
         - target: No, è libero.
           meaning: No, it’s free.
     can-i-see-some-id:
@@ -53,7 +55,7 @@ sections:
           meaning: Here’s my passport.
         - target: L’ho lasciato in albergo.
           meaning: I left it at the hotel.
-  Drinks:
+  Beer and wine:
     what-drinking:
       speakerRole: staff
       target: Cosa bevete?
@@ -63,28 +65,74 @@ sections:
           meaning: Two beers, please.
         - target: Possiamo vedere la lista?
           meaning: Can we see the list?
-    a-spritz-please:
-      target: Uno spritz, per favore.
-      english: A spritz, please.
+    order-beers:
+      intent: order_beers
+      target: '{beers}, per favore.'
+      english: '{beers}, please.'
+      slots: {beers: beer_count}
       responses:
-        - target: Aperol o Campari?
-          meaning: Aperol or Campari?
-        - target: Ci metto l’oliva?
-          meaning: Shall I put an olive in?
+        - target: Alla spina o in bottiglia?
+          meaning: Draught or bottled?
+          answers:
+            - target: Alla spina.
+              english: Draught.
+            - target: In bottiglia.
+              english: Bottled.
+        - target: Subito.
+          meaning: Right away.
+    order-red-wine:
+      intent: order_red_wine
+      target: Un calice di rosso, per favore.
+      english: A glass of red wine, please.
+      responses:
+        - target: Leggero o corposo?
+          meaning: Light or full-bodied?
+          answers:
+            - target: Leggero, grazie.
+              english: Light, please.
+            - target: Corposo, grazie.
+              english: Full-bodied, please.
+        - target: Le porto quello della casa.
+          meaning: I’ll bring you the house red.
+    order-white-wine:
+      intent: order_white_wine
+      target: Un calice di bianco, per favore.
+      english: A glass of white wine, please.
+      responses:
+        - target: Secco o fruttato?
+          meaning: Dry or fruity?
+          answers:
+            - target: Secco, grazie.
+              english: Dry, please.
+            - target: Fruttato, grazie.
+              english: Fruity, please.
+        - target: Ne ho uno della zona.
+          meaning: I have a local one.
     large-draught-beer-about:
       target: Una birra media alla spina.
       english: A large draught beer, about two-thirds of a pint.
       responses:
         - target: Chiara o rossa?
           meaning: Lager or amber?
+          answers:
+            - target: Chiara, grazie.
+              english: Lager, please.
+            - target: Rossa, grazie.
+              english: Amber, please.
         - target: Solo in bottiglia.
           meaning: Bottles only.
     local-craft-beers:
+      intent: ask_local_beer
       target: Avete birre artigianali della zona?
       english: Do you have local craft beers?
       responses:
         - target: Ne ho tre, vuole assaggiare?
           meaning: I have three. Want a taste?
+          answers:
+            - target: Sì, grazie.
+              english: Yes, please.
+            - target: Faccia lei.
+              english: I’ll leave it to you.
         - target: No, solo le classiche.
           meaning: No, just the usual ones.
     which-wines-glass:
@@ -93,6 +141,11 @@ sections:
       responses:
         - target: Bianco o rosso?
           meaning: White or red?
+          answers:
+            - target: Bianco.
+              english: White.
+            - target: Rosso.
+              english: Red.
         - target: Tutti quelli sulla lavagna.
           meaning: All those on the board.
     dry-white:
@@ -101,6 +154,11 @@ sections:
       responses:
         - target: Fermo o frizzante?
           meaning: Still or sparkling?
+          answers:
+            - target: Fermo, grazie.
+              english: Still, please.
+            - target: Frizzante, grazie.
+              english: Sparkling, please.
         - target: Ho un ottimo vermentino.
           meaning: I have an excellent Vermentino.
     bottle-prosecco-four-glasses:
@@ -109,25 +167,65 @@ sections:
       responses:
         - target: Cosa si festeggia?
           meaning: What’s the celebration?
+          answers:
+            - target: Un compleanno!
+              english: A birthday!
+            - target: Le vacanze!
+              english: Our holiday!
         - target: Porto anche il ghiaccio.
           meaning: I’ll bring ice too.
+  Drinks:
+    a-spritz-please:
+      target: Uno spritz, per favore.
+      english: A spritz, please.
+      responses:
+        - target: Aperol o Campari?
+          meaning: Aperol or Campari?
+          answers:
+            - target: Aperol, grazie.
+              english: Aperol, please.
+            - target: Campari, grazie.
+              english: Campari, please.
+        - target: Ci metto l’oliva?
+          meaning: Shall I put an olive in?
+          answers:
+            - target: Sì, grazie.
+              english: Yes, please.
+            - target: No, grazie.
+              english: No, thank you.
     make-negroni:
       target: Mi fa un negroni?
       english: Can you make me a Negroni?
       responses:
         - target: Classico o sbagliato?
           meaning: Classic, or with sparkling wine instead of gin?
+          answers:
+            - target: Classico.
+              english: Classic.
+            - target: Sbagliato.
+              english: With sparkling wine.
         - target: Ha un gin preferito?
           meaning: Do you have a favourite gin?
+          answers:
+            - target: Faccia lei.
+              english: I’ll leave it to you.
+            - target: Quello lì.
+              english: That one there.
     something-less-bitter:
       target: Vorrei qualcosa di meno amaro.
       english: I’d like something less bitter.
       responses:
         - target: Le piace il sambuco?
           meaning: Do you like elderflower?
+          answers:
+            - target: Sì, proviamo.
+              english: Yes, let’s try it.
+            - target: Non molto.
+              english: Not much.
         - target: Provi un Bellini.
           meaning: Try a Bellini.
     what-thats-alcohol-free:
+      intent: ask_alcohol_free
       target: Cosa avete di analcolico?
       english: What do you have that’s alcohol-free?
       responses:
@@ -174,8 +272,27 @@ sections:
       responses:
         - target: Una caraffa va bene?
           meaning: Is a jug all right?
+          answers:
+            - target: Sì, va bene.
+              english: Yes, that’s fine.
+            - target: Meglio una bottiglia.
+              english: A bottle would be better.
         - target: Piccola o da un litro?
           meaning: Small or a litre?
+          answers:
+            - target: Piccola, grazie.
+              english: Small, please.
+            - target: Da un litro.
+              english: A litre.
+    order-without-ice:
+      intent: order_without_ice
+      target: Senza ghiaccio, per favore.
+      english: No ice, please.
+      responses:
+        - target: Va bene, è già fresco.
+          meaning: All right, it’s already chilled.
+        - target: Glielo rifaccio senza.
+          meaning: I’ll make it again without.
   Snacks:
     nibbles-included:
       target: Gli stuzzichini sono compresi?
@@ -199,6 +316,12 @@ sections:
       responses:
         - target: Per quante persone?
           meaning: For how many?
+          answers:
+            - target: Per {people}.
+              english: For {people}.
+              slots: {people: person_count}
+            - target: Uno piccolo, solo per assaggiare.
+              english: A small one, just to taste.
         - target: La cucina ha chiuso.
           meaning: The kitchen has closed.
     more-olives:
@@ -209,6 +332,20 @@ sections:
           meaning: I’ll bring some.
         - target: Finite, vanno bene i taralli?
           meaning: All gone. Are savoury biscuits OK?
+          answers:
+            - target: Sì, grazie.
+              english: Yes, please.
+            - target: No, grazie.
+              english: No, thank you.
+    ask-bar-snacks:
+      intent: ask_bar_snacks
+      target: C’è qualcosa da mangiare?
+      english: Is there anything to eat?
+      responses:
+        - target: Taglieri e panini.
+          meaning: Sharing boards and sandwiches.
+        - target: A quest’ora solo patatine.
+          meaning: Only crisps at this hour.
   Staying on:
     another-round:
       speakerRole: staff
@@ -228,6 +365,7 @@ sections:
         - target: Sì, ma resti qui davanti.
           meaning: Yes, but stay out front.
     where-smoke:
+      intent: ask_smoking_area
       target: Dove si può fumare?
       english: Where can I smoke?
       responses:
@@ -268,6 +406,24 @@ sections:
           meaning: One last beer, then.
         - target: Finiamo e andiamo.
           meaning: We’ll finish and go.
+    make-toast:
+      intent: make_toast
+      target: Cin cin!
+      english: Cheers!
+      responses:
+        - target: Salute!
+          meaning: Your health!
+        - target: Alla nostra!
+          meaning: Here’s to us!
+    order-same-again:
+      intent: order_same_again
+      target: Lo stesso di prima, per favore.
+      english: The same again, please.
+      responses:
+        - target: Arriva subito.
+          meaning: Coming right up.
+        - target: Mi dispiace, stiamo chiudendo.
+          meaning: I’m sorry, we’re closing.
   Paying and problems:
     pay-everything-end:
       target: Possiamo pagare tutto alla fine?
@@ -278,13 +434,20 @@ sections:
         - target: No, si paga ogni volta.
           meaning: No, you pay each time.
     paying-round:
+      intent: offer_round
+      answerInput: price
       target: Questo giro lo pago io.
       english: I’m paying for this round.
       responses:
-        - target: Sono ventiquattro euro.
-          meaning: That’s twenty-four euros.
+        - target: Sono ventiquattro in tutto.
+          meaning: That’s twenty-four altogether.
         - target: Carta o contanti?
           meaning: Card or cash?
+          answers:
+            - target: Con la carta.
+              english: By card.
+            - target: In contanti.
+              english: In cash.
     had-three-not-four:
       target: Ne abbiamo presi tre, non quattro.
       english: We had three, not four.
@@ -302,14 +465,16 @@ sections:
         - target: Mi faccia sentire.
           meaning: Let me try it.
     person-bothering:
-      target: Quella persona mi sta importunando.
-      english: That person is harassing me.
+      intent: report_harassment
+      target: Quella persona mi sta importunando. Mi può aiutare?
+      english: That person is harassing me. Can you help?
       responses:
         - target: Resti qui, ci penso io.
           meaning: Stay here, I’ll deal with it.
         - target: Chiamo la sicurezza.
           meaning: I’ll call security.
     think-drink-been-spiked:
+      intent: report_spiked_drink
       target: Credo che mi abbiano messo qualcosa nel bicchiere.
       english: I think my drink has been spiked.
       responses:
@@ -323,6 +488,12 @@ sections:
       responses:
         - target: Di che colore?
           meaning: What colour?
+          answers:
+            - target: Di colore {colour}.
+              english: It’s {colour}.
+              slots: {colour: colour=black}
+            - target: Le mostro una foto.
+              english: I’ll show you a photo.
         - target: No, ripassi domani.
           meaning: No, come back tomorrow.
     where-people-go-afterwards:

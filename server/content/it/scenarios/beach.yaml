@@ -1,10 +1,17 @@
 note: >-
-  Much of the coast is run by beach clubs that hire out an umbrella and loungers by the day; the free stretch is the
-  “spiaggia libera”. Ask at the entrance before taking a lounger. A red flag means that swimming is dangerous or that no
-  lifeguard is on duty.
+  Ask at the entrance before taking a lounger. A red flag means that swimming is dangerous or that no lifeguard is on duty.
+countryNotes:
+  - countryCodes: [IT]
+    text: >-
+      Much of the coast is run by beach clubs that hire out an umbrella and loungers by the day; the free stretch is the “spiaggia libera”.
+  - countryCodes: [CH]
+    text: >-
+      On the lakes, a “lido” is a bathing beach with an entry fee. Mountain rivers are cold and can rise suddenly.
 sections:
   Arriving:
     wheres-free-beach:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Dov’è la spiaggia libera?
       english: Where’s the free beach?
       responses:
@@ -13,11 +20,20 @@ sections:
         - target: Oltre gli scogli.
           meaning: Beyond the rocks.
     umbrella-two-loungers:
-      target: Un ombrellone e due lettini.
-      english: An umbrella and two loungers.
+      isKeyPhrase: true
+      isWidgetEligible: true
+      answerInput: price
+      target: Un ombrellone e {loungers}.
+      english: An umbrella and {loungers}.
+      slots: {loungers: lounger_count}
       responses:
         - target: Per tutto il giorno?
           meaning: For the whole day?
+          answers:
+            - target: Sì, tutto il giorno.
+              english: Yes, the whole day.
+            - target: Solo mezza giornata.
+              english: Just half a day.
         - target: Oggi è tutto pieno.
           meaning: We’re full today.
     which-row:
@@ -30,14 +46,16 @@ sections:
         - target: Dove costa meno.
           meaning: Wherever is cheapest.
     how-much-just-afternoon:
+      answerInput: price
       target: Quanto costa solo il pomeriggio?
       english: How much for just the afternoon?
       responses:
-        - target: Quindici euro dalle due.
-          meaning: Fifteen euros from two.
+        - target: Dalle due costa la metà.
+          meaning: It’s half price from two.
         - target: Il prezzo è unico.
           meaning: There’s only one price.
     shower-changing-hut-included:
+      isKeyPhrase: true
       target: Doccia e cabina sono comprese?
       english: Are the shower and changing hut included?
       responses:
@@ -79,6 +97,8 @@ sections:
           meaning: Best keep them with you.
   In the water:
     safe-swim-today:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Oggi si può fare il bagno?
       english: Is it safe to swim today?
       responses:
@@ -87,6 +107,7 @@ sections:
         - target: No, c’è bandiera rossa.
           meaning: No, the red flag is up.
     until-when-lifeguard-duty:
+      answerInput: time
       target: Fino a che ora c’è il bagnino?
       english: Until when is the lifeguard on duty?
       responses:
@@ -103,6 +124,7 @@ sections:
         - target: Diventa subito profondo.
           meaning: It gets deep straight away.
     are-there-jellyfish:
+      countryCodes: [IT]
       target: Ci sono meduse?
       english: Are there jellyfish?
       responses:
@@ -111,6 +133,7 @@ sections:
         - target: Qualcuna, stia vicino a riva.
           meaning: A few. Stay near the shore.
     need-water-shoes:
+      countryCodes: [IT]
       target: Servono le scarpette da scoglio?
       english: Do I need water shoes?
       responses:
@@ -119,11 +142,17 @@ sections:
         - target: No, è tutta sabbia.
           meaning: No, it’s all sand.
     pedalo-hour:
+      answerInput: price
       target: Vorrei un pedalò per un’ora.
       english: I’d like a pedalo for an hour.
       responses:
         - target: Con lo scivolo?
           meaning: With a slide?
+          answers:
+            - target: Sì, grazie.
+              english: Yes, please.
+            - target: No, grazie.
+              english: No, thank you.
         - target: C’è troppo vento.
           meaning: It’s too windy.
     come-back-shore-theres:
@@ -136,6 +165,7 @@ sections:
         - target: Non ce la faccio, aiuto!
           meaning: I can’t, help!
     been-stung-jellyfish:
+      countryCodes: [IT]
       target: Mi ha punto una medusa.
       english: I’ve been stung by a jellyfish.
       responses:

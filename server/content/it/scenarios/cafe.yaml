@@ -1,6 +1,10 @@
 note: >-
-  An Italian café is called a “bar”, and “un caffè” is an espresso. Say “Buongiorno” as you enter; in busy places you
-  pay first and show the receipt at the counter. Table service often costs more than standing.
+  A café is called a “bar”, and “un caffè” is an espresso. Say “Buongiorno” as you enter. “Un latte” is a glass of plain milk, so ask for a
+  “caffellatte” if you want coffee in it.
+countryNotes:
+  - countryCodes: [IT]
+    text: >-
+      In busy places you pay first and show the receipt at the counter. Table service often costs more than standing.
 sections:
   Arriving:
     pay-first-afterwards:
@@ -37,6 +41,7 @@ sections:
         - target: No, si ordina al banco.
           meaning: No, you order at the counter.
     chair-free:
+      intent: ask_seat_free
       target: È libera questa sedia?
       english: Is this chair free?
       responses:
@@ -44,6 +49,15 @@ sections:
           meaning: Go ahead and take it.
         - target: No, aspetto un’amica.
           meaning: No, I’m waiting for a friend.
+    ask-order-at-counter:
+      intent: ask_order_at_counter
+      target: Si ordina al banco?
+      english: Do I order at the counter?
+      responses:
+        - target: Sì, dica pure.
+          meaning: Yes, go ahead.
+        - target: No, si sieda, passo io.
+          meaning: No, sit down and I’ll come over.
   Coffee:
     what-make:
       speakerRole: staff
@@ -55,19 +69,37 @@ sections:
         - target: Un attimo, sto decidendo.
           meaning: One moment, I’m deciding.
     an-espresso-please:
+      intent: order_espresso
       target: Un caffè, per favore.
       english: An espresso, please.
       responses:
         - target: Normale?
           meaning: A regular one?
+          answers:
+            - target: Sì, grazie.
+              english: Yes, please.
+            - target: Lungo, per favore.
+              english: A long one, please.
+            - target: Macchiato, per favore.
+              english: With a dash of milk, please.
         - target: Ha fatto lo scontrino?
           meaning: Have you paid at the till?
+          answers:
+            - target: Sì, ecco.
+              english: Yes, here you are.
+            - target: No, vado alla cassa.
+              english: No, I’ll go to the till.
     cappuccino-croissant:
       target: Un cappuccino e un cornetto.
       english: A cappuccino and a croissant.
       responses:
         - target: Vuoto o alla crema?
           meaning: Plain or with custard?
+          answers:
+            - target: Vuoto, grazie.
+              english: Plain, please.
+            - target: Alla crema, grazie.
+              english: With custard, please.
         - target: I cornetti sono finiti.
           meaning: We’re out of croissants.
     make-espresso-dash-milk:
@@ -76,66 +108,71 @@ sections:
       responses:
         - target: Caldo o freddo?
           meaning: Hot milk or cold?
+          answers:
+            - target: Caldo, grazie.
+              english: Hot, please.
+            - target: Freddo, grazie.
+              english: Cold, please.
         - target: Il latte è lì sul banco.
           meaning: The milk is there on the counter.
     an-americano-please:
+      intent: order_black_coffee
       target: Un americano, per favore.
-      english: An americano, please.
+      english: An americano, a large black coffee, please.
       responses:
         - target: Con l’acqua calda a parte?
           meaning: With the hot water on the side?
+          answers:
+            - target: Sì, grazie.
+              english: Yes, please.
+            - target: No, già nella tazza.
+              english: No, in the cup.
         - target: Vuole anche del latte?
           meaning: Would you like milk too?
+          answers:
+            - target: Sì, grazie.
+              english: Yes, please.
+            - target: No, grazie.
+              english: No, thank you.
     milky-coffee:
+      intent: order_milky_coffee
       target: Vorrei un caffellatte.
       english: I’d like a milky coffee.
       responses:
         - target: In tazza o nel bicchiere?
           meaning: In a cup or a glass?
+          answers:
+            - target: In tazza.
+              english: In a cup.
+            - target: Nel bicchiere.
+              english: In a glass.
         - target: Chiaro o scuro?
           meaning: Weak or strong?
-    do-you-have-decaf:
-      target: Avete il decaffeinato?
-      english: Do you have decaf?
-      responses:
-        - target: Sì, un deca in arrivo.
-          meaning: Yes, one decaf coming up.
-        - target: No, solo orzo.
-          meaning: No, only barley coffee.
+          answers:
+            - target: Chiaro, grazie.
+              english: Weak, please.
+            - target: Scuro, grazie.
+              english: Strong, please.
     double-espresso:
       target: Un caffè doppio, grazie.
       english: A double espresso, please.
       responses:
         - target: In tazza grande?
           meaning: In a large cup?
+          answers:
+            - target: Sì, grazie.
+              english: Yes, please.
+            - target: No, in tazzina.
+              english: No, in a small cup.
         - target: Lo conto come due, va bene?
           meaning: I’ll charge it as two, all right?
-    make-nice-hot:
-      target: Me lo fa bello caldo?
-      english: Can you make it nice and hot?
-      responses:
-        - target: Bollente, attenzione.
-          meaning: It’s scalding, careful.
-        - target: Sì, ma viene meno schiuma.
-          meaning: Yes, but there’ll be less foam.
-    oat-milk:
-      target: Avete il latte di avena?
-      english: Do you have oat milk?
-      responses:
-        - target: Sì, con un piccolo supplemento.
-          meaning: Yes, for a little extra.
-        - target: Solo di soia.
-          meaning: Only soya.
-    little-cocoa-top:
-      speakerRole: staff
-      target: Un po’ di cacao sopra?
-      english: A little cocoa on top?
-      responses:
-        - target: Sì, volentieri.
-          meaning: Yes, please.
-        - target: No, va bene così.
-          meaning: No, it’s fine as it is.
+          answers:
+            - target: Sì, va bene.
+              english: Yes, that’s fine.
+            - target: Allora uno normale.
+              english: A single one, then.
     iced-coffee:
+      intent: ask_iced_coffee
       target: Fate il caffè freddo?
       english: Do you do iced coffee?
       responses:
@@ -149,8 +186,72 @@ sections:
       responses:
         - target: Grappa o sambuca?
           meaning: Grappa or sambuca?
+          answers:
+            - target: Grappa, grazie.
+              english: Grappa, please.
+            - target: Sambuca, grazie.
+              english: Sambuca, please.
         - target: Non serviamo alcolici.
           meaning: We don’t serve alcohol.
+  How you like it:
+    do-you-have-decaf:
+      intent: ask_decaf
+      target: Avete il decaffeinato?
+      english: Do you have decaf?
+      responses:
+        - target: Sì, un deca in arrivo.
+          meaning: Yes, one decaf coming up.
+        - target: No, solo orzo.
+          meaning: No, only barley coffee.
+    oat-milk:
+      intent: ask_oat_milk
+      target: Avete il latte di avena?
+      english: Do you have oat milk?
+      responses:
+        - target: Sì, con un piccolo supplemento.
+          meaning: Yes, for a little extra.
+        - target: Solo di soia.
+          meaning: Only soya.
+    make-nice-hot:
+      target: Me lo fa bello caldo?
+      english: Can you make it nice and hot?
+      responses:
+        - target: Bollente, attenzione.
+          meaning: It’s scalding, careful.
+        - target: Sì, ma viene meno schiuma.
+          meaning: Yes, but there’ll be less foam.
+    little-cocoa-top:
+      speakerRole: staff
+      target: Un po’ di cacao sopra?
+      english: A little cocoa on top?
+      responses:
+        - target: Sì, volentieri.
+          meaning: Yes, please.
+        - target: No, va bene così.
+          meaning: No, it’s fine as it is.
+    make-take-away:
+      intent: order_takeaway
+      target: Me lo fa da portare via?
+      english: Can you make it to take away?
+      responses:
+        - target: Le metto il coperchio?
+          meaning: Shall I put a lid on?
+          answers:
+            - target: Sì, grazie.
+              english: Yes, please.
+            - target: No, grazie.
+              english: No, thank you.
+        - target: Ho finito i bicchieri di carta.
+          meaning: I’ve run out of paper cups.
+    order-for-here:
+      intent: order_for_here
+      target: Lo prendo qui, grazie.
+      english: I’ll have it here, thanks.
+      responses:
+        - target: Si accomodi, glielo porto.
+          meaning: Take a seat. I’ll bring it over.
+        - target: Glielo metto sul banco.
+          meaning: I’ll put it on the counter.
   Other drinks and food:
     tea-cold-milk-side:
       target: Un tè con latte freddo a parte.
@@ -158,14 +259,25 @@ sections:
       responses:
         - target: Nero o verde?
           meaning: Black or green?
+          answers:
+            - target: Nero, grazie.
+              english: Black, please.
+            - target: Verde, grazie.
+              english: Green, please.
         - target: Scelga pure la bustina.
           meaning: Choose your tea bag.
     freshly-squeezed-orange-juice:
+      intent: order_orange_juice
       target: Mi fa una spremuta d’arancia?
       english: Could I have a freshly squeezed orange juice?
       responses:
         - target: Piccola o grande?
           meaning: Small or large?
+          answers:
+            - target: Piccola, grazie.
+              english: Small, please.
+            - target: Grande, grazie.
+              english: Large, please.
         - target: Ho solo il succo in bottiglia.
           meaning: I only have bottled juice.
     hot-chocolate:
@@ -174,6 +286,11 @@ sections:
       responses:
         - target: Con panna?
           meaning: With whipped cream?
+          answers:
+            - target: Sì, grazie.
+              english: Yes, please.
+            - target: No, grazie.
+              english: No, thank you.
         - target: La facciamo solo d’inverno.
           meaning: We only make it in winter.
     may-glass-water:
@@ -182,8 +299,18 @@ sections:
       responses:
         - target: Naturale o frizzante?
           meaning: Still or sparkling?
+          answers:
+            - target: Naturale, grazie.
+              english: Still, please.
+            - target: Frizzante, grazie.
+              english: Sparkling, please.
         - target: Va bene del rubinetto?
           meaning: Is tap water all right?
+          answers:
+            - target: Sì, va bene.
+              english: Yes, that’s fine.
+            - target: Preferisco in bottiglia.
+              english: I’d prefer bottled.
     what-thats-savoury:
       target: Che cosa avete di salato?
       english: What do you have that’s savoury?
@@ -217,14 +344,27 @@ sections:
           meaning: Yes, use a napkin.
         - target: Gliela do io, quale vuole?
           meaning: I’ll get it. Which one?
-    make-take-away:
-      target: Me lo fa da portare via?
-      english: Can you make it to take away?
+          answers:
+            - target: Questa qui.
+              english: This one here.
+            - target: Quella alla marmellata.
+              english: The one with jam.
+    order-tea:
+      intent: order_tea
+      target: Un tè caldo, per favore.
+      english: A hot tea, please.
       responses:
-        - target: Le metto il coperchio?
-          meaning: Shall I put a lid on?
-        - target: Ho finito i bicchieri di carta.
-          meaning: I’ve run out of paper cups.
+        - target: Al latte o al limone?
+          meaning: With milk or lemon?
+          answers:
+            - target: Al latte, grazie.
+              english: With milk, please.
+            - target: Al limone, grazie.
+              english: With lemon, please.
+            - target: Senza niente.
+              english: Just as it is.
+        - target: Le porto la scatola delle bustine.
+          meaning: I’ll bring you the box of tea bags.
   While you are there:
     wheres-sugar:
       target: Dov’è lo zucchero?
@@ -234,6 +374,11 @@ sections:
           meaning: At the end of the counter.
         - target: Bianco o di canna?
           meaning: White or brown?
+          answers:
+            - target: Bianco, grazie.
+              english: White, please.
+            - target: Di canna, grazie.
+              english: Brown, please.
     can-i-have-a-teaspoon:
       target: Mi dà un cucchiaino?
       english: Can I have a teaspoon?
@@ -251,6 +396,7 @@ sections:
         - target: No, è aperto.
           meaning: No, it’s open.
     may-charge-phone:
+      intent: ask_charge_phone
       target: Posso caricare il telefono?
       english: May I charge my phone?
       responses:
@@ -275,6 +421,24 @@ sections:
           meaning: Yes, we’ve finished.
         - target: Non ancora, grazie.
           meaning: Not yet, thanks.
+    ask-wifi-password:
+      intent: ask_wifi_password
+      target: Mi dà la password del wifi?
+      english: Could I have the Wi-Fi password?
+      responses:
+        - target: È su quel cartello.
+          meaning: It’s on that sign.
+        - target: Non abbiamo il wifi.
+          meaning: We don’t have Wi-Fi.
+    ask-warm-baby-bottle:
+      intent: ask_warm_baby_bottle
+      target: Mi può scaldare il biberon?
+      english: Could you warm up my baby’s bottle?
+      responses:
+        - target: Certo, me lo dia.
+          meaning: Of course, give it to me.
+        - target: Le do dell’acqua calda.
+          meaning: I’ll give you some hot water.
   Paying:
     what-did:
       speakerRole: staff
@@ -286,11 +450,12 @@ sections:
         - target: Due cappuccini.
           meaning: Two cappuccinos.
     how-much-owe:
+      intent: ask_amount_owed
       target: Quanto le devo?
       english: How much do I owe you?
       responses:
-        - target: Tre euro e venti.
-          meaning: Three euros twenty.
+        - target: Tre e venti.
+          meaning: Three twenty.
         - target: Paghi pure alla cassa.
           meaning: Please pay at the till.
     pay-coffee-card:
@@ -302,11 +467,12 @@ sections:
         - target: Il terminale non funziona.
           meaning: The card reader isn’t working.
     treat-pay-everything:
+      answerInput: price
       target: Offro io, pago tutto insieme.
       english: It’s my treat, I’ll pay for everything.
       responses:
-        - target: Allora sono nove euro.
-          meaning: That’s nine euros, then.
+        - target: Allora sono nove e cinquanta.
+          meaning: That’s nine fifty, then.
         - target: Ha già pagato la signora.
           meaning: The lady has already paid.
     twenty-cents:
@@ -327,6 +493,11 @@ sections:
           meaning: I’m making it now.
         - target: Mi fa vedere lo scontrino?
           meaning: Can I see your receipt?
+          answers:
+            - target: Sì, ecco.
+              english: Yes, here you are.
+            - target: No, non ce l’ho.
+              english: No, I don’t have it.
     meant-milk-coffee:
       target: Volevo il latte con il caffè dentro.
       english: I meant milk with coffee in it.

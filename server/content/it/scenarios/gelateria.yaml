@@ -1,9 +1,11 @@
 note: >-
-  Choose the size first, often paying at the till, and then name your flavours at the counter. Even a small one usually
-  comes with two. Scoops are often shared between tubs, so mention any allergy before you are served.
+  Choose the size first, often paying at the till, and then name your flavours at the counter. Even a small one usually comes with two.
+  Scoops are often shared between tubs, so mention any allergy before you are served.
 sections:
   Choosing:
     pay-till-first:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Faccio prima lo scontrino?
       english: Do I pay at the till first?
       responses:
@@ -21,6 +23,9 @@ sections:
         - target: Una coppetta media.
           meaning: A medium tub.
     how-many-flavours:
+      isKeyPhrase: true
+      isWidgetEligible: true
+      answerInput: number
       target: Quanti gusti posso scegliere?
       english: How many flavours can I have?
       responses:
@@ -38,6 +43,8 @@ sections:
         - target: Fragola e limone.
           meaning: Strawberry and lemon.
     may-taste-pistachio:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Posso assaggiare il pistacchio?
       english: May I taste the pistachio?
       responses:
@@ -62,6 +69,7 @@ sections:
         - target: Il fiordilatte sa solo di latte.
           meaning: Fiordilatte just tastes of milk.
     which-flavours-season:
+      isKeyPhrase: true
       target: Quali sono i gusti di stagione?
       english: Which flavours are in season?
       responses:
@@ -92,6 +100,11 @@ sections:
       responses:
         - target: Con la cannuccia?
           meaning: With a straw?
+          answers:
+            - target: Sì, grazie.
+              english: Yes, please.
+            - target: Con il cucchiaino.
+              english: With a spoon.
         - target: Oggi solo caffè o mandorla.
           meaning: Only coffee or almond today.
     ice-cream-espresso-poured:
@@ -100,6 +113,11 @@ sections:
       responses:
         - target: Con crema o vaniglia?
           meaning: With custard or vanilla ice cream?
+          answers:
+            - target: Crema, grazie.
+              english: Custard, please.
+            - target: Vaniglia, grazie.
+              english: Vanilla, please.
         - target: Non abbiamo la macchina del caffè.
           meaning: We don’t have a coffee machine.
   Allergies:
@@ -163,21 +181,34 @@ sections:
         - target: Questo è il più piccolo.
           meaning: This is the smallest.
     before-make-how-much:
+      isKeyPhrase: true
+      answerInput: price
       target: Prima di prepararlo, mi dice quanto costa quel cono?
       english: Before you make it, how much is that cone?
       responses:
         - target: Tre e cinquanta.
-          meaning: Three euros fifty.
-        - target: Quello grande sei euro.
-          meaning: The big one is six euros.
+          meaning: Three fifty.
+        - target: Quello grande sei e cinquanta.
+          meaning: The big one is six fifty.
     half-kilo-tub-take:
       target: Una vaschetta da mezzo chilo.
       english: A half-kilo tub to take home.
       responses:
         - target: Deve fare molta strada?
           meaning: Do you have far to go?
+          answers:
+            - target: No, pochi minuti.
+              english: No, a few minutes.
+            - target: Circa {time}.
+              english: About {time}.
+              slots: {time: minute_count=30}
         - target: Vuole anche dei coni?
           meaning: Would you like some cones too?
+          answers:
+            - target: Sì, grazie.
+              english: Yes, please.
+            - target: No, grazie.
+              english: No, thank you.
     sit-down-cone:
       target: Possiamo sederci con il cono?
       english: Can we sit down with a cone?

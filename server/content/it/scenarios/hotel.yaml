@@ -1,22 +1,41 @@
 note: >-
-  Hotels must register every guest, so have everyone’s passport ready. Most towns add a tourist tax, often paid
-  separately. A “matrimoniale” has a double bed, while a “doppia” may have two singles.
+  Hotels must register every guest, so have everyone’s passport ready. Most towns add a tourist tax, often paid separately. A “matrimoniale”
+  has a double bed, while a “doppia” may have two singles.
 sections:
   Checking in:
     good-evening-booking:
-      target: Buonasera, ho una prenotazione.
-      english: Good evening, I have a booking.
+      intent: check_in_hotel
+      target: Buonasera, ho una prenotazione a nome {name}.
+      english: Good evening, I have a booking in the name of {name}.
+      slots: {name: surname}
       responses:
-        - target: Il cognome, per favore?
-          meaning: Your surname, please?
+        - target: Eccola, mi dà un documento?
+          meaning: Here it is. May I have some ID?
+          answers:
+            - target: Sì, ecco.
+              english: Yes, here you are.
+            - target: Un attimo, controllo.
+              english: One moment, I’ll check.
         - target: Mi mostra la conferma?
           meaning: Can you show me the confirmation?
+          answers:
+            - target: Sì, ecco.
+              english: Yes, here you are.
+            - target: Un attimo, controllo.
+              english: One moment, I’ll check.
     room-tonight:
       target: Avete una camera per stanotte?
       english: Do you have a room for tonight?
       responses:
         - target: Singola o matrimoniale?
           meaning: Single or double?
+          answers:
+            - target: Singola, grazie.
+              english: A single, please.
+            - target: Matrimoniale, grazie.
+              english: A double, please.
+            - target: Con due letti.
+              english: With two beds.
         - target: Siamo pieni, mi dispiace.
           meaning: We’re full, I’m sorry.
     need-everyones:
@@ -33,11 +52,13 @@ sections:
       target: Quante notti si ferma?
       english: How many nights are you staying?
       responses:
-        - target: Tre notti.
-          meaning: Three nights.
+        - target: '{nights}.'
+          meaning: '{nights}.'
+          slots: {nights: night_count}
         - target: Solo una.
           meaning: Just one.
     how-much-per-night:
+      intent: ask_room_price
       target: Quanto costa a notte?
       english: How much is it per night?
       responses:
@@ -46,6 +67,7 @@ sections:
         - target: Dipende dalle date.
           meaning: It depends on the dates.
     room-ready-yet:
+      intent: ask_room_ready
       target: La camera è già pronta?
       english: Is the room ready yet?
       responses:
@@ -53,39 +75,8 @@ sections:
           meaning: Yes, on the second floor.
         - target: Dalle due, lasci pure i bagagli.
           meaning: From two. You can leave your luggage.
-    twin-beds:
-      target: Vorremmo due letti separati.
-      english: We’d like twin beds.
-      responses:
-        - target: Li faccio dividere.
-          meaning: I’ll have them separated.
-        - target: Ho solo matrimoniali.
-          meaning: I only have doubles.
-    doesnt-face-street:
-      target: Ne ha una che non dà sulla strada?
-      english: Do you have one that doesn’t face the street?
-      responses:
-        - target: Sì, sul cortile.
-          meaning: Yes, on the courtyard.
-        - target: Solo da domani.
-          meaning: Only from tomorrow.
-    add-cot:
-      target: Si può aggiungere una culla?
-      english: Can you add a cot?
-      responses:
-        - target: Sì, è gratuita.
-          meaning: Yes, it’s free.
-        - target: Serve una camera più grande.
-          meaning: You’d need a bigger room.
-    is-there-a-lift:
-      target: C’è l’ascensore?
-      english: Is there a lift?
-      responses:
-        - target: Dietro le scale.
-          meaning: Behind the stairs.
-        - target: No, la aiuto con le valigie.
-          meaning: No, I’ll help with your cases.
     where-park:
+      intent: ask_hotel_parking
       target: Dove posso parcheggiare?
       english: Where can I park?
       responses:
@@ -94,6 +85,7 @@ sections:
         - target: Fuori dalle mura.
           meaning: Outside the walls.
     register-number-plate-restricted:
+      countryCodes: [IT]
       target: Registrate voi la targa per la zona a traffico limitato?
       english: Will you register my number plate for the restricted traffic zone?
       responses:
@@ -110,8 +102,88 @@ sections:
           meaning: Do you have a pen?
         - target: Che cosa sto firmando?
           meaning: What am I signing?
+    ask-room-for-nights:
+      intent: ask_room_for_nights
+      target: Avete una camera per {people} per {nights}?
+      english: Do you have a room for {people} for {nights}?
+      slots: {people: person_count, nights: night_count}
+      responses:
+        - target: Da quando?
+          meaning: From when?
+          answers:
+            - target: Da stasera.
+              english: From tonight.
+            - target: Arrivo {day}.
+              english: I arrive {day}.
+              slots: {day: on_day}
+        - target: Siamo al completo, mi dispiace.
+          meaning: We’re full, I’m sorry.
+    ask-breakfast-included:
+      intent: ask_breakfast_included
+      target: La colazione è inclusa?
+      english: Is breakfast included?
+      responses:
+        - target: Sì, è compresa.
+          meaning: Yes, it’s included.
+        - target: No, si paga a parte.
+          meaning: No, it’s extra.
+  The room:
+    ask-double-bed:
+      intent: ask_double_bed
+      target: Vorremmo un letto matrimoniale.
+      english: We’d like a double bed.
+      responses:
+        - target: Sì, la camera è matrimoniale.
+          meaning: Yes, it’s a double room.
+        - target: Posso unire due letti singoli.
+          meaning: I can put two singles together.
+    twin-beds:
+      intent: ask_twin_beds
+      target: Vorremmo due letti separati.
+      english: We’d like twin beds.
+      responses:
+        - target: Li faccio dividere.
+          meaning: I’ll have them separated.
+        - target: Ho solo matrimoniali.
+          meaning: I only have doubles.
+    doesnt-face-street:
+      target: Ne ha una che non dà sulla strada?
+      english: Do you have one that doesn’t face the street?
+      responses:
+        - target: Sì, sul cortile.
+          meaning: Yes, on the courtyard.
+        - target: Solo da domani.
+          meaning: Only from tomorrow.
+    add-cot:
+      intent: ask_cot
+      target: Si può aggiungere una culla?
+      english: Can you add a cot?
+      responses:
+        - target: Sì, è gratuita.
+          meaning: Yes, it’s free.
+        - target: Serve una camera più grande.
+          meaning: You’d need a bigger room.
+    is-there-a-lift:
+      intent: ask_hotel_lift
+      target: C’è l’ascensore?
+      english: Is there a lift?
+      responses:
+        - target: Dietro le scale.
+          meaning: Behind the stairs.
+        - target: No, la aiuto con le valigie.
+          meaning: No, I’ll help with your cases.
+    ask-accessible-room:
+      intent: ask_accessible_room
+      target: Mi serve una camera accessibile in sedia a rotelle, con doccia a filo pavimento.
+      english: I need a wheelchair-accessible room with a roll-in shower.
+      responses:
+        - target: Ne abbiamo una al piano terra.
+          meaning: We have one on the ground floor.
+        - target: Purtroppo le docce hanno un gradino.
+          meaning: The showers have a step, I’m afraid.
   During your stay:
     what-time-breakfast:
+      intent: ask_breakfast_time
       target: A che ora è la colazione?
       english: What time is breakfast?
       responses:
@@ -140,43 +212,13 @@ sections:
       target: Che numero di camera?
       english: What room number?
       responses:
-        - target: La dodici.
-          meaning: Twelve.
+        - target: La numero {room}.
+          meaning: Number {room}.
+          slots: {room: room_number}
         - target: Non ricordo, le do il nome.
           meaning: I don’t remember. I’ll give you my name.
-    may-more-towels:
-      target: Posso avere altri asciugamani?
-      english: May I have more towels?
-      responses:
-        - target: Glieli mando su.
-          meaning: I’ll send them up.
-        - target: Guardi nell’armadio.
-          meaning: Look in the wardrobe.
-    another-blanket:
-      target: Mi servirebbe un’altra coperta.
-      english: I could do with another blanket.
-      responses:
-        - target: Anche un cuscino?
-          meaning: A pillow too?
-        - target: La porto tra poco.
-          meaning: I’ll bring one shortly.
-    do-you-have-a-kettle:
-      target: Avete un bollitore?
-      english: Do you have a kettle?
-      responses:
-        - target: Gliene presto uno.
-          meaning: I’ll lend you one.
-        - target: No, chieda l’acqua calda al bar.
-          meaning: No, ask for hot water at the bar.
-    lend-adaptor:
-      target: Mi presta un adattatore?
-      english: Could you lend me an adaptor?
-      responses:
-        - target: Per la spina inglese?
-          meaning: For a British plug?
-        - target: Li vendono qui accanto.
-          meaning: They sell them next door.
     laundry-service:
+      intent: ask_laundry_service
       target: Fate servizio di lavanderia?
       english: Do you have a laundry service?
       responses:
@@ -202,23 +244,84 @@ sections:
         - target: Più tardi, per favore.
           meaning: Later, please.
     wake-six:
-      target: Mi può svegliare alle sei?
-      english: Can you wake me at six?
+      intent: ask_wake_up_call
+      target: Mi può svegliare {time}?
+      english: Can you wake me {time}?
+      slots: {time: at_time=06:00}
       responses:
         - target: La chiamiamo in camera.
           meaning: We’ll ring your room.
         - target: A quell’ora non c’è nessuno.
           meaning: Nobody is here at that hour.
+  Asking for things:
+    may-more-towels:
+      intent: ask_more_towels
+      target: Posso avere altri asciugamani?
+      english: May I have more towels?
+      responses:
+        - target: Glieli mando su.
+          meaning: I’ll send them up.
+        - target: Guardi nell’armadio.
+          meaning: Look in the wardrobe.
+    another-blanket:
+      target: Mi servirebbe un’altra coperta.
+      english: I could do with another blanket.
+      responses:
+        - target: Anche un cuscino?
+          meaning: A pillow too?
+          answers:
+            - target: Sì, grazie.
+              english: Yes, please.
+            - target: No, grazie.
+              english: No, thank you.
+        - target: La porto tra poco.
+          meaning: I’ll bring one shortly.
+    do-you-have-a-kettle:
+      target: Avete un bollitore?
+      english: Do you have a kettle?
+      responses:
+        - target: Gliene presto uno.
+          meaning: I’ll lend you one.
+        - target: No, chieda l’acqua calda al bar.
+          meaning: No, ask for hot water at the bar.
+    lend-adaptor:
+      intent: ask_borrow_item
+      target: Mi presta {item}?
+      english: Could you lend me {item}?
+      slots: {item: borrowed_item}
+      responses:
+        - target: Certo, ecco a lei.
+          meaning: Of course, here you are.
+        - target: Non ne abbiamo, mi dispiace.
+          meaning: We don’t have any, I’m sorry.
+    ask-medicine-fridge:
+      intent: ask_medicine_fridge
+      target: Potete tenere le mie medicine in frigo?
+      english: Could you keep my medicine in a fridge?
+      responses:
+        - target: Sì, ci scriva sopra il suo nome.
+          meaning: Yes, write your name on it.
+        - target: C’è un frigo in camera.
+          meaning: There’s a fridge in your room.
   Problems:
     air-conditioning-isnt-working:
-      target: L’aria condizionata non funziona.
-      english: The air conditioning isn’t working.
+      intent: report_room_fault
+      target: '{item} non funziona.'
+      english: '{item} isn’t working.'
+      slots: {item: fixture}
       responses:
-        - target: La finestra è chiusa?
-          meaning: Is the window shut?
+        - target: In che camera è?
+          meaning: Which room are you in?
+          answers:
+            - target: Nella numero {room}.
+              english: In number {room}.
+              slots: {room: room_number}
+            - target: È scritto sulla chiave.
+              english: It’s on the key.
         - target: Mando il tecnico.
           meaning: I’ll send the technician.
     theres-no-hot-water:
+      intent: report_no_hot_water
       target: Non c’è acqua calda.
       english: There’s no hot water.
       responses:
@@ -227,6 +330,7 @@ sections:
         - target: Stanno riparando la caldaia.
           meaning: They’re fixing the boiler.
     key-doesnt-work:
+      intent: report_key_fault
       target: La chiave non apre.
       english: The key doesn’t work.
       responses:
@@ -235,6 +339,7 @@ sections:
         - target: Salgo con lei.
           meaning: I’ll come up with you.
     too-noisy-change-rooms:
+      intent: ask_change_room
       target: C’è troppo rumore, posso cambiare camera?
       english: It’s too noisy. Can I change rooms?
       responses:
@@ -266,8 +371,27 @@ sections:
           meaning: Everybody does it!
         - target: Spengo l’allarme da qui.
           meaning: I’ll turn off the alarm from here.
+    report-room-dirty:
+      intent: report_room_dirty
+      target: La camera non è stata pulita.
+      english: The room hasn’t been cleaned.
+      responses:
+        - target: Ci scusi, mando subito qualcuno.
+          meaning: Our apologies. I’ll send someone now.
+        - target: Passano entro un’ora.
+          meaning: They’ll be round within an hour.
+    report-bed-bugs:
+      intent: report_bed_bugs
+      target: In camera ci sono le cimici dei letti.
+      english: There are bedbugs in the room.
+      responses:
+        - target: Le cambiamo subito la camera.
+          meaning: We’ll move you straight away.
+        - target: Salgo a controllare.
+          meaning: I’ll come up and check.
   Checking out:
     when-check-out:
+      intent: ask_checkout_time
       target: Entro che ora devo lasciare la camera?
       english: When do I have to check out?
       responses:
@@ -276,6 +400,7 @@ sections:
         - target: Può restare fino a mezzogiorno.
           meaning: You can stay until noon.
     stay-extra-night:
+      intent: ask_extra_night
       target: Posso fermarmi una notte in più?
       english: Can I stay an extra night?
       responses:
@@ -284,8 +409,10 @@ sections:
         - target: Domani è tutto occupato.
           meaning: We’re full tomorrow.
     settle-bill:
-      target: Vorrei saldare il conto.
-      english: I’d like to settle the bill.
+      intent: check_out_hotel
+      answerInput: price
+      target: Lascio la camera, vorrei saldare il conto.
+      english: I’m checking out and would like to settle the bill.
       responses:
         - target: Resta solo la tassa di soggiorno.
           meaning: Only the tourist tax is left.
@@ -318,21 +445,34 @@ sections:
         - target: Un errore, lo tolgo.
           meaning: A mistake. I’ll remove it.
     leave-cases-until-evening:
-      target: Possiamo lasciare le valigie fino a stasera?
-      english: Can we leave our cases until this evening?
+      intent: ask_leave_luggage
+      target: Possiamo lasciare le valigie {time}?
+      english: Can we leave our cases {time}?
+      slots: {time: until_time=19:00}
       responses:
         - target: Sì, ecco la ricevuta.
           meaning: Yes, here’s your ticket.
-        - target: Solo fino alle sei.
-          meaning: Only until six.
+        - target: A quell’ora la reception è chiusa.
+          meaning: Reception is closed at that hour.
     book-taxi-tomorrow-morning:
       target: Mi prenota un taxi per domattina?
       english: Could you book me a taxi for tomorrow morning?
       responses:
         - target: Per che ora?
           meaning: For what time?
+          answers:
+            - target: Deve essere qui {time}.
+              english: It needs to be here {time}.
+              slots: {time: at_time=07:00}
+            - target: Glielo dico stasera.
+              english: I’ll tell you this evening.
         - target: Stazione o aeroporto?
           meaning: Station or airport?
+          answers:
+            - target: Stazione.
+              english: The station.
+            - target: Aeroporto.
+              english: The airport.
     left-charger-room:
       target: Ho dimenticato il caricatore in camera.
       english: I left my charger in the room.
@@ -341,3 +481,13 @@ sections:
           meaning: Go up and get it.
         - target: Chiedo alla cameriera.
           meaning: I’ll ask the housekeeper.
+    ask-late-checkout:
+      intent: ask_late_checkout
+      answerInput: time
+      target: Possiamo lasciare la camera più tardi?
+      english: Can we check out later?
+      responses:
+        - target: Sì, fino all’una.
+          meaning: Yes, until one.
+        - target: No, ma potete lasciare i bagagli.
+          meaning: No, but you can leave your luggage.

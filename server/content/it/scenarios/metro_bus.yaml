@@ -1,22 +1,42 @@
 note: >-
-  Buy tickets before boarding, from a machine or a tobacconist with a T sign, or tap a bank card where that is offered.
-  Validate as soon as you get on, as inspectors fine visitors too. Say “Permesso” to get through a crowd.
+  Buy your ticket before boarding, or tap a bank card where that is offered. Inspectors fine visitors too. Say “Permesso” to get through a
+  crowd.
+countryNotes:
+  - countryCodes: [IT]
+    text: >-
+      Tickets are sold at machines and at tobacconists with a T sign. Validate yours as soon as you get on.
+  - countryCodes: [CH]
+    text: >-
+      Buy from the machine at the stop or on your phone; fares go by Arcobaleno zones. Guests of Ticino’s hotels, hostels and campsites
+      should ask for the Ticino Ticket, which covers local transport.
 sections:
   Tickets:
     where-buy-bus-tickets:
+      intent: ask_where_buy_ticket
       target: Dove si comprano i biglietti dell’autobus?
       english: Where can I buy bus tickets?
       responses:
-        - target: Dal tabaccaio.
+        - countryCodes: [IT]
+          target: Dal tabaccaio.
           meaning: At the tobacconist’s.
         - target: All’edicola lì di fronte.
           meaning: At the news stand opposite.
+        - target: Al distributore della fermata.
+          meaning: From the machine at the stop.
     two-tickets:
-      target: Due biglietti, per favore.
-      english: Two tickets, please.
+      intent: buy_transit_tickets
+      target: '{tickets}, per favore.'
+      english: '{tickets}, please.'
+      slots: {tickets: ticket_count}
       responses:
-        - target: Urbani?
+        - target: Per la città?
           meaning: For within the city?
+          answers:
+            - target: Sì, esatto.
+              english: Yes, that’s right.
+            - target: No, {destination}.
+              english: No, {destination}.
+              slots: {destination: to_city=airport}
         - target: Li ho finiti.
           meaning: I’ve run out.
     single-day-ticket:
@@ -29,6 +49,7 @@ sections:
         - target: Il giornaliero, grazie.
           meaning: The day ticket, please.
     how-long-valid:
+      answerInput: number
       target: Per quanto tempo vale?
       english: How long is it valid?
       responses:
@@ -36,15 +57,8 @@ sections:
           meaning: Ninety minutes.
         - target: Fino a mezzanotte.
           meaning: Until midnight.
-    three-day-pass:
-      target: C’è un abbonamento per tre giorni?
-      english: Is there a three-day pass?
-      responses:
-        - target: Sì, vale su tutti i mezzi.
-          meaning: Yes, it covers all transport.
-        - target: Solo il settimanale.
-          meaning: Only a weekly one.
     tap-card-board:
+      intent: ask_contactless_fare
       target: Posso pagare a bordo con la carta?
       english: Can I pay by card on board?
       responses:
@@ -61,6 +75,7 @@ sections:
         - target: No, solo quando sale.
           meaning: No, only when you board.
     valid-metro-too:
+      countryCodes: [IT]
       target: Vale anche per la metro?
       english: Is it valid on the metro too?
       responses:
@@ -76,6 +91,12 @@ sections:
           meaning: No, children go free.
         - target: Quanti anni ha?
           meaning: How old is the child?
+          answers:
+            - target: Ha {age}.
+              english: Aged {age}.
+              slots: {age: child_age}
+            - target: Meno di un anno.
+              english: Under one.
     need-ticket-case:
       target: Serve un biglietto per la valigia?
       english: Do I need a ticket for my case?
@@ -92,8 +113,58 @@ sections:
           meaning: Insert it arrow first.
         - target: Basta avvicinarlo.
           meaning: Just hold it to the reader.
+    buy-day-pass:
+      intent: buy_day_pass
+      target: Un biglietto giornaliero, per favore.
+      english: A day pass, please.
+      responses:
+        - target: Per oggi?
+          meaning: For today?
+          answers:
+            - target: Sì, esatto.
+              english: Yes, that’s right.
+            - target: No, {day}.
+              english: No, {day}.
+              slots: {day: for_day=tomorrow}
+        - target: Qui ho solo corse singole.
+          meaning: I only have singles here.
+  Passes:
+    three-day-pass:
+      target: C’è un abbonamento per tre giorni?
+      english: Is there a three-day pass?
+      responses:
+        - target: Sì, vale su tutti i mezzi.
+          meaning: Yes, it covers all transport.
+        - target: Solo il settimanale.
+          meaning: Only a weekly one.
+    top-up-travel-card:
+      intent: top_up_travel_card
+      target: Vorrei ricaricare questa tessera.
+      english: I’d like to top up this card.
+      responses:
+        - target: Quante corse?
+          meaning: How many journeys?
+          answers:
+            - target: '{count}, grazie.'
+              english: '{count}, please.'
+              slots: {count: number=10}
+            - target: Un giornaliero.
+              english: A day pass.
+        - target: Si ricarica alla macchinetta.
+          meaning: You top it up at the machine.
+    ticino-ticket-valid:
+      countryCodes: [CH]
+      target: Qui vale il Ticino Ticket?
+      english: Is the Ticino Ticket valid here?
+      responses:
+        - target: Sì, viaggia gratis.
+          meaning: Yes, you travel free.
+        - target: No, ma ha uno sconto.
+          meaning: No, but you get a discount.
   Finding your way:
     wheres-nearest-metro:
+      intent: ask_nearest_metro
+      countryCodes: [IT]
       target: Dov’è la metro più vicina?
       english: Where’s the nearest metro?
       responses:
@@ -102,8 +173,10 @@ sections:
         - target: È lontana, prenda il tram.
           meaning: It’s far. Take the tram.
     which-bus-goes-centre:
-      target: Quale autobus va in centro?
-      english: Which bus goes to the centre?
+      intent: ask_which_bus
+      target: Quale autobus va {place}?
+      english: Which bus goes {place}?
+      slots: {place: to_place=town_centre}
       responses:
         - target: Il ventitré.
           meaning: The twenty-three.
@@ -118,6 +191,7 @@ sections:
         - target: No, deve attraversare.
           meaning: No, you need to cross over.
     where-change-lines:
+      intent: ask_where_change
       target: Dove devo cambiare linea?
       english: Where do I change lines?
       responses:
@@ -125,38 +199,6 @@ sections:
           meaning: At the central station.
         - target: Non deve cambiare.
           meaning: You don’t need to change.
-    how-often-run:
-      target: Ogni quanto passa?
-      english: How often does it run?
-      responses:
-        - target: Ogni dieci minuti, in teoria.
-          meaning: Every ten minutes, in theory.
-        - target: La domenica ogni ora.
-          meaning: Hourly on Sundays.
-    fifteen-gone-yet:
-      target: È già passato il quindici?
-      english: Has the fifteen gone yet?
-      responses:
-        - target: Proprio adesso.
-          meaning: Just now.
-        - target: No, lo aspetto anch’io.
-          meaning: No, I’m waiting for it too.
-    when-metro-close:
-      target: A che ora chiude la metropolitana?
-      english: When does the metro close?
-      responses:
-        - target: Alle undici e mezza.
-          meaning: At half past eleven.
-        - target: Il sabato più tardi.
-          meaning: Later on Saturdays.
-    night-bus:
-      target: C’è un autobus notturno?
-      english: Is there a night bus?
-      responses:
-        - target: Sì, parte dalla piazza.
-          meaning: Yes, from the square.
-        - target: No, solo taxi.
-          meaning: No, only taxis.
     route-map:
       target: Ha una mappa delle linee?
       english: Do you have a route map?
@@ -181,6 +223,70 @@ sections:
           meaning: In this traffic, yes.
         - target: No, è tutta in salita.
           meaning: No, it’s all uphill.
+    confirm-bus:
+      intent: confirm_bus
+      target: Questo autobus va {place}?
+      english: Does this bus go {place}?
+      slots: {place: to_place}
+      responses:
+        - target: Sì, salga.
+          meaning: Yes, get on.
+        - target: No, deve prenderlo dall’altra parte.
+          meaning: No, you need to catch it on the other side.
+  Times:
+    ask-next-bus:
+      intent: ask_next_bus
+      target: Quando passa il prossimo autobus?
+      english: When’s the next bus?
+      responses:
+        - target: Tra dieci minuti.
+          meaning: In ten minutes.
+        - target: Alle cinque e venti.
+          meaning: At twenty past five.
+    how-often-run:
+      answerInput: number
+      target: Ogni quanto passa?
+      english: How often does it run?
+      responses:
+        - target: Ogni dieci minuti, in teoria.
+          meaning: Every ten minutes, in theory.
+        - target: La domenica ogni ora.
+          meaning: Hourly on Sundays.
+    fifteen-gone-yet:
+      target: È già passato il quindici?
+      english: Has the fifteen gone yet?
+      responses:
+        - target: Proprio adesso.
+          meaning: Just now.
+        - target: No, lo aspetto anch’io.
+          meaning: No, I’m waiting for it too.
+    when-metro-close:
+      answerInput: time
+      countryCodes: [IT]
+      target: A che ora chiude la metropolitana?
+      english: When does the metro close?
+      responses:
+        - target: Alle undici e mezza.
+          meaning: At half past eleven.
+        - target: Il sabato più tardi.
+          meaning: Later on Saturdays.
+    night-bus:
+      target: C’è un autobus notturno?
+      english: Is there a night bus?
+      responses:
+        - target: Sì, parte dalla piazza.
+          meaning: Yes, from the square.
+        - target: No, solo taxi.
+          meaning: No, only taxis.
+    ask-last-service:
+      intent: ask_last_service
+      target: A che ora parte l’ultima corsa?
+      english: When does the last one leave?
+      responses:
+        - target: A mezzanotte.
+          meaning: At midnight.
+        - target: È già partita.
+          meaning: It’s already gone.
   On board:
     go-near-cathedral:
       target: Passa vicino al duomo?
@@ -191,6 +297,7 @@ sections:
         - target: No, prenda quello dietro.
           meaning: No, take the one behind.
     tell-when-get-off:
+      intent: ask_tell_stop
       target: Mi avvisa quando devo scendere?
       english: Will you tell me when to get off?
       responses:
@@ -208,6 +315,7 @@ sections:
         - target: No, passi pure.
           meaning: No, go ahead.
     excuse-need-get-off:
+      intent: announce_getting_off
       target: Permesso, devo scendere!
       english: Excuse me, I need to get off!
       responses:
@@ -232,6 +340,7 @@ sections:
         - target: Ho già suonato io.
           meaning: I’ve already rung.
     get-pushchair:
+      intent: ask_pushchair_on_bus
       target: Posso salire con il passeggino?
       english: Can I get on with a pushchair?
       responses:
@@ -240,6 +349,7 @@ sections:
         - target: Sì, ma deve chiuderlo.
           meaning: Yes, but you must fold it.
     lower-ramp:
+      intent: ask_bus_ramp
       target: Può abbassare la pedana?
       english: Can you lower the ramp?
       responses:
@@ -273,6 +383,15 @@ sections:
           meaning: Where are we?
         - target: Questo torna indietro?
           meaning: Does this one go back?
+    ask-priority-seat:
+      intent: ask_priority_seat
+      target: Posso sedermi? Faccio fatica a stare in piedi.
+      english: May I sit down? I find it hard to stand.
+      responses:
+        - target: Certo, si accomodi.
+          meaning: Of course, have my seat.
+        - target: Anch’io, ma lì c’è un posto.
+          meaning: So do I, but there’s a seat there.
   Problems:
     missed-stop:
       target: Ho saltato la mia fermata.
@@ -283,6 +402,7 @@ sections:
         - target: Prenda quello in senso opposto.
           meaning: Take the one going the other way.
     ticket-stamper-isnt-working:
+      countryCodes: [IT]
       target: L’obliteratrice non funziona.
       english: The ticket stamper isn’t working.
       responses:
@@ -291,6 +411,7 @@ sections:
         - target: Provi quella in fondo.
           meaning: Try the one at the back.
     barrier-wont-open:
+      countryCodes: [IT]
       target: Il tornello non si apre.
       english: The barrier won’t open.
       responses:
@@ -325,6 +446,7 @@ sections:
         - target: C’è una manifestazione.
           meaning: There’s a demonstration.
     wheres-lost-property-office:
+      intent: ask_lost_property
       target: Dov’è l’ufficio oggetti smarriti?
       english: Where’s the lost property office?
       responses:
@@ -340,3 +462,12 @@ sections:
           meaning: The one on the right.
         - target: Segua i cartelli marroni.
           meaning: Follow the brown signs.
+    report-ticket-machine:
+      intent: report_ticket_machine
+      target: La macchinetta ha preso i soldi ma non ha dato il biglietto.
+      english: The machine took my money but gave no ticket.
+      responses:
+        - target: Chiami il numero scritto sopra.
+          meaning: Call the number written on it.
+        - target: Compili il modulo per il rimborso.
+          meaning: Fill in the refund form.

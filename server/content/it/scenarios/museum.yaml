@@ -1,6 +1,6 @@
 note: >-
-  Greet the ticket desk and have your booking and ID ready, as major sights issue named, timed tickets. Many museums
-  close one day a week, often Monday. In churches, cover shoulders and knees and keep away from services.
+  Greet the ticket desk and have your booking and ID ready, as major sights issue named, timed tickets. Many museums close one day a week,
+  often Monday. In churches, cover shoulders and knees and keep away from services.
 sections:
   Tickets:
     do-you-have-a-booking:
@@ -8,16 +8,24 @@ sections:
       target: Ha la prenotazione?
       english: Do you have a booking?
       responses:
-        - target: Sì, per le undici.
-          meaning: Yes, for eleven.
+        - target: Sì, ho l’ingresso {time}.
+          meaning: Yes, my entry is {time}.
+          slots: {time: at_time=11:00}
         - target: No, posso farla qui?
           meaning: No, can I make one here?
     two-full-price-tickets:
-      target: Due interi, per favore.
-      english: Two full-price tickets, please.
+      intent: buy_museum_tickets
+      target: '{tickets}, per favore.'
+      english: '{tickets}, please.'
+      slots: {tickets: full_price_count}
       responses:
         - target: Anche per la mostra?
           meaning: For the exhibition too?
+          answers:
+            - target: Sì, grazie.
+              english: Yes, please.
+            - target: No, solo il museo.
+              english: No, just the museum.
         - target: Il primo ingresso disponibile è alle tre.
           meaning: The first available slot is at three.
     tickets-left-today:
@@ -28,15 +36,65 @@ sections:
           meaning: Only late afternoon.
         - target: Tutto esaurito.
           meaning: Sold out.
+    which-country:
+      speakerRole: staff
+      target: Da che paese viene?
+      english: Which country are you from?
+      responses:
+        - target: '{country}.'
+          meaning: '{country}.'
+          slots: {country: from_country}
+        - target: Dagli Stati Uniti.
+          meaning: The United States.
+    queue-people-bookings:
+      target: È questa la fila per chi ha prenotato?
+      english: Is this the queue for people with bookings?
+      responses:
+        - target: Sì, tenga pronto il codice.
+          meaning: Yes, have your code ready.
+        - target: No, è dall’altra parte.
+          meaning: No, it’s on the other side.
+    were-late-still-go:
+      target: Siamo in ritardo, possiamo entrare lo stesso?
+      english: We’re late. Can we still go in?
+      responses:
+        - target: Per questa volta sì.
+          meaning: This once, yes.
+        - target: Dovete aspettare il prossimo turno.
+          meaning: You must wait for the next slot.
+    when-last-entry:
+      intent: ask_last_entry
+      target: A che ora è l’ultimo ingresso?
+      english: When is last entry?
+      responses:
+        - target: Un’ora prima della chiusura.
+          meaning: An hour before closing.
+        - target: Tra dieci minuti.
+          meaning: In ten minutes.
+    state-online-booking:
+      intent: state_online_booking
+      target: Ho prenotato online.
+      english: I’ve booked online.
+      responses:
+        - target: Mi mostri il codice e un documento.
+          meaning: Show me the code and some ID.
+        - target: Vada direttamente all’ingresso.
+          meaning: Go straight to the entrance.
+  Discounts:
     student-rate:
+      intent: ask_student_discount
       target: C’è il ridotto per studenti?
       english: Is there a student rate?
       responses:
         - target: Sì, con la tessera.
           meaning: Yes, with your card.
-        - target: Solo per i cittadini europei.
+        - countryCodes: [IT]
+          target: Solo per i cittadini europei.
           meaning: Only for EU citizens.
+        - target: Solo fino a venticinque anni.
+          meaning: Only up to the age of twenty-five.
     children-get-free:
+      intent: ask_children_free
       target: I ragazzi entrano gratis?
       english: Do children get in free?
       responses:
@@ -45,6 +103,7 @@ sections:
         - target: Pagano il ridotto.
           meaning: They pay the reduced rate.
     discount-seniors:
+      intent: ask_senior_discount
       target: C’è uno sconto per gli anziani?
       english: Is there a discount for seniors?
       responses:
@@ -53,6 +112,7 @@ sections:
         - target: No, pagano l’intero.
           meaning: No, they pay full price.
     disabled-visitors-companion-pay:
+      intent: ask_companion_free
       target: L’accompagnatore di un disabile paga?
       english: Does a disabled visitor’s companion pay?
       responses:
@@ -76,39 +136,6 @@ sections:
           meaning: Yes, but you must collect a ticket.
         - target: Qui non vale.
           meaning: It isn’t valid here.
-    which-country:
-      speakerRole: staff
-      target: Da che paese viene?
-      english: Which country are you from?
-      responses:
-        - target: Dal Regno Unito.
-          meaning: The United Kingdom.
-        - target: Dagli Stati Uniti.
-          meaning: The United States.
-    queue-people-bookings:
-      target: È questa la fila per chi ha prenotato?
-      english: Is this the queue for people with bookings?
-      responses:
-        - target: Sì, tenga pronto il codice.
-          meaning: Yes, have your code ready.
-        - target: No, è dall’altra parte.
-          meaning: No, it’s on the other side.
-    were-late-still-go:
-      target: Siamo in ritardo, possiamo entrare lo stesso?
-      english: We’re late. Can we still go in?
-      responses:
-        - target: Per questa volta sì.
-          meaning: This once, yes.
-        - target: Dovete aspettare il prossimo turno.
-          meaning: You must wait for the next slot.
-    when-last-entry:
-      target: A che ora è l’ultimo ingresso?
-      english: When is last entry?
-      responses:
-        - target: Un’ora prima della chiusura.
-          meaning: An hour before closing.
-        - target: Tra dieci minuti.
-          meaning: In ten minutes.
   Going in:
     rucksack-must-go-cloakroom:
       speakerRole: staff
@@ -123,11 +150,12 @@ sections:
       target: Serve una moneta per l’armadietto?
       english: Do I need a coin for the locker?
       responses:
-        - target: Un euro, poi lo riprende.
-          meaning: One euro, which you get back.
+        - target: Sì, poi la riprende.
+          meaning: Yes, and you get it back.
         - target: No, scelga un codice.
           meaning: No, choose a code.
     english-audio-guide:
+      intent: ask_audio_guide
       target: Avete l’audioguida in inglese?
       english: Do you have an English audio guide?
       responses:
@@ -136,6 +164,7 @@ sections:
         - target: Si scarica sul telefono.
           meaning: You download it to your phone.
     when-guided-tour-start:
+      answerInput: time
       target: Quando parte la visita guidata?
       english: When does the guided tour start?
       responses:
@@ -152,6 +181,7 @@ sections:
         - target: Fotografi quella all’ingresso.
           meaning: Photograph the one at the entrance.
     how-long-visit-take:
+      answerInput: number
       target: Quanto tempo serve per la visita?
       english: How long does a visit take?
       responses:
@@ -160,6 +190,7 @@ sections:
         - target: Basta un’oretta.
           meaning: An hour or so is enough.
     step-free-route:
+      intent: ask_step_free_route
       target: C’è un percorso senza scale?
       english: Is there a step-free route?
       responses:
@@ -184,6 +215,33 @@ sections:
           meaning: Yes, closed in your bag.
         - target: No, la lasci qui.
           meaning: No, leave it here.
+    ask-cloakroom:
+      intent: ask_cloakroom
+      target: Dov’è il guardaroba?
+      english: Where’s the cloakroom?
+      responses:
+        - target: Dopo la biglietteria, a destra.
+          meaning: After the ticket desk, on the right.
+        - target: Ci sono solo gli armadietti.
+          meaning: There are only lockers.
+    ask-borrow-wheelchair:
+      intent: ask_borrow_wheelchair
+      target: Posso avere in prestito una sedia a rotelle?
+      english: Can I borrow a wheelchair?
+      responses:
+        - target: Sì, mi lasci un documento.
+          meaning: Yes, leave me some ID.
+        - target: Sono tutte in uso.
+          meaning: They’re all in use.
+    ask-guided-tour-time:
+      intent: ask_guided_tour_time
+      target: A che ora è la prossima visita in inglese?
+      english: When’s the next tour in English?
+      responses:
+        - target: Alle tre.
+          meaning: At three.
+        - target: Domani mattina alle dieci.
+          meaning: Tomorrow morning at ten.
   Inside:
     where-route-begin:
       target: Da dove comincia il percorso?
@@ -194,6 +252,7 @@ sections:
         - target: Segua le frecce.
           meaning: Follow the arrows.
     photos-allowed:
+      intent: ask_photos_allowed
       target: Si possono fare foto?
       english: Are photos allowed?
       responses:
@@ -202,6 +261,7 @@ sections:
         - target: No, è vietato.
           meaning: No, it’s forbidden.
     only-hour-what-shouldnt:
+      intent: ask_museum_highlights
       target: Ho solo un’ora, cosa non devo perdere?
       english: I only have an hour. What shouldn’t I miss?
       responses:
@@ -209,40 +269,6 @@ sections:
           meaning: The last three rooms.
         - target: Vada subito di sopra.
           meaning: Go straight upstairs.
-    which-room-work:
-      target: In che sala si trova quest’opera?
-      english: Which room is this work in?
-      responses:
-        - target: Nella sala dieci.
-          meaning: In room ten.
-        - target: È in prestito.
-          meaning: It’s on loan.
-        - target: È in restauro.
-          meaning: It’s being restored.
-    who-painted:
-      target: Chi l’ha dipinto?
-      english: Who painted it?
-      responses:
-        - target: Un allievo di Raffaello.
-          meaning: A pupil of Raphael.
-        - target: L’autore è ignoto.
-          meaning: The artist is unknown.
-    original-copy:
-      target: È l’originale o una copia?
-      english: Is it the original or a copy?
-      responses:
-        - target: È l’originale.
-          meaning: It’s the original.
-        - target: È una copia antica.
-          meaning: It’s an ancient copy.
-    which-century:
-      target: Di che secolo è?
-      english: Which century is it from?
-      responses:
-        - target: Del Quattrocento.
-          meaning: The fifteenth.
-        - target: Del Cinquecento.
-          meaning: The sixteenth.
     why-room-closed:
       target: Perché questa sala è chiusa?
       english: Why is this room closed?
@@ -300,6 +326,42 @@ sections:
           meaning: They’ve just gone by.
         - target: Li aspetti all’uscita.
           meaning: Wait for them at the exit.
+  The works:
+    which-room-work:
+      answerInput: number
+      target: In che sala si trova quest’opera?
+      english: Which room is this work in?
+      responses:
+        - target: Nella sala dieci.
+          meaning: In room ten.
+        - target: È in prestito.
+          meaning: It’s on loan.
+        - target: È in restauro.
+          meaning: It’s being restored.
+    who-painted:
+      target: Chi l’ha dipinto?
+      english: Who painted it?
+      responses:
+        - target: Un allievo di Raffaello.
+          meaning: A pupil of Raphael.
+        - target: L’autore è ignoto.
+          meaning: The artist is unknown.
+    original-copy:
+      target: È l’originale o una copia?
+      english: Is it the original or a copy?
+      responses:
+        - target: È l’originale.
+          meaning: It’s the original.
+        - target: È una copia antica.
+          meaning: It’s an ancient copy.
+    which-century:
+      target: Di che secolo è?
+      english: Which century is it from?
+      responses:
+        - target: Del Quattrocento.
+          meaning: The fifteenth.
+        - target: Del Cinquecento.
+          meaning: The sixteenth.
   Leaving:
     leave-come-back:
       target: Posso uscire e rientrare?

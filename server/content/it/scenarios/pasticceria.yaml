@@ -1,6 +1,6 @@
 note: >-
-  A pasticceria is often a café too, so you can eat a pastry at the counter. Small pastries are sold by weight and
-  wrapped on a tray, the usual gift when invited to lunch. Point to what you want rather than reaching for it.
+  A pasticceria is often a café too, so you can eat a pastry at the counter. Small pastries are sold by weight and wrapped on a tray, the
+  usual gift when invited to lunch. Point to what you want rather than reaching for it.
 sections:
   Choosing:
     eat-here-take-away:
@@ -13,6 +13,8 @@ sections:
         - target: Da portare via.
           meaning: To take away.
     whats-local-speciality:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Qual è il dolce tipico di qui?
       english: What’s the local speciality?
       responses:
@@ -21,6 +23,8 @@ sections:
         - target: Quella torta in vetrina.
           meaning: That cake in the window.
     whats-filling:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Che ripieno ha questo?
       english: What’s the filling in this one?
       responses:
@@ -34,6 +38,11 @@ sections:
       responses:
         - target: Grande o mignon?
           meaning: Large or bite-sized?
+          answers:
+            - target: Grande, grazie.
+              english: Large, please.
+            - target: Mignon, grazie.
+              english: Bite-sized, please.
         - target: Ho solo quelli al caffè.
           meaning: I only have coffee ones.
     fill-cannolo-order:
@@ -45,19 +54,26 @@ sections:
         - target: Questi sono appena fatti.
           meaning: These have just been filled.
     cake-sold-slice:
+      isKeyPhrase: true
       target: La torta si vende a fette?
       english: Is the cake sold by the slice?
       responses:
         - target: Sì, quale le taglio?
           meaning: Yes, which shall I cut?
+          answers:
+            - target: Questa qui.
+              english: This one here.
+            - target: Quella al cioccolato.
+              english: The chocolate one.
         - target: No, ma c’è la monoporzione.
           meaning: No, but there’s an individual one.
     small-pastries-sold-weight:
+      answerInput: price
       target: I pasticcini vanno a peso?
       english: Are the small pastries sold by weight?
       responses:
-        - target: Sì, trenta euro al chilo.
-          meaning: Yes, thirty euros a kilo.
+        - target: Sì, trenta al chilo.
+          meaning: Yes, thirty a kilo.
         - target: Al banco vanno al pezzo.
           meaning: At the counter they’re sold singly.
     cake-soaked-liqueur:
@@ -106,13 +122,26 @@ sections:
           suitability: unknown
   Trays and cakes:
     make-up-tray-mixed:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Mi fa un vassoio di paste miste?
       english: Could you make up a tray of mixed pastries?
       responses:
         - target: Per quante persone?
           meaning: For how many people?
+          answers:
+            - target: Per {people}.
+              english: For {people}.
+              slots: {people: person_count=6}
+            - target: Un vassoio piccolo.
+              english: A small tray.
         - target: Sceglie lei o faccio io?
           meaning: Will you choose or shall I?
+          answers:
+            - target: Scelgo io.
+              english: I’ll choose.
+            - target: Faccia lei.
+              english: I’ll leave it to you.
     cream-pastries-biscuits:
       speakerRole: staff
       target: Fresche o secche?
@@ -137,6 +166,12 @@ sections:
       responses:
         - target: Per che giorno?
           meaning: For which day?
+          answers:
+            - target: '{day}.'
+              english: '{day}.'
+              slots: {day: for_day=saturday}
+            - target: Il prima possibile.
+              english: As soon as possible.
         - target: Va ordinata due giorni prima.
           meaning: It has to be ordered two days ahead.
     write-happy-birthday:
@@ -145,6 +180,12 @@ sections:
       responses:
         - target: Con che nome?
           meaning: With what name?
+          answers:
+            - target: '{name}.'
+              english: '{name}.'
+              slots: {name: first_name}
+            - target: Senza nome.
+              english: No name.
         - target: Sì, su una placca di cioccolato.
           meaning: Yes, on a chocolate plaque.
     do-you-have-candles:
@@ -153,17 +194,33 @@ sections:
       responses:
         - target: Quante gliene do?
           meaning: How many would you like?
+          answers:
+            - target: Una sola.
+              english: Just one.
+            - target: Una confezione.
+              english: A packet.
         - target: Ho solo quelle con i numeri.
           meaning: I only have number ones.
   Taking it away:
     gift-wrap:
+      isKeyPhrase: true
       target: Mi fa un pacchetto regalo?
       english: Could you gift-wrap it?
       responses:
         - target: Con il nastro dorato?
           meaning: With gold ribbon?
+          answers:
+            - target: Sì, va bene.
+              english: Yes, that’s fine.
+            - target: Faccia lei.
+              english: I’ll leave it to you.
         - target: Preferisce una scatola di latta?
           meaning: Would you prefer a tin?
+          answers:
+            - target: Sì, grazie.
+              english: Yes, please.
+            - target: No, grazie.
+              english: No, thank you.
     how-long-last-out:
       target: Quanto resiste fuori dal frigo?
       english: How long will it last out of the fridge?

@@ -1,6 +1,6 @@
 note: >-
-  Each person orders a whole pizza, and it usually comes uncut. “Peperoni” are sweet peppers; for spicy salami ask for a
-  “diavola”. Some pizzerias only light the oven in the evening.
+  Each person orders a whole pizza, and it usually comes uncut. “Peperoni” are sweet peppers; for spicy salami ask for a “diavola”. Some
+  pizzerias only light the oven in the evening.
 sections:
   Arriving:
     pizza-lunchtime-too:
@@ -12,11 +12,19 @@ sections:
         - target: No, solo la sera.
           meaning: No, only in the evening.
     put-list-table:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Ci mette in lista per un tavolo?
       english: Can you put us on the list for a table?
       responses:
         - target: Nome e quanti siete?
           meaning: Name, and how many?
+          answers:
+            - target: '{name}, {people}.'
+              english: '{name}, {people}.'
+              slots: {name: surname, people: person_count}
+            - target: Glielo scrivo.
+              english: I’ll write it down for you.
         - target: Non c’è lista, fate la fila.
           meaning: There’s no list. Join the queue.
     oven-wood-fired:
@@ -46,14 +54,27 @@ sections:
         - target: Una capricciosa e una quattro formaggi.
           meaning: A capricciosa and a four-cheese.
     margherita-buffalo-mozzarella:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Una margherita con la bufala.
       english: A margherita with buffalo mozzarella.
       responses:
         - target: A crudo o cotta?
           meaning: Added fresh or baked on?
+          answers:
+            - target: A crudo.
+              english: Added fresh.
+            - target: Cotta.
+              english: Baked on.
         - target: È finita, va bene il fiordilatte?
           meaning: We’re out. Is cow’s milk mozzarella OK?
+          answers:
+            - target: Sì, va bene.
+              english: Yes, that’s fine.
+            - target: No, prendo qualcos’altro.
+              english: No, I’ll have something else.
     spicy-salami:
+      isKeyPhrase: true
       target: Ne vorrei una con il salame piccante.
       english: I’d like one with spicy salami.
       responses:
@@ -61,6 +82,11 @@ sections:
           meaning: A diavola, then.
         - target: Aggiungo le olive?
           meaning: Shall I add olives?
+          answers:
+            - target: Sì, grazie.
+              english: Yes, please.
+            - target: No, grazie.
+              english: No, thank you.
     whats-marinara:
       target: Cosa c’è sulla marinara?
       english: What’s on the marinara?
@@ -81,8 +107,8 @@ sections:
       target: Si possono aggiungere i funghi?
       english: Can I add mushrooms?
       responses:
-        - target: Sì, un euro in più.
-          meaning: Yes, one euro extra.
+        - target: Sì, con un piccolo supplemento.
+          meaning: Yes, for a little extra.
         - target: Non facciamo variazioni.
           meaning: We don’t make changes.
     half-half:
@@ -91,16 +117,24 @@ sections:
       responses:
         - target: Sì, con quali gusti?
           meaning: Yes, with which toppings?
+          answers:
+            - target: Margherita e diavola.
+              english: Margherita and diavola.
+            - target: Questi due.
+              english: These two.
         - target: Solo su quella grande.
           meaning: Only on the large one.
     share-between-two:
       target: Possiamo dividerne una in due?
       english: Can we share one between two?
       responses:
-        - target: Sì, pagate solo il coperto in più.
+        - countryCodes: [IT]
+          target: Sì, pagate solo il coperto in più.
           meaning: Yes, you just pay the extra cover charge.
         - target: La sera è una a testa.
           meaning: In the evening it’s one each.
+        - target: Certo, porto due piatti.
+          meaning: Of course, I’ll bring two plates.
     whats-inside-calzone:
       target: Com’è farcito il calzone?
       english: What’s inside the calzone?
@@ -143,11 +177,18 @@ sections:
           meaning: An orangeade.
   Eating and taking away:
     cut-into-slices:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Me la può tagliare a spicchi?
       english: Could you cut it into slices?
       responses:
         - target: In quattro o in otto?
           meaning: Four or eight?
+          answers:
+            - target: In quattro.
+              english: Four.
+            - target: In otto.
+              english: Eight.
         - target: Le porto la rotella.
           meaning: I’ll bring you the cutter.
     chilli-oil:
@@ -167,6 +208,8 @@ sections:
         - target: La napoletana è morbida così.
           meaning: Neapolitan pizza is meant to be soft.
     two-pizzas-take-away:
+      isKeyPhrase: true
+      answerInput: number
       target: Due pizze da asporto, quanto ci vuole?
       english: Two pizzas to take away. How long will it be?
       responses:
@@ -182,3 +225,8 @@ sections:
           meaning: I’ll box it for you.
         - target: Ne basta uno?
           meaning: Is one enough?
+          answers:
+            - target: Sì, grazie.
+              english: Yes, please.
+            - target: Meglio due.
+              english: Two would be better.

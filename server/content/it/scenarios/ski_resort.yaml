@@ -1,18 +1,30 @@
 note: >-
-  Pistes are graded blue, red and black. Italy requires third-party insurance, which can be added to your pass, and a
-  helmet. Check the time of the last lift before you cross into another valley.
+  Pistes are graded blue, red and black. Check the time of the last lift before you cross into another valley.
+countryNotes:
+  - countryCodes: [IT]
+    text: >-
+      Italy requires third-party insurance, which can be added to your pass, and a helmet.
 sections:
   Passes:
     two-day-passes:
+      isKeyPhrase: true
+      isWidgetEligible: true
+      answerInput: price
       target: Due skipass giornalieri.
       english: Two day passes.
       responses:
         - target: Solo questa zona o tutto il comprensorio?
           meaning: This area only, or the whole network?
-        - target: Più cinque euro di cauzione.
-          meaning: Plus a five-euro deposit.
+          answers:
+            - target: Solo questa zona.
+              english: This area only.
+            - target: Tutto il comprensorio.
+              english: The whole network.
+        - target: Più la cauzione per la tessera.
+          meaning: Plus a deposit for the card.
     third-party-insurance:
       speakerRole: staff
+      countryCodes: [IT]
       target: Ha l’assicurazione di responsabilità civile?
       english: Do you have third-party insurance?
       responses:
@@ -21,6 +33,7 @@ sections:
         - target: No, la aggiunga.
           meaning: No, please add it.
     when-afternoon-pass-start:
+      answerInput: time
       target: Da che ora vale il pomeridiano?
       english: When does the afternoon pass start?
       responses:
@@ -38,11 +51,18 @@ sections:
           meaning: Not on this chairlift.
   Equipment and lessons:
     hire-skis-boots-helmet:
+      isKeyPhrase: true
       target: Vorrei noleggiare sci, scarponi e casco.
       english: I’d like to hire skis, boots and a helmet.
       responses:
         - target: Per quanti giorni?
           meaning: For how many days?
+          answers:
+            - target: Per {duration}.
+              english: For {duration}.
+              slots: {duration: duration}
+            - target: Solo per oggi.
+              english: Just for today.
         - target: Mi dica peso e altezza.
           meaning: Tell me your weight and height.
     whats-shoe-size:
@@ -50,8 +70,9 @@ sections:
       target: Che numero di scarpe porta?
       english: What’s your shoe size?
       responses:
-        - target: Il trentotto.
-          meaning: European thirty-eight.
+        - target: Il {size}.
+          meaning: European {size}.
+          slots: {size: shoe_size=38}
         - target: Me lo può misurare?
           meaning: Can you measure me?
     how-well-ski:
@@ -79,6 +100,12 @@ sections:
           meaning: Give me one boot.
         - target: Quanto pesa?
           meaning: How much do you weigh?
+          answers:
+            - target: Peso {weight}.
+              english: I weigh {weight}.
+              slots: {weight: body_weight=70}
+            - target: Glielo scrivo.
+              english: I’ll write it down for you.
     leave-skis-here-overnight:
       target: Posso lasciare qui gli sci stanotte?
       english: Can I leave my skis here overnight?
@@ -96,6 +123,7 @@ sections:
         - target: Solo domani.
           meaning: Not until tomorrow.
     what-age-take-children:
+      answerInput: number
       target: Da che età prendete i bambini ai corsi?
       english: From what age do you take children for lessons?
       responses:
@@ -113,6 +141,8 @@ sections:
         - target: Ghiacciata la mattina.
           meaning: Icy in the morning.
     all-lifts-open:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Gli impianti sono tutti aperti?
       english: Are all the lifts open?
       responses:
@@ -121,6 +151,8 @@ sections:
         - target: La funivia è chiusa per vento.
           meaning: The cable car is closed for wind.
     which-easiest-run-down:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Qual è la pista più facile per scendere?
       english: Which is the easiest run down?
       responses:
@@ -137,6 +169,9 @@ sections:
         - target: Legga il bollettino alla cassa.
           meaning: Read the bulletin at the ticket office.
     when-last-lift-up:
+      isKeyPhrase: true
+      isWidgetEligible: true
+      answerInput: time
       target: A che ora è l’ultima risalita?
       english: When is the last lift up?
       responses:
@@ -168,6 +203,12 @@ sections:
       responses:
         - target: Vicino a quale cartello?
           meaning: Near which marker?
+          answers:
+            - target: Al numero {number}.
+              english: At number {number}.
+              slots: {number: number=5}
+            - target: Glielo mostro sulla mappa.
+              english: I’ll show you on the map.
         - target: Non lo muova, mando il soccorso.
           meaning: Don’t move them. I’m sending the patrol.
     lost-lift-pass:

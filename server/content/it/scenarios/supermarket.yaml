@@ -1,6 +1,6 @@
 note: >-
-  Use a plastic glove for loose fruit and vegetables, then weigh and label them before the till. Take a number at the
-  deli counter and order by the “etto”, a hundred grams. Greet the cashier and pack your own bags.
+  Use a plastic glove for loose fruit and vegetables, then weigh and label them before the till. Take a number at the deli counter and order
+  by the “etto”, a hundred grams. Greet the cashier and pack your own bags.
 sections:
   Finding things:
     where-baskets:
@@ -15,8 +15,8 @@ sections:
       target: Mi cambia questi soldi? Mi serve una moneta per il carrello.
       english: Can you change this? I need a coin for the trolley.
       responses:
-        - target: Ecco un euro.
-          meaning: Here’s a euro.
+        - target: Ecco la moneta.
+          meaning: Here’s a coin.
         - target: Usi questo gettone.
           meaning: Use this token.
     looking-something:
@@ -29,6 +29,7 @@ sections:
         - target: Do solo un’occhiata.
           meaning: I’m just looking.
     which-aisle-pasta:
+      answerInput: number
       target: In che corsia è la pasta?
       english: Which aisle is the pasta in?
       responses:
@@ -36,6 +37,11 @@ sections:
           meaning: The third.
         - target: Secca o fresca?
           meaning: Dried or fresh?
+          answers:
+            - target: Secca.
+              english: Dried.
+            - target: Fresca.
+              english: Fresh.
     wheres-fresh-milk:
       target: Dov’è il latte fresco?
       english: Where’s the fresh milk?
@@ -52,22 +58,6 @@ sections:
           meaning: Near the flour.
         - target: Venga, le faccio vedere.
           meaning: Come, I’ll show you.
-    which-waters-still:
-      target: Quale di queste acque è naturale?
-      english: Which of these waters is still?
-      responses:
-        - target: Quella con il tappo bianco.
-          meaning: The one with the white cap.
-        - target: Queste sono tutte gassate.
-          meaning: These are all fizzy.
-    take-bottle-pack:
-      target: Posso prendere una sola bottiglia dalla confezione?
-      english: Can I take one bottle from the pack?
-      responses:
-        - target: Sì, la apra pure.
-          meaning: Yes, go ahead and open it.
-        - target: Le singole sono lì.
-          meaning: The singles are there.
     cold-drinks:
       target: Avete bibite fresche?
       english: Do you have cold drinks?
@@ -84,6 +74,53 @@ sections:
           meaning: After the detergents.
         - target: Al piano di sotto.
           meaning: Downstairs.
+    sell-corkscrews:
+      target: Vendete cavatappi?
+      english: Do you sell corkscrews?
+      responses:
+        - target: Tra i casalinghi.
+          meaning: In housewares.
+        - target: No, provi dal ferramenta.
+          meaning: No, try the hardware shop.
+    ask-find-food:
+      intent: ask_find_food
+      target: Dove trovo {item}?
+      english: Where can I find {item}?
+      slots: {item: grocery}
+      responses:
+        - target: Venga, le faccio vedere.
+          meaning: Come, I’ll show you.
+        - target: Nell’ultima corsia, a destra.
+          meaning: In the last aisle, on the right.
+        - target: Mi dispiace, non ne abbiamo.
+          meaning: I’m sorry, we don’t have any.
+    ask-baby-products:
+      intent: ask_baby_products
+      target: Dove sono i pannolini e gli omogeneizzati?
+      english: Where are the nappies and baby food?
+      responses:
+        - target: Nel reparto infanzia, in fondo.
+          meaning: In the baby section, at the back.
+        - target: Li trova in farmacia.
+          meaning: You’ll find them at the pharmacy.
+  Choosing:
+    which-waters-still:
+      intent: ask_water_still
+      target: Quale di queste acque è naturale?
+      english: Which of these waters is still?
+      responses:
+        - target: Quella con il tappo bianco.
+          meaning: The one with the white cap.
+        - target: Queste sono tutte gassate.
+          meaning: These are all fizzy.
+    take-bottle-pack:
+      target: Posso prendere una sola bottiglia dalla confezione?
+      english: Can I take one bottle from the pack?
+      responses:
+        - target: Sì, la apra pure.
+          meaning: Yes, go ahead and open it.
+        - target: Le singole sono lì.
+          meaning: The singles are there.
     coffee-right-moka-pot:
       target: Questo caffè va bene per la moka?
       english: Is this coffee right for a moka pot?
@@ -100,14 +137,6 @@ sections:
           meaning: Washing machine detergent.
         - target: Ammorbidente, il detersivo è sopra.
           meaning: Softener. The detergent is above.
-    sell-corkscrews:
-      target: Vendete cavatappi?
-      english: Do you sell corkscrews?
-      responses:
-        - target: Tra i casalinghi.
-          meaning: In housewares.
-        - target: No, provi dal ferramenta.
-          meaning: No, try the hardware shop.
     more-stockroom:
       target: Ne avete altri in magazzino?
       english: Do you have more in the stockroom?
@@ -117,14 +146,21 @@ sections:
         - target: Arrivano domani.
           meaning: They’re coming tomorrow.
     get-top-shelf:
+      intent: ask_reach_shelf
       target: Me lo prende dallo scaffale in alto?
       english: Could you get it from the top shelf for me?
       responses:
         - target: Questo qui?
           meaning: This one?
+          answers:
+            - target: Sì, esatto.
+              english: Yes, that’s right.
+            - target: No, quello accanto.
+              english: No, the one next to it.
         - target: Prendo la scala.
           meaning: I’ll fetch the ladder.
     wheres-use-date:
+      intent: ask_use_by_date
       target: Dov’è scritta la scadenza?
       english: Where’s the use-by date?
       responses:
@@ -134,6 +170,7 @@ sections:
           meaning: Here. It expires tomorrow.
   Fruit and vegetables:
     weigh-fruit-myself:
+      intent: ask_weigh_produce
       target: Devo pesare io la frutta?
       english: Do I weigh the fruit myself?
       responses:
@@ -142,6 +179,7 @@ sections:
         - target: No, la pesiamo in cassa.
           meaning: No, we weigh it at the till.
     which-number-press-tomatoes:
+      answerInput: number
       target: Che numero devo premere per i pomodori?
       english: Which number do I press for tomatoes?
       responses:
@@ -176,13 +214,21 @@ sections:
         - target: Io ho il ventinove.
           meaning: I have twenty-nine.
     hundred-grams-cured-ham:
-      target: Un etto di prosciutto crudo.
-      english: A hundred grams of cured ham.
+      intent: order_deli_weight
+      target: '{weight} di {food}, per favore.'
+      english: '{weight} of {food}, please.'
+      slots: {weight: weight=100, food: deli_food}
       responses:
-        - target: Dolce o saporito?
-          meaning: Mild or full-flavoured?
-        - target: Lo taglio sottile?
-          meaning: Shall I slice it thinly?
+        - target: Subito. Serve altro?
+          meaning: Right away. Anything else?
+          answers:
+            - target: Basta così, grazie.
+              english: That’s all, thanks.
+            - target: Anche {weight} di {food}.
+              english: '{weight} of {food} too.'
+              slots: {weight: weight=100, food: deli_food=salami}
+        - target: Mi dispiace, non ne ho più.
+          meaning: I’m sorry, I have none left.
     bit-over-all-right:
       speakerRole: staff
       target: È un po’ di più, lascio?
@@ -198,8 +244,18 @@ sections:
       responses:
         - target: Fresco o stagionato?
           meaning: Young or mature?
+          answers:
+            - target: Fresco.
+              english: Young.
+            - target: Stagionato.
+              english: Mature.
         - target: Vuole assaggiarlo prima?
           meaning: Would you like to taste it first?
+          answers:
+            - target: Sì, grazie.
+              english: Yes, please.
+            - target: No, grazie.
+              english: No, thank you.
     vacuum-pack:
       target: Me lo mette sottovuoto?
       english: Can you vacuum-pack it?
@@ -222,8 +278,18 @@ sections:
       responses:
         - target: Verdi o nere?
           meaning: Green or black?
+          answers:
+            - target: Verdi.
+              english: Green.
+            - target: Nere.
+              english: Black.
         - target: Con o senza nocciolo?
           meaning: With or without stones?
+          answers:
+            - target: Con il nocciolo.
+              english: With stones.
+            - target: Senza nocciolo.
+              english: Without stones.
     hot-food-ready:
       target: Avete piatti pronti caldi?
       english: Do you have hot food ready?
@@ -234,6 +300,7 @@ sections:
           meaning: Only for reheating.
   At the till:
     till-open:
+      intent: ask_till_open
       target: Questa cassa è aperta?
       english: Is this till open?
       responses:
@@ -285,6 +352,64 @@ sections:
           meaning: By card.
         - target: In contanti.
           meaning: In cash.
+    buy-alcohol-hour:
+      target: Si possono comprare alcolici a quest’ora?
+      english: Can I buy alcohol at this hour?
+      responses:
+        - target: Sì, se è maggiorenne.
+          meaning: Yes, if you’re over eighteen.
+        - target: Dopo le dieci no.
+          meaning: Not after ten.
+    stay-open-over-lunch:
+      target: Fate orario continuato?
+      english: Do you stay open over lunch?
+      responses:
+        - target: Sì, fino alle otto.
+          meaning: Yes, until eight.
+        - target: No, riapriamo alle quattro.
+          meaning: No, we reopen at four.
+    ask-carrier-bag:
+      intent: ask_carrier_bag
+      target: Un sacchetto, per favore.
+      english: A bag, please.
+      responses:
+        - target: Piccolo o grande?
+          meaning: Small or large?
+          answers:
+            - target: Piccolo, grazie.
+              english: Small, please.
+            - target: Grande, grazie.
+              english: Large, please.
+        - target: Sono sotto la cassa.
+          meaning: They’re under the till.
+    decline-carrier-bag:
+      intent: decline_carrier_bag
+      target: Il sacchetto non mi serve.
+      english: I don’t need a bag.
+      responses:
+        - target: Va bene.
+          meaning: All right.
+        - target: Allora lo tolgo dal conto.
+          meaning: I’ll take it off the bill, then.
+  Problems:
+    ask-self-checkout-help:
+      intent: ask_self_checkout_help
+      target: Mi aiuta con la cassa automatica?
+      english: Could you help me with the self-checkout?
+      responses:
+        - target: Certo, passi qui il codice a barre.
+          meaning: Of course. Scan the barcode here.
+        - target: Un attimo e arrivo.
+          meaning: I’ll be right with you.
+    report-wrong-price:
+      intent: report_wrong_price
+      target: Sullo scaffale c’era un altro prezzo.
+      english: The price on the shelf was different.
+      responses:
+        - target: Mando qualcuno a controllare.
+          meaning: I’ll send someone to check.
+        - target: Quel prezzo è solo con la tessera.
+          meaning: That price is only with a loyalty card.
     wasnt-offer:
       target: Non era in offerta?
       english: Wasn’t this on offer?
@@ -317,14 +442,6 @@ sections:
           meaning: Scan your receipt.
         - target: Glielo apro io.
           meaning: I’ll open it for you.
-    buy-alcohol-hour:
-      target: Si possono comprare alcolici a quest’ora?
-      english: Can I buy alcohol at this hour?
-      responses:
-        - target: Sì, se è maggiorenne.
-          meaning: Yes, if you’re over eighteen.
-        - target: Dopo le dieci no.
-          meaning: Not after ten.
     out-date-exchange:
       target: È scaduto, posso cambiarlo?
       english: It’s out of date. Can I exchange it?
@@ -333,11 +450,8 @@ sections:
           meaning: Of course, take another.
         - target: Ha lo scontrino?
           meaning: Do you have the receipt?
-    stay-open-over-lunch:
-      target: Fate orario continuato?
-      english: Do you stay open over lunch?
-      responses:
-        - target: Sì, fino alle otto.
-          meaning: Yes, until eight.
-        - target: No, riapriamo alle quattro.
-          meaning: No, we reopen at four.
+          answers:
+            - target: Sì, ecco.
+              english: Yes, here you are.
+            - target: No, non ce l’ho.
+              english: No, I don’t have it.

@@ -1,9 +1,14 @@
 note: >-
-  Licensed taxis in Italy are white and wait at ranks or come by phone; they rarely stop when hailed. If you ring for
-  one, the meter may start before it arrives. Ask about fixed fares before setting off, and round up if you wish to tip.
+  Taxis wait at ranks or come by phone; they rarely stop when hailed. Ask about fixed fares before setting off, and round up if you wish to
+  tip.
+countryNotes:
+  - countryCodes: [IT]
+    text: >-
+      Licensed taxis are white. If you ring for one, the meter may start before it arrives.
 sections:
   Finding a taxi:
     wheres-taxi-rank:
+      intent: ask_taxi_rank
       target: Dov’è il posteggio dei taxi?
       english: Where’s the taxi rank?
       responses:
@@ -37,14 +42,17 @@ sections:
         - target: No, ma mi serve un taxi.
           meaning: No, but I need a taxi.
     five-fit:
-      target: Siamo in cinque, ci stiamo?
-      english: There are five of us. Will we fit?
+      intent: ask_taxi_capacity
+      target: Siamo in {count}, ci stiamo?
+      english: There are {count} of us. Will we fit?
+      slots: {count: group_size}
       responses:
-        - target: Sì, ho sei posti.
-          meaning: Yes, I have six seats.
-        - target: No, servono due macchine.
-          meaning: No, you need two cars.
+        - target: Sì, ci state tutti.
+          meaning: Yes, you’ll all fit.
+        - target: No, serve un’altra macchina.
+          meaning: No, you need another car.
     child-seat:
+      intent: ask_taxi_child_seat
       target: Ha un seggiolino per bambini?
       english: Do you have a child seat?
       responses:
@@ -53,11 +61,17 @@ sections:
         - target: Va chiesto quando prenota.
           meaning: You have to ask when booking.
     need-car-takes-wheelchair:
+      intent: ask_wheelchair_taxi
       target: Ci serve un’auto per una sedia a rotelle.
       english: We need a car that takes a wheelchair.
       responses:
         - target: È pieghevole?
           meaning: Does it fold?
+          answers:
+            - target: Sì, si piega.
+              english: Yes, it folds.
+            - target: No, serve la rampa.
+              english: No, we need a ramp.
         - target: Ne chiamo una con la rampa.
           meaning: I’ll call one with a ramp.
     dog-come-too:
@@ -68,6 +82,31 @@ sections:
           meaning: If you hold it on your lap.
         - target: No, chieda al collega.
           meaning: No, ask my colleague.
+    ask-call-taxi:
+      intent: ask_call_taxi
+      target: Mi può chiamare un taxi?
+      english: Could you call me a taxi?
+      responses:
+        - target: Certo, arriva tra poco.
+          meaning: Of course, it’ll be here shortly.
+        - target: Non risponde nessuno, provi al posteggio.
+          meaning: Nobody’s answering. Try the rank.
+    book-taxi:
+      intent: book_taxi
+      target: Vorrei un taxi {day} {time}.
+      english: I’d like a taxi {day} {time}.
+      slots: {day: for_day=tomorrow, time: at_time=06:00}
+      responses:
+        - target: Dove deve andare?
+          meaning: Where are you going?
+          answers:
+            - target: '{place}.'
+              english: '{place}.'
+              slots: {place: to_place=airport}
+            - target: Glielo scrivo.
+              english: I’ll write it down for you.
+        - target: Non prendiamo prenotazioni, chiami poco prima.
+          meaning: We don’t take bookings. Call shortly before.
   Setting off:
     where-to:
       speakerRole: staff
@@ -76,33 +115,50 @@ sections:
       responses:
         - target: A questo albergo.
           meaning: To this hotel.
-        - target: In centro, per favore.
-          meaning: To the centre, please.
+        - target: '{place}, per favore.'
+          meaning: '{place}, please.'
+          slots: {place: to_place=town_centre}
     to-the-airport-please:
-      target: All’aeroporto, per favore.
-      english: To the airport, please.
+      intent: ride_to_place
+      target: '{place}, per favore.'
+      english: '{place}, please.'
+      slots: {place: to_place=airport}
       responses:
-        - target: Con che compagnia vola?
-          meaning: Which airline are you flying with?
-        - target: A che ora ha il volo?
-          meaning: What time is your flight?
+        - target: Va bene, salga.
+          meaning: All right, get in.
+        - target: A che ora deve essere lì?
+          meaning: What time do you need to be there?
+          answers:
+            - target: '{time}.'
+              english: '{time}.'
+              slots: {time: at_time}
+            - target: Non ho fretta.
+              english: I’m not in a hurry.
     take-address:
-      target: Mi porti a questo indirizzo.
-      english: Take me to this address.
+      intent: ride_to_address
+      target: Mi porti a {address}.
+      english: Take me to {address}.
+      slots: {address: address}
       responses:
         - target: Mi faccia leggere.
           meaning: Let me read it.
         - target: È pedonale, la lascio vicino.
           meaning: It’s pedestrianised. I’ll drop you close by.
     roughly-how-much:
+      intent: ask_taxi_fare
       target: Quanto viene, più o meno?
       english: Roughly how much will it be?
       responses:
-        - target: Sui quindici euro.
+        - countryCodes: [IT]
+          target: Sui quindici euro.
           meaning: About fifteen euros.
         - target: Dipende dal traffico.
           meaning: It depends on the traffic.
+        - countryCodes: [CH]
+          target: Sui trenta franchi.
+          meaning: About thirty francs.
     fixed-fare:
+      answerInput: price
       target: C’è una tariffa fissa?
       english: Is there a fixed fare?
       responses:
@@ -119,6 +175,7 @@ sections:
         - target: A testa, è un taxi collettivo.
           meaning: Each. It’s a shared taxi.
     put-meter:
+      intent: ask_taxi_meter
       target: Può accendere il tassametro?
       english: Could you put the meter on?
       responses:
@@ -179,6 +236,7 @@ sections:
         - target: Preferisco la strada più corta.
           meaning: I prefer the shortest way.
     slow-down:
+      intent: ask_drive_slower
       target: Può andare più piano?
       english: Could you slow down?
       responses:
@@ -186,6 +244,11 @@ sections:
           meaning: Of course, sorry.
         - target: Non si sente bene?
           meaning: Are you feeling unwell?
+          answers:
+            - target: Ho un po’ di nausea.
+              english: I feel a bit sick.
+            - target: Sto bene, ma preferisco così.
+              english: I’m fine, but I’d prefer it.
     turn-air-conditioning:
       target: Può accendere l’aria condizionata?
       english: Could you turn on the air conditioning?
@@ -202,6 +265,11 @@ sections:
           meaning: I’ll switch it off.
         - target: Così va bene?
           meaning: Is that better?
+          answers:
+            - target: Sì, grazie.
+              english: Yes, please.
+            - target: Ancora un po’.
+              english: A bit more.
     why-going-way:
       target: Perché passiamo di qua?
       english: Why are we going this way?
@@ -224,9 +292,16 @@ sections:
       responses:
         - target: In che via?
           meaning: In which street?
+          answers:
+            - target: A {address}.
+              english: At {address}.
+              slots: {address: address}
+            - target: Glielo mostro sulla mappa.
+              english: I’ll show you on the map.
         - target: Allora non vale il prezzo fisso.
           meaning: Then the fixed fare doesn’t apply.
     pull-over-going-sick:
+      intent: ask_pull_over
       target: Accosti, mi viene da vomitare.
       english: Pull over, I’m going to be sick.
       responses:
@@ -244,6 +319,7 @@ sections:
         - target: No, ci torno spesso.
           meaning: No, I come back often.
     much-further:
+      answerInput: number
       target: Manca molto?
       english: Is it much further?
       responses:
@@ -253,6 +329,7 @@ sections:
           meaning: Another ten minutes.
   Arriving and paying:
     drop-here:
+      intent: ask_stop_here
       target: Mi lasci pure qui.
       english: You can drop me here.
       responses:
@@ -261,23 +338,18 @@ sections:
         - target: Qui non posso, giro l’angolo.
           meaning: I can’t here. I’ll go round the corner.
     wait-five-minutes:
-      target: Mi può aspettare cinque minuti?
-      english: Can you wait five minutes for me?
+      intent: ask_taxi_wait
+      target: Mi può aspettare {wait}?
+      english: Can you wait {wait} for me?
+      slots: {wait: minute_count=5}
       responses:
         - target: Sì, ma il tassametro corre.
           meaning: Yes, but the meter keeps running.
         - target: No, ho un’altra corsa.
           meaning: No, I have another fare.
-    isnt-right-address:
-      target: Non è l’indirizzo giusto.
-      english: This isn’t the right address.
-      responses:
-        - target: Che numero civico?
-          meaning: What house number?
-        - target: L’ingresso è sul retro.
-          meaning: The entrance is at the back.
     thats-eighteen-euros:
       speakerRole: staff
+      countryCodes: [IT]
       target: Sono diciotto euro.
       english: That’s eighteen euros.
       responses:
@@ -285,6 +357,62 @@ sections:
           meaning: Make it twenty.
         - target: Pago con la carta.
           meaning: I’ll pay by card.
+    receipt-licence-number:
+      target: Mi fa la ricevuta con il numero di licenza?
+      english: Can I have a receipt with your licence number?
+      responses:
+        - target: Ecco, è scritto in alto.
+          meaning: Here, it’s at the top.
+        - target: Scrivo anche il percorso?
+          meaning: Shall I put the route too?
+          answers:
+            - target: Sì, grazie.
+              english: Yes, please.
+            - target: No, non serve.
+              english: No, there’s no need.
+    keep-change:
+      intent: leave_tip
+      target: Tenga pure il resto.
+      english: Keep the change.
+      responses:
+        - target: Grazie, buona giornata.
+          meaning: Thanks, have a good day.
+        - target: Gentilissimo, buon viaggio.
+          meaning: Very kind. Have a good trip.
+    come-back-eleven:
+      target: Può tornare a prenderci {time}?
+      english: Can you come back for us {time}?
+      slots: {time: at_time=23:00}
+      responses:
+        - target: Sì, ecco il mio numero.
+          meaning: Yes, here’s my number.
+        - target: Finisco il turno, chiami la centrale.
+          meaning: My shift’s ending. Call the office.
+    thats-thirty-francs:
+      speakerRole: staff
+      countryCodes: [CH]
+      target: Sono trenta franchi.
+      english: That’s thirty francs.
+      responses:
+        - target: Ecco a lei.
+          meaning: Here you are.
+        - target: Posso pagare in euro?
+          meaning: Can I pay in euros?
+  Problems:
+    isnt-right-address:
+      target: Non è l’indirizzo giusto.
+      english: This isn’t the right address.
+      responses:
+        - target: Che numero civico?
+          meaning: What house number?
+          answers:
+            - target: Il numero {number}.
+              english: Number {number}.
+              slots: {number: number=10}
+            - target: Glielo mostro sul telefono.
+              english: I’ll show you on my phone.
+        - target: L’ingresso è sul retro.
+          meaning: The entrance is at the back.
     why-more-than-meter:
       target: Perché è più di quanto segna il tassametro?
       english: Why is it more than the meter shows?
@@ -301,43 +429,43 @@ sections:
           meaning: It’s behind the seat.
         - target: Eccolo, è anche in inglese.
           meaning: Here, it’s in English too.
-    receipt-licence-number:
-      target: Mi fa la ricevuta con il numero di licenza?
-      english: Can I have a receipt with your licence number?
+    dispute-taxi-fare:
+      intent: dispute_taxi_fare
+      target: È più di quanto avevamo concordato.
+      english: That’s more than we agreed.
       responses:
-        - target: Ecco, è scritto in alto.
-          meaning: Here, it’s at the top.
-        - target: Scrivo anche il percorso?
-          meaning: Shall I put the route too?
+        - target: C’è il supplemento notturno.
+          meaning: There’s a night supplement.
+        - target: Va bene, facciamo come detto.
+          meaning: All right, we’ll stick to what we said.
     gave-fifty-euros:
-      target: Le ho dato cinquanta euro.
-      english: I gave you fifty euros.
+      countryCodes: [IT]
+      target: Le ho dato {amount}.
+      english: I gave you {amount}.
+      slots: {amount: euro_amount=50}
       responses:
         - target: Ha ragione, ecco il resto.
           meaning: You’re right, here’s your change.
         - target: Aspetti, controllo.
           meaning: Wait, I’ll check.
-    keep-change:
-      target: Tenga pure il resto.
-      english: Keep the change.
-      responses:
-        - target: Grazie, buona giornata.
-          meaning: Thanks, have a good day.
-        - target: Gentilissimo, buon viaggio.
-          meaning: Very kind. Have a good trip.
-    come-back-eleven:
-      target: Può tornare a prenderci alle undici?
-      english: Can you come back for us at eleven?
-      responses:
-        - target: Sì, ecco il mio numero.
-          meaning: Yes, here’s my number.
-        - target: Finisco il turno, chiami la centrale.
-          meaning: My shift’s ending. Call the office.
     left-bag-taxis:
-      target: Ho dimenticato una borsa in un vostro taxi.
-      english: I left a bag in one of your taxis.
+      intent: report_left_in_taxi
+      target: Ho dimenticato {item} in un vostro taxi.
+      english: I left {item} in one of your taxis.
+      slots: {item: belonging=handbag}
       responses:
         - target: Ricorda la sigla?
           meaning: Do you remember the taxi’s call sign?
+          answers:
+            - target: È sulla ricevuta.
+              english: It’s on the receipt.
+            - target: Non ricordo.
+              english: I don’t remember.
         - target: A che ora era la corsa?
           meaning: What time was the trip?
+          answers:
+            - target: '{time}.'
+              english: '{time}.'
+              slots: {time: around_time}
+            - target: Non ricordo.
+              english: I don’t remember.

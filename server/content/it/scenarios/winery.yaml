@@ -1,9 +1,11 @@
 note: >-
-  Most estates receive visitors by appointment, so ring or write first. Tastings are usually paid and go from light
-  wines to full ones. Spitting is perfectly polite, and expected if you are driving.
+  Most estates receive visitors by appointment, so ring or write first. Tastings are usually paid and go from light wines to full ones.
+  Spitting is perfectly polite, and expected if you are driving.
 sections:
   Arriving:
     weve-booked-tasting:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Abbiamo prenotato una degustazione.
       english: We’ve booked a tasting.
       responses:
@@ -12,6 +14,8 @@ sections:
         - target: Si comincia tra dieci minuti.
           meaning: We start in ten minutes.
     taste-without-appointment:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Si può degustare senza appuntamento?
       english: Can we taste without an appointment?
       responses:
@@ -20,6 +24,7 @@ sections:
         - target: Oggi no, siamo in vendemmia.
           meaning: Not today, we’re harvesting.
     how-many-wines-tasting:
+      answerInput: number
       target: Quanti vini comprende la degustazione?
       english: How many wines does the tasting include?
       responses:
@@ -55,6 +60,8 @@ sections:
         - target: I bianchi freschi.
           meaning: Crisp whites.
     which-grapes-made:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Con che uve è fatto?
       english: Which grapes is it made from?
       responses:
@@ -63,6 +70,7 @@ sections:
         - target: È un taglio di tre vitigni.
           meaning: It’s a blend of three varieties.
     which-vintage:
+      answerInput: number
       target: Di che annata è?
       english: Which vintage is it?
       responses:
@@ -95,6 +103,7 @@ sections:
         - target: Siamo in conversione.
           meaning: We’re converting.
     how-strong:
+      answerInput: number
       target: Quanti gradi fa?
       english: How strong is it?
       responses:
@@ -145,19 +154,29 @@ sections:
         - target: Regge anche dieci anni.
           meaning: It’ll keep for ten years.
     take-three-bottles:
-      target: Prendo tre bottiglie di questo.
-      english: I’ll take three bottles of this.
+      isKeyPhrase: true
+      answerInput: price
+      target: Prendo {bottles} di questo.
+      english: I’ll take {bottles} of this.
+      slots: {bottles: bottle_count}
       responses:
-        - target: Con sei c’è lo sconto.
-          meaning: There’s a discount on six.
+        - target: Preparo subito la scatola.
+          meaning: I’ll get the box ready.
         - target: Allora la degustazione è offerta.
           meaning: Then the tasting is on us.
     ship-abroad:
+      isKeyPhrase: true
       target: Spedite all’estero?
       english: Do you ship abroad?
       responses:
         - target: Sì, in che paese?
           meaning: Yes, to which country?
+          answers:
+            - target: '{country}.'
+              english: '{country}.'
+              slots: {country: to_country}
+            - target: Le scrivo l’indirizzo.
+              english: I’ll write down the address.
         - target: No, le do il contatto del nostro importatore.
           meaning: No, I’ll give you our importer’s details.
     pack-them-suitcase:
