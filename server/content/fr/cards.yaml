@@ -35,33 +35,33 @@ groups:
         english: 'My partner has a severe allergy. He must not have anything containing:'
       femalePartner:
         target: 'Ma compagne a une allergie grave. Elle ne doit rien consommer qui contienne :'
-        pronunciation: mah kohn-pahnny ah ewn ah-lehr-zhee grahv, ehl nuh dwah ryan kohn-soh-may kee kohn-tyehn
+        pronunciation: mah kohn-pahny ah ewn ah-lehr-zhee grahv, ehl nuh dwah ryan kohn-soh-may kee kohn-tyehn
         english: 'My partner has a severe allergy. She must not have anything containing:'
   coeliac:
     title:
       target: Maladie cœliaque
-      pronunciation: mah-lah-dee kœlyahk
+      pronunciation: mah-lah-dee say-lyahk
       english: Coeliac disease
     statements:
       self:
         target: 'J’ai la maladie cœliaque. Je ne dois rien consommer qui contienne :'
-        pronunciation: zhay lah mah-lah-dee kœlyahk, zhuh nuh dwah ryan kohn-soh-may kee kohn-tyehn
+        pronunciation: zhay lah mah-lah-dee say-lyahk, zhuh nuh dwah ryan kohn-soh-may kee kohn-tyehn
         english: 'I have coeliac disease. I must not have anything containing:'
       son:
         target: 'Mon fils a la maladie cœliaque. Il ne doit rien consommer qui contienne :'
-        pronunciation: mohn fees ah lah mah-lah-dee kœlyahk, eel nuh dwah ryan kohn-soh-may kee kohn-tyehn
+        pronunciation: mohn fees ah lah mah-lah-dee say-lyahk, eel nuh dwah ryan kohn-soh-may kee kohn-tyehn
         english: 'My son has coeliac disease. He must not have anything containing:'
       daughter:
         target: 'Ma fille a la maladie cœliaque. Elle ne doit rien consommer qui contienne :'
-        pronunciation: mah feey ah lah mah-lah-dee kœlyahk, ehl nuh dwah ryan kohn-soh-may kee kohn-tyehn
+        pronunciation: mah feey ah lah mah-lah-dee say-lyahk, ehl nuh dwah ryan kohn-soh-may kee kohn-tyehn
         english: 'My daughter has coeliac disease. She must not have anything containing:'
       malePartner:
         target: 'Mon compagnon a la maladie cœliaque. Il ne doit rien consommer qui contienne :'
-        pronunciation: mohn kohn-pah-nyohn ah lah mah-lah-dee kœlyahk, eel nuh dwah ryan kohn-soh-may kee kohn-tyehn
+        pronunciation: mohn kohn-pah-nyohn ah lah mah-lah-dee say-lyahk, eel nuh dwah ryan kohn-soh-may kee kohn-tyehn
         english: 'My partner has coeliac disease. He must not have anything containing:'
       femalePartner:
         target: 'Ma compagne a la maladie cœliaque. Elle ne doit rien consommer qui contienne :'
-        pronunciation: mah kohn-pahnny ah lah mah-lah-dee kœlyahk, ehl nuh dwah ryan kohn-soh-may kee kohn-tyehn
+        pronunciation: mah kohn-pahny ah lah mah-lah-dee say-lyahk, ehl nuh dwah ryan kohn-soh-may kee kohn-tyehn
         english: 'My partner has coeliac disease. She must not have anything containing:'
   intolerance:
     title:
@@ -87,7 +87,7 @@ groups:
         english: 'My partner has an intolerance. These make him ill:'
       femalePartner:
         target: 'Ma compagne a une intolérance. Voici ce qui la rend malade :'
-        pronunciation: mah kohn-pahnny ah ewn an-toh-lay-rahns, vwah-see suh kee lah rahn mah-lahd
+        pronunciation: mah kohn-pahny ah ewn an-toh-lay-rahns, vwah-see suh kee lah rahn mah-lahd
         english: 'My partner has an intolerance. These make her ill:'
   diet:
     title:
@@ -113,7 +113,7 @@ groups:
         english: 'By choice or belief, my partner does not eat or drink the following:'
       femalePartner:
         target: 'Par choix ou par conviction, ma compagne ne consomme pas les produits suivants :'
-        pronunciation: pahr shwah oo pahr kohn-veek-syohn, mah kohn-pahnny nuh kohn-som pah lay proh-dwee swee-vahn
+        pronunciation: pahr shwah oo pahr kohn-veek-syohn, mah kohn-pahny nuh kohn-som pah lay proh-dwee swee-vahn
         english: 'By choice or belief, my partner does not eat or drink the following:'
   condition:
     title:
@@ -139,7 +139,7 @@ groups:
         english: 'What to know about my partner’s health:'
       femalePartner:
         target: 'À savoir sur l’état de santé de ma compagne :'
-        pronunciation: ah sah-vwahr sewr lay-tah duh sahn-tay duh mah kohn-pahnny
+        pronunciation: ah sah-vwahr sewr lay-tah duh sahn-tay duh mah kohn-pahny
         english: 'What to know about my partner’s health:'
   medicine:
     title:
@@ -165,7 +165,7 @@ groups:
         english: 'My partner takes these medicines:'
       femalePartner:
         target: 'Ma compagne prend les médicaments suivants :'
-        pronunciation: mah kohn-pahnny prahn lay may-dee-kah-mahn swee-vahn
+        pronunciation: mah kohn-pahny prahn lay may-dee-kah-mahn swee-vahn
         english: 'My partner takes these medicines:'
   medicineAllergy:
     title:
@@ -191,7 +191,7 @@ groups:
         english: 'My partner is allergic to these and must not be given them:'
       femalePartner:
         target: 'Ma compagne est allergique aux produits suivants. Il ne faut pas lui en donner :'
-        pronunciation: mah kohn-pahnny eh tah-lehr-zheek oh proh-dwee swee-vahn, eel nuh foh pah lwee ahn doh-nay
+        pronunciation: mah kohn-pahny eh tah-lehr-zheek oh proh-dwee swee-vahn, eel nuh foh pah lwee ahn doh-nay
         english: 'My partner is allergic to these and must not be given them:'
   access:
     title:
@@ -217,12 +217,12 @@ groups:
         english: 'My partner’s access needs:'
       femalePartner:
         target: 'Les besoins d’accessibilité de ma compagne :'
-        pronunciation: lay buh-zwan dahk-seh-see-bee-lee-tay duh mah kohn-pahnny
+        pronunciation: lay buh-zwan dahk-seh-see-bee-lee-tay duh mah kohn-pahny
         english: 'My partner’s access needs:'
 questions:
   allergy:
     target: Ce plat est-il exempt de tout ce qui figure sur cette fiche, même à l’état de traces ?
-    pronunciation: suh plah eh teel ehg-zahnp duh too suh kee fee-gewr sewr seht feesh, mehm ah lay-tah duh trahs
+    pronunciation: suh plah eh teel ehg-zahn duh too suh kee fee-gewr sewr seht feesh, mehm ah lay-tah duh trahs
     english: Is this dish free of everything on this card, even traces?
     responses:
       - target: Il ne contient aucun de ces ingrédients, pas même des traces.
@@ -230,7 +230,7 @@ questions:
         english: It contains none of them, not even traces.
         suitability: suitable
       - target: Il en contient au moins un, ou peut en contenir.
-        pronunciation: eel ahn kohn-tyan oh mwan an, oo puh ahn kohnt-neer
+        pronunciation: eel ahn kohn-tyan oh mwan an, oo puh ahn kohn-tuh-neer
         english: It contains at least one of them, or may do.
         suitability: unsuitable
       - target: Je ne sais pas. Je vais demander.
@@ -239,7 +239,7 @@ questions:
         suitability: unknown
   diet:
     target: Ce plat est-il exempt de tout ce qui figure sur cette fiche ?
-    pronunciation: suh plah eh teel ehg-zahnp duh too suh kee fee-gewr sewr seht feesh
+    pronunciation: suh plah eh teel ehg-zahn duh too suh kee fee-gewr sewr seht feesh
     english: Is this dish free of everything on this card?
     responses:
       - target: Il ne contient aucun de ces ingrédients.
@@ -247,7 +247,7 @@ questions:
         english: It contains none of them.
         suitability: suitable
       - target: Il en contient au moins un, ou peut en contenir.
-        pronunciation: eel ahn kohn-tyan oh mwan an, oo puh ahn kohnt-neer
+        pronunciation: eel ahn kohn-tyan oh mwan an, oo puh ahn kohn-tuh-neer
         english: It contains at least one of them, or may do.
         suitability: unsuitable
       - target: Je ne sais pas. Je vais demander.
@@ -325,7 +325,7 @@ items:
   peanuts:
     detail:
       target: Y compris les cacahuètes, l’huile d’arachide et le beurre de cacahuète.
-      pronunciation: ee kohn-pree lay kah-kah-ew-eht, lweel dah-rah-sheed ay luh buhr duh kah-kah-ew-eht
+      pronunciation: ee kohn-pree lay kah-kah-weht, lweel dah-rah-sheed ay luh buhr duh kah-kah-weht
       english: Including whole peanuts, peanut oil and peanut butter.
     target: arachides
     pronunciation: ah-rah-sheed
@@ -360,7 +360,7 @@ items:
   milk:
     detail:
       target: Y compris le beurre, la crème, le fromage, le yaourt et le lait en poudre.
-      pronunciation: ee kohn-pree luh buhr, lah krehm, luh froh-mahzh, luh yah-oor ay luh leh ahn poodr
+      pronunciation: ee kohn-pree luh buhr, lah krehm, luh froh-mahzh, luh yah-oort ay luh leh ahn poodr
       english: Including butter, cream, cheese, yoghurt and milk powder.
     target: lait
     pronunciation: leh
@@ -384,7 +384,7 @@ items:
   shellfish:
     detail:
       target: Crevettes, crabe, homard, moules, huîtres, calamars, poulpe et escargots, y compris la bisque et le jus de coquillages.
-      pronunciation: kruh-veht, krahb, oh-mahr, mool, weetr, kah-lah-mahr, poolp ay ehs-kahr-goh, ee kohn-pree lah beesk ay luh zhew duh koh-kyahzh
+      pronunciation: kruh-veht, krahb, oh-mahr, mool, weetr, kah-lah-mahr, poolp ay ehs-kahr-goh, ee kohn-pree lah beesk ay luh zhew duh koh-kee-yahzh
       english: Prawns, crab, lobster, mussels, oysters, squid, octopus and snails, including bisque and shellfish stock.
     target: crustacés et mollusques
     pronunciation: krews-tah-say ay moh-lewsk
@@ -400,7 +400,7 @@ items:
   prawn:
     detail:
       target: Y compris les gambas, les crevettes grises et la bisque.
-      pronunciation: ee kohn-pree lay gahn-bah, lay kruh-veht greez ay lah beesk
+      pronunciation: ee kohn-pree lay gahn-bahs, lay kruh-veht greez ay lah beesk
       english: Including king prawns, brown shrimps and bisque.
     target: crevettes
     pronunciation: kruh-veht
@@ -416,7 +416,7 @@ items:
   molluscs:
     detail:
       target: Moules, huîtres, palourdes, coquilles Saint-Jacques, bulots, calamars, seiche, poulpe et escargots.
-      pronunciation: mool, weetr, pah-loord, koky san zhahk, bew-loh, kah-lah-mahr, sehsh, poolp ay ehs-kahr-goh
+      pronunciation: mool, weetr, pah-loord, koh-keey san zhahk, bew-loh, kah-lah-mahr, sehsh, poolp ay ehs-kahr-goh
       english: Mussels, oysters, clams, scallops, whelks, squid, cuttlefish, octopus and snails.
     target: mollusques
     pronunciation: moh-lewsk
@@ -432,7 +432,7 @@ items:
   sesame:
     detail:
       target: Y compris l’huile de sésame, le houmous et les pains aux graines.
-      pronunciation: ee kohn-pree lweel duh say-zahm, luh oo-moo ay lay pan oh grehn
+      pronunciation: ee kohn-pree lweel duh say-zahm, luh oo-moos ay lay pan oh grehn
       english: Including sesame oil, hummus and seeded breads.
     target: sésame
     pronunciation: say-zahm

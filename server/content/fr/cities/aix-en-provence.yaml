@@ -12,6 +12,17 @@ venues:
       The city’s art museum is in a former priory of the Knights of Malta. Its modern collection hangs in a chapel a short walk away. Ask
       for “Granet vingtième” to find it, and keep your ticket to show there.
     phrases:
+      jupiter:
+        target: Où est le grand Jupiter d’Ingres ?
+        pronunciation: oo eh luh grahn zhew-pee-tehr dangr
+        english: Where’s the big Ingres Jupiter?
+        responses:
+          - target: À l’étage, il prend tout un mur.
+            pronunciation: ah lay-tahzh, eel prahn too tan mewr
+            meaning: Upstairs. It fills a whole wall.
+          - target: Près du portrait de Granet.
+            pronunciation: preh dew por-treh duh grah-neh
+            meaning: Near the portrait of Granet.
       cezanne:
         target: Combien de Cézanne exposez-vous ?
         pronunciation: kohn-byan duh say-zahnn ehks-poh-zay voo
@@ -34,18 +45,8 @@ venues:
           - target: Oui, gardez votre billet pour y entrer.
             pronunciation: wee, gahr-day votr bee-yeh poor ee ahn-tray
             meaning: Yes, keep your ticket to get in.
-      jupiter:
-        target: Où est le grand Jupiter d’Ingres ?
-        pronunciation: oo eh luh grahn zhew-pee-tehr dangr
-        english: Where’s the big Ingres Jupiter?
-        responses:
-          - target: À l’étage, il prend tout un mur.
-            pronunciation: ah lay-tahzh, eel prahn too tan mewr
-            meaning: Upstairs. It fills a whole wall.
-          - target: Près du portrait de Granet.
-            pronunciation: preh dew por-treh duh grah-neh
-            meaning: Near the portrait of Granet.
       drawing:
+        isSmallTalk: true
         target: Cézanne a appris à dessiner ici ?
         pronunciation: say-zahnn ah ah-pree ah day-see-nay ee-see
         english: Did Cézanne learn to draw here?
@@ -58,6 +59,7 @@ venues:
             meaning: Yes, but the museum long snubbed him.
   atelier-cezanne:
     name: Atelier de Cézanne
+    englishName: Cézanne’s Studio
     scenario: museum
     position: [43.5385, 5.4463]
     matchRadiusM: 60
@@ -65,50 +67,6 @@ venues:
       Cézanne’s last studio is a single room on a hill north of the centre. Book a time, and ask for “l’atelier des Lauves” if you lose your
       way. The fragile objects on the shelves were his own, so look without touching.
     phrases:
-      objects:
-        target: Ce sont les objets de ses natures mortes ?
-        pronunciation: suh sohn lay zob-zheh duh say nah-tewr mort
-        english: Are these the objects from his still lifes?
-        responses:
-          - target: Oui, le pot vert, les crânes.
-            pronunciation: wee, luh poh vehr, lay krahnn
-            meaning: Yes, the green pot and the skulls.
-          - target: Oui, sauf les pommes !
-            pronunciation: wee, sohf lay pom
-            meaning: Yes, apart from the apples!
-      mountain:
-        target: D’où peignait-il la Sainte-Victoire ?
-        pronunciation: doo peh-nyeh teel lah sant veek-twahr
-        english: Where did he paint Mont Sainte-Victoire from?
-        responses:
-          - target: Du terrain des Peintres, plus haut.
-            pronunciation: dew teh-ran day pantr, plew oh
-            meaning: From the Painters’ Ground, higher up.
-          - target: Montez encore un quart d’heure.
-            pronunciation: mohn-tay ahn-kor an kahr duhr
-            meaning: Keep climbing for a quarter of an hour.
-      slot:
-        target: À quoi servait cette fente dans le mur ?
-        pronunciation: ah kwah sehr-veh seht fahnt dahn luh mewr
-        english: What was this slot in the wall for?
-        responses:
-          - target: À sortir les grandes toiles.
-            pronunciation: ah sor-teer lay grahnd twahl
-            meaning: For getting the big canvases out.
-          - target: Les Baigneuses passaient par là.
-            pronunciation: lay beh-nyuhz pah-seh pahr lah
-            meaning: The Bathers went through there.
-      paintings:
-        target: Il y a des tableaux de lui dans l’atelier ?
-        pronunciation: eel yah day tah-bloh duh lwee dahn lah-tuh-lyay
-        english: Are any of his paintings in the studio?
-        responses:
-          - target: Non, allez au musée Granet.
-            pronunciation: nohn, ah-lay oh mew-zay grah-neh
-            meaning: No, go to the Musée Granet.
-          - target: Non, seulement ses affaires.
-            pronunciation: nohn, suhl-mahn say zah-fehr
-            meaning: No, only his belongings.
       next-entry:
         target: Il reste un créneau pour entrer dans l’atelier ?
         pronunciation: eel rehst an kray-noh poor ahn-tray dahn lah-tuh-lyay
@@ -120,6 +78,52 @@ venues:
           - target: Non, tout est réservé jusqu’à demain.
             pronunciation: nohn, too teh ray-zehr-vay zhews-kah duh-man
             meaning: No, it’s all booked until tomorrow.
+      mountain:
+        target: D’où peignait-il la Sainte-Victoire ?
+        pronunciation: doo peh-nyeh teel lah sant veek-twahr
+        english: Where did he paint Mont Sainte-Victoire from?
+        responses:
+          - target: Du terrain des Peintres, plus haut.
+            pronunciation: dew teh-ran day pantr, plew oh
+            meaning: From the Painters’ Ground, higher up.
+          - target: Montez encore un quart d’heure.
+            pronunciation: mohn-tay ahn-kor an kahr duhr
+            meaning: Keep climbing for a quarter of an hour.
+      paintings:
+        target: Il y a des tableaux de lui dans l’atelier ?
+        pronunciation: eel yah day tah-bloh duh lwee dahn lah-tuh-lyay
+        english: Are any of his paintings in the studio?
+        responses:
+          - target: Non, allez au musée Granet.
+            pronunciation: nohn, ah-lay oh mew-zay grah-neh
+            meaning: No, go to the Musée Granet.
+          - target: Non, seulement ses affaires.
+            pronunciation: nohn, suhl-mahn say zah-fehr
+            meaning: No, only his belongings.
+      objects:
+        isSmallTalk: true
+        target: Ce sont les objets de ses natures mortes ?
+        pronunciation: suh sohn lay zob-zheh duh say nah-tewr mort
+        english: Are these the objects from his still lifes?
+        responses:
+          - target: Oui, le pot vert, les crânes.
+            pronunciation: wee, luh poh vehr, lay krahnn
+            meaning: Yes, the green pot and the skulls.
+          - target: Oui, sauf les pommes !
+            pronunciation: wee, sohf lay pom
+            meaning: Yes, apart from the apples!
+      slot:
+        isSmallTalk: true
+        target: À quoi servait cette fente dans le mur ?
+        pronunciation: ah kwah sehr-veh seht fahnt dahn luh mewr
+        english: What was this slot in the wall for?
+        responses:
+          - target: À sortir les grandes toiles.
+            pronunciation: ah sor-teer lay grahnd twahl
+            meaning: For getting the big canvases out.
+          - target: Les Baigneuses passaient par là.
+            pronunciation: lay beh-nyuhz pah-seh pahr lah
+            meaning: The Bathers went through there.
   caumont:
     name: Hôtel de Caumont
     scenario: museum
@@ -151,17 +155,6 @@ venues:
           - target: Regardez les horaires devant l’auditorium.
             pronunciation: ruh-gahr-day lay zoh-rehr duh-vahn loh-dee-toh-ryom
             meaning: Check the times outside the auditorium.
-      pauline:
-        target: C’était la chambre de Pauline de Caumont ?
-        pronunciation: say-teh lah shahnbr duh poh-leen duh koh-mohn
-        english: Was this Pauline de Caumont’s bedroom?
-        responses:
-          - target: Oui, c’est une reconstitution.
-            pronunciation: wee, seh tewn ruh-kohn-stee-tew-syohn
-            meaning: Yes, it’s a reconstruction.
-          - target: Oui, à côté du salon de musique.
-            pronunciation: wee, ah koh-tay dew sah-lohn duh mew-zeek
-            meaning: Yes, next to the music room.
       dolphins:
         target: La fontaine des Quatre-Dauphins est dans le quartier ?
         pronunciation: lah fohn-tehn day kahtr doh-fan eh dahn luh kahr-tyay
@@ -173,27 +166,29 @@ venues:
           - target: Oui, sur le chemin du musée Granet.
             pronunciation: wee, sewr luh shuh-man dew mew-zay grah-neh
             meaning: Yes, on the way to the Musée Granet.
+      pauline:
+        isSmallTalk: true
+        target: C’était la chambre de Pauline de Caumont ?
+        pronunciation: say-teh lah shahnbr duh poh-leen duh koh-mohn
+        english: Was this Pauline de Caumont’s bedroom?
+        responses:
+          - target: Oui, c’est une reconstitution.
+            pronunciation: wee, seh tewn ruh-kohn-stee-tew-syohn
+            meaning: Yes, it’s a reconstruction.
+          - target: Oui, à côté du salon de musique.
+            pronunciation: wee, ah koh-tay dew sah-lohn duh mew-zeek
+            meaning: Yes, next to the music room.
   saint-sauveur:
     name: Cathédrale Saint-Sauveur
+    englishName: Aix Cathedral
     kind: Cathedral
-    scenario: museum
+    scenario: place_of_worship
     position: [43.5319, 5.4472]
     matchRadiusM: 55
     note: >-
       The cathedral mixes fifteen centuries of building on the site of the Roman forum. Volunteers open the cloister for short visits. Ask
       for “le cloître”, wait by its door for the guide, and stay with the group.
     phrases:
-      bush:
-        target: Le triptyque du Buisson ardent est ouvert ?
-        pronunciation: luh treep-teek dew bwee-sohn ahr-dahn eh too-vehr
-        english: Is the Burning Bush triptych open?
-        responses:
-          - target: Oui, en cette période.
-            pronunciation: wee, ahn seht pay-ryod
-            meaning: Yes, at this time of year.
-          - target: Non, les volets sont fermés.
-            pronunciation: nohn, lay voh-leh sohn fehr-may
-            meaning: No, the panels are closed.
       cloister:
         target: La prochaine visite du cloître est à quelle heure ?
         pronunciation: lah proh-shehn vee-zeet dew klwahtr eh tah kehl uhr
@@ -205,7 +200,19 @@ venues:
           - target: Après la pause de midi.
             pronunciation: ah-preh lah pohz duh mee-dee
             meaning: After the lunch break.
+      bush:
+        target: Le triptyque du Buisson ardent est ouvert ?
+        pronunciation: luh treep-teek dew bwee-sohn ahr-dahn eh too-vehr
+        english: Is the Burning Bush triptych open?
+        responses:
+          - target: Oui, en cette période.
+            pronunciation: wee, ahn seht pay-ryod
+            meaning: Yes, at this time of year.
+          - target: Non, les volets sont fermés.
+            pronunciation: nohn, lay voh-leh sohn fehr-may
+            meaning: No, the panels are closed.
       baptistery:
+        isSmallTalk: true
         target: Les colonnes du baptistère sont romaines ?
         pronunciation: lay koh-lon dew bah-tees-tehr sohn roh-mehn
         english: Are the baptistery columns Roman?
@@ -217,6 +224,7 @@ venues:
             pronunciation: wee, seh lah pahr-tee lah plew zahn-syehn
             meaning: Yes, it’s the oldest part.
       organs:
+        isSmallTalk: true
         target: Pourquoi il y a deux orgues face à face ?
         pronunciation: poor-kwah eel yah duh zorg fahs ah fahs
         english: Why are there two organs facing each other?
@@ -229,6 +237,7 @@ venues:
             meaning: For symmetry. Only one plays.
   vasarely:
     name: Fondation Vasarely
+    englishName: Vasarely Foundation
     scenario: museum
     position: [43.5212, 5.4245]
     matchRadiusM: 110
@@ -236,17 +245,6 @@ venues:
       The father of Op Art designed this building of hexagonal halls for his own giant works. Ask for “les alvéoles”, as the halls are
       called. Walk slowly past each work to see it shift, and keep your hands off the surfaces.
     phrases:
-      flat:
-        target: Ce mur est plat ou en relief ?
-        pronunciation: suh mewr eh plah oo ahn ruh-lyehf
-        english: Is this wall flat or in relief?
-        responses:
-          - target: Tout plat, regardez de côté.
-            pronunciation: too plah, ruh-gahr-day duh koh-tay
-            meaning: Completely flat. Look from the side.
-          - target: C’est votre œil qui vous trompe.
-            pronunciation: seh votr uhy kee voo trohnp
-            meaning: Your eyes are tricking you.
       cells:
         target: Il y a combien d’alvéoles à visiter ?
         pronunciation: eel yah kohn-byan dahl-vay-ol ah vee-zee-tay
@@ -269,7 +267,20 @@ venues:
           - target: Prenez ma chaise, ça arrive souvent.
             pronunciation: pruh-nay mah shehz, sah ah-reev soo-vahn
             meaning: Take my chair, it often happens.
+      flat:
+        isSmallTalk: true
+        target: Ce mur est plat ou en relief ?
+        pronunciation: suh mewr eh plah oo ahn ruh-lyehf
+        english: Is this wall flat or in relief?
+        responses:
+          - target: Tout plat, regardez de côté.
+            pronunciation: too plah, ruh-gahr-day duh koh-tay
+            meaning: Completely flat. Look from the side.
+          - target: C’est votre œil qui vous trompe.
+            pronunciation: seh votr uhy kee voo trohnp
+            meaning: Your eyes are tricking you.
       renault:
+        isSmallTalk: true
         target: C’est lui qui a dessiné le logo Renault ?
         pronunciation: seh lwee kee ah day-see-nay luh loh-goh ruh-noh
         english: Did he design the Renault logo?
@@ -323,6 +334,7 @@ venues:
             pronunciation: ahn day-sahnbr suhl-mahn
             meaning: Only in December.
       kings:
+        isSmallTalk: true
         target: Le gâteau des rois provençal, c’est une brioche ?
         pronunciation: luh gah-toh day rwah proh-vahn-sahl, seh tewn bree-yosh
         english: Is the Provençal Epiphany cake a brioche?
@@ -407,17 +419,6 @@ venues:
           - target: Dehors, dans un bâtiment à part.
             pronunciation: duh-or, dahn zan bah-tee-mahn ah pahr
             meaning: Outside, in a separate building.
-      ernst:
-        target: Max Ernst a été interné ici ?
-        pronunciation: mahks ehrnst ah ay-tay an-tehr-nay ee-see
-        english: Was Max Ernst interned here?
-        responses:
-          - target: Oui, avec beaucoup d’autres artistes.
-            pronunciation: wee, ah-vehk boh-koo dohtr zahr-teest
-            meaning: Yes, with many other artists.
-          - target: Oui, au début de la guerre.
-            pronunciation: wee, oh day-bew duh lah gehr
-            meaning: Yes, at the start of the war.
       wagon:
         target: Comment rejoindre le wagon du souvenir ?
         pronunciation: koh-mahn ruh-zhwandr luh vah-gohn dew soov-neer
@@ -440,6 +441,18 @@ venues:
           - target: Certains films sont durs pour les petits.
             pronunciation: sehr-tan feelm sohn dewr poor lay puh-tee
             meaning: Some films are hard for young children.
+      ernst:
+        isSmallTalk: true
+        target: Max Ernst a été interné ici ?
+        pronunciation: mahks ehrnst ah ay-tay an-tehr-nay ee-see
+        english: Was Max Ernst interned here?
+        responses:
+          - target: Oui, avec beaucoup d’autres artistes.
+            pronunciation: wee, ah-vehk boh-koo dohtr zahr-teest
+            meaning: Yes, with many other artists.
+          - target: Oui, au début de la guerre.
+            pronunciation: wee, oh day-bew duh lah gehr
+            meaning: Yes, at the start of the war.
   gare-tgv:
     name: Gare d’Aix-en-Provence TGV
     scenario: train_station

@@ -13,6 +13,17 @@ venues:
       The little stone building in the middle of the river has been a prison, a court and a mint. The stairs are narrow and the doorways
       low, so let others pass.
     phrases:
+      castle:
+        target: Il y a un billet commun avec le château ?
+        pronunciation: eel yah an bee-yeh koh-man ah-vehk luh shah-toh
+        english: Is there a joint ticket with the castle?
+        responses:
+          - target: Oui, ça revient moins cher.
+            pronunciation: wee, sah ruh-vyan mwan shehr
+            meaning: Yes, it works out cheaper.
+          - target: Oui, mais le château ferme bientôt.
+            pronunciation: wee, meh luh shah-toh fehrm byan-toh
+            meaning: Yes, but the castle closes soon.
       cells:
         target: On visite les anciens cachots ?
         pronunciation: ohn vee-zeet lay zahn-syan kah-shoh
@@ -35,18 +46,8 @@ venues:
           - target: Côté lac, tôt le matin.
             pronunciation: koh-tay lahk, toh luh mah-tan
             meaning: From the lake side, early in the morning.
-      castle:
-        target: Il y a un billet commun avec le château ?
-        pronunciation: eel yah an bee-yeh koh-man ah-vehk luh shah-toh
-        english: Is there a joint ticket with the castle?
-        responses:
-          - target: Oui, ça revient moins cher.
-            pronunciation: wee, sah ruh-vyan mwan shehr
-            meaning: Yes, it works out cheaper.
-          - target: Oui, mais le château ferme bientôt.
-            pronunciation: wee, meh luh shah-toh fehrm byan-toh
-            meaning: Yes, but the castle closes soon.
       river:
+        isSmallTalk: true
         target: C’est un canal ou une rivière ?
         pronunciation: seh tan kah-nahl oo ewn ree-vyehr
         english: Is this a canal or a river?
@@ -59,6 +60,7 @@ venues:
             meaning: It’s the lake draining out.
   chateau:
     name: Château d’Annecy
+    englishName: Annecy Castle
     kind: Castle
     scenario: museum
     position: [45.8975, 6.1258]
@@ -90,6 +92,7 @@ venues:
             pronunciation: wee, trah-vehr-say lah koor pah-vay
             meaning: Yes, cross the cobbled courtyard.
       stilts:
+        isSmallTalk: true
         target: Ces objets viennent des villages sur pilotis ?
         pronunciation: say zob-zheh vyehn day vee-lahzh sewr pee-loh-tee
         english: Are these objects from the stilt villages?
@@ -101,6 +104,7 @@ venues:
             pronunciation: wee, eel zohn day mee-lyay dah-nay
             meaning: Yes, they’re thousands of years old.
       queen:
+        isSmallTalk: true
         target: Quelle est la plus vieille tour du château ?
         pronunciation: kehl eh lah plew vyehy toor dew shah-toh
         english: Which is the castle’s oldest tower?
@@ -113,6 +117,7 @@ venues:
             meaning: The big one. Its walls are four metres thick.
   menthon:
     name: Château de Menthon-Saint-Bernard
+    englishName: Menthon Castle
     kind: Castle
     scenario: museum
     position: [45.8638, 6.204]
@@ -121,39 +126,6 @@ venues:
       The same family has lived in this turreted castle above the lake for centuries. Ask at the gate how the day’s visit works and whether
       there is anything in English. It is still a home, so leave closed doors closed.
     phrases:
-      family:
-        target: La famille de Menthon habite toujours ici ?
-        pronunciation: lah fah-meey duh mahn-tohn ah-beet too-zhoor ee-see
-        english: Does the Menthon family still live here?
-        responses:
-          - target: Oui, depuis plus de vingt générations.
-            pronunciation: wee, duh-pwee plews duh van zhay-nay-rah-syohn
-            meaning: Yes, for over twenty generations.
-          - target: Oui, d’où les portes fermées.
-            pronunciation: wee, doo lay port fehr-may
-            meaning: Yes, hence the closed doors.
-      bernard:
-        target: C’est ce saint Bernard qui a donné son nom aux chiens ?
-        pronunciation: seh suh san behr-nahr kee ah doh-nay sohn nohn oh shyan
-        english: Is this the Saint Bernard that the dogs are named after?
-        responses:
-          - target: Oui, le patron des montagnards.
-            pronunciation: wee, luh pah-trohn day mohn-tah-nyahr
-            meaning: Yes, the patron saint of mountaineers.
-          - target: Oui, il serait né ici.
-            pronunciation: wee, eel suh-reh nay ee-see
-            meaning: Yes, he’s said to have been born here.
-      disney:
-        target: Le château a inspiré Walt Disney ?
-        pronunciation: luh shah-toh ah an-spee-ray wolt deez-neh
-        english: Did the castle inspire Walt Disney?
-        responses:
-          - target: On le raconte, sans preuve.
-            pronunciation: ohn luh rah-kohnt, sahn pruhv
-            meaning: So they say, but there’s no proof.
-          - target: Avouez qu’il y a une ressemblance !
-            pronunciation: ah-voo-ay keel yah ewn ruh-sahn-blahns
-            meaning: You must admit there’s a likeness!
       library:
         target: La visite passe par la bibliothèque ?
         pronunciation: lah vee-zeet pahs pahr lah bee-blee-yoh-tehk
@@ -165,8 +137,45 @@ venues:
           - target: Oui, regardez au-dessus de la cheminée.
             pronunciation: wee, ruh-gahr-day oh duh-sew duh lah shuh-mee-nay
             meaning: Yes, look above the fireplace.
+      family:
+        isSmallTalk: true
+        target: La famille de Menthon habite toujours ici ?
+        pronunciation: lah fah-meey duh mahn-tohn ah-beet too-zhoor ee-see
+        english: Does the Menthon family still live here?
+        responses:
+          - target: Oui, depuis plus de vingt générations.
+            pronunciation: wee, duh-pwee plews duh van zhay-nay-rah-syohn
+            meaning: Yes, for over twenty generations.
+          - target: Oui, d’où les portes fermées.
+            pronunciation: wee, doo lay port fehr-may
+            meaning: Yes, hence the closed doors.
+      bernard:
+        isSmallTalk: true
+        target: C’est ce saint Bernard qui a donné son nom aux chiens ?
+        pronunciation: seh suh san behr-nahr kee ah doh-nay sohn nohn oh shyan
+        english: Is this the Saint Bernard that the dogs are named after?
+        responses:
+          - target: Oui, le patron des montagnards.
+            pronunciation: wee, luh pah-trohn day mohn-tah-nyahr
+            meaning: Yes, the patron saint of mountaineers.
+          - target: Oui, il serait né ici.
+            pronunciation: wee, eel suh-reh nay ee-see
+            meaning: Yes, he’s said to have been born here.
+      disney:
+        isSmallTalk: true
+        target: Le château a inspiré Walt Disney ?
+        pronunciation: luh shah-toh ah an-spee-ray wolt deez-neh
+        english: Did the castle inspire Walt Disney?
+        responses:
+          - target: On le raconte, sans preuve.
+            pronunciation: ohn luh rah-kohnt, sahn pruhv
+            meaning: So they say, but there’s no proof.
+          - target: Avouez qu’il y a une ressemblance !
+            pronunciation: ah-voo-ay keel yah ewn ruh-sahn-blahns
+            meaning: You must admit there’s a likeness!
   marche:
     name: Marché de la Vieille Ville
+    englishName: Old Town Market
     scenario: market
     position: [45.8986, 6.1238]
     matchRadiusM: 110
@@ -174,17 +183,6 @@ venues:
       Stalls fill the arcaded streets of the old town three mornings a week. Say “Bonjour” and ask “Je peux goûter ?” before choosing a
       tomme or a sausage. On crowded Sundays, step aside under the arches to pack your bag.
     phrases:
-      reblochon:
-        target: La pastille verte, c’est le reblochon fermier ?
-        pronunciation: lah pahs-teey vehrt, seh luh ruh-bloh-shohn fehr-myay
-        english: Does the green stamp mean farmhouse Reblochon?
-        responses:
-          - target: Oui, la rouge, c’est le laitier.
-            pronunciation: wee, lah roozh, seh luh leh-tyay
-            meaning: Yes, red means dairy-made.
-          - target: Oui, celui-ci vient des Aravis.
-            pronunciation: wee, suh-lwee see vyan day zah-rah-vee
-            meaning: Yes, this one’s from the Aravis.
       diots:
         target: Six diots de Savoie, s’il vous plaît.
         pronunciation: see dyoh duh sah-vwah, seel voo pleh
@@ -196,6 +194,17 @@ venues:
           - target: Faites-les mijoter au vin blanc.
             pronunciation: feht lay mee-zhoh-tay oh van blahn
             meaning: Simmer them in white wine.
+      reblochon:
+        target: La pastille verte, c’est le reblochon fermier ?
+        pronunciation: lah pahs-teey vehrt, seh luh ruh-bloh-shohn fehr-myay
+        english: Does the green stamp mean farmhouse Reblochon?
+        responses:
+          - target: Oui, la rouge, c’est le laitier.
+            pronunciation: wee, lah roozh, seh luh leh-tyay
+            meaning: Yes, red means dairy-made.
+          - target: Oui, celui-ci vient des Aravis.
+            pronunciation: wee, suh-lwee see vyan day zah-rah-vee
+            meaning: Yes, this one’s from the Aravis.
       fera:
         target: Vous avez de la féra du lac ?
         pronunciation: voo zah-vay duh lah fay-rah dew lahk
@@ -227,28 +236,6 @@ venues:
       This family shop on Rue Carnot is run by a holder of France’s top craft title. You can see the ripening cellar through the floor. For
       a fondue or raclette, say how many are eating and let the staff work out the weight.
     phrases:
-      floor:
-        target: C’est la cave, sous le plancher vitré ?
-        pronunciation: seh lah kahv, soo luh plahn-shay vee-tray
-        english: Is that the cellar under the glass floor?
-        responses:
-          - target: Oui, on y affine nos meules.
-            pronunciation: wee, ohn nee ah-feen noh muhl
-            meaning: Yes, we ripen our wheels down there.
-          - target: Oui, vous pouvez marcher dessus.
-            pronunciation: wee, voo poo-vay mahr-shay duh-sew
-            meaning: Yes, you can walk on it.
-      beaufort:
-        target: Votre beaufort est d’été ou d’alpage ?
-        pronunciation: votr boh-for eh day-tay oo dahl-pahzh
-        english: Is your Beaufort summer or high-pasture?
-        responses:
-          - target: D’alpage, d’un seul troupeau.
-            pronunciation: dahl-pahzh, dan suhl troo-poh
-            meaning: High-pasture, from a single herd.
-          - target: J’ai les deux, comparez.
-            pronunciation: zhay lay duh, kohn-pah-ray
-            meaning: I have both. Compare them.
       fondue:
         target: Un mélange à fondue savoyarde pour quatre.
         pronunciation: an may-lahnzh ah fohn-dew sah-vwah-yahrd poor kahtr
@@ -260,6 +247,17 @@ venues:
           - target: Huit cents grammes. Vous avez le vin ?
             pronunciation: wee sahn grahm, voo zah-vay luh van
             meaning: Eight hundred grams. Have you got the wine?
+      beaufort:
+        target: Votre beaufort est d’été ou d’alpage ?
+        pronunciation: votr boh-for eh day-tay oo dahl-pahzh
+        english: Is your Beaufort summer or high-pasture?
+        responses:
+          - target: D’alpage, d’un seul troupeau.
+            pronunciation: dahl-pahzh, dan suhl troo-poh
+            meaning: High-pasture, from a single herd.
+          - target: J’ai les deux, comparez.
+            pronunciation: zhay lay duh, kohn-pah-ray
+            meaning: I have both. Compare them.
       termignon:
         target: Vous avez du bleu de Termignon ?
         pronunciation: voo zah-vay dew bluh duh tehr-mee-nyohn
@@ -271,6 +269,18 @@ venues:
           - target: Non, prenez un persillé de Tignes.
             pronunciation: nohn, pruh-nay an pehr-see-yay duh teeny
             meaning: No, have a Persillé de Tignes.
+      floor:
+        isSmallTalk: true
+        target: C’est la cave, sous le plancher vitré ?
+        pronunciation: seh lah kahv, soo luh plahn-shay vee-tray
+        english: Is that the cellar under the glass floor?
+        responses:
+          - target: Oui, on y affine nos meules.
+            pronunciation: wee, ohn nee ah-feen noh muhl
+            meaning: Yes, we ripen our wheels down there.
+          - target: Oui, vous pouvez marcher dessus.
+            pronunciation: wee, voo poo-vay mahr-shay duh-sew
+            meaning: Yes, you can walk on it.
   glacier-des-alpes:
     name: Glacier des Alpes
     kind: Ice Cream Parlour
@@ -315,6 +325,7 @@ venues:
             pronunciation: pahr seht shah-luhr, mahr-shay veet
             meaning: In this heat, walk fast!
       milk:
+        isSmallTalk: true
         target: Le lait de vos glaces vient de Savoie ?
         pronunciation: luh leh duh voh glahs vyan duh sah-vwah
         english: Is the milk in your ice cream from Savoy?
@@ -345,17 +356,6 @@ venues:
           - target: Surtout au bord, quand il fait chaud.
             pronunciation: sewr-too oh bor, kahn teel feh shoh
             meaning: Mostly in the shallows, when it’s hot.
-      mountain:
-        target: Comment s’appelle la montagne en face ?
-        pronunciation: koh-mahn sah-pehl lah mohn-tahny ahn fahs
-        english: What’s the mountain opposite called?
-        responses:
-          - target: Le mont Veyrier.
-            pronunciation: luh mohn veh-ryay
-            meaning: Mont Veyrier.
-          - target: La plus haute, c’est la Tournette.
-            pronunciation: lah plew oht, seh lah toor-neht
-            meaning: The highest is La Tournette.
       cycle:
         target: La piste cyclable fait le tour du lac ?
         pronunciation: lah peest see-klahbl feh luh toor dew lahk
@@ -378,8 +378,21 @@ venues:
           - target: Pas si vous gardez vos distances.
             pronunciation: pah see voo gahr-day voh dees-tahns
             meaning: Not if you keep your distance.
+      mountain:
+        isSmallTalk: true
+        target: Comment s’appelle la montagne en face ?
+        pronunciation: koh-mahn sah-pehl lah mohn-tahny ahn fahs
+        english: What’s the mountain opposite called?
+        responses:
+          - target: Le mont Veyrier.
+            pronunciation: luh mohn veh-ryay
+            meaning: Mont Veyrier.
+          - target: La plus haute, c’est la Tournette.
+            pronunciation: lah plew oht, seh lah toor-neht
+            meaning: The highest is La Tournette.
   gare:
     name: Gare d’Annecy
+    englishName: Annecy Station
     scenario: train_station
     position: [45.902, 6.1218]
     matchRadiusM: 120

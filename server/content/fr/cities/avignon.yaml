@@ -5,6 +5,7 @@ radiusKm: 10
 venues:
   palais-des-papes:
     name: Palais des Papes
+    englishName: Palace of the Popes
     kind: Palace
     scenario: museum
     position: [43.9508, 4.8075]
@@ -36,6 +37,7 @@ venues:
             pronunciation: plew lwan, ay sahn foh-toh
             meaning: Further on, and no photos.
       popes:
+        isSmallTalk: true
         target: Combien de papes ont vécu ici ?
         pronunciation: kohn-byan duh pahp ohn vay-kew ee-see
         english: How many popes lived here?
@@ -47,6 +49,7 @@ venues:
             pronunciation: sah day-pahn see ohn kohnt lay zahn-tee-pahp
             meaning: It depends whether you count the antipopes.
       stage:
+        isSmallTalk: true
         target: Ces gradins dans la cour, c’est pour le Festival ?
         pronunciation: say grah-dan dahn lah koor, seh poor luh fehs-tee-vahl
         english: Is the seating in the courtyard for the festival?
@@ -58,6 +61,7 @@ venues:
             pronunciation: wee, ohn lay day-mohnt ah-preh lay-tay
             meaning: Yes, it comes down after the summer.
       empty:
+        isSmallTalk: true
         target: Pourquoi les salles sont si vides ?
         pronunciation: poor-kwah lay sahl sohn see veed
         english: Why are the rooms so empty?
@@ -70,57 +74,14 @@ venues:
             meaning: It all vanished in the Revolution.
   pont:
     name: Pont Saint-Bénézet
+    englishName: Bridge of Avignon
     kind: Bridge
-    scenario: museum
+    scenario: outdoor_sight
     position: [43.9538, 4.805]
     matchRadiusM: 100
     note: >-
       The bridge of the nursery rhyme stops halfway across the Rhône. Hold on to hats and children when the mistral blows.
     phrases:
-      dance:
-        target: On a le droit de danser sur le pont ?
-        pronunciation: ohn nah luh drwah duh dahn-say sewr luh pohn
-        english: Are we allowed to dance on the bridge?
-        responses:
-          - target: Tout le monde le fait !
-            pronunciation: too luh mohnd luh feh
-            meaning: Everybody does!
-          - target: Oui, mais autrefois, on dansait dessous.
-            pronunciation: wee, meh oh-truh-fwah, ohn dahn-seh duh-soo
-            meaning: Yes, but they used to dance underneath.
-      half:
-        target: Pourquoi il s’arrête au milieu du Rhône ?
-        pronunciation: poor-kwah eel sah-reht oh mee-lyuh dew rohnn
-        english: Why does it stop in the middle of the Rhône?
-        responses:
-          - target: Les crues l’ont emporté.
-            pronunciation: lay krew lohn tahn-por-tay
-            meaning: Floods swept it away.
-          - target: Il reste quatre arches sur vingt-deux.
-            pronunciation: eel rehst kahtr ahrsh sewr vant-duh
-            meaning: Four arches of twenty-two are left.
-      ferry:
-        target: Où est le bac pour l’île de la Barthelasse ?
-        pronunciation: oo eh luh bahk poor leel duh lah bahr-tuh-lahs
-        english: Where’s the ferry to Barthelasse island?
-        responses:
-          - target: Un peu en amont, sur le quai.
-            pronunciation: an puh ahn nah-mohn, sewr luh keh
-            meaning: A little upstream, on the quay.
-          - target: Il ne circule pas en ce moment.
-            pronunciation: eel nuh seer-kewl pah ahn suh moh-mahn
-            meaning: It isn’t running at the moment.
-      shepherd:
-        target: Qui était Bénézet ?
-        pronunciation: kee ay-teh bay-nay-zeh
-        english: Who was Bénézet?
-        responses:
-          - target: Un berger, envoyé par Dieu, dit-on.
-            pronunciation: an behr-zhay, ahn-vwah-yay pahr dyuh, dee tohn
-            meaning: A shepherd, said to be sent by God.
-          - target: Le fondateur. Sa chapelle est sur le pont.
-            pronunciation: luh fohn-dah-tuhr, sah shah-pehl eh sewr luh pohn
-            meaning: The founder. His chapel is on the bridge.
       palace-ticket:
         target: Mon billet du palais des Papes donne accès au pont ?
         pronunciation: mohn bee-yeh dew pah-leh day pahp don ahk-seh oh pohn
@@ -132,6 +93,53 @@ venues:
           - target: Non, celui-là, c’est le palais seul.
             pronunciation: nohn, suh-lwee lah, seh luh pah-leh suhl
             meaning: No, that one is for the palace only.
+      ferry:
+        target: Où est le bac pour l’île de la Barthelasse ?
+        pronunciation: oo eh luh bahk poor leel duh lah bahr-tuh-lahs
+        english: Where’s the ferry to Barthelasse island?
+        responses:
+          - target: Un peu en amont, sur le quai.
+            pronunciation: an puh ahn nah-mohn, sewr luh keh
+            meaning: A little upstream, on the quay.
+          - target: Il ne circule pas en ce moment.
+            pronunciation: eel nuh seer-kewl pah ahn suh moh-mahn
+            meaning: It isn’t running at the moment.
+      dance:
+        isSmallTalk: true
+        target: On a le droit de danser sur le pont ?
+        pronunciation: ohn nah luh drwah duh dahn-say sewr luh pohn
+        english: Are we allowed to dance on the bridge?
+        responses:
+          - target: Tout le monde le fait !
+            pronunciation: too luh mohnd luh feh
+            meaning: Everybody does!
+          - target: Oui, mais autrefois, on dansait dessous.
+            pronunciation: wee, meh oh-truh-fwah, ohn dahn-seh duh-soo
+            meaning: Yes, but they used to dance underneath.
+      half:
+        isSmallTalk: true
+        target: Pourquoi il s’arrête au milieu du Rhône ?
+        pronunciation: poor-kwah eel sah-reht oh mee-lyuh dew rohnn
+        english: Why does it stop in the middle of the Rhône?
+        responses:
+          - target: Les crues l’ont emporté.
+            pronunciation: lay krew lohn tahn-por-tay
+            meaning: Floods swept it away.
+          - target: Il reste quatre arches sur vingt-deux.
+            pronunciation: eel rehst kahtr ahrsh sewr vant-duh
+            meaning: Four arches of twenty-two are left.
+      shepherd:
+        isSmallTalk: true
+        target: Qui était Bénézet ?
+        pronunciation: kee ay-teh bay-nay-zeh
+        english: Who was Bénézet?
+        responses:
+          - target: Un berger, envoyé par Dieu, dit-on.
+            pronunciation: an behr-zhay, ahn-vwah-yay pahr dyuh, dee tohn
+            meaning: A shepherd, said to be sent by God.
+          - target: Le fondateur. Sa chapelle est sur le pont.
+            pronunciation: luh fohn-dah-tuhr, sah shah-pehl eh sewr luh pohn
+            meaning: The founder. His chapel is on the bridge.
   petit-palais:
     name: Musée du Petit Palais
     scenario: museum
@@ -152,17 +160,6 @@ venues:
           - target: Vers le milieu du parcours.
             pronunciation: vehr luh mee-lyuh dew pahr-koor
             meaning: About halfway round.
-      campana:
-        target: D’où viennent tous ces tableaux italiens ?
-        pronunciation: doo vyehn too say tah-bloh ee-tah-lyan
-        english: Where do all these Italian paintings come from?
-        responses:
-          - target: De la collection Campana.
-            pronunciation: duh lah koh-lehk-syohn kahn-pah-nah
-            meaning: From the Campana collection.
-          - target: C’est un dépôt du Louvre.
-            pronunciation: seh tan day-poh dew loovr
-            meaning: They’re on loan from the Louvre.
       corpse:
         target: Où est le gisant décharné du cardinal ?
         pronunciation: oo eh luh zhee-zahn day-shahr-nay dew kahr-dee-nahl
@@ -174,7 +171,20 @@ venues:
           - target: Le transi ? Dans les premières salles.
             pronunciation: luh trahn-zee, dahn lay pruh-myehr sahl
             meaning: The cadaver tomb? In the first rooms.
+      campana:
+        isSmallTalk: true
+        target: D’où viennent tous ces tableaux italiens ?
+        pronunciation: doo vyehn too say tah-bloh ee-tah-lyan
+        english: Where do all these Italian paintings come from?
+        responses:
+          - target: De la collection Campana.
+            pronunciation: duh lah koh-lehk-syohn kahn-pah-nah
+            meaning: From the Campana collection.
+          - target: C’est un dépôt du Louvre.
+            pronunciation: seh tan day-poh dew loovr
+            meaning: They’re on loan from the Louvre.
       gold:
+        isSmallTalk: true
         target: Ces fonds dorés sont en or véritable ?
         pronunciation: say fohn doh-ray sohn tahn nor vay-ree-tahbl
         english: Are these gold backgrounds real gold?
@@ -205,17 +215,6 @@ venues:
           - target: Il est inachevé, vous verrez.
             pronunciation: eel eh tee-nahsh-vay, voo veh-ray
             meaning: It’s unfinished, as you’ll see.
-      vernet:
-        target: Les marines sont de Joseph Vernet ?
-        pronunciation: lay mah-reen sohn duh zhoh-zehf vehr-neh
-        english: Are the seascapes by Joseph Vernet?
-        responses:
-          - target: Oui, il est né à Avignon.
-            pronunciation: wee, eel eh nay ah ah-vee-nyohn
-            meaning: Yes, he was born in Avignon.
-          - target: Oui, la rue porte son nom.
-            pronunciation: wee, lah rew port sohn nohn
-            meaning: Yes, the street is named after him.
       lapidary:
         target: Le musée lapidaire est ailleurs ?
         pronunciation: luh mew-zay lah-pee-dehr eh tah-yuhr
@@ -238,6 +237,18 @@ venues:
           - target: Oui, mais elle est fermée ce matin.
             pronunciation: wee, meh ehl eh fehr-may suh mah-tan
             meaning: Yes, but it’s closed this morning.
+      vernet:
+        isSmallTalk: true
+        target: Les marines sont de Joseph Vernet ?
+        pronunciation: lay mah-reen sohn duh zhoh-zehf vehr-neh
+        english: Are the seascapes by Joseph Vernet?
+        responses:
+          - target: Oui, il est né à Avignon.
+            pronunciation: wee, eel eh nay ah ah-vee-nyohn
+            meaning: Yes, he was born in Avignon.
+          - target: Oui, la rue porte son nom.
+            pronunciation: wee, lah rew port sohn nohn
+            meaning: Yes, the street is named after him.
   angladon:
     name: Musée Angladon
     scenario: museum
@@ -258,28 +269,6 @@ venues:
           - target: Ici. Il l’a peint à Arles.
             pronunciation: ee-see, eel lah pan ah ahrl
             meaning: Here. He painted it in Arles.
-      doucet:
-        target: Qui était Jacques Doucet ?
-        pronunciation: kee ay-teh zhahk doo-seh
-        english: Who was Jacques Doucet?
-        responses:
-          - target: Un grand couturier parisien.
-            pronunciation: an grahn koo-tew-ryay pah-ree-zyan
-            meaning: A great Paris couturier.
-          - target: Un collectionneur, il a possédé Les Demoiselles d’Avignon.
-            pronunciation: an koh-lehk-syoh-nuhr, eel ah poh-say-day lay duh-mwah-zehl dah-vee-nyohn
-            meaning: A collector. He once owned Les Demoiselles d’Avignon.
-      modigliani:
-        target: La Blouse rose est bien de Modigliani ?
-        pronunciation: lah blooz rohz eh byan duh moh-dee-lyah-nee
-        english: The Pink Blouse is by Modigliani, isn’t it?
-        responses:
-          - target: Oui, on reconnaît le long cou.
-            pronunciation: wee, ohn ruh-koh-neh luh lohn koo
-            meaning: Yes, you can tell by the long neck.
-          - target: Oui, c’est notre vedette.
-            pronunciation: wee, seh notr vuh-deht
-            meaning: Yes, it’s our star.
       chinese:
         target: Le cabinet chinois est à l’étage ?
         pronunciation: luh kah-bee-neh shee-nwah eh tah lay-tahzh
@@ -291,8 +280,33 @@ venues:
           - target: Oui, après les salons.
             pronunciation: wee, ah-preh lay sah-lohn
             meaning: Yes, past the drawing rooms.
+      doucet:
+        isSmallTalk: true
+        target: Qui était Jacques Doucet ?
+        pronunciation: kee ay-teh zhahk doo-seh
+        english: Who was Jacques Doucet?
+        responses:
+          - target: Un grand couturier parisien.
+            pronunciation: an grahn koo-tew-ryay pah-ree-zyan
+            meaning: A great Paris couturier.
+          - target: Un collectionneur, il a possédé Les Demoiselles d’Avignon.
+            pronunciation: an koh-lehk-syoh-nuhr, eel ah poh-say-day lay duh-mwah-zehl dah-vee-nyohn
+            meaning: A collector. He once owned Les Demoiselles d’Avignon.
+      modigliani:
+        isSmallTalk: true
+        target: La Blouse rose est bien de Modigliani ?
+        pronunciation: lah blooz rohz eh byan duh moh-dee-lyah-nee
+        english: The Pink Blouse is by Modigliani, isn’t it?
+        responses:
+          - target: Oui, on reconnaît le long cou.
+            pronunciation: wee, ohn ruh-koh-neh luh lohn koo
+            meaning: Yes, you can tell by the long neck.
+          - target: Oui, c’est notre vedette.
+            pronunciation: wee, seh notr vuh-deht
+            meaning: Yes, it’s our star.
   chartreuse:
     name: Chartreuse du Val-de-Bénédiction
+    englishName: Villeneuve Charterhouse
     kind: Monastery
     scenario: museum
     position: [43.9662, 4.7966]
@@ -300,6 +314,17 @@ venues:
     note: >-
       This great charterhouse is across the river in Villeneuve. Playwrights now work in the monks’ cells, so keep quiet in the cloisters.
     phrases:
+      fort:
+        target: Le fort Saint-André, c’est le même billet ?
+        pronunciation: luh for san tahn-dray, seh luh mehm bee-yeh
+        english: Is Fort Saint-André on the same ticket?
+        responses:
+          - target: Il existe un billet groupé.
+            pronunciation: eel ehg-zeest an bee-yeh groo-pay
+            meaning: There’s a combined ticket.
+          - target: Non, et ça grimpe un peu.
+            pronunciation: nohn, ay sah granp an puh
+            meaning: No, and it’s a bit of a climb.
       cell:
         target: On peut entrer dans une cellule de chartreux ?
         pronunciation: ohn puh ahn-tray dahn zewn seh-lewl duh shahr-truh
@@ -322,17 +347,6 @@ venues:
           - target: Près du chœur ouvert sur le ciel.
             pronunciation: preh dew kuhr oo-vehr sewr luh syehl
             meaning: Near the choir that’s open to the sky.
-      fort:
-        target: Le fort Saint-André, c’est le même billet ?
-        pronunciation: luh for san tahn-dray, seh luh mehm bee-yeh
-        english: Is Fort Saint-André on the same ticket?
-        responses:
-          - target: Il existe un billet groupé.
-            pronunciation: eel ehg-zeest an bee-yeh groo-pay
-            meaning: There’s a combined ticket.
-          - target: Non, et ça grimpe un peu.
-            pronunciation: nohn, ay sah granp an puh
-            meaning: No, and it’s a bit of a climb.
       frescoes:
         target: La chapelle des fresques est dans quel cloître ?
         pronunciation: lah shah-pehl day frehsk eh dahn kehl klwahtr
@@ -346,6 +360,7 @@ venues:
             meaning: Follow the numbers on the map.
   halles:
     name: Les Halles d’Avignon
+    englishName: Avignon Covered Market
     scenario: market
     position: [43.948, 4.81]
     matchRadiusM: 60
@@ -353,17 +368,6 @@ venues:
       A wall of plants covers the front of this morning market on Place Pie. Greet each stallholder with “Bonjour”, and let them pick the
       fruit.
     phrases:
-      papalines:
-        target: C’est quoi, les papalines ?
-        pronunciation: seh kwah, lay pah-pah-leen
-        english: What are papalines?
-        responses:
-          - target: Des chocolats roses à la liqueur d’origan.
-            pronunciation: day shoh-koh-lah rohz ah lah lee-kuhr doh-ree-gahn
-            meaning: Pink chocolates with oregano liqueur.
-          - target: Une spécialité d’ici, à manger en une bouchée.
-            pronunciation: ewn spay-syah-lee-tay dee-see, ah mahn-zhay ahn newn boo-shay
-            meaning: A local speciality, eaten in one bite.
       tapenade:
         target: Un pot de tapenade noire et un d’anchoïade.
         pronunciation: an poh duh tahp-nahd nwahr ay an dahn-shoh-yahd
@@ -375,6 +379,17 @@ venues:
           - target: Goûtez aussi la verte.
             pronunciation: goo-tay oh-see lah vehrt
             meaning: Try the green one too.
+      papalines:
+        target: C’est quoi, les papalines ?
+        pronunciation: seh kwah, lay pah-pah-leen
+        english: What are papalines?
+        responses:
+          - target: Des chocolats roses à la liqueur d’origan.
+            pronunciation: day shoh-koh-lah rohz ah lah lee-kuhr doh-ree-gahn
+            meaning: Pink chocolates with oregano liqueur.
+          - target: Une spécialité d’ici, à manger en une bouchée.
+            pronunciation: ewn spay-syah-lee-tay dee-see, ah mahn-zhay ahn newn boo-shay
+            meaning: A local speciality, eaten in one bite.
       melon:
         target: Vos melons sont de Cavaillon ?
         pronunciation: voh muh-lohn sohn duh kah-vah-yohn

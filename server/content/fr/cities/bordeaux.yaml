@@ -57,6 +57,7 @@ venues:
             pronunciation: wee, meh luh trahm pahs plew soo-vahn
             meaning: Yes, but the tram is more frequent.
       shape:
+        isSmallTalk: true
         target: Le bâtiment représente une carafe ?
         pronunciation: luh bah-tee-mahn ruh-pray-zahnt ewn kah-rahf
         english: Is the building meant to be a decanter?
@@ -69,8 +70,9 @@ venues:
             meaning: Or a vine stock. You decide.
   saint-andre:
     name: Cathédrale Saint-André
+    englishName: Bordeaux Cathedral
     kind: Cathedral
-    scenario: museum
+    scenario: place_of_worship
     position: [44.8377, -0.5776]
     matchRadiusM: 80
     note: >-
@@ -88,28 +90,6 @@ venues:
           - target: Non, et il faut un créneau.
             pronunciation: nohn, ay eel foh tan kray-noh
             meaning: No, and you need a time slot.
-      eleanor:
-        target: Aliénor s’est mariée dans cette nef ?
-        pronunciation: ah-lyay-nor seh mah-ryay dahn seht nehf
-        english: Was Eleanor married in this nave?
-        responses:
-          - target: Ici, mais presque tout a été rebâti.
-            pronunciation: ee-see, meh prehsk too tah ay-tay ruh-bah-tee
-            meaning: Here, but nearly all of it has been rebuilt.
-          - target: Oui, la première fois.
-            pronunciation: wee, lah pruh-myehr fwah
-            meaning: Yes, the first time.
-      bells:
-        target: Pourquoi le clocher est séparé ?
-        pronunciation: poor-kwah luh kloh-shay eh say-pah-ray
-        english: Why is the bell tower separate?
-        responses:
-          - target: Le sol est marécageux.
-            pronunciation: luh sol eh mah-ray-kah-zhuh
-            meaning: The ground is marshy.
-          - target: À cause des vibrations des cloches.
-            pronunciation: ah kohz day vee-brah-syohn day klosh
-            meaning: Because of vibration from the bells.
       portal:
         target: De quel côté est le portail royal ?
         pronunciation: duh kehl koh-tay eh luh por-tahy rwah-yahl
@@ -121,8 +101,33 @@ venues:
           - target: Sortez et prenez à gauche.
             pronunciation: sor-tay ay pruh-nay ah gohsh
             meaning: Go out and turn left.
+      eleanor:
+        isSmallTalk: true
+        target: Aliénor s’est mariée dans cette nef ?
+        pronunciation: ah-lyay-nor seh mah-ryay dahn seht nehf
+        english: Was Eleanor married in this nave?
+        responses:
+          - target: Ici, mais presque tout a été rebâti.
+            pronunciation: ee-see, meh prehsk too tah ay-tay ruh-bah-tee
+            meaning: Here, but nearly all of it has been rebuilt.
+          - target: Oui, la première fois.
+            pronunciation: wee, lah pruh-myehr fwah
+            meaning: Yes, the first time.
+      bells:
+        isSmallTalk: true
+        target: Pourquoi le clocher est séparé ?
+        pronunciation: poor-kwah luh kloh-shay eh say-pah-ray
+        english: Why is the bell tower separate?
+        responses:
+          - target: Le sol est marécageux.
+            pronunciation: luh sol eh mah-ray-kah-zhuh
+            meaning: The ground is marshy.
+          - target: À cause des vibrations des cloches.
+            pronunciation: ah kohz day vee-brah-syohn day klosh
+            meaning: Because of vibration from the bells.
   aquitaine:
     name: Musée d’Aquitaine
+    englishName: Museum of Aquitaine
     scenario: museum
     position: [44.8355, -0.575]
     note: >-
@@ -140,17 +145,6 @@ venues:
           - target: Celle de Laussel ? Première salle.
             pronunciation: sehl duh loh-sehl, pruh-myehr sahl
             meaning: The Laussel one? First room.
-      montaigne:
-        target: C’est le tombeau de Montaigne ?
-        pronunciation: seh luh tohn-boh duh mohn-tehny
-        english: Is this Montaigne’s tomb?
-        responses:
-          - target: Son cénotaphe, il est vide.
-            pronunciation: sohn say-noh-tahf, eel eh veed
-            meaning: His cenotaph. It’s empty.
-          - target: Oui, il a été maire de Bordeaux.
-            pronunciation: wee, eel ah ay-tay mehr duh bor-doh
-            meaning: Yes, he was mayor of Bordeaux.
       slavery:
         target: Je cherche les salles sur la traite et l’esclavage.
         pronunciation: zhuh shehrsh lay sahl sewr lah treht ay lehs-klah-vahzh
@@ -162,7 +156,20 @@ venues:
           - target: Après les maquettes de navires.
             pronunciation: ah-preh lay mah-keht duh nah-veer
             meaning: After the model ships.
+      montaigne:
+        isSmallTalk: true
+        target: C’est le tombeau de Montaigne ?
+        pronunciation: seh luh tohn-boh duh mohn-tehny
+        english: Is this Montaigne’s tomb?
+        responses:
+          - target: Son cénotaphe, il est vide.
+            pronunciation: sohn say-noh-tahf, eel eh veed
+            meaning: His cenotaph. It’s empty.
+          - target: Oui, il a été maire de Bordeaux.
+            pronunciation: wee, eel ah ay-tay mehr duh bor-doh
+            meaning: Yes, he was mayor of Bordeaux.
       english:
+        isSmallTalk: true
         target: Bordeaux a été anglaise combien de temps ?
         pronunciation: bor-doh ah ay-tay ahn-glehz kohn-byan duh tahn
         english: How long was Bordeaux English?
@@ -175,7 +182,7 @@ venues:
             meaning: Until the Battle of Castillon.
   bassins:
     name: Bassins des Lumières
-    scenario: museum
+    scenario: attraction
     position: [44.8698, -0.559]
     matchRadiusM: 160
     note: >-
@@ -216,6 +223,7 @@ venues:
             pronunciation: wee, meh nuh voo pahn-shay pah, loh eh proh-fohnd
             meaning: Yes, but don’t lean over. The water is deep.
       built:
+        isSmallTalk: true
         target: Qui a construit ce bunker ?
         pronunciation: kee ah kohn-strwee suh boon-kehr
         english: Who built this bunker?
@@ -228,8 +236,9 @@ venues:
             meaning: Forced labourers, many of them Spanish.
   grand-theatre:
     name: Grand Théâtre de Bordeaux
+    englishName: Bordeaux Opera House
     kind: Opera House
-    scenario: museum
+    scenario: attraction
     position: [44.8426, -0.5741]
     matchRadiusM: 60
     note: >-
@@ -247,17 +256,6 @@ venues:
           - target: Oui, quelques minutes.
             pronunciation: wee, kehl-kuh mee-newt
             meaning: Yes, for a few minutes.
-      statues:
-        target: Que représentent les douze statues de la façade ?
-        pronunciation: kuh ruh-pray-zahnt lay dooz stah-tew duh lah fah-sahd
-        english: What do the twelve statues on the front represent?
-        responses:
-          - target: Neuf muses et trois déesses.
-            pronunciation: nuhf mewz ay trwah day-ehs
-            meaning: Nine muses and three goddesses.
-          - target: Les muses, avec Junon, Vénus et Minerve.
-            pronunciation: lay mewz, ah-vehk zhew-nohn, vay-news ay mee-nehrv
-            meaning: The muses, with Juno, Venus and Minerva.
       gods:
         target: On voit bien la scène depuis le paradis ?
         pronunciation: ohn vwah byan lah sehn duh-pwee luh pah-rah-dee
@@ -269,7 +267,20 @@ venues:
           - target: Sur les côtés, il y a des colonnes.
             pronunciation: sewr lay koh-tay, eel yah day koh-lon
             meaning: At the sides there are columns.
+      statues:
+        isSmallTalk: true
+        target: Que représentent les douze statues de la façade ?
+        pronunciation: kuh ruh-pray-zahnt lay dooz stah-tew duh lah fah-sahd
+        english: What do the twelve statues on the front represent?
+        responses:
+          - target: Neuf muses et trois déesses.
+            pronunciation: nuhf mewz ay trwah day-ehs
+            meaning: Nine muses and three goddesses.
+          - target: Les muses, avec Junon, Vénus et Minerve.
+            pronunciation: lay mewz, ah-vehk zhew-nohn, vay-news ay mee-nehrv
+            meaning: The muses, with Juno, Venus and Minerva.
       stairs:
+        isSmallTalk: true
         target: Cet escalier a inspiré l’Opéra de Paris ?
         pronunciation: seht ehs-kah-lyay ah an-spee-ray loh-pay-rah duh pah-ree
         english: Did this staircase inspire the Paris Opéra?
@@ -282,8 +293,9 @@ venues:
             meaning: Yes, ours is a century older.
   porte-cailhau:
     name: Porte Cailhau
+    englishName: Cailhau Gate
     kind: Monument
-    scenario: museum
+    scenario: outdoor_sight
     position: [44.8388, -0.5685]
     matchRadiusM: 40
     note: >-
@@ -301,17 +313,6 @@ venues:
           - target: Oui, baissez la tête en montant.
             pronunciation: wee, beh-say lah teht ahn mohn-tahn
             meaning: Yes. Mind your head going up.
-      king:
-        target: Quel roi est sculpté sur la porte ?
-        pronunciation: kehl rwah eh skewl-tay sewr lah port
-        english: Which king is carved on the gate?
-        responses:
-          - target: Charles huit.
-            pronunciation: shahrl weet
-            meaning: Charles VIII.
-          - target: Celui qui est mort en heurtant un linteau.
-            pronunciation: suh-lwee kee eh mor ahn uhr-tahn an lan-toh
-            meaning: The one who died after hitting a lintel.
       mirror:
         target: Le miroir d’eau fonctionne en ce moment ?
         pronunciation: luh mee-rwahr doh fohnk-syon ahn suh moh-mahn
@@ -323,7 +324,20 @@ venues:
           - target: Non, il est vidé l’hiver.
             pronunciation: nohn, eel eh vee-day lee-vehr
             meaning: No, it’s drained in winter.
+      king:
+        isSmallTalk: true
+        target: Quel roi est sculpté sur la porte ?
+        pronunciation: kehl rwah eh skewl-tay sewr lah port
+        english: Which king is carved on the gate?
+        responses:
+          - target: Charles huit.
+            pronunciation: shahrl weet
+            meaning: Charles VIII.
+          - target: Celui qui est mort en heurtant un linteau.
+            pronunciation: suh-lwee kee eh mor ahn uhr-tahn an lan-toh
+            meaning: The one who died after hitting a lintel.
       bell:
+        isSmallTalk: true
         target: La Grosse Cloche, c’est une autre porte ?
         pronunciation: lah grohs klosh, seh tewn ohtr port
         english: Is the Grosse Cloche a different gate?
@@ -354,17 +368,6 @@ venues:
           - target: Donnez votre prénom, on vous appelle.
             pronunciation: doh-nay votr pray-nohn, ohn voo zah-pehl
             meaning: Give your name and we’ll call you.
-      crepinette:
-        target: On mange vraiment des crépinettes avec les huîtres ?
-        pronunciation: ohn mahnzh vreh-mahn day kray-pee-neht ah-vehk lay zweetr
-        english: Do people really eat sausage patties with oysters?
-        responses:
-          - target: Oui, le chaud et le froid !
-            pronunciation: wee, luh shoh ay luh frwah
-            meaning: Yes, hot with cold!
-          - target: Surtout à Noël.
-            pronunciation: sewr-too ah noh-ehl
-            meaning: Especially at Christmas.
       grenier:
         target: C’est quoi, le grenier médocain ?
         pronunciation: seh kwah, luh gruh-nyay may-doh-kan
@@ -387,6 +390,18 @@ venues:
           - target: Non, de Corrèze.
             pronunciation: nohn, duh koh-rehz
             meaning: No, from Corrèze.
+      crepinette:
+        isSmallTalk: true
+        target: On mange vraiment des crépinettes avec les huîtres ?
+        pronunciation: ohn mahnzh vreh-mahn day kray-pee-neht ah-vehk lay zweetr
+        english: Do people really eat sausage patties with oysters?
+        responses:
+          - target: Oui, le chaud et le froid !
+            pronunciation: wee, luh shoh ay luh frwah
+            meaning: Yes, hot with cold!
+          - target: Surtout à Noël.
+            pronunciation: sewr-too ah noh-ehl
+            meaning: Especially at Christmas.
   la-tupina:
     name: La Tupina
     scenario: restaurant
@@ -430,6 +445,7 @@ venues:
             pronunciation: nohn, ehl eh duhv-new rahr
             meaning: No, it’s become scarce.
       name:
+        isSmallTalk: true
         target: Que veut dire tupina ?
         pronunciation: kuh vuh deer too-pee-nah
         english: What does tupina mean?
@@ -556,17 +572,6 @@ venues:
       A spiral staircase climbs through thousands of bottles, all from Bordeaux. The wines get grander as you go up. Give your budget with
       “Je cherche une bouteille autour de…”, and let the staff lift down the old vintages.
     phrases:
-      stairs:
-        target: Les grands crus sont en haut de l’escalier ?
-        pronunciation: lay grahn krew sohn tahn oh duh lehs-kah-lyay
-        english: Are the top wines at the top of the stairs?
-        responses:
-          - target: Oui, les prix montent avec vous.
-            pronunciation: wee, lay pree mohnt ah-vehk voo
-            meaning: Yes, the prices climb as you do.
-          - target: Oui, appelez-moi pour les sortir.
-            pronunciation: wee, ah-play mwah poor lay sor-teer
-            meaning: Yes, call me to take them out.
       ready:
         target: Un margaux prêt à boire, sans me ruiner ?
         pronunciation: an mahr-goh preh ah bwahr, sahn muh rwee-nay
@@ -578,6 +583,17 @@ venues:
           - target: Un moulis serait plus abordable.
             pronunciation: an moo-lees suh-reh plew zah-bor-dahbl
             meaning: A Moulis would be more affordable.
+      stairs:
+        target: Les grands crus sont en haut de l’escalier ?
+        pronunciation: lay grahn krew sohn tahn oh duh lehs-kah-lyay
+        english: Are the top wines at the top of the stairs?
+        responses:
+          - target: Oui, les prix montent avec vous.
+            pronunciation: wee, lay pree mohnt ah-vehk voo
+            meaning: Yes, the prices climb as you do.
+          - target: Oui, appelez-moi pour les sortir.
+            pronunciation: wee, ah-play mwah poor lay sor-teer
+            meaning: Yes, call me to take them out.
       birth:
         target: Vous avez un bordeaux de mon année de naissance ?
         pronunciation: voo zah-vay an bor-doh duh mohn nah-nay duh neh-sahns
@@ -609,17 +625,6 @@ venues:
       This ancient Graves vineyard, once owned by a pope, is now surrounded by the suburb of Pessac. Book tours and workshops ahead. Ask for
       “un crachoir” at the tasting, as spitting is quite polite.
     phrases:
-      pope:
-        target: Quel pape a donné son nom au château ?
-        pronunciation: kehl pahp ah doh-nay sohn nohn oh shah-toh
-        english: Which pope gave the château its name?
-        responses:
-          - target: Clément cinq, archevêque de Bordeaux.
-            pronunciation: klay-mahn sank, ahr-shuh-vehk duh bor-doh
-            meaning: Clement V, Archbishop of Bordeaux.
-          - target: Le premier pape d’Avignon.
-            pronunciation: luh pruh-myay pahp dah-vee-nyohn
-            meaning: The first Avignon pope.
       white:
         target: On va déguster votre pessac-léognan blanc ?
         pronunciation: ohn vah day-gews-tay votr peh-sahk lay-oh-nyahn blahn
@@ -642,7 +647,20 @@ venues:
           - target: Il faut s’inscrire la veille.
             pronunciation: eel foh san-skreer lah vehy
             meaning: You need to sign up the day before.
+      pope:
+        isSmallTalk: true
+        target: Quel pape a donné son nom au château ?
+        pronunciation: kehl pahp ah doh-nay sohn nohn oh shah-toh
+        english: Which pope gave the château its name?
+        responses:
+          - target: Clément cinq, archevêque de Bordeaux.
+            pronunciation: klay-mahn sank, ahr-shuh-vehk duh bor-doh
+            meaning: Clement V, Archbishop of Bordeaux.
+          - target: Le premier pape d’Avignon.
+            pronunciation: luh pruh-myay pahp dah-vee-nyohn
+            meaning: The first Avignon pope.
       olives:
+        isSmallTalk: true
         target: Les oliviers du parc ont quel âge ?
         pronunciation: lay zoh-lee-vyay dew pahrk ohn kehl ahzh
         english: How old are the olive trees in the grounds?
@@ -663,17 +681,6 @@ venues:
       This chocolate shop on the Allées de Tourny dates from 1826. Several of its sweets contain wine or brandy. Ask “Lesquels sont sans
       alcool ?” if that matters, then point and let the assistant fill your box.
     phrases:
-      guinettes:
-        target: Les guinettes ont encore leur noyau ?
-        pronunciation: lay gee-neht ohn tahn-kor luhr nwah-yoh
-        english: Do the liqueur cherries still have their stones?
-        responses:
-          - target: Oui, croquez doucement.
-            pronunciation: wee, kroh-kay doos-mahn
-            meaning: Yes, bite gently.
-          - target: Oui, et il y a de l’alcool.
-            pronunciation: wee, ay eel yah duh lahl-kol
-            meaning: Yes, and they contain alcohol.
       grapes:
         target: Vous avez des chocolats au raisin et à la fine ?
         pronunciation: voo zah-vay day shoh-koh-lah oh reh-zan ay ah lah feen
@@ -685,6 +692,17 @@ venues:
           - target: Je vous en fais goûter un.
             pronunciation: zhuh voo zahn feh goo-tay an
             meaning: I’ll let you try one.
+      guinettes:
+        target: Les guinettes ont encore leur noyau ?
+        pronunciation: lay gee-neht ohn tahn-kor luhr nwah-yoh
+        english: Do the liqueur cherries still have their stones?
+        responses:
+          - target: Oui, croquez doucement.
+            pronunciation: wee, kroh-kay doos-mahn
+            meaning: Yes, bite gently.
+          - target: Oui, et il y a de l’alcool.
+            pronunciation: wee, ay eel yah duh lahl-kol
+            meaning: Yes, and they contain alcohol.
       red:
         target: Lequel irait avec un vieux bordeaux rouge ?
         pronunciation: luh-kehl ee-reh ah-vehk an vyuh bor-doh roozh
@@ -697,6 +715,7 @@ venues:
             pronunciation: ay-vee-tay luh shoh-koh-lah oh leh
             meaning: Avoid the milk chocolate.
       shoe:
+        isSmallTalk: true
         target: Cet escarpin est tout en chocolat ?
         pronunciation: seht ehs-kahr-pan eh too tahn shoh-koh-lah
         english: Is this high-heeled shoe all chocolate?
@@ -762,6 +781,7 @@ venues:
             meaning: Just there, the red shop.
   merignac:
     name: Aéroport de Bordeaux-Mérignac
+    englishName: Bordeaux Airport
     scenario: airport
     position: [44.8305, -0.703]
     matchRadiusM: 1100
@@ -803,6 +823,7 @@ venues:
             pronunciation: nohn, dew ohl ah
             meaning: No, from Hall A.
       vines:
+        isSmallTalk: true
         target: Ce sont de vraies vignes, devant l’aérogare ?
         pronunciation: suh sohn duh vreh veeny, duh-vahn lah-ay-roh-gahr
         english: Are those real vines outside the terminal?

@@ -6,6 +6,7 @@ radiusKm: 14
 venues:
   hotel-de-ville:
     name: Hôtel de Ville de Bruxelles
+    englishName: Brussels Town Hall
     kind: Town Hall
     scenario: museum
     position: [50.8465, 4.3517]
@@ -36,17 +37,6 @@ venues:
           - target: Non, c’est un an sur deux.
             pronunciation: nohn, seh tan nahn sewr duh
             meaning: No, it’s every other year.
-      off-centre:
-        target: Pourquoi le portail n’est pas au milieu ?
-        pronunciation: poor-kwah luh por-tahy neh pah oh mee-lyuh
-        english: Why is the doorway off centre?
-        responses:
-          - target: On a construit en plusieurs fois.
-            pronunciation: ohn nah kohn-strwee ahn plew-zyuhr fwah
-            meaning: It was built in stages.
-          - target: L’architecte n’y est pour rien !
-            pronunciation: lahr-shee-tehkt nee eh poor ryan
-            meaning: It wasn’t the architect’s fault!
       luck:
         target: Où est la statue qui porte bonheur ?
         pronunciation: oo eh lah stah-tew kee port boh-nuhr
@@ -69,16 +59,39 @@ venues:
           - target: Non, mais il est tout petit.
             pronunciation: nohn, meh eel eh too puh-tee
             meaning: No, but he’s tiny.
+      off-centre:
+        isSmallTalk: true
+        target: Pourquoi le portail n’est pas au milieu ?
+        pronunciation: poor-kwah luh por-tahy neh pah oh mee-lyuh
+        english: Why is the doorway off centre?
+        responses:
+          - target: On a construit en plusieurs fois.
+            pronunciation: ohn nah kohn-strwee ahn plew-zyuhr fwah
+            meaning: It was built in stages.
+          - target: L’architecte n’y est pour rien !
+            pronunciation: lahr-shee-tehkt nee eh poor ryan
+            meaning: It wasn’t the architect’s fault!
   atomium:
     name: Atomium
     kind: Landmark
-    scenario: museum
+    scenario: attraction
     position: [50.8949, 4.3415]
     matchRadiusM: 120
     note: >-
       The giant iron crystal was built for the 1958 World’s Fair. A lift goes to the top sphere, and stairs and escalators link the others.
       Ask for “la file pour l’ascenseur”, since the lift has its own queue, and keep your ticket for both parts of the visit.
     phrases:
+      mini-europe:
+        target: Il y a un billet combiné avec Mini-Europe ?
+        pronunciation: eel yah an bee-yeh kohn-bee-nay ah-vehk mee-nee uh-rop
+        english: Is there a joint ticket with Mini-Europe?
+        responses:
+          - target: Oui, c’est juste en bas.
+            pronunciation: wee, seh zhewst ahn bah
+            meaning: Yes, it’s just below.
+          - target: Pas quand le parc est fermé.
+            pronunciation: pah kahn luh pahrk eh fehr-may
+            meaning: Not while the park is closed.
       top:
         target: On commence par la boule du haut ?
         pronunciation: ohn koh-mahns pahr lah bool dew oh
@@ -101,17 +114,6 @@ venues:
           - target: Non, un peu plus de la moitié.
             pronunciation: nohn, an puh plews duh lah mwah-tyay
             meaning: No, just over half of them.
-      mini-europe:
-        target: Il y a un billet combiné avec Mini-Europe ?
-        pronunciation: eel yah an bee-yeh kohn-bee-nay ah-vehk mee-nee uh-rop
-        english: Is there a joint ticket with Mini-Europe?
-        responses:
-          - target: Oui, c’est juste en bas.
-            pronunciation: wee, seh zhewst ahn bah
-            meaning: Yes, it’s just below.
-          - target: Pas quand le parc est fermé.
-            pronunciation: pah kahn luh pahrk eh fehr-may
-            meaning: Not while the park is closed.
       tubes:
         target: Il y a beaucoup de marches dans les tubes ?
         pronunciation: eel yah boh-koo duh mahrsh dahn lay tewb
@@ -124,6 +126,7 @@ venues:
             pronunciation: wee, lah-sahn-suhr nuh day-sehr kuh lah bool dew oh
             meaning: Yes, the lift only serves the top sphere.
       atom:
+        isSmallTalk: true
         target: Ça représente un atome ?
         pronunciation: sah ruh-pray-zahnt an nah-tohm
         english: Is it meant to be an atom?
@@ -136,6 +139,7 @@ venues:
             meaning: Nine atoms, hugely enlarged.
   magritte:
     name: Musée Magritte
+    englishName: Magritte Museum
     scenario: museum
     position: [50.8423, 4.359]
     matchRadiusM: 50
@@ -189,12 +193,24 @@ venues:
             meaning: The audio guide covers several.
   beaux-arts:
     name: Musées royaux des Beaux-Arts de Belgique
+    englishName: Royal Museums of Fine Arts of Belgium
     scenario: museum
     position: [50.8417, 4.3578]
     matchRadiusM: 70
     note: >-
       The Old Masters galleries have a whole room of Bruegel. Several museums share the entrance hall, so say which you want.
     phrases:
+      masters:
+        target: Un billet pour les maîtres anciens seulement.
+        pronunciation: an bee-yeh poor lay mehtr ahn-syan suhl-mahn
+        english: A ticket for the Old Masters only.
+        responses:
+          - target: Sans Magritte, donc ?
+            pronunciation: sahn mah-greet, dohnk
+            meaning: Without Magritte, then?
+          - target: S’il vous plaît, bonne visite.
+            pronunciation: seel voo pleh, bon vee-zeet
+            meaning: There you are, enjoy your visit.
       icarus:
         target: Je cherche La Chute d’Icare.
         pronunciation: zhuh shehrsh lah shewt dee-kahr
@@ -217,17 +233,6 @@ venues:
           - target: Oui, je vérifie s’il est accroché.
             pronunciation: wee, zhuh vay-ree-fee seel eh tah-kroh-shay
             meaning: Yes, I’ll check that it’s hanging.
-      masters:
-        target: Un billet pour les maîtres anciens seulement.
-        pronunciation: an bee-yeh poor lay mehtr ahn-syan suhl-mahn
-        english: A ticket for the Old Masters only.
-        responses:
-          - target: Sans Magritte, donc ?
-            pronunciation: sahn mah-greet, dohnk
-            meaning: Without Magritte, then?
-          - target: S’il vous plaît, bonne visite.
-            pronunciation: seel voo pleh, bon vee-zeet
-            meaning: There you are, enjoy your visit.
       rubens:
         target: Où sont les grands retables de Rubens ?
         pronunciation: oo sohn lay grahn ruh-tahbl duh rew-bans
@@ -241,6 +246,7 @@ venues:
             meaning: Go round the balcony.
   mim:
     name: Musée des Instruments de Musique
+    englishName: Musical Instruments Museum
     scenario: museum
     position: [50.8428, 4.359]
     matchRadiusM: 40
@@ -281,6 +287,7 @@ venues:
             pronunciation: pruh-nay lohtr, oh-zhoor-dwee
             meaning: Use the other one today.
       store:
+        isSmallTalk: true
         target: Ce bâtiment était un grand magasin ?
         pronunciation: suh bah-tee-mahn ay-teh tan grahn mah-gah-zan
         english: Was this building a department store?
@@ -293,6 +300,7 @@ venues:
             meaning: Yes, an English fashion store.
   bande-dessinee:
     name: Centre belge de la bande dessinée
+    englishName: Belgian Comic Strip Center
     scenario: museum
     position: [50.851, 4.36]
     matchRadiusM: 50
@@ -300,6 +308,17 @@ venues:
       The comic strip museum occupies a warehouse by Victor Horta. Say “BD”, pronounced “bay-day”, for comics, and ask for characters by
       their French names: Snowy is “Milou” and the Smurfs are “les Schtroumpfs”.
     phrases:
+      albums:
+        target: La librairie a des Tintin en anglais ?
+        pronunciation: lah lee-breh-ree ah day tan-tan ahn nahn-gleh
+        english: Does the bookshop have Tintin in English?
+        responses:
+          - target: Oui, presque toute la série.
+            pronunciation: wee, prehsk toot lah say-ree
+            meaning: Yes, nearly the whole series.
+          - target: Quel album cherchez-vous ?
+            pronunciation: kehl ahl-bom shehr-shay voo
+            meaning: Which book are you after?
       rocket:
         target: On peut poser devant la fusée de Tintin ?
         pronunciation: ohn puh poh-zay duh-vahn lah few-zay duh tan-tan
@@ -322,17 +341,6 @@ venues:
           - target: Cherchez la maison champignon.
             pronunciation: shehr-shay lah meh-zohn shahn-pee-nyohn
             meaning: Look for the mushroom house.
-      albums:
-        target: La librairie a des Tintin en anglais ?
-        pronunciation: lah lee-breh-ree ah day tan-tan ahn nahn-gleh
-        english: Does the bookshop have Tintin in English?
-        responses:
-          - target: Oui, presque toute la série.
-            pronunciation: wee, prehsk toot lah say-ree
-            meaning: Yes, nearly the whole series.
-          - target: Quel album cherchez-vous ?
-            pronunciation: kehl ahl-bom shehr-shay voo
-            meaning: Which book are you after?
       murals:
         target: Vous avez le plan des fresques de bande dessinée ?
         pronunciation: voo zah-vay luh plahn day frehsk duh bahnd day-see-nay
@@ -346,6 +354,7 @@ venues:
             meaning: It’s on the city’s website.
   horta:
     name: Musée Horta
+    englishName: Horta Museum
     scenario: museum
     position: [50.8242, 4.3555]
     matchRadiusM: 50
@@ -363,17 +372,6 @@ venues:
           - target: Attendez que ce groupe descende.
             pronunciation: ah-tahn-day kuh suh groop day-sahnd
             meaning: Wait for this group to come down.
-      handles:
-        target: Horta a même dessiné les poignées ?
-        pronunciation: or-tah ah mehm day-see-nay lay pwah-nyay
-        english: Did Horta even design the door handles?
-        responses:
-          - target: Tout, jusqu’aux charnières.
-            pronunciation: too, zhews-koh shahr-nyehr
-            meaning: Everything, down to the hinges.
-          - target: Oui, mais n’y touchez pas.
-            pronunciation: wee, meh nee too-shay pah
-            meaning: Yes, but please don’t touch them.
       tassel:
         target: L’hôtel Tassel est dans le quartier ?
         pronunciation: loh-tehl tah-sehl eh dahn luh kahr-tyay
@@ -385,7 +383,20 @@ venues:
           - target: Oui, mais il ouvre rarement.
             pronunciation: wee, meh eel oovr rahr-mahn
             meaning: Yes, but it rarely opens.
+      handles:
+        isSmallTalk: true
+        target: Horta a même dessiné les poignées ?
+        pronunciation: or-tah ah mehm day-see-nay lay pwah-nyay
+        english: Did Horta even design the door handles?
+        responses:
+          - target: Tout, jusqu’aux charnières.
+            pronunciation: too, zhews-koh shahr-nyehr
+            meaning: Everything, down to the hinges.
+          - target: Oui, mais n’y touchez pas.
+            pronunciation: wee, meh nee too-shay pah
+            meaning: Yes, but please don’t touch them.
       bricks:
+        isSmallTalk: true
         target: Pourquoi ces briques blanches dans la salle à manger ?
         pronunciation: poor-kwah say breek blahnsh dahn lah sahl ah mahn-zhay
         english: Why the white bricks in the dining room?
@@ -398,8 +409,9 @@ venues:
             meaning: He liked to show his materials.
   cathedrale:
     name: Cathédrale Saints-Michel-et-Gudule
+    englishName: Brussels Cathedral
     kind: Cathedral
-    scenario: museum
+    scenario: place_of_worship
     position: [50.8479, 4.36]
     note: >-
       Belgium’s royal weddings and funerals take place here. Locals call it simply “Sainte-Gudule”. Ask an attendant for “les vestiges
@@ -417,6 +429,7 @@ venues:
             pronunciation: seh pahr ee-see, meh seh pay-yahn
             meaning: It’s this way, but there’s a charge.
       pulpit:
+        isSmallTalk: true
         target: Qui est sculpté sous la chaire ?
         pronunciation: kee eh skewl-tay soo lah shehr
         english: Who is carved under the pulpit?
@@ -428,6 +441,7 @@ venues:
             pronunciation: ah-dahn, ehv ay, deh-ryehr, lah mor
             meaning: Adam, Eve and, behind them, Death.
       falcons:
+        isSmallTalk: true
         target: Les faucons nichent toujours dans la tour ?
         pronunciation: lay foh-kohn neesh too-zhoor dahn lah toor
         english: Do the falcons still nest in the tower?
@@ -439,6 +453,7 @@ venues:
             pronunciation: ohn lay vwah myuh duh-pwee luh pahr-vee
             meaning: You see them best from the forecourt.
       charles:
+        isSmallTalk: true
         target: Quel vitrail représente Charles Quint ?
         pronunciation: kehl vee-trahy ruh-pray-zahnt shahrl kan
         english: Which window shows Charles V?
@@ -502,6 +517,7 @@ venues:
             meaning: Behind the Parliament, five minutes away.
   sciences-naturelles:
     name: Muséum des Sciences naturelles
+    englishName: Museum of Natural Sciences
     scenario: museum
     position: [50.8369, 4.3766]
     matchRadiusM: 90
@@ -519,17 +535,6 @@ venues:
           - target: Galerie des dinosaures, tout droit.
             pronunciation: gahl-ree day dee-noh-zor, too drwah
             meaning: Dinosaur gallery, straight on.
-      real:
-        target: Ce sont de vrais os, sortis de la mine ?
-        pronunciation: suh sohn duh vreh zoh, sor-tee duh lah meen
-        english: Are these real bones from the mine?
-        responses:
-          - target: Oui, d’où la vitrine.
-            pronunciation: wee, doo lah vee-treen
-            meaning: Yes, hence the glass.
-          - target: Ceux-là, oui. Lui, c’est un moulage.
-            pronunciation: suh lah, wee, lwee, seh tan moo-lahzh
-            meaning: Those are. That one is a cast.
       ishango:
         target: Je voudrais voir le bâton d’Ishango.
         pronunciation: zhuh voo-dreh vwahr luh bah-tohn dee-shahn-goh
@@ -552,8 +557,21 @@ venues:
           - target: L’atelier est pris par une école.
             pronunciation: lah-tuh-lyay eh pree pahr ewn ay-kol
             meaning: A school has the workshop.
+      real:
+        isSmallTalk: true
+        target: Ce sont de vrais os, sortis de la mine ?
+        pronunciation: suh sohn duh vreh zoh, sor-tee duh lah meen
+        english: Are these real bones from the mine?
+        responses:
+          - target: Oui, d’où la vitrine.
+            pronunciation: wee, doo lah vee-treen
+            meaning: Yes, hence the glass.
+          - target: Ceux-là, oui. Lui, c’est un moulage.
+            pronunciation: suh lah, wee, lwee, seh tan moo-lahzh
+            meaning: Those are. That one is a cast.
   cantillon:
     name: Brasserie Cantillon
+    englishName: Cantillon Brewery
     kind: Brewery
     scenario: bar
     position: [50.8415, 4.3355]
@@ -562,6 +580,17 @@ venues:
       This family brewery has made lambic with wild yeast since 1900. The beer is meant to be sour. Leave the cobwebs alone, as the spiders
       keep insects off the barrels.
     phrases:
+      limit:
+        target: Combien de bouteilles peut-on emporter ?
+        pronunciation: kohn-byan duh boo-tehy puh tohn ahn-por-tay
+        english: How many bottles can we take away?
+        responses:
+          - target: La limite est sur le tableau.
+            pronunciation: lah lee-meet eh sewr luh tah-bloh
+            meaning: The limit is on the board.
+          - target: Celle-là se boit sur place uniquement.
+            pronunciation: sehl lah suh bwah sewr plahs ew-neek-mahn
+            meaning: That one is only for drinking here.
       gueuze:
         target: Quelle différence entre lambic et gueuze ?
         pronunciation: kehl dee-fay-rahns ahntr lahn-beek ay guhz
@@ -595,17 +624,6 @@ venues:
           - target: Non, on reprend à l’automne.
             pronunciation: nohn, ohn ruh-prahn ah loh-ton
             meaning: No, we start again in autumn.
-      limit:
-        target: Combien de bouteilles peut-on emporter ?
-        pronunciation: kohn-byan duh boo-tehy puh tohn ahn-por-tay
-        english: How many bottles can we take away?
-        responses:
-          - target: La limite est sur le tableau.
-            pronunciation: lah lee-meet eh sewr luh tah-bloh
-            meaning: The limit is on the board.
-          - target: Celle-là se boit sur place uniquement.
-            pronunciation: sehl lah suh bwah sewr plahs ew-neek-mahn
-            meaning: That one is only for drinking here.
   mort-subite:
     name: À la Mort Subite
     scenario: bar
@@ -637,6 +655,7 @@ venues:
             pronunciation: pahr-feh ah-vehk ewn guhz
             meaning: Perfect with a gueuze.
       name:
+        isSmallTalk: true
         target: Pourquoi la Mort Subite ? C’est si fort ?
         pronunciation: poor-kwah lah mor sew-beet, seh see for
         english: Why Sudden Death? Is it that strong?
@@ -648,6 +667,7 @@ venues:
             pronunciation: say-teh luh dehr-nyay koo duh lah pahr-tee
             meaning: It was the last throw of the game.
       brel:
+        isSmallTalk: true
         target: Jacques Brel venait ici ?
         pronunciation: zhahk brehl vuh-neh ee-see
         english: Did Jacques Brel come here?
@@ -754,6 +774,7 @@ venues:
             pronunciation: eel vah drah-shay, ahn-tray plew-toh
             meaning: It’s going to pour, come inside instead.
       tomatoes:
+        isSmallTalk: true
         target: Cirio, comme les tomates en boîte ?
         pronunciation: see-ryoh, kom lay toh-maht ahn bwaht
         english: Cirio, like the tinned tomatoes?
@@ -894,17 +915,6 @@ venues:
           - target: Tenez, goûtez un morceau.
             pronunciation: tuh-nay, goo-tay an mor-soh
             meaning: Here, try a piece.
-      greek:
-        target: Le pain à la grecque, c’est grec ?
-        pronunciation: luh pan ah lah grehk, seh grehk
-        english: Is pain à la grecque Greek?
-        responses:
-          - target: Pas du tout, c’est bruxellois.
-            pronunciation: pah dew too, seh brew-seh-lwah
-            meaning: Not at all, it’s from Brussels.
-          - target: Non, c’est une erreur de traduction.
-            pronunciation: nohn, seh tewn eh-ruhr duh trah-dewk-syohn
-            meaning: No, it’s a mistranslation.
       waffles:
         target: Où servez-vous les gaufres de Bruxelles ?
         pronunciation: oo sehr-vay voo lay gohfr duh brew-sehl
@@ -927,6 +937,18 @@ venues:
           - target: Prenez plutôt une boîte en métal.
             pronunciation: pruh-nay plew-toh ewn bwaht ahn may-tahl
             meaning: Take a tin instead.
+      greek:
+        isSmallTalk: true
+        target: Le pain à la grecque, c’est grec ?
+        pronunciation: luh pan ah lah grehk, seh grehk
+        english: Is pain à la grecque Greek?
+        responses:
+          - target: Pas du tout, c’est bruxellois.
+            pronunciation: pah dew too, seh brew-seh-lwah
+            meaning: Not at all, it’s from Brussels.
+          - target: Non, c’est une erreur de traduction.
+            pronunciation: nohn, seh tewn eh-ruhr duh trah-dewk-syohn
+            meaning: No, it’s a mistranslation.
   neuhaus:
     name: Neuhaus
     kind: Chocolate Shop
@@ -959,17 +981,6 @@ venues:
           - target: Celles-ci, à la vanille ou au café.
             pronunciation: sehl see, ah lah vah-neey oo oh kah-fay
             meaning: These, with vanilla or coffee.
-      invented:
-        target: La praline a été inventée dans cette boutique ?
-        pronunciation: lah prah-leen ah ay-tay an-vahn-tay dahn seht boo-teek
-        english: Was the praline invented in this shop?
-        responses:
-          - target: Ici même, c’était une pharmacie.
-            pronunciation: ee-see mehm, say-teh tewn fahr-mah-see
-            meaning: Right here. It used to be a pharmacy.
-          - target: Oui, et le ballotin aussi.
-            pronunciation: wee, ay luh bah-loh-tan oh-see
-            meaning: Yes, and the box too.
       manon:
         target: Les manons se gardent au frigo ?
         pronunciation: lay mah-nohn suh gahrd oh free-goh
@@ -981,8 +992,21 @@ venues:
           - target: Non, mais mangez-les en premier.
             pronunciation: nohn, meh mahn-zhay lay ahn pruh-myay
             meaning: No, but eat them first.
+      invented:
+        isSmallTalk: true
+        target: La praline a été inventée dans cette boutique ?
+        pronunciation: lah prah-leen ah ay-tay an-vahn-tay dahn seht boo-teek
+        english: Was the praline invented in this shop?
+        responses:
+          - target: Ici même, c’était une pharmacie.
+            pronunciation: ee-see mehm, say-teh tewn fahr-mah-see
+            meaning: Right here. It used to be a pharmacy.
+          - target: Oui, et le ballotin aussi.
+            pronunciation: wee, ay luh bah-loh-tan oh-see
+            meaning: Yes, and the box too.
   jeu-de-balle:
     name: Marché aux puces du Jeu de Balle
+    englishName: Jeu de Balle Flea Market
     kind: Flea Market
     scenario: market
     position: [50.837, 4.3457]
@@ -1025,6 +1049,7 @@ venues:
             pronunciation: duh-mahn-day ah mohn vwah-zan
             meaning: Ask my neighbour.
       unicorn:
+        isSmallTalk: true
         target: C’est ici que Tintin achète la Licorne ?
         pronunciation: seh tee-see kuh tan-tan ah-sheht lah lee-korn
         english: Is this where Tintin buys the model Unicorn?
@@ -1037,6 +1062,7 @@ venues:
             meaning: Yes, but I’m out of them!
   midi:
     name: Bruxelles-Midi
+    englishName: Brussels South Station
     scenario: train_station
     position: [50.8358, 4.3365]
     matchRadiusM: 250
@@ -1090,6 +1116,7 @@ venues:
             meaning: Horta exit, then left.
   central:
     name: Bruxelles-Central
+    englishName: Brussels Central Station
     scenario: train_station
     position: [50.8455, 4.3571]
     matchRadiusM: 120

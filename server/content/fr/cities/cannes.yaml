@@ -6,7 +6,7 @@ venues:
   palais:
     name: Palais des Festivals
     kind: Landmark
-    scenario: museum
+    scenario: attraction
     position: [43.5508, 7.0178]
     matchRadiusM: 130
     note: >-
@@ -14,6 +14,17 @@ venues:
       tours. Ask there about “la visite du Palais”. To pose on “les marches”, the famous steps, stay outside any barriers and check with
       security.
     phrases:
+      backstage:
+        target: Il y a une visite des coulisses cette semaine ?
+        pronunciation: eel yah ewn vee-zeet day koo-lees seht suh-mehn
+        english: Is there a backstage tour this week?
+        responses:
+          - target: Demandez à l’office de tourisme.
+            pronunciation: duh-mahn-day ah loh-fees duh too-reesm
+            meaning: Ask at the tourist office.
+          - target: Non, on monte un salon.
+            pronunciation: nohn, ohn mohnt an sah-lohn
+            meaning: No, we’re setting up a trade fair.
       steps:
         target: On peut se prendre en photo sur les marches ?
         pronunciation: ohn puh suh prahndr ahn foh-toh sewr lay mahrsh
@@ -47,18 +58,8 @@ venues:
           - target: Ici, c’est sur invitation.
             pronunciation: ee-see, seh sewr an-vee-tah-syohn
             meaning: In here it’s by invitation.
-      backstage:
-        target: Il y a une visite des coulisses cette semaine ?
-        pronunciation: eel yah ewn vee-zeet day koo-lees seht suh-mehn
-        english: Is there a backstage tour this week?
-        responses:
-          - target: Demandez à l’office de tourisme.
-            pronunciation: duh-mahn-day ah loh-fees duh too-reesm
-            meaning: Ask at the tourist office.
-          - target: Non, on monte un salon.
-            pronunciation: nohn, ohn mohnt an sah-lohn
-            meaning: No, we’re setting up a trade fair.
       carpet:
+        isSmallTalk: true
         target: Le tapis rouge est là toute l’année ?
         pronunciation: luh tah-pee roozh eh lah toot lah-nay
         english: Is the red carpet here all year?
@@ -89,17 +90,6 @@ venues:
           - target: Oui, mais elle ferme par grand vent.
             pronunciation: wee, meh ehl fehrm pahr grahn vahn
             meaning: Yes, but it closes in high wind.
-      castre:
-        target: C’est bien l’ancien musée de la Castre ?
-        pronunciation: seh byan lahn-syan mew-zay duh lah kahstr
-        english: Is this the former Musée de la Castre?
-        responses:
-          - target: Oui, il a changé de nom.
-            pronunciation: wee, eel ah shahn-zhay duh nohn
-            meaning: Yes, it changed its name.
-          - target: Oui, ce sont les mêmes collections.
-            pronunciation: wee, suh sohn lay mehm koh-lehk-syohn
-            meaning: Yes, the collections are the same.
       himalaya:
         target: Où sont les masques de l’Himalaya ?
         pronunciation: oo sohn lay mahsk duh lee-mah-lah-yah
@@ -122,6 +112,18 @@ venues:
           - target: Oui, ne manquez pas les tambours.
             pronunciation: wee, nuh mahn-kay pah lay tahn-boor
             meaning: Yes, don’t miss the drums.
+      castre:
+        isSmallTalk: true
+        target: C’est bien l’ancien musée de la Castre ?
+        pronunciation: seh byan lahn-syan mew-zay duh lah kahstr
+        english: Is this the former Musée de la Castre?
+        responses:
+          - target: Oui, il a changé de nom.
+            pronunciation: wee, eel ah shahn-zhay duh nohn
+            meaning: Yes, it changed its name.
+          - target: Oui, ce sont les mêmes collections.
+            pronunciation: wee, suh sohn lay mehm koh-lehk-syohn
+            meaning: Yes, the collections are the same.
   fort-royal:
     name: Fort Royal
     kind: Fortress
@@ -143,17 +145,6 @@ venues:
           - target: Ici, pendant onze ans.
             pronunciation: ee-see, pahn-dahn ohnz ahn
             meaning: Here, for eleven years.
-      identity:
-        target: On sait enfin qui était le prisonnier ?
-        pronunciation: ohn seh ahn-fan kee ay-teh luh pree-zoh-nyay
-        english: Do we know yet who the prisoner was?
-        responses:
-          - target: Sans doute un simple valet.
-            pronunciation: sahn doot an sanpl vah-leh
-            meaning: Probably just a valet.
-          - target: Il y a des dizaines de théories.
-            pronunciation: eel yah day dee-zehn duh tay-oh-ree
-            meaning: There are dozens of theories.
       underwater:
         target: Où sont les statues sous-marines ?
         pronunciation: oo sohn lay stah-tew soo-mah-reen
@@ -176,10 +167,23 @@ venues:
           - target: Coupez par l’allée des Eucalyptus.
             pronunciation: koo-pay pahr lah-lay day zuh-kah-leep-tews
             meaning: Cut through by the eucalyptus avenue.
+      identity:
+        isSmallTalk: true
+        target: On sait enfin qui était le prisonnier ?
+        pronunciation: ohn seh ahn-fan kee ay-teh luh pree-zoh-nyay
+        english: Do we know yet who the prisoner was?
+        responses:
+          - target: Sans doute un simple valet.
+            pronunciation: sahn doot an sanpl vah-leh
+            meaning: Probably just a valet.
+          - target: Il y a des dizaines de théories.
+            pronunciation: eel yah day dee-zehn duh tay-oh-ree
+            meaning: There are dozens of theories.
   lerins:
     name: Abbaye de Lérins
+    englishName: Lérins Abbey
     kind: Abbey
-    scenario: museum
+    scenario: place_of_worship
     position: [43.5063, 7.0472]
     matchRadiusM: 200
     note: >-
@@ -196,17 +200,6 @@ venues:
           - target: Oui, entrez avant la cloche.
             pronunciation: wee, ahn-tray ah-vahn lah klosh
             meaning: Yes, come in before the bell.
-      wine:
-        target: Les frères font eux-mêmes ce vin ?
-        pronunciation: lay frehr fohn uh mehm suh van
-        english: Do the brothers make this wine themselves?
-        responses:
-          - target: Oui, avec le raisin de l’île.
-            pronunciation: wee, ah-vehk luh reh-zan duh leel
-            meaning: Yes, from the island’s grapes.
-          - target: Oui, et des liqueurs aussi.
-            pronunciation: wee, ay day lee-kuhr oh-see
-            meaning: Yes, and liqueurs too.
       tower:
         target: Le monastère fortifié est ouvert ?
         pronunciation: luh moh-nahs-tehr for-tee-fyay eh too-vehr
@@ -229,6 +222,18 @@ venues:
           - target: Non, ce sont deux compagnies.
             pronunciation: nohn, suh sohn duh kohn-pah-nyee
             meaning: No, they’re two different companies.
+      wine:
+        isSmallTalk: true
+        target: Les frères font eux-mêmes ce vin ?
+        pronunciation: lay frehr fohn uh mehm suh van
+        english: Do the brothers make this wine themselves?
+        responses:
+          - target: Oui, avec le raisin de l’île.
+            pronunciation: wee, ah-vehk luh reh-zan duh leel
+            meaning: Yes, from the island’s grapes.
+          - target: Oui, et des liqueurs aussi.
+            pronunciation: wee, ay day lee-kuhr oh-see
+            meaning: Yes, and liqueurs too.
   forville:
     name: Marché Forville
     scenario: market
@@ -292,17 +297,6 @@ venues:
       verre” if you have come for a drink, and cover up beachwear. During the film festival expect checks at the door, and leave famous
       guests in peace.
     phrases:
-      hitchcock:
-        target: La Main au collet a été tourné ici ?
-        pronunciation: lah man oh koh-leh ah ay-tay toor-nay ee-see
-        english: Was To Catch a Thief filmed here?
-        responses:
-          - target: Oui, avec Grace Kelly.
-            pronunciation: wee, ah-vehk grehs keh-lee
-            meaning: Yes, with Grace Kelly.
-          - target: Oui, et sur notre plage.
-            pronunciation: wee, ay sewr notr plahzh
-            meaning: Yes, and on our beach.
       pontoon:
         target: Les transats du ponton sont réservés aux clients de l’hôtel ?
         pronunciation: lay trahn-zaht dew pohn-tohn sohn ray-zehr-vay oh klee-yahn duh loh-tehl
@@ -314,17 +308,6 @@ venues:
           - target: Non, mais il faut réserver.
             pronunciation: nohn, meh eel foh ray-zehr-vay
             meaning: No, but you need to book.
-      domes:
-        target: Quelle est la légende des deux coupoles ?
-        pronunciation: kehl eh lah lay-zhahnd day duh koo-pol
-        english: What’s the story of the two domes?
-        responses:
-          - target: La poitrine d’une danseuse les aurait inspirées.
-            pronunciation: lah pwah-treen dewn dahn-suhz lay zoh-reh an-spee-ray
-            meaning: A dancer’s bosom supposedly inspired them.
-          - target: C’est un hommage à la Belle Otero.
-            pronunciation: seh tan noh-mahzh ah lah behl oh-tay-roh
-            meaning: They’re a tribute to La Belle Otero.
       festival:
         target: Peut-on boire un verre ici pendant le Festival ?
         pronunciation: puh tohn bwahr an vehr ee-see pahn-dahn luh fehs-tee-vahl
@@ -336,6 +319,30 @@ venues:
           - target: C’est plus facile en matinée.
             pronunciation: seh plew fah-seel ahn mah-tee-nay
             meaning: It’s easier in the morning.
+      hitchcock:
+        isSmallTalk: true
+        target: La Main au collet a été tourné ici ?
+        pronunciation: lah man oh koh-leh ah ay-tay toor-nay ee-see
+        english: Was To Catch a Thief filmed here?
+        responses:
+          - target: Oui, avec Grace Kelly.
+            pronunciation: wee, ah-vehk grehs keh-lee
+            meaning: Yes, with Grace Kelly.
+          - target: Oui, et sur notre plage.
+            pronunciation: wee, ay sewr notr plahzh
+            meaning: Yes, and on our beach.
+      domes:
+        isSmallTalk: true
+        target: Quelle est la légende des deux coupoles ?
+        pronunciation: kehl eh lah lay-zhahnd day duh koo-pol
+        english: What’s the story of the two domes?
+        responses:
+          - target: La poitrine d’une danseuse les aurait inspirées.
+            pronunciation: lah pwah-treen dewn dahn-suhz lay zoh-reh an-spee-ray
+            meaning: A dancer’s bosom supposedly inspired them.
+          - target: C’est un hommage à la Belle Otero.
+            pronunciation: seh tan noh-mahzh ah lah behl oh-tay-roh
+            meaning: They’re a tribute to La Belle Otero.
   ceneri:
     name: Fromagerie Ceneri
     scenario: fromagerie
@@ -444,6 +451,7 @@ venues:
             meaning: Yes, walk towards La Bocca.
   gare:
     name: Gare de Cannes
+    englishName: Cannes Station
     scenario: train_station
     position: [43.554, 7.0197]
     matchRadiusM: 130

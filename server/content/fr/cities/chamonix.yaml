@@ -5,8 +5,9 @@ radiusKm: 12
 venues:
   aiguille-du-midi:
     name: Téléphérique de l’Aiguille du Midi
+    englishName: Aiguille du Midi Cable Car
     kind: Cable Car
-    scenario: ski_resort
+    scenario: boat_cable_car
     position: [45.9183, 6.8702]
     matchRadiusM: 90
     note: >-
@@ -70,6 +71,7 @@ venues:
             meaning: It’s a glacier, with crevasses.
   montenvers:
     name: Gare du Montenvers
+    englishName: Montenvers Mer de Glace Railway
     scenario: train_station
     position: [45.9225, 6.8755]
     matchRadiusM: 70
@@ -123,7 +125,8 @@ venues:
             meaning: Not with the snow.
   brevent:
     name: Télécabine de Planpraz
-    scenario: ski_resort
+    englishName: Planpraz Gondola
+    scenario: boat_cable_car
     position: [45.924, 6.863]
     matchRadiusM: 90
     note: >-
@@ -164,6 +167,7 @@ venues:
             pronunciation: duh plahn-prah, voo zah-vay an moh-nee-tuhr
             meaning: From Planpraz. Do you have an instructor?
       which-peak:
+        isSmallTalk: true
         target: Lequel de ces sommets est le mont Blanc ?
         pronunciation: luh-kehl duh say soh-meh eh luh mohn blahn
         english: Which of those peaks is Mont Blanc?
@@ -176,13 +180,24 @@ venues:
             meaning: Not the pointed one, the one that looks lower.
   flegere:
     name: La Flégère
-    scenario: ski_resort
+    scenario: boat_cable_car
     position: [45.9415, 6.8855]
     matchRadiusM: 110
     note: >-
       The gondola from Les Praz serves skiers in winter and the walk to Lac Blanc in summer. Ask about the path and the last gondola down
       before you set off.
     phrases:
+      last:
+        target: Quand part la dernière cabine pour Les Praz ?
+        pronunciation: kahn pahr lah dehr-nyehr kah-been poor lay prah
+        english: When is the last gondola down to Les Praz?
+        responses:
+          - target: À dix-sept heures, ne la ratez pas.
+            pronunciation: ah dee-seht uhr, nuh lah rah-tay pah
+            meaning: At five. Don’t miss it.
+          - target: Plus tôt s’il y a de l’orage.
+            pronunciation: plew toh seel yah duh loh-rahzh
+            meaning: Earlier if there’s a storm.
       lac-blanc:
         target: Le lac Blanc est à combien d’heures de marche ?
         pronunciation: luh lahk blahn eh tah kohn-byan duhr duh mahrsh
@@ -216,17 +231,6 @@ venues:
           - target: Non, à cause des bouquetins.
             pronunciation: nohn, ah kohz day book-tan
             meaning: No, because of the ibex.
-      last:
-        target: Quand part la dernière cabine pour Les Praz ?
-        pronunciation: kahn pahr lah dehr-nyehr kah-been poor lay prah
-        english: When is the last gondola down to Les Praz?
-        responses:
-          - target: À dix-sept heures, ne la ratez pas.
-            pronunciation: ah dee-seht uhr, nuh lah rah-tay pah
-            meaning: At five. Don’t miss it.
-          - target: Plus tôt s’il y a de l’orage.
-            pronunciation: plew toh seel yah duh loh-rahzh
-            meaning: Earlier if there’s a storm.
   grands-montets:
     name: Les Grands Montets
     scenario: ski_resort
@@ -282,13 +286,25 @@ venues:
             meaning: At the top. Do you have a shovel and probe?
   les-houches:
     name: Téléphérique de Bellevue
-    scenario: ski_resort
+    englishName: Bellevue Cable Car
+    scenario: boat_cable_car
     position: [45.89, 6.7895]
     matchRadiusM: 110
     note: >-
       Les Houches has the valley’s tree-lined runs, which are the best choice in bad weather. Say “lay zoosh”, and tell the cashier whether
       you want Bellevue or Prarion, as the two lifts start in different places. On foot, ask for “un billet piéton”.
     phrases:
+      tour:
+        target: Un aller simple, je pars pour le tour du Mont-Blanc.
+        pronunciation: an nah-lay sanpl, zhuh pahr poor luh toor dew mohn blahn
+        english: One way, I’m starting the Tour du Mont Blanc.
+        responses:
+          - target: Vous passez par le col de Tricot ?
+            pronunciation: voo pah-say pahr luh kol duh tree-koh
+            meaning: Are you going over the Col de Tricot?
+          - target: Méfiez-vous, orages cet après-midi.
+            pronunciation: may-fyay voo, oh-rahzh seht ah-preh mee-dee
+            meaning: Be careful, storms are due this afternoon.
       kandahar:
         target: La Verte des Houches est vraiment une verte ?
         pronunciation: lah vehrt day zoosh eh vreh-mahn ewn vehrt
@@ -311,17 +327,6 @@ venues:
           - target: Oui, mais réservez votre place.
             pronunciation: wee, meh ray-zehr-vay votr plahs
             meaning: Yes, but book your seat.
-      tour:
-        target: Un aller simple, je pars pour le tour du Mont-Blanc.
-        pronunciation: an nah-lay sanpl, zhuh pahr poor luh toor dew mohn blahn
-        english: One way, I’m starting the Tour du Mont Blanc.
-        responses:
-          - target: Vous passez par le col de Tricot ?
-            pronunciation: voo pah-say pahr luh kol duh tree-koh
-            meaning: Are you going over the Col de Tricot?
-          - target: Méfiez-vous, orages cet après-midi.
-            pronunciation: may-fyay voo, oh-rahzh seht ah-preh mee-dee
-            meaning: Be careful, storms are due this afternoon.
       trees:
         target: On y voit mieux dans les sapins, par ce brouillard ?
         pronunciation: ohn nee vwah myuh dahn lay sah-pan, pahr suh broo-yahr
@@ -335,6 +340,7 @@ venues:
             meaning: Yes, the whole valley comes here.
   cristaux:
     name: Musée des Cristaux
+    englishName: Crystal Museum
     scenario: museum
     position: [45.9243, 6.8675]
     matchRadiusM: 45
@@ -353,28 +359,6 @@ venues:
           - target: Là, ce sont les plus recherchées.
             pronunciation: lah, suh sohn lay plew ruh-shehr-shay
             meaning: There. They’re the most sought after.
-      smoky:
-        target: Pourquoi ce quartz est fumé ?
-        pronunciation: poor-kwah suh kwahrts eh few-may
-        english: Why is this quartz smoky?
-        responses:
-          - target: À cause de la radioactivité du granit.
-            pronunciation: ah kohz duh lah rah-dyoh-ahk-tee-vee-tay dew grah-neet
-            meaning: Because of the granite’s natural radioactivity.
-          - target: Plus on monte, plus il est sombre.
-            pronunciation: plew zohn mohnt, plew zeel eh sohnbr
-            meaning: The higher you go, the darker it is.
-      hunters:
-        target: Il y a encore des cristalliers ?
-        pronunciation: eel yah ahn-kor day krees-tah-lyay
-        english: Are there still crystal hunters?
-        responses:
-          - target: Oui, quelques dizaines.
-            pronunciation: wee, kehl-kuh dee-zehn
-            meaning: Yes, a few dozen.
-          - target: Oui, et c’est très dangereux.
-            pronunciation: wee, ay seh treh dahnzh-ruh
-            meaning: Yes, and it’s very dangerous.
       collect:
         target: On a le droit de ramasser des cristaux ?
         pronunciation: ohn nah luh drwah duh rah-mah-say day krees-toh
@@ -386,6 +370,30 @@ venues:
           - target: C’est très réglementé.
             pronunciation: seh treh ray-gluh-mahn-tay
             meaning: It’s strictly regulated.
+      smoky:
+        isSmallTalk: true
+        target: Pourquoi ce quartz est fumé ?
+        pronunciation: poor-kwah suh kwahrts eh few-may
+        english: Why is this quartz smoky?
+        responses:
+          - target: À cause de la radioactivité du granit.
+            pronunciation: ah kohz duh lah rah-dyoh-ahk-tee-vee-tay dew grah-neet
+            meaning: Because of the granite’s natural radioactivity.
+          - target: Plus on monte, plus il est sombre.
+            pronunciation: plew zohn mohnt, plew zeel eh sohnbr
+            meaning: The higher you go, the darker it is.
+      hunters:
+        isSmallTalk: true
+        target: Il y a encore des cristalliers ?
+        pronunciation: eel yah ahn-kor day krees-tah-lyay
+        english: Are there still crystal hunters?
+        responses:
+          - target: Oui, quelques dizaines.
+            pronunciation: wee, kehl-kuh dee-zehn
+            meaning: Yes, a few dozen.
+          - target: Oui, et c’est très dangereux.
+            pronunciation: wee, ay seh treh dahnzh-ruh
+            meaning: Yes, and it’s very dangerous.
   caleche:
     name: La Calèche
     scenario: restaurant
@@ -429,6 +437,7 @@ venues:
             pronunciation: sehk oo sewr glahs
             meaning: Neat or with ice?
       bobsleigh:
+        isSmallTalk: true
         target: Ce bobsleigh date des Jeux de mille neuf cent vingt-quatre ?
         pronunciation: suh bob-slehg daht day zhuh duh meel nuhf sahn vant-kahtr
         english: Is that bobsleigh from the 1924 Games?

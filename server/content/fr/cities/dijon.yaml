@@ -5,6 +5,7 @@ radiusKm: 18
 venues:
   beaux-arts:
     name: Musée des Beaux-Arts de Dijon
+    englishName: Dijon Museum of Fine Arts
     scenario: museum
     position: [47.3216, 5.0427]
     matchRadiusM: 60
@@ -24,17 +25,6 @@ venues:
           - target: Suivez le parcours Moyen Âge.
             pronunciation: swee-vay luh pahr-koor mwah-yeh nahzh
             meaning: Follow the medieval route.
-      mourners:
-        target: Les pleurants sont tous différents ?
-        pronunciation: lay pluh-rahn sohn toos dee-fay-rahn
-        english: Are the mourners all different?
-        responses:
-          - target: Tous, baissez-vous pour voir.
-            pronunciation: toos, beh-say voo poor vwahr
-            meaning: Every one. Bend down to see.
-          - target: Oui, l’un d’eux se mouche.
-            pronunciation: wee, lan duh suh moosh
-            meaning: Yes, one is blowing his nose.
       pompon:
         target: Vous avez l’ours blanc de Pompon ?
         pronunciation: voo zah-vay loors blahn duh pohn-pohn
@@ -68,10 +58,23 @@ venues:
           - target: En ligne. Il y a plus de trois cents marches.
             pronunciation: ahn leeny, eel yah plews duh trwah sahn mahrsh
             meaning: Online. There are over three hundred steps.
+      mourners:
+        isSmallTalk: true
+        target: Les pleurants sont tous différents ?
+        pronunciation: lay pluh-rahn sohn toos dee-fay-rahn
+        english: Are the mourners all different?
+        responses:
+          - target: Tous, baissez-vous pour voir.
+            pronunciation: toos, beh-say voo poor vwahr
+            meaning: Every one. Bend down to see.
+          - target: Oui, l’un d’eux se mouche.
+            pronunciation: wee, lan duh suh moosh
+            meaning: Yes, one is blowing his nose.
   notre-dame:
     name: Église Notre-Dame de Dijon
+    englishName: Church of Notre-Dame of Dijon
     kind: Church
-    scenario: museum
+    scenario: place_of_worship
     position: [47.3228, 5.0413]
     matchRadiusM: 45
     note: >-
@@ -89,28 +92,6 @@ venues:
           - target: Sur un contrefort, tout usée.
             pronunciation: sewr an kohn-truh-for, too tew-zay
             meaning: On a buttress, worn smooth.
-      hand:
-        target: On la touche de quelle main ?
-        pronunciation: ohn lah toosh duh kehl man
-        english: Which hand do you touch it with?
-        responses:
-          - target: La gauche, celle du cœur.
-            pronunciation: lah gohsh, sehl dew kuhr
-            meaning: The left, nearest the heart.
-          - target: La gauche, en faisant un vœu.
-            pronunciation: lah gohsh, ahn fuh-zahn an vuh
-            meaning: The left, while making a wish.
-      jacquemart:
-        target: Qui sonne les heures, là-haut ?
-        pronunciation: kee son lay zuhr, lah oh
-        english: Who strikes the hours up there?
-        responses:
-          - target: Jacquemart et sa femme.
-            pronunciation: zhahk-mahr ay sah fahm
-            meaning: Jacquemart and his wife.
-          - target: Des automates. Les enfants sonnent les quarts.
-            pronunciation: day zoh-toh-maht, lay zahn-fahn son lay kahr
-            meaning: Automata. The children strike the quarters.
       trail:
         target: Où mènent les petites chouettes au sol ?
         pronunciation: oo mehn lay puh-teet shweht oh sol
@@ -122,10 +103,35 @@ venues:
           - target: À tous les monuments, en une heure.
             pronunciation: ah too lay moh-new-mahn, ahn newn uhr
             meaning: To all the sights, in an hour.
+      hand:
+        isSmallTalk: true
+        target: On la touche de quelle main ?
+        pronunciation: ohn lah toosh duh kehl man
+        english: Which hand do you touch it with?
+        responses:
+          - target: La gauche, celle du cœur.
+            pronunciation: lah gohsh, sehl dew kuhr
+            meaning: The left, nearest the heart.
+          - target: La gauche, en faisant un vœu.
+            pronunciation: lah gohsh, ahn fuh-zahn an vuh
+            meaning: The left, while making a wish.
+      jacquemart:
+        isSmallTalk: true
+        target: Qui sonne les heures, là-haut ?
+        pronunciation: kee son lay zuhr, lah oh
+        english: Who strikes the hours up there?
+        responses:
+          - target: Jacquemart et sa femme.
+            pronunciation: zhahk-mahr ay sah fahm
+            meaning: Jacquemart and his wife.
+          - target: Des automates. Les enfants sonnent les quarts.
+            pronunciation: day zoh-toh-maht, lay zahn-fahn son lay kahr
+            meaning: Automata. The children strike the quarters.
   puits-de-moise:
     name: Puits de Moïse
+    englishName: Well of Moses
     kind: Monument
-    scenario: museum
+    scenario: outdoor_sight
     position: [47.3212, 5.0165]
     matchRadiusM: 90
     note: >-
@@ -143,28 +149,6 @@ venues:
           - target: Oui, c’était la chartreuse.
             pronunciation: wee, say-teh lah shahr-truhz
             meaning: Yes, this was the charterhouse.
-      horns:
-        target: Pourquoi Moïse a des cornes ?
-        pronunciation: poor-kwah moh-eez ah day korn
-        english: Why does Moses have horns?
-        responses:
-          - target: À cause d’une vieille traduction.
-            pronunciation: ah kohz dewn vyehy trah-dewk-syohn
-            meaning: Because of an old translation.
-          - target: Ce sont des rayons de lumière.
-            pronunciation: suh sohn day ray-yohn duh lew-myehr
-            meaning: They stand for rays of light.
-      paint:
-        target: Ces traces de couleur sont d’origine ?
-        pronunciation: say trahs duh koo-luhr sohn doh-ree-zheen
-        english: Are these traces of colour original?
-        responses:
-          - target: Oui, tout était peint et doré.
-            pronunciation: wee, too tay-teh pan ay doh-ray
-            meaning: Yes, it was all painted and gilded.
-          - target: Oui, elles ont six cents ans.
-            pronunciation: wee, ehl zohn see sahn zahn
-            meaning: Yes, they’re six hundred years old.
       portal:
         target: Le portail de Sluter est loin du puits ?
         pronunciation: luh por-tahy duh slew-tehr eh lwan dew pwee
@@ -176,8 +160,33 @@ venues:
           - target: Non, vous y verrez le duc à genoux.
             pronunciation: nohn, voo zee veh-ray luh dewk ah zhuh-noo
             meaning: No. You’ll see the duke kneeling there.
+      horns:
+        isSmallTalk: true
+        target: Pourquoi Moïse a des cornes ?
+        pronunciation: poor-kwah moh-eez ah day korn
+        english: Why does Moses have horns?
+        responses:
+          - target: À cause d’une vieille traduction.
+            pronunciation: ah kohz dewn vyehy trah-dewk-syohn
+            meaning: Because of an old translation.
+          - target: Ce sont des rayons de lumière.
+            pronunciation: suh sohn day ray-yohn duh lew-myehr
+            meaning: They stand for rays of light.
+      paint:
+        isSmallTalk: true
+        target: Ces traces de couleur sont d’origine ?
+        pronunciation: say trahs duh koo-luhr sohn doh-ree-zheen
+        english: Are these traces of colour original?
+        responses:
+          - target: Oui, tout était peint et doré.
+            pronunciation: wee, too tay-teh pan ay doh-ray
+            meaning: Yes, it was all painted and gilded.
+          - target: Oui, elles ont six cents ans.
+            pronunciation: wee, ehl zohn see sahn zahn
+            meaning: Yes, they’re six hundred years old.
   cite-gastronomie:
     name: Cité internationale de la gastronomie et du vin
+    englishName: International City of Gastronomy and Wine
     scenario: museum
     position: [47.318, 5.029]
     matchRadiusM: 150
@@ -185,28 +194,6 @@ venues:
       The old city hospital now holds exhibitions on French food and Burgundy wine, with shops and a tasting cellar. Say at the desk whether
       you want the exhibitions, a tasting or both.
     phrases:
-      climats:
-        target: Que veut dire climat, en Bourgogne ?
-        pronunciation: kuh vuh deer klee-mah, ahn boor-gony
-        english: What does climat mean in Burgundy?
-        responses:
-          - target: Une parcelle de vigne, avec son nom.
-            pronunciation: ewn pahr-sehl duh veeny, ah-vehk sohn nohn
-            meaning: A named plot of vines.
-          - target: Rien à voir avec la météo !
-            pronunciation: ryan nah vwahr ah-vehk lah may-tay-oh
-            meaning: Nothing to do with the weather!
-      dispensers:
-        target: Comment marchent les distributeurs de vin ?
-        pronunciation: koh-mahn mahrsh lay dees-tree-bew-tuhr duh van
-        english: How do the wine dispensers work?
-        responses:
-          - target: Avec une carte à recharger.
-            pronunciation: ah-vehk ewn kahrt ah ruh-shahr-zhay
-            meaning: With a top-up card.
-          - target: Choisissez la dose, puis appuyez.
-            pronunciation: shwah-zee-say lah dohz, pwee ah-pwee-yay
-            meaning: Choose the measure, then press.
       class:
         target: Il y a une initiation aux bourgognes en anglais ?
         pronunciation: eel yah ewn ee-nee-syah-syohn oh boor-gony ahn nahn-gleh
@@ -218,6 +205,17 @@ venues:
           - target: En français, mais on peut traduire.
             pronunciation: ahn frahn-seh, meh ohn puh trah-dweer
             meaning: In French, but we can translate.
+      dispensers:
+        target: Comment marchent les distributeurs de vin ?
+        pronunciation: koh-mahn mahrsh lay dees-tree-bew-tuhr duh van
+        english: How do the wine dispensers work?
+        responses:
+          - target: Avec une carte à recharger.
+            pronunciation: ah-vehk ewn kahrt ah ruh-shahr-zhay
+            meaning: With a top-up card.
+          - target: Choisissez la dose, puis appuyez.
+            pronunciation: shwah-zee-say lah dohz, pwee ah-pwee-yay
+            meaning: Choose the measure, then press.
       route:
         target: La route des Grands Crus commence ici ?
         pronunciation: lah root day grahn krew koh-mahns ee-see
@@ -229,8 +227,21 @@ venues:
           - target: Oui, les vignes sont à dix minutes.
             pronunciation: wee, lay veeny sohn tah dee mee-newt
             meaning: Yes, the vines are ten minutes away.
+      climats:
+        isSmallTalk: true
+        target: Que veut dire climat, en Bourgogne ?
+        pronunciation: kuh vuh deer klee-mah, ahn boor-gony
+        english: What does climat mean in Burgundy?
+        responses:
+          - target: Une parcelle de vigne, avec son nom.
+            pronunciation: ewn pahr-sehl duh veeny, ah-vehk sohn nohn
+            meaning: A named plot of vines.
+          - target: Rien à voir avec la météo !
+            pronunciation: ryan nah vwahr ah-vehk lah may-tay-oh
+            meaning: Nothing to do with the weather!
   halles:
     name: Les Halles de Dijon
+    englishName: Dijon Covered Market
     scenario: market
     position: [47.3237, 5.0397]
     matchRadiusM: 60
@@ -285,7 +296,7 @@ venues:
   maille:
     name: Maille
     kind: Mustard Shop
-    scenario: supermarket
+    scenario: shopping
     position: [47.3222, 5.038]
     matchRadiusM: 30
     note: >-
@@ -356,17 +367,6 @@ venues:
           - target: Il y en a six dedans.
             pronunciation: eel yahn nah sees duh-dahn
             meaning: There are six in it.
-      wheat:
-        target: En quoi le pain d’épices de Dijon est différent ?
-        pronunciation: ahn kwah luh pan day-pees duh dee-zhohn eh dee-fay-rahn
-        english: How is Dijon gingerbread different?
-        responses:
-          - target: Il est au froment, pas au seigle.
-            pronunciation: eel eh toh froh-mahn, pah oh sehgl
-            meaning: It’s made with wheat, not rye.
-          - target: Il est plus dense, parfumé à l’anis.
-            pronunciation: eel eh plew dahns, pahr-few-may ah lah-nees
-            meaning: It’s denser, and flavoured with aniseed.
       slab:
         target: Vous coupez le gros pavé à la demande ?
         pronunciation: voo koo-pay luh groh pah-vay ah lah duh-mahnd
@@ -389,6 +389,18 @@ venues:
           - target: Oui, mais ce n’est pas ici.
             pronunciation: wee, meh suh neh pah zee-see
             meaning: Yes, but it isn’t here.
+      wheat:
+        isSmallTalk: true
+        target: En quoi le pain d’épices de Dijon est différent ?
+        pronunciation: ahn kwah luh pan day-pees duh dee-zhohn eh dee-fay-rahn
+        english: How is Dijon gingerbread different?
+        responses:
+          - target: Il est au froment, pas au seigle.
+            pronunciation: eel eh toh froh-mahn, pah oh sehgl
+            meaning: It’s made with wheat, not rye.
+          - target: Il est plus dense, parfumé à l’anis.
+            pronunciation: eel eh plew dahns, pahr-few-may ah lah-nees
+            meaning: It’s denser, and flavoured with aniseed.
   clos-de-vougeot:
     name: Château du Clos de Vougeot
     kind: Castle
@@ -400,50 +412,6 @@ venues:
       hall, not a wine producer. Ask for “la cuverie” to see the great presses. The vines belong to many growers, so keep out of the rows
       and pick nothing.
     phrases:
-      presses:
-        target: Les pressoirs des moines fonctionnent encore ?
-        pronunciation: lay preh-swahr day mwahnn fohnk-syon ahn-kor
-        english: Do the monks’ presses still work?
-        responses:
-          - target: L’un d’eux, pour les fêtes.
-            pronunciation: lan duh, poor lay feht
-            meaning: One does, for festivals.
-          - target: Oui, mais on s’en sert très rarement.
-            pronunciation: wee, meh ohn sahn sehr treh rahr-mahn
-            meaning: Yes, but they’re very rarely used.
-      owners:
-        target: À qui appartiennent les vignes du Clos ?
-        pronunciation: ah kee ah-pahr-tyehn lay veeny dew kloh
-        english: Who owns the vines of the Clos?
-        responses:
-          - target: À près de quatre-vingts propriétaires.
-            pronunciation: ah preh duh kah-truh-van proh-pree-yay-tehr
-            meaning: Nearly eighty different owners.
-          - target: Certains n’ont que quelques rangs.
-            pronunciation: sehr-tan nohn kuh kehl-kuh rahn
-            meaning: Some have only a few rows.
-      tastevin:
-        target: Comment devient-on chevalier du Tastevin ?
-        pronunciation: koh-mahn duh-vyan tohn shuh-vah-lyay dew taht-van
-        english: How do you become a Knight of the Tastevin?
-        responses:
-          - target: Il faut être parrainé.
-            pronunciation: eel foh tehtr pah-reh-nay
-            meaning: You have to be sponsored.
-          - target: Il faut deux parrains, et aimer chanter.
-            pronunciation: eel foh duh pah-ran, ay eh-may shahn-tay
-            meaning: You need two sponsors and a love of singing.
-      taste:
-        target: Où goûter un clos-de-vougeot ?
-        pronunciation: oo goo-tay an kloh duh voo-zhoh
-        english: Where can I taste a Clos de Vougeot?
-        responses:
-          - target: Chez un caviste du village.
-            pronunciation: shay zan kah-veest dew vee-lahzh
-            meaning: At a wine merchant’s in the village.
-          - target: Ici, certaines visites le proposent.
-            pronunciation: ee-see, sehr-tehn vee-zeet luh proh-pohz
-            meaning: Some of our tours offer a tasting.
       cellar-tour:
         target: Il y a une visite guidée de la cuverie en anglais ?
         pronunciation: eel yah ewn vee-zeet gee-day duh lah kewv-ree ahn nahn-gleh
@@ -455,6 +423,53 @@ venues:
           - target: Pas aujourd’hui, mais j’ai un dépliant.
             pronunciation: pah oh-zhoor-dwee, meh zhay an day-plee-yahn
             meaning: Not today, but I have a leaflet.
+      taste:
+        target: Où goûter un clos-de-vougeot ?
+        pronunciation: oo goo-tay an kloh duh voo-zhoh
+        english: Where can I taste a Clos de Vougeot?
+        responses:
+          - target: Chez un caviste du village.
+            pronunciation: shay zan kah-veest dew vee-lahzh
+            meaning: At a wine merchant’s in the village.
+          - target: Ici, certaines visites le proposent.
+            pronunciation: ee-see, sehr-tehn vee-zeet luh proh-pohz
+            meaning: Some of our tours offer a tasting.
+      presses:
+        isSmallTalk: true
+        target: Les pressoirs des moines fonctionnent encore ?
+        pronunciation: lay preh-swahr day mwahnn fohnk-syon ahn-kor
+        english: Do the monks’ presses still work?
+        responses:
+          - target: L’un d’eux, pour les fêtes.
+            pronunciation: lan duh, poor lay feht
+            meaning: One does, for festivals.
+          - target: Oui, mais on s’en sert très rarement.
+            pronunciation: wee, meh ohn sahn sehr treh rahr-mahn
+            meaning: Yes, but they’re very rarely used.
+      owners:
+        isSmallTalk: true
+        target: À qui appartiennent les vignes du Clos ?
+        pronunciation: ah kee ah-pahr-tyehn lay veeny dew kloh
+        english: Who owns the vines of the Clos?
+        responses:
+          - target: À près de quatre-vingts propriétaires.
+            pronunciation: ah preh duh kah-truh-van proh-pree-yay-tehr
+            meaning: Nearly eighty different owners.
+          - target: Certains n’ont que quelques rangs.
+            pronunciation: sehr-tan nohn kuh kehl-kuh rahn
+            meaning: Some have only a few rows.
+      tastevin:
+        isSmallTalk: true
+        target: Comment devient-on chevalier du Tastevin ?
+        pronunciation: koh-mahn duh-vyan tohn shuh-vah-lyay dew taht-van
+        english: How do you become a Knight of the Tastevin?
+        responses:
+          - target: Il faut être parrainé.
+            pronunciation: eel foh tehtr pah-reh-nay
+            meaning: You have to be sponsored.
+          - target: Il faut deux parrains, et aimer chanter.
+            pronunciation: eel foh duh pah-ran, ay eh-may shahn-tay
+            meaning: You need two sponsors and a love of singing.
   marsannay:
     name: Château de Marsannay
     scenario: winery
@@ -464,17 +479,6 @@ venues:
       This estate is just south of Dijon, at the start of the Côte de Nuits. Book a cellar visit ahead, and ask for a spittoon if you are
       driving.
     phrases:
-      colours:
-        target: Marsannay existe vraiment en trois couleurs ?
-        pronunciation: mahr-sah-neh ehg-zeest vreh-mahn ahn trwah koo-luhr
-        english: Does Marsannay really come in three colours?
-        responses:
-          - target: Oui, rouge, blanc et rosé.
-            pronunciation: wee, roozh, blahn ay roh-zay
-            meaning: Yes, red, white and rosé.
-          - target: Oui, c’est rare en Bourgogne.
-            pronunciation: wee, seh rahr ahn boor-gony
-            meaning: Yes, which is rare in Burgundy.
       gevrey:
         target: On peut comparer avec un gevrey-chambertin ?
         pronunciation: ohn puh kohn-pah-ray ah-vehk an zhuh-vreh shahn-behr-tan
@@ -508,8 +512,21 @@ venues:
           - target: Peu le dimanche, j’appelle un taxi ?
             pronunciation: puh luh dee-mahnsh, zhah-pehl an tahk-see
             meaning: Few on Sundays. Shall I call a taxi?
+      colours:
+        isSmallTalk: true
+        target: Marsannay existe vraiment en trois couleurs ?
+        pronunciation: mahr-sah-neh ehg-zeest vreh-mahn ahn trwah koo-luhr
+        english: Does Marsannay really come in three colours?
+        responses:
+          - target: Oui, rouge, blanc et rosé.
+            pronunciation: wee, roozh, blahn ay roh-zay
+            meaning: Yes, red, white and rosé.
+          - target: Oui, c’est rare en Bourgogne.
+            pronunciation: wee, seh rahr ahn boor-gony
+            meaning: Yes, which is rare in Burgundy.
   gare:
     name: Gare de Dijon-Ville
+    englishName: Dijon Station
     scenario: train_station
     position: [47.3234, 5.0272]
     matchRadiusM: 150

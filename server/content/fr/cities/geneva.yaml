@@ -6,13 +6,25 @@ radiusKm: 10
 venues:
   saint-pierre:
     name: Cathédrale Saint-Pierre
+    englishName: St Pierre Cathedral
     kind: Cathedral
-    scenario: museum
+    scenario: place_of_worship
     position: [46.2011, 6.1485]
     note: >-
       Calvin preached in this deliberately bare cathedral. Ask for “les tours” or “le site archéologique”, which need tickets, priced in
       Swiss francs. It is a working Protestant church, so wait until a service ends before walking round.
     phrases:
+      dig:
+        target: Où est l’entrée du site archéologique ?
+        pronunciation: oo eh lahn-tray dew seet ahr-kay-oh-loh-zheek
+        english: Where’s the way in to the archaeological site?
+        responses:
+          - target: Dehors, l’escalier sous le parvis.
+            pronunciation: duh-or, lehs-kah-lyay soo luh pahr-vee
+            meaning: Outside, by the steps under the forecourt.
+          - target: À côté du portique, avec un autre billet.
+            pronunciation: ah koh-tay dew por-teek, ah-vehk an nohtr bee-yeh
+            meaning: Beside the portico, with a separate ticket.
       chair:
         target: Où est la chaise de Calvin ?
         pronunciation: oo eh lah shehz duh kahl-van
@@ -35,17 +47,6 @@ venues:
           - target: Oui, s’il n’est pas arrêté à cause du vent.
             pronunciation: wee, seel neh pah zah-reh-tay ah kohz dew vahn
             meaning: Yes, unless it’s off because of the wind.
-      dig:
-        target: Où est l’entrée du site archéologique ?
-        pronunciation: oo eh lahn-tray dew seet ahr-kay-oh-loh-zheek
-        english: Where’s the way in to the archaeological site?
-        responses:
-          - target: Dehors, l’escalier sous le parvis.
-            pronunciation: duh-or, lehs-kah-lyay soo luh pahr-vee
-            meaning: Outside, by the steps under the forecourt.
-          - target: À côté du portique, avec un autre billet.
-            pronunciation: ah koh-tay dew por-teek, ah-vehk an nohtr bee-yeh
-            meaning: Beside the portico, with a separate ticket.
       maccabees:
         target: La chapelle toute colorée, c’est laquelle ?
         pronunciation: lah shah-pehl toot koh-loh-ray, seh lah-kehl
@@ -70,6 +71,7 @@ venues:
             meaning: Yes, go down by the Treille promenade.
   palais-des-nations:
     name: Palais des Nations
+    englishName: Palace of Nations
     kind: Landmark
     scenario: museum
     position: [46.2266, 6.1404]
@@ -99,17 +101,6 @@ venues:
           - target: Le parcours change avec les travaux.
             pronunciation: luh pahr-koor shahnzh ah-vehk lay trah-voh
             meaning: The route changes with the building work.
-      chair:
-        target: Pourquoi la grande chaise a un pied cassé ?
-        pronunciation: poor-kwah lah grahnd shehz ah an pyay kah-say
-        english: Why does the giant chair have a broken leg?
-        responses:
-          - target: Pour les victimes des mines.
-            pronunciation: poor lay veek-teem day meen
-            meaning: For the victims of landmines.
-          - target: C’est un appel à interdire les mines.
-            pronunciation: seh tan nah-pehl ah an-tehr-deer lay meen
-            meaning: It’s a call to ban landmines.
       badge:
         target: Je dois rendre mon badge des Nations unies ?
         pronunciation: zhuh dwah rahndr mohn bahdzh day nah-syohn zew-nee
@@ -121,6 +112,18 @@ venues:
           - target: Juste le cordon, merci.
             pronunciation: zhewst luh kor-dohn, mehr-see
             meaning: Just the lanyard, thanks.
+      chair:
+        isSmallTalk: true
+        target: Pourquoi la grande chaise a un pied cassé ?
+        pronunciation: poor-kwah lah grahnd shehz ah an pyay kah-say
+        english: Why does the giant chair have a broken leg?
+        responses:
+          - target: Pour les victimes des mines.
+            pronunciation: poor lay veek-teem day meen
+            meaning: For the victims of landmines.
+          - target: C’est un appel à interdire les mines.
+            pronunciation: seh tan nah-pehl ah an-tehr-deer lay meen
+            meaning: It’s a call to ban landmines.
   cern:
     name: CERN Science Gateway
     localName: Portail de la science du CERN
@@ -131,17 +134,6 @@ venues:
       The particle physics laboratory’s visitor centre is at the end of tram line 18. Places on tours are few and are given out on the day,
       so arrive early.
     phrases:
-      collider:
-        target: On peut descendre voir l’accélérateur ?
-        pronunciation: ohn puh day-sahndr vwahr lahk-say-lay-rah-tuhr
-        english: Can we go down to see the accelerator?
-        responses:
-          - target: Non, le tunnel ne se visite pas.
-            pronunciation: nohn, luh tew-nehl nuh suh vee-zeet pah
-            meaning: No, the tunnel isn’t open to visitors.
-          - target: On vous montre le tout premier, en surface.
-            pronunciation: ohn voo mohntr luh too pruh-myay, ahn sewr-fahs
-            meaning: We show you the very first one, above ground.
       tour:
         target: Comment s’inscrire à une visite avec un physicien ?
         pronunciation: koh-mahn san-skreer ah ewn vee-zeet ah-vehk an fee-zee-syan
@@ -153,17 +145,17 @@ venues:
           - target: Tout est parti, réessayez dans une heure.
             pronunciation: too teh pahr-tee, ray-ay-say-yay dahn zewn uhr
             meaning: They’ve all gone. Try again in an hour.
-      web:
-        target: Le web a été inventé ici ?
-        pronunciation: luh wehb ah ay-tay an-vahn-tay ee-see
-        english: Was the web invented here?
+      collider:
+        target: On peut descendre voir l’accélérateur ?
+        pronunciation: ohn puh day-sahndr vwahr lahk-say-lay-rah-tuhr
+        english: Can we go down to see the accelerator?
         responses:
-          - target: Oui, en quatre-vingt-neuf.
-            pronunciation: wee, ahn kah-truh-van-nuhf
-            meaning: Yes, in 1989.
-          - target: Oui, par un Britannique.
-            pronunciation: wee, pahr an bree-tah-neek
-            meaning: Yes, by a Briton.
+          - target: Non, le tunnel ne se visite pas.
+            pronunciation: nohn, luh tew-nehl nuh suh vee-zeet pah
+            meaning: No, the tunnel isn’t open to visitors.
+          - target: On vous montre le tout premier, en surface.
+            pronunciation: ohn voo mohntr luh too pruh-myay, ahn sewr-fahs
+            meaning: We show you the very first one, above ground.
       labs:
         target: Les ateliers de physique sont à partir de quel âge ?
         pronunciation: lay zah-tuh-lyay duh fee-zeek sohn tah pahr-teer duh kehl ahzh
@@ -175,8 +167,21 @@ venues:
           - target: Celui-ci est pour les adolescents.
             pronunciation: suh-lwee see eh poor lay zah-doh-leh-sahn
             meaning: This one is for teenagers.
+      web:
+        isSmallTalk: true
+        target: Le web a été inventé ici ?
+        pronunciation: luh wehb ah ay-tay an-vahn-tay ee-see
+        english: Was the web invented here?
+        responses:
+          - target: Oui, en quatre-vingt-neuf.
+            pronunciation: wee, ahn kah-truh-van-nuhf
+            meaning: Yes, in 1989.
+          - target: Oui, par un Britannique.
+            pronunciation: wee, pahr an bree-tah-neek
+            meaning: Yes, by a Briton.
   croix-rouge:
     name: Musée international de la Croix-Rouge et du Croissant-Rouge
+    englishName: International Red Cross and Red Crescent Museum
     scenario: museum
     position: [46.2274, 6.1369]
     note: >-
@@ -193,17 +198,6 @@ venues:
           - target: Posez la main sur l’écran.
             pronunciation: poh-zay lah man sewr lay-krahn
             meaning: Put your hand on the screen.
-      cards:
-        target: Ce sont les fiches des prisonniers de quatorze-dix-huit ?
-        pronunciation: suh sohn lay feesh day pree-zoh-nyay duh kah-torz deez-weet
-        english: Are these the cards of First World War prisoners?
-        responses:
-          - target: Oui, il y en a des millions.
-            pronunciation: wee, eel yahn nah day mee-lyohn
-            meaning: Yes, there are millions of them.
-          - target: Oui, ce sont les originales.
-            pronunciation: wee, suh sohn lay zoh-ree-zhee-nahl
-            meaning: Yes, these are the originals.
       relative:
         target: Je peux retrouver la trace d’un ancêtre prisonnier de guerre ?
         pronunciation: zhuh puh ruh-troo-vay lah trahs dan nahn-sehtr pree-zoh-nyay duh gehr
@@ -226,6 +220,18 @@ venues:
           - target: Commencez par le jeu sur l’ouragan.
             pronunciation: koh-mahn-say pahr luh zhuh sewr loo-rah-gahn
             meaning: Start with the hurricane game.
+      cards:
+        isSmallTalk: true
+        target: Ce sont les fiches des prisonniers de quatorze-dix-huit ?
+        pronunciation: suh sohn lay feesh day pree-zoh-nyay duh kah-torz deez-weet
+        english: Are these the cards of First World War prisoners?
+        responses:
+          - target: Oui, il y en a des millions.
+            pronunciation: wee, eel yahn nah day mee-lyohn
+            meaning: Yes, there are millions of them.
+          - target: Oui, ce sont les originales.
+            pronunciation: wee, suh sohn lay zoh-ree-zhee-nahl
+            meaning: Yes, these are the originals.
   patek-philippe:
     name: Patek Philippe Museum
     scenario: museum
@@ -256,17 +262,6 @@ venues:
           - target: Oui, sur l’audioguide.
             pronunciation: wee, sewr loh-dyoh-geed
             meaning: Yes, on the audio guide.
-      complicated:
-        target: Quelle est la montre la plus compliquée ?
-        pronunciation: kehl eh lah mohntr lah plew kohn-plee-kay
-        english: Which is the most complicated watch?
-        responses:
-          - target: Le Calibre quatre-vingt-neuf.
-            pronunciation: luh kah-leebr kah-truh-van-nuhf
-            meaning: The Calibre 89.
-          - target: Celle-ci, elle pèse plus d’un kilo.
-            pronunciation: sehl see, ehl pehz plews dan kee-loh
-            meaning: This one. It weighs over a kilo.
       victoria:
         target: Où est la montre de la reine Victoria ?
         pronunciation: oo eh lah mohntr duh lah rehn veek-toh-ryah
@@ -278,8 +273,21 @@ venues:
           - target: Dans la vitrine des montres royales.
             pronunciation: dahn lah vee-treen day mohntr rwah-yahl
             meaning: In the case of royal watches.
+      complicated:
+        isSmallTalk: true
+        target: Quelle est la montre la plus compliquée ?
+        pronunciation: kehl eh lah mohntr lah plew kohn-plee-kay
+        english: Which is the most complicated watch?
+        responses:
+          - target: Le Calibre quatre-vingt-neuf.
+            pronunciation: luh kah-leebr kah-truh-van-nuhf
+            meaning: The Calibre 89.
+          - target: Celle-ci, elle pèse plus d’un kilo.
+            pronunciation: sehl see, ehl pehz plews dan kee-loh
+            meaning: This one. It weighs over a kilo.
   art-et-histoire:
     name: Musée d’art et d’histoire
+    englishName: Museum of Art and History
     scenario: museum
     position: [46.1993, 6.1515]
     note: >-
@@ -307,17 +315,6 @@ venues:
           - target: Une partie est en prêt.
             pronunciation: ewn pahr-tee eh tahn preh
             meaning: Some are out on loan.
-      ladders:
-        target: Ce sont les échelles de l’Escalade ?
-        pronunciation: suh sohn lay zay-shehl duh lehs-kah-lahd
-        english: Are these the ladders from the Escalade attack?
-        responses:
-          - target: Oui, celles des Savoyards.
-            pronunciation: wee, sehl day sah-vwah-yahr
-            meaning: Yes, the Savoyards’ ones.
-          - target: Oui, de seize cent deux.
-            pronunciation: wee, duh sehz sahn duh
-            meaning: Yes, from 1602.
       liotard:
         target: Les pastels de Liotard sont visibles ?
         pronunciation: lay pahs-tehl duh lyoh-tahr sohn vee-zeebl
@@ -329,6 +326,18 @@ venues:
           - target: Pas ces temps, ils sont fragiles.
             pronunciation: pah say tahn, eel sohn frah-zheel
             meaning: Not at present, they’re fragile.
+      ladders:
+        isSmallTalk: true
+        target: Ce sont les échelles de l’Escalade ?
+        pronunciation: suh sohn lay zay-shehl duh lehs-kah-lahd
+        english: Are these the ladders from the Escalade attack?
+        responses:
+          - target: Oui, celles des Savoyards.
+            pronunciation: wee, sehl day sah-vwah-yahr
+            meaning: Yes, the Savoyards’ ones.
+          - target: Oui, de seize cent deux.
+            pronunciation: wee, duh sehz sahn duh
+            meaning: Yes, from 1602.
   tavel:
     name: Maison Tavel
     scenario: museum
@@ -349,17 +358,6 @@ venues:
           - target: Oui, il y a un commentaire en anglais.
             pronunciation: wee, eel yah an koh-mahn-tehr ahn nahn-gleh
             meaning: Yes, and there’s an English commentary.
-      heads:
-        target: Qui sont les têtes sculptées de la façade ?
-        pronunciation: kee sohn lay teht skewl-tay duh lah fah-sahd
-        english: Who are the carved heads on the front?
-        responses:
-          - target: On ne sait pas au juste.
-            pronunciation: ohn nuh seh pah oh zhewst
-            meaning: We don’t know exactly.
-          - target: Les originales sont à l’intérieur.
-            pronunciation: lay zoh-ree-zhee-nahl sohn tah lan-tay-ryuhr
-            meaning: The originals are inside.
       cellars:
         target: Les caves médiévales se visitent ?
         pronunciation: lay kahv may-dyay-vahl suh vee-zeet
@@ -371,7 +369,20 @@ venues:
           - target: Oui, et la citerne aussi.
             pronunciation: wee, ay lah see-tehrn oh-see
             meaning: Yes, and the cistern too.
+      heads:
+        isSmallTalk: true
+        target: Qui sont les têtes sculptées de la façade ?
+        pronunciation: kee sohn lay teht skewl-tay duh lah fah-sahd
+        english: Who are the carved heads on the front?
+        responses:
+          - target: On ne sait pas au juste.
+            pronunciation: ohn nuh seh pah oh zhewst
+            meaning: We don’t know exactly.
+          - target: Les originales sont à l’intérieur.
+            pronunciation: lay zoh-ree-zhee-nahl sohn tah lan-tay-ryuhr
+            meaning: The originals are inside.
       walls:
+        isSmallTalk: true
         target: Quand Genève a-t-elle perdu ses remparts ?
         pronunciation: kahn zhuh-nehv ah tehl pehr-dew say rahn-pahr
         english: When did Geneva lose its walls?
@@ -400,17 +411,6 @@ venues:
           - target: Celle aux bleuets ? Par là.
             pronunciation: sehl oh bluh-eh, pahr lah
             meaning: The cornflower pattern? That way.
-      name:
-        target: Qui était Ariana ?
-        pronunciation: kee ay-teh ah-ryah-nah
-        english: Who was Ariana?
-        responses:
-          - target: La mère du fondateur.
-            pronunciation: lah mehr dew fohn-dah-tuhr
-            meaning: The founder’s mother.
-          - target: La mère de Gustave Revilliod.
-            pronunciation: lah mehr duh gews-tahv ruh-vee-yoh
-            meaning: Gustave Revilliod’s mother.
       bell:
         target: La cloche japonaise est dans le parc ?
         pronunciation: lah klosh zhah-poh-nehz eh dahn luh pahrk
@@ -422,7 +422,20 @@ venues:
           - target: Oui, c’est un cadeau de Shinagawa.
             pronunciation: wee, seh tan kah-doh duh shee-nah-gah-wah
             meaning: Yes, it was a gift from Shinagawa.
+      name:
+        isSmallTalk: true
+        target: Qui était Ariana ?
+        pronunciation: kee ay-teh ah-ryah-nah
+        english: Who was Ariana?
+        responses:
+          - target: La mère du fondateur.
+            pronunciation: lah mehr dew fohn-dah-tuhr
+            meaning: The founder’s mother.
+          - target: La mère de Gustave Revilliod.
+            pronunciation: lah mehr duh gews-tahv ruh-vee-yoh
+            meaning: Gustave Revilliod’s mother.
       faience:
+        isSmallTalk: true
         target: Comment distinguer la faïence de la porcelaine ?
         pronunciation: koh-mahn dees-tan-gay lah fah-yahns duh lah por-suh-lehn
         english: How do you tell earthenware from porcelain?
@@ -435,25 +448,15 @@ venues:
             meaning: Look at the base, where the clay shows.
   jardin-botanique:
     name: Conservatoire et Jardin botaniques
+    englishName: Geneva Botanical Garden
     kind: Garden
-    scenario: museum
+    scenario: outdoor_sight
     position: [46.2272, 6.147]
     matchRadiusM: 300
     note: >-
       The botanical garden runs down to the lake, with glasshouses, rock gardens and a small animal park. Pick nothing, even in the scented
       garden.
     phrases:
-      edelweiss:
-        target: Il y a des edelweiss dans les rocailles ?
-        pronunciation: eel yah day zay-dehl-vehs dahn lay roh-kahy
-        english: Are there edelweiss in the rock garden?
-        responses:
-          - target: Oui, ils fleurissent en été.
-            pronunciation: wee, eel fluh-rees ahn nay-tay
-            meaning: Yes, they flower in summer.
-          - target: Pas en fleur, c’est trop tôt.
-            pronunciation: pah ahn fluhr, seh troh toh
-            meaning: Not in flower, it’s too early.
       touch:
         target: Où est le jardin des senteurs et du toucher ?
         pronunciation: oo eh luh zhahr-dan day sahn-tuhr ay dew too-shay
@@ -465,6 +468,17 @@ venues:
           - target: Suivez cette allée jusqu’au bout.
             pronunciation: swee-vay seht ah-lay zhews-koh boo
             meaning: Follow this path to the end.
+      edelweiss:
+        target: Il y a des edelweiss dans les rocailles ?
+        pronunciation: eel yah day zay-dehl-vehs dahn lay roh-kahy
+        english: Are there edelweiss in the rock garden?
+        responses:
+          - target: Oui, ils fleurissent en été.
+            pronunciation: wee, eel fluh-rees ahn nay-tay
+            meaning: Yes, they flower in summer.
+          - target: Pas en fleur, c’est trop tôt.
+            pronunciation: pah ahn fluhr, seh troh toh
+            meaning: Not in flower, it’s too early.
       carousel:
         target: Le carrousel des fables tourne aujourd’hui ?
         pronunciation: luh kah-roo-zehl day fahbl toorn oh-zhoor-dwee
@@ -677,17 +691,6 @@ venues:
           - target: Par carte, ce sera plus simple.
             pronunciation: pahr kahrt, suh suh-rah plew sanpl
             meaning: A card would be simpler.
-      name:
-        target: La Clémence, c’est le nom d’une cloche ?
-        pronunciation: lah klay-mahns, seh luh nohn dewn klosh
-        english: Is La Clémence the name of a bell?
-        responses:
-          - target: Oui, la grosse de Saint-Pierre.
-            pronunciation: wee, lah grohs duh san pyehr
-            meaning: Yes, the big one in the cathedral.
-          - target: Oui, on l’entend d’ici.
-            pronunciation: wee, ohn lahn-tahn dee-see
-            meaning: Yes, you can hear it from here.
       mulled:
         target: Vous faites du vin chaud pour l’Escalade ?
         pronunciation: voo feht dew van shoh poor lehs-kah-lahd
@@ -699,6 +702,18 @@ venues:
           - target: Oui, venez tôt, la place est pleine.
             pronunciation: wee, vuh-nay toh, lah plahs eh plehn
             meaning: Yes, come early, the square gets packed.
+      name:
+        isSmallTalk: true
+        target: La Clémence, c’est le nom d’une cloche ?
+        pronunciation: lah klay-mahns, seh luh nohn dewn klosh
+        english: Is La Clémence the name of a bell?
+        responses:
+          - target: Oui, la grosse de Saint-Pierre.
+            pronunciation: wee, lah grohs duh san pyehr
+            meaning: Yes, the big one in the cathedral.
+          - target: Oui, on l’entend d’ici.
+            pronunciation: wee, ohn lahn-tahn dee-see
+            meaning: Yes, you can hear it from here.
   beau-rivage:
     name: Beau-Rivage
     scenario: hotel
@@ -708,17 +723,6 @@ venues:
       This lakeside hotel opened in 1865, and Empress Elisabeth of Austria died here. Dress neatly and ask the concierge about “Sissi”
       before exploring. If you are staying, ask reception for “la carte de transport”, which covers local buses, trams and lake shuttles.
     phrases:
-      fountain:
-        target: La chambre a vue sur le Jet d’eau ?
-        pronunciation: lah shahnbr ah vew sewr luh zheh doh
-        english: Does the room have a view of the Jet d’Eau?
-        responses:
-          - target: Oui, et sur le mont Blanc.
-            pronunciation: wee, ay sewr luh mohn blahn
-            meaning: Yes, and of Mont Blanc.
-          - target: De côté, depuis le balcon.
-            pronunciation: duh koh-tay, duh-pwee luh bahl-kohn
-            meaning: Sideways, from the balcony.
       transport:
         target: Comment obtenir la carte de transport genevoise ?
         pronunciation: koh-mahn op-tuh-neer lah kahrt duh trahn-spor zhuhn-vwahz
@@ -730,17 +734,17 @@ venues:
           - target: Je vous la renvoie tout de suite.
             pronunciation: zhuh voo lah rahn-vwah toot sweet
             meaning: I’ll resend it right away.
-      sisi:
-        target: Vous conservez des souvenirs de Sissi ?
-        pronunciation: voo kohn-sehr-vay day soov-neer duh see-see
-        english: Do you keep any mementoes of Empress Sisi?
+      fountain:
+        target: La chambre a vue sur le Jet d’eau ?
+        pronunciation: lah shahnbr ah vew sewr luh zheh doh
+        english: Does the room have a view of the Jet d’Eau?
         responses:
-          - target: Oui, dans une vitrine.
-            pronunciation: wee, dahn zewn vee-treen
-            meaning: Yes, in a display case.
-          - target: Oui, et sa statue est sur le quai.
-            pronunciation: wee, ay sah stah-tew eh sewr luh keh
-            meaning: Yes, and her statue is on the quay.
+          - target: Oui, et sur le mont Blanc.
+            pronunciation: wee, ay sewr luh mohn blahn
+            meaning: Yes, and of Mont Blanc.
+          - target: De côté, depuis le balcon.
+            pronunciation: duh koh-tay, duh-pwee luh bahl-kohn
+            meaning: Sideways, from the balcony.
       steamer:
         target: D’où part le bateau à aubes pour Yvoire ?
         pronunciation: doo pahr luh bah-toh ah ohb poor ee-vwahr
@@ -752,8 +756,21 @@ venues:
           - target: En face. Prenez votre passeport.
             pronunciation: ahn fahs, pruh-nay votr pahs-por
             meaning: Opposite. Take your passport.
+      sisi:
+        isSmallTalk: true
+        target: Vous conservez des souvenirs de Sissi ?
+        pronunciation: voo kohn-sehr-vay day soov-neer duh see-see
+        english: Do you keep any mementoes of Empress Sisi?
+        responses:
+          - target: Oui, dans une vitrine.
+            pronunciation: wee, dahn zewn vee-treen
+            meaning: Yes, in a display case.
+          - target: Oui, et sa statue est sur le quai.
+            pronunciation: wee, ay sah stah-tew eh sewr luh keh
+            meaning: Yes, and her statue is on the quay.
   cornavin:
     name: Genève-Cornavin
+    englishName: Geneva Station
     scenario: train_station
     position: [46.2102, 6.1425]
     matchRadiusM: 180
@@ -761,17 +778,6 @@ venues:
       Swiss trains need no seat reservation, but you must have a ticket before boarding. Long-distance trains to France use separate
       platforms beyond customs.
     phrases:
-      france:
-        target: Les trains pour Paris partent après la douane ?
-        pronunciation: lay tran poor pah-ree pahrt ah-preh lah dwahnn
-        english: Do Paris trains leave from beyond customs?
-        responses:
-          - target: Oui, voies sept et huit.
-            pronunciation: wee, vwah seht ay weet
-            meaning: Yes, platforms seven and eight.
-          - target: Oui, suivez les panneaux France.
-            pronunciation: wee, swee-vay lay pah-noh frahns
-            meaning: Yes, follow the signs for France.
       half-fare:
         target: Lausanne aller-retour, sans demi-tarif.
         pronunciation: loh-zahnn ah-lay ruh-toor, sahn duh-mee tah-reef
@@ -783,6 +789,17 @@ venues:
           - target: Il y a un billet dégriffé à dix heures.
             pronunciation: eel yah an bee-yeh day-gree-fay ah dee zuhr
             meaning: There’s a saver ticket at ten.
+      france:
+        target: Les trains pour Paris partent après la douane ?
+        pronunciation: lay tran poor pah-ree pahrt ah-preh lah dwahnn
+        english: Do Paris trains leave from beyond customs?
+        responses:
+          - target: Oui, voies sept et huit.
+            pronunciation: wee, vwah seht ay weet
+            meaning: Yes, platforms seven and eight.
+          - target: Oui, suivez les panneaux France.
+            pronunciation: wee, swee-vay lay pah-noh frahns
+            meaning: Yes, follow the signs for France.
       chillon:
         target: Comment aller au château de Chillon ?
         pronunciation: koh-mahn ah-lay oh shah-toh duh shee-yohn
@@ -807,6 +824,7 @@ venues:
             meaning: This one only goes as far as Annemasse.
   airport:
     name: Genève Aéroport
+    englishName: Geneva Airport
     scenario: airport
     position: [46.231, 6.109]
     matchRadiusM: 1100
@@ -814,17 +832,6 @@ venues:
       The airport lies on the border, with a Swiss side and a small French sector. Check which side your hire car is on. Winter Saturdays
       are very busy with skiers.
     phrases:
-      french:
-        target: Comment passer dans le secteur France ?
-        pronunciation: koh-mahn pah-say dahn luh sehk-tuhr frahns
-        english: How do I get to the French sector?
-        responses:
-          - target: Par le niveau des départs.
-            pronunciation: pahr luh nee-voh day day-pahr
-            meaning: Through the departures level.
-          - target: Montrez votre carte d’embarquement.
-            pronunciation: mohn-tray votr kahrt dahn-bahr-kuh-mahn
-            meaning: Show your boarding pass.
       train:
         target: Tous les trains s’arrêtent à Cornavin ?
         pronunciation: too lay tran sah-reht ah kor-nah-van
@@ -836,6 +843,17 @@ venues:
           - target: Oui, prenez un billet avant.
             pronunciation: wee, pruh-nay an bee-yeh ah-vahn
             meaning: Yes, get a ticket first.
+      french:
+        target: Comment passer dans le secteur France ?
+        pronunciation: koh-mahn pah-say dahn luh sehk-tuhr frahns
+        english: How do I get to the French sector?
+        responses:
+          - target: Par le niveau des départs.
+            pronunciation: pahr luh nee-voh day day-pahr
+            meaning: Through the departures level.
+          - target: Montrez votre carte d’embarquement.
+            pronunciation: mohn-tray votr kahrt dahn-bahr-kuh-mahn
+            meaning: Show your boarding pass.
       transfer:
         target: Où attendent les navettes pour Chamonix ?
         pronunciation: oo ah-tahnd lay nah-veht poor shah-moh-nee

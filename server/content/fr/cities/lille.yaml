@@ -5,6 +5,7 @@ radiusKm: 13
 venues:
   beaux-arts:
     name: Palais des Beaux-Arts de Lille
+    englishName: Lille Palace of Fine Arts
     scenario: museum
     position: [50.6305, 3.0628]
     matchRadiusM: 90
@@ -46,6 +47,7 @@ venues:
             pronunciation: wee, voo nuh poo-vay pah lah rah-tay
             meaning: Yes, you can’t miss it.
       donatello:
+        isSmallTalk: true
         target: Vous avez bien un marbre de Donatello ?
         pronunciation: voo zah-vay byan an mahrbr duh doh-nah-teh-loh
         english: You have a Donatello marble, don’t you?
@@ -58,6 +60,7 @@ venues:
             meaning: Yes, a small, very fine relief.
   vieille-bourse:
     name: Vieille Bourse
+    englishName: Old Stock Exchange
     kind: Book Market
     scenario: market
     position: [50.6371, 3.0641]
@@ -130,17 +133,6 @@ venues:
       A countess of Flanders founded this hospital in 1237. Its rooms are furnished like a Flemish religious house. Ask for “la salle des
       malades”, the old ward, which may hold a separate exhibition, and keep your hands off the kitchen tiles.
     phrases:
-      kitchen:
-        target: Où est la cuisine aux carreaux bleus ?
-        pronunciation: oo eh lah kwee-zeen oh kah-roh bluh
-        english: Where’s the kitchen with the blue tiles?
-        responses:
-          - target: Au début, au rez-de-chaussée.
-            pronunciation: oh day-bew, oh rayd-shoh-say
-            meaning: At the start, on the ground floor.
-          - target: Ici. Cherchez les jeux d’enfants dessus.
-            pronunciation: ee-see, shehr-shay lay zhuh dahn-fahn duh-sew
-            meaning: Here. Look for the children’s games on them.
       ward:
         target: La salle des malades est ouverte ?
         pronunciation: lah sahl day mah-lahd eh too-vehrt
@@ -152,7 +144,19 @@ venues:
           - target: Seulement pendant les expositions.
             pronunciation: suhl-mahn pahn-dahn lay zehks-poh-zee-syohn
             meaning: Only during exhibitions.
+      kitchen:
+        target: Où est la cuisine aux carreaux bleus ?
+        pronunciation: oo eh lah kwee-zeen oh kah-roh bluh
+        english: Where’s the kitchen with the blue tiles?
+        responses:
+          - target: Au début, au rez-de-chaussée.
+            pronunciation: oh day-bew, oh rayd-shoh-say
+            meaning: At the start, on the ground floor.
+          - target: Ici. Cherchez les jeux d’enfants dessus.
+            pronunciation: ee-see, shehr-shay lay zhuh dahn-fahn duh-sew
+            meaning: Here. Look for the children’s games on them.
       countess:
+        isSmallTalk: true
         target: Qui était la comtesse ?
         pronunciation: kee ay-teh lah kohn-tehs
         english: Who was the countess?
@@ -164,6 +168,7 @@ venues:
             pronunciation: lah fohn-dah-trees, sohn pah-leh ay-teh tee-see
             meaning: The founder. Her palace stood here.
       herbs:
+        isSmallTalk: true
         target: Les sœurs avaient un jardin de plantes médicinales ?
         pronunciation: lay suhr ah-veh tan zhahr-dan duh plahnt may-dee-see-nahl
         english: Did the nuns have a medicinal garden?
@@ -176,6 +181,7 @@ venues:
             meaning: Yes, and you’ll see their pharmacy too.
   de-gaulle:
     name: Maison natale Charles de Gaulle
+    englishName: Birthplace of Charles de Gaulle
     scenario: museum
     position: [50.646, 3.0588]
     matchRadiusM: 40
@@ -183,6 +189,17 @@ venues:
       De Gaulle was born in his grandparents’ house in 1890. The rooms are small, so numbers are limited. Book ahead, ask for “la maison
       natale” and let one group leave a room before you enter. Staff call him simply “le Général”.
     phrases:
+      next-entry:
+        target: On peut visiter la maison natale sans réservation ?
+        pronunciation: ohn puh vee-zee-tay lah meh-zohn nah-tahl sahn ray-zehr-vah-syohn
+        english: Can we visit the birthplace without a booking?
+        responses:
+          - target: J’ai de la place dans une demi-heure.
+            pronunciation: zhay duh lah plahs dahn zewn duh-mee uhr
+            meaning: I have room in half an hour.
+          - target: Pas ce matin, on attend des scolaires.
+            pronunciation: pah suh mah-tan, ohn nah-tahn day skoh-lehr
+            meaning: Not this morning. We’re expecting school groups.
       born:
         target: Dans quelle chambre est né le Général ?
         pronunciation: dahn kehl shahnbr eh nay luh zhay-nay-rahl
@@ -195,6 +212,7 @@ venues:
             pronunciation: sehl ah-vehk luh behr-soh
             meaning: The one with the cradle.
       robe:
+        isSmallTalk: true
         target: C’est sa robe de baptême ?
         pronunciation: seh sah rob duh bah-tehm
         english: Is that his christening robe?
@@ -206,6 +224,7 @@ venues:
             pronunciation: wee, eel ah ay-tay bah-tee-zay ah koh-tay
             meaning: Yes, he was christened nearby.
       childhood:
+        isSmallTalk: true
         target: Il a grandi à Lille ?
         pronunciation: eel ah grahn-dee ah leel
         english: Did he grow up in Lille?
@@ -217,6 +236,7 @@ venues:
             pronunciation: eel vuh-neh ee-see poor lay vah-kahns
             meaning: He came here for the holidays.
       tulle:
+        isSmallTalk: true
         target: Que fabriquait son grand-père ?
         pronunciation: kuh fah-bree-keh sohn grahn pehr
         english: What did his grandfather make?
@@ -227,21 +247,11 @@ venues:
           - target: Il était dans le textile, comme tout le Nord.
             pronunciation: eel ay-teh dahn luh tehks-teel, kom too luh nor
             meaning: He was in textiles, like the whole of the north.
-      next-entry:
-        target: On peut visiter la maison natale sans réservation ?
-        pronunciation: ohn puh vee-zee-tay lah meh-zohn nah-tahl sahn ray-zehr-vah-syohn
-        english: Can we visit the birthplace without a booking?
-        responses:
-          - target: J’ai de la place dans une demi-heure.
-            pronunciation: zhay duh lah plahs dahn zewn duh-mee uhr
-            meaning: I have room in half an hour.
-          - target: Pas ce matin, on attend des scolaires.
-            pronunciation: pah suh mah-tan, ohn nah-tahn day skoh-lehr
-            meaning: Not this morning. We’re expecting school groups.
   beffroi:
     name: Beffroi de l’Hôtel de Ville
+    englishName: Lille Town Hall Belfry
     kind: Tower
-    scenario: museum
+    scenario: attraction
     position: [50.6307, 3.0698]
     matchRadiusM: 70
     note: >-
@@ -259,6 +269,7 @@ venues:
             pronunciation: nohn, eel pahr duh lah-kuhy, plew oh
             meaning: No, from the desk higher up.
       belgium:
+        isSmallTalk: true
         target: On voit la Belgique du sommet ?
         pronunciation: ohn vwah lah behl-zheek dew soh-meh
         english: Can you see Belgium from the top?
@@ -270,6 +281,7 @@ venues:
             pronunciation: pah ah-vehk seht brewm
             meaning: Not in this mist.
       giants:
+        isSmallTalk: true
         target: Qui sont les deux géants au pied de la tour ?
         pronunciation: kee sohn lay duh zhay-ahn oh pyay duh lah toor
         english: Who are the two giants at the foot of the tower?
@@ -281,6 +293,7 @@ venues:
             pronunciation: lay ay-roh duh lah lay-zhahnd duh leel
             meaning: The figures from Lille’s founding legend.
       other:
+        isSmallTalk: true
         target: C’est le beffroi qu’on voit près de l’Opéra ?
         pronunciation: seh luh beh-frwah kohn vwah preh duh loh-pay-rah
         english: Is this the belfry you see near the opera house?
@@ -293,47 +306,15 @@ venues:
             meaning: No, ours is taller.
   treille:
     name: Cathédrale Notre-Dame-de-la-Treille
+    englishName: Lille Cathedral
     kind: Cathedral
-    scenario: museum
+    scenario: place_of_worship
     position: [50.64, 3.0622]
     matchRadiusM: 60
     note: >-
       The cathedral was finished only in 1999. Its grey modern front glows orange from the inside. Locals call it “la Treille”. Walk well
       into the nave and turn round to see the glow, keeping your voice low for those at prayer.
     phrases:
-      marble:
-        target: La façade est vraiment translucide ?
-        pronunciation: lah fah-sahd eh vreh-mahn trahns-lew-seed
-        english: Is the front really translucent?
-        responses:
-          - target: Oui, entrez et retournez-vous.
-            pronunciation: wee, ahn-tray ay ruh-toor-nay voo
-            meaning: Yes, go in and turn round.
-          - target: Oui, c’est du marbre très fin.
-            pronunciation: wee, seh dew mahrbr treh fan
-            meaning: Yes, it’s very thin marble.
-      light:
-        target: À quel moment le marbre s’illumine le mieux ?
-        pronunciation: ah kehl moh-mahn luh mahrbr see-lew-meen luh myuh
-        english: When does the marble glow best?
-        responses:
-          - target: L’après-midi, au soleil.
-            pronunciation: lah-preh mee-dee, oh soh-lehy
-            meaning: On a sunny afternoon.
-          - target: Revenez en fin de journée.
-            pronunciation: ruh-vuh-nay ahn fan duh zhoor-nay
-            meaning: Come back late in the day.
-      rose:
-        target: Il y a un astronaute dans la rosace ?
-        pronunciation: eel yah an nahs-troh-noht dahn lah roh-zahs
-        english: Is there an astronaut in the rose window?
-        responses:
-          - target: Oui, cherchez bien.
-            pronunciation: wee, shehr-shay byan
-            meaning: Yes, look carefully.
-          - target: Oui, elle est très moderne.
-            pronunciation: wee, ehl eh treh moh-dehrn
-            meaning: Yes, it’s very modern.
       statue:
         target: Où est la statue de Notre-Dame de la Treille ?
         pronunciation: oo eh lah stah-tew duh notr dahm duh lah trehy
@@ -345,6 +326,41 @@ venues:
           - target: Au fond. L’ancienne a été volée.
             pronunciation: oh fohn, lahn-syehn ah ay-tay voh-lay
             meaning: At the far end. The old one was stolen.
+      light:
+        target: À quel moment le marbre s’illumine le mieux ?
+        pronunciation: ah kehl moh-mahn luh mahrbr see-lew-meen luh myuh
+        english: When does the marble glow best?
+        responses:
+          - target: L’après-midi, au soleil.
+            pronunciation: lah-preh mee-dee, oh soh-lehy
+            meaning: On a sunny afternoon.
+          - target: Revenez en fin de journée.
+            pronunciation: ruh-vuh-nay ahn fan duh zhoor-nay
+            meaning: Come back late in the day.
+      marble:
+        isSmallTalk: true
+        target: La façade est vraiment translucide ?
+        pronunciation: lah fah-sahd eh vreh-mahn trahns-lew-seed
+        english: Is the front really translucent?
+        responses:
+          - target: Oui, entrez et retournez-vous.
+            pronunciation: wee, ahn-tray ay ruh-toor-nay voo
+            meaning: Yes, go in and turn round.
+          - target: Oui, c’est du marbre très fin.
+            pronunciation: wee, seh dew mahrbr treh fan
+            meaning: Yes, it’s very thin marble.
+      rose:
+        isSmallTalk: true
+        target: Il y a un astronaute dans la rosace ?
+        pronunciation: eel yah an nahs-troh-noht dahn lah roh-zahs
+        english: Is there an astronaut in the rose window?
+        responses:
+          - target: Oui, cherchez bien.
+            pronunciation: wee, shehr-shay byan
+            meaning: Yes, look carefully.
+          - target: Oui, elle est très moderne.
+            pronunciation: wee, ehl eh treh moh-dehrn
+            meaning: Yes, it’s very modern.
   la-piscine:
     name: La Piscine
     scenario: museum
@@ -354,17 +370,6 @@ venues:
       Roubaix’s Art Deco swimming baths are now an art museum, with statues along the water. Say “le musée La Piscine” when asking the way,
       or you may be sent for a swim. Ask for “le grand bassin”, and keep children back from the water and the statues.
     phrases:
-      sounds:
-        target: On entend des cris de baigneurs, non ?
-        pronunciation: ohn nahn-tahn day kree duh beh-nyuhr, nohn
-        english: Can I hear swimmers shouting?
-        responses:
-          - target: Oui, c’est un enregistrement.
-            pronunciation: wee, seh tan nahn-ruh-zhees-truh-mahn
-            meaning: Yes, it’s a recording.
-          - target: Oui, en souvenir de la piscine.
-            pronunciation: wee, ahn soov-neer duh lah pee-seen
-            meaning: Yes, in memory of the baths.
       cubicles:
         target: On peut entrer dans les anciennes cabines ?
         pronunciation: ohn puh ahn-tray dahn lay zahn-syehn kah-been
@@ -398,6 +403,18 @@ venues:
           - target: Oui, ouvrez les tiroirs.
             pronunciation: wee, oo-vray lay tee-rwahr
             meaning: Yes, open the drawers.
+      sounds:
+        isSmallTalk: true
+        target: On entend des cris de baigneurs, non ?
+        pronunciation: ohn nahn-tahn day kree duh beh-nyuhr, nohn
+        english: Can I hear swimmers shouting?
+        responses:
+          - target: Oui, c’est un enregistrement.
+            pronunciation: wee, seh tan nahn-ruh-zhees-truh-mahn
+            meaning: Yes, it’s a recording.
+          - target: Oui, en souvenir de la piscine.
+            pronunciation: wee, ahn soov-neer duh lah pee-seen
+            meaning: Yes, in memory of the baths.
   meert:
     name: Méert
     scenario: bakery
@@ -429,17 +446,6 @@ venues:
           - target: Non, elles se mangent telles quelles.
             pronunciation: nohn, ehl suh mahnzh tehl kehl
             meaning: No, you eat them as they are.
-      de-gaulle:
-        target: C’étaient les préférées du général de Gaulle ?
-        pronunciation: say-teh lay pray-fay-ray dew zhay-nay-rahl duh gohl
-        english: Were they General de Gaulle’s favourite?
-        responses:
-          - target: Oui, depuis l’enfance.
-            pronunciation: wee, duh-pwee lahn-fahns
-            meaning: Yes, from childhood.
-          - target: Il s’en faisait livrer à l’Élysée.
-            pronunciation: eel sahn fuh-zeh lee-vray ah lay-lee-zay
-            meaning: He had them sent to the Élysée.
       flavour:
         target: Quel est le parfum de gaufre du moment ?
         pronunciation: kehl eh luh pahr-fan duh gohfr dew moh-mahn
@@ -451,6 +457,18 @@ venues:
           - target: En ce moment, c’est spéculoos.
             pronunciation: ahn suh moh-mahn, seh spay-kew-lohs
             meaning: At the moment it’s speculoos.
+      de-gaulle:
+        isSmallTalk: true
+        target: C’étaient les préférées du général de Gaulle ?
+        pronunciation: say-teh lay pray-fay-ray dew zhay-nay-rahl duh gohl
+        english: Were they General de Gaulle’s favourite?
+        responses:
+          - target: Oui, depuis l’enfance.
+            pronunciation: wee, duh-pwee lahn-fahns
+            meaning: Yes, from childhood.
+          - target: Il s’en faisait livrer à l’Élysée.
+            pronunciation: eel sahn fuh-zeh lee-vray ah lay-lee-zay
+            meaning: He had them sent to the Élysée.
   merveilleux:
     name: Aux Merveilleux de Fred
     scenario: bakery

@@ -5,8 +5,9 @@ radiusKm: 22
 venues:
   fourviere:
     name: Basilique Notre-Dame de Fourvière
+    englishName: Fourvière Basilica
     kind: Basilica
-    scenario: museum
+    scenario: place_of_worship
     position: [45.7623, 4.8226]
     matchRadiusM: 100
     note: >-
@@ -24,17 +25,6 @@ venues:
           - target: Elles reprennent au printemps.
             pronunciation: ehl ruh-prehn oh pran-tahn
             meaning: They start again in spring.
-      mont-blanc:
-        target: On voit le mont Blanc depuis l’esplanade ?
-        pronunciation: ohn vwah luh mohn blahn duh-pwee lehs-plah-nahd
-        english: Can you see Mont Blanc from the terrace?
-        responses:
-          - target: Par temps clair, droit devant.
-            pronunciation: pahr tahn klehr, drwah duh-vahn
-            meaning: On a clear day, straight ahead.
-          - target: Si on le voit, il va pleuvoir !
-            pronunciation: see ohn luh vwah, eel vah pluh-vwahr
-            meaning: If you can, it’s going to rain!
       crypt:
         target: Comment descend-on à la crypte Saint-Joseph ?
         pronunciation: koh-mahn day-sahn tohn ah lah kreept san zhoh-zehf
@@ -57,7 +47,20 @@ venues:
           - target: Oui, puis il y a beaucoup de marches.
             pronunciation: wee, pwee eel yah boh-koo duh mahrsh
             meaning: Yes, and then there are a lot of steps.
+      mont-blanc:
+        isSmallTalk: true
+        target: On voit le mont Blanc depuis l’esplanade ?
+        pronunciation: ohn vwah luh mohn blahn duh-pwee lehs-plah-nahd
+        english: Can you see Mont Blanc from the terrace?
+        responses:
+          - target: Par temps clair, droit devant.
+            pronunciation: pahr tahn klehr, drwah duh-vahn
+            meaning: On a clear day, straight ahead.
+          - target: Si on le voit, il va pleuvoir !
+            pronunciation: see ohn luh vwah, eel vah pluh-vwahr
+            meaning: If you can, it’s going to rain!
       virgin:
+        isSmallTalk: true
         target: La Vierge dorée est sur l’ancienne chapelle ?
         pronunciation: lah vyehrzh doh-ray eh sewr lahn-syehn shah-pehl
         english: Is the golden Virgin on the old chapel?
@@ -70,8 +73,9 @@ venues:
             meaning: Yes, we celebrate her on 8 December.
   saint-jean:
     name: Cathédrale Saint-Jean-Baptiste
+    englishName: Lyon Cathedral
     kind: Cathedral
-    scenario: museum
+    scenario: place_of_worship
     position: [45.7607, 4.8273]
     note: >-
       Lyon’s cathedral is known for its medieval astronomical clock. The old town’s traboules, passages through private buildings, begin
@@ -100,6 +104,7 @@ venues:
             pronunciation: plew lwan, poo-say lah port vehrt
             meaning: Further on, push the green door.
       henri:
+        isSmallTalk: true
         target: Henri quatre s’est marié ici ?
         pronunciation: ahn-ree kahtr seh mah-ryay ee-see
         english: Was Henry IV married here?
@@ -111,6 +116,7 @@ venues:
             pronunciation: wee, ahn meel see sahn
             meaning: Yes, in 1600.
       statues:
+        isSmallTalk: true
         target: Pourquoi les statues de la façade n’ont plus de tête ?
         pronunciation: poor-kwah lay stah-tew duh lah fah-sahd nohn plew duh teht
         english: Why have the statues on the front lost their heads?
@@ -152,17 +158,6 @@ venues:
           - target: Pas quand le fleuve est en crue.
             pronunciation: pah kahn luh fluhv eh tahn krew
             meaning: Not when the river is in flood.
-      which:
-        target: Lequel est le Rhône, lequel est la Saône ?
-        pronunciation: luh-kehl eh luh rohnn, luh-kehl eh lah sohnn
-        english: Which is the Rhône and which is the Saône?
-        responses:
-          - target: Face à la pointe, le Rhône est à gauche.
-            pronunciation: fahs ah lah pwant, luh rohnn eh tah gohsh
-            meaning: Facing the point, the Rhône is on the left.
-          - target: La Saône, c’est la plus lente.
-            pronunciation: lah sohnn, seh lah plew lahnt
-            meaning: The Saône is the slower one.
       moon:
         target: On a le droit de toucher les météorites ?
         pronunciation: ohn nah luh drwah duh too-shay lay may-tay-oh-reet
@@ -174,8 +169,21 @@ venues:
           - target: Cherchez le symbole de la main.
             pronunciation: shehr-shay luh san-bol duh lah man
             meaning: Look for the hand symbol.
+      which:
+        isSmallTalk: true
+        target: Lequel est le Rhône, lequel est la Saône ?
+        pronunciation: luh-kehl eh luh rohnn, luh-kehl eh lah sohnn
+        english: Which is the Rhône and which is the Saône?
+        responses:
+          - target: Face à la pointe, le Rhône est à gauche.
+            pronunciation: fahs ah lah pwant, luh rohnn eh tah gohsh
+            meaning: Facing the point, the Rhône is on the left.
+          - target: La Saône, c’est la plus lente.
+            pronunciation: lah sohnn, seh lah plew lahnt
+            meaning: The Saône is the slower one.
   beaux-arts:
     name: Musée des Beaux-Arts de Lyon
+    englishName: Lyon Museum of Fine Arts
     scenario: museum
     position: [45.7669, 4.8336]
     note: >-
@@ -235,17 +243,6 @@ venues:
       The Roman museum is buried in the hillside beside two ancient theatres. A ramp spirals down through it. Ask “Les théâtres sont ouverts
       ?” in summer, when concerts limit access, and keep off the ruined walls.
     phrases:
-      tablet:
-        target: Où est la Table claudienne ?
-        pronunciation: oo eh lah tahbl kloh-dyehn
-        english: Where is the Claudian Tablet?
-        responses:
-          - target: Plus bas, la grande plaque de bronze.
-            pronunciation: plew bah, lah grahnd plahk duh brohnz
-            meaning: Further down, the big bronze plaque.
-          - target: Suivez la rampe, vous la verrez.
-            pronunciation: swee-vay lah rahnp, voo lah veh-ray
-            meaning: Follow the ramp and you’ll see it.
       theatre:
         target: On peut s’asseoir dans le théâtre antique ?
         pronunciation: ohn puh sah-swahr dahn luh tay-ahtr ahn-teek
@@ -257,6 +254,17 @@ venues:
           - target: Pas pendant les balances du festival.
             pronunciation: pah pahn-dahn lay bah-lahns dew fehs-tee-vahl
             meaning: Not during festival sound checks.
+      tablet:
+        target: Où est la Table claudienne ?
+        pronunciation: oo eh lah tahbl kloh-dyehn
+        english: Where is the Claudian Tablet?
+        responses:
+          - target: Plus bas, la grande plaque de bronze.
+            pronunciation: plew bah, lah grahnd plahk duh brohnz
+            meaning: Further down, the big bronze plaque.
+          - target: Suivez la rampe, vous la verrez.
+            pronunciation: swee-vay lah rahnp, voo lah veh-ray
+            meaning: Follow the ramp and you’ll see it.
       circus:
         target: Je voudrais voir la mosaïque des courses de chars.
         pronunciation: zhuh voo-dreh vwahr lah moh-zah-eek day koors duh shahr
@@ -269,6 +277,7 @@ venues:
             pronunciation: ohn lah vwah myuh dahn oh
             meaning: You see it best from above.
       calendar:
+        isSmallTalk: true
         target: Ce calendrier est écrit en gaulois ?
         pronunciation: suh kah-lahn-dree-yay eh tay-kree ahn goh-lwah
         english: Is this calendar written in Gaulish?
@@ -287,28 +296,6 @@ venues:
       The Lumière family’s villa stands beside the factory gate where they shot their first film in 1895. Screenings are in a separate
       building across the garden. Say “le musée” or “une séance” at the desk, and look for “VO” if you want a film in its original language.
     phrases:
-      first-film:
-        target: Où a été tourné le premier film ?
-        pronunciation: oo ah ay-tay toor-nay luh pruh-myay feelm
-        english: Where was the first film shot?
-        responses:
-          - target: Devant le hangar, derrière le parc.
-            pronunciation: duh-vahn luh ahn-gahr, deh-ryehr luh pahrk
-            meaning: In front of the shed, behind the garden.
-          - target: Rue du Premier-Film, tout simplement.
-            pronunciation: rew dew pruh-myay feelm, too san-pluh-mahn
-            meaning: In Rue du Premier-Film, of course.
-      camera:
-        target: C’est le tout premier Cinématographe ?
-        pronunciation: seh luh too pruh-myay see-nay-mah-toh-grahf
-        english: Is this the very first Cinématographe?
-        responses:
-          - target: Celui de la première séance publique.
-            pronunciation: suh-lwee duh lah pruh-myehr say-ahns pew-bleek
-            meaning: The one from the first public screening.
-          - target: Il filmait et projetait à la fois.
-            pronunciation: eel feel-meh ay prozh-teh ah lah fwah
-            meaning: It both filmed and projected.
       screening:
         target: La séance de ce soir est en version originale ?
         pronunciation: lah say-ahns duh suh swahr eh tahn vehr-syohn oh-ree-zhee-nahl
@@ -320,7 +307,32 @@ venues:
           - target: C’est un film muet.
             pronunciation: seh tan feelm mew-eh
             meaning: It’s a silent film.
+      first-film:
+        isSmallTalk: true
+        target: Où a été tourné le premier film ?
+        pronunciation: oo ah ay-tay toor-nay luh pruh-myay feelm
+        english: Where was the first film shot?
+        responses:
+          - target: Devant le hangar, derrière le parc.
+            pronunciation: duh-vahn luh ahn-gahr, deh-ryehr luh pahrk
+            meaning: In front of the shed, behind the garden.
+          - target: Rue du Premier-Film, tout simplement.
+            pronunciation: rew dew pruh-myay feelm, too san-pluh-mahn
+            meaning: In Rue du Premier-Film, of course.
+      camera:
+        isSmallTalk: true
+        target: C’est le tout premier Cinématographe ?
+        pronunciation: seh luh too pruh-myay see-nay-mah-toh-grahf
+        english: Is this the very first Cinématographe?
+        responses:
+          - target: Celui de la première séance publique.
+            pronunciation: suh-lwee duh lah pruh-myehr say-ahns pew-bleek
+            meaning: The one from the first public screening.
+          - target: Il filmait et projetait à la fois.
+            pronunciation: eel feel-meh ay prozh-teh ah lah fwah
+            meaning: It both filmed and projected.
       autochromes:
+        isSmallTalk: true
         target: Les autochromes sont de vraies photos en couleurs ?
         pronunciation: lay zoh-toh-krohm sohn duh vreh foh-toh ahn koo-luhr
         english: Are the autochromes real colour photographs?
@@ -372,6 +384,7 @@ venues:
             pronunciation: pahr lay pahnt, ah dee mee-newt
             meaning: Down the slopes, ten minutes away.
       revolt:
+        isSmallTalk: true
         target: Pourquoi les canuts se sont révoltés ?
         pronunciation: poor-kwah lay kah-new suh sohn ray-vol-tay
         english: Why did the silk weavers revolt?
@@ -385,7 +398,7 @@ venues:
   tete-d-or:
     name: Parc de la Tête d’Or
     kind: Park
-    scenario: museum
+    scenario: outdoor_sight
     position: [45.7772, 4.8553]
     matchRadiusM: 600
     note: >-
@@ -506,6 +519,17 @@ venues:
       This enormous hall beside Perrache station dates from 1836 and brews its own beer. The lights dim and a barrel organ plays for
       birthdays. Wait at the entrance to be seated, and quietly tell the waiter “C’est son anniversaire” if you want the tune.
     phrases:
+      sausage:
+        target: Le saucisson pistaché, avec ses pommes de terre.
+        pronunciation: luh soh-see-sohn pees-tah-shay, ah-vehk say pom duh tehr
+        english: The pistachio sausage with potatoes.
+        responses:
+          - target: Un verre de beaujolais avec ?
+            pronunciation: an vehr duh boh-zhoh-leh ah-vehk
+            meaning: A glass of Beaujolais with it?
+          - target: Très bon choix, c’est bien lyonnais.
+            pronunciation: treh bohn shwah, seh byan lyoh-neh
+            meaning: Good choice, that’s real Lyon food.
       beer:
         target: Quelle bière brassez-vous en ce moment ?
         pronunciation: kehl byehr brah-say voo ahn suh moh-mahn
@@ -529,6 +553,7 @@ venues:
             pronunciation: wee, seh poor an nah-nee-vehr-sehr
             meaning: Yes, is it for a birthday?
       organ:
+        isSmallTalk: true
         target: Pourquoi on entend un orgue de Barbarie ?
         pronunciation: poor-kwah ohn nahn-tahn an norg duh bahr-bah-ree
         english: Why is a barrel organ playing?
@@ -539,17 +564,6 @@ venues:
           - target: C’est la coutume, on applaudit !
             pronunciation: seh lah koo-tewm, ohn nah-ploh-dee
             meaning: It’s the custom, and everyone claps!
-      sausage:
-        target: Le saucisson pistaché, avec ses pommes de terre.
-        pronunciation: luh soh-see-sohn pees-tah-shay, ah-vehk say pom duh tehr
-        english: The pistachio sausage with potatoes.
-        responses:
-          - target: Un verre de beaujolais avec ?
-            pronunciation: an vehr duh boh-zhoh-leh ah-vehk
-            meaning: A glass of Beaujolais with it?
-          - target: Très bon choix, c’est bien lyonnais.
-            pronunciation: treh bohn shwah, seh byan lyoh-neh
-            meaning: Good choice, that’s real Lyon food.
   cafe-des-federations:
     name: Café des Fédérations
     scenario: restaurant
@@ -644,6 +658,7 @@ venues:
             pronunciation: pah boh-koo duh sah-lahd
             meaning: Not much salad!
       mothers:
+        isSmallTalk: true
         target: Ce sont les recettes des mères lyonnaises ?
         pronunciation: suh sohn lay ruh-seht day mehr lyoh-nehz
         english: Are these the recipes of Lyon’s famous women cooks?
@@ -684,17 +699,6 @@ venues:
           - target: Mangez-les vite, c’est de la crème fraîche.
             pronunciation: mahn-zhay lay veet, seh duh lah krehm frehsh
             meaning: Eat them soon, they’re made with fresh cream.
-      beans:
-        target: Vous torréfiez vos fèves sur place ?
-        pronunciation: voo toh-ray-fyay voh fehv sewr plahs
-        english: Do you roast your cocoa beans here?
-        responses:
-          - target: Oui, juste derrière.
-            pronunciation: wee, zhewst deh-ryehr
-            meaning: Yes, just at the back.
-          - target: Oui, depuis trois générations.
-            pronunciation: wee, duh-pwee trwah zhay-nay-rah-syohn
-            meaning: Yes, for three generations.
       bar:
         target: Laquelle de vos tablettes est fourrée au caramel ?
         pronunciation: lah-kehl duh voh tah-bleht eh foo-ray oh kah-rah-mehl
@@ -706,6 +710,18 @@ venues:
           - target: Vous la voulez en noir ou au lait ?
             pronunciation: voo lah voo-lay ahn nwahr oo oh leh
             meaning: Would you like it dark or milk?
+      beans:
+        isSmallTalk: true
+        target: Vous torréfiez vos fèves sur place ?
+        pronunciation: voo toh-ray-fyay voh fehv sewr plahs
+        english: Do you roast your cocoa beans here?
+        responses:
+          - target: Oui, juste derrière.
+            pronunciation: wee, zhewst deh-ryehr
+            meaning: Yes, just at the back.
+          - target: Oui, depuis trois générations.
+            pronunciation: wee, duh-pwee trwah zhay-nay-rah-syohn
+            meaning: Yes, for three generations.
   part-dieu:
     name: Gare de Lyon Part-Dieu
     scenario: train_station
@@ -814,6 +830,7 @@ venues:
             meaning: In the evening you’ll be quicker on foot.
   saint-exupery:
     name: Aéroport Lyon-Saint Exupéry
+    englishName: Lyon Airport
     scenario: airport
     position: [45.7215, 5.079]
     matchRadiusM: 1400
@@ -927,17 +944,6 @@ venues:
       Film props and tiny hand-built rooms fill a Renaissance house on Rue Saint-Jean. Some of the creatures can frighten small children.
       Tell the desk your child’s age and ask which rooms to skip. Look closely, but do not lean on the cases.
     phrases:
-      props:
-        target: Ces accessoires ont vraiment servi dans les films ?
-        pronunciation: say zahk-seh-swahr ohn vreh-mahn sehr-vee dahn lay feelm
-        english: Were these props really used in the films?
-        responses:
-          - target: Oui, ce sont des originaux.
-            pronunciation: wee, suh sohn day zoh-ree-zhee-noh
-            meaning: Yes, they’re originals.
-          - target: Oui, on les restaure ici.
-            pronunciation: wee, ohn lay rehs-tor ee-see
-            meaning: Yes, we restore them here.
       scary:
         target: On a un jeune enfant, on peut éviter les monstres ?
         pronunciation: ohn nah an zhuhn ahn-fahn, ohn puh ay-vee-tay lay mohnstr
@@ -960,7 +966,20 @@ venues:
           - target: Oui, par l’escalier à vis.
             pronunciation: wee, pahr lehs-kah-lyay ah vees
             meaning: Yes, up the spiral stairs.
+      props:
+        isSmallTalk: true
+        target: Ces accessoires ont vraiment servi dans les films ?
+        pronunciation: say zahk-seh-swahr ohn vreh-mahn sehr-vee dahn lay feelm
+        english: Were these props really used in the films?
+        responses:
+          - target: Oui, ce sont des originaux.
+            pronunciation: wee, suh sohn day zoh-ree-zhee-noh
+            meaning: Yes, they’re originals.
+          - target: Oui, on les restaure ici.
+            pronunciation: wee, ohn lay rehs-tor ee-see
+            meaning: Yes, we restore them here.
       scale:
+        isSmallTalk: true
         target: Ces petites pièces sont à quelle échelle ?
         pronunciation: say puh-teet pyehs sohn tah kehl ay-shehl
         english: What scale are these little rooms?

@@ -6,24 +6,13 @@ venues:
   notre-dame-de-la-garde:
     name: Notre-Dame de la Garde
     kind: Basilica
-    scenario: museum
+    scenario: place_of_worship
     position: [43.284, 5.3712]
     matchRadiusM: 130
     note: >-
       Marseille calls its hilltop basilica “la Bonne Mère”. Model boats hang inside as thanks for rescue at sea. People come to pray, so
       keep quiet and cover your shoulders.
     phrases:
-      boats:
-        target: Pourquoi ces bateaux sont suspendus ?
-        pronunciation: poor-kwah say bah-toh sohn sews-pahn-dew
-        english: Why are these boats hanging here?
-        responses:
-          - target: Ce sont des offrandes de marins.
-            pronunciation: suh sohn day zoh-frahnd duh mah-ran
-            meaning: They’re offerings from sailors.
-          - target: En remerciement d’un sauvetage.
-            pronunciation: ahn ruh-mehr-see-mahn dan sohv-tahzh
-            meaning: To give thanks for a rescue.
       candle:
         target: Je voudrais mettre un cierge à la Bonne Mère.
         pronunciation: zhuh voo-dreh mehtr an syehrzh ah lah bon mehr
@@ -46,7 +35,20 @@ venues:
           - target: Oui, sinon c’est vingt minutes à pied.
             pronunciation: wee, see-nohn seh van mee-newt ah pyay
             meaning: Yes, or it’s twenty minutes on foot.
+      boats:
+        isSmallTalk: true
+        target: Pourquoi ces bateaux sont suspendus ?
+        pronunciation: poor-kwah say bah-toh sohn sews-pahn-dew
+        english: Why are these boats hanging here?
+        responses:
+          - target: Ce sont des offrandes de marins.
+            pronunciation: suh sohn day zoh-frahnd duh mah-ran
+            meaning: They’re offerings from sailors.
+          - target: En remerciement d’un sauvetage.
+            pronunciation: ahn ruh-mehr-see-mahn dan sohv-tahzh
+            meaning: To give thanks for a rescue.
       bullets:
+        isSmallTalk: true
         target: Ce sont des impacts de balles, sur le mur ?
         pronunciation: suh sohn day zan-pahkt duh bahl, sewr luh mewr
         english: Are those bullet holes in the wall?
@@ -58,6 +60,7 @@ venues:
             pronunciation: wee, doot kah-rahnt-kahtr
             meaning: Yes, from August 1944.
       island:
+        isSmallTalk: true
         target: L’île en face, c’est le château d’If ?
         pronunciation: leel ahn fahs, seh luh shah-toh deef
         english: Is the island out there the Château d’If?
@@ -132,6 +135,17 @@ venues:
       The island prison of The Count of Monte Cristo is reached by boat from the Old Port. Landings stop in rough seas. There is little
       shade, so bring water.
     phrases:
+      ticket:
+        target: Le billet du bateau comprend le château ?
+        pronunciation: luh bee-yeh dew bah-toh kohn-prahn luh shah-toh
+        english: Does the boat ticket include the castle?
+        responses:
+          - target: Non, l’entrée se paie ici.
+            pronunciation: nohn, lahn-tray suh peh ee-see
+            meaning: No, you pay for entry here.
+          - target: Non, sauf avec un pass touristique.
+            pronunciation: nohn, sohf ah-vehk an pahs too-rees-teek
+            meaning: No, unless you have a tourist pass.
       dantes:
         target: Laquelle est la cellule d’Edmond Dantès ?
         pronunciation: lah-kehl eh lah seh-lewl dehd-mohn dahn-tehs
@@ -154,18 +168,8 @@ venues:
           - target: Plus tôt aujourd’hui, la mer se lève.
             pronunciation: plew toh oh-zhoor-dwee, lah mehr suh lehv
             meaning: Earlier today, the sea’s getting up.
-      ticket:
-        target: Le billet du bateau comprend le château ?
-        pronunciation: luh bee-yeh dew bah-toh kohn-prahn luh shah-toh
-        english: Does the boat ticket include the castle?
-        responses:
-          - target: Non, l’entrée se paie ici.
-            pronunciation: nohn, lahn-tray suh peh ee-see
-            meaning: No, you pay for entry here.
-          - target: Non, sauf avec un pass touristique.
-            pronunciation: nohn, sohf ah-vehk an pahs too-rees-teek
-            meaning: No, unless you have a tourist pass.
       escape:
+        isSmallTalk: true
         target: Quelqu’un s’est vraiment évadé d’ici ?
         pronunciation: kehl-kan seh vreh-mahn ay-vah-day dee-see
         english: Did anyone really escape from here?
@@ -178,25 +182,15 @@ venues:
             meaning: Only in Dumas’s novel.
   la-major:
     name: Cathédrale de la Major
+    englishName: Marseille Cathedral
     kind: Cathedral
-    scenario: museum
+    scenario: place_of_worship
     position: [43.2998, 5.3649]
     matchRadiusM: 100
     note: >-
       The striped cathedral was built in the nineteenth century above the docks. Ask for “la Major”, as nobody uses its full name. It is
       close to the waterfront but is a working church, so cover beachwear and stay at the back during Mass.
     phrases:
-      stone:
-        target: D’où vient la pierre verte des rayures ?
-        pronunciation: doo vyan lah pyehr vehrt day ray-yewr
-        english: Where does the green stone in the stripes come from?
-        responses:
-          - target: De Florence.
-            pronunciation: duh floh-rahns
-            meaning: From Florence.
-          - target: D’Italie, comme le marbre blanc.
-            pronunciation: dee-tah-lee, kom luh mahrbr blahn
-            meaning: From Italy, like the white marble.
       old:
         target: La vieille Major se visite aussi ?
         pronunciation: lah vyehy mah-zhor suh vee-zeet oh-see
@@ -208,17 +202,6 @@ venues:
           - target: Seulement à certaines occasions.
             pronunciation: suhl-mahn ah sehr-tehn zoh-kah-zyohn
             meaning: Only on special occasions.
-      procession:
-        target: La procession du quinze août part d’ici ?
-        pronunciation: lah proh-seh-syohn dew kanz oot pahr dee-see
-        english: Does the 15 August procession start here?
-        responses:
-          - target: Oui, puis elle traverse le Panier.
-            pronunciation: wee, pwee ehl trah-vehrs luh pah-nyay
-            meaning: Yes, then it goes through the Panier.
-          - target: Oui, en fin d’après-midi.
-            pronunciation: wee, ahn fan dah-preh mee-dee
-            meaning: Yes, in the late afternoon.
       vaults:
         target: Comment descendre aux Voûtes, sous le parvis ?
         pronunciation: koh-mahn day-sahndr oh voot, soo luh pahr-vee
@@ -230,6 +213,30 @@ venues:
           - target: Contournez la cathédrale.
             pronunciation: kohn-toor-nay lah kah-tay-drahl
             meaning: Go round the cathedral.
+      stone:
+        isSmallTalk: true
+        target: D’où vient la pierre verte des rayures ?
+        pronunciation: doo vyan lah pyehr vehrt day ray-yewr
+        english: Where does the green stone in the stripes come from?
+        responses:
+          - target: De Florence.
+            pronunciation: duh floh-rahns
+            meaning: From Florence.
+          - target: D’Italie, comme le marbre blanc.
+            pronunciation: dee-tah-lee, kom luh mahrbr blahn
+            meaning: From Italy, like the white marble.
+      procession:
+        isSmallTalk: true
+        target: La procession du quinze août part d’ici ?
+        pronunciation: lah proh-seh-syohn dew kanz oot pahr dee-see
+        english: Does the 15 August procession start here?
+        responses:
+          - target: Oui, puis elle traverse le Panier.
+            pronunciation: wee, pwee ehl trah-vehrs luh pah-nyay
+            meaning: Yes, then it goes through the Panier.
+          - target: Oui, en fin d’après-midi.
+            pronunciation: wee, ahn fan dah-preh mee-dee
+            meaning: Yes, in the late afternoon.
   vieille-charite:
     name: La Vieille Charité
     scenario: museum
@@ -260,17 +267,6 @@ venues:
           - target: Dans le musée d’archéologie.
             pronunciation: dahn luh mew-zay dahr-kay-oh-loh-zhee
             meaning: In the archaeology museum.
-      poor:
-        target: Qui était enfermé ici, autrefois ?
-        pronunciation: kee ay-teh ahn-fehr-may ee-see, oh-truh-fwah
-        english: Who used to be shut up here?
-        responses:
-          - target: Les mendiants de la ville.
-            pronunciation: lay mahn-dyahn duh lah veel
-            meaning: The city’s beggars.
-          - target: Des pauvres, enfants compris.
-            pronunciation: day pohvr, ahn-fahn kohn-pree
-            meaning: Poor people, children included.
       mexico:
         target: Les masques mexicains sont exposés ?
         pronunciation: lay mahsk mehk-see-kan sohn tehks-poh-zay
@@ -282,10 +278,23 @@ venues:
           - target: Cette salle est fermée ce matin.
             pronunciation: seht sahl eh fehr-may suh mah-tan
             meaning: That room is closed this morning.
+      poor:
+        isSmallTalk: true
+        target: Qui était enfermé ici, autrefois ?
+        pronunciation: kee ay-teh ahn-fehr-may ee-see, oh-truh-fwah
+        english: Who used to be shut up here?
+        responses:
+          - target: Les mendiants de la ville.
+            pronunciation: lay mahn-dyahn duh lah veel
+            meaning: The city’s beggars.
+          - target: Des pauvres, enfants compris.
+            pronunciation: day pohvr, ahn-fahn kohn-pree
+            meaning: Poor people, children included.
   saint-victor:
     name: Abbaye Saint-Victor
+    englishName: Abbey of Saint Victor
     kind: Abbey
-    scenario: museum
+    scenario: place_of_worship
     position: [43.2903, 5.3656]
     matchRadiusM: 60
     note: >-
@@ -315,6 +324,7 @@ venues:
             pronunciation: dahn lah kreept, ohn lah sor ah lah shahnd-luhr
             meaning: In the crypt. She’s brought out at Candlemas.
       candles:
+        isSmallTalk: true
         target: Pourquoi les cierges sont verts ?
         pronunciation: poor-kwah lay syehrzh sohn vehr
         english: Why are the candles green?
@@ -326,6 +336,7 @@ venues:
             pronunciation: seh lah koo-luhr duh lehs-pay-rahns
             meaning: It’s the colour of hope.
       sarcophagi:
+        isSmallTalk: true
         target: Ces sarcophages sont de quel siècle ?
         pronunciation: say sahr-koh-fahzh sohn duh kehl syehkl
         english: Which century are these sarcophagi from?
@@ -339,7 +350,7 @@ venues:
   cite-radieuse:
     name: Cité Radieuse
     kind: Landmark
-    scenario: museum
+    scenario: attraction
     position: [43.2614, 5.3964]
     matchRadiusM: 110
     note: >-
@@ -380,6 +391,7 @@ venues:
             pronunciation: trwah-zyehm rew, lay zohtr sohn pree-vay
             meaning: Third street. The others are private.
       fada:
+        isSmallTalk: true
         target: Pourquoi on l’appelle la maison du fada ?
         pronunciation: poor-kwah ohn lah-pehl lah meh-zohn dew fah-dah
         english: Why is it called the madman’s house?
@@ -393,7 +405,7 @@ venues:
   velodrome:
     name: Stade Vélodrome
     kind: Stadium
-    scenario: museum
+    scenario: attraction
     position: [43.2698, 5.3959]
     matchRadiusM: 220
     note: >-
@@ -476,6 +488,7 @@ venues:
             pronunciation: wee, seh luh suhl pahr-fan
             meaning: Yes, it’s the only flavour.
       hard:
+        isSmallTalk: true
         target: C’est normal qu’elles soient si dures ?
         pronunciation: seh nor-mahl kehl swah see dewr
         english: Are they meant to be this hard?
@@ -487,6 +500,7 @@ venues:
             pronunciation: wee, ehl suh gahrd an nahn
             meaning: Yes, they keep for a year.
       shape:
+        isSmallTalk: true
         target: Pourquoi cette forme de barque ?
         pronunciation: poor-kwah seht form duh bahrk
         english: Why the boat shape?
@@ -593,6 +607,7 @@ venues:
             pronunciation: pah sewr sehl oh zahn-shwah
             meaning: Not on the anchovy one.
       photos:
+        isSmallTalk: true
         target: C’est Étienne, sur toutes ces photos ?
         pronunciation: seh tay-tyehn, sewr toot say foh-toh
         english: Is that Étienne in all these photos?
@@ -699,6 +714,7 @@ venues:
             pronunciation: lay rah-seen, feht lay boo-yeer
             meaning: The roots need boiling.
       drawers:
+        isSmallTalk: true
         target: Ces tiroirs en bois sont d’origine ?
         pronunciation: say tee-rwahr ahn bwah sohn doh-ree-zheen
         english: Are these wooden drawers original?
@@ -711,6 +727,7 @@ venues:
             meaning: Yes, and we use them every day.
   marche-aux-poissons:
     name: Marché aux poissons du Vieux-Port
+    englishName: Old Port Fish Market
     scenario: market
     position: [43.295, 5.374]
     matchRadiusM: 60
@@ -740,17 +757,6 @@ venues:
           - target: Non, c’est un rouget.
             pronunciation: nohn, seh tan roo-zheh
             meaning: No, it’s a red mullet.
-      lucie:
-        target: C’est quoi, l’œil de sainte Lucie ?
-        pronunciation: seh kwah, luhy duh sant lew-see
-        english: What is a Saint Lucy’s eye?
-        responses:
-          - target: Un coquillage porte-bonheur.
-            pronunciation: an koh-kee-yahzh port boh-nuhr
-            meaning: A lucky shell.
-          - target: Ça se garde dans le porte-monnaie.
-            pronunciation: sah suh gahrd dahn luh port moh-neh
-            meaning: You keep it in your purse.
       boat:
         target: C’est pêché avec le bateau derrière vous ?
         pronunciation: seh peh-shay ah-vehk luh bah-toh deh-ryehr voo
@@ -762,6 +768,18 @@ venues:
           - target: Regardez, ça bouge encore !
             pronunciation: ruh-gahr-day, sah boozh ahn-kor
             meaning: Look, it’s still moving!
+      lucie:
+        isSmallTalk: true
+        target: C’est quoi, l’œil de sainte Lucie ?
+        pronunciation: seh kwah, luhy duh sant lew-see
+        english: What is a Saint Lucy’s eye?
+        responses:
+          - target: Un coquillage porte-bonheur.
+            pronunciation: an koh-kee-yahzh port boh-nuhr
+            meaning: A lucky shell.
+          - target: Ça se garde dans le porte-monnaie.
+            pronunciation: sah suh gahrd dahn luh port moh-neh
+            meaning: You keep it in your purse.
   saint-charles:
     name: Gare de Marseille Saint-Charles
     scenario: train_station
@@ -845,17 +863,6 @@ venues:
           - target: Demandez-leur, il manque un joueur.
             pronunciation: duh-mahn-day luhr, eel mahnk an zhoo-uhr
             meaning: Ask them, they’re a player short.
-      mistral:
-        target: Pourquoi l’eau est glacée en plein été ?
-        pronunciation: poor-kwah loh eh glah-say ahn pleh nay-tay
-        english: Why is the water freezing in midsummer?
-        responses:
-          - target: C’est le mistral d’hier.
-            pronunciation: seh luh mees-trahl dyehr
-            meaning: It’s yesterday’s mistral.
-          - target: Le vent chasse l’eau chaude.
-            pronunciation: luh vahn shahs loh shohd
-            meaning: The wind drives the warm water out.
       corniche:
         target: Quel bus longe la Corniche ?
         pronunciation: kehl bews lohnzh lah kor-neesh
@@ -867,8 +874,21 @@ venues:
           - target: Celui-là, mais il est bondé.
             pronunciation: suh-lwee lah, meh eel eh bohn-day
             meaning: That one, but it’s packed.
+      mistral:
+        isSmallTalk: true
+        target: Pourquoi l’eau est glacée en plein été ?
+        pronunciation: poor-kwah loh eh glah-say ahn pleh nay-tay
+        english: Why is the water freezing in midsummer?
+        responses:
+          - target: C’est le mistral d’hier.
+            pronunciation: seh luh mees-trahl dyehr
+            meaning: It’s yesterday’s mistral.
+          - target: Le vent chasse l’eau chaude.
+            pronunciation: luh vahn shahs loh shohd
+            meaning: The wind drives the warm water out.
   provence-airport:
     name: Aéroport Marseille Provence
+    englishName: Marseille Airport
     scenario: airport
     position: [43.441, 5.222]
     matchRadiusM: 1400

@@ -34,17 +34,6 @@ venues:
           - target: À l’étage, après Delacroix.
             pronunciation: ah lay-tahzh, ah-preh duh-lah-krwah
             meaning: Upstairs, after Delacroix.
-      bazille:
-        target: Bazille était de Montpellier ?
-        pronunciation: bah-zeey ay-teh duh mohn-puh-lyay
-        english: Was Bazille from Montpellier?
-        responses:
-          - target: Oui, il a peint les environs.
-            pronunciation: wee, eel ah pan lay zahn-vee-rohn
-            meaning: Yes, he painted the countryside here.
-          - target: Oui, il est mort à vingt-huit ans.
-            pronunciation: wee, eel eh mor ah vant-weet ahn
-            meaning: Yes, he died at twenty-eight.
       mansion:
         target: L’hôtel de Cabrières est ouvert cet après-midi ?
         pronunciation: loh-tehl duh kah-bree-yehr eh too-vehr seht ah-preh mee-dee
@@ -56,7 +45,20 @@ venues:
           - target: Non, seulement certains jours.
             pronunciation: nohn, suhl-mahn sehr-tan zhoor
             meaning: No, only on certain days.
+      bazille:
+        isSmallTalk: true
+        target: Bazille était de Montpellier ?
+        pronunciation: bah-zeey ay-teh duh mohn-puh-lyay
+        english: Was Bazille from Montpellier?
+        responses:
+          - target: Oui, il a peint les environs.
+            pronunciation: wee, eel ah pan lay zahn-vee-rohn
+            meaning: Yes, he painted the countryside here.
+          - target: Oui, il est mort à vingt-huit ans.
+            pronunciation: wee, eel eh mor ah vant-weet ahn
+            meaning: Yes, he died at twenty-eight.
       black:
+        isSmallTalk: true
         target: Pourquoi ces toiles sont toutes noires ?
         pronunciation: poor-kwah say twahl sohn toot nwahr
         english: Why are these canvases all black?
@@ -69,8 +71,9 @@ venues:
             meaning: He painted with reflections.
   cathedrale:
     name: Cathédrale Saint-Pierre
+    englishName: Montpellier Cathedral
     kind: Cathedral
-    scenario: museum
+    scenario: place_of_worship
     position: [43.6133, 3.8742]
     matchRadiusM: 55
     note: >-
@@ -78,17 +81,6 @@ venues:
       working faculty, so ask the tourist office about tours of “la faculté de médecine” rather than walking in. In the nave, keep still
       during Mass.
     phrases:
-      porch:
-        target: À quoi servent ces deux énormes piliers ?
-        pronunciation: ah kwah sehrv say duh zay-norm pee-lyay
-        english: What are these two enormous pillars for?
-        responses:
-          - target: Ils soutiennent le porche.
-            pronunciation: eel soo-tyehn luh porsh
-            meaning: They hold up the porch.
-          - target: À impressionner, surtout !
-            pronunciation: ah an-preh-syoh-nay, sewr-too
-            meaning: Mainly to impress!
       medicine:
         target: La faculté de médecine, à côté, se visite ?
         pronunciation: lah fah-kewl-tay duh mayd-seen, ah koh-tay, suh vee-zeet
@@ -100,17 +92,6 @@ venues:
           - target: Pas librement, il y a des cours.
             pronunciation: pah lee-bruh-mahn, eel yah day koor
             meaning: Not on your own, there are classes.
-      pope:
-        target: Quel pape a fait bâtir l’église ?
-        pronunciation: kehl pahp ah feh bah-teer lay-gleez
-        english: Which pope had the church built?
-        responses:
-          - target: Urbain cinq.
-            pronunciation: ewr-ban sank
-            meaning: Urban V.
-          - target: Un pape d’Avignon, qui avait étudié ici.
-            pronunciation: an pahp dah-vee-nyohn, kee ah-veh tay-tew-dyay ee-see
-            meaning: An Avignon pope who had studied here.
       bourdon:
         target: Où est La Chute de Simon le Magicien ?
         pronunciation: oo eh lah shewt duh see-mohn luh mah-zhee-syan
@@ -122,10 +103,35 @@ venues:
           - target: C’est le très grand tableau, là-bas.
             pronunciation: seh luh treh grahn tah-bloh, lah bah
             meaning: It’s the very big painting over there.
+      porch:
+        isSmallTalk: true
+        target: À quoi servent ces deux énormes piliers ?
+        pronunciation: ah kwah sehrv say duh zay-norm pee-lyay
+        english: What are these two enormous pillars for?
+        responses:
+          - target: Ils soutiennent le porche.
+            pronunciation: eel soo-tyehn luh porsh
+            meaning: They hold up the porch.
+          - target: À impressionner, surtout !
+            pronunciation: ah an-preh-syoh-nay, sewr-too
+            meaning: Mainly to impress!
+      pope:
+        isSmallTalk: true
+        target: Quel pape a fait bâtir l’église ?
+        pronunciation: kehl pahp ah feh bah-teer lay-gleez
+        english: Which pope had the church built?
+        responses:
+          - target: Urbain cinq.
+            pronunciation: ewr-ban sank
+            meaning: Urban V.
+          - target: Un pape d’Avignon, qui avait étudié ici.
+            pronunciation: an pahp dah-vee-nyohn, kee ah-veh tay-tew-dyay ee-see
+            meaning: An Avignon pope who had studied here.
   jardin-des-plantes:
     name: Jardin des Plantes de Montpellier
+    englishName: Montpellier Botanical Garden
     kind: Garden
-    scenario: museum
+    scenario: outdoor_sight
     position: [43.6145, 3.8718]
     matchRadiusM: 150
     note: >-
@@ -143,17 +149,6 @@ venues:
           - target: Là-haut. Ne lisez pas ceux des autres !
             pronunciation: lah oh, nuh lee-zay pah suh day zohtr
             meaning: Up there. Don’t read other people’s!
-      ginkgo:
-        target: Ce ginkgo a quel âge ?
-        pronunciation: suh zhan-koh ah kehl ahzh
-        english: How old is this ginkgo?
-        responses:
-          - target: Plus de deux siècles.
-            pronunciation: plews duh duh syehkl
-            meaning: Over two centuries.
-          - target: Il date de la Révolution.
-            pronunciation: eel daht duh lah ray-voh-lew-syohn
-            meaning: It dates from the Revolution.
       lotus:
         target: Les lotus du bassin sont en fleur ?
         pronunciation: lay loh-tews dew bah-san sohn tahn fluhr
@@ -176,16 +171,39 @@ venues:
           - target: Oui, allez-y au coucher du soleil.
             pronunciation: wee, ah-lay zee oh koo-shay dew soh-lehy
             meaning: Yes, go at sunset.
+      ginkgo:
+        isSmallTalk: true
+        target: Ce ginkgo a quel âge ?
+        pronunciation: suh zhan-koh ah kehl ahzh
+        english: How old is this ginkgo?
+        responses:
+          - target: Plus de deux siècles.
+            pronunciation: plews duh duh syehkl
+            meaning: Over two centuries.
+          - target: Il date de la Révolution.
+            pronunciation: eel daht duh lah ray-voh-lew-syohn
+            meaning: It dates from the Revolution.
   planet-ocean:
     name: Planet Ocean
     kind: Aquarium
-    scenario: museum
+    scenario: attraction
     position: [43.603, 3.918]
     matchRadiusM: 90
     note: >-
       An aquarium and a planetarium share one building at the Odysseum centre, on tram line 1. Ask for the day’s show times as you go in,
       and do not tap the glass.
     phrases:
+      stars:
+        target: La séance d’astronomie est incluse avec l’aquarium ?
+        pronunciation: lah say-ahns dahs-troh-noh-mee eh tan-klewz ah-vehk lah-kwah-ryom
+        english: Is the astronomy show included with the aquarium?
+        responses:
+          - target: Oui, c’est le même billet.
+            pronunciation: wee, seh luh mehm bee-yeh
+            meaning: Yes, it’s the same ticket.
+          - target: Oui, selon les places.
+            pronunciation: wee, suh-lohn lay plahs
+            meaning: Yes, subject to space.
       storm:
         target: Le simulateur de tempête donne le mal de mer ?
         pronunciation: luh see-mew-lah-tuhr duh tahn-peht don luh mahl duh mehr
@@ -208,17 +226,6 @@ venues:
           - target: Ils viennent de manger.
             pronunciation: eel vyehn duh mahn-zhay
             meaning: They’ve just eaten.
-      stars:
-        target: La séance d’astronomie est incluse avec l’aquarium ?
-        pronunciation: lah say-ahns dahs-troh-noh-mee eh tan-klewz ah-vehk lah-kwah-ryom
-        english: Is the astronomy show included with the aquarium?
-        responses:
-          - target: Oui, c’est le même billet.
-            pronunciation: wee, seh luh mehm bee-yeh
-            meaning: Yes, it’s the same ticket.
-          - target: Oui, selon les places.
-            pronunciation: wee, suh-lohn lay plahs
-            meaning: Yes, subject to space.
       rays:
         target: On peut s’asseoir devant le bassin des raies ?
         pronunciation: ohn puh sah-swahr duh-vahn luh bah-san day reh
@@ -239,28 +246,6 @@ venues:
       The city has grown around this seventeenth-century country house and its vines. The family still lives here, so the interior is by
       guided visit. Say on arrival whether you want “les jardins”, “le château” or “une dégustation” of the estate’s wine.
     phrases:
-      mejanelle:
-        target: Vos vins viennent du terroir de la Méjanelle ?
-        pronunciation: voh van vyehn dew teh-rwahr duh lah may-zhah-nehl
-        english: Are your wines from the Méjanelle area?
-        responses:
-          - target: Oui, sur des galets roulés.
-            pronunciation: wee, sewr day gah-leh roo-lay
-            meaning: Yes, grown on rounded pebbles.
-          - target: Oui, les vignes sont tout autour.
-            pronunciation: wee, lay veeny sohn too toh-toor
-            meaning: Yes, the vines are all around.
-      folly:
-        target: Pourquoi appelle-t-on cette maison une folie ?
-        pronunciation: poor-kwah ah-pehl tohn seht meh-zohn ewn foh-lee
-        english: Why is this house called a folly?
-        responses:
-          - target: C’était une maison de plaisance.
-            pronunciation: say-teh tewn meh-zohn duh pleh-zahns
-            meaning: It was a country retreat.
-          - target: Ça viendrait du mot feuillée.
-            pronunciation: sah vyan-dreh dew moh fuh-yay
-            meaning: It’s said to come from a word for foliage.
       gardens:
         target: On peut voir les jardins avant de déguster ?
         pronunciation: ohn puh vwahr lay zhahr-dan ah-vahn duh day-gews-tay
@@ -272,6 +257,17 @@ venues:
           - target: Oui, prenez un billet au caveau.
             pronunciation: wee, pruh-nay an bee-yeh oh kah-voh
             meaning: Yes, get a ticket in the wine shop.
+      mejanelle:
+        target: Vos vins viennent du terroir de la Méjanelle ?
+        pronunciation: voh van vyehn dew teh-rwahr duh lah may-zhah-nehl
+        english: Are your wines from the Méjanelle area?
+        responses:
+          - target: Oui, sur des galets roulés.
+            pronunciation: wee, sewr day gah-leh roo-lay
+            meaning: Yes, grown on rounded pebbles.
+          - target: Oui, les vignes sont tout autour.
+            pronunciation: wee, lay veeny sohn too toh-toor
+            meaning: Yes, the vines are all around.
       syrah:
         target: Ce rouge, c’est plutôt syrah ou grenache ?
         pronunciation: suh roozh, seh plew-toh see-rah oo gruh-nahsh
@@ -283,6 +279,18 @@ venues:
           - target: La syrah domine, d’où le poivre.
             pronunciation: lah see-rah doh-meen, doo luh pwahvr
             meaning: Syrah leads, hence the pepper.
+      folly:
+        isSmallTalk: true
+        target: Pourquoi appelle-t-on cette maison une folie ?
+        pronunciation: poor-kwah ah-pehl tohn seht meh-zohn ewn foh-lee
+        english: Why is this house called a folly?
+        responses:
+          - target: C’était une maison de plaisance.
+            pronunciation: say-teh tewn meh-zohn duh pleh-zahns
+            meaning: It was a country retreat.
+          - target: Ça viendrait du mot feuillée.
+            pronunciation: sah vyan-dreh dew moh fuh-yay
+            meaning: It’s said to come from a word for foliage.
   halles-castellane:
     name: Halles Castellane
     scenario: market
@@ -345,17 +353,6 @@ venues:
       Farmers set up under the arches of the aqueduct twice a week. Many are organic growers, and most prefer small notes. Ask “C’est à qui
       ?” to find whose turn it is, and try a “pélardon”, the little Cévennes goat’s cheese.
     phrases:
-      oysters:
-        target: Vos huîtres viennent de Bouzigues ?
-        pronunciation: voh zweetr vyehn duh boo-zeeg
-        english: Are your oysters from Bouzigues?
-        responses:
-          - target: Oui, de l’étang de Thau.
-            pronunciation: wee, duh lay-tahn duh toh
-            meaning: Yes, from the Thau lagoon.
-          - target: Oui, je vous en ouvre six ?
-            pronunciation: wee, zhuh voo zahn noovr sees
-            meaning: Yes, shall I open six for you?
       onions:
         target: Un filet d’oignons doux des Cévennes.
         pronunciation: an fee-leh doh-nyohn doo day say-vehn
@@ -367,6 +364,17 @@ venues:
           - target: Mangez-les crus, en salade.
             pronunciation: mahn-zhay lay krew, ahn sah-lahd
             meaning: Eat them raw, in a salad.
+      oysters:
+        target: Vos huîtres viennent de Bouzigues ?
+        pronunciation: voh zweetr vyehn duh boo-zeeg
+        english: Are your oysters from Bouzigues?
+        responses:
+          - target: Oui, de l’étang de Thau.
+            pronunciation: wee, duh lay-tahn duh toh
+            meaning: Yes, from the Thau lagoon.
+          - target: Oui, je vous en ouvre six ?
+            pronunciation: wee, zhuh voo zahn noovr sees
+            meaning: Yes, shall I open six for you?
       honey:
         target: Le miel de garrigue a quel goût ?
         pronunciation: luh myehl duh gah-reeg ah kehl goo
@@ -379,6 +387,7 @@ venues:
             pronunciation: pruh-nay an bah-toh-neh ay goo-tay
             meaning: Take a stick and try it.
       aqueduct:
+        isSmallTalk: true
         target: L’aqueduc au-dessus de nous est romain ?
         pronunciation: lahk-dewk oh duh-sew duh noo eh roh-man
         english: Is the aqueduct above us Roman?
@@ -495,6 +504,7 @@ venues:
             meaning: Check the station on your ticket.
   mediterranee:
     name: Aéroport Montpellier Méditerranée
+    englishName: Montpellier Airport
     scenario: airport
     position: [43.579, 3.959]
     matchRadiusM: 1000
@@ -524,17 +534,6 @@ venues:
           - target: Aujourd’hui, comptez une bonne demi-heure.
             pronunciation: oh-zhoor-dwee, kohn-tay ewn bon duh-mee uhr
             meaning: Today, allow a good half hour.
-      flamingos:
-        target: C’étaient des flamants roses, à l’atterrissage ?
-        pronunciation: say-teh day flah-mahn rohz, ah lah-teh-ree-sahzh
-        english: Were those flamingos as we landed?
-        responses:
-          - target: Oui, sur l’étang de l’Or.
-            pronunciation: wee, sewr lay-tahn duh lor
-            meaning: Yes, on the Étang de l’Or.
-          - target: Oui, il y en a toute l’année.
-            pronunciation: wee, eel yahn nah toot lah-nay
-            meaning: Yes, they’re here all year.
       camargue:
         target: Quelle route prendre pour Aigues-Mortes ?
         pronunciation: kehl root prahndr poor ehg mort
@@ -546,3 +545,15 @@ venues:
           - target: Celle de la côte, sans péage.
             pronunciation: sehl duh lah koht, sahn pay-ahzh
             meaning: The coast road, with no toll.
+      flamingos:
+        isSmallTalk: true
+        target: C’étaient des flamants roses, à l’atterrissage ?
+        pronunciation: say-teh day flah-mahn rohz, ah lah-teh-ree-sahzh
+        english: Were those flamingos as we landed?
+        responses:
+          - target: Oui, sur l’étang de l’Or.
+            pronunciation: wee, sewr lay-tahn duh lor
+            meaning: Yes, on the Étang de l’Or.
+          - target: Oui, il y en a toute l’année.
+            pronunciation: wee, eel yahn nah toot lah-nay
+            meaning: Yes, they’re here all year.

@@ -5,7 +5,8 @@ radiusKm: 12
 venues:
   machines:
     name: Les Machines de l’île
-    scenario: museum
+    englishName: Machines of the Isle of Nantes
+    scenario: attraction
     position: [47.2065, -1.5643]
     matchRadiusM: 180
     note: >-
@@ -58,6 +59,7 @@ venues:
             pronunciation: swee-vay lay mah-shee-neest dahn lah gahl-ree
             meaning: Follow the machinists round the gallery.
       weight:
+        isSmallTalk: true
         target: Combien pèse le Grand Éléphant ?
         pronunciation: kohn-byan pehz luh grahn tay-lay-fahn
         english: How much does the Great Elephant weigh?
@@ -70,6 +72,7 @@ venues:
             meaning: About as much as eight real elephants.
   chateau:
     name: Château des ducs de Bretagne
+    englishName: Castle of the Dukes of Brittany
     kind: Castle
     scenario: museum
     position: [47.216, -1.5494]
@@ -90,17 +93,6 @@ venues:
           - target: Une partie est fermée pour travaux.
             pronunciation: ewn pahr-tee eh fehr-may poor trah-voh
             meaning: Part is closed for repairs.
-      anne:
-        target: Anne de Bretagne est née dans ce château ?
-        pronunciation: ahnn duh bruh-tahny eh nay dahn suh shah-toh
-        english: Was Anne of Brittany born in this castle?
-        responses:
-          - target: Oui, sa statue est devant.
-            pronunciation: wee, sah stah-tew eh duh-vahn
-            meaning: Yes, her statue is outside.
-          - target: Oui, et elle a été deux fois reine.
-            pronunciation: wee, ay ehl ah ay-tay duh fwah rehn
-            meaning: Yes, and she was queen twice.
       ship:
         target: Où est l’aquarelle du navire négrier ?
         pronunciation: oo eh lah-kwah-rehl dew nah-veer nay-gree-yay
@@ -112,7 +104,20 @@ venues:
           - target: La Marie-Séraphique ? Plus loin.
             pronunciation: lah mah-ree say-rah-feek, plew lwan
             meaning: The Marie-Séraphique? Further on.
+      anne:
+        isSmallTalk: true
+        target: Anne de Bretagne est née dans ce château ?
+        pronunciation: ahnn duh bruh-tahny eh nay dahn suh shah-toh
+        english: Was Anne of Brittany born in this castle?
+        responses:
+          - target: Oui, sa statue est devant.
+            pronunciation: wee, sah stah-tew eh duh-vahn
+            meaning: Yes, her statue is outside.
+          - target: Oui, et elle a été deux fois reine.
+            pronunciation: wee, ay ehl ah ay-tay duh fwah rehn
+            meaning: Yes, and she was queen twice.
       brittany:
+        isSmallTalk: true
         target: Nantes est en Bretagne, ou pas ?
         pronunciation: nahnt eh tahn bruh-tahny, oo pah
         english: Is Nantes in Brittany or not?
@@ -125,6 +130,7 @@ venues:
             meaning: Don’t start that argument!
   musee-d-arts:
     name: Musée d’arts de Nantes
+    englishName: Nantes Museum of Arts
     scenario: museum
     position: [47.2195, -1.5472]
     matchRadiusM: 70
@@ -132,6 +138,17 @@ venues:
       A nineteenth-century palace, a chapel and a marble cube make up the city’s art museum. Contemporary work is in the Cube. Locals may
       still say “les Beaux-Arts”. Leave large bags in a locker, and ask for “le passage vers le Cube”, which is easy to miss.
     phrases:
+      chapel:
+        target: La chapelle de l’Oratoire est comprise ?
+        pronunciation: lah shah-pehl duh loh-rah-twahr eh kohn-preez
+        english: Is the Oratory chapel included?
+        responses:
+          - target: Oui, avec le même billet.
+            pronunciation: wee, ah-vehk luh mehm bee-yeh
+            meaning: Yes, on the same ticket.
+          - target: Oui, quand il y a une exposition.
+            pronunciation: wee, kahn teel yah ewn ehks-poh-zee-syohn
+            meaning: Yes, when there’s an exhibition.
       la-tour:
         target: Où sont les trois Georges de La Tour ?
         pronunciation: oo sohn lay trwah zhorzh duh lah toor
@@ -165,19 +182,9 @@ venues:
           - target: Dans les salles du dix-neuvième.
             pronunciation: dahn lay sahl dew deez-nuh-vyehm
             meaning: In the nineteenth-century rooms.
-      chapel:
-        target: La chapelle de l’Oratoire est comprise ?
-        pronunciation: lah shah-pehl duh loh-rah-twahr eh kohn-preez
-        english: Is the Oratory chapel included?
-        responses:
-          - target: Oui, avec le même billet.
-            pronunciation: wee, ah-vehk luh mehm bee-yeh
-            meaning: Yes, on the same ticket.
-          - target: Oui, quand il y a une exposition.
-            pronunciation: wee, kahn teel yah ewn ehks-poh-zee-syohn
-            meaning: Yes, when there’s an exhibition.
   jules-verne:
     name: Musée Jules Verne
+    englishName: Jules Verne Museum
     scenario: museum
     position: [47.2017, -1.5773]
     matchRadiusM: 50
@@ -185,39 +192,6 @@ venues:
       This small museum looks down on the Loire, where the young Verne watched the ships. It stands on a steep hillside, so ask about the
       stairs if you need to.
     phrases:
-      lived:
-        target: Jules Verne a habité cette maison ?
-        pronunciation: zhewl vehrn ah ah-bee-tay seht meh-zohn
-        english: Did Jules Verne live in this house?
-        responses:
-          - target: Non, sa famille en avait une tout près.
-            pronunciation: nohn, sah fah-meey ahn nah-veh tewn too preh
-            meaning: No, his family had one close by.
-          - target: Non, il est né sur l’île Feydeau.
-            pronunciation: nohn, eel eh nay sewr leel feh-doh
-            meaning: No, he was born on the Île Feydeau.
-      nautilus:
-        target: Il y a une maquette du Nautilus ?
-        pronunciation: eel yah ewn mah-keht dew noh-tee-lews
-        english: Is there a model of the Nautilus?
-        responses:
-          - target: Oui, avec les machines.
-            pronunciation: wee, ah-vehk lay mah-sheen
-            meaning: Yes, with the machines.
-          - target: Descendez, c’est plus bas.
-            pronunciation: day-sahn-day, seh plew bah
-            meaning: Go down, it’s on a lower floor.
-      manuscripts:
-        target: Ses manuscrits sont conservés à Nantes ?
-        pronunciation: say mah-new-skree sohn kohn-sehr-vay ah nahnt
-        english: Are his manuscripts kept in Nantes?
-        responses:
-          - target: Oui, presque tous.
-            pronunciation: wee, prehsk toos
-            meaning: Yes, nearly all of them.
-          - target: Oui, ici on montre des copies.
-            pronunciation: wee, ee-see ohn mohntr day koh-pee
-            meaning: Yes, here we show copies.
       nemo:
         target: Où est la statue du capitaine Nemo ?
         pronunciation: oo eh lah stah-tew dew kah-pee-tehn nay-moh
@@ -229,16 +203,63 @@ venues:
           - target: Dehors, avec le petit Jules sur un banc.
             pronunciation: duh-or, ah-vehk luh puh-tee zhewl sewr an bahn
             meaning: Outside, with young Jules on a bench.
+      nautilus:
+        target: Il y a une maquette du Nautilus ?
+        pronunciation: eel yah ewn mah-keht dew noh-tee-lews
+        english: Is there a model of the Nautilus?
+        responses:
+          - target: Oui, avec les machines.
+            pronunciation: wee, ah-vehk lay mah-sheen
+            meaning: Yes, with the machines.
+          - target: Descendez, c’est plus bas.
+            pronunciation: day-sahn-day, seh plew bah
+            meaning: Go down, it’s on a lower floor.
+      lived:
+        isSmallTalk: true
+        target: Jules Verne a habité cette maison ?
+        pronunciation: zhewl vehrn ah ah-bee-tay seht meh-zohn
+        english: Did Jules Verne live in this house?
+        responses:
+          - target: Non, sa famille en avait une tout près.
+            pronunciation: nohn, sah fah-meey ahn nah-veh tewn too preh
+            meaning: No, his family had one close by.
+          - target: Non, il est né sur l’île Feydeau.
+            pronunciation: nohn, eel eh nay sewr leel feh-doh
+            meaning: No, he was born on the Île Feydeau.
+      manuscripts:
+        isSmallTalk: true
+        target: Ses manuscrits sont conservés à Nantes ?
+        pronunciation: say mah-new-skree sohn kohn-sehr-vay ah nahnt
+        english: Are his manuscripts kept in Nantes?
+        responses:
+          - target: Oui, presque tous.
+            pronunciation: wee, prehsk toos
+            meaning: Yes, nearly all of them.
+          - target: Oui, ici on montre des copies.
+            pronunciation: wee, ee-see ohn mohntr day koh-pee
+            meaning: Yes, here we show copies.
   jardin-des-plantes:
     name: Jardin des Plantes
+    englishName: Nantes Botanical Garden
     kind: Garden
-    scenario: museum
+    scenario: outdoor_sight
     position: [47.2193, -1.5426]
     matchRadiusM: 220
     note: >-
       The botanical garden is directly opposite the station. Ask a gardener for “les camélias”, its pride, or “le banc géant” for the giant
       bench. Sit only on the lawns signed for it, and do not feed the goats your picnic.
     phrases:
+      palm-house:
+        target: La serre aux palmiers se visite librement ?
+        pronunciation: lah sehr oh pahl-myay suh vee-zeet lee-bruh-mahn
+        english: Can we just walk into the palm house?
+        responses:
+          - target: Regardez les horaires sur la porte.
+            pronunciation: ruh-gahr-day lay zoh-rehr sewr lah port
+            meaning: Check the times on the door.
+          - target: Aujourd’hui, avec un jardinier seulement.
+            pronunciation: oh-zhoor-dwee, ah-vehk an zhahr-dee-nyay suhl-mahn
+            meaning: Today, only with a gardener.
       camellias:
         target: Les camélias sont encore en fleur ?
         pronunciation: lay kah-may-lyah sohn tahn-kor ahn fluhr
@@ -272,17 +293,6 @@ venues:
           - target: Si elles viennent à la barrière.
             pronunciation: see ehl vyehn ah lah bah-ryehr
             meaning: If they come to the fence.
-      palm-house:
-        target: La serre aux palmiers se visite librement ?
-        pronunciation: lah sehr oh pahl-myay suh vee-zeet lee-bruh-mahn
-        english: Can we just walk into the palm house?
-        responses:
-          - target: Regardez les horaires sur la porte.
-            pronunciation: ruh-gahr-day lay zoh-rehr sewr lah port
-            meaning: Check the times on the door.
-          - target: Aujourd’hui, avec un jardinier seulement.
-            pronunciation: oh-zhoor-dwee, ah-vehk an zhahr-dee-nyay suhl-mahn
-            meaning: Today, only with a gardener.
   la-cigale:
     name: La Cigale
     scenario: restaurant
@@ -315,6 +325,7 @@ venues:
             pronunciation: ah-vehk an tay oo an shoh-koh-lah
             meaning: With tea or hot chocolate?
       lola:
+        isSmallTalk: true
         target: Jacques Demy a tourné Lola dans cette salle ?
         pronunciation: zhahk duh-mee ah toor-nay loh-lah dahn seht sahl
         english: Did Jacques Demy film Lola in this room?
@@ -326,6 +337,7 @@ venues:
             pronunciation: wee, ay oh pah-sahzh pom-reh
             meaning: Yes, and in the Passage Pommeraye.
       cicada:
+        isSmallTalk: true
         target: Où est la cigale, dans le décor ?
         pronunciation: oo eh lah see-gahl, dahn luh day-kor
         english: Where’s the cicada in the decoration?
@@ -452,28 +464,6 @@ venues:
       The old LU biscuit factory is now an arts centre with a big canal-side bar. Say “Bonjour”, order and pay at the counter, and bring
       your glasses back if you sit outside.
     phrases:
-      biscuits:
-        target: C’est ici qu’on fabriquait le petit-beurre ?
-        pronunciation: seh tee-see kohn fah-bree-keh luh puh-tee buhr
-        english: Is this where the Petit Beurre biscuit was made?
-        responses:
-          - target: Oui, c’était l’usine.
-            pronunciation: wee, say-teh lew-zeen
-            meaning: Yes, this was the factory.
-          - target: Oui, tout le quartier sentait le biscuit.
-            pronunciation: wee, too luh kahr-tyay sahn-teh luh bees-kwee
-            meaning: Yes, the whole area smelt of biscuits.
-      tower:
-        target: La tour de la biscuiterie se visite ?
-        pronunciation: lah toor duh lah bees-kwee-tree suh vee-zeet
-        english: Can you go up the biscuit factory tower?
-        responses:
-          - target: Demandez à la billetterie.
-            pronunciation: duh-mahn-day ah lah bee-yeh-tree
-            meaning: Ask at the box office.
-          - target: Pas en ce moment, je crois.
-            pronunciation: pah ahn suh moh-mahn, zhuh krwah
-            meaning: Not at the moment, I think.
       canal:
         target: Deux muscadets, on se met au bord du canal.
         pronunciation: duh mews-kah-deh, ohn suh meh oh bor dew kah-nahl
@@ -485,6 +475,17 @@ venues:
           - target: Prenez les transats libres.
             pronunciation: pruh-nay lay trahn-zaht leebr
             meaning: Take any free deckchairs.
+      tower:
+        target: La tour de la biscuiterie se visite ?
+        pronunciation: lah toor duh lah bees-kwee-tree suh vee-zeet
+        english: Can you go up the biscuit factory tower?
+        responses:
+          - target: Demandez à la billetterie.
+            pronunciation: duh-mahn-day ah lah bee-yeh-tree
+            meaning: Ask at the box office.
+          - target: Pas en ce moment, je crois.
+            pronunciation: pah ahn suh moh-mahn, zhuh krwah
+            meaning: Not at the moment, I think.
       show:
         target: On peut suivre le spectacle de ce soir sans parler français ?
         pronunciation: ohn puh sweevr luh spehk-tahkl duh suh swahr sahn pahr-lay frahn-seh
@@ -496,8 +497,21 @@ venues:
           - target: Difficilement, il y a beaucoup de texte.
             pronunciation: dee-fee-seel-mahn, eel yah boh-koo duh tehkst
             meaning: Hardly, there’s a lot of dialogue.
+      biscuits:
+        isSmallTalk: true
+        target: C’est ici qu’on fabriquait le petit-beurre ?
+        pronunciation: seh tee-see kohn fah-bree-keh luh puh-tee buhr
+        english: Is this where the Petit Beurre biscuit was made?
+        responses:
+          - target: Oui, c’était l’usine.
+            pronunciation: wee, say-teh lew-zeen
+            meaning: Yes, this was the factory.
+          - target: Oui, tout le quartier sentait le biscuit.
+            pronunciation: wee, too luh kahr-tyay sahn-teh luh bees-kwee
+            meaning: Yes, the whole area smelt of biscuits.
   gare:
     name: Gare de Nantes
+    englishName: Nantes Station
     scenario: train_station
     position: [47.2172, -1.542]
     matchRadiusM: 150
@@ -551,6 +565,7 @@ venues:
             meaning: Yes, there’s a special coach.
   atlantique:
     name: Aéroport Nantes Atlantique
+    englishName: Nantes Airport
     scenario: airport
     position: [47.1575, -1.601]
     matchRadiusM: 1000

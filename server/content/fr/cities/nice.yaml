@@ -5,6 +5,7 @@ radiusKm: 9
 venues:
   cours-saleya:
     name: Marché du Cours Saleya
+    englishName: Cours Saleya Market
     scenario: market
     position: [43.6955, 7.2755]
     matchRadiusM: 130
@@ -69,6 +70,7 @@ venues:
             meaning: They mostly come at weekends.
   matisse:
     name: Musée Matisse
+    englishName: Matisse Museum
     scenario: museum
     position: [43.7194, 7.2762]
     note: >-
@@ -86,17 +88,6 @@ venues:
           - target: Certains sont en réserve, à l’abri de la lumière.
             pronunciation: sehr-tan sohn tahn ray-zehrv, ah lah-bree duh lah lew-myehr
             meaning: Some are in storage, away from the light.
-      grave:
-        target: Matisse est enterré près d’ici ?
-        pronunciation: mah-tees eh tahn-teh-ray preh dee-see
-        english: Is Matisse buried near here?
-        responses:
-          - target: Au cimetière du monastère.
-            pronunciation: oh seem-tyehr dew moh-nahs-tehr
-            meaning: In the monastery cemetery.
-          - target: Oui, après les oliviers.
-            pronunciation: wee, ah-preh lay zoh-lee-vyay
-            meaning: Yes, beyond the olive trees.
       vence:
         target: Vous avez les études pour la chapelle de Vence ?
         pronunciation: voo zah-vay lay zay-tewd poor lah shah-pehl duh vahns
@@ -108,17 +99,6 @@ venues:
           - target: Quelques dessins, dans la villa.
             pronunciation: kehl-kuh day-san, dahn lah vee-lah
             meaning: A few drawings, in the villa.
-      chair:
-        target: C’est le fauteuil qu’on voit dans ses tableaux ?
-        pronunciation: seh luh foh-tuhy kohn vwah dahn say tah-bloh
-        english: Is that the armchair from his paintings?
-        responses:
-          - target: Oui, il vient de son atelier.
-            pronunciation: wee, eel vyan duh sohn nah-tuh-lyay
-            meaning: Yes, it came from his studio.
-          - target: Oui, il l’a peint plusieurs fois.
-            pronunciation: wee, eel lah pan plew-zyuhr fwah
-            meaning: Yes, he painted it several times.
       villa-lift:
         target: Il y a un ascenseur pour les étages de la villa ?
         pronunciation: eel yah an nah-sahn-suhr poor lay zay-tahzh duh lah vee-lah
@@ -130,8 +110,33 @@ venues:
           - target: Il est en panne ce matin, désolé.
             pronunciation: eel eh tahn pahnn suh mah-tan, day-zoh-lay
             meaning: It’s out of order this morning, sorry.
+      grave:
+        isSmallTalk: true
+        target: Matisse est enterré près d’ici ?
+        pronunciation: mah-tees eh tahn-teh-ray preh dee-see
+        english: Is Matisse buried near here?
+        responses:
+          - target: Au cimetière du monastère.
+            pronunciation: oh seem-tyehr dew moh-nahs-tehr
+            meaning: In the monastery cemetery.
+          - target: Oui, après les oliviers.
+            pronunciation: wee, ah-preh lay zoh-lee-vyay
+            meaning: Yes, beyond the olive trees.
+      chair:
+        isSmallTalk: true
+        target: C’est le fauteuil qu’on voit dans ses tableaux ?
+        pronunciation: seh luh foh-tuhy kohn vwah dahn say tah-bloh
+        english: Is that the armchair from his paintings?
+        responses:
+          - target: Oui, il vient de son atelier.
+            pronunciation: wee, eel vyan duh sohn nah-tuh-lyay
+            meaning: Yes, it came from his studio.
+          - target: Oui, il l’a peint plusieurs fois.
+            pronunciation: wee, eel lah pan plew-zyuhr fwah
+            meaning: Yes, he painted it several times.
   chagall:
     name: Musée national Marc Chagall
+    englishName: Marc Chagall National Museum
     scenario: museum
     position: [43.7092, 7.2695]
     note: >-
@@ -159,17 +164,6 @@ venues:
           - target: Non, des musiciens répètent.
             pronunciation: nohn, day mew-zee-syan ray-peht
             meaning: No, musicians are rehearsing.
-      mosaic:
-        target: Que représente la mosaïque du bassin ?
-        pronunciation: kuh ruh-pray-zahnt lah moh-zah-eek dew bah-san
-        english: What does the mosaic over the pool show?
-        responses:
-          - target: Le prophète Élie, sur son char.
-            pronunciation: luh proh-feht ay-lee, sewr sohn shahr
-            meaning: The prophet Elijah, in his chariot.
-          - target: Élie, entouré du zodiaque.
-            pronunciation: ay-lee, ahn-too-ray dew zoh-dyahk
-            meaning: Elijah, surrounded by the zodiac.
       matisse:
         target: Quel bus continue vers le musée Matisse ?
         pronunciation: kehl bews kohn-tee-new vehr luh mew-zay mah-tees
@@ -181,10 +175,23 @@ venues:
           - target: Celui qui monte à Cimiez.
             pronunciation: suh-lwee kee mohnt ah see-myay
             meaning: The one going up to Cimiez.
+      mosaic:
+        isSmallTalk: true
+        target: Que représente la mosaïque du bassin ?
+        pronunciation: kuh ruh-pray-zahnt lah moh-zah-eek dew bah-san
+        english: What does the mosaic over the pool show?
+        responses:
+          - target: Le prophète Élie, sur son char.
+            pronunciation: luh proh-feht ay-lee, sewr sohn shahr
+            meaning: The prophet Elijah, in his chariot.
+          - target: Élie, entouré du zodiaque.
+            pronunciation: ay-lee, ahn-too-ray dew zoh-dyahk
+            meaning: Elijah, surrounded by the zodiac.
   colline-du-chateau:
     name: Colline du Château
+    englishName: Castle Hill
     kind: Park
-    scenario: museum
+    scenario: outdoor_sight
     position: [43.6953, 7.2805]
     matchRadiusM: 250
     note: >-
@@ -214,17 +221,6 @@ venues:
           - target: Oui, mais elle est coupée.
             pronunciation: wee, meh ehl eh koo-pay
             meaning: Yes, but it’s turned off.
-      cannon:
-        target: C’était quoi, ce coup de canon ?
-        pronunciation: say-teh kwah, suh koo duh kah-nohn
-        english: What was that cannon shot?
-        responses:
-          - target: Il est midi, c’est tout !
-            pronunciation: eel eh mee-dee, seh too
-            meaning: It’s noon, that’s all!
-          - target: Une tradition lancée par un Écossais.
-            pronunciation: ewn trah-dee-syohn lahn-say pahr an nay-koh-seh
-            meaning: A tradition started by a Scot.
       port:
         target: On peut redescendre côté port ?
         pronunciation: ohn puh ruh-day-sahndr koh-tay por
@@ -236,10 +232,23 @@ venues:
           - target: Oui, vous arriverez près de Garibaldi.
             pronunciation: wee, voo zah-reev-ray preh duh gah-ree-bahl-dee
             meaning: Yes, you’ll come out near Place Garibaldi.
+      cannon:
+        isSmallTalk: true
+        target: C’était quoi, ce coup de canon ?
+        pronunciation: say-teh kwah, suh koo duh kah-nohn
+        english: What was that cannon shot?
+        responses:
+          - target: Il est midi, c’est tout !
+            pronunciation: eel eh mee-dee, seh too
+            meaning: It’s noon, that’s all!
+          - target: Une tradition lancée par un Écossais.
+            pronunciation: ewn trah-dee-syohn lahn-say pahr an nay-koh-seh
+            meaning: A tradition started by a Scot.
   cathedrale-russe:
     name: Cathédrale Saint-Nicolas
+    englishName: Russian Orthodox Cathedral
     kind: Cathedral
-    scenario: museum
+    scenario: place_of_worship
     position: [43.7038, 7.2539]
     note: >-
       The onion-domed Russian cathedral is a working Orthodox church. Cover shoulders and knees, and stay in front of the icon screen.
@@ -266,17 +275,6 @@ venues:
           - target: Après la liturgie.
             pronunciation: ah-preh lah lee-tewr-zhee
             meaning: After the liturgy.
-      chapel:
-        target: À qui est dédiée la chapelle du jardin ?
-        pronunciation: ah kee eh day-dyay lah shah-pehl dew zhahr-dan
-        english: Who is the chapel in the garden for?
-        responses:
-          - target: Au fils du tsar, mort ici.
-            pronunciation: oh fees dew tsahr, mor ee-see
-            meaning: The Tsar’s son, who died here.
-          - target: Au tsarévitch Nicolas.
-            pronunciation: oh tsah-ray-veetsh nee-koh-lah
-            meaning: Tsarevich Nicholas.
       service:
         target: On peut assister à l’office sans être orthodoxe ?
         pronunciation: ohn puh ah-sees-tay ah loh-fees sahn zehtr or-toh-doks
@@ -288,8 +286,21 @@ venues:
           - target: Oui, mais sans communier.
             pronunciation: wee, meh sahn koh-mew-nyay
             meaning: Yes, but without taking communion.
+      chapel:
+        isSmallTalk: true
+        target: À qui est dédiée la chapelle du jardin ?
+        pronunciation: ah kee eh day-dyay lah shah-pehl dew zhahr-dan
+        english: Who is the chapel in the garden for?
+        responses:
+          - target: Au fils du tsar, mort ici.
+            pronunciation: oh fees dew tsahr, mor ee-see
+            meaning: The Tsar’s son, who died here.
+          - target: Au tsarévitch Nicolas.
+            pronunciation: oh tsah-ray-veetsh nee-koh-lah
+            meaning: Tsarevich Nicholas.
   lascaris:
     name: Palais Lascaris
+    englishName: Lascaris Palace
     kind: Palace
     scenario: museum
     position: [43.6977, 7.2773]
@@ -310,6 +321,7 @@ venues:
             pronunciation: dahn luh sah-lohn swee-vahn
             meaning: In the next room.
       played:
+        isSmallTalk: true
         target: On joue encore de ces instruments ?
         pronunciation: ohn zhoo ahn-kor duh say zan-strew-mahn
         english: Are these instruments still played?
@@ -321,6 +333,7 @@ venues:
             pronunciation: lah plew-pahr sohn troh frah-zheel
             meaning: Most are too fragile.
       ceiling:
+        isSmallTalk: true
         target: Que raconte la fresque du grand salon ?
         pronunciation: kuh rah-kohnt lah frehsk dew grahn sah-lohn
         english: What story does the fresco in the main room tell?
@@ -332,6 +345,7 @@ venues:
             pronunciation: an meet grehk, ruh-gahr-day lay shuh-voh
             meaning: A Greek myth. Look at the horses.
       family:
+        isSmallTalk: true
         target: Qui étaient les Lascaris ?
         pronunciation: kee ay-teh lay lahs-kah-rees
         english: Who were the Lascaris family?
@@ -350,39 +364,6 @@ venues:
       The pink dome has marked the Promenade des Anglais since 1913. The art-filled halls are for guests, so ask the doorman about the bar
       or restaurants.
     phrases:
-      salon:
-        target: Peut-on voir le salon Royal en allant au bar ?
-        pronunciation: puh tohn vwahr luh sah-lohn rwah-yahl ahn nah-lahn oh bahr
-        english: May we see the Salon Royal if we go to the bar?
-        responses:
-          - target: Oui, si vous consommez.
-            pronunciation: wee, see voo kohn-soh-may
-            meaning: Yes, if you’re having a drink.
-          - target: Il est privatisé aujourd’hui.
-            pronunciation: eel eh pree-vah-tee-zay oh-zhoor-dwee
-            meaning: It’s booked privately today.
-      chandelier:
-        target: Ce lustre était destiné au tsar ?
-        pronunciation: suh lewstr ay-teh dehs-tee-nay oh tsahr
-        english: Was this chandelier made for the Tsar?
-        responses:
-          - target: Oui, c’est un Baccarat.
-            pronunciation: wee, seh tan bah-kah-rah
-            meaning: Yes, it’s Baccarat crystal.
-          - target: Son jumeau est au Kremlin, dit-on.
-            pronunciation: sohn zhew-moh eh toh krehm-lan, dee tohn
-            meaning: Its twin is said to be in the Kremlin.
-      carousel:
-        target: C’est où, le restaurant aux chevaux de bois ?
-        pronunciation: seh too, luh rehs-toh-rahn oh shuh-voh duh bwah
-        english: Where’s the restaurant with the carousel horses?
-        responses:
-          - target: La Rotonde, de ce côté.
-            pronunciation: lah roh-tohnd, duh suh koh-tay
-            meaning: La Rotonde, on this side.
-          - target: Je vous y accompagne.
-            pronunciation: zhuh voo zee ah-kohn-pahny
-            meaning: I’ll take you there.
       bay:
         target: Je souhaiterais une chambre avec vue sur la baie des Anges.
         pronunciation: zhuh sweh-tuh-reh ewn shahnbr ah-vehk vew sewr lah beh day zahnzh
@@ -394,6 +375,40 @@ venues:
           - target: Il ne me reste que côté ville.
             pronunciation: eel nuh muh rehst kuh koh-tay veel
             meaning: I only have the city side left.
+      salon:
+        target: Peut-on voir le salon Royal en allant au bar ?
+        pronunciation: puh tohn vwahr luh sah-lohn rwah-yahl ahn nah-lahn oh bahr
+        english: May we see the Salon Royal if we go to the bar?
+        responses:
+          - target: Oui, si vous consommez.
+            pronunciation: wee, see voo kohn-soh-may
+            meaning: Yes, if you’re having a drink.
+          - target: Il est privatisé aujourd’hui.
+            pronunciation: eel eh pree-vah-tee-zay oh-zhoor-dwee
+            meaning: It’s booked privately today.
+      carousel:
+        target: C’est où, le restaurant aux chevaux de bois ?
+        pronunciation: seh too, luh rehs-toh-rahn oh shuh-voh duh bwah
+        english: Where’s the restaurant with the carousel horses?
+        responses:
+          - target: La Rotonde, de ce côté.
+            pronunciation: lah roh-tohnd, duh suh koh-tay
+            meaning: La Rotonde, on this side.
+          - target: Je vous y accompagne.
+            pronunciation: zhuh voo zee ah-kohn-pahny
+            meaning: I’ll take you there.
+      chandelier:
+        isSmallTalk: true
+        target: Ce lustre était destiné au tsar ?
+        pronunciation: suh lewstr ay-teh dehs-tee-nay oh tsahr
+        english: Was this chandelier made for the Tsar?
+        responses:
+          - target: Oui, c’est un Baccarat.
+            pronunciation: wee, seh tan bah-kah-rah
+            meaning: Yes, it’s Baccarat crystal.
+          - target: Son jumeau est au Kremlin, dit-on.
+            pronunciation: sohn zhew-moh eh toh krehm-lan, dee tohn
+            meaning: Its twin is said to be in the Kremlin.
   fenocchio:
     name: Fenocchio
     kind: Ice Cream Parlour
@@ -509,6 +524,17 @@ venues:
       The Acchiardo family has cooked Niçois food in Rue Droite since 1927. Book ahead, checking which days it opens, and ask for “les
       petits farcis”, Nice’s stuffed vegetables.
     phrases:
+      daube:
+        target: La daube niçoise, avec des panisses.
+        pronunciation: lah dohb nee-swahz, ah-vehk day pah-nees
+        english: The Niçois beef stew, with chickpea chips.
+        responses:
+          - target: Elle a mijoté toute la matinée.
+            pronunciation: ehl ah mee-zhoh-tay toot lah mah-tee-nay
+            meaning: It’s been simmering all morning.
+          - target: Ou avec des raviolis, si vous voulez.
+            pronunciation: oo ah-vehk day rah-vyoh-lee, see voo voo-lay
+            meaning: Or with ravioli, if you like.
       farcis:
         target: Les petits farcis sont à la viande ?
         pronunciation: lay puh-tee fahr-see sohn tah lah vyahnd
@@ -531,18 +557,8 @@ venues:
           - target: Meilleur que son nom, promis !
             pronunciation: meh-yuhr kuh sohn nohn, proh-mee
             meaning: Nicer than its name, I promise!
-      daube:
-        target: La daube niçoise, avec des panisses.
-        pronunciation: lah dohb nee-swahz, ah-vehk day pah-nees
-        english: The Niçois beef stew, with chickpea chips.
-        responses:
-          - target: Elle a mijoté toute la matinée.
-            pronunciation: ehl ah mee-zhoh-tay toot lah mah-tee-nay
-            meaning: It’s been simmering all morning.
-          - target: Ou avec des raviolis, si vous voulez.
-            pronunciation: oo ah-vehk day rah-vyoh-lee, see voo voo-lay
-            meaning: Or with ravioli, if you like.
       salad:
+        isSmallTalk: true
         target: Il n’y a pas de pommes de terre dans la niçoise ?
         pronunciation: eel nyah pah duh pom duh tehr dahn lah nee-swahz
         english: Are there no potatoes in the salade niçoise?
@@ -573,17 +589,6 @@ venues:
           - target: Dans un petit coffret ?
             pronunciation: dahn zan puh-tee koh-freh
             meaning: In a little gift box?
-      time:
-        target: Il faut combien de temps pour confire un fruit ?
-        pronunciation: eel foh kohn-byan duh tahn poor kohn-feer an frwee
-        english: How long does it take to candy a fruit?
-        responses:
-          - target: Plusieurs semaines.
-            pronunciation: plew-zyuhr suh-mehn
-            meaning: Several weeks.
-          - target: Bien plus pour un melon entier.
-            pronunciation: byan plews poor an muh-lohn ahn-tyay
-            meaning: Much longer for a whole melon.
       almonds:
         target: Je peux goûter vos amandes au chocolat ?
         pronunciation: zhuh puh goo-tay voh zah-mahnd oh shoh-koh-lah
@@ -595,7 +600,20 @@ venues:
           - target: On ne s’arrête plus, après.
             pronunciation: ohn nuh sah-reht plew, ah-preh
             meaning: You won’t be able to stop.
+      time:
+        isSmallTalk: true
+        target: Il faut combien de temps pour confire un fruit ?
+        pronunciation: eel foh kohn-byan duh tahn poor kohn-feer an frwee
+        english: How long does it take to candy a fruit?
+        responses:
+          - target: Plusieurs semaines.
+            pronunciation: plew-zyuhr suh-mehn
+            meaning: Several weeks.
+          - target: Bien plus pour un melon entier.
+            pronunciation: byan plews poor an muh-lohn ahn-tyay
+            meaning: Much longer for a whole melon.
       decor:
+        isSmallTalk: true
         target: Ce décor florentin est d’époque ?
         pronunciation: suh day-kor floh-rahn-tan eh day-pok
         english: Is this Florentine interior original?
@@ -713,6 +731,7 @@ venues:
             meaning: For two stops it isn’t worth it.
   nice-airport:
     name: Aéroport Nice Côte d’Azur
+    englishName: Nice Airport
     scenario: airport
     position: [43.66, 7.2055]
     matchRadiusM: 1200

@@ -5,14 +5,26 @@ radiusKm: 8
 venues:
   cathedrale:
     name: Cathédrale Notre-Dame de Reims
+    englishName: Reims Cathedral
     kind: Cathedral
-    scenario: museum
+    scenario: place_of_worship
     position: [49.2538, 4.034]
     matchRadiusM: 90
     note: >-
       The kings of France were crowned here. The city’s name is pronounced roughly “rance”, through the nose. Look for “l’Ange au sourire”,
       the Smiling Angel, by the left doorway, and leave the walk to Chagall’s windows until any Mass is over.
     phrases:
+      tower-tickets:
+        target: Où prend-on les billets pour les tours de la cathédrale ?
+        pronunciation: oo prahn tohn lay bee-yeh poor lay toor duh lah kah-tay-drahl
+        english: Where do we get tickets for the cathedral towers?
+        responses:
+          - target: Réservez en ligne, les places sont limitées.
+            pronunciation: ray-zehr-vay ahn leeny, lay plahs sohn lee-mee-tay
+            meaning: Book online. Places are limited.
+          - target: Il n’y a pas de montée aujourd’hui.
+            pronunciation: eel nyah pah duh mohn-tay oh-zhoor-dwee
+            meaning: There’s no climb today.
       angel:
         target: Où est l’ange au sourire ?
         pronunciation: oo eh lahnzh oh soo-reer
@@ -35,28 +47,6 @@ venues:
           - target: Oui, derrière le maître-autel.
             pronunciation: wee, deh-ryehr luh mehtr oh-tehl
             meaning: Yes, behind the high altar.
-      clovis:
-        target: Où Clovis a-t-il été baptisé ?
-        pronunciation: oo kloh-vees ah teel ay-tay bah-tee-zay
-        english: Where was Clovis baptised?
-        responses:
-          - target: Une dalle marque l’endroit, dans la nef.
-            pronunciation: ewn dahl mahrk lahn-drwah, dahn lah nehf
-            meaning: A slab marks the spot in the nave.
-          - target: Ici, dans une église plus ancienne.
-            pronunciation: ee-see, dahn zewn ay-gleez plew zahn-syehn
-            meaning: Here, in an earlier church.
-      champagne:
-        target: Il y a vraiment un vitrail du champagne ?
-        pronunciation: eel yah vreh-mahn an vee-trahy dew shahn-pahny
-        english: Is there really a champagne window?
-        responses:
-          - target: Oui, dans le transept sud.
-            pronunciation: wee, dahn luh trahn-sehpt sewd
-            meaning: Yes, in the south transept.
-          - target: Oui, offert par les vignerons.
-            pronunciation: wee, oh-fehr pahr lay vee-nyuh-rohn
-            meaning: Yes, given by the growers.
       lights:
         target: La façade est illuminée ce soir ?
         pronunciation: lah fah-sahd eh tee-lew-mee-nay suh swahr
@@ -68,27 +58,52 @@ venues:
           - target: Pas en cette saison, désolé.
             pronunciation: pah ahn seht seh-zohn, day-zoh-lay
             meaning: Not at this time of year, sorry.
-      tower-tickets:
-        target: Où prend-on les billets pour les tours de la cathédrale ?
-        pronunciation: oo prahn tohn lay bee-yeh poor lay toor duh lah kah-tay-drahl
-        english: Where do we get tickets for the cathedral towers?
+      clovis:
+        isSmallTalk: true
+        target: Où Clovis a-t-il été baptisé ?
+        pronunciation: oo kloh-vees ah teel ay-tay bah-tee-zay
+        english: Where was Clovis baptised?
         responses:
-          - target: Réservez en ligne, les places sont limitées.
-            pronunciation: ray-zehr-vay ahn leeny, lay plahs sohn lee-mee-tay
-            meaning: Book online. Places are limited.
-          - target: Il n’y a pas de montée aujourd’hui.
-            pronunciation: eel nyah pah duh mohn-tay oh-zhoor-dwee
-            meaning: There’s no climb today.
+          - target: Une dalle marque l’endroit, dans la nef.
+            pronunciation: ewn dahl mahrk lahn-drwah, dahn lah nehf
+            meaning: A slab marks the spot in the nave.
+          - target: Ici, dans une église plus ancienne.
+            pronunciation: ee-see, dahn zewn ay-gleez plew zahn-syehn
+            meaning: Here, in an earlier church.
+      champagne:
+        isSmallTalk: true
+        target: Il y a vraiment un vitrail du champagne ?
+        pronunciation: eel yah vreh-mahn an vee-trahy dew shahn-pahny
+        english: Is there really a champagne window?
+        responses:
+          - target: Oui, dans le transept sud.
+            pronunciation: wee, dahn luh trahn-sehpt sewd
+            meaning: Yes, in the south transept.
+          - target: Oui, offert par les vignerons.
+            pronunciation: wee, oh-fehr pahr lay vee-nyuh-rohn
+            meaning: Yes, given by the growers.
   saint-remi:
     name: Basilique Saint-Remi
+    englishName: Basilica of Saint-Remi
     kind: Basilica
-    scenario: museum
+    scenario: place_of_worship
     position: [49.2431, 4.0419]
     matchRadiusM: 80
     note: >-
       This long, dim Romanesque basilica holds the tomb of the bishop who baptised Clovis. Locals say “Saint-Remi” with no accent, like
       “ruh-mee”. Ask for “le tombeau”, leave room for those praying there, and go next door for the museum, which has its own ticket.
     phrases:
+      museum:
+        target: Le musée est dans l’abbaye voisine ?
+        pronunciation: luh mew-zay eh dahn lah-bay-ee vwah-zeen
+        english: Is the museum in the abbey next door?
+        responses:
+          - target: Oui, à droite en sortant.
+            pronunciation: wee, ah drwaht ahn sor-tahn
+            meaning: Yes, to the right as you leave.
+          - target: Oui, avec les tapisseries du saint.
+            pronunciation: wee, ah-vehk lay tah-pees-ree dew san
+            meaning: Yes, with the tapestries of the saint.
       tomb:
         target: Le tombeau de saint Remi est dans le chœur ?
         pronunciation: luh tohn-boh duh san ruh-mee eh dahn luh kuhr
@@ -101,6 +116,7 @@ venues:
             pronunciation: wee, ahn-too-ray duh stah-tew
             meaning: Yes, surrounded by statues.
       crown:
+        isSmallTalk: true
         target: Pourquoi ce lustre a tant de bougies ?
         pronunciation: poor-kwah suh lewstr ah tahn duh boo-zhee
         english: Why does this chandelier have so many candles?
@@ -112,6 +128,7 @@ venues:
             pronunciation: eel yahn nah kah-truh-van-sehz
             meaning: There are ninety-six.
       oil:
+        isSmallTalk: true
         target: C’est ici qu’on gardait la sainte ampoule ?
         pronunciation: seh tee-see kohn gahr-deh lah sant ahn-pool
         english: Was the holy coronation oil kept here?
@@ -122,17 +139,6 @@ venues:
           - target: Oui, jusqu’à la Révolution.
             pronunciation: wee, zhews-kah lah ray-voh-lew-syohn
             meaning: Yes, until the Revolution.
-      museum:
-        target: Le musée est dans l’abbaye voisine ?
-        pronunciation: luh mew-zay eh dahn lah-bay-ee vwah-zeen
-        english: Is the museum in the abbey next door?
-        responses:
-          - target: Oui, à droite en sortant.
-            pronunciation: wee, ah drwaht ahn sor-tahn
-            meaning: Yes, to the right as you leave.
-          - target: Oui, avec les tapisseries du saint.
-            pronunciation: wee, ah-vehk lay tah-pees-ree dew san
-            meaning: Yes, with the tapestries of the saint.
   pommery:
     name: Domaine Pommery
     scenario: winery
@@ -153,28 +159,6 @@ venues:
           - target: Prévenez le guide, il y a cent seize marches.
             pronunciation: prayv-nay luh geed, eel yah sahn sehz mahrsh
             meaning: Tell the guide. There are a hundred and sixteen steps.
-      brut:
-        target: Madame Pommery a inventé le brut ?
-        pronunciation: mah-dahm pom-ree ah an-vahn-tay luh brewt
-        english: Did Madame Pommery invent brut champagne?
-        responses:
-          - target: Elle l’a lancé, pour les Anglais.
-            pronunciation: ehl lah lahn-say, poor lay zahn-gleh
-            meaning: She launched it, for the English.
-          - target: Avant elle, on le buvait très sucré.
-            pronunciation: ah-vahn ehl, ohn luh bew-veh treh sew-kray
-            meaning: Before her, it was drunk very sweet.
-      galleries:
-        target: Pourquoi les galeries portent des noms de villes ?
-        pronunciation: poor-kwah lay gahl-ree port day nohn duh veel
-        english: Why are the tunnels named after cities?
-        responses:
-          - target: Une pour chaque marché conquis.
-            pronunciation: ewn poor shahk mahr-shay kohn-kee
-            meaning: One for each market won.
-          - target: Ce sont nos clients. Cherchez Manchester !
-            pronunciation: suh sohn noh klee-yahn, shehr-shay mahn-shehs-tehr
-            meaning: They’re our customers. Look for Manchester!
       louise:
         target: La cuvée Louise est comprise dans la dégustation ?
         pronunciation: lah kew-vay lweez eh kohn-preez dahn lah day-gews-tah-syohn
@@ -186,6 +170,30 @@ venues:
           - target: Vous pouvez l’ajouter au bar.
             pronunciation: voo poo-vay lah-zhoo-tay oh bahr
             meaning: You can add it at the bar.
+      brut:
+        isSmallTalk: true
+        target: Madame Pommery a inventé le brut ?
+        pronunciation: mah-dahm pom-ree ah an-vahn-tay luh brewt
+        english: Did Madame Pommery invent brut champagne?
+        responses:
+          - target: Elle l’a lancé, pour les Anglais.
+            pronunciation: ehl lah lahn-say, poor lay zahn-gleh
+            meaning: She launched it, for the English.
+          - target: Avant elle, on le buvait très sucré.
+            pronunciation: ah-vahn ehl, ohn luh bew-veh treh sew-kray
+            meaning: Before her, it was drunk very sweet.
+      galleries:
+        isSmallTalk: true
+        target: Pourquoi les galeries portent des noms de villes ?
+        pronunciation: poor-kwah lay gahl-ree port day nohn duh veel
+        english: Why are the tunnels named after cities?
+        responses:
+          - target: Une pour chaque marché conquis.
+            pronunciation: ewn poor shahk mahr-shay kohn-kee
+            meaning: One for each market won.
+          - target: Ce sont nos clients. Cherchez Manchester !
+            pronunciation: suh sohn noh klee-yahn, shehr-shay mahn-shehs-tehr
+            meaning: They’re our customers. Look for Manchester!
   taittinger:
     name: Champagne Taittinger
     scenario: winery
@@ -194,17 +202,6 @@ venues:
     note: >-
       The cellars run through chalk pits and the crypts of a vanished abbey. Tours are booked by language, so arrive on time.
     phrases:
-      abbey:
-        target: Que reste-t-il de l’abbaye Saint-Nicaise ?
-        pronunciation: kuh rehst teel duh lah-bay-ee san nee-kehz
-        english: What’s left of Saint-Nicaise abbey?
-        responses:
-          - target: Seulement les caves des moines.
-            pronunciation: suhl-mahn lay kahv day mwahnn
-            meaning: Only the monks’ cellars.
-          - target: Des escaliers qui ne mènent plus nulle part.
-            pronunciation: day zehs-kah-lyay kee nuh mehn plew newl pahr
-            meaning: Staircases that now lead nowhere.
       comtes:
         target: Le Comtes de Champagne est un blanc de blancs ?
         pronunciation: luh kohnt duh shahn-pahny eh tan blahn duh blahn
@@ -216,7 +213,20 @@ venues:
           - target: Oui, et il existe en rosé.
             pronunciation: wee, ay eel ehg-zeest ahn roh-zay
             meaning: Yes, and there’s a rosé too.
+      abbey:
+        isSmallTalk: true
+        target: Que reste-t-il de l’abbaye Saint-Nicaise ?
+        pronunciation: kuh rehst teel duh lah-bay-ee san nee-kehz
+        english: What’s left of Saint-Nicaise abbey?
+        responses:
+          - target: Seulement les caves des moines.
+            pronunciation: suhl-mahn lay kahv day mwahnn
+            meaning: Only the monks’ cellars.
+          - target: Des escaliers qui ne mènent plus nulle part.
+            pronunciation: day zehs-kah-lyay kee nuh mehn plew newl pahr
+            meaning: Staircases that now lead nowhere.
       riddling:
+        isSmallTalk: true
         target: Ces bouteilles sont encore remuées à la main ?
         pronunciation: say boo-tehy sohn tahn-kor ruh-mew-ay ah lah man
         english: Are these bottles still turned by hand?
@@ -228,6 +238,7 @@ venues:
             pronunciation: suhl-mahn lay grahnd kew-vay
             meaning: Only the top wines.
       graffiti:
+        isSmallTalk: true
         target: Ces dessins dans la craie datent de la guerre ?
         pronunciation: say day-san dahn lah kreh daht duh lah gehr
         english: Do these carvings in the chalk date from the war?
@@ -246,39 +257,6 @@ venues:
     note: >-
       Visits to the widow Clicquot’s chalk cellars sell out well ahead. Bring a warm layer and flat shoes.
     phrases:
-      widow:
-        target: À quel âge la veuve a-t-elle repris la maison ?
-        pronunciation: ah kehl ahzh lah vuhv ah tehl ruh-pree lah meh-zohn
-        english: How old was the widow when she took over?
-        responses:
-          - target: À vingt-sept ans.
-            pronunciation: ah vant-seht ahn
-            meaning: Twenty-seven.
-          - target: Très jeune, à la mort de son mari.
-            pronunciation: treh zhuhn, ah lah mor duh sohn mah-ree
-            meaning: Very young, when her husband died.
-      table:
-        target: Comment marchait sa table de remuage ?
-        pronunciation: koh-mahn mahr-sheh sah tahbl duh ruh-mew-ahzh
-        english: How did her riddling table work?
-        responses:
-          - target: Le dépôt glissait vers le goulot.
-            pronunciation: luh day-poh glee-seh vehr luh goo-loh
-            meaning: The sediment slid down to the neck.
-          - target: On y piquait les bouteilles tête en bas.
-            pronunciation: ohn nee pee-keh lay boo-tehy teht ahn bah
-            meaning: Bottles were stuck in it upside down.
-      label:
-        target: L’étiquette est jaune ou orange ?
-        pronunciation: lay-tee-keht eh zhohnn oo oh-rahnzh
-        english: Is the label yellow or orange?
-        responses:
-          - target: Ici, on dit jaune !
-            pronunciation: ee-see, ohn dee zhohnn
-            meaning: Here we say yellow!
-          - target: Jaune, depuis le dix-neuvième siècle.
-            pronunciation: zhohnn, duh-pwee luh deez-nuh-vyehm syehkl
-            meaning: Yellow, since the nineteenth century.
       grande-dame:
         target: Quel millésime de La Grande Dame servez-vous ?
         pronunciation: kehl mee-lay-zeem duh lah grahnd dahm sehr-vay voo
@@ -290,6 +268,42 @@ venues:
           - target: Elle n’est pas dans cette visite.
             pronunciation: ehl neh pah dahn seht vee-zeet
             meaning: It isn’t part of this tour.
+      widow:
+        isSmallTalk: true
+        target: À quel âge la veuve a-t-elle repris la maison ?
+        pronunciation: ah kehl ahzh lah vuhv ah tehl ruh-pree lah meh-zohn
+        english: How old was the widow when she took over?
+        responses:
+          - target: À vingt-sept ans.
+            pronunciation: ah vant-seht ahn
+            meaning: Twenty-seven.
+          - target: Très jeune, à la mort de son mari.
+            pronunciation: treh zhuhn, ah lah mor duh sohn mah-ree
+            meaning: Very young, when her husband died.
+      table:
+        isSmallTalk: true
+        target: Comment marchait sa table de remuage ?
+        pronunciation: koh-mahn mahr-sheh sah tahbl duh ruh-mew-ahzh
+        english: How did her riddling table work?
+        responses:
+          - target: Le dépôt glissait vers le goulot.
+            pronunciation: luh day-poh glee-seh vehr luh goo-loh
+            meaning: The sediment slid down to the neck.
+          - target: On y piquait les bouteilles tête en bas.
+            pronunciation: ohn nee pee-keh lay boo-tehy teht ahn bah
+            meaning: Bottles were stuck in it upside down.
+      label:
+        isSmallTalk: true
+        target: L’étiquette est jaune ou orange ?
+        pronunciation: lay-tee-keht eh zhohnn oo oh-rahnzh
+        english: Is the label yellow or orange?
+        responses:
+          - target: Ici, on dit jaune !
+            pronunciation: ee-see, ohn dee zhohnn
+            meaning: Here we say yellow!
+          - target: Jaune, depuis le dix-neuvième siècle.
+            pronunciation: zhohnn, duh-pwee luh deez-nuh-vyehm syehkl
+            meaning: Yellow, since the nineteenth century.
   mumm:
     name: Champagne Mumm
     scenario: winery
@@ -299,39 +313,6 @@ venues:
       The house with the red sash is within walking distance of the station. Say “moom”, and give your booking name and tour language at
       reception. Take a jumper for the cellars, and ask your guide about “la chapelle Foujita” across the street.
     phrases:
-      ribbon:
-        target: Que représente le cordon rouge ?
-        pronunciation: kuh ruh-pray-zahnt luh kor-dohn roozh
-        english: What does the red sash stand for?
-        responses:
-          - target: La Légion d’honneur.
-            pronunciation: lah lay-zhyohn doh-nuhr
-            meaning: The Legion of Honour.
-          - target: Un ruban offert aux meilleurs clients.
-            pronunciation: an rew-bahn oh-fehr oh meh-yuhr klee-yahn
-            meaning: A ribbon given to the best customers.
-      foujita:
-        target: La chapelle Foujita est ouverte, en face ?
-        pronunciation: lah shah-pehl foo-zhee-tah eh too-vehrt, ahn fahs
-        english: Is the Foujita chapel opposite open?
-        responses:
-          - target: Oui, à la belle saison.
-            pronunciation: wee, ah lah behl seh-zohn
-            meaning: Yes, in the summer months.
-          - target: Elle a ses propres horaires.
-            pronunciation: ehl ah say propr zoh-rehr
-            meaning: It keeps its own hours.
-      length:
-        target: Vos caves font combien de kilomètres ?
-        pronunciation: voh kahv fohn kohn-byan duh kee-loh-mehtr
-        english: How many kilometres of cellars do you have?
-        responses:
-          - target: Environ vingt-cinq.
-            pronunciation: ahn-vee-rohn vant-sank
-            meaning: About twenty-five.
-          - target: Assez pour se perdre, suivez-moi bien.
-            pronunciation: ah-say poor suh pehrdr, swee-vay mwah byan
-            meaning: Enough to get lost in, so stay close.
       demi-sec:
         target: Le demi-sec est plus sucré que le brut ?
         pronunciation: luh duh-mee sehk eh plew sew-kray kuh luh brewt
@@ -343,6 +324,41 @@ venues:
           - target: Oui, gardez-le pour le dessert.
             pronunciation: wee, gahr-day luh poor luh day-sehr
             meaning: Yes, save it for dessert.
+      foujita:
+        target: La chapelle Foujita est ouverte, en face ?
+        pronunciation: lah shah-pehl foo-zhee-tah eh too-vehrt, ahn fahs
+        english: Is the Foujita chapel opposite open?
+        responses:
+          - target: Oui, à la belle saison.
+            pronunciation: wee, ah lah behl seh-zohn
+            meaning: Yes, in the summer months.
+          - target: Elle a ses propres horaires.
+            pronunciation: ehl ah say propr zoh-rehr
+            meaning: It keeps its own hours.
+      ribbon:
+        isSmallTalk: true
+        target: Que représente le cordon rouge ?
+        pronunciation: kuh ruh-pray-zahnt luh kor-dohn roozh
+        english: What does the red sash stand for?
+        responses:
+          - target: La Légion d’honneur.
+            pronunciation: lah lay-zhyohn doh-nuhr
+            meaning: The Legion of Honour.
+          - target: Un ruban offert aux meilleurs clients.
+            pronunciation: an rew-bahn oh-fehr oh meh-yuhr klee-yahn
+            meaning: A ribbon given to the best customers.
+      length:
+        isSmallTalk: true
+        target: Vos caves font combien de kilomètres ?
+        pronunciation: voh kahv fohn kohn-byan duh kee-loh-mehtr
+        english: How many kilometres of cellars do you have?
+        responses:
+          - target: Environ vingt-cinq.
+            pronunciation: ahn-vee-rohn vant-sank
+            meaning: About twenty-five.
+          - target: Assez pour se perdre, suivez-moi bien.
+            pronunciation: ah-say poor suh pehrdr, swee-vay mwah byan
+            meaning: Enough to get lost in, so stay close.
   fossier:
     name: Maison Fossier
     scenario: bakery
@@ -363,17 +379,6 @@ venues:
           - target: La boîte en métal vous tente ?
             pronunciation: lah bwaht ahn may-tahl voo tahnt
             meaning: Can I tempt you with the tin?
-      dip:
-        target: On les trempe vraiment dans le champagne ?
-        pronunciation: ohn lay trahnp vreh-mahn dahn luh shahn-pahny
-        english: Do people really dip them in champagne?
-        responses:
-          - target: Oui, ils ne s’émiettent pas.
-            pronunciation: wee, eel nuh say-myeht pah
-            meaning: Yes, they don’t fall apart.
-          - target: Oui, ou dans le café.
-            pronunciation: wee, oo dahn luh kah-fay
-            meaning: Yes, or in coffee.
       colour:
         target: Le colorant rose est d’origine animale ?
         pronunciation: luh koh-loh-rahn rohz eh doh-ree-zheen ah-nee-mahl
@@ -399,6 +404,18 @@ venues:
           - target: Un grand sachet, je vous donne la recette.
             pronunciation: an grahn sah-sheh, zhuh voo don lah ruh-seht
             meaning: One large bag. I’ll give you the recipe.
+      dip:
+        isSmallTalk: true
+        target: On les trempe vraiment dans le champagne ?
+        pronunciation: ohn lay trahnp vreh-mahn dahn luh shahn-pahny
+        english: Do people really dip them in champagne?
+        responses:
+          - target: Oui, ils ne s’émiettent pas.
+            pronunciation: wee, eel nuh say-myeht pah
+            meaning: Yes, they don’t fall apart.
+          - target: Oui, ou dans le café.
+            pronunciation: wee, oo dahn luh kah-fay
+            meaning: Yes, or in coffee.
   cafe-du-palais:
     name: Café du Palais
     scenario: restaurant
@@ -430,17 +447,6 @@ venues:
           - target: Brut ou rosé ?
             pronunciation: brewt oo roh-zay
             meaning: Brut or rosé?
-      roof:
-        target: De qui est la verrière aux oiseaux ?
-        pronunciation: duh kee eh lah veh-ryehr oh zwah-zoh
-        english: Who made the glass roof with the birds?
-        responses:
-          - target: De Jacques Simon, un verrier d’ici.
-            pronunciation: duh zhahk see-mohn, an veh-ryay dee-see
-            meaning: Jacques Simon, a local glassmaker.
-          - target: De l’atelier qui a restauré la cathédrale.
-            pronunciation: duh lah-tuh-lyay kee ah rehs-toh-ray lah kah-tay-drahl
-            meaning: The workshop that restored the cathedral.
       ratafia:
         target: C’est quoi, le ratafia champenois ?
         pronunciation: seh kwah, luh rah-tah-fyah shahn-puh-nwah
@@ -452,6 +458,18 @@ venues:
           - target: Un apéritif doux, sans bulles.
             pronunciation: an nah-pay-ree-teef doo, sahn bewl
             meaning: A sweet aperitif, with no bubbles.
+      roof:
+        isSmallTalk: true
+        target: De qui est la verrière aux oiseaux ?
+        pronunciation: duh kee eh lah veh-ryehr oh zwah-zoh
+        english: Who made the glass roof with the birds?
+        responses:
+          - target: De Jacques Simon, un verrier d’ici.
+            pronunciation: duh zhahk see-mohn, an veh-ryay dee-see
+            meaning: Jacques Simon, a local glassmaker.
+          - target: De l’atelier qui a restauré la cathédrale.
+            pronunciation: duh lah-tuh-lyay kee ah rehs-toh-ray lah kah-tay-drahl
+            meaning: The workshop that restored the cathedral.
   boulingrin:
     name: Halles du Boulingrin
     scenario: market
@@ -461,17 +479,6 @@ venues:
       A single concrete vault of the 1920s covers this market. Stalls trade on only a few days a week, so check before you go. Greet the
       charcutier and ask for “du jambon de Reims” by the slice, paying at each stall.
     phrases:
-      langres:
-        target: On verse du champagne dans le creux du langres ?
-        pronunciation: ohn vehrs dew shahn-pahny dahn luh kruh dew lahngr
-        english: Do you pour champagne into the dip in a Langres cheese?
-        responses:
-          - target: Certains le font, oui.
-            pronunciation: sehr-tan luh fohn, wee
-            meaning: Some people do.
-          - target: Moi, je préfère le boire à côté !
-            pronunciation: mwah, zhuh pray-fehr luh bwahr ah koh-tay
-            meaning: I’d rather drink it alongside!
       boudin:
         target: Deux boudins blancs de Rethel.
         pronunciation: duh boo-dan blahn duh ruh-tehl
@@ -505,8 +512,21 @@ venues:
           - target: Voyez l’épicier, au bout.
             pronunciation: vwah-yay lay-pee-syay, oh boo
             meaning: Try the grocer at the end.
+      langres:
+        isSmallTalk: true
+        target: On verse du champagne dans le creux du langres ?
+        pronunciation: ohn vehrs dew shahn-pahny dahn luh kruh dew lahngr
+        english: Do you pour champagne into the dip in a Langres cheese?
+        responses:
+          - target: Certains le font, oui.
+            pronunciation: sehr-tan luh fohn, wee
+            meaning: Some people do.
+          - target: Moi, je préfère le boire à côté !
+            pronunciation: mwah, zhuh pray-fehr luh bwahr ah koh-tay
+            meaning: I’d rather drink it alongside!
   gare:
     name: Gare de Reims
+    englishName: Reims Station
     scenario: train_station
     position: [49.259, 4.0243]
     matchRadiusM: 140
@@ -514,6 +534,17 @@ venues:
       The central station faces a park, a quarter of an hour’s walk from the cathedral. Some Paris trains leave from Champagne-Ardenne,
       outside town. Check your ticket, and ask for “la correspondance pour Champagne-Ardenne TGV” if yours is one of them.
     phrases:
+      cellars:
+        target: Quel bus va aux maisons de champagne ?
+        pronunciation: kehl bews vah oh meh-zohn duh shahn-pahny
+        english: Which bus goes to the champagne houses?
+        responses:
+          - target: Laquelle visitez-vous ?
+            pronunciation: lah-kehl vee-zee-tay voo
+            meaning: Which one are you visiting?
+          - target: Prenez un bus vers Saint-Remi.
+            pronunciation: pruh-nay an bews vehr san ruh-mee
+            meaning: Take a bus towards Saint-Remi.
       epernay:
         target: Le train des vignes pour Épernay part quand ?
         pronunciation: luh tran day veeny poor ay-pehr-neh pahr kahn
@@ -536,17 +567,6 @@ venues:
           - target: Le tram y va aussi, plus lentement.
             pronunciation: luh trahm ee vah oh-see, plew lahnt-mahn
             meaning: The tram goes there too, more slowly.
-      cellars:
-        target: Quel bus va aux maisons de champagne ?
-        pronunciation: kehl bews vah oh meh-zohn duh shahn-pahny
-        english: Which bus goes to the champagne houses?
-        responses:
-          - target: Laquelle visitez-vous ?
-            pronunciation: lah-kehl vee-zee-tay voo
-            meaning: Which one are you visiting?
-          - target: Prenez un bus vers Saint-Remi.
-            pronunciation: pruh-nay an bews vehr san ruh-mee
-            meaning: Take a bus towards Saint-Remi.
       case:
         target: Je peux monter avec un carton de champagne ?
         pronunciation: zhuh puh mohn-tay ah-vehk an kahr-tohn duh shahn-pahny

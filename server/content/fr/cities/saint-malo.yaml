@@ -13,17 +13,6 @@ venues:
       Vauban’s fort stands on a rock that you can walk to only at low tide. It is open when the French flag is flying. Ask “La mer remonte à
       quelle heure ?” before you go in, and leave when told, as the tide comes in very fast.
     phrases:
-      flag:
-        target: Le drapeau est hissé, on peut visiter ?
-        pronunciation: luh drah-poh eh ee-say, ohn puh vee-zee-tay
-        english: The flag is up. Can we visit?
-        responses:
-          - target: Oui, la visite va commencer.
-            pronunciation: wee, lah vee-zeet vah koh-mahn-say
-            meaning: Yes, the tour is about to start.
-          - target: C’est la dernière avant la marée.
-            pronunciation: seh lah dehr-nyehr ah-vahn lah mah-ray
-            meaning: It’s the last one before the tide.
       back:
         target: Jusqu’à quand peut-on revenir à pied sec ?
         pronunciation: zhews-kah kahn puh tohn ruh-vuh-neer ah pyay sehk
@@ -35,7 +24,19 @@ venues:
           - target: Partez dès qu’on vous le dit.
             pronunciation: pahr-tay deh kohn voo luh dee
             meaning: Leave as soon as we tell you.
+      flag:
+        target: Le drapeau est hissé, on peut visiter ?
+        pronunciation: luh drah-poh eh ee-say, ohn puh vee-zee-tay
+        english: The flag is up. Can we visit?
+        responses:
+          - target: Oui, la visite va commencer.
+            pronunciation: wee, lah vee-zeet vah koh-mahn-say
+            meaning: Yes, the tour is about to start.
+          - target: C’est la dernière avant la marée.
+            pronunciation: seh lah dehr-nyehr ah-vahn lah mah-ray
+            meaning: It’s the last one before the tide.
       english:
+        isSmallTalk: true
         target: Ce fort servait à se défendre contre les Anglais ?
         pronunciation: suh for sehr-veh ah suh day-fahndr kohntr lay zahn-gleh
         english: Was this fort a defence against the English?
@@ -47,6 +48,7 @@ venues:
             pronunciation: wee, ay kohntr lay oh-lahn-deh
             meaning: Yes, and against the Dutch.
       hostages:
+        isSmallTalk: true
         target: Que s’est-il passé au fort en quarante-quatre ?
         pronunciation: kuh seh teel pah-say oh for ahn kah-rahnt-kahtr
         english: What happened at the fort in 1944?
@@ -58,6 +60,7 @@ venues:
             pronunciation: deez-weet oh-tahzh sohn mor soo lay zoh-bew
             meaning: Eighteen hostages died in the shelling.
       surcouf:
+        isSmallTalk: true
         target: Surcouf s’est battu en duel ici ?
         pronunciation: sewr-koof seh bah-tew ahn dew-ehl ee-see
         english: Did Surcouf fight a duel here?
@@ -70,8 +73,9 @@ venues:
             meaning: He supposedly spared the last as a witness.
   cathedrale:
     name: Cathédrale Saint-Vincent
+    englishName: Saint-Malo Cathedral
     kind: Cathedral
-    scenario: museum
+    scenario: place_of_worship
     position: [48.6495, -2.0255]
     matchRadiusM: 50
     note: >-
@@ -90,6 +94,7 @@ venues:
             pronunciation: ah gohsh dew kuhr
             meaning: To the left of the choir.
       canada:
+        isSmallTalk: true
         target: Cette plaque au sol parle du Canada ?
         pronunciation: seht plahk oh sol pahrl dew kah-nah-dah
         english: Is this floor plaque about Canada?
@@ -101,6 +106,7 @@ venues:
             pronunciation: wee, eel ah ay-tay bay-nee ee-see ah-vahn duh pahr-teer
             meaning: Yes, he was blessed here before sailing.
       glass:
+        isSmallTalk: true
         target: Les vitraux datent d’après la guerre ?
         pronunciation: lay vee-troh daht dah-preh lah gehr
         english: Is the stained glass post-war?
@@ -112,6 +118,7 @@ venues:
             pronunciation: wee, vuh-nay luh mah-tan poor lah roh-zahs
             meaning: Yes, come in the morning for the rose window.
       steps:
+        isSmallTalk: true
         target: Pourquoi on descend pour aller au chœur ?
         pronunciation: poor-kwah ohn day-sahn poor ah-lay oh kuhr
         english: Why do you go down to reach the choir?
@@ -131,50 +138,6 @@ venues:
       This shipowner’s mansion of 1725 survived the war. Visits are guided and go down to cellars below sea level. Ask at the door for the
       next tour and an English text. Say “corsaire”, never “pirate”: the town is proud of the difference.
     phrases:
-      pirate:
-        target: Quelle différence entre corsaire et pirate ?
-        pronunciation: kehl dee-fay-rahns ahntr kor-sehr ay pee-raht
-        english: What’s the difference between a privateer and a pirate?
-        responses:
-          - target: Le corsaire avait la permission du roi.
-            pronunciation: luh kor-sehr ah-veh lah pehr-mee-syohn dew rwah
-            meaning: A privateer had the king’s permission.
-          - target: La lettre de marque ! Sans elle, on était pendu.
-            pronunciation: lah lehtr duh mahrk, sahn zehl, ohn nay-teh pahn-dew
-            meaning: The letter of marque! Without it you were hanged.
-      secret:
-        target: On passe par les escaliers secrets ?
-        pronunciation: ohn pahs pahr lay zehs-kah-lyay suh-kreh
-        english: Do we use the secret staircases?
-        responses:
-          - target: Oui, ils sont étroits.
-            pronunciation: wee, eel sohn tay-trwah
-            meaning: Yes, they’re narrow.
-          - target: On vous en montre un.
-            pronunciation: ohn voo zahn mohntr an
-            meaning: We show you one.
-      cellars:
-        target: Que stockait-on dans ces caves ?
-        pronunciation: kuh stoh-keh tohn dahn say kahv
-        english: What was stored in these cellars?
-        responses:
-          - target: Des épices, du café, des étoffes.
-            pronunciation: day zay-pees, dew kah-fay, day zay-tof
-            meaning: Spices, coffee and cloth.
-          - target: Tout ce qui venait des Indes.
-            pronunciation: too suh kee vuh-neh day zand
-            meaning: Everything that came from the Indies.
-      survived:
-        target: Comment la maison a échappé aux bombes ?
-        pronunciation: koh-mahn lah meh-zohn ah ay-shah-pay oh bohnb
-        english: How did the house escape the bombs?
-        responses:
-          - target: Le feu s’est arrêté avant.
-            pronunciation: luh fuh seh tah-reh-tay ah-vahn
-            meaning: The fire stopped short of it.
-          - target: Par chance, comme quelques voisines.
-            pronunciation: pahr shahns, kom kehl-kuh vwah-zeen
-            meaning: By luck, like a few of its neighbours.
       next-tour:
         target: À quelle heure part la prochaine visite de la demeure ?
         pronunciation: ah kehl uhr pahr lah proh-shehn vee-zeet duh lah duh-muhr
@@ -186,10 +149,57 @@ venues:
           - target: La dernière vient de partir.
             pronunciation: lah dehr-nyehr vyan duh pahr-teer
             meaning: The last one has just left.
+      secret:
+        target: On passe par les escaliers secrets ?
+        pronunciation: ohn pahs pahr lay zehs-kah-lyay suh-kreh
+        english: Do we use the secret staircases?
+        responses:
+          - target: Oui, ils sont étroits.
+            pronunciation: wee, eel sohn tay-trwah
+            meaning: Yes, they’re narrow.
+          - target: On vous en montre un.
+            pronunciation: ohn voo zahn mohntr an
+            meaning: We show you one.
+      pirate:
+        isSmallTalk: true
+        target: Quelle différence entre corsaire et pirate ?
+        pronunciation: kehl dee-fay-rahns ahntr kor-sehr ay pee-raht
+        english: What’s the difference between a privateer and a pirate?
+        responses:
+          - target: Le corsaire avait la permission du roi.
+            pronunciation: luh kor-sehr ah-veh lah pehr-mee-syohn dew rwah
+            meaning: A privateer had the king’s permission.
+          - target: La lettre de marque ! Sans elle, on était pendu.
+            pronunciation: lah lehtr duh mahrk, sahn zehl, ohn nay-teh pahn-dew
+            meaning: The letter of marque! Without it you were hanged.
+      cellars:
+        isSmallTalk: true
+        target: Que stockait-on dans ces caves ?
+        pronunciation: kuh stoh-keh tohn dahn say kahv
+        english: What was stored in these cellars?
+        responses:
+          - target: Des épices, du café, des étoffes.
+            pronunciation: day zay-pees, dew kah-fay, day zay-tof
+            meaning: Spices, coffee and cloth.
+          - target: Tout ce qui venait des Indes.
+            pronunciation: too suh kee vuh-neh day zand
+            meaning: Everything that came from the Indies.
+      survived:
+        isSmallTalk: true
+        target: Comment la maison a échappé aux bombes ?
+        pronunciation: koh-mahn lah meh-zohn ah ay-shah-pay oh bohnb
+        english: How did the house escape the bombs?
+        responses:
+          - target: Le feu s’est arrêté avant.
+            pronunciation: luh fuh seh tah-reh-tay ah-vahn
+            meaning: The fire stopped short of it.
+          - target: Par chance, comme quelques voisines.
+            pronunciation: pahr shahns, kom kehl-kuh vwah-zeen
+            meaning: By luck, like a few of its neighbours.
   aquarium:
     name: Grand Aquarium
     kind: Aquarium
-    scenario: museum
+    scenario: attraction
     position: [48.62, -1.994]
     matchRadiusM: 110
     note: >-
@@ -271,17 +281,6 @@ venues:
           - target: Le nature, oui. Les autres sont prêts.
             pronunciation: luh nah-tewr, wee, lay zohtr sohn preh
             meaning: The plain, yes. The others are ready-made.
-      yellow:
-        target: Pourquoi il est plus jaune en été ?
-        pronunciation: poor-kwah eel eh plew zhohnn ahn nay-tay
-        english: Why is it yellower in summer?
-        responses:
-          - target: Les vaches sont à l’herbe.
-            pronunciation: lay vahsh sohn tah lehrb
-            meaning: The cows are out on grass.
-          - target: C’est le carotène des prairies.
-            pronunciation: seh luh kah-roh-tehn day preh-ree
-            meaning: It’s the carotene in the pasture.
       freeze:
         target: Ce beurre se congèle ?
         pronunciation: suh buhr suh kohn-zhehl
@@ -293,6 +292,18 @@ venues:
           - target: Oui, bien emballé.
             pronunciation: wee, byan nahn-bah-lay
             meaning: Yes, if it’s well wrapped.
+      yellow:
+        isSmallTalk: true
+        target: Pourquoi il est plus jaune en été ?
+        pronunciation: poor-kwah eel eh plew zhohnn ahn nay-tay
+        english: Why is it yellower in summer?
+        responses:
+          - target: Les vaches sont à l’herbe.
+            pronunciation: lay vahsh sohn tah lehrb
+            meaning: The cows are out on grass.
+          - target: C’est le carotène des prairies.
+            pronunciation: seh luh kah-roh-tehn day preh-ree
+            meaning: It’s the carotene in the pasture.
   la-java:
     name: La Java
     scenario: bar
@@ -302,6 +313,17 @@ venues:
       Hundreds of dolls watch over this eccentric café, which has swings for bar stools. Its full name runs to a whole sentence, but “la
       Java” will do. Ask for “une bolée de cidre”, check before photographing the dolls, and go gently on the swings.
     phrases:
+      cider:
+        target: Une bolée de cidre breton.
+        pronunciation: ewn boh-lay duh seedr bruh-tohn
+        english: A cup of Breton cider.
+        responses:
+          - target: Doux ou brut ?
+            pronunciation: doo oo brewt
+            meaning: Sweet or dry?
+          - target: Ou un kir breton, avec du cassis ?
+            pronunciation: oo an keer bruh-tohn, ah-vehk dew kah-sees
+            meaning: Or a Breton kir, with blackcurrant?
       swings:
         target: On peut prendre un verre sur les balançoires ?
         pronunciation: ohn puh prahndr an vehr sewr lay bah-lahn-swahr
@@ -325,6 +347,7 @@ venues:
             pronunciation: wee, seh byan lah port
             meaning: Yes, that really is the door.
       dolls:
+        isSmallTalk: true
         target: Vous avez combien de poupées ?
         pronunciation: voo zah-vay kohn-byan duh poo-pay
         english: How many dolls do you have?
@@ -335,17 +358,6 @@ venues:
           - target: Essayez de les compter !
             pronunciation: ay-say-yay duh lay kohn-tay
             meaning: Try counting them!
-      cider:
-        target: Une bolée de cidre breton.
-        pronunciation: ewn boh-lay duh seedr bruh-tohn
-        english: A cup of Breton cider.
-        responses:
-          - target: Doux ou brut ?
-            pronunciation: doo oo brewt
-            meaning: Sweet or dry?
-          - target: Ou un kir breton, avec du cassis ?
-            pronunciation: oo an keer bruh-tohn, ah-vehk dew kah-sees
-            meaning: Or a Breton kir, with blackcurrant?
   bon-secours:
     name: Plage de Bon-Secours
     scenario: beach
@@ -355,6 +367,17 @@ venues:
       This beach below the ramparts has a sea-water pool that the tide refills. The causeway to Grand Bé island floods fast, so check the
       times.
     phrases:
+      grand-be:
+        target: On a le temps d’aller à la tombe de Chateaubriand ?
+        pronunciation: ohn nah luh tahn dah-lay ah lah tohnb duh shah-toh-bree-yahn
+        english: Is there time to walk out to Chateaubriand’s grave?
+        responses:
+          - target: Oui, la mer est basse.
+            pronunciation: wee, lah mehr eh bahs
+            meaning: Yes, it’s low tide.
+          - target: Non, vous resteriez bloqués six heures.
+            pronunciation: nohn, voo rehs-tuh-ryay bloh-kay see zuhr
+            meaning: No, you’d be stranded for six hours.
       pool:
         target: La piscine de mer est découverte à quelle heure ?
         pronunciation: lah pee-seen duh mehr eh day-koo-vehrt ah kehl uhr
@@ -377,17 +400,6 @@ venues:
           - target: Non, le bassin est en vidange.
             pronunciation: nohn, luh bah-san eh tahn vee-dahnzh
             meaning: No, the pool is being drained.
-      grand-be:
-        target: On a le temps d’aller à la tombe de Chateaubriand ?
-        pronunciation: ohn nah luh tahn dah-lay ah lah tohnb duh shah-toh-bree-yahn
-        english: Is there time to walk out to Chateaubriand’s grave?
-        responses:
-          - target: Oui, la mer est basse.
-            pronunciation: wee, lah mehr eh bahs
-            meaning: Yes, it’s low tide.
-          - target: Non, vous resteriez bloqués six heures.
-            pronunciation: nohn, voo rehs-tuh-ryay bloh-kay see zuhr
-            meaning: No, you’d be stranded for six hours.
       horn:
         target: Pourquoi cet homme souffle dans une corne ?
         pronunciation: poor-kwah seht om soofl dahn zewn korn
@@ -408,17 +420,17 @@ venues:
       Three kilometres of sand run east from the walled town. At the highest tides, waves break over the sea wall and can knock people down.
       Ask “La marée haute est à quelle heure ?” before settling down, and stay behind any barriers on the promenade.
     phrases:
-      trunks:
-        target: À quoi servent ces troncs plantés dans le sable ?
-        pronunciation: ah kwah sehrv say trohn plahn-tay dahn luh sahbl
-        english: What are these tree trunks in the sand for?
+      high-tide:
+        target: Il restera du sable à marée haute ?
+        pronunciation: eel rehs-tuh-rah dew sahbl ah mah-ray oht
+        english: Will there be any sand left at high tide?
         responses:
-          - target: Ce sont des brise-lames.
-            pronunciation: suh sohn day breez lahm
-            meaning: They’re breakwaters.
-          - target: Ils protègent la digue.
-            pronunciation: eel proh-tehzh lah deeg
-            meaning: They protect the sea wall.
+          - target: Non, remontez avant.
+            pronunciation: nohn, ruh-mohn-tay ah-vahn
+            meaning: No, come up before then.
+          - target: Une petite bande, vers Rochebonne.
+            pronunciation: ewn puh-teet bahnd, vehr rosh-bon
+            meaning: A narrow strip, towards Rochebonne.
       coefficient:
         target: Quel est le coefficient de marée aujourd’hui ?
         pronunciation: kehl eh luh koh-ay-fee-syahn duh mah-ray oh-zhoor-dwee
@@ -441,19 +453,21 @@ venues:
           - target: Pas aujourd’hui, il n’y a pas de vent.
             pronunciation: pah oh-zhoor-dwee, eel nyah pah duh vahn
             meaning: Not today, there’s no wind.
-      high-tide:
-        target: Il restera du sable à marée haute ?
-        pronunciation: eel rehs-tuh-rah dew sahbl ah mah-ray oht
-        english: Will there be any sand left at high tide?
+      trunks:
+        isSmallTalk: true
+        target: À quoi servent ces troncs plantés dans le sable ?
+        pronunciation: ah kwah sehrv say trohn plahn-tay dahn luh sahbl
+        english: What are these tree trunks in the sand for?
         responses:
-          - target: Non, remontez avant.
-            pronunciation: nohn, ruh-mohn-tay ah-vahn
-            meaning: No, come up before then.
-          - target: Une petite bande, vers Rochebonne.
-            pronunciation: ewn puh-teet bahnd, vehr rosh-bon
-            meaning: A narrow strip, towards Rochebonne.
+          - target: Ce sont des brise-lames.
+            pronunciation: suh sohn day breez lahm
+            meaning: They’re breakwaters.
+          - target: Ils protègent la digue.
+            pronunciation: eel proh-tehzh lah deeg
+            meaning: They protect the sea wall.
   gare:
     name: Gare de Saint-Malo
+    englishName: Saint-Malo Station
     scenario: train_station
     position: [48.6467, -2.004]
     matchRadiusM: 130

@@ -5,8 +5,9 @@ radiusKm: 12
 venues:
   cathedrale:
     name: Cathédrale Notre-Dame de Strasbourg
+    englishName: Strasbourg Cathedral
     kind: Cathedral
-    scenario: museum
+    scenario: place_of_worship
     position: [48.5818, 7.7509]
     matchRadiusM: 70
     note: >-
@@ -14,17 +15,6 @@ venues:
       showing of the astronomical clock. Ask about “l’horloge astronomique” at the side door. For “la plateforme”, the rooftop climb, join
       its separate queue outside.
     phrases:
-      apostles:
-        target: À quelle heure défilent les apôtres de l’horloge ?
-        pronunciation: ah kehl uhr day-feel lay zah-pohtr duh lor-lozh
-        english: When do the clock’s apostles parade?
-        responses:
-          - target: À midi et demi.
-            pronunciation: ah mee-dee ay duh-mee
-            meaning: At half past twelve.
-          - target: Une fois par jour, entrez côté sud.
-            pronunciation: ewn fwah pahr zhoor, ahn-tray koh-tay sewd
-            meaning: Once a day. Come in on the south side.
       platform:
         target: Où commence la montée à la plateforme ?
         pronunciation: oo koh-mahns lah mohn-tay ah lah plaht-form
@@ -36,6 +26,17 @@ venues:
           - target: Dehors. Il y a trois cent trente marches.
             pronunciation: duh-or, eel yah trwah sahn trahnt mahrsh
             meaning: Outside. There are three hundred and thirty steps.
+      apostles:
+        target: À quelle heure défilent les apôtres de l’horloge ?
+        pronunciation: ah kehl uhr day-feel lay zah-pohtr duh lor-lozh
+        english: When do the clock’s apostles parade?
+        responses:
+          - target: À midi et demi.
+            pronunciation: ah mee-dee ay duh-mee
+            meaning: At half past twelve.
+          - target: Une fois par jour, entrez côté sud.
+            pronunciation: ewn fwah pahr zhoor, ahn-tray koh-tay sewd
+            meaning: Once a day. Come in on the south side.
       angels:
         target: Où est le pilier des Anges ?
         pronunciation: oo eh luh pee-lyay day zahnzh
@@ -47,17 +48,6 @@ venues:
           - target: Dans le transept sud.
             pronunciation: dahn luh trahn-sehpt sewd
             meaning: In the south transept.
-      spire:
-        target: Pourquoi il n’y a qu’une flèche ?
-        pronunciation: poor-kwah eel nyah kewn flehsh
-        english: Why is there only one spire?
-        responses:
-          - target: L’argent a manqué, et la mode a passé.
-            pronunciation: lahr-zhahn ah mahn-kay, ay lah mod ah pah-say
-            meaning: The money ran out and the fashion passed.
-          - target: On dit que le sol n’aurait pas tenu.
-            pronunciation: ohn dee kuh luh sol noh-reh pah tuh-new
-            meaning: They say the ground wouldn’t have held.
       dog:
         target: Je cherche le petit chien sculpté sur la chaire.
         pronunciation: zhuh shehrsh luh puh-tee shyan skewl-tay sewr lah shehr
@@ -69,8 +59,21 @@ venues:
           - target: Là, tout usé par les caresses.
             pronunciation: lah, too tew-zay pahr lay kah-rehs
             meaning: There, worn smooth by stroking.
+      spire:
+        isSmallTalk: true
+        target: Pourquoi il n’y a qu’une flèche ?
+        pronunciation: poor-kwah eel nyah kewn flehsh
+        english: Why is there only one spire?
+        responses:
+          - target: L’argent a manqué, et la mode a passé.
+            pronunciation: lahr-zhahn ah mahn-kay, ay lah mod ah pah-say
+            meaning: The money ran out and the fashion passed.
+          - target: On dit que le sol n’aurait pas tenu.
+            pronunciation: ohn dee kuh luh sol noh-reh pah tuh-new
+            meaning: They say the ground wouldn’t have held.
   rohan:
     name: Palais Rohan
+    englishName: Rohan Palace
     kind: Palace
     scenario: museum
     position: [48.581, 7.7523]
@@ -131,6 +134,17 @@ venues:
       The cathedral’s original statues and glass are kept in the house of its masons. The rooms wind through several old buildings. Follow
       “sens de la visite”, and ask the desk about “les dessins”, as the builders’ drawings are shown only at set times.
     phrases:
+      drawings-booking:
+        target: Il faut s’inscrire pour la salle des dessins ?
+        pronunciation: eel foh san-skreer poor lah sahl day day-san
+        english: Do we need to sign up for the drawings room?
+        responses:
+          - target: Oui, c’est en petit groupe.
+            pronunciation: wee, seh tahn puh-tee groop
+            meaning: Yes, it’s in small groups.
+          - target: Elle n’ouvre pas aujourd’hui, désolée.
+            pronunciation: ehl noovr pah oh-zhoor-dwee, day-zoh-lay
+            meaning: It isn’t opening today, sorry.
       synagogue:
         target: Où sont les statues de l’Église et de la Synagogue ?
         pronunciation: oo sohn lay stah-tew duh lay-gleez ay duh lah see-nah-gog
@@ -165,6 +179,7 @@ venues:
             pronunciation: oh day-bew, ehl eh toot puh-teet
             meaning: Near the start. It’s very small.
       masons:
+        isSmallTalk: true
         target: Les tailleurs de pierre travaillent encore ?
         pronunciation: lay tah-yuhr duh pyehr trah-vahy ahn-kor
         english: Are the stonemasons still at work?
@@ -175,19 +190,9 @@ venues:
           - target: Oui, mais l’atelier ne se visite pas.
             pronunciation: wee, meh lah-tuh-lyay nuh suh vee-zeet pah
             meaning: Yes, but the workshop isn’t open to visitors.
-      drawings-booking:
-        target: Il faut s’inscrire pour la salle des dessins ?
-        pronunciation: eel foh san-skreer poor lah sahl day day-san
-        english: Do we need to sign up for the drawings room?
-        responses:
-          - target: Oui, c’est en petit groupe.
-            pronunciation: wee, seh tahn puh-tee groop
-            meaning: Yes, it’s in small groups.
-          - target: Elle n’ouvre pas aujourd’hui, désolée.
-            pronunciation: ehl noovr pah oh-zhoor-dwee, day-zoh-lay
-            meaning: It isn’t opening today, sorry.
   mamcs:
     name: Musée d’Art moderne et contemporain
+    englishName: Museum of Modern and Contemporary Art
     scenario: museum
     position: [48.5795, 7.736]
     matchRadiusM: 100
@@ -217,17 +222,6 @@ venues:
           - target: Oui, et de Sophie Taeuber aussi.
             pronunciation: wee, ay duh soh-fee toy-behr oh-see
             meaning: Yes, and by Sophie Taeuber too.
-      horse:
-        target: C’est quoi, ce cheval sur le toit ?
-        pronunciation: seh kwah, suh shuh-vahl sewr luh twah
-        english: What’s that horse on the roof?
-        responses:
-          - target: Une sculpture de Paladino.
-            pronunciation: ewn skewl-tewr duh pah-lah-dee-noh
-            meaning: A sculpture by Paladino.
-          - target: Un bronze, l’emblème du musée.
-            pronunciation: an brohnz, lahn-blehm dew mew-zay
-            meaning: A bronze, the museum’s emblem.
       dam:
         target: La terrasse du barrage Vauban est ouverte ?
         pronunciation: lah teh-rahs dew bah-rahzh voh-bahn eh too-vehrt
@@ -239,8 +233,21 @@ venues:
           - target: Elle ferme à la tombée du jour.
             pronunciation: ehl fehrm ah lah tohn-bay dew zhoor
             meaning: It closes at dusk.
+      horse:
+        isSmallTalk: true
+        target: C’est quoi, ce cheval sur le toit ?
+        pronunciation: seh kwah, suh shuh-vahl sewr luh twah
+        english: What’s that horse on the roof?
+        responses:
+          - target: Une sculpture de Paladino.
+            pronunciation: ewn skewl-tewr duh pah-lah-dee-noh
+            meaning: A sculpture by Paladino.
+          - target: Un bronze, l’emblème du musée.
+            pronunciation: an brohnz, lahn-blehm dew mew-zay
+            meaning: A bronze, the museum’s emblem.
   parlement:
     name: Parlement européen
+    englishName: European Parliament
     kind: Parliament
     scenario: museum
     position: [48.5975, 7.769]
@@ -271,17 +278,6 @@ venues:
           - target: La liste est sur le siège.
             pronunciation: lah leest eh sewr luh syehzh
             meaning: The list is on the seat.
-      tower:
-        target: Pourquoi la tour semble inachevée ?
-        pronunciation: poor-kwah lah toor sahnbl ee-nahsh-vay
-        english: Why does the tower look unfinished?
-        responses:
-          - target: Comme l’Europe, toujours en chantier.
-            pronunciation: kom luh-rop, too-zhoor ahn shahn-tyay
-            meaning: Like Europe, it’s always being built.
-          - target: C’est voulu par les architectes.
-            pronunciation: seh voo-lew pahr lay zahr-shee-tehkt
-            meaning: The architects meant it to.
       council:
         target: Le Conseil de l’Europe, c’est le même bâtiment ?
         pronunciation: luh kohn-sehy duh luh-rop, seh luh mehm bah-tee-mahn
@@ -293,10 +289,22 @@ venues:
           - target: Non, c’est une autre institution.
             pronunciation: nohn, seh tewn ohtr an-stee-tew-syohn
             meaning: No, it’s a different institution.
+      tower:
+        isSmallTalk: true
+        target: Pourquoi la tour semble inachevée ?
+        pronunciation: poor-kwah lah toor sahnbl ee-nahsh-vay
+        english: Why does the tower look unfinished?
+        responses:
+          - target: Comme l’Europe, toujours en chantier.
+            pronunciation: kom luh-rop, too-zhoor ahn shahn-tyay
+            meaning: Like Europe, it’s always being built.
+          - target: C’est voulu par les architectes.
+            pronunciation: seh voo-lew pahr lay zahr-shee-tehkt
+            meaning: The architects meant it to.
   orangerie:
     name: Parc de l’Orangerie
     kind: Park
-    scenario: museum
+    scenario: outdoor_sight
     position: [48.5915, 7.775]
     matchRadiusM: 350
     note: >-
@@ -314,28 +322,6 @@ venues:
           - target: Levez la tête, dans les platanes.
             pronunciation: luh-vay lah teht, dahn lay plah-tahnn
             meaning: Look up, in the plane trees.
-      winter:
-        target: Les cigognes restent en hiver ?
-        pronunciation: lay see-gony rehst ahn nee-vehr
-        english: Do the storks stay in winter?
-        responses:
-          - target: Quelques-unes, oui.
-            pronunciation: kehl-kuh zewn, wee
-            meaning: A few do.
-          - target: La plupart reviennent en février.
-            pronunciation: lah plew-pahr ruh-vyehn ahn fay-vree-yay
-            meaning: Most come back in February.
-      clatter:
-        target: C’est quoi, ce claquement ?
-        pronunciation: seh kwah, suh klahk-mahn
-        english: What’s that clattering?
-        responses:
-          - target: Les cigognes, avec leur bec.
-            pronunciation: lay see-gony, ah-vehk luhr behk
-            meaning: The storks, with their bills.
-          - target: C’est comme ça qu’elles se saluent.
-            pronunciation: seh kom sah kehl suh sah-lew
-            meaning: That’s how they greet each other.
       rowing:
         target: Les barques passent près de la cascade ?
         pronunciation: lay bahrk pahs preh duh lah kahs-kahd
@@ -347,6 +333,30 @@ venues:
           - target: Oui, mais elles ne sortent qu’en saison.
             pronunciation: wee, meh ehl nuh sort kahn seh-zohn
             meaning: Yes, but they’re only out in season.
+      winter:
+        isSmallTalk: true
+        target: Les cigognes restent en hiver ?
+        pronunciation: lay see-gony rehst ahn nee-vehr
+        english: Do the storks stay in winter?
+        responses:
+          - target: Quelques-unes, oui.
+            pronunciation: kehl-kuh zewn, wee
+            meaning: A few do.
+          - target: La plupart reviennent en février.
+            pronunciation: lah plew-pahr ruh-vyehn ahn fay-vree-yay
+            meaning: Most come back in February.
+      clatter:
+        isSmallTalk: true
+        target: C’est quoi, ce claquement ?
+        pronunciation: seh kwah, suh klahk-mahn
+        english: What’s that clattering?
+        responses:
+          - target: Les cigognes, avec leur bec.
+            pronunciation: lay see-gony, ah-vehk luhr behk
+            meaning: The storks, with their bills.
+          - target: C’est comme ça qu’elles se saluent.
+            pronunciation: seh kom sah kehl suh sah-lew
+            meaning: That’s how they greet each other.
   kammerzell:
     name: Maison Kammerzell
     scenario: restaurant
@@ -356,17 +366,6 @@ venues:
       The most ornate timber house in the city stands beside the cathedral. Its frescoed dining rooms are reached by a spiral stair. Say
       when you book if steps are difficult, and ask for “la choucroute aux trois poissons”, the house’s sauerkraut with fish.
     phrases:
-      fish:
-        target: La choucroute aux trois poissons, s’il vous plaît.
-        pronunciation: lah shoo-kroot oh trwah pwah-sohn, seel voo pleh
-        english: The sauerkraut with three fish, please.
-        responses:
-          - target: Elle a été créée ici.
-            pronunciation: ehl ah ay-tay kray-ay ee-see
-            meaning: It was created here.
-          - target: Un riesling pour l’accompagner ?
-            pronunciation: an rees-leeng poor lah-kohn-pah-nyay
-            meaning: A Riesling to go with it?
       window:
         target: Vous auriez une table à l’étage, côté cathédrale ?
         pronunciation: voo zoh-ryay ewn tahbl ah lay-tahzh, koh-tay kah-tay-drahl
@@ -378,17 +377,17 @@ venues:
           - target: Un groupe occupe l’étage.
             pronunciation: an groop oh-kewp lay-tahzh
             meaning: A group has the upper floor.
-      frescoes:
-        target: Qui a peint les fresques de la salle ?
-        pronunciation: kee ah pan lay frehsk duh lah sahl
-        english: Who painted the frescoes in this room?
+      fish:
+        target: La choucroute aux trois poissons, s’il vous plaît.
+        pronunciation: lah shoo-kroot oh trwah pwah-sohn, seel voo pleh
+        english: The sauerkraut with three fish, please.
         responses:
-          - target: Léo Schnug, un Alsacien.
-            pronunciation: lay-oh shnoog, an nahl-zah-syan
-            meaning: Léo Schnug, an Alsatian.
-          - target: Un peintre d’ici, vers dix-neuf cent.
-            pronunciation: an pantr dee-see, vehr deez-nuhf sahn
-            meaning: A local painter, around 1900.
+          - target: Elle a été créée ici.
+            pronunciation: ehl ah ay-tay kray-ay ee-see
+            meaning: It was created here.
+          - target: Un riesling pour l’accompagner ?
+            pronunciation: an rees-leeng poor lah-kohn-pah-nyay
+            meaning: A Riesling to go with it?
       kougelhopf:
         target: Le kougelhopf glacé est arrosé ?
         pronunciation: luh koo-guh-lopf glah-say eh tah-roh-zay
@@ -400,6 +399,18 @@ venues:
           - target: Il y en a aussi dans les raisins.
             pronunciation: eel yahn nah oh-see dahn lay reh-zan
             meaning: There’s some in the raisins too.
+      frescoes:
+        isSmallTalk: true
+        target: Qui a peint les fresques de la salle ?
+        pronunciation: kee ah pan lay frehsk duh lah sahl
+        english: Who painted the frescoes in this room?
+        responses:
+          - target: Léo Schnug, un Alsacien.
+            pronunciation: lay-oh shnoog, an nahl-zah-syan
+            meaning: Léo Schnug, an Alsatian.
+          - target: Un peintre d’ici, vers dix-neuf cent.
+            pronunciation: an pantr dee-see, vehr deez-nuhf sahn
+            meaning: A local painter, around 1900.
   chez-yvonne:
     name: Chez Yvonne
     scenario: restaurant
@@ -409,17 +420,6 @@ venues:
       This is a winstub, a snug Alsatian wine room, and it dates from 1873. Wine comes in jugs and green-stemmed glasses. Book, greet the
       neighbours at your elbow, and ask for “un pichet de riesling”. Staff are used to explaining the Alsatian dish names.
     phrases:
-      presskopf:
-        target: Le presskopf, c’est du fromage de tête ?
-        pronunciation: luh prehs-kopf, seh dew froh-mahzh duh teht
-        english: Is presskopf brawn?
-        responses:
-          - target: Oui, en gelée, avec de la vinaigrette.
-            pronunciation: wee, ahn zhuh-lay, ah-vehk duh lah vee-neh-greht
-            meaning: Yes, in jelly, with vinaigrette.
-          - target: Oui, servi froid.
-            pronunciation: wee, sehr-vee frwah
-            meaning: Yes, served cold.
       coq:
         target: Un coq au riesling avec des spaetzle.
         pronunciation: an kok oh rees-leeng ah-vehk day shpehts-luh
@@ -431,17 +431,17 @@ venues:
           - target: Un pichet du même vin ?
             pronunciation: an pee-sheh dew mehm van
             meaning: A jug of the same wine?
-      chirac:
-        target: Où s’asseyait le président Chirac ?
-        pronunciation: oo sah-say-yeh luh pray-zee-dahn shee-rahk
-        english: Where did President Chirac sit?
+      presskopf:
+        target: Le presskopf, c’est du fromage de tête ?
+        pronunciation: luh prehs-kopf, seh dew froh-mahzh duh teht
+        english: Is presskopf brawn?
         responses:
-          - target: Là, avec le chancelier Kohl.
-            pronunciation: lah, ah-vehk luh shahn-suh-lyay kohl
-            meaning: There, with Chancellor Kohl.
-          - target: Regardez les photos dans l’escalier.
-            pronunciation: ruh-gahr-day lay foh-toh dahn lehs-kah-lyay
-            meaning: Look at the photos on the stairs.
+          - target: Oui, en gelée, avec de la vinaigrette.
+            pronunciation: wee, ahn zhuh-lay, ah-vehk duh lah vee-neh-greht
+            meaning: Yes, in jelly, with vinaigrette.
+          - target: Oui, servi froid.
+            pronunciation: wee, sehr-vee frwah
+            meaning: Yes, served cold.
       munster:
         target: Le munster est servi avec du cumin ?
         pronunciation: luh man-stehr eh sehr-vee ah-vehk dew kew-man
@@ -453,6 +453,18 @@ venues:
           - target: Oui, essayez-le avec un gewurztraminer.
             pronunciation: wee, ay-say-yay luh ah-vehk an guh-vewrts-trah-mee-nehr
             meaning: Yes, try it with a Gewurztraminer.
+      chirac:
+        isSmallTalk: true
+        target: Où s’asseyait le président Chirac ?
+        pronunciation: oo sah-say-yeh luh pray-zee-dahn shee-rahk
+        english: Where did President Chirac sit?
+        responses:
+          - target: Là, avec le chancelier Kohl.
+            pronunciation: lah, ah-vehk luh shahn-suh-lyay kohl
+            meaning: There, with Chancellor Kohl.
+          - target: Regardez les photos dans l’escalier.
+            pronunciation: ruh-gahr-day lay foh-toh dahn lehs-kah-lyay
+            meaning: Look at the photos on the stairs.
   tanneurs:
     name: Maison des Tanneurs
     scenario: restaurant
@@ -496,6 +508,7 @@ venues:
             pronunciation: seh luh puh-tee poh blahn
             meaning: It’s the little white pot.
       roof:
+        isSmallTalk: true
         target: Pourquoi les greniers sont ouverts ?
         pronunciation: poor-kwah lay gruh-nyay sohn too-vehr
         english: Why are the lofts open-sided?
@@ -515,6 +528,17 @@ venues:
       The city hospital has had a wine cellar since 1395, when patients paid in vineyards. Alsace growers still age their wines in its
       casks. Ask for “la cave historique”, greet the shop staff before walking through, and keep quiet in the hospital grounds.
     phrases:
+      riesling:
+        target: Je voudrais un riesling élevé dans ces foudres.
+        pronunciation: zhuh voo-dreh an rees-leeng ayl-vay dahn say foodr
+        english: I’d like a Riesling aged in these casks.
+        responses:
+          - target: Un grand cru ou plus simple ?
+            pronunciation: an grahn krew oo plew sanpl
+            meaning: A grand cru or something simpler?
+          - target: Tous ceux de la boutique le sont.
+            pronunciation: too suh duh lah boo-teek luh sohn
+            meaning: All the ones in the shop are.
       oldest:
         target: Où est le tonneau du plus vieux vin ?
         pronunciation: oo eh luh toh-noh dew plew vyuh van
@@ -527,6 +551,7 @@ venues:
             pronunciation: pahr lah, eel daht duh kah-torz sahn swah-sahnt-dooz
             meaning: That way. It dates from 1472.
       drinkable:
+        isSmallTalk: true
         target: Il est encore buvable, ce vin-là ?
         pronunciation: eel eh tahn-kor bew-vahbl, suh van lah
         english: Is that wine still drinkable?
@@ -537,18 +562,8 @@ venues:
           - target: On ne l’a servi que trois fois.
             pronunciation: ohn nuh lah sehr-vee kuh trwah fwah
             meaning: It’s only been served three times.
-      riesling:
-        target: Je voudrais un riesling élevé dans ces foudres.
-        pronunciation: zhuh voo-dreh an rees-leeng ayl-vay dahn say foodr
-        english: I’d like a Riesling aged in these casks.
-        responses:
-          - target: Un grand cru ou plus simple ?
-            pronunciation: an grahn krew oo plew sanpl
-            meaning: A grand cru or something simpler?
-          - target: Tous ceux de la boutique le sont.
-            pronunciation: too suh duh lah boo-teek luh sohn
-            meaning: All the ones in the shop are.
       hospital:
+        isSmallTalk: true
         target: Les bénéfices vont à l’hôpital ?
         pronunciation: lay bay-nay-fees vohn tah loh-pee-tahl
         english: Do the profits go to the hospital?
@@ -613,6 +628,7 @@ venues:
             meaning: Yes, try it with white wine.
   christkindelsmarik:
     name: Christkindelsmärik
+    englishName: Strasbourg Christmas Market
     kind: Christmas Market
     scenario: market
     position: [48.5852, 7.75]
@@ -667,6 +683,7 @@ venues:
             meaning: No, these are from Poland.
   gare:
     name: Gare de Strasbourg
+    englishName: Strasbourg Station
     scenario: train_station
     position: [48.585, 7.7345]
     matchRadiusM: 180
@@ -675,6 +692,17 @@ venues:
       before taking the escalators. For the cathedral, ask for the stop “Langstross Grand’Rue”, and validate on the platform before
       boarding.
     phrases:
+      petite-france:
+        target: La Petite France, c’est faisable à pied ?
+        pronunciation: lah puh-teet frahns, seh fuh-zahbl ah pyay
+        english: Is Petite France walkable?
+        responses:
+          - target: Oui, en un quart d’heure.
+            pronunciation: wee, ahn nan kahr duhr
+            meaning: Yes, in a quarter of an hour.
+          - target: Oui, mais avec des valises, attention aux pavés.
+            pronunciation: wee, meh ah-vehk day vah-leez, ah-tahn-syohn oh pah-vay
+            meaning: Yes, but mind the cobbles if you have cases.
       colmar:
         target: Pour Colmar, je prends le train de Bâle ?
         pronunciation: poor kol-mahr, zhuh prahn luh tran duh bahl
@@ -708,60 +736,17 @@ venues:
           - target: À Sélestat, mais vérifiez les jours de navette.
             pronunciation: ah say-lehs-tah, meh vay-ree-fyay lay zhoor duh nah-veht
             meaning: Sélestat, but check which days the shuttle runs.
-      petite-france:
-        target: La Petite France, c’est faisable à pied ?
-        pronunciation: lah puh-teet frahns, seh fuh-zahbl ah pyay
-        english: Is Petite France walkable?
-        responses:
-          - target: Oui, en un quart d’heure.
-            pronunciation: wee, ahn nan kahr duhr
-            meaning: Yes, in a quarter of an hour.
-          - target: Oui, mais avec des valises, attention aux pavés.
-            pronunciation: wee, meh ah-vehk day vah-leez, ah-tahn-syohn oh pah-vay
-            meaning: Yes, but mind the cobbles if you have cases.
   saint-thomas:
     name: Église Saint-Thomas
+    englishName: St Thomas’s Church
     kind: Church
-    scenario: museum
+    scenario: place_of_worship
     position: [48.5797, 7.7455]
     matchRadiusM: 50
     note: >-
       The city’s main Lutheran church has an organ that Mozart played. A theatrical marble tomb fills the choir. Ask for “l’orgue
       Silbermann” or “le mausolée”. A Protestant service is “le culte”, and sightseeing waits until it ends.
     phrases:
-      mozart:
-        target: Mozart a joué sur cet orgue ?
-        pronunciation: moh-zahr ah zhoo-ay sewr seht org
-        english: Did Mozart play this organ?
-        responses:
-          - target: Oui, c’est un Silbermann.
-            pronunciation: wee, seh tan zeel-behr-mahnn
-            meaning: Yes, it’s a Silbermann.
-          - target: Oui, l’ancien clavier est exposé là.
-            pronunciation: wee, lahn-syan klah-vyay eh tehks-poh-zay lah
-            meaning: Yes, the old keyboard is displayed there.
-      marshal:
-        target: À qui est ce grand mausolée ?
-        pronunciation: ah kee eh suh grahn moh-zoh-lay
-        english: Whose is this great tomb?
-        responses:
-          - target: Au maréchal de Saxe.
-            pronunciation: oh mah-ray-shahl duh sahks
-            meaning: Marshal de Saxe’s.
-          - target: À un maréchal protestant de Louis quinze.
-            pronunciation: ah an mah-ray-shahl proh-tehs-tahn duh lwee kanz
-            meaning: A Protestant marshal of Louis XV.
-      schweitzer:
-        target: Albert Schweitzer donnait des concerts ici ?
-        pronunciation: ahl-behr shveht-zehr doh-neh day kohn-sehr ee-see
-        english: Did Albert Schweitzer give concerts here?
-        responses:
-          - target: Oui, en mémoire de Bach.
-            pronunciation: wee, ahn may-mwahr duh bahk
-            meaning: Yes, in memory of Bach.
-          - target: Oui, il a conçu l’orgue de chœur.
-            pronunciation: wee, eel ah kohn-sew lorg duh kuhr
-            meaning: Yes, he designed the choir organ.
       service:
         target: Le culte est en français ou en allemand ?
         pronunciation: luh kewlt eh tahn frahn-seh oo ahn nahl-mahn
@@ -773,3 +758,39 @@ venues:
           - target: Il y en a parfois en allemand.
             pronunciation: eel yahn nah pahr-fwah ahn nahl-mahn
             meaning: There’s sometimes one in German.
+      mozart:
+        isSmallTalk: true
+        target: Mozart a joué sur cet orgue ?
+        pronunciation: moh-zahr ah zhoo-ay sewr seht org
+        english: Did Mozart play this organ?
+        responses:
+          - target: Oui, c’est un Silbermann.
+            pronunciation: wee, seh tan zeel-behr-mahnn
+            meaning: Yes, it’s a Silbermann.
+          - target: Oui, l’ancien clavier est exposé là.
+            pronunciation: wee, lahn-syan klah-vyay eh tehks-poh-zay lah
+            meaning: Yes, the old keyboard is displayed there.
+      marshal:
+        isSmallTalk: true
+        target: À qui est ce grand mausolée ?
+        pronunciation: ah kee eh suh grahn moh-zoh-lay
+        english: Whose is this great tomb?
+        responses:
+          - target: Au maréchal de Saxe.
+            pronunciation: oh mah-ray-shahl duh sahks
+            meaning: Marshal de Saxe’s.
+          - target: À un maréchal protestant de Louis quinze.
+            pronunciation: ah an mah-ray-shahl proh-tehs-tahn duh lwee kanz
+            meaning: A Protestant marshal of Louis XV.
+      schweitzer:
+        isSmallTalk: true
+        target: Albert Schweitzer donnait des concerts ici ?
+        pronunciation: ahl-behr shveht-zehr doh-neh day kohn-sehr ee-see
+        english: Did Albert Schweitzer give concerts here?
+        responses:
+          - target: Oui, en mémoire de Bach.
+            pronunciation: wee, ahn may-mwahr duh bahk
+            meaning: Yes, in memory of Bach.
+          - target: Oui, il a conçu l’orgue de chœur.
+            pronunciation: wee, eel ah kohn-sew lorg duh kuhr
+            meaning: Yes, he designed the choir organ.

@@ -5,6 +5,7 @@ radiusKm: 12
 venues:
   capitole:
     name: Capitole de Toulouse
+    englishName: Toulouse City Hall
     kind: Town Hall
     scenario: museum
     position: [43.6045, 1.4442]
@@ -24,17 +25,6 @@ venues:
           - target: Pas aujourd’hui, il y a des mariages.
             pronunciation: pah oh-zhoor-dwee, eel yah day mah-ryahzh
             meaning: Not today, there are weddings.
-      cross:
-        target: Que représente la croix au sol, sur la place ?
-        pronunciation: kuh ruh-pray-zahnt lah krwah oh sol, sewr lah plahs
-        english: What is the cross set into the square?
-        responses:
-          - target: C’est la croix occitane.
-            pronunciation: seh lah krwah ok-see-tahnn
-            meaning: It’s the Occitan cross.
-          - target: Le symbole du pays, avec le zodiaque.
-            pronunciation: luh san-bol dew pay-ee, ah-vehk luh zoh-dyahk
-            meaning: The region’s symbol, with the zodiac.
       martin:
         target: Où sont les toiles d’Henri Martin ?
         pronunciation: oo sohn lay twahl dahn-ree mahr-tan
@@ -57,7 +47,20 @@ venues:
           - target: Oui, traversez la cour.
             pronunciation: wee, trah-vehr-say lah koor
             meaning: Yes, go through the courtyard.
+      cross:
+        isSmallTalk: true
+        target: Que représente la croix au sol, sur la place ?
+        pronunciation: kuh ruh-pray-zahnt lah krwah oh sol, sewr lah plahs
+        english: What is the cross set into the square?
+        responses:
+          - target: C’est la croix occitane.
+            pronunciation: seh lah krwah ok-see-tahnn
+            meaning: It’s the Occitan cross.
+          - target: Le symbole du pays, avec le zodiaque.
+            pronunciation: luh san-bol dew pay-ee, ah-vehk luh zoh-dyahk
+            meaning: The region’s symbol, with the zodiac.
       columns:
+        isSmallTalk: true
         target: Pourquoi huit colonnes roses ?
         pronunciation: poor-kwah wee koh-lon rohz
         english: Why eight pink columns?
@@ -70,8 +73,9 @@ venues:
             meaning: The city had eight districts.
   saint-sernin:
     name: Basilique Saint-Sernin
+    englishName: Basilica of Saint-Sernin
     kind: Basilica
-    scenario: museum
+    scenario: place_of_worship
     position: [43.6084, 1.4419]
     matchRadiusM: 80
     note: >-
@@ -100,17 +104,6 @@ venues:
           - target: Donnez, je vous le fais. Bon chemin !
             pronunciation: doh-nay, zhuh voo luh feh, bohn shuh-man
             meaning: Give it here, I’ll do it. Have a good journey!
-      bull:
-        target: Pourquoi voit-on un taureau partout ?
-        pronunciation: poor-kwah vwah tohn an toh-roh pahr-too
-        english: Why is there a bull everywhere?
-        responses:
-          - target: Le saint a été traîné par un taureau.
-            pronunciation: luh san ah ay-tay treh-nay pahr an toh-roh
-            meaning: The saint was dragged by a bull.
-          - target: C’est son martyre, d’où la rue du Taur.
-            pronunciation: seh sohn mahr-teer, doo lah rew dew tor
-            meaning: It’s his martyrdom, hence Rue du Taur.
       organ:
         target: Quand peut-on entendre le grand orgue ?
         pronunciation: kahn puh tohn ahn-tahndr luh grahn torg
@@ -122,38 +115,29 @@ venues:
           - target: Il y a un festival en octobre.
             pronunciation: eel yah an fehs-tee-vahl ahn nok-tobr
             meaning: There’s a festival in October.
+      bull:
+        isSmallTalk: true
+        target: Pourquoi voit-on un taureau partout ?
+        pronunciation: poor-kwah vwah tohn an toh-roh pahr-too
+        english: Why is there a bull everywhere?
+        responses:
+          - target: Le saint a été traîné par un taureau.
+            pronunciation: luh san ah ay-tay treh-nay pahr an toh-roh
+            meaning: The saint was dragged by a bull.
+          - target: C’est son martyre, d’où la rue du Taur.
+            pronunciation: seh sohn mahr-teer, doo lah rew dew tor
+            meaning: It’s his martyrdom, hence Rue du Taur.
   jacobins:
     name: Couvent des Jacobins
+    englishName: Jacobins Convent
     kind: Convent
-    scenario: museum
+    scenario: place_of_worship
     position: [43.6036, 1.4401]
     matchRadiusM: 70
     note: >-
       The brick church of the first Dominicans has a vault shaped like a palm tree. The church is open to all, and the cloister needs a
       ticket. Ask for “le palmier”, take your turn at the mirror beneath it, and keep quiet by the altar, where Thomas Aquinas lies.
     phrases:
-      palm:
-        target: Où est le fameux palmier ?
-        pronunciation: oo eh luh fah-muh pahl-myay
-        english: Where’s the famous palm tree?
-        responses:
-          - target: C’est le dernier pilier, levez les yeux.
-            pronunciation: seh luh dehr-nyay pee-lyay, luh-vay lay zyuh
-            meaning: It’s the last pillar. Look up.
-          - target: Au fond, au-dessus du chœur.
-            pronunciation: oh fohn, oh duh-sew dew kuhr
-            meaning: At the far end, over the choir.
-      aquinas:
-        target: Saint Thomas d’Aquin est enterré ici ?
-        pronunciation: san toh-mah dah-kan eh tahn-teh-ray ee-see
-        english: Is Saint Thomas Aquinas buried here?
-        responses:
-          - target: Ses reliques sont sous l’autel.
-            pronunciation: say ruh-leek sohn soo loh-tehl
-            meaning: His relics are under the altar.
-          - target: Oui, dans la châsse dorée.
-            pronunciation: wee, dahn lah shahs doh-ray
-            meaning: Yes, in the gilded casket.
       cloister:
         target: Deux billets pour le cloître et le réfectoire.
         pronunciation: duh bee-yeh poor luh klwahtr ay luh ray-fehk-twahr
@@ -165,6 +149,17 @@ venues:
           - target: Le réfectoire est fermé aujourd’hui.
             pronunciation: luh ray-fehk-twahr eh fehr-may oh-zhoor-dwee
             meaning: The refectory is closed today.
+      palm:
+        target: Où est le fameux palmier ?
+        pronunciation: oo eh luh fah-muh pahl-myay
+        english: Where’s the famous palm tree?
+        responses:
+          - target: C’est le dernier pilier, levez les yeux.
+            pronunciation: seh luh dehr-nyay pee-lyay, luh-vay lay zyuh
+            meaning: It’s the last pillar. Look up.
+          - target: Au fond, au-dessus du chœur.
+            pronunciation: oh fohn, oh duh-sew dew kuhr
+            meaning: At the far end, over the choir.
       piano:
         target: Le festival de piano a lieu dans le cloître ?
         pronunciation: luh fehs-tee-vahl duh pyah-noh ah lyuh dahn luh klwahtr
@@ -176,25 +171,26 @@ venues:
           - target: Oui, le piano est dans la salle capitulaire.
             pronunciation: wee, luh pyah-noh eh dahn lah sahl kah-pee-tew-lehr
             meaning: Yes, the piano goes in the chapter house.
+      aquinas:
+        isSmallTalk: true
+        target: Saint Thomas d’Aquin est enterré ici ?
+        pronunciation: san toh-mah dah-kan eh tahn-teh-ray ee-see
+        english: Is Saint Thomas Aquinas buried here?
+        responses:
+          - target: Ses reliques sont sous l’autel.
+            pronunciation: say ruh-leek sohn soo loh-tehl
+            meaning: His relics are under the altar.
+          - target: Oui, dans la châsse dorée.
+            pronunciation: wee, dahn lah shahs doh-ray
+            meaning: Yes, in the gilded casket.
   cite-de-l-espace:
     name: Cité de l’espace
-    scenario: museum
+    scenario: attraction
     position: [43.5866, 1.4932]
     matchRadiusM: 250
     note: >-
       Europe’s space capital shows off full-size rockets and spacecraft in a park. Shows run at fixed times, so plan the day when you arrive.
     phrases:
-      mir:
-        target: On peut entrer dans la station Mir ?
-        pronunciation: ohn puh ahn-tray dahn lah stah-syohn meer
-        english: Can we go inside the Mir station?
-        responses:
-          - target: Oui, elle est dans les jardins.
-            pronunciation: wee, ehl eh dahn lay zhahr-dan
-            meaning: Yes, it’s in the grounds.
-          - target: Oui, sans les poussettes.
-            pronunciation: wee, sahn lay poo-seht
-            meaning: Yes, but no pushchairs.
       planetarium:
         target: Le planétarium a des casques en anglais ?
         pronunciation: luh plah-nay-tah-ryom ah day kahsk ahn nahn-gleh
@@ -206,17 +202,17 @@ venues:
           - target: Pas pour la séance des petits.
             pronunciation: pah poor lah say-ahns day puh-tee
             meaning: Not for the young children’s show.
-      ariane:
-        target: La fusée Ariane est à taille réelle ?
-        pronunciation: lah few-zay ah-ryahnn eh tah tahy ray-ehl
-        english: Is the Ariane rocket full size?
+      mir:
+        target: On peut entrer dans la station Mir ?
+        pronunciation: ohn puh ahn-tray dahn lah stah-syohn meer
+        english: Can we go inside the Mir station?
         responses:
-          - target: Oui, cinquante-trois mètres.
-            pronunciation: wee, san-kahnt-trwah mehtr
-            meaning: Yes, fifty-three metres.
-          - target: Oui, mais c’est une réplique.
-            pronunciation: wee, meh seh tewn ray-pleek
-            meaning: Yes, but it’s a replica.
+          - target: Oui, elle est dans les jardins.
+            pronunciation: wee, ehl eh dahn lay zhahr-dan
+            meaning: Yes, it’s in the grounds.
+          - target: Oui, sans les poussettes.
+            pronunciation: wee, sahn lay poo-seht
+            meaning: Yes, but no pushchairs.
       moon:
         target: Où est le morceau de Lune ?
         pronunciation: oo eh luh mor-soh duh lewn
@@ -228,6 +224,18 @@ venues:
           - target: À l’intérieur, il vient d’une mission Apollo.
             pronunciation: ah lan-tay-ryuhr, eel vyan dewn mee-syohn ah-poh-loh
             meaning: Indoors. It’s from an Apollo mission.
+      ariane:
+        isSmallTalk: true
+        target: La fusée Ariane est à taille réelle ?
+        pronunciation: lah few-zay ah-ryahnn eh tah tahy ray-ehl
+        english: Is the Ariane rocket full size?
+        responses:
+          - target: Oui, cinquante-trois mètres.
+            pronunciation: wee, san-kahnt-trwah mehtr
+            meaning: Yes, fifty-three metres.
+          - target: Oui, mais c’est une réplique.
+            pronunciation: wee, meh seh tewn ray-pleek
+            meaning: Yes, but it’s a replica.
   aeroscopia:
     name: Aeroscopia
     scenario: museum
@@ -237,17 +245,6 @@ venues:
       The aviation museum stands next to the Airbus works at Blagnac. Factory tours are booked separately, in advance and with
       identification.
     phrases:
-      concorde:
-        target: On monte à bord du Concorde ?
-        pronunciation: ohn mohnt ah bor dew kohn-kord
-        english: Do we get to board Concorde?
-        responses:
-          - target: Oui, celui du hall.
-            pronunciation: wee, suh-lwee dew ohl
-            meaning: Yes, the one in the hall.
-          - target: Oui, par la passerelle.
-            pronunciation: wee, pahr lah pahs-rehl
-            meaning: Yes, from the walkway.
       factory:
         target: Il reste des places pour l’usine Airbus ?
         pronunciation: eel rehst day plahs poor lew-zeen ehr-bews
@@ -259,6 +256,17 @@ venues:
           - target: Vous êtes de quelle nationalité ?
             pronunciation: voo zeht duh kehl nah-syoh-nah-lee-tay
             meaning: What nationality are you?
+      concorde:
+        target: On monte à bord du Concorde ?
+        pronunciation: ohn mohnt ah bor dew kohn-kord
+        english: Do we get to board Concorde?
+        responses:
+          - target: Oui, celui du hall.
+            pronunciation: wee, suh-lwee dew ohl
+            meaning: Yes, the one in the hall.
+          - target: Oui, par la passerelle.
+            pronunciation: wee, pahr lah pahs-rehl
+            meaning: Yes, from the walkway.
       double-deck:
         target: L’avion à deux étages se visite ?
         pronunciation: lah-vyohn ah duh zay-tahzh suh vee-zeet
@@ -271,6 +279,7 @@ venues:
             pronunciation: wee, lay duh pohn
             meaning: Yes, both decks.
       guppy:
+        isSmallTalk: true
         target: Que transportait ce gros avion au nez ouvert ?
         pronunciation: kuh trahn-spor-teh suh groh zah-vyohn oh nay oo-vehr
         english: What did that fat plane with the open nose carry?
@@ -283,7 +292,7 @@ venues:
             meaning: Wings and fuselages.
   halle-de-la-machine:
     name: Halle de La Machine
-    scenario: museum
+    scenario: attraction
     position: [43.5735, 1.478]
     matchRadiusM: 130
     note: >-
@@ -324,6 +333,7 @@ venues:
             pronunciation: ah-preh lah mah-sheen ah fuh
             meaning: After the fire machine.
       runway:
+        isSmallTalk: true
         target: C’est la piste de Saint-Exupéry ?
         pronunciation: seh lah peest duh san tehg-zew-pay-ree
         english: Is this Saint-Exupéry’s runway?
@@ -343,28 +353,6 @@ venues:
       A private art collection fills the Hôtel d’Assézat, a Renaissance mansion built on the woad trade. Old masters and modern paintings
       hang separately, so ask for the painter by name.
     phrases:
-      bonnard:
-        target: Où est la salle des Bonnard ?
-        pronunciation: oo eh lah sahl day boh-nahr
-        english: Where’s the Bonnard room?
-        responses:
-          - target: Au deuxième, avec les modernes.
-            pronunciation: oh duh-zyehm, ah-vehk lay moh-dehrn
-            meaning: Second floor, with the moderns.
-          - target: Tout en haut, il y en a une trentaine.
-            pronunciation: too tahn oh, eel yahn nah ewn trahn-tehn
-            meaning: At the top. There are about thirty.
-      woad:
-        target: C’est le commerce du pastel qui a financé ce palais ?
-        pronunciation: seh luh koh-mehrs dew pahs-tehl kee ah fee-nahn-say suh pah-leh
-        english: Did the woad trade pay for this mansion?
-        responses:
-          - target: Oui, on l’appelait l’or bleu.
-            pronunciation: wee, ohn lah-pleh lor bluh
-            meaning: Yes, it was called blue gold.
-          - target: Oui, Assézat en était marchand.
-            pronunciation: wee, ah-say-zah ahn nay-teh mahr-shahn
-            meaning: Yes, Assézat traded in it.
       courtyard:
         target: Je peux juste voir la cour d’Assézat ?
         pronunciation: zhuh puh zhewst vwahr lah koor dah-say-zah
@@ -376,6 +364,17 @@ venues:
           - target: Oui, tant que le portail est ouvert.
             pronunciation: wee, tahn kuh luh por-tahy eh too-vehr
             meaning: Yes, as long as the gate is open.
+      bonnard:
+        target: Où est la salle des Bonnard ?
+        pronunciation: oo eh lah sahl day boh-nahr
+        english: Where’s the Bonnard room?
+        responses:
+          - target: Au deuxième, avec les modernes.
+            pronunciation: oh duh-zyehm, ah-vehk lay moh-dehrn
+            meaning: Second floor, with the moderns.
+          - target: Tout en haut, il y en a une trentaine.
+            pronunciation: too tahn oh, eel yahn nah ewn trahn-tehn
+            meaning: At the top. There are about thirty.
       cranach:
         target: Les Cranach sont au premier ?
         pronunciation: lay krah-nahk sohn toh pruh-myay
@@ -387,6 +386,18 @@ venues:
           - target: Oui, avant les Vénitiens.
             pronunciation: wee, ah-vahn lay vay-nee-syan
             meaning: Yes, before the Venetians.
+      woad:
+        isSmallTalk: true
+        target: C’est le commerce du pastel qui a financé ce palais ?
+        pronunciation: seh luh koh-mehrs dew pahs-tehl kee ah fee-nahn-say suh pah-leh
+        english: Did the woad trade pay for this mansion?
+        responses:
+          - target: Oui, on l’appelait l’or bleu.
+            pronunciation: wee, ohn lah-pleh lor bluh
+            meaning: Yes, it was called blue gold.
+          - target: Oui, Assézat en était marchand.
+            pronunciation: wee, ah-say-zah ahn nay-teh mahr-shahn
+            meaning: Yes, Assézat traded in it.
   victor-hugo:
     name: Marché Victor Hugo
     scenario: market
@@ -396,17 +407,6 @@ venues:
       The city’s best food market is under a concrete car park. Lunch restaurants upstairs cook produce from the stalls. Go up early and ask
       for a table, or say “à manger sur place” at a stall and take your food to one of the market bars for a glass.
     phrases:
-      sausage:
-        target: Un demi-mètre de saucisse de Toulouse.
-        pronunciation: an duh-mee mehtr duh soh-sees duh too-looz
-        english: Half a metre of Toulouse sausage.
-        responses:
-          - target: Ne la piquez pas à la cuisson.
-            pronunciation: nuh lah pee-kay pah ah lah kwee-sohn
-            meaning: Don’t prick it when you cook it.
-          - target: Il y en a pour trois personnes.
-            pronunciation: eel yahn nah poor trwah pehr-son
-            meaning: That’s enough for three.
       upstairs:
         target: Comment monte-t-on aux restaurants du marché ?
         pronunciation: koh-mahn mohnt tohn oh rehs-toh-rahn dew mahr-shay
@@ -418,17 +418,17 @@ venues:
           - target: Par là, allez-y dès midi.
             pronunciation: pahr lah, ah-lay zee deh mee-dee
             meaning: That way. Go at noon sharp.
-      poche:
-        target: Une poche, ça veut dire un sac ?
-        pronunciation: ewn posh, sah vuh deer an sahk
-        english: Does poche mean a bag?
+      sausage:
+        target: Un demi-mètre de saucisse de Toulouse.
+        pronunciation: an duh-mee mehtr duh soh-sees duh too-looz
+        english: Half a metre of Toulouse sausage.
         responses:
-          - target: Eh oui, chez nous !
-            pronunciation: ay wee, shay noo
-            meaning: It does round here!
-          - target: Oui, vous en voulez une ?
-            pronunciation: wee, voo zahn voo-lay ewn
-            meaning: Yes, do you want one?
+          - target: Ne la piquez pas à la cuisson.
+            pronunciation: nuh lah pee-kay pah ah lah kwee-sohn
+            meaning: Don’t prick it when you cook it.
+          - target: Il y en a pour trois personnes.
+            pronunciation: eel yahn nah poor trwah pehr-son
+            meaning: That’s enough for three.
       confit:
         target: Ce confit en bocal se garde hors du frigo ?
         pronunciation: suh kohn-fee ahn boh-kahl suh gahrd or dew free-goh
@@ -440,6 +440,18 @@ venues:
           - target: Oui, et gardez la graisse pour les patates.
             pronunciation: wee, ay gahr-day lah grehs poor lay pah-taht
             meaning: Yes, and save the fat for potatoes.
+      poche:
+        isSmallTalk: true
+        target: Une poche, ça veut dire un sac ?
+        pronunciation: ewn posh, sah vuh deer an sahk
+        english: Does poche mean a bag?
+        responses:
+          - target: Eh oui, chez nous !
+            pronunciation: ay wee, shay noo
+            meaning: It does round here!
+          - target: Oui, vous en voulez une ?
+            pronunciation: wee, voo zahn voo-lay ewn
+            meaning: Yes, do you want one?
   xavier:
     name: Xavier
     scenario: fromagerie
@@ -565,17 +577,6 @@ venues:
           - target: C’est doux, mais traître.
             pronunciation: seh doo, meh trehtr
             meaning: It’s sweet, but it creeps up on you.
-      bitter:
-        target: D’où vient ce petit goût amer ?
-        pronunciation: doo vyan suh puh-tee goo ah-mehr
-        english: Where does that slightly bitter taste come from?
-        responses:
-          - target: De l’écorce de quinquina.
-            pronunciation: duh lay-kors duh kan-kee-nah
-            meaning: Cinchona bark.
-          - target: C’est la même plante que dans le tonic.
-            pronunciation: seh lah mehm plahnt kuh dahn luh toh-neek
-            meaning: It’s the same plant as in tonic water.
       ham:
         target: Une assiette de porc noir de Bigorre.
         pronunciation: ewn ah-syeht duh por nwahr duh bee-gor
@@ -587,7 +588,20 @@ venues:
           - target: Je regarde ce qu’il me reste.
             pronunciation: zhuh ruh-gahrd suh keel muh rehst
             meaning: I’ll see what I have left.
+      bitter:
+        isSmallTalk: true
+        target: D’où vient ce petit goût amer ?
+        pronunciation: doo vyan suh puh-tee goo ah-mehr
+        english: Where does that slightly bitter taste come from?
+        responses:
+          - target: De l’écorce de quinquina.
+            pronunciation: duh lay-kors duh kan-kee-nah
+            meaning: Cinchona bark.
+          - target: C’est la même plante que dans le tonic.
+            pronunciation: seh lah mehm plahnt kuh dahn luh toh-neek
+            meaning: It’s the same plant as in tonic water.
       murals:
+        isSmallTalk: true
         target: Ce sont les ponts de Toulouse, sur les murs ?
         pronunciation: suh sohn lay pohn duh too-looz, sewr lay mewr
         english: Are those the bridges of Toulouse on the walls?
@@ -653,6 +667,7 @@ venues:
             meaning: Yes, follow the underpass.
   blagnac:
     name: Aéroport de Toulouse-Blagnac
+    englishName: Toulouse Airport
     scenario: airport
     position: [43.6305, 1.374]
     matchRadiusM: 1000
@@ -671,17 +686,6 @@ venues:
           - target: Oui, la gare est le terminus.
             pronunciation: wee, lah gahr eh luh tehr-mee-news
             meaning: Yes, the station is the last stop.
-      beluga:
-        target: Cet avion en forme de baleine, c’est quoi ?
-        pronunciation: seht ah-vyohn ahn form duh bah-lehn, seh kwah
-        english: What’s that whale-shaped plane?
-        responses:
-          - target: Le Beluga d’Airbus.
-            pronunciation: luh bay-lew-gah dehr-bews
-            meaning: The Airbus Beluga.
-          - target: Un avion cargo, il apporte les ailes.
-            pronunciation: an nah-vyohn kahr-goh, eel ah-port lay zehl
-            meaning: A cargo plane. It brings the wings in.
       cassoulet:
         target: Une boîte de cassoulet passe au contrôle ?
         pronunciation: ewn bwaht duh kah-soo-leh pahs oh kohn-trohl
@@ -704,3 +708,15 @@ venues:
           - target: En zone d’embarquement.
             pronunciation: ahn zohnn dahn-bahr-kuh-mahn
             meaning: In the departure area.
+      beluga:
+        isSmallTalk: true
+        target: Cet avion en forme de baleine, c’est quoi ?
+        pronunciation: seht ah-vyohn ahn form duh bah-lehn, seh kwah
+        english: What’s that whale-shaped plane?
+        responses:
+          - target: Le Beluga d’Airbus.
+            pronunciation: luh bay-lew-gah dehr-bews
+            meaning: The Airbus Beluga.
+          - target: Un avion cargo, il apporte les ailes.
+            pronunciation: an nah-vyohn kahr-goh, eel ah-port lay zehl
+            meaning: A cargo plane. It brings the wings in.

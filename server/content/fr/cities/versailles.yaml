@@ -5,6 +5,7 @@ radiusKm: 5
 venues:
   chateau:
     name: Château de Versailles
+    englishName: Palace of Versailles
     kind: Palace
     scenario: museum
     position: [48.8047, 2.1215]
@@ -35,17 +36,6 @@ venues:
           - target: Non, seulement la musique.
             pronunciation: nohn, suhl-mahn lah mew-zeek
             meaning: No, only the music.
-      queen:
-        target: Par où la reine s’est-elle enfuie ?
-        pronunciation: pahr oo lah rehn seh tehl ahn-fwee
-        english: Which way did the queen escape?
-        responses:
-          - target: Par la petite porte, près du lit.
-            pronunciation: pahr lah puh-teet port, preh dew lee
-            meaning: Through the little door by the bed.
-          - target: Par là, la porte est cachée dans la tenture.
-            pronunciation: pahr lah, lah port eh kah-shay dahn lah tahn-tewr
-            meaning: That way. The door is hidden in the wall hanging.
       train:
         target: Où prend-on le petit train pour Trianon ?
         pronunciation: oo prahn tohn luh puh-tee tran poor tree-yah-nohn
@@ -79,6 +69,18 @@ venues:
           - target: Pas en hiver.
             pronunciation: pah ahn nee-vehr
             meaning: Not in winter.
+      queen:
+        isSmallTalk: true
+        target: Par où la reine s’est-elle enfuie ?
+        pronunciation: pahr oo lah rehn seh tehl ahn-fwee
+        english: Which way did the queen escape?
+        responses:
+          - target: Par la petite porte, près du lit.
+            pronunciation: pahr lah puh-teet port, preh dew lee
+            meaning: Through the little door by the bed.
+          - target: Par là, la porte est cachée dans la tenture.
+            pronunciation: pahr lah, lah port eh kah-shay dahn lah tahn-tewr
+            meaning: That way. The door is hidden in the wall hanging.
   grand-trianon:
     name: Grand Trianon
     kind: Palace
@@ -100,28 +102,6 @@ venues:
           - target: Non, il faut un supplément.
             pronunciation: nohn, eel foh tan sew-play-mahn
             meaning: No, there’s an extra charge.
-      napoleon:
-        target: Ces meubles sont ceux de Napoléon ?
-        pronunciation: say muhbl sohn suh duh nah-poh-lay-ohn
-        english: Is this Napoleon’s furniture?
-        responses:
-          - target: Oui, il a tout remeublé.
-            pronunciation: wee, eel ah too ruh-muh-blay
-            meaning: Yes, he refurnished it all.
-          - target: Pour la plupart, oui.
-            pronunciation: poor lah plew-pahr, wee
-            meaning: Most of it, yes.
-      malachite:
-        target: Quelle est cette pierre verte ?
-        pronunciation: kehl eh seht pyehr vehrt
-        english: What is this green stone?
-        responses:
-          - target: De la malachite.
-            pronunciation: duh lah mah-lah-keet
-            meaning: Malachite.
-          - target: Un cadeau du tsar Alexandre.
-            pronunciation: an kah-doh dew tsahr ah-lehk-sahndr
-            meaning: A gift from Tsar Alexander.
       petit:
         target: On rejoint le Petit Trianon par les jardins ?
         pronunciation: ohn ruh-zhwan luh puh-tee tree-yah-nohn pahr lay zhahr-dan
@@ -133,6 +113,30 @@ venues:
           - target: Oui, en dix minutes de marche.
             pronunciation: wee, ahn dee mee-newt duh mahrsh
             meaning: Yes, it’s a ten-minute walk.
+      napoleon:
+        isSmallTalk: true
+        target: Ces meubles sont ceux de Napoléon ?
+        pronunciation: say muhbl sohn suh duh nah-poh-lay-ohn
+        english: Is this Napoleon’s furniture?
+        responses:
+          - target: Oui, il a tout remeublé.
+            pronunciation: wee, eel ah too ruh-muh-blay
+            meaning: Yes, he refurnished it all.
+          - target: Pour la plupart, oui.
+            pronunciation: poor lah plew-pahr, wee
+            meaning: Most of it, yes.
+      malachite:
+        isSmallTalk: true
+        target: Quelle est cette pierre verte ?
+        pronunciation: kehl eh seht pyehr vehrt
+        english: What is this green stone?
+        responses:
+          - target: De la malachite.
+            pronunciation: duh lah mah-lah-keet
+            meaning: Malachite.
+          - target: Un cadeau du tsar Alexandre.
+            pronunciation: an kah-doh dew tsahr ah-lehk-sahndr
+            meaning: A gift from Tsar Alexander.
   petit-trianon:
     name: Petit Trianon
     kind: Palace
@@ -143,6 +147,17 @@ venues:
       This was Marie Antoinette’s private house. Her make-believe village lies beyond the English garden. Ask for “le Hameau”, keep your
       ticket with you, and do not feed the farm animals. The rooms are small, so wear rucksacks in front.
     phrases:
+      hamlet-ticket:
+        target: Ce billet est valable aussi pour le Hameau ?
+        pronunciation: suh bee-yeh eh vah-lahbl oh-see poor luh ah-moh
+        english: Is this ticket valid for the Hamlet too?
+        responses:
+          - target: Oui, pour tout le domaine de Trianon.
+            pronunciation: wee, poor too luh doh-mehn duh tree-yah-nohn
+            meaning: Yes, for the whole Trianon estate.
+          - target: Pour l’extérieur, oui. L’intérieur, c’est avec un guide.
+            pronunciation: poor lehks-tay-ryuhr, wee, lan-tay-ryuhr, seh tah-vehk an geed
+            meaning: For the outside, yes. The inside is with a guide.
       hamlet:
         target: Le hameau de la Reine est de quel côté ?
         pronunciation: luh ah-moh duh lah rehn eh duh kehl koh-tay
@@ -177,6 +192,7 @@ venues:
             pronunciation: wee, nuh luhr doh-nay ryan
             meaning: Yes. Don’t feed them.
       mirrors:
+        isSmallTalk: true
         target: C’est le boudoir aux glaces mouvantes ?
         pronunciation: seh luh boo-dwahr oh glahs moo-vahnt
         english: Is this the boudoir with the moving mirrors?
@@ -187,38 +203,17 @@ venues:
           - target: C’est la pièce suivante.
             pronunciation: seh lah pyehs swee-vahnt
             meaning: It’s the next room.
-      hamlet-ticket:
-        target: Ce billet est valable aussi pour le Hameau ?
-        pronunciation: suh bee-yeh eh vah-lahbl oh-see poor luh ah-moh
-        english: Is this ticket valid for the Hamlet too?
-        responses:
-          - target: Oui, pour tout le domaine de Trianon.
-            pronunciation: wee, poor too luh doh-mehn duh tree-yah-nohn
-            meaning: Yes, for the whole Trianon estate.
-          - target: Pour l’extérieur, oui. L’intérieur, c’est avec un guide.
-            pronunciation: poor lehks-tay-ryuhr, wee, lan-tay-ryuhr, seh tah-vehk an geed
-            meaning: For the outside, yes. The inside is with a guide.
   potager-du-roi:
     name: Potager du Roi
+    englishName: King’s Kitchen Garden
     kind: Garden
-    scenario: museum
+    scenario: outdoor_sight
     position: [48.7985, 2.122]
     matchRadiusM: 200
     note: >-
       Louis XIV’s kitchen garden is still cultivated, now by the national landscape school. It is separate from the palace. Do not pick
       anything.
     phrases:
-      pears:
-        target: Ces poiriers taillés ont quel âge ?
-        pronunciation: say pwah-ryay tah-yay ohn kehl ahzh
-        english: How old are these trained pear trees?
-        responses:
-          - target: Certains ont plus de cent ans.
-            pronunciation: sehr-tan ohn plews duh sahn tahn
-            meaning: Some are over a hundred.
-          - target: Ceux-là viennent d’être replantés.
-            pronunciation: suh lah vyehn dehtr ruh-plahn-tay
-            meaning: Those have just been replanted.
       buy:
         target: On peut acheter les fruits du Potager ?
         pronunciation: ohn puh ahsh-tay lay frwee dew poh-tah-zhay
@@ -230,7 +225,20 @@ venues:
           - target: En ce moment, jus et confitures.
             pronunciation: ahn suh moh-mahn, zhew ay kohn-fee-tewr
             meaning: At the moment, juice and jams.
+      pears:
+        isSmallTalk: true
+        target: Ces poiriers taillés ont quel âge ?
+        pronunciation: say pwah-ryay tah-yay ohn kehl ahzh
+        english: How old are these trained pear trees?
+        responses:
+          - target: Certains ont plus de cent ans.
+            pronunciation: sehr-tan ohn plews duh sahn tahn
+            meaning: Some are over a hundred.
+          - target: Ceux-là viennent d’être replantés.
+            pronunciation: suh lah vyehn dehtr ruh-plahn-tay
+            meaning: Those have just been replanted.
       gate:
+        isSmallTalk: true
         target: Le roi entrait par cette grille dorée ?
         pronunciation: luh rwah ahn-treh pahr seht greey doh-ray
         english: Did the king come in by that gilded gate?
@@ -242,6 +250,7 @@ venues:
             pronunciation: wee, ehl eh doh-ree-zheen
             meaning: Yes, it’s the original.
       figs:
+        isSmallTalk: true
         target: Quel était le fruit préféré de Louis quatorze ?
         pronunciation: kehl ay-teh luh frwee pray-fay-ray duh lwee kah-torz
         english: What was Louis XIV’s favourite fruit?
@@ -254,6 +263,7 @@ venues:
             meaning: He was mad about figs and strawberries.
   jeu-de-paume:
     name: Salle du Jeu de Paume
+    englishName: Royal Tennis Court
     scenario: museum
     position: [48.8009, 2.1239]
     matchRadiusM: 40
@@ -261,50 +271,6 @@ venues:
       In this real tennis court, in June 1789, deputies swore to give France a constitution. Ask for “la salle du Jeu de paume” in full, as
       Paris has a gallery of the same name. It is one room, often shared with a guided group, so talk softly and ask before joining in.
     phrases:
-      oath:
-        target: Que disait le serment ?
-        pronunciation: kuh dee-zeh luh sehr-mahn
-        english: What did the oath say?
-        responses:
-          - target: De ne pas se séparer sans constitution.
-            pronunciation: duh nuh pah suh say-pah-ray sahn kohn-stee-tew-syohn
-            meaning: That they would not part without a constitution.
-          - target: Le texte est écrit sur le mur.
-            pronunciation: luh tehkst eh tay-kree sewr luh mewr
-            meaning: The text is written on the wall.
-      why:
-        target: Pourquoi les députés se sont réunis ici ?
-        pronunciation: poor-kwah lay day-pew-tay suh sohn ray-ew-nee ee-see
-        english: Why did the deputies meet here?
-        responses:
-          - target: Le roi avait fermé leur salle.
-            pronunciation: luh rwah ah-veh fehr-may luhr sahl
-            meaning: The king had locked their chamber.
-          - target: Il pleuvait, et c’était à côté.
-            pronunciation: eel pluh-veh, ay say-teh tah koh-tay
-            meaning: It was raining, and this was close.
-      bailly:
-        target: Qui lève la main, au centre ?
-        pronunciation: kee lehv lah man, oh sahntr
-        english: Who’s raising his hand in the middle?
-        responses:
-          - target: Bailly, qui présidait.
-            pronunciation: bah-yee, kee pray-zee-deh
-            meaning: Bailly, who was presiding.
-          - target: Le futur maire de Paris.
-            pronunciation: luh few-tewr mehr duh pah-ree
-            meaning: The future mayor of Paris.
-      game:
-        target: La paume, c’est l’ancêtre du tennis ?
-        pronunciation: lah pohm, seh lahn-sehtr dew teh-nees
-        english: Is paume the ancestor of tennis?
-        responses:
-          - target: Oui, on criait « tenez » en servant.
-            pronunciation: wee, ohn kree-yeh tuh-nay ahn sehr-vahn
-            meaning: Yes, players called “tenez” as they served.
-          - target: Oui, on y joue encore chez vous.
-            pronunciation: wee, ohn nee zhoo ahn-kor shay voo
-            meaning: Yes, it’s still played in your country.
       entry:
         target: On peut entrer dans la salle du serment sans guide ?
         pronunciation: ohn puh ahn-tray dahn lah sahl dew sehr-mahn sahn geed
@@ -316,6 +282,54 @@ venues:
           - target: Attendez que le groupe sorte, s’il vous plaît.
             pronunciation: ah-tahn-day kuh luh groop sort, seel voo pleh
             meaning: Please wait for the group to come out.
+      oath:
+        isSmallTalk: true
+        target: Que disait le serment ?
+        pronunciation: kuh dee-zeh luh sehr-mahn
+        english: What did the oath say?
+        responses:
+          - target: De ne pas se séparer sans constitution.
+            pronunciation: duh nuh pah suh say-pah-ray sahn kohn-stee-tew-syohn
+            meaning: That they would not part without a constitution.
+          - target: Le texte est écrit sur le mur.
+            pronunciation: luh tehkst eh tay-kree sewr luh mewr
+            meaning: The text is written on the wall.
+      why:
+        isSmallTalk: true
+        target: Pourquoi les députés se sont réunis ici ?
+        pronunciation: poor-kwah lay day-pew-tay suh sohn ray-ew-nee ee-see
+        english: Why did the deputies meet here?
+        responses:
+          - target: Le roi avait fermé leur salle.
+            pronunciation: luh rwah ah-veh fehr-may luhr sahl
+            meaning: The king had locked their chamber.
+          - target: Il pleuvait, et c’était à côté.
+            pronunciation: eel pluh-veh, ay say-teh tah koh-tay
+            meaning: It was raining, and this was close.
+      bailly:
+        isSmallTalk: true
+        target: Qui lève la main, au centre ?
+        pronunciation: kee lehv lah man, oh sahntr
+        english: Who’s raising his hand in the middle?
+        responses:
+          - target: Bailly, qui présidait.
+            pronunciation: bah-yee, kee pray-zee-deh
+            meaning: Bailly, who was presiding.
+          - target: Le futur maire de Paris.
+            pronunciation: luh few-tewr mehr duh pah-ree
+            meaning: The future mayor of Paris.
+      game:
+        isSmallTalk: true
+        target: La paume, c’est l’ancêtre du tennis ?
+        pronunciation: lah pohm, seh lahn-sehtr dew teh-nees
+        english: Is paume the ancestor of tennis?
+        responses:
+          - target: Oui, on criait « tenez » en servant.
+            pronunciation: wee, ohn kree-yeh tuh-nay ahn sehr-vahn
+            meaning: Yes, players called “tenez” as they served.
+          - target: Oui, on y joue encore chez vous.
+            pronunciation: wee, ohn nee zhoo ahn-kor shay voo
+            meaning: Yes, it’s still played in your country.
   notre-dame:
     name: Marché Notre-Dame
     scenario: market
@@ -442,17 +456,6 @@ venues:
           - target: Non, sur nos jardins.
             pronunciation: nohn, sewr noh zhahr-dan
             meaning: No, on to our gardens.
-      treaty:
-        target: Où a-t-on remis les conditions du traité de Versailles ?
-        pronunciation: oo ah tohn ruh-mee lay kohn-dee-syohn dew treh-tay duh vehr-sahy
-        english: Where were the terms of the Versailles treaty handed over?
-        responses:
-          - target: Dans le salon Clemenceau.
-            pronunciation: dahn luh sah-lohn klay-mahn-soh
-            meaning: In the Clemenceau room.
-          - target: Ici, une plaque le rappelle.
-            pronunciation: ee-see, ewn plahk luh rah-pehl
-            meaning: Here. There’s a plaque.
       run:
         target: À quelle heure ouvre la grille de la Reine ?
         pronunciation: ah kehl uhr oovr lah greey duh lah rehn
@@ -475,3 +478,15 @@ venues:
           - target: On en loue à l’entrée du parc.
             pronunciation: ohn nahn loo ah lahn-tray dew pahrk
             meaning: They’re for hire at the park entrance.
+      treaty:
+        isSmallTalk: true
+        target: Où a-t-on remis les conditions du traité de Versailles ?
+        pronunciation: oo ah tohn ruh-mee lay kohn-dee-syohn dew treh-tay duh vehr-sahy
+        english: Where were the terms of the Versailles treaty handed over?
+        responses:
+          - target: Dans le salon Clemenceau.
+            pronunciation: dahn luh sah-lohn klay-mahn-soh
+            meaning: In the Clemenceau room.
+          - target: Ici, une plaque le rappelle.
+            pronunciation: ee-see, ewn plahk luh rah-pehl
+            meaning: Here. There’s a plaque.

@@ -36,7 +36,7 @@ items:
   microwave:
     label: Microwave
     target: le micro-ondes
-    pronunciation: luh mee-kroh ohnd
+    pronunciation: luh mee-kroh-ohnd
     english: the microwave
   oven:
     label: Oven

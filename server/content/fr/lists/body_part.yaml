@@ -56,7 +56,7 @@ items:
   finger:
     label: Finger
     target: au doigt
-    pronunciation: oh dwahg
+    pronunciation: oh dwah
     english: my finger
   foot:
     label: Foot

@@ -101,12 +101,12 @@ items:
   t_shirt:
     label: T-shirt
     target: un tee-shirt
-    pronunciation: an tuh sheer
+    pronunciation: an tee shuhrt
     english: a T-shirt
   trainers:
     label: Trainers
     target: des baskets
-    pronunciation: day bahs-keh
+    pronunciation: day bahs-keht
     english: trainers
   trousers:
     label: Trousers
@@ -116,5 +116,5 @@ items:
   underwear:
     label: Underwear
     target: des sous-vêtements
-    pronunciation: day soo veht-mahn
+    pronunciation: day soo-veht-mahn
     english: underwear

@@ -10,7 +10,7 @@ items:
   small:
     label: Small
     target: en taille S
-    pronunciation: ahn tahy
+    pronunciation: ahn tahy ehs
     english: small
   medium:
     label: Medium

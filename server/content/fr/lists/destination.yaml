@@ -14,7 +14,7 @@ items:
   aix_en_provence:
     label: Aix-en-Provence
     target: Aix-en-Provence
-    pronunciation: ehks ahn proh-vahns
+    pronunciation: ehk-sahn-proh-vahns
     english: Aix-en-Provence
   amiens:
     label: Amiens
@@ -24,7 +24,7 @@ items:
   amsterdam:
     label: Amsterdam
     target: Amsterdam
-    pronunciation: ahns-tehr-dahn
+    pronunciation: ahm-stehr-dahm
     english: Amsterdam
   angers:
     label: Angers
@@ -44,7 +44,7 @@ items:
   antwerp:
     label: Antwerp
     target: Anvers
-    pronunciation: ahn-vay
+    pronunciation: ahn-vehrs
     english: Antwerp
   arles:
     label: Arles
@@ -79,7 +79,7 @@ items:
   biarritz:
     label: Biarritz
     target: Biarritz
-    pronunciation: byah-reetz
+    pronunciation: byah-reets
     english: Biarritz
   bordeaux:
     label: Bordeaux
@@ -179,7 +179,7 @@ items:
   luxembourg:
     label: Luxembourg
     target: Luxembourg
-    pronunciation: lewk-sahn-boorg
+    pronunciation: lewk-sahn-boor
     english: Luxembourg
   lyon:
     label: Lyon
@@ -279,7 +279,7 @@ items:
   zurich:
     label: Zurich
     target: Zurich
-    pronunciation: zew-reesh
+    pronunciation: zew-reek
     english: Zurich
   airport:
     label: Airport

@@ -8,5 +8,5 @@ typed:
 items:
   alex:
     target: Alex
-    pronunciation: ah-leh
+    pronunciation: ah-lehks
     english: Alex

@@ -32,5 +32,5 @@ items:
     english: Toronto
   sydney:
     target: Sydney
-    pronunciation: seed-nuh-ee
+    pronunciation: seed-neh
     english: Sydney

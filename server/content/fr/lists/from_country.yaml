@@ -5,7 +5,7 @@ items:
   united_kingdom:
     label: United Kingdom
     target: du Royaume-Uni
-    pronunciation: dew rwah-yohm ew-nee
+    pronunciation: dew rwah-yohm-ew-nee
     english: from the United Kingdom
   england:
     label: England
@@ -35,7 +35,7 @@ items:
   united_states:
     label: United States
     target: des États-Unis
-    pronunciation: day zay-tah ew-nee
+    pronunciation: day zay-tah-zew-nee
     english: from the United States
   canada:
     label: Canada
@@ -70,12 +70,12 @@ items:
   nigeria:
     label: Nigeria
     target: du Nigeria
-    pronunciation: dew nee-zhuh-ryah
+    pronunciation: dew nee-zhay-ryah
     english: from Nigeria
   kenya:
     label: Kenya
     target: du Kenya
-    pronunciation: dew kuh-nyah
+    pronunciation: dew kay-nyah
     english: from Kenya
   singapore:
     label: Singapore
@@ -120,7 +120,7 @@ items:
   netherlands:
     label: Netherlands
     target: des Pays-Bas
-    pronunciation: day pay-ee bah
+    pronunciation: day pay-ee-bah
     english: from the Netherlands
   spain:
     label: Spain

@@ -4,7 +4,7 @@ default: '2'
 items:
   '1':
     target: un transat
-    pronunciation: an trahn-sah
+    pronunciation: an trahn-zaht
     english: one lounger
   '2':
     target: deux transats

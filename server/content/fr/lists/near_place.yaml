@@ -104,7 +104,7 @@ items:
   campsite:
     label: Campsite
     target: près du camping
-    pronunciation: preh dew kahn-pan
+    pronunciation: preh dew kahn-peeng
     english: near the campsite
   this_hotel:
     label: This hotel

@@ -15,7 +15,7 @@ items:
   day_before_yesterday:
     label: Day before yesterday
     target: avant-hier
-    pronunciation: ah-vahn yehr
+    pronunciation: ah-vahn-tyehr
     english: the day before yesterday
   monday:
     label: Monday

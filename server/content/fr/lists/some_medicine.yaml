@@ -15,12 +15,12 @@ items:
   amlodipine:
     label: Amlodipine
     target: de l’amlodipine
-    pronunciation: duh lahn-loh-dee-peen
+    pronunciation: duh lahm-loh-dee-peen
     english: amlodipine
   amoxicillin:
     label: Amoxicillin
     target: de l’amoxicilline
-    pronunciation: duh lah-mok-see-see-yeen
+    pronunciation: duh lah-mok-see-see-leen
     english: amoxicillin
   antacids:
     label: Antacids
@@ -110,7 +110,7 @@ items:
   immunosuppressants:
     label: Immunosuppressants
     target: des immunosuppresseurs
-    pronunciation: day zee-mew-noh-zew-preh-suhr
+    pronunciation: day zee-mew-noh-sew-preh-suhr
     english: immunosuppressants
   insulin:
     label: Insulin
@@ -130,7 +130,7 @@ items:
   levetiracetam:
     label: Levetiracetam
     target: du lévétiracétam
-    pronunciation: dew lay-vay-tee-rah-say-tahn
+    pronunciation: dew lay-vay-tee-rah-say-tahm
     english: levetiracetam
   levothyroxine:
     label: Levothyroxine

@@ -8,5 +8,5 @@ typed:
 items:
   smith:
     target: Smith
-    pronunciation: smeet
+    pronunciation: smees
     english: Smith

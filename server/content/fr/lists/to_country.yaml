@@ -5,7 +5,7 @@ items:
   united_kingdom:
     label: United Kingdom
     target: au Royaume-Uni
-    pronunciation: oh rwah-yohm ew-nee
+    pronunciation: oh rwah-yohm-ew-nee
     english: to the United Kingdom
   england:
     label: England
@@ -35,7 +35,7 @@ items:
   united_states:
     label: United States
     target: aux États-Unis
-    pronunciation: oh zay-tah ew-nee
+    pronunciation: oh zay-tah-zew-nee
     english: to the United States
   canada:
     label: Canada
@@ -70,12 +70,12 @@ items:
   nigeria:
     label: Nigeria
     target: au Nigeria
-    pronunciation: oh nee-zhuh-ryah
+    pronunciation: oh nee-zhay-ryah
     english: to Nigeria
   kenya:
     label: Kenya
     target: au Kenya
-    pronunciation: oh kuh-nyah
+    pronunciation: oh kay-nyah
     english: to Kenya
   singapore:
     label: Singapore
@@ -120,7 +120,7 @@ items:
   netherlands:
     label: Netherlands
     target: aux Pays-Bas
-    pronunciation: oh pay-ee bah
+    pronunciation: oh pay-ee-bah
     english: to the Netherlands
   spain:
     label: Spain

@@ -104,7 +104,7 @@ items:
   campsite:
     label: Campsite
     target: au camping
-    pronunciation: oh kahn-pan
+    pronunciation: oh kahn-peeng
     english: to the campsite
   this_hotel:
     label: This hotel

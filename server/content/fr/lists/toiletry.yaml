@@ -6,7 +6,7 @@ items:
   antiseptic:
     label: Antiseptic
     target: un antiseptique
-    pronunciation: an nahn-tee-zehp-teek
+    pronunciation: an nahn-tee-sehp-teek
     english: antiseptic
   baby_formula:
     label: Baby formula
@@ -61,7 +61,7 @@ items:
   hand_sanitiser:
     label: Hand sanitiser
     target: du gel hydroalcoolique
-    pronunciation: dew zhehl ee-droh-ahl-koh-oh-leek
+    pronunciation: dew zhehl ee-droh-ahl-koh-leek
     english: hand sanitiser
   insect_repellent:
     label: Insect repellent

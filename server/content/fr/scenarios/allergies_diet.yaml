@@ -70,7 +70,7 @@ sections:
           pronunciation: eel nahn kohn-tyan pah, pah mehm day trahs
           meaning: It contains none, not even traces.
         - target: Il en contient, ou peut en contenir.
-          pronunciation: eel ahn kohn-tyan, oo puh ahn kohnt-neer
+          pronunciation: eel ahn kohn-tyan, oo puh ahn kohn-tuh-neer
           meaning: It contains some, or may do.
         - target: Je ne sais pas, je demande en cuisine.
           pronunciation: zhuh nuh seh pah, zhuh duh-mahnd ahn kwee-zeen
@@ -86,7 +86,7 @@ sections:
           pronunciation: eel nahn kohn-tyan pah, pah mehm day trahs
           meaning: It contains none, not even traces.
         - target: Il peut en contenir, ne lui en donnez pas.
-          pronunciation: eel puh ahn kohnt-neer, nuh lwee ahn doh-nay pah
+          pronunciation: eel puh ahn kohn-tuh-neer, nuh lwee ahn doh-nay pah
           meaning: It may contain some, so don’t give it to your child.
         - target: Je ne sais pas, je demande au chef.
           pronunciation: zhuh nuh seh pah, zhuh duh-mahnd oh shehf
@@ -209,7 +209,7 @@ sections:
           meaning: Do you have coeliac disease?
           answers:
             - target: Oui, même des traces me rendent malade.
-              pronunciation: wee, mehm day trahs muh rahn-dahn mah-lahd
+              pronunciation: wee, mehm day trahs muh rahnd mah-lahd
               english: Yes, even traces make me ill.
             - target: Non, c’est une intolérance.
               pronunciation: nohn, seh tewn an-toh-lay-rahns

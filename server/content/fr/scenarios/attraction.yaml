@@ -78,9 +78,9 @@ sections:
           pronunciation: ah kehl nohn
           meaning: Under what name?
           answers:
-            - target: Au nom de famille {name}.
-              pronunciation: oh nohn duh fah-meey {name}
-              english: Under the surname {name}.
+            - target: Mon nom est {name}.
+              pronunciation: mohn nohn eh {name}
+              english: The name is {name}.
               slots: {name: surname}
             - target: Voici la confirmation.
               pronunciation: vwah-see lah kohn-feer-mah-syohn

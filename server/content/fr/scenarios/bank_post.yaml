@@ -51,7 +51,7 @@ sections:
           meaning: Which currency?
           answers:
             - target: Des livres sterling.
-              pronunciation: day leevr stehr-lan
+              pronunciation: day leevr stehr-leeng
               english: Pounds sterling.
             - target: Des dollars.
               pronunciation: day doh-lahr

@@ -199,6 +199,13 @@ sections:
         - target: Oui, dites-moi.
           pronunciation: wee, deet mwah
           meaning: Yes, what is it?
+          answers:
+            - target: J’ai une question.
+              pronunciation: zhay ewn kehs-tyohn
+              english: I have a question.
+            - target: J’ai besoin d’aide.
+              pronunciation: zhay buh-zwan dehd
+              english: I need help.
         - target: Désolé, je n’ai pas le temps.
           pronunciation: day-zoh-lay, zhuh nay pah luh tahn
           meaning: Sorry, I haven’t got time.
@@ -752,3 +759,17 @@ sections:
         - target: Vous serez au calme ici.
           pronunciation: voo suh-ray oh kahlm ee-see
           meaning: It’s quiet over here.
+    deaf:
+      target: Je suis sourd. Vous pouvez m’écrire ?
+      pronunciation: zhuh swee soor, voo poo-vay may-kreer
+      feminineForm:
+        target: Je suis sourde. Vous pouvez m’écrire ?
+        pronunciation: zhuh swee soord, voo poo-vay may-kreer
+      english: I’m deaf. Could you write it down for me?
+      responses:
+        - target: Oui, passez-moi votre téléphone.
+          pronunciation: wee, pah-say mwah votr tay-lay-fon
+          meaning: Yes, pass me your phone.
+        - target: Je prends un papier.
+          pronunciation: zhuh prahn an pah-pyay
+          meaning: I’ll get some paper.

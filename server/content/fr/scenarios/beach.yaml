@@ -146,7 +146,7 @@ sections:
       english: Are there currents here?
       responses:
         - target: Oui, ça vous éloigne du bord.
-          pronunciation: wee, sah voo zay-lwahnny dew bor
+          pronunciation: wee, sah voo zay-lwahny dew bor
           meaning: Yes, it pulls you away from the shore.
         - target: C’est calme entre les drapeaux.
           pronunciation: seh kahlm ahntr lay drah-poh

@@ -143,7 +143,7 @@ sections:
           pronunciation: nohn, seh treh kahlm
           meaning: No, it’s very calm.
         - target: Oui, ça va secouer un peu.
-          pronunciation: wee, sah vah suh-koo-ay an puh
+          pronunciation: wee, sah vah suh-kway an puh
           meaning: Yes, it’ll be a bit bumpy.
     report-seasick:
       intent: report_seasick
@@ -264,7 +264,7 @@ sections:
           pronunciation: wee, ohn vwah treh lwan
           meaning: Yes, you can see a long way.
         - target: Non, c’est dans les nuages.
-          pronunciation: nohn, seh dahn lay new-ahzh
+          pronunciation: nohn, seh dahn lay nwahzh
           meaning: No, it’s in the clouds.
     cold-at-top:
       answerInput: number

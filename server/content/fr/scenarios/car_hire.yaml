@@ -115,7 +115,7 @@ sections:
           pronunciation: mehr-see, seh bohn
           meaning: Thanks, that’s fine.
         - target: Vous avez un permis international ?
-          pronunciation: voo zah-vay an pehr-mee an-tehr-nah-syohn-ahl
+          pronunciation: voo zah-vay an pehr-mee an-tehr-nah-syoh-nahl
           meaning: Do you have an international permit?
           answers:
             - target: Oui, tenez.
@@ -224,10 +224,10 @@ sections:
       english: What fuel does it take?
       responses:
         - target: De l’essence sans plomb.
-          pronunciation: duh leh-sahns sahn plohnb
+          pronunciation: duh leh-sahns sahn plohn
           meaning: Unleaded petrol.
         - target: Du diesel.
-          pronunciation: dew dyuh-zehl
+          pronunciation: dew dyay-zehl
           meaning: Diesel.
         - target: C’est une électrique.
           pronunciation: seh tewn ay-lehk-treek

@@ -139,7 +139,7 @@ sections:
           pronunciation: zhuh voo zay-kree luh tah-reef
           meaning: I’ll write down the fee.
         - target: Ça dépend des examens.
-          pronunciation: sah day-pahn day zehg-zah-mahn
+          pronunciation: sah day-pahn day zehg-zah-man
           meaning: It depends on the tests.
   Symptoms:
     what-brings-you:
@@ -439,7 +439,7 @@ sections:
           pronunciation: eel foh day pwan duh sew-tewr
           meaning: You need stitches.
         - target: Votre vaccin contre le tétanos est à jour ?
-          pronunciation: votr vahk-san kohntr luh tay-tah-noh eh tah zhoor
+          pronunciation: votr vahk-san kohntr luh tay-tah-nohs eh tah zhoor
           meaning: Is your tetanus jab up to date?
           answers:
             - target: Oui.
@@ -562,11 +562,11 @@ sections:
       slots: {weeks: pregnancy_weeks}
       responses:
         - target: Vous avez des saignements ou des douleurs ?
-          pronunciation: voo zah-vay day sehny-mahn oo day doo-luhr
+          pronunciation: voo zah-vay day seh-nyuh-mahn oo day doo-luhr
           meaning: Do you have any bleeding or pain?
           answers:
             - target: Oui, des saignements.
-              pronunciation: wee, day sehny-mahn
+              pronunciation: wee, day seh-nyuh-mahn
               english: Yes, bleeding.
             - target: Oui, des douleurs.
               pronunciation: wee, day doo-luhr
@@ -595,7 +595,7 @@ sections:
               pronunciation: zhuh voo lay-kree
               english: I’ll write it down for you.
         - target: Je vérifie les interactions.
-          pronunciation: zhuh vay-ree-fee lay zant-rahk-syohn
+          pronunciation: zhuh vay-ree-fee lay zan-tehr-ahk-syohn
           meaning: I’ll check for interactions.
     state-medicine-allergy:
       intent: state_medicine_allergy
@@ -605,7 +605,7 @@ sections:
       slots: {medicine: medicine}
       responses:
         - target: Quelle réaction avez-vous eue ?
-          pronunciation: kehl ray-ahk-syohn ah-vay voo uh
+          pronunciation: kehl ray-ahk-syohn ah-vay voo ew
           meaning: What reaction did you have?
           answers:
             - target: Une éruption sur la peau.
@@ -655,7 +655,7 @@ sections:
           pronunciation: nohn, rah-sew-ray voo
           meaning: No, don’t worry.
         - target: Il faut des examens pour le savoir.
-          pronunciation: eel foh day zehg-zah-mahn poor luh sah-vwahr
+          pronunciation: eel foh day zehg-zah-man poor luh sah-vwahr
           meaning: We need tests to find out.
     ask-contagious:
       intent: ask_contagious
@@ -698,7 +698,7 @@ sections:
       target: Vous pouvez me prescrire {medicine} ?
       pronunciation: voo poo-vay muh prehs-kreer {medicine}
       english: Could you write me a prescription for {medicine}?
-      slots: {medicine: some_medicine=insulin}
+      slots: {medicine: needed_medicine=insulin}
       responses:
         - target: Vous avez votre ancienne ordonnance ?
           pronunciation: voo zah-vay votr ahn-syehn or-doh-nahns
@@ -761,7 +761,7 @@ sections:
       english: I need a dentist. I have bad toothache.
       responses:
         - target: Venez, on vous prend entre deux patients.
-          pronunciation: vuh-nay, ohn voo prahn ahntr duh pah-tyahn
+          pronunciation: vuh-nay, ohn voo prahn ahntr duh pah-syahn
           meaning: Come in, we’ll fit you in between patients.
         - target: Appelez le dentiste de garde.
           pronunciation: ah-play luh dahn-teest duh gahrd

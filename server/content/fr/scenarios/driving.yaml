@@ -46,7 +46,7 @@ sections:
     fill-up-petrol:
       intent: fill_up_petrol
       target: Le plein de sans-plomb, s’il vous plaît.
-      pronunciation: luh plan duh sahn plohnb, seel voo pleh
+      pronunciation: luh plan duh sahn plohn, seel voo pleh
       english: Fill it up with petrol, please.
       responses:
         - countryCodes: [FR, MC]
@@ -77,7 +77,7 @@ sections:
     buy-diesel:
       intent: buy_diesel
       target: Le plein de diesel, s’il vous plaît.
-      pronunciation: luh plan duh dyuh-zehl, seel voo pleh
+      pronunciation: luh plan duh dyay-zehl, seel voo pleh
       english: Fill it up with diesel, please.
       responses:
         - target: Ouvrez le réservoir.
@@ -183,7 +183,7 @@ sections:
     no-parking:
       speakerRole: staff
       target: Vous ne pouvez pas stationner ici.
-      pronunciation: voo nuh poo-vay pah stah-syohn-nay ee-see
+      pronunciation: voo nuh poo-vay pah stah-syoh-nay ee-see
       english: You can’t park here.
       responses:
         - target: Pardon, je m’en vais.
@@ -207,7 +207,7 @@ sections:
     ask-parking-payment:
       intent: ask_parking_payment
       target: Où est-ce qu’on paie le stationnement ?
-      pronunciation: oo ehs kohn peh luh stah-syohnn-mahn
+      pronunciation: oo ehs kohn peh luh stah-syon-mahn
       english: Where do I pay for parking?
       responses:
         - target: À l’horodateur, avec votre numéro de plaque.
@@ -231,7 +231,7 @@ sections:
     report-car-towed:
       intent: report_car_towed
       target: Je crois que ma voiture a été mise à la fourrière.
-      pronunciation: zhuh krwah kuh mah vwah-tewr ah ay-tay meez ah lah foo-ree-yehr
+      pronunciation: zhuh krwah kuh mah vwah-tewr ah ay-tay meez ah lah foo-ryehr
       english: I think my car has been towed away.
       responses:
         - target: Quelle est l’immatriculation ?
@@ -358,7 +358,7 @@ sections:
     report-minor-collision:
       intent: report_minor_collision
       target: J’ai eu un accident de voiture. Il n’y a pas de blessé.
-      pronunciation: zhay uh an nahk-see-dahn duh vwah-tewr, eel nyah pah duh bleh-say
+      pronunciation: zhay ew an nahk-see-dahn duh vwah-tewr, eel nyah pah duh bleh-say
       english: I’ve had a car accident. Nobody is hurt.
       responses:
         - target: Mettez-vous en sécurité et remplissez un constat.

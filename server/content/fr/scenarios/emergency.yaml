@@ -116,19 +116,21 @@ sections:
           pronunciation: zhuh shehrsh an nan-tehr-preht
           meaning: I’m finding an interpreter.
     accident:
-      intent: report_accident
-      target: Il y a eu un accident. Quelqu’un est blessé.
-      pronunciation: eel yah uh an nahk-see-dahn, kehl-kan eh bleh-say
-      english: There’s been an accident. Someone is hurt.
+      target: Il y a eu un accident.
+      pronunciation: eel yah ew an nahk-see-dahn
+      english: There’s been an accident.
       responses:
-        - target: Combien de blessés ?
-          pronunciation: kohn-byan duh bleh-say
-          meaning: How many are hurt?
+        - target: Il y a des blessés ?
+          pronunciation: eel yah day bleh-say
+          meaning: Is anyone hurt?
           answers:
-            - target: '{people}.'
-              pronunciation: '{people}'
-              english: '{people}.'
+            - target: Oui, {people}.
+              pronunciation: wee, {people}
+              english: Yes, {people}.
               slots: {people: people=1}
+            - target: Non, personne.
+              pronunciation: nohn, pehr-son
+              english: No, nobody.
             - target: Je ne sais pas.
               pronunciation: zhuh nuh seh pah
               english: I don’t know.
@@ -210,7 +212,7 @@ sections:
         - target: J’appelle les secours, restez au bord.
           pronunciation: zhah-pehl lay suh-koor, rehs-tay oh bor
           meaning: I’m calling for help. Stay out of the water.
-  Someone is ill:
+  Ill or hurt:
     not-breathing:
       intent: report_not_breathing
       target: Cette personne ne respire plus.
@@ -247,6 +249,47 @@ sections:
         - target: Il n’y en a pas, continuez à masser.
           pronunciation: eel nyahn nah pah, kohn-tee-new-ay ah mah-say
           meaning: There isn’t one. Keep doing compressions.
+    report-unconscious:
+      intent: report_unconscious
+      target: Quelqu’un a perdu connaissance.
+      pronunciation: kehl-kan ah pehr-dew koh-neh-sahns
+      english: Someone is unconscious.
+      responses:
+        - target: La personne respire ?
+          pronunciation: lah pehr-son rehs-peer
+          meaning: Is the person breathing?
+          answers:
+            - target: Oui, elle respire.
+              pronunciation: wee, ehl rehs-peer
+              english: Yes, they’re breathing.
+            - target: Non, elle ne respire pas.
+              pronunciation: nohn, ehl nuh rehs-peer pah
+              english: No, they’re not breathing.
+            - target: Je ne sais pas.
+              pronunciation: zhuh nuh seh pah
+              english: I don’t know.
+        - target: J’appelle une ambulance.
+          pronunciation: zhah-pehl ewn ahn-bew-lahns
+          meaning: I’m calling an ambulance.
+    report-choking:
+      intent: report_choking
+      target: Quelqu’un s’étouffe !
+      pronunciation: kehl-kan say-toof
+      english: Someone is choking!
+      responses:
+        - target: La personne arrive à tousser ?
+          pronunciation: lah pehr-son ah-reev ah too-say
+          meaning: Can the person cough?
+          answers:
+            - target: Oui, elle tousse.
+              pronunciation: wee, ehl toos
+              english: Yes, they’re coughing.
+            - target: Non, aucun son ne sort.
+              pronunciation: nohn, oh-kan sohn nuh sor
+              english: No, they can’t make a sound.
+        - target: J’arrive, appelez les secours !
+          pronunciation: zhah-reev, ah-play lay suh-koor
+          meaning: I’m coming. Call the emergency services!
     stroke:
       intent: report_stroke
       target: Je crois que c’est une attaque cérébrale.
@@ -302,12 +345,15 @@ sections:
         - target: Allongez-vous.
           pronunciation: ah-lohn-zhay voo
           meaning: Lie down.
-    report-unconscious:
-      intent: report_unconscious
-      target: Quelqu’un a perdu connaissance.
-      pronunciation: kehl-kan ah pehr-dew koh-neh-sahns
-      english: Someone is unconscious.
+    report-accident:
+      intent: report_accident
+      target: Il y a eu un accident. Quelqu’un est blessé.
+      pronunciation: eel yah ew an nahk-see-dahn, kehl-kan eh bleh-say
+      english: There’s been an accident. Someone is hurt.
       responses:
+        - target: Ne déplacez pas la personne, j’appelle les secours.
+          pronunciation: nuh day-plah-say pah lah pehr-son, zhah-pehl lay suh-koor
+          meaning: Don’t move them. I’m calling for help.
         - target: La personne respire ?
           pronunciation: lah pehr-son rehs-peer
           meaning: Is the person breathing?
@@ -318,31 +364,6 @@ sections:
             - target: Non, elle ne respire pas.
               pronunciation: nohn, ehl nuh rehs-peer pah
               english: No, they’re not breathing.
-            - target: Je ne sais pas.
-              pronunciation: zhuh nuh seh pah
-              english: I don’t know.
-        - target: J’appelle une ambulance.
-          pronunciation: zhah-pehl ewn ahn-bew-lahns
-          meaning: I’m calling an ambulance.
-    report-choking:
-      intent: report_choking
-      target: Quelqu’un s’étouffe !
-      pronunciation: kehl-kan say-toof
-      english: Someone is choking!
-      responses:
-        - target: La personne arrive à tousser ?
-          pronunciation: lah pehr-son ah-reev ah too-say
-          meaning: Can the person cough?
-          answers:
-            - target: Oui, elle tousse.
-              pronunciation: wee, ehl toos
-              english: Yes, they’re coughing.
-            - target: Non, aucun son ne sort.
-              pronunciation: nohn, oh-kan sohn nuh sor
-              english: No, they can’t make a sound.
-        - target: J’arrive, appelez les secours !
-          pronunciation: zhah-reev, ah-play lay suh-koor
-          meaning: I’m coming. Call the emergency services!
     report-seizure:
       intent: report_seizure
       target: Quelqu’un fait une crise de convulsions.

@@ -234,7 +234,7 @@ sections:
           pronunciation: wee, feht zhewst votr veh-sehl
           meaning: Yes, just do your washing-up.
         - target: Seulement le micro-ondes.
-          pronunciation: suhl-mahn luh mee-kroh ohnd
+          pronunciation: suhl-mahn luh mee-kroh-ohnd
           meaning: Only the microwave.
     ask-camping-pitch:
       intent: ask_camping_pitch
@@ -303,7 +303,7 @@ sections:
           pronunciation: dahn lay bahk, dahn lah koor
           meaning: In the bins in the courtyard.
         - target: Dans les conteneurs de la rue, le verre à part.
-          pronunciation: dahn lay kohnt-nuhr duh lah rew, luh vehr ah pahr
+          pronunciation: dahn lay kohn-tuh-nuhr duh lah rew, luh vehr ah pahr
           meaning: In the containers in the street, with glass separate.
     ask-leave-keys:
       intent: ask_leave_keys

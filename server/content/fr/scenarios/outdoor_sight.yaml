@@ -90,7 +90,7 @@ sections:
     ask-drone:
       intent: ask_drone
       target: Je peux faire voler un drone ici ?
-      pronunciation: zhuh puh fehr voh-lay an dron ee-see
+      pronunciation: zhuh puh fehr voh-lay an drohn ee-see
       english: May I fly a drone here?
       responses:
         - target: Non, c’est interdit.

@@ -483,7 +483,7 @@ sections:
       target: Vous avez {medicine} ?
       pronunciation: voo zah-vay {medicine}
       english: Do you have {medicine}?
-      slots: {medicine: some_medicine}
+      slots: {medicine: needed_medicine}
       responses:
         - target: Oui, c’est pour vous ?
           pronunciation: wee, seh poor voo
@@ -594,7 +594,7 @@ sections:
       target: Il me faut {medicine}, je n’en ai plus.
       pronunciation: eel muh foh {medicine}, zhuh nahn nay plew
       english: I need {medicine}. I’ve run out.
-      slots: {medicine: some_medicine=insulin}
+      slots: {medicine: needed_medicine=insulin}
       responses:
         - target: Vous avez l’ordonnance ou la boîte ?
           pronunciation: voo zah-vay lor-doh-nahns oo lah bwaht

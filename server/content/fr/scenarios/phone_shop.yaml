@@ -27,18 +27,18 @@ sections:
     buy-sim-card:
       intent: buy_sim_card
       target: Je voudrais une carte SIM prépayée.
-      pronunciation: zhuh voo-dreh ewn kahrt san pray-pay-yay
+      pronunciation: zhuh voo-dreh ewn kahrt seem pray-pay-yay
       english: I’d like a prepaid SIM card.
       responses:
         - target: Avec des appels ou juste internet ?
-          pronunciation: ah-vehk day zah-pehl oo zhewst an-tehr-neh
+          pronunciation: ah-vehk day zah-pehl oo zhewst an-tehr-neht
           meaning: With calls, or just data?
           answers:
             - target: Avec des appels.
               pronunciation: ah-vehk day zah-pehl
               english: With calls.
             - target: Juste internet.
-              pronunciation: zhewst an-tehr-neh
+              pronunciation: zhewst an-tehr-neht
               english: Just data.
         - target: On ne fait que des abonnements.
           pronunciation: ohn nuh feh kuh day zah-bon-mahn
@@ -46,7 +46,7 @@ sections:
     ask-esim:
       intent: ask_esim
       target: Vous vendez des eSIM ?
-      pronunciation: voo vahn-day day zuh-zan
+      pronunciation: voo vahn-day day zee-seem
       audioText: Vous vendez des i-sim ?
       english: Do you sell eSIMs?
       responses:
@@ -59,7 +59,7 @@ sections:
     ask-data-plan:
       intent: ask_data_plan
       target: Il me faut un forfait internet pour {duration}.
-      pronunciation: eel muh foh an for-feh an-tehr-neh poor {duration}
+      pronunciation: eel muh foh an for-feh an-tehr-neht poor {duration}
       english: I need data for {duration}.
       slots: {duration: duration=two_weeks}
       responses:
@@ -323,8 +323,8 @@ sections:
       english: Which is your cheapest phone?
       responses:
         - target: Celui-ci, il est reconditionné.
-          pronunciation: suh-lwee see, eel eh ruh-kohn-dee-syohn-nay
+          pronunciation: suh-lwee see, eel eh ruh-kohn-dee-syoh-nay
           meaning: This one. It’s refurbished.
         - target: Ce modèle, mais il n’a pas internet.
-          pronunciation: suh moh-dehl, meh eel nah pah an-tehr-neh
+          pronunciation: suh moh-dehl, meh eel nah pah an-tehr-neht
           meaning: This model, but it has no internet.

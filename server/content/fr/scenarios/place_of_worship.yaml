@@ -148,7 +148,7 @@ sections:
           pronunciation: wee, sahn flahsh
           meaning: Yes, without flash.
         - target: Pas quand les gens prient.
-          pronunciation: pah kahn lay zhahn pree-yan
+          pronunciation: pah kahn lay zhahn pree
           meaning: Not when people are praying.
     ask-area-open:
       intent: ask_area_open
@@ -218,7 +218,7 @@ sections:
       english: May I attend the service?
       responses:
         - target: Oui, tout le monde est le bienvenu.
-          pronunciation: wee, too luh mohnd eh luh byahnv-new
+          pronunciation: wee, too luh mohnd eh luh byan-vuh-new
           meaning: Yes, everyone is welcome.
         - target: Aujourd’hui, c’est une cérémonie privée.
           pronunciation: oh-zhoor-dwee, seh tewn say-ray-moh-nee pree-vay

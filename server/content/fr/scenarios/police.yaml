@@ -177,7 +177,7 @@ sections:
           pronunciation: see-nyay ee-see, vwah-see votr ehg-zahn-plehr
           meaning: Sign here. This is your copy.
         - target: Vous la recevrez par mail.
-          pronunciation: voo lah ruh-suh-vray pahr mahy
+          pronunciation: voo lah ruh-suh-vray pahr mehl
           meaning: You’ll get it by email.
   Details:
     where-and-when:
@@ -442,7 +442,7 @@ sections:
           pronunciation: luh mohn-tahn eh tay-kree ee-see
           meaning: The amount is written here.
         - target: Vous recevrez l’avis par courrier.
-          pronunciation: voo ruh-suh-vray lah-vee pahr koo-ree-yay
+          pronunciation: voo ruh-suh-vray lah-vee pahr koo-ryay
           meaning: You’ll get the notice by post.
     ask-lawyer:
       intent: ask_lawyer

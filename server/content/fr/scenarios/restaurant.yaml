@@ -74,9 +74,9 @@ sections:
           pronunciation: seh tah kehl nohn
           meaning: What name is it?
           answers:
-            - target: Au nom de famille {name}.
-              pronunciation: oh nohn duh fah-meey {name}
-              english: Under the surname {name}.
+            - target: Mon nom est {name}.
+              pronunciation: mohn nohn eh {name}
+              english: The name is {name}.
               slots: {name: surname}
             - target: Je vous l’écris.
               pronunciation: zhuh voo lay-kree

@@ -105,7 +105,7 @@ sections:
           pronunciation: rah-vee duh voo rahn-kohn-tray
           meaning: Pleased to meet you.
         - target: Soyez les bienvenus.
-          pronunciation: swah-yay lay byahnv-new
+          pronunciation: swah-yay lay byan-vuh-new
           meaning: You’re very welcome here.
   About you:
     state-origin:
@@ -277,7 +277,7 @@ sections:
       english: I’d love to!
       responses:
         - target: Super, allons-y.
-          pronunciation: sew-pay, ah-lohn zee
+          pronunciation: sew-pehr, ah-lohn zee
           meaning: Great, let’s go.
         - target: Je vous envoie l’adresse.
           pronunciation: zhuh voo zahn-vwah lah-drehs
@@ -325,7 +325,7 @@ sections:
           pronunciation: wee, vwah-see mohn new-may-roh
           meaning: Yes, here’s my number.
         - target: Donnez-moi votre adresse mail.
-          pronunciation: doh-nay mwah votr ah-drehs mahy
+          pronunciation: doh-nay mwah votr ah-drehs mehl
           meaning: Give me your email address.
     say-happy-birthday:
       intent: say_happy_birthday

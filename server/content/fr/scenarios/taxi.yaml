@@ -621,17 +621,17 @@ sections:
           pronunciation: seh zhewst, ehks-kew-zay mwah
           meaning: That’s right, I’m sorry.
         - target: Recomptons ensemble.
-          pronunciation: ruh-kohnp-tohn ahn-sahnbl
+          pronunciation: ruh-kohn-tohn ahn-sahnbl
           meaning: Let’s count it again together.
     dispute-taxi-fare:
       intent: dispute_taxi_fare
       target: C’est plus que le prix convenu.
-      pronunciation: seh plews kuh luh pree kohnv-new
+      pronunciation: seh plews kuh luh pree kohn-vuh-new
       english: That’s more than we agreed.
       responses:
         - target: Il y a un supplément pour les bagages.
           pronunciation: eel yah an sew-play-mahn poor lay bah-gahzh
           meaning: There’s an extra charge for luggage.
         - target: D’accord, on reste sur le prix convenu.
-          pronunciation: dah-kor, ohn rehst sewr luh pree kohnv-new
+          pronunciation: dah-kor, ohn rehst sewr luh pree kohn-vuh-new
           meaning: All right, we’ll stick to the agreed price.

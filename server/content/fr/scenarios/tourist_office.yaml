@@ -51,7 +51,7 @@ sections:
           pronunciation: koh-mahn-say pahr lah vyehy veel
           meaning: Start with the old town.
         - target: Je vous entoure l’essentiel sur le plan.
-          pronunciation: zhuh voo zahn-toor leh-sahn-tyehl sewr luh plahn
+          pronunciation: zhuh voo zahn-toor leh-sahn-syehl sewr luh plahn
           meaning: I’ll circle the main sights on the map.
     ask-city-pass:
       intent: ask_city_pass
@@ -292,7 +292,7 @@ sections:
       english: Is this area safe at night?
       responses:
         - target: Oui, mais attention aux pickpockets.
-          pronunciation: wee, meh ah-tahn-syohn oh peek-poh-keh
+          pronunciation: wee, meh ah-tahn-syohn oh peek-poh-keht
           meaning: Yes, but watch out for pickpockets.
         - target: Tard le soir, prenez plutôt un taxi.
           pronunciation: tahr luh swahr, pruh-nay plew-toh an tahk-see

@@ -409,8 +409,8 @@ sections:
           meaning: Assistance has to be booked. I’ll see what I can do.
     confirm-train:
       intent: confirm_train
-      target: Ce train s’arrête bien à {destination} ?
-      pronunciation: suh tran sah-reht byan ah {destination}
+      target: Ce train dessert bien {destination} ?
+      pronunciation: suh tran day-sehr byan {destination}
       english: Does this train stop at {destination}?
       slots: {destination: destination=airport}
       responses:
@@ -534,9 +534,9 @@ sections:
           pronunciation: voo zah-vay pree luh tran oo
           meaning: Where did you get on?
           answers:
-            - target: À {station}.
-              pronunciation: ah {station}
-              english: At {station}.
+            - target: '{station}.'
+              pronunciation: '{station}'
+              english: '{station}.'
               slots: {station: destination}
             - target: À la dernière gare.
               pronunciation: ah lah dehr-nyehr gahr

@@ -366,7 +366,7 @@
   pronunciation: sahn meel
 '1000000':
   target: un million
-  pronunciation: an mee-yee-yohn
+  pronunciation: an mee-lyohn
 70_be:
   countryCodes: [BE, CH]
   target: septante

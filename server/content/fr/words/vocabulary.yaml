@@ -48,7 +48,7 @@ mango:
   pronunciation: mahng
 pineapple:
   target: ananas
-  pronunciation: ah-nah-nah
+  pronunciation: ah-nah-nahs
 melon:
   target: melon
   pronunciation: muh-lohn
@@ -201,7 +201,7 @@ sesame:
   pronunciation: say-zahm
 sunflower_seed:
   target: graines de tournesol
-  pronunciation: grehn duh toor-nuh-zol
+  pronunciation: grehn duh toor-nuh-sol
 poppy_seed:
   target: graines de pavot
   pronunciation: grehn duh pah-voh
@@ -252,7 +252,7 @@ buckwheat:
   pronunciation: sah-rah-zan
 maize:
   target: maïs
-  pronunciation: mah-ee
+  pronunciation: mah-ees
 rice:
   target: riz
   pronunciation: ree
@@ -363,7 +363,7 @@ cream:
   pronunciation: krehm
 yoghurt:
   target: yaourt
-  pronunciation: yah-oor
+  pronunciation: yah-oort
 egg:
   target: œufs
   pronunciation: uh
@@ -471,7 +471,7 @@ hand:
   pronunciation: man
 finger:
   target: doigt
-  pronunciation: dwahg
+  pronunciation: dwah
 chest:
   target: poitrine
   pronunciation: pwah-treen
@@ -624,10 +624,10 @@ epilepsy:
   pronunciation: ay-pee-lehp-see
 asthma:
   target: asthme
-  pronunciation: ahstm
+  pronunciation: ahsm
 copd:
   target: bronchopneumopathie chronique obstructive
-  pronunciation: brohn-shop-nuh-moh-pah-tee kroh-neek obs-trewk-teev
+  pronunciation: brohn-koh-pnuh-moh-pah-tee kroh-neek obs-trewk-teev
 sleep_apnoea:
   target: apnée du sommeil
   pronunciation: ahp-nay dew soh-mehy
@@ -651,10 +651,10 @@ heart_disease:
   pronunciation: mah-lah-dee kahr-dyahk
 atrial_fibrillation:
   target: fibrillation auriculaire
-  pronunciation: fee-bree-yah-syohn oh-ree-kew-lehr
+  pronunciation: fee-bree-lah-syohn oh-ree-kew-lehr
 previous_heart_attack:
   target: antécédent d’infarctus
-  pronunciation: ahn-tay-say-dahn dan-fahrk-tew
+  pronunciation: ahn-tay-say-dahn dan-fahrk-tews
 previous_stroke:
   target: antécédent d’accident vasculaire cérébral
   pronunciation: ahn-tay-say-dahn dahk-see-dahn vahs-kew-lehr say-ray-brahl
@@ -684,7 +684,7 @@ adrenal_insufficiency:
   pronunciation: an-sew-fee-zahns sew-ray-nahl
 cancer:
   target: cancer
-  pronunciation: kahn-say
+  pronunciation: kahn-sehr
 organ_transplant:
   target: greffe d’organe
   pronunciation: grehf dor-gahnn
@@ -693,7 +693,7 @@ weakened_immune_system:
   pronunciation: ee-mew-noh-day-preh-syohn
 hiv:
   target: VIH
-  pronunciation: vee
+  pronunciation: vay ee ahsh
   audioText: vé i ache
 crohns_disease:
   target: maladie de Crohn
@@ -715,7 +715,7 @@ multiple_sclerosis:
   pronunciation: sklay-rohz ahn plahk
 parkinsons_disease:
   target: maladie de Parkinson
-  pronunciation: mah-lah-dee duh pahr-kan-sohn
+  pronunciation: mah-lah-dee duh pahr-keen-son
 dementia:
   target: démence
   pronunciation: day-mahns
@@ -781,7 +781,7 @@ penicillin:
   pronunciation: pay-nee-see-leen
 amoxicillin:
   target: amoxicilline
-  pronunciation: ah-mok-see-see-yeen
+  pronunciation: ah-mok-see-see-leen
 cephalosporins:
   target: céphalosporines
   pronunciation: say-fah-los-poh-reen
@@ -847,7 +847,7 @@ ace_inhibitors:
   pronunciation: ee-nee-bee-tuhr duh lahn-zeem duh kohn-vehr-syohn
 amlodipine:
   target: amlodipine
-  pronunciation: ahn-loh-dee-peen
+  pronunciation: ahm-loh-dee-peen
 diuretics:
   target: diurétiques
   pronunciation: dyew-ray-teek
@@ -886,7 +886,7 @@ lithium:
   pronunciation: lee-tyom
 levetiracetam:
   target: lévétiracétam
-  pronunciation: lay-vay-tee-rah-say-tahn
+  pronunciation: lay-vay-tee-rah-say-tahm
 lamotrigine:
   target: lamotrigine
   pronunciation: lah-moh-tree-zheen
@@ -898,7 +898,7 @@ methylphenidate:
   pronunciation: may-teel-fay-nee-daht
 immunosuppressants:
   target: immunosuppresseurs
-  pronunciation: ee-mew-noh-zew-preh-suhr
+  pronunciation: ee-mew-noh-sew-preh-suhr
 contraceptive_pill:
   target: pilule contraceptive
   pronunciation: pee-lewl kohn-trah-sehp-teev
@@ -910,7 +910,7 @@ general_anaesthetics:
   pronunciation: ah-nehs-tay-zeek zhay-nay-roh
 latex:
   target: latex
-  pronunciation: lah-teh
+  pronunciation: lah-tehks
 iodinated_contrast:
   target: produits de contraste iodés
   pronunciation: proh-dwee duh kohn-trahst yoh-day
@@ -922,7 +922,7 @@ bandage:
   pronunciation: bahn-dahzh
 antiseptic:
   target: antiseptique
-  pronunciation: ahn-tee-zehp-teek
+  pronunciation: ahn-tee-sehp-teek
 thermometer:
   target: thermomètre
   pronunciation: tehr-moh-mehtr
@@ -991,13 +991,13 @@ earplugs:
   pronunciation: boo-shohn doh-rehy
 hand_sanitiser:
   target: gel hydroalcoolique
-  pronunciation: zhehl ee-droh-ahl-koh-oh-leek
+  pronunciation: zhehl ee-droh-ahl-koh-leek
 face_mask:
   target: masque
   pronunciation: mahsk
 t_shirt:
   target: tee-shirt
-  pronunciation: tuh sheer
+  pronunciation: tee shuhrt
 shirt:
   target: chemise
   pronunciation: shuh-meez
@@ -1030,7 +1030,7 @@ dress:
   pronunciation: rob
 underwear:
   target: sous-vêtements
-  pronunciation: soo veht-mahn
+  pronunciation: soo-veht-mahn
 bra:
   target: soutien-gorge
   pronunciation: soo-tyan gorzh
@@ -1042,7 +1042,7 @@ shoes:
   pronunciation: shoh-sewr
 trainers:
   target: baskets
-  pronunciation: bahs-keh
+  pronunciation: bahs-keht
 sandals:
   target: sandales
   pronunciation: sahn-dahl
@@ -1306,7 +1306,7 @@ oven:
   pronunciation: foor
 microwave:
   target: micro-ondes
-  pronunciation: mee-kroh ohnd
+  pronunciation: mee-kroh-ohnd
 kettle:
   target: bouilloire
   pronunciation: booy-wahr
