@@ -11,25 +11,9 @@ venues:
     position: [37.9715, 23.7263]
     matchRadiusM: 300
     note: >-
-      Tickets are for a time slot, so book ahead and have the code ready. The rock is polished and
-      slippery, with almost no shade. Attendants whistle at anyone who touches the marble.
+      Tickets are for a time slot, so book ahead and have the code ready. The rock is polished and slippery, with almost no shade.
+      Attendants whistle at anyone who touches the marble.
     phrases:
-      parthenon:
-        target: Μπαίνει κανείς μέσα στον Παρθενώνα;
-        english: Can anyone go inside the Parthenon?
-        responses:
-          - target: Όχι, τον βλέπετε γύρω γύρω.
-            meaning: No, you see it from all round the outside.
-          - target: Μόνο όσοι δουλεύουν στην αναστήλωση.
-            meaning: Only those working on the restoration.
-      caryatids:
-        target: Οι Καρυάτιδες στο Ερέχθειο είναι οι αληθινές;
-        english: Are the Caryatids on the Erechtheion the real ones?
-        responses:
-          - target: Όχι, είναι αντίγραφα.
-            meaning: No, they’re copies.
-          - target: Οι πέντε είναι στο μουσείο, η μία στο Λονδίνο.
-            meaning: Five are in the museum and one is in London.
       lift:
         target: Λειτουργεί το ασανσέρ της Ακρόπολης;
         english: Is the Acropolis lift working?
@@ -38,6 +22,14 @@ venues:
             meaning: Yes, for disabled visitors.
           - target: Όχι σήμερα, λόγω αέρα.
             meaning: Not today, because of the wind.
+      parthenon:
+        target: Μπαίνει κανείς μέσα στον Παρθενώνα;
+        english: Can anyone go inside the Parthenon?
+        responses:
+          - target: Όχι, τον βλέπετε γύρω γύρω.
+            meaning: No, you see it from all round the outside.
+          - target: Μόνο όσοι δουλεύουν στην αναστήλωση.
+            meaning: Only those working on the restoration.
       dionysus:
         target: Μπορώ να κατέβω από τη μεριά του θεάτρου του Διονύσου;
         english: Can I go down by the Theatre of Dionysus?
@@ -54,6 +46,15 @@ venues:
             meaning: From the path, as you go up.
           - target: Από το νότιο τείχος, αν κοιτάξετε κάτω.
             meaning: From the south wall, if you look down.
+      caryatids:
+        isSmallTalk: true
+        target: Οι Καρυάτιδες στο Ερέχθειο είναι οι αληθινές;
+        english: Are the Caryatids on the Erechtheion the real ones?
+        responses:
+          - target: Όχι, είναι αντίγραφα.
+            meaning: No, they’re copies.
+          - target: Οι πέντε είναι στο μουσείο, η μία στο Λονδίνο.
+            meaning: Five are in the museum and one is in London.
   acropolis-museum:
     name: Acropolis Museum
     localName: Μουσείο Ακρόπολης
@@ -61,11 +62,11 @@ venues:
     position: [37.9684, 23.7285]
     matchRadiusM: 100
     note: >-
-      The museum has its own ticket, separate from the Acropolis. Glass floors look down on an
-      ancient neighbourhood, and the top gallery is aligned with the Parthenon. Ask before
-      photographing the Archaic statues.
+      The museum has its own ticket, separate from the Acropolis. Glass floors look down on an ancient neighbourhood, and the top gallery is
+      aligned with the Parthenon. Ask before photographing the Archaic statues.
     phrases:
       frieze:
+        answerInput: number
         target: Σε ποιον όροφο είναι η ζωφόρος του Παρθενώνα;
         english: Which floor is the Parthenon frieze on?
         responses:
@@ -73,14 +74,6 @@ venues:
             meaning: The third, up the escalators.
           - target: Τέρμα πάνω, στη γυάλινη αίθουσα.
             meaning: Right at the top, in the glass gallery.
-      casts:
-        target: Ποια κομμάτια είναι γύψινα;
-        english: Which pieces are plaster?
-        responses:
-          - target: Τα κάτασπρα.
-            meaning: The bright white ones.
-          - target: Αυτά εδώ. Τα πρωτότυπα είναι στο Βρετανικό Μουσείο.
-            meaning: These here. The originals are in the British Museum.
       caryatids:
         target: Μπορώ να δω τις Καρυάτιδες από πίσω;
         english: Can I see the Caryatids from behind?
@@ -105,16 +98,24 @@ venues:
             meaning: In the Archaic gallery, on the first floor.
           - target: Είναι αυτός με το μοσχάρι στους ώμους.
             meaning: He’s the one with the calf on his shoulders.
+      casts:
+        isSmallTalk: true
+        target: Ποια κομμάτια είναι γύψινα;
+        english: Which pieces are plaster?
+        responses:
+          - target: Τα κάτασπρα.
+            meaning: The bright white ones.
+          - target: Αυτά εδώ. Τα πρωτότυπα είναι στο Βρετανικό Μουσείο.
+            meaning: These here. The originals are in the British Museum.
   national-archaeological-museum:
     name: National Archaeological Museum
     localName: Εθνικό Αρχαιολογικό Μουσείο
     scenario: museum
-    position: [37.9890, 23.7327]
+    position: [37.989, 23.7327]
     matchRadiusM: 120
     note: >-
-      Greece’s largest museum needs half a day, so ask the attendants for what you most want to
-      see. The Mycenaean gold is straight ahead of the entrance. Ask at the desk which galleries
-      are open.
+      Greece’s largest museum needs half a day, so ask the attendants for what you most want to see. The Mycenaean gold is straight ahead of
+      the entrance. Ask at the desk which galleries are open.
     phrases:
       mask:
         target: Πού είναι η μάσκα του Αγαμέμνονα;
@@ -132,14 +133,6 @@ venues:
             meaning: It’s in the bronze collection.
           - target: Θα σας σημειώσω την αίθουσα.
             meaning: I’ll mark the room for you.
-      artemision:
-        target: Το άγαλμα του Αρτεμισίου είναι Δίας ή Ποσειδώνας;
-        english: Is the Artemision statue Zeus or Poseidon?
-        responses:
-          - target: Οι περισσότεροι λένε Δίας.
-            meaning: Most say Zeus.
-          - target: Εξαρτάται αν κρατούσε κεραυνό ή τρίαινα.
-            meaning: It depends whether he held a thunderbolt or a trident.
       thera:
         target: Είναι ανοιχτή η αίθουσα με τις τοιχογραφίες της Θήρας;
         english: Is the room with the Thera frescoes open?
@@ -156,16 +149,24 @@ venues:
             meaning: Beyond the Mycenaean hall.
           - target: Στα γλυπτά, θα το δείτε αμέσως.
             meaning: Among the sculptures. You’ll see it at once.
+      artemision:
+        isSmallTalk: true
+        target: Το άγαλμα του Αρτεμισίου είναι Δίας ή Ποσειδώνας;
+        english: Is the Artemision statue Zeus or Poseidon?
+        responses:
+          - target: Οι περισσότεροι λένε Δίας.
+            meaning: Most say Zeus.
+          - target: Εξαρτάται αν κρατούσε κεραυνό ή τρίαινα.
+            meaning: It depends whether he held a thunderbolt or a trident.
   ancient-agora:
     name: Ancient Agora of Athens
     localName: Αρχαία Αγορά
     scenario: archaeological_site
-    position: [37.9750, 23.7225]
+    position: [37.975, 23.7225]
     matchRadiusM: 250
     note: >-
-      This was the civic centre of ancient Athens, entered from Adrianou Street. The rebuilt Stoa
-      of Attalos holds the museum and gives the best shade. Leave the resident tortoises where
-      they are.
+      This was the civic centre of ancient Athens, entered from Adrianou Street. The rebuilt Stoa of Attalos holds the museum and gives the
+      best shade. Leave the resident tortoises where they are.
     phrases:
       hephaestus:
         target: Από πού ανεβαίνω στον ναό του Ηφαίστου;
@@ -175,14 +176,6 @@ venues:
             meaning: To the right, up the steps.
           - target: Είναι στον λόφο απέναντι από τη στοά.
             meaning: It’s on the hill opposite the stoa.
-      stoa:
-        target: Η Στοά του Αττάλου είναι αρχαία;
-        english: Is the Stoa of Attalos ancient?
-        responses:
-          - target: Ξαναχτίστηκε τη δεκαετία του πενήντα.
-            meaning: It was rebuilt in the fifties.
-          - target: Τα θεμέλια ναι, τα υπόλοιπα όχι.
-            meaning: The foundations are. The rest isn’t.
       ostraka:
         target: Έχετε τα όστρακα με το όνομα του Θεμιστοκλή;
         english: Do you have the potsherds with Themistocles’ name?
@@ -191,7 +184,17 @@ venues:
             meaning: Yes, inside the museum.
           - target: Πολλά, με αυτά ψήφιζαν ποιος θα εξοριστεί.
             meaning: Lots. They used them to vote on who would be exiled.
+      stoa:
+        isSmallTalk: true
+        target: Η Στοά του Αττάλου είναι αρχαία;
+        english: Is the Stoa of Attalos ancient?
+        responses:
+          - target: Ξαναχτίστηκε τη δεκαετία του πενήντα.
+            meaning: It was rebuilt in the fifties.
+          - target: Τα θεμέλια ναι, τα υπόλοιπα όχι.
+            meaning: The foundations are. The rest isn’t.
       socrates:
+        isSmallTalk: true
         target: Ξέρουμε πού ήταν η φυλακή του Σωκράτη;
         english: Do we know where Socrates’ prison was?
         responses:
@@ -202,46 +205,14 @@ venues:
   olympieion:
     name: Temple of Olympian Zeus
     localName: Ναός Ολυμπίου Διός
+    englishName: Olympieion
     scenario: archaeological_site
     position: [37.9693, 23.7331]
     matchRadiusM: 150
     note: >-
-      A few colossal columns remain of a temple that took over six centuries to finish. Ask for the “Stíles”,
-      the columns, as Athenians do, and go to the gate on Vasilissis Olgas Avenue rather than Hadrian’s Arch.
-      Stay behind the ropes round the fallen drums.
+      A few colossal columns remain of a temple that took over six centuries to finish. Ask for the “Stíles”, the columns, as Athenians do,
+      and go to the gate on Vasilissis Olgas Avenue rather than Hadrian’s Arch. Stay behind the ropes round the fallen drums.
     phrases:
-      columns:
-        target: Πόσες κολόνες είχε αρχικά ο ναός;
-        english: How many columns did the temple have at first?
-        responses:
-          - target: Εκατόν τέσσερις.
-            meaning: A hundred and four.
-          - target: Πάνω από εκατό, σήμερα στέκονται όρθιες δεκαπέντε.
-            meaning: Over a hundred. Fifteen still stand.
-      fallen:
-        target: Πότε έπεσε εκείνη η κολόνα;
-        english: When did that column fall?
-        responses:
-          - target: Τον δέκατο ένατο αιώνα.
-            meaning: In the nineteenth century.
-          - target: Παλιά, σε μια μεγάλη θύελλα.
-            meaning: Long ago, in a great storm.
-      arch:
-        target: Θέλει εισιτήριο η Πύλη του Αδριανού;
-        english: Does Hadrian’s Arch need a ticket?
-        responses:
-          - target: Όχι, είναι πάνω στον δρόμο.
-            meaning: No, it’s on the street.
-          - target: Τη βλέπετε ελεύθερα απέξω.
-            meaning: You can see it freely from outside.
-      finished:
-        target: Ποιος ολοκλήρωσε τον ναό του Δία;
-        english: Who completed the Temple of Zeus?
-        responses:
-          - target: Ο αυτοκράτορας Αδριανός.
-            meaning: The Emperor Hadrian.
-          - target: Οι Ρωμαίοι, έξι αιώνες μετά.
-            meaning: The Romans, six centuries later.
       entrance:
         target: Από πού μπαίνουμε στον ναό του Δία;
         english: Where do we go in for the Temple of Zeus?
@@ -250,17 +221,53 @@ venues:
             meaning: From the avenue, a little further down.
           - target: Από εδώ. Έχετε βγάλει εισιτήριο;
             meaning: Through here. Have you got a ticket?
+      arch:
+        target: Θέλει εισιτήριο η Πύλη του Αδριανού;
+        english: Does Hadrian’s Arch need a ticket?
+        responses:
+          - target: Όχι, είναι πάνω στον δρόμο.
+            meaning: No, it’s on the street.
+          - target: Τη βλέπετε ελεύθερα απέξω.
+            meaning: You can see it freely from outside.
+      columns:
+        isSmallTalk: true
+        answerInput: number
+        target: Πόσες κολόνες είχε αρχικά ο ναός;
+        english: How many columns did the temple have at first?
+        responses:
+          - target: Εκατόν τέσσερις.
+            meaning: A hundred and four.
+          - target: Πάνω από εκατό, σήμερα στέκονται όρθιες δεκαπέντε.
+            meaning: Over a hundred. Fifteen still stand.
+      fallen:
+        isSmallTalk: true
+        target: Πότε έπεσε εκείνη η κολόνα;
+        english: When did that column fall?
+        responses:
+          - target: Τον δέκατο ένατο αιώνα.
+            meaning: In the nineteenth century.
+          - target: Παλιά, σε μια μεγάλη θύελλα.
+            meaning: Long ago, in a great storm.
+      finished:
+        isSmallTalk: true
+        target: Ποιος ολοκλήρωσε τον ναό του Δία;
+        english: Who completed the Temple of Zeus?
+        responses:
+          - target: Ο αυτοκράτορας Αδριανός.
+            meaning: The Emperor Hadrian.
+          - target: Οι Ρωμαίοι, έξι αιώνες μετά.
+            meaning: The Romans, six centuries later.
   panathenaic-stadium:
     name: Panathenaic Stadium
     localName: Παναθηναϊκό Στάδιο
+    englishName: Kallimarmaro
     kind: Stadium
-    scenario: museum
+    scenario: attraction
     position: [37.9683, 23.7411]
     matchRadiusM: 180
     note: >-
-      Athenians call it the Kallimármaro, after the marble that it is built from. Ask for the audio guide with
-      your ticket, and take the athletes’ tunnel to see the Olympic torches. You may jog on the track, but go
-      carefully on the steep, unrailed tiers.
+      Athenians call it the Kallimármaro, after the marble that it is built from. Ask for the audio guide with your ticket, and take the
+      athletes’ tunnel to see the Olympic torches. You may jog on the track, but go carefully on the steep, unrailed tiers.
     phrases:
       run:
         target: Μπορώ να τρέξω έναν γύρο στον στίβο;
@@ -287,6 +294,7 @@ venues:
           - target: Ναι, περιμένετε να αδειάσει.
             meaning: Yes, wait until it’s free.
       marathon:
+        isSmallTalk: true
         target: Εδώ τερματίζει ο μαραθώνιος;
         english: Does the marathon finish here?
         responses:
@@ -298,11 +306,10 @@ venues:
     name: Benaki Museum
     localName: Μουσείο Μπενάκη
     scenario: museum
-    position: [37.9760, 23.7404]
+    position: [37.976, 23.7404]
     note: >-
-      The Benaki family mansion follows Greek culture from prehistory to the twentieth century,
-      floor by floor. The museum has several other buildings in Athens, so check which one holds
-      the exhibition that you want.
+      The Benaki family mansion follows Greek culture from prehistory to the twentieth century, floor by floor. The museum has several other
+      buildings in Athens, so check which one holds the exhibition that you want.
     phrases:
       costumes:
         target: Σε ποιες αίθουσες είναι οι παραδοσιακές φορεσιές;
@@ -340,29 +347,12 @@ venues:
     name: Museum of Cycladic Art
     localName: Μουσείο Κυκλαδικής Τέχνης
     scenario: museum
-    position: [37.9760, 23.7422]
+    position: [37.976, 23.7422]
     matchRadiusM: 60
     note: >-
-      This private museum is known for its pale marble figurines from the Bronze Age islands.
-      Temporary shows are usually in the adjoining Stathatos Mansion. The galleries are small, so
-      keep your voice low.
+      This private museum is known for its pale marble figurines from the Bronze Age islands. Temporary shows are usually in the adjoining
+      Stathatos Mansion. The galleries are small, so keep your voice low.
     phrases:
-      painted:
-        target: Ήταν βαμμένα τα κυκλαδικά ειδώλια;
-        english: Were the Cycladic figurines painted?
-        responses:
-          - target: Ναι, σώζονται ίχνη από χρώμα.
-            meaning: Yes, traces of colour survive.
-          - target: Πολλά είχαν ζωγραφισμένα μάτια.
-            meaning: Many had painted eyes.
-      cup-bearer:
-        target: Ποιο είναι το ειδώλιο που σηκώνει το κύπελλο;
-        english: Which is the figurine raising a cup?
-        responses:
-          - target: Το καθιστό, σε δική του προθήκη.
-            meaning: The seated one, in its own case.
-          - target: Ελάτε, είναι μικρό και δεν φαίνεται.
-            meaning: Come with me. It’s small and easy to miss.
       mansion:
         target: Πώς περνάω στο Μέγαρο Σταθάτου;
         english: How do I get through to the Stathatos Mansion?
@@ -371,6 +361,14 @@ venues:
             meaning: Along the glass corridor.
           - target: Είναι κλειστό μέχρι την επόμενη έκθεση.
             meaning: It’s closed until the next exhibition.
+      cup-bearer:
+        target: Ποιο είναι το ειδώλιο που σηκώνει το κύπελλο;
+        english: Which is the figurine raising a cup?
+        responses:
+          - target: Το καθιστό, σε δική του προθήκη.
+            meaning: The seated one, in its own case.
+          - target: Ελάτε, είναι μικρό και δεν φαίνεται.
+            meaning: Come with me. It’s small and easy to miss.
       replicas:
         target: Πουλάτε μαρμάρινα αντίγραφα των ειδωλίων;
         english: Do you sell marble copies of the figurines?
@@ -379,16 +377,25 @@ venues:
             meaning: Yes, in various sizes.
           - target: Αυτά είναι μάρμαρο, εκείνα ρητίνη.
             meaning: These are marble and those are resin.
+      painted:
+        isSmallTalk: true
+        target: Ήταν βαμμένα τα κυκλαδικά ειδώλια;
+        english: Were the Cycladic figurines painted?
+        responses:
+          - target: Ναι, σώζονται ίχνη από χρώμα.
+            meaning: Yes, traces of colour survive.
+          - target: Πολλά είχαν ζωγραφισμένα μάτια.
+            meaning: Many had painted eyes.
   lycabettus:
     name: Lycabettus Funicular
     localName: Τελεφερίκ Λυκαβηττού
     kind: Funicular
-    scenario: metro_bus
-    position: [37.9810, 23.7463]
+    scenario: boat_cable_car
+    position: [37.981, 23.7463]
     matchRadiusM: 100
     note: >-
-      The lower station is on Aristippou Street, itself a steep climb from Kolonaki. The cars run
-      in a tunnel, so the view comes only at the top. Expect a queue before sunset.
+      The lower station is on Aristippou Street, itself a steep climb from Kolonaki. The cars run in a tunnel, so the view comes only at the
+      top. Expect a queue before sunset.
     phrases:
       one-way:
         target: Μόνο άνοδο, θα κατέβουμε από τον Λυκαβηττό με τα πόδια.
@@ -425,14 +432,14 @@ venues:
   varvakios:
     name: Varvakios Market
     localName: Βαρβάκειος Αγορά
+    englishName: Athens Central Market
     kind: Market
-    scenario: supermarket
+    scenario: market
     position: [37.9802, 23.7271]
     matchRadiusM: 100
     note: >-
-      The central market has fish in the middle, meat around it, and fruit across Athinas Street.
-      Go in the morning in closed shoes, since the floor is wet. Traders call out to everyone; a
-      smile and “Efcharistó” is enough.
+      The central market has fish in the middle, meat around it, and fruit across Athinas Street. Go in the morning in closed shoes, since
+      the floor is wet. Traders call out to everyone; a smile and “Efcharistó” is enough.
     phrases:
       fish-hall:
         target: Από πού μπαίνω στην ψαραγορά;
@@ -473,9 +480,8 @@ venues:
     position: [37.9753, 23.7357]
     matchRadiusM: 120
     note: >-
-      Lines 2 and 3 cross beneath the square, and the concourse displays finds from the digging.
-      Parliament and its guards are just above. Pickpockets work the airport trains, so keep your
-      bag in front.
+      Lines 2 and 3 cross beneath the square, and the concourse displays finds from the digging. Parliament and its guards are just above.
+      Pickpockets work the airport trains, so keep your bag in front.
     phrases:
       airport:
         target: Πάνε όλοι οι συρμοί της μπλε γραμμής στο αεροδρόμιο;
@@ -516,8 +522,8 @@ venues:
     position: [37.9761, 23.7256]
     matchRadiusM: 80
     note: >-
-      The old green line meets the deep blue line here, beside the flea market. Both run to
-      Piraeus. The crush at the doors is a favourite with pickpockets.
+      The old green line meets the deep blue line here, beside the flea market. Both run to Piraeus. The crush at the doors is a favourite
+      with pickpockets.
     phrases:
       piraeus:
         target: Για Πειραιά συμφέρει ο ηλεκτρικός ή το μετρό;
@@ -554,14 +560,22 @@ venues:
   larissa-station:
     name: Athens Railway Station
     localName: Σιδηροδρομικός Σταθμός Αθηνών
+    englishName: Larissa Station
     scenario: train_station
     position: [37.9923, 23.7207]
     matchRadiusM: 180
     note: >-
-      Everyone calls it Stathmós Larísis, which is also the name of its metro stop. Intercity and
-      suburban trains share the platforms, and rebuilding often changes the way in. Have ID ready
-      with an intercity ticket.
+      Everyone calls it Stathmós Larísis, which is also the name of its metro stop. Intercity and suburban trains share the platforms, and
+      rebuilding often changes the way in. Have ID ready with an intercity ticket.
     phrases:
+      same-station:
+        target: Ο Σταθμός Λαρίσης είναι αυτός εδώ;
+        english: Is this Larissa Station?
+        responses:
+          - target: Ναι, έτσι τον λέμε.
+            meaning: Yes, that’s what we call it.
+          - target: Ο ίδιος είναι, το μετρό είναι από κάτω.
+            meaning: It’s the same one. The metro is underneath.
       thessaloniki:
         target: Έχει θέσεις στο πρωινό για Θεσσαλονίκη;
         english: Are there seats on the morning train to Thessaloniki?
@@ -586,14 +600,6 @@ venues:
             meaning: Yes, you continue by coach.
           - target: Ναι, βγάλτε ενιαίο εισιτήριο.
             meaning: Yes, buy a through ticket.
-      same-station:
-        target: Ο Σταθμός Λαρίσης είναι αυτός εδώ;
-        english: Is this Larissa Station?
-        responses:
-          - target: Ναι, έτσι τον λέμε.
-            meaning: Yes, that’s what we call it.
-          - target: Ο ίδιος είναι, το μετρό είναι από κάτω.
-            meaning: It’s the same one. The metro is underneath.
   airport:
     name: Athens International Airport
     localName: Διεθνής Αερολιμένας Αθηνών Ελευθέριος Βενιζέλος
@@ -601,9 +607,8 @@ venues:
     position: [37.9364, 23.9465]
     matchRadiusM: 1500
     note: >-
-      Express buses leave from outside arrivals, and the metro and suburban railway from across
-      the footbridge. Ordinary city tickets are not valid for either. Taxis to the centre charge a
-      flat fare.
+      Express buses leave from outside arrivals, and the metro and suburban railway from across the footbridge. Ordinary city tickets are
+      not valid for either. Taxis to the centre charge a flat fare.
     phrases:
       syntagma:
         target: Από ποια έξοδο φεύγει το εξπρές για Σύνταγμα;
@@ -622,6 +627,7 @@ venues:
           - target: Αργεί το επόμενο, πάρτε ταξί.
             meaning: The next isn’t for a while. Take a taxi.
       flat-fare:
+        answerInput: price
         target: Ποια είναι η σταθερή τιμή του ταξί για το κέντρο της Αθήνας;
         english: What’s the flat taxi fare to central Athens?
         responses:
@@ -644,11 +650,11 @@ venues:
     position: [37.9455, 23.6385]
     matchRadiusM: 900
     note: >-
-      The gates, numbered with an E, stretch for kilometres around the harbour. Check the gate and
-      the ship’s name before leaving the metro. A shuttle bus inside the port serves the far
-      quays.
+      The gates, numbered with an E, stretch for kilometres around the harbour. Check the gate and the ship’s name before leaving the metro.
+      A shuttle bus inside the port serves the far quays.
     phrases:
       cyclades:
+        answerInput: number
         target: Από ποια πύλη φεύγουν για Κυκλάδες;
         english: Which gate do the Cyclades boats leave from?
         responses:
@@ -665,6 +671,7 @@ venues:
           - target: Εδώ, περιμένετε, είναι δωρεάν.
             meaning: Here. Wait, it’s free.
       aegina:
+        answerInput: time
         target: Πότε έχει δελφίνι για Αίγινα;
         english: When is there a hydrofoil to Aegina?
         responses:
@@ -687,9 +694,8 @@ venues:
     position: [37.9762, 23.7271]
     matchRadiusM: 40
     note: >-
-      This grill on Mitropoleos Street has served minced-meat kebabs since the 1960s. Neighbouring
-      restaurants’ tables run together, so check whose you are taking. Wraps to take away are
-      ordered at the counter.
+      This grill on Mitropoleos Street has served minced-meat kebabs since the 1960s. Neighbouring restaurants’ tables run together, so
+      check whose you are taking. Wraps to take away are ordered at the counter.
     phrases:
       kebab:
         target: Μια μερίδα κεμπάπ με ψητή ντομάτα.
@@ -730,8 +736,8 @@ venues:
     position: [37.9717, 23.7312]
     matchRadiusM: 40
     note: >-
-      This Plaka distillery bar dates from 1909 and is lined with backlit bottles and old barrels.
-      It pours its own ouzo, brandy and liqueurs. Order something before photographing the wall.
+      This Plaka distillery bar dates from 1909 and is lined with backlit bottles and old barrels. It pours its own ouzo, brandy and
+      liqueurs. Order something before photographing the wall.
     phrases:
       ouzos:
         target: Σε τι διαφέρουν τα ούζα σας;
@@ -741,14 +747,6 @@ venues:
             meaning: In distillation and strength.
           - target: Πάρτε δύο να τα συγκρίνετε.
             meaning: Have two and compare them.
-      bottles:
-        target: Τι έχουν τα χρωματιστά μπουκάλια στον τοίχο;
-        english: What’s in the coloured bottles on the wall?
-        responses:
-          - target: Τα λικέρ μας, δεκάδες γεύσεις.
-            meaning: Our liqueurs, dozens of flavours.
-          - target: Πείτε μου ένα φρούτο και θα σας βάλω.
-            meaning: Name a fruit and I’ll pour you one.
       brandy:
         target: Θα πάρω το παλαιωμένο μπράντι σας.
         english: I’ll have your aged brandy.
@@ -765,6 +763,15 @@ venues:
             meaning: Yes, shall I wrap it for your suitcase?
           - target: Μόνο στο μεσαίο μέγεθος.
             meaning: Only in the medium size.
+      bottles:
+        isSmallTalk: true
+        target: Τι έχουν τα χρωματιστά μπουκάλια στον τοίχο;
+        english: What’s in the coloured bottles on the wall?
+        responses:
+          - target: Τα λικέρ μας, δεκάδες γεύσεις.
+            meaning: Our liqueurs, dozens of flavours.
+          - target: Πείτε μου ένα φρούτο και θα σας βάλω.
+            meaning: Name a fruit and I’ll pour you one.
   ariston:
     name: Ariston
     localName: Άριστον
@@ -772,9 +779,8 @@ venues:
     position: [37.9766, 23.7325]
     matchRadiusM: 40
     note: >-
-      Ariston has baked pies on Voulis Street for over a century. The speciality is the crumbly,
-      half-moon cheese pie called kouroú. There is nowhere to sit and the queue moves fast, so
-      choose while you wait.
+      Ariston has baked pies on Voulis Street for over a century. The speciality is the crumbly, half-moon cheese pie called kouroú. There
+      is nowhere to sit and the queue moves fast, so choose while you wait.
     phrases:
       kourou:
         target: Δύο από τις περίφημες κουρού σας.
@@ -784,14 +790,6 @@ venues:
             meaning: They’re hot, so take care.
           - target: Μαζί ή χωριστά να τις τυλίξω;
             meaning: Shall I wrap them together or separately?
-      dough:
-        target: Γιατί τρίβεται έτσι η ζύμη;
-        english: Why is the pastry so crumbly?
-        responses:
-          - target: Έτσι είναι η κουρού, δεν έχει φύλλο.
-            meaning: That’s kourou. It has no filo.
-          - target: Μυστικό του μαγαζιού!
-            meaning: It’s the shop’s secret!
       mushroom:
         target: Έμεινε καθόλου μανιταρόπιτα;
         english: Is there any mushroom pie left?
@@ -800,7 +798,17 @@ venues:
             meaning: One last piece.
           - target: Όχι, πάρτε με κολοκύθι.
             meaning: No, have the courgette one.
+      dough:
+        isSmallTalk: true
+        target: Γιατί τρίβεται έτσι η ζύμη;
+        english: Why is the pastry so crumbly?
+        responses:
+          - target: Έτσι είναι η κουρού, δεν έχει φύλλο.
+            meaning: That’s kourou. It has no filo.
+          - target: Μυστικό του μαγαζιού!
+            meaning: It’s the shop’s secret!
       recipe:
+        isSmallTalk: true
         target: Είναι ίδια η συνταγή εδώ και εκατό χρόνια;
         english: Has the recipe been the same for a hundred years?
         responses:
@@ -815,9 +823,8 @@ venues:
     position: [37.9763, 23.7353]
     matchRadiusM: 60
     note: >-
-      The grand hotel on Syntagma Square has received guests since the nineteenth century.
-      Non-residents may visit the roof restaurant and the Winter Garden. Dress smartly in the
-      evening and book ahead.
+      The grand hotel on Syntagma Square has received guests since the nineteenth century. Non-residents may visit the roof restaurant and
+      the Winter Garden. Dress smartly in the evening and book ahead.
     phrases:
       roof:
         target: Έχετε τραπέζι στην ταράτσα με θέα στην Ακρόπολη;
@@ -844,6 +851,7 @@ venues:
           - target: Το δικό σας βλέπει στην εσωτερική αυλή.
             meaning: Yours faces the inner courtyard.
       tapestry:
+        isSmallTalk: true
         target: Σε ποιο μπαρ είναι η ταπισερί με τον Μέγα Αλέξανδρο;
         english: Which bar has the tapestry of Alexander the Great?
         responses:
@@ -858,10 +866,17 @@ venues:
     position: [37.9782, 23.7178]
     matchRadiusM: 170
     note: >-
-      Ancient Athens buried its dead here, outside the main city gate. Use the entrance on Ermou Street, which
-      is nearer Thissio station than Kerameikos station. Ask for “to mousío” to see the original grave
-      markers, and do not sit on the tombs.
+      Ancient Athens buried its dead here, outside the main city gate. Use the entrance on Ermou Street, which is nearer Thissio station
+      than Kerameikos station. Ask for “to mousío” to see the original grave markers, and do not sit on the tombs.
     phrases:
+      museum-included:
+        target: Με το ίδιο εισιτήριο μπαίνω και στο μουσείο του Κεραμεικού;
+        english: Does the same ticket get me into the Kerameikos museum?
+        responses:
+          - target: Ναι, είναι δίπλα στην είσοδο.
+            meaning: Yes, it’s next to the entrance.
+          - target: Ναι, αλλά πηγαίνετε τώρα, γιατί κλείνει.
+            meaning: Yes, but go now, because it’s closing.
       tombs:
         target: Ποια είναι η οδός των Τάφων;
         english: Which is the Street of the Tombs?
@@ -871,6 +886,7 @@ venues:
           - target: Κάτω από το μουσείο, αριστερά.
             meaning: Below the museum, on the left.
       hegeso:
+        isSmallTalk: true
         target: Η στήλη της Ηγησώς είναι η αυθεντική;
         english: Is the Stele of Hegeso the genuine one?
         responses:
@@ -879,6 +895,7 @@ venues:
           - target: Έξω έχουμε εκμαγεία.
             meaning: We have casts outside.
       sacred-way:
+        isSmallTalk: true
         target: Από εδώ ξεκινούσε η Ιερά Οδός;
         english: Did the Sacred Way start here?
         responses:
@@ -887,6 +904,7 @@ venues:
           - target: Από την πύλη δίπλα στο ρέμα.
             meaning: From the gate beside the stream.
       wall:
+        isSmallTalk: true
         target: Αυτό είναι το τείχος του Θεμιστοκλή;
         english: Is this the wall of Themistocles?
         responses:
@@ -894,14 +912,6 @@ venues:
             meaning: The lower courses are.
           - target: Ναι, το έχτισαν βιαστικά μετά τους Πέρσες.
             meaning: Yes, they built it in haste after the Persians.
-      museum-included:
-        target: Με το ίδιο εισιτήριο μπαίνω και στο μουσείο του Κεραμεικού;
-        english: Does the same ticket get me into the Kerameikos museum?
-        responses:
-          - target: Ναι, είναι δίπλα στην είσοδο.
-            meaning: Yes, it’s next to the entrance.
-          - target: Ναι, αλλά πηγαίνετε τώρα, γιατί κλείνει.
-            meaning: Yes, but go now, because it’s closing.
   roman-agora:
     name: Roman Agora
     localName: Ρωμαϊκή Αγορά
@@ -909,9 +919,8 @@ venues:
     position: [37.9743, 23.7261]
     matchRadiusM: 90
     note: >-
-      This small Roman marketplace is a different site from the Ancient Agora. Ask for the “Aérides”, the
-      local name for its Tower of the Winds, and go in beside the great western gate. Check that your ticket
-      names this site before you queue.
+      This small Roman marketplace is a different site from the Ancient Agora. Ask for the “Aérides”, the local name for its Tower of the
+      Winds, and go in beside the great western gate. Check that your ticket names this site before you queue.
     phrases:
       tower:
         target: Μπορούμε να μπούμε στον Πύργο των Ανέμων;
@@ -921,22 +930,6 @@ venues:
             meaning: Yes, a few at a time.
           - target: Σήμερα μόνο απέξω.
             meaning: Only from outside today.
-      clock:
-        target: Πώς δούλευε το ρολόι του πύργου;
-        english: How did the tower’s clock work?
-        responses:
-          - target: Με νερό από την Ακρόπολη.
-            meaning: With water from the Acropolis.
-          - target: Απέξω είχε και ηλιακά ρολόγια.
-            meaning: It had sundials on the outside too.
-      boreas:
-        target: Ποια μορφή είναι ο Βορέας;
-        english: Which figure is Boreas, the north wind?
-        responses:
-          - target: Αυτός που φυσάει το κοχύλι.
-            meaning: The one blowing the conch.
-          - target: Ο γενειοφόρος με τον βαρύ μανδύα.
-            meaning: The bearded one in the heavy cloak.
       mosque:
         target: Είναι επισκέψιμο το Φετιχιέ τζαμί;
         english: Is the Fethiye Mosque open to visitors?
@@ -945,6 +938,24 @@ venues:
             meaning: When there’s an exhibition.
           - target: Τώρα είναι κλειδωμένο.
             meaning: It’s locked at present.
+      clock:
+        isSmallTalk: true
+        target: Πώς δούλευε το ρολόι του πύργου;
+        english: How did the tower’s clock work?
+        responses:
+          - target: Με νερό από την Ακρόπολη.
+            meaning: With water from the Acropolis.
+          - target: Απέξω είχε και ηλιακά ρολόγια.
+            meaning: It had sundials on the outside too.
+      boreas:
+        isSmallTalk: true
+        target: Ποια μορφή είναι ο Βορέας;
+        english: Which figure is Boreas, the north wind?
+        responses:
+          - target: Αυτός που φυσάει το κοχύλι.
+            meaning: The one blowing the conch.
+          - target: Ο γενειοφόρος με τον βαρύ μανδύα.
+            meaning: The bearded one in the heavy cloak.
   byzantine-museum:
     name: Byzantine and Christian Museum
     localName: Βυζαντινό και Χριστιανικό Μουσείο
@@ -952,9 +963,8 @@ venues:
     position: [37.9748, 23.7446]
     matchRadiusM: 90
     note: >-
-      The galleries lie beneath the courtyard of a villa built for the Duchess of Plaisance. Icons
-      are sacred objects to many visitors, so keep a respectful distance. Aristotle’s Lyceum is
-      next door.
+      The galleries lie beneath the courtyard of a villa built for the Duchess of Plaisance. Icons are sacred objects to many visitors, so
+      keep a respectful distance. Aristotle’s Lyceum is next door.
     phrases:
       michael:
         target: Πού βρίσκεται η εικόνα του Αρχαγγέλου Μιχαήλ;
@@ -964,22 +974,6 @@ venues:
             meaning: Towards the end of the Byzantine section.
           - target: Συνεχίστε, θα τη δείτε μπροστά σας.
             meaning: Carry on and you’ll see it ahead.
-      double-sided:
-        target: Γιατί είναι ζωγραφισμένη αυτή η εικόνα και από τις δύο πλευρές;
-        english: Why is this icon painted on both sides?
-        responses:
-          - target: Την έβγαζαν σε λιτανείες.
-            meaning: It was carried in processions.
-          - target: Για να τη βλέπουν και όσοι ακολουθούσαν.
-            meaning: So those following could see it too.
-      duchess:
-        target: Εδώ έμενε η Δούκισσα της Πλακεντίας;
-        english: Did the Duchess of Plaisance live here?
-        responses:
-          - target: Ναι, στο κεντρικό κτίριο.
-            meaning: Yes, in the central building.
-          - target: Ήταν η χειμερινή της κατοικία.
-            meaning: It was her winter home.
       lyceum:
         target: Πώς πάω στο Λύκειο του Αριστοτέλη;
         english: How do I get to Aristotle’s Lyceum?
@@ -988,6 +982,24 @@ venues:
             meaning: The entrance is on Rigillis Street.
           - target: Δίπλα είναι, με άλλο εισιτήριο.
             meaning: It’s next door, on another ticket.
+      double-sided:
+        isSmallTalk: true
+        target: Γιατί είναι ζωγραφισμένη αυτή η εικόνα και από τις δύο πλευρές;
+        english: Why is this icon painted on both sides?
+        responses:
+          - target: Την έβγαζαν σε λιτανείες.
+            meaning: It was carried in processions.
+          - target: Για να τη βλέπουν και όσοι ακολουθούσαν.
+            meaning: So those following could see it too.
+      duchess:
+        isSmallTalk: true
+        target: Εδώ έμενε η Δούκισσα της Πλακεντίας;
+        english: Did the Duchess of Plaisance live here?
+        responses:
+          - target: Ναι, στο κεντρικό κτίριο.
+            meaning: Yes, in the central building.
+          - target: Ήταν η χειμερινή της κατοικία.
+            meaning: It was her winter home.
   national-gallery:
     name: National Gallery
     localName: Εθνική Πινακοθήκη
@@ -995,8 +1007,8 @@ venues:
     position: [37.9757, 23.7494]
     matchRadiusM: 80
     note: >-
-      The gallery traces Greek painting from El Greco and the War of Independence to the present.
-      Evangelismos is the nearest metro station. Large bags go in the cloakroom.
+      The gallery traces Greek painting from El Greco and the War of Independence to the present. Evangelismos is the nearest metro station.
+      Large bags go in the cloakroom.
     phrases:
       angels:
         target: Πού εκτίθεται η Συναυλία των Αγγέλων;
@@ -1023,6 +1035,7 @@ venues:
           - target: Αρκετούς πίνακες, έναν όροφο πιο πάνω.
             meaning: Several paintings, one floor up.
       market:
+        isSmallTalk: true
         target: Ποιος ζωγράφισε τον μεγάλο πίνακα με τη λαϊκή αγορά;
         english: Who painted the big street market scene?
         responses:
@@ -1034,13 +1047,12 @@ venues:
     name: Stavros Niarchos Foundation Cultural Center
     localName: Κέντρο Πολιτισμού Ίδρυμα Σταύρος Νιάρχος
     kind: Cultural Centre
-    scenario: museum
+    scenario: attraction
     position: [37.9397, 23.6917]
     matchRadiusM: 350
     note: >-
-      Renzo Piano’s complex houses the national opera and library beneath a sloping park. The
-      grounds are open to all and busy with families on summer evenings. Ask at the visitor desk
-      about the day’s events.
+      Renzo Piano’s complex houses the national opera and library beneath a sloping park. The grounds are open to all and busy with families
+      on summer evenings. Ask at the visitor desk about the day’s events.
     phrases:
       lighthouse:
         target: Πώς ανεβαίνουμε στον Φάρο;
@@ -1051,6 +1063,7 @@ venues:
           - target: Με τα πόδια, μέσα από το πάρκο.
             meaning: On foot, through the park.
       fountains:
+        answerInput: time
         target: Τι ώρα χορεύουν τα σιντριβάνια στο κανάλι;
         english: What time do the fountains dance in the canal?
         responses:
@@ -1077,23 +1090,15 @@ venues:
   metropolitan-cathedral:
     name: Metropolitan Cathedral of Athens
     localName: Μητρόπολη Αθηνών
+    englishName: Athens Cathedral
     kind: Cathedral
-    scenario: museum
+    scenario: place_of_worship
     position: [37.9753, 23.7301]
     matchRadiusM: 60
     note: >-
-      State weddings and funerals take place in the Mitrópoli. Cover your shoulders and knees, and
-      do not go behind the icon screen. The tiny medieval church beside it is built of reused
-      ancient carvings.
+      State weddings and funerals take place in the Mitrópoli. Cover your shoulders and knees, and do not go behind the icon screen. The
+      tiny medieval church beside it is built of reused ancient carvings.
     phrases:
-      little:
-        target: Η Μικρή Μητρόπολη είναι το εκκλησάκι δίπλα;
-        english: Is the Little Metropolis the chapel next door?
-        responses:
-          - target: Ναι, ο Άγιος Ελευθέριος.
-            meaning: Yes, Saint Eleftherios.
-          - target: Αυτή είναι, δείτε τα αρχαία ανάγλυφα.
-            meaning: That’s it. Look at the ancient reliefs.
       philothei:
         target: Πού είναι τα λείψανα της Αγίας Φιλοθέης;
         english: Where are the relics of Saint Philothei?
@@ -1102,7 +1107,16 @@ venues:
             meaning: In the silver casket.
           - target: Εκεί που περιμένουν οι πιστοί.
             meaning: Where the worshippers are waiting.
+      little:
+        target: Η Μικρή Μητρόπολη είναι το εκκλησάκι δίπλα;
+        english: Is the Little Metropolis the chapel next door?
+        responses:
+          - target: Ναι, ο Άγιος Ελευθέριος.
+            meaning: Yes, Saint Eleftherios.
+          - target: Αυτή είναι, δείτε τα αρχαία ανάγλυφα.
+            meaning: That’s it. Look at the ancient reliefs.
       archbishop:
+        isSmallTalk: true
         target: Θα λειτουργήσει ο Αρχιεπίσκοπος την Κυριακή;
         english: Will the Archbishop celebrate on Sunday?
         responses:
@@ -1111,6 +1125,7 @@ venues:
           - target: Δείτε το πρόγραμμα στην πόρτα.
             meaning: See the schedule on the door.
       statue:
+        isSmallTalk: true
         target: Ποιον ιεράρχη παριστάνει το άγαλμα στην πλατεία;
         english: Which bishop does the statue in the square show?
         responses:
@@ -1123,14 +1138,14 @@ venues:
     localName: Σταθμός Υπεραστικών Λεωφορείων Κηφισού
     kind: Bus Station
     scenario: metro_bus
-    position: [37.9990, 23.6985]
+    position: [37.999, 23.6985]
     matchRadiusM: 220
     note: >-
-      Coaches for the Peloponnese and western Greece leave from this noisy terminal, which has no
-      metro stop. Each region has its own ticket window. Check your departure point, since some
-      routes use Liosion Street.
+      Coaches for the Peloponnese and western Greece leave from this noisy terminal, which has no metro stop. Each region has its own ticket
+      window. Check your departure point, since some routes use Liosion Street.
     phrases:
       nafplio:
+        answerInput: number
         target: Ποιο εκδοτήριο είναι για Ναύπλιο;
         english: Which ticket window is for Nafplio?
         responses:
@@ -1169,18 +1184,17 @@ venues:
     position: [37.9844, 23.7268]
     matchRadiusM: 60
     note: >-
-      For generations Athenians arranged to meet “at Bakakos” on Omonia Square. The pharmacy now
-      stands just off the square on Agiou Konstantinou Street. Bring the packet or prescription of
-      anything that you need to replace.
+      For generations Athenians arranged to meet “at Bakakos” on Omonia Square. The pharmacy now stands just off the square on Agiou
+      Konstantinou Street. Bring the packet or prescription of anything that you need to replace.
     phrases:
-      meeting:
-        target: Εδώ έδιναν ραντεβού οι παλιοί Αθηναίοι;
-        english: Is this where Athenians used to arrange to meet?
+      night:
+        target: Ποιο φαρμακείο διανυκτερεύει κοντά στην Ομόνοια;
+        english: Which pharmacy is open all night near Omonia?
         responses:
-          - target: Στο παλιό μαγαζί, πάνω στην πλατεία.
-            meaning: At the old shop, right on the square.
-          - target: Ναι, το λένε και στις παλιές ταινίες.
-            meaning: Yes, they say so in the old films too.
+          - target: Θα το κοιτάξω στη λίστα.
+            meaning: I’ll look it up on the list.
+          - target: Αλλάζει κάθε μέρα, δείτε τη βιτρίνα.
+            meaning: It changes daily. Look in the window.
       hard-to-find:
         target: Μου είπαν ότι στον Μπακάκο ίσως το βρω.
         english: I was told I might find it at Bakakos.
@@ -1197,14 +1211,15 @@ venues:
             meaning: Do you have a doctor’s prescription?
           - target: Να ρωτήσω τον φαρμακοποιό.
             meaning: Let me ask the pharmacist.
-      night:
-        target: Ποιο φαρμακείο διανυκτερεύει κοντά στην Ομόνοια;
-        english: Which pharmacy is open all night near Omonia?
+      meeting:
+        isSmallTalk: true
+        target: Εδώ έδιναν ραντεβού οι παλιοί Αθηναίοι;
+        english: Is this where Athenians used to arrange to meet?
         responses:
-          - target: Θα το κοιτάξω στη λίστα.
-            meaning: I’ll look it up on the list.
-          - target: Αλλάζει κάθε μέρα, δείτε τη βιτρίνα.
-            meaning: It changes daily. Look in the window.
+          - target: Στο παλιό μαγαζί, πάνω στην πλατεία.
+            meaning: At the old shop, right on the square.
+          - target: Ναι, το λένε και στις παλιές ταινίες.
+            meaning: Yes, they say so in the old films too.
   krinos:
     name: Krinos
     localName: Κρίνος
@@ -1212,8 +1227,8 @@ venues:
     position: [37.9812, 23.7283]
     matchRadiusM: 40
     note: >-
-      Krinos has fried ring-shaped loukoumádes on Aiolou Street since the 1920s. Order and pay at
-      the counter, then carry your tray to a table. Eat them while they are hot.
+      Krinos has fried ring-shaped loukoumádes on Aiolou Street since the 1920s. Order and pay at the counter, then carry your tray to a
+      table. Eat them while they are hot.
     phrases:
       portion:
         target: Μια μερίδα λουκουμάδες με μέλι και κανέλα.
@@ -1223,14 +1238,6 @@ venues:
             meaning: To eat in? Take a tray.
           - target: Τηγανίζονται τώρα, δύο λεπτά.
             meaning: They’re frying now. Two minutes.
-      hole:
-        target: Γιατί έχουν τρύπα οι λουκουμάδες σας;
-        english: Why do your doughnuts have a hole?
-        responses:
-          - target: Έτσι γίνονται πιο τραγανοί.
-            meaning: It makes them crisper.
-          - target: Έτσι τους φτιάχναμε πάντα.
-            meaning: We’ve always made them that way.
       ice-cream:
         target: Βάζετε και παγωτό πάνω στους λουκουμάδες;
         english: Can you put ice cream on the doughnuts?
@@ -1240,6 +1247,7 @@ venues:
           - target: Το βάζω δίπλα, για να μη λιώσει.
             meaning: I’ll put it on the side so it doesn’t melt.
       share:
+        answerInput: number
         target: Πόσους λουκουμάδες έχει το πιάτο;
         english: How many doughnuts are there on a plate?
         responses:
@@ -1247,6 +1255,15 @@ venues:
             meaning: Six, and they’re filling.
           - target: Φτάνουν για δύο, πάρτε δύο πιρούνια.
             meaning: Enough for two. Take two forks.
+      hole:
+        isSmallTalk: true
+        target: Γιατί έχουν τρύπα οι λουκουμάδες σας;
+        english: Why do your doughnuts have a hole?
+        responses:
+          - target: Έτσι γίνονται πιο τραγανοί.
+            meaning: It makes them crisper.
+          - target: Έτσι τους φτιάχναμε πάντα.
+            meaning: We’ve always made them that way.
   baba-au-rum:
     name: Baba au Rum
     localName: Μπάμπα ο Ρουμ
@@ -1254,9 +1271,8 @@ venues:
     position: [37.9779, 23.7297]
     matchRadiusM: 40
     note: >-
-      This small bar on Kleitiou Street specialises in rum and helped to start the city’s cocktail
-      scene. It spills onto the pavement late in the evening. Tell the bartender what you like and
-      let them choose.
+      This small bar on Kleitiou Street specialises in rum and helped to start the city’s cocktail scene. It spills onto the pavement late
+      in the evening. Tell the bartender what you like and let them choose.
     phrases:
       daiquiri:
         target: Θα πάρω το ντάκιρι του μαγαζιού.
@@ -1274,14 +1290,6 @@ venues:
             meaning: One from Jamaica, very aromatic.
           - target: Μέχρι πόσα θέλετε να δώσετε;
             meaning: How much do you want to spend?
-      collection:
-        target: Πόσα ρούμια έχετε στη συλλογή;
-        english: How many rums are in your collection?
-        responses:
-          - target: Μερικές εκατοντάδες.
-            meaning: A few hundred.
-          - target: Έχω χάσει το μέτρημα!
-            meaning: I’ve lost count!
       no-rum:
         target: Κι αν δεν πίνω ρούμι, τι να πάρω;
         english: And if I don’t drink rum, what should I have?
@@ -1290,18 +1298,35 @@ venues:
             meaning: I’ll make you something with gin.
           - target: Δείτε την άλλη σελίδα του καταλόγου.
             meaning: Look at the other page of the menu.
+      collection:
+        isSmallTalk: true
+        answerInput: number
+        target: Πόσα ρούμια έχετε στη συλλογή;
+        english: How many rums are in your collection?
+        responses:
+          - target: Μερικές εκατοντάδες.
+            meaning: A few hundred.
+          - target: Έχω χάσει το μέτρημα!
+            meaning: I’ve lost count!
   national-garden:
     name: National Garden
     localName: Εθνικός Κήπος
     kind: Park
-    scenario: museum
+    scenario: outdoor_sight
     position: [37.9732, 23.7375]
     matchRadiusM: 280
     note: >-
-      The former royal garden behind Parliament is the coolest refuge in the centre. Its winding paths are
-      easy to lose your way on, and the gates shut around sunset. Gardeners and guards will show you the way
-      out.
+      The former royal garden behind Parliament is the coolest refuge in the centre. Its winding paths are easy to lose your way on, and the
+      gates shut around sunset. Gardeners and guards will show you the way out.
     phrases:
+      playground:
+        target: Έχει παιδική χαρά μέσα στον κήπο;
+        english: Is there a playground in the garden?
+        responses:
+          - target: Ναι, προς τη μεριά του σταδίου.
+            meaning: Yes, towards the stadium side.
+          - target: Έχει, και παιδική βιβλιοθήκη.
+            meaning: There is, and a children’s library.
       turtles:
         target: Πού είναι η λιμνούλα με τις χελώνες;
         english: Where is the little pond with the turtles?
@@ -1319,6 +1344,7 @@ venues:
           - target: Πάτε ανάποδα, γυρίστε πίσω.
             meaning: You’re going the wrong way. Turn back.
       palms:
+        isSmallTalk: true
         target: Ποιος φύτεψε τους ψηλούς φοίνικες;
         english: Who planted the tall palms?
         responses:
@@ -1326,33 +1352,16 @@ venues:
             meaning: Queen Amalia.
           - target: Είναι από την εποχή του Όθωνα.
             meaning: They date from King Otto’s time.
-      playground:
-        target: Έχει παιδική χαρά μέσα στον κήπο;
-        english: Is there a playground in the garden?
-        responses:
-          - target: Ναι, προς τη μεριά του σταδίου.
-            meaning: Yes, towards the stadium side.
-          - target: Έχει, και παιδική βιβλιοθήκη.
-            meaning: There is, and a children’s library.
   hadrians-library:
     name: Hadrian’s Library
     localName: Βιβλιοθήκη Αδριανού
     scenario: archaeological_site
-    position: [37.9755, 23.7260]
+    position: [37.9755, 23.726]
     matchRadiusM: 70
     note: >-
-      A wall of Corinthian columns beside Monastiraki station marks the emperor’s library. Go in from Areos
-      Street, and have a ticket for this site, as the two agoras nearby are separate. Ask for the “Níki”, a
-      statue of Victory in a small room that is easy to miss.
+      A wall of Corinthian columns beside Monastiraki station marks the emperor’s library. Go in from Areos Street, and have a ticket for
+      this site, as the two agoras nearby are separate. Ask for the “Níki”, a statue of Victory in a small room that is easy to miss.
     phrases:
-      scrolls:
-        target: Πού φύλαγαν τους παπύρους;
-        english: Where did they keep the scrolls?
-        responses:
-          - target: Στο βάθος, στον ανατολικό τοίχο.
-            meaning: At the back, in the east wall.
-          - target: Σε ξύλινα ντουλάπια, μέσα στις κόγχες.
-            meaning: In wooden cupboards inside the niches.
       nike:
         target: Σε ποια αίθουσα είναι το άγαλμα της Νίκης;
         english: Which room is the statue of Victory in?
@@ -1361,14 +1370,6 @@ venues:
             meaning: In the small gallery at the side.
           - target: Εκεί, αλλά σήμερα είναι κλειστή.
             meaning: That one, but it’s closed today.
-      church:
-        target: Τα ερείπια στη μέση της αυλής είναι εκκλησία;
-        english: Are the ruins in the middle of the courtyard a church?
-        responses:
-          - target: Τρεις εκκλησίες, η μία πάνω στην άλλη.
-            meaning: Three churches, one on top of another.
-          - target: Ναι, πριν είχε κήπο και δεξαμενή.
-            meaning: Yes. Before that there was a garden and a pool.
       mosque:
         target: Είναι επισκέψιμο το τζαμί δίπλα στη βιβλιοθήκη;
         english: Is the mosque beside the library open to visitors?
@@ -1377,6 +1378,24 @@ venues:
             meaning: Only when it hosts an exhibition.
           - target: Δεν ανήκει σε εμάς, ρωτήστε εκεί.
             meaning: It isn’t part of our site. Ask there.
+      scrolls:
+        isSmallTalk: true
+        target: Πού φύλαγαν τους παπύρους;
+        english: Where did they keep the scrolls?
+        responses:
+          - target: Στο βάθος, στον ανατολικό τοίχο.
+            meaning: At the back, in the east wall.
+          - target: Σε ξύλινα ντουλάπια, μέσα στις κόγχες.
+            meaning: In wooden cupboards inside the niches.
+      church:
+        isSmallTalk: true
+        target: Τα ερείπια στη μέση της αυλής είναι εκκλησία;
+        english: Are the ruins in the middle of the courtyard a church?
+        responses:
+          - target: Τρεις εκκλησίες, η μία πάνω στην άλλη.
+            meaning: Three churches, one on top of another.
+          - target: Ναι, πριν είχε κήπο και δεξαμενή.
+            meaning: Yes. Before that there was a garden and a pool.
   vouliagmeni-lake:
     name: Lake Vouliagmeni
     localName: Λίμνη Βουλιαγμένης
@@ -1385,9 +1404,17 @@ venues:
     position: [37.8075, 23.7855]
     matchRadiusM: 160
     note: >-
-      This brackish lake under a cliff is fed by springs and stays mild all year. There is an
-      entry charge, and summer weekends need booking. Small fish nibble at anyone who keeps still.
+      This brackish lake under a cliff is fed by springs and stays mild all year. There is an entry charge, and summer weekends need
+      booking. Small fish nibble at anyone who keeps still.
     phrases:
+      depth:
+        target: Πατώνω πουθενά στη λίμνη;
+        english: Can I touch the bottom anywhere in the lake?
+        responses:
+          - target: Μόνο κοντά στις σκάλες.
+            meaning: Only near the steps.
+          - target: Βαθαίνει αμέσως, να προσέχετε τα παιδιά.
+            meaning: It gets deep at once, so watch children.
       fish:
         target: Δαγκώνουν τα ψαράκια της λίμνης;
         english: Do the little fish in the lake bite?
@@ -1397,6 +1424,7 @@ venues:
           - target: Αν σας ενοχλούν, κολυμπήστε και φεύγουν.
             meaning: If they bother you, swim and they’ll go.
       temperature:
+        answerInput: number
         target: Πόσους βαθμούς έχει σήμερα η λίμνη;
         english: How warm is the lake today?
         responses:
@@ -1404,14 +1432,6 @@ venues:
             meaning: Twenty-four degrees.
           - target: Πάνω από είκοσι, ακόμα και τον χειμώνα.
             meaning: Over twenty, even in winter.
-      depth:
-        target: Πατώνω πουθενά στη λίμνη;
-        english: Can I touch the bottom anywhere in the lake?
-        responses:
-          - target: Μόνο κοντά στις σκάλες.
-            meaning: Only near the steps.
-          - target: Βαθαίνει αμέσως, να προσέχετε τα παιδιά.
-            meaning: It gets deep at once, so watch children.
       cave:
         target: Μπορούμε να κολυμπήσουμε ως τη σπηλιά κάτω από τον βράχο;
         english: Can we swim to the cave under the cliff?

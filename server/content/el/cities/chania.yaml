@@ -1,7 +1,7 @@
 name: Chania
 localName: Χανιά
 countryCode: GR
-position: [35.5138, 24.0180]
+position: [35.5138, 24.018]
 radiusKm: 58
 venues:
   maritime-museum:
@@ -11,9 +11,8 @@ venues:
     position: [35.5187, 24.0153]
     matchRadiusM: 60
     note: >-
-      The red building at the harbour mouth adjoins the Firkas fortress. Ask for the “Naftikó Mousío”, and for
-      “Máchi tis Krítis” to find the Battle of Crete rooms. Check at the desk whether the Minoan ship, at the
-      harbour’s other end, is open.
+      The red building at the harbour mouth adjoins the Firkas fortress. Ask for the “Naftikó Mousío”, and for “Máchi tis Krítis” to find
+      the Battle of Crete rooms. Check at the desk whether the Minoan ship, at the harbour’s other end, is open.
     phrases:
       minoan:
         target: Πού είναι το αντίγραφο του μινωικού πλοίου;
@@ -24,6 +23,7 @@ venues:
           - target: Σε άλλο κτίριο, ανοίγει το καλοκαίρι.
             meaning: In another building, open in summer.
       flag:
+        isSmallTalk: true
         target: Εδώ υψώθηκε η σημαία για την ένωση με την Ελλάδα;
         english: Is this where the flag was raised for union with Greece?
         responses:
@@ -32,6 +32,7 @@ venues:
           - target: Ναι, το χίλια εννιακόσια δεκατρία.
             meaning: Yes, in 1913.
       veteran:
+        isSmallTalk: true
         target: Ο παππούς μου πολέμησε στη Μάχη της Κρήτης.
         english: My grandfather fought in the Battle of Crete.
         responses:
@@ -40,6 +41,7 @@ venues:
           - target: Να πάτε και στο συμμαχικό νεκροταφείο στη Σούδα.
             meaning: Visit the Allied cemetery at Souda too.
       models:
+        isSmallTalk: true
         target: Φτιάχνετε εδώ τα μοντέλα των πλοίων;
         english: Do you make the ship models here?
         responses:
@@ -54,9 +56,8 @@ venues:
     position: [35.5167, 24.0369]
     matchRadiusM: 120
     note: >-
-      The collection moved in 2022 to a new building in Chalepa, east of the centre. Tell a taxi driver “sti
-      Chalépa”, as older maps still show it on Halidon Street. At the desk, ask where the Master Impression
-      is, since this famous sealing is tiny.
+      The collection moved in 2022 to a new building in Chalepa, east of the centre. Tell a taxi driver “sti Chalépa”, as older maps still
+      show it on Halidon Street. At the desk, ask where the Master Impression is, since this famous sealing is tiny.
     phrases:
       seal:
         target: Πού είναι το σφράγισμα του Δεσπότη;
@@ -66,22 +67,6 @@ venues:
             meaning: In the Minoan section. It’s tiny.
           - target: Δίπλα στη μεγάλη του φωτογραφία.
             meaning: Beside its enlarged photograph.
-      kydonia:
-        target: Πού βρισκόταν η αρχαία Κυδωνία;
-        english: Where was ancient Kydonia?
-        responses:
-          - target: Κάτω από τη σημερινή παλιά πόλη.
-            meaning: Under today’s old town.
-          - target: Στο Καστέλι, πάνω από το λιμάνι.
-            meaning: On Kastelli hill, above the harbour.
-      bulls:
-        target: Γιατί υπάρχουν τόσοι πήλινοι ταύροι;
-        english: Why are there so many clay bulls?
-        responses:
-          - target: Ήταν αφιερώματα στον Ποσειδώνα.
-            meaning: They were offerings to Poseidon.
-          - target: Βρέθηκαν όλοι σε ένα ιερό.
-            meaning: They were all found at one sanctuary.
       tanneries:
         target: Μπορώ να κατέβω από εδώ στα Ταμπακαριά με τα πόδια;
         english: Can I walk down to the old tanneries from here?
@@ -90,17 +75,34 @@ venues:
             meaning: Yes, five minutes towards the sea.
           - target: Ναι, έχει και ψαροταβέρνες.
             meaning: Yes, there are fish tavernas too.
+      kydonia:
+        isSmallTalk: true
+        target: Πού βρισκόταν η αρχαία Κυδωνία;
+        english: Where was ancient Kydonia?
+        responses:
+          - target: Κάτω από τη σημερινή παλιά πόλη.
+            meaning: Under today’s old town.
+          - target: Στο Καστέλι, πάνω από το λιμάνι.
+            meaning: On Kastelli hill, above the harbour.
+      bulls:
+        isSmallTalk: true
+        target: Γιατί υπάρχουν τόσοι πήλινοι ταύροι;
+        english: Why are there so many clay bulls?
+        responses:
+          - target: Ήταν αφιερώματα στον Ποσειδώνα.
+            meaning: They were offerings to Poseidon.
+          - target: Βρέθηκαν όλοι σε ένα ιερό.
+            meaning: They were all found at one sanctuary.
   lighthouse:
     name: Chania Lighthouse
     localName: Φάρος Χανίων
     kind: Lighthouse
-    scenario: museum
+    scenario: outdoor_sight
     position: [35.5195, 24.0167]
     matchRadiusM: 60
     note: >-
-      The lighthouse looks close from the quay but is reached by a long walk round the sea wall. Ask for the
-      “fáros”, and set off from the eastern end of the harbour with water and good shoes. The tower is closed;
-      turn back if waves are wetting the unfenced stones.
+      The lighthouse looks close from the quay but is reached by a long walk round the sea wall. Ask for the “fáros”, and set off from the
+      eastern end of the harbour with water and good shoes. The tower is closed; turn back if waves are wetting the unfenced stones.
     phrases:
       walk:
         target: Από πού ξεκινάει ο μόλος για τον φάρο;
@@ -110,14 +112,6 @@ venues:
             meaning: Beyond the Venetian shipyards.
           - target: Από την ανατολική άκρη, είκοσι λεπτά δρόμος.
             meaning: At the east end. It’s a twenty-minute walk.
-      egyptian:
-        target: Γιατί τον λένε αιγυπτιακό φάρο;
-        english: Why is it called the Egyptian lighthouse?
-        responses:
-          - target: Τον ξανάχτισαν οι Αιγύπτιοι.
-            meaning: The Egyptians rebuilt it.
-          - target: Η Κρήτη ήταν για λίγο υπό αιγυπτιακή διοίκηση.
-            meaning: Crete was briefly under Egyptian rule.
       waves:
         target: Περνάει το κύμα πάνω από τον μόλο σήμερα;
         english: Are waves coming over the sea wall today?
@@ -126,7 +120,17 @@ venues:
             meaning: Yes, don’t go.
           - target: Όχι, έχει μπουνάτσα.
             meaning: No, it’s dead calm.
+      egyptian:
+        isSmallTalk: true
+        target: Γιατί τον λένε αιγυπτιακό φάρο;
+        english: Why is it called the Egyptian lighthouse?
+        responses:
+          - target: Τον ξανάχτισαν οι Αιγύπτιοι.
+            meaning: The Egyptians rebuilt it.
+          - target: Η Κρήτη ήταν για λίγο υπό αιγυπτιακή διοίκηση.
+            meaning: Crete was briefly under Egyptian rule.
       mosque:
+        isSmallTalk: true
         target: Τι είναι το κτίριο με τους θόλους απέναντι;
         english: What’s the domed building opposite?
         responses:
@@ -138,13 +142,12 @@ venues:
     name: Etz Hayyim Synagogue
     localName: Συναγωγή Ετζ Χαγίμ
     kind: Synagogue
-    scenario: museum
+    scenario: place_of_worship
     position: [35.5158, 24.0166]
     matchRadiusM: 40
     note: >-
-      Crete’s only surviving synagogue was restored in the 1990s. Its community perished in 1944,
-      when the ship deporting them was sunk. Visitors of any faith are welcome; men are offered a
-      head covering.
+      Crete’s only surviving synagogue was restored in the 1990s. Its community perished in 1944, when the ship deporting them was sunk.
+      Visitors of any faith are welcome; men are offered a head covering.
     phrases:
       kippah:
         target: Να φορέσω κιπά για να μπω;
@@ -154,14 +157,6 @@ venues:
             meaning: Yes, take one from the basket.
           - target: Φτάνει και το καπέλο σας.
             meaning: Your hat will do.
-      mikveh:
-        target: Σώζεται το τελετουργικό λουτρό;
-        english: Does the ritual bath survive?
-        responses:
-          - target: Ναι, έχει ακόμα νερό πηγής.
-            meaning: Yes, it still has spring water.
-          - target: Ναι, από τη μικρή πόρτα στο βάθος.
-            meaning: Yes, through the small door at the back.
       sabbath:
         target: Γίνεται προσευχή την Παρασκευή το βράδυ;
         english: Are there prayers on Friday evening?
@@ -178,25 +173,33 @@ venues:
             meaning: On the memorial. I’ll show you.
           - target: Εδώ, τα διαβάζουμε κάθε χρόνο.
             meaning: Here. We read them out every year.
+      mikveh:
+        isSmallTalk: true
+        target: Σώζεται το τελετουργικό λουτρό;
+        english: Does the ritual bath survive?
+        responses:
+          - target: Ναι, έχει ακόμα νερό πηγής.
+            meaning: Yes, it still has spring water.
+          - target: Ναι, από τη μικρή πόρτα στο βάθος.
+            meaning: Yes, through the small door at the back.
   iordanis:
     name: Bougatsa Iordanis
     localName: Μπουγάτσα Ιορδάνης
     scenario: bakery
-    position: [35.5130, 24.0205]
+    position: [35.513, 24.0205]
     matchRadiusM: 60
     note: >-
-      Iordanis has made one thing since the 1920s, a flat bougátsa filled with sharp local cheese. Come in the
-      morning and ask for “mía merída”, one portion, which is cut and weighed in front of you. Say “me
-      záchari” to have it with sugar, as many locals do.
+      Iordanis has made one thing since the 1920s, a flat bougátsa filled with sharp local cheese. Come in the morning and ask for “mía
+      merída”, one portion, which is cut and weighed in front of you. Say “me záchari” to have it with sugar, as many locals do.
     phrases:
-      sugar:
-        target: Τη χανιώτικη μπουγάτσα την τρώνε με ζάχαρη;
-        english: Do people eat Chania bougatsa with sugar?
+      double:
+        target: Ζυγίστε μου μια διπλή μερίδα.
+        english: Weigh me out a double portion.
         responses:
-          - target: Οι περισσότεροι, ναι.
-            meaning: Most do.
-          - target: Να βάλω στη μισή, να δείτε;
-            meaning: Shall I put it on half so you can see?
+          - target: Σε πιάτο ή σε χαρτί;
+            meaning: On a plate or in paper?
+          - target: Περιμένετε το επόμενο ταψί, βγαίνει.
+            meaning: Wait for the next tray. It’s coming out.
       cheese:
         target: Τι τυρί είναι αυτό το ξινούτσικο;
         english: What’s this slightly sour cheese?
@@ -213,24 +216,24 @@ venues:
             meaning: No, only cheese.
           - target: Εκατό χρόνια την ίδια φτιάχνουμε!
             meaning: We’ve made the same one for a hundred years!
-      double:
-        target: Ζυγίστε μου μια διπλή μερίδα.
-        english: Weigh me out a double portion.
+      sugar:
+        isSmallTalk: true
+        target: Τη χανιώτικη μπουγάτσα την τρώνε με ζάχαρη;
+        english: Do people eat Chania bougatsa with sugar?
         responses:
-          - target: Σε πιάτο ή σε χαρτί;
-            meaning: On a plate or in paper?
-          - target: Περιμένετε το επόμενο ταψί, βγαίνει.
-            meaning: Wait for the next tray. It’s coming out.
+          - target: Οι περισσότεροι, ναι.
+            meaning: Most do.
+          - target: Να βάλω στη μισή, να δείτε;
+            meaning: Shall I put it on half so you can see?
   tamam:
     name: Tamam
     localName: Ταμάμ
     scenario: restaurant
-    position: [35.5165, 24.0160]
+    position: [35.5165, 24.016]
     matchRadiusM: 40
     note: >-
-      Tamam has served Cretan and eastern Mediterranean dishes in an old bathhouse since the 1980s. It has
-      rooms on both sides of the lane, so speak to a waiter before sitting, and come before nine to miss the
-      queue. Order several dishes “gia ti mési”, for the middle.
+      Tamam has served Cretan and eastern Mediterranean dishes in an old bathhouse since the 1980s. It has rooms on both sides of the lane,
+      so speak to a waiter before sitting, and come before nine to miss the queue. Order several dishes “gia ti mési”, for the middle.
     phrases:
       bath:
         target: Έχετε τραπέζι μέσα στο παλιό χαμάμ;
@@ -269,11 +272,11 @@ venues:
     localName: ΚΤΕΛ Χανίων Ρεθύμνου
     kind: Bus Station
     scenario: metro_bus
-    position: [35.5120, 24.0168]
+    position: [35.512, 24.0168]
     matchRadiusM: 80
     note: >-
-      Coaches leave here for the Samaria Gorge, the western beaches and Heraklion. Book popular
-      summer routes the day before. Your ticket or the screen gives the vehicle’s number.
+      Coaches leave here for the Samaria Gorge, the western beaches and Heraklion. Book popular summer routes the day before. Your ticket or
+      the screen gives the vehicle’s number.
     phrases:
       omalos:
         target: Δύο για Ομαλό, με επιστροφή από τα Σφακιά.
@@ -284,6 +287,7 @@ venues:
           - target: Αύριο το φαράγγι είναι κλειστό.
             meaning: The gorge is closed tomorrow.
       elafonisi:
+        answerInput: number
         target: Πόσες ώρες θα έχουμε στο Ελαφονήσι μέχρι την επιστροφή;
         english: How many hours will we have at Elafonisi before the return trip?
         responses:
@@ -314,9 +318,8 @@ venues:
     position: [35.5397, 24.1403]
     matchRadiusM: 1200
     note: >-
-      The airport is on the Akrotiri peninsula and shares its runway with the air force. Do not photograph the
-      military side, even from the steps of the plane. For town, ask for the “KTEL”, the coach to Chania’s bus
-      station.
+      The airport is on the Akrotiri peninsula and shares its runway with the air force. Do not photograph the military side, even from the
+      steps of the plane. For town, ask for the “KTEL”, the coach to Chania’s bus station.
     phrases:
       old-town:
         target: Μπαίνει το ταξί στην παλιά πόλη των Χανίων;
@@ -335,6 +338,7 @@ venues:
           - target: Τέτοια ώρα αλλάζετε στα Χανιά.
             meaning: At this hour you change in Chania.
       platanias:
+        answerInput: number
         target: Πόση ώρα είναι ως τον Πλατανιά;
         english: How long is it to Platanias?
         responses:
@@ -343,6 +347,7 @@ venues:
           - target: Με λεωφορείο, πάνω από μία ώρα.
             meaning: By bus, over an hour.
       jets:
+        isSmallTalk: true
         target: Γιατί απαγορεύονται οι φωτογραφίες στην πίστα;
         english: Why are photos forbidden on the apron?
         responses:
@@ -357,8 +362,8 @@ venues:
     position: [35.4905, 24.0755]
     matchRadiusM: 400
     note: >-
-      Ferries for Chania use Souda, about seven kilometres from the town. The Piraeus boat usually
-      sails overnight. The naval base next door must not be photographed.
+      Ferries for Chania use Souda, about seven kilometres from the town. The Piraeus boat usually sails overnight. The naval base next door
+      must not be photographed.
     phrases:
       bus:
         target: Περιμένει λεωφορείο για Χανιά όταν δένει το πλοίο;
@@ -369,6 +374,7 @@ venues:
           - target: Ναι, αλλά φεύγει μόλις γεμίσει.
             meaning: Yes, but it leaves as soon as it’s full.
       arrival:
+        answerInput: time
         target: Τι ώρα φτάνουμε το πρωί στον Πειραιά;
         english: What time in the morning do we reach Piraeus?
         responses:
@@ -385,6 +391,7 @@ venues:
           - target: Με τα πόδια, μισή ώρα.
             meaning: On foot, half an hour.
       naval:
+        isSmallTalk: true
         target: Εκείνη η πύλη είναι του ναυστάθμου;
         english: Is that gate the naval base’s?
         responses:
@@ -396,13 +403,12 @@ venues:
     name: Samaria Gorge
     localName: Φαράγγι Σαμαριάς
     kind: National Park
-    scenario: museum
-    position: [35.3080, 23.9183]
+    scenario: outdoor_sight
+    position: [35.308, 23.9183]
     matchRadiusM: 400
     note: >-
-      The walk starts at Xyloskalo and descends about sixteen kilometres to the sea, where the
-      only way out is by boat. The gorge closes in winter and for rain or extreme heat. Keep your
-      ticket, since it is checked at the far end.
+      The walk starts at Xyloskalo and descends about sixteen kilometres to the sea, where the only way out is by boat. The gorge closes in
+      winter and for rain or extreme heat. Keep your ticket, since it is checked at the far end.
     phrases:
       open:
         target: Είναι ανοιχτό σήμερα όλο το φαράγγι;
@@ -437,6 +443,7 @@ venues:
           - target: Μείνετε στο μονοπάτι, περνάμε τελευταίοι.
             meaning: Stay on the path. We come through last.
       goats:
+        isSmallTalk: true
         target: Θα δούμε κρι κρι;
         english: Will we see the wild goats?
         responses:
@@ -448,20 +455,12 @@ venues:
     name: Elafonisi Beach
     localName: Παραλία Ελαφονήσι
     scenario: beach
-    position: [35.2712, 23.5410]
+    position: [35.2712, 23.541]
     matchRadiusM: 500
     note: >-
-      A shallow lagoon separates the shore from a protected islet. The pink tint comes from
-      crushed shells, and taking sand is forbidden. Parking is some way back from the water.
+      A shallow lagoon separates the shore from a protected islet. The pink tint comes from crushed shells, and taking sand is forbidden.
+      Parking is some way back from the water.
     phrases:
-      pink:
-        target: Πού είναι πιο ροζ η άμμος;
-        english: Where is the sand pinkest?
-        responses:
-          - target: Στο νησάκι, εκεί που σκάει το κύμα.
-            meaning: On the islet, where the waves break.
-          - target: Εξαρτάται από τον καιρό, σήμερα δεν φαίνεται πολύ.
-            meaning: It depends on the weather. It doesn’t show much today.
       wade:
         target: Μπορούμε να περάσουμε στο νησάκι με τα πόδια;
         english: Can we wade across to the islet?
@@ -470,14 +469,14 @@ venues:
             meaning: Yes, the water is knee-deep.
           - target: Σήμερα φτάνει ως τη μέση.
             meaning: Today it’s up to your waist.
-      dunes:
-        target: Γιατί έχει σκοινιά στους αμμόλοφους;
-        english: Why are the dunes roped off?
+      pink:
+        target: Πού είναι πιο ροζ η άμμος;
+        english: Where is the sand pinkest?
         responses:
-          - target: Προστατεύουν τα κρινάκια.
-            meaning: To protect the sea daffodils.
-          - target: Για να μην πατιούνται τα φυτά.
-            meaning: So the plants aren’t trampled.
+          - target: Στο νησάκι, εκεί που σκάει το κύμα.
+            meaning: On the islet, where the waves break.
+          - target: Εξαρτάται από τον καιρό, σήμερα δεν φαίνεται πολύ.
+            meaning: It depends on the weather. It doesn’t show much today.
       kedrodasos:
         target: Από πού πάνε στο Κεδρόδασος;
         english: Which way is Kedrodasos?
@@ -486,6 +485,15 @@ venues:
             meaning: East, along the coast path.
           - target: Μισή ώρα, και δεν έχει καντίνα.
             meaning: Half an hour, and there’s no snack bar.
+      dunes:
+        isSmallTalk: true
+        target: Γιατί έχει σκοινιά στους αμμόλοφους;
+        english: Why are the dunes roped off?
+        responses:
+          - target: Προστατεύουν τα κρινάκια.
+            meaning: To protect the sea daffodils.
+          - target: Για να μην πατιούνται τα φυτά.
+            meaning: So the plants aren’t trampled.
   balos:
     name: Balos Lagoon
     localName: Λιμνοθάλασσα Μπάλου
@@ -493,18 +501,11 @@ venues:
     position: [35.5815, 23.5895]
     matchRadiusM: 600
     note: >-
-      Balos is reached by boat from Kissamos or by a rough track and a steep path. Many car hire
-      contracts exclude the track. There is hardly any shade, so carry water.
+      Balos is reached by boat from Kissamos or by a rough track and a steep path. Many car hire contracts exclude the track. There is
+      hardly any shade, so carry water.
     phrases:
-      climb:
-        target: Πόση ώρα θέλει η ανηφόρα ως το πάρκινγκ;
-        english: How long is the climb to the car park?
-        responses:
-          - target: Μισή ώρα με σαράντα λεπτά.
-            meaning: Thirty to forty minutes.
-          - target: Με τη ζέστη περισσότερο, πάρτε νερό.
-            meaning: Longer in the heat. Take water.
       boat:
+        answerInput: time
         target: Τι ώρα πρέπει να είμαστε πίσω στο καράβι για Κίσσαμο;
         english: When must we be back on the Kissamos boat?
         responses:
@@ -512,14 +513,15 @@ venues:
             meaning: At four. It will sound its horn.
           - target: Με ποιο ήρθατε; Είναι δύο.
             meaning: Which did you come on? There are two.
-      gramvousa:
-        target: Το νησί με το κάστρο είναι η Γραμβούσα;
-        english: Is the island with the castle Gramvousa?
+      climb:
+        answerInput: number
+        target: Πόση ώρα θέλει η ανηφόρα ως το πάρκινγκ;
+        english: How long is the climb to the car park?
         responses:
-          - target: Ναι, παλιό λημέρι πειρατών.
-            meaning: Yes, an old pirates’ lair.
-          - target: Ναι, πάτε μόνο με το καράβι.
-            meaning: Yes, you can only go by boat.
+          - target: Μισή ώρα με σαράντα λεπτά.
+            meaning: Thirty to forty minutes.
+          - target: Με τη ζέστη περισσότερο, πάρτε νερό.
+            meaning: Longer in the heat. Take water.
       track:
         target: Σε τι κατάσταση είναι ο χωματόδρομος;
         english: What state is the dirt road in?
@@ -528,17 +530,25 @@ venues:
             meaning: All stones. Go slowly.
           - target: Περνιέται, προσοχή στα κατσίκια.
             meaning: It’s passable. Watch out for goats.
+      gramvousa:
+        isSmallTalk: true
+        target: Το νησί με το κάστρο είναι η Γραμβούσα;
+        english: Is the island with the castle Gramvousa?
+        responses:
+          - target: Ναι, παλιό λημέρι πειρατών.
+            meaning: Yes, an old pirates’ lair.
+          - target: Ναι, πάτε μόνο με το καράβι.
+            meaning: Yes, you can only go by boat.
   agia-triada:
     name: Agia Triada Monastery
     localName: Μονή Αγίας Τριάδας Τζαγκαρόλων
     kind: Monastery
-    scenario: museum
-    position: [35.5607, 24.1350]
+    scenario: place_of_worship
+    position: [35.5607, 24.135]
     matchRadiusM: 120
     note: >-
-      An avenue of cypresses leads to this seventeenth-century monastery near the airport. The
-      monks produce olive oil and wine. Cover shoulders and knees, and keep out of the living
-      quarters.
+      An avenue of cypresses leads to this seventeenth-century monastery near the airport. The monks produce olive oil and wine. Cover
+      shoulders and knees, and keep out of the living quarters.
     phrases:
       oil:
         target: Πού πουλάτε το λάδι της μονής;
@@ -548,14 +558,6 @@ venues:
             meaning: In the cellar, by the steps.
           - target: Κάτω, μπορείτε και να δοκιμάσετε.
             meaning: Downstairs. You can taste it too.
-      founders:
-        target: Ποιοι ήταν οι Τζαγκαρόλοι;
-        english: Who were the Tzagaroli?
-        responses:
-          - target: Δύο αδέλφια που έχτισαν τη μονή.
-            meaning: Two brothers who built the monastery.
-          - target: Βενετοί που έγιναν ορθόδοξοι.
-            meaning: Venetians who became Orthodox.
       gouverneto:
         target: Συνεχίζει ο δρόμος για το Γουβερνέτο;
         english: Does the road continue to Gouverneto?
@@ -564,7 +566,17 @@ venues:
             meaning: Yes, four kilometres.
           - target: Ναι, αλλά κάποιες μέρες δεν δέχεται κόσμο.
             meaning: Yes, but some days it doesn’t admit visitors.
+      founders:
+        isSmallTalk: true
+        target: Ποιοι ήταν οι Τζαγκαρόλοι;
+        english: Who were the Tzagaroli?
+        responses:
+          - target: Δύο αδέλφια που έχτισαν τη μονή.
+            meaning: Two brothers who built the monastery.
+          - target: Βενετοί που έγιναν ορθόδοξοι.
+            meaning: Venetians who became Orthodox.
       cats:
+        isSmallTalk: true
         target: Είναι του μοναστηριού όλες αυτές οι γάτες;
         english: Do all these cats belong to the monastery?
         responses:
@@ -579,9 +591,8 @@ venues:
     position: [35.4628, 24.1418]
     matchRadiusM: 300
     note: >-
-      This ancient city looks over Souda Bay from a plateau. Ask for the “dexamenés”, the vaulted Roman
-      cisterns, and let your eyes adjust before stepping in. Have the attendant point out the theatre, a short
-      walk from the main enclosure.
+      This ancient city looks over Souda Bay from a plateau. Ask for the “dexamenés”, the vaulted Roman cisterns, and let your eyes adjust
+      before stepping in. Have the attendant point out the theatre, a short walk from the main enclosure.
     phrases:
       cisterns:
         target: Μπορούμε να μπούμε στις ρωμαϊκές δεξαμενές;
@@ -591,14 +602,6 @@ venues:
             meaning: The vaulted one, yes.
           - target: Ναι, προσέξτε το σκαλί.
             meaning: Yes, mind the step.
-      name:
-        target: Γιατί λέγεται Άπτερα η πόλη;
-        english: Why is the city called Aptera, “wingless”?
-        responses:
-          - target: Εδώ έχασαν τα φτερά τους οι Σειρήνες.
-            meaning: The Sirens lost their feathers here.
-          - target: Μάλλον από ένα όνομα της Άρτεμης.
-            meaning: Probably from a name of Artemis.
       theatre:
         target: Το θέατρο είναι έξω από την περίφραξη;
         english: Is the theatre outside the fence?
@@ -607,7 +610,17 @@ venues:
             meaning: Yes, just below the car park.
           - target: Ακολουθήστε το λιθόστρωτο.
             meaning: Follow the paved way.
+      name:
+        isSmallTalk: true
+        target: Γιατί λέγεται Άπτερα η πόλη;
+        english: Why is the city called Aptera, “wingless”?
+        responses:
+          - target: Εδώ έχασαν τα φτερά τους οι Σειρήνες.
+            meaning: The Sirens lost their feathers here.
+          - target: Μάλλον από ένα όνομα της Άρτεμης.
+            meaning: Probably from a name of Artemis.
       fort:
+        isSmallTalk: true
         target: Το φρούριο στην άκρη είναι τούρκικο;
         english: Is the fort at the edge Turkish?
         responses:
@@ -619,11 +632,11 @@ venues:
     name: Falasarna Beach
     localName: Παραλία Φαλάσαρνα
     scenario: beach
-    position: [35.4985, 23.5790]
+    position: [35.4985, 23.579]
     matchRadiusM: 600
     note: >-
-      A string of broad sandy beaches faces due west. A west wind brings big waves and currents, so ask “Échei
-      révmata?” before swimming. If you stay for sunset, check first that there is still a bus back.
+      A string of broad sandy beaches faces due west. A west wind brings big waves and currents, so ask “Échei révmata?” before swimming. If
+      you stay for sunset, check first that there is still a bus back.
     phrases:
       big-beach:
         target: Ποια είναι η Παχιά Άμμος;
@@ -641,14 +654,6 @@ venues:
             meaning: In the afternoon, and it’ll raise waves.
           - target: Όχι, σήμερα θα έχει μπουνάτσα.
             meaning: No, it’ll be dead calm today.
-      harbour:
-        target: Γιατί το αρχαίο λιμάνι είναι στη στεριά;
-        english: Why is the ancient harbour on dry land?
-        responses:
-          - target: Ένας σεισμός σήκωσε την ακτή.
-            meaning: An earthquake lifted the coast.
-          - target: Ανέβηκε η γη πάνω από έξι μέτρα.
-            meaning: The land rose more than six metres.
       sunset:
         target: Μένουν οι ξαπλώστρες ως τη δύση;
         english: Do the sunbeds stay out until sunset?
@@ -657,17 +662,25 @@ venues:
             meaning: Yes, that’s why everyone comes.
           - target: Ναι, αλλά το λεωφορείο φεύγει πριν.
             meaning: Yes, but the bus leaves before then.
+      harbour:
+        isSmallTalk: true
+        target: Γιατί το αρχαίο λιμάνι είναι στη στεριά;
+        english: Why is the ancient harbour on dry land?
+        responses:
+          - target: Ένας σεισμός σήκωσε την ακτή.
+            meaning: An earthquake lifted the coast.
+          - target: Ανέβηκε η γη πάνω από έξι μέτρα.
+            meaning: The land rose more than six metres.
   venizelos-graves:
     name: Venizelos Graves
     localName: Τάφοι των Βενιζέλων
     kind: Memorial
-    scenario: museum
-    position: [35.5250, 24.0560]
+    scenario: outdoor_sight
+    position: [35.525, 24.056]
     matchRadiusM: 120
     note: >-
-      The statesman Eleftherios Venizelos and his son are buried in a hilltop garden east of the
-      town. People come for the view at dusk. It is a national memorial, so do not sit on the
-      tombs.
+      The statesman Eleftherios Venizelos and his son are buried in a hilltop garden east of the town. People come for the view at dusk. It
+      is a national memorial, so do not sit on the tombs.
     phrases:
       father:
         target: Ποιος τάφος είναι του Ελευθερίου Βενιζέλου;
@@ -677,22 +690,6 @@ venues:
             meaning: This one. The other is Sofoklis’s.
           - target: Εκείνος με τη μεγάλη επιγραφή.
             meaning: That one with the long inscription.
-      flag:
-        target: Ποιον παριστάνει το άγαλμα με τη σημαία;
-        english: Who does the statue with the flag show?
-        responses:
-          - target: Τον Σπύρο Καγιαλέ.
-            meaning: Spyros Kayales.
-          - target: Έναν επαναστάτη που έκανε το σώμα του κοντάρι.
-            meaning: A rebel who made his body the flagpole.
-      mountains:
-        target: Εκείνα είναι τα Λευκά Όρη;
-        english: Are those the White Mountains?
-        responses:
-          - target: Ναι, έχουν χιόνι ως την άνοιξη.
-            meaning: Yes, they have snow until spring.
-          - target: Ναι, από πίσω είναι τα Σφακιά.
-            meaning: Yes, Sfakia is behind them.
       house:
         target: Το σπίτι του Βενιζέλου είναι στη Χαλέπα;
         english: Is Venizelos’s house in Chalepa?
@@ -701,3 +698,21 @@ venues:
             meaning: Yes, it’s a museum now.
           - target: Ναι, θα το βρείτε κατεβαίνοντας.
             meaning: Yes, you’ll find it on the way down.
+      flag:
+        isSmallTalk: true
+        target: Ποιον παριστάνει το άγαλμα με τη σημαία;
+        english: Who does the statue with the flag show?
+        responses:
+          - target: Τον Σπύρο Καγιαλέ.
+            meaning: Spyros Kayales.
+          - target: Έναν επαναστάτη που έκανε το σώμα του κοντάρι.
+            meaning: A rebel who made his body the flagpole.
+      mountains:
+        isSmallTalk: true
+        target: Εκείνα είναι τα Λευκά Όρη;
+        english: Are those the White Mountains?
+        responses:
+          - target: Ναι, έχουν χιόνι ως την άνοιξη.
+            meaning: Yes, they have snow until spring.
+          - target: Ναι, από πίσω είναι τα Σφακιά.
+            meaning: Yes, Sfakia is behind them.

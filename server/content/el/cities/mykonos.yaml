@@ -1,18 +1,18 @@
 name: Mykonos
 localName: Μύκονος
 countryCode: GR
-position: [37.4450, 25.3400]
+position: [37.445, 25.34]
 radiusKm: 14
 venues:
   delos:
     name: Archaeological Site of Delos
     localName: Αρχαιολογικός Χώρος Δήλου
     scenario: archaeological_site
-    position: [37.4000, 25.2670]
+    position: [37.4, 25.267]
     matchRadiusM: 700
     note: >-
-      The sacred island of Apollo is one vast ruin, reached by boat from Mykonos. Visitors may not stay
-      overnight, so note the last sailing. There is no shade and little to buy.
+      The sacred island of Apollo is one vast ruin, reached by boat from Mykonos. Visitors may not stay overnight, so note the last sailing.
+      There is no shade and little to buy.
     phrases:
       lions:
         target: Προς τα πού είναι τα λιοντάρια των Ναξίων;
@@ -39,6 +39,7 @@ venues:
           - target: Ξεκινήστε από του Διονύσου.
             meaning: Start with the House of Dionysus.
       apollo:
+        isSmallTalk: true
         target: Πού γεννήθηκε ο Απόλλωνας, σύμφωνα με τον μύθο;
         english: Where was Apollo born, according to the myth?
         responses:
@@ -47,6 +48,7 @@ venues:
           - target: Δίπλα στη λίμνη, που τώρα είναι ξερή.
             meaning: Beside the lake, which is dry now.
       residents:
+        isSmallTalk: true
         target: Μένει κανείς στη Δήλο;
         english: Does anyone live on Delos?
         responses:
@@ -57,13 +59,14 @@ venues:
   windmills:
     name: Windmills of Mykonos
     localName: Κάτω Μύλοι
+    englishName: Kato Mili Windmills
     kind: Windmill
-    scenario: museum
+    scenario: outdoor_sight
     position: [37.4442, 25.3259]
     matchRadiusM: 90
     note: >-
-      The row of thatched mills stands on a rise at the edge of the town. Ask for the “Káto Míli”, and hold on
-      to your hat. Some mills are private, so look from outside and keep off their steps and walls.
+      The row of thatched mills stands on a rise at the edge of the town. Ask for the “Káto Míli”, and hold on to your hat. Some mills are
+      private, so look from outside and keep off their steps and walls.
     phrases:
       inside:
         target: Μπαίνει κανείς σε κάποιον από τους μύλους;
@@ -73,22 +76,6 @@ venues:
             meaning: Not these.
           - target: Ρωτήστε για τον μύλο του Μπόνη, πιο πάνω.
             meaning: Ask about Boni’s mill, further up.
-      grain:
-        target: Τι άλεθαν οι μύλοι της Μυκόνου;
-        english: What did the mills of Mykonos grind?
-        responses:
-          - target: Σιτάρι και κριθάρι.
-            meaning: Wheat and barley.
-          - target: Αλεύρι για τα παξιμάδια των καραβιών.
-            meaning: Flour for ships’ biscuits.
-      meltemi:
-        target: Φυσάει πάντα τόσο εδώ πάνω;
-        english: Is it always this windy up here?
-        responses:
-          - target: Όλο το καλοκαίρι, είναι το μελτέμι.
-            meaning: All summer. It’s the meltemi.
-          - target: Αυτό δεν είναι τίποτα!
-            meaning: This is nothing!
       little-venice:
         target: Από πού κατεβαίνω στη Μικρή Βενετία;
         english: How do I get down to Little Venice?
@@ -97,41 +84,35 @@ venues:
             meaning: By the steps on the right.
           - target: Από εδώ, είναι εκείνα τα σπίτια πάνω στο κύμα.
             meaning: This way. It’s those houses right on the water.
+      grain:
+        isSmallTalk: true
+        target: Τι άλεθαν οι μύλοι της Μυκόνου;
+        english: What did the mills of Mykonos grind?
+        responses:
+          - target: Σιτάρι και κριθάρι.
+            meaning: Wheat and barley.
+          - target: Αλεύρι για τα παξιμάδια των καραβιών.
+            meaning: Flour for ships’ biscuits.
+      meltemi:
+        isSmallTalk: true
+        target: Φυσάει πάντα τόσο εδώ πάνω;
+        english: Is it always this windy up here?
+        responses:
+          - target: Όλο το καλοκαίρι, είναι το μελτέμι.
+            meaning: All summer. It’s the meltemi.
+          - target: Αυτό δεν είναι τίποτα!
+            meaning: This is nothing!
   paraportiani:
     name: Panagia Paraportiani
     localName: Παναγία Παραπορτιανή
     kind: Church
-    scenario: museum
+    scenario: place_of_worship
     position: [37.4472, 25.3257]
     matchRadiusM: 45
     note: >-
-      This whitewashed mound is five chapels built into one. It is usually locked and admired from
-      the lane. Do not climb or lean on it for photographs.
+      This whitewashed mound is five chapels built into one. It is usually locked and admired from the lane. Do not climb or lean on it for
+      photographs.
     phrases:
-      five:
-        target: Πόσες εκκλησίες είναι ενωμένες εδώ;
-        english: How many churches are joined here?
-        responses:
-          - target: Πέντε, τέσσερις κάτω και μία πάνω.
-            meaning: Five, four below and one above.
-          - target: Πέντε, χτίστηκαν μία μία.
-            meaning: Five, built one at a time.
-      name:
-        target: Τι θα πει Παραπορτιανή;
-        english: What does Paraportiani mean?
-        responses:
-          - target: Δίπλα στο παραπόρτι του κάστρου.
-            meaning: Beside the castle’s side gate.
-          - target: Από τη μικρή πύλη που ήταν εδώ.
-            meaning: It’s from the small gate that stood here.
-      whitewash:
-        target: Κάθε πότε την ασπρίζουν;
-        english: How often is it whitewashed?
-        responses:
-          - target: Κάθε χρόνο, πριν το Πάσχα συνήθως.
-            meaning: Every year, usually before Easter.
-          - target: Συχνά, την τρώει η αλμύρα.
-            meaning: Often. The salt eats at it.
       light:
         target: Τι ώρα έχει το καλύτερο φως για να φωτογραφίσω την εκκλησία;
         english: When is the light best for photographing the church?
@@ -140,6 +121,34 @@ venues:
             meaning: Just before sunset.
           - target: Νωρίς το πρωί, χωρίς κόσμο.
             meaning: Early in the morning, with no crowds.
+      five:
+        isSmallTalk: true
+        answerInput: number
+        target: Πόσες εκκλησίες είναι ενωμένες εδώ;
+        english: How many churches are joined here?
+        responses:
+          - target: Πέντε, τέσσερις κάτω και μία πάνω.
+            meaning: Five, four below and one above.
+          - target: Πέντε, χτίστηκαν μία μία.
+            meaning: Five, built one at a time.
+      name:
+        isSmallTalk: true
+        target: Τι θα πει Παραπορτιανή;
+        english: What does Paraportiani mean?
+        responses:
+          - target: Δίπλα στο παραπόρτι του κάστρου.
+            meaning: Beside the castle’s side gate.
+          - target: Από τη μικρή πύλη που ήταν εδώ.
+            meaning: It’s from the small gate that stood here.
+      whitewash:
+        isSmallTalk: true
+        target: Κάθε πότε την ασπρίζουν;
+        english: How often is it whitewashed?
+        responses:
+          - target: Κάθε χρόνο, πριν το Πάσχα συνήθως.
+            meaning: Every year, usually before Easter.
+          - target: Συχνά, την τρώει η αλμύρα.
+            meaning: Often. The salt eats at it.
   little-venice:
     name: Little Venice
     localName: Μικρή Βενετία
@@ -148,10 +157,11 @@ venues:
     position: [37.4458, 25.3257]
     matchRadiusM: 70
     note: >-
-      Bars occupy old captains’ houses whose balconies hang over the sea. Front tables at sunset
-      may carry a minimum spend. Read a priced menu before you order.
+      Bars occupy old captains’ houses whose balconies hang over the sea. Front tables at sunset may carry a minimum spend. Read a priced
+      menu before you order.
     phrases:
       front:
+        answerInput: price
         target: Πόση είναι η ελάχιστη κατανάλωση στα τραπέζια δίπλα στο κύμα;
         english: What’s the minimum spend at the tables by the water?
         responses:
@@ -190,9 +200,8 @@ venues:
     position: [37.4503, 25.3294]
     matchRadiusM: 60
     note: >-
-      This small museum above the Old Port holds pottery from the graves of Rineia. Ask for the “Doúrios
-      Íppos” to find the jar with one of the earliest pictures of the Trojan Horse. Check that it is open
-      before walking up; half an hour is enough.
+      This small museum above the Old Port holds pottery from the graves of Rineia. Ask for the “Doúrios Íppos” to find the jar with one of
+      the earliest pictures of the Trojan Horse. Check that it is open before walking up; half an hour is enough.
     phrases:
       horse:
         target: Πού είναι το πιθάρι με τον Δούρειο Ίππο;
@@ -203,6 +212,7 @@ venues:
           - target: Αυτό το μεγάλο, με τα ανάγλυφα.
             meaning: This big one with the reliefs.
       windows:
+        isSmallTalk: true
         target: Τι είναι τα τετραγωνάκια πάνω στο άλογο;
         english: What are the little squares on the horse?
         responses:
@@ -211,6 +221,7 @@ venues:
           - target: Από εκεί κοιτάζουν οι Αχαιοί.
             meaning: The Greeks are looking out of them.
       rineia:
+        isSmallTalk: true
         target: Γιατί βρέθηκαν τόσα αγγεία στη Ρήνεια;
         english: Why were so many pots found on Rineia?
         responses:
@@ -219,6 +230,7 @@ venues:
           - target: Στη Δήλο απαγορεύονταν οι ταφές.
             meaning: Burials were forbidden on Delos.
       heracles:
+        isSmallTalk: true
         target: Το άγαλμα με το ρόπαλο είναι ο Ηρακλής;
         english: Is the statue with the club Heracles?
         responses:
@@ -233,26 +245,9 @@ venues:
     position: [37.4449, 25.3287]
     matchRadiusM: 45
     note: >-
-      A captain’s house in the lanes holds ship models, charts and instruments. Ask for the “Tría Pigádia”,
-      the Three Wells next door, if you are lost. It opens in the summer season; go through to the garden for
-      the old lighthouse lantern.
+      A captain’s house in the lanes holds ship models, charts and instruments. Ask for the “Tría Pigádia”, the Three Wells next door, if
+      you are lost. It opens in the summer season; go through to the garden for the old lighthouse lantern.
     phrases:
-      lantern:
-        target: Ο φανός στον κήπο είναι από τον Αρμενιστή;
-        english: Is the lantern in the garden from Armenistis lighthouse?
-        responses:
-          - target: Ναι, ο παλιός του μηχανισμός.
-            meaning: Yes, its old mechanism.
-          - target: Ναι, δούλεψε σχεδόν έναν αιώνα.
-            meaning: Yes, it worked for nearly a century.
-      wells:
-        target: Τα Τρία Πηγάδια είναι εδώ δίπλα;
-        english: Are the Three Wells next to here?
-        responses:
-          - target: Ναι, λίγα βήματα.
-            meaning: Yes, a few steps away.
-          - target: Ναι, από εκεί έπινε όλη η Χώρα.
-            meaning: Yes, the whole town drank from them.
       lena:
         target: Το Σπίτι της Λένας είναι δικό σας;
         english: Is Lena’s House part of your museum?
@@ -261,7 +256,25 @@ venues:
             meaning: No, it belongs to the Folklore Museum.
           - target: Είναι δίπλα, με άλλο ωράριο.
             meaning: It’s next door, with different hours.
+      wells:
+        target: Τα Τρία Πηγάδια είναι εδώ δίπλα;
+        english: Are the Three Wells next to here?
+        responses:
+          - target: Ναι, λίγα βήματα.
+            meaning: Yes, a few steps away.
+          - target: Ναι, από εκεί έπινε όλη η Χώρα.
+            meaning: Yes, the whole town drank from them.
+      lantern:
+        isSmallTalk: true
+        target: Ο φανός στον κήπο είναι από τον Αρμενιστή;
+        english: Is the lantern in the garden from Armenistis lighthouse?
+        responses:
+          - target: Ναι, ο παλιός του μηχανισμός.
+            meaning: Yes, its old mechanism.
+          - target: Ναι, δούλεψε σχεδόν έναν αιώνα.
+            meaning: Yes, it worked for nearly a century.
       oldest:
+        isSmallTalk: true
         target: Ποιο μοντέλο δείχνει το πιο αρχαίο πλοίο;
         english: Which model shows the most ancient ship?
         responses:
@@ -273,12 +286,11 @@ venues:
     name: Mykonos New Port
     localName: Νέο Λιμάνι Μυκόνου
     scenario: ferry
-    position: [37.4650, 25.3235]
+    position: [37.465, 25.3235]
     matchRadiusM: 400
     note: >-
-      Ferries and cruise ships dock at Tourlos, about two kilometres north of the town. Do not walk in, as the
-      road has no proper pavement; ask for the “sea bus” to the old harbour. When leaving, tell your driver
-      “Néo Limáni” to avoid the wrong port.
+      Ferries and cruise ships dock at Tourlos, about two kilometres north of the town. Do not walk in, as the road has no proper pavement;
+      ask for the “sea bus” to the old harbour. When leaving, tell your driver “Néo Limáni” to avoid the wrong port.
     phrases:
       sea-bus:
         target: Πού δένει το καραβάκι για τη Χώρα;
@@ -315,13 +327,12 @@ venues:
   delos-boats:
     name: Delos Boat Pier
     localName: Αποβάθρα για Δήλο
-    scenario: ferry
-    position: [37.4480, 25.3263]
+    scenario: boat_cable_car
+    position: [37.448, 25.3263]
     matchRadiusM: 70
     note: >-
-      Boats for Delos leave from the western end of the old harbour, mostly in the morning. Ask at the kiosk
-      whether the fare includes the site, and “Póte gyrízi?” for the time back. Strong wind cancels the
-      crossing, so do not leave it to your last day.
+      Boats for Delos leave from the western end of the old harbour, mostly in the morning. Ask at the kiosk whether the fare includes the
+      site, and “Póte gyrízi?” for the time back. Strong wind cancels the crossing, so do not leave it to your last day.
     phrases:
       admission:
         target: Η τιμή περιλαμβάνει την είσοδο στη Δήλο;
@@ -362,8 +373,8 @@ venues:
     position: [37.4355, 25.3445]
     matchRadiusM: 900
     note: >-
-      The small airport is ten minutes from the town. Taxis are scarce, so most hotels arrange
-      transfers; confirm the price beforehand. Cars cannot enter the town’s lanes.
+      The small airport is ten minutes from the town. Taxis are scarce, so most hotels arrange transfers; confirm the price beforehand. Cars
+      cannot enter the town’s lanes.
     phrases:
       fabrika:
         target: Το λεωφορείο τερματίζει στη Φάμπρικα;
@@ -382,6 +393,7 @@ venues:
           - target: Θα έρθουν, κρατήστε τη σειρά σας.
             meaning: They’ll come. Keep your place in the queue.
       ornos:
+        answerInput: price
         target: Πόσο πάει η μεταφορά ως τον Ορνό;
         english: How much is the transfer to Ornos?
         responses:
@@ -405,9 +417,8 @@ venues:
     position: [37.4432, 25.3288]
     matchRadiusM: 60
     note: >-
-      Buses for the southern beaches leave from this cramped square at the top of the town. Name your beach to
-      the driver before boarding, and have cash ready. For Ano Mera and the east, ask for the “Palió Limáni”,
-      the Old Port station.
+      Buses for the southern beaches leave from this cramped square at the top of the town. Name your beach to the driver before boarding,
+      and have cash ready. For Ano Mera and the east, ask for the “Palió Limáni”, the Old Port station.
     phrases:
       paradise:
         target: Ποιο λεωφορείο πάει στο Παραντάις;
@@ -448,9 +459,8 @@ venues:
     position: [37.4142, 25.3445]
     matchRadiusM: 250
     note: >-
-      This sheltered, hotel-lined beach is the hub for water taxis along the south coast. Sunbed prices change
-      with the row, so ask “Póso káni?” before sitting down. Bring cash for the boats, and ask the boatman
-      when the last one comes back.
+      This sheltered, hotel-lined beach is the hub for water taxis along the south coast. Sunbed prices change with the row, so ask “Póso
+      káni?” before sitting down. Bring cash for the boats, and ask the boatman when the last one comes back.
     phrases:
       day-pass:
         target: Υπάρχει ημερήσιο εισιτήριο για το καΐκι που πάει στις παραλίες;
@@ -488,14 +498,14 @@ venues:
     name: Paradise Beach
     localName: Παραλία Παραντάις
     scenario: beach
-    position: [37.4100, 25.3567]
+    position: [37.41, 25.3567]
     matchRadiusM: 220
     note: >-
-      Paradise is quiet in the morning and a loud party from late afternoon. Super Paradise is a
-      different bay further east. Keep valuables locked away and stay out of the sea after
-      drinking.
+      Paradise is quiet in the morning and a loud party from late afternoon. Super Paradise is a different bay further east. Keep valuables
+      locked away and stay out of the sea after drinking.
     phrases:
       party:
+        answerInput: time
         target: Τι ώρα αρχίζει το πάρτι στην παραλία;
         english: What time does the beach party start?
         responses:
@@ -531,30 +541,13 @@ venues:
     name: Panagia Tourliani Monastery
     localName: Μονή Παναγίας Τουρλιανής
     kind: Monastery
-    scenario: museum
-    position: [37.4478, 25.3920]
+    scenario: place_of_worship
+    position: [37.4478, 25.392]
     matchRadiusM: 100
     note: >-
-      The island’s main monastery stands by the square in Ano Mera. Cover beachwear before the gate, and have
-      coins for the entrance or a candle. Admire the carved icon screen from the nave, as visitors do not go
-      behind it.
+      The island’s main monastery stands by the square in Ano Mera. Cover beachwear before the gate, and have coins for the entrance or a
+      candle. Admire the carved icon screen from the nave, as visitors do not go behind it.
     phrases:
-      screen:
-        target: Πού φτιάχτηκε το ξυλόγλυπτο τέμπλο;
-        english: Where was the carved icon screen made?
-        responses:
-          - target: Στη Φλωρεντία, λένε.
-            meaning: In Florence, they say.
-          - target: Στην Ιταλία, τον δέκατο όγδοο αιώνα.
-            meaning: In Italy, in the eighteenth century.
-      icon:
-        target: Ποια είναι η εικόνα της Τουρλιανής;
-        english: Which is the icon of the Tourliani Virgin?
-        responses:
-          - target: Αυτή με τα τάματα.
-            meaning: The one with the offerings.
-          - target: Εκείνη, είναι η προστάτιδα του νησιού.
-            meaning: That one. She’s the island’s protector.
       wrap:
         target: Ερχόμαστε από την παραλία, έχετε κάτι να ρίξουμε πάνω μας;
         english: We’ve come from the beach. Do you have something we can cover up with?
@@ -563,6 +556,14 @@ venues:
             meaning: Yes, take one at the entrance.
           - target: Με μαγιό δεν γίνεται, λυπάμαι.
             meaning: Not in swimwear, I’m sorry.
+      icon:
+        target: Ποια είναι η εικόνα της Τουρλιανής;
+        english: Which is the icon of the Tourliani Virgin?
+        responses:
+          - target: Αυτή με τα τάματα.
+            meaning: The one with the offerings.
+          - target: Εκείνη, είναι η προστάτιδα του νησιού.
+            meaning: That one. She’s the island’s protector.
       feast:
         target: Πότε έχει πανηγύρι η Άνω Μερά;
         english: When is Ano Mera’s festival?
@@ -571,6 +572,15 @@ venues:
             meaning: In August, for the Virgin’s feast.
           - target: Μέσα στον Αύγουστο, έρχεται όλο το νησί.
             meaning: In August. The whole island comes.
+      screen:
+        isSmallTalk: true
+        target: Πού φτιάχτηκε το ξυλόγλυπτο τέμπλο;
+        english: Where was the carved icon screen made?
+        responses:
+          - target: Στη Φλωρεντία, λένε.
+            meaning: In Florence, they say.
+          - target: Στην Ιταλία, τον δέκατο όγδοο αιώνα.
+            meaning: In Italy, in the eighteenth century.
   kikis:
     name: Kiki’s Tavern
     localName: Ταβέρνα της Κικής
@@ -578,8 +588,8 @@ venues:
     position: [37.4825, 25.3615]
     matchRadiusM: 300
     note: >-
-      This simple grill above Agios Sostis beach serves lunch under a tree. It has long taken no
-      bookings, so expect to queue. Salads are chosen from the counter inside.
+      This simple grill above Agios Sostis beach serves lunch under a tree. It has long taken no bookings, so expect to queue. Salads are
+      chosen from the counter inside.
     phrases:
       queue:
         target: Ποιος είναι τελευταίος στην ουρά για τραπέζι;

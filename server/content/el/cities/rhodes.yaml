@@ -1,7 +1,7 @@
 name: Rhodes
 localName: Ρόδος
 countryCode: GR
-position: [36.3000, 28.0900]
+position: [36.3, 28.09]
 radiusKm: 40
 venues:
   grand-master:
@@ -12,26 +12,9 @@ venues:
     position: [36.4457, 28.2241]
     matchRadiusM: 100
     note: >-
-      The Knights’ citadel was rebuilt by the Italians in the 1930s. Locals call it the “Kastéllo”. Take the
-      steep main staircase slowly, keep behind the ropes round the mosaics from Kos, and ask at the desk
-      whether the walls are open.
+      The Knights’ citadel was rebuilt by the Italians in the 1930s. Locals call it the “Kastéllo”. Take the steep main staircase slowly,
+      keep behind the ropes round the mosaics from Kos, and ask at the desk whether the walls are open.
     phrases:
-      mosaics:
-        target: Είναι αλήθεια ότι τα ψηφιδωτά ήρθαν από την Κω;
-        english: Is it true that the mosaics came from Kos?
-        responses:
-          - target: Ναι, τα μετέφεραν οι Ιταλοί.
-            meaning: Yes, the Italians moved them.
-          - target: Τα περισσότερα, μην τα πατάτε.
-            meaning: Most of them. Don’t step on them.
-      medusa:
-        target: Σε ποια αίθουσα είναι η Μέδουσα;
-        english: Which room is the Medusa in?
-        responses:
-          - target: Πάνω, κοιτάτε το δάπεδο.
-            meaning: Upstairs. Watch the floor.
-          - target: Λίγο μετά τον Λαοκόοντα.
-            meaning: A little after the Laocoön.
       walls:
         target: Από εδώ ξεκινάει ο περίπατος στα τείχη;
         english: Does the walk on the walls start here?
@@ -40,7 +23,25 @@ venues:
             meaning: Yes, with a separate ticket.
           - target: Ναι, αλλά ανοίγει μόνο λίγες ώρες.
             meaning: Yes, but it only opens for a few hours.
+      medusa:
+        target: Σε ποια αίθουσα είναι η Μέδουσα;
+        english: Which room is the Medusa in?
+        responses:
+          - target: Πάνω, κοιτάτε το δάπεδο.
+            meaning: Upstairs. Watch the floor.
+          - target: Λίγο μετά τον Λαοκόοντα.
+            meaning: A little after the Laocoön.
+      mosaics:
+        isSmallTalk: true
+        target: Είναι αλήθεια ότι τα ψηφιδωτά ήρθαν από την Κω;
+        english: Is it true that the mosaics came from Kos?
+        responses:
+          - target: Ναι, τα μετέφεραν οι Ιταλοί.
+            meaning: Yes, the Italians moved them.
+          - target: Τα περισσότερα, μην τα πατάτε.
+            meaning: Most of them. Don’t step on them.
       original:
+        isSmallTalk: true
         target: Τι έμεινε από το παλάτι των Ιπποτών;
         english: What remains of the Knights’ palace?
         responses:
@@ -55,8 +56,8 @@ venues:
     position: [36.4448, 28.2272]
     matchRadiusM: 70
     note: >-
-      The museum fills the Knights’ medieval hospital at the foot of their street. Do not miss the
-      great ward upstairs or the gardens behind. The route is a maze, so ask.
+      The museum fills the Knights’ medieval hospital at the foot of their street. Do not miss the great ward upstairs or the gardens
+      behind. The route is a maze, so ask.
     phrases:
       aphrodite:
         target: Πού είναι η μικρή Αφροδίτη που λούζεται;
@@ -67,6 +68,7 @@ venues:
           - target: Σε γυάλινη προθήκη, στα γλυπτά.
             meaning: In a glass case, among the sculptures.
       ward:
+        isSmallTalk: true
         target: Εδώ νοσήλευαν τους αρρώστους οι Ιππότες;
         english: Did the Knights nurse the sick here?
         responses:
@@ -75,6 +77,7 @@ venues:
           - target: Ναι, και τους προσκυνητές.
             meaning: Yes, and pilgrims too.
       colossus:
+        isSmallTalk: true
         target: Σώζεται τίποτα από τον Κολοσσό;
         english: Does anything survive of the Colossus?
         responses:
@@ -83,6 +86,7 @@ venues:
           - target: Όχι, αλλά έχουμε ένα κεφάλι του Ήλιου.
             meaning: No, but we have a head of Helios.
       balls:
+        isSmallTalk: true
         target: Τι είναι οι πέτρινες μπάλες στην αυλή;
         english: What are the stone balls in the courtyard?
         responses:
@@ -97,17 +101,9 @@ venues:
     position: [36.0914, 28.0883]
     matchRadiusM: 160
     note: >-
-      A temple of Athena stands inside the Knights’ walls, high above the white village. Lindos is
-      one of the hottest places in Greece, so climb early. Many edges have no rail.
+      A temple of Athena stands inside the Knights’ walls, high above the white village. Lindos is one of the hottest places in Greece, so
+      climb early. Many edges have no rail.
     phrases:
-      ship:
-        target: Πού βρίσκεται το πλοίο που είναι σκαλισμένο στον βράχο;
-        english: Where is the ship carved in the rock?
-        responses:
-          - target: Στη βάση της μεγάλης σκάλας.
-            meaning: At the foot of the big staircase.
-          - target: Μόλις το περάσατε, αριστερά.
-            meaning: You’ve just passed it, on the left.
       on-foot:
         target: Προτιμώ να ανέβω χωρίς γαϊδουράκι.
         english: I’d rather go up without a donkey.
@@ -116,6 +112,14 @@ venues:
             meaning: It’s a quarter of an hour by the steps.
           - target: Τότε ακολουθήστε τις ταμπέλες.
             meaning: Then follow the signs.
+      ship:
+        target: Πού βρίσκεται το πλοίο που είναι σκαλισμένο στον βράχο;
+        english: Where is the ship carved in the rock?
+        responses:
+          - target: Στη βάση της μεγάλης σκάλας.
+            meaning: At the foot of the big staircase.
+          - target: Μόλις το περάσατε, αριστερά.
+            meaning: You’ve just passed it, on the left.
       bay:
         target: Από πού φαίνεται ο κόλπος σε σχήμα καρδιάς;
         english: Where can you see the heart-shaped bay from?
@@ -139,8 +143,8 @@ venues:
     position: [36.3365, 27.9212]
     matchRadiusM: 250
     note: >-
-      A whole Hellenistic town plan is laid out on a hillside above the west coast. Walk up the
-      main street for the best view. Buses stop on the coast road, well below the gate.
+      A whole Hellenistic town plan is laid out on a hillside above the west coast. Walk up the main street for the best view. Buses stop on
+      the coast road, well below the gate.
     phrases:
       houses:
         target: Μπορούμε να περπατήσουμε ανάμεσα στα σπίτια;
@@ -150,22 +154,6 @@ venues:
             meaning: Yes, wherever there’s no rope.
           - target: Ναι, αλλά όχι πάνω στους τοίχους.
             meaning: Yes, but not on the walls.
-      cistern:
-        target: Πώς έφτανε το νερό στην Κάμειρο;
-        english: How did water reach Kamiros?
-        responses:
-          - target: Από τη δεξαμενή στην κορυφή.
-            meaning: From the cistern at the top.
-          - target: Με πήλινους σωλήνες, φαίνονται ακόμα.
-            meaning: Through clay pipes. You can still see them.
-      abandoned:
-        target: Γιατί εγκαταλείφθηκε η πόλη;
-        english: Why was the town abandoned?
-        responses:
-          - target: Τη χτύπησαν σεισμοί.
-            meaning: It was hit by earthquakes.
-          - target: Ο κόσμος έφυγε σιγά σιγά για τη Ρόδο.
-            meaning: People gradually left for Rhodes town.
       skala:
         target: Η Σκάλα Καμείρου είναι εδώ κοντά;
         english: Is Kamiros Skala near here?
@@ -174,24 +162,34 @@ venues:
             meaning: No, fifteen kilometres south.
           - target: Είναι άλλο μέρος, για το καραβάκι της Χάλκης.
             meaning: It’s another place, for the Halki boat.
+      cistern:
+        isSmallTalk: true
+        target: Πώς έφτανε το νερό στην Κάμειρο;
+        english: How did water reach Kamiros?
+        responses:
+          - target: Από τη δεξαμενή στην κορυφή.
+            meaning: From the cistern at the top.
+          - target: Με πήλινους σωλήνες, φαίνονται ακόμα.
+            meaning: Through clay pipes. You can still see them.
+      abandoned:
+        isSmallTalk: true
+        target: Γιατί εγκαταλείφθηκε η πόλη;
+        english: Why was the town abandoned?
+        responses:
+          - target: Τη χτύπησαν σεισμοί.
+            meaning: It was hit by earthquakes.
+          - target: Ο κόσμος έφυγε σιγά σιγά για τη Ρόδο.
+            meaning: People gradually left for Rhodes town.
   rhodes-acropolis:
     name: Acropolis of Rhodes
     localName: Ακρόπολη Ρόδου
     scenario: archaeological_site
-    position: [36.4400, 28.2107]
+    position: [36.44, 28.2107]
     matchRadiusM: 300
     note: >-
-      Locals call this hill Monte Smith, after a British admiral. Use that name with a taxi driver, or you may
-      be offered Lindos. Come in the evening, and give way to the joggers in the ancient stadium.
+      Locals call this hill Monte Smith, after a British admiral. Use that name with a taxi driver, or you may be offered Lindos. Come in
+      the evening, and give way to the joggers in the ancient stadium.
     phrases:
-      smith:
-        target: Αυτός ο λόφος είναι το Μόντε Σμιθ;
-        english: Is this hill Monte Smith?
-        responses:
-          - target: Ναι, έτσι τον ξέρουν όλοι.
-            meaning: Yes, that’s how everyone knows it.
-          - target: Ναι, επίσημα Άγιος Στέφανος.
-            meaning: Yes, officially Agios Stefanos.
       stadium:
         target: Από πού κατεβαίνω στο αρχαίο στάδιο;
         english: How do I get down to the ancient stadium?
@@ -200,7 +198,16 @@ venues:
             meaning: By the steps beside the odeon.
           - target: Μέσα από τις ελιές.
             meaning: Through the olive trees.
+      smith:
+        target: Αυτός ο λόφος είναι το Μόντε Σμιθ;
+        english: Is this hill Monte Smith?
+        responses:
+          - target: Ναι, έτσι τον ξέρουν όλοι.
+            meaning: Yes, that’s how everyone knows it.
+          - target: Ναι, επίσημα Άγιος Στέφανος.
+            meaning: Yes, officially Agios Stefanos.
       apollo:
+        isSmallTalk: true
         target: Οι κολόνες ανήκουν στον ναό του Απόλλωνα;
         english: Do the columns belong to the Temple of Apollo?
         responses:
@@ -209,6 +216,7 @@ venues:
           - target: Ναι, τις έστησαν ξανά οι Ιταλοί.
             meaning: Yes, the Italians put them back up.
       turkey:
+        isSmallTalk: true
         target: Τα βουνά απέναντι είναι η Τουρκία;
         english: Are those mountains across the water in Turkey?
         responses:
@@ -224,18 +232,9 @@ venues:
     position: [36.3775, 28.2378]
     matchRadiusM: 200
     note: >-
-      The Italians built this domed spa in the 1920s beside a rocky cove. Pay at the gate, and bring water
-      shoes, as you swim off rocks in the sea rather than in spring water. Ask “Échei gámo símera?”, since
-      weddings close parts of it.
+      The Italians built this domed spa in the 1920s beside a rocky cove. Pay at the gate, and bring water shoes, as you swim off rocks in
+      the sea rather than in spring water. Ask “Échei gámo símera?”, since weddings close parts of it.
     phrases:
-      water:
-        target: Τρέχει ακόμα το ιαματικό νερό;
-        english: Does the healing water still flow?
-        responses:
-          - target: Όχι, δεν γίνονται πια θεραπείες.
-            meaning: No, there are no treatments any more.
-          - target: Όχι, τώρα ο κόσμος έρχεται μόνο για μπάνιο.
-            meaning: No, now people only come for a swim.
       rotunda:
         target: Μπορούμε να μπούμε στη ροτόντα με μαγιό;
         english: Can we go into the rotunda in swimwear?
@@ -244,14 +243,6 @@ venues:
             meaning: Put something on top.
           - target: Τώρα όχι, έχει γάμο.
             meaning: Not now, there’s a wedding.
-      pebbles:
-        target: Τα βοτσαλωτά δάπεδα είναι χειροποίητα;
-        english: Are the pebble floors handmade?
-        responses:
-          - target: Ναι, βότσαλο βότσαλο.
-            meaning: Yes, pebble by pebble.
-          - target: Ναι, είναι ροδίτικη τέχνη.
-            meaning: Yes, it’s a Rhodian craft.
       ladder:
         target: Έχει σκαλίτσα για τη θάλασσα στον όρμο;
         english: Is there a ladder into the sea in the cove?
@@ -260,16 +251,35 @@ venues:
             meaning: Yes, beside the café.
           - target: Μπαίνετε και από τη μικρή παραλία.
             meaning: You can get in from the little beach too.
+      water:
+        isSmallTalk: true
+        target: Τρέχει ακόμα το ιαματικό νερό;
+        english: Does the healing water still flow?
+        responses:
+          - target: Όχι, δεν γίνονται πια θεραπείες.
+            meaning: No, there are no treatments any more.
+          - target: Όχι, τώρα ο κόσμος έρχεται μόνο για μπάνιο.
+            meaning: No, now people only come for a swim.
+      pebbles:
+        isSmallTalk: true
+        target: Τα βοτσαλωτά δάπεδα είναι χειροποίητα;
+        english: Are the pebble floors handmade?
+        responses:
+          - target: Ναι, βότσαλο βότσαλο.
+            meaning: Yes, pebble by pebble.
+          - target: Ναι, είναι ροδίτικη τέχνη.
+            meaning: Yes, it’s a Rhodian craft.
   butterflies:
     name: Valley of the Butterflies
     localName: Κοιλάδα των Πεταλούδων
+    englishName: Butterfly Valley
     kind: Nature Reserve
-    scenario: museum
-    position: [36.3370, 28.0620]
+    scenario: outdoor_sight
+    position: [36.337, 28.062]
     matchRadiusM: 450
     note: >-
-      Tiger moths gather in this shaded valley in high summer. They do not feed and flying exhausts them, so
-      never clap or shout to make them fly. Outside the season it is simply a woodland walk.
+      Tiger moths gather in this shaded valley in high summer. They do not feed and flying exhausts them, so never clap or shout to make
+      them fly. Outside the season it is simply a woodland walk.
     phrases:
       season:
         target: Έχουν έρθει οι πεταλούδες;
@@ -287,14 +297,6 @@ venues:
             meaning: On the trunks. They look like bark.
           - target: Στα βράχια, κοντά στο νερό.
             meaning: On the rocks near the water.
-      trees:
-        target: Τι τις τραβάει σε αυτή την κοιλάδα;
-        english: What draws them to this valley?
-        responses:
-          - target: Η δροσιά και το ρετσίνι των δέντρων.
-            meaning: The cool and the trees’ resin.
-          - target: Η υγρασία, έρχονται να ξεκουραστούν.
-            meaning: The moisture. They come to rest.
       monastery:
         target: Φτάνει το μονοπάτι ως τη μονή Καλόπετρας;
         english: Does the path reach Kalopetra monastery?
@@ -303,16 +305,24 @@ venues:
             meaning: Yes, uphill all the way.
           - target: Ναι, και γυρίζετε από τον ίδιο δρόμο.
             meaning: Yes, and you come back the same way.
+      trees:
+        isSmallTalk: true
+        target: Τι τις τραβάει σε αυτή την κοιλάδα;
+        english: What draws them to this valley?
+        responses:
+          - target: Η δροσιά και το ρετσίνι των δέντρων.
+            meaning: The cool and the trees’ resin.
+          - target: Η υγρασία, έρχονται να ξεκουραστούν.
+            meaning: The moisture. They come to rest.
   mandraki:
     name: Mandraki Harbour
     localName: Μανδράκι
-    scenario: ferry
-    position: [36.4495, 28.2260]
+    scenario: boat_cable_car
+    position: [36.4495, 28.226]
     matchRadiusM: 280
     note: >-
-      Excursion boats line this old harbour, whose entrance is marked by two bronze deer. Crews sell the next
-      day’s trips each evening, so compare a few and ask how long you get ashore. For a large ferry, show a
-      taxi driver your ticket, as those use other ports.
+      Excursion boats line this old harbour, whose entrance is marked by two bronze deer. Crews sell the next day’s trips each evening, so
+      compare a few and ask how long you get ashore. For a large ferry, show a taxi driver your ticket, as those use other ports.
     phrases:
       symi:
         target: Η εκδρομή για Σύμη σταματάει στον Πανορμίτη;
@@ -323,6 +333,7 @@ venues:
           - target: Όχι, κάνουμε στάση για μπάνιο.
             meaning: No, we make a swimming stop.
       lindos:
+        answerInput: number
         target: Πόση ώρα κάνει το καραβάκι ως τη Λίνδο;
         english: How long does the boat take to Lindos?
         responses:
@@ -330,14 +341,6 @@ venues:
             meaning: Just over two hours.
           - target: Τρεις, μαζί με τις βουτιές.
             meaning: Three, including the swims.
-      colossus:
-        target: Εκεί που είναι τα ελάφια στεκόταν ο Κολοσσός;
-        english: Did the Colossus stand where the deer are?
-        responses:
-          - target: Έτσι λέει ο θρύλος.
-            meaning: So the legend says.
-          - target: Μάλλον όχι, κανείς δεν ξέρει πού.
-            meaning: Probably not. Nobody knows where.
       windmills:
         target: Περπατιέται ο μόλος με τους τρεις μύλους;
         english: Can you walk the pier with the three windmills?
@@ -346,6 +349,15 @@ venues:
             meaning: Yes, as far as Fort Saint Nicholas.
           - target: Ναι, κάντε τον γύρο από δεξιά.
             meaning: Yes, go round to the right.
+      colossus:
+        isSmallTalk: true
+        target: Εκεί που είναι τα ελάφια στεκόταν ο Κολοσσός;
+        english: Did the Colossus stand where the deer are?
+        responses:
+          - target: Έτσι λέει ο θρύλος.
+            meaning: So the legend says.
+          - target: Μάλλον όχι, κανείς δεν ξέρει πού.
+            meaning: Probably not. Nobody knows where.
   airport:
     name: Rhodes International Airport
     localName: Αεροδρόμιο Ρόδου Διαγόρας
@@ -353,8 +365,8 @@ venues:
     position: [36.4015, 28.0905]
     matchRadiusM: 1200
     note: >-
-      Diagoras airport is on the west coast at Paradisi. For the east coast, take the bus to Rhodes town and
-      change. Read the posted fares at the taxi rank, and confirm yours with “Póso páei?” before loading bags.
+      Diagoras airport is on the west coast at Paradisi. For the east coast, take the bus to Rhodes town and change. Read the posted fares
+      at the taxi rank, and confirm yours with “Póso páei?” before loading bags.
     phrases:
       lindos:
         target: Για Λίνδο πρέπει να περάσω από την πόλη;
@@ -392,30 +404,14 @@ venues:
     name: Kahal Shalom Synagogue
     localName: Συναγωγή Καχάλ Σαλόμ
     kind: Synagogue
-    scenario: museum
+    scenario: place_of_worship
     position: [36.4424, 28.2305]
     matchRadiusM: 50
     note: >-
-      The oldest synagogue in Greece stands in the Old Town’s Jewish quarter. Cover your shoulders, and men
-      should take a kippah at the door. Speak gently, as many visitors are descendants of those deported in
-      1944; it is usually shut to sightseers on Saturdays and in winter.
+      The oldest synagogue in Greece stands in the Old Town’s Jewish quarter. Cover your shoulders, and men should take a kippah at the
+      door. Speak gently, as many visitors are descendants of those deported in 1944; it is usually shut to sightseers on Saturdays and in
+      winter.
     phrases:
-      age:
-        target: Πότε χτίστηκε η συναγωγή;
-        english: When was the synagogue built?
-        responses:
-          - target: Τον δέκατο έκτο αιώνα.
-            meaning: In the sixteenth century.
-          - target: Πριν από τεσσερισήμισι αιώνες περίπου.
-            meaning: About four and a half centuries ago.
-      surname:
-        target: Ψάχνω ένα επώνυμο από την παλιά Τζουδερία.
-        english: I’m looking for a surname from the old Jewish quarter.
-        responses:
-          - target: Δείτε την πλάκα με τις οικογένειες.
-            meaning: Look at the plaque of families.
-          - target: Γράψτε το, θα κοιτάξω στο αρχείο.
-            meaning: Write it down and I’ll check the archive.
       memorial:
         target: Πού είναι το μνημείο του Ολοκαυτώματος;
         english: Where is the Holocaust memorial?
@@ -424,7 +420,25 @@ venues:
             meaning: In the Square of the Jewish Martyrs.
           - target: Δύο λεπτά από εδώ, η μαύρη στήλη.
             meaning: Two minutes from here, the black column.
+      surname:
+        target: Ψάχνω ένα επώνυμο από την παλιά Τζουδερία.
+        english: I’m looking for a surname from the old Jewish quarter.
+        responses:
+          - target: Δείτε την πλάκα με τις οικογένειες.
+            meaning: Look at the plaque of families.
+          - target: Γράψτε το, θα κοιτάξω στο αρχείο.
+            meaning: Write it down and I’ll check the archive.
+      age:
+        isSmallTalk: true
+        target: Πότε χτίστηκε η συναγωγή;
+        english: When was the synagogue built?
+        responses:
+          - target: Τον δέκατο έκτο αιώνα.
+            meaning: In the sixteenth century.
+          - target: Πριν από τεσσερισήμισι αιώνες περίπου.
+            meaning: About four and a half centuries ago.
       consul:
+        isSmallTalk: true
         target: Υπάρχει κάτι για τον Τούρκο πρόξενο που έσωσε κόσμο;
         english: Is there anything on the Turkish consul who saved people?
         responses:
@@ -436,22 +450,13 @@ venues:
     name: Roloi Clock Tower
     localName: Πύργος του Ρολογιού
     kind: Tower
-    scenario: museum
-    position: [36.4445, 28.2240]
+    scenario: attraction
+    position: [36.4445, 28.224]
     matchRadiusM: 40
     note: >-
-      This privately run tower gives the best view over the Old Town’s roofs. Ask for the “Rolói”, and check
-      whether your ticket includes a drink on the terrace. The wooden stairs are very steep, so let people
-      down before you start up.
+      This privately run tower gives the best view over the Old Town’s roofs. Ask for the “Rolói”, and check whether your ticket includes a
+      drink on the terrace. The wooden stairs are very steep, so let people down before you start up.
     phrases:
-      drink:
-        target: Το εισιτήριο του πύργου έχει και ποτό;
-        english: Does the tower ticket come with a drink?
-        responses:
-          - target: Ναι, το παίρνετε όταν κατεβείτε.
-            meaning: Yes, you have it when you come down.
-          - target: Καφέ, χυμό ή μπίρα.
-            meaning: Coffee, juice or beer.
       stairs:
         target: Είναι πολύ απότομη η ξύλινη σκάλα;
         english: Is the wooden staircase very steep?
@@ -460,7 +465,16 @@ venues:
             meaning: Quite. Hold on tight.
           - target: Ναι, αλλά είναι λίγα τα σκαλιά.
             meaning: Yes, but there aren’t many steps.
+      drink:
+        target: Το εισιτήριο του πύργου έχει και ποτό;
+        english: Does the tower ticket come with a drink?
+        responses:
+          - target: Ναι, το παίρνετε όταν κατεβείτε.
+            meaning: Yes, you have it when you come down.
+          - target: Καφέ, χυμό ή μπίρα.
+            meaning: Coffee, juice or beer.
       mosque:
+        isSmallTalk: true
         target: Το ροζ τζαμί από κάτω είναι του Σουλεϊμάν;
         english: Is the pink mosque down there the Suleiman Mosque?
         responses:
@@ -469,6 +483,7 @@ venues:
           - target: Ναι, στην κορυφή της Σωκράτους.
             meaning: Yes, at the top of Sokratous Street.
       built:
+        isSmallTalk: true
         target: Το ρολόι το έβαλαν οι Οθωμανοί;
         english: Did the Ottomans put up the clock?
         responses:
@@ -480,13 +495,12 @@ venues:
     name: Filerimos Monastery
     localName: Μονή Φιλερήμου
     kind: Monastery
-    scenario: museum
+    scenario: place_of_worship
     position: [36.3995, 28.1437]
     matchRadiusM: 250
     note: >-
-      The hilltop holds a restored monastery on the acropolis of ancient Ialysos. Buy a ticket for the
-      monastery and ruins, and cover your shoulders for the chapel. For the giant cross, ask for “o stavrós”,
-      and do not chase the peacocks on the way.
+      The hilltop holds a restored monastery on the acropolis of ancient Ialysos. Buy a ticket for the monastery and ruins, and cover your
+      shoulders for the chapel. For the giant cross, ask for “o stavrós”, and do not chase the peacocks on the way.
     phrases:
       cross:
         target: Ποιος δρόμος πάει στον μεγάλο σταυρό;
@@ -496,14 +510,6 @@ venues:
             meaning: The Calvary walk, with the cypresses.
           - target: Απέναντι από την είσοδο, όλο ευθεία.
             meaning: Opposite the entrance, straight on.
-      peacocks:
-        target: Τσιμπάνε τα παγόνια;
-        english: Do the peacocks peck?
-        responses:
-          - target: Μόνο αν κρατάτε φαγητό.
-            meaning: Only if you’re holding food.
-          - target: Όχι, αλλά μην τα κυνηγάτε.
-            meaning: No, but don’t chase them.
       ialysos:
         target: Πού είναι τα ερείπια της Ιαλυσού;
         english: Where are the ruins of Ialysos?
@@ -520,6 +526,15 @@ venues:
             meaning: Ask at the kiosk.
           - target: Ναι, είναι συνταγή των μοναχών.
             meaning: Yes, it’s the monks’ recipe.
+      peacocks:
+        isSmallTalk: true
+        target: Τσιμπάνε τα παγόνια;
+        english: Do the peacocks peck?
+        responses:
+          - target: Μόνο αν κρατάτε φαγητό.
+            meaning: Only if you’re holding food.
+          - target: Όχι, αλλά μην τα κυνηγάτε.
+            meaning: No, but don’t chase them.
   tsambika:
     name: Tsambika Beach
     localName: Παραλία Τσαμπίκα
@@ -527,34 +542,9 @@ venues:
     position: [36.2295, 28.1485]
     matchRadiusM: 450
     note: >-
-      This broad, shallow beach lies under a peak topped by a chapel. Women hoping for a child climb to the
-      chapel in pilgrimage, so cover up if you go too. Tell a driver “stin paralía” for the beach, as the
-      chapel has a different turning.
+      This broad, shallow beach lies under a peak topped by a chapel. Women hoping for a child climb to the chapel in pilgrimage, so cover
+      up if you go too. Tell a driver “stin paralía” for the beach, as the chapel has a different turning.
     phrases:
-      chapel:
-        target: Πόσα σκαλιά έχει ως την Παναγία την Τσαμπίκα;
-        english: How many steps are there to the Tsambika chapel?
-        responses:
-          - target: Γύρω στα τριακόσια.
-            meaning: About three hundred.
-          - target: Τριακόσια, αλλά πρώτα ανεβαίνετε με αμάξι.
-            meaning: Three hundred, but you drive up first.
-      name:
-        target: Γιατί λένε τόσους Ροδίτες Τσαμπίκο;
-        english: Why are so many Rhodians called Tsambikos?
-        responses:
-          - target: Είναι τάμα στην Παναγία για παιδί.
-            meaning: It’s a vow made to the Virgin for a child.
-          - target: Κι εμένα έτσι με λένε!
-            meaning: That’s my name too!
-      dune:
-        target: Μπορούν να ανέβουν τα παιδιά στον αμμόλοφο;
-        english: Can children climb the sand dune?
-        responses:
-          - target: Ναι, αλλά το μεσημέρι η άμμος καίει.
-            meaning: Yes, but the sand is scorching at midday.
-          - target: Ναι, αλλά μακριά από τα βράχια.
-            meaning: Yes, but away from the rocks.
       bus:
         target: Κατεβαίνει το λεωφορείο ως την παραλία της Τσαμπίκας;
         english: Does the bus come right down to Tsambika beach?
@@ -563,32 +553,42 @@ venues:
             meaning: Only a few a day.
           - target: Τα περισσότερα σταματούν πάνω, στην εθνική.
             meaning: Most stop up on the main road.
+      chapel:
+        answerInput: number
+        target: Πόσα σκαλιά έχει ως την Παναγία την Τσαμπίκα;
+        english: How many steps are there to the Tsambika chapel?
+        responses:
+          - target: Γύρω στα τριακόσια.
+            meaning: About three hundred.
+          - target: Τριακόσια, αλλά πρώτα ανεβαίνετε με αμάξι.
+            meaning: Three hundred, but you drive up first.
+      dune:
+        target: Μπορούν να ανέβουν τα παιδιά στον αμμόλοφο;
+        english: Can children climb the sand dune?
+        responses:
+          - target: Ναι, αλλά το μεσημέρι η άμμος καίει.
+            meaning: Yes, but the sand is scorching at midday.
+          - target: Ναι, αλλά μακριά από τα βράχια.
+            meaning: Yes, but away from the rocks.
+      name:
+        isSmallTalk: true
+        target: Γιατί λένε τόσους Ροδίτες Τσαμπίκο;
+        english: Why are so many Rhodians called Tsambikos?
+        responses:
+          - target: Είναι τάμα στην Παναγία για παιδί.
+            meaning: It’s a vow made to the Virgin for a child.
+          - target: Κι εμένα έτσι με λένε!
+            meaning: That’s my name too!
   anthony-quinn:
     name: Anthony Quinn Bay
     localName: Κόλπος Άντονι Κουίν
     scenario: beach
-    position: [36.3210, 28.2090]
+    position: [36.321, 28.209]
     matchRadiusM: 160
     note: >-
-      This narrow green cove is named after the actor, who filmed on Rhodes. It is rock and
-      pebble, with little room, so come early in water shoes. Boats anchor in the bay.
+      This narrow green cove is named after the actor, who filmed on Rhodes. It is rock and pebble, with little room, so come early in water
+      shoes. Boats anchor in the bay.
     phrases:
-      actor:
-        target: Ήταν του Άντονι Κουίν ο κόλπος;
-        english: Did Anthony Quinn own the bay?
-        responses:
-          - target: Τον αγόρασε, αλλά η αγορά ακυρώθηκε.
-            meaning: He bought it, but the sale was annulled.
-          - target: Μεγάλη ιστορία, τελικά όχι.
-            meaning: It’s a long story. In the end, no.
-      film:
-        target: Ποια ταινία γύρισαν εδώ;
-        english: Which film did they shoot here?
-        responses:
-          - target: Τα Κανόνια του Ναβαρόνε.
-            meaning: The Guns of Navarone.
-          - target: Μια πολεμική, το εξήντα.
-            meaning: A war film, in 1960.
       rocks:
         target: Είναι κοφτερά τα βράχια εκεί που μπαίνεις στο νερό;
         english: Are the rocks sharp where you get in?
@@ -605,17 +605,42 @@ venues:
             meaning: A little, and it has sand.
           - target: Δοκιμάστε, είναι πίσω από τον λόφο.
             meaning: Try it. It’s behind the hill.
+      actor:
+        isSmallTalk: true
+        target: Ήταν του Άντονι Κουίν ο κόλπος;
+        english: Did Anthony Quinn own the bay?
+        responses:
+          - target: Τον αγόρασε, αλλά η αγορά ακυρώθηκε.
+            meaning: He bought it, but the sale was annulled.
+          - target: Μεγάλη ιστορία, τελικά όχι.
+            meaning: It’s a long story. In the end, no.
+      film:
+        isSmallTalk: true
+        target: Ποια ταινία γύρισαν εδώ;
+        english: Which film did they shoot here?
+        responses:
+          - target: Τα Κανόνια του Ναβαρόνε.
+            meaning: The Guns of Navarone.
+          - target: Μια πολεμική, το εξήντα.
+            meaning: A war film, in 1960.
   mavrikos:
     name: Mavrikos
     localName: Μαυρίκος
     scenario: restaurant
-    position: [36.0929, 28.0850]
+    position: [36.0929, 28.085]
     matchRadiusM: 60
     note: >-
-      The same family has run this restaurant on the square in Lindos since the 1930s. Book for the terrace,
-      and ask the waiter “Ti protínete?”, as the old Dodecanese recipes are reworked here. Park above the
-      village and walk down.
+      The same family has run this restaurant on the square in Lindos since the 1930s. Book for the terrace, and ask the waiter “Ti
+      protínete?”, as the old Dodecanese recipes are reworked here. Park above the village and walk down.
     phrases:
+      after:
+        target: Μας κρατάτε τραπέζι για μετά την ακρόπολη;
+        english: Could you keep us a table for after the acropolis?
+        responses:
+          - target: Ναι, κατά τις δύο;
+            meaning: Yes, around two?
+          - target: Στη βεράντα, με σκιά.
+            meaning: On the terrace, in the shade.
       lindian:
         target: Ποιο πιάτο είναι παλιά συνταγή της Λίνδου;
         english: Which dish is an old Lindos recipe?
@@ -633,6 +658,7 @@ venues:
           - target: Σήμερα δεν έφεραν.
             meaning: None came in today.
       family:
+        isSmallTalk: true
         target: Το εστιατόριο το έχει ακόμα η οικογένεια Μαυρίκου;
         english: Does the Mavrikos family still run the restaurant?
         responses:
@@ -640,25 +666,16 @@ venues:
             meaning: Yes, since the grandfather’s day.
           - target: Βέβαια, είναι στην κουζίνα τώρα.
             meaning: Certainly, they’re in the kitchen now.
-      after:
-        target: Μας κρατάτε τραπέζι για μετά την ακρόπολη;
-        english: Could you keep us a table for after the acropolis?
-        responses:
-          - target: Ναι, κατά τις δύο;
-            meaning: Yes, around two?
-          - target: Στη βεράντα, με σκιά.
-            meaning: On the terrace, in the shade.
   aquarium:
     name: Aquarium of Rhodes
     localName: Ενυδρείο Ρόδου
     kind: Aquarium
-    scenario: museum
-    position: [36.4570, 28.2207]
+    scenario: attraction
+    position: [36.457, 28.2207]
     matchRadiusM: 70
     note: >-
-      This Italian-era marine station stands alone on the island’s northern tip. Locals call it the “Enydrío”.
-      Ask for the stairs down to the cave-like passage of tanks, and keep to one side in it, with your flash
-      off.
+      This Italian-era marine station stands alone on the island’s northern tip. Locals call it the “Enydrío”. Ask for the stairs down to
+      the cave-like passage of tanks, and keep to one side in it, with your flash off.
     phrases:
       cave:
         target: Οι δεξαμενές είναι στο υπόγειο;
@@ -669,6 +686,7 @@ venues:
           - target: Ναι, πάνω είναι το μουσείο.
             meaning: Yes, the museum is upstairs.
       lionfish:
+        isSmallTalk: true
         target: Υπάρχουν λεοντόψαρα στη Ρόδο;
         english: Are there lionfish around Rhodes?
         responses:
@@ -677,6 +695,7 @@ venues:
           - target: Ναι, ήρθαν από το Σουέζ.
             meaning: Yes, they came through Suez.
       seas:
+        isSmallTalk: true
         target: Εδώ έξω ενώνονται οι δύο θάλασσες;
         english: Do the two seas meet just outside?
         responses:
@@ -685,6 +704,7 @@ venues:
           - target: Ναι, αριστερά έχει πάντα κύμα.
             meaning: Yes, it’s always rough on the left.
       building:
+        isSmallTalk: true
         target: Το κτίριο είναι από την ιταλοκρατία;
         english: Does the building date from Italian rule?
         responses:
@@ -695,23 +715,15 @@ venues:
   seven-springs:
     name: Seven Springs
     localName: Επτά Πηγές
+    englishName: Epta Piges
     kind: Park
-    scenario: museum
-    position: [36.2535, 28.1140]
+    scenario: outdoor_sight
+    position: [36.2535, 28.114]
     matchRadiusM: 250
     note: >-
-      Springs under plane trees feed a small lake through a long, narrow tunnel. Go through in single file,
-      with sandals and a torch, as there is no room to turn back. If you dislike the dark, ask for the
-      “monopáti”, the path over the top.
+      Springs under plane trees feed a small lake through a long, narrow tunnel. Go through in single file, with sandals and a torch, as
+      there is no room to turn back. If you dislike the dark, ask for the “monopáti”, the path over the top.
     phrases:
-      tunnel:
-        target: Πόσο μακρύ είναι το τούνελ με το νερό;
-        english: How long is the water tunnel?
-        responses:
-          - target: Πάνω από εκατόν πενήντα μέτρα.
-            meaning: Over a hundred and fifty metres.
-          - target: Πέντε λεπτά, στο απόλυτο σκοτάδι.
-            meaning: Five minutes, in total darkness.
       claustrophobia:
         target: Έχω κλειστοφοβία, υπάρχει άλλος δρόμος για τη λίμνη;
         english: I’m claustrophobic. Is there another way to the lake?
@@ -720,6 +732,15 @@ venues:
             meaning: Yes, by the path above.
           - target: Περάστε τον δρόμο και κατεβείτε.
             meaning: Cross the road and go down.
+      tunnel:
+        answerInput: number
+        target: Πόσο μακρύ είναι το τούνελ με το νερό;
+        english: How long is the water tunnel?
+        responses:
+          - target: Πάνω από εκατόν πενήντα μέτρα.
+            meaning: Over a hundred and fifty metres.
+          - target: Πέντε λεπτά, στο απόλυτο σκοτάδι.
+            meaning: Five minutes, in total darkness.
       barefoot:
         target: Να μπω ξυπόλυτος;
         feminineForm: Να μπω ξυπόλυτη;
@@ -730,6 +751,7 @@ venues:
           - target: Ναι, το νερό είναι ως τον αστράγαλο.
             meaning: Yes, the water is ankle-deep.
       summer:
+        isSmallTalk: true
         target: Τρέχουν και οι εφτά πηγές το καλοκαίρι;
         english: Do all seven springs run in summer?
         responses:
@@ -741,15 +763,15 @@ venues:
     name: Monolithos Castle
     localName: Κάστρο Μονολίθου
     kind: Castle
-    scenario: museum
+    scenario: outdoor_sight
     position: [36.1245, 27.7263]
     matchRadiusM: 160
     note: >-
-      The Knights’ ruined castle sits on a pinnacle above the west coast. A short, polished
-      stairway leads to a white chapel at the top. There are no railings, so come down before
-      dark.
+      The Knights’ ruined castle sits on a pinnacle above the west coast. A short, polished stairway leads to a white chapel at the top.
+      There are no railings, so come down before dark.
     phrases:
       climb:
+        answerInput: number
         target: Πόση ώρα θέλει ως την κορυφή του Μονόλιθου;
         english: How long does it take to the top of Monolithos?
         responses:
@@ -757,14 +779,6 @@ venues:
             meaning: Ten minutes, no more.
           - target: Λίγο, αλλά τα σκαλιά γλιστράνε.
             meaning: Not long, but the steps are slippery.
-      chapel:
-        target: Σε ποιον άγιο είναι αφιερωμένο το άσπρο εκκλησάκι;
-        english: Which saint is the white chapel dedicated to?
-        responses:
-          - target: Στον Άγιο Παντελεήμονα.
-            meaning: Saint Panteleimon.
-          - target: Στον Παντελεήμονα, συνήθως είναι ανοιχτό.
-            meaning: Panteleimon. It’s usually open.
       fourni:
         target: Ο δρόμος συνεχίζει για την παραλία Φούρνοι;
         english: Does the road go on to Fourni beach?
@@ -773,7 +787,17 @@ venues:
             meaning: Yes, five kilometres of bends.
           - target: Ναι, και τελειώνει εκεί.
             meaning: Yes, and it ends there.
+      chapel:
+        isSmallTalk: true
+        target: Σε ποιον άγιο είναι αφιερωμένο το άσπρο εκκλησάκι;
+        english: Which saint is the white chapel dedicated to?
+        responses:
+          - target: Στον Άγιο Παντελεήμονα.
+            meaning: Saint Panteleimon.
+          - target: Στον Παντελεήμονα, συνήθως είναι ανοιχτό.
+            meaning: Panteleimon. It’s usually open.
       halki:
+        isSmallTalk: true
         target: Φαίνεται η Χάλκη από το κάστρο;
         english: Can you see Halki from the castle?
         responses:

@@ -1,7 +1,7 @@
 name: Santorini
 localName: Σαντορίνη
 countryCode: GR
-position: [36.4050, 25.4350]
+position: [36.405, 25.435]
 radiusKm: 14
 venues:
   akrotiri:
@@ -11,49 +11,9 @@ venues:
     position: [36.3514, 25.4036]
     matchRadiusM: 150
     note: >-
-      A Bronze Age town buried by the volcano lies under a modern roof. You follow raised
-      walkways, and labels are few, so a guide helps. The frescoes are in Fira and Athens.
+      A Bronze Age town buried by the volcano lies under a modern roof. You follow raised walkways, and labels are few, so a guide helps.
+      The frescoes are in Fira and Athens.
     phrases:
-      bodies:
-        target: Βρέθηκαν σκελετοί, όπως στην Πομπηία;
-        english: Were skeletons found, as at Pompeii?
-        responses:
-          - target: Όχι, είχαν προλάβει να φύγουν.
-            meaning: No, they’d managed to leave.
-          - target: Κανένας ως τώρα.
-            meaning: None so far.
-      eruption:
-        target: Πότε σκέπασε η τέφρα την πόλη;
-        english: When did the ash cover the town?
-        responses:
-          - target: Γύρω στο χίλια εξακόσια προ Χριστού.
-            meaning: Around 1600 BC.
-          - target: Πριν από τρεισήμισι χιλιάδες χρόνια.
-            meaning: Three and a half thousand years ago.
-      west-house:
-        target: Ποια είναι η Δυτική Οικία;
-        english: Which is the West House?
-        responses:
-          - target: Αυτή στην τριγωνική πλατεία.
-            meaning: The one on the triangular square.
-          - target: Το διώροφο με το μεγάλο παράθυρο.
-            meaning: The two-storey one with the big window.
-      atlantis:
-        target: Έχει σχέση με την Ατλαντίδα;
-        english: Is it connected with Atlantis?
-        responses:
-          - target: Ωραία ιστορία, αλλά χωρίς αποδείξεις.
-            meaning: A nice story, but there’s no proof.
-          - target: Όλοι αυτό ρωτάνε!
-            meaning: Everyone asks that!
-      red-beach:
-        target: Μπορώ να πάω με τα πόδια ως την Κόκκινη Παραλία;
-        english: Can I walk to the Red Beach?
-        responses:
-          - target: Ως το σημείο με τη θέα, δέκα λεπτά.
-            meaning: To the viewpoint, ten minutes.
-          - target: Μην κατεβείτε, πέφτουν βράχια.
-            meaning: Don’t go down. Rocks fall there.
       find-guide:
         target: Υπάρχει ξεναγός στα αγγλικά για την ανασκαφή;
         english: Is there an English-speaking guide for the excavation?
@@ -62,6 +22,49 @@ venues:
             meaning: Ask at the entrance. It’s paid for separately.
           - target: Μόλις ξεκίνησε μία ομάδα. Περιμένετε την επόμενη.
             meaning: A group has just set off. Wait for the next.
+      west-house:
+        target: Ποια είναι η Δυτική Οικία;
+        english: Which is the West House?
+        responses:
+          - target: Αυτή στην τριγωνική πλατεία.
+            meaning: The one on the triangular square.
+          - target: Το διώροφο με το μεγάλο παράθυρο.
+            meaning: The two-storey one with the big window.
+      red-beach:
+        target: Μπορώ να πάω με τα πόδια ως την Κόκκινη Παραλία;
+        english: Can I walk to the Red Beach?
+        responses:
+          - target: Ως το σημείο με τη θέα, δέκα λεπτά.
+            meaning: To the viewpoint, ten minutes.
+          - target: Μην κατεβείτε, πέφτουν βράχια.
+            meaning: Don’t go down. Rocks fall there.
+      bodies:
+        isSmallTalk: true
+        target: Βρέθηκαν σκελετοί, όπως στην Πομπηία;
+        english: Were skeletons found, as at Pompeii?
+        responses:
+          - target: Όχι, είχαν προλάβει να φύγουν.
+            meaning: No, they’d managed to leave.
+          - target: Κανένας ως τώρα.
+            meaning: None so far.
+      eruption:
+        isSmallTalk: true
+        target: Πότε σκέπασε η τέφρα την πόλη;
+        english: When did the ash cover the town?
+        responses:
+          - target: Γύρω στο χίλια εξακόσια προ Χριστού.
+            meaning: Around 1600 BC.
+          - target: Πριν από τρεισήμισι χιλιάδες χρόνια.
+            meaning: Three and a half thousand years ago.
+      atlantis:
+        isSmallTalk: true
+        target: Έχει σχέση με την Ατλαντίδα;
+        english: Is it connected with Atlantis?
+        responses:
+          - target: Ωραία ιστορία, αλλά χωρίς αποδείξεις.
+            meaning: A nice story, but there’s no proof.
+          - target: Όλοι αυτό ρωτάνε!
+            meaning: Everyone asks that!
   prehistoric-thera:
     name: Museum of Prehistoric Thera
     localName: Μουσείο Προϊστορικής Θήρας
@@ -69,9 +72,8 @@ venues:
     position: [36.4163, 25.4326]
     matchRadiusM: 60
     note: >-
-      This compact museum near Fira’s bus station holds the finds from Akrotiri. Ask for the “Proïstorikó”, as
-      the town’s Archaeological Museum is a different place. Check about a joint ticket with the site, and
-      keep your flash off near the wall paintings.
+      This compact museum near Fira’s bus station holds the finds from Akrotiri. Ask for the “Proïstorikó”, as the town’s Archaeological
+      Museum is a different place. Check about a joint ticket with the site, and keep your flash off near the wall paintings.
     phrases:
       monkeys:
         target: Πού είναι οι γαλάζιοι πίθηκοι;
@@ -89,14 +91,6 @@ venues:
             meaning: Yes, just before the exit.
           - target: Ναι, το βρήκαν κρυμμένο σε κουτί.
             meaning: Yes, it was found hidden in a box.
-      table:
-        target: Πώς σώθηκε το σκαλιστό τραπεζάκι;
-        english: How did the little carved table survive?
-        responses:
-          - target: Είναι γύψος, από το κενό στην τέφρα.
-            meaning: It’s plaster, from the hollow in the ash.
-          - target: Το ξύλο σάπισε, έμεινε το σχήμα.
-            meaning: The wood rotted and the shape remained.
       swallows:
         target: Ψάχνω τα αγγεία με τα χελιδόνια.
         english: I’m looking for the pots with the swallows.
@@ -105,17 +99,34 @@ venues:
             meaning: In the pottery cases.
           - target: Δίπλα σε αυτά με τα δελφίνια.
             meaning: Next to the ones with dolphins.
+      table:
+        isSmallTalk: true
+        target: Πώς σώθηκε το σκαλιστό τραπεζάκι;
+        english: How did the little carved table survive?
+        responses:
+          - target: Είναι γύψος, από το κενό στην τέφρα.
+            meaning: It’s plaster, from the hollow in the ash.
+          - target: Το ξύλο σάπισε, έμεινε το σχήμα.
+            meaning: The wood rotted and the shape remained.
   ancient-thera:
     name: Ancient Thera
     localName: Αρχαία Θήρα
     scenario: archaeological_site
-    position: [36.3640, 25.4783]
+    position: [36.364, 25.4783]
     matchRadiusM: 400
     note: >-
-      The ruined city sits on the ridge between Kamari and Perissa. Go early with water, as it is shadeless
-      and usually closes by mid-afternoon. If you ride up the hairpins from Kamari, agree the time of your
-      lift down before getting out.
+      The ruined city sits on the ridge between Kamari and Perissa. Go early with water, as it is shadeless and usually closes by
+      mid-afternoon. If you ride up the hairpins from Kamari, agree the time of your lift down before getting out.
     phrases:
+      minibus:
+        answerInput: time
+        target: Πότε κατεβαίνει το βανάκι στο Καμάρι;
+        english: When does the minibus go down to Kamari?
+        responses:
+          - target: Κάθε ώρα, από το πάρκινγκ.
+            meaning: Every hour, from the car park.
+          - target: Ρωτήστε τον οδηγό που σας έφερε.
+            meaning: Ask the driver who brought you.
       perissa:
         target: Βγάζει αυτό το μονοπάτι στην Περίσσα;
         english: Does this path lead to Perissa?
@@ -124,14 +135,6 @@ venues:
             meaning: Yes, in forty minutes.
           - target: Ναι, αλλά όχι με σαγιονάρες.
             meaning: Yes, but not in flip-flops.
-      minibus:
-        target: Πότε κατεβαίνει το βανάκι στο Καμάρι;
-        english: When does the minibus go down to Kamari?
-        responses:
-          - target: Κάθε ώρα, από το πάρκινγκ.
-            meaning: Every hour, from the car park.
-          - target: Ρωτήστε τον οδηγό που σας έφερε.
-            meaning: Ask the driver who brought you.
       carvings:
         target: Πού είναι σκαλισμένα το δελφίνι και το λιοντάρι;
         english: Where are the dolphin and the lion carved?
@@ -141,6 +144,7 @@ venues:
           - target: Στον βράχο, καθώς ανεβαίνετε.
             meaning: On the rock, as you go up.
       why-high:
+        isSmallTalk: true
         target: Γιατί έχτισαν την πόλη τόσο ψηλά;
         english: Why did they build the city so high up?
         responses:
@@ -152,15 +156,15 @@ venues:
     name: Oia Castle
     localName: Κάστρο της Οίας
     kind: Castle
-    scenario: museum
-    position: [36.4601, 25.3730]
+    scenario: outdoor_sight
+    position: [36.4601, 25.373]
     matchRadiusM: 90
     note: >-
-      The ruined Venetian lookout is the island’s best-known sunset spot, and fills long
-      beforehand. The roofs around it are people’s homes and churches. Never step on them for a
-      photograph.
+      The ruined Venetian lookout is the island’s best-known sunset spot, and fills long beforehand. The roofs around it are people’s homes
+      and churches. Never step on them for a photograph.
     phrases:
       spot:
+        answerInput: time
         target: Από τι ώρα πιάνουν θέση για το ηλιοβασίλεμα;
         english: From what time do people take their spots for sunset?
         responses:
@@ -185,6 +189,7 @@ venues:
           - target: Ναι, το δύσκολο είναι το ανέβασμα.
             meaning: Yes, the hard part is coming up.
       island:
+        isSmallTalk: true
         target: Ποιο νησί είναι απέναντι;
         english: Which island is that opposite?
         responses:
@@ -196,22 +201,14 @@ venues:
     name: Santorini Cable Car
     localName: Τελεφερίκ Σαντορίνης
     kind: Cable Car
-    scenario: metro_bus
+    scenario: boat_cable_car
     position: [36.4207, 25.4302]
     matchRadiusM: 70
     note: >-
-      The cable car links Fira with the Old Port, used by cruise tenders and volcano boats. Ask for the
-      “teleferík”, but note that ferries leave from Athinios, a different port. Cruise passengers should allow
-      for long afternoon queues, or walk down nearly six hundred steps.
+      The cable car links Fira with the Old Port, used by cruise tenders and volcano boats. Ask for the “teleferík”, but note that ferries
+      leave from Athinios, a different port. Cruise passengers should allow for long afternoon queues, or walk down nearly six hundred
+      steps.
     phrases:
-      ship:
-        target: Πόση αναμονή έχει; Φεύγει το κρουαζιερόπλοιο.
-        english: How long is the wait? My cruise ship is leaving.
-        responses:
-          - target: Πάνω από μία ώρα.
-            meaning: Over an hour.
-          - target: Αν βιάζεστε, κατεβείτε από τα σκαλιά.
-            meaning: If you’re in a hurry, take the steps.
       old-port:
         target: Δύο για το παλιό λιμάνι.
         english: Two to the Old Port.
@@ -220,6 +217,15 @@ venues:
             meaning: Down only?
           - target: Περάστε στην επόμενη καμπίνα.
             meaning: Get into the next cabin.
+      ship:
+        answerInput: number
+        target: Πόση αναμονή έχει; Φεύγει το κρουαζιερόπλοιο.
+        english: How long is the wait? My cruise ship is leaving.
+        responses:
+          - target: Πάνω από μία ώρα.
+            meaning: Over an hour.
+          - target: Αν βιάζεστε, κατεβείτε από τα σκαλιά.
+            meaning: If you’re in a hurry, take the steps.
       donkeys:
         target: Από τα σκαλιά περνάνε και γαϊδούρια;
         english: Do donkeys use the steps too?
@@ -240,11 +246,11 @@ venues:
     name: Athinios Port
     localName: Λιμάνι Αθηνιού
     scenario: ferry
-    position: [36.3865, 25.4300]
+    position: [36.3865, 25.43]
     matchRadiusM: 300
     note: >-
-      All ferries use this narrow quay at the foot of the cliff. The hairpin road jams when ships
-      arrive, so leave early. Public buses to Fira meet most sailings.
+      All ferries use this narrow quay at the foot of the cliff. The hairpin road jams when ships arrive, so leave early. Public buses to
+      Fira meet most sailings.
     phrases:
       bus:
         target: Ποιο από τα λεωφορεία ανεβαίνει στα Φηρά;
@@ -286,8 +292,8 @@ venues:
     position: [36.4163, 25.4334]
     matchRadiusM: 60
     note: >-
-      Nearly every route starts here, so village-to-village trips mean changing at Fira. Buses
-      reverse into a tight yard and the crew shout the destination. Keep cash for the fare.
+      Nearly every route starts here, so village-to-village trips mean changing at Fira. Buses reverse into a tight yard and the crew shout
+      the destination. Keep cash for the fare.
     phrases:
       oia:
         target: Ποιο φεύγει τώρα για Οία;
@@ -325,11 +331,11 @@ venues:
     name: Santorini Airport
     localName: Αεροδρόμιο Σαντορίνης
     scenario: airport
-    position: [36.4020, 25.4735]
+    position: [36.402, 25.4735]
     matchRadiusM: 1000
     note: >-
-      The airport is on the flat east coast near Kamari. The island has very few taxis, so arrange
-      a transfer in advance. Cliffside hotels cannot be reached by car and may send a porter.
+      The airport is on the flat east coast near Kamari. The island has very few taxis, so arrange a transfer in advance. Cliffside hotels
+      cannot be reached by car and may send a porter.
     phrases:
       imerovigli:
         target: Υπάρχει ομαδική μεταφορά για Ημεροβίγλι;
@@ -370,9 +376,8 @@ venues:
     position: [36.3745, 25.4855]
     matchRadiusM: 600
     note: >-
-      Black volcanic pebbles run below the rock of Mesa Vouno, backed by a promenade. Keep sandals on to the
-      water’s edge, as the pebbles get too hot for bare feet. Sunbeds belong to the café behind them, so ask
-      there whether ordering covers the charge.
+      Black volcanic pebbles run below the rock of Mesa Vouno, backed by a promenade. Keep sandals on to the water’s edge, as the pebbles
+      get too hot for bare feet. Sunbeds belong to the café behind them, so ask there whether ordering covers the charge.
     phrases:
       shoes:
         target: Πού πουλάνε παπούτσια θαλάσσης για τα βότσαλα;
@@ -391,6 +396,7 @@ venues:
           - target: Σήμερα όχι, έχει κύμα.
             meaning: Not today, it’s choppy.
       shade:
+        answerInput: time
         target: Τι ώρα κρύβεται ο ήλιος πίσω από το Μέσα Βουνό;
         english: When does the sun go behind Mesa Vouno?
         responses:
@@ -413,8 +419,8 @@ venues:
     position: [36.3535, 25.4735]
     matchRadiusM: 600
     note: >-
-      This long black beach continues south as Perivolos. A slippery rock shelf lies just under the water in
-      places, so ask the lifeguard “Apó poú na bo?”, where to go in. Wear sandals on the hot sand.
+      This long black beach continues south as Perivolos. A slippery rock shelf lies just under the water in places, so ask the lifeguard
+      “Apó poú na bo?”, where to go in. Wear sandals on the hot sand.
     phrases:
       slab:
         target: Από πού μπορώ να μπω στη θάλασσα χωρίς να πατήσω σε βράχια;
@@ -433,6 +439,7 @@ venues:
           - target: Εκεί που δυναμώνει η μουσική.
             meaning: Where the music gets louder.
       chapel:
+        isSmallTalk: true
         target: Ποιο είναι το εκκλησάκι πάνω στον γκρεμό;
         english: What’s the chapel up on the cliff?
         responses:
@@ -441,6 +448,7 @@ venues:
           - target: Της Παναγίας, έχει μονοπάτι ως εκεί.
             meaning: It’s the Virgin’s. A path goes up.
       sand:
+        isSmallTalk: true
         target: Γιατί είναι μαύρη η άμμος;
         english: Why is the sand black?
         responses:
@@ -456,8 +464,8 @@ venues:
     position: [36.3876, 25.4367]
     matchRadiusM: 100
     note: >-
-      The growers’ cooperative has a tasting terrace on the caldera rim near Pyrgos. Sunset tables
-      need booking. The pours add up, so arrange a lift.
+      The growers’ cooperative has a tasting terrace on the caldera rim near Pyrgos. Sunset tables need booking. The pours add up, so
+      arrange a lift.
     phrases:
       flight:
         target: Θα θέλαμε μια γευσιγνωσία με ασύρτικο και νυχτέρι.
@@ -467,22 +475,6 @@ venues:
             meaning: With cheeses and olives?
           - target: Μία φτάνει για δύο άτομα.
             meaning: One is enough for two people.
-      baskets:
-        target: Γιατί πλέκετε τα αμπέλια σαν καλάθια;
-        english: Why do you weave the vines like baskets?
-        responses:
-          - target: Για να προστατεύονται από τον αέρα.
-            meaning: To protect them from the wind.
-          - target: Είναι η κουλούρα, κρατάει την υγρασία.
-            meaning: That’s the kouloura. It holds the moisture.
-      vinsanto:
-        target: Πώς γίνεται τόσο γλυκό το βινσάντο;
-        english: How does Vinsanto get so sweet?
-        responses:
-          - target: Λιάζουμε τα σταφύλια.
-            meaning: We dry the grapes in the sun.
-          - target: Μόνο από το σταφύλι, χωρίς ζάχαρη.
-            meaning: From the grape alone, with no sugar.
       shipping:
         target: Στέλνετε κιβώτια στο εξωτερικό;
         english: Do you ship cases abroad?
@@ -491,6 +483,24 @@ venues:
             meaning: To which country?
           - target: Ναι, αλλά μπορεί να έχει δασμούς.
             meaning: Yes, but there may be duty.
+      baskets:
+        isSmallTalk: true
+        target: Γιατί πλέκετε τα αμπέλια σαν καλάθια;
+        english: Why do you weave the vines like baskets?
+        responses:
+          - target: Για να προστατεύονται από τον αέρα.
+            meaning: To protect them from the wind.
+          - target: Είναι η κουλούρα, κρατάει την υγρασία.
+            meaning: That’s the kouloura. It holds the moisture.
+      vinsanto:
+        isSmallTalk: true
+        target: Πώς γίνεται τόσο γλυκό το βινσάντο;
+        english: How does Vinsanto get so sweet?
+        responses:
+          - target: Λιάζουμε τα σταφύλια.
+            meaning: We dry the grapes in the sun.
+          - target: Μόνο από το σταφύλι, χωρίς ζάχαρη.
+            meaning: From the grape alone, with no sugar.
   metaxi-mas:
     name: Metaxi Mas
     localName: Μεταξύ Μας
@@ -498,8 +508,8 @@ venues:
     position: [36.3868, 25.4597]
     matchRadiusM: 70
     note: >-
-      This taverna below the church in Exo Gonia serves Santorinian and Cretan food. Book well
-      ahead. Park by the church and take the steps down.
+      This taverna below the church in Exo Gonia serves Santorinian and Cretan food. Book well ahead. Park by the church and take the steps
+      down.
     phrases:
       fava:
         target: Η φάβα είναι σαντορινιά;
@@ -526,6 +536,7 @@ venues:
           - target: Όχι, αρκεί να μην κλείνετε την είσοδο.
             meaning: No, as long as you’re not blocking the entrance.
       anafi:
+        isSmallTalk: true
         target: Από τη βεράντα φαίνεται η Ανάφη;
         english: Can you see Anafi from the terrace?
         responses:
@@ -537,22 +548,13 @@ venues:
     name: Akrotiri Lighthouse
     localName: Φάρος Ακρωτηρίου
     kind: Lighthouse
-    scenario: museum
-    position: [36.3578, 25.3570]
+    scenario: outdoor_sight
+    position: [36.3578, 25.357]
     matchRadiusM: 150
     note: >-
-      The nineteenth-century lighthouse marks the island’s south-western tip. It belongs to the
-      navy and is normally closed, but people watch the sunset from the rocks. The cliffs are
-      unfenced.
+      The nineteenth-century lighthouse marks the island’s south-western tip. It belongs to the navy and is normally closed, but people
+      watch the sunset from the rocks. The cliffs are unfenced.
     phrases:
-      inside:
-        target: Ανοίγει ποτέ ο φάρος για το κοινό;
-        english: Is the lighthouse ever open to the public?
-        responses:
-          - target: Σπάνια, ανήκει στο Ναυτικό.
-            meaning: Rarely. It belongs to the navy.
-          - target: Καμιά φορά τον Αύγουστο.
-            meaning: Sometimes in August.
       rocks:
         target: Είναι ασφαλές να καθίσουμε στα βράχια του φάρου;
         english: Is it safe to sit on the lighthouse rocks?
@@ -561,15 +563,16 @@ venues:
             meaning: Away from the edge, yes.
           - target: Με τέτοιον αέρα, όχι.
             meaning: Not in this wind.
-      islets:
-        target: Πώς λέγονται τα νησάκια στο πέλαγος;
-        english: What are the islets out at sea called?
+      inside:
+        target: Ανοίγει ποτέ ο φάρος για το κοινό;
+        english: Is the lighthouse ever open to the public?
         responses:
-          - target: Τα Χριστιανά.
-            meaning: The Christiana islands.
-          - target: Χριστιανά, δεν μένει κανείς εκεί.
-            meaning: Christiana. Nobody lives there.
+          - target: Σπάνια, ανήκει στο Ναυτικό.
+            meaning: Rarely. It belongs to the navy.
+          - target: Καμιά φορά τον Αύγουστο.
+            meaning: Sometimes in August.
       village:
+        answerInput: number
         target: Πόσο απέχει το χωριό του Ακρωτηρίου;
         english: How far is Akrotiri village?
         responses:
@@ -577,33 +580,26 @@ venues:
             meaning: About five kilometres.
           - target: Αρκετά, μην το περπατήσετε νύχτα.
             meaning: Quite far. Don’t walk it at night.
+      islets:
+        isSmallTalk: true
+        target: Πώς λέγονται τα νησάκια στο πέλαγος;
+        english: What are the islets out at sea called?
+        responses:
+          - target: Τα Χριστιανά.
+            meaning: The Christiana islands.
+          - target: Χριστιανά, δεν μένει κανείς εκεί.
+            meaning: Christiana. Nobody lives there.
   profitis-ilias:
     name: Profitis Ilias Monastery
     localName: Μονή Προφήτη Ηλία
     kind: Monastery
-    scenario: museum
-    position: [36.3680, 25.4632]
+    scenario: place_of_worship
+    position: [36.368, 25.4632]
     matchRadiusM: 120
     note: >-
-      The monastery stands on the island’s highest point, above Pyrgos. Visitors usually see only
-      the outer courtyard and chapels. Dress modestly and do not photograph the military masts.
+      The monastery stands on the island’s highest point, above Pyrgos. Visitors usually see only the outer courtyard and chapels. Dress
+      modestly and do not photograph the military masts.
     phrases:
-      highest:
-        target: Είναι το ψηλότερο σημείο της Σαντορίνης;
-        english: Is this the highest point on Santorini?
-        responses:
-          - target: Ναι, βλέπετε όλο το νησί.
-            meaning: Yes, you can see the whole island.
-          - target: Ναι, πάνω από πεντακόσια μέτρα.
-            meaning: Yes, over five hundred metres.
-      products:
-        target: Το κρασί το φτιάχνουν οι μοναχοί;
-        english: Do the monks make the wine?
-        responses:
-          - target: Ναι, από τα αμπέλια της μονής.
-            meaning: Yes, from the monastery’s vineyards.
-          - target: Και το κρασί και τα κεριά.
-            meaning: Both the wine and the candles.
       church:
         target: Μπορούμε να μπούμε στο καθολικό του Προφήτη Ηλία;
         english: May we enter the main church of the Prophet Elijah?
@@ -612,6 +608,14 @@ venues:
             meaning: Only during a service.
           - target: Όχι, μόνο το παρεκκλήσι είναι ανοιχτό.
             meaning: No, only the side chapel is open.
+      products:
+        target: Το κρασί το φτιάχνουν οι μοναχοί;
+        english: Do the monks make the wine?
+        responses:
+          - target: Ναι, από τα αμπέλια της μονής.
+            meaning: Yes, from the monastery’s vineyards.
+          - target: Και το κρασί και τα κεριά.
+            meaning: Both the wine and the candles.
       masts:
         target: Πειράζει αν βγουν οι κεραίες στη φωτογραφία;
         english: Does it matter if the masts are in my photo?
@@ -620,17 +624,25 @@ venues:
             meaning: Yes, they’re military.
           - target: Γυρίστε καλύτερα προς την καλντέρα.
             meaning: Better turn towards the caldera.
+      highest:
+        isSmallTalk: true
+        target: Είναι το ψηλότερο σημείο της Σαντορίνης;
+        english: Is this the highest point on Santorini?
+        responses:
+          - target: Ναι, βλέπετε όλο το νησί.
+            meaning: Yes, you can see the whole island.
+          - target: Ναι, πάνω από πεντακόσια μέτρα.
+            meaning: Yes, over five hundred metres.
   ammoudi:
     name: Ammoudi Bay
     localName: Αμμούδι
     kind: Harbour
     scenario: taverna
-    position: [36.4600, 25.3705]
+    position: [36.46, 25.3705]
     matchRadiusM: 110
     note: >-
-      Fish tavernas line this tiny harbour under Oia’s red cliff. Fish is priced by the kilo, so
-      agree the total first. Rockfalls sometimes close the road and the shore path; respect the
-      barriers.
+      Fish tavernas line this tiny harbour under Oia’s red cliff. Fish is priced by the kilo, so agree the total first. Rockfalls sometimes
+      close the road and the shore path; respect the barriers.
     phrases:
       octopus:
         target: Θέλουμε χταπόδι από αυτά που λιάζονται.
@@ -641,6 +653,7 @@ venues:
           - target: Αυτά είναι για αύριο, έχω έτοιμο μέσα.
             meaning: Those are for tomorrow. I have some ready inside.
       lobster:
+        answerInput: price
         target: Πόσο βγαίνει η αστακομακαρονάδα για δύο;
         english: What does lobster spaghetti for two come to?
         responses:

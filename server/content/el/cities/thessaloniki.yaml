@@ -8,22 +8,14 @@ venues:
     name: White Tower
     localName: Λευκός Πύργος
     kind: Tower
-    scenario: museum
+    scenario: attraction
     position: [40.6264, 22.9484]
     note: >-
-      The Ottoman tower on the seafront holds a museum of the city’s history. Numbers inside are
-      limited, and a stepped spiral ramp leads to the roof. Ask for the audio guide, as most
-      displays are in Greek.
+      The Ottoman tower on the seafront holds a museum of the city’s history. Numbers inside are limited, and a stepped spiral ramp leads to
+      the roof. Ask for the audio guide, as most displays are in Greek.
     phrases:
-      name:
-        target: Γιατί τον λένε λευκό, αφού δεν είναι;
-        english: Why is it called white when it isn’t?
-        responses:
-          - target: Τον είχαν ασβεστώσει παλιά.
-            meaning: It was once whitewashed.
-          - target: Λένε ότι τον έβαψε ένας κατάδικος.
-            meaning: They say a convict painted it.
       floors:
+        answerInput: number
         target: Πόσοι όροφοι είναι ως τις επάλξεις;
         english: How many floors is it to the battlements?
         responses:
@@ -31,14 +23,6 @@ venues:
             meaning: Six, with wide steps.
           - target: Έξι, αλλά σταματάτε σε κάθε όροφο.
             meaning: Six, but you stop on every floor.
-      olympus:
-        target: Φαίνεται σήμερα ο Όλυμπος από πάνω;
-        english: Can you see Olympus from the top today?
-        responses:
-          - target: Ναι, έχει καθαρή ατμόσφαιρα.
-            meaning: Yes, the air is clear.
-          - target: Μπα, έχει πολλή υγρασία.
-            meaning: No, it’s too hazy.
       boats:
         target: Από εδώ φεύγουν τα καραβάκια για τον Θερμαϊκό;
         english: Do the boats round the gulf leave from here?
@@ -47,16 +31,33 @@ venues:
             meaning: Yes, right in front.
           - target: Ναι, πληρώνετε το ποτό σας μέσα.
             meaning: Yes, you pay for your drink on board.
+      name:
+        isSmallTalk: true
+        target: Γιατί τον λένε λευκό, αφού δεν είναι;
+        english: Why is it called white when it isn’t?
+        responses:
+          - target: Τον είχαν ασβεστώσει παλιά.
+            meaning: It was once whitewashed.
+          - target: Λένε ότι τον έβαψε ένας κατάδικος.
+            meaning: They say a convict painted it.
+      olympus:
+        isSmallTalk: true
+        target: Φαίνεται σήμερα ο Όλυμπος από πάνω;
+        english: Can you see Olympus from the top today?
+        responses:
+          - target: Ναι, έχει καθαρή ατμόσφαιρα.
+            meaning: Yes, the air is clear.
+          - target: Μπα, έχει πολλή υγρασία.
+            meaning: No, it’s too hazy.
   archaeological-museum:
     name: Archaeological Museum of Thessaloniki
     localName: Αρχαιολογικό Μουσείο Θεσσαλονίκης
     scenario: museum
-    position: [40.6250, 22.9539]
+    position: [40.625, 22.9539]
     matchRadiusM: 90
     note: >-
-      The museum is famous for gold from Macedonian graves. Ask for “ta chrysá”, the gold rooms, but do not
-      expect Philip II’s treasures, which are at Vergina. Ask about a joint ticket with the Byzantine museum
-      across the road.
+      The museum is famous for gold from Macedonian graves. Ask for “ta chrysá”, the gold rooms, but do not expect Philip II’s treasures,
+      which are at Vergina. Ask about a joint ticket with the Byzantine museum across the road.
     phrases:
       krater:
         target: Θέλω να δω τον κρατήρα του Δερβενίου.
@@ -74,14 +75,6 @@ venues:
             meaning: Yes, the Derveni papyrus.
           - target: Ναι, σώθηκε επειδή μισοκάηκε.
             meaning: Yes, it survived because it was half burnt.
-      wreaths:
-        target: Φορούσαν στ’ αλήθεια τα χρυσά στεφάνια;
-        english: Did they really wear the gold wreaths?
-        responses:
-          - target: Σε γιορτές και συμπόσια.
-            meaning: At festivals and banquets.
-          - target: Ναι, και θάβονταν με αυτά.
-            meaning: Yes, and they were buried with them.
       vergina:
         target: Τα ευρήματα του Φιλίππου είναι στη Βεργίνα;
         english: Are the finds from Philip’s tomb at Vergina?
@@ -90,17 +83,33 @@ venues:
             meaning: Yes, an hour by car.
           - target: Εκεί είναι, πάτε με ΚΤΕΛ μέσω Βέροιας.
             meaning: They are. Go by coach via Veria.
+      wreaths:
+        isSmallTalk: true
+        target: Φορούσαν στ’ αλήθεια τα χρυσά στεφάνια;
+        english: Did they really wear the gold wreaths?
+        responses:
+          - target: Σε γιορτές και συμπόσια.
+            meaning: At festivals and banquets.
+          - target: Ναι, και θάβονταν με αυτά.
+            meaning: Yes, and they were buried with them.
   byzantine-culture:
     name: Museum of Byzantine Culture
     localName: Μουσείο Βυζαντινού Πολιτισμού
     scenario: museum
-    position: [40.6238, 22.9550]
+    position: [40.6238, 22.955]
     matchRadiusM: 80
     note: >-
-      The brick galleries rise along a gentle ramp in date order. Ask for the “Vyzantinó”, and simply follow
-      the ramp. The attendants have time to talk, so ask about the painted tombs, and keep your flash off near
-      icons and embroidery.
+      The brick galleries rise along a gentle ramp in date order. Ask for the “Vyzantinó”, and simply follow the ramp. The attendants have
+      time to talk, so ask about the painted tombs, and keep your flash off near icons and embroidery.
     phrases:
+      ramp:
+        target: Ακολουθώ απλώς τη ράμπα;
+        english: Do I just follow the ramp?
+        responses:
+          - target: Ναι, οι αίθουσες πάνε χρονολογικά.
+            meaning: Yes, the rooms are in date order.
+          - target: Ναι, θα σας βγάλει πάλι εδώ.
+            meaning: Yes, it will bring you back here.
       tombs:
         target: Σε ποια αίθουσα είναι οι ζωγραφισμένοι τάφοι;
         english: Which room has the painted tombs?
@@ -117,15 +126,8 @@ venues:
             meaning: Yes, in low light.
           - target: Να ρωτήσω, μήπως είναι για συντήρηση.
             meaning: Let me ask in case it’s being conserved.
-      ramp:
-        target: Ακολουθώ απλώς τη ράμπα;
-        english: Do I just follow the ramp?
-        responses:
-          - target: Ναι, οι αίθουσες πάνε χρονολογικά.
-            meaning: Yes, the rooms are in date order.
-          - target: Ναι, θα σας βγάλει πάλι εδώ.
-            meaning: Yes, it will bring you back here.
       architect:
+        isSmallTalk: true
         target: Ποιος σχεδίασε αυτό το κτίριο με τα τούβλα;
         english: Who designed this brick building?
         responses:
@@ -140,10 +142,17 @@ venues:
     scenario: archaeological_site
     position: [40.6333, 22.9529]
     note: >-
-      Built under the Emperor Galerius, the Rotunda has been a church and a mosque. Bring binoculars for the
-      gold mosaics high in the dome. It is still consecrated, so remove your hat, and ask “Échei litourgía?”
-      if you see chairs set out for a service.
+      Built under the Emperor Galerius, the Rotunda has been a church and a mosque. Bring binoculars for the gold mosaics high in the dome.
+      It is still consecrated, so remove your hat, and ask “Échei litourgía?” if you see chairs set out for a service.
     phrases:
+      ticket-booth:
+        target: Πού βγάζουμε εισιτήριο για τη Ροτόντα;
+        english: Where do we get tickets for the Rotunda?
+        responses:
+          - target: Εδώ, στην πύλη. Πόσα άτομα είστε;
+            meaning: Here at the gate. How many of you are there?
+          - target: Εδώ, αλλά κλείνουμε σε δέκα λεπτά.
+            meaning: Here, but we close in ten minutes.
       mosaics:
         target: Από πού φαίνονται καλύτερα τα ψηφιδωτά του θόλου;
         english: Where are the dome mosaics best seen from?
@@ -161,6 +170,7 @@ venues:
           - target: Όχι, είναι ο μόνος που έμεινε στην πόλη.
             meaning: No. It’s the only one left in the city.
       galerius:
+        isSmallTalk: true
         target: Είναι θαμμένος εδώ ο Γαλέριος;
         english: Is Galerius buried here?
         responses:
@@ -169,6 +179,7 @@ venues:
           - target: Όχι, ίσως χτίστηκε ως ναός.
             meaning: No, it may have been built as a temple.
       arch:
+        isSmallTalk: true
         target: Η Καμάρα ανήκε στο ίδιο συγκρότημα;
         english: Was the Arch part of the same complex?
         responses:
@@ -176,24 +187,17 @@ venues:
             meaning: Yes, along with the palace.
           - target: Τα ένωνε ένας δρόμος με κολόνες.
             meaning: A colonnaded street joined them.
-      ticket-booth:
-        target: Πού βγάζουμε εισιτήριο για τη Ροτόντα;
-        english: Where do we get tickets for the Rotunda?
-        responses:
-          - target: Εδώ, στην πύλη. Πόσα άτομα είστε;
-            meaning: Here at the gate. How many of you are there?
-          - target: Εδώ, αλλά κλείνουμε σε δέκα λεπτά.
-            meaning: Here, but we close in ten minutes.
   agios-dimitrios:
     name: Church of Agios Dimitrios
     localName: Ιερός Ναός Αγίου Δημητρίου
+    englishName: Church of Saint Demetrius
     kind: Church
-    scenario: museum
+    scenario: place_of_worship
     position: [40.6388, 22.9478]
     matchRadiusM: 80
     note: >-
-      The basilica of the city’s patron saint is a place of pilgrimage. Dress modestly and let
-      worshippers reach the relics first. The crypt keeps shorter hours than the church.
+      The basilica of the city’s patron saint is a place of pilgrimage. Dress modestly and let worshippers reach the relics first. The crypt
+      keeps shorter hours than the church.
     phrases:
       crypt:
         target: Από πού κατεβαίνω στην κρύπτη;
@@ -212,6 +216,7 @@ venues:
           - target: Ναι, αν θέλετε μόνο να δείτε, περάστε.
             meaning: Yes. If you just want to look, go past.
       fire:
+        isSmallTalk: true
         target: Ποια ψηφιδωτά σώθηκαν από τη μεγάλη πυρκαγιά;
         english: Which mosaics survived the great fire?
         responses:
@@ -220,6 +225,7 @@ venues:
           - target: Δείτε τον άγιο με τα δύο παιδιά.
             meaning: See the saint with the two children.
       feast:
+        isSmallTalk: true
         target: Πότε γιορτάζει ο πολιούχος;
         english: When is the patron saint’s feast?
         responses:
@@ -230,45 +236,14 @@ venues:
   agia-sofia:
     name: Church of Agia Sofia
     localName: Ιερός Ναός Αγίας Σοφίας
+    englishName: Hagia Sophia
     kind: Church
-    scenario: museum
+    scenario: place_of_worship
     position: [40.6328, 22.9469]
     note: >-
-      This domed Byzantine church stands in a sunken garden in the shopping district. It is a
-      working cathedral, popular for weddings. Stay at the back during a ceremony.
+      This domed Byzantine church stands in a sunken garden in the shopping district. It is a working cathedral, popular for weddings. Stay
+      at the back during a ceremony.
     phrases:
-      dome:
-        target: Τι δείχνει το ψηφιδωτό στον τρούλο;
-        english: What does the mosaic in the dome show?
-        responses:
-          - target: Την Ανάληψη του Χριστού.
-            meaning: The Ascension of Christ.
-          - target: Τον Χριστό με τους αποστόλους γύρω.
-            meaning: Christ, with the apostles around him.
-      cross:
-        target: Φαίνεται ο παλιός σταυρός πίσω από την Παναγία;
-        english: Can you see the old cross behind the Virgin?
-        responses:
-          - target: Αχνά, πάνω στο χρυσό.
-            meaning: Faintly, in the gold.
-          - target: Ναι, είναι από την Εικονομαχία.
-            meaning: Yes, it dates from Iconoclasm.
-      constantinople:
-        target: Χτίστηκε με πρότυπο την Αγία Σοφία της Πόλης;
-        english: Was it modelled on Hagia Sophia in Constantinople?
-        responses:
-          - target: Έτσι λένε, σε μικρότερο μέγεθος.
-            meaning: So they say, on a smaller scale.
-          - target: Μοιάζει, αλλά είναι νεότερη.
-            meaning: It’s similar, but later.
-      catacomb:
-        target: Πού είναι η κατακόμβη του Αγίου Ιωάννη;
-        english: Where is the catacomb of Saint John?
-        responses:
-          - target: Απέναντι, κάτω από τον δρόμο.
-            meaning: Opposite, below street level.
-          - target: Βγείτε και κάντε αριστερά.
-            meaning: Go out and turn left.
       wedding-in-progress:
         target: Έχει γάμο τώρα ή μπορούμε να μπούμε;
         english: Is there a wedding on, or can we go in?
@@ -277,17 +252,52 @@ venues:
             meaning: Go in, but stay at the back.
           - target: Σε λίγο τελειώνει. Περιμένετε στην αυλή.
             meaning: It finishes shortly. Wait in the courtyard.
+      catacomb:
+        target: Πού είναι η κατακόμβη του Αγίου Ιωάννη;
+        english: Where is the catacomb of Saint John?
+        responses:
+          - target: Απέναντι, κάτω από τον δρόμο.
+            meaning: Opposite, below street level.
+          - target: Βγείτε και κάντε αριστερά.
+            meaning: Go out and turn left.
+      dome:
+        isSmallTalk: true
+        target: Τι δείχνει το ψηφιδωτό στον τρούλο;
+        english: What does the mosaic in the dome show?
+        responses:
+          - target: Την Ανάληψη του Χριστού.
+            meaning: The Ascension of Christ.
+          - target: Τον Χριστό με τους αποστόλους γύρω.
+            meaning: Christ, with the apostles around him.
+      cross:
+        isSmallTalk: true
+        target: Φαίνεται ο παλιός σταυρός πίσω από την Παναγία;
+        english: Can you see the old cross behind the Virgin?
+        responses:
+          - target: Αχνά, πάνω στο χρυσό.
+            meaning: Faintly, in the gold.
+          - target: Ναι, είναι από την Εικονομαχία.
+            meaning: Yes, it dates from Iconoclasm.
+      constantinople:
+        isSmallTalk: true
+        target: Χτίστηκε με πρότυπο την Αγία Σοφία της Πόλης;
+        english: Was it modelled on Hagia Sophia in Constantinople?
+        responses:
+          - target: Έτσι λένε, σε μικρότερο μέγεθος.
+            meaning: So they say, on a smaller scale.
+          - target: Μοιάζει, αλλά είναι νεότερη.
+            meaning: It’s similar, but later.
   heptapyrgion:
     name: Heptapyrgion
     localName: Επταπύργιο
+    englishName: Yedi Kule
     kind: Fortress
     scenario: museum
-    position: [40.6442, 22.9620]
+    position: [40.6442, 22.962]
     matchRadiusM: 120
     note: >-
-      The fortress above the Upper Town is also called Yedí Koulé and was a prison until 1989.
-      Many political prisoners were held here, so treat the cells with respect. Ride up and walk
-      down.
+      The fortress above the Upper Town is also called Yedí Koulé and was a prison until 1989. Many political prisoners were held here, so
+      treat the cells with respect. Ride up and walk down.
     phrases:
       cells:
         target: Μπορούμε να δούμε τα κελιά της απομόνωσης;
@@ -297,22 +307,6 @@ venues:
             meaning: Yes, through the small door.
           - target: Μόνο όσα είναι ανοιχτά.
             meaning: Only the ones that are open.
-      towers:
-        target: Είναι πράγματι εφτά οι πύργοι;
-        english: Are there really seven towers?
-        responses:
-          - target: Δέκα είναι, παρά το όνομα.
-            meaning: There are ten, despite the name.
-          - target: Μετρήστε τους, θα βγουν περισσότεροι.
-            meaning: Count them and you’ll find more.
-      songs:
-        target: Αυτό είναι το Γεντί Κουλέ των ρεμπέτικων;
-        english: Is this the Yedi Kule of the rebetiko songs?
-        responses:
-          - target: Αυτό ακριβώς.
-            meaning: The very one.
-          - target: Ναι, γράφτηκαν πολλά για τη φυλακή.
-            meaning: Yes, many were written about the prison.
       walk:
         target: Πώς κατεβαίνω στον Πύργο Τριγωνίου;
         english: How do I walk down to the Trigonion Tower?
@@ -321,6 +315,24 @@ venues:
             meaning: Take the slope down beside the walls.
           - target: Δέκα λεπτά, πάτε για το ηλιοβασίλεμα.
             meaning: Ten minutes. Go for the sunset.
+      towers:
+        isSmallTalk: true
+        target: Είναι πράγματι εφτά οι πύργοι;
+        english: Are there really seven towers?
+        responses:
+          - target: Δέκα είναι, παρά το όνομα.
+            meaning: There are ten, despite the name.
+          - target: Μετρήστε τους, θα βγουν περισσότεροι.
+            meaning: Count them and you’ll find more.
+      songs:
+        isSmallTalk: true
+        target: Αυτό είναι το Γεντί Κουλέ των ρεμπέτικων;
+        english: Is this the Yedi Kule of the rebetiko songs?
+        responses:
+          - target: Αυτό ακριβώς.
+            meaning: The very one.
+          - target: Ναι, γράφτηκαν πολλά για τη φυλακή.
+            meaning: Yes, many were written about the prison.
   roman-forum:
     name: Roman Forum of Thessaloniki
     localName: Ρωμαϊκή Αγορά Θεσσαλονίκης
@@ -328,10 +340,17 @@ venues:
     position: [40.6376, 22.9458]
     matchRadiusM: 110
     note: >-
-      The forum fills a city block above Aristotelous Square. Locals call it the “Archéa Agorá”. Buy a ticket
-      to walk the vaulted passage, and ask the attendant for the “mousío”, which is underground and easily
-      missed.
+      The forum fills a city block above Aristotelous Square. Locals call it the “Archéa Agorá”. Buy a ticket to walk the vaulted passage,
+      and ask the attendant for the “mousío”, which is underground and easily missed.
     phrases:
+      museum:
+        target: Δεν βρίσκω το υπόγειο μουσείο.
+        english: I can’t find the underground museum.
+        responses:
+          - target: Είναι στο τέρμα της στοάς.
+            meaning: It’s at the end of the passage.
+          - target: Σήμερα δεν λειτουργεί.
+            meaning: It isn’t open today.
       passage:
         target: Μπορούμε να περπατήσουμε μέσα στην κρυπτή στοά;
         english: Can we walk through the vaulted passage?
@@ -348,15 +367,8 @@ venues:
             meaning: Occasionally in summer.
           - target: Φέτος δεν έχει πρόγραμμα.
             meaning: There’s no programme this year.
-      museum:
-        target: Δεν βρίσκω το υπόγειο μουσείο.
-        english: I can’t find the underground museum.
-        responses:
-          - target: Είναι στο τέρμα της στοάς.
-            meaning: It’s at the end of the passage.
-          - target: Σήμερα δεν λειτουργεί.
-            meaning: It isn’t open today.
       discovered:
+        isSmallTalk: true
         target: Πώς ανακαλύφθηκε η αγορά;
         english: How was the forum discovered?
         responses:
@@ -371,9 +383,17 @@ venues:
     position: [40.6351, 22.9395]
     matchRadiusM: 50
     note: >-
-      The museum records the Sephardic community that shaped the city until the deportations of
-      1943. Expect a security check and bring ID. Staff can advise on family research.
+      The museum records the Sephardic community that shaped the city until the deportations of 1943. Expect a security check and bring ID.
+      Staff can advise on family research.
     phrases:
+      synagogue:
+        target: Μπορώ να επισκεφθώ τη συναγωγή των Μοναστηριωτών;
+        english: Can I visit the Monastir Synagogue?
+        responses:
+          - target: Ναι, τηλεφωνήστε πρώτα.
+            meaning: Yes, phone first.
+          - target: Ορισμένα πρωινά, με διαβατήριο.
+            meaning: On certain mornings, with your passport.
       family:
         target: Η οικογένειά μου ήταν από τη Θεσσαλονίκη, έχετε αρχεία;
         english: My family was from Thessaloniki. Do you have records?
@@ -383,6 +403,7 @@ venues:
           - target: Θα σας δώσω το τηλέφωνο της κοινότητας.
             meaning: I’ll give you the community’s phone number.
       gravestones:
+        isSmallTalk: true
         target: Από πού προέρχονται οι ταφόπλακες;
         english: Where do the gravestones come from?
         responses:
@@ -391,6 +412,7 @@ venues:
           - target: Από εκεί που είναι τώρα το πανεπιστήμιο.
             meaning: From where the university now stands.
       ladino:
+        isSmallTalk: true
         target: Μιλάει κανείς ακόμα λαντίνο;
         english: Does anyone still speak Ladino?
         responses:
@@ -398,14 +420,6 @@ venues:
             meaning: A few elderly people.
           - target: Ελάχιστοι, αλλά έμειναν τα τραγούδια.
             meaning: Very few, but the songs remain.
-      synagogue:
-        target: Μπορώ να επισκεφθώ τη συναγωγή των Μοναστηριωτών;
-        english: Can I visit the Monastir Synagogue?
-        responses:
-          - target: Ναι, τηλεφωνήστε πρώτα.
-            meaning: Yes, phone first.
-          - target: Ορισμένα πρωινά, με διαβατήριο.
-            meaning: On certain mornings, with your passport.
   ataturk-museum:
     name: Atatürk Museum
     localName: Μουσείο Ατατούρκ
@@ -413,18 +427,9 @@ venues:
     position: [40.6359, 22.9543]
     matchRadiusM: 50
     note: >-
-      The house where the founder of modern Turkey is said to have been born stands in the Turkish
-      consulate’s grounds. Security is strict, so carry ID. Do not photograph the police or the
-      consulate.
+      The house where the founder of modern Turkey is said to have been born stands in the Turkish consulate’s grounds. Security is strict,
+      so carry ID. Do not photograph the police or the consulate.
     phrases:
-      room:
-        target: Σε ποιο δωμάτιο γεννήθηκε ο Κεμάλ;
-        english: Which room was Kemal born in?
-        responses:
-          - target: Σε ένα από τα πάνω.
-            meaning: One of those upstairs.
-          - target: Θα δείτε την πινακίδα στον όροφο.
-            meaning: You’ll see the sign upstairs.
       consulate:
         target: Μπαίνουμε από το προξενείο;
         english: Do we go in through the consulate?
@@ -433,14 +438,14 @@ venues:
             meaning: No, by the side door.
           - target: Χτυπήστε το κουδούνι στη γωνία.
             meaning: Ring the bell on the corner.
-      tree:
-        target: Ποια είναι η ροδιά που φύτεψε ο πατέρας του Κεμάλ;
-        english: Which is the pomegranate tree that Kemal’s father planted?
+      room:
+        target: Σε ποιο δωμάτιο γεννήθηκε ο Κεμάλ;
+        english: Which room was Kemal born in?
         responses:
-          - target: Αυτή στην αυλή.
-            meaning: The one in the courtyard.
-          - target: Εκείνη με την ταμπέλα.
-            meaning: That one with the plaque.
+          - target: Σε ένα από τα πάνω.
+            meaning: One of those upstairs.
+          - target: Θα δείτε την πινακίδα στον όροφο.
+            meaning: You’ll see the sign upstairs.
       languages:
         target: Τα κείμενα είναι μόνο στα τουρκικά;
         english: Are the texts only in Turkish?
@@ -449,17 +454,25 @@ venues:
             meaning: In Greek and English too.
           - target: Όχι, έχουν μετάφραση.
             meaning: No, they’re translated.
+      tree:
+        isSmallTalk: true
+        target: Ποια είναι η ροδιά που φύτεψε ο πατέρας του Κεμάλ;
+        english: Which is the pomegranate tree that Kemal’s father planted?
+        responses:
+          - target: Αυτή στην αυλή.
+            meaning: The one in the courtyard.
+          - target: Εκείνη με την ταμπέλα.
+            meaning: That one with the plaque.
   kapani:
     name: Kapani Market
     localName: Αγορά Καπάνι
     kind: Market
-    scenario: supermarket
+    scenario: market
     position: [40.6357, 22.9423]
     matchRadiusM: 80
     note: >-
-      The city’s oldest market is a grid of covered lanes between Egnatia and Ermou streets. Come
-      in the morning for olives, spices and fish. Tasting is welcome if you ask, but haggling is
-      not usual.
+      The city’s oldest market is a grid of covered lanes between Egnatia and Ermou streets. Come in the morning for olives, spices and
+      fish. Tasting is welcome if you ask, but haggling is not usual.
     phrases:
       olives:
         target: Να δοκιμάσω τις πράσινες ελιές Χαλκιδικής;
@@ -500,9 +513,8 @@ venues:
     position: [40.6331, 22.9416]
     matchRadiusM: 40
     note: >-
-      The corner of Tsimiski and Aristotelous smells of this confectioner’s tsouréki, a sweet plaited loaf.
-      Ask for it “me kástano”, filled with chestnut cream, the local favourite. Say “gia taxídi” and staff
-      will pack it for a journey.
+      The corner of Tsimiski and Aristotelous smells of this confectioner’s tsouréki, a sweet plaited loaf. Ask for it “me kástano”, filled
+      with chestnut cream, the local favourite. Say “gia taxídi” and staff will pack it for a journey.
     phrases:
       chestnut:
         target: Ένα τσουρέκι με κάστανο και λευκή σοκολάτα.
@@ -520,14 +532,6 @@ venues:
             meaning: Yes, as long as it’s kept out of the sun.
           - target: Με ζέστη, πάρτε καλύτερα το σκέτο.
             meaning: In hot weather, better take the plain one.
-      aroma:
-        target: Τι δίνει αυτό το άρωμα στο τσουρέκι;
-        english: What gives the tsoureki that aroma?
-        responses:
-          - target: Το μαχλέπι, κυρίως.
-            meaning: Mainly mahleb, a cherry-stone spice.
-          - target: Τα μπαχαρικά, η συνταγή είναι μυστική.
-            meaning: The spices. The recipe is secret.
       airport:
         target: Έχετε κατάστημα και στο αεροδρόμιο;
         english: Do you have a shop at the airport too?
@@ -536,6 +540,15 @@ venues:
             meaning: Yes, you’ll find us there too.
           - target: Ναι, αλλά εδώ έχει πιο πολλές γεύσεις.
             meaning: Yes, but there are more flavours here.
+      aroma:
+        isSmallTalk: true
+        target: Τι δίνει αυτό το άρωμα στο τσουρέκι;
+        english: What gives the tsoureki that aroma?
+        responses:
+          - target: Το μαχλέπι, κυρίως.
+            meaning: Mainly mahleb, a cherry-stone spice.
+          - target: Τα μπαχαρικά, η συνταγή είναι μυστική.
+            meaning: The spices. The recipe is secret.
   bantis:
     name: Bougatsa Bantis
     localName: Μπουγάτσα Μπαντής
@@ -543,9 +556,8 @@ venues:
     position: [40.6431, 22.9369]
     matchRadiusM: 100
     note: >-
-      This small family shop still stretches its filo by hand. In Thessaloniki bougátsa can be
-      sweet or savoury, so always name the filling. It is chopped into squares and eaten for
-      breakfast.
+      This small family shop still stretches its filo by hand. In Thessaloniki bougátsa can be sweet or savoury, so always name the filling.
+      It is chopped into squares and eaten for breakfast.
     phrases:
       half-half:
         target: Μισή με κρέμα και μισή με κιμά.
@@ -563,14 +575,6 @@ venues:
             meaning: Yes, as they ate it in the old days.
           - target: Τελείωσε από νωρίς.
             meaning: It sold out early.
-      filo:
-        target: Ανοίγετε το φύλλο στον αέρα;
-        english: Do you stretch the filo in the air?
-        responses:
-          - target: Ναι, ένα ένα με το χέρι.
-            meaning: Yes, one by one, by hand.
-          - target: Κάθε μέρα, από τα χαράματα.
-            meaning: Every day, from dawn.
       drink:
         target: Τι πίνουν οι ντόπιοι με την μπουγάτσα;
         english: What do locals drink with bougatsa?
@@ -579,6 +583,15 @@ venues:
             meaning: Chocolate milk.
           - target: Με την αλμυρή, αριάνι.
             meaning: With the savoury one, a yoghurt drink.
+      filo:
+        isSmallTalk: true
+        target: Ανοίγετε το φύλλο στον αέρα;
+        english: Do you stretch the filo in the air?
+        responses:
+          - target: Ναι, ένα ένα με το χέρι.
+            meaning: Yes, one by one, by hand.
+          - target: Κάθε μέρα, από τα χαράματα.
+            meaning: Every day, from dawn.
   railway-station:
     name: Thessaloniki Railway Station
     localName: Νέος Σιδηροδρομικός Σταθμός Θεσσαλονίκης
@@ -586,8 +599,8 @@ venues:
     position: [40.6444, 22.9293]
     matchRadiusM: 200
     note: >-
-      It is still called the New Station, though it opened in the 1960s. The metro and many city buses stop
-      outside. Bring ID for the Athens train.
+      It is still called the New Station, though it opened in the 1960s. The metro and many city buses stop outside. Bring ID for the Athens
+      train.
     phrases:
       athens:
         target: Φτάνει σήμερα το τρένο ως την Αθήνα;
@@ -625,11 +638,11 @@ venues:
     name: Thessaloniki Airport Makedonia
     localName: Αεροδρόμιο Θεσσαλονίκης Μακεδονία
     scenario: airport
-    position: [40.5240, 22.9765]
+    position: [40.524, 22.9765]
     matchRadiusM: 1200
     note: >-
-      The airport lies south-east of the city, on the way to Halkidiki. Its two terminals are
-      joined. Buses to the centre need a special airport fare.
+      The airport lies south-east of the city, on the way to Halkidiki. Its two terminals are joined. Buses to the centre need a special
+      airport fare.
     phrases:
       aristotelous:
         target: Περνάει το λεωφορείο από την Αριστοτέλους;
@@ -648,6 +661,7 @@ venues:
           - target: Με το αστικό θέλει αλλαγή.
             meaning: By city bus you have to change.
       kassandra:
+        answerInput: price
         target: Πόσο πάει το ταξί ως την Κασσάνδρα;
         english: How much is a taxi to Kassandra?
         responses:
@@ -670,9 +684,8 @@ venues:
     position: [40.6326, 22.9404]
     matchRadiusM: 50
     note: >-
-      The hotel forms one curved side of Aristotelous Square. Its roof restaurant looks across the
-      gulf. The square hosts concerts and rallies, so light sleepers should ask about the room’s
-      position.
+      The hotel forms one curved side of Aristotelous Square. Its roof restaurant looks across the gulf. The square hosts concerts and
+      rallies, so light sleepers should ask about the room’s position.
     phrases:
       square:
         target: Το δωμάτιο βλέπει στην πλατεία Αριστοτέλους;
@@ -710,30 +723,13 @@ venues:
     name: Modiano Market
     localName: Αγορά Μοδιάνο
     kind: Market
-    scenario: supermarket
+    scenario: market
     position: [40.6347, 22.9416]
     matchRadiusM: 50
     note: >-
-      This glass-roofed hall was built in the 1920s by the engineer Eli Modiano and reopened after restoration
-      in 2022. It is now more food hall than daily market. Stalls and opening arrangements change, so check
-      that it is open and walk round before choosing.
+      This glass-roofed hall was built in the 1920s by the engineer Eli Modiano and reopened after restoration in 2022. It is now more food
+      hall than daily market. Stalls and opening arrangements change, so check that it is open and walk round before choosing.
     phrases:
-      name:
-        target: Από ποιον πήρε το όνομα η στοά;
-        english: Who is the arcade named after?
-        responses:
-          - target: Από τον μηχανικό Ελί Μοδιάνο.
-            meaning: The engineer Eli Modiano.
-          - target: Από μια μεγάλη εβραϊκή οικογένεια της πόλης.
-            meaning: A great Jewish family of the city.
-      roof:
-        target: Η γυάλινη στέγη είναι η παλιά;
-        english: Is the glass roof the old one?
-        responses:
-          - target: Αποκαταστάθηκε στο ίδιο σχέδιο.
-            meaning: It was restored to the same design.
-          - target: Ο σκελετός ναι, τα τζάμια όχι.
-            meaning: The frame is, but not the glass.
       gallery:
         target: Μπορούμε να καθίσουμε στο πατάρι με φαγητό από τους πάγκους;
         english: Can we sit upstairs with food from the stalls?
@@ -750,42 +746,35 @@ venues:
             meaning: The grocer’s, in jars.
           - target: Για φρέσκες, πηγαίνετε στο Καπάνι.
             meaning: For fresh ones, go to Kapani.
+      name:
+        isSmallTalk: true
+        target: Από ποιον πήρε το όνομα η στοά;
+        english: Who is the arcade named after?
+        responses:
+          - target: Από τον μηχανικό Ελί Μοδιάνο.
+            meaning: The engineer Eli Modiano.
+          - target: Από μια μεγάλη εβραϊκή οικογένεια της πόλης.
+            meaning: A great Jewish family of the city.
+      roof:
+        isSmallTalk: true
+        target: Η γυάλινη στέγη είναι η παλιά;
+        english: Is the glass roof the old one?
+        responses:
+          - target: Αποκαταστάθηκε στο ίδιο σχέδιο.
+            meaning: It was restored to the same design.
+          - target: Ο σκελετός ναι, τα τζάμια όχι.
+            meaning: The frame is, but not the glass.
   vlatadon:
     name: Vlatadon Monastery
     localName: Μονή Βλατάδων
     kind: Monastery
-    scenario: museum
+    scenario: place_of_worship
     position: [40.6419, 22.9545]
     matchRadiusM: 80
     note: >-
-      The city’s only Byzantine monastery still in use stands just below the upper walls. Cover shoulders and
-      knees even for the terrace, and keep out of the monks’ quarters. Ask “Íne anichtí i ekklisía?”, as the
-      old church keeps shorter hours than the grounds.
+      The city’s only Byzantine monastery still in use stands just below the upper walls. Cover shoulders and knees even for the terrace,
+      and keep out of the monks’ quarters. Ask “Íne anichtí i ekklisía?”, as the old church keeps shorter hours than the grounds.
     phrases:
-      paul:
-        target: Εδώ κήρυξε ο Απόστολος Παύλος;
-        english: Did the Apostle Paul preach here?
-        responses:
-          - target: Κατά την παράδοση, ναι.
-            meaning: According to tradition, yes.
-          - target: Έτσι λένε, εκεί που είναι το παρεκκλήσι.
-            meaning: So they say, where the side chapel is.
-      peacocks:
-        target: Έχει ακόμα παγόνια η μονή;
-        english: Does the monastery still keep peacocks?
-        responses:
-          - target: Ναι, θα τα ακούσετε.
-            meaning: Yes, you’ll hear them.
-          - target: Κοιτάξτε στην άκρη της αυλής.
-            meaning: Look at the edge of the courtyard.
-      frescoes:
-        target: Γιατί είναι χτυπημένες οι τοιχογραφίες;
-        english: Why are the frescoes chipped all over?
-        responses:
-          - target: Για να πιάσει ο σοβάς που τις σκέπασε.
-            meaning: So the plaster that covered them would hold.
-          - target: Τις είχαν καλύψει στα οθωμανικά χρόνια.
-            meaning: They were covered over in Ottoman times.
       david:
         target: Πώς κατεβαίνω στον Όσιο Δαβίδ;
         english: How do I get down to the church of Osios David?
@@ -794,3 +783,30 @@ venues:
             meaning: By the steps, five minutes.
           - target: Είναι κρυμμένος στα στενά, δείτε τον χάρτη.
             meaning: It’s hidden in the lanes. Check the map.
+      paul:
+        isSmallTalk: true
+        target: Εδώ κήρυξε ο Απόστολος Παύλος;
+        english: Did the Apostle Paul preach here?
+        responses:
+          - target: Κατά την παράδοση, ναι.
+            meaning: According to tradition, yes.
+          - target: Έτσι λένε, εκεί που είναι το παρεκκλήσι.
+            meaning: So they say, where the side chapel is.
+      peacocks:
+        isSmallTalk: true
+        target: Έχει ακόμα παγόνια η μονή;
+        english: Does the monastery still keep peacocks?
+        responses:
+          - target: Ναι, θα τα ακούσετε.
+            meaning: Yes, you’ll hear them.
+          - target: Κοιτάξτε στην άκρη της αυλής.
+            meaning: Look at the edge of the courtyard.
+      frescoes:
+        isSmallTalk: true
+        target: Γιατί είναι χτυπημένες οι τοιχογραφίες;
+        english: Why are the frescoes chipped all over?
+        responses:
+          - target: Για να πιάσει ο σοβάς που τις σκέπασε.
+            meaning: So the plaster that covered them would hold.
+          - target: Τις είχαν καλύψει στα οθωμανικά χρόνια.
+            meaning: They were covered over in Ottoman times.

@@ -141,8 +141,8 @@ items:
     english: my genitals
   foot:
     label: Foot
-    target: στην πατούσα
-    english: the sole of my foot
+    target: στο πόδι, κάτω από τον αστράγαλο
+    english: my foot, below the ankle
   lower_back:
     label: My lower back
     target: στη μέση

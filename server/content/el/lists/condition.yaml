@@ -97,7 +97,7 @@ items:
     english: a weakened immune system
   hiv:
     label: HIV
-    target: λοίμωξη από τον ιό έιτς άι βι
+    target: λοίμωξη από τον ιό της ανθρώπινης ανοσοανεπάρκειας
     english: HIV
   crohns_disease:
     label: Crohn’s disease

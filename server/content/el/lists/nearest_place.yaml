@@ -5,7 +5,7 @@ wordCategories: [place]
 items:
   cash_machine:
     label: Cash machine
-    target: το πιο κοντινό έι τι εμ
+    target: το πιο κοντινό μηχάνημα ανάληψης
     english: the nearest cash machine
   bank:
     label: Bank

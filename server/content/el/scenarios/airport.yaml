@@ -1,10 +1,11 @@
 note: >-
-  Staff speak English, but “Yia sas” and “Efcharistó” are appreciated. Island terminals are small
-  and crowded in summer, so allow time for queues. Flights to the UK and other non-Schengen
-  countries have passport control before the gate.
+  Staff speak English, but “Yia sas” and “Efcharistó” are appreciated. Island terminals are small and crowded in summer, so allow time for
+  queues. Flights to the UK and other non-Schengen countries have passport control before the gate.
 sections:
   Checking in:
     desk:
+      intent: ask_check_in_desk
+      answerInput: number
       target: Σε ποιο γκισέ δίνω τη βαλίτσα;
       english: At which desk do I drop my bag?
       responses:
@@ -13,8 +14,9 @@ sections:
         - target: Δεν άνοιξε ακόμα.
           meaning: It hasn’t opened yet.
     queue:
-      target: Αυτή είναι η ουρά για Λονδίνο;
-      english: Is this the queue for London?
+      target: Αυτή είναι η ουρά για την πτήση {to_flight_city};
+      english: Is this the queue for the flight {to_flight_city}?
+      slots: {to_flight_city: to_flight_city}
       responses:
         - target: Ναι, εδώ τελειώνει.
           meaning: Yes, this is the end of it.
@@ -25,8 +27,9 @@ sections:
       target: Για πού πετάτε;
       english: Where are you flying to?
       responses:
-        - target: Για Λονδίνο.
-          meaning: To London.
+        - target: '{to_flight_city}.'
+          meaning: '{to_flight_city}.'
+          slots: {to_flight_city: to_flight_city}
         - target: Για Αθήνα, με ανταπόκριση.
           meaning: To Athens, with a connection.
     bags:
@@ -34,8 +37,9 @@ sections:
       target: Πόσες αποσκευές θα δώσετε;
       english: How many bags are you checking in?
       responses:
-        - target: Μία βαλίτσα.
-          meaning: One suitcase.
+        - target: '{bag_count}.'
+          meaning: '{bag_count}.'
+          slots: {bag_count: bag_count=1}
         - target: Έχω μόνο χειραποσκευή.
           meaning: I only have hand luggage.
     overweight:
@@ -56,15 +60,8 @@ sections:
           meaning: No, I have them with me.
         - target: Ναι, να τις βγάλω;
           meaning: Yes, shall I take them out?
-    seats:
-      target: Γίνεται να καθίσουμε μαζί;
-      english: Could we sit together?
-      responses:
-        - target: Ναι, στη σειρά είκοσι.
-          meaning: Yes, in row twenty.
-        - target: Η πτήση είναι γεμάτη, ρωτήστε το πλήρωμα.
-          meaning: The flight is full. Ask the crew.
     cabin-bag:
+      intent: ask_cabin_bag
       target: Αυτή περνάει για χειραποσκευή;
       english: Will this pass as hand luggage?
       responses:
@@ -88,7 +85,28 @@ sections:
           meaning: Yes. Your passport, please.
         - target: Η εταιρεία το χρεώνει.
           meaning: The airline charges for that.
+    check-in-bags:
+      intent: check_in_bags
+      target: Έχω να δώσω {bag_count}.
+      english: I have {bag_count} to check in.
+      slots: {bag_count: bag_count}
+      responses:
+        - target: Στη ζυγαριά, παρακαλώ.
+          meaning: On the scales, please.
+        - target: Το εισιτήριο δεν περιλαμβάνει αποσκευή.
+          meaning: Your ticket doesn’t include baggage.
+  Seats and assistance:
+    seats:
+      intent: ask_seats_together
+      target: Γίνεται να καθίσουμε μαζί;
+      english: Could we sit together?
+      responses:
+        - target: Ναι, στη σειρά είκοσι.
+          meaning: Yes, in row twenty.
+        - target: Η πτήση είναι γεμάτη, ρωτήστε το πλήρωμα.
+          meaning: The flight is full. Ask the crew.
     pushchair:
+      intent: ask_pushchair_to_gate
       target: Κρατάω το καρότσι μέχρι το αεροπλάνο;
       english: Do I keep the pushchair as far as the plane?
       responses:
@@ -97,6 +115,7 @@ sections:
         - target: Όχι, πάει στα ογκώδη.
           meaning: No, it goes to oversized baggage.
     assistance:
+      intent: state_special_assistance
       target: Έχω ζητήσει βοήθεια με αμαξίδιο.
       english: I’ve requested wheelchair assistance.
       responses:
@@ -104,6 +123,11 @@ sections:
           meaning: Take a seat. A colleague is coming.
         - target: Μπορείτε να ανεβείτε σκάλες;
           meaning: Can you climb stairs?
+          answers:
+            - target: Ναι, αργά.
+              english: Yes, slowly.
+            - target: Όχι, καθόλου.
+              english: No, not at all.
     tax-refund:
       target: Πού γίνεται η επιστροφή φόρου;
       english: Where is the tax refund done?
@@ -144,9 +168,15 @@ sections:
       responses:
         - target: Έχετε τη συνταγή;
           meaning: Do you have the prescription?
+          answers:
+            - target: Ναι, ορίστε.
+              english: Yes, here you are.
+            - target: Δυστυχώς όχι.
+              english: Unfortunately not.
         - target: Εντάξει, περάστε.
           meaning: All right, go through.
     pacemaker:
+      intent: declare_pacemaker
       target: Έχω βηματοδότη.
       english: I have a pacemaker.
       responses:
@@ -155,6 +185,7 @@ sections:
         - target: Θα γίνει έλεγχος με το χέρι.
           meaning: You’ll be searched by hand.
     hurry:
+      intent: ask_go_ahead
       target: Η πτήση μου φεύγει, μπορώ να περάσω μπροστά;
       english: My flight is leaving. May I go ahead?
       responses:
@@ -163,6 +194,7 @@ sections:
         - target: Κι εμείς στην ίδια είμαστε.
           meaning: We’re on the same one.
     gate:
+      intent: ask_gate
       target: Βγήκε η πύλη για την πτήση μου;
       english: Has my flight’s gate been announced?
       responses:
@@ -171,6 +203,7 @@ sections:
         - target: Όχι ακόμα, κοιτάτε τις οθόνες.
           meaning: Not yet. Watch the screens.
     boarding:
+      answerInput: time
       target: Πότε αρχίζει η επιβίβαση;
       english: When does boarding start?
       responses:
@@ -186,16 +219,80 @@ sections:
           meaning: There’s a cooler by the toilets.
         - target: Πουθενά, μόνο εμφιαλωμένο.
           meaning: Nowhere. There’s only bottled.
-  Arriving:
+    declare-medicines:
+      intent: declare_medicines
+      target: Αυτά είναι τα φάρμακά μου. Έχω συνταγή.
+      english: These are my medicines. I have a prescription.
+      responses:
+        - target: Βάλτε τα σε ξεχωριστό δίσκο.
+          meaning: Put them in a separate tray.
+        - target: Μπορώ να δω τη συνταγή;
+          meaning: May I see the prescription?
+          answers:
+            - target: Ναι, ορίστε.
+              english: Yes, here you are.
+            - target: Μισό λεπτό να κοιτάξω.
+              english: Just a moment while I look.
+  Passport control:
+    passport-queue:
+      target: Ποια ουρά είναι για βρετανικά διαβατήρια;
+      english: Which queue is for British passports?
+      responses:
+        - target: Η αριστερή, για τρίτες χώρες.
+          meaning: The left one, for non-EU countries.
+        - target: Όποια θέλετε.
+          meaning: Whichever you like.
     purpose:
       speakerRole: staff
       target: Πόσο καιρό θα μείνετε στην Ελλάδα;
       english: How long will you stay in Greece?
       responses:
-        - target: Μία εβδομάδα, για διακοπές.
-          meaning: One week, on holiday.
-        - target: Τρεις μέρες, για δουλειά.
-          meaning: Three days, on business.
+        - target: '{duration}, για διακοπές.'
+          meaning: '{duration}, on holiday.'
+          slots: {duration: duration}
+        - target: '{duration}, για δουλειά.'
+          meaning: '{duration}, on business.'
+          slots: {duration: duration=three_days}
+    state-trip-purpose:
+      intent: state_trip_purpose
+      target: Ήρθα για διακοπές, για {duration}.
+      english: I’m here on holiday for {duration}.
+      slots: {duration: duration}
+      responses:
+        - target: Έχετε εισιτήριο επιστροφής;
+          meaning: Do you have a return ticket?
+          answers:
+            - target: Ναι, ορίστε.
+              english: Yes, here you are.
+            - target: Όχι ακόμα.
+              english: Not yet.
+        - target: Καλή διαμονή.
+          meaning: Enjoy your stay.
+    state-business-trip:
+      intent: state_business_trip
+      target: Ήρθα για δουλειά.
+      english: I’m here on business.
+      responses:
+        - target: Πόσο θα μείνετε;
+          meaning: How long are you staying?
+          answers:
+            - target: Για {duration}.
+              english: For {duration}.
+              slots: {duration: duration}
+            - target: Φεύγω {day}.
+              english: I leave {day}.
+              slots: {day: day}
+        - target: Εντάξει, περάστε.
+          meaning: All right, go through.
+    ask-border-biometrics:
+      intent: ask_border_biometrics
+      target: Χρειάζεστε δακτυλικά αποτυπώματα και φωτογραφία;
+      english: Do you need my fingerprints and a photograph?
+      responses:
+        - target: Ναι, κοιτάξτε την κάμερα.
+          meaning: Yes, look at the camera.
+        - target: Όχι, είστε ήδη στο σύστημα.
+          meaning: No, you’re already in the system.
     fingerprints:
       speakerRole: staff
       target: Βάλτε τα δάχτυλα εδώ και κοιτάξτε την κάμερα.
@@ -205,15 +302,18 @@ sections:
           meaning: My right hand?
         - target: Να βγάλω τα γυαλιά;
           meaning: Shall I take off my glasses?
-    passport-queue:
-      target: Ποια ουρά είναι για βρετανικά διαβατήρια;
-      english: Which queue is for British passports?
+    declare-nothing:
+      intent: declare_nothing
+      target: Δεν έχω τίποτα να δηλώσω.
+      english: I have nothing to declare.
       responses:
-        - target: Η αριστερή, για τρίτες χώρες.
-          meaning: The left one, for non-EU countries.
-        - target: Όποια θέλετε.
-          meaning: Whichever you like.
+        - target: Περάστε.
+          meaning: Go ahead.
+        - target: Ανοίξτε τη βαλίτσα, παρακαλώ.
+          meaning: Open your suitcase, please.
+  Arriving:
     belt:
+      intent: ask_baggage_belt
       target: Σε ποιον ιμάντα βγαίνουν οι βαλίτσες;
       english: Which belt are the bags coming out on?
       responses:
@@ -230,6 +330,7 @@ sections:
         - target: Έξω από τις αφίξεις.
           meaning: Outside arrivals.
     to-town:
+      intent: ask_way_into_town
       target: Πώς πάω πιο φτηνά στην πόλη;
       english: What’s the cheapest way into town?
       responses:
@@ -263,14 +364,21 @@ sections:
           meaning: Better in town, with your passport.
   Problems:
     bag-missing:
+      intent: report_lost_luggage
       target: Η βαλίτσα μου δεν ήρθε.
       english: My suitcase hasn’t arrived.
       responses:
         - target: Έχετε το απόκομμα;
           meaning: Do you have the baggage tag?
+          answers:
+            - target: Ναι, ορίστε.
+              english: Yes, here you are.
+            - target: Δυστυχώς όχι.
+              english: Unfortunately not.
         - target: Έρχεται με την επόμενη πτήση.
           meaning: It’s coming on the next flight.
     deliver:
+      intent: ask_luggage_delivery
       target: Θα μου τη στείλετε στο ξενοδοχείο;
       english: Will you send it to my hotel?
       responses:
@@ -279,6 +387,7 @@ sections:
         - target: Θα σας τηλεφωνήσουμε πρώτα.
           meaning: We’ll phone you first.
     damaged:
+      intent: report_damaged_luggage
       target: Μου έσπασαν τη βαλίτσα.
       english: My suitcase has been broken.
       responses:
@@ -286,7 +395,13 @@ sections:
           meaning: File a report before you leave.
         - target: Να δω τη ζημιά;
           meaning: May I see the damage?
+          answers:
+            - target: Ναι, εδώ είναι.
+              english: Yes, it’s here.
+            - target: Σας δείχνω φωτογραφία.
+              english: I’ll show you a photo.
     on-time:
+      intent: ask_flight_delayed
       target: Η πτήση φεύγει στην ώρα της;
       english: Is the flight leaving on time?
       responses:
@@ -295,6 +410,7 @@ sections:
         - target: Έχει μία ώρα καθυστέρηση.
           meaning: It’s an hour late.
     cancelled:
+      intent: report_flight_cancelled
       target: Ακυρώθηκε η πτήση μου, τι κάνω τώρα;
       english: My flight is cancelled. What do I do now?
       responses:
@@ -303,6 +419,7 @@ sections:
         - target: Πηγαίνετε στο γραφείο της εταιρείας.
           meaning: Go to the airline’s desk.
     hotel:
+      intent: ask_delay_vouchers
       target: Καλύπτετε φαγητό και ξενοδοχείο;
       english: Do you cover food and a hotel?
       responses:
@@ -316,6 +433,11 @@ sections:
       responses:
         - target: Είναι στην ίδια κράτηση;
           meaning: Is it on the same booking?
+          answers:
+            - target: Ναι.
+              english: Yes.
+            - target: Όχι, σε ξεχωριστή.
+              english: No, on a separate one.
         - target: Έχω θέση στη βραδινή.
           meaning: I have a seat on the evening flight.
     confirmation:
@@ -332,6 +454,12 @@ sections:
       responses:
         - target: Σε ποια θέση καθόσασταν;
           meaning: Which seat were you in?
+          answers:
+            - target: Στη σειρά {number}.
+              english: In row {number}.
+              slots: {number: number=12}
+            - target: Δεν θυμάμαι.
+              english: I don’t remember.
         - target: Περιμένετε, παίρνω το πλήρωμα.
           meaning: Wait, I’m calling the crew.
     wind:
@@ -342,3 +470,12 @@ sections:
           meaning: Yes, as normal.
         - target: Περιμένουμε να πέσει.
           meaning: We’re waiting for it to drop.
+    report-missed-flight:
+      intent: report_missed_flight
+      target: Έχασα την πτήση μου.
+      english: I’ve missed my flight.
+      responses:
+        - target: Θα δω αν έχει θέση στην επόμενη.
+          meaning: I’ll see if there’s a seat on the next one.
+        - target: Πρέπει να βγάλετε νέο εισιτήριο.
+          meaning: You’ll have to buy a new ticket.

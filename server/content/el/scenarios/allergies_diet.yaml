@@ -1,17 +1,201 @@
 note: >-
-  Show the first phrase for your restriction before ordering, and ask for the cook if the waiter
-  hesitates. “Nistísimo”, fasting food, has no meat, dairy or egg, but may contain shellfish, roe,
-  honey, nuts or sesame. Bread is hidden in dips and meatballs, and fryers are usually shared. A
-  reply is no guarantee, so carry your medication.
+  Show the first phrase for your restriction before ordering, and ask for the cook if the waiter hesitates. “Nistísimo”, fasting food, has
+  no meat, dairy or egg, but may contain shellfish, roe, honey, nuts or sesame. Bread is hidden in dips and meatballs, and fryers are
+  usually shared. A reply is no guarantee, so carry your medication.
 sections:
+  Any allergy:
+    allergen-list:
+      intent: ask_allergen_list
+      target: Έχετε κατάλογο με τα αλλεργιογόνα;
+      english: Do you have an allergen list?
+      responses:
+        - target: Ναι, σας τον φέρνω.
+          meaning: Yes, I’ll bring it.
+        - target: Όχι, θα φωνάξω τον μάγειρα.
+          meaning: No, I’ll call the cook.
+    show-cook:
+      target: Δείξτε το στον μάγειρα, παρακαλώ. Είναι σοβαρό.
+      english: Please show this to the cook. It’s serious.
+      responses:
+        - target: Να πάρω το κινητό στην κουζίνα;
+          meaning: May I take your phone to the kitchen?
+          answers:
+            - target: Ναι, βεβαίως.
+              english: Yes, certainly.
+            - target: Καλύτερα να έρθει εδώ.
+              english: I’d rather the cook came here.
+        - target: Θα έρθει να σας μιλήσει.
+          meaning: He’ll come and speak to you.
+    confirm:
+      target: Αυτό είναι το πιάτο για το άτομο με την αλλεργία;
+      english: Is this the dish for the person with the allergy?
+      responses:
+        - target: Ναι, αυτό ετοιμάστηκε χωριστά.
+          meaning: Yes, this one was prepared separately.
+        - target: Μην το φάτε ακόμα, πάω να σιγουρευτώ.
+          meaning: Don’t eat it yet. I’ll go and make sure.
+    any-allergy:
+      speakerRole: staff
+      target: Έχει κανείς κάποια αλλεργία;
+      english: Does anyone have an allergy?
+      responses:
+        - target: Ναι, εγώ. Διαβάστε αυτό.
+          meaning: Yes, I do. Read this.
+        - target: Όχι, τρώμε τα πάντα.
+          meaning: No, we eat everything.
+    state-food-allergy:
+      intent: state_food_allergy
+      target: Έχω σοβαρή αλλεργία {to_food}. Περιέχει αυτό το πιάτο έστω και ίχνη;
+      english: I have a severe allergy to {to_food}. Does this dish contain any, even traces?
+      slots: {to_food: to_food}
+      responses:
+        - target: Δεν περιέχει καθόλου, ούτε ίχνη.
+          meaning: It contains none at all, not even traces.
+        - target: Περιέχει ή μπορεί να περιέχει, μην το φάτε.
+          meaning: It does contain some, or may do. Don’t eat it.
+        - target: Δεν ξέρω, θα ρωτήσω στην κουζίνα.
+          meaning: I don’t know. I’ll ask in the kitchen.
+    state-child-food-allergy:
+      intent: state_child_food_allergy
+      target: Το παιδί μου έχει σοβαρή αλλεργία {to_food}. Περιέχει αυτό το πιάτο έστω και ίχνη;
+      english: My child has a severe allergy to {to_food}. Does this dish contain any, even traces?
+      slots: {to_food: to_food=egg}
+      responses:
+        - target: Δεν περιέχει καθόλου, ούτε ίχνη.
+          meaning: It contains none at all, not even traces.
+        - target: Περιέχει ή μπορεί να περιέχει, να μην το φάει.
+          meaning: It does contain some, or may do. Your child mustn’t eat it.
+        - target: Δεν ξέρω, θα ρωτήσω στην κουζίνα.
+          meaning: I don’t know. I’ll ask in the kitchen.
+    ask-dish-ingredients:
+      intent: ask_dish_ingredients
+      target: Τι υλικά έχει αυτό το πιάτο;
+      english: What’s in this dish?
+      responses:
+        - target: Θα σας τα γράψω όλα.
+          meaning: I’ll write it all down for you.
+        - target: Δεν ξέρω, θα ρωτήσω στην κουζίνα.
+          meaning: I don’t know. I’ll ask in the kitchen.
+    ask-contains-food:
+      intent: ask_contains_food
+      target: Αυτό περιέχει {food};
+      english: Does this contain {food}?
+      slots: {food: food=milk}
+      responses:
+        - target: Ναι, περιέχει.
+          meaning: Yes, it does.
+        - target: Όχι στη συνταγή, αλλά για ίχνη δεν ξέρω.
+          meaning: Not in the recipe, but I don’t know about traces.
+        - target: Δεν ξέρω, θα ρωτήσω στην κουζίνα.
+          meaning: I don’t know. I’ll ask in the kitchen.
+    state-food-intolerance:
+      intent: state_food_intolerance
+      target: Έχω δυσανεξία {to_food}.
+      english: I have an intolerance to {to_food}.
+      slots: {to_food: to_food=onion}
+      responses:
+        - target: Θα το πω στην κουζίνα.
+          meaning: I’ll tell the kitchen.
+        - target: Τότε μην πάρετε αυτό το πιάτο.
+          meaning: Then don’t have this dish.
+    ask-clean-utensils:
+      intent: ask_clean_utensils
+      target: Μπορείτε να χρησιμοποιήσετε καθαρά τηγάνια, επιφάνειες κοπής και σκεύη;
+      english: Can you use clean pans, boards and utensils?
+      responses:
+        - target: Ναι, θα το ετοιμάσουμε χωριστά.
+          meaning: Yes, we’ll prepare it separately.
+        - target: Δεν μπορώ να το εγγυηθώ.
+          meaning: I can’t guarantee it.
+    ask-check-with-chef:
+      intent: ask_check_with_chef
+      target: Μπορείτε να ρωτήσετε τον μάγειρα;
+      english: Could you check with the chef?
+      responses:
+        - target: Πάω αμέσως.
+          meaning: I’ll go right away.
+        - target: Δεν είναι εδώ αυτή τη στιγμή.
+          meaning: The chef isn’t here at the moment.
+  What is there for me?:
+    ask-vegetarian-options:
+      intent: ask_vegetarian_options
+      target: Έχετε πιάτα για χορτοφάγους;
+      english: Do you have vegetarian dishes?
+      responses:
+        - target: Ναι, φάβα, γίγαντες και μπριάμ.
+          meaning: Yes, split-pea purée, giant beans and roast vegetables.
+        - target: Μόνο σαλάτες.
+          meaning: Only salads.
+    ask-vegan-options:
+      intent: ask_vegan_options
+      target: Έχετε πιάτα βίγκαν, χωρίς τίποτα ζωικό;
+      english: Do you have vegan dishes, with nothing from animals?
+      responses:
+        - target: Ναι, τα λαδερά, χωρίς τη φέτα.
+          meaning: Yes, the vegetables cooked in oil, without the feta.
+        - target: Δυστυχώς όχι.
+          meaning: Unfortunately not.
+    ask-gluten-free-options:
+      intent: ask_gluten_free_options
+      target: Έχετε πιάτα χωρίς γλουτένη;
+      english: Do you have gluten-free dishes?
+      responses:
+        - target: Έχουμε, αλλά δεν μπορώ να αποκλείσω τα ίχνη.
+          meaning: We do, but I can’t rule out traces.
+        - target: Δυστυχώς όχι.
+          meaning: Unfortunately not.
+        - target: Δεν ξέρω, θα ρωτήσω στην κουζίνα.
+          meaning: I don’t know. I’ll ask in the kitchen.
+    ask-lactose-free-options:
+      intent: ask_lactose_free_options
+      target: Έχετε κάτι χωρίς λακτόζη;
+      english: Do you have anything lactose-free?
+      responses:
+        - target: Ναι, θα σας δείξω στον κατάλογο.
+          meaning: Yes, I’ll show you on the menu.
+        - target: Δεν ξέρω, θα ρωτήσω στην κουζίνα.
+          meaning: I don’t know. I’ll ask in the kitchen.
+    state-food-avoided:
+      intent: state_food_avoided
+      target: Δεν τρώω {food}.
+      english: I don’t eat {food}.
+      slots: {food: food=pork}
+      responses:
+        - target: Θα σας προτείνω κάτι άλλο.
+          meaning: I’ll suggest something else.
+        - target: Είναι αλλεργία;
+          meaning: Is it an allergy?
+          answers:
+            - target: Ναι, είναι αλλεργία.
+              english: Yes, it’s an allergy.
+            - target: Όχι, απλώς δεν το τρώω.
+              english: No, I just don’t eat it.
+    ask-halal-options:
+      intent: ask_halal_options
+      target: Έχετε φαγητό χαλάλ;
+      english: Do you have halal food?
+      responses:
+        - target: Ναι, ορίστε η πιστοποίηση.
+          meaning: Yes, here’s the certificate.
+        - target: Όχι, αλλά έχουμε ψάρι και λαχανικά.
+          meaning: No, but we have fish and vegetables.
+    ask-kosher-options:
+      intent: ask_kosher_options
+      target: Έχετε φαγητό κοσέρ;
+      english: Do you have kosher food?
+      responses:
+        - target: Μόνο συσκευασμένο, δείτε τη σφραγίδα.
+          meaning: Only pre-packed. Look at the seal.
+        - target: Όχι, η κουζίνα μας δεν είναι κοσέρ.
+          meaning: No, our kitchen isn’t kosher.
   Coeliac disease:
     coeliac:
       dietaryRestriction: coeliac
-      target: Έχω κοιλιοκάκη. Δεν κάνει να φάω γλουτένη, δηλαδή σιτάρι, κριθάρι και σίκαλη. Είναι αυτό χωρίς γλουτένη;
-      english: I have coeliac disease. I can’t eat gluten, meaning wheat, barley and rye. Is this gluten-free?
+      target: Έχω κοιλιοκάκη. Δεν κάνει να φάω γλουτένη, δηλαδή σιτάρι, κριθάρι, σίκαλη και βρώμη. Περιέχει αυτό γλουτένη, έστω και ίχνη;
+      english: I have coeliac disease. I can’t eat gluten, meaning wheat, barley, rye and oats. Does this contain gluten, even traces?
       responses:
-        - target: Δεν έχει καθόλου γλουτένη.
-          meaning: It has no gluten at all.
+        - target: Δεν έχει καθόλου γλουτένη, ούτε ίχνη.
+          meaning: It has no gluten at all, not even traces.
           suitability: unknown
         - target: Έχει αλεύρι, μην το φάτε.
           meaning: It contains flour. Don’t eat it.
@@ -64,11 +248,11 @@ sections:
   Peanuts and tree nuts:
     peanuts:
       dietaryRestriction: peanuts
-      target: Έχω σοβαρή αλλεργία στα αράπικα φιστίκια, δηλαδή στις αραχίδες. Περιέχει αυτό αράπικο φιστίκι;
-      english: I have a severe peanut allergy. Does this contain peanuts?
+      target: Έχω σοβαρή αλλεργία στα αράπικα φιστίκια, δηλαδή στις αραχίδες. Περιέχει αυτό αράπικο φιστίκι, έστω και ίχνη;
+      english: I have a severe peanut allergy. Does this contain peanuts, even traces?
       responses:
-        - target: Δεν περιέχει καθόλου αράπικο φιστίκι.
-          meaning: It contains no peanuts at all.
+        - target: Δεν περιέχει καθόλου αράπικο φιστίκι, ούτε ίχνη.
+          meaning: It contains no peanuts at all, not even traces.
           suitability: unknown
         - target: Περιέχει αράπικο φιστίκι, μην το φάτε.
           meaning: It contains peanuts. Don’t eat it.
@@ -92,11 +276,12 @@ sections:
           suitability: unknown
     tree-nuts:
       dietaryRestriction: tree_nuts
-      target: Έχω σοβαρή αλλεργία στους ξηρούς καρπούς, όπως καρύδια, αμύγδαλα, φουντούκια, κάσιους και φιστίκια Αιγίνης. Έχει αυτό ξηρούς καρπούς;
-      english: I have a severe allergy to nuts, such as walnuts, almonds, hazelnuts, cashews and pistachios. Does this contain nuts?
+      target: Έχω σοβαρή αλλεργία στους ξηρούς καρπούς, όπως καρύδια, αμύγδαλα, φουντούκια, κάσιους και φιστίκια Αιγίνης. Έχει αυτό ξηρούς
+        καρπούς, έστω και ίχνη;
+      english: I have a severe allergy to nuts, such as walnuts, almonds, hazelnuts, cashews and pistachios. Does this contain nuts, even traces?
       responses:
-        - target: Δεν έχει κανέναν ξηρό καρπό.
-          meaning: It contains no nuts of any kind.
+        - target: Δεν έχει κανέναν ξηρό καρπό, ούτε ίχνη.
+          meaning: It contains no nuts of any kind, not even traces.
           suitability: unknown
         - target: Έχει καρύδια, μην το φάτε.
           meaning: It contains walnuts. Don’t eat it.
@@ -121,11 +306,12 @@ sections:
   Milk and egg:
     milk:
       dietaryRestriction: milk
-      target: Έχω αλλεργία σε κάθε είδους γάλα, αγελαδινό, πρόβειο και κατσικίσιο. Έχει αυτό γάλα, κρέμα γάλακτος, τυρί, γιαούρτι ή βούτυρο;
-      english: I’m allergic to every kind of milk, cow’s, sheep’s and goat’s. Does this contain milk, cream, cheese, yoghurt or butter?
+      target: Έχω αλλεργία σε κάθε είδους γάλα, αγελαδινό, πρόβειο και κατσικίσιο. Έχει αυτό γάλα, κρέμα γάλακτος, τυρί, γιαούρτι ή βούτυρο, έστω
+        και ίχνη;
+      english: I’m allergic to every kind of milk, cow’s, sheep’s and goat’s. Does this contain milk, cream, cheese, yoghurt or butter, even traces?
       responses:
-        - target: Δεν έχει κανένα γαλακτοκομικό.
-          meaning: It contains no dairy at all.
+        - target: Δεν έχει κανένα γαλακτοκομικό, ούτε ίχνη.
+          meaning: It contains no dairy at all, not even traces.
           suitability: unknown
         - target: Έχει τυρί, μην το φάτε.
           meaning: It contains cheese. Don’t eat it.
@@ -149,11 +335,11 @@ sections:
           suitability: unknown
     egg:
       dietaryRestriction: egg
-      target: Έχω αλλεργία στο αυγό. Περιέχει αυτό αυγό σε οποιαδήποτε μορφή;
-      english: I’m allergic to egg. Does this contain egg in any form?
+      target: Έχω αλλεργία στο αυγό. Περιέχει αυτό αυγό σε οποιαδήποτε μορφή, έστω και ίχνη;
+      english: I’m allergic to egg. Does this contain egg in any form, even traces?
       responses:
-        - target: Δεν περιέχει καθόλου αυγό.
-          meaning: It contains no egg at all.
+        - target: Δεν περιέχει καθόλου αυγό, ούτε ίχνη.
+          meaning: It contains no egg at all, not even traces.
           suitability: unknown
         - target: Περιέχει αυγό, μην το φάτε.
           meaning: It contains egg. Don’t eat it.
@@ -178,11 +364,11 @@ sections:
   Fish and shellfish:
     fish:
       dietaryRestriction: fish
-      target: Έχω αλλεργία στο ψάρι. Έχει αυτό ψάρι, αντζούγιες, ταραμά ή ζωμό ψαριού;
-      english: I’m allergic to fish. Does this contain fish, anchovies, roe or fish stock?
+      target: Έχω αλλεργία στο ψάρι. Έχει αυτό ψάρι, αντζούγιες, ταραμά ή ζωμό ψαριού, έστω και ίχνη;
+      english: I’m allergic to fish. Does this contain fish, anchovies, roe or fish stock, even traces?
       responses:
-        - target: Δεν έχει τίποτα από ψάρι.
-          meaning: It contains nothing from fish.
+        - target: Δεν έχει τίποτα από ψάρι, ούτε ίχνη.
+          meaning: It contains nothing from fish, not even traces.
           suitability: unknown
         - target: Έχει ψάρι, μην το φάτε.
           meaning: It contains fish. Don’t eat it.
@@ -206,11 +392,12 @@ sections:
           suitability: unknown
     shellfish:
       dietaryRestriction: shellfish
-      target: Έχω σοβαρή αλλεργία στα θαλασσινά, όπως γαρίδες, καβούρι, μύδια, καλαμάρι και χταπόδι. Έχει αυτό θαλασσινά;
-      english: I have a severe allergy to shellfish and molluscs, such as prawns, crab, mussels, squid and octopus. Does this contain any?
+      target: Έχω σοβαρή αλλεργία στα θαλασσινά, όπως γαρίδες, καβούρι, μύδια, καλαμάρι και χταπόδι. Έχει αυτό θαλασσινά, έστω και ίχνη;
+      english: I have a severe allergy to shellfish and molluscs, such as prawns, crab, mussels, squid and octopus. Does this contain any, even
+        traces?
       responses:
-        - target: Δεν έχει καθόλου θαλασσινά.
-          meaning: It contains no shellfish or molluscs at all.
+        - target: Δεν έχει καθόλου θαλασσινά, ούτε ίχνη.
+          meaning: It contains no shellfish or molluscs at all, not even traces.
           suitability: unknown
         - target: Έχει γαρίδες, μην το φάτε.
           meaning: It contains prawns. Don’t eat it.
@@ -235,11 +422,11 @@ sections:
   Sesame and soy:
     sesame:
       dietaryRestriction: sesame
-      target: Έχω σοβαρή αλλεργία στο σουσάμι. Έχει αυτό σουσάμι, ταχίνι ή σησαμέλαιο;
-      english: I have a severe sesame allergy. Does this contain sesame, tahini or sesame oil?
+      target: Έχω σοβαρή αλλεργία στο σουσάμι. Έχει αυτό σουσάμι, ταχίνι ή σησαμέλαιο, έστω και ίχνη;
+      english: I have a severe sesame allergy. Does this contain sesame, tahini or sesame oil, even traces?
       responses:
-        - target: Δεν έχει σουσάμι σε καμία μορφή.
-          meaning: It contains no sesame in any form.
+        - target: Δεν έχει σουσάμι σε καμία μορφή, ούτε ίχνη.
+          meaning: It contains no sesame in any form, not even traces.
           suitability: unknown
         - target: Έχει ταχίνι, μην το φάτε.
           meaning: It contains tahini. Don’t eat it.
@@ -263,11 +450,11 @@ sections:
           suitability: unknown
     soy:
       dietaryRestriction: soy
-      target: Έχω αλλεργία στη σόγια. Περιέχει αυτό σόγια ή σάλτσα σόγιας;
-      english: I’m allergic to soya. Does this contain soya or soy sauce?
+      target: Έχω αλλεργία στη σόγια. Περιέχει αυτό σόγια ή σάλτσα σόγιας, έστω και ίχνη;
+      english: I’m allergic to soya. Does this contain soya or soy sauce, even traces?
       responses:
-        - target: Δεν περιέχει καθόλου σόγια.
-          meaning: It contains no soya at all.
+        - target: Δεν περιέχει καθόλου σόγια, ούτε ίχνη.
+          meaning: It contains no soya at all, not even traces.
           suitability: unknown
         - target: Η μαρινάδα έχει σόγια.
           meaning: The marinade contains soya.
@@ -403,37 +590,3 @@ sections:
         - target: Δεν ξέρω το σήμα, κοιτάξτε εσείς.
           meaning: I don’t know the symbol. Have a look yourself.
           suitability: unknown
-  Any allergy:
-    allergen-list:
-      target: Έχετε κατάλογο με τα αλλεργιογόνα;
-      english: Do you have an allergen list?
-      responses:
-        - target: Ναι, σας τον φέρνω.
-          meaning: Yes, I’ll bring it.
-        - target: Όχι, θα φωνάξω τον μάγειρα.
-          meaning: No, I’ll call the cook.
-    show-cook:
-      target: Δείξτε το στον μάγειρα, παρακαλώ. Είναι σοβαρό.
-      english: Please show this to the cook. It’s serious.
-      responses:
-        - target: Να πάρω το κινητό στην κουζίνα;
-          meaning: May I take your phone to the kitchen?
-        - target: Θα έρθει να σας μιλήσει.
-          meaning: He’ll come and speak to you.
-    confirm:
-      target: Αυτό είναι το πιάτο για το άτομο με την αλλεργία;
-      english: Is this the dish for the person with the allergy?
-      responses:
-        - target: Ναι, αυτό ετοιμάστηκε χωριστά.
-          meaning: Yes, this one was prepared separately.
-        - target: Μην το φάτε ακόμα, πάω να σιγουρευτώ.
-          meaning: Don’t eat it yet. I’ll go and make sure.
-    any-allergy:
-      speakerRole: staff
-      target: Έχει κανείς κάποια αλλεργία;
-      english: Does anyone have an allergy?
-      responses:
-        - target: Ναι, εγώ. Διαβάστε αυτό.
-          meaning: Yes, I do. Read this.
-        - target: Όχι, τρώμε τα πάντα.
-          meaning: No, we eat everything.

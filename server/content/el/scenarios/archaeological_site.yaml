@@ -1,10 +1,11 @@
 note: >-
-  Greet the attendant with “Kaliméra” and go early, with water, a hat and shoes that grip. Sites
-  may close at midday in a heatwave, and the busiest use timed tickets. Never climb on the ruins
-  or pick up a stone; attendants blow a whistle at anyone who does.
+  Greet the attendant with “Kaliméra” and go early, with water, a hat and shoes that grip. Sites may close at midday in a heatwave, and the
+  busiest use timed tickets. Never climb on the ruins or pick up a stone; attendants blow a whistle at anyone who does.
 sections:
   Entering:
     combined:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Το εισιτήριο ισχύει για τον χώρο και το μουσείο;
       english: Is the ticket for both the site and the museum?
       responses:
@@ -17,8 +18,9 @@ sections:
       target: Για ποια ώρα είναι το εισιτήριό σας;
       english: What time is your ticket for?
       responses:
-        - target: Για τις δέκα.
-          meaning: For ten.
+        - target: '{at_time}.'
+          meaning: '{at_time}.'
+          slots: {at_time: at_time=10:00}
         - target: Δεν έχω βγάλει ακόμα.
           meaning: I haven’t bought one yet.
     missed-slot:
@@ -38,6 +40,8 @@ sections:
         - target: Όχι, σήμερα λειτουργούμε κανονικά.
           meaning: No, we’re open as usual today.
     last-entry:
+      isKeyPhrase: true
+      answerInput: time
       target: Πότε είναι η τελευταία είσοδος;
       english: When is last entry?
       responses:
@@ -72,6 +76,8 @@ sections:
           meaning: No, go before you enter.
   Walking round:
     route:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Ποια διαδρομή να ακολουθήσω;
       english: Which route should I follow?
       responses:
@@ -80,6 +86,7 @@ sections:
         - target: Είναι κυκλική, ξεκινήστε από δεξιά.
           meaning: It’s circular. Start on the right.
     steps:
+      isKeyPhrase: true
       target: Έχει πολλά σκαλιά;
       english: Are there many steps?
       responses:
@@ -96,6 +103,8 @@ sections:
         - target: Όχι, αφήστε το στην είσοδο.
           meaning: No, leave it at the entrance.
     water:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Υπάρχει βρύση με πόσιμο νερό;
       english: Is there a drinking water tap?
       responses:

@@ -1,7 +1,6 @@
 note: >-
-  A foúrnos sells bread, pies and usually coffee; a zacharoplasteío sells cakes and syrup
-  pastries. Say “Kaliméra”, point, and let the staff handle the food. Biscuits and small sweets
-  are sold by weight, and pies are best in the morning.
+  A foúrnos sells bread, pies and usually coffee; a zacharoplasteío sells cakes and syrup pastries. Say “Kaliméra”, point, and let the staff
+  handle the food. Biscuits and small sweets are sold by weight, and pies are best in the morning.
 sections:
   At the counter:
     next:
@@ -46,13 +45,28 @@ sections:
           meaning: Sweet, with custard.
         - target: Αλμυρό, με φέτα.
           meaning: Savoury, with feta.
+    ask-last-in-queue:
+      intent: ask_last_in_queue
+      target: Ποιος είναι τελευταίος στην ουρά;
+      english: Who’s last in the queue?
+      responses:
+        - target: Εγώ.
+          meaning: I am.
+        - target: Περάστε, εγώ εξυπηρετούμαι.
+          meaning: Go ahead, I’m being served.
   Bread:
     loaf:
+      intent: order_loaf
       target: Ένα καρβέλι χωριάτικο, παρακαλώ.
       english: A country loaf, please.
       responses:
         - target: Του κιλού ή μισόκιλο;
           meaning: A kilo or a half-kilo one?
+          answers:
+            - target: Του κιλού.
+              english: A kilo one.
+            - target: Μισόκιλο.
+              english: A half-kilo one.
         - target: Έμεινε μόνο φραντζόλα.
           meaning: There’s only a long white loaf left.
     wholemeal:
@@ -94,16 +108,33 @@ sections:
       responses:
         - target: Απλά ή γεμιστά με τυρί;
           meaning: Plain or filled with cheese?
+          answers:
+            - target: Απλά.
+              english: Plain.
+            - target: Με τυρί.
+              english: With cheese.
         - target: Μόνο ένα έμεινε.
           meaning: There’s only one left.
     rolls:
-      target: Τέσσερα ψωμάκια για σάντουιτς.
-      english: Four rolls for sandwiches.
+      intent: order_bread_rolls
+      target: '{roll_count} για σάντουιτς.'
+      english: '{roll_count} for sandwiches.'
+      slots: {roll_count: roll_count}
       responses:
         - target: Λευκά ή μαύρα;
           meaning: White or brown?
+          answers:
+            - target: Λευκά.
+              english: White.
+            - target: Μαύρα.
+              english: Brown.
         - target: Τα μαλακά ή τα τραγανά;
           meaning: The soft ones or the crusty ones?
+          answers:
+            - target: Τα μαλακά.
+              english: The soft ones.
+            - target: Τα τραγανά.
+              english: The crusty ones.
     rusks:
       target: Ψάχνω κρίθινα παξιμάδια.
       english: I’m looking for barley rusks.
@@ -112,6 +143,22 @@ sections:
           meaning: In the little bags behind you.
         - target: Τα έχουμε χύμα, πόσα θέλετε;
           meaning: We sell them loose. How many do you want?
+          answers:
+            - target: '{weight}.'
+              english: '{weight}.'
+              slots: {weight: weight}
+            - target: '{count}.'
+              english: '{count}.'
+              slots: {count: count=6}
+    ask-slice-bread:
+      intent: ask_slice_bread
+      target: Μου το κόβετε σε φέτες;
+      english: Could you slice it?
+      responses:
+        - target: Ναι, βεβαίως.
+          meaning: Yes, certainly.
+        - target: Είναι ζεστό ακόμα, δεν κόβεται.
+          meaning: It’s still hot and won’t slice.
   Pies:
     cheese-pie:
       target: Μια τυρόπιτα, παρακαλώ.
@@ -119,6 +166,11 @@ sections:
       responses:
         - target: Σφολιάτα ή κουρού;
           meaning: Puff pastry or shortcrust?
+          answers:
+            - target: Σφολιάτα.
+              english: Puff pastry.
+            - target: Κουρού.
+              english: Shortcrust.
         - target: Σε πέντε λεπτά θα είναι έτοιμες.
           meaning: They’ll be ready in five minutes.
     spinach-pie:
@@ -127,17 +179,33 @@ sections:
       responses:
         - target: Με φέτα ή χωρίς;
           meaning: With or without feta?
+          answers:
+            - target: Με φέτα.
+              english: With feta.
+            - target: Χωρίς.
+              english: Without.
         - target: Γωνία ή από τη μέση;
           meaning: A corner or from the middle?
+          answers:
+            - target: Γωνία.
+              english: A corner.
+            - target: Από τη μέση.
+              english: From the middle.
     bougatsa:
       target: Μια μπουγάτσα με κρέμα.
       english: A custard filo pie.
       responses:
         - target: Άχνη και κανέλα;
           meaning: Icing sugar and cinnamon?
+          answers:
+            - target: Ναι, βάλτε.
+              english: Yes, add some.
+            - target: Όχι, χωρίς.
+              english: No, without.
         - target: Έμεινε μόνο με τυρί.
           meaning: There’s only cheese left.
     filling:
+      intent: ask_filling
       target: Τι γέμιση έχει αυτή η πίτα;
       english: What filling does this pie have?
       responses:
@@ -160,9 +228,15 @@ sections:
       responses:
         - target: Ναι, σε δύο σακουλάκια;
           meaning: Yes, in two bags?
+          answers:
+            - target: Ναι, παρακαλώ.
+              english: Yes, please.
+            - target: Όχι, ευχαριστώ.
+              english: No, thank you.
         - target: Θα σας βάλω και πιρουνάκια.
           meaning: I’ll put in little forks too.
     sandwich:
+      intent: ask_sandwiches
       target: Έχετε έτοιμα σάντουιτς;
       english: Do you have ready-made sandwiches?
       responses:
@@ -170,16 +244,51 @@ sections:
           meaning: In the fridge, on the left.
         - target: Σας φτιάχνω ένα τώρα.
           meaning: I’ll make you one now.
+    order-croissant:
+      intent: order_croissant
+      target: Ένα κρουασάν, παρακαλώ.
+      english: A croissant, please.
+      responses:
+        - target: Βουτύρου ή σοκολάτας;
+          meaning: Butter or chocolate?
+          answers:
+            - target: Βουτύρου.
+              english: Butter.
+            - target: Σοκολάτας.
+              english: Chocolate.
+        - target: Δυστυχώς μας τελείωσε.
+          meaning: I’m afraid we’ve run out.
+    ask-heat-up:
+      intent: ask_heat_up
+      target: Μου το ζεσταίνετε;
+      english: Could you heat it up?
+      responses:
+        - target: Ναι, σε ένα λεπτό.
+          meaning: Yes, in a minute.
+        - target: Είναι ήδη ζεστό.
+          meaning: It’s already warm.
   Sweets:
     biscuits:
-      target: Ένα τέταρτο κουλουράκια, παρακαλώ.
-      english: A quarter of a kilo of biscuits, please.
+      target: '{weight} κουλουράκια, παρακαλώ.'
+      english: '{weight} of biscuits, please.'
+      slots: {weight: weight=quarter_of_a_kilo}
       responses:
         - target: Πορτοκαλιού ή κανέλας;
           meaning: Orange or cinnamon?
+          answers:
+            - target: Πορτοκαλιού.
+              english: Orange.
+            - target: Κανέλας.
+              english: Cinnamon.
         - target: Βγήκε λίγο παραπάνω, πειράζει;
           meaning: It’s slightly over. Is that all right?
+          answers:
+            - target: Δεν πειράζει.
+              english: That’s all right.
+            - target: Βγάλτε λίγο.
+              english: Take a little off.
     baklava:
+      answerInput: price
       target: Πόσο πάει το κιλό ο μπακλαβάς;
       english: How much is the baklava per kilo?
       responses:
@@ -201,6 +310,12 @@ sections:
       responses:
         - target: Για πόσα άτομα;
           meaning: For how many people?
+          answers:
+            - target: Για {person_count}.
+              english: For {person_count}.
+              slots: {person_count: person_count}
+            - target: Μόνο για μένα.
+              english: Just for me.
         - target: Δείξτε μου ποια θέλετε.
           meaning: Show me which you want.
     gift:
@@ -226,6 +341,11 @@ sections:
       responses:
         - target: Σκέτο ή με σοκολάτα;
           meaning: Plain or with chocolate?
+          answers:
+            - target: Σκέτο.
+              english: Plain.
+            - target: Με σοκολάτα.
+              english: With chocolate.
         - target: Φτιάχνουμε μόνο το Σάββατο.
           meaning: We only make them on Saturdays.
     cake:
@@ -234,6 +354,12 @@ sections:
       responses:
         - target: Για πότε τη θέλετε;
           meaning: When do you want it for?
+          answers:
+            - target: '{for_day}.'
+              english: '{for_day}.'
+              slots: {for_day: for_day}
+            - target: Για απόψε.
+              english: For tonight.
         - target: Έχουμε και έτοιμες στο ψυγείο.
           meaning: We have ready-made ones in the fridge too.
     taste:
@@ -245,6 +371,7 @@ sections:
         - target: Αυτά είναι συσκευασμένα, δυστυχώς.
           meaning: Those are pre-packed, I’m afraid.
     keeps:
+      answerInput: number
       target: Πόσες μέρες κρατάνε;
       english: How many days do they keep?
       responses:
@@ -252,14 +379,28 @@ sections:
           meaning: A week, in a closed box.
         - target: Δύο μέρες, στο ψυγείο.
           meaning: Two days, in the fridge.
+    order-cake-slice:
+      intent: order_cake_slice
+      target: Ένα κομμάτι από εκείνο το γλυκό, παρακαλώ.
+      english: A slice of that cake, please.
+      responses:
+        - target: Από αυτό;
+          meaning: This one?
+          answers:
+            - target: Ναι, αυτό.
+              english: Yes, that one.
+            - target: Όχι, το άλλο.
+              english: No, the other one.
+        - target: Το δίνουμε μόνο ολόκληρο.
+          meaning: We only sell it whole.
   Dietary needs:
     nuts:
       dietaryRestriction: tree_nuts
-      target: Έχει ξηρούς καρπούς αυτό το γλυκό;
-      english: Does this sweet contain nuts?
+      target: Έχει ξηρούς καρπούς αυτό το γλυκό, έστω και ίχνη;
+      english: Does this sweet contain nuts, even traces?
       responses:
-        - target: Δεν έχει καθόλου ξηρούς καρπούς.
-          meaning: It has no nuts at all.
+        - target: Δεν έχει καθόλου ξηρούς καρπούς, ούτε ίχνη.
+          meaning: It has no nuts at all, not even traces.
           suitability: unknown
         - target: Έχει καρύδια και αμύγδαλα.
           meaning: It contains walnuts and almonds.
@@ -314,6 +455,7 @@ sections:
         - target: Όχι, έχει καφετέρια απέναντι.
           meaning: No, there’s a café opposite.
     total:
+      answerInput: price
       target: Πόσο κάνουν όλα μαζί;
       english: How much is it altogether?
       responses:
@@ -347,6 +489,7 @@ sections:
         - target: Πάρτε από τον πάγκο.
           meaning: Take some from the counter.
     opening:
+      answerInput: time
       target: Τι ώρα ανοίγετε το πρωί;
       english: What time do you open in the morning?
       responses:
@@ -362,3 +505,17 @@ sections:
           meaning: Yes, come before eleven.
         - target: Δεν χρειάζεται, βγάζουμε συνέχεια.
           meaning: No need. We bake all the time.
+    finish-order:
+      intent: finish_order
+      target: Αυτά, ευχαριστώ.
+      english: That’s all, thank you.
+      responses:
+        - target: Περάστε στο ταμείο.
+          meaning: Go to the till.
+        - target: Θέλετε σακούλα;
+          meaning: Do you want a bag?
+          answers:
+            - target: Ναι, παρακαλώ.
+              english: Yes, please.
+            - target: Όχι, ευχαριστώ.
+              english: No, thank you.

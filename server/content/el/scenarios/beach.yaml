@@ -1,10 +1,12 @@
 note: >-
-  Beaches are public, so you may lay your towel free of charge away from the sunbeds. Take a
-  sunbed and the attendant will come over; say “Yia sas” and ask the price before settling. Many
-  beaches have no lifeguard, and the summer north wind can be strong.
+  Beaches are public, so you may lay your towel free of charge away from the sunbeds. Take a sunbed and the attendant will come over; say
+  “Yia sas” and ask the price before settling. Many beaches have no lifeguard, and the summer north wind can be strong.
 sections:
   Settling in:
     sunbeds:
+      isKeyPhrase: true
+      isWidgetEligible: true
+      answerInput: price
       target: Πόσο έχουν δύο ξαπλώστρες με ομπρέλα;
       english: How much are two sunbeds and a parasol?
       responses:
@@ -43,6 +45,11 @@ sections:
       responses:
         - target: Έτσι είναι καλύτερα;
           meaning: Is that better?
+          answers:
+            - target: Ναι, μια χαρά.
+              english: Yes, that’s fine.
+            - target: Λίγο ακόμα.
+              english: A little more.
         - target: Είναι σταθερή, θα τραβήξω την ξαπλώστρα.
           meaning: It’s fixed. I’ll move the sunbed.
     pay:
@@ -55,6 +62,8 @@ sections:
         - target: Πληρώσαμε ήδη, να η απόδειξη.
           meaning: We’ve already paid. Here’s the receipt.
     showers:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Υπάρχουν ντους και αποδυτήρια;
       english: Are there showers and changing rooms?
       responses:
@@ -72,6 +81,8 @@ sections:
           meaning: Only as far as the parasols.
   Swimming:
     lifeguard:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Έχει ναυαγοσώστη εδώ;
       english: Is there a lifeguard here?
       responses:
@@ -80,6 +91,7 @@ sections:
         - target: Όχι, να προσέχετε.
           meaning: No, so take care.
     shallow:
+      isKeyPhrase: true
       target: Είναι ρηχά για τα παιδιά;
       english: Is it shallow enough for children?
       responses:
@@ -155,6 +167,7 @@ sections:
         - target: Όχι με τέτοιον αέρα.
           meaning: Not in this wind.
     sheltered:
+      isKeyPhrase: true
       target: Ποια παραλία δεν την πιάνει ο αέρας;
       english: Which beach is out of the wind?
       responses:
@@ -171,6 +184,7 @@ sections:
         - target: Για μία ώρα το πολύ.
           meaning: For an hour at most.
     boat:
+      answerInput: time
       target: Πότε γυρίζει το τελευταίο καραβάκι;
       english: When does the last boat go back?
       responses:

@@ -1,7 +1,6 @@
 note: >-
-  Say “Kaliméra” and sit down; a waiter brings water and takes your order. Coffee is sweetened as
-  it is made, so ask for skéto (no sugar), métrio (medium) or glykó (sweet). Nobody will hurry
-  you, and it is usual to leave a few coins.
+  Say “Kaliméra” and sit down; a waiter brings water and takes your order. Coffee is sweetened as it is made, so ask for skéto (no sugar),
+  métrio (medium) or glykó (sweet). Nobody will hurry you, and it is usual to leave a few coins.
 sections:
   Arriving:
     sit-outside:
@@ -29,6 +28,7 @@ sections:
         - target: Θα σας ανοίξω την ομπρέλα.
           meaning: I’ll open the parasol for you.
     table-service:
+      intent: ask_order_at_counter
       target: Παραγγέλνουμε στο ταμείο;
       english: Do we order at the till?
       responses:
@@ -53,6 +53,38 @@ sections:
           meaning: Right away. Here you are.
         - target: Σκανάρετε τον κωδικό στο τραπέζι.
           meaning: Scan the code on the table.
+    ask-seat-free:
+      intent: ask_seat_free
+      target: Είναι ελεύθερη η θέση;
+      english: Is this seat free?
+      responses:
+        - target: Ναι, καθίστε.
+          meaning: Yes, sit down.
+        - target: Όχι, είναι πιασμένη.
+          meaning: No, it’s taken.
+    order-takeaway:
+      intent: order_takeaway
+      target: Για έξω, παρακαλώ.
+      english: To take away, please.
+      responses:
+        - target: Καπάκι θέλετε;
+          meaning: Do you want a lid?
+          answers:
+            - target: Ναι, παρακαλώ.
+              english: Yes, please.
+            - target: Όχι, ευχαριστώ.
+              english: No, thank you.
+        - target: Αμέσως.
+          meaning: Right away.
+    order-for-here:
+      intent: order_for_here
+      target: Για εδώ, παρακαλώ.
+      english: To have here, please.
+      responses:
+        - target: Καθίστε και σας το φέρνω.
+          meaning: Sit down and I’ll bring it over.
+        - target: Στο τραπέζι έχει άλλη τιμή.
+          meaning: The price is different at a table.
   Coffee:
     what-to-drink:
       speakerRole: staff
@@ -69,6 +101,11 @@ sections:
       responses:
         - target: Μονό ή διπλό;
           meaning: Single or double?
+          answers:
+            - target: Μονό.
+              english: Single.
+            - target: Διπλό.
+              english: Double.
         - target: Ελληνικό δεν κάνουμε, μόνο εσπρέσο.
           meaning: We don’t do Greek coffee, only espresso.
     freddo:
@@ -77,35 +114,57 @@ sections:
       responses:
         - target: Με πολύ πάγο;
           meaning: With lots of ice?
+          answers:
+            - target: Ναι, παρακαλώ.
+              english: Yes, please.
+            - target: Με λίγο.
+              english: With a little.
         - target: Έγινε. Κάτι άλλο;
           meaning: Done. Anything else?
+          answers:
+            - target: Όχι, ευχαριστώ.
+              english: No, thank you.
+            - target: Και {drink}.
+              english: And {drink}.
+              slots: {drink: drink=still_water}
     freddo-cappuccino:
       target: Θα ήθελα έναν φρέντο καπουτσίνο.
       english: I’d like an iced cappuccino.
       responses:
         - target: Κανέλα ή σοκολάτα από πάνω;
           meaning: Cinnamon or chocolate on top?
+          answers:
+            - target: Κανέλα.
+              english: Cinnamon.
+            - target: Σοκολάτα.
+              english: Chocolate.
+            - target: Τίποτα.
+              english: Nothing.
         - target: Ζάχαρη να βάλω;
           meaning: Shall I add sugar?
+          answers:
+            - target: Όχι, σκέτο.
+              english: No, without sugar.
+            - target: Ναι, μέτριο.
+              english: Yes, medium sweet.
     frappe:
       target: Έναν φραπέ γλυκό με γάλα.
       english: A sweet frappé with milk.
       responses:
         - target: Εβαπορέ ή φρέσκο;
           meaning: Evaporated or fresh?
+          answers:
+            - target: Εβαπορέ.
+              english: Evaporated.
+            - target: Φρέσκο.
+              english: Fresh.
         - target: Πόσο γάλα, λίγο;
           meaning: How much milk, a little?
-    how-sweet:
-      speakerRole: staff
-      target: Πώς τον πίνετε;
-      english: How do you take your coffee?
-      responses:
-        - target: Σκέτο.
-          meaning: No sugar.
-        - target: Μέτριο.
-          meaning: Medium sweet.
-        - target: Γλυκό.
-          meaning: Sweet.
+          answers:
+            - target: Λίγο.
+              english: A little.
+            - target: Πολύ.
+              english: A lot.
     hot-or-cold:
       speakerRole: staff
       target: Ζεστό ή κρύο;
@@ -121,17 +180,97 @@ sections:
       responses:
         - target: Ναι, θέλετε και γάλα;
           meaning: Yes, would you like milk too?
+          answers:
+            - target: Ναι, παρακαλώ.
+              english: Yes, please.
+            - target: Όχι, ευχαριστώ.
+              english: No, thank you.
         - target: Όχι, να σας κάνω έναν αμερικάνο;
           meaning: No, shall I make you an americano?
-    decaf:
-      target: Γίνεται ντεκαφεϊνέ;
-      english: Can it be decaf?
+          answers:
+            - target: Ναι, παρακαλώ.
+              english: Yes, please.
+            - target: Όχι, ευχαριστώ.
+              english: No, thank you.
+    order-espresso:
+      intent: order_espresso
+      target: Έναν εσπρέσο, παρακαλώ.
+      english: An espresso, please.
       responses:
-        - target: Γίνεται, και ζεστός και κρύος.
-          meaning: It can, both hot and cold.
-        - target: Δυστυχώς μας τελείωσε.
-          meaning: Unfortunately we’ve run out.
+        - target: Μονό ή διπλό;
+          meaning: Single or double?
+          answers:
+            - target: Μονό.
+              english: Single.
+            - target: Διπλό.
+              english: Double.
+        - target: Αμέσως.
+          meaning: Right away.
+    order-milky-coffee:
+      intent: order_milky_coffee
+      target: Έναν καφέ με γάλα, παρακαλώ.
+      english: A coffee with milk, please.
+      responses:
+        - target: Καπουτσίνο ή φίλτρου;
+          meaning: Cappuccino or filter?
+          answers:
+            - target: Καπουτσίνο.
+              english: Cappuccino.
+            - target: Φίλτρου.
+              english: Filter.
+        - target: Ζάχαρη να βάλω;
+          meaning: Shall I add sugar?
+          answers:
+            - target: Όχι, σκέτο.
+              english: No, without sugar.
+            - target: Ναι, μέτριο.
+              english: Yes, medium sweet.
+    order-black-coffee:
+      intent: order_black_coffee
+      target: Έναν μεγάλο αμερικάνο χωρίς γάλα, παρακαλώ.
+      english: A large black americano, please.
+      responses:
+        - target: Ζάχαρη να βάλω;
+          meaning: Shall I add sugar?
+          answers:
+            - target: Όχι, σκέτο.
+              english: No, without sugar.
+            - target: Ναι, μέτριο.
+              english: Yes, medium sweet.
+        - target: Αμέσως.
+          meaning: Right away.
+    ask-iced-coffee:
+      intent: ask_iced_coffee
+      target: Κάνετε κρύο καφέ;
+      english: Do you do iced coffee?
+      responses:
+        - target: Ναι, φρέντο και φραπέ.
+          meaning: Yes, iced espresso and frappé.
+        - target: Μόνο φραπέ.
+          meaning: Only frappé.
+  Milk and sugar:
+    how-sweet:
+      speakerRole: staff
+      target: Πώς τον πίνετε;
+      english: How do you take your coffee?
+      responses:
+        - target: Σκέτο.
+          meaning: No sugar.
+        - target: Μέτριο.
+          meaning: Medium sweet.
+        - target: Γλυκό.
+          meaning: Sweet.
+    which-sugar:
+      speakerRole: staff
+      target: Λευκή ή καστανή ζάχαρη;
+      english: White or brown sugar?
+      responses:
+        - target: Καστανή, μισή κουταλιά.
+          meaning: Brown, half a spoonful.
+        - target: Καθόλου ζάχαρη.
+          meaning: No sugar at all.
     oat-milk:
+      intent: ask_oat_milk
       target: Έχετε γάλα βρώμης;
       english: Do you have oat milk?
       responses:
@@ -145,17 +284,22 @@ sections:
       responses:
         - target: Να σας το ζεστάνω;
           meaning: Shall I warm it for you?
+          answers:
+            - target: Ναι, παρακαλώ.
+              english: Yes, please.
+            - target: Όχι, ευχαριστώ.
+              english: No, thank you.
         - target: Θα το φέρω σε κανατάκι.
           meaning: I’ll bring it in a little jug.
-    which-sugar:
-      speakerRole: staff
-      target: Λευκή ή καστανή ζάχαρη;
-      english: White or brown sugar?
+    decaf:
+      intent: ask_decaf
+      target: Γίνεται ντεκαφεϊνέ;
+      english: Can it be decaf?
       responses:
-        - target: Καστανή, μισή κουταλιά.
-          meaning: Brown, half a spoonful.
-        - target: Καθόλου ζάχαρη.
-          meaning: No sugar at all.
+        - target: Γίνεται, και ζεστός και κρύος.
+          meaning: It can, both hot and cold.
+        - target: Δυστυχώς μας τελείωσε.
+          meaning: Unfortunately we’ve run out.
   Other drinks and food:
     mountain-tea:
       target: Ένα τσάι του βουνού, παρακαλώ.
@@ -163,14 +307,25 @@ sections:
       responses:
         - target: Με μέλι και λεμόνι;
           meaning: With honey and lemon?
+          answers:
+            - target: Ναι, παρακαλώ.
+              english: Yes, please.
+            - target: Όχι, ευχαριστώ.
+              english: No, thank you.
         - target: Έχουμε μόνο χαμομήλι και πράσινο.
           meaning: We only have camomile and green.
     black-tea:
+      intent: order_tea
       target: Ένα μαύρο τσάι με λίγο κρύο γάλα.
       english: A black tea with a little cold milk.
       responses:
         - target: Σε κούπα ή σε τσαγιέρα;
           meaning: In a mug or a teapot?
+          answers:
+            - target: Σε κούπα.
+              english: In a mug.
+            - target: Σε τσαγιέρα.
+              english: In a teapot.
         - target: Σας το φέρνω αμέσως.
           meaning: I’ll bring it straight away.
     juice:
@@ -187,6 +342,11 @@ sections:
       responses:
         - target: Με σαντιγί;
           meaning: With whipped cream?
+          answers:
+            - target: Ναι, βάλτε.
+              english: Yes, add some.
+            - target: Όχι, χωρίς.
+              english: No, without.
         - target: Θα την κάνω χλιαρή.
           meaning: I’ll make it lukewarm.
     water:
@@ -211,16 +371,36 @@ sections:
       responses:
         - target: Να βάλω και ντομάτα;
           meaning: Shall I add tomato?
+          answers:
+            - target: Ναι, βάλτε.
+              english: Yes, add some.
+            - target: Όχι, χωρίς.
+              english: No, without.
         - target: Σας πειράζει να βάλω γαλοπούλα;
           meaning: Do you mind turkey instead?
+          answers:
+            - target: Βάλτε γαλοπούλα.
+              english: Use turkey.
+            - target: Τότε μόνο τυρί.
+              english: Just cheese, then.
     yoghurt:
       target: Θα πάρω ένα γιαούρτι με μέλι.
       english: I’ll have a yoghurt with honey.
       responses:
         - target: Θέλετε και καρύδια;
           meaning: Would you like walnuts too?
+          answers:
+            - target: Ναι, βάλτε.
+              english: Yes, add some.
+            - target: Όχι, χωρίς.
+              english: No, without.
         - target: Με φρούτα ή σκέτο;
           meaning: With fruit or without?
+          answers:
+            - target: Με φρούτα.
+              english: With fruit.
+            - target: Σκέτο.
+              english: Without.
     sweets:
       target: Τι γλυκά έχετε σήμερα;
       english: What desserts do you have today?
@@ -235,10 +415,30 @@ sections:
       responses:
         - target: Χωνάκι ή κυπελλάκι;
           meaning: Cone or tub?
+          answers:
+            - target: Χωνάκι.
+              english: A cone.
+            - target: Κυπελλάκι.
+              english: A tub.
         - target: Τι γεύσεις θέλετε;
           meaning: Which flavours would you like?
+          answers:
+            - target: Βανίλια και σοκολάτα.
+              english: Vanilla and chocolate.
+            - target: Αυτές τις δύο.
+              english: These two.
+    order-orange-juice:
+      intent: order_orange_juice
+      target: Έναν χυμό πορτοκάλι, παρακαλώ.
+      english: An orange juice, please.
+      responses:
+        - target: Σας τον στύβω τώρα.
+          meaning: I’ll squeeze it for you now.
+        - target: Δυστυχώς μας τελείωσε.
+          meaning: I’m afraid we’ve run out.
   While you sit:
     wifi:
+      intent: ask_wifi_password
       target: Ποιος είναι ο κωδικός για το ίντερνετ;
       english: What’s the Wi-Fi password?
       responses:
@@ -247,6 +447,7 @@ sections:
         - target: Δώστε μου να σας τον βάλω.
           meaning: Pass it here and I’ll enter it for you.
     socket:
+      intent: ask_charge_phone
       target: Υπάρχει πρίζα να φορτίσω το κινητό;
       english: Is there a socket to charge my phone?
       responses:
@@ -279,6 +480,15 @@ sections:
           meaning: Yes, thank you.
         - target: Όχι ακόμα, το πίνω.
           meaning: Not yet, I’m still drinking it.
+    ask-warm-baby-bottle:
+      intent: ask_warm_baby_bottle
+      target: Μου ζεσταίνετε το μπιμπερό του μωρού;
+      english: Could you warm up my baby’s bottle?
+      responses:
+        - target: Ναι, βεβαίως.
+          meaning: Yes, certainly.
+        - target: Θα σας φέρω ζεστό νερό.
+          meaning: I’ll bring you some hot water.
   Problems:
     too-sweet:
       target: Τον ζήτησα σκέτο, αλλά έχει ζάχαρη.
@@ -304,6 +514,11 @@ sections:
           meaning: Never mind, I’ll wipe it up.
         - target: Ορίστε. Καήκατε;
           meaning: Here. Did you scald yourself?
+          answers:
+            - target: Ναι, θέλω κρύο νερό.
+              english: Yes, I need cold water.
+            - target: Όχι, είμαι καλά.
+              english: No, I’m fine.
     smoke:
       target: Μας ενοχλεί ο καπνός, να αλλάξουμε τραπέζι;
       english: The smoke is bothering us. May we change tables?
@@ -314,6 +529,7 @@ sections:
           meaning: As soon as one is free.
   Paying:
     pay:
+      intent: ask_amount_owed
       target: Να σας πληρώσω;
       english: Can I pay you now?
       responses:

@@ -1,12 +1,14 @@
 note: >-
-  Greet the agent and ask for the ship’s name as well as the time, because the quays are signed by
-  ship or destination. Tickets are issued in your name, so carry ID. Strong winds can stop all
-  sailings, and calls at small islands last only minutes; be ready at the ramp.
+  Greet the agent and ask for the ship’s name as well as the time, because the quays are signed by ship or destination. Tickets are issued
+  in your name, so carry ID. Strong winds can stop all sailings, and calls at small islands last only minutes; be ready at the ramp.
 sections:
   Tickets:
     next:
-      target: Πότε έχει πλοίο για Πειραιά;
-      english: When is there a boat to Piraeus?
+      isKeyPhrase: true
+      answerInput: time
+      target: Πότε έχει πλοίο {to_port};
+      english: When is there a boat {to_port}?
+      slots: {to_port: to_port=piraeus}
       responses:
         - target: Σήμερα στις τρεις.
           meaning: Today at three.
@@ -22,11 +24,20 @@ sections:
         - target: Με όποιο είναι πιο φτηνό.
           meaning: Whichever is cheaper.
     deck:
-      target: Δύο εισιτήρια κατάστρωμα.
-      english: Two deck-class tickets.
+      isKeyPhrase: true
+      answerInput: price
+      target: '{ticket_count} κατάστρωμα.'
+      english: '{ticket_count} in deck class.'
+      slots: {ticket_count: ticket_count}
       responses:
         - target: Τα ονόματά σας;
           meaning: Your names?
+          answers:
+            - target: Ορίστε τα διαβατήρια.
+              english: Here are the passports.
+            - target: Στο όνομα {name}.
+              english: In the name of {name}.
+              slots: {name: name}
         - target: Έμειναν μόνο αριθμημένες θέσεις.
           meaning: There are only numbered seats left.
     cabin:
@@ -35,6 +46,11 @@ sections:
       responses:
         - target: Εσωτερική ή εξωτερική;
           meaning: Inside or outside?
+          answers:
+            - target: Εσωτερική.
+              english: Inside.
+            - target: Εξωτερική.
+              english: Outside.
         - target: Μόνο κρεβάτια σε τετράκλινη.
           meaning: Only beds in a four-berth.
     vehicle:
@@ -64,6 +80,8 @@ sections:
           meaning: None, it goes direct.
   At the port:
     quay:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Πού δένει αυτό το πλοίο;
       english: Where does this ship dock?
       responses:
@@ -72,6 +90,7 @@ sections:
         - target: Στο άλλο λιμάνι, πάρτε ταξί.
           meaning: At the other port. Take a taxi.
     early:
+      answerInput: number
       target: Πόσο νωρίτερα πρέπει να είμαι στο λιμάνι;
       english: How early must I be at the port?
       responses:
@@ -80,6 +99,8 @@ sections:
         - target: Με αμάξι, μία ώρα.
           meaning: With a car, an hour.
     ban:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Έχει απαγορευτικό σήμερα;
       english: Are sailings suspended for weather today?
       responses:
@@ -96,8 +117,10 @@ sections:
         - target: Παίρνετε πίσω τα χρήματα.
           meaning: You get your money back.
     right-boat:
-      target: Αυτό είναι το καράβι για Σαντορίνη;
-      english: Is this the boat for Santorini?
+      isKeyPhrase: true
+      target: Αυτό είναι το καράβι {to_port};
+      english: Is this the boat {to_port}?
+      slots: {to_port: to_port}
       responses:
         - target: Ναι, ελάτε, φεύγουμε!
           meaning: Yes, come on, we’re leaving!
@@ -179,6 +202,8 @@ sections:
         - target: Η Πάρος, κατεβείτε γρήγορα.
           meaning: Paros. Get off quickly.
     arrival:
+      isWidgetEligible: true
+      answerInput: time
       target: Τι ώρα δένουμε;
       english: What time do we dock?
       responses:

@@ -1,18 +1,20 @@
 note: >-
-  Greet reception with “Kaliméra” or “Kalispéra” and have your passport ready. A nightly climate
-  levy is usually paid at the hotel, even on prepaid bookings. In many buildings toilet paper goes
-  in the bin, and on islands you should ask before drinking the tap water.
+  Greet reception with “Kaliméra” or “Kalispéra” and have your passport ready. A nightly climate levy is usually paid at the hotel, even on
+  prepaid bookings. In many buildings toilet paper goes in the bin, and on islands you should ask before drinking the tap water.
 sections:
-  Checking in:
-    reservation:
-      target: Έχω κράτηση για τρία βράδια.
-      english: I have a booking for three nights.
+  Finding a room:
+    ask-room-for-nights:
+      intent: ask_room_for_nights
+      target: Έχετε δωμάτιο για {person_count}, για {night_count};
+      english: Do you have a room for {person_count} for {night_count}?
+      slots: {person_count: person_count, night_count: night_count}
       responses:
-        - target: Καλώς ήρθατε! Σε τι όνομα;
-          meaning: Welcome! In what name?
-        - target: Δεν τη βρίσκω, έχετε τον αριθμό;
-          meaning: I can’t find it. Do you have the number?
+        - target: Μισό λεπτό να κοιτάξω.
+          meaning: Just a moment while I look.
+        - target: Δυστυχώς είμαστε πλήρεις.
+          meaning: Unfortunately we’re full.
     vacancy:
+      answerInput: price
       target: Έχετε δίκλινο για απόψε;
       english: Do you have a room for two tonight?
       responses:
@@ -20,6 +22,100 @@ sections:
           meaning: Yes, at ninety euros.
         - target: Δυστυχώς είμαστε πλήρεις.
           meaning: Unfortunately we’re full.
+    ask-room-price:
+      intent: ask_room_price
+      target: Πόσο κάνει η βραδιά;
+      english: How much is it per night?
+      responses:
+        - target: Ογδόντα ευρώ με πρωινό.
+          meaning: Eighty euros with breakfast.
+        - target: Για πόσα άτομα;
+          meaning: For how many people?
+          answers:
+            - target: Για {person_count}.
+              english: For {person_count}.
+              slots: {person_count: person_count}
+            - target: Μόνο για μένα.
+              english: Just for me.
+    ask-twin-beds:
+      intent: ask_twin_beds
+      target: Θα θέλαμε δύο μονά κρεβάτια.
+      english: We’d like two separate beds.
+      responses:
+        - target: Κανένα πρόβλημα.
+          meaning: No problem.
+        - target: Έμεινε μόνο με διπλό.
+          meaning: There’s only a double left.
+    ask-double-bed:
+      intent: ask_double_bed
+      target: Θα θέλαμε διπλό κρεβάτι.
+      english: We’d like a double bed.
+      responses:
+        - target: Κανένα πρόβλημα.
+          meaning: No problem.
+        - target: Μπορούμε να ενώσουμε δύο μονά.
+          meaning: We can push two singles together.
+    ask-accessible-room:
+      intent: ask_accessible_room
+      target: Χρειάζομαι δωμάτιο για αναπηρικό αμαξίδιο, με ντους χωρίς σκαλοπάτι.
+      english: I need a wheelchair-accessible room with a roll-in shower.
+      responses:
+        - target: Έχουμε ένα στο ισόγειο.
+          meaning: We have one on the ground floor.
+        - target: Δυστυχώς όλα τα ντους έχουν σκαλοπάτι.
+          meaning: I’m afraid all the showers have a step.
+    see-room:
+      target: Μπορώ να δω πρώτα το δωμάτιο;
+      english: May I see the room first?
+      responses:
+        - target: Φυσικά, ελάτε μαζί μου.
+          meaning: Of course, come with me.
+        - target: Το καθαρίζουν αυτή τη στιγμή.
+          meaning: It’s being cleaned at the moment.
+    view:
+      target: Υπάρχει δωμάτιο με θέα στη θάλασσα;
+      english: Is there a room with a sea view?
+      responses:
+        - target: Ναι, με είκοσι ευρώ διαφορά.
+          meaning: Yes, for twenty euros more.
+        - target: Από αύριο μόνο.
+          meaning: Only from tomorrow.
+  Checking in:
+    check-in-hotel:
+      intent: check_in_hotel
+      target: Έχω κράτηση στο όνομα {name}.
+      english: I have a booking in the name of {name}.
+      slots: {name: name}
+      responses:
+        - target: Καλώς ήρθατε! Το διαβατήριό σας, παρακαλώ.
+          meaning: Welcome! Your passport, please.
+        - target: Έχετε την επιβεβαίωση;
+          meaning: Do you have the confirmation?
+          answers:
+            - target: Ναι, ορίστε.
+              english: Yes, here you are.
+            - target: Μισό λεπτό να κοιτάξω.
+              english: Just a moment while I look.
+    reservation:
+      target: Έχω κράτηση για {night_count}.
+      english: I have a booking for {night_count}.
+      slots: {night_count: night_count}
+      responses:
+        - target: Καλώς ήρθατε! Σε τι όνομα;
+          meaning: Welcome! In what name?
+          answers:
+            - target: Στο όνομα {name}.
+              english: In the name of {name}.
+              slots: {name: name}
+            - target: Θα σας το γράψω.
+              english: I’ll write it down for you.
+        - target: Δεν τη βρίσκω, έχετε τον αριθμό;
+          meaning: I can’t find it. Do you have the number?
+          answers:
+            - target: Ναι, ορίστε.
+              english: Yes, here you are.
+            - target: Μισό λεπτό να κοιτάξω.
+              english: Just a moment while I look.
     passport:
       speakerRole: staff
       target: Μου δίνετε ταυτότητα ή διαβατήριο;
@@ -48,6 +144,7 @@ sections:
         - target: Τι γράφω εδώ;
           meaning: What do I write here?
     early:
+      intent: ask_room_ready
       target: Είναι έτοιμο το δωμάτιο;
       english: Is the room ready?
       responses:
@@ -55,23 +152,8 @@ sections:
           meaning: Yes, here’s the key.
         - target: Θα είναι μετά τις δύο.
           meaning: It will be after two.
-    see-room:
-      target: Μπορώ να δω πρώτα το δωμάτιο;
-      english: May I see the room first?
-      responses:
-        - target: Φυσικά, ελάτε μαζί μου.
-          meaning: Of course, come with me.
-        - target: Το καθαρίζουν αυτή τη στιγμή.
-          meaning: It’s being cleaned at the moment.
-    view:
-      target: Υπάρχει δωμάτιο με θέα στη θάλασσα;
-      english: Is there a room with a sea view?
-      responses:
-        - target: Ναι, με είκοσι ευρώ διαφορά.
-          meaning: Yes, for twenty euros more.
-        - target: Από αύριο μόνο.
-          meaning: Only from tomorrow.
     lift:
+      intent: ask_hotel_lift
       target: Έχει ασανσέρ;
       english: Is there a lift?
       responses:
@@ -80,6 +162,7 @@ sections:
         - target: Όχι, θα ανεβάσουμε εμείς τις βαλίτσες.
           meaning: No, we’ll carry the cases up.
     parking:
+      intent: ask_hotel_parking
       target: Πού μπορώ να παρκάρω;
       english: Where can I park?
       responses:
@@ -88,6 +171,7 @@ sections:
         - target: Στον δρόμο, όπου βρείτε.
           meaning: In the street, wherever you find a space.
     cot:
+      intent: ask_cot
       target: Χρειαζόμαστε μια κούνια για το μωρό.
       english: We need a cot for the baby.
       responses:
@@ -97,6 +181,7 @@ sections:
           meaning: It’s already in the room.
   During your stay:
     breakfast-included:
+      intent: ask_breakfast_included
       target: Το πρωινό είναι μέσα στην τιμή;
       english: Is breakfast included?
       responses:
@@ -113,6 +198,7 @@ sections:
         - target: Βάζετε τον αριθμό του δωματίου.
           meaning: Enter your room number.
     tap-water:
+      intent: ask_water_drinkable
       target: Πίνεται το νερό της βρύσης;
       english: Is the tap water drinkable?
       responses:
@@ -128,22 +214,6 @@ sections:
           meaning: Yes, otherwise it blocks.
         - target: Εδώ μπορείτε και στη λεκάνη.
           meaning: Here you can flush it.
-    towels:
-      target: Μας δίνετε δύο καθαρές πετσέτες;
-      english: Could we have two clean towels?
-      responses:
-        - target: Σας τις στέλνω πάνω.
-          meaning: I’ll send them up.
-        - target: Για το μπάνιο ή για την παραλία;
-          meaning: For the bathroom or the beach?
-    blanket:
-      target: Θα ήθελα ένα μαξιλάρι και μια κουβέρτα ακόμα.
-      english: I’d like another pillow and blanket.
-      responses:
-        - target: Κοιτάξτε στην ντουλάπα.
-          meaning: Look in the wardrobe.
-        - target: Σε ποιο δωμάτιο είστε;
-          meaning: Which room are you in?
     cleaning:
       speakerRole: staff
       target: Να καθαρίσω το δωμάτιο;
@@ -153,22 +223,6 @@ sections:
           meaning: Yes, we’re leaving now.
         - target: Όχι σήμερα, ευχαριστώ.
           meaning: Not today, thank you.
-    laundry:
-      target: Μπορώ να δώσω ρούχα για πλύσιμο;
-      english: Can I hand in clothes to be washed?
-      responses:
-        - target: Ναι, θα είναι έτοιμα αύριο.
-          meaning: Yes, they’ll be ready tomorrow.
-        - target: Έχει πλυντήρια στη γωνία.
-          meaning: There’s a launderette on the corner.
-    adaptor:
-      target: Μήπως έχετε αντάπτορα για αγγλικό φις;
-      english: Do you have an adaptor for a British plug?
-      responses:
-        - target: Ναι, σας δανείζω έναν.
-          meaning: Yes, I’ll lend you one.
-        - target: Δοκιμάστε στο περίπτερο.
-          meaning: Try the kiosk.
     late-return:
       target: Πώς μπαίνουμε αν γυρίσουμε αργά;
       english: How do we get in if we’re back late?
@@ -186,6 +240,7 @@ sections:
         - target: Να σας δείξω στον χάρτη.
           meaning: Let me show you on the map.
     pool:
+      answerInput: time
       target: Μέχρι πότε είναι ανοιχτή η πισίνα;
       english: Until when is the pool open?
       responses:
@@ -193,16 +248,114 @@ sections:
           meaning: Until eight in the evening.
         - target: Ανοίγει μόνο το καλοκαίρι.
           meaning: It only opens in summer.
+    ask-breakfast-time:
+      intent: ask_breakfast_time
+      target: Τι ώρα είναι το πρωινό;
+      english: What time is breakfast?
+      responses:
+        - target: Από τις εφτά ως τις δέκα.
+          meaning: From seven to ten.
+        - target: Δεν σερβίρουμε πρωινό.
+          meaning: We don’t serve breakfast.
+  Requests:
+    towels:
+      intent: ask_more_towels
+      target: Μας δίνετε δύο καθαρές πετσέτες;
+      english: Could we have two clean towels?
+      responses:
+        - target: Σας τις στέλνω πάνω.
+          meaning: I’ll send them up.
+        - target: Για το μπάνιο ή για την παραλία;
+          meaning: For the bathroom or the beach?
+          answers:
+            - target: Για το μπάνιο.
+              english: For the bathroom.
+            - target: Για την παραλία.
+              english: For the beach.
+    blanket:
+      target: Θα ήθελα ένα μαξιλάρι και μια κουβέρτα ακόμα.
+      english: I’d like another pillow and blanket.
+      responses:
+        - target: Κοιτάξτε στην ντουλάπα.
+          meaning: Look in the wardrobe.
+        - target: Σε ποιο δωμάτιο είστε;
+          meaning: Which room are you in?
+          answers:
+            - target: '{room}.'
+              english: In {room}.
+              slots: {room: room}
+            - target: Θα σας το γράψω.
+              english: I’ll write it down for you.
+    laundry:
+      intent: ask_laundry_service
+      target: Μπορώ να δώσω ρούχα για πλύσιμο;
+      english: Can I hand in clothes to be washed?
+      responses:
+        - target: Ναι, θα είναι έτοιμα αύριο.
+          meaning: Yes, they’ll be ready tomorrow.
+        - target: Έχει πλυντήρια στη γωνία.
+          meaning: There’s a launderette on the corner.
+    adaptor:
+      target: Μήπως έχετε αντάπτορα για αγγλικό φις;
+      english: Do you have an adaptor for a British plug?
+      responses:
+        - target: Ναι, σας δανείζω έναν.
+          meaning: Yes, I’ll lend you one.
+        - target: Δοκιμάστε στο περίπτερο.
+          meaning: Try the kiosk.
+    wake-up:
+      intent: ask_wake_up_call
+      target: Μας ξυπνάτε {at_time};
+      english: Could you wake us {at_time}?
+      slots: {at_time: at_time=06:00}
+      responses:
+        - target: Βεβαίως, το σημειώνω.
+          meaning: Certainly, I’m noting it down.
+        - target: Θέλετε και πρωινό σε πακέτο;
+          meaning: Would you like a packed breakfast too?
+          answers:
+            - target: Ναι, παρακαλώ.
+              english: Yes, please.
+            - target: Όχι, ευχαριστώ.
+              english: No, thank you.
+    ask-borrow-item:
+      intent: ask_borrow_item
+      target: Μπορείτε να μου δανείσετε {borrowed_item};
+      english: Could you lend me {borrowed_item}?
+      slots: {borrowed_item: borrowed_item}
+      responses:
+        - target: Ναι, βεβαίως.
+          meaning: Yes, certainly.
+        - target: Δυστυχώς δεν έχουμε.
+          meaning: I’m afraid we don’t have any.
+    ask-medicine-fridge:
+      intent: ask_medicine_fridge
+      target: Μπορείτε να φυλάξετε το φάρμακό μου στο ψυγείο;
+      english: Could you keep my medicine in a fridge?
+      responses:
+        - target: Ναι, γράψτε πάνω το όνομά σας.
+          meaning: Yes, write your name on it.
+        - target: Έχει ψυγείο στο δωμάτιο.
+          meaning: There’s a fridge in the room.
   Problems:
     air-conditioning:
-      target: Δεν δουλεύει το κλιματιστικό.
-      english: The air conditioning isn’t working.
+      intent: report_room_fault
+      target: Δεν δουλεύει {fixture}.
+      english: '{fixture} isn’t working.'
+      slots: {fixture: fixture}
       responses:
-        - target: Κλείσατε την μπαλκονόπορτα;
-          meaning: Have you shut the balcony door?
+        - target: Σε ποιο δωμάτιο είστε;
+          meaning: Which room are you in?
+          answers:
+            - target: '{room}.'
+              english: In {room}.
+              slots: {room: room}
+            - target: Θα σας το γράψω.
+              english: I’ll write it down for you.
         - target: Στέλνω τον τεχνικό.
           meaning: I’ll send the technician.
     hot-water:
+      intent: report_no_hot_water
       target: Δεν έχουμε ζεστό νερό.
       english: We have no hot water.
       responses:
@@ -219,6 +372,7 @@ sections:
         - target: Θα σας δώσουμε άλλο δωμάτιο.
           meaning: We’ll give you another room.
     noise:
+      intent: ask_change_room
       target: Έχει πολύ θόρυβο, γίνεται να αλλάξουμε δωμάτιο;
       english: It’s very noisy. Could we change rooms?
       responses:
@@ -250,8 +404,42 @@ sections:
           meaning: The manager will come up.
         - target: Περιμένετε λίγο και ξαναδοκιμάστε.
           meaning: Wait a little and try again.
+    report-key-fault:
+      intent: report_key_fault
+      target: Το κλειδί μου δεν ανοίγει.
+      english: My key doesn’t work.
+      responses:
+        - target: Θα σας δώσω άλλο.
+          meaning: I’ll give you another.
+        - target: Σε ποιο δωμάτιο είστε;
+          meaning: Which room are you in?
+          answers:
+            - target: '{room}.'
+              english: In {room}.
+              slots: {room: room}
+            - target: Θα σας το γράψω.
+              english: I’ll write it down for you.
+    report-room-dirty:
+      intent: report_room_dirty
+      target: Το δωμάτιο δεν έχει καθαριστεί.
+      english: The room hasn’t been cleaned.
+      responses:
+        - target: Συγγνώμη, στέλνω κάποιον τώρα.
+          meaning: Sorry, I’ll send someone now.
+        - target: Θα γίνει μέχρι το μεσημέρι.
+          meaning: It’ll be done by early afternoon.
+    report-bed-bugs:
+      intent: report_bed_bugs
+      target: Το δωμάτιο έχει κοριούς.
+      english: There are bedbugs in the room.
+      responses:
+        - target: Θα σας αλλάξουμε δωμάτιο αμέσως.
+          meaning: We’ll change your room at once.
+        - target: Έρχομαι να δω.
+          meaning: I’ll come and look.
   Checking out:
     checkout:
+      intent: ask_checkout_time
       target: Τι ώρα πρέπει να αφήσουμε το δωμάτιο;
       english: What time must we leave the room?
       responses:
@@ -260,6 +448,7 @@ sections:
         - target: Στις δώδεκα το αργότερο.
           meaning: At twelve at the latest.
     late-checkout:
+      intent: ask_late_checkout
       target: Μπορούμε να το κρατήσουμε ως το απόγευμα;
       english: Can we keep it until the afternoon?
       responses:
@@ -268,6 +457,7 @@ sections:
         - target: Δυστυχώς έχουμε άφιξη.
           meaning: Unfortunately we have guests arriving.
     extra-night:
+      intent: ask_extra_night
       target: Θέλουμε να μείνουμε άλλο ένα βράδυ.
       english: We’d like to stay another night.
       responses:
@@ -301,30 +491,45 @@ sections:
           meaning: Yes, I’ll put them in the storeroom.
         - target: Τι ώρα θα τις πάρετε;
           meaning: What time will you collect them?
+          answers:
+            - target: '{at_time}.'
+              english: '{at_time}.'
+              slots: {at_time: at_time=17:00}
+            - target: Σε {short_duration}.
+              english: In {short_duration}.
+              slots: {short_duration: short_duration=two_hours}
     transfer:
       target: Κάνετε μεταφορά στο λιμάνι;
       english: Do you offer a transfer to the port?
       responses:
         - target: Ναι, τι ώρα φεύγει το πλοίο;
           meaning: Yes, what time does the boat leave?
+          answers:
+            - target: '{at_time}.'
+              english: '{at_time}.'
+              slots: {at_time: at_time=10:00}
+            - target: Μισό λεπτό να κοιτάξω.
+              english: Just a moment while I look.
         - target: Όχι, αλλά σας κλείνω ταξί.
           meaning: No, but I’ll book you a taxi.
-    wake-up:
-      target: Μας ξυπνάτε στις έξι;
-      english: Could you wake us at six?
-      responses:
-        - target: Βεβαίως, το σημειώνω.
-          meaning: Certainly, I’m noting it down.
-        - target: Θέλετε και πρωινό σε πακέτο;
-          meaning: Would you like a packed breakfast too?
     invoice:
       target: Μου τυπώνετε αναλυτικό λογαριασμό;
       english: Could you print me an itemised bill?
       responses:
         - target: Απόδειξη ή τιμολόγιο;
           meaning: A receipt or an invoice?
+          answers:
+            - target: Απόδειξη.
+              english: A receipt.
+            - target: Τιμολόγιο.
+              english: An invoice.
         - target: Να σας τον στείλω με μέιλ;
           meaning: Shall I email it to you?
+          answers:
+            - target: Ναι, παρακαλώ.
+              english: Yes, please.
+            - target: Καλύτερα σε χαρτί.
+              english: Better on paper.
     stay:
       speakerRole: staff
       target: Πώς περάσατε;
@@ -335,10 +540,36 @@ sections:
         - target: Καλά, αλλά είχε φασαρία.
           meaning: Good, but it was noisy.
     left-behind:
-      target: Ξέχασα τον φορτιστή στο δωμάτιο.
-      english: I left my charger in the room.
+      target: Ξέχασα {my_item} στο δωμάτιο.
+      english: I left {my_item} in the room.
+      slots: {my_item: my_item=charger}
       responses:
         - target: Ανεβείτε, είναι ανοιχτά.
           meaning: Go on up, it’s open.
         - target: Θα ρωτήσω την καμαριέρα.
           meaning: I’ll ask the housekeeper.
+    check-out-hotel:
+      intent: check_out_hotel
+      target: Θα ήθελα να κάνω τσεκ άουτ.
+      english: I’d like to check out.
+      responses:
+        - target: Σας ετοιμάζω τον λογαριασμό.
+          meaning: I’ll get your bill ready.
+        - target: Σε ποιο δωμάτιο είστε;
+          meaning: Which room are you in?
+          answers:
+            - target: '{room}.'
+              english: In {room}.
+              slots: {room: room}
+            - target: Θα σας το γράψω.
+              english: I’ll write it down for you.
+    ask-leave-luggage:
+      intent: ask_leave_luggage
+      target: Μπορούμε να αφήσουμε εδώ τις βαλίτσες {until_time};
+      english: Can we leave our luggage here {until_time}?
+      slots: {until_time: until_time}
+      responses:
+        - target: Ναι, βεβαίως.
+          meaning: Yes, certainly.
+        - target: Δυστυχώς δεν έχουμε χώρο.
+          meaning: I’m afraid we don’t have room.

@@ -1,11 +1,11 @@
 note: >-
-  Validate your ticket or tap your card as you enter, and raise a hand to stop a bus. Intercity
-  and island buses are run by KTEL cooperatives, with tickets from the station or the driver.
-  Greet the driver with “Yia sas”, offer your seat to older people, and watch your pockets in
-  crowds.
+  Validate your ticket or tap your card as you enter, and raise a hand to stop a bus. Intercity and island buses are run by KTEL
+  cooperatives, with tickets from the station or the driver. Greet the driver with “Yia sas”, offer your seat to older people, and watch
+  your pockets in crowds.
 sections:
   Tickets:
     buy:
+      intent: ask_where_buy_ticket
       target: Από πού βγάζω εισιτήριο;
       english: Where do I buy a ticket?
       responses:
@@ -14,13 +14,20 @@ sections:
         - target: Μέσα, από τον οδηγό.
           meaning: On board, from the driver.
     two:
-      target: Δύο εισιτήρια για το κέντρο.
-      english: Two tickets to the centre.
+      answerInput: price
+      target: '{ticket_count} για το κέντρο.'
+      english: '{ticket_count} to the centre.'
+      slots: {ticket_count: ticket_count}
       responses:
-        - target: Δύο και σαράντα.
-          meaning: Two euros forty.
+        - target: Ορίστε, χτυπήστε το εισιτήριο όταν μπείτε.
+          meaning: Here you are. Validate your ticket when you get on.
         - target: Θέλετε και για την επιστροφή;
           meaning: Do you want them for the way back too?
+          answers:
+            - target: Ναι, παρακαλώ.
+              english: Yes, please.
+            - target: Όχι, ευχαριστώ.
+              english: No, thank you.
     reduced:
       speakerRole: staff
       target: Κανονικό ή μειωμένο;
@@ -39,6 +46,7 @@ sections:
         - target: Όχι, πληρώνετε κάθε διαδρομή.
           meaning: No, you pay for each journey.
     contactless:
+      intent: ask_contactless_fare
       target: Μπορώ να χτυπήσω την τραπεζική μου κάρτα;
       english: Can I tap my bank card?
       responses:
@@ -47,6 +55,7 @@ sections:
         - target: Όχι, εδώ μόνο μετρητά.
           meaning: No, cash only here.
     valid-time:
+      answerInput: number
       target: Για πόση ώρα ισχύει;
       english: How long is it valid?
       responses:
@@ -63,6 +72,7 @@ sections:
         - target: Όχι σε αυτό του αεροδρομίου.
           meaning: Not on the airport one.
     top-up:
+      intent: top_up_travel_card
       target: Πώς φορτίζω αυτή την κάρτα;
       english: How do I top up this card?
       responses:
@@ -79,6 +89,47 @@ sections:
           meaning: Let me look.
         - target: Έχω μόνο χαρτονόμισμα.
           meaning: I only have a note.
+    buy-transit-tickets:
+      intent: buy_transit_tickets
+      target: '{ticket_count}, παρακαλώ.'
+      english: '{ticket_count}, please.'
+      slots: {ticket_count: ticket_count}
+      responses:
+        - target: Για πού;
+          meaning: Where to?
+          answers:
+            - target: '{place}.'
+              english: To {place}.
+              slots: {place: place}
+            - target: '{to_town}.'
+              english: '{to_town}.'
+              slots: {to_town: to_town}
+        - target: Μόνο από το μηχάνημα.
+          meaning: Only from the machine.
+    intercity-tickets:
+      answerInput: price
+      target: '{ticket_count} {to_town}, {for_day}.'
+      english: '{ticket_count} {to_town} {for_day}.'
+      slots: {ticket_count: ticket_count, to_town: to_town=nafplio, for_day: for_day=today}
+      responses:
+        - target: Με επιστροφή;
+          meaning: Return?
+          answers:
+            - target: Ναι, με επιστροφή.
+              english: Yes, return.
+            - target: Όχι, απλή διαδρομή.
+              english: No, one way.
+        - target: Φεύγει από άλλο σταθμό.
+          meaning: It leaves from another station.
+    buy-day-pass:
+      intent: buy_day_pass
+      target: Ένα ημερήσιο εισιτήριο, παρακαλώ.
+      english: A day pass, please.
+      responses:
+        - target: Ορίστε, δεν ισχύει για το αεροδρόμιο.
+          meaning: Here you are. It isn’t valid for the airport.
+        - target: Εδώ δεν υπάρχει ημερήσιο.
+          meaning: There’s no day pass here.
   Finding your way:
     stop:
       target: Πού είναι η στάση του λεωφορείου;
@@ -89,6 +140,7 @@ sections:
         - target: Στον κεντρικό, εκατό μέτρα πιο κάτω.
           meaning: On the main road, a hundred metres down.
     metro:
+      intent: ask_nearest_metro
       target: Έχει σταθμό μετρό εδώ κοντά;
       english: Is there a metro station near here?
       responses:
@@ -97,8 +149,10 @@ sections:
         - target: Όχι, πάρτε καλύτερα λεωφορείο.
           meaning: No, you’re better off taking a bus.
     which-bus:
-      target: Ποιο λεωφορείο πάει στην παραλία;
-      english: Which bus goes to the beach?
+      intent: ask_which_bus
+      target: Ποιο λεωφορείο πάει {place};
+      english: Which bus goes to {place}?
+      slots: {place: place=beach}
       responses:
         - target: Το δώδεκα.
           meaning: Number twelve.
@@ -121,6 +175,7 @@ sections:
         - target: Όχι, από απέναντι.
           meaning: No, the other side.
     change:
+      intent: ask_where_change
       target: Πού αλλάζω γραμμή;
       english: Where do I change lines?
       responses:
@@ -128,7 +183,18 @@ sections:
           meaning: In two stops.
         - target: Δεν χρειάζεται να αλλάξετε.
           meaning: You don’t need to change.
+  Times:
+    ask-next-bus:
+      intent: ask_next_bus
+      target: Πότε περνάει το επόμενο λεωφορείο;
+      english: When’s the next bus?
+      responses:
+        - target: Σε δέκα λεπτά.
+          meaning: In ten minutes.
+        - target: Δεν έχει άλλο σήμερα.
+          meaning: There are no more today.
     frequency:
+      answerInput: number
       target: Κάθε πότε περνάει;
       english: How often does it come?
       responses:
@@ -137,6 +203,7 @@ sections:
         - target: Τρεις φορές τη μέρα.
           meaning: Three times a day.
     last-bus:
+      intent: ask_last_service
       target: Πότε είναι το τελευταίο για την επιστροφή;
       english: When is the last one back?
       responses:
@@ -168,7 +235,44 @@ sections:
           meaning: No, I’m waiting for it too.
         - target: Πριν από δύο λεπτά.
           meaning: Two minutes ago.
-  On board:
+  Getting on:
+    confirm-bus:
+      intent: confirm_bus
+      target: Πάει αυτό το λεωφορείο {place};
+      english: Does this bus go to {place}?
+      slots: {place: place=railway_station}
+      responses:
+        - target: Ναι, ανεβείτε.
+          meaning: Yes, get on.
+        - target: Όχι, πάρτε το από απέναντι.
+          meaning: No, catch it across the road.
+    ask-bus-ramp:
+      intent: ask_bus_ramp
+      target: Βγάζετε τη ράμπα, παρακαλώ;
+      english: Could you put the ramp out, please?
+      responses:
+        - target: Ναι, ελάτε στη μεσαία πόρτα.
+          meaning: Yes, come to the middle door.
+        - target: Αυτό το λεωφορείο δεν έχει ράμπα.
+          meaning: This bus has no ramp.
+    ask-pushchair-on-bus:
+      intent: ask_pushchair_on_bus
+      target: Μπορώ να μπω με παιδικό καρότσι;
+      english: Can I get on with a pushchair?
+      responses:
+        - target: Ναι, από τη μεσαία πόρτα.
+          meaning: Yes, through the middle door.
+        - target: Πρέπει να το διπλώσετε.
+          meaning: You’ll have to fold it.
+    ask-priority-seat:
+      intent: ask_priority_seat
+      target: Μπορώ να καθίσω; Δυσκολεύομαι να στέκομαι.
+      english: May I sit down? I find it hard to stand.
+      responses:
+        - target: Βεβαίως, καθίστε.
+          meaning: Of course, sit down.
+        - target: Έχει θέση πιο μπροστά.
+          meaning: There’s a seat further forward.
     hospital:
       target: Περνάτε από το νοσοκομείο;
       english: Do you go past the hospital?
@@ -202,7 +306,9 @@ sections:
           meaning: Yes, it’s on the ticket.
         - target: Καθίστε όπου βρείτε.
           meaning: Sit wherever you can.
+  On board:
     tell-me:
+      intent: ask_tell_stop
       target: Θα μου πείτε πού να κατέβω;
       english: Will you tell me where to get off?
       responses:
@@ -211,6 +317,7 @@ sections:
         - target: Θα φωνάξω τη στάση.
           meaning: I’ll call out the stop.
     stops-left:
+      answerInput: number
       target: Πόσες στάσεις μένουν;
       english: How many stops are left?
       responses:
@@ -261,6 +368,7 @@ sections:
         - target: Ελάτε από μπροστά.
           meaning: Come to the front.
     get-past:
+      intent: announce_getting_off
       target: Συγγνώμη, να περάσω να κατέβω;
       english: Excuse me, can I get past to get off?
       responses:
@@ -287,11 +395,17 @@ sections:
         - target: Έχει λήξει, θέλει φόρτιση.
           meaning: It’s expired and needs topping up.
     machine:
+      intent: report_ticket_machine
       target: Το μηχάνημα κράτησε τα λεφτά μου.
       english: The machine kept my money.
       responses:
         - target: Ποιο από όλα;
           meaning: Which one?
+          answers:
+            - target: Αυτό εδώ.
+              english: This one here.
+            - target: Ελάτε να σας δείξω.
+              english: Come, I’ll show you.
         - target: Ελάτε στο γκισέ να το δηλώσετε.
           meaning: Come to the counter to report it.
     wrong-bus:
@@ -300,6 +414,12 @@ sections:
       responses:
         - target: Πού θέλετε να πάτε;
           meaning: Where do you want to go?
+          answers:
+            - target: '{place}.'
+              english: To {place}.
+              slots: {place: place}
+            - target: Σας δείχνω στον χάρτη.
+              english: I’ll show you on the map.
         - target: Κατεβείτε εδώ και πάρτε το λεωφορείο από απέναντι.
           meaning: Get off here and catch the bus across the road.
     closed:
@@ -326,7 +446,13 @@ sections:
           meaning: Come along, and take a bag.
         - target: Θέλετε να σταματήσω λίγο;
           meaning: Do you want me to stop for a bit?
+          answers:
+            - target: Ναι, παρακαλώ.
+              english: Yes, please.
+            - target: Όχι, ευχαριστώ.
+              english: No, thank you.
     lost-property:
+      intent: ask_lost_property
       target: Πού δηλώνω κάτι που ξέχασα στο λεωφορείο;
       english: Where do I report something left on the bus?
       responses:

@@ -1,52 +1,25 @@
 note: >-
-  Say “Kaliméra” at the desk and bring ID for any reduction. Many state museums close on Tuesdays
-  and keep shorter hours in winter. Do not use flash or strike poses with statues, and cover
-  shoulders and knees in churches and monasteries.
+  Say “Kaliméra” at the desk and bring ID for any reduction. Many state museums close on Tuesdays and keep shorter hours in winter. Do not
+  use flash or strike poses with statues, and cover shoulders and knees in churches and monasteries.
 sections:
   Tickets:
     two:
-      target: Δύο κανονικά εισιτήρια, παρακαλώ.
-      english: Two full-price tickets, please.
+      intent: buy_museum_tickets
+      target: '{full_ticket_count}, παρακαλώ.'
+      english: '{full_ticket_count}, please.'
+      slots: {full_ticket_count: full_ticket_count}
       responses:
         - target: Μόνο για τη μόνιμη συλλογή;
           meaning: Just for the permanent collection?
+          answers:
+            - target: Ναι.
+              english: Yes.
+            - target: Και για την περιοδική έκθεση.
+              english: For the temporary exhibition too.
         - target: Σήμερα η είσοδος είναι δωρεάν.
           meaning: Entry is free today.
-    age:
-      speakerRole: staff
-      target: Είναι κανείς κάτω από είκοσι πέντε;
-      english: Is anyone under twenty-five?
-      responses:
-        - target: Ναι, τα δύο παιδιά.
-          meaning: Yes, the two children.
-        - target: Όχι, κανείς.
-          meaning: No, nobody.
-    country:
-      speakerRole: staff
-      target: Από ποια χώρα είστε;
-      english: Which country are you from?
-      responses:
-        - target: Από τη Βρετανία.
-          meaning: From Britain.
-        - target: Από την Ιρλανδία.
-          meaning: From Ireland.
-    student:
-      target: Έχετε φοιτητικό εισιτήριο;
-      english: Do you have a student ticket?
-      responses:
-        - target: Ναι, με το πάσο σας.
-          meaning: Yes, with your student card.
-        - target: Εξαρτάται από την ηλικία και τη χώρα.
-          meaning: It depends on your age and country.
-    senior:
-      target: Υπάρχει μειωμένο για άνω των εξήντα πέντε;
-      english: Is there a reduction for over sixty-fives?
-      responses:
-        - target: Ναι, με ταυτότητα.
-          meaning: Yes, with ID.
-        - target: Μόνο για πολίτες της Ευρωπαϊκής Ένωσης.
-          meaning: Only for EU citizens.
     online:
+      intent: state_online_booking
       target: Έχω βγάλει εισιτήριο ηλεκτρονικά.
       english: I’ve bought a ticket online.
       responses:
@@ -63,6 +36,7 @@ sections:
         - target: Όχι, έχει ξεχωριστό εισιτήριο.
           meaning: No, that has a separate ticket.
     closing:
+      answerInput: time
       target: Τι ώρα κλείνει το μουσείο;
       english: What time does the museum close?
       responses:
@@ -78,14 +52,6 @@ sections:
           meaning: On Tuesdays.
         - target: Μόνο στις μεγάλες αργίες.
           meaning: Only on major holidays.
-    free-day:
-      target: Υπάρχει μέρα με ελεύθερη είσοδο;
-      english: Is there a day with free entry?
-      responses:
-        - target: Κάποιες Κυριακές τον χειμώνα.
-          meaning: Some Sundays in winter.
-        - target: Όχι σε εμάς.
-          meaning: Not here.
     re-entry:
       target: Μπορώ να βγω και να ξαναμπώ;
       english: Can I go out and come back in?
@@ -94,6 +60,79 @@ sections:
           meaning: Yes, keep your ticket.
         - target: Όχι, ισχύει για μία είσοδο.
           meaning: No, it’s valid for one entry.
+    ask-last-entry:
+      intent: ask_last_entry
+      target: Τι ώρα είναι η τελευταία είσοδος;
+      english: When is last entry?
+      responses:
+        - target: Στις τρεις.
+          meaning: At three.
+        - target: Είκοσι λεπτά πριν κλείσουμε.
+          meaning: Twenty minutes before we close.
+  Reductions:
+    age:
+      speakerRole: staff
+      target: Είναι κανείς κάτω από είκοσι πέντε;
+      english: Is anyone under twenty-five?
+      responses:
+        - target: Ναι, τα δύο παιδιά.
+          meaning: Yes, the two children.
+        - target: Όχι, κανείς.
+          meaning: No, nobody.
+    country:
+      speakerRole: staff
+      target: Από ποια χώρα είστε;
+      english: Which country are you from?
+      responses:
+        - target: Από τη Βρετανία.
+          meaning: From Britain.
+        - target: '{from_country}.'
+          meaning: '{from_country}.'
+          slots: {from_country: from_country=ireland}
+    student:
+      intent: ask_student_discount
+      target: Έχετε φοιτητικό εισιτήριο;
+      english: Do you have a student ticket?
+      responses:
+        - target: Ναι, με το πάσο σας.
+          meaning: Yes, with your student card.
+        - target: Εξαρτάται από την ηλικία και τη χώρα.
+          meaning: It depends on your age and country.
+    senior:
+      intent: ask_senior_discount
+      target: Υπάρχει μειωμένο για άνω των εξήντα πέντε;
+      english: Is there a reduction for over sixty-fives?
+      responses:
+        - target: Ναι, με ταυτότητα.
+          meaning: Yes, with ID.
+        - target: Μόνο για πολίτες της Ευρωπαϊκής Ένωσης.
+          meaning: Only for EU citizens.
+    free-day:
+      target: Υπάρχει μέρα με ελεύθερη είσοδο;
+      english: Is there a day with free entry?
+      responses:
+        - target: Κάποιες Κυριακές τον χειμώνα.
+          meaning: Some Sundays in winter.
+        - target: Όχι σε εμάς.
+          meaning: Not here.
+    ask-children-free:
+      intent: ask_children_free
+      target: Τα παιδιά μπαίνουν δωρεάν;
+      english: Do children get in free?
+      responses:
+        - target: Ναι, με ταυτότητα ή διαβατήριο.
+          meaning: Yes, with an ID card or passport.
+        - target: Πληρώνουν μειωμένο.
+          meaning: They pay a reduced price.
+    ask-companion-free:
+      intent: ask_companion_free
+      target: Πληρώνει ο συνοδός ατόμου με αναπηρία;
+      english: Does a disabled visitor’s companion pay?
+      responses:
+        - target: Όχι, αρκεί η κάρτα αναπηρίας.
+          meaning: No, the disability card is enough.
+        - target: Πληρώνει μειωμένο.
+          meaning: They pay a reduced price.
   Getting started:
     backpack:
       speakerRole: staff
@@ -104,22 +143,6 @@ sections:
           meaning: All right, where is it?
         - target: Έχω φάρμακα μέσα.
           meaning: I have medicines in it.
-    audio:
-      target: Έχετε ακουστική ξενάγηση στα αγγλικά;
-      english: Do you have an audio guide in English?
-      responses:
-        - target: Ναι, με πέντε ευρώ.
-          meaning: Yes, for five euros.
-        - target: Υπάρχει εφαρμογή για το κινητό.
-          meaning: There’s a phone app.
-    tour:
-      target: Πότε είναι η επόμενη ξενάγηση;
-      english: When is the next guided tour?
-      responses:
-        - target: Στις δώδεκα, από εδώ.
-          meaning: At twelve, from here.
-        - target: Γίνονται μόνο με ραντεβού.
-          meaning: They’re by appointment only.
     plan:
       target: Μου δίνετε ένα σχεδιάγραμμα;
       english: Could I have a floor plan?
@@ -137,6 +160,7 @@ sections:
         - target: Από τον πάνω όροφο.
           meaning: On the top floor.
     time:
+      answerInput: number
       target: Πόση ώρα χρειάζεται για όλο το μουσείο;
       english: How long does the whole museum take?
       responses:
@@ -145,6 +169,7 @@ sections:
         - target: Είναι μικρό, μισή ώρα.
           meaning: It’s small. Half an hour.
     highlight:
+      intent: ask_museum_highlights
       target: Τι δεν πρέπει να χάσω;
       english: What shouldn’t I miss?
       responses:
@@ -168,8 +193,64 @@ sections:
           meaning: A leaflet with games.
         - target: Μόνο τα Σαββατοκύριακα.
           meaning: Only at weekends.
+    ask-cloakroom:
+      intent: ask_cloakroom
+      target: Πού είναι το βεστιάριο;
+      english: Where’s the cloakroom?
+      responses:
+        - target: Δίπλα στην είσοδο.
+          meaning: Next to the entrance.
+        - target: Δεν έχουμε, αφήστε τα εδώ.
+          meaning: There isn’t one. Leave your things here.
+    ask-step-free-route:
+      intent: ask_step_free_route
+      target: Υπάρχει διαδρομή χωρίς σκαλιά;
+      english: Is there a step-free route?
+      responses:
+        - target: Ναι, με ράμπες και ασανσέρ.
+          meaning: Yes, with ramps and a lift.
+        - target: Μόνο στο ισόγειο.
+          meaning: Only on the ground floor.
+    ask-borrow-wheelchair:
+      intent: ask_borrow_wheelchair
+      target: Μπορώ να δανειστώ αναπηρικό αμαξίδιο;
+      english: Can I borrow a wheelchair?
+      responses:
+        - target: Ναι, αφήνετε μια ταυτότητα.
+          meaning: Yes, you leave some ID.
+        - target: Δυστυχώς δεν έχουμε.
+          meaning: I’m afraid we don’t have any.
+  Guides and tours:
+    audio:
+      intent: ask_audio_guide
+      target: Έχετε ακουστική ξενάγηση στα αγγλικά;
+      english: Do you have an audio guide in English?
+      responses:
+        - target: Ναι, με πέντε ευρώ.
+          meaning: Yes, for five euros.
+        - target: Υπάρχει εφαρμογή για το κινητό.
+          meaning: There’s a phone app.
+    tour:
+      answerInput: time
+      target: Πότε είναι η επόμενη ξενάγηση;
+      english: When is the next guided tour?
+      responses:
+        - target: Στις δώδεκα, από εδώ.
+          meaning: At twelve, from here.
+        - target: Γίνονται μόνο με ραντεβού.
+          meaning: They’re by appointment only.
+    ask-guided-tour-time:
+      intent: ask_guided_tour_time
+      target: Πότε είναι η επόμενη ξενάγηση στα αγγλικά;
+      english: When’s the next tour in English?
+      responses:
+        - target: Στις έντεκα και μισή.
+          meaning: At half past eleven.
+        - target: Σήμερα γίνονται μόνο στα ελληνικά.
+          meaning: Today they’re only in Greek.
   In the galleries:
     photos:
+      intent: ask_photos_allowed
       target: Επιτρέπονται οι φωτογραφίες;
       english: Is photography allowed?
       responses:
@@ -332,6 +413,12 @@ sections:
       responses:
         - target: Πώς είναι η τσάντα;
           meaning: What does the bag look like?
+          answers:
+            - target: Το χρώμα είναι {colour}.
+              english: The colour is {colour}.
+              slots: {colour: colour}
+            - target: Σας δείχνω φωτογραφία.
+              english: I’ll show you a photo.
         - target: Πείτε μου τι έχει μέσα.
           meaning: Tell me what’s in it.
     exit:

@@ -1,18 +1,25 @@
 note: >-
-  Prices are said as euros “and” cents, so “tría ke íkosi” is three euros twenty. “Leptá” means
-  both cents and minutes. Midday, “mesiméri”, lasts until about four, and the afternoon until
-  about eight; if in doubt, ask for the figure in writing.
+  Prices are said as euros “and” cents, so “tría ke íkosi” is three euros twenty. “Leptá” means both cents and minutes. Midday, “mesiméri”,
+  lasts until about four, and the afternoon until about eight; if in doubt, ask for the figure in writing.
 sections:
   Numbers:
     one-to-five:
+      intent: count_one_to_five
       target: Ένα, δύο, τρία, τέσσερα, πέντε.
       english: One, two, three, four, five.
       responses:
         - target: Πέντε, λοιπόν;
           meaning: Five, then?
+          answers:
+            - target: Ναι, πέντε.
+              english: Yes, five.
+            - target: Όχι, {count}.
+              english: No, {count}.
+              slots: {count: count}
         - target: Σωστά!
           meaning: Correct!
     six-to-ten:
+      intent: count_six_to_ten
       target: Έξι, εφτά, οχτώ, εννιά, δέκα.
       english: Six, seven, eight, nine, ten.
       responses:
@@ -45,6 +52,7 @@ sections:
         - target: Μου δώσατε παραπάνω.
           meaning: You’ve given me too much.
     hundreds:
+      answerInput: number
       target: Διακόσια, πεντακόσια ή χίλια;
       english: Two hundred, five hundred or a thousand?
       responses:
@@ -59,33 +67,24 @@ sections:
       responses:
         - target: Μόνο ένα.
           meaning: Just one.
-        - target: Τρία, παρακαλώ.
-          meaning: Three, please.
+        - target: '{count}, παρακαλώ.'
+          meaning: '{count}, please.'
+          slots: {count: count}
     kilo:
       target: Ενάμισι κιλό, παρακαλώ.
       english: A kilo and a half, please.
       responses:
         - target: Σε μία σακούλα;
           meaning: In one bag?
+          answers:
+            - target: Ναι, παρακαλώ.
+              english: Yes, please.
+            - target: Σε δύο, παρακαλώ.
+              english: In two, please.
         - target: Έμεινε μόνο ένα κιλό.
           meaning: There’s only a kilo left.
-    figures:
-      target: Μου δείχνετε το ποσό με αριθμούς;
-      english: Could you show me the amount in figures?
-      responses:
-        - target: Να το, στην οθόνη.
-          meaning: There it is, on the screen.
-        - target: Σας το γράφω.
-          meaning: I’ll write it for you.
-    fifteen-fifty:
-      target: Είπατε δεκαπέντε ή πενήντα;
-      english: Did you say fifteen or fifty?
-      responses:
-        - target: Δεκαπέντε. Ένα, πέντε.
-          meaning: Fifteen. One, five.
-        - target: Πενήντα. Πέντε, μηδέν.
-          meaning: Fifty. Five, zero.
     floor:
+      intent: ask_floor
       target: Σε ποιον όροφο;
       english: On which floor?
       responses:
@@ -94,6 +93,7 @@ sections:
         - target: Στον τέταρτο.
           meaning: The fourth.
     distance:
+      answerInput: number
       target: Πόσα χιλιόμετρα είναι;
       english: How many kilometres is it?
       responses:
@@ -101,8 +101,65 @@ sections:
           meaning: About ten.
         - target: Ούτε ένα.
           meaning: Not even one.
+  Prices:
+    ask-total:
+      intent: ask_total
+      target: Πόσο είναι το σύνολο;
+      english: How much is it altogether?
+      responses:
+        - target: Δώδεκα και πενήντα.
+          meaning: Twelve euros fifty.
+        - target: Μισό λεπτό να τα υπολογίσω.
+          meaning: Just a moment while I add it up.
+    confirm-price:
+      intent: confirm_price
+      target: Δηλαδή {euros};
+      english: So that’s {euros}?
+      slots: {euros: euros}
+      responses:
+        - target: Ναι, ακριβώς.
+          meaning: Yes, exactly.
+        - target: Όχι, θα σας το γράψω.
+          meaning: No, I’ll write it down for you.
+    ask-per-person:
+      intent: ask_per_person
+      target: Η τιμή είναι ανά άτομο;
+      english: Is that per person?
+      responses:
+        - target: Ναι, το άτομο.
+          meaning: Yes, per person.
+        - target: Όχι, για όλους.
+          meaning: No, for everyone.
+    ask-digits-singly:
+      intent: ask_digits_singly
+      target: Μου λέτε τα ψηφία ένα ένα;
+      english: Could you say the digits one at a time?
+      responses:
+        - target: Δύο, ένα, μηδέν.
+          meaning: Two, one, zero.
+        - target: Θα σας το γράψω.
+          meaning: I’ll write it down for you.
+    figures:
+      answerInput: price
+      target: Μου δείχνετε το ποσό με αριθμούς;
+      english: Could you show me the amount in figures?
+      responses:
+        - target: Να το, στην οθόνη.
+          meaning: There it is, on the screen.
+        - target: Σας το γράφω.
+          meaning: I’ll write it for you.
+    fifteen-fifty:
+      answerInput: number
+      target: Είπατε δεκαπέντε ή πενήντα;
+      english: Did you say fifteen or fifty?
+      responses:
+        - target: Δεκαπέντε. Ένα, πέντε.
+          meaning: Fifteen. One, five.
+        - target: Πενήντα. Πέντε, μηδέν.
+          meaning: Fifty. Five, zero.
   Time:
     time:
+      intent: ask_time
       target: Τι ώρα είναι;
       english: What time is it?
       responses:
@@ -111,6 +168,7 @@ sections:
         - target: Δύο παρά είκοσι.
           meaning: Twenty to two.
     open:
+      intent: ask_opening_time
       target: Τι ώρα ανοίγει;
       english: What time does it open?
       responses:
@@ -135,6 +193,7 @@ sections:
         - target: Το βράδυ.
           meaning: In the evening.
     duration:
+      intent: ask_duration
       target: Πόσο διαρκεί;
       english: How long does it last?
       responses:
@@ -147,13 +206,16 @@ sections:
       target: Τι ώρα σας βολεύει;
       english: What time suits you?
       responses:
-        - target: Κατά τις δέκα.
-          meaning: Around ten.
+        - target: '{at_time} περίπου.'
+          meaning: '{at_time} or so.'
+          slots: {at_time: at_time=10:00}
         - target: Όσο πιο νωρίς γίνεται.
           meaning: As early as possible.
     late:
-      target: Θα αργήσω ένα τέταρτο.
-      english: I’ll be a quarter of an hour late.
+      intent: state_running_late
+      target: Θα αργήσω {short_duration}.
+      english: I’ll be {short_duration} late.
+      slots: {short_duration: short_duration=quarter_of_an_hour}
       responses:
         - target: Με την ησυχία σας.
           meaning: Take your time.
@@ -167,6 +229,24 @@ sections:
           meaning: It is.
         - target: Όχι, μόνο αργότερα.
           meaning: No, only later.
+    ask-closing-time:
+      intent: ask_closing_time
+      target: Τι ώρα κλείνετε;
+      english: What time do you close?
+      responses:
+        - target: Στις εννιά το βράδυ.
+          meaning: At nine in the evening.
+        - target: Σε λίγο κλείνουμε.
+          meaning: We’re closing shortly.
+    ask-wait-time:
+      intent: ask_wait_time
+      target: Πόση είναι η αναμονή;
+      english: How long is the wait?
+      responses:
+        - target: Περίπου είκοσι λεπτά.
+          meaning: About twenty minutes.
+        - target: Δεν έχει αναμονή.
+          meaning: There’s no wait.
   Days and dates:
     today:
       target: Σήμερα ή αύριο;
@@ -215,8 +295,9 @@ sections:
       responses:
         - target: Απόψε.
           meaning: Tonight.
-        - target: Σε δύο εβδομάδες.
-          meaning: In two weeks.
+        - target: Σε {duration}.
+          meaning: In {duration}.
+          slots: {duration: duration=two_weeks}
     easter:
       target: Πότε πέφτει φέτος το Πάσχα σας;
       english: When is your Easter this year?
@@ -225,3 +306,13 @@ sections:
           meaning: In April.
         - target: Αρχές Μαΐου.
           meaning: Early May.
+    ask-open-on-day:
+      intent: ask_open_on_day
+      target: Είστε ανοιχτά {day};
+      english: Are you open {day}?
+      slots: {day: day=sunday}
+      responses:
+        - target: Ναι, κανονικά.
+          meaning: Yes, as usual.
+        - target: Όχι, είμαστε κλειστά.
+          meaning: No, we’re closed.

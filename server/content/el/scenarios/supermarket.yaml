@@ -1,7 +1,6 @@
 note: >-
-  Large supermarkets usually close on Sundays, when mini-markets and kiosks fill the gap. Loose
-  fruit may need weighing before the till, and cheese is cut to order at the counter. Greet the
-  cashier with “Yia sas”; bags cost a few cents.
+  Large supermarkets usually close on Sundays, when mini-markets and kiosks fill the gap. Loose fruit may need weighing before the till, and
+  cheese is cut to order at the counter. Greet the cashier with “Yia sas”; bags cost a few cents.
 sections:
   Finding things:
     basket:
@@ -35,6 +34,11 @@ sections:
       responses:
         - target: Πλήρες ή ελαφρύ;
           meaning: Whole or low-fat?
+          answers:
+            - target: Πλήρες.
+              english: Whole.
+            - target: Ελαφρύ.
+              english: Low-fat.
         - target: Στα ψυγεία, στο βάθος.
           meaning: In the fridges at the back.
     eggs:
@@ -53,12 +57,52 @@ sections:
           meaning: The third, with the coffee.
         - target: Στον κάτω όροφο.
           meaning: On the floor below.
+    oil:
+      target: Ποιο ελαιόλαδο είναι της περιοχής;
+      english: Which olive oil is local?
+      responses:
+        - target: Αυτό στον τενεκέ.
+          meaning: The one in the tin.
+        - target: Κανένα, όλα είναι από την Κρήτη.
+          meaning: None. They’re all from Crete.
+    reach:
+      intent: ask_reach_shelf
+      target: Μου πιάνετε εκείνο από ψηλά;
+      english: Could you reach that one up there for me?
+      responses:
+        - target: Αυτό εδώ;
+          meaning: This one?
+          answers:
+            - target: Ναι, αυτό.
+              english: Yes, that one.
+            - target: Όχι, το άλλο.
+              english: No, the other one.
+        - target: Μισό λεπτό να φέρω σκάλα.
+          meaning: Just a moment while I get a ladder.
+    ask-find-food:
+      intent: ask_find_food
+      target: Πού θα βρω {grocery};
+      english: Where can I find {grocery}?
+      slots: {grocery: grocery}
+      responses:
+        - target: Ελάτε να σας δείξω.
+          meaning: Come, I’ll show you.
+        - target: Δυστυχώς δεν έχουμε.
+          meaning: I’m afraid we don’t have any.
+  Household:
     nappies:
       target: Έχετε πάνες και μωρομάντιλα;
       english: Do you have nappies and baby wipes?
       responses:
         - target: Ναι, τι νούμερο;
           meaning: Yes, what size?
+          answers:
+            - target: Νούμερο {count}.
+              english: Size {count}.
+              slots: {count: count=4}
+            - target: Το μωρό ζυγίζει {kilo_count}.
+              english: The baby weighs {kilo_count}.
+              slots: {kilo_count: kilo_count=10}
         - target: Μόνο μωρομάντιλα.
           meaning: Only wipes.
     toilet-roll:
@@ -93,24 +137,18 @@ sections:
           meaning: No, only at the pharmacy.
         - target: Όχι, αλλά έχει φαρμακείο δίπλα.
           meaning: No, but there’s a pharmacy next door.
-    oil:
-      target: Ποιο ελαιόλαδο είναι της περιοχής;
-      english: Which olive oil is local?
+    ask-baby-products:
+      intent: ask_baby_products
+      target: Πού είναι οι πάνες και οι βρεφικές τροφές;
+      english: Where are the nappies and baby food?
       responses:
-        - target: Αυτό στον τενεκέ.
-          meaning: The one in the tin.
-        - target: Κανένα, όλα είναι από την Κρήτη.
-          meaning: None. They’re all from Crete.
-    reach:
-      target: Μου πιάνετε εκείνο από ψηλά;
-      english: Could you reach that one up there for me?
-      responses:
-        - target: Αυτό εδώ;
-          meaning: This one?
-        - target: Μισό λεπτό να φέρω σκάλα.
-          meaning: Just a moment while I get a ladder.
+        - target: Στον τελευταίο διάδρομο.
+          meaning: In the last aisle.
+        - target: Βρεφικές τροφές θα βρείτε στο φαρμακείο.
+          meaning: You’ll find baby food at the pharmacy.
   Fresh food:
     weigh:
+      intent: ask_weigh_produce
       target: Τα φρούτα τα ζυγίζω εγώ;
       english: Do I weigh the fruit myself?
       responses:
@@ -143,13 +181,26 @@ sections:
         - target: Όχι, πείτε μου.
           meaning: No, go ahead.
     feta:
-      target: Διακόσια γραμμάρια φέτα, παρακαλώ.
-      english: Two hundred grams of feta, please.
+      intent: order_deli_weight
+      target: '{weight} {deli_food}, παρακαλώ.'
+      english: '{weight} of {deli_food}, please.'
+      slots: {weight: weight=two_hundred_grams, deli_food: deli_food}
       responses:
-        - target: Μαλακή ή σκληρή;
-          meaning: Soft or firm?
-        - target: Να βάλω και λίγη άλμη;
-          meaning: Shall I add a little brine?
+        - target: Από εδώ;
+          meaning: From this one?
+          answers:
+            - target: Ναι, αυτό.
+              english: Yes, that one.
+            - target: Όχι, το άλλο.
+              english: No, the other one.
+        - target: Κάτι άλλο;
+          meaning: Anything else?
+          answers:
+            - target: Όχι, ευχαριστώ.
+              english: No, thank you.
+            - target: Και {weight} {deli_food}.
+              english: And {weight} of {deli_food}.
+              slots: {weight: weight=one_hundred_grams, deli_food: deli_food=ham}
     over:
       speakerRole: staff
       target: Βγήκε λίγο παραπάνω, να το αφήσω;
@@ -165,16 +216,36 @@ sections:
       responses:
         - target: Καπνιστό ή βραστό;
           meaning: Smoked or boiled?
+          answers:
+            - target: Καπνιστό.
+              english: Smoked.
+            - target: Βραστό.
+              english: Boiled.
         - target: Έτσι είναι καλά;
           meaning: Is this all right?
+          answers:
+            - target: Ναι, μια χαρά.
+              english: Yes, that’s fine.
+            - target: Πιο λεπτές, παρακαλώ.
+              english: Thinner, please.
     olives:
       target: Μου γεμίζετε ένα κεσεδάκι ελιές;
       english: Could you fill a small tub with olives?
       responses:
         - target: Καλαμών ή πράσινες;
           meaning: Kalamata or green?
+          answers:
+            - target: Καλαμών.
+              english: Kalamata.
+            - target: Πράσινες.
+              english: Green.
         - target: Με κουκούτσι ή χωρίς;
           meaning: With or without stones?
+          answers:
+            - target: Με κουκούτσι.
+              english: With stones.
+            - target: Χωρίς.
+              english: Without.
     vacuum:
       target: Το κλείνετε αεροστεγώς για ταξίδι;
       english: Can you vacuum-pack it for travel?
@@ -191,6 +262,11 @@ sections:
           meaning: I’ll mince it for you now.
         - target: Για μπιφτέκια ή για σάλτσα;
           meaning: For patties or for sauce?
+          answers:
+            - target: Για μπιφτέκια.
+              english: For patties.
+            - target: Για σάλτσα.
+              english: For sauce.
     ready-food:
       target: Έχετε μαγειρεμένο φαγητό;
       english: Do you have cooked food?
@@ -201,6 +277,7 @@ sections:
           meaning: Only at lunchtime.
   Labels:
     expiry:
+      intent: ask_use_by_date
       target: Πότε λήγει αυτό;
       english: When does this expire?
       responses:
@@ -209,6 +286,7 @@ sections:
         - target: Σήμερα, πάρτε άλλο.
           meaning: Today. Take another.
     price:
+      answerInput: price
       target: Δεν έχει τιμή, πόσο κάνει;
       english: There’s no price. How much is it?
       responses:
@@ -252,8 +330,18 @@ sections:
         - target: Δεν γράφει κάτι, δεν ξέρω.
           meaning: It doesn’t say. I don’t know.
           suitability: unknown
+    ask-water-still:
+      intent: ask_water_still
+      target: Αυτό το νερό είναι φυσικό ή ανθρακούχο;
+      english: Is this water still or sparkling?
+      responses:
+        - target: Φυσικό, χωρίς ανθρακικό.
+          meaning: Still, with no gas.
+        - target: Ανθρακούχο.
+          meaning: Sparkling.
   At the till:
     till-open:
+      intent: ask_till_open
       target: Είναι ανοιχτό αυτό το ταμείο;
       english: Is this till open?
       responses:
@@ -321,7 +409,46 @@ sections:
           meaning: Yes, no trouble.
         - target: Μήπως έχετε μικρότερο;
           meaning: Do you have anything smaller?
+          answers:
+            - target: Ναι, ορίστε.
+              english: Yes, here you are.
+            - target: Δυστυχώς όχι.
+              english: Unfortunately not.
+    ask-carrier-bag:
+      intent: ask_carrier_bag
+      target: Μια σακούλα, παρακαλώ.
+      english: A bag, please.
+      responses:
+        - target: Μικρή ή μεγάλη;
+          meaning: Small or large?
+          answers:
+            - target: Μικρή.
+              english: Small.
+            - target: Μεγάλη.
+              english: Large.
+        - target: Ορίστε, χρεώνεται.
+          meaning: Here you are. There’s a charge.
+    decline-carrier-bag:
+      intent: decline_carrier_bag
+      target: Δεν χρειάζομαι σακούλα.
+      english: I don’t need a bag.
+      responses:
+        - target: Εντάξει.
+          meaning: All right.
+        - target: Ορίστε η απόδειξη.
+          meaning: Here’s your receipt.
+    ask-self-checkout-help:
+      intent: ask_self_checkout_help
+      target: Με βοηθάτε με το αυτόματο ταμείο;
+      english: Could you help me with the self-checkout?
+      responses:
+        - target: Έρχομαι αμέσως.
+          meaning: I’m coming right away.
+        - target: Κόλλησε, περάστε από εδώ.
+          meaning: It’s frozen. Come over here.
+  Problems and questions:
     shelf-price:
+      intent: report_wrong_price
       target: Στο ράφι έγραφε άλλη τιμή.
       english: The shelf showed a different price.
       responses:
@@ -337,6 +464,11 @@ sections:
           meaning: Of course, take another.
         - target: Έχετε την απόδειξη;
           meaning: Do you have the receipt?
+          answers:
+            - target: Ναι, ορίστε.
+              english: Yes, here you are.
+            - target: Δυστυχώς όχι.
+              english: Unfortunately not.
     bottles:
       target: Πού επιστρέφω τα άδεια μπουκάλια;
       english: Where do I return empty bottles?

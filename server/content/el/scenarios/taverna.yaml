@@ -1,7 +1,6 @@
 note: >-
-  Say “Yia sas”, pick a table and order several plates for the middle. House wine comes by the
-  kilo, and fresh fish is chosen from the ice and priced by weight, so see it weighed. Fruit or a
-  sweet on the house usually follows your request for the bill; stay and accept it.
+  Say “Yia sas”, pick a table and order several plates for the middle. House wine comes by the kilo, and fresh fish is chosen from the ice
+  and priced by weight, so see it weighed. Fruit or a sweet on the house usually follows your request for the bill; stay and accept it.
 sections:
   Arriving:
     sea-table:
@@ -21,6 +20,8 @@ sections:
         - target: Έχω ένα μεγάλο στην αυλή.
           meaning: I have a big one in the courtyard.
     cooked:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Τι μαγειρευτά έχετε σήμερα;
       english: What home-cooked dishes do you have today?
       responses:
@@ -47,6 +48,8 @@ sections:
           meaning: No, thank you, we don’t want bread.
   Ordering:
     middle:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Όλα στη μέση, να τα μοιραστούμε.
       english: Everything in the middle, to share.
       responses:
@@ -60,6 +63,11 @@ sections:
       responses:
         - target: Και πιτούλες μαζί;
           meaning: With some pitta?
+          answers:
+            - target: Ναι, παρακαλώ.
+              english: Yes, please.
+            - target: Όχι, ευχαριστώ.
+              english: No, thank you.
         - target: Δοκιμάστε και την τυροκαυτερή.
           meaning: Try the spicy cheese dip too.
     greens:
@@ -76,6 +84,11 @@ sections:
       responses:
         - target: Έχει πέντε η μερίδα, φτάνουν;
           meaning: There are five in a portion. Is that enough?
+          answers:
+            - target: Ναι, φτάνουν.
+              english: Yes, that’s enough.
+            - target: Βάλτε δύο μερίδες.
+              english: Make it two portions.
         - target: Έχω μόνο κολοκυθάκια τηγανητά.
           meaning: I only have fried courgette slices.
     chops:
@@ -86,7 +99,13 @@ sections:
           meaning: They take twenty minutes on the charcoal.
         - target: Με πατάτες τηγανητές;
           meaning: With chips?
+          answers:
+            - target: Ναι, παρακαλώ.
+              english: Yes, please.
+            - target: Όχι, ευχαριστώ.
+              english: No, thank you.
     fish:
+      isKeyPhrase: true
       target: Τι φρέσκο ψάρι έχετε;
       english: What fresh fish do you have?
       responses:
@@ -95,6 +114,7 @@ sections:
         - target: Δεν βγήκαν τα καΐκια, είχε αέρα.
           meaning: The boats didn’t go out. It was windy.
     weigh:
+      answerInput: price
       target: Μου το ζυγίζετε να ξέρω την τιμή;
       english: Could you weigh it so I know the price?
       responses:
@@ -120,6 +140,7 @@ sections:
         - target: Εσείς πώς το προτείνετε;
           meaning: How do you recommend it?
     wine:
+      isKeyPhrase: true
       target: Μισό κιλό χύμα λευκό.
       english: Half a litre of house white.
       responses:
@@ -127,6 +148,11 @@ sections:
           meaning: It’s our own. You’ll like it.
         - target: Απλό ή ρετσίνα;
           meaning: Ordinary or retsina?
+          answers:
+            - target: Απλό.
+              english: Ordinary.
+            - target: Ρετσίνα.
+              english: Retsina.
     enough:
       target: Φτάνουν αυτά για τέσσερις;
       english: Is that enough for four?
@@ -142,6 +168,11 @@ sections:
       responses:
         - target: Βεβαίως. Το κεφάλι το θέλετε;
           meaning: Certainly. Do you want the head?
+          answers:
+            - target: Ναι, παρακαλώ.
+              english: Yes, please.
+            - target: Όχι, ευχαριστώ.
+              english: No, thank you.
         - target: Αυτά τρώγονται ολόκληρα.
           meaning: These are eaten whole.
     lemon:
@@ -152,6 +183,11 @@ sections:
           meaning: Coming right up!
         - target: Κρασί ή νερό;
           meaning: Wine or water?
+          answers:
+            - target: Κρασί.
+              english: Wine.
+            - target: Νερό.
+              english: Water.
     cat:
       target: Κάνει να ταΐσω τη γάτα;
       english: Is it all right to feed the cat?
@@ -171,6 +207,9 @@ sections:
         - target: Σκάσαμε, αλλά θα το φάμε!
           meaning: We’re stuffed, but we’ll eat it!
     bill:
+      isKeyPhrase: true
+      isWidgetEligible: true
+      answerInput: price
       target: Μας κάνετε τον λογαριασμό;
       english: Could you make up our bill?
       responses:

@@ -1,10 +1,10 @@
 note: >-
-  Say “Yia sas” and name your destination before getting in. In town the meter should show tariff
-  one by day; tariff two applies late at night and outside the town limits. Islands often have set
-  fares and few cabs, so book ahead, agree the price and ask for a receipt.
+  Say “Yia sas” and name your destination before getting in. In town the meter should show tariff one by day; tariff two applies late at
+  night and outside the town limits. Islands often have set fares and few cabs, so book ahead, agree the price and ask for a receipt.
 sections:
   Finding a taxi:
     rank:
+      intent: ask_taxi_rank
       target: Πού είναι η πιάτσα των ταξί;
       english: Where is the taxi rank?
       responses:
@@ -18,6 +18,13 @@ sections:
       responses:
         - target: Ναι, πού πάτε;
           meaning: Yes, where are you going?
+          answers:
+            - target: '{place}.'
+              english: To {place}.
+              slots: {place: place}
+            - target: '{address}.'
+              english: To {address}.
+              slots: {address: address}
         - target: Όχι, έχω ραντεβού.
           meaning: No, I have a booking.
     send:
@@ -26,25 +33,43 @@ sections:
       responses:
         - target: Σε ποια διεύθυνση;
           meaning: To what address?
+          answers:
+            - target: Είμαστε {address}.
+              english: We’re at {address}.
+              slots: {address: address}
+            - target: Σας δίνω κάποιον από εδώ.
+              english: I’ll pass you to a local.
         - target: Δεν υπάρχει διαθέσιμο αυτή τη στιγμή.
           meaning: There’s none available at the moment.
     book:
-      target: Θέλω ταξί για αύριο στις εφτά το πρωί.
-      english: I need a taxi for seven tomorrow morning.
+      intent: book_taxi
+      target: Θέλω ταξί {for_day} {at_time}.
+      english: I need a taxi {for_day} {at_time}.
+      slots: {for_day: for_day, at_time: at_time=07:00}
       responses:
         - target: Από ποιο ξενοδοχείο;
           meaning: From which hotel?
+          answers:
+            - target: Από το ξενοδοχείο {name}.
+              english: From the {name} hotel.
+              slots: {name: name}
+            - target: Είμαστε {address}.
+              english: We’re at {address}.
+              slots: {address: address}
         - target: Έγινε, υπάρχει χρέωση για το ραντεβού.
           meaning: Done. There’s a booking fee.
     five:
-      target: Είμαστε πέντε, χωράμε;
-      english: There are five of us. Will we fit?
+      intent: ask_taxi_capacity
+      target: Είμαστε {group_size}, χωράμε;
+      english: There are {group_size} of us. Will we fit?
+      slots: {group_size: group_size=5}
       responses:
-        - target: Όχι, παίρνω μέχρι τέσσερις.
-          meaning: No, I take up to four.
-        - target: Θα σας καλέσω βανάκι.
-          meaning: I’ll call you a minivan.
+        - target: Το ταξί παίρνει μέχρι τέσσερις.
+          meaning: The taxi takes up to four.
+        - target: Ναι, χωράτε.
+          meaning: Yes, you’ll fit.
     child-seat:
+      intent: ask_taxi_child_seat
       target: Έχετε παιδικό κάθισμα;
       english: Do you have a child seat?
       responses:
@@ -69,41 +94,96 @@ sections:
           meaning: Yes, we did.
         - target: Όχι, αλλά θέλουμε ένα.
           meaning: No, but we’d like one.
+    ask-call-taxi:
+      intent: ask_call_taxi
+      target: Μου καλείτε ένα ταξί;
+      english: Could you call me a taxi?
+      responses:
+        - target: Ναι, για πού;
+          meaning: Yes, where to?
+          answers:
+            - target: '{place}.'
+              english: To {place}.
+              slots: {place: place}
+            - target: Σας δείχνω στον χάρτη.
+              english: I’ll show you on the map.
+        - target: Δεν απαντάει κανείς, θα ξαναπάρω.
+          meaning: Nobody’s answering. I’ll ring again.
+    ask-wheelchair-taxi:
+      intent: ask_wheelchair_taxi
+      target: Χρειάζομαι ταξί που να παίρνει αναπηρικό αμαξίδιο.
+      english: I need a taxi that takes a wheelchair.
+      responses:
+        - target: Διπλώνει το αμαξίδιο;
+          meaning: Does the wheelchair fold?
+          answers:
+            - target: Ναι, διπλώνει.
+              english: Yes, it folds.
+            - target: Όχι, χρειάζομαι ράμπα.
+              english: No, I need a ramp.
+        - target: Πρέπει να το κλείσετε από την προηγούμενη μέρα.
+          meaning: You need to book it the day before.
   Setting off:
     where:
       speakerRole: staff
       target: Πού πάμε;
       english: Where to?
       responses:
-        - target: Στο κέντρο, παρακαλώ.
-          meaning: To the centre, please.
+        - target: '{place}, παρακαλώ.'
+          meaning: To {place}, please.
+          slots: {place: place}
         - target: Σε αυτό το ξενοδοχείο.
           meaning: To this hotel.
     address:
-      target: Σε αυτή τη διεύθυνση, παρακαλώ.
-      english: To this address, please.
+      intent: ride_to_address
+      target: '{address}, παρακαλώ.'
+      english: To {address}, please.
+      slots: {address: address}
       responses:
         - target: Την ξέρω, φύγαμε.
           meaning: I know it. Off we go.
         - target: Σε ποια περιοχή είναι;
           meaning: Which area is it in?
+          answers:
+            - target: Σας δείχνω στον χάρτη.
+              english: I’ll show you on the map.
+            - target: Δεν ξέρω.
+              english: I don’t know.
     airport:
       target: Στο αεροδρόμιο, στις αναχωρήσεις.
       english: To the airport, departures.
       responses:
         - target: Τι ώρα πετάτε;
           meaning: What time is your flight?
+          answers:
+            - target: '{at_time}.'
+              english: '{at_time}.'
+              slots: {at_time: at_time=10:00}
+            - target: Μισό λεπτό να κοιτάξω.
+              english: Just a moment while I look.
         - target: Με ποια εταιρεία;
           meaning: With which airline?
+          answers:
+            - target: Σας δείχνω το εισιτήριο.
+              english: I’ll show you the ticket.
+            - target: Δεν θυμάμαι.
+              english: I don’t remember.
     port:
       target: Στο λιμάνι, για το πλοίο των οχτώ.
       english: To the port, for the eight o’clock boat.
       responses:
         - target: Για ποιο νησί;
           meaning: For which island?
+          answers:
+            - target: Το πλοίο πάει {to_port}.
+              english: The boat goes {to_port}.
+              slots: {to_port: to_port}
+            - target: Σας δείχνω το εισιτήριο.
+              english: I’ll show you the ticket.
         - target: Προλαβαίνουμε άνετα.
           meaning: We’ll make it easily.
     estimate:
+      intent: ask_taxi_fare
       target: Πόσο θα πάει περίπου;
       english: Roughly how much will it be?
       responses:
@@ -112,6 +192,7 @@ sections:
         - target: Όσο γράψει το ταξίμετρο.
           meaning: Whatever the meter shows.
     meter:
+      intent: ask_taxi_meter
       target: Βάζετε το ταξίμετρο, παρακαλώ;
       english: Could you put the meter on, please?
       responses:
@@ -153,8 +234,19 @@ sections:
           meaning: No, I don’t mind.
         - target: Προτιμώ να μην πάρετε.
           meaning: I’d rather you didn’t.
+    ride-to-place:
+      intent: ride_to_place
+      target: '{place}, παρακαλώ.'
+      english: To {place}, please.
+      slots: {place: place=airport}
+      responses:
+        - target: Φύγαμε.
+          meaning: Off we go.
+        - target: Είναι πολύ κοντά, πάτε και με τα πόδια.
+          meaning: It’s very close. You could walk.
   On the way:
     how-long:
+      answerInput: number
       target: Σε πόση ώρα φτάνουμε;
       english: How soon will we get there?
       responses:
@@ -172,6 +264,7 @@ sections:
         - target: Όχι, δεν βιαζόμαστε.
           meaning: No, we’re in no hurry.
     slower:
+      intent: ask_drive_slower
       target: Πηγαίνετε πιο σιγά, σας παρακαλώ.
       english: Please drive more slowly.
       responses:
@@ -179,6 +272,11 @@ sections:
           meaning: All right, I’ll slow down.
         - target: Συγγνώμη, ζαλιστήκατε;
           meaning: Sorry, are you feeling sick?
+          answers:
+            - target: Ναι, λίγο.
+              english: Yes, a little.
+            - target: Όχι, αλλά φοβάμαι.
+              english: No, but I’m frightened.
     air:
       target: Ανάβετε λίγο το κλιματιστικό;
       english: Could you turn on the air conditioning?
@@ -234,10 +332,26 @@ sections:
       responses:
         - target: Ποια είναι η πρώτη;
           meaning: Which is first?
+          answers:
+            - target: Πρώτα {place}.
+              english: First to {place}.
+              slots: {place: place}
+            - target: Σας δείχνω στον χάρτη.
+              english: I’ll show you on the map.
         - target: Εντάξει, πείτε μου πού.
           meaning: All right, tell me where.
+    ask-pull-over:
+      intent: ask_pull_over
+      target: Κάντε στην άκρη, παρακαλώ. Ανακατεύομαι.
+      english: Please pull over. I feel sick.
+      responses:
+        - target: Σταματάω αμέσως.
+          meaning: I’m stopping right away.
+        - target: Μόλις μπορέσω, ανοίξτε το παράθυρο.
+          meaning: As soon as I can. Open the window.
   Arriving:
     stop-here:
+      intent: ask_stop_here
       target: Εδώ είναι καλά, σταματήστε.
       english: Here is fine. Please stop.
       responses:
@@ -255,6 +369,7 @@ sections:
         - target: Εντάξει, κατεβαίνω εδώ.
           meaning: All right, I’ll get out here.
     wait:
+      intent: ask_taxi_wait
       target: Μπορείτε να με περιμένετε δέκα λεπτά;
       english: Can you wait ten minutes for me?
       responses:
@@ -263,14 +378,16 @@ sections:
         - target: Δεν μπορώ να σταθώ εδώ.
           meaning: I can’t stop here.
     collect:
-      target: Μπορείτε να έρθετε να μας πάρετε στις πέντε;
-      english: Could you come and collect us at five?
+      target: Μπορείτε να έρθετε να μας πάρετε {at_time};
+      english: Could you come and collect us {at_time}?
+      slots: {at_time: at_time=17:00}
       responses:
         - target: Ναι, στο ίδιο σημείο.
           meaning: Yes, at the same spot.
         - target: Θα στείλω συνάδελφο.
           meaning: I’ll send a colleague.
     number:
+      answerInput: number
       target: Μου δίνετε το τηλέφωνό σας;
       english: Could I have your phone number?
       responses:
@@ -279,6 +396,7 @@ sections:
         - target: Πάρτε καλύτερα το κέντρο.
           meaning: Better to ring the dispatch office.
     half-day:
+      answerInput: price
       target: Πόσο θέλετε για μια βόλτα τεσσάρων ωρών;
       english: How much for a four-hour tour?
       responses:
@@ -286,7 +404,13 @@ sections:
           meaning: A hundred and fifty, including stops.
         - target: Τι θέλετε να δείτε;
           meaning: What do you want to see?
+          answers:
+            - target: Τα κυριότερα αξιοθέατα.
+              english: The main sights.
+            - target: Όπως προτείνετε εσείς.
+              english: Whatever you suggest.
     fare:
+      answerInput: price
       target: Πόσο έγραψε;
       english: How much is on the meter?
       responses:
@@ -302,6 +426,15 @@ sections:
           meaning: It’s printing now.
         - target: Μισό λεπτό να αλλάξω χαρτί.
           meaning: Just a moment while I change the paper.
+    leave-tip:
+      intent: leave_tip
+      target: Κρατήστε τα ρέστα.
+      english: Keep the change.
+      responses:
+        - target: Να είστε καλά!
+          meaning: That’s kind of you!
+        - target: Ευχαριστώ, καλές διακοπές.
+          meaning: Thanks, enjoy your holiday.
   Problems:
     tariff:
       target: Γιατί γράφει διπλή ταρίφα;
@@ -341,5 +474,40 @@ sections:
       responses:
         - target: Θυμάστε τον αριθμό;
           meaning: Do you remember the number?
+          answers:
+            - target: Είναι στην απόδειξη.
+              english: It’s on the receipt.
+            - target: Δεν θυμάμαι.
+              english: I don’t remember.
         - target: Από πού σας πήρε και τι ώρα;
           meaning: Where and when did it pick you up?
+          answers:
+            - target: Κοντά {place}, {at_time}.
+              english: Near {place}, {at_time}.
+              slots: {place: place, at_time: at_time}
+            - target: Δεν θυμάμαι.
+              english: I don’t remember.
+    dispute-taxi-fare:
+      intent: dispute_taxi_fare
+      target: Είναι περισσότερα απ’ όσα συμφωνήσαμε.
+      english: That’s more than we agreed.
+      responses:
+        - target: Είναι και οι αποσκευές.
+          meaning: There’s the luggage as well.
+        - target: Εντάξει, όσα είπαμε.
+          meaning: All right, what we said.
+    report-left-in-taxi:
+      intent: report_left_in_taxi
+      target: Ξέχασα {my_item} στο ταξί.
+      english: I left {my_item} in the taxi.
+      slots: {my_item: my_item=phone}
+      responses:
+        - target: Έχετε την απόδειξη;
+          meaning: Do you have the receipt?
+          answers:
+            - target: Ναι, ορίστε.
+              english: Yes, here you are.
+            - target: Δυστυχώς όχι.
+              english: Unfortunately not.
+        - target: Θα ειδοποιήσω τον οδηγό.
+          meaning: I’ll let the driver know.

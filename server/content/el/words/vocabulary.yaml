@@ -165,7 +165,7 @@ hip: ισχίο
 leg: πόδι
 knee: γόνατο
 ankle: αστράγαλος
-foot: άκρο πόδι
+foot: πόδι
 toe: δάχτυλο του ποδιού
 skin: δέρμα
 heart: καρδιά
@@ -229,7 +229,7 @@ adrenal_insufficiency: επινεφριδιακή ανεπάρκεια
 cancer: καρκίνος
 organ_transplant: μεταμόσχευση οργάνου
 weakened_immune_system: εξασθενημένο ανοσοποιητικό
-hiv: λοίμωξη από τον ιό έιτς άι βι
+hiv: λοίμωξη από τον ιό της ανθρώπινης ανοσοανεπάρκειας
 crohns_disease: νόσος του Κρον
 ulcerative_colitis: ελκώδης κολίτιδα
 stoma: στομία
@@ -446,7 +446,7 @@ pillow: μαξιλάρι
 blanket: κουβέρτα
 bed_sheet: σεντόνι
 rubbish_bin: κάδος σκουπιδιών
-cash_machine: έι τι εμ
+cash_machine: μηχάνημα ανάληψης
 bank: τράπεζα
 pharmacy: φαρμακείο
 hospital: νοσοκομείο
