@@ -448,6 +448,7 @@ venues:
       This hands-on science centre stands beside the exhibition grounds. Ask for show times on arrival, as they are usually in Czech.
     phrases:
       when-experiment-show-start:
+        answerInput: time
         target: Kdy začíná představení s pokusy?
         english: When does the experiment show start?
         responses:
@@ -618,6 +619,7 @@ venues:
       climb the steep path. Ask at the ticket desk when the next palace tour leaves, and explore the courtyards while you wait.
     phrases:
       when-last-boat-bystrc:
+        answerInput: time
         target: Kdy jede poslední loď do Bystrce?
         english: When is the last boat to Bystrc?
         responses:
@@ -684,6 +686,7 @@ venues:
           - target: Ano, v Břeclavi jste za půl hodiny.
             meaning: Yes, you’re in Břeclav in half an hour.
       which-tram-salina-brno:
+        answerInput: number
         target: Která šalina jede na Českou?
         english: Which tram, or “šalina” in Brno, goes to Česká?
         responses:
@@ -768,6 +771,7 @@ venues:
           - target: Najdu vám to v jízdním řádu.
             meaning: I’ll look it up in the timetable.
       how-many-zones-slavkov:
+        answerInput: number
         target: Kolik zón je to do Slavkova?
         english: How many zones is it to Slavkov?
         responses:

@@ -15,6 +15,7 @@ venues:
       cellars.
     phrases:
       english-brewery-tour:
+        answerInput: time
         target: Kdy začíná exkurze do pivovaru v angličtině?
         english: When does the brewery tour in English start?
         responses:
@@ -327,6 +328,7 @@ venues:
       the shopping centre across the road. For the main square, follow pedestrian Lannova třída.
     phrases:
       when-local-train-krumlov:
+        answerInput: time
         target: Kdy jede motorák do Krumlova?
         english: When is the local train to Krumlov?
         responses:

@@ -65,6 +65,7 @@ venues:
           - target: Ano, vchod je stejný.
             meaning: Yes, it’s the same entrance.
       how-many-steps-lead:
+        answerInput: number
         target: Kolik schodů vede na ochoz?
         english: How many steps lead to the gallery?
         responses:
@@ -246,6 +247,7 @@ venues:
           - target: Volno máme až zítra.
             meaning: We’ve nothing free until tomorrow.
       when-portrait-ready:
+        answerInput: time
         target: Kdy bude náš portrét hotový?
         english: When will our portrait be ready?
         responses:
@@ -597,6 +599,7 @@ venues:
           - target: Už ne, přestoupíte v Budějovicích.
             meaning: Not now. Change at Budějovice.
       how-long-walk-budejovice:
+        answerInput: number
         target: Jak dlouho se jde k Budějovické bráně?
         english: How long is the walk to the Budějovice Gate?
         responses:

@@ -144,6 +144,7 @@ venues:
       A funicular from beside the Grandhotel Pupp climbs to this brick lookout in the spa woods. Check the last car down before you linger.
     phrases:
       when-last-funicular-down:
+        answerInput: time
         target: Kdy jede poslední lanovka k Puppu?
         english: When is the last funicular down to the Pupp?
         responses:
@@ -373,6 +374,7 @@ venues:
           - target: Teď ne, jeďte autobusem.
             meaning: Not at present. Take the bus.
       when-initial-medical-consultation:
+        answerInput: time
         target: Kdy mám vstupní prohlídku u lékaře?
         english: When is my initial medical consultation?
         responses:
@@ -423,6 +425,7 @@ venues:
           - target: Ano, pokladna je v hale.
             meaning: Yes, the cash desk is in the hall.
       when-next-salt-cave:
+        answerInput: time
         target: Kdy je další vstup do solné jeskyně?
         english: When is the next salt cave session?
         responses:
@@ -451,6 +454,7 @@ venues:
       a “prohlídka”, a tour, and check that it includes the emperor’s bathroom.
     phrases:
       next-guided-tour:
+        answerInput: time
         target: Kdy začíná další prohlídka lázní?
         english: When does the next tour of the baths start?
         responses:
@@ -641,6 +645,7 @@ venues:
           - target: Tenhle jede i odsud.
             meaning: This one goes from here too.
       which-bus-goes-trznice:
+        answerInput: number
         target: Který autobus jede k Tržnici?
         english: Which bus goes to the Tržnice stop?
         responses:

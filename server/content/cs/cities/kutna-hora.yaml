@@ -208,6 +208,7 @@ venues:
           - target: Musíte projít bokem.
             meaning: You have to go through sideways.
       from-what-age-children:
+        answerInput: number
         target: Od kolika let smějí děti do dolu?
         english: From what age can children go down the mine?
         responses:
@@ -388,6 +389,7 @@ venues:
           - target: Když pojedete osobním, tak ano.
             meaning: If you take the stopping train, yes.
       which-bus-stops-nearest:
+        answerInput: number
         target: Který autobus staví nejblíž Barboře?
         english: Which bus stops nearest St Barbara’s?
         responses:

@@ -102,6 +102,7 @@ venues:
       reason for coming. Look for “komentované krmení”, feeding with a talk, on the day’s programme. The paths are hilly for a pushchair.
     phrases:
       when-sea-lion-training:
+        answerInput: time
         target: Kdy je cvičení lachtanů?
         english: When is the sea lion training?
         responses:
@@ -138,8 +139,8 @@ venues:
     englishName: Liberec Botanical Garden
     kind: Garden
     scenario: attraction
-    position: [50.7768, 15.0762]
-    matchRadiusM: 90
+    position: [50.7783, 15.0735]
+    matchRadiusM: 270
     note: >-
       A cluster of crystal-shaped glasshouses makes this a good wet-weather visit. Leave your coat, as the tropical rooms are hot.
     phrases:
@@ -211,6 +212,7 @@ venues:
           - target: Ten trenažér běží jen s obsluhou.
             meaning: The simulator only runs with an attendant.
       when-fire-tornado-lit:
+        answerInput: time
         target: Kdy se zapaluje ohnivé tornádo?
         english: When is the fire tornado lit?
         responses:
@@ -329,6 +331,7 @@ venues:
           - target: Záleží na vašem balíčku.
             meaning: It depends on your package.
       when-laser-show-pool:
+        answerInput: time
         target: Kdy je u bazénu laserová show?
         english: When is the laser show at the pool?
         responses:

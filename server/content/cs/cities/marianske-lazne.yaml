@@ -75,6 +75,7 @@ venues:
           - target: Program je na tabuli vedle.
             meaning: The programme is on the board beside it.
       when-fountain-lit-colour:
+        answerInput: time
         target: Kdy je fontána barevně nasvícená?
         english: When is the fountain lit in colour?
         responses:
@@ -324,6 +325,7 @@ venues:
       line to Karlovy Vary has its own operator; check that your ticket covers it.
     phrases:
       which-trolleybus-goes-colonnade:
+        answerInput: number
         target: Který trolejbus jede ke kolonádě?
         english: Which trolleybus goes to the colonnade?
         responses:

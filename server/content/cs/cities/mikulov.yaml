@@ -280,6 +280,7 @@ venues:
       until you are let up, and give way on the narrow stairs. Ask about the boat, the “loď”, for the way back.
     phrases:
       how-many-steps-highest:
+        answerInput: number
         target: Kolik schodů vede na nejvyšší ochoz?
         english: How many steps to the highest gallery?
         responses:

@@ -193,6 +193,7 @@ venues:
       an English text, and for the “Trůnní sál”, where Franz Joseph became emperor.
     phrases:
       next-state-rooms-tour:
+        answerInput: time
         target: Kdy je další prohlídka sálů?
         english: When is the next tour of the state rooms?
         responses:
@@ -539,6 +540,7 @@ venues:
       Three operators compete on the Prague line, each with its own desk. The old town is two kilometres away by tram.
     phrases:
       which-tram-goes-upper:
+        answerInput: number
         target: Která tramvaj jede k Hornímu náměstí?
         english: Which tram goes to the Upper Square?
         responses:

@@ -281,6 +281,7 @@ venues:
       One of the country’s largest zoos spreads through woods and ponds. Trolleybuses stop at the gate; allow plenty of walking time.
     phrases:
       when-elephant-talk:
+        answerInput: time
         target: Kdy je povídání u slonů?
         english: When is the elephant talk?
         responses:
@@ -423,6 +424,7 @@ venues:
           - target: Je hned vedle haly.
             meaning: It’s right beside the hall.
       how-much-taxi-from:
+        answerInput: price
         target: Kolik stojí taxi z Mošnova do Ostravy?
         english: How much is a taxi from Mošnov to Ostrava?
         responses:

@@ -304,6 +304,7 @@ venues:
           - target: Zeptám se, jestli není zapůjčená.
             meaning: I’ll ask whether it’s on loan.
       when-show-electricity-experiments:
+        answerInput: time
         target: Kdy předvádíte pokusy s elektřinou?
         english: When do you show the electricity experiments?
         responses:
@@ -430,6 +431,7 @@ venues:
           - target: Nahoře, ale v zimě spí.
             meaning: At the top, but they sleep in winter.
       when-penguins-fed:
+        answerInput: time
         target: Kdy se krmí tučňáci?
         english: When are the penguins fed?
         responses:
@@ -472,6 +474,7 @@ venues:
           - target: Ne, tenhle jede do Chebu.
             meaning: No, this one goes to Cheb.
       which-tram-goes-republic:
+        answerInput: number
         target: Která tramvaj jede na náměstí Republiky?
         english: Which tram goes to Republic Square?
         responses:

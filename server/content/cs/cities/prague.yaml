@@ -24,6 +24,7 @@ venues:
           - target: Hlavní budovy, ale věž ne.
             meaning: The main buildings, but not the tower.
       when-ceremonial-changing-guard:
+        answerInput: time
         target: Kdy je slavnostní střídání stráží?
         english: When is the ceremonial changing of the guard?
         responses:
@@ -196,6 +197,7 @@ venues:
       sold inside. Ask for “věž” to go up the tower, and say if you need the lift.
     phrases:
       when-apostles-appear-clock:
+        answerInput: time
         target: Kdy se na orloji ukážou apoštolové?
         english: When do the apostles appear on the clock?
         responses:
@@ -588,6 +590,7 @@ venues:
       The National Gallery’s modern art fills a huge functionalist building in Holešovice. Ask which floors are open and choose one or two.
     phrases:
       which-floor-french-collection:
+        answerInput: number
         target: Ve kterém patře je francouzská sbírka?
         english: Which floor is the French collection on?
         responses:
@@ -1573,6 +1576,7 @@ venues:
       total before they are bagged.
     phrases:
       what-whole-punnet-cost:
+        answerInput: price
         target: Kolik bude stát celý košíček?
         english: What will the whole punnet cost?
         responses:
@@ -1992,6 +1996,7 @@ venues:
           - target: Muzeum se otevře po mši.
             meaning: The museum opens after Mass.
       when-english-mass-shrine:
+        answerInput: time
         target: Kdy je u Jezulátka mše v angličtině?
         english: When is the English Mass at the shrine?
         responses:

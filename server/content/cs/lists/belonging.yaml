@@ -119,3 +119,7 @@ items:
     label: Bicycle
     target: kolo
     english: my bicycle
+  bag:
+    label: Bag
+    target: tašku
+    english: my bag

@@ -138,6 +138,7 @@ sections:
         - target: Je ještě moc horký.
           meaning: It’s still too hot.
     how-long-keep:
+      answerInput: number
       target: Jak dlouho vydrží?
       english: How long does it keep?
       responses:

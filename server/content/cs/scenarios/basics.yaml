@@ -179,8 +179,8 @@ sections:
       responses:
         - target: Hezký den.
           meaning: Have a nice day.
-        - target: Jste moc laskaví.
-          meaning: You’re very kind.
+        - target: To je od vás milé.
+          meaning: That’s kind of you.
     say-ok:
       intent: say_ok
       target: To je v pořádku.

@@ -160,17 +160,16 @@ sections:
         - target: Načtěte si tenhle kód.
           meaning: Scan this code.
     audio-guide:
-      intent: ask_audio_guide
-      target: Máte audioprůvodce v angličtině?
-      english: Is there an audio guide in English?
+      target: Máte audioprůvodce?
+      english: Is there an audio guide?
       responses:
-        - target: Ano, chcete k němu sluchátka?
-          meaning: Yes, do you want headphones with it?
+        - target: Ano, v jakém jazyce?
+          meaning: Yes, in which language?
           answers:
-            - target: Ano, prosím.
-              english: Yes, please.
-            - target: Ne, mám vlastní.
-              english: No, I have my own.
+            - target: V angličtině.
+              english: In English.
+            - target: Jaké jazyky máte?
+              english: Which languages do you have?
         - target: Jen jako aplikaci.
           meaning: Only as an app.
     how-long-visit-take:
@@ -182,6 +181,15 @@ sections:
           meaning: Fifty minutes.
         - target: Počítejte se dvěma hodinami.
           meaning: Allow two hours.
+    ask-audio-guide:
+      intent: ask_audio_guide
+      target: Máte audioprůvodce v angličtině?
+      english: Do you have an audio guide in English?
+      responses:
+        - target: Ano, tady jsou k němu sluchátka.
+          meaning: Yes, here are the headphones for it.
+        - target: Anglicky máme jen tištěný text.
+          meaning: We only have a printed text in English.
   Going in:
     leave-rucksack-cloakroom:
       speakerRole: staff

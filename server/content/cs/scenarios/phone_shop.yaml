@@ -29,7 +29,7 @@ sections:
               english: I don’t know yet.
     ask-esim:
       intent: ask_esim
-      target: Prodáváte elektronickou simku?
+      target: Prodáváte eSIM?
       english: Do you sell eSIMs?
       responses:
         - target: Ano, stačí načíst kód.

@@ -353,8 +353,8 @@ sections:
           meaning: I’m noting that down.
     order-meat-medium-rare:
       intent: order_meat_medium_rare
-      target: Spíš krvavé, středně málo propečené, prosím.
-      english: On the rare side, medium rare, please.
+      target: Medium rare, prosím.
+      english: Medium rare, please.
       responses:
         - target: Jistě, uprostřed červené.
           meaning: Certainly, red in the middle.

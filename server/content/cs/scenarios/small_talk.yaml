@@ -77,8 +77,9 @@ sections:
           meaning: By all means, but I mostly know the polite forms.
     introduce-partner:
       intent: introduce_partner
-      target: Tohle je moje drahá polovička.
-      english: This is my other half.
+      target: Tohle je {partner}.
+      english: This is {partner}.
+      slots: {partner: partner}
       responses:
         - target: Moc mě těší.
           meaning: Very pleased to meet you.

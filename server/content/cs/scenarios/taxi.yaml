@@ -458,7 +458,7 @@ sections:
       target: Nechal jsem ve vašem autě {item}.
       feminineForm: Nechala jsem ve vašem autě {item}.
       english: I left {item} in your car.
-      slots: {item: belonging=handbag}
+      slots: {item: belonging=bag}
       responses:
         - target: Mám to tu, přivezu vám to.
           meaning: I have it here. I’ll bring it to you.

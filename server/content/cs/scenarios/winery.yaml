@@ -50,6 +50,50 @@ sections:
           meaning: Dry, on the whole.
         - target: Zkusím obojí.
           meaning: I’ll try both.
+    may-taste-palava:
+      target: Můžu ochutnat pálavu?
+      english: May I taste the Pálava?
+      responses:
+        - target: Ano, tahle je polosladká.
+          meaning: Yes, this one is medium sweet.
+        - target: Tu si necháme na konec.
+          meaning: We’ll save that for last.
+    part-fermented-young-wine:
+      target: Už máte burčák?
+      english: Is the part-fermented young wine ready?
+      responses:
+        - target: Ano, dnes je nejlepší.
+          meaning: Yes, it’s at its best today.
+        - target: Až v září.
+          meaning: Not until September.
+    where-pour-away-rest:
+      target: Kam můžu vylít zbytek?
+      english: Where can I pour away the rest?
+      responses:
+        - target: Do téhle nádoby.
+          meaning: Into this pot.
+        - target: Dejte mi to, vypláchnu sklenku.
+          meaning: Give it here and I’ll rinse the glass.
+    how:
+      speakerRole: staff
+      target: Jak vám chutná?
+      english: How do you like it?
+      responses:
+        - target: Moc, krásně voní.
+          meaning: Very much. It smells lovely.
+        - target: Na mě je moc kyselé.
+          meaning: It’s too sharp for me.
+    only-drop:
+      isKeyPhrase: true
+      isWidgetEligible: true
+      target: Mně jen malinko, prosím.
+      english: Only a drop for me, please.
+      responses:
+        - target: Řekněte dost.
+          meaning: Say when.
+        - target: Tak jen na ochutnání.
+          meaning: Just a taste, then.
+  Wines:
     what-grape-variety:
       isKeyPhrase: true
       isWidgetEligible: true
@@ -60,14 +104,6 @@ sections:
           meaning: Welschriesling.
         - target: Rulandské šedé.
           meaning: Pinot Gris.
-    may-taste-palava:
-      target: Můžu ochutnat pálavu?
-      english: May I taste the Pálava?
-      responses:
-        - target: Ano, tahle je polosladká.
-          meaning: Yes, this one is medium sweet.
-        - target: Tu si necháme na konec.
-          meaning: We’ll save that for last.
     what-reds-make:
       target: Jaké děláte červené?
       english: What reds do you make?
@@ -109,14 +145,6 @@ sections:
           meaning: On the slope above the village.
         - target: Část hroznů kupujeme.
           meaning: We buy in some of the grapes.
-    part-fermented-young-wine:
-      target: Už máte burčák?
-      english: Is the part-fermented young wine ready?
-      responses:
-        - target: Ano, dnes je nejlepší.
-          meaning: Yes, it’s at its best today.
-        - target: Až v září.
-          meaning: Not until September.
     make-ice-wine-straw:
       target: Děláte ledové nebo slámové víno?
       english: Do you make ice wine or straw wine?
@@ -125,33 +153,6 @@ sections:
           meaning: Straw wine, in small bottles.
         - target: Letos málo mrzlo.
           meaning: There wasn’t enough frost this year.
-    where-pour-away-rest:
-      target: Kam můžu vylít zbytek?
-      english: Where can I pour away the rest?
-      responses:
-        - target: Do téhle nádoby.
-          meaning: Into this pot.
-        - target: Dejte mi to, vypláchnu sklenku.
-          meaning: Give it here and I’ll rinse the glass.
-    how:
-      speakerRole: staff
-      target: Jak vám chutná?
-      english: How do you like it?
-      responses:
-        - target: Moc, krásně voní.
-          meaning: Very much. It smells lovely.
-        - target: Na mě je moc kyselé.
-          meaning: It’s too sharp for me.
-    only-drop:
-      isKeyPhrase: true
-      isWidgetEligible: true
-      target: Mně jen malinko, prosím.
-      english: Only a drop for me, please.
-      responses:
-        - target: Řekněte dost.
-          meaning: Say when.
-        - target: Tak jen na ochutnání.
-          meaning: Just a taste, then.
   Buying:
     take-three-bottles:
       isKeyPhrase: true
@@ -173,6 +174,7 @@ sections:
         - target: Jen lahvové.
           meaning: Only bottled.
     how-long-lay-down:
+      answerInput: number
       target: Jak dlouho ho můžu nechat ležet?
       english: How long can I lay it down?
       responses:
