@@ -24,6 +24,7 @@ venues:
             pronunciation: preh dew por-treh duh grah-neh
             meaning: Near the portrait of Granet.
       cezanne:
+        answerInput: number
         target: Combien de Cézanne exposez-vous ?
         pronunciation: kohn-byan duh say-zahnn ehks-poh-zay voo
         english: How many Cézannes do you have on show?
@@ -190,6 +191,7 @@ venues:
       for “le cloître”, wait by its door for the guide, and stay with the group.
     phrases:
       cloister:
+        answerInput: time
         target: La prochaine visite du cloître est à quelle heure ?
         pronunciation: lah proh-shehn vee-zeet dew klwahtr eh tah kehl uhr
         english: What time is the next tour of the cloister?
@@ -246,6 +248,7 @@ venues:
       called. Walk slowly past each work to see it shift, and keep your hands off the surfaces.
     phrases:
       cells:
+        answerInput: number
         target: Il y a combien d’alvéoles à visiter ?
         pronunciation: eel yah kohn-byan dahl-vay-ol ah vee-zee-tay
         english: How many hexagonal halls are there to see?
@@ -431,6 +434,7 @@ venues:
             pronunciation: ahn sor-tahn, preh duh lah vwah feh-ray
             meaning: On your way out, by the railway line.
       age:
+        answerInput: number
         target: À partir de quel âge conseillez-vous le mémorial ?
         pronunciation: ah pahr-teer duh kehl ahzh kohn-say-yay voo luh may-moh-ryahl
         english: From what age do you recommend the memorial?
@@ -485,6 +489,7 @@ venues:
             pronunciation: nohn, seh luh kahr oo luh tahk-see
             meaning: No, it’s the coach or a taxi.
       airport:
+        answerInput: number
         target: Marignane est à combien de temps d’ici ?
         pronunciation: mah-ree-nyahnn eh tah kohn-byan duh tahn dee-see
         english: How long does it take to get to Marseille airport?

@@ -412,6 +412,7 @@ venues:
             pronunciation: wee, lay skee vohn tahn soot
             meaning: Yes, skis go in the hold.
       talloires:
+        answerInput: number
         target: Quel bus longe le lac jusqu’à Talloires ?
         pronunciation: kehl bews lohnzh luh lahk zhews-kah tah-lwahr
         english: Which bus follows the lake to Talloires?

@@ -38,6 +38,7 @@ venues:
             meaning: Further on, and no photos.
       popes:
         isSmallTalk: true
+        answerInput: number
         target: Combien de papes ont vécu ici ?
         pronunciation: kohn-byan duh pahp ohn vay-kew ee-see
         english: How many popes lived here?
@@ -475,6 +476,7 @@ venues:
       says “Avignon TGV”, ask for “la navette” and allow time to change.
     phrases:
       shuttle:
+        answerInput: time
         target: Quand part la navette pour l’autre gare ?
         pronunciation: kahn pahr lah nah-veht poor lohtr gahr
         english: When does the shuttle to the other station leave?

@@ -170,6 +170,7 @@ venues:
             meaning: Yes, he was mayor of Bordeaux.
       english:
         isSmallTalk: true
+        answerInput: number
         target: Bordeaux a été anglaise combien de temps ?
         pronunciation: bor-doh ah ay-tay ahn-glehz kohn-byan duh tahn
         english: How long was Bordeaux English?
@@ -466,6 +467,7 @@ venues:
       will ask “Quelle cuisson ?”: answer “bleu”, “saignant” or “à point”, from rarest to medium.
     phrases:
       queue:
+        answerInput: number
         target: D’ici, on en a pour combien de temps de queue ?
         pronunciation: dee-see, ohn nahn nah poor kohn-byan duh tahn duh kuh
         english: How long is the queue from here?
@@ -661,6 +663,7 @@ venues:
             meaning: The first Avignon pope.
       olives:
         isSmallTalk: true
+        answerInput: number
         target: Les oliviers du parc ont quel âge ?
         pronunciation: lay zoh-lee-vyay dew pahrk ohn kehl ahzh
         english: How old are the olive trees in the grounds?

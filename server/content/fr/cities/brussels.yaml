@@ -581,6 +581,7 @@ venues:
       keep insects off the barrels.
     phrases:
       limit:
+        answerInput: number
         target: Combien de bouteilles peut-on emporter ?
         pronunciation: kohn-byan duh boo-tehy puh tohn ahn-por-tay
         english: How many bottles can we take away?
@@ -860,6 +861,7 @@ venues:
             pronunciation: zhuh meh dew sehl
             meaning: Salt?
       fat:
+        dietaryRestriction: vegetarian
         target: Les frites sont cuites à la graisse de bœuf ?
         pronunciation: lay freet sohn kweet ah lah grehs duh buhf
         english: Are the chips fried in beef dripping?
@@ -867,12 +869,15 @@ venues:
           - target: Oui, ce n’est pas végétarien.
             pronunciation: wee, suh neh pah vay-zhay-tah-ryan
             meaning: Yes, they’re not vegetarian.
+            suitability: unsuitable
           - target: Oui, au blanc de bœuf, en deux cuissons.
             pronunciation: wee, oh blahn duh buhf, ahn duh kwee-sohn
             meaning: Yes, in beef dripping, fried twice.
+            suitability: unsuitable
           - target: Je ne sais pas, je demande au patron.
             pronunciation: zhuh nuh seh pah, zhuh duh-mahnd oh pah-trohn
             meaning: I don’t know, I’ll ask the boss.
+            suitability: unknown
       cafe:
         target: Quel café de la place accepte les frites ?
         pronunciation: kehl kah-fay duh lah plahs ahk-sehpt lay freet
@@ -1189,6 +1194,7 @@ venues:
             pronunciation: pah ah-vehk an pahs, pay-yay ah loh-toh-maht
             meaning: Not with a rail pass. Pay at the machine.
       eu:
+        answerInput: number
         target: Quel bus va au quartier européen ?
         pronunciation: kehl bews vah oh kahr-tyay uh-roh-pay-an
         english: Which bus goes to the European quarter?

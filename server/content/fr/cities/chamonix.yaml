@@ -188,6 +188,7 @@ venues:
       before you set off.
     phrases:
       last:
+        answerInput: time
         target: Quand part la dernière cabine pour Les Praz ?
         pronunciation: kahn pahr lah dehr-nyehr kah-been poor lay prah
         english: When is the last gondola down to Les Praz?
@@ -199,6 +200,7 @@ venues:
             pronunciation: plew toh seel yah duh loh-rahzh
             meaning: Earlier if there’s a storm.
       lac-blanc:
+        answerInput: number
         target: Le lac Blanc est à combien d’heures de marche ?
         pronunciation: luh lahk blahn eh tah kohn-byan duhr duh mahrsh
         english: How many hours’ walk is Lac Blanc?

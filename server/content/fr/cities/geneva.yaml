@@ -157,6 +157,7 @@ venues:
             pronunciation: ohn voo mohntr luh too pruh-myay, ahn sewr-fahs
             meaning: We show you the very first one, above ground.
       labs:
+        answerInput: number
         target: Les ateliers de physique sont à partir de quel âge ?
         pronunciation: lay zah-tuh-lyay duh fee-zeek sohn tah pahr-teer duh kehl ahzh
         english: From what age are the physics workshops?
@@ -241,6 +242,7 @@ venues:
       permises ?” before taking out your phone. Attendants can point you to “les automates”, the moving pieces.
     phrases:
       antique:
+        answerInput: number
         target: Les montres du seizième siècle sont à quel étage ?
         pronunciation: lay mohntr dew seh-zyehm syehkl sohn tah kehl ay-tahzh
         english: Which floor are the sixteenth-century watches on?
@@ -533,6 +535,7 @@ venues:
             pronunciation: nohn, seh luh zhoor day fahm
             meaning: No, it’s the women-only day.
       lake:
+        answerInput: number
         target: Le lac est à combien de degrés ?
         pronunciation: luh lahk eh tah kohn-byan duh duh-gray
         english: How warm is the lake?

@@ -637,6 +637,7 @@ venues:
       station up the road.
     phrases:
       europe:
+        answerInput: number
         target: Lille-Europe est à combien de minutes à pied ?
         pronunciation: leel uh-rop eh tah kohn-byan duh mee-newt ah pyay
         english: How many minutes’ walk is Lille-Europe?
@@ -691,6 +692,7 @@ venues:
       display and wait there.
     phrases:
       london:
+        answerInput: time
         target: Le contrôle pour Londres ferme quand ?
         pronunciation: luh kohn-trohl poor lohndr fehrm kahn
         english: When do the checks for London close?

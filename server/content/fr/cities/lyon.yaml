@@ -82,6 +82,7 @@ venues:
       just outside and should be walked in silence.
     phrases:
       clock:
+        answerInput: time
         target: L’horloge astronomique s’anime à quelle heure ?
         pronunciation: lor-lozh ahs-troh-noh-meek sah-neem ah kehl uhr
         english: When does the astronomical clock perform?
@@ -351,6 +352,7 @@ venues:
       The canuts were the silk weavers of the Croix-Rousse hill. The looms run only during guided visits, so ask for the next one.
     phrases:
       loom:
+        answerInput: time
         target: Quand fait-on marcher le métier Jacquard ?
         pronunciation: kahn feh tohn mahr-shay luh may-tyay zhah-kahr
         english: When is the Jacquard loom demonstrated?

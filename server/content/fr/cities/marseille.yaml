@@ -158,6 +158,7 @@ venues:
             pronunciation: sehl see, mehm seel nah zhah-meh zehg-zees-tay
             meaning: This one, though he never existed.
       boat:
+        answerInput: time
         target: À quelle heure repart le dernier bateau ?
         pronunciation: ah kehl uhr ruh-pahr luh dehr-nyay bah-toh
         english: When does the last boat go back?
@@ -380,6 +381,7 @@ venues:
             pronunciation: eel fah-leh ray-zehr-vay, day-zoh-lay
             meaning: You needed to book, sorry.
       street:
+        answerInput: number
         target: La rue intérieure des commerces est à quel niveau ?
         pronunciation: lah rew an-tay-ryuhr day koh-mehrs eh tah kehl nee-voh
         english: Which level is the indoor shopping street on?
@@ -703,6 +705,7 @@ venues:
             pronunciation: ahn fuhy ahn-tyehr
             meaning: Whole leaves?
       infuse:
+        answerInput: number
         target: Ces plantes infusent combien de temps ?
         pronunciation: say plahnt an-fewz kohn-byan duh tahn
         english: How long do these herbs need to brew?
@@ -864,6 +867,7 @@ venues:
             pronunciation: duh-mahn-day luhr, eel mahnk an zhoo-uhr
             meaning: Ask them, they’re a player short.
       corniche:
+        answerInput: number
         target: Quel bus longe la Corniche ?
         pronunciation: kehl bews lohnzh lah kor-neesh
         english: Which bus runs along the Corniche?

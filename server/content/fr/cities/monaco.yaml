@@ -37,6 +37,7 @@ venues:
             pronunciation: pah duh short nee duh tohng, day-zoh-lay
             meaning: No shorts or flip-flops, sorry.
       stake:
+        answerInput: price
         target: Quelle est la mise minimum à la roulette ?
         pronunciation: kehl eh lah meez mee-nee-mom ah lah roo-leht
         english: What’s the minimum bet at roulette?

@@ -173,6 +173,7 @@ venues:
             meaning: Yes, go at sunset.
       ginkgo:
         isSmallTalk: true
+        answerInput: number
         target: Ce ginkgo a quel âge ?
         pronunciation: suh zhan-koh ah kehl ahzh
         english: How old is this ginkgo?
@@ -216,6 +217,7 @@ venues:
             pronunciation: voo poo-vay luh kohn-toor-nay
             meaning: You can go round it.
       penguins:
+        answerInput: time
         target: Quand nourrit-on les manchots ?
         pronunciation: kahn noo-ree tohn lay mahn-shoh
         english: When are the penguins fed?
@@ -418,6 +420,7 @@ venues:
             pronunciation: nohn, pruh-nay an tee-keh sewr lah-plee
             meaning: No, get a ticket on the app.
       beach:
+        answerInput: number
         target: Quel tram va le plus près de la mer ?
         pronunciation: kehl trahm vah luh plew preh duh lah mehr
         english: Which tram gets closest to the sea?

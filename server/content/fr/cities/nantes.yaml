@@ -48,6 +48,7 @@ venues:
             pronunciation: byan sewr, ay ahk-syoh-nay lay mah-neht
             meaning: Of course, and work the levers.
       spider:
+        answerInput: time
         target: Quand l’araignée se met-elle en marche ?
         pronunciation: kahn lah-reh-nyay suh meh tehl ahn mahrsh
         english: When does the spider start moving?
@@ -60,6 +61,7 @@ venues:
             meaning: Follow the machinists round the gallery.
       weight:
         isSmallTalk: true
+        answerInput: number
         target: Combien pèse le Grand Éléphant ?
         pronunciation: kohn-byan pehz luh grahn tay-lay-fahn
         english: How much does the Great Elephant weigh?

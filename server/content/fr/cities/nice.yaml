@@ -165,6 +165,7 @@ venues:
             pronunciation: nohn, day mew-zee-syan ray-peht
             meaning: No, musicians are rehearsing.
       matisse:
+        answerInput: number
         target: Quel bus continue vers le musée Matisse ?
         pronunciation: kehl bews kohn-tee-new vehr luh mew-zay mah-tees
         english: Which bus goes on to the Matisse museum?
@@ -536,6 +537,7 @@ venues:
             pronunciation: oo ah-vehk day rah-vyoh-lee, see voo voo-lay
             meaning: Or with ravioli, if you like.
       farcis:
+        dietaryRestriction: vegetarian
         target: Les petits farcis sont à la viande ?
         pronunciation: lay puh-tee fahr-see sohn tah lah vyahnd
         english: Are the stuffed vegetables filled with meat?
@@ -543,9 +545,11 @@ venues:
           - target: Oui, c’est la recette de famille.
             pronunciation: wee, seh lah ruh-seht duh fah-meey
             meaning: Yes, it’s the family recipe.
+            suitability: unsuitable
           - target: Oui, tous, même les oignons.
             pronunciation: wee, toos, mehm lay zoh-nyohn
             meaning: Yes, all of them, even the onions.
+            suitability: unsuitable
       merda:
         target: C’est quoi, la merda de can ?
         pronunciation: seh kwah, lah mehr-dah deh kahnn
@@ -656,6 +660,7 @@ venues:
             pronunciation: eel nuh rehst kuh luh trwah-zyehm rahn
             meaning: There’s only the third row left.
       sun:
+        answerInput: time
         target: Il y a du soleil jusqu’à quelle heure, au pied de la colline ?
         pronunciation: eel yah dew soh-lehy zhews-kah kehl uhr, oh pyay duh lah koh-leen
         english: How late do you get the sun, at the foot of the hill?
@@ -740,6 +745,7 @@ venues:
       “Il va au centre-ville ?” before boarding, as more than one line leaves from here, and validate your ticket inside.
     phrases:
       tram:
+        answerInput: number
         target: Quel tram va à Jean-Médecin ?
         pronunciation: kehl trahm vah ah zhahn mayd-san
         english: Which tram goes to Jean-Médecin?

@@ -304,6 +304,7 @@ venues:
             pronunciation: lehs-kah-lyay eh fehr-may poor lan-stahn
             meaning: The stairs are closed for now.
       sparkle:
+        answerInput: time
         target: La tour scintille à quelle heure ?
         pronunciation: lah toor san-teey ah kehl uhr
         english: When does the tower sparkle?
@@ -315,6 +316,7 @@ venues:
             pronunciation: dahn dee mee-newt, rehs-tay lah
             meaning: In ten minutes, stay put.
       glass-floor:
+        answerInput: number
         target: Le plancher de verre est à quel étage ?
         pronunciation: luh plahn-shay duh vehr eh tah kehl ay-tahzh
         english: Which level has the glass floor?
@@ -544,6 +546,7 @@ venues:
             pronunciation: seht ehs-kah-lyay lah, pah suh-lwee dew may-troh
             meaning: Those stairs, not the metro ones.
       flame:
+        answerInput: time
         target: À quelle heure ravive-t-on la flamme ?
         pronunciation: ah kehl uhr rah-veev tohn lah flahm
         english: What time is the flame rekindled?
@@ -555,6 +558,7 @@ venues:
             pronunciation: byan-toh, rehs-tay deh-ryehr lay shehn
             meaning: Soon, stay behind the chains.
       steps:
+        answerInput: number
         target: Il y a combien de marches jusqu’à la terrasse ?
         pronunciation: eel yah kohn-byan duh mahrsh zhews-kah lah teh-rahs
         english: How many steps are there to the roof?
@@ -930,6 +934,7 @@ venues:
       give funerals a wide berth.
     phrases:
       morrison:
+        answerInput: number
         target: La tombe de Jim Morrison, c’est quelle division ?
         pronunciation: lah tohnb duh dzheem moh-ree-son, seh kehl dee-vee-zyohn
         english: Which division is Jim Morrison’s grave in?
@@ -1823,6 +1828,7 @@ venues:
             pronunciation: eel voo mahnk lah ray-zehr-vah-syohn
             meaning: You still need the reservation.
       epernay:
+        answerInput: time
         target: Le prochain départ pour Épernay, c’est quand ?
         pronunciation: luh proh-shan day-pahr poor ay-pehr-neh, seh kahn
         english: When’s the next departure for Épernay?
@@ -1971,6 +1977,7 @@ venues:
             pronunciation: pray-vwah-yay van mee-newt duh nah-veht
             meaning: Allow twenty minutes for the shuttle.
       flat-fare:
+        answerInput: price
         target: Quel est le forfait taxi pour la rive gauche ?
         pronunciation: kehl eh luh for-feh tahk-see poor lah reev gohsh
         english: What’s the flat taxi fare to the Left Bank?
@@ -2405,6 +2412,7 @@ venues:
             pronunciation: lah sahl, seh duh lohtr koh-tay
             meaning: Tables are on the other side.
       sabbath:
+        answerInput: time
         target: Vous fermez à quelle heure pour shabbat ?
         pronunciation: voo fehr-may ah kehl uhr poor shah-baht
         english: What time do you close for the Sabbath?
@@ -3102,6 +3110,7 @@ venues:
             meaning: At our pastry shop, from the street.
       chanel:
         isSmallTalk: true
+        answerInput: number
         target: Coco Chanel a vécu ici combien de temps ?
         pronunciation: koh-koh shah-nehl ah vay-kew ee-see kohn-byan duh tahn
         english: How long did Coco Chanel live here?
@@ -3409,6 +3418,7 @@ venues:
             pronunciation: nohn, seh tewn koh-pee duh steel
             meaning: No, it’s a reproduction.
       last-price:
+        answerInput: price
         target: C’est votre dernier prix ?
         pronunciation: seh votr dehr-nyay pree
         english: Is that your best price?

@@ -270,6 +270,7 @@ venues:
             meaning: It isn’t part of this tour.
       widow:
         isSmallTalk: true
+        answerInput: number
         target: À quel âge la veuve a-t-elle repris la maison ?
         pronunciation: ah kehl ahzh lah vuhv ah tehl ruh-pree lah meh-zohn
         english: How old was the widow when she took over?
@@ -349,6 +350,7 @@ venues:
             meaning: A ribbon given to the best customers.
       length:
         isSmallTalk: true
+        answerInput: number
         target: Vos caves font combien de kilomètres ?
         pronunciation: voh kahv fohn kohn-byan duh kee-loh-mehtr
         english: How many kilometres of cellars do you have?
@@ -380,6 +382,7 @@ venues:
             pronunciation: lah bwaht ahn may-tahl voo tahnt
             meaning: Can I tempt you with the tin?
       colour:
+        dietaryRestriction: vegetarian
         target: Le colorant rose est d’origine animale ?
         pronunciation: luh koh-loh-rahn rohz eh doh-ree-zheen ah-nee-mahl
         english: Is the pink colouring of animal origin?
@@ -387,13 +390,17 @@ venues:
           - target: Oui, il vient de la cochenille.
             pronunciation: wee, eel vyan duh lah kosh-neey
             meaning: Yes, it comes from cochineal insects.
+            suitability: unsuitable
           - target: C’est du carmin, tiré d’un insecte.
             pronunciation: seh dew kahr-man, tee-ray dan nan-sehkt
             meaning: It’s carmine, made from an insect.
+            suitability: unsuitable
           - target: Je dois regarder sur le paquet.
             pronunciation: zhuh dwah ruh-gahr-day sewr luh pah-keh
             meaning: I need to look at the packet.
+            suitability: unknown
       charlotte:
+        answerInput: number
         target: Il en faut combien pour une charlotte ?
         pronunciation: eel ahn foh kohn-byan poor ewn shahr-lot
         english: How many do I need for a charlotte?
@@ -535,6 +542,7 @@ venues:
       outside town. Check your ticket, and ask for “la correspondance pour Champagne-Ardenne TGV” if yours is one of them.
     phrases:
       cellars:
+        answerInput: number
         target: Quel bus va aux maisons de champagne ?
         pronunciation: kehl bews vah oh meh-zohn duh shahn-pahny
         english: Which bus goes to the champagne houses?
@@ -546,6 +554,7 @@ venues:
             pronunciation: pruh-nay an bews vehr san ruh-mee
             meaning: Take a bus towards Saint-Remi.
       epernay:
+        answerInput: time
         target: Le train des vignes pour Épernay part quand ?
         pronunciation: luh tran day veeny poor ay-pehr-neh pahr kahn
         english: When does the vineyard train to Épernay leave?

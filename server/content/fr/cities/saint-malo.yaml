@@ -14,6 +14,7 @@ venues:
       quelle heure ?” before you go in, and leave when told, as the tide comes in very fast.
     phrases:
       back:
+        answerInput: time
         target: Jusqu’à quand peut-on revenir à pied sec ?
         pronunciation: zhews-kah kahn puh tohn ruh-vuh-neer ah pyay sehk
         english: Until when can we walk back without getting wet?
@@ -139,6 +140,7 @@ venues:
       next tour and an English text. Say “corsaire”, never “pirate”: the town is proud of the difference.
     phrases:
       next-tour:
+        answerInput: time
         target: À quelle heure part la prochaine visite de la demeure ?
         pronunciation: ah kehl uhr pahr lah proh-shehn vee-zeet duh lah duh-muhr
         english: When does the next tour of the mansion start?
@@ -240,6 +242,7 @@ venues:
             pronunciation: sahn lay sor-teer duh loh
             meaning: Without taking them out of the water.
       bus:
+        answerInput: number
         target: Quel bus ramène aux remparts ?
         pronunciation: kehl bews rah-mehn oh rahn-pahr
         english: Which bus goes back to the ramparts?
@@ -379,6 +382,7 @@ venues:
             pronunciation: nohn, voo rehs-tuh-ryay bloh-kay see zuhr
             meaning: No, you’d be stranded for six hours.
       pool:
+        answerInput: time
         target: La piscine de mer est découverte à quelle heure ?
         pronunciation: lah pee-seen duh mehr eh day-koo-vehrt ah kehl uhr
         english: When is the sea pool uncovered?

@@ -27,6 +27,7 @@ venues:
             pronunciation: duh-or, eel yah trwah sahn trahnt mahrsh
             meaning: Outside. There are three hundred and thirty steps.
       apostles:
+        answerInput: time
         target: À quelle heure défilent les apôtres de l’horloge ?
         pronunciation: ah kehl uhr day-feel lay zah-pohtr duh lor-lozh
         english: When do the clock’s apostles parade?
@@ -389,6 +390,7 @@ venues:
             pronunciation: an rees-leeng poor lah-kohn-pah-nyay
             meaning: A Riesling to go with it?
       kougelhopf:
+        dietaryRestriction: alcohol
         target: Le kougelhopf glacé est arrosé ?
         pronunciation: luh koo-guh-lopf glah-say eh tah-roh-zay
         english: Is there alcohol on the iced kougelhopf?
@@ -396,9 +398,11 @@ venues:
           - target: Oui, d’un peu d’eau-de-vie.
             pronunciation: wee, dan puh doh duh vee
             meaning: Yes, a little fruit brandy.
+            suitability: unsuitable
           - target: Il y en a aussi dans les raisins.
             pronunciation: eel yahn nah oh-see dahn lay reh-zan
             meaning: There’s some in the raisins too.
+            suitability: unsuitable
       frescoes:
         isSmallTalk: true
         target: Qui a peint les fresques de la salle ?

@@ -311,6 +311,7 @@ venues:
             pronunciation: nohn, eel eh pahr-tee ahn spehk-tahkl
             meaning: No, he’s away performing.
       wakes:
+        answerInput: time
         target: À quelle heure se réveille-t-il, le géant ?
         pronunciation: ah kehl uhr suh ray-vehy teel, luh zhay-ahn
         english: What time does the giant wake up?

@@ -227,6 +227,7 @@ venues:
             meaning: At the moment, juice and jams.
       pears:
         isSmallTalk: true
+        answerInput: number
         target: Ces poiriers taillés ont quel âge ?
         pronunciation: say pwah-ryay tah-yay ohn kehl ahzh
         english: How old are these trained pear trees?
@@ -457,6 +458,7 @@ venues:
             pronunciation: nohn, sewr noh zhahr-dan
             meaning: No, on to our gardens.
       run:
+        answerInput: time
         target: À quelle heure ouvre la grille de la Reine ?
         pronunciation: ah kehl uhr oovr lah greey duh lah rehn
         english: What time does the Queen’s Gate open?

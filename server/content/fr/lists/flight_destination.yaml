@@ -24,7 +24,7 @@ items:
     english: Dublin
   new_york:
     target: New York
-    pronunciation: noo york
+    pronunciation: nyoo york
     english: New York
   toronto:
     target: Toronto

@@ -345,6 +345,7 @@ sections:
           meaning: I need to ask the pastry chef.
           suitability: unknown
     alcohol:
+      dietaryRestriction: alcohol
       target: Il y a de l’alcool dans celui-ci ?
       pronunciation: eel yah duh lahl-kol dahn suh-lwee see
       english: Is there alcohol in this one?
@@ -352,9 +353,11 @@ sections:
         - target: Oui, un peu de rhum.
           pronunciation: wee, an puh duh rom
           meaning: Yes, a little rum.
+          suitability: unsuitable
         - target: Pas une goutte.
           pronunciation: pah zewn goot
           meaning: Not a drop.
+          suitability: unknown
   Whole cakes:
     by-slice:
       target: Vous vendez la tarte à la part ?

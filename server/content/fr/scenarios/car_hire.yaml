@@ -140,7 +140,7 @@ sections:
     full-cover:
       speakerRole: staff
       target: Vous voulez l’assurance tous risques, sans franchise ?
-      pronunciation: voo voo-lay lah-sew-rahns toos reesk, sahn frahn-sheez
+      pronunciation: voo voo-lay lah-sew-rahns too reesk, sahn frahn-sheez
       english: Would you like full cover, with no excess?
       responses:
         - target: C’est combien par jour ?
@@ -344,5 +344,5 @@ sections:
               pronunciation: nohn, meh seh sewr lah feesh
               english: No, but it’s on the sheet.
         - target: En effet, c’est noté sur le contrat.
-          pronunciation: ahn nay-feh, seh noh-tay sewr luh kohn-trah
+          pronunciation: ahn neh-feh, seh noh-tay sewr luh kohn-trah
           meaning: So it was. It’s on the contract.

@@ -76,7 +76,7 @@ sections:
           meaning: It depends on the room.
         - countryCodes: [CH]
           target: Cent soixante francs, plus la taxe.
-          pronunciation: sahn swah-sahnt frahn, plew lah tahks
+          pronunciation: sahn swah-sahnt frahn, plews lah tahks
           meaning: A hundred and sixty francs, plus tax.
     passport:
       speakerRole: staff

@@ -216,6 +216,7 @@ sections:
           pronunciation: an puh mwan, seel voo pleh
           meaning: A little less, please.
     for-two:
+      answerInput: number
       target: Il en faut combien pour deux ?
       pronunciation: eel ahn foh kohn-byan poor duh
       english: How much do I need for two?

@@ -533,6 +533,18 @@ Meat:
     english: couscous
     description: Semolina with vegetable broth, chickpeas and lamb, chicken or sausages.
     usualIngredients: [gluten, milk, celery, meat]
+  rosbif:
+    target: rosbif
+    pronunciation: ros-beef
+    english: roast beef
+    description: Lean beef roasted rare, served hot or cold.
+    usualIngredients: [meat]
+  brochette:
+    target: brochette
+    pronunciation: broh-sheht
+    english: skewer
+    description: Pieces of meat and vegetables grilled on a skewer.
+    usualIngredients: [meat]
 Offal:
   andouillette:
     target: andouillette
