@@ -11,8 +11,22 @@ venues:
     position: [33.5898, 130.4207]
     matchRadiusM: 220
     note: >-
-      Fukuoka’s main station is called Hakata. The Hakata exit faces the centre and the bus terminal, and the Chikushi exit is on the bullet train side. The airport is two metro stops away.
+      Fukuoka’s main station is called Hakata. The Hakata exit faces the centre and the bus terminal, and the Chikushi exit is on the bullet
+      train side. The airport is two metro stops away.
     phrases:
+      chikushi:
+        target: 筑紫口はこちら側ですか？
+        pronunciation: chikushiguchi wa kochiragawa desu ka
+        audioText: チクシグチはこちら側ですか？
+        english: Is the Chikushi exit on this side?
+        responses:
+          - target: こちらは博多口です。反対側へどうぞ。
+            pronunciation: kochira wa hakataguchi desu. hantaigawa e dōzo
+            audioText: こちらはハカタグチです。反対側へどうぞ。
+            meaning: This is the Hakata exit. Go to the other side.
+          - target: はい、新幹線の改札の先です。
+            pronunciation: hai, shinkansen no kaisatsu no saki desu
+            meaning: Yes, past the bullet train gates.
       yufuin:
         target: 「ゆふいんの森」の指定席は取れますか？
         pronunciation: yufuin no mori no shiteiseki wa toremasu ka
@@ -36,19 +50,6 @@ venues:
           - target: はい、切符は通しで買えます。
             pronunciation: hai, kippu wa tōshi de kaemasu
             meaning: Yes, and you can buy a through ticket.
-      chikushi:
-        target: 筑紫口はこちら側ですか？
-        pronunciation: chikushiguchi wa kochiragawa desu ka
-        audioText: チクシグチはこちら側ですか？
-        english: Is the Chikushi exit on this side?
-        responses:
-          - target: こちらは博多口です。反対側へどうぞ。
-            pronunciation: kochira wa hakataguchi desu. hantaigawa e dōzo
-            audioText: こちらはハカタグチです。反対側へどうぞ。
-            meaning: This is the Hakata exit. Go to the other side.
-          - target: はい、新幹線の改札の先です。
-            pronunciation: hai, shinkansen no kaisatsu no saki desu
-            meaning: Yes, past the bullet train gates.
       nanzoin:
         target: 南蔵院の涅槃像へはどの電車ですか？
         pronunciation: nanzōin no nehanzō e wa dono densha desu ka
@@ -67,10 +68,11 @@ venues:
     name: Fukuoka Airport
     localName: 福岡空港
     scenario: airport
-    position: [33.5850, 130.4440]
+    position: [33.585, 130.444]
     matchRadiusM: 1500
     note: >-
-      The metro stops only at the domestic terminal, and a free shuttle crosses to the international one. Ask for “kokusaisen” for international flights or “kokunaisen” for domestic, and tell a taxi driver which before setting off.
+      The metro stops only at the domestic terminal, and a free shuttle crosses to the international one. Ask for “kokusaisen” for
+      international flights or “kokunaisen” for domestic, and tell a taxi driver which before setting off.
     phrases:
       metro:
         target: 国際線から地下鉄の駅へはどう行きますか？
@@ -130,55 +132,9 @@ venues:
     position: [33.5215, 130.5349]
     matchRadiusM: 250
     note: >-
-      The shrine stands over the grave of the exiled scholar Sugawara no Michizane, now the god of learning. Bow twice, clap twice and bow again, and ask for a “gakugyō” charm if someone has exams. On the approach, order “umegae-mochi” hot from the iron.
+      The shrine stands over the grave of the exiled scholar Sugawara no Michizane, now the god of learning. Bow twice, clap twice and bow
+      again, and ask for a “gakugyō” charm if someone has exams. On the approach, order “umegae-mochi” hot from the iron.
     phrases:
-      flying-plum:
-        target: 飛梅はどの木ですか？
-        pronunciation: tobiume wa dono ki desu ka
-        audioText: トビウメはどの木ですか？
-        english: Which tree is the Flying Plum?
-        responses:
-          - target: 本殿に向かって右の木です。
-            pronunciation: honden ni mukatte migi no ki desu
-            meaning: The one on the right as you face the main hall.
-          - target: あれです。京都から飛んできたと伝わります。
-            pronunciation: are desu. kyōto kara tonde kita to tsutawarimasu
-            meaning: That one. Legend says it flew here from Kyoto.
-      bridges:
-        target: 三つの橋にはどんな意味がありますか？
-        pronunciation: mittsu no hashi ni wa donna imi ga arimasu ka
-        english: What do the three bridges stand for?
-        responses:
-          - target: 過去、現在、未来です。
-            pronunciation: kako, genzai, mirai desu
-            meaning: Past, present and future.
-          - target: 渡ると心身が清められます。
-            pronunciation: wataru to shinshin ga kiyomeraremasu
-            meaning: Crossing them purifies body and mind.
-      mochi:
-        target: 焼きたての梅ヶ枝餅はどこで買えますか？
-        pronunciation: yakitate no umegae mochi wa doko de kaemasu ka
-        audioText: 焼きたてのウメガエモチはどこで買えますか？
-        english: Where can I buy hot plum-branch rice cakes?
-        responses:
-          - target: 参道のどのお店でも焼いています。
-            pronunciation: sandō no dono omise de mo yaite imasu
-            meaning: Shops all along the approach grill them.
-          - target: 本殿の裏の茶屋にもありますよ。
-            pronunciation: honden no ura no chaya ni mo arimasu yo
-            meaning: The teahouses behind the shrine have them too.
-      bullfinch:
-        target: この木彫りの鳥は何ですか？
-        pronunciation: kono kibori no tori wa nan desu ka
-        audioText: この木彫りの鳥はなんですか？
-        english: What is this carved wooden bird?
-        responses:
-          - target: うそという鳥です。
-            pronunciation: uso to iu tori desu
-            meaning: A bullfinch.
-          - target: 悪いことをうそに変えてくれる縁起物です。
-            pronunciation: warui koto o uso ni kaete kureru engimono desu
-            meaning: A lucky charm that turns bad things into lies.
       exam-charm:
         target: 学業のお守りはどこで受けられますか？
         pronunciation: gakugyō no omamori wa doko de ukeraremasu ka
@@ -191,6 +147,55 @@ venues:
           - target: こちらです。受験用ですか？
             pronunciation: kochira desu. juken’yō desu ka
             meaning: Right here. Is it for an entrance exam?
+      flying-plum:
+        target: 飛梅はどの木ですか？
+        pronunciation: tobiume wa dono ki desu ka
+        audioText: トビウメはどの木ですか？
+        english: Which tree is the Flying Plum?
+        responses:
+          - target: 本殿に向かって右の木です。
+            pronunciation: honden ni mukatte migi no ki desu
+            meaning: The one on the right as you face the main hall.
+          - target: あれです。京都から飛んできたと伝わります。
+            pronunciation: are desu. kyōto kara tonde kita to tsutawarimasu
+            meaning: That one. Legend says it flew here from Kyoto.
+      mochi:
+        target: 焼きたての梅ヶ枝餅はどこで買えますか？
+        pronunciation: yakitate no umegae mochi wa doko de kaemasu ka
+        audioText: 焼きたてのウメガエモチはどこで買えますか？
+        english: Where can I buy hot plum-branch rice cakes?
+        responses:
+          - target: 参道のどのお店でも焼いています。
+            pronunciation: sandō no dono omise de mo yaite imasu
+            meaning: Shops all along the approach grill them.
+          - target: 本殿の裏の茶屋にもありますよ。
+            pronunciation: honden no ura no chaya ni mo arimasu yo
+            meaning: The teahouses behind the shrine have them too.
+      bridges:
+        isSmallTalk: true
+        target: 三つの橋にはどんな意味がありますか？
+        pronunciation: mittsu no hashi ni wa donna imi ga arimasu ka
+        english: What do the three bridges stand for?
+        responses:
+          - target: 過去、現在、未来です。
+            pronunciation: kako, genzai, mirai desu
+            meaning: Past, present and future.
+          - target: 渡ると心身が清められます。
+            pronunciation: wataru to shinshin ga kiyomeraremasu
+            meaning: Crossing them purifies body and mind.
+      bullfinch:
+        isSmallTalk: true
+        target: この木彫りの鳥は何ですか？
+        pronunciation: kono kibori no tori wa nan desu ka
+        audioText: この木彫りの鳥はなんですか？
+        english: What is this carved wooden bird?
+        responses:
+          - target: うそという鳥です。
+            pronunciation: uso to iu tori desu
+            meaning: A bullfinch.
+          - target: 悪いことをうそに変えてくれる縁起物です。
+            pronunciation: warui koto o uso ni kaete kureru engimono desu
+            meaning: A lucky charm that turns bad things into lies.
   kyushu-national-museum:
     name: Kyushu National Museum
     localName: 九州国立博物館
@@ -198,20 +203,11 @@ venues:
     position: [33.5183, 130.5384]
     matchRadiusM: 130
     note: >-
-      This great wave of glass tells Japan’s history through its exchanges with Asia. From the shrine, ask for “Kyūhaku” and take the escalator tunnel. At the desk, “bunka kōryū ten” is the main gallery, while special exhibitions need a different ticket.
+      This great wave of glass tells Japan’s history through its exchanges with Asia. From the shrine, ask for “Kyūhaku” and take the
+      escalator tunnel. At the desk, “bunka kōryū ten” is the main gallery, while special exhibitions need a different ticket.
     phrases:
-      tunnel:
-        target: 天満宮へ戻る虹のトンネルはどこですか？
-        pronunciation: tenmangū e modoru niji no tonneru wa doko desu ka
-        english: Where is the rainbow tunnel back to the shrine?
-        responses:
-          - target: 正面を出てまっすぐです。
-            pronunciation: shōmen o dete massugu desu
-            meaning: Straight on from the main doors.
-          - target: あちらです。閉館後は通れません。
-            pronunciation: achira desu. heikango wa tōremasen
-            meaning: Over there. It shuts after closing time.
       exchange:
+        answerInput: number
         target: 文化交流展は何階ですか？
         pronunciation: bunka kōryūten wa nangai desu ka
         audioText: 文化交流展はなんがいですか？
@@ -224,18 +220,17 @@ venues:
             pronunciation: nagai esukarētā de ichiban ue e dōzo
             audioText: 長いエスカレーターでいちばんうえへどうぞ。
             meaning: Take the long escalators to the top.
-      mongol:
-        target: 元寇の船の遺物はありますか？
-        pronunciation: genkō no fune no ibutsu wa arimasu ka
-        audioText: げんこうの船の遺物はありますか？
-        english: Are there finds from the Mongol invasion fleet?
+      tunnel:
+        target: 天満宮へ戻る虹のトンネルはどこですか？
+        pronunciation: tenmangū e modoru niji no tonneru wa doko desu ka
+        english: Where is the rainbow tunnel back to the shrine?
         responses:
-          - target: 海底から出たいかりの石がございます。
-            pronunciation: kaitei kara deta ikari no ishi ga gozaimasu
-            meaning: There are anchor stones from the seabed.
-          - target: 中世のコーナーをご覧ください。
-            pronunciation: chūsei no kōnā o goran kudasai
-            meaning: Look in the medieval section.
+          - target: 正面を出てまっすぐです。
+            pronunciation: shōmen o dete massugu desu
+            meaning: Straight on from the main doors.
+          - target: あちらです。閉館後は通れません。
+            pronunciation: achira desu. heikango wa tōremasen
+            meaning: Over there. It shuts after closing time.
       ajippa:
         target: 子どもがアジアの楽器で遊べる部屋はどこですか？
         pronunciation: kodomo ga ajia no gakki de asoberu heya wa doko desu ka
@@ -247,15 +242,29 @@ venues:
           - target: 入口の横で、無料です。
             pronunciation: iriguchi no yoko de, muryō desu
             meaning: By the entrance, and it’s free.
+      mongol:
+        isSmallTalk: true
+        target: 元寇の船の遺物はありますか？
+        pronunciation: genkō no fune no ibutsu wa arimasu ka
+        audioText: げんこうの船の遺物はありますか？
+        english: Are there finds from the Mongol invasion fleet?
+        responses:
+          - target: 海底から出たいかりの石がございます。
+            pronunciation: kaitei kara deta ikari no ishi ga gozaimasu
+            meaning: There are anchor stones from the seabed.
+          - target: 中世のコーナーをご覧ください。
+            pronunciation: chūsei no kōnā o goran kudasai
+            meaning: Look in the medieval section.
   kushida-shrine:
     name: Kushida Shrine
     localName: 櫛田神社
     kind: Shrine
     scenario: shrine_temple
-    position: [33.5930, 130.4106]
+    position: [33.593, 130.4106]
     matchRadiusM: 90
     note: >-
-      Hakata’s guardian shrine is the starting point of July’s Yamakasa race, run with one-tonne floats. Locals call it “Okushida-san”. Pray at the main hall first, then ask for the “kazariyama”, the tall float on show for most of the year.
+      Hakata’s guardian shrine is the starting point of July’s Yamakasa race, run with one-tonne floats. Locals call it “Okushida-san”. Pray
+      at the main hall first, then ask for the “kazariyama”, the tall float on show for most of the year.
     phrases:
       float:
         target: 飾り山笠はどこで見られますか？
@@ -295,6 +304,7 @@ venues:
             pronunciation: sore wa rikishi no hōnō na node, goenryo kudasai
             meaning: Not that one. It’s a sumo wrestler’s offering.
       zodiac:
+        isSmallTalk: true
         target: 門の天井の円盤は何ですか？
         pronunciation: mon no tenjō no enban wa nan desu ka
         audioText: 門の天井の円盤はなんですか？
@@ -315,7 +325,8 @@ venues:
     position: [33.5951, 130.4142]
     matchRadiusM: 80
     note: >-
-      Said to have been founded by Kūkai in 806, this temple houses a wooden seated Buddha almost eleven metres high. Ask for the “Daibutsu”, which is upstairs, and put your camera away there. In the pitch-dark passage beneath it, keep a hand on the rail.
+      Said to have been founded by Kūkai in 806, this temple houses a wooden seated Buddha almost eleven metres high. Ask for the
+      “Daibutsu”, which is upstairs, and put your camera away there. In the pitch-dark passage beneath it, keep a hand on the rail.
     phrases:
       buddha:
         target: 福岡大仏は二階ですか？
@@ -352,6 +363,7 @@ venues:
             pronunciation: sore wa naisho desu. sawareba gokuraku ni ikemasu yo
             meaning: That’s a secret. Touch it and you’ll reach paradise.
       graves:
+        isSmallTalk: true
         target: あの大きな石塔は誰のお墓ですか？
         pronunciation: ano ōkina sekitō wa dare no ohaka desu ka
         english: Whose graves are those big stone towers?
@@ -367,12 +379,25 @@ venues:
     name: Ōhori Park
     localName: 大濠公園
     kind: Park
-    scenario: museum
+    scenario: outdoor_sight
     position: [33.5862, 130.3764]
     matchRadiusM: 450
     note: >-
-      The lake was once part of the castle’s moat, and a chain of bridges crosses it by way of three islands. The path round it has separate lanes for walkers, runners and cyclists.
+      The lake was once part of the castle’s moat, and a chain of bridges crosses it by way of three islands. The path round it has separate
+      lanes for walkers, runners and cyclists.
     phrases:
+      castle:
+        target: 福岡城の跡はどちらですか？
+        pronunciation: fukuokajō no ato wa dochira desu ka
+        english: Which way are the ruins of Fukuoka Castle?
+        responses:
+          - target: 東隣の舞鶴公園です。
+            pronunciation: higashidonari no maizuru kōen desu
+            audioText: ひがしどなりのまいづる公園です。
+            meaning: In Maizuru Park, next door to the east.
+          - target: あちらです。天守台から街が見えますよ。
+            pronunciation: achira desu. tenshudai kara machi ga miemasu yo
+            meaning: That way. There’s a city view from the keep’s base.
       swan:
         target: 白鳥のボートを借りたいです。
         pronunciation: hakuchō no bōto o karitai desu
@@ -410,28 +435,42 @@ venues:
           - target: 池の南東の、階段の上です。
             pronunciation: ike no nantō no, kaidan no ue desu
             meaning: Up the steps south-east of the lake.
-      castle:
-        target: 福岡城の跡はどちらですか？
-        pronunciation: fukuokajō no ato wa dochira desu ka
-        english: Which way are the ruins of Fukuoka Castle?
-        responses:
-          - target: 東隣の舞鶴公園です。
-            pronunciation: higashidonari no maizuru kōen desu
-            audioText: ひがしどなりのまいづる公園です。
-            meaning: In Maizuru Park, next door to the east.
-          - target: あちらです。天守台から街が見えますよ。
-            pronunciation: achira desu. tenshudai kara machi ga miemasu yo
-            meaning: That way. There’s a city view from the keep’s base.
   fukuoka-tower:
     name: Fukuoka Tower
     localName: 福岡タワー
     kind: Tower
-    scenario: museum
+    scenario: attraction
     position: [33.5933, 130.3515]
     note: >-
-      The mirrored 234-metre tower stands by Momochi beach and looks over Hakata Bay. Ask for “tenbōshitsu”, the observation room, and wait for the attendant to show you into the lift. The seasonal lights are on the outside, so see them from the street afterwards.
+      The mirrored 234-metre tower stands by Momochi beach and looks over Hakata Bay. Ask for “tenbōshitsu”, the observation room, and wait
+      for the attendant to show you into the lift. The seasonal lights are on the outside, so see them from the street afterwards.
     phrases:
+      beach:
+        target: ももち浜へはすぐ出られますか？
+        pronunciation: momochihama e wa sugu deraremasu ka
+        audioText: ももちハマへはすぐ出られますか？
+        english: Is it easy to get to Momochi beach?
+        responses:
+          - target: 北側の道を渡ってすぐです。
+            pronunciation: kitagawa no michi o watatte sugu desu
+            meaning: It’s just across the road to the north.
+          - target: はい、夕日がきれいですよ。
+            pronunciation: hai, yūhi ga kirei desu yo
+            meaning: Yes, and the sunset is lovely.
+      lock:
+        target: ハートの鍵はどこに付ければいいですか？
+        pronunciation: hāto no kagi wa doko ni tsukereba ii desu ka
+        english: Where do we attach the heart padlock?
+        responses:
+          - target: 展望室の専用フェンスです。
+            pronunciation: tenbōshitsu no sen’yō fensu desu
+            meaning: On the special fence in the observatory.
+          - target: 一つ下の階へどうぞ。
+            pronunciation: hitotsu shita no kai e dōzo
+            audioText: ひとつしたの階へどうぞ。
+            meaning: One floor down.
       island:
+        isSmallTalk: true
         target: 湾の中に見える島は何ですか？
         pronunciation: wan no naka ni mieru shima wa nan desu ka
         audioText: 湾の中に見える島はなんですか？
@@ -445,19 +484,8 @@ venues:
             pronunciation: oku wa kin’in ga mitsukatta shikanoshima desu
             audioText: 奥はキンインが見つかったしかのしまです。
             meaning: The far one is Shikanoshima, where the gold seal was found.
-      lock:
-        target: ハートの鍵はどこに付ければいいですか？
-        pronunciation: hāto no kagi wa doko ni tsukereba ii desu ka
-        english: Where do we attach the heart padlock?
-        responses:
-          - target: 展望室の専用フェンスです。
-            pronunciation: tenbōshitsu no sen’yō fensu desu
-            meaning: On the special fence in the observatory.
-          - target: 一つ下の階へどうぞ。
-            pronunciation: hitotsu shita no kai e dōzo
-            audioText: ひとつしたの階へどうぞ。
-            meaning: One floor down.
       lights:
+        isSmallTalk: true
         target: 今月のイルミネーションは何の絵ですか？
         pronunciation: kongetsu no iruminēshon wa nan no e desu ka
         audioText: 今月のイルミネーションはなんの絵ですか？
@@ -470,18 +498,6 @@ venues:
             pronunciation: amanogawa desu. soto kara goran kudasai
             audioText: あまのがわです。外からご覧ください。
             meaning: The Milky Way. You see it from outside.
-      beach:
-        target: ももち浜へはすぐ出られますか？
-        pronunciation: momochihama e wa sugu deraremasu ka
-        audioText: ももちハマへはすぐ出られますか？
-        english: Is it easy to get to Momochi beach?
-        responses:
-          - target: 北側の道を渡ってすぐです。
-            pronunciation: kitagawa no michi o watatte sugu desu
-            meaning: It’s just across the road to the north.
-          - target: はい、夕日がきれいですよ。
-            pronunciation: hai, yūhi ga kirei desu yo
-            meaning: Yes, and the sunset is lovely.
   nakasu-yatai:
     name: Nakasu Yatai Stalls
     localName: 中洲屋台街
@@ -490,7 +506,8 @@ venues:
     position: [33.5903, 130.4083]
     matchRadiusM: 120
     note: >-
-      Food stalls are wheeled out along the river each evening, seating about ten people elbow to elbow. Check that prices are posted, order a drink and a dish each, and leave when you finish. They have no toilets.
+      Food stalls are wheeled out along the river each evening, seating about ten people elbow to elbow. Check that prices are posted, order
+      a drink and a dish each, and leave when you finish. They have no toilets.
     phrases:
       seats:
         target: 屋台は初めてです。どこに座ればいいですか？
@@ -547,7 +564,8 @@ venues:
     position: [33.5932, 130.4046]
     matchRadiusM: 50
     note: >-
-      The lantern-hung head shop of the chain with one-person booths. You mark your preferences on a form, and the bowl arrives from under a bamboo blind.
+      The lantern-hung head shop of the chain with one-person booths. You mark your preferences on a form, and the bowl arrives from under a
+      bamboo blind.
     phrases:
       form:
         target: オーダー用紙の英語版はありますか？
@@ -603,7 +621,8 @@ venues:
     position: [33.5921, 130.3868]
     matchRadiusM: 50
     note: >-
-      Opened in 1952 to feed fish market workers, this shop is credited with inventing the noodle refill. There is one kind of ramen, and regulars call out their firmness as they walk in.
+      Opened in 1952 to feed fish market workers, this shop is credited with inventing the noodle refill. There is one kind of ramen, and
+      regulars call out their firmness as they walk in.
     phrases:
       call:
         target: 入ったらすぐ硬さを言うんですか？
@@ -658,7 +677,8 @@ venues:
     position: [33.5874, 130.3958]
     matchRadiusM: 50
     note: >-
-      The worldwide chain began in this back street in 1985. Say “katame” for firm noodles. For a refill, call “kaedama” while you still have some of the smooth pork broth left.
+      The worldwide chain began in this back street in 1985. Say “katame” for firm noodles. For a refill, call “kaedama” while you still
+      have some of the smooth pork broth left.
     phrases:
       white-red:
         target: 白丸と赤丸はどう違いますか？
@@ -711,7 +731,7 @@ venues:
     name: Karo no Uron
     localName: かろのうろん
     scenario: restaurant
-    position: [33.5925, 130.4110]
+    position: [33.5925, 130.411]
     matchRadiusM: 50
     note: >-
       This corner shop has made soft Hakata udon since 1882. Photography is not allowed inside, and you should bring cash.
@@ -727,17 +747,6 @@ venues:
           - target: かしわのおにぎりも付けますか？
             pronunciation: kashiwa no onigiri mo tsukemasu ka
             meaning: A chicken rice ball with it?
-      soft:
-        target: 博多のうどんはなぜ柔らかいんですか？
-        pronunciation: hakata no udon wa naze yawarakai n desu ka
-        english: Why is Hakata udon so soft?
-        responses:
-          - target: だしがよく染みるようにです。
-            pronunciation: dashi ga yoku shimiru yō ni desu
-            meaning: So that it soaks up the broth.
-          - target: せっかちな商人にすぐ出せるよう、ゆでておいたからだそうです。
-            pronunciation: sekkachi na shōnin ni sugu daseru yō, yudete oita kara da sō desu
-            meaning: They say it was pre-boiled for impatient merchants.
       maruten:
         target: 丸天は何でできていますか？
         pronunciation: maruten wa nani de dekite imasu ka
@@ -750,7 +759,20 @@ venues:
           - target: 丸いさつま揚げですよ。
             pronunciation: marui satsumaage desu yo
             meaning: It’s a round fish cake.
+      soft:
+        isSmallTalk: true
+        target: 博多のうどんはなぜ柔らかいんですか？
+        pronunciation: hakata no udon wa naze yawarakai n desu ka
+        english: Why is Hakata udon so soft?
+        responses:
+          - target: だしがよく染みるようにです。
+            pronunciation: dashi ga yoku shimiru yō ni desu
+            meaning: So that it soaks up the broth.
+          - target: せっかちな商人にすぐ出せるよう、ゆでておいたからだそうです。
+            pronunciation: sekkachi na shōnin ni sugu daseru yō, yudete oita kara da sō desu
+            meaning: They say it was pre-boiled for impatient merchants.
       name:
+        isSmallTalk: true
         target: 「かろのうろん」とはどういう意味ですか？
         pronunciation: karo no uron to wa dō iu imi desu ka
         english: What does the shop’s name mean?
@@ -766,12 +788,24 @@ venues:
     name: Yanagibashi Market
     localName: 柳橋連合市場
     kind: Market
-    scenario: supermarket
+    scenario: market
     position: [33.5822, 130.4083]
     matchRadiusM: 70
     note: >-
       This short covered lane of fishmongers is known as Hakata’s kitchen. It is a working market, best in the morning and shut on Sundays.
     phrases:
+      fishcake:
+        target: 揚げたてのすり身の天ぷらをください。
+        pronunciation: agetate no surimi no tenpura o kudasai
+        english: Some freshly fried fish cake, please.
+        responses:
+          - target: どれにする？ごぼう入りが人気よ。
+            pronunciation: dore ni suru. gobō iri ga ninki yo
+            audioText: どれにする？ごぼう入りがにんきよ。
+            meaning: Which kind? The burdock one is popular.
+          - target: すぐ食べるなら紙に包むね。
+            pronunciation: sugu taberu nara kami ni tsutsumu ne
+            meaning: I’ll put it in paper if it’s for now.
       roe:
         target: 明太子の切れ子はありますか？
         pronunciation: mentaiko no kireko wa arimasu ka
@@ -796,17 +830,6 @@ venues:
           - target: しけで、今日はさばがないね。
             pronunciation: shike de, kyō wa saba ga nai ne
             meaning: No mackerel today, with the rough seas.
-      fishcake:
-        target: 揚げたてのすり身の天ぷらをください。
-        pronunciation: agetate no surimi no tenpura o kudasai
-        english: Some freshly fried fish cake, please.
-        responses:
-          - target: どれにする？ごぼう入りが人気よ。
-            pronunciation: dore ni suru. gobō iri ga ninki yo
-            meaning: Which kind? The burdock one is popular.
-          - target: すぐ食べるなら紙に包むね。
-            pronunciation: sugu taberu nara kami ni tsutsumu ne
-            meaning: I’ll put it in paper if it’s for now.
       ago:
         target: あごだしの「あご」は何の魚ですか？
         pronunciation: agodashi no ago wa nan no sakana desu ka
@@ -823,10 +846,11 @@ venues:
     name: Nishitetsu Fukuoka (Tenjin) Station
     localName: 西鉄福岡（天神）駅
     scenario: train_station
-    position: [33.5890, 130.3998]
+    position: [33.589, 130.3998]
     matchRadiusM: 130
     note: >-
-      Nishitetsu trains leave from level two for Dazaifu and the canal town of Yanagawa, with the coach terminal on the floor above. Ask for “Nishitetsu”, as the metro’s Tenjin is a separate station, and check whether you must change at Futsukaichi for Dazaifu.
+      Nishitetsu trains leave from level two for Dazaifu and the canal town of Yanagawa, with the coach terminal on the floor above. Ask for
+      “Nishitetsu”, as the metro’s Tenjin is a separate station, and check whether you must change at Futsukaichi for Dazaifu.
     phrases:
       dazaifu:
         target: 太宰府へは二日市で乗り換えますか？

@@ -8,12 +8,25 @@ venues:
     name: Hakodate Morning Market
     localName: 函館朝市
     kind: Market
-    scenario: restaurant
+    scenario: market
     position: [41.7724, 140.7255]
     matchRadiusM: 110
     note: >-
-      About 250 stalls and seafood-bowl diners crowd beside the station from dawn until early afternoon. Sellers are persistent, and a smiling “kekkō desu” is enough.
+      About 250 stalls and seafood-bowl diners crowd beside the station from dawn until early afternoon. Sellers are persistent, and a
+      smiling “kekkō desu” is enough.
     phrases:
+      tomoe:
+        target: うに、いくら、ほたての三色丼をください。
+        pronunciation: uni, ikura, hotate no sanshokudon o kudasai
+        audioText: うに、いくら、ほたてのさんしょくどんをください。
+        english: The urchin, salmon roe and scallop bowl, please.
+        responses:
+          - target: ミニもできますよ。
+            pronunciation: mini mo dekimasu yo
+            meaning: We do a mini one too.
+          - target: 味噌汁が付きます。
+            pronunciation: misoshiru ga tsukimasu
+            meaning: It comes with miso soup.
       squid:
         target: いか釣りをやってみたいです。
         pronunciation: ikatsuri o yatte mitai desu
@@ -37,18 +50,6 @@ venues:
           - target: 苦手なら焼きましょうか？
             pronunciation: nigate nara yakimashō ka
             meaning: Shall I grill them if you’d rather?
-      tomoe:
-        target: うに、いくら、ほたての三色丼をください。
-        pronunciation: uni, ikura, hotate no sanshokudon o kudasai
-        audioText: うに、いくら、ほたてのさんしょくどんをください。
-        english: The urchin, salmon roe and scallop bowl, please.
-        responses:
-          - target: ミニもできますよ。
-            pronunciation: mini mo dekimasu yo
-            meaning: We do a mini one too.
-          - target: 味噌汁が付きます。
-            pronunciation: misoshiru ga tsukimasu
-            meaning: It comes with miso soup.
       kelp:
         target: がごめ昆布はどうやって使うんですか？
         pronunciation: gagome konbu wa dō yatte tsukau n desu ka
@@ -64,11 +65,12 @@ venues:
     name: Mount Hakodate Ropeway
     localName: 函館山ロープウェイ
     kind: Cable Car
-    scenario: metro_bus
+    scenario: boat_cable_car
     position: [41.7609, 140.7142]
     matchRadiusM: 100
     note: >-
-      A three-minute ride reaches the famous view of the city pinched between two seas. Crowds peak at sunset, and the line closes for maintenance for a spell each autumn.
+      A three-minute ride reaches the famous view of the city pinched between two seas. Crowds peak at sunset, and the line closes for
+      maintenance for a spell each autumn.
     phrases:
       cloud:
         target: 函館山の上は今、雲の中ですか？
@@ -105,6 +107,7 @@ venues:
             pronunciation: fuyu wa dōro ga heisa sarete imasu
             meaning: The road is closed in winter.
       quieter:
+        answerInput: time
         target: 夜の展望台がすいてくるのは何時頃ですか？
         pronunciation: yoru no tenbōdai ga suite kuru no wa nanji goro desu ka
         audioText: 夜の展望台がすいてくるのはなんじごろですか？
@@ -120,11 +123,12 @@ venues:
     name: Goryōkaku Tower
     localName: 五稜郭タワー
     kind: Tower
-    scenario: museum
-    position: [41.7947, 140.7540]
+    scenario: attraction
+    position: [41.7947, 140.754]
     matchRadiusM: 70
     note: >-
-      The star shape of Japan’s first Western-style fort can be appreciated only from this deck. Buy your ticket on the ground floor and let the attendant direct you to the lift. Come up before walking the fort, and look at the models of the 1869 battle to get your bearings.
+      The star shape of Japan’s first Western-style fort can be appreciated only from this deck. Buy your ticket on the ground floor and let
+      the attendant direct you to the lift. Come up before walking the fort, and look at the models of the 1869 battle to get your bearings.
     phrases:
       star:
         target: 星の形が全部見えるのはどの窓ですか？
@@ -137,17 +141,6 @@ venues:
           - target: 上の階のほうがよく見えます。
             pronunciation: ue no kai no hō ga yoku miemasu
             meaning: It’s better from the upper deck.
-      why:
-        target: なぜ星の形に造ったんですか？
-        pronunciation: naze hoshi no katachi ni tsukutta n desu ka
-        english: Why was it built as a star?
-        responses:
-          - target: 守る時に死角をなくすためです。
-            pronunciation: mamoru toki ni shikaku o nakusu tame desu
-            meaning: So that the defenders had no blind spots.
-          - target: ヨーロッパの城を手本にしました。
-            pronunciation: yōroppa no shiro o tehon ni shimashita
-            meaning: It was modelled on European forts.
       hijikata:
         target: 土方歳三の像はどこですか？
         pronunciation: hijikata toshizō no zō wa doko desu ka
@@ -171,6 +164,18 @@ venues:
           - target: ええ、二月の末までです。
             pronunciation: ē, nigatsu no sue made desu
             meaning: Yes, until the end of February.
+      why:
+        isSmallTalk: true
+        target: なぜ星の形に造ったんですか？
+        pronunciation: naze hoshi no katachi ni tsukutta n desu ka
+        english: Why was it built as a star?
+        responses:
+          - target: 守る時に死角をなくすためです。
+            pronunciation: mamoru toki ni shikaku o nakusu tame desu
+            meaning: So that the defenders had no blind spots.
+          - target: ヨーロッパの城を手本にしました。
+            pronunciation: yōroppa no shiro o tehon ni shimashita
+            meaning: It was modelled on European forts.
   magistrates-office:
     name: Hakodate Magistrate’s Office
     localName: 箱館奉行所
@@ -179,42 +184,9 @@ venues:
     position: [41.7969, 140.7568]
     matchRadiusM: 200
     note: >-
-      At the centre of the star fort, part of the shogunate’s northern headquarters was rebuilt in 2010 by traditional methods. Ask for the “bugyōsho”, and take your shoes off at the entrance. Keep bags clear of the paper doors as you go round.
+      At the centre of the star fort, part of the shogunate’s northern headquarters was rebuilt in 2010 by traditional methods. Ask for the
+      “bugyōsho”, and take your shoes off at the entrance. Keep bags clear of the paper doors as you go round.
     phrases:
-      hall:
-        target: 七十二畳の大広間に座ってもいいですか？
-        pronunciation: nanajūnijō no ōhiroma ni suwatte mo ii desu ka
-        english: May I sit in the seventy-two-mat hall?
-        responses:
-          - target: どうぞ、奥まで見通せますよ。
-            pronunciation: dōzo, oku made mitōsemasu yo
-            meaning: Please do. You can see right down it.
-          - target: はい、ふすまには触れないでください。
-            pronunciation: hai, fusuma ni wa furenaide kudasai
-            meaning: Yes, but don’t touch the sliding doors.
-      tower:
-        target: 屋根の上の櫓は何のためですか？
-        pronunciation: yane no ue no yagura wa nan no tame desu ka
-        audioText: 屋根の上のヤグラはなんのためですか？
-        english: What was the turret on the roof for?
-        responses:
-          - target: 太鼓で時を知らせました。
-            pronunciation: taiko de toki o shirasemashita
-            meaning: A drum there told the time.
-          - target: 見張り用で、戦争では大砲の的になりました。
-            pronunciation: mihariyō de, sensō de wa taihō no mato ni narimashita
-            meaning: It was a lookout, and became a target for the guns.
-      photo:
-        target: どうやって昔の姿を再現したんですか？
-        pronunciation: dō yatte mukashi no sugata o saigen shita n desu ka
-        english: How did you recreate the original?
-        responses:
-          - target: 古い写真と図面、発掘からです。
-            pronunciation: furui shashin to zumen, hakkutsu kara desu
-            meaning: From old photographs, plans and excavation.
-          - target: 工事の映像を奥で上映しています。
-            pronunciation: kōji no eizō o oku de jōei shite imasu
-            meaning: A film of the work is showing at the back.
       ramparts:
         target: 五稜郭の土手の上を歩けますか？
         pronunciation: goryōkaku no dote no ue o arukemasu ka
@@ -228,39 +200,53 @@ venues:
             pronunciation: saku ga nai node, yuki no hi wa oyame kudasai
             audioText: さくがないので、雪の日はおやめください。
             meaning: There’s no railing, so not in snow.
+      hall:
+        target: 七十二畳の大広間に座ってもいいですか？
+        pronunciation: nanajūnijō no ōhiroma ni suwatte mo ii desu ka
+        english: May I sit in the seventy-two-mat hall?
+        responses:
+          - target: どうぞ、奥まで見通せますよ。
+            pronunciation: dōzo, oku made mitōsemasu yo
+            meaning: Please do. You can see right down it.
+          - target: はい、ふすまには触れないでください。
+            pronunciation: hai, fusuma ni wa furenaide kudasai
+            meaning: Yes, but don’t touch the sliding doors.
+      tower:
+        isSmallTalk: true
+        target: 屋根の上の櫓は何のためですか？
+        pronunciation: yane no ue no yagura wa nan no tame desu ka
+        audioText: 屋根の上のヤグラはなんのためですか？
+        english: What was the turret on the roof for?
+        responses:
+          - target: 太鼓で時を知らせました。
+            pronunciation: taiko de toki o shirasemashita
+            meaning: A drum there told the time.
+          - target: 見張り用で、戦争では大砲の的になりました。
+            pronunciation: mihariyō de, sensō de wa taihō no mato ni narimashita
+            meaning: It was a lookout, and became a target for the guns.
+      photo:
+        isSmallTalk: true
+        target: どうやって昔の姿を再現したんですか？
+        pronunciation: dō yatte mukashi no sugata o saigen shita n desu ka
+        english: How did you recreate the original?
+        responses:
+          - target: 古い写真と図面、発掘からです。
+            pronunciation: furui shashin to zumen, hakkutsu kara desu
+            meaning: From old photographs, plans and excavation.
+          - target: 工事の映像を奥で上映しています。
+            pronunciation: kōji no eizō o oku de jōei shite imasu
+            meaning: A film of the work is showing at the back.
   kanemori:
     name: Kanemori Red Brick Warehouses
     localName: 金森赤レンガ倉庫
     kind: Shopping Arcade
-    scenario: supermarket
-    position: [41.7665, 140.7170]
+    scenario: shopping
+    position: [41.7665, 140.717]
     matchRadiusM: 130
     note: >-
-      These harbourside warehouses of 1909 now hold shops and a beer hall. Ask for “Akarenga”, red brick, if you need directions. Pay each shop separately, and order Hakodate’s little cheesecakes singly to try before buying a box.
+      These harbourside warehouses of 1909 now hold shops and a beer hall. Ask for “Akarenga”, red brick, if you need directions. Pay each
+      shop separately, and order Hakodate’s little cheesecakes singly to try before buying a box.
     phrases:
-      cheesecake:
-        target: 一口サイズのチーズケーキをその場で食べられますか？
-        pronunciation: hitokuchi saizu no chīzukēki o sono ba de taberaremasu ka
-        english: Can I eat one of the little cheesecakes on the spot?
-        responses:
-          - target: はい、コーヒーとのセットもあります。
-            pronunciation: hai, kōhī to no setto mo arimasu
-            meaning: Yes, there’s a set with coffee too.
-          - target: 柔らかいので、スプーンでどうぞ。
-            pronunciation: yawarakai node, supūn de dōzo
-            meaning: It’s very soft, so use a spoon.
-      mark:
-        target: 壁の「森」のマークは何ですか？
-        pronunciation: kabe no mori no māku wa nan desu ka
-        audioText: 壁の「森」のマークはなんですか？
-        english: What’s the symbol on the walls?
-        responses:
-          - target: 創業者の屋号です。
-            pronunciation: sōgyōsha no yagō desu
-            meaning: The founder’s trademark.
-          - target: 大工の物差しと森で、「かねもり」と読みます。
-            pronunciation: daiku no monosashi to mori de, kanemori to yomimasu
-            meaning: A carpenter’s square and a forest, read as Kanemori.
       slope:
         target: 八幡坂へはどう行きますか？
         pronunciation: hachimanzaka e wa dō ikimasu ka
@@ -275,7 +261,19 @@ venues:
             pronunciation: gofun hodo desu. ue de furikaette kudasai
             audioText: ごふんほどです。上で振り返ってください。
             meaning: It’s about five minutes. Look back from the top.
+      cheesecake:
+        target: 一口サイズのチーズケーキをその場で食べられますか？
+        pronunciation: hitokuchi saizu no chīzukēki o sono ba de taberaremasu ka
+        english: Can I eat one of the little cheesecakes on the spot?
+        responses:
+          - target: はい、コーヒーとのセットもあります。
+            pronunciation: hai, kōhī to no setto mo arimasu
+            meaning: Yes, there’s a set with coffee too.
+          - target: 柔らかいので、スプーンでどうぞ。
+            pronunciation: yawarakai node, supūn de dōzo
+            meaning: It’s very soft, so use a spoon.
       tree:
+        answerInput: time
         target: 海に浮かぶクリスマスツリーはいつ点灯しますか？
         pronunciation: umi ni ukabu kurisumasu tsurī wa itsu tentō shimasu ka
         english: When is the floating Christmas tree lit?
@@ -286,27 +284,30 @@ venues:
           - target: 今年はもう終わりました。
             pronunciation: kotoshi wa mō owarimashita
             meaning: It’s over for this year.
+      mark:
+        isSmallTalk: true
+        target: 壁の「森」のマークは何ですか？
+        pronunciation: kabe no mori no māku wa nan desu ka
+        audioText: 壁の「森」のマークはなんですか？
+        english: What’s the symbol on the walls?
+        responses:
+          - target: 創業者の屋号です。
+            pronunciation: sōgyōsha no yagō desu
+            meaning: The founder’s trademark.
+          - target: 大工の物差しと森で、「かねもり」と読みます。
+            pronunciation: daiku no monosashi to mori de, kanemori to yomimasu
+            meaning: A carpenter’s square and a forest, read as Kanemori.
   old-public-hall:
     name: Old Public Hall of Hakodate Ward
     localName: 旧函館区公会堂
     kind: Historic Building
     scenario: museum
-    position: [41.7650, 140.7089]
+    position: [41.765, 140.7089]
     matchRadiusM: 60
     note: >-
-      This blue-grey and yellow hall of 1910 looks down over Motomachi and the port. Ask about “ishō”, the period dress for hire, as soon as you arrive, since it can book up. Speak softly if there is a concert in the ballroom.
+      This blue-grey and yellow hall of 1910 looks down over Motomachi and the port. Ask about “ishō”, the period dress for hire, as soon as
+      you arrive, since it can book up. Speak softly if there is a concert in the ballroom.
     phrases:
-      dress:
-        target: ドレスを借りて館内を歩けますか？
-        pronunciation: doresu o karite kannai o arukemasu ka
-        english: Can I hire a gown and walk round in it?
-        responses:
-          - target: はい、一階の衣装室へどうぞ。
-            pronunciation: hai, ikkai no ishōshitsu e dōzo
-            meaning: Yes, go to the costume room downstairs.
-          - target: 今の時期はお休みしています。
-            pronunciation: ima no jiki wa oyasumi shite imasu
-            meaning: That’s closed at this time of year.
       balcony:
         target: 二階のバルコニーに出られますか？
         pronunciation: nikai no barukonī ni deraremasu ka
@@ -318,17 +319,17 @@ venues:
           - target: 雪のため閉めています。
             pronunciation: yuki no tame shimete imasu
             meaning: It’s closed because of the snow.
-      colours:
-        target: この青と黄色は建てた時の色ですか？
-        pronunciation: kono ao to kiiro wa tateta toki no iro desu ka
-        english: Are the blue and yellow the original colours?
+      dress:
+        target: ドレスを借りて館内を歩けますか？
+        pronunciation: doresu o karite kannai o arukemasu ka
+        english: Can I hire a gown and walk round in it?
         responses:
-          - target: はい、調査して元に戻しました。
-            pronunciation: hai, chōsa shite moto ni modoshimashita
-            meaning: Yes, restored after research.
-          - target: ええ、別の色だった時期もあります。
-            pronunciation: ē, betsu no iro datta jiki mo arimasu
-            meaning: Yes, though it was other colours for a time.
+          - target: はい、一階の衣装室へどうぞ。
+            pronunciation: hai, ikkai no ishōshitsu e dōzo
+            meaning: Yes, go to the costume room downstairs.
+          - target: 今の時期はお休みしています。
+            pronunciation: ima no jiki wa oyasumi shite imasu
+            meaning: That’s closed at this time of year.
       royal:
         target: 皇太子が泊まった部屋はどこですか？
         pronunciation: kōtaishi ga tomatta heya wa doko desu ka
@@ -340,50 +341,29 @@ venues:
           - target: 大広間の隣です。壁紙も見どころですよ。
             pronunciation: ōhiroma no tonari desu. kabegami mo midokoro desu yo
             meaning: Next to the ballroom. The wallpaper is worth a look.
+      colours:
+        isSmallTalk: true
+        target: この青と黄色は建てた時の色ですか？
+        pronunciation: kono ao to kiiro wa tateta toki no iro desu ka
+        english: Are the blue and yellow the original colours?
+        responses:
+          - target: はい、調査して元に戻しました。
+            pronunciation: hai, chōsa shite moto ni modoshimashita
+            meaning: Yes, restored after research.
+          - target: ええ、別の色だった時期もあります。
+            pronunciation: ē, betsu no iro datta jiki mo arimasu
+            meaning: Yes, though it was other colours for a time.
   orthodox-church:
     name: Hakodate Orthodox Church
     localName: 函館ハリストス正教会
     kind: Church
-    scenario: museum
+    scenario: place_of_worship
     position: [41.7628, 140.7122]
     matchRadiusM: 50
     note: >-
-      The white church with green domes grew out of the Russian consulate’s chapel of 1860. It is an active parish, so sightseeing stops during services. A donation is asked at the door.
+      The white church with green domes grew out of the Russian consulate’s chapel of 1860. It is an active parish, so sightseeing stops
+      during services. A donation is asked at the door.
     phrases:
-      bells:
-        target: 教会の鐘はいつ鳴りますか？
-        pronunciation: kyōkai no kane wa itsu narimasu ka
-        english: When do the church bells ring?
-        responses:
-          - target: 土曜の夕方と日曜の朝です。
-            pronunciation: doyō no yūgata to nichiyō no asa desu
-            meaning: On Saturday evening and Sunday morning.
-          - target: お祈りの前に鳴らします。
-            pronunciation: oinori no mae ni narashimasu
-            meaning: We ring them before services.
-      icons:
-        target: 山下りんのイコンはどれですか？
-        pronunciation: yamashita rin no ikon wa dore desu ka
-        audioText: やましたりんのイコンはどれですか？
-        english: Which icons are by Rin Yamashita?
-        responses:
-          - target: こちらの壁のものです。
-            pronunciation: kochira no kabe no mono desu
-            meaning: Those on this wall.
-          - target: ご案内します。撮影はご遠慮ください。
-            pronunciation: goannai shimasu. satsuei wa goenryo kudasai
-            meaning: I’ll show you. No photographs, please.
-      no-pews:
-        target: 聖堂に椅子が少ないのはなぜですか？
-        pronunciation: seidō ni isu ga sukunai no wa naze desu ka
-        english: Why are there so few chairs in the church?
-        responses:
-          - target: 正教会では立って祈るからです。
-            pronunciation: seikyōkai de wa tatte inoru kara desu
-            meaning: Orthodox Christians pray standing.
-          - target: 立つのが基本ですが、疲れたらお掛けください。
-            pronunciation: tatsu no ga kihon desu ga, tsukaretara okake kudasai
-            meaning: We normally stand, but sit if you’re tired.
       service:
         target: 日曜の聖体礼儀に参列できますか？
         pronunciation: nichiyō no seitai reigi ni sanretsu dekimasu ka
@@ -397,6 +377,17 @@ venues:
             pronunciation: hai, nihongo de okonaimasu
             audioText: はい、日本語でおこないます。
             meaning: Yes, it’s held in Japanese.
+      bells:
+        target: 教会の鐘はいつ鳴りますか？
+        pronunciation: kyōkai no kane wa itsu narimasu ka
+        english: When do the church bells ring?
+        responses:
+          - target: 土曜の夕方と日曜の朝です。
+            pronunciation: doyō no yūgata to nichiyō no asa desu
+            meaning: On Saturday evening and Sunday morning.
+          - target: お祈りの前に鳴らします。
+            pronunciation: oinori no mae ni narashimasu
+            meaning: We ring them before services.
       donation:
         target: 献金はどこに入れればいいですか？
         pronunciation: kenkin wa doko ni irereba ii desu ka
@@ -408,6 +399,31 @@ venues:
           - target: こちらでお預かりします。
             pronunciation: kochira de oazukari shimasu
             meaning: I’ll take it here.
+      icons:
+        isSmallTalk: true
+        target: 山下りんのイコンはどれですか？
+        pronunciation: yamashita rin no ikon wa dore desu ka
+        audioText: やましたりんのイコンはどれですか？
+        english: Which icons are by Rin Yamashita?
+        responses:
+          - target: こちらの壁のものです。
+            pronunciation: kochira no kabe no mono desu
+            meaning: Those on this wall.
+          - target: ご案内します。撮影はご遠慮ください。
+            pronunciation: goannai shimasu. satsuei wa goenryo kudasai
+            meaning: I’ll show you. No photographs, please.
+      no-pews:
+        isSmallTalk: true
+        target: 聖堂に椅子が少ないのはなぜですか？
+        pronunciation: seidō ni isu ga sukunai no wa naze desu ka
+        english: Why are there so few chairs in the church?
+        responses:
+          - target: 正教会では立って祈るからです。
+            pronunciation: seikyōkai de wa tatte inoru kara desu
+            meaning: Orthodox Christians pray standing.
+          - target: 立つのが基本ですが、疲れたらお掛けください。
+            pronunciation: tatsu no ga kihon desu ga, tsukaretara okake kudasai
+            meaning: We normally stand, but sit if you’re tired.
   lucky-pierrot:
     name: Lucky Pierrot Bay Area
     localName: ラッキーピエロ ベイエリア本店
@@ -415,7 +431,8 @@ venues:
     position: [41.7658, 140.7149]
     matchRadiusM: 60
     note: >-
-      This eccentric burger chain exists only around Hakodate, and the first branch has swings for seats. Order and pay first, and everything is cooked fresh.
+      This eccentric burger chain exists only around Hakodate, and the first branch has swings for seats. Order and pay first, and
+      everything is cooked fresh.
     phrases:
       chinese-chicken:
         target: チャイニーズチキンバーガーをください。
@@ -424,6 +441,7 @@ venues:
         responses:
           - target: 人気ナンバーワンセットにしますか？
             pronunciation: ninki nanbā wan setto ni shimasu ka
+            audioText: にんきナンバーワンセットにしますか？
             meaning: As the number one set?
           - target: 番号でお呼びします。二十分ほどです。
             pronunciation: bangō de oyobi shimasu. nijuppun hodo desu
@@ -472,8 +490,22 @@ venues:
     position: [41.7662, 140.7152]
     matchRadiusM: 40
     note: >-
-      This local convenience store grills its yakitori lunch box to order. Despite the name, the skewers are pork. Fill in an order slip and take it to the till.
+      This local convenience store grills its yakitori lunch box to order. Despite the name, the skewers are pork. Fill in an order slip and
+      take it to the till.
     phrases:
+      slip:
+        target: 注文票の書き方を教えてください。
+        pronunciation: chūmonhyō no kakikata o oshiete kudasai
+        audioText: 注文票の書きかたを教えてください。
+        english: Please show me how to fill in the order slip.
+        responses:
+          - target: サイズと味を選んで、数を書きます。
+            pronunciation: saizu to aji o erande, kazu o kakimasu
+            meaning: Choose a size and flavour, and write how many.
+          - target: 初めてなら、小のたれがおすすめです。
+            pronunciation: hajimete nara, shō no tare ga osusume desu
+            audioText: 初めてなら、しょうのたれがおすすめです。
+            meaning: For a first time, try the small with sweet glaze.
       pork:
         target: やきとり弁当は本当に豚肉なんですか？
         pronunciation: yakitori bentō wa hontō ni butaniku nan desu ka
@@ -486,30 +518,6 @@ venues:
             pronunciation: sō desu. tori no kushi mo tanpin de arimasu
             audioText: そうです。とりの串も単品であります。
             meaning: It is. There are chicken skewers separately.
-      slip:
-        target: 注文票の書き方を教えてください。
-        pronunciation: chūmonhyō no kakikata o oshiete kudasai
-        english: Please show me how to fill in the order slip.
-        responses:
-          - target: サイズと味を選んで、数を書きます。
-            pronunciation: saizu to aji o erande, kazu o kakimasu
-            meaning: Choose a size and flavour, and write how many.
-          - target: 初めてなら、小のたれがおすすめです。
-            pronunciation: hajimete nara, shō no tare ga osusume desu
-            audioText: 初めてなら、しょうのたれがおすすめです。
-            meaning: For a first time, try the small with sweet glaze.
-      groove:
-        target: 容器の溝は何のためですか？
-        pronunciation: yōki no mizo wa nan no tame desu ka
-        audioText: 容器の溝はなんのためですか？
-        english: What’s the notch in the box for?
-        responses:
-          - target: 串をのせて、ふたを押さえて抜くんです。
-            pronunciation: kushi o nosete, futa o osaete nuku n desu
-            meaning: Rest the skewer in it, hold the lid and pull.
-          - target: 手を汚さずに串が抜けますよ。
-            pronunciation: te o yogosazu ni kushi ga nukemasu yo
-            meaning: It gets the skewers out without messy fingers.
       wine:
         target: 焼く時に吹きかけているのは何ですか？
         pronunciation: yaku toki ni fukikakete iru no wa nan desu ka
@@ -523,6 +531,19 @@ venues:
             pronunciation: kakushiaji no wain desu
             audioText: かくしあじのワインです。
             meaning: Wine, our secret ingredient.
+      groove:
+        isSmallTalk: true
+        target: 容器の溝は何のためですか？
+        pronunciation: yōki no mizo wa nan no tame desu ka
+        audioText: 容器の溝はなんのためですか？
+        english: What’s the notch in the box for?
+        responses:
+          - target: 串をのせて、ふたを押さえて抜くんです。
+            pronunciation: kushi o nosete, futa o osaete nuku n desu
+            meaning: Rest the skewer in it, hold the lid and pull.
+          - target: 手を汚さずに串が抜けますよ。
+            pronunciation: te o yogosazu ni kushi ga nukemasu yo
+            meaning: It gets the skewers out without messy fingers.
   ajisai:
     name: Ajisai Honten
     localName: 麺厨房あじさい 本店
@@ -530,7 +551,8 @@ venues:
     position: [41.7946, 140.7533]
     matchRadiusM: 60
     note: >-
-      Opposite Goryōkaku Tower, up a flight of stairs, Ajisai serves Hakodate’s clear salt ramen. Queue along the wall and order “shio rāmen”. Taste the kelp, pork and chicken broth before adding anything from the table.
+      Opposite Goryōkaku Tower, up a flight of stairs, Ajisai serves Hakodate’s clear salt ramen. Queue along the wall and order “shio
+      rāmen”. Taste the kelp, pork and chicken broth before adding anything from the table.
     phrases:
       salt:
         target: 函館の塩ラーメンをお願いします。
@@ -539,23 +561,12 @@ venues:
         responses:
           - target: 一番人気の味彩塩ですね。
             pronunciation: ichiban ninki no ajisai shio desu ne
-            audioText: 一番人気のあじさいしおですね。
+            audioText: 一番にんきのあじさいしおですね。
             meaning: Our most popular, the Ajisai salt.
           - target: ミニ丼とのセットもできます。
             pronunciation: minidon to no setto mo dekimasu
             audioText: ミニどんとのセットもできます。
             meaning: You can have it with a small rice bowl.
-      clear:
-        target: スープはどうしてこんなに透明なんですか？
-        pronunciation: sūpu wa dōshite konna ni tōmei nan desu ka
-        english: How is the broth so clear?
-        responses:
-          - target: 沸騰させずに煮出すからです。
-            pronunciation: futtō sasezu ni nidasu kara desu
-            meaning: We never let it boil.
-          - target: 昆布を使って、弱火でとっています。
-            pronunciation: konbu o tsukatte, yowabi de totte imasu
-            meaning: It’s made with kelp on a low flame.
       fu:
         target: 上にのっている丸いものは何ですか？
         pronunciation: ue ni notte iru marui mono wa nan desu ka
@@ -582,6 +593,18 @@ venues:
           - target: はい、日持ちは箱をご確認ください。
             pronunciation: hai, himochi wa hako o gokakunin kudasai
             meaning: Yes. Check the box for how long it keeps.
+      clear:
+        isSmallTalk: true
+        target: スープはどうしてこんなに透明なんですか？
+        pronunciation: sūpu wa dōshite konna ni tōmei nan desu ka
+        english: How is the broth so clear?
+        responses:
+          - target: 沸騰させずに煮出すからです。
+            pronunciation: futtō sasezu ni nidasu kara desu
+            meaning: We never let it boil.
+          - target: 昆布を使って、弱火でとっています。
+            pronunciation: konbu o tsukatte, yowabi de totte imasu
+            meaning: It’s made with kelp on a low flame.
   yachigashira-onsen:
     name: Yachigashira Onsen
     localName: 谷地頭温泉
@@ -589,8 +612,20 @@ venues:
     position: [41.7518, 140.7142]
     matchRadiusM: 80
     note: >-
-      This big neighbourhood bath near the end of the tram line opens early and has iron-brown water. No soap is provided, so bring or buy your own.
+      This big neighbourhood bath near the end of the tram line opens early and has iron-brown water. No soap is provided, so bring or buy
+      your own.
     phrases:
+      step:
+        target: お湯が濁っていますが、中に段差はありますか？
+        pronunciation: oyu ga nigotte imasu ga, naka ni dansa wa arimasu ka
+        english: The water is cloudy. Is there a step in it?
+        responses:
+          - target: 一段あるから、手すりを持ってね。
+            pronunciation: ichidan aru kara, tesuri o motte ne
+            meaning: There’s one, so hold the rail.
+          - target: ありますよ。足で探ってください。
+            pronunciation: arimasu yo. ashi de sagutte kudasai
+            meaning: Yes, feel for it with your foot.
       star:
         target: 星の形の露天風呂はどこですか？
         pronunciation: hoshi no katachi no rotenburo wa doko desu ka
@@ -603,28 +638,6 @@ venues:
             pronunciation: soto desu. goryōkaku no katachi nan desu yo
             audioText: 外です。ゴリョウカクの形なんですよ。
             meaning: Outside. It’s shaped like the fort.
-      hot:
-        target: 高温の浴槽は地元の人も入るんですか？
-        pronunciation: kōon no yokusō wa jimoto no hito mo hairu n desu ka
-        english: Do locals really get in the hottest pool?
-        responses:
-          - target: 毎朝入ってるよ。慣れだね。
-            pronunciation: maiasa haitteru yo. nare da ne
-            meaning: Every morning. You get used to it.
-          - target: 無理しないで、低温からにしなさい。
-            pronunciation: muri shinaide, teion kara ni shinasai
-            meaning: Don’t push it. Start with the cool one.
-      step:
-        target: お湯が濁っていますが、中に段差はありますか？
-        pronunciation: oyu ga nigotte imasu ga, naka ni dansa wa arimasu ka
-        english: The water is cloudy. Is there a step in it?
-        responses:
-          - target: 一段あるから、手すりを持ってね。
-            pronunciation: ichidan aru kara, tesuri o motte ne
-            meaning: There’s one, so hold the rail.
-          - target: ありますよ。足で探ってください。
-            pronunciation: arimasu yo. ashi de sagutte kudasai
-            meaning: Yes, feel for it with your foot.
       cape:
         target: ここから立待岬まで歩けますか？
         pronunciation: koko kara tachimachi misaki made arukemasu ka
@@ -638,3 +651,15 @@ venues:
           - target: 風が強いから、お風呂の前に行くといいですよ。
             pronunciation: kaze ga tsuyoi kara, ofuro no mae ni iku to ii desu yo
             meaning: It’s windy, so go before your bath.
+      hot:
+        isSmallTalk: true
+        target: 高温の浴槽は地元の人も入るんですか？
+        pronunciation: kōon no yokusō wa jimoto no hito mo hairu n desu ka
+        english: Do locals really get in the hottest pool?
+        responses:
+          - target: 毎朝入ってるよ。慣れだね。
+            pronunciation: maiasa haitteru yo. nare da ne
+            meaning: Every morning. You get used to it.
+          - target: 無理しないで、低温からにしなさい。
+            pronunciation: muri shinaide, teion kara ni shinasai
+            meaning: Don’t push it. Start with the cool one.

@@ -11,7 +11,8 @@ venues:
     position: [34.3916, 132.4522]
     matchRadiusM: 110
     note: >-
-      The museum tells of 6 August 1945 through victims’ belongings and testimony. It is harrowing and often crowded, so book ahead and leave time afterwards. Visitors keep very quiet.
+      The museum tells of 6 August 1945 through victims’ belongings and testimony. It is harrowing and often crowded, so book ahead and
+      leave time afterwards. Visitors keep very quiet.
     phrases:
       testimony:
         target: 被爆者の証言を英語で聞けますか？
@@ -62,24 +63,13 @@ venues:
     name: Atomic Bomb Dome
     localName: 原爆ドーム
     kind: Memorial
-    scenario: museum
+    scenario: outdoor_sight
     position: [34.3955, 132.4536]
     matchRadiusM: 90
     note: >-
-      The ruin has been kept as it stood after the bomb exploded almost overhead. It is seen from outside the railings. This is a place of mourning, so avoid playful photographs.
+      The ruin has been kept as it stood after the bomb exploded almost overhead. It is seen from outside the railings. This is a place of
+      mourning, so avoid playful photographs.
     phrases:
-      before:
-        target: この建物はもともと何だったんですか？
-        pronunciation: kono tatemono wa motomoto nan datta n desu ka
-        audioText: この建物はもともとなんだったんですか？
-        english: What was this building originally?
-        responses:
-          - target: 県の産業奨励館でした。
-            pronunciation: ken no sangyō shōreikan deshita
-            meaning: The prefecture’s industrial promotion hall.
-          - target: 物産の展示場で、チェコ人の設計です。
-            pronunciation: bussan no tenjijō de, chekojin no sekkei desu
-            meaning: An exhibition hall, designed by a Czech architect.
       hypocentre:
         target: 爆心地はどこですか？
         pronunciation: bakushinchi wa doko desu ka
@@ -92,17 +82,6 @@ venues:
             pronunciation: byōin no mae ni chiisana hi ga arimasu
             audioText: 病院の前に小さなひがあります。
             meaning: There’s a small marker outside a clinic.
-      standing:
-        target: なぜ倒れずに残ったんですか？
-        pronunciation: naze taorezu ni nokotta n desu ka
-        english: Why did it stay standing?
-        responses:
-          - target: 爆風がほぼ真上から来たからです。
-            pronunciation: bakufū ga hobo maue kara kita kara desu
-            meaning: The blast came from almost straight above.
-          - target: 爆風が窓から抜けたためと言われています。
-            pronunciation: bakufū ga mado kara nuketa tame to iwarete imasu
-            meaning: It’s said the blast passed out through the windows.
       guide:
         target: ボランティアのお話を伺ってもいいですか？
         pronunciation: borantia no ohanashi o ukagatte mo ii desu ka
@@ -114,15 +93,41 @@ venues:
           - target: もちろんです。お金は要りません。
             pronunciation: mochiron desu. okane wa irimasen
             meaning: Of course. There’s no charge.
+      before:
+        isSmallTalk: true
+        target: この建物はもともと何だったんですか？
+        pronunciation: kono tatemono wa motomoto nan datta n desu ka
+        audioText: この建物はもともとなんだったんですか？
+        english: What was this building originally?
+        responses:
+          - target: 県の産業奨励館でした。
+            pronunciation: ken no sangyō shōreikan deshita
+            meaning: The prefecture’s industrial promotion hall.
+          - target: 物産の展示場で、チェコ人の設計です。
+            pronunciation: bussan no tenjijō de, chekojin no sekkei desu
+            meaning: An exhibition hall, designed by a Czech architect.
+      standing:
+        isSmallTalk: true
+        target: なぜ倒れずに残ったんですか？
+        pronunciation: naze taorezu ni nokotta n desu ka
+        english: Why did it stay standing?
+        responses:
+          - target: 爆風がほぼ真上から来たからです。
+            pronunciation: bakufū ga hobo maue kara kita kara desu
+            meaning: The blast came from almost straight above.
+          - target: 爆風が窓から抜けたためと言われています。
+            pronunciation: bakufū ga mado kara nuketa tame to iwarete imasu
+            meaning: It’s said the blast passed out through the windows.
   peace-memorial-park:
     name: Peace Memorial Park
     localName: 平和記念公園
     kind: Park
-    scenario: museum
+    scenario: outdoor_sight
     position: [34.3932, 132.4524]
     matchRadiusM: 250
     note: >-
-      The park covers what was the city’s busiest district. People queue to bow at the cenotaph, whose arch frames the flame and the Dome. Anyone may offer paper cranes.
+      The park covers what was the city’s busiest district. People queue to bow at the cenotaph, whose arch frames the flame and the Dome.
+      Anyone may offer paper cranes.
     phrases:
       cranes:
         target: 折ってきた千羽鶴はどこにささげればいいですか？
@@ -136,18 +141,6 @@ venues:
           - target: あちらです。記録用紙にもご記入ください。
             pronunciation: achira desu. kiroku yōshi ni mo gokinyū kudasai
             meaning: Over there. Please fill in the record slip too.
-      cenotaph:
-        target: 慰霊碑には何と刻まれていますか？
-        pronunciation: ireihi ni wa nan to kizamarete imasu ka
-        audioText: イレイヒにはなんと刻まれていますか？
-        english: What is inscribed on the cenotaph?
-        responses:
-          - target: 安らかに眠ってください、過ちは繰り返さない、という誓いです。
-            pronunciation: yasuraka ni nemutte kudasai, ayamachi wa kurikaesanai, to iu chikai desu
-            meaning: 'It’s a vow: rest in peace, we will not repeat the error.'
-          - target: 横に英語の説明板があります。
-            pronunciation: yoko ni eigo no setsumeiban ga arimasu
-            meaning: There’s an English plaque beside it.
       bell:
         target: 平和の鐘は誰でも鳴らせますか？
         pronunciation: heiwa no kane wa dare de mo narasemasu ka
@@ -172,6 +165,19 @@ venues:
           - target: はい、紙にメッセージを書いてください。
             pronunciation: hai, kami ni messēji o kaite kudasai
             meaning: Yes, write a message on the paper.
+      cenotaph:
+        isSmallTalk: true
+        target: 慰霊碑には何と刻まれていますか？
+        pronunciation: ireihi ni wa nan to kizamarete imasu ka
+        audioText: イレイヒにはなんと刻まれていますか？
+        english: What is inscribed on the cenotaph?
+        responses:
+          - target: 安らかに眠ってください、過ちは繰り返さない、という誓いです。
+            pronunciation: yasuraka ni nemutte kudasai, ayamachi wa kurikaesanai, to iu chikai desu
+            meaning: 'It’s a vow: rest in peace, we will not repeat the error.'
+          - target: 横に英語の説明板があります。
+            pronunciation: yoko ni eigo no setsumeiban ga arimasu
+            meaning: There’s an English plaque beside it.
   itsukushima-shrine:
     name: Itsukushima Shrine
     localName: 厳島神社
@@ -180,9 +186,11 @@ venues:
     position: [34.2959, 132.3198]
     matchRadiusM: 200
     note: >-
-      Miyajima’s shrine and its great gate seem to float at high tide, and at low tide you can walk out to the gate. The boardwalk is one-way. Do not wedge coins into the timber.
+      Miyajima’s shrine and its great gate seem to float at high tide, and at low tide you can walk out to the gate. The boardwalk is
+      one-way. Do not wedge coins into the timber.
     phrases:
       high-tide:
+        answerInput: time
         target: 今日の満潮は何時ですか？
         pronunciation: kyō no manchō wa nanji desu ka
         audioText: 今日の満潮はなんじですか？
@@ -195,6 +203,7 @@ venues:
             pronunciation: asa deshita. tsugi wa yoru ni narimasu
             meaning: It was this morning. The next is tonight.
       walk-out:
+        answerInput: time
         target: 大鳥居まで歩いて行けるのはいつですか？
         pronunciation: ōtorii made aruite ikeru no wa itsu desu ka
         audioText: おおとりいまで歩いて行けるのはいつですか？
@@ -207,7 +216,19 @@ venues:
           - target: 今日はそこまで潮が引きません。
             pronunciation: kyō wa soko made shio ga hikimasen
             meaning: The tide doesn’t go out that far today.
+      lit:
+        target: 夜は鳥居がライトアップされますか？
+        pronunciation: yoru wa torii ga raitoappu saremasu ka
+        english: Is the gate floodlit at night?
+        responses:
+          - target: はい、日没後に岸から見られます。
+            pronunciation: hai, nichibotsugo ni kishi kara miraremasu
+            meaning: Yes, you can see it from the shore after sunset.
+          - target: はい、最終の船にはご注意ください。
+            pronunciation: hai, saishū no fune ni wa gochūi kudasai
+            meaning: Yes, but watch the time of the last ferry.
       gaps:
+        isSmallTalk: true
         target: 床板に隙間があるのはなぜですか？
         pronunciation: yukaita ni sukima ga aru no wa naze desu ka
         audioText: ゆかいたに隙間があるのはなぜですか？
@@ -220,18 +241,8 @@ venues:
           - target: 海水を通すためです。ヒールにご注意ください。
             pronunciation: kaisui o tōsu tame desu. hīru ni gochūi kudasai
             meaning: To let the sea through. Mind your heels.
-      lit:
-        target: 夜は鳥居がライトアップされますか？
-        pronunciation: yoru wa torii ga raitoappu saremasu ka
-        english: Is the gate floodlit at night?
-        responses:
-          - target: はい、日没後に岸から見られます。
-            pronunciation: hai, nichibotsugo ni kishi kara miraremasu
-            meaning: Yes, you can see it from the shore after sunset.
-          - target: はい、最終の船にはご注意ください。
-            pronunciation: hai, saishū no fune ni wa gochūi kudasai
-            meaning: Yes, but watch the time of the last ferry.
       weight:
+        isSmallTalk: true
         target: 鳥居は海の底に埋めてあるんですか？
         pronunciation: torii wa umi no soko ni umete aru n desu ka
         english: Is the gate sunk into the seabed?
@@ -247,11 +258,24 @@ venues:
     localName: 大聖院
     kind: Temple
     scenario: shrine_temple
-    position: [34.2920, 132.3184]
+    position: [34.292, 132.3184]
     matchRadiusM: 120
     note: >-
-      At the foot of Mount Misen, this Shingon temple is crowded with small statues, prayer wheels and lanterns. Turn the wheels along the stair rail as you climb, and take off your shoes to enter the halls. The statues’ knitted hats are offerings, so leave them in place.
+      At the foot of Mount Misen, this Shingon temple is crowded with small statues, prayer wheels and lanterns. Turn the wheels along the
+      stair rail as you climb, and take off your shoes to enter the halls. The statues’ knitted hats are offerings, so leave them in place.
     phrases:
+      trail:
+        target: ここから弥山へ登れますか？
+        pronunciation: koko kara misen e noboremasu ka
+        audioText: ここからミセンへ登れますか？
+        english: Can I climb Mount Misen from here?
+        responses:
+          - target: 石段を一時間半ほどです。
+            pronunciation: ishidan o ichijikan han hodo desu
+            meaning: It’s about ninety minutes of stone steps.
+          - target: 今からでは暗くなりますよ。
+            pronunciation: ima kara de wa kuraku narimasu yo
+            meaning: It would be dark if you set off now.
       wheels:
         target: 階段の筒は回しながら上るんですか？
         pronunciation: kaidan no tsutsu wa mawashinagara noboru n desu ka
@@ -265,20 +289,6 @@ venues:
           - target: 手で触れるだけでも結構です。
             pronunciation: te de fureru dake de mo kekkō desu
             meaning: Just touching them is enough.
-      hats:
-        target: 羅漢さんの帽子は誰が編むんですか？
-        pronunciation: rakan-san no bōshi wa dare ga amu n desu ka
-        audioText: らかんさんの帽子は誰が編むんですか？
-        english: Who knits the hats on the little statues?
-        responses:
-          - target: 信者の方々です。
-            pronunciation: shinja no katagata desu
-            audioText: 信者のかたがたです。
-            meaning: Our worshippers do.
-          - target: お参りの方からの奉納です。
-            pronunciation: omairi no kata kara no hōnō desu
-            audioText: お参りのかたからの奉納です。
-            meaning: They’re offerings from visitors.
       cave:
         target: 灯籠がいっぱいの洞窟はどこですか？
         pronunciation: tōrō ga ippai no dōkutsu wa doko desu ka
@@ -293,29 +303,49 @@ venues:
             pronunciation: henjōkutsu desu ne. kono ishidan no saki desu
             audioText: ヘンジョウクツですね。この石段の先です。
             meaning: The Henjō cave? Beyond these steps.
-      trail:
-        target: ここから弥山へ登れますか？
-        pronunciation: koko kara misen e noboremasu ka
-        audioText: ここからミセンへ登れますか？
-        english: Can I climb Mount Misen from here?
+      hats:
+        isSmallTalk: true
+        target: 羅漢さんの帽子は誰が編むんですか？
+        pronunciation: rakan-san no bōshi wa dare ga amu n desu ka
+        audioText: らかんさんの帽子は誰が編むんですか？
+        english: Who knits the hats on the little statues?
         responses:
-          - target: 石段を一時間半ほどです。
-            pronunciation: ishidan o ichijikan han hodo desu
-            meaning: It’s about ninety minutes of stone steps.
-          - target: 今からでは暗くなりますよ。
-            pronunciation: ima kara de wa kuraku narimasu yo
-            meaning: It would be dark if you set off now.
+          - target: 信者の方々です。
+            pronunciation: shinja no katagata desu
+            audioText: 信者のかたがたです。
+            meaning: Our worshippers do.
+          - target: お参りの方からの奉納です。
+            pronunciation: omairi no kata kara no hōnō desu
+            audioText: お参りのかたからの奉納です。
+            meaning: They’re offerings from visitors.
   miyajima-ropeway:
     name: Miyajima Ropeway
     localName: 宮島ロープウエー
     kind: Cable Car
-    scenario: metro_bus
+    scenario: boat_cable_car
     position: [34.2932, 132.3268]
     matchRadiusM: 150
     note: >-
-      Two cable cars climb from the maple valley to Shishiiwa. The summit of Mount Misen is a further half-hour on foot, so note the last ride down.
+      Two cable cars climb from the maple valley to Shishiiwa. The summit of Mount Misen is a further half-hour on foot, so note the last
+      ride down.
     phrases:
+      last:
+        answerInput: time
+        target: 弥山からの下りの最終便は何時ですか？
+        pronunciation: misen kara no kudari no saishūbin wa nanji desu ka
+        audioText: ミセンからの下りの最終便はなんじですか？
+        english: When is the last car down from Misen?
+        responses:
+          - target: 四時半です。遅れると歩きになります。
+            pronunciation: yoji han desu. okureru to aruki ni narimasu
+            audioText: よじ半です。遅れると歩きになります。
+            meaning: Half past four. Miss it and you walk.
+          - target: 混むので、三十分前には並んでください。
+            pronunciation: komu node, sanjuppun mae ni wa narande kudasai
+            audioText: 混むので、さんじゅっぷん前には並んでください。
+            meaning: It gets busy, so queue thirty minutes before.
       summit:
+        answerInput: number
         target: 獅子岩駅から山頂まで何分ですか？
         pronunciation: shishiiwa eki kara sanchō made nanpun desu ka
         audioText: ししいわ駅から山頂までなんぷんですか？
@@ -353,28 +383,15 @@ venues:
             pronunciation: ue no eki kara nijuppun hodo arukimasu
             audioText: 上の駅からにじゅっぷんほど歩きます。
             meaning: About twenty minutes’ walk from the top station.
-      last:
-        target: 弥山からの下りの最終便は何時ですか？
-        pronunciation: misen kara no kudari no saishūbin wa nanji desu ka
-        audioText: ミセンからの下りの最終便はなんじですか？
-        english: When is the last car down from Misen?
-        responses:
-          - target: 四時半です。遅れると歩きになります。
-            pronunciation: yoji han desu. okureru to aruki ni narimasu
-            audioText: よじ半です。遅れると歩きになります。
-            meaning: Half past four. Miss it and you walk.
-          - target: 混むので、三十分前には並んでください。
-            pronunciation: komu node, sanjuppun mae ni wa narande kudasai
-            audioText: 混むので、さんじゅっぷん前には並んでください。
-            meaning: It gets busy, so queue thirty minutes before.
   miyajimaguchi-station:
     name: Miyajimaguchi Station
     localName: 宮島口駅
     scenario: train_station
-    position: [34.3120, 132.3029]
+    position: [34.312, 132.3029]
     matchRadiusM: 120
     note: >-
-      The ferries to Miyajima leave a few minutes’ walk from this station. Two companies make the crossing, so ask for “JR no ferī” if you have a rail pass. The small visitor tax is still due, so settle it before the gate.
+      The ferries to Miyajima leave a few minutes’ walk from this station. Two companies make the crossing, so ask for “JR no ferī” if you
+      have a rail pass. The small visitor tax is still due, so settle it before the gate.
     phrases:
       pier:
         target: 宮島行きのフェリー乗り場はどちらですか？
@@ -414,6 +431,7 @@ venues:
             pronunciation: hai, iki no ikkai dake desu
             meaning: Yes, but only on the way over.
       last-ferry:
+        answerInput: time
         target: 島から戻る最終の船は何時ですか？
         pronunciation: shima kara modoru saishū no fune wa nanji desu ka
         audioText: 島から戻る最終の船はなんじですか？
@@ -432,7 +450,8 @@ venues:
     position: [34.3114, 132.3035]
     matchRadiusM: 40
     note: >-
-      Ueno has sold grilled conger on rice since 1901, first as a station lunch box. Put your name down for a table as soon as you arrive. If the wait is long, ask for “bentō” and take a box with you; these can also be reserved.
+      Ueno has sold grilled conger on rice since 1901, first as a station lunch box. Put your name down for a table as soon as you arrive.
+      If the wait is long, ask for “bentō” and take a box with you; these can also be reserved.
     phrases:
       bowl:
         target: あなごめしの上をお願いします。
@@ -470,6 +489,7 @@ venues:
             pronunciation: hai, aji ga gohan ni shimimasu yo
             meaning: Yes, the flavour soaks into the rice.
       difference:
+        isSmallTalk: true
         target: あなごとうなぎはどう違いますか？
         pronunciation: anago to unagi wa dō chigaimasu ka
         english: How is conger different from eel?
@@ -488,7 +508,8 @@ venues:
     position: [34.3913, 132.4619]
     matchRadiusM: 50
     note: >-
-      About twenty okonomiyaki counters share three floors. The Hiroshima kind is layered, with cabbage, noodles and egg, and is cooked for you. Choose a stall and stay with it.
+      About twenty okonomiyaki counters share three floors. The Hiroshima kind is layered, with cabbage, noodles and egg, and is cooked for
+      you. Choose a stall and stay with it.
     phrases:
       standard:
         target: 肉玉そばを一枚ください。
@@ -529,12 +550,14 @@ venues:
             audioText: 今日はカキが入ってないんよ。
             meaning: We’ve no oysters in today.
       floors:
+        isSmallTalk: true
         target: ほかの階のお店も同じ味ですか？
         pronunciation: hoka no kai no omise mo onaji aji desu ka
         english: Do the stalls on other floors taste the same?
         responses:
           - target: 焼き方が店ごとに違うんよ。
             pronunciation: yakikata ga mise goto ni chigau n yo
+            audioText: 焼きかたが店ごとに違うんよ。
             meaning: Every stall cooks it differently.
           - target: うちが一番よ。座って！
             pronunciation: uchi ga ichiban yo. suwatte
@@ -546,7 +569,8 @@ venues:
     position: [34.3961, 132.4636]
     matchRadiusM: 60
     note: >-
-      Mitchan began as a stall in 1950 and helped to give Hiroshima okonomiyaki its present form. Ask for “soba niku tama”, with noodles, pork and egg, and never call it “Hiroshima-yaki”. At the griddle, cut off a little at a time with the spatula.
+      Mitchan began as a stall in 1950 and helped to give Hiroshima okonomiyaki its present form. Ask for “soba niku tama”, with noodles,
+      pork and egg, and never call it “Hiroshima-yaki”. At the griddle, cut off a little at a time with the spatula.
     phrases:
       special:
         target: 特製スペシャルには何が入っていますか？
@@ -604,7 +628,8 @@ venues:
     position: [34.2985, 132.3218]
     matchRadiusM: 60
     note: >-
-      On Miyajima’s shopping street, this long-established maker of maple-leaf cakes is known for deep-frying them on a stick. Eat inside, or the deer will help you.
+      On Miyajima’s shopping street, this long-established maker of maple-leaf cakes is known for deep-frying them on a stick. Eat inside,
+      or the deer will help you.
     phrases:
       fried:
         target: 揚げもみじのクリームをください。
@@ -656,12 +681,27 @@ venues:
     name: Shukkei-en
     localName: 縮景園
     kind: Garden
-    scenario: museum
+    scenario: outdoor_sight
     position: [34.4004, 132.4675]
     matchRadiusM: 150
     note: >-
-      Laid out for the local lord in 1620, this garden of shrunken scenery was devastated by the bomb and patiently restored. Allow forty minutes to circle the pond, and pause quietly at the memorial to those who died here. Ask for “koi no esa” rather than giving the carp your own food.
+      Laid out for the local lord in 1620, this garden of shrunken scenery was devastated by the bomb and patiently restored. Allow forty
+      minutes to circle the pond, and pause quietly at the memorial to those who died here. Ask for “koi no esa” rather than giving the carp
+      your own food.
     phrases:
+      museum:
+        target: 県立美術館へ庭から入れますか？
+        pronunciation: kenritsu bijutsukan e niwa kara hairemasu ka
+        audioText: 県立美術館へ庭からハイれますか？
+        english: Can I enter the prefectural art museum from the garden?
+        responses:
+          - target: はい、連絡口があります。
+            pronunciation: hai, renrakuguchi ga arimasu
+            audioText: はい、れんらくぐちがあります。
+            meaning: Yes, there’s a connecting door.
+          - target: 今日は美術館がお休みです。
+            pronunciation: kyō wa bijutsukan ga oyasumi desu
+            meaning: The museum is closed today.
       bridge:
         target: 真ん中の丸い橋は渡れますか？
         pronunciation: mannaka no marui hashi wa wataremasu ka
@@ -697,19 +737,6 @@ venues:
           - target: 今日の分は売り切れました。
             pronunciation: kyō no bun wa urikiremashita
             meaning: We’ve sold out today.
-      museum:
-        target: 県立美術館へ庭から入れますか？
-        pronunciation: kenritsu bijutsukan e niwa kara hairemasu ka
-        audioText: 県立美術館へ庭からハイれますか？
-        english: Can I enter the prefectural art museum from the garden?
-        responses:
-          - target: はい、連絡口があります。
-            pronunciation: hai, renrakuguchi ga arimasu
-            audioText: はい、れんらくぐちがあります。
-            meaning: Yes, there’s a connecting door.
-          - target: 今日は美術館がお休みです。
-            pronunciation: kyō wa bijutsukan ga oyasumi desu
-            meaning: The museum is closed today.
   hiroshima-station:
     name: Hiroshima Station
     localName: 広島駅
@@ -717,7 +744,8 @@ venues:
     position: [34.3976, 132.4754]
     matchRadiusM: 220
     note: >-
-      Bullet trains and sightseeing buses use the north side, and trams leave from the south. For Miyajima, ask for the JR train to “Miyajimaguchi”, which is much quicker than the tram. For the Peace Park, the tram stop is “Genbaku Dōmu-mae”.
+      Bullet trains and sightseeing buses use the north side, and trams leave from the south. For Miyajima, ask for the JR train to
+      “Miyajimaguchi”, which is much quicker than the tram. For the Peace Park, the tram stop is “Genbaku Dōmu-mae”.
     phrases:
       tram:
         target: 原爆ドームへ行く路面電車は何番ですか？
@@ -772,10 +800,11 @@ venues:
     name: Hiroshima Airport
     localName: 広島空港
     scenario: airport
-    position: [34.4400, 132.9190]
+    position: [34.44, 132.919]
     matchRadiusM: 1200
     note: >-
-      The airport lies in the hills about fifty kilometres east of the city and has no railway station. Ask for the “rimujin basu”, and say “Hiroshima-eki” for the station or “basu sentā” for the Peace Park area. Coaches are timed to meet flights, so go straight out.
+      The airport lies in the hills about fifty kilometres east of the city and has no railway station. Ask for the “rimujin basu”, and say
+      “Hiroshima-eki” for the station or “basu sentā” for the Peace Park area. Coaches are timed to meet flights, so go straight out.
     phrases:
       coach:
         target: 平和公園に近いのはどのバスですか？
@@ -816,6 +845,7 @@ venues:
             pronunciation: honsū ga sukunai node, jikokuhyō o dōzo
             meaning: Services are few, so take a timetable.
       fog:
+        isSmallTalk: true
         target: 霧で着陸できないことはありますか？
         pronunciation: kiri de chakuriku dekinai koto wa arimasu ka
         english: Does fog ever stop planes landing?
@@ -834,7 +864,8 @@ venues:
     position: [34.2952, 132.3218]
     matchRadiusM: 80
     note: >-
-      This inn has stood at the entrance to Miyajima’s maple valley since 1854. Staying the night gives you the island after the day visitors leave. Shops close early, so book dinner.
+      This inn has stood at the entrance to Miyajima’s maple valley since 1854. Staying the night gives you the island after the day
+      visitors leave. Shops close early, so book dinner.
     phrases:
       pick-up:
         target: 桟橋まで迎えに来てもらえますか？
@@ -873,6 +904,7 @@ venues:
             pronunciation: hiemasu node haori o dōzo
             meaning: It gets chilly, so take a jacket.
       deer:
+        isSmallTalk: true
         target: 露天風呂から鹿が見えますか？
         pronunciation: rotenburo kara shika ga miemasu ka
         english: Can you see deer from the outdoor bath?

@@ -7,12 +7,15 @@ venues:
   kotoku-in:
     name: Kōtoku-in
     localName: 高徳院
+    englishName: Great Buddha of Kamakura
     kind: Temple
     scenario: shrine_temple
     position: [35.3167, 139.5357]
     matchRadiusM: 100
     note: >-
-      The bronze Great Buddha was cast in the thirteenth century and has sat in the open since its hall was destroyed. Ask for “Daibutsu” rather than the temple’s name. To step inside it, have coins ready and ask for “tainai haikan”; the stair is very narrow, so let people out first.
+      The bronze Great Buddha was cast in the thirteenth century and has sat in the open since its hall was destroyed. Ask for “Daibutsu”
+      rather than the temple’s name. To step inside it, have coins ready and ask for “tainai haikan”; the stair is very narrow, so let
+      people out first.
     phrases:
       inside:
         target: 大仏様の胎内に入りたいです。
@@ -26,29 +29,6 @@ venues:
           - target: 暑さのため、今日は中止です。
             pronunciation: atsusa no tame, kyō wa chūshi desu
             meaning: It’s closed today because of the heat.
-      hall:
-        target: なぜ屋根がないんですか？
-        pronunciation: naze yane ga nai n desu ka
-        english: Why is there no roof over it?
-        responses:
-          - target: お堂は台風や地震で壊れたそうです。
-            pronunciation: odō wa taifū ya jishin de kowareta sō desu
-            meaning: Storms and earthquakes are said to have destroyed the hall.
-          - target: 五百年以上、このままです。
-            pronunciation: gohyakunen ijō, kono mama desu
-            meaning: It’s been like this for over five hundred years.
-      sandals:
-        target: あの大きなわらじは誰が作ったんですか？
-        pronunciation: ano ōkina waraji wa dare ga tsukutta n desu ka
-        english: Who made those giant straw sandals?
-        responses:
-          - target: 茨城の子どもたちです。
-            pronunciation: ibaraki no kodomotachi desu
-            meaning: Children from Ibaraki.
-          - target: 大仏様に歩いてほしいと奉納されました。
-            pronunciation: daibutsu-sama ni aruite hoshii to hōnō saremashita
-            audioText: だいぶつさまに歩いてほしいと奉納されました。
-            meaning: They were offered so that the Buddha could go walking.
       trail:
         target: 大仏ハイキングコースの入口はどこですか？
         pronunciation: daibutsu haikingu kōsu no iriguchi wa doko desu ka
@@ -60,6 +40,31 @@ venues:
           - target: この先ですが、雨のあとは滑りますよ。
             pronunciation: kono saki desu ga, ame no ato wa suberimasu yo
             meaning: Up the road, but it’s slippery after rain.
+      hall:
+        isSmallTalk: true
+        target: なぜ屋根がないんですか？
+        pronunciation: naze yane ga nai n desu ka
+        english: Why is there no roof over it?
+        responses:
+          - target: お堂は台風や地震で壊れたそうです。
+            pronunciation: odō wa taifū ya jishin de kowareta sō desu
+            meaning: Storms and earthquakes are said to have destroyed the hall.
+          - target: 五百年以上、このままです。
+            pronunciation: gohyakunen ijō, kono mama desu
+            meaning: It’s been like this for over five hundred years.
+      sandals:
+        isSmallTalk: true
+        target: あの大きなわらじは誰が作ったんですか？
+        pronunciation: ano ōkina waraji wa dare ga tsukutta n desu ka
+        english: Who made those giant straw sandals?
+        responses:
+          - target: 茨城の子どもたちです。
+            pronunciation: ibaraki no kodomotachi desu
+            meaning: Children from Ibaraki.
+          - target: 大仏様に歩いてほしいと奉納されました。
+            pronunciation: daibutsu-sama ni aruite hoshii to hōnō saremashita
+            audioText: だいぶつさまに歩いてほしいと奉納されました。
+            meaning: They were offered so that the Buddha could go walking.
   tsurugaoka:
     name: Tsurugaoka Hachimangū
     localName: 鶴岡八幡宮
@@ -68,46 +73,9 @@ venues:
     position: [35.3259, 139.5563]
     matchRadiusM: 250
     note: >-
-      The shrine of the first Kamakura shogun stands at the head of an avenue running from the sea. Locals call it “Hachiman-sama”. Rinse your hands before climbing the great stairway, and stand back if a wedding is under way on the open stage below it.
+      The shrine of the first Kamakura shogun stands at the head of an avenue running from the sea. Locals call it “Hachiman-sama”. Rinse
+      your hands before climbing the great stairway, and stand back if a wedding is under way on the open stage below it.
     phrases:
-      archery:
-        target: 流鏑馬はどこを走りますか？
-        pronunciation: yabusame wa doko o hashirimasu ka
-        audioText: ヤブサメはどこを走りますか？
-        english: Where do the mounted archers ride?
-        responses:
-          - target: 参道を横切る、この道です。
-            pronunciation: sandō o yokogiru, kono michi desu
-            meaning: Along this track across the approach.
-          - target: 東から西へ駆け抜けます。
-            pronunciation: higashi kara nishi e kakenukemasu
-            meaning: They gallop through from east to west.
-      doves:
-        target: 額の「八」の字は鳩ですか？
-        pronunciation: gaku no hachi no ji wa hato desu ka
-        audioText: ガクの「ハチ」の字はハトですか？
-        english: Is the first character on the plaque made of doves?
-        responses:
-          - target: はい、鳩は神様のお使いです。
-            pronunciation: hai, hato wa kamisama no otsukai desu
-            audioText: はい、ハトは神様のお使いです。
-            meaning: Yes, doves are the god’s messengers.
-          - target: よく気づきましたね。
-            pronunciation: yoku kizukimashita ne
-            meaning: Well spotted.
-      ginkgo:
-        target: 石段の横の切り株は何ですか？
-        pronunciation: ishidan no yoko no kirikabu wa nan desu ka
-        audioText: 石段の横の切り株はなんですか？
-        english: What’s the stump beside the steps?
-        responses:
-          - target: 強風で倒れた大銀杏です。
-            pronunciation: kyōfū de taoreta ōichō desu
-            audioText: 強風で倒れたおおいちょうです。
-            meaning: The great ginkgo that a gale blew down.
-          - target: ご神木です。隣で若い木が育っています。
-            pronunciation: goshinboku desu. tonari de wakai ki ga sodatte imasu
-            meaning: Our sacred tree. A young one is growing beside it.
       ponds:
         target: 源氏池はどちら側ですか？
         pronunciation: genji ike wa dochiragawa desu ka
@@ -121,6 +89,46 @@ venues:
           - target: 白い旗が立っているほうです。
             pronunciation: shiroi hata ga tatte iru hō desu
             meaning: The one with the white banners.
+      archery:
+        target: 流鏑馬はどこを走りますか？
+        pronunciation: yabusame wa doko o hashirimasu ka
+        audioText: ヤブサメはどこを走りますか？
+        english: Where do the mounted archers ride?
+        responses:
+          - target: 参道を横切る、この道です。
+            pronunciation: sandō o yokogiru, kono michi desu
+            meaning: Along this track across the approach.
+          - target: 東から西へ駆け抜けます。
+            pronunciation: higashi kara nishi e kakenukemasu
+            meaning: They gallop through from east to west.
+      doves:
+        isSmallTalk: true
+        target: 額の「八」の字は鳩ですか？
+        pronunciation: gaku no hachi no ji wa hato desu ka
+        audioText: ガクの「ハチ」の字はハトですか？
+        english: Is the first character on the plaque made of doves?
+        responses:
+          - target: はい、鳩は神様のお使いです。
+            pronunciation: hai, hato wa kamisama no otsukai desu
+            audioText: はい、ハトは神様のお使いです。
+            meaning: Yes, doves are the god’s messengers.
+          - target: よく気づきましたね。
+            pronunciation: yoku kizukimashita ne
+            meaning: Well spotted.
+      ginkgo:
+        isSmallTalk: true
+        target: 石段の横の切り株は何ですか？
+        pronunciation: ishidan no yoko no kirikabu wa nan desu ka
+        audioText: 石段の横の切り株はなんですか？
+        english: What’s the stump beside the steps?
+        responses:
+          - target: 強風で倒れた大銀杏です。
+            pronunciation: kyōfū de taoreta ōichō desu
+            audioText: 強風で倒れたおおいちょうです。
+            meaning: The great ginkgo that a gale blew down.
+          - target: ご神木です。隣で若い木が育っています。
+            pronunciation: goshinboku desu. tonari de wakai ki ga sodatte imasu
+            meaning: Our sacred tree. A young one is growing beside it.
   hase-dera:
     name: Hase-dera
     localName: 長谷寺
@@ -129,9 +137,11 @@ venues:
     position: [35.3125, 139.5331]
     matchRadiusM: 110
     note: >-
-      This hillside temple has a gilded Kannon over nine metres tall, a cave and a view of the bay. The rows of small Jizō statues commemorate children who have died, so be quiet there and do not touch them.
+      This hillside temple has a gilded Kannon over nine metres tall, a cave and a view of the bay. The rows of small Jizō statues
+      commemorate children who have died, so be quiet there and do not touch them.
     phrases:
       hydrangea:
+        answerInput: number
         target: あじさいの道は何分待ちですか？
         pronunciation: ajisai no michi wa nanpun machi desu ka
         audioText: あじさいの道はなんぷん待ちですか？
@@ -184,12 +194,14 @@ venues:
   hokoku-ji:
     name: Hōkoku-ji
     localName: 報国寺
+    englishName: Bamboo Temple
     kind: Temple
     scenario: shrine_temple
-    position: [35.3200, 139.5692]
+    position: [35.32, 139.5692]
     matchRadiusM: 90
     note: >-
-      A grove of some two thousand bamboos grows behind this small Zen temple, with a tea pavilion at the far end. Buy the tea ticket at the entrance.
+      A grove of some two thousand bamboos grows behind this small Zen temple, with a tea pavilion at the far end. Buy the tea ticket at the
+      entrance.
     phrases:
       tea:
         target: 竹の庭と抹茶の券を一緒にください。
@@ -215,6 +227,7 @@ venues:
             pronunciation: sahō wa ki ni sezu dōzo
             meaning: Don’t worry about etiquette.
       caves:
+        isSmallTalk: true
         target: 崖の穴は何ですか？
         pronunciation: gake no ana wa nan desu ka
         audioText: 崖の穴はなんですか？
@@ -228,6 +241,7 @@ venues:
             audioText: あしかが一族のお墓と伝わります。
             meaning: They’re said to be Ashikaga family graves.
       shoots:
+        isSmallTalk: true
         target: たけのこはいつ出ますか？
         pronunciation: takenoko wa itsu demasu ka
         english: When do the bamboo shoots come up?
@@ -247,9 +261,11 @@ venues:
     position: [35.3318, 139.5553]
     matchRadiusM: 220
     note: >-
-      Founded in 1253, this is the first-ranked of Kamakura’s Zen temples and still trains monks. Take off your shoes for the abbot’s hall, and keep out of the monks’ quarters. Ask for “Hansōbō” to find the long steps to the goblin-guarded shrine.
+      Founded in 1253, this is the first-ranked of Kamakura’s Zen temples and still trains monks. Take off your shoes for the abbot’s hall,
+      and keep out of the monks’ quarters. Ask for “Hansōbō” to find the long steps to the goblin-guarded shrine.
     phrases:
       tengu:
+        answerInput: number
         target: 天狗のいる半僧坊まで何段ありますか？
         pronunciation: tengu no iru hansōbō made nandan arimasu ka
         audioText: てんぐのいるハンソウボウまでなんだんありますか？
@@ -263,6 +279,7 @@ venues:
             audioText: 片道にじゅっぷんです。富士山も見えますよ。
             meaning: Twenty minutes each way. You may see Mount Fuji.
       soup:
+        isSmallTalk: true
         target: けんちん汁はこのお寺が発祥ですか？
         pronunciation: kenchinjiru wa kono otera ga hasshō desu ka
         audioText: けんちんじるはこのお寺が発祥ですか？
@@ -275,6 +292,7 @@ venues:
             pronunciation: hai, monzen no omise de taberaremasu yo
             meaning: Yes, you can have it outside the gate.
       junipers:
+        isSmallTalk: true
         target: この古い木は樹齢何年ですか？
         pronunciation: kono furui ki wa jurei nannen desu ka
         audioText: この古い木は樹齢なんねんですか？
@@ -288,6 +306,7 @@ venues:
             audioText: かいさんが中国の種をまいたそうです。
             meaning: The founder is said to have sown seeds from China.
       dragon:
+        isSmallTalk: true
         target: 天井の龍の爪は何本ですか？
         pronunciation: tenjō no ryū no tsume wa nanbon desu ka
         audioText: 天井の龍の爪はなんぼんですか？
@@ -308,7 +327,9 @@ venues:
     position: [35.3377, 139.5478]
     matchRadiusM: 200
     note: >-
-      This Zen monastery beside Kita-Kamakura station was founded in 1282 for the dead of both sides in the Mongol invasions. Several sub-temples are closed, so stop at any bamboo rail across a gate. Ask at the entrance about “zazenkai” if you would like to join a meditation session.
+      This Zen monastery beside Kita-Kamakura station was founded in 1282 for the dead of both sides in the Mongol invasions. Several
+      sub-temples are closed, so stop at any bamboo rail across a gate. Ask at the entrance about “zazenkai” if you would like to join a
+      meditation session.
     phrases:
       bell:
         target: 国宝の大きな鐘はどこですか？
@@ -364,7 +385,8 @@ venues:
     position: [35.3258, 139.5422]
     matchRadiusM: 80
     note: >-
-      You enter this shrine through a tunnel in the rock. Money washed in its cave spring is said to multiply. Get a “zaru”, a bamboo basket, with candle and incense at the office, then ladle water over your coins and return the basket.
+      You enter this shrine through a tunnel in the rock. Money washed in its cave spring is said to multiply. Get a “zaru”, a bamboo
+      basket, with candle and incense at the office, then ladle water over your coins and return the basket.
     phrases:
       basket:
         target: お金を洗うざるはどこで借りられますか？
@@ -417,12 +439,14 @@ venues:
   meigetsu-in:
     name: Meigetsu-in
     localName: 明月院
+    englishName: Hydrangea Temple
     kind: Temple
     scenario: shrine_temple
-    position: [35.3350, 139.5515]
+    position: [35.335, 139.5515]
     matchRadiusM: 100
     note: >-
-      Known for blue hydrangeas in June, this temple also has a round window framing its rear garden. Visitors queue to photograph it in turn.
+      Known for blue hydrangeas in June, this temple also has a round window framing its rear garden. Visitors queue to photograph it in
+      turn.
     phrases:
       window:
         target: 丸い窓を撮る列はこちらですか？
@@ -450,6 +474,7 @@ venues:
             pronunciation: ima wa betsuryōkin de kōkaichū desu
             meaning: It’s open now, for a separate fee.
       blue:
+        isSmallTalk: true
         target: あじさいはなぜ青ばかりなんですか？
         pronunciation: ajisai wa naze ao bakari nan desu ka
         english: Why are the hydrangeas all blue?
@@ -462,6 +487,7 @@ venues:
             audioText: ひごとに青が深くなりますよ。
             meaning: And the blue deepens by the day.
       rabbits:
+        isSmallTalk: true
         target: うさぎの置物が多いのは月にちなんでですか？
         pronunciation: usagi no okimono ga ōi no wa tsuki ni chinande desu ka
         english: Are all the rabbits to do with the moon?
@@ -476,11 +502,24 @@ venues:
     name: Kamakura Station
     localName: 鎌倉駅
     scenario: train_station
-    position: [35.3190, 139.5504]
+    position: [35.319, 139.5504]
     matchRadiusM: 120
     note: >-
-      The east exit is for buses and the shrine, and the little Enoden line leaves from the west side. At weekends it can be quicker to walk than to queue for it.
+      The east exit is for buses and the shrine, and the little Enoden line leaves from the west side. At weekends it can be quicker to walk
+      than to queue for it.
     phrases:
+      buddha:
+        target: 大仏へはどの駅で降りればいいですか？
+        pronunciation: daibutsu e wa dono eki de orireba ii desu ka
+        english: Which stop is for the Great Buddha?
+        responses:
+          - target: 三つ目の長谷です。
+            pronunciation: mittsume no hase desu
+            audioText: 三つ目のハセです。
+            meaning: Hase, the third stop.
+          - target: 東口からバスなら目の前に着きます。
+            pronunciation: higashiguchi kara basu nara me no mae ni tsukimasu
+            meaning: The bus from the east exit stops right outside.
       pass:
         target: 江ノ電の一日券「のりおりくん」をください。
         pronunciation: enoden no ichinichiken noriorikun o kudasai
@@ -494,18 +533,6 @@ venues:
             pronunciation: hase no ōfuku dake nara futsū no kippu ga yasui desu
             audioText: ハセの往復だけなら普通の切符が安いです。
             meaning: If it’s just Hase and back, ordinary tickets are cheaper.
-      buddha:
-        target: 大仏へはどの駅で降りればいいですか？
-        pronunciation: daibutsu e wa dono eki de orireba ii desu ka
-        english: Which stop is for the Great Buddha?
-        responses:
-          - target: 三つ目の長谷です。
-            pronunciation: mittsume no hase desu
-            audioText: 三つ目のハセです。
-            meaning: Hase, the third stop.
-          - target: 東口からバスなら目の前に着きます。
-            pronunciation: higashiguchi kara basu nara me no mae ni tsukimasu
-            meaning: The bus from the east exit stops right outside.
       crossing:
         target: 海が見える踏切はどの駅ですか？
         pronunciation: umi ga mieru fumikiri wa dono eki desu ka
@@ -538,7 +565,8 @@ venues:
     position: [35.3205, 139.5528]
     matchRadiusM: 50
     note: >-
-      Toshimaya has baked its dove-shaped butter biscuits since the 1890s. Ask for “hato sabure”, and count them with “mai”: “gomai” is five. Look over the dove trinkets before you pay, as they are special to this main shop.
+      Toshimaya has baked its dove-shaped butter biscuits since the 1890s. Ask for “hato sabure”, and count them with “mai”: “gomai” is
+      five. Look over the dove trinkets before you pay, as they are special to this main shop.
     phrases:
       tin:
         target: 鳩サブレーの黄色い缶をください。
@@ -597,7 +625,8 @@ venues:
     position: [35.3004, 139.4796]
     matchRadiusM: 300
     note: >-
-      Three shrines to sea goddesses climb the island of Enoshima, linked by steps and paid escalators. Kites snatch food from people’s hands, so eat under cover.
+      Three shrines to sea goddesses climb the island of Enoshima, linked by steps and paid escalators. Kites snatch food from people’s
+      hands, so eat under cover.
     phrases:
       escalator:
         target: エスカーで三つのお宮を全部回れますか？

@@ -8,10 +8,11 @@ venues:
     name: Sannomiya Station
     localName: 三ノ宮駅
     scenario: train_station
-    position: [34.6947, 135.1950]
+    position: [34.6947, 135.195]
     matchRadiusM: 220
     note: >-
-      Sannomiya, not Kobe Station, is the city centre, with JR, Hankyū, Hanshin, the metro and the Port Liner side by side. Locals give directions as mountain side or sea side.
+      Sannomiya, not Kobe Station, is the city centre, with JR, Hankyū, Hanshin, the metro and the Port Liner side by side. Locals give
+      directions as mountain side or sea side.
     phrases:
       mountain:
         target: 山側の出口はどちらですか？
@@ -25,6 +26,7 @@ venues:
             pronunciation: kochira wa umigawa desu. kōka o kugutte kudasai
             meaning: This is the sea side. Go under the tracks.
       himeji:
+        answerInput: number
         target: 姫路城へは新快速で何分ですか？
         pronunciation: himejijō e wa shinkaisoku de nanpun desu ka
         audioText: 姫路城へは新快速でなんぷんですか？
@@ -65,11 +67,12 @@ venues:
     name: Kobe Nunobiki Herb Gardens
     localName: 神戸布引ハーブ園
     kind: Garden
-    scenario: museum
-    position: [34.7170, 135.1920]
+    scenario: outdoor_sight
+    position: [34.717, 135.192]
     matchRadiusM: 450
     note: >-
-      A cable car from beside Shin-Kobe station rises over a waterfall to these hillside gardens. Most people ride to the top and walk down to the middle station.
+      A cable car from beside Shin-Kobe station rises over a waterfall to these hillside gardens. Most people ride to the top and walk down
+      to the middle station.
     phrases:
       middle:
         target: 帰りは中間駅から乗れますか？
@@ -126,7 +129,8 @@ venues:
     position: [34.6948, 135.1906]
     matchRadiusM: 100
     note: >-
-      One of Japan’s oldest shrines gave Kobe its name and is popular for prayers about love. Ask for “mizu mikuji”, a blank fortune slip, and float it on the water in the wood behind the hall until the words appear.
+      One of Japan’s oldest shrines gave Kobe its name and is popular for prayers about love. Ask for “mizu mikuji”, a blank fortune slip,
+      and float it on the water in the wood behind the hall until the words appear.
     phrases:
       water-fortune:
         target: 水みくじはどこで浸せばいいですか？
@@ -153,6 +157,7 @@ venues:
             audioText: はい、おふたりで一つずつお持ちください。
             meaning: Yes, keep one each.
       pines:
+        isSmallTalk: true
         target: なぜ境内に松がないんですか？
         pronunciation: naze keidai ni matsu ga nai n desu ka
         audioText: なぜケイダイに松がないんですか？
@@ -165,6 +170,7 @@ venues:
             pronunciation: iitsutae de, oshōgatsu mo sugi o kazarimasu
             meaning: By tradition we use cedar even at New Year.
       earthquake:
+        isSmallTalk: true
         target: 拝殿は震災のあとに建て直したんですか？
         pronunciation: haiden wa shinsai no ato ni tatenaoshita n desu ka
         english: Was the hall rebuilt after the earthquake?
@@ -179,10 +185,11 @@ venues:
     name: Kobe Port Tower
     localName: 神戸ポートタワー
     kind: Tower
-    scenario: museum
+    scenario: attraction
     position: [34.6826, 135.1867]
     note: >-
-      The red, drum-shaped tower of 1963 now has an open roof deck. Tickets are timed, so say “okujō mo” when buying if you want the roof as well. Put loose hats and scarves away before going out on top.
+      The red, drum-shaped tower of 1963 now has an open roof deck. Tickets are timed, so say “okujō mo” when buying if you want the roof as
+      well. Put loose hats and scarves away before going out on top.
     phrases:
       roof:
         target: 屋上デッキ付きの券をください。
@@ -195,7 +202,21 @@ venues:
           - target: 雨のため、展望フロアのみです。
             pronunciation: ame no tame, tenbō furoa nomi desu
             meaning: Only the indoor floors, because of the rain.
+      quay:
+        target: 震災で壊れたままの岸壁はどこですか？
+        pronunciation: shinsai de kowareta mama no ganpeki wa doko desu ka
+        english: Where is the quay left as the earthquake broke it?
+        responses:
+          - target: メリケンパークの東側です。
+            pronunciation: meriken pāku no higashigawa desu
+            meaning: On the east side of Meriken Park.
+          - target: 歩いて五分で、いつでも見られます。
+            pronunciation: aruite gofun de, itsu de mo miraremasu
+            audioText: 歩いてごふんで、いつでも見られます。
+            meaning: Five minutes’ walk, and always open.
       revolving:
+        isSmallTalk: true
+        answerInput: number
         target: 回転するカフェは一周何分ですか？
         pronunciation: kaiten suru kafe wa isshū nanpun desu ka
         audioText: 回転するカフェは一周なんぷんですか？
@@ -210,6 +231,7 @@ venues:
             audioText: 一杯飲むあいだに一周しますよ。
             meaning: About as long as one drink.
       anchor:
+        isSmallTalk: true
         target: 山に光っているマークは何ですか？
         pronunciation: yama ni hikatte iru māku wa nan desu ka
         audioText: 山に光っているマークはなんですか？
@@ -221,18 +243,6 @@ venues:
           - target: 右のは昔の帆船です。
             pronunciation: migi no wa mukashi no hansen desu
             meaning: The one on the right is an old sailing ship.
-      quay:
-        target: 震災で壊れたままの岸壁はどこですか？
-        pronunciation: shinsai de kowareta mama no ganpeki wa doko desu ka
-        english: Where is the quay left as the earthquake broke it?
-        responses:
-          - target: メリケンパークの東側です。
-            pronunciation: meriken pāku no higashigawa desu
-            meaning: On the east side of Meriken Park.
-          - target: 歩いて五分で、いつでも見られます。
-            pronunciation: aruite gofun de, itsu de mo miraremasu
-            audioText: 歩いてごふんで、いつでも見られます。
-            meaning: Five minutes’ walk, and always open.
   uroko-house:
     name: Uroko House
     localName: うろこの家
@@ -241,31 +251,9 @@ venues:
     position: [34.7033, 135.1913]
     matchRadiusM: 60
     note: >-
-      This slate-clad mansion stands near the top of Kitano, the hillside where foreign merchants lived. The lanes are very steep, so start here and work downhill. Ask for a “kyōtsūken” and check which houses it covers, as they have different owners.
+      This slate-clad mansion stands near the top of Kitano, the hillside where foreign merchants lived. The lanes are very steep, so start
+      here and work downhill. Ask for a “kyōtsūken” and check which houses it covers, as they have different owners.
     phrases:
-      scales:
-        target: 壁のうろこは何でできていますか？
-        pronunciation: kabe no uroko wa nani de dekite imasu ka
-        audioText: 壁のうろこはなにでできていますか？
-        english: What are the scales on the walls made of?
-        responses:
-          - target: 天然のスレートです。
-            pronunciation: tennen no surēto desu
-            meaning: Natural slate.
-          - target: 薄い石で、約三千枚あります。
-            pronunciation: usui ishi de, yaku sanzenmai arimasu
-            meaning: Thin stone, about three thousand pieces.
-      boar:
-        target: 庭のいのししの鼻をなでるんですか？
-        pronunciation: niwa no inoshishi no hana o naderu n desu ka
-        english: Do I rub the nose of the boar in the garden?
-        responses:
-          - target: はい、幸運が来るそうです。
-            pronunciation: hai, kōun ga kuru sō desu
-            meaning: Yes, it’s said to bring luck.
-          - target: 皆さんなでるので、ぴかぴかです。
-            pronunciation: minasan naderu node, pikapika desu
-            meaning: Everyone does, so it’s very shiny.
       pass:
         target: ほかの異人館も回れるパスはありますか？
         pronunciation: hoka no ijinkan mo mawareru pasu wa arimasu ka
@@ -280,7 +268,19 @@ venues:
             pronunciation: kazamidori no yakata wa betsu ni narimasu
             audioText: かざみどりのヤカタは別になります。
             meaning: The Weathercock House is separate.
+      boar:
+        target: 庭のいのししの鼻をなでるんですか？
+        pronunciation: niwa no inoshishi no hana o naderu n desu ka
+        english: Do I rub the nose of the boar in the garden?
+        responses:
+          - target: はい、幸運が来るそうです。
+            pronunciation: hai, kōun ga kuru sō desu
+            meaning: Yes, it’s said to bring luck.
+          - target: 皆さんなでるので、ぴかぴかです。
+            pronunciation: minasan naderu node, pikapika desu
+            meaning: Everyone does, so it’s very shiny.
       view:
+        answerInput: number
         target: 港が見えるのは何階の窓ですか？
         pronunciation: minato ga mieru no wa nangai no mado desu ka
         audioText: 港が見えるのはなんがいの窓ですか？
@@ -293,6 +293,19 @@ venues:
           - target: 二階のサンルームからも見えます。
             pronunciation: nikai no sanrūmu kara mo miemasu
             meaning: You can see it from the upstairs sun room too.
+      scales:
+        isSmallTalk: true
+        target: 壁のうろこは何でできていますか？
+        pronunciation: kabe no uroko wa nani de dekite imasu ka
+        audioText: 壁のうろこはなにでできていますか？
+        english: What are the scales on the walls made of?
+        responses:
+          - target: 天然のスレートです。
+            pronunciation: tennen no surēto desu
+            meaning: Natural slate.
+          - target: 薄い石で、約三千枚あります。
+            pronunciation: usui ishi de, yaku sanzenmai arimasu
+            meaning: Thin stone, about three thousand pieces.
   kin-no-yu:
     name: Kin no Yu
     localName: 有馬温泉 金の湯
@@ -300,30 +313,9 @@ venues:
     position: [34.7968, 135.2478]
     matchRadiusM: 50
     note: >-
-      Arima’s public bath is filled with rust-brown “gold” water, rich in iron and salt. Wash before getting in, keep your first soak short and leave white towels out of the water, which stains. For the free footbath outside, ask for “ashiyu”.
+      Arima’s public bath is filled with rust-brown “gold” water, rich in iron and salt. Wash before getting in, keep your first soak short
+      and leave white towels out of the water, which stains. For the free footbath outside, ask for “ashiyu”.
     phrases:
-      brown:
-        target: お湯が茶色いのはなぜですか？
-        pronunciation: oyu ga chairoi no wa naze desu ka
-        english: Why is the water brown?
-        responses:
-          - target: 鉄分が空気に触れるからです。
-            pronunciation: tetsubun ga kūki ni fureru kara desu
-            meaning: The iron in it reacts with the air.
-          - target: 鉄です。湧いた時は透明なんですよ。
-            pronunciation: tetsu desu. waita toki wa tōmei nan desu yo
-            meaning: Iron. It’s clear when it comes up.
-      stain:
-        target: 白いタオルに色が付きますか？
-        pronunciation: shiroi taoru ni iro ga tsukimasu ka
-        english: Will it stain a white towel?
-        responses:
-          - target: はい、洗っても落ちません。
-            pronunciation: hai, aratte mo ochimasen
-            meaning: Yes, and it won’t wash out.
-          - target: シャワーで流してから拭けば大丈夫です。
-            pronunciation: shawā de nagashite kara fukeba daijōbu desu
-            meaning: It’s fine if you shower before drying.
       silver:
         target: 銀の湯との二館券をください。
         pronunciation: gin no yu to no nikanken o kudasai
@@ -337,6 +329,17 @@ venues:
           - target: 今日は銀の湯がお休みです。
             pronunciation: kyō wa gin no yu ga oyasumi desu
             meaning: Gin no Yu is closed today.
+      stain:
+        target: 白いタオルに色が付きますか？
+        pronunciation: shiroi taoru ni iro ga tsukimasu ka
+        english: Will it stain a white towel?
+        responses:
+          - target: はい、洗っても落ちません。
+            pronunciation: hai, aratte mo ochimasen
+            meaning: Yes, and it won’t wash out.
+          - target: シャワーで流してから拭けば大丈夫です。
+            pronunciation: shawā de nagashite kara fukeba daijōbu desu
+            meaning: It’s fine if you shower before drying.
       hot:
         target: 「あつ湯」は何度ですか？
         pronunciation: atsuyu wa nando desu ka
@@ -350,6 +353,18 @@ venues:
             pronunciation: kanari atsui node, nuruyu kara dōzo
             audioText: かなり熱いので、ぬるゆからどうぞ。
             meaning: Very, so start with the cooler one.
+      brown:
+        isSmallTalk: true
+        target: お湯が茶色いのはなぜですか？
+        pronunciation: oyu ga chairoi no wa naze desu ka
+        english: Why is the water brown?
+        responses:
+          - target: 鉄分が空気に触れるからです。
+            pronunciation: tetsubun ga kūki ni fureru kara desu
+            meaning: The iron in it reacts with the air.
+          - target: 鉄です。湧いた時は透明なんですよ。
+            pronunciation: tetsu desu. waita toki wa tōmei nan desu yo
+            meaning: Iron. It’s clear when it comes up.
   mouriya:
     name: Mouriya Honten
     localName: モーリヤ 本店
@@ -357,7 +372,8 @@ venues:
     position: [34.6932, 135.1913]
     matchRadiusM: 50
     note: >-
-      Mouriya began as a butcher’s in 1885, and its chefs grill steak on an iron plate in front of you. The menu has both certified Kobe beef and its own cheaper selection, so check which you are ordering.
+      Mouriya began as a butcher’s in 1885, and its chefs grill steak on an iron plate in front of you. The menu has both certified Kobe
+      beef and its own cheaper selection, so check which you are ordering.
     phrases:
       certified:
         target: これは認定された神戸牛ですか？
@@ -412,10 +428,11 @@ venues:
     name: Rōshōki
     localName: 老祥記
     scenario: restaurant
-    position: [34.6882, 135.1880]
+    position: [34.6882, 135.188]
     matchRadiusM: 40
     note: >-
-      This shop on Chinatown’s square has made small pork buns, and nothing else, since 1915. The queue continues across the street, so find its real end before joining. Say how many “butaman” you want, such as “muttsu” for six, and eat them in the square.
+      This shop on Chinatown’s square has made small pork buns, and nothing else, since 1915. The queue continues across the street, so find
+      its real end before joining. Say how many “butaman” you want, such as “muttsu” for six, and eat them in the square.
     phrases:
       six:
         target: 豚まんを六個、持ち帰りでください。
@@ -454,6 +471,7 @@ venues:
             audioText: ええ、じゅうごふんくらいで買えますよ。
             meaning: Yes, it takes about fifteen minutes.
       dough:
+        isSmallTalk: true
         target: 皮が少し酸っぱいのはなぜですか？
         pronunciation: kawa ga sukoshi suppai no wa naze desu ka
         english: Why is the dough slightly sour?
@@ -473,7 +491,8 @@ venues:
     position: [34.7008, 135.1952]
     matchRadiusM: 60
     note: >-
-      A German baker founded this firm in 1924, and it now occupies a former church. For the café in the nave upstairs, check in with the staff and wait to be called. For bread and the ear-shaped pastries called “mimi”, go straight to the shop below.
+      A German baker founded this firm in 1924, and it now occupies a former church. For the café in the nave upstairs, check in with the
+      staff and wait to be called. For bread and the ear-shaped pastries called “mimi”, go straight to the shop below.
     phrases:
       chapel:
         target: 礼拝堂のカフェはどのくらい待ちますか？
@@ -528,7 +547,8 @@ venues:
     position: [34.6968, 135.1905]
     matchRadiusM: 60
     note: >-
-      Founded in 1948, Nishimura occupies a half-timbered building on the way up to Kitano. Wait to be shown to a table, and ask for “burendo”, the house blend, made with the same spring water as Nada’s sake. Take the slip to the till when you leave.
+      Founded in 1948, Nishimura occupies a half-timbered building on the way up to Kitano. Wait to be shown to a table, and ask for
+      “burendo”, the house blend, made with the same spring water as Nada’s sake. Take the slip to the till when you leave.
     phrases:
       water:
         target: 宮水でいれたブレンドをください。
@@ -543,18 +563,6 @@ venues:
           - target: まろやかな口当たりですよ。
             pronunciation: maroyaka na kuchiatari desu yo
             meaning: You’ll find it very smooth.
-      cups:
-        target: カップが分厚いのはなぜですか？
-        pronunciation: kappu ga buatsui no wa naze desu ka
-        english: Why are the cups so thick?
-        responses:
-          - target: 冷めにくいようにです。
-            pronunciation: samenikui yō ni desu
-            meaning: To keep the coffee hot.
-          - target: 特注の有田焼なんです。
-            pronunciation: tokuchū no aritayaki nan desu
-            audioText: 特注のありたやきなんです。
-            meaning: They’re Arita ware, made for us.
       fruit:
         target: 朝のフルーツセットはまだありますか？
         pronunciation: asa no furūtsu setto wa mada arimasu ka
@@ -577,6 +585,19 @@ venues:
           - target: 底にお砂糖がありますので、お好みで。
             pronunciation: soko ni osatō ga arimasu node, okonomi de
             meaning: There’s sugar at the bottom, so as you like.
+      cups:
+        isSmallTalk: true
+        target: カップが分厚いのはなぜですか？
+        pronunciation: kappu ga buatsui no wa naze desu ka
+        english: Why are the cups so thick?
+        responses:
+          - target: 冷めにくいようにです。
+            pronunciation: samenikui yō ni desu
+            meaning: To keep the coffee hot.
+          - target: 特注の有田焼なんです。
+            pronunciation: tokuchū no aritayaki nan desu
+            audioText: 特注のありたやきなんです。
+            meaning: They’re Arita ware, made for us.
   sone:
     name: Sone
     localName: ソネ
@@ -585,9 +606,11 @@ venues:
     position: [34.6974, 135.1915]
     matchRadiusM: 60
     note: >-
-      This restaurant has put on live jazz since 1969, in the city where Japanese jazz began. Ask “Tsugi no sutēji wa nanji desu ka?” at the door to time your meal around a set. A music charge goes on the bill; keep talk low during solos.
+      This restaurant has put on live jazz since 1969, in the city where Japanese jazz began. Ask “Tsugi no sutēji wa nanji desu ka?” at the
+      door to time your meal around a set. A music charge goes on the bill; keep talk low during solos.
     phrases:
       next-set:
+        answerInput: time
         target: 次のステージは何時からですか？
         pronunciation: tsugi no sutēji wa nanji kara desu ka
         audioText: 次のステージはなんじからですか？

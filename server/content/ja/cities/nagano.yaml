@@ -12,21 +12,11 @@ venues:
     position: [36.6616, 138.1877]
     matchRadiusM: 250
     note: >-
-      This temple has welcomed pilgrims of every sect for some 1,400 years. Ask for “oasaji”, the sunrise service that anyone may attend. If the head priest passes on the approach, kneel with the others to be touched on the head with the beads.
+      This temple has welcomed pilgrims of every sect for some 1,400 years. Ask for “oasaji”, the sunrise service that anyone may attend. If
+      the head priest passes on the approach, kneel with the others to be touched on the head with the beads.
     phrases:
-      key:
-        target: お戒壇めぐりの錠前はどちら側ですか？
-        pronunciation: okaidan meguri no jōmae wa dochiragawa desu ka
-        audioText: おかいだんめぐりの錠前はどちら側ですか？
-        english: Which side is the key to paradise in the dark passage?
-        responses:
-          - target: 右手で、腰の高さの壁をたどってください。
-            pronunciation: migite de, koshi no takasa no kabe o tadotte kudasai
-            meaning: Trace the wall at waist height with your right hand.
-          - target: 右です。明かりはつけないでください。
-            pronunciation: migi desu. akari wa tsukenaide kudasai
-            meaning: On the right. Please use no lights.
       dawn:
+        answerInput: time
         target: 明日のお朝事は何時からですか？
         pronunciation: ashita no oasaji wa nanji kara desu ka
         audioText: 明日のオアサジはなんじからですか？
@@ -39,6 +29,18 @@ venues:
             pronunciation: fuyu wa shichiji goro desu
             audioText: 冬はしちじごろです。
             meaning: At about seven in winter.
+      key:
+        target: お戒壇めぐりの錠前はどちら側ですか？
+        pronunciation: okaidan meguri no jōmae wa dochiragawa desu ka
+        audioText: おかいだんめぐりの錠前はどちら側ですか？
+        english: Which side is the key to paradise in the dark passage?
+        responses:
+          - target: 右手で、腰の高さの壁をたどってください。
+            pronunciation: migite de, koshi no takasa no kabe o tadotte kudasai
+            meaning: Trace the wall at waist height with your right hand.
+          - target: 右です。明かりはつけないでください。
+            pronunciation: migi desu. akari wa tsukenaide kudasai
+            meaning: On the right. Please use no lights.
       beads:
         target: お数珠頂戴はどこで待てばいいですか？
         pronunciation: ojuzu chōdai wa doko de mateba ii desu ka
@@ -69,7 +71,8 @@ venues:
     position: [36.6431, 138.1887]
     matchRadiusM: 200
     note: >-
-      Buses to Zenkō-ji and Togakushi use the Zenkō-ji side, and those for the ski resorts and snow monkeys use the east exit. The Nagaden line is underground and is not JR.
+      Buses to Zenkō-ji and Togakushi use the Zenkō-ji side, and those for the ski resorts and snow monkeys use the east exit. The Nagaden
+      line is underground and is not JR.
     phrases:
       monkey-pass:
         target: スノーモンキーのパスはどこで買えますか？
@@ -123,12 +126,14 @@ venues:
   jigokudani:
     name: Jigokudani Monkey Park
     localName: 地獄谷野猿公苑
+    englishName: Snow Monkey Park
     kind: Wildlife Park
-    scenario: museum
+    scenario: attraction
     position: [36.7327, 138.4627]
     matchRadiusM: 350
     note: >-
-      Wild macaques soak in a hot pool here, mostly in cold weather. The walk in takes about half an hour and is icy in winter. Do not touch, feed or stare at them.
+      Wild macaques soak in a hot pool here, mostly in cold weather. The walk in takes about half an hour and is icy in winter. Do not
+      touch, feed or stare at them.
     phrases:
       today:
         target: 今日は猿が温泉に入っていますか？
@@ -179,23 +184,12 @@ venues:
     name: Hakuba Happō-one
     localName: 白馬八方尾根スキー場
     scenario: ski_resort
-    position: [36.7020, 137.8370]
+    position: [36.702, 137.837]
     matchRadiusM: 1500
     note: >-
-      Hakuba’s biggest ski area staged the 1998 Olympic downhill. Ask for a piste map and note your base area, as there are several far apart. Beyond the top lift is serious mountain terrain, so never duck the ropes.
+      Hakuba’s biggest ski area staged the 1998 Olympic downhill. Ask for a piste map and note your base area, as there are several far
+      apart. Beyond the top lift is serious mountain terrain, so never duck the ropes.
     phrases:
-      riesen:
-        target: リーゼンスラロームは圧雪されていますか？
-        pronunciation: rīzen surarōmu wa assetsu sarete imasu ka
-        english: Has the Riesen Slalom run been groomed?
-        responses:
-          - target: はい、朝一番が最高ですよ。
-            pronunciation: hai, asa ichiban ga saikō desu yo
-            meaning: Yes, it’s superb first thing.
-          - target: 午後はこぶになっています。
-            pronunciation: gogo wa kobu ni natte imasu
-            audioText: 午後はコブになっています。
-            meaning: It’s bumpy by the afternoon.
       sakka:
         target: 初心者は咲花ゲレンデがいいですか？
         pronunciation: shoshinsha wa sakka gerende ga ii desu ka
@@ -209,18 +203,18 @@ venues:
             pronunciation: hai, koko kara wa shatoru de itte kudasai
             audioText: はい、ここからはシャトルでいってください。
             meaning: Yes, take the shuttle from here.
-      downhill:
-        target: オリンピックの滑降のスタート地点はどこですか？
-        pronunciation: orinpikku no kakkō no sutāto chiten wa doko desu ka
-        english: Where did the Olympic downhill start?
+      riesen:
+        target: リーゼンスラロームは圧雪されていますか？
+        pronunciation: rīzen surarōmu wa assetsu sarete imasu ka
+        english: Has the Riesen Slalom run been groomed?
         responses:
-          - target: 一番上のリフトの近くです。
-            pronunciation: ichiban ue no rifuto no chikaku desu
-            audioText: いちばんうえのリフトの近くです。
-            meaning: Near the top lift.
-          - target: 上に小屋が残っていますよ。
-            pronunciation: ue ni koya ga nokotte imasu yo
-            meaning: The start hut is still up there.
+          - target: はい、朝一番が最高ですよ。
+            pronunciation: hai, asa ichiban ga saikō desu yo
+            meaning: Yes, it’s superb first thing.
+          - target: 午後はこぶになっています。
+            pronunciation: gogo wa kobu ni natte imasu
+            audioText: 午後はコブになっています。
+            meaning: It’s bumpy by the afternoon.
       plan:
         target: 八方池の方面へ出るには登山届が要りますか？
         pronunciation: happōike no hōmen e deru ni wa tozan todoke ga irimasu ka
@@ -233,14 +227,28 @@ venues:
           - target: はい、冬はガイドと行くことをおすすめします。
             pronunciation: hai, fuyu wa gaido to iku koto o osusume shimasu
             meaning: Yes, and in winter we advise going with a guide.
+      downhill:
+        isSmallTalk: true
+        target: オリンピックの滑降のスタート地点はどこですか？
+        pronunciation: orinpikku no kakkō no sutāto chiten wa doko desu ka
+        english: Where did the Olympic downhill start?
+        responses:
+          - target: 一番上のリフトの近くです。
+            pronunciation: ichiban ue no rifuto no chikaku desu
+            audioText: いちばんうえのリフトの近くです。
+            meaning: Near the top lift.
+          - target: 上に小屋が残っていますよ。
+            pronunciation: ue ni koya ga nokotte imasu yo
+            meaning: The start hut is still up there.
   nozawa-ski:
     name: Nozawa Onsen Snow Resort
     localName: 野沢温泉スキー場
     scenario: ski_resort
-    position: [36.9190, 138.4520]
+    position: [36.919, 138.452]
     matchRadiusM: 1500
     note: >-
-      The slopes rise directly above an old hot-spring village, with two gondolas from different ends of it. Ask for “Nagasaka” or “Hikage” by name, and for “Yamabiko” for the best snow on top. Carry skis upright in the narrow village lanes.
+      The slopes rise directly above an old hot-spring village, with two gondolas from different ends of it. Ask for “Nagasaka” or “Hikage”
+      by name, and for “Yamabiko” for the best snow on top. Carry skis upright in the narrow village lanes.
     phrases:
       yamabiko:
         target: やまびこへは長坂ゴンドラで行けますか？
@@ -299,8 +307,20 @@ venues:
     position: [36.9227, 138.4478]
     matchRadiusM: 60
     note: >-
-      The grandest of Nozawa’s thirteen public baths is looked after by villagers. There are no showers or attendants, and the water is extremely hot. Leave a donation in the box.
+      The grandest of Nozawa’s thirteen public baths is looked after by villagers. There are no showers or attendants, and the water is
+      extremely hot. Leave a donation in the box.
     phrases:
+      no-shower:
+        target: シャワーがないのですが、体はどう洗えばいいですか？
+        pronunciation: shawā ga nai no desu ga, karada wa dō araeba ii desu ka
+        english: There’s no shower, so how should I wash?
+        responses:
+          - target: おけでお湯をくんで流すんだよ。
+            pronunciation: oke de oyu o kunde nagasu n da yo
+            meaning: Scoop water with a basin and rinse.
+          - target: しゃがんで、しぶきが湯船に入らないようにね。
+            pronunciation: shagande, shibuki ga yubune ni hairanai yō ni ne
+            meaning: Crouch down, and don’t splash into the bath.
       cold-water:
         target: 熱すぎるので、水を足してもいいですか？
         pronunciation: atsusugiru node, mizu o tashite mo ii desu ka
@@ -325,17 +345,6 @@ venues:
           - target: 外のさい銭箱です。掃除に使われます。
             pronunciation: soto no saisenbako desu. sōji ni tsukawaremasu
             meaning: In the box outside. It goes on upkeep.
-      no-shower:
-        target: シャワーがないのですが、体はどう洗えばいいですか？
-        pronunciation: shawā ga nai no desu ga, karada wa dō araeba ii desu ka
-        english: There’s no shower, so how should I wash?
-        responses:
-          - target: おけでお湯をくんで流すんだよ。
-            pronunciation: oke de oyu o kunde nagasu n da yo
-            meaning: Scoop water with a basin and rinse.
-          - target: しゃがんで、しぶきが湯船に入らないようにね。
-            pronunciation: shagande, shibuki ga yubune ni hairanai yō ni ne
-            meaning: Crouch down, and don’t splash into the bath.
       eggs:
         target: 温泉卵はどこで作れますか？
         pronunciation: onsen tamago wa doko de tsukuremasu ka
@@ -353,24 +362,12 @@ venues:
     name: Shiga Kōgen
     localName: 志賀高原
     scenario: ski_resort
-    position: [36.7330, 138.5080]
+    position: [36.733, 138.508]
     matchRadiusM: 3000
     note: >-
-      Eighteen linked areas share one pass on a high, cold plateau. It is easy to end the day far from your hotel, so note the last lifts and shuttle buses.
+      Eighteen linked areas share one pass on a high, cold plateau. It is easy to end the day far from your hotel, so note the last lifts
+      and shuttle buses.
     phrases:
-      yakebitai:
-        target: 一の瀬から焼額山まで滑って行けますか？
-        pronunciation: ichinose kara yakebitaiyama made subette ikemasu ka
-        audioText: いちのせからやけびたいやままで滑って行けますか？
-        english: Can I ski from Ichinose to Yakebitaiyama?
-        responses:
-          - target: はい、リフトを乗り継げば行けます。
-            pronunciation: hai, rifuto o noritsugeba ikemasu
-            meaning: Yes, by linking lifts.
-          - target: 連絡リフトは四時頃に終わりますよ。
-            pronunciation: renraku rifuto wa yoji goro ni owarimasu yo
-            audioText: 連絡リフトはヨジごろに終わりますよ。
-            meaning: The linking lifts stop at about four.
       bus:
         target: 横手山へのバスはリフト券で乗れますか？
         pronunciation: yokoteyama e no basu wa rifutoken de noremasu ka
@@ -384,6 +381,19 @@ venues:
           - target: はい、本数が少ないのでご注意ください。
             pronunciation: hai, honsū ga sukunai node gochūi kudasai
             meaning: Yes, but they aren’t frequent.
+      yakebitai:
+        target: 一の瀬から焼額山まで滑って行けますか？
+        pronunciation: ichinose kara yakebitaiyama made subette ikemasu ka
+        audioText: いちのせからやけびたいやままで滑って行けますか？
+        english: Can I ski from Ichinose to Yakebitaiyama?
+        responses:
+          - target: はい、リフトを乗り継げば行けます。
+            pronunciation: hai, rifuto o noritsugeba ikemasu
+            meaning: Yes, by linking lifts.
+          - target: 連絡リフトは四時頃に終わりますよ。
+            pronunciation: renraku rifuto wa yoji goro ni owarimasu yo
+            audioText: 連絡リフトはヨジごろに終わりますよ。
+            meaning: The linking lifts stop at about four.
       snowboard:
         target: スノーボードが禁止のエリアはありますか？
         pronunciation: sunōbōdo ga kinshi no eria wa arimasu ka
@@ -415,7 +425,8 @@ venues:
     position: [36.7655, 138.0622]
     matchRadiusM: 900
     note: >-
-      The innermost of Togakushi’s five shrines lies two kilometres up an avenue of giant cedars. In midwinter the shrine is shut and the path can be closed for avalanche risk.
+      The innermost of Togakushi’s five shrines lies two kilometres up an avenue of giant cedars. In midwinter the shrine is shut and the
+      path can be closed for avalanche risk.
     phrases:
       cedars:
         target: 杉並木は赤い門の先ですか？
@@ -454,6 +465,7 @@ venues:
             pronunciation: basu mo tsukaeba hannichi desu
             meaning: Half a day if you use the bus too.
       fortune:
+        isSmallTalk: true
         target: おみくじで年齢を聞かれるのはなぜですか？
         pronunciation: omikuji de nenrei o kikareru no wa naze desu ka
         english: Why am I asked my age for a fortune?
@@ -473,7 +485,9 @@ venues:
     position: [36.7414, 138.0852]
     matchRadiusM: 70
     note: >-
-      This soba house by Togakushi’s middle shrine is so popular that people sign the list hours before it opens. Write your name and party size as soon as you arrive, and listen for the call. Order “zaru soba”, and drink the last of the sauce mixed with the hot cooking water.
+      This soba house by Togakushi’s middle shrine is so popular that people sign the list hours before it opens. Write your name and party
+      size as soon as you arrive, and listen for the call. Order “zaru soba”, and drink the last of the sauce mixed with the hot cooking
+      water.
     phrases:
       list:
         target: 朝のうちに名簿に名前を書けますか？
@@ -486,18 +500,6 @@ venues:
           - target: 本日の受付はいっぱいになりました。
             pronunciation: honjitsu no uketsuke wa ippai ni narimashita
             meaning: Today’s list is full.
-      bundles:
-        target: おそばが五つに分けてあるのはなぜですか？
-        pronunciation: osoba ga itsutsu ni wakete aru no wa naze desu ka
-        english: Why is the soba in five bundles?
-        responses:
-          - target: 戸隠の「ぼっち盛り」です。
-            pronunciation: togakushi no botchimori desu
-            audioText: とがくしの「ぼっちもり」です。
-            meaning: It’s the Togakushi way of serving.
-          - target: 五つの神社にちなむと言われます。
-            pronunciation: itsutsu no jinja ni chinamu to iwaremasu
-            meaning: It’s said to be for the five shrines.
       new-crop:
         target: 新そばはもう出ていますか？
         pronunciation: shinsoba wa mō dete imasu ka
@@ -520,15 +522,29 @@ venues:
           - target: 山菜は春だけなんです。
             pronunciation: sansai wa haru dake nan desu
             meaning: Wild vegetables are spring only.
+      bundles:
+        isSmallTalk: true
+        target: おそばが五つに分けてあるのはなぜですか？
+        pronunciation: osoba ga itsutsu ni wakete aru no wa naze desu ka
+        english: Why is the soba in five bundles?
+        responses:
+          - target: 戸隠の「ぼっち盛り」です。
+            pronunciation: togakushi no botchimori desu
+            audioText: とがくしの「ぼっちもり」です。
+            meaning: It’s the Togakushi way of serving.
+          - target: 五つの神社にちなむと言われます。
+            pronunciation: itsutsu no jinja ni chinamu to iwaremasu
+            meaning: It’s said to be for the five shrines.
   yawataya-isogoro:
     name: Yawataya Isogorō
     localName: 八幡屋礒五郎 本店
     kind: Spice Shop
-    scenario: supermarket
+    scenario: shopping
     position: [36.6566, 138.1877]
     matchRadiusM: 60
     note: >-
-      This shop at the gate of Zenkō-ji has sold seven-spice pepper since 1736. Ask for “shichimi”, and at the blending counter say “karame” for hotter or “yuzu ōme” for more citrus. Order before visiting the temple in case there is a wait.
+      This shop at the gate of Zenkō-ji has sold seven-spice pepper since 1736. Ask for “shichimi”, and at the blending counter say “karame”
+      for hotter or “yuzu ōme” for more citrus. Order before visiting the temple in case there is a wait.
     phrases:
       blend:
         target: 自分好みの七味を調合してもらえますか？
@@ -588,7 +604,8 @@ venues:
     position: [36.6945, 138.3172]
     matchRadiusM: 80
     note: >-
-      Hokusai came to the chestnut town of Obuse in his eighties. Ask for “Hokusai-kan”, and for “matsuri yatai” to find the two festival floats whose ceilings he painted. Pictures rotate, so check at the desk for any one you have come to see.
+      Hokusai came to the chestnut town of Obuse in his eighties. Ask for “Hokusai-kan”, and for “matsuri yatai” to find the two festival
+      floats whose ceilings he painted. Pictures rotate, so check at the desk for any one you have come to see.
     phrases:
       waves:
         target: 祭り屋台の波の天井絵はどこですか？
@@ -602,18 +619,6 @@ venues:
             pronunciation: kono saki desu. onami to menami no nimai desu
             audioText: この先です。おなみとめなみの二枚です。
             meaning: Just ahead. There’s a male and a female wave.
-      why:
-        target: 北斎はなぜ小布施に来たんですか？
-        pronunciation: hokusai wa naze obuse ni kita n desu ka
-        audioText: ホクサイはなぜおぶせに来たんですか？
-        english: Why did Hokusai come to Obuse?
-        responses:
-          - target: 地元の豪商に招かれたんです。
-            pronunciation: jimoto no gōshō ni manekareta n desu
-            meaning: A wealthy local merchant invited him.
-          - target: 支援者がアトリエを用意したからです。
-            pronunciation: shiensha ga atorie o yōi shita kara desu
-            meaning: A patron gave him a studio here.
       phoenix:
         target: 鳳凰の天井絵のお寺は遠いですか？
         pronunciation: hōō no tenjōe no otera wa tōi desu ka
@@ -628,7 +633,21 @@ venues:
             pronunciation: jitensha nara juppun hodo desu
             audioText: 自転車ならじゅっぷんほどです。
             meaning: About ten minutes by bicycle.
+      why:
+        isSmallTalk: true
+        target: 北斎はなぜ小布施に来たんですか？
+        pronunciation: hokusai wa naze obuse ni kita n desu ka
+        audioText: ホクサイはなぜおぶせに来たんですか？
+        english: Why did Hokusai come to Obuse?
+        responses:
+          - target: 地元の豪商に招かれたんです。
+            pronunciation: jimoto no gōshō ni manekareta n desu
+            meaning: A wealthy local merchant invited him.
+          - target: 支援者がアトリエを用意したからです。
+            pronunciation: shiensha ga atorie o yōi shita kara desu
+            meaning: A patron gave him a studio here.
       brush:
+        isSmallTalk: true
         target: これは版画ではなく肉筆ですか？
         pronunciation: kore wa hanga de wa naku nikuhitsu desu ka
         english: Is this painted by hand rather than printed?

@@ -9,10 +9,11 @@ venues:
     localName: 首里城
     kind: Castle
     scenario: museum
-    position: [26.2170, 127.7194]
+    position: [26.217, 127.7194]
     matchRadiusM: 280
     note: >-
-      This was the palace of the Ryūkyū kings for 450 years. Its red main hall burned in 2019, so ask which parts are open. The small walled groves are “utaki”, where people still pray; do not enter them or photograph worshippers.
+      This was the palace of the Ryūkyū kings for 450 years. Its red main hall burned in 2019, so ask which parts are open. The small walled
+      groves are “utaki”, where people still pray; do not enter them or photograph worshippers.
     phrases:
       main-hall:
         target: 正殿の中は今、見学できますか？
@@ -38,17 +39,6 @@ venues:
           - target: 坂を下りた所で、無料区域です。
             pronunciation: saka o orita tokoro de, muryō kuiki desu
             meaning: Down the slope, in the free area.
-      walls:
-        target: 石垣が曲線なのは琉球の特徴ですか？
-        pronunciation: ishigaki ga kyokusen na no wa ryūkyū no tokuchō desu ka
-        english: Are the curving walls typical of Ryūkyū?
-        responses:
-          - target: はい、本土のお城とは違います。
-            pronunciation: hai, hondo no oshiro to wa chigaimasu
-            meaning: Yes, they’re unlike mainland castles.
-          - target: ええ、サンゴの石灰岩でできています。
-            pronunciation: ē, sango no sekkaigan de dekite imasu
-            meaning: Yes, and they’re made of coral limestone.
       stone-road:
         target: 金城町の石畳へはどう行けばいいですか？
         pronunciation: kinjōchō no ishidatami e wa dō ikeba ii desu ka
@@ -73,11 +63,23 @@ venues:
           - target: 少し遠回りですが、地図でご案内します。
             pronunciation: sukoshi tōmawari desu ga, chizu de goannai shimasu
             meaning: It’s a little longer, but I’ll show you on the map.
+      walls:
+        isSmallTalk: true
+        target: 石垣が曲線なのは琉球の特徴ですか？
+        pronunciation: ishigaki ga kyokusen na no wa ryūkyū no tokuchō desu ka
+        english: Are the curving walls typical of Ryūkyū?
+        responses:
+          - target: はい、本土のお城とは違います。
+            pronunciation: hai, hondo no oshiro to wa chigaimasu
+            meaning: Yes, they’re unlike mainland castles.
+          - target: ええ、サンゴの石灰岩でできています。
+            pronunciation: ē, sango no sekkaigan de dekite imasu
+            meaning: Yes, and they’re made of coral limestone.
   makishi-market:
     name: Makishi Public Market
     localName: 第一牧志公設市場
     kind: Market
-    scenario: restaurant
+    scenario: market
     position: [26.2146, 127.6883]
     matchRadiusM: 70
     note: >-
@@ -118,6 +120,7 @@ venues:
             pronunciation: irenaide. tare mo taberu chokuzen ni tsukete ne
             meaning: Don’t. And only dip them just before eating.
       pig-face:
+        isSmallTalk: true
         target: 豚の顔はどうやって食べるんですか？
         pronunciation: buta no kao wa dō yatte taberu n desu ka
         english: How do you eat a pig’s face?
@@ -132,11 +135,12 @@ venues:
     name: Kokusai-dōri
     localName: 国際通り
     kind: Shopping Street
-    scenario: supermarket
+    scenario: shopping
     position: [26.2153, 127.6855]
     matchRadiusM: 450
     note: >-
-      Naha’s main street is a mile of souvenir shops and restaurants with live island music. “Mensōre” from a doorway means welcome, and does not oblige you to go in. Buy “beni-imo” tarts rather than raw sweet potatoes, which may not be taken to the mainland.
+      Naha’s main street is a mile of souvenir shops and restaurants with live island music. “Mensōre” from a doorway means welcome, and
+      does not oblige you to go in. Buy “beni-imo” tarts rather than raw sweet potatoes, which may not be taken to the mainland.
     phrases:
       tarts:
         target: 紅いもタルトは本土へ持って行けますか？
@@ -162,18 +166,6 @@ venues:
           - target: 一つ大きめがおすすめです。
             pronunciation: hitotsu ōkime ga osusume desu
             meaning: I’d go one size up.
-      habu:
-        target: この瓶の中は本物のハブですか？
-        pronunciation: kono bin no naka wa honmono no habu desu ka
-        english: Is that a real viper in the bottle?
-        responses:
-          - target: 本物です。泡盛に漬けてあります。
-            pronunciation: honmono desu. awamori ni tsukete arimasu
-            audioText: 本物です。アワモリに漬けてあります。
-            meaning: It is, steeped in awamori.
-          - target: はい。国によっては持ち込めませんよ。
-            pronunciation: hai. kuni ni yotte wa mochikomemasen yo
-            meaning: Yes. Some countries won’t let it in.
       music:
         target: 三線のライブが聴ける店はどこですか？
         pronunciation: sanshin no raibu ga kikeru mise wa doko desu ka
@@ -187,6 +179,19 @@ venues:
           - target: 通りにたくさんありますよ。最後はみんなで踊ります。
             pronunciation: tōri ni takusan arimasu yo. saigo wa minna de odorimasu
             meaning: Lots of places along here. Everyone dances at the end.
+      habu:
+        isSmallTalk: true
+        target: この瓶の中は本物のハブですか？
+        pronunciation: kono bin no naka wa honmono no habu desu ka
+        english: Is that a real viper in the bottle?
+        responses:
+          - target: 本物です。泡盛に漬けてあります。
+            pronunciation: honmono desu. awamori ni tsukete arimasu
+            audioText: 本物です。アワモリに漬けてあります。
+            meaning: It is, steeped in awamori.
+          - target: はい。国によっては持ち込めませんよ。
+            pronunciation: hai. kuni ni yotte wa mochikomemasen yo
+            meaning: Yes. Some countries won’t let it in.
   naha-airport:
     name: Naha Airport
     localName: 那覇空港
@@ -194,7 +199,8 @@ venues:
     position: [26.2062, 127.6506]
     matchRadiusM: 1500
     note: >-
-      The monorail runs from the terminal to central Naha and Shuri. Ask for it as “Yui Rēru”. For a hire car, show your booking to the firm’s staff at the shuttle stop, and allow plenty of time to return it, as the depots are off site.
+      The monorail runs from the terminal to central Naha and Shuri. Ask for it as “Yui Rēru”. For a hire car, show your booking to the
+      firm’s staff at the shuttle stop, and allow plenty of time to return it, as the depots are off site.
     phrases:
       yui-rail:
         target: ゆいレールで国際通りへはどの駅ですか？
@@ -248,24 +254,13 @@ venues:
     name: Tomari Port
     localName: 泊港 とまりん
     kind: Ferry Terminal
-    scenario: metro_bus
-    position: [26.2240, 127.6836]
+    scenario: boat_cable_car
+    position: [26.224, 127.6836]
     matchRadiusM: 300
     note: >-
-      Boats for the Kerama islands leave from here. The fast boats use the north quay, about ten minutes’ walk from the terminal building. Book ahead in summer.
+      Boats for the Kerama islands leave from here. The fast boats use the north quay, about ten minutes’ walk from the terminal building.
+      Book ahead in summer.
     phrases:
-      zamami:
-        target: 座間味へ日帰りできますか？
-        pronunciation: zamami e higaeri dekimasu ka
-        audioText: ザマミへ日帰りできますか？
-        english: Can I do Zamami as a day trip?
-        responses:
-          - target: 朝の高速船なら、五時間ほど遊べます。
-            pronunciation: asa no kōsokusen nara, gojikan hodo asobemasu
-            meaning: On the morning fast boat you get about five hours.
-          - target: 帰りの便が満席です。
-            pronunciation: kaeri no bin ga manseki desu
-            meaning: The return sailing is full.
       north-quay:
         target: 渡嘉敷行きの高速船は北岸ですか？
         pronunciation: tokashiki yuki no kōsokusen wa hokugan desu ka
@@ -279,7 +274,20 @@ venues:
           - target: はい、フェリーならすぐ目の前です。
             pronunciation: hai, ferī nara sugu me no mae desu
             meaning: Yes. The slow ferry is right outside.
+      zamami:
+        target: 座間味へ日帰りできますか？
+        pronunciation: zamami e higaeri dekimasu ka
+        audioText: ザマミへ日帰りできますか？
+        english: Can I do Zamami as a day trip?
+        responses:
+          - target: 朝の高速船なら、五時間ほど遊べます。
+            pronunciation: asa no kōsokusen nara, gojikan hodo asobemasu
+            meaning: On the morning fast boat you get about five hours.
+          - target: 帰りの便が満席です。
+            pronunciation: kaeri no bin ga manseki desu
+            meaning: The return sailing is full.
       sailing:
+        answerInput: time
         target: 明日、船が出るかはいつ分かりますか？
         pronunciation: ashita, fune ga deru ka wa itsu wakarimasu ka
         english: When will you know if tomorrow’s boat is sailing?
@@ -309,7 +317,8 @@ venues:
     position: [26.2207, 127.6712]
     matchRadiusM: 90
     note: >-
-      Okinawa’s chief shrine sits on a cliff above the city beach, where people once prayed towards a paradise over the sea. Cover up swimwear before you enter.
+      Okinawa’s chief shrine sits on a cliff above the city beach, where people once prayed towards a paradise over the sea. Cover up
+      swimwear before you enter.
     phrases:
       cliff:
         target: 崖の上の社殿はどこから見えますか？
@@ -336,6 +345,7 @@ venues:
             audioText: 同じがらのゴシュインチョウもございます。
             meaning: There’s a seal book in the same pattern.
       shisa:
+        isSmallTalk: true
         target: こま犬ではなくシーサーなんですか？
         pronunciation: komainu de wa naku shīsā nan desu ka
         english: Are the guardians shīsā rather than lion-dogs?
@@ -348,6 +358,7 @@ venues:
             audioText: ええ、屋根も沖縄のあかがわらです。
             meaning: Yes, and the roof has Okinawan red tiles.
       nirai:
+        isSmallTalk: true
         target: ニライカナイとは何ですか？
         pronunciation: nirai kanai to wa nan desu ka
         audioText: ニライカナイとはなんですか？
@@ -364,45 +375,13 @@ venues:
     name: Shikina-en
     localName: 識名園
     kind: Garden
-    scenario: museum
+    scenario: outdoor_sight
     position: [26.2043, 127.7153]
     matchRadiusM: 180
     note: >-
-      The Ryūkyū kings entertained Chinese envoys in this garden, which blends Japanese and Chinese styles. Take your shoes off for the “udun”, the wooden palace. Stay on the limestone paths, which are slippery when wet, as habu snakes can hide in the undergrowth.
+      The Ryūkyū kings entertained Chinese envoys in this garden, which blends Japanese and Chinese styles. Take your shoes off for the
+      “udun”, the wooden palace. Stay on the limestone paths, which are slippery when wet, as habu snakes can hide in the undergrowth.
     phrases:
-      hexagon:
-        target: 池の六角堂は中国風ですか？
-        pronunciation: ike no rokkakudō wa chūgokufū desu ka
-        english: Is the hexagonal pavilion Chinese in style?
-        responses:
-          - target: はい、中国の使者をもてなした庭ですから。
-            pronunciation: hai, chūgoku no shisha o motenashita niwa desu kara
-            meaning: Yes, as the garden was for Chinese envoys.
-          - target: ええ、石橋もそうですよ。
-            pronunciation: ē, ishibashi mo sō desu yo
-            meaning: Yes, and so are the stone bridges.
-      no-sea:
-        target: 展望台から海が見えないのはわざとですか？
-        pronunciation: tenbōdai kara umi ga mienai no wa wazato desu ka
-        english: Is it deliberate that the lookout has no sea view?
-        responses:
-          - target: 国を広く見せるためだったそうです。
-            pronunciation: kuni o hiroku miseru tame datta sō desu
-            meaning: They say it was to make the kingdom look large.
-          - target: はい、沖縄では珍しい景色です。
-            pronunciation: hai, okinawa de wa mezurashii keshiki desu
-            meaning: Yes, it’s a rare view in Okinawa.
-      snakes:
-        target: 園内にハブは出ますか？
-        pronunciation: ennai ni habu wa demasu ka
-        english: Are there vipers in the garden?
-        responses:
-          - target: 草むらには入らないでください。
-            pronunciation: kusamura ni wa hairanaide kudasai
-            meaning: Keep out of the undergrowth.
-          - target: 順路を歩けば、まず会いません。
-            pronunciation: junro o arukeba, mazu aimasen
-            meaning: You’re unlikely to meet one on the paths.
       palace:
         target: 赤瓦の御殿に上がれますか？
         pronunciation: akagawara no udun ni agaremasu ka
@@ -415,28 +394,51 @@ venues:
           - target: はい、縁側から池がよく見えますよ。
             pronunciation: hai, engawa kara ike ga yoku miemasu yo
             meaning: Yes, there’s a fine view of the pond from the veranda.
+      snakes:
+        target: 園内にハブは出ますか？
+        pronunciation: ennai ni habu wa demasu ka
+        english: Are there vipers in the garden?
+        responses:
+          - target: 草むらには入らないでください。
+            pronunciation: kusamura ni wa hairanaide kudasai
+            meaning: Keep out of the undergrowth.
+          - target: 順路を歩けば、まず会いません。
+            pronunciation: junro o arukeba, mazu aimasen
+            meaning: You’re unlikely to meet one on the paths.
+      hexagon:
+        isSmallTalk: true
+        target: 池の六角堂は中国風ですか？
+        pronunciation: ike no rokkakudō wa chūgokufū desu ka
+        english: Is the hexagonal pavilion Chinese in style?
+        responses:
+          - target: はい、中国の使者をもてなした庭ですから。
+            pronunciation: hai, chūgoku no shisha o motenashita niwa desu kara
+            meaning: Yes, as the garden was for Chinese envoys.
+          - target: ええ、石橋もそうですよ。
+            pronunciation: ē, ishibashi mo sō desu yo
+            meaning: Yes, and so are the stone bridges.
+      no-sea:
+        isSmallTalk: true
+        target: 展望台から海が見えないのはわざとですか？
+        pronunciation: tenbōdai kara umi ga mienai no wa wazato desu ka
+        english: Is it deliberate that the lookout has no sea view?
+        responses:
+          - target: 国を広く見せるためだったそうです。
+            pronunciation: kuni o hiroku miseru tame datta sō desu
+            meaning: They say it was to make the kingdom look large.
+          - target: はい、沖縄では珍しい景色です。
+            pronunciation: hai, okinawa de wa mezurashii keshiki desu
+            meaning: Yes, it’s a rare view in Okinawa.
   tsuboya:
     name: Tsuboya Pottery Street
     localName: 壺屋やちむん通り
     kind: Craft Street
-    scenario: supermarket
+    scenario: shopping
     position: [26.2128, 127.6918]
     matchRadiusM: 200
     note: >-
       Potters have worked in this quarter since 1682; yachimun is Okinawan for pottery. Take off your rucksack in the small shops.
     phrases:
-      shisa:
-        target: シーサーは二体で一組ですか？
-        pronunciation: shīsā wa nitai de hitokumi desu ka
-        audioText: シーサーは二体でひとくみですか？
-        english: Do the guardian lions come as a pair?
-        responses:
-          - target: はい、口を開けたほうを右に置きます。
-            pronunciation: hai, kuchi o aketa hō o migi ni okimasu
-            meaning: Yes. The open-mouthed one goes on the right.
-          - target: 一体だけのものもありますよ。
-            pronunciation: ittai dake no mono mo arimasu yo
-            meaning: There are single ones too.
       dishwasher:
         target: このやちむんは食洗機で洗えますか？
         pronunciation: kono yachimun wa shokusenki de araemasu ka
@@ -449,7 +451,20 @@ venues:
           - target: 欠けやすいので、避けてください。
             pronunciation: kakeyasui node, sakete kudasai
             meaning: Better not, as it chips easily.
+      shisa:
+        target: シーサーは二体で一組ですか？
+        pronunciation: shīsā wa nitai de hitokumi desu ka
+        audioText: シーサーは二体でひとくみですか？
+        english: Do the guardian lions come as a pair?
+        responses:
+          - target: はい、口を開けたほうを右に置きます。
+            pronunciation: hai, kuchi o aketa hō o migi ni okimasu
+            meaning: Yes. The open-mouthed one goes on the right.
+          - target: 一体だけのものもありますよ。
+            pronunciation: ittai dake no mono mo arimasu yo
+            meaning: There are single ones too.
       flask:
+        isSmallTalk: true
         target: この三日月形の器は何ですか？
         pronunciation: kono mikazukigata no utsuwa wa nan desu ka
         audioText: この三日月形の器はなんですか？
@@ -463,6 +478,7 @@ venues:
             pronunciation: koshi ni sageru sakeire desu. kabin ni mo narimasu yo
             meaning: A hip flask. It makes a good vase too.
       kiln:
+        isSmallTalk: true
         target: 昔の登り窯は残っていますか？
         pronunciation: mukashi no noborigama wa nokotte imasu ka
         audioText: 昔ののぼりがまは残っていますか？
@@ -481,7 +497,8 @@ venues:
     position: [26.2172, 127.6966]
     matchRadiusM: 60
     note: >-
-      Opened in 1972 in the Sakaemachi quarter, this wooden tavern champions awamori from every Okinawan distillery. Book if you can, and ask for “kūsu”, aged awamori, with water and ice. Order “duruten”, the house taro fritters, for the table to share.
+      Opened in 1972 in the Sakaemachi quarter, this wooden tavern champions awamori from every Okinawan distillery. Book if you can, and
+      ask for “kūsu”, aged awamori, with water and ice. Order “duruten”, the house taro fritters, for the table to share.
     phrases:
       aged:
         target: 泡盛の古酒を一合ください。
@@ -506,6 +523,7 @@ venues:
             meaning: Mashed taro, deep-fried.
           - target: うちで生まれた料理で、豚肉も入ります。
             pronunciation: uchi de umareta ryōri de, butaniku mo hairimasu
+            audioText: うちでうまれた料理で、豚肉も入ります。
             meaning: It was invented here, and has pork in it.
       tofuyo:
         target: 豆腐ようはどうやって食べるんですか？
@@ -545,7 +563,8 @@ venues:
     position: [26.2129, 127.6725]
     matchRadiusM: 70
     note: >-
-      This diner of 1953 is a survivor of the American occupation. A traffic light over the door shows whether there are seats; on red, check in and wait to be called. Order by size, and try the “No. 1” sauce on the table.
+      This diner of 1953 is a survivor of the American occupation. A traffic light over the door shows whether there are seats; on red,
+      check in and wait to be called. Order by size, and try the “No. 1” sauce on the table.
     phrases:
       light:
         target: 入口の赤信号は満席という意味ですか？
@@ -566,6 +585,7 @@ venues:
         responses:
           - target: 焼き方はどうしますか？
             pronunciation: yakikata wa dō shimasu ka
+            audioText: 焼きかたはどうしますか？
             meaning: How would you like it cooked?
           - target: パンとライス、どちらにしますか？
             pronunciation: pan to raisu, dochira ni shimasu ka
@@ -582,6 +602,7 @@ venues:
             pronunciation: okinawa no teiban desu. sukoshi zutsu tameshite kudasai
             meaning: It’s the Okinawan classic. Try a little.
       a-sign:
+        isSmallTalk: true
         target: 壁の「Aサイン」は何ですか？
         pronunciation: kabe no ē sain wa nan desu ka
         audioText: 壁の「Aサイン」はなんですか？
@@ -601,7 +622,8 @@ venues:
     position: [26.1862, 127.6765]
     matchRadiusM: 120
     note: >-
-      Thousands of men died in and around these hand-dug tunnels in June 1945. You descend by about a hundred steps. Treat the place as a war grave.
+      Thousands of men died in and around these hand-dug tunnels in June 1945. You descend by about a hundred steps. Treat the place as a
+      war grave.
     phrases:
       steps:
         target: 階段を使わずに壕へ入れますか？
@@ -628,19 +650,6 @@ venues:
           - target: はい、県民の苦しみを伝えた電文です。
             pronunciation: hai, kenmin no kurushimi o tsutaeta denbun desu
             meaning: Yes. It reported the suffering of the islanders.
-      marks:
-        target: この壁の傷は何の跡ですか？
-        pronunciation: kono kabe no kizu wa nan no ato desu ka
-        audioText: この壁の傷はなんの跡ですか？
-        english: What made the marks on this wall?
-        responses:
-          - target: 自決に使われた手榴弾の破片です。
-            pronunciation: jiketsu ni tsukawareta shuryūdan no hahen desu
-            audioText: 自決に使われたしゅりゅうだんの破片です。
-            meaning: Fragments of the grenades with which officers killed themselves.
-          - target: つるはしで掘った跡です。
-            pronunciation: tsuruhashi de hotta ato desu
-            meaning: The pickaxes that dug it.
       himeyuri:
         target: ひめゆりの塔へはここからどう行きますか？
         pronunciation: himeyuri no tō e wa koko kara dō ikimasu ka
@@ -654,3 +663,17 @@ venues:
             pronunciation: basu nara itoman de norikae desu
             audioText: バスならいとまんで乗り換えです。
             meaning: By bus, you change at Itoman.
+      marks:
+        isSmallTalk: true
+        target: この壁の傷は何の跡ですか？
+        pronunciation: kono kabe no kizu wa nan no ato desu ka
+        audioText: この壁の傷はなんの跡ですか？
+        english: What made the marks on this wall?
+        responses:
+          - target: 自決に使われた手榴弾の破片です。
+            pronunciation: jiketsu ni tsukawareta shuryūdan no hahen desu
+            audioText: 自決に使われたしゅりゅうだんの破片です。
+            meaning: Fragments of the grenades with which officers killed themselves.
+          - target: つるはしで掘った跡です。
+            pronunciation: tsuruhashi de hotta ato desu
+            meaning: The pickaxes that dug it.

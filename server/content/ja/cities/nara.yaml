@@ -9,35 +9,12 @@ venues:
     localName: 東大寺
     kind: Temple
     scenario: shrine_temple
-    position: [34.6890, 135.8398]
+    position: [34.689, 135.8398]
     matchRadiusM: 250
     note: >-
-      The fifteen-metre bronze Buddha was dedicated in 752 and sits in one of the world’s largest wooden halls. Photography is allowed, but tripods are not. Deer wander the approach, so keep your ticket out of their reach.
+      The fifteen-metre bronze Buddha was dedicated in 752 and sits in one of the world’s largest wooden halls. Photography is allowed, but
+      tripods are not. Deer wander the approach, so keep your ticket out of their reach.
     phrases:
-      pillar:
-        target: 柱の穴は大人でもくぐれますか？
-        pronunciation: hashira no ana wa otona de mo kuguremasu ka
-        english: Can an adult get through the hole in the pillar?
-        responses:
-          - target: 細身の方なら、斜めにすれば通れます。
-            pronunciation: hosomi no kata nara, naname ni sureba tōremasu
-            audioText: 細身のかたなら、斜めにすれば通れます。
-            meaning: If you’re slim and go in at an angle.
-          - target: 無理はしないでくださいね。
-            pronunciation: muri wa shinaide kudasai ne
-            meaning: Please don’t force it.
-      hands:
-        target: 大仏様の手にはどんな意味がありますか？
-        pronunciation: daibutsu-sama no te ni wa donna imi ga arimasu ka
-        audioText: だいぶつさまの手にはどんな意味がありますか？
-        english: What do the Great Buddha’s hands mean?
-        responses:
-          - target: 右手は「恐れなくてよい」という意味です。
-            pronunciation: migite wa osorenakute yoi to iu imi desu
-            meaning: The right says “do not be afraid”.
-          - target: 左手は願いをかなえる形です。
-            pronunciation: hidarite wa negai o kanaeru katachi desu
-            meaning: The left grants wishes.
       nigatsudo:
         target: 二月堂へはどの道を上りますか？
         pronunciation: nigatsudō e wa dono michi o noborimasu ka
@@ -51,6 +28,18 @@ venues:
           - target: 裏参道が静かでいいですよ。
             pronunciation: urasandō ga shizuka de ii desu yo
             meaning: The back approach is nice and quiet.
+      pillar:
+        target: 柱の穴は大人でもくぐれますか？
+        pronunciation: hashira no ana wa otona de mo kuguremasu ka
+        english: Can an adult get through the hole in the pillar?
+        responses:
+          - target: 細身の方なら、斜めにすれば通れます。
+            pronunciation: hosomi no kata nara, naname ni sureba tōremasu
+            audioText: 細身のかたなら、斜めにすれば通れます。
+            meaning: If you’re slim and go in at an angle.
+          - target: 無理はしないでくださいね。
+            pronunciation: muri wa shinaide kudasai ne
+            meaning: Please don’t force it.
       tile:
         target: 屋根の瓦を奉納したいです。
         pronunciation: yane no kawara o hōnō shitai desu
@@ -62,7 +51,21 @@ venues:
           - target: お国の言葉で構いません。
             pronunciation: okuni no kotoba de kamaimasen
             meaning: Your own language is fine.
+      hands:
+        isSmallTalk: true
+        target: 大仏様の手にはどんな意味がありますか？
+        pronunciation: daibutsu-sama no te ni wa donna imi ga arimasu ka
+        audioText: だいぶつさまの手にはどんな意味がありますか？
+        english: What do the Great Buddha’s hands mean?
+        responses:
+          - target: 右手は「恐れなくてよい」という意味です。
+            pronunciation: migite wa osorenakute yoi to iu imi desu
+            meaning: The right says “do not be afraid”.
+          - target: 左手は願いをかなえる形です。
+            pronunciation: hidarite wa negai o kanaeru katachi desu
+            meaning: The left grants wishes.
       guardians:
+        isSmallTalk: true
         target: 南大門の仁王像は誰の作ですか？
         pronunciation: nandaimon no niōzō wa dare no saku desu ka
         audioText: なんだいもんのにおう像は誰の作ですか？
@@ -79,12 +82,14 @@ venues:
   nara-park:
     name: Nara Park
     localName: 奈良公園
+    englishName: Nara Deer Park
     kind: Park
-    scenario: museum
-    position: [34.6850, 135.8430]
+    scenario: outdoor_sight
+    position: [34.685, 135.843]
     matchRadiusM: 500
     note: >-
-      More than a thousand wild deer roam the park, and some bow for crackers. Feed them nothing else, and hand the crackers over quickly. Stags can be aggressive in autumn and does in early summer.
+      More than a thousand wild deer roam the park, and some bow for crackers. Feed them nothing else, and hand the crackers over quickly.
+      Stags can be aggressive in autumn and does in early summer.
     phrases:
       crackers:
         target: 鹿せんべいを一束ください。
@@ -105,6 +110,7 @@ venues:
         responses:
           - target: 両手を開いて見せてください。
             pronunciation: ryōte o hiraite misete kudasai
+            audioText: 両手をひらいて見せてください。
             meaning: Show them your empty hands.
           - target: 走らずに、ゆっくり離れてください。
             pronunciation: hashirazu ni, yukkuri hanarete kudasai
@@ -136,12 +142,14 @@ venues:
   kasuga-taisha:
     name: Kasuga Taisha
     localName: 春日大社
+    englishName: Kasuga Grand Shrine
     kind: Shrine
     scenario: shrine_temple
     position: [34.6814, 135.8484]
     matchRadiusM: 250
     note: >-
-      Some three thousand stone and bronze lanterns line this shrine at the edge of an ancient forest. The outer court is free, and a fee takes you along the cloisters.
+      Some three thousand stone and bronze lanterns line this shrine at the edge of an ancient forest. The outer court is free, and a fee
+      takes you along the cloisters.
     phrases:
       dark-room:
         target: 灯籠がともる暗い部屋はどこですか？
@@ -198,7 +206,8 @@ venues:
     position: [34.6832, 135.8318]
     matchRadiusM: 200
     note: >-
-      The Fujiwara family’s temple has open grounds and separately ticketed halls. Ask for “Kokuhōkan” to see the three-faced Ashura, and put your camera away inside. The five-storey pagoda is under long-term repair, so check before planning a photograph.
+      The Fujiwara family’s temple has open grounds and separately ticketed halls. Ask for “Kokuhōkan” to see the three-faced Ashura, and
+      put your camera away inside. The five-storey pagoda is under long-term repair, so check before planning a photograph.
     phrases:
       ashura:
         target: 阿修羅像はどの建物ですか？
@@ -213,20 +222,6 @@ venues:
             pronunciation: kono odō de wa naku, kitadonari desu
             audioText: このお堂ではなく、きたどなりです。
             meaning: Not this hall, but the next one north.
-      repair:
-        target: 五重塔の修理はいつ終わりますか？
-        pronunciation: gojūnotō no shūri wa itsu owarimasu ka
-        audioText: ゴジュウノトウの修理はいつ終わりますか？
-        english: When will the pagoda repairs be finished?
-        responses:
-          - target: まだ何年もかかります。
-            pronunciation: mada nannen mo kakarimasu
-            audioText: まだなんねんもかかります。
-            meaning: Not for several years.
-          - target: 当分先です。三重塔はご覧になれますよ。
-            pronunciation: tōbun saki desu. sanjūnotō wa goran ni naremasu yo
-            audioText: 当分先です。サンジュウノトウはご覧になれますよ。
-            meaning: Not for a while, but you can see the three-storey one.
       octagonal:
         target: 八角形の北円堂は開いていますか？
         pronunciation: hakkakkei no hokuendō wa aite imasu ka
@@ -253,6 +248,21 @@ venues:
             pronunciation: nan’endō no yoko kara mo oriraremasu
             audioText: なんえんどうの横からも下りられます。
             meaning: You can also go down beside the southern octagonal hall.
+      repair:
+        isSmallTalk: true
+        target: 五重塔の修理はいつ終わりますか？
+        pronunciation: gojūnotō no shūri wa itsu owarimasu ka
+        audioText: ゴジュウノトウの修理はいつ終わりますか？
+        english: When will the pagoda repairs be finished?
+        responses:
+          - target: まだ何年もかかります。
+            pronunciation: mada nannen mo kakarimasu
+            audioText: まだなんねんもかかります。
+            meaning: Not for several years.
+          - target: 当分先です。三重塔はご覧になれますよ。
+            pronunciation: tōbun saki desu. sanjūnotō wa goran ni naremasu yo
+            audioText: 当分先です。サンジュウノトウはご覧になれますよ。
+            meaning: Not for a while, but you can see the three-storey one.
   horyu-ji:
     name: Hōryū-ji
     localName: 法隆寺
@@ -261,33 +271,9 @@ venues:
     position: [34.6143, 135.7344]
     matchRadiusM: 350
     note: >-
-      The world’s oldest surviving wooden buildings stand at Ikaruga, south-west of Nara. One ticket covers the western precinct, the treasure gallery and the Hall of Dreams, so keep it handy.
+      The world’s oldest surviving wooden buildings stand at Ikaruga, south-west of Nara. One ticket covers the western precinct, the
+      treasure gallery and the Hall of Dreams, so keep it handy.
     phrases:
-      oldest:
-        target: 世界最古の木造建築はどれですか？
-        pronunciation: sekai saiko no mokuzō kenchiku wa dore desu ka
-        english: Which are the world’s oldest wooden buildings?
-        responses:
-          - target: この金堂と五重塔です。
-            pronunciation: kono kondō to gojūnotō desu
-            audioText: このこんどうとゴジュウノトウです。
-            meaning: This main hall and the pagoda.
-          - target: 回廊の中です。千三百年以上たっています。
-            pronunciation: kairō no naka desu. sen sanbyakunen ijō tatte imasu
-            meaning: Inside the cloister. They’re over 1,300 years old.
-      kudara:
-        target: 百済観音はどこで拝めますか？
-        pronunciation: kudara kannon wa doko de ogamemasu ka
-        audioText: くだら観音はどこで拝めますか？
-        english: Where can I see the Kudara Kannon?
-        responses:
-          - target: 大宝蔵院の中央です。
-            pronunciation: daihōzōin no chūō desu
-            audioText: だいほうぞういんの中央です。
-            meaning: In the middle of the treasure gallery.
-          - target: 順路の次の建物です。
-            pronunciation: junro no tsugi no tatemono desu
-            meaning: In the next building on the route.
       dreams:
         target: 夢殿もこの券で入れますか？
         pronunciation: yumedono mo kono ken de hairemasu ka
@@ -301,7 +287,34 @@ venues:
           - target: はい、なくさないでくださいね。
             pronunciation: hai, nakusanaide kudasai ne
             meaning: Yes, so don’t lose it.
+      kudara:
+        target: 百済観音はどこで拝めますか？
+        pronunciation: kudara kannon wa doko de ogamemasu ka
+        audioText: くだら観音はどこで拝めますか？
+        english: Where can I see the Kudara Kannon?
+        responses:
+          - target: 大宝蔵院の中央です。
+            pronunciation: daihōzōin no chūō desu
+            audioText: だいほうぞういんの中央です。
+            meaning: In the middle of the treasure gallery.
+          - target: 順路の次の建物です。
+            pronunciation: junro no tsugi no tatemono desu
+            meaning: In the next building on the route.
+      oldest:
+        isSmallTalk: true
+        target: 世界最古の木造建築はどれですか？
+        pronunciation: sekai saiko no mokuzō kenchiku wa dore desu ka
+        english: Which are the world’s oldest wooden buildings?
+        responses:
+          - target: この金堂と五重塔です。
+            pronunciation: kono kondō to gojūnotō desu
+            audioText: このこんどうとゴジュウノトウです。
+            meaning: This main hall and the pagoda.
+          - target: 回廊の中です。千三百年以上たっています。
+            pronunciation: kairō no naka desu. sen sanbyakunen ijō tatte imasu
+            meaning: Inside the cloister. They’re over 1,300 years old.
       clay:
+        isSmallTalk: true
         target: 塔の中の泣いている像は何の場面ですか？
         pronunciation: tō no naka no naite iru zō wa nan no bamen desu ka
         audioText: 塔の中の泣いている像はなんの場面ですか？
@@ -321,32 +334,9 @@ venues:
     position: [34.6684, 135.7843]
     matchRadiusM: 200
     note: >-
-      Dedicated to the Buddha of healing, this temple has twin pagodas, one original and one rebuilt. Ask for “o-shakyō” to copy a sutra, the practice that paid for its restored halls. You trace over a model with a brush, so you need no Japanese, only a quiet hour.
+      Dedicated to the Buddha of healing, this temple has twin pagodas, one original and one rebuilt. Ask for “o-shakyō” to copy a sutra,
+      the practice that paid for its restored halls. You trace over a model with a brush, so you need no Japanese, only a quiet hour.
     phrases:
-      original:
-        target: 古いほうの塔は東と西、どちらですか？
-        pronunciation: furui hō no tō wa higashi to nishi, dochira desu ka
-        english: Which is the old pagoda, east or west?
-        responses:
-          - target: 東です。奈良時代のものです。
-            pronunciation: higashi desu. nara jidai no mono desu
-            meaning: The east. It’s from the eighth century.
-          - target: 朱色でないほうです。
-            pronunciation: shuiro de nai hō desu
-            meaning: The one that isn’t vermilion.
-      storeys:
-        target: 屋根が六つあるのに三重塔なんですか？
-        pronunciation: yane ga muttsu aru no ni sanjūnotō nan desu ka
-        audioText: 屋根が六つあるのにサンジュウノトウなんですか？
-        english: It has six roofs, so why is it called three-storeyed?
-        responses:
-          - target: 小さい屋根は裳階という飾りです。
-            pronunciation: chiisai yane wa mokoshi to iu kazari desu
-            audioText: 小さい屋根はモコシという飾りです。
-            meaning: The small ones are decorative skirt roofs.
-          - target: 大きい屋根だけを数えるんです。
-            pronunciation: ōkii yane dake o kazoeru n desu
-            meaning: Only the big roofs count.
       sutra:
         target: 漢字が書けなくてもお写経できますか？
         pronunciation: kanji ga kakenakute mo oshakyō dekimasu ka
@@ -370,6 +360,32 @@ venues:
           - target: 病気平癒のお守りもございます。
             pronunciation: byōki heiyu no omamori mo gozaimasu
             meaning: There are charms for recovery too.
+      original:
+        isSmallTalk: true
+        target: 古いほうの塔は東と西、どちらですか？
+        pronunciation: furui hō no tō wa higashi to nishi, dochira desu ka
+        english: Which is the old pagoda, east or west?
+        responses:
+          - target: 東です。奈良時代のものです。
+            pronunciation: higashi desu. nara jidai no mono desu
+            meaning: The east. It’s from the eighth century.
+          - target: 朱色でないほうです。
+            pronunciation: shuiro de nai hō desu
+            meaning: The one that isn’t vermilion.
+      storeys:
+        isSmallTalk: true
+        target: 屋根が六つあるのに三重塔なんですか？
+        pronunciation: yane ga muttsu aru no ni sanjūnotō nan desu ka
+        audioText: 屋根が六つあるのにサンジュウノトウなんですか？
+        english: It has six roofs, so why is it called three-storeyed?
+        responses:
+          - target: 小さい屋根は裳階という飾りです。
+            pronunciation: chiisai yane wa mokoshi to iu kazari desu
+            audioText: 小さい屋根はモコシという飾りです。
+            meaning: The small ones are decorative skirt roofs.
+          - target: 大きい屋根だけを数えるんです。
+            pronunciation: ōkii yane dake o kazoeru n desu
+            meaning: Only the big roofs count.
   toshodai-ji:
     name: Tōshōdai-ji
     localName: 唐招提寺
@@ -378,33 +394,9 @@ venues:
     position: [34.6756, 135.7848]
     matchRadiusM: 200
     note: >-
-      The Chinese monk Ganjin founded this temple in 759, having gone blind in repeated attempts to reach Japan. View the main hall’s statues from the porch, without photographs. Ask for “Ganjin wajō no gobyō” to find his grave, and keep off the moss on the way.
+      The Chinese monk Ganjin founded this temple in 759, having gone blind in repeated attempts to reach Japan. View the main hall’s
+      statues from the porch, without photographs. Ask for “Ganjin wajō no gobyō” to find his grave, and keep off the moss on the way.
     phrases:
-      statue:
-        target: 鑑真和上の像は拝観できますか？
-        pronunciation: ganjin wajō no zō wa haikan dekimasu ka
-        audioText: がんじんわじょうの像は拝観できますか？
-        english: Can I see the statue of Ganjin?
-        responses:
-          - target: 国宝の像は六月の数日だけです。
-            pronunciation: kokuhō no zō wa rokugatsu no sūjitsu dake desu
-            audioText: 国宝の像は六月のすうじつだけです。
-            meaning: The original is shown only for a few days in June.
-          - target: お身代わりの像ならいつでもどうぞ。
-            pronunciation: omigawari no zō nara itsu de mo dōzo
-            meaning: The replica can be seen at any time.
-      arms:
-        target: 千手観音の手は本当に千本ありますか？
-        pronunciation: senju kannon no te wa hontō ni senbon arimasu ka
-        audioText: せんじゅ観音の手は本当に千本ありますか？
-        english: Does the Kannon really have a thousand arms?
-        responses:
-          - target: 今は九百五十三本です。
-            pronunciation: ima wa kyūhyaku gojūsanbon desu
-            meaning: It has 953 now.
-          - target: もとは千本あったそうです。
-            pronunciation: moto wa senbon atta sō desu
-            meaning: It’s thought to have had a thousand originally.
       moss:
         target: 苔の庭と御廟はどちらですか？
         pronunciation: koke no niwa to gobyō wa dochira desu ka
@@ -418,6 +410,19 @@ venues:
             pronunciation: kono saki desu. koke wa fumanaide kudasai
             audioText: この先です。コケは踏まないでください。
             meaning: Just ahead. Please keep off the moss.
+      statue:
+        target: 鑑真和上の像は拝観できますか？
+        pronunciation: ganjin wajō no zō wa haikan dekimasu ka
+        audioText: がんじんわじょうの像は拝観できますか？
+        english: Can I see the statue of Ganjin?
+        responses:
+          - target: 国宝の像は六月の数日だけです。
+            pronunciation: kokuhō no zō wa rokugatsu no sūjitsu dake desu
+            audioText: 国宝の像は六月のすうじつだけです。
+            meaning: The original is shown only for a few days in June.
+          - target: お身代わりの像ならいつでもどうぞ。
+            pronunciation: omigawari no zō nara itsu de mo dōzo
+            meaning: The replica can be seen at any time.
       lotus:
         target: 蓮の花は午後でも見られますか？
         pronunciation: hasu no hana wa gogo de mo miraremasu ka
@@ -430,6 +435,19 @@ venues:
           - target: 夏の朝にお越しください。
             pronunciation: natsu no asa ni okoshi kudasai
             meaning: Come on a summer morning.
+      arms:
+        isSmallTalk: true
+        target: 千手観音の手は本当に千本ありますか？
+        pronunciation: senju kannon no te wa hontō ni senbon arimasu ka
+        audioText: せんじゅ観音の手は本当に千本ありますか？
+        english: Does the Kannon really have a thousand arms?
+        responses:
+          - target: 今は九百五十三本です。
+            pronunciation: ima wa kyūhyaku gojūsanbon desu
+            meaning: It has 953 now.
+          - target: もとは千本あったそうです。
+            pronunciation: moto wa senbon atta sō desu
+            meaning: It’s thought to have had a thousand originally.
   nara-national-museum:
     name: Nara National Museum
     localName: 奈良国立博物館
@@ -437,7 +455,8 @@ venues:
     position: [34.6834, 135.8365]
     matchRadiusM: 130
     note: >-
-      This is Japan’s leading museum of Buddhist art. Ask whether “Butsuzōkan”, the sculpture hall, is open. For the autumn “Shōsōin-ten”, the showing of eighth-century treasures, book a timed ticket and shuffle along with the line at each case.
+      This is Japan’s leading museum of Buddhist art. Ask whether “Butsuzōkan”, the sculpture hall, is open. For the autumn “Shōsōin-ten”,
+      the showing of eighth-century treasures, book a timed ticket and shuffle along with the line at each case.
     phrases:
       shosoin:
         target: 正倉院展の券はここで買えますか？
@@ -463,7 +482,19 @@ venues:
             pronunciation: tadaima butsuzōkan wa heishitsu shite orimasu
             audioText: ただいま仏像館はヘイシツしております。
             meaning: The sculpture hall is closed at present.
+      bronzes:
+        target: 中国の青銅器の展示はどこですか？
+        pronunciation: chūgoku no seidōki no tenji wa doko desu ka
+        english: Where are the Chinese bronzes?
+        responses:
+          - target: 仏像館の奥の別館です。
+            pronunciation: butsuzōkan no oku no bekkan desu
+            meaning: In the annexe behind the sculpture hall.
+          - target: 今日は公開しておりません。
+            pronunciation: kyō wa kōkai shite orimasen
+            meaning: They aren’t on view today.
       tell-apart:
+        isSmallTalk: true
         target: 如来と菩薩はどうやって見分けるんですか？
         pronunciation: nyorai to bosatsu wa dō yatte miwakeru n desu ka
         audioText: 如来とボサツはどうやって見分けるんですか？
@@ -476,39 +507,29 @@ venues:
           - target: 地下のパネルで説明しています。
             pronunciation: chika no paneru de setsumei shite imasu
             meaning: The panels downstairs explain it.
-      bronzes:
-        target: 中国の青銅器の展示はどこですか？
-        pronunciation: chūgoku no seidōki no tenji wa doko desu ka
-        english: Where are the Chinese bronzes?
-        responses:
-          - target: 仏像館の奥の別館です。
-            pronunciation: butsuzōkan no oku no bekkan desu
-            meaning: In the annexe behind the sculpture hall.
-          - target: 今日は公開しておりません。
-            pronunciation: kyō wa kōkai shite orimasen
-            meaning: They aren’t on view today.
   isuien:
     name: Isui-en
     localName: 依水園
     kind: Garden
-    scenario: museum
+    scenario: outdoor_sight
     position: [34.6858, 135.8372]
     matchRadiusM: 90
     note: >-
-      Two linked gardens borrow the roof of Tōdai-ji’s gate and the hills behind as scenery. A stone tied with cord means that the path beyond is closed, so turn back there. Keep your ticket for the small museum of ceramics and bronzes.
+      Two linked gardens borrow the roof of Tōdai-ji’s gate and the hills behind as scenery. A stone tied with cord means that the path
+      beyond is closed, so turn back there. Keep your ticket for the small museum of ceramics and bronzes.
     phrases:
-      borrowed:
-        target: 奥に見える屋根は東大寺ですか？
-        pronunciation: oku ni mieru yane wa tōdaiji desu ka
-        english: Is that roof in the distance Tōdai-ji?
+      lunch:
+        target: 三秀亭で麦とろをいただけますか？
+        pronunciation: sanshūtei de mugitoro o itadakemasu ka
+        audioText: さんしゅうていで麦とろをいただけますか？
+        english: Can I have barley rice with yam at the Sanshū-tei?
         responses:
-          - target: はい、南大門です。
-            pronunciation: hai, nandaimon desu
-            audioText: はい、なんだいもんです。
-            meaning: Yes, the great south gate.
-          - target: ええ、山と一緒に借景にしています。
-            pronunciation: ē, yama to issho ni shakkei ni shite imasu
-            meaning: Yes, it’s borrowed scenery, with the hills.
+          - target: お昼の時間にお出ししています。
+            pronunciation: ohiru no jikan ni odashi shite imasu
+            meaning: We serve it at lunchtime.
+          - target: 今はお抹茶だけです。
+            pronunciation: ima wa omatcha dake desu
+            meaning: Only matcha at this hour.
       tied-stone:
         target: 縄で結んだ石は何の印ですか？
         pronunciation: nawa de musunda ishi wa nan no shirushi desu ka
@@ -522,18 +543,6 @@ venues:
           - target: 通行止めです。別の道へどうぞ。
             pronunciation: tsūkōdome desu. betsu no michi e dōzo
             meaning: No entry. Take the other path.
-      lunch:
-        target: 三秀亭で麦とろをいただけますか？
-        pronunciation: sanshūtei de mugitoro o itadakemasu ka
-        audioText: さんしゅうていで麦とろをいただけますか？
-        english: Can I have barley rice with yam at the Sanshū-tei?
-        responses:
-          - target: お昼の時間にお出ししています。
-            pronunciation: ohiru no jikan ni odashi shite imasu
-            meaning: We serve it at lunchtime.
-          - target: 今はお抹茶だけです。
-            pronunciation: ima wa omatcha dake desu
-            meaning: Only matcha at this hour.
       neighbour:
         target: 隣の吉城園とつながっていますか？
         pronunciation: tonari no yoshikien to tsunagatte imasu ka
@@ -546,28 +555,30 @@ venues:
           - target: いいえ、入口が別になります。
             pronunciation: iie, iriguchi ga betsu ni narimasu
             meaning: No, it has its own entrance.
+      borrowed:
+        isSmallTalk: true
+        target: 奥に見える屋根は東大寺ですか？
+        pronunciation: oku ni mieru yane wa tōdaiji desu ka
+        english: Is that roof in the distance Tōdai-ji?
+        responses:
+          - target: はい、南大門です。
+            pronunciation: hai, nandaimon desu
+            audioText: はい、なんだいもんです。
+            meaning: Yes, the great south gate.
+          - target: ええ、山と一緒に借景にしています。
+            pronunciation: ē, yama to issho ni shakkei ni shite imasu
+            meaning: Yes, it’s borrowed scenery, with the hills.
   nakatanidou:
     name: Nakatanidō
     localName: 中谷堂
     kind: Sweet Shop
     scenario: bakery
-    position: [34.6820, 135.8289]
+    position: [34.682, 135.8289]
     matchRadiusM: 40
     note: >-
-      This corner shop is known for pounding rice cakes at astonishing speed. There is no timetable, as a batch is made when the last runs low. Keep the road clear while you watch.
+      This corner shop is known for pounding rice cakes at astonishing speed. There is no timetable, as a batch is made when the last runs
+      low. Keep the road clear while you watch.
     phrases:
-      pounding:
-        target: 次の高速餅つきはいつですか？
-        pronunciation: tsugi no kōsoku mochitsuki wa itsu desu ka
-        english: When’s the next high-speed pounding?
-        responses:
-          - target: お米が蒸し上がったら始めます。
-            pronunciation: okome ga mushiagattara hajimemasu
-            audioText: おこめが蒸し上がったら始めます。
-            meaning: As soon as the rice is steamed.
-          - target: 今日の分はもう終わりました。
-            pronunciation: kyō no bun wa mō owarimashita
-            meaning: We’ve finished for the day.
       one:
         target: つきたてのよもぎ餅を一つください。
         pronunciation: tsukitate no yomogimochi o hitotsu kudasai
@@ -579,6 +590,19 @@ venues:
           - target: まだ温かいですよ。よくかんでくださいね。
             pronunciation: mada atatakai desu yo. yoku kande kudasai ne
             meaning: It’s still warm. Chew it well.
+      pounding:
+        answerInput: time
+        target: 次の高速餅つきはいつですか？
+        pronunciation: tsugi no kōsoku mochitsuki wa itsu desu ka
+        english: When’s the next high-speed pounding?
+        responses:
+          - target: お米が蒸し上がったら始めます。
+            pronunciation: okome ga mushiagattara hajimemasu
+            audioText: おこめが蒸し上がったら始めます。
+            meaning: As soon as the rice is steamed.
+          - target: 今日の分はもう終わりました。
+            pronunciation: kyō no bun wa mō owarimashita
+            meaning: We’ve finished for the day.
       powder:
         target: 周りの黄色い粉は何ですか？
         pronunciation: mawari no kiiroi kona wa nan desu ka
@@ -611,19 +635,9 @@ venues:
     position: [34.6807, 135.8313]
     matchRadiusM: 50
     note: >-
-      Founded in Yoshino in 1861, Hirasō makes cured fish sushi wrapped in persimmon leaves. Ask for “kakinoha-zushi”, and unwrap each piece, as the leaf is not eaten. Choose a set with “chagayu” to try Nara’s tea porridge too.
+      Founded in Yoshino in 1861, Hirasō makes cured fish sushi wrapped in persimmon leaves. Ask for “kakinoha-zushi”, and unwrap each
+      piece, as the leaf is not eaten. Choose a set with “chagayu” to try Nara’s tea porridge too.
     phrases:
-      leaf:
-        target: 柿の葉も食べるんですか？
-        pronunciation: kaki no ha mo taberu n desu ka
-        english: Do I eat the persimmon leaf too?
-        responses:
-          - target: 葉はむいて召し上がってください。
-            pronunciation: ha wa muite meshiagatte kudasai
-            meaning: Peel it off first.
-          - target: いいえ、香りと保存のためです。
-            pronunciation: iie, kaori to hozon no tame desu
-            meaning: No, it adds scent and helps the sushi to keep.
       mixed:
         target: さばと鮭を半分ずつください。
         pronunciation: saba to sake o hanbun zutsu kudasai
@@ -637,6 +651,17 @@ venues:
           - target: 店内とお持ち帰り、どちらですか？
             pronunciation: tennai to omochikaeri, dochira desu ka
             meaning: To eat in or take away?
+      leaf:
+        target: 柿の葉も食べるんですか？
+        pronunciation: kaki no ha mo taberu n desu ka
+        english: Do I eat the persimmon leaf too?
+        responses:
+          - target: 葉はむいて召し上がってください。
+            pronunciation: ha wa muite meshiagatte kudasai
+            meaning: Peel it off first.
+          - target: いいえ、香りと保存のためです。
+            pronunciation: iie, kaori to hozon no tame desu
+            meaning: No, it adds scent and helps the sushi to keep.
       porridge:
         target: 茶がゆの付いたセットはありますか？
         pronunciation: chagayu no tsuita setto wa arimasu ka
@@ -669,7 +694,8 @@ venues:
     position: [34.6771, 135.8349]
     matchRadiusM: 50
     note: >-
-      The Imanishi family has brewed Harushika sake in Naramachi since 1884. A small fee buys a tasting of about five kinds. Drivers and cyclists are not served.
+      The Imanishi family has brewed Harushika sake in Naramachi since 1884. A small fee buys a tasting of about five kinds. Drivers and
+      cyclists are not served.
     phrases:
       tasting:
         target: 春鹿のきき酒をお願いします。
@@ -722,11 +748,23 @@ venues:
     name: Nara Hotel
     localName: 奈良ホテル
     scenario: hotel
-    position: [34.6800, 135.8343]
+    position: [34.68, 135.8343]
     matchRadiusM: 100
     note: >-
-      This cypress-built hotel of 1909 has lodged emperors and Einstein. Non-residents are welcome in the tea lounge and bar, but the guest corridors are private.
+      This cypress-built hotel of 1909 has lodged emperors and Einstein. Non-residents are welcome in the tea lounge and bar, but the guest
+      corridors are private.
     phrases:
+      main-building:
+        target: 木造の本館に泊まりたいです。
+        pronunciation: mokuzō no honkan ni tomaritai desu
+        english: I’d like to stay in the wooden main building.
+        responses:
+          - target: 一室ご用意できます。
+            pronunciation: isshitsu goyōi dekimasu
+            meaning: We have one room available.
+          - target: 本日は新館のみでございます。
+            pronunciation: honjitsu wa shinkan nomi de gozaimasu
+            meaning: Only the new wing tonight.
       piano:
         target: アインシュタインが弾いたピアノはどこですか？
         pronunciation: ainshutain ga hiita piano wa doko desu ka
@@ -739,17 +777,6 @@ venues:
           - target: こちらです。お手を触れないようお願いします。
             pronunciation: kochira desu. ote o furenai yō onegai shimasu
             meaning: Here. Please don’t touch it.
-      main-building:
-        target: 木造の本館に泊まりたいです。
-        pronunciation: mokuzō no honkan ni tomaritai desu
-        english: I’d like to stay in the wooden main building.
-        responses:
-          - target: 一室ご用意できます。
-            pronunciation: isshitsu goyōi dekimasu
-            meaning: We have one room available.
-          - target: 本日は新館のみでございます。
-            pronunciation: honjitsu wa shinkan nomi de gozaimasu
-            meaning: Only the new wing tonight.
       porridge:
         target: 朝食に茶がゆを選べますか？
         pronunciation: chōshoku ni chagayu o erabemasu ka
@@ -762,6 +789,7 @@ venues:
             pronunciation: oseki de kakari ni omōshitsuke kudasai
             meaning: Just tell your waiter.
       fireplace:
+        isSmallTalk: true
         target: 鳥居の付いた暖炉は今も使っていますか？
         pronunciation: torii no tsuita danro wa ima mo tsukatte imasu ka
         english: Is the fireplace with the shrine gate still used?
@@ -779,7 +807,8 @@ venues:
     position: [34.6844, 135.8276]
     matchRadiusM: 120
     note: >-
-      This underground terminus is much nearer the park than the JR station. JR passes are not valid. For Kyoto or Namba, ask for “kyūkō” to travel on the plain fare, since the “tokkyū” needs a second ticket with a reserved seat.
+      This underground terminus is much nearer the park than the JR station. JR passes are not valid. For Kyoto or Namba, ask for “kyūkō” to
+      travel on the plain fare, since the “tokkyū” needs a second ticket with a reserved seat.
     phrases:
       park:
         target: 鹿のいる公園へは何番出口ですか？

@@ -1,7 +1,7 @@
 name: Nikkō
 localName: 日光
 countryCode: JP
-position: [36.7500, 139.6000]
+position: [36.75, 139.6]
 radiusKm: 16
 venues:
   tosho-gu:
@@ -9,10 +9,11 @@ venues:
     localName: 日光東照宮
     kind: Shrine
     scenario: shrine_temple
-    position: [36.7580, 139.5989]
+    position: [36.758, 139.5989]
     matchRadiusM: 170
     note: >-
-      The shrine and tomb of the shogun Tokugawa Ieyasu is covered in gold and thousands of carvings. There are many stone steps. Buy tickets ahead or come early to avoid the queue.
+      The shrine and tomb of the shogun Tokugawa Ieyasu is covered in gold and thousands of carvings. There are many stone steps. Buy
+      tickets ahead or come early to avoid the queue.
     phrases:
       monkeys:
         target: 「見ざる、言わざる、聞かざる」はどこですか？
@@ -38,6 +39,7 @@ venues:
             audioText: オクミヤへの入口の上です。
             meaning: Over the doorway to the inner shrine.
       tomb:
+        answerInput: number
         target: 家康公のお墓まで何段ですか？
         pronunciation: ieyasu-kō no ohaka made nandan desu ka
         audioText: いえやすこうのお墓までなんだんですか？
@@ -65,6 +67,7 @@ venues:
             audioText: こちらです。ひょうしぎを打ちますのでお静かに。
             meaning: In here. Quiet please, while I strike the clappers.
       pillar:
+        isSmallTalk: true
         target: 逆さの柱はどれですか？
         pronunciation: sakasa no hashira wa dore desu ka
         english: Which pillar is upside down?
@@ -83,46 +86,9 @@ venues:
     position: [36.7546, 139.6009]
     matchRadiusM: 130
     note: >-
-      Nikkō’s chief temple was founded in the eighth century. Ask for “Sanbutsudō”, the red hall with three gilded figures, and take no photographs inside. If you are going on to Taiyū-in, ask about a joint ticket here.
+      Nikkō’s chief temple was founded in the eighth century. Ask for “Sanbutsudō”, the red hall with three gilded figures, and take no
+      photographs inside. If you are going on to Taiyū-in, ask about a joint ticket here.
     phrases:
-      three:
-        target: 三仏堂の仏様はどの山を表していますか？
-        pronunciation: sanbutsudō no hotokesama wa dono yama o arawashite imasu ka
-        audioText: さんぶつどうのホトケサマはどの山を表していますか？
-        english: Which mountains do the three Buddhas represent?
-        responses:
-          - target: 男体山など、日光の三つの山です。
-            pronunciation: nantaisan nado, nikkō no mittsu no yama desu
-            audioText: なんたいさんなど、日光の三つの山です。
-            meaning: Nikkō’s three peaks, including Nantai.
-          - target: 父、母、子に見立てた三つの山です。
-            pronunciation: chichi, haha, ko ni mitateta mittsu no yama desu
-            meaning: Three peaks seen as father, mother and child.
-      horse:
-        target: 頭に馬が載っている観音様はどれですか？
-        pronunciation: atama ni uma ga notte iru kannon-sama wa dore desu ka
-        english: Which Kannon has a horse on its head?
-        responses:
-          - target: 向かって左です。
-            pronunciation: mukatte hidari desu
-            meaning: The one on the left.
-          - target: 怒ったお顔の馬頭観音です。
-            pronunciation: okotta okao no batō kannon desu
-            audioText: 怒ったお顔のばとう観音です。
-            meaning: The Batō Kannon, with the fierce face.
-      fire:
-        target: 護摩のお焚き上げは見られますか？
-        pronunciation: goma no otakiage wa miraremasu ka
-        audioText: ごまのおたき上げは見られますか？
-        english: Can I watch the fire ritual?
-        responses:
-          - target: 裏の護摩堂で毎日行います。
-            pronunciation: ura no gomadō de mainichi okonaimasu
-            audioText: 裏のごまどうで毎日おこないます。
-            meaning: It’s held daily in the hall behind.
-          - target: 次は二時からです。
-            pronunciation: tsugi wa niji kara desu
-            meaning: The next is at two.
       garden:
         target: 逍遥園の池は別の券ですか？
         pronunciation: shōyōen no ike wa betsu no ken desu ka
@@ -136,6 +102,46 @@ venues:
           - target: はい、向かいの受付でどうぞ。
             pronunciation: hai, mukai no uketsuke de dōzo
             meaning: Yes, from the desk opposite.
+      fire:
+        target: 護摩のお焚き上げは見られますか？
+        pronunciation: goma no otakiage wa miraremasu ka
+        audioText: ごまのおたき上げは見られますか？
+        english: Can I watch the fire ritual?
+        responses:
+          - target: 裏の護摩堂で毎日行います。
+            pronunciation: ura no gomadō de mainichi okonaimasu
+            audioText: 裏のごまどうで毎日おこないます。
+            meaning: It’s held daily in the hall behind.
+          - target: 次は二時からです。
+            pronunciation: tsugi wa niji kara desu
+            meaning: The next is at two.
+      three:
+        isSmallTalk: true
+        target: 三仏堂の仏様はどの山を表していますか？
+        pronunciation: sanbutsudō no hotokesama wa dono yama o arawashite imasu ka
+        audioText: さんぶつどうのホトケサマはどの山を表していますか？
+        english: Which mountains do the three Buddhas represent?
+        responses:
+          - target: 男体山など、日光の三つの山です。
+            pronunciation: nantaisan nado, nikkō no mittsu no yama desu
+            audioText: なんたいさんなど、日光の三つの山です。
+            meaning: Nikkō’s three peaks, including Nantai.
+          - target: 父、母、子に見立てた三つの山です。
+            pronunciation: chichi, haha, ko ni mitateta mittsu no yama desu
+            meaning: Three peaks seen as father, mother and child.
+      horse:
+        isSmallTalk: true
+        target: 頭に馬が載っている観音様はどれですか？
+        pronunciation: atama ni uma ga notte iru kannon-sama wa dore desu ka
+        english: Which Kannon has a horse on its head?
+        responses:
+          - target: 向かって左です。
+            pronunciation: mukatte hidari desu
+            meaning: The one on the left.
+          - target: 怒ったお顔の馬頭観音です。
+            pronunciation: okotta okao no batō kannon desu
+            audioText: 怒ったお顔のばとう観音です。
+            meaning: The Batō Kannon, with the fierce face.
   taiyuin:
     name: Taiyū-in
     localName: 輪王寺大猷院
@@ -144,20 +150,20 @@ venues:
     position: [36.7566, 139.5938]
     matchRadiusM: 130
     note: >-
-      The mausoleum of the third shogun, Iemitsu, climbs through a series of gates in deep forest. It is far quieter than his grandfather’s shrine, so keep your voice down. Remove your shoes for the prayer hall, and sit on the mats if a priest begins an explanation.
+      The mausoleum of the third shogun, Iemitsu, climbs through a series of gates in deep forest. It is far quieter than his grandfather’s
+      shrine, so keep your voice down. Remove your shoes for the prayer hall, and sit on the mats if a priest begins an explanation.
     phrases:
-      colours:
-        target: 東照宮より色が落ち着いているのはなぜですか？
-        pronunciation: tōshōgū yori iro ga ochitsuite iru no wa naze desu ka
-        english: Why are the colours quieter than at Tōshō-gū?
+      prayer-hall:
+        target: 拝殿の中に上がってもいいですか？
+        pronunciation: haiden no naka ni agatte mo ii desu ka
+        english: May I go up into the prayer hall?
         responses:
-          - target: 祖父をしのいではならない、という遺言です。
-            pronunciation: sofu o shinoide wa naranai, to iu yuigon desu
-            meaning: His will said not to outshine his grandfather.
-          - target: 遠慮して、金と黒を基調にしたんです。
-            pronunciation: enryo shite, kin to kuro o kichō ni shita n desu
-            audioText: 遠慮して、きんと黒を基調にしたんです。
-            meaning: Out of deference, it keeps to gold and black.
+          - target: どうぞ。靴はこちらで脱いでください。
+            pronunciation: dōzo. kutsu wa kochira de nuide kudasai
+            meaning: Please do. Take your shoes off here.
+          - target: はい。ただ、撮影はご遠慮ください。
+            pronunciation: hai. tada, satsuei wa goenryo kudasai
+            meaning: Yes, but please don’t take photographs.
       guardians:
         target: 四色の夜叉の門はこの上ですか？
         pronunciation: yonshoku no yasha no mon wa kono ue desu ka
@@ -183,7 +189,21 @@ venues:
           - target: 奥は非公開です。
             pronunciation: oku wa hikōkai desu
             meaning: The inner part is closed.
+      colours:
+        isSmallTalk: true
+        target: 東照宮より色が落ち着いているのはなぜですか？
+        pronunciation: tōshōgū yori iro ga ochitsuite iru no wa naze desu ka
+        english: Why are the colours quieter than at Tōshō-gū?
+        responses:
+          - target: 祖父をしのいではならない、という遺言です。
+            pronunciation: sofu o shinoide wa naranai, to iu yuigon desu
+            meaning: His will said not to outshine his grandfather.
+          - target: 遠慮して、金と黒を基調にしたんです。
+            pronunciation: enryo shite, kin to kuro o kichō ni shita n desu
+            audioText: 遠慮して、きんと黒を基調にしたんです。
+            meaning: Out of deference, it keeps to gold and black.
       lanterns:
+        isSmallTalk: true
         target: たくさんの灯籠は誰が贈ったんですか？
         pronunciation: takusan no tōrō wa dare ga okutta n desu ka
         audioText: たくさんのトウロウは誰が贈ったんですか？
@@ -195,17 +215,6 @@ venues:
           - target: 大名たちで、位が高いほど奥にあります。
             pronunciation: daimyōtachi de, kurai ga takai hodo oku ni arimasu
             meaning: The lords. The higher the rank, the further in.
-      prayer-hall:
-        target: 拝殿の中に上がってもいいですか？
-        pronunciation: haiden no naka ni agatte mo ii desu ka
-        english: May I go up into the prayer hall?
-        responses:
-          - target: どうぞ。靴はこちらで脱いでください。
-            pronunciation: dōzo. kutsu wa kochira de nuide kudasai
-            meaning: Please do. Take your shoes off here.
-          - target: はい。ただ、撮影はご遠慮ください。
-            pronunciation: hai. tada, satsuei wa goenryo kudasai
-            meaning: Yes, but please don’t take photographs.
   futarasan:
     name: Futarasan Shrine
     localName: 日光二荒山神社
@@ -214,8 +223,21 @@ venues:
     position: [36.7584, 139.5964]
     matchRadiusM: 90
     note: >-
-      Older than its famous neighbour, this shrine worships Nikkō’s mountains. Clap when you pray here, unlike at the temple next door. Ask for “shin’en”, the small paid garden, to see the sacred spring and the haunted lantern.
+      Older than its famous neighbour, this shrine worships Nikkō’s mountains. Clap when you pray here, unlike at the temple next door. Ask
+      for “shin’en”, the small paid garden, to see the sacred spring and the haunted lantern.
     phrases:
+      garden-entrance:
+        target: 霊泉のある庭へはどこから入りますか？
+        pronunciation: reisen no aru niwa e wa doko kara hairimasu ka
+        audioText: れいせんのある庭へはどこからはいりますか？
+        english: Where do I go in for the garden with the sacred spring?
+        responses:
+          - target: 拝殿の左側です。
+            pronunciation: haiden no hidarigawa desu
+            meaning: To the left of the prayer hall.
+          - target: こちらです。入園料をお願いします。
+            pronunciation: kochira desu. nyūenryō o onegai shimasu
+            meaning: Right here. There’s an entry fee.
       lantern:
         target: 化け灯籠の刀傷はどこですか？
         pronunciation: bakedōrō no katanakizu wa doko desu ka
@@ -269,27 +291,17 @@ venues:
             pronunciation: iie. fuyu no aida wa noboremasen
             audioText: いいえ。冬のアイダは登れません。
             meaning: No, and it’s closed through the winter.
-      garden-entrance:
-        target: 霊泉のある庭へはどこから入りますか？
-        pronunciation: reisen no aru niwa e wa doko kara hairimasu ka
-        audioText: れいせんのある庭へはどこからはいりますか？
-        english: Where do I go in for the garden with the sacred spring?
-        responses:
-          - target: 拝殿の左側です。
-            pronunciation: haiden no hidarigawa desu
-            meaning: To the left of the prayer hall.
-          - target: こちらです。入園料をお願いします。
-            pronunciation: kochira desu. nyūenryō o onegai shimasu
-            meaning: Right here. There’s an entry fee.
   shinkyo:
     name: Shinkyō Bridge
     localName: 神橋
+    englishName: Sacred Bridge
     kind: Bridge
-    scenario: museum
-    position: [36.7533, 139.6040]
+    scenario: outdoor_sight
+    position: [36.7533, 139.604]
     matchRadiusM: 60
     note: >-
-      The sacred red bridge marks the entrance to the shrines. A fee lets you walk onto it, but the best view is free from the road bridge alongside.
+      The sacred red bridge marks the entrance to the shrines. A fee lets you walk onto it, but the best view is free from the road bridge
+      alongside.
     phrases:
       cross:
         target: 神橋を渡って向こう側へ抜けられますか？
@@ -303,28 +315,6 @@ venues:
           - target: 東照宮へは隣の橋をお使いください。
             pronunciation: tōshōgū e wa tonari no hashi o otsukai kudasai
             meaning: For the shrines, use the next bridge.
-      snakes:
-        target: 蛇が橋になった伝説を教えてください。
-        pronunciation: hebi ga hashi ni natta densetsu o oshiete kudasai
-        english: Tell me the legend of the snakes that became a bridge.
-        responses:
-          - target: お坊さんが祈ると、二匹の蛇が現れたんです。
-            pronunciation: obōsan ga inoru to, nihiki no hebi ga arawareta n desu
-            meaning: A monk prayed, and two snakes appeared.
-          - target: こちらの紙に英語で書いてあります。
-            pronunciation: kochira no kami ni eigo de kaite arimasu
-            meaning: It’s in English on this sheet.
-      who:
-        target: 昔は誰が渡れたんですか？
-        pronunciation: mukashi wa dare ga watareta n desu ka
-        english: Who was allowed across in the old days?
-        responses:
-          - target: 将軍や天皇の使いなどです。
-            pronunciation: shōgun ya tennō no tsukai nado desu
-            meaning: The shogun, imperial envoys and the like.
-          - target: 庶民は渡れませんでした。
-            pronunciation: shomin wa wataremasen deshita
-            meaning: Not ordinary people.
       abyss:
         target: 憾満ヶ淵のお地蔵様まで歩けますか？
         pronunciation: kanmangafuchi no ojizō-sama made arukemasu ka
@@ -338,15 +328,40 @@ venues:
           - target: はい、暗くなる前に戻ってくださいね。
             pronunciation: hai, kuraku naru mae ni modotte kudasai ne
             meaning: Yes, but be back before dark.
+      snakes:
+        isSmallTalk: true
+        target: 蛇が橋になった伝説を教えてください。
+        pronunciation: hebi ga hashi ni natta densetsu o oshiete kudasai
+        english: Tell me the legend of the snakes that became a bridge.
+        responses:
+          - target: お坊さんが祈ると、二匹の蛇が現れたんです。
+            pronunciation: obōsan ga inoru to, nihiki no hebi ga arawareta n desu
+            meaning: A monk prayed, and two snakes appeared.
+          - target: こちらの紙に英語で書いてあります。
+            pronunciation: kochira no kami ni eigo de kaite arimasu
+            meaning: It’s in English on this sheet.
+      who:
+        isSmallTalk: true
+        target: 昔は誰が渡れたんですか？
+        pronunciation: mukashi wa dare ga watareta n desu ka
+        english: Who was allowed across in the old days?
+        responses:
+          - target: 将軍や天皇の使いなどです。
+            pronunciation: shōgun ya tennō no tsukai nado desu
+            meaning: The shogun, imperial envoys and the like.
+          - target: 庶民は渡れませんでした。
+            pronunciation: shomin wa wataremasen deshita
+            meaning: Not ordinary people.
   kegon-falls:
     name: Kegon Falls
     localName: 華厳滝
     kind: Waterfall
-    scenario: museum
+    scenario: outdoor_sight
     position: [36.7385, 139.5025]
     matchRadiusM: 200
     note: >-
-      Lake Chūzenji drains over this 97-metre drop. The upper platform is free, and a lift through the rock goes to a lower one. It is much colder here than in town.
+      Lake Chūzenji drains over this 97-metre drop. The upper platform is free, and a lift through the rock goes to a lower one. It is much
+      colder here than in town.
     phrases:
       lift:
         target: 滝つぼの近くへ下りるエレベーターはどこですか？
@@ -370,17 +385,6 @@ venues:
           - target: 下は見えています。この映像をどうぞ。
             pronunciation: shita wa miete imasu. kono eizō o dōzo
             meaning: It’s clear down there. Look at this live picture.
-      freeze:
-        target: 冬は滝が凍りますか？
-        pronunciation: fuyu wa taki ga kōrimasu ka
-        english: Do the falls freeze in winter?
-        responses:
-          - target: 周りの細い滝が青く凍ります。
-            pronunciation: mawari no hosoi taki ga aoku kōrimasu
-            meaning: The small side falls freeze blue.
-          - target: 真ん中は凍らずに流れています。
-            pronunciation: mannaka wa kōrazu ni nagarete imasu
-            meaning: The main fall keeps flowing.
       lake:
         target: 中禅寺湖の遊覧船まで歩いて行けますか？
         pronunciation: chūzenjiko no yūransen made aruite ikemasu ka
@@ -394,6 +398,18 @@ venues:
           - target: 行けますが、冬は運休です。
             pronunciation: ikemasu ga, fuyu wa unkyū desu
             meaning: You can, but boats don’t run in winter.
+      freeze:
+        isSmallTalk: true
+        target: 冬は滝が凍りますか？
+        pronunciation: fuyu wa taki ga kōrimasu ka
+        english: Do the falls freeze in winter?
+        responses:
+          - target: 周りの細い滝が青く凍ります。
+            pronunciation: mawari no hosoi taki ga aoku kōrimasu
+            meaning: The small side falls freeze blue.
+          - target: 真ん中は凍らずに流れています。
+            pronunciation: mannaka wa kōrazu ni nagarete imasu
+            meaning: The main fall keeps flowing.
   tobu-nikko-station:
     name: Tōbu Nikkō Station
     localName: 東武日光駅
@@ -401,9 +417,11 @@ venues:
     position: [36.7476, 139.6195]
     matchRadiusM: 110
     note: >-
-      Tōbu trains from Asakusa end here, a few minutes from the JR station. Buses for the shrines and the lake leave from the forecourt. In autumn the lake road jams for hours.
+      Tōbu trains from Asakusa end here, a few minutes from the JR station. Buses for the shrines and the lake leave from the forecourt. In
+      autumn the lake road jams for hours.
     phrases:
       heritage-bus:
+        answerInput: number
         target: 世界遺産めぐりのバスはどの乗り場ですか？
         pronunciation: sekai isan meguri no basu wa dono noriba desu ka
         audioText: 世界遺産めぐりのバスはどのノリバですか？
@@ -463,7 +481,8 @@ venues:
     position: [36.7521, 139.6041]
     matchRadiusM: 90
     note: >-
-      Founded in 1873, this is Japan’s oldest surviving resort hotel, on a rise above the sacred bridge. Non-residents can ask for the “hyakunen karē”, a curry from an old hotel recipe. Check at reception before exploring the carved woodwork beyond the lobby.
+      Founded in 1873, this is Japan’s oldest surviving resort hotel, on a rise above the sacred bridge. Non-residents can ask for the
+      “hyakunen karē”, a curry from an old hotel recipe. Check at reception before exploring the carved woodwork beyond the lobby.
     phrases:
       curry:
         target: 百年ライスカレーはどこでいただけますか？
@@ -501,6 +520,7 @@ venues:
             pronunciation: honjitsu wa gozaimasen ga, tenjishitsu o dōzo
             meaning: There’s none today, but do see the exhibition room.
       fireplace:
+        isSmallTalk: true
         target: バーの石の暖炉に火は入りますか？
         pronunciation: bā no ishi no danro ni hi wa hairimasu ka
         english: Is the stone fireplace in the bar lit?
@@ -521,29 +541,17 @@ venues:
     note: >-
       This wooden summer palace of 1899 has 106 rooms from three different eras. You tour it in socks, and the floors are icy in winter.
     phrases:
-      audience:
-        target: 天皇が来客と会われた部屋はどこですか？
-        pronunciation: tennō ga raikyaku to awareta heya wa doko desu ka
-        english: In which room did the emperor receive visitors?
+      garden-after-house:
+        target: 建物を見たあと、庭にも出られますか？
+        pronunciation: tatemono o mita ato, niwa ni mo deraremasu ka
+        english: Can I go out into the garden after seeing the house?
         responses:
-          - target: この先の謁見所です。
-            pronunciation: kono saki no ekkenjo desu
-            audioText: この先のえっけんじょです。
-            meaning: The audience chamber, just ahead.
-          - target: 畳にじゅうたんを敷いた部屋です。
-            pronunciation: tatami ni jūtan o shiita heya desu
-            meaning: The one with carpet laid over tatami.
-      billiards:
-        target: ビリヤード台は当時のものですか？
-        pronunciation: biriyādodai wa tōji no mono desu ka
-        english: Is the billiard table from the period?
-        responses:
-          - target: 資料をもとに再現したものです。
-            pronunciation: shiryō o moto ni saigen shita mono desu
-            meaning: It’s a reproduction based on records.
-          - target: 詳しくは横の説明をご覧ください。
-            pronunciation: kuwashiku wa yoko no setsumei o goran kudasai
-            meaning: See the notice beside it for details.
+          - target: はい、玄関で靴を履いてからどうぞ。
+            pronunciation: hai, genkan de kutsu o haite kara dōzo
+            meaning: Yes, once you’ve put your shoes on at the entrance.
+          - target: 雪のため、一部は通れません。
+            pronunciation: yuki no tame, ichibu wa tōremasen
+            meaning: Part of it is closed because of snow.
       cherry:
         target: 樹齢四百年のしだれ桜はどこですか？
         pronunciation: jurei yonhyakunen no shidarezakura wa doko desu ka
@@ -556,7 +564,33 @@ venues:
           - target: お庭から見られます。花は四月です。
             pronunciation: oniwa kara miraremasu. hana wa shigatsu desu
             meaning: You can see it from the garden. It flowers in April.
+      audience:
+        isSmallTalk: true
+        target: 天皇が来客と会われた部屋はどこですか？
+        pronunciation: tennō ga raikyaku to awareta heya wa doko desu ka
+        english: In which room did the emperor receive visitors?
+        responses:
+          - target: この先の謁見所です。
+            pronunciation: kono saki no ekkenjo desu
+            audioText: この先のえっけんじょです。
+            meaning: The audience chamber, just ahead.
+          - target: 畳にじゅうたんを敷いた部屋です。
+            pronunciation: tatami ni jūtan o shiita heya desu
+            meaning: The one with carpet laid over tatami.
+      billiards:
+        isSmallTalk: true
+        target: ビリヤード台は当時のものですか？
+        pronunciation: biriyādodai wa tōji no mono desu ka
+        english: Is the billiard table from the period?
+        responses:
+          - target: 資料をもとに再現したものです。
+            pronunciation: shiryō o moto ni saigen shita mono desu
+            meaning: It’s a reproduction based on records.
+          - target: 詳しくは横の説明をご覧ください。
+            pronunciation: kuwashiku wa yoko no setsumei o goran kudasai
+            meaning: See the notice beside it for details.
       shelter:
+        isSmallTalk: true
         target: 庭の穴は防空壕ですか？
         pronunciation: niwa no ana wa bōkūgō desu ka
         audioText: 庭の穴はボウクウゴウですか？
@@ -569,28 +603,19 @@ venues:
             pronunciation: sō desu. naka ni wa hairemasen
             audioText: そうです。中にはハイれません。
             meaning: They are. You can’t go in.
-      garden-after-house:
-        target: 建物を見たあと、庭にも出られますか？
-        pronunciation: tatemono o mita ato, niwa ni mo deraremasu ka
-        english: Can I go out into the garden after seeing the house?
-        responses:
-          - target: はい、玄関で靴を履いてからどうぞ。
-            pronunciation: hai, genkan de kutsu o haite kara dōzo
-            meaning: Yes, once you’ve put your shoes on at the entrance.
-          - target: 雪のため、一部は通れません。
-            pronunciation: yuki no tame, ichibu wa tōremasen
-            meaning: Part of it is closed because of snow.
   edo-wonderland:
     name: Edo Wonderland
     localName: 日光江戸村
     kind: Theme Park
-    scenario: museum
+    scenario: attraction
     position: [36.7908, 139.6973]
     matchRadiusM: 350
     note: >-
-      This recreated Edo town has costumed residents, ninja shows and dressing-up. Staff stay in character, so try “katajikenai”, a samurai’s thank you. At some shows you are handed paper to wrap a coin in and toss on stage at the end.
+      This recreated Edo town has costumed residents, ninja shows and dressing-up. Staff stay in character, so try “katajikenai”, a
+      samurai’s thank you. At some shows you are handed paper to wrap a coin in and toss on stage at the end.
     phrases:
       ninja:
+        answerInput: time
         target: 次の忍者ショーは何時からですか？
         pronunciation: tsugi no ninja shō wa nanji kara desu ka
         audioText: 次の忍者ショーはなんじからですか？
@@ -643,10 +668,11 @@ venues:
     localName: 湯沢屋
     kind: Sweet Shop
     scenario: bakery
-    position: [36.7520, 139.6072]
+    position: [36.752, 139.6072]
     matchRadiusM: 60
     note: >-
-      This shop near the sacred bridge has supplied Nikkō’s shrines and temples with steamed buns since 1804. Ask for “saka manjū” and say how many. They firm up quickly, so buy only what you will eat soon, or ask how to warm them again.
+      This shop near the sacred bridge has supplied Nikkō’s shrines and temples with steamed buns since 1804. Ask for “saka manjū” and say
+      how many. They firm up quickly, so buy only what you will eat soon, or ask how to warm them again.
     phrases:
       bun:
         target: 蒸したての酒まんじゅうを一つください。
@@ -672,6 +698,7 @@ venues:
             pronunciation: tenpura ni shite mo oishii desu yo
             meaning: They’re good as tempura too.
       jelly:
+        isSmallTalk: true
         target: 日光では冬も水ようかんを食べるんですか？
         pronunciation: nikkō de wa fuyu mo mizuyōkan o taberu n desu ka
         english: Do people in Nikkō eat soft bean jelly in winter too?
@@ -683,6 +710,7 @@ venues:
             pronunciation: ichinenjū desu. hiyashite omochi kudasai
             meaning: All year. Keep it chilled.
       offering:
+        isSmallTalk: true
         target: このおまんじゅうは東照宮にも納めていますか？
         pronunciation: kono omanjū wa tōshōgū ni mo osamete imasu ka
         english: Do you supply these buns to Tōshō-gū too?

@@ -11,7 +11,8 @@ venues:
     position: [43.0686, 141.3508]
     matchRadiusM: 220
     note: >-
-      Trains leave here for all of Hokkaido, and most expresses are reserved seats only. Snow can stop services, so leave slack before a flight. An underground walkway runs south to Ōdōri.
+      Trains leave here for all of Hokkaido, and most expresses are reserved seats only. Snow can stop services, so leave slack before a
+      flight. An underground walkway runs south to Ōdōri.
     phrases:
       airport:
         target: 快速エアポートの指定席をお願いします。
@@ -66,10 +67,11 @@ venues:
     name: New Chitose Airport
     localName: 新千歳空港
     scenario: airport
-    position: [42.7876, 141.6810]
+    position: [42.7876, 141.681]
     matchRadiusM: 1500
     note: >-
-      Hokkaido’s main airport is about forty minutes from Sapporo by train. The domestic terminal has the shops, a ramen street and even a hot spring, so explore before security.
+      Hokkaido’s main airport is about forty minutes from Sapporo by train. The domestic terminal has the shops, a ramen street and even a
+      hot spring, so explore before security.
     phrases:
       niseko:
         target: ニセコ行きのスキーバスの受付はどこですか？
@@ -97,6 +99,7 @@ venues:
       chocolate:
         target: 生チョコは長いフライトでも溶けませんか？
         pronunciation: nama choko wa nagai furaito de mo tokemasen ka
+        audioText: なまチョコは長いフライトでも溶けませんか？
         english: Will the fresh chocolate survive a long flight?
         responses:
           - target: 保冷バッグで八時間ほどです。
@@ -106,6 +109,7 @@ venues:
             pronunciation: nagatabi nara itachoko ga anshin desu
             meaning: Bars are safer for a long journey.
       runway:
+        answerInput: time
         target: 滑走路の除雪はいつ終わりますか？
         pronunciation: kassōro no josetsu wa itsu owarimasu ka
         english: When will the runway be cleared of snow?
@@ -121,11 +125,12 @@ venues:
     name: Ōdōri Park
     localName: 大通公園
     kind: Park
-    scenario: museum
+    scenario: outdoor_sight
     position: [43.0599, 141.3475]
     matchRadiusM: 500
     note: >-
-      This strip of gardens runs for twelve blocks through the centre. Places are given by block number, counting west, so ask “Nan-chōme desu ka?” to find a stall or snow sculpture. Follow the one-way flow during February’s festival.
+      This strip of gardens runs for twelve blocks through the centre. Places are given by block number, counting west, so ask “Nan-chōme
+      desu ka?” to find a stall or snow sculpture. Follow the one-way flow during February’s festival.
     phrases:
       sculptures:
         target: 雪まつりの大雪像は何丁目ですか？
@@ -178,10 +183,11 @@ venues:
     name: Sapporo TV Tower
     localName: さっぽろテレビ塔
     kind: Tower
-    scenario: museum
+    scenario: attraction
     position: [43.0611, 141.3564]
     note: >-
-      The 1957 tower with the digital clock closes the east end of Ōdōri Park. Locals say “Terebi-tō”. Go up to level three for tickets, and take your turn at the west window of the small deck, which looks straight down the park.
+      The 1957 tower with the digital clock closes the east end of Ōdōri Park. Locals say “Terebi-tō”. Go up to level three for tickets, and
+      take your turn at the west window of the small deck, which looks straight down the park.
     phrases:
       day-night:
         target: 昼と夜の二回上れる券はありますか？
@@ -197,7 +203,19 @@ venues:
             pronunciation: yuki matsuri no aida wa ikkaiken nomi desu
             audioText: 雪まつりのアイダは一回券のみです。
             meaning: Only single visits during the Snow Festival.
+      stairs:
+        target: 帰りは階段で下りてもいいですか？
+        pronunciation: kaeri wa kaidan de orite mo ii desu ka
+        english: May I take the stairs down?
+        responses:
+          - target: イベントの日だけです。
+            pronunciation: ibento no hi dake desu
+            meaning: Only on event days.
+          - target: 凍っているので、エレベーターでお願いします。
+            pronunciation: kōtte iru node, erebētā de onegai shimasu
+            meaning: They’re icy, so please use the lift.
       jump:
+        isSmallTalk: true
         target: 公園の先に見えるのはジャンプ台ですか？
         pronunciation: kōen no saki ni mieru no wa janpudai desu ka
         english: Is that a ski jump beyond the park?
@@ -210,6 +228,7 @@ venues:
             pronunciation: ē, orinpikku de tsukawaremashita
             meaning: Yes, it was used in the Olympics.
       mascot:
+        isSmallTalk: true
         target: この赤いキャラクターは誰ですか？
         pronunciation: kono akai kyarakutā wa dare desu ka
         english: Who is this red character?
@@ -220,18 +239,8 @@ venues:
             meaning: That’s TV Dad.
           - target: 非公式なのに一番人気なんです。
             pronunciation: hikōshiki na no ni ichiban ninki nan desu
+            audioText: 非公式なのに一番にんきなんです。
             meaning: He’s unofficial, but the most popular.
-      stairs:
-        target: 帰りは階段で下りてもいいですか？
-        pronunciation: kaeri wa kaidan de orite mo ii desu ka
-        english: May I take the stairs down?
-        responses:
-          - target: イベントの日だけです。
-            pronunciation: ibento no hi dake desu
-            meaning: Only on event days.
-          - target: 凍っているので、エレベーターでお願いします。
-            pronunciation: kōtte iru node, erebētā de onegai shimasu
-            meaning: They’re icy, so please use the lift.
   clock-tower:
     name: Sapporo Clock Tower
     localName: 札幌市時計台
@@ -240,9 +249,22 @@ venues:
     position: [43.0626, 141.3536]
     matchRadiusM: 50
     note: >-
-      This wooden hall of 1878 was built for the agricultural college that became Hokkaido University. Ask for “Tokeidai”, and go upstairs to see how a weight-driven clock works. Be there on the hour for the bell, and use the photo spot outside rather than the road.
+      This wooden hall of 1878 was built for the agricultural college that became Hokkaido University. Ask for “Tokeidai”, and go upstairs
+      to see how a weight-driven clock works. Be there on the hour for the bell, and use the photo spot outside rather than the road.
     phrases:
+      upstairs-hall:
+        target: 二階のホールも見学できますか？
+        pronunciation: nikai no hōru mo kengaku dekimasu ka
+        english: Can I see the upstairs hall too?
+        responses:
+          - target: はい、奥の階段からどうぞ。
+            pronunciation: hai, oku no kaidan kara dōzo
+            meaning: Yes, take the stairs at the back.
+          - target: 今は演奏会の準備中です。
+            pronunciation: ima wa ensōkai no junbichū desu
+            meaning: It’s being set up for a concert just now.
       chime:
+        answerInput: time
         target: 時計台の鐘は次はいつ鳴りますか？
         pronunciation: tokeidai no kane wa tsugi wa itsu narimasu ka
         english: When does the clock next strike?
@@ -267,6 +289,7 @@ venues:
             audioText: 塔の中にはハイれません。
             meaning: You can’t go into the tower itself.
       clark:
+        isSmallTalk: true
         target: ベンチの像はクラーク博士ですか？
         pronunciation: benchi no zō wa kurāku hakase desu ka
         english: Is the statue on the bench Dr Clark?
@@ -278,6 +301,7 @@ venues:
             pronunciation: hai, nōgakkō no shodai kyōtō desu
             meaning: Yes, the college’s first head.
       star:
+        isSmallTalk: true
         target: 屋根の赤い星は何の印ですか？
         pronunciation: yane no akai hoshi wa nan no shirushi desu ka
         audioText: 屋根の赤い星はなんのしるしですか？
@@ -289,25 +313,15 @@ venues:
           - target: 北極星を表しています。
             pronunciation: hokkyokusei o arawashite imasu
             meaning: It stands for the Pole Star.
-      upstairs-hall:
-        target: 二階のホールも見学できますか？
-        pronunciation: nikai no hōru mo kengaku dekimasu ka
-        english: Can I see the upstairs hall too?
-        responses:
-          - target: はい、奥の階段からどうぞ。
-            pronunciation: hai, oku no kaidan kara dōzo
-            meaning: Yes, take the stairs at the back.
-          - target: 今は演奏会の準備中です。
-            pronunciation: ima wa ensōkai no junbichū desu
-            meaning: It’s being set up for a concert just now.
   beer-museum:
     name: Sapporo Beer Museum
     localName: サッポロビール博物館
     scenario: museum
-    position: [43.0715, 141.3690]
+    position: [43.0715, 141.369]
     matchRadiusM: 60
     note: >-
-      A red-brick factory of 1890 tells the story of brewing in Hokkaido and ends in a paid tasting hall. Ask for the “nomikurabe setto” to compare three beers; drivers and cyclists must not drink. Book ahead for the guided tour, which is in Japanese.
+      A red-brick factory of 1890 tells the story of brewing in Hokkaido and ends in a paid tasting hall. Ask for the “nomikurabe setto” to
+      compare three beers; drivers and cyclists must not drink. Book ahead for the guided tour, which is in Japanese.
     phrases:
       flight:
         target: 三種類の飲み比べセットをください。
@@ -344,6 +358,7 @@ venues:
             audioText: 開拓使ビールならこちらで飲めます。
             meaning: You can have the Kaitakushi beer here.
       kettle:
+        isSmallTalk: true
         target: この大きな銅の釜は本当に使っていたんですか？
         pronunciation: kono ōkina dō no kama wa hontō ni tsukatte ita n desu ka
         english: Was this huge copper kettle really used?
@@ -362,7 +377,8 @@ venues:
     position: [43.0717, 141.3697]
     matchRadiusM: 90
     note: >-
-      Several halls serve “Genghis Khan”, lamb that you grill yourself on a domed pan. Check in at the central reception first. Put your coat in the bag provided, as the smoke clings.
+      Several halls serve “Genghis Khan”, lamb that you grill yourself on a domed pan. Check in at the central reception first. Put your
+      coat in the bag provided, as the smoke clings.
     phrases:
       all-you-can-eat:
         target: ジンギスカンの食べ放題をお願いします。
@@ -416,12 +432,26 @@ venues:
     name: Nijō Market
     localName: 二条市場
     kind: Market
-    scenario: supermarket
+    scenario: market
     position: [43.0585, 141.3585]
     matchRadiusM: 80
     note: >-
-      This block of crab and fish stalls has traded for over a century, with small diners for a seafood breakfast. Agree the price of a crab before it is cooked or cut.
+      This block of crab and fish stalls has traded for over a century, with small diners for a seafood breakfast. Agree the price of a crab
+      before it is cooked or cut.
     phrases:
+      bowl:
+        target: うにといくらの丼を小さいサイズでください。
+        pronunciation: uni to ikura no donburi o chiisai saizu de kudasai
+        audioText: うにといくらのどんぶりを小さいサイズでください。
+        english: A small sea urchin and salmon roe bowl, please.
+        responses:
+          - target: かに汁も付けますか？
+            pronunciation: kanijiru mo tsukemasu ka
+            audioText: かにじるも付けますか？
+            meaning: With crab soup?
+          - target: 今日はうにが高いけど、いいですか？
+            pronunciation: kyō wa uni ga takai kedo, ii desu ka
+            meaning: Urchin is dear today. Is that all right?
       crab:
         target: 毛がにとタラバ、どちらがおすすめですか？
         pronunciation: kegani to taraba, dochira ga osusume desu ka
@@ -446,19 +476,6 @@ venues:
           - target: 調理代が少しかかります。
             pronunciation: chōridai ga sukoshi kakarimasu
             meaning: There’s a small preparation charge.
-      bowl:
-        target: うにといくらの丼を小さいサイズでください。
-        pronunciation: uni to ikura no donburi o chiisai saizu de kudasai
-        audioText: うにといくらのどんぶりを小さいサイズでください。
-        english: A small sea urchin and salmon roe bowl, please.
-        responses:
-          - target: かに汁も付けますか？
-            pronunciation: kanijiru mo tsukemasu ka
-            audioText: かにじるも付けますか？
-            meaning: With crab soup?
-          - target: 今日はうにが高いけど、いいですか？
-            pronunciation: kyō wa uni ga takai kedo, ii desu ka
-            meaning: Urchin is dear today. Is that all right?
       melon:
         target: 夕張メロンを一切れ食べられますか？
         pronunciation: yūbari meron o hitokire taberaremasu ka
@@ -480,7 +497,8 @@ venues:
     position: [43.0547, 141.3544]
     matchRadiusM: 50
     note: >-
-      Seventeen or so tiny counters line this Susukino alley, which dates from the 1950s. Walk the length of it first, then hold up fingers for your party size at the door. Order “miso rāmen”, the local style, and give up your stool once you finish.
+      Seventeen or so tiny counters line this Susukino alley, which dates from the 1950s. Walk the length of it first, then hold up fingers
+      for your party size at the door. Order “miso rāmen”, the local style, and give up your stool once you finish.
     phrases:
       butter-corn:
         target: 味噌ラーメンにバターとコーンをのせてください。
@@ -505,6 +523,7 @@ venues:
             pronunciation: men sukuname nara dekimasu yo
             meaning: I can just give you fewer noodles.
       wok:
+        isSmallTalk: true
         target: スープは中華鍋で作るんですか？
         pronunciation: sūpu wa chūkanabe de tsukuru n desu ka
         english: Do you make the soup in a wok?
@@ -516,6 +535,7 @@ venues:
             pronunciation: sō, hi ga agaru kara ki o tsukete
             meaning: Yes. Mind the flames.
       original:
+        isSmallTalk: true
         target: ここが元祖のほうの横丁ですか？
         pronunciation: koko ga ganso no hō no yokochō desu ka
         english: Is this the original ramen alley?
@@ -530,36 +550,15 @@ venues:
   hokkaido-jingu:
     name: Hokkaidō Jingū
     localName: 北海道神宮
+    englishName: Hokkaido Shrine
     kind: Shrine
     scenario: shrine_temple
     position: [43.0543, 141.3078]
     matchRadiusM: 250
     note: >-
-      Hokkaido’s chief shrine lies in the woods of Maruyama Park. Bow at the gate and keep to the side of the path, which is packed snow in winter. Do not feed the squirrels, and ask for “Hangan-sama”, the warm rice cake sold in the grounds.
+      Hokkaido’s chief shrine lies in the woods of Maruyama Park. Bow at the gate and keep to the side of the path, which is packed snow in
+      winter. Do not feed the squirrels, and ask for “Hangan-sama”, the warm rice cake sold in the grounds.
     phrases:
-      blossom:
-        target: 桜と梅は本当に同時に咲きますか？
-        pronunciation: sakura to ume wa hontō ni dōji ni sakimasu ka
-        english: Do the cherry and plum really flower together?
-        responses:
-          - target: はい、五月の初め頃です。
-            pronunciation: hai, gogatsu no hajime goro desu
-            meaning: Yes, around the start of May.
-          - target: 今年は梅が少し遅れています。
-            pronunciation: kotoshi wa ume ga sukoshi okurete imasu
-            meaning: The plum is a little late this year.
-      squirrels:
-        target: エゾリスはどの辺りにいますか？
-        pronunciation: ezorisu wa dono atari ni imasu ka
-        english: Where might I see the red squirrels?
-        responses:
-          - target: 朝、参道の林でよく見ます。
-            pronunciation: asa, sandō no hayashi de yoku mimasu
-            meaning: Often in the trees by the approach in the morning.
-          - target: 公園側です。餌はあげないでください。
-            pronunciation: kōengawa desu. esa wa agenaide kudasai
-            audioText: 公園側です。エサはあげないでください。
-            meaning: On the park side. Please don’t feed them.
       cake:
         target: 「判官さま」というお餅はどこですか？
         pronunciation: hangan-sama to iu omochi wa doko desu ka
@@ -573,6 +572,18 @@ venues:
             pronunciation: rokkatei no omise de yaite kuremasu
             audioText: ろっかていのお店で焼いてくれます。
             meaning: The Rokkatei shop toasts them for you.
+      squirrels:
+        target: エゾリスはどの辺りにいますか？
+        pronunciation: ezorisu wa dono atari ni imasu ka
+        english: Where might I see the red squirrels?
+        responses:
+          - target: 朝、参道の林でよく見ます。
+            pronunciation: asa, sandō no hayashi de yoku mimasu
+            meaning: Often in the trees by the approach in the morning.
+          - target: 公園側です。餌はあげないでください。
+            pronunciation: kōengawa desu. esa wa agenaide kudasai
+            audioText: 公園側です。エサはあげないでください。
+            meaning: On the park side. Please don’t feed them.
       winter-water:
         target: 冬は手水が使えないんですか？
         pronunciation: fuyu wa temizu ga tsukaenai n desu ka
@@ -585,15 +596,28 @@ venues:
           - target: そのままお参りください。
             pronunciation: sono mama omairi kudasai
             meaning: Just go ahead and pray.
+      blossom:
+        isSmallTalk: true
+        target: 桜と梅は本当に同時に咲きますか？
+        pronunciation: sakura to ume wa hontō ni dōji ni sakimasu ka
+        english: Do the cherry and plum really flower together?
+        responses:
+          - target: はい、五月の初め頃です。
+            pronunciation: hai, gogatsu no hajime goro desu
+            meaning: Yes, around the start of May.
+          - target: 今年は梅が少し遅れています。
+            pronunciation: kotoshi wa ume ga sukoshi okurete imasu
+            meaning: The plum is a little late this year.
   moiwa-ropeway:
     name: Mount Moiwa Ropeway
     localName: 札幌もいわ山ロープウェイ
     kind: Cable Car
-    scenario: metro_bus
+    scenario: boat_cable_car
     position: [43.0316, 141.3332]
     matchRadiusM: 120
     note: >-
-      A cable car and then a mini funicular climb to the city’s best night view. The top is far colder than the streets, and wind can suspend the service.
+      A cable car and then a mini funicular climb to the city’s best night view. The top is far colder than the streets, and wind can
+      suspend the service.
     phrases:
       both:
         target: ミニケーブルカーも込みの往復券をください。
@@ -620,6 +644,7 @@ venues:
             pronunciation: yuki de masshiro desu. monitā o goran kudasai
             meaning: It’s a white-out. Look at the monitor.
       cold:
+        answerInput: number
         target: 上の気温は何度ですか？
         pronunciation: ue no kion wa nando desu ka
         audioText: 上の気温はなんどですか？
@@ -648,11 +673,12 @@ venues:
     name: Shiroi Koibito Park
     localName: 白い恋人パーク
     kind: Chocolate Factory
-    scenario: museum
+    scenario: attraction
     position: [43.0887, 141.2717]
     matchRadiusM: 120
     note: >-
-      The makers of Hokkaido’s best-known biscuit show their production line in a mock-Tudor factory. Before buying a tour ticket, ask “Kōjō wa ugoite imasu ka?” to check that the line is running. The garden and shop are free; workshops are best booked.
+      The makers of Hokkaido’s best-known biscuit show their production line in a mock-Tudor factory. Before buying a tour ticket, ask “Kōjō
+      wa ugoite imasu ka?” to check that the line is running. The garden and shop are free; workshops are best booked.
     phrases:
       line:
         target: 今日は製造ラインが動いていますか？
@@ -690,6 +716,7 @@ venues:
             pronunciation: shiagari made sukoshi ojikan o itadakimasu
             meaning: It takes a little while to make.
       clock:
+        answerInput: time
         target: からくり時計はいつ動きますか？
         pronunciation: karakuridokei wa itsu ugokimasu ka
         audioText: からくりどけいはいつ動きますか？
@@ -705,10 +732,11 @@ venues:
     name: Sapporo Teine
     localName: サッポロテイネ
     scenario: ski_resort
-    position: [43.0830, 141.2030]
+    position: [43.083, 141.203]
     matchRadiusM: 1500
     note: >-
-      Forty minutes from the centre, Teine held events of the 1972 Winter Olympics. Tell the driver or hire desk “Orinpia” for the beginners’ zone or “Hairando” for the steep upper one, as each has its own base and bus stop.
+      Forty minutes from the centre, Teine held events of the 1972 Winter Olympics. Tell the driver or hire desk “Orinpia” for the
+      beginners’ zone or “Hairando” for the steep upper one, as each has its own base and bus stop.
     phrases:
       zones:
         target: オリンピアからハイランドへはどう行きますか？
@@ -745,6 +773,7 @@ venues:
             pronunciation: hai, kitakabe ni wa hairanaide kudasai
             meaning: Yes, but stay off the Kitakabe face.
       bus:
+        answerInput: time
         target: 手稲駅行きの最終バスは何時ですか？
         pronunciation: teine eki yuki no saishū basu wa nanji desu ka
         audioText: ていね駅ゆきの最終バスはなんじですか？
@@ -763,8 +792,20 @@ venues:
     position: [42.9493, 141.1558]
     matchRadiusM: 120
     note: >-
-      Beyond Jōzankei, this day spa has a huge outdoor bath fed straight from the spring. Leave your shoes at the door and pay first, then wash before going out to the “rotenburo”. Order its well-known Indian curry and naan after your soak.
+      Beyond Jōzankei, this day spa has a huge outdoor bath fed straight from the spring. Leave your shoes at the door and pay first, then
+      wash before going out to the “rotenburo”. Order its well-known Indian curry and naan after your soak.
     phrases:
+      bus:
+        target: 札幌へ帰る「かっぱライナー」は予約が要りますか？
+        pronunciation: sapporo e kaeru kappa rainā wa yoyaku ga irimasu ka
+        english: Do I need to book the Kappa Liner back to Sapporo?
+        responses:
+          - target: 予約したほうが確実です。
+            pronunciation: yoyaku shita hō ga kakujitsu desu
+            meaning: It’s safer to book.
+          - target: 路線バスなら予約なしで乗れます。
+            pronunciation: rosen basu nara yoyaku nashi de noremasu
+            meaning: The local bus needs no booking.
       drink:
         target: 露天風呂でお酒を飲めますか？
         pronunciation: rotenburo de osake o nomemasu ka
@@ -776,17 +817,6 @@ venues:
           - target: はい、飲みすぎにはご注意ください。
             pronunciation: hai, nomisugi ni wa gochūi kudasai
             meaning: Yes, but don’t overdo it.
-      floor:
-        target: 浴室の床がでこぼこなのはなぜですか？
-        pronunciation: yokushitsu no yuka ga dekoboko na no wa naze desu ka
-        english: Why is the bathroom floor so ridged?
-        responses:
-          - target: 温泉の成分が固まったものです。
-            pronunciation: onsen no seibun ga katamatta mono desu
-            meaning: It’s hardened minerals from the spring.
-          - target: 石灰分です。ゆっくり歩いてください。
-            pronunciation: sekkaibun desu. yukkuri aruite kudasai
-            meaning: It’s lime. Walk slowly.
       curry:
         target: 入浴せずにカレーとナンだけ食べられますか？
         pronunciation: nyūyoku sezu ni karē to nan dake taberaremasu ka
@@ -799,17 +829,18 @@ venues:
             pronunciation: hai, karasa mo erabemasu yo
             audioText: はい、からさも選べますよ。
             meaning: Yes, and you can choose how hot.
-      bus:
-        target: 札幌へ帰る「かっぱライナー」は予約が要りますか？
-        pronunciation: sapporo e kaeru kappa rainā wa yoyaku ga irimasu ka
-        english: Do I need to book the Kappa Liner back to Sapporo?
+      floor:
+        isSmallTalk: true
+        target: 浴室の床がでこぼこなのはなぜですか？
+        pronunciation: yokushitsu no yuka ga dekoboko na no wa naze desu ka
+        english: Why is the bathroom floor so ridged?
         responses:
-          - target: 予約したほうが確実です。
-            pronunciation: yoyaku shita hō ga kakujitsu desu
-            meaning: It’s safer to book.
-          - target: 路線バスなら予約なしで乗れます。
-            pronunciation: rosen basu nara yoyaku nashi de noremasu
-            meaning: The local bus needs no booking.
+          - target: 温泉の成分が固まったものです。
+            pronunciation: onsen no seibun ga katamatta mono desu
+            meaning: It’s hardened minerals from the spring.
+          - target: 石灰分です。ゆっくり歩いてください。
+            pronunciation: sekkaibun desu. yukkuri aruite kudasai
+            meaning: It’s lime. Walk slowly.
   rokkatei:
     name: Rokkatei Sapporo Honten
     localName: 六花亭 札幌本店
@@ -818,7 +849,8 @@ venues:
     position: [43.0652, 141.3489]
     matchRadiusM: 50
     note: >-
-      This Hokkaido confectioner is known for raisin butter biscuits and its wildflower wrapping paper. Ask for “Marusei batā sando”; most sweets can be bought singly, so take a basket and mix them. Check in upstairs before you shop if you want the tea room.
+      This Hokkaido confectioner is known for raisin butter biscuits and its wildflower wrapping paper. Ask for “Marusei batā sando”; most
+      sweets can be bought singly, so take a basket and mix them. Check in upstairs before you shop if you want the tea room.
     phrases:
       butter-sand:
         target: マルセイバターサンドをばらで三つください。

@@ -1,7 +1,7 @@
 name: Takayama
 localName: 高山
 countryCode: JP
-position: [36.1408, 137.2570]
+position: [36.1408, 137.257]
 radiusKm: 35
 venues:
   takayama-jinya:
@@ -12,8 +12,22 @@ venues:
     position: [36.1397, 137.2576]
     matchRadiusM: 80
     note: >-
-      This is the only shogunate provincial office whose main buildings survive. Carry your shoes in the bag provided, and wear thick socks in winter. Ask at the entrance whether an English-speaking guide is free to explain the courtroom.
+      This is the only shogunate provincial office whose main buildings survive. Carry your shoes in the bag provided, and wear thick socks
+      in winter. Ask at the entrance whether an English-speaking guide is free to explain the courtroom.
     phrases:
+      english-guide:
+        target: 陣屋の英語ガイドはお願いできますか？
+        pronunciation: jin’ya no eigo gaido wa onegai dekimasu ka
+        audioText: じんやの英語ガイドはお願いできますか？
+        english: Could I have an English-speaking guide to the Jin’ya?
+        responses:
+          - target: 空いているか確認しますね。
+            pronunciation: aite iru ka kakunin shimasu ne
+            audioText: あいているか確認しますね。
+            meaning: I’ll check whether one is free.
+          - target: 今はいないので、このパンフレットをどうぞ。
+            pronunciation: ima wa inai node, kono panfuretto o dōzo
+            meaning: There isn’t one here now, so do take this leaflet.
       court:
         target: 取り調べをしたお白洲はどこですか？
         pronunciation: torishirabe o shita oshirasu wa doko desu ka
@@ -27,6 +41,7 @@ venues:
             pronunciation: ishi o shiita heya desu. dōgu mo tenji shite imasu
             meaning: The stone-floored room, with the instruments on show.
       rabbits:
+        isSmallTalk: true
         target: 柱のうさぎの金具は何ですか？
         pronunciation: hashira no usagi no kanagu wa nan desu ka
         audioText: 柱のうさぎの金具はなんですか？
@@ -39,6 +54,7 @@ venues:
             pronunciation: kugikakushi de, kajiyoke to mo iwaremasu
             meaning: Nail covers, also said to guard against fire.
       rice:
+        isSmallTalk: true
         target: 蔵の米俵は年貢ですか？
         pronunciation: kura no komedawara wa nengu desu ka
         audioText: 蔵のこめだわらは年貢ですか？
@@ -53,6 +69,7 @@ venues:
             audioText: ええ、いっぴょうで六十キロほどです。
             meaning: Yes, about sixty kilos a bale.
       edges:
+        isSmallTalk: true
         target: 畳の縁が部屋ごとに違うのはなぜですか？
         pronunciation: tatami no heri ga heya goto ni chigau no wa naze desu ka
         audioText: 畳のヘリが部屋ごとに違うのはなぜですか？
@@ -64,40 +81,16 @@ venues:
           - target: 模様入りは位の高い人の部屋です。
             pronunciation: moyō iri wa kurai no takai hito no heya desu
             meaning: Patterned edging marks a senior person’s room.
-      english-guide:
-        target: 陣屋の英語ガイドはお願いできますか？
-        pronunciation: jin’ya no eigo gaido wa onegai dekimasu ka
-        audioText: じんやの英語ガイドはお願いできますか？
-        english: Could I have an English-speaking guide to the Jin’ya?
-        responses:
-          - target: 空いているか確認しますね。
-            pronunciation: aite iru ka kakunin shimasu ne
-            audioText: あいているか確認しますね。
-            meaning: I’ll check whether one is free.
-          - target: 今はいないので、このパンフレットをどうぞ。
-            pronunciation: ima wa inai node, kono panfuretto o dōzo
-            meaning: There isn’t one here now, so do take this leaflet.
   miyagawa-market:
     name: Miyagawa Morning Market
     localName: 宮川朝市
     kind: Market
-    scenario: supermarket
-    position: [36.1446, 137.2580]
+    scenario: market
+    position: [36.1446, 137.258]
     matchRadiusM: 170
     note: >-
       Farmers set up along the river every morning and pack up around midday. Bring coins, and say “ohayō gozaimasu” before you browse.
     phrases:
-      turnip:
-        target: 赤かぶの漬物は手作りですか？
-        pronunciation: akakabu no tsukemono wa tezukuri desu ka
-        english: Are the red turnip pickles home-made?
-        responses:
-          - target: そうやよ。うちの畑のかぶ。
-            pronunciation: sō ya yo. uchi no hatake no kabu
-            meaning: They are, from our own field.
-          - target: はい、色も自然のままです。
-            pronunciation: hai, iro mo shizen no mama desu
-            meaning: Yes, and the colour is natural.
       apple:
         target: 飛騨りんごを一つください。ここで食べたいんですが。
         pronunciation: hida ringo o hitotsu kudasai. koko de tabetai n desu ga
@@ -110,18 +103,17 @@ venues:
           - target: これが蜜入りで甘いよ。
             pronunciation: kore ga mitsuiri de amai yo
             meaning: This one’s sweet right to the core.
-      sarubobo:
-        target: さるぼぼは色で意味が違いますか？
-        pronunciation: sarubobo wa iro de imi ga chigaimasu ka
-        english: Do the colours of the sarubobo dolls mean different things?
+      turnip:
+        target: 赤かぶの漬物は手作りですか？
+        pronunciation: akakabu no tsukemono wa tezukuri desu ka
+        english: Are the red turnip pickles home-made?
         responses:
-          - target: 赤は家庭円満、黄色は金運です。
-            pronunciation: aka wa katei enman, kiiro wa kin’un desu
-            audioText: 赤は家庭円満、黄色はキンウンです。
-            meaning: Red is for a happy home, yellow for money.
-          - target: 昔からあるのは赤やね。
-            pronunciation: mukashi kara aru no wa aka ya ne
-            meaning: Red is the traditional one.
+          - target: そうやよ。うちの畑のかぶ。
+            pronunciation: sō ya yo. uchi no hatake no kabu
+            meaning: They are, from our own field.
+          - target: はい、色も自然のままです。
+            pronunciation: hai, iro mo shizen no mama desu
+            meaning: Yes, and the colour is natural.
       hoba:
         target: 朴葉みそは家でどう焼けばいいですか？
         pronunciation: hōba miso wa ie de dō yakeba ii desu ka
@@ -134,15 +126,29 @@ venues:
           - target: ねぎをのせて、弱火で焼いてね。
             pronunciation: negi o nosete, yowabi de yaite ne
             meaning: Add spring onion and keep the heat low.
+      sarubobo:
+        isSmallTalk: true
+        target: さるぼぼは色で意味が違いますか？
+        pronunciation: sarubobo wa iro de imi ga chigaimasu ka
+        english: Do the colours of the sarubobo dolls mean different things?
+        responses:
+          - target: 赤は家庭円満、黄色は金運です。
+            pronunciation: aka wa katei enman, kiiro wa kin’un desu
+            audioText: 赤は家庭円満、黄色はキンウンです。
+            meaning: Red is for a happy home, yellow for money.
+          - target: 昔からあるのは赤やね。
+            pronunciation: mukashi kara aru no wa aka ya ne
+            meaning: Red is the traditional one.
   sanmachi:
     name: Sanmachi Old Town
     localName: 古い町並
     kind: Historic District
-    scenario: museum
+    scenario: outdoor_sight
     position: [36.1415, 137.2596]
     matchRadiusM: 130
     note: >-
-      Three streets of dark wooden merchant houses hold sake breweries, miso shops and snack stalls. Most close in the late afternoon. People live here, so do not sit on doorsteps.
+      Three streets of dark wooden merchant houses hold sake breweries, miso shops and snack stalls. Most close in the late afternoon.
+      People live here, so do not sit on doorsteps.
     phrases:
       beef-sushi:
         target: せんべいにのった飛騨牛の握りをください。
@@ -169,6 +175,7 @@ venues:
             pronunciation: amaku nai yo. ippon dō
             meaning: They aren’t. Fancy one?
       channels:
+        isSmallTalk: true
         target: 道の両側の水路は何のためですか？
         pronunciation: michi no ryōgawa no suiro wa nan no tame desu ka
         audioText: 道の両側の水路はなんのためですか？
@@ -181,6 +188,7 @@ venues:
             pronunciation: mukashi kara no yōsui desu. ochinaide kudasai ne
             meaning: It’s the old water supply. Don’t fall in.
       doors:
+        isSmallTalk: true
         target: あの背の高い白い扉は何ですか？
         pronunciation: ano se no takai shiroi tobira wa nan desu ka
         audioText: あの背の高い白い扉はなんですか？
@@ -201,7 +209,8 @@ venues:
     position: [36.1409, 137.2597]
     matchRadiusM: 40
     note: >-
-      This old-town brewery has a courtyard, a shop and coin-operated tasting machines. Takayama’s breweries are all within a few minutes’ walk, so pace yourself.
+      This old-town brewery has a courtyard, a shop and coin-operated tasting machines. Takayama’s breweries are all within a few minutes’
+      walk, so pace yourself.
     phrases:
       tokens:
         target: 試飲のコインはどこで買えますか？
@@ -258,20 +267,9 @@ venues:
     position: [36.1481, 137.2603]
     matchRadiusM: 70
     note: >-
-      Real floats from the autumn festival are shown in rotation, in the grounds of Sakurayama Hachiman Shrine. Call them “yatai”, and ask for the English commentary at the entrance. Keep your ticket for the hall of Nikkō models next door.
+      Real floats from the autumn festival are shown in rotation, in the grounds of Sakurayama Hachiman Shrine. Call them “yatai”, and ask
+      for the English commentary at the entrance. Keep your ticket for the hall of Nikkō models next door.
     phrases:
-      real:
-        target: この屋台は今も祭りで引くんですか？
-        pronunciation: kono yatai wa ima mo matsuri de hiku n desu ka
-        english: Are these floats still pulled in the festival?
-        responses:
-          - target: はい、十月の祭りに出ます。
-            pronunciation: hai, jūgatsu no matsuri ni demasu
-            meaning: Yes, they go out in October.
-          - target: ええ、年に三回入れ替えています。
-            pronunciation: ē, nen ni sankai irekaete imasu
-            audioText: ええ、ねんに三回入れ替えています。
-            meaning: Yes, and we swap them three times a year.
       puppets:
         target: からくりの動く様子は見られますか？
         pronunciation: karakuri no ugoku yōsu wa miraremasu ka
@@ -283,17 +281,6 @@ venues:
           - target: 実演はお祭りの日だけです。
             pronunciation: jitsuen wa omatsuri no hi dake desu
             meaning: Live only on festival days.
-      rain:
-        target: 祭りの日に雨が降ったらどうなりますか？
-        pronunciation: matsuri no hi ni ame ga futtara dō narimasu ka
-        english: What happens if it rains on festival day?
-        responses:
-          - target: 屋台は蔵から出しません。
-            pronunciation: yatai wa kura kara dashimasen
-            meaning: The floats stay in their storehouses.
-          - target: 延期はせず、蔵の扉を開けてお見せします。
-            pronunciation: enki wa sezu, kura no tobira o akete omise shimasu
-            meaning: It isn’t postponed. We open the store doors to show them.
       models:
         target: 日光東照宮の模型はどの建物にありますか？
         pronunciation: nikkō tōshōgū no mokei wa dono tatemono ni arimasu ka
@@ -306,6 +293,31 @@ venues:
           - target: すぐ横です。半券をお見せください。
             pronunciation: sugu yoko desu. hanken o omise kudasai
             meaning: Right alongside. Show your stub.
+      real:
+        isSmallTalk: true
+        target: この屋台は今も祭りで引くんですか？
+        pronunciation: kono yatai wa ima mo matsuri de hiku n desu ka
+        english: Are these floats still pulled in the festival?
+        responses:
+          - target: はい、十月の祭りに出ます。
+            pronunciation: hai, jūgatsu no matsuri ni demasu
+            meaning: Yes, they go out in October.
+          - target: ええ、年に三回入れ替えています。
+            pronunciation: ē, nen ni sankai irekaete imasu
+            audioText: ええ、ねんに三回入れ替えています。
+            meaning: Yes, and we swap them three times a year.
+      rain:
+        isSmallTalk: true
+        target: 祭りの日に雨が降ったらどうなりますか？
+        pronunciation: matsuri no hi ni ame ga futtara dō narimasu ka
+        english: What happens if it rains on festival day?
+        responses:
+          - target: 屋台は蔵から出しません。
+            pronunciation: yatai wa kura kara dashimasen
+            meaning: The floats stay in their storehouses.
+          - target: 延期はせず、蔵の扉を開けてお見せします。
+            pronunciation: enki wa sezu, kura no tobira o akete omise shimasu
+            meaning: It isn’t postponed. We open the store doors to show them.
   hida-folk-village:
     name: Hida Folk Village
     localName: 飛騨の里
@@ -313,19 +325,9 @@ venues:
     position: [36.1325, 137.2352]
     matchRadiusM: 220
     note: >-
-      Some thirty farmhouses were moved to this hillside, and fires are still lit in their hearths. You go in and out of shoes often, so wear a pair that slips off.
+      Some thirty farmhouses were moved to this hillside, and fires are still lit in their hearths. You go in and out of shoes often, so
+      wear a pair that slips off.
     phrases:
-      smoke:
-        target: なぜ毎日いろりに火をたくんですか？
-        pronunciation: naze mainichi irori ni hi o taku n desu ka
-        english: Why are the hearths lit every day?
-        responses:
-          - target: 煙が虫から屋根を守るんです。
-            pronunciation: kemuri ga mushi kara yane o mamoru n desu
-            meaning: The smoke protects the roof from insects.
-          - target: 湿気を取り、縄を丈夫にするためです。
-            pronunciation: shikke o tori, nawa o jōbu ni suru tame desu
-            meaning: It dries the house and toughens the ropes.
       crafts:
         target: 今日はどんな職人さんの実演がありますか？
         pronunciation: kyō wa donna shokunin-san no jitsuen ga arimasu ka
@@ -348,7 +350,20 @@ venues:
           - target: はい、屋根から落ちる雪にもご注意ください。
             pronunciation: hai, yane kara ochiru yuki ni mo gochūi kudasai
             meaning: Yes, and watch for snow sliding off roofs.
+      smoke:
+        isSmallTalk: true
+        target: なぜ毎日いろりに火をたくんですか？
+        pronunciation: naze mainichi irori ni hi o taku n desu ka
+        english: Why are the hearths lit every day?
+        responses:
+          - target: 煙が虫から屋根を守るんです。
+            pronunciation: kemuri ga mushi kara yane o mamoru n desu
+            meaning: The smoke protects the roof from insects.
+          - target: 湿気を取り、縄を丈夫にするためです。
+            pronunciation: shikke o tori, nawa o jōbu ni suru tame desu
+            meaning: It dries the house and toughens the ropes.
       shingles:
+        isSmallTalk: true
         target: なぜ屋根に石が載っているんですか？
         pronunciation: naze yane ni ishi ga notte iru n desu ka
         english: Why are there stones on the roof?
@@ -363,11 +378,12 @@ venues:
     name: Shirakawa-gō Ogimachi
     localName: 白川郷 荻町合掌造り集落
     kind: Village
-    scenario: museum
+    scenario: outdoor_sight
     position: [36.2577, 136.9063]
     matchRadiusM: 600
     note: >-
-      This village of steep thatched farmhouses, under an hour from Takayama, is still lived in. Keep out of gardens and fields, take your rubbish away, and never smoke outside the marked places.
+      This village of steep thatched farmhouses, under an hour from Takayama, is still lived in. Keep out of gardens and fields, take your
+      rubbish away, and never smoke outside the marked places.
     phrases:
       viewpoint:
         target: 集落を見下ろす展望台へはどう行きますか？
@@ -394,18 +410,6 @@ venues:
           - target: はい、住まいの部分はご遠慮ください。
             pronunciation: hai, sumai no bubun wa goenryo kudasai
             meaning: Yes, but please keep out of the living quarters.
-      thatch:
-        target: かやぶき屋根は何年ごとにふき替えますか？
-        pronunciation: kayabuki yane wa nannen goto ni fukikaemasu ka
-        audioText: かやぶき屋根はなんねんごとにふき替えますか？
-        english: How often is the thatch replaced?
-        responses:
-          - target: だいたい三十年ごとです。
-            pronunciation: daitai sanjūnen goto desu
-            meaning: Roughly every thirty years.
-          - target: 二、三十年です。村のみんなで手伝います。
-            pronunciation: ni, sanjūnen desu. mura no minna de tetsudaimasu
-            meaning: Every twenty or thirty. The whole village helps.
       light-up:
         target: 冬のライトアップは予約なしで見られますか？
         pronunciation: fuyu no raitoappu wa yoyaku nashi de miraremasu ka
@@ -418,6 +422,19 @@ venues:
             pronunciation: yoyaku no nai kata wa yūgata made ni okaeri kudasai
             audioText: 予約のないカタは夕方までにお帰りください。
             meaning: Without one you must leave by late afternoon.
+      thatch:
+        isSmallTalk: true
+        target: かやぶき屋根は何年ごとにふき替えますか？
+        pronunciation: kayabuki yane wa nannen goto ni fukikaemasu ka
+        audioText: かやぶき屋根はなんねんごとにふき替えますか？
+        english: How often is the thatch replaced?
+        responses:
+          - target: だいたい三十年ごとです。
+            pronunciation: daitai sanjūnen goto desu
+            meaning: Roughly every thirty years.
+          - target: 二、三十年です。村のみんなで手伝います。
+            pronunciation: ni, sanjūnen desu. mura no minna de tetsudaimasu
+            meaning: Every twenty or thirty. The whole village helps.
   nohi-bus-center:
     name: Takayama Nōhi Bus Center
     localName: 高山濃飛バスセンター
@@ -426,7 +443,8 @@ venues:
     position: [36.1421, 137.2515]
     matchRadiusM: 80
     note: >-
-      Buses for Shirakawa-gō, the Alps and Matsumoto leave from beside the railway station. Some are reserved and others first come, first served, so read the timetable’s marks.
+      Buses for Shirakawa-gō, the Alps and Matsumoto leave from beside the railway station. Some are reserved and others first come, first
+      served, so read the timetable’s marks.
     phrases:
       shirakawago:
         target: 白川郷まで予約なしで乗れる便はありますか？
@@ -484,7 +502,8 @@ venues:
     position: [36.1413, 137.2575]
     matchRadiusM: 80
     note: >-
-      This small shop of 1938 is regarded as the origin of Takayama ramen. Order “chūka soba”, saying “nami” for regular or “ōmori” for large. Stock and soy are simmered in one pot, and the thin noodles soften fast, so start at once.
+      This small shop of 1938 is regarded as the origin of Takayama ramen. Order “chūka soba”, saying “nami” for regular or “ōmori” for
+      large. Stock and soy are simmered in one pot, and the thin noodles soften fast, so start at once.
     phrases:
       bowl:
         target: 高山の中華そばを並で一杯ください。
@@ -523,13 +542,14 @@ venues:
             pronunciation: kokereba usumemasu kara itte kudasai
             meaning: Tell me if it’s too strong and I’ll thin it.
       pot:
+        isSmallTalk: true
         target: たれとスープを同じ鍋で煮るんですか？
         pronunciation: tare to sūpu o onaji nabe de niru n desu ka
         english: Do you simmer the sauce and stock in one pot?
         responses:
           - target: はい、それが高山のやり方です。
             pronunciation: hai, sore ga takayama no yarikata desu
-            audioText: はい、それがタカヤマのやり方です。
+            audioText: はい、それがタカヤマのやりかたです。
             meaning: Yes, that’s the Takayama way.
           - target: そうです。時間で味が少し変わります。
             pronunciation: sō desu. jikan de aji ga sukoshi kawarimasu
@@ -568,6 +588,7 @@ venues:
             pronunciation: abura ga ōi node, sukoshi de manzoku dekimasu yo
             meaning: It’s very rich, so a little is enough.
       seconds:
+        answerInput: number
         target: 片面を何秒くらい焼けばいいですか？
         pronunciation: katamen o nanbyō kurai yakeba ii desu ka
         audioText: 片面をなんびょうくらい焼けばいいですか？
@@ -599,20 +620,9 @@ venues:
     position: [36.1892, 137.5513]
     matchRadiusM: 150
     note: >-
-      Beside the bus terminal at Hirayu, this lodge has sixteen outdoor pools in the woods. Ask for “higaeri nyūyoku”, day bathing, and wash indoors before going out. The pools differ in heat, so test each, and leave time to dress before your bus.
+      Beside the bus terminal at Hirayu, this lodge has sixteen outdoor pools in the woods. Ask for “higaeri nyūyoku”, day bathing, and wash
+      indoors before going out. The pools differ in heat, so test each, and leave time to dress before your bus.
     phrases:
-      flakes:
-        target: お湯に浮いている白いものは何ですか？
-        pronunciation: oyu ni uite iru shiroi mono wa nan desu ka
-        audioText: お湯に浮いている白いものはなんですか？
-        english: What are the white flakes in the water?
-        responses:
-          - target: 湯の花です。温泉の成分ですよ。
-            pronunciation: yunohana desu. onsen no seibun desu yo
-            meaning: Mineral deposits from the spring.
-          - target: 汚れではないので、ご安心ください。
-            pronunciation: yogore de wa nai node, goanshin kudasai
-            meaning: Don’t worry, it isn’t dirt.
       between-buses:
         target: バスの待ち時間が一時間ですが、入れますか？
         pronunciation: basu no machijikan ga ichijikan desu ga, hairemasu ka
@@ -649,3 +659,16 @@ venues:
           - target: 気になれば、最後にシャワーをどうぞ。
             pronunciation: ki ni nareba, saigo ni shawā o dōzo
             meaning: Shower at the end if it bothers you.
+      flakes:
+        isSmallTalk: true
+        target: お湯に浮いている白いものは何ですか？
+        pronunciation: oyu ni uite iru shiroi mono wa nan desu ka
+        audioText: お湯に浮いている白いものはなんですか？
+        english: What are the white flakes in the water?
+        responses:
+          - target: 湯の花です。温泉の成分ですよ。
+            pronunciation: yunohana desu. onsen no seibun desu yo
+            meaning: Mineral deposits from the spring.
+          - target: 汚れではないので、ご安心ください。
+            pronunciation: yogore de wa nai node, goanshin kudasai
+            meaning: Don’t worry, it isn’t dirt.

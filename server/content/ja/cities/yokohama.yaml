@@ -1,7 +1,7 @@
 name: Yokohama
 localName: 横浜
 countryCode: JP
-position: [35.4437, 139.6380]
+position: [35.4437, 139.638]
 radiusKm: 14
 venues:
   chinatown:
@@ -9,10 +9,11 @@ venues:
     localName: 横浜中華街
     kind: Food District
     scenario: restaurant
-    position: [35.4429, 139.6460]
+    position: [35.4429, 139.646]
     matchRadiusM: 280
     note: >-
-      Japan’s largest Chinatown has hundreds of restaurants inside its painted gates. Pushy chestnut sellers are a known nuisance, so do not accept samples unless you mean to buy.
+      Japan’s largest Chinatown has hundreds of restaurants inside its painted gates. Pushy chestnut sellers are a known nuisance, so do not
+      accept samples unless you mean to buy.
     phrases:
       dumplings:
         target: 焼き小籠包を四個ください。
@@ -65,12 +66,14 @@ venues:
   kanteibyo:
     name: Kanteibyō
     localName: 横浜関帝廟
+    englishName: Guan Di Temple
     kind: Temple
     scenario: shrine_temple
     position: [35.4424, 139.6452]
     matchRadiusM: 40
     note: >-
-      Chinatown’s temple honours the general Guan Yu as a god of honest trade. The courtyard is free; buy incense if you wish to enter the hall.
+      Chinatown’s temple honours the general Guan Yu as a god of honest trade. The courtyard is free; buy incense if you wish to enter the
+      hall.
     phrases:
       incense:
         target: 五本のお線香はどの順で供えればいいですか？
@@ -95,18 +98,6 @@ venues:
             pronunciation: omote to ura ga dereba, sono omikuji de kimari desu
             audioText: おもてと裏が出れば、そのおみくじで決まりです。
             meaning: One up and one down confirms your fortune stick.
-      guan-yu:
-        target: 赤い顔の神様が関羽ですか？
-        pronunciation: akai kao no kamisama ga kan’u desu ka
-        audioText: 赤い顔の神様がかんうですか？
-        english: Is the red-faced god Guan Yu?
-        responses:
-          - target: はい、三国志の武将です。
-            pronunciation: hai, sangokushi no bushō desu
-            meaning: Yes, the general from the Three Kingdoms.
-          - target: ええ、商売の神様です。
-            pronunciation: ē, shōbai no kamisama desu
-            meaning: Yes, the god of business.
       paper:
         target: 金色の紙はどこで燃やせばいいですか？
         pronunciation: kin’iro no kami wa doko de moyaseba ii desu ka
@@ -119,6 +110,19 @@ venues:
           - target: 係がご案内します。
             pronunciation: kakari ga goannai shimasu
             meaning: An attendant will show you.
+      guan-yu:
+        isSmallTalk: true
+        target: 赤い顔の神様が関羽ですか？
+        pronunciation: akai kao no kamisama ga kan’u desu ka
+        audioText: 赤い顔の神様がかんうですか？
+        english: Is the red-faced god Guan Yu?
+        responses:
+          - target: はい、三国志の武将です。
+            pronunciation: hai, sangokushi no bushō desu
+            meaning: Yes, the general from the Three Kingdoms.
+          - target: ええ、商売の神様です。
+            pronunciation: ē, shōbai no kamisama desu
+            meaning: Yes, the god of business.
   cup-noodles-museum:
     name: Cup Noodles Museum
     localName: カップヌードルミュージアム 横浜
@@ -126,7 +130,8 @@ venues:
     position: [35.4555, 139.6389]
     matchRadiusM: 70
     note: >-
-      The museum celebrates Momofuku Andō, inventor of instant noodles. Designing your own cup needs a timed ticket, and making noodles from flour needs an advance booking.
+      The museum celebrates Momofuku Andō, inventor of instant noodles. Designing your own cup needs a timed ticket, and making noodles from
+      flour needs an advance booking.
     phrases:
       own-cup:
         target: 自分のカップヌードルを作りたいです。
@@ -142,6 +147,7 @@ venues:
             audioText: 次はヨジの回になります。
             meaning: The next slot is at four.
       toppings:
+        answerInput: number
         target: 具はいくつ選べますか？
         pronunciation: gu wa ikutsu erabemasu ka
         english: How many toppings can I choose?
@@ -184,7 +190,8 @@ venues:
     position: [35.5099, 139.6146]
     matchRadiusM: 50
     note: >-
-      Ramen shops from around Japan fill a basement mock-up of a 1958 street. You pay to enter and then buy a ticket at each shop. Every adult who sits down must order.
+      Ramen shops from around Japan fill a basement mock-up of a 1958 street. You pay to enter and then buy a ticket at each shop. Every
+      adult who sits down must order.
     phrases:
       mini:
         target: どのお店にもミニラーメンはありますか？
@@ -238,12 +245,25 @@ venues:
     name: Sankei-en
     localName: 三溪園
     kind: Garden
-    scenario: museum
-    position: [35.4170, 139.6590]
+    scenario: outdoor_sight
+    position: [35.417, 139.659]
     matchRadiusM: 350
     note: >-
-      A silk merchant moved historic buildings from Kyoto and Kamakura into this large garden. Allow two hours, and ask for “naien”, the inner garden, which is easy to miss. Take off your shoes to go into the thatched farmhouse, and mind its steep stair.
+      A silk merchant moved historic buildings from Kyoto and Kamakura into this large garden. Allow two hours, and ask for “naien”, the
+      inner garden, which is easy to miss. Take off your shoes to go into the thatched farmhouse, and mind its steep stair.
     phrases:
+      bus-back:
+        target: 横浜駅へ戻るバス停はどこですか？
+        pronunciation: yokohama eki e modoru basutei wa doko desu ka
+        audioText: よこはまえきへ戻るバス停はどこですか？
+        english: Where is the bus stop for going back to Yokohama Station?
+        responses:
+          - target: 正門を出て、大通りまで歩いてください。
+            pronunciation: seimon o dete, ōdōri made aruite kudasai
+            meaning: Leave by the main gate and walk to the main road.
+          - target: この地図をどうぞ。時刻表もあります。
+            pronunciation: kono chizu o dōzo. jikokuhyō mo arimasu
+            meaning: Take this map. There’s a timetable too.
       pagoda:
         target: 丘の上の三重塔まで登れますか？
         pronunciation: oka no ue no sanjūnotō made noboremasu ka
@@ -281,6 +301,7 @@ venues:
             pronunciation: kono saki desu. fudan wa soto kara no kengaku desu
             meaning: Just ahead. It’s normally seen from outside.
       founder:
+        isSmallTalk: true
         target: この庭を造ったのはどんな人ですか？
         pronunciation: kono niwa o tsukutta no wa donna hito desu ka
         english: Who created this garden?
@@ -292,27 +313,16 @@ venues:
           - target: 記念館で詳しく紹介しています。
             pronunciation: kinenkan de kuwashiku shōkai shite imasu
             meaning: The memorial hall tells his story.
-      bus-back:
-        target: 横浜駅へ戻るバス停はどこですか？
-        pronunciation: yokohama eki e modoru basutei wa doko desu ka
-        audioText: よこはまえきへ戻るバス停はどこですか？
-        english: Where is the bus stop for going back to Yokohama Station?
-        responses:
-          - target: 正門を出て、大通りまで歩いてください。
-            pronunciation: seimon o dete, ōdōri made aruite kudasai
-            meaning: Leave by the main gate and walk to the main road.
-          - target: この地図をどうぞ。時刻表もあります。
-            pronunciation: kono chizu o dōzo. jikokuhyō mo arimasu
-            meaning: Take this map. There’s a timetable too.
   red-brick-warehouse:
     name: Yokohama Red Brick Warehouse
     localName: 横浜赤レンガ倉庫
     kind: Historic Building
-    scenario: museum
+    scenario: shopping
     position: [35.4525, 139.6429]
     matchRadiusM: 130
     note: >-
-      Two customs warehouses of the 1910s now hold shops, restaurants and a hall. Ask for “Aka Renga”, and for “nigōkan”, building two, where most of the food is. Fairs in the square may need their own ticket, so check before joining a queue.
+      Two customs warehouses of the 1910s now hold shops, restaurants and a hall. Ask for “Aka Renga”, and for “nigōkan”, building two,
+      where most of the food is. Fairs in the square may need their own ticket, so check before joining a queue.
     phrases:
       which:
         target: お店が多いのは何号館ですか？
@@ -337,17 +347,6 @@ venues:
           - target: クリスマスマーケットは有料です。
             pronunciation: kurisumasu māketto wa yūryō desu
             meaning: The Christmas market charges.
-      shorter:
-        target: 一号館が短いのはなぜですか？
-        pronunciation: ichigōkan ga mijikai no wa naze desu ka
-        english: Why is building one shorter?
-        responses:
-          - target: 関東大震災で半分壊れたんです。
-            pronunciation: kantō daishinsai de hanbun kowareta n desu
-            meaning: Half of it fell in the 1923 earthquake.
-          - target: 地震のあと、小さく直したからです。
-            pronunciation: jishin no ato, chiisaku naoshita kara desu
-            meaning: It was rebuilt smaller after the earthquake.
       sea-bass:
         target: 横浜駅へ行く水上バスはどこですか？
         pronunciation: yokohama eki e iku suijō basu wa doko desu ka
@@ -359,6 +358,18 @@ venues:
           - target: 今日の便はもう終わりました。
             pronunciation: kyō no bin wa mō owarimashita
             meaning: The last one has gone today.
+      shorter:
+        isSmallTalk: true
+        target: 一号館が短いのはなぜですか？
+        pronunciation: ichigōkan ga mijikai no wa naze desu ka
+        english: Why is building one shorter?
+        responses:
+          - target: 関東大震災で半分壊れたんです。
+            pronunciation: kantō daishinsai de hanbun kowareta n desu
+            meaning: Half of it fell in the 1923 earthquake.
+          - target: 地震のあと、小さく直したからです。
+            pronunciation: jishin no ato, chiisaku naoshita kara desu
+            meaning: It was rebuilt smaller after the earthquake.
   hikawa-maru:
     name: Hikawa Maru
     localName: 日本郵船氷川丸
@@ -367,19 +378,20 @@ venues:
     position: [35.4467, 139.6513]
     matchRadiusM: 90
     note: >-
-      This 1930 liner sailed to Seattle and is now moored off Yamashita Park. Follow the arrows through the Art Deco saloons, bridge and engine room. Step over the raised door sills, and tell the desk if steep stairs are difficult.
+      This 1930 liner sailed to Seattle and is now moored off Yamashita Park. Follow the arrows through the Art Deco saloons, bridge and
+      engine room. Step over the raised door sills, and tell the desk if steep stairs are difficult.
     phrases:
-      chaplin:
-        target: チャップリンが泊まった船室はどれですか？
-        pronunciation: chappurin ga tomatta senshitsu wa dore desu ka
-        english: Which cabin did Chaplin stay in?
+      avoid-stairs:
+        target: 急な階段を使わずに船内を見学できますか？
+        pronunciation: kyū na kaidan o tsukawazu ni sennai o kengaku dekimasu ka
+        english: Can I see the ship without using the steep stairs?
         responses:
-          - target: 一等特別室です。
-            pronunciation: ittō tokubetsushitsu desu
-            meaning: The first-class suite.
-          - target: この先の、ステンドグラスの部屋です。
-            pronunciation: kono saki no, sutendo gurasu no heya desu
-            meaning: The one ahead with stained glass.
+          - target: 入口と同じ階ならご覧いただけます。
+            pronunciation: iriguchi to onaji kai nara goran itadakemasu
+            meaning: You can see the deck that you enter on.
+          - target: 機関室は階段だけなんです。
+            pronunciation: kikanshitsu wa kaidan dake nan desu
+            meaning: The engine room is by stairs only, I’m afraid.
       engine:
         target: 機関室まで下りられますか？
         pronunciation: kikanshitsu made oriraremasu ka
@@ -391,7 +403,21 @@ venues:
           - target: はい、頭上にご注意ください。
             pronunciation: hai, zujō ni gochūi kudasai
             meaning: Yes. Mind your head.
+      chaplin:
+        isSmallTalk: true
+        target: チャップリンが泊まった船室はどれですか？
+        pronunciation: chappurin ga tomatta senshitsu wa dore desu ka
+        english: Which cabin did Chaplin stay in?
+        responses:
+          - target: 一等特別室です。
+            pronunciation: ittō tokubetsushitsu desu
+            meaning: The first-class suite.
+          - target: この先の、ステンドグラスの部屋です。
+            pronunciation: kono saki no, sutendo gurasu no heya desu
+            meaning: The one ahead with stained glass.
       crossing:
+        isSmallTalk: true
+        answerInput: number
         target: シアトルまで何日かかったんですか？
         pronunciation: shiatoru made nannichi kakatta n desu ka
         audioText: シアトルまでなんにちかかったんですか？
@@ -404,6 +430,7 @@ venues:
             pronunciation: jūsannichi zengo deshita
             meaning: Around thirteen days.
       horn:
+        isSmallTalk: true
         target: 汽笛は今も鳴りますか？
         pronunciation: kiteki wa ima mo narimasu ka
         english: Does the ship’s horn still sound?
@@ -414,17 +441,6 @@ venues:
           - target: はい、年越しの瞬間にも鳴ります。
             pronunciation: hai, toshikoshi no shunkan ni mo narimasu
             meaning: Yes, and at midnight on New Year’s Eve.
-      avoid-stairs:
-        target: 急な階段を使わずに船内を見学できますか？
-        pronunciation: kyū na kaidan o tsukawazu ni sennai o kengaku dekimasu ka
-        english: Can I see the ship without using the steep stairs?
-        responses:
-          - target: 入口と同じ階ならご覧いただけます。
-            pronunciation: iriguchi to onaji kai nara goran itadakemasu
-            meaning: You can see the deck that you enter on.
-          - target: 機関室は階段だけなんです。
-            pronunciation: kikanshitsu wa kaidan dake nan desu
-            meaning: The engine room is by stairs only, I’m afraid.
   hotel-new-grand:
     name: Hotel New Grand
     localName: ホテルニューグランド
@@ -432,20 +448,20 @@ venues:
     position: [35.4448, 139.6497]
     matchRadiusM: 70
     note: >-
-      Opened in 1927 facing the harbour, this hotel claims to have invented seafood doria, spaghetti Napolitan and pudding à la mode. Ask for “Za Kafe” in the “honkan”, the old building, to try them. Give way to wedding parties on the blue staircase.
+      Opened in 1927 facing the harbour, this hotel claims to have invented seafood doria, spaghetti Napolitan and pudding à la mode. Ask
+      for “Za Kafe” in the “honkan”, the old building, to try them. Give way to wedding parties on the blue staircase.
     phrases:
-      macarthur:
-        target: マッカーサーが使った部屋は見学できますか？
-        pronunciation: makkāsā ga tsukatta heya wa kengaku dekimasu ka
-        english: Can I see the room that MacArthur used?
+      harbour:
+        target: 港が見える部屋に変えられますか？
+        pronunciation: minato ga mieru heya ni kaeraremasu ka
+        english: Can I change to a harbour-view room?
         responses:
-          - target: 客室ですので、ご宿泊の方のみです。
-            pronunciation: kyakushitsu desu node, goshukuhaku no kata nomi desu
-            audioText: 客室ですので、ご宿泊のかたのみです。
-            meaning: It’s a guest room, so only if you stay in it.
-          - target: 写真でしたら展示がございます。
-            pronunciation: shashin deshitara tenji ga gozaimasu
-            meaning: We have photographs on display.
+          - target: タワー館にご用意できます。
+            pronunciation: tawākan ni goyōi dekimasu
+            meaning: We can offer one in the tower.
+          - target: 花火の日は満室でございます。
+            pronunciation: hanabi no hi wa manshitsu de gozaimasu
+            meaning: We’re full on fireworks nights.
       doria:
         target: このホテル発祥のドリアとナポリタンはどこで食べられますか？
         pronunciation: kono hoteru hasshō no doria to naporitan wa doko de taberaremasu ka
@@ -470,25 +486,28 @@ venues:
           - target: 婚礼の撮影が終わるまでお待ちください。
             pronunciation: konrei no satsuei ga owaru made omachi kudasai
             meaning: Please wait until the wedding photos finish.
-      harbour:
-        target: 港が見える部屋に変えられますか？
-        pronunciation: minato ga mieru heya ni kaeraremasu ka
-        english: Can I change to a harbour-view room?
+      macarthur:
+        isSmallTalk: true
+        target: マッカーサーが使った部屋は見学できますか？
+        pronunciation: makkāsā ga tsukatta heya wa kengaku dekimasu ka
+        english: Can I see the room that MacArthur used?
         responses:
-          - target: タワー館にご用意できます。
-            pronunciation: tawākan ni goyōi dekimasu
-            meaning: We can offer one in the tower.
-          - target: 花火の日は満室でございます。
-            pronunciation: hanabi no hi wa manshitsu de gozaimasu
-            meaning: We’re full on fireworks nights.
+          - target: 客室ですので、ご宿泊の方のみです。
+            pronunciation: kyakushitsu desu node, goshukuhaku no kata nomi desu
+            audioText: 客室ですので、ご宿泊のかたのみです。
+            meaning: It’s a guest room, so only if you stay in it.
+          - target: 写真でしたら展示がございます。
+            pronunciation: shashin deshitara tenji ga gozaimasu
+            meaning: We have photographs on display.
   yoshimuraya:
     name: Yoshimuraya
     localName: 吉村家
     scenario: ramen_counter
-    position: [35.4630, 139.6151]
+    position: [35.463, 139.6151]
     matchRadiusM: 80
     note: >-
-      This is the origin of iekei ramen, with thick noodles in pork and soy broth. Buy your plastic token before joining the long queue. Diners are seated in batches and eat briskly.
+      This is the origin of iekei ramen, with thick noodles in pork and soy broth. Buy your plastic token before joining the long queue.
+      Diners are seated in batches and eat briskly.
     phrases:
       token:
         target: プラスチックの札はいつ見せればいいですか？
@@ -543,10 +562,11 @@ venues:
     name: Kiyōken Honten
     localName: 崎陽軒本店
     scenario: restaurant
-    position: [35.4642, 139.6230]
+    position: [35.4642, 139.623]
     matchRadiusM: 60
     note: >-
-      Kiyōken’s pork and scallop dumplings have been Yokohama’s station food since 1928. At the takeaway counter, ask for “shiumai bentō”, which is meant to be eaten unheated. For hot dumplings, ask the way to the restaurants in the same building.
+      Kiyōken’s pork and scallop dumplings have been Yokohama’s station food since 1928. At the takeaway counter, ask for “shiumai bentō”,
+      which is meant to be eaten unheated. For hot dumplings, ask the way to the restaurants in the same building.
     phrases:
       bento:
         target: シウマイ弁当を一つください。
@@ -599,10 +619,11 @@ venues:
     name: Yokohama Station
     localName: 横浜駅
     scenario: train_station
-    position: [35.4660, 139.6223]
+    position: [35.466, 139.6223]
     matchRadiusM: 250
     note: >-
-      Six railway companies meet here, along one central passage between the east and west exits. Name your line when you ask, and say “higashi-guchi” for east or “nishi-guchi” for west. For bullet trains, you need Shin-Yokohama instead.
+      Six railway companies meet here, along one central passage between the east and west exits. Name your line when you ask, and say
+      “higashi-guchi” for east or “nishi-guchi” for west. For bullet trains, you need Shin-Yokohama instead.
     phrases:
       minatomirai:
         target: 中華街へ行くみなとみらい線はどこですか？
@@ -661,9 +682,11 @@ venues:
     position: [35.4409, 139.6506]
     matchRadiusM: 50
     note: >-
-      This Motomachi bakery took over from an English baker in 1888 and helped to introduce the sandwich loaf to Japan. Take a tray and tongs for the buns, and ask for “Ingurando”, the loaf still raised with hops. Say “rokumai-giri” to have it cut in six slices.
+      This Motomachi bakery took over from an English baker in 1888 and helped to introduce the sandwich loaf to Japan. Take a tray and
+      tongs for the buns, and ask for “Ingurando”, the loaf still raised with hops. Say “rokumai-giri” to have it cut in six slices.
     phrases:
       england:
+        answerInput: time
         target: 「イングランド」は何時に焼き上がりますか？
         pronunciation: ingurando wa nanji ni yakiagarimasu ka
         audioText: 「イングランド」はなんじに焼き上がりますか？
@@ -687,17 +710,6 @@ venues:
           - target: 苦くないです。トーストが一番ですよ。
             pronunciation: nigaku nai desu. tōsuto ga ichiban desu yo
             meaning: Not at all. It’s best toasted.
-      recipe:
-        target: 明治の頃と同じ作り方ですか？
-        pronunciation: meiji no koro to onaji tsukurikata desu ka
-        english: Is it made the same way as in the 1880s?
-        responses:
-          - target: はい、時間をかけて発酵させています。
-            pronunciation: hai, jikan o kakete hakkō sasete imasu
-            meaning: Yes, with a long fermentation.
-          - target: イギリス人に習った製法です。
-            pronunciation: igirisujin ni naratta seihō desu
-            meaning: It’s the method we learnt from an Englishman.
       picnic:
         target: 山手の公園で食べるなら、どれがいいですか？
         pronunciation: yamate no kōen de taberu nara, dore ga ii desu ka
@@ -706,7 +718,21 @@ venues:
         responses:
           - target: カレードーナツが人気です。
             pronunciation: karē dōnatsu ga ninki desu
+            audioText: カレードーナツがにんきです。
             meaning: The curry doughnut is popular.
           - target: アップルパイはいかがですか？
             pronunciation: appuru pai wa ikaga desu ka
             meaning: How about the apple pie?
+      recipe:
+        isSmallTalk: true
+        target: 明治の頃と同じ作り方ですか？
+        pronunciation: meiji no koro to onaji tsukurikata desu ka
+        audioText: 明治の頃と同じ作りかたですか？
+        english: Is it made the same way as in the 1880s?
+        responses:
+          - target: はい、時間をかけて発酵させています。
+            pronunciation: hai, jikan o kakete hakkō sasete imasu
+            meaning: Yes, with a long fermentation.
+          - target: イギリス人に習った製法です。
+            pronunciation: igirisujin ni naratta seihō desu
+            meaning: It’s the method we learnt from an Englishman.

@@ -696,6 +696,13 @@ sections:
           pronunciation: hikikaeshō o haiken shimasu
           audioText: ひきかえしょうを拝見します。
           meaning: May I see your baggage receipt?
+          answers:
+            - target: はい、これです。
+              pronunciation: hai, kore desu
+              english: Yes, here it is.
+            - target: 見つかりません。
+              pronunciation: mitsukarimasen
+              english: I can’t find it.
         - target: 見つかり次第、ホテルへお送りします。
           pronunciation: mitsukari shidai, hoteru e ookuri shimasu
           meaning: We’ll send it to your hotel once it’s found.

@@ -13,7 +13,7 @@ sections:
           pronunciation: hai, sumaho ni arimasu
           meaning: Yes, on my phone.
         - target: これから買います。
-          pronunciation: korekara kaimasu
+          pronunciation: kore kara kaimasu
           meaning: I still need to buy them.
     party-size:
       speakerRole: staff
@@ -178,8 +178,8 @@ sections:
     ask-lift-to-top:
       intent: ask_lift_to_top
       target: 一番上までエレベーターで行けますか？
-      pronunciation: ichibanjō made erebētā de ikemasu ka
-      audioText: いちばん上までエレベーターで行けますか？
+      pronunciation: ichiban ue made erebētā de ikemasu ka
+      audioText: いちばんうえまでエレベーターで行けますか？
       english: Is there a lift to the top?
       responses:
         - target: はい、直通です。
@@ -291,7 +291,7 @@ sections:
       responses:
         - target: 休憩室へご案内します。
           pronunciation: kyūkeishitsu e goannai shimasu
-          meaning: I’ll take you to the rest room.
+          meaning: I’ll take you to the lounge.
         - target: 外のベンチが静かです。
           pronunciation: soto no benchi ga shizuka desu
           meaning: The benches outside are quiet.

@@ -7,7 +7,8 @@ sections:
     take-a-number:
       speakerRole: staff
       target: 番号札を取ってお待ちください。
-      pronunciation: bangōsatsu o totte omachi kudasai
+      pronunciation: bangōfuda o totte omachi kudasai
+      audioText: ばんごうふだを取ってお待ちください。
       english: Please take a number and wait.
       responses:
         - target: はい、分かりました。
@@ -108,7 +109,8 @@ sections:
               pronunciation: meisaihyō mo demasen deshita
               english: No slip came out either.
         - target: カードの発行会社にもご連絡ください。
-          pronunciation: kādo no hakkō kaisha ni mo gorenraku kudasai
+          pronunciation: kādo no hakkō gaisha ni mo gorenraku kudasai
+          audioText: カードの発行がいしゃにもご連絡ください。
           meaning: Please contact your card issuer too.
     report-card-declined:
       intent: report_card_declined
@@ -172,7 +174,7 @@ sections:
     ask-smaller-notes:
       intent: ask_smaller_notes
       target: これを千円札に崩してもらえますか？
-      pronunciation: kore o sen’ensatsu ni kuzushite moraemasu ka
+      pronunciation: kore o sen en satsu ni kuzushite moraemasu ka
       audioText: これをせんえん札に崩してもらえますか？
       english: Could you change this into thousand-yen notes?
       responses:

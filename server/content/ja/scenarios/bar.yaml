@@ -343,6 +343,7 @@ sections:
       speakerRole: staff
       target: 飲み方はどうなさいますか？
       pronunciation: nomikata wa dō nasaimasu ka
+      audioText: 飲みかたはどうなさいますか？
       english: How would you like it served?
       responses:
         - target: ロックでお願いします。

@@ -151,7 +151,7 @@ sections:
           audioText: 夕方ごじじゅっぷんです。
           meaning: At ten past five in the afternoon.
         - target: 天候によっては早まります。
-          pronunciation: tenkō niyotte wa hayamarimasu
+          pronunciation: tenkō ni yotte wa hayamarimasu
           meaning: It may be earlier, depending on the weather.
   On board:
     watch-your-step:
@@ -247,11 +247,11 @@ sections:
     ask-cable-car-running:
       intent: ask_cable_car_running
       target: ロープウェイは動いていますか？
-      pronunciation: rōpu wei wa ugoite imasu ka
+      pronunciation: rōpuwei wa ugoite imasu ka
       english: Is the cable car running?
       responses:
         - target: はい、十五分おきに出ています。
-          pronunciation: hai, jūgofun’oki ni dete imasu
+          pronunciation: hai, jūgofun oki ni dete imasu
           audioText: はい、じゅうごふんおきに出ています。
           meaning: Yes, every fifteen minutes.
         - target: 強風のため運休しています。
@@ -291,6 +291,7 @@ sections:
               english: I haven’t decided yet.
         - target: 登山道が閉鎖中なので、往復のみです。
           pronunciation: tozandō ga heisachū na node, ōfuku nomi desu
+          audioText: とざんどうが閉鎖中なので、往復のみです。
           meaning: The trail is closed, so it’s returns only.
     ask-view-at-top:
       intent: ask_view_at_top

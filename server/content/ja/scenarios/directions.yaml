@@ -259,7 +259,7 @@ sections:
       english: What street is this?
       responses:
         - target: 中央通りです。
-          pronunciation: chūōdōri desu
+          pronunciation: chūō-dōri desu
           meaning: It’s Chūō-dōri.
         - target: この道に名前はないんです。
           pronunciation: kono michi ni namae wa nai n desu

@@ -227,27 +227,6 @@ sections:
             - target: 分かりません。
               pronunciation: wakarimasen
               english: I don’t know.
-    anaphylaxis:
-      target: アナフィラキシーです。すぐ救急車をお願いします。
-      pronunciation: anafirakishī desu. sugu kyūkyūsha o onegai shimasu
-      english: It’s anaphylaxis. Get an ambulance now.
-      responses:
-        - target: エピペンは持っていますか？
-          pronunciation: epipen wa motte imasu ka
-          meaning: Do you have an adrenaline pen?
-          answers:
-            - target: はい、かばんの中にあります。
-              pronunciation: hai, kaban no naka ni arimasu
-              english: Yes, it’s in my bag.
-            - target: もう打ちました。
-              pronunciation: mō uchimashita
-              english: It’s already been used.
-            - target: 持っていません。
-              pronunciation: motte imasen
-              english: I don’t have one.
-        - target: 今、呼んでいます。
-          pronunciation: ima, yonde imasu
-          meaning: I’m calling one now.
     bleeding:
       target: けがをして、血が止まりません。
       pronunciation: kega o shite, chi ga tomarimasen
@@ -269,25 +248,6 @@ sections:
             - target: 覚えていません。
               pronunciation: oboete imasen
               english: I don’t remember.
-    diabetes:
-      intent: report_low_blood_sugar
-      target: 糖尿病で、低血糖を起こしています。糖分が必要です。
-      pronunciation: tōnyōbyō de, teikettō o okoshite imasu. tōbun ga hitsuyō desu
-      english: I’m diabetic and my blood sugar is low. I need sugar.
-      responses:
-        - target: 甘いジュースを持ってきます。
-          pronunciation: amai jūsu o motte kimasu
-          meaning: I’ll bring a sugary drink.
-        - target: 自分で飲めますか？
-          pronunciation: jibun de nomemasu ka
-          meaning: Can you drink by yourself?
-          answers:
-            - target: はい、飲めます。
-              pronunciation: hai, nomemasu
-              english: Yes, I can.
-            - target: 飲めません。救急車を呼んでください。
-              pronunciation: nomemasen. kyūkyūsha o yonde kudasai
-              english: I can’t. Call an ambulance.
     conditions:
       speakerRole: staff
       target: 持病はありますか？
@@ -347,63 +307,6 @@ sections:
               pronunciation: '{minutes} kurai mae kara desu'
               english: About {minutes} ago.
               slots: {minutes: minutes=30}
-    report-asthma-attack:
-      intent: report_asthma_attack
-      target: ぜんそくの発作です。吸入薬が必要です。
-      pronunciation: zensoku no hossa desu. kyūnyūyaku ga hitsuyō desu
-      english: I’m having an asthma attack. I need my inhaler.
-      responses:
-        - target: 吸入薬はどこですか？
-          pronunciation: kyūnyūyaku wa doko desu ka
-          meaning: Where is your inhaler?
-          answers:
-            - target: かばんの中です。
-              pronunciation: kaban no naka desu
-              english: In my bag.
-            - target: 持っていません。救急車を呼んでください。
-              pronunciation: motte imasen. kyūkyūsha o yonde kudasai
-              english: I don’t have it. Call an ambulance.
-        - target: すぐ救急車を呼びます。
-          pronunciation: sugu kyūkyūsha o yobimasu
-          meaning: I’m calling an ambulance now.
-    report-anaphylaxis:
-      intent: report_anaphylaxis
-      target: 重いアレルギー反応です。アドレナリンの注射が必要です。
-      pronunciation: omoi arerugī hannō desu. adorenarin no chūsha ga hitsuyō desu
-      english: It’s a severe allergic reaction. We need an adrenaline injection.
-      responses:
-        - target: すぐ救急車を呼びます。
-          pronunciation: sugu kyūkyūsha o yobimasu
-          meaning: I’m calling an ambulance now.
-        - target: エピペンはありますか？
-          pronunciation: epipen wa arimasu ka
-          meaning: Is there an adrenaline pen?
-          answers:
-            - target: はい、かばんの中にあります。
-              pronunciation: hai, kaban no naka ni arimasu
-              english: Yes, it’s in my bag.
-            - target: ありません。
-              pronunciation: arimasen
-              english: There isn’t one.
-    locate-adrenaline-pen:
-      intent: locate_adrenaline_pen
-      target: 私のかばんにエピペンが入っています。
-      pronunciation: watashi no kaban ni epipen ga haitte imasu
-      english: My adrenaline pen is in my bag.
-      responses:
-        - target: ありました。どこに打ちますか？
-          pronunciation: arimashita. doko ni uchimasu ka
-          meaning: I’ve found it. Where does it go?
-          answers:
-            - target: 太ももの外側です。服の上から打てます。
-              pronunciation: futomomo no sotogawa desu. fuku no ue kara utemasu
-              english: In the outer thigh. It works through clothes.
-            - target: 渡してください。自分で打ちます。
-              pronunciation: watashite kudasai. jibun de uchimasu
-              english: Give it to me. I’ll do it myself.
-        - target: 見つかりません。救急車を呼びます。
-          pronunciation: mitsukarimasen. kyūkyūsha o yobimasu
-          meaning: I can’t find it. I’m calling an ambulance.
     report-fall:
       intent: report_fall
       target: 転んで、起き上がれません。
@@ -446,6 +349,104 @@ sections:
             - target: どちらもありませんが、痛みがあります。
               pronunciation: dochira mo arimasen ga, itami ga arimasu
               english: Neither, but I’m in pain.
+  Sudden attacks:
+    anaphylaxis:
+      target: アナフィラキシーです。すぐ救急車をお願いします。
+      pronunciation: anafirakishī desu. sugu kyūkyūsha o onegai shimasu
+      english: It’s anaphylaxis. Get an ambulance now.
+      responses:
+        - target: エピペンは持っていますか？
+          pronunciation: epipen wa motte imasu ka
+          meaning: Do you have an adrenaline pen?
+          answers:
+            - target: はい、かばんの中にあります。
+              pronunciation: hai, kaban no naka ni arimasu
+              english: Yes, it’s in my bag.
+            - target: もう打ちました。
+              pronunciation: mō uchimashita
+              english: It’s already been used.
+            - target: 持っていません。
+              pronunciation: motte imasen
+              english: I don’t have one.
+        - target: 今、呼んでいます。
+          pronunciation: ima, yonde imasu
+          meaning: I’m calling one now.
+    report-anaphylaxis:
+      intent: report_anaphylaxis
+      target: 重いアレルギー反応です。アドレナリンの注射が必要です。
+      pronunciation: omoi arerugī hannō desu. adorenarin no chūsha ga hitsuyō desu
+      english: It’s a severe allergic reaction. We need an adrenaline injection.
+      responses:
+        - target: すぐ救急車を呼びます。
+          pronunciation: sugu kyūkyūsha o yobimasu
+          meaning: I’m calling an ambulance now.
+        - target: エピペンはありますか？
+          pronunciation: epipen wa arimasu ka
+          meaning: Is there an adrenaline pen?
+          answers:
+            - target: はい、かばんの中にあります。
+              pronunciation: hai, kaban no naka ni arimasu
+              english: Yes, it’s in my bag.
+            - target: ありません。
+              pronunciation: arimasen
+              english: There isn’t one.
+    locate-adrenaline-pen:
+      intent: locate_adrenaline_pen
+      target: 私のかばんにエピペンが入っています。
+      pronunciation: watashi no kaban ni epipen ga haitte imasu
+      english: My adrenaline pen is in my bag.
+      responses:
+        - target: ありました。どこに打ちますか？
+          pronunciation: arimashita. doko ni uchimasu ka
+          meaning: I’ve found it. Where does it go?
+          answers:
+            - target: 太ももの外側です。服の上から打てます。
+              pronunciation: futomomo no sotogawa desu. fuku no ue kara utemasu
+              english: In the outer thigh. It works through clothes.
+            - target: 渡してください。自分で打ちます。
+              pronunciation: watashite kudasai. jibun de uchimasu
+              english: Give it to me. I’ll do it myself.
+        - target: 見つかりません。救急車を呼びます。
+          pronunciation: mitsukarimasen. kyūkyūsha o yobimasu
+          meaning: I can’t find it. I’m calling an ambulance.
+    report-asthma-attack:
+      intent: report_asthma_attack
+      target: ぜんそくの発作です。吸入薬が必要です。
+      pronunciation: zensoku no hossa desu. kyūnyūyaku ga hitsuyō desu
+      english: I’m having an asthma attack. I need my inhaler.
+      responses:
+        - target: 吸入薬はどこですか？
+          pronunciation: kyūnyūyaku wa doko desu ka
+          meaning: Where is your inhaler?
+          answers:
+            - target: かばんの中です。
+              pronunciation: kaban no naka desu
+              english: In my bag.
+            - target: 持っていません。救急車を呼んでください。
+              pronunciation: motte imasen. kyūkyūsha o yonde kudasai
+              english: I don’t have it. Call an ambulance.
+        - target: すぐ救急車を呼びます。
+          pronunciation: sugu kyūkyūsha o yobimasu
+          meaning: I’m calling an ambulance now.
+    diabetes:
+      intent: report_low_blood_sugar
+      target: 糖尿病で、低血糖を起こしています。糖分が必要です。
+      pronunciation: tōnyōbyō de, teikettō o okoshite imasu. tōbun ga hitsuyō desu
+      english: I’m diabetic and my blood sugar is low. I need sugar.
+      responses:
+        - target: 甘いジュースを持ってきます。
+          pronunciation: amai jūsu o motte kimasu
+          meaning: I’ll bring a sugary drink.
+        - target: 自分で飲めますか？
+          pronunciation: jibun de nomemasu ka
+          meaning: Can you drink by yourself?
+          answers:
+            - target: はい、飲めます。
+              pronunciation: hai, nomemasu
+              english: Yes, I can.
+            - target: 飲めません。救急車を呼んでください。
+              pronunciation: nomemasen. kyūkyūsha o yonde kudasai
+              english: I can’t. Call an ambulance.
   Someone else:
     collapsed:
       intent: report_not_breathing

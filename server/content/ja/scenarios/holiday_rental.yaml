@@ -74,7 +74,7 @@ sections:
       english: What’s the door code?
       responses:
         - target: メッセージでお送りします。
-          pronunciation: messēji de ōkuri shimasu
+          pronunciation: messēji de o-okuri shimasu
           meaning: I’ll send it in a message.
         - target: 番号は要りません。鍵で開けてください。
           pronunciation: bangō wa irimasen. kagi de akete kudasai
@@ -139,7 +139,8 @@ sections:
       english: Where does the rubbish go?
       responses:
         - target: 分別して、部屋に置いておいてください。
-          pronunciation: funbetsu shite, heya ni oite oite kudasai
+          pronunciation: bunbetsu shite, heya ni oite oite kudasai
+          audioText: ぶんべつして、部屋に置いておいてください。
           meaning: Sort it and leave it in the flat.
         - target: 建物の裏の専用ボックスです。
           pronunciation: tatemono no ura no sen’yō bokkusu desu
@@ -305,12 +306,12 @@ sections:
     ask-campervan-pitch:
       intent: ask_campervan_pitch
       target: キャンピングカー用の電源付きサイトはありますか？
-      pronunciation: kyanpingu kāyō no dengentsuki saito wa arimasu ka
+      pronunciation: kyanpingukāyō no dengentsuki saito wa arimasu ka
       english: Do you have a campervan pitch with electricity?
       responses:
         - target: はい、電源込みで五千円です。
           pronunciation: hai, dengenkomi de gosen en desu
-          audioText: はい、電源込みでごせんえんです。
+          audioText: はい、でんげんこみでごせんえんです。
           meaning: Yes, it’s five thousand yen with electricity.
         - target: 電源なしの区画だけ空いています。
           pronunciation: dengen nashi no kukaku dake aite imasu

@@ -612,6 +612,7 @@ sections:
     air-con:
       target: エアコンの使い方が分かりません。
       pronunciation: eakon no tsukaikata ga wakarimasen
+      audioText: エアコンの使いかたが分かりません。
       english: I can’t work the air conditioner.
       responses:
         - target: このボタンで冷房と暖房を切り替えます。

@@ -195,6 +195,7 @@ sections:
           meaning: From the right, tripe stew, grilled aubergine and Atka mackerel.
         - target: 人気のものを三つ選びましょうか？
           pronunciation: ninki no mono o mittsu erabimashō ka
+          audioText: にんきのものを三つ選びましょうか？
           meaning: Shall I pick three favourites for you?
           answers:
             - target: はい、お願いします。
@@ -297,6 +298,7 @@ sections:
       responses:
         - target: お茶漬けが人気です。
           pronunciation: ochazuke ga ninki desu
+          audioText: お茶漬けがにんきです。
           meaning: Rice with tea poured over is popular.
         - target: 焼きおにぎりは少し時間がかかります。
           pronunciation: yakionigiri wa sukoshi jikan ga kakarimasu

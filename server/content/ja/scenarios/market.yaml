@@ -63,10 +63,10 @@ sections:
       english: May I have a taste?
       responses:
         - target: どうぞ、つまようじで取ってください。
-          pronunciation: dōzo, tsuma yōji de totte kudasai
+          pronunciation: dōzo, tsumayōji de totte kudasai
           meaning: Go ahead, use a toothpick.
         - target: ごめんなさい、試食はないんです。
-          pronunciation: gomennasai, shishoku wa nai n desu
+          pronunciation: gomen nasai, shishoku wa nai n desu
           meaning: Sorry, there are no samples.
     ask-local-produce:
       intent: ask_local_produce
@@ -336,5 +336,6 @@ sections:
           pronunciation: mise no yoko de tabete kudasai
           meaning: Eat it beside the stall.
         - target: 奥に休憩所があります。
-          pronunciation: oku ni kyūkeisho ga arimasu
+          pronunciation: oku ni kyūkeijo ga arimasu
+          audioText: 奥にきゅうけいじょがあります。
           meaning: There’s a seating area at the back.

@@ -253,7 +253,7 @@ sections:
               pronunciation: hai, sore de daijōbu desu
               english: Yes, that’s fine.
             - target: 半分は五百円玉でお願いします。
-              pronunciation: hanbun wa gohyakuendama de onegai shimasu
+              pronunciation: hanbun wa gohyaku en dama de onegai shimasu
               audioText: 半分はごひゃくえん玉でお願いします。
               english: Half as a five-hundred-yen coin, please.
         - target: 両替はお断りしています。

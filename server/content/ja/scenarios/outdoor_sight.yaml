@@ -7,7 +7,8 @@ sections:
     closing-soon:
       speakerRole: staff
       target: まもなく閉園です。
-      pronunciation: mamonaku 閉en desu
+      pronunciation: mamonaku heien desu
+      audioText: まもなくヘイエンです。
       english: We’ll be closing soon.
       responses:
         - target: 出口はどちらですか？
@@ -79,7 +80,8 @@ sections:
           pronunciation: dōzo. gomi wa omochikaeri kudasai
           meaning: Yes. Please take your rubbish with you.
         - target: 飲食は休憩所でお願いします。
-          pronunciation: inshoku wa kyūkeisho de onegai shimasu
+          pronunciation: inshoku wa kyūkeijo de onegai shimasu
+          audioText: 飲食はきゅうけいじょでお願いします。
           meaning: Please eat only in the rest area.
     ask-playground:
       intent: ask_playground
@@ -171,7 +173,7 @@ sections:
       english: What time is sunset?
       responses:
         - target: 五時半頃です。
-          pronunciation: gojihangoro desu
+          pronunciation: gojihan goro desu
           audioText: ごじ半頃です。
           meaning: At about half past five.
         - target: もうすぐですよ。
@@ -239,7 +241,8 @@ sections:
           pronunciation: taira de arukiyasui desu yo
           meaning: It’s flat and easy.
         - target: 急なので、登山靴が必要です。
-          pronunciation: kyū na node, tozan kutsu ga hitsuyō desu
+          pronunciation: kyū na node, tozangutsu ga hitsuyō desu
+          audioText: 急なので、とざんぐつが必要です。
           meaning: It’s steep, so you need walking boots.
     ask-trail-length:
       intent: ask_trail_length

@@ -776,6 +776,7 @@ sections:
     period:
       target: 生理用品はどこですか？
       pronunciation: seiri yōhin wa doko desu ka
+      audioText: せいり用品はどこですか？
       english: Where are the period products?
       responses:
         - target: 奥の棚です。

@@ -6,8 +6,8 @@ sections:
     how-many-days:
       speakerRole: staff
       target: 何日間ご利用ですか？
-      pronunciation: nannichima goriyō desu ka
-      audioText: なんにち間ご利用ですか？
+      pronunciation: nannichikan goriyō desu ka
+      audioText: なんにちかんご利用ですか？
       english: For how many days do you need it?
       responses:
         - target: '{duration}です。'
@@ -63,7 +63,7 @@ sections:
     ask-data-plan:
       intent: ask_data_plan
       target: '{duration}使えるデータ通信が必要です。'
-      pronunciation: '{duration} tsukaeru dētatsūshin ga hitsuyō desu'
+      pronunciation: '{duration} tsukaeru dēta tsūshin ga hitsuyō desu'
       english: I need data for {duration}.
       slots: {duration: duration=two_weeks}
       responses:
@@ -83,16 +83,16 @@ sections:
     ask-data-allowance:
       intent: ask_data_allowance
       target: データは何ギガ使えますか？
-      pronunciation: dēta wa nangiga tsukaemasu ka
+      pronunciation: dēta wa nan giga tsukaemasu ka
       audioText: データはなんギガ使えますか？
       english: How much data is included?
       responses:
         - target: 十ギガです。
-          pronunciation: jūgiga desu
+          pronunciation: jū giga desu
           audioText: じゅうギガです。
           meaning: Ten gigabytes.
         - target: 無制限ですが、使いすぎると遅くなります。
-          pronunciation: museigen desu ga, tsukai sugiru to osoku narimasu
+          pronunciation: museigen desu ga, tsukaisugiru to osoku narimasu
           meaning: It’s unlimited, but slows down with heavy use.
     ask-roaming:
       intent: ask_roaming
@@ -121,7 +121,7 @@ sections:
           meaning: Not for this product.
     ask-pocket-wifi:
       target: ポケットワイファイは借りられますか？
-      pronunciation: pokettowaifai wa kariraremasu ka
+      pronunciation: poketto waifai wa kariraremasu ka
       english: Can I hire a pocket Wi-Fi router?
       responses:
         - target: はい、空港でも返却できます。
@@ -190,7 +190,7 @@ sections:
     report-no-data:
       intent: report_no_data
       target: モバイルデータ通信がつながりません。
-      pronunciation: mobairu dētatsūshin ga tsunagarimasen
+      pronunciation: mobairu dēta tsūshin ga tsunagarimasen
       english: My mobile data isn’t working.
       responses:
         - target: 接続の設定を確認しますね。

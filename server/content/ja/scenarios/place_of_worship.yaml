@@ -19,7 +19,7 @@ sections:
     service-under-way:
       speakerRole: staff
       target: ただいま礼拝中ですので、お静かにお願いします。
-      pronunciation: tada ima reihaichū desu node, oshizuka ni onegai shimasu
+      pronunciation: tadaima reihaichū desu node, oshizuka ni onegai shimasu
       english: A service is under way, so please be quiet.
       responses:
         - target: 後ろで待っています。
@@ -47,7 +47,8 @@ sections:
       english: May visitors go in?
       responses:
         - target: どなたでもお入りいただけます。
-          pronunciation: donata de mo oiri itadakemasu
+          pronunciation: donata de mo ohairi itadakemasu
+          audioText: どなたでもおハイりいただけます。
           meaning: Anyone may come in.
         - target: 今は結婚式のため、入れません。
           pronunciation: ima wa kekkonshiki no tame, hairemasen
@@ -70,7 +71,7 @@ sections:
     ask-worship-entry-fee:
       intent: ask_worship_entry_fee
       target: 入るのに料金はかかりますか？
-      pronunciation: hairu noni ryōkin wa kakarimasu ka
+      pronunciation: hairu no ni ryōkin wa kakarimasu ka
       english: Is there an entrance fee?
       responses:
         - target: 無料です。
@@ -95,7 +96,7 @@ sections:
     ask-cover-head:
       intent: ask_cover_head
       target: 頭を覆ったほうがいいですか？
-      pronunciation: atama o ootta hō ga ii desu ka
+      pronunciation: atama o ōtta hō ga ii desu ka
       english: Should I cover my head?
       responses:
         - target: 女性はスカーフをお願いします。
@@ -107,7 +108,7 @@ sections:
     ask-borrow-scarf:
       intent: ask_borrow_scarf
       target: 体を覆うものを借りられますか？
-      pronunciation: karada o oou mono o kariraremasu ka
+      pronunciation: karada o ōu mono o kariraremasu ka
       english: Can I borrow something to cover up?
       responses:
         - target: 入口にあるものをお使いください。
@@ -172,6 +173,7 @@ sections:
           audioText: 日曜の朝じゅうじです。
           meaning: On Sunday at ten in the morning.
     ask-mass:
+      answerInput: time
       target: ミサは何時からですか？
       pronunciation: misa wa nanji kara desu ka
       audioText: ミサはなんじからですか？
@@ -185,6 +187,7 @@ sections:
           pronunciation: koko de wa, fudan misa wa arimasen
           meaning: There’s usually no Mass here.
     ask-friday-prayers:
+      answerInput: time
       target: 金曜礼拝は何時からですか？
       pronunciation: kin’yō reihai wa nanji kara desu ka
       audioText: 金曜礼拝はなんじからですか？

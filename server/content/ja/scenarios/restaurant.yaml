@@ -213,6 +213,7 @@ sections:
       responses:
         - target: 天ぷら定食が人気です。
           pronunciation: tenpura teishoku ga ninki desu
+          audioText: 天ぷら定食がにんきです。
           meaning: The tempura set is popular.
         - target: お肉とお魚、どちらがお好きですか？
           pronunciation: oniku to osakana, dochira ga osuki desu ka

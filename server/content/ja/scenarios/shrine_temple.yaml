@@ -176,6 +176,7 @@ sections:
       responses:
         - target: 書くページを開いてお出しください。
           pronunciation: kaku pēji o hiraite odashi kudasai
+          audioText: 書くページをひらいてお出しください。
           meaning: Hand me your book open at the page.
         - target: 今日は書き置きのみです。
           pronunciation: kyō wa kakioki nomi desu

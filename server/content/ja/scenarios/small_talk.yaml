@@ -72,7 +72,7 @@ sections:
       english: How are you?
       responses:
         - target: はい、おかげさまで。
-          pronunciation: hai, okagesa made
+          pronunciation: hai, okagesama de
           meaning: Very well, thank you.
         - target: 元気です。そちらは？
           pronunciation: genki desu. sochira wa
@@ -82,7 +82,7 @@ sections:
               pronunciation: watashi mo genki desu
               english: I’m well too.
             - target: 少し時差ぼけです。
-              pronunciation: sukoshi jisa boke desu
+              pronunciation: sukoshi jisaboke desu
               english: A little jet-lagged.
     say-fine-thanks:
       intent: say_fine_thanks
@@ -94,7 +94,7 @@ sections:
           pronunciation: watashi mo genki desu
           meaning: I’m well too.
         - target: まあまあですね。
-          pronunciation: mā mā desu ne
+          pronunciation: māmā desu ne
           meaning: Not too bad.
     state-origin:
       intent: state_origin
@@ -244,7 +244,7 @@ sections:
     praise-place:
       intent: praise_place
       target: ここがとても気に入りました。
-      pronunciation: koko ga totemo kiniirimashita
+      pronunciation: koko ga totemo ki ni irimashita
       english: I love it here.
       responses:
         - target: そう言ってもらえて、うれしいです。

@@ -582,6 +582,7 @@ sections:
           meaning: Yes, unopened and with the receipt.
         - target: 生鮮食品は返品できません。
           pronunciation: seisen shokuhin wa henpin dekimasen
+          audioText: せいせん食品は返品できません。
           meaning: Fresh food can’t be returned.
     change:
       target: お釣りを取り忘れました。

@@ -110,7 +110,7 @@ sections:
       english: Can you suggest a day trip?
       responses:
         - target: この温泉地なら、電車で一時間です。
-          pronunciation: kono on senchi nara, densha de ichijikan desu
+          pronunciation: kono onsenchi nara, densha de ichijikan desu
           audioText: この温泉地なら、電車でいちじかんです。
           meaning: This hot-spring town is an hour by train.
         - target: お車はありますか？
@@ -324,8 +324,8 @@ sections:
     ask-market-day:
       intent: ask_market_day
       target: 市が立つのは何曜日ですか？
-      pronunciation: ichi ga tatsu no wa nan yōbi desu ka
-      audioText: いちが立つのはなん曜日ですか？
+      pronunciation: ichi ga tatsu no wa nan’yōbi desu ka
+      audioText: いちが立つのはなんようびですか？
       english: Which day is the market?
       responses:
         - target: 日曜の朝です。

@@ -76,6 +76,7 @@ sections:
     machine:
       target: 券売機の使い方を教えてください。
       pronunciation: kenbaiki no tsukaikata o oshiete kudasai
+      audioText: 券売機の使いかたを教えてください。
       english: Please show me how to use the ticket machine.
       responses:
         - target: 右上で英語に変えられます。
@@ -248,6 +249,13 @@ sections:
         - target: パスポートを拝見します。
           pronunciation: pasupōto o haiken shimasu
           meaning: May I see your passport?
+          answers:
+            - target: はい、これです。
+              pronunciation: hai, kore desu
+              english: Yes, here it is.
+            - target: 今は持っていません。
+              pronunciation: ima wa motte imasen
+              english: I don’t have it with me.
         - target: いつから使い始めますか？
           pronunciation: itsu kara tsukaihajimemasu ka
           meaning: When will you start using it?

@@ -344,7 +344,7 @@ Rice dishes:
   ochazuke:
     target: お茶漬け
     pronunciation: ochazuke
-    audioText: おちゃずけ
+    audioText: おちゃづけ
     english: rice with tea
     description: Rice with green tea or dashi poured over, often with salmon.
     usualIngredients: [fish, gluten, soy]
@@ -516,7 +516,7 @@ Sushi and sashimi:
   otoro:
     target: 大トロ
     pronunciation: ōtoro
-    audioText: おうとろ
+    audioText: おおとろ
     english: fatty tuna
     description: The richest cut of tuna belly.
     usualIngredients: [fish]
@@ -1523,7 +1523,7 @@ Small dishes:
   otoshi:
     target: お通し
     pronunciation: otōshi
-    audioText: おとうし
+    audioText: おとおし
     english: house starter
     description: A small dish that varies daily, comes unasked and is charged for.
   edamame:
@@ -1797,7 +1797,7 @@ Vegetables and seasonings:
   oba:
     target: 大葉
     pronunciation: ōba
-    audioText: おうば
+    audioText: おおば
     english: shiso leaf
     description: A fragrant green herb.
   moyashi:
@@ -2072,7 +2072,7 @@ Sweets and bread:
   kakigori:
     target: かき氷
     pronunciation: kakigōri
-    audioText: かきごうり
+    audioText: かきごおり
     english: shaved ice
     description: Fine ice with syrup, often with condensed milk.
     usualIngredients: [milk]
@@ -2300,7 +2300,7 @@ Drinks:
   uroncha:
     target: ウーロン茶
     pronunciation: ūroncha
-    audioText: ううろんちゃ
+    audioText: ウーロンちゃ
     english: oolong tea
     description: Unsweetened and usually iced.
   ramune:
@@ -2387,7 +2387,7 @@ Cooking and menu terms:
   omori:
     target: 大盛り
     pronunciation: ōmori
-    audioText: おうもり
+    audioText: おおもり
     english: large portion
     description: Extra rice or noodles.
   jika:
@@ -2463,7 +2463,7 @@ Cooking and menu terms:
   zuke:
     target: 漬け
     pronunciation: zuke
-    audioText: ずけ
+    audioText: づけ
     english: marinated
     description: Raw fish steeped in soy sauce.
     usualIngredients: [fish, soy, gluten, alcohol]
