@@ -21,6 +21,7 @@ venues:
           - target: Adesso è chiusa, riapre nel pomeriggio.
             meaning: It’s closed now. It reopens in the afternoon.
       when-sun-hit-meridian:
+        answerInput: time
         target: A che ora passa il sole sulla meridiana?
         english: When does the sun cross the meridian line?
         responses:
@@ -504,6 +505,7 @@ venues:
           - target: Ne vuole anche a cubetti?
             meaning: Would you like some diced too?
       how-many-tortellini-need:
+        answerInput: number
         target: Quanti tortellini servono per quattro persone?
         english: How many tortellini do I need for four?
         responses:
@@ -662,6 +664,7 @@ venues:
       early. Platforms marked “est” or “ovest” are separate bays, so repeat that word when asking the way.
     phrases:
       how-long-take-get:
+        answerInput: number
         target: Quanto ci vuole per scendere ai binari dell’alta velocità?
         english: How long does it take to get down to the high-speed platforms?
         responses:

@@ -70,6 +70,7 @@ venues:
           - target: C’è un’ora di coda, va bene?
             meaning: There’s an hour’s queue. All right?
       how-far-volta-lighthouse:
+        answerInput: number
         target: Quanto ci vuole da Brunate al Faro Voltiano?
         english: How long does it take from Brunate to the Volta lighthouse?
         responses:
@@ -113,6 +114,7 @@ venues:
           - target: Sì, con il supplemento.
             meaning: Yes, with the supplement.
       how-long-slow-boat:
+        answerInput: number
         target: Quanto ci mette il battello lento?
         english: How long does the slow boat take?
         responses:
@@ -129,6 +131,7 @@ venues:
           - target: Con questo no, è una corsa semplice.
             meaning: Not with this. It’s a single.
       which-pier-cernobbio:
+        answerInput: number
         target: Da che pontile si parte per Cernobbio?
         english: Which pier is for Cernobbio?
         responses:
@@ -200,6 +203,7 @@ venues:
             meaning: I’ll point you to the factory outlets.
       how-much-thread-cocoon:
         isSmallTalk: true
+        answerInput: number
         target: Quanto filo dà un solo bozzolo?
         english: How much thread does one cocoon give?
         responses:
@@ -382,6 +386,7 @@ venues:
           - target: No, calcoli un’ora in tutto.
             meaning: No, allow an hour in all.
       how-long-walk-varenna:
+        answerInput: number
         target: Quanto ci vuole fino alla stazione di Varenna?
         english: How long is the walk to Varenna station?
         responses:

@@ -151,6 +151,7 @@ venues:
           - target: Ci sono anche nel tris di primi, se vuole.
             meaning: They’re in the trio of pastas too, if you like.
       how-long-here-nuvolau:
+        answerInput: number
         target: Quanto ci vuole da qui al Nuvolau?
         english: How long is it from here to the Nuvolau?
         responses:
@@ -237,6 +238,7 @@ venues:
           - target: Vuole anche il pane di segale?
             meaning: Would you like rye bread too?
       which-floor-trail-maps:
+        answerInput: number
         target: A che piano trovo le carte dei sentieri?
         english: Which floor has the trail maps?
         responses:

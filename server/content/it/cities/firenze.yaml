@@ -81,6 +81,7 @@ venues:
             meaning: That section is closed today.
       how-tall-david:
         isSmallTalk: true
+        answerInput: number
         target: Quanto è alto il David?
         english: How tall is David?
         responses:
@@ -772,6 +773,7 @@ venues:
       service begins.
     phrases:
       what-time-monks-chant:
+        answerInput: time
         target: A che ora cantano i monaci?
         english: What time do the monks chant?
         responses:

@@ -24,6 +24,7 @@ venues:
           - target: No, può aggiungerla in cassa.
             meaning: No, you can add it at the desk.
       what-time-dolphins-fed:
+        answerInput: time
         target: A che ora mangiano i delfini?
         english: What time are the dolphins fed?
         responses:
@@ -446,6 +447,7 @@ venues:
       a plain wooden table.
     phrases:
       whens-next-pan-farinata:
+        answerInput: time
         target: Quando esce la prossima teglia di farinata?
         english: When’s the next pan of farinata out?
         responses:
@@ -684,6 +686,7 @@ venues:
           - target: Sì, qui davanti.
             meaning: Yes, just outside.
       how-much-taxi-cruise:
+        answerInput: price
         target: Un taxi per le navi da crociera, quanto viene?
         english: How much is a taxi to the cruise ships?
         responses:

@@ -15,6 +15,7 @@ venues:
       prossimo ingresso”, leave bulky bags below and use the landings to let others pass.
     phrases:
       next-climb:
+        answerInput: time
         target: A che ora è il prossimo turno per salire sulla torre?
         english: When is the next slot for climbing the tower?
         responses:

@@ -116,6 +116,7 @@ venues:
             meaning: He certainly studied him closely.
       how-many-figures-passion:
         isSmallTalk: true
+        answerInput: number
         target: Quante figure ci sono nella Passione?
         english: How many figures are in the Passion?
         responses:
@@ -190,6 +191,7 @@ venues:
       to Carona. Show any Swiss rail pass or Ticino Ticket before paying, and check the last car down.
     phrases:
       how-much-summit-half:
+        answerInput: price
         target: Con il metà prezzo quanto pago per la vetta?
         english: How much to the summit with a half-fare card?
         responses:
@@ -282,6 +284,7 @@ venues:
           - target: È appena partito, torni alle due.
             meaning: It’s just left. Come back at two.
       how-long-morcote-before:
+        answerInput: number
         target: A Morcote quanto tempo abbiamo prima del ritorno?
         english: How long do we have in Morcote before the return?
         responses:
@@ -323,6 +326,7 @@ venues:
           - target: Sì, le sdraio sono a parte.
             meaning: Yes, deckchairs are extra.
       how-warm-lake-today:
+        answerInput: number
         target: Che temperatura ha l’acqua del lago oggi?
         english: How warm is the lake today?
         responses:

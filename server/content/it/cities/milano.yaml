@@ -66,6 +66,7 @@ venues:
           - target: Qualcuno esce ogni settimana.
             meaning: A few come out each week.
       how-long-stay-refectory:
+        answerInput: number
         target: Quanto possiamo restare nel refettorio?
         english: How long can we stay in the refectory?
         responses:

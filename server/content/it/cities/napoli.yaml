@@ -204,6 +204,7 @@ venues:
           - target: Certo, è facoltativo.
             meaning: Of course, it’s optional.
       how-many-steps-back:
+        answerInput: number
         target: Quanti scalini ci sono per risalire?
         english: How many steps are there back up?
         responses:
@@ -334,6 +335,7 @@ venues:
       office.
     phrases:
       english-tour:
+        answerInput: time
         target: A che ora è la visita guidata del teatro in inglese?
         english: What time is the theatre tour in English?
         responses:
@@ -574,6 +576,7 @@ venues:
       Tables are shared.
     phrases:
       which-number-got:
+        answerInput: number
         target: A che numero siete arrivati?
         english: Which number have you got to?
         responses:
@@ -864,6 +867,7 @@ venues:
       reception for “il Caruso” before taking the lift, and say “vista mare” when booking a room, as not all face the bay.
     phrases:
       how-long-here-capri:
+        answerInput: number
         target: Quanto ci vuole da qui agli aliscafi per Capri?
         english: How long is it from here to the Capri hydrofoils?
         responses:

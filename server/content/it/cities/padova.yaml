@@ -296,6 +296,7 @@ venues:
       walls.
     phrases:
       next-entry:
+        answerInput: time
         target: Quando entra il prossimo gruppo nel battistero?
         english: When does the next group go into the baptistery?
         responses:
@@ -313,6 +314,7 @@ venues:
             meaning: Yes, look for the seven-headed beast.
       how-many-saints-dome:
         isSmallTalk: true
+        answerInput: number
         target: Quanti santi ci sono nella cupola?
         english: How many saints are in the dome?
         responses:
@@ -422,6 +424,7 @@ venues:
             meaning: Yes, you see it from the choir gate.
       how-many-statues-prato:
         isSmallTalk: true
+        answerInput: number
         target: Quante statue ci sono in Prato della Valle?
         english: How many statues are there in Prato della Valle?
         responses:

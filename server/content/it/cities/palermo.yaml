@@ -59,6 +59,7 @@ venues:
       for “i tetti” at the desk inside and be back for your group’s time. Keep shoulders covered, even for the roof.
     phrases:
       when-next-group-go:
+        answerInput: time
         target: Quando parte il prossimo gruppo per i tetti?
         english: When does the next group go up to the roof?
         responses:
@@ -429,6 +430,7 @@ venues:
           - target: Prima assaggi, poi glielo dico!
             meaning: Taste first, then I’ll tell you!
       how-much-plate-boiled:
+        answerInput: price
         target: Quanto viene un piatto di polpo bollito?
         english: How much is a plate of boiled octopus?
         responses:
@@ -718,6 +720,7 @@ venues:
           - target: Se c’è traffico, meglio il treno.
             meaning: If there’s traffic, the train is better.
       when-shared-taxi-palermo:
+        answerInput: time
         target: Il taxi condiviso per Palermo quando parte?
         english: When does the shared taxi to Palermo leave?
         responses:

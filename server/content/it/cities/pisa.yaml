@@ -23,6 +23,7 @@ venues:
           - target: Lì, ci vada un quarto d’ora prima.
             meaning: There. Go a quarter of an hour early.
       what-age-children-climb:
+        answerInput: number
         target: Da che età si può salire?
         english: From what age can children climb?
         responses:
@@ -113,6 +114,7 @@ venues:
       The round baptistery is famous for its echo, which an attendant demonstrates at intervals. Stay silent when the doors are shut for it.
     phrases:
       when-demonstrate-echo:
+        answerInput: time
         target: Quando fate sentire l’eco?
         english: When do you demonstrate the echo?
         responses:

@@ -58,6 +58,7 @@ venues:
       adjust.
     phrases:
       how-many-minutes-get:
+        answerInput: number
         target: Quanti minuti possiamo restare nel mausoleo?
         english: How many minutes can we stay in the mausoleum?
         responses:
@@ -246,6 +247,7 @@ venues:
       your turn at the doorway, look in briefly and speak low. Ask about “la lettura”, the public reading from the Comedy.
     phrases:
       what-time-divine-comedy:
+        answerInput: time
         target: A che ora leggono la Divina Commedia?
         english: What time is the Divine Comedy read?
         responses:
@@ -346,6 +348,7 @@ venues:
             meaning: Wait for the group to come down.
       how-much-roof-stone:
         isSmallTalk: true
+        answerInput: number
         target: Quanto pesa la pietra del tetto?
         english: How much does the roof stone weigh?
         responses:

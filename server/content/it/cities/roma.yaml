@@ -164,6 +164,7 @@ venues:
       events can close the basilica for the morning.
     phrases:
       how-many-steps-dome:
+        answerInput: number
         target: Per la cupola quanti gradini restano dopo l’ascensore?
         english: How many steps to the dome after the lift?
         responses:
@@ -428,6 +429,7 @@ venues:
       cool and damp below, and photography is not allowed.
     phrases:
       when-english-group-go:
+        answerInput: time
         target: Quando scende il gruppo in inglese?
         english: When does the English group go down?
         responses:
@@ -720,6 +722,7 @@ venues:
           - target: Mi indichi quali.
             meaning: Point to the ones you want.
       how-much-potato-per:
+        answerInput: price
         target: Quella con le patate quanto viene al chilo?
         english: How much is the potato one per kilo?
         responses:

@@ -101,6 +101,7 @@ venues:
       libero” in the town hall courtyard, put your bag in a locker and give way at the corners.
     phrases:
       whens-first-free-slot:
+        answerInput: time
         target: A che ora è il primo turno libero per la torre?
         english: When’s the first free slot for the tower?
         responses:
@@ -230,6 +231,7 @@ venues:
       inside.
     phrases:
       how-long-wait-facciatone:
+        answerInput: number
         target: Quanta attesa c’è per il Facciatone?
         english: How long is the wait for the Facciatone?
         responses:
@@ -454,6 +456,7 @@ venues:
           - target: C’è anche già incartato.
             meaning: It also comes ready wrapped.
       how-long-dried-pici:
+        answerInput: number
         target: Quanto devono cuocere i pici secchi?
         english: How long does dried pici pasta take?
         responses:

@@ -108,6 +108,7 @@ venues:
           - target: Sulla sabbia ne ho solo due.
             meaning: I only have two on the sand.
       when-sun-go-behind:
+        answerInput: time
         target: A che ora va via il sole dietro la scogliera?
         english: When does the sun go behind the cliff?
         responses:
@@ -273,6 +274,7 @@ venues:
       do not dive from the rocks.
     phrases:
       how-long-path-natural:
+        answerInput: number
         target: Quanto è lungo il sentiero per la piscina naturale?
         english: How long is the path to the natural pool?
         responses:

@@ -15,6 +15,7 @@ venues:
       are marked with warning signs.
     phrases:
       which-floor-tomb-kha:
+        answerInput: number
         target: La tomba di Kha e Merit a che piano è?
         english: Which floor is the tomb of Kha and Merit on?
         responses:
@@ -270,6 +271,7 @@ venues:
       of real mourning. Ask for “la lapide del Grande Torino”, and leave the fans’ scarves untouched. The tombs are seen with a guide.
     phrases:
       when-royal-tombs-tour:
+        answerInput: time
         target: Quando parte la visita alle tombe reali?
         english: When does the royal tombs tour start?
         responses:
@@ -286,6 +288,7 @@ venues:
           - target: Dietro, dove vede le sciarpe.
             meaning: Behind, where you see the scarves.
       whens-last-rack-train:
+        answerInput: time
         target: A che ora scende l’ultima cremagliera per Sassi?
         english: When’s the last rack train down to Sassi?
         responses:
@@ -330,6 +333,7 @@ venues:
           - target: Ancora tre sale.
             meaning: Three more rooms.
       whens-stag-fountain-display:
+        answerInput: time
         target: Quando parte lo spettacolo della Fontana del Cervo?
         english: When’s the Stag Fountain display?
         responses:

@@ -249,6 +249,7 @@ venues:
           - target: Sì, non c’è altra uscita.
             meaning: Yes, there’s no other way out.
       whats-temperature-cave:
+        answerInput: number
         target: Quanti gradi ci sono in grotta?
         english: What’s the temperature in the cave?
         responses:

@@ -32,6 +32,7 @@ venues:
           - target: Dal museo, serve il biglietto.
             meaning: Through the museum. You need a ticket.
       when-mosaics-lit:
+        answerInput: time
         target: Quando illuminano i mosaici?
         english: When are the mosaics lit?
         responses:
@@ -661,6 +662,7 @@ venues:
           - target: Sì, le conviene prendere un regionale.
             meaning: Yes, a regional train is your best option.
       how-many-bridges-hotel:
+        answerInput: number
         target: Quanti ponti ci sono fino al mio albergo?
         english: How many bridges are there to my hotel?
         responses:
@@ -687,6 +689,7 @@ venues:
           - target: Mi dica prima dov’è l’albergo.
             meaning: Tell me where your hotel is first.
       how-much-water-taxi:
+        answerInput: price
         target: Quanto costa il taxi acqueo fino all’albergo?
         english: How much is a water taxi to my hotel?
         responses:

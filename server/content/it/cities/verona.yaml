@@ -629,6 +629,7 @@ venues:
       “la navetta per la stazione” and buy its own ticket. Tell a taxi driver “aeroporto”, as Villafranca is also a town.
     phrases:
       how-often-porta-nuova:
+        answerInput: number
         target: La navetta per Porta Nuova ogni quanto parte?
         english: How often does the Porta Nuova shuttle leave?
         responses:
@@ -645,6 +646,7 @@ venues:
           - target: Adesso deve passare dalla stazione.
             meaning: At present you must go via the station.
       how-much-taxi-bardolino:
+        answerInput: price
         target: Quanto viene un taxi fino a Bardolino?
         english: How much is a taxi to Bardolino?
         responses:

@@ -2,18 +2,6 @@ label: Age
 picker: stepper
 default: '30'
 items:
-  '12':
-    target: dodici anni
-    english: twelve
-  '13':
-    target: tredici anni
-    english: thirteen
-  '14':
-    target: quattordici anni
-    english: fourteen
-  '15':
-    target: quindici anni
-    english: fifteen
   '16':
     target: sedici anni
     english: sixteen

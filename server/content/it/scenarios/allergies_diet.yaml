@@ -29,15 +29,6 @@ sections:
           meaning: Yes, it’s all written here.
         - target: No, nessuna.
           meaning: No, none.
-    use-clean-pans-utensils:
-      intent: ask_clean_utensils
-      target: Potete usare padelle, taglieri e utensili puliti?
-      english: Can you use clean pans, boards and utensils?
-      responses:
-        - target: Sì, lo prepariamo a parte.
-          meaning: Yes, we’ll prepare it separately.
-        - target: Non possiamo evitare contaminazioni.
-          meaning: We can’t prevent cross-contamination.
     state-food-allergy:
       intent: state_food_allergy
       target: 'Ho una grave allergia a questo ingrediente: {food}. Il piatto ne contiene, anche in tracce?'
@@ -53,13 +44,24 @@ sections:
     state-child-food-allergy:
       intent: state_child_food_allergy
       target: 'Mio figlio ha una grave allergia a questo ingrediente: {food}. Il piatto ne contiene, anche in tracce?'
-      english: My child has a severe allergy to {food}. Does the dish contain any, even traces?
+      english: My son has a severe allergy to {food}. Does the dish contain any, even traces?
       slots: {food: food=egg}
       responses:
         - target: Non ne contiene, neanche in tracce.
           meaning: It contains none, not even traces.
         - target: Ne contiene o può contenerne, non glielo dia.
-          meaning: It contains some, or may do. Don’t give it to your child.
+          meaning: It contains some, or may do. Don’t give it to him.
+        - target: Non lo so, chiedo al cuoco.
+          meaning: I don’t know. I’ll ask the chef.
+    daughter-food-allergy:
+      target: 'Mia figlia ha una grave allergia a questo ingrediente: {food}. Il piatto ne contiene, anche in tracce?'
+      english: My daughter has a severe allergy to {food}. Does the dish contain any, even traces?
+      slots: {food: food=egg}
+      responses:
+        - target: Non ne contiene, neanche in tracce.
+          meaning: It contains none, not even traces.
+        - target: Ne contiene o può contenerne, non glielo dia.
+          meaning: It contains some, or may do. Don’t give it to her.
         - target: Non lo so, chiedo al cuoco.
           meaning: I don’t know. I’ll ask the chef.
     ask-dish-ingredients:
@@ -128,6 +130,15 @@ sections:
           meaning: I’ll go now.
         - target: Il cuoco non può garantirlo.
           meaning: The chef can’t guarantee it.
+    use-clean-pans-utensils:
+      intent: ask_clean_utensils
+      target: Potete usare padelle, taglieri e utensili puliti?
+      english: Can you use clean pans, boards and utensils?
+      responses:
+        - target: Sì, lo prepariamo a parte.
+          meaning: Yes, we’ll prepare it separately.
+        - target: Non possiamo evitare contaminazioni.
+          meaning: We can’t prevent cross-contamination.
   Gluten:
     coeliac-disease-no-gluten:
       dietaryRestriction: coeliac

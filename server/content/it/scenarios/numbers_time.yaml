@@ -47,6 +47,7 @@ sections:
           target: Ventisette franchi.
           meaning: Twenty-seven francs.
     how-much-etto:
+      answerInput: number
       target: Quanto è un etto?
       english: How much is an “etto”?
       responses:

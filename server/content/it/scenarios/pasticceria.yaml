@@ -222,6 +222,7 @@ sections:
             - target: No, grazie.
               english: No, thank you.
     how-long-last-out:
+      answerInput: number
       target: Quanto resiste fuori dal frigo?
       english: How long will it last out of the fridge?
       responses:

@@ -144,21 +144,6 @@ sections:
               english: No.
             - target: Non lo so.
               english: I don’t know.
-    son-temperature:
-      intent: report_child_fever
-      target: Mio figlio ha la febbre.
-      english: My child has a temperature.
-      responses:
-        - target: Quanto pesa?
-          meaning: How much does your child weigh?
-          answers:
-            - target: Pesa {weight}.
-              english: '{weight}.'
-              slots: {weight: body_weight}
-            - target: Non lo so.
-              english: I don’t know.
-        - target: Lo faccia vedere da un medico.
-          meaning: Have a doctor see your child.
     hay-fever:
       target: Ho l’allergia al polline.
       english: I have hay fever.
@@ -320,6 +305,52 @@ sections:
               english: For the toes.
         - target: Sullo scaffale dietro di lei.
           meaning: On the shelf behind you.
+  Children:
+    son-temperature:
+      intent: report_child_fever
+      target: Mio figlio ha la febbre.
+      english: My son has a temperature.
+      responses:
+        - target: Quanto pesa?
+          meaning: How much does he weigh?
+          answers:
+            - target: Pesa {weight}.
+              english: '{weight}.'
+              slots: {weight: body_weight}
+            - target: Non lo so.
+              english: I don’t know.
+        - target: Lo faccia vedere da un medico.
+          meaning: Have a doctor see him.
+    daughter-temperature:
+      target: Mia figlia ha la febbre.
+      english: My daughter has a temperature.
+      responses:
+        - target: Quanti anni ha?
+          meaning: How old is she?
+          answers:
+            - target: Ha {age}.
+              english: Aged {age}.
+              slots: {age: child_age}
+            - target: Meno di un anno.
+              english: Under one.
+        - target: La faccia vedere da un medico.
+          meaning: Have a doctor see her.
+    ask-child-suitable:
+      intent: ask_child_suitable
+      target: Va bene per un bambino di {age}?
+      english: Is this suitable for a child aged {age}?
+      slots: {age: child_age}
+      responses:
+        - target: No, le do quello pediatrico.
+          meaning: No, I’ll give you the children’s one.
+        - target: La dose dipende dal peso. Quanto pesa?
+          meaning: The dose depends on weight. How much does your child weigh?
+          answers:
+            - target: Pesa {weight}.
+              english: '{weight}.'
+              slots: {weight: body_weight}
+            - target: Non lo so.
+              english: I don’t know.
   Medicines:
     allergic-medicines:
       speakerRole: staff
@@ -511,22 +542,6 @@ sections:
           meaning: Yes, it’s compatible with breastfeeding.
         - target: No, senta prima il medico.
           meaning: No, ask a doctor first.
-    ask-child-suitable:
-      intent: ask_child_suitable
-      target: Va bene per un bambino di {age}?
-      english: Is this suitable for a child aged {age}?
-      slots: {age: child_age}
-      responses:
-        - target: No, le do quello pediatrico.
-          meaning: No, I’ll give you the children’s one.
-        - target: La dose dipende dal peso. Quanto pesa?
-          meaning: The dose depends on weight. How much does your child weigh?
-          answers:
-            - target: Pesa {weight}.
-              english: '{weight}.'
-              slots: {weight: body_weight}
-            - target: Non lo so.
-              english: I don’t know.
     ask-drug-interaction:
       intent: ask_drug_interaction
       target: Prendo {medicine}. Posso prendere anche questo?

@@ -1,6 +1,10 @@
 note: >-
-  Use a plastic glove for loose fruit and vegetables, then weigh and label them before the till. Take a number at the deli counter and order
-  by the “etto”, a hundred grams. Greet the cashier and pack your own bags.
+  Weigh and label loose fruit and vegetables before the till. Take a number at the deli counter and order by the “etto”, a hundred grams.
+  Greet the cashier and pack your own bags.
+countryNotes:
+  - countryCodes: [IT]
+    text: >-
+      Use one of the plastic gloves provided to pick up loose fruit and vegetables.
 sections:
   Finding things:
     where-baskets:

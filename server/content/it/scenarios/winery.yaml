@@ -79,6 +79,7 @@ sections:
         - target: Ha cinque anni, ottima annata.
           meaning: It’s five years old, an excellent vintage.
     how-long-spend-barrel:
+      answerInput: number
       target: Quanto tempo passa in botte?
       english: How long does it spend in the barrel?
       responses:
