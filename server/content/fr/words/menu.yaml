@@ -535,7 +535,7 @@ Meat:
     usualIngredients: [gluten, milk, celery, meat]
   rosbif:
     target: rosbif
-    pronunciation: ros-beef
+    pronunciation: roz-beef
     english: roast beef
     description: Lean beef roasted rare, served hot or cold.
     usualIngredients: [meat]
