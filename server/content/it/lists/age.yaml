@@ -15,7 +15,7 @@ items:
     target: diciannove anni
     english: nineteen
   '20':
-    target: venti anni
+    target: vent’anni
     english: twenty
   '21':
     target: ventun anni
@@ -45,7 +45,7 @@ items:
     target: ventinove anni
     english: twenty-nine
   '30':
-    target: trenta anni
+    target: trent’anni
     english: thirty
   '31':
     target: trentun anni
@@ -75,7 +75,7 @@ items:
     target: trentanove anni
     english: thirty-nine
   '40':
-    target: quaranta anni
+    target: quarant’anni
     english: forty
   '41':
     target: quarantun anni
@@ -105,7 +105,7 @@ items:
     target: quarantanove anni
     english: forty-nine
   '50':
-    target: cinquanta anni
+    target: cinquant’anni
     english: fifty
   '51':
     target: cinquantun anni
@@ -135,7 +135,7 @@ items:
     target: cinquantanove anni
     english: fifty-nine
   '60':
-    target: sessanta anni
+    target: sessant’anni
     english: sixty
   '61':
     target: sessantun anni
@@ -165,7 +165,7 @@ items:
     target: sessantanove anni
     english: sixty-nine
   '70':
-    target: settanta anni
+    target: settant’anni
     english: seventy
   '71':
     target: settantun anni
@@ -195,7 +195,7 @@ items:
     target: settantanove anni
     english: seventy-nine
   '80':
-    target: ottanta anni
+    target: ottant’anni
     english: eighty
   '81':
     target: ottantun anni
@@ -225,7 +225,7 @@ items:
     target: ottantanove anni
     english: eighty-nine
   '90':
-    target: novanta anni
+    target: novant’anni
     english: ninety
   '91':
     target: novantun anni
