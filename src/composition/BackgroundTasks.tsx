@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import { prunePracticeEvents } from '../database/practiceRepository';
 import { useAccessFlag } from '../features/access/useAccessFlag';
 import { useWidgetSync } from '../features/widget/useRotationSet';
-import { detectionKeys, deviceKeys, packIndexKeys } from '../runtime/queryKeys';
+import { deviceKeys, packIndexKeys } from '../runtime/queryKeys';
 import { useRuntime } from '../runtime/useRuntime';
 import { useHasElapsed } from '../utils/useHasElapsed';
 
@@ -16,10 +16,7 @@ function useSystemStateRefresh(): void {
   useEffect(() => {
     const invalidateQueries = (queryKey: QueryKey) =>
       void queryClient.invalidateQueries({ queryKey });
-    const unsubscribe = connectivity.subscribe(() => {
-      invalidateQueries(detectionKeys.all);
-      invalidateQueries(packIndexKeys.all);
-    });
+    const unsubscribe = connectivity.subscribe(() => invalidateQueries(packIndexKeys.all));
     const subscription = AppState.addEventListener('change', state => {
       if (state === 'active') invalidateQueries(deviceKeys.all);
     });

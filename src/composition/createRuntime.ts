@@ -2,7 +2,6 @@ import { createStore } from 'zustand';
 import { showToast } from '../components/ui/Toast';
 import { migrateDatabase } from '../database/migrations';
 import { listPackFailures } from '../database/packRepository';
-import { throttlePlaceService } from '../features/live/throttlePlaceService';
 import { announcePackEvent } from '../features/packs/announcePackEvent';
 import { contentKeys, packIndexKeys, practiceKeys } from '../runtime/queryKeys';
 import type { Runtime } from '../runtime/Runtime';
@@ -24,7 +23,6 @@ export async function createRuntime(services: Services): Promise<Runtime> {
 
   return {
     ...services,
-    placeService: throttlePlaceService(services.placeService),
     queryClient,
     settingsStore,
     countryStore: createStore(() => ({ countryCode: null as string | null })),

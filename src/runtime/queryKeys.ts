@@ -34,17 +34,6 @@ export const deviceKeys = {
   locationPermission: () => [...deviceKeys.all, 'locationPermission'],
 };
 
-export const detectionKeys = {
-  all: ['detection'] as const,
-  /** Under `contentKeys`, because it matches `detection` against the installed packs. */
-  resolved: (code: LanguageCode | null, detection: object | undefined) => [
-    ...contentKeys.all,
-    'resolvedDetection',
-    code,
-    detection,
-  ],
-};
-
 export const packIndexKeys = { all: ['packIndex'] as const };
 
 export const accessFlagKeys = {

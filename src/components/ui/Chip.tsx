@@ -11,10 +11,11 @@ interface ChipProps {
   icon?: LucideIcon;
   /** Makes the chip a checkbox. */
   isChecked?: boolean;
+  disabled?: boolean;
   onPress: () => void;
 }
 
-export function Chip({ title, detail, icon, isChecked, onPress }: ChipProps) {
+export function Chip({ title, detail, icon, isChecked, disabled, onPress }: ChipProps) {
   const styles = useStyles();
   const color = isChecked ? 'onPrimary' : 'text';
   return (
@@ -22,6 +23,7 @@ export function Chip({ title, detail, icon, isChecked, onPress }: ChipProps) {
       label={detail ? `${title}, ${detail}` : title}
       role={isChecked === undefined ? 'button' : 'checkbox'}
       aria-checked={isChecked}
+      disabled={disabled}
       onPress={onPress}
       style={[styles.chip, isChecked && styles.checked]}
     >

@@ -16,10 +16,19 @@ export interface NoticeProps {
   title?: string;
   message: string;
   action?: Action;
+  secondaryAction?: Action;
   onDismiss?: () => void;
 }
 
-export function Notice({ tone, icon, title, message, action, onDismiss }: NoticeProps) {
+export function Notice({
+  tone,
+  icon,
+  title,
+  message,
+  action,
+  secondaryAction,
+  onDismiss,
+}: NoticeProps) {
   const { foreground, background, border } = useTheme().tones[tone];
   return (
     <View style={[styles.notice, { backgroundColor: background, borderColor: border }]}>
@@ -44,11 +53,23 @@ export function Notice({ tone, icon, title, message, action, onDismiss }: Notice
           {message}
         </Text>
         {action && (
-          <Touchable label={action.title} onPress={action.onPress} style={styles.action}>
-            <Text variant="smallStrong" tone={tone} style={styles.actionTitle}>
-              {action.title}
-            </Text>
-          </Touchable>
+          <View style={styles.actions}>
+            {[action, secondaryAction].map(
+              item =>
+                item && (
+                  <Touchable
+                    key={item.title}
+                    label={item.title}
+                    onPress={item.onPress}
+                    style={styles.action}
+                  >
+                    <Text variant="smallStrong" tone={tone} style={styles.actionTitle}>
+                      {item.title}
+                    </Text>
+                  </Touchable>
+                ),
+            )}
+          </View>
         )}
       </View>
       {onDismiss && (
@@ -77,12 +98,16 @@ const styles = StyleSheet.create({
   },
   icon: { width: 20, height: 20, alignItems: 'center', justifyContent: 'center' },
   content: { flex: 1, gap: 2 },
-  action: {
-    alignSelf: 'flex-start',
-    justifyContent: 'center',
-    minHeight: sizes.touchTarget,
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
     marginTop: -spacing.s,
     marginBottom: -spacing.m,
+  },
+  action: {
+    flexShrink: 1,
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
     paddingRight: spacing.l,
     paddingVertical: 10,
   },

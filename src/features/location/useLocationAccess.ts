@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { showToast } from '../../components/ui/Toast';
-import { detectionKeys, deviceKeys } from '../../runtime/queryKeys';
+import { deviceKeys } from '../../runtime/queryKeys';
 import { useRuntime } from '../../runtime/useRuntime';
 
 export function useLocationPermission() {
@@ -21,7 +21,6 @@ export function useLocationAccess() {
     requestPermission: async () => {
       await locationProvider.requestPermission();
       void queryClient.invalidateQueries({ queryKey: deviceKeys.all });
-      void queryClient.invalidateQueries({ queryKey: detectionKeys.all });
     },
     openPermissionSettings: () =>
       void locationProvider.openPermissionSettings().catch(reportSettingsFailure),

@@ -1,31 +1,37 @@
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { useEffect } from 'react';
+import { type ComponentProps, useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { LANGUAGES } from '../../../domain/languages';
 import { motion } from '../../../theme/tokens';
 import { formatDistance, joinDetails } from '../../../utils/format';
 import { PlaceCard } from '../../scenarios/PlaceCard';
-import { getOptionTitle, HERE_DISTANCE_M, type LiveOption } from '../liveOption';
+import { getOptionTitle, isHere, type LiveOption } from '../ranking/liveOption';
+
+/** A shorter distance is within the error of any position. */
+const MIN_SHOWN_DISTANCE_M = 10;
 
 interface LivePlaceCardProps {
   option: LiveOption;
   cityName: string | undefined;
-  isLocating: boolean;
-  onShowGrid: () => void;
+  isLocating?: boolean;
+  isChosen?: boolean;
+  action: ComponentProps<typeof PlaceCard>['action'];
 }
 
-function describeDistance(distanceM: number | null): string {
-  if (distanceM === null) return 'Your pick';
-  return joinDetails(
-    distanceM <= HERE_DISTANCE_M ? 'You’re here' : 'Nearby',
-    distanceM > 0 && formatDistance(distanceM),
-  );
+function getBadgeText({ option, isLocating, isChosen }: LivePlaceCardProps): string {
+  const { footprint, distanceM } = option;
+  if (distanceM !== null) {
+    const distance = distanceM > MIN_SHOWN_DISTANCE_M && formatDistance(distanceM);
+    return joinDetails(isHere(option) ? 'You’re here' : 'Nearby', distance);
+  }
+  if (footprint && isLocating) return 'Checking…';
+  return isChosen || !footprint ? 'Your pick' : 'Last place found';
 }
 
-export function LivePlaceCard({ option, cityName, isLocating, onShowGrid }: LivePlaceCardProps) {
-  const { scenario, venue, placeName, distanceM } = option;
+export function LivePlaceCard(props: LivePlaceCardProps) {
+  const { option, cityName, action } = props;
+  const { scenario, venue, placeName } = option;
   const title = getOptionTitle(option);
   useEffect(() => AccessibilityInfo.announceForAccessibility(`Phrases for ${title}`), [title]);
   return (
@@ -34,11 +40,8 @@ export function LivePlaceCard({ option, cityName, isLocating, onShowGrid }: Live
         scenario={scenario}
         venue={venue}
         subtitle={joinDetails(placeName, cityName) || LANGUAGES[scenario.languageCode].name}
-        badge={{
-          icon: MapPin,
-          text: isLocating && distanceM !== null ? 'Checking…' : describeDistance(distanceM),
-        }}
-        action={{ icon: LayoutGrid, title: 'Change', label: 'Change place', onPress: onShowGrid }}
+        badge={{ icon: MapPin, text: getBadgeText(props) }}
+        action={action}
       />
     </Animated.View>
   );

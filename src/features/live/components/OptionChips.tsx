@@ -3,20 +3,22 @@ import { Chip } from '../../../components/ui/Chip';
 import { spacing } from '../../../theme/tokens';
 import { formatDistance } from '../../../utils/format';
 import { getScenarioTraits } from '../../scenarios/scenarioTraits';
-import { getOptionTitle, type LocatedOption } from '../liveOption';
+import { getOptionTitle, type LocatedOption } from '../ranking/liveOption';
 
 interface OptionChipsProps {
   options: LocatedOption[];
+  /** While the position is being checked, the chips may be out of date. */
+  isDisabled?: boolean;
   onSelect: (option: LocatedOption) => void;
 }
 
-export function OptionChips({ options, onSelect }: OptionChipsProps) {
+export function OptionChips({ options, isDisabled, onSelect }: OptionChipsProps) {
   if (options.length === 0) return null;
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
-      style={styles.strip}
+      style={[styles.strip, isDisabled && styles.disabled]}
       contentContainerStyle={styles.chips}
     >
       {options.map(option => (
@@ -25,6 +27,7 @@ export function OptionChips({ options, onSelect }: OptionChipsProps) {
           title={getOptionTitle(option)}
           detail={option.distanceM === 0 ? 'Here' : formatDistance(option.distanceM)}
           icon={getScenarioTraits(option.scenario).icon}
+          disabled={isDisabled}
           onPress={() => onSelect(option)}
         />
       ))}
@@ -34,5 +37,6 @@ export function OptionChips({ options, onSelect }: OptionChipsProps) {
 
 const styles = StyleSheet.create({
   strip: { marginHorizontal: -spacing.l, flexGrow: 0 },
+  disabled: { opacity: 0.5 },
   chips: { gap: spacing.s, paddingHorizontal: spacing.l },
 });

@@ -8,14 +8,9 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { Notice, type NoticeProps } from '../../../components/ui/Notice';
-import type { DetectionStatus } from '../detectPlaces';
-
-/** Why Live shows the grid instead of a place. */
-export type FallbackStatus = Exclude<DetectionStatus, 'detected'> | 'locating' | 'nothingNearby';
+import type { FallbackStatus } from '../state/selectors';
 
 export interface StatusActions {
-  /** False while a retry would only repeat the last answer. */
-  canRetryQuery: boolean;
   onRetry: () => void;
   onRequestPermission: () => void;
   onOpenPermissionSettings: () => void;
@@ -30,11 +25,11 @@ interface StatusNoticeProps {
 
 function getNotice({ status, cityName, actions }: StatusNoticeProps): NoticeProps {
   const retry = { title: 'Try again', onPress: actions.onRetry };
-  const retryQuery = actions.canRetryQuery ? retry : undefined;
   const openSettings = { title: 'Open Settings', onPress: actions.onOpenPermissionSettings };
   const cityPrefix = cityName ? `You’re in ${cityName}. ` : '';
   const notices: Record<FallbackStatus, NoticeProps> = {
     locating: { tone: 'primary', message: 'Finding where you are…' },
+    querying: { tone: 'primary', message: 'Looking up the places around you…' },
     notAsked: {
       tone: 'primary',
       icon: LocateFixed,
@@ -63,7 +58,8 @@ function getNotice({ status, cityName, actions }: StatusNoticeProps): NoticeProp
       tone: 'primary',
       icon: MapPin,
       message: `${cityPrefix}Your position is too rough to name a place.`,
-      action: { ...openSettings, title: 'Check precise location' },
+      action: retry,
+      secondaryAction: { ...openSettings, title: 'Check precise location' },
     },
     offline: {
       tone: 'warning',
@@ -73,14 +69,14 @@ function getNotice({ status, cityName, actions }: StatusNoticeProps): NoticeProp
     serviceFailure: {
       tone: 'warning',
       icon: CloudOff,
-      message: 'Places couldn’t be looked up. Pick one below, or try again in half a minute.',
-      action: retryQuery,
+      message: 'Places couldn’t be looked up. Pick one below.',
+      action: retry,
     },
     nothingNearby: {
       tone: 'primary',
       icon: MapPin,
       message: `${cityPrefix}There’s no place that Earshot knows right here.`,
-      action: retryQuery,
+      action: retry,
     },
   };
   return notices[status];

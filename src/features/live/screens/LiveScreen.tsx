@@ -1,17 +1,23 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
+import type { LanguageCode } from '../../../domain/models';
+import { getSuggestedLanguage } from '../../../domain/region';
 import type { TabScreenProps } from '../../../routes/types';
+import { useContentCountryCode } from '../../../runtime/useCountryCode';
+import { useInstalledPacks } from '../../../runtime/useInstalledPacks';
 import { useRuntime } from '../../../runtime/useRuntime';
 import { useSetting } from '../../../runtime/useSettings';
 import { useLocationAccess } from '../../location/useLocationAccess';
 import { useLanguageSelector } from '../../packs/hooks/useLanguageSelector';
-import { useInstalledPacks } from '../../../runtime/useInstalledPacks';
 import { usePhraseCollection } from '../../phrases/hooks/phraseQueries';
 import { usePhraseActions } from '../../phrases/hooks/usePhraseActions';
 import { ReadinessCard } from '../../readiness/ReadinessCard';
 import { useScenarios } from '../../scenarios/catalogQueries';
-import { useLiveContext } from '../hooks/useLiveContext';
-import { getOptionSource } from '../liveOption';
+import { LanguageBanner } from '../components/LanguageBanner';
+import { findKeyPhrase } from '../findKeyPhrase';
+import { useLiveState } from '../hooks/useLiveState';
+import { getOptionSource } from '../ranking/liveOption';
+import { getLiveDisplay } from '../state/selectors';
 import { LiveView } from './LiveScreen.view';
 
 export function LiveScreen({ navigation }: TabScreenProps<'Live'>) {
@@ -21,37 +27,41 @@ export function LiveScreen({ navigation }: TabScreenProps<'Live'>) {
   const languageCode = languageSelector.currentCode;
   const packs = useInstalledPacks();
   const scenarios = useScenarios(languageCode);
-  const {
-    option,
-    chips,
-    city,
-    fallbackStatus,
-    isRefreshing,
-    canRetryQuery,
-    selectOption,
-    refreshDetection,
-  } = useLiveContext(languageCode);
   const locationAccess = useLocationAccess();
   const hasNewPack = useStore(packManager.store, downloadState => downloadState.hasNewPack);
-  const [dismissedCityId, setDismissedCityId] = useState<string | null>(null);
-  const isBannerCity = city && city.languageCode !== languageCode && city.id !== dismissedCityId;
+
+  const [state, dispatch] = useLiveState(languageCode);
+  const display = getLiveDisplay(state);
+  const owner = display.option ?? display.suggestion;
+  const collection = usePhraseCollection(owner && getOptionSource(owner));
+  const countryCode = useContentCountryCode(languageCode);
+
+  const { region } = state;
+  const localCode = region && getSuggestedLanguage(region, languageCode);
+  const [dismissedCode, setDismissedCode] = useState<LanguageCode | null>(null);
 
   return (
     <LiveView
+      {...display}
       languageSelector={languageSelector}
       scenarios={packs.isSuccess ? scenarios : { ...packs, data: undefined }}
-      option={option}
-      chips={chips}
-      cityName={city?.name}
-      fallbackStatus={fallbackStatus}
+      keyPhrase={collection.data ? findKeyPhrase(collection.data, countryCode) : undefined}
       statusActions={{
-        canRetryQuery,
-        onRetry: () => void refreshDetection(),
+        onRetry: () => dispatch({ type: 'refresh' }),
         onRequestPermission: () => void locationAccess.requestPermission(),
         onOpenPermissionSettings: locationAccess.openPermissionSettings,
         onOpenLocationSettings: locationAccess.openLocationSettings,
       }}
-      languageBanner={isBannerCity ? { city, onDismiss: () => setDismissedCityId(city.id) } : null}
+      languageBanner={
+        localCode &&
+        localCode !== dismissedCode && (
+          <LanguageBanner
+            region={region}
+            localCode={localCode}
+            onDismiss={() => setDismissedCode(localCode)}
+          />
+        )
+      }
       readinessCard={
         hasNewPack && (
           <ReadinessCard
@@ -61,13 +71,11 @@ export function LiveScreen({ navigation }: TabScreenProps<'Live'>) {
         )
       }
       phraseList={{
-        collection: usePhraseCollection(option && getOptionSource(option)),
+        collection,
         restrictions: useSetting('dietaryRestrictions'),
         actions: usePhraseActions(),
       }}
-      isRefreshing={isRefreshing}
-      onRefresh={() => void refreshDetection()}
-      onSelect={selectOption}
+      onEvent={dispatch}
       onOpenEssentials={() => navigation.navigate('Essentials')}
       onOpenSearch={code => navigation.navigate('Search', { languageCode: code })}
     />

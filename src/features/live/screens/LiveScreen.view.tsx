@@ -1,19 +1,16 @@
-import Languages from 'lucide-react-native/icons/languages';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
-import { RefreshControl, View } from 'react-native';
+import { RefreshControl, type ScrollViewProps, StyleSheet } from 'react-native';
+import { DoubleTapGuard } from '../../../components/ui/DoubleTapGuard';
 import { RootHeader } from '../../../components/ui/Header';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Loadable, type LoadState } from '../../../components/ui/Loadable';
 import { Logo } from '../../../components/ui/Logo';
-import { Notice } from '../../../components/ui/Notice';
 import { Screen, ScreenScroll } from '../../../components/ui/Screen';
-import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { Stack } from '../../../components/ui/Stack';
-import { Text } from '../../../components/ui/Text';
-import { LANGUAGES } from '../../../domain/languages';
-import type { City, LanguageCode, Scenario } from '../../../domain/models';
+import type { LanguageCode, Phrase, Scenario } from '../../../domain/models';
 import { useTheme } from '../../../theme/useTheme';
 import {
   LanguageSelector,
@@ -21,108 +18,73 @@ import {
 } from '../../packs/components/LanguageSelector';
 import { NoPackState } from '../../packs/components/NoPackState';
 import { PhraseList, type PhraseListProps } from '../../phrases/components/PhraseList';
-import { ScenarioGrid } from '../../scenarios/ScenarioGrid';
 import { MissingVoiceNotice } from '../../speech/components/MissingVoiceNotice';
 import { LivePlaceCard } from '../components/LivePlaceCard';
 import { OptionChips } from '../components/OptionChips';
-import { type FallbackStatus, type StatusActions, StatusNotice } from '../components/StatusNotice';
-import type { LiveOption, LocatedOption } from '../liveOption';
+import { PlaceOffer } from '../components/PlaceOffer';
+import { PlacePicker } from '../components/PlacePicker';
+import type { StatusActions } from '../components/StatusNotice';
+import type { LiveOption } from '../ranking/liveOption';
+import type { LiveEvent } from '../state/liveState';
+import type { LiveDisplay } from '../state/selectors';
 
-export interface LiveViewProps {
+const SCROLL_THROTTLE_MS = 100;
+
+export interface LiveViewProps extends LiveDisplay {
   languageSelector: LanguageSelectorProps;
   scenarios: LoadState<Scenario[]>;
-  /** Null shows the grid. */
-  option: LiveOption | null;
-  chips: LocatedOption[];
-  cityName: string | undefined;
-  fallbackStatus: FallbackStatus | null;
+  /** That of `suggestion`. */
+  keyPhrase: Phrase | undefined;
   statusActions: StatusActions;
-  languageBanner: { city: City; onDismiss: () => void } | null;
+  languageBanner: ReactNode;
   readinessCard: ReactNode;
   phraseList: PhraseListProps;
-  isRefreshing: boolean;
-  onRefresh: () => void;
-  onSelect: (option: LiveOption | null) => void;
+  onEvent: (event: LiveEvent) => void;
   onOpenEssentials: () => void;
   onOpenSearch: (code: LanguageCode) => void;
 }
 
-function LanguageBanner({ languageBanner, languageSelector }: LiveViewProps) {
-  if (!languageBanner) return null;
-  const { city, onDismiss } = languageBanner;
-  const action = {
-    title: `Switch to ${LANGUAGES[city.languageCode].name}`,
-    onPress: () => languageSelector.onSelect(city.languageCode),
-  };
-  return (
-    <Notice
-      tone="violet"
-      icon={Languages}
-      message={`You’re in ${city.name}.`}
-      action={action}
-      onDismiss={onDismiss}
-    />
-  );
-}
-
 function PlaceHeader(props: LiveViewProps & { option: LiveOption }) {
-  const { option, cityName, chips, fallbackStatus, readinessCard, onSelect } = props;
+  const { option, cityName, chips, isChosen, languageBanner, readinessCard, onEvent } = props;
+  const isLocating = props.fallbackStatus === 'locating';
+  const selectOption = (option: LiveOption | null) => onEvent({ type: 'choice', option });
   return (
     <Stack>
-      <LanguageBanner {...props} />
+      {languageBanner}
       <LivePlaceCard
         option={option}
         cityName={cityName}
-        isLocating={fallbackStatus === 'locating'}
-        onShowGrid={() => onSelect(null)}
+        isLocating={isLocating}
+        isChosen={isChosen}
+        action={{
+          icon: LayoutGrid,
+          title: 'Change',
+          label: 'Change place',
+          onPress: () => selectOption(null),
+        }}
       />
-      <OptionChips options={chips} onSelect={onSelect} />
+      <OptionChips options={chips} isDisabled={isLocating} onSelect={selectOption} />
       {readinessCard || <MissingVoiceNotice code={option.scenario.languageCode} />}
     </Stack>
   );
 }
 
-function PlacePicker(props: LiveViewProps & { choices: Scenario[] }) {
-  const { choices, chips, cityName, fallbackStatus, statusActions, readinessCard, onSelect } =
-    props;
-  return (
-    <Stack>
-      <LanguageBanner {...props} />
-      {fallbackStatus && (
-        <StatusNotice status={fallbackStatus} cityName={cityName} actions={statusActions} />
-      )}
-      {readinessCard}
-      {chips.length > 0 && (
-        <View>
-          <SectionHeader title="Near you" isFirst />
-          <OptionChips options={chips} onSelect={onSelect} />
-        </View>
-      )}
-      <Text variant="title" role="heading">
-        Pick where you are
-      </Text>
-      <ScenarioGrid
-        scenarios={choices.filter(scenario => scenario.group !== 'essentials')}
-        onSelect={scenario =>
-          onSelect({ id: scenario.id, scenario, venue: null, placeName: null, distanceM: null })
-        }
-      />
-    </Stack>
-  );
-}
-
 export function LiveView(props: LiveViewProps) {
-  const { languageSelector, scenarios, option, phraseList, isRefreshing, onRefresh } = props;
+  const { languageSelector, scenarios, option, offer, phraseList, isRefreshing, onEvent } = props;
   const { currentCode, onAddLanguage } = languageSelector;
   const { colors } = useTheme();
-  const refreshControl = (
-    <RefreshControl
-      refreshing={isRefreshing}
-      onRefresh={onRefresh}
-      tintColor={colors.primaryText}
-      colors={[colors.primary]}
-    />
-  );
+  const scrollProps = {
+    onScroll: ({ nativeEvent }) =>
+      onEvent({ type: 'scroll', isAtTop: nativeEvent.contentOffset.y <= 0 }),
+    refreshControl: (
+      <RefreshControl
+        refreshing={isRefreshing}
+        onRefresh={() => onEvent({ type: 'refresh' })}
+        tintColor={colors.primaryText}
+        colors={[colors.primary]}
+      />
+    ),
+  } satisfies ScrollViewProps;
 
   function renderContent(choices: Scenario[]) {
     if (!currentCode) {
@@ -132,20 +94,27 @@ export function LiveView(props: LiveViewProps) {
         </ScreenScroll>
       );
     }
-    if (option) {
-      return (
-        <PhraseList
-          key={option.id}
-          {...phraseList}
-          refreshControl={refreshControl}
-          header={<PlaceHeader {...props} option={option} />}
-        />
-      );
-    }
+    // The key gives each place a new list, without the last one's section or scroll offset.
     return (
-      <ScreenScroll refreshControl={refreshControl}>
-        <PlacePicker {...props} choices={choices} />
-      </ScreenScroll>
+      <DoubleTapGuard key={option?.id} style={styles.content}>
+        {option ? (
+          <PhraseList
+            {...phraseList}
+            {...scrollProps}
+            header={<PlaceHeader {...props} option={option} />}
+          />
+        ) : (
+          <ScreenScroll {...scrollProps} scrollEventThrottle={SCROLL_THROTTLE_MS}>
+            <PlacePicker
+              {...props}
+              scenarios={choices}
+              phraseActions={phraseList.actions}
+              onSelect={option => onEvent({ type: 'choice', option })}
+            />
+          </ScreenScroll>
+        )}
+        {offer && <PlaceOffer option={offer} onAccept={() => onEvent({ type: 'offerAccepted' })} />}
+      </DoubleTapGuard>
     );
   }
 
@@ -164,3 +133,5 @@ export function LiveView(props: LiveViewProps) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ content: { flex: 1 } });

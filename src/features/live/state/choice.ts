@@ -1,0 +1,22 @@
+import type { DevicePosition } from '../../../services/LocationProvider';
+import { getDistanceM } from '../../../utils/geometry';
+import { getFootprintDistanceM } from '../ranking/liveOption';
+import type { Choice } from './liveState';
+
+/** Each is measured beyond the position's accuracy. The ground of a grid choice is unknown. */
+const PLACE_EXIT_DISTANCE_M = 25;
+const GRID_EXIT_DISTANCE_M = 75;
+
+/** Returns null once `position` is away both from the chosen place and from where it was chosen. */
+export function updateChoice(choice: Choice, position: DevicePosition): Choice | null {
+  const { option, origin } = choice;
+  if (!origin) return { option, origin: position };
+
+  const footprint = option?.footprint;
+  const distanceM = Math.min(
+    getDistanceM(origin, position),
+    footprint ? getFootprintDistanceM(position, footprint) : Infinity,
+  );
+  const exitDistanceM = footprint ? PLACE_EXIT_DISTANCE_M : GRID_EXIT_DISTANCE_M;
+  return distanceM - position.accuracyM > exitDistanceM ? null : choice;
+}
