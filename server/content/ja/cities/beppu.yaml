@@ -369,7 +369,7 @@ venues:
             meaning: A medicinal herb, Japanese sweet flag.
           - target: 川辺に生える草で、いい香りがしますよ。
             pronunciation: kawabe ni haeru kusa de, ii kaori ga shimasu yo
-            audioText: 川辺にハエル草で、いい香りがしますよ。
+            audioText: 川辺にハエルクサで、いい香りがしますよ。
             meaning: A riverside plant with a lovely scent.
   hoyoland:
     name: Beppu Onsen Hoyōland

@@ -733,6 +733,7 @@ venues:
             pronunciation: achira de hanbai shite orimasu
             meaning: They’re on sale over there.
       pickles:
+        dietaryRestriction: alcohol
         target: 奈良漬にはアルコールが残っていますか？
         pronunciation: narazuke ni wa arukōru ga nokotte imasu ka
         audioText: ならづけにはアルコールが残っていますか？
@@ -741,9 +742,11 @@ venues:
           - target: はい、酒かすに漬けていますので。
             pronunciation: hai, sakekasu ni tsukete imasu node
             meaning: Yes, as they’re cured in sake lees.
+            suitability: unsuitable
           - target: はい、お子様はお控えください。
             pronunciation: hai, okosama wa ohikae kudasai
             meaning: Yes, so they aren’t for children.
+            suitability: unsuitable
   nara-hotel:
     name: Nara Hotel
     localName: 奈良ホテル

@@ -255,7 +255,7 @@ venues:
       bus-back:
         target: 横浜駅へ戻るバス停はどこですか？
         pronunciation: yokohama eki e modoru basutei wa doko desu ka
-        audioText: よこはまえきへ戻るバス停はどこですか？
+        audioText: ヨコハマ駅へ戻るバス停はどこですか？
         english: Where is the bus stop for going back to Yokohama Station?
         responses:
           - target: 正門を出て、大通りまで歩いてください。

@@ -4,9 +4,12 @@ default: ramen
 wordCategories:
   - Noodles
   - Rice dishes
-  - Sushi and sashimi
   - Grilled and fried dishes
   - Hotpots and soups
+  - Sushi and sashimi
+  - Fish
+  - Shellfish
+  - Meat and skewers
   - Small dishes
   - Sweets and bread
   - Drinks

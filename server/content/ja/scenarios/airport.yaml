@@ -158,7 +158,7 @@ sections:
       intent: declare_medicines
       target: これは私の薬です。処方箋もあります。
       pronunciation: kore wa watashi no kusuri desu. shohōsen mo arimasu
-      audioText: これは私の薬です。しょほうせんもあります。
+      audioText: これは私の薬です。処方箋もあります。
       english: These are my medicines. I have a prescription.
       responses:
         - target: 確認しました。どうぞ。

@@ -95,8 +95,8 @@ sections:
               pronunciation: '{food} no arerugī ga arimasu'
               english: I’m allergic to {food}.
               slots: {food: food}
-            - target: '{food}は食べません。'
-              pronunciation: '{food} wa tabemasen'
+            - target: '{food}は口にしません。'
+              pronunciation: '{food} wa kuchi ni shimasen'
               english: I don’t eat {food}.
               slots: {food: food=pork}
     ask-contains-food:
@@ -117,10 +117,10 @@ sections:
           meaning: I don’t know. I’ll check with the kitchen.
     state-food-intolerance:
       intent: state_food_intolerance
-      target: 不耐症で、{food}を食べると具合が悪くなります。
-      pronunciation: futaishō de, {food} o taberu to guai ga waruku narimasu
-      audioText: ふたいしょうで、{food}を食べると具合が悪くなります。
-      english: I have an intolerance to {food}, and get ill if I eat any.
+      target: 不耐症で、{food}を口にすると具合が悪くなります。
+      pronunciation: futaishō de, {food} o kuchi ni suru to guai ga waruku narimasu
+      audioText: ふたいしょうで、{food}を口にすると具合が悪くなります。
+      english: I have an intolerance to {food}, and get ill if I have any.
       slots: {food: food=onion}
       responses:
         - target: 入っていない料理を確認します。
@@ -138,8 +138,8 @@ sections:
               english: I can eat a little.
     state-food-avoided:
       intent: state_food_avoided
-      target: '{food}は食べません。'
-      pronunciation: '{food} wa tabemasen'
+      target: '{food}は口にしません。'
+      pronunciation: '{food} wa kuchi ni shimasen'
       english: I don’t eat {food}.
       slots: {food: food=pork}
       responses:

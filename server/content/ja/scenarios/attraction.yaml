@@ -97,13 +97,13 @@ sections:
               english: This is my confirmation email.
         - target: そのQRコードで、そのまま入れます。
           pronunciation: sono kyūāru kōdo de, sono mama hairemasu
-          audioText: そのQRコードで、そのままハイれます。
+          audioText: そのQRコードで、そのままハイレます。
           meaning: You can go straight in with that QR code.
     ask-fast-track:
       intent: ask_fast_track
       target: 並ばずに入れるチケットはありますか？
       pronunciation: narabazu ni haireru chiketto wa arimasu ka
-      audioText: 並ばずにハイれるチケットはありますか？
+      audioText: 並ばずにハイレるチケットはありますか？
       english: Is there a fast-track ticket?
       responses:
         - target: アプリでご購入いただけます。
@@ -122,7 +122,7 @@ sections:
           meaning: Yes, they’re handing them out over there.
         - target: 今日は整理券なしで入れます。
           pronunciation: kyō wa seiriken nashi de hairemasu
-          audioText: きょうは整理券なしでハイれます。
+          audioText: きょうは整理券なしでハイレます。
           meaning: Today you can go in without one.
   Going in:
     bag-check:

@@ -355,6 +355,7 @@ sections:
           pronunciation: goko iri kara desu
           meaning: The smallest pack has five.
     alcohol:
+      dietaryRestriction: alcohol
       target: このケーキに洋酒は使っていますか？
       pronunciation: kono kēki ni yōshu wa tsukatte imasu ka
       english: Is there any liqueur in this cake?
@@ -362,9 +363,11 @@ sections:
         - target: ラム酒が少し入っています。
           pronunciation: ramushu ga sukoshi haitte imasu
           meaning: It has a little rum.
+          suitability: unsuitable
         - target: お酒は使っておりません。
           pronunciation: osake wa tsukatte orimasen
           meaning: We use no alcohol in it.
+          suitability: unknown
     keeps:
       answerInput: number
       target: どのくらい日持ちしますか？

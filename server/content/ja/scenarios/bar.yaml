@@ -6,7 +6,7 @@ sections:
     alone:
       target: 一人でも入れますか？
       pronunciation: hitori de mo hairemasu ka
-      audioText: ひとりでもハイれますか？
+      audioText: ひとりでもハイレますか？
       english: May I come in on my own?
       responses:
         - target: カウンターへどうぞ。

@@ -708,7 +708,7 @@ sections:
       responses:
         - target: どうぞ、ご一緒にお入りください。
           pronunciation: dōzo, goissho ni ohairi kudasai
-          audioText: どうぞ、ご一緒におハイりください。
+          audioText: どうぞ、ご一緒におハイリください。
           meaning: Please come in together.
         - target: 証明書はお持ちですか？
           pronunciation: shōmeisho wa omochi desu ka

@@ -134,7 +134,7 @@ sections:
       responses:
         - target: はい、次は一時です。
           pronunciation: hai, tsugi wa ichiji desu
-          audioText: はい、次はいちじです。
+          audioText: はい、次はイチジです。
           meaning: Yes, the next is at one.
         - target: 風が強いので、中止です。
           pronunciation: kaze ga tsuyoi node, chūshi desu

@@ -175,7 +175,7 @@ sections:
           meaning: About five.
         - target: 三十分はかかります。
           pronunciation: sanjuppun wa kakarimasu
-          audioText: さんじゅっぷんはかかります。
+          audioText: サンジュップンはかかります。
           meaning: At least thirty.
     ask-way-without-steps:
       intent: ask_way_without_steps

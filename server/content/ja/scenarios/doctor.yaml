@@ -672,7 +672,7 @@ sections:
       intent: ask_new_prescription
       target: '{own_medicine}の処方箋を書いてもらえますか？'
       pronunciation: '{own_medicine} no shohōsen o kaite moraemasu ka'
-      audioText: '{own_medicine}のしょほうせんを書いてもらえますか？'
+      audioText: '{own_medicine}の処方箋を書いてもらえますか？'
       english: Could you write me a prescription for {own_medicine}?
       slots: {own_medicine: own_medicine}
       responses:

@@ -18,6 +18,7 @@ sections:
           meaning: Premium, please.
         - target: '{yen}分だけお願いします。'
           pronunciation: '{yen} bun dake onegai shimasu'
+          audioText: '{yen}ぶんだけお願いします。'
           meaning: Just {yen} worth, please.
           slots: {yen: yen=3000}
     cash-or-card:
@@ -148,7 +149,7 @@ sections:
       intent: ask_restricted_zone
       target: 中心部に車で入れますか？
       pronunciation: chūshinbu ni kuruma de hairemasu ka
-      audioText: 中心部に車でハイれますか？
+      audioText: 中心部に車でハイレますか？
       english: Am I allowed to drive into the centre?
       responses:
         - target: はい、ただ一方通行が多いです。
@@ -156,7 +157,7 @@ sections:
           meaning: Yes, but there are many one-way streets.
         - target: 今日は交通規制で入れません。
           pronunciation: kyō wa kōtsū kisei de hairemasen
-          audioText: きょうは交通規制でハイれません。
+          audioText: きょうは交通規制でハイレません。
           meaning: It’s closed to traffic today.
     ask-chains:
       target: この先はチェーンが必要ですか？

@@ -7,7 +7,7 @@ sections:
       speakerRole: staff
       target: 何時頃のご到着ですか？
       pronunciation: nanjigoro no gotōchaku desu ka
-      audioText: なんじ頃のご到着ですか？
+      audioText: なんじごろのご到着ですか？
       english: About what time will you arrive?
       responses:
         - target: '{time}頃です。'
@@ -109,10 +109,10 @@ sections:
           meaning: May we shower at night?
     ask-appliance-use:
       intent: ask_appliance_use
-      target: '{appliance}の使い方を教えてください？'
+      target: '{appliance}の使い方を教えてください。'
       pronunciation: '{appliance} no tsukaikata o oshiete kudasai'
-      audioText: '{appliance}の使いかたを教えてください？'
-      english: How does the {appliance} work?
+      audioText: '{appliance}の使いかたを教えてください。'
+      english: Please show me how the {appliance} works.
       slots: {appliance: appliance}
       responses:
         - target: 実際にやってみますね。

@@ -96,7 +96,7 @@ sections:
       intent: ask_accessible_room
       target: 車椅子のまま入れるシャワーがある、バリアフリーの部屋が必要です。
       pronunciation: kurumaisu no mama haireru shawā ga aru, bariafurī no heya ga hitsuyō desu
-      audioText: くるまいすのままハイれるシャワーがある、バリアフリーの部屋が必要です。
+      audioText: くるまいすのままハイレるシャワーがある、バリアフリーの部屋が必要です。
       english: I need a wheelchair-accessible room with a roll-in shower.
       responses:
         - target: ユニバーサルルームがございます。
@@ -257,7 +257,7 @@ sections:
           meaning: We lock the front door at eleven.
         - target: カードキーでいつでも入れます。
           pronunciation: kādo kī de itsu de mo hairemasu
-          audioText: カードキーでいつでもハイれます。
+          audioText: カードキーでいつでもハイレます。
           meaning: Your key card lets you in at any time.
     check-in-hotel:
       intent: check_in_hotel
@@ -283,7 +283,7 @@ sections:
       intent: ask_room_ready
       target: もう部屋に入れますか？
       pronunciation: mō heya ni hairemasu ka
-      audioText: もう部屋にハイれますか？
+      audioText: もう部屋にハイレますか？
       english: Is the room ready yet?
       responses:
         - target: はい、ご用意できております。
@@ -494,7 +494,7 @@ sections:
       answerInput: time
       target: 大浴場は何時まで入れますか？
       pronunciation: daiyokujō wa nanji made hairemasu ka
-      audioText: 大浴場はなんじまでハイれますか？
+      audioText: 大浴場はなんじまでハイレますか？
       english: How late is the communal bath open?
       responses:
         - target: 深夜一時までです。
@@ -688,8 +688,8 @@ sections:
           meaning: See the plan on your door.
     report-room-fault:
       intent: report_room_fault
-      target: '{fixture}が故障しています。'
-      pronunciation: '{fixture} ga koshō shite imasu'
+      target: '{fixture}が壊れています。'
+      pronunciation: '{fixture} ga kowarete imasu'
       english: The {fixture} isn’t working.
       slots: {fixture: fixture}
       responses:
@@ -724,7 +724,7 @@ sections:
           meaning: I’m very sorry. We’ll clean it now.
         - target: 連泊中の清掃は、お申し込みが必要です。
           pronunciation: renpakuchū no seisō wa, omōshikomi ga hitsuyō desu
-          audioText: れんぱく中の清掃は、お申し込みが必要です。
+          audioText: レンパクチュウの清掃は、お申し込みが必要です。
           meaning: During a stay, cleaning has to be requested.
     report-bed-bugs:
       intent: report_bed_bugs

@@ -26,7 +26,7 @@ sections:
           meaning: Yes, take the tatami area.
         - target: 喫煙できる店なので、二十歳未満は入れません。
           pronunciation: kitsuen dekiru mise na node, hatachi miman wa hairemasen
-          audioText: 喫煙できる店なので、ハタチ未満はハイれません。
+          audioText: 喫煙できる店なので、ハタチ未満はハイレません。
           meaning: We allow smoking, so under-twenties can’t come in.
     drinks-first:
       speakerRole: staff

@@ -135,7 +135,7 @@ sections:
           meaning: By the attendant holding the sign.
         - target: チケットをお持ちなら並ばず入れます。
           pronunciation: chiketto o omochi nara narabazu hairemasu
-          audioText: チケットをお持ちなら並ばずハイれます。
+          audioText: チケットをお持ちなら並ばずハイレます。
           meaning: With a ticket you can go straight in.
     state-online-booking:
       intent: state_online_booking
@@ -233,11 +233,11 @@ sections:
       responses:
         - target: 当日なら半券で入れます。
           pronunciation: tōjitsu nara hanken de hairemasu
-          audioText: 当日なら半券でハイれます。
+          audioText: 当日なら半券でハイレます。
           meaning: Yes, today, with your stub.
         - target: 一度出ると入れません。
           pronunciation: ichido deru to hairemasen
-          audioText: 一度出るとハイれません。
+          audioText: 一度出るとハイレません。
           meaning: Not once you’ve left.
     ask-audio-guide:
       intent: ask_audio_guide
@@ -301,7 +301,7 @@ sections:
           meaning: We’ll keep it at reception.
         - target: そのままお入りいただけます。
           pronunciation: sono mama ohairi itadakemasu
-          audioText: そのままおハイりいただけます。
+          audioText: そのままおハイリいただけます。
           meaning: You can take it in.
     rest:
       target: 座って休める所はありますか？
@@ -322,7 +322,7 @@ sections:
       responses:
         - target: 付き添いの方は一名まで無料です。
           pronunciation: tsukisoi no kata wa ichimei made muryō desu
-          audioText: 付き添いのかたはいちめいまで無料です。
+          audioText: 付き添いのカタはイチメイまで無料です。
           meaning: One companion goes free.
         - target: 障害の証明書はお持ちですか？
           pronunciation: shōgai no shōmeisho wa omochi desu ka

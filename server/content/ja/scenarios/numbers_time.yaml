@@ -119,7 +119,7 @@ sections:
       responses:
         - target: お子様はおいくつですか？
           pronunciation: okosama wa oikutsu desu ka
-          meaning: How old is the child?
+          meaning: How old is each child?
           answers:
             - target: '{child_age}です。'
               pronunciation: '{child_age} desu'
@@ -468,8 +468,8 @@ sections:
       pronunciation: itsu made gotaizai desu ka
       english: How long are you staying?
       responses:
-        - target: '{day}に出発します。'
-          pronunciation: '{day} ni shuppatsu shimasu'
+        - target: 出発は{day}です。
+          pronunciation: shuppatsu wa {day} desu
           meaning: I leave {day}.
           slots: {day: day=day_after_tomorrow}
         - target: 来週までです。

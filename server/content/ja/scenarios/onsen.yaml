@@ -22,7 +22,7 @@ sections:
       isKeyPhrase: true
       target: タトゥーがあっても入れますか？
       pronunciation: tatū ga atte mo hairemasu ka
-      audioText: タトゥーがあってもハイれますか？
+      audioText: タトゥーがあってもハイレますか？
       english: Can I bathe if I have a tattoo?
       responses:
         - target: はい、そのままどうぞ。
@@ -110,7 +110,7 @@ sections:
           meaning: Up to six.
         - target: 未就学のお子様までですが、おむつの子は入れません。
           pronunciation: mishūgaku no okosama made desu ga, omutsu no ko wa hairemasen
-          audioText: 未就学のお子様までですが、おむつの子はハイれません。
+          audioText: 未就学のお子様までですが、おむつの子はハイレません。
           meaning: Until they start school, but not if they’re in nappies.
     valuables:
       target: 貴重品はどこに預ければいいですか？

@@ -60,7 +60,7 @@ sections:
       intent: ask_dogs_allowed
       target: 犬を連れて入れますか？
       pronunciation: inu o tsurete hairemasu ka
-      audioText: 犬を連れてハイれますか？
+      audioText: 犬を連れてハイレますか？
       english: Are dogs allowed?
       responses:
         - target: リードを付ければ大丈夫です。
@@ -68,7 +68,7 @@ sections:
           meaning: Yes, on a lead.
         - target: 補助犬以外は入れません。
           pronunciation: hojoken igai wa hairemasen
-          audioText: ほじょけん以外はハイれません。
+          audioText: ほじょけん以外はハイレません。
           meaning: Only assistance dogs.
     ask-picnic:
       intent: ask_picnic

@@ -279,7 +279,7 @@ sections:
       responses:
         - target: こちらです。飲み方は箱に書いてあります。
           pronunciation: kochira desu. nomikata wa hako ni kaite arimasu
-          audioText: こちらです。飲みかたは箱に書いてあります。
+          audioText: こちらです。ノミカタは、箱に書いてあります。
           meaning: Here you are. The directions are on the box.
         - target: 大人用でよろしいですか？
           pronunciation: otonayō de yoroshii desu ka
@@ -354,7 +354,7 @@ sections:
               slots: {body_part: body_part=head}
             - target: 生理痛です。
               pronunciation: seiritsū desu
-              audioText: せいり痛です。
+              audioText: セイリツウです。
               english: It’s period pain.
         - target: ぜんそくや胃の病気はありますか？
           pronunciation: zensoku ya i no byōki wa arimasu ka
@@ -515,7 +515,7 @@ sections:
           meaning: Yes, it’s here.
         - target: 日本では処方箋が必要です。
           pronunciation: nihon de wa shohōsen ga hitsuyō desu
-          audioText: にほんではしょほうせんが必要です。
+          audioText: ニホンでは処方箋が必要です。
           meaning: In Japan it needs a prescription.
         - target: 当店では扱っておりません。
           pronunciation: tōten de wa atsukatte orimasen
@@ -531,7 +531,7 @@ sections:
           meaning: We do, but the strength differs.
         - target: 日本では処方箋が必要です。
           pronunciation: nihon de wa shohōsen ga hitsuyō desu
-          audioText: にほんではしょほうせんが必要です。
+          audioText: ニホンでは処方箋が必要です。
           meaning: In Japan it needs a prescription.
     prescription:
       target: この処方箋をお願いします。
@@ -585,22 +585,22 @@ sections:
       intent: ask_prescription_needed
       target: 処方箋は必要ですか？
       pronunciation: shohōsen wa hitsuyō desu ka
-      audioText: しょほうせんは必要ですか？
+      audioText: 処方箋は必要ですか？
       english: Do I need a prescription?
       responses:
         - target: 処方箋なしで買えます。
           pronunciation: shohōsen nashi de kaemasu
-          audioText: しょほうせんなしで買えます。
+          audioText: 処方箋なしで買えます。
           meaning: You can buy it without one.
         - target: はい、日本の医師の処方箋が必要です。
           pronunciation: hai, nihon no ishi no shohōsen ga hitsuyō desu
-          audioText: はい、にほんの医師のしょほうせんが必要です。
+          audioText: はい、にほんの医師の処方箋が必要です。
           meaning: Yes, one from a doctor in Japan.
     present-prescription:
       intent: present_prescription
       target: 海外の処方箋を持っています。
       pronunciation: kaigai no shohōsen o motte imasu
-      audioText: 海外のしょほうせんを持っています。
+      audioText: 海外の処方箋を持っています。
       english: I have a prescription from abroad.
       responses:
         - target: 海外のものは使えないので、病院で見せてください。
@@ -715,6 +715,7 @@ sections:
           meaning: It’s not for under-fifteens.
     ask-take-with-food:
       intent: ask_take_with_food
+      answerInput: dose
       target: 食事と一緒に飲んだほうがいいですか？
       pronunciation: shokuji to issho ni nonda hō ga ii desu ka
       english: Should I take it with food?

@@ -48,11 +48,11 @@ sections:
       responses:
         - target: どなたでもお入りいただけます。
           pronunciation: donata de mo ohairi itadakemasu
-          audioText: どなたでもおハイりいただけます。
+          audioText: どなたでもおハイリいただけます。
           meaning: Anyone may come in.
         - target: 今は結婚式のため、入れません。
           pronunciation: ima wa kekkonshiki no tame, hairemasen
-          audioText: 今は結婚式のため、ハイれません。
+          audioText: 今は結婚式のため、ハイレません。
           meaning: Not now, as there’s a wedding.
     ask-visiting-hours:
       intent: ask_visiting_hours
@@ -134,7 +134,7 @@ sections:
       intent: ask_worship_step_free
       target: 車椅子で入れる入口はありますか？
       pronunciation: kurumaisu de haireru iriguchi wa arimasu ka
-      audioText: くるまいすでハイれるいりぐちはありますか？
+      audioText: くるまいすでハイレるいりぐちはありますか？
       english: Is there a way in for wheelchairs?
       responses:
         - target: 横にスロープがあります。
@@ -181,7 +181,7 @@ sections:
       responses:
         - target: 朝七時からです。
           pronunciation: asa shichiji kara desu
-          audioText: 朝しちじからです。
+          audioText: 朝シチジからです。
           meaning: At seven in the morning.
         - target: ここでは、普段ミサはありません。
           pronunciation: koko de wa, fudan misa wa arimasen

@@ -299,10 +299,10 @@ sections:
               english: No, I don’t.
     describe-suspect:
       intent: describe_suspect
-      target: '{age}くらいの男でした。'
-      pronunciation: '{age} kurai no otoko deshita'
-      english: It was a man of about {age}.
-      slots: {age: age}
+      target: '{adult_age}くらいの男でした。'
+      pronunciation: '{adult_age} kurai no otoko deshita'
+      english: It was a man of about {adult_age}.
+      slots: {adult_age: adult_age}
       responses:
         - target: 服は何色でしたか？
           pronunciation: fuku wa naniiro deshita ka

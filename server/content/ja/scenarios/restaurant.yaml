@@ -20,7 +20,7 @@ sections:
       intent: ask_table
       target: '{people}ですが、入れますか？'
       pronunciation: '{people} desu ga, hairemasu ka'
-      audioText: '{people}ですが、ハイれますか？'
+      audioText: '{people}ですが、ハイレますか？'
       english: Do you have room for {people}?
       slots: {people: people}
       responses:

@@ -179,10 +179,10 @@ sections:
       audioText: にほんの食べ物はなにが好きですか？
       english: What Japanese food do you like?
       responses:
-        - target: '{dish}が好きです。'
-          pronunciation: '{dish} ga suki desu'
-          meaning: I like {dish}.
-          slots: {dish: dish}
+        - target: '{meal}が好きです。'
+          pronunciation: '{meal} ga suki desu'
+          meaning: '{meal}. I like that.'
+          slots: {meal: meal}
         - target: 全部おいしいです。
           pronunciation: zenbu oishii desu
           meaning: It’s all delicious.

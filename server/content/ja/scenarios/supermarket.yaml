@@ -621,7 +621,7 @@ sections:
       responses:
         - target: 棚の表示は税抜きの値段です。
           pronunciation: tana no hyōji wa zeinuki no nedan desu
-          audioText: 棚の表示はぜいぬきの値段です。
+          audioText: 棚の表示はゼイヌキの値段です。
           meaning: The shelf shows the price before tax.
         - target: 失礼しました。確認してまいります。
           pronunciation: shitsurei shimashita. kakunin shite mairimasu

@@ -109,15 +109,15 @@ sections:
           meaning: No, that’s not me.
     five:
       intent: ask_taxi_capacity
-      target: '{people}乗れますか？'
-      pronunciation: '{people} noremasu ka'
-      english: Can you take {people}?
-      slots: {people: people=5}
+      target: '{party}乗れますか？'
+      pronunciation: '{party} noremasu ka'
+      english: Can you take {party}?
+      slots: {party: party}
       responses:
-        - target: 一台に四人まで乗れます。
-          pronunciation: ichidai ni yonin made noremasu
-          audioText: いちだいによにんまで乗れます。
-          meaning: One car takes up to four.
+        - target: 四人までです。
+          pronunciation: yonin made desu
+          audioText: よにんまでです。
+          meaning: Four at most.
         - target: ジャンボタクシーを呼びましょうか？
           pronunciation: janbo takushī o yobimashō ka
           meaning: Shall I call a people carrier?
@@ -426,10 +426,10 @@ sections:
           audioText: なにが食べたいですか？
           meaning: What do you fancy?
           answers:
-            - target: '{dish}がいいです。'
-              pronunciation: '{dish} ga ii desu'
-              english: I’d like {dish}.
-              slots: {dish: dish}
+            - target: '{meal}がいいです。'
+              pronunciation: '{meal} ga ii desu'
+              english: '{meal}, ideally.'
+              slots: {meal: meal}
             - target: 地元の料理が食べたいです。
               pronunciation: jimoto no ryōri ga tabetai desu
               english: I’d like local food.
@@ -467,7 +467,7 @@ sections:
           meaning: Tell me where to stop.
         - target: この先は車が入れません。
           pronunciation: kono saki wa kuruma ga hairemasen
-          audioText: この先は車がハイれません。
+          audioText: この先は車がハイレません。
           meaning: Cars can’t go any further.
     change-destination:
       target: 行き先を変えてもいいですか？

@@ -302,10 +302,10 @@ sections:
           audioText: なにを召し上がりたいですか？
           meaning: What would you like to eat?
           answers:
-            - target: '{dish}がいいです。'
-              pronunciation: '{dish} ga ii desu'
-              english: I’d like {dish}.
-              slots: {dish: dish}
+            - target: '{meal}がいいです。'
+              pronunciation: '{meal} ga ii desu'
+              english: '{meal}, ideally.'
+              slots: {meal: meal}
             - target: この土地の名物がいいです。
               pronunciation: kono tochi no meibutsu ga ii desu
               english: The local speciality.

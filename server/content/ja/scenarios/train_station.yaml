@@ -106,7 +106,7 @@ sections:
       responses:
         - target: 何時頃のご出発ですか？
           pronunciation: nanjigoro no goshuppatsu desu ka
-          audioText: なんじ頃のご出発ですか？
+          audioText: なんじごろのご出発ですか？
           meaning: About what time will you leave?
           answers:
             - target: '{time}でお願いします。'

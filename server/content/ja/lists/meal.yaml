@@ -1,0 +1,8 @@
+label: Dish
+picker: choice
+default: ramen
+wordCategories:
+  - Noodles
+  - Rice dishes
+  - Grilled and fried dishes
+  - Hotpots and soups
