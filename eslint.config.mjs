@@ -27,12 +27,12 @@ const FEATURE_IMPORTS = {
   listening: ['phrases', 'search', 'speech'],
   live: ['location', 'packs', 'phrases', 'readiness', 'scenarios', 'speech'],
   onboarding: ['location', 'packs', 'scenarios'],
-  phrases: ['packs', 'scenarios', 'speech'],
+  phrases: ['fillIns', 'packs', 'scenarios', 'speech'],
   practice: ['packs', 'scenarios'],
   readiness: ['location', 'packs', 'speech'],
   search: ['phrases', 'practice'],
   settings: ['access', 'needs', 'packs', 'phrases', 'practice', 'readiness', 'speech', 'widget'],
-  show: ['packs', 'phrases'],
+  show: ['pads', 'phrases', 'speech'],
   widget: ['packs', 'phrases'],
 };
 

@@ -2,6 +2,7 @@ import { PackError } from '../../src/domain/PackError';
 import type { Services } from '../../src/services/Services';
 import { createMemoryAccessFlagStore } from '../standIns/createMemoryAccessFlagStore';
 import { createMemoryStorage } from '../standIns/createMemoryStorage';
+import { slotLists } from './data/fillIns';
 
 const SPEECH_DURATION_MS = 1200;
 
@@ -26,6 +27,10 @@ export function createStoryServices({
     pronunciationKey: '{}',
     emergencyNumbers: '[]',
   }));
+  const rowsByTable: Record<string, object[]> = {
+    packs: packRows,
+    slotLists: slotLists.map(list => ({ details: JSON.stringify(list) })),
+  };
   return {
     accessFlagStore: createMemoryAccessFlagStore(),
     connectivity: { isOnline: async () => false, subscribe },
@@ -36,7 +41,7 @@ export function createStoryServices({
     },
     database: {
       executeQuery: async <Row>(sql: string) =>
-        (sql.includes('FROM packs') ? packRows : []) as Row[],
+        (rowsByTable[/FROM (\w+)/.exec(sql)?.[1] ?? ''] ?? []) as Row[],
       executeBatch: noop,
       recreate: noop,
     },

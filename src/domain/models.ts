@@ -94,6 +94,18 @@ export interface PhraseDetail {
   responses: Response[];
 }
 
+/** The traveller's response to a staff phrase, or with `answerIndex` an answer to a reply. */
+export interface AnswerPath {
+  responseId: string;
+  answerIndex?: number;
+}
+
+export interface LineReference {
+  phraseId: string;
+  slotValues?: SlotValues;
+  answerPath?: AnswerPath;
+}
+
 export interface Favourite {
   phrase: Phrase;
   slotValues: SlotValues;

@@ -62,6 +62,7 @@ export function RootNavigator() {
             <Stack.Screen name="City" component={CityScreen} />
             <Stack.Screen name="PhraseList" component={PhraseListScreen} />
             <Stack.Screen name="PhraseDetail" component={PhraseDetailScreen} />
+            <Stack.Screen name="Answer" component={PhraseDetailScreen} />
             <Stack.Screen
               name="Show"
               component={ShowScreen}

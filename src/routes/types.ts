@@ -1,7 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { LanguageCode, PhraseSource, SlotValues } from '../domain/models';
+import type { LanguageCode, LineReference, PhraseSource } from '../domain/models';
 
 export type TabParamList = {
   Live: undefined;
@@ -16,8 +16,9 @@ export type RootParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   City: { cityId: string; cityName: string };
   PhraseList: PhraseSource;
-  PhraseDetail: { phraseId: string; slotValues?: SlotValues };
-  Show: { phraseId: string; isFeminine?: boolean };
+  PhraseDetail: LineReference;
+  Answer: LineReference;
+  Show: LineReference;
   Listening: PhraseSource;
   Search: { languageCode: LanguageCode };
   Essentials: undefined;

@@ -29,6 +29,11 @@ const settingsSchema = v.object({
   /** True once the user has answered the location explainer, which ends onboarding. */
   locationPrompted: v.fallback(v.boolean(), false),
   dietaryRestrictions: v.fallback(v.array(v.string()), []),
+  /** The latest choices first, by the id of their slot list. */
+  recentSlotValues: v.fallback(
+    v.record(v.string(), v.array(v.union([v.string(), v.object({ text: v.string() })]))),
+    {},
+  ),
   /** Null until the user has been asked. */
   speakerGender: v.fallback(v.nullable(v.picklist(['masculine', 'feminine'])), null),
 });

@@ -19,6 +19,12 @@ describe('Show', () => {
     expect(screen.getByText('Short or long?')).toBeVisible();
   });
 
+  test('offers "None of these"', async () => {
+    await openShow();
+    await pressControl('Nessuna di queste');
+    expect(screen.getByText('None of these.')).toBeVisible();
+  });
+
   test('keeps the meaning of another reply hidden', async () => {
     await openShow();
     await pressControl('Serré ou allongé ?', 'radio');
@@ -34,7 +40,7 @@ describe('Show', () => {
   test('keeps the meaning upright for the traveller when flipped', async () => {
     await openShow();
     await pressControl('Flip to face the other person');
-    expect(screen.getByText('A coffee, thanks.')).toHaveStyle({
+    expect(screen.getByTestId('upright')).toHaveStyle({
       transform: [{ rotate: '180deg' }],
     });
   });

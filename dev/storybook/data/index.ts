@@ -1,3 +1,4 @@
+export * from './fillIns';
 export * from './packs';
 export * from './phrases';
 export * from './places';

@@ -4,7 +4,7 @@ import { cafe, cluny, flore, museum, pharmacy, sensoji } from './places';
 
 type Line = [target: string, pronunciation: string, meaning: string];
 
-function createDetail(
+export function createDetail(
   languageCode: LanguageCode,
   ownerTitle: string,
   [line, ...replies]: [Line, ...Line[]],

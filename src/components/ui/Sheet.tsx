@@ -14,8 +14,12 @@ import { IconButton } from './IconButton';
 import { useSheetPresence } from './SheetProvider';
 import { Text } from './Text';
 
+const FULL_HEIGHT = ['100%'];
+
 interface SheetProps {
   title: string;
+  /** For content that changes height as the user types, and must stay above the keyboard. */
+  isFullHeight?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
@@ -35,7 +39,7 @@ function ModalContainer({ children }: { children?: ReactNode }) {
 }
 
 /** Open while it is mounted. */
-export function Sheet({ title, onClose, children }: SheetProps) {
+export function Sheet({ title, isFullHeight, onClose, children }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
@@ -59,14 +63,21 @@ export function Sheet({ title, onClose, children }: SheetProps) {
     <BottomSheetModal
       ref={modalRef}
       accessible={false}
+      enableDynamicSizing={!isFullHeight}
+      snapPoints={isFullHeight ? FULL_HEIGHT : undefined}
       topInset={insets.top + spacing.xxl}
       containerComponent={ModalContainer}
       backdropComponent={Backdrop}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.grabber}
-      onDismiss={onClose}
+      // An unmounted sheet still reports the end of its animation, when another may be open.
+      onDismiss={() => modalRef.current && onClose()}
     >
-      <BottomSheetScrollView contentContainerStyle={{ paddingBottom: insets.bottom + spacing.l }}>
+      <BottomSheetScrollView
+        automaticallyAdjustKeyboardInsets
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom: insets.bottom + spacing.l }}
+      >
         <View style={styles.header}>
           <Text variant="headline" role="heading" style={styles.title}>
             {title}

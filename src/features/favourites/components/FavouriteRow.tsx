@@ -47,6 +47,7 @@ export function FavouriteRow({ favourite, actions, onRemove }: FavouriteRowProps
     >
       <PhraseRow
         phrase={favourite.phrase}
+        slotValues={favourite.slotValues}
         actions={actions}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={() => onRemove(favourite)}

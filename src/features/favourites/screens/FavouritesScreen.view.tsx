@@ -8,6 +8,7 @@ import { Notice } from '../../../components/ui/Notice';
 import { Screen } from '../../../components/ui/Screen';
 import { SectionedList } from '../../../components/ui/SectionedList';
 import { Text } from '../../../components/ui/Text';
+import { getFavouriteKey } from '../../../domain/favourites';
 import { LANGUAGE_CODES, LANGUAGES } from '../../../domain/languages';
 import type { Favourite } from '../../../domain/models';
 import { spacing } from '../../../theme/tokens';
@@ -47,11 +48,11 @@ export function FavouritesView({
         {data => (
           <SectionedList
             sections={groupByLanguage(data)}
-            getRowKey={({ phrase }) => phrase.id}
+            getRowKey={getFavouriteKey}
             // The key keeps a recycled row from inheriting another favourite's swipe.
             renderRow={favourite => (
               <FavouriteRow
-                key={favourite.phrase.id}
+                key={getFavouriteKey(favourite)}
                 favourite={favourite}
                 actions={actions}
                 onRemove={onRemove}

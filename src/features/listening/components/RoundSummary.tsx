@@ -3,7 +3,7 @@ import { EmptyState } from '../../../components/ui/EmptyState';
 import { ScreenScroll } from '../../../components/ui/Screen';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { Stack } from '../../../components/ui/Stack';
-import { ResponseCard } from '../../phrases/components/ResponseCard';
+import { HeardResponseCard } from '../../phrases/components/ResponseCard';
 import type { Round } from '../round';
 
 export function RoundSummary({ round, onRestart }: { round: Round; onRestart: () => void }) {
@@ -23,11 +23,10 @@ export function RoundSummary({ round, onRestart }: { round: Round; onRestart: ()
       {hasMisses && <SectionHeader title="Worth another listen" count={missedQuestions.length} />}
       <Stack gap="s">
         {missedQuestions.map(({ phrase, response }) => (
-          <ResponseCard
+          <HeardResponseCard
             key={response.id}
             response={response}
             languageCode={phrase.languageCode}
-            isHeard
           />
         ))}
       </Stack>

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { type AccessibilityProps, StyleSheet, View } from 'react-native';
-import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import { LANGUAGES } from '../../../domain/languages';
 import type { SpokenLine } from '../../../domain/models';
+import type { ResolvedLine } from '../../../domain/resolveLine';
 import type { PlayableLine } from '../../../store/player';
 import { spacing } from '../../../theme/tokens';
 import { createStyles } from '../../../theme/useTheme';
+import { SlotText } from '../../fillIns/SlotText';
 import { SpeakerButton } from '../../speech/components/SpeakerButton';
 import { Pronunciation } from './Pronunciation';
 
@@ -14,14 +15,13 @@ export interface LineRowProps extends Pick<
   AccessibilityProps,
   'accessibilityActions' | 'onAccessibilityAction'
 > {
-  line: PlayableLine & SpokenLine;
+  line: PlayableLine & SpokenLine & Partial<Pick<ResolvedLine, 'targetParts' | 'englishParts'>>;
   meaning: string;
   /** True when staff say the line. */
   isHeard: boolean;
+  /** Badges, drawn after the English. */
   header?: ReactNode;
   footer?: ReactNode;
-  /** Drawn under the speaker button. */
-  accessory?: ReactNode;
   onPress: () => void;
 }
 
@@ -35,7 +35,6 @@ export function LineRow({
   isHeard,
   header,
   footer,
-  accessory,
   onPress,
   ...accessibilityProps
 }: LineRowProps) {
@@ -53,20 +52,25 @@ export function LineRow({
         {...accessibilityProps}
       />
       <View style={styles.text}>
-        {header}
-        <Text aria-hidden variant="small" color="textSecondary">
-          {meaning}
-        </Text>
-        <Text variant="target" locale={LANGUAGES[line.languageCode].locale}>
-          {line.target}
-        </Text>
+        <View style={styles.meaning}>
+          <SlotText
+            aria-hidden
+            parts={line.englishParts ?? [{ text: meaning, isSlot: false }]}
+            variant="small"
+            color="textSecondary"
+            style={styles.shrinkable}
+          />
+          {header}
+        </View>
+        <SlotText
+          parts={line.targetParts ?? [{ text: line.target, isSlot: false }]}
+          variant="target"
+          locale={LANGUAGES[line.languageCode].locale}
+        />
         <Pronunciation aria-hidden text={line.pronunciation} tone={tone} />
         {footer}
       </View>
-      <View style={styles.buttons}>
-        <SpeakerButton line={line} label={`Play: ${meaning}`} tone={tone} />
-        {accessory}
-      </View>
+      <SpeakerButton line={line} label={`Play: ${meaning}`} tone={tone} />
     </View>
   );
 }
@@ -78,10 +82,11 @@ const useStyles = createStyles(({ colors }) => ({
     gap: spacing.m,
     paddingLeft: spacing.l,
     paddingRight: 14,
-    paddingVertical: 14,
+    paddingVertical: spacing.m,
     backgroundColor: colors.card,
   },
+  shrinkable: { flexShrink: 1 },
   pressed: { backgroundColor: colors.fill },
-  text: { flex: 1, gap: 3, pointerEvents: 'none' },
-  buttons: { gap: spacing.s },
+  text: { flex: 1, gap: 1, pointerEvents: 'none' },
+  meaning: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
 }));

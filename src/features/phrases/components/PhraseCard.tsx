@@ -1,64 +1,50 @@
 import Maximize from 'lucide-react-native/icons/maximize-2';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/ui/Card';
-import { SegmentedControl } from '../../../components/ui/SegmentedControl';
 import { Stack } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
 import { LANGUAGES } from '../../../domain/languages';
-import type { Phrase } from '../../../domain/models';
 import { radius, spacing } from '../../../theme/tokens';
 import { useLayoutDensity } from '../../../theme/useLayoutDensity';
+import { SlotText } from '../../fillIns/SlotText';
 import { PlaybackControls } from '../../speech/components/PlaybackControls';
+import type { LineDetail } from '../lineDetail';
+import { CountryBadge } from './CountryBadge';
 import { Pronunciation } from './Pronunciation';
 
-const LONG_TARGET_LENGTH = 48;
+const LONG_TARGET_LENGTH = 32;
 
-interface PhraseCardProps {
-  phrase: Phrase;
-  onShow: (isFeminine: boolean) => void;
-}
-
-export function PhraseCard({ phrase, onShow }: PhraseCardProps) {
+export function PhraseCard({ detail, onShow }: { detail: LineDetail; onShow: () => void }) {
+  const { phrase, source, line, playableLine, question } = detail;
   const { isCompact } = useLayoutDensity();
-  const [isFeminine, setIsFeminine] = useState(false);
-  const { id, languageCode, english, feminineForm } = phrase;
-  const form = isFeminine && feminineForm ? feminineForm : phrase;
-  const isHeard = phrase.speakerRole === 'staff';
+  const isHeard = phrase.speakerRole === 'staff' && !question;
   const tone = isHeard ? 'success' : 'primary';
+  // A fill-in keeps one size, so that its pickers move as little as possible.
+  const isLong = isCompact || source.slots || line.target.length > LONG_TARGET_LENGTH;
   return (
     <Card style={styles.card}>
       <Stack gap="s">
         <Text variant="captionStrong" tone={tone}>
-          {isHeard ? 'They say' : 'You say'}
+          {isHeard ? 'They say' : question ? `You answer “${question.english}”` : 'You say'}
         </Text>
-        <Text
-          variant={isCompact || form.target.length > LONG_TARGET_LENGTH ? 'title' : 'display'}
-          locale={LANGUAGES[languageCode].locale}
+        <SlotText
+          parts={line.targetParts}
+          variant={isLong ? 'title' : 'display'}
+          locale={LANGUAGES[phrase.languageCode].locale}
           selectable
-        >
-          {form.target}
-        </Text>
-        <Pronunciation text={form.pronunciation} variant="bodyMedium" tone={tone} />
-        <Text color="textSecondary">{english}</Text>
-      </Stack>
-      {feminineForm && (
-        <SegmentedControl
-          titles={['Said by a man', 'Said by a woman']}
-          selectedIndex={isFeminine ? 1 : 0}
-          onSelect={index => setIsFeminine(index === 1)}
         />
-      )}
+        <Pronunciation text={line.pronunciation} variant="bodyMedium" tone={tone} />
+        <Text color="textSecondary">{line.english}</Text>
+        {phrase.countryCodes && <CountryBadge countryCodes={phrase.countryCodes} />}
+      </Stack>
       <PlaybackControls
-        line={{ id, phraseId: id, languageCode, audioText: form.audioText }}
-        extraAction={
-          isHeard ? undefined : { title: 'Show', icon: Maximize, onPress: () => onShow(isFeminine) }
-        }
+        line={playableLine}
+        extraAction={isHeard ? undefined : { title: 'Show', icon: Maximize, onPress: onShow }}
       />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.l, padding: 20, borderRadius: radius.xl },
+  card: { gap: spacing.m, padding: 18, borderRadius: radius.xl },
 });

@@ -2,7 +2,7 @@ import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import List from 'lucide-react-native/icons/list';
 import { type ReactElement, useCallback, useMemo, useRef, useState } from 'react';
-import { type RefreshControlProps, StyleSheet, View } from 'react-native';
+import { type RefreshControlProps, type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/ui/Button';
 import { CardSegment } from '../../../components/ui/Card';
 import { IconButton } from '../../../components/ui/IconButton';
@@ -30,6 +30,7 @@ export interface PhraseListProps {
 interface PhraseListLayoutProps {
   header: ReactElement;
   refreshControl?: ReactElement<RefreshControlProps>;
+  onScroll?: ScrollViewProps['onScroll'];
 }
 
 export function PhraseList({
@@ -38,6 +39,7 @@ export function PhraseList({
   actions,
   header,
   refreshControl,
+  onScroll,
 }: PhraseListProps & PhraseListLayoutProps) {
   const { data, isError, refetch } = collection;
   const items = useMemo(
@@ -80,7 +82,7 @@ export function PhraseList({
       }
       return (
         <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
-          <PhraseRow phrase={item.phrase} canShow={item.canShow} actions={actions} />
+          <PhraseRow phrase={item.phrase} actions={actions} />
         </CardSegment>
       );
     },
@@ -94,6 +96,7 @@ export function PhraseList({
         data={shownItems}
         renderItem={renderItem}
         refreshControl={refreshControl}
+        onScroll={onScroll}
         ListHeaderComponent={header}
         ListHeaderComponentStyle={styles.header}
         ListFooterComponent={

@@ -1,76 +1,81 @@
-import { View } from 'react-native';
-import { Card } from '../../../components/ui/Card';
+import { StyleSheet, View } from 'react-native';
+import { Card, RowGroup } from '../../../components/ui/Card';
 import { Text } from '../../../components/ui/Text';
 import { LANGUAGES } from '../../../domain/languages';
-import type { LanguageCode, Response, SpokenLine } from '../../../domain/models';
+import type { AnswerPath, LanguageCode, Response } from '../../../domain/models';
+import { useResolvedLine } from '../../../runtime/useLineContext';
 import { spacing } from '../../../theme/tokens';
-import { createStyles } from '../../../theme/useTheme';
 import { SpeakerButton } from '../../speech/components/SpeakerButton';
+import { AnswerChips } from './AnswerChips';
+import { CountryBadge } from './CountryBadge';
+import { LineRow } from './LineRow';
 import { Pronunciation } from './Pronunciation';
 import { UnsuitableBadge } from './UnsuitableBadge';
 
 interface ResponseCardProps {
   response: Response;
   languageCode: LanguageCode;
-  /** True when staff say the response, false when it is the traveller's answer. */
-  isHeard: boolean;
+  /** Without it, a heard reply hides its answers. */
+  onOpenAnswer?: (answerPath: AnswerPath) => void;
 }
 
-export function ResponseCard({ response, languageCode, isHeard }: ResponseCardProps) {
-  const styles = useStyles();
-  const { id, phraseId, english: meaning, isUnsuitable, feminineForm } = response;
-  const tone = isHeard ? 'success' : 'primary';
-
-  const renderForm = (form: SpokenLine, isFeminine: boolean) => (
-    <View style={[styles.form, isFeminine && styles.feminineForm]}>
-      <View style={styles.text}>
-        {isFeminine && (
-          <Text variant="captionStrong" color="textMuted">
-            Said by a woman
-          </Text>
-        )}
-        <Text variant="target" locale={LANGUAGES[languageCode].locale}>
-          {form.target}
-        </Text>
-        <Pronunciation text={form.pronunciation} tone={tone} />
-        {!isFeminine && (
-          <Text variant="small" color="textSecondary">
-            {meaning}
-          </Text>
-        )}
-      </View>
-      <SpeakerButton
-        line={{
-          id: isFeminine ? `${id}:feminine` : id,
-          phraseId,
-          languageCode,
-          audioText: form.audioText,
-        }}
-        label={isFeminine ? `Play as a woman says it: ${meaning}` : `Play: ${meaning}`}
-        tone={tone}
-      />
-    </View>
-  );
-
+/** A reply that staff may give. */
+export function HeardResponseCard({ response, languageCode, onOpenAnswer }: ResponseCardProps) {
+  const { target, pronunciation, english, countryCodes } = response;
   return (
-    <Card style={[styles.card, isHeard ? styles.heardBubble : styles.saidBubble]}>
-      {isUnsuitable && <UnsuitableBadge />}
-      {renderForm(response, false)}
-      {feminineForm && renderForm(feminineForm, true)}
+    <Card style={styles.card}>
+      {response.isUnsuitable && <UnsuitableBadge />}
+      {countryCodes && <CountryBadge countryCodes={countryCodes} />}
+      <View style={styles.row}>
+        <View style={styles.text}>
+          <Text variant="target" locale={LANGUAGES[languageCode].locale}>
+            {target}
+          </Text>
+          <Pronunciation text={pronunciation} tone="success" />
+          <Text variant="small" color="textSecondary">
+            {english}
+          </Text>
+        </View>
+        <SpeakerButton
+          line={{ ...response, languageCode }}
+          label={`Play: ${english}`}
+          tone="success"
+        />
+      </View>
+      {onOpenAnswer && <AnswerChips response={response} onOpen={onOpenAnswer} />}
     </Card>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  card: { gap: spacing.s, paddingRight: 14 },
-  heardBubble: { borderBottomLeftRadius: spacing.xs },
-  saidBubble: { borderBottomRightRadius: spacing.xs },
-  form: { flexDirection: 'row', alignItems: 'center', gap: spacing.m },
-  feminineForm: {
-    marginTop: spacing.xs,
-    paddingTop: spacing.m,
-    borderTopWidth: 1,
-    borderTopColor: colors.divider,
+/** The traveller's answer to what staff say first. */
+export function SaidResponseCard({
+  response,
+  languageCode,
+  onOpenAnswer,
+}: Required<ResponseCardProps>) {
+  const { id, phraseId, countryCodes } = response;
+  const line = useResolvedLine(response, languageCode);
+  if (!line) return null;
+  return (
+    <RowGroup>
+      <LineRow
+        line={{ ...line, id, phraseId, languageCode }}
+        meaning={line.english}
+        isHeard={false}
+        header={countryCodes && <CountryBadge countryCodes={countryCodes} />}
+        onPress={() => onOpenAnswer({ responseId: id })}
+      />
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: spacing.s,
+    paddingRight: 14,
+    paddingVertical: 14,
+    borderBottomLeftRadius: spacing.xs,
   },
-  text: { flex: 1, gap: 3 },
-}));
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.m },
+  text: { flex: 1, gap: 2 },
+});

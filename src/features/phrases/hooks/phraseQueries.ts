@@ -1,5 +1,5 @@
 import { findVenue } from '../../../database/catalogRepository';
-import { findPhraseDetail, listPhrases } from '../../../database/phraseRepository';
+import { listPhrases } from '../../../database/phraseRepository';
 import type { PhraseSource } from '../../../domain/models';
 import { ALLERGIES_KEY } from '../../../domain/scenarioKeys';
 import { contentKeys } from '../../../runtime/queryKeys';
@@ -42,12 +42,5 @@ export function usePhraseCollection(source: PhraseSource | null) {
   return useContentQuery(
     contentKeys.collection(source),
     () => source && loadPhraseCollection(runtime, source),
-  );
-}
-
-/** The data is null when no installed pack has the phrase. */
-export function usePhraseDetail(phraseId: string) {
-  return useContentQuery(contentKeys.phrase(phraseId), database =>
-    findPhraseDetail(database, phraseId),
   );
 }

@@ -9,8 +9,8 @@ export function usePhraseActions(): PhraseActions {
   const navigation = useNavigation<NativeStackNavigationProp<RootParamList>>();
   return useMemo(
     () => ({
-      onOpen: phraseId => navigation.navigate('PhraseDetail', { phraseId }),
-      onShow: phraseId => navigation.navigate('Show', { phraseId }),
+      onOpen: (phraseId, slotValues) =>
+        navigation.navigate('PhraseDetail', { phraseId, slotValues }),
     }),
     [navigation],
   );

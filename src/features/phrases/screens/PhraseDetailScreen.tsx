@@ -1,22 +1,37 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { closeScreen } from '../../../routes/closeScreen';
 import type { RootScreenProps } from '../../../routes/types';
-import { useInstalledPack } from '../../../runtime/useInstalledPacks';
-import { usePhraseDetail } from '../hooks/phraseQueries';
-import { useFavouriteActions, useFavourite } from '../hooks/useFavourites';
+import { useFavourite, useFavouriteActions } from '../hooks/useFavourites';
+import { useLineDetail } from '../hooks/useLineDetail';
 import { PhraseDetailView } from './PhraseDetailScreen.view';
 
-export function PhraseDetailScreen({ navigation, route }: RootScreenProps<'PhraseDetail'>) {
+/** Serves a phrase, and on the route `Answer` one of the traveller's answers under it. */
+export function PhraseDetailScreen({
+  navigation,
+  route,
+}: RootScreenProps<'PhraseDetail' | 'Answer'>) {
   const { phraseId } = route.params;
-  const detail = usePhraseDetail(phraseId);
-  const favourite = useFavourite(detail.data?.phrase, {});
+  const detail = useLineDetail(route.params);
+  const { phrase, line, slotValues = {} } = detail.data ?? {};
+  const favourite = useFavourite(phrase, slotValues);
   const { starPhrase, unstarPhrase } = useFavouriteActions();
+
+  const chosenEnglish = route.params.slotValues && line?.english;
+  useEffect(() => {
+    if (chosenEnglish) AccessibilityInfo.announceForAccessibility(chosenEnglish);
+  }, [chosenEnglish]);
+
   return (
     <PhraseDetailView
       detail={detail}
-      pack={useInstalledPack(detail.data?.phrase.languageCode)}
       isFavourite={favourite !== undefined}
-      onToggleFavourite={phrase => (favourite ? unstarPhrase(favourite) : starPhrase(phrase, {}))}
-      onShow={isFeminine => navigation.navigate('Show', { phraseId, isFeminine })}
+      onToggleFavourite={item =>
+        favourite ? unstarPhrase(favourite) : starPhrase(item, slotValues)
+      }
+      onChangeValues={values => navigation.setParams({ slotValues: values })}
+      onOpenAnswer={answerPath => navigation.navigate('Answer', { phraseId, answerPath })}
+      onShow={() => navigation.navigate('Show', route.params)}
       onBack={() => closeScreen(navigation)}
     />
   );

@@ -10,51 +10,76 @@ import { Notice } from '../../../components/ui/Notice';
 import { Screen, ScreenScroll } from '../../../components/ui/Screen';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { Stack } from '../../../components/ui/Stack';
-import { DIETARY_CAUTION } from '../../../domain/dietaryRestrictions';
-import type { InstalledPack, Phrase, PhraseDetail } from '../../../domain/models';
+import type { AnswerPath, Phrase, SlotValues } from '../../../domain/models';
+import { SlotPickers } from '../../fillIns/SlotPickers';
 import { MissingVoiceNotice } from '../../speech/components/MissingVoiceNotice';
+import { GenderQuestion } from '../../speech/components/GenderQuestion';
 import { MissingContent } from '../components/MissingContent';
 import { PhraseCard } from '../components/PhraseCard';
 import { PronunciationKeySheet } from '../components/PronunciationKeySheet';
-import { ResponseCard } from '../components/ResponseCard';
+import { HeardResponseCard, SaidResponseCard } from '../components/ResponseCard';
+import { FOOD_CAUTION } from '../foodCaution';
+import type { LineDetail } from '../lineDetail';
+
+const UNLISTED_VALUE_NOTICE = 'An update removed a detail that you chose. Check each one below.';
+const DOSE_CAUTION = 'These doses are only examples. Tap Show, and let them enter yours.';
 
 interface DetailContentProps {
-  pack: InstalledPack | undefined;
-  onShow: (isFeminine: boolean) => void;
+  onChangeValues: (slotValues: SlotValues) => void;
+  onOpenAnswer: (answerPath: AnswerPath) => void;
+  onShow: () => void;
 }
 
 interface PhraseDetailViewProps extends DetailContentProps {
-  detail: LoadState<PhraseDetail | null>;
+  detail: LoadState<LineDetail | null>;
   isFavourite: boolean;
   onToggleFavourite: (phrase: Phrase) => void;
   onBack: () => void;
 }
 
-function DetailContent({ phrase, responses, pack, onShow }: DetailContentProps & PhraseDetail) {
+function DetailContent({
+  detail,
+  onChangeValues,
+  onOpenAnswer,
+  onShow,
+}: DetailContentProps & { detail: LineDetail }) {
+  const { phrase, responses, source, slotLists, slotValues, pack } = detail;
   const [isKeyOpen, setIsKeyOpen] = useState(false);
   const areResponsesHeard = phrase.speakerRole === 'traveller';
+  const ResponseCard = areResponsesHeard ? HeardResponseCard : SaidResponseCard;
+  const caution =
+    phrase.answerInput === 'dose' ? DOSE_CAUTION : phrase.dietaryRestriction && FOOD_CAUTION;
   return (
     <ScreenScroll>
       <Stack>
-        <PhraseCard phrase={phrase} onShow={onShow} />
+        <PhraseCard detail={detail} onShow={onShow} />
+        {detail.hasUnlistedValue && (
+          <Notice tone="warning" icon={Info} message={UNLISTED_VALUE_NOTICE} />
+        )}
+        {source.slots && (
+          <SlotPickers
+            slots={source.slots}
+            slotLists={slotLists}
+            slotValues={slotValues}
+            onChange={onChangeValues}
+          />
+        )}
+        {detail.dependsOnGender && <GenderQuestion />}
         <MissingVoiceNotice code={phrase.languageCode} />
       </Stack>
-      <SectionHeader
-        title={areResponsesHeard ? 'You may hear' : 'You can answer'}
-        count={responses.length}
-      />
+      {responses.length > 0 && (
+        <SectionHeader title={areResponsesHeard ? 'You may hear' : 'You can answer'} />
+      )}
       <Stack gap="s">
+        {caution && responses.length > 0 && <Notice tone="warning" icon={Info} message={caution} />}
         {responses.map(response => (
           <ResponseCard
             key={response.id}
             response={response}
             languageCode={phrase.languageCode}
-            isHeard={areResponsesHeard}
+            onOpenAnswer={onOpenAnswer}
           />
         ))}
-        {phrase.dietaryRestriction && (
-          <Notice tone="warning" icon={Info} message={DIETARY_CAUTION} />
-        )}
         <Button
           title="Pronunciation key"
           icon={Speech}
@@ -62,9 +87,7 @@ function DetailContent({ phrase, responses, pack, onShow }: DetailContentProps &
           onPress={() => setIsKeyOpen(true)}
         />
       </Stack>
-      {isKeyOpen && pack && (
-        <PronunciationKeySheet pack={pack} onClose={() => setIsKeyOpen(false)} />
-      )}
+      {isKeyOpen && <PronunciationKeySheet pack={pack} onClose={() => setIsKeyOpen(false)} />}
     </ScreenScroll>
   );
 }
@@ -76,10 +99,10 @@ export function PhraseDetailView({
   onBack,
   ...contentProps
 }: PhraseDetailViewProps) {
-  const phrase = detail.data?.phrase;
+  const { phrase, ownerTitle = 'Phrase', question } = detail.data ?? {};
   const header = (
-    <BackHeader title={detail.data?.ownerTitle ?? 'Phrase'} onBack={onBack}>
-      {phrase && (
+    <BackHeader title={question ? 'Your answer' : ownerTitle} onBack={onBack}>
+      {phrase && !question && (
         <IconButton
           icon={Star}
           label={isFavourite ? 'Remove from favourites' : 'Add to favourites'}
@@ -95,7 +118,7 @@ export function PhraseDetailView({
       <Loadable state={detail}>
         {data =>
           data ? (
-            <DetailContent key={data.phrase.id} {...data} {...contentProps} />
+            <DetailContent key={data.phrase.id} detail={data} {...contentProps} />
           ) : (
             <MissingContent onBack={onBack} />
           )

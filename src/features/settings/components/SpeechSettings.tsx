@@ -1,8 +1,13 @@
+import { StyleSheet } from 'react-native';
 import { RowGroup } from '../../../components/ui/Card';
 import { SliderRow } from '../../../components/ui/SliderRow';
+import { Stack } from '../../../components/ui/Stack';
+import { Text } from '../../../components/ui/Text';
 import { LANGUAGES } from '../../../domain/languages';
 import type { LanguageCode } from '../../../domain/models';
 import { SETTING_RANGES, type Settings } from '../../../store/settingsStore';
+import { spacing } from '../../../theme/tokens';
+import { GenderControl } from '../../speech/components/GenderControl';
 import { SpeakerButton } from '../../speech/components/SpeakerButton';
 
 const RATE_SETTINGS = [
@@ -43,6 +48,15 @@ export function SpeechSettings({ settings, languageCode, onChange }: SpeechSetti
           )}
         </SliderRow>
       ))}
+      <Stack gap="s" style={styles.gender}>
+        <Text variant="bodyStrong">Who is speaking</Text>
+        <Text variant="small" color="textMuted">
+          In some languages a few words change, as in obrigado and obrigada.
+        </Text>
+        <GenderControl />
+      </Stack>
     </RowGroup>
   );
 }
+
+const styles = StyleSheet.create({ gender: { padding: spacing.l } });

@@ -1,122 +1,73 @@
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import X from 'lucide-react-native/icons/x';
-import { ScrollView, View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { DoubleTapGuard } from '../../../components/ui/DoubleTapGuard';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { BackHeader } from '../../../components/ui/Header';
-import { IconButton } from '../../../components/ui/IconButton';
 import { Loadable, type LoadState } from '../../../components/ui/Loadable';
 import { Screen } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
 import { LANGUAGES } from '../../../domain/languages';
-import type { PhraseDetail, Response } from '../../../domain/models';
 import { spacing } from '../../../theme/tokens';
-import { createStyles } from '../../../theme/useTheme';
+import { useTheme } from '../../../theme/useTheme';
 import { MissingContent } from '../../phrases/components/MissingContent';
-import { AnswerButton } from '../components/AnswerButton';
+import type { LineDetail } from '../../phrases/lineDetail';
+import { PhrasePanel, type PhrasePanelProps } from '../components/PhrasePanel';
+import { ShowLayout, UprightView } from '../components/ShowLayout';
 import { fitText, LINE_HEIGHT_RATIO } from '../fitText';
 
-/** The share of the screen's height that the target text may fill. The replies take the rest. */
-const TEXT_HEIGHT_SHARE = 0.32;
+/** The share of the screen's height that the target text may fill. The panel takes the rest. */
+const TEXT_HEIGHT_SHARES = { alone: 0.55, aboveReplies: 0.24, abovePad: 0.16 };
 const TARGET_PADDING = spacing.xl;
 
-interface ShowContentProps {
-  answerPrompt: string;
-  isFeminine: boolean;
-  isFlipped: boolean;
-  /** The id of the response that the other person tapped. */
-  selectedId: string | null;
-  onFlip: () => void;
-  onSelect: (response: Response) => void;
+interface ShowContentProps extends Omit<PhrasePanelProps, 'pack'> {
   onClose: () => void;
 }
 
 function ShowContent({
-  phrase,
-  responses,
-  answerPrompt,
-  isFeminine,
-  isFlipped,
-  selectedId,
-  onFlip,
-  onSelect,
+  detail: { phrase, responses, line, playableLine, pack },
   onClose,
-}: ShowContentProps & PhraseDetail) {
-  const styles = useStyles();
+  ...panelProps
+}: ShowContentProps & { detail: LineDetail }) {
+  const { colors } = useTheme();
   const frame = useSafeAreaFrame();
-  const insets = useSafeAreaInsets();
-
-  const { locale } = LANGUAGES[phrase.languageCode];
-  const { target } = isFeminine && phrase.feminineForm ? phrase.feminineForm : phrase;
-  const { text, fontSize } = fitText(target, {
+  const hasPanel = responses.length > 0;
+  const panelLayout = phrase.answerInput ? 'abovePad' : 'aboveReplies';
+  const { text, fontSize } = fitText(line.target, {
     width: frame.width - 2 * TARGET_PADDING,
-    height: frame.height * TEXT_HEIGHT_SHARE,
+    height: frame.height * TEXT_HEIGHT_SHARES[hasPanel ? panelLayout : 'alone'],
   });
-  const flipStyle = isFlipped && styles.flipped;
-
   return (
-    <View
-      style={[
-        styles.screen,
-        { paddingTop: insets.top + spacing.xs, paddingBottom: isFlipped ? insets.bottom : 0 },
-      ]}
+    <ShowLayout
+      backgroundColor={colors.primary}
+      playableLine={playableLine}
+      panel={
+        hasPanel && (
+          <PhrasePanel phrase={phrase} responses={responses} pack={pack} {...panelProps} />
+        )
+      }
+      onClose={onClose}
     >
-      <View style={styles.toolbar}>
-        <IconButton icon={X} label="Close" color="onPrimary" onPress={onClose} />
-        <IconButton
-          icon={RotateCw}
-          label={isFlipped ? 'Turn back to face me' : 'Flip to face the other person'}
+      <View style={styles.targetArea}>
+        <Text
+          variant="display"
           color="onPrimary"
-          onPress={onFlip}
-        />
-      </View>
-      <ScrollView
-        bounces={false}
-        style={[styles.scroll, flipStyle]}
-        contentContainerStyle={styles.content}
-      >
-        <View style={styles.targetArea}>
-          <Text
-            variant="display"
-            color="onPrimary"
-            locale={locale}
-            allowFontScaling={false}
-            style={{ fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO }}
-          >
-            {text}
-          </Text>
-          <Text color="onPrimary" style={flipStyle}>
-            {phrase.english}
-          </Text>
-        </View>
-        <DoubleTapGuard
-          role="radiogroup"
-          style={[styles.answers, !isFlipped && { paddingBottom: insets.bottom + spacing.l }]}
+          locale={LANGUAGES[phrase.languageCode].locale}
+          allowFontScaling={false}
+          style={{ fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO }}
         >
-          <Text variant="smallMedium" color="textSecondary" locale={locale} style={styles.prompt}>
-            {answerPrompt}
-          </Text>
-          {responses.map(response => (
-            <AnswerButton
-              key={response.id}
-              response={response}
-              locale={locale}
-              isSelected={response.id === selectedId}
-              meaningStyle={flipStyle}
-              onPress={() => onSelect(response)}
-            />
-          ))}
-        </DoubleTapGuard>
-      </ScrollView>
-    </View>
+          {text}
+        </Text>
+        <UprightView>
+          <Text color="onPrimary">{line.english}</Text>
+        </UprightView>
+      </View>
+    </ShowLayout>
   );
 }
 
 export function ShowView({
   detail,
   ...contentProps
-}: ShowContentProps & { detail: LoadState<PhraseDetail | null> }) {
-  if (detail.data) return <ShowContent {...detail.data} {...contentProps} />;
+}: ShowContentProps & { detail: LoadState<LineDetail | null> }) {
+  if (detail.data) return <ShowContent detail={detail.data} {...contentProps} />;
   return (
     <Screen header={<BackHeader title="Show" onBack={contentProps.onClose} />}>
       <Loadable state={detail}>{() => <MissingContent onBack={contentProps.onClose} />}</Loadable>
@@ -124,25 +75,12 @@ export function ShowView({
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  screen: { flex: 1, backgroundColor: colors.primary },
-  toolbar: { flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: spacing.m },
-  scroll: { flex: 1 },
-  content: { flexGrow: 1 },
-  flipped: { transform: [{ rotate: '180deg' }] },
+const styles = StyleSheet.create({
   targetArea: {
     flexGrow: 1,
     justifyContent: 'center',
-    gap: spacing.m,
-    paddingHorizontal: TARGET_PADDING,
-    paddingVertical: spacing.l,
-  },
-  answers: {
     gap: spacing.s,
-    padding: spacing.l,
-    borderTopLeftRadius: spacing.xl,
-    borderTopRightRadius: spacing.xl,
-    backgroundColor: colors.card,
+    paddingHorizontal: TARGET_PADDING,
+    paddingBottom: spacing.m,
   },
-  prompt: { paddingHorizontal: spacing.xs, paddingBottom: 2 },
-}));
+});

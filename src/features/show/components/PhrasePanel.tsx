@@ -1,0 +1,59 @@
+import { listCurrencies } from '../../../domain/currencies';
+import { LANGUAGES } from '../../../domain/languages';
+import type { AnswerPath, InstalledPack, PhraseDetail } from '../../../domain/models';
+import { KEYPAD_KINDS } from '../../pads/padEntry';
+import { AnswerChips } from '../../phrases/components/AnswerChips';
+import { FOOD_CAUTION } from '../../phrases/foodCaution';
+import { type AnswerState, INITIAL_ANSWER_STATE } from '../answerState';
+import { DosePanel, KeypadPanel, PROMPT_KEYS } from './PadPanel';
+import { type Reply, ReplyPanel } from './ReplyPanel';
+
+export interface PhrasePanelProps {
+  pack: InstalledPack;
+  /** Null when the traveller is not known to be in one of the pack's countries. */
+  countryCode: string | null;
+  state: AnswerState;
+  onChange: (state: AnswerState) => void;
+  onOpenAnswer: (answerPath: AnswerPath) => void;
+}
+
+/** Offers the pad that the phrase names, or else its replies. */
+export function PhrasePanel({
+  phrase,
+  responses,
+  pack,
+  countryCode,
+  state,
+  onChange,
+  onOpenAnswer,
+}: PhrasePanelProps & Pick<PhraseDetail, 'phrase' | 'responses'>) {
+  const labels = pack.showLabels;
+  const kind = KEYPAD_KINDS.find(candidate => candidate === phrase.answerInput);
+  const padProps = labels && { labels, locale: LANGUAGES[pack.code].locale, state, onChange };
+
+  if (padProps && phrase.answerInput === 'dose') return <DosePanel {...padProps} />;
+  if (padProps && kind && !state.isPadHidden) {
+    const countryCodes = countryCode
+      ? [countryCode]
+      : (phrase.countryCodes ?? pack.emergencyNumbers.flatMap(number => number.countryCodes));
+    return <KeypadPanel {...padProps} kind={kind} currencies={listCurrencies(countryCodes)} />;
+  }
+
+  const foodCaution = phrase.dietaryRestriction && FOOD_CAUTION;
+  const replies = responses.map((response): Reply => ({
+    ...response,
+    tone: response.isUnsuitable ? 'danger' : 'neutral',
+    caution: response.isUnsuitable ? 'Unsuitable. Don’t eat it.' : foodCaution,
+    footer: <AnswerChips response={response} onOpen={onOpenAnswer} />,
+  }));
+  const showPad = () => onChange(INITIAL_ANSWER_STATE);
+  return (
+    <ReplyPanel
+      pack={pack}
+      replies={replies}
+      replyId={state.replyId}
+      extraOptions={labels && kind ? [{ title: labels[PROMPT_KEYS[kind]], onPress: showPad }] : []}
+      onSelect={replyId => onChange({ ...state, replyId })}
+    />
+  );
+}
