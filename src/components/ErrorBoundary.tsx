@@ -10,9 +10,10 @@ interface FailureViewProps {
   message: string;
   actionTitle: string;
   onRetry: () => void;
+  children?: ReactNode;
 }
 
-export function FailureView({ title, message, actionTitle, onRetry }: FailureViewProps) {
+export function FailureView({ title, message, actionTitle, onRetry, children }: FailureViewProps) {
   return (
     <Screen header={<RootHeader title="Earshot" logo={<Logo size={26} />} />}>
       <ScreenScroll>
@@ -23,6 +24,7 @@ export function FailureView({ title, message, actionTitle, onRetry }: FailureVie
           message={message}
           action={{ title: actionTitle, onPress: onRetry }}
         />
+        {children}
       </ScreenScroll>
     </Screen>
   );

@@ -1,5 +1,6 @@
 import { FailureView } from '../components/ErrorBoundary';
 import { getFailureReason } from '../domain/PackError';
+import { EmergencyNumbers } from '../features/essentials/components/EmergencyNumbers';
 import { isCorruptionError } from '../services/Database';
 
 interface StorageFailureProps {
@@ -26,5 +27,9 @@ export function StorageFailure({ error, onRetry, onRebuild }: StorageFailureProp
         actionTitle: 'Try again',
         onRetry,
       };
-  return <FailureView {...failure} />;
+  return (
+    <FailureView {...failure}>
+      <EmergencyNumbers />
+    </FailureView>
+  );
 }

@@ -31,6 +31,7 @@ export const practiceKeys = {
 export const deviceKeys = {
   all: ['device'] as const,
   voice: (code: LanguageCode) => [...deviceKeys.all, 'voice', code],
+  country: () => [...deviceKeys.all, 'country'],
   locationPermission: () => [...deviceKeys.all, 'locationPermission'],
 };
 

@@ -32,6 +32,12 @@ test.each(['sqlite_master', 'packs'])('damage to %s is named at launch', async t
   expect(await screen.findByText('Earshot’s storage is damaged')).toBeVisible();
 });
 
+test('the emergency numbers need no storage', async () => {
+  await launchWithDamagedTable('sqlite_master');
+  await pressControl('Switzerland');
+  expect(screen.getByRole('button', { name: /^Call 144/ })).toBeVisible();
+});
+
 test('a damaged page is named when it is first read', async () => {
   await launchWithDamagedTable('responses');
   await openScenario('Café');

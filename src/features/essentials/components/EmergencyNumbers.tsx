@@ -1,61 +1,71 @@
-import Phone from 'lucide-react-native/icons/phone';
-import { View } from 'react-native';
-import { RowGroup } from '../../../components/ui/Card';
-import { IconTile } from '../../../components/ui/IconTile';
-import { Text } from '../../../components/ui/Text';
-import { Touchable } from '../../../components/ui/Touchable';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/ui/Button';
+import { Chip } from '../../../components/ui/Chip';
+import { GroupLabel, SectionHeader } from '../../../components/ui/SectionHeader';
 import { getCountryName } from '../../../domain/countries';
 import type { EmergencyNumber } from '../../../domain/models';
 import { spacing } from '../../../theme/tokens';
-import { createStyles } from '../../../theme/useTheme';
-import { formatList } from '../../../utils/format';
+import { listCountryNumbers, NUMBER_COUNTRY_CODES } from '../countryNumbers';
+import { NumberRows } from './NumberRows';
+
+const GENERAL_GROUPS = [
+  {
+    areaName: 'European Union, Switzerland and Türkiye',
+    numbers: [{ number: '112', label: 'All emergencies' }],
+  },
+  { areaName: 'Japan', numbers: listCountryNumbers('JP', []) },
+];
+
+const COUNTRIES = NUMBER_COUNTRY_CODES.map(code => ({ code, name: getCountryName(code) })).sort(
+  (first, second) => (first.name < second.name ? -1 : 1),
+);
 
 interface EmergencyNumbersProps {
-  numbers: EmergencyNumber[];
-  onCall: (number: string) => void;
+  /** That of the position, if known. */
+  countryCode?: string | null;
+  packNumbers?: EmergencyNumber[];
 }
 
-export function EmergencyNumbers({ numbers, onCall }: EmergencyNumbersProps) {
-  const styles = useStyles();
+/** Needs neither the database nor the runtime, so it also works when the app cannot start. */
+export function EmergencyNumbers({ countryCode, packNumbers = [] }: EmergencyNumbersProps) {
+  const [chosenCode, setChosenCode] = useState<string | null>(null);
+  const [isChoosing, setIsChoosing] = useState(false);
+  const shownCode = chosenCode ?? countryCode ?? '';
+  const numbers = listCountryNumbers(shownCode, packNumbers);
+  const hasCountry = numbers.length > 0;
+  const groups = hasCountry ? [{ areaName: getCountryName(shownCode), numbers }] : GENERAL_GROUPS;
+
+  function chooseCountry(code: string): void {
+    setChosenCode(code);
+    setIsChoosing(false);
+  }
+
   return (
-    <RowGroup>
-      {numbers.map(({ number, label, countryCodes }) => {
-        const countries = formatList(countryCodes.map(getCountryName));
-        return (
-          <Touchable
-            key={`${number} ${countries}`}
-            label={`Call ${number}, ${label}, ${countries}`}
-            onPress={() => onCall(number)}
-            style={styles.row}
-            isRow
-            pressedStyle={styles.pressed}
-          >
-            <Text variant="title" tone="danger" style={styles.number}>
-              {number}
-            </Text>
-            <View style={styles.text}>
-              <Text variant="bodyStrong">{label}</Text>
-              <Text variant="caption" color="textMuted">
-                {countries}
-              </Text>
-            </View>
-            <IconTile icon={Phone} tone="danger" />
-          </Touchable>
-        );
-      })}
-    </RowGroup>
+    <>
+      <SectionHeader title="Emergency numbers" />
+      {groups.map((group, index) => (
+        <View key={group.areaName}>
+          <GroupLabel title={group.areaName} isFirst={index === 0} />
+          <NumberRows {...group} />
+        </View>
+      ))}
+      {hasCountry && !isChoosing ? (
+        <Button title="Another country" variant="plain" onPress={() => setIsChoosing(true)} />
+      ) : (
+        <>
+          <GroupLabel title="Which country are you in?" />
+          <View style={styles.countries}>
+            {COUNTRIES.map(({ code, name }) => (
+              <Chip key={code} title={name} onPress={() => chooseCountry(code)} />
+            ))}
+          </View>
+        </>
+      )}
+    </>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.m,
-    paddingHorizontal: spacing.l,
-    paddingVertical: 10,
-  },
-  pressed: { backgroundColor: colors.fill },
-  number: { minWidth: 48 },
-  text: { flex: 1 },
-}));
+const styles = StyleSheet.create({
+  countries: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.s },
+});

@@ -16,7 +16,7 @@ export default {
     scenarios: { data: scenarios },
     emergencyNumbers: installedPack.emergencyNumbers,
     restrictions: ['peanuts', 'vegan'],
-    onCall: noop,
+    countryCode: 'FR',
     onOpenScenario: noop,
     onOpenNeeds: noop,
     onAddLanguage: noop,
@@ -27,6 +27,9 @@ export default {
 type Story = StoryObj<typeof EssentialsView>;
 
 export const French: Story = {};
+export const InSwitzerland: Story = { args: { countryCode: 'CH' } };
+export const LongNumbers: Story = { args: { countryCode: 'PT' } };
+export const NoPosition: Story = { args: { countryCode: null } };
 export const NoPack: Story = { args: { emergencyNumbers: null } };
 export const Loading: Story = { args: { scenarios: LOADING } };
 export const Failed: Story = { args: { scenarios: FAILED } };

@@ -1,21 +1,19 @@
 import { BackHeader } from '../../../components/ui/Header';
 import { LoadPlaceholder, type LoadState } from '../../../components/ui/Loadable';
 import { Screen, ScreenScroll } from '../../../components/ui/Screen';
-import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { Stack } from '../../../components/ui/Stack';
 import type { DietaryRestriction, EmergencyNumber, Scenario } from '../../../domain/models';
 import { NeedsRow } from '../../needs/NeedsRow';
 import { NoPackState } from '../../packs/components/NoPackState';
 import { ScenarioGrid } from '../../scenarios/ScenarioGrid';
-import { getBundledNumbers } from '../bundledNumbers';
 import { EmergencyNumbers } from '../components/EmergencyNumbers';
 
 interface EssentialsViewProps {
   scenarios: LoadState<Scenario[]>;
   /** Null when no pack is installed. */
   emergencyNumbers: EmergencyNumber[] | null;
+  countryCode: string | null;
   restrictions: DietaryRestriction[];
-  onCall: (number: string) => void;
   onOpenScenario: (scenario: Scenario) => void;
   onOpenNeeds: () => void;
   onAddLanguage: () => void;
@@ -25,15 +23,13 @@ interface EssentialsViewProps {
 export function EssentialsView({
   scenarios,
   emergencyNumbers,
+  countryCode,
   restrictions,
-  onCall,
   onOpenScenario,
   onOpenNeeds,
   onAddLanguage,
   onBack,
 }: EssentialsViewProps) {
-  const packNumbers = emergencyNumbers ?? [];
-
   function renderPhraseSets() {
     if (!scenarios.data)
       return <LoadPlaceholder isError={scenarios.isError} refetch={scenarios.refetch} />;
@@ -53,11 +49,7 @@ export function EssentialsView({
     <Screen header={<BackHeader title="Essentials" onBack={onBack} />}>
       <ScreenScroll>
         {renderPhraseSets()}
-        <SectionHeader title="Emergency numbers" />
-        <EmergencyNumbers
-          numbers={[...packNumbers, ...getBundledNumbers(packNumbers)]}
-          onCall={onCall}
-        />
+        <EmergencyNumbers countryCode={countryCode} packNumbers={emergencyNumbers ?? []} />
       </ScreenScroll>
     </Screen>
   );
