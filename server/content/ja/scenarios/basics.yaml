@@ -242,7 +242,7 @@ sections:
           meaning: That’s what I’ll do, then.
     ask-get-past:
       intent: ask_get_past
-      target: すみません、通してください？
+      target: すみません、通してください。
       pronunciation: sumimasen, tōshite kudasai
       english: Excuse me, may I get past?
       responses:

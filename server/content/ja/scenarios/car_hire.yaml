@@ -38,7 +38,7 @@ sections:
       english: I’ve booked a car in the name of {name}.
       slots: {name: name}
       responses:
-        - target: お待ちしておりました。免許証を拝見します？
+        - target: お待ちしておりました。免許証を拝見します。
           pronunciation: omachi shite orimashita. menkyoshō o haiken shimasu
           meaning: We’ve been expecting you. May I see your licence?
           answers:

@@ -525,7 +525,7 @@ sections:
           meaning: This bus has none, so I’ll check the next one.
     ask-priority-seat:
       intent: ask_priority_seat
-      target: 立っているのがつらいので、座らせていただけますか。
+      target: 立っているのがつらいので、座らせていただけますか？
       pronunciation: tatte iru no ga tsurai node, suwarasete itadakemasu ka
       english: May I sit down? I find it hard to stand.
       responses:
