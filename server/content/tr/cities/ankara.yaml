@@ -5,11 +5,14 @@ radiusKm: 30
 venues:
   anitkabir:
     name: Anıtkabir
-    scenario: museum
+    englishName: Atatürk’s Mausoleum
     kind: Mausoleum
+    scenario: outdoor_sight
     position: [39.9251, 32.8369]
     matchRadiusM: 450
-    note: Atatürk’s mausoleum is a place of deep respect. Expect a bag check at the gate, then walk up the Road of Lions. Remove your hat in the hall and keep silent, and do not sit on the steps or get in the way of the guards.
+    note: >-
+      Atatürk’s mausoleum is a place of deep respect. Expect a bag check at the gate, then walk up the Road of Lions. Remove your hat in the
+      hall and keep silent, and do not sit on the steps or get in the way of the guards.
     phrases:
       whens-changing-guard:
         target: Nöbet değişimi kaçta?
@@ -48,8 +51,18 @@ venues:
     localName: Anadolu Medeniyetleri Müzesi
     scenario: museum
     position: [39.9384, 32.8619]
-    note: An Ottoman market hall holds Anatolia’s earliest art. Follow the outer gallery in date order, and save the Hittite reliefs in the central hall for last. Attendants know the finds by site, so ask for “Çatalhöyük” or “Gordion”.
+    note: >-
+      An Ottoman market hall holds Anatolia’s earliest art. Follow the outer gallery in date order, and save the Hittite reliefs in the
+      central hall for last. Attendants know the finds by site, so ask for “Çatalhöyük” or “Gordion”.
     phrases:
+      which-hall-has-hittite:
+        target: Hitit kabartmaları hangi salonda?
+        english: Which hall has the Hittite reliefs?
+        responses:
+          - target: Orta salonda.
+            meaning: The central hall.
+          - target: Kubbelerin altında.
+            meaning: Under the domes.
       walk-to-castle:
         target: Buradan kaleye nasıl çıkarım?
         english: How do I get up to the castle from here?
@@ -66,22 +79,6 @@ venues:
             meaning: In the Çatalhöyük section.
           - target: Girişte, sağda.
             meaning: By the entrance, on the right.
-      which-hall-has-hittite:
-        target: Hitit kabartmaları hangi salonda?
-        english: Which hall has the Hittite reliefs?
-        responses:
-          - target: Orta salonda.
-            meaning: The central hall.
-          - target: Kubbelerin altında.
-            meaning: Under the domes.
-      what-were-sun-discs:
-        target: Güneş kursları ne için kullanılırdı?
-        english: What were the sun discs for?
-        responses:
-          - target: Törenler için.
-            meaning: For ceremonies.
-          - target: Kesin bilinmiyor.
-            meaning: No one’s certain.
       midass-table-here:
         target: Midas’ın masası burada mı?
         english: Is Midas’s table here?
@@ -90,14 +87,25 @@ venues:
             meaning: In the Phrygian section.
           - target: Evet, ahşap olan.
             meaning: Yes, the wooden one.
+      what-were-sun-discs:
+        isSmallTalk: true
+        target: Güneş kursları ne için kullanılırdı?
+        english: What were the sun discs for?
+        responses:
+          - target: Törenler için.
+            meaning: For ceremonies.
+          - target: Kesin bilinmiyor.
+            meaning: No one’s certain.
   ankara-castle:
     name: Ankara Castle
     localName: Ankara Kalesi
-    scenario: museum
     kind: Castle
+    scenario: outdoor_sight
     position: [39.939, 32.865]
     matchRadiusM: 250
-    note: People still live inside the citadel, so ask before photographing doorways or children. Tell a taxi driver “Kale” and walk in by the clock tower gate. The ramparts have few railings; keep back from the edge.
+    note: >-
+      People still live inside the citadel, so ask before photographing doorways or children. Tell a taxi driver “Kale” and walk in by the
+      clock tower gate. The ramparts have few railings; keep back from the edge.
     phrases:
       which-lane-leads-up:
         target: Burca çıkan yol hangisi?
@@ -107,14 +115,6 @@ venues:
             meaning: The slope on the right.
           - target: Düz gidin, sonra merdivenden çıkın.
             meaning: Go straight on, then up the steps.
-      statues-wall-roman:
-        target: Duvardaki heykeller Roma döneminden mi?
-        english: Are the statues in the wall Roman?
-        responses:
-          - target: Evet, eski yapılardan alınmış.
-            meaning: Yes, taken from older buildings.
-          - target: Evet, sütunlar da öyle.
-            meaning: Yes, and so are the columns.
       see-anitkabir-from-here:
         target: Anıtkabir buradan görünür mü?
         english: Can you see Anıtkabir from here?
@@ -131,39 +131,26 @@ venues:
             meaning: Yes, down from the gate.
           - target: Evet ama bugün çoğu kapalı.
             meaning: Yes, but most are shut today.
+      statues-wall-roman:
+        isSmallTalk: true
+        target: Duvardaki heykeller Roma döneminden mi?
+        english: Are the statues in the wall Roman?
+        responses:
+          - target: Evet, eski yapılardan alınmış.
+            meaning: Yes, taken from older buildings.
+          - target: Evet, sütunlar da öyle.
+            meaning: Yes, and so are the columns.
   kocatepe-mosque:
     name: Kocatepe Mosque
     localName: Kocatepe Camii
-    scenario: museum
     kind: Mosque
+    scenario: place_of_worship
     position: [39.9166, 32.8606]
     matchRadiusM: 120
-    note: This huge modern mosque follows classical Ottoman lines, and is among the capital’s main places for funerals. If mourners are gathered in the courtyard, put your camera away and go round them. Carry your shoes to the racks inside.
+    note: >-
+      This huge modern mosque follows classical Ottoman lines, and is among the capital’s main places for funerals. If mourners are gathered
+      in the courtyard, put your camera away and go round them. Carry your shoes to the racks inside.
     phrases:
-      may-photograph-globe-chandelier:
-        target: Büyük avizenin fotoğrafını çekebilir miyim?
-        english: May I photograph the great chandelier?
-        responses:
-          - target: Flaşsız çekin.
-            meaning: Without flash.
-          - target: Namaz bitsin, sonra.
-            meaning: After the prayer.
-      how-many-mosque-hold:
-        target: Bu cami kaç kişi alıyor?
-        english: How many does this mosque hold?
-        responses:
-          - target: Yirmi binden fazla.
-            meaning: Over twenty thousand.
-          - target: Binlerce kişi, bayramda doluyor.
-            meaning: Thousands; it fills on feast days.
-      funeral-courtyard:
-        target: Avluda cenaze mi var?
-        english: Is there a funeral in the courtyard?
-        responses:
-          - target: Evet, biraz bekleyin.
-            meaning: Yes, wait a little.
-          - target: Evet, siz yan kapıyı kullanın.
-            meaning: Yes, so use the side door.
       go-up-galleries:
         target: Üst balkonlara çıkılır mı?
         english: Can you go up to the galleries?
@@ -172,14 +159,41 @@ venues:
             meaning: The stairs are at the back.
           - target: Orası kadınlar için.
             meaning: Those are for women.
+      may-photograph-globe-chandelier:
+        target: Büyük avizenin fotoğrafını çekebilir miyim?
+        english: May I photograph the great chandelier?
+        responses:
+          - target: Flaşsız çekin.
+            meaning: Without flash.
+          - target: Namaz bitsin, sonra.
+            meaning: After the prayer.
+      funeral-courtyard:
+        target: Avluda cenaze mi var?
+        english: Is there a funeral in the courtyard?
+        responses:
+          - target: Evet, biraz bekleyin.
+            meaning: Yes, wait a little.
+          - target: Evet, siz yan kapıyı kullanın.
+            meaning: Yes, so use the side door.
+      how-many-mosque-hold:
+        isSmallTalk: true
+        target: Bu cami kaç kişi alıyor?
+        english: How many does this mosque hold?
+        responses:
+          - target: Yirmi binden fazla.
+            meaning: Over twenty thousand.
+          - target: Binlerce kişi, bayramda doluyor.
+            meaning: Thousands; it fills on feast days.
   haci-bayram-mosque:
     name: Hacı Bayram Mosque
     localName: Hacı Bayram Camii
-    scenario: museum
     kind: Mosque
+    scenario: place_of_worship
     position: [39.9444, 32.8579]
     matchRadiusM: 100
-    note: A revered saint’s mosque adjoins the Temple of Augustus, which you view from outside. Most visitors are pilgrims, so cover up and do not step in front of anyone praying at the tomb. Call the saint “Hacı Bayram Veli”.
+    note: >-
+      A revered saint’s mosque adjoins the Temple of Augustus, which you view from outside. Most visitors are pilgrims, so cover up and do
+      not step in front of anyone praying at the tomb. Call the saint “Hacı Bayram Veli”.
     phrases:
       enter-tomb-now:
         target: Türbeyi şu an ziyaret edebilir miyim?
@@ -205,14 +219,6 @@ venues:
             meaning: You can see a little from a distance.
           - target: İçeri girilmiyor.
             meaning: You can’t go inside.
-      who-was-haci-bayram:
-        target: Hacı Bayram kimdi?
-        english: Who was Hacı Bayram?
-        responses:
-          - target: Bir din âlimi.
-            meaning: A religious scholar.
-          - target: Şair ve derviş.
-            meaning: A poet and dervish.
       tomb-by-minaret:
         target: Türbe minarenin yanında mı?
         english: Is the tomb by the minaret?
@@ -221,13 +227,24 @@ venues:
             meaning: Yes, the small dome.
           - target: Ön taraftan dolaşın.
             meaning: Go round by the front.
+      who-was-haci-bayram:
+        isSmallTalk: true
+        target: Hacı Bayram kimdi?
+        english: Who was Hacı Bayram?
+        responses:
+          - target: Bir din âlimi.
+            meaning: A religious scholar.
+          - target: Şair ve derviş.
+            meaning: A poet and dervish.
   atakule:
     name: Atakule
-    scenario: museum
     kind: Tower
+    scenario: attraction
     position: [39.8861, 32.856]
     matchRadiusM: 100
-    note: The tower rises over a shopping centre in Çankaya, with a bag check at the door. Ask at the “danışma”, the information desk, whether the “seyir terası” or viewing deck is open before you look for its lift.
+    note: >-
+      The tower rises over a shopping centre in Çankaya, with a bag check at the door. Ask at the “danışma”, the information desk, whether
+      the “seyir terası” or viewing deck is open before you look for its lift.
     phrases:
       which-floor-tower-lift:
         target: Kule asansörüne hangi kattan biniliyor?
@@ -254,6 +271,7 @@ venues:
           - target: Dışarıdan dolaşın.
             meaning: Go round outside.
       top-restaurant-revolve:
+        isSmallTalk: true
         target: Tepedeki restoran dönüyor mu?
         english: Does the top restaurant revolve?
         responses:
@@ -266,7 +284,9 @@ venues:
     localName: Etnografya Müzesi
     scenario: museum
     position: [39.9329, 32.8548]
-    note: Atatürk lay here until Anıtkabir was ready, and a marble slab in the domed hall marks the spot. Lower your voice as you pass it. For the Seljuk carving, ask for “ahşap eserler”, the woodwork.
+    note: >-
+      Atatürk lay here until Anıtkabir was ready, and a marble slab in the domed hall marks the spot. Lower your voice as you pass it. For
+      the Seljuk carving, ask for “ahşap eserler”, the woodwork.
     phrases:
       where-was-ataturks-first:
         target: Atatürk’ün ilk kabri nerede?
@@ -284,14 +304,6 @@ venues:
             meaning: In the woodwork gallery.
           - target: Son salonda.
             meaning: In the last room.
-      scene-henna-night:
-        target: Bu sahne kına gecesi mi?
-        english: Is this scene a henna night?
-        responses:
-          - target: Evet, düğünden önce.
-            meaning: Yes, before the wedding.
-          - target: Evet, ortadaki gelin.
-            meaning: Yes, the one in the middle is the bride.
       which-room-has-regional:
         target: Yöresel kıyafetler hangi salonda?
         english: Which room has the regional costumes?
@@ -300,12 +312,23 @@ venues:
             meaning: First on the right.
           - target: Buradan başlıyor.
             meaning: They start here.
+      scene-henna-night:
+        isSmallTalk: true
+        target: Bu sahne kına gecesi mi?
+        english: Is this scene a henna night?
+        responses:
+          - target: Evet, düğünden önce.
+            meaning: Yes, before the wedding.
+          - target: Evet, ortadaki gelin.
+            meaning: Yes, the one in the middle is the bride.
   state-art-and-sculpture-museum:
     name: State Art and Sculpture Museum
     localName: Ankara Resim ve Heykel Müzesi
     scenario: museum
     position: [39.9337, 32.8555]
-    note: Locals call this ornate early Republican building “Resim Heykel”. Ask for a painting by its artist, as the English titles mean little to attendants. Check before opening the concert hall door, in case of a rehearsal.
+    note: >-
+      Locals call this ornate early Republican building “Resim Heykel”. Ask for a painting by its artist, as the English titles mean little
+      to attendants. Check before opening the concert hall door, in case of a rehearsal.
     phrases:
       wheres-arms-dealer:
         target: Silah Taciri tablosu nerede?
@@ -332,6 +355,7 @@ venues:
           - target: Yan odada.
             meaning: In the next room.
       what-was-building-originally:
+        isSmallTalk: true
         target: Bu bina eskiden neydi?
         english: What was this building originally?
         responses:
@@ -344,7 +368,9 @@ venues:
     localName: Cumhuriyet Müzesi
     scenario: museum
     position: [39.9408, 32.8523]
-    note: Turkey’s second parliament sat here until 1960. Ask for “İkinci Meclis”, or you may be sent to the first one just up the road. View the chamber from behind the barrier, and let school groups go through ahead of you.
+    note: >-
+      Turkey’s second parliament sat here until 1960. Ask for “İkinci Meclis”, or you may be sent to the first one just up the road. View
+      the chamber from behind the barrier, and let school groups go through ahead of you.
     phrases:
       wheres-debating-chamber:
         target: Meclis salonu nerede?
@@ -354,14 +380,6 @@ venues:
             meaning: In the centre of the building.
           - target: Karşıdaki kapı.
             meaning: The door opposite.
-      was-ataturks-great-speech:
-        target: Nutuk bu salonda mı okundu?
-        english: Was Atatürk’s Great Speech read in this chamber?
-        responses:
-          - target: Evet, altı günde.
-            meaning: Yes, over six days.
-          - target: Evet, şu kürsüden.
-            meaning: Yes, from that rostrum.
       which-building-first-parliament:
         target: Birinci Meclis hangi bina?
         english: Which building is the first parliament?
@@ -378,14 +396,25 @@ venues:
             meaning: No, sitting isn’t allowed.
           - target: Hayır, şeridi geçmeyin lütfen.
             meaning: No, please don’t cross the rope.
+      was-ataturks-great-speech:
+        isSmallTalk: true
+        target: Nutuk bu salonda mı okundu?
+        english: Was Atatürk’s Great Speech read in this chamber?
+        responses:
+          - target: Evet, altı günde.
+            meaning: Yes, over six days.
+          - target: Evet, şu kürsüden.
+            meaning: Yes, from that rostrum.
   roman-baths:
     name: Roman Baths
     localName: Roma Hamamı
-    scenario: museum
     kind: Ancient Site
+    scenario: outdoor_sight
     position: [39.9465, 32.853]
     matchRadiusM: 150
-    note: These are open-air ruins, so say “Roma Hamamı müzesi” or a driver may think you want a wash. Enter from Çankırı Caddesi and keep to the paths. The brick stacks that held up the heated floor are not for standing on.
+    note: >-
+      These are open-air ruins, so say “Roma Hamamı müzesi” or a driver may think you want a wash. Enter from Çankırı Caddesi and keep to
+      the paths. The brick stacks that held up the heated floor are not for standing on.
     phrases:
       walk-among-ruins:
         target: Kalıntıların arasında yürüyebilir miyim?
@@ -395,14 +424,6 @@ venues:
             meaning: Stay on the walkway.
           - target: Evet ama tuğlalara basmayın.
             meaning: Yes, but don’t step on the bricks.
-      what-did-these-bricks:
-        target: Bu tuğlalar ne işe yarardı?
-        english: What did these bricks do?
-        responses:
-          - target: Zemini ısıtmaya yarardı.
-            meaning: They served to heat the floor.
-          - target: Arasından sıcak hava geçerdi.
-            meaning: Hot air passed between them.
       where-was-cold-pool:
         target: Soğuk havuz neredeydi?
         english: Where was the cold pool?
@@ -411,14 +432,6 @@ venues:
             meaning: In the front part.
           - target: Planda işaretli.
             meaning: It’s marked on the plan.
-      which-emperor-built:
-        target: Hangi imparator yaptırdı?
-        english: Which emperor built it?
-        responses:
-          - target: Caracalla.
-            meaning: It was Caracalla.
-          - target: Panoda adı var.
-            meaning: His name’s on the board.
       which-way-colonnaded-road:
         target: Sütunlu yol ne tarafta?
         english: Which way is the colonnaded road?
@@ -427,13 +440,33 @@ venues:
             meaning: At the edge of the site.
           - target: Girişten sağa.
             meaning: Right from the entrance.
+      what-did-these-bricks:
+        isSmallTalk: true
+        target: Bu tuğlalar ne işe yarardı?
+        english: What did these bricks do?
+        responses:
+          - target: Zemini ısıtmaya yarardı.
+            meaning: They served to heat the floor.
+          - target: Arasından sıcak hava geçerdi.
+            meaning: Hot air passed between them.
+      which-emperor-built:
+        isSmallTalk: true
+        target: Hangi imparator yaptırdı?
+        english: Which emperor built it?
+        responses:
+          - target: Caracalla.
+            meaning: It was Caracalla.
+          - target: Panoda adı var.
+            meaning: His name’s on the board.
   ulucanlar-prison-museum:
     name: Ulucanlar Prison Museum
     localName: Ulucanlar Cezaevi Müzesi
     scenario: museum
     position: [39.9383, 32.8731]
     matchRadiusM: 100
-    note: Poets and politicians were held in this prison, and some visitors come to remember people they knew. Avoid playful photos, above all at the gallows. With children, ask at the door about the dark isolation cells.
+    note: >-
+      Poets and politicians were held in this prison, and some visitors come to remember people they knew. Avoid playful photos, above all
+      at the gallows. With children, ask at the door about the dark isolation cells.
     phrases:
       cells-frightening-children:
         target: Hücreler çocuklar için korkutucu mu?
@@ -443,14 +476,6 @@ venues:
             meaning: A little; there are sound effects.
           - target: Çocukla o koridora girmeyin.
             meaning: Don’t take a child down that corridor.
-      was-nazim-hikmet-held:
-        target: Nazım Hikmet burada yattı mı?
-        english: Was Nazım Hikmet held here?
-        responses:
-          - target: Evet, bir süre.
-            meaning: Yes, for a time.
-          - target: Evet, içeride fotoğrafı var.
-            meaning: Yes, there’s a photo of him inside.
       wheres-ward-nicknamed-hilton:
         target: Hilton koğuşu nerede?
         english: Where’s the ward nicknamed the Hilton?
@@ -459,7 +484,17 @@ venues:
             meaning: Near the entrance.
           - target: Küçük merdivenden çıkın.
             meaning: Up the little stairs.
+      was-nazim-hikmet-held:
+        isSmallTalk: true
+        target: Nazım Hikmet burada yattı mı?
+        english: Was Nazım Hikmet held here?
+        responses:
+          - target: Evet, bir süre.
+            meaning: Yes, for a time.
+          - target: Evet, içeride fotoğrafı var.
+            meaning: Yes, there’s a photo of him inside.
       when-did-prison-close:
+        isSmallTalk: true
         target: Cezaevi ne zaman kapandı?
         english: When did the prison close?
         responses:
@@ -469,12 +504,23 @@ venues:
             meaning: About twenty years ago.
   kugulu-park:
     name: Kuğulu Park
-    scenario: museum
+    englishName: Swan Park
     kind: Park
+    scenario: outdoor_sight
     position: [39.9019, 32.8602]
     matchRadiusM: 100
-    note: Swans give this small park its name, and “Kuğulu” alone is enough for a taxi driver. Buy a dark Ankara simit from a cart, but do not share it with the birds. Ask “Boş mu?” before joining someone on a bench.
+    note: >-
+      Swans give this small park its name, and “Kuğulu” alone is enough for a taxi driver. Buy a dark Ankara simit from a cart, but do not
+      share it with the birds. Ask “Boş mu?” before joining someone on a bench.
     phrases:
+      which-street-tunali:
+        target: Tunalı hangi cadde?
+        english: Which street is Tunalı?
+        responses:
+          - target: Hemen yukarıdaki.
+            meaning: The one just above.
+          - target: Mağazaların olduğu cadde.
+            meaning: The one with the shops.
       swans-given-bread:
         target: Kuğulara ekmek verilir mi?
         english: Can the swans be given bread?
@@ -491,14 +537,6 @@ venues:
             meaning: At the far end of the pond.
           - target: Yuvada olabilirler.
             meaning: They may be in their shelter.
-      which-street-tunali:
-        target: Tunalı hangi cadde?
-        english: Which street is Tunalı?
-        responses:
-          - target: Hemen yukarıdaki.
-            meaning: The one just above.
-          - target: Mağazaların olduğu cadde.
-            meaning: The one with the shops.
       one-ankara-simit:
         target: Bir Ankara simidi lütfen.
         english: One Ankara simit, please.
@@ -512,7 +550,8 @@ venues:
     scenario: restaurant
     position: [39.9385, 32.856]
     matchRadiusM: 100
-    note: This Ulus lokanta has long fed civil servants. Choose from the counter at lunchtime.
+    note: >-
+      This Ulus lokanta has long fed civil servants. Choose from the counter at lunchtime.
     phrases:
       ankara-lamb-rice:
         target: Bir Ankara tava alayım.
@@ -552,7 +591,8 @@ venues:
     scenario: train_station
     position: [39.935, 32.843]
     matchRadiusM: 220
-    note: The high-speed terminal stands behind the 1930s station. Check which building your train uses.
+    note: >-
+      The high-speed terminal stands behind the 1930s station. Check which building your train uses.
     phrases:
       eastern-express-from-old:
         target: Doğu Ekspresi eski gardan mı kalkıyor?
@@ -591,7 +631,9 @@ venues:
     scenario: metro_bus
     position: [39.9208, 32.8541]
     matchRadiusM: 160
-    note: The metro and the Ankaray line cross here, so name your stop and let staff point to the right one. Exits are many; ask by street or landmark, such as “Güvenpark” for the minibuses. The same card works on both lines.
+    note: >-
+      The metro and the Ankaray line cross here, so name your stop and let staff point to the right one. Exits are many; ask by street or
+      landmark, such as “Güvenpark” for the minibuses. The same card works on both lines.
     phrases:
       wheres-way-ankaray-line:
         target: Ankaray’a nereden geçilir?
@@ -631,7 +673,9 @@ venues:
     scenario: airport
     position: [40.115, 32.993]
     matchRadiusM: 1400
-    note: The airport lies well north of Ankara, and shuttle buses wait outside arrivals. Tell the driver “Kızılay” for the centre or “AŞTİ” for the coach station before your case is loaded. Ask how to pay, as operators differ.
+    note: >-
+      The airport lies well north of Ankara, and shuttle buses wait outside arrivals. Tell the driver “Kızılay” for the centre or “AŞTİ” for
+      the coach station before your case is loaded. Ask how to pay, as operators differ.
     phrases:
       where-kizilay-bus-stop:
         target: Kızılay otobüsü nerede duruyor?

@@ -6,11 +6,21 @@ venues:
   hadrians-gate:
     name: Hadrian’s Gate
     localName: Hadrian Kapısı
-    scenario: museum
     kind: Monument
+    scenario: outdoor_sight
     position: [36.8853, 30.7087]
-    note: This Roman triple arch leads into the old town, and locals know it as “Üçkapılar”. Have a taxi drop you on the avenue, since the gate is for walkers only. Steps lead down to the Roman paving, so wheeled cases need lifting.
+    note: >-
+      This Roman triple arch leads into the old town, and locals know it as “Üçkapılar”. Have a taxi drop you on the avenue, since the gate
+      is for walkers only. Steps lead down to the Roman paving, so wheeled cases need lifting.
     phrases:
+      way-into-old-town:
+        target: Kaleiçi’ne buradan mı girilir?
+        english: Is this the way into the old town?
+        responses:
+          - target: Evet, kemerden geçin.
+            meaning: Yes, through the arch.
+          - target: Evet ama sadece yürüyerek.
+            meaning: Yes, but only on foot.
       three-gates:
         target: Üçkapılar burası mı?
         english: Is this the Three Gates?
@@ -20,6 +30,7 @@ venues:
           - target: Tam önündesiniz.
             meaning: You’re right in front.
       those-ruts-from-wheels:
+        isSmallTalk: true
         target: Yerdekiler tekerlek izi mi?
         english: Are those ruts from wheels?
         responses:
@@ -27,15 +38,8 @@ venues:
             meaning: Yes, they date from Roman times.
           - target: Öyle diyorlar.
             meaning: So people say.
-      way-into-old-town:
-        target: Kaleiçi’ne buradan mı girilir?
-        english: Is this the way into the old town?
-        responses:
-          - target: Evet, kemerden geçin.
-            meaning: Yes, through the arch.
-          - target: Evet ama sadece yürüyerek.
-            meaning: Yes, but only on foot.
       when-did-hadrian-come:
+        isSmallTalk: true
         target: Hadrian buraya ne zaman geldi?
         english: When did Hadrian come here?
         responses:
@@ -46,10 +50,12 @@ venues:
   yivli-minaret-mosque:
     name: Yivli Minaret Mosque
     localName: Yivli Minare Camii
-    scenario: museum
     kind: Mosque
+    scenario: place_of_worship
     position: [36.8866, 30.7045]
-    note: The fluted Seljuk minaret is the city’s emblem; ask for “Yivli Minare”, just below the clock tower. Admire it from the courtyard, as it is not for climbing. The mosque is in use, so go in between prayers, with beachwear covered.
+    note: >-
+      The fluted Seljuk minaret is the city’s emblem; ask for “Yivli Minare”, just below the clock tower. Admire it from the courtyard, as
+      it is not for climbing. The mosque is in use, so go in between prayers, with beachwear covered.
     phrases:
       way-down-to-mosque:
         target: Meydandan camiye nereden inilir?
@@ -59,22 +65,6 @@ venues:
             meaning: By the lane next to the clock tower.
           - target: Şu merdivenden inin, hemen aşağıda.
             meaning: Go down those steps; it’s just below.
-      how-many-flutes-has:
-        target: Minarede kaç yiv var?
-        english: How many flutes has the minaret?
-        responses:
-          - target: Sekiz tane.
-            meaning: Eight.
-          - target: Bildiğim kadarıyla sekiz.
-            meaning: Eight, as far as I know.
-      what-channels-under-glass:
-        target: Camın altındaki kanallar ne?
-        english: What are the channels under the glass?
-        responses:
-          - target: Eski su yolları.
-            meaning: Old water conduits.
-          - target: Su kanalları, kazıda bulundu.
-            meaning: Water channels, found in a dig.
       which-building-dervish-lodge:
         target: Mevlevihane hangi bina?
         english: Which building is the dervish lodge?
@@ -83,7 +73,26 @@ venues:
             meaning: The domed one above.
           - target: Avlunun öbür ucunda.
             meaning: Across the courtyard.
+      how-many-flutes-has:
+        isSmallTalk: true
+        target: Minarede kaç yiv var?
+        english: How many flutes has the minaret?
+        responses:
+          - target: Sekiz tane.
+            meaning: Eight.
+          - target: Bildiğim kadarıyla sekiz.
+            meaning: Eight, as far as I know.
+      what-channels-under-glass:
+        isSmallTalk: true
+        target: Camın altındaki kanallar ne?
+        english: What are the channels under the glass?
+        responses:
+          - target: Eski su yolları.
+            meaning: Old water conduits.
+          - target: Su kanalları, kazıda bulundu.
+            meaning: Water channels, found in a dig.
       minaret-seljuk:
+        isSmallTalk: true
         target: Bu minare Selçuklu eseri mi?
         english: Is this minaret Seljuk?
         responses:
@@ -94,11 +103,12 @@ venues:
   old-harbour:
     name: Old Harbour
     localName: Kaleiçi Yat Limanı
-    scenario: metro_bus
     kind: Harbour
+    scenario: boat_cable_car
     position: [36.8843, 30.7017]
     matchRadiusM: 150
-    note: Excursion boats fill the Roman harbour. Agree the route, length and price before boarding.
+    note: >-
+      Excursion boats fill the Roman harbour. Agree the route, length and price before boarding.
     phrases:
       boat-go-as-far:
         target: Tekne şelaleye kadar gidiyor mu?
@@ -138,16 +148,10 @@ venues:
     scenario: beach
     position: [36.876, 30.66]
     matchRadiusM: 600
-    note: This long pebble beach shelves steeply, so wear water shoes and keep children within reach. You may lay a towel on the open stretches, while loungers belong to the cafés behind. Ask “Ücretli mi?” before you take one.
+    note: >-
+      This long pebble beach shelves steeply, so wear water shoes and keep children within reach. You may lay a towel on the open stretches,
+      while loungers belong to the cafés behind. Ask “Ücretli mi?” before you take one.
     phrases:
-      pebbles-all-along:
-        target: Sahilin tamamı çakıl mı?
-        english: Is it pebbles all along?
-        responses:
-          - target: Evet, terlik giyin.
-            meaning: Yes, wear sandals.
-          - target: Evet, kum isterseniz Lara’ya gidin.
-            meaning: Yes; if you want sand, go to Lara.
       which-council-beach:
         target: Belediye plajı hangisi?
         english: Which is the council beach?
@@ -156,14 +160,14 @@ venues:
             meaning: At the Varyant end.
           - target: Biraz daha yürüyün.
             meaning: Walk a bit further.
-      why-water-cold-here:
-        target: Su burada neden soğuk?
-        english: Why is the water cold here?
+      pebbles-all-along:
+        target: Sahilin tamamı çakıl mı?
+        english: Is it pebbles all along?
         responses:
-          - target: Kaynak suyu karışıyor.
-            meaning: Spring water flows in.
-          - target: Dağdan su geliyor, ilerisi daha sıcak.
-            meaning: Water comes off the mountains; it’s warmer further on.
+          - target: Evet, terlik giyin.
+            meaning: Yes, wear sandals.
+          - target: Evet, kum isterseniz Lara’ya gidin.
+            meaning: Yes; if you want sand, go to Lara.
       tram-top-hill:
         target: Tramvay durağı yokuşun başında mı?
         english: Is the tram stop at the top of the hill?
@@ -172,13 +176,24 @@ venues:
             meaning: Yes, the museum stop.
           - target: Evet ama otobüs durağı daha yakın.
             meaning: Yes, but the bus stop is nearer.
+      why-water-cold-here:
+        isSmallTalk: true
+        target: Su burada neden soğuk?
+        english: Why is the water cold here?
+        responses:
+          - target: Kaynak suyu karışıyor.
+            meaning: Spring water flows in.
+          - target: Dağdan su geliyor, ilerisi daha sıcak.
+            meaning: Water comes off the mountains; it’s warmer further on.
   lara-beach:
     name: Lara Beach
     localName: Lara Plajı
     scenario: beach
     position: [36.849, 30.835]
     matchRadiusM: 600
-    note: Dark sand runs east towards the resort hotels and gets very hot underfoot, so keep your sandals on. Ask the driver for “Lara halk plajı”, because Lara is also a large district. Loungers in front of hotels are for their guests.
+    note: >-
+      Dark sand runs east towards the resort hotels and gets very hot underfoot, so keep your sandals on. Ask the driver for “Lara halk
+      plajı”, because Lara is also a large district. Loungers in front of hotels are for their guests.
     phrases:
       which-way-sand-sculptures:
         target: Kum heykeller ne tarafta?
@@ -217,7 +232,8 @@ venues:
     localName: Mermerli Plajı
     scenario: beach
     position: [36.8829, 30.7027]
-    note: This tiny cove lies under the old town walls. Pay at the restaurant above.
+    note: >-
+      This tiny cove lies under the old town walls. Pay at the restaurant above.
     phrases:
       beach-reached-through-restaurant:
         target: Plaja restorandan mı iniliyor?
@@ -254,11 +270,13 @@ venues:
   upper-duden-waterfall:
     name: Upper Düden Waterfall
     localName: Düden Şelalesi
-    scenario: museum
     kind: Waterfall
+    scenario: outdoor_sight
     position: [36.9645, 30.7268]
     matchRadiusM: 200
-    note: There are two Düden falls, so tell your driver “Yukarı Düden” for this shaded park. A narrow stair leads to the cave behind the water; let people come up before you go down. It drips inside, so cover your camera.
+    note: >-
+      There are two Düden falls, so tell your driver “Yukarı Düden” for this shaded park. A narrow stair leads to the cave behind the water;
+      let people come up before you go down. It drips inside, so cover your camera.
     phrases:
       get-behind-falls:
         target: Şelalenin arkasına geçilir mi?
@@ -294,11 +312,13 @@ venues:
             meaning: They make it at the exit.
   perge:
     name: Perge
-    scenario: museum
     kind: Ancient City
+    scenario: outdoor_sight
     position: [36.961, 30.854]
     matchRadiusM: 600
-    note: "Colonnaded streets cross this large Roman city with almost no shade, so bring a hat and water. The theatre stands apart on the approach road: ask about it at the ticket window and keep your ticket. Stay out of fenced digs."
+    note: >-
+      Colonnaded streets cross this large Roman city with almost no shade, so bring a hat and water. The theatre stands apart on the
+      approach road: ask about it at the ticket window and keep your ticket. Stay out of fenced digs.
     phrases:
       ticket-covers-theatre:
         target: Bu biletle tiyatroya da girebilir miyim?
@@ -316,22 +336,6 @@ venues:
             meaning: Under the arches.
           - target: Otopark tarafından.
             meaning: From the car park side.
-      what-was-street-channel:
-        target: Caddedeki kanal ne işe yarardı?
-        english: What was the street channel for?
-        responses:
-          - target: Çeşmenin suyu akardı.
-            meaning: The fountain’s water ran down it.
-          - target: Caddeyi serinletirdi.
-            meaning: It cooled the street.
-      what-period-round-towers:
-        target: Yuvarlak kuleler hangi dönemden?
-        english: What period are the round towers?
-        responses:
-          - target: Helenistik dönem.
-            meaning: Hellenistic.
-          - target: Roma’dan önce.
-            meaning: Before the Romans.
       walk-aksu-tram:
         target: Aksu tramvay durağına yürünür mü?
         english: Can you walk to the Aksu tram stop?
@@ -340,13 +344,33 @@ venues:
             meaning: It takes half an hour.
           - target: Bu sıcakta yürümeyin.
             meaning: Not in this heat.
+      what-was-street-channel:
+        isSmallTalk: true
+        target: Caddedeki kanal ne işe yarardı?
+        english: What was the street channel for?
+        responses:
+          - target: Çeşmenin suyu akardı.
+            meaning: The fountain’s water ran down it.
+          - target: Caddeyi serinletirdi.
+            meaning: It cooled the street.
+      what-period-round-towers:
+        isSmallTalk: true
+        target: Yuvarlak kuleler hangi dönemden?
+        english: What period are the round towers?
+        responses:
+          - target: Helenistik dönem.
+            meaning: Hellenistic.
+          - target: Roma’dan önce.
+            meaning: Before the Romans.
   aspendos:
     name: Aspendos
-    scenario: museum
     kind: Roman Theatre
+    scenario: outdoor_sight
     position: [36.9389, 31.1722]
     matchRadiusM: 350
-    note: This Roman theatre still stages performances, which are ticketed apart from a daytime visit. Take the worn upper steps slowly, and bring a cushion for a show. If you came by taxi, agree a wait and a stop at the “su kemerleri”, the aqueducts.
+    note: >-
+      This Roman theatre still stages performances, which are ticketed apart from a daytime visit. Take the worn upper steps slowly, and
+      bring a cushion for a show. If you came by taxi, agree a wait and a stop at the “su kemerleri”, the aqueducts.
     phrases:
       opera-theatre-tonight:
         target: Tiyatroda bu akşam opera var mı?
@@ -356,14 +380,6 @@ venues:
             meaning: No, that’s at festival time.
           - target: Var, bileti ayrı satılıyor.
             meaning: Yes, ticketed separately.
-      sound-carry-top:
-        target: Ses en üstten duyulur mu?
-        english: Does sound carry to the top?
-        responses:
-          - target: Duyulur, çıkıp deneyin.
-            meaning: It does; go up and try.
-          - target: Çok net duyulur.
-            meaning: Very clearly.
       where-aqueducts:
         target: Su kemerleri nerede?
         english: Where are the aqueducts?
@@ -380,13 +396,23 @@ venues:
             meaning: We hire them out on concert days.
           - target: Kendiniz getirin.
             meaning: Bring your own.
+      sound-carry-top:
+        isSmallTalk: true
+        target: Ses en üstten duyulur mu?
+        english: Does sound carry to the top?
+        responses:
+          - target: Duyulur, çıkıp deneyin.
+            meaning: It does; go up and try.
+          - target: Çok net duyulur.
+            meaning: Very clearly.
   termessos:
     name: Termessos
-    scenario: museum
     kind: Ancient City
+    scenario: outdoor_sight
     position: [36.9825, 30.4647]
     matchRadiusM: 600
-    note: These mountain ruins defied Alexander the Great. Wear boots and carry water.
+    note: >-
+      These mountain ruins defied Alexander the Great. Wear boots and carry water.
     phrases:
       how-long-climb-theatre:
         target: Tiyatroya çıkmak ne kadar sürer?
@@ -422,11 +448,12 @@ venues:
             meaning: It’s a long way; you need a car.
   phaselis:
     name: Phaselis
-    scenario: museum
     kind: Ancient City
+    scenario: outdoor_sight
     position: [36.525, 30.552]
     matchRadiusM: 500
-    note: Ruins stand in pine woods between three bays. Bring swimwear and light no fires.
+    note: >-
+      Ruins stand in pine woods between three bays. Bring swimwear and light no fires.
     phrases:
       swim-ancient-harbour:
         target: Antik limanda yüzülür mü?
@@ -463,11 +490,13 @@ venues:
   karaalioglu-park:
     name: Karaalioğlu Park
     localName: Karaalioğlu Parkı
-    scenario: museum
     kind: Park
+    scenario: outdoor_sight
     position: [36.879, 30.707]
     matchRadiusM: 220
-    note: Clifftop terraces look across the gulf, and families stroll here at sunset. Many locals say “Karaoğlan Parkı”, so try that if you get a blank look. Stay behind the walls, as the cliff edges crumble.
+    note: >-
+      Clifftop terraces look across the gulf, and families stroll here at sunset. Many locals say “Karaoğlan Parkı”, so try that if you get
+      a blank look. Stay behind the walls, as the cliff edges crumble.
     phrases:
       which-way-hidirlik-tower:
         target: Hıdırlık Kulesi ne tarafta?
@@ -477,14 +506,6 @@ venues:
             meaning: On the right, facing the sea.
           - target: Parkın ucunda.
             meaning: At the park’s edge.
-      what-mountains-opposite:
-        target: Karşıdaki dağların adı ne?
-        english: What are the mountains opposite?
-        responses:
-          - target: Bey Dağları.
-            meaning: The Bey Mountains.
-          - target: Toroslar.
-            meaning: The Taurus range.
       wheres-big-hand-sculpture:
         target: Büyük el heykeli nerede?
         english: Where’s the big hand sculpture?
@@ -501,12 +522,22 @@ venues:
             meaning: At the beach further on.
           - target: Buradan inmeyin, tehlikeli.
             meaning: Don’t go down here; it’s dangerous.
+      what-mountains-opposite:
+        isSmallTalk: true
+        target: Karşıdaki dağların adı ne?
+        english: What are the mountains opposite?
+        responses:
+          - target: Bey Dağları.
+            meaning: The Bey Mountains.
+          - target: Toroslar.
+            meaning: The Taurus range.
   7-mehmet:
     name: 7 Mehmet
     scenario: restaurant
     position: [36.8806, 30.6692]
     matchRadiusM: 150
-    note: Generations of one family have cooked Antalya dishes here. Book for dinner.
+    note: >-
+      Generations of one family have cooked Antalya dishes here. Book for dinner.
     phrases:
       bean-salad-come-with:
         target: Piyazınız tahinli mi?
@@ -546,7 +577,9 @@ venues:
     scenario: airport
     position: [36.8993, 30.8014]
     matchRadiusM: 1500
-    note: The terminals are far apart, so tell your driver “iç hatlar” for domestic or give the international terminal number. Package transfers meet at the operators’ desks outside arrivals. For town, follow the signs to the Antray tram.
+    note: >-
+      The terminals are far apart, so tell your driver “iç hatlar” for domestic or give the international terminal number. Package transfers
+      meet at the operators’ desks outside arrivals. For town, follow the signs to the Antray tram.
     phrases:
       terminal-one-or-two:
         target: Birinci terminal mi, ikinci mi?
@@ -586,7 +619,8 @@ venues:
     scenario: metro_bus
     position: [36.9212, 30.6648]
     matchRadiusM: 300
-    note: Intercity coaches and coastal minibuses use separate halls. Ask for “ilçeler” for nearby resorts.
+    note: >-
+      Intercity coaches and coastal minibuses use separate halls. Ask for “ilçeler” for nearby resorts.
     phrases:
       which-regional-terminal:
         target: İlçeler terminali hangisi?
@@ -623,20 +657,14 @@ venues:
   kursunlu-waterfall:
     name: Kurşunlu Waterfall
     localName: Kurşunlu Şelalesi
-    scenario: museum
     kind: Waterfall
+    scenario: outdoor_sight
     position: [37.003, 30.821]
     matchRadiusM: 300
-    note: A woodland trail links green pools, which are for looking at rather than swimming. Pay at the park gate, and ask there when the bus returns. Hold the rail on the wet steps by the falls.
+    note: >-
+      A woodland trail links green pools, which are for looking at rather than swimming. Pay at the park gate, and ask there when the bus
+      returns. Hold the rail on the wet steps by the falls.
     phrases:
-      swimming-allowed-pool:
-        target: Gölette yüzmek serbest mi?
-        english: Is swimming allowed in the pool?
-        responses:
-          - target: Hayır, yasak.
-            meaning: No, it’s forbidden.
-          - target: Sadece bakabilirsiniz.
-            meaning: You can only look.
       forest-trail-loop-back:
         target: Orman yolu tekrar girişe çıkıyor mu?
         english: Does the forest trail lead back to the entrance?
@@ -645,6 +673,14 @@ venues:
             meaning: Yes, in forty minutes.
           - target: Hayır, çıkış kapısına gider.
             meaning: No, it leads to the exit.
+      swimming-allowed-pool:
+        target: Gölette yüzmek serbest mi?
+        english: Is swimming allowed in the pool?
+        responses:
+          - target: Hayır, yasak.
+            meaning: No, it’s forbidden.
+          - target: Sadece bakabilirsiniz.
+            meaning: You can only look.
       much-water-season:
         target: Bu mevsimde şelalenin suyu bol mu?
         english: Is there much water in the falls at this time of year?

@@ -6,11 +6,13 @@ venues:
   bodrum-castle:
     name: Bodrum Castle
     localName: Bodrum Kalesi
-    scenario: museum
     kind: Castle
+    scenario: museum
     position: [37.0317, 27.429]
     matchRadiusM: 150
-    note: The crusader castle houses an underwater archaeology museum, with the wrecks in separate halls. Ask at the harbour-side entrance which are open, using the word “batık”, wreck. The steps are many and polished, so avoid flip-flops.
+    note: >-
+      The crusader castle houses an underwater archaeology museum, with the wrecks in separate halls. Ask at the harbour-side entrance which
+      are open, using the word “batık”, wreck. The steps are many and polished, so avoid flip-flops.
     phrases:
       wheres-uluburun-wreck:
         target: Uluburun batığı nerede?
@@ -37,6 +39,7 @@ venues:
           - target: Öğlen kapalı.
             meaning: It’s shut at midday.
       what-did-amphorae-carry:
+        isSmallTalk: true
         target: Amforalarla ne taşınırdı?
         english: What was carried in the amphorae?
         responses:
@@ -47,10 +50,12 @@ venues:
   mausoleum-at-halicarnassus:
     name: Mausoleum at Halicarnassus
     localName: Halikarnas Mozolesi
-    scenario: museum
     kind: Ancient Site
+    scenario: museum
     position: [37.0379, 27.4241]
-    note: Only foundations remain of this ancient Wonder, behind a wall in a residential street. Ask for “Mozole”, uphill from the marina. See the model first to make sense of the pit, and do not climb on the column drums.
+    note: >-
+      Only foundations remain of this ancient Wonder, behind a wall in a residential street. Ask for “Mozole”, uphill from the marina. See
+      the model first to make sense of the pit, and do not climb on the column drums.
     phrases:
       where-is-model:
         target: Mozolenin maketi nerede?
@@ -60,14 +65,6 @@ venues:
             meaning: In the covered section; look there first.
           - target: Şu sergi salonunda.
             meaning: In that exhibition room.
-      where-did-mausoleums-stones:
-        target: Mozolenin taşları nereye gitti?
-        english: Where did the Mausoleum’s stones go?
-        responses:
-          - target: Kalede kullanıldı.
-            meaning: They were used in the castle.
-          - target: Çoğu kalede, heykeller de Londra’da.
-            meaning: Most are in the castle, and the statues in London.
       where-was-burial-chamber:
         target: Mezar odası neredeydi?
         english: Where was the burial chamber?
@@ -76,7 +73,17 @@ venues:
             meaning: In the central pit.
           - target: Merdivenin altında.
             meaning: At the foot of the steps.
+      where-did-mausoleums-stones:
+        isSmallTalk: true
+        target: Mozolenin taşları nereye gitti?
+        english: Where did the Mausoleum’s stones go?
+        responses:
+          - target: Kalede kullanıldı.
+            meaning: They were used in the castle.
+          - target: Çoğu kalede, heykeller de Londra’da.
+            meaning: Most are in the castle, and the statues in London.
       how-tall-was-monument:
+        isSmallTalk: true
         target: Anıtın yüksekliği ne kadardı?
         english: How tall was the monument?
         responses:
@@ -85,6 +92,7 @@ venues:
           - target: Epey yüksekmiş, makette görebilirsiniz.
             meaning: Very tall; you can see it on the model.
       these-reliefs-copies:
+        isSmallTalk: true
         target: Bu kabartmalar kopya mı?
         english: Are these reliefs copies?
         responses:
@@ -95,11 +103,20 @@ venues:
   ancient-theatre:
     name: Ancient Theatre
     localName: Bodrum Antik Tiyatrosu
-    scenario: museum
     kind: Ancient Theatre
+    scenario: outdoor_sight
     position: [37.04, 27.4216]
-    note: The theatre faces the castle from above the main road. Cross with care.
+    note: >-
+      The theatre faces the castle from above the main road. Cross with care.
     phrases:
+      where-cross-main-road:
+        target: Karşıya nereden geçebilirim?
+        english: Where can I cross the road?
+        responses:
+          - target: İlerideki geçitten.
+            meaning: At the crossing further on.
+          - target: Buradan geçmeyin.
+            meaning: Don’t cross here.
       any-concerts-here-summer:
         target: Bu yaz burada konser var mı?
         english: Any concerts here this summer?
@@ -116,14 +133,6 @@ venues:
             meaning: The upper rows.
           - target: Orta sıralardan da görünür.
             meaning: You can see it from the middle rows too.
-      where-cross-main-road:
-        target: Karşıya nereden geçebilirim?
-        english: Where can I cross the road?
-        responses:
-          - target: İlerideki geçitten.
-            meaning: At the crossing further on.
-          - target: Buradan geçmeyin.
-            meaning: Don’t cross here.
       myndos-gate-far:
         target: Myndos Kapısı uzak mı?
         english: Is the Myndos Gate far?
@@ -137,7 +146,9 @@ venues:
     localName: Zeki Müren Sanat Müzesi
     scenario: museum
     position: [37.0303, 27.4397]
-    note: The beloved singer spent his last years in this house, and fans speak of him as “Sanat Güneşi”, the Sun of Art. Ask for “Zeki Müren’in evi” in the street. The rooms are kept as he left them, so touch neither furniture nor costumes.
+    note: >-
+      The beloved singer spent his last years in this house, and fans speak of him as “Sanat Güneşi”, the Sun of Art. Ask for “Zeki Müren’in
+      evi” in the street. The rooms are kept as he left them, so touch neither furniture nor costumes.
     phrases:
       where-stage-costumes:
         target: Sahne kostümleri nerede?
@@ -148,6 +159,7 @@ venues:
           - target: Üst kata da bakın.
             meaning: Look upstairs too.
       his-song-playing:
+        isSmallTalk: true
         target: Çalan şarkı onun mu?
         english: Is that his song playing?
         responses:
@@ -156,6 +168,7 @@ venues:
           - target: Tabii, burada hep onun şarkıları çalar.
             meaning: Of course, we always play his songs here.
       was-car-garden-his:
+        isSmallTalk: true
         target: Bahçedeki araba onun muydu?
         english: Was the car in the garden his?
         responses:
@@ -164,6 +177,7 @@ venues:
           - target: Evet, dokunmayın lütfen.
             meaning: Yes; please don’t touch.
       did-he-draw-these:
+        isSmallTalk: true
         target: Bu desenleri kendisi mi çizdi?
         english: Did he draw these designs?
         responses:
@@ -176,24 +190,10 @@ venues:
     localName: Bodrum Deniz Müzesi
     scenario: museum
     position: [37.0343, 27.4303]
-    note: Model boats tell of the town’s sponge divers, and a large shell collection is upstairs. Ask for “Deniz Müzesi” in the bazaar, making clear that you do not mean the castle. It has its own ticket, bought at the door.
+    note: >-
+      Model boats tell of the town’s sponge divers, and a large shell collection is upstairs. Ask for “Deniz Müzesi” in the bazaar, making
+      clear that you do not mean the castle. It has its own ticket, bought at the door.
     phrases:
-      how-gulet-tirhandil-differ:
-        target: Guletle tırhandilin farkı ne?
-        english: How do a gulet and a tırhandil differ?
-        responses:
-          - target: Tırhandilin iki ucu sivri.
-            meaning: A tırhandil is pointed at both ends.
-          - target: Makette göstereyim.
-            meaning: I’ll show you on a model.
-      how-did-sponge-divers:
-        target: Süngerciler nasıl dalardı?
-        english: How did the sponge divers dive?
-        responses:
-          - target: Bu başlıkla.
-            meaning: With this helmet.
-          - target: Önceleri nefeslerini tutarak.
-            meaning: At first by holding their breath.
       shells-upstairs:
         target: Deniz kabukları üst katta mı?
         english: Are the shells upstairs?
@@ -202,7 +202,26 @@ venues:
             meaning: Yes, thousands.
           - target: Evet, merdiven solda.
             meaning: Yes, the stairs are on the left.
+      how-gulet-tirhandil-differ:
+        isSmallTalk: true
+        target: Guletle tırhandilin farkı ne?
+        english: How do a gulet and a tırhandil differ?
+        responses:
+          - target: Tırhandilin iki ucu sivri.
+            meaning: A tırhandil is pointed at both ends.
+          - target: Makette göstereyim.
+            meaning: I’ll show you on a model.
+      how-did-sponge-divers:
+        isSmallTalk: true
+        target: Süngerciler nasıl dalardı?
+        english: How did the sponge divers dive?
+        responses:
+          - target: Bu başlıkla.
+            meaning: With this helmet.
+          - target: Önceleri nefeslerini tutarak.
+            meaning: At first by holding their breath.
       who-fisherman-halicarnassus:
+        isSmallTalk: true
         target: Halikarnas Balıkçısı kim?
         english: Who is the Fisherman of Halicarnassus?
         responses:
@@ -216,7 +235,9 @@ venues:
     scenario: beach
     position: [37.0265, 27.383]
     matchRadiusM: 500
-    note: This shallow bay suits children and windsurfers. Most loungers belong to the café behind them, so ask the waiter whether ordering covers the seat. Swim clear of the windsurfing lane.
+    note: >-
+      This shallow bay suits children and windsurfers. Most loungers belong to the café behind them, so ask the waiter whether ordering
+      covers the seat. Swim clear of the windsurfing lane.
     phrases:
       where-windsurfing-lessons-given:
         target: Sörf dersi nerede veriliyor?
@@ -252,11 +273,12 @@ venues:
             meaning: Today’s has left.
   gumusluk:
     name: Gümüşlük
-    scenario: meyhane
     kind: Fishing Village
+    scenario: meyhane
     position: [37.054, 27.235]
     matchRadiusM: 400
-    note: Fish restaurants set tables at the water’s edge. Have fish weighed and priced first.
+    note: >-
+      Fish restaurants set tables at the water’s edge. Have fish weighed and priced first.
     phrases:
       wed-table-waters-edge:
         target: Deniz kenarında bir masa istiyoruz.
@@ -296,7 +318,9 @@ venues:
     scenario: airport
     position: [37.248, 27.67]
     matchRadiusM: 1500
-    note: The airport is about forty minutes from Bodrum, and shuttles are timed to flights, so go straight out with your bags. Tell the driver your resort rather than just Bodrum. Most need a further minibus from the “otogar”.
+    note: >-
+      The airport is about forty minutes from Bodrum, and shuttles are timed to flights, so go straight out with your bags. Tell the driver
+      your resort rather than just Bodrum. Most need a further minibus from the “otogar”.
     phrases:
       bodrum-shuttle-wait-flight:
         target: Bodrum servisi uçağı bekler mi?

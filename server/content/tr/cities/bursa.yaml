@@ -6,10 +6,12 @@ venues:
   grand-mosque:
     name: Grand Mosque
     localName: Ulu Cami
-    scenario: museum
     kind: Mosque
+    scenario: place_of_worship
     position: [40.1839, 29.0619]
-    note: Twenty domes cover an indoor fountain and giant calligraphy; ask for “Ulu Cami”. Men wash for prayer at the fountain, so leave its stools free and do not photograph them. Walk behind anyone who is praying.
+    note: >-
+      Twenty domes cover an indoor fountain and giant calligraphy; ask for “Ulu Cami”. Men wash for prayer at the fountain, so leave its
+      stools free and do not photograph them. Walk behind anyone who is praying.
     phrases:
       visitors-door:
         target: Ziyaretçiler hangi kapıdan giriyor?
@@ -19,22 +21,6 @@ venues:
             meaning: You can come in here; shoes go on the rack.
           - target: Şimdi namaz var, biraz bekleyin.
             meaning: There’s a prayer now; wait a little.
-      why-fountain-indoors:
-        target: Şadırvan neden içeride?
-        english: Why is the fountain indoors?
-        responses:
-          - target: Eskiden üstü açıktı.
-            meaning: It was once open to the sky.
-          - target: Bir efsanesi var.
-            meaning: There’s a legend.
-      why-twenty-domes:
-        target: Neden yirmi kubbe var?
-        english: Why twenty domes?
-        responses:
-          - target: Yirmi cami yerine yapılmış.
-            meaning: It was built in place of twenty mosques.
-          - target: Padişah yirmi cami adamış.
-            meaning: The sultan had vowed to build twenty mosques.
       wheres-kaaba-cloth:
         target: Kâbe örtüsü nerede?
         english: Where’s the Kaaba cloth?
@@ -43,7 +29,26 @@ venues:
             meaning: Behind glass.
           - target: Ön duvara yakın.
             meaning: Near the front wall.
+      why-fountain-indoors:
+        isSmallTalk: true
+        target: Şadırvan neden içeride?
+        english: Why is the fountain indoors?
+        responses:
+          - target: Eskiden üstü açıktı.
+            meaning: It was once open to the sky.
+          - target: Bir efsanesi var.
+            meaning: There’s a legend.
+      why-twenty-domes:
+        isSmallTalk: true
+        target: Neden yirmi kubbe var?
+        english: Why twenty domes?
+        responses:
+          - target: Yirmi cami yerine yapılmış.
+            meaning: It was built in place of twenty mosques.
+          - target: Padişah yirmi cami adamış.
+            meaning: The sultan had vowed to build twenty mosques.
       those-planets-pulpit:
+        isSmallTalk: true
         target: Minberdeki şekiller gezegen mi?
         english: Are the shapes on the pulpit planets?
         responses:
@@ -54,10 +59,12 @@ venues:
   green-mosque:
     name: Green Mosque
     localName: Yeşil Cami
-    scenario: museum
     kind: Mosque
+    scenario: place_of_worship
     position: [40.1818, 29.0746]
-    note: This early Ottoman mosque is famed for its tiles, and “Yeşil” is all a taxi driver needs. Step out of your shoes at the marble door. Wait for anyone praying to finish before you approach the tiled niche.
+    note: >-
+      This early Ottoman mosque is famed for its tiles, and “Yeşil” is all a taxi driver needs. Step out of your shoes at the marble door.
+      Wait for anyone praying to finish before you approach the tiled niche.
     phrases:
       may-approach-tiled-prayer:
         target: Çinili mihraba yaklaşabilir miyim?
@@ -76,6 +83,7 @@ venues:
           - target: Dönüp yukarı bakın.
             meaning: Turn and look up.
       what-were-side-rooms:
+        isSmallTalk: true
         target: Yan odalar ne için kullanılırdı?
         english: What were the side rooms for?
         responses:
@@ -84,6 +92,7 @@ venues:
           - target: Dervişler kalırdı.
             meaning: Dervishes stayed there.
       where-did-tile-makers:
+        isSmallTalk: true
         target: Çini ustaları nereden gelmiş?
         english: Where did the tile makers come from?
         responses:
@@ -94,36 +103,21 @@ venues:
   green-tomb:
     name: Green Tomb
     localName: Yeşil Türbe
-    scenario: museum
     kind: Mausoleum
+    scenario: place_of_worship
     position: [40.1814, 29.0748]
     matchRadiusM: 40
-    note: Mehmed I lies in this turquoise tomb. Remove your shoes and speak softly.
+    note: >-
+      Mehmed I lies in this turquoise tomb. Remove your shoes and speak softly.
     phrases:
-      which-sultan-lies-here:
-        target: Burada hangi padişah yatıyor?
-        english: Which sultan lies here?
+      door-open-to-visitors:
+        target: Türbenin içine girebilir miyim?
+        english: May I go inside the tomb?
         responses:
-          - target: Çelebi Mehmet.
-            meaning: Mehmed I.
-          - target: Beşinci padişah.
-            meaning: The fifth sultan.
-      outer-tiles-original:
-        target: Dışarıdaki çiniler orijinal mi?
-        english: Are the outer tiles original?
-        responses:
-          - target: Çoğu yenilendi.
-            meaning: Most were replaced.
-          - target: Hayır ama içeridekiler orijinal.
-            meaning: No, but those inside are.
-      whose-smaller-tombs:
-        target: Küçük sandukalar kimin?
-        english: Whose are the smaller tombs?
-        responses:
-          - target: Çocuklarının.
-            meaning: His children’s.
-          - target: İsimleri önlerinde yazıyor.
-            meaning: Their names are written in front.
+          - target: Buyurun, ayakkabılarınızı kapıda çıkarın.
+            meaning: Go in; take off your shoes at the door.
+          - target: Şu an kapalı, dışını gezebilirsiniz.
+            meaning: It’s closed just now; you can look round the outside.
       walk-emir-sultan:
         target: Emir Sultan’a yürünür mü?
         english: Can you walk to Emir Sultan?
@@ -132,11 +126,41 @@ venues:
             meaning: It takes fifteen minutes.
           - target: Yürünür ama dolmuş da var.
             meaning: You can, but there’s a minibus too.
+      which-sultan-lies-here:
+        isSmallTalk: true
+        target: Burada hangi padişah yatıyor?
+        english: Which sultan lies here?
+        responses:
+          - target: Çelebi Mehmet.
+            meaning: Mehmed I.
+          - target: Beşinci padişah.
+            meaning: The fifth sultan.
+      outer-tiles-original:
+        isSmallTalk: true
+        target: Dışarıdaki çiniler orijinal mi?
+        english: Are the outer tiles original?
+        responses:
+          - target: Çoğu yenilendi.
+            meaning: Most were replaced.
+          - target: Hayır ama içeridekiler orijinal.
+            meaning: No, but those inside are.
+      whose-smaller-tombs:
+        isSmallTalk: true
+        target: Küçük sandukalar kimin?
+        english: Whose are the smaller tombs?
+        responses:
+          - target: Çocuklarının.
+            meaning: His children’s.
+          - target: İsimleri önlerinde yazıyor.
+            meaning: Their names are written in front.
   koza-han:
     name: Koza Han
+    englishName: Silk Bazaar
     scenario: bazaar
     position: [40.1846, 29.0636]
-    note: Silk has been traded in this han since 1491. Browse the upper gallery, asking “Saf ipek mi?” because blends hang beside pure silk. Each group of courtyard tables has its own tea maker, who will come once you sit.
+    note: >-
+      Silk has been traded in this han since 1491. Browse the upper gallery, asking “Saf ipek mi?” because blends hang beside pure silk.
+      Each group of courtyard tables has its own tea maker, who will come once you sit.
     phrases:
       scarf-pure-silk:
         target: Bu eşarp saf ipek mi?
@@ -155,6 +179,7 @@ venues:
           - target: Kuru temizlemeye verin.
             meaning: Dry-clean it.
       cocoons-still-sold:
+        isSmallTalk: true
         target: Hâlâ koza satılıyor mu?
         english: Are cocoons still sold?
         responses:
@@ -163,6 +188,7 @@ venues:
           - target: Koza pazarı artık kurulmuyor.
             meaning: The cocoon market is no longer held.
       whats-middle-courtyard:
+        isSmallTalk: true
         target: Avlunun ortasındaki ne?
         english: What’s in the middle of the courtyard?
         responses:
@@ -173,11 +199,12 @@ venues:
   bursa-cable-car:
     name: Bursa Cable Car
     localName: Bursa Teleferik
-    scenario: metro_bus
     kind: Cable Car
+    scenario: boat_cable_car
     position: [40.1718, 29.0835]
     matchRadiusM: 120
-    note: Cabins climb Uludağ from Teferrüç. Take a coat, and expect closures in wind.
+    note: >-
+      Cabins climb Uludağ from Teferrüç. Take a coat, and expect closures in wind.
     phrases:
       return-uludag:
         target: Uludağ’a gidiş dönüş lütfen.
@@ -213,20 +240,13 @@ venues:
             meaning: You can, and there’s ski hire at the top too.
   cumalikizik:
     name: Cumalıkızık
-    scenario: museum
     kind: Village
+    scenario: outdoor_sight
     position: [40.1755, 29.172]
     matchRadiusM: 300
-    note: Ottoman houses line steep cobbled lanes. They are homes, so ask before looking in.
+    note: >-
+      Ottoman houses line steep cobbled lanes. They are homes, so ask before looking in.
     phrases:
-      wheres-very-narrow-djinn:
-        target: Cin Aralığı nerede?
-        english: Where’s the very narrow Djinn Alley?
-        responses:
-          - target: Yukarıda, tabela var.
-            meaning: Uphill; there’s a sign.
-          - target: İki evin arasında.
-            meaning: Between two houses.
       serve-village-breakfast-garden:
         target: Bahçenizde köy kahvaltısı var mı?
         english: Do you serve a village breakfast in your garden?
@@ -235,6 +255,14 @@ venues:
             meaning: Yes, come in.
           - target: Sadece gözleme.
             meaning: Only gözleme.
+      wheres-very-narrow-djinn:
+        target: Cin Aralığı nerede?
+        english: Where’s the very narrow Djinn Alley?
+        responses:
+          - target: Yukarıda, tabela var.
+            meaning: Uphill; there’s a sign.
+          - target: İki evin arasında.
+            meaning: Between two houses.
       raspberry-jam-own:
         target: Ahududu reçelini kendiniz mi yapıyorsunuz?
         english: Do you make the raspberry jam yourself?
@@ -244,6 +272,7 @@ venues:
           - target: Komşu yapıyor.
             meaning: My neighbour makes it.
       how-old-house:
+        isSmallTalk: true
         target: Bu ev kaç yıllık?
         english: How old is this house?
         responses:
@@ -254,11 +283,13 @@ venues:
   muradiye-complex:
     name: Muradiye Complex
     localName: Muradiye Külliyesi
-    scenario: museum
     kind: Mausoleum
+    scenario: place_of_worship
     position: [40.1908, 29.0462]
     matchRadiusM: 120
-    note: Ottoman princes lie in a garden of domed tombs. Shoes come off at each door, so wear a pair that slips on. If a “türbe” is shut, ask the attendant rather than trying the door, and keep silent while others pray.
+    note: >-
+      Ottoman princes lie in a garden of domed tombs. Shoes come off at each door, so wear a pair that slips on. If a “türbe” is shut, ask
+      the attendant rather than trying the door, and keep silent while others pray.
     phrases:
       which-tombs-open:
         target: Hangi türbelerin içine girilebiliyor?
@@ -277,6 +308,7 @@ venues:
           - target: Biraz arkada.
             meaning: A little further back.
       why-dome-open:
+        isSmallTalk: true
         target: Bu kubbe neden açık?
         english: Why is this dome open?
         responses:
@@ -285,6 +317,7 @@ venues:
           - target: Sultanın vasiyeti.
             meaning: It was the sultan’s last wish.
       prince-mustafa-here:
+        isSmallTalk: true
         target: Şehzade Mustafa burada mı yatıyor?
         english: Is Prince Mustafa buried here?
         responses:
@@ -293,6 +326,7 @@ venues:
           - target: Evet, türbesi biraz ileride.
             meaning: Yes, his tomb is a little further on.
       how-many-tombs-garden:
+        isSmallTalk: true
         target: Bahçede kaç türbe var?
         english: How many tombs are in the garden?
         responses:
@@ -303,11 +337,13 @@ venues:
   tophane-park:
     name: Tophane Park
     localName: Tophane Parkı
-    scenario: museum
     kind: Park
+    scenario: outdoor_sight
     position: [40.1868, 29.0574]
     matchRadiusM: 100
-    note: The first two Ottoman rulers lie here by a clock tower. People come to pray at the tombs, so remove your shoes and dress as for a mosque. Stand aside for the costumed guards, then take tea on the terrace behind.
+    note: >-
+      The first two Ottoman rulers lie here by a clock tower. People come to pray at the tombs, so remove your shoes and dress as for a
+      mosque. Stand aside for the costumed guards, then take tea on the terrace behind.
     phrases:
       which-osman-gazis-tomb:
         target: Osman Gazi’nin türbesi hangisi?
@@ -325,14 +361,6 @@ venues:
             meaning: On the hour.
           - target: Bugünlük bitti.
             meaning: It’s over for today.
-      those-cannon-still-fired:
-        target: Şu toplar hâlâ atılıyor mu?
-        english: Are those cannon still fired?
-        responses:
-          - target: Ramazanda iftar vakti atılıyor.
-            meaning: They’re fired in Ramadan, when the fast ends.
-          - target: Sadece özel günlerde.
-            meaning: Only on special days.
       citadel-gate-downhill:
         target: Saltanat Kapısı aşağıda mı?
         english: Is the Saltanat Gate downhill?
@@ -341,13 +369,22 @@ venues:
             meaning: Yes, two minutes.
           - target: Evet, surları takip edin.
             meaning: Yes, follow the walls.
+      those-cannon-still-fired:
+        isSmallTalk: true
+        target: Şu toplar hâlâ atılıyor mu?
+        english: Are those cannon still fired?
+        responses:
+          - target: Ramazanda iftar vakti atılıyor.
+            meaning: They’re fired in Ramadan, when the fast ends.
+          - target: Sadece özel günlerde.
+            meaning: Only on special days.
   kebapci-iskender:
     name: Kebapçı İskender
     scenario: restaurant
     position: [40.1828, 29.066]
     matchRadiusM: 60
-    note: The small blue shop belongs to the family that named the dish. Queue outside, and wait for the
-      butter before eating.
+    note: >-
+      The small blue shop belongs to the family that named the dish. Queue outside, and wait for the butter before eating.
     phrases:
       portion-half-iskender:
         target: Bir buçuk İskender lütfen.
@@ -383,11 +420,22 @@ venues:
             meaning: The end’s there.
   eski-kaplica:
     name: Eski Kaplıca
+    englishName: Old Thermal Baths
     scenario: hamam
     position: [40.202, 29.0235]
     matchRadiusM: 100
-    note: Hot springs feed this fourteenth-century bath beside the Kervansaray hotel in Çekirge. Men and women have separate sections. Ask for “kese” when you pay if you want a scrub, and rinse at a basin before entering the pool.
+    note: >-
+      Hot springs feed this fourteenth-century bath beside the Kervansaray hotel in Çekirge. Men and women have separate sections. Ask for
+      “kese” when you pay if you want a scrub, and rinse at a basin before entering the pool.
     phrases:
+      come-without-staying-hotel:
+        target: Otelde kalmadan girebilir miyim?
+        english: Can I come without staying at the hotel?
+        responses:
+          - target: Evet, girişi ayrı.
+            meaning: Yes, it has its own entrance.
+          - target: Tabii, ücreti kasaya ödüyorsunuz.
+            meaning: Of course; you pay at the till.
       how-hot-spring-water:
         target: Kaplıca suyu kaç derece?
         english: How hot is the spring water?
@@ -404,15 +452,8 @@ venues:
             meaning: No more than ten minutes.
           - target: Çok kalmayın, ara verip su için.
             meaning: Not long; take breaks and drink water.
-      come-without-staying-hotel:
-        target: Otelde kalmadan girebilir miyim?
-        english: Can I come without staying at the hotel?
-        responses:
-          - target: Evet, girişi ayrı.
-            meaning: Yes, it has its own entrance.
-          - target: Tabii, ücreti kasaya ödüyorsunuz.
-            meaning: Of course; you pay at the till.
       these-columns-byzantine:
+        isSmallTalk: true
         target: Bu sütunlar Bizans döneminden mi?
         english: Are these columns Byzantine?
         responses:
@@ -424,8 +465,10 @@ venues:
     name: Karagöz Museum
     localName: Karagöz Müzesi
     scenario: museum
-    position: [40.2020, 29.0271]
-    note: This small museum celebrates Turkish shadow theatre. Ask on arrival about a “gösteri”, a show, as schools often book them; they are in Turkish but easy to enjoy. Leave the front seats to children and keep your screen dark.
+    position: [40.202, 29.0271]
+    note: >-
+      This small museum celebrates Turkish shadow theatre. Ask on arrival about a “gösteri”, a show, as schools often book them; they are in
+      Turkish but easy to enjoy. Leave the front seats to children and keep your screen dark.
     phrases:
       shadow-play-today:
         target: Bugün gölge oyunu var mı?
@@ -435,22 +478,6 @@ venues:
             meaning: At eleven.
           - target: Sadece gruplara.
             meaning: Only for groups.
-      which-karagoz-which-hacivat:
-        target: Hangisi Karagöz, hangisi Hacivat?
-        english: Which is Karagöz and which Hacivat?
-        responses:
-          - target: Sivri sakallı olan Hacivat.
-            meaning: Hacivat has the pointed beard.
-          - target: Yuvarlak sakallı olan Karagöz.
-            meaning: Karagöz has the round beard.
-      puppets-leather:
-        target: Figürler deriden mi?
-        english: Are the puppets leather?
-        responses:
-          - target: Evet, deve derisi.
-            meaning: Yes, camel hide.
-          - target: Evet, bazıları dana derisi.
-            meaning: Yes, some are calfskin.
       may-look-behind-screen:
         target: Perdenin arkasına bakabilir miyim?
         english: May I look behind the screen?
@@ -459,13 +486,32 @@ venues:
             meaning: After the play.
           - target: Ustaya soralım.
             meaning: Let’s ask the puppeteer.
+      which-karagoz-which-hacivat:
+        isSmallTalk: true
+        target: Hangisi Karagöz, hangisi Hacivat?
+        english: Which is Karagöz and which Hacivat?
+        responses:
+          - target: Sivri sakallı olan Hacivat.
+            meaning: Hacivat has the pointed beard.
+          - target: Yuvarlak sakallı olan Karagöz.
+            meaning: Karagöz has the round beard.
+      puppets-leather:
+        isSmallTalk: true
+        target: Figürler deriden mi?
+        english: Are the puppets leather?
+        responses:
+          - target: Evet, deve derisi.
+            meaning: Yes, camel hide.
+          - target: Evet, bazıları dana derisi.
+            meaning: Yes, some are calfskin.
   irgandi-bridge:
     name: Irgandı Bridge
     localName: Irgandı Köprüsü
     scenario: bazaar
     position: [40.182, 29.071]
     matchRadiusM: 50
-    note: Craft workshops line this fifteenth-century bridge. Ask before photographing the makers.
+    note: >-
+      Craft workshops line this fifteenth-century bridge. Ask before photographing the makers.
     phrases:
       bridge-workshops-open:
         target: Köprüdeki atölyeler açık mı?

@@ -9,7 +9,8 @@ venues:
     scenario: beach
     position: [36.55, 29.113]
     matchRadiusM: 400
-    note: The sheltered lagoon lies in a nature park with an entry fee. Come early in summer.
+    note: >-
+      The sheltered lagoon lies in a nature park with an entry fee. Come early in summer.
     phrases:
       lagoon-side-calmer:
         target: Lagün tarafı daha mı sakin?
@@ -49,7 +50,8 @@ venues:
     scenario: beach
     position: [36.5455, 29.122]
     matchRadiusM: 400
-    note: Paragliders land on the promenade here. Look up before crossing their landing areas.
+    note: >-
+      Paragliders land on the promenade here. Look up before crossing their landing areas.
     phrases:
       paragliding-include-insurance:
         target: Yamaç paraşütüne sigorta dahil mi?
@@ -85,20 +87,13 @@ venues:
             meaning: The sea’s rough; it isn’t going today.
   kayakoy:
     name: Kayaköy
-    scenario: museum
     kind: Abandoned Village
+    scenario: outdoor_sight
     position: [36.575, 29.091]
     matchRadiusM: 400
-    note: This Greek town emptied in the 1923 population exchange. Stay out of unstable houses.
+    note: >-
+      This Greek town emptied in the 1923 population exchange. Stay out of unstable houses.
     phrases:
-      why-was-village-left:
-        target: Köy neden terk edildi?
-        english: Why was the village abandoned?
-        responses:
-          - target: Mübadelede Rumlar gitti.
-            meaning: The Greeks left in the population exchange.
-          - target: Önce mübadele, sonra deprem oldu.
-            meaning: First the population exchange, then an earthquake.
       enter-lower-church:
         target: Aşağı kiliseye girilir mi?
         english: Can you enter the lower church?
@@ -123,14 +118,24 @@ venues:
             meaning: Yes, it’s worth the climb.
           - target: Görünür, yirmi dakikada çıkarsınız.
             meaning: You can; it’s a twenty-minute climb.
+      why-was-village-left:
+        isSmallTalk: true
+        target: Köy neden terk edildi?
+        english: Why was the village abandoned?
+        responses:
+          - target: Mübadelede Rumlar gitti.
+            meaning: The Greeks left in the population exchange.
+          - target: Önce mübadele, sonra deprem oldu.
+            meaning: First the population exchange, then an earthquake.
   tomb-of-amyntas:
     name: Tomb of Amyntas
     localName: Amintas Kaya Mezarı
-    scenario: museum
     kind: Rock Tomb
+    scenario: outdoor_sight
     position: [36.6184, 29.1178]
     matchRadiusM: 100
-    note: A Lycian temple front is carved into the cliff. Climb the steps in the cooler evening.
+    note: >-
+      A Lycian temple front is carved into the cliff. Climb the steps in the cooler evening.
     phrases:
       how-many-steps-tomb:
         target: Mezara kadar kaç basamak var?
@@ -140,22 +145,6 @@ venues:
             meaning: About two hundred.
           - target: Çok değil ama dik.
             meaning: Not many, but steep.
-      who-was-amyntas:
-        target: Amintas kimdi?
-        english: Who was Amyntas?
-        responses:
-          - target: Pek bilinmiyor.
-            meaning: Little is known.
-          - target: Sadece adı yazılı.
-            meaning: Only his name is inscribed.
-      tomb-empty-inside:
-        target: Mezarın içi boş mu?
-        english: Is the tomb empty inside?
-        responses:
-          - target: Evet, soyulmuş.
-            meaning: Yes, it was robbed.
-          - target: Boş, küçük bir oda sadece.
-            meaning: Yes, it’s just a small room.
       wheres-sarcophagus-road:
         target: Yolun ortasındaki lahit nerede?
         english: Where’s the sarcophagus in the road?
@@ -164,14 +153,32 @@ venues:
             meaning: In the street below.
           - target: Kayaköy yolunda.
             meaning: On the Kayaköy road.
+      who-was-amyntas:
+        isSmallTalk: true
+        target: Amintas kimdi?
+        english: Who was Amyntas?
+        responses:
+          - target: Pek bilinmiyor.
+            meaning: Little is known.
+          - target: Sadece adı yazılı.
+            meaning: Only his name is inscribed.
+      tomb-empty-inside:
+        isSmallTalk: true
+        target: Mezarın içi boş mu?
+        english: Is the tomb empty inside?
+        responses:
+          - target: Evet, soyulmuş.
+            meaning: Yes, it was robbed.
+          - target: Boş, küçük bir oda sadece.
+            meaning: Yes, it’s just a small room.
   fethiye-fish-market:
     name: Fethiye Fish Market
     localName: Fethiye Balık Pazarı
-    scenario: meyhane
     kind: Fish Market
+    scenario: market
     position: [36.6222, 29.1123]
-    note: Buy fish at the central stalls and have a surrounding restaurant cook it. Agree both prices
-      first.
+    note: >-
+      Buy fish at the central stalls and have a surrounding restaurant cook it. Agree both prices first.
     phrases:
       cook-fish-ive-bought:
         target: Aldığım balığı pişirir misiniz?
@@ -211,7 +218,9 @@ venues:
     scenario: beach
     position: [36.663, 29.108]
     matchRadiusM: 600
-    note: This breezy beach is known for sunsets; say its name “chah-LUHSH”. Turtles nest here in summer, so keep parasols away from the cages and leave the sand dark at night. Ask for the “dolmuş tekne” to return to Fethiye by water.
+    note: >-
+      This breezy beach is known for sunsets; say its name “chah-LUHSH”. Turtles nest here in summer, so keep parasols away from the cages
+      and leave the sand dark at night. Ask for the “dolmuş tekne” to return to Fethiye by water.
     phrases:
       wheres-water-taxi-fethiye:
         target: Fethiye’ye dolmuş tekne nereden kalkıyor?
@@ -229,14 +238,6 @@ venues:
             meaning: Yes, keep away.
           - target: Evet, yakınına şemsiye dikmeyin.
             meaning: Yes; don’t put a parasol near them.
-      sovalye-island-opposite:
-        target: Karşıdaki Şövalye Adası mı?
-        english: Is that Şövalye Island opposite?
-        responses:
-          - target: Evet, üstünde evler olan.
-            meaning: Yes, the one with houses.
-          - target: Hayır, o daha solda.
-            meaning: No, that’s further left.
       which-end-has-kitesurfing:
         target: Uçurtma sörfü nerede yapılıyor?
         english: Where’s the kitesurfing?
@@ -245,15 +246,33 @@ venues:
             meaning: At the north end of the beach.
           - target: Epey ileride.
             meaning: A good way along.
+      sovalye-island-opposite:
+        isSmallTalk: true
+        target: Karşıdaki Şövalye Adası mı?
+        english: Is that Şövalye Island opposite?
+        responses:
+          - target: Evet, üstünde evler olan.
+            meaning: Yes, the one with houses.
+          - target: Hayır, o daha solda.
+            meaning: No, that’s further left.
   saklikent-gorge:
     name: Saklıkent Gorge
     localName: Saklıkent Kanyonu
-    scenario: museum
     kind: Gorge
+    scenario: outdoor_sight
     position: [36.4738, 29.4035]
     matchRadiusM: 400
-    note: A boardwalk leads to an icy river that you wade. Heed flood warnings and wear water shoes.
+    note: >-
+      A boardwalk leads to an icy river that you wade. Heed flood warnings and wear water shoes.
     phrases:
+      any-flood-risk-today:
+        target: Bugün sel tehlikesi var mı?
+        english: Any flood risk today?
+        responses:
+          - target: Uyarı yok.
+            meaning: There’s no warning.
+          - target: Dağda yağmur var, kapalı.
+            meaning: It’s raining in the hills; we’re closed.
       how-deep-water-gorge:
         target: Kanyonda su ne kadar derin?
         english: How deep is the water in the gorge?
@@ -270,14 +289,6 @@ venues:
             meaning: What size?
           - target: Evet, girişteki dükkânlarda.
             meaning: Yes, at the shops by the entrance.
-      any-flood-risk-today:
-        target: Bugün sel tehlikesi var mı?
-        english: Any flood risk today?
-        responses:
-          - target: Uyarı yok.
-            meaning: There’s no warning.
-          - target: Dağda yağmur var, kapalı.
-            meaning: It’s raining in the hills; we’re closed.
       need-helmet-gorge:
         target: Kanyon için baret lazım mı?
         english: Do I need a helmet for the gorge?
@@ -288,10 +299,13 @@ venues:
             meaning: Yes, you can get one there.
   paspatur:
     name: Paspatur
+    englishName: Fethiye Old Town
     scenario: bazaar
     position: [36.6212, 29.1085]
     matchRadiusM: 130
-    note: The old town’s shaded lanes sell textiles and spices, and most branded goods are copies. A smiling “Sadece bakıyorum”, just looking, satisfies most touts. Ask whether a price is in lira or pounds before you bargain.
+    note: >-
+      The old town’s shaded lanes sell textiles and spices, and most branded goods are copies. A smiling “Sadece bakıyorum”, just looking,
+      satisfies most touts. Ask whether a price is in lira or pounds before you bargain.
     phrases:
       wheres-umbrella-street:
         target: Şemsiyeli sokak nerede?

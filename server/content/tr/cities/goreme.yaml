@@ -6,11 +6,13 @@ venues:
   goreme-open-air-museum:
     name: Göreme Open-Air Museum
     localName: Göreme Açık Hava Müzesi
-    scenario: museum
     kind: Rock Churches
+    scenario: museum
     position: [38.64, 34.8453]
     matchRadiusM: 300
-    note: Painted churches are cut into this monastic valley. Wait your turn at the small doorways, and put your camera away where the guards ask. Keep your ticket for Tokalı Kilise, which is outside the gate and down the road.
+    note: >-
+      Painted churches are cut into this monastic valley. Wait your turn at the small doorways, and put your camera away where the guards
+      ask. Keep your ticket for Tokalı Kilise, which is outside the gate and down the road.
     phrases:
       dark-church-separate-ticket:
         target: Karanlık Kilise için ayrı bilet gerekiyor mu?
@@ -37,6 +39,7 @@ venues:
           - target: Önünde sıra olan.
             meaning: The one with the queue outside.
       where-did-monks-eat:
+        isSmallTalk: true
         target: Keşişler nerede yemek yerdi?
         english: Where did the monks eat?
         responses:
@@ -47,11 +50,13 @@ venues:
   uchisar-castle:
     name: Uçhisar Castle
     localName: Uçhisar Kalesi
-    scenario: museum
     kind: Castle
+    scenario: outdoor_sight
     position: [38.6303, 34.8053]
     matchRadiusM: 130
-    note: Tunnels and open steps climb this rock, which locals simply call “Kale”. Buy your ticket at the foot, and give way on the narrow stairs. The summit is windy, with steep drops, so hold on to hats and children.
+    note: >-
+      Tunnels and open steps climb this rock, which locals simply call “Kale”. Buy your ticket at the foot, and give way on the narrow
+      stairs. The summit is windy, with steep drops, so hold on to hats and children.
     phrases:
       how-many-steps-up:
         target: Kayanın tepesine kaç basamak var?
@@ -61,14 +66,6 @@ venues:
             meaning: Over a hundred.
           - target: On dakikada çıkarsınız.
             meaning: You’ll be up in ten minutes.
-      mountain-erciyes:
-        target: Şu dağ Erciyes mi?
-        english: Is that mountain Erciyes?
-        responses:
-          - target: Evet, karlı olan.
-            meaning: Yes, the snowy one.
-          - target: O Hasan Dağı.
-            meaning: That’s Mount Hasan.
       railings-top:
         target: Tepede korkuluk var mı?
         english: Are there railings on top?
@@ -77,7 +74,17 @@ venues:
             meaning: Not everywhere.
           - target: Pek yok, kenara yaklaşmayın.
             meaning: Not many; keep away from the edge.
+      mountain-erciyes:
+        isSmallTalk: true
+        target: Şu dağ Erciyes mi?
+        english: Is that mountain Erciyes?
+        responses:
+          - target: Evet, karlı olan.
+            meaning: Yes, the snowy one.
+          - target: O Hasan Dağı.
+            meaning: That’s Mount Hasan.
       did-people-live-these:
+        isSmallTalk: true
         target: Bu odalarda insanlar yaşamış mı?
         english: Did people live in these chambers?
         responses:
@@ -88,20 +95,13 @@ venues:
   derinkuyu-underground-city:
     name: Derinkuyu Underground City
     localName: Derinkuyu Yeraltı Şehri
-    scenario: museum
     kind: Underground City
+    scenario: attraction
     position: [38.3735, 34.7348]
     matchRadiusM: 130
-    note: Low tunnels descend many levels here. Skip it if confined spaces trouble you.
+    note: >-
+      Low tunnels descend many levels here. Skip it if confined spaces trouble you.
     phrases:
-      how-many-levels-down:
-        target: Kaç kat aşağı iniyoruz?
-        english: How many levels down do we go?
-        responses:
-          - target: Sekiz kat.
-            meaning: Eight.
-          - target: Epey derin ama yarıda dönebilirsiniz.
-            meaning: It’s quite deep, but you can turn back halfway.
       tunnels-very-narrow:
         target: Tüneller çok dar mı?
         english: Are the tunnels very narrow?
@@ -110,7 +110,16 @@ venues:
             meaning: Yes, you must stoop.
           - target: Aşağısı daha dar.
             meaning: It’s tighter lower down.
+      how-many-levels-down:
+        target: Kaç kat aşağı iniyoruz?
+        english: How many levels down do we go?
+        responses:
+          - target: Sekiz kat.
+            meaning: Eight.
+          - target: Epey derin ama yarıda dönebilirsiniz.
+            meaning: It’s quite deep, but you can turn back halfway.
       how-air-get-down:
+        isSmallTalk: true
         target: Aşağıya hava nasıl geliyor?
         english: How does air get down there?
         responses:
@@ -119,6 +128,7 @@ venues:
           - target: Şu kuyudan.
             meaning: Through that well.
       round-stone-door:
+        isSmallTalk: true
         target: Bu yuvarlak taş bir kapı mı?
         english: Is this round stone a door?
         responses:
@@ -129,12 +139,21 @@ venues:
   kaymakli-underground-city:
     name: Kaymaklı Underground City
     localName: Kaymaklı Yeraltı Şehri
-    scenario: museum
     kind: Underground City
+    scenario: attraction
     position: [38.4599, 34.7524]
     matchRadiusM: 130
-    note: This warren is wider and shallower than Derinkuyu. Agree any guide’s fee first.
+    note: >-
+      This warren is wider and shallower than Derinkuyu. Agree any guide’s fee first.
     phrases:
+      guide-essential-underground:
+        target: Yeraltı şehrini gezmek için rehber şart mı?
+        english: Do I need a guide to visit the underground city?
+        responses:
+          - target: Şart değil.
+            meaning: It’s not essential.
+          - target: Rehberle daha iyi anlarsınız.
+            meaning: You’ll understand more with one.
       blue-arrows-lead-out:
         target: Mavi oklar çıkışa mı gidiyor?
         english: Do the blue arrows lead out?
@@ -144,6 +163,7 @@ venues:
           - target: Evet, mavileri takip edin.
             meaning: Yes, follow the blue ones.
       where-did-they-make:
+        isSmallTalk: true
         target: Şarabı nerede yaparlardı?
         english: Where did they make wine?
         responses:
@@ -152,6 +172,7 @@ venues:
           - target: Bir alt katta.
             meaning: One level down.
       was-first-level-stable:
+        isSmallTalk: true
         target: İlk kat ahır mıydı?
         english: Was the first level a stable?
         responses:
@@ -159,22 +180,16 @@ venues:
             meaning: Yes, for animals.
           - target: Evet, bu bölüm ahırmış.
             meaning: Yes, this part was.
-      guide-essential-underground:
-        target: Yeraltı şehrini gezmek için rehber şart mı?
-        english: Do I need a guide to visit the underground city?
-        responses:
-          - target: Şart değil.
-            meaning: It’s not essential.
-          - target: Rehberle daha iyi anlarsınız.
-            meaning: You’ll understand more with one.
   zelve-open-air-museum:
     name: Zelve Open-Air Museum
     localName: Zelve Açık Hava Müzesi
-    scenario: museum
     kind: Cave Village
+    scenario: outdoor_sight
     position: [38.6686, 34.864]
     matchRadiusM: 350
-    note: Villagers lived in these caves until the 1950s. Ask at the gate which of the three valleys are open, and whether the ticket also covers Paşabağ. Respect the rockfall barriers, however inviting a cave looks.
+    note: >-
+      Villagers lived in these caves until the 1950s. Ask at the gate which of the three valleys are open, and whether the ticket also
+      covers Paşabağ. Respect the rockfall barriers, however inviting a cave looks.
     phrases:
       all-three-valleys-open:
         target: Üç vadi de açık mı?
@@ -192,14 +207,6 @@ venues:
             meaning: In the right-hand valley.
           - target: Şu küçük minarenin olduğu yerde.
             meaning: Where that little minaret is.
-      why-did-villagers-move:
-        target: Köylüler neden taşındı?
-        english: Why did the villagers move?
-        responses:
-          - target: Kayalar düşüyordu.
-            meaning: Rocks were falling.
-          - target: Burada yaşamak tehlikeli hale geldi.
-            meaning: It became dangerous to live here.
       which-way-old-mill:
         target: Eski değirmen ne tarafta?
         english: Which way is the old mill?
@@ -208,14 +215,33 @@ venues:
             meaning: Go left.
           - target: Kilisenin yakınında.
             meaning: Near the church.
+      why-did-villagers-move:
+        isSmallTalk: true
+        target: Köylüler neden taşındı?
+        english: Why did the villagers move?
+        responses:
+          - target: Kayalar düşüyordu.
+            meaning: Rocks were falling.
+          - target: Burada yaşamak tehlikeli hale geldi.
+            meaning: It became dangerous to live here.
   pasabag:
     name: Paşabağ
-    scenario: museum
+    englishName: Monks Valley
     kind: Fairy Chimneys
+    scenario: outdoor_sight
     position: [38.6778, 34.8545]
     matchRadiusM: 300
-    note: Capped fairy chimneys rise among vines. Stay on the paths, as the rock is soft.
+    note: >-
+      Capped fairy chimneys rise among vines. Stay on the paths, as the rock is soft.
     phrases:
+      ticket-valid-zelve:
+        target: Bu bilet Zelve’de geçer mi?
+        english: Is this ticket valid at Zelve?
+        responses:
+          - target: Evet, aynı gün.
+            meaning: Yes, the same day.
+          - target: Gişeye sorun.
+            meaning: Ask at the window.
       which-three-headed-chimney:
         target: Üç başlı peribacası hangisi?
         english: Which is the three-headed chimney?
@@ -232,15 +258,8 @@ venues:
             meaning: Climbing’s forbidden.
           - target: Aşağıdan bakın.
             meaning: Look from below.
-      ticket-valid-zelve:
-        target: Bu bilet Zelve’de geçer mi?
-        english: Is this ticket valid at Zelve?
-        responses:
-          - target: Evet, aynı gün.
-            meaning: Yes, the same day.
-          - target: Gişeye sorun.
-            meaning: Ask at the window.
       how-did-these-caps:
+        isSmallTalk: true
         target: Bu şapkalar nasıl oluşmuş?
         english: How did these caps form?
         responses:
@@ -254,8 +273,8 @@ venues:
     scenario: metro_bus
     position: [38.6439, 34.8293]
     matchRadiusM: 100
-    note: Coach offices and village minibuses share the centre. Check that your ticket says Göreme rather
-      than Nevşehir.
+    note: >-
+      Coach offices and village minibuses share the centre. Check that your ticket says Göreme rather than Nevşehir.
     phrases:
       avanos-minibus-go-from:
         target: Avanos dolmuşu buradan mı kalkıyor?
@@ -292,12 +311,12 @@ venues:
   pigeon-valley:
     name: Pigeon Valley
     localName: Güvercinlik Vadisi
-    scenario: museum
     kind: Valley
+    scenario: outdoor_sight
     position: [38.6213, 34.8055]
     matchRadiusM: 400
-    note: A footpath links Uçhisar and Göreme past carved dovecotes. Take water and keep back from cliff
-      edges.
+    note: >-
+      A footpath links Uçhisar and Göreme past carved dovecotes. Take water and keep back from cliff edges.
     phrases:
       where-goreme-path-start:
         target: Göreme patikası nereden başlıyor?
@@ -307,14 +326,6 @@ venues:
             meaning: Down there.
           - target: Bugün yol çamurlu, inmeyin.
             meaning: It’s muddy today; don’t.
-      why-did-they-keep:
-        target: Neden güvercin beslerlerdi?
-        english: Why did they keep pigeons?
-        responses:
-          - target: Gübresi için.
-            meaning: For the manure.
-          - target: Gübresini bağlarda kullanırlardı.
-            meaning: They used the droppings on the vines.
       wheres-tree-blue-beads:
         target: Nazar boncuklu ağaç nerede?
         english: Where’s the tree of blue beads?
@@ -331,23 +342,26 @@ venues:
             meaning: We sell it by the cup.
           - target: Yandaki tezgâhta.
             meaning: At the next stall.
+      why-did-they-keep:
+        isSmallTalk: true
+        target: Neden güvercin beslerlerdi?
+        english: Why did they keep pigeons?
+        responses:
+          - target: Gübresi için.
+            meaning: For the manure.
+          - target: Gübresini bağlarda kullanırlardı.
+            meaning: They used the droppings on the vines.
   love-valley:
     name: Love Valley
     localName: Aşk Vadisi
-    scenario: museum
     kind: Valley
+    scenario: outdoor_sight
     position: [38.66, 34.82]
     matchRadiusM: 500
-    note: Tall rock pillars stand below a dawn viewpoint, and the valley floor has a separate approach. Tell your driver “seyir tepesi” for the view or “vadinin içi” to walk. The swings belong to the cafés, so ask before posing on one.
+    note: >-
+      Tall rock pillars stand below a dawn viewpoint, and the valley floor has a separate approach. Tell your driver “seyir tepesi” for the
+      view or “vadinin içi” to walk. The swings belong to the cafés, so ask before posing on one.
     phrases:
-      when-balloons-pass-here:
-        target: Balonlar buradan kaçta geçer?
-        english: When do the balloons pass here?
-        responses:
-          - target: Gün doğarken.
-            meaning: At sunrise.
-          - target: Bugün uçuş yok.
-            meaning: No flights today.
       wheres-way-into-valley:
         target: Vadinin içine nereden inilir?
         english: Where’s the way into the valley?
@@ -356,6 +370,14 @@ venues:
             meaning: From the lower road.
           - target: Buradan iniş yok.
             meaning: No way down here.
+      when-balloons-pass-here:
+        target: Balonlar buradan kaçta geçer?
+        english: When do the balloons pass here?
+        responses:
+          - target: Gün doğarken.
+            meaning: At sunrise.
+          - target: Bugün uçuş yok.
+            meaning: No flights today.
       photo-swing-charged:
         target: Salıncakta fotoğraf çekmek ücretli mi?
         english: Is there a charge for photos on the swing?
@@ -375,28 +397,14 @@ venues:
   devrent-valley:
     name: Devrent Valley
     localName: Devrent Vadisi
-    scenario: museum
     kind: Valley
+    scenario: outdoor_sight
     position: [38.6718, 34.8853]
     matchRadiusM: 300
-    note: The rocks beside this road resemble animals, and drivers also know it as “Hayal Vadisi”. Ask yours to wait, as little else passes. Watch for coaches as you cross to the camel rock, and do not climb its fence.
+    note: >-
+      The rocks beside this road resemble animals, and drivers also know it as “Hayal Vadisi”. Ask yours to wait, as little else passes.
+      Watch for coaches as you cross to the camel rock, and do not climb its fence.
     phrases:
-      which-rock-camel:
-        target: Deve şeklindeki kaya hangisi?
-        english: Which rock is the camel?
-        responses:
-          - target: Yolun yanındaki.
-            meaning: The one by the road.
-          - target: Şuradaki, buradan daha iyi görünür.
-            meaning: That one; you can see it better from here.
-      what-other-shapes:
-        target: Başka hangi şekiller var?
-        english: What other shapes are there?
-        responses:
-          - target: Şuradaki kaya foka benziyor.
-            meaning: That rock looks like a seal.
-          - target: Hayal gücünüze bağlı.
-            meaning: It’s up to your imagination.
       walk-among-rocks:
         target: Kayaların arasında yürünür mü?
         english: Can you walk among the rocks?
@@ -405,6 +413,14 @@ venues:
             meaning: You can, but keep to the path.
           - target: Yürünür ama zemin kaygan.
             meaning: You can, but the ground’s slippery.
+      which-rock-camel:
+        target: Deve şeklindeki kaya hangisi?
+        english: Which rock is the camel?
+        responses:
+          - target: Yolun yanındaki.
+            meaning: The one by the road.
+          - target: Şuradaki, buradan daha iyi görünür.
+            meaning: That one; you can see it better from here.
       urgup-minibus-stop-here:
         target: Ürgüp dolmuşu burada durur mu?
         english: Does the Ürgüp minibus stop here?
@@ -413,13 +429,24 @@ venues:
             meaning: It will if you put your hand up.
           - target: Seyrek geçer, taksi çağırın.
             meaning: Few pass; call a taxi.
+      what-other-shapes:
+        isSmallTalk: true
+        target: Başka hangi şekiller var?
+        english: What other shapes are there?
+        responses:
+          - target: Şuradaki kaya foka benziyor.
+            meaning: That rock looks like a seal.
+          - target: Hayal gücünüze bağlı.
+            meaning: It’s up to your imagination.
   ortahisar-castle:
     name: Ortahisar Castle
     localName: Ortahisar Kalesi
-    scenario: museum
     kind: Castle
+    scenario: outdoor_sight
     position: [38.6203, 34.8645]
-    note: A hollowed crag towers over a quiet village. Ask at the ticket booth how high you may go, as the top is sometimes shut. The metal steps are steep and narrow, so keep both hands free and let people down first.
+    note: >-
+      A hollowed crag towers over a quiet village. Ask at the ticket booth how high you may go, as the top is sometimes shut. The metal
+      steps are steep and narrow, so keep both hands free and let people down first.
     phrases:
       top-castle-open:
         target: Kalenin tepesi açık mı?
@@ -459,7 +486,9 @@ venues:
     scenario: museum
     position: [38.7104, 34.8349]
     matchRadiusM: 130
-    note: This ceramics museum is carved underground in Avanos, and the visit ends in workshops and a showroom. Watching the potters carries no duty to buy. To try the “çark”, the wheel, speak up during the demonstration.
+    note: >-
+      This ceramics museum is carved underground in Avanos, and the visit ends in workshops and a showroom. Watching the potters carries no
+      duty to buy. To try the “çark”, the wheel, speak up during the demonstration.
     phrases:
       try-making-pot:
         target: Çömlek yapmayı deneyebilir miyim?
@@ -470,6 +499,7 @@ venues:
           - target: Tabii, bu gruptan sonra.
             meaning: Sure, after this group.
       clay-come-from-river:
+        isSmallTalk: true
         target: Çamur nehirden mi geliyor?
         english: Does the clay come from the river?
         responses:
@@ -478,6 +508,7 @@ venues:
           - target: Hepsi değil, beyazı dağdan.
             meaning: Not all of it; the white’s from the hills.
       whats-ring-shaped-jug:
+        isSmallTalk: true
         target: Ortası delik testi ne için?
         english: What’s the ring-shaped jug for?
         responses:
@@ -486,6 +517,7 @@ venues:
           - target: Hitit tarzı şarap testisi.
             meaning: It’s a Hittite-style wine jug.
       how-deep-museum:
+        isSmallTalk: true
         target: Müze ne kadar derinde?
         english: How deep is the museum?
         responses:
@@ -498,7 +530,8 @@ venues:
     scenario: restaurant
     position: [38.6428, 34.8289]
     matchRadiusM: 50
-    note: You sit on floor cushions in an old stone house. Order the pottery kebab hours ahead.
+    note: >-
+      You sit on floor cushions in an old stone house. Order the pottery kebab hours ahead.
     phrases:
       order-pottery-kebab-tonight:
         target: Akşama testi kebabı ayırtabilir miyim?
@@ -536,9 +569,17 @@ venues:
     name: Museum Hotel
     scenario: hotel
     position: [38.6333, 34.8068]
-    note: Antiques furnish these restored caves in Uçhisar. There are many steps, so mention mobility
-      needs.
+    note: >-
+      Antiques furnish these restored caves in Uçhisar. There are many steps, so mention mobility needs.
     phrases:
+      when-balloon-firm-collect:
+        target: Balon firması bizi kaçta alacak?
+        english: When will the balloon firm collect us?
+        responses:
+          - target: Beşte lobide olun.
+            meaning: Be in the lobby at five.
+          - target: Akşam haber verecekler.
+            meaning: They’ll confirm tonight.
       room-real-cave:
         target: Odam gerçek bir mağara odası mı?
         english: Is my room a real cave?
@@ -555,15 +596,8 @@ venues:
             meaning: Yes, they take off right opposite.
           - target: Hava uygunsa görürsünüz.
             meaning: You’ll see them, weather permitting.
-      when-balloon-firm-collect:
-        target: Balon firması bizi kaçta alacak?
-        english: When will the balloon firm collect us?
-        responses:
-          - target: Beşte lobide olun.
-            meaning: Be in the lobby at five.
-          - target: Akşam haber verecekler.
-            meaning: They’ll confirm tonight.
       antiques-room-real:
+        isSmallTalk: true
         target: Odadaki antikalar gerçek mi?
         english: Are the antiques in the room real?
         responses:
@@ -577,7 +611,8 @@ venues:
     scenario: airport
     position: [38.7719, 34.5345]
     matchRadiusM: 1200
-    note: This small airport is about forty minutes from Göreme. Book a shuttle through your hotel.
+    note: >-
+      This small airport is about forty minutes from Göreme. Book a shuttle through your hotel.
     phrases:
       which-goreme-shuttle:
         target: Göreme servisi hangisi?

@@ -6,12 +6,21 @@ venues:
   mevlana-museum:
     name: Mevlana Museum
     localName: Mevlana Müzesi
-    scenario: museum
     kind: Shrine
+    scenario: museum
     position: [37.8707, 32.505]
     matchRadiusM: 120
-    note: Rumi’s tomb is a place of pilgrimage. Dress modestly and give way to people praying.
+    note: >-
+      Rumi’s tomb is a place of pilgrimage. Dress modestly and give way to people praying.
     phrases:
+      need-shoe-covers-tomb:
+        target: Türbe için galoş gerekli mi?
+        english: Do I need shoe covers for the tomb?
+        responses:
+          - target: Evet, kapıdan alın.
+            meaning: Yes, take some at the door.
+          - target: Bugün gerek yok.
+            meaning: Not today.
       which-rumis-tomb:
         target: Mevlana’nın sandukası hangisi?
         english: Which is Rumi’s tomb?
@@ -36,22 +45,15 @@ venues:
             meaning: Yes, round the courtyard.
           - target: Tabii, mutfağı da mutlaka görün.
             meaning: Of course; be sure to see the kitchen too.
-      need-shoe-covers-tomb:
-        target: Türbe için galoş gerekli mi?
-        english: Do I need shoe covers for the tomb?
-        responses:
-          - target: Evet, kapıdan alın.
-            meaning: Yes, take some at the door.
-          - target: Bugün gerek yok.
-            meaning: Not today.
   mevlana-cultural-centre:
     name: Mevlana Cultural Centre
     localName: Mevlana Kültür Merkezi
-    scenario: museum
     kind: Ceremony Hall
+    scenario: attraction
     position: [37.87, 32.518]
     matchRadiusM: 200
-    note: Whirling ceremonies are held in this large hall. They are worship, so avoid flash and applause.
+    note: >-
+      Whirling ceremonies are held in this large hall. They are worship, so avoid flash and applause.
     phrases:
       whens-whirling-ceremony:
         target: Sema töreni ne zaman?
@@ -69,14 +71,6 @@ venues:
             meaning: Please wait for the end.
           - target: Çıkacaksanız kapıya yakın oturun.
             meaning: If you’ll be leaving, sit near the door.
-      why-dervishs-hand-raised:
-        target: Semazenin neden bir eli yukarı, bir eli aşağı bakıyor?
-        english: Why does the dervish turn one hand up and one hand down?
-        responses:
-          - target: Hak’tan alır, halka verir.
-            meaning: He receives from God and gives to people.
-          - target: Törenden önce anlatacaklar.
-            meaning: They’ll explain before the ceremony.
       any-tickets-december-ceremonies:
         target: Aralık ayındaki törenlere bilet var mı?
         english: Any tickets for the December ceremonies?
@@ -85,14 +79,25 @@ venues:
             meaning: They’re sold online.
           - target: Son gece dolu.
             meaning: The last night is full.
+      why-dervishs-hand-raised:
+        isSmallTalk: true
+        target: Semazenin neden bir eli yukarı, bir eli aşağı bakıyor?
+        english: Why does the dervish turn one hand up and one hand down?
+        responses:
+          - target: Hak’tan alır, halka verir.
+            meaning: He receives from God and gives to people.
+          - target: Törenden önce anlatacaklar.
+            meaning: They’ll explain before the ceremony.
   alaeddin-mosque:
     name: Alaeddin Mosque
     localName: Alaeddin Camii
-    scenario: museum
     kind: Mosque
+    scenario: place_of_worship
     position: [37.8735, 32.4927]
     matchRadiusM: 100
-    note: The Seljuk royal mosque stands on the central mound; ask for “Alaeddin Tepesi” and walk up through the park. Konya is devout, so cover arms and legs. People pause to pray at the sultans’ tombs in the courtyard; give them room.
+    note: >-
+      The Seljuk royal mosque stands on the central mound; ask for “Alaeddin Tepesi” and walk up through the park. Konya is devout, so cover
+      arms and legs. People pause to pray at the sultans’ tombs in the courtyard; give them room.
     phrases:
       step-free-way-up:
         target: Tepeye çıkan merdivensiz bir yol var mı?
@@ -110,22 +115,6 @@ venues:
             meaning: In the courtyard tomb.
           - target: Arka kapıdan geçin.
             meaning: Go through the back door.
-      why-columns-different:
-        target: Sütunlar neden farklı?
-        english: Why are the columns different?
-        responses:
-          - target: Eski yapılardan alınmış.
-            meaning: They’re from older buildings.
-          - target: Çoğu Bizans yapılarından getirilmiş.
-            meaning: Most were brought from Byzantine buildings.
-      pulpit-ebony:
-        target: Minber abanoz mu?
-        english: Is the pulpit ebony?
-        responses:
-          - target: Evet, çivisiz.
-            meaning: Yes, without nails.
-          - target: Evet, çok eski.
-            meaning: Yes, very old.
       where-palace-remains:
         target: Sarayın kalıntısı nerede?
         english: Where are the palace remains?
@@ -134,12 +123,32 @@ venues:
             meaning: At the foot of the hill.
           - target: Tepenin kuzey tarafında.
             meaning: On the north side of the hill.
+      why-columns-different:
+        isSmallTalk: true
+        target: Sütunlar neden farklı?
+        english: Why are the columns different?
+        responses:
+          - target: Eski yapılardan alınmış.
+            meaning: They’re from older buildings.
+          - target: Çoğu Bizans yapılarından getirilmiş.
+            meaning: Most were brought from Byzantine buildings.
+      pulpit-ebony:
+        isSmallTalk: true
+        target: Minber abanoz mu?
+        english: Is the pulpit ebony?
+        responses:
+          - target: Evet, çivisiz.
+            meaning: Yes, without nails.
+          - target: Evet, çok eski.
+            meaning: Yes, very old.
   karatay-madrasa:
     name: Karatay Madrasa
     localName: Karatay Medresesi
     scenario: museum
     position: [37.8749, 32.4929]
-    note: This Seljuk college is now a tile museum, across the road from the Alaeddin mound. Ask for “Karatay Müzesi”, since Karatay is also a whole district. Mind the pool in the floor as you look up at the starry dome.
+    note: >-
+      This Seljuk college is now a tile museum, across the road from the Alaeddin mound. Ask for “Karatay Müzesi”, since Karatay is also a
+      whole district. Mind the pool in the floor as you look up at the starry dome.
     phrases:
       photograph-dome:
         target: Kubbedeki çinilerin fotoğrafını çekebilir miyim?
@@ -166,6 +175,7 @@ venues:
           - target: Ortadaki vitrinde.
             meaning: In the middle case.
       domes-pattern-sky:
+        isSmallTalk: true
         target: Kubbedeki desen gökyüzünü mü anlatıyor?
         english: Does the dome’s pattern represent the sky?
         responses:
@@ -174,6 +184,7 @@ venues:
           - target: Öyle yorumlanır.
             meaning: That’s how it’s read.
       what-was-taught-here:
+        isSmallTalk: true
         target: Burada ne okutulurdu?
         english: What was taught here?
         responses:
@@ -183,11 +194,13 @@ venues:
             meaning: Mostly the Prophet’s sayings.
   sille:
     name: Sille
-    scenario: museum
     kind: Village
+    scenario: outdoor_sight
     position: [37.9275, 32.418]
     matchRadiusM: 400
-    note: This old Greek and Turkish village is where Konya families come for weekend breakfast. Ask for “serpme kahvaltı”, the shared spread, which is charged per person. Check the last bus back, and keep out of the crumbling caves.
+    note: >-
+      This old Greek and Turkish village is where Konya families come for weekend breakfast. Ask for “serpme kahvaltı”, the shared spread,
+      which is charged per person. Check the last bus back, and keep out of the crumbling caves.
     phrases:
       wheres-st-helenas-church:
         target: Aya Elenia Kilisesi nerede?
@@ -223,36 +236,13 @@ venues:
             meaning: Here, come in.
   catalhoyuk:
     name: Çatalhöyük
-    scenario: museum
     kind: Ancient Site
+    scenario: outdoor_sight
     position: [37.6675, 32.8283]
     matchRadiusM: 400
-    note: This Neolithic town is about nine thousand years old. Arrange your return transport first.
+    note: >-
+      This Neolithic town is about nine thousand years old. Arrange your return transport first.
     phrases:
-      transport-to-konya:
-        target: Buradan Konya’ya nasıl dönebilirim?
-        english: How can I get back to Konya from here?
-        responses:
-          - target: Taksiyle Çumra’ya gidin, oradan otobüs var.
-            meaning: Take a taxi to Çumra; there’s a bus from there.
-          - target: Buradan araç zor bulunur, taksi çağıralım.
-            meaning: Transport’s scarce here; let’s call a taxi.
-      were-houses-entered-from:
-        target: Evlere çatıdan mı girilirdi?
-        english: Were the houses entered from the roof?
-        responses:
-          - target: Evet, merdivenle.
-            meaning: Yes, by ladder.
-          - target: Evet, çünkü sokak yoktu.
-            meaning: Yes, because there were no streets.
-      may-enter-replica-house:
-        target: Örnek eve girebilir miyim?
-        english: May I enter the replica house?
-        responses:
-          - target: Evet, başınıza dikkat.
-            meaning: Yes, mind your head.
-          - target: Grup çıksın, sonra.
-            meaning: Once the group’s out.
       both-excavation-shelters-open:
         target: İki kazı alanı da açık mı?
         english: Are both excavation shelters open?
@@ -261,7 +251,33 @@ venues:
             meaning: Both are.
           - target: Sadece kuzeydeki açık.
             meaning: Only the north one.
+      transport-to-konya:
+        target: Buradan Konya’ya nasıl dönebilirim?
+        english: How can I get back to Konya from here?
+        responses:
+          - target: Taksiyle Çumra’ya gidin, oradan otobüs var.
+            meaning: Take a taxi to Çumra; there’s a bus from there.
+          - target: Buradan araç zor bulunur, taksi çağıralım.
+            meaning: Transport’s scarce here; let’s call a taxi.
+      may-enter-replica-house:
+        target: Örnek eve girebilir miyim?
+        english: May I enter the replica house?
+        responses:
+          - target: Evet, başınıza dikkat.
+            meaning: Yes, mind your head.
+          - target: Grup çıksın, sonra.
+            meaning: Once the group’s out.
+      were-houses-entered-from:
+        isSmallTalk: true
+        target: Evlere çatıdan mı girilirdi?
+        english: Were the houses entered from the roof?
+        responses:
+          - target: Evet, merdivenle.
+            meaning: Yes, by ladder.
+          - target: Evet, çünkü sokak yoktu.
+            meaning: Yes, because there were no streets.
       where-did-they-bury:
+        isSmallTalk: true
         target: Ölüleri nereye gömerlerdi?
         english: Where did they bury their dead?
         responses:
@@ -275,7 +291,9 @@ venues:
     scenario: train_station
     position: [37.8655, 32.476]
     matchRadiusM: 180
-    note: Konya has this central station and another at Selçuklu. Check which is on your ticket, and tell the taxi driver “Konya Garı” or “Selçuklu Garı”. Have your passport ready for the high-speed ticket check.
+    note: >-
+      Konya has this central station and another at Selçuklu. Check which is on your ticket, and tell the taxi driver “Konya Garı” or
+      “Selçuklu Garı”. Have your passport ready for the high-speed ticket check.
     phrases:
       train-from-here-or:
         target: Trenim buradan mı kalkıyor, Selçuklu’dan mı?

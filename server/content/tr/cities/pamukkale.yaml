@@ -6,20 +6,14 @@ venues:
   pamukkale-travertines:
     name: Pamukkale Travertines
     localName: Pamukkale Travertenleri
-    scenario: museum
     kind: Natural Site
+    scenario: outdoor_sight
     position: [37.9215, 29.1235]
     matchRadiusM: 350
-    note: You must cross the white terraces barefoot, so bring a bag for shoes, and sunglasses. Paddle only in the pools beside the path. A guard’s whistle means that you have strayed onto a protected part; step back at once.
+    note: >-
+      You must cross the white terraces barefoot, so bring a bag for shoes, and sunglasses. Paddle only in the pools beside the path. A
+      guard’s whistle means that you have strayed onto a protected part; step back at once.
     phrases:
-      walk-terraces-socks:
-        target: Travertenlerde çorapla yürünür mü?
-        english: Can you walk the terraces in socks?
-        responses:
-          - target: Çorap kayar, çıplak ayakla yürüyün.
-            meaning: Socks slip; walk barefoot.
-          - target: Çorap olur ama ayakkabı kesinlikle yasak.
-            meaning: Socks are fine, but shoes are strictly banned.
       which-pools-may-enter:
         target: Hangi havuzlara girebilirim?
         english: Which pools may I enter?
@@ -28,14 +22,14 @@ venues:
             meaning: Those along the path.
           - target: Doğal olanlar yasak.
             meaning: The natural ones are off limits.
-      why-terraces-dry:
-        target: Bazı teraslar neden kuru?
-        english: Why are some terraces dry?
+      walk-terraces-socks:
+        target: Travertenlerde çorapla yürünür mü?
+        english: Can you walk the terraces in socks?
         responses:
-          - target: Su sırayla veriliyor.
-            meaning: The water’s rotated.
-          - target: Yosun tutmasın diye kurutuyorlar.
-            meaning: They dry them out to stop algae growing.
+          - target: Çorap kayar, çıplak ayakla yürüyün.
+            meaning: Socks slip; walk barefoot.
+          - target: Çorap olur ama ayakkabı kesinlikle yasak.
+            meaning: Socks are fine, but shoes are strictly banned.
       walk-down-village-here:
         target: Köye buradan inebilir miyim?
         english: Can I walk down to the village here?
@@ -44,13 +38,24 @@ venues:
             meaning: Yes, it takes half an hour.
           - target: İnebilirsiniz ama dikkat edin, kaygan.
             meaning: You can, but take care; it’s slippery.
+      why-terraces-dry:
+        isSmallTalk: true
+        target: Bazı teraslar neden kuru?
+        english: Why are some terraces dry?
+        responses:
+          - target: Su sırayla veriliyor.
+            meaning: The water’s rotated.
+          - target: Yosun tutmasın diye kurutuyorlar.
+            meaning: They dry them out to stop algae growing.
   hierapolis:
     name: Hierapolis
-    scenario: museum
     kind: Ancient City
+    scenario: outdoor_sight
     position: [37.9268, 29.1285]
     matchRadiusM: 500
-    note: A Roman spa city spreads above the terraces, on the same ticket. Tell your driver “güney kapısı” or “kuzey kapısı”, the south or north gate, as they are far apart. Carry water, and do not climb on the tombs.
+    note: >-
+      A Roman spa city spreads above the terraces, on the same ticket. Tell your driver “güney kapısı” or “kuzey kapısı”, the south or north
+      gate, as they are far apart. Carry water, and do not climb on the tombs.
     phrases:
       buggy-up-theatre:
         target: Tiyatroya çıkan araç var mı?
@@ -89,16 +94,10 @@ venues:
     localName: Hierapolis Arkeoloji Müzesi
     scenario: museum
     position: [37.9248, 29.1238]
-    note: The museum occupies the Roman baths inside the main site. Put your shoes back on after the terraces, and ask at the door whether your ticket covers it. Each vaulted hall has its own entrance, so check that you have seen all three.
+    note: >-
+      The museum occupies the Roman baths inside the main site. Put your shoes back on after the terraces, and ask at the door whether your
+      ticket covers it. Each vaulted hall has its own entrance, so check that you have seen all three.
     phrases:
-      was-building-baths:
-        target: Bu bina hamam mıydı?
-        english: Was this building the baths?
-        responses:
-          - target: Evet, Roma hamamı.
-            meaning: Yes, Roman baths.
-          - target: Evet, tonozlardan belli oluyor.
-            meaning: Yes, you can tell from the vaults.
       which-hall-has-theatre:
         target: Tiyatro kabartmaları hangi salonda?
         english: Which hall has the theatre reliefs?
@@ -123,14 +122,25 @@ venues:
             meaning: Yes, very close.
           - target: Yakın ama bugün kapalı olabilir.
             meaning: Yes, but it may be closed today.
+      was-building-baths:
+        isSmallTalk: true
+        target: Bu bina hamam mıydı?
+        english: Was this building the baths?
+        responses:
+          - target: Evet, Roma hamamı.
+            meaning: Yes, Roman baths.
+          - target: Evet, tonozlardan belli oluyor.
+            meaning: Yes, you can tell from the vaults.
   laodicea:
     name: Laodicea
     localName: Laodikeia
-    scenario: museum
     kind: Ancient City
+    scenario: outdoor_sight
     position: [37.8358, 29.1078]
     matchRadiusM: 600
-    note: One of the Seven Churches of Revelation is still being excavated. Tell the Pamukkale minibus driver “Laodikya” as you board, and expect a shadeless walk from the road. Pilgrims sometimes pray in the church; pass quietly.
+    note: >-
+      One of the Seven Churches of Revelation is still being excavated. Tell the Pamukkale minibus driver “Laodikya” as you board, and
+      expect a shadeless walk from the road. Pilgrims sometimes pray in the church; pass quietly.
     phrases:
       minibus-to-pamukkale:
         target: Pamukkale minibüsüne nereden binebilirim?
@@ -165,6 +175,7 @@ venues:
           - target: Batı tiyatrosu, öbürü hâlâ harabe.
             meaning: The west theatre; the other’s still a ruin.
       white-patch-pamukkale:
+        isSmallTalk: true
         target: Karşıdaki beyazlık Pamukkale mi?
         english: Is that white patch Pamukkale?
         responses:
@@ -178,7 +189,9 @@ venues:
     scenario: metro_bus
     position: [37.7855, 29.0915]
     matchRadiusM: 180
-    note: Pamukkale minibuses leave from the lower level; ask for “Pamukkale minibüsü”, as a coach company is also called Pamukkale. Pay the driver, and ignore anyone offering hotels. The railway station is across the road.
+    note: >-
+      Pamukkale minibuses leave from the lower level; ask for “Pamukkale minibüsü”, as a coach company is also called Pamukkale. Pay the
+      driver, and ignore anyone offering hotels. The railway station is across the road.
     phrases:
       pamukkale-minibus-downstairs:
         target: Pamukkale minibüsü alt katta mı?

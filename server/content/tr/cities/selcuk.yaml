@@ -6,20 +6,14 @@ venues:
   ephesus:
     name: Ephesus
     localName: Efes Antik Kenti
-    scenario: museum
     kind: Ancient City
+    scenario: outdoor_sight
     position: [37.9395, 27.341]
     matchRadiusM: 600
-    note: Ask for “Efes”. The ruins run downhill, so have a taxi leave you at the “üst kapı”, the upper gate, and walk out by the lower one. Ask about the Terrace Houses as you buy your ticket, and tread carefully on the polished marble.
+    note: >-
+      Ask for “Efes”. The ruins run downhill, so have a taxi leave you at the “üst kapı”, the upper gate, and walk out by the lower one. Ask
+      about the Terrace Houses as you buy your ticket, and tread carefully on the polished marble.
     phrases:
-      which-way-library-celsus:
-        target: Celsus Kütüphanesi ne tarafta?
-        english: Which way is the Library of Celsus?
-        responses:
-          - target: Caddenin sonunda.
-            meaning: At the end of the street.
-          - target: Tiyatrodan sonra.
-            meaning: Past the theatre.
       terrace-houses-extra:
         target: Yamaç Evler için ayrı bilet gerekiyor mu?
         english: Do the Terrace Houses need a separate ticket?
@@ -28,6 +22,14 @@ venues:
             meaning: Yes, they have their own ticket.
           - target: Sizin biletinize dahil.
             meaning: Yours includes them.
+      which-way-library-celsus:
+        target: Celsus Kütüphanesi ne tarafta?
+        english: Which way is the Library of Celsus?
+        responses:
+          - target: Caddenin sonunda.
+            meaning: At the end of the street.
+          - target: Tiyatrodan sonra.
+            meaning: Past the theatre.
       leave-by-lower-gate:
         target: Alt kapıdan çıkabilir miyim?
         english: Can I leave by the lower gate?
@@ -47,12 +49,22 @@ venues:
   house-of-the-virgin-mary:
     name: House of the Virgin Mary
     localName: Meryem Ana Evi
-    scenario: museum
     kind: Shrine
+    scenario: place_of_worship
     position: [37.9116, 27.334]
     matchRadiusM: 200
-    note: Christians and Muslims both visit this hillside chapel, known as “Meryem Ana”. Cover your shoulders, keep silent and take no photos inside. If you come by taxi, agree a fare that includes the wait.
+    note: >-
+      Christians and Muslims both visit this hillside chapel, known as “Meryem Ana”. Cover your shoulders, keep silent and take no photos
+      inside. If you come by taxi, agree a fare that includes the wait.
     phrases:
+      find-taxi-back-down:
+        target: Dönüşte burada taksi bulunur mu?
+        english: Can I find a taxi here for the way back?
+        responses:
+          - target: Zor, şoför beklesin.
+            meaning: Unlikely; have your driver wait.
+          - target: Telefonla çağırırız.
+            meaning: We’ll phone for one.
       wheres-wishing-wall:
         target: Dilek duvarı nerede?
         english: Where’s the wishing wall?
@@ -70,6 +82,7 @@ venues:
           - target: Tabii, çeşmeler aşağıda.
             meaning: Of course; the fountains are below.
       did-mary-live-here:
+        isSmallTalk: true
         target: Meryem Ana burada mı yaşadı?
         english: Did Mary live here?
         responses:
@@ -77,20 +90,14 @@ venues:
             meaning: So it’s believed.
           - target: Son yıllarını burada geçirdiği söylenir.
             meaning: She’s said to have spent her last years here.
-      find-taxi-back-down:
-        target: Dönüşte burada taksi bulunur mu?
-        english: Can I find a taxi here for the way back?
-        responses:
-          - target: Zor, şoför beklesin.
-            meaning: Unlikely; have your driver wait.
-          - target: Telefonla çağırırız.
-            meaning: We’ll phone for one.
   ephesus-museum:
     name: Ephesus Museum
     localName: Efes Müzesi
     scenario: museum
     position: [37.9489, 27.3677]
-    note: The finds from Ephesus are shown in town, so say “Efes Müzesi, Selçuk’ta” or a driver may head for the ruins. Ask whether your site ticket includes it. Stay to the end of the route for the Artemis statues.
+    note: >-
+      The finds from Ephesus are shown in town, so say “Efes Müzesi, Selçuk’ta” or a driver may head for the ruins. Ask whether your site
+      ticket includes it. Stay to the end of the route for the Artemis statues.
     phrases:
       site-ticket-valid:
         target: Efes antik kenti bileti burada geçiyor mu?
@@ -125,6 +132,7 @@ venues:
           - target: Geçtiniz, önceki salonda.
             meaning: You’ve passed it; it’s in the previous hall.
       whose-giant-head:
+        isSmallTalk: true
         target: Bu dev baş kimin?
         english: Whose is this giant head?
         responses:
@@ -135,11 +143,13 @@ venues:
   temple-of-artemis:
     name: Temple of Artemis
     localName: Artemis Tapınağı
-    scenario: museum
     kind: Ancient Site
+    scenario: outdoor_sight
     position: [37.9497, 27.3639]
     matchRadiusM: 150
-    note: One re-erected column marks a Wonder of the World, a short walk from town. Turn down any “ancient” coins with a firm “İstemiyorum”, as they are fake or illegal. The ground floods in winter, so keep to the path.
+    note: >-
+      One re-erected column marks a Wonder of the World, a short walk from town. Turn down any “ancient” coins with a firm “İstemiyorum”, as
+      they are fake or illegal. The ground floods in winter, so keep to the path.
     phrases:
       walk-to-column:
         target: Sütunun yanına kadar gidebilir miyim?
@@ -149,30 +159,6 @@ venues:
             meaning: You can by the path.
           - target: Orayı su bastı, buradan bakın.
             meaning: It’s flooded there; look from here.
-      column-all-thats-left:
-        target: Tapınaktan sadece bu sütun mu kaldı?
-        english: Is this column all that’s left?
-        responses:
-          - target: Bir de temelleri duruyor.
-            meaning: The foundations remain too.
-          - target: Evet, bazı parçaları Londra’da.
-            meaning: Yes, some pieces are in London.
-      storks-nest-top:
-        target: Sütunun tepesindeki, leylek yuvası mı?
-        english: Is that a stork’s nest on top of the column?
-        responses:
-          - target: Evet, her yıl gelirler.
-            meaning: Yes, they come yearly.
-          - target: Evet ama şu an boş.
-            meaning: Yes, but it’s empty now.
-      how-many-columns-were:
-        target: Eskiden kaç sütun vardı?
-        english: How many columns were there?
-        responses:
-          - target: Yüz yirmi yedi.
-            meaning: A hundred and twenty-seven.
-          - target: Yüzden fazlaymış.
-            meaning: More than a hundred, they say.
       dont-want-old-coins:
         target: Sağ olun, eski para istemiyorum.
         english: No thanks, I don’t want old coins.
@@ -181,15 +167,52 @@ venues:
             meaning: Would you like a book?
           - target: Peki, iyi gezmeler.
             meaning: OK, enjoy your visit.
+      column-all-thats-left:
+        isSmallTalk: true
+        target: Tapınaktan sadece bu sütun mu kaldı?
+        english: Is this column all that’s left?
+        responses:
+          - target: Bir de temelleri duruyor.
+            meaning: The foundations remain too.
+          - target: Evet, bazı parçaları Londra’da.
+            meaning: Yes, some pieces are in London.
+      storks-nest-top:
+        isSmallTalk: true
+        target: Sütunun tepesindeki, leylek yuvası mı?
+        english: Is that a stork’s nest on top of the column?
+        responses:
+          - target: Evet, her yıl gelirler.
+            meaning: Yes, they come yearly.
+          - target: Evet ama şu an boş.
+            meaning: Yes, but it’s empty now.
+      how-many-columns-were:
+        isSmallTalk: true
+        target: Eskiden kaç sütun vardı?
+        english: How many columns were there?
+        responses:
+          - target: Yüz yirmi yedi.
+            meaning: A hundred and twenty-seven.
+          - target: Yüzden fazlaymış.
+            meaning: More than a hundred, they say.
   basilica-of-st-john:
     name: Basilica of St John
     localName: Aziz Yuhanna Bazilikası
-    scenario: museum
     kind: Basilica
+    scenario: outdoor_sight
     position: [37.9525, 27.3679]
     matchRadiusM: 120
-    note: Justinian raised this church over the apostle’s reputed grave, and locals call it “Sen Jan”. Pilgrims pray at the marble platform, so do not step onto it. Keep your ticket, as the path continues to the castle.
+    note: >-
+      Justinian raised this church over the apostle’s reputed grave, and locals call it “Sen Jan”. Pilgrims pray at the marble platform, so
+      do not step onto it. Keep your ticket, as the path continues to the castle.
     phrases:
+      ticket-cover-castle:
+        target: Bu biletle kaleye çıkılır mı?
+        english: Does this ticket cover the castle?
+        responses:
+          - target: Evet, kaleye arka taraftan çıkılıyor.
+            meaning: Yes, the way up to the castle is at the back.
+          - target: Kale erken kapanıyor.
+            meaning: The castle shuts early.
       wheres-saints-grave:
         target: Azizin mezarı nerede?
         english: Where’s the saint’s grave?
@@ -214,23 +237,25 @@ venues:
             meaning: Yes, in a glass case.
           - target: Panoda çizimi var.
             meaning: There’s a drawing on the board.
-      ticket-cover-castle:
-        target: Bu biletle kaleye çıkılır mı?
-        english: Does this ticket cover the castle?
-        responses:
-          - target: Evet, kaleye arka taraftan çıkılıyor.
-            meaning: Yes, the way up to the castle is at the back.
-          - target: Kale erken kapanıyor.
-            meaning: The castle shuts early.
   ayasuluk-castle:
     name: Ayasuluk Castle
     localName: Ayasuluk Kalesi
-    scenario: museum
     kind: Castle
+    scenario: outdoor_sight
     position: [37.9556, 27.3681]
     matchRadiusM: 130
-    note: "Byzantine and Turkish walls crown Selçuk. There is no street entrance: go in through the basilica grounds and ask “Kale açık mı?” as you buy that ticket. Stay on the marked path past the excavations."
+    note: >-
+      Byzantine and Turkish walls crown Selçuk. There is no street entrance: go in through the basilica grounds and ask “Kale açık mı?” as
+      you buy that ticket. Stay on the marked path past the excavations.
     phrases:
+      way-back-through-basilica:
+        target: Dönüş yine bazilikadan mı?
+        english: Is the way back through the basilica?
+        responses:
+          - target: Evet, tek kapı var.
+            meaning: Yes, there’s one gate.
+          - target: Evet, aynı yoldan ineceksiniz.
+            meaning: Yes, you go down the same way.
       castles-little-mosque-open:
         target: Kaledeki küçük cami açık mı?
         english: Is the castle’s little mosque open?
@@ -240,6 +265,7 @@ venues:
           - target: Kapısı kilitli.
             meaning: The door’s locked.
       did-sea-once-reach:
+        isSmallTalk: true
         target: Deniz eskiden buraya kadar geliyor muydu?
         english: Did the sea once reach here?
         responses:
@@ -248,6 +274,7 @@ venues:
           - target: Evet, sonra nehir zamanla doldurmuş.
             meaning: Yes, then the river gradually silted it up.
       was-first-ephesus-hill:
+        isSmallTalk: true
         target: İlk Efes bu tepede miydi?
         english: Was the first Ephesus on this hill?
         responses:
@@ -255,21 +282,14 @@ venues:
             meaning: The digs suggest so.
           - target: Evet, çok eskiden.
             meaning: Yes, very long ago.
-      way-back-through-basilica:
-        target: Dönüş yine bazilikadan mı?
-        english: Is the way back through the basilica?
-        responses:
-          - target: Evet, tek kapı var.
-            meaning: Yes, there’s one gate.
-          - target: Evet, aynı yoldan ineceksiniz.
-            meaning: Yes, you go down the same way.
   sirince:
     name: Şirince
-    scenario: bazaar
     kind: Village
+    scenario: bazaar
     position: [37.9425, 27.4325]
     matchRadiusM: 350
-    note: This hill village sells fruit wines and olive oil. Tastings are usual, and the cobbles are steep.
+    note: >-
+      This hill village sells fruit wines and olive oil. Tastings are usual, and the cobbles are steep.
     phrases:
       may-taste-mulberry-wine:
         target: Karadut şarabını tadabilir miyim?
@@ -309,7 +329,9 @@ venues:
     scenario: train_station
     position: [37.9511, 27.373]
     matchRadiusM: 100
-    note: Regional and suburban trains stop beside the aqueduct, and use different tickets. Buy at the window for the airport or Denizli on the regional train; “İZBAN” takes a travel card. Be on the platform early, as stops are brief.
+    note: >-
+      Regional and suburban trains stop beside the aqueduct, and use different tickets. Buy at the window for the airport or Denizli on the
+      regional train; “İZBAN” takes a travel card. Be on the platform early, as stops are brief.
     phrases:
       which-trains-quicker-airport:
         target: Havalimanına hangi tren daha hızlı?
@@ -336,6 +358,7 @@ venues:
           - target: Yakın, yürüyerek beş dakika.
             meaning: Yes, five minutes on foot.
       what-arches-outside:
+        isSmallTalk: true
         target: Garın önündeki kemerler ne?
         english: What are the arches outside?
         responses:
@@ -349,7 +372,9 @@ venues:
     scenario: beach
     position: [37.943, 27.275]
     matchRadiusM: 600
-    note: This wide sandy beach is the nearest to Ephesus. Ask the minibus driver for “halk plajı”, the public part, and when the last one returns. Swim in the morning before the wind rises, well away from the river mouth.
+    note: >-
+      This wide sandy beach is the nearest to Ephesus. Ask the minibus driver for “halk plajı”, the public part, and when the last one
+      returns. Swim in the morning before the wind rises, well away from the river mouth.
     phrases:
       ride-horses-sand:
         target: Kumsalda ata binilir mi?

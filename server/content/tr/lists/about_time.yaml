@@ -15,52 +15,52 @@ items:
     target: gece on iki kırk beş civarında
     english: at about 12:45 am
   01:00:
-    target: gece saat bir civarında
+    target: sabaha karşı saat bir civarında
     english: at about 1 am
   01:15:
-    target: gece bir on beş civarında
+    target: sabaha karşı bir on beş civarında
     english: at about 1:15 am
   01:30:
-    target: gece bir buçuk civarında
+    target: sabaha karşı bir buçuk civarında
     english: at about 1:30 am
   01:45:
-    target: gece bir kırk beş civarında
+    target: sabaha karşı bir kırk beş civarında
     english: at about 1:45 am
   02:00:
-    target: gece saat iki civarında
+    target: sabaha karşı saat iki civarında
     english: at about 2 am
   02:15:
-    target: gece iki on beş civarında
+    target: sabaha karşı iki on beş civarında
     english: at about 2:15 am
   02:30:
-    target: gece iki buçuk civarında
+    target: sabaha karşı iki buçuk civarında
     english: at about 2:30 am
   02:45:
-    target: gece iki kırk beş civarında
+    target: sabaha karşı iki kırk beş civarında
     english: at about 2:45 am
   03:00:
-    target: gece saat üç civarında
+    target: sabaha karşı saat üç civarında
     english: at about 3 am
   03:15:
-    target: gece üç on beş civarında
+    target: sabaha karşı üç on beş civarında
     english: at about 3:15 am
   03:30:
-    target: gece üç buçuk civarında
+    target: sabaha karşı üç buçuk civarında
     english: at about 3:30 am
   03:45:
-    target: gece üç kırk beş civarında
+    target: sabaha karşı üç kırk beş civarında
     english: at about 3:45 am
   04:00:
-    target: gece saat dört civarında
+    target: sabaha karşı saat dört civarında
     english: at about 4 am
   04:15:
-    target: gece dört on beş civarında
+    target: sabaha karşı dört on beş civarında
     english: at about 4:15 am
   04:30:
-    target: gece dört buçuk civarında
+    target: sabaha karşı dört buçuk civarında
     english: at about 4:30 am
   04:45:
-    target: gece dört kırk beş civarında
+    target: sabaha karşı dört kırk beş civarında
     english: at about 4:45 am
   05:00:
     target: sabah saat beş civarında

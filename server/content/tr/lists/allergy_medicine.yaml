@@ -134,6 +134,7 @@ items:
   ace_inhibitors:
     label: ACE inhibitors
     target: ACE inhibitörü
+    audioText: a ce e inhibitörü
     english: ACE inhibitors
   amlodipine:
     label: Amlodipine

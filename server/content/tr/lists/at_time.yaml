@@ -15,52 +15,52 @@ items:
     target: gece on iki kırk beşte
     english: at 12:45 am
   01:00:
-    target: gece saat birde
+    target: sabaha karşı saat birde
     english: at 1 am
   01:15:
-    target: gece bir on beşte
+    target: sabaha karşı bir on beşte
     english: at 1:15 am
   01:30:
-    target: gece bir buçukta
+    target: sabaha karşı bir buçukta
     english: at 1:30 am
   01:45:
-    target: gece bir kırk beşte
+    target: sabaha karşı bir kırk beşte
     english: at 1:45 am
   02:00:
-    target: gece saat ikide
+    target: sabaha karşı saat ikide
     english: at 2 am
   02:15:
-    target: gece iki on beşte
+    target: sabaha karşı iki on beşte
     english: at 2:15 am
   02:30:
-    target: gece iki buçukta
+    target: sabaha karşı iki buçukta
     english: at 2:30 am
   02:45:
-    target: gece iki kırk beşte
+    target: sabaha karşı iki kırk beşte
     english: at 2:45 am
   03:00:
-    target: gece saat üçte
+    target: sabaha karşı saat üçte
     english: at 3 am
   03:15:
-    target: gece üç on beşte
+    target: sabaha karşı üç on beşte
     english: at 3:15 am
   03:30:
-    target: gece üç buçukta
+    target: sabaha karşı üç buçukta
     english: at 3:30 am
   03:45:
-    target: gece üç kırk beşte
+    target: sabaha karşı üç kırk beşte
     english: at 3:45 am
   04:00:
-    target: gece saat dörtte
+    target: sabaha karşı saat dörtte
     english: at 4 am
   04:15:
-    target: gece dört on beşte
+    target: sabaha karşı dört on beşte
     english: at 4:15 am
   04:30:
-    target: gece dört buçukta
+    target: sabaha karşı dört buçukta
     english: at 4:30 am
   04:45:
-    target: gece dört kırk beşte
+    target: sabaha karşı dört kırk beşte
     english: at 4:45 am
   05:00:
     target: sabah saat beşte

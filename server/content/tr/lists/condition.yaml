@@ -22,6 +22,7 @@ items:
   copd:
     label: COPD
     target: KOAH
+    audioText: koah
     english: COPD
   sleep_apnoea:
     label: Sleep apnoea
@@ -90,6 +91,7 @@ items:
   hiv:
     label: HIV
     target: HIV
+    audioText: haş i ve
     english: HIV
   crohns_disease:
     label: Crohn’s disease

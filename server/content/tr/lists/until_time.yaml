@@ -15,52 +15,52 @@ items:
     target: gece on iki kırk beşe kadar
     english: until 12:45 am
   01:00:
-    target: gece saat bire kadar
+    target: sabaha karşı saat bire kadar
     english: until 1 am
   01:15:
-    target: gece bir on beşe kadar
+    target: sabaha karşı bir on beşe kadar
     english: until 1:15 am
   01:30:
-    target: gece bir buçuğa kadar
+    target: sabaha karşı bir buçuğa kadar
     english: until 1:30 am
   01:45:
-    target: gece bir kırk beşe kadar
+    target: sabaha karşı bir kırk beşe kadar
     english: until 1:45 am
   02:00:
-    target: gece saat ikiye kadar
+    target: sabaha karşı saat ikiye kadar
     english: until 2 am
   02:15:
-    target: gece iki on beşe kadar
+    target: sabaha karşı iki on beşe kadar
     english: until 2:15 am
   02:30:
-    target: gece iki buçuğa kadar
+    target: sabaha karşı iki buçuğa kadar
     english: until 2:30 am
   02:45:
-    target: gece iki kırk beşe kadar
+    target: sabaha karşı iki kırk beşe kadar
     english: until 2:45 am
   03:00:
-    target: gece saat üçe kadar
+    target: sabaha karşı saat üçe kadar
     english: until 3 am
   03:15:
-    target: gece üç on beşe kadar
+    target: sabaha karşı üç on beşe kadar
     english: until 3:15 am
   03:30:
-    target: gece üç buçuğa kadar
+    target: sabaha karşı üç buçuğa kadar
     english: until 3:30 am
   03:45:
-    target: gece üç kırk beşe kadar
+    target: sabaha karşı üç kırk beşe kadar
     english: until 3:45 am
   04:00:
-    target: gece saat dörde kadar
+    target: sabaha karşı saat dörde kadar
     english: until 4 am
   04:15:
-    target: gece dört on beşe kadar
+    target: sabaha karşı dört on beşe kadar
     english: until 4:15 am
   04:30:
-    target: gece dört buçuğa kadar
+    target: sabaha karşı dört buçuğa kadar
     english: until 4:30 am
   04:45:
-    target: gece dört kırk beşe kadar
+    target: sabaha karşı dört kırk beşe kadar
     english: until 4:45 am
   05:00:
     target: sabah saat beşe kadar

@@ -1,7 +1,6 @@
 note: >-
-  Turkish airports may screen bags at the terminal door as well as before the gates, so allow extra time.
-  “İç hatlar” means domestic and “Dış hatlar” international. Greet officials with “İyi günler”, and use
-  only the official taxi rank.
+  Turkish airports may screen bags at the terminal door as well as before the gates, so allow extra time. “İç hatlar” means domestic and
+  “Dış hatlar” international. Greet officials with “İyi günler”, and use only the official taxi rank.
 sections:
   Checking in:
     which-way-international-departures:
@@ -13,6 +12,8 @@ sections:
         - target: Diğer terminalde.
           meaning: In the other terminal.
     which-desk-flight:
+      intent: ask_check_in_desk
+      answerInput: number
       target: Bu uçuşun kontuarı hangisi?
       english: Which desk is for this flight?
       responses:
@@ -27,18 +28,80 @@ sections:
       responses:
         - target: Londra’ya.
           meaning: To London.
-        - target: İzmir’e.
-          meaning: To Izmir.
+        - target: '{destination}.'
+          meaning: '{destination}.'
+          slots: {destination: to_city=izmir}
+    aisle-seat:
+      target: Koridor tarafı olabilir mi?
+      english: Could I have an aisle seat?
+      responses:
+        - target: Arkada var.
+          meaning: There’s one at the back.
+        - target: Sadece orta koltuk kaldı.
+          meaning: Only middle seats are left.
+    hand-pushchair-gate:
+      intent: ask_pushchair_to_gate
+      target: Puseti kapıda verebilir miyim?
+      english: Can I hand in the pushchair at the gate?
+      responses:
+        - target: Evet, uçağın kapısında.
+          meaning: Yes, at the aircraft door.
+        - target: Burada vermeniz lazım.
+          meaning: You need to hand it in here.
+    requested-wheelchair:
+      intent: state_special_assistance
+      target: Tekerlekli sandalye istemiştik.
+      english: We requested a wheelchair.
+      responses:
+        - target: Şimdi geliyor.
+          meaning: It’s on its way.
+        - target: Kayıt yok, ekleyelim.
+          meaning: It’s not booked; we’ll add it.
+    print-boarding-pass:
+      target: Biniş kartımı basar mısınız?
+      english: Would you print my boarding pass?
+      responses:
+        - target: Pasaportunuzu alayım.
+          meaning: Let me have your passport.
+        - target: Makineden alabilirsiniz.
+          meaning: You can get it from the machine.
+    ask-seats-together:
+      intent: ask_seats_together
+      target: Yan yana oturabilir miyiz?
+      english: Can we sit together?
+      responses:
+        - target: Tabii, ayarladım.
+          meaning: Of course, I’ve arranged it.
+        - target: Uçak dolu, kabin ekibine sorun.
+          meaning: The flight is full; ask the cabin crew.
+  Bags:
+    check-in-bags:
+      intent: check_in_bags
+      target: '{bags} vereceğim.'
+      english: I have {bags} to check in.
+      slots: {bags: bag_count}
+      responses:
+        - target: Banda koyun lütfen.
+          meaning: On the belt, please.
+        - target: İçinde pil ya da taşınabilir şarj cihazı var mı?
+          meaning: Are there any batteries or power banks inside?
+          answers:
+            - target: Hayır, yok.
+              english: No, there aren’t.
+            - target: Var, çıkarayım.
+              english: Yes, I’ll take them out.
     how-many-bags:
       speakerRole: staff
       target: Kaç parça bagajınız var?
       english: How many bags do you have?
       responses:
-        - target: Bir bavul.
-          meaning: One case.
+        - target: '{bags}.'
+          meaning: '{bags}.'
+          slots: {bags: bag_count=1}
         - target: Sadece el bagajı.
           meaning: Hand luggage only.
     whats-baggage-allowance:
+      answerInput: number
       target: Bagaj hakkım kaç kilo?
       english: What’s my baggage allowance?
       responses:
@@ -56,6 +119,7 @@ sections:
         - target: Biraz çıkarayım.
           meaning: I’ll take some out.
     take-cabin:
+      intent: ask_cabin_bag
       target: Bunu kabine alabilir miyim?
       english: Can I take this in the cabin?
       responses:
@@ -63,14 +127,6 @@ sections:
           meaning: Yes, that’s fine.
         - target: Büyük, bagaja verin.
           meaning: It’s too big; check it in.
-    aisle-seat:
-      target: Koridor tarafı olabilir mi?
-      english: Could I have an aisle seat?
-      responses:
-        - target: Arkada var.
-          meaning: There’s one at the back.
-        - target: Sadece orta koltuk kaldı.
-          meaning: Only middle seats are left.
     bag-checked-all-way:
       target: Bagajım son varış noktasına kadar gidiyor mu?
       english: Is my bag checked all the way?
@@ -87,30 +143,6 @@ sections:
           meaning: I’ll put a label on.
         - target: Yanınıza alın.
           meaning: Take it with you.
-    hand-pushchair-gate:
-      target: Puseti kapıda verebilir miyim?
-      english: Can I hand in the pushchair at the gate?
-      responses:
-        - target: Evet, uçağın kapısında.
-          meaning: Yes, at the aircraft door.
-        - target: Burada vermeniz lazım.
-          meaning: You need to hand it in here.
-    requested-wheelchair:
-      target: Tekerlekli sandalye istemiştik.
-      english: We requested a wheelchair.
-      responses:
-        - target: Şimdi geliyor.
-          meaning: It’s on its way.
-        - target: Kayıt yok, ekleyelim.
-          meaning: It’s not booked; we’ll add it.
-    print-boarding-pass:
-      target: Biniş kartımı basar mısınız?
-      english: Would you print my boarding pass?
-      responses:
-        - target: Pasaportunuzu alayım.
-          meaning: Let me have your passport.
-        - target: Makineden alabilirsiniz.
-          meaning: You can get it from the machine.
   Security and gates:
     take-off-belt-watch:
       speakerRole: staff
@@ -139,14 +171,21 @@ sections:
         - target: Çantada kalsın.
           meaning: Leave it in the bag.
     these-prescription-medicines:
+      intent: declare_medicines
       target: Bunlar reçeteli ilaçlarım.
       english: These are my prescription medicines.
       responses:
         - target: Reçeteyi görebilir miyim?
           meaning: May I see the prescription?
+          answers:
+            - target: Tabii, buyurun.
+              english: Of course, here you are.
+            - target: Yanımda değil.
+              english: I don’t have it with me.
         - target: Tamam, geçin.
           meaning: OK, go through.
     i-have-a-pacemaker:
+      intent: declare_pacemaker
       target: Kalp pilim var.
       english: I have a pacemaker.
       responses:
@@ -163,6 +202,7 @@ sections:
         - target: Pasaporttan sonra.
           meaning: After passport control.
     how-long-walk-gate:
+      answerInput: number
       target: Kapıya yürüyerek ne kadar sürer?
       english: How long is the walk to the gate?
       responses:
@@ -187,6 +227,7 @@ sections:
         - target: Hayır, aynı.
           meaning: No, it’s the same.
     flights-about-leave-may:
+      intent: ask_go_ahead
       target: Uçağım kalkmak üzere, geçebilir miyim?
       english: My flight’s about to leave; may I go ahead?
       responses:
@@ -202,8 +243,18 @@ sections:
           meaning: Beside the toilets.
         - target: Sadece otomat var.
           meaning: There’s only a vending machine.
+    ask-gate:
+      intent: ask_gate
+      target: Uçağım hangi kapıdan kalkıyor?
+      english: Which gate is my flight?
+      responses:
+        - target: İki yüz dört numaralı kapı.
+          meaning: Gate two hundred and four.
+        - target: Henüz belli değil, ekranı takip edin.
+          meaning: It isn’t known yet; watch the screen.
   Disruption:
     how-late-flight:
+      answerInput: number
       target: Uçak ne kadar gecikecek?
       english: How late will the flight be?
       responses:
@@ -212,8 +263,9 @@ sections:
         - target: Henüz bilgi yok.
           meaning: No information yet.
     flights-been-cancelled:
-      target: Uçuşum iptal oldu.
-      english: My flight’s been cancelled.
+      intent: report_flight_cancelled
+      target: Uçuşum iptal oldu. Ne yapmalıyım?
+      english: My flight’s been cancelled. What should I do?
       responses:
         - target: Sizi sonraki uçağa alalım.
           meaning: We’ll put you on the next one.
@@ -228,8 +280,9 @@ sections:
         - target: Sabah bir uçak var.
           meaning: There’s a flight in the morning.
     providing-hotel:
-      target: Otel veriyor musunuz?
-      english: Are you providing a hotel?
+      intent: ask_delay_vouchers
+      target: Yemek ve otel veriyor musunuz?
+      english: Are you providing meals and a hotel?
       responses:
         - target: Evet, servis götürecek.
           meaning: Yes, a shuttle will take you.
@@ -243,7 +296,25 @@ sections:
           meaning: I’ll print it now.
         - target: İnternetten başvurun.
           meaning: Apply online.
-  Arriving:
+    ask-flight-delayed:
+      intent: ask_flight_delayed
+      target: Uçakta rötar var mı?
+      english: Is the flight delayed?
+      responses:
+        - target: Evet, yeni kalkış saati dokuz.
+          meaning: Yes, the new departure time is nine.
+        - target: Hayır, zamanında kalkacak.
+          meaning: No, it will leave on time.
+    report-missed-flight:
+      intent: report_missed_flight
+      target: Uçağımı kaçırdım.
+      english: I’ve missed my flight.
+      responses:
+        - target: Sonraki uçakta yer var mı bakayım.
+          meaning: Let me see if there’s a seat on the next one.
+        - target: Yeni bilet almanız gerekiyor.
+          meaning: You need to buy a new ticket.
+  Border:
     whats-purpose-visit:
       speakerRole: staff
       target: Geliş amacınız nedir?
@@ -262,7 +333,57 @@ sections:
           meaning: At a hotel; here’s the address.
         - target: Arkadaşımda.
           meaning: At a friend’s.
+    state-trip-purpose:
+      intent: state_trip_purpose
+      target: Tatile geldim, {duration} kalacağım.
+      english: I’m here on holiday for {duration}.
+      slots: {duration: duration}
+      responses:
+        - target: Hoş geldiniz, iyi tatiller.
+          meaning: Welcome, have a good holiday.
+        - target: Dönüş biletiniz var mı?
+          meaning: Do you have a return ticket?
+          answers:
+            - target: Evet, buyurun.
+              english: Yes, here you are.
+            - target: Henüz almadım.
+              english: I haven’t bought it yet.
+    state-business-trip:
+      intent: state_business_trip
+      target: İş için geldim.
+      english: I’m here on business.
+      responses:
+        - target: Ne kadar kalacaksınız?
+          meaning: How long will you stay?
+          answers:
+            - target: '{duration}.'
+              english: '{duration}.'
+              slots: {duration: duration}
+            - target: Henüz belli değil.
+              english: It’s not decided yet.
+        - target: Buyurun, geçebilirsiniz.
+          meaning: You may go through.
+    ask-border-biometrics:
+      intent: ask_border_biometrics
+      target: Parmak izi ve fotoğraf gerekiyor mu?
+      english: Do you need my fingerprints and a photograph?
+      responses:
+        - target: Kameraya bakmanız yeterli.
+          meaning: Just look at the camera.
+        - target: Evet, parmağınızı buraya koyun.
+          meaning: Yes, put your finger here.
+    declare-nothing:
+      intent: declare_nothing
+      target: Beyan edecek bir şeyim yok.
+      english: I have nothing to declare.
+      responses:
+        - target: Yeşil hattan geçin.
+          meaning: Go through the green channel.
+        - target: Bavulunuzu açın lütfen.
+          meaning: Open your case, please.
+  Arriving:
     which-belt-bags:
+      intent: ask_baggage_belt
       target: Bavullar hangi banttan geliyor?
       english: Which belt are the bags on?
       responses:
@@ -271,14 +392,21 @@ sections:
         - target: Ekranda yazacak.
           meaning: It’ll be on the screen.
     case-hasnt-come-out:
+      intent: report_lost_luggage
       target: Bavulum çıkmadı.
       english: My case hasn’t come out.
       responses:
         - target: Bagaj fişiniz var mı?
           meaning: Have you got the bag tag?
+          answers:
+            - target: Evet, buyurun.
+              english: Yes, here you are.
+            - target: Bulamıyorum.
+              english: I can’t find it.
         - target: Bu formu doldurun.
           meaning: Fill in this form.
     case-has-been-broken:
+      intent: report_damaged_luggage
       target: Bavulum kırılmış.
       english: My case has been broken.
       responses:
@@ -286,7 +414,13 @@ sections:
           meaning: We’ll file a report.
         - target: Hangi uçakla geldiniz?
           meaning: Which flight were you on?
+          answers:
+            - target: Biniş kartım burada.
+              english: Here’s my boarding pass.
+            - target: Yazayım.
+              english: I’ll write it down.
     send-hotel:
+      intent: ask_luggage_delivery
       target: Otele gönderir misiniz?
       english: Will you send it to the hotel?
       responses:
@@ -318,6 +452,12 @@ sections:
           meaning: A passport is required.
         - target: Kaç gün için?
           meaning: For how many days?
+          answers:
+            - target: '{duration}.'
+              english: '{duration}.'
+              slots: {duration: duration}
+            - target: Henüz belli değil.
+              english: It’s not decided yet.
     where-city-bus-leave:
       target: Şehre giden otobüs nereden kalkıyor?
       english: Where does the bus into town leave from?
@@ -334,6 +474,11 @@ sections:
           meaning: On the arrivals level.
         - target: Hangi şirket?
           meaning: Which company?
+          answers:
+            - target: Rezervasyonu göstereyim.
+              english: I’ll show you the booking.
+            - target: Henüz kiralamadım.
+              english: I haven’t booked yet.
     cant-find-driver:
       target: Şoförümü bulamıyorum.
       english: I can’t find my driver.
@@ -342,3 +487,17 @@ sections:
           meaning: They wait outside.
         - target: Numarası var mı?
           meaning: Have you got the number?
+          answers:
+            - target: Evet, buyurun.
+              english: Yes, here you are.
+            - target: Hayır.
+              english: No.
+    ask-way-into-town:
+      intent: ask_way_into_town
+      target: Şehir merkezine nasıl giderim?
+      english: How do I get into town?
+      responses:
+        - target: Çıkıştan otobüs kalkıyor.
+          meaning: A bus leaves from the exit.
+        - target: Bu saatte sadece taksi var.
+          meaning: There are only taxis at this hour.

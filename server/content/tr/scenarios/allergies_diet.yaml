@@ -1,16 +1,141 @@
 note: >-
-  Show the statement before you order, and ask the waiter to check with the cook. “Fıstık” alone can mean
-  pistachio, pine nut or peanut, so name the one you mean. Bulgur is wheat, tahin is sesame, and rice
-  and soups often contain butter or meat stock.
+  Show the statement before you order, and ask the waiter to check with the cook. “Fıstık” alone can mean pistachio, pine nut or peanut, so
+  name the one you mean. Bulgur is wheat, tahin is sesame, and rice and soups often contain butter or meat stock.
 sections:
+  Any allergy:
+    even-trace-dangerous:
+      target: Çok az miktarı bile benim için tehlikeli.
+      english: Even a trace is dangerous for me.
+      responses:
+        - target: Mutfağı uyarıyorum.
+          meaning: I’ll warn the kitchen.
+        - target: O zaman burada yemeyin.
+          meaning: Then don’t eat here.
+    show-cook:
+      target: Bunu aşçıya gösterir misiniz?
+      english: Would you show this to the cook?
+      responses:
+        - target: Telefonu alabilir miyim?
+          meaning: May I take the phone?
+          answers:
+            - target: Tabii, buyurun.
+              english: Of course, here you are.
+            - target: Ben de geleyim.
+              english: I’ll come with you.
+        - target: Kendisini çağırayım.
+          meaning: I’ll call the cook over.
+    anyone-allergy:
+      speakerRole: staff
+      target: Alerjisi olan var mı?
+      english: Does anyone have an allergy?
+      responses:
+        - target: Benim var, göstereyim.
+          meaning: I do; let me show you.
+        - target: Hayır, kimsenin alerjisi yok.
+          meaning: No, nobody has an allergy.
+        - target: Ciddi {food} alerjim var.
+          meaning: I have a severe allergy to {food}.
+          slots: {food: food}
+    state-food-allergy:
+      intent: state_food_allergy
+      target: Ciddi {food} alerjim var. Bunda eser miktarda bile olsa var mı?
+      english: I have a severe allergy to {food}. Does this contain any, even traces?
+      slots: {food: food}
+      responses:
+        - target: Yok, eser miktarda bile yok.
+          meaning: It has none, not even traces.
+        - target: Var ya da bulaşmış olabilir, yemeyin.
+          meaning: It has some, or may have traces; don’t eat it.
+        - target: Emin değilim, ustaya sorayım.
+          meaning: I’m not sure; I’ll ask the chef.
+    state-child-food-allergy:
+      intent: state_child_food_allergy
+      target: Çocuğumun ciddi {food} alerjisi var. Bunda eser miktarda bile olsa var mı?
+      english: My child has a severe allergy to {food}. Does this contain any, even traces?
+      slots: {food: food=egg}
+      responses:
+        - target: Yok, eser miktarda bile yok.
+          meaning: It has none, not even traces.
+        - target: Var ya da bulaşmış olabilir, yedirmeyin.
+          meaning: It has some, or may have traces; don’t give it to your child.
+        - target: Emin değilim, mutfağa sorayım.
+          meaning: I’m not sure; I’ll ask the kitchen.
+    ask-allergen-list:
+      intent: ask_allergen_list
+      target: Alerjen listesini görebilir miyim?
+      english: May I see the allergen list?
+      responses:
+        - target: Tabii, hemen getiriyorum.
+          meaning: Of course, I’ll bring it now.
+        - target: Listemiz yok, ustaya sorayım.
+          meaning: We have no list; I’ll ask the chef.
+    ask-dish-ingredients:
+      intent: ask_dish_ingredients
+      target: Bu yemeğin içinde neler var?
+      english: What’s in this dish?
+      responses:
+        - target: Malzemeleri size yazayım.
+          meaning: I’ll write down the ingredients for you.
+        - target: Tam bilmiyorum, mutfağa sorayım.
+          meaning: I don’t know exactly; I’ll ask the kitchen.
+    ask-contains-food:
+      intent: ask_contains_food
+      target: Bunun içinde {food} var mı?
+      english: Does this contain {food}?
+      slots: {food: food=milk}
+      responses:
+        - target: Evet, var.
+          meaning: Yes, it does.
+        - target: Tarifinde yok.
+          meaning: It isn’t in the recipe.
+        - target: Emin değilim, sorayım.
+          meaning: I’m not sure; I’ll ask.
+    state-food-intolerance:
+      intent: state_food_intolerance
+      target: '{food} intoleransım var.'
+      english: I have an intolerance to {food}.
+      slots: {food: food=onion}
+      responses:
+        - target: Mutfağa bildiriyorum.
+          meaning: I’ll tell the kitchen.
+        - target: O zaman bunu almayın, içinde var.
+          meaning: Then don’t have this; it contains some.
+    state-food-avoided:
+      intent: state_food_avoided
+      target: '{food} tüketmiyorum.'
+      english: I don’t eat {food}.
+      slots: {food: food=pork}
+      responses:
+        - target: Tamam, ona göre bir şey önereyim.
+          meaning: OK, I’ll suggest something with that in mind.
+        - target: Bunun içinde var, başka bir şey seçin.
+          meaning: This has some in it; choose something else.
+    ask-clean-utensils:
+      intent: ask_clean_utensils
+      target: Temiz tava, kesme tahtası ve mutfak gereçleri kullanabilir misiniz?
+      english: Can you use clean pans, boards and utensils?
+      responses:
+        - target: Tabii, ayrı hazırlarız.
+          meaning: Of course, we’ll prepare it separately.
+        - target: Mutfak küçük, garanti veremem.
+          meaning: The kitchen is small; I can’t guarantee it.
+    ask-check-with-chef:
+      intent: ask_check_with_chef
+      target: Aşçıya sorar mısınız?
+      english: Could you check with the chef?
+      responses:
+        - target: Hemen sorup geliyorum.
+          meaning: I’ll go and ask now.
+        - target: Usta şu an yok, emin olamam.
+          meaning: The chef isn’t here, so I can’t be sure.
   Gluten:
     coeliac-disease-cant-eat:
       dietaryRestriction: coeliac
-      target: Çölyak hastasıyım. Buğday, arpa ve çavdar yiyemem. Bunda gluten var mı?
-      english: I have coeliac disease. I can’t eat wheat, barley or rye. Is there gluten in this?
+      target: Çölyak hastasıyım. Buğday, arpa, çavdar ve yulaf yiyemem. Bunda eser miktarda bile olsa gluten var mı?
+      english: I have coeliac disease. I can’t eat wheat, barley, rye or oats. Is there gluten in this, even traces?
       responses:
-        - target: Bunda gluten yok.
-          meaning: There’s no gluten in this.
+        - target: Bunda gluten yok, eser miktarda bile yok.
+          meaning: There’s no gluten in this, not even traces.
           suitability: unknown
         - target: İçinde un var, yemeyin.
           meaning: It has flour in it; don’t eat it.
@@ -46,14 +171,23 @@ sections:
         - target: Hazır geliyor, bilmiyorum.
           meaning: It comes ready-made; I don’t know.
           suitability: unknown
+    ask-gluten-free-options:
+      intent: ask_gluten_free_options
+      target: Glutensiz yemeğiniz var mı?
+      english: Do you have gluten-free dishes?
+      responses:
+        - target: Birkaç tane var ama aynı mutfakta pişiyor.
+          meaning: There are a few, but they’re cooked in the same kitchen.
+        - target: Maalesef yok.
+          meaning: I’m afraid not.
   Nuts and seeds:
     severe-peanut-allergy-any:
       dietaryRestriction: peanuts
-      target: Yer fıstığına ciddi alerjim var. Bunda yer fıstığı var mı?
-      english: I have a severe peanut allergy. Is there any peanut in this?
+      target: Yer fıstığına ciddi alerjim var. Bunda eser miktarda bile olsa yer fıstığı var mı?
+      english: I have a severe peanut allergy. Is there any peanut in this, even traces?
       responses:
-        - target: Bunda yer fıstığı yok.
-          meaning: There’s no peanut in this.
+        - target: Bunda yer fıstığı yok, eser miktarda bile yok.
+          meaning: There’s no peanut in this, not even traces.
           suitability: unknown
         - target: İçinde yer fıstığı var.
           meaning: It contains peanuts.
@@ -77,12 +211,11 @@ sections:
           suitability: unknown
     severely-allergic-nuts-such:
       dietaryRestriction: tree_nuts
-      target: Ceviz, fındık, badem, Antep fıstığı gibi kuruyemişlere ciddi alerjim var. Bunda var mı?
-      english: I’m severely allergic to nuts such as walnuts, hazelnuts, almonds and pistachios. Are there
-        any in this?
+      target: Ceviz, fındık, badem, Antep fıstığı gibi kuruyemişlere ciddi alerjim var. Bunda eser miktarda bile olsa var mı?
+      english: I’m severely allergic to nuts such as walnuts, hazelnuts, almonds and pistachios. Are there any in this, even traces?
       responses:
-        - target: Hiç kuruyemiş yok.
-          meaning: There are no nuts at all.
+        - target: Hiç kuruyemiş yok, eser miktarda bile yok.
+          meaning: There are no nuts at all, not even traces.
           suitability: unknown
         - target: İçinde ceviz var.
           meaning: It contains walnuts.
@@ -106,11 +239,11 @@ sections:
           suitability: unknown
     severely-allergic-sesame-tahini:
       dietaryRestriction: sesame
-      target: Susama ve tahine ciddi alerjim var. Bunda susam veya tahin var mı?
-      english: I’m severely allergic to sesame and tahini. Is there any in this?
+      target: Susama ve tahine ciddi alerjim var. Bunda eser miktarda bile olsa susam veya tahin var mı?
+      english: I’m severely allergic to sesame and tahini. Is there any in this, even traces?
       responses:
-        - target: Susam da tahin de yok.
-          meaning: There’s no sesame or tahini.
+        - target: Susam da tahin de yok, eser miktarda bile yok.
+          meaning: There’s no sesame or tahini, not even traces.
           suitability: unknown
         - target: İçinde tahin var.
           meaning: It contains tahini.
@@ -135,11 +268,11 @@ sections:
   Milk, egg and soy:
     allergic-dairy-milk-yoghurt:
       dietaryRestriction: milk
-      target: Süt ürünlerine alerjim var. Bunda süt, yoğurt, peynir veya tereyağı var mı?
-      english: I’m allergic to dairy. Is there milk, yoghurt, cheese or butter in this?
+      target: Süt ürünlerine alerjim var. Bunda eser miktarda bile olsa süt, yoğurt, peynir veya tereyağı var mı?
+      english: I’m allergic to dairy. Is there milk, yoghurt, cheese or butter in this, even traces?
       responses:
-        - target: Hiç süt ürünü yok.
-          meaning: There’s no dairy at all.
+        - target: Hiç süt ürünü yok, eser miktarda bile yok.
+          meaning: There’s no dairy at all, not even traces.
           suitability: unknown
         - target: İçinde yoğurt var.
           meaning: It contains yoghurt.
@@ -163,11 +296,11 @@ sections:
           suitability: unknown
     allergic-egg-egg:
       dietaryRestriction: egg
-      target: Yumurtaya alerjim var. Bunda yumurta var mı?
-      english: I’m allergic to egg. Is there egg in this?
+      target: Yumurtaya alerjim var. Bunda eser miktarda bile olsa yumurta var mı?
+      english: I’m allergic to egg. Is there egg in this, even traces?
       responses:
-        - target: Bunda yumurta yok.
-          meaning: There’s no egg in this.
+        - target: Bunda yumurta yok, eser miktarda bile yok.
+          meaning: There’s no egg in this, not even traces.
           suitability: unknown
         - target: Hamurunda yumurta var.
           meaning: There’s egg in the dough.
@@ -191,11 +324,11 @@ sections:
           suitability: unknown
     allergic-soya-soya:
       dietaryRestriction: soy
-      target: Soyaya alerjim var. Bunda soya var mı?
-      english: I’m allergic to soya. Is there soya in this?
+      target: Soyaya alerjim var. Bunda eser miktarda bile olsa soya var mı?
+      english: I’m allergic to soya. Is there soya in this, even traces?
       responses:
-        - target: Bunda soya yok.
-          meaning: There’s no soya in this.
+        - target: Bunda soya yok, eser miktarda bile yok.
+          meaning: There’s no soya in this, not even traces.
           suitability: unknown
         - target: İçinde soya sosu var.
           meaning: It contains soy sauce.
@@ -217,14 +350,23 @@ sections:
         - target: Emin değilim.
           meaning: I’m not sure.
           suitability: unknown
+    ask-lactose-free-options:
+      intent: ask_lactose_free_options
+      target: Laktozsuz bir şeyiniz var mı?
+      english: Do you have anything lactose-free?
+      responses:
+        - target: Laktozsuz sütümüz var.
+          meaning: We have lactose-free milk.
+        - target: Emin değilim, mutfağa sorayım.
+          meaning: I’m not sure; I’ll ask the kitchen.
   Seafood:
     allergic-fish-fish-or:
       dietaryRestriction: fish
-      target: Balığa alerjim var. Bunda balık veya balık suyu var mı?
-      english: I’m allergic to fish. Is there fish or fish stock in this?
+      target: Balığa alerjim var. Bunda eser miktarda bile olsa balık veya balık suyu var mı?
+      english: I’m allergic to fish. Is there fish or fish stock in this, even traces?
       responses:
-        - target: Bunda hiç balık yok.
-          meaning: There’s no fish at all in this.
+        - target: Bunda hiç balık yok, eser miktarda bile yok.
+          meaning: There’s no fish at all in this, not even traces.
           suitability: unknown
         - target: İçinde hamsi var.
           meaning: It contains anchovy.
@@ -248,11 +390,11 @@ sections:
           suitability: unknown
     allergic-shellfish-such-as:
       dietaryRestriction: shellfish
-      target: Karides, yengeç, midye ve kalamar gibi deniz ürünlerine alerjim var. Bunda var mı?
-      english: I’m allergic to shellfish such as prawns, crab, mussels and squid. Is there any in this?
+      target: Karides, yengeç, midye, kalamar ve ahtapot gibi deniz ürünlerine alerjim var. Bunda eser miktarda bile olsa var mı?
+      english: I’m allergic to shellfish such as prawns, crab, mussels, squid and octopus. Is there any in this, even traces?
       responses:
-        - target: Hiç deniz ürünü yok.
-          meaning: There’s no seafood at all.
+        - target: Hiç deniz ürünü yok, eser miktarda bile yok.
+          meaning: There’s no seafood at all, not even traces.
           suitability: unknown
         - target: İçinde karides var.
           meaning: It contains prawns.
@@ -345,6 +487,24 @@ sections:
         - target: Ustaya sormam lazım.
           meaning: I need to ask the chef.
           suitability: unknown
+    ask-vegetarian-options:
+      intent: ask_vegetarian_options
+      target: Vejetaryen yemeğiniz var mı?
+      english: Do you have vegetarian dishes?
+      responses:
+        - target: Zeytinyağlılar ve peynirli pide var.
+          meaning: There are olive-oil vegetables and cheese pide.
+        - target: Maalesef hepsinde et ya da et suyu var.
+          meaning: I’m afraid they all have meat or meat stock.
+    ask-vegan-options:
+      intent: ask_vegan_options
+      target: Vegan yemeğiniz var mı?
+      english: Do you have vegan dishes?
+      responses:
+        - target: Zeytinyağlılarımız var, göstereyim.
+          meaning: We have olive-oil vegetables; I’ll show you.
+        - target: Sadece salata yapabiliriz.
+          meaning: We can only do a salad.
   Halal and kosher:
     only-eat-halal-meat:
       dietaryRestriction: halal
@@ -402,29 +562,21 @@ sections:
         - target: Etiketlere bakmam lazım.
           meaning: I need to check the labels.
           suitability: unknown
-  Any allergy:
-    even-trace-dangerous:
-      target: Çok az miktarı bile benim için tehlikeli.
-      english: Even a trace is dangerous for me.
+    ask-halal-options:
+      intent: ask_halal_options
+      target: Yemekleriniz helal mi?
+      english: Is your food halal?
       responses:
-        - target: Mutfağı uyarıyorum.
-          meaning: I’ll warn the kitchen.
-        - target: O zaman burada yemeyin.
-          meaning: Then don’t eat here.
-    show-cook:
-      target: Bunu aşçıya gösterir misiniz?
-      english: Would you show this to the cook?
+        - target: Evet, hepsi helal.
+          meaning: Yes, it’s all halal.
+        - target: Etler helal ama bazı soslarda şarap var.
+          meaning: The meat is halal, but some sauces have wine.
+    ask-kosher-options:
+      intent: ask_kosher_options
+      target: Koşer yemeğiniz var mı?
+      english: Do you have kosher food?
       responses:
-        - target: Telefonu alabilir miyim?
-          meaning: May I take the phone?
-        - target: Kendisini çağırayım.
-          meaning: I’ll call the cook over.
-    anyone-allergy:
-      speakerRole: staff
-      target: Alerjisi olan var mı?
-      english: Does anyone have an allergy?
-      responses:
-        - target: Benim var, göstereyim.
-          meaning: I do; let me show you.
-        - target: Hayır, kimsenin alerjisi yok.
-          meaning: No, nobody has an allergy.
+        - target: Maalesef mutfağımız koşer değil.
+          meaning: I’m afraid our kitchen isn’t kosher.
+        - target: Önceden söylerseniz getirtebiliriz.
+          meaning: We can order it in if you tell us in advance.

@@ -1,7 +1,6 @@
 note: >-
-  Greet the counter with “Kolay gelsin” and point at what you want. A fırın sells bread and simit by the
-  piece, while a pastane sells cakes and baklava by weight or portion. Let staff handle the food, and
-  ask about nuts, which are in many sweets.
+  Greet the counter with “Kolay gelsin” and point at what you want. A fırın sells bread and simit by the piece, while a pastane sells cakes
+  and baklava by weight or portion. Let staff handle the food, and ask about nuts, which are in many sweets.
 sections:
   At the counter:
     what-get:
@@ -46,6 +45,7 @@ sections:
         - target: Hafif tatlı.
           meaning: Slightly sweet.
     how-much-each-one:
+      answerInput: price
       target: Tanesi ne kadar?
       english: How much is each one?
       responses:
@@ -53,15 +53,41 @@ sections:
           meaning: Thirty lira.
         - target: Kiloyla satılıyor.
           meaning: They’re sold by the kilo.
+    ask-last-in-queue:
+      intent: ask_last_in_queue
+      target: Sırada en son kim var?
+      english: Who’s last in the queue?
+      responses:
+        - target: Ben varım, arkama geçin.
+          meaning: I am; stand behind me.
+        - target: Sıra yok, buyurun.
+          meaning: There’s no queue; go ahead.
+    ask-filling:
+      intent: ask_filling
+      target: Bunun içinde ne var?
+      english: What’s it filled with?
+      responses:
+        - target: Peynir ve maydanoz.
+          meaning: Cheese and parsley.
+        - target: İçi boş, sade.
+          meaning: Nothing; it’s plain.
   Bread:
     give-two-simit-rings:
-      target: İki simit verir misiniz?
-      english: Could you give me two simit rings?
+      isKeyPhrase: true
+      isWidgetEligible: true
+      target: '{simits} verir misiniz?'
+      english: Could you give me {simits}?
+      slots: {simits: simit_count}
       responses:
         - target: Peynir de ister misiniz?
           meaning: Would you like cheese too?
-        - target: Bir tane kaldı.
-          meaning: There’s one left.
+          answers:
+            - target: Evet, lütfen.
+              english: Yes, please.
+            - target: Hayır, teşekkürler.
+              english: No, thank you.
+        - target: Simit bitti, birazdan çıkar.
+          meaning: The simit is sold out; more is coming soon.
     wholemeal-bread:
       target: Tam buğday ekmeği var mı?
       english: Do you have wholemeal bread?
@@ -104,6 +130,7 @@ sections:
         - target: Onlar dünden.
           meaning: Those are yesterday’s.
     when-flatbread-ready:
+      answerInput: time
       target: Pide ne zaman çıkar?
       english: When will the flatbread be ready?
       responses:
@@ -117,8 +144,51 @@ sections:
       responses:
         - target: Bu nasıl?
           meaning: How’s this one?
+          answers:
+            - target: Olur.
+              english: That’s fine.
+            - target: Hayır, öbürü.
+              english: No, the other one.
         - target: Hepsi aynı.
           meaning: They’re all the same.
+    order-loaf:
+      intent: order_loaf
+      target: Bir ekmek lütfen.
+      english: A loaf of bread, please.
+      responses:
+        - target: Buyurun, daha sıcak.
+          meaning: Here you are; it’s still warm.
+        - target: Beyaz mı, kepekli mi?
+          meaning: White or brown?
+          answers:
+            - target: Beyaz.
+              english: White.
+            - target: Kepekli.
+              english: Brown.
+    order-bread-rolls:
+      intent: order_bread_rolls
+      target: '{rolls} lütfen.'
+      english: '{rolls}, please.'
+      slots: {rolls: roll_count}
+      responses:
+        - target: Buyurun, başka?
+          meaning: Here you are. Anything else?
+          answers:
+            - target: Hayır, teşekkürler.
+              english: No, thank you.
+            - target: Bir de bundan.
+              english: One of these too.
+        - target: Küçük ekmek kalmadı.
+          meaning: There are no rolls left.
+    ask-slice-bread:
+      intent: ask_slice_bread
+      target: Dilimler misiniz?
+      english: Could you slice it?
+      responses:
+        - target: Tabii, hemen.
+          meaning: Of course, right away.
+        - target: Çok sıcak, dilimlenmez.
+          meaning: It’s too hot to slice.
   Savouries:
     whats-savoury-buns:
       target: Poğaçalar neli?
@@ -134,6 +204,11 @@ sections:
       responses:
         - target: Burada mı yiyeceksiniz?
           meaning: Are you eating here?
+          answers:
+            - target: Evet, burada.
+              english: Yes, here.
+            - target: Paket olsun.
+              english: To take away.
         - target: Su böreği bitti.
           meaning: That’s sold out.
     any-spinach-borek-left:
@@ -150,9 +225,21 @@ sections:
       responses:
         - target: Kaç tane?
           meaning: How many?
+          answers:
+            - target: '{count} tane.'
+              english: '{count}.'
+              slots: {count: count}
+            - target: Bir tane yeter.
+              english: One is enough.
         - target: Sadesi var, olur mu?
           meaning: There’s plain; will that do?
+          answers:
+            - target: Olur.
+              english: That’s fine.
+            - target: Hayır, teşekkürler.
+              english: No, thank you.
     warm-up:
+      intent: ask_heat_up
       target: Isıtır mısınız?
       english: Would you warm it up?
       responses:
@@ -168,7 +255,13 @@ sections:
           meaning: I’ll put a fork in too.
         - target: Böyle yeter mi?
           meaning: Is that enough?
+          answers:
+            - target: Böyle iyi.
+              english: That’s good.
+            - target: Biraz daha küçük lütfen.
+              english: A little smaller, please.
     make-sandwiches:
+      intent: ask_sandwiches
       target: Sandviç yapıyor musunuz?
       english: Do you make sandwiches?
       responses:
@@ -176,16 +269,42 @@ sections:
           meaning: There are some in the fridge.
         - target: Simide peynir koyarım.
           meaning: I can put cheese in a simit.
+    order-croissant:
+      intent: order_croissant
+      target: Bir kruvasan lütfen.
+      english: A croissant, please.
+      responses:
+        - target: Sade mi, çikolatalı mı?
+          meaning: Plain or chocolate?
+          answers:
+            - target: Sade.
+              english: Plain.
+            - target: Çikolatalı.
+              english: Chocolate.
+        - target: Kruvasan yok, açma var.
+          meaning: We have no croissants; there are soft buns.
   Sweets:
     half-kilo-baklava:
-      target: Yarım kilo baklava istiyorum.
-      english: I’d like half a kilo of baklava.
+      target: '{weight} baklava istiyorum.'
+      english: I’d like {weight} of baklava.
+      slots: {weight: weight}
       responses:
         - target: Fıstıklı mı, cevizli mi?
           meaning: Pistachio or walnut?
+          answers:
+            - target: Fıstıklı.
+              english: Pistachio.
+            - target: Cevizli.
+              english: Walnut.
         - target: Karışık yapayım mı?
           meaning: Shall I do a mix?
+          answers:
+            - target: Evet, lütfen.
+              english: Yes, please.
+            - target: Hayır, sadece bundan.
+              english: No, just this kind.
     how-many-pieces-portion:
+      answerInput: number
       target: Bir porsiyonda kaç dilim var?
       english: How many pieces in a portion?
       responses:
@@ -224,14 +343,31 @@ sections:
       responses:
         - target: Kaç gram olsun?
           meaning: How many grams?
+          answers:
+            - target: '{weight}.'
+              english: '{weight}.'
+              slots: {weight: weight}
+            - target: Küçük bir kutu.
+              english: A small box.
         - target: Tuzlu da koyayım mı?
           meaning: Shall I add savoury ones?
+          answers:
+            - target: Evet, lütfen.
+              english: Yes, please.
+            - target: Hayır, teşekkürler.
+              english: No, thank you.
     slice-cake:
+      intent: order_cake_slice
       target: Şu pastadan bir dilim lütfen.
       english: A slice of that cake, please.
       responses:
         - target: Çikolatalı olan mı?
           meaning: The chocolate one?
+          answers:
+            - target: Evet.
+              english: Yes.
+            - target: Hayır, öbürü.
+              english: No, the other one.
         - target: O bütün satılıyor.
           meaning: That’s sold whole.
     need-birthday-cake:
@@ -240,6 +376,12 @@ sections:
       responses:
         - target: Kaç kişilik?
           meaning: For how many?
+          answers:
+            - target: '{count} kişilik.'
+              english: For {count}.
+              slots: {count: party_size=6}
+            - target: En küçüğü olsun.
+              english: The smallest one.
         - target: Yarına hazır olur.
           meaning: It can be ready tomorrow.
     two-each:
@@ -248,6 +390,11 @@ sections:
       responses:
         - target: Aynı kutuya mı?
           meaning: In the same box?
+          answers:
+            - target: Evet, lütfen.
+              english: Yes, please.
+            - target: Ayrı ayrı olsun.
+              english: Separately, please.
         - target: Toplam sekiz oldu.
           meaning: That makes eight.
     its-bit-over-shall:
@@ -261,6 +408,7 @@ sections:
           meaning: Take one out.
   Packing and paying:
     how-many-days-keep:
+      answerInput: number
       target: Kaç gün dayanır?
       english: How many days does it keep?
       responses:
@@ -319,6 +467,7 @@ sections:
         - target: Yok, kartla ödeyeyim.
           meaning: No, I’ll pay by card.
     what-time-open-morning:
+      answerInput: time
       target: Sabah kaçta açıyorsunuz?
       english: What time do you open in the morning?
       responses:
@@ -334,3 +483,12 @@ sections:
           meaning: Thanks, goodbye.
         - target: Size de iyi günler.
           meaning: Good day to you too.
+    finish-order:
+      intent: finish_order
+      target: Bu kadar, teşekkürler.
+      english: That’s all, thank you.
+      responses:
+        - target: Afiyet olsun.
+          meaning: Enjoy it.
+        - target: Ödemeyi kasadan alalım.
+          meaning: Please pay at the till.

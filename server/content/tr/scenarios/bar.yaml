@@ -1,7 +1,6 @@
 note: >-
-  Most bars have table service and keep a tab until you leave. Toast with “Şerefe”, and check prices before
-  ordering. Drink spirits only in licensed places, and decline invitations from strangers in the street
-  to a bar of their choosing.
+  Most bars have table service and keep a tab until you leave. Toast with “Şerefe”, and check prices before ordering. Drink spirits only in
+  licensed places, and decline invitations from strangers in the street to a bar of their choosing.
 sections:
   Arriving:
     may-see:
@@ -62,21 +61,33 @@ sections:
           meaning: We’ll add chairs.
         - target: Büyük masaya geçin.
           meaning: Take the big table.
-  Ordering:
-    may-see-price-list:
-      target: Fiyat listesini görebilir miyim?
-      english: May I see the price list?
+  Beer and wine:
+    order-beers:
+      intent: order_beers
+      target: '{beers} lütfen.'
+      english: '{beers}, please.'
+      slots: {beers: beer_count}
       responses:
-        - target: Tahtada yazıyor.
-          meaning: It’s on the board.
-        - target: Menüyü getireyim.
-          meaning: I’ll bring the menu.
+        - target: Fıçı mı, şişe mi?
+          meaning: Draught or bottled?
+          answers:
+            - target: Fıçı.
+              english: Draught.
+            - target: Şişe.
+              english: Bottled.
+        - target: Hemen geliyor.
+          meaning: Coming right up.
     draught-beer:
       target: Fıçı bira var mı?
       english: Do you have draught beer?
       responses:
         - target: Var, ellilik mi?
           meaning: Yes, a half-litre?
+          answers:
+            - target: Evet, ellilik.
+              english: Yes, a half-litre.
+            - target: Küçük olsun.
+              english: A small one.
         - target: Sadece şişe.
           meaning: Bottles only.
     two-half-litres-beer:
@@ -85,6 +96,13 @@ sections:
       responses:
         - target: Çerez ister misiniz?
           meaning: Would you like nuts?
+          answers:
+            - target: Evet, lütfen.
+              english: Yes, please.
+            - target: Hayır, teşekkürler.
+              english: No, thank you.
+            - target: Ne kadar?
+              english: How much is it?
         - target: Fıçı değişiyor, bekleyin.
           meaning: Hold on, we’re changing the keg.
     small-beer-or-half:
@@ -97,6 +115,7 @@ sections:
         - target: Ellilik.
           meaning: A half-litre.
     try-local-beer:
+      intent: ask_local_beer
       target: Yerli bira denemek istiyorum.
       english: I’d like to try a local beer.
       responses:
@@ -104,12 +123,23 @@ sections:
           meaning: Try the unfiltered one.
         - target: Açık mı, koyu mu?
           meaning: Pale or dark?
+          answers:
+            - target: Açık.
+              english: Pale.
+            - target: Koyu.
+              english: Dark.
     glass-red-wine:
+      intent: order_red_wine
       target: Bir kadeh kırmızı şarap.
       english: A glass of red wine.
       responses:
         - target: Yerli olur mu?
           meaning: Is Turkish OK?
+          answers:
+            - target: Olur.
+              english: That’s fine.
+            - target: Başka ne var?
+              english: What else is there?
         - target: Sadece şişe açıyoruz.
           meaning: We only sell it by the bottle.
     white-wine-dry:
@@ -120,6 +150,29 @@ sections:
           meaning: Yes, dry.
         - target: Biraz tatlı, tadın.
           meaning: A little sweet; taste it.
+    order-white-wine:
+      intent: order_white_wine
+      target: Bir kadeh beyaz şarap lütfen.
+      english: A glass of white wine, please.
+      responses:
+        - target: Sek mi, yarı tatlı mı?
+          meaning: Dry or medium sweet?
+          answers:
+            - target: Sek.
+              english: Dry.
+            - target: Yarı tatlı.
+              english: Medium sweet.
+        - target: Beyazı sadece şişeyle veriyoruz.
+          meaning: We only serve white by the bottle.
+  Ordering:
+    may-see-price-list:
+      target: Fiyat listesini görebilir miyim?
+      english: May I see the price list?
+      responses:
+        - target: Tahtada yazıyor.
+          meaning: It’s on the board.
+        - target: Menüyü getireyim.
+          meaning: I’ll bring the menu.
     which-cocktail-suggest:
       target: Hangi kokteyli önerirsiniz?
       english: Which cocktail do you suggest?
@@ -128,12 +181,22 @@ sections:
           meaning: I’d suggest the pomegranate one.
         - target: Ekşi sever misiniz?
           meaning: Do you like sour?
+          answers:
+            - target: Evet, severim.
+              english: Yes, I do.
+            - target: Tatlı olsun.
+              english: I’d prefer sweet.
     gin-tonic:
       target: Bir cin tonik alayım.
       english: I’ll have a gin and tonic.
       responses:
         - target: Yerli mi, ithal mi?
           meaning: Local or imported?
+          answers:
+            - target: Yerli.
+              english: Local.
+            - target: İthal.
+              english: Imported.
         - target: Tonik kalmadı.
           meaning: We’re out of tonic.
     single-or-double:
@@ -154,6 +217,7 @@ sections:
         - target: Masada açarım.
           meaning: I’ll open it at the table.
     whats-alcohol-free:
+      intent: ask_alcohol_free
       target: Alkolsüz ne var?
       english: What’s alcohol-free?
       responses:
@@ -169,6 +233,11 @@ sections:
           meaning: I’ll make it light.
         - target: Soda ekleyeyim mi?
           meaning: Shall I add soda?
+          answers:
+            - target: Evet, lütfen.
+              english: Yes, please.
+            - target: Hayır, teşekkürler.
+              english: No, thank you.
     could-we-have-some:
       target: Biraz buz alabilir miyiz?
       english: Could we have some ice?
@@ -177,7 +246,13 @@ sections:
           meaning: I’ll bring a bucket.
         - target: Limon da ister misiniz?
           meaning: Lemon too?
+          answers:
+            - target: Evet, lütfen.
+              english: Yes, please.
+            - target: Hayır, teşekkürler.
+              english: No, thank you.
     any-snacks:
+      intent: ask_bar_snacks
       target: Atıştırmalık bir şey var mı?
       english: Are there any snacks?
       responses:
@@ -193,6 +268,11 @@ sections:
           meaning: They’re on the house.
         - target: Evet, kaldırayım mı?
           meaning: Yes, shall I take them away?
+          answers:
+            - target: Evet, lütfen.
+              english: Yes, please.
+            - target: Hayır, kalsın.
+              english: No, leave them.
     another-one:
       speakerRole: staff
       target: Bir tane daha?
@@ -202,8 +282,18 @@ sections:
           meaning: Same again.
         - target: Bana yeter.
           meaning: That’s enough for me.
+    order-without-ice:
+      intent: order_without_ice
+      target: Buz koymayın lütfen.
+      english: No ice, please.
+      responses:
+        - target: Tamam, buzsuz.
+          meaning: OK, no ice.
+        - target: Bu kokteyl buzla yapılıyor.
+          meaning: This cocktail is made with ice.
   The evening:
     cheers:
+      intent: make_toast
       target: Şerefe!
       english: Cheers!
       responses:
@@ -236,6 +326,7 @@ sections:
         - target: Ben de bilmiyorum.
           meaning: I don’t know either.
     where-smoke:
+      intent: ask_smoking_area
       target: Nerede sigara içebilirim?
       english: Where can I smoke?
       responses:
@@ -252,6 +343,7 @@ sections:
         - target: Bu gece her yer dolu.
           meaning: Everywhere’s full tonight.
     how-late-open:
+      answerInput: time
       target: Kaça kadar açıksınız?
       english: How late are you open?
       responses:
@@ -259,10 +351,20 @@ sections:
           meaning: Until two.
         - target: Birazdan kapatıyoruz.
           meaning: We’re closing shortly.
+    order-same-again:
+      intent: order_same_again
+      target: Aynısından lütfen.
+      english: The same again, please.
+      responses:
+        - target: Hemen getiriyorum.
+          meaning: I’ll bring it now.
+        - target: Kusura bakmayın, bar kapandı.
+          meaning: Sorry, the bar has closed.
   Problems and paying:
     person-bothering:
-      target: Bu kişi beni rahatsız ediyor.
-      english: This person is bothering me.
+      intent: report_harassment
+      target: Bu kişi beni rahatsız ediyor. Yardım eder misiniz?
+      english: This person is bothering me. Can you help?
       responses:
         - target: Güvenliği çağırıyorum.
           meaning: I’m calling security.
@@ -276,12 +378,22 @@ sections:
           meaning: No problem, we’ll wipe it.
         - target: Yenisini getireyim mi?
           meaning: Shall I bring another?
+          answers:
+            - target: Evet, lütfen.
+              english: Yes, please.
+            - target: Hayır, teşekkürler.
+              english: No, thank you.
     friend-isnt-well:
       target: Arkadaşım iyi değil.
       english: My friend isn’t well.
       responses:
         - target: Ambulans çağırayım mı?
           meaning: Shall I call an ambulance?
+          answers:
+            - target: Evet, ambulans çağırın!
+              english: Yes, call an ambulance!
+            - target: Hayır, taksi çağırın.
+              english: No, call a taxi.
         - target: Su getiriyorum.
           meaning: I’m bringing water.
     taking-last-orders:
@@ -302,6 +414,7 @@ sections:
         - target: Peşin alıyoruz.
           meaning: We take payment up front.
     these-are-on-me:
+      intent: offer_round
       target: Bunlar benden.
       english: These are on me.
       responses:
@@ -331,5 +444,26 @@ sections:
       responses:
         - target: Nereye gideceksiniz?
           meaning: Where are you going?
+          answers:
+            - target: '{place}.'
+              english: '{place}.'
+              slots: {place: to_place}
+            - target: 'Adres şu: {address}.'
+              english: The address is {address}.
+              slots: {address: address}
         - target: Durak köşede.
           meaning: The rank’s on the corner.
+    report-spiked-drink:
+      intent: report_spiked_drink
+      target: Galiba içkime ilaç katıldı.
+      english: I think my drink has been spiked.
+      responses:
+        - target: Yanımdan ayrılmayın, ambulans çağırıyorum.
+          meaning: Stay with me; I’m calling an ambulance.
+        - target: Yanınızda güvendiğiniz biri var mı?
+          meaning: Is someone you trust with you?
+          answers:
+            - target: Evet, arkadaşım burada.
+              english: Yes, my friend is here.
+            - target: Hayır, yalnızım.
+              english: No, I’m alone.

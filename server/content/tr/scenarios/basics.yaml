@@ -1,10 +1,10 @@
 note: >-
-  A greeting before any request goes a long way, and “Kolay gelsin” suits anyone who is working. A quick
-  upward nod with raised eyebrows, often with a tut, means no. “Var” means there is and “yok” means there
-  isn’t.
+  A greeting before any request goes a long way, and “Kolay gelsin” suits anyone who is working. A quick upward nod with raised eyebrows,
+  often with a tut, means no. “Var” means there is and “yok” means there isn’t.
 sections:
   Greetings:
     hello:
+      intent: say_hello
       target: Merhaba.
       english: Hello.
       responses:
@@ -12,15 +12,27 @@ sections:
           meaning: Hello, welcome.
         - target: Buyurun.
           meaning: How can I help?
+          answers:
+            - target: Bir şey soracaktım.
+              english: I wanted to ask something.
+            - target: Sadece bakıyorum.
+              english: I’m just looking.
     good-morning:
+      intent: say_good_morning
       target: Günaydın.
       english: Good morning.
       responses:
         - target: Günaydın, nasılsınız?
           meaning: Good morning, how are you?
+          answers:
+            - target: İyiyim, teşekkürler.
+              english: I’m well, thank you.
+            - target: İyiyim, siz nasılsınız?
+              english: I’m well. How are you?
         - target: Size de günaydın.
           meaning: Good morning to you too.
     good-evening:
+      intent: say_good_evening
       target: İyi akşamlar.
       english: Good evening.
       responses:
@@ -36,20 +48,37 @@ sections:
           meaning: Thanks.
         - target: Teşekkürler, buyurun.
           meaning: Thank you, how can I help?
+          answers:
+            - target: Bir şey soracaktım.
+              english: I wanted to ask something.
+            - target: Sadece bakıyorum.
+              english: I’m just looking.
     how-are-you:
       target: Nasılsınız?
       english: How are you?
       responses:
         - target: İyiyim, siz?
           meaning: I’m well, and you?
+          answers:
+            - target: Ben de iyiyim.
+              english: I’m well too.
+            - target: Biraz yorgunum.
+              english: I’m a little tired.
         - target: Çok şükür.
           meaning: Fine, thank God.
     whats-name:
+      intent: ask_name
       target: Adınız ne?
       english: What’s your name?
       responses:
         - target: Ayşe, sizin?
           meaning: Ayşe, and yours?
+          answers:
+            - target: Benim adım {name}.
+              english: My name is {name}.
+              slots: {name: first_name}
+            - target: Memnun oldum.
+              english: Pleased to meet you.
         - target: Ben Mehmet.
           meaning: I’m Mehmet.
     pleased-meet:
@@ -60,7 +89,14 @@ sections:
           meaning: Me too.
         - target: Nerelisiniz?
           meaning: Where are you from?
+          answers:
+            - target: '{country} geliyorum.'
+              english: I’m {country}.
+              slots: {country: from_country}
+            - target: Haritada göstereyim.
+              english: I’ll show you on the map.
     goodbye-when-leaving:
+      intent: say_goodbye
       target: Hoşça kalın.
       english: Goodbye (when you are leaving).
       responses:
@@ -68,8 +104,18 @@ sections:
           meaning: Goodbye.
         - target: İyi yolculuklar.
           meaning: Have a good journey.
+    say-good-night:
+      intent: say_good_night
+      target: İyi geceler.
+      english: Good night.
+      responses:
+        - target: Size de iyi geceler.
+          meaning: Good night to you too.
+        - target: İyi uykular.
+          meaning: Sleep well.
   Courtesy:
     thank-you:
+      intent: say_thank_you
       target: Teşekkür ederim.
       english: Thank you.
       responses:
@@ -78,6 +124,7 @@ sections:
         - target: Bir şey değil.
           meaning: It’s nothing.
     yes-please:
+      intent: say_yes
       target: Evet, lütfen.
       english: Yes, please.
       responses:
@@ -86,22 +133,35 @@ sections:
         - target: Hemen.
           meaning: Right away.
     no-thank:
+      intent: say_no
       target: Hayır, teşekkürler.
       english: No, thank you.
       responses:
         - target: Emin misiniz?
           meaning: Are you sure?
+          answers:
+            - target: Eminim, sağ olun.
+              english: I’m sure, thanks.
+            - target: Peki, olur.
+              english: All right, then.
         - target: Peki.
           meaning: All right.
     excuse-me:
+      intent: say_excuse_me
       target: Affedersiniz.
       english: Excuse me.
       responses:
         - target: Efendim?
           meaning: Yes?
+          answers:
+            - target: Bir şey sorabilir miyim?
+              english: May I ask something?
+            - target: Geçebilir miyim?
+              english: May I get past?
         - target: Buyurun, geçin.
           meaning: Go ahead, come through.
     im-sorry:
+      intent: say_sorry
       target: Özür dilerim.
       english: I’m sorry.
       responses:
@@ -110,15 +170,58 @@ sections:
         - target: Sorun yok.
           meaning: No problem.
     would-you-help-me:
+      intent: ask_help
       target: Yardım eder misiniz?
       english: Would you help me?
       responses:
         - target: Tabii, ne lazım?
           meaning: Sure, what do you need?
+          answers:
+            - target: Göstereyim.
+              english: Let me show you.
+            - target: Bu adresi arıyorum.
+              english: I’m looking for this address.
         - target: Şu görevliye sorun.
           meaning: Ask that attendant.
+    say-please:
+      intent: say_please
+      target: Lütfen.
+      english: Please.
+      responses:
+        - target: Tabii.
+          meaning: Of course.
+        - target: Maalesef olmaz.
+          meaning: I’m afraid not.
+    say-welcome:
+      intent: say_welcome
+      target: Rica ederim.
+      english: You’re welcome.
+      responses:
+        - target: Çok naziksiniz.
+          meaning: That’s very kind of you.
+        - target: İyi günler.
+          meaning: Have a good day.
+    say-ok:
+      intent: say_ok
+      target: Tamam, olur.
+      english: That’s fine.
+      responses:
+        - target: Anlaştık.
+          meaning: That’s settled.
+        - target: Tamam o zaman.
+          meaning: All right, then.
+    ask-get-past:
+      intent: ask_get_past
+      target: Pardon, geçebilir miyim?
+      english: Sorry, may I get past?
+      responses:
+        - target: Tabii, geçin.
+          meaning: Of course, go through.
+        - target: Bir saniye.
+          meaning: One second.
   Understanding:
     speak-english:
+      intent: ask_speak_english
       target: İngilizce biliyor musunuz?
       english: Do you speak English?
       responses:
@@ -135,6 +238,7 @@ sections:
         - target: Telefona yazın.
           meaning: Type it on the phone.
     didnt-understand:
+      intent: say_not_understand
       target: Anlamadım.
       english: I didn’t understand.
       responses:
@@ -143,6 +247,7 @@ sections:
         - target: Göstereyim.
           meaning: Let me show you.
     slower-please:
+      intent: ask_speak_slowly
       target: Daha yavaş, lütfen.
       english: Slower, please.
       responses:
@@ -150,7 +255,13 @@ sections:
           meaning: OK, nice and slowly.
         - target: Şimdi anladınız mı?
           meaning: Did you understand now?
+          answers:
+            - target: Evet, anladım.
+              english: Yes, I understood.
+            - target: Hayır, yazar mısınız?
+              english: No, would you write it down?
     would-you-repeat-that:
+      intent: ask_repeat
       target: Tekrar eder misiniz?
       english: Would you repeat that?
       responses:
@@ -158,15 +269,27 @@ sections:
           meaning: Sure, from the start.
         - target: Yazayım mı?
           meaning: Shall I write it?
+          answers:
+            - target: Evet, lütfen.
+              english: Yes, please.
+            - target: Gerek yok, sağ olun.
+              english: No need, thanks.
     write-down:
+      intent: ask_write_down
       target: Yazar mısınız, lütfen?
       english: Please write it down.
       responses:
         - target: Kaleminiz var mı?
           meaning: Have you a pen?
+          answers:
+            - target: Evet, buyurun.
+              english: Yes, here you are.
+            - target: Yok, telefonuma yazın.
+              english: No, type it on my phone.
         - target: Telefona yazayım.
           meaning: I’ll type it on the phone.
     what-mean:
+      intent: ask_meaning
       target: Bu ne demek?
       english: What does this mean?
       responses:
@@ -174,8 +297,27 @@ sections:
           meaning: It means closed.
         - target: Giriş yasak demek.
           meaning: It means no entry.
+    state-limited-language:
+      intent: state_limited_language
+      target: Çok az Türkçe biliyorum.
+      english: I only speak a little Turkish.
+      responses:
+        - target: Gayet iyi konuşuyorsunuz.
+          meaning: You speak it very well.
+        - target: Yavaş konuşayım.
+          meaning: I’ll speak slowly.
+    say-not-know:
+      intent: say_not_know
+      target: Bilmiyorum.
+      english: I don’t know.
+      responses:
+        - target: Sorun değil.
+          meaning: No problem.
+        - target: Başkasına sorayım.
+          meaning: I’ll ask someone else.
   Getting by:
     where-toilets:
+      intent: ask_toilet
       target: Tuvalet nerede?
       english: Where are the toilets?
       responses:
@@ -184,6 +326,7 @@ sections:
         - target: Camide var.
           meaning: There are some at the mosque.
     how-much:
+      intent: ask_price
       target: Bu ne kadar?
       english: How much is this?
       responses:
@@ -197,14 +340,31 @@ sections:
       responses:
         - target: Kaç tane?
           meaning: How many?
+          answers:
+            - target: '{count} tane.'
+              english: '{count}.'
+              slots: {count: count}
+            - target: Bir tane yeter.
+              english: One is enough.
         - target: Başka bir şey?
           meaning: Anything else?
+          answers:
+            - target: Hayır, teşekkürler.
+              english: No, thank you.
+            - target: Bir de bunu.
+              english: This one too.
     im-lost:
       target: Kayboldum.
       english: I’m lost.
       responses:
         - target: Nereyi arıyorsunuz?
           meaning: What place are you looking for?
+          answers:
+            - target: 'Adres şu: {address}.'
+              english: The address is {address}.
+              slots: {address: address}
+            - target: Haritada göstereyim.
+              english: I’ll show you on the map.
         - target: Gelin, götüreyim.
           meaning: Come, I’ll take you.
     show-map:
@@ -232,6 +392,7 @@ sections:
         - target: Biraz bekleyin.
           meaning: Wait a little.
     one-moment:
+      intent: ask_moment
       target: Bir dakika, lütfen.
       english: One moment, please.
       responses:
@@ -247,3 +408,123 @@ sections:
           meaning: Yes, go ahead.
         - target: Çekmeyin lütfen.
           meaning: Please don’t.
+    ask-water-drinkable:
+      intent: ask_water_drinkable
+      target: Burada çeşme suyu içilir mi?
+      english: Is the tap water safe to drink here?
+      responses:
+        - target: İçilir ama biz şişe suyu içiyoruz.
+          meaning: It is, but we drink bottled water.
+        - target: Hayır, içmeyin.
+          meaning: No, don’t drink it.
+  Paying:
+    ask-pay-by-card:
+      intent: ask_pay_by_card
+      target: Kartla ödeyebilir miyim?
+      english: Can I pay by card?
+      responses:
+        - target: Tabii, buraya okutun.
+          meaning: Of course, tap here.
+        - target: Maalesef sadece nakit.
+          meaning: Cash only, I’m afraid.
+    ask-pay-cash:
+      intent: ask_pay_cash
+      target: Nakit ödeyebilir miyim?
+      english: Can I pay in cash?
+      responses:
+        - target: Tabii, olur.
+          meaning: Yes, that’s fine.
+        - target: Sadece kart geçiyor.
+          meaning: We only take cards.
+    ask-receipt:
+      intent: ask_receipt
+      target: Fiş alabilir miyim?
+      english: Could I have a receipt?
+      responses:
+        - target: Buyurun, fişiniz.
+          meaning: Here’s your receipt.
+        - target: Hemen kesiyorum.
+          meaning: I’ll print it now.
+  Access and babies:
+    state-wheelchair-user:
+      intent: state_wheelchair_user
+      target: Tekerlekli sandalye kullanıyorum.
+      english: I use a wheelchair.
+      responses:
+        - target: Bu taraftan buyurun, burası düz.
+          meaning: Come this way; it’s level here.
+        - target: Yardım ister misiniz?
+          meaning: Would you like help?
+          answers:
+            - target: Evet, lütfen.
+              english: Yes, please.
+            - target: Gerek yok, sağ olun.
+              english: No need, thanks.
+    ask-ramp:
+      intent: ask_ramp
+      target: Rampa ya da basamaksız giriş var mı?
+      english: Is there a ramp or a step-free entrance?
+      responses:
+        - target: Yan tarafta rampa var.
+          meaning: There’s a ramp at the side.
+        - target: Maalesef sadece merdiven var.
+          meaning: There are only stairs, I’m afraid.
+    ask-accessible-toilet:
+      intent: ask_accessible_toilet
+      target: Engelli tuvaleti var mı?
+      english: Is there an accessible toilet?
+      responses:
+        - target: Var, giriş katında.
+          meaning: Yes, on the ground floor.
+        - target: Bizde yok, alışveriş merkezinde var.
+          meaning: Not here; there’s one in the shopping centre.
+    state-hard-of-hearing:
+      intent: state_hard_of_hearing
+      target: İşitme engelliyim. Lütfen yazar mısınız?
+      english: I’m deaf or hard of hearing. Would you write it down, please?
+      responses:
+        - target: Tabii, yazıyorum.
+          meaning: Of course, I’ll write it.
+        - target: Telefonunuza yazayım.
+          meaning: I’ll type it on your phone.
+    state-visual-impairment:
+      intent: state_visual_impairment
+      target: İyi göremiyorum. Bunu bana okur musunuz?
+      english: I can’t see well. Could you read this to me?
+      responses:
+        - target: Tabii, okuyayım.
+          meaning: Of course, I’ll read it.
+        - target: İngilizce bilen birini çağırayım.
+          meaning: I’ll call someone who speaks English.
+    state-assistance-dog:
+      intent: state_assistance_dog
+      target: Bu benim yardımcı köpeğim, evcil hayvan değil.
+      english: This is my assistance dog, not a pet.
+      responses:
+        - target: Tabii, birlikte girebilirsiniz.
+          meaning: Of course, you can come in together.
+        - target: Belgesi var mı?
+          meaning: Does it have papers?
+          answers:
+            - target: Evet, buyurun.
+              english: Yes, here you are.
+            - target: Yanımda değil.
+              english: I don’t have it with me.
+    ask-baby-changing:
+      intent: ask_baby_changing
+      target: Bebeğimin altını nerede değiştirebilirim?
+      english: Where can I change my baby?
+      responses:
+        - target: Bebek bakım odası ileride.
+          meaning: The baby care room is further on.
+        - target: Özel bir yer yok, tuvaleti kullanabilirsiniz.
+          meaning: There’s no special place; you can use the toilet.
+    ask-breastfeeding-place:
+      intent: ask_breastfeeding_place
+      target: Bebeğimi emzirebileceğim bir yer var mı?
+      english: Is there somewhere I can breastfeed?
+      responses:
+        - target: Emzirme odamız var.
+          meaning: We have a nursing room.
+        - target: Şu köşe sakin, oraya geçin.
+          meaning: That corner is quiet; go over there.

@@ -1,7 +1,7 @@
 note: >-
-  Bargain with good humour for carpets, leather and souvenirs, but not for marked food. Accepting tea
-  commits you to nothing, though naming a price that is accepted does. Check the currency and the weight
-  that a price refers to, and do not buy antiquities, which cannot be exported.
+  Bargain with good humour for carpets, leather and souvenirs, but not for marked food. Accepting tea commits you to nothing, though naming
+  a price that is accepted does. Check the currency and the weight that a price refers to, and do not buy antiquities, which cannot be
+  exported.
 sections:
   Browsing:
     come-what-after:
@@ -28,9 +28,16 @@ sections:
       responses:
         - target: Mavi olanı mı?
           meaning: The blue one?
+          answers:
+            - target: Evet.
+              english: Yes.
+            - target: Hayır, öbürü.
+              english: No, the other one.
         - target: Aynısı burada var.
           meaning: There’s the same one here.
     is-it-handmade:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: El yapımı mı?
       english: Is it handmade?
       responses:
@@ -70,7 +77,14 @@ sections:
           meaning: The mirror’s there.
         - target: Kaç beden?
           meaning: What size?
+          answers:
+            - target: '{size}.'
+              english: '{size}.'
+              slots: {size: clothing_size}
+            - target: Emin değilim.
+              english: I’m not sure.
     how-many-lira-kilo:
+      answerInput: price
       target: Kilosu kaç lira?
       english: How many lira a kilo?
       responses:
@@ -88,6 +102,8 @@ sections:
           meaning: No picking.
   Bargaining:
     price-lira-or-euros:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Fiyat lira mı, avro mu?
       english: Is the price in lira or euros?
       responses:
@@ -96,6 +112,7 @@ sections:
         - target: Avro, lira da olur.
           meaning: Euros, but lira are fine.
     thats-too-expensive:
+      isKeyPhrase: true
       target: Çok pahalı.
       english: That’s too expensive.
       responses:
@@ -108,11 +125,15 @@ sections:
       target: Siz ne verirsiniz?
       english: What would you offer?
       responses:
-        - target: Beş yüz veririm.
-          meaning: I’ll give five hundred.
+        - target: '{amount} veririm.'
+          meaning: I’ll give {amount}.
+          slots: {amount: lira_amount=500}
         - target: Önce siz söyleyin.
           meaning: You say first.
     whats-best-price:
+      isKeyPhrase: true
+      isWidgetEligible: true
+      answerInput: price
       target: En son kaça olur?
       english: What’s your best price?
       responses:
@@ -121,6 +142,7 @@ sections:
         - target: Fiyatlar sabit.
           meaning: Prices are fixed.
     discount-if-take-two:
+      answerInput: price
       target: İki tane alırsam indirim olur mu?
       english: Is there a discount if I take two?
       responses:
@@ -129,6 +151,7 @@ sections:
         - target: Kurtarmaz.
           meaning: I’d make a loss.
     what-if-pay-cash:
+      answerInput: price
       target: Nakit ödersem kaça olur?
       english: How much if I pay cash?
       responses:
@@ -146,6 +169,8 @@ sections:
           meaning: Wait, let’s do a deal.
   Buying:
     its-deal-take:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Anlaştık, alıyorum.
       english: It’s a deal, I’ll take it.
       responses:
@@ -170,6 +195,11 @@ sections:
           meaning: I’ll box it.
         - target: Uçakla mı gidecek?
           meaning: Is it going by plane?
+          answers:
+            - target: Evet, bavulda.
+              english: Yes, in my suitcase.
+            - target: Hayır, elimde taşıyacağım.
+              english: No, I’ll carry it by hand.
     ship-abroad:
       target: Yurt dışına gönderiyor musunuz?
       english: Do you ship abroad?

@@ -1,10 +1,11 @@
 note: >-
-  A “halk plajı” is a public beach, while beach clubs charge for entry or loungers, so ask before you
-  settle. Swim inside the buoys and heed the flags. Cover up when you walk into town, and keep off marked
-  turtle nests.
+  A “halk plajı” is a public beach, while beach clubs charge for entry or loungers, so ask before you settle. Swim inside the buoys and heed
+  the flags. Cover up when you walk into town, and keep off marked turtle nests.
 sections:
   Settling in:
     which-way-public-beach:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Halk plajı ne tarafta?
       english: Which way is the public beach?
       responses:
@@ -17,19 +18,24 @@ sections:
       target: Şezlong ister misiniz?
       english: Would you like a lounger?
       responses:
-        - target: İki tane lütfen.
-          meaning: Two, please.
+        - target: '{count} tane lütfen.'
+          meaning: '{count}, please.'
+          slots: {count: count}
         - target: Havlumuz var.
           meaning: We have our towels.
     how-much-two-loungers:
-      target: İki şezlong, bir şemsiye ne kadar?
-      english: How much for two loungers and a parasol?
+      isKeyPhrase: true
+      answerInput: price
+      target: '{loungers}, bir şemsiye ne kadar?'
+      english: How much for {loungers} and a parasol?
+      slots: {loungers: lounger_count}
       responses:
         - target: Günlük altı yüz.
           meaning: Six hundred for the day.
         - target: Yemek yerseniz ücretsiz.
           meaning: Free if you eat here.
     minimum-spend:
+      answerInput: price
       target: Minimum harcama şartı var mı?
       english: Is there a minimum spend?
       responses:
@@ -54,6 +60,7 @@ sections:
         - target: Şemsiye açayım.
           meaning: I’ll put up a parasol.
     wheres-changing-cubicle:
+      isKeyPhrase: true
       target: Soyunma kabini nerede?
       english: Where’s the changing cubicle?
       responses:
@@ -71,6 +78,8 @@ sections:
           meaning: Outside food isn’t allowed.
   In the water:
     ok-swim-today:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Bugün denize girilir mi?
       english: Is it OK to swim today?
       responses:
@@ -95,6 +104,8 @@ sections:
         - target: Hayır, sığ.
           meaning: No, it’s shallow.
     is-there-a-lifeguard:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Cankurtaran var mı?
       english: Is there a lifeguard?
       responses:
@@ -125,9 +136,16 @@ sections:
       responses:
         - target: Kaç saat?
           meaning: For how many hours?
+          answers:
+            - target: '{hours}.'
+              english: '{hours}.'
+              slots: {hours: hour_count=1}
+            - target: Yarım saat.
+              english: Half an hour.
         - target: Bugün çok rüzgâr var.
           meaning: It’s too windy today.
     when-boat-trip-get:
+      answerInput: time
       target: Tekne turu kaçta dönüyor?
       english: When does the boat trip get back?
       responses:

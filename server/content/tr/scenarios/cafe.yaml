@@ -1,7 +1,6 @@
 note: >-
-  Say “Merhaba”, or “Kolay gelsin” to someone at work, and sit down for table service. Tea comes black
-  in a small glass. Turkish coffee is sweetened as it brews, so choose when you order, and leave the grounds
-  in the cup.
+  Say “Merhaba”, or “Kolay gelsin” to someone at work, and sit down for table service. Tea comes black in a small glass. Turkish coffee is
+  sweetened as it brews, so choose when you order, and leave the grounds in the cup.
 sections:
   Arriving:
     welcome-come:
@@ -11,9 +10,11 @@ sections:
       responses:
         - target: Hoş bulduk.
           meaning: Thank you (the set reply).
-        - target: Merhaba, iki kişiyiz.
-          meaning: Hello, there are two of us.
+        - target: Merhaba, {count} kişiyiz.
+          meaning: Hello, there are {count} of us.
+          slots: {count: party_size}
     table-free:
+      intent: ask_seat_free
       target: Bu masa boş mu?
       english: Is this table free?
       responses:
@@ -53,7 +54,16 @@ sections:
           meaning: There’s no smoking inside.
         - target: Üst kata çıkın.
           meaning: Go upstairs.
-  Drinks:
+    ask-order-at-counter:
+      intent: ask_order_at_counter
+      target: Siparişi kasadan mı veriyoruz?
+      english: Do we order at the counter?
+      responses:
+        - target: Evet, buradan alıyoruz.
+          meaning: Yes, we take orders here.
+        - target: Siz oturun, garson gelir.
+          meaning: Take a seat; the waiter will come.
+  Tea and soft drinks:
     what-drink:
       speakerRole: staff
       target: Ne içersiniz?
@@ -64,11 +74,18 @@ sections:
         - target: Biraz daha bakayım.
           meaning: Let me look a bit longer.
     two-teas:
-      target: İki çay alabilir miyiz?
-      english: Could we have two teas?
+      intent: order_tea
+      target: '{teas} alabilir miyiz?'
+      english: Could we have {teas}?
+      slots: {teas: tea_count}
       responses:
         - target: Küçük mü, büyük mü?
           meaning: Small or large?
+          answers:
+            - target: Küçük.
+              english: Small.
+            - target: Büyük.
+              english: Large.
         - target: Beş dakikaya hazır.
           meaning: It’ll be ready in five minutes.
     tea-weak:
@@ -77,24 +94,123 @@ sections:
       responses:
         - target: Böyle iyi mi?
           meaning: Is this all right?
+          answers:
+            - target: Böyle iyi.
+              english: That’s good.
+            - target: Biraz daha açık olsun.
+              english: A little weaker, please.
         - target: Limon ister misiniz?
           meaning: Would you like lemon?
+          answers:
+            - target: Evet, lütfen.
+              english: Yes, please.
+            - target: Hayır, teşekkürler.
+              english: No, thank you.
     strong-tea:
       target: Demli bir çay lütfen.
       english: A strong tea, please.
       responses:
         - target: Bardakta mı, fincanda mı?
           meaning: In a glass or a cup?
+          answers:
+            - target: Bardakta.
+              english: In a glass.
+            - target: Fincanda.
+              english: In a cup.
         - target: Hemen geliyor.
           meaning: Coming right up.
+    which-herbal-teas:
+      target: Hangi bitki çayları var?
+      english: Which herbal teas are there?
+      responses:
+        - target: Ihlamur ve ada çayı.
+          meaning: Linden and sage.
+        - target: Sadece nane limon.
+          meaning: Only mint and lemon.
+    hot-salep-milky-orchid:
+      target: Sıcak bir salep istiyorum.
+      english: I’d like a hot salep, the milky orchid drink.
+      responses:
+        - target: Tarçın koyayım mı?
+          meaning: Shall I add cinnamon?
+          answers:
+            - target: Evet, lütfen.
+              english: Yes, please.
+            - target: Hayır, teşekkürler.
+              english: No, thank you.
+        - target: Sadece kışın var.
+          meaning: We only have it in winter.
+    order-orange-juice:
+      intent: order_orange_juice
+      target: Bir portakal suyu lütfen.
+      english: An orange juice, please.
+      responses:
+        - target: Hemen sıkıyorum.
+          meaning: I’ll squeeze it now.
+        - target: Portakal bitti, nar suyu var.
+          meaning: We’re out of oranges; there’s pomegranate juice.
+    orange-juice-fresh:
+      target: Portakal suyu taze mi?
+      english: Is the orange juice fresh?
+      responses:
+        - target: Şimdi sıkıyoruz.
+          meaning: We squeeze it now.
+        - target: Hayır, kutu meyve suyu.
+          meaning: No, it’s from a carton.
+    sparkling-water:
+      target: Bir soda lütfen.
+      english: A sparkling water, please.
+      responses:
+        - target: Sade mi, limonlu mu?
+          meaning: Plain or lemon?
+          answers:
+            - target: Sade.
+              english: Plain.
+            - target: Limonlu.
+              english: Lemon.
+        - target: Bardak ister misiniz?
+          meaning: Would you like a glass?
+          answers:
+            - target: Evet, lütfen.
+              english: Yes, please.
+            - target: Gerek yok, sağ olun.
+              english: No need, thanks.
+    no-ice:
+      target: Buzsuz olsun.
+      english: No ice, please.
+      responses:
+        - target: Tamam, buz koymuyorum.
+          meaning: OK, I’ll leave the ice out.
+        - target: İkisi de mi?
+          meaning: Both of them?
+          answers:
+            - target: Evet, ikisi de.
+              english: Yes, both.
+            - target: Sadece biri.
+              english: Just one.
+  Coffee:
     turkish-coffee:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Bir Türk kahvesi alayım.
       english: I’ll have a Turkish coffee.
       responses:
         - target: Nasıl olsun?
           meaning: How sweet?
+          answers:
+            - target: Sade.
+              english: No sugar.
+            - target: Orta.
+              english: Medium sweet.
+            - target: Şekerli.
+              english: Sweet.
         - target: Sade mi?
           meaning: Without sugar?
+          answers:
+            - target: Evet, sade.
+              english: Yes, no sugar.
+            - target: Az şekerli.
+              english: With a little sugar.
     how-take-coffee:
       speakerRole: staff
       target: Kahveniz nasıl olsun?
@@ -106,12 +222,59 @@ sections:
           meaning: Medium sweet.
         - target: Şekerli.
           meaning: Sweet.
+    order-espresso:
+      intent: order_espresso
+      target: Bir espresso lütfen.
+      english: An espresso, please.
+      responses:
+        - target: Tek mi, duble mi?
+          meaning: Single or double?
+          answers:
+            - target: Tek.
+              english: Single.
+            - target: Duble.
+              english: Double.
+        - target: Makinemiz yok, Türk kahvesi var.
+          meaning: We have no machine; there’s Turkish coffee.
+    order-milky-coffee:
+      intent: order_milky_coffee
+      target: Bir sütlü kahve lütfen.
+      english: A coffee with milk, please.
+      responses:
+        - target: Hemen hazırlıyorum.
+          meaning: I’ll make it now.
+        - target: Hazır kahve olur mu?
+          meaning: Is instant coffee OK?
+          answers:
+            - target: Olur.
+              english: That’s fine.
+            - target: Hayır, teşekkürler.
+              english: No, thank you.
+    order-black-coffee:
+      intent: order_black_coffee
+      target: Büyük boy sütsüz kahve lütfen.
+      english: A large black coffee, please.
+      responses:
+        - target: Filtre kahve vereyim.
+          meaning: I’ll give you filter coffee.
+        - target: Şeker ister misiniz?
+          meaning: Would you like sugar?
+          answers:
+            - target: Evet, lütfen.
+              english: Yes, please.
+            - target: Hayır, teşekkürler.
+              english: No, thank you.
     filter-coffee:
       target: Filtre kahve var mı?
       english: Do you have filter coffee?
       responses:
         - target: Var, sütlü mü?
           meaning: Yes, with milk?
+          answers:
+            - target: Sütlü.
+              english: With milk.
+            - target: Sütsüz.
+              english: Without milk.
         - target: Yok, espresso var.
           meaning: No, we have espresso.
     with-cold-milk-side:
@@ -123,6 +286,7 @@ sections:
         - target: Süt kalmadı.
           meaning: We’re out of milk.
     got-decaf:
+      intent: ask_decaf
       target: Kafeinsiz kahveniz var mı?
       english: Have you got decaf?
       responses:
@@ -130,46 +294,35 @@ sections:
           meaning: Yes, we’ll make one.
         - target: Yok, ıhlamur vereyim mi?
           meaning: No, shall I get you linden tea?
-    which-herbal-teas:
-      target: Hangi bitki çayları var?
-      english: Which herbal teas are there?
+          answers:
+            - target: Evet, lütfen.
+              english: Yes, please.
+            - target: Hayır, teşekkürler.
+              english: No, thank you.
+    ask-oat-milk:
+      intent: ask_oat_milk
+      target: Yulaf sütü var mı?
+      english: Do you have oat milk?
       responses:
-        - target: Ihlamur ve ada çayı.
-          meaning: Linden and sage.
-        - target: Sadece nane limon.
-          meaning: Only mint and lemon.
-    orange-juice-fresh:
-      target: Portakal suyu taze mi?
-      english: Is the orange juice fresh?
+        - target: Var, ekstra ücretli.
+          meaning: Yes, it costs extra.
+        - target: Sadece inek sütü var.
+          meaning: We only have cow’s milk.
+    ask-iced-coffee:
+      intent: ask_iced_coffee
+      target: Soğuk kahve yapıyor musunuz?
+      english: Do you do iced coffee?
       responses:
-        - target: Şimdi sıkıyoruz.
-          meaning: We squeeze it now.
-        - target: Hayır, kutu meyve suyu.
-          meaning: No, it’s from a carton.
-    hot-salep-milky-orchid:
-      target: Sıcak bir salep istiyorum.
-      english: I’d like a hot salep, the milky orchid drink.
-      responses:
-        - target: Tarçın koyayım mı?
-          meaning: Shall I add cinnamon?
-        - target: Sadece kışın var.
-          meaning: We only have it in winter.
-    sparkling-water:
-      target: Bir soda lütfen.
-      english: A sparkling water, please.
-      responses:
-        - target: Sade mi, limonlu mu?
-          meaning: Plain or lemon?
-        - target: Bardak ister misiniz?
-          meaning: Would you like a glass?
-    no-ice:
-      target: Buzsuz olsun.
-      english: No ice, please.
-      responses:
-        - target: Tamam, buz koymuyorum.
-          meaning: OK, I’ll leave the ice out.
-        - target: İkisi de mi?
-          meaning: Both of them?
+        - target: Evet, sütlü mü olsun?
+          meaning: Yes. With milk?
+          answers:
+            - target: Sütlü.
+              english: With milk.
+            - target: Sütsüz.
+              english: Without milk.
+        - target: Yok ama limonatamız var.
+          meaning: No, but we have lemonade.
+  Here or to go:
     here-or-take-away:
       speakerRole: staff
       target: Burada mı, paket mi?
@@ -179,6 +332,24 @@ sections:
           meaning: I’ll drink it here.
         - target: Paket olsun.
           meaning: To take away.
+    order-takeaway:
+      intent: order_takeaway
+      target: Paket olsun lütfen.
+      english: To take away, please.
+      responses:
+        - target: Kapağını takıyorum.
+          meaning: I’ll put a lid on.
+        - target: Karton bardağımız kalmadı.
+          meaning: We’re out of paper cups.
+    order-for-here:
+      intent: order_for_here
+      target: Burada içeceğim.
+      english: I’ll have it here.
+      responses:
+        - target: Siz oturun, getiririm.
+          meaning: Take a seat; I’ll bring it.
+        - target: Hazır olunca seslenirim.
+          meaning: I’ll call you when it’s ready.
   Food:
     still-serving-breakfast:
       target: Kahvaltı devam ediyor mu?
@@ -189,6 +360,7 @@ sections:
         - target: Bitti, tost yapabiliriz.
           meaning: It’s over; we can do a toastie.
     how-many-breakfast-spread:
+      answerInput: number
       target: Serpme kahvaltı kaç kişilik?
       english: How many is the breakfast spread for?
       responses:
@@ -210,6 +382,11 @@ sections:
       responses:
         - target: Domates olsun mu?
           meaning: With tomato?
+          answers:
+            - target: Evet, lütfen.
+              english: Yes, please.
+            - target: Hayır, teşekkürler.
+              english: No, thank you.
         - target: Beş dakika sürer.
           meaning: It takes five minutes.
     make-menemen-eggs-with:
@@ -218,6 +395,11 @@ sections:
       responses:
         - target: Soğanlı mı, soğansız mı?
           meaning: With or without onion?
+          answers:
+            - target: Soğanlı.
+              english: With onion.
+            - target: Soğansız.
+              english: Without onion.
         - target: Mutfak kapandı.
           meaning: The kitchen has closed.
     what-thats-sweet:
@@ -247,6 +429,7 @@ sections:
         - target: Yeter, sağ olun.
           meaning: That’s enough, thanks.
     whats-wi-fi-password:
+      intent: ask_wifi_password
       target: İnternet şifresi ne?
       english: What’s the Wi-Fi password?
       responses:
@@ -311,8 +494,27 @@ sections:
           meaning: You can take them.
         - target: Daha bitmedi.
           meaning: I haven’t finished.
+    ask-charge-phone:
+      intent: ask_charge_phone
+      target: Telefonumu burada şarj edebilir miyim?
+      english: May I charge my phone here?
+      responses:
+        - target: Tabii, priz duvarda.
+          meaning: Of course, the socket is on the wall.
+        - target: Maalesef boş priz yok.
+          meaning: I’m afraid there’s no free socket.
+    ask-warm-baby-bottle:
+      intent: ask_warm_baby_bottle
+      target: Bebeğimin biberonunu ısıtır mısınız?
+      english: Could you warm up my baby’s bottle?
+      responses:
+        - target: Tabii, verin.
+          meaning: Of course, hand it over.
+        - target: Bir kap sıcak su getireyim.
+          meaning: I’ll bring a bowl of hot water.
   Paying:
     how-much-owe:
+      intent: ask_amount_owed
       target: Borcumuz ne kadar?
       english: How much do we owe?
       responses:
@@ -320,6 +522,12 @@ sections:
           meaning: Two hundred lira.
         - target: Kaç çay vardı?
           meaning: How many teas were there?
+          answers:
+            - target: '{count} tane.'
+              english: '{count}.'
+              slots: {count: count}
+            - target: Hatırlamıyorum.
+              english: I don’t remember.
     pay-till:
       target: Kasada mı ödüyoruz?
       english: Do we pay at the till?

@@ -1,10 +1,10 @@
 note: >-
-  Men and women bathe in separate sections or at separate hours, except in some tourist baths. You wear
-  a peştamal wrap and keep your lower half covered, warm up on the marble, and are then scrubbed and lathered.
-  Agree the package first, and tip your attendant in cash.
+  Men and women bathe in separate sections or at separate hours, except in some tourist baths. You wear a peştamal wrap and keep your lower
+  half covered, warm up on the marble, and are then scrubbed and lathered. Agree the package first, and tip your attendant in cash.
 sections:
   Arriving:
     when-womens-hours:
+      answerInput: time
       target: Kadınlar için hangi saatlerde açık?
       english: When are the women’s hours?
       responses:
@@ -13,6 +13,8 @@ sections:
         - target: Ayrı bölüm var, hep açık.
           meaning: There’s a separate section, always open.
     need-appointment:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Randevu gerekiyor mu?
       english: Do I need an appointment?
       responses:
@@ -30,6 +32,8 @@ sections:
         - target: Kendim yıkanacağım.
           meaning: I’ll wash myself.
     what-price-include:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Fiyata neler dahil?
       english: What does the price include?
       responses:
@@ -38,6 +42,7 @@ sections:
         - target: Sadece giriş.
           meaning: Entry only.
     its-first-time-what:
+      isKeyPhrase: true
       target: İlk kez geliyorum, ne yapmalıyım?
       english: It’s my first time; what do I do?
       responses:
@@ -95,10 +100,17 @@ sections:
       responses:
         - target: Kaç numara?
           meaning: What size?
+          answers:
+            - target: '{size} numara.'
+              english: Size {size}.
+              slots: {size: shoe_size}
+            - target: En büyüğü olsun.
+              english: The biggest, please.
         - target: En büyüğü bu.
           meaning: These are the biggest.
   Bathing:
     how-long-lie-hot:
+      answerInput: number
       target: Göbek taşında ne kadar yatayım?
       english: How long do I lie on the hot stone?
       responses:
@@ -125,11 +137,17 @@ sections:
         - target: Yavaş kalkayım.
           meaning: Let me get up slowly.
     bit-gentler:
+      isKeyPhrase: true
       target: Biraz daha hafif lütfen.
       english: A bit gentler, please.
       responses:
         - target: Acıdı mı?
           meaning: Did it hurt?
+          answers:
+            - target: Evet, biraz.
+              english: Yes, a little.
+            - target: Hayır ama cildim hassas.
+              english: No, but my skin is sensitive.
         - target: Tamam, bastırmıyorum.
           meaning: OK, I won’t press.
     sunburnt-dont-scrub:
@@ -148,6 +166,11 @@ sections:
           meaning: I’ll add cold water.
         - target: Şimdi nasıl?
           meaning: How is it now?
+          answers:
+            - target: Böyle iyi.
+              english: That’s good.
+            - target: Hâlâ sıcak.
+              english: Still too hot.
     dont-wash-hair:
       target: Saçımı yıkamayın.
       english: Don’t wash my hair.
@@ -157,6 +180,7 @@ sections:
         - target: Bone vereyim.
           meaning: I’ll give you a cap.
     feel-dizzy-want-get:
+      isKeyPhrase: true
       target: Başım dönüyor, çıkmak istiyorum.
       english: I feel dizzy and want to get out.
       responses:
@@ -175,6 +199,7 @@ sections:
         - target: Çok iyi geldi.
           meaning: That did me good.
     dry-towel:
+      isWidgetEligible: true
       target: Kuru havlu alabilir miyim?
       english: Could I have a dry towel?
       responses:

@@ -1,42 +1,23 @@
 note: >-
-  Answer “Hoş geldiniz” with “Hoş bulduk”. Hotels must register every guest, so have all passports ready.
-  Rates are often quoted in euros, breakfast is usually included, and in older buildings toilet paper
-  may go in the bin.
+  Answer “Hoş geldiniz” with “Hoş bulduk”. Hotels must register every guest, so have all passports ready. Rates are often quoted in euros,
+  breakfast is usually included, and in older buildings toilet paper may go in the bin.
 sections:
   Checking in:
     i-have-a-reservation:
-      target: Rezervasyonum var.
-      english: I have a reservation.
+      intent: check_in_hotel
+      target: '{name} adına rezervasyonum var.'
+      english: I have a reservation in the name of {name}.
+      slots: {name: surname}
       responses:
-        - target: Hangi isimle?
-          meaning: In what name?
+        - target: Hoş geldiniz, hemen bakıyorum.
+          meaning: Welcome, I’ll look it up now.
         - target: Onayı görebilir miyim?
           meaning: May I see the confirmation?
-    room-tonight:
-      target: Bu gece boş odanız var mı?
-      english: Have you a room for tonight?
-      responses:
-        - target: Kaç kişi için?
-          meaning: For how many?
-        - target: Tamamen doluyuz.
-          meaning: We’re completely full.
-    how-many-nights-staying:
-      speakerRole: staff
-      target: Kaç gece kalacaksınız?
-      english: How many nights are you staying?
-      responses:
-        - target: Üç gece.
-          meaning: Three nights.
-        - target: Henüz belli değil.
-          meaning: It’s not decided yet.
-    how-much-per-night:
-      target: Geceliği ne kadar?
-      english: How much is it per night?
-      responses:
-        - target: Dört bin lira.
-          meaning: Four thousand lira.
-        - target: Odaya göre değişiyor.
-          meaning: It depends on the room.
+          answers:
+            - target: Tabii, buyurun.
+              english: Of course, here you are.
+            - target: Bir bakayım.
+              english: Let me check.
     may-passports:
       speakerRole: staff
       target: Pasaportlarınızı alabilir miyim?
@@ -55,31 +36,8 @@ sections:
           meaning: Is there a pen?
         - target: Önce okuyayım.
           meaning: Let me read it first.
-    see-room-first:
-      target: Önce odayı görebilir miyim?
-      english: Can I see the room first?
-      responses:
-        - target: Tabii, göstereyim.
-          meaning: Of course, I’ll show you.
-        - target: Şu an temizleniyor.
-          meaning: It’s being cleaned.
-    wed-twin-beds:
-      target: İki ayrı yatak istiyoruz.
-      english: We’d like twin beds.
-      responses:
-        - target: Hemen ayarlarız.
-          meaning: We’ll arrange it now.
-        - target: Sadece çift kişilik kaldı.
-          meaning: Only doubles are left.
-    quiet-room:
-      target: Sessiz bir oda rica ediyorum.
-      english: I’d like a quiet room.
-      responses:
-        - target: Arka taraftan vereyim.
-          meaning: I’ll give you one at the back.
-        - target: Hepsi caddeye bakıyor.
-          meaning: They all face the street.
     check-early:
+      answerInput: time
       target: Erken giriş yapabilir miyiz?
       english: Can we check in early?
       responses:
@@ -88,6 +46,7 @@ sections:
         - target: İkiden sonra.
           meaning: After two.
     is-there-a-lift:
+      intent: ask_hotel_lift
       target: Asansör var mı?
       english: Is there a lift?
       responses:
@@ -104,8 +63,105 @@ sections:
           meaning: That would be great.
         - target: Gerek yok, sağ olun.
           meaning: No need, thanks.
+    ask-room-ready:
+      intent: ask_room_ready
+      target: Oda hazır mı?
+      english: Is the room ready yet?
+      responses:
+        - target: Hazır, anahtarınız burada.
+          meaning: It is; here’s your key.
+        - target: Saat ikide hazır olur.
+          meaning: It’ll be ready at two.
+  Choosing a room:
+    ask-room-for-nights:
+      intent: ask_room_for_nights
+      target: '{people} için {nights} boş odanız var mı?'
+      english: Do you have a room for {people} for {nights}?
+      slots: {people: people_count, nights: night_count}
+      responses:
+        - target: Var, göstereyim.
+          meaning: Yes, I’ll show you.
+        - target: Maalesef doluyuz.
+          meaning: I’m afraid we’re full.
+    room-tonight:
+      target: Bu gece boş odanız var mı?
+      english: Have you a room for tonight?
+      responses:
+        - target: Kaç kişi için?
+          meaning: For how many?
+          answers:
+            - target: '{people}.'
+              english: '{people}.'
+              slots: {people: people_count}
+            - target: Sadece ben.
+              english: Just me.
+        - target: Tamamen doluyuz.
+          meaning: We’re completely full.
+    how-many-nights-staying:
+      speakerRole: staff
+      target: Kaç gece kalacaksınız?
+      english: How many nights are you staying?
+      responses:
+        - target: '{nights}.'
+          meaning: '{nights}.'
+          slots: {nights: night_count}
+        - target: Henüz belli değil.
+          meaning: It’s not decided yet.
+    how-much-per-night:
+      intent: ask_room_price
+      target: Geceliği ne kadar?
+      english: How much is it per night?
+      responses:
+        - target: Dört bin lira.
+          meaning: Four thousand lira.
+        - target: Odaya göre değişiyor.
+          meaning: It depends on the room.
+    see-room-first:
+      target: Önce odayı görebilir miyim?
+      english: Can I see the room first?
+      responses:
+        - target: Tabii, göstereyim.
+          meaning: Of course, I’ll show you.
+        - target: Şu an temizleniyor.
+          meaning: It’s being cleaned.
+    wed-twin-beds:
+      intent: ask_twin_beds
+      target: İki ayrı yatak istiyoruz.
+      english: We’d like twin beds.
+      responses:
+        - target: Hemen ayarlarız.
+          meaning: We’ll arrange it now.
+        - target: Sadece çift kişilik kaldı.
+          meaning: Only doubles are left.
+    quiet-room:
+      target: Sessiz bir oda rica ediyorum.
+      english: I’d like a quiet room.
+      responses:
+        - target: Arka taraftan vereyim.
+          meaning: I’ll give you one at the back.
+        - target: Hepsi caddeye bakıyor.
+          meaning: They all face the street.
+    ask-double-bed:
+      intent: ask_double_bed
+      target: Çift kişilik yatak istiyoruz.
+      english: We’d like a double bed.
+      responses:
+        - target: Tabii, odanız öyle.
+          meaning: Of course, your room has one.
+        - target: İki yatağı birleştirebiliriz.
+          meaning: We can push two beds together.
+    ask-accessible-room:
+      intent: ask_accessible_room
+      target: Tekerlekli sandalyeye uygun, duşu eşiksiz bir oda lazım.
+      english: I need a wheelchair-accessible room with a roll-in shower.
+      responses:
+        - target: Engelli odamız var, duşu eşiksiz.
+          meaning: We have an accessible room with a roll-in shower.
+        - target: Oda uygun ama duşta eşik var.
+          meaning: The room is accessible, but the shower has a step.
   Your stay:
     breakfast-included:
+      intent: ask_breakfast_included
       target: Kahvaltı dahil mi?
       english: Is breakfast included?
       responses:
@@ -114,6 +170,7 @@ sections:
         - target: Hayır, ayrı ücretli.
           meaning: No, it’s charged separately.
     what-time-breakfast:
+      intent: ask_breakfast_time
       target: Kahvaltı saat kaçta?
       english: What time is breakfast?
       responses:
@@ -137,38 +194,6 @@ sections:
           meaning: You’re better off drinking bottled water.
         - target: İçmeyin, odada su var.
           meaning: Don’t; there’s water in the room.
-    clean-towels:
-      target: Temiz havlu alabilir miyiz?
-      english: Could we have clean towels?
-      responses:
-        - target: Odaya gönderiyorum.
-          meaning: I’ll send some up.
-        - target: Kaç tane lazım?
-          meaning: How many do you need?
-    need-another-blanket:
-      target: Bir battaniye daha lazım.
-      english: We need another blanket.
-      responses:
-        - target: Dolapta var.
-          meaning: There’s one in the wardrobe.
-        - target: Yastık da ister misiniz?
-          meaning: Would you like a pillow too?
-    put-cot:
-      target: Bebek yatağı koyabilir misiniz?
-      english: Could you put in a cot?
-      responses:
-        - target: Akşama hazır olur.
-          meaning: It’ll be ready by evening.
-        - target: Maalesef kalmadı.
-          meaning: I’m afraid there are none left.
-    get-laundry-done:
-      target: Çamaşır yıkatabilir miyim?
-      english: Can I get laundry done?
-      responses:
-        - target: Yarın teslim ederiz.
-          meaning: We’ll return it tomorrow.
-        - target: Karşıda bir yer var.
-          meaning: There’s a place opposite.
     door-open-night:
       target: Gece kapı açık mı?
       english: Is the door open at night?
@@ -178,6 +203,7 @@ sections:
         - target: Zili çalın.
           meaning: Ring the bell.
     where-park-car:
+      intent: ask_hotel_parking
       target: Arabayı nereye park edebilirim?
       english: Where can I park the car?
       responses:
@@ -193,16 +219,91 @@ sections:
           meaning: I’ll show you on the map.
         - target: Köşedeki çok iyi.
           meaning: The one on the corner’s very good.
+  Requests:
+    clean-towels:
+      intent: ask_more_towels
+      target: Temiz havlu alabilir miyiz?
+      english: Could we have clean towels?
+      responses:
+        - target: Odaya gönderiyorum.
+          meaning: I’ll send some up.
+        - target: Kaç tane lazım?
+          meaning: How many do you need?
+          answers:
+            - target: '{count} tane.'
+              english: '{count}.'
+              slots: {count: count}
+            - target: Bir tane yeter.
+              english: One is enough.
+    need-another-blanket:
+      target: Bir battaniye daha lazım.
+      english: We need another blanket.
+      responses:
+        - target: Dolapta var.
+          meaning: There’s one in the wardrobe.
+        - target: Yastık da ister misiniz?
+          meaning: Would you like a pillow too?
+          answers:
+            - target: Evet, lütfen.
+              english: Yes, please.
+            - target: Hayır, teşekkürler.
+              english: No, thank you.
+    put-cot:
+      intent: ask_cot
+      target: Bebek yatağı koyabilir misiniz?
+      english: Could you put in a cot?
+      responses:
+        - target: Akşama hazır olur.
+          meaning: It’ll be ready by evening.
+        - target: Maalesef kalmadı.
+          meaning: I’m afraid there are none left.
+    get-laundry-done:
+      intent: ask_laundry_service
+      target: Çamaşır yıkatabilir miyim?
+      english: Can I get laundry done?
+      responses:
+        - target: Yarın teslim ederiz.
+          meaning: We’ll return it tomorrow.
+        - target: Karşıda bir yer var.
+          meaning: There’s a place opposite.
     wake-six:
-      target: Beni altıda uyandırır mısınız?
-      english: Would you wake me at six?
+      intent: ask_wake_up_call
+      target: Beni {time} uyandırır mısınız?
+      english: Would you wake me {time}?
+      slots: {time: at_time=06:00}
       responses:
         - target: Not aldım.
           meaning: I’ve made a note.
         - target: Hangi oda?
           meaning: Which room?
+          answers:
+            - target: Oda numaram {room}.
+              english: My room number is {room}.
+              slots: {room: room_number}
+            - target: Bir bakayım.
+              english: Let me check.
+    ask-borrow-item:
+      intent: ask_borrow_item
+      target: Ödünç {item} alabilir miyim?
+      english: Could I borrow {item}?
+      slots: {item: borrowed_item}
+      responses:
+        - target: Tabii, odanıza gönderiyorum.
+          meaning: Of course, I’ll send it to your room.
+        - target: Maalesef bizde yok.
+          meaning: I’m afraid we don’t have any.
+    ask-medicine-fridge:
+      intent: ask_medicine_fridge
+      target: İlacımı buzdolabında saklar mısınız? Donmaması lazım.
+      english: Could you keep my medicine in a fridge? It mustn’t freeze.
+      responses:
+        - target: Tabii, üstüne adınızı yazalım.
+          meaning: Of course, let’s write your name on it.
+        - target: Odanızda buzdolabı var.
+          meaning: There’s a fridge in your room.
   Problems:
     theres-no-hot-water:
+      intent: report_no_hot_water
       target: Sıcak su akmıyor.
       english: There’s no hot water.
       responses:
@@ -211,11 +312,19 @@ sections:
         - target: Ustayı gönderiyorum.
           meaning: I’m sending the repair man.
     air-conditioning-isnt-working:
-      target: Klima çalışmıyor.
-      english: The air conditioning isn’t working.
+      intent: report_room_fault
+      target: '{item} çalışmıyor.'
+      english: '{item} isn’t working.'
+      slots: {item: room_fixture}
       responses:
-        - target: Kartı taktınız mı?
-          meaning: Have you put the card in?
+        - target: Oda numaranız kaç?
+          meaning: What’s your room number?
+          answers:
+            - target: Oda numaram {room}.
+              english: My room number is {room}.
+              slots: {room: room_number}
+            - target: Bir bakayım.
+              english: Let me check.
         - target: Gelip bakalım.
           meaning: We’ll come and look.
     rooms-very-cold:
@@ -227,6 +336,7 @@ sections:
         - target: Isıtıcı getireyim.
           meaning: I’ll bring a heater.
     card-wont-open-door:
+      intent: report_key_fault
       target: Kartım kapıyı açmıyor.
       english: My card won’t open the door.
       responses:
@@ -234,6 +344,12 @@ sections:
           meaning: I’ll give you a new one.
         - target: Oda numaranız kaç?
           meaning: What’s your room number?
+          answers:
+            - target: Oda numaram {room}.
+              english: My room number is {room}.
+              slots: {room: room_number}
+            - target: Hatırlamıyorum.
+              english: I don’t remember.
     toilets-blocked:
       target: Tuvalet tıkandı.
       english: The toilet’s blocked.
@@ -243,6 +359,7 @@ sections:
         - target: Size başka oda verelim.
           meaning: We’ll give you another room.
     its-very-noisy-change:
+      intent: ask_change_room
       target: Çok gürültü var, odayı değiştirebilir miyiz?
       english: It’s very noisy; can we change rooms?
       responses:
@@ -258,8 +375,32 @@ sections:
           meaning: There’s a spare.
         - target: Gelip açayım.
           meaning: I’ll come and open up.
+    report-room-dirty:
+      intent: report_room_dirty
+      target: Oda temizlenmemiş.
+      english: The room hasn’t been cleaned.
+      responses:
+        - target: Kusura bakmayın, hemen temizletiyorum.
+          meaning: Sorry, I’ll have it cleaned now.
+        - target: Bir saat içinde temizlenir.
+          meaning: It’ll be cleaned within an hour.
+    report-bed-bugs:
+      intent: report_bed_bugs
+      target: Odada tahtakurusu var.
+      english: There are bedbugs in the room.
+      responses:
+        - target: Hemen odanızı değiştirelim.
+          meaning: We’ll change your room at once.
+        - target: Gösterir misiniz?
+          meaning: Would you show me?
+          answers:
+            - target: Fotoğrafı burada.
+              english: Here’s a photo.
+            - target: Odaya gelin lütfen.
+              english: Please come to the room.
   Leaving:
     when-must-vacate-room:
+      intent: ask_checkout_time
       target: Odayı kaçta boşaltmalıyız?
       english: When must we vacate the room?
       responses:
@@ -268,6 +409,7 @@ sections:
         - target: Bire kadar kalabilirsiniz.
           meaning: You can stay until one.
     stay-another-night:
+      intent: ask_extra_night
       target: Bir gece daha kalabilir miyiz?
       english: Can we stay another night?
       responses:
@@ -276,6 +418,7 @@ sections:
         - target: Yarın yerimiz yok.
           meaning: We’ve no room tomorrow.
     check-out:
+      intent: check_out_hotel
       target: Çıkış yapmak istiyorum.
       english: I’d like to check out.
       responses:
@@ -307,22 +450,47 @@ sections:
       responses:
         - target: Kimin adına?
           meaning: In whose name?
+          answers:
+            - target: '{name} adına.'
+              english: In the name of {name}.
+              slots: {name: surname}
+            - target: Şirket adına.
+              english: In the company’s name.
         - target: Adresinizi yazar mısınız?
           meaning: Would you write your address?
+          answers:
+            - target: Tabii, yazayım.
+              english: Of course, I’ll write it.
+            - target: Rezervasyonda yazıyor.
+              english: It’s on the booking.
     leave-our-cases-until:
-      target: Bavulları akşama kadar bırakabilir miyiz?
-      english: Can we leave our cases until evening?
+      intent: ask_leave_luggage
+      target: Bavulları {time} bırakabilir miyiz?
+      english: Can we leave our cases {time}?
+      slots: {time: until_time}
       responses:
         - target: Bagaj odasına koyalım.
           meaning: We’ll put them in the luggage room.
-        - target: Kaçta alırsınız?
-          meaning: When will you collect them?
+        - target: Kaç parça?
+          meaning: How many pieces?
+          answers:
+            - target: '{count} tane.'
+              english: '{count}.'
+              slots: {count: count}
+            - target: Sadece bu.
+              english: Just this one.
     run-airport-shuttle:
       target: Havalimanına servisiniz var mı?
       english: Do you run an airport shuttle?
       responses:
         - target: Uçağınız kaçta?
           meaning: When’s your flight?
+          answers:
+            - target: '{time}.'
+              english: '{time}.'
+              slots: {time: at_time}
+            - target: Bir bakayım.
+              english: Let me check.
         - target: Yok, taksi çağırırız.
           meaning: No, we’ll call a taxi.
     were-happy-with-stay:
@@ -334,3 +502,13 @@ sections:
           meaning: Everything was great.
         - target: Biraz gürültülüydü.
           meaning: It was a bit noisy.
+    ask-late-checkout:
+      intent: ask_late_checkout
+      answerInput: time
+      target: Geç çıkış yapabilir miyiz?
+      english: Can we check out later?
+      responses:
+        - target: İkiye kadar kalabilirsiniz.
+          meaning: You can stay until two.
+        - target: Maalesef odaya yeni misafir gelecek.
+          meaning: I’m afraid new guests are due in the room.

@@ -1,6 +1,6 @@
 note: >-
-  Each city has its own travel card, and city buses rarely take cash. A dolmuş is a shared minibus where
-  you pass your fare forward and call out when you want to get off. Give up your seat to older passengers.
+  Each city has its own travel card, and city buses rarely take cash. A dolmuş is a shared minibus where you pass your fare forward and call
+  out when you want to get off. Give up your seat to older passengers.
 sections:
   Cards and fares:
     where-buy-travel-card:
@@ -12,6 +12,7 @@ sections:
         - target: Büfede satılıyor.
           meaning: The kiosk sells them.
     top-up-card:
+      intent: top_up_travel_card
       target: Karta para yüklemek istiyorum.
       english: I’d like to top up my card.
       responses:
@@ -24,11 +25,13 @@ sections:
       target: Ne kadar yükleyelim?
       english: How much shall we put on?
       responses:
-        - target: İki yüz liralık.
-          meaning: Two hundred lira’s worth.
+        - target: '{amount}.'
+          meaning: '{amount}.'
+          slots: {amount: lira_amount}
         - target: Dört binişlik.
           meaning: Enough for four rides.
     how-much-one-ride:
+      answerInput: price
       target: Bir biniş ne kadar?
       english: How much is one ride?
       responses:
@@ -37,6 +40,7 @@ sections:
         - target: Mesafeye göre.
           meaning: It goes by distance.
     board-with-credit-card:
+      intent: ask_contactless_fare
       target: Kredi kartıyla binebilir miyim?
       english: Can I board with a credit card?
       responses:
@@ -77,8 +81,37 @@ sections:
           meaning: Where can I top up?
         - target: Başka kart deneyeyim.
           meaning: Let me try another card.
+    ask-where-buy-ticket:
+      intent: ask_where_buy_ticket
+      target: Nereden bilet alabilirim?
+      english: Where can I buy a ticket?
+      responses:
+        - target: Girişteki makineden.
+          meaning: From the machine at the entrance.
+        - target: Bilet yok, kart almanız lazım.
+          meaning: There are no tickets; you need to buy a card.
+    buy-transit-tickets:
+      intent: buy_transit_tickets
+      target: '{tickets} lütfen.'
+      english: '{tickets}, please.'
+      slots: {tickets: ticket_count}
+      responses:
+        - target: Buyurun, turnikede okutun.
+          meaning: Here you are; scan at the gate.
+        - target: Sadece kart satıyoruz.
+          meaning: We only sell travel cards.
+    buy-day-pass:
+      intent: buy_day_pass
+      target: Bir günlük sınırsız kart lütfen.
+      english: An unlimited day pass, please.
+      responses:
+        - target: Buyurun, bütün gün geçerli.
+          meaning: Here you are; it’s valid all day.
+        - target: Bizde yok, normal kart vereyim.
+          meaning: We don’t have those; I’ll give you an ordinary card.
   Finding the way:
     wheres-nearest-metro:
+      intent: ask_nearest_metro
       target: En yakın metro nerede?
       english: Where’s the nearest metro?
       responses:
@@ -87,8 +120,10 @@ sections:
         - target: Uzak, otobüse binin.
           meaning: It’s far; take a bus.
     which-bus-goes-centre:
-      target: Merkeze hangi otobüs gider?
-      english: Which bus goes to the centre?
+      intent: ask_which_bus
+      target: '{place} hangi otobüs gider?'
+      english: Which bus goes {place}?
+      slots: {place: to_place}
       responses:
         - target: Buradan hepsi gider.
           meaning: All of them from here.
@@ -119,6 +154,7 @@ sections:
         - target: Karşıya geçin.
           meaning: Cross to the other side.
     where-should-change:
+      intent: ask_where_change
       target: Nerede aktarma yapmalıyım?
       english: Where should I change?
       responses:
@@ -127,6 +163,7 @@ sections:
         - target: Aktarmaya gerek yok.
           meaning: No need to change.
     how-often-come:
+      answerInput: number
       target: Kaç dakikada bir geliyor?
       english: How often does it come?
       responses:
@@ -135,6 +172,7 @@ sections:
         - target: Saatte bir.
           meaning: Once an hour.
     whens-last-service:
+      intent: ask_last_service
       target: Son sefer kaçta?
       english: When’s the last service?
       responses:
@@ -143,8 +181,10 @@ sections:
         - target: Az önce gitti.
           meaning: It has just gone.
     go-coach-station:
-      target: Otogara gider mi?
-      english: Does it go to the coach station?
+      intent: confirm_bus
+      target: Bu otobüs {place} gider mi?
+      english: Does this bus go {place}?
+      slots: {place: to_place=coach_station}
       responses:
         - target: Gider, binin.
           meaning: It does, get on.
@@ -166,8 +206,18 @@ sections:
           meaning: Down on the shore.
         - target: Bugün vapur yok.
           meaning: There are no ferries today.
+    ask-next-bus:
+      intent: ask_next_bus
+      target: Bir sonraki otobüs kaçta?
+      english: When’s the next bus?
+      responses:
+        - target: Onu çeyrek geçe.
+          meaning: At a quarter past ten.
+        - target: Birazdan gelir.
+          meaning: It’ll be here shortly.
   On board:
     when-leaving:
+      answerInput: time
       target: Ne zaman kalkıyoruz?
       english: When are we leaving?
       responses:
@@ -175,21 +225,19 @@ sections:
           meaning: When it’s full.
         - target: Beş dakikaya.
           meaning: In five minutes.
-    where-getting-off:
-      speakerRole: staff
-      target: Nerede ineceksiniz?
-      english: Where are you getting off?
-      responses:
-        - target: Son durakta.
-          meaning: At the last stop.
-        - target: Çarşıda.
-          meaning: In the town centre.
     pass-forward-two:
-      target: Şuradan iki kişi uzatır mısınız?
-      english: Would you pass this forward for two?
+      target: Şuradan {people} uzatır mısınız?
+      english: Would you pass this forward for {people}?
+      slots: {people: people_count}
       responses:
         - target: Nereye kadar?
           meaning: How far?
+          answers:
+            - target: '{place}.'
+              english: '{place}.'
+              slots: {place: to_place}
+            - target: Son durağa kadar.
+              english: To the last stop.
         - target: Buyurun, para üstü.
           meaning: Here’s your change.
     anyone-still-pay:
@@ -210,22 +258,6 @@ sections:
           meaning: There’s no room.
         - target: Ben şimdi ineceğim.
           meaning: I’m about to get off.
-    tell-when-were:
-      target: Oraya gelince haber verir misiniz?
-      english: Would you tell me when we’re there?
-      responses:
-        - target: Söylerim, merak etmeyin.
-          meaning: I will, don’t worry.
-        - target: Ben daha önce ineceğim.
-          meaning: I get off before that.
-    how-many-stops-go:
-      target: Kaç durak kaldı?
-      english: How many stops to go?
-      responses:
-        - target: Üç durak.
-          meaning: Three stops.
-        - target: Geçtik bile.
-          meaning: We’ve already passed it.
     take-seat:
       target: Buyurun, siz oturun.
       english: Please, take my seat.
@@ -235,6 +267,7 @@ sections:
         - target: Gerek yok, ineceğim.
           meaning: No need, I’m getting off.
     board-with-pushchair:
+      intent: ask_pushchair_on_bus
       target: Bebek arabasıyla binebilir miyim?
       english: Can I board with a pushchair?
       responses:
@@ -242,6 +275,55 @@ sections:
           meaning: By the middle door.
         - target: Katlamanız lazım.
           meaning: You’ll need to fold it.
+    ask-bus-ramp:
+      intent: ask_bus_ramp
+      target: Rampayı açar mısınız lütfen?
+      english: Could you put the ramp out, please?
+      responses:
+        - target: Hemen, orta kapıya gelin.
+          meaning: Right away; come to the middle door.
+        - target: Bu araçta rampa yok.
+          meaning: This vehicle has no ramp.
+    ask-priority-seat:
+      intent: ask_priority_seat
+      target: Oturabilir miyim? Ayakta durmakta zorlanıyorum.
+      english: May I sit down? I find it hard to stand.
+      responses:
+        - target: Tabii, buyurun oturun.
+          meaning: Of course, have a seat.
+        - target: Ben de rahatsızım, kusura bakmayın.
+          meaning: I’m unwell myself, sorry.
+  Getting off:
+    tell-when-were:
+      intent: ask_tell_stop
+      target: Oraya gelince haber verir misiniz?
+      english: Would you tell me when we’re there?
+      responses:
+        - target: Söylerim, merak etmeyin.
+          meaning: I will, don’t worry.
+        - target: Ben daha önce ineceğim.
+          meaning: I get off before that.
+    how-many-stops-go:
+      answerInput: number
+      target: Kaç durak kaldı?
+      english: How many stops to go?
+      responses:
+        - target: Üç durak.
+          meaning: Three stops.
+        - target: Geçtik bile.
+          meaning: We’ve already passed it.
+    where-getting-off:
+      speakerRole: staff
+      target: Nerede ineceksiniz?
+      english: Where are you getting off?
+      responses:
+        - target: Son durakta.
+          meaning: At the last stop.
+        - target: Çarşıda.
+          meaning: In the town centre.
+        - target: '{place} yakınında.'
+          meaning: Near {place}.
+          slots: {place: landmark}
     get-off-where-convenient:
       target: Müsait bir yerde inecek var.
       english: I’d like to get off where convenient.
@@ -267,7 +349,43 @@ sections:
           meaning: Yes, at this stop.
         - target: Hayır, siz geçin.
           meaning: No, you go past.
+    announce-getting-off:
+      intent: announce_getting_off
+      target: Pardon, bu durakta ineceğim.
+      english: Excuse me, this is my stop.
+      responses:
+        - target: Buyurun, geçin.
+          meaning: Go ahead.
+        - target: Ben de iniyorum.
+          meaning: I’m getting off too.
+  Coaches:
+    buy-coach-tickets:
+      answerInput: price
+      target: '{destination} {tickets} istiyorum.'
+      english: I’d like {tickets} {destination}.
+      slots: {destination: to_city=goreme, tickets: ticket_count}
+      responses:
+        - target: Hangi gün?
+          meaning: Which day?
+          answers:
+            - target: '{day}.'
+              english: '{day}.'
+              slots: {day: day}
+            - target: İlk otobüsle.
+              english: On the first coach.
+        - target: Oraya seferimiz yok, yan firmaya sorun.
+          meaning: We don’t go there; ask the company next door.
+    coach-bay:
+      answerInput: platform
+      target: Otobüs hangi perondan kalkıyor?
+      english: Which bay does the coach leave from?
+      responses:
+        - target: On iki numaralı perondan.
+          meaning: From bay twelve.
+        - target: Tam bu ofisin önünden.
+          meaning: From right outside this office.
     how-long-rest-stop:
+      answerInput: number
       target: Mola ne kadar sürecek?
       english: How long is the rest stop?
       responses:
@@ -285,6 +403,7 @@ sections:
         - target: Yandan geçin.
           meaning: Come through at the side.
     machine-swallowed-money:
+      intent: report_ticket_machine
       target: Makine paramı yuttu.
       english: The machine swallowed my money.
       responses:
@@ -309,6 +428,7 @@ sections:
         - target: Yol kapalı.
           meaning: The road’s closed.
     which-exit-should-use:
+      answerInput: number
       target: Hangi çıkışı kullanmalıyım?
       english: Which exit should I use?
       responses:
@@ -316,6 +436,12 @@ sections:
           meaning: Exit two.
         - target: Nereye gidiyorsunuz?
           meaning: Where are you going?
+          answers:
+            - target: '{place}.'
+              english: '{place}.'
+              slots: {place: to_place}
+            - target: Haritada göstereyim.
+              english: I’ll show you on the map.
     step-free-exit:
       target: Asansörlü çıkış var mı?
       english: Is there an exit with a lift?
@@ -325,10 +451,25 @@ sections:
         - target: Bu istasyonda yok.
           meaning: Not at this station.
     left-phone-bus:
-      target: Telefonum otobüste kaldı.
-      english: I left my phone on the bus.
+      target: '{item} otobüste kaldı.'
+      english: I left {item} on the bus.
+      slots: {item: my_belonging=phone}
       responses:
         - target: Hangi hattı?
           meaning: Which route was it?
+          answers:
+            - target: Yazayım.
+              english: I’ll write it down.
+            - target: Hatırlamıyorum.
+              english: I don’t remember.
         - target: Şoförü arayalım.
           meaning: Let’s ring the driver.
+    ask-lost-property:
+      intent: ask_lost_property
+      target: Kayıp eşya bürosu nerede?
+      english: Where’s the lost property office?
+      responses:
+        - target: Merkezde, adresini yazayım.
+          meaning: In the centre; I’ll write the address.
+        - target: Önce güvenliğe sorun.
+          meaning: Ask security first.

@@ -1,10 +1,11 @@
 note: >-
-  A meyhane evening is slow: cold meze chosen from a tray, then hot starters, then perhaps fish, all shared.
-  Rakı is poured first, then water, then ice, and is sipped with food. Book at weekends, and tip the musicians
-  if they play at your table.
+  A meyhane evening is slow: cold meze chosen from a tray, then hot starters, then perhaps fish, all shared. Rakı is poured first, then
+  water, then ice, and is sipped with food. Book at weekends, and tip the musicians if they play at your table.
 sections:
   Sitting down:
     set-menu-or-la:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Fiks menü mü, alakart mı?
       english: Is it a set menu or à la carte?
       responses:
@@ -21,6 +22,7 @@ sections:
         - target: İçki ayrı.
           meaning: Drinks are extra.
     when-traditional-band-start:
+      answerInput: time
       target: Fasıl kaçta başlıyor?
       english: When does the traditional band start?
       responses:
@@ -39,11 +41,17 @@ sections:
         - target: Biz şarap alalım.
           meaning: We’ll have wine.
     open-half-bottle-raki:
+      isKeyPhrase: true
       target: Bir otuz beşlik açar mısınız?
       english: Would you open a half bottle of rakı?
       responses:
         - target: Hangi marka?
           meaning: Which brand?
+          answers:
+            - target: Siz önerin.
+              english: You suggest one.
+            - target: Menüde göstereyim.
+              english: I’ll show you on the menu.
         - target: Yirmilik de var.
           meaning: There’s a smaller one too.
     which-raki-smoother:
@@ -69,6 +77,11 @@ sections:
       responses:
         - target: Acılı mı, acısız mı?
           meaning: Spicy or mild?
+          answers:
+            - target: Acılı.
+              english: Spicy.
+            - target: Acısız.
+              english: Mild.
         - target: Kalmadı, soda var.
           meaning: None left; there’s sparkling water.
     dont-drink-alcohol:
@@ -77,10 +90,22 @@ sections:
       responses:
         - target: Ayran getireyim mi?
           meaning: Shall I bring ayran?
+          answers:
+            - target: Evet, lütfen.
+              english: Yes, please.
+            - target: Hayır, teşekkürler.
+              english: No, thank you.
         - target: Sorun değil, ne alırsınız?
           meaning: No problem, what will you have?
+          answers:
+            - target: Su lütfen.
+              english: Water, please.
+            - target: Bir soda.
+              english: A sparkling water.
   Meze and fish:
     may-see-meze-tray:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Meze tepsisini görebilir miyiz?
       english: May we see the meze tray?
       responses:
@@ -94,6 +119,11 @@ sections:
       responses:
         - target: Birer dilim mi?
           meaning: A slice each?
+          answers:
+            - target: Evet, lütfen.
+              english: Yes, please.
+            - target: İkişer dilim olsun.
+              english: Two slices each.
         - target: Kavun mevsimi değil.
           meaning: Melon’s out of season.
     well-herbed-yoghurt-chilli:
@@ -102,9 +132,15 @@ sections:
       responses:
         - target: Patlıcan da vereyim mi?
           meaning: Aubergine as well?
+          answers:
+            - target: Evet, lütfen.
+              english: Yes, please.
+            - target: Hayır, teşekkürler.
+              english: No, thank you.
         - target: Ezme acıdır.
           meaning: The relish is hot.
     how-many-meze-two:
+      answerInput: number
       target: İki kişiye kaç meze yeter?
       english: How many meze for two?
       responses:
@@ -130,6 +166,8 @@ sections:
         - target: Biraz sonra.
           meaning: In a little while.
     which-fish-season:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Mevsim balığı hangisi?
       english: Which fish is in season?
       responses:
@@ -138,6 +176,7 @@ sections:
         - target: Hamsi çok taze.
           meaning: The anchovies are very fresh.
     fish-priced-by-portion:
+      isKeyPhrase: true
       target: Balığın porsiyon fiyatı mı bu, kilo fiyatı mı?
       english: Is that the price of the fish per portion or per kilo?
       responses:
@@ -162,6 +201,11 @@ sections:
           meaning: Write it on a napkin.
         - target: Hangisini çalalım?
           meaning: Which shall we play?
+          answers:
+            - target: Adını yazayım.
+              english: I’ll write down the name.
+            - target: Siz seçin.
+              english: You choose.
     fruit-or-halva:
       speakerRole: staff
       target: Meyve ya da helva alır mısınız?
@@ -179,3 +223,8 @@ sections:
           meaning: These are on us.
         - target: Taksi de çağırayım mı?
           meaning: Shall I call a taxi too?
+          answers:
+            - target: Evet, lütfen.
+              english: Yes, please.
+            - target: Gerek yok, sağ olun.
+              english: No need, thanks.

@@ -1,15 +1,22 @@
 note: >-
-  Say “Merhaba” at the ticket window and ask whether your pass covers everything, as some sections have
-  their own ticket. Mosques close to sightseers during prayers: remove your shoes, cover shoulders and
-  knees, and women cover their hair. Never take stones or fragments from a site.
+  Say “Merhaba” at the ticket window and ask whether your pass covers everything, as some sections have their own ticket. Mosques close to
+  sightseers during prayers: remove your shoes, cover shoulders and knees, and women cover their hair. Never take stones or fragments from a
+  site.
 sections:
   Tickets:
     two-adult-tickets:
-      target: İki tam bilet lütfen.
-      english: Two adult tickets, please.
+      intent: buy_museum_tickets
+      target: '{adults} lütfen.'
+      english: '{adults}, please.'
+      slots: {adults: adult_count}
       responses:
         - target: Sesli rehber de olsun mu?
           meaning: With an audio guide?
+          answers:
+            - target: Evet, lütfen.
+              english: Yes, please.
+            - target: Hayır, teşekkürler.
+              english: No, thank you.
         - target: Yan gişeden.
           meaning: At the next window.
     museum-pass:
@@ -29,23 +36,8 @@ sections:
           meaning: It is; go to the gate.
         - target: Burada geçmiyor.
           meaning: It isn’t valid here.
-    student-discount:
-      target: Öğrenci indirimi var mı?
-      english: Is there a student discount?
-      responses:
-        - target: Kartınızı göreyim.
-          meaning: Let me see your card.
-        - target: Sadece Türkiye’de okuyanlara.
-          meaning: Only for those studying in Turkey.
-    children-go-free:
-      target: Çocuklar ücretsiz mi?
-      english: Do children go free?
-      responses:
-        - target: Sekiz yaşına kadar.
-          meaning: Up to the age of eight.
-        - target: Pasaportu yanınızda mı?
-          meaning: Have you got their passport?
     bought-ticket-online:
+      intent: state_online_booking
       target: Bileti internetten aldım.
       english: I bought my ticket online.
       responses:
@@ -70,6 +62,7 @@ sections:
         - target: Bir bölüm ayrı.
           meaning: One section is extra.
     whens-last-entry:
+      intent: ask_last_entry
       target: Son giriş kaçta?
       english: When’s last entry?
       responses:
@@ -95,13 +88,82 @@ sections:
         - target: İstemem, sağ olun.
           meaning: No, thanks.
     tour-english:
-      target: İngilizce tur var mı?
-      english: Is there a tour in English?
+      intent: ask_guided_tour_time
+      target: Bir sonraki İngilizce tur kaçta?
+      english: When’s the next tour in English?
       responses:
         - target: Yarım saat sonra.
           meaning: In half an hour.
         - target: Sadece randevuyla.
           meaning: Only by appointment.
+  Discounts and access:
+    student-discount:
+      intent: ask_student_discount
+      target: Öğrenci indirimi var mı?
+      english: Is there a student discount?
+      responses:
+        - target: Kartınızı göreyim.
+          meaning: Let me see your card.
+        - target: Sadece Türkiye’de okuyanlara.
+          meaning: Only for those studying in Turkey.
+    children-go-free:
+      intent: ask_children_free
+      target: Çocuklar ücretsiz mi?
+      english: Do children go free?
+      responses:
+        - target: Sekiz yaşına kadar.
+          meaning: Up to the age of eight.
+        - target: Pasaportu yanınızda mı?
+          meaning: Have you got their passport?
+          answers:
+            - target: Evet, buyurun.
+              english: Yes, here you are.
+            - target: Yanımda değil.
+              english: I don’t have it with me.
+    ask-senior-discount:
+      intent: ask_senior_discount
+      target: Altmış beş yaş üstüne indirim var mı?
+      english: Is there a discount for over-sixty-fives?
+      responses:
+        - target: Sadece Türk vatandaşları için.
+          meaning: Only for Turkish citizens.
+        - target: Var, kimliğinizi göreyim.
+          meaning: Yes, let me see your ID.
+    ask-companion-free:
+      intent: ask_companion_free
+      target: Engelli ziyaretçinin refakatçisi ücret ödüyor mu?
+      english: Does a disabled visitor’s companion pay?
+      responses:
+        - target: Bir refakatçi ücretsiz, engelli kartını göreyim.
+          meaning: One companion is free; let me see the disability card.
+        - target: Evet, bilet alması gerekiyor.
+          meaning: Yes, they need a ticket.
+    wheelchair-accessible:
+      target: Tekerlekli sandalyeye uygun mu?
+      english: Is it wheelchair accessible?
+      responses:
+        - target: Evet, rampa var.
+          meaning: Yes, there’s a ramp.
+        - target: Sadece giriş katı.
+          meaning: Only the ground floor.
+    ask-step-free-route:
+      intent: ask_step_free_route
+      target: Merdivensiz bir güzergâh var mı?
+      english: Is there a step-free route?
+      responses:
+        - target: Var, asansörü göstereyim.
+          meaning: Yes, I’ll show you the lift.
+        - target: Bazı bölümlere sadece merdivenle çıkılıyor.
+          meaning: Some sections can only be reached by stairs.
+    ask-borrow-wheelchair:
+      intent: ask_borrow_wheelchair
+      target: Ödünç tekerlekli sandalye alabilir miyim?
+      english: Can I borrow a wheelchair?
+      responses:
+        - target: Tabii, danışmadan alabilirsiniz.
+          meaning: Of course, from the information desk.
+        - target: Şu an hepsi kullanımda.
+          meaning: They’re all in use just now.
   Going in:
     need-leave-rucksack:
       speakerRole: staff
@@ -121,6 +183,7 @@ sections:
         - target: Panonun fotoğrafını çekin.
           meaning: Take a photo of the board.
     how-long-visit-take:
+      answerInput: number
       target: Gezmek ne kadar sürer?
       english: How long does a visit take?
       responses:
@@ -136,14 +199,6 @@ sections:
           meaning: Follow the arrows.
         - target: Üst kattan.
           meaning: From the upper floor.
-    wheelchair-accessible:
-      target: Tekerlekli sandalyeye uygun mu?
-      english: Is it wheelchair accessible?
-      responses:
-        - target: Evet, rampa var.
-          meaning: Yes, there’s a ramp.
-        - target: Sadece giriş katı.
-          meaning: Only the ground floor.
     go-out-come-back:
       target: Çıkıp tekrar girebilir miyim?
       english: Can I go out and come back?
@@ -160,8 +215,36 @@ sections:
           meaning: If it stays in your bag.
         - target: Burada bırakın.
           meaning: Leave it here.
+    ask-audio-guide:
+      intent: ask_audio_guide
+      target: İngilizce sesli rehber var mı?
+      english: Do you have an audio guide in English?
+      responses:
+        - target: Var, kimlik bırakmanız gerekiyor.
+          meaning: Yes, you need to leave some ID.
+        - target: Telefonunuza indirebilirsiniz.
+          meaning: You can download it to your phone.
+    ask-cloakroom:
+      intent: ask_cloakroom
+      target: Vestiyer nerede?
+      english: Where’s the cloakroom?
+      responses:
+        - target: Girişte, solda.
+          meaning: At the entrance, on the left.
+        - target: Vestiyer yok, dolaplar var.
+          meaning: There’s no cloakroom, but there are lockers.
+    ask-museum-highlights:
+      intent: ask_museum_highlights
+      target: Mutlaka neyi görmeliyim?
+      english: What shouldn’t I miss?
+      responses:
+        - target: Planda işaretleyeyim.
+          meaning: I’ll mark it on the plan.
+        - target: Üst kattaki salonu kaçırmayın.
+          meaning: Don’t miss the hall upstairs.
   Inside:
     may-take-photos:
+      intent: ask_photos_allowed
       target: Fotoğraf çekebilir miyim?
       english: May I take photos?
       responses:
@@ -203,6 +286,7 @@ sections:
         - target: Eski yazı, okuyamıyorum.
           meaning: It’s old script; I can’t read it.
     which-most-important-piece:
+      isKeyPhrase: true
       target: En önemli eser hangisi?
       english: Which is the most important piece?
       responses:
@@ -234,6 +318,11 @@ sections:
           meaning: There’s a bench there.
         - target: İyi misiniz?
           meaning: Are you all right?
+          answers:
+            - target: İyiyim, sadece yoruldum.
+              english: I’m fine, just tired.
+            - target: Hayır, başım dönüyor.
+              english: No, I feel dizzy.
     take-our-photo:
       target: Fotoğrafımızı çeker misiniz?
       english: Would you take our photo?
@@ -242,6 +331,11 @@ sections:
           meaning: Sure, smile.
         - target: Nereye basıyorum?
           meaning: Where do I press?
+          answers:
+            - target: Buraya.
+              english: Here.
+            - target: Ekrandaki yuvarlağa.
+              english: On the circle on the screen.
     audio-guide-isnt-working:
       target: Sesli rehberim çalışmıyor.
       english: My audio guide isn’t working.
@@ -332,8 +426,18 @@ sections:
       responses:
         - target: Numaranız kaç?
           meaning: What’s your number?
+          answers:
+            - target: Fişim burada.
+              english: Here’s my ticket.
+            - target: Fişi kaybettim.
+              english: I’ve lost the ticket.
         - target: Şu siyah olan mı?
           meaning: That black one?
+          answers:
+            - target: Evet.
+              english: Yes.
+            - target: Hayır, öbürü.
+              english: No, the other one.
     cafe-inside:
       target: İçeride kafe var mı?
       english: Is there a café inside?

@@ -1,10 +1,10 @@
 note: >-
-  Look for “Eczane” and a red E; out of hours, the window names the duty pharmacy, “nöbetçi eczane”. Describe
-  the symptom and show the packet or generic name of any medicine you take. Antibiotics need a prescription,
-  and “Geçmiş olsun” means get well soon.
+  Look for “Eczane” and a red E; out of hours, the window names the duty pharmacy, “nöbetçi eczane”. Describe the symptom and show the
+  packet or generic name of any medicine you take. Antibiotics need a prescription, and “Geçmiş olsun” means get well soon.
 sections:
   Arriving:
     wheres-duty-pharmacy:
+      intent: ask_duty_pharmacy
       target: Nöbetçi eczane nerede?
       english: Where’s the duty pharmacy?
       responses:
@@ -21,6 +21,9 @@ sections:
           meaning: My stomach hurts.
         - target: Üşüttüm galiba.
           meaning: I think I’ve caught a cold.
+        - target: Bende {symptom} var.
+          meaning: I have {symptom}.
+          slots: {symptom: symptom}
     since-when:
       speakerRole: staff
       target: Ne zamandan beri?
@@ -28,8 +31,9 @@ sections:
       responses:
         - target: Dünden beri.
           meaning: Since yesterday.
-        - target: Üç gündür.
-          meaning: For three days.
+        - target: '{since}.'
+          meaning: '{since}.'
+          slots: {since: since=for_three_days}
     may-speak-pharmacist:
       target: Eczacıyla konuşabilir miyim?
       english: May I speak to the pharmacist?
@@ -38,6 +42,66 @@ sections:
           meaning: I’m the pharmacist; go ahead.
         - target: Birazdan gelir.
           meaning: They’ll be here shortly.
+    ask-private-word:
+      intent: ask_private_word
+      target: Sizinle özel olarak konuşabilir miyim?
+      english: May I speak to you in private?
+      responses:
+        - target: Tabii, şöyle geçelim.
+          meaning: Of course, let’s step over here.
+        - target: Bir dakika, hemen geliyorum.
+          meaning: One minute, I’ll be right with you.
+    ask-medicine-by-name:
+      intent: ask_medicine_by_name
+      target: Sizde {medicine} var mı?
+      english: Do you have {medicine}?
+      slots: {medicine: medicine}
+      responses:
+        - target: Var, buyurun.
+          meaning: Yes, here you are.
+        - target: Reçetesiz veremem.
+          meaning: I can’t supply it without a prescription.
+        - target: Şu an elimizde yok.
+          meaning: We have none at the moment.
+    ask-remedy-for-symptom:
+      intent: ask_remedy_for_symptom
+      target: '{symptom} için bir şeyiniz var mı?'
+      english: Do you have something for {symptom}?
+      slots: {symptom: symptom}
+      responses:
+        - target: Bunu verebilirim.
+          meaning: I can give you this.
+        - target: Ne zamandır var?
+          meaning: How long have you had it?
+          answers:
+            - target: '{since}.'
+              english: '{since}.'
+              slots: {since: since}
+            - target: Emin değilim.
+              english: I’m not sure.
+        - target: Önce doktora görünün.
+          meaning: See a doctor first.
+    ask-painkiller:
+      intent: ask_painkiller
+      target: Ağrı kesici lazım.
+      english: I need a painkiller.
+      responses:
+        - target: Nereniz ağrıyor?
+          meaning: Where does it hurt?
+          answers:
+            - target: '{part} ağrıyor.'
+              english: '{part} hurts.'
+              slots: {part: my_body_part=head}
+            - target: Göstereyim.
+              english: Let me show you.
+        - target: İlaç alerjiniz var mı?
+          meaning: Are you allergic to any medicine?
+          answers:
+            - target: '{medicine} alerjim var.'
+              english: I’m allergic to {medicine}.
+              slots: {medicine: allergy_medicine=aspirin}
+            - target: Hayır.
+              english: No.
   Symptoms:
     i-have-a-headache:
       target: Başım ağrıyor.
@@ -47,15 +111,29 @@ sections:
           meaning: I’ll give you a painkiller.
         - target: Bir şey aldınız mı?
           meaning: Have you taken anything?
+          answers:
+            - target: Hayır, almadım.
+              english: No, I haven’t.
+            - target: '{medicine} aldım.'
+              english: I’ve taken {medicine}.
+              slots: {medicine: medicine=paracetamol}
     i-have-a-temperature:
       target: Ateşim var.
       english: I have a temperature.
       responses:
         - target: Kaç derece?
           meaning: How high?
+          answers:
+            - target: Otuz sekiz civarında.
+              english: Around thirty-eight.
+            - target: Otuz dokuzun üstünde.
+              english: Over thirty-nine.
+            - target: Ölçmedim.
+              english: I haven’t measured it.
         - target: Düşmezse doktora gidin.
           meaning: See a doctor if it doesn’t drop.
     sore-throat:
+      intent: report_sore_throat
       target: Boğazım ağrıyor.
       english: I have a sore throat.
       responses:
@@ -63,12 +141,22 @@ sections:
           meaning: I’ll give you lozenges.
         - target: Ateş de var mı?
           meaning: Any fever as well?
+          answers:
+            - target: Evet.
+              english: Yes.
+            - target: Hayır.
+              english: No.
     something-cough:
       target: Öksürük için bir şey var mı?
       english: Have you something for a cough?
       responses:
         - target: Kuru mu, balgamlı mı?
           meaning: Dry or chesty?
+          answers:
+            - target: Kuru.
+              english: Dry.
+            - target: Balgamlı.
+              english: Chesty.
         - target: Bu şurubu deneyin.
           meaning: Try this syrup.
     nose-blocked:
@@ -79,7 +167,13 @@ sections:
           meaning: I’ll give you a spray.
         - target: Alerji olabilir mi?
           meaning: Could it be an allergy?
+          answers:
+            - target: Olabilir.
+              english: It could be.
+            - target: Hayır, üşüttüm.
+              english: No, I’ve caught a cold.
     i-have-diarrhoea:
+      intent: report_diarrhoea
       target: İshal oldum.
       english: I have diarrhoea.
       responses:
@@ -93,56 +187,38 @@ sections:
       responses:
         - target: Kustunuz mu?
           meaning: Have you vomited?
+          answers:
+            - target: Evet, kustum.
+              english: Yes, I have.
+            - target: Hayır, kusmadım.
+              english: No, I haven’t.
         - target: Ne yediniz?
           meaning: What have you eaten?
+          answers:
+            - target: '{food} yedim.'
+              english: I ate {food}.
+              slots: {food: food=mussel}
+            - target: Değişik bir şey yemedim.
+              english: Nothing unusual.
     im-constipated:
       target: Kabız oldum.
       english: I’m constipated.
       responses:
         - target: Kaç gündür?
           meaning: For how many days?
+          answers:
+            - target: '{since}.'
+              english: '{since}.'
+              slots: {since: since}
+            - target: Emin değilim.
+              english: I’m not sure.
         - target: Karnınız ağrıyor mu?
           meaning: Does your tummy hurt?
-    ive-got-sunburnt:
-      target: Güneşte yandım.
-      english: I’ve got sunburnt.
-      responses:
-        - target: Bu jeli sürün.
-          meaning: Put this gel on.
-        - target: Su topladı mı?
-          meaning: Has it blistered?
-    ive-been-stung-its:
-      target: Böcek soktu, şişti.
-      english: I’ve been stung and it’s swollen.
-      responses:
-        - target: Krem vereyim.
-          meaning: I’ll give you a cream.
-        - target: Nefes darlığı var mı?
-          meaning: Any shortness of breath?
-    cat-scratched:
-      target: Beni kedi tırmaladı.
-      english: A cat scratched me.
-      responses:
-        - target: Sabunla yıkayın, hemen acile gidin.
-          meaning: Wash it with soap and go to A&E now.
-        - target: Kuduz aşısı için hastaneye gidin.
-          meaning: Go to hospital for a rabies jab.
-    i-have-toothache:
-      target: Dişim ağrıyor.
-      english: I have toothache.
-      responses:
-        - target: Dişçiye görünün.
-          meaning: See a dentist.
-        - target: Şişlik var mı?
-          meaning: Is there any swelling?
-    ive-sprained-ankle:
-      target: Ayak bileğimi burktum.
-      english: I’ve sprained my ankle.
-      responses:
-        - target: Basabiliyor musunuz?
-          meaning: Can you put weight on it?
-        - target: Buz koyun, saralım.
-          meaning: Ice it, and we’ll bandage it.
+          answers:
+            - target: Evet.
+              english: Yes.
+            - target: Hayır.
+              english: No.
     get-carsick:
       target: Beni araba tutuyor.
       english: I get carsick.
@@ -151,6 +227,126 @@ sections:
           meaning: Take this before the journey.
         - target: Arabayı siz mi kullanacaksınız?
           meaning: Will you be driving?
+          answers:
+            - target: Evet.
+              english: Yes.
+            - target: Hayır, yolcuyum.
+              english: No, I’m a passenger.
+    report-cold:
+      intent: report_cold
+      target: Üşüttüm, öksürüyorum.
+      english: I have a cold and a cough.
+      responses:
+        - target: Size bir şurup vereyim.
+          meaning: I’ll give you a syrup.
+        - target: Ateşiniz var mı?
+          meaning: Do you have a fever?
+          answers:
+            - target: Evet.
+              english: Yes.
+            - target: Hayır.
+              english: No.
+    report-child-fever:
+      intent: report_child_fever
+      target: Çocuğumun ateşi var.
+      english: My child has a fever.
+      responses:
+        - target: Kaç yaşında?
+          meaning: How old is the child?
+          answers:
+            - target: '{age} yaşında.'
+              english: Aged {age}.
+              slots: {age: child_age}
+            - target: Henüz bir yaşında değil.
+              english: Under a year old.
+        - target: Bugün bir doktora gösterin.
+          meaning: Have a doctor see the child today.
+    report-urine-burning:
+      intent: report_urine_burning
+      target: İdrar yaparken yanma oluyor.
+      english: It burns when I pee.
+      responses:
+        - target: Tahlil için doktora gitmeniz lazım.
+          meaning: You need to see a doctor for a test.
+        - target: Ateşiniz ya da bel ağrınız var mı?
+          meaning: Do you have a fever or lower back pain?
+          answers:
+            - target: Evet.
+              english: Yes.
+            - target: Hayır.
+              english: No.
+  Bites and injuries:
+    ive-got-sunburnt:
+      intent: report_sunburn
+      target: Güneşte yandım.
+      english: I’ve got sunburnt.
+      responses:
+        - target: Bu jeli sürün.
+          meaning: Put this gel on.
+        - target: Su topladı mı?
+          meaning: Has it blistered?
+          answers:
+            - target: Evet.
+              english: Yes.
+            - target: Hayır, sadece kızardı.
+              english: No, it’s just red.
+    ive-been-stung-its:
+      intent: report_swollen_bite
+      target: Böcek soktu, şişti.
+      english: I’ve been stung and it’s swollen.
+      responses:
+        - target: Krem vereyim.
+          meaning: I’ll give you a cream.
+        - target: Nefes darlığı var mı?
+          meaning: Any shortness of breath?
+          answers:
+            - target: Evet, ambulans çağırın!
+              english: Yes, call an ambulance!
+            - target: Hayır, yok.
+              english: No, none.
+    cat-scratched:
+      target: Beni kedi tırmaladı.
+      english: A cat scratched me.
+      responses:
+        - target: Sabunla yıkayın, hemen acile gidin.
+          meaning: Wash it with soap and go to A&E now.
+        - target: Kuduz aşısı için hastaneye gidin.
+          meaning: Go to hospital for a rabies jab.
+    ive-sprained-ankle:
+      target: Ayak bileğimi burktum.
+      english: I’ve sprained my ankle.
+      responses:
+        - target: Basabiliyor musunuz?
+          meaning: Can you put weight on it?
+          answers:
+            - target: Evet ama acıyor.
+              english: Yes, but it hurts.
+            - target: Hayır, basamıyorum.
+              english: No, I can’t.
+        - target: Buz koyun, saralım.
+          meaning: Ice it, and we’ll bandage it.
+    i-have-toothache:
+      target: Dişim ağrıyor.
+      english: I have toothache.
+      responses:
+        - target: Dişçiye görünün.
+          meaning: See a dentist.
+        - target: Şişlik var mı?
+          meaning: Is there any swelling?
+          answers:
+            - target: Evet.
+              english: Yes.
+            - target: Hayır.
+              english: No.
+    ask-blister-plasters:
+      intent: ask_blister_plasters
+      target: Ayağım su topladı, bunun için bant var mı?
+      english: I have a blister on my foot. Do you have plasters for it?
+      responses:
+        - target: Bu jelli bantlar iyi gelir.
+          meaning: These gel plasters will help.
+        - target: Sadece normal yara bandı var.
+          meaning: We only have ordinary plasters.
   Medicines:
     do-you-have-a:
       speakerRole: staff
@@ -170,13 +366,17 @@ sections:
           meaning: Blood pressure tablets.
         - target: Hiç yok.
           meaning: None.
+        - target: '{medicine} kullanıyorum.'
+          meaning: I take {medicine}.
+          slots: {medicine: medicine=metformin}
     allergic-any-medicine:
       speakerRole: staff
       target: İlaç alerjiniz var mı?
       english: Are you allergic to any medicine?
       responses:
-        - target: Penisiline alerjim var.
-          meaning: I’m allergic to penicillin.
+        - target: '{medicine} alerjim var.'
+          meaning: I’m allergic to {medicine}.
+          slots: {medicine: allergy_medicine}
         - target: Bildiğim kadarıyla yok.
           meaning: Not that I know of.
     who-is-it-for:
@@ -189,6 +389,7 @@ sections:
         - target: Çocuğum için.
           meaning: For my child.
     equivalent-medicine:
+      intent: ask_equivalent_medicine
       target: Bu ilacın muadili var mı?
       english: Is there an equivalent of this medicine?
       responses:
@@ -197,6 +398,7 @@ sections:
         - target: Yarın getirtebilirim.
           meaning: I can get it in tomorrow.
     buy-without-prescription:
+      intent: ask_prescription_needed
       target: Reçetesiz alabilir miyim?
       english: Can I buy it without a prescription?
       responses:
@@ -204,31 +406,58 @@ sections:
           meaning: Yes, over the counter.
         - target: Hayır, doktorun yazması lazım.
           meaning: No, a doctor must prescribe it.
-    pregnant-use:
-      target: Hamileyim, kullanabilir miyim?
-      english: I’m pregnant; can I use it?
+    morning-after-pill:
+      intent: ask_morning_after_pill
+      target: Ertesi gün hapı istiyorum.
+      english: I’d like the morning-after pill.
       responses:
-        - target: Kaç aylık hamilesiniz?
-          meaning: How many months pregnant are you?
-        - target: Doktora sormadan almayın.
-          meaning: Don’t take it without asking a doctor.
-    suitable-children:
-      target: Çocuklara uygun mu?
-      english: Is it suitable for children?
+        - target: Kaç saat oldu?
+          meaning: How many hours has it been?
+          answers:
+            - target: Yirmi dört saatten az.
+              english: Less than twenty-four hours.
+            - target: Bir ile üç gün arası.
+              english: Between one and three days.
+            - target: Üç günden fazla.
+              english: More than three days.
+        - target: Var, nasıl kullanacağınızı anlatayım.
+          meaning: We have it; I’ll explain how to take it.
+    report-medicine-run-out:
+      intent: report_medicine_run_out
+      target: 'İlacım bitti: {medicine}.'
+      english: 'I’ve run out of my medicine: {medicine}.'
+      slots: {medicine: medicine=insulin}
       responses:
-        - target: Kaç yaşında, kaç kilo?
-          meaning: What age and weight?
-        - target: Bu olmaz, çocuklar için şurubu var.
-          meaning: Not this one; there’s a syrup for children.
+        - target: Kutusu ya da reçetesi yanınızda mı?
+          meaning: Do you have the packet or prescription with you?
+          answers:
+            - target: Evet, buyurun.
+              english: Yes, here you are.
+            - target: Yanımda değil.
+              english: I don’t have it with me.
+        - target: Doktora yazdırmanız gerekiyor.
+          meaning: You need a doctor to prescribe it.
+    present-prescription:
+      intent: present_prescription
+      target: Yurt dışından bir reçetem var.
+      english: I have a prescription from abroad.
+      responses:
+        - target: Etken maddesine bakayım.
+          meaning: Let me see the active ingredient.
+        - target: Bunun için Türkiye’de yazılmış reçete lazım.
+          meaning: This needs a prescription written in Turkey.
+  Taking it:
     how-many-times-day:
-      target: Günde kaç kere alayım?
-      english: How many times a day do I take it?
+      intent: ask_dose
+      target: Günde kaç kere, ne kadar alayım?
+      english: How many times a day do I take it, and how much?
       responses:
         - target: Sabah akşam birer tane.
           meaning: One in the morning and one in the evening.
         - target: Kutuya yazıyorum.
           meaning: I’ll write it on the box.
     before-or-after-food:
+      intent: ask_take_with_food
       target: Aç karnına mı, tok karnına mı?
       english: Before or after food?
       responses:
@@ -237,6 +466,7 @@ sections:
         - target: Aç karnına.
           meaning: On an empty stomach.
     make-drowsy:
+      intent: ask_drowsiness
       target: Uyku yapar mı?
       english: Will it make me drowsy?
       responses:
@@ -252,6 +482,37 @@ sections:
           meaning: No, don’t drink.
         - target: Prospektüse bakayım.
           meaning: Let me check the leaflet.
+    suitable-children:
+      intent: ask_child_suitable
+      target: '{age} yaşında bir çocuğa uygun mu?'
+      english: Is it suitable for a child aged {age}?
+      slots: {age: child_age}
+      responses:
+        - target: Kaç kilo?
+          meaning: How much does the child weigh?
+          answers:
+            - target: '{weight}.'
+              english: '{weight}.'
+              slots: {weight: body_weight}
+            - target: Emin değilim.
+              english: I’m not sure.
+        - target: Bu olmaz, çocuklar için şurubu var.
+          meaning: Not this one; there’s a syrup for children.
+    pregnant-use:
+      intent: ask_safe_in_pregnancy
+      target: Hamileyim, kullanabilir miyim?
+      english: I’m pregnant; can I use it?
+      responses:
+        - target: Kaç aylık hamilesiniz?
+          meaning: How many months pregnant are you?
+          answers:
+            - target: '{weeks} haftalık hamileyim.'
+              english: I’m {weeks} weeks pregnant.
+              slots: {weeks: pregnancy_weeks}
+            - target: Emin değilim.
+              english: I’m not sure.
+        - target: Doktora sormadan almayın.
+          meaning: Don’t take it without asking a doctor.
     should-see-doctor:
       target: Doktora gitmeli miyim?
       english: Should I see a doctor?
@@ -260,14 +521,27 @@ sections:
           meaning: Yes, go today.
         - target: Yarına kadar geçmezse gidin.
           meaning: Go if it isn’t better by tomorrow.
-    morning-after-pill:
-      target: Ertesi gün hapı istiyorum.
-      english: I’d like the morning-after pill.
+    ask-drug-interaction:
+      intent: ask_drug_interaction
+      target: Bunu {medicine} ile birlikte kullanabilir miyim?
+      english: Can I take this with {medicine}?
+      slots: {medicine: medicine=warfarin}
       responses:
-        - target: Kaç saat oldu?
-          meaning: How many hours has it been?
-        - target: Var, hemen alın.
-          meaning: We have it; take it at once.
+        - target: Hayır, birlikte kullanmayın.
+          meaning: No, don’t take them together.
+        - target: Önce doktorunuza danışın.
+          meaning: Ask your doctor first.
+        - target: Kontrol ettim, kullanabilirsiniz.
+          meaning: I’ve checked, and you can.
+    ask-safe-breastfeeding:
+      intent: ask_safe_breastfeeding
+      target: Emziriyorum, bunu kullanabilir miyim?
+      english: I’m breastfeeding; can I take this?
+      responses:
+        - target: Evet, emzirirken kullanılabilir.
+          meaning: Yes, it can be taken while breastfeeding.
+        - target: Hayır, başka bir şey vereyim.
+          meaning: No, I’ll give you something else.
   Supplies:
     need-plasters:
       target: Yara bandı lazım.
@@ -275,6 +549,11 @@ sections:
       responses:
         - target: Su geçirmez mi olsun?
           meaning: Waterproof ones?
+          answers:
+            - target: Evet, lütfen.
+              english: Yes, please.
+            - target: Fark etmez.
+              english: Either is fine.
         - target: Kutuyla satıyoruz.
           meaning: We sell them by the box.
     factor-fifty-sun-cream:
@@ -283,6 +562,13 @@ sections:
       responses:
         - target: Yüz için mi?
           meaning: For the face?
+          answers:
+            - target: Evet, yüz için.
+              english: Yes, for the face.
+            - target: Vücut için.
+              english: For the body.
+            - target: Çocuk için.
+              english: For a child.
         - target: Sadece otuz faktör kaldı.
           meaning: Only factor thirty is left.
     looking-mosquito-repellent:
@@ -291,6 +577,11 @@ sections:
       responses:
         - target: Sprey mi, krem mi?
           meaning: Spray or cream?
+          answers:
+            - target: Sprey.
+              english: Spray.
+            - target: Krem.
+              english: Cream.
         - target: Arkanızdaki rafta.
           meaning: On the shelf behind you.
     pads-tampons:
@@ -307,6 +598,11 @@ sections:
       responses:
         - target: Hangisi olsun?
           meaning: Which ones?
+          answers:
+            - target: Bu, lütfen.
+              english: This one, please.
+            - target: Fark etmez.
+              english: Either is fine.
         - target: Kasanın yanında.
           meaning: Next to the till.
     sell-contact-lens-solution:
@@ -323,8 +619,19 @@ sections:
       responses:
         - target: Tablet mi, şurup mu?
           meaning: Tablets or syrup?
+          answers:
+            - target: Tablet.
+              english: Tablets.
+            - target: Şurup.
+              english: Syrup.
         - target: Başka ilaç alıyor musunuz?
           meaning: Are you on other medicine?
+          answers:
+            - target: '{medicine} kullanıyorum.'
+              english: I take {medicine}.
+              slots: {medicine: medicine}
+            - target: Hayır.
+              english: No.
     need-receipt-insurance:
       target: Sigorta için fiş lazım.
       english: I need a receipt for my insurance.
@@ -333,3 +640,13 @@ sections:
           meaning: I’ll stamp it too.
         - target: Buyurun, geçmiş olsun.
           meaning: Here; get well soon.
+    ask-toiletry:
+      intent: ask_toiletry
+      target: '{item} arıyorum.'
+      english: I’m looking for {item}.
+      slots: {item: toiletry}
+      responses:
+        - target: Şu rafta.
+          meaning: On that shelf.
+        - target: Maalesef kalmadı.
+          meaning: I’m afraid we’ve run out.

@@ -1,7 +1,6 @@
 note: >-
-  Wait to be seated, and call the waiter with “Bakar mısınız?”. In a lokanta you point at cooked dishes
-  on the counter, and many serve no alcohol. Ask the price of fish and of extras first; a tip of five
-  to ten per cent in cash is usual.
+  Wait to be seated, and call the waiter with “Bakar mısınız?”. In a lokanta you point at cooked dishes on the counter, and many serve no
+  alcohol. Ask the price of fish and of extras first; a tip of five to ten per cent in cash is usual.
 sections:
   Arriving:
     how-many:
@@ -9,8 +8,9 @@ sections:
       target: Kaç kişisiniz?
       english: How many are you?
       responses:
-        - target: İki kişiyiz.
-          meaning: There are two of us.
+        - target: '{count} kişiyiz.'
+          meaning: There are {count} of us.
+          slots: {count: party_size}
         - target: Tek kişiyim.
           meaning: It’s just me.
     do-you-have-a:
@@ -18,27 +18,39 @@ sections:
       target: Rezervasyonunuz var mı?
       english: Do you have a booking?
       responses:
-        - target: Var, saat sekize.
-          meaning: Yes, for eight.
+        - target: Var, {time}.
+          meaning: Yes, {time}.
+          slots: {time: at_time}
         - target: Yok, yer var mı?
           meaning: No, is there room?
     table-four:
-      target: Dört kişilik masanız var mı?
-      english: Have you a table for four?
+      intent: ask_table
+      target: '{count} kişilik masanız var mı?'
+      english: Have you a table for {count}?
+      slots: {count: count=4}
       responses:
         - target: Böyle buyurun.
           meaning: This way, please.
         - target: On dakika bekleteceğim.
           meaning: There’s a ten-minute wait.
     book-tomorrow-evening:
-      target: Yarın akşama yer ayırtmak istiyorum.
-      english: I’d like to book for tomorrow evening.
+      intent: book_table
+      target: '{day} {time} {count} kişilik yer ayırtmak istiyorum.'
+      english: I’d like to book a table for {count} {day} {time}.
+      slots: {day: day, time: at_time, count: count}
       responses:
-        - target: Saat kaça?
-          meaning: For what time?
-        - target: Yarın doluyuz.
-          meaning: We’re full tomorrow.
+        - target: Kimin adına?
+          meaning: In what name?
+          answers:
+            - target: '{name} adına.'
+              english: In the name of {name}.
+              slots: {name: surname}
+            - target: Yazayım.
+              english: I’ll write it down.
+        - target: O saatte doluyuz.
+          meaning: We’re full at that time.
     kitchen-open:
+      intent: ask_kitchen_open
       target: Mutfak açık mı?
       english: Is the kitchen open?
       responses:
@@ -55,6 +67,7 @@ sections:
         - target: O masa rezerve.
           meaning: That table’s booked.
     high-chair:
+      intent: ask_high_chair
       target: Mama sandalyesi var mı?
       english: Is there a high chair?
       responses:
@@ -62,16 +75,59 @@ sections:
           meaning: I’ll bring one now.
         - target: Maalesef yok.
           meaning: I’m afraid not.
-  Ordering:
+    state-table-booking:
+      intent: state_table_booking
+      target: '{name} adına masa ayırtmıştım.'
+      english: I’ve booked a table in the name of {name}.
+      slots: {name: surname}
+      responses:
+        - target: Masanız hazır, buyurun.
+          meaning: Your table is ready; this way.
+        - target: Kaydınızı bulamadım ama yerimiz var.
+          meaning: I can’t find the booking, but we have room.
+    ask-sit-outside:
+      intent: ask_sit_outside
+      target: Dışarıda bir masaya geçebilir miyiz?
+      english: Can we take a table outside?
+      responses:
+        - target: Tabii, istediğiniz yere oturun.
+          meaning: Of course, sit wherever you like.
+        - target: Dışarıda yer kalmadı.
+          meaning: There’s no room left outside.
+    ask-wheelchair-table:
+      intent: ask_wheelchair_table
+      target: Tekerlekli sandalyenin sığacağı bir masanız var mı?
+      english: Do you have a table with room for a wheelchair?
+      responses:
+        - target: Var, şu sandalyeyi kaldırayım.
+          meaning: Yes, I’ll take that chair away.
+        - target: İçeride basamak var, bahçeye alalım.
+          meaning: There are steps inside; we’ll seat you in the garden.
+  The menu:
+    ask-menu:
+      intent: ask_menu
+      target: Menüyü alabilir miyiz?
+      english: Could we have the menu, please?
+      responses:
+        - target: Buyurun efendim.
+          meaning: Here you are.
+        - target: Menü yok, yemekler tezgâhta.
+          meaning: There’s no menu; the dishes are on the counter.
     excuse-call-waiter:
       target: Bakar mısınız?
       english: Excuse me! (to call a waiter)
       responses:
         - target: Buyurun efendim.
           meaning: Yes, how can I help?
+          answers:
+            - target: Sipariş vermek istiyoruz.
+              english: We’d like to order.
+            - target: Hesap lütfen.
+              english: The bill, please.
         - target: Hemen geliyorum.
           meaning: I’ll be right there.
     english-menu:
+      intent: ask_english_menu
       target: İngilizce menü var mı?
       english: Is there an English menu?
       responses:
@@ -79,16 +135,8 @@ sections:
           meaning: Yes, on the back page.
         - target: Yok ama menümüz resimli.
           meaning: No, but our menu has pictures.
-    have-you-decided:
-      speakerRole: staff
-      target: Karar verdiniz mi?
-      english: Have you decided?
-      responses:
-        - target: Evet, bundan alayım.
-          meaning: Yes, I’ll have this.
-        - target: İki dakika daha.
-          meaning: Two more minutes.
     what-recommend:
+      intent: ask_recommendation
       target: Ne tavsiye edersiniz?
       english: What do you recommend?
       responses:
@@ -96,6 +144,13 @@ sections:
           meaning: The lamb skewers are very good.
         - target: Et mi, balık mı?
           meaning: Meat or fish?
+          answers:
+            - target: Et.
+              english: Meat.
+            - target: Balık.
+              english: Fish.
+            - target: Sebze yemeği.
+              english: A vegetable dish.
     whats-soup-day:
       target: Günün çorbası ne?
       english: What’s the soup of the day?
@@ -121,6 +176,7 @@ sections:
         - target: Pirinç ve soğan.
           meaning: Rice and onion.
     very-spicy:
+      intent: ask_dish_spicy
       target: Çok acı mı?
       english: Is it very spicy?
       responses:
@@ -128,6 +184,41 @@ sections:
           meaning: It’s a little hot.
         - target: Acısız da yaparız.
           meaning: We can make it mild too.
+    what-comes-with:
+      target: Yanında ne geliyor?
+      english: What comes with it?
+      responses:
+        - target: Pilav ve biber.
+          meaning: Rice and peppers.
+        - target: Sadece ekmek.
+          meaning: Just bread.
+    serve-alcohol:
+      target: Alkol servisi var mı?
+      english: Do you serve alcohol?
+      responses:
+        - target: Bira ve şarap var.
+          meaning: We have beer and wine.
+        - target: Burası alkolsüz.
+          meaning: This place is alcohol-free.
+    ask-set-menu:
+      intent: ask_set_menu
+      target: Fiks menünüz var mı?
+      english: Is there a set menu?
+      responses:
+        - target: Var, çorba, ana yemek ve tatlı.
+          meaning: 'Yes: soup, a main course and dessert.'
+        - target: Yok, sadece alakart.
+          meaning: No, only à la carte.
+  Ordering:
+    have-you-decided:
+      speakerRole: staff
+      target: Karar verdiniz mi?
+      english: Have you decided?
+      responses:
+        - target: Evet, bundan alayım.
+          meaning: Yes, I’ll have this.
+        - target: İki dakika daha.
+          meaning: Two more minutes.
     half-portion:
       target: Yarım porsiyon olur mu?
       english: Can I have a half portion?
@@ -142,25 +233,25 @@ sections:
       responses:
         - target: Çoban mı, mevsim mi?
           meaning: Tomato and cucumber, or mixed leaves?
+          answers:
+            - target: Çoban salata.
+              english: Tomato and cucumber.
+            - target: Mevsim salata.
+              english: Mixed leaves.
         - target: Salata ikramımız.
           meaning: The salad’s on us.
-    what-comes-with:
-      target: Yanında ne geliyor?
-      english: What comes with it?
-      responses:
-        - target: Pilav ve biber.
-          meaning: Rice and peppers.
-        - target: Sadece ekmek.
-          meaning: Just bread.
     no-onion:
-      target: Soğan koymayın lütfen.
-      english: No onion, please.
+      intent: order_without_food
+      target: '{food} koymayın lütfen.'
+      english: No {food}, please.
+      slots: {food: food=onion}
       responses:
-        - target: Tamam, soğansız.
-          meaning: OK, no onion.
+        - target: Tamam, koymayız.
+          meaning: OK, we’ll leave it out.
         - target: İçinde var, ayıramayız.
           meaning: It’s mixed in; we can’t take it out.
     meat-well-done:
+      intent: order_meat_well_done
       target: Et iyi pişsin.
       english: I’d like the meat well done.
       responses:
@@ -186,22 +277,67 @@ sections:
           meaning: An ayran, the salted yoghurt drink.
         - target: Sadece su.
           meaning: Just water.
-    serve-alcohol:
-      target: Alkol servisi var mı?
-      english: Do you serve alcohol?
-      responses:
-        - target: Bira ve şarap var.
-          meaning: We have beer and wine.
-        - target: Burası alkolsüz.
-          meaning: This place is alcohol-free.
     large-bottle-water:
+      intent: order_bottled_water
       target: Büyük bir şişe su lütfen.
-      english: A large bottle of water, please.
+      english: A large bottle of still water, please.
       responses:
         - target: Soğuk mu olsun?
           meaning: Chilled?
+          answers:
+            - target: Evet, lütfen.
+              english: Yes, please.
+            - target: Hayır, soğuk olmasın.
+              english: No, not chilled.
         - target: Sadece küçük var.
           meaning: We only have small ones.
+    order-dish:
+      intent: order_dish
+      target: '{dish} alayım lütfen.'
+      english: '{dish}, please.'
+      slots: {dish: dish}
+      responses:
+        - target: Tabii, başka bir şey?
+          meaning: Certainly. Anything else?
+          answers:
+            - target: Şimdilik bu kadar.
+              english: That’s all for now.
+            - target: Bir de su lütfen.
+              english: And a water, please.
+        - target: Maalesef bugün yok.
+          meaning: I’m afraid there’s none today.
+    order-meat-medium-rare:
+      intent: order_meat_medium_rare
+      target: Et orta az pişmiş olsun lütfen.
+      english: I’d like the meat medium rare, please.
+      responses:
+        - target: Tamam, içi pembe kalır.
+          meaning: OK, it’ll be pink inside.
+        - target: Bunu sadece iyi pişmiş yapıyoruz.
+          meaning: We only do this one well done.
+    ask-plain-child-dish:
+      intent: ask_plain_child_dish
+      target: Çocuğum için sade, baharatsız bir şey yapabilir misiniz?
+      english: Could you make something plain, with no spices, for my child?
+      responses:
+        - target: Pilav mı olsun, makarna mı?
+          meaning: Rice or pasta?
+          answers:
+            - target: Pilav.
+              english: Rice.
+            - target: Makarna.
+              english: Pasta.
+        - target: Izgara tavuk yapabiliriz.
+          meaning: We can do grilled chicken.
+    order-to-share:
+      intent: order_to_share
+      target: Bunu ortaya alalım, paylaşacağız.
+      english: We’d like to share this.
+      responses:
+        - target: Servis tabağı getiriyorum.
+          meaning: I’ll bring extra plates.
+        - target: Porsiyon küçük, yetmeyebilir.
+          meaning: The portion is small; it may not be enough.
   During the meal:
     these-house:
       target: Bunlar ikram mı?
@@ -212,6 +348,7 @@ sections:
         - target: Hayır, ücretli.
           meaning: No, they’re charged.
     more-bread:
+      intent: ask_more_bread
       target: Biraz daha ekmek alabilir miyiz?
       english: Could we have more bread?
       responses:
@@ -219,7 +356,13 @@ sections:
           meaning: I’ll bring some now, nice and hot.
         - target: Lavaş olur mu?
           meaning: Is flatbread OK?
+          answers:
+            - target: Olur.
+              english: That’s fine.
+            - target: Hayır, teşekkürler.
+              english: No, thank you.
     didnt-order:
+      intent: report_wrong_order
       target: Bunu biz söylemedik.
       english: We didn’t order this.
       responses:
@@ -227,7 +370,14 @@ sections:
           meaning: Sorry, it’s the next table’s.
         - target: Siz ne istemiştiniz?
           meaning: What did you ask for?
+          answers:
+            - target: '{dish} istemiştik.'
+              english: We asked for {dish}.
+              slots: {dish: dish}
+            - target: Menüde göstereyim.
+              english: I’ll show you on the menu.
     our-order-hasnt-come:
+      intent: report_food_waiting
       target: Siparişimiz gelmedi.
       english: Our order hasn’t come.
       responses:
@@ -236,6 +386,7 @@ sections:
         - target: Şimdi çıkıyor.
           meaning: It’s coming out now.
     isnt-cooked-through:
+      intent: report_undercooked
       target: Bu tam pişmemiş.
       english: This isn’t cooked through.
       responses:
@@ -261,6 +412,7 @@ sections:
         - target: Tatlılara bakalım.
           meaning: Let’s see the desserts.
     compliments-was-lovely:
+      intent: praise_food
       target: Elinize sağlık, çok güzeldi.
       english: My compliments, that was lovely.
       responses:
@@ -268,24 +420,60 @@ sections:
           meaning: Glad you enjoyed it.
         - target: Çay ikram edelim mi?
           meaning: May we offer you tea?
+          answers:
+            - target: Evet, lütfen.
+              english: Yes, please.
+            - target: Hayır, teşekkürler.
+              english: No, thank you.
     pack-up-rest:
+      intent: ask_pack_leftovers
       target: Kalanı paket yapar mısınız?
       english: Would you pack up the rest?
       responses:
         - target: Hepsini mi?
           meaning: All of it?
+          answers:
+            - target: Evet, hepsini.
+              english: Yes, all of it.
+            - target: Sadece bunu.
+              english: Just this.
         - target: Çıkarken veririm.
           meaning: I’ll hand it to you as you leave.
+    ask-tap-water:
+      intent: ask_tap_water
+      target: Biraz musluk suyu alabilir miyim?
+      english: Could I have some tap water?
+      responses:
+        - target: Sadece şişe suyu veriyoruz.
+          meaning: We only serve bottled water.
+        - target: Arıtma suyumuz var, getireyim.
+          meaning: We have filtered water; I’ll bring some.
+    ask-cutlery:
+      intent: ask_cutlery
+      target: Çatal bıçak alabilir miyim?
+      english: Could I have a knife and fork?
+      responses:
+        - target: Hemen getiriyorum.
+          meaning: I’ll bring them now.
+        - target: Masadaki sepette var.
+          meaning: They’re in the basket on the table.
   Paying:
     the-bill-please:
+      intent: ask_bill
       target: Hesap lütfen.
       english: The bill, please.
       responses:
         - target: Nakit mi, kart mı?
           meaning: Cash or card?
+          answers:
+            - target: Kartla.
+              english: By card.
+            - target: Nakit.
+              english: Cash.
         - target: Kasadan alıyoruz.
           meaning: You pay at the till.
     service-included:
+      intent: ask_service_included
       target: Servis dahil mi?
       english: Is service included?
       responses:
@@ -294,14 +482,27 @@ sections:
         - target: Hepsi fiyatın içinde.
           meaning: It’s all in the price.
     pay-separately:
+      intent: ask_split_bill
       target: Ayrı ayrı ödeyebilir miyiz?
       english: Can we pay separately?
       responses:
         - target: İkiye böleyim mi?
           meaning: Shall I split it in two?
+          answers:
+            - target: Evet, lütfen.
+              english: Yes, please.
+            - target: Herkes kendi yediğini ödesin.
+              english: Each of us will pay for what we had.
         - target: Siz ne yediniz?
           meaning: What did you have?
+          answers:
+            - target: Hesapta göstereyim.
+              english: I’ll show you on the bill.
+            - target: '{dish}.'
+              english: '{dish}.'
+              slots: {dish: dish}
     theres-mistake-bill:
+      intent: report_bill_error
       target: Hesapta bir yanlışlık var.
       english: There’s a mistake on the bill.
       responses:
@@ -323,6 +524,12 @@ sections:
       responses:
         - target: Ne kadar ekleyeyim?
           meaning: How much shall I add?
+          answers:
+            - target: '{amount}.'
+              english: '{amount}.'
+              slots: {amount: lira_amount}
+            - target: Yüzde on.
+              english: Ten per cent.
         - target: Bahşiş sadece nakit.
           meaning: Tips are cash only.
     may-receipt:

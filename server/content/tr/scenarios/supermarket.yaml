@@ -1,7 +1,6 @@
 note: >-
-  A “market” is a supermarket and a “bakkal” is a corner shop. Say “Kolay gelsin” to the cashier, and
-  expect to pay for carrier bags. Many chains sell no alcohol, and shops may not sell it between ten at
-  night and six in the morning.
+  A “market” is a supermarket and a “bakkal” is a corner shop. Say “Kolay gelsin” to the cashier, and expect to pay for carrier bags. Many
+  chains sell no alcohol, and shops may not sell it between ten at night and six in the morning.
 sections:
   Finding things:
     what-were-looking:
@@ -9,8 +8,9 @@ sections:
       target: Ne aramıştınız?
       english: What were you looking for?
       responses:
-        - target: Su arıyorum.
-          meaning: I’m looking for water.
+        - target: '{item} arıyorum.'
+          meaning: I’m looking for {item}.
+          slots: {item: grocery=still_water}
         - target: Sadece bakıyorum.
           meaning: I’m just looking.
     where-baskets:
@@ -21,6 +21,105 @@ sections:
           meaning: By the door.
         - target: Bunu alın.
           meaning: Take this one.
+    which-aisle-has-nappies:
+      intent: ask_baby_products
+      target: Bebek bezi ve bebek maması hangi reyonda?
+      english: Which aisle has nappies and baby food?
+      responses:
+        - target: En sonda.
+          meaning: The very last one.
+        - target: Kaç numara bez lazım?
+          meaning: Which nappy size do you need?
+          answers:
+            - target: '{size} numara.'
+              english: Size {size}.
+              slots: {size: count=4}
+            - target: Emin değilim.
+              english: I’m not sure.
+    looking-toothpaste:
+      target: Diş macunu arıyorum.
+      english: I’m looking for toothpaste.
+      responses:
+        - target: Şampuanların yanında.
+          meaning: Next to the shampoos.
+        - target: Gelin, göstereyim.
+          meaning: Come, I’ll show you.
+    which-way-toilet-paper:
+      target: Tuvalet kâğıdı ne tarafta?
+      english: Which way is the toilet paper?
+      responses:
+        - target: Arka tarafta.
+          meaning: At the back.
+        - target: Deterjanların karşısında.
+          meaning: Opposite the detergents.
+    sell-batteries:
+      target: Pil satıyor musunuz?
+      english: Do you sell batteries?
+      responses:
+        - target: Kasada var.
+          meaning: At the till.
+        - target: Kalem pil mi?
+          meaning: AA ones?
+          answers:
+            - target: Evet, kalem pil.
+              english: Yes, AA.
+            - target: Hayır, ince kalem pil.
+              english: No, AAA.
+    any-cat-food:
+      target: Kedi maması var mı?
+      english: Have you any cat food?
+      responses:
+        - target: Kuru mu, yaş mı?
+          meaning: Dry or wet?
+          answers:
+            - target: Kuru.
+              english: Dry.
+            - target: Yaş.
+              english: Wet.
+        - target: Küçük paket var.
+          meaning: There are small packets.
+    smaller-one:
+      target: Bunun küçüğü var mı?
+      english: Is there a smaller one?
+      responses:
+        - target: Üst rafa bakın.
+          meaning: Look on the top shelf.
+        - target: Tek boy var.
+          meaning: There’s only one size.
+    cant-reach:
+      intent: ask_reach_shelf
+      target: Şuna uzanamıyorum, verir misiniz?
+      english: I can’t reach that. Could you get it for me?
+      responses:
+        - target: Ben vereyim.
+          meaning: I’ll get it.
+        - target: Kırmızı olan mı?
+          meaning: The red one?
+          answers:
+            - target: Evet.
+              english: Yes.
+            - target: Hayır, öbürü.
+              english: No, the other one.
+  Food and drink:
+    ask-find-food:
+      intent: ask_find_food
+      target: Nerede {item} bulabilirim?
+      english: Where can I find {item}?
+      slots: {item: grocery}
+      responses:
+        - target: Gelin, göstereyim.
+          meaning: Come, I’ll show you.
+        - target: Maalesef bizde yok.
+          meaning: I’m afraid we don’t have any.
+    ask-water-still:
+      intent: ask_water_still
+      target: Bu normal su mu, maden suyu mu?
+      english: Is this water still or sparkling?
+      responses:
+        - target: Normal su.
+          meaning: Still water.
+        - target: Maden suyu, gazlı.
+          meaning: Mineral water; it’s sparkling.
     five-litre-bottles-water:
       target: Beş litrelik su var mı?
       english: Have you five-litre bottles of water?
@@ -53,38 +152,6 @@ sections:
           meaning: In the cabinet at the entrance.
         - target: Bitti, fırın yanda.
           meaning: Sold out; the bakery’s next door.
-    which-aisle-has-nappies:
-      target: Bebek bezi hangi reyonda?
-      english: Which aisle has nappies?
-      responses:
-        - target: En sonda.
-          meaning: The very last one.
-        - target: Kaç numara lazım?
-          meaning: Which size do you need?
-    looking-toothpaste:
-      target: Diş macunu arıyorum.
-      english: I’m looking for toothpaste.
-      responses:
-        - target: Şampuanların yanında.
-          meaning: Next to the shampoos.
-        - target: Gelin, göstereyim.
-          meaning: Come, I’ll show you.
-    which-way-toilet-paper:
-      target: Tuvalet kâğıdı ne tarafta?
-      english: Which way is the toilet paper?
-      responses:
-        - target: Arka tarafta.
-          meaning: At the back.
-        - target: Deterjanların karşısında.
-          meaning: Opposite the detergents.
-    sell-batteries:
-      target: Pil satıyor musunuz?
-      english: Do you sell batteries?
-      responses:
-        - target: Kasada var.
-          meaning: At the till.
-        - target: Kalem pil mi?
-          meaning: AA ones?
     beer-sold-here:
       target: Bira satılıyor mu?
       english: Is beer sold here?
@@ -93,30 +160,6 @@ sections:
           meaning: In the back fridge.
         - target: Bizde alkol yok.
           meaning: We have no alcohol.
-    any-cat-food:
-      target: Kedi maması var mı?
-      english: Have you any cat food?
-      responses:
-        - target: Kuru mu, yaş mı?
-          meaning: Dry or wet?
-        - target: Küçük paket var.
-          meaning: There are small packets.
-    smaller-one:
-      target: Bunun küçüğü var mı?
-      english: Is there a smaller one?
-      responses:
-        - target: Üst rafa bakın.
-          meaning: Look on the top shelf.
-        - target: Tek boy var.
-          meaning: There’s only one size.
-    cant-reach:
-      target: Şuna uzanamıyorum.
-      english: I can’t reach that.
-      responses:
-        - target: Ben vereyim.
-          meaning: I’ll get it.
-        - target: Kırmızı olan mı?
-          meaning: The red one?
     ayran-or-milk:
       target: Bu ayran mı, süt mü?
       english: Is this ayran or milk?
@@ -127,13 +170,25 @@ sections:
           meaning: That’s kefir.
   Fresh food:
     two-hundred-grams-white:
-      target: İki yüz gram beyaz peynir lütfen.
-      english: Two hundred grams of white cheese, please.
+      intent: order_deli_weight
+      target: '{weight} {food} lütfen.'
+      english: '{weight} of {food}, please.'
+      slots: {weight: weight=two_hundred_grams, food: deli_food}
       responses:
-        - target: İnek mi, koyun mu?
-          meaning: Cow’s or sheep’s?
-        - target: Tam yağlı olsun mu?
-          meaning: Full fat?
+        - target: Hangisinden olsun?
+          meaning: Which kind?
+          answers:
+            - target: Bundan.
+              english: This one.
+            - target: Siz seçin.
+              english: You choose.
+        - target: Biraz fazla geldi, olur mu?
+          meaning: It’s a little over; is that OK?
+          answers:
+            - target: Olur.
+              english: That’s fine.
+            - target: Biraz azaltın lütfen.
+              english: Take a little off, please.
     which-olives-less-salty:
       target: Hangi zeytin az tuzlu?
       english: Which olives are less salty?
@@ -148,6 +203,12 @@ sections:
       responses:
         - target: Kaç dilim?
           meaning: How many slices?
+          answers:
+            - target: '{count} dilim.'
+              english: '{count}.'
+              slots: {count: count=6}
+            - target: Hepsini.
+              english: All of it.
         - target: Makine bozuk.
           meaning: The machine’s broken.
     much-enough:
@@ -176,6 +237,7 @@ sections:
         - target: Bütün satılıyor.
           meaning: They’re sold whole.
     wheres-use-by-date:
+      intent: ask_use_by_date
       target: Son kullanma tarihi nerede?
       english: Where’s the use-by date?
       responses:
@@ -199,8 +261,18 @@ sections:
           meaning: Sandwiches and meze.
         - target: Sadece donmuş.
           meaning: Only frozen.
+    ask-weigh-produce:
+      intent: ask_weigh_produce
+      target: Bunu kendim mi tartıyorum?
+      english: Do I weigh this myself?
+      responses:
+        - target: Hayır, kasada tartılıyor.
+          meaning: No, it’s weighed at the till.
+        - target: Evet, etiketi üstüne yapıştırın.
+          meaning: Yes, and stick the label on.
   At the till:
     till-open:
+      intent: ask_till_open
       target: Bu kasa açık mı?
       english: Is this till open?
       responses:
@@ -254,6 +326,7 @@ sections:
         - target: Yanlış girdim.
           meaning: I got it wrong.
     check-price:
+      answerInput: price
       target: Fiyatına bakar mısınız?
       english: Would you check the price?
       responses:
@@ -261,7 +334,45 @@ sections:
           meaning: Ninety lira.
         - target: Barkodu okumuyor.
           meaning: The barcode won’t scan.
+    change-two-hundred-lira:
+      target: İki yüz lira bozar mısınız?
+      english: Could you change two hundred lira?
+      responses:
+        - target: İki tane yüzlük olur mu?
+          meaning: Will two notes of a hundred do?
+          answers:
+            - target: Olur.
+              english: That’s fine.
+            - target: Daha küçük olsun lütfen.
+              english: Smaller, please.
+        - target: Bozuk yok.
+          meaning: I’ve no change.
+    ask-carrier-bag:
+      intent: ask_carrier_bag
+      target: Bir poşet lütfen.
+      english: A bag, please.
+      responses:
+        - target: Buyurun, poşet ücretli.
+          meaning: Here you are; there’s a charge for bags.
+        - target: Bir tane yeter mi?
+          meaning: Is one enough?
+          answers:
+            - target: Evet.
+              english: Yes.
+            - target: Bir tane daha lütfen.
+              english: One more, please.
+    decline-carrier-bag:
+      intent: decline_carrier_bag
+      target: Poşete gerek yok.
+      english: I don’t need a bag.
+      responses:
+        - target: Tamam, fişiniz.
+          meaning: OK, here’s your receipt.
+        - target: Peki, iyi günler.
+          meaning: All right, have a good day.
+  Till problems:
     shelf-showed-different-price:
+      intent: report_wrong_price
       target: Rafta başka fiyat yazıyordu.
       english: The shelf showed a different price.
       responses:
@@ -293,22 +404,34 @@ sections:
           meaning: Let’s try again.
         - target: Nakit var mı?
           meaning: Have you got cash?
+          answers:
+            - target: Evet, buyurun.
+              english: Yes, here you are.
+            - target: Yok, başka kart deneyeyim.
+              english: No, let me try another card.
     change-short:
       target: Para üstü eksik.
       english: The change is short.
       responses:
         - target: Ne kadar vermiştiniz?
           meaning: How much did you give me?
+          answers:
+            - target: '{amount}.'
+              english: '{amount}.'
+              slots: {amount: lira_amount}
+            - target: Emin değilim.
+              english: I’m not sure.
         - target: Haklısınız, buyurun.
           meaning: You’re right, here.
-    change-two-hundred-lira:
-      target: İki yüz lira bozar mısınız?
-      english: Could you change two hundred lira?
+    ask-self-checkout-help:
+      intent: ask_self_checkout_help
+      target: Otomatik kasada yardım eder misiniz?
+      english: Could you help me with the self-checkout?
       responses:
-        - target: İki tane yüzlük olur mu?
-          meaning: Will two notes of a hundred do?
-        - target: Bozuk yok.
-          meaning: I’ve no change.
+        - target: Tabii, geliyorum.
+          meaning: Of course, I’m coming.
+        - target: O bozuk, normal kasaya gelin.
+          meaning: That one’s broken; come to the ordinary till.
   Afterwards:
     id-like-to-return:
       target: Bunu iade etmek istiyorum.
@@ -316,6 +439,11 @@ sections:
       responses:
         - target: Fişiniz var mı?
           meaning: Have you got the receipt?
+          answers:
+            - target: Evet, buyurun.
+              english: Yes, here you are.
+            - target: Yanımda değil.
+              english: I don’t have it with me.
         - target: Açılmış, alamayız.
           meaning: It’s opened; we can’t take it.
     out-date:

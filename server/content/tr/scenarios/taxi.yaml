@@ -1,10 +1,10 @@
 note: >-
-  Use a rank or an app, show the address, and make sure the meter is running. Tolls are added to the fare,
-  and rounding up is enough of a tip. Ask about cards before setting off, and say the value of each note
-  as you hand it over.
+  Use a rank or an app, show the address, and make sure the meter is running. Tolls are added to the fare, and rounding up is enough of a
+  tip. Ask about cards before setting off, and say the value of each note as you hand it over.
 sections:
   Finding a taxi:
     wheres-taxi-rank:
+      intent: ask_taxi_rank
       target: Taksi durağı nerede?
       english: Where’s the taxi rank?
       responses:
@@ -29,22 +29,33 @@ sections:
         - target: Şu an araç yok.
           meaning: There are no cars just now.
     need-taxi-tomorrow-morning:
-      target: Yarın sabah için taksi lazım.
-      english: I need a taxi for tomorrow morning.
+      intent: book_taxi
+      target: '{day} {time} taksi lazım.'
+      english: I need a taxi {day} {time}.
+      slots: {day: day, time: at_time=06:00}
       responses:
-        - target: Saat kaçta?
-          meaning: At what time?
-        - target: Sabah arayın.
-          meaning: Ring in the morning.
+        - target: Nereden alalım?
+          meaning: Where shall we pick you up?
+          answers:
+            - target: Buradan.
+              english: From here.
+            - target: 'Adres şu: {address}.'
+              english: The address is {address}.
+              slots: {address: address}
+        - target: Yola çıkmadan biraz önce arayın.
+          meaning: Ring shortly before you leave.
     five-us-fit:
-      target: Beş kişiyiz, sığar mıyız?
-      english: There are five of us; will we fit?
+      intent: ask_taxi_capacity
+      target: '{count} kişiyiz, sığar mıyız?'
+      english: There are {count} of us; will we fit?
+      slots: {count: party_size=5}
       responses:
-        - target: İki taksi lazım.
-          meaning: You need two taxis.
+        - target: Tek taksiye en fazla dört kişi biner.
+          meaning: One taxi takes four at most.
         - target: Büyük araç çağırayım.
           meaning: I’ll call a large one.
     child-seat:
+      intent: ask_taxi_child_seat
       target: Çocuk koltuğunuz var mı?
       english: Do you have a child seat?
       responses:
@@ -61,6 +72,36 @@ sections:
           meaning: Yes, I did.
         - target: Hayır, ben değilim.
           meaning: No, it’s not me.
+    ask-call-taxi:
+      intent: ask_call_taxi
+      target: Bana bir taksi çağırır mısınız?
+      english: Could you call me a taxi?
+      responses:
+        - target: Tabii, beş dakikaya gelir.
+          meaning: Of course, it’ll be five minutes.
+        - target: Nereye gideceksiniz?
+          meaning: Where are you going?
+          answers:
+            - target: '{place}.'
+              english: '{place}.'
+              slots: {place: to_place}
+            - target: 'Adres şu: {address}.'
+              english: The address is {address}.
+              slots: {address: address}
+    ask-wheelchair-taxi:
+      intent: ask_wheelchair_taxi
+      target: Tekerlekli sandalyeye uygun bir taksi lazım.
+      english: I need a taxi that takes a wheelchair.
+      responses:
+        - target: Sandalye katlanıyor mu?
+          meaning: Does the chair fold?
+          answers:
+            - target: Evet, katlanıyor.
+              english: Yes, it folds.
+            - target: Hayır, rampalı araç lazım.
+              english: No, I need a vehicle with a ramp.
+        - target: Maalesef bizde öyle bir araç yok.
+          meaning: I’m afraid we have no such vehicle.
   Setting off:
     where-going:
       speakerRole: staff
@@ -69,25 +110,42 @@ sections:
       responses:
         - target: Bu otele.
           meaning: To this hotel.
-        - target: Şehir merkezine.
-          meaning: To the city centre.
+        - target: '{place}.'
+          meaning: '{place}.'
+          slots: {place: to_place}
     to-this-address-please:
-      target: Bu adrese lütfen.
-      english: To this address, please.
+      intent: ride_to_address
+      target: 'Şu adrese lütfen: {address}.'
+      english: 'To this address, please: {address}.'
+      slots: {address: address}
       responses:
         - target: Tamam, biliyorum.
           meaning: OK, I know it.
         - target: Konumu açar mısınız?
           meaning: Would you open the location?
+          answers:
+            - target: Tabii, buyurun.
+              english: Of course, here you are.
+            - target: İnternetim yok.
+              english: I have no internet.
     going-airport:
-      target: Havalimanına gideceğim.
-      english: I’m going to the airport.
+      intent: ride_to_place
+      target: '{place} gideceğim.'
+      english: I’m going {place}.
+      slots: {place: to_place=airport}
       responses:
-        - target: Hangisine?
-          meaning: Which one?
-        - target: İç hatlar mı?
-          meaning: Domestic?
+        - target: Tam olarak nereye?
+          meaning: Where exactly?
+          answers:
+            - target: Haritada göstereyim.
+              english: I’ll show you on the map.
+            - target: 'Adres şu: {address}.'
+              english: The address is {address}.
+              slots: {address: address}
+        - target: Tamam, buyurun.
+          meaning: OK, get in.
     roughly-what-cost:
+      intent: ask_taxi_fare
       target: Aşağı yukarı ne tutar?
       english: Roughly what will it cost?
       responses:
@@ -96,6 +154,7 @@ sections:
         - target: Trafiğe bağlı.
           meaning: It depends on the traffic.
     put-meter:
+      intent: ask_taxi_meter
       target: Taksimetreyi açar mısınız?
       english: Would you put the meter on?
       responses:
@@ -154,6 +213,7 @@ sections:
           meaning: Let’s take the ordinary road.
   On the way:
     how-many-minutes-until:
+      answerInput: number
       target: Kaç dakikada varırız?
       english: How many minutes until we’re there?
       responses:
@@ -170,6 +230,7 @@ sections:
         - target: Metro daha hızlı.
           meaning: The metro’s quicker.
     slow-down-little:
+      intent: ask_drive_slower
       target: Biraz yavaş gider misiniz?
       english: Would you slow down a little?
       responses:
@@ -199,6 +260,11 @@ sections:
       responses:
         - target: Böyle iyi mi?
           meaning: Is that OK?
+          answers:
+            - target: Böyle iyi.
+              english: That’s good.
+            - target: Biraz daha kısın lütfen.
+              english: A little lower, please.
         - target: Kapatayım.
           meaning: I’ll turn it off.
     map-shows-another-route:
@@ -214,8 +280,9 @@ sections:
       target: Nerelisiniz?
       english: Where are you from?
       responses:
-        - target: İngiltere’den geliyorum.
-          meaning: I come from England.
+        - target: '{country} geliyorum.'
+          meaning: I come {country}.
+          slots: {country: from_country=england}
         - target: İskoçyalıyım.
           meaning: I’m Scottish.
     dont-want-stop-shop:
@@ -234,9 +301,16 @@ sections:
           meaning: There’s one ahead.
         - target: Hangi banka?
           meaning: Which bank?
+          answers:
+            - target: Fark etmez.
+              english: Either is fine.
+            - target: En yakını olsun.
+              english: The nearest one.
     wait-five-minutes:
-      target: Beş dakika bekler misiniz?
-      english: Would you wait five minutes?
+      intent: ask_taxi_wait
+      target: '{minutes} bekler misiniz?'
+      english: Would you wait {minutes}?
+      slots: {minutes: minute_count=5}
       responses:
         - target: Taksimetre çalışır ama.
           meaning: The meter will run, though.
@@ -253,6 +327,7 @@ sections:
           meaning: Keep straight on.
   Arriving:
     get-out-here:
+      intent: ask_stop_here
       target: Burada ineyim.
       english: I’ll get out here.
       responses:
@@ -269,15 +344,8 @@ sections:
           meaning: OK, I’ll walk.
         - target: Ne tarafa gideyim?
           meaning: Which way do I go?
-    isnt-right-place:
-      target: Burası doğru yer değil.
-      english: This isn’t the right place.
-      responses:
-        - target: Adrese tekrar bakayım.
-          meaning: Let me see the address again.
-        - target: Giriş arka sokakta.
-          meaning: The entrance is in the street behind.
     what-come:
+      answerInput: price
       target: Ne kadar tuttu?
       english: What does it come to?
       responses:
@@ -285,22 +353,6 @@ sections:
           meaning: Three hundred and fifty.
         - target: Köprüyle dört yüz.
           meaning: Four hundred with the bridge toll.
-    meter-shows-less:
-      target: Taksimetrede daha az yazıyor.
-      english: The meter shows less.
-      responses:
-        - target: Geçiş ücreti ekledim.
-          meaning: I added the toll.
-        - target: İndi bindi ücreti bu.
-          meaning: This is the minimum fare.
-    gave-two-hundred-lira:
-      target: Size iki yüz lira verdim.
-      english: I gave you two hundred lira.
-      responses:
-        - target: Doğru, üstü burada.
-          meaning: Right, here’s the change.
-        - target: Tekrar bakayım.
-          meaning: Let me look again.
     havent-anything-smaller:
       speakerRole: staff
       target: Bozuk paranız yok mu?
@@ -318,6 +370,11 @@ sections:
           meaning: I’ll write one now.
         - target: Kart fişi olur mu?
           meaning: Will the card slip do?
+          answers:
+            - target: Olur.
+              english: That’s fine.
+            - target: Hayır, makbuz lazım.
+              english: No, I need a receipt.
     pick-us-up-afterwards:
       target: Dönüşte bizi alır mısınız?
       english: Would you pick us up afterwards?
@@ -326,14 +383,80 @@ sections:
           meaning: Take my card and ring.
         - target: Durağı arayın.
           meaning: Ring the rank.
+    leave-tip:
+      intent: leave_tip
+      target: Üstü kalsın.
+      english: Keep the change.
+      responses:
+        - target: Sağ olun, iyi günler.
+          meaning: Thanks, have a good day.
+        - target: Allah bereket versin.
+          meaning: Bless you, thank you.
+  Problems:
+    ask-pull-over:
+      intent: ask_pull_over
+      target: Kenara çeker misiniz? Midem bulanıyor.
+      english: Please pull over. I feel sick.
+      responses:
+        - target: Hemen duruyorum.
+          meaning: I’m stopping now.
+        - target: Burada duramam, camı açın.
+          meaning: I can’t stop here; open the window.
+    dispute-taxi-fare:
+      intent: dispute_taxi_fare
+      target: Bu, anlaştığımızdan fazla.
+      english: That’s more than we agreed.
+      responses:
+        - target: Geçiş ücreti dahil değildi.
+          meaning: The toll wasn’t included.
+        - target: Tamam, anlaştığımız gibi olsun.
+          meaning: OK, let it be as we agreed.
+    meter-shows-less:
+      target: Taksimetrede daha az yazıyor.
+      english: The meter shows less.
+      responses:
+        - target: Geçiş ücreti ekledim.
+          meaning: I added the toll.
+        - target: İndi bindi ücreti bu.
+          meaning: This is the minimum fare.
+    gave-two-hundred-lira:
+      target: Size {amount} verdim.
+      english: I gave you {amount}.
+      slots: {amount: lira_amount}
+      responses:
+        - target: Doğru, üstü burada.
+          meaning: Right, here’s the change.
+        - target: Tekrar bakayım.
+          meaning: Let me look again.
+    isnt-right-place:
+      target: Burası doğru yer değil.
+      english: This isn’t the right place.
+      responses:
+        - target: Adrese tekrar bakayım.
+          meaning: Let me see the address again.
+        - target: Giriş arka sokakta.
+          meaning: The entrance is in the street behind.
     left-bag-taxi:
-      target: Takside çantamı unuttum.
-      english: I left my bag in the taxi.
+      intent: report_left_in_taxi
+      target: Takside {item} unuttum.
+      english: I left {item} in the taxi.
+      slots: {item: my_belonging_object=bag}
       responses:
         - target: Plakayı biliyor musunuz?
           meaning: Do you know the number plate?
+          answers:
+            - target: Evet, yazayım.
+              english: Yes, I’ll write it down.
+            - target: Bilmiyorum.
+              english: I don’t know.
         - target: Nerede indiniz?
           meaning: Where did you get out?
+          answers:
+            - target: '{place} yakınında.'
+              english: Near {place}.
+              slots: {place: landmark}
+            - target: Haritada göstereyim.
+              english: I’ll show you on the map.
     noting-number-plate:
       target: Plakanızı not alıyorum.
       english: I’m noting your number plate.
@@ -342,3 +465,8 @@ sections:
           meaning: It’s on the door.
         - target: Bir sorun mu var?
           meaning: Is there a problem?
+          answers:
+            - target: Evet, ücret çok yüksek.
+              english: Yes, the fare is too high.
+            - target: Hayır, sadece tedbir için.
+              english: No, it’s just a precaution.

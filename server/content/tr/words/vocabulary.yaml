@@ -207,7 +207,9 @@ type_1_diabetes: tip bir diyabet
 type_2_diabetes: tip iki diyabet
 epilepsy: epilepsi
 asthma: astım
-copd: KOAH
+copd:
+  target: KOAH
+  audioText: koah
 sleep_apnoea: uyku apnesi
 pregnancy: hamilelik
 breastfeeding: emzirme
@@ -229,7 +231,9 @@ adrenal_insufficiency: böbrek üstü bezi yetmezliği
 cancer: kanser
 organ_transplant: organ nakli
 weakened_immune_system: bağışıklık sistemi zayıflığı
-hiv: HIV
+hiv:
+  target: HIV
+  audioText: haş i ve
 crohns_disease: Crohn hastalığı
 ulcerative_colitis: ülseratif kolit
 stoma: stoma
@@ -279,7 +283,9 @@ apixaban: apiksaban
 rivaroxaban: rivaroksaban
 clopidogrel: klopidogrel
 beta_blockers: beta bloker
-ace_inhibitors: ACE inhibitörü
+ace_inhibitors:
+  target: ACE inhibitörü
+  audioText: a ce e inhibitörü
 amlodipine: amlodipin
 diuretics: idrar söktürücü
 statins: statin
