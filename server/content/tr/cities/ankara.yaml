@@ -15,6 +15,7 @@ venues:
       hall and keep silent, and do not sit on the steps or get in the way of the guards.
     phrases:
       whens-changing-guard:
+        answerInput: time
         target: Nöbet değişimi kaçta?
         english: When’s the changing of the guard?
         responses:
@@ -660,6 +661,7 @@ venues:
           - target: Dolmuş için mi? Şurada.
             meaning: For the minibuses? There.
       how-many-stops-ulus:
+        answerInput: number
         target: Ulus’a kaç durak var?
         english: How many stops to Ulus?
         responses:
@@ -702,6 +704,7 @@ venues:
           - target: Servise binin, son durakta inin.
             meaning: Take the shuttle to the last stop.
       how-long-taxi-cankaya:
+        answerInput: number
         target: Çankaya taksiyle ne kadar sürer?
         english: How long is a taxi to Çankaya?
         responses:

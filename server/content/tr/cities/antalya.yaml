@@ -415,6 +415,7 @@ venues:
       These mountain ruins defied Alexander the Great. Wear boots and carry water.
     phrases:
       how-long-climb-theatre:
+        answerInput: number
         target: Tiyatroya çıkmak ne kadar sürer?
         english: How long is the climb to the theatre?
         responses:
@@ -439,6 +440,7 @@ venues:
           - target: Yukarıda hiçbir şey yok.
             meaning: There’s nothing up there.
       how-far-from-gate:
+        answerInput: number
         target: Kapıdan harabelere kaç kilometre?
         english: How far from the gate to the ruins?
         responses:

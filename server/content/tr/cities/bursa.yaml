@@ -354,6 +354,7 @@ venues:
           - target: Şuradaki, karşısındaki de oğlunun.
             meaning: That one; the one opposite is his son’s.
       when-costumed-guards-change:
+        answerInput: time
         target: Alpler ne zaman nöbet değiştiriyor?
         english: When do the costumed guards change?
         responses:
@@ -403,13 +404,16 @@ venues:
           - target: Dikkat, çok sıcak.
             meaning: Careful, it’s very hot.
       grape-must-alcoholic:
+        dietaryRestriction: alcohol
         target: Şıra alkollü mü?
         english: Is the grape must alcoholic?
         responses:
-          - target: Hayır, üzüm suyu.
-            meaning: No, it’s grape juice.
-          - target: Değil ama isterseniz ayran da var.
-            meaning: No, but there’s ayran if you prefer.
+          - target: Üzüm suyu ama hafif mayalı, çok az olabilir.
+            meaning: It’s grape juice, but lightly fermented; there may be a trace.
+            suitability: unsuitable
+          - target: Emin değilim, isterseniz ayran da var.
+            meaning: I’m not sure; there’s ayran if you prefer.
+            suitability: unknown
       blue-shops-queue:
         target: Mavi dükkânın sırası bu mu?
         english: Is this the blue shop’s queue?
@@ -437,6 +441,7 @@ venues:
           - target: Tabii, ücreti kasaya ödüyorsunuz.
             meaning: Of course; you pay at the till.
       how-hot-spring-water:
+        answerInput: number
         target: Kaplıca suyu kaç derece?
         english: How hot is the spring water?
         responses:
@@ -445,6 +450,7 @@ venues:
           - target: Epey sıcak, yavaş yavaş girin.
             meaning: It’s quite hot; get in slowly.
       how-long-should-stay:
+        answerInput: number
         target: Termal havuzda ne kadar kalayım?
         english: How long should I stay in the hot pool?
         responses:

@@ -29,6 +29,7 @@ venues:
           - target: Var ama şu an hepsi dolu.
             meaning: Yes, but they’re all taken just now.
       how-far-walk-sand:
+        answerInput: number
         target: Kumburnu’na yürümek ne kadar sürer?
         english: How long is the walk to the sand spit?
         responses:
@@ -138,6 +139,7 @@ venues:
       A Lycian temple front is carved into the cliff. Climb the steps in the cooler evening.
     phrases:
       how-many-steps-tomb:
+        answerInput: number
         target: Mezara kadar kaç basamak var?
         english: How many steps to the tomb?
         responses:

@@ -30,6 +30,7 @@ venues:
           - target: Var, gelin göstereyim.
             meaning: Yes; come, I’ll show you.
       which-floor-mars-statue:
+        answerInput: number
         target: Mars heykeli hangi katta?
         english: Which floor is the Mars statue on?
         responses:
@@ -195,6 +196,7 @@ venues:
           - target: Acısız da olur.
             meaning: It can be mild too.
       when-beyran-run-out:
+        answerInput: time
         target: Beyran kaçta bitiyor?
         english: When does the beyran run out?
         responses:
@@ -313,6 +315,7 @@ venues:
       shawl. Taste pistachios before buying, and have pepper paste vacuum-packed for the journey.
     phrases:
       how-much-kutnu-cloth:
+        answerInput: price
         target: Kutnu kumaşının metresi ne kadar?
         english: How much is kutnu cloth per metre?
         responses:

@@ -59,6 +59,7 @@ venues:
       stairs. The summit is windy, with steep drops, so hold on to hats and children.
     phrases:
       how-many-steps-up:
+        answerInput: number
         target: Kayanın tepesine kaç basamak var?
         english: How many steps up the rock?
         responses:
@@ -111,6 +112,7 @@ venues:
           - target: Aşağısı daha dar.
             meaning: It’s tighter lower down.
       how-many-levels-down:
+        answerInput: number
         target: Kaç kat aşağı iniyoruz?
         english: How many levels down do we go?
         responses:
@@ -371,6 +373,7 @@ venues:
           - target: Buradan iniş yok.
             meaning: No way down here.
       when-balloons-pass-here:
+        answerInput: time
         target: Balonlar buradan kaçta geçer?
         english: When do the balloons pass here?
         responses:
@@ -573,6 +576,7 @@ venues:
       Antiques furnish these restored caves in Uçhisar. There are many steps, so mention mobility needs.
     phrases:
       when-balloon-firm-collect:
+        answerInput: time
         target: Balon firması bizi kaçta alacak?
         english: When will the balloon firm collect us?
         responses:
@@ -623,6 +627,7 @@ venues:
           - target: Şu beyaz minibüs.
             meaning: That white minibus.
       whats-taxi-urgup:
+        answerInput: price
         target: Ürgüp’e taksi ne tutar?
         english: What’s a taxi to Ürgüp?
         responses:

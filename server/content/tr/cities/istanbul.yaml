@@ -74,6 +74,7 @@ venues:
           - target: En çok üst katta.
             meaning: Mostly on the upper level.
       when-friday-prayers-end:
+        answerInput: time
         target: Cuma namazı kaçta bitiyor?
         english: When do Friday prayers end?
         responses:
@@ -210,6 +211,7 @@ venues:
           - target: İkinci sokaktan sağa dönün.
             meaning: Take the second right.
       how-many-carats-bangle:
+        answerInput: number
         target: Bu bilezik kaç ayar?
         english: How many carats is this bangle?
         responses:
@@ -443,6 +445,7 @@ venues:
           - target: Şu an kapalı.
             meaning: It’s closed at present.
       which-floor-troy-gallery:
+        answerInput: number
         target: Troya salonu kaçıncı katta?
         english: Which floor is the Troy gallery on?
         responses:
@@ -533,6 +536,7 @@ venues:
           - target: Bugün gösterim yok.
             meaning: No screening today.
       what-floor-photography-gallery:
+        answerInput: number
         target: Fotoğraf galerisi hangi katta?
         english: What floor is the photography gallery on?
         responses:
@@ -666,6 +670,7 @@ venues:
           - target: İkisini birlikte veriyoruz.
             meaning: We sell both together.
       whens-last-boat-from:
+        answerInput: time
         target: Kuleden son dönüş kaçta?
         english: When’s the last boat from the tower?
         responses:
@@ -1136,6 +1141,7 @@ venues:
       The old military academy is known for its Ottoman mehter band. Ask about the concert as you arrive.
     phrases:
       whens-mehter-concert:
+        answerInput: time
         target: Mehter konseri kaçta?
         english: When’s the mehter concert?
         responses:
@@ -1220,6 +1226,7 @@ venues:
       The city’s best-known Catholic church is set back from İstiklal. Do not walk around during Mass.
     phrases:
       when-mass-english:
+        answerInput: time
         target: İngilizce ayin ne zaman?
         english: When is Mass in English?
         responses:
@@ -1388,6 +1395,7 @@ venues:
       early: you are welcomed with a sherbet, and an attendant leads you through each stage.
     phrases:
       when-mens-session-start:
+        answerInput: time
         target: Erkek seansı kaçta başlıyor?
         english: When does the men’s session start?
         responses:
@@ -1607,6 +1615,7 @@ venues:
           - target: Evet, buyurun, restoran üst katta.
             meaning: Yes, go on up; the restaurant’s upstairs.
       how-long-sea-bass:
+        answerInput: number
         target: Kâğıtta levrek ne kadar sürer?
         english: How long does the sea bass in paper take?
         responses:
@@ -1717,6 +1726,7 @@ venues:
           - target: Mutfağa sorayım.
             meaning: I’ll ask the kitchen.
       when-evening-meze-start:
+        answerInput: time
         target: Akşam meze servisi kaçta başlıyor?
         english: When does the evening meze start?
         responses:
@@ -1926,13 +1936,16 @@ venues:
           - target: Karşıda satılıyor, alıp gelin.
             meaning: They’re sold opposite; get some and come back.
       alcohol-boza:
+        dietaryRestriction: alcohol
         target: Bozada alkol var mı?
         english: Is there alcohol in boza?
         responses:
           - target: Mayalı, çok az olabilir.
             meaning: It’s fermented; there may be a trace.
+            suitability: unsuitable
           - target: Olabilir, isterseniz limonata verelim.
             meaning: There may be; we can give you lemonade instead.
+            suitability: unsuitable
       which-ataturks-glass:
         isSmallTalk: true
         target: Atatürk’ün bardağı hangisi?
@@ -2008,6 +2021,7 @@ venues:
           - target: Var ama karanlıkta gitmeyin.
             meaning: Yes, but don’t go after dark.
       whens-last-cable-car:
+        answerInput: time
         target: Son teleferik kaçta iniyor?
         english: When’s the last cable car down?
         responses:
@@ -2164,6 +2178,7 @@ venues:
           - target: Teras kapalı, lobide servis var.
             meaning: The terrace is closed; we’re serving in the lobby.
       when-sun-set-over:
+        answerInput: time
         target: Haliç’te gün batımı saat kaçta?
         english: When does the sun set over the Golden Horn?
         responses:
@@ -2373,6 +2388,7 @@ venues:
           - target: On dakika yürürsünüz.
             meaning: It’s a ten-minute walk.
       which-level-taksim-bus:
+        answerInput: number
         target: Taksim otobüsü hangi katta?
         english: Which level is the Taksim bus on?
         responses:
@@ -2415,6 +2431,7 @@ venues:
           - target: Yürüyen merdivenle.
             meaning: By the escalator.
       how-long-european-side:
+        answerInput: number
         target: Avrupa yakasına gitmek ne kadar sürer?
         english: How long to the European side?
         responses:
@@ -2588,6 +2605,7 @@ venues:
           - target: Tabii, en kolayı o.
             meaning: Yes, that’s the easiest way.
       how-many-minutes-ride:
+        answerInput: number
         target: Yukarı çıkmak kaç dakika sürüyor?
         english: How many minutes is the ride up?
         responses:
@@ -2615,6 +2633,7 @@ venues:
       Each ferry route has its own pier building. Public Bosphorus cruises are run by Şehir Hatları, not by touts.
     phrases:
       which-pier-uskudar-ferry:
+        answerInput: number
         target: Üsküdar vapuru hangi iskeleden kalkıyor?
         english: Which pier for the Üsküdar ferry?
         responses:
@@ -2623,6 +2642,7 @@ venues:
           - target: Buradan, kalkmak üzere.
             meaning: This one; it’s about to leave.
       whens-long-bosphorus-cruise:
+        answerInput: time
         target: Uzun Boğaz turu kaçta?
         english: When’s the long Bosphorus cruise?
         responses:
@@ -2631,6 +2651,7 @@ venues:
           - target: O kalktı, kısa tur var.
             meaning: It’s gone; there’s the short one.
       how-long-get-anadolu:
+        answerInput: number
         target: Anadolu Kavağı’nda ne kadar kalıyoruz?
         english: How long do we get at Anadolu Kavağı?
         responses:
@@ -2658,6 +2679,7 @@ venues:
       separate gates. Board early on summer weekends, and wait for the gangway before stepping off.
     phrases:
       whens-buyukada-ferry:
+        answerInput: time
         target: Büyükada vapuru kaçta?
         english: When’s the Büyükada ferry?
         responses:
@@ -2674,6 +2696,7 @@ venues:
           - target: Bu direkt gidiyor.
             meaning: This one goes direct.
       whens-last-ferry-from:
+        answerInput: time
         target: Adadan son vapur ne zaman?
         english: When’s the last ferry from the island?
         responses:
@@ -2699,6 +2722,7 @@ venues:
       Each coach company has a numbered office around the ring. Ignore touts and go straight to yours.
     phrases:
       what-number-companys-office:
+        answerInput: number
         target: Bu firmanın yazıhanesi kaç numara?
         english: What number is this company’s office?
         responses:

@@ -321,6 +321,7 @@ venues:
           - target: Bu yolu izleyin.
             meaning: Follow this path.
       how-long-running-track:
+        answerInput: number
         target: Koşu yolu kaç kilometre?
         english: How long is the running track?
         responses:
@@ -476,6 +477,7 @@ venues:
       This is a long-standing fish restaurant on the Kordon. Ask the price as you choose your fish.
     phrases:
       how-many-salt-baked:
+        answerInput: number
         target: Tuzda balık kaç kişilik?
         english: How many does the salt-baked fish serve?
         responses:
@@ -527,6 +529,7 @@ venues:
           - target: Hayır, sonraki.
             meaning: No, the next.
       how-many-minutes-bostanli:
+        answerInput: number
         target: Bostanlı’ya kaç dakika?
         english: How many minutes to Bostanlı?
         responses:
@@ -561,6 +564,7 @@ venues:
       for a seat, and keep the ticket for the conductor.
     phrases:
       whens-first-train-selcuk:
+        answerInput: time
         target: Selçuk’a ilk tren kaçta?
         english: When’s the first train to Selçuk?
         responses:
@@ -603,6 +607,7 @@ venues:
       whether to tap for a refund when you get off. Check the destination, as both directions leave from here.
     phrases:
       which-platform-airport-direction:
+        answerInput: platform
         target: Havalimanına giden tren hangi perondan kalkıyor?
         english: Which platform does the airport train leave from?
         responses:
@@ -653,6 +658,7 @@ venues:
           - target: Tabelayı izleyin.
             meaning: Follow the sign.
       when-cesme-shuttle-go:
+        answerInput: time
         target: Çeşme servisi kaçta kalkıyor?
         english: When does the Çeşme shuttle go?
         responses:

@@ -56,6 +56,7 @@ venues:
       Whirling ceremonies are held in this large hall. They are worship, so avoid flash and applause.
     phrases:
       whens-whirling-ceremony:
+        answerInput: time
         target: Sema töreni ne zaman?
         english: When’s the whirling ceremony?
         responses:

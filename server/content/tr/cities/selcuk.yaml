@@ -316,6 +316,7 @@ venues:
           - target: Evet, defnelisi de var.
             meaning: Yes, and there’s a laurel one too.
       whens-last-minibus-selcuk:
+        answerInput: time
         target: Selçuk’a son dolmuş kaçta?
         english: When’s the last minibus to Selçuk?
         responses:

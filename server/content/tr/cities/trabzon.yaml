@@ -145,6 +145,7 @@ venues:
       or swimming. If you come by minibus or tour, ask “Dönüş kaçta?” before walking off.
     phrases:
       how-long-walk-round:
+        answerInput: number
         target: Gölün çevresi yürüyerek ne kadar sürer?
         english: How long is the walk round the lake?
         responses:

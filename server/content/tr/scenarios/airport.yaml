@@ -333,6 +333,9 @@ sections:
           meaning: At a hotel; here’s the address.
         - target: Arkadaşımda.
           meaning: At a friend’s.
+        - target: 'Adres şu: {address}.'
+          meaning: The address is {address}.
+          slots: {address: address}
     state-trip-purpose:
       intent: state_trip_purpose
       target: Tatile geldim, {duration} kalacağım.

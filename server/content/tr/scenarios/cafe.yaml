@@ -69,8 +69,9 @@ sections:
       target: Ne içersiniz?
       english: What will you have to drink?
       responses:
-        - target: Bir çay, lütfen.
-          meaning: A tea, please.
+        - target: '{teas}, lütfen.'
+          meaning: '{teas}, please.'
+          slots: {teas: tea_count=1}
         - target: Biraz daha bakayım.
           meaning: Let me look a bit longer.
     two-teas:

@@ -165,8 +165,8 @@ sections:
       target: Birinin boğazına bir şey kaçtı, boğuluyor!
       english: Someone is choking!
       responses:
-        - target: Öne eğip sırtına vurun!
-          meaning: Lean them forward and slap their back!
+        - target: Öksüremiyorsa öne eğip sırtına vurun!
+          meaning: If they can’t cough, lean them forward and slap their back!
         - target: Öksürebiliyor mu?
           meaning: Can they cough?
           answers:

@@ -63,8 +63,9 @@ sections:
       target: Sağlık sorununuz var mı?
       english: Do you have any health problems?
       responses:
-        - target: Tansiyonum yüksek.
-          meaning: I have high blood pressure.
+        - target: Bende {condition} var.
+          meaning: I have {condition}.
+          slots: {condition: condition=high_blood_pressure}
         - target: Hamileyim.
           meaning: I’m pregnant.
         - target: Hayır, yok.

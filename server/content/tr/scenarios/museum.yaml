@@ -286,7 +286,6 @@ sections:
         - target: Eski yazı, okuyamıyorum.
           meaning: It’s old script; I can’t read it.
     which-most-important-piece:
-      isKeyPhrase: true
       target: En önemli eser hangisi?
       english: Which is the most important piece?
       responses:

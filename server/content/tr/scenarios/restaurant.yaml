@@ -219,6 +219,9 @@ sections:
           meaning: Yes, I’ll have this.
         - target: İki dakika daha.
           meaning: Two more minutes.
+        - target: Evet, {dish} alayım.
+          meaning: Yes, I’ll have {dish}.
+          slots: {dish: dish}
     half-portion:
       target: Yarım porsiyon olur mu?
       english: Can I have a half portion?

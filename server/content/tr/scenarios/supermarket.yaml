@@ -285,8 +285,9 @@ sections:
       target: Poşet ister misiniz?
       english: Would you like a bag?
       responses:
-        - target: Bir tane lütfen.
-          meaning: One, please.
+        - target: '{count} tane lütfen.'
+          meaning: '{count}, please.'
+          slots: {count: count=1}
         - target: Çantam var.
           meaning: I have a bag.
     store-card:
