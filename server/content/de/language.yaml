@@ -2,6 +2,28 @@ name: German
 nativeName: Deutsch
 locale: de-DE
 answerPrompt: Bitte tippen Sie auf Ihre Antwort
+showLabels:
+  noneOfThese: Nichts davon
+  dontKnow: Das weiß ich nicht
+  otherAnswer: Andere Antwort
+  enterNumber: Bitte geben Sie die Zahl ein
+  enterPlatform: Bitte geben Sie das Gleis ein
+  enterPrice: Bitte geben Sie den Preis ein
+  enterTime: Bitte geben Sie die Uhrzeit ein
+  platform: Gleis {number}
+  deleteDigit: Löschen
+  doseAmount: Wie viel jedes Mal?
+  tablets: Tabletten
+  millilitres: Milliliter
+  drops: Tropfen
+  sachets: Beutel
+  puffs: Sprühstöße
+  doseFrequency: Wie oft am Tag?
+  doseMeal: Zum Essen?
+  withFood: Zum Essen
+  beforeFood: Vor dem Essen
+  afterFood: Nach dem Essen
+  withOrWithoutFood: Unabhängig vom Essen
 emergencyNumbers:
   - { number: '112', label: European emergency number, countryCodes: [DE, AT, CH] }
   - { number: '110', label: Police, countryCodes: [DE] }

@@ -1,0 +1,7 @@
+label: Colour
+picker: choice
+default: blue
+wordCategories: [colour]
+typed:
+  target: '{text}'
+  english: '{text}'

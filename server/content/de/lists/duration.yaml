@@ -1,0 +1,68 @@
+label: How long
+picker: choice
+default: three_days
+items:
+  one_hour:
+    label: One hour
+    target: eine Stunde
+    english: one hour
+  two_hours:
+    label: Two hours
+    target: zwei Stunden
+    english: two hours
+  three_hours:
+    label: Three hours
+    target: drei Stunden
+    english: three hours
+  half_a_day:
+    label: Half a day
+    target: einen halben Tag
+    english: half a day
+  one_day:
+    label: One day
+    target: einen Tag
+    english: one day
+  two_days:
+    label: Two days
+    target: zwei Tage
+    english: two days
+  three_days:
+    label: Three days
+    target: drei Tage
+    english: three days
+  four_days:
+    label: Four days
+    target: vier Tage
+    english: four days
+  five_days:
+    label: Five days
+    target: fünf Tage
+    english: five days
+  six_days:
+    label: Six days
+    target: sechs Tage
+    english: six days
+  one_week:
+    label: One week
+    target: eine Woche
+    english: one week
+  ten_days:
+    label: Ten days
+    target: zehn Tage
+    english: ten days
+  two_weeks:
+    label: Two weeks
+    target: zwei Wochen
+    english: two weeks
+  three_weeks:
+    label: Three weeks
+    target: drei Wochen
+    english: three weeks
+  one_month:
+    label: One month
+    target: einen Monat
+    english: one month
+  two_months:
+    label: Two months
+    target: zwei Monate
+    english: two months

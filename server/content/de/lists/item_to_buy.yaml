@@ -1,0 +1,81 @@
+label: Item
+picker: choice
+default: umbrella
+wordCategories: [belongings, toiletries]
+typed:
+  target: '{text}'
+  english: '{text}'
+items:
+  umbrella:
+    label: Umbrella
+    target: einen Regenschirm
+    english: an umbrella
+  plug_adapter:
+    label: Plug adapter
+    target: einen Reiseadapter
+    english: a plug adapter
+  rucksack:
+    label: Rucksack
+    target: einen Rucksack
+    english: a rucksack
+  suitcase:
+    label: Suitcase
+    target: einen Koffer
+    english: a suitcase
+  walking_stick:
+    label: Walking stick
+    target: einen Gehstock
+    english: a walking stick
+  razor:
+    label: Razor
+    target: einen Rasierer
+    english: a razor
+  power_bank:
+    label: Power bank
+    target: eine Powerbank
+    english: a power bank
+  toothbrush:
+    label: Toothbrush
+    target: eine Zahnbürste
+    english: a toothbrush
+  charger:
+    label: Charger
+    target: ein Ladegerät
+    english: a charger
+  sunglasses:
+    label: Sunglasses
+    target: Sonnenbrille
+    english: sunglasses
+  headphones:
+    label: Headphones
+    target: Kopfhörer
+    english: headphones
+  sun_cream:
+    label: Sun cream
+    target: Sonnencreme
+    english: sun cream
+  nappies:
+    label: Nappies
+    target: Windeln
+    english: nappies
+  tampons:
+    label: Tampons
+    target: Tampons
+    english: tampons
+  baby_formula:
+    label: Baby formula
+    target: Säuglingsmilch
+    english: baby formula
+  insect_repellent:
+    label: Insect repellent
+    target: Insektenschutz
+    english: insect repellent
+  batteries:
+    target: Batterien
+    english: batteries
+  postcards:
+    target: Postkarten
+    english: postcards
+  stamps:
+    target: Briefmarken
+    english: stamps
