@@ -6,7 +6,9 @@ const CONTROLS: { param: string; label: string; options: Record<string, string> 
     param: 'location',
     label: 'Location',
     options: {
-      'Café de Flore, Paris': '',
+      'In the language’s country': '',
+      'Café de Flore, Paris': '48.8541,2.3326',
+      'Brasserie Lipp, Paris': '48.8537,2.3324',
       'Pantheon, Rome': '41.8986,12.4769',
       'Sensō-ji, Tokyo': '35.7147,139.7966',
       'Open sea': '45,-10',
@@ -34,7 +36,10 @@ function setParam(param: string, value: string): void {
   const url = new URL(location.href);
   if (value) url.searchParams.set(param, value);
   else url.searchParams.delete(param);
-  location.assign(url);
+  // A new position needs no page load, so Live sees it as a walk.
+  if (!/^-?\d.*,/.test(value) || location.search.includes('denied')) return location.assign(url);
+  history.replaceState(null, '', url);
+  dispatchEvent(new PopStateEvent('popstate'));
 }
 
 async function resetApp(): Promise<void> {
@@ -56,7 +61,7 @@ export function PreviewControls() {
         return (
           <label key={param}>
             {label}
-            <select value={value} onChange={event => setParam(param, event.target.value)}>
+            <select defaultValue={value} onChange={event => setParam(param, event.target.value)}>
               {Object.entries(entries).map(([title, optionValue]) => (
                 <option key={title} value={optionValue}>
                   {title}

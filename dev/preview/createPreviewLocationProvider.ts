@@ -1,26 +1,31 @@
+import type { Database } from '../../src/services/Database';
 import {
   LOCATION_TIMEOUT_MS,
   type LocationPermission,
   type LocationProvider,
   type PositionResult,
 } from '../../src/services/LocationProvider';
-import type { PreviewOptions } from './previewOptions';
+import { findHomePosition } from './findHomePosition';
+import { readPreviewOptions } from './previewOptions';
 
 const PERMISSION_KEY = 'preview.locationPermission';
 
-export function createPreviewLocationProvider({
-  locationFailure,
-  position,
-}: PreviewOptions): LocationProvider {
+const readOptions = () => readPreviewOptions(new URLSearchParams(location.search));
+
+export function createPreviewLocationProvider(database: Database): LocationProvider {
   async function getPermission(): Promise<LocationPermission> {
-    if (locationFailure === 'denied') return 'denied';
+    if (readOptions().locationFailure === 'denied') return 'denied';
     return localStorage.getItem(PERMISSION_KEY) ? 'granted' : 'undetermined';
   }
 
   async function getPosition(): Promise<PositionResult> {
     if ((await getPermission()) !== 'granted') return { status: 'denied' };
+    const { locationFailure, position, accuracyM } = readOptions();
     if (locationFailure === 'off') return { status: 'locationOff' };
-    if (locationFailure !== 'timeout') return { status: 'located', position };
+    if (locationFailure !== 'timeout') {
+      const { lat, lon } = position ?? (await findHomePosition(database));
+      return { status: 'located', position: { lat, lon, accuracyM } };
+    }
     await new Promise(resolve => setTimeout(resolve, LOCATION_TIMEOUT_MS));
     return { status: 'timeout' };
   }
@@ -41,11 +46,16 @@ export function createPreviewLocationProvider({
       return getPermission();
     },
     getPosition,
-    // The simulated position changes only with a page load, so a watch has one result.
+    // The controls move the traveller by changing the URL, and announce that with `popstate`.
     watchPosition(listener) {
       let isStopped = false;
-      void getPosition().then(result => isStopped || listener(result));
-      return () => void (isStopped = true);
+      const reportResult = () => void getPosition().then(result => isStopped || listener(result));
+      reportResult();
+      addEventListener('popstate', reportResult);
+      return () => {
+        isStopped = true;
+        removeEventListener('popstate', reportResult);
+      };
     },
     openPermissionSettings: clearLocationFailure,
     openLocationSettings: clearLocationFailure,

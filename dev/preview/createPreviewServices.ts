@@ -30,14 +30,15 @@ export async function createPreviewServices(options: PreviewOptions): Promise<Se
   if (options.isOffline) {
     httpClient.defaults.adapter = () => Promise.reject(new AxiosError('Network Error'));
   }
+  const database = await openSavedDatabase();
   return {
     accessFlagStore: createMemoryAccessFlagStore(),
     connectivity: { isOnline: async () => !options.isOffline, subscribe: () => () => undefined },
     contentHost: createContentHost(httpClient),
-    database: await openSavedDatabase(),
+    database,
     deepLinkSource: { getInitialUrl: async () => options.link, subscribe: () => () => undefined },
     haptics: { playTap: () => undefined },
-    locationProvider: createPreviewLocationProvider(options),
+    locationProvider: createPreviewLocationProvider(database),
     placeService: options.placeMode
       ? createFakePlaceService(options.placeMode)
       : createPlaceService(httpClient),

@@ -1,4 +1,4 @@
-import { CAFE_DE_FLORE, FAKE_PLACE_MODES } from '../standIns/createFakePlaceService';
+import { FAKE_PLACE_MODES } from '../standIns/createFakePlaceService';
 
 const DEFAULT_ACCURACY_M = 12;
 const FAILURE_MODES = ['denied', 'off', 'timeout'] as const;
@@ -8,10 +8,9 @@ export function readPreviewOptions(params: URLSearchParams) {
   const [lat = NaN, lon = NaN] = location.split(',').map(Number.parseFloat);
   return {
     locationFailure: FAILURE_MODES.find(mode => mode === location),
-    position: {
-      ...(Number.isFinite(lat) && Number.isFinite(lon) ? { lat, lon } : CAFE_DE_FLORE),
-      accuracyM: Number(params.get('accuracyM')) || DEFAULT_ACCURACY_M,
-    },
+    /** Null puts the traveller in the current language's country. */
+    position: Number.isFinite(lat) && Number.isFinite(lon) ? { lat, lon } : null,
+    accuracyM: Number(params.get('accuracyM')) || DEFAULT_ACCURACY_M,
     isOffline: params.get('network') === 'offline',
     placeMode: FAKE_PLACE_MODES.find(mode => mode === params.get('places')),
     isVoiceMissing: params.get('voice') === 'missing',

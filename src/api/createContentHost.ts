@@ -52,7 +52,8 @@ export function createContentHost(
       setTimeout(() => abortRequest(new PackError('stalled')), STALL_TIMEOUT_MS);
 
     let stallTimer: ReturnType<typeof setTimeout> | undefined = startStallTimer();
-    signal?.addEventListener('abort', () => abortRequest());
+    const handleAbort = () => abortRequest();
+    signal?.addEventListener('abort', handleAbort);
     if (signal?.aborted) abortRequest();
     try {
       const response = await httpClient.get<string>(path, {
@@ -73,6 +74,7 @@ export function createContentHost(
       const hasErrorStatus = isAxiosError(error) && Boolean(error.response);
       throw abortError ?? new PackError(hasErrorStatus ? 'serverError' : 'connectionLost', error);
     } finally {
+      signal?.removeEventListener('abort', handleAbort);
       clearTimeout(stallTimer);
       stallTimer = undefined;
     }

@@ -1,8 +1,8 @@
-import type { PlaceGroup, PlaceIndexEntry, PlaceTile } from '../api/schema';
-import { decodePlaceTile, type TileBounds } from '../domain/decodePlaceTile';
-import { INDEX_UNITS_PER_DEGREE, type MapPlace } from '../domain/places';
+import type { PlaceIndexEntry, PlaceTile } from '../api/schema';
+import type { MapPlace } from '../domain/places';
+import { decodeNearestPlaces, getIndexBounds, type StoredTile } from '../domain/placeTiles';
 import type { Database, SqlStatement } from '../services/Database';
-import { getBoundingBox, type Position } from '../utils/geometry';
+import type { Position } from '../utils/geometry';
 import { createInsertStatements } from './sql';
 
 export type InstalledPlaceIndex = Omit<PlaceIndexEntry, 'partCount'>;
@@ -61,25 +61,17 @@ export function activatePlaceIndex(
   ]);
 }
 
-/** Lists the places in the square around the circle of `radiusM`, and the sites near it. */
+/** Lists the places near `centre`, as `decodeNearestPlaces` selects them. */
 export async function listPlacesAround(
   database: Database,
   centre: Position,
   radiusM: number,
 ): Promise<MapPlace[]> {
-  const { south, north, west, east } = getBoundingBox(centre, radiusM);
-  const bounds = {
-    south: Math.floor(south * INDEX_UNITS_PER_DEGREE),
-    north: Math.ceil(north * INDEX_UNITS_PER_DEGREE),
-    west: Math.floor(west * INDEX_UNITS_PER_DEGREE),
-    east: Math.ceil(east * INDEX_UNITS_PER_DEGREE),
-  };
-  const rows = await database.executeQuery<TileBounds & { placeGroups: string }>(
+  const { south, north, west, east } = getIndexBounds(centre, radiusM);
+  const tiles = await database.executeQuery<StoredTile>(
     `SELECT south, north, west, east, placeGroups FROM placeTiles
      WHERE south <= ? AND north >= ? AND west <= ? AND east >= ? AND ${IS_INSTALLED}`,
-    [bounds.north, bounds.south, bounds.east, bounds.west],
+    [north, south, east, west],
   );
-  return rows.flatMap(row =>
-    decodePlaceTile({ ...row, groups: JSON.parse(row.placeGroups) as PlaceGroup[] }, bounds),
-  );
+  return decodeNearestPlaces(tiles, centre, radiusM);
 }

@@ -5,6 +5,7 @@ import { PlaceEntity } from '../places/place.entity.js';
 import { CreatePacksAndPlaces1799630000000 } from './migrations/1799630000000-create-packs-and-places.js';
 import { AddContentHash1799640000000 } from './migrations/1799640000000-add-content-hash.js';
 import { AddPlaceIndex1799650000000 } from './migrations/1799650000000-add-place-index.js';
+import { AddPlaceIndexSourceHash1799655000000 } from './migrations/1799655000000-add-place-index-source-hash.js';
 
 const CONNECT_TIMEOUT_MS = 5000;
 
@@ -19,6 +20,7 @@ export function getDataSourceOptions(url: string): PostgresOptions {
       CreatePacksAndPlaces1799630000000,
       AddContentHash1799640000000,
       AddPlaceIndex1799650000000,
+      AddPlaceIndexSourceHash1799655000000,
     ],
     installExtensions: false,
     connectTimeoutMS: CONNECT_TIMEOUT_MS,

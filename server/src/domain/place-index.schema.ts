@@ -5,7 +5,7 @@ export const placeIndexEntrySchema = z
     countryCode: z.string(),
     contentHash: z.string(),
     partCount: z.int(),
-    sizeBytes: z.int().meta({ description: 'Size of the uncompressed JSON of all parts.' }),
+    sizeBytes: z.int().meta({ description: 'Size of all parts with gzip.' }),
   })
   .meta({ id: 'PlaceIndexEntry' });
 

@@ -36,4 +36,8 @@ export class PackEntity {
 
   @Column('json', { name: 'place_indexes', default: [] })
   placeIndexes!: PlaceIndexEntry[];
+
+  /** Identifies the places, countries and links that produced `placeIndexes`. */
+  @Column('text', { name: 'place_index_source_hash', nullable: true })
+  placeIndexSourceHash!: string | null;
 }

@@ -7,11 +7,14 @@ const BATCH_SIZE = 20_000;
 /** The places of these states go to the neighbour's index, unless a pack has a city there. */
 const NEIGHBOURS: Partial<Record<string, string>> = { LI: 'CH', MC: 'FR', SM: 'IT', VA: 'IT' };
 
+const SELECT_PLACES = `
+  SELECT lat, lon, outline, category || other_categories AS categories, is_minor AS "isMinor", id
+  FROM places WHERE id NOT LIKE 'venue/%'`;
+
 // The order makes the content hash independent of the table's physical order.
 const CURSOR_STATEMENT = `
   DECLARE imported_places CURSOR FOR
-  SELECT lat, lon, outline, category || other_categories AS categories, is_minor AS "isMinor", id
-  FROM places WHERE id NOT LIKE 'venue/%' ORDER BY id COLLATE "C"`;
+  ${SELECT_PLACES} ORDER BY id COLLATE "C"`;
 
 interface PlaceRow extends Omit<IndexPlace, 'traits'> {
   id: string;
@@ -27,6 +30,14 @@ async function* readPlaceRows(manager: EntityManager): AsyncGenerator<PlaceRow[]
     yield rows;
   } while (rows.length === BATCH_SIZE);
   await manager.query('CLOSE imported_places');
+}
+
+/** Changes whenever an imported place does, and costs a fraction of reading them. */
+export async function hashImportedPlaces(manager: EntityManager): Promise<string> {
+  const [{ hash }] = await manager.query<[{ hash: string }]>(
+    `SELECT coalesce(sum(hashtextextended(place::text, 0)), 0) AS hash FROM (${SELECT_PLACES}) AS place`,
+  );
+  return hash;
 }
 
 /** Returns the imported places of each of `countryCodes`. `manager` must be inside a transaction. */

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
-import { type EntityManager, In, Not } from 'typeorm';
+import type { EntityManager } from 'typeorm';
 import type { PlaceIndexEntry } from '../domain/place-index.schema.js';
 import { buildTiles } from './build-tiles.js';
 import { encodeParts } from './encode-parts.js';
@@ -14,13 +14,12 @@ async function storeParts(
 ): Promise<PlaceIndexEntry> {
   const hash = parts.reduce((state, part) => state.update(part), createHash('sha256'));
   const contentHash = hash.digest('base64url');
-  if (!(await manager.existsBy(PlaceIndexPartEntity, { contentHash }))) {
-    for (const [partNumber, part] of parts.entries()) {
-      const gzipBody = gzipSync(part, { level: 9 });
-      await manager.insert(PlaceIndexPartEntity, { contentHash, partNumber, gzipBody });
-    }
+  let sizeBytes = 0;
+  for (const [partNumber, part] of parts.entries()) {
+    const gzipBody = gzipSync(part, { level: 9 });
+    await manager.insert(PlaceIndexPartEntity, { contentHash, partNumber, gzipBody });
+    sizeBytes += gzipBody.length;
   }
-  const sizeBytes = parts.reduce((sum, part) => sum + part.length, 0);
   return { countryCode, contentHash, partCount: parts.length, sizeBytes };
 }
 
@@ -33,12 +32,11 @@ export async function replacePlaceIndexes(
   countryCodes: string[],
   linkedIds: Set<string | null>,
 ): Promise<PlaceIndexEntry[]> {
+  await manager.deleteAll(PlaceIndexPartEntity);
   const entries: PlaceIndexEntry[] = [];
   for (const [countryCode, places] of await readCountryPlaces(manager, countryCodes, linkedIds)) {
     if (places.length === 0) continue;
     entries.push(await storeParts(manager, countryCode, encodeParts(buildTiles(places))));
   }
-  const contentHashes = entries.map(entry => entry.contentHash);
-  await manager.delete(PlaceIndexPartEntity, { contentHash: Not(In(contentHashes)) });
   return entries;
 }

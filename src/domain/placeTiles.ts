@@ -1,0 +1,80 @@
+import type { PlaceGroup, PlaceTile } from '../api/schema';
+import { getBoundingBox, type Position } from '../utils/geometry';
+import { INDEX_UNITS_PER_DEGREE, type MapPlace } from './places';
+
+/** The default search radius. */
+const INNER_RADIUS_M = 150;
+/** As many as the server's answer holds. */
+const SUFFICIENT_PLACE_COUNT = 50;
+
+/** In index units. */
+type TileBounds = Omit<PlaceTile, 'groups'>;
+
+export interface StoredTile extends TileBounds {
+  /** The JSON of the tile's groups. */
+  placeGroups: string;
+}
+
+/** Returns the square that contains the circle of `radiusM` around `centre`. */
+export function getIndexBounds(centre: Position, radiusM: number): TileBounds {
+  const { south, north, west, east } = getBoundingBox(centre, radiusM);
+  return {
+    south: Math.floor(south * INDEX_UNITS_PER_DEGREE),
+    north: Math.ceil(north * INDEX_UNITS_PER_DEGREE),
+    west: Math.floor(west * INDEX_UNITS_PER_DEGREE),
+    east: Math.ceil(east * INDEX_UNITS_PER_DEGREE),
+  };
+}
+
+/** Returns the positions of `path` that lie within `bounds`, or all of them without it. */
+function decodePath(path: number[], origin: TileBounds, bounds?: TileBounds): Position[] {
+  const positions: Position[] = [];
+  let lat = origin.south;
+  let lon = origin.west;
+  for (let index = 0; index < path.length; index += 2) {
+    lat += path[index] ?? 0;
+    lon += path[index + 1] ?? 0;
+    const isOutside =
+      bounds &&
+      (lat < bounds.south || lat > bounds.north || lon < bounds.west || lon > bounds.east);
+    if (isOutside) continue;
+    positions.push({ lat: lat / INDEX_UNITS_PER_DEGREE, lon: lon / INDEX_UNITS_PER_DEGREE });
+  }
+  return positions;
+}
+
+/** Lists the tile's sites, and its other places within `bounds`. */
+function decodeTile(tile: StoredTile, bounds: TileBounds): MapPlace[] {
+  const { south, north, west, east } = bounds;
+  if (tile.south > north || tile.north < south || tile.west > east || tile.east < west) return [];
+
+  const groups = JSON.parse(tile.placeGroups) as PlaceGroup[];
+  return groups.flatMap(({ categories, isMinor = false, osmId = null, ...group }) => {
+    const outline = group.outline?.map(ring => decodePath(ring, tile)) ?? null;
+    return decodePath(group.positions, tile, outline ? undefined : bounds).map(({ lat, lon }) => ({
+      lat,
+      lon,
+      osmId,
+      name: null,
+      categories,
+      isMinor,
+      outline,
+    }));
+  });
+}
+
+/** Covers `radiusM`, or only INNER_RADIUS_M where that holds enough places for a card and chips. */
+export function decodeNearestPlaces(
+  tiles: StoredTile[],
+  centre: Position,
+  radiusM: number,
+): MapPlace[] {
+  const decodeWithin = (distanceM: number) => {
+    const bounds = getIndexBounds(centre, distanceM);
+    return tiles.flatMap(tile => decodeTile(tile, bounds));
+  };
+  const innerPlaces = decodeWithin(Math.min(radiusM, INNER_RADIUS_M));
+  const pointCount = innerPlaces.filter(place => !place.outline && !place.isMinor).length;
+  const isSufficient = radiusM <= INNER_RADIUS_M || pointCount >= SUFFICIENT_PLACE_COUNT;
+  return isSufficient ? innerPlaces : decodeWithin(radiusM);
+}
