@@ -22,17 +22,18 @@ const LAYERS = [
 /** The features that each feature may import. A feature without an entry imports none. */
 const FEATURE_IMPORTS = {
   access: ['packs'],
-  essentials: ['needs', 'packs', 'scenarios'],
+  cards: ['packs', 'speech'],
+  essentials: ['cards', 'packs', 'scenarios'],
   favourites: ['phrases'],
   listening: ['phrases', 'search', 'speech'],
   live: ['location', 'packs', 'phrases', 'readiness', 'scenarios', 'speech'],
   onboarding: ['location', 'packs', 'scenarios'],
-  phrases: ['fillIns', 'packs', 'scenarios', 'speech'],
+  phrases: ['cards', 'fillIns', 'packs', 'scenarios', 'speech'],
   practice: ['packs', 'scenarios'],
   readiness: ['location', 'packs', 'speech'],
   search: ['phrases', 'practice'],
-  settings: ['access', 'needs', 'packs', 'phrases', 'practice', 'readiness', 'speech', 'widget'],
-  show: ['pads', 'phrases', 'speech'],
+  settings: ['access', 'cards', 'packs', 'phrases', 'practice', 'readiness', 'speech', 'widget'],
+  show: ['cards', 'pads', 'phrases', 'speech'],
   widget: ['packs', 'phrases'],
 };
 

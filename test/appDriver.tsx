@@ -37,6 +37,8 @@ export async function openScenario(title) {
 
 export async function openPhrase(scenarioTitle, english) {
   await openScenario(scenarioTitle);
+  await screen.findByLabelText('Sections');
+  while (!screen.queryByRole('button', { name: english })) await pressControl(/^Next: /);
   await pressControl(english);
   await screen.findByRole('button', { name: 'Slow' });
 }

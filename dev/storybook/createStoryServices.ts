@@ -1,7 +1,7 @@
 import { PackError } from '../../src/domain/PackError';
 import type { Services } from '../../src/services/Services';
+import type { Settings } from '../../src/store/settingsStore';
 import { createMemoryAccessFlagStore } from '../standIns/createMemoryAccessFlagStore';
-import { createMemoryStorage } from '../standIns/createMemoryStorage';
 import { slotLists } from './data/fillIns';
 
 const SPEECH_DURATION_MS = 1200;
@@ -10,12 +10,14 @@ export interface StoryServiceOptions {
   isVoiceMissing?: boolean;
   /** The languages that components reading the database see as installed. */
   installedCodes?: string[];
+  settings?: Partial<Settings>;
 }
 
 /** Stories get their content as props, so these services hold almost nothing. */
 export function createStoryServices({
   isVoiceMissing = false,
   installedCodes = [],
+  settings = {},
 }: StoryServiceOptions): Services {
   const noop = async () => undefined;
   const subscribe = () => () => undefined;
@@ -62,7 +64,7 @@ export function createStoryServices({
       stop: noop,
       hasVoice: async () => !isVoiceMissing,
     },
-    storage: createMemoryStorage(),
+    storage: { getItem: async () => JSON.stringify(settings), setItem: noop },
     widgetStore: { writeRotationSet: noop },
   };
 }

@@ -1,7 +1,6 @@
 import type { Meta, StoryObj } from '@storybook/react';
 import {
   noop,
-  floreCollection,
   installedPack,
   mixedPacks,
   packActions,
@@ -10,8 +9,6 @@ import {
 import { LanguageSheet } from '../features/packs/components/LanguageSheet';
 import { NoPackView } from '../features/packs/components/NoPackState';
 import { PronunciationKeySheet } from '../features/phrases/components/PronunciationKeySheet';
-import { SectionSheet } from '../features/phrases/components/SectionSheet';
-import { createPhraseListItems } from '../features/phrases/phraseCollection';
 import { VoiceHelpSheet } from '../features/speech/components/VoiceHelpSheet';
 import { WidgetHelpSheet } from '../features/widget/components/WidgetSettings';
 import { FailureView } from './ErrorBoundary';
@@ -34,16 +31,6 @@ export const Languages: StoryObj = {
 };
 export const PronunciationKey: StoryObj = {
   render: () => <PronunciationKeySheet pack={installedPack} onClose={noop} />,
-};
-export const Sections: StoryObj = {
-  render: () => (
-    <SectionSheet
-      items={createPhraseListItems(floreCollection, [])}
-      selectedTitle={null}
-      onSelect={noop}
-      onClose={noop}
-    />
-  ),
 };
 export const VoiceHelp: StoryObj = {
   render: () => <VoiceHelpSheet code="pt" onClose={noop} />,

@@ -15,7 +15,6 @@ export type {
   SpokenLine,
 } from '../api/schema';
 
-export type DietaryRestriction = string;
 export type SpeakerRole = Api.Phrase['speakerRole'];
 export type SpeakerGender = 'masculine' | 'feminine';
 export type PlaybackRate = 'normal' | 'slow';
@@ -104,6 +103,15 @@ export interface LineReference {
   phraseId: string;
   slotValues?: SlotValues;
   answerPath?: AnswerPath;
+}
+
+export type CardKind = 'food' | 'health' | 'access' | 'address';
+
+export interface CardReference {
+  kind: CardKind;
+  /** Absent for the address card. */
+  personId?: string;
+  languageCode: Api.LanguageCode;
 }
 
 export interface Favourite {

@@ -10,8 +10,6 @@ import type {
   SpokenLine,
 } from './models';
 
-export const MAX_TYPED_TEXT_LENGTH = 100;
-
 export interface TextPart {
   text: string;
   isSlot: boolean;

@@ -12,5 +12,3 @@ export const UNIVERSAL_SCENARIO_KEYS = [
   'supermarket',
   'taxi',
 ];
-
-export const ALLERGIES_KEY = 'allergies_diet';

@@ -6,9 +6,10 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { CardsScreen } from '../features/cards/screens/CardsScreen';
+import { PersonScreen } from '../features/cards/screens/PersonScreen';
 import { EssentialsScreen } from '../features/essentials/screens/EssentialsScreen';
 import { ListeningScreen } from '../features/listening/screens/ListeningScreen';
-import { NeedsScreen } from '../features/needs/screens/NeedsScreen';
 import { LanguageChoiceScreen } from '../features/onboarding/screens/LanguageChoiceScreen';
 import { LocationExplainerScreen } from '../features/onboarding/screens/LocationExplainerScreen';
 import { PhraseDetailScreen } from '../features/phrases/screens/PhraseDetailScreen';
@@ -17,6 +18,7 @@ import { CityScreen } from '../features/practice/screens/CityScreen';
 import { SearchScreen } from '../features/search/screens/SearchScreen';
 import { AboutScreen } from '../features/settings/screens/AboutScreen';
 import { PrivacyScreen } from '../features/settings/screens/PrivacyScreen';
+import { CardScreen } from '../features/show/screens/CardScreen';
 import { ShowScreen } from '../features/show/screens/ShowScreen';
 import type { RootParamList } from '../routes/types';
 import { useRuntime } from '../runtime/useRuntime';
@@ -36,6 +38,10 @@ export function RootNavigator() {
   const navigation = useNavigationContainerRef<RootParamList>();
   const [isReady, setIsReady] = useState(false);
   usePhraseLinks(navigation, isReady && isOnboarded);
+  const showOptions = {
+    animation: isMotionReduced ? 'none' : 'fade',
+    statusBarStyle: 'light',
+  } as const;
 
   return (
     <NavigationContainer
@@ -63,15 +69,13 @@ export function RootNavigator() {
             <Stack.Screen name="PhraseList" component={PhraseListScreen} />
             <Stack.Screen name="PhraseDetail" component={PhraseDetailScreen} />
             <Stack.Screen name="Answer" component={PhraseDetailScreen} />
-            <Stack.Screen
-              name="Show"
-              component={ShowScreen}
-              options={{ animation: isMotionReduced ? 'none' : 'fade', statusBarStyle: 'light' }}
-            />
+            <Stack.Screen name="Show" component={ShowScreen} options={showOptions} />
             <Stack.Screen name="Listening" component={ListeningScreen} />
             <Stack.Screen name="Search" component={SearchScreen} />
             <Stack.Screen name="Essentials" component={EssentialsScreen} />
-            <Stack.Screen name="Needs" component={NeedsScreen} />
+            <Stack.Screen name="Cards" component={CardsScreen} />
+            <Stack.Screen name="Person" component={PersonScreen} />
+            <Stack.Screen name="Card" component={CardScreen} options={showOptions} />
             <Stack.Screen name="Privacy" component={PrivacyScreen} />
             <Stack.Screen name="About" component={AboutScreen} />
           </>

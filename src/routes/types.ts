@@ -1,7 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { LanguageCode, LineReference, PhraseSource } from '../domain/models';
+import type { CardReference, LanguageCode, LineReference, PhraseSource } from '../domain/models';
 
 export type TabParamList = {
   Live: undefined;
@@ -22,7 +22,9 @@ export type RootParamList = {
   Listening: PhraseSource;
   Search: { languageCode: LanguageCode };
   Essentials: undefined;
-  Needs: undefined;
+  Cards: undefined;
+  Person: { personId: string };
+  Card: CardReference;
   Privacy: undefined;
   About: undefined;
 };

@@ -11,6 +11,7 @@ export const contentKeys = {
   collection: (source: PhraseSource | null) => [...contentKeys.all, 'collection', source],
   exchanges: (source: PhraseSource) => [...contentKeys.all, 'exchanges', source],
   phrase: (phraseId: string) => [...contentKeys.all, 'phrase', phraseId],
+  cardContent: (code: LanguageCode | null) => [...contentKeys.all, 'cardContent', code],
   slotLists: (code: LanguageCode | null) => [...contentKeys.all, 'slotLists', code],
   searchIndex: (code: LanguageCode) => [...contentKeys.all, 'searchIndex', code],
   widgetCandidates: (code: LanguageCode | null) => [...contentKeys.all, 'widgetCandidates', code],

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand';
 import { LANGUAGE_CODES } from '../domain/languages';
+import { createUser, RELATIONS } from '../domain/people';
 import type { KeyValueStorage } from '../services/KeyValueStorage';
 import { parseStoredJson } from '../utils/parseStoredJson';
 
@@ -18,8 +19,15 @@ function createRangeSchema({ minimum, maximum }: { minimum: number; maximum: num
 
 const languageSchema = v.fallback(v.nullable(v.picklist(LANGUAGE_CODES)), null);
 
+const personSchema = v.object({
+  id: v.string(),
+  relation: v.picklist(RELATIONS),
+  name: v.string(),
+  entries: v.array(v.object({ group: v.string(), key: v.nullable(v.string()), label: v.string() })),
+});
+
 // Each field falls back alone, so that one corrupt value does not reset the others.
-const settingsSchema = v.object({
+const storedSettingsSchema = v.object({
   currentLanguage: languageSchema,
   normalRate: v.fallback(createRangeSchema(SETTING_RANGES.normalRate), 1),
   slowRate: v.fallback(createRangeSchema(SETTING_RANGES.slowRate), 0.6),
@@ -28,7 +36,10 @@ const settingsSchema = v.object({
   radiusM: v.fallback(createRangeSchema(SETTING_RANGES.radiusM), 150),
   /** True once the user has answered the location explainer, which ends onboarding. */
   locationPrompted: v.fallback(v.boolean(), false),
+  /** Release 1.0 stored this in place of `people`. */
   dietaryRestrictions: v.fallback(v.array(v.string()), []),
+  people: v.fallback(v.nullable(v.array(personSchema)), null),
+  stayAddress: v.fallback(v.string(), ''),
   /** The latest choices first, by the id of their slot list. */
   recentSlotValues: v.fallback(
     v.record(v.string(), v.array(v.union([v.string(), v.object({ text: v.string() })]))),
@@ -37,6 +48,14 @@ const settingsSchema = v.object({
   /** Null until the user has been asked. */
   speakerGender: v.fallback(v.nullable(v.picklist(['masculine', 'feminine'])), null),
 });
+
+const settingsSchema = v.pipe(
+  storedSettingsSchema,
+  v.transform(({ dietaryRestrictions, people, ...settings }) => ({
+    ...settings,
+    people: people ?? [createUser(dietaryRestrictions)],
+  })),
+);
 
 export type Settings = v.InferOutput<typeof settingsSchema>;
 

@@ -80,6 +80,10 @@ export type Theme = (typeof themes)['light'];
 /** Start and end colours. Both carry white text, in either theme. */
 export const gradients = {
   primary: ['#0B2AB0', '#2B57FF'],
+  success: ['#064E3B', '#047857'],
+  warning: ['#7C2D12', '#AB4E08'],
+  danger: ['#7F1D1D', '#C62828'],
+  violet: ['#4C1D95', '#7C3AED'],
   night: ['#141A33', '#2A3775'],
 } as const;
 

@@ -4,8 +4,16 @@ import path from 'node:path';
 import { listFavourites } from '../../src/database/favouriteRepository';
 import { migrateDatabase } from '../../src/database/migrations';
 import { listInstalledPacks } from '../../src/database/packRepository';
+import { listFlaggedPhrases } from '../../src/database/phraseRepository';
 import { createSettingsStore, DEFAULT_SETTINGS, SETTINGS_KEY } from '../../src/store/settingsStore';
-import { launchApp, openPhrase, openTab, pressControl, renderApp } from '../appDriver';
+import {
+  launchApp,
+  openPhrase,
+  openScenario,
+  openTab,
+  pressControl,
+  renderApp,
+} from '../appDriver';
 import { createFakePhone } from '../fakes/createFakePhone';
 
 async function loadSettings({ services: { storage } }) {
@@ -51,9 +59,36 @@ describe.each([1])('the data of schema version %i', version => {
   });
 
   test('keeps its settings', async () => {
-    expect(await loadSettings(await createUpgradedPhone())).toMatchObject(
-      JSON.parse(readFixture('settings.json')),
-    );
+    const { dietaryRestrictions, ...settings } = JSON.parse(readFixture('settings.json'));
+    expect(await loadSettings(await createUpgradedPhone())).toMatchObject({
+      ...settings,
+      people: [{ entries: dietaryRestrictions.map(key => ({ group: 'allergy', key })) }],
+    });
+  });
+
+  test('offers its allergy phrases offline, until an update brings the cards', async () => {
+    const phone = await createUpgradedPhone();
+    const settings = { ...JSON.parse(readFixture('settings.json')), currentLanguage: 'fr' };
+    await phone.services.storage.setItem(SETTINGS_KEY, JSON.stringify(settings));
+    renderApp(phone);
+    await openScenario('Café');
+    expect(await screen.findByText('Il y a des arachides ?')).toBeVisible();
+  });
+
+  test('keeps everyday phrases on the widget, and medical ones off it', async () => {
+    const phrases = await listFlaggedPhrases(await migrateFixture(), 'fr', 'isWidgetEligible');
+    expect(phrases.map(phrase => phrase.id)).toEqual(['fr.cafe.coffee', 'fr.basics.lost']);
+  });
+
+  test('keeps its favourites through the pack’s update', async () => {
+    const phone = Object.assign(await createUpgradedPhone(), { isOnline: true });
+    renderApp(phone);
+    await openTab('Settings');
+    await pressControl('Update French');
+    await openTab('Favourites');
+    await pressControl('A coffee, thanks.');
+    await pressControl('Show');
+    expect(await screen.findByText('Non lo so')).toBeVisible();
   });
 
   test('opens a favourite and its replies offline', async () => {
@@ -91,6 +126,13 @@ describe('corrupt settings', () => {
       JSON.stringify({ slowRate: 0.4, ...corruptSetting }),
     );
     expect(await loadSettings(phone)).toEqual({ ...DEFAULT_SETTINGS, slowRate: 0.4 });
+  });
+
+  test('with an unknown need keep the whole list', async () => {
+    const dietaryRestrictions = ['peanuts', 'shellfish', 'nightshades'];
+    const phone = await createPhoneWithSettings(JSON.stringify({ dietaryRestrictions }));
+    const [user] = (await loadSettings(phone)).people;
+    expect(user.entries.map(entry => entry.key)).toEqual(dietaryRestrictions);
   });
 
   test('lead through onboarding to the stored favourites without a connection', async () => {

@@ -6,6 +6,7 @@ describe('a phrase row', () => {
   test('marks what staff say first', async () => {
     await launchApp();
     await openScenario('Café');
+    await pressControl('Ordering', 'tab');
     expect(await screen.findAllByText('They say')).toHaveLength(1);
   });
 
@@ -15,6 +16,12 @@ describe('a phrase row', () => {
     const target = await screen.findByText('Un café, merci.');
     expect(target.props.accessibilityLanguage).toBe('fr-FR');
     expect(screen.getByRole('button', { name: 'A coffee, thanks.' })).not.toContainElement(target);
+  });
+
+  test('marks a starred phrase', async () => {
+    await launchApp({ favouriteIds: ['fr.cafe.coffee'] });
+    await openScenario('Café');
+    expect(await screen.findByLabelText('Starred')).toBeVisible();
   });
 
   test('draws Japanese in the bundled Japanese font', async () => {

@@ -1,3 +1,4 @@
+export * from './cards';
 export * from './fillIns';
 export * from './packs';
 export * from './phrases';

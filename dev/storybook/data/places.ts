@@ -23,6 +23,7 @@ function createScenario(
 
 export const cafe: Scenario = {
   ...createScenario('cafe', 'Café', 'coffee', 'warning'),
+  servesFood: true,
   note: 'Say “Bonjour” before anything else. Your waiter won’t bring the bill until you ask, and service is included.',
 };
 export const pharmacy = createScenario('pharmacy', 'Pharmacy', 'pill', 'success');

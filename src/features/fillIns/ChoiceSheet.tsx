@@ -6,13 +6,12 @@ import { Sheet } from '../../components/ui/Sheet';
 import { Text } from '../../components/ui/Text';
 import { TextField } from '../../components/ui/TextField';
 import type { SlotList, SlotValue } from '../../domain/models';
-import { MAX_TYPED_TEXT_LENGTH } from '../../domain/resolveLine';
+import { getTypedTextError } from '../../domain/typedText';
 import { spacing } from '../../theme/tokens';
 import { findItems, getValueKey, getValueLabel } from './slotChoices';
 
 const MAX_UNSEARCHED_ITEM_COUNT = 12;
 const MAX_ROW_COUNT = 60;
-const LENGTH_ERROR = `That’s too long. Use at most ${MAX_TYPED_TEXT_LENGTH} characters.`;
 
 export interface PickerSheetProps {
   list: SlotList;
@@ -30,10 +29,10 @@ function getFieldLabel({ items, typedTemplate }: SlotList): string {
 export function ChoiceSheet({ list, value, recentValues, onSelect, onClose }: PickerSheetProps) {
   const [input, setInput] = useState('');
   const query = input.trim().replace(/\s+/g, ' ');
-  const isTooLong = query.length > MAX_TYPED_TEXT_LENGTH;
+  const error = getTypedTextError(query);
   const hasField = Boolean(list.typedTemplate) || list.items.length > MAX_UNSEARCHED_ITEM_COUNT;
   const items = findItems(list.items, query);
-  const typedValue = list.typedTemplate && query && !isTooLong ? { text: query } : undefined;
+  const typedValue = list.typedTemplate && query && !error ? { text: query } : undefined;
   const shownRecentValues =
     hasField && !query ? recentValues.filter(recent => getValueLabel(list, recent)) : [];
   // A listed item has the right form and a pronunciation, so it wins over the same text typed.
@@ -61,7 +60,7 @@ export function ChoiceSheet({ list, value, recentValues, onSelect, onClose }: Pi
           <TextField
             label={getFieldLabel(list)}
             value={input}
-            error={isTooLong ? LENGTH_ERROR : undefined}
+            error={error}
             autoFocus={list.items.length === 1}
             enterKeyHint="done"
             onChangeText={setInput}

@@ -1,9 +1,13 @@
-import { getSegmentPosition, type SegmentPosition } from '../../components/ui/Card';
-import type { DietaryRestriction, Phrase, Scenario, Venue } from '../../domain/models';
-import { groupBy } from '../../utils/collections';
+import { getCountryName, holdsInCountry } from '../../domain/countries';
+import { getFavouriteKey } from '../../domain/favourites';
+import type { Favourite, Phrase, Scenario, SlotValues, Venue } from '../../domain/models';
+import { type CardEntry, matchesRestriction } from '../../domain/people';
+import { dedupeBy, groupBy, sortBy } from '../../utils/collections';
+import { formatList } from '../../utils/format';
 
-/** More would push the venue's own phrases too far down. */
-const MAX_PHRASES_PER_RESTRICTION = 2;
+export const START_TITLE = 'Start here';
+/** More would push the key phrases too far down. */
+const MAX_PHRASES_PER_ENTRY = 2;
 
 /** Everything that one phrase list shows. */
 export interface PhraseCollection {
@@ -11,63 +15,71 @@ export interface PhraseCollection {
   venue: Venue | null;
   venuePhrases: Phrase[];
   scenarioPhrases: Phrase[];
-  /** The language's allergy and diet phrases. Empty where the scenario serves no food. */
+  /** The general allergy phrases of a schema 1 pack, which cannot make a food card. */
   dietaryPhrases: Phrase[];
 }
 
-export type PhraseListItem = { key: string } & (
-  | { type: 'note'; title: string; text: string }
-  | { type: 'section'; title: string; count: number }
-  | ({ type: 'phrase'; phrase: Phrase; canShow: boolean } & SegmentPosition)
-);
-
-function createNoteItems(title: string, text: string | null | undefined): PhraseListItem[] {
-  return text ? [{ type: 'note', key: `note:${title}`, title, text }] : [];
+export interface PhraseSection {
+  title: string;
+  rows: { phrase: Phrase; slotValues: SlotValues }[];
 }
 
-function createSectionItems(title: string, phrases: Phrase[], canShow = false): PhraseListItem[] {
-  if (phrases.length === 0) return [];
-  return [
-    { type: 'section', key: `section:${title}`, title, count: phrases.length },
-    ...phrases.map((phrase, index): PhraseListItem => ({
-      type: 'phrase',
-      key: phrase.id,
-      phrase,
-      canShow,
-      ...getSegmentPosition(index, phrases.length),
-    })),
-  ];
+interface Traveller {
+  countryCode: string | null;
+  favourites: Favourite[];
+  foodEntries: CardEntry[];
+  hasCards: boolean;
 }
 
-export function createPhraseListItems(
-  collection: PhraseCollection,
-  restrictions: DietaryRestriction[],
-): PhraseListItem[] {
-  const { scenario, venue, venuePhrases, scenarioPhrases, dietaryPhrases } = collection;
-  const restrictionPhrases = restrictions.flatMap(restriction => {
-    const isRelevant = (phrase: Phrase) => phrase.dietaryRestriction === restriction;
-    return [
-      ...dietaryPhrases.filter(isRelevant).slice(0, MAX_PHRASES_PER_RESTRICTION),
-      ...venuePhrases.filter(isRelevant),
-    ];
-  });
-  const isUnlisted = (phrase: Phrase) => !restrictionPhrases.includes(phrase);
-  const sections = groupBy(
-    scenarioPhrases.filter(isUnlisted),
-    phrase => phrase.section ?? scenario.title,
+const createRows = (phrases: Phrase[]) => phrases.map(phrase => ({ phrase, slotValues: {} }));
+
+/** The venue's most useful phrase, then the scenario's key phrases. */
+function listLeadingPhrases(
+  { venue, venuePhrases, scenarioPhrases }: PhraseCollection,
+  countryCode: string | null,
+): Phrase[] {
+  const venuePhrase = venuePhrases.find(
+    phrase => phrase.speakerRole === 'traveller' && !phrase.isSmallTalk,
   );
-  return [
-    ...createNoteItems('Good to know', venue ? venue.note : scenario.note),
-    ...createSectionItems('Your needs', restrictionPhrases, true),
-    ...createSectionItems(`At ${venue?.name}`, venuePhrases.filter(isUnlisted)),
-    ...createNoteItems(`${scenario.title} customs`, venue && scenario.note),
-    ...[...sections].flatMap(([title, phrases]) => createSectionItems(title, phrases)),
-  ];
+  const keyPhrases = scenarioPhrases.filter(
+    phrase => phrase.isKeyPhrase && holdsInCountry(phrase, venue?.countryCode ?? countryCode),
+  );
+  return [...(venuePhrase ? [venuePhrase] : []), ...keyPhrases];
 }
 
-/** Returns the header and rows of the section named `title`, or all `items` if there is none. */
-export function selectSection(items: PhraseListItem[], title: string | null): PhraseListItem[] {
-  const index = items.findIndex(item => item.type === 'section' && item.title === title);
-  const header = items[index];
-  return header?.type === 'section' ? items.slice(index, index + 1 + header.count) : items;
+export function createPhraseSections(
+  collection: PhraseCollection,
+  { countryCode, favourites, foodEntries, hasCards }: Traveller,
+): PhraseSection[] {
+  const { scenario, venue, venuePhrases, dietaryPhrases } = collection;
+  const scenarioPhrases = collection.scenarioPhrases.filter(phrase =>
+    holdsInCountry(phrase, venue?.countryCode ?? countryCode),
+  );
+  const cardPhrases = foodEntries.flatMap(entry =>
+    [...venuePhrases, ...scenarioPhrases, ...dietaryPhrases]
+      .filter(({ dietaryRestriction: key }) => key && matchesRestriction(entry, key))
+      .slice(0, MAX_PHRASES_PER_ENTRY),
+  );
+  const startRows = [
+    ...createRows(cardPhrases),
+    ...favourites.filter(({ phrase }) => [scenario.id, venue?.id].includes(phrase.ownerId)),
+    ...createRows(listLeadingPhrases(collection, countryCode)),
+  ];
+  const namedSections = groupBy(scenarioPhrases, phrase => phrase.section ?? scenario.title);
+  return [
+    { title: START_TITLE, rows: dedupeBy(startRows, getFavouriteKey) },
+    {
+      title: 'At this venue',
+      rows: createRows(sortBy(venuePhrases, phrase => (phrase.isSmallTalk ? 1 : 0))),
+    },
+    ...[...namedSections].map(([title, phrases]) => ({ title, rows: createRows(phrases) })),
+  ].filter(({ title, rows }) => rows.length > 0 || (title === START_TITLE && hasCards));
+}
+
+/** The venue's note, then those of the scenario that hold in the country. */
+export function listNotes({ scenario, venue }: PhraseCollection, countryCode: string | null) {
+  const countryNotes = (scenario.countryNotes ?? [])
+    .filter(note => holdsInCountry(note, venue?.countryCode ?? countryCode))
+    .map(note => `${formatList(note.countryCodes.map(getCountryName))}: ${note.text}`);
+  return [venue?.note, scenario.note, ...countryNotes].flatMap(note => note ?? []);
 }

@@ -7,123 +7,115 @@ import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { LANGUAGES } from '../../domain/languages';
 import type { Scenario, Venue } from '../../domain/models';
+import { getVenueTitle } from '../../domain/venueTitle';
 import { radius, sizes, spacing } from '../../theme/tokens';
 import { useLayoutDensity } from '../../theme/useLayoutDensity';
 import { createStyles } from '../../theme/useTheme';
 import { joinDetails } from '../../utils/format';
 import { getScenarioTraits } from './scenarioTraits';
 
-const LONG_TITLE_LENGTH = 22;
+/** A longer title would wrap beside the action. */
+const MAX_LARGE_TITLE_LENGTH = 14;
 
 interface PlaceCardProps {
   scenario: Scenario;
   venue: Venue | null;
   /** Shown under a scenario's title. A venue shows its kind and city instead. */
   subtitle: string;
-  badge: { icon: LucideIcon; text: string };
+  caption: string;
   action: Action & { icon: LucideIcon; label: string };
 }
 
-export function PlaceCard({ scenario, venue, subtitle, badge, action }: PlaceCardProps) {
+export function PlaceCard({ scenario, venue, subtitle, caption, action }: PlaceCardProps) {
   const styles = useStyles();
   const { hasLargeText, isCompact } = useLayoutDensity();
-  const title = venue?.name ?? scenario.title;
+  const { icon, tone } = getScenarioTraits(scenario);
+  const title = venue ? getVenueTitle(venue) : scenario.title;
+  const signName = venue && (venue.localName ?? venue.name);
   return (
-    <View style={[styles.card, hasLargeText && styles.spaciousCard]}>
-      <Gradient name="primary" />
-      <View style={[styles.ring, styles.outerRing]} />
-      <View style={[styles.ring, styles.innerRing]} />
-      <View style={styles.topRow}>
-        <View style={styles.pill}>
-          <Icon icon={badge.icon} size={13} color="onPrimary" />
-          <Text variant="captionStrong" color="onPrimary" style={styles.shrinkable}>
-            {badge.text}
-          </Text>
+    <View style={[styles.card, hasLargeText && styles.stackedCard]}>
+      <Gradient name={tone} />
+      <View style={styles.ring} />
+      {!isCompact && (
+        <View style={styles.tile}>
+          <Icon icon={icon} size={28} strokeWidth={1.8} color="onPrimary" />
         </View>
-        <Touchable label={action.label} onPress={action.onPress} style={styles.action}>
-          <View style={styles.pill}>
-            <Icon icon={action.icon} size={13} color="onPrimary" />
-            <Text variant="captionStrong" color="onPrimary">
-              {action.title}
-            </Text>
-          </View>
-        </Touchable>
-      </View>
-      <View style={styles.bottomRow}>
-        <View style={styles.text}>
+      )}
+      <View style={!hasLargeText && styles.fill}>
+        <Text variant="captionStrong" color="onPrimary">
+          {caption}
+        </Text>
+        <Text
+          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'target' : 'title'}
+          color="onPrimary"
+          role="heading"
+        >
+          {title}
+        </Text>
+        {venue && signName !== title && (
           <Text
-            variant={isCompact || title.length > LONG_TITLE_LENGTH ? 'title' : 'hero'}
+            variant="smallStrong"
             color="onPrimary"
-            role="heading"
+            locale={LANGUAGES[venue.languageCode].locale}
           >
-            {title}
+            {signName}
           </Text>
-          {venue?.localName && venue.localName !== venue.name ? (
-            <Text
-              variant="smallStrong"
-              color="onPrimary"
-              locale={LANGUAGES[venue.languageCode].locale}
-            >
-              {venue.localName}
-            </Text>
-          ) : null}
-          <Text variant="smallMedium" color="onPrimary">
-            {venue ? joinDetails(venue.kind ?? scenario.title, venue.cityName) : subtitle}
+        )}
+        <Text variant="small" color="onPrimary">
+          {venue ? joinDetails(venue.kind ?? scenario.title, venue.cityName) : subtitle}
+        </Text>
+      </View>
+      <Touchable label={action.label} onPress={action.onPress} style={styles.action}>
+        <View style={styles.pill}>
+          <Icon icon={action.icon} size={13} color="onPrimary" />
+          <Text variant="captionStrong" color="onPrimary">
+            {action.title}
           </Text>
         </View>
-        {!hasLargeText && (
-          <Icon
-            icon={getScenarioTraits(scenario).icon}
-            size={isCompact ? 52 : 68}
-            strokeWidth={1.2}
-            color="onPrimary"
-          />
-        )}
-      </View>
+      </Touchable>
     </View>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   card: {
-    minHeight: 150,
-    justifyContent: 'space-between',
-    gap: spacing.m,
-    paddingHorizontal: 18,
-    paddingTop: 6,
-    paddingBottom: spacing.l,
+    flexDirection: 'row',
+    alignItems: 'center',
+    columnGap: 10,
+    minHeight: 90,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
     borderRadius: radius.xl,
     overflow: 'hidden',
   },
-  spaciousCard: { paddingTop: spacing.l },
+  stackedCard: { flexDirection: 'column', alignItems: 'stretch' },
   ring: {
     position: 'absolute',
+    width: 220,
+    height: 220,
+    right: -60,
+    top: -50,
     borderRadius: radius.full,
     backgroundColor: colors.onPrimary,
     opacity: 0.06,
   },
-  outerRing: { width: 250, height: 250, right: -73, bottom: -75 },
-  innerRing: { width: 160, height: 160, right: -28, bottom: -30 },
-  topRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
+  tile: {
+    width: sizes.button,
+    height: sizes.button,
     alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.s,
-    minHeight: sizes.touchTarget,
-  },
-  pill: {
-    flexDirection: 'row',
-    flexShrink: 1,
-    alignItems: 'center',
-    gap: 5,
-    paddingHorizontal: 9,
-    paddingVertical: 5,
-    borderRadius: radius.s,
+    justifyContent: 'center',
+    borderRadius: radius.l,
     backgroundColor: colors.onPrimaryShade,
   },
-  action: { justifyContent: 'center', minHeight: sizes.touchTarget },
-  shrinkable: { flexShrink: 1 },
-  bottomRow: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.m },
-  text: { flex: 1, gap: 2 },
+  fill: { flex: 1 },
+  action: { justifyContent: 'center', alignItems: 'flex-start', minHeight: sizes.touchTarget },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: 10,
+    paddingVertical: 6,
+    borderRadius: radius.full,
+    backgroundColor: colors.onPrimaryShade,
+  },
 }));

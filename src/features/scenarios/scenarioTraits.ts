@@ -59,11 +59,12 @@ import Utensils from 'lucide-react-native/icons/utensils';
 import WavesLadder from 'lucide-react-native/icons/waves-ladder';
 import WheatOff from 'lucide-react-native/icons/wheat-off';
 import type { Scenario } from '../../domain/models';
-import type { ToneName } from '../../theme/tokens';
+
+const TONES = ['primary', 'success', 'warning', 'danger', 'violet'] as const;
 
 export interface ScenarioTraits {
   icon: LucideIcon;
-  tone: ToneName;
+  tone: (typeof TONES)[number];
 }
 
 const ICONS: Record<string, LucideIcon> = {
@@ -126,8 +127,6 @@ const ICONS: Record<string, LucideIcon> = {
   'waves-ladder': WavesLadder,
   'wheat-off': WheatOff,
 };
-
-const TONES: ToneName[] = ['primary', 'success', 'warning', 'danger', 'violet'];
 
 /** A newer pack can name an icon or a tone that this release lacks. */
 export function getScenarioTraits({

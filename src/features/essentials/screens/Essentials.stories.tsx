@@ -15,10 +15,10 @@ export default {
   args: {
     scenarios: { data: scenarios },
     emergencyNumbers: installedPack.emergencyNumbers,
-    restrictions: ['peanuts', 'vegan'],
     countryCode: 'FR',
     onOpenScenario: noop,
-    onOpenNeeds: noop,
+    onOpenCard: noop,
+    onEditCards: noop,
     onAddLanguage: noop,
     onBack: noop,
   },

@@ -1,7 +1,6 @@
 import { getScenarioSource } from '../../../domain/phraseSource';
 import { closeScreen } from '../../../routes/closeScreen';
 import type { RootScreenProps } from '../../../routes/types';
-import { useSetting } from '../../../runtime/useSettings';
 import { useInstalledPack } from '../../../runtime/useInstalledPacks';
 import { useCurrentLanguage } from '../../packs/hooks/usePacks';
 import { useScenarios } from '../../scenarios/catalogQueries';
@@ -15,9 +14,11 @@ export function EssentialsScreen({ navigation }: RootScreenProps<'Essentials'>) 
       scenarios={useScenarios(code)}
       emergencyNumbers={useInstalledPack(code)?.emergencyNumbers ?? null}
       countryCode={usePositionCountry()}
-      restrictions={useSetting('dietaryRestrictions')}
       onOpenScenario={scenario => navigation.navigate('PhraseList', getScenarioSource(scenario))}
-      onOpenNeeds={() => navigation.navigate('Needs')}
+      onOpenCard={({ kind, personId }) =>
+        code && navigation.navigate('Card', { kind, personId, languageCode: code })
+      }
+      onEditCards={() => navigation.navigate('Cards')}
       onAddLanguage={() => navigation.popTo('Tabs', { screen: 'Settings' })}
       onBack={() => closeScreen(navigation)}
     />

@@ -2,8 +2,9 @@ import { BackHeader } from '../../../components/ui/Header';
 import { LoadPlaceholder, type LoadState } from '../../../components/ui/Loadable';
 import { Screen, ScreenScroll } from '../../../components/ui/Screen';
 import { Stack } from '../../../components/ui/Stack';
-import type { DietaryRestriction, EmergencyNumber, Scenario } from '../../../domain/models';
-import { NeedsRow } from '../../needs/NeedsRow';
+import type { EmergencyNumber, Scenario } from '../../../domain/models';
+import type { CardSummary } from '../../cards/cardKinds';
+import { MyCardsRows } from '../../cards/components/CardRow';
 import { NoPackState } from '../../packs/components/NoPackState';
 import { ScenarioGrid } from '../../scenarios/ScenarioGrid';
 import { EmergencyNumbers } from '../components/EmergencyNumbers';
@@ -13,9 +14,9 @@ interface EssentialsViewProps {
   /** Null when no pack is installed. */
   emergencyNumbers: EmergencyNumber[] | null;
   countryCode: string | null;
-  restrictions: DietaryRestriction[];
   onOpenScenario: (scenario: Scenario) => void;
-  onOpenNeeds: () => void;
+  onOpenCard: (card: CardSummary) => void;
+  onEditCards: () => void;
   onAddLanguage: () => void;
   onBack: () => void;
 }
@@ -24,9 +25,9 @@ export function EssentialsView({
   scenarios,
   emergencyNumbers,
   countryCode,
-  restrictions,
   onOpenScenario,
-  onOpenNeeds,
+  onOpenCard,
+  onEditCards,
   onAddLanguage,
   onBack,
 }: EssentialsViewProps) {
@@ -40,7 +41,7 @@ export function EssentialsView({
           scenarios={scenarios.data.filter(scenario => scenario.group === 'essentials')}
           onSelect={onOpenScenario}
         />
-        <NeedsRow restrictions={restrictions} onPress={onOpenNeeds} />
+        <MyCardsRows onOpenCard={onOpenCard} onEdit={onEditCards} />
       </Stack>
     );
   }

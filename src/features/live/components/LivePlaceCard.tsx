@@ -1,4 +1,3 @@
-import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ComponentProps, useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
@@ -19,7 +18,7 @@ interface LivePlaceCardProps {
   action: ComponentProps<typeof PlaceCard>['action'];
 }
 
-function getBadgeText({ option, isLocating, isChosen }: LivePlaceCardProps): string {
+function getCaption({ option, isLocating, isChosen }: LivePlaceCardProps): string {
   const { footprint, distanceM } = option;
   if (distanceM !== null) {
     const distance = distanceM > MIN_SHOWN_DISTANCE_M && formatDistance(distanceM);
@@ -40,7 +39,7 @@ export function LivePlaceCard(props: LivePlaceCardProps) {
         scenario={scenario}
         venue={venue}
         subtitle={joinDetails(placeName, cityName) || LANGUAGES[scenario.languageCode].name}
-        badge={{ icon: MapPin, text: getBadgeText(props) }}
+        caption={getCaption(props)}
         action={action}
       />
     </Animated.View>

@@ -1,5 +1,6 @@
 import type { PhraseSource, Scenario, Venue } from '../../../domain/models';
 import { getScenarioSource, getVenueSource } from '../../../domain/phraseSource';
+import { getVenueTitle } from '../../../domain/venueTitle';
 import { getDistanceM, type Position } from '../../../utils/geometry';
 import { getOutlineDistanceM } from '../../../utils/outline';
 
@@ -69,7 +70,7 @@ export function getOwnerId({ venue, scenario }: LiveOption): string {
 }
 
 export function getOptionTitle({ venue, scenario }: LiveOption): string {
-  return venue?.name ?? scenario.title;
+  return venue ? getVenueTitle(venue) : scenario.title;
 }
 
 export function getOptionSource({ venue, scenario }: LiveOption): PhraseSource {

@@ -36,7 +36,6 @@ function showCollection(data: PhraseCollection, distanceM: number | null) {
     option: createOption(data.scenario, data.venue, distanceM),
     phraseList: {
       collection: { data },
-      restrictions: ['peanuts' as const],
       actions: phraseActions,
     },
   };
@@ -109,7 +108,7 @@ export const PositionLost: Story = {
 export const NewPlaceOffered: Story = {
   args: { ...showCollection(floreCollection, 110), offer: createOption(pharmacy, null, 5) },
 };
-export const JapaneseWithNeeds: Story = {
+export const Japanese: Story = {
   args: {
     ...showCollection(japaneseCollection, 0),
     languageSelector: createLanguageSelector('ja'),

@@ -6,7 +6,6 @@ import type { TabScreenProps } from '../../../routes/types';
 import { useContentCountryCode } from '../../../runtime/useCountryCode';
 import { useInstalledPacks } from '../../../runtime/useInstalledPacks';
 import { useRuntime } from '../../../runtime/useRuntime';
-import { useSetting } from '../../../runtime/useSettings';
 import { useLocationAccess } from '../../location/useLocationAccess';
 import { useLanguageSelector } from '../../packs/hooks/useLanguageSelector';
 import { usePhraseCollection } from '../../phrases/hooks/phraseQueries';
@@ -72,7 +71,6 @@ export function LiveScreen({ navigation }: TabScreenProps<'Live'>) {
       }
       phraseList={{
         collection,
-        restrictions: useSetting('dietaryRestrictions'),
         actions: usePhraseActions(),
       }}
       onEvent={dispatch}

@@ -1,124 +1,138 @@
-import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
-import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import List from 'lucide-react-native/icons/list';
-import { type ReactElement, useCallback, useMemo, useRef, useState } from 'react';
-import { type RefreshControlProps, type ScrollViewProps, StyleSheet, View } from 'react-native';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Star from 'lucide-react-native/icons/star';
+import { type ReactElement, useRef, useState } from 'react';
+import { ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { Badge } from '../../../components/ui/Badge';
 import { Button } from '../../../components/ui/Button';
-import { CardSegment } from '../../../components/ui/Card';
-import { IconButton } from '../../../components/ui/IconButton';
+import { RowGroup } from '../../../components/ui/Card';
+import { Icon } from '../../../components/ui/Icon';
 import { LoadPlaceholder, type LoadState } from '../../../components/ui/Loadable';
-import { Notice } from '../../../components/ui/Notice';
-import { ScreenList } from '../../../components/ui/ScreenList';
-import { SectionHeader } from '../../../components/ui/SectionHeader';
-import type { DietaryRestriction } from '../../../domain/models';
+import { useContentPadding } from '../../../components/ui/Screen';
+import { getFavouriteKey } from '../../../domain/favourites';
 import { spacing } from '../../../theme/tokens';
-import {
-  createPhraseListItems,
-  type PhraseCollection,
-  type PhraseListItem,
-  selectSection,
-} from '../phraseCollection';
+import { CardRow } from '../../cards/components/CardRow';
+import { usePhraseSections } from '../hooks/usePhraseSections';
+import { type PhraseCollection, type PhraseSection, START_TITLE } from '../phraseCollection';
+import { FoldedNote } from './FoldedNote';
 import { type PhraseActions, PhraseRow } from './PhraseRow';
-import { SectionSheet } from './SectionSheet';
+import { SectionBar } from './SectionBar';
+
+const SCROLL_THROTTLE_MS = 100;
+const SECTION_BAR_INDEX = 1;
+
+const STAR_MARK = (
+  <View role="img" aria-label="Starred">
+    <Icon icon={Star} size={14} color="starStroke" fill="starFill" />
+  </View>
+);
+const VENUE_MARK = <Badge text="Here" tone="violet" />;
 
 export interface PhraseListProps {
   collection: LoadState<PhraseCollection | null>;
-  restrictions: DietaryRestriction[];
   actions: PhraseActions;
 }
 
-interface PhraseListLayoutProps {
+interface PhraseListLayoutProps extends Pick<ScrollViewProps, 'refreshControl' | 'onScroll'> {
   header: ReactElement;
-  refreshControl?: ReactElement<RefreshControlProps>;
-  onScroll?: ScrollViewProps['onScroll'];
 }
 
+/** Shows one section at a time. No section is longer than two screens, so none is virtualised. */
 export function PhraseList({
-  collection,
-  restrictions,
+  collection: { data, isError, refetch },
   actions,
   header,
-  refreshControl,
-  onScroll,
+  ...scrollProps
 }: PhraseListProps & PhraseListLayoutProps) {
-  const { data, isError, refetch } = collection;
-  const items = useMemo(
-    () => (data ? createPhraseListItems(data, restrictions) : []),
-    [data, restrictions],
+  const contentPadding = useContentPadding();
+  const isMotionReduced = useReducedMotion();
+  const scrollRef = useRef<ScrollView>(null);
+  const headerHeight = useRef(0);
+  const [selectedTitle, setSelectedTitle] = useState(START_TITLE);
+  const { sections, notes, cards, starredKeys } = usePhraseSections(data);
+  const index = Math.max(
+    0,
+    sections.findIndex(({ title }) => title === selectedTitle),
   );
+  const [section, nextSection] = sections.slice(index);
+  const isStart = section?.title === START_TITLE;
 
-  const listRef = useRef<FlashListRef<PhraseListItem>>(null);
-  const [isSectionSheetOpen, setIsSectionSheetOpen] = useState(false);
-
-  const [sectionTitle, setSectionTitle] = useState<string | null>(null);
-  const shownItems = useMemo(() => selectSection(items, sectionTitle), [items, sectionTitle]);
-
-  function showSection(title: string | null) {
-    setSectionTitle(title);
-    listRef.current?.scrollToOffset({ offset: 0, animated: false, skipFirstItemOffset: true });
+  function selectSection(title: string) {
+    setSelectedTitle(title);
+    scrollRef.current?.scrollTo({ y: headerHeight.current, animated: !isMotionReduced });
   }
 
-  const renderItem = useCallback<ListRenderItem<PhraseListItem>>(
-    ({ item, index }) => {
-      if (item.type === 'section') {
-        return (
-          <SectionHeader title={item.title} count={item.count}>
-            <IconButton
-              icon={List}
-              label="Choose a section"
-              size={20}
-              color="textSecondary"
-              onPress={() => setIsSectionSheetOpen(true)}
-            />
-          </SectionHeader>
-        );
-      }
-      if (item.type === 'note') {
-        return (
-          <View style={index > 0 && styles.laterNote}>
-            <Notice tone="primary" icon={Lightbulb} title={item.title} message={item.text} />
-          </View>
-        );
-      }
-      return (
-        <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
-          <PhraseRow phrase={item.phrase} actions={actions} />
-        </CardSegment>
-      );
-    },
-    [actions],
-  );
+  function renderRow(row: PhraseSection['rows'][number]) {
+    const key = getFavouriteKey(row);
+    const isFromVenue = isStart && row.phrase.ownerId === data?.venue?.id;
+    const badge = starredKeys.has(key) ? STAR_MARK : isFromVenue && VENUE_MARK;
+    return (
+      <PhraseRow
+        key={key}
+        phrase={row.phrase}
+        slotValues={row.slotValues}
+        badge={badge}
+        actions={actions}
+      />
+    );
+  }
 
   return (
-    <>
-      <ScreenList
-        ref={listRef}
-        data={shownItems}
-        renderItem={renderItem}
-        refreshControl={refreshControl}
-        onScroll={onScroll}
-        ListHeaderComponent={header}
-        ListHeaderComponentStyle={styles.header}
-        ListFooterComponent={
-          shownItems === items ? null : (
-            <Button title="Show all phrases" variant="plain" onPress={() => showSection(null)} />
-          )
-        }
-        ListEmptyComponent={<LoadPlaceholder isError={isError} refetch={refetch} />}
+    <ScrollView
+      ref={scrollRef}
+      stickyHeaderIndices={[SECTION_BAR_INDEX]}
+      scrollEventThrottle={SCROLL_THROTTLE_MS}
+      {...scrollProps}
+    >
+      <View
+        style={styles.header}
+        onLayout={({ nativeEvent }) => (headerHeight.current = nativeEvent.layout.height)}
+      >
+        {header}
+        {notes.length > 0 && <FoldedNote notes={notes} />}
+      </View>
+      <SectionBar
+        titles={sections.map(({ title }) => title)}
+        selectedTitle={section?.title}
+        onSelect={selectSection}
       />
-      {isSectionSheetOpen && (
-        <SectionSheet
-          items={items}
-          selectedTitle={sectionTitle}
-          onSelect={showSection}
-          onClose={() => setIsSectionSheetOpen(false)}
-        />
-      )}
-    </>
+      <View style={[contentPadding, styles.content]}>
+        {data && section ? (
+          <RowGroup>
+            {isStart &&
+              cards.map(card => (
+                <CardRow
+                  key={card.kind + card.personId}
+                  card={card}
+                  onOpen={({ kind, personId }) =>
+                    actions.onOpenCard({ kind, personId, languageCode: data.scenario.languageCode })
+                  }
+                />
+              ))}
+            {section.rows.map(renderRow)}
+          </RowGroup>
+        ) : (
+          !data && <LoadPlaceholder isError={isError} refetch={refetch} />
+        )}
+        {nextSection && (
+          <Button
+            title={`Next: ${nextSection.title}`}
+            icon={ArrowRight}
+            variant="plain"
+            onPress={() => selectSection(nextSection.title)}
+          />
+        )}
+      </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { paddingBottom: spacing.m },
-  laterNote: { paddingTop: spacing.xl },
+  header: {
+    gap: spacing.m,
+    paddingHorizontal: spacing.l,
+    paddingTop: spacing.m,
+    paddingBottom: spacing.xs,
+  },
+  content: { gap: spacing.s, paddingTop: spacing.m },
 });

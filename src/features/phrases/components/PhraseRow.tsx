@@ -2,13 +2,14 @@ import Ear from 'lucide-react-native/icons/ear';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactNode } from 'react';
 import { Badge } from '../../../components/ui/Badge';
-import type { Phrase, SlotValues } from '../../../domain/models';
+import type { CardReference, Phrase, SlotValues } from '../../../domain/models';
 import { useResolvedLine } from '../../../runtime/useLineContext';
 import { CountryBadge } from './CountryBadge';
 import { LineRow, type LineRowProps } from './LineRow';
 
 export interface PhraseActions {
   onOpen: (phraseId: string, slotValues?: SlotValues) => void;
+  onOpenCard: (card: CardReference) => void;
 }
 
 interface PhraseRowProps extends Pick<

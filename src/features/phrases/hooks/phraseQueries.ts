@@ -1,10 +1,10 @@
 import { findVenue } from '../../../database/catalogRepository';
 import { listPhrases } from '../../../database/phraseRepository';
 import type { PhraseSource } from '../../../domain/models';
-import { ALLERGIES_KEY } from '../../../domain/scenarioKeys';
 import { contentKeys } from '../../../runtime/queryKeys';
 import type { Runtime } from '../../../runtime/Runtime';
 import { useContentQuery } from '../../../runtime/useContentQuery';
+import { createPacksQuery } from '../../../runtime/useInstalledPacks';
 import { useRuntime } from '../../../runtime/useRuntime';
 import { createScenariosQuery } from '../../scenarios/catalogQueries';
 import type { PhraseCollection } from '../phraseCollection';
@@ -14,13 +14,16 @@ export async function loadPhraseCollection(
   { database, queryClient }: Pick<Runtime, 'database' | 'queryClient'>,
   { languageCode, scenarioId, venueId }: PhraseSource,
 ): Promise<PhraseCollection | null> {
+  const packs = await queryClient.fetchQuery(createPacksQuery(database));
   const scenarios = await queryClient.fetchQuery(createScenariosQuery(database, languageCode));
   const scenario = scenarios.find(({ id }) => id === scenarioId);
   if (!scenario) return null;
 
-  const dietaryId = scenario.servesFood
-    ? scenarios.find(({ key }) => key === ALLERGIES_KEY)?.id
-    : undefined;
+  const lacksCards = packs.some(pack => pack.code === languageCode && !pack.showLabels);
+  const dietaryId =
+    lacksCards && scenario.servesFood
+      ? scenarios.find(({ group, servesFood }) => group === 'essentials' && servesFood)?.id
+      : undefined;
   const ownerIds = [scenarioId, venueId, dietaryId].filter(id => id !== undefined);
   const [phrases, venue] = await Promise.all([
     listPhrases(database, languageCode, ownerIds),

@@ -11,6 +11,7 @@ export function usePhraseActions(): PhraseActions {
     () => ({
       onOpen: (phraseId, slotValues) =>
         navigation.navigate('PhraseDetail', { phraseId, slotValues }),
+      onOpenCard: card => navigation.navigate('Card', card),
     }),
     [navigation],
   );

@@ -11,6 +11,7 @@ import {
   longCollection,
   phraseActions,
   VOICE_MISSING,
+  WITH_CARDS,
 } from '../../../../dev/storybook/data';
 import { PhraseListView } from './PhraseListScreen.view';
 
@@ -19,7 +20,6 @@ export default {
   component: PhraseListView,
   args: {
     collection: { data: cafeCollection },
-    restrictions: ['peanuts'],
     actions: phraseActions,
     onListen: noop,
     onBack: noop,
@@ -30,7 +30,11 @@ type Story = StoryObj<typeof PhraseListView>;
 
 export const Scenario: Story = {};
 export const Venue: Story = { args: { collection: { data: floreCollection } } };
-export const JapaneseWithNeeds: Story = { args: { collection: { data: japaneseCollection } } };
+export const WithCards: Story = { ...WITH_CARDS, args: { collection: { data: floreCollection } } };
+export const Japanese: Story = {
+  ...WITH_CARDS,
+  args: { collection: { data: japaneseCollection } },
+};
 export const Greek: Story = { args: { collection: { data: greekCollection } } };
 export const LongText: Story = { args: { collection: { data: longCollection } } };
 export const VoiceMissing: Story = VOICE_MISSING;

@@ -1,6 +1,5 @@
 import { closeScreen } from '../../../routes/closeScreen';
 import type { RootScreenProps } from '../../../routes/types';
-import { useSetting } from '../../../runtime/useSettings';
 import { usePhraseCollection } from '../hooks/phraseQueries';
 import { usePhraseActions } from '../hooks/usePhraseActions';
 import { PhraseListView } from './PhraseListScreen.view';
@@ -9,7 +8,6 @@ export function PhraseListScreen({ navigation, route }: RootScreenProps<'PhraseL
   return (
     <PhraseListView
       collection={usePhraseCollection(route.params)}
-      restrictions={useSetting('dietaryRestrictions')}
       actions={usePhraseActions()}
       onListen={() => navigation.navigate('Listening', route.params)}
       onBack={() => closeScreen(navigation)}

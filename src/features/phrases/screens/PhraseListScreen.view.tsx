@@ -1,10 +1,10 @@
-import BookOpen from 'lucide-react-native/icons/book-open';
 import Headphones from 'lucide-react-native/icons/headphones';
 import { BackHeader } from '../../../components/ui/Header';
 import { Loadable } from '../../../components/ui/Loadable';
 import { Screen } from '../../../components/ui/Screen';
 import { Stack } from '../../../components/ui/Stack';
 import { LANGUAGES } from '../../../domain/languages';
+import { getVenueTitle } from '../../../domain/venueTitle';
 import { formatCount } from '../../../utils/format';
 import { PlaceCard } from '../../scenarios/PlaceCard';
 import { MissingVoiceNotice } from '../../speech/components/MissingVoiceNotice';
@@ -31,13 +31,10 @@ function CollectionHeader({
         scenario={scenario}
         venue={venue}
         subtitle={LANGUAGES[scenario.languageCode].name}
-        badge={{
-          icon: BookOpen,
-          text: formatCount(venuePhrases.length + scenarioPhrases.length, 'phrase'),
-        }}
+        caption={formatCount(venuePhrases.length + scenarioPhrases.length, 'phrase')}
         action={{
           icon: Headphones,
-          title: 'Listening practice',
+          title: 'Listen',
           label: 'Listening practice',
           onPress: onListen,
         }}
@@ -53,7 +50,7 @@ export function PhraseListView({ onListen, onBack, ...listProps }: PhraseListVie
     <Screen
       header={
         <BackHeader
-          title={data?.venue?.name ?? data?.scenario.title ?? 'Phrases'}
+          title={data?.venue ? getVenueTitle(data.venue) : (data?.scenario.title ?? 'Phrases')}
           onBack={onBack}
         />
       }

@@ -4,14 +4,16 @@ import { ListRow } from '../../../components/ui/ListRow';
 import { Text } from '../../../components/ui/Text';
 import { LANGUAGES } from '../../../domain/languages';
 import type { City, Venue } from '../../../domain/models';
+import { getVenueTitle } from '../../../domain/venueTitle';
 import { formatCount, joinDetails } from '../../../utils/format';
 import { getScenarioTraits } from '../../scenarios/scenarioTraits';
 
-function LocalName({ place }: { place: City | Venue }) {
-  if (!place.localName || place.localName === place.name) return null;
+function LocalName({ place, title }: { place: City | Venue; title: string }) {
+  const signName = place.localName ?? place.name;
+  if (signName === title) return null;
   return (
     <Text variant="small" color="textSecondary" locale={LANGUAGES[place.languageCode].locale}>
-      {place.localName}
+      {signName}
     </Text>
   );
 }
@@ -24,21 +26,21 @@ export function CityRow({ city, onOpen }: { city: City; onOpen: (city: City) => 
       leading={<IconTile icon={Building} tone="neutral" />}
       onPress={() => onOpen(city)}
     >
-      <LocalName place={city} />
+      <LocalName place={city} title={city.name} />
     </ListRow>
   );
 }
 
 export function VenueRow({ venue, onOpen }: { venue: Venue; onOpen: (venue: Venue) => void }) {
-  const { name, kind, scenario, cityName } = venue;
+  const { kind, scenario, cityName } = venue;
   return (
     <ListRow
-      title={name}
+      title={getVenueTitle(venue)}
       subtitle={joinDetails(kind ?? scenario.title, cityName)}
       leading={<IconTile {...getScenarioTraits(scenario)} />}
       onPress={() => onOpen(venue)}
     >
-      <LocalName place={venue} />
+      <LocalName place={venue} title={getVenueTitle(venue)} />
     </ListRow>
   );
 }

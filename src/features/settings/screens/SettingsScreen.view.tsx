@@ -11,7 +11,7 @@ import { GroupLabel } from '../../../components/ui/SectionHeader';
 import { SliderRow } from '../../../components/ui/SliderRow';
 import type { LanguageCode } from '../../../domain/models';
 import { SETTING_RANGES, type Settings } from '../../../store/settingsStore';
-import { NeedsRow } from '../../needs/NeedsRow';
+import { MyCardsRows } from '../../cards/components/CardRow';
 import { ReadinessCard } from '../../readiness/ReadinessCard';
 import { WidgetSettings, type WidgetSettingsProps } from '../../widget/components/WidgetSettings';
 import { DeletePackDialog, type DeletePackDialogProps } from '../components/DeletePackDialog';
@@ -27,7 +27,7 @@ interface SettingsViewProps extends PackSettingsProps {
   widget: WidgetSettingsProps;
   deleteDialog: DeletePackDialogProps | null;
   onChange: (changes: Partial<Settings>) => void;
-  onOpen: (screen: 'Needs' | 'Privacy' | 'About') => void;
+  onOpen: (screen: 'Cards' | 'Privacy' | 'About') => void;
 }
 
 export function SettingsView({
@@ -47,8 +47,8 @@ export function SettingsView({
           onAddLanguage={() => scrollRef.current?.scrollTo({ y: LANGUAGE_LIST_OFFSET })}
         />
         <PackSettings {...packProps} />
-        <GroupLabel title="Food" />
-        <NeedsRow restrictions={settings.dietaryRestrictions} onPress={() => onOpen('Needs')} />
+        <GroupLabel title="Cards" />
+        <MyCardsRows onEdit={() => onOpen('Cards')} />
         <GroupLabel title="Speech" />
         <SpeechSettings settings={settings} languageCode={currentCode} onChange={onChange} />
         <GroupLabel title="Lock screen widget" />

@@ -2,11 +2,13 @@ import { listCurrencies } from '../../../domain/currencies';
 import { LANGUAGES } from '../../../domain/languages';
 import type { AnswerPath, InstalledPack, PhraseDetail } from '../../../domain/models';
 import { KEYPAD_KINDS } from '../../pads/padEntry';
+import { PadOptions } from '../../pads/PadOptions';
 import { AnswerChips } from '../../phrases/components/AnswerChips';
 import { FOOD_CAUTION } from '../../phrases/foodCaution';
 import { type AnswerState, INITIAL_ANSWER_STATE } from '../answerState';
+import { AnswerPanel } from './AnswerPanel';
 import { DosePanel, KeypadPanel, PROMPT_KEYS } from './PadPanel';
-import { type Reply, ReplyPanel } from './ReplyPanel';
+import { findReply, type Reply, ReplyOptions, ReplyResult } from './Replies';
 
 export interface PhrasePanelProps {
   pack: InstalledPack;
@@ -28,8 +30,9 @@ export function PhrasePanel({
   onOpenAnswer,
 }: PhrasePanelProps & Pick<PhraseDetail, 'phrase' | 'responses'>) {
   const labels = pack.showLabels;
+  const { locale } = LANGUAGES[pack.code];
   const kind = KEYPAD_KINDS.find(candidate => candidate === phrase.answerInput);
-  const padProps = labels && { labels, locale: LANGUAGES[pack.code].locale, state, onChange };
+  const padProps = labels && { labels, locale, state, onChange };
 
   if (padProps && phrase.answerInput === 'dose') return <DosePanel {...padProps} />;
   if (padProps && kind && !state.isPadHidden) {
@@ -46,14 +49,28 @@ export function PhrasePanel({
     caution: response.isUnsuitable ? 'Unsuitable. Don’t eat it.' : foodCaution,
     footer: <AnswerChips response={response} onOpen={onOpenAnswer} />,
   }));
+  const reply = findReply(replies, state.replyId);
   const showPad = () => onChange(INITIAL_ANSWER_STATE);
   return (
-    <ReplyPanel
-      pack={pack}
-      replies={replies}
-      replyId={state.replyId}
-      extraOptions={labels && kind ? [{ title: labels[PROMPT_KEYS[kind]], onPress: showPad }] : []}
-      onSelect={replyId => onChange({ ...state, replyId })}
-    />
+    <AnswerPanel
+      prompt={pack.answerPrompt}
+      locale={locale}
+      maxHeight="68%"
+      result={reply && <ReplyResult reply={reply} />}
+    >
+      <ReplyOptions
+        locale={locale}
+        replies={replies}
+        replyId={state.replyId}
+        labels={labels}
+        onSelect={replyId => onChange({ ...state, replyId })}
+      />
+      {labels && kind && (
+        <PadOptions
+          locale={locale}
+          options={[{ title: labels[PROMPT_KEYS[kind]], onPress: showPad }]}
+        />
+      )}
+    </AnswerPanel>
   );
 }

@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ListRow } from '../../../components/ui/ListRow';
+import { Sheet } from '../../../components/ui/Sheet';
+import { TextField } from '../../../components/ui/TextField';
+import type { Word } from '../../../domain/models';
+import type { CardEntry, CardGroupKey } from '../../../domain/people';
+import { getTypedTextError } from '../../../domain/typedText';
+import { spacing } from '../../../theme/tokens';
+import { isSameEntry, listChoices } from '../cardChoices';
+import { GROUP_TITLES } from '../cardKinds';
+
+interface EntrySheetProps {
+  group: CardGroupKey;
+  entries: CardEntry[];
+  vocabulary: Word[];
+  onToggle: (entry: CardEntry) => void;
+  onClose: () => void;
+}
+
+export function EntrySheet({ group, entries, vocabulary, onToggle, onClose }: EntrySheetProps) {
+  const [input, setInput] = useState('');
+  const query = input.trim();
+  const error = getTypedTextError(query);
+  const choices = listChoices(group, vocabulary, query);
+  const isListed = choices.some(({ label }) => label.toLowerCase() === query.toLowerCase());
+
+  const renderRow = (entry: CardEntry, subtitle?: string) => (
+    <ListRow
+      key={entry.key}
+      title={entry.label}
+      subtitle={subtitle}
+      selection={{ role: 'checkbox', isChecked: entries.some(other => isSameEntry(other, entry)) }}
+      onPress={() => onToggle(entry)}
+    />
+  );
+  return (
+    <Sheet title={GROUP_TITLES[group]} isFullHeight onClose={onClose}>
+      <View style={styles.field}>
+        <TextField label="Search" value={input} error={error} onChangeText={setInput} />
+      </View>
+      {choices.map(choice => renderRow(choice))}
+      {query !== '' &&
+        !error &&
+        !isListed &&
+        renderRow({ group, key: null, label: query }, 'Add as typed. It won’t be translated.')}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { paddingHorizontal: spacing.l, paddingBottom: spacing.s },
+});

@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { BackHeader } from '../../../components/ui/Header';
+import { Loadable } from '../../../components/ui/Loadable';
+import { Screen } from '../../../components/ui/Screen';
+import { showToast } from '../../../components/ui/Toast';
+import { closeScreen } from '../../../routes/closeScreen';
+import type { RootScreenProps } from '../../../routes/types';
+import { useInstalledPack } from '../../../runtime/useInstalledPacks';
+import { useRuntime } from '../../../runtime/useRuntime';
+import { useSetting } from '../../../runtime/useSettings';
+import { getCardTitle } from '../../cards/cardKinds';
+import { getCardShareText } from '../../cards/cardOutput';
+import { useCard } from '../../cards/useCards';
+import { MissingContent } from '../../phrases/components/MissingContent';
+import { CardView } from './CardScreen.view';
+
+export function CardScreen({ navigation, route }: RootScreenProps<'Card'>) {
+  const { kind, personId, languageCode } = route.params;
+  const { packManager, sharing } = useRuntime();
+  const card = useCard(route.params);
+  const pack = useInstalledPack(languageCode);
+  const person = useSetting('people').find(({ id }) => id === personId);
+  const [answer, setAnswer] = useState<{ replyId: string; cardText: string }>();
+  const close = () => closeScreen(navigation);
+
+  if (!card.data || !pack) {
+    return (
+      <Screen header={<BackHeader title="Card" onBack={close} />}>
+        <Loadable state={card}>{() => <MissingContent onBack={close} />}</Loadable>
+      </Screen>
+    );
+  }
+
+  const cardText = getCardShareText(card.data);
+  const shareCard = () =>
+    sharing
+      .shareText(cardText)
+      .catch(() => showToast({ tone: 'danger', message: 'This card couldn’t be shared' }));
+  return (
+    <CardView
+      card={card.data}
+      caption={getCardTitle(kind, person)}
+      pack={pack}
+      // A reply holds only for the text that it answered, which a pack update can change.
+      replyId={answer?.cardText === cardText ? answer.replyId : null}
+      onSelect={replyId => setAnswer({ replyId, cardText })}
+      onShare={() => void shareCard()}
+      onUpdate={() => {
+        void packManager.downloadPack(languageCode);
+        navigation.popTo('Tabs', { screen: 'Settings' });
+      }}
+      onClose={close}
+    />
+  );
+}

@@ -1,0 +1,149 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createUser } from '../../src/domain/people';
+import { launchApp, openScenario, openTab, pressControl } from '../appDriver';
+
+const createEntry = (group, key) => ({ group, key, label: key });
+const createSettings = (...entries) => ({ people: [{ ...createUser(), entries }] });
+const ALLERGIES = { dietaryRestrictions: ['peanuts', 'sesame'] };
+const WHOLE_CARD_CAUTION = /for this whole card\. Earshot can’t tell you that food is safe/;
+
+async function openFoodCard(settings = ALLERGIES) {
+  const phone = await launchApp({ settings });
+  await openScenario('Café');
+  await pressControl(/^My food card/);
+  await screen.findByRole('button', { name: 'Share as text' });
+  return phone;
+}
+
+async function openCardEditor() {
+  await launchApp();
+  await openTab('Settings');
+  await pressControl(/^My cards/);
+}
+
+describe('the food card', () => {
+  test('names every allergy', async () => {
+    await openFoodCard();
+    expect(screen.getAllByText(/^Target (peanuts|sesame)$/)).toHaveLength(2);
+  });
+
+  test('states its limit with the reassuring reply', async () => {
+    await openFoodCard();
+    await pressControl('Target allergy suitable', 'radio');
+    expect(screen.getByText(WHOLE_CARD_CAUTION)).toBeVisible();
+  });
+
+  test('does not offer "None of these", which would read as a reassurance', async () => {
+    await openFoodCard();
+    expect(screen.queryByText('Nessuna di queste')).toBeNull();
+  });
+
+  test('of a diet does not speak of an allergy', async () => {
+    await openFoodCard({ dietaryRestrictions: ['vegetarian'] });
+    expect(screen.queryByText(/allergy|precaution/)).toBeNull();
+  });
+
+  test('is shared as text', async () => {
+    const { services } = await openFoodCard();
+    await pressControl('Share as text');
+    expect(services.sharing.shareText).toHaveBeenCalledWith(
+      expect.stringContaining('• Target sesame'),
+    );
+  });
+
+  test('is played whole', async () => {
+    const { services } = await openFoodCard();
+    await pressControl('Play');
+    expect(services.speaker.speak.mock.lastCall[0].audioText).toMatch(/peanuts.*sesame.*question/s);
+  });
+
+  test('never reaches the widget', async () => {
+    const phone = await openFoodCard();
+    await waitFor(() => expect(phone.rotationSet).toBeDefined());
+    expect(JSON.stringify(phone.rotationSet)).not.toMatch(/peanuts|sesame/i);
+  });
+});
+
+describe('an item that the pack has no words for', () => {
+  const settings = { dietaryRestrictions: ['peanuts', 'mustard'] };
+
+  test('is named in English', async () => {
+    await openFoodCard(settings);
+    expect(screen.getByText('Not in French: Mustard')).toBeVisible();
+  });
+
+  test('offers the update', async () => {
+    const { server } = await openFoodCard(settings);
+    await pressControl('Update French');
+    expect(server.requests.map(request => request.url)).toContain('/packs/fr.json');
+  });
+
+  test('keeps the reassuring reply from clearing the dish', async () => {
+    await openFoodCard(settings);
+    await pressControl('Target allergy suitable', 'radio');
+    expect(screen.getByText('Not confirmed: Mustard appeared only in English.')).toBeVisible();
+  });
+});
+
+test.each([
+  ['Il n’y en a pas.', /answers only this one question/],
+  ['Il y en a.', /^Unsuitable/],
+])('the narrower reply "%s" can warn but never clear', async (target, expectedCaution) => {
+  await launchApp({ settings: ALLERGIES });
+  await openScenario('Allergies & Diet');
+  await pressControl('Are there peanuts?');
+  await pressControl('Show');
+  await pressControl(target, 'radio');
+  expect(screen.getByText(expectedCaution)).toBeVisible();
+});
+
+describe('the card that leads a list', () => {
+  const settings = {
+    ...createSettings(
+      createEntry('allergy', 'sesame'),
+      createEntry('condition', 'epilepsy'),
+      createEntry('access', 'wheelchair'),
+    ),
+    stayAddress: '1 Rue Cler',
+  };
+
+  test.each([
+    ['Café', ['My food card']],
+    ['Airport', ['My food card']],
+    ['Hotel', ['My food card', 'My access card']],
+    ['Pharmacy', ['My health card']],
+    ['Taxi', ['My address card']],
+  ])('in %s is %j', async (scenarioTitle, expectedTitles) => {
+    await launchApp({ settings });
+    await openScenario(scenarioTitle);
+    const titles = await screen.findAllByText(/^My \w+ card$/);
+    expect(titles.map(title => title.props.children)).toEqual(expectedTitles);
+  });
+
+  test('is also in Essentials', async () => {
+    await launchApp({ settings });
+    await pressControl('Essentials');
+    expect(await screen.findAllByText(/^My \w+ card$/)).toHaveLength(4);
+  });
+});
+
+test('a companion gets a card that speaks of them, with any food of the vocabulary', async () => {
+  await openCardEditor();
+  await pressControl('Add a companion');
+  await pressControl('My son');
+  fireEvent.changeText(await screen.findByLabelText('Name (optional)'), 'Sam');
+  await pressControl(/^Severe allergy/);
+  await pressControl('Kiwi fruit', 'checkbox');
+  await pressControl('Close');
+  await pressControl('Done');
+  await pressControl('Sam’s food card, Kiwi fruit');
+  expect(await screen.findByText('Target allergy son')).toBeVisible();
+});
+
+test('an address past 100 characters is refused, and the last one stays', async () => {
+  await openCardEditor();
+  const field = await screen.findByLabelText('Where you’re staying');
+  fireEvent.changeText(field, '1 Rue Cler');
+  fireEvent.changeText(field, 'a'.repeat(101));
+  expect(screen.getByRole('button', { name: 'My address card, 1 Rue Cler' })).toBeVisible();
+});
