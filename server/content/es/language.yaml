@@ -2,6 +2,28 @@ name: Spanish
 nativeName: Español
 locale: es-ES
 answerPrompt: Toque su respuesta, por favor
+showLabels:
+  noneOfThese: Ninguna de estas
+  dontKnow: No lo sé
+  otherAnswer: Otra respuesta
+  enterNumber: Escriba el número, por favor
+  enterPlatform: Escriba la vía, por favor
+  enterPrice: Escriba el precio, por favor
+  enterTime: Escriba la hora, por favor
+  platform: Vía {number}
+  deleteDigit: Borrar
+  doseAmount: ¿Cuánto en cada toma?
+  tablets: Comprimidos
+  millilitres: Mililitros
+  drops: Gotas
+  sachets: Sobres
+  puffs: Inhalaciones
+  doseFrequency: ¿Cuántas veces al día?
+  doseMeal: ¿Con las comidas?
+  withFood: Con las comidas
+  beforeFood: Antes de las comidas
+  afterFood: Después de las comidas
+  withOrWithoutFood: Con o sin comida
 emergencyNumbers:
   - { number: '112', label: All emergencies, countryCodes: [ES] }
   - { number: '091', label: National Police, countryCodes: [ES] }
@@ -22,7 +44,9 @@ pronunciationKey:
     ay: ay in “day”
     igh: igh in “high”
     ow: ow in “cow”
+    ohw: o in “hot” gliding into “oo”, in one syllable
     oy: oy in “boy”
+    ooy: oo in “food” gliding into “ee”, in one syllable
     ch: ch in “church”
     g: g in “go”, never as in “gem”
     kh: ch in Scottish “loch”

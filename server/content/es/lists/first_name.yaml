@@ -1,0 +1,10 @@
+label: Name
+picker: choice
+default: alex
+typed:
+  target: '{text}'
+  english: '{text}'
+items:
+  alex:
+    target: Alex
+    english: Alex
