@@ -25,16 +25,17 @@ const FEATURE_IMPORTS = {
   cards: ['packs', 'speech'],
   essentials: ['cards', 'packs', 'scenarios'],
   favourites: ['phrases'],
-  listening: ['phrases', 'search', 'speech'],
+  listening: ['phrases', 'speech'],
   live: ['location', 'packs', 'phrases', 'readiness', 'scenarios', 'speech'],
   onboarding: ['location', 'packs', 'scenarios'],
   phrases: ['cards', 'fillIns', 'packs', 'scenarios', 'speech'],
   practice: ['packs', 'scenarios'],
   readiness: ['location', 'packs', 'speech'],
-  search: ['phrases', 'practice'],
+  search: ['phrases', 'practice', 'speech', 'words'],
   settings: ['access', 'cards', 'packs', 'phrases', 'practice', 'readiness', 'speech', 'widget'],
   show: ['cards', 'pads', 'phrases', 'speech'],
   widget: ['packs', 'phrases'],
+  words: ['cards', 'phrases', 'speech'],
 };
 
 for (const [feature, imports] of Object.entries(FEATURE_IMPORTS)) {

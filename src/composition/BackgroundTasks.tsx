@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { prunePracticeEvents } from '../database/practiceRepository';
 import { useAccessFlag } from '../features/access/useAccessFlag';
+import { useSearchIndexing } from '../features/search/useSearchIndex';
 import { useWidgetSync } from '../features/widget/useRotationSet';
 import { deviceKeys, packIndexKeys } from '../runtime/queryKeys';
 import { useRuntime } from '../runtime/useRuntime';
@@ -30,6 +31,7 @@ function useSystemStateRefresh(): void {
 function DeferredTasks() {
   const { database } = useRuntime();
   useWidgetSync();
+  useSearchIndexing();
   useEffect(() => {
     prunePracticeEvents(database).catch((error: unknown) =>
       console.warn('Pruning practice events failed', error),

@@ -14,6 +14,7 @@ const CONTENT_TABLES = [
   'responses',
   'slotLists',
   'words',
+  'searchIndexParts',
 ];
 export const USER_TABLES = ['favourites', 'practiceEvents'];
 

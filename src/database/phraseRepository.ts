@@ -20,7 +20,7 @@ export interface PhraseRow extends LineRow {
   isWidgetEligible: number;
 }
 
-interface ResponseRow extends LineRow {
+export interface ResponseRow extends LineRow {
   meaning: string;
   suitability: string | null;
 }
@@ -36,7 +36,7 @@ export function parsePhraseRow(row: PhraseRow): Phrase {
   };
 }
 
-function parseResponseRow({ meaning, suitability, ...row }: ResponseRow): Response {
+export function parseResponseRow({ meaning, suitability, ...row }: ResponseRow): Response {
   return {
     ...expandDetails<Response>(row),
     feminineForm: parseJson<SpokenLine>(row.feminineForm),
@@ -126,34 +126,4 @@ export async function listSlotLists(
     [languageCode],
   );
   return rows.map(row => expandDetails(row));
-}
-
-/** A phrase or a response, with what a search result shows. */
-export interface SearchableLine extends SpokenLine {
-  id: string;
-  phraseId: string;
-  ownerId: string;
-  meaning: string;
-  /** 1 when staff say the line, 0 when the traveller does. */
-  isHeard: 0 | 1;
-  feminineForm?: SpokenLine;
-}
-
-export async function listSearchableLines(
-  database: Database,
-  languageCode: LanguageCode,
-): Promise<SearchableLine[]> {
-  const rows = await database.executeQuery<
-    Omit<SearchableLine, 'feminineForm'> & { feminineForm: string | null }
-  >(
-    `SELECT id, id AS phraseId, ownerId, target, pronunciation, audioText, english AS meaning,
-       speakerRole = 'staff' AS isHeard, feminineForm
-     FROM phrases WHERE languageCode = ?
-     UNION ALL
-     SELECT r.id, r.phraseId, p.ownerId, r.target, r.pronunciation, r.audioText, r.meaning,
-       p.speakerRole <> 'staff', r.feminineForm
-     FROM responses r JOIN phrases p ON p.id = r.phraseId WHERE r.languageCode = ?`,
-    [languageCode, languageCode],
-  );
-  return rows.map(row => ({ ...row, feminineForm: parseJson<SpokenLine>(row.feminineForm) }));
 }

@@ -14,3 +14,15 @@ export async function listWords(
   );
   return rows.map(row => expandDetails(row));
 }
+
+export async function findWord(
+  database: Database,
+  languageCode: LanguageCode,
+  wordId: string,
+): Promise<Word | null> {
+  const [row] = await database.executeQuery<DetailedRow>(
+    'SELECT languageCode, details FROM words WHERE languageCode = ? AND instr(details, ?) > 0',
+    [languageCode, `"id":${JSON.stringify(wordId)}`],
+  );
+  return row ? expandDetails(row) : null;
+}

@@ -20,6 +20,8 @@ import { AboutScreen } from '../features/settings/screens/AboutScreen';
 import { PrivacyScreen } from '../features/settings/screens/PrivacyScreen';
 import { CardScreen } from '../features/show/screens/CardScreen';
 import { ShowScreen } from '../features/show/screens/ShowScreen';
+import { WordScreen } from '../features/words/screens/WordScreen';
+import { WordsScreen } from '../features/words/screens/WordsScreen';
 import type { RootParamList } from '../routes/types';
 import { useRuntime } from '../runtime/useRuntime';
 import { useSetting } from '../runtime/useSettings';
@@ -72,6 +74,8 @@ export function RootNavigator() {
             <Stack.Screen name="Show" component={ShowScreen} options={showOptions} />
             <Stack.Screen name="Listening" component={ListeningScreen} />
             <Stack.Screen name="Search" component={SearchScreen} />
+            <Stack.Screen name="Words" component={WordsScreen} />
+            <Stack.Screen name="Word" component={WordScreen} />
             <Stack.Screen name="Essentials" component={EssentialsScreen} />
             <Stack.Screen name="Cards" component={CardsScreen} />
             <Stack.Screen name="Person" component={PersonScreen} />

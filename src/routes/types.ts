@@ -20,7 +20,10 @@ export type RootParamList = {
   Answer: LineReference;
   Show: LineReference;
   Listening: PhraseSource;
-  Search: { languageCode: LanguageCode };
+  /** The lines of the scenario and the venue, when given, rank first. */
+  Search: Partial<PhraseSource> & { languageCode: LanguageCode };
+  Words: { languageCode: LanguageCode; topic?: string };
+  Word: { languageCode: LanguageCode; wordId: string };
   Essentials: undefined;
   Cards: undefined;
   Person: { personId: string };

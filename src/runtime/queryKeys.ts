@@ -1,4 +1,4 @@
-import type { LanguageCode, PhraseSource } from '../domain/models';
+import type { InstalledPack, LanguageCode, PhraseSource } from '../domain/models';
 
 /** Reads from the installed packs. Importing or deleting a pack invalidates `all`. */
 export const contentKeys = {
@@ -13,8 +13,24 @@ export const contentKeys = {
   phrase: (phraseId: string) => [...contentKeys.all, 'phrase', phraseId],
   cardContent: (code: LanguageCode | null) => [...contentKeys.all, 'cardContent', code],
   slotLists: (code: LanguageCode | null) => [...contentKeys.all, 'slotLists', code],
-  searchIndex: (code: LanguageCode) => [...contentKeys.all, 'searchIndex', code],
+  words: (code: LanguageCode) => [...contentKeys.all, 'words', code],
+  word: (wordId: string) => [...contentKeys.all, 'word', wordId],
   widgetCandidates: (code: LanguageCode | null) => [...contentKeys.all, 'widgetCandidates', code],
+};
+
+/** Keyed by the installed pack, so that an update never shares an index with what it replaced. */
+export const searchKeys = {
+  build: (code: LanguageCode, pack?: InstalledPack) => [
+    'searchBuild',
+    code,
+    pack?.version,
+    pack?.contentHash,
+    pack?.downloadedAt,
+  ],
+  index: (code: LanguageCode, pack?: InstalledPack) => [
+    'searchIndex',
+    ...searchKeys.build(code, pack),
+  ],
 };
 
 export const favouriteKeys = {

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { STALL_TIMEOUT_MS } from '../../src/api/createContentHost';
-import { listSearchableLines } from '../../src/database/phraseRepository';
+import { listSearchableLines } from '../../src/database/searchableLineRepository';
 import {
   advanceTime,
   launchApp,

@@ -1,6 +1,6 @@
 import type { Phrase, Response } from '../../domain/models';
 import { dedupeBy, sortBy } from '../../utils/collections';
-import { foldText } from '../search/foldText';
+import { foldAccents } from '../../utils/foldAccents';
 
 const QUESTION_COUNT = 10;
 const OPTION_COUNT = 4;
@@ -24,7 +24,7 @@ export interface Question {
 type Random = () => number;
 
 function listWords(text: string): string[] {
-  return foldText(text).match(/[a-z0-9']+/g) ?? [];
+  return foldAccents(text).match(/[a-z0-9'’]+/g) ?? [];
 }
 
 function isDistinctMeaning(first: string, second: string): boolean {

@@ -75,7 +75,9 @@ export function LiveScreen({ navigation }: TabScreenProps<'Live'>) {
       }}
       onEvent={dispatch}
       onOpenEssentials={() => navigation.navigate('Essentials')}
-      onOpenSearch={code => navigation.navigate('Search', { languageCode: code })}
+      onOpenSearch={code =>
+        navigation.navigate('Search', { ...(owner && getOptionSource(owner)), languageCode: code })
+      }
     />
   );
 }

@@ -5,7 +5,7 @@ import { Icon } from '../../../components/ui/Icon';
 import { IconButton } from '../../../components/ui/IconButton';
 import { fonts, MAX_BAR_FONT_SCALE, radius, sizes, spacing } from '../../../theme/tokens';
 import { createStyles, useTheme } from '../../../theme/useTheme';
-import { MAX_QUERY_LENGTH } from '../parseQuery';
+import { MAX_QUERY_LENGTH } from '../searchPack';
 
 interface SearchFieldProps {
   label: string;

@@ -2,27 +2,38 @@ import type { Meta, StoryObj } from '@storybook/react';
 import {
   cluny,
   DARK,
-  noop,
   FAILED,
   flore,
   LOADING,
+  noop,
   paris,
   peanutDetail,
-  sensoji,
+  people,
+  phraseActions,
   staffDetail,
   terraceDetail,
+  ticketsDetail,
+  VOICE_MISSING,
 } from '../../../../dev/storybook/data';
-import type { SearchableLine } from '../../../database/phraseRepository';
-import type { PhraseDetail } from '../../../domain/models';
+import { createSearchableLine, fourteen, words } from '../../../../dev/storybook/data/words';
+import type { PhraseDetail, Word } from '../../../domain/models';
+import type { Entry } from '../indexing/entries';
+import { NEAREST_TITLE, SAY_TITLE } from '../searchPack';
 import { SearchView } from './SearchScreen.view';
 
-function createSearchableLine({ phrase }: PhraseDetail): SearchableLine {
-  return {
-    ...phrase,
-    phraseId: phrase.id,
-    meaning: phrase.english,
-    isHeard: phrase.speakerRole === 'staff' ? 1 : 0,
-  };
+const createLineEntry = (detail: PhraseDetail): Entry => ({
+  kind: 'line',
+  line: createSearchableLine(detail),
+});
+const createWordEntry = (word: Word): Entry => ({ kind: 'word', word, choices: [], names: [] });
+
+function createArgs(query: string, entriesByTitle: Record<string, Entry[]>) {
+  const sections = Object.entries(entriesByTitle).map(([title, entries]) => ({
+    title,
+    rows: entries.map(entry => ({ entry, slotValues: {} })),
+    visibleCount: 3,
+  }));
+  return { query, results: { data: sections } };
 }
 
 export default {
@@ -30,18 +41,13 @@ export default {
   component: SearchView,
   args: {
     languageCode: 'fr',
-    query: 'sur place',
-    results: {
-      data: {
-        lines: [staffDetail, terraceDetail].map(createSearchableLine),
-        venues: [],
-        cities: [],
-      },
-    },
+    ...createArgs('sur place', {
+      'You may hear': [createLineEntry(staffDetail)],
+      [SAY_TITLE]: [terraceDetail, ticketsDetail].map(createLineEntry),
+    }),
+    people,
+    actions: { ...phraseActions, onOpenWord: noop, onOpenVenue: noop, onOpenCity: noop },
     onChangeQuery: noop,
-    onOpenPhrase: noop,
-    onOpenVenue: noop,
-    onOpenCity: noop,
     onBack: noop,
   },
 } satisfies Meta<typeof SearchView>;
@@ -49,22 +55,31 @@ export default {
 type Story = StoryObj<typeof SearchView>;
 
 export const Phrases: Story = {};
-export const Places: Story = {
-  args: { query: 'par', results: { data: { lines: [], venues: [flore, cluny], cities: [paris] } } },
+export const Dish: Story = {
+  args: createArgs('quiche', {
+    'On the menu': words.slice(0, 4).map(createWordEntry),
+    [SAY_TITLE]: [createLineEntry(terraceDetail)],
+  }),
 };
-export const Japanese: Story = {
+export const Numeral: Story = { args: createArgs('14', { Number: [createWordEntry(fourteen)] }) };
+export const Places: Story = {
+  args: createArgs('par', {
+    Places: [
+      { kind: 'city', city: paris },
+      { kind: 'venue', venue: flore },
+      { kind: 'venue', venue: cluny },
+    ],
+  }),
+};
+export const Nearest: Story = {
   args: {
     languageCode: 'ja',
-    query: 'pinattsu',
-    results: {
-      data: { lines: [createSearchableLine(peanutDetail)], venues: [sensoji], cities: [] },
-    },
+    ...createArgs('pinatto', { [NEAREST_TITLE]: [createLineEntry(peanutDetail)] }),
   },
 };
 export const Blank: Story = { args: { query: '', results: { data: null } } };
-export const NoResult: Story = {
-  args: { query: '100%', results: { data: { lines: [], venues: [], cities: [] } } },
-};
+export const NoResult: Story = { args: createArgs('z'.repeat(100), {}) };
+export const VoiceMissing: Story = VOICE_MISSING;
 export const Loading: Story = { args: { results: LOADING } };
 export const Failed: Story = { args: { results: FAILED } };
 export const Dark: Story = DARK;

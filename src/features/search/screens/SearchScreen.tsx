@@ -1,43 +1,39 @@
-import { useQuery } from '@tanstack/react-query';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { getVenueSource } from '../../../domain/phraseSource';
 import { closeScreen } from '../../../routes/closeScreen';
 import type { RootScreenProps } from '../../../routes/types';
-import { contentKeys } from '../../../runtime/queryKeys';
-import { useRuntime } from '../../../runtime/useRuntime';
-import { loadSearchContent } from '../loadSearchContent';
-import { createSearchIndex, searchContent } from '../searchIndex';
+import { useContentCountryCode } from '../../../runtime/useCountryCode';
+import { useSetting } from '../../../runtime/useSettings';
+import { usePhraseActions } from '../../phrases/hooks/usePhraseActions';
+import { searchPack } from '../searchPack';
+import { useSearchIndex } from '../useSearchIndex';
 import { SearchView } from './SearchScreen.view';
 
 export function SearchScreen({ navigation, route }: RootScreenProps<'Search'>) {
-  const { languageCode } = route.params;
-  const { database } = useRuntime();
-  const {
-    data: index,
-    isError,
-    refetch,
-  } = useQuery({
-    queryKey: contentKeys.searchIndex(languageCode),
-    queryFn: async () =>
-      createSearchIndex(languageCode, await loadSearchContent(database, languageCode)),
-    structuralSharing: false,
-  });
+  const { languageCode, scenarioId, venueId } = route.params;
+  const { data: index, isError, refetch } = useSearchIndex(languageCode);
+  const countryCode = useContentCountryCode(languageCode);
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
-  const results = useMemo(
-    () => index && searchContent(index, deferredQuery),
-    [index, deferredQuery],
-  );
+  const sections = useMemo(() => {
+    if (deferredQuery.trim() === '') return null;
+    const ownerIds = [scenarioId, venueId].filter(id => id !== undefined);
+    return index && searchPack(index, deferredQuery, { countryCode, ownerIds });
+  }, [index, deferredQuery, countryCode, scenarioId, venueId]);
 
   return (
     <SearchView
       languageCode={languageCode}
       query={query}
-      results={{ data: query === '' ? null : results, isError, refetch }}
+      results={{ data: sections, isError, refetch }}
+      people={useSetting('people')}
+      actions={{
+        ...usePhraseActions(),
+        onOpenWord: word => navigation.navigate('Word', { languageCode, wordId: word.id }),
+        onOpenVenue: venue => navigation.navigate('PhraseList', getVenueSource(venue)),
+        onOpenCity: city => navigation.navigate('City', { cityId: city.id, cityName: city.name }),
+      }}
       onChangeQuery={setQuery}
-      onOpenPhrase={phraseId => navigation.navigate('PhraseDetail', { phraseId })}
-      onOpenVenue={venue => navigation.navigate('PhraseList', getVenueSource(venue))}
-      onOpenCity={city => navigation.navigate('City', { cityId: city.id, cityName: city.name })}
       onBack={() => closeScreen(navigation)}
     />
   );

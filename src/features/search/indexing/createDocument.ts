@@ -1,0 +1,69 @@
+import type { LanguageCode } from '../../../domain/models';
+import {
+  getEnglishTerm,
+  isStopWord,
+  listContentTerms,
+  splitEnglishWords,
+} from '../text/englishTerms';
+import {
+  getSoundKey,
+  KANJI,
+  removeEnding,
+  splitForeignWords,
+  splitPronunciation,
+} from '../text/soundKeys';
+import type { Source } from './entries';
+
+/** Shorter keys are particles and articles, which only a short line is indexed by. */
+export const MIN_KEY_LENGTH = 3;
+const MAX_SHORT_LINE_WORD_COUNT = 3;
+
+/** `name` and `line` hold a whole text as one term. */
+export const ENGLISH_FIELDS = ['english', 'keywords', 'context', 'name'] as const;
+export const FOREIGN_FIELDS = ['sound', 'line'] as const;
+export type Field = (typeof ENGLISH_FIELDS)[number] | (typeof FOREIGN_FIELDS)[number];
+
+/** Each field is a list of terms with spaces between them. */
+export type SearchDocument = Partial<Record<Field, string>> & { id: number };
+
+const joinTerms = (terms: string[]) => [...new Set(terms)].join(' ');
+const dropStopWords = (words: string[]) => words.filter(word => !isStopWord(word));
+
+function createEnglishFields({ english, keywords = [], context = '', isMinor }: Source) {
+  const words = splitEnglishWords(english);
+  if (isMinor) return { english: joinTerms(dropStopWords(words).map(getEnglishTerm)) };
+
+  const keywordWords = keywords.map(splitEnglishWords);
+  // Prefixes and typos are of a word as it is spelt, which its term may be far from.
+  const spellings = dropStopWords([...words, ...keywordWords.flat()]).filter(
+    word => !getEnglishTerm(word).startsWith(word.slice(0, -1)),
+  );
+  return {
+    english: joinTerms(words.map(getEnglishTerm)),
+    keywords: joinTerms([...keywordWords.flat().map(getEnglishTerm), ...spellings]),
+    context: joinTerms(dropStopWords(splitEnglishWords(context)).map(getEnglishTerm)),
+    name: joinTerms([words, ...keywordWords].map(name => listContentTerms(name).join(''))),
+  };
+}
+
+function createForeignFields(code: LanguageCode, source: Source) {
+  const { targets = [], pronunciation } = source;
+  // The kana between a line's kanji are fragments. Its pronunciation has the whole words.
+  const spellings = code === 'ja' && pronunciation ? [] : targets.map(splitForeignWords);
+  const forms = [...spellings, splitPronunciation(code, pronunciation ?? '')];
+  const getKey = (word: string) => removeEnding(code, getSoundKey(code, word));
+  const isShort = (words: string[]) => words.length <= MAX_SHORT_LINE_WORD_COUNT;
+  const keys = forms.flatMap(words =>
+    words.map(getKey).filter(key => isShort(words) || key.length >= MIN_KEY_LENGTH),
+  );
+  return {
+    sound: joinTerms([...keys, ...(targets.join('').match(KANJI) ?? [])]),
+    line: joinTerms(
+      forms.filter(words => !source.isMinor && isShort(words)).map(words => getKey(words.join(''))),
+    ),
+  };
+}
+
+export function createDocument(code: LanguageCode, source: Source, id: number): SearchDocument {
+  return { id, ...createEnglishFields(source), ...createForeignFields(code, source) };
+}

@@ -1,0 +1,56 @@
+import type { SearchableLine } from '../../../database/searchableLineRepository';
+import type { City, SlotList, Venue, Word } from '../../../domain/models';
+
+/** An item of a slot list that an entry names. */
+export interface Choice {
+  listId: string;
+  value: string;
+}
+
+export interface Nameable {
+  choices: Choice[];
+  /** The content terms of each English name. */
+  names: string[][];
+}
+
+/** A slot that takes a number or a time. */
+export interface NumericSlot {
+  name: string;
+  values: string[];
+  /** The terms of what it counts, such as nights. */
+  unitTerms: string[];
+}
+
+export interface LineEntry {
+  kind: 'line';
+  line: SearchableLine;
+  numericSlots?: NumericSlot[];
+}
+
+export type Entry =
+  | LineEntry
+  | ({ kind: 'word'; word: Word } & Nameable)
+  | ({ kind: 'item' } & Nameable)
+  | { kind: 'venue'; venue: Venue }
+  | { kind: 'city'; city: City };
+
+export interface SearchContent {
+  lines: SearchableLine[];
+  words: Word[];
+  slotLists: SlotList[];
+  venues: Venue[];
+  cities: City[];
+}
+
+/** An entry with the texts that lead to it. */
+export interface Source {
+  entry: Entry;
+  english: string;
+  keywords?: string[];
+  /** Text that supports a match but does not name the entry. */
+  context?: string;
+  targets?: string[];
+  pronunciation?: string;
+  /** Replies and venues' lines, which are most of a pack, are indexed by content words only. */
+  isMinor?: boolean;
+}

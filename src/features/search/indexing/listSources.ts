@@ -1,0 +1,92 @@
+import type { SearchableLine } from '../../../database/searchableLineRepository';
+import type { SlotItem, SlotList } from '../../../domain/models';
+import { dedupeBy, groupBy } from '../../../utils/collections';
+import { listContentTerms, splitEnglishWords } from '../text/englishTerms';
+import type { Nameable, SearchContent, Source } from './entries';
+
+const isNumeric = (list: SlotList) => list.picker === 'stepper' || list.picker === 'clock';
+
+function createLineSource({ keywords, ...line }: SearchableLine, lists: SlotList[]): Source {
+  const numericSlots = (line.slots ?? []).flatMap(({ name, listId, defaultValue }) => {
+    const list = lists.find(({ id }) => id === listId);
+    if (!list || !isNumeric(list)) return [];
+    const english = list.items.find(({ value }) => value === defaultValue)?.english ?? '';
+    const units = splitEnglishWords(english).filter(word => !/\d/.test(word));
+    return { name, values: list.items.map(({ value }) => value), units };
+  });
+  // A fill-in is indexed without its defaults, so that "peanuts" reaches it only as a choice.
+  const templateWords = line.template?.english.replace(
+    /\{(\w+)\}/g,
+    (_, slotName) => numericSlots.find(({ name }) => name === slotName)?.units.join(' ') ?? '',
+  );
+  const isMinor = line.isReply || line.isVenueLine;
+  return {
+    entry: {
+      kind: 'line',
+      line,
+      numericSlots:
+        line.slots &&
+        numericSlots.map(({ units, ...slot }) => ({ ...slot, unitTerms: listContentTerms(units) })),
+    },
+    english: templateWords ?? line.english,
+    keywords,
+    context: isMinor ? undefined : `${line.ownerTitle} ${line.section ?? ''}`,
+    targets: [line.target, line.feminineForm?.target ?? ''],
+    pronunciation: line.pronunciation,
+    isMinor,
+  };
+}
+
+function createNameable(names: string[], items: (SlotItem & { listId: string })[]): Nameable {
+  return {
+    choices: items.map(({ listId, value }) => ({ listId, value })),
+    names: [...new Set(names)].map(name => listContentTerms(splitEnglishWords(name))),
+  };
+}
+
+/** Returns one function for each entry, so that the caller can spread the work over time. */
+export function listSourceFactories(content: SearchContent): (() => Source)[] {
+  const { lines, words, slotLists, venues, cities } = content;
+  const items = slotLists
+    .filter(list => !isNumeric(list))
+    .flatMap(list => list.items.map(item => ({ ...item, listId: list.id })));
+  const itemsByWordId = groupBy(items, item => item.wordId);
+  const itemsByLabel = groupBy(itemsByWordId.get(undefined) ?? [], item => item.label);
+  const distinctLines = dedupeBy(lines, line =>
+    line.isReply ? `${line.target} ${line.english} ${line.countryCodes}` : line,
+  );
+  return [
+    ...distinctLines.map(line => () => createLineSource(line, slotLists)),
+    ...words.map(word => (): Source => {
+      const wordItems = itemsByWordId.get(word.id) ?? [];
+      const keywords = [...(word.keywords ?? []), ...wordItems.map(({ label }) => label)];
+      // English has borrowed the names of dishes.
+      if (word.topic === 'menu') keywords.push(word.target);
+      return {
+        entry: { kind: 'word', word, ...createNameable([word.english, ...keywords], wordItems) },
+        english: word.english,
+        keywords,
+        context: word.description,
+        targets: [word.target],
+        pronunciation: word.pronunciation,
+      };
+    }),
+    ...[...itemsByLabel].map(([label, labelItems]) => (): Source => {
+      const keywords = labelItems.flatMap(({ target }) => target.match(/[A-ZÀ-Ž].*/) ?? []);
+      const entry = { kind: 'item' as const, ...createNameable([label, ...keywords], labelItems) };
+      return { entry, english: label, keywords };
+    }),
+    ...venues.map(venue => (): Source => ({
+      entry: { kind: 'venue', venue },
+      english: venue.englishName ?? venue.name,
+      keywords: [venue.name],
+      context: `${venue.kind ?? ''} ${venue.scenario.title} ${venue.cityName}`,
+      targets: [venue.name, venue.localName ?? ''],
+    })),
+    ...cities.map(city => (): Source => ({
+      entry: { kind: 'city', city },
+      english: city.name,
+      targets: [city.name, city.localName ?? ''],
+    })),
+  ];
+}

@@ -1,0 +1,73 @@
+import MiniSearch, { type Options } from 'minisearch';
+import type { LanguageCode } from '../../../domain/models';
+import { groupBy } from '../../../utils/collections';
+import {
+  createDocument,
+  ENGLISH_FIELDS,
+  FOREIGN_FIELDS,
+  type SearchDocument,
+} from './createDocument';
+import type { Entry, SearchContent } from './entries';
+import { listSourceFactories } from './listSources';
+
+/** Increase it when the entries, the terms or the library change: stored indexes are then rebuilt. */
+export const INDEX_FORMAT = 1;
+
+const CHUNK_SIZE = 40;
+
+export interface SearchIndex {
+  code: LanguageCode;
+  /** A document's id is the index of its entry. */
+  entries: Entry[];
+  english: MiniSearch<SearchDocument>;
+  foreign: MiniSearch<SearchDocument>;
+  /** The slots that take each list, with the ids of their phrases. */
+  slotsByListId: Map<string, { id: number; name: string }[]>;
+}
+
+function createOptions(fields: readonly string[]): Options<SearchDocument> {
+  return {
+    fields: [...fields],
+    tokenize: text => (text === '' ? [] : text.split(' ')),
+    processTerm: term => term,
+  };
+}
+
+/** Returns the index as text for `parseSearchIndex`. It yields to the UI between chunks. */
+export async function buildSearchIndex(code: LanguageCode, content: SearchContent) {
+  const english = new MiniSearch(createOptions(ENGLISH_FIELDS));
+  const foreign = new MiniSearch(createOptions(FOREIGN_FIELDS));
+  const yieldToUi = () => new Promise<void>(resolve => setTimeout(resolve, 0));
+  const entries: Entry[] = [];
+  for (const [id, createSource] of listSourceFactories(content).entries()) {
+    const source = createSource();
+    const document = createDocument(code, source, id);
+    entries.push(source.entry);
+    english.add(document);
+    foreign.add(document);
+    if ((id + 1) % CHUNK_SIZE === 0) await yieldToUi();
+  }
+  const jsonLines: string[] = [];
+  for (const part of [entries, english, foreign]) {
+    await yieldToUi();
+    jsonLines.push(JSON.stringify(part));
+  }
+  return jsonLines.join('\n');
+}
+
+export function parseSearchIndex(code: LanguageCode, text: string): SearchIndex {
+  const [entriesJson = '', englishJson = '', foreignJson = ''] = text.split('\n');
+  const entries = JSON.parse(entriesJson) as Entry[];
+  const slots = entries.flatMap((entry, id) =>
+    entry.kind === 'line' && entry.line.slots
+      ? entry.line.slots.map(slot => ({ ...slot, id }))
+      : [],
+  );
+  return {
+    code,
+    entries,
+    english: MiniSearch.loadJSON(englishJson, createOptions(ENGLISH_FIELDS)),
+    foreign: MiniSearch.loadJSON(foreignJson, createOptions(FOREIGN_FIELDS)),
+    slotsByListId: groupBy(slots, slot => slot.listId),
+  };
+}

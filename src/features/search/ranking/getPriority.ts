@@ -1,0 +1,40 @@
+import type { SearchableLine } from '../../../database/searchableLineRepository';
+import type { Entry } from '../indexing/entries';
+
+export interface SearchContext {
+  countryCode: string | null;
+  /** The ids of the scenario and the venue that the traveller is looking at. */
+  ownerIds: string[];
+}
+
+function getEnglishLinePriority(line: SearchableLine, isHere: boolean): number {
+  if (line.isSmallTalk) return 0.4;
+  const ownerFactor = isHere ? 1.2 : line.isVenueLine ? 0.65 : 1;
+  if (line.speakerRole === 'staff') return ownerFactor * (line.isReply ? 0.55 : 0.65);
+  if (line.isReply) return ownerFactor * 0.8;
+  return ownerFactor * (line.isKeyPhrase ? 1.1 : 1) * (line.isEssential ? 1.06 : 1);
+}
+
+function getForeignLinePriority(line: SearchableLine, isHere: boolean): number {
+  const ownerFactor = isHere ? 1.1 : line.isVenueLine ? 0.85 : 1;
+  const roleFactor = line.speakerRole === 'staff' ? 0.95 : line.isKeyPhrase ? 0.94 : 0.9;
+  return ownerFactor * roleFactor * (line.isSmallTalk ? 0.8 : 1);
+}
+
+/** An English query is for something to say. One in the language is for something heard or read. */
+export function getPriority(entry: Entry, isEnglish: boolean, context: SearchContext): number {
+  switch (entry.kind) {
+    case 'line': {
+      const isHere = context.ownerIds.includes(entry.line.ownerId);
+      return (isEnglish ? getEnglishLinePriority : getForeignLinePriority)(entry.line, isHere);
+    }
+    case 'word':
+      return isEnglish ? 0.88 : 1.15;
+    case 'venue':
+      return 0.85;
+    case 'city':
+      return 1;
+    case 'item':
+      return 0;
+  }
+}

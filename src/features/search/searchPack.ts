@@ -1,0 +1,92 @@
+import type { SlotValues } from '../../domain/models';
+import { dedupeBy, groupBy, sortBy } from '../../utils/collections';
+import { findNumber } from './findNumber';
+import type { Entry } from './indexing/entries';
+import type { SearchIndex } from './indexing/searchIndex';
+import type { SearchContext } from './ranking/getPriority';
+import { rankEntries } from './ranking/rankEntries';
+import type { Result } from './ranking/scoreReading';
+
+export const MAX_QUERY_LENGTH = 100;
+
+export const SAY_TITLE = 'You can say';
+export const NEAREST_TITLE = 'Nearest, not an exact match';
+const WORD_TITLES: Record<string, string> = { menu: 'On the menu', sign: 'On signs' };
+
+/** The best results, whatever their sections, are the first rows on the screen. */
+const LEADING_COUNT = 5;
+const MAX_VISIBLE_COUNT = 6;
+const MAX_NEAREST_COUNT = 10;
+/** Of the best result's score. */
+const MIN_MATCH_SHARE = 0.35;
+const MIN_NEAREST_SHARE = 0.6;
+
+export interface ResultRow {
+  entry: Entry;
+  slotValues: SlotValues;
+}
+
+export interface ResultSection {
+  title: string;
+  rows: ResultRow[];
+  /** How many rows show before "Show more". */
+  visibleCount: number;
+}
+
+function getSectionTitle({ entry, isMatch }: Result): string {
+  if (!isMatch) return NEAREST_TITLE;
+  if (entry.kind === 'word') return WORD_TITLES[entry.word.topic] ?? 'Words';
+  if (entry.kind !== 'line') return 'Places';
+  return entry.line.speakerRole === 'staff' ? 'You may hear' : SAY_TITLE;
+}
+
+function dropWeakResults(results: Result[]): Result[] {
+  const bestScore = results[0]?.score ?? 0;
+  const matches = results.filter(
+    ({ isMatch, score }) => isMatch && score >= bestScore * MIN_MATCH_SHARE,
+  );
+  const scoreToBeat = Math.max(
+    matches[LEADING_COUNT - 1]?.score ?? 0,
+    bestScore * MIN_NEAREST_SHARE,
+  );
+  const nearest = results.filter(({ isMatch, score }) => !isMatch && score >= scoreToBeat);
+  return sortBy([...matches, ...nearest.slice(0, MAX_NEAREST_COUNT)], ({ score }) => -score);
+}
+
+function createSections(results: Result[]): ResultSection[] {
+  const [best] = results;
+  const leadingResults = results.slice(0, LEADING_COUNT);
+  const isWordOrLine = best?.entry.kind === 'word' || best?.entry.kind === 'line';
+  const firstTitles = best?.isEnglish && best.isMatch && isWordOrLine ? [SAY_TITLE] : [];
+  const leadingTitles = sortBy([...new Set(leadingResults.map(getSectionTitle))], title =>
+    firstTitles.includes(title) ? 0 : 1,
+  );
+  const rowsByTitle = groupBy(results, getSectionTitle);
+  return dedupeBy([...leadingTitles, ...rowsByTitle.keys()], title => title).map((title, index) => {
+    const rows = rowsByTitle.get(title) ?? [];
+    const leadingCount = rows.filter(row => leadingResults.includes(row)).length;
+    const visibleCount = index < leadingTitles.length - 1 ? leadingCount : MAX_VISIBLE_COUNT;
+    return { title, rows, visibleCount };
+  });
+}
+
+/** Returns no section when nothing is near `query`. */
+export function searchPack(
+  index: SearchIndex,
+  query: string,
+  context: SearchContext,
+): ResultSection[] {
+  const input = query.slice(0, MAX_QUERY_LENGTH).normalize('NFKC').trim();
+  const results = dropWeakResults(rankEntries(index, input, context));
+  const number = findNumber(index, input);
+  if (!number) return createSections(results);
+
+  const rows = [number.word, ...number.parts].map(word => ({
+    entry: { kind: 'word' as const, word, choices: [], names: [] },
+    slotValues: {},
+  }));
+  const otherResults = results.filter(
+    ({ entry, isMatch }) => isMatch && !(entry.kind === 'word' && entry.word.id === number.word.id),
+  );
+  return [{ title: 'Number', rows, visibleCount: rows.length }, ...createSections(otherResults)];
+}

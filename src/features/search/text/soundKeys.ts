@@ -1,0 +1,95 @@
+import { toRomaji } from 'wanakana';
+import type { LanguageCode } from '../../../domain/models';
+import { foldAccents } from '../../../utils/foldAccents';
+
+type Rewrites = [RegExp, string][];
+
+const GREEK_LETTERS = 'αβγδεζηθικλμνξοπρσςτυφχψω';
+const GREEK_IN_LATIN = 'a v g d e z i th i k l m n x o p r s s t y f x ps o'.split(' ');
+const KANA_RUN = /[\u3041-\u30fa\u30fc]+/g;
+export const KANJI = /[\u4e00-\u9fff]/g;
+const MIN_INFLECTED_LENGTH = 6;
+
+const LATIN_REWRITES: Rewrites = [
+  [/ß/g, 'ss'],
+  [/œ/g, 'oe'],
+  [/ph/g, 'f'],
+  [/t?s?ch|sh/g, 's'],
+  [/c(?=[eiy])|t?z|ts/g, 's'],
+  [/qu?|c/g, 'k'],
+  [/h/g, ''],
+  [/oo|ou/g, 'u'],
+  [/ee|y/g, 'i'],
+  [/w/g, 'v'],
+];
+
+/** Make the usual ways of typing a word equal: by its spelling, by ear, or in a romanisation. */
+const REWRITES: Partial<Record<LanguageCode, Rewrites>> = {
+  de: [[/([aou])e/g, '$1'], ...LATIN_REWRITES],
+  es: [[/ll/g, 'y'], [/j/g, 'h'], ...LATIN_REWRITES, [/v/g, 'b']],
+  el: [
+    [/th|8/g, 't'],
+    [/([dg])h/g, '$1'],
+    [/ph/g, 'f'],
+    [/[kc]?h|ks/g, 'x'],
+    [/o[ouy]/g, 'u'],
+    [/([ae])[uyv]/g, '$1f'],
+    [/ee|y/g, 'i'],
+    [/[eo]i/g, 'i'],
+    [/ai/g, 'e'],
+    [/g(?=[ie])/g, 'i'],
+    [/n[td]/g, 'd'],
+    [/m[pb]/g, 'b'],
+    [/c/g, 'k'],
+    [/z/g, 's'],
+    [/w/g, 'o'],
+  ],
+  ja: [
+    [/s[hy]/g, 's'],
+    [/t?ch|t[sy]/g, 't'],
+    [/j|zy/g, 'z'],
+    [/f/g, 'h'],
+    [/l/g, 'r'],
+    [/c/g, 'k'],
+    [/m(?=[bp])/g, 'n'],
+    // The particles は and を are typed either as they are written or as they sound.
+    [/wa/g, 'ha'],
+    [/wo/g, 'o'],
+    [/o[ou]+/g, 'o'],
+    [/ei/g, 'e'],
+    // These vowels are whispered.
+    [/s[iu](?=[kt])|su$/g, 's'],
+  ],
+};
+
+function romanise(text: string): string {
+  const latinText = text.normalize('NFKC').replace(KANA_RUN, run => toRomaji(run));
+  return foldAccents(latinText).replace(
+    /[α-ω]/g,
+    letter => GREEK_IN_LATIN[GREEK_LETTERS.indexOf(letter)] ?? letter,
+  );
+}
+
+/** Splits text in any of the packs' scripts into Latin words. Kanji are dropped. */
+export function splitForeignWords(text: string): string[] {
+  return romanise(text).match(/[a-z0-9ßœ]+/g) ?? [];
+}
+
+/** Splits a respelling such as "mehr-SEE", in which an h after a vowel is silent. */
+export function splitPronunciation(code: LanguageCode, pronunciation: string): string[] {
+  const text = code === 'ja' ? pronunciation : pronunciation.replace(/([aeiou])h/gi, '$1');
+  return splitForeignWords(text.replace(/[-’']/g, ''));
+}
+
+export function getSoundKey(code: LanguageCode, word: string): string {
+  return (REWRITES[code] ?? LATIN_REWRITES)
+    .reduce((key, [pattern, replacement]) => key.replace(pattern, replacement), word)
+    .replace(/([a-z])\1+/g, '$1');
+}
+
+/** Drops the final vowels of a long key, where most of these languages inflect. */
+export function removeEnding(code: LanguageCode, key: string): string {
+  return code === 'ja' || key.length < MIN_INFLECTED_LENGTH
+    ? key
+    : key.replace(/[aeiou]{1,2}$/, '');
+}
