@@ -64,13 +64,13 @@ describe('a double tap', () => {
     await pressTwice('A coffee, thanks.');
     await screen.findByRole('button', { name: 'Slow' });
     await pressControl('Back');
-    expect(await screen.findByRole('button', { name: 'What would you like?' })).toBeVisible();
+    expect(await screen.findByRole('tab', { name: 'Ordering' })).toBeVisible();
   });
 
   test('on Back closes one screen', async () => {
     await launchApp();
     await openPhrase('Café', 'A coffee, thanks.');
     await pressTwice('Back');
-    expect(await screen.findByRole('button', { name: 'What would you like?' })).toBeVisible();
+    expect(await screen.findByRole('tab', { name: 'Ordering' })).toBeVisible();
   });
 });

@@ -20,7 +20,7 @@ describe('favourites', () => {
     await screen.findByText('Il conto.');
     const texts = screen
       .getAllByText(/ French$| Italian$|^Il conto|^Un café/)
-      .map(text => text.props.children);
+      .map(text => [text.props.children].flat().join(''));
     expect(texts).toEqual(['🇫🇷 French', 'Un café, merci.', '🇮🇹 Italian', 'Il conto.']);
   });
 

@@ -1,4 +1,4 @@
-import { Children, Fragment, type ReactNode } from 'react';
+import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { radius, spacing } from '../../theme/tokens';
 import { createStyles } from '../../theme/useTheme';
@@ -19,7 +19,7 @@ export function RowGroup({ children }: { children: ReactNode }) {
   return (
     <View style={styles.card}>
       {Children.toArray(children).map((child, index) => (
-        <Fragment key={index}>
+        <Fragment key={isValidElement(child) ? child.key : index}>
           {index > 0 && <View style={styles.divider} />}
           {child}
         </Fragment>

@@ -8,6 +8,8 @@ import { formatList } from '../../utils/format';
 export const START_TITLE = 'Start here';
 /** More would push the key phrases too far down. */
 const MAX_PHRASES_PER_ENTRY = 2;
+/** About two screens. */
+const MAX_SECTION_ROW_COUNT = 14;
 
 /** Everything that one phrase list shows. */
 export interface PhraseCollection {
@@ -31,7 +33,20 @@ interface Traveller {
   hasCards: boolean;
 }
 
-const createRows = (phrases: Phrase[]) => phrases.map(phrase => ({ phrase, slotValues: {} }));
+// One shared object keeps the memoised rows from rendering again.
+const DEFAULT_VALUES: SlotValues = {};
+
+function createRows(phrases: Phrase[]): PhraseSection['rows'] {
+  return phrases.map(phrase => ({ phrase, slotValues: DEFAULT_VALUES }));
+}
+
+function splitSection({ title, rows }: PhraseSection): PhraseSection[] {
+  const partCount = Math.max(1, Math.ceil(rows.length / MAX_SECTION_ROW_COUNT));
+  return Array.from({ length: partCount }, (_part, index) => ({
+    title: index === 0 ? title : `${title} ${index + 1}`,
+    rows: rows.slice(index * MAX_SECTION_ROW_COUNT, (index + 1) * MAX_SECTION_ROW_COUNT),
+  }));
+}
 
 /** The venue's most useful phrase, then the scenario's key phrases. */
 function listLeadingPhrases(
@@ -73,7 +88,9 @@ export function createPhraseSections(
       rows: createRows(sortBy(venuePhrases, phrase => (phrase.isSmallTalk ? 1 : 0))),
     },
     ...[...namedSections].map(([title, phrases]) => ({ title, rows: createRows(phrases) })),
-  ].filter(({ title, rows }) => rows.length > 0 || (title === START_TITLE && hasCards));
+  ]
+    .filter(({ title, rows }) => rows.length > 0 || (title === START_TITLE && hasCards))
+    .flatMap(splitSection);
 }
 
 /** The venue's note, then those of the scenario that hold in the country. */

@@ -41,7 +41,7 @@ export function LineRow({
   const styles = useStyles();
   const tone = isHeard ? 'success' : 'primary';
   return (
-    <View style={styles.row}>
+    <View testID="phrase-row" style={styles.row}>
       <Touchable
         label={meaning}
         accessibilityHint="Opens the phrase and its replies"

@@ -2,6 +2,7 @@ import Ear from 'lucide-react-native/icons/ear';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactNode } from 'react';
 import { Badge } from '../../../components/ui/Badge';
+import { getFavouriteKey } from '../../../domain/favourites';
 import type { CardReference, Phrase, SlotValues } from '../../../domain/models';
 import { useResolvedLine } from '../../../runtime/useLineContext';
 import { CountryBadge } from './CountryBadge';
@@ -25,7 +26,7 @@ interface PhraseRowProps extends Pick<
 
 export const PhraseRow = memo(function PhraseRow({
   phrase,
-  slotValues,
+  slotValues = {},
   badge,
   actions,
   ...accessibilityProps
@@ -38,7 +39,7 @@ export const PhraseRow = memo(function PhraseRow({
   const isHeard = phrase.speakerRole === 'staff';
   return (
     <LineRow
-      line={{ ...line, id: `${id} ${line.target}`, phraseId: id, languageCode }}
+      line={{ ...line, id: getFavouriteKey({ phrase, slotValues }), phraseId: id, languageCode }}
       meaning={line.english}
       isHeard={isHeard}
       onPress={() => actions.onOpen(id, slotValues)}

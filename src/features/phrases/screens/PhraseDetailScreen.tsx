@@ -17,7 +17,7 @@ export function PhraseDetailScreen({
   const favourite = useFavourite(phrase, slotValues);
   const { starPhrase, unstarPhrase } = useFavouriteActions();
 
-  const chosenEnglish = route.params.slotValues && line?.english;
+  const chosenEnglish = Object.keys(slotValues).length > 0 && line?.english;
   useEffect(() => {
     if (chosenEnglish) AccessibilityInfo.announceForAccessibility(chosenEnglish);
   }, [chosenEnglish]);
