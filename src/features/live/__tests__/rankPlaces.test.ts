@@ -124,6 +124,14 @@ describe('a site that contains the traveller', () => {
     expect(rankIds([park, createPlace('pharmacy', 6)], [garden])).toEqual(['pharmacy', 'garden']);
   });
 
+  test.each([
+    [0, 'pharmacy'],
+    [9, 'garden'],
+  ])('10 m from its own position, with a pharmacy at %i m, gives %s', (northM, expectedId) => {
+    const venue = { ...garden, ...getPosition(10) };
+    expect(rankIds([park, createPlace('pharmacy', northM)], [venue])[0]).toBe(expectedId);
+  });
+
   test('yields to a site inside it', () => {
     const museum = createPlace('museum', 50, { outline: [createSquare(50, 80)] });
     expect(rankIds([park, museum])).toEqual(['museum', 'park']);

@@ -1,12 +1,16 @@
 import { dedupeBy, sortBy } from '../../../utils/collections';
-import { getDistanceM } from '../../../utils/geometry';
+import { getDistanceM, type Position } from '../../../utils/geometry';
 import { type Candidate, listCandidates, type RankingInput } from './listCandidates';
 import { getOwnerId, HERE_DISTANCE_M, type LocatedOption } from './liveOption';
 
 export const MAX_CHIP_COUNT = 5;
 const MIN_MARGIN_M = 8;
-/** A minor place competes as if it were this share of the margin farther away. */
-const MINOR_PENALTY_SHARE = 0.5;
+/** A minor place competes for the card as if it were this much farther away. */
+const MINOR_PENALTY_M = 3;
+/** A site yields to a place within this many margins: one alone misses a third of all positions. */
+const SITE_YIELD_FACTOR = 1.5;
+/** Near its own position, a venue's site yields only to a place this many times nearer. */
+const VENUE_CENTRE_FACTOR = 4;
 
 function getMarginM(accuracyM: number): number {
   return Math.max(MIN_MARGIN_M, Math.min(HERE_DISTANCE_M, accuracyM));
@@ -18,14 +22,27 @@ function getSizeM({ option: { footprint, distanceM } }: Candidate): number {
   return distances ? Math.max(...distances) : (footprint.radiusM ?? 0) + distanceM;
 }
 
-function selectCard(nearestFirst: Candidate[], marginM: number): Candidate | undefined {
-  const isAtPlace = nearestFirst.some(
-    ({ isSite, isMinor, rankingDistanceM }) => !isSite && !isMinor && rankingDistanceM <= marginM,
+function getCardDistanceM({ rankingDistanceM, isMinor }: Candidate): number {
+  return rankingDistanceM + (isMinor ? MINOR_PENALTY_M : 0);
+}
+
+function removeYieldingSites(nearestFirst: Candidate[], position: Position, marginM: number) {
+  const placeDistanceM = nearestFirst.find(({ isSite }) => !isSite)?.rankingDistanceM ?? Infinity;
+  if (placeDistanceM > SITE_YIELD_FACTOR * marginM) return nearestFirst;
+  return nearestFirst.filter(
+    ({ isSite, option: { venue } }) =>
+      !isSite ||
+      (venue &&
+        getDistanceM(position, venue) <
+          Math.min(HERE_DISTANCE_M, VENUE_CENTRE_FACTOR * placeDistanceM)),
   );
-  const contenders = isAtPlace ? nearestFirst.filter(({ isSite }) => !isSite) : nearestFirst;
-  const limitM = (contenders[0]?.rankingDistanceM ?? 0) + marginM;
-  const withinMargin = contenders.filter(({ rankingDistanceM }) => rankingDistanceM <= limitM);
-  return sortBy(withinMargin, ({ rank }) => rank)[0];
+}
+
+/** Among the candidates within the margin of the nearest, the best rank wins, then the nearer. */
+function selectCard(candidates: Candidate[], marginM: number): Candidate | undefined {
+  const limitM = Math.min(...candidates.map(getCardDistanceM)) + marginM;
+  const contenders = candidates.filter(candidate => getCardDistanceM(candidate) <= limitM);
+  return sortBy(sortBy(contenders, getCardDistanceM), ({ rank }) => rank)[0];
 }
 
 /** Takes the nearest options, after making room for the nearest venue. */
@@ -39,13 +56,9 @@ function selectChips(otherOptions: LocatedOption[]): LocatedOption[] {
 /** Returns the card's option followed by the chips, or an empty list when nothing matches. */
 export function rankPlaces(input: RankingInput, accuracyM: number): LocatedOption[] {
   const marginM = getMarginM(accuracyM);
-  const candidates = listCandidates(input).map(candidate => ({
-    ...candidate,
-    rankingDistanceM:
-      candidate.rankingDistanceM + (candidate.isMinor ? MINOR_PENALTY_SHARE * marginM : 0),
-  }));
-  const nearestFirst = sortBy(sortBy(candidates, getSizeM), item => item.rankingDistanceM);
-  const card = selectCard(nearestFirst, marginM);
+  const smallestFirst = sortBy(listCandidates(input), getSizeM);
+  const nearestFirst = sortBy(smallestFirst, ({ rankingDistanceM }) => rankingDistanceM);
+  const card = selectCard(removeYieldingSites(nearestFirst, input.position, marginM), marginM);
   if (!card) return [];
 
   const options = [card, ...nearestFirst].map(({ option }) => option);
