@@ -1,53 +1,53 @@
 cafe:
-  ask_seat_free: { gloss: 'Is this seat free?', keywords: [taken, chair, available, may i sit], isWidgetEligible: true }
+  ask_seat_free: { gloss: 'Is this seat free?', keywords: [taken, chair, available, may i sit, anyone sitting here, sit here], isWidgetEligible: true }
   ask_order_at_counter: { gloss: 'Do I order at the counter?', keywords: [table service, pay first, bar, waiter] }
-  order_espresso: { gloss: 'An espresso, please.', keywords: [coffee, short black, shot, caffeine], isKeyPhrase: true, isWidgetEligible: true }
+  order_espresso: { gloss: 'An espresso, please.', keywords: [coffee, short black, shot, caffeine, cup of coffee], isKeyPhrase: true, isWidgetEligible: true }
   order_milky_coffee: { gloss: 'A coffee with milk, please.', keywords: [latte, cappuccino, flat white, white coffee], isKeyPhrase: true, isWidgetEligible: true }
   order_black_coffee: { gloss: 'A large black coffee, please.', keywords: [americano, filter, drip, long black] }
-  order_tea: { gloss: 'A tea, please.', keywords: [cuppa, hot drink, brew, english breakfast], isKeyPhrase: true, isWidgetEligible: true }
+  order_tea: { gloss: 'A tea, please.', keywords: [cuppa, hot drink, brew, english breakfast, cup of tea], isKeyPhrase: true, isWidgetEligible: true }
   order_orange_juice: { gloss: 'An orange juice, please.', keywords: [oj, fresh, squeezed, fruit drink] }
   ask_decaf: { gloss: 'Do you have decaf?', keywords: [decaffeinated, caffeine free, coffee], isWidgetEligible: true }
   ask_oat_milk: { gloss: 'Do you have oat milk?', keywords: [plant milk, non dairy, vegan milk, oatly], isWidgetEligible: true }
   ask_iced_coffee: { gloss: 'Do you do iced coffee?', keywords: [cold brew, frappe, ice latte], isWidgetEligible: true }
-  order_takeaway: { gloss: 'To take away, please.', keywords: [to go, takeout, carry out, takeaway], isKeyPhrase: true, isWidgetEligible: true }
-  order_for_here: { gloss: 'To have here, please.', keywords: [eat in, dine in, for here, sit in], isWidgetEligible: true }
-  ask_wifi_password: { gloss: 'What’s the Wi-Fi password?', keywords: [wifi, internet, code, network, online] }
+  order_takeaway: { gloss: 'To take away, please.', keywords: [to go, takeout, carry out, takeaway, coffee to go], isKeyPhrase: true, isWidgetEligible: true }
+  order_for_here: { gloss: 'To have here, please.', keywords: [eat in, dine in, for here, sit in, to stay], isWidgetEligible: true }
+  ask_wifi_password: { gloss: 'What’s the Wi-Fi password?', keywords: [wifi, internet, code, network, online, wifi access] }
   ask_charge_phone: { gloss: 'May I charge my phone here?', keywords: [socket, outlet, plug in, battery dead] }
   ask_warm_baby_bottle: { gloss: 'Could you warm up my baby’s bottle?', keywords: [heat milk, formula, feeding, infant, microwave] }
   ask_amount_owed: { gloss: 'How much do I owe you?', keywords: [pay, bill, check, total], isKeyPhrase: true, answerInput: price }
 
 restaurant:
-  book_table: { gloss: 'I’d like to book a table for [two] [tomorrow] at [eight o’clock].', keywords: [reserve, reservation, dinner, lunch], isFillIn: true }
-  ask_table: { gloss: 'A table for [two], please.', keywords: [seat, people, party of, dinner, lunch], isKeyPhrase: true, isFillIn: true, isWidgetEligible: true }
+  book_table: { gloss: 'I’d like to book a table for [two] [tomorrow] at [eight o’clock].', keywords: [reserve, reservation, dinner, lunch, tonight, make a reservation], isFillIn: true }
+  ask_table: { gloss: 'A table for [two], please.', keywords: [seat, people, party of, dinner, lunch, free table], isKeyPhrase: true, isFillIn: true, isWidgetEligible: true }
   state_table_booking: { gloss: 'I’ve booked a table in the name of [Smith].', keywords: [reservation, reserved, booking, under], isFillIn: true }
-  ask_sit_outside: { gloss: 'Can we sit outside?', keywords: [terrace, patio, outdoors, garden], isWidgetEligible: true }
+  ask_sit_outside: { gloss: 'Can we sit outside?', keywords: [terrace, patio, outdoors, garden, table outside, outdoor seating], isWidgetEligible: true }
   ask_kitchen_open: { gloss: 'Is the kitchen still open?', keywords: [serving food, late, last orders] }
   ask_wheelchair_table: { gloss: 'Do you have a table with room for a wheelchair?', keywords: [accessible, disabled, step free, space] }
   ask_high_chair: { gloss: 'Do you have a high chair?', keywords: [highchair, baby seat, toddler, booster] }
   ask_menu: { gloss: 'The menu, please.', keywords: [card, see dishes, food list, wine list], isKeyPhrase: true, isWidgetEligible: true }
   ask_english_menu: { gloss: 'Do you have a menu in English?', keywords: [translation, translated, card] }
-  ask_recommendation: { gloss: 'What do you recommend?', keywords: [suggest, best dish, special, speciality, local food], isKeyPhrase: true, isWidgetEligible: true }
+  ask_recommendation: { gloss: 'What do you recommend?', keywords: [suggest, best dish, special, speciality, local food, what is good, popular, house specialty], isKeyPhrase: true, isWidgetEligible: true }
   ask_set_menu: { gloss: 'Is there a set menu?', keywords: [lunch deal, fixed price, prix fixe, daily special], isWidgetEligible: true }
-  ask_dish_spicy: { gloss: 'Is it spicy?', keywords: [hot, chilli, mild, chili], isWidgetEligible: true }
-  order_dish: { gloss: '[This dish], please.', keywords: [order, i will have, i would like, food, meal], isKeyPhrase: true, isFillIn: true, isWidgetEligible: true }
+  ask_dish_spicy: { gloss: 'Is it spicy?', keywords: [hot, chilli, mild, chili, not spicy, too spicy], isWidgetEligible: true }
+  order_dish: { gloss: '[This dish], please.', keywords: [order, i will have, i would like, food, meal, ready to order, hungry], isKeyPhrase: true, isFillIn: true, isWidgetEligible: true }
   order_without_food: { gloss: 'Without [onion], please.', keywords: ['no', leave out, hold the, remove], isFillIn: true }
   order_meat_well_done: { gloss: 'Well done, please.', keywords: [steak, cooked through, meat, not pink], isWidgetEligible: true }
   order_meat_medium_rare: { gloss: 'Medium rare, please.', keywords: [steak, pink, meat cooking], isWidgetEligible: true }
   ask_plain_child_dish: { gloss: 'Could you make something plain for my child?', keywords: [kids menu, children, no sauce, picky eater, small portion] }
   order_to_share: { gloss: 'We’d like to share this.', keywords: [extra plate, between two, split dish] }
-  ask_tap_water: { gloss: 'Some tap water, please.', keywords: [jug, carafe, free water, glass, pitcher], isWidgetEligible: true }
-  order_bottled_water: { gloss: 'A bottle of still water, please.', keywords: [mineral, flat, no gas, drink] }
+  ask_tap_water: { gloss: 'Some tap water, please.', keywords: [jug, carafe, free water, glass, pitcher, water, glass of water, thirsty], isWidgetEligible: true }
+  order_bottled_water: { gloss: 'A bottle of still water, please.', keywords: [mineral, flat, no gas, drink, water, bottled water, thirsty] }
   ask_more_bread: { gloss: 'Some more bread, please.', keywords: [extra, basket, refill] }
-  ask_cutlery: { gloss: 'Could I have a knife and fork?', keywords: [cutlery, silverware, utensils] }
+  ask_cutlery: { gloss: 'Could I have a knife and fork?', keywords: [cutlery, silverware, utensils, spoon] }
   report_wrong_order: { gloss: 'I didn’t order this.', keywords: [wrong dish, mistake, mix up, not mine] }
-  report_food_waiting: { gloss: 'We’re still waiting for our food.', keywords: [slow, late, missing dish, where is my order] }
-  report_undercooked: { gloss: 'This isn’t cooked through.', keywords: [raw, undercooked, send back, complain] }
-  praise_food: { gloss: 'That was delicious!', keywords: [tasty, yummy, compliments, great meal], isWidgetEligible: true }
+  report_food_waiting: { gloss: 'We’re still waiting for our food.', keywords: [slow, late, missing dish, where is my order, taking too long, food not arrived] }
+  report_undercooked: { gloss: 'This isn’t cooked through.', keywords: [raw, undercooked, send back, complain, food is cold] }
+  praise_food: { gloss: 'That was delicious!', keywords: [tasty, yummy, compliments, great meal, very good, lovely meal, enjoyed], isWidgetEligible: true }
   ask_pack_leftovers: { gloss: 'Can I take the rest away?', keywords: [doggy bag, leftovers, box, wrap up, to go] }
-  ask_bill: { gloss: 'The bill, please.', keywords: [check, pay, tab, can i have the bill], isKeyPhrase: true, answerInput: price, isWidgetEligible: true }
-  ask_split_bill: { gloss: 'Can we pay separately?', keywords: [split the bill, separate checks, go dutch, divide], isWidgetEligible: true }
-  ask_service_included: { gloss: 'Is service included?', keywords: [tip, gratuity, tipping, cover charge], isWidgetEligible: true }
-  report_bill_error: { gloss: 'I think there’s a mistake in the bill.', keywords: [check wrong, overcharged, error, too much] }
+  ask_bill: { gloss: 'The bill, please.', keywords: [check, pay, tab, can i have the bill, like to pay, get the check], isKeyPhrase: true, answerInput: price, isWidgetEligible: true }
+  ask_split_bill: { gloss: 'Can we pay separately?', keywords: [split the bill, separate checks, go dutch, divide, split the check, pay individually], isWidgetEligible: true }
+  ask_service_included: { gloss: 'Is service included?', keywords: [tip, gratuity, tipping, cover charge, service charge, should i tip], isWidgetEligible: true }
+  report_bill_error: { gloss: 'I think there’s a mistake in the bill.', keywords: [check wrong, overcharged, error, too much, charged twice, wrong bill] }
 
 bakery:
   ask_last_in_queue: { gloss: 'Who’s last in the queue?', keywords: [line, turn, waiting, next] }
@@ -70,7 +70,7 @@ bar:
   order_without_ice: { gloss: 'No ice, please.', keywords: [without ice, neat, cubes], isWidgetEligible: true }
   ask_bar_snacks: { gloss: 'Is there anything to eat?', keywords: [snacks, nibbles, food, tapas] }
   make_toast: { gloss: 'Cheers!', keywords: [toast, to your health, clink, bottoms up], isKeyPhrase: true, isWidgetEligible: true }
-  order_same_again: { gloss: 'The same again, please.', keywords: [another round, refill, one more], isKeyPhrase: true, isWidgetEligible: true }
+  order_same_again: { gloss: 'The same again, please.', keywords: [another round, refill, one more, another beer, another drink, another one], isKeyPhrase: true, isWidgetEligible: true }
   offer_round: { gloss: 'This round is on me.', keywords: [my treat, i will pay, buy drinks], isWidgetEligible: true }
   ask_smoking_area: { gloss: 'Where can I smoke?', keywords: [cigarette, vape, smoking area] }
   report_harassment: { gloss: 'That person is bothering me. Can you help?', keywords: [harassing, creepy, unsafe, ask for angela] }
@@ -78,8 +78,8 @@ bar:
 
 hotel:
   check_in_hotel: { gloss: 'I have a booking in the name of [Smith].', keywords: [check in, reservation, reserved, reception], isKeyPhrase: true, isFillIn: true }
-  ask_room_for_nights: { gloss: 'Do you have a room for [two] people for [three] nights?', keywords: [vacancy, available, book, stay, accommodation], isFillIn: true }
-  ask_room_price: { gloss: 'How much is it per night?', keywords: [rate, cost, price, room], answerInput: price }
+  ask_room_for_nights: { gloss: 'Do you have a room for [two] people for [three] nights?', keywords: [vacancy, available, book, stay, accommodation, double room, single room, rooms available], isFillIn: true }
+  ask_room_price: { gloss: 'How much is it per night?', keywords: [rate, cost, price, room, nightly], answerInput: price }
   ask_room_ready: { gloss: 'Is the room ready yet?', keywords: [early check in, arrive early, available], answerInput: time, isWidgetEligible: true }
   ask_twin_beds: { gloss: 'We’d like two separate beds.', keywords: [twin room, singles, two beds] }
   ask_double_bed: { gloss: 'We’d like a double bed.', keywords: [queen, king, couple], isWidgetEligible: true }
@@ -89,33 +89,33 @@ hotel:
   ask_breakfast_included: { gloss: 'Is breakfast included?', keywords: [in the price, free, morning meal], isWidgetEligible: true }
   ask_breakfast_time: { gloss: 'What time is breakfast?', keywords: [when, served, hours, morning], isKeyPhrase: true, answerInput: time, isWidgetEligible: true }
   ask_hotel_parking: { gloss: 'Do you have parking?', keywords: [car park, garage, lot, valet], isWidgetEligible: true }
-  ask_more_towels: { gloss: 'Could we have more towels?', keywords: [extra, fresh, clean, housekeeping] }
+  ask_more_towels: { gloss: 'Could we have more towels?', keywords: [extra, fresh, clean, housekeeping, another towel] }
   ask_borrow_item: { gloss: 'Could I borrow [a hairdryer]?', keywords: [lend, need, extra, pillow, blanket, iron], isFillIn: true }
   ask_medicine_fridge: { gloss: 'Could you keep my medicine in a fridge?', keywords: [insulin, refrigerate, cold, medication, cool] }
   ask_laundry_service: { gloss: 'Do you have a laundry service?', keywords: [wash clothes, dry cleaning, washing, ironing] }
   ask_wake_up_call: { gloss: 'Could you wake me at [six o’clock]?', keywords: [alarm, wake up call, morning], isFillIn: true }
-  report_room_fault: { gloss: '[The air conditioning] isn’t working.', keywords: [broken, fix, out of order, faulty, repair], isFillIn: true }
+  report_room_fault: { gloss: '[The air conditioning] isn’t working.', keywords: [broken, fix, out of order, faulty, repair, does not work], isFillIn: true }
   report_no_hot_water: { gloss: 'There’s no hot water.', keywords: [cold shower, boiler, heater] }
-  report_key_fault: { gloss: 'My key doesn’t work.', keywords: [keycard, door, wont open, lock] }
+  report_key_fault: { gloss: 'My key doesn’t work.', keywords: [keycard, door, wont open, lock, locked out of room, room key] }
   report_room_dirty: { gloss: 'The room hasn’t been cleaned.', keywords: [dirty, housekeeping, maid, filthy] }
   report_bed_bugs: { gloss: 'There are bedbugs in the room.', keywords: [bed bugs, insects, bites, infested] }
-  ask_change_room: { gloss: 'It’s too noisy. Can I change rooms?', keywords: [loud, quiet, move, switch, cant sleep] }
+  ask_change_room: { gloss: 'It’s too noisy. Can I change rooms?', keywords: [loud, quiet, move, switch, cant sleep, different room, another room] }
   ask_extra_night: { gloss: 'Can I stay another night?', keywords: [extend, longer, extra, one more] }
   ask_checkout_time: { gloss: 'What time is check-out?', keywords: [checkout, when, leave room, vacate], isKeyPhrase: true, answerInput: time, isWidgetEligible: true }
   ask_late_checkout: { gloss: 'Can we check out later?', keywords: [late checkout, keep the room, afternoon], isWidgetEligible: true }
   check_out_hotel: { gloss: 'I’d like to check out.', keywords: [checkout, leaving, settle bill, pay, invoice], isKeyPhrase: true, isWidgetEligible: true }
-  ask_leave_luggage: { gloss: 'Can we leave our luggage here until [five o’clock]?', keywords: [leave bags, store, suitcases, hold, baggage storage], isKeyPhrase: true, isFillIn: true }
+  ask_leave_luggage: { gloss: 'Can we leave our luggage here until [five o’clock]?', keywords: [leave bags, store, suitcases, hold, baggage storage, luggage storage, keep bags], isKeyPhrase: true, isFillIn: true }
 
 train_station:
   ask_ticket_office: { gloss: 'Where’s the ticket office?', keywords: [counter, booth, desk, buy] }
-  buy_train_ticket: { gloss: '[Two] tickets to [the capital] for [today], please.', keywords: [buy, rail, fare, single, one way], isKeyPhrase: true, isFillIn: true, answerInput: price }
+  buy_train_ticket: { gloss: '[Two] tickets to [the capital] for [today], please.', keywords: [buy, rail, fare, single, one way, train ticket], isKeyPhrase: true, isFillIn: true, answerInput: price }
   buy_return_ticket: { gloss: 'A return to [the capital], please.', keywords: [round trip, ticket, there and back, two way], isFillIn: true, answerInput: price }
   ask_next_train: { gloss: 'When’s the next train to [the capital]?', keywords: [timetable, schedule, departure, what time], isKeyPhrase: true, isFillIn: true, answerInput: time }
   ask_last_train: { gloss: 'When’s the last train back?', keywords: [final, tonight, return, timetable], answerInput: time }
   reserve_train_seat: { gloss: 'I’d like to reserve a seat.', keywords: [reservation, book, rail pass, interrail, eurail] }
   change_train_ticket: { gloss: 'Can I change this ticket?', keywords: [exchange, rebook, different time, amend] }
   ask_direct_train: { gloss: 'Do I have to change trains?', keywords: [direct, transfer, connection, nonstop], isKeyPhrase: true, isWidgetEligible: true }
-  ask_platform: { gloss: 'Which platform is it?', keywords: [track, departure, where, train leaves], isKeyPhrase: true, answerInput: platform, isWidgetEligible: true }
+  ask_platform: { gloss: 'Which platform is it?', keywords: [track, departure, where, train leaves, what track], isKeyPhrase: true, answerInput: platform, isWidgetEligible: true }
   ask_validate_ticket: { gloss: 'Do I need to validate my ticket?', keywords: [stamp, punch, activate] }
   confirm_train: { gloss: 'Does this train stop at [the airport]?', keywords: [right train, go to, calls at, correct], isKeyPhrase: true, isFillIn: true }
   ask_train_arrival: { gloss: 'What time do we arrive?', keywords: [arrival, get there, journey, eta], answerInput: time, isWidgetEligible: true }
@@ -123,7 +123,7 @@ train_station:
   ask_train_assistance: { gloss: 'I use a wheelchair and need help getting on the train.', keywords: [ramp, assistance, disabled, boarding] }
   ask_platform_lift: { gloss: 'Is there a lift to the platform?', keywords: [elevator, step free, wheelchair, stroller] }
   claim_reserved_seat: { gloss: 'Excuse me, I think this is my seat.', keywords: [reserved, sitting, my place] }
-  ask_train_delay: { gloss: 'How late is the train?', keywords: [delay, delayed, on time, minutes], answerInput: number }
+  ask_train_delay: { gloss: 'How late is the train?', keywords: [delay, delayed, on time, minutes, train running late], answerInput: number }
   report_train_cancelled: { gloss: 'My train has been cancelled. What can I do?', keywords: [canceled, strike, replacement bus, alternative] }
   report_missed_connection: { gloss: 'I’ve missed my connection. Is my ticket still valid?', keywords: [missed train, transfer, late, next one] }
   ask_train_refund: { gloss: 'Can I get a refund for this ticket?', keywords: [money back, compensation, reimburse] }
@@ -131,17 +131,17 @@ train_station:
 
 metro_bus:
   ask_where_buy_ticket: { gloss: 'Where can I buy a ticket?', keywords: [machine, kiosk, subway, bus fare, metro], isKeyPhrase: true, isWidgetEligible: true }
-  buy_transit_tickets: { gloss: '[Two] tickets, please.', keywords: [single, bus, subway, fare, tram], isKeyPhrase: true, isFillIn: true, answerInput: price, isWidgetEligible: true }
+  buy_transit_tickets: { gloss: '[Two] tickets, please.', keywords: [single, bus, subway, fare, tram, bus ticket, metro ticket], isKeyPhrase: true, isFillIn: true, answerInput: price, isWidgetEligible: true }
   buy_day_pass: { gloss: 'A day pass, please.', keywords: [travelcard, 24 hour, unlimited, ticket, subway], answerInput: price, isWidgetEligible: true }
   ask_contactless_fare: { gloss: 'Can I tap my bank card to travel?', keywords: [contactless, pay on board, apple pay, credit card] }
   top_up_travel_card: { gloss: 'I’d like to top up this card.', keywords: [recharge, reload, add credit, travel pass] }
   ask_nearest_metro: { gloss: 'Where’s the nearest metro station?', keywords: [subway, underground, tube, u-bahn] }
-  ask_which_bus: { gloss: 'Which bus goes to [the town centre]?', keywords: [number, route, line, tram, downtown], isKeyPhrase: true, isFillIn: true, answerInput: number }
+  ask_which_bus: { gloss: 'Which bus goes to [the town centre]?', keywords: [number, route, line, tram, downtown, catch the bus], isKeyPhrase: true, isFillIn: true, answerInput: number }
   confirm_bus: { gloss: 'Does this bus go to [the station]?', keywords: [right bus, direction, stop at, tram], isKeyPhrase: true, isFillIn: true }
   ask_next_bus: { gloss: 'When’s the next bus?', keywords: [timetable, schedule, wait, coach], answerInput: time, isWidgetEligible: true }
   ask_last_service: { gloss: 'When does the last one leave?', keywords: [last bus, last metro, night, subway closes], answerInput: time }
   ask_where_change: { gloss: 'Where do I change?', keywords: [transfer, connection, switch lines, subway], isWidgetEligible: true }
-  ask_tell_stop: { gloss: 'Could you tell me when to get off?', keywords: [my stop, let me know, alight, driver], isKeyPhrase: true }
+  ask_tell_stop: { gloss: 'Could you tell me when to get off?', keywords: [my stop, let me know, alight, driver, which stop, where to get off], isKeyPhrase: true }
   announce_getting_off: { gloss: 'Excuse me, this is my stop.', keywords: [getting off, let me out, open door] }
   ask_bus_ramp: { gloss: 'Could you put the ramp out, please?', keywords: [wheelchair, lower, disabled, accessible] }
   ask_pushchair_on_bus: { gloss: 'Can I get on with a pushchair?', keywords: [stroller, buggy, pram, baby] }
@@ -168,16 +168,16 @@ airport:
   state_business_trip: { gloss: 'I’m here on business.', keywords: [work, conference, immigration, border], isWidgetEligible: true }
   ask_border_biometrics: { gloss: 'Do you need my fingerprints and a photograph?', keywords: [biometrics, border, ees, passport control, scan, photo] }
   declare_nothing: { gloss: 'I have nothing to declare.', keywords: [customs, goods, duty] }
-  ask_baggage_belt: { gloss: 'Which belt are the bags on?', keywords: [carousel, baggage claim, luggage, reclaim], answerInput: number }
-  report_lost_luggage: { gloss: 'My suitcase hasn’t arrived.', keywords: [lost luggage, missing bag, baggage, delayed], isKeyPhrase: true }
+  ask_baggage_belt: { gloss: 'Which belt are the bags on?', keywords: [carousel, baggage claim, luggage, reclaim, pick up bags, collect luggage], answerInput: number }
+  report_lost_luggage: { gloss: 'My suitcase hasn’t arrived.', keywords: [lost luggage, missing bag, baggage, delayed, cant find my bag, bag did not arrive], isKeyPhrase: true }
   report_damaged_luggage: { gloss: 'My suitcase has been damaged.', keywords: [broken bag, luggage, baggage, claim] }
   ask_luggage_delivery: { gloss: 'Can you deliver it to my hotel?', keywords: [send luggage, bag, forward, address] }
-  ask_way_into_town: { gloss: 'How do I get into town?', keywords: [city centre, downtown, shuttle, transfer], isKeyPhrase: true, isWidgetEligible: true }
+  ask_way_into_town: { gloss: 'How do I get into town?', keywords: [city centre, downtown, shuttle, transfer, bus to the city, train to the city], isKeyPhrase: true, isWidgetEligible: true }
 
 museum:
-  buy_museum_tickets: { gloss: '[Two] adults, please.', keywords: [tickets, admission, entry, entrance], isKeyPhrase: true, isFillIn: true, answerInput: price, isWidgetEligible: true }
+  buy_museum_tickets: { gloss: '[Two] adults, please.', keywords: [tickets, admission, entry, entrance, museum tickets, entrance ticket], isKeyPhrase: true, isFillIn: true, answerInput: price, isWidgetEligible: true }
   state_online_booking: { gloss: 'I’ve booked online.', keywords: [reservation, e-ticket, prepaid, qr code], isKeyPhrase: true, isWidgetEligible: true }
-  ask_student_discount: { gloss: 'Is there a student discount?', keywords: [reduced, concession, cheaper, youth] }
+  ask_student_discount: { gloss: 'Is there a student discount?', keywords: [reduced, concession, cheaper, youth, student price, student ticket] }
   ask_senior_discount: { gloss: 'Is there a discount for seniors?', keywords: [pensioner, retired, over 65, concession] }
   ask_children_free: { gloss: 'Do children get in free?', keywords: [kids, child ticket, family, age] }
   ask_companion_free: { gloss: 'Does a disabled visitor’s companion pay?', keywords: [carer, caregiver, disability discount, assistant] }
@@ -187,19 +187,19 @@ museum:
   ask_cloakroom: { gloss: 'Where’s the cloakroom?', keywords: [coat check, lockers, leave bags], isWidgetEligible: true }
   ask_step_free_route: { gloss: 'Is there a step-free route?', keywords: [wheelchair, accessible, elevator, lift, ramp] }
   ask_borrow_wheelchair: { gloss: 'Can I borrow a wheelchair?', keywords: [loan, mobility, disabled, hire] }
-  ask_photos_allowed: { gloss: 'May I take photos?', keywords: [pictures, camera, photography, allowed], isKeyPhrase: true, isWidgetEligible: true }
+  ask_photos_allowed: { gloss: 'May I take photos?', keywords: [pictures, camera, photography, allowed, take pictures], isKeyPhrase: true, isWidgetEligible: true }
   ask_museum_highlights: { gloss: 'What shouldn’t I miss?', keywords: [highlights, must see, best, famous], isKeyPhrase: true, isWidgetEligible: true }
 
 pharmacy:
   ask_duty_pharmacy: { gloss: 'Which pharmacy is open now?', keywords: [drugstore, chemist, 24 hour, night, on duty] }
   ask_private_word: { gloss: 'May I speak to you in private?', keywords: [discreet, confidential, embarrassing] }
   ask_medicine_by_name: { gloss: 'Do you have [ibuprofen]?', keywords: [medicine, buy, drug, tablets, over the counter], isKeyPhrase: true, isFillIn: true }
-  ask_remedy_for_symptom: { gloss: 'Do you have something for [a headache]?', keywords: [remedy, medicine, treatment, relief], isKeyPhrase: true, isFillIn: true }
-  ask_painkiller: { gloss: 'I need a painkiller.', keywords: [pain relief, analgesic, pain medicine, ache], isKeyPhrase: true }
+  ask_remedy_for_symptom: { gloss: 'Do you have something for [a headache]?', keywords: [remedy, medicine, treatment, relief, pills, tablets, cream, syrup], isKeyPhrase: true, isFillIn: true }
+  ask_painkiller: { gloss: 'I need a painkiller.', keywords: [pain relief, analgesic, pain medicine, ache, something for pain, pain pills, headache pills], isKeyPhrase: true }
   ask_toiletry: { gloss: 'I’m looking for [tampons].', keywords: [toiletries, buy, sell, drugstore], isFillIn: true }
-  report_cold: { gloss: 'I have a cold and a cough.', keywords: [blocked nose, congestion, sniffles, runny nose] }
+  report_cold: { gloss: 'I have a cold and a cough.', keywords: [blocked nose, congestion, sniffles, runny nose, cold medicine] }
   report_sore_throat: { gloss: 'I have a sore throat.', keywords: [lozenges, hurts to swallow, tonsils] }
-  report_diarrhoea: { gloss: 'I have diarrhoea.', keywords: [diarrhea, upset stomach, the runs, tummy bug] }
+  report_diarrhoea: { gloss: 'I have diarrhoea.', keywords: [diarrhea, upset stomach, the runs, tummy bug, stomach bug, loose stools] }
   report_child_fever: { gloss: 'My child has a fever.', keywords: [temperature, kid, baby, sick, hot] }
   ask_child_suitable: { gloss: 'Is this suitable for a child aged [three]?', keywords: [kids, years old, baby, safe, toddler], isFillIn: true }
   report_sunburn: { gloss: 'I’ve got sunburnt.', keywords: [sunburn, aftersun, aloe, red skin] }
@@ -211,7 +211,7 @@ pharmacy:
   ask_equivalent_medicine: { gloss: 'Do you have something with the same active ingredient?', keywords: [generic, equivalent, local brand, substitute] }
   ask_prescription_needed: { gloss: 'Do I need a prescription?', keywords: [over the counter, otc, rx, script], isKeyPhrase: true }
   present_prescription: { gloss: 'I have a prescription from abroad.', keywords: [foreign, rx, script, fill] }
-  ask_dose: { gloss: 'How much do I take, and how often?', keywords: [dose, dosage, times a day, how many tablets], isKeyPhrase: true, answerInput: dose }
+  ask_dose: { gloss: 'How much do I take, and how often?', keywords: [dose, dosage, times a day, how many tablets, how many pills, how to take], isKeyPhrase: true, answerInput: dose }
   ask_take_with_food: { gloss: 'Should I take it with food?', keywords: [empty stomach, before meals, after eating] }
   ask_drowsiness: { gloss: 'Will it make me drowsy?', keywords: [sleepy, drive, side effects, tired] }
   ask_drug_interaction: { gloss: 'Can I take this with [warfarin]?', keywords: [interaction, mix, together, other medication], isFillIn: true }
@@ -227,14 +227,14 @@ supermarket:
   order_deli_weight: { gloss: '[Two hundred grams] of [ham], please.', keywords: [deli, counter, slices, weight], isKeyPhrase: true, isFillIn: true }
   ask_use_by_date: { gloss: 'Where’s the use-by date?', keywords: [expiry, expiration, best before] }
   ask_till_open: { gloss: 'Is this till open?', keywords: [checkout, register, cashier, lane], isWidgetEligible: true }
-  ask_carrier_bag: { gloss: 'A bag, please.', keywords: [carrier, plastic, paper, sack], isKeyPhrase: true, isWidgetEligible: true }
+  ask_carrier_bag: { gloss: 'A bag, please.', keywords: [carrier, plastic, paper, sack, shopping bag], isKeyPhrase: true, isWidgetEligible: true }
   decline_carrier_bag: { gloss: 'I don’t need a bag.', keywords: [no bag, own bag, brought], isKeyPhrase: true, isWidgetEligible: true }
   ask_self_checkout_help: { gloss: 'Could you help me with the self-checkout?', keywords: [machine, scanner, frozen, error] }
   report_wrong_price: { gloss: 'The price on the shelf was different.', keywords: [overcharged, offer, discount, mistake] }
 
 taxi:
-  ask_taxi_rank: { gloss: 'Where can I get a taxi?', keywords: [cab, rank, stand, uber], isKeyPhrase: true, isWidgetEligible: true }
-  ask_call_taxi: { gloss: 'Could you call me a taxi?', keywords: [cab, order, phone, ride] }
+  ask_taxi_rank: { gloss: 'Where can I get a taxi?', keywords: [cab, rank, stand, uber, find a taxi, catch a cab, need a taxi], isKeyPhrase: true, isWidgetEligible: true }
+  ask_call_taxi: { gloss: 'Could you call me a taxi?', keywords: [cab, order, phone, ride, need a taxi] }
   book_taxi: { gloss: 'I’d like a taxi for [tomorrow] at [six o’clock].', keywords: [book, cab, reserve, pick up], isFillIn: true }
   ask_taxi_capacity: { gloss: 'There are [five] of us. Will we fit?', keywords: [large cab, van, minivan, people], isFillIn: true }
   ask_taxi_child_seat: { gloss: 'Do you have a child seat?', keywords: [car seat, booster, baby, kid] }
@@ -245,20 +245,20 @@ taxi:
   ask_taxi_meter: { gloss: 'Could you put the meter on?', keywords: [taximeter, fare, rip off, cab] }
   ask_drive_slower: { gloss: 'Could you slow down, please?', keywords: [too fast, speed, driver, careful] }
   ask_pull_over: { gloss: 'Please pull over. I feel sick.', keywords: [carsick, vomit, stop the car, throw up] }
-  ask_stop_here: { gloss: 'You can drop me here.', keywords: [stop, let me out, get out], isKeyPhrase: true, isWidgetEligible: true }
+  ask_stop_here: { gloss: 'You can drop me here.', keywords: [stop, let me out, get out, stop here, pull over, drop off], isKeyPhrase: true, isWidgetEligible: true }
   ask_taxi_wait: { gloss: 'Can you wait a few minutes?', keywords: [hold on, stay, be right back] }
   dispute_taxi_fare: { gloss: 'That’s more than we agreed.', keywords: [overcharged, rip off, scam, fare] }
   leave_tip: { gloss: 'Keep the change.', keywords: [tip, gratuity, round up], isWidgetEligible: true }
   report_left_in_taxi: { gloss: 'I left [my phone] in the taxi.', keywords: [forgot, lost, cab, lost property], isFillIn: true }
 
 basics:
-  say_hello: { gloss: 'Hello!', keywords: [hi, hey, greeting, good day], isKeyPhrase: true, isWidgetEligible: true }
+  say_hello: { gloss: 'Hello!', keywords: [hi, hey, greeting, good day, good afternoon], isKeyPhrase: true, isWidgetEligible: true }
   say_good_morning: { gloss: 'Good morning!', keywords: [greeting, hello, hi], isWidgetEligible: true }
   say_good_evening: { gloss: 'Good evening!', keywords: [greeting, hello, hi], isWidgetEligible: true }
   say_good_night: { gloss: 'Good night!', keywords: [sleep well, bedtime, goodnight], isWidgetEligible: true }
-  say_goodbye: { gloss: 'Goodbye!', keywords: [bye, see you, farewell], isWidgetEligible: true }
+  say_goodbye: { gloss: 'Goodbye!', keywords: [bye, see you, farewell, see you later, see you soon], isWidgetEligible: true }
   say_please: { gloss: 'Please.', keywords: [polite, kindly, manners], isWidgetEligible: true }
-  say_thank_you: { gloss: 'Thank you!', keywords: [thanks, cheers, grateful, ta], isKeyPhrase: true, isWidgetEligible: true }
+  say_thank_you: { gloss: 'Thank you!', keywords: [thanks, cheers, grateful, ta, thanks a lot, thank you very much, many thanks], isKeyPhrase: true, isWidgetEligible: true }
   say_welcome: { gloss: 'You’re welcome.', keywords: [no problem, my pleasure, not at all], isWidgetEligible: true }
   say_yes: { gloss: 'Yes, please.', keywords: [ok, yeah, sure, agree], isWidgetEligible: true }
   say_no: { gloss: 'No, thank you.', keywords: [nope, decline, refuse, no thanks], isWidgetEligible: true }
@@ -267,24 +267,24 @@ basics:
   say_ok: { gloss: 'That’s fine.', keywords: [ok, okay, all right, no worries], isWidgetEligible: true }
   ask_get_past: { gloss: 'May I get past?', keywords: [coming through, excuse me, make way], isWidgetEligible: true }
   ask_speak_english: { gloss: 'Do you speak English?', keywords: [language, anyone, understand], isKeyPhrase: true, isWidgetEligible: true }
-  state_limited_language: { gloss: 'I only speak a little of the language.', keywords: [beginner, dont speak, learning, foreigner] }
-  say_not_understand: { gloss: 'I don’t understand.', keywords: [do not understand, confused, didnt get, what], isKeyPhrase: true, isWidgetEligible: true }
+  state_limited_language: { gloss: 'I only speak a little of the language.', keywords: [beginner, dont speak, learning, foreigner, not fluent] }
+  say_not_understand: { gloss: 'I don’t understand.', keywords: [do not understand, confused, didnt get, what, did not catch, cant understand], isKeyPhrase: true, isWidgetEligible: true }
   say_not_know: { gloss: 'I don’t know.', keywords: [no idea, not sure, dunno], isWidgetEligible: true }
-  ask_speak_slowly: { gloss: 'More slowly, please.', keywords: [slower, speak, too fast, slow down], isWidgetEligible: true }
-  ask_repeat: { gloss: 'Could you say that again?', keywords: [repeat, pardon, once more] }
+  ask_speak_slowly: { gloss: 'More slowly, please.', keywords: [slower, speak, too fast, slow down, talk slower], isWidgetEligible: true }
+  ask_repeat: { gloss: 'Could you say that again?', keywords: [repeat, pardon, once more, one more time, come again] }
   ask_write_down: { gloss: 'Could you write it down?', keywords: [spell, type, paper, note] }
-  ask_meaning: { gloss: 'What does this mean?', keywords: [translate, meaning, word, sign], isWidgetEligible: true }
+  ask_meaning: { gloss: 'What does this mean?', keywords: [translate, meaning, word, sign, how do you say], isWidgetEligible: true }
   ask_moment: { gloss: 'One moment, please.', keywords: [wait, hold on, just a second, minute], isWidgetEligible: true }
-  ask_help: { gloss: 'Could you help me?', keywords: [assist, favour, give me a hand], isWidgetEligible: true }
-  ask_toilet: { gloss: 'Where’s the toilet?', keywords: [bathroom, restroom, loo, wc, washroom, ladies, gents], isKeyPhrase: true }
+  ask_help: { gloss: 'Could you help me?', keywords: [assist, favour, give me a hand, need help], isWidgetEligible: true }
+  ask_toilet: { gloss: 'Where’s the toilet?', keywords: [bathroom, restroom, loo, wc, washroom, ladies, gents, use the bathroom, mens room, ladies room, need to pee], isKeyPhrase: true }
   ask_accessible_toilet: { gloss: 'Is there an accessible toilet?', keywords: [disabled, wheelchair, bathroom, restroom, handicap] }
   ask_baby_changing: { gloss: 'Where can I change my baby?', keywords: [changing table, nappy, diaper, changing room] }
   ask_breastfeeding_place: { gloss: 'Is there somewhere I can breastfeed?', keywords: [nurse, feed baby, nursing room, pump] }
   ask_price: { gloss: 'How much is this?', keywords: [price, cost, what does it cost], answerInput: price, isWidgetEligible: true }
-  ask_pay_by_card: { gloss: 'Can I pay by card?', keywords: [credit, debit, contactless, visa, apple pay], isWidgetEligible: true }
-  ask_pay_cash: { gloss: 'Can I pay in cash?', keywords: [notes, coins, bills, money], isWidgetEligible: true }
+  ask_pay_by_card: { gloss: 'Can I pay by card?', keywords: [credit, debit, contactless, visa, apple pay, credit card, debit card, accept cards, take cards, mastercard, amex, no cash], isWidgetEligible: true }
+  ask_pay_cash: { gloss: 'Can I pay in cash?', keywords: [notes, coins, bills, money, cash only], isWidgetEligible: true }
   ask_receipt: { gloss: 'A receipt, please.', keywords: [invoice, proof of purchase, expenses], isWidgetEligible: true }
-  ask_water_drinkable: { gloss: 'Is the tap water safe to drink?', keywords: [potable, drinking, fountain, refill bottle] }
+  ask_water_drinkable: { gloss: 'Is the tap water safe to drink?', keywords: [potable, drinking, fountain, refill bottle, drink the water] }
   state_wheelchair_user: { gloss: 'I use a wheelchair.', keywords: [disabled, mobility, cant walk, handicapped] }
   ask_ramp: { gloss: 'Is there a ramp or a step-free entrance?', keywords: [wheelchair access, accessible, no stairs, level] }
   state_hard_of_hearing: { gloss: 'I’m deaf or hard of hearing. Please write it down.', keywords: [hearing aid, cant hear, lip read, impaired] }
@@ -298,9 +298,9 @@ numbers_time:
   ask_total: { gloss: 'How much is it altogether?', keywords: [total, sum, in all, price], isKeyPhrase: true, answerInput: price, isWidgetEligible: true }
   confirm_price: { gloss: 'Is that [twenty euros]?', keywords: [price, did you say, amount, confirm], isFillIn: true, answerInput: price }
   ask_per_person: { gloss: 'Is that per person?', keywords: [each, a head, total price], isWidgetEligible: true }
-  ask_time: { gloss: 'What time is it?', keywords: [clock, hour, now], isKeyPhrase: true, answerInput: time, isWidgetEligible: true }
-  ask_opening_time: { gloss: 'What time do you open?', keywords: [hours, opening, when], isKeyPhrase: true, answerInput: time, isWidgetEligible: true }
-  ask_closing_time: { gloss: 'What time do you close?', keywords: [hours, closing, shut, how late], isKeyPhrase: true, answerInput: time, isWidgetEligible: true }
+  ask_time: { gloss: 'What time is it?', keywords: [clock, hour, now, current time], isKeyPhrase: true, answerInput: time, isWidgetEligible: true }
+  ask_opening_time: { gloss: 'What time do you open?', keywords: [hours, opening, when, opening hours, opening times], isKeyPhrase: true, answerInput: time, isWidgetEligible: true }
+  ask_closing_time: { gloss: 'What time do you close?', keywords: [hours, closing, shut, how late, closing time, open until], isKeyPhrase: true, answerInput: time, isWidgetEligible: true }
   ask_open_on_day: { gloss: 'Are you open [on Sunday]?', keywords: [weekend, opening days, holiday, hours], isFillIn: true, isWidgetEligible: true }
   ask_duration: { gloss: 'How long does it take?', keywords: [duration, minutes, hours, time], isKeyPhrase: true, answerInput: number, isWidgetEligible: true }
   ask_wait_time: { gloss: 'How long is the wait?', keywords: [queue, line, waiting time], answerInput: number, isWidgetEligible: true }
@@ -312,13 +312,13 @@ emergency:
   call_ambulance: { gloss: 'Call an ambulance!', keywords: [paramedics, '911', '999', '112', medical emergency], isKeyPhrase: true }
   call_police: { gloss: 'Call the police!', keywords: [cops, '911', '999', crime], isKeyPhrase: true }
   report_fire: { gloss: 'Fire! Call the fire brigade!', keywords: [smoke, burning, fire department, firefighters] }
-  need_doctor: { gloss: 'I need a doctor.', keywords: [medic, physician, sick, ill, urgent], isKeyPhrase: true }
-  ask_emergency_department: { gloss: 'Where’s the nearest emergency department?', keywords: [hospital, 'a&e', er, emergency room, casualty], isKeyPhrase: true }
+  need_doctor: { gloss: 'I need a doctor.', keywords: [medic, physician, sick, ill, urgent, call a doctor, get a doctor, see a doctor], isKeyPhrase: true }
+  ask_emergency_department: { gloss: 'Where’s the nearest emergency department?', keywords: [hospital, 'a&e', er, emergency room, casualty, nearest hospital, go to hospital, urgent care], isKeyPhrase: true }
   state_emergency_location: { gloss: 'We’re at [this address].', keywords: [location, where we are, street, come to], isFillIn: true }
   report_accident: { gloss: 'There’s been an accident. Someone is hurt.', keywords: [crash, injured, collision, run over] }
   report_not_breathing: { gloss: 'Someone isn’t breathing!', keywords: [not breathing, cpr, cardiac arrest, no pulse, stopped breathing] }
   ask_defibrillator: { gloss: 'Get a defibrillator!', keywords: [aed, cardiac arrest, heart stopped, defib] }
-  report_cannot_breathe: { gloss: 'I can’t breathe.', keywords: [cant breathe, short of breath, breathless, suffocating] }
+  report_cannot_breathe: { gloss: 'I can’t breathe.', keywords: [cant breathe, short of breath, breathless, suffocating, trouble breathing, difficulty breathing, hard to breathe] }
   report_choking: { gloss: 'Someone is choking!', keywords: [heimlich, food stuck, airway, throat blocked] }
   report_unconscious: { gloss: 'Someone is unconscious.', keywords: [collapsed, fainted, passed out, unresponsive] }
   report_chest_pain: { gloss: 'I have severe chest pain.', keywords: [heart attack, cardiac, angina, tight chest] }
@@ -333,21 +333,21 @@ emergency:
   report_drowning: { gloss: 'Someone is drowning!', keywords: [lifeguard, water, sea, swimmer] }
   report_fall: { gloss: 'I’ve fallen and can’t get up.', keywords: [fall, tripped, slipped, cant move] }
   report_pregnancy_emergency: { gloss: 'I’m pregnant and need urgent help.', keywords: [labour, labor, contractions, waters broke, miscarriage] }
-  report_missing_son: { gloss: 'I can’t find my son.', keywords: [missing child, lost boy, kid, disappeared] }
-  report_missing_daughter: { gloss: 'I can’t find my daughter.', keywords: [missing child, lost girl, kid, disappeared] }
-  say_leave_me_alone: { gloss: 'Leave me alone!', keywords: [go away, back off, harassment, get lost], isKeyPhrase: true }
+  report_missing_son: { gloss: 'I can’t find my son.', keywords: [missing child, lost boy, kid, disappeared, lost my child, child is missing, lost my son] }
+  report_missing_daughter: { gloss: 'I can’t find my daughter.', keywords: [missing child, lost girl, kid, disappeared, lost my child, child is missing, lost my daughter] }
+  say_leave_me_alone: { gloss: 'Leave me alone!', keywords: [go away, back off, harassment, get lost, stop bothering me], isKeyPhrase: true }
   say_do_not_touch: { gloss: 'Don’t touch me!', keywords: [hands off, groping, let go, stop] }
   report_being_followed: { gloss: 'Someone is following me.', keywords: [stalker, unsafe, scared, stalking] }
   report_assault: { gloss: 'I’ve been attacked.', keywords: [assaulted, mugged, beaten, hit] }
   shout_thief: { gloss: 'Stop, thief!', keywords: [pickpocket, robber, snatched, stealing] }
-  report_stolen_item: { gloss: 'Someone has stolen [my wallet].', keywords: [theft, robbed, pickpocket, taken], isFillIn: true }
+  report_stolen_item: { gloss: 'Someone has stolen [my wallet].', keywords: [theft, robbed, pickpocket, taken, took my, snatched], isFillIn: true }
   report_lost_item: { gloss: 'I’ve lost [my passport].', keywords: [missing, cant find, misplaced, gone], isFillIn: true }
   contact_embassy: { gloss: 'I need to contact my embassy.', keywords: [consulate, consul, emergency passport] }
   ask_use_phone: { gloss: 'May I use your phone? It’s an emergency.', keywords: [borrow, call, mobile, cell] }
 
 allergies_diet:
   ask_allergen_list: { gloss: 'May I see the allergen list?', keywords: [allergy menu, allergens, chart, information], isKeyPhrase: true }
-  ask_dish_ingredients: { gloss: 'What’s in this dish?', keywords: [ingredients, made of, contain, recipe], isKeyPhrase: true }
+  ask_dish_ingredients: { gloss: 'What’s in this dish?', keywords: [ingredients, made of, contain, recipe, what is in it, made from], isKeyPhrase: true }
   state_food_allergy: { gloss: 'I have a severe allergy to [peanuts]. Does this contain any, even traces?', keywords: [allergic, anaphylaxis, cant eat, food allergy], isKeyPhrase: true, isFillIn: true }
   state_child_food_allergy: { gloss: 'My child has a severe allergy to [eggs]. Does this contain any, even traces?', keywords: [allergic, kid, son, daughter], isFillIn: true }
   state_food_intolerance: { gloss: 'I have an intolerance to [onion].', keywords: [intolerant, sensitive, cant digest, ibs], isFillIn: true }
@@ -358,7 +358,7 @@ allergies_diet:
   ask_vegetarian_options: { gloss: 'Do you have vegetarian dishes?', keywords: [veggie, no meat, meat free, meatless], isKeyPhrase: true }
   ask_vegan_options: { gloss: 'Do you have vegan dishes?', keywords: [plant based, no animal products, veganism], isKeyPhrase: true }
   ask_gluten_free_options: { gloss: 'Do you have gluten-free dishes?', keywords: [coeliac, celiac, gf, no gluten], isKeyPhrase: true }
-  ask_lactose_free_options: { gloss: 'Do you have anything lactose-free?', keywords: [lactose intolerant, no lactose, intolerance] }
+  ask_lactose_free_options: { gloss: 'Do you have anything lactose-free?', keywords: [lactose intolerant, no lactose, intolerance, dairy free] }
   ask_halal_options: { gloss: 'Do you have halal food?', keywords: [muslim, islamic, certified meat] }
   ask_kosher_options: { gloss: 'Do you have kosher food?', keywords: [jewish, kashrut, certified] }
 
@@ -370,17 +370,17 @@ doctor:
   state_urgent_case: { gloss: 'It’s urgent.', keywords: [emergency, cant wait, serious, right away] }
   present_health_insurance: { gloss: 'Here are my health insurance details.', keywords: [ehic, ghic, travel insurance, card, policy] }
   ask_consultation_cost: { gloss: 'How much is the consultation?', keywords: [fee, cost, price, pay doctor], answerInput: price }
-  report_unwell: { gloss: 'I feel unwell.', keywords: [sick, ill, poorly, not well] }
+  report_unwell: { gloss: 'I feel unwell.', keywords: [sick, ill, poorly, not well, dont feel well, not feeling good, feel bad] }
   report_pain_here: { gloss: 'It hurts here.', keywords: [pain, sore, ache, painful], isKeyPhrase: true }
   report_body_part_pain: { gloss: '[My stomach] hurts.', keywords: [pain, ache, sore, injured], isFillIn: true }
   report_symptom: { gloss: 'I have [a fever].', keywords: [symptom, suffering from, sick, ill], isKeyPhrase: true, isFillIn: true }
   state_symptom_duration: { gloss: 'I’ve had it for [two days].', keywords: [since, started, how long, began], isFillIn: true }
-  report_vomiting: { gloss: 'I keep vomiting.', keywords: [throwing up, being sick, food poisoning, puking] }
+  report_vomiting: { gloss: 'I keep vomiting.', keywords: [throwing up, being sick, food poisoning, puking, threw up] }
   report_dizziness: { gloss: 'I feel dizzy.', keywords: [faint, light headed, vertigo, spinning] }
-  report_possible_fracture: { gloss: 'I think it’s broken.', keywords: [fracture, bone, x-ray, cast] }
+  report_possible_fracture: { gloss: 'I think it’s broken.', keywords: [fracture, bone, x-ray, cast, broken arm, broken leg, broke my wrist] }
   report_twisted_ankle: { gloss: 'I’ve twisted my ankle.', keywords: [sprain, sprained, rolled, foot injury] }
   report_head_injury: { gloss: 'I hit my head.', keywords: [concussion, bump, knock, banged] }
-  report_cut: { gloss: 'I’ve cut myself.', keywords: [wound, stitches, gash, bleeding] }
+  report_cut: { gloss: 'I’ve cut myself.', keywords: [wound, stitches, gash, bleeding, cut my finger, cut my hand] }
   report_burn: { gloss: 'I’ve burnt myself.', keywords: [burn, scald, burned] }
   report_dog_bite: { gloss: 'I’ve been bitten by a dog.', keywords: [animal bite, rabies, tetanus] }
   report_tick_bite: { gloss: 'I’ve been bitten by a tick.', keywords: [lyme, tick bite, remove] }
@@ -427,7 +427,7 @@ police:
 
 car_hire:
   collect_hire_car: { gloss: 'I’ve booked a car in the name of [Smith].', keywords: [rental, reservation, pick up, collect], isKeyPhrase: true, isFillIn: true }
-  hire_car: { gloss: 'I’d like to hire a car for [three days].', keywords: [rent, rental, vehicle], isKeyPhrase: true, isFillIn: true, answerInput: price }
+  hire_car: { gloss: 'I’d like to hire a car for [three days].', keywords: [rent, rental, vehicle, car rental], isKeyPhrase: true, isFillIn: true, answerInput: price }
   ask_automatic_car: { gloss: 'Do you have an automatic?', keywords: [transmission, gearbox, cant drive stick] }
   ask_hire_child_seat: { gloss: 'I need a child seat for a child aged [two].', keywords: [car seat, booster, baby, isofix], isFillIn: true }
   ask_hand_controls: { gloss: 'Do you have a car with hand controls?', keywords: [adapted, disabled driver, accessible] }
@@ -446,7 +446,7 @@ car_hire:
   dispute_car_damage: { gloss: 'That damage was already there.', keywords: [scratch, dent, not my fault, charge] }
 
 driving:
-  ask_petrol_station: { gloss: 'Where’s the nearest petrol station?', keywords: [gas, fuel, filling, refuel], isKeyPhrase: true }
+  ask_petrol_station: { gloss: 'Where’s the nearest petrol station?', keywords: [gas, fuel, filling, refuel, gas station, out of gas, out of fuel], isKeyPhrase: true }
   fill_up_petrol: { gloss: 'Fill it up with petrol, please.', keywords: [gas, unleaded, full tank, gasoline], isKeyPhrase: true }
   buy_diesel: { gloss: 'Fill it up with diesel, please.', keywords: [fuel, pump, refuel] }
   pay_for_pump: { gloss: 'Pump number [four], please.', keywords: [pay fuel, gas, petrol], isFillIn: true, answerInput: price }
@@ -472,12 +472,12 @@ shopping:
   ask_clothing_size: { gloss: 'Do you have this in [medium]?', keywords: [size, small, large, fit], isKeyPhrase: true, isFillIn: true, isWidgetEligible: true }
   ask_shoe_size: { gloss: 'Do you have these shoes in size [forty]?', keywords: [footwear, sneakers, trainers, boots], isFillIn: true }
   ask_other_colour: { gloss: 'Do you have this in [blue]?', keywords: [colour, color, shade, different], isFillIn: true }
-  ask_try_on: { gloss: 'Can I try it on?', keywords: [fitting room, changing room, dressing room], isKeyPhrase: true, isWidgetEligible: true }
+  ask_try_on: { gloss: 'Can I try it on?', keywords: [fitting room, changing room, dressing room, try this on], isKeyPhrase: true, isWidgetEligible: true }
   ask_bigger_size: { gloss: 'Do you have a bigger size?', keywords: [larger, too small, too tight] }
   ask_smaller_size: { gloss: 'Do you have a smaller size?', keywords: [too big, too loose, size down] }
-  ask_cheaper_item: { gloss: 'Do you have anything cheaper?', keywords: [too expensive, budget, sale, less] }
+  ask_cheaper_item: { gloss: 'Do you have anything cheaper?', keywords: [too expensive, budget, sale, less, less expensive, lower price] }
   ask_souvenir: { gloss: 'I’m looking for a local gift.', keywords: [souvenir, present, keepsake] }
-  buy_item: { gloss: 'I’ll take it.', keywords: [buy, purchase, this one, want], isKeyPhrase: true, isWidgetEligible: true }
+  buy_item: { gloss: 'I’ll take it.', keywords: [buy, purchase, this one, want, buy this], isKeyPhrase: true, isWidgetEligible: true }
   ask_gift_wrap: { gloss: 'Could you gift-wrap it?', keywords: [present, wrapping, package], isWidgetEligible: true }
   ask_tax_refund: { gloss: 'Could I have a tax refund form?', keywords: [vat, tax free, duty free, global blue] }
   return_item: { gloss: 'I’d like to return this.', keywords: [refund, money back, faulty, bring back] }
@@ -487,12 +487,12 @@ shopping:
   ask_where_to_buy: { gloss: 'Where can I buy [an umbrella]?', keywords: [shop, store, sell, find], isFillIn: true }
 
 bank_post:
-  ask_cash_machine: { gloss: 'Where’s the nearest cash machine?', keywords: [atm, cashpoint, withdraw, money], isKeyPhrase: true }
-  exchange_money: { gloss: 'I’d like to change some money.', keywords: [currency exchange, bureau de change, dollars, pounds], isKeyPhrase: true }
+  ask_cash_machine: { gloss: 'Where’s the nearest cash machine?', keywords: [atm, cashpoint, withdraw, money, get cash, get money out], isKeyPhrase: true }
+  exchange_money: { gloss: 'I’d like to change some money.', keywords: [currency exchange, bureau de change, dollars, pounds, exchange currency, money changer], isKeyPhrase: true }
   ask_exchange_rate: { gloss: 'What’s the exchange rate?', keywords: [currency, conversion, forex], answerInput: number }
   ask_bank_fee: { gloss: 'Is there a fee?', keywords: [commission, charge, surcharge], answerInput: price, isWidgetEligible: true }
   withdraw_cash: { gloss: 'I’d like to withdraw some cash.', keywords: [take out, teller, money] }
-  ask_smaller_notes: { gloss: 'Could you change this for smaller notes?', keywords: [break a bill, coins, small change] }
+  ask_smaller_notes: { gloss: 'Could you change this for smaller notes?', keywords: [break a bill, coins, small change, have change] }
   report_card_retained: { gloss: 'The cash machine has kept my card.', keywords: [atm, swallowed, ate, stuck], isKeyPhrase: true }
   report_no_cash_dispensed: { gloss: 'The cash machine didn’t give me my money.', keywords: [atm, no cash, charged, error] }
   report_card_declined: { gloss: 'My card isn’t working.', keywords: [declined, blocked, refused, rejected] }
@@ -506,7 +506,7 @@ bank_post:
   ask_print_document: { gloss: 'Where can I print a document?', keywords: [printer, photocopy, copy shop, boarding pass] }
 
 phone_shop:
-  buy_sim_card: { gloss: 'I’d like a prepaid SIM card.', keywords: [pay as you go, mobile, cell, local number], isKeyPhrase: true, answerInput: price, isWidgetEligible: true }
+  buy_sim_card: { gloss: 'I’d like a prepaid SIM card.', keywords: [pay as you go, mobile, cell, local number, buy a sim, data sim], isKeyPhrase: true, answerInput: price, isWidgetEligible: true }
   ask_esim: { gloss: 'Do you sell eSIMs?', keywords: [e-sim, digital sim, qr code], isKeyPhrase: true, isWidgetEligible: true }
   ask_data_plan: { gloss: 'I need data for [two weeks].', keywords: [internet, plan, mobile, bundle], isKeyPhrase: true, isFillIn: true, answerInput: price, isWidgetEligible: true }
   ask_data_allowance: { gloss: 'How much data is included?', keywords: [gigabytes, gb, allowance, unlimited], answerInput: number }
@@ -520,7 +520,7 @@ phone_shop:
   buy_plug_adapter: { gloss: 'Do you sell plug adapters?', keywords: [adaptor, travel plug, converter, socket] }
   buy_power_bank: { gloss: 'Do you sell power banks?', keywords: [portable charger, battery pack, spare battery] }
   report_broken_screen: { gloss: 'Can you fix a broken screen?', keywords: [cracked, smashed, phone repair, display] }
-  report_phone_dead: { gloss: 'My phone won’t turn on.', keywords: [dead, not charging, broken, water damage] }
+  report_phone_dead: { gloss: 'My phone won’t turn on.', keywords: [dead, not charging, broken, water damage, phone died] }
   ask_repair_cost: { gloss: 'How much will the repair cost?', keywords: [quote, estimate, fix, price], answerInput: price }
   ask_repair_ready: { gloss: 'When will it be ready?', keywords: [collect, pick up, finished], answerInput: time, isWidgetEligible: true }
 
@@ -535,18 +535,18 @@ holiday_rental:
   report_blocked_toilet: { gloss: 'The toilet is blocked.', keywords: [clogged, wont flush, plunger] }
   report_gas_smell: { gloss: 'I can smell gas.', keywords: [leak, fumes, danger] }
   report_locked_out: { gloss: 'I’ve locked myself out.', keywords: [keys inside, cant get in, locksmith] }
-  ask_rubbish_disposal: { gloss: 'Where does the rubbish go?', keywords: [trash, garbage, recycling, bins], isKeyPhrase: true, isWidgetEligible: true }
+  ask_rubbish_disposal: { gloss: 'Where does the rubbish go?', keywords: [trash, garbage, recycling, bins, throw away, trash can], isKeyPhrase: true, isWidgetEligible: true }
   ask_leave_keys: { gloss: 'Where do I leave the keys?', keywords: [check out, return, drop off], isKeyPhrase: true, isWidgetEligible: true }
   ask_dorm_bed: { gloss: 'Do you have a bed in a dorm?', keywords: [hostel, bunk, dormitory, backpacker], answerInput: price }
   ask_female_dorm: { gloss: 'Is there a women-only dorm?', keywords: [female, hostel, girls] }
   ask_use_kitchen: { gloss: 'Can I use the kitchen?', keywords: [cook, shared, hostel], isWidgetEligible: true }
   ask_camping_pitch: { gloss: 'Do you have a pitch for a tent?', keywords: [campsite, camping, campground, spot], answerInput: price }
   ask_campervan_pitch: { gloss: 'Do you have a campervan pitch with electricity?', keywords: [rv, motorhome, hookup, caravan], answerInput: price }
-  ask_launderette: { gloss: 'Where can I wash my clothes?', keywords: [laundry, laundromat, launderette, washing] }
+  ask_launderette: { gloss: 'Where can I wash my clothes?', keywords: [laundry, laundromat, launderette, washing, do laundry] }
 
 tourist_office:
   ask_town_map: { gloss: 'Do you have a map of the town?', keywords: [city plan, street, guide], isKeyPhrase: true }
-  ask_sights: { gloss: 'What’s worth seeing here?', keywords: [sights, things to do, attractions, sightseeing], isKeyPhrase: true, isWidgetEligible: true }
+  ask_sights: { gloss: 'What’s worth seeing here?', keywords: [sights, things to do, attractions, sightseeing, places to visit, what to see], isKeyPhrase: true, isWidgetEligible: true }
   ask_events: { gloss: 'What’s on tonight?', keywords: [events, concert, festival, happening], isKeyPhrase: true, isWidgetEligible: true }
   ask_walking_tour: { gloss: 'Is there a walking tour in English?', keywords: [guided, guide, sightseeing], isKeyPhrase: true, answerInput: time }
   book_tour: { gloss: 'I’d like to book this tour for [two] people.', keywords: [reserve, excursion, trip], isFillIn: true, answerInput: price }
@@ -557,8 +557,8 @@ tourist_office:
   ask_rainy_day: { gloss: 'What can we do if it rains?', keywords: [indoor, bad weather, wet] }
   ask_free_sights: { gloss: 'What can I see for free?', keywords: [budget, no charge, cheap] }
   ask_accessible_sights: { gloss: 'Which sights are wheelchair accessible?', keywords: [disabled, step free, mobility] }
-  ask_find_accommodation: { gloss: 'Can you help me find a room?', keywords: [hotel, accommodation, place to stay] }
-  ask_local_restaurant: { gloss: 'Where do locals go to eat?', keywords: [good restaurant, authentic, dinner, food] }
+  ask_find_accommodation: { gloss: 'Can you help me find a room?', keywords: [hotel, accommodation, place to stay, cheap hotel, find a hotel] }
+  ask_local_restaurant: { gloss: 'Where do locals go to eat?', keywords: [good restaurant, authentic, dinner, food, somewhere to eat, recommend a restaurant, hungry] }
   ask_bike_hire: { gloss: 'Where can I hire a bike?', keywords: [rent, bicycle, cycle, rental] }
   ask_market_day: { gloss: 'Which day is the market?', keywords: [farmers, flea, when] }
   ask_weather_forecast: { gloss: 'What’s the weather forecast?', keywords: [rain, sunny, temperature, tomorrow] }
@@ -566,17 +566,17 @@ tourist_office:
 
 directions:
   ask_nearest_place: { gloss: 'Where is [the nearest supermarket]?', keywords: [find, closest, nearby, near me], isKeyPhrase: true, isFillIn: true }
-  ask_way_to_place: { gloss: 'How do I get to [the station]?', keywords: [way, route, directions], isKeyPhrase: true, isFillIn: true }
+  ask_way_to_place: { gloss: 'How do I get to [the station]?', keywords: [way, route, directions, give me directions, which way], isKeyPhrase: true, isFillIn: true }
   ask_way_to_address: { gloss: 'I’m looking for [this address].', keywords: [street, find, house, building], isFillIn: true }
-  state_lost: { gloss: 'I’m lost.', keywords: [cant find the way, where am i, wrong way], isKeyPhrase: true }
+  state_lost: { gloss: 'I’m lost.', keywords: [cant find the way, where am i, wrong way, got lost], isKeyPhrase: true }
   ask_show_on_map: { gloss: 'Can you show me on the map?', keywords: [point, phone, google maps], isKeyPhrase: true, isWidgetEligible: true }
-  ask_is_far: { gloss: 'Is it far?', keywords: [distance, close, near], isKeyPhrase: true, isWidgetEligible: true }
+  ask_is_far: { gloss: 'Is it far?', keywords: [distance, close, near, how far, far away, far from here], isKeyPhrase: true, isWidgetEligible: true }
   ask_walkable: { gloss: 'Can I walk there?', keywords: [on foot, walking distance, walkable], isWidgetEligible: true }
   ask_walking_minutes: { gloss: 'How many minutes on foot?', keywords: [walk, how long, time], answerInput: number }
   confirm_direction: { gloss: 'Is this the right way?', keywords: [correct, direction, route], isWidgetEligible: true }
   confirm_left: { gloss: 'Do I turn left?', keywords: [direction, corner, go], isWidgetEligible: true }
   confirm_right: { gloss: 'Do I turn right?', keywords: [direction, corner, go], isWidgetEligible: true }
-  confirm_straight: { gloss: 'Straight on?', keywords: [ahead, keep going, forward], isWidgetEligible: true }
+  confirm_straight: { gloss: 'Straight on?', keywords: [ahead, keep going, forward, straight ahead], isWidgetEligible: true }
   ask_point_way: { gloss: 'Could you point the way?', keywords: [show me, direction, which way] }
   ask_street_name: { gloss: 'What street is this?', keywords: [road, name, where am i], isWidgetEligible: true }
   ask_entrance: { gloss: 'Where’s the entrance?', keywords: [way in, door, entry], isWidgetEligible: true }
@@ -585,7 +585,7 @@ directions:
   ask_guide_there: { gloss: 'Could you guide me there?', keywords: [take me, walk with me, blind, accompany] }
 
 small_talk:
-  ask_how_are_you: { gloss: 'How are you?', keywords: [hows it going, whats up, greeting], isKeyPhrase: true, isWidgetEligible: true }
+  ask_how_are_you: { gloss: 'How are you?', keywords: [hows it going, whats up, greeting, how do you do], isKeyPhrase: true, isWidgetEligible: true }
   say_fine_thanks: { gloss: 'Fine, thanks. And you?', keywords: [good, well, im ok], isWidgetEligible: true }
   introduce_self: { gloss: 'My name is [Alex].', keywords: [i am, called, introduce], isKeyPhrase: true, isFillIn: true, isWidgetEligible: true }
   ask_name: { gloss: 'What’s your name?', keywords: [called, who are you, introduce], isWidgetEligible: true }
@@ -681,7 +681,7 @@ market:
   ask_local_produce: { gloss: 'Is it from around here?', keywords: [local, homegrown, origin], isWidgetEligible: true }
   ask_pasteurised: { gloss: 'Is it made with pasteurised milk?', keywords: [raw, pasteurized, cheese, pregnant] }
   ask_handmade: { gloss: 'Is it handmade?', keywords: [craft, artisan, authentic], isWidgetEligible: true }
-  offer_price: { gloss: 'Would you take [twenty euros]?', keywords: [haggle, bargain, discount, best price], isFillIn: true, answerInput: price }
+  offer_price: { gloss: 'Would you take [twenty euros]?', keywords: [haggle, bargain, discount, best price, lower the price, can you go lower, make a deal], isFillIn: true, answerInput: price }
   say_too_expensive: { gloss: 'That’s too expensive for me.', keywords: [pricey, costly, haggle] }
   ask_pack_for_travel: { gloss: 'Can you pack it for travelling?', keywords: [vacuum, wrap, flight, suitcase] }
 

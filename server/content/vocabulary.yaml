@@ -131,7 +131,7 @@ food:
 
 drink:
   still_water: { english: still water, keywords: [bottled water, flat water] }
-  sparkling_water: { english: sparkling water, keywords: [fizzy water, seltzer, soda water] }
+  sparkling_water: { english: sparkling water, keywords: [fizzy water, seltzer, soda water, carbonated water] }
   coffee: { english: coffee }
   tea: { english: tea }
   herbal_tea: { english: herbal tea, keywords: [infusion, tisane] }
@@ -191,7 +191,7 @@ symptom:
   blocked_nose: { english: blocked nose, keywords: [stuffy nose, congestion] }
   earache: { english: earache, keywords: [ear pain] }
   toothache: { english: toothache, keywords: [tooth pain] }
-  stomach_ache: { english: stomach ache, keywords: [tummy ache, bellyache, cramps] }
+  stomach_ache: { english: stomach ache, keywords: [tummy ache, bellyache, cramps, stomach pain, stomachache] }
   back_pain: { english: back pain, keywords: [backache] }
   period_pain: { english: period pain, keywords: [menstrual cramps] }
   nausea: { english: nausea, keywords: [queasy, feeling sick] }
@@ -205,9 +205,9 @@ symptom:
   swelling: { english: swelling, keywords: [swollen] }
   sunburn: { english: sunburn, keywords: [sunburnt] }
   blister: { english: blister }
-  insect_bite: { english: insect bite, keywords: [mosquito bite, bug bite] }
+  insect_bite: { english: insect bite, keywords: [mosquito bite, bug bite, bee sting, wasp sting] }
   travel_sickness: { english: travel sickness, keywords: [motion sickness, seasick, carsick] }
-  insomnia: { english: insomnia, keywords: [sleeplessness] }
+  insomnia: { english: insomnia, keywords: [sleeplessness, cant sleep] }
   cystitis: { english: cystitis, keywords: [uti, bladder infection] }
   thrush: { english: thrush, keywords: [yeast infection, candida] }
 
@@ -272,7 +272,7 @@ medicine:
   amoxicillin: { english: amoxicillin, keywords: [Amoxil] }
   cephalosporins: { english: cephalosporins }
   sulfonamides: { english: sulfonamides, keywords: [sulphonamides, sulfa drugs] }
-  antihistamines: { english: antihistamines, keywords: [allergy tablets] }
+  antihistamines: { english: antihistamines, keywords: [allergy tablets, allergy pills, allergy medicine] }
   cetirizine: { english: cetirizine, keywords: [Zyrtec, Zirtek] }
   loratadine: { english: loratadine, keywords: [Claritin, Clarityn] }
   adrenaline_auto_injector: { english: adrenaline auto-injector, keywords: [EpiPen, Jext, Auvi-Q, epinephrine pen] }
@@ -324,12 +324,12 @@ toiletries:
   baby_wipes: { english: baby wipes, keywords: [wet wipes] }
   baby_formula: { english: baby formula, keywords: [infant milk, formula milk] }
   dummy: { english: baby’s dummy, keywords: [pacifier, soother] }
-  tampons: { english: tampons, keywords: [Tampax] }
-  sanitary_towels: { english: sanitary towels, keywords: [pads, sanitary napkins] }
+  tampons: { english: tampons, keywords: [Tampax, period products] }
+  sanitary_towels: { english: sanitary towels, keywords: [pads, sanitary napkins, period products, menstrual pads, maxi pads] }
   condoms: { english: condoms, keywords: [Durex] }
   pregnancy_test: { english: pregnancy test }
-  sun_cream: { english: sun cream, keywords: [sunscreen, sunblock, spf] }
-  insect_repellent: { english: insect repellent, keywords: [bug spray, mosquito spray] }
+  sun_cream: { english: sun cream, keywords: [sunscreen, sunblock, spf, suntan lotion, sun lotion] }
+  insect_repellent: { english: insect repellent, keywords: [bug spray, mosquito spray, mosquito repellent, deet] }
   toothbrush: { english: toothbrush }
   toothpaste: { english: toothpaste }
   soap: { english: soap }
@@ -338,7 +338,7 @@ toiletries:
   razor: { english: razor, keywords: [shaver] }
   tissues: { english: tissues, keywords: [Kleenex] }
   toilet_paper: { english: toilet paper, keywords: [loo roll, toilet roll] }
-  contact_lens_solution: { english: contact lens solution }
+  contact_lens_solution: { english: contact lens solution, keywords: [contacts, saline] }
   eye_drops: { english: eye drops }
   earplugs: { english: earplugs }
   hand_sanitiser: { english: hand sanitiser, keywords: [hand sanitizer, hand gel] }
@@ -447,7 +447,7 @@ home:
   light: { english: light, keywords: [lamp, bulb] }
   socket: { english: socket, keywords: [outlet, plug point] }
   heating: { english: heating, keywords: [radiator, heater] }
-  air_conditioning: { english: air conditioning, keywords: [ac, aircon] }
+  air_conditioning: { english: air conditioning, keywords: [ac, aircon, air con, air conditioner, a/c] }
   fan: { english: fan }
   shower: { english: shower }
   tap: { english: tap, keywords: [faucet] }
@@ -477,10 +477,10 @@ place:
   hospital: { english: hospital }
   police_station: { english: police station }
   post_office: { english: post office }
-  supermarket: { english: supermarket, keywords: [grocery store] }
+  supermarket: { english: supermarket, keywords: [grocery store, groceries] }
   bakery: { english: bakery, keywords: [baker] }
   market: { english: market }
-  railway_station: { english: railway station, keywords: [train station] }
+  railway_station: { english: railway station, keywords: [train station, rail station] }
   metro_station: { english: metro station, keywords: [subway, underground, tube] }
   bus_stop: { english: bus stop }
   taxi_rank: { english: taxi rank, keywords: [cab stand, taxi stand] }
