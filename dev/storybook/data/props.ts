@@ -5,7 +5,7 @@ export const LOADING = { data: undefined };
 export const FAILED = { data: undefined, isError: true };
 export const DARK = { parameters: { isDark: true } };
 export const VOICE_MISSING = { parameters: { isVoiceMissing: true } };
-export const phraseActions = { onOpen: noop, onOpenCard: noop };
+export const phraseActions = { onOpen: noop, onOpenCard: noop, onOpenMenu: noop };
 export const packActions = { onDownload: noop, onCancel: noop };
 
 export function createLanguageSelector(currentCode: LanguageCode | null) {

@@ -15,6 +15,7 @@ import { CardRow } from '../../cards/components/CardRow';
 import { usePhraseSections } from '../hooks/usePhraseSections';
 import { type PhraseCollection, type PhraseSection, START_TITLE } from '../phraseCollection';
 import { FoldedNote } from './FoldedNote';
+import { MenuWordsRow } from './MenuWordsRow';
 import { type PhraseActions, PhraseRow } from './PhraseRow';
 import { SectionBar } from './SectionBar';
 
@@ -65,13 +66,13 @@ export function PhraseList({
   function renderRow(row: PhraseSection['rows'][number]) {
     const key = getFavouriteKey(row);
     const isFromVenue = isStart && row.phrase.ownerId === data?.venue?.id;
-    const badge = starredKeys.has(key) ? STAR_MARK : isFromVenue && VENUE_MARK;
+    const mark = starredKeys.has(key) ? STAR_MARK : isFromVenue && VENUE_MARK;
     return (
       <PhraseRow
         key={key}
         phrase={row.phrase}
         slotValues={row.slotValues}
-        badge={badge}
+        mark={mark}
         actions={actions}
       />
     );
@@ -110,6 +111,9 @@ export function PhraseList({
                 />
               ))}
             {section.rows.map(renderRow)}
+            {isStart && data.scenario.servesFood && (
+              <MenuWordsRow onPress={() => actions.onOpenMenu(data.scenario.languageCode)} />
+            )}
           </RowGroup>
         ) : (
           !data && <LoadPlaceholder isError={isError} refetch={refetch} />

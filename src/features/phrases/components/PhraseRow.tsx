@@ -3,7 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactNode } from 'react';
 import { Badge } from '../../../components/ui/Badge';
 import { getFavouriteKey } from '../../../domain/favourites';
-import type { CardReference, Phrase, SlotValues } from '../../../domain/models';
+import type { CardReference, LanguageCode, Phrase, SlotValues } from '../../../domain/models';
 import { useResolvedLine } from '../../../runtime/useLineContext';
 import { CountryBadge } from './CountryBadge';
 import { LineRow, type LineRowProps } from './LineRow';
@@ -11,11 +11,12 @@ import { LineRow, type LineRowProps } from './LineRow';
 export interface PhraseActions {
   onOpen: (phraseId: string, slotValues?: SlotValues) => void;
   onOpenCard: (card: CardReference) => void;
+  onOpenMenu: (languageCode: LanguageCode) => void;
 }
 
 interface PhraseRowProps extends Pick<
   LineRowProps,
-  'accessibilityActions' | 'onAccessibilityAction'
+  'mark' | 'accessibilityActions' | 'onAccessibilityAction'
 > {
   phrase: Phrase;
   slotValues?: SlotValues;
@@ -29,7 +30,7 @@ export const PhraseRow = memo(function PhraseRow({
   slotValues = {},
   badge,
   actions,
-  ...accessibilityProps
+  ...rowProps
 }: PhraseRowProps) {
   const { id, languageCode, countryCodes } = phrase;
   const chosenLine = useResolvedLine(phrase, languageCode, slotValues);
@@ -53,7 +54,7 @@ export const PhraseRow = memo(function PhraseRow({
           {badge}
         </>
       }
-      {...accessibilityProps}
+      {...rowProps}
     />
   );
 });

@@ -12,6 +12,7 @@ export function usePhraseActions(): PhraseActions {
       onOpen: (phraseId, slotValues) =>
         navigation.navigate('PhraseDetail', { phraseId, slotValues }),
       onOpenCard: card => navigation.navigate('Card', card),
+      onOpenMenu: languageCode => navigation.navigate('Words', { languageCode, topic: 'menu' }),
     }),
     [navigation],
   );

@@ -22,6 +22,7 @@ export default {
     collection: { data: cafeCollection },
     actions: phraseActions,
     onListen: noop,
+    onOpenSearch: noop,
     onBack: noop,
   },
 } satisfies Meta<typeof PhraseListView>;

@@ -10,6 +10,7 @@ export function PhraseListScreen({ navigation, route }: RootScreenProps<'PhraseL
       collection={usePhraseCollection(route.params)}
       actions={usePhraseActions()}
       onListen={() => navigation.navigate('Listening', route.params)}
+      onOpenSearch={() => navigation.navigate('Search', route.params)}
       onBack={() => closeScreen(navigation)}
     />
   );

@@ -1,5 +1,7 @@
 import Headphones from 'lucide-react-native/icons/headphones';
+import Search from 'lucide-react-native/icons/search';
 import { BackHeader } from '../../../components/ui/Header';
+import { IconButton } from '../../../components/ui/IconButton';
 import { Loadable } from '../../../components/ui/Loadable';
 import { Screen } from '../../../components/ui/Screen';
 import { Stack } from '../../../components/ui/Stack';
@@ -14,6 +16,7 @@ import type { PhraseCollection } from '../phraseCollection';
 
 interface PhraseListViewProps extends PhraseListProps {
   onListen: () => void;
+  onOpenSearch: () => void;
   onBack: () => void;
 }
 
@@ -44,7 +47,12 @@ function CollectionHeader({
   );
 }
 
-export function PhraseListView({ onListen, onBack, ...listProps }: PhraseListViewProps) {
+export function PhraseListView({
+  onListen,
+  onOpenSearch,
+  onBack,
+  ...listProps
+}: PhraseListViewProps) {
   const { data } = listProps.collection;
   return (
     <Screen
@@ -52,7 +60,9 @@ export function PhraseListView({ onListen, onBack, ...listProps }: PhraseListVie
         <BackHeader
           title={data?.venue ? getVenueTitle(data.venue) : (data?.scenario.title ?? 'Phrases')}
           onBack={onBack}
-        />
+        >
+          <IconButton icon={Search} label="Search" onPress={onOpenSearch} />
+        </BackHeader>
       }
     >
       <Loadable state={listProps.collection}>
