@@ -14,15 +14,16 @@ export interface SearchableLine extends Phrase {
   ownerTitle: string;
   isReply?: true;
   isVenueLine?: true;
-  isEssential?: true;
+  /** The group of its scenario. */
+  group?: string;
 }
 
-type Owner = Pick<SearchableLine, 'ownerTitle' | 'isVenueLine' | 'isEssential'>;
+type Owner = Pick<SearchableLine, 'ownerTitle' | 'isVenueLine' | 'group'>;
 
 async function listOwners(database: Database, code: LanguageCode): Promise<Map<string, Owner>> {
   const owners = new Map<string, Owner>();
   for (const { id, title, group } of await listScenarios(database, code)) {
-    owners.set(id, { ownerTitle: title, isEssential: group === 'essentials' || undefined });
+    owners.set(id, { ownerTitle: title, group });
   }
   for (const venue of await listLanguageVenues(database, code)) {
     owners.set(venue.id, { ownerTitle: getVenueTitle(venue), isVenueLine: true });

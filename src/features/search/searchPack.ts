@@ -1,5 +1,6 @@
 import type { SlotValues } from '../../domain/models';
 import { dedupeBy, groupBy, sortBy } from '../../utils/collections';
+import { INGREDIENTS_INTENT } from '../words/wordPhrases';
 import { findNumber } from './findNumber';
 import type { Entry } from './indexing/entries';
 import type { SearchIndex } from './indexing/searchIndex';
@@ -19,7 +20,7 @@ const MAX_VISIBLE_COUNT = 6;
 const MAX_NEAREST_COUNT = 10;
 /** Of the best result's score. */
 const MIN_MATCH_SHARE = 0.35;
-const MIN_NEAREST_SHARE = 0.6;
+const MIN_NEAREST_SHARE = 0.45;
 
 export interface ResultRow {
   entry: Entry;
@@ -53,11 +54,17 @@ function dropWeakResults(results: Result[]): Result[] {
   return sortBy([...matches, ...nearest.slice(0, MAX_NEAREST_COUNT)], ({ score }) => -score);
 }
 
+/** A medicine or a food may be spelt alike in both languages. A dish or a sign is being read. */
+function isSomethingToSay({ entry, isEnglish, isMatch }: Result, results: Result[]): boolean {
+  if (!isMatch || (entry.kind !== 'word' && entry.kind !== 'line')) return false;
+  const isVocabulary = entry.kind === 'word' && entry.word.topic === 'vocabulary';
+  return isEnglish || (isVocabulary && results.some(result => result.isEnglish));
+}
+
 function createSections(results: Result[]): ResultSection[] {
   const [best] = results;
   const leadingResults = results.slice(0, LEADING_COUNT);
-  const isWordOrLine = best?.entry.kind === 'word' || best?.entry.kind === 'line';
-  const firstTitles = best?.isEnglish && best.isMatch && isWordOrLine ? [SAY_TITLE] : [];
+  const firstTitles = best && isSomethingToSay(best, leadingResults) ? [SAY_TITLE] : [];
   const leadingTitles = sortBy([...new Set(leadingResults.map(getSectionTitle))], title =>
     firstTitles.includes(title) ? 0 : 1,
   );
@@ -70,6 +77,20 @@ function createSections(results: Result[]): ResultSection[] {
   });
 }
 
+/** Whoever looks up a dish may need to ask what is in it. */
+function addIngredientsQuestion(index: SearchIndex, results: Result[]): Result[] {
+  const [best] = results;
+  if (!best?.isMatch || best.entry.kind !== 'word' || best.entry.word.topic !== 'menu')
+    return results;
+
+  const id = index.entries.findIndex(
+    entry => entry.kind === 'line' && entry.line.intent === INGREDIENTS_INTENT,
+  );
+  const entry = index.entries[id];
+  if (!entry || results.some(result => result.id === id)) return results;
+  return [...results, { ...best, id, entry, slotValues: {} }];
+}
+
 /** Returns no section when nothing is near `query`. */
 export function searchPack(
   index: SearchIndex,
@@ -79,7 +100,7 @@ export function searchPack(
   const input = query.slice(0, MAX_QUERY_LENGTH).normalize('NFKC').trim();
   const results = dropWeakResults(rankEntries(index, input, context));
   const number = findNumber(index, input);
-  if (!number) return createSections(results);
+  if (!number) return createSections(addIngredientsQuestion(index, results));
 
   const rows = [number.word, ...number.parts].map(word => ({
     entry: { kind: 'word' as const, word, choices: [], names: [] },

@@ -7,7 +7,7 @@ import {
 } from '../text/englishTerms';
 import {
   getSoundKey,
-  KANJI,
+  listKanjiTerms,
   removeEnding,
   splitForeignWords,
   splitPronunciation,
@@ -18,21 +18,31 @@ import type { Source } from './entries';
 export const MIN_KEY_LENGTH = 3;
 const MAX_SHORT_LINE_WORD_COUNT = 3;
 
-/** `name` and `line` hold a whole text as one term. */
-export const ENGLISH_FIELDS = ['english', 'keywords', 'context', 'name'] as const;
+/** `name`, `alias` and `line` hold a whole text or keyword as one term. */
+export const ENGLISH_FIELDS = [
+  'english',
+  'intent',
+  'keywords',
+  'context',
+  'name',
+  'alias',
+] as const;
 export const FOREIGN_FIELDS = ['sound', 'line'] as const;
 export type Field = (typeof ENGLISH_FIELDS)[number] | (typeof FOREIGN_FIELDS)[number];
 
 /** Each field is a list of terms with spaces between them. */
 export type SearchDocument = Partial<Record<Field, string>> & { id: number };
 
-const joinTerms = (terms: string[]) => [...new Set(terms)].join(' ');
+const joinTerms = (terms: string[]) => [...new Set(terms)].filter(Boolean).join(' ');
 const dropStopWords = (words: string[]) => words.filter(word => !isStopWord(word));
 
-function createEnglishFields({ english, keywords = [], context = '', isMinor }: Source) {
+function createEnglishFields(source: Source) {
+  const { english, intent = '', keywords = [], context = '', isMinor } = source;
   const words = splitEnglishWords(english);
   if (isMinor) return { english: joinTerms(dropStopWords(words).map(getEnglishTerm)) };
 
+  const intentWords = splitEnglishWords(intent);
+  const joinName = (name: string[]) => listContentTerms(name).join('');
   const keywordWords = keywords.map(splitEnglishWords);
   // Prefixes and typos are of a word as it is spelt, which its term may be far from.
   const spellings = dropStopWords([...words, ...keywordWords.flat()]).filter(
@@ -40,9 +50,11 @@ function createEnglishFields({ english, keywords = [], context = '', isMinor }: 
   );
   return {
     english: joinTerms(words.map(getEnglishTerm)),
+    intent: joinTerms(dropStopWords(intentWords).map(getEnglishTerm)),
     keywords: joinTerms([...keywordWords.flat().map(getEnglishTerm), ...spellings]),
     context: joinTerms(dropStopWords(splitEnglishWords(context)).map(getEnglishTerm)),
-    name: joinTerms([words, ...keywordWords].map(name => listContentTerms(name).join(''))),
+    name: joinTerms([words, intentWords].map(joinName)),
+    alias: joinTerms(keywordWords.map(joinName)),
   };
 }
 
@@ -56,10 +68,14 @@ function createForeignFields(code: LanguageCode, source: Source) {
   const keys = forms.flatMap(words =>
     words.map(getKey).filter(key => isShort(words) || key.length >= MIN_KEY_LENGTH),
   );
+  // The honorific o is often left out.
+  const plainKeys = code === 'ja' ? keys.map(key => key.replace(/^o(?=.{4})/, '')) : [];
   return {
-    sound: joinTerms([...keys, ...(targets.join('').match(KANJI) ?? [])]),
+    sound: joinTerms([...keys, ...plainKeys, ...listKanjiTerms(targets.join(''))]),
     line: joinTerms(
-      forms.filter(words => !source.isMinor && isShort(words)).map(words => getKey(words.join(''))),
+      forms
+        .filter(words => words.length <= (source.isMinor ? 2 : MAX_SHORT_LINE_WORD_COUNT))
+        .map(words => getKey(words.join(''))),
     ),
   };
 }

@@ -46,6 +46,8 @@ export interface SearchContent {
 export interface Source {
   entry: Entry;
   english: string;
+  /** What a phrase is for, in the same words in every language. */
+  intent?: string;
   keywords?: string[];
   /** Text that supports a match but does not name the entry. */
   context?: string;

@@ -4,9 +4,14 @@ import { dedupeBy, groupBy } from '../../../utils/collections';
 import { listContentTerms, splitEnglishWords } from '../text/englishTerms';
 import type { Nameable, SearchContent, Source } from './entries';
 
+const SPEECH_VERB = /^(ask|say|state|report|confirm|present|shout|praise|remark|wish)_/;
+
 const isNumeric = (list: SlotList) => list.picker === 'stepper' || list.picker === 'clock';
 
-function createLineSource({ keywords, ...line }: SearchableLine, lists: SlotList[]): Source {
+function createLineSource(
+  { keywords, section, ...line }: SearchableLine,
+  lists: SlotList[],
+): Source {
   const numericSlots = (line.slots ?? []).flatMap(({ name, listId, defaultValue }) => {
     const list = lists.find(({ id }) => id === listId);
     if (!list || !isNumeric(list)) return [];
@@ -29,10 +34,12 @@ function createLineSource({ keywords, ...line }: SearchableLine, lists: SlotList
         numericSlots.map(({ units, ...slot }) => ({ ...slot, unitTerms: listContentTerms(units) })),
     },
     english: templateWords ?? line.english,
+    intent: line.intent?.replace(SPEECH_VERB, '').replaceAll('_', ' '),
     keywords,
-    context: isMinor ? undefined : `${line.ownerTitle} ${line.section ?? ''}`,
+    context: isMinor ? undefined : `${line.ownerTitle} ${section ?? ''}`,
     targets: [line.target, line.feminineForm?.target ?? ''],
-    pronunciation: line.pronunciation,
+    // A venue's lines are half of a pack, and the least likely to be searched for by ear.
+    pronunciation: line.isVenueLine && line.languageCode !== 'ja' ? undefined : line.pronunciation,
     isMinor,
   };
 }

@@ -19,7 +19,11 @@ export interface Filling {
 function findNameHits(reading: Reading, id: number, { names }: Nameable): TermHits {
   const termHits = reading.terms.map(({ hits, isOptional }) => {
     const hit = hits.get(id);
-    return isOptional || hit?.field === 'context' ? undefined : hit;
+    return isOptional
+      ? undefined
+      : hit && hit.field !== 'context'
+        ? hit
+        : reading.wholeHits.get(id);
   });
   if (!reading.isEnglish) return reading.wholeHits.has(id) ? termHits : [];
 

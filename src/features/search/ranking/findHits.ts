@@ -3,8 +3,9 @@ import type { Field } from '../indexing/createDocument';
 import type { SearchIndex } from '../indexing/searchIndex';
 
 export interface Hit {
-  /** From 0 to 1. */
+  /** From 0 to about 1. */
   relevance: number;
+  /** The first of the looked-up fields that has the term. */
   field: Field;
   /** The indexed term, which differs from the query's for a prefix or a typo. */
   term: string;
@@ -13,20 +14,29 @@ export interface Hit {
 
 /** By entry id. */
 export type Hits = Map<number, Hit>;
-export type Lookup = 'exact' | 'prefix' | 'fuzzy';
+type Lookup = keyof typeof LOOKUPS;
 
 const FIELD_WEIGHTS: Record<Field, number> = {
   english: 1,
-  keywords: 0.82,
+  intent: 0.9,
+  keywords: 0.78,
   context: 0.5,
   name: 0.9,
+  alias: 0.8,
   sound: 1,
   line: 1,
 };
-const LOOKUP_WEIGHTS: Record<Lookup, number> = { exact: 1, prefix: 0.9, fuzzy: 0.8 };
-/** The share of the relevance that BM25 decides. It favours short texts and close spellings. */
-const BM25_SHARES: Record<Lookup, number> = { exact: 0.3, prefix: 0.3, fuzzy: 0.5 };
-const MIN_TWO_TYPO_LENGTH = 8;
+/** `bm25Share` is the part of the relevance that favours short texts and close spellings. */
+const LOOKUPS = {
+  exact: { weight: 1, maxDistance: 0, bm25Share: 0.3 },
+  prefix: { weight: 0.9, maxDistance: 0, bm25Share: 0.3 },
+  oneTypo: { weight: 0.85, maxDistance: 1, bm25Share: 0.35 },
+  twoTypos: { weight: 0.7, maxDistance: 2, bm25Share: 0.35 },
+};
+/** A sound key that is most of a line is far likelier to be what was heard. */
+const SOUND_SHARE_FACTOR = 1.6;
+/** For a term that both the sentence and its intent have. */
+const INTENT_BONUS = 0.04;
 const MAX_CACHE_SIZE = 200;
 
 /** A keystroke changes only the last word, so the hits of the others are reused. */
@@ -38,43 +48,70 @@ function listTranspositions(term: string): string[] {
   );
 }
 
-function searchField(index: SearchIndex, field: Field, term: string, lookup: Lookup) {
-  const isForeign = field === 'sound' || field === 'line';
-  const maxDistance = term.length >= MIN_TWO_TYPO_LENGTH ? 2 : 1;
+function searchFields(index: SearchIndex, fields: Field[], term: string, lookup: Lookup) {
+  const isForeign = fields[0] === 'sound' || fields[0] === 'line';
   const options: SearchOptions = {
-    fields: [field],
+    fields,
     prefix: lookup === 'prefix',
-    fuzzy: (_, termIndex) => lookup === 'fuzzy' && termIndex === 0 && maxDistance,
+    fuzzy: (_, termIndex) => termIndex === 0 && LOOKUPS[lookup].maxDistance,
     weights: { prefix: 1, fuzzy: 1 },
     // More keywords do not make an entry less relevant.
-    bm25: { k: 1.2, b: field === 'keywords' ? 0 : 0.9, d: 0 },
+    bm25: { k: 1.2, b: fields[0] === 'keywords' ? 0 : 0.9, d: 0 },
   };
   // Two swapped letters are one typo, but two edits.
-  const terms = lookup === 'fuzzy' ? [term, ...listTranspositions(term)] : [term];
+  const terms = lookup === 'oneTypo' ? [term, ...listTranspositions(term)] : [term];
   return (isForeign ? index.foreign : index.english).search(terms.join(' '), options);
+}
+
+function collectHits(index: SearchIndex, fields: Field[], term: string, lookup: Lookup): Hits {
+  const { weight, maxDistance, bm25Share } = LOOKUPS[lookup];
+  const isCorrected = maxDistance > 0;
+  // A term is rarer in some fields than in others, so each field has its own best score. A fuzzy
+  // lookup is too slow to repeat.
+  const fieldGroups = isCorrected ? [fields] : fields.map(field => [field]);
+  const hits: Hits = new Map();
+  for (const fieldGroup of fieldGroups) {
+    const results = searchFields(index, fieldGroup, term, lookup);
+    const bestScore = results[0]?.score ?? 1;
+    for (const {
+      id,
+      score,
+      match,
+      terms: [hitTerm = term],
+    } of results) {
+      const field = match[hitTerm]?.[0] as Field;
+      const share = bm25Share * (field === 'sound' ? SOUND_SHARE_FACTOR : 1);
+      const relevance = weight * FIELD_WEIGHTS[field] * (1 - share + (share * score) / bestScore);
+      const hit = hits.get(id as number);
+      if (hit)
+        hit.relevance =
+          Math.max(hit.relevance, relevance) + (field === 'intent' ? INTENT_BONUS : 0);
+      else hits.set(id as number, { relevance, field, term: hitTerm, isCorrected });
+    }
+  }
+  return hits;
 }
 
 export function findHits(index: SearchIndex, fields: Field[], term: string, lookup: Lookup): Hits {
   const cache = caches.get(index) ?? new Map<string, Hits>();
-  caches.set(index, cache);
   const cacheKey = `${fields.join()} ${lookup} ${term}`;
-  const cachedHits = cache.get(cacheKey);
-  if (cachedHits) return cachedHits;
-
-  const hits: Hits = new Map();
-  const bm25Share = BM25_SHARES[lookup];
-  for (const field of fields) {
-    const results = searchField(index, field, term, lookup);
-    const bestScore = results[0]?.score ?? 1;
-    const weight = FIELD_WEIGHTS[field] * LOOKUP_WEIGHTS[lookup];
-    for (const { id, score, terms } of results) {
-      const relevance = weight * (1 - bm25Share + (bm25Share * score) / bestScore);
-      if (relevance <= (hits.get(id as number)?.relevance ?? 0)) continue;
-      const isCorrected = lookup === 'fuzzy';
-      hits.set(id as number, { relevance, field, term: terms[0] ?? term, isCorrected });
-    }
-  }
-  if (cache.size >= MAX_CACHE_SIZE) cache.clear();
+  const hits = cache.get(cacheKey) ?? collectHits(index, fields, term, lookup);
+  cache.delete(cacheKey);
   cache.set(cacheKey, hits);
+  const [oldestKey = ''] = cache.keys();
+  if (cache.size > MAX_CACHE_SIZE) cache.delete(oldestKey);
+  caches.set(index, cache);
   return hits;
+}
+
+/** The hits of the first lookup that has any. */
+export function findFirstHits(
+  index: SearchIndex,
+  lookups: (false | [fields: Field[], term: string, lookup: Lookup])[],
+): Hits {
+  for (const lookup of lookups) {
+    const hits = lookup && findHits(index, ...lookup);
+    if (hits && hits.size > 0) return hits;
+  }
+  return new Map();
 }

@@ -7,12 +7,14 @@ export interface SearchContext {
   ownerIds: string[];
 }
 
+const GROUP_FACTORS: Record<string, number> = { essentials: 1.06, universal: 1.04, special: 0.94 };
+
 function getEnglishLinePriority(line: SearchableLine, isHere: boolean): number {
   if (line.isSmallTalk) return 0.4;
   const ownerFactor = isHere ? 1.2 : line.isVenueLine ? 0.65 : 1;
   if (line.speakerRole === 'staff') return ownerFactor * (line.isReply ? 0.55 : 0.65);
   if (line.isReply) return ownerFactor * 0.8;
-  return ownerFactor * (line.isKeyPhrase ? 1.1 : 1) * (line.isEssential ? 1.06 : 1);
+  return ownerFactor * (line.isKeyPhrase ? 1.1 : 1) * (GROUP_FACTORS[line.group ?? ''] ?? 1);
 }
 
 function getForeignLinePriority(line: SearchableLine, isHere: boolean): number {

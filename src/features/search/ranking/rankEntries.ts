@@ -2,12 +2,14 @@ import { holdsInCountry } from '../../../domain/countries';
 import { dedupeBy } from '../../../utils/collections';
 import type { Entry } from '../indexing/entries';
 import type { SearchIndex } from '../indexing/searchIndex';
-import { KANJI } from '../text/soundKeys';
+import { listKanjiTerms } from '../text/soundKeys';
 import type { SearchContext } from './getPriority';
-import { readQuery } from './readQuery';
+import { type Reading, readQuery } from './readQuery';
 import { type Result, scoreReading } from './scoreReading';
 
 const MAX_RESULT_COUNT = 80;
+const JAPANESE_NEGATION = /ない|ません|禁|不|無/;
+const UNLIKELY_FACTOR = 0.5;
 const SPELLING_BONUS = 1.15;
 /** Keeps the many fill-ins of one item from crowding out everything else. */
 const REPEATED_ITEM_FACTOR = 0.95;
@@ -30,21 +32,30 @@ function keepBest(results: Result[]): Result[] {
 }
 
 /** Sound keys and single kanji are lossy, so the query's exact spelling decides between their hits. */
-function compareSpelling(result: Result, input: string): Result {
-  if (result.isEnglish) return result;
+function compareSpelling(result: Result, reading: Reading, input: string): Result {
+  if (reading.isEnglish) return result;
   const spelling = input.toLowerCase().replace(/[\s.?!。？！]+$/, '');
-  if (getTarget(result.entry).toLowerCase().includes(spelling)) {
-    return { ...result, score: result.score * SPELLING_BONUS };
+  const target = getTarget(result.entry).toLowerCase();
+  if (target.includes(spelling)) {
+    return { ...result, score: result.score * (reading.isUnlikely ? 1 : SPELLING_BONUS) };
   }
-  return input.match(KANJI) ? { ...result, isMatch: false } : result;
+  if (reading.isUnlikely)
+    return { ...result, score: result.score * UNLIKELY_FACTOR, isMatch: false };
+  const isOpposite =
+    listKanjiTerms(input).length > 0 &&
+    JAPANESE_NEGATION.test(input) !== JAPANESE_NEGATION.test(target);
+  return isOpposite ? { ...result, isMatch: false } : result;
 }
 
 /** Returns the best results first. A line that repeats across scenarios is listed once. */
 export function rankEntries(index: SearchIndex, input: string, context: SearchContext): Result[] {
   const results = readQuery(index, input)
-    .flatMap(reading => keepBest(scoreReading(index, reading, context)))
-    .filter(({ entry }) => isInCountry(entry, context.countryCode))
-    .map(result => compareSpelling(result, input));
+    .flatMap(reading =>
+      keepBest(scoreReading(index, reading, context))
+        .filter(({ isMatch }) => isMatch || !reading.isUnlikely)
+        .map(result => compareSpelling(result, reading, input)),
+    )
+    .filter(({ entry }) => isInCountry(entry, context.countryCode));
   const itemCounts = new Map<string, number>();
   const distinctResults = dedupeBy(keepBest(results), ({ id, entry }) =>
     entry.kind === 'line' ? `${entry.line.speakerRole} ${entry.line.target}` : id,

@@ -1,24 +1,30 @@
 import { type Field, MIN_KEY_LENGTH } from '../indexing/createDocument';
 import type { SearchIndex } from '../indexing/searchIndex';
 import {
+  GENERAL_TERMS,
   getEnglishTerm,
   isStopWord,
   listContentTerms,
   NEGATION,
+  QUESTION_WORDS,
   splitEnglishWords,
 } from '../text/englishTerms';
-import { getSoundKey, KANJI, removeEnding, splitForeignWords } from '../text/soundKeys';
-import { findHits, type Hits } from './findHits';
+import { getSoundKey, listKanjiTerms, removeEnding, splitForeignWords } from '../text/soundKeys';
+import { findFirstHits, findHits, type Hits } from './findHits';
 
 const MAX_WORD_COUNT = 12;
 const MIN_PREFIX_LENGTH = 3;
-const MIN_FUZZY_LENGTH = 4;
+const MIN_TYPO_LENGTH = 4;
+const MIN_TWO_TYPO_LENGTH = 6;
 const MAX_KEY_LENGTH = 20;
 const STOP_WORD_WEIGHT = 0.35;
+const QUESTION_WORD_WEIGHT = 0.9;
+const GENERAL_TERM_WEIGHT = 1.8;
 const NEGATION_WEIGHT = 2.5;
 const UNKNOWN_WORD_WEIGHT = 3;
-const WORD_FIELDS: Field[] = ['english', 'keywords', 'context'];
-const NO_HITS: Hits = new Map();
+const WORD_FIELDS: Field[] = ['english', 'intent', 'keywords', 'context'];
+const WHOLE_FIELDS: Field[] = ['name', 'alias'];
+const SPELLING_FIELDS: Field[] = ['english', 'keywords'];
 
 export interface QueryTerm {
   term: string;
@@ -32,25 +38,22 @@ export interface QueryTerm {
 /** One way to understand a query. */
 export interface Reading {
   isEnglish: boolean;
+  /** For a reading in the language, of a query whose words are all or mostly English. */
+  isUnlikely?: boolean;
   terms: QueryTerm[];
   /** The entries whose whole text or keyword is the query. */
   wholeHits: Hits;
 }
 
-function createTerm(index: SearchIndex, term: string, hits: Hits, isOptional = false): QueryTerm {
-  const rarity =
-    hits.size > 0 ? Math.log(index.entries.length / hits.size + 1) : UNKNOWN_WORD_WEIGHT;
-  const weight = isOptional ? STOP_WORD_WEIGHT : term === NEGATION ? NEGATION_WEIGHT : rarity;
-  return { term, hits, weight, isOptional };
+function getWeight(index: SearchIndex, term: string, hits: Hits, isOptional: boolean): number {
+  if (isOptional) return QUESTION_WORDS.has(term) ? QUESTION_WORD_WEIGHT : STOP_WORD_WEIGHT;
+  if (term === NEGATION) return NEGATION_WEIGHT;
+  if (GENERAL_TERMS.has(term)) return GENERAL_TERM_WEIGHT;
+  return hits.size > 0 ? Math.log(index.entries.length / hits.size + 1) : UNKNOWN_WORD_WEIGHT;
 }
 
-/** Returns the first result that is not empty, without running the later lookups. */
-function findFirstHits(lookups: (false | (() => Hits))[]): Hits {
-  for (const lookUp of lookups) {
-    const hits = lookUp && lookUp();
-    if (hits && hits.size > 0) return hits;
-  }
-  return NO_HITS;
+function createTerm(index: SearchIndex, term: string, hits: Hits, isOptional = false): QueryTerm {
+  return { term, hits, weight: getWeight(index, term, hits, isOptional), isOptional };
 }
 
 function readEnglish(index: SearchIndex, input: string): Reading {
@@ -58,30 +61,26 @@ function readEnglish(index: SearchIndex, input: string): Reading {
   const hasContentWord = !words.every(isStopWord);
   const terms = words.map((word, wordIndex) => {
     const term = getEnglishTerm(word);
-    const isInexact = /^\D+$/.test(word) && !isStopWord(word);
-    const hits = findFirstHits([
-      () => findHits(index, WORD_FIELDS, term, 'exact'),
-      () => findHits(index, ['name'], term, 'exact'),
-      isInexact &&
-        wordIndex === words.length - 1 &&
-        word.length >= MIN_PREFIX_LENGTH &&
-        (() => findHits(index, WORD_FIELDS, word, 'prefix')),
-      ...[...new Set([word, term])].map(
-        spelling =>
-          isInexact &&
-          spelling.length >= MIN_FUZZY_LENGTH &&
-          (() => findHits(index, ['english', 'keywords'], spelling, 'fuzzy')),
-      ),
+    const length = /\d/.test(word) || isStopWord(word) ? 0 : word.length;
+    const isLast = wordIndex === words.length - 1;
+    const hits = findFirstHits(index, [
+      [WORD_FIELDS, term, 'exact'],
+      [WHOLE_FIELDS, term, 'exact'],
+      isLast && length >= MIN_PREFIX_LENGTH && [WORD_FIELDS, word, 'prefix'],
+      length >= MIN_TYPO_LENGTH && [SPELLING_FIELDS, word, 'oneTypo'],
+      length >= MIN_TYPO_LENGTH &&
+        term.length >= MIN_TYPO_LENGTH && [SPELLING_FIELDS, term, 'oneTypo'],
+      isLast && length >= MIN_TWO_TYPO_LENGTH && [SPELLING_FIELDS, word, 'twoTypos'],
     ]);
     return createTerm(index, term, hits, hasContentWord && isStopWord(word));
   });
-  const wholeHits = findHits(index, ['name'], listContentTerms(words).join(''), 'exact');
+  const wholeHits = findHits(index, WHOLE_FIELDS, listContentTerms(words).join(''), 'exact');
   return { isEnglish: true, terms, wholeHits };
 }
 
 /** Splits a compound, or Japanese without spaces, into the longest words that the pack has. */
 function splitCompound(index: SearchIndex, key: string): string[] {
-  const minLength = index.code === 'ja' ? MIN_KEY_LENGTH : MIN_FUZZY_LENGTH;
+  const minLength = index.code === 'ja' ? MIN_KEY_LENGTH : MIN_TYPO_LENGTH;
   const parts: string[] = [];
   let unknownText = '';
   for (let start = 0; start < key.length;) {
@@ -116,32 +115,30 @@ function readForeign(index: SearchIndex, input: string, isFuzzy: boolean): Readi
     const hasLongPart = parts.some(part => part.length >= MIN_KEY_LENGTH);
     const terms = parts.slice(0, MAX_WORD_COUNT).map((part, partIndex) => {
       const key = removeEnding(code, part);
-      const isInexact = isApproximate && key.length >= MIN_FUZZY_LENGTH;
-      const hits = findFirstHits([
-        () => findKeyHits(index, part),
-        () => findHits(index, ['line'], key, 'exact'),
-        isInexact &&
-          partIndex === parts.length - 1 &&
-          (() => findHits(index, ['sound'], key, 'prefix')),
-        isInexact && (() => findHits(index, ['sound', 'line'], key, 'fuzzy')),
+      const length = isApproximate ? key.length : 0;
+      const isLast = partIndex === parts.length - 1;
+      const hits = findFirstHits(index, [
+        [['sound'], key, 'exact'],
+        [['line'], key, 'exact'],
+        isLast && length >= MIN_TYPO_LENGTH && [['sound'], key, 'prefix'],
+        length >= MIN_TYPO_LENGTH && [['sound', 'line'], key, 'oneTypo'],
+        parts.length === 1 && length >= MIN_TWO_TYPO_LENGTH && [['sound', 'line'], key, 'twoTypos'],
       ]);
       return createTerm(index, key, hits, hasLongPart && part.length < MIN_KEY_LENGTH);
     });
     return { isEnglish: false, terms, wholeHits };
   }
 
-  const kanji = input.match(KANJI);
-  if (kanji) {
-    const terms = [...new Set(kanji)]
-      .slice(0, MAX_WORD_COUNT)
-      .map(character => createTerm(index, character, findKeyHits(index, character)));
-    return [{ isEnglish: false, terms, wholeHits: NO_HITS }];
+  const kanjiTerms = listKanjiTerms(input).slice(0, MAX_WORD_COUNT);
+  if (kanjiTerms.length > 0) {
+    const terms = kanjiTerms.map(term => createTerm(index, term, findKeyHits(index, term)));
+    return [{ isEnglish: false, terms, wholeHits: new Map() }];
   }
   const readings = [createReading(keys, isFuzzy)];
   if (keys.length > 1 && wholeKey.length <= MAX_KEY_LENGTH) {
     readings.push(createReading([wholeKey], isFuzzy));
   }
-  if (isFuzzy && !keys.every(key => key.length < MIN_FUZZY_LENGTH || isKnownKey(index, key))) {
+  if (isFuzzy && !keys.every(key => key.length < MIN_TYPO_LENGTH || isKnownKey(index, key))) {
     const parts = keys.flatMap(key => splitCompound(index, key));
     readings.push(createReading(parts, false));
   }
@@ -155,6 +152,9 @@ export function readQuery(index: SearchIndex, input: string): Reading[] {
     return hit && !hit.isCorrected && (hit.term === term || english.terms.length > 1);
   });
   const isSurelyEnglish = knownTerms.length > english.terms.length * 0.6;
-  if (isSurelyEnglish && knownTerms.length > 2) return [english];
-  return [english, ...readForeign(index, input, !isSurelyEnglish)];
+  const foreignReadings = readForeign(index, input, !isSurelyEnglish);
+  return [
+    english,
+    ...foreignReadings.map(reading => ({ ...reading, isUnlikely: isSurelyEnglish })),
+  ];
 }

@@ -7,6 +7,8 @@ import { getPriority, type SearchContext } from './getPriority';
 import type { Reading } from './readQuery';
 
 const WHOLE_TEXT_BONUS = 1.2;
+/** A keyword of one word is often only a topic, as water is of drowning. */
+const SINGLE_KEYWORD_BONUS = 1.08;
 const NEAR_FACTOR = 0.9;
 const NEGATED_FACTOR = 0.88;
 /** For a fill-in of which the query names only the item. */
@@ -28,6 +30,7 @@ export interface Result {
 function scoreEntry(reading: Reading, id: number, filling: Filling) {
   let totalWeight = 0;
   let coveredWeight = 0;
+  let requiredCount = 0;
   let relevance = 0;
   let isMatch = true;
   let hasOwnHit = false;
@@ -36,6 +39,7 @@ function scoreEntry(reading: Reading, id: number, filling: Filling) {
     const ownHit = hits.get(id);
     const hit = filling.termHits[termIndex] ?? ownHit;
     totalWeight += weight;
+    if (!isOptional) requiredCount++;
     if (hit || (isWhole && !isOptional)) coveredWeight += weight;
     relevance += weight * (hit?.relevance ?? (isWhole && !isOptional ? 0.8 : 0));
     if (!isOptional && !isWhole && (!hit || hit.isCorrected)) isMatch = false;
@@ -43,7 +47,9 @@ function scoreEntry(reading: Reading, id: number, filling: Filling) {
   });
   if (coveredWeight < totalWeight * MIN_COVERAGE) return null;
 
-  const factor = isWhole ? WHOLE_TEXT_BONUS : hasOwnHit ? 1 : ITEM_ONLY_FACTOR;
+  const isSingleKeyword = reading.wholeHits.get(id)?.field === 'alias' && requiredCount === 1;
+  const wholeBonus = isSingleKeyword ? SINGLE_KEYWORD_BONUS : WHOLE_TEXT_BONUS;
+  const factor = isWhole ? wholeBonus : hasOwnHit ? 1 : ITEM_ONLY_FACTOR;
   return { score: (factor * relevance) / totalWeight, isMatch };
 }
 

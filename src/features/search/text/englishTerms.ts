@@ -17,6 +17,9 @@ const REWRITES: [RegExp, string][] = [
   [/\b(check|turn|switch)(?:ing)?[ -](in|out|on|off)\b/g, '$1$2'],
   [/\b(wi|take|pain|tooth|head|wheel|sun|e)[ -](fi|away|killer|ache|chair|burn|sim)/g, '$1$2'],
   [/\b(throw|throwing|threw) up\b/g, 'vomit'],
+  [/\bwhat time\b(?! is it\b)/g, 'when'],
+  [/\bhow much\b(?= (is|are|does|for|will|would|to)\b|\W*$)/g, 'how much price'],
+  [/(?<!(?:need|want|have|way|like|where|going) )\bto go(?=\W*(please)?\W*$)/g, 'takeaway'],
   [/(\d),(\d{3})/g, '$1$2'],
 ];
 
@@ -26,6 +29,17 @@ const STOP_WORDS = new Set(
   many may me much my need of on or our please possible really she should so some somebody someone
   something somewhere tell that the their them there these they think this those to us very want
   was we were what when where which who will with would you your`.split(/\s+/),
+);
+
+export const QUESTION_WORDS = new Set(['how', 'what', 'when', 'where', 'which', 'who']);
+
+/** Words that sentences of any meaning use, so that their rarity in a pack overstates them. */
+export const GENERAL_TERMS = new Set(
+  `go take find buy give use make see come put catch accept bring sell offer serve available good
+  near more another other now today tonight right really also too still again all one 1 thing
+  excuse sorry hello thank kind type place up out way feel seem`
+    .split(/\s+/)
+    .map(getEnglishTerm),
 );
 
 export function isStopWord(word: string): boolean {

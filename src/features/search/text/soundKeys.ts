@@ -7,7 +7,7 @@ type Rewrites = [RegExp, string][];
 const GREEK_LETTERS = 'αβγδεζηθικλμνξοπρσςτυφχψω';
 const GREEK_IN_LATIN = 'a v g d e z i th i k l m n x o p r s s t y f x ps o'.split(' ');
 const KANA_RUN = /[\u3041-\u30fa\u30fc]+/g;
-export const KANJI = /[\u4e00-\u9fff]/g;
+const KANJI = /[\u4e00-\u9fff]/g;
 const MIN_INFLECTED_LENGTH = 6;
 
 const LATIN_REWRITES: Rewrites = [
@@ -73,6 +73,14 @@ function romanise(text: string): string {
 /** Splits text in any of the packs' scripts into Latin words. Kanji are dropped. */
 export function splitForeignWords(text: string): string[] {
   return romanise(text).match(/[a-z0-9ßœ]+/g) ?? [];
+}
+
+/**
+ * The prefix keeps the thousands of kanji out of reach of fuzzy lookups, and the code points keep
+ * the nodes of the library's radix tree small and quick to load.
+ */
+export function listKanjiTerms(text: string): string[] {
+  return [...new Set(text.match(KANJI))].map(kanji => `###${kanji.charCodeAt(0).toString(16)}`);
 }
 
 /** Splits a respelling such as "mehr-SEE", in which an h after a vowel is silent. */

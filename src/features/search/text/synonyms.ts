@@ -6,12 +6,13 @@ const GROUPS = `
   toilet bathroom restroom washroom lavatory loo wc, lift elevator, pharmacy drugstore chemist
   pharmacist, metro subway underground, taxi cab, pushchair stroller buggy pram, nappy nappies
   diaper, bag baggage luggage suitcase, petrol gasoline, tyre tire, motorway highway freeway,
-  holiday vacation, rubbish trash garbage, shop store, hire rent rental, bike bicycle, boat ferry
+  holiday vacation, rubbish trash garbage, shop store, hire rent rental renting rented, bike bicycle, boat ferry
   ship, phone cellphone smartphone telephone iphone, photo picture photograph pic selfie,
   centre center downtown, town city, colour color, licence license, theatre theater, grey gray,
   cancel canceled cancelled cancellation, coeliac celiac, diarrhoea diarrhea, saint st ste,
   mount mt, book reserve reservation reserved, child children kid toddler, baby babies infant,
-  people person guest, woman women female lady, man men male, mother mum mom, father dad,
+  people person guest,
+  delay delayed, wifi wlan, dirty filthy, delicious tasty, hospital infirmary, repellent repellant, woman women female lady, man men male, mother mum mom, father dad,
   doctor physician gp, medicine medication meds drug, tablet pill, allergy allergic allergies,
   pregnant pregnancy, diabetes diabetic, asthma asthmatic, epilepsy epileptic, hurt pain ache
   painful sore hurting aching, stomach tummy belly, vomit puke vomiting puking, ill unwell sick,
@@ -26,7 +27,7 @@ const GROUPS = `
   fix repair mend, recommend suggest recommendation suggestion, arrive arrival, depart departure,
   noisy noise loud, hello hi hey, goodbye bye, ok okay alright, yes yeah, police cop policeman,
   vegetarian veggie, takeaway takeout, prawn shrimp, soya soy, chilli chili, adapter adaptor,
-  disabled handicapped disability, gift present, parcel package, postcard postcards,
+  disabled handicapped disability, gift present, parcel package, lens lenses,
   launderette laundromat, allowed permitted, entrance entry, wrong incorrect, mistake error`;
 
 export const SYNONYMS = new Map(

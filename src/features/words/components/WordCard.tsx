@@ -37,7 +37,7 @@ export function WordCard({ word, people, onOpenCard }: WordCardProps) {
             <Pronunciation aria-hidden text={word.pronunciation} tone="primary" />
           )}
         </View>
-        <SpeakerButton line={word} label={`Play: ${english}`} />
+        <SpeakerButton line={{ ...word, phraseId: null }} label={`Play: ${english}`} />
       </View>
       <View>
         {english.toLowerCase() !== target.toLowerCase() && (
