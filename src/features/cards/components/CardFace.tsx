@@ -39,7 +39,11 @@ function BilingualText({ text, locale, ...props }: TextProps & { text: CardText;
         {text.target ?? text.english}
       </Text>
       {text.target !== null && (
-        <Text variant="small" color="textSecondary" style={styles.shrinkable}>
+        <Text
+          variant={props.variant === 'smallStrong' ? 'caption' : 'small'}
+          color="textSecondary"
+          style={styles.shrinkable}
+        >
           {text.english}
         </Text>
       )}
@@ -73,7 +77,7 @@ function Section({ section, locale }: { section: CardSection; locale: string }) 
       {section.items.map((item, index) => (
         <View key={index} style={[styles.item, { backgroundColor }]}>
           <View style={styles.row}>
-            {!hasLargeText && <Icon icon={itemIcon} size={22} tone={tone} />}
+            {!hasLargeText && <Icon icon={item.target ? itemIcon : Dot} size={22} tone={tone} />}
             <View style={styles.fill}>
               <BilingualText text={item} locale={locale} variant={variant} />
             </View>

@@ -21,7 +21,8 @@ export interface LineRowProps extends Pick<
   isHeard: boolean;
   /** Badges, drawn after the English. */
   header?: ReactNode;
-  footer?: ReactNode;
+  /** A small mark, drawn above the speaker button so that it costs the row no height. */
+  mark?: ReactNode;
   onPress: () => void;
 }
 
@@ -34,7 +35,7 @@ export function LineRow({
   meaning,
   isHeard,
   header,
-  footer,
+  mark,
   onPress,
   ...accessibilityProps
 }: LineRowProps) {
@@ -68,9 +69,11 @@ export function LineRow({
           locale={LANGUAGES[line.languageCode].locale}
         />
         <Pronunciation aria-hidden text={line.pronunciation} tone={tone} />
-        {footer}
       </View>
-      <SpeakerButton line={line} label={`Play: ${meaning}`} tone={tone} />
+      <View style={styles.trailing}>
+        {mark}
+        <SpeakerButton line={line} label={`Play: ${meaning}`} tone={tone} />
+      </View>
     </View>
   );
 }
@@ -82,9 +85,10 @@ const useStyles = createStyles(({ colors }) => ({
     gap: spacing.m,
     paddingLeft: spacing.l,
     paddingRight: 14,
-    paddingVertical: spacing.m,
+    paddingVertical: 10,
     backgroundColor: colors.card,
   },
+  trailing: { alignItems: 'center', gap: spacing.xs },
   shrinkable: { flexShrink: 1 },
   pressed: { backgroundColor: colors.fill },
   text: { flex: 1, gap: 1, pointerEvents: 'none' },
