@@ -24,22 +24,28 @@ const SENT_FACTS: Fact[] = [
   {
     icon: Download,
     title: 'Language downloads',
-    text: 'The same server is asked for the list of languages and for the ones you download.',
+    text: 'The same server is asked for the list of languages and for the ones you download, with the places of their whole countries. These requests don’t include your position.',
   },
 ];
 
 const LOCAL_FACTS: Fact[] = [
   {
+    icon: MapPin,
+    tone: 'success',
+    title: 'Your exact position',
+    text: 'Live follows it while on screen, and Essentials may read it once for the local emergency numbers. It is never stored, and Earshot keeps no list of places that you have been.',
+  },
+  {
     icon: Star,
     tone: 'warning',
-    title: 'Favourites, needs and settings',
-    text: 'Earshot never sends these, or your searches. It keeps no list of places that you have been. Your phone’s own backup may include the widget’s phrases.',
+    title: 'Favourites, cards and settings',
+    text: 'Earshot never sends these, or your searches. A card leaves only when you share it. Your phone’s own backup may include the widget’s phrases.',
   },
   {
     icon: Headphones,
     tone: 'violet',
     title: 'Practice history',
-    text: `The phrases that you play are kept for ${RETENTION_DAYS} days, to show what you have rehearsed.`,
+    text: `The phrases that you play are kept for ${RETENTION_DAYS} days, to show what you have rehearsed. Your review schedule and recent fill-in choices stay until you clear them here.`,
   },
 ];
 
