@@ -1,7 +1,5 @@
-import type { QueryKey } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { prunePracticeEvents } from '../database/practiceRepository';
 import { useAccessFlag } from '../features/access/useAccessFlag';
 import { useSearchIndexing } from '../features/search/useSearchIndex';
 import { useWidgetSync } from '../features/widget/useRotationSet';
@@ -15,11 +13,13 @@ const START_DELAY_MS = 500;
 function useSystemStateRefresh(): void {
   const { connectivity, queryClient } = useRuntime();
   useEffect(() => {
-    const invalidateQueries = (queryKey: QueryKey) =>
-      void queryClient.invalidateQueries({ queryKey });
-    const unsubscribe = connectivity.subscribe(() => invalidateQueries(packIndexKeys.all));
+    const invalidateQueries = () => {
+      for (const queryKey of [deviceKeys.all, packIndexKeys.all])
+        void queryClient.invalidateQueries({ queryKey });
+    };
+    const unsubscribe = connectivity.subscribe(invalidateQueries);
     const subscription = AppState.addEventListener('change', state => {
-      if (state === 'active') invalidateQueries(deviceKeys.all);
+      if (state === 'active') invalidateQueries();
     });
     return () => {
       unsubscribe();
@@ -29,14 +29,8 @@ function useSystemStateRefresh(): void {
 }
 
 function DeferredTasks() {
-  const { database } = useRuntime();
   useWidgetSync();
   useSearchIndexing();
-  useEffect(() => {
-    prunePracticeEvents(database).catch((error: unknown) =>
-      console.warn('Pruning practice events failed', error),
-    );
-  }, [database]);
   return null;
 }
 

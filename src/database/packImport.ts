@@ -16,7 +16,7 @@ const CONTENT_TABLES = [
   'words',
   'searchIndexParts',
 ];
-export const USER_TABLES = ['favourites', 'practiceEvents'];
+export const USER_TABLES = ['favourites', 'practiceEvents', 'reviews'];
 
 function createDeleteStatements(tables: string[], languageCode: LanguageCode): SqlStatement[] {
   return tables.map(table => ({
@@ -138,7 +138,7 @@ function createPhraseStatements(pack: Pack): SqlStatement[] {
   ];
 }
 
-/** Replaces the language's content in one transaction. Favourites and practice events stay. */
+/** Replaces the language's content in one transaction. The USER_TABLES stay. */
 export function importPack(database: Database, pack: Pack, sizeBytes: number): Promise<void> {
   return database.executeBatch([
     ...createDeleteStatements(CONTENT_TABLES, pack.code),
@@ -159,7 +159,7 @@ export function importPack(database: Database, pack: Pack, sizeBytes: number): P
   ]);
 }
 
-/** Removes the language's content together with its favourites and practice events. */
+/** Removes the language's content together with its rows in the USER_TABLES. */
 export function deletePack(database: Database, languageCode: LanguageCode): Promise<void> {
   return database.executeBatch([
     ...createDeleteStatements([...CONTENT_TABLES, ...USER_TABLES], languageCode),

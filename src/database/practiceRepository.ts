@@ -1,21 +1,12 @@
 import type { LanguageCode, PlaybackRate } from '../domain/models';
-import type { Database, SqlStatement } from '../services/Database';
+import type { Database } from '../services/Database';
 
+/** Counts days that have an event, not elapsed days, so that a wrong clock deletes nothing. */
 export const RETENTION_DAYS = 90;
-const RECENT_DAYS = 30;
 
-const DAY_MS = 24 * 60 * 60 * 1000;
-
-function getTimestampDaysAgo(dayCount: number): string {
-  return new Date(Date.now() - dayCount * DAY_MS).toISOString();
-}
-
-function createPruneStatement(): SqlStatement {
-  return {
-    sql: 'DELETE FROM practiceEvents WHERE playedAt < ?',
-    params: [getTimestampDaysAgo(RETENTION_DAYS)],
-  };
-}
+const DELETE_EXPIRED_EVENTS = `DELETE FROM practiceEvents WHERE id < (
+  SELECT MIN(id) FROM practiceEvents GROUP BY substr(playedAt, 1, 10)
+  ORDER BY MIN(id) DESC LIMIT 1 OFFSET ${RETENTION_DAYS - 1})`;
 
 export function addPracticeEvent(
   database: Database,
@@ -23,34 +14,29 @@ export function addPracticeEvent(
   rate: PlaybackRate,
 ): Promise<void> {
   return database.executeBatch([
-    createPruneStatement(),
     {
       sql: `INSERT INTO practiceEvents (phraseId, languageCode, rate, playedAt)
             SELECT id, languageCode, ?, ? FROM phrases WHERE id = ?`,
       params: [rate, new Date().toISOString(), phraseId],
     },
+    { sql: DELETE_EXPIRED_EVENTS },
   ]);
 }
 
-export function prunePracticeEvents(database: Database): Promise<void> {
-  return database.executeBatch([createPruneStatement()]);
-}
-
-export function clearPracticeEvents(database: Database): Promise<void> {
-  return database.executeBatch([{ sql: 'DELETE FROM practiceEvents' }]);
-}
-
-/** Counts, for each owner id, the distinct phrases played within RECENT_DAYS. */
-export async function countRehearsedPhrases(
+export async function listPlayedPhraseIds(
   database: Database,
   languageCode: LanguageCode,
-): Promise<Record<string, number>> {
-  const rows = await database.executeQuery<{ ownerId: string; phraseCount: number }>(
-    `SELECT phrases.ownerId, COUNT(DISTINCT phrases.id) AS phraseCount
-     FROM practiceEvents CROSS JOIN phrases ON phrases.id = practiceEvents.phraseId
-     WHERE practiceEvents.languageCode = ? AND playedAt >= ?
-     GROUP BY phrases.ownerId`,
-    [languageCode, getTimestampDaysAgo(RECENT_DAYS)],
+): Promise<string[]> {
+  const rows = await database.executeQuery<{ phraseId: string }>(
+    'SELECT DISTINCT phraseId FROM practiceEvents WHERE languageCode = ?',
+    [languageCode],
   );
-  return Object.fromEntries(rows.map(row => [row.ownerId, row.phraseCount]));
+  return rows.map(row => row.phraseId);
+}
+
+export function clearPracticeHistory(database: Database): Promise<void> {
+  return database.executeBatch([
+    { sql: 'DELETE FROM practiceEvents' },
+    { sql: 'DELETE FROM reviews' },
+  ]);
 }

@@ -1,5 +1,6 @@
 export const PACK_FAILURE_MESSAGES = {
   offline: 'No connection',
+  wasOffline: 'You were offline, and can try again now',
   connectionLost: 'The connection dropped',
   stalled: 'The download stopped responding',
   interrupted: 'The app closed during the download',

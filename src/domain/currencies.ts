@@ -16,7 +16,11 @@ const CURRENCIES: Record<string, Currency> = {
   TR: { symbol: 'TL', name: 'Turkish lira', decimalCount: 2 },
 };
 
+export function getCurrency(countryCode: string): Currency {
+  return CURRENCIES[countryCode] ?? EURO;
+}
+
 /** Lists the distinct currencies of `countryCodes`, in their order. */
 export function listCurrencies(countryCodes: string[]): Currency[] {
-  return [...new Set(countryCodes.map(code => CURRENCIES[code] ?? EURO))];
+  return [...new Set(countryCodes.map(getCurrency))];
 }

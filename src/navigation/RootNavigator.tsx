@@ -15,8 +15,11 @@ import { LocationExplainerScreen } from '../features/onboarding/screens/Location
 import { PhraseDetailScreen } from '../features/phrases/screens/PhraseDetailScreen';
 import { PhraseListScreen } from '../features/phrases/screens/PhraseListScreen';
 import { CityScreen } from '../features/practice/screens/CityScreen';
+import { HearPricesScreen } from '../features/prices/screens/HearPricesScreen';
+import { ReviewScreen } from '../features/review/screens/ReviewScreen';
 import { SearchScreen } from '../features/search/screens/SearchScreen';
 import { AboutScreen } from '../features/settings/screens/AboutScreen';
+import { LanguagesScreen } from '../features/settings/screens/LanguagesScreen';
 import { PrivacyScreen } from '../features/settings/screens/PrivacyScreen';
 import { CardScreen } from '../features/show/screens/CardScreen';
 import { ShowScreen } from '../features/show/screens/ShowScreen';
@@ -73,6 +76,8 @@ export function RootNavigator() {
             <Stack.Screen name="Answer" component={PhraseDetailScreen} />
             <Stack.Screen name="Show" component={ShowScreen} options={showOptions} />
             <Stack.Screen name="Listening" component={ListeningScreen} />
+            <Stack.Screen name="Review" component={ReviewScreen} />
+            <Stack.Screen name="HearPrices" component={HearPricesScreen} />
             <Stack.Screen name="Search" component={SearchScreen} />
             <Stack.Screen name="Words" component={WordsScreen} />
             <Stack.Screen name="Word" component={WordScreen} />
@@ -80,6 +85,7 @@ export function RootNavigator() {
             <Stack.Screen name="Cards" component={CardsScreen} />
             <Stack.Screen name="Person" component={PersonScreen} />
             <Stack.Screen name="Card" component={CardScreen} options={showOptions} />
+            <Stack.Screen name="Languages" component={LanguagesScreen} />
             <Stack.Screen name="Privacy" component={PrivacyScreen} />
             <Stack.Screen name="About" component={AboutScreen} />
           </>

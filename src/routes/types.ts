@@ -20,6 +20,8 @@ export type RootParamList = {
   Answer: LineReference;
   Show: LineReference;
   Listening: PhraseSource;
+  Review: { languageCode: LanguageCode };
+  HearPrices: { languageCode: LanguageCode };
   /** The lines of the scenario and the venue, when given, rank first. */
   Search: Partial<PhraseSource> & { languageCode: LanguageCode };
   Words: { languageCode: LanguageCode; topic?: string };
@@ -28,6 +30,7 @@ export type RootParamList = {
   Cards: undefined;
   Person: { personId: string };
   Card: CardReference;
+  Languages: undefined;
   Privacy: undefined;
   About: undefined;
 };

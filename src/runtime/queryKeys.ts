@@ -10,6 +10,8 @@ export const contentKeys = {
   scenarios: (code: LanguageCode | null) => [...contentKeys.all, 'scenarios', code],
   collection: (source: PhraseSource | null) => [...contentKeys.all, 'collection', source],
   exchanges: (source: PhraseSource) => [...contentKeys.all, 'exchanges', source],
+  keyPhrases: (code: LanguageCode) => [...contentKeys.all, 'keyPhrases', code],
+  responses: (phraseIds: string[]) => [...contentKeys.all, 'responses', phraseIds],
   phrase: (phraseId: string) => [...contentKeys.all, 'phrase', phraseId],
   cardContent: (code: LanguageCode | null) => [...contentKeys.all, 'cardContent', code],
   slotLists: (code: LanguageCode | null) => [...contentKeys.all, 'slotLists', code],
@@ -41,7 +43,7 @@ export const favouriteKeys = {
 
 export const practiceKeys = {
   all: [...contentKeys.all, 'practice'] as const,
-  rehearsedCounts: (code: LanguageCode | null) => [...practiceKeys.all, 'rehearsedCounts', code],
+  history: (code: LanguageCode) => [...practiceKeys.all, 'history', code],
 };
 
 /** System state that can change in the background. Returning to the foreground invalidates `all`. */
@@ -49,6 +51,8 @@ export const deviceKeys = {
   all: ['device'] as const,
   voice: (code: LanguageCode) => [...deviceKeys.all, 'voice', code],
   country: () => [...deviceKeys.all, 'country'],
+  isOnline: () => [...deviceKeys.all, 'isOnline'],
+  locationStatus: () => [...deviceKeys.all, 'locationStatus'],
   locationPermission: () => [...deviceKeys.all, 'locationPermission'],
 };
 

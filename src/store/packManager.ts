@@ -18,6 +18,8 @@ import {
 export interface DownloadState {
   /** Holds a value from 0 to 1 for each running download. */
   progress: Partial<Record<LanguageCode, number>>;
+  /** True during a pack's import, which is one transaction and cannot be cancelled. */
+  isInstalling: Partial<Record<LanguageCode, boolean>>;
   failures: PackFailures;
   /** True from the end of a download until the user dismisses the "Ready to travel" card. */
   hasNewPack: boolean;
@@ -25,7 +27,11 @@ export interface DownloadState {
 
 export type PackEvent =
   | { type: 'installed'; code: LanguageCode; withdrawnCount: number }
-  | { type: 'failed' | 'placeIndexFailed'; code: LanguageCode; reason: PackFailureReason };
+  | {
+      type: 'failed' | 'updateFailed' | 'placeIndexFailed';
+      code: LanguageCode;
+      reason: PackFailureReason;
+    };
 
 export interface PackManager {
   store: StoreApi<DownloadState>;
@@ -47,6 +53,7 @@ export function createPackManager(options: PackManagerOptions): PackManager {
   const { connectivity, contentHost, database, onIndex, onContentChange, onEvent } = options;
   const store = createStore<DownloadState>(() => ({
     progress: {},
+    isInstalling: {},
     failures: options.initialFailures,
     hasNewPack: false,
   }));
@@ -63,11 +70,18 @@ export function createPackManager(options: PackManagerOptions): PackManager {
   ): void {
     store.setState(state => ({
       progress: { ...state.progress, [code]: progress },
+      isInstalling: { ...state.isInstalling, [code]: false },
       failures: { ...state.failures, [code]: failure },
     }));
   }
 
-  async function installPack(code: LanguageCode, signal: AbortSignal): Promise<void> {
+  async function countWithdrawnFavourites(code: LanguageCode): Promise<number> {
+    const favourites = await listWithdrawnFavourites(database);
+    return favourites.filter(({ languageCode }) => languageCode === code).length;
+  }
+
+  /** Resolves with the number of favourites that this version withdraws. */
+  async function installPack(code: LanguageCode, signal: AbortSignal): Promise<number> {
     // The import clears this record. If the app is killed first, the next launch reports it.
     await savePackFailure(database, code, 'interrupted');
 
@@ -85,13 +99,18 @@ export function createPackManager(options: PackManagerOptions): PackManager {
       signal,
       onProgress: progress => setDownloadState(code, progress * packShare),
     });
+    if (signal.aborted) throw new Error(`The download of pack "${code}" was aborted`);
     setDownloadState(code, packShare);
+    store.setState(state => ({ isInstalling: { ...state.isInstalling, [code]: true } }));
     const pack = validatePack(body, code, await countPhrases(database, code));
+    const previousCount = await countWithdrawnFavourites(code);
     await importPack(database, pack, entry.sizeBytes);
-    if (placeIndexes.length === 0) return;
+    const withdrawnCount = Math.max(0, (await countWithdrawnFavourites(code)) - previousCount);
+    if (placeIndexes.length === 0) return withdrawnCount;
 
     // The language is usable from here on. Without its indexes, it has an update available.
     await onContentChange();
+    setDownloadState(code, packShare);
     await installPlaceIndexes(placeIndexes, {
       signal,
       onProgress: progress => setDownloadState(code, packShare + progress * (1 - packShare)),
@@ -99,19 +118,14 @@ export function createPackManager(options: PackManagerOptions): PackManager {
       const reason = getFailureReason(error);
       if (!signal.aborted) onEvent({ type: 'placeIndexFailed', code, reason });
     });
+    return withdrawnCount;
   }
 
-  async function reportSuccess(code: LanguageCode): Promise<void> {
+  async function reportSuccess(code: LanguageCode, withdrawnCount: number): Promise<void> {
     await onContentChange();
     setDownloadState(code);
     store.setState({ hasNewPack: true });
-    const withdrawnFavourites = await listWithdrawnFavourites(database);
-    onEvent({
-      type: 'installed',
-      code,
-      withdrawnCount: withdrawnFavourites.filter(({ languageCode }) => languageCode === code)
-        .length,
-    });
+    onEvent({ type: 'installed', code, withdrawnCount });
   }
 
   async function reportFailure(code: LanguageCode, error: unknown): Promise<void> {
@@ -119,7 +133,8 @@ export function createPackManager(options: PackManagerOptions): PackManager {
     const detail = error instanceof PackError ? error.detail : error;
     if (detail) console.warn(`Pack "${code}" failed with reason "${reason}"`, detail);
     setDownloadState(code, undefined, reason);
-    onEvent({ type: 'failed', code, reason });
+    const isUpdate = (await countPhrases(database, code)) > 0;
+    onEvent({ type: isUpdate ? 'updateFailed' : 'failed', code, reason });
     await savePackFailure(database, code, reason);
   }
 
@@ -136,7 +151,7 @@ export function createPackManager(options: PackManagerOptions): PackManager {
     setDownloadState(code, 0);
     const completion = installPack(code, controller.signal)
       .then(
-        () => reportSuccess(code),
+        withdrawnCount => reportSuccess(code, withdrawnCount),
         (error: unknown) =>
           controller.signal.aborted ? reportCancellation(code) : reportFailure(code, error),
       )

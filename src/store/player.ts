@@ -3,7 +3,7 @@ import { addPracticeEvent } from '../database/practiceRepository';
 import { LANGUAGES } from '../domain/languages';
 import type { LanguageCode, PlaybackRate } from '../domain/models';
 import type { Services } from '../services/Services';
-import type { Settings } from './settingsStore';
+import { getSpeechRate, type Settings } from './settingsStore';
 
 export interface PlayableLine {
   /** Identifies the line on screen, so that its button can show playback. */
@@ -41,7 +41,6 @@ export function createPlayer({
   const store: Player['store'] = createStore(() => ({ playback: null as Playback | null }));
 
   async function play(line: PlayableLine, rate: PlaybackRate): Promise<void> {
-    const { normalRate, slowRate } = settingsStore.getState();
     const playback = { lineId: line.id, rate };
     store.setState({ playback });
     if (line.phraseId) {
@@ -53,7 +52,7 @@ export function createPlayer({
       .speak({
         audioText: line.audioText,
         locale: LANGUAGES[line.languageCode].locale,
-        rate: rate === 'slow' ? slowRate : normalRate,
+        rate: getSpeechRate(settingsStore.getState(), rate),
       })
       .catch(onError);
     if (store.getState().playback === playback) store.setState({ playback: null });

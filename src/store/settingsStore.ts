@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand';
 import { LANGUAGE_CODES } from '../domain/languages';
+import type { PlaybackRate } from '../domain/models';
 import { createUser, RELATIONS } from '../domain/people';
 import type { KeyValueStorage } from '../services/KeyValueStorage';
 import { parseStoredJson } from '../utils/parseStoredJson';
@@ -60,6 +61,15 @@ const settingsSchema = v.pipe(
 export type Settings = v.InferOutput<typeof settingsSchema>;
 
 export const DEFAULT_SETTINGS: Settings = v.parse(settingsSchema, {});
+
+/** The two ranges overlap, so the slow rate is held at least one step below the normal rate. */
+export function getSpeechRate(
+  { normalRate, slowRate }: Pick<Settings, 'normalRate' | 'slowRate'>,
+  rate: PlaybackRate,
+): number {
+  const maxSlowRate = Number((normalRate - SETTING_RANGES.slowRate.step).toFixed(2));
+  return rate === 'slow' ? Math.min(slowRate, maxSlowRate) : normalRate;
+}
 
 /** Loads the settings, and saves every later change. */
 export async function createSettingsStore(

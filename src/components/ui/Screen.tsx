@@ -4,6 +4,7 @@ import { ScrollView, type ScrollViewProps, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../theme/tokens';
 import { createStyles } from '../../theme/useTheme';
+import { useFooterLayoutHandler } from './footerHeights';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -44,7 +45,15 @@ export function ScreenScroll({
 export function ScreenFooter({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.l);
-  return <View style={[styles.footer, { paddingBottom }]}>{children}</View>;
+  return (
+    <View
+      testID="footer"
+      onLayout={useFooterLayoutHandler()}
+      style={[styles.footer, { paddingBottom }]}
+    >
+      {children}
+    </View>
+  );
 }
 
 const useStyles = createStyles(({ colors }) => ({

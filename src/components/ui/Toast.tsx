@@ -7,11 +7,12 @@ import ToastMessage, { type ToastConfig } from 'react-native-toast-message';
 import { floatingShadow, radius, sizes, spacing } from '../../theme/tokens';
 import { createStyles } from '../../theme/useTheme';
 import { type Action, Button } from './Button';
+import { useFooterHeight } from './footerHeights';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 const DURATION_MS = 2500;
-const DURATION_WITH_ACTION_MS = 6000;
+export const DURATION_WITH_ACTION_MS = 6000;
 const TAB_BAR_CLEARANCE = 68;
 const TONE_ICONS = { success: CircleCheck, warning: TriangleAlert, danger: CircleAlert };
 
@@ -32,12 +33,16 @@ export function showToast(props: ToastProps): void {
 
 export function Toast({ tone, message, action }: ToastProps) {
   const styles = useStyles();
+  const marginBottom = Math.max(
+    useSafeAreaInsets().bottom + TAB_BAR_CLEARANCE,
+    useFooterHeight() + spacing.s,
+  );
   const runAction = () => {
     ToastMessage.hide();
     action?.onPress();
   };
   return (
-    <View style={styles.toast}>
+    <View testID="toast" style={[styles.toast, { marginBottom }]}>
       <Icon icon={TONE_ICONS[tone]} tone={tone} />
       <Text variant="smallStrong" style={styles.message}>
         {message}
@@ -53,15 +58,7 @@ const toastConfig: ToastConfig = {
 };
 
 export function ToastHost() {
-  const bottomOffset = useSafeAreaInsets().bottom + TAB_BAR_CLEARANCE;
-  return (
-    <ToastMessage
-      config={toastConfig}
-      type="earshot"
-      position="bottom"
-      bottomOffset={bottomOffset}
-    />
-  );
+  return <ToastMessage config={toastConfig} type="earshot" position="bottom" bottomOffset={0} />;
 }
 
 const useStyles = createStyles(({ colors }) => ({

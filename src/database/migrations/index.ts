@@ -1,6 +1,7 @@
 import type { Database } from '../../services/Database';
 import { ADD_PACK_SCHEMA_2 } from './addPackSchema2';
 import { ADD_PLACE_INDEX } from './addPlaceIndex';
+import { ADD_REVIEWS } from './addReviews';
 import { ADD_SEARCH_INDEX } from './addSearchIndex';
 import { CREATE_TABLES } from './createTables';
 
@@ -13,6 +14,7 @@ const MIGRATIONS: string[][] = [
   ADD_PACK_SCHEMA_2,
   ADD_PLACE_INDEX,
   ADD_SEARCH_INDEX,
+  ADD_REVIEWS,
 ];
 
 export async function migrateDatabase(database: Database): Promise<void> {

@@ -1,18 +1,17 @@
+import { holdsInCountry } from '../../domain/countries';
 import type { Phrase, Response } from '../../domain/models';
 import { dedupeBy, sortBy } from '../../utils/collections';
-import { foldAccents } from '../../utils/foldAccents';
+import { isDistinctMeaning, isOppositeMeaning, type Meaning, parseMeaning } from './meanings';
 
 const QUESTION_COUNT = 10;
 const OPTION_COUNT = 4;
-/** Shorter meanings, such as "Of course" and "Certainly", are often synonyms with no shared word. */
-const MIN_DISTRACTOR_WORD_COUNT = 4;
-const MAX_SHARED_WORD_RATIO = 0.4;
 
-/** Pleasantries that mean the same although they share no word. */
-const COURTESY_PATTERN =
-  /^(you’re welcome|not at all|(my|with|a) pleasure|no (problem|worries|trouble)|don’t (worry|mention)|(it|that)’s (all right|fine|nothing|ok)|never mind|of course|certainly|sure|gladly|go ahead|hello|good (morning|afternoon|evening|day)|welcome|goodbye|bye|see you|thank|same to you|you too|likewise)/i;
+/** Finds a sample dose in a reply to a phrase that has no dose pad. */
+const DOSE_PATTERN =
+  /\b((times|once|twice) (a day|daily)|every \w+ hours|(one|two|three|four|half a) (tablet|pill|capsule|drop|sachet|puff)s?)\b/i;
 
 export interface Question {
+  id: string;
   /** What the traveller said. */
   phrase: Phrase;
   /** The reply to recognise. Its meaning is the one correct option. */
@@ -20,72 +19,68 @@ export interface Question {
   options: string[];
 }
 
+export interface Exchange extends Pick<Question, 'phrase' | 'response'> {
+  meaning: Meaning;
+}
+
 /** Returns a number from 0 up to, but not including, 1. */
-type Random = () => number;
+export type Random = () => number;
 
-function listWords(text: string): string[] {
-  return foldAccents(text).match(/[a-z0-9'’]+/g) ?? [];
-}
-
-function isDistinctMeaning(first: string, second: string): boolean {
-  const firstWords = new Set(listWords(first));
-  const secondWords = new Set(listWords(second));
-  const sharedCount = [...firstWords].filter(word => secondWords.has(word)).length;
-  return sharedCount <= MAX_SHARED_WORD_RATIO * Math.min(firstWords.size, secondWords.size);
-}
-
-function isEquivalent(first: string, second: string): boolean {
-  return first === second || (COURTESY_PATTERN.test(first) && COURTESY_PATTERN.test(second));
+/** Lists the replies that a traveller can hear in `countryCode`. A sample dose is never drilled. */
+export function listExchanges(
+  phrases: Phrase[],
+  responses: Response[],
+  countryCode: string | null,
+): Exchange[] {
+  const phrasesById = new Map(phrases.map(phrase => [phrase.id, phrase]));
+  return responses.flatMap(response => {
+    const phrase = phrasesById.get(response.phraseId);
+    if (phrase?.speakerRole !== 'traveller') return [];
+    if (phrase.answerInput === 'dose' || DOSE_PATTERN.test(response.english)) return [];
+    if (![phrase, response].every(line => holdsInCountry(line, countryCode))) return [];
+    return { phrase, response, meaning: parseMeaning(response.english) };
+  });
 }
 
 /** The other replies to the same phrase are the most plausible, then replies of similar length. */
-function selectDistractors(answer: Response, responses: Response[], random: Random): string[] {
-  const others = responses.filter(
-    other => other.target !== answer.target && !isEquivalent(other.english, answer.english),
-  );
-  const siblings = others.filter(other => other.phraseId === answer.phraseId);
-  const unrelated = others.filter(
+function selectDistractors(answer: Exchange, exchanges: Exchange[], random: Random): string[] {
+  const { english, target } = answer.response;
+  const isSibling = (other: Exchange) => other.phrase.id === answer.phrase.id;
+  const candidates = exchanges.filter(
     other =>
-      listWords(other.english).length >= MIN_DISTRACTOR_WORD_COUNT &&
-      isDistinctMeaning(other.english, answer.english),
+      other.response.target !== target &&
+      (isDistinctMeaning(other.meaning, answer.meaning) ||
+        (isSibling(other) && isOppositeMeaning(other.meaning, answer.meaning))),
   );
-  const similarLengthFirst = sortBy(
-    unrelated,
-    other => Math.abs(other.english.length - answer.english.length) + random() * 20,
-  );
-  const meanings = [...siblings, ...similarLengthFirst].map(other => other.english);
+  const meanings = sortBy(candidates, other =>
+    isSibling(other)
+      ? -1
+      : Math.abs(other.response.english.length - english.length) + random() * 20,
+  ).map(other => other.response.english);
   return [...new Set(meanings)].slice(0, OPTION_COUNT - 1);
 }
 
-/** Draws one round. Phrases of `preferredOwnerId`, a venue, are asked before its scenario's. */
-export function createQuestions(
-  phrases: Phrase[],
-  responses: Response[],
-  preferredOwnerId: string | undefined,
-  random: Random,
-): Question[] {
-  const phrasesById = new Map(
-    phrases.filter(phrase => phrase.speakerRole === 'traveller').map(phrase => [phrase.id, phrase]),
-  );
-  const exchanges = responses.flatMap(response => {
-    const phrase = phrasesById.get(response.phraseId);
-    return phrase ? [{ phrase, response }] : [];
+/** Draws at most one question for each phrase, in random order. */
+export function createQuestions(exchanges: Exchange[], random: Random): Question[] {
+  const questions = sortBy(exchanges, random).flatMap(exchange => {
+    const { phrase, response } = exchange;
+    const distractors = selectDistractors(exchange, exchanges, random);
+    if (distractors.length === 0) return [];
+    const options = sortBy([response.english, ...distractors], random);
+    return { id: response.id, phrase, response, options };
   });
-  const heardResponses = exchanges.map(({ response }) => response);
-  const shuffled = sortBy(
-    exchanges,
-    ({ phrase }) => random() + (phrase.ownerId === preferredOwnerId ? 0 : 1),
-  );
+  return dedupeBy(questions, ({ phrase }) => phrase.id);
+}
 
-  return dedupeBy(shuffled, ({ phrase }) => phrase.id)
-    .slice(0, QUESTION_COUNT)
-    .map(({ phrase, response }) => ({
-      phrase,
-      response,
-      options: sortBy(
-        [response.english, ...selectDistractors(response, heardResponses, random)],
-        random,
-      ),
-    }))
-    .filter(question => question.options.length > 1);
+/** Selects one round. The phrases of `venueId` are asked before its scenario's. */
+export function selectRoundQuestions(questions: Question[], venueId?: string): Question[] {
+  const venueFirst = sortBy(questions, ({ phrase }) => (phrase.ownerId === venueId ? 0 : 1));
+  return venueFirst.slice(0, QUESTION_COUNT);
+}
+
+/** Moves every option to another index, so that a repeat cannot be answered by position. */
+export function rotateOptions(question: Question, random: Random = Math.random): Question {
+  const { options } = question;
+  const offset = 1 + Math.floor(random() * (options.length - 1));
+  return { ...question, options: [...options.slice(offset), ...options.slice(0, offset)] };
 }

@@ -5,16 +5,18 @@ import { PACK_FAILURE_MESSAGES } from '../../domain/PackError';
 import type { PackEvent } from '../../store/packManager';
 import { formatCount } from '../../utils/format';
 
+const FAILURE_OUTCOMES = {
+  failed: 'didn’t download',
+  updateFailed: 'didn’t update, and still works',
+  placeIndexFailed: 'is ready, but its offline places didn’t download',
+};
+
 export function announcePackEvent(event: PackEvent): void {
   const { name } = LANGUAGES[event.code];
   if (event.type !== 'installed') {
-    const outcome =
-      event.type === 'failed'
-        ? 'didn’t download'
-        : 'is ready, but its offline places didn’t download';
     showToast({
       tone: event.type === 'failed' ? 'danger' : 'warning',
-      message: `${name} ${outcome}. ${PACK_FAILURE_MESSAGES[event.reason]}.`,
+      message: `${name} ${FAILURE_OUTCOMES[event.type]}. ${PACK_FAILURE_MESSAGES[event.reason]}.`,
     });
   } else if (event.withdrawnCount > 0) {
     showToast({

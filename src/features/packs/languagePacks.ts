@@ -16,6 +16,7 @@ export interface LanguagePack {
   /** With its countries' place indexes. Null when the pack is not installed and the index is unreachable. */
   sizeBytes: number | null;
   progress: number;
+  isInstalling?: boolean;
   failureReason: PackFailureReason | null;
 }
 
@@ -49,6 +50,7 @@ export function getLanguagePacks(
       installedVersion: installed?.version ?? null,
       sizeBytes: pack ? sumSizeBytes([pack, ...(published?.placeIndexes ?? [])]) : null,
       progress: progress ?? (installed ? 1 : 0),
+      isInstalling: downloadState.isInstalling[code],
       failureReason,
     };
   });

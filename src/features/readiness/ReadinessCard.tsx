@@ -1,71 +1,58 @@
 import { useQueries } from '@tanstack/react-query';
-import Download from 'lucide-react-native/icons/download';
-import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import VolumeOff from 'lucide-react-native/icons/volume-x';
 import { useState } from 'react';
 import { LANGUAGES } from '../../domain/languages';
 import type { LanguageCode } from '../../domain/models';
 import { useRuntime } from '../../runtime/useRuntime';
-import { useLocationAccess, useLocationPermission } from '../location/useLocationAccess';
 import { useInstalledCodes } from '../packs/hooks/usePacks';
 import { VoiceHelpSheet } from '../speech/components/VoiceHelpSheet';
 import { createVoiceQuery, MISSING_VOICE_HINT } from '../speech/useSpeech';
-import { type MissingRequirement, ReadinessView } from './ReadinessCard.view';
+import { ReadinessView } from './ReadinessCard.view';
+import { useLocationRequirement } from './useLocationRequirement';
+import { usePackRequirements } from './usePackRequirements';
 
 interface ReadinessCardProps {
   onAddLanguage: () => void;
   onDismiss?: () => void;
 }
 
-/** Shows whether a pack, its offline voice and the location permission are in place. */
+/** Shows whether every chosen pack, its offline voice and a usable location are in place. */
 export function ReadinessCard({ onAddLanguage, onDismiss }: ReadinessCardProps) {
   const { speaker } = useRuntime();
   const codes = useInstalledCodes();
+  const packs = usePackRequirements(onAddLanguage);
   const voices = useQueries({ queries: codes.map(code => createVoiceQuery(speaker, code)) });
-  const permission = useLocationPermission();
-  const { requestPermission, openPermissionSettings } = useLocationAccess();
+  const locationRequirement = useLocationRequirement();
   const [helpCode, setHelpCode] = useState<LanguageCode | null>(null);
 
-  const completedTitles: string[] = [];
-  const missingRequirements: MissingRequirement[] = [];
-
-  if (codes.length > 0) completedTitles.push('Phrases');
-  else
-    missingRequirements.push({
-      icon: Download,
-      title: 'Phrases',
-      message: 'No language is downloaded yet',
-      action: { title: 'Choose', onPress: onAddLanguage },
-    });
-
-  if (codes.length > 0 && voices.every(voice => voice.data)) completedTitles.push('Offline voice');
-  for (const code of codes.filter((_, index) => voices[index]?.data === false)) {
-    missingRequirements.push({
+  const voiceRequirements = codes
+    .filter((_, index) => voices[index]?.data === false)
+    .map(code => ({
       icon: VolumeOff,
       title: `${LANGUAGES[code].name} voice`,
       message: MISSING_VOICE_HINT,
       action: { title: 'Add', onPress: () => setHelpCode(code) },
-    });
-  }
-
-  if (permission === 'granted') {
-    completedTitles.push('Location');
-  } else if (permission) {
-    const onPress =
-      permission === 'denied' ? openPermissionSettings : () => void requestPermission();
-    missingRequirements.push({
-      icon: MapPinOff,
-      title: 'Location',
-      message: 'Lets Live find the place you’re in',
-      action: { title: 'Allow', onPress },
-    });
-  }
+    }));
+  const completedTitles = [
+    packs.requirements.length === 0 && 'Phrases',
+    codes.length > 0 && voices.every(voice => voice.data) && 'Offline voice',
+    locationRequirement === null && 'Location',
+  ].filter(title => title !== false);
 
   return (
     <>
       <ReadinessView
         completedTitles={completedTitles}
-        missingRequirements={missingRequirements}
+        missingRequirements={[
+          ...packs.requirements,
+          ...voiceRequirements,
+          ...(locationRequirement ? [locationRequirement] : []),
+        ]}
+        isPending={
+          packs.isDownloading ||
+          locationRequirement === undefined ||
+          voices.some(voice => voice.isPending)
+        }
         onDismiss={onDismiss}
       />
       {helpCode && <VoiceHelpSheet code={helpCode} onClose={() => setHelpCode(null)} />}

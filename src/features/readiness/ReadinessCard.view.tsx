@@ -15,27 +15,31 @@ export interface MissingRequirement {
   icon: LucideIcon;
   title: string;
   message: string;
-  action: Action;
+  action?: Action;
 }
 
 export interface ReadinessViewProps {
   /** What is already in place. */
   completedTitles: string[];
   missingRequirements: MissingRequirement[];
+  /** A download or a check has not finished, so the card does not claim readiness. */
+  isPending?: boolean;
   onDismiss?: () => void;
 }
 
 export function ReadinessView({
   completedTitles,
   missingRequirements,
+  isPending,
   onDismiss,
 }: ReadinessViewProps) {
+  const settledTitle = isPending ? 'Getting ready…' : 'Ready to travel';
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
         <Text variant="bodyStrong" role="heading" style={styles.title}>
           {missingRequirements.length === 0
-            ? 'Ready to travel'
+            ? settledTitle
             : `Ready to travel? ${formatCount(missingRequirements.length, 'step')} left`}
         </Text>
         {onDismiss && (
@@ -66,7 +70,9 @@ export function ReadinessView({
               {message}
             </Text>
           </View>
-          <Button {...action} label={`${action.title}: ${title}`} variant="tinted" size="small" />
+          {action && (
+            <Button {...action} label={`${action.title}: ${title}`} variant="tinted" size="small" />
+          )}
         </View>
       ))}
     </Card>

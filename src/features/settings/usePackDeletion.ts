@@ -7,15 +7,25 @@ import { useFavourites } from '../phrases/hooks/useFavourites';
 import type { DeletePackDialogProps } from './components/DeletePackDialog';
 
 export function usePackDeletion() {
-  const { packManager } = useRuntime();
+  const { packManager, settingsStore } = useRuntime();
   const { data: favourites } = useFavourites();
   const [code, setCode] = useState<LanguageCode | null>(null);
+
+  /** The id of a slot list starts with its language code. */
+  function clearRecentValues(deletedCode: LanguageCode) {
+    const entries = Object.entries(settingsStore.getState().recentSlotValues);
+    const keptEntries = entries.filter(([listId]) => !listId.startsWith(`${deletedCode}.`));
+    settingsStore.setState({ recentSlotValues: Object.fromEntries(keptEntries) });
+  }
 
   function deletePack(deletedCode: LanguageCode) {
     const { name } = LANGUAGES[deletedCode];
     setCode(null);
     packManager.removePack(deletedCode).then(
-      () => showToast({ tone: 'success', message: `${name} deleted` }),
+      () => {
+        clearRecentValues(deletedCode);
+        showToast({ tone: 'success', message: `${name} deleted` });
+      },
       () => showToast({ tone: 'danger', message: `${name} couldn’t be deleted` }),
     );
   }

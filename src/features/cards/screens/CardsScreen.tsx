@@ -8,9 +8,7 @@ import { CardsView } from './CardsScreen.view';
 export function CardsScreen({ navigation }: RootScreenProps<'Cards'>) {
   const people = useSetting('people');
   const updateSettings = useUpdateSettings();
-  const languageSelector = useLanguageSelector(() =>
-    navigation.popTo('Tabs', { screen: 'Settings' }),
-  );
+  const languageSelector = useLanguageSelector(() => navigation.navigate('Languages'));
   const languageCode = languageSelector.currentCode;
 
   function addPerson(relation: Relation) {

@@ -19,7 +19,7 @@ export function EssentialsScreen({ navigation }: RootScreenProps<'Essentials'>) 
         code && navigation.navigate('Card', { kind, personId, languageCode: code })
       }
       onEditCards={() => navigation.navigate('Cards')}
-      onAddLanguage={() => navigation.popTo('Tabs', { screen: 'Settings' })}
+      onAddLanguage={() => navigation.navigate('Languages')}
       onBack={() => closeScreen(navigation)}
     />
   );

@@ -9,6 +9,7 @@ import {
   peanutDetail,
   phraseActions,
   terraceDetail,
+  VOICE_MISSING,
 } from '../../../../dev/storybook/data';
 import { FavouritesView } from './FavouritesScreen.view';
 
@@ -24,7 +25,7 @@ export default {
   parameters: { tab: 'Favourites' },
   args: {
     favourites: { data: FAVOURITES },
-    withdrawnCount: 0,
+    withdrawnFavourites: [],
     actions: phraseActions,
     onRemove: noop,
     onDismissWithdrawn: noop,
@@ -38,7 +39,15 @@ export const ByLanguage: Story = {};
 export const LongText: Story = {
   args: { favourites: { data: [{ phrase: longDetail.phrase, slotValues: {}, createdAt: '' }] } },
 };
-export const Withdrawn: Story = { args: { withdrawnCount: 2 } };
+export const Withdrawn: Story = {
+  args: {
+    withdrawnFavourites: [
+      { languageCode: 'fr', english: 'A table by the window, please.' },
+      { languageCode: 'el', english: null },
+    ],
+  },
+};
+export const VoiceMissing: Story = VOICE_MISSING;
 export const Empty: Story = { args: { favourites: { data: [] } } };
 export const Loading: Story = { args: { favourites: LOADING } };
 export const Failed: Story = { args: { favourites: FAILED } };

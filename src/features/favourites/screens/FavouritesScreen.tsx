@@ -3,7 +3,7 @@ import type { TabScreenProps } from '../../../routes/types';
 import {
   useFavouriteActions,
   useFavourites,
-  useWithdrawnCount,
+  useWithdrawnFavourites,
 } from '../../phrases/hooks/useFavourites';
 import { usePhraseActions } from '../../phrases/hooks/usePhraseActions';
 import { FavouritesView } from './FavouritesScreen.view';
@@ -13,7 +13,7 @@ export function FavouritesScreen({ navigation }: TabScreenProps<'Favourites'>) {
   return (
     <FavouritesView
       favourites={useFavourites(useIsFocused())}
-      withdrawnCount={useWithdrawnCount()}
+      withdrawnFavourites={useWithdrawnFavourites()}
       actions={usePhraseActions()}
       onRemove={removeWithUndo}
       onDismissWithdrawn={dismissWithdrawn}

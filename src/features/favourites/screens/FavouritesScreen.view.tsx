@@ -1,25 +1,26 @@
-import Info from 'lucide-react-native/icons/info';
 import Star from 'lucide-react-native/icons/star';
 import { StyleSheet } from 'react-native';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { RootHeader } from '../../../components/ui/Header';
 import { Loadable, type LoadState } from '../../../components/ui/Loadable';
-import { Notice } from '../../../components/ui/Notice';
 import { Screen } from '../../../components/ui/Screen';
 import { SectionedList } from '../../../components/ui/SectionedList';
+import { Stack } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
+import type { WithdrawnFavourite } from '../../../database/favouriteRepository';
 import { getFavouriteKey } from '../../../domain/favourites';
 import { LANGUAGE_CODES, LANGUAGES } from '../../../domain/languages';
 import type { Favourite } from '../../../domain/models';
 import { spacing } from '../../../theme/tokens';
 import { groupBy } from '../../../utils/collections';
-import { formatCount } from '../../../utils/format';
 import type { PhraseActions } from '../../phrases/components/PhraseRow';
+import { MissingVoiceNotice } from '../../speech/components/MissingVoiceNotice';
 import { FavouriteRow } from '../components/FavouriteRow';
+import { WithdrawnNotice } from '../components/WithdrawnNotice';
 
 interface FavouritesViewProps {
   favourites: LoadState<Favourite[]>;
-  withdrawnCount: number;
+  withdrawnFavourites: WithdrawnFavourite[];
   actions: PhraseActions;
   onRemove: (favourite: Favourite) => void;
   onDismissWithdrawn: () => void;
@@ -36,7 +37,7 @@ function groupByLanguage(favourites: Favourite[]) {
 
 export function FavouritesView({
   favourites,
-  withdrawnCount,
+  withdrawnFavourites,
   actions,
   onRemove,
   onDismissWithdrawn,
@@ -59,14 +60,21 @@ export function FavouritesView({
               />
             )}
             header={
-              withdrawnCount > 0 && (
-                <Notice
-                  tone="warning"
-                  icon={Info}
-                  message={`A language update withdrew ${formatCount(withdrawnCount, 'phrase')} that you had starred.`}
-                  onDismiss={onDismissWithdrawn}
-                />
-              )
+              <Stack gap="s">
+                {withdrawnFavourites.length > 0 && (
+                  <WithdrawnNotice
+                    favourites={withdrawnFavourites}
+                    onDismiss={onDismissWithdrawn}
+                  />
+                )}
+                {[...new Set(data.map(({ phrase }) => phrase.languageCode))].map(code => (
+                  <MissingVoiceNotice
+                    key={code}
+                    code={code}
+                    title={`No ${LANGUAGES[code].name} sound`}
+                  />
+                ))}
+              </Stack>
             }
             footer={
               <Text variant="small" color="textSecondary" style={styles.hint}>

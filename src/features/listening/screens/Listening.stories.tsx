@@ -3,7 +3,6 @@ import {
   DARK,
   noop,
   FAILED,
-  greekDetail,
   LOADING,
   longDetail,
   peanutDetail,
@@ -11,13 +10,13 @@ import {
   VOICE_MISSING,
 } from '../../../../dev/storybook/data';
 import type { PhraseDetail } from '../../../domain/models';
-import { type Round, startRound } from '../round';
+import { startRound } from '../round';
 import { ListeningView } from './ListeningScreen.view';
 
-function createRound({ phrase, responses }: PhraseDetail): Round {
+function createRound({ phrase, responses }: PhraseDetail) {
   const options = responses.map(response => response.english);
   return {
-    ...startRound(responses.map(response => ({ phrase, response, options }))),
+    ...startRound(responses.map(response => ({ id: response.id, phrase, response, options }))),
     questionCount: 10,
   };
 }
@@ -38,11 +37,23 @@ type Story = StoryObj<typeof ListeningView>;
 
 export const Question: Story = {};
 export const Correct: Story = {
-  args: { round: { data: { ...createRound(peanutDetail), answer: 'Yes, it contains them.' } } },
+  args: {
+    round: {
+      data: {
+        ...createRound(peanutDetail),
+        answer: { value: 'Yes, it contains them.', isCorrect: true },
+      },
+    },
+  },
 };
 export const Incorrect: Story = {
   args: {
-    round: { data: { ...createRound(greekDetail), answer: 'One tablet every eight hours.' } },
+    round: {
+      data: {
+        ...createRound(terraceDetail),
+        answer: { value: terraceDetail.responses[1]?.english ?? '', isCorrect: false },
+      },
+    },
   },
 };
 export const LongText: Story = { args: { round: { data: createRound(longDetail) } } };

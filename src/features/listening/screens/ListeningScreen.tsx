@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { listResponses } from '../../../database/phraseRepository';
 import type { PhraseSource } from '../../../domain/models';
 import { closeScreen } from '../../../routes/closeScreen';
@@ -7,13 +6,20 @@ import type { RootScreenProps } from '../../../routes/types';
 import { contentKeys } from '../../../runtime/queryKeys';
 import type { Runtime } from '../../../runtime/Runtime';
 import { useContentQuery } from '../../../runtime/useContentQuery';
+import { useContentCountryCode } from '../../../runtime/useCountryCode';
 import { useRuntime } from '../../../runtime/useRuntime';
 import { loadPhraseCollection } from '../../phrases/hooks/phraseQueries';
-import { createQuestions } from '../questions';
+import {
+  createQuestions,
+  listExchanges,
+  type Question,
+  rotateOptions,
+  selectRoundQuestions,
+} from '../questions';
 import { advanceRound, answerQuestion, type Round, startRound } from '../round';
 import { ListeningView } from './ListeningScreen.view';
 
-async function loadExchanges(runtime: Runtime, source: PhraseSource) {
+async function loadLines(runtime: Runtime, source: PhraseSource) {
   const collection = await loadPhraseCollection(runtime, source);
   const phrases = collection ? [...collection.venuePhrases, ...collection.scenarioPhrases] : [];
   const responses = await listResponses(
@@ -28,34 +34,28 @@ export function ListeningScreen({ navigation, route }: RootScreenProps<'Listenin
   const source = route.params;
   const runtime = useRuntime();
   const {
-    data: exchanges,
+    data: lines,
     isError,
     refetch,
-  } = useContentQuery(contentKeys.exchanges(source), () => loadExchanges(runtime, source));
-  const [round, setRound] = useState<Round>();
+  } = useContentQuery(contentKeys.exchanges(source), () => loadLines(runtime, source));
+  const countryCode = useContentCountryCode(source.languageCode);
+  const [round, setRound] = useState<Round<Question>>();
 
-  const createRound = () =>
-    exchanges &&
-    startRound(
-      createQuestions(exchanges.phrases, exchanges.responses, source.venueId, Math.random),
-    );
-  if (exchanges && !round) setRound(createRound());
-
-  function submitAnswer(answer: string) {
-    const meaning = round?.queue[0]?.response.english;
-    AccessibilityInfo.announceForAccessibility(
-      answer === meaning ? 'That’s right' : `Not quite. It means: ${meaning}`,
-    );
-    setRound(current => current && answerQuestion(current, answer));
+  function createRound() {
+    if (!lines) return undefined;
+    const exchanges = listExchanges(lines.phrases, lines.responses, countryCode);
+    const questions = createQuestions(exchanges, Math.random);
+    return startRound(selectRoundQuestions(questions, source.venueId));
   }
+  if (lines && !round) setRound(createRound());
 
   return (
     <ListeningView
       round={{ data: round, isError, refetch }}
-      onAnswer={submitAnswer}
+      onAnswer={answer => setRound(current => current && answerQuestion(current, answer))}
       onNext={() => {
         runtime.player.stop();
-        setRound(current => current && advanceRound(current));
+        setRound(current => current && advanceRound(current, rotateOptions));
       }}
       onRestart={() => setRound(createRound())}
       onBack={() => closeScreen(navigation)}

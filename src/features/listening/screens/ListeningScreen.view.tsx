@@ -1,99 +1,47 @@
 import Headphones from 'lucide-react-native/icons/headphones';
-import { View } from 'react-native';
-import { Button } from '../../../components/ui/Button';
-import { DoubleTapGuard } from '../../../components/ui/DoubleTapGuard';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { BackHeader } from '../../../components/ui/Header';
 import { Loadable, type LoadState } from '../../../components/ui/Loadable';
-import { ProgressBar } from '../../../components/ui/ProgressBar';
-import { Screen, ScreenFooter, ScreenScroll } from '../../../components/ui/Screen';
+import { Screen, ScreenScroll } from '../../../components/ui/Screen';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { Stack } from '../../../components/ui/Stack';
-import { Text } from '../../../components/ui/Text';
-import { MissingVoiceNotice } from '../../speech/components/MissingVoiceNotice';
-import { OptionButton } from '../components/OptionButton';
-import { QuestionCard } from '../components/QuestionCard';
+import { HeardResponseCard } from '../../phrases/components/ResponseCard';
+import { QuestionPage, type RoundActions } from '../components/QuestionPage';
 import { RoundSummary } from '../components/RoundSummary';
 import type { Question } from '../questions';
 import type { Round } from '../round';
 
-interface QuestionActions {
-  onAnswer: (meaning: string) => void;
-  onNext: () => void;
-}
-
-interface ListeningViewProps extends QuestionActions {
-  round: LoadState<Round>;
+interface ListeningViewProps extends RoundActions {
+  round: LoadState<Round<Question>>;
   onRestart: () => void;
   onBack: () => void;
 }
 
-function QuestionPage({
-  round,
-  question,
-  onAnswer,
-  onNext,
-}: QuestionActions & { round: Round; question: Question }) {
-  const { answer, questionCount, queue } = round;
-  const completedCount = questionCount - queue.length;
-  const isAnswered = answer !== null;
-  const isCorrect = answer === question.response.english;
-
-  function getResult(meaning: string) {
-    if (isAnswered && meaning === question.response.english) return 'correct';
-    return meaning === answer ? 'incorrect' : null;
-  }
-
+function MissedReplies({ questions }: { questions: Question[] }) {
+  if (questions.length === 0) return null;
   return (
     <>
-      <ScreenScroll>
-        <Stack>
-          <View>
-            <Text variant="captionStrong" color="textSecondary">
-              {completedCount} of {questionCount} understood
-            </Text>
-            <ProgressBar label="Replies understood" progress={completedCount / questionCount} />
-          </View>
-          <QuestionCard question={question} isAnswered={isAnswered} />
-          <MissingVoiceNotice code={question.phrase.languageCode} />
-        </Stack>
-        <SectionHeader title="What does it mean?" />
-        <DoubleTapGuard>
-          <Stack gap="s">
-            {question.options.map(meaning => (
-              <OptionButton
-                key={meaning}
-                meaning={meaning}
-                result={getResult(meaning)}
-                isDisabled={isAnswered}
-                onPress={() => onAnswer(meaning)}
-              />
-            ))}
-          </Stack>
-        </DoubleTapGuard>
-      </ScreenScroll>
-      {isAnswered && (
-        <ScreenFooter>
-          <Stack gap="s">
-            <Text variant="smallStrong" tone={isCorrect ? 'success' : 'danger'}>
-              {isCorrect ? 'That’s right.' : 'Not quite. This one will come back.'}
-            </Text>
-            <Button title="Next" onPress={onNext} />
-          </Stack>
-        </ScreenFooter>
-      )}
+      <SectionHeader title="Worth another listen" count={questions.length} />
+      <Stack gap="s">
+        {questions.map(({ id, phrase, response }) => (
+          <HeardResponseCard key={id} response={response} languageCode={phrase.languageCode} />
+        ))}
+      </Stack>
     </>
   );
 }
 
 export function ListeningView({ round, onRestart, onBack, ...actions }: ListeningViewProps) {
-  function renderRound(data: Round) {
+  function renderRound(data: Round<Question>) {
     const [question] = data.queue;
     if (question)
+      return <QuestionPage key={data.turnIndex} round={data} question={question} {...actions} />;
+    if (data.questionCount > 0)
       return (
-        <QuestionPage key={question.response.id} round={data} question={question} {...actions} />
+        <RoundSummary round={data} action={{ title: 'Practise again', onPress: onRestart }}>
+          <MissedReplies questions={data.missedQuestions} />
+        </RoundSummary>
       );
-    if (data.questionCount > 0) return <RoundSummary round={data} onRestart={onRestart} />;
     return (
       <ScreenScroll>
         <EmptyState

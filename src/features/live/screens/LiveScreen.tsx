@@ -21,8 +21,8 @@ import { LiveView } from './LiveScreen.view';
 
 export function LiveScreen({ navigation }: TabScreenProps<'Live'>) {
   const { packManager } = useRuntime();
-  const openSettings = () => navigation.navigate('Settings');
-  const languageSelector = useLanguageSelector(openSettings);
+  const openLanguages = () => navigation.navigate('Languages');
+  const languageSelector = useLanguageSelector(openLanguages);
   const languageCode = languageSelector.currentCode;
   const packs = useInstalledPacks();
   const scenarios = useScenarios(languageCode);
@@ -64,7 +64,7 @@ export function LiveScreen({ navigation }: TabScreenProps<'Live'>) {
       readinessCard={
         hasNewPack && (
           <ReadinessCard
-            onAddLanguage={openSettings}
+            onAddLanguage={openLanguages}
             onDismiss={() => packManager.store.setState({ hasNewPack: false })}
           />
         )

@@ -65,12 +65,15 @@ export function LanguageChoiceView({
         canContinue ? (
           <Button title="Continue" onPress={onContinue} />
         ) : (
-          <Button
-            title={getDownloadTitle(selectedPacks)}
-            icon={isCompact ? undefined : Download}
-            disabled={selectedPacks.length === 0}
-            onPress={onDownload}
-          />
+          <>
+            <Button
+              title={getDownloadTitle(selectedPacks)}
+              icon={isCompact ? undefined : Download}
+              disabled={selectedPacks.length === 0}
+              onPress={onDownload}
+            />
+            <Button title="Skip for now" variant="plain" size="small" onPress={onContinue} />
+          </>
         )
       }
     >

@@ -1,5 +1,5 @@
 import type { Meta, StoryObj } from '@storybook/react';
-import { DARK, noop, mixedPacks, packActions } from '../../../../dev/storybook/data';
+import { createPacks, DARK, noop, mixedPacks, packActions } from '../../../../dev/storybook/data';
 import { LocationExplainerView } from './LocationExplainerScreen.view';
 
 export default {
@@ -10,6 +10,7 @@ export default {
     packActions,
     onAllow: noop,
     onSkip: noop,
+    onBack: noop,
   },
 } satisfies Meta<typeof LocationExplainerView>;
 
@@ -20,4 +21,5 @@ export const Ready: Story = { args: { packs: mixedPacks.filter(pack => pack.stat
 export const Failed: Story = {
   args: { packs: mixedPacks.filter(pack => pack.state === 'failed') },
 };
+export const Cancelled: Story = { args: { packs: createPacks().slice(0, 1) } };
 export const Dark: Story = DARK;

@@ -1,19 +1,22 @@
+import { closeScreen } from '../../../routes/closeScreen';
+import type { RootScreenProps } from '../../../routes/types';
 import { useUpdateSettings } from '../../../runtime/useSettings';
 import { useLocationAccess } from '../../location/useLocationAccess';
 import { usePackActions } from '../../packs/hooks/usePackActions';
-import { useLanguagePacks } from '../../packs/hooks/usePacks';
+import { useStartedPacks } from '../../packs/hooks/useStartedPacks';
 import { LocationExplainerView } from './LocationExplainerScreen.view';
 
-export function LocationExplainerScreen() {
+export function LocationExplainerScreen({ navigation }: RootScreenProps<'LocationExplainer'>) {
   const updateSettings = useUpdateSettings();
   const { requestPermission } = useLocationAccess();
   const finishOnboarding = () => updateSettings({ locationPrompted: true });
   return (
     <LocationExplainerView
-      packs={useLanguagePacks().filter(pack => pack.state !== 'absent')}
+      packs={useStartedPacks()}
       packActions={usePackActions()}
       onAllow={() => void requestPermission().finally(finishOnboarding)}
       onSkip={finishOnboarding}
+      onBack={() => closeScreen(navigation)}
     />
   );
 }

@@ -16,6 +16,7 @@ interface LocationExplainerViewProps {
   packActions: PackActions;
   onAllow: () => void;
   onSkip: () => void;
+  onBack: () => void;
 }
 
 export function LocationExplainerView({
@@ -23,9 +24,11 @@ export function LocationExplainerView({
   packActions,
   onAllow,
   onSkip,
+  onBack,
 }: LocationExplainerViewProps) {
   return (
     <OnboardingLayout
+      onBack={onBack}
       artwork={<RadarArtwork />}
       title="The right phrases, as you walk in"
       message="With your location, Earshot recognises the café, pharmacy or station that you’re in."
@@ -40,7 +43,7 @@ export function LocationExplainerView({
         <PackList packs={packs} {...packActions} />
         <FactRow
           icon={Smartphone}
-          title="Only while Live is open"
+          title="Only while Earshot is open"
           text="Never in the background."
         />
         <FactRow

@@ -2,7 +2,7 @@ import Languages from 'lucide-react-native/icons/languages';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { Stack } from '../../../components/ui/Stack';
 import { usePackActions } from '../hooks/usePackActions';
-import { useLanguagePacks } from '../hooks/usePacks';
+import { useStartedPacks } from '../hooks/useStartedPacks';
 import type { LanguagePack } from '../languagePacks';
 import { PackList } from './PackList';
 import type { PackActions } from './PackRow';
@@ -16,7 +16,7 @@ export function NoPackView({ packs, onAddLanguage, ...actions }: NoPackViewProps
   const isDownloading = packs.some(pack => pack.state === 'downloading');
   return (
     <Stack>
-      <PackList packs={packs.filter(pack => pack.state !== 'absent')} {...actions} />
+      <PackList packs={packs} {...actions} />
       <EmptyState
         icon={Languages}
         title={isDownloading ? 'Your phrases are on their way' : 'Load a language to start'}
@@ -30,6 +30,6 @@ export function NoPackView({ packs, onAddLanguage, ...actions }: NoPackViewProps
 /** Replaces the content while no pack is installed. Only this part re-renders on progress. */
 export function NoPackState({ onAddLanguage }: { onAddLanguage: () => void }) {
   return (
-    <NoPackView packs={useLanguagePacks()} onAddLanguage={onAddLanguage} {...usePackActions()} />
+    <NoPackView packs={useStartedPacks()} onAddLanguage={onAddLanguage} {...usePackActions()} />
   );
 }

@@ -46,7 +46,7 @@ function PackStatus({ pack }: { pack: LanguagePack }) {
       <>
         <Detail
           text={
-            pack.progress < 1 ? `Downloading · ${Math.round(pack.progress * 100)}%` : 'Installing'
+            pack.isInstalling ? 'Installing' : `Downloading · ${Math.round(pack.progress * 100)}%`
           }
         />
         <ProgressBar label={`Downloading ${name}`} progress={pack.progress} />
@@ -56,7 +56,12 @@ function PackStatus({ pack }: { pack: LanguagePack }) {
   return (
     <View style={styles.status}>
       {pack.state === 'ready' && <Badge text="Ready" tone="success" />}
-      {pack.failureReason && <Badge text="Failed" tone="danger" />}
+      {pack.failureReason && !isInstalled && <Badge text="Failed" tone="danger" />}
+      {pack.failureReason && isInstalled && (
+        <Text variant="captionStrong" tone="warning" style={styles.detail}>
+          Update failed; version {pack.installedVersion} still works
+        </Text>
+      )}
       {pack.failureReason && <Detail text={PACK_FAILURE_MESSAGES[pack.failureReason]} />}
       {isInstalled && <Detail text={joinDetails(`Version ${pack.installedVersion}`, size)} />}
       {pack.state === 'absent' && <Detail text={joinDetails(nativeName, variety, size)} />}
@@ -95,7 +100,7 @@ export function PackRow({
         {isButtonWrapped && downloadButton}
       </View>
       {!isButtonWrapped && downloadButton}
-      {isDownloading && (
+      {isDownloading && !pack.isInstalling && (
         <View style={styles.iconSlot}>
           <IconButton
             icon={X}

@@ -5,7 +5,7 @@ import { listPlaceIndexes } from '../../../database/placeIndexRepository';
 import { LANGUAGE_CODES, resolveLanguage } from '../../../domain/languages';
 import type { LanguageCode } from '../../../domain/models';
 import { PackError } from '../../../domain/PackError';
-import { contentKeys, packIndexKeys } from '../../../runtime/queryKeys';
+import { contentKeys, deviceKeys, packIndexKeys } from '../../../runtime/queryKeys';
 import { useContentQuery } from '../../../runtime/useContentQuery';
 import { useInstalledPacks } from '../../../runtime/useInstalledPacks';
 import { useRuntime } from '../../../runtime/useRuntime';
@@ -46,6 +46,15 @@ export function useLanguagePacks(): LanguagePack[] {
   const installedPacks = useInstalledPacks().data ?? [];
   const index = usePackIndex(false).data ?? [];
   const placeIndexes = useContentQuery(contentKeys.placeIndexes(), listPlaceIndexes).data;
-  const downloadState = useStore(useRuntime().packManager.store);
-  return getLanguagePacks(installedPacks, index, downloadState, placeIndexes);
+  const { connectivity, packManager } = useRuntime();
+  const downloadState = useStore(packManager.store);
+  const { data: isOnline } = useQuery({
+    queryKey: deviceKeys.isOnline(),
+    queryFn: () => connectivity.isOnline(),
+    enabled: Object.values(downloadState.failures).includes('offline'),
+    staleTime: 0,
+  });
+  return getLanguagePacks(installedPacks, index, downloadState, placeIndexes).map(pack =>
+    isOnline && pack.failureReason === 'offline' ? { ...pack, failureReason: 'wasOffline' } : pack,
+  );
 }

@@ -1,4 +1,7 @@
+import BookA from 'lucide-react-native/icons/book-a';
+import Ear from 'lucide-react-native/icons/ear';
 import Search from 'lucide-react-native/icons/search';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { RowGroup } from '../../../components/ui/Card';
 import { RootHeader } from '../../../components/ui/Header';
@@ -6,8 +9,8 @@ import { IconButton } from '../../../components/ui/IconButton';
 import { Loadable, type LoadState } from '../../../components/ui/Loadable';
 import { Screen, ScreenScroll } from '../../../components/ui/Screen';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
+import { Stack } from '../../../components/ui/Stack';
 import { getCountryName } from '../../../domain/countries';
-import { LANGUAGES } from '../../../domain/languages';
 import type { City, LanguageCode, Scenario } from '../../../domain/models';
 import { groupBy } from '../../../utils/collections';
 import {
@@ -16,48 +19,52 @@ import {
 } from '../../packs/components/LanguageSelector';
 import { NoPackState } from '../../packs/components/NoPackState';
 import { ScenarioGrid } from '../../scenarios/ScenarioGrid';
+import { Tile, TileGrid } from '../../scenarios/Tile';
 import { CityRow } from '../components/CatalogRows';
 
 interface PracticeViewProps {
   languageSelector: LanguageSelectorProps;
   scenarios: LoadState<Scenario[]>;
   cities: City[];
-  rehearsedCounts: Record<string, number> | undefined;
+  todayCard: ReactNode;
   onOpenScenario: (scenario: Scenario) => void;
   onOpenCity: (city: City) => void;
-  onOpenSearch: (code: LanguageCode) => void;
+  onOpen: (screen: 'Search' | 'HearPrices' | 'Words', code: LanguageCode) => void;
 }
 
 function Catalog({
   code,
   catalog,
   cities,
-  rehearsedCounts,
+  todayCard,
   onOpenScenario,
   onOpenCity,
+  onOpen,
 }: PracticeViewProps & { code: LanguageCode; catalog: Scenario[] }) {
-  const groupTitles: Record<string, string> = {
-    trip: 'Around the trip',
-    universal: 'Everyday places',
-    special: `${LANGUAGES[code].name} specials`,
-    essentials: 'Essentials',
-  };
   return (
     <>
-      {[...groupBy(catalog, scenario => scenario.group)].map(([group, scenarios], index) => (
-        <View key={group}>
-          <SectionHeader
-            title={groupTitles[group] ?? 'More'}
-            count={scenarios.length}
-            isFirst={index === 0}
-          />
-          <ScenarioGrid
-            scenarios={scenarios}
-            rehearsedCounts={rehearsedCounts}
-            onSelect={onOpenScenario}
-          />
-        </View>
-      ))}
+      <Stack gap="l">
+        <Stack>
+          {todayCard}
+          <TileGrid>
+            <Tile
+              icon={Ear}
+              tone="success"
+              title="Hear prices"
+              detail="Numbers by ear"
+              onPress={() => onOpen('HearPrices', code)}
+            />
+            <Tile
+              icon={BookA}
+              tone="violet"
+              title="Words"
+              detail="Menus and signs"
+              onPress={() => onOpen('Words', code)}
+            />
+          </TileGrid>
+        </Stack>
+        <ScenarioGrid scenarios={catalog} onSelect={onOpenScenario} />
+      </Stack>
       {[...groupBy(cities, city => city.countryCode)].map(([countryCode, countryCities]) => (
         <View key={countryCode}>
           <SectionHeader title={getCountryName(countryCode)} count={countryCities.length} />
@@ -73,11 +80,11 @@ function Catalog({
 }
 
 export function PracticeView(props: PracticeViewProps) {
-  const { languageSelector, scenarios, onOpenSearch } = props;
+  const { languageSelector, scenarios, onOpen } = props;
   const code = languageSelector.currentCode;
   const header = (
     <RootHeader title="Practice">
-      {code && <IconButton icon={Search} label="Search" onPress={() => onOpenSearch(code)} />}
+      {code && <IconButton icon={Search} label="Search" onPress={() => onOpen('Search', code)} />}
       <LanguageSelector {...languageSelector} />
     </RootHeader>
   );

@@ -1,7 +1,7 @@
 import { ConfirmDialog } from '../../../components/ui/ConfirmDialog';
 import { LANGUAGES } from '../../../domain/languages';
 import type { LanguageCode } from '../../../domain/models';
-import { formatCount } from '../../../utils/format';
+import { formatCount, formatList } from '../../../utils/format';
 
 export interface DeletePackDialogProps {
   code: LanguageCode;
@@ -16,14 +16,16 @@ export function DeletePackDialog({
   onConfirm,
   onCancel,
 }: DeletePackDialogProps) {
-  const removedItems =
-    favouriteCount > 0
-      ? `its phrases and your ${formatCount(favouriteCount, 'favourite')}`
-      : 'its phrases';
+  const removedItems = [
+    'its phrases',
+    ...(favouriteCount > 0 ? [`your ${formatCount(favouriteCount, 'favourite')}`] : []),
+    'your practice history',
+    'the names and addresses you typed into it',
+  ];
   return (
     <ConfirmDialog
       title={`Delete ${LANGUAGES[code].name}?`}
-      message={`This removes ${removedItems} from this phone. You can download the language again.`}
+      message={`This removes ${formatList(removedItems)}. You can download the language again.`}
       confirmTitle="Delete"
       onConfirm={onConfirm}
       onCancel={onCancel}

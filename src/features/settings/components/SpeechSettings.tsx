@@ -4,8 +4,8 @@ import { SliderRow } from '../../../components/ui/SliderRow';
 import { Stack } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
 import { LANGUAGES } from '../../../domain/languages';
-import type { LanguageCode } from '../../../domain/models';
-import { SETTING_RANGES, type Settings } from '../../../store/settingsStore';
+import type { LanguageCode, PlaybackRate } from '../../../domain/models';
+import { getSpeechRate, SETTING_RANGES, type Settings } from '../../../store/settingsStore';
 import { spacing } from '../../../theme/tokens';
 import { GenderControl } from '../../speech/components/GenderControl';
 import { SpeakerButton } from '../../speech/components/SpeakerButton';
@@ -22,6 +22,11 @@ interface SpeechSettingsProps {
   onChange: (changes: Partial<Settings>) => void;
 }
 
+function getMaxRate({ normalRate }: Settings, rate: PlaybackRate): number {
+  if (rate === 'normal') return SETTING_RANGES.normalRate.maximum;
+  return getSpeechRate({ normalRate, slowRate: SETTING_RANGES.slowRate.maximum }, rate);
+}
+
 export function SpeechSettings({ settings, languageCode, onChange }: SpeechSettingsProps) {
   return (
     <RowGroup>
@@ -29,8 +34,8 @@ export function SpeechSettings({ settings, languageCode, onChange }: SpeechSetti
         <SliderRow
           key={key}
           title={title}
-          value={settings[key]}
-          range={SETTING_RANGES[key]}
+          value={getSpeechRate(settings, rate)}
+          range={{ ...SETTING_RANGES[key], maximum: getMaxRate(settings, rate) }}
           formatValue={value => `${value.toFixed(1)}×`}
           onChange={value => onChange({ [key]: value })}
         >

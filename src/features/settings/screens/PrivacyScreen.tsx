@@ -4,7 +4,7 @@ import { closeScreen } from '../../../routes/closeScreen';
 import type { RootScreenProps } from '../../../routes/types';
 import { useRuntime } from '../../../runtime/useRuntime';
 import { useAccessFlag } from '../../access/useAccessFlag';
-import { useClearPracticeHistory } from '../../practice/usePracticeHistory';
+import { useClearHistory } from '../useClearHistory';
 import { PrivacyView } from './PrivacyScreen.view';
 
 function openPolicy(url: string): void {
@@ -19,7 +19,7 @@ export function PrivacyScreen({ navigation }: RootScreenProps<'Privacy'>) {
     <PrivacyView
       isFlagSet={useAccessFlag().data?.unlocked ?? false}
       isFlagCloudBacked={accessFlagStore.isCloudBacked}
-      onClearHistory={useClearPracticeHistory()}
+      onClearHistory={useClearHistory()}
       onOpenPolicy={privacyPolicyUrl ? () => openPolicy(privacyPolicyUrl) : undefined}
       onBack={() => closeScreen(navigation)}
     />

@@ -45,7 +45,7 @@ const LOCAL_FACTS: Fact[] = [
     icon: Headphones,
     tone: 'violet',
     title: 'Practice history',
-    text: `The phrases that you play are kept for ${RETENTION_DAYS} days, to show what you have rehearsed. Your review schedule and recent fill-in choices stay until you clear them here.`,
+    text: `Your review progress, and the phrases you played on your last ${RETENTION_DAYS} days of use, choose what Today asks. Recent names and addresses typed into phrases are kept to offer again. Your review schedule and recent fill-in choices stay until you clear them here.`,
   },
 ];
 
@@ -107,7 +107,7 @@ export function PrivacyView({
       {isConfirming && (
         <ConfirmDialog
           title="Clear practice history?"
-          message="Your rehearsed counts go back to zero. Favourites stay."
+          message="Today starts again from zero, and recent names and addresses typed into phrases are forgotten. Favourites and cards stay."
           confirmTitle="Clear"
           onConfirm={() => {
             setIsConfirming(false);

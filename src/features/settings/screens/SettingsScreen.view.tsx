@@ -1,7 +1,6 @@
 import Info from 'lucide-react-native/icons/info';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { useRef } from 'react';
-import type { ScrollView } from 'react-native';
+import type { ReactNode } from 'react';
 import { RowGroup } from '../../../components/ui/Card';
 import { RootHeader } from '../../../components/ui/Header';
 import { IconTile } from '../../../components/ui/IconTile';
@@ -12,17 +11,14 @@ import { SliderRow } from '../../../components/ui/SliderRow';
 import type { LanguageCode } from '../../../domain/models';
 import { SETTING_RANGES, type Settings } from '../../../store/settingsStore';
 import { MyCardsRows } from '../../cards/components/CardRow';
-import { ReadinessCard } from '../../readiness/ReadinessCard';
 import { WidgetSettings, type WidgetSettingsProps } from '../../widget/components/WidgetSettings';
 import { DeletePackDialog, type DeletePackDialogProps } from '../components/DeletePackDialog';
 import { PackSettings, type PackSettingsProps } from '../components/PackSettings';
 import { SpeechSettings } from '../components/SpeechSettings';
 
-/** Far enough to bring the list of languages to the top of a small screen. */
-const LANGUAGE_LIST_OFFSET = 160;
-
 interface SettingsViewProps extends PackSettingsProps {
   settings: Settings;
+  readinessCard: ReactNode;
   currentCode: LanguageCode | null;
   widget: WidgetSettingsProps;
   deleteDialog: DeletePackDialogProps | null;
@@ -32,6 +28,7 @@ interface SettingsViewProps extends PackSettingsProps {
 
 export function SettingsView({
   settings,
+  readinessCard,
   currentCode,
   widget,
   deleteDialog,
@@ -39,13 +36,11 @@ export function SettingsView({
   onOpen,
   ...packProps
 }: SettingsViewProps) {
-  const scrollRef = useRef<ScrollView>(null);
   return (
     <Screen header={<RootHeader title="Languages & Settings" />}>
-      <ScreenScroll ref={scrollRef}>
-        <ReadinessCard
-          onAddLanguage={() => scrollRef.current?.scrollTo({ y: LANGUAGE_LIST_OFFSET })}
-        />
+      <ScreenScroll>
+        {readinessCard}
+        <GroupLabel title="Languages" />
         <PackSettings {...packProps} />
         <GroupLabel title="Cards" />
         <MyCardsRows onEdit={() => onOpen('Cards')} />

@@ -47,7 +47,7 @@ export function CardScreen({ navigation, route }: RootScreenProps<'Card'>) {
       onShare={() => void shareCard()}
       onUpdate={() => {
         void packManager.downloadPack(languageCode);
-        navigation.popTo('Tabs', { screen: 'Settings' });
+        navigation.navigate('Languages');
       }}
       onClose={close}
     />

@@ -6,7 +6,7 @@ import { MISSING_VOICE_HINT, useIsVoiceMissing } from '../useSpeech';
 import { VoiceHelpSheet } from './VoiceHelpSheet';
 
 /** Renders nothing while the language has a voice. */
-export function MissingVoiceNotice({ code }: { code: LanguageCode }) {
+export function MissingVoiceNotice({ code, title }: { code: LanguageCode; title?: string }) {
   const [isHelpOpen, setIsHelpOpen] = useState(false);
   if (!useIsVoiceMissing(code)) return null;
   return (
@@ -14,6 +14,7 @@ export function MissingVoiceNotice({ code }: { code: LanguageCode }) {
       <Notice
         tone="warning"
         icon={VolumeOff}
+        title={title}
         message={MISSING_VOICE_HINT}
         action={{ title: 'How to add a voice', onPress: () => setIsHelpOpen(true) }}
       />

@@ -1,7 +1,9 @@
+import Info from 'lucide-react-native/icons/info';
 import { useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { RowGroup } from '../../../components/ui/Card';
 import { ListRow } from '../../../components/ui/ListRow';
+import { Notice } from '../../../components/ui/Notice';
 import { NumberedSteps } from '../../../components/ui/NumberedSteps';
 import { Sheet } from '../../../components/ui/Sheet';
 import { Stack } from '../../../components/ui/Stack';
@@ -31,6 +33,7 @@ const SOURCES = [
 
 export interface WidgetSettingsProps {
   phrase: WidgetPhrase | undefined;
+  explanation?: string;
   languageCode: LanguageCode | null;
   installedCodes: LanguageCode[];
   source: Settings['widgetSource'];
@@ -56,6 +59,7 @@ export function WidgetHelpSheet({
 
 export function WidgetSettings({
   phrase,
+  explanation,
   languageCode,
   installedCodes,
   source,
@@ -89,6 +93,7 @@ export function WidgetSettings({
           onPress={() => setOpenSheet('help')}
         />
       </RowGroup>
+      {explanation && <Notice tone="primary" icon={Info} message={explanation} />}
       {openSheet === 'language' && (
         <LanguageSheet
           title="Widget language"
