@@ -12,6 +12,7 @@ const REWRITES: [RegExp, string][] = [
   [/\b(do|does|did|is|are|was|has|have|could|would|should)n'?t\b/g, '$1 not'],
   [/\b(no|never|without|non)\b/g, NEGATION],
   [/'(s|m|d|ll|ve|re)\b|'/g, ''],
+  [/\bid (?=like|love|rather|prefer)/g, 'i '],
   [/\b(what|where|when|how|that|there)s\b/g, '$1'],
   // The particle decides the meaning, and would otherwise be a stop word.
   [/\b(check|turn|switch)(?:ing)?[ -](in|out|on|off)\b/g, '$1$2'],
@@ -25,7 +26,7 @@ const REWRITES: [RegExp, string][] = [
 
 const STOP_WORDS = new Set(
   `a about am an and any anyone anything are at be been but by can could did do does for from get
-  got had has have he her here his how i if id im in is it its ive just know like look looking
+  got had has have he her here his how i if im in is it its ive just know like look looking
   many may me much my need of on or our please possible really she should so some somebody someone
   something somewhere tell that the their them there these they think this those to us very want
   was we were what when where which who will with would you your`.split(/\s+/),
