@@ -1,10 +1,11 @@
 note: >-
-  Greet the agent and have your passport and booking ready. Signs are also in English, and in
-  Catalan, Basque or Galician where those are spoken. Gates are often not called aloud, so
-  watch the screens and allow time for passport control near the gate.
+  Greet the agent and have your passport and booking ready. Signs are also in English, and in Catalan, Basque or Galician where those are
+  spoken. Gates are often not called aloud, so watch the screens and allow time for passport control near the gate.
 sections:
   Checking in:
     where-check-flight:
+      intent: ask_check_in_desk
+      answerInput: number
       target: ¿Dónde se factura este vuelo?
       english: Where do I check in for this flight?
       responses:
@@ -40,6 +41,7 @@ sections:
         - target: ¿Cuánto cuesta el exceso?
           meaning: How much is the excess?
     take-into-cabin:
+      intent: ask_cabin_bag
       target: ¿Puedo subir esto a cabina?
       english: Can I take this into the cabin?
       responses:
@@ -55,14 +57,6 @@ sections:
           meaning: Yes, give me your passport.
         - target: Tiene un coste; mejor use el móvil.
           meaning: There’s a charge; better use your phone.
-    aisle-seat-left:
-      target: ¿Queda algún asiento de pasillo?
-      english: Is there an aisle seat left?
-      responses:
-        - target: En la fila veinte.
-          meaning: In row twenty.
-        - target: El vuelo va lleno.
-          meaning: The flight is full.
     case-checked-through:
       target: ¿La maleta va hasta el destino final?
       english: Is my case checked through?
@@ -71,22 +65,6 @@ sections:
           meaning: Yes, you don’t need to collect it.
         - target: No, recójala en la escala.
           meaning: No, collect it at the stopover.
-    take-pushchair-plane:
-      target: ¿Puedo llevar el carrito hasta el avión?
-      english: Can I take the pushchair to the plane?
-      responses:
-        - target: Sí, déjelo en la puerta.
-          meaning: Yes, leave it at the door.
-        - target: Ese va por equipajes especiales.
-          meaning: That one goes via oversized baggage.
-    requested-wheelchair:
-      target: He solicitado una silla de ruedas.
-      english: I’ve requested a wheelchair.
-      responses:
-        - target: Ya viene un asistente.
-          meaning: An assistant is on the way.
-        - target: ¿Puede subir escaleras?
-          meaning: Can you climb stairs?
     where-validate-vat-refund:
       target: ¿Dónde se valida la devolución del IVA?
       english: Where do I validate my VAT refund?
@@ -95,7 +73,58 @@ sections:
           meaning: At the machines by customs.
         - target: Allí, antes de facturar las compras.
           meaning: Over there, before you check in your purchases.
-  Security and passports:
+    check-in-bags:
+      intent: check_in_bags
+      target: Tengo {bags} para facturar.
+      english: I have {bags} to check in.
+      slots: {bags: bag_count}
+      responses:
+        - target: Ponga el equipaje en la báscula.
+          meaning: Put your luggage on the scales.
+        - target: Su tarifa no incluye equipaje.
+          meaning: Your fare doesn’t include luggage.
+  Seats and help:
+    ask-seats-together:
+      intent: ask_seats_together
+      target: ¿Podemos sentarnos juntos?
+      english: Can we sit together?
+      responses:
+        - target: Sí, en la fila dieciocho.
+          meaning: Yes, in row eighteen.
+        - target: Ya no quedan asientos juntos.
+          meaning: There are no seats together left.
+    aisle-seat-left:
+      target: ¿Queda algún asiento de pasillo?
+      english: Is there an aisle seat left?
+      responses:
+        - target: En la fila veinte.
+          meaning: In row twenty.
+        - target: El vuelo va lleno.
+          meaning: The flight is full.
+    take-pushchair-plane:
+      intent: ask_pushchair_to_gate
+      target: ¿Puedo llevar el carrito hasta el avión?
+      english: Can I take the pushchair to the plane?
+      responses:
+        - target: Sí, déjelo en la puerta.
+          meaning: Yes, leave it at the door.
+        - target: Ese va por equipajes especiales.
+          meaning: That one goes via oversized baggage.
+    requested-wheelchair:
+      intent: state_special_assistance
+      target: He solicitado una silla de ruedas.
+      english: I’ve requested a wheelchair.
+      responses:
+        - target: Ya viene un asistente.
+          meaning: An assistant is on the way.
+        - target: ¿Puede subir escaleras?
+          meaning: Can you climb stairs?
+          answers:
+            - target: Sí, despacio.
+              english: Yes, slowly.
+            - target: No, no puedo.
+              english: No, I can’t.
+  Security:
     need-take-liquids-out:
       target: ¿Hay que sacar los líquidos?
       english: Do I need to take liquids out?
@@ -128,9 +157,24 @@ sections:
       responses:
         - target: ¿Tiene la receta?
           meaning: Do you have the prescription?
+          answers:
+            - target: Sí, aquí tiene.
+              english: Yes, here you are.
+            - target: No la llevo encima.
+              english: I don’t have it on me.
         - target: Póngala en otra bandeja.
           meaning: Put it in another tray.
+    declare-medicines:
+      intent: declare_medicines
+      target: Son mis medicamentos. Tengo la receta.
+      english: These are my medicines. I have a prescription.
+      responses:
+        - target: De acuerdo, puede pasar.
+          meaning: All right, you can go through.
+        - target: Tenemos que analizarlos; es un momento.
+          meaning: We need to test them; it won’t take long.
     pacemaker:
+      intent: declare_pacemaker
       target: Tengo un marcapasos.
       english: I have a pacemaker.
       responses:
@@ -139,6 +183,7 @@ sections:
         - target: Le hacemos un control manual.
           meaning: We’ll do a hand search.
     flight-leaves-very-soon:
+      intent: ask_go_ahead
       target: Mi vuelo sale enseguida, ¿me deja pasar?
       english: My flight leaves very soon. May I go ahead?
       responses:
@@ -146,6 +191,7 @@ sections:
           meaning: Go on, go ahead.
         - target: El mío también, lo siento.
           meaning: So does mine, sorry.
+  Passports:
     which-queue-non-eu:
       target: ¿Cuál es la cola para pasaportes no comunitarios?
       english: Which queue is for non-EU passports?
@@ -168,12 +214,54 @@ sections:
       target: ¿Cuántos días se queda?
       english: How many days are you staying?
       responses:
-        - target: Una semana.
-          meaning: A week.
+        - target: '{duration}.'
+          meaning: '{duration}.'
+          slots: {duration: duration}
         - target: Aquí tiene mi billete de vuelta.
           meaning: Here’s my return ticket.
+    state-trip-purpose:
+      intent: state_trip_purpose
+      target: Vengo de vacaciones, {duration}.
+      english: I’m here on holiday for {duration}.
+      slots: {duration: duration}
+      responses:
+        - target: ¿Dónde se aloja?
+          meaning: Where are you staying?
+          answers:
+            - target: En un hotel; aquí tiene la reserva.
+              english: At a hotel; here’s the booking.
+            - target: En casa de unos amigos.
+              english: With friends.
+        - target: Adelante, feliz estancia.
+          meaning: Go ahead, enjoy your stay.
+    state-business-trip:
+      intent: state_business_trip
+      target: Vengo por trabajo.
+      english: I’m here on business.
+      responses:
+        - target: ¿Cuánto tiempo se queda?
+          meaning: How long are you staying?
+          answers:
+            - target: '{duration}.'
+              english: '{duration}.'
+              slots: {duration: duration=three_days}
+            - target: Vuelvo {day}.
+              english: I go back {day}.
+              slots: {day: on_day=friday}
+        - target: Enséñeme el billete de vuelta.
+          meaning: Show me your return ticket.
+    ask-border-biometrics:
+      intent: ask_border_biometrics
+      target: ¿Tienen que tomarme las huellas y una foto?
+      english: Do you need my fingerprints and a photograph?
+      responses:
+        - target: Sí, ponga los dedos aquí y mire a la cámara.
+          meaning: Yes, put your fingers here and look at the camera.
+        - target: No, ya tenemos sus datos.
+          meaning: No, we already have your details.
   At the gate:
     gate-been-announced:
+      answerInput: number
       target: ¿Se sabe ya la puerta de embarque?
       english: Has the gate been announced?
       responses:
@@ -182,6 +270,7 @@ sections:
         - target: Sale cuarenta minutos antes.
           meaning: It comes up forty minutes before.
     how-long-take-reach:
+      answerInput: number
       target: ¿Cuánto se tarda hasta la puerta?
       english: How long does it take to reach the gate?
       responses:
@@ -206,6 +295,7 @@ sections:
         - target: Después del control.
           meaning: After security.
     flight-time:
+      intent: ask_flight_delayed
       target: ¿El vuelo sale a su hora?
       english: Is the flight on time?
       responses:
@@ -221,8 +311,18 @@ sections:
           meaning: Yes, beside the play area.
         - target: Aquí solo hay cambiador.
           meaning: There’s only a changing table here.
+    ask-gate:
+      intent: ask_gate
+      target: ¿De qué puerta sale mi vuelo?
+      english: Which gate is my flight?
+      responses:
+        - target: De la veinticuatro.
+          meaning: Gate twenty-four.
+        - target: Aún no ha salido en las pantallas.
+          meaning: It isn’t on the screens yet.
   Problems:
     flight-cancelled-what-options:
+      intent: report_flight_cancelled
       target: Han cancelado mi vuelo, ¿qué opciones tengo?
       english: My flight is cancelled. What are my options?
       responses:
@@ -238,7 +338,13 @@ sections:
           meaning: You’re already booked on the next one.
         - target: ¿Iba todo en la misma reserva?
           meaning: Was it all on the same booking?
+          answers:
+            - target: Sí, en la misma.
+              english: Yes, the same one.
+            - target: No, en dos distintas.
+              english: No, two different ones.
     provide-hotel-meals:
+      intent: ask_delay_vouchers
       target: ¿Nos dan hotel y comida?
       english: Will you provide a hotel and meals?
       responses:
@@ -255,6 +361,7 @@ sections:
         - target: Se pide en la web.
           meaning: You request it online.
     suitcase-hasn-arrived:
+      intent: report_lost_luggage
       target: Mi maleta no ha llegado.
       english: My suitcase hasn’t arrived.
       responses:
@@ -263,6 +370,7 @@ sections:
         - target: Viene en el próximo vuelo.
           meaning: It’s coming on the next flight.
     suitcase-been-damaged:
+      intent: report_damaged_luggage
       target: Me han roto la maleta.
       english: My suitcase has been damaged.
       responses:
@@ -271,6 +379,7 @@ sections:
         - target: Vaya al mostrador de su compañía.
           meaning: Go to your airline’s desk.
     send-hotel:
+      intent: ask_luggage_delivery
       target: ¿Me la pueden mandar al hotel?
       english: Can you send it to my hotel?
       responses:
@@ -284,10 +393,26 @@ sections:
       responses:
         - target: ¿Cómo es la funda?
           meaning: What does the case look like?
+          answers:
+            - target: De color {colour}.
+              english: It’s {colour}.
+              slots: {colour: colour=black}
+            - target: No lleva funda.
+              english: It has no case.
         - target: Pregunte a la Guardia Civil.
           meaning: Ask the Guardia Civil officers.
+    report-missed-flight:
+      intent: report_missed_flight
+      target: He perdido el vuelo.
+      english: I’ve missed my flight.
+      responses:
+        - target: Vaya al mostrador de la compañía.
+          meaning: Go to the airline’s desk.
+        - target: Hay otro esta tarde, pagando la diferencia.
+          meaning: There’s another this afternoon, if you pay the difference.
   Arriving:
     which-belt-bags:
+      intent: ask_baggage_belt
       target: ¿Por qué cinta salen las maletas?
       english: Which belt are the bags on?
       responses:
@@ -344,3 +469,27 @@ sections:
           meaning: Opposite those doors.
         - target: ¿De dónde viene el vuelo?
           meaning: Where is the flight from?
+          answers:
+            - target: '{origin}.'
+              english: '{origin}.'
+              slots: {origin: from_country}
+            - target: Se lo enseño en el móvil.
+              english: I’ll show you on my phone.
+    declare-nothing:
+      intent: declare_nothing
+      target: No tengo nada que declarar.
+      english: I have nothing to declare.
+      responses:
+        - target: Puede continuar.
+          meaning: You may carry on.
+        - target: Abra la maleta, por favor.
+          meaning: Open your suitcase, please.
+    ask-way-into-town:
+      intent: ask_way_into_town
+      target: ¿Cómo se va al centro?
+      english: How do I get into town?
+      responses:
+        - target: El autobús sale de ahí fuera.
+          meaning: The bus leaves from just outside.
+        - target: A esta hora, solo en taxi.
+          meaning: At this hour, only by taxi.

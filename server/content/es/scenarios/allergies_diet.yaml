@@ -1,11 +1,11 @@
 note: >-
-  Tell the waiter before you order, show the phrase, and ask for the “carta de alérgenos”, as
-  businesses must provide allergen information. Ham and tuna turn up in vegetable dishes,
-  almonds thicken sauces, and one fryer often cooks everything. If the answer is uncertain, do
-  not eat the dish.
+  Tell the waiter before you order, show the phrase, and ask for the “carta de alérgenos”, as businesses must provide allergen information.
+  Ham and tuna turn up in vegetable dishes, almonds thicken sauces, and one fryer often cooks everything. If the answer is uncertain, do not
+  eat the dish.
 sections:
   Before ordering:
     show-allergen-menu:
+      intent: ask_allergen_list
       target: ¿Me enseña la carta de alérgenos?
       english: Could you show me the allergen menu?
       responses:
@@ -38,14 +38,159 @@ sections:
           meaning: Yes, I’ll bring it.
         - target: Ya hemos tirado el envase.
           meaning: We’ve already thrown the packet away.
+    ask-dish-ingredients:
+      intent: ask_dish_ingredients
+      target: ¿Qué lleva este plato?
+      english: What’s in this dish?
+      responses:
+        - target: Le traigo la lista de ingredientes.
+          meaning: I’ll bring you the list of ingredients.
+        - target: No lo sé seguro; lo pregunto en cocina.
+          meaning: I’m not sure; I’ll ask the kitchen.
+    state-food-allergy:
+      intent: state_food_allergy
+      target: Tengo alergia grave {allergen}. ¿Esto lleva, aunque sean trazas?
+      english: I have a severe allergy {allergen}. Does this contain any, even traces?
+      slots: {allergen: to_food}
+      responses:
+        - target: No lleva, ni siquiera trazas.
+          meaning: It contains none, not even traces.
+        - target: Lleva o puede llevar; no lo tome.
+          meaning: It does or it may; don’t eat it.
+        - target: No lo sé; voy a preguntar.
+          meaning: I don’t know; I’ll ask.
+    state-child-food-allergy:
+      intent: state_child_food_allergy
+      target: Mi hijo tiene alergia grave {allergen}. ¿Esto lleva, aunque sean trazas?
+      english: My child has a severe allergy {allergen}. Does this contain any, even traces?
+      slots: {allergen: to_food=egg}
+      responses:
+        - target: No lleva, ni siquiera trazas.
+          meaning: It contains none, not even traces.
+        - target: Lleva o puede llevar; no se lo dé.
+          meaning: It does or it may; don’t give it to your child.
+        - target: No lo sé; voy a preguntar.
+          meaning: I don’t know; I’ll ask.
+    state-food-intolerance:
+      intent: state_food_intolerance
+      target: Tengo intolerancia {allergen}.
+      english: I have an intolerance {allergen}.
+      slots: {allergen: to_food=onion}
+      responses:
+        - target: Lo apunto para la cocina.
+          meaning: I’ll note it for the kitchen.
+        - target: Entonces es mejor que pida otro plato.
+          meaning: Then you’d better order another dish.
+    state-food-avoided:
+      intent: state_food_avoided
+      target: No como nada que lleve {food}.
+      english: I don’t eat anything with {food} in it.
+      slots: {food: food=pork}
+      responses:
+        - target: Le digo qué platos puede pedir.
+          meaning: I’ll tell you which dishes you can order.
+        - target: ¿Es por alergia?
+          meaning: Is it because of an allergy?
+          answers:
+            - target: Sí, es una alergia.
+              english: Yes, it’s an allergy.
+            - target: No, no es alergia.
+              english: No, it’s not an allergy.
+    ask-contains-food:
+      intent: ask_contains_food
+      target: ¿Esto lleva {food}?
+      english: Does this contain {food}?
+      slots: {food: food=milk}
+      responses:
+        - target: Sí que lleva.
+          meaning: Yes, it does.
+        - target: No, la receta no lleva.
+          meaning: No, it’s not in the recipe.
+        - target: No lo sé; lo compruebo.
+          meaning: I don’t know; I’ll check.
+    ask-clean-utensils:
+      intent: ask_clean_utensils
+      target: ¿Pueden usar sartenes, tablas y utensilios limpios?
+      english: Can you use clean pans, boards and utensils?
+      responses:
+        - target: Sí, se lo preparamos aparte.
+          meaning: Yes, we’ll prepare it separately.
+        - target: No podemos asegurar que no haya contacto.
+          meaning: We can’t guarantee there will be no contact.
+    ask-check-with-chef:
+      intent: ask_check_with_chef
+      target: ¿Puede confirmarlo con el cocinero?
+      english: Could you check with the chef?
+      responses:
+        - target: Sí, ahora vuelvo.
+          meaning: Yes, I’ll be right back.
+        - target: No está, y yo no se lo puedo asegurar.
+          meaning: The chef is out, and I can’t be sure.
+  Finding a dish:
+    ask-vegetarian-options:
+      intent: ask_vegetarian_options
+      target: ¿Tienen platos vegetarianos, sin jamón ni atún?
+      english: Do you have vegetarian dishes, with no ham or tuna?
+      responses:
+        - target: Sí, están marcados en la carta.
+          meaning: Yes, they’re marked on the menu.
+        - target: Solo ensalada.
+          meaning: Only salad.
+    ask-vegan-options:
+      intent: ask_vegan_options
+      target: ¿Tienen platos veganos?
+      english: Do you have vegan dishes?
+      responses:
+        - target: Sí, le enseño cuáles son.
+          meaning: Yes, I’ll show you which they are.
+        - target: En la carta no, pero pregunto en cocina.
+          meaning: Not on the menu, but I’ll ask the kitchen.
+    ask-gluten-free-options:
+      intent: ask_gluten_free_options
+      target: ¿Tienen platos sin gluten?
+      english: Do you have gluten-free dishes?
+      responses:
+        - target: Sí, vienen indicados en la carta.
+          meaning: Yes, they’re shown on the menu.
+        - target: Hay algunos, pero pueden tener trazas.
+          meaning: There are some, but they may have traces.
+        - target: No tenemos, lo siento.
+          meaning: We have none, sorry.
+    ask-lactose-free-options:
+      intent: ask_lactose_free_options
+      target: ¿Tienen algo sin lactosa?
+      english: Do you have anything lactose-free?
+      responses:
+        - target: Sí, tenemos varias cosas.
+          meaning: Yes, we have several things.
+        - target: Tengo que mirar la carta de alérgenos.
+          meaning: I need to look at the allergen menu.
+    ask-halal-options:
+      intent: ask_halal_options
+      target: ¿Tienen comida halal?
+      english: Do you have halal food?
+      responses:
+        - target: Sí, la carne es halal.
+          meaning: Yes, the meat is halal.
+        - target: No, pero hay pescado y verduras.
+          meaning: No, but there’s fish and vegetables.
+    ask-kosher-options:
+      intent: ask_kosher_options
+      target: ¿Tienen comida kosher?
+      english: Do you have kosher food?
+      responses:
+        - target: Solo por encargo.
+          meaning: Only to order.
+        - target: No, no tenemos.
+          meaning: No, we don’t.
   Coeliac disease:
     coeliac-disease-gluten-including:
       dietaryRestriction: coeliac
-      target: 'Tengo celiaquía: no puedo tomar gluten, ni trigo, ni cebada, ni centeno. ¿Este plato es apto?'
-      english: 'I have coeliac disease: I can’t have gluten, including wheat, barley or rye. Is this dish suitable?'
+      target: 'Tengo celiaquía: no puedo tomar gluten, ni trigo, ni cebada, ni centeno, ni avena, ni siquiera trazas. ¿Este plato es apto?'
+      english: 'I have coeliac disease: I can’t have gluten, including wheat, barley, rye or oats, not even traces. Is this dish suitable?'
       responses:
-        - target: Es sin gluten y se prepara aparte.
-          meaning: It’s gluten-free and prepared separately.
+        - target: No lleva gluten ni trazas, y se prepara aparte.
+          meaning: It contains no gluten and no traces, and is prepared separately.
           suitability: unknown
         - target: Lleva gluten, no lo puede tomar.
           meaning: It contains gluten, you can’t have it.
@@ -84,8 +229,8 @@ sections:
   Peanuts and tree nuts:
     severe-peanut-allergy-dish:
       dietaryRestriction: peanuts
-      target: Tengo alergia grave al cacahuete. ¿Este plato lleva cacahuete?
-      english: I have a severe peanut allergy. Does this dish contain peanut?
+      target: Tengo alergia grave al cacahuete. ¿Este plato lleva cacahuete, aunque sean trazas?
+      english: I have a severe peanut allergy. Does this dish contain peanut, even traces?
       responses:
         - target: No lleva cacahuete ni trazas.
           meaning: It contains no peanut, and no traces.
@@ -112,8 +257,8 @@ sections:
           suitability: unknown
     severe-allergy-tree-nuts:
       dietaryRestriction: tree_nuts
-      target: Tengo alergia grave a los frutos secos, como almendras, nueces, avellanas y piñones. ¿Esto lleva alguno?
-      english: I have a severe allergy to tree nuts, such as almonds, walnuts, hazelnuts and pine nuts. Does this contain any?
+      target: Tengo alergia grave a los frutos secos, como almendras, nueces, avellanas y piñones. ¿Esto lleva alguno, aunque sean trazas?
+      english: I have a severe allergy to tree nuts, such as almonds, walnuts, hazelnuts and pine nuts. Does this contain any, even traces?
       responses:
         - target: No lleva ningún fruto seco ni trazas.
           meaning: It contains no nuts, and no traces.
@@ -141,11 +286,11 @@ sections:
   Milk and egg:
     allergic-milk-all-dairy:
       dietaryRestriction: milk
-      target: Tengo alergia a la leche y a todos los lácteos. ¿Esto lleva leche, queso, nata o mantequilla?
-      english: I’m allergic to milk and all dairy. Does this contain milk, cheese, cream or butter?
+      target: Tengo alergia a la leche y a todos los lácteos. ¿Esto lleva leche, queso, nata o mantequilla, aunque sean trazas?
+      english: I’m allergic to milk and all dairy. Does this contain milk, cheese, cream or butter, even traces?
       responses:
-        - target: No lleva ningún lácteo.
-          meaning: It contains no dairy.
+        - target: No lleva ningún lácteo, ni siquiera trazas.
+          meaning: It contains no dairy, not even traces.
           suitability: unknown
         - target: Lleva lácteos, no lo puede tomar.
           meaning: It contains dairy, you can’t have it.
@@ -169,11 +314,11 @@ sections:
           suitability: unknown
     allergic-egg-dish-contain:
       dietaryRestriction: egg
-      target: Tengo alergia al huevo. ¿Este plato lleva huevo de alguna forma?
-      english: I’m allergic to egg. Does this dish contain egg in any form?
+      target: Tengo alergia al huevo. ¿Este plato lleva huevo de alguna forma, aunque sean trazas?
+      english: I’m allergic to egg. Does this dish contain egg in any form, even traces?
       responses:
-        - target: No lleva nada de huevo.
-          meaning: It contains no egg at all.
+        - target: No lleva nada de huevo, ni siquiera trazas.
+          meaning: It contains no egg at all, not even traces.
           suitability: unknown
         - target: Lleva huevo y no se puede quitar.
           meaning: It contains egg, which can’t be left out.
@@ -198,11 +343,11 @@ sections:
   Fish and shellfish:
     allergic-fish-contain-fish:
       dietaryRestriction: fish
-      target: Tengo alergia al pescado. ¿Esto lleva pescado, aunque sea atún, anchoa o caldo?
-      english: I’m allergic to fish. Does this contain fish, even tuna, anchovy or stock?
+      target: Tengo alergia al pescado. ¿Esto lleva pescado, aunque sea atún, anchoa, caldo o trazas?
+      english: I’m allergic to fish. Does this contain fish, even tuna, anchovy, stock or traces?
       responses:
-        - target: No lleva pescado, tampoco en el caldo.
-          meaning: It contains no fish, not even in the stock.
+        - target: No lleva pescado ni trazas, tampoco en el caldo.
+          meaning: It contains no fish and no traces, not even in the stock.
           suitability: unknown
         - target: Está hecho con caldo de pescado.
           meaning: It’s made with fish stock.
@@ -226,11 +371,12 @@ sections:
           suitability: unknown
     allergic-shellfish-both-crustaceans:
       dietaryRestriction: shellfish
-      target: Tengo alergia al marisco, tanto crustáceos como moluscos. ¿Este plato lleva alguno?
-      english: I’m allergic to shellfish, both crustaceans and molluscs. Does this dish contain any?
+      target: Tengo alergia al marisco, tanto crustáceos como moluscos, incluidos el calamar y el pulpo. ¿Este plato lleva alguno, aunque sean
+        trazas?
+      english: I’m allergic to shellfish, both crustaceans and molluscs, including squid and octopus. Does this dish contain any, even traces?
       responses:
-        - target: No lleva crustáceos ni moluscos.
-          meaning: It contains no crustaceans or molluscs.
+        - target: No lleva crustáceos ni moluscos, ni siquiera trazas.
+          meaning: It contains no crustaceans or molluscs, not even traces.
           suitability: unknown
         - target: Lleva gambas y calamar.
           meaning: It contains prawns and squid.
@@ -255,11 +401,11 @@ sections:
   Sesame and soy:
     allergic-sesame-also-called:
       dietaryRestriction: sesame
-      target: Tengo alergia al sésamo, también llamado ajonjolí. ¿Esto lleva semillas, pasta o aceite de sésamo?
-      english: I’m allergic to sesame, also called ajonjolí. Does this contain sesame seeds, paste or oil?
+      target: Tengo alergia al sésamo, también llamado ajonjolí. ¿Esto lleva semillas, pasta o aceite de sésamo, aunque sean trazas?
+      english: I’m allergic to sesame, also called ajonjolí. Does this contain sesame seeds, paste or oil, even traces?
       responses:
-        - target: No lleva sésamo de ninguna forma.
-          meaning: It contains no sesame in any form.
+        - target: No lleva sésamo de ninguna forma, ni siquiera trazas.
+          meaning: It contains no sesame in any form, not even traces.
           suitability: unknown
         - target: Lleva sésamo, no lo tome.
           meaning: It contains sesame, don’t eat it.
@@ -283,11 +429,11 @@ sections:
           suitability: unknown
     allergic-soya-dish-contain:
       dietaryRestriction: soy
-      target: Tengo alergia a la soja. ¿Este plato lleva soja o algún derivado?
-      english: I’m allergic to soya. Does this dish contain soya or anything made from it?
+      target: Tengo alergia a la soja. ¿Este plato lleva soja o algún derivado, aunque sean trazas?
+      english: I’m allergic to soya. Does this dish contain soya or anything made from it, even traces?
       responses:
-        - target: No lleva soja ni derivados.
-          meaning: It contains no soya or soya products.
+        - target: No lleva soja ni derivados, ni siquiera trazas.
+          meaning: It contains no soya or soya products, not even traces.
           suitability: unknown
         - target: Lleva salsa de soja.
           meaning: It contains soy sauce.

@@ -1,10 +1,10 @@
 note: >-
-  Greet the shop and, if there is no clear queue, ask “¿Quién es el último?” to find your
-  turn. Point rather than touch. Bread is sold by the piece and small pastries often by
-  weight; lard (manteca) and almonds are common in traditional sweets.
+  Greet the shop and, if there is no clear queue, ask “¿Quién es el último?” to find your turn. Point rather than touch. Bread is sold by
+  the piece and small pastries often by weight; lard (manteca) and almonds are common in traditional sweets.
 sections:
   Arriving:
     who-last-queue:
+      intent: ask_last_in_queue
       target: ¿Quién es el último?
       english: Who’s last in the queue?
       responses:
@@ -48,11 +48,17 @@ sections:
           meaning: No, Sunday is our day off.
   Bread:
     stick-bread:
+      intent: order_loaf
       target: Una barra de pan, por favor.
       english: A stick of bread, please.
       responses:
         - target: ¿Normal o rústica?
           meaning: Ordinary or rustic?
+          answers:
+            - target: Normal.
+              english: Ordinary.
+            - target: Rústica.
+              english: Rustic.
         - target: Tome, aún está caliente.
           meaning: Here, it’s still warm.
     pale-or-well-baked:
@@ -73,11 +79,17 @@ sections:
         - target: Solo la vendo entera.
           meaning: I only sell it whole.
     slice:
+      intent: ask_slice_bread
       target: ¿Me lo corta en rebanadas?
       english: Could you slice it?
       responses:
         - target: ¿Finas o gruesas?
           meaning: Thin or thick?
+          answers:
+            - target: Finas.
+              english: Thin.
+            - target: Gruesas.
+              english: Thick.
         - target: Está muy caliente para cortarlo.
           meaning: It’s too hot to slice.
     wholemeal-bread:
@@ -97,14 +109,22 @@ sections:
         - target: Todos los de este lado.
           meaning: All the ones on this side.
     four-rolls-sandwiches:
-      target: Cuatro panecillos para bocadillo.
-      english: Four rolls for sandwiches.
+      intent: order_bread_rolls
+      target: '{rolls} para bocadillo.'
+      english: '{rolls} for sandwiches.'
+      slots: {rolls: roll_count}
       responses:
-        - target: ¿Se los abro?
-          meaning: Shall I cut them open?
-        - target: Me quedan tres.
-          meaning: I have three left.
+        - target: ¿Le abro el pan?
+          meaning: Shall I cut the bread open?
+          answers:
+            - target: Sí, por favor.
+              english: Yes, please.
+            - target: No, gracias.
+              english: No, thank you.
+        - target: Se me han terminado.
+          meaning: I’ve run out.
     when-next-batch-bread:
+      answerInput: time
       target: ¿Cuándo sale más pan?
       english: When is the next batch of bread out?
       responses:
@@ -130,11 +150,11 @@ sections:
           meaning: Only to order.
     gluten-free-bread-suitable:
       dietaryRestriction: coeliac
-      target: ¿Tienen pan sin gluten, apto para celíacos?
-      english: Do you have gluten-free bread that is suitable for coeliacs?
+      target: ¿Tienen pan sin gluten ni trazas, apto para celíacos?
+      english: Do you have bread with no gluten and no traces, suitable for coeliacs?
       responses:
-        - target: Tenemos uno sin gluten, envasado y certificado.
-          meaning: We have a gluten-free one, sealed and certified.
+        - target: Tenemos uno sin gluten ni trazas, envasado y certificado.
+          meaning: We have one with no gluten and no traces, packaged and certified.
           suitability: unknown
         - target: Aquí todo tiene contacto con harina de trigo.
           meaning: Everything here comes into contact with wheat flour.
@@ -149,9 +169,15 @@ sections:
       responses:
         - target: ¿Se la come ahora?
           meaning: Are you eating it now?
+          answers:
+            - target: Sí, ahora.
+              english: Yes, now.
+            - target: No, para llevar.
+              english: No, to take away.
         - target: Solo quedan de crema.
           meaning: There are only custard ones left.
     what-filled:
+      intent: ask_filling
       target: ¿De qué está relleno?
       english: What’s it filled with?
       responses:
@@ -165,6 +191,11 @@ sections:
       responses:
         - target: ¿Normales o de limón?
           meaning: Plain or lemon?
+          answers:
+            - target: Normales.
+              english: Plain.
+            - target: De limón.
+              english: Lemon.
         - target: Van en bolsas de ocho.
           meaning: They come in bags of eight.
     what-local-sweet:
@@ -181,6 +212,11 @@ sections:
       responses:
         - target: ¿Con chocolate o sin?
           meaning: With chocolate or without?
+          answers:
+            - target: Con chocolate.
+              english: With chocolate.
+            - target: Sin chocolate.
+              english: Without chocolate.
         - target: Cuidado, que se rompe.
           meaning: Careful, it breaks easily.
     croissants-made-butter:
@@ -197,8 +233,18 @@ sections:
       responses:
         - target: ¿Se las pongo variadas?
           meaning: Shall I give you a mixture?
+          answers:
+            - target: Sí, por favor.
+              english: Yes, please.
+            - target: No, solo de estas.
+              english: No, just these.
         - target: ¿En caja o en bandeja?
           meaning: In a box or on a tray?
+          answers:
+            - target: En caja.
+              english: In a box.
+            - target: En bandeja.
+              english: On a tray.
     sell-cake-slice:
       target: ¿Venden la tarta por porciones?
       english: Do you sell the cake by the slice?
@@ -217,8 +263,8 @@ sections:
           meaning: Try the olive oil biscuit.
     cake-contain-nuts:
       dietaryRestriction: tree_nuts
-      target: ¿Este pastel lleva frutos secos?
-      english: Does this cake contain nuts?
+      target: ¿Este pastel lleva frutos secos, aunque sean trazas?
+      english: Does this cake contain nuts, even traces?
       responses:
         - target: No lleva frutos secos ni trazas.
           meaning: It contains no nuts, and no traces.
@@ -237,6 +283,20 @@ sections:
           meaning: A little rum.
         - target: No, solo almíbar.
           meaning: No, just syrup.
+    order-croissant:
+      intent: order_croissant
+      target: Un cruasán, por favor.
+      english: A croissant, please.
+      responses:
+        - target: ¿Normal o de chocolate?
+          meaning: Plain or chocolate?
+          answers:
+            - target: Normal.
+              english: Plain.
+            - target: De chocolate.
+              english: Chocolate.
+        - target: Ya no me quedan.
+          meaning: I have none left.
   Savouries and orders:
     what-pie:
       target: ¿De qué es la empanada?
@@ -252,8 +312,18 @@ sections:
       responses:
         - target: ¿Fritas o al horno?
           meaning: Fried or baked?
+          answers:
+            - target: Fritas.
+              english: Fried.
+            - target: Al horno.
+              english: Baked.
         - target: ¿Las dos iguales?
           meaning: Both the same?
+          answers:
+            - target: Sí, iguales.
+              english: Yes, the same.
+            - target: No, una de cada.
+              english: No, one of each.
     shall-warm:
       speakerRole: staff
       target: ¿Se lo caliento?
@@ -264,6 +334,7 @@ sections:
         - target: No, es para luego.
           meaning: No, it’s for later.
     make-filled-baguettes:
+      intent: ask_sandwiches
       target: ¿Preparan bocadillos?
       english: Do you make filled baguettes?
       responses:
@@ -277,6 +348,12 @@ sections:
       responses:
         - target: ¿Para cuántas personas?
           meaning: For how many people?
+          answers:
+            - target: Para {people}.
+              english: For {people}.
+              slots: {people: person_count=6}
+            - target: La más pequeña que tenga.
+              english: The smallest you have.
         - target: Necesito dos días.
           meaning: I need two days.
     birthday-candles:
@@ -285,6 +362,12 @@ sections:
       responses:
         - target: Sí, ¿qué número?
           meaning: Yes, which number?
+          answers:
+            - target: El {number}.
+              english: Number {number}.
+              slots: {number: number=6}
+            - target: Mejor velas sueltas.
+              english: Plain candles would be better.
         - target: No, pruebe en el bazar.
           meaning: No, try the discount shop.
     need-go-fridge:
@@ -303,6 +386,24 @@ sections:
           meaning: I’ll put a ribbon on it.
         - target: Solo tengo esta caja.
           meaning: I only have this box.
+    order-cake-slice:
+      intent: order_cake_slice
+      target: Una porción de esa tarta, por favor.
+      english: A slice of that cake, please.
+      responses:
+        - target: Se la pongo en una cajita.
+          meaning: I’ll put it in a little box.
+        - target: Esa solo se vende entera.
+          meaning: That one is only sold whole.
+    ask-heat-up:
+      intent: ask_heat_up
+      target: ¿Me lo puede calentar?
+      english: Could you heat it up?
+      responses:
+        - target: Sí, es un minuto.
+          meaning: Yes, it’ll take a minute.
+        - target: No tenemos dónde calentarlo.
+          meaning: We have nowhere to heat it.
   Paying:
     anything-else:
       speakerRole: staff
@@ -344,6 +445,11 @@ sections:
       responses:
         - target: ¿Lo dulce por un lado?
           meaning: The sweet things on their own?
+          answers:
+            - target: Sí, por favor.
+              english: Yes, please.
+            - target: No, cada cosa en una bolsa.
+              english: No, each thing in its own bag.
         - target: Se lo envuelvo en papel.
           meaning: I’ll wrap it in paper.
     napkins:
@@ -354,3 +460,18 @@ sections:
           meaning: They’re in the bag.
         - target: Coja las que quiera.
           meaning: Take as many as you like.
+    finish-order:
+      intent: finish_order
+      answerInput: price
+      target: Eso es todo, gracias.
+      english: That’s all, thank you.
+      responses:
+        - target: Son cuatro con diez.
+          meaning: That’s four euros ten.
+        - target: ¿Quiere una bolsa?
+          meaning: Would you like a bag?
+          answers:
+            - target: Sí, por favor.
+              english: Yes, please.
+            - target: No, gracias.
+              english: No, thank you.

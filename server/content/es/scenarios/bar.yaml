@@ -1,7 +1,6 @@
 note: >-
-  Catch the bartender’s eye with “Hola” or “Cuando pueda”, as there is no queue. In most bars
-  you run a tab and pay on leaving; late-night places charge for each round. Beer comes small
-  and cold, and spirits are poured generously.
+  Catch the bartender’s eye with “Hola” or “Cuando pueda”, as there is no queue. In most bars you run a tab and pay on leaving; late-night
+  places charge for each round. Beer comes small and cold, and spirits are poured generously.
 sections:
   Arriving:
     what-having:
@@ -9,8 +8,9 @@ sections:
       target: ¿Qué van a tomar?
       english: What are you having?
       responses:
-        - target: Dos cañas, por favor.
-          meaning: Two small draught beers, please.
+        - target: '{beers}, por favor.'
+          meaning: '{beers}, please.'
+          slots: {beers: beer_count}
         - target: ¿Nos deja ver la carta?
           meaning: Could we see the menu?
     room-bar:
@@ -30,6 +30,7 @@ sections:
         - target: No, se pide aquí.
           meaning: No, you order here.
     entry-charge:
+      answerInput: price
       target: ¿Hay que pagar entrada?
       english: Is there an entry charge?
       responses:
@@ -54,13 +55,20 @@ sections:
           meaning: Yes, with an adult.
         - target: Por la noche, no.
           meaning: Not at night.
-  Beer and wine:
+  Beer:
     small-draught-beer:
-      target: Una caña, por favor.
-      english: A small draught beer, please.
+      intent: order_beers
+      target: '{beers}, por favor.'
+      english: '{beers}, please.'
+      slots: {beers: beer_count=1}
       responses:
-        - target: ¿Pequeña o doble?
-          meaning: Small or double?
+        - target: ¿Tamaño pequeño o doble?
+          meaning: Small or double size?
+          answers:
+            - target: Pequeño.
+              english: Small.
+            - target: Doble.
+              english: Double.
         - target: Un momento, que cambio el barril.
           meaning: One moment, I’m changing the barrel.
     which-beers-tap:
@@ -77,6 +85,11 @@ sections:
       responses:
         - target: ¿En copa o en jarra?
           meaning: In a glass or a tankard?
+          answers:
+            - target: En copa.
+              english: In a glass.
+            - target: En jarra.
+              english: In a tankard.
         - target: Solo la tengo con gaseosa.
           meaning: I can only do it with clear lemonade.
     really-cold-bottle-beer:
@@ -85,6 +98,11 @@ sections:
       responses:
         - target: ¿Quiere vaso?
           meaning: Do you want a glass?
+          answers:
+            - target: Sí, por favor.
+              english: Yes, please.
+            - target: No, gracias.
+              english: No, thank you.
         - target: Fríos solo quedan botellines.
           meaning: Only the small bottles are cold.
     craft-beer:
@@ -95,14 +113,49 @@ sections:
           meaning: A local one, quite bitter.
         - target: No, solo las de siempre.
           meaning: No, just the usual ones.
+    ask-local-beer:
+      intent: ask_local_beer
+      target: ¿Tienen alguna cerveza de la zona?
+      english: Do you have a local beer?
+      responses:
+        - target: La de grifo es de aquí.
+          meaning: The draught one is from here.
+        - target: No, solo marcas nacionales.
+          meaning: No, only national brands.
+  Wine:
     glass-red-wine:
+      intent: order_red_wine
       target: Una copa de vino tinto.
       english: A glass of red wine.
       responses:
         - target: ¿Rioja o Ribera?
           meaning: Rioja or Ribera del Duero?
+          answers:
+            - target: Un rioja.
+              english: A Rioja.
+            - target: Un ribera.
+              english: A Ribera.
         - target: ¿Joven o crianza?
           meaning: Young or oak-aged?
+          answers:
+            - target: Joven.
+              english: Young.
+            - target: Crianza.
+              english: Oak-aged.
+    order-white-wine:
+      intent: order_white_wine
+      target: Una copa de vino blanco, por favor.
+      english: A glass of white wine, please.
+      responses:
+        - target: ¿Seco o semidulce?
+          meaning: Dry or medium sweet?
+          answers:
+            - target: Seco.
+              english: Dry.
+            - target: Semidulce.
+              english: Medium sweet.
+        - target: Le pongo un verdejo.
+          meaning: I’ll pour you a Verdejo.
     dry-white:
       target: Un blanco seco, por favor.
       english: A dry white, please.
@@ -117,8 +170,18 @@ sections:
       responses:
         - target: ¿Con limón o con gaseosa?
           meaning: With lemon soda or clear lemonade?
+          answers:
+            - target: Con limón.
+              english: With lemon soda.
+            - target: Con gaseosa.
+              english: With clear lemonade.
         - target: ¿Le echo un poco de vermú?
           meaning: Shall I add a splash of vermouth?
+          answers:
+            - target: Sí, por favor.
+              english: Yes, please.
+            - target: No, gracias.
+              english: No, thank you.
     make-sangria-yourselves:
       target: ¿La sangría la hacen ustedes?
       english: Do you make the sangria yourselves?
@@ -133,8 +196,18 @@ sections:
       responses:
         - target: ¿Con sifón?
           meaning: With soda?
+          answers:
+            - target: Sí, por favor.
+              english: Yes, please.
+            - target: No, gracias.
+              english: No, thank you.
         - target: ¿Rojo o blanco?
           meaning: Red or white?
+          answers:
+            - target: Rojo.
+              english: Red.
+            - target: Blanco.
+              english: White.
     serve-cava-glass:
       target: ¿Sirven cava por copas?
       english: Do you serve cava by the glass?
@@ -150,8 +223,18 @@ sections:
       responses:
         - target: ¿Qué ginebra le pongo?
           meaning: Which gin would you like?
+          answers:
+            - target: La de la casa.
+              english: The house one.
+            - target: Esa de ahí.
+              english: That one there.
         - target: ¿En copa de balón?
           meaning: In a balloon glass?
+          answers:
+            - target: Sí, por favor.
+              english: Yes, please.
+            - target: Me da igual.
+              english: I don’t mind.
     tell-when-stop-pouring:
       speakerRole: staff
       target: Usted me dice cuándo paro.
@@ -167,6 +250,11 @@ sections:
       responses:
         - target: ¿Blanco o añejo?
           meaning: White or aged?
+          answers:
+            - target: Blanco.
+              english: White.
+            - target: Añejo.
+              english: Aged.
         - target: Le dejo el refresco al lado.
           meaning: I’ll leave the mixer beside it.
     make-cocktails:
@@ -183,6 +271,11 @@ sections:
       responses:
         - target: ¿Le vale una cero cero?
           meaning: Is a zero per cent one all right?
+          answers:
+            - target: Sí, perfecto.
+              english: Yes, perfect.
+            - target: No, gracias.
+              english: No, thank you.
         - target: La tengo tostada, en botella.
           meaning: I have an amber one, bottled.
     grape-juice-ice:
@@ -191,17 +284,33 @@ sections:
       responses:
         - target: ¿Con una rodaja de naranja?
           meaning: With a slice of orange?
+          answers:
+            - target: Sí, por favor.
+              english: Yes, please.
+            - target: No, gracias.
+              english: No, thank you.
         - target: No tengo, ¿un zumo de piña?
           meaning: I have none. A pineapple juice?
+          answers:
+            - target: Sí, perfecto.
+              english: Yes, perfect.
+            - target: No, mejor un agua.
+              english: No, a water instead.
     sparkling-water-lemon:
       target: Un agua con gas y limón.
       english: A sparkling water with lemon.
       responses:
         - target: ¿Le pongo hielo?
           meaning: Shall I add ice?
+          answers:
+            - target: Sí, por favor.
+              english: Yes, please.
+            - target: No, gracias.
+              english: No, thank you.
         - target: Solo la tengo del tiempo.
           meaning: I only have it at room temperature.
     anything-nibble:
+      intent: ask_bar_snacks
       target: ¿Tienen algo para picar?
       english: Do you have anything to nibble?
       responses:
@@ -209,6 +318,24 @@ sections:
           meaning: Olives and crisps.
         - target: La cocina ya ha cerrado.
           meaning: The kitchen has closed.
+    ask-alcohol-free:
+      intent: ask_alcohol_free
+      target: ¿Qué tienen sin alcohol?
+      english: What do you have without alcohol?
+      responses:
+        - target: Refrescos, zumos y mosto.
+          meaning: Soft drinks, juices and grape juice.
+        - target: Le puedo hacer un cóctel sin alcohol.
+          meaning: I can make you an alcohol-free cocktail.
+    order-without-ice:
+      intent: order_without_ice
+      target: Sin hielo, por favor.
+      english: No ice, please.
+      responses:
+        - target: Sin hielo, vale.
+          meaning: No ice, OK.
+        - target: Le aviso de que no está frío.
+          meaning: I should warn you it isn’t chilled.
   Staying on:
     shall-get-another:
       speakerRole: staff
@@ -220,11 +347,17 @@ sections:
         - target: No, ya nos vamos.
           meaning: No, we’re off now.
     another-round:
+      intent: order_same_again
       target: Otra ronda, por favor.
       english: Another round, please.
       responses:
         - target: ¿Lo mismo para todos?
           meaning: The same for everyone?
+          answers:
+            - target: Sí, lo mismo.
+              english: Yes, the same.
+            - target: Para mí, un agua.
+              english: A water for me.
         - target: La última, que cerramos.
           meaning: The last one, we’re closing.
     showing-match:
@@ -276,6 +409,7 @@ sections:
         - target: No, que nos multan.
           meaning: No, we’d be fined.
     how-late-open:
+      answerInput: time
       target: ¿Hasta qué hora están abiertos?
       english: How late are you open?
       responses:
@@ -283,6 +417,24 @@ sections:
           meaning: Until two.
         - target: La terraza se recoge a las doce.
           meaning: The terrace is cleared at midnight.
+    make-toast:
+      intent: make_toast
+      target: ¡Salud!
+      english: Cheers!
+      responses:
+        - target: ¡Salud, y buen viaje!
+          meaning: Cheers, and have a good trip!
+        - target: ¡Por nosotros!
+          meaning: To us!
+    ask-smoking-area:
+      intent: ask_smoking_area
+      target: ¿Dónde se puede fumar?
+      english: Where can I smoke?
+      responses:
+        - target: Fuera, en la calle.
+          meaning: Outside, in the street.
+        - target: Lejos de la puerta, por favor.
+          meaning: Away from the door, please.
   Problems:
     glass-dirty:
       target: Este vaso está sucio.
@@ -293,6 +445,7 @@ sections:
         - target: Traiga, que se lo cambio.
           meaning: Hand it over, I’ll change it.
     someone-bothering-help:
+      intent: report_harassment
       target: Me están molestando, ¿me ayuda?
       english: Someone is bothering me. Can you help?
       responses:
@@ -306,8 +459,28 @@ sections:
       responses:
         - target: ¿De qué color es?
           meaning: What colour is it?
+          answers:
+            - target: De color {colour}.
+              english: It’s {colour}.
+              slots: {colour: colour=black}
+            - target: Le enseño una foto.
+              english: I’ll show you a photo.
         - target: No, pregunte mañana.
           meaning: No, ask tomorrow.
+    report-spiked-drink:
+      intent: report_spiked_drink
+      target: Creo que me han echado algo en la bebida.
+      english: I think my drink has been spiked.
+      responses:
+        - target: No beba más; llamo al uno, uno, dos.
+          meaning: Don’t drink any more; I’m calling 112.
+        - target: ¿Ha venido con alguien?
+          meaning: Did you come with anyone?
+          answers:
+            - target: Sí, avise a mis amigos.
+              english: Yes, tell my friends.
+            - target: No, quédese conmigo, por favor.
+              english: No, please stay with me.
   Paying:
     pay-now-or-end:
       target: ¿Pago ahora o al final?
@@ -318,6 +491,7 @@ sections:
         - target: Ahora, si no le importa.
           meaning: Now, if you don’t mind.
     what-owe:
+      answerInput: price
       target: ¿Qué le debo?
       english: What do I owe you?
       responses:
@@ -326,11 +500,17 @@ sections:
         - target: Nada, ya está pagado.
           meaning: Nothing, it’s been paid.
     round:
+      intent: offer_round
       target: Esta ronda la pago yo.
       english: This round is on me.
       responses:
         - target: ¿Le cobro todo junto?
           meaning: Shall I charge it all together?
+          answers:
+            - target: Sí, todo junto.
+              english: Yes, all together.
+            - target: Solo la última ronda.
+              english: Just the last round.
         - target: Su amigo se ha adelantado.
           meaning: Your friend beat you to it.
     here-change:

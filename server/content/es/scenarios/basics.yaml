@@ -1,24 +1,40 @@
 note: >-
-  Greet people before asking anything: “Buenos días” lasts until lunch at about two, then
-  “Buenas tardes” until dark. These phrases use the polite “usted”, though many people will
-  answer with the friendly “tú”. Spanish is understood everywhere, and a greeting in Catalan,
-  Basque or Galician is warmly received where they are spoken.
+  Greet people before asking anything: “Buenos días” lasts until lunch at about two, then “Buenas tardes” until dark. These phrases use the
+  polite “usted”, though many people will answer with the friendly “tú”. Spanish is understood everywhere, and a greeting in Catalan, Basque
+  or Galician is warmly received where they are spoken.
 sections:
   Greetings:
     hello:
+      intent: say_hello
       target: Hola.
       english: Hello.
       responses:
         - target: Hola, ¿qué tal?
           meaning: Hello, how are things?
+          answers:
+            - target: Muy bien, gracias.
+              english: Very well, thanks.
+            - target: Bien, ¿y usted?
+              english: Fine, and you?
         - target: Buenas, dígame.
           meaning: Hello, how can I help?
+          answers:
+            - target: Tengo una pregunta.
+              english: I have a question.
+            - target: ¿Habla inglés?
+              english: Do you speak English?
     good-morning:
+      intent: say_good_morning
       target: Buenos días.
       english: Good morning.
       responses:
         - target: Buenos días, ¿qué desea?
           meaning: Good morning, what would you like?
+          answers:
+            - target: Quería esto, por favor.
+              english: I’d like this, please.
+            - target: Solo estoy mirando.
+              english: I’m just looking.
         - target: Hola, ahora le atiendo.
           meaning: Hello, I’ll be right with you.
     good-afternoon:
@@ -30,6 +46,7 @@ sections:
         - target: Muy buenas.
           meaning: Hello there.
     good-evening-or-good:
+      intent: say_good_evening
       target: Buenas noches.
       english: Good evening, or good night.
       responses:
@@ -38,6 +55,7 @@ sections:
         - target: Que descanse.
           meaning: Sleep well.
     goodbye-see:
+      intent: say_goodbye
       target: Adiós, hasta luego.
       english: Goodbye, see you.
       responses:
@@ -51,6 +69,12 @@ sections:
       responses:
         - target: Bien, ¿y usted?
           meaning: Fine, and you?
+          answers:
+            - target: Muy bien, gracias.
+              english: Very well, thanks.
+            - target: Un poco cansado.
+              feminineForm: Un poco cansada.
+              english: A bit tired.
         - target: Tirando.
           meaning: Getting by.
     pleased-meet-what-name:
@@ -59,6 +83,13 @@ sections:
       responses:
         - target: Carmen, ¿y usted?
           meaning: Carmen, and yours?
+          answers:
+            - target: Me llamo {name}.
+              english: My name is {name}.
+              slots: {name: first_name}
+            - target: Soy {name}, mucho gusto.
+              english: I’m {name}, pleased to meet you.
+              slots: {name: first_name}
         - target: Me llamo Luis, encantado.
           meaning: I’m Luis, pleased to meet you.
     where:
@@ -66,12 +97,23 @@ sections:
       target: ¿De dónde es?
       english: Where are you from?
       responses:
-        - target: Soy del Reino Unido.
-          meaning: I’m from the United Kingdom.
+        - target: Soy {origin}.
+          meaning: I’m {origin}.
+          slots: {origin: from_country}
         - target: Soy de Estados Unidos.
           meaning: I’m from the United States.
+    say-good-night:
+      intent: say_good_night
+      target: Buenas noches, que descanse.
+      english: Good night, sleep well.
+      responses:
+        - target: Igualmente.
+          meaning: You too.
+        - target: Hasta mañana.
+          meaning: See you tomorrow.
   Courtesy:
     thank-very-much:
+      intent: say_thank_you
       target: Muchas gracias.
       english: Thank you very much.
       responses:
@@ -80,6 +122,7 @@ sections:
         - target: A usted.
           meaning: Thank you, too.
     yes:
+      intent: say_yes
       target: Sí, por favor.
       english: Yes, please.
       responses:
@@ -88,6 +131,7 @@ sections:
         - target: Vale, un momento.
           meaning: OK, one moment.
     no-thank:
+      intent: say_no
       target: No, gracias.
       english: No, thank you.
       responses:
@@ -95,7 +139,13 @@ sections:
           meaning: As you like.
         - target: ¿Seguro?
           meaning: Are you sure?
+          answers:
+            - target: Sí, seguro, gracias.
+              english: Yes, I’m sure, thanks.
+            - target: Bueno, vale.
+              english: Oh, all right then.
     excuse-ask-something:
+      intent: say_excuse_me
       target: Perdone, una pregunta.
       english: Excuse me, may I ask something?
       responses:
@@ -104,6 +154,7 @@ sections:
         - target: Lo siento, tengo prisa.
           meaning: Sorry, I’m in a hurry.
     very-sorry:
+      intent: say_sorry
       target: Lo siento mucho.
       english: I’m very sorry.
       responses:
@@ -112,6 +163,7 @@ sections:
         - target: No se preocupe.
           meaning: Don’t worry.
     get-past:
+      intent: ask_get_past
       target: ¿Me deja pasar?
       english: May I get past?
       responses:
@@ -119,8 +171,54 @@ sections:
           meaning: Yes, sorry.
         - target: Espere, que me aparto.
           meaning: Wait, I’ll move over.
+    say-please:
+      intent: say_please
+      target: Por favor.
+      english: Please.
+      responses:
+        - target: Cómo no.
+          meaning: Certainly.
+        - target: Ahora mismo voy.
+          meaning: I’ll be right there.
+    say-welcome:
+      intent: say_welcome
+      target: De nada.
+      english: You’re welcome.
+      responses:
+        - target: Muy amable.
+          meaning: That’s very kind.
+        - target: Que tenga buen día.
+          meaning: Have a good day.
+    say-ok:
+      intent: say_ok
+      target: Vale, está bien.
+      english: OK, that’s fine.
+      responses:
+        - target: Estupendo.
+          meaning: Great.
+        - target: Pues quedamos así.
+          meaning: That’s settled, then.
+    ask-moment:
+      intent: ask_moment
+      target: Un momento, por favor.
+      english: One moment, please.
+      responses:
+        - target: Sin prisa.
+          meaning: No hurry.
+        - target: Vale, pero hay gente esperando.
+          meaning: OK, but there are people waiting.
+    ask-help:
+      intent: ask_help
+      target: ¿Me puede ayudar?
+      english: Could you help me?
+      responses:
+        - target: Claro, usted dirá.
+          meaning: Of course, go ahead.
+        - target: Ahora no puedo, lo siento.
+          meaning: I can’t right now, sorry.
   Understanding:
     speak-english:
+      intent: ask_speak_english
       target: ¿Habla inglés?
       english: Do you speak English?
       responses:
@@ -129,6 +227,7 @@ sections:
         - target: No, espere, que llamo a alguien.
           meaning: No, wait, I’ll get someone.
     speak-very-little-spanish:
+      intent: state_limited_language
       target: Hablo muy poco español.
       english: I speak very little Spanish.
       responses:
@@ -137,6 +236,7 @@ sections:
         - target: Le hablo despacio.
           meaning: I’ll speak slowly.
     don-understand:
+      intent: say_not_understand
       target: No entiendo.
       english: I don’t understand.
       responses:
@@ -145,6 +245,7 @@ sections:
         - target: Venga, se lo enseño.
           meaning: Come, I’ll show you.
     slower:
+      intent: ask_speak_slowly
       target: Más despacio, por favor.
       english: Slower, please.
       responses:
@@ -152,7 +253,13 @@ sections:
           meaning: Sorry, I talk very fast.
         - target: ¿Así mejor?
           meaning: Is that better?
+          answers:
+            - target: Sí, mucho mejor.
+              english: Yes, much better.
+            - target: Un poco más despacio.
+              english: A little slower.
     say-again:
+      intent: ask_repeat
       target: ¿Puede repetirlo?
       english: Could you say that again?
       responses:
@@ -161,14 +268,21 @@ sections:
         - target: Mejor se lo escribo.
           meaning: I’d better write it down.
     write-down:
+      intent: ask_write_down
       target: ¿Me lo escribe, por favor?
       english: Please write it down.
       responses:
         - target: ¿Tiene un papel?
           meaning: Do you have some paper?
+          answers:
+            - target: Sí, aquí tiene.
+              english: Yes, here you are.
+            - target: No, escríbalo en mi móvil.
+              english: No, type it on my phone.
         - target: Se lo pongo en el móvil.
           meaning: I’ll type it on your phone.
     what-mean:
+      intent: ask_meaning
       target: ¿Qué significa esto?
       english: What does this mean?
       responses:
@@ -184,8 +298,18 @@ sections:
           meaning: Yes, of course, sorry.
         - target: Es el nombre del sitio, no cambia.
           meaning: It’s the name of the place, it stays the same.
+    say-not-know:
+      intent: say_not_know
+      target: No lo sé.
+      english: I don’t know.
+      responses:
+        - target: No importa.
+          meaning: Never mind.
+        - target: Vamos a preguntar.
+          meaning: Let’s ask.
   Getting by:
     where-toilets:
+      intent: ask_toilet
       target: ¿Dónde están los servicios?
       english: Where are the toilets?
       responses:
@@ -196,6 +320,7 @@ sections:
         - target: Son solo para clientes.
           meaning: They’re for customers only.
     how-much:
+      intent: ask_price
       target: ¿Cuánto cuesta?
       english: How much is it?
       responses:
@@ -209,8 +334,18 @@ sections:
       responses:
         - target: ¿Este de aquí?
           meaning: This one here?
+          answers:
+            - target: Sí, ese.
+              english: Yes, that one.
+            - target: No, el de al lado.
+              english: No, the one next to it.
         - target: ¿Algo más?
           meaning: Anything else?
+          answers:
+            - target: Nada más, gracias.
+              english: Nothing else, thank you.
+            - target: Sí, esto también.
+              english: Yes, this too.
     just-looking:
       target: Solo estoy mirando.
       english: I’m just looking.
@@ -251,11 +386,146 @@ sections:
           meaning: Of course, move closer together.
         - target: ¿Dónde hay que darle?
           meaning: Where do I press?
+          answers:
+            - target: Aquí, en este botón.
+              english: Here, on this button.
+            - target: Toque la pantalla.
+              english: Tap the screen.
     hard-hearing-face-when:
       target: No oigo bien, ¿puede mirarme al hablar?
       english: I’m hard of hearing. Could you face me when you speak?
       responses:
         - target: Sí, ¿me entiende ahora?
           meaning: Yes, can you follow me now?
+          answers:
+            - target: Sí, ahora sí.
+              english: Yes, now I can.
+            - target: No, mejor escríbalo.
+              english: No, better write it down.
         - target: Si prefiere, lo escribo.
           meaning: I can write it if you prefer.
+    ask-water-drinkable:
+      intent: ask_water_drinkable
+      target: ¿El agua del grifo es potable?
+      english: Is the tap water safe to drink?
+      responses:
+        - target: Sí, se puede beber.
+          meaning: Yes, you can drink it.
+        - target: Aquí es mejor beber embotellada.
+          meaning: It’s better to drink bottled here.
+  Paying:
+    ask-pay-by-card:
+      intent: ask_pay_by_card
+      target: ¿Puedo pagar con tarjeta?
+      english: Can I pay by card?
+      responses:
+        - target: Sí, acérquela al datáfono.
+          meaning: Yes, hold it to the reader.
+        - target: Lo siento, solo efectivo.
+          meaning: Sorry, cash only.
+    ask-pay-cash:
+      intent: ask_pay_cash
+      target: ¿Puedo pagar en efectivo?
+      english: Can I pay in cash?
+      responses:
+        - target: Sí, claro.
+          meaning: Yes, of course.
+        - target: Sí, pero no tengo cambio.
+          meaning: Yes, but I have no change.
+    ask-receipt:
+      intent: ask_receipt
+      target: El recibo, por favor.
+      english: The receipt, please.
+      responses:
+        - target: Ahora se lo imprimo.
+          meaning: I’ll print it now.
+        - target: ¿Le vale el tique o quiere factura?
+          meaning: Will the till receipt do, or do you want an invoice?
+          answers:
+            - target: Con el tique me vale.
+              english: The till receipt will do.
+            - target: Factura, por favor.
+              english: An invoice, please.
+  Access and family:
+    state-wheelchair-user:
+      intent: state_wheelchair_user
+      target: Voy en silla de ruedas.
+      english: I use a wheelchair.
+      responses:
+        - target: Le abro la otra puerta.
+          meaning: I’ll open the other door for you.
+        - target: ¿Necesita ayuda?
+          meaning: Do you need help?
+          answers:
+            - target: Sí, por favor.
+              english: Yes, please.
+            - target: No, gracias.
+              english: No, thank you.
+    ask-ramp:
+      intent: ask_ramp
+      target: ¿Hay rampa o una entrada sin escalones?
+      english: Is there a ramp or a step-free entrance?
+      responses:
+        - target: Sí, por el lateral.
+          meaning: Yes, round the side.
+        - target: No, hay dos escalones.
+          meaning: No, there are two steps.
+    ask-accessible-toilet:
+      intent: ask_accessible_toilet
+      target: ¿Hay un aseo adaptado?
+      english: Is there an accessible toilet?
+      responses:
+        - target: Sí, en la planta baja.
+          meaning: Yes, on the ground floor.
+        - target: Aquí no, lo siento.
+          meaning: Not here, sorry.
+    state-hard-of-hearing:
+      intent: state_hard_of_hearing
+      target: Tengo discapacidad auditiva. Escríbamelo, por favor.
+      english: I’m deaf or hard of hearing. Please write it down.
+      responses:
+        - target: Claro, voy a por un papel.
+          meaning: Of course, I’ll get some paper.
+        - target: Se lo escribo en el móvil.
+          meaning: I’ll type it on the phone.
+    state-visual-impairment:
+      intent: state_visual_impairment
+      target: No veo bien. ¿Me lo puede leer?
+      english: I can’t see well. Could you read it to me?
+      responses:
+        - target: Sí, se lo leo.
+          meaning: Yes, I’ll read it to you.
+        - target: Espere, que cojo las gafas.
+          meaning: Wait, I’ll get my glasses.
+    state-assistance-dog:
+      intent: state_assistance_dog
+      target: Es mi perro de asistencia.
+      english: This is my assistance dog.
+      responses:
+        - target: Adelante, puede pasar con él.
+          meaning: Go ahead, you can bring him in.
+        - target: ¿Lleva la acreditación?
+          meaning: Do you have his papers?
+          answers:
+            - target: Sí, aquí tiene.
+              english: Yes, here you are.
+            - target: No la llevo encima.
+              english: I don’t have them on me.
+    ask-baby-changing:
+      intent: ask_baby_changing
+      target: ¿Dónde puedo cambiar al bebé?
+      english: Where can I change my baby?
+      responses:
+        - target: Hay un cambiador en el baño.
+          meaning: There’s a changing table in the toilet.
+        - target: No tenemos cambiador, lo siento.
+          meaning: We have no changing table, sorry.
+    ask-breastfeeding-place:
+      intent: ask_breastfeeding_place
+      target: ¿Hay algún sitio donde pueda dar el pecho?
+      english: Is there somewhere I can breastfeed?
+      responses:
+        - target: Donde usted quiera.
+          meaning: Wherever you like.
+        - target: En ese rincón estará más tranquila.
+          meaning: It will be quieter for you in that corner.

@@ -1,10 +1,12 @@
 note: >-
-  Beaches are public and free; you pay only for loungers and shades, so greet the attendant
-  before taking one. A green flag means swim, yellow means take care and red means stay out.
-  Cover up when you leave the sand, and never leave valuables unattended.
+  Beaches are public and free; you pay only for loungers and shades, so greet the attendant before taking one. A green flag means swim,
+  yellow means take care and red means stay out. Cover up when you leave the sand, and never leave valuables unattended.
 sections:
   Settling in:
     how-much-two-loungers:
+      isKeyPhrase: true
+      isWidgetEligible: true
+      answerInput: price
       target: ¿Cuánto cuestan dos hamacas y una sombrilla?
       english: How much are two loungers and a parasol?
       responses:
@@ -47,6 +49,8 @@ sections:
         - target: Aquí no, es el paso de las barcas.
           meaning: Not here, this is the boat lane.
     showers-changing-rooms:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: ¿Hay duchas y vestuarios?
       english: Are there showers and changing rooms?
       responses:
@@ -72,6 +76,8 @@ sections:
           meaning: In the area at the end, yes.
   Swimming:
     swimming-allowed-today:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: ¿Está permitido bañarse hoy?
       english: Is swimming allowed today?
       responses:
@@ -82,6 +88,7 @@ sections:
         - target: No, hay bandera roja.
           meaning: No, the flag is red.
     currents:
+      isKeyPhrase: true
       target: ¿Hay corrientes?
       english: Are there currents?
       responses:
@@ -90,6 +97,7 @@ sections:
         - target: Hoy está tranquilo.
           meaning: It’s calm today.
     until-when-lifeguard:
+      answerInput: time
       target: ¿Hasta qué hora hay socorrista?
       english: Until when is there a lifeguard?
       responses:
@@ -114,6 +122,7 @@ sections:
         - target: Bastantes, mejor no entre.
           meaning: Quite a few, better not go in.
     what-time-tide-come:
+      answerInput: time
       target: ¿A qué hora sube la marea?
       english: What time does the tide come in?
       responses:
@@ -139,6 +148,8 @@ sections:
           meaning: Not today, it’s too windy.
   Food and problems:
     beach-bar-nearby:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: ¿Hay algún chiringuito cerca?
       english: Is there a beach bar nearby?
       responses:

@@ -1,7 +1,6 @@
 note: >-
-  Say “Hola, buenos días” as you walk in, then order at the counter or wait to be served at a
-  table. You normally pay when you leave, and the terrace may cost a little more. Short,
-  direct orders are not rude, and a tip is just a few small coins.
+  Say “Hola, buenos días” as you walk in, then order at the counter or wait to be served at a table. You normally pay when you leave, and
+  the terrace may cost a little more. Short, direct orders are not rude, and a tip is just a few small coins.
 sections:
   Arriving:
     good-morning-what-get:
@@ -23,6 +22,7 @@ sections:
         - target: Para llevar, con tapa.
           meaning: To take away, with a lid.
     order-counter:
+      intent: ask_order_at_counter
       target: ¿Se pide en la barra?
       english: Do I order at the counter?
       responses:
@@ -39,6 +39,7 @@ sections:
         - target: Todavía no está montada.
           meaning: It isn’t set up yet.
     chair-free:
+      intent: ask_seat_free
       target: ¿Está libre esta silla?
       english: Is this chair free?
       responses:
@@ -54,13 +55,37 @@ sections:
           meaning: Yes, until twelve.
         - target: Ya solo queda bollería.
           meaning: There are only pastries left now.
+    order-takeaway:
+      intent: order_takeaway
+      target: Para llevar, por favor.
+      english: To take away, please.
+      responses:
+        - target: Las tapas están ahí.
+          meaning: The lids are over there.
+        - target: El vaso son diez céntimos.
+          meaning: The cup is ten cents.
+    order-for-here:
+      intent: order_for_here
+      target: Para tomar aquí, por favor.
+      english: To have here, please.
+      responses:
+        - target: Siéntese, que se lo llevo.
+          meaning: Sit down, I’ll bring it over.
+        - target: Solo queda sitio en la barra.
+          meaning: There’s only room at the counter.
   Drinks:
     espresso:
+      intent: order_espresso
       target: Un café solo, por favor.
       english: An espresso, please.
       responses:
         - target: ¿Corto o largo?
           meaning: Short or long?
+          answers:
+            - target: Corto.
+              english: Short.
+            - target: Largo.
+              english: Long.
         - target: Marchando.
           meaning: Coming up.
     espresso-dash-milk:
@@ -69,16 +94,38 @@ sections:
       responses:
         - target: ¿En taza o en vaso?
           meaning: In a cup or a glass?
+          answers:
+            - target: En taza.
+              english: In a cup.
+            - target: En vaso.
+              english: In a glass.
         - target: ¿Con leche normal?
           meaning: With ordinary milk?
+          answers:
+            - target: Sí, normal.
+              english: Yes, ordinary.
+            - target: Sin lactosa, por favor.
+              english: Lactose-free, please.
+            - target: De avena, por favor.
+              english: Oat, please.
     white-coffee-weak-side:
       target: Un café con leche, corto de café.
       english: A white coffee, on the weak side.
       responses:
         - target: ¿Así está bien?
           meaning: Is that about right?
+          answers:
+            - target: Sí, perfecto.
+              english: Yes, perfect.
+            - target: Un poco más de leche.
+              english: A little more milk.
         - target: ¿Grande o normal?
           meaning: Large or regular?
+          answers:
+            - target: Grande.
+              english: Large.
+            - target: Normal.
+              english: Regular.
     hot-milk-or-lukewarm:
       speakerRole: staff
       target: ¿La leche, caliente o templada?
@@ -89,14 +136,21 @@ sections:
         - target: Templada, que tengo prisa.
           meaning: Lukewarm, I’m in a hurry.
     decaf:
+      intent: ask_decaf
       target: Un descafeinado, por favor.
       english: A decaf, please.
       responses:
         - target: ¿De máquina o de sobre?
           meaning: From the machine, or instant?
+          answers:
+            - target: De máquina.
+              english: From the machine.
+            - target: De sobre.
+              english: Instant.
         - target: Solo lo tengo de sobre.
           meaning: I only have instant.
     oat-milk:
+      intent: ask_oat_milk
       target: ¿Tienen leche de avena?
       english: Do you have oat milk?
       responses:
@@ -112,6 +166,11 @@ sections:
           meaning: Add the sugar before the ice.
         - target: ¿Solo o con leche?
           meaning: Black or white?
+          answers:
+            - target: Solo.
+              english: Black.
+            - target: Con leche.
+              english: With milk.
     americano-cold-milk-side:
       target: Un americano con leche fría aparte.
       english: An americano with cold milk on the side.
@@ -120,12 +179,22 @@ sections:
           meaning: I’ll bring you a little jug.
         - target: ¿En taza grande?
           meaning: In a large cup?
+          answers:
+            - target: Sí, por favor.
+              english: Yes, please.
+            - target: No, en una normal.
+              english: No, in a regular one.
     black-tea-little-milk:
       target: Un té negro con un poco de leche aparte.
       english: Black tea with a little milk on the side.
       responses:
         - target: ¿La leche fría?
           meaning: Cold milk?
+          answers:
+            - target: Sí, fría.
+              english: Yes, cold.
+            - target: No, caliente.
+              english: No, hot.
         - target: Solo me queda té verde.
           meaning: I only have green tea left.
     what-herbal-teas:
@@ -159,8 +228,68 @@ sections:
       responses:
         - target: ¿Fría o del tiempo?
           meaning: Chilled or room temperature?
+          answers:
+            - target: Fría.
+              english: Chilled.
+            - target: Del tiempo.
+              english: Room temperature.
         - target: Tiene la jarra al final de la barra.
           meaning: The jug is at the end of the counter.
+    order-milky-coffee:
+      intent: order_milky_coffee
+      target: Un café con leche, por favor.
+      english: A coffee with milk, please.
+      responses:
+        - target: Ahora se lo llevo.
+          meaning: I’ll bring it over.
+        - target: ¿En taza o en vaso?
+          meaning: In a cup or a glass?
+          answers:
+            - target: En taza.
+              english: In a cup.
+            - target: En vaso.
+              english: In a glass.
+    order-black-coffee:
+      intent: order_black_coffee
+      target: Un americano grande, por favor.
+      english: A large black coffee, please.
+      responses:
+        - target: Enseguida.
+          meaning: Right away.
+        - target: Solo tengo un tamaño.
+          meaning: I only have one size.
+    order-tea:
+      intent: order_tea
+      target: Un té, por favor.
+      english: A tea, please.
+      responses:
+        - target: Le traigo la caja y elige.
+          meaning: I’ll bring the box and you can choose.
+        - target: ¿Negro o verde?
+          meaning: Black or green?
+          answers:
+            - target: Negro.
+              english: Black.
+            - target: Verde.
+              english: Green.
+    order-orange-juice:
+      intent: order_orange_juice
+      target: Un zumo de naranja, por favor.
+      english: An orange juice, please.
+      responses:
+        - target: Ahora se lo exprimo.
+          meaning: I’ll squeeze it now.
+        - target: Solo me queda de botella.
+          meaning: I only have bottled left.
+    ask-iced-coffee:
+      intent: ask_iced_coffee
+      target: ¿Hacen café frío?
+      english: Do you do iced coffee?
+      responses:
+        - target: Le pongo el café y un vaso con hielo.
+          meaning: I’ll give you the coffee and a glass of ice.
+        - target: Tenemos granizado de café.
+          meaning: We have coffee slush.
   Food:
     anything-eat:
       speakerRole: staff
@@ -177,14 +306,29 @@ sections:
       responses:
         - target: ¿Media o entera?
           meaning: Half a roll or a whole one?
+          answers:
+            - target: Media.
+              english: Half.
+            - target: Entera.
+              english: A whole one.
         - target: ¿Pan blanco o integral?
           meaning: White or wholemeal bread?
+          answers:
+            - target: Blanco.
+              english: White.
+            - target: Integral.
+              english: Wholemeal.
     butter-jam:
       target: ¿Puede ser con mantequilla y mermelada?
       english: Can I have it with butter and jam?
       responses:
         - target: ¿De fresa o de melocotón?
           meaning: Strawberry or peach?
+          answers:
+            - target: De fresa.
+              english: Strawberry.
+            - target: De melocotón.
+              english: Peach.
         - target: Solo tengo margarina.
           meaning: I only have margarine.
     slice-potato-omelette:
@@ -193,6 +337,11 @@ sections:
       responses:
         - target: ¿Se lo caliento?
           meaning: Shall I warm it up?
+          answers:
+            - target: Sí, por favor.
+              english: Yes, please.
+            - target: No, gracias.
+              english: No, thank you.
         - target: Sale una en cinco minutos.
           meaning: There’s one coming out in five minutes.
     churros-left:
@@ -201,6 +350,12 @@ sections:
       responses:
         - target: Sí, ¿cuántos quiere?
           meaning: Yes, how many would you like?
+          answers:
+            - target: Una ración.
+              english: One portion.
+            - target: Póngame {number}.
+              english: I’ll have {number}.
+              slots: {number: number=6}
         - target: Se acaban a primera hora.
           meaning: They run out early.
     griddled-croissant:
@@ -209,6 +364,11 @@ sections:
       responses:
         - target: ¿Con mermelada?
           meaning: With jam?
+          answers:
+            - target: Sí, por favor.
+              english: Yes, please.
+            - target: No, gracias.
+              english: No, thank you.
         - target: Ya he apagado la plancha.
           meaning: I’ve already switched off the griddle.
     what-mixed-toastie:
@@ -237,6 +397,7 @@ sections:
           meaning: I’ll make it with whatever you like.
   At the table:
     what-wifi-password:
+      intent: ask_wifi_password
       target: ¿Cuál es la clave del wifi?
       english: What’s the wifi password?
       responses:
@@ -245,6 +406,7 @@ sections:
         - target: No tenemos, lo siento.
           meaning: We don’t have wifi, sorry.
     socket-phone:
+      intent: ask_charge_phone
       target: ¿Hay algún enchufe para el móvil?
       english: Is there a socket for my phone?
       responses:
@@ -285,6 +447,15 @@ sections:
           meaning: Yes, I’ve finished.
         - target: Todavía no, gracias.
           meaning: Not yet, thanks.
+    ask-warm-baby-bottle:
+      intent: ask_warm_baby_bottle
+      target: ¿Me puede calentar el biberón?
+      english: Could you warm up my baby’s bottle?
+      responses:
+        - target: Sí, démelo.
+          meaning: Yes, give it here.
+        - target: Le traigo una jarra de agua caliente.
+          meaning: I’ll bring you a jug of hot water.
   Problems:
     heat-up-bit-more:
       target: ¿Me lo calienta un poco más?
@@ -310,6 +481,11 @@ sections:
           meaning: Never mind, I’ll wipe it up.
         - target: ¿Se ha quemado?
           meaning: Did you scald yourself?
+          answers:
+            - target: No, estoy bien.
+              english: No, I’m all right.
+            - target: Sí, necesito agua fría.
+              english: Yes, I need cold water.
     wipe-table-when-get:
       target: ¿Nos limpia la mesa cuando pueda?
       english: Could you wipe our table when you get a moment?
@@ -320,11 +496,17 @@ sections:
           meaning: Move to this one, it’s clean.
   Paying:
     pay:
+      answerInput: price
       target: ¿Me cobra, por favor?
       english: Can I pay, please?
       responses:
         - target: ¿Qué ha tomado?
           meaning: What did you have?
+          answers:
+            - target: Un café y una tostada.
+              english: A coffee and some toast.
+            - target: Lo de esa mesa.
+              english: What’s on that table.
         - target: Son tres con veinte.
           meaning: That’s three euros twenty.
     cost-more-terrace:
@@ -343,3 +525,12 @@ sections:
           meaning: Yes, five euros.
         - target: No, acérquela aquí.
           meaning: No, tap it here.
+    ask-amount-owed:
+      intent: ask_amount_owed
+      target: ¿Cuánto le debo?
+      english: How much do I owe you?
+      responses:
+        - target: Dos con ochenta.
+          meaning: Two euros eighty.
+        - target: Se paga en la barra.
+          meaning: You pay at the counter.

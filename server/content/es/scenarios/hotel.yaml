@@ -1,25 +1,137 @@
 note: >-
-  Open with “Buenos días” or, after lunch, “Buenas tardes”. Hotels must register their guests,
-  so have everyone’s passport ready. A “habitación doble” often has twin beds; Catalonia and
-  the Balearics, among others, add a tourist tax.
+  Open with “Buenos días” or, after lunch, “Buenas tardes”. Hotels must register their guests, so have everyone’s passport ready. A
+  “habitación doble” often has twin beds; Catalonia and the Balearics, among others, add a tourist tax.
 sections:
-  Checking in:
-    booking-tonight:
-      target: Tengo una reserva para esta noche.
-      english: I have a booking for tonight.
+  Booking:
+    ask-room-for-nights:
+      intent: ask_room_for_nights
+      target: ¿Tienen una habitación para {people}, para {nights}?
+      english: Do you have a room for {people} for {nights}?
+      slots: {people: person_count, nights: night_count}
       responses:
-        - target: ¿A nombre de quién?
-          meaning: In whose name?
-        - target: No la encuentro, ¿tiene el localizador?
-          meaning: I can’t find it. Do you have the reference?
+        - target: Sí, nos queda una.
+          meaning: Yes, we have one left.
+        - target: Para esas fechas estamos completos.
+          meaning: We’re full on those dates.
     vacancies:
       target: ¿Tienen habitaciones libres?
       english: Do you have any vacancies?
       responses:
         - target: ¿Para cuántas noches?
           meaning: For how many nights?
+          answers:
+            - target: '{nights}.'
+              english: '{nights}.'
+              slots: {nights: night_count}
+            - target: Solo esta noche.
+              english: Just tonight.
         - target: Lo siento, está todo lleno.
           meaning: Sorry, we’re full.
+    ask-room-price:
+      intent: ask_room_price
+      target: ¿Cuánto cuesta la noche?
+      english: How much is it per night?
+      responses:
+        - target: Noventa euros, sin desayuno.
+          meaning: Ninety euros, without breakfast.
+        - target: Ciento diez, con desayuno.
+          meaning: A hundred and ten, with breakfast.
+    ask-twin-beds:
+      intent: ask_twin_beds
+      target: Queremos dos camas separadas.
+      english: We’d like two separate beds.
+      responses:
+        - target: Ahora se las separamos.
+          meaning: We’ll separate them for you now.
+        - target: Solo queda con cama de matrimonio.
+          meaning: There’s only one with a double bed left.
+    ask-double-bed:
+      intent: ask_double_bed
+      target: Queremos una cama de matrimonio.
+      english: We’d like a double bed.
+      responses:
+        - target: Les doy una con cama grande.
+          meaning: I’ll give you one with a big bed.
+        - target: Son dos camas, pero se pueden juntar.
+          meaning: It’s two beds, but they can be pushed together.
+    double-bed-or-twin:
+      speakerRole: staff
+      target: ¿Cama de matrimonio o dos camas?
+      english: A double bed or twin beds?
+      responses:
+        - target: De matrimonio.
+          meaning: A double bed.
+        - target: Dos camas separadas.
+          meaning: Two separate beds.
+    prefer-quiet-room:
+      target: Prefiero una habitación tranquila.
+      english: I’d prefer a quiet room.
+      responses:
+        - target: Le doy una interior.
+          meaning: I’ll give you one facing the inner courtyard.
+        - target: Solo quedan las que dan a la calle.
+          meaning: Only street-facing ones are left.
+    put-cot:
+      intent: ask_cot
+      target: ¿Nos pueden poner una cuna?
+      english: Could you put a cot in for us?
+      responses:
+        - target: Ahora se la suben.
+          meaning: They’ll bring it up now.
+        - target: En esa habitación no cabe.
+          meaning: It won’t fit in that room.
+    accessible-room:
+      target: ¿Tienen una habitación adaptada?
+      english: Do you have an accessible room?
+      responses:
+        - target: Sí, con ducha sin escalón.
+          meaning: Yes, with a step-free shower.
+        - target: Está ocupada hasta mañana.
+          meaning: It’s taken until tomorrow.
+    ask-accessible-room:
+      intent: ask_accessible_room
+      target: Necesito una habitación adaptada para silla de ruedas, con ducha a ras de suelo.
+      english: I need a wheelchair-accessible room with a roll-in shower.
+      responses:
+        - target: Tenemos una en la planta baja.
+          meaning: We have one on the ground floor.
+        - target: Lo siento, todas las duchas tienen escalón.
+          meaning: Sorry, all the showers have a step.
+  Checking in:
+    check-in-hotel:
+      intent: check_in_hotel
+      target: Tengo una reserva a nombre de {surname}.
+      english: I have a booking in the name of {surname}.
+      slots: {surname: surname}
+      responses:
+        - target: Aquí está. Su pasaporte, por favor.
+          meaning: Here it is. Your passport, please.
+        - target: No aparece, ¿tiene la confirmación?
+          meaning: It isn’t showing. Do you have the confirmation?
+          answers:
+            - target: Se lo enseño en el móvil.
+              english: I’ll show you on my phone.
+            - target: No, no tengo.
+              english: No, I don’t have one.
+    booking-tonight:
+      target: Tengo una reserva para esta noche.
+      english: I have a booking for tonight.
+      responses:
+        - target: ¿A nombre de quién?
+          meaning: In whose name?
+          answers:
+            - target: A nombre de {surname}.
+              english: In the name of {surname}.
+              slots: {surname: surname}
+            - target: Se lo escribo.
+              english: I’ll write it down for you.
+        - target: No la encuentro, ¿tiene el localizador?
+          meaning: I can’t find it. Do you have the reference?
+          answers:
+            - target: Se lo enseño en el móvil.
+              english: I’ll show you on my phone.
+            - target: No, no tengo.
+              english: No, I don’t have one.
     passports:
       speakerRole: staff
       target: ¿Me deja los pasaportes?
@@ -47,16 +159,8 @@ sections:
           meaning: Do you have a pen?
         - target: ¿Lo tiene en inglés?
           meaning: Do you have it in English?
-    double-bed-or-twin:
-      speakerRole: staff
-      target: ¿Cama de matrimonio o dos camas?
-      english: A double bed or twin beds?
-      responses:
-        - target: De matrimonio.
-          meaning: A double bed.
-        - target: Dos camas separadas.
-          meaning: Two separate beds.
     room-ready:
+      intent: ask_room_ready
       target: ¿Está lista la habitación?
       english: Is the room ready?
       responses:
@@ -64,15 +168,8 @@ sections:
           meaning: Yes, it’s on the third floor.
         - target: Estará a partir de las tres.
           meaning: It will be from three.
-    prefer-quiet-room:
-      target: Prefiero una habitación tranquila.
-      english: I’d prefer a quiet room.
-      responses:
-        - target: Le doy una interior.
-          meaning: I’ll give you one facing the inner courtyard.
-        - target: Solo quedan las que dan a la calle.
-          meaning: Only street-facing ones are left.
     breakfast-included:
+      intent: ask_breakfast_included
       target: ¿Está incluido el desayuno?
       english: Is breakfast included?
       responses:
@@ -80,7 +177,17 @@ sections:
           meaning: Yes, from seven to half past ten.
         - target: No, son doce euros por persona.
           meaning: No, it’s twelve euros each.
+    ask-breakfast-time:
+      intent: ask_breakfast_time
+      target: ¿A qué hora es el desayuno?
+      english: What time is breakfast?
+      responses:
+        - target: De siete y media a diez.
+          meaning: From half past seven to ten.
+        - target: A partir de las ocho.
+          meaning: From eight.
     lift:
+      intent: ask_hotel_lift
       target: ¿Hay ascensor?
       english: Is there a lift?
       responses:
@@ -89,6 +196,7 @@ sections:
         - target: No, pero le subimos las maletas.
           meaning: No, but we’ll carry your cases up.
     where-park:
+      intent: ask_hotel_parking
       target: ¿Dónde puedo aparcar?
       english: Where can I park?
       responses:
@@ -96,22 +204,6 @@ sections:
           meaning: We have a garage; tell me your registration.
         - target: Hay un aparcamiento en la plaza.
           meaning: There’s a car park in the square.
-    put-cot:
-      target: ¿Nos pueden poner una cuna?
-      english: Could you put a cot in for us?
-      responses:
-        - target: Ahora se la suben.
-          meaning: They’ll bring it up now.
-        - target: En esa habitación no cabe.
-          meaning: It won’t fit in that room.
-    accessible-room:
-      target: ¿Tienen una habitación adaptada?
-      english: Do you have an accessible room?
-      responses:
-        - target: Sí, con ducha sin escalón.
-          meaning: Yes, with a step-free shower.
-        - target: Está ocupada hasta mañana.
-          meaning: It’s taken until tomorrow.
   During your stay:
     how-get-online:
       target: ¿Cómo me conecto a internet?
@@ -130,11 +222,19 @@ sections:
         - target: No, entre con este código.
           meaning: No, let yourself in with this code.
     send-up-more-towels:
+      intent: ask_more_towels
       target: ¿Nos suben más toallas?
       english: Could you send up more towels?
       responses:
         - target: ¿De ducha o de manos?
           meaning: Bath or hand towels?
+          answers:
+            - target: De ducha.
+              english: Bath towels.
+            - target: De manos.
+              english: Hand towels.
+            - target: De las dos.
+              english: Both.
         - target: Sí, en diez minutos.
           meaning: Yes, in ten minutes.
     need-another-pillow-blanket:
@@ -146,13 +246,15 @@ sections:
         - target: Enseguida se las llevan.
           meaning: They’ll bring them straight away.
     borrow-kettle:
-      target: ¿Me prestan un hervidor de agua?
-      english: Could I borrow a kettle?
+      intent: ask_borrow_item
+      target: ¿Me prestan {loan}?
+      english: Could I borrow {loan}?
+      slots: {loan: borrowed_item=kettle}
       responses:
-        - target: Sí, le subimos uno.
-          meaning: Yes, we’ll send one up.
-        - target: No hay, pero pida agua en el bar.
-          meaning: There isn’t one, but ask for water at the bar.
+        - target: Sí, ahora sube alguien.
+          meaning: Yes, someone will come up now.
+        - target: No tenemos, lo siento.
+          meaning: We don’t have any, sorry.
     plug-adaptor:
       target: ¿Tienen un adaptador de enchufe?
       english: Do you have a plug adaptor?
@@ -170,6 +272,7 @@ sections:
         - target: Es potable, pero sabe a cloro.
           meaning: It’s safe, but it tastes of chlorine.
     laundry-service:
+      intent: ask_laundry_service
       target: ¿Hay servicio de lavandería?
       english: Is there a laundry service?
       responses:
@@ -185,14 +288,29 @@ sections:
           meaning: I’ll mark it on the map.
         - target: ¿Le apetece carne o pescado?
           meaning: Do you fancy meat or fish?
+          answers:
+            - target: Carne.
+              english: Meat.
+            - target: Pescado.
+              english: Fish.
+            - target: Algo vegetariano.
+              english: Something vegetarian.
     wake-seven:
-      target: ¿Pueden despertarme a las siete?
-      english: Could you wake me at seven?
+      intent: ask_wake_up_call
+      target: ¿Pueden despertarme {time}?
+      english: Could you wake me {time}?
+      slots: {time: at_time=07:00}
       responses:
         - target: Queda anotado.
           meaning: I’ve made a note.
         - target: ¿Qué habitación es?
           meaning: Which room is it?
+          answers:
+            - target: La habitación {room}.
+              english: Room {room}.
+              slots: {room: room_number}
+            - target: Se lo escribo.
+              english: I’ll write it down for you.
     shall-clean-room:
       speakerRole: staff
       target: ¿Le hago la habitación?
@@ -202,8 +320,18 @@ sections:
           meaning: Yes, we’re just going out.
         - target: Hoy no hace falta.
           meaning: There’s no need today.
+    ask-medicine-fridge:
+      intent: ask_medicine_fridge
+      target: ¿Pueden guardarme el medicamento en una nevera?
+      english: Could you keep my medicine in a fridge?
+      responses:
+        - target: Sí, le ponemos su nombre.
+          meaning: Yes, we’ll put your name on it.
+        - target: Tiene una nevera en la habitación.
+          meaning: You have a fridge in your room.
   Problems:
     key-doesn-work:
+      intent: report_key_fault
       target: La llave no abre.
       english: The key doesn’t work.
       responses:
@@ -212,14 +340,23 @@ sections:
         - target: Subo con usted.
           meaning: I’ll come up with you.
     air-conditioning-isn-working:
-      target: No funciona el aire acondicionado.
-      english: The air conditioning isn’t working.
+      intent: report_room_fault
+      target: No funciona {fixture}.
+      english: '{fixture} isn’t working.'
+      slots: {fixture: fixture}
       responses:
-        - target: ¿Tiene la ventana cerrada?
-          meaning: Is your window shut?
+        - target: ¿En qué habitación está?
+          meaning: Which room are you in?
+          answers:
+            - target: En la {room}.
+              english: In room {room}.
+              slots: {room: room_number}
+            - target: Se lo escribo.
+              english: I’ll write it down for you.
         - target: Aviso a mantenimiento.
           meaning: I’ll tell maintenance.
     no-hot-water:
+      intent: report_no_hot_water
       target: No sale agua caliente.
       english: There’s no hot water.
       responses:
@@ -228,6 +365,7 @@ sections:
         - target: Están arreglando la caldera.
           meaning: They’re fixing the boiler.
     very-noisy-change-rooms:
+      intent: ask_change_room
       target: Hay mucho ruido, ¿puedo cambiar de habitación?
       english: It’s very noisy. Can I change rooms?
       responses:
@@ -267,8 +405,27 @@ sections:
           meaning: With the control on the wall.
         - target: Es central, se enciende por la tarde.
           meaning: It’s centrally controlled and comes on in the afternoon.
+    report-room-dirty:
+      intent: report_room_dirty
+      target: No han limpiado la habitación.
+      english: The room hasn’t been cleaned.
+      responses:
+        - target: Disculpe, mando a alguien ahora.
+          meaning: Sorry, I’ll send someone now.
+        - target: Todavía están haciendo su planta.
+          meaning: They’re still doing your floor.
+    report-bed-bugs:
+      intent: report_bed_bugs
+      target: Hay chinches en la habitación.
+      english: There are bedbugs in the room.
+      responses:
+        - target: Le cambiamos de habitación ahora mismo.
+          meaning: We’ll move you to another room right away.
+        - target: Subo a verlo con usted.
+          meaning: I’ll come up and look with you.
   Leaving:
     what-time-check-out:
+      intent: ask_checkout_time
       target: ¿A qué hora hay que dejar la habitación?
       english: What time is check-out?
       responses:
@@ -277,6 +434,7 @@ sections:
         - target: A las once, por favor.
           meaning: At eleven, please.
     check-out-little-later:
+      intent: ask_late_checkout
       target: ¿Podemos salir un poco más tarde?
       english: Could we check out a little later?
       responses:
@@ -285,6 +443,7 @@ sections:
         - target: Con un suplemento de veinte euros.
           meaning: For a twenty-euro supplement.
     stay-more-night:
+      intent: ask_extra_night
       target: Quería quedarme una noche más.
       english: I’d like to stay one more night.
       responses:
@@ -317,6 +476,11 @@ sections:
           meaning: Write the address here for me.
         - target: ¿A su nombre o al de una empresa?
           meaning: In your name or a company’s?
+          answers:
+            - target: A mi nombre.
+              english: In my name.
+            - target: Al de mi empresa.
+              english: In my company’s.
     keep-cases-until-afternoon:
       target: ¿Nos guardan las maletas hasta la tarde?
       english: Could you keep our cases until the afternoon?
@@ -331,6 +495,12 @@ sections:
       responses:
         - target: ¿A qué hora lo quiere?
           meaning: What time do you want it?
+          answers:
+            - target: '{time}.'
+              english: '{time}.'
+              slots: {time: at_time}
+            - target: A primera hora.
+              english: First thing.
         - target: Avíseme al bajar, tarda muy poco.
           meaning: Tell me when you come down, it’s very quick.
     how-stay:
@@ -342,3 +512,28 @@ sections:
           meaning: Wonderful, thank you.
         - target: Bien, aunque con algo de ruido.
           meaning: Good, though a bit noisy.
+    check-out-hotel:
+      intent: check_out_hotel
+      target: Quería dejar la habitación.
+      english: I’d like to check out.
+      responses:
+        - target: ¿Qué número tiene?
+          meaning: What’s your room number?
+          answers:
+            - target: La habitación {room}.
+              english: Room {room}.
+              slots: {room: room_number}
+            - target: Aquí tiene la llave.
+              english: Here’s the key.
+        - target: Está todo pagado. Buen viaje.
+          meaning: It’s all paid. Have a good trip.
+    ask-leave-luggage:
+      intent: ask_leave_luggage
+      target: ¿Podemos dejar aquí el equipaje {until}?
+      english: Can we leave our luggage here {until}?
+      slots: {until: until_time=17:00}
+      responses:
+        - target: Sí, lo guardo en el cuarto de maletas.
+          meaning: Yes, I’ll put it in the luggage room.
+        - target: Lo siento, no tenemos sitio.
+          meaning: Sorry, we have no room.

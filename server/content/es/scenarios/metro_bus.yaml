@@ -1,10 +1,10 @@
 note: >-
-  Hold out your hand to stop a bus, board at the front and say “Hola” to the driver. Every
-  city has its own travel card, and drivers will not change large notes. Keep your ticket
-  until you leave, and your bag in front of you in a crowd.
+  Hold out your hand to stop a bus, board at the front and say “Hola” to the driver. Every city has its own travel card, and drivers will
+  not change large notes. Keep your ticket until you leave, and your bag in front of you in a crowd.
 sections:
   Tickets:
     single-ticket:
+      answerInput: price
       target: Un billete sencillo, por favor.
       english: A single ticket, please.
       responses:
@@ -12,39 +12,8 @@ sections:
           meaning: One euro fifty.
         - target: Se saca en la máquina.
           meaning: You get it from the machine.
-    where-buy-travel-card:
-      target: ¿Dónde se compra la tarjeta de transporte?
-      english: Where do I buy a travel card?
-      responses:
-        - target: En cualquier estanco.
-          meaning: At any tobacconist’s.
-        - target: En esas máquinas de ahí.
-          meaning: From those machines there.
-    ten-journey-ticket:
-      target: Quería un bono de diez viajes.
-      english: I’d like a ten-journey ticket.
-      responses:
-        - target: ¿Tiene ya la tarjeta?
-          meaning: Do you already have the card?
-        - target: ¿Para qué zonas?
-          meaning: For which zones?
-    tourist-pass:
-      target: ¿Hay un abono para turistas?
-      english: Is there a tourist pass?
-      responses:
-        - target: Sí, de uno a cinco días.
-          meaning: Yes, for one to five days.
-        - target: Le sale mejor el de diez viajes.
-          meaning: The ten-journey one is better value.
-    both-use-same-card:
-      target: ¿Podemos usar la misma tarjeta los dos?
-      english: Can we both use the same card?
-      responses:
-        - target: Sí, pásela dos veces.
-          meaning: Yes, tap it twice.
-        - target: No, es personal.
-          meaning: No, it’s for one person only.
     pay-bank-card:
+      intent: ask_contactless_fare
       target: ¿Se puede pagar con la tarjeta del banco?
       english: Can I pay with my bank card?
       responses:
@@ -52,22 +21,6 @@ sections:
           meaning: Yes, on this reader.
         - target: No, solo en efectivo.
           meaning: No, cash only.
-    help-top-up:
-      target: ¿Me ayuda a recargarla?
-      english: Could you help me top it up?
-      responses:
-        - target: Póngala aquí y elija el importe.
-          meaning: Put it here and choose the amount.
-        - target: ¿Cuánto quiere poner?
-          meaning: How much do you want to add?
-    how-many-journeys-left:
-      target: ¿Cuántos viajes me quedan?
-      english: How many journeys do I have left?
-      responses:
-        - target: Le quedan tres.
-          meaning: You have three left.
-        - target: Ninguno, está vacía.
-          meaning: None, it’s empty.
     changing-free:
       target: ¿El transbordo es gratis?
       english: Is changing free?
@@ -90,12 +43,116 @@ sections:
       target: ¿Cuántos billetes le doy?
       english: How many tickets do you want?
       responses:
-        - target: Dos adultos y un niño.
-          meaning: Two adults and a child.
+        - target: '{adults} y {children}.'
+          meaning: '{adults} and {children}.'
+          slots: {adults: adult_count, children: child_count=1}
         - target: Solo uno.
           meaning: Just one.
+    ask-where-buy-ticket:
+      intent: ask_where_buy_ticket
+      target: ¿Dónde se compra el billete?
+      english: Where can I buy a ticket?
+      responses:
+        - target: En la máquina de la entrada.
+          meaning: At the machine by the entrance.
+        - target: Se paga al conductor.
+          meaning: You pay the driver.
+    buy-transit-tickets:
+      intent: buy_transit_tickets
+      target: '{tickets}, por favor.'
+      english: '{tickets}, please.'
+      slots: {tickets: ticket_count}
+      responses:
+        - target: Es uno con cincuenta por persona.
+          meaning: It’s one euro fifty per person.
+        - target: ¿Hasta dónde va?
+          meaning: How far are you going?
+          answers:
+            - target: '{place}.'
+              english: '{place}.'
+              slots: {place: to_place=town_centre}
+            - target: Hasta el final de la línea.
+              english: To the end of the line.
+    buy-day-pass:
+      intent: buy_day_pass
+      target: Un abono de un día, por favor.
+      english: A day pass, please.
+      responses:
+        - target: Son ocho euros.
+          meaning: That’s eight euros.
+        - target: De un día no hay; hay bono de diez viajes.
+          meaning: There’s no day pass; there’s a ten-journey ticket.
+  Travel cards:
+    where-buy-travel-card:
+      target: ¿Dónde se compra la tarjeta de transporte?
+      english: Where do I buy a travel card?
+      responses:
+        - target: En cualquier estanco.
+          meaning: At any tobacconist’s.
+        - target: En esas máquinas de ahí.
+          meaning: From those machines there.
+    ten-journey-ticket:
+      target: Quería un bono de diez viajes.
+      english: I’d like a ten-journey ticket.
+      responses:
+        - target: ¿Tiene ya la tarjeta?
+          meaning: Do you already have the card?
+          answers:
+            - target: Sí, aquí tiene.
+              english: Yes, here you are.
+            - target: No, no tengo.
+              english: No, I don’t have one.
+        - target: ¿Para qué zonas?
+          meaning: For which zones?
+          answers:
+            - target: Solo el centro.
+              english: Just the centre.
+            - target: Para ir {place}.
+              english: To go {place}.
+              slots: {place: to_place=airport}
+    tourist-pass:
+      target: ¿Hay un abono para turistas?
+      english: Is there a tourist pass?
+      responses:
+        - target: Sí, de uno a cinco días.
+          meaning: Yes, for one to five days.
+        - target: Le sale mejor el de diez viajes.
+          meaning: The ten-journey one is better value.
+    both-use-same-card:
+      target: ¿Podemos usar la misma tarjeta los dos?
+      english: Can we both use the same card?
+      responses:
+        - target: Sí, pásela dos veces.
+          meaning: Yes, tap it twice.
+        - target: No, es personal.
+          meaning: No, it’s for one person only.
+    help-top-up:
+      intent: top_up_travel_card
+      target: ¿Me ayuda a recargarla?
+      english: Could you help me top it up?
+      responses:
+        - target: Póngala aquí y elija el importe.
+          meaning: Put it here and choose the amount.
+        - target: ¿Cuánto quiere poner?
+          meaning: How much do you want to add?
+          answers:
+            - target: '{amount}.'
+              english: '{amount}.'
+              slots: {amount: euro_amount=10}
+            - target: Diez viajes.
+              english: Ten journeys.
+    how-many-journeys-left:
+      answerInput: number
+      target: ¿Cuántos viajes me quedan?
+      english: How many journeys do I have left?
+      responses:
+        - target: Le quedan tres.
+          meaning: You have three left.
+        - target: Ninguno, está vacía.
+          meaning: None, it’s empty.
   Finding your way:
     where-nearest-metro-entrance:
+      intent: ask_nearest_metro
       target: ¿Dónde está la boca de metro más cercana?
       english: Where’s the nearest metro entrance?
       responses:
@@ -104,8 +161,10 @@ sections:
         - target: Queda lejos, mejor coja el autobús.
           meaning: It’s a long way, better take the bus.
     which-line-goes-centre:
-      target: ¿Qué línea va al centro?
-      english: Which line goes to the centre?
+      answerInput: number
+      target: ¿Qué línea va {place}?
+      english: Which line goes {place}?
+      slots: {place: to_place=town_centre}
       responses:
         - target: La uno, la azul.
           meaning: Line one, the blue one.
@@ -120,6 +179,7 @@ sections:
         - target: No, es el andén de enfrente.
           meaning: No, it’s the opposite platform.
     where-need-change-lines:
+      intent: ask_where_change
       target: ¿Dónde tengo que cambiar de línea?
       english: Where do I need to change lines?
       responses:
@@ -143,7 +203,46 @@ sections:
           meaning: Right across the street.
         - target: Aquí mismo, es circular.
           meaning: Right here, it’s a circular route.
+    which-bay-coach-leave:
+      answerInput: number
+      target: ¿De qué dársena sale el autocar?
+      english: Which bay does the coach leave from?
+      responses:
+        - target: De la doce.
+          meaning: From bay twelve.
+        - target: Sale en pantalla diez minutos antes.
+          meaning: It comes up on screen ten minutes before.
+    ask-which-bus:
+      intent: ask_which_bus
+      target: ¿Qué autobús va {place}?
+      english: Which bus goes {place}?
+      slots: {place: to_place=town_centre}
+      responses:
+        - target: El catorce, desde esta parada.
+          meaning: The fourteen, from this stop.
+        - target: Directo no hay ninguno.
+          meaning: There’s no direct one.
+  Times:
+    ask-next-bus:
+      intent: ask_next_bus
+      target: ¿Cuándo pasa el próximo autobús?
+      english: When’s the next bus?
+      responses:
+        - target: A las diez y cinco.
+          meaning: At five past ten.
+        - target: Tiene que estar al caer.
+          meaning: It should be here any moment.
+    ask-last-service:
+      intent: ask_last_service
+      target: ¿A qué hora sale el último?
+      english: When does the last one leave?
+      responses:
+        - target: A las once y media.
+          meaning: At half past eleven.
+        - target: Ya ha salido.
+          meaning: It has already left.
     how-often-come:
+      answerInput: number
       target: ¿Cada cuánto pasa?
       english: How often does it come?
       responses:
@@ -152,14 +251,16 @@ sections:
         - target: Hoy es festivo, cada media hora.
           meaning: It’s a holiday today, so every half hour.
     twenty-seven-gone-yet:
-      target: ¿Ha pasado ya el veintisiete?
-      english: Has the twenty-seven gone yet?
+      target: ¿Ha pasado ya el {number}?
+      english: Has the number {number} gone yet?
+      slots: {number: number=27}
       responses:
         - target: Acaba de pasar.
           meaning: It’s just gone.
         - target: No, está al llegar.
           meaning: No, it’s due any moment.
     what-time-metro-close:
+      answerInput: time
       target: ¿A qué hora cierra el metro?
       english: What time does the metro close?
       responses:
@@ -175,15 +276,17 @@ sections:
           meaning: Yes, they leave from the square.
         - target: Solo viernes y sábados.
           meaning: Only on Fridays and Saturdays.
-    which-bay-coach-leave:
-      target: ¿De qué dársena sale el autocar?
-      english: Which bay does the coach leave from?
+  Getting on:
+    confirm-bus:
+      intent: confirm_bus
+      target: ¿Este autobús va {place}?
+      english: Does this bus go {place}?
+      slots: {place: to_place}
       responses:
-        - target: De la doce.
-          meaning: From bay twelve.
-        - target: Sale en pantalla diez minutos antes.
-          meaning: It comes up on screen ten minutes before.
-  On board:
+        - target: Sí, le deja cerca.
+          meaning: Yes, it drops you nearby.
+        - target: No, es el de la acera de enfrente.
+          meaning: No, it’s the one across the road.
     go-past-railway-station:
       target: ¿Pasa por la estación de tren?
       english: Do you go past the railway station?
@@ -192,14 +295,6 @@ sections:
           meaning: Yes, hop on.
         - target: No, coja el que viene detrás.
           meaning: No, take the one behind.
-    tell-when-get:
-      target: ¿Me avisa cuando lleguemos?
-      english: Could you tell me when we get there?
-      responses:
-        - target: Sí, quédese cerca.
-          meaning: Yes, stay close by.
-        - target: Es el final de la línea.
-          meaning: It’s the end of the line.
     suitcase-go-hold:
       speakerRole: staff
       target: La maleta tiene que ir abajo.
@@ -210,6 +305,7 @@ sections:
         - target: ¿Puedo subir la mochila?
           meaning: Can I bring my rucksack on?
     put-ramp-out:
+      intent: ask_bus_ramp
       target: ¿Puede sacar la rampa?
       english: Could you put the ramp out?
       responses:
@@ -218,6 +314,7 @@ sections:
         - target: No funciona; aviso al siguiente.
           meaning: It’s broken; I’ll alert the next bus.
     get-without-folding-pushchair:
+      intent: ask_pushchair_on_bus
       target: ¿Puedo subir con el carrito abierto?
       english: Can I get on without folding the pushchair?
       responses:
@@ -225,6 +322,16 @@ sections:
           meaning: Yes, put the brake on.
         - target: Ya van dos, tiene que plegarlo.
           meaning: There are two on already, you’ll have to fold it.
+  On board:
+    tell-when-get:
+      intent: ask_tell_stop
+      target: ¿Me avisa cuando lleguemos?
+      english: Could you tell me when we get there?
+      responses:
+        - target: Sí, quédese cerca.
+          meaning: Yes, stay close by.
+        - target: Es el final de la línea.
+          meaning: It’s the end of the line.
     move-down-inside:
       speakerRole: staff
       target: Pasen al fondo, por favor.
@@ -252,6 +359,7 @@ sections:
         - target: No, gracias, me bajo ya.
           meaning: No thanks, I’m just getting off.
     seat-stand-long:
+      intent: ask_priority_seat
       target: ¿Me deja el asiento? No puedo ir de pie.
       english: Could I have your seat? I can’t stand for long.
       responses:
@@ -276,6 +384,15 @@ sections:
           meaning: Here’s my card.
         - target: He pagado con el móvil.
           meaning: I paid with my phone.
+    announce-getting-off:
+      intent: announce_getting_off
+      target: Perdone, me bajo aquí.
+      english: Excuse me, this is my stop.
+      responses:
+        - target: Pase, pase.
+          meaning: Go ahead.
+        - target: Yo también me bajo.
+          meaning: I’m getting off too.
   Problems:
     barrier-won-let-through:
       target: El torno no me deja pasar.
@@ -286,11 +403,17 @@ sections:
         - target: Su billete no vale para esta zona.
           meaning: Your ticket isn’t valid for this zone.
     machine-swallowed-money:
+      intent: report_ticket_machine
       target: La máquina se ha tragado el dinero.
       english: The machine has swallowed my money.
       responses:
         - target: ¿Cuál ha sido?
           meaning: Which one was it?
+          answers:
+            - target: Esa de ahí.
+              english: That one there.
+            - target: Venga, se la enseño.
+              english: Come, I’ll show you.
         - target: Rellene este impreso.
           meaning: Fill in this form.
     missed-stop:
@@ -326,6 +449,7 @@ sections:
         - target: Aquí ninguna; en la siguiente estación, sí.
           meaning: None here, but the next station has one.
     where-lost-property:
+      intent: ask_lost_property
       target: ¿Dónde está la oficina de objetos perdidos?
       english: Where is lost property?
       responses:
@@ -333,6 +457,12 @@ sections:
           meaning: At the central station.
         - target: ¿Qué ha perdido?
           meaning: What have you lost?
+          answers:
+            - target: He perdido {belonging}.
+              english: I’ve lost {belonging}.
+              slots: {belonging: belonging=phone}
+            - target: Le enseño una foto.
+              english: I’ll show you a photo.
     bus-terminates-here:
       speakerRole: staff
       target: Este autobús termina aquí.

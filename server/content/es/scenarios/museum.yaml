@@ -1,15 +1,21 @@
 note: >-
-  Greet the attendant and have your ticket ready, with ID if it is in your name or reduced.
-  Many museums close on Mondays and have free periods, while the famous monuments sell timed
-  tickets well ahead. In churches, cover your shoulders and keep clear of services.
+  Greet the attendant and have your ticket ready, with ID if it is in your name or reduced. Many museums close on Mondays and have free
+  periods, while the famous monuments sell timed tickets well ahead. In churches, cover your shoulders and keep clear of services.
 sections:
   Tickets:
     two-tickets:
-      target: Dos entradas, por favor.
-      english: Two tickets, please.
+      answerInput: price
+      target: '{entries}, por favor.'
+      english: '{entries}, please.'
+      slots: {entries: admission_count}
       responses:
-        - target: ¿Generales o reducidas?
+        - target: ¿Tarifa general o reducida?
           meaning: Full price or reduced?
+          answers:
+            - target: General.
+              english: Full price.
+            - target: Reducida.
+              english: Reduced.
         - target: El próximo pase es a las cuatro.
           meaning: The next slot is at four.
     already-ticket:
@@ -37,53 +43,14 @@ sections:
           meaning: Only for the last slot.
         - target: Están agotadas.
           meaning: They’re sold out.
-    student-discount:
-      target: ¿Hay descuento para estudiantes?
-      english: Is there a student discount?
-      responses:
-        - target: Sí, con el carné.
-          meaning: Yes, with your card.
-        - target: Solo hasta los veinticinco años.
-          meaning: Only up to age twenty-five.
-    pensioners-pay-less:
-      target: ¿Los jubilados pagan menos?
-      english: Do pensioners pay less?
-      responses:
-        - target: La mitad, desde los sesenta y cinco.
-          meaning: Half, from sixty-five.
-        - target: Solo los de la Unión Europea.
-          meaning: Only those from the EU.
-    up-what-age-children:
-      target: ¿Hasta qué edad entran gratis los niños?
-      english: Up to what age are children free?
-      responses:
-        - target: Hasta los doce.
-          meaning: Up to twelve.
-        - target: Solo los menores de seis.
-          meaning: Only under-sixes.
-    disabled-companion-pay:
-      target: Tengo una discapacidad, ¿paga mi acompañante?
-      english: I’m disabled. Does my companion pay?
-      responses:
-        - target: No, entra gratis.
-          meaning: No, they get in free.
-        - target: ¿Tiene algún documento que lo acredite?
-          meaning: Do you have any proof?
-    time-when-entry-free:
-      target: ¿Hay algún horario gratuito?
-      english: Is there a time when entry is free?
-      responses:
-        - target: Los domingos por la tarde.
-          meaning: On Sunday afternoons.
-        - target: Sí, pero hay que reservar.
-          meaning: Yes, but you have to book.
     which-country:
       speakerRole: staff
       target: ¿De qué país viene?
       english: Which country are you from?
       responses:
-        - target: Del Reino Unido.
-          meaning: From the United Kingdom.
+        - target: '{origin}.'
+          meaning: '{origin}.'
+          slots: {origin: from_country}
         - target: De Irlanda.
           meaning: From Ireland.
     include-temporary-exhibition:
@@ -103,6 +70,7 @@ sections:
         - target: Pregunte en taquilla si se la cambian.
           meaning: Ask at the desk if they’ll change it.
     when-last-entry:
+      intent: ask_last_entry
       target: ¿A qué hora es el último acceso?
       english: When is last entry?
       responses:
@@ -110,6 +78,76 @@ sections:
           meaning: An hour before closing.
         - target: Ya no se puede entrar.
           meaning: It’s too late to go in.
+    buy-museum-tickets:
+      intent: buy_museum_tickets
+      target: '{adults}, por favor.'
+      english: '{adults}, please.'
+      slots: {adults: adult_count}
+      responses:
+        - target: Son doce euros por persona.
+          meaning: It’s twelve euros per person.
+        - target: Hoy la entrada es gratuita.
+          meaning: Entry is free today.
+    state-online-booking:
+      intent: state_online_booking
+      target: He reservado por internet.
+      english: I’ve booked online.
+      responses:
+        - target: Enséñeme el código.
+          meaning: Show me the code.
+        - target: Vaya directamente al control.
+          meaning: Go straight to the ticket check.
+  Discounts:
+    student-discount:
+      intent: ask_student_discount
+      target: ¿Hay descuento para estudiantes?
+      english: Is there a student discount?
+      responses:
+        - target: Sí, con el carné.
+          meaning: Yes, with your card.
+        - target: Solo hasta los veinticinco años.
+          meaning: Only up to age twenty-five.
+    pensioners-pay-less:
+      intent: ask_senior_discount
+      target: ¿Los jubilados pagan menos?
+      english: Do pensioners pay less?
+      responses:
+        - target: La mitad, desde los sesenta y cinco.
+          meaning: Half, from sixty-five.
+        - target: Solo los de la Unión Europea.
+          meaning: Only those from the EU.
+    up-what-age-children:
+      intent: ask_children_free
+      answerInput: number
+      target: ¿Hasta qué edad entran gratis los niños?
+      english: Up to what age are children free?
+      responses:
+        - target: Hasta los doce.
+          meaning: Up to twelve.
+        - target: Solo los menores de seis.
+          meaning: Only under-sixes.
+    disabled-companion-pay:
+      intent: ask_companion_free
+      target: Tengo una discapacidad, ¿paga mi acompañante?
+      english: I’m disabled. Does my companion pay?
+      responses:
+        - target: No, entra gratis.
+          meaning: No, they get in free.
+        - target: ¿Tiene algún documento que lo acredite?
+          meaning: Do you have any proof?
+          answers:
+            - target: Sí, aquí tiene.
+              english: Yes, here you are.
+            - target: No lo llevo encima.
+              english: I don’t have it on me.
+    time-when-entry-free:
+      target: ¿Hay algún horario gratuito?
+      english: Is there a time when entry is free?
+      responses:
+        - target: Los domingos por la tarde.
+          meaning: On Sunday afternoons.
+        - target: Sí, pero hay que reservar.
+          meaning: Yes, but you have to book.
   Going in:
     must-leave-rucksack-cloakroom:
       speakerRole: staff
@@ -139,6 +177,7 @@ sections:
         - target: No, gracias, voy por mi cuenta.
           meaning: No thanks, I’ll go round on my own.
     guided-tours-english:
+      intent: ask_guided_tour_time
       target: ¿Hay visitas guiadas en inglés?
       english: Are there guided tours in English?
       responses:
@@ -152,9 +191,15 @@ sections:
       responses:
         - target: ¿En qué idioma?
           meaning: In which language?
+          answers:
+            - target: En inglés.
+              english: In English.
+            - target: En español.
+              english: In Spanish.
         - target: Se descarga con este código.
           meaning: You download it with this code.
     how-long-take-see:
+      answerInput: number
       target: ¿Cuánto se tarda en verlo todo?
       english: How long does it take to see everything?
       responses:
@@ -163,6 +208,7 @@ sections:
         - target: Con calma, toda la mañana.
           meaning: At an easy pace, all morning.
     route-wheelchair-accessible:
+      intent: ask_step_free_route
       target: ¿El recorrido es accesible en silla de ruedas?
       english: Is the route wheelchair accessible?
       responses:
@@ -186,7 +232,34 @@ sections:
           meaning: Yes, if you get your ticket stamped.
         - target: No, vale para una sola vez.
           meaning: No, it’s valid only once.
-  Inside:
+    ask-audio-guide:
+      intent: ask_audio_guide
+      target: ¿Tienen audioguía en inglés?
+      english: Do you have an audio guide in English?
+      responses:
+        - target: Sí, son cinco euros.
+          meaning: Yes, it’s five euros.
+        - target: Se descarga en el móvil.
+          meaning: You download it to your phone.
+    ask-cloakroom:
+      intent: ask_cloakroom
+      target: ¿Dónde está el guardarropa?
+      english: Where’s the cloakroom?
+      responses:
+        - target: Detrás de las taquillas.
+          meaning: Behind the ticket desks.
+        - target: No hay; lleve la mochila delante.
+          meaning: There isn’t one; wear your rucksack on your front.
+    ask-borrow-wheelchair:
+      intent: ask_borrow_wheelchair
+      target: ¿Me pueden prestar una silla de ruedas?
+      english: Can I borrow a wheelchair?
+      responses:
+        - target: Sí, déjeme un documento.
+          meaning: Yes, leave me some ID.
+        - target: Ahora están todas en uso.
+          meaning: They’re all in use at the moment.
+  Getting around:
     where-visit-start:
       target: ¿Por dónde empieza la visita?
       english: Where does the visit start?
@@ -195,15 +268,8 @@ sections:
           meaning: This way, follow the arrows.
         - target: Arriba, y luego va bajando.
           meaning: At the top, then you work down.
-    take-photos:
-      target: ¿Se pueden hacer fotos?
-      english: Can I take photos?
-      responses:
-        - target: Sí, pero sin flash.
-          meaning: Yes, but no flash.
-        - target: En esta sala, no.
-          meaning: Not in this room.
     short-time-what-shouldn:
+      intent: ask_museum_highlights
       target: Tengo poco tiempo, ¿qué no debo perderme?
       english: I’m short of time. What shouldn’t I miss?
       responses:
@@ -212,6 +278,7 @@ sections:
         - target: Lo mejor está en la primera planta.
           meaning: The best is on the first floor.
     which-room-work:
+      answerInput: number
       target: ¿En qué sala está esta obra?
       english: Which room is this work in?
       responses:
@@ -219,22 +286,6 @@ sections:
           meaning: In the one at the end.
         - target: Está prestada a otro museo.
           meaning: It’s on loan to another museum.
-    what-century:
-      target: ¿De qué siglo es?
-      english: What century is it from?
-      responses:
-        - target: Del dieciséis.
-          meaning: The sixteenth.
-        - target: No se sabe con certeza.
-          meaning: Nobody knows for certain.
-    original:
-      target: ¿Es el original?
-      english: Is it the original?
-      responses:
-        - target: Sí, recién restaurado.
-          meaning: Yes, newly restored.
-        - target: No, es una réplica.
-          meaning: No, it’s a replica.
     why-room-closed:
       target: ¿Por qué está cerrada esta sala?
       english: Why is this room closed?
@@ -251,6 +302,33 @@ sections:
           meaning: There are benches in the courtyard.
         - target: Le dejo una silla plegable.
           meaning: I’ll lend you a folding stool.
+  Inside:
+    take-photos:
+      intent: ask_photos_allowed
+      target: ¿Se pueden hacer fotos?
+      english: Can I take photos?
+      responses:
+        - target: Sí, pero sin flash.
+          meaning: Yes, but no flash.
+        - target: En esta sala, no.
+          meaning: Not in this room.
+    what-century:
+      answerInput: number
+      target: ¿De qué siglo es?
+      english: What century is it from?
+      responses:
+        - target: Del dieciséis.
+          meaning: The sixteenth.
+        - target: No se sabe con certeza.
+          meaning: Nobody knows for certain.
+    original:
+      target: ¿Es el original?
+      english: Is it the original?
+      responses:
+        - target: Sí, recién restaurado.
+          meaning: Yes, newly restored.
+        - target: No, es una réplica.
+          meaning: No, it’s a replica.
     family-activities:
       target: ¿Tienen actividades para familias?
       english: Do you have family activities?
@@ -332,6 +410,12 @@ sections:
       responses:
         - target: ¿Qué número es?
           meaning: What number is it?
+          answers:
+            - target: La {number}.
+              english: Number {number}.
+              slots: {number: number=12}
+            - target: Esa de ahí.
+              english: That one there.
         - target: Voy a por la llave maestra.
           meaning: I’ll get the master key.
     which-way-exit:

@@ -1,7 +1,6 @@
 note: >-
-  Timetables use the twenty-four-hour clock, but people say “las ocho de la tarde”. “Mediodía”
-  means lunchtime, around two, and “con” separates euros from cents. The Canary Islands are an
-  hour behind the rest of Spain.
+  Timetables use the twenty-four-hour clock, but people say “las ocho de la tarde”. “Mediodía” means lunchtime, around two, and “con”
+  separates euros from cents. The Canary Islands are an hour behind the rest of Spain.
 sections:
   Counting:
     two-three:
@@ -10,6 +9,12 @@ sections:
       responses:
         - target: ¿Tres en total?
           meaning: Three in all?
+          answers:
+            - target: Sí, tres.
+              english: Yes, three.
+            - target: No, {number}.
+              english: No, {number}.
+              slots: {number: number}
         - target: Solo me quedan dos.
           meaning: I only have two left.
     four-five-six:
@@ -18,6 +23,12 @@ sections:
       responses:
         - target: ¿Le pongo seis?
           meaning: Shall I give you six?
+          answers:
+            - target: Sí, por favor.
+              english: Yes, please.
+            - target: No, {number}.
+              english: No, {number}.
+              slots: {number: number}
         - target: Falta uno.
           meaning: There’s one missing.
     seven-eight-nine-ten:
@@ -34,6 +45,11 @@ sections:
       responses:
         - target: ¿Ha dicho dos o doce?
           meaning: Did you say two or twelve?
+          answers:
+            - target: Dos.
+              english: Two.
+            - target: Doce.
+              english: Twelve.
         - target: Quince, de acuerdo.
           meaning: Fifteen, all right.
     sixteen-seventeen-eighteen-nineteen:
@@ -58,6 +74,11 @@ sections:
       responses:
         - target: ¿Sesenta, con seis?
           meaning: Sixty, with a six?
+          answers:
+            - target: Sí, seis, cero.
+              english: Yes, six, zero.
+            - target: 'No, setenta: siete, cero.'
+              english: 'No, seventy: seven, zero.'
         - target: Noventa en total.
           meaning: Ninety in all.
     hundred-two-hundred-five:
@@ -66,10 +87,34 @@ sections:
       responses:
         - target: ¿En billetes de cincuenta?
           meaning: In fifties?
+          answers:
+            - target: Sí, por favor.
+              english: Yes, please.
+            - target: Mejor de veinte.
+              english: Twenties would be better.
         - target: No tengo tanto cambio.
           meaning: I don’t have that much change.
+    count-one-to-five:
+      intent: count_one_to_five
+      target: Uno, dos, tres, cuatro, cinco.
+      english: One, two, three, four, five.
+      responses:
+        - target: Cinco, eso es.
+          meaning: Five, that’s it.
+        - target: Yo cuento cuatro.
+          meaning: I make it four.
+    count-six-to-ten:
+      intent: count_six_to_ten
+      target: Seis, siete, ocho, nueve, diez.
+      english: Six, seven, eight, nine, ten.
+      responses:
+        - target: Están los diez.
+          meaning: All ten are there.
+        - target: Vuelva a contar, por favor.
+          meaning: Count again, please.
   Amounts:
     how-much-altogether:
+      intent: ask_total
       target: ¿Cuánto es en total?
       english: How much is it altogether?
       responses:
@@ -78,6 +123,7 @@ sections:
         - target: Veinticinco justos.
           meaning: Exactly twenty-five.
     show-price-screen:
+      answerInput: price
       target: ¿Me enseña el precio en la pantalla?
       english: Could you show me the price on the screen?
       responses:
@@ -86,6 +132,7 @@ sections:
         - target: Se lo apunto en un papel.
           meaning: I’ll write it on some paper.
     say-sixty-or-seventy:
+      answerInput: number
       target: ¿Ha dicho sesenta o setenta?
       english: Did you say sixty or seventy?
       responses:
@@ -107,9 +154,15 @@ sections:
       responses:
         - target: ¿Corto por aquí?
           meaning: Shall I cut here?
+          answers:
+            - target: Sí, por ahí.
+              english: Yes, there.
+            - target: Un poco menos.
+              english: A little less.
         - target: No lo puedo partir.
           meaning: I can’t split it.
     per-person-or-altogether:
+      intent: ask_per_person
       target: ¿Es por persona o en total?
       english: Is that per person or altogether?
       responses:
@@ -118,6 +171,7 @@ sections:
         - target: Entre todos.
           meaning: For all of you.
     say-number-digit-time:
+      intent: ask_digits_singly
       target: ¿Me dice el número cifra por cifra?
       english: Could you say the number one digit at a time?
       responses:
@@ -125,8 +179,28 @@ sections:
           meaning: Six, zero, nine.
         - target: Se lo escribo, que es largo.
           meaning: I’ll write it, as it’s long.
+    confirm-price:
+      intent: confirm_price
+      target: ¿Ha dicho {amount}?
+      english: Did you say {amount}?
+      slots: {amount: euro_amount}
+      responses:
+        - target: Sí, eso es.
+          meaning: Yes, that’s right.
+        - target: No, se lo escribo.
+          meaning: No, I’ll write it down.
+    ask-floor:
+      intent: ask_floor
+      target: ¿En qué planta está?
+      english: Which floor is it on?
+      responses:
+        - target: En la planta baja.
+          meaning: On the ground floor.
+        - target: En la segunda.
+          meaning: On the second.
   The time:
     what-time:
+      intent: ask_time
       target: ¿Qué hora es?
       english: What time is it?
       responses:
@@ -135,6 +209,7 @@ sections:
         - target: Las cinco menos diez.
           meaning: Ten to five.
     what-time-open:
+      intent: ask_opening_time
       target: ¿A qué hora abren?
       english: What time do you open?
       responses:
@@ -143,6 +218,7 @@ sections:
         - target: A las nueve y media.
           meaning: At half past nine.
     what-time-close:
+      intent: ask_closing_time
       target: ¿A qué hora cierran?
       english: What time do you close?
       responses:
@@ -159,6 +235,7 @@ sections:
         - target: De la tarde, a las veinte horas.
           meaning: In the evening, at twenty hundred hours.
     how-long-wait:
+      intent: ask_wait_time
       target: ¿Cuánto hay que esperar?
       english: How long is the wait?
       responses:
@@ -167,8 +244,10 @@ sections:
         - target: Una hora larga.
           meaning: A good hour.
     running-ten-minutes-late:
-      target: Llego diez minutos tarde.
-      english: I’m running ten minutes late.
+      intent: state_running_late
+      target: Llego {minutes} tarde.
+      english: I’m running {minutes} late.
+      slots: {minutes: minute_count}
       responses:
         - target: Le esperamos.
           meaning: We’ll wait for you.
@@ -179,10 +258,20 @@ sections:
       target: ¿A qué hora le viene bien?
       english: What time suits you?
       responses:
-        - target: Sobre las ocho.
-          meaning: Around eight.
+        - target: '{around}.'
+          meaning: '{around}.'
+          slots: {around: around_time=20:00}
         - target: Lo antes posible.
           meaning: As soon as possible.
+    ask-duration:
+      intent: ask_duration
+      target: ¿Cuánto se tarda?
+      english: How long does it take?
+      responses:
+        - target: Unos veinte minutos.
+          meaning: About twenty minutes.
+        - target: Una hora, por lo menos.
+          meaning: An hour at least.
   Days:
     today-or-tomorrow:
       target: ¿Es hoy o mañana?
@@ -224,3 +313,15 @@ sections:
           meaning: The first of May.
         - target: Estamos a quince de agosto.
           meaning: It’s the fifteenth of August.
+    ask-open-on-day:
+      intent: ask_open_on_day
+      target: ¿Abren {day}?
+      english: Are you open {day}?
+      slots: {day: on_day=sunday}
+      responses:
+        - target: Sí, con el horario de siempre.
+          meaning: Yes, the usual hours.
+        - target: Solo por la mañana.
+          meaning: Only in the morning.
+        - target: No, ese día cerramos.
+          meaning: No, we’re closed that day.

@@ -1,7 +1,6 @@
 note: >-
-  Say “Hola” at the till and pack your own shopping; bags cost a few cents. Use the gloves
-  provided for loose fruit, and check whether you must weigh it yourself. Many branches close
-  on Sundays, and fresh counters use numbered tickets.
+  Say “Hola” at the till and pack your own shopping; bags cost a few cents. Use the gloves provided for loose fruit, and check whether you
+  must weigh it yourself. Many branches close on Sundays, and fresh counters use numbered tickets.
 sections:
   Arriving:
     where-baskets:
@@ -51,6 +50,12 @@ sections:
       responses:
         - target: Sí, dígame.
           meaning: Yes, how can I help?
+          answers:
+            - target: Busco {grocery}.
+              english: I’m looking for {grocery}.
+              slots: {grocery: grocery}
+            - target: ¿Cuánto cuesta esto?
+              english: How much is this?
         - target: No, pregunte a esa chica.
           meaning: No, ask that young woman.
     fresh-milk:
@@ -86,6 +91,7 @@ sections:
         - target: No, pero vendemos hielo.
           meaning: No, but we sell ice.
     looking-nappies-wipes:
+      intent: ask_baby_products
       target: Busco pañales y toallitas.
       english: I’m looking for nappies and wipes.
       responses:
@@ -93,6 +99,13 @@ sections:
           meaning: In the baby section.
         - target: ¿De qué talla?
           meaning: What size?
+          answers:
+            - target: De la talla {number}.
+              english: Size {number}.
+              slots: {number: number}
+            - target: Para un bebé de {kilos}.
+              english: For a baby weighing {kilos}.
+              slots: {kilos: body_weight=8}
     which-aisle-toilet-paper:
       target: ¿En qué pasillo está el papel higiénico?
       english: Which aisle is the toilet paper in?
@@ -109,6 +122,42 @@ sections:
           meaning: There are omelettes and salads.
         - target: Sí, y tiene un microondas ahí.
           meaning: Yes, and there’s a microwave there.
+    more-stockroom:
+      target: ¿Les queda más en el almacén?
+      english: Do you have more in the stockroom?
+      responses:
+        - target: Voy a mirar.
+          meaning: I’ll go and look.
+        - target: Llega mañana.
+          meaning: It’s coming in tomorrow.
+    sell-batteries:
+      target: ¿Venden pilas?
+      english: Do you sell batteries?
+      responses:
+        - target: Pídalas en caja.
+          meaning: Ask for them at the till.
+        - target: No, en la ferretería.
+          meaning: No, try the hardware shop.
+    ask-find-food:
+      intent: ask_find_food
+      target: ¿Dónde puedo encontrar {grocery}?
+      english: Where can I find {grocery}?
+      slots: {grocery: grocery}
+      responses:
+        - target: En el tercer pasillo.
+          meaning: In the third aisle.
+        - target: Aquí no vendemos.
+          meaning: We don’t sell that here.
+    ask-reach-shelf:
+      intent: ask_reach_shelf
+      target: ¿Me alcanza eso, por favor?
+      english: Could you reach that for me, please?
+      responses:
+        - target: Claro, tome.
+          meaning: Of course, here you are.
+        - target: No llego; aviso a un empleado.
+          meaning: I can’t reach; I’ll get a member of staff.
+  Choosing:
     which-oil-best-salad:
       target: ¿Qué aceite es mejor para ensalada?
       english: Which oil is best for salad?
@@ -133,24 +182,43 @@ sections:
           meaning: Washing machine detergent.
         - target: Ni uno ni otro, eso es lejía.
           meaning: Neither, that’s bleach.
-    more-stockroom:
-      target: ¿Les queda más en el almacén?
-      english: Do you have more in the stockroom?
+    take-just:
+      target: ¿Puedo coger solo una lata?
+      english: Can I take just one can?
       responses:
-        - target: Voy a mirar.
-          meaning: I’ll go and look.
-        - target: Llega mañana.
-          meaning: It’s coming in tomorrow.
-    sell-batteries:
-      target: ¿Venden pilas?
-      english: Do you sell batteries?
+        - target: Sí, se venden sueltas.
+          meaning: Yes, they’re sold singly.
+        - target: No, va el paquete entero.
+          meaning: No, it’s the whole pack.
+    when-use-date:
+      intent: ask_use_by_date
+      target: ¿Cuándo caduca?
+      english: When is the use-by date?
       responses:
-        - target: Pídalas en caja.
-          meaning: Ask for them at the till.
-        - target: No, en la ferretería.
-          meaning: No, try the hardware shop.
+        - target: El día quince.
+          meaning: On the fifteenth.
+        - target: Hoy, por eso está rebajado.
+          meaning: Today, that’s why it’s reduced.
+    how-offer-work:
+      target: ¿Cómo funciona esta oferta?
+      english: How does this offer work?
+      responses:
+        - target: La segunda unidad, a mitad de precio.
+          meaning: The second one is half price.
+        - target: Es solo para socios.
+          meaning: It’s for members only.
+    ask-water-still:
+      intent: ask_water_still
+      target: ¿Esta agua es con gas o sin gas?
+      english: Is this water still or sparkling?
+      responses:
+        - target: Sin gas.
+          meaning: Still.
+        - target: Con gas; la otra está abajo.
+          meaning: Sparkling; the other kind is below.
   Fresh counters:
     weigh-fruit:
+      intent: ask_weigh_produce
       target: ¿Tengo que pesar la fruta?
       english: Do I have to weigh the fruit?
       responses:
@@ -167,6 +235,7 @@ sections:
         - target: Ahora pongo más.
           meaning: I’ll put more out now.
     what-number:
+      answerInput: number
       target: ¿Por qué número van?
       english: What number are you on?
       responses:
@@ -175,13 +244,25 @@ sections:
         - target: No hay nadie, dígame.
           meaning: There’s nobody waiting, go ahead.
     two-hundred-grams-cooked:
-      target: Doscientos gramos de jamón cocido.
-      english: Two hundred grams of cooked ham.
+      intent: order_deli_weight
+      target: '{weight} de {deli}.'
+      english: '{weight} of {deli}.'
+      slots: {weight: weight=200, deli: deli_food}
       responses:
-        - target: ¿En lonchas finas?
-          meaning: Thinly sliced?
-        - target: ¿Del que está de oferta?
-          meaning: The one on offer?
+        - target: ¿Algo más?
+          meaning: Anything else?
+          answers:
+            - target: Nada más, gracias.
+              english: Nothing else, thank you.
+            - target: Sí, un poco de eso.
+              english: Yes, a little of that.
+        - target: ¿De lo que está de oferta?
+          meaning: The kind that’s on offer?
+          answers:
+            - target: Sí, por favor.
+              english: Yes, please.
+            - target: No, de eso de ahí.
+              english: No, that one there.
     little-over-shall-leave:
       speakerRole: staff
       target: Se pasa un poco, ¿se lo dejo?
@@ -197,34 +278,16 @@ sections:
       responses:
         - target: ¿Finos, para la plancha?
           meaning: Thin, for the griddle?
+          answers:
+            - target: Sí, finos.
+              english: Yes, thin.
+            - target: No, más gruesos.
+              english: No, thicker.
         - target: Solo las tengo en bandeja.
           meaning: I only have them pre-packed.
-    take-just:
-      target: ¿Puedo coger solo una lata?
-      english: Can I take just one can?
-      responses:
-        - target: Sí, se venden sueltas.
-          meaning: Yes, they’re sold singly.
-        - target: No, va el paquete entero.
-          meaning: No, it’s the whole pack.
-    when-use-date:
-      target: ¿Cuándo caduca?
-      english: When is the use-by date?
-      responses:
-        - target: El día quince.
-          meaning: On the fifteenth.
-        - target: Hoy, por eso está rebajado.
-          meaning: Today, that’s why it’s reduced.
-    how-offer-work:
-      target: ¿Cómo funciona esta oferta?
-      english: How does this offer work?
-      responses:
-        - target: La segunda unidad, a mitad de precio.
-          meaning: The second one is half price.
-        - target: Es solo para socios.
-          meaning: It’s for members only.
   At the till:
     till-open:
+      intent: ask_till_open
       target: ¿Está abierta esta caja?
       english: Is this till open?
       responses:
@@ -310,8 +373,37 @@ sections:
           meaning: Of course, go ahead.
         - target: Hay una caja rápida allí.
           meaning: There’s an express till over there.
+    ask-carrier-bag:
+      intent: ask_carrier_bag
+      target: Una bolsa, por favor.
+      english: A bag, please.
+      responses:
+        - target: Son quince céntimos.
+          meaning: That’s fifteen cents.
+        - target: ¿De papel o de plástico?
+          meaning: Paper or plastic?
+          answers:
+            - target: De papel.
+              english: Paper.
+            - target: De plástico.
+              english: Plastic.
+    decline-carrier-bag:
+      intent: decline_carrier_bag
+      target: No necesito bolsa.
+      english: I don’t need a bag.
+      responses:
+        - target: Muy bien.
+          meaning: All right.
+        - target: ¿Efectivo o tarjeta?
+          meaning: Cash or card?
+          answers:
+            - target: Con tarjeta.
+              english: By card.
+            - target: En efectivo.
+              english: In cash.
   Problems:
     shelf-showed-different-price:
+      intent: report_wrong_price
       target: En el estante ponía otro precio.
       english: The shelf showed a different price.
       responses:
@@ -333,6 +425,11 @@ sections:
       responses:
         - target: ¿Trae el tique?
           meaning: Do you have the receipt?
+          answers:
+            - target: Sí, aquí tiene.
+              english: Yes, here you are.
+            - target: No, lo he perdido.
+              english: No, I’ve lost it.
         - target: Coja otro, sin problema.
           meaning: Take another, no problem.
     self-checkout-frozen:
@@ -343,3 +440,12 @@ sections:
           meaning: Wait, I’ll swipe my card.
         - target: Quite la bolsa un momento.
           meaning: Lift the bag off for a moment.
+    ask-self-checkout-help:
+      intent: ask_self_checkout_help
+      target: ¿Me ayuda con la caja automática?
+      english: Could you help me with the self-checkout?
+      responses:
+        - target: Sí, pase el código por aquí.
+          meaning: Yes, scan the barcode here.
+        - target: Un momento, ahora voy.
+          meaning: One moment, I’m coming.

@@ -1,8 +1,7 @@
 note: >-
-  Find a gap at the counter, say “Hola” and order drinks first, then food a few plates at a
-  time. A tapa is a small portion, while a “media” and a “ración” are for sharing; in the
-  Basque Country you order pintxos instead. Pay on leaving, and expect a free tapa only in
-  some towns, such as Granada.
+  Find a gap at the counter, say “Hola” and order drinks first, then food a few plates at a time. A tapa is a small portion, while a “media”
+  and a “ración” are for sharing; in the Basque Country you order pintxos instead. Pay on leaving, and expect a free tapa only in some
+  towns, such as Granada.
 sections:
   Arriving:
     here-tapas-or-meal:
@@ -15,6 +14,7 @@ sections:
         - target: Para comer, en mesa.
           meaning: For a meal, at a table.
     squeeze-here:
+      isKeyPhrase: true
       target: ¿Nos podemos poner en este hueco?
       english: Can we squeeze in here?
       responses:
@@ -31,6 +31,8 @@ sections:
         - target: En mesa, solo raciones.
           meaning: Only full portions at tables.
     tapa-come-drink:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: ¿La tapa viene con la bebida?
       english: Does a tapa come with the drink?
       responses:
@@ -49,6 +51,8 @@ sections:
         - target: Media, para los dos.
           meaning: A half, for the two of us.
     what-cabinet:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: ¿Qué es eso de la vitrina?
       english: What’s that in the cabinet?
       responses:
@@ -57,19 +61,34 @@ sections:
         - target: Oreja de cerdo.
           meaning: Pig’s ear.
     give-three-tapas-choice:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Pónganos tres tapas, las que usted quiera.
       english: Give us three tapas, your choice.
       responses:
         - target: ¿Comen de todo?
           meaning: Do you eat everything?
+          answers:
+            - target: Sí, de todo.
+              english: Yes, everything.
+            - target: Nada que lleve {food}.
+              english: Nothing with {food} in it.
+              slots: {food: food=meat}
         - target: Les saco dos calientes y una fría.
           meaning: I’ll bring two hot and one cold.
     portion-potatoes-spicy-sauce:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Una de bravas.
       english: A portion of potatoes in spicy sauce.
       responses:
         - target: ¿Con alioli también?
           meaning: With aioli too?
+          answers:
+            - target: Sí, por favor.
+              english: Yes, please.
+            - target: No, gracias.
+              english: No, thank you.
         - target: Pican bastante, le aviso.
           meaning: They’re pretty hot, I warn you.
     what-croquettes:
@@ -86,8 +105,18 @@ sections:
       responses:
         - target: ¿De bellota?
           meaning: Acorn-fed?
+          answers:
+            - target: Sí, de bellota.
+              english: Yes, acorn-fed.
+            - target: No, del más económico.
+              english: No, the cheaper one.
         - target: ¿Con pan con tomate?
           meaning: With tomato bread?
+          answers:
+            - target: Sí, por favor.
+              english: Yes, please.
+            - target: No, gracias.
+              english: No, thank you.
     fresh-anchovies-fried-or:
       target: ¿Los boquerones son fritos o en vinagre?
       english: Are the fresh anchovies fried or pickled?
@@ -113,6 +142,7 @@ sections:
         - target: Sí, bien hecha.
           meaning: Yes, cooked through.
     how-many-come-portion:
+      answerInput: number
       target: ¿Cuántas vienen en la ración?
       english: How many come in a portion?
       responses:
@@ -154,6 +184,12 @@ sections:
           meaning: It’s coming right now.
         - target: No la tengo apuntada, ¿cuál era?
           meaning: I don’t have it down. Which was it?
+          answers:
+            - target: 'Era esto: {dish}.'
+              english: 'It was this: {dish}.'
+              slots: {dish: dish}
+            - target: Se la señalo en la carta.
+              english: I’ll point to it on the menu.
     where-put-cocktail-sticks:
       target: ¿Dónde dejo los palillos?
       english: Where do I put the cocktail sticks?

@@ -1,11 +1,10 @@
 note: >-
-  A green light means that the taxi is free; at a rank, take the first in line. Greet the
-  driver and give the street before the number, or show it on your phone. Fares are metered,
-  with supplements or fixed airport fares displayed inside, and rounding up is enough of a
-  tip.
+  A green light means that the taxi is free; at a rank, take the first in line. Greet the driver and give the street before the number, or
+  show it on your phone. Fares are metered, with supplements or fixed airport fares displayed inside, and rounding up is enough of a tip.
 sections:
   Finding a taxi:
     where-taxi-rank:
+      intent: ask_taxi_rank
       target: ¿Dónde hay una parada de taxis?
       english: Where is there a taxi rank?
       responses:
@@ -39,14 +38,17 @@ sections:
         - target: No, es para otra persona.
           meaning: No, it’s for someone else.
     five-fit:
-      target: Somos cinco, ¿cabemos?
-      english: There are five of us. Will we fit?
+      intent: ask_taxi_capacity
+      target: Somos {group}, ¿cabemos?
+      english: There are {group} of us. Will we fit?
+      slots: {group: group_size=5}
       responses:
-        - target: Sí, tengo seis plazas.
-          meaning: Yes, I have six seats.
-        - target: No, necesitan uno grande.
-          meaning: No, you need a big one.
+        - target: Sí, caben todos.
+          meaning: Yes, you’ll all fit.
+        - target: No, necesitan otro taxi más.
+          meaning: No, you’ll need another taxi as well.
     child-seat:
+      intent: ask_taxi_child_seat
       target: ¿Lleva silla para niños?
       english: Do you have a child seat?
       responses:
@@ -55,6 +57,7 @@ sections:
         - target: No, hay que pedirla antes.
           meaning: No, you have to request one ahead.
     need-wheelchair-accessible-taxi:
+      intent: ask_wheelchair_taxi
       target: Necesito un taxi adaptado.
       english: I need a wheelchair-accessible taxi.
       responses:
@@ -78,6 +81,31 @@ sections:
           meaning: Leave them, I’ll put them in.
         - target: Ya está abierto.
           meaning: It’s already open.
+    ask-call-taxi:
+      intent: ask_call_taxi
+      target: ¿Me puede pedir un taxi?
+      english: Could you call me a taxi?
+      responses:
+        - target: Sí, tarda unos diez minutos.
+          meaning: Yes, it’ll be about ten minutes.
+        - target: No hace falta, hay una parada enfrente.
+          meaning: There’s no need, there’s a rank opposite.
+    book-taxi:
+      intent: book_taxi
+      target: Quería un taxi {date} {time}.
+      english: I’d like a taxi {date} {time}.
+      slots: {date: for_day=tomorrow, time: at_time=06:00}
+      responses:
+        - target: ¿Dónde le recogemos?
+          meaning: Where shall we pick you up?
+          answers:
+            - target: En {address}.
+              english: At {address}.
+              slots: {address: address}
+            - target: En la puerta del hotel.
+              english: At the hotel entrance.
+        - target: No hacemos reservas; llame un rato antes.
+          meaning: We don’t take bookings; call a little beforehand.
   Setting off:
     where-going:
       speakerRole: staff
@@ -86,11 +114,14 @@ sections:
       responses:
         - target: A este hotel, por favor.
           meaning: To this hotel, please.
-        - target: A la estación de tren.
-          meaning: To the railway station.
+        - target: '{place}.'
+          meaning: '{place}.'
+          slots: {place: to_place}
     take-address:
-      target: Lléveme a esta dirección, por favor.
-      english: Take me to this address, please.
+      intent: ride_to_address
+      target: Lléveme a {address}, por favor.
+      english: Take me to {address}, please.
+      slots: {address: address}
       responses:
         - target: Muy bien, sé dónde es.
           meaning: Fine, I know where it is.
@@ -102,9 +133,21 @@ sections:
       responses:
         - target: ¿A qué terminal?
           meaning: Which terminal?
+          answers:
+            - target: A la terminal {number}.
+              english: Terminal {number}.
+              slots: {number: number=1}
+            - target: No lo sé.
+              english: I don’t know.
         - target: ¿Con qué compañía vuela?
           meaning: Which airline are you flying with?
+          answers:
+            - target: Se lo enseño en el móvil.
+              english: I’ll show you on my phone.
+            - target: Se lo escribo.
+              english: I’ll write it down for you.
     roughly-how-much:
+      intent: ask_taxi_fare
       target: ¿Cuánto costará, más o menos?
       english: Roughly how much will it be?
       responses:
@@ -129,6 +172,7 @@ sections:
         - target: Hoy no me va el datáfono.
           meaning: My card reader isn’t working today.
     put-meter:
+      intent: ask_taxi_meter
       target: ¿Puede poner el taxímetro?
       english: Could you put the meter on?
       responses:
@@ -137,6 +181,7 @@ sections:
         - target: Este trayecto tiene precio fijo.
           meaning: This journey has a fixed price.
     how-long-take:
+      answerInput: number
       target: ¿Cuánto tardaremos?
       english: How long will it take us?
       responses:
@@ -161,6 +206,21 @@ sections:
           meaning: Done.
         - target: Este no engancha.
           meaning: This one won’t fasten.
+    ride-to-place:
+      intent: ride_to_place
+      target: Vamos {place}, por favor.
+      english: '{place}, please.'
+      slots: {place: to_place=airport}
+      responses:
+        - target: Muy bien, vamos allá.
+          meaning: All right, off we go.
+        - target: ¿Tiene la dirección exacta?
+          meaning: Do you have the exact address?
+          answers:
+            - target: Se lo enseño en el móvil.
+              english: I’ll show you on my phone.
+            - target: No, no la tengo.
+              english: No, I don’t have it.
   On the way:
     shall-take-motorway-or:
       speakerRole: staff
@@ -187,6 +247,11 @@ sections:
           meaning: Yes, close the window.
         - target: ¿Así o más fuerte?
           meaning: Like that, or stronger?
+          answers:
+            - target: Así está bien.
+              english: That’s fine.
+            - target: Más fuerte, por favor.
+              english: Stronger, please.
     turn-radio-down:
       target: ¿Puede bajar la radio?
       english: Could you turn the radio down?
@@ -203,6 +268,11 @@ sections:
           meaning: Yes, open the window a little.
         - target: ¿Quiere que pare?
           meaning: Do you want me to stop?
+          answers:
+            - target: Sí, por favor.
+              english: Yes, please.
+            - target: No, no hace falta.
+              english: No, there’s no need.
     stop-cash-machine:
       target: ¿Podemos parar en un cajero?
       english: Can we stop at a cash machine?
@@ -219,6 +289,11 @@ sections:
           meaning: Tell me where.
         - target: ¿Está ya en la calle?
           meaning: Are they outside already?
+          answers:
+            - target: Sí, nos está esperando.
+              english: Yes, they’re waiting for us.
+            - target: No, ahora le aviso.
+              english: No, I’ll let them know now.
     why-going-way:
       target: ¿Por qué vamos por aquí?
       english: Why are we going this way?
@@ -237,6 +312,7 @@ sections:
         - target: No, vengo a menudo.
           meaning: No, I come often.
     wait-five-minutes:
+      intent: ask_taxi_wait
       target: ¿Me espera cinco minutos?
       english: Could you wait five minutes for me?
       responses:
@@ -244,6 +320,24 @@ sections:
           meaning: Yes, but the meter keeps running.
         - target: Aquí no puedo esperar.
           meaning: I can’t wait here.
+    ask-drive-slower:
+      intent: ask_drive_slower
+      target: ¿Puede ir más despacio, por favor?
+      english: Could you slow down, please?
+      responses:
+        - target: Sí, perdone.
+          meaning: Yes, sorry.
+        - target: Claro, no hay prisa.
+          meaning: Of course, there’s no hurry.
+    ask-pull-over:
+      intent: ask_pull_over
+      target: Pare, por favor. Tengo ganas de vomitar.
+      english: Please pull over. I feel sick.
+      responses:
+        - target: Paro ahora mismo.
+          meaning: I’m stopping right now.
+        - target: Aquí no puedo; tome esta bolsa.
+          meaning: I can’t here; take this bag.
   Arriving and paying:
     whereabouts-shall-drop:
       speakerRole: staff
@@ -255,6 +349,7 @@ sections:
         - target: Pasado el semáforo.
           meaning: Just past the lights.
     stop-here:
+      intent: ask_stop_here
       target: Pare aquí, por favor.
       english: Stop here, please.
       responses:
@@ -271,6 +366,7 @@ sections:
         - target: La entrada está a la vuelta.
           meaning: The entrance is round the corner.
     what-meter:
+      answerInput: price
       target: ¿Cuánto marca?
       english: What’s on the meter?
       responses:
@@ -294,6 +390,11 @@ sections:
           meaning: Yes, I think so.
         - target: No, ¿no tiene algo más pequeño?
           meaning: No, do you have anything smaller?
+          answers:
+            - target: No, ¿puedo pagar con tarjeta?
+              english: No, can I pay by card?
+            - target: Espere, voy a mirar.
+              english: Wait, I’ll look.
     need-receipt:
       speakerRole: staff
       target: ¿Necesita recibo?
@@ -304,6 +405,7 @@ sections:
         - target: No, gracias.
           meaning: No, thank you.
     keep-change:
+      intent: leave_tip
       target: Quédese con el cambio.
       english: Keep the change.
       responses:
@@ -337,10 +439,32 @@ sections:
         - target: Dígame qué ha pasado.
           meaning: Tell me what’s happened.
     left-bag-taxi:
-      target: Me he dejado una bolsa en un taxi.
-      english: I left a bag in a taxi.
+      intent: report_left_in_taxi
+      target: Me he dejado {item} en un taxi.
+      english: I left {item} in a taxi.
+      slots: {item: left_item}
       responses:
         - target: ¿Tiene el número de licencia?
           meaning: Do you have the licence number?
+          answers:
+            - target: Sí, viene en el recibo.
+              english: Yes, it’s on the receipt.
+            - target: No, no lo tengo.
+              english: No, I don’t have it.
         - target: ¿A qué hora y dónde lo cogió?
           meaning: When and where did you take it?
+          answers:
+            - target: '{around}, {near}.'
+              english: '{around}, {near}.'
+              slots: {around: around_time, near: near_place}
+            - target: No me acuerdo.
+              english: I don’t remember.
+    dispute-taxi-fare:
+      intent: dispute_taxi_fare
+      target: Es más de lo que habíamos acordado.
+      english: That’s more than we agreed.
+      responses:
+        - target: Era un precio aproximado.
+          meaning: That was a rough price.
+        - target: Tiene razón, le cobro lo que le dije.
+          meaning: You’re right, I’ll charge what I said.

@@ -1,10 +1,11 @@
 note: >-
-  Book ahead, arrive on time and give your name at reception, as most bodegas show visitors
-  round only in groups. Cellars are cool, so bring a layer. Spitting is perfectly polite, and
-  there is no obligation to buy.
+  Book ahead, arrive on time and give your name at reception, as most bodegas show visitors round only in groups. Cellars are cool, so bring
+  a layer. Spitting is perfectly polite, and there is no obligation to buy.
 sections:
   Arriving:
     booked-tour-tasting:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Tenemos reservada una visita con cata.
       english: We’ve booked a tour and tasting.
       responses:
@@ -12,7 +13,14 @@ sections:
           meaning: We start in five minutes.
         - target: ¿En español o en inglés?
           meaning: In Spanish or in English?
+          answers:
+            - target: En inglés.
+              english: In English.
+            - target: En español.
+              english: In Spanish.
     taste-without-taking-tour:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: ¿Se puede catar sin hacer la visita?
       english: Can we taste without taking the tour?
       responses:
@@ -21,6 +29,8 @@ sections:
         - target: No, solo con la visita.
           meaning: No, only with the tour.
     how-many-wines-taste:
+      isKeyPhrase: true
+      answerInput: number
       target: ¿Cuántos vinos se prueban?
       english: How many wines do we taste?
       responses:
@@ -47,6 +57,7 @@ sections:
           meaning: It’s adults only.
   The tour:
     which-grapes-grow:
+      isWidgetEligible: true
       target: ¿Qué uvas cultivan?
       english: Which grapes do you grow?
       responses:
@@ -63,6 +74,7 @@ sections:
         - target: Cada año se adelanta más.
           meaning: It gets earlier every year.
     how-old-vines:
+      answerInput: number
       target: ¿Qué edad tienen las cepas?
       english: How old are the vines?
       responses:
@@ -119,6 +131,11 @@ sections:
       responses:
         - target: ¿Así?
           meaning: Like that?
+          answers:
+            - target: Sí, perfecto.
+              english: Yes, perfect.
+            - target: Un poco menos.
+              english: A little less.
         - target: Lo justo para probarlo.
           meaning: Just enough to taste.
     where-spit:
@@ -161,14 +178,22 @@ sections:
           suitability: unknown
   Buying:
     take-two-bottles-second:
-      target: Me llevo dos botellas del segundo.
-      english: I’ll take two bottles of the second one.
+      isKeyPhrase: true
+      target: Me llevo {bottles} del segundo.
+      english: I’ll take {bottles} of the second one.
+      slots: {bottles: bottle_count}
       responses:
-        - target: Con tres le hago descuento.
-          meaning: I’ll give you a discount on three.
-        - target: ¿Se las embalo para el avión?
-          meaning: Shall I pack them for the plane?
+        - target: Con una más le hago descuento.
+          meaning: With one more I’ll give you a discount.
+        - target: ¿Se lo embalo para el avión?
+          meaning: Shall I pack it for the plane?
+          answers:
+            - target: Sí, por favor.
+              english: Yes, please.
+            - target: No, gracias.
+              english: No, thank you.
     how-many-years-keep:
+      answerInput: number
       target: ¿Cuántos años se puede guardar?
       english: How many years will it keep?
       responses:
@@ -177,6 +202,7 @@ sections:
         - target: Es para beberlo este año.
           meaning: It’s for drinking this year.
     ship-abroad:
+      isKeyPhrase: true
       target: ¿Hacen envíos al extranjero?
       english: Do you ship abroad?
       responses:
