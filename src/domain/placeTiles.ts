@@ -48,19 +48,16 @@ function decodeTile(tile: StoredTile, bounds: TileBounds): MapPlace[] {
   const { south, north, west, east } = bounds;
   if (tile.south > north || tile.north < south || tile.west > east || tile.east < west) return [];
 
-  const groups = JSON.parse(tile.placeGroups) as PlaceGroup[];
-  return groups.flatMap(({ categories, isMinor = false, osmId = null, ...group }) => {
+  // Loops, because most groups have no place in `bounds`, and Hermes has no JIT.
+  const places: MapPlace[] = [];
+  for (const group of JSON.parse(tile.placeGroups) as PlaceGroup[]) {
     const outline = group.outline?.map(ring => decodePath(ring, tile)) ?? null;
-    return decodePath(group.positions, tile, outline ? undefined : bounds).map(({ lat, lon }) => ({
-      lat,
-      lon,
-      osmId,
-      name: null,
-      categories,
-      isMinor,
-      outline,
-    }));
-  });
+    for (const { lat, lon } of decodePath(group.positions, tile, outline ? undefined : bounds)) {
+      const { categories, isMinor = false, osmId = null } = group;
+      places.push({ lat, lon, osmId, name: null, categories, isMinor, outline });
+    }
+  }
+  return places;
 }
 
 /** Covers `radiusM`, or only INNER_RADIUS_M where that holds enough places for a card and chips. */

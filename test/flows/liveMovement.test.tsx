@@ -55,6 +55,14 @@ test('moving within the last answer’s area changes the card without a query', 
   expect(phone.server.getPlaceQueries()).toHaveLength(1);
 });
 
+test('a new position costs two database queries', async () => {
+  const phone = await launchAtFlore();
+  await advanceTime(2000);
+  const executeQuery = jest.spyOn(phone.services.database, 'executeQuery');
+  await walkTo(phone, getNorthOfFlore(6));
+  expect(executeQuery).toHaveBeenCalledTimes(2);
+});
+
 test('the position is followed only while Live is on screen', async () => {
   const phone = await launchAtFlore();
   expect(phone.getWatchCount()).toBe(1);

@@ -51,7 +51,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingVertical: 10,
   },
   pressed: { backgroundColor: colors.fill },
-  number: { minWidth: 48 },
+  number: { minWidth: 58 },
   text: {
     flex: 1,
     flexDirection: 'row',

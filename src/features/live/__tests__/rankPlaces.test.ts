@@ -155,6 +155,11 @@ describe('a guessed circle that contains the traveller', () => {
     expect(rankInCircle('museum')[0].distanceM).toBeCloseTo(250);
   });
 
+  test('yields to any place that is "here", and stays a chip', () => {
+    const options = rankInCircle('museum', createPlace('pharmacy', 35));
+    expect(options.map(getOwnerId)).toEqual(['pharmacy', 'site']);
+  });
+
   test('is "here" throughout an airport', () => {
     expect(rankInCircle('airport')[0].distanceM).toBe(0);
   });

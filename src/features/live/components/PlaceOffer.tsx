@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { Button } from '../../../components/ui/Button';
-import { motion, spacing } from '../../../theme/tokens';
+import { floatingShadow, motion, spacing } from '../../../theme/tokens';
 import { getOptionTitle, isHere, type LocatedOption } from '../ranking/liveOption';
 
 interface PlaceOfferProps {
@@ -17,7 +17,13 @@ export function PlaceOffer({ option, onAccept }: PlaceOfferProps) {
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
   return (
     <Animated.View entering={FadeInDown.duration(motion.entranceMs)} style={styles.offer}>
-      <Button title={title} hint="Shows its phrases" icon={MapPin} onPress={onAccept} />
+      <Button
+        title={title}
+        hint="Shows its phrases"
+        icon={MapPin}
+        onPress={onAccept}
+        style={floatingShadow}
+      />
     </Animated.View>
   );
 }

@@ -37,16 +37,17 @@ export function PlacePicker(props: PlacePickerProps) {
           onOpen={() => onSelect(suggestion)}
         />
       )}
-      {chips.length > 0 && (
-        <View>
-          {!suggestion && <SectionHeader title="Near you" isFirst />}
-          <OptionChips options={chips} onSelect={onSelect} />
-        </View>
-      )}
+      {suggestion && <OptionChips options={chips} onSelect={onSelect} />}
       {fallbackStatus && (
         <StatusNotice status={fallbackStatus} cityName={cityName} actions={statusActions} />
       )}
       {props.readinessCard}
+      {!suggestion && chips.length > 0 && (
+        <View>
+          <SectionHeader title="Near you" isFirst />
+          <OptionChips options={chips} onSelect={onSelect} />
+        </View>
+      )}
       <Text variant="title" role="heading">
         Pick where you are
       </Text>

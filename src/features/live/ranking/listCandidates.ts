@@ -44,15 +44,24 @@ function createVenueCandidate(
     !footprint.outline &&
     !footprint.radiusM &&
     distanceM <= venue.matchRadiusM;
-  const isFarFromCentre = isInGuessedCircle && distanceM > HERE_DISTANCE_M;
-  if (distanceM > radiusM && !isFarFromCentre) return undefined;
+  // The circle may be wrong, so away from its centre any place that is "here" comes first.
+  if (isInGuessedCircle && distanceM > HERE_DISTANCE_M) {
+    return {
+      option,
+      rank: RANKS.scenario,
+      rankingDistanceM: HERE_DISTANCE_M,
+      isSite: true,
+      isMinor: false,
+    };
+  }
+  if (distanceM > radiusM) return undefined;
 
   const placeDistanceM = place.outline ? Infinity : getDistanceM(position, place);
   return {
     option,
     rank: isSameMapId ? RANKS.sameMapId : RANKS.byDistance,
-    rankingDistanceM: isFarFromCentre ? HERE_DISTANCE_M : Math.min(distanceM, placeDistanceM),
-    isSite: isFarFromCentre || Boolean(footprint.outline ?? footprint.radiusM),
+    rankingDistanceM: Math.min(distanceM, placeDistanceM),
+    isSite: Boolean(footprint.outline ?? footprint.radiusM),
     isMinor: false,
   };
 }

@@ -61,6 +61,9 @@ export function rankPlaces(input: RankingInput, accuracyM: number): LocatedOptio
   const card = selectCard(removeYieldingSites(nearestFirst, input.position, marginM), marginM);
   if (!card) return [];
 
-  const options = [card, ...nearestFirst].map(({ option }) => option);
-  return [card.option, ...selectChips(dedupeBy(options, getOwnerId).slice(1))];
+  const options = sortBy(
+    nearestFirst.map(({ option }) => option),
+    option => option.distanceM,
+  );
+  return [card.option, ...selectChips(dedupeBy([card.option, ...options], getOwnerId).slice(1))];
 }
