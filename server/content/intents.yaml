@@ -141,7 +141,7 @@ metro_bus:
   ask_next_bus: { gloss: 'When’s the next bus?', keywords: [timetable, schedule, wait, coach], answerInput: time, isWidgetEligible: true }
   ask_last_service: { gloss: 'When does the last one leave?', keywords: [last bus, last metro, night, subway closes], answerInput: time }
   ask_where_change: { gloss: 'Where do I change?', keywords: [transfer, connection, switch lines, subway], isWidgetEligible: true }
-  ask_tell_stop: { gloss: 'Could you tell me when to get off?', keywords: [my stop, let me know, alight, driver, which stop, where to get off], isKeyPhrase: true }
+  ask_tell_stop: { gloss: 'Could you tell me when to get off?', keywords: [my stop, let me know, alight, driver, which stop, where to get off, what stop is this], isKeyPhrase: true }
   announce_getting_off: { gloss: 'Excuse me, this is my stop.', keywords: [getting off, let me out, open door] }
   ask_bus_ramp: { gloss: 'Could you put the ramp out, please?', keywords: [wheelchair, lower, disabled, accessible] }
   ask_pushchair_on_bus: { gloss: 'Can I get on with a pushchair?', keywords: [stroller, buggy, pram, baby] }
@@ -179,7 +179,7 @@ museum:
   state_online_booking: { gloss: 'I’ve booked online.', keywords: [reservation, e-ticket, prepaid, qr code], isKeyPhrase: true, isWidgetEligible: true }
   ask_student_discount: { gloss: 'Is there a student discount?', keywords: [reduced, concession, cheaper, youth, student price, student ticket] }
   ask_senior_discount: { gloss: 'Is there a discount for seniors?', keywords: [pensioner, retired, over 65, concession] }
-  ask_children_free: { gloss: 'Do children get in free?', keywords: [kids, child ticket, family, age] }
+  ask_children_free: { gloss: 'Do children get in free?', keywords: [kids, child ticket, family, age, child price] }
   ask_companion_free: { gloss: 'Does a disabled visitor’s companion pay?', keywords: [carer, caregiver, disability discount, assistant] }
   ask_last_entry: { gloss: 'When is last entry?', keywords: [admission, closing, latest, final], answerInput: time, isWidgetEligible: true }
   ask_audio_guide: { gloss: 'Do you have an audio guide in English?', keywords: [audioguide, headset, commentary], isKeyPhrase: true }
@@ -241,8 +241,8 @@ taxi:
   ask_wheelchair_taxi: { gloss: 'I need a taxi that takes a wheelchair.', keywords: [accessible cab, ramp, disabled, van] }
   ride_to_place: { gloss: 'To [the airport], please.', keywords: [take me, go, drive, cab, destination], isKeyPhrase: true, isFillIn: true, isWidgetEligible: true }
   ride_to_address: { gloss: 'Please take me to [this address].', keywords: [street, go, drive, cab, destination], isKeyPhrase: true, isFillIn: true }
-  ask_taxi_fare: { gloss: 'Roughly how much will it be?', keywords: [fare, cost, price, estimate, cab], isKeyPhrase: true, answerInput: price, isWidgetEligible: true }
-  ask_taxi_meter: { gloss: 'Could you put the meter on?', keywords: [taximeter, fare, rip off, cab] }
+  ask_taxi_fare: { gloss: 'Roughly how much will it be?', keywords: [fare, cost, price, estimate, cab, fare to the airport], isKeyPhrase: true, answerInput: price, isWidgetEligible: true }
+  ask_taxi_meter: { gloss: 'Could you put the meter on?', keywords: [taximeter, fare, rip off, cab, turn on the meter, start the meter, use the meter] }
   ask_drive_slower: { gloss: 'Could you slow down, please?', keywords: [too fast, speed, driver, careful] }
   ask_pull_over: { gloss: 'Please pull over. I feel sick.', keywords: [carsick, vomit, stop the car, throw up] }
   ask_stop_here: { gloss: 'You can drop me here.', keywords: [stop, let me out, get out, stop here, pull over, drop off], isKeyPhrase: true, isWidgetEligible: true }
