@@ -1,17 +1,18 @@
 name: Alicante
 countryCode: ES
-position: [38.3452, -0.4810]
+position: [38.3452, -0.481]
 radiusKm: 13
 venues:
   santa-barbara:
     name: Castillo de Santa Bárbara
+    englishName: Santa Bárbara Castle
     kind: Castle
     scenario: museum
-    position: [38.3490, -0.4780]
+    position: [38.349, -0.478]
     matchRadiusM: 220
     note: >-
-      The castle crowns Mount Benacantil, and a lift runs up inside the rock from opposite the
-      beach. Ask about the queue, and carry water if you walk.
+      The castle crowns Mount Benacantil, and a lift runs up inside the rock from opposite the beach. Ask about the queue, and carry water
+      if you walk.
     phrases:
       lift-tunnel-opposite-postiguet:
         target: ¿El túnel del ascensor está frente al Postiguet?
@@ -38,6 +39,7 @@ venues:
           - target: Sí, por el parque; hay escaleras.
             meaning: Yes, through the park; there are steps.
       island-tabarca:
+        isSmallTalk: true
         target: ¿Aquella isla es Tabarca?
         english: Is that island Tabarca?
         responses:
@@ -48,13 +50,22 @@ venues:
   marq:
     name: MARQ
     localName: Museo Arqueológico de Alicante
+    englishName: Alicante Archaeological Museum
     scenario: museum
     position: [38.3537, -0.4763]
     matchRadiusM: 75
     note: >-
-      The archaeology museum fills an old hospital and is known simply as “el MARQ”. Ask at the desk whether
-      the visiting exhibition needs a timed ticket, and see the permanent halls while you wait for your slot.
+      The archaeology museum fills an old hospital and is known simply as “el MARQ”. Ask at the desk whether the visiting exhibition needs a
+      timed ticket, and see the permanent halls while you wait for your slot.
     phrases:
+      ticket-valid-lucentum-ruins:
+        target: ¿La entrada vale para las ruinas de Lucentum?
+        english: Is the ticket valid for the Lucentum ruins?
+        responses:
+          - target: Hay una conjunta.
+            meaning: There’s a joint one.
+          - target: Se paga allí; vaya en tranvía.
+            meaning: You pay there; go by tram.
       which-international-exhibition-year:
         target: ¿Qué exposición internacional tienen este año?
         english: Which international exhibition is on this year?
@@ -71,14 +82,6 @@ venues:
             meaning: In the underwater archaeology room.
           - target: En la nave central.
             meaning: In the central hall.
-      ticket-valid-lucentum-ruins:
-        target: ¿La entrada vale para las ruinas de Lucentum?
-        english: Is the ticket valid for the Lucentum ruins?
-        responses:
-          - target: Hay una conjunta.
-            meaning: There’s a joint one.
-          - target: Se paga allí; vaya en tranvía.
-            meaning: You pay there; go by tram.
       looking-bronze-hand-sword:
         target: Busco la mano de bronce con la espada.
         english: I’m looking for the bronze hand with the sword.
@@ -89,12 +92,12 @@ venues:
             meaning: It has its own case.
   maca:
     name: Museo de Arte Contemporáneo de Alicante
+    englishName: Alicante Museum of Contemporary Art
     scenario: museum
     position: [38.3464, -0.4796]
     matchRadiusM: 30
     note: >-
-      The MACA grew from the collection of the local artist Eusebio Sempere. It is quiet and cool;
-      greet the desk and leave large bags there.
+      The MACA grew from the collection of the local artist Eusebio Sempere. It is quiet and cool; greet the desk and leave large bags there.
     phrases:
       which-floor-sempere:
         target: ¿En qué planta está Sempere?
@@ -104,14 +107,6 @@ venues:
             meaning: The very top one.
           - target: Suba y vaya bajando.
             meaning: Go up and work down.
-      rod-sculptures-move:
-        target: ¿Esas esculturas de varillas se mueven?
-        english: Do those rod sculptures move?
-        responses:
-          - target: Algunas giran.
-            meaning: Some of them turn.
-          - target: Muévase usted y verá el efecto.
-            meaning: Move yourself and you’ll see the effect.
       work-juana-frances:
         target: ¿Tienen obra de Juana Francés?
         english: Do you have work by Juana Francés?
@@ -120,7 +115,17 @@ venues:
             meaning: Yes, a whole room.
           - target: Sí, era de Alicante.
             meaning: Yes, she was from Alicante.
+      rod-sculptures-move:
+        isSmallTalk: true
+        target: ¿Esas esculturas de varillas se mueven?
+        english: Do those rod sculptures move?
+        responses:
+          - target: Algunas giran.
+            meaning: Some of them turn.
+          - target: Muévase usted y verá el efecto.
+            meaning: Move yourself and you’ll see the effect.
       building-granary:
+        isSmallTalk: true
         target: ¿Este edificio era un granero?
         english: Was this building a granary?
         responses:
@@ -130,38 +135,15 @@ venues:
             meaning: Yes, and later a prison and a school.
   santa-maria:
     name: Basílica de Santa María
+    englishName: Basilica of Saint Mary
     kind: Basilica
-    scenario: museum
+    scenario: place_of_worship
     position: [38.3462, -0.4792]
     matchRadiusM: 30
     note: >-
-      Alicante’s oldest church stands on the site of the main mosque. Weddings are frequent, so ask “¿Se puede
-      visitar ahora?” at the door, and cover up if you have come from Postiguet beach just below.
+      Alicante’s oldest church stands on the site of the main mosque. Weddings are frequent, so ask “¿Se puede visitar ahora?” at the door,
+      and cover up if you have come from Postiguet beach just below.
     phrases:
-      oldest-church-alicante:
-        target: ¿Es la iglesia más antigua de Alicante?
-        english: Is this the oldest church in Alicante?
-        responses:
-          - target: Sí, se hizo sobre la mezquita.
-            meaning: Yes, it was built over the mosque.
-          - target: Sí, aunque la portada es barroca.
-            meaning: Yes, though the doorway is Baroque.
-      why-two-towers-different:
-        target: ¿Por qué son distintas las dos torres?
-        english: Why are the two towers different?
-        responses:
-          - target: Son de siglos diferentes.
-            meaning: They’re from different centuries.
-          - target: Una tiene forma de ele.
-            meaning: One is L-shaped.
-      marks-wall-cannon-fire:
-        target: ¿Esas marcas del muro son de cañonazos?
-        english: Are those marks in the wall from cannon fire?
-        responses:
-          - target: Sí, de un bombardeo desde el mar.
-            meaning: Yes, from a naval bombardment.
-          - target: Algunas sí.
-            meaning: Some of them are.
       see-gilded-altar-before:
         target: ¿Podemos ver el altar dorado antes de la boda?
         english: May we see the gilded altar before the wedding?
@@ -170,47 +152,43 @@ venues:
             meaning: Quickly, you have ten minutes.
           - target: Mejor vuelvan por la tarde.
             meaning: Better come back this afternoon.
+      oldest-church-alicante:
+        isSmallTalk: true
+        target: ¿Es la iglesia más antigua de Alicante?
+        english: Is this the oldest church in Alicante?
+        responses:
+          - target: Sí, se hizo sobre la mezquita.
+            meaning: Yes, it was built over the mosque.
+          - target: Sí, aunque la portada es barroca.
+            meaning: Yes, though the doorway is Baroque.
+      why-two-towers-different:
+        isSmallTalk: true
+        target: ¿Por qué son distintas las dos torres?
+        english: Why are the two towers different?
+        responses:
+          - target: Son de siglos diferentes.
+            meaning: They’re from different centuries.
+          - target: Una tiene forma de ele.
+            meaning: One is L-shaped.
+      marks-wall-cannon-fire:
+        isSmallTalk: true
+        target: ¿Esas marcas del muro son de cañonazos?
+        english: Are those marks in the wall from cannon fire?
+        responses:
+          - target: Sí, de un bombardeo desde el mar.
+            meaning: Yes, from a naval bombardment.
+          - target: Algunas sí.
+            meaning: Some of them are.
   hogueras:
     name: Museo de Hogueras
+    englishName: Bonfire Festival Museum
     scenario: museum
     position: [38.3463, -0.4839]
     matchRadiusM: 30
     note: >-
-      This small museum on the Rambla keeps figures spared from Alicante’s midsummer bonfires. Do
-      not call the festival Fallas; here it is Hogueras, or Fogueres in Valencian.
+      This small museum on the Rambla keeps figures spared from Alicante’s midsummer bonfires. Do not call the festival Fallas; here it is
+      Hogueras, or Fogueres in Valencian.
     phrases:
-      how-hogueras-differ-fallas:
-        target: ¿En qué se diferencian las Hogueras de las Fallas?
-        english: How do the Hogueras differ from the Fallas?
-        responses:
-          - target: Las nuestras son en junio.
-            meaning: Ours are in June.
-          - target: En el estilo, y en que hace calor.
-            meaning: In style, and in the heat.
-      true-firefighters-soak-crowd:
-        target: ¿Es verdad que los bomberos mojan al público?
-        english: Is it true the firefighters soak the crowd?
-        responses:
-          - target: Sí, y la gente lo pide.
-            meaning: Yes, and people beg for it.
-          - target: Sí, lleve ropa vieja.
-            meaning: Yes, wear old clothes.
-      alicante-bridal-costume:
-        target: ¿Ese traje es el de novia alicantina?
-        english: Is that the Alicante bridal costume?
-        responses:
-          - target: Sí, el de las reinas de la fiesta.
-            meaning: Yes, the one the festival queens wear.
-          - target: Sí, con su mantilla.
-            meaning: Yes, with its lace mantilla.
-      where-midday-firecrackers-let:
-        target: ¿Dónde se disparan las mascletás?
-        english: Where are the “mascletà” firecracker displays held?
-        responses:
-          - target: En la plaza de los Luceros.
-            meaning: In Plaza de los Luceros.
-          - target: En Luceros, a las dos.
-            meaning: At Luceros, at two.
       photos-with-figures:
         target: ¿Podemos hacernos una foto con las figuras?
         english: Can we have a photo with the figures?
@@ -219,15 +197,50 @@ venues:
             meaning: Yes, but don’t touch them, they’re very fragile.
           - target: Desde aquí, sin acercarse más.
             meaning: From here, without going any closer.
+      where-midday-firecrackers-let:
+        target: ¿Dónde se disparan las mascletás?
+        english: Where are the “mascletà” firecracker displays held?
+        responses:
+          - target: En la plaza de los Luceros.
+            meaning: In Plaza de los Luceros.
+          - target: En Luceros, a las dos.
+            meaning: At Luceros, at two.
+      how-hogueras-differ-fallas:
+        isSmallTalk: true
+        target: ¿En qué se diferencian las Hogueras de las Fallas?
+        english: How do the Hogueras differ from the Fallas?
+        responses:
+          - target: Las nuestras son en junio.
+            meaning: Ours are in June.
+          - target: En el estilo, y en que hace calor.
+            meaning: In style, and in the heat.
+      true-firefighters-soak-crowd:
+        isSmallTalk: true
+        target: ¿Es verdad que los bomberos mojan al público?
+        english: Is it true the firefighters soak the crowd?
+        responses:
+          - target: Sí, y la gente lo pide.
+            meaning: Yes, and people beg for it.
+          - target: Sí, lleve ropa vieja.
+            meaning: Yes, wear old clothes.
+      alicante-bridal-costume:
+        isSmallTalk: true
+        target: ¿Ese traje es el de novia alicantina?
+        english: Is that the Alicante bridal costume?
+        responses:
+          - target: Sí, el de las reinas de la fiesta.
+            meaning: Yes, the one the festival queens wear.
+          - target: Sí, con su mantilla.
+            meaning: Yes, with its lace mantilla.
   mercado-central:
     name: Mercado Central de Alicante
+    englishName: Alicante Central Market
     scenario: market
     position: [38.3486, -0.4861]
     matchRadiusM: 60
     note: >-
-      Meat is on the upper floor, with fish and fruit below. Ask “¿Quién es el último?” at a busy stall, and
-      try the salted tuna, “mojama”. Shop early on Saturdays, before the square behind fills for “el tardeo”,
-      Alicante’s afternoon of drinks.
+      Meat is on the upper floor, with fish and fruit below. Ask “¿Quién es el último?” at a busy stall, and try the salted tuna, “mojama”.
+      Shop early on Saturdays, before the square behind fills for “el tardeo”, Alicante’s afternoon of drinks.
     phrases:
       bar-jijona-nougat:
         target: Una tableta de turrón de Jijona.
@@ -237,14 +250,6 @@ venues:
             meaning: That’s the soft one.
           - target: ¿No quiere probar el duro?
             meaning: Won’t you try the hard one?
-      what-dried-nora-peppers:
-        target: ¿Para qué se usan las ñoras?
-        english: What are the dried ñora peppers for?
-        responses:
-          - target: Para el sofrito del arroz.
-            meaning: For the base of rice dishes.
-          - target: Dan sabor y no pican.
-            meaning: They add flavour and aren’t hot.
       little-cured-roe-tuna:
         target: Un poco de hueva y de mojama, en lonchas finas.
         english: A little cured roe and tuna, thinly sliced.
@@ -253,7 +258,17 @@ venues:
             meaning: Have them with almonds.
           - target: ¿Hueva de atún o de maruca?
             meaning: Tuna roe or ling roe?
+      what-dried-nora-peppers:
+        isSmallTalk: true
+        target: ¿Para qué se usan las ñoras?
+        english: What are the dried ñora peppers for?
+        responses:
+          - target: Para el sofrito del arroz.
+            meaning: For the base of rice dishes.
+          - target: Dan sabor y no pican.
+            meaning: They add flavour and aren’t hot.
       dates-elche:
+        isSmallTalk: true
         target: ¿Los dátiles son de Elche?
         english: Are the dates from Elche?
         responses:
@@ -267,8 +282,8 @@ venues:
     position: [38.3454, -0.4857]
     matchRadiusM: 30
     note: >-
-      The ground-floor counter here is one of the most admired in Spain. Wait for a stool, order a
-      little at a time and ask the price of seafood by weight.
+      The ground-floor counter here is one of the most admired in Spain. Wait for a stool, order a little at a time and ask the price of
+      seafood by weight.
     phrases:
       two-stools-counter-when:
         target: ¿Nos avisa cuando haya sitio para dos en la barra?
@@ -304,12 +319,13 @@ venues:
             meaning: It’s perfect with nougat.
   postiguet:
     name: Playa del Postiguet
+    englishName: Postiguet Beach
     scenario: beach
     position: [38.3457, -0.4757]
     matchRadiusM: 350
     note: >-
-      The town beach lies directly below the castle and is shallow and busy. Regulars come early;
-      keep bags close and dress before crossing to the Explanada.
+      The town beach lies directly below the castle and is shallow and busy. Regulars come early; keep bags close and dress before crossing
+      to the Explanada.
     phrases:
       where-get-boats-tabarca:
         target: ¿Dónde se cogen los barcos a Tabarca?
@@ -336,6 +352,7 @@ venues:
           - target: Mire el bando del ayuntamiento.
             meaning: Check the council notice.
       when-castle-cast-its:
+        isSmallTalk: true
         target: ¿A qué hora da sombra el castillo?
         english: When does the castle cast its shadow here?
         responses:
@@ -346,11 +363,11 @@ venues:
   luceros:
     name: Luceros
     scenario: metro_bus
-    position: [38.3460, -0.4907]
+    position: [38.346, -0.4907]
     matchRadiusM: 70
     note: >-
-      Coastal trams start underground at Plaza de los Luceros. Fares go by zone, and lines share
-      the platform, so check the front of the tram.
+      Coastal trams start underground at Plaza de los Luceros. Fares go by zone, and lines share the platform, so check the front of the
+      tram.
     phrases:
       which-tram-goes-benidorm:
         target: ¿Qué tranvía va a Benidorm?
@@ -391,8 +408,8 @@ venues:
     position: [38.3445, -0.4953]
     matchRadiusM: 170
     note: >-
-      The main-line station is signed with the Valencian name Alacant. Trains for the resorts to
-      the north do not leave from here; use the tram at Luceros.
+      The main-line station is signed with the Valencian name Alacant. Trains for the resorts to the north do not leave from here; use the
+      tram at Luceros.
     phrases:
       how-get-coastal-tram:
         target: ¿Cómo llego al tranvía de la costa?
@@ -430,11 +447,10 @@ venues:
     name: Alicante Airport
     localName: Aeropuerto de Alicante-Elche Miguel Hernández
     scenario: airport
-    position: [38.2870, -0.5520]
+    position: [38.287, -0.552]
     matchRadiusM: 1400
     note: >-
-      The airport at El Altet has no railway. Public buses and holiday coaches leave from
-      different levels, so show staff your voucher.
+      The airport at El Altet has no railway. Public buses and holiday coaches leave from different levels, so show staff your voucher.
     phrases:
       which-level-alicante-bus:
         target: ¿En qué planta para el autobús a Alicante?

@@ -5,13 +5,14 @@ radiusKm: 9
 venues:
   catedral:
     name: Catedral de Cádiz
+    englishName: Cádiz Cathedral
     kind: Cathedral
-    scenario: museum
-    position: [36.5290, -6.2953]
+    scenario: place_of_worship
+    position: [36.529, -6.2953]
     matchRadiusM: 60
     note: >-
-      The golden-domed cathedral stands almost on the sea. The clock tower has its own door;
-      people here speak fast and drop their s sounds, so ask them to slow down.
+      The golden-domed cathedral stands almost on the sea. The clock tower has its own door; people here speak fast and drop their s sounds,
+      so ask them to slow down.
     phrases:
       clock-tower-climbed-ramp:
         target: ¿A la torre del Reloj se sube por una rampa?
@@ -22,6 +23,7 @@ venues:
           - target: Sí, con unos escalones al final.
             meaning: Yes, with a few steps at the end.
       manuel-de-falla-crypt:
+        isSmallTalk: true
         target: ¿Manuel de Falla está enterrado en la cripta?
         english: Is Manuel de Falla buried in the crypt?
         responses:
@@ -30,6 +32,7 @@ venues:
           - target: Sí, y pruebe el eco.
             meaning: Yes, and try the echo.
       what-nets-under-ceiling:
+        isSmallTalk: true
         target: ¿Para qué son las redes del techo?
         english: What are the nets under the ceiling for?
         responses:
@@ -38,6 +41,7 @@ venues:
           - target: Por si cae algún trocito.
             meaning: In case any bits fall.
       why-front-two-colours:
+        isSmallTalk: true
         target: ¿Por qué la fachada tiene dos colores?
         english: Why is the front two colours?
         responses:
@@ -47,13 +51,13 @@ venues:
             meaning: It took over a century to build.
   torre-tavira:
     name: Torre Tavira
+    englishName: Tavira Tower
     kind: Tower
-    scenario: museum
-    position: [36.5320, -6.2984]
+    scenario: attraction
+    position: [36.532, -6.2984]
     matchRadiusM: 30
     note: >-
-      This merchants’ watchtower has a camera obscura, shown to small groups by language. Book a
-      session, and allow time for the stairs.
+      This merchants’ watchtower has a camera obscura, shown to small groups by language. Book a session, and allow time for the stairs.
     phrases:
       when-camera-obscura-session:
         target: ¿A qué hora es la sesión en inglés de la cámara oscura?
@@ -72,6 +76,7 @@ venues:
           - target: Sí, mientras sea de día.
             meaning: Yes, as long as it’s daylight.
       how-many-watchtowers-left:
+        isSmallTalk: true
         target: ¿Cuántas torres miradores quedan en Cádiz?
         english: How many watchtowers are left in Cádiz?
         responses:
@@ -80,6 +85,7 @@ venues:
           - target: Muchas; cuéntelas desde arriba.
             meaning: Lots; count them from the top.
       image-live:
+        isSmallTalk: true
         target: ¿La imagen es en directo?
         english: Is the image live?
         responses:
@@ -89,12 +95,12 @@ venues:
             meaning: Yes, it works with just a mirror and lenses.
   museo:
     name: Museo de Cádiz
+    englishName: Museum of Cádiz
     scenario: museum
     position: [36.5351, -6.2962]
     matchRadiusM: 45
     note: >-
-      The museum on Plaza de Mina covers three thousand years of the city. Upper floors sometimes
-      close, so ask what you can see today.
+      The museum on Plaza de Mina covers three thousand years of the city. Upper floors sometimes close, so ask what you can see today.
     phrases:
       come-phoenician-sarcophagi:
         target: Vengo por los sarcófagos fenicios.
@@ -104,14 +110,6 @@ venues:
             meaning: They’re down here, both of them.
           - target: Primera sala a la derecha.
             meaning: First room on the right.
-      statue-trajan-come-baelo:
-        target: ¿La estatua de Trajano viene de Baelo Claudia?
-        english: Does the statue of Trajan come from Baelo Claudia?
-        responses:
-          - target: Sí, de la playa de Bolonia.
-            meaning: Yes, from Bolonia beach.
-          - target: Sí, allí hay una copia.
-            meaning: Yes, there’s a copy there.
       tia-norica-puppets-show:
         target: ¿Están expuestos los títeres de la Tía Norica?
         english: Are the Tía Norica puppets on show?
@@ -120,7 +118,17 @@ venues:
             meaning: On the top floor, if it’s open.
           - target: Ahora están guardados.
             meaning: They’re in storage now.
+      statue-trajan-come-baelo:
+        isSmallTalk: true
+        target: ¿La estatua de Trajano viene de Baelo Claudia?
+        english: Does the statue of Trajan come from Baelo Claudia?
+        responses:
+          - target: Sí, de la playa de Bolonia.
+            meaning: Yes, from Bolonia beach.
+          - target: Sí, allí hay una copia.
+            meaning: Yes, there’s a copy there.
       where-lady-cadiz-found:
+        isSmallTalk: true
         target: ¿Dónde apareció la dama de Cádiz?
         english: Where was the Lady of Cádiz found?
         responses:
@@ -130,14 +138,14 @@ venues:
             meaning: On a building site in the new town.
   teatro-romano:
     name: Teatro Romano de Cádiz
+    englishName: Roman Theatre of Cádiz
     kind: Ruins
     scenario: museum
     position: [36.5284, -6.2935]
     matchRadiusM: 40
     note: >-
-      The theatre is half buried beneath the medieval Pópulo quarter. Ask for “la calle Mesón”, since the
-      entrance is in that lane and not on the sea front. Start with the models in the visitor centre, and mind
-      your footing in the vaulted gallery.
+      The theatre is half buried beneath the medieval Pópulo quarter. Ask for “la calle Mesón”, since the entrance is in that lane and not
+      on the sea front. Start with the models in the visitor centre, and mind your footing in the vaulted gallery.
     phrases:
       theatre-entrance-calle-meson:
         target: ¿La entrada al teatro es por la calle Mesón?
@@ -156,6 +164,7 @@ venues:
           - target: Sí, cuidado con el suelo.
             meaning: Yes, mind your footing.
       stage-still-under-houses:
+        isSmallTalk: true
         target: ¿El escenario sigue bajo las casas?
         english: Is the stage still under the houses?
         responses:
@@ -164,6 +173,7 @@ venues:
           - target: Sí, se ve un poco por unos pozos.
             meaning: Yes, you glimpse it through shafts.
       who-balbus:
+        isSmallTalk: true
         target: ¿Quién era Balbo?
         english: Who was Balbus?
         responses:
@@ -173,46 +183,15 @@ venues:
             meaning: A rich man of Roman Cádiz.
   santa-catalina:
     name: Castillo de Santa Catalina
+    englishName: Santa Catalina Castle
     kind: Castle
     scenario: museum
     position: [36.5328, -6.3083]
     matchRadiusM: 90
     note: >-
-      This star-shaped fort closes the north end of La Caleta beach. Greet the guard at the gate,
-      and put a top on if you have come from the sand.
+      This star-shaped fort closes the north end of La Caleta beach. Greet the guard at the gate, and put a top on if you have come from the
+      sand.
     phrases:
-      see-star-shape-wall:
-        target: ¿Se ve la forma de estrella desde la muralla?
-        english: Can you see the star shape from the wall?
-        responses:
-          - target: Las puntas, sí.
-            meaning: The points, yes.
-          - target: Mejor en la foto aérea.
-            meaning: Better in the aerial photo.
-      military-prison:
-        target: ¿Fue una prisión militar?
-        english: Was it a military prison?
-        responses:
-          - target: Sí, hasta hace unas décadas.
-            meaning: Yes, until a few decades ago.
-          - target: Sí, las celdas son ahora talleres.
-            meaning: Yes, the cells are workshops now.
-      summer-concerts-courtyard:
-        target: ¿Hay conciertos de verano en el patio?
-        english: Are there summer concerts in the courtyard?
-        responses:
-          - target: Sí, en julio y agosto.
-            meaning: Yes, in July and August.
-          - target: Coja un programa.
-            meaning: Take a programme.
-      built-because-english-raid:
-        target: ¿Lo construyeron a raíz del ataque inglés?
-        english: Was it built because of the English raid?
-        responses:
-          - target: Sí, justo después del saqueo.
-            meaning: Yes, just after the sack.
-          - target: Sí, pero ya no les guardamos rencor.
-            meaning: Yes, but we hold no grudge now.
       exhibition-rooms:
         target: ¿Qué salas del castillo están abiertas hoy?
         english: Which of the castle’s rooms are open today?
@@ -221,49 +200,52 @@ venues:
             meaning: The ones on the courtyard. There’s a photo exhibition.
           - target: Hoy solo se puede ver la muralla.
             meaning: You can only see the ramparts today.
+      summer-concerts-courtyard:
+        target: ¿Hay conciertos de verano en el patio?
+        english: Are there summer concerts in the courtyard?
+        responses:
+          - target: Sí, en julio y agosto.
+            meaning: Yes, in July and August.
+          - target: Coja un programa.
+            meaning: Take a programme.
+      see-star-shape-wall:
+        isSmallTalk: true
+        target: ¿Se ve la forma de estrella desde la muralla?
+        english: Can you see the star shape from the wall?
+        responses:
+          - target: Las puntas, sí.
+            meaning: The points, yes.
+          - target: Mejor en la foto aérea.
+            meaning: Better in the aerial photo.
+      military-prison:
+        isSmallTalk: true
+        target: ¿Fue una prisión militar?
+        english: Was it a military prison?
+        responses:
+          - target: Sí, hasta hace unas décadas.
+            meaning: Yes, until a few decades ago.
+          - target: Sí, las celdas son ahora talleres.
+            meaning: Yes, the cells are workshops now.
+      built-because-english-raid:
+        isSmallTalk: true
+        target: ¿Lo construyeron a raíz del ataque inglés?
+        english: Was it built because of the English raid?
+        responses:
+          - target: Sí, justo después del saqueo.
+            meaning: Yes, just after the sack.
+          - target: Sí, pero ya no les guardamos rencor.
+            meaning: Yes, but we hold no grudge now.
   oratorio:
     name: Oratorio de San Felipe Neri
+    englishName: Oratory of San Felipe Neri
     kind: Church
-    scenario: museum
+    scenario: place_of_worship
     position: [36.5326, -6.2997]
     matchRadiusM: 30
     note: >-
-      Spain’s first liberal constitution was debated in this oval church in 1812. Call it “La
-      Pepa”, as locals do, and ask the attendant where the deputies sat. This is still a place
-      of worship, so avoid visiting during Mass.
+      Spain’s first liberal constitution was debated in this oval church in 1812. Call it “La Pepa”, as locals do, and ask the attendant
+      where the deputies sat. This is still a place of worship, so avoid visiting during Mass.
     phrases:
-      cadiz-constitution-drawn-up:
-        target: ¿Aquí se redactó la Constitución de Cádiz?
-        english: Was the Cádiz Constitution drawn up here?
-        responses:
-          - target: Sí, aquí se reunían las Cortes.
-            meaning: Yes, the parliament met here.
-          - target: Sí, con la ciudad sitiada.
-            meaning: Yes, with the city under siege.
-      why-called-la-pepa:
-        target: ¿Por qué la llaman la Pepa?
-        english: Why is it called La Pepa?
-        responses:
-          - target: Se proclamó el día de San José.
-            meaning: It was proclaimed on Saint Joseph’s Day.
-          - target: A los José se les llama Pepe.
-            meaning: Men named José are called Pepe.
-      altar-painting-murillo:
-        target: ¿El cuadro del altar es de Murillo?
-        english: Is the altar painting by Murillo?
-        responses:
-          - target: Sí, una Inmaculada.
-            meaning: Yes, an Immaculate Conception.
-          - target: Sí, de sus últimos años.
-            meaning: Yes, from his last years.
-      who-put-up-plaques:
-        target: ¿Quién puso las placas de fuera?
-        english: Who put up the plaques outside?
-        responses:
-          - target: Ciudades de España y América.
-            meaning: Cities in Spain and the Americas.
-          - target: Las enviaron por el centenario.
-            meaning: They were sent for the centenary.
       visit-before-mass:
         target: ¿Da tiempo a ver el oratorio antes de la misa?
         english: Is there time to see the oratory before Mass?
@@ -272,23 +254,52 @@ venues:
             meaning: Yes, it takes twenty minutes.
           - target: Ya no, que empieza enseguida.
             meaning: Not now, it’s about to start.
+      cadiz-constitution-drawn-up:
+        isSmallTalk: true
+        target: ¿Aquí se redactó la Constitución de Cádiz?
+        english: Was the Cádiz Constitution drawn up here?
+        responses:
+          - target: Sí, aquí se reunían las Cortes.
+            meaning: Yes, the parliament met here.
+          - target: Sí, con la ciudad sitiada.
+            meaning: Yes, with the city under siege.
+      why-called-la-pepa:
+        isSmallTalk: true
+        target: ¿Por qué la llaman la Pepa?
+        english: Why is it called La Pepa?
+        responses:
+          - target: Se proclamó el día de San José.
+            meaning: It was proclaimed on Saint Joseph’s Day.
+          - target: A los José se les llama Pepe.
+            meaning: Men named José are called Pepe.
+      altar-painting-murillo:
+        isSmallTalk: true
+        target: ¿El cuadro del altar es de Murillo?
+        english: Is the altar painting by Murillo?
+        responses:
+          - target: Sí, una Inmaculada.
+            meaning: Yes, an Immaculate Conception.
+          - target: Sí, de sus últimos años.
+            meaning: Yes, from his last years.
+      who-put-up-plaques:
+        isSmallTalk: true
+        target: ¿Quién puso las placas de fuera?
+        english: Who put up the plaques outside?
+        responses:
+          - target: Ciudades de España y América.
+            meaning: Cities in Spain and the Americas.
+          - target: Las enviaron por el centenario.
+            meaning: They were sent for the centenary.
   mercado-central:
     name: Mercado Central de Cádiz
+    englishName: Cádiz Central Market
     scenario: market
     position: [36.5311, -6.2985]
     matchRadiusM: 55
     note: >-
-      Locals call the market “la Plaza”. Fish fills the central hall, and food stalls under the
-      colonnade serve lunch, which you carry to a shared table.
+      Locals call the market “la Plaza”. Fish fills the central hall, and food stalls under the colonnade serve lunch, which you carry to a
+      shared table.
     phrases:
-      tuna-traditional-traps:
-        target: ¿Este atún es de almadraba?
-        english: Is this tuna from the traditional traps?
-        responses:
-          - target: Sí, de Barbate.
-            meaning: Yes, from Barbate.
-          - target: Fresco, solo en primavera.
-            meaning: Fresh, only in spring.
       hundred-grams-cadiz-cold:
         target: Cien gramos de chicharrones de Cádiz.
         english: A hundred grams of Cádiz cold pork belly.
@@ -297,14 +308,14 @@ venues:
             meaning: With lemon and salt?
           - target: ¿En lonchas o de los fritos?
             meaning: Sliced, or the fried kind?
-      tiny-shrimps-alive:
-        target: ¿Los camarones están vivos?
-        english: Are the tiny shrimps alive?
+      tuna-traditional-traps:
+        target: ¿Este atún es de almadraba?
+        english: Is this tuna from the traditional traps?
         responses:
-          - target: Sí, mire cómo saltan.
-            meaning: Yes, look at them jump.
-          - target: Estos ya están cocidos.
-            meaning: These are already cooked.
+          - target: Sí, de Barbate.
+            meaning: Yes, from Barbate.
+          - target: Fresco, solo en primavera.
+            meaning: Fresh, only in spring.
       piece-payoyo-goat-cheese:
         target: Un trozo de queso payoyo.
         english: A piece of payoyo goat’s cheese.
@@ -313,14 +324,23 @@ venues:
             meaning: With rosemary, or cured in lard?
           - target: Es de la sierra, le va a gustar.
             meaning: It’s from the hills, you’ll like it.
+      tiny-shrimps-alive:
+        isSmallTalk: true
+        target: ¿Los camarones están vivos?
+        english: Are the tiny shrimps alive?
+        responses:
+          - target: Sí, mire cómo saltan.
+            meaning: Yes, look at them jump.
+          - target: Estos ya están cocidos.
+            meaning: These are already cooked.
   casa-manteca:
     name: Taberna Casa Manteca
     scenario: tapas_bar
     position: [36.5301, -6.3034]
     matchRadiusM: 25
     note: >-
-      This La Viña tavern is papered with bullfighting and flamenco pictures. Cold cuts arrive on
-      waxed paper; call your order cheerfully and eat with your fingers.
+      This La Viña tavern is papered with bullfighting and flamenco pictures. Cold cuts arrive on waxed paper; call your order cheerfully
+      and eat with your fingers.
     phrases:
       paper-sliced-pork-belly:
         target: Un papelito de chicharrones especiales.
@@ -331,6 +351,7 @@ venues:
           - target: ¿Y un vinito?
             meaning: And a little wine?
       don-use-plates-here:
+        isSmallTalk: true
         target: ¿Aquí no ponen platos?
         english: Don’t you use plates here?
         responses:
@@ -339,6 +360,7 @@ venues:
           - target: Así no hay que fregar.
             meaning: It saves washing up.
       bullfighter-photos-owner:
+        isSmallTalk: true
         target: ¿El torero de las fotos es el dueño?
         english: Is the bullfighter in the photos the owner?
         responses:
@@ -347,6 +369,7 @@ venues:
           - target: El fundador, de joven.
             meaning: The founder, as a young man.
       they-sing-round-here:
+        isSmallTalk: true
         target: ¿Cantan por aquí en carnaval?
         english: Do they sing round here at carnival?
         responses:
@@ -360,8 +383,8 @@ venues:
     position: [36.5289, -6.3043]
     matchRadiusM: 30
     note: >-
-      The city’s classic fish restaurant has a formal dining room and a busy tapas bar. Book for
-      the first, or arrive at opening time for the second.
+      The city’s classic fish restaurant has a formal dining room and a busy tapas bar. Book for the first, or arrive at opening time for
+      the second.
     phrases:
       two-shrimp-fritters:
         target: Dos tortillitas de camarones.
@@ -401,8 +424,8 @@ venues:
     position: [36.5317, -6.2974]
     matchRadiusM: 25
     note: >-
-      This fried-fish shop on the flower square sells by weight. Queue at the counter for a paper
-      cone, or wait for a table and pay by the portion.
+      This fried-fish shop on the flower square sells by weight. Queue at the counter for a paper cone, or wait for a table and pay by the
+      portion.
     phrases:
       quarter-kilo-marinated-dogfish:
         target: Un cuarto de cazón en adobo.
@@ -438,21 +461,14 @@ venues:
             meaning: At tables you order from the menu.
   la-caleta:
     name: Playa de la Caleta
+    englishName: La Caleta Beach
     scenario: beach
-    position: [36.5305, -6.3060]
+    position: [36.5305, -6.306]
     matchRadiusM: 220
     note: >-
-      The old town’s small beach lies between two castles and belongs to the neighbourhood.
-      Families settle in for the day, so ask before squeezing in.
+      The old town’s small beach lies between two castles and belongs to the neighbourhood. Families settle in for the day, so ask before
+      squeezing in.
     phrases:
-      wind-east-or-west:
-        target: ¿Hoy sopla levante o poniente?
-        english: Is the wind from the east or the west today?
-        responses:
-          - target: Levante, pero aquí se nota menos.
-            meaning: East, but you feel it less here.
-          - target: Poniente, refresca por la tarde.
-            meaning: West, it turns cool in the evening.
       reach-san-sebastian-castle:
         target: ¿Se llega al castillo de San Sebastián con marea alta?
         english: Can you reach San Sebastián castle at high tide?
@@ -461,7 +477,16 @@ venues:
             meaning: Yes, along the causeway.
           - target: Con temporal, ni lo intente.
             meaning: In a storm, don’t even try.
+      wind-east-or-west:
+        target: ¿Hoy sopla levante o poniente?
+        english: Is the wind from the east or the west today?
+        responses:
+          - target: Levante, pero aquí se nota menos.
+            meaning: East, but you feel it less here.
+          - target: Poniente, refresca por la tarde.
+            meaning: West, it turns cool in the evening.
       what-white-building-sand:
+        isSmallTalk: true
         target: ¿Qué es el edificio blanco sobre la arena?
         english: What’s the white building on the sand?
         responses:
@@ -470,6 +495,7 @@ venues:
           - target: Ahora es un centro de arqueología.
             meaning: It’s an archaeology centre now.
       james-bond-film-shot:
+        isSmallTalk: true
         target: ¿Aquí rodaron la película de James Bond?
         english: Was the James Bond film shot here?
         responses:
@@ -484,8 +510,8 @@ venues:
     position: [36.5283, -6.2877]
     matchRadiusM: 170
     note: >-
-      The terminus is a short walk from the old town and the port. Local trains, the bay tram and
-      Seville trains use different tickets, so name your destination.
+      The terminus is a short walk from the old town and the port. Local trains, the bay tram and Seville trains use different tickets, so
+      name your destination.
     phrases:
       local-return-jerez:
         target: Un billete de Cercanías a Jerez, ida y vuelta.

@@ -5,14 +5,23 @@ radiusKm: 12
 venues:
   mezquita:
     name: Mezquita-Catedral de Córdoba
+    englishName: Mosque-Cathedral of Córdoba
     kind: Cathedral
-    scenario: museum
-    position: [37.8790, -4.7794]
+    scenario: place_of_worship
+    position: [37.879, -4.7794]
     matchRadiusM: 100
     note: >-
-      The great mosque has been a cathedral since 1236, and only Catholic worship is permitted
-      inside. Remove your hat, speak softly and buy the bell tower ticket separately.
+      The great mosque has been a cathedral since 1236, and only Catholic worship is permitted inside. Remove your hat, speak softly and buy
+      the bell tower ticket separately.
     phrases:
+      get-free-first-thing:
+        target: ¿Se puede entrar gratis a primera hora?
+        english: Can I get in free first thing?
+        responses:
+          - target: Sí, menos los domingos.
+            meaning: Yes, except on Sundays.
+          - target: Sí, en silencio y sin grupos.
+            meaning: Yes, in silence and with no groups.
       which-way-mihrab:
         target: ¿Hacia dónde queda el mihrab?
         english: Which way is the mihrab?
@@ -22,6 +31,7 @@ venues:
           - target: Recto, donde vea el mosaico dorado.
             meaning: Straight on, where you see the gold mosaic.
       which-oldest-part-mosque:
+        isSmallTalk: true
         target: ¿Cuál es la parte más antigua de la mezquita?
         english: Which is the oldest part of the mosque?
         responses:
@@ -30,6 +40,7 @@ venues:
           - target: La que da al patio, a la derecha.
             meaning: The part by the courtyard, on the right.
       minaret-inside-bell-tower:
+        isSmallTalk: true
         target: ¿Se puede ver el alminar dentro del campanario?
         english: Can you see the minaret inside the bell tower?
         responses:
@@ -37,15 +48,8 @@ venues:
             meaning: Yes, you see it on the way up.
           - target: Sí, pero necesita otro tique.
             meaning: Yes, but you need another ticket.
-      get-free-first-thing:
-        target: ¿Se puede entrar gratis a primera hora?
-        english: Can I get in free first thing?
-        responses:
-          - target: Sí, menos los domingos.
-            meaning: Yes, except on Sundays.
-          - target: Sí, en silencio y sin grupos.
-            meaning: Yes, in silence and with no groups.
       how-many-columns-left:
+        isSmallTalk: true
         target: ¿Cuántas columnas quedan?
         english: How many columns are left?
         responses:
@@ -55,13 +59,14 @@ venues:
             meaning: A lot, and no two alike.
   alcazar:
     name: Alcázar de los Reyes Cristianos
+    englishName: Alcázar of the Christian Monarchs
     kind: Castle
     scenario: museum
-    position: [37.8767, -4.7820]
+    position: [37.8767, -4.782]
     matchRadiusM: 120
     note: >-
-      The terraced gardens are the main attraction of this royal fortress. Parts close for
-      restoration, so ask what is open; in summer, come early.
+      The terraced gardens are the main attraction of this royal fortress. Parts close for restoration, so ask what is open; in summer, come
+      early.
     phrases:
       towers-open-today-or:
         target: ¿Hoy abren las torres o solo los jardines?
@@ -79,14 +84,6 @@ venues:
             meaning: On the cypress walk.
           - target: Pasados los estanques.
             meaning: Past the pools.
-      where-roman-mosaics-come:
-        target: ¿De dónde salieron los mosaicos romanos?
-        english: Where did the Roman mosaics come from?
-        responses:
-          - target: De la plaza de la Corredera.
-            meaning: From Plaza de la Corredera.
-          - target: Aparecieron bajo un mercado.
-            meaning: They turned up under a market.
       royal-stables-next-door:
         target: ¿Las caballerizas reales están aquí al lado?
         english: Are the royal stables next door?
@@ -95,15 +92,24 @@ venues:
             meaning: Yes, through the arch.
           - target: Sí, por la tarde hay espectáculo.
             meaning: Yes, there’s a show in the evening.
+      where-roman-mosaics-come:
+        isSmallTalk: true
+        target: ¿De dónde salieron los mosaicos romanos?
+        english: Where did the Roman mosaics come from?
+        responses:
+          - target: De la plaza de la Corredera.
+            meaning: From Plaza de la Corredera.
+          - target: Aparecieron bajo un mercado.
+            meaning: They turned up under a market.
   medina-azahara:
     name: Medina Azahara
     kind: Ruins
     scenario: museum
-    position: [37.8860, -4.8677]
+    position: [37.886, -4.8677]
     matchRadiusM: 900
     note: >-
-      The caliph’s ruined city lies west of Córdoba. Everyone starts at the museum and takes a
-      shuttle uphill; bring water and a hat, as there is almost no shade.
+      The caliph’s ruined city lies west of Córdoba. Everyone starts at the museum and takes a shuttle uphill; bring water and a hat, as
+      there is almost no shade.
     phrases:
       where-pay-shuttle-site:
         target: ¿Dónde se paga la lanzadera al yacimiento?
@@ -130,6 +136,7 @@ venues:
           - target: Suba primero, antes del calor.
             meaning: Go up first, before the heat.
       how-much-city-been:
+        isSmallTalk: true
         target: ¿Qué parte de la ciudad se ha excavado?
         english: How much of the city has been excavated?
         responses:
@@ -139,46 +146,15 @@ venues:
             meaning: Very little; the rest is still buried.
   sinagoga:
     name: Sinagoga de Córdoba
+    englishName: Córdoba Synagogue
     kind: Synagogue
-    scenario: museum
+    scenario: place_of_worship
     position: [37.8797, -4.7834]
     matchRadiusM: 25
     note: >-
-      This tiny synagogue of 1315 is one of very few to survive in Spain. Only a handful of people
-      fit at a time, so wait in the lane until the attendant calls you.
+      This tiny synagogue of 1315 is one of very few to survive in Spain. Only a handful of people fit at a time, so wait in the lane until
+      the attendant calls you.
     phrases:
-      what-hebrew-inscriptions-say:
-        target: ¿Qué dicen las inscripciones en hebreo?
-        english: What do the Hebrew inscriptions say?
-        responses:
-          - target: Son sobre todo salmos.
-            meaning: They’re mostly psalms.
-          - target: Una da la fecha de la obra.
-            meaning: One gives the date it was built.
-      women-gallery:
-        target: ¿Aquella es la galería de las mujeres?
-        english: Is that the women’s gallery?
-        responses:
-          - target: Sí, sobre la entrada.
-            meaning: Yes, above the entrance.
-          - target: Sí, pero no se sube.
-            meaning: Yes, but you can’t go up.
-      why-cross-painted-here:
-        target: ¿Por qué hay una cruz pintada?
-        english: Why is there a cross painted here?
-        responses:
-          - target: Después fue una ermita.
-            meaning: It later became a chapel.
-          - target: Es posterior a la expulsión.
-            meaning: It dates from after the expulsion.
-      looking-statue-maimonides:
-        target: Busco la estatua de Maimónides.
-        english: I’m looking for the statue of Maimonides.
-        responses:
-          - target: Calle abajo, en una placita.
-            meaning: Down the street, in a little square.
-          - target: A un minuto, a la derecha.
-            meaning: A minute away, to the right.
       queue-in-lane:
         target: ¿Esta es la cola para la sinagoga?
         english: Is this the queue for the synagogue?
@@ -187,15 +163,51 @@ venues:
             meaning: Yes, but it moves quickly. They go in ten at a time.
           - target: No, esto es un grupo. Pase usted.
             meaning: No, this is a group. Go ahead.
+      looking-statue-maimonides:
+        target: Busco la estatua de Maimónides.
+        english: I’m looking for the statue of Maimonides.
+        responses:
+          - target: Calle abajo, en una placita.
+            meaning: Down the street, in a little square.
+          - target: A un minuto, a la derecha.
+            meaning: A minute away, to the right.
+      what-hebrew-inscriptions-say:
+        isSmallTalk: true
+        target: ¿Qué dicen las inscripciones en hebreo?
+        english: What do the Hebrew inscriptions say?
+        responses:
+          - target: Son sobre todo salmos.
+            meaning: They’re mostly psalms.
+          - target: Una da la fecha de la obra.
+            meaning: One gives the date it was built.
+      women-gallery:
+        isSmallTalk: true
+        target: ¿Aquella es la galería de las mujeres?
+        english: Is that the women’s gallery?
+        responses:
+          - target: Sí, sobre la entrada.
+            meaning: Yes, above the entrance.
+          - target: Sí, pero no se sube.
+            meaning: Yes, but you can’t go up.
+      why-cross-painted-here:
+        isSmallTalk: true
+        target: ¿Por qué hay una cruz pintada?
+        english: Why is there a cross painted here?
+        responses:
+          - target: Después fue una ermita.
+            meaning: It later became a chapel.
+          - target: Es posterior a la expulsión.
+            meaning: It dates from after the expulsion.
   viana:
     name: Palacio de Viana
+    englishName: Viana Palace
     kind: Palace
     scenario: museum
-    position: [37.8886, -4.7740]
+    position: [37.8886, -4.774]
     matchRadiusM: 70
     note: >-
-      This mansion shows Córdoba’s courtyard tradition all year round. You can tour the patios
-      on your own or add a guided visit of the rooms, so say which you want.
+      This mansion shows Córdoba’s courtyard tradition all year round. You can tour the patios on your own or add a guided visit of the
+      rooms, so say which you want.
     phrases:
       just-twelve-courtyards-not:
         target: Solo los doce patios, sin el interior.
@@ -213,14 +225,6 @@ venues:
             meaning: The Gardeners’ Courtyard.
           - target: Ahora huele a azahar el de los Naranjos.
             meaning: The Orange Courtyard smells of blossom now.
-      how-they-water-high:
-        target: ¿Cómo riegan las macetas altas?
-        english: How do they water the high pots?
-        responses:
-          - target: Con una lata atada a una caña.
-            meaning: With a can tied to a cane.
-          - target: Una a una, cada mañana.
-            meaning: One by one, every morning.
       when-patio-festival:
         target: ¿Cuándo es la fiesta de los Patios?
         english: When is the Patio Festival?
@@ -229,15 +233,25 @@ venues:
             meaning: In the first half of May.
           - target: En mayo; abren casas particulares.
             meaning: In May; private houses open up.
+      how-they-water-high:
+        isSmallTalk: true
+        target: ¿Cómo riegan las macetas altas?
+        english: How do they water the high pots?
+        responses:
+          - target: Con una lata atada a una caña.
+            meaning: With a can tied to a cane.
+          - target: Una a una, cada mañana.
+            meaning: One by one, every morning.
   calahorra:
     name: Torre de la Calahorra
+    englishName: Calahorra Tower
     kind: Tower
     scenario: museum
     position: [37.8756, -4.7766]
     matchRadiusM: 35
     note: >-
-      The gate tower at the far end of the Roman bridge holds a museum of life in al-Andalus. The
-      visit relies on headphones, so ask for your language.
+      The gate tower at the far end of the Roman bridge holds a museum of life in al-Andalus. The visit relies on headphones, so ask for
+      your language.
     phrases:
       philosophers-recording-english:
         target: ¿La grabación de los filósofos está en inglés?
@@ -264,6 +278,7 @@ venues:
           - target: Arriba; agáchese para ver dentro.
             meaning: Upstairs; bend down to see inside.
       what-wheel-river:
+        isSmallTalk: true
         target: ¿Qué es esa rueda junto al río?
         english: What’s that wheel by the river?
         responses:
@@ -273,12 +288,13 @@ venues:
             meaning: It raised water to the gardens.
   romero-de-torres:
     name: Museo Julio Romero de Torres
+    englishName: Julio Romero de Torres Museum
     scenario: museum
-    position: [37.8810, -4.7746]
+    position: [37.881, -4.7746]
     matchRadiusM: 35
     note: >-
-      Córdoba’s best-loved painter has a museum across a courtyard from the Fine Arts Museum. They
-      have separate desks, so check which door you want.
+      Córdoba’s best-loved painter has a museum across a courtyard from the Fine Arts Museum. They have separate desks, so check which door
+      you want.
     phrases:
       where-his-girl-brazier:
         target: ¿Dónde está La chiquita piconera?
@@ -289,6 +305,7 @@ venues:
           - target: En la última sala.
             meaning: In the last room.
       which-hundred-peseta-note:
+        isSmallTalk: true
         target: ¿Qué cuadro salía en el billete de cien pesetas?
         english: Which painting was on the hundred-peseta note?
         responses:
@@ -297,6 +314,7 @@ venues:
           - target: Ese cuadro no lo tenemos aquí.
             meaning: We don’t have that painting here.
       painter-live-house:
+        isSmallTalk: true
         target: ¿El pintor vivía en esta casa?
         english: Did the painter live in this house?
         responses:
@@ -305,6 +323,7 @@ venues:
           - target: Sí, su padre llevaba el museo.
             meaning: Yes, his father ran the museum.
       potro-inn-don-quixote:
+        isSmallTalk: true
         target: ¿La posada del Potro es la del Quijote?
         english: Is the Potro inn the one in Don Quixote?
         responses:
@@ -314,21 +333,14 @@ venues:
             meaning: It’s opposite; it’s a flamenco centre now.
   arqueologico:
     name: Museo Arqueológico de Córdoba
+    englishName: Archaeological Museum of Córdoba
     scenario: museum
     position: [37.8817, -4.7781]
     matchRadiusM: 45
     note: >-
-      The museum was extended over the city’s Roman theatre. Ask for “el teatro romano” at the desk, as many
-      visitors miss the basement, and keep to the walkways over the ruins.
+      The museum was extended over the city’s Roman theatre. Ask for “el teatro romano” at the desk, as many visitors miss the basement, and
+      keep to the walkways over the ruins.
     phrases:
-      roman-theatre-under-museum:
-        target: ¿El teatro romano está debajo del museo?
-        english: Is the Roman theatre under the museum?
-        responses:
-          - target: Sí, baje al sótano.
-            meaning: Yes, go down to the basement.
-          - target: Sí, se recorre por pasarelas.
-            meaning: Yes, you cross it on walkways.
       looking-crouching-aphrodite:
         target: Busco la Afrodita agachada.
         english: I’m looking for the crouching Aphrodite.
@@ -345,7 +357,17 @@ venues:
             meaning: Yes, they look like lace.
           - target: Varios, en la parte islámica.
             meaning: Several, in the Islamic section.
+      roman-theatre-under-museum:
+        isSmallTalk: true
+        target: ¿El teatro romano está debajo del museo?
+        english: Is the Roman theatre under the museum?
+        responses:
+          - target: Sí, baje al sótano.
+            meaning: Yes, go down to the basement.
+          - target: Sí, se recorre por pasarelas.
+            meaning: Yes, you cross it on walkways.
       where-iberian-lion-come:
+        isSmallTalk: true
         target: ¿De dónde procede el león ibérico?
         english: Where does the Iberian lion come from?
         responses:
@@ -359,8 +381,8 @@ venues:
     position: [37.8793, -4.7784]
     matchRadiusM: 25
     note: >-
-      This tiny bar beside the Mezquita is known for omelettes as tall as a cake. Order at the
-      counter, take your plate outside and bin it afterwards.
+      This tiny bar beside the Mezquita is known for omelettes as tall as a cake. Order at the counter, take your plate outside and bin it
+      afterwards.
     phrases:
       wedge-giant-omelette:
         target: Un trozo de la tortilla gigante.
@@ -370,14 +392,6 @@ venues:
             meaning: With bread?
           - target: ¿Uno o dos tenedores?
             meaning: One fork or two?
-      how-many-eggs-go:
-        target: ¿Cuántos huevos lleva cada una?
-        english: How many eggs go into each one?
-        responses:
-          - target: Unos treinta.
-            meaning: About thirty.
-          - target: Muchos, y kilos de patatas.
-            meaning: Lots, and kilos of potatoes.
       pour-salmorejo-over:
         target: ¿Me echa salmorejo por encima?
         english: Could you pour salmorejo over it?
@@ -394,14 +408,23 @@ venues:
             meaning: Lots of people do.
           - target: No dejen nada tirado, eso sí.
             meaning: Just don’t leave any litter.
+      how-many-eggs-go:
+        isSmallTalk: true
+        target: ¿Cuántos huevos lleva cada una?
+        english: How many eggs go into each one?
+        responses:
+          - target: Unos treinta.
+            meaning: About thirty.
+          - target: Muchos, y kilos de patatas.
+            meaning: Lots, and kilos of potatoes.
   bodegas-campos:
     name: Bodegas Campos
     scenario: restaurant
     position: [37.8813, -4.7724]
     matchRadiusM: 45
     note: >-
-      A former winery of linked houses and courtyards serves classic Córdoba cooking. Say whether
-      you want the informal tavern or the restaurant, and ask to look round afterwards.
+      A former winery of linked houses and courtyards serves classic Córdoba cooking. Say whether you want the informal tavern or the
+      restaurant, and ask to look round afterwards.
     phrases:
       cordoba-style-oxtail:
         target: El rabo de toro a la cordobesa.
@@ -441,17 +464,8 @@ venues:
     position: [37.8843, -4.7754]
     matchRadiusM: 30
     note: >-
-      This tiled tavern has been serving home cooking since 1879. Wait in the little bar until a
-      table is free, and order plates to share.
+      This tiled tavern has been serving home cooking since 1879. Wait in the little bar until a table is free, and order plates to share.
     phrases:
-      chopped-oranges-salt-cod:
-        target: Naranjas picadas con bacalao.
-        english: Chopped oranges with salt cod.
-        responses:
-          - target: Van con aceite de aquí.
-            meaning: They come with local olive oil.
-          - target: Es un plato frío, ¿vale?
-            meaning: It’s a cold dish, OK?
       salmorejo-ham-side:
         target: Un salmorejo con el jamón aparte.
         english: A salmorejo with the ham on the side.
@@ -460,6 +474,14 @@ venues:
             meaning: Shall I still add the egg?
           - target: Sin problema, en un platito.
             meaning: No problem, on a saucer.
+      chopped-oranges-salt-cod:
+        target: Naranjas picadas con bacalao.
+        english: Chopped oranges with salt cod.
+        responses:
+          - target: Van con aceite de aquí.
+            meaning: They come with local olive oil.
+          - target: Es un plato frío, ¿vale?
+            meaning: It’s a cold dish, OK?
       fried-pork-roll-enough:
         target: ¿El flamenquín da para dos?
         english: Is the fried pork roll enough for two?
@@ -469,6 +491,7 @@ venues:
           - target: Con otra cosita, sí.
             meaning: With something else small, yes.
       columns-round-corner-roman:
+        isSmallTalk: true
         target: ¿Las columnas de la esquina son del templo romano?
         english: Are the columns round the corner the Roman temple?
         responses:
@@ -482,8 +505,8 @@ venues:
     position: [37.8806, -4.7821]
     matchRadiusM: 30
     note: >-
-      This Judería restaurant is named after its charcoal-grilled pork. Book for the courtyard,
-      and ask your waiter about seeing the wine cellar down the street.
+      This Judería restaurant is named after its charcoal-grilled pork. Book for the courtyard, and ask your waiter about seeing the wine
+      cellar down the street.
     phrases:
       cordoba-grilled-pork-its:
         target: El churrasco cordobés con sus dos salsas.
@@ -519,12 +542,13 @@ venues:
             meaning: It’s puff pastry and pumpkin jam.
   mercado-victoria:
     name: Mercado Victoria
+    englishName: Victoria Market
     scenario: market
-    position: [37.8836, -4.7850]
+    position: [37.8836, -4.785]
     matchRadiusM: 55
     note: >-
-      An old iron fairground pavilion in the gardens now houses food stalls. Pay at each one, and
-      find a shared table before the evening rush.
+      An old iron fairground pavilion in the gardens now houses food stalls. Pay at each one, and find a shared table before the evening
+      rush.
     phrases:
       which-stall-different-flavours:
         target: ¿Qué puesto tiene salmorejos de varios sabores?
@@ -534,14 +558,6 @@ venues:
             meaning: Look in the central aisle.
           - target: Yo tengo el de siempre.
             meaning: I have the traditional one.
-      use-fairground-pavilion:
-        target: ¿Esto era una caseta de feria?
-        english: Did this use to be a fairground pavilion?
-        responses:
-          - target: Sí, la del Círculo de la Amistad.
-            meaning: Yes, the Círculo de la Amistad club’s.
-          - target: Sí, la feria se hacía aquí.
-            meaning: Yes, the fair used to be held here.
       call-when-skewers-ready:
         target: ¿Me avisan cuando estén los pinchitos?
         english: Will you call me when the skewers are ready?
@@ -558,6 +574,15 @@ venues:
             meaning: In spring, at the kiosks.
           - target: Ya se ha acabado la temporada.
             meaning: The season is over now.
+      use-fairground-pavilion:
+        isSmallTalk: true
+        target: ¿Esto era una caseta de feria?
+        english: Did this use to be a fairground pavilion?
+        responses:
+          - target: Sí, la del Círculo de la Amistad.
+            meaning: Yes, the Círculo de la Amistad club’s.
+          - target: Sí, la feria se hacía aquí.
+            meaning: Yes, the fair used to be held here.
   station:
     name: Córdoba Central
     localName: Estación de Córdoba
@@ -565,8 +590,8 @@ venues:
     position: [37.8885, -4.7895]
     matchRadiusM: 200
     note: >-
-      Many visitors stop here for a few hours between Madrid and Seville. Trains pause only
-      briefly, so be on the platform early; the bus station is directly opposite.
+      Many visitors stop here for a few hours between Madrid and Seville. Trains pause only briefly, so be on the platform early; the bus
+      station is directly opposite.
     phrases:
       where-leave-cases-see:
         target: ¿Dónde puedo dejar las maletas mientras visito la Mezquita?
@@ -593,6 +618,7 @@ venues:
           - target: Mire el número de tren en su billete.
             meaning: Check the train number on your ticket.
       what-ruins-beside-tracks:
+        isSmallTalk: true
         target: ¿Qué son las ruinas junto a las vías?
         english: What are the ruins beside the tracks?
         responses:

@@ -1,42 +1,18 @@
 name: Jerez de la Frontera
 countryCode: ES
-position: [36.6850, -6.1261]
+position: [36.685, -6.1261]
 radiusKm: 12
 venues:
   tio-pepe:
     name: Bodegas Tío Pepe
     localName: González Byass
     scenario: winery
-    position: [36.6800, -6.1425]
+    position: [36.68, -6.1425]
     matchRadiusM: 170
     note: >-
-      González Byass is a small town of cellars beside the Alcázar. Book a tour in your language,
-      and choose the tasting when you book; sherry is simply “vino” here.
+      González Byass is a small town of cellars beside the Alcázar. Book a tour in your language, and choose the tasting when you book;
+      sherry is simply “vino” here.
     phrases:
-      who-uncle-pepe:
-        target: ¿Quién era el tío Pepe?
-        english: Who was Uncle Pepe?
-        responses:
-          - target: El tío del fundador.
-            meaning: The founder’s uncle.
-          - target: El que le enseñó a hacer fino.
-            meaning: The man who taught him to make fino.
-      true-mice-drink-sherry:
-        target: ¿Es verdad que los ratones beben jerez?
-        english: Is it true that the mice drink sherry?
-        responses:
-          - target: Tienen su copa y su escalerita.
-            meaning: They have their glass and little ladder.
-          - target: Sí, si hay silencio salen.
-            meaning: Yes, they come out if it’s quiet.
-      how-solera-system-work:
-        target: ¿Cómo funciona la solera?
-        english: How does the solera system work?
-        responses:
-          - target: El vino joven va bajando de fila.
-            meaning: Young wine moves down row by row.
-          - target: Se saca de abajo y se rellena de arriba.
-            meaning: You draw from below and top up from above.
       unfiltered-fino:
         target: ¿Tienen el fino en rama?
         english: Do you have the unfiltered fino?
@@ -45,15 +21,49 @@ venues:
             meaning: Yes, it’s released each spring.
           - target: El de este año se agotó.
             meaning: This year’s has sold out.
+      who-uncle-pepe:
+        isSmallTalk: true
+        target: ¿Quién era el tío Pepe?
+        english: Who was Uncle Pepe?
+        responses:
+          - target: El tío del fundador.
+            meaning: The founder’s uncle.
+          - target: El que le enseñó a hacer fino.
+            meaning: The man who taught him to make fino.
+      true-mice-drink-sherry:
+        isSmallTalk: true
+        target: ¿Es verdad que los ratones beben jerez?
+        english: Is it true that the mice drink sherry?
+        responses:
+          - target: Tienen su copa y su escalerita.
+            meaning: They have their glass and little ladder.
+          - target: Sí, si hay silencio salen.
+            meaning: Yes, they come out if it’s quiet.
+      how-solera-system-work:
+        isSmallTalk: true
+        target: ¿Cómo funciona la solera?
+        english: How does the solera system work?
+        responses:
+          - target: El vino joven va bajando de fila.
+            meaning: Young wine moves down row by row.
+          - target: Se saca de abajo y se rellena de arriba.
+            meaning: You draw from below and top up from above.
   lustau:
     name: Bodegas Lustau
     scenario: winery
     position: [36.6843, -6.1305]
     matchRadiusM: 80
     note: >-
-      Lustau’s tall “cathedral” cellars are a short walk from the station. Tastings cover many
-      styles, so eat first and pace yourself.
+      Lustau’s tall “cathedral” cellars are a short walk from the station. Tastings cover many styles, so eat first and pace yourself.
     phrases:
+      tasting-include-vermouth:
+        target: ¿La cata incluye el vermú?
+        english: Does the tasting include the vermouth?
+        responses:
+          - target: Sí, al final.
+            meaning: Yes, at the end.
+          - target: Solo la completa.
+            meaning: Only the full one.
       what-exactly-palo-cortado:
         target: ¿Qué es exactamente un palo cortado?
         english: What exactly is a palo cortado?
@@ -71,6 +81,7 @@ venues:
           - target: Acérquese, le pongo la luz.
             meaning: Come closer, I’ll shine a light.
       why-water-sand-floor:
+        isSmallTalk: true
         target: ¿Por qué riegan el suelo de albero?
         english: Why do you water the sand floor?
         responses:
@@ -78,31 +89,15 @@ venues:
             meaning: To keep up the humidity.
           - target: Así la bodega está fresca.
             meaning: It keeps the cellar cool.
-      tasting-include-vermouth:
-        target: ¿La cata incluye el vermú?
-        english: Does the tasting include the vermouth?
-        responses:
-          - target: Sí, al final.
-            meaning: Yes, at the end.
-          - target: Solo la completa.
-            meaning: Only the full one.
   tradicion:
     name: Bodegas Tradición
     scenario: winery
-    position: [36.6860, -6.1443]
+    position: [36.686, -6.1443]
     matchRadiusM: 50
     note: >-
-      This small house makes very old sherries and owns a gallery of Spanish masters. Visits are
-      by appointment, so ring the bell and give your name.
+      This small house makes very old sherries and owns a gallery of Spanish masters. Visits are by appointment, so ring the bell and give
+      your name.
     phrases:
-      wines-over-thirty-years:
-        target: ¿Estos vinos tienen más de treinta años?
-        english: Are these wines over thirty years old?
-        responses:
-          - target: De media, sí.
-            meaning: On average, yes.
-          - target: Algunos, bastantes más.
-            meaning: Some are a good deal older.
       see-paintings-glass-hand:
         target: ¿Podemos ver los cuadros con la copa en la mano?
         english: May we see the paintings glass in hand?
@@ -111,14 +106,14 @@ venues:
             meaning: Better leave it on this table.
           - target: Primero la cata y luego la galería.
             meaning: The tasting first, then the gallery.
-      portrait-genuine-goya:
-        target: ¿Ese retrato es un Goya auténtico?
-        english: Is that portrait a genuine Goya?
+      wines-over-thirty-years:
+        target: ¿Estos vinos tienen más de treinta años?
+        english: Are these wines over thirty years old?
         responses:
-          - target: Sí, y su pareja también.
-            meaning: Yes, and so is its companion.
-          - target: Sí, es de la colección de la familia.
-            meaning: Yes, it’s from the family’s collection.
+          - target: De media, sí.
+            meaning: On average, yes.
+          - target: Algunos, bastantes más.
+            meaning: Some are a good deal older.
       how-long-old-oloroso:
         target: ¿Cuánto dura abierto un oloroso viejo?
         english: How long does an old oloroso last once open?
@@ -127,23 +122,24 @@ venues:
             meaning: Months, well corked.
           - target: Mucho más que un fino.
             meaning: Far longer than a fino.
+      portrait-genuine-goya:
+        isSmallTalk: true
+        target: ¿Ese retrato es un Goya auténtico?
+        english: Is that portrait a genuine Goya?
+        responses:
+          - target: Sí, y su pareja también.
+            meaning: Yes, and so is its companion.
+          - target: Sí, es de la colección de la familia.
+            meaning: Yes, it’s from the family’s collection.
   fundador:
     name: Bodegas Fundador
     scenario: winery
-    position: [36.6833, -6.1450]
+    position: [36.6833, -6.145]
     matchRadiusM: 130
     note: >-
-      The old Domecq cellars date from 1730 and are the birthplace of Spanish brandy. Say whether
-      you want sherry, brandy or both in your tasting.
+      The old Domecq cellars date from 1730 and are the birthplace of Spanish brandy. Say whether you want sherry, brandy or both in your
+      tasting.
     phrases:
-      first-spanish-brandy-born:
-        target: ¿Aquí nació el primer brandy español?
-        english: Was the first Spanish brandy born here?
-        responses:
-          - target: Sí, de ahí el nombre.
-            meaning: Yes, hence the name.
-          - target: Sí, casi por casualidad.
-            meaning: Yes, almost by accident.
       visit-mezquita-cellar:
         target: ¿La visita incluye la bodega de la Mezquita?
         english: Does the tour include the Mezquita cellar?
@@ -152,7 +148,17 @@ venues:
             meaning: Yes, the one with the arches.
           - target: Sí, es la más grande.
             meaning: Yes, it’s the largest.
+      first-spanish-brandy-born:
+        isSmallTalk: true
+        target: ¿Aquí nació el primer brandy español?
+        english: Was the first Spanish brandy born here?
+        responses:
+          - target: Sí, de ahí el nombre.
+            meaning: Yes, hence the name.
+          - target: Sí, casi por casualidad.
+            meaning: Yes, almost by accident.
       sweet-sherry-blue-bottle:
+        isSmallTalk: true
         target: ¿El jerez dulce de la botella azul se hace aquí?
         english: Is the sweet sherry in the blue bottle made here?
         responses:
@@ -161,6 +167,7 @@ venues:
           - target: Sí, pruébelo con hielo y naranja.
             meaning: Yes, try it with ice and orange.
       why-walls-black:
+        isSmallTalk: true
         target: ¿Por qué están negras las paredes?
         english: Why are the walls black?
         responses:
@@ -170,13 +177,14 @@ venues:
             meaning: From what evaporates.
   real-escuela:
     name: Real Escuela Andaluza del Arte Ecuestre
+    englishName: Royal Andalusian School of Equestrian Art
     kind: Riding School
-    scenario: museum
-    position: [36.6932, -6.1370]
+    scenario: attraction
+    position: [36.6932, -6.137]
     matchRadiusM: 170
     note: >-
-      The horse ballet is performed on set days, with visits to the training on others. Ask which
-      is on; photography is forbidden during the show.
+      The horse ballet is performed on set days, with visits to the training on others. Ask which is on; photography is forbidden during the
+      show.
     phrases:
       horses-performing-today-or:
         target: ¿Hoy bailan los caballos o solo entrenan?
@@ -194,14 +202,6 @@ venues:
             meaning: Only with a guide, and no touching the horses.
           - target: En día de espectáculo, no.
             meaning: Not on a show day.
-      they-all-pure-bred:
-        target: ¿Son todos de pura raza española?
-        english: Are they all pure-bred Spanish horses?
-        responses:
-          - target: La gran mayoría.
-            meaning: The great majority.
-          - target: Casi todos, y muchos cartujanos.
-            meaning: Nearly all, and many are Carthusians.
       carriage-museum-grounds:
         target: ¿El museo de carruajes está en este recinto?
         english: Is the carriage museum in these grounds?
@@ -210,32 +210,25 @@ venues:
             meaning: No, across the street.
           - target: A dos minutos; guarde la entrada.
             meaning: Two minutes away; keep your ticket.
+      they-all-pure-bred:
+        isSmallTalk: true
+        target: ¿Son todos de pura raza española?
+        english: Are they all pure-bred Spanish horses?
+        responses:
+          - target: La gran mayoría.
+            meaning: The great majority.
+          - target: Casi todos, y muchos cartujanos.
+            meaning: Nearly all, and many are Carthusians.
   alcazar:
     name: Alcázar de Jerez
+    englishName: Alcázar of Jerez
     kind: Fortress
     scenario: museum
     position: [36.6798, -6.1397]
     matchRadiusM: 80
     note: >-
-      The Almohad fortress encloses a mosque, baths and a Baroque palace. It may be closed in
-      the afternoon, so ask how long you have.
+      The Almohad fortress encloses a mosque, baths and a Baroque palace. It may be closed in the afternoon, so ask how long you have.
     phrases:
-      fortress-mosque-survive:
-        target: ¿Se conserva la mezquita de la fortaleza?
-        english: Does the fortress’s mosque survive?
-        responses:
-          - target: Sí, junto a la entrada.
-            meaning: Yes, by the entrance.
-          - target: Sí, es la única que queda en Jerez.
-            meaning: Yes, it’s the only one left in Jerez.
-      huge-beam-oil-mill:
-        target: ¿Esa viga enorme es de un molino de aceite?
-        english: Is that huge beam from an oil mill?
-        responses:
-          - target: Sí, era la prensa.
-            meaning: Yes, it was the press.
-          - target: Sí, del siglo dieciocho.
-            meaning: Yes, from the eighteenth century.
       climb-octagonal-tower:
         target: ¿Se puede subir a la torre octogonal?
         english: Can we climb the octagonal tower?
@@ -252,48 +245,34 @@ venues:
             meaning: On an upper floor.
           - target: Hoy el palacio tiene un acto.
             meaning: There’s an event in the palace today.
+      fortress-mosque-survive:
+        isSmallTalk: true
+        target: ¿Se conserva la mezquita de la fortaleza?
+        english: Does the fortress’s mosque survive?
+        responses:
+          - target: Sí, junto a la entrada.
+            meaning: Yes, by the entrance.
+          - target: Sí, es la única que queda en Jerez.
+            meaning: Yes, it’s the only one left in Jerez.
+      huge-beam-oil-mill:
+        isSmallTalk: true
+        target: ¿Esa viga enorme es de un molino de aceite?
+        english: Is that huge beam from an oil mill?
+        responses:
+          - target: Sí, era la prensa.
+            meaning: Yes, it was the press.
+          - target: Sí, del siglo dieciocho.
+            meaning: Yes, from the eighteenth century.
   catedral:
     name: Catedral de Jerez
+    englishName: Jerez Cathedral
     kind: Cathedral
-    scenario: museum
+    scenario: place_of_worship
     position: [36.6815, -6.1412]
     matchRadiusM: 55
     note: >-
-      The cathedral was partly paid for by a tax on wine. Its bell tower stands apart, so ask for
-      both if you want to climb.
+      The cathedral was partly paid for by a tax on wine. Its bell tower stands apart, so ask for both if you want to climb.
     phrases:
-      why-tower-stand-apart:
-        target: ¿Por qué está separada la torre?
-        english: Why does the tower stand apart?
-        responses:
-          - target: Es de la iglesia anterior.
-            meaning: It belongs to the earlier church.
-          - target: Dicen que ahí estaba el alminar.
-            meaning: They say the minaret stood there.
-      looking-zurbaran-virgin-as:
-        target: Busco la Virgen niña de Zurbarán.
-        english: I’m looking for Zurbarán’s Virgin as a child.
-        responses:
-          - target: En el museo, tras la sacristía.
-            meaning: In the museum, beyond the sacristy.
-          - target: Es la niña dormida.
-            meaning: It’s the sleeping girl.
-      grapes-trodden-here-harvest:
-        target: ¿Pisan la uva aquí en la vendimia?
-        english: Are grapes trodden here at harvest time?
-        responses:
-          - target: Sí, delante de la puerta.
-            meaning: Yes, in front of the door.
-          - target: Sí, a primeros de septiembre.
-            meaning: Yes, in early September.
-      paid-tax-wine:
-        target: ¿La catedral se pagó con un impuesto sobre el vino?
-        english: Was the cathedral paid for with a tax on wine?
-        responses:
-          - target: En buena parte.
-            meaning: In large part.
-          - target: Claro, estamos en Jerez.
-            meaning: Of course, this is Jerez.
       tower-ticket:
         target: Una entrada con subida a la torre, por favor.
         english: One ticket including the tower climb, please.
@@ -302,14 +281,49 @@ venues:
             meaning: Here you are. You enter the tower from outside.
           - target: La torre está cerrada hoy. ¿Solo la catedral?
             meaning: The tower’s closed today. Just the cathedral?
+      looking-zurbaran-virgin-as:
+        target: Busco la Virgen niña de Zurbarán.
+        english: I’m looking for Zurbarán’s Virgin as a child.
+        responses:
+          - target: En el museo, tras la sacristía.
+            meaning: In the museum, beyond the sacristy.
+          - target: Es la niña dormida.
+            meaning: It’s the sleeping girl.
+      why-tower-stand-apart:
+        isSmallTalk: true
+        target: ¿Por qué está separada la torre?
+        english: Why does the tower stand apart?
+        responses:
+          - target: Es de la iglesia anterior.
+            meaning: It belongs to the earlier church.
+          - target: Dicen que ahí estaba el alminar.
+            meaning: They say the minaret stood there.
+      grapes-trodden-here-harvest:
+        isSmallTalk: true
+        target: ¿Pisan la uva aquí en la vendimia?
+        english: Are grapes trodden here at harvest time?
+        responses:
+          - target: Sí, delante de la puerta.
+            meaning: Yes, in front of the door.
+          - target: Sí, a primeros de septiembre.
+            meaning: Yes, in early September.
+      paid-tax-wine:
+        isSmallTalk: true
+        target: ¿La catedral se pagó con un impuesto sobre el vino?
+        english: Was the cathedral paid for with a tax on wine?
+        responses:
+          - target: En buena parte.
+            meaning: In large part.
+          - target: Claro, estamos en Jerez.
+            meaning: Of course, this is Jerez.
   el-pasaje:
     name: Tabanco El Pasaje
     scenario: bar
     position: [36.6826, -6.1362]
     matchRadiusM: 25
     note: >-
-      A “tabanco” sells sherry from the cask, and this one adds live flamenco on a tiny stage.
-      Order before the singing starts, keep quiet during it and do not clap along.
+      A “tabanco” sells sherry from the cask, and this one adds live flamenco on a tiny stage. Order before the singing starts, keep quiet
+      during it and do not clap along.
     phrases:
       when-next-flamenco-set:
         target: ¿A qué hora es el próximo pase de flamenco?
@@ -327,14 +341,6 @@ venues:
             meaning: Yes, if you buy a drink.
           - target: Sí, las mesas son con reserva.
             meaning: Yes, the tables need booking.
-      buleria-they-singing:
-        target: ¿Eso que cantan son bulerías?
-        english: Is that a bulería they’re singing?
-        responses:
-          - target: Sí, lo más típico de Jerez.
-            meaning: Yes, as Jerez as it gets.
-          - target: No, es una soleá.
-            meaning: No, it’s a soleá.
       oloroso-cask-pork-belly:
         target: Un oloroso del barril y chicharrones.
         english: An oloroso from the cask and some pork belly.
@@ -343,14 +349,24 @@ venues:
             meaning: It’s dry, is that all right?
           - target: Se lo pongo en papel.
             meaning: I’ll serve it on paper.
+      buleria-they-singing:
+        isSmallTalk: true
+        target: ¿Eso que cantan son bulerías?
+        english: Is that a bulería they’re singing?
+        responses:
+          - target: Sí, lo más típico de Jerez.
+            meaning: Yes, as Jerez as it gets.
+          - target: No, es una soleá.
+            meaning: No, it’s a soleá.
   abastos:
     name: Mercado Central de Abastos
+    englishName: Jerez Central Market
     scenario: market
     position: [36.6813, -6.1353]
     matchRadiusM: 45
     note: >-
-      Jerez’s stone market is famous for its noisy fish hall. Buy churros from the kiosks outside,
-      and greet the sellers of wild greens at the door.
+      Jerez’s stone market is famous for its noisy fish hall. Buy churros from the kiosks outside, and greet the sellers of wild greens at
+      the door.
     phrases:
       bottle-aged-sherry-vinegar:
         target: Una botella de vinagre de Jerez reserva.
@@ -388,12 +404,12 @@ venues:
     name: Jerez Station
     localName: Estación de Jerez de la Frontera
     scenario: train_station
-    position: [36.6800, -6.1266]
+    position: [36.68, -6.1266]
     matchRadiusM: 130
     note: >-
-      The tiled station is worth a look in itself, and buses leave from next door. Sanlúcar and the white
-      villages have no railway, so ask for “la estación de autobuses” for those. For Cádiz, say whether you
-      want the Cercanías or the faster Media Distancia, as tickets differ.
+      The tiled station is worth a look in itself, and buses leave from next door. Sanlúcar and the white villages have no railway, so ask
+      for “la estación de autobuses” for those. For Cádiz, say whether you want the Cercanías or the faster Media Distancia, as tickets
+      differ.
     phrases:
       how-get-sanlucar-here:
         target: ¿Cómo voy a Sanlúcar desde aquí?
@@ -411,14 +427,6 @@ venues:
             meaning: This one does.
           - target: No, solo paran algunos.
             meaning: No, only some do.
-      platform-tiles-triana:
-        target: ¿Los azulejos del andén son de Triana?
-        english: Are the platform tiles from Triana?
-        responses:
-          - target: Sí, de los años treinta.
-            meaning: Yes, from the thirties.
-          - target: Sí, mire también el vestíbulo.
-            meaning: Yes, look at the booking hall too.
       transport-circuit-motorbike-race:
         target: ¿Hay transporte al circuito para el Gran Premio de motos?
         english: Is there transport to the circuit for the motorcycle Grand Prix?
@@ -427,3 +435,12 @@ venues:
             meaning: Yes, shuttles from the square.
           - target: Solo ese fin de semana.
             meaning: Only on that weekend.
+      platform-tiles-triana:
+        isSmallTalk: true
+        target: ¿Los azulejos del andén son de Triana?
+        english: Are the platform tiles from Triana?
+        responses:
+          - target: Sí, de los años treinta.
+            meaning: Yes, from the thirties.
+          - target: Sí, mire también el vestíbulo.
+            meaning: Yes, look at the booking hall too.

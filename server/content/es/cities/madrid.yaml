@@ -5,12 +5,13 @@ radiusKm: 20
 venues:
   prado:
     name: Museo del Prado
+    englishName: Prado Museum
     scenario: museum
     position: [40.4138, -3.6921]
     matchRadiusM: 150
     note: >-
-      Greet the attendant and ask for the floor plan, which marks the masterpieces by room.
-      Photography is not allowed in the galleries, and queues form early, so book ahead.
+      Greet the attendant and ask for the floor plan, which marks the masterpieces by room. Photography is not allowed in the galleries, and
+      queues form early, so book ahead.
     phrases:
       which-room-las-meninas:
         target: ¿En qué sala están Las meninas?
@@ -55,12 +56,13 @@ venues:
   reina-sofia:
     name: Museo Reina Sofía
     localName: Museo Nacional Centro de Arte Reina Sofía
+    englishName: Reina Sofía Museum
     scenario: museum
-    position: [40.4080, -3.6946]
+    position: [40.408, -3.6946]
     matchRadiusM: 120
     note: >-
-      The museum joins an old hospital, the Sabatini building, to the modern Nouvel wing. Ask for
-      directions as you enter, and keep your voice down in front of Guernica. Check its closing day, which may differ from other museums’.
+      The museum joins an old hospital, the Sabatini building, to the modern Nouvel wing. Ask for directions as you enter, and keep your
+      voice down in front of Guernica. Check its closing day, which may differ from other museums’.
     phrases:
       how-get-guernica:
         target: ¿Cómo llego al Guernica?
@@ -96,12 +98,21 @@ venues:
             meaning: Go past the garden and ask there.
   thyssen:
     name: Museo Thyssen-Bornemisza
+    englishName: Thyssen-Bornemisza Museum
     scenario: museum
-    position: [40.4161, -3.6950]
+    position: [40.4161, -3.695]
     note: >-
-      This former private collection runs in date order from the top floor down. Tell the desk
-      whether you also want the temporary exhibition, which may have a timed slot.
+      This former private collection runs in date order from the top floor down. Tell the desk whether you also want the temporary
+      exhibition, which may have a timed slot.
     phrases:
+      carmen-thyssen-collection-included:
+        target: ¿Entra también la colección de Carmen Thyssen?
+        english: Is the Carmen Thyssen collection included too?
+        responses:
+          - target: Sí, con el mismo tique.
+            meaning: Yes, on the same ticket.
+          - target: Sí, empieza junto al vestíbulo.
+            meaning: Yes, it starts by the foyer.
       start-upstairs-old-masters:
         target: ¿Empiezo arriba, por los maestros antiguos?
         english: Do I start upstairs with the Old Masters?
@@ -118,14 +129,6 @@ venues:
             meaning: It’s in the twentieth-century rooms.
           - target: Déjeme ver si está expuesta.
             meaning: Let me see if it’s on show.
-      carmen-thyssen-collection-included:
-        target: ¿Entra también la colección de Carmen Thyssen?
-        english: Is the Carmen Thyssen collection included too?
-        responses:
-          - target: Sí, con el mismo tique.
-            meaning: Yes, on the same ticket.
-          - target: Sí, empieza junto al vestíbulo.
-            meaning: Yes, it starts by the foyer.
       which-rooms-impressionists:
         target: ¿En qué salas están los impresionistas?
         english: Which rooms are the Impressionists in?
@@ -136,13 +139,14 @@ venues:
             meaning: I’ll mark them on the plan.
   palacio-real:
     name: Palacio Real de Madrid
+    englishName: Royal Palace of Madrid
     kind: Palace
     scenario: museum
-    position: [40.4180, -3.7143]
+    position: [40.418, -3.7143]
     matchRadiusM: 200
     note: >-
-      The palace is still used for state ceremonies and can close at short notice. Greet the
-      guard, show your ticket and expect a bag scan; photography is restricted in the state rooms.
+      The palace is still used for state ceremonies and can close at short notice. Greet the guard, show your ticket and expect a bag scan;
+      photography is restricted in the state rooms.
     phrases:
       official-event-closing-palace:
         target: ¿Cierra hoy el palacio por algún acto oficial?
@@ -178,22 +182,15 @@ venues:
             meaning: The kitchens are fully booked today.
   retiro:
     name: Parque del Retiro
+    englishName: Retiro Park
     kind: Park
-    scenario: museum
+    scenario: outdoor_sight
     position: [40.4153, -3.6845]
     matchRadiusM: 600
     note: >-
-      The park is free, and kiosk staff and gardeners are used to giving directions. It may close
-      in high winds or extreme heat; drop a coin if you stop to watch a performer.
+      The park is free, and kiosk staff and gardeners are used to giving directions. It may close in high winds or extreme heat; drop a coin
+      if you stop to watch a performer.
     phrases:
-      rowing-boat-four:
-        target: Una barca para cuatro, por favor.
-        english: A rowing boat for four, please.
-        responses:
-          - target: Tienen cuarenta y cinco minutos.
-            meaning: You have forty-five minutes.
-          - target: Hay cola en el embarcadero.
-            meaning: There’s a queue at the jetty.
       which-way-crystal-palace:
         target: ¿Por dónde queda el Palacio de Cristal?
         english: Which way is the Crystal Palace?
@@ -202,6 +199,14 @@ venues:
             meaning: Past the lake, heading south.
           - target: Por ahí, pero puede estar en obras.
             meaning: That way, but it may be under repair.
+      rowing-boat-four:
+        target: Una barca para cuatro, por favor.
+        english: A rowing boat for four, please.
+        responses:
+          - target: Tienen cuarenta y cinco minutos.
+            meaning: You have forty-five minutes.
+          - target: Hay cola en el embarcadero.
+            meaning: There’s a queue at the jetty.
       rose-garden-bloom:
         target: ¿Está en flor la rosaleda?
         english: Is the rose garden in bloom?
@@ -220,13 +225,14 @@ venues:
             meaning: You’re going the wrong way.
   bernabeu:
     name: Estadio Santiago Bernabéu
+    englishName: Santiago Bernabéu Stadium
     kind: Stadium
-    scenario: museum
+    scenario: attraction
     position: [40.4531, -3.6883]
     matchRadiusM: 200
     note: >-
-      Real Madrid’s stadium tour changes around matches and events. Ask what is open before you
-      pay, and show the stewards your ticket to be pointed to the right gate.
+      Real Madrid’s stadium tour changes around matches and events. Ask what is open before you pay, and show the stewards your ticket to be
+      pointed to the right gate.
     phrases:
       today-tour-go-down:
         target: ¿La visita de hoy baja hasta el césped?
@@ -262,14 +268,14 @@ venues:
             meaning: That’s in the shop, on the way out.
   debod:
     name: Templo de Debod
+    englishName: Temple of Debod
     kind: Temple
-    scenario: museum
-    position: [40.4240, -3.7178]
+    scenario: outdoor_sight
+    position: [40.424, -3.7178]
     matchRadiusM: 100
     note: >-
-      Egypt gave this temple to Spain, and it was rebuilt here stone by stone. Only a few people
-      can go inside at once, so ask the attendant about booking; the park around it is open to
-      all.
+      Egypt gave this temple to Spain, and it was rebuilt here stone by stone. Only a few people can go inside at once, so ask the attendant
+      about booking; the park around it is open to all.
     phrases:
       book-go-inside-temple:
         target: ¿Hay que reservar para entrar en el templo?
@@ -279,14 +285,6 @@ venues:
             meaning: It’s free, but best booked.
           - target: Espere, por si falla alguien.
             meaning: Wait, in case someone doesn’t turn up.
-      really-brought-egypt:
-        target: ¿De verdad lo trajeron de Egipto?
-        english: Was it really brought from Egypt?
-        responses:
-          - target: Sí, piedra a piedra.
-            meaning: Yes, stone by stone.
-          - target: Fue un regalo por la ayuda en Nubia.
-            meaning: It was a gift for the help in Nubia.
       where-best-view-sunset:
         target: ¿Desde dónde se ve mejor la puesta de sol?
         english: Where’s the best view of the sunset?
@@ -295,7 +293,17 @@ venues:
             meaning: From the viewpoint behind.
           - target: Desde aquí, con los arcos delante.
             meaning: From here, with the arches in front.
+      really-brought-egypt:
+        isSmallTalk: true
+        target: ¿De verdad lo trajeron de Egipto?
+        english: Was it really brought from Egypt?
+        responses:
+          - target: Sí, piedra a piedra.
+            meaning: Yes, stone by stone.
+          - target: Fue un regalo por la ayuda en Nubia.
+            meaning: It was a gift for the help in Nubia.
       which-god-dedicated:
+        isSmallTalk: true
         target: ¿A qué dios estaba dedicado?
         english: Which god was it dedicated to?
         responses:
@@ -305,12 +313,13 @@ venues:
             meaning: It’s explained on the upper floor.
   arqueologico:
     name: Museo Arqueológico Nacional
+    englishName: National Archaeological Museum
     scenario: museum
     position: [40.4235, -3.6894]
     matchRadiusM: 100
     note: >-
-      Enter from Calle de Serrano; the other side of the building is the National Library. It is
-      far quieter than the art museums, and attendants have time for questions.
+      Enter from Calle de Serrano; the other side of the building is the National Library. It is far quieter than the art museums, and
+      attendants have time for questions.
     phrases:
       where-keep-lady-elche:
         target: ¿Dónde tienen la Dama de Elche?
@@ -346,12 +355,13 @@ venues:
             meaning: Only the reproductions.
   san-miguel:
     name: Mercado de San Miguel
+    englishName: San Miguel Market
     scenario: market
-    position: [40.4154, -3.7090]
+    position: [40.4154, -3.709]
     matchRadiusM: 50
     note: >-
-      This iron market hall is now a food court. Order and pay at each stall, check whether the
-      price is for one piece, and ask before sharing a table.
+      This iron market hall is now a food court. Order and pay at each stall, check whether the price is for one piece, and ask before
+      sharing a table.
     phrases:
       take-glass-another-stall:
         target: ¿Puedo llevar la copa a otro puesto?
@@ -392,8 +402,8 @@ venues:
     position: [40.4087, -3.7074]
     matchRadiusM: 300
     note: >-
-      Madrid’s flea market fills Ribera de Curtidores on Sundays and holidays. Gentle bargaining
-      is fine for second-hand goods, but greet the seller first and keep your bag in front of you.
+      Madrid’s flea market fills Ribera de Curtidores on Sundays and holidays. Gentle bargaining is fine for second-hand goods, but greet
+      the seller first and keep your bag in front of you.
     phrases:
       which-street-antiques:
         target: ¿En qué calle están las antigüedades?
@@ -433,8 +443,8 @@ venues:
     position: [40.4168, -3.7068]
     matchRadiusM: 40
     note: >-
-      Chocolate and churros have been served in this passage since 1894. Order and pay at the
-      till, then give your receipt to a waiter; the chocolate is for dunking.
+      Chocolate and churros have been served in this passage since 1894. Order and pay at the till, then give your receipt to a waiter; the
+      chocolate is for dunking.
     phrases:
       hot-chocolate-six-churros:
         target: Un chocolate con seis churros.
@@ -471,11 +481,11 @@ venues:
   botin:
     name: Sobrino de Botín
     scenario: restaurant
-    position: [40.4142, -3.7080]
+    position: [40.4142, -3.708]
     matchRadiusM: 40
     note: >-
-      Founded in 1725, Botín roasts suckling pig and lamb in its original wood oven. Book ahead,
-      give your name at the door and ask before looking into the kitchen.
+      Founded in 1725, Botín roasts suckling pig and lamb in its original wood oven. Book ahead, give your name at the door and ask before
+      looking into the kitchen.
     phrases:
       suckling-pig-lamb-other:
         target: Una ración de cochinillo y otra de cordero.
@@ -502,6 +512,7 @@ venues:
           - target: Abajo está todo reservado.
             meaning: It’s all booked downstairs.
       which-hemingway-table:
+        isSmallTalk: true
         target: ¿Cuál era la mesa de Hemingway?
         english: Which was Hemingway’s table?
         responses:
@@ -515,8 +526,8 @@ venues:
     position: [40.4122, -3.7096]
     matchRadiusM: 40
     note: >-
-      This Cava Baja dining room is famous for fried eggs broken over chips. Book, dress
-      reasonably smartly and share the eggs as a first course.
+      This Cava Baja dining room is famous for fried eggs broken over chips. Book, dress reasonably smartly and share the eggs as a first
+      course.
     phrases:
       broken-eggs-chips-share:
         target: Los huevos estrellados, para compartir.
@@ -534,14 +545,6 @@ venues:
             meaning: Yes, that’s the whole point.
           - target: Se las podemos hacer más.
             meaning: We can cook them longer.
-      tavern-opposite-run-family:
-        target: ¿La taberna de enfrente es de la familia?
-        english: Is the tavern opposite run by the family?
-        responses:
-          - target: Sí, es de los hijos.
-            meaning: Yes, it’s the children’s.
-          - target: Sí, pruebe allí si no tiene reserva.
-            meaning: Yes, try there if you haven’t booked.
       steak-come-hot-plate:
         target: ¿El churrasco viene en plato caliente?
         english: Does the steak come on a hot plate?
@@ -550,14 +553,23 @@ venues:
             meaning: Yes, you finish it to your liking.
           - target: Sí, no lo toque, que quema.
             meaning: Yes, don’t touch it, it’s scorching.
+      tavern-opposite-run-family:
+        isSmallTalk: true
+        target: ¿La taberna de enfrente es de la familia?
+        english: Is the tavern opposite run by the family?
+        responses:
+          - target: Sí, es de los hijos.
+            meaning: Yes, it’s the children’s.
+          - target: Sí, pruebe allí si no tiene reserva.
+            meaning: Yes, try there if you haven’t booked.
   la-bola:
     name: Taberna La Bola
     scenario: restaurant
     position: [40.4204, -3.7097]
     matchRadiusM: 40
     note: >-
-      Behind the red front, Madrid’s chickpea stew is cooked in individual clay pots. Come hungry
-      at lunchtime, and let the waiter pour the broth first.
+      Behind the red front, Madrid’s chickpea stew is cooked in individual clay pots. Come hungry at lunchtime, and let the waiter pour the
+      broth first.
     phrases:
       madrid-chickpea-stew-two:
         target: Cocido madrileño para dos.
@@ -575,14 +587,6 @@ venues:
             meaning: Yes, then the chickpeas and meat.
           - target: Sí, apártese un poco, que salpica.
             meaning: Yes, lean back a little, it splashes.
-      still-cook-over-charcoal:
-        target: ¿Lo siguen haciendo al carbón?
-        english: Do you still cook it over charcoal?
-        responses:
-          - target: Sí, con carbón de encina, como siempre.
-            meaning: Yes, over holm oak charcoal, as ever.
-          - target: Desde primera hora de la mañana.
-            meaning: From first thing in the morning.
       little-more-cabbage:
         target: ¿Nos trae un poco más de repollo?
         english: Could we have a little more cabbage?
@@ -591,14 +595,22 @@ venues:
             meaning: I’ll come round with the dish.
           - target: ¿Y salsa de tomate?
             meaning: And tomato sauce?
+      still-cook-over-charcoal:
+        isSmallTalk: true
+        target: ¿Lo siguen haciendo al carbón?
+        english: Do you still cook it over charcoal?
+        responses:
+          - target: Sí, con carbón de encina, como siempre.
+            meaning: Yes, over holm oak charcoal, as ever.
+          - target: Desde primera hora de la mañana.
+            meaning: From first thing in the morning.
   casa-labra:
     name: Casa Labra
     scenario: tapas_bar
     position: [40.4172, -3.7046]
     matchRadiusM: 30
     note: >-
-      People have stood here eating fried cod since 1860. Queue at the food counter by the door,
-      then order your drink separately at the bar.
+      People have stood here eating fried cod since 1860. Queue at the food counter by the door, then order your drink separately at the bar.
     phrases:
       two-pieces-battered-cod:
         target: Dos tajadas de bacalao.
@@ -625,6 +637,7 @@ venues:
           - target: Las croquetas no tienen.
             meaning: The croquettes don’t.
       socialist-party-founded-here:
+        isSmallTalk: true
         target: ¿Aquí se fundó el partido socialista?
         english: Was the Socialist party founded here?
         responses:
@@ -638,8 +651,8 @@ venues:
     position: [40.4148, -3.7066]
     matchRadiusM: 30
     note: >-
-      This small bar off the Plaza Mayor turns out Madrid’s fried squid rolls at speed. Know your
-      order before you reach the counter, and say whether it is to take away.
+      This small bar off the Plaza Mayor turns out Madrid’s fried squid rolls at speed. Know your order before you reach the counter, and
+      say whether it is to take away.
     phrases:
       fried-squid-roll:
         target: Un bocadillo de calamares.
@@ -679,8 +692,8 @@ venues:
     position: [40.4166, -3.7048]
     matchRadiusM: 30
     note: >-
-      This pastry shop has stood on the Puerta del Sol since the nineteenth century. The counter
-      is a friendly crush, so catch an assistant’s eye and speak up.
+      This pastry shop has stood on the Puerta del Sol since the nineteenth century. The counter is a friendly crush, so catch an
+      assistant’s eye and speak up.
     phrases:
       custard-pastry-warm-ones:
         target: Una napolitana de crema, de las calientes.
@@ -720,8 +733,8 @@ venues:
     position: [40.4197, -3.6989]
     matchRadiusM: 30
     note: >-
-      Despite its name, this is an art deco cocktail bar, open on the Gran Vía since 1931. Wait to
-      be seated and tell the waiter which spirits you like.
+      Despite its name, this is an art deco cocktail bar, open on the Gran Vía since 1931. Wait to be seated and tell the waiter which
+      spirits you like.
     phrases:
       want-try-perico-chicote:
         target: Quería probar el cóctel de Perico Chicote.
@@ -731,14 +744,6 @@ venues:
             meaning: It has gin and vermouth.
           - target: Es bastante fuerte, ¿le va bien?
             meaning: It’s quite strong, is that all right?
-      true-ava-gardner-used:
-        target: ¿Es verdad que venía Ava Gardner?
-        english: Is it true Ava Gardner used to come?
-        responses:
-          - target: Muchas noches.
-            meaning: Many a night.
-          - target: Ahí la tiene, en la foto.
-            meaning: There she is, in the photo.
       sit-curved-booths:
         target: ¿Nos podemos sentar en uno de los sofás redondos?
         english: Can we sit in one of the curved booths?
@@ -747,7 +752,17 @@ venues:
             meaning: That one’s just coming free.
           - target: Son para grupos con reserva.
             meaning: They’re for groups who’ve booked.
+      true-ava-gardner-used:
+        isSmallTalk: true
+        target: ¿Es verdad que venía Ava Gardner?
+        english: Is it true Ava Gardner used to come?
+        responses:
+          - target: Muchas noches.
+            meaning: Many a night.
+          - target: Ahí la tiene, en la foto.
+            meaning: There she is, in the photo.
       what-became-bottle-collection:
+        isSmallTalk: true
         target: ¿Qué fue de la colección de botellas?
         english: What became of the bottle collection?
         responses:
@@ -761,8 +776,8 @@ venues:
     position: [40.4155, -3.6995]
     matchRadiusM: 30
     note: >-
-      This old sherry bar serves little else and keeps firm house rules: no photographs and no
-      tips. Order quietly at the counter, where your bill is chalked on the wood.
+      This old sherry bar serves little else and keeps firm house rules: no photographs and no tips. Order quietly at the counter, where
+      your bill is chalked on the wood.
     phrases:
       manzanilla-sherry-cask:
         target: Una manzanilla de la bota.
@@ -802,8 +817,7 @@ venues:
     position: [40.4156, -3.6927]
     matchRadiusM: 60
     note: >-
-      The Ritz opened beside the Prado in 1910. Non-residents can come for tea or a drink; greet
-      the doorman and dress smartly.
+      The Ritz opened beside the Prado in 1910. Non-residents can come for tea or a drink; greet the doorman and dress smartly.
     phrases:
       come-tea-under-glass:
         target: Venimos a tomar el té bajo la cúpula.
@@ -843,17 +857,9 @@ venues:
     position: [40.4156, -3.7098]
     matchRadiusM: 30
     note: >-
-      One of Madrid’s oldest pharmacies still serves the neighbourhood on Calle Mayor. Let
-      patients go first, and ask before photographing the jars and tiles.
+      One of Madrid’s oldest pharmacies still serves the neighbourhood on Calle Mayor. Let patients go first, and ask before photographing
+      the jars and tiles.
     phrases:
-      oldest-pharmacy-madrid:
-        target: ¿Es la farmacia más antigua de Madrid?
-        english: Is this the oldest pharmacy in Madrid?
-        responses:
-          - target: Eso dicen, viene del siglo dieciséis.
-            meaning: So they say, it dates from the sixteenth century.
-          - target: Sí, aunque antes estaba en otra calle.
-            meaning: Yes, though it used to be in another street.
       photograph-old-jars:
         target: ¿Puedo fotografiar los tarros antiguos?
         english: May I photograph the old jars?
@@ -862,7 +868,17 @@ venues:
             meaning: Yes, but leave the customers out.
           - target: Espere a que termine de atender.
             meaning: Wait until I’ve finished serving.
+      oldest-pharmacy-madrid:
+        isSmallTalk: true
+        target: ¿Es la farmacia más antigua de Madrid?
+        english: Is this the oldest pharmacy in Madrid?
+        responses:
+          - target: Eso dicen, viene del siglo dieciséis.
+            meaning: So they say, it dates from the sixteenth century.
+          - target: Sí, aunque antes estaba en otra calle.
+            meaning: Yes, though it used to be in another street.
       which-queen-named-after:
+        isSmallTalk: true
         target: ¿De qué reina viene el nombre?
         english: Which queen is it named after?
         responses:
@@ -871,6 +887,7 @@ venues:
           - target: De una que compraba aquí sus remedios.
             meaning: One who bought her remedies here.
       true-tunnel-palace:
+        isSmallTalk: true
         target: ¿Es cierto que había un túnel al palacio?
         english: Is it true there was a tunnel to the palace?
         responses:
@@ -885,9 +902,8 @@ venues:
     position: [40.4055, -3.6898]
     matchRadiusM: 300
     note: >-
-      High-speed trains, Cercanías and the metro use separate parts of this large station. Show
-      staff your ticket to learn which departure floor you need, and allow time for the luggage
-      scan.
+      High-speed trains, Cercanías and the metro use separate parts of this large station. Show staff your ticket to learn which departure
+      floor you need, and allow time for the luggage scan.
     phrases:
       seville-high-speed-train:
         target: ¿El embarque del AVE a Sevilla es arriba o abajo?
@@ -928,8 +944,8 @@ venues:
     position: [40.4721, -3.6824]
     matchRadiusM: 300
     note: >-
-      Chamartín serves the north and many trains to the east coast. Routes through the station
-      change with building work, so ask staff and allow time for the walk from the metro.
+      Chamartín serves the north and many trains to the east coast. Routes through the station change with building work, so ask staff and
+      allow time for the walk from the metro.
     phrases:
       valencia-train-leave-here:
         target: ¿Mi tren a Valencia sale de aquí o de Atocha?
@@ -970,9 +986,8 @@ venues:
     position: [40.4918, -3.5935]
     matchRadiusM: 1500
     note: >-
-      Terminal 4 is a shuttle-bus ride from Terminals 1, 2 and 3, and its satellite needs an
-      underground train. Give your terminal whenever you ask the way, and use only the official
-      taxi rank.
+      Terminal 4 is a shuttle-bus ride from Terminals 1, 2 and 3, and its satellite needs an underground train. Give your terminal whenever
+      you ask the way, and use only the official taxi rank.
     phrases:
       take-train-satellite-terminal:
         target: ¿Tengo que coger el tren a la terminal satélite?
@@ -1012,8 +1027,8 @@ venues:
     position: [40.4169, -3.7033]
     matchRadiusM: 70
     note: >-
-      Three metro lines and the Cercanías meet under the Puerta del Sol, with separate tickets.
-      Staff stand near the machines; watch your pockets while you use them.
+      Three metro lines and the Cercanías meet under the Puerta del Sol, with separate tickets. Staff stand near the machines; watch your
+      pockets while you use them.
     phrases:
       need-multi-card-ten:
         target: Necesito una tarjeta Multi con diez viajes.

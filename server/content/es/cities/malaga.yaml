@@ -10,8 +10,8 @@ venues:
     position: [36.7212, -4.4158]
     matchRadiusM: 130
     note: >-
-      The Moorish fortress climbs through gardens on uneven cobbles. Ask about the combined ticket
-      with Gibralfaro, and about the lift if you would rather only walk down.
+      The Moorish fortress climbs through gardens on uneven cobbles. Ask about the combined ticket with Gibralfaro, and about the lift if
+      you would rather only walk down.
     phrases:
       joint-ticket-gibralfaro:
         target: La entrada conjunta con Gibralfaro.
@@ -47,13 +47,14 @@ venues:
             meaning: Yes, you have five minutes to go.
   gibralfaro:
     name: Castillo de Gibralfaro
+    englishName: Gibralfaro Castle
     kind: Castle
     scenario: museum
     position: [36.7234, -4.4109]
     matchRadiusM: 150
     note: >-
-      The castle is mostly ramparts and views, with little shade. Bring water, and ask the
-      attendant about the bus if the steep path is too much.
+      The castle is mostly ramparts and views, with little shade. Bring water, and ask the attendant about the bus if the steep path is too
+      much.
     phrases:
       walk-right-round-ramparts:
         target: ¿Se puede dar la vuelta entera por las murallas?
@@ -80,6 +81,7 @@ venues:
           - target: Tarda bastante en pasar.
             meaning: It doesn’t come very often.
       see-as-far-as:
+        isSmallTalk: true
         target: ¿Se llega a ver África?
         english: Can you see as far as Africa?
         responses:
@@ -89,13 +91,14 @@ venues:
             meaning: It’s too hazy today.
   teatro-romano:
     name: Teatro Romano de Málaga
+    englishName: Roman Theatre of Málaga
     kind: Ruins
     scenario: museum
     position: [36.7212, -4.4169]
     matchRadiusM: 40
     note: >-
-      The Roman theatre lies at the foot of the Alcazaba, with its own entrance. Go in through the
-      small visitor centre and keep to the walkways.
+      The Roman theatre lies at the foot of the Alcazaba, with its own entrance. Go in through the small visitor centre and keep to the
+      walkways.
     phrases:
       sit-roman-seats:
         target: ¿Podemos sentarnos en las gradas romanas?
@@ -106,6 +109,7 @@ venues:
           - target: Sí, pero sin comer.
             meaning: Yes, but no eating.
       when-theatre-discovered:
+        isSmallTalk: true
         target: ¿Cuándo descubrieron el teatro?
         english: When was the theatre discovered?
         responses:
@@ -114,6 +118,7 @@ venues:
           - target: Al hacer unas obras, por casualidad.
             meaning: During building work, by chance.
       what-under-glass-pyramid:
+        isSmallTalk: true
         target: ¿Qué hay bajo la pirámide de cristal?
         english: What’s under the glass pyramid?
         responses:
@@ -122,6 +127,7 @@ venues:
           - target: Una fábrica romana de salazones.
             meaning: A Roman fish-salting works.
       columns-taken-up-alcazaba:
+        isSmallTalk: true
         target: ¿Se llevaron columnas a la Alcazaba?
         english: Were columns taken up to the Alcazaba?
         responses:
@@ -131,21 +137,14 @@ venues:
             meaning: Yes, they used this as a quarry.
   picasso:
     name: Museo Picasso Málaga
+    englishName: Picasso Museum Málaga
     scenario: museum
     position: [36.7217, -4.4184]
     matchRadiusM: 45
     note: >-
-      The collection came from Picasso’s family and is rehung periodically. Book a slot, and do
-      not confuse it with his birthplace on Plaza de la Merced.
+      The collection came from Picasso’s family and is rehung periodically. Book a slot, and do not confuse it with his birthplace on Plaza
+      de la Merced.
     phrases:
-      family-donate-works:
-        target: ¿Estas obras las donó la familia?
-        english: Did the family donate these works?
-        responses:
-          - target: Sí, su nuera y su nieto.
-            meaning: Yes, his daughter-in-law and grandson.
-          - target: Muchas sí; otras son préstamos.
-            meaning: Many, yes; others are loans.
       see-phoenician-remains-basement:
         target: ¿Se pueden visitar los restos fenicios del sótano?
         english: Can we see the Phoenician remains in the basement?
@@ -170,48 +169,25 @@ venues:
             meaning: Across the courtyard.
           - target: Junto a la librería.
             meaning: Next to the bookshop.
+      family-donate-works:
+        isSmallTalk: true
+        target: ¿Estas obras las donó la familia?
+        english: Did the family donate these works?
+        responses:
+          - target: Sí, su nuera y su nieto.
+            meaning: Yes, his daughter-in-law and grandson.
+          - target: Muchas sí; otras son préstamos.
+            meaning: Many, yes; others are loans.
   casa-natal:
     name: Museo Casa Natal de Picasso
+    englishName: Picasso Birthplace Museum
     kind: Historic House
     scenario: museum
     position: [36.7238, -4.4176]
     matchRadiusM: 35
     note: >-
-      Picasso was born in this building in 1881. It shows family objects rather than major
-      paintings, so ask what is on before you buy.
+      Picasso was born in this building in 1881. It shows family objects rather than major paintings, so ask what is on before you buy.
     phrases:
-      which-floor-picasso-born:
-        target: ¿En qué piso nació Picasso?
-        english: Which floor was Picasso born on?
-        responses:
-          - target: En el primero.
-            meaning: The first.
-          - target: Aquí arriba; se puede visitar.
-            meaning: Just upstairs; you can visit.
-      his-father-painter-too:
-        target: ¿Su padre también era pintor?
-        english: Was his father a painter too?
-        responses:
-          - target: Sí, pintaba palomas.
-            meaning: Yes, he painted pigeons.
-          - target: Sí, y profesor de dibujo.
-            meaning: Yes, and a drawing teacher.
-      which-church-he-baptised:
-        target: ¿En qué iglesia lo bautizaron?
-        english: Which church was he baptised in?
-        responses:
-          - target: En la de Santiago.
-            meaning: In Santiago.
-          - target: Aquí cerca, en la calle Granada.
-            meaning: Close by, in Calle Granada.
-      where-bench-his-statue:
-        target: ¿Dónde está el banco con su estatua?
-        english: Where’s the bench with his statue?
-        responses:
-          - target: Enfrente, en la plaza.
-            meaning: Opposite, in the square.
-          - target: Al salir lo ve.
-            meaning: You’ll see it as you leave.
       exhibition-included:
         target: ¿La entrada de la casa incluye la exposición temporal?
         english: Does the house ticket include the temporary exhibition?
@@ -220,24 +196,52 @@ venues:
             meaning: The combined one does. It’s on this same square.
           - target: Ahora no hay ninguna, solo la casa.
             meaning: There isn’t one at the moment, just the house.
+      where-bench-his-statue:
+        target: ¿Dónde está el banco con su estatua?
+        english: Where’s the bench with his statue?
+        responses:
+          - target: Enfrente, en la plaza.
+            meaning: Opposite, in the square.
+          - target: Al salir lo ve.
+            meaning: You’ll see it as you leave.
+      which-floor-picasso-born:
+        isSmallTalk: true
+        target: ¿En qué piso nació Picasso?
+        english: Which floor was Picasso born on?
+        responses:
+          - target: En el primero.
+            meaning: The first.
+          - target: Aquí arriba; se puede visitar.
+            meaning: Just upstairs; you can visit.
+      his-father-painter-too:
+        isSmallTalk: true
+        target: ¿Su padre también era pintor?
+        english: Was his father a painter too?
+        responses:
+          - target: Sí, pintaba palomas.
+            meaning: Yes, he painted pigeons.
+          - target: Sí, y profesor de dibujo.
+            meaning: Yes, and a drawing teacher.
+      which-church-he-baptised:
+        isSmallTalk: true
+        target: ¿En qué iglesia lo bautizaron?
+        english: Which church was he baptised in?
+        responses:
+          - target: En la de Santiago.
+            meaning: In Santiago.
+          - target: Aquí cerca, en la calle Granada.
+            meaning: Close by, in Calle Granada.
   catedral:
     name: Catedral de Málaga
+    englishName: Málaga Cathedral
     kind: Cathedral
-    scenario: museum
+    scenario: place_of_worship
     position: [36.7201, -4.4197]
     matchRadiusM: 65
     note: >-
-      Locals fondly call it “La Manquita”, the one-armed lady, because a tower was never finished.
-      Visitors enter through the garden; roof tours depend on building work.
+      Locals fondly call it “La Manquita”, the one-armed lady, because a tower was never finished. Visitors enter through the garden; roof
+      tours depend on building work.
     phrases:
-      why-called-la-manquita:
-        target: ¿Por qué la llaman la Manquita?
-        english: Why is it called La Manquita?
-        responses:
-          - target: Porque le falta una torre.
-            meaning: Because it’s missing a tower.
-          - target: Se acabó el dinero y quedó así.
-            meaning: The money ran out and it stayed that way.
       rooftop-tours-moment:
         target: ¿Hay visitas a las cubiertas ahora?
         english: Are there rooftop tours at the moment?
@@ -246,7 +250,17 @@ venues:
             meaning: They’re suspended for the works.
           - target: Consulte las fechas en taquilla.
             meaning: Check the dates at the desk.
+      why-called-la-manquita:
+        isSmallTalk: true
+        target: ¿Por qué la llaman la Manquita?
+        english: Why is it called La Manquita?
+        responses:
+          - target: Porque le falta una torre.
+            meaning: Because it’s missing a tower.
+          - target: Se acabó el dinero y quedó así.
+            meaning: The money ran out and it stayed that way.
       choir-carvings-pedro-de:
+        isSmallTalk: true
         target: ¿Las tallas del coro son de Pedro de Mena?
         english: Are the choir carvings by Pedro de Mena?
         responses:
@@ -255,6 +269,7 @@ venues:
           - target: Sí, acérquese a verlas.
             meaning: Yes, go up close to see them.
       both-organs-work:
+        isSmallTalk: true
         target: ¿Funcionan los dos órganos?
         english: Do both organs work?
         responses:
@@ -265,20 +280,12 @@ venues:
   pompidou:
     name: Centre Pompidou Málaga
     scenario: museum
-    position: [36.7189, -4.4130]
+    position: [36.7189, -4.413]
     matchRadiusM: 60
     note: >-
-      The galleries lie underground, beneath the coloured glass cube in the port. Displays come
-      from Paris and change, so ask what is currently showing.
+      The galleries lie underground, beneath the coloured glass cube in the port. Displays come from Paris and change, so ask what is
+      currently showing.
     phrases:
-      go-inside-coloured-cube:
-        target: ¿Se puede entrar en el cubo de colores?
-        english: Can you go inside the coloured cube?
-        responses:
-          - target: No, se ve desde abajo.
-            meaning: No, you see it from below.
-          - target: Es solo un tragaluz.
-            meaning: It’s just a skylight.
       what-come-paris-season:
         target: ¿Qué han traído de París esta temporada?
         english: What has come from Paris this season?
@@ -287,14 +294,14 @@ venues:
             meaning: It’s in this leaflet.
           - target: Acabamos de cambiarlo todo.
             meaning: We’ve just changed everything.
-      cube-colours-artist:
-        target: ¿Los colores del cubo son de algún artista?
-        english: Are the cube’s colours by an artist?
+      go-inside-coloured-cube:
+        target: ¿Se puede entrar en el cubo de colores?
+        english: Can you go inside the coloured cube?
         responses:
-          - target: Sí, de un francés, Buren.
-            meaning: Yes, a Frenchman, Buren.
-          - target: Sí, son una obra más.
-            meaning: Yes, they’re another of the works.
+          - target: No, se ve desde abajo.
+            meaning: No, you see it from below.
+          - target: Es solo un tragaluz.
+            meaning: It’s just a skylight.
       exit-lead-straight-onto:
         target: ¿Se sale directamente al Muelle Uno?
         english: Does the exit lead straight onto Muelle Uno?
@@ -303,14 +310,24 @@ venues:
             meaning: Yes, to the harbour shops.
           - target: Sí, y al fondo está el faro.
             meaning: Yes, and the lighthouse is at the end.
+      cube-colours-artist:
+        isSmallTalk: true
+        target: ¿Los colores del cubo son de algún artista?
+        english: Are the cube’s colours by an artist?
+        responses:
+          - target: Sí, de un francés, Buren.
+            meaning: Yes, a Frenchman, Buren.
+          - target: Sí, son una obra más.
+            meaning: Yes, they’re another of the works.
   carmen-thyssen:
     name: Museo Carmen Thyssen
+    englishName: Carmen Thyssen Museum
     scenario: museum
     position: [36.7214, -4.4229]
     matchRadiusM: 40
     note: >-
-      A Renaissance mansion displays nineteenth-century Spanish painting, above all of Andalusia.
-      Start on the ground floor, and ask whether the Roman remains below can be visited.
+      A Renaissance mansion displays nineteenth-century Spanish painting, above all of Andalusia. Start on the ground floor, and ask whether
+      the Roman remains below can be visited.
     phrases:
       where-andalusian-scenes:
         target: ¿Dónde están las escenas andaluzas?
@@ -337,6 +354,7 @@ venues:
           - target: Hoy no hay pases.
             meaning: There are no tours today.
       same-collection-as-madrid:
+        isSmallTalk: true
         target: ¿Es la misma colección que la de Madrid?
         english: Is it the same collection as in Madrid?
         responses:
@@ -346,12 +364,13 @@ venues:
             meaning: No, it’s the baroness’s own collection.
   atarazanas:
     name: Mercado Central de Atarazanas
+    englishName: Atarazanas Market
     scenario: market
     position: [36.7184, -4.4241]
     matchRadiusM: 60
     note: >-
-      You enter through the marble gate of a Moorish shipyard. Go in the morning, let the
-      stallholder serve you, and eat at the bars along the edges.
+      You enter through the marble gate of a Moorish shipyard. Go in the morning, let the stallholder serve you, and eat at the bars along
+      the edges.
     phrases:
       quarter-kilo-fried-almonds:
         target: Un cuarto de almendras fritas.
@@ -391,9 +410,17 @@ venues:
     position: [36.7222, -4.4177]
     matchRadiusM: 45
     note: >-
-      This rambling bodega has a door on Calle Granada and a terrace facing the Alcazaba. Give
-      your name to the host, and say whether you want drinks or a full meal.
+      This rambling bodega has a door on Calle Granada and a terrace facing the Alcazaba. Give your name to the host, and say whether you
+      want drinks or a full meal.
     phrases:
+      prefer-terrace-facing-alcazaba:
+        target: Preferimos la terraza que da a la Alcazaba.
+        english: We’d prefer the terrace facing the Alcazaba.
+        responses:
+          - target: Hay unos veinte minutos de espera.
+            meaning: It’s about a twenty-minute wait.
+          - target: Dentro les puedo sentar ya.
+            meaning: I can seat you inside right now.
       see-signed-barrels:
         target: ¿Podemos ver los barriles firmados?
         english: May we see the signed barrels?
@@ -418,22 +445,14 @@ venues:
             meaning: Potato, orange and salt cod.
           - target: Bacalao, naranja y aceitunas; es fría.
             meaning: Cod, orange and olives; it’s cold.
-      prefer-terrace-facing-alcazaba:
-        target: Preferimos la terraza que da a la Alcazaba.
-        english: We’d prefer the terrace facing the Alcazaba.
-        responses:
-          - target: Hay unos veinte minutos de espera.
-            meaning: It’s about a twenty-minute wait.
-          - target: Dentro les puedo sentar ya.
-            meaning: I can seat you inside right now.
   casa-de-guardia:
     name: Antigua Casa de Guardia
     scenario: bar
     position: [36.7177, -4.4234]
     matchRadiusM: 30
     note: >-
-      Málaga wines have been poured from the barrel here since 1840. Stand at the long counter,
-      where your bill is chalked, and stay in the same place until you pay.
+      Málaga wines have been poured from the barrel here since 1840. Stand at the long counter, where your bill is chalked, and stay in the
+      same place until you pay.
     phrases:
       pajarete-medium-sweet-malaga:
         target: Un pajarete, por favor.
@@ -473,9 +492,8 @@ venues:
     position: [36.7191, -4.4231]
     matchRadiusM: 35
     note: >-
-      This churro café has spread along its alley since 1932. Take a table and order churros by number. Use
-      Málaga’s own names for coffee: a “mitad” is half milk, a “sombra” is mostly milk and a “nube” has just a
-      drop of coffee.
+      This churro café has spread along its alley since 1932. Take a table and order churros by number. Use Málaga’s own names for coffee: a
+      “mitad” is half milk, a “sombra” is mostly milk and a “nube” has just a drop of coffee.
     phrases:
       half-coffee-half-milk:
         target: Un mitad y tres churros.
@@ -515,8 +533,8 @@ venues:
     position: [36.7172, -4.3499]
     matchRadiusM: 60
     note: >-
-      Waiters at this beach restaurant in El Palo walk past shouting the dishes they carry. Raise
-      your hand to claim one; the bill is worked out from your empty plates.
+      Waiters at this beach restaurant in El Palo walk past shouting the dishes they carry. Raise your hand to claim one; the bill is worked
+      out from your empty plates.
     phrases:
       over-here-dish:
         target: ¡Aquí, ese plato para nosotros!
@@ -546,18 +564,19 @@ venues:
         target: ¿Quién es el que cobra?
         english: Which one takes the money?
         responses:
-          - target: "El que va gritando: ¡y yo cobro!"
+          - target: 'El que va gritando: ¡y yo cobro!'
             meaning: The one who goes round shouting “And I take the money!”
           - target: Aquel; levante la mano.
             meaning: That one; put your hand up.
   malagueta:
     name: Playa de la Malagueta
+    englishName: La Malagueta Beach
     scenario: beach
     position: [36.7185, -4.4078]
     matchRadiusM: 450
     note: >-
-      The city beach has dark sand and a row of bars grilling sardines over wood fires. Loungers
-      belong to the nearest bar, so ask there before sitting down.
+      The city beach has dark sand and a row of bars grilling sardines over wood fires. Loungers belong to the nearest bar, so ask there
+      before sitting down.
     phrases:
       skewer-grilled-sardines:
         target: Un espeto de sardinas, por favor.
@@ -584,6 +603,7 @@ venues:
           - target: Junto a esas palmeras.
             meaning: By those palm trees.
       why-water-so-cold:
+        isSmallTalk: true
         target: ¿Por qué está tan fría el agua con este calor?
         english: Why is the water so cold in this heat?
         responses:
@@ -597,8 +617,8 @@ venues:
     position: [36.7115, -4.4322]
     matchRadiusM: 220
     note: >-
-      The station shares its building with a shopping centre, and the coastal Cercanías runs
-      underground. The bus station is across the road; ask there for towns without a railway.
+      The station shares its building with a shopping centre, and the coastal Cercanías runs underground. The bus station is across the
+      road; ask there for towns without a railway.
     phrases:
       coastal-train-go-marbella:
         target: ¿El tren de la costa llega a Marbella?
@@ -636,11 +656,11 @@ venues:
     name: Málaga Airport
     localName: Aeropuerto de Málaga-Costa del Sol
     scenario: airport
-    position: [36.6770, -4.4915]
+    position: [36.677, -4.4915]
     matchRadiusM: 1400
     note: >-
-      The terminals are joined, and the railway station is just outside arrivals. Trains run both
-      to the city and along the coast, so ask for the right direction.
+      The terminals are joined, and the railway station is just outside arrivals. Trains run both to the city and along the coast, so ask
+      for the right direction.
     phrases:
       platform-malaga-or-fuengirola:
         target: ¿Este andén es para Málaga o para Fuengirola?

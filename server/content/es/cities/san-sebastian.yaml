@@ -6,12 +6,13 @@ radiusKm: 10
 venues:
   la-concha:
     name: Playa de la Concha
+    englishName: La Concha Beach
     scenario: beach
-    position: [43.3163, -1.9880]
+    position: [43.3163, -1.988]
     matchRadiusM: 550
     note: >-
-      The city is Donostia in Basque, and this beach is signed “Kontxa”. Much of the sand
-      disappears at high tide, so ask a lifeguard before you settle.
+      The city is Donostia in Basque, and this beach is signed “Kontxa”. Much of the sand disappears at high tide, so ask a lifeguard before
+      you settle.
     phrases:
       dry-sand-high-tide:
         target: ¿Queda arena seca con la marea alta?
@@ -47,12 +48,12 @@ venues:
             meaning: Go through the promenade tunnel.
   zurriola:
     name: Playa de Zurriola
+    englishName: Zurriola Beach
     scenario: beach
-    position: [43.3268, -1.9750]
+    position: [43.3268, -1.975]
     matchRadiusM: 350
     note: >-
-      This is the surfers’ beach, in the Gros district. Swimmers and boards have separate zones,
-      so check the flags with a lifeguard.
+      This is the surfers’ beach, in the Gros district. Swimmers and boards have separate zones, so check the flags with a lifeguard.
     phrases:
       which-swimming-zone-no:
         target: ¿Cuál es la zona de baño, sin tablas?
@@ -79,6 +80,7 @@ venues:
           - target: Son cinco euros más.
             meaning: It’s five euros more.
       glass-cubes-kursaal:
+        isSmallTalk: true
         target: ¿Esos cubos de cristal son el Kursaal?
         english: Are those glass cubes the Kursaal?
         responses:
@@ -89,13 +91,14 @@ venues:
   igueldo:
     name: Funicular de Igueldo
     localName: Igeldoko funikularra
+    englishName: Monte Igueldo Funicular
     kind: Funicular
-    scenario: metro_bus
-    position: [43.3194, -2.0060]
+    scenario: boat_cable_car
+    position: [43.3194, -2.006]
     matchRadiusM: 50
     note: >-
-      Wooden carriages have climbed Monte Igueldo since 1912. Ask for “ida y vuelta” unless you mean to walk
-      down, and check the time of the last car. Rides at the old funfair on top are paid for separately.
+      Wooden carriages have climbed Monte Igueldo since 1912. Ask for “ida y vuelta” unless you mean to walk down, and check the time of the
+      last car. Rides at the old funfair on top are paid for separately.
     phrases:
       two-returns-monte-igueldo:
         target: Dos de ida y vuelta al monte Igueldo.
@@ -131,22 +134,15 @@ venues:
             meaning: It isn’t open today.
   peine-del-viento:
     name: Peine del Viento
+    englishName: Comb of the Wind
     kind: Sculpture
-    scenario: museum
+    scenario: outdoor_sight
     position: [43.3217, -2.0055]
     matchRadiusM: 70
     note: >-
-      Chillida’s iron sculptures grip the rocks at the western end of the bay. It is an open
-      public place; never cross barriers when the sea is rough.
+      Chillida’s iron sculptures grip the rocks at the western end of the bay. It is an open public place; never cross barriers when the sea
+      is rough.
     phrases:
-      when-holes-ground-blow:
-        target: ¿Cuándo sale aire por los agujeros del suelo?
-        english: When does air blow out of the holes in the ground?
-        responses:
-          - target: Con marea alta y olas.
-            meaning: At high tide, with waves.
-          - target: Hoy el mar está muy plano.
-            meaning: The sea’s too flat today.
       dangerous-go-close-waves:
         target: ¿Es peligroso acercarse con estas olas?
         english: Is it dangerous to go close in these waves?
@@ -155,14 +151,14 @@ venues:
             meaning: Yes, don’t cross the barrier.
           - target: Hoy como mucho se moja.
             meaning: Today you’ll get wet at worst.
-      three-sculptures:
-        target: ¿Son tres las esculturas?
-        english: Are there three sculptures?
+      when-holes-ground-blow:
+        target: ¿Cuándo sale aire por los agujeros del suelo?
+        english: When does air blow out of the holes in the ground?
         responses:
-          - target: Sí, una queda más lejos.
-            meaning: Yes, one is further out.
-          - target: Tres, de unas diez toneladas cada una.
-            meaning: Three, about ten tonnes each.
+          - target: Con marea alta y olas.
+            meaning: At high tide, with waves.
+          - target: Hoy el mar está muy plano.
+            meaning: The sea’s too flat today.
       how-get-chillida-museum:
         target: ¿Cómo se va al museo de Chillida?
         english: How do I get to the Chillida museum?
@@ -171,14 +167,24 @@ venues:
             meaning: By bus, towards Hernani.
           - target: En taxi son diez minutos.
             meaning: It’s ten minutes by taxi.
+      three-sculptures:
+        isSmallTalk: true
+        target: ¿Son tres las esculturas?
+        english: Are there three sculptures?
+        responses:
+          - target: Sí, una queda más lejos.
+            meaning: Yes, one is further out.
+          - target: Tres, de unas diez toneladas cada una.
+            meaning: Three, about ten tonnes each.
   san-telmo:
     name: San Telmo Museoa
+    englishName: San Telmo Museum
     scenario: museum
     position: [43.3251, -1.9848]
     matchRadiusM: 55
     note: >-
-      The museum of Basque society occupies a convent at the foot of Monte Urgull. Labels are
-      mainly in Basque and Spanish, so ask for English material.
+      The museum of Basque society occupies a convent at the foot of Monte Urgull. Labels are mainly in Basque and Spanish, so ask for
+      English material.
     phrases:
       sert-canvases-church:
         target: ¿Los lienzos de Sert están en la iglesia?
@@ -188,22 +194,6 @@ venues:
             meaning: Yes, they cover all the walls.
           - target: Sí, espere a que acabe el vídeo.
             meaning: Yes, wait for the film to end.
-      what-round-stones-cloister:
-        target: ¿Qué son esas piedras redondas del claustro?
-        english: What are those round stones in the cloister?
-        responses:
-          - target: Estelas funerarias vascas.
-            meaning: Basque gravestones.
-          - target: Marcaban las tumbas.
-            meaning: They marked graves.
-      explain-origin-basque:
-        target: ¿Explican el origen del euskera?
-        english: Do you explain the origin of Basque?
-        responses:
-          - target: Lo poco que se sabe.
-            meaning: What little is known.
-          - target: Sí; no se parece a ningún otro idioma.
-            meaning: Yes; it’s like no other language.
       go-up-monte-urgull:
         target: ¿Se puede subir al monte Urgull desde aquí?
         english: Can I go up Monte Urgull from here?
@@ -212,32 +202,35 @@ venues:
             meaning: By the steps outside.
           - target: Sí, veinte minutos hasta el castillo.
             meaning: Yes, twenty minutes to the castle.
+      what-round-stones-cloister:
+        isSmallTalk: true
+        target: ¿Qué son esas piedras redondas del claustro?
+        english: What are those round stones in the cloister?
+        responses:
+          - target: Estelas funerarias vascas.
+            meaning: Basque gravestones.
+          - target: Marcaban las tumbas.
+            meaning: They marked graves.
+      explain-origin-basque:
+        isSmallTalk: true
+        target: ¿Explican el origen del euskera?
+        english: Do you explain the origin of Basque?
+        responses:
+          - target: Lo poco que se sabe.
+            meaning: What little is known.
+          - target: Sí; no se parece a ningún otro idioma.
+            meaning: Yes; it’s like no other language.
   aquarium:
     name: Aquarium Donostia
+    englishName: San Sebastián Aquarium
     kind: Aquarium
-    scenario: museum
+    scenario: attraction
     position: [43.3227, -1.9926]
     matchRadiusM: 55
     note: >-
-      The aquarium at the end of the fishing harbour begins as a maritime museum. Tell staff if
-      you have small children and want to go straight to the tanks.
+      The aquarium at the end of the fishing harbour begins as a maritime museum. Tell staff if you have small children and want to go
+      straight to the tanks.
     phrases:
-      skeleton-local-whale:
-        target: ¿Ese esqueleto es de una ballena de aquí?
-        english: Is that skeleton from a local whale?
-        responses:
-          - target: Sí, de las últimas que se cazaron.
-            meaning: Yes, one of the last to be hunted.
-          - target: Sí, una ballena franca.
-            meaning: Yes, a right whale.
-      go-straight-fish:
-        target: ¿Podemos ir directamente a ver los peces?
-        english: Can we go straight to the fish?
-        responses:
-          - target: Sí, bajen dos plantas.
-            meaning: Yes, go down two floors.
-          - target: Sigan el recorrido, es corto.
-            meaning: Follow the route, it’s short.
       what-time-divers-go:
         target: ¿A qué hora se meten los buzos?
         english: What time do the divers go in?
@@ -246,7 +239,25 @@ venues:
             meaning: At twelve, to feed them.
           - target: Hoy no toca.
             meaning: It’s not their day today.
+      go-straight-fish:
+        target: ¿Podemos ir directamente a ver los peces?
+        english: Can we go straight to the fish?
+        responses:
+          - target: Sí, bajen dos plantas.
+            meaning: Yes, go down two floors.
+          - target: Sigan el recorrido, es corto.
+            meaning: Follow the route, it’s short.
+      skeleton-local-whale:
+        isSmallTalk: true
+        target: ¿Ese esqueleto es de una ballena de aquí?
+        english: Is that skeleton from a local whale?
+        responses:
+          - target: Sí, de las últimas que se cazaron.
+            meaning: Yes, one of the last to be hunted.
+          - target: Sí, una ballena franca.
+            meaning: Yes, a right whale.
       what-trainera:
+        isSmallTalk: true
         target: ¿Qué es una trainera?
         english: What is a trainera?
         responses:
@@ -256,13 +267,13 @@ venues:
             meaning: The boats in the September regattas.
   buen-pastor:
     name: Catedral del Buen Pastor
+    englishName: Good Shepherd Cathedral
     kind: Cathedral
-    scenario: museum
+    scenario: place_of_worship
     position: [43.3167, -1.9817]
     matchRadiusM: 55
     note: >-
-      The neo-Gothic cathedral is a working parish church. Some services are in Basque; enter
-      quietly and ask before walking round.
+      The neo-Gothic cathedral is a working parish church. Some services are in Basque; enter quietly and ask before walking round.
     phrases:
       which-mass-basque:
         target: ¿Qué misa es en euskera?
@@ -273,6 +284,7 @@ venues:
           - target: Algunas son bilingües.
             meaning: Some are bilingual.
       how-tall-spire:
+        isSmallTalk: true
         target: ¿Cuánto mide la aguja?
         english: How tall is the spire?
         responses:
@@ -281,6 +293,7 @@ venues:
           - target: Se ve desde toda la ciudad.
             meaning: You can see it from all over town.
       cross-front-chillida:
+        isSmallTalk: true
         target: ¿La cruz de la fachada es de Chillida?
         english: Is the cross on the front by Chillida?
         responses:
@@ -289,6 +302,7 @@ venues:
           - target: Sí, está sobre la puerta.
             meaning: Yes, it’s above the door.
       church-far-end-street:
+        isSmallTalk: true
         target: ¿La iglesia del final de la calle es Santa María?
         english: Is the church at the far end of the street Santa María?
         responses:
@@ -302,9 +316,8 @@ venues:
     position: [43.3244, -1.9847]
     matchRadiusM: 20
     note: >-
-      This is the home of the burnt Basque cheesecake. Ask for “una ración de tarta de queso”, which is
-      usually enough for two. The crowd can be deep, so have your order ready and step back from the counter
-      once served.
+      This is the home of the burnt Basque cheesecake. Ask for “una ración de tarta de queso”, which is usually enough for two. The crowd
+      can be deep, so have your order ready and step back from the counter once served.
     phrases:
       portion-cheesecake:
         target: Una ración de la tarta de queso.
@@ -314,14 +327,6 @@ venues:
             meaning: That’s two slices.
           - target: ¿Para aquí o en caja?
             meaning: For here or boxed?
-      meant-burnt:
-        target: ¿Tiene que estar así de quemada?
-        english: Is it meant to be this burnt?
-        responses:
-          - target: Sí, y cremosa por dentro.
-            meaning: Yes, and creamy inside.
-          - target: Ese es el secreto.
-            meaning: That’s the secret.
       take-whole-cheesecake:
         target: ¿Puedo llevarme una tarta entera?
         english: Can I take a whole cheesecake?
@@ -338,14 +343,23 @@ venues:
             meaning: They’ll make it now.
           - target: Cómalo enseguida, que se ablanda.
             meaning: Eat it at once, it goes soft.
+      meant-burnt:
+        isSmallTalk: true
+        target: ¿Tiene que estar así de quemada?
+        english: Is it meant to be this burnt?
+        responses:
+          - target: Sí, y cremosa por dentro.
+            meaning: Yes, and creamy inside.
+          - target: Ese es el secreto.
+            meaning: That’s the secret.
   bar-nestor:
     name: Bar Nestor
     scenario: tapas_bar
     position: [43.3238, -1.9834]
     matchRadiusM: 20
     note: >-
-      Nestor serves steak, tomatoes, peppers and very few slices of omelette. Come well before
-      service to put your name down, and be back on time.
+      Nestor serves steak, tomatoes, peppers and very few slices of omelette. Come well before service to put your name down, and be back on
+      time.
     phrases:
       put-down-omelette:
         target: ¿Me apunta para la tortilla?
@@ -385,8 +399,8 @@ venues:
     position: [43.3237, -1.9856]
     matchRadiusM: 20
     note: >-
-      Piles of wild mushrooms cover the counter of this family bar. Join the queue outside, and
-      ask the price of seasonal plates, which cost far more than pintxos.
+      Piles of wild mushrooms cover the counter of this family bar. Join the queue outside, and ask the price of seasonal plates, which cost
+      far more than pintxos.
     phrases:
       griddled-ceps-egg-yolk:
         target: Los hongos a la plancha con yema.
@@ -426,9 +440,8 @@ venues:
     position: [43.3239, -1.9838]
     matchRadiusM: 20
     note: >-
-      The name is said “cheh-PEH-chah”, and the speciality is marinated anchovy on toast. The pintxos on the
-      counter are models, so do not pick one up. Name the topping you want, such as “centollo”, spider crab,
-      and it is made to order.
+      The name is said “cheh-PEH-chah”, and the speciality is marinated anchovy on toast. The pintxos on the counter are models, so do not
+      pick one up. Name the topping you want, such as “centollo”, spider crab, and it is made to order.
     phrases:
       anchovy-spider-crab-cream:
         target: Una anchoa con crema de centollo.
@@ -468,9 +481,17 @@ venues:
     position: [43.3246, -1.9853]
     matchRadiusM: 20
     note: >-
-      There is nothing on the counter here: every pintxo is cooked to order. Give your first name
-      with the order and listen for it to be shouted.
+      There is nothing on the counter here: every pintxo is cooked to order. Give your first name with the order and listen for it to be
+      shouted.
     phrases:
+      see-pintxos-how-order:
+        target: No veo pinchos en la barra, ¿cómo se pide?
+        english: I can’t see any pintxos. How do I order?
+        responses:
+          - target: Mire la carta y me lo pide a mí.
+            meaning: Look at the menu and order from me.
+          - target: Aquí todo es caliente.
+            meaning: Everything’s hot here.
       beef-cheek-red-wine:
         target: La carrillera al vino tinto.
         english: The beef cheek in red wine.
@@ -495,22 +516,14 @@ venues:
             meaning: Not yet, you’re next.
           - target: Sí, aquí lo tiene.
             meaning: Yes, here it is.
-      see-pintxos-how-order:
-        target: No veo pinchos en la barra, ¿cómo se pide?
-        english: I can’t see any pintxos. How do I order?
-        responses:
-          - target: Mire la carta y me lo pide a mí.
-            meaning: Look at the menu and order from me.
-          - target: Aquí todo es caliente.
-            meaning: Everything’s hot here.
   casa-valles:
     name: Casa Vallés
     scenario: tapas_bar
     position: [43.3158, -1.9812]
     matchRadiusM: 25
     note: >-
-      This bar behind the cathedral claims the first “gilda”, a skewer of olive, anchovy and
-      pickled chilli. It is a locals’ place; greet the bar and keep count of what you eat.
+      This bar behind the cathedral claims the first “gilda”, a skewer of olive, anchovy and pickled chilli. It is a locals’ place; greet
+      the bar and keep count of what you eat.
     phrases:
       two-gildas-since-they:
         target: Dos gildas, por favor.
@@ -528,14 +541,6 @@ venues:
             meaning: Yes, all together.
           - target: Sí, cuidado con el palillo.
             meaning: Yes, mind the stick.
-      why-called-gilda:
-        target: ¿Por qué se llama gilda?
-        english: Why is it called a gilda?
-        responses:
-          - target: Por la película.
-            meaning: After the film.
-          - target: Porque es verde, salada y picante.
-            meaning: Because it’s green, salty and a bit spicy.
       pickled-chillies-ibarra:
         target: ¿Las guindillas son de Ibarra?
         english: Are the pickled chillies from Ibarra?
@@ -544,14 +549,23 @@ venues:
             meaning: Yes, they’re barely hot.
           - target: De aquí cerca, sí.
             meaning: From near here, yes.
+      why-called-gilda:
+        isSmallTalk: true
+        target: ¿Por qué se llama gilda?
+        english: Why is it called a gilda?
+        responses:
+          - target: Por la película.
+            meaning: After the film.
+          - target: Porque es verde, salada y picante.
+            meaning: Because it’s green, salty and a bit spicy.
   arzak:
     name: Arzak
     scenario: restaurant
     position: [43.3215, -1.9493]
     matchRadiusM: 40
     note: >-
-      The Arzak family’s restaurant helped create modern Basque cooking. Book months ahead and
-      mention dietary needs when you do; the welcome is warm rather than stiff.
+      The Arzak family’s restaurant helped create modern Basque cooking. Book months ahead and mention dietary needs when you do; the
+      welcome is warm rather than stiff.
     phrases:
       tasting-menu-whole-table:
         target: ¿El menú degustación es para toda la mesa?
@@ -578,6 +592,7 @@ venues:
           - target: Prefiero que sea sorpresa.
             meaning: I’d rather it were a surprise.
       house-grandparents-tavern:
+        isSmallTalk: true
         target: ¿Esta casa era la taberna de los abuelos?
         english: Was this house the grandparents’ tavern?
         responses:
@@ -591,8 +606,8 @@ venues:
     position: [43.3214, -1.9805]
     matchRadiusM: 55
     note: >-
-      Film stars stay at this 1912 riverside hotel during the September festival. At other times
-      anyone neatly dressed can visit the bar; greet the doorman.
+      Film stars stay at this 1912 riverside hotel during the September festival. At other times anyone neatly dressed can visit the bar;
+      greet the doorman.
     phrases:
       room-overlook-river-urumea:
         target: ¿Mi habitación da al río Urumea?
@@ -610,14 +625,6 @@ venues:
             meaning: Only guests and pass holders.
           - target: Al bar, según el día.
             meaning: To the bar, depending on the day.
-      who-actress-photo-bar:
-        target: ¿Qué actriz es la de la foto del bar?
-        english: Who’s the actress in the photo in the bar?
-        responses:
-          - target: Bette Davis, que se alojó aquí.
-            meaning: Bette Davis, who stayed here.
-          - target: Han pasado tantas que tengo que mirarlo.
-            meaning: So many have stayed that I’d have to look.
       arrange-dinner-cider-house:
         target: ¿Nos organiza una cena en una sidrería?
         english: Could you arrange dinner at a cider house?
@@ -626,3 +633,12 @@ venues:
             meaning: Yes, in Astigarraga; I’ll book you a taxi too.
           - target: La temporada buena empieza en enero.
             meaning: The real season starts in January.
+      who-actress-photo-bar:
+        isSmallTalk: true
+        target: ¿Qué actriz es la de la foto del bar?
+        english: Who’s the actress in the photo in the bar?
+        responses:
+          - target: Bette Davis, que se alojó aquí.
+            meaning: Bette Davis, who stayed here.
+          - target: Han pasado tantas que tengo que mirarlo.
+            meaning: So many have stayed that I’d have to look.

@@ -5,14 +5,14 @@ radiusKm: 14
 venues:
   auditorio:
     name: Auditorio de Tenerife
+    englishName: Tenerife Auditorium
     kind: Concert Hall
-    scenario: museum
-    position: [28.4560, -16.2513]
+    scenario: attraction
+    position: [28.456, -16.2513]
     matchRadiusM: 100
     note: >-
-      Calatrava’s white concert hall curls over the sea front. The foyer and café are open to all; to see the
-      halls, ask at the desk for “la visita guiada”. Rehearsals can change the route, so check what is
-      included before paying.
+      Calatrava’s white concert hall curls over the sea front. The foyer and café are open to all; to see the halls, ask at the desk for “la
+      visita guiada”. Rehearsals can change the route, so check what is included before paying.
     phrases:
       tour-go-into-symphony:
         target: ¿La visita incluye la sala sinfónica?
@@ -22,14 +22,6 @@ venues:
             meaning: Yes, unless there’s a rehearsal.
           - target: Hoy solo la de cámara.
             meaning: Only the chamber hall today.
-      roof-meant-wave:
-        target: ¿El techo representa una ola?
-        english: Is the roof meant to be a wave?
-        responses:
-          - target: Cada uno ve una cosa.
-            meaning: Everyone sees something different.
-          - target: Una ola, una vela o una luna.
-            meaning: A wave, a sail or a moon.
       where-rocks-painted-musicians:
         target: ¿Dónde están las rocas con caras de músicos?
         english: Where are the rocks painted with musicians’ faces?
@@ -46,14 +38,24 @@ venues:
             meaning: On Friday evening.
           - target: Esta semana hay ópera.
             meaning: There’s opera this week.
+      roof-meant-wave:
+        isSmallTalk: true
+        target: ¿El techo representa una ola?
+        english: Is the roof meant to be a wave?
+        responses:
+          - target: Cada uno ve una cosa.
+            meaning: Everyone sees something different.
+          - target: Una ola, una vela o una luna.
+            meaning: A wave, a sail or a moon.
   muna:
     name: Museo de Naturaleza y Arqueología
+    englishName: Museum of Nature and Archaeology
     scenario: museum
     position: [28.4638, -16.2494]
     matchRadiusM: 55
     note: >-
-      Known as MUNA, this museum covers the islands’ volcanoes, wildlife and first inhabitants.
-      The Guanche mummies are ancestors to many locals, so be discreet.
+      Known as MUNA, this museum covers the islands’ volcanoes, wildlife and first inhabitants. The Guanche mummies are ancestors to many
+      locals, so be discreet.
     phrases:
       guanche-mummies-top-floor:
         target: ¿Las momias guanches están en la última planta?
@@ -63,22 +65,6 @@ venues:
             meaning: Yes, in a separate room.
           - target: Sí, y se pide respeto.
             meaning: Yes, and we ask for respect.
-      where-guanches-come:
-        target: ¿De dónde vinieron los guanches?
-        english: Where did the Guanches come from?
-        responses:
-          - target: Del norte de África.
-            meaning: From North Africa.
-          - target: Eran de origen bereber.
-            meaning: They were of Berber origin.
-      explain-how-teide-formed:
-        target: ¿Explican cómo se formó el Teide?
-        english: Do you explain how Teide was formed?
-        responses:
-          - target: Sí, en la parte de los volcanes.
-            meaning: Yes, in the volcano section.
-          - target: Sí, hay una proyección.
-            meaning: Yes, there’s a film.
       want-see-giant-lizard:
         target: Quería ver el lagarto gigante.
         english: I’d like to see the giant lizard.
@@ -87,14 +73,32 @@ venues:
             meaning: It’s with the fossils.
           - target: Es una reconstrucción; ya no existe.
             meaning: It’s a reconstruction; it’s extinct.
+      where-guanches-come:
+        isSmallTalk: true
+        target: ¿De dónde vinieron los guanches?
+        english: Where did the Guanches come from?
+        responses:
+          - target: Del norte de África.
+            meaning: From North Africa.
+          - target: Eran de origen bereber.
+            meaning: They were of Berber origin.
+      explain-how-teide-formed:
+        isSmallTalk: true
+        target: ¿Explican cómo se formó el Teide?
+        english: Do you explain how Teide was formed?
+        responses:
+          - target: Sí, en la parte de los volcanes.
+            meaning: Yes, in the volcano section.
+          - target: Sí, hay una proyección.
+            meaning: Yes, there’s a film.
   tea:
     name: TEA Tenerife Espacio de las Artes
     scenario: museum
-    position: [28.4640, -16.2510]
+    position: [28.464, -16.251]
     matchRadiusM: 60
     note: >-
-      A public ramp cuts through this arts centre, above a glass-walled library. Say “el TEA”,
-      pronounced “TEH-ah”, and keep quiet among the readers.
+      A public ramp cuts through this arts centre, above a glass-walled library. Say “el TEA”, pronounced “TEH-ah”, and keep quiet among the
+      readers.
     phrases:
       oscar-dominguez-work-show:
         target: ¿Hay obra de Óscar Domínguez expuesta?
@@ -121,6 +125,7 @@ venues:
           - target: Solo hay cine el fin de semana.
             meaning: There are only films at weekends.
       what-holes-outside-wall:
+        isSmallTalk: true
         target: ¿Qué son los agujeros de la fachada?
         english: What are the holes in the outside wall?
         responses:
@@ -131,21 +136,13 @@ venues:
   palmetum:
     name: Palmetum
     kind: Garden
-    scenario: museum
+    scenario: outdoor_sight
     position: [28.4522, -16.2562]
     matchRadiusM: 200
     note: >-
-      This botanical garden of palms was made on a former rubbish tip by the sea. It is arranged
-      by region; ask for the short loop if the day is hot.
+      This botanical garden of palms was made on a former rubbish tip by the sea. It is arranged by region; ask for the short loop if the
+      day is hot.
     phrases:
-      really-rubbish-dump:
-        target: ¿De verdad esto era un vertedero?
-        english: Was this really a rubbish dump?
-        responses:
-          - target: Sí, toda la montaña.
-            meaning: Yes, the whole hill.
-          - target: Sí, hasta los años ochenta.
-            meaning: Yes, until the eighties.
       which-way-caribbean-waterfall:
         target: ¿Por dónde se va a la cascada del Caribe?
         english: Which way to the Caribbean waterfall?
@@ -162,7 +159,17 @@ venues:
             meaning: The one with the thick trunk.
           - target: Las del lado que mira a la ciudad.
             meaning: The ones on the side facing the city.
+      really-rubbish-dump:
+        isSmallTalk: true
+        target: ¿De verdad esto era un vertedero?
+        english: Was this really a rubbish dump?
+        responses:
+          - target: Sí, toda la montaña.
+            meaning: Yes, the whole hill.
+          - target: Sí, hasta los años ochenta.
+            meaning: Yes, until the eighties.
       see-gran-canaria-viewpoint:
+        isSmallTalk: true
         target: ¿Se ve Gran Canaria desde el mirador?
         english: Can you see Gran Canaria from the viewpoint?
         responses:
@@ -172,12 +179,13 @@ venues:
             meaning: You can just make it out today.
   recova:
     name: Mercado de Nuestra Señora de África
+    englishName: Our Lady of Africa Market
     scenario: market
     position: [28.4637, -16.2524]
     matchRadiusM: 60
     note: >-
-      Everyone calls this courtyard market “la Recova”. Fish is downstairs, and stallholders are
-      generous with tastes if you greet them first.
+      Everyone calls this courtyard market “la Recova”. Fish is downstairs, and stallholders are generous with tastes if you greet them
+      first.
     phrases:
       jar-red-mojo-sauce:
         target: Un bote de mojo rojo y otro de verde.
@@ -204,6 +212,7 @@ venues:
           - target: Remuévalo después de la foto.
             meaning: Stir it after the photo.
       why-black-potatoes-so:
+        isSmallTalk: true
         target: ¿Por qué son tan caras las papas negras?
         english: Why are the black potatoes so dear?
         responses:
@@ -213,29 +222,14 @@ venues:
             meaning: Try them; they’re yellow inside.
   teresitas:
     name: Playa de Las Teresitas
+    englishName: Las Teresitas Beach
     scenario: beach
-    position: [28.5090, -16.1855]
+    position: [28.509, -16.1855]
     matchRadiusM: 650
     note: >-
-      A breakwater keeps this golden beach calm, below the Anaga mountains. Shade under the palms
-      goes early, and the wind can whip up the sand.
+      A breakwater keeps this golden beach calm, below the Anaga mountains. Shade under the palms goes early, and the wind can whip up the
+      sand.
     phrases:
-      sand-brought-sahara:
-        target: ¿La arena la trajeron del Sáhara?
-        english: Was the sand brought from the Sahara?
-        responses:
-          - target: Sí, en los años setenta.
-            meaning: Yes, in the seventies.
-          - target: Sí, antes era negra.
-            meaning: Yes, it used to be black.
-      true-angel-sharks:
-        target: ¿Es verdad que hay tiburones ángel?
-        english: Is it true there are angel sharks?
-        responses:
-          - target: Sí, hay crías; no las toque.
-            meaning: Yes, there are young ones; don’t touch them.
-          - target: Sí, arrastre los pies al entrar.
-            meaning: Yes, shuffle your feet as you go in.
       where-bus-santa-cruz:
         target: ¿Dónde para la guagua a Santa Cruz?
         english: Where does the bus to Santa Cruz stop?
@@ -244,6 +238,14 @@ venues:
             meaning: By the car park.
           - target: Detrás; es la novecientos diez.
             meaning: At the back; it’s the 910.
+      true-angel-sharks:
+        target: ¿Es verdad que hay tiburones ángel?
+        english: Is it true there are angel sharks?
+        responses:
+          - target: Sí, hay crías; no las toque.
+            meaning: Yes, there are young ones; don’t touch them.
+          - target: Sí, arrastre los pies al entrar.
+            meaning: Yes, shuffle your feet as you go in.
       good-fish-san-andres:
         target: ¿Se come buen pescado en San Andrés?
         english: Is there good fish in San Andrés?
@@ -252,32 +254,25 @@ venues:
             meaning: Yes, ask for wreckfish or parrotfish.
           - target: Sí, está a diez minutos a pie.
             meaning: Yes, it’s ten minutes on foot.
+      sand-brought-sahara:
+        isSmallTalk: true
+        target: ¿La arena la trajeron del Sáhara?
+        english: Was the sand brought from the Sahara?
+        responses:
+          - target: Sí, en los años setenta.
+            meaning: Yes, in the seventies.
+          - target: Sí, antes era negra.
+            meaning: Yes, it used to be black.
   concepcion:
     name: Iglesia de la Concepción
+    englishName: Church of the Immaculate Conception
     kind: Church
-    scenario: museum
+    scenario: place_of_worship
     position: [28.4645, -16.2488]
     matchRadiusM: 40
     note: >-
-      The city’s mother church has a dark stone tower and a wooden Canarian balcony. It opens
-      mainly around services, so slip in quietly.
+      The city’s mother church has a dark stone tower and a wooden Canarian balcony. It opens mainly around services, so slip in quietly.
     phrases:
-      cross-named-city-kept:
-        target: ¿Guardan aquí la cruz que dio nombre a la ciudad?
-        english: Is the cross that named the city kept here?
-        responses:
-          - target: Sí, en una urna.
-            meaning: Yes, in a case.
-          - target: Sí, sale en procesión en mayo.
-            meaning: Yes, it’s carried in procession in May.
-      tenerife-cathedral:
-        target: ¿Es esta la catedral de Tenerife?
-        english: Is this Tenerife’s cathedral?
-        responses:
-          - target: No, esa está en La Laguna.
-            meaning: No, that’s in La Laguna.
-          - target: No, aunque muchos lo creen.
-            meaning: No, though many think so.
       where-chapel-ungilded-wood:
         target: ¿Dónde está la capilla de madera sin dorar?
         english: Where’s the chapel of ungilded wood?
@@ -294,16 +289,34 @@ venues:
             meaning: Yes, opposite the tower.
           - target: Sí, la de las terrazas.
             meaning: Yes, the one with the terraces.
+      cross-named-city-kept:
+        isSmallTalk: true
+        target: ¿Guardan aquí la cruz que dio nombre a la ciudad?
+        english: Is the cross that named the city kept here?
+        responses:
+          - target: Sí, en una urna.
+            meaning: Yes, in a case.
+          - target: Sí, sale en procesión en mayo.
+            meaning: Yes, it’s carried in procession in May.
+      tenerife-cathedral:
+        isSmallTalk: true
+        target: ¿Es esta la catedral de Tenerife?
+        english: Is this Tenerife’s cathedral?
+        responses:
+          - target: No, esa está en La Laguna.
+            meaning: No, that’s in La Laguna.
+          - target: No, aunque muchos lo creen.
+            meaning: No, though many think so.
   san-cristobal:
     name: Castillo de San Cristóbal
+    englishName: San Cristóbal Castle
     kind: Ruins
     scenario: museum
     position: [28.4671, -16.2468]
     matchRadiusM: 60
     note: >-
-      The remains of the fort lie beneath Plaza de España, down steps beside the lake. Ask for “el cañón
-      Tigre”, the gun said to have cost Nelson his arm in 1797. The gallery is small, so let others out before
-      you go down.
+      The remains of the fort lie beneath Plaza de España, down steps beside the lake. Ask for “el cañón Tigre”, the gun said to have cost
+      Nelson his arm in 1797. The gallery is small, so let others out before you go down.
     phrases:
       where-steps-down-castle:
         target: ¿Por dónde se baja a los restos del castillo?
@@ -313,14 +326,6 @@ venues:
             meaning: By the lake, on the sea side.
           - target: Por esa escalera negra.
             meaning: Down those black steps.
-      cannon-wounded-nelson:
-        target: ¿Este es el cañón que hirió a Nelson?
-        english: Is this the cannon that wounded Nelson?
-        responses:
-          - target: El Tigre, según la tradición.
-            meaning: El Tigre, according to tradition.
-          - target: Eso decimos aquí.
-            meaning: That’s what we say here.
       when-battle-enacted:
         target: ¿Cuándo recrean la batalla?
         english: When is the battle re-enacted?
@@ -329,7 +334,17 @@ venues:
             meaning: Around the twenty-fifth of July.
           - target: En julio, por estas calles.
             meaning: In July, in these streets.
+      cannon-wounded-nelson:
+        isSmallTalk: true
+        target: ¿Este es el cañón que hirió a Nelson?
+        english: Is this the cannon that wounded Nelson?
+        responses:
+          - target: El Tigre, según la tradición.
+            meaning: El Tigre, according to tradition.
+          - target: Eso decimos aquí.
+            meaning: That’s what we say here.
       what-black-line-lake:
+        isSmallTalk: true
         target: ¿Qué marca la línea negra del lago?
         english: What does the black line in the lake mark?
         responses:
@@ -339,13 +354,14 @@ venues:
             meaning: The castle’s outline.
   garcia-sanabria:
     name: Parque García Sanabria
+    englishName: García Sanabria Park
     kind: Park
-    scenario: museum
-    position: [28.4720, -16.2538]
+    scenario: outdoor_sight
+    position: [28.472, -16.2538]
     matchRadiusM: 160
     note: >-
-      This lush park doubles as an open-air sculpture gallery. People arrange to meet at the
-      flower clock; gardeners will name any tree if you ask.
+      This lush park doubles as an open-air sculpture gallery. People arrange to meet at the flower clock; gardeners will name any tree if
+      you ask.
     phrases:
       meeting-someone-flower-clock:
         target: He quedado en el reloj de flores, ¿dónde es?
@@ -363,14 +379,6 @@ venues:
             meaning: Yes, along that walk.
           - target: Sí, es lo más fresco del parque.
             meaning: Yes, it’s the coolest spot in the park.
-      who-woman-fountain:
-        target: ¿Quién es la mujer de la fuente?
-        english: Who is the woman in the fountain?
-        responses:
-          - target: Representa la fecundidad.
-            meaning: She represents fertility.
-          - target: Nadie en concreto, es un símbolo.
-            meaning: No one in particular, she’s a symbol.
       sculptures-continue-along-rambla:
         target: ¿Las esculturas siguen por la Rambla?
         english: Do the sculptures continue along the Rambla?
@@ -379,6 +387,15 @@ venues:
             meaning: Yes, there’s even a Henry Moore.
           - target: Sí, salga por arriba.
             meaning: Yes, leave at the top.
+      who-woman-fountain:
+        isSmallTalk: true
+        target: ¿Quién es la mujer de la fuente?
+        english: Who is the woman in the fountain?
+        responses:
+          - target: Representa la fecundidad.
+            meaning: She represents fertility.
+          - target: Nadie en concreto, es un símbolo.
+            meaning: No one in particular, she’s a symbol.
   mencey:
     name: Hotel Mencey
     localName: Iberostar Grand Mencey
@@ -386,25 +403,8 @@ venues:
     position: [28.4744, -16.2524]
     matchRadiusM: 60
     note: >-
-      The city’s grand hotel has stood beside the park since 1950. Greet the doorman; during
-      carnival, ask about noise and street closures.
+      The city’s grand hotel has stood beside the park since 1950. Greet the doorman; during carnival, ask about noise and street closures.
     phrases:
-      what-mencey-mean:
-        target: ¿Qué significa mencey?
-        english: What does “mencey” mean?
-        responses:
-          - target: Rey, en la lengua guanche.
-            meaning: King, in the Guanche language.
-          - target: Así llamaban a los reyes de la isla.
-            meaning: It’s what the island’s kings were called.
-      hear-carnival-rooms:
-        target: ¿Se oye el carnaval desde las habitaciones?
-        english: Can you hear the carnival from the rooms?
-        responses:
-          - target: Poco, la fiesta es más abajo.
-            meaning: Not much, the party is further down.
-          - target: Le doy una que dé al jardín, por si acaso.
-            meaning: I’ll give you a garden room, just in case.
       need-permit-climb-teide:
         target: ¿Necesito permiso para subir al pico del Teide?
         english: Do I need a permit to climb to Teide’s summit?
@@ -413,6 +413,14 @@ venues:
             meaning: Yes, and they go months ahead.
           - target: Sí, el teleférico no lo incluye.
             meaning: Yes, the cable car doesn’t include it.
+      hear-carnival-rooms:
+        target: ¿Se oye el carnaval desde las habitaciones?
+        english: Can you hear the carnival from the rooms?
+        responses:
+          - target: Poco, la fiesta es más abajo.
+            meaning: Not much, the party is further down.
+          - target: Le doy una que dé al jardín, por si acaso.
+            meaning: I’ll give you a garden room, just in case.
       recommend-farmhouse-wine-tavern:
         target: ¿Nos recomienda un guachinche?
         english: Could you recommend a farmhouse wine tavern?
@@ -421,14 +429,24 @@ venues:
             meaning: The good ones are in the north.
           - target: Sí, pero necesitan coche.
             meaning: Yes, but you’ll need a car.
+      what-mencey-mean:
+        isSmallTalk: true
+        target: ¿Qué significa mencey?
+        english: What does “mencey” mean?
+        responses:
+          - target: Rey, en la lengua guanche.
+            meaning: King, in the Guanche language.
+          - target: Así llamaban a los reyes de la isla.
+            meaning: It’s what the island’s kings were called.
   intercambiador:
     name: Intercambiador de Santa Cruz
+    englishName: Santa Cruz Bus Station
     scenario: metro_bus
     position: [28.4582, -16.2532]
     matchRadiusM: 110
     note: >-
-      Green island buses, called “guaguas”, and the tram start here. One rechargeable card covers
-      both, and you tap out on journeys between towns.
+      Green island buses, called “guaguas”, and the tram start here. One rechargeable card covers both, and you tap out on journeys between
+      towns.
     phrases:
       tram-go-up-la:
         target: ¿El tranvía sube hasta La Laguna?
@@ -466,11 +484,11 @@ venues:
     name: Tenerife North Airport
     localName: Aeropuerto de Tenerife Norte
     scenario: airport
-    position: [28.4875, -16.3460]
+    position: [28.4875, -16.346]
     matchRadiusM: 1300
     note: >-
-      Locals still call this airport Los Rodeos. Most international flights use Tenerife South, an
-      hour away, so check the code on your ticket: TFN is here and TFS is there.
+      Locals still call this airport Los Rodeos. Most international flights use Tenerife South, an hour away, so check the code on your
+      ticket: TFN is here and TFS is there.
     phrases:
       flight-leave-north-or:
         target: ¿Mi vuelo sale de Tenerife Norte o de Tenerife Sur?

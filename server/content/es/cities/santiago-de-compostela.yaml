@@ -5,15 +5,23 @@ radiusKm: 14
 venues:
   catedral:
     name: Catedral de Santiago de Compostela
+    englishName: Santiago de Compostela Cathedral
     kind: Cathedral
-    scenario: museum
+    scenario: place_of_worship
     position: [42.8806, -8.5446]
     matchRadiusM: 70
     note: >-
-      Rucksacks are not allowed in the church, and sightseeing stops during
-      Mass. A Galician “Bos días” or “Grazas” is appreciated; the Pórtico de la Gloria needs its
-      own booking.
+      Rucksacks are not allowed in the church, and sightseeing stops during Mass. A Galician “Bos días” or “Grazas” is appreciated; the
+      Pórtico de la Gloria needs its own booking.
     phrases:
+      how-early-should-come:
+        target: ¿Con cuánta antelación hay que venir a la misa del peregrino?
+        english: How early should I come for the Pilgrims’ Mass?
+        responses:
+          - target: Una hora, si quiere sentarse.
+            meaning: An hour, if you want a seat.
+          - target: Con media hora basta.
+            meaning: Half an hour will do.
       giant-censer-swing-today:
         target: ¿Vuela hoy el botafumeiro?
         english: Will the giant censer swing today?
@@ -38,14 +46,6 @@ venues:
             meaning: With a ticket, from the museum.
           - target: Para hoy ya no quedan entradas.
             meaning: There are no tickets left for today.
-      how-early-should-come:
-        target: ¿Con cuánta antelación hay que venir a la misa del peregrino?
-        english: How early should I come for the Pilgrims’ Mass?
-        responses:
-          - target: Una hora, si quiere sentarse.
-            meaning: An hour, if you want a seat.
-          - target: Con media hora basta.
-            meaning: Half an hour will do.
       holy-door-open:
         target: ¿Está abierta la Puerta Santa?
         english: Is the Holy Door open?
@@ -58,12 +58,12 @@ venues:
     name: Pilgrim’s Reception Office
     localName: Oficina de Acogida al Peregrino
     kind: Pilgrim Office
-    scenario: museum
+    scenario: tourist_office
     position: [42.8822, -8.5472]
     matchRadiusM: 45
     note: >-
-      Pilgrims collect their Compostela certificate here, in Rúa das Carretas. Register first,
-      take a number and have your stamped credential ready; many of the staff are volunteers.
+      Pilgrims collect their Compostela certificate here, in Rúa das Carretas. Register first, take a number and have your stamped
+      credential ready; many of the staff are volunteers.
     phrases:
       come-collect-compostela:
         target: Vengo a recoger la Compostela.
@@ -100,29 +100,14 @@ venues:
   parador:
     name: Hostal dos Reis Católicos
     localName: Parador de Santiago de Compostela
+    englishName: Parador of Santiago de Compostela
     scenario: hotel
     position: [42.8814, -8.5459]
     matchRadiusM: 60
     note: >-
-      Founded as a pilgrims’ hospital, this is now a grand parador on the Obradoiro. Ask at
-      reception before exploring, as the cloisters are mainly for guests.
+      Founded as a pilgrims’ hospital, this is now a grand parador on the Obradoiro. Ask at reception before exploring, as the cloisters are
+      mainly for guests.
     phrases:
-      see-four-cloisters:
-        target: ¿Se pueden ver los cuatro claustros?
-        english: May we see the four cloisters?
-        responses:
-          - target: Si se aloja aquí, sí.
-            meaning: Yes, if you’re staying here.
-          - target: Sí, con la visita de pago.
-            meaning: Yes, on the paid visit.
-      still-feed-pilgrims:
-        target: ¿Siguen dando de comer a los peregrinos?
-        english: Do you still feed pilgrims?
-        responses:
-          - target: A unos pocos cada día.
-            meaning: A few each day.
-          - target: Pregunte en la oficina del peregrino.
-            meaning: Ask at the pilgrim office.
       special-rate-pilgrim-credential:
         target: ¿Hay tarifa especial con la credencial?
         english: Is there a special rate with a pilgrim credential?
@@ -131,6 +116,14 @@ venues:
             meaning: Let me check for tonight.
           - target: En estas fechas, no.
             meaning: Not on these dates.
+      see-four-cloisters:
+        target: ¿Se pueden ver los cuatro claustros?
+        english: May we see the four cloisters?
+        responses:
+          - target: Si se aloja aquí, sí.
+            meaning: Yes, if you’re staying here.
+          - target: Sí, con la visita de pago.
+            meaning: Yes, on the paid visit.
       drive-into-obradoiro-square:
         target: ¿Se puede entrar en coche en el Obradoiro?
         english: Can I drive into the Obradoiro square?
@@ -139,15 +132,33 @@ venues:
             meaning: Only to drop off luggage.
           - target: Sí, y se lo aparcamos.
             meaning: Yes, and we’ll park it for you.
+      still-feed-pilgrims:
+        isSmallTalk: true
+        target: ¿Siguen dando de comer a los peregrinos?
+        english: Do you still feed pilgrims?
+        responses:
+          - target: A unos pocos cada día.
+            meaning: A few each day.
+          - target: Pregunte en la oficina del peregrino.
+            meaning: Ask at the pilgrim office.
   abastos:
     name: Mercado de Abastos
+    englishName: Santiago Food Market
     scenario: market
     position: [42.8799, -8.5412]
     matchRadiusM: 70
     note: >-
-      Granite aisles hold Galicia’s seafood and cheese, with smallholders selling outside. You may
-      be answered in Galician, which is close to Spanish; ask again with a smile.
+      Granite aisles hold Galicia’s seafood and cheese, with smallholders selling outside. You may be answered in Galician, which is close
+      to Spanish; ask again with a smile.
     phrases:
+      which-bar-cook-shellfish:
+        target: ¿Qué bar me cuece el marisco que compre?
+        english: Which bar will cook the shellfish I buy?
+        responses:
+          - target: Pregunte en la nave de los bares.
+            meaning: Ask in the aisle with the bars.
+          - target: Se lo cuezo yo, si espera.
+            meaning: I’ll boil it myself if you wait.
       how-eat-goose-barnacles:
         target: ¿Cómo se comen los percebes?
         english: How do you eat goose barnacles?
@@ -164,14 +175,6 @@ venues:
             meaning: This one’s really creamy.
           - target: ¿O prefiere el ahumado?
             meaning: Or would you prefer the smoked one?
-      which-bar-cook-shellfish:
-        target: ¿Qué bar me cuece el marisco que compre?
-        english: Which bar will cook the shellfish I buy?
-        responses:
-          - target: Pregunte en la nave de los bares.
-            meaning: Ask in the aisle with the bars.
-          - target: Se lo cuezo yo, si espera.
-            meaning: I’ll boil it myself if you wait.
       bunch-turnip-tops:
         target: Un manojo de grelos.
         english: A bunch of turnip tops.
@@ -182,13 +185,14 @@ venues:
             meaning: There are none until winter.
   san-martino-pinario:
     name: San Martiño Pinario
+    englishName: Monastery of San Martiño Pinario
     kind: Monastery
-    scenario: museum
-    position: [42.8822, -8.5440]
+    scenario: place_of_worship
+    position: [42.8822, -8.544]
     matchRadiusM: 70
     note: >-
-      This vast monastery faces the cathedral’s north door, but its church is entered from a
-      square behind. Ask for “la iglesia y el museo”, since the main door leads to a guest house.
+      This vast monastery faces the cathedral’s north door, but its church is entered from a square behind. Ask for “la iglesia y el museo”,
+      since the main door leads to a guest house.
     phrases:
       church-entered-other-square:
         target: ¿A la iglesia se entra por la otra plaza?
@@ -206,14 +210,6 @@ venues:
             meaning: Yes, the choir is there.
           - target: Sí, por los lados.
             meaning: Yes, round the sides.
-      monks-pharmacy-been-kept:
-        target: ¿Conservan la botica de los monjes?
-        english: Has the monks’ pharmacy been kept?
-        responses:
-          - target: Sí, en el museo.
-            meaning: Yes, in the museum.
-          - target: Arriba, con la imprenta.
-            meaning: Upstairs, with the printing press.
       guest-house-pilgrim-rooms:
         target: ¿La hospedería tiene habitaciones para peregrinos?
         english: Does the guest house have pilgrim rooms?
@@ -222,14 +218,23 @@ venues:
             meaning: Yes, simple ones on the top floor.
           - target: Pregunte en la puerta principal.
             meaning: Ask at the main door.
+      monks-pharmacy-been-kept:
+        isSmallTalk: true
+        target: ¿Conservan la botica de los monjes?
+        english: Has the monks’ pharmacy been kept?
+        responses:
+          - target: Sí, en el museo.
+            meaning: Yes, in the museum.
+          - target: Arriba, con la imprenta.
+            meaning: Upstairs, with the printing press.
   pobo-galego:
     name: Museo do Pobo Galego
+    englishName: Museum of the Galician People
     scenario: museum
     position: [42.8828, -8.5387]
     matchRadiusM: 60
     note: >-
-      The museum of Galician life fills the convent of Bonaval. Labels are in Galician, so ask for
-      a translation sheet.
+      The museum of Galician life fills the convent of Bonaval. Labels are in Galician, so ask for a translation sheet.
     phrases:
       where-triple-spiral-staircase:
         target: ¿Dónde está la triple escalera de caracol?
@@ -256,6 +261,7 @@ venues:
           - target: Sí, y panderetas.
             meaning: Yes, and tambourines.
       what-horreo:
+        isSmallTalk: true
         target: ¿Para qué sirve un hórreo?
         english: What is an hórreo for?
         responses:
@@ -265,21 +271,14 @@ venues:
             meaning: It’s a granary, safe from mice.
   peregrinaciones:
     name: Museo das Peregrinacións
+    englishName: Museum of Pilgrimage
     scenario: museum
-    position: [42.8798, -8.5440]
+    position: [42.8798, -8.544]
     matchRadiusM: 30
     note: >-
-      This museum on Praza das Praterías explains pilgrimage and how it built the city. It is a
-      good refuge from rain; leave wet things at the desk.
+      This museum on Praza das Praterías explains pilgrimage and how it built the city. It is a good refuge from rain; leave wet things at
+      the desk.
     phrases:
-      why-scallop-symbol-camino:
-        target: ¿Por qué la concha es el símbolo del Camino?
-        english: Why is the scallop the symbol of the Camino?
-        responses:
-          - target: Probaba que uno había llegado.
-            meaning: It proved that you had arrived.
-          - target: Lo explican en la primera planta.
-            meaning: It’s explained on the first floor.
       models-romanesque-cathedral:
         target: ¿Hay maquetas de la catedral románica?
         english: Are there models of the Romanesque cathedral?
@@ -296,7 +295,17 @@ venues:
             meaning: Yes, through the glass roof.
           - target: Sí, casi se puede tocar.
             meaning: Yes, you can almost touch it.
+      why-scallop-symbol-camino:
+        isSmallTalk: true
+        target: ¿Por qué la concha es el símbolo del Camino?
+        english: Why is the scallop the symbol of the Camino?
+        responses:
+          - target: Probaba que uno había llegado.
+            meaning: It proved that you had arrived.
+          - target: Lo explican en la primera planta.
+            meaning: It’s explained on the first floor.
       what-black-jet-figures:
+        isSmallTalk: true
         target: ¿Qué son esas figuras negras de azabache?
         english: What are those black jet figures?
         responses:
@@ -306,13 +315,14 @@ venues:
             meaning: Charms; they’re still made here.
   cidade-da-cultura:
     name: Cidade da Cultura
+    englishName: City of Culture of Galicia
     kind: Arts Centre
-    scenario: museum
+    scenario: attraction
     position: [42.8697, -8.5268]
     matchRadiusM: 300
     note: >-
-      Peter Eisenman’s rolling stone buildings cover Monte Gaiás. The site is large and exposed,
-      so ask which building has an exhibition before you wander.
+      Peter Eisenman’s rolling stone buildings cover Monte Gaiás. The site is large and exposed, so ask which building has an exhibition
+      before you wander.
     phrases:
       what-gaias-museum-now:
         target: ¿Qué hay ahora en el museo del Gaiás?
@@ -330,14 +340,6 @@ venues:
             meaning: No, only on the paths.
           - target: No, aunque lo parezca.
             meaning: No, though it looks that way.
-      layout-copy-old-town:
-        target: ¿El plano imita el casco viejo?
-        english: Does the layout copy the old town?
-        responses:
-          - target: Sí, y una concha de vieira.
-            meaning: Yes, and a scallop shell.
-          - target: Sí, se ve en la maqueta.
-            meaning: Yes, you can see it in the model.
       footpath-back-river-sar:
         target: ¿Hay sendero para volver por el Sar?
         english: Is there a footpath back by the river Sar?
@@ -346,24 +348,26 @@ venues:
             meaning: Yes, about half an hour.
           - target: Sí, pero hoy habrá barro.
             meaning: Yes, but it’ll be muddy today.
+      layout-copy-old-town:
+        isSmallTalk: true
+        target: ¿El plano imita el casco viejo?
+        english: Does the layout copy the old town?
+        responses:
+          - target: Sí, y una concha de vieira.
+            meaning: Yes, and a scallop shell.
+          - target: Sí, se ve en la maqueta.
+            meaning: Yes, you can see it in the model.
   alameda:
     name: Parque da Alameda
+    englishName: Alameda Park
     kind: Park
-    scenario: museum
+    scenario: outdoor_sight
     position: [42.8775, -8.5495]
     matchRadiusM: 250
     note: >-
-      The town’s evening stroll circles an oak-covered hill with the best view of the cathedral.
-      Locals are happy to give directions, and it is polite to greet them first.
+      The town’s evening stroll circles an oak-covered hill with the best view of the cathedral. Locals are happy to give directions, and it
+      is polite to greet them first.
     phrases:
-      who-two-marias:
-        target: ¿Quiénes eran las dos Marías?
-        english: Who were the two Marías?
-        responses:
-          - target: Dos hermanas que paseaban a las dos.
-            meaning: Two sisters who strolled at two o’clock.
-          - target: Las de la estatua de colores.
-            meaning: The ones in the colourful statue.
       which-way-cathedral-viewpoint:
         target: ¿Por dónde se va al mirador de la catedral?
         english: Which way to the cathedral viewpoint?
@@ -388,14 +392,23 @@ venues:
             meaning: Yes, on the twenty-fourth of July.
           - target: Sí, pero venga con tiempo.
             meaning: Yes, but come early.
+      who-two-marias:
+        isSmallTalk: true
+        target: ¿Quiénes eran las dos Marías?
+        english: Who were the two Marías?
+        responses:
+          - target: Dos hermanas que paseaban a las dos.
+            meaning: Two sisters who strolled at two o’clock.
+          - target: Las de la estatua de colores.
+            meaning: The ones in the colourful statue.
   gato-negro:
     name: O Gato Negro
     scenario: tapas_bar
     position: [42.8786, -8.5446]
     matchRadiusM: 20
     note: >-
-      This plain old tavern on Rúa da Raíña serves seafood and wine in china bowls. Tables are
-      few, so ask who is waiting and order at the counter.
+      This plain old tavern on Rúa da Raíña serves seafood and wine in china bowls. Tables are few, so ask who is waiting and order at the
+      counter.
     phrases:
       two-china-bowls-ribeiro:
         target: Dos cuncas de ribeiro.
@@ -435,8 +448,8 @@ venues:
     position: [42.8786, -8.5439]
     matchRadiusM: 25
     note: >-
-      This wood-panelled salon on Rúa do Vilar was a gentlemen’s club in the nineteenth century.
-      Choose an armchair and wait for service; nobody will hurry you.
+      This wood-panelled salon on Rúa do Vilar was a gentlemen’s club in the nineteenth century. Choose an armchair and wait for service;
+      nobody will hurry you.
     phrases:
       coffee-slice-santiago-almond:
         target: Un café con un trozo de tarta de Santiago.
@@ -455,6 +468,7 @@ venues:
           - target: ¿Solo o con hielo?
             meaning: Neat or with ice?
       gambling-here-casino:
+        isSmallTalk: true
         target: ¿Aquí se jugaba, como en un casino?
         english: Was there gambling here, like a casino?
         responses:
@@ -463,6 +477,7 @@ venues:
           - target: A las cartas, como mucho.
             meaning: Cards, at most.
       anyone-play-grand-piano:
+        isSmallTalk: true
         target: ¿Toca alguien ese piano de cola?
         english: Does anyone play that grand piano?
         responses:
@@ -477,8 +492,8 @@ venues:
     position: [42.8707, -8.5447]
     matchRadiusM: 200
     note: >-
-      Trains and coaches share one interchange below the new town. Regional trains need a seat
-      booking and fill up on Fridays and Sundays; signs are in Galician first.
+      Trains and coaches share one interchange below the new town. Regional trains need a seat booking and fill up on Fridays and Sundays;
+      signs are in Galician first.
     phrases:
       train-finisterre:
         target: ¿Hay tren a Finisterre?
@@ -516,11 +531,11 @@ venues:
     name: Santiago Airport
     localName: Aeropuerto de Santiago-Rosalía de Castro
     scenario: airport
-    position: [42.8920, -8.4200]
+    position: [42.892, -8.42]
     matchRadiusM: 1300
     note: >-
-      Locals call the airport Lavacolla. Staff see pilgrims every day, so ask at check-in about
-      poles, staffs and bicycles before you reach security.
+      Locals call the airport Lavacolla. Staff see pilgrims every day, so ask at check-in about poles, staffs and bicycles before you reach
+      security.
     phrases:
       check-camino-poles:
         target: ¿Tengo que facturar los bastones del Camino?

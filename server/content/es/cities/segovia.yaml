@@ -5,22 +5,15 @@ radiusKm: 13
 venues:
   acueducto:
     name: Acueducto de Segovia
+    englishName: Aqueduct of Segovia
     kind: Monument
-    scenario: museum
-    position: [40.9480, -4.1178]
+    scenario: outdoor_sight
+    position: [40.948, -4.1178]
     matchRadiusM: 90
     note: >-
-      The Roman aqueduct crosses an open square, with the visitor centre at its foot. Do not climb
-      or lean things on the stones; ask staff for the walking route.
+      The Roman aqueduct crosses an open square, with the visitor centre at its foot. Do not climb or lean things on the stones; ask staff
+      for the walking route.
     phrases:
-      really-no-mortar:
-        target: ¿De verdad no lleva argamasa?
-        english: Is there really no mortar in it?
-        responses:
-          - target: Nada, solo el peso de las piedras.
-            meaning: None, just the weight of the stones.
-          - target: En los arcos, ni una gota.
-            meaning: Not a drop in the arches.
       which-steps-go-up:
         target: ¿Por qué escalera se sube para verlo desde arriba?
         english: Which steps go up for the view from above?
@@ -45,15 +38,25 @@ venues:
             meaning: Up Calle San Juan.
           - target: Ahí arriba, con su móvil.
             meaning: Up there, with his phone.
+      really-no-mortar:
+        isSmallTalk: true
+        target: ¿De verdad no lleva argamasa?
+        english: Is there really no mortar in it?
+        responses:
+          - target: Nada, solo el peso de las piedras.
+            meaning: None, just the weight of the stones.
+          - target: En los arcos, ni una gota.
+            meaning: Not a drop in the arches.
   alcazar:
     name: Alcázar de Segovia
+    englishName: Alcázar of Segovia
     kind: Castle
     scenario: museum
     position: [40.9526, -4.1326]
     matchRadiusM: 100
     note: >-
-      Tickets are sold in a building beside the gardens, not at the drawbridge. Say whether you
-      want the tower, which has a narrow spiral stair.
+      Tickets are sold in a building beside the gardens, not at the drawbridge. Say whether you want the tower, which has a narrow spiral
+      stair.
     phrases:
       palace-john-ii-tower:
         target: Palacio y torre de Juan Segundo, por favor.
@@ -63,14 +66,6 @@ venues:
             meaning: It’s a hundred and fifty-two steps.
           - target: La torre cierra si hay hielo.
             meaning: The tower closes if it’s icy.
-      inspire-snow-white-castle:
-        target: ¿Inspiró el castillo de Blancanieves?
-        english: Did it inspire Snow White’s castle?
-        responses:
-          - target: Eso se dice.
-            meaning: So it’s said.
-          - target: No está probado, pero se parece.
-            meaning: It isn’t proven, but it looks like it.
       which-hall-all-kings:
         target: ¿Cuál es la sala con todos los reyes?
         english: Which is the hall with all the kings?
@@ -87,15 +82,24 @@ venues:
             meaning: From San Marcos meadow.
           - target: Desde abajo, junto al río.
             meaning: From below, by the river.
+      inspire-snow-white-castle:
+        isSmallTalk: true
+        target: ¿Inspiró el castillo de Blancanieves?
+        english: Did it inspire Snow White’s castle?
+        responses:
+          - target: Eso se dice.
+            meaning: So it’s said.
+          - target: No está probado, pero se parece.
+            meaning: It isn’t proven, but it looks like it.
   catedral:
     name: Catedral de Segovia
+    englishName: Segovia Cathedral
     kind: Cathedral
-    scenario: museum
+    scenario: place_of_worship
     position: [40.9503, -4.1255]
     matchRadiusM: 70
     note: >-
-      The late Gothic cathedral is known as “la Dama”, the lady. Its tower is seen on guided
-      climbs; the nave is bitterly cold in winter.
+      The late Gothic cathedral is known as “la Dama”, the lady. Its tower is seen on guided climbs; the nave is bitterly cold in winter.
     phrases:
       tower-climb-go-through:
         target: ¿La subida a la torre pasa por la casa del campanero?
@@ -106,6 +110,7 @@ venues:
           - target: Sí, ahí se descansa.
             meaning: Yes, that’s where you rest.
       cloister-brought-old-cathedral:
+        isSmallTalk: true
         target: ¿Trajeron el claustro de la catedral antigua?
         english: Was the cloister brought from the old cathedral?
         responses:
@@ -114,6 +119,7 @@ venues:
           - target: Sí, lo desmontaron entero.
             meaning: Yes, they took it all apart.
       keep-first-book-printed:
+        isSmallTalk: true
         target: ¿Guardan el primer libro impreso en España?
         english: Do you keep the first book printed in Spain?
         responses:
@@ -122,6 +128,7 @@ venues:
           - target: Sí, pero no suele exponerse.
             meaning: Yes, but it isn’t usually displayed.
       why-called-lady:
+        isSmallTalk: true
         target: ¿Por qué la llaman la Dama?
         english: Why is it called the Lady?
         responses:
@@ -131,46 +138,15 @@ venues:
             meaning: It’s the lady of cathedrals.
   vera-cruz:
     name: Iglesia de la Vera Cruz
+    englishName: Church of the True Cross
     kind: Church
-    scenario: museum
+    scenario: place_of_worship
     position: [40.9558, -4.1323]
     matchRadiusM: 45
     note: >-
-      This twelve-sided Romanesque church stands alone below the Alcázar. It belongs to the Order
-      of Malta; bring coins and check that it is open before walking down.
+      This twelve-sided Romanesque church stands alone below the Alcázar. It belongs to the Order of Malta; bring coins and check that it is
+      open before walking down.
     phrases:
-      templars-build:
-        target: ¿La construyeron los templarios?
-        english: Did the Templars build it?
-        responses:
-          - target: Es la tradición, pero se duda.
-            meaning: That’s the tradition, but it’s doubted.
-          - target: Más bien los del Santo Sepulcro.
-            meaning: More likely the Order of the Holy Sepulchre.
-      go-up-into-central:
-        target: ¿Se puede subir al templete del centro?
-        english: Can I go up into the central shrine?
-        responses:
-          - target: Sí, por la escalera doble.
-            meaning: Yes, by the double stairs.
-          - target: Sí, allí velaban las armas.
-            meaning: Yes, knights kept vigil there.
-      whose-flags:
-        target: ¿De quién son esas banderas?
-        english: Whose are those flags?
-        responses:
-          - target: De la Orden de Malta.
-            meaning: The Order of Malta’s.
-          - target: De los caballeros que la cuidan.
-            meaning: They belong to the knights who look after it.
-      relic-cross-still-here:
-        target: ¿Sigue aquí la reliquia de la cruz?
-        english: Is the relic of the Cross still here?
-        responses:
-          - target: No, está en Zamarramala.
-            meaning: No, it’s in Zamarramala.
-          - target: Se la llevaron al pueblo de arriba.
-            meaning: It was taken to the village above.
       time-before-closing:
         target: ¿Nos da tiempo a ver la iglesia antes de que cierre?
         english: Do we have time to see the church before you close?
@@ -179,14 +155,49 @@ venues:
             meaning: Yes, it’s small. Come in.
           - target: Estoy cerrando ya. Vuelvan por la tarde.
             meaning: I’m just closing. Come back in the afternoon.
+      go-up-into-central:
+        target: ¿Se puede subir al templete del centro?
+        english: Can I go up into the central shrine?
+        responses:
+          - target: Sí, por la escalera doble.
+            meaning: Yes, by the double stairs.
+          - target: Sí, allí velaban las armas.
+            meaning: Yes, knights kept vigil there.
+      templars-build:
+        isSmallTalk: true
+        target: ¿La construyeron los templarios?
+        english: Did the Templars build it?
+        responses:
+          - target: Es la tradición, pero se duda.
+            meaning: That’s the tradition, but it’s doubted.
+          - target: Más bien los del Santo Sepulcro.
+            meaning: More likely the Order of the Holy Sepulchre.
+      whose-flags:
+        isSmallTalk: true
+        target: ¿De quién son esas banderas?
+        english: Whose are those flags?
+        responses:
+          - target: De la Orden de Malta.
+            meaning: The Order of Malta’s.
+          - target: De los caballeros que la cuidan.
+            meaning: They belong to the knights who look after it.
+      relic-cross-still-here:
+        isSmallTalk: true
+        target: ¿Sigue aquí la reliquia de la cruz?
+        english: Is the relic of the Cross still here?
+        responses:
+          - target: No, está en Zamarramala.
+            meaning: No, it’s in Zamarramala.
+          - target: Se la llevaron al pueblo de arriba.
+            meaning: It was taken to the village above.
   casa-de-moneda:
     name: Real Casa de Moneda
+    englishName: Royal Mint of Segovia
     scenario: museum
     position: [40.9542, -4.1283]
     matchRadiusM: 65
     note: >-
-      Philip II’s water-powered mint stands by the river Eresma. The walk back to town is steep,
-      so ask staff for the gentlest way.
+      Philip II’s water-powered mint stands by the river Eresma. The walk back to town is steep, so ask staff for the gentlest way.
     phrases:
       waterwheels-turning-today:
         target: ¿Giran hoy las ruedas de agua?
@@ -196,14 +207,6 @@ venues:
             meaning: Yes, you can see them from the channel.
           - target: No, el río baja con poca agua.
             meaning: No, the river is too low.
-      coins-bear-aqueduct:
-        target: ¿Las monedas llevaban el acueducto?
-        english: Did the coins bear the aqueduct?
-        responses:
-          - target: Sí, era la marca de Segovia.
-            meaning: Yes, it was Segovia’s mint mark.
-          - target: Sí, búsquelo con la lupa.
-            meaning: Yes, look for it with the magnifier.
       children-strike-coin:
         target: ¿Pueden los niños acuñar una moneda?
         english: Can the children strike a coin?
@@ -220,48 +223,25 @@ venues:
             meaning: Over the bridge.
           - target: Sí, pero abre pocas horas.
             meaning: Yes, but it opens only briefly.
+      coins-bear-aqueduct:
+        isSmallTalk: true
+        target: ¿Las monedas llevaban el acueducto?
+        english: Did the coins bear the aqueduct?
+        responses:
+          - target: Sí, era la marca de Segovia.
+            meaning: Yes, it was Segovia’s mint mark.
+          - target: Sí, búsquelo con la lupa.
+            meaning: Yes, look for it with the magnifier.
   machado:
     name: Casa-Museo de Antonio Machado
+    englishName: Antonio Machado House Museum
     kind: Historic House
     scenario: museum
     position: [40.9515, -4.1262]
     matchRadiusM: 30
     note: >-
-      The poet lodged in this modest boarding house from 1919 to 1932. Rooms are tiny, so wait in
-      the garden until you are called.
+      The poet lodged in this modest boarding house from 1919 to 1932. Rooms are tiny, so wait in the garden until you are called.
     phrases:
-      which-machado-room:
-        target: ¿Cuál era el cuarto de Machado?
-        english: Which was Machado’s room?
-        responses:
-          - target: El último del pasillo.
-            meaning: The last one along the corridor.
-          - target: El del fondo, con la cama de hierro.
-            meaning: The end one, with the iron bed.
-      stove-his:
-        target: ¿Esa estufa era suya?
-        english: Was that stove his?
-        responses:
-          - target: Sí, pasaba mucho frío.
-            meaning: Yes, he felt the cold badly.
-          - target: Sí, se la regaló su hermano.
-            meaning: Yes, his brother gave it to him.
-      what-he-teach-segovia:
-        target: ¿De qué daba clase en Segovia?
-        english: What did he teach in Segovia?
-        responses:
-          - target: De francés, en el instituto.
-            meaning: French, at the secondary school.
-          - target: De francés, aunque era poeta.
-            meaning: French, though he was a poet.
-      his-poems-bilingual-edition:
-        target: ¿Tienen sus poemas en edición bilingüe?
-        english: Do you have his poems in a bilingual edition?
-        responses:
-          - target: Mire en la librería del patio.
-            meaning: Look in the courtyard bookshop.
-          - target: Solo en español.
-            meaning: Only in Spanish.
       next-visit:
         target: ¿Cuándo empieza la próxima visita a la casa?
         english: When does the next visit to the house start?
@@ -270,15 +250,57 @@ venues:
             meaning: In ten minutes. Wait in the garden.
           - target: Puede subir ya con la audioguía.
             meaning: You can go up now with the audio guide.
+      which-machado-room:
+        target: ¿Cuál era el cuarto de Machado?
+        english: Which was Machado’s room?
+        responses:
+          - target: El último del pasillo.
+            meaning: The last one along the corridor.
+          - target: El del fondo, con la cama de hierro.
+            meaning: The end one, with the iron bed.
+      his-poems-bilingual-edition:
+        target: ¿Tienen sus poemas en edición bilingüe?
+        english: Do you have his poems in a bilingual edition?
+        responses:
+          - target: Mire en la librería del patio.
+            meaning: Look in the courtyard bookshop.
+          - target: Solo en español.
+            meaning: Only in Spanish.
+      stove-his:
+        isSmallTalk: true
+        target: ¿Esa estufa era suya?
+        english: Was that stove his?
+        responses:
+          - target: Sí, pasaba mucho frío.
+            meaning: Yes, he felt the cold badly.
+          - target: Sí, se la regaló su hermano.
+            meaning: Yes, his brother gave it to him.
+      what-he-teach-segovia:
+        isSmallTalk: true
+        target: ¿De qué daba clase en Segovia?
+        english: What did he teach in Segovia?
+        responses:
+          - target: De francés, en el instituto.
+            meaning: French, at the secondary school.
+          - target: De francés, aunque era poeta.
+            meaning: French, though he was a poet.
   candido:
     name: Mesón de Cándido
     scenario: restaurant
     position: [40.9476, -4.1179]
     matchRadiusM: 25
     note: >-
-      This inn under the aqueduct made a ceremony of carving suckling pig with a plate. Book, come
-      at lunchtime and ask when the next carving will be.
+      This inn under the aqueduct made a ceremony of carving suckling pig with a plate. Book, come at lunchtime and ask when the next
+      carving will be.
     phrases:
+      window-facing-aqueduct:
+        target: ¿Tiene alguna mesa con vistas al acueducto?
+        english: Do you have a table with a view of the aqueduct?
+        responses:
+          - target: Me queda una mesa pequeña.
+            meaning: I have one small table left.
+          - target: Esas se reservan con tiempo.
+            meaning: Those get booked well ahead.
       when-carve-suckling-pig:
         target: ¿Cuándo parten el cochinillo con el plato?
         english: When do you carve the suckling pig with the plate?
@@ -295,15 +317,8 @@ venues:
             meaning: One portion between the two of you is plenty.
           - target: Llevan oreja y chorizo.
             meaning: They have pig’s ear and chorizo in them.
-      window-facing-aqueduct:
-        target: ¿Tiene alguna mesa con vistas al acueducto?
-        english: Do you have a table with a view of the aqueduct?
-        responses:
-          - target: Me queda una mesa pequeña.
-            meaning: I have one small table left.
-          - target: Esas se reservan con tiempo.
-            meaning: Those get booked well ahead.
       why-smash-plate-afterwards:
+        isSmallTalk: true
         target: ¿Por qué rompen el plato después?
         english: Why do you smash the plate afterwards?
         responses:
@@ -317,8 +332,8 @@ venues:
     position: [40.9504, -4.1228]
     matchRadiusM: 30
     note: >-
-      Locals crowd the front bar for wine and tapas, while the dining rooms serve suckling pig.
-      Push politely through to the desk and give your booking name.
+      Locals crowd the front bar for wine and tapas, while the dining rooms serve suckling pig. Push politely through to the desk and give
+      your booking name.
     phrases:
       suckling-pig-prefer-ribs:
         target: Del cochinillo, prefiero la parte de las costillas.
@@ -345,6 +360,7 @@ venues:
           - target: Se la pongo con un pincho.
             meaning: I’ll serve it with a snack.
       rear-piglets-yourselves:
+        isSmallTalk: true
         target: ¿Crían ustedes los cochinillos?
         english: Do you rear the piglets yourselves?
         responses:
@@ -354,13 +370,13 @@ venues:
             meaning: Yes, and they all carry the Segovia seal.
   la-granja:
     name: Palacio Real de La Granja de San Ildefonso
+    englishName: Royal Palace of La Granja
     kind: Palace
     scenario: museum
     position: [40.8975, -4.0047]
     matchRadiusM: 400
     note: >-
-      The Bourbon summer palace lies a short bus ride from Segovia. Its fountains run only on
-      set days, so check the dates before you go.
+      The Bourbon summer palace lies a short bus ride from Segovia. Its fountains run only on set days, so check the dates before you go.
     phrases:
       which-days-fountains-play:
         target: ¿Qué días corren las fuentes?
@@ -387,6 +403,7 @@ venues:
           - target: Ahora lo están podando.
             meaning: It’s being clipped at the moment.
       chandeliers-glassworks:
+        isSmallTalk: true
         target: ¿Las lámparas son de la fábrica de cristales?
         english: Are the chandeliers from the glassworks?
         responses:
@@ -400,8 +417,8 @@ venues:
     position: [40.9104, -4.0947]
     matchRadiusM: 220
     note: >-
-      The high-speed station stands in fields well outside the city. Buses meet the trains and
-      leave promptly, so go straight out to the stop.
+      The high-speed station stands in fields well outside the city. Buses meet the trains and leave promptly, so go straight out to the
+      stop.
     phrases:
       number-eleven-go-aqueduct:
         target: ¿El once va al acueducto?

@@ -6,13 +6,14 @@ radiusKm: 14
 venues:
   alcazar:
     name: Real Alcázar de Sevilla
+    englishName: Royal Alcázar of Seville
     kind: Palace
     scenario: museum
     position: [37.3838, -5.9913]
     matchRadiusM: 150
     note: >-
-      Tickets are timed and in your name, so bring ID to the Puerta del León. The upper royal
-      apartments need a separate slot; ask the way as soon as you are inside.
+      Tickets are timed and in your name, so bring ID to the Puerta del León. The upper royal apartments need a separate slot; ask the way
+      as soon as you are inside.
     phrases:
       slot-upper-royal-apartments:
         target: Tengo hora para el Cuarto Real Alto.
@@ -47,6 +48,7 @@ venues:
           - target: Acaba de sonar.
             meaning: It’s just played.
       game-thrones-filmed-here:
+        isSmallTalk: true
         target: ¿Aquí rodaron Juego de tronos?
         english: Was Game of Thrones filmed here?
         responses:
@@ -56,13 +58,14 @@ venues:
             meaning: Yes, in the Hall of Ambassadors.
   catedral:
     name: Catedral de Sevilla
+    englishName: Seville Cathedral
     kind: Cathedral
-    scenario: museum
+    scenario: place_of_worship
     position: [37.3858, -5.9931]
     matchRadiusM: 100
     note: >-
-      Online tickets and ticket-office sales use different doors, so show yours before you queue.
-      The visit includes the Giralda bell tower; remove your hat and keep clear of chapels in use.
+      Online tickets and ticket-office sales use different doors, so show yours before you queue. The visit includes the Giralda bell tower;
+      remove your hat and keep clear of chapels in use.
     phrases:
       giralda-ramps-or-steps:
         target: ¿La Giralda tiene rampas o escalones?
@@ -99,12 +102,12 @@ venues:
   plaza-de-espana:
     name: Plaza de España
     kind: Square
-    scenario: museum
+    scenario: outdoor_sight
     position: [37.3772, -5.9869]
     matchRadiusM: 200
     note: >-
-      The square was built for the 1929 exhibition, with a tiled alcove for nearly every province.
-      Do not sit on the ceramic balustrades, and tip the flamenco performers if you stop to watch.
+      The square was built for the 1929 exhibition, with a tiled alcove for nearly every province. Do not sit on the ceramic balustrades,
+      and tip the flamenco performers if you stop to watch.
     phrases:
       how-long-boat-ride:
         target: ¿Cuánto dura el paseo en barca por la ría?
@@ -114,14 +117,6 @@ venues:
             meaning: A little over half an hour.
           - target: Lo que tarde en remar de punta a punta.
             meaning: As long as it takes to row end to end.
-      provinces-benches-order:
-        target: ¿Los bancos de las provincias van en orden?
-        english: Are the provinces’ benches in order?
-        responses:
-          - target: Sí, por orden alfabético.
-            meaning: Yes, alphabetically.
-          - target: Sí, ¿cuál busca?
-            meaning: Yes, which are you after?
       what-carriage-ride-through:
         target: ¿Cuánto cuesta un paseo en coche de caballos por el parque?
         english: What does a carriage ride through the park cost?
@@ -138,16 +133,25 @@ venues:
             meaning: It’s a gift, for luck.
           - target: ¿Le leo la mano?
             meaning: Shall I read your palm?
+      provinces-benches-order:
+        isSmallTalk: true
+        target: ¿Los bancos de las provincias van en orden?
+        english: Are the provinces’ benches in order?
+        responses:
+          - target: Sí, por orden alfabético.
+            meaning: Yes, alphabetically.
+          - target: Sí, ¿cuál busca?
+            meaning: Yes, which are you after?
   setas:
     name: Setas de Sevilla
+    englishName: Metropol Parasol
     kind: Viewpoint
-    scenario: museum
+    scenario: attraction
     position: [37.3933, -5.9918]
     matchRadiusM: 90
     note: >-
-      Everyone calls this timber canopy “las Setas”, the mushrooms. Go down to the basement for the rooftop
-      walk, asking for “el mirador”. The Roman remains beside it are the “Antiquarium”, so say which you have
-      come for.
+      Everyone calls this timber canopy “las Setas”, the mushrooms. Go down to the basement for the rooftop walk, asking for “el mirador”.
+      The Roman remains beside it are the “Antiquarium”, so say which you have come for.
     phrases:
       go-down-basement-get:
         target: ¿Para subir al mirador hay que bajar al sótano?
@@ -174,6 +178,7 @@ venues:
           - target: Sí, son del ayuntamiento.
             meaning: Yes, they’re run by the council.
       whole-structure-made-wood:
+        isSmallTalk: true
         target: ¿Toda la estructura es de madera?
         english: Is the whole structure made of wood?
         responses:
@@ -183,22 +188,15 @@ venues:
             meaning: The base is concrete.
   torre-del-oro:
     name: Torre del Oro
+    englishName: Tower of Gold
     kind: Tower
     scenario: museum
     position: [37.3824, -5.9965]
     matchRadiusM: 50
     note: >-
-      This Almohad river tower holds a small naval museum. Greet the attendant, ask about the
-      entry contribution and give way on the narrow stairs.
+      This Almohad river tower holds a small naval museum. Greet the attendant, ask about the entry contribution and give way on the narrow
+      stairs.
     phrases:
-      tower-ever-covered-gold:
-        target: ¿La torre estuvo cubierta de oro?
-        english: Was the tower ever covered in gold?
-        responses:
-          - target: No, era el brillo del revestimiento.
-            meaning: No, it was the shine of its render.
-          - target: Eso es leyenda.
-            meaning: That’s a legend.
       get-up-battlements:
         target: ¿Se puede subir hasta las almenas?
         english: Can you get up to the battlements?
@@ -223,15 +221,25 @@ venues:
             meaning: From the quay below.
           - target: Sí, pero es otra empresa.
             meaning: Yes, but it’s another company.
+      tower-ever-covered-gold:
+        isSmallTalk: true
+        target: ¿La torre estuvo cubierta de oro?
+        english: Was the tower ever covered in gold?
+        responses:
+          - target: No, era el brillo del revestimiento.
+            meaning: No, it was the shine of its render.
+          - target: Eso es leyenda.
+            meaning: That’s a legend.
   casa-de-pilatos:
     name: Casa de Pilatos
+    englishName: Pilate’s House
     kind: Palace
     scenario: museum
     position: [37.3901, -5.9871]
     matchRadiusM: 70
     note: >-
-      The Medinaceli family’s palace blends Mudéjar tiles with Roman statues. Ask at the gate
-      whether the upper floor is being shown, since it is seen only with staff.
+      The Medinaceli family’s palace blends Mudéjar tiles with Roman statues. Ask at the gate whether the upper floor is being shown, since
+      it is seen only with staff.
     phrases:
       palace-upper-floor-being:
         target: ¿Hoy enseñan la planta alta del palacio?
@@ -242,6 +250,7 @@ venues:
           - target: Hoy solo patios y jardines.
             meaning: Only courtyards and gardens today.
       what-pontius-pilate:
+        isSmallTalk: true
         target: ¿Qué tiene que ver con Poncio Pilatos?
         english: What has it to do with Pontius Pilate?
         responses:
@@ -250,6 +259,7 @@ venues:
           - target: Solo el nombre.
             meaning: Only the name.
       tiles-made-triana:
+        isSmallTalk: true
         target: ¿Estos azulejos se hicieron en Triana?
         english: Were these tiles made in Triana?
         responses:
@@ -258,6 +268,7 @@ venues:
           - target: Sí, hay más de cien diseños distintos.
             meaning: Yes, there are over a hundred different patterns.
       courtyard-statues-roman:
+        isSmallTalk: true
         target: ¿Las estatuas del patio son romanas?
         english: Are the courtyard statues Roman?
         responses:
@@ -267,22 +278,15 @@ venues:
             meaning: Yes, though restored.
   duenas:
     name: Palacio de las Dueñas
+    englishName: Las Dueñas Palace
     kind: Palace
     scenario: museum
-    position: [37.3950, -5.9893]
+    position: [37.395, -5.9893]
     matchRadiusM: 80
     note: >-
-      This is still a home of the Dukes of Alba, so only the ground floor and gardens are shown.
-      Greet the gatekeeper and stay on the marked route.
+      This is still a home of the Dukes of Alba, so only the ground floor and gardens are shown. Greet the gatekeeper and stay on the marked
+      route.
     phrases:
-      duchess-alba-live-here:
-        target: ¿Aquí vivía la duquesa de Alba?
-        english: Did the Duchess of Alba live here?
-        responses:
-          - target: Sí, era su casa preferida.
-            meaning: Yes, it was her favourite house.
-          - target: Sí, y aquí se casó la última vez.
-            meaning: Yes, and her last wedding was here.
       looking-machado-lemon-tree:
         target: Busco el limonero de Machado.
         english: I’m looking for Machado’s lemon tree.
@@ -291,7 +295,17 @@ venues:
             meaning: In the orchard, by the verses.
           - target: Siga recto; el poeta nació aquí.
             meaning: Go straight on; the poet was born here.
+      duchess-alba-live-here:
+        isSmallTalk: true
+        target: ¿Aquí vivía la duquesa de Alba?
+        english: Did the Duchess of Alba live here?
+        responses:
+          - target: Sí, era su casa preferida.
+            meaning: Yes, it was her favourite house.
+          - target: Sí, y aquí se casó la última vez.
+            meaning: Yes, and her last wedding was here.
       when-bougainvillea-front-flower:
+        isSmallTalk: true
         target: ¿Cuándo florece la buganvilla de la fachada?
         english: When does the bougainvillea on the front flower?
         responses:
@@ -300,6 +314,7 @@ venues:
           - target: En mayo está en su mejor momento.
             meaning: It’s at its best in May.
       which-room-where-she:
+        isSmallTalk: true
         target: ¿En qué salón bailaba flamenco la duquesa?
         english: Which room did the Duchess dance flamenco in?
         responses:
@@ -309,12 +324,13 @@ venues:
             meaning: The next one.
   bellas-artes:
     name: Museo de Bellas Artes de Sevilla
+    englishName: Seville Museum of Fine Arts
     scenario: museum
     position: [37.3926, -5.9999]
     matchRadiusM: 70
     note: >-
-      A former convent houses the great Seville painters. The desk will ask your nationality,
-      which affects the ticket; save time for the church.
+      A former convent houses the great Seville painters. The desk will ask your nationality, which affects the ticket; save time for the
+      church.
     phrases:
       murillos-old-church:
         target: ¿Los Murillos están en la antigua iglesia?
@@ -350,46 +366,15 @@ venues:
             meaning: Yes, if it doesn’t rain.
   archivo-de-indias:
     name: Archivo General de Indias
+    englishName: General Archive of the Indies
     kind: Archive
     scenario: museum
     position: [37.3848, -5.9929]
     matchRadiusM: 50
     note: >-
-      The records of Spain’s American empire are kept in this former merchants’ exchange. Visitors
-      pass a bag check and see the galleries; researchers use a separate building.
+      The records of Spain’s American empire are kept in this former merchants’ exchange. Visitors pass a bag check and see the galleries;
+      researchers use a separate building.
     phrases:
-      letter-columbus-show:
-        target: ¿Se expone alguna carta de Colón?
-        english: Is any letter by Columbus on show?
-        responses:
-          - target: Solo se exponen copias.
-            meaning: Only copies are on show.
-          - target: Depende de la exposición.
-            meaning: It depends on the exhibition.
-      boxes-shelves-hold-documents:
-        target: ¿Las cajas de las estanterías tienen documentos?
-        english: Do the boxes on the shelves hold documents?
-        responses:
-          - target: No, están en el depósito.
-            meaning: No, those are in the store.
-          - target: Estas son de muestra.
-            meaning: These are for display.
-      how-trace-ancestor-who:
-        target: ¿Cómo busco a un antepasado que fue a América?
-        english: How do I trace an ancestor who went to America?
-        responses:
-          - target: Empiece por el catálogo en internet.
-            meaning: Start with the online catalogue.
-          - target: Pregunte en el edificio de al lado.
-            meaning: Ask in the building next door.
-      treaty-tordesillas-kept-here:
-        target: ¿Guardan aquí el Tratado de Tordesillas?
-        english: Is the Treaty of Tordesillas kept here?
-        responses:
-          - target: Sí, uno de los originales.
-            meaning: Yes, one of the originals.
-          - target: Sí, pero casi nunca se saca.
-            meaning: Yes, but it’s hardly ever brought out.
       visitor-entrance:
         target: Solo venimos a ver el edificio. ¿Se entra por aquí?
         english: We’ve only come to see the building. Is this the way in?
@@ -398,15 +383,50 @@ venues:
             meaning: Yes, put your bags through the check.
           - target: No, esto es para investigadores. Es enfrente.
             meaning: No, this is for researchers. It’s across the street.
+      letter-columbus-show:
+        target: ¿Se expone alguna carta de Colón?
+        english: Is any letter by Columbus on show?
+        responses:
+          - target: Solo se exponen copias.
+            meaning: Only copies are on show.
+          - target: Depende de la exposición.
+            meaning: It depends on the exhibition.
+      how-trace-ancestor-who:
+        target: ¿Cómo busco a un antepasado que fue a América?
+        english: How do I trace an ancestor who went to America?
+        responses:
+          - target: Empiece por el catálogo en internet.
+            meaning: Start with the online catalogue.
+          - target: Pregunte en el edificio de al lado.
+            meaning: Ask in the building next door.
+      boxes-shelves-hold-documents:
+        isSmallTalk: true
+        target: ¿Las cajas de las estanterías tienen documentos?
+        english: Do the boxes on the shelves hold documents?
+        responses:
+          - target: No, están en el depósito.
+            meaning: No, those are in the store.
+          - target: Estas son de muestra.
+            meaning: These are for display.
+      treaty-tordesillas-kept-here:
+        isSmallTalk: true
+        target: ¿Guardan aquí el Tratado de Tordesillas?
+        english: Is the Treaty of Tordesillas kept here?
+        responses:
+          - target: Sí, uno de los originales.
+            meaning: Yes, one of the originals.
+          - target: Sí, pero casi nunca se saca.
+            meaning: Yes, but it’s hardly ever brought out.
   maestranza:
     name: Plaza de Toros de la Maestranza
+    englishName: Maestranza Bullring
     kind: Bullring
-    scenario: museum
-    position: [37.3860, -5.9984]
+    scenario: attraction
+    position: [37.386, -5.9984]
     matchRadiusM: 90
     note: >-
-      Visits cover the ring, chapel and museum, and are cut short on bullfight days. Opinions on
-      bullfighting run strong in Spain, so ask rather than argue.
+      Visits cover the ring, chapel and museum, and are cut short on bullfight days. Opinions on bullfighting run strong in Spain, so ask
+      rather than argue.
     phrases:
       only-want-see-building:
         target: Solo quiero ver el edificio, no una corrida.
@@ -424,14 +444,6 @@ venues:
             meaning: Yes, at the end.
           - target: Hoy lo están regando.
             meaning: They’re watering it today.
-      who-leaves-prince-gate:
-        target: ¿Quién sale por la Puerta del Príncipe?
-        english: Who leaves by the Prince’s Gate?
-        responses:
-          - target: El torero que triunfa.
-            meaning: A bullfighter who triumphs.
-          - target: Muy pocos, y a hombros.
-            meaning: Very few, and carried shoulder-high.
       bullfighters-chapel-route:
         target: ¿Se visita la capilla de los toreros?
         english: Is the bullfighters’ chapel on the route?
@@ -440,15 +452,25 @@ venues:
             meaning: Yes, by the horse yard.
           - target: Se ve desde la reja.
             meaning: You see it through the grille.
+      who-leaves-prince-gate:
+        isSmallTalk: true
+        target: ¿Quién sale por la Puerta del Príncipe?
+        english: Who leaves by the Prince’s Gate?
+        responses:
+          - target: El torero que triunfa.
+            meaning: A bullfighter who triumphs.
+          - target: Muy pocos, y a hombros.
+            meaning: Very few, and carried shoulder-high.
   macarena:
     name: Basílica de la Macarena
+    englishName: Basilica of the Macarena
     kind: Basilica
-    scenario: museum
+    scenario: place_of_worship
     position: [37.4024, -5.9893]
     matchRadiusM: 50
     note: >-
-      The weeping Virgin here is the object of deep devotion. Enter quietly, stay at the back
-      during Mass, and ask in the shop about the brotherhood’s museum.
+      The weeping Virgin here is the object of deep devotion. Enter quietly, stay at the back during Mass, and ask in the shop about the
+      brotherhood’s museum.
     phrases:
       go-up-virgin-chamber:
         target: ¿Se puede subir al camarín de la Virgen?
@@ -475,6 +497,7 @@ venues:
           - target: El Jueves Santo, a medianoche.
             meaning: At midnight on Maundy Thursday.
       who-gave-her-green:
+        isSmallTalk: true
         target: ¿Quién le regaló las flores verdes del pecho?
         english: Who gave her the green flowers on her breast?
         responses:
@@ -484,12 +507,13 @@ venues:
             meaning: Joselito; they’re called mariquillas.
   mercado-de-triana:
     name: Mercado de Triana
+    englishName: Triana Market
     scenario: market
     position: [37.3857, -6.0035]
     matchRadiusM: 60
     note: >-
-      Triana’s market stands over the remains of the Inquisition’s castle. Stallholders are chatty
-      and may call you “mi alma”; shop in the morning and stay for lunch.
+      Triana’s market stands over the remains of the Inquisition’s castle. Stallholders are chatty and may call you “mi alma”; shop in the
+      morning and stay for lunch.
     phrases:
       paper-cone-fried-fish:
         target: Un cartucho de pescado frito.
@@ -529,8 +553,8 @@ venues:
     position: [37.3933, -5.9883]
     matchRadiusM: 30
     note: >-
-      Seville’s oldest bar traces its history to 1670. Tapas are eaten standing at the counter,
-      where the waiter chalks up your bill; tables are for larger plates.
+      Seville’s oldest bar traces its history to 1670. Tapas are eaten standing at the counter, where the waiter chalks up your bill; tables
+      are for larger plates.
     phrases:
       tapa-spinach-chickpeas:
         target: Una tapa de espinacas con garbanzos.
@@ -570,8 +594,8 @@ venues:
     position: [37.3863, -5.9905]
     matchRadiusM: 30
     note: >-
-      Locals call this noisy corner bar “Las Columnas”. There is no table service: call out your
-      order, listen for it and collect it from the counter.
+      Locals call this noisy corner bar “Las Columnas”. There is no table service: call out your order, listen for it and collect it from
+      the counter.
     phrases:
       little-roll-stewed-pork:
         target: Un montadito de pringá.
@@ -608,28 +632,12 @@ venues:
   casa-morales:
     name: Casa Morales
     scenario: tapas_bar
-    position: [37.3860, -5.9951]
+    position: [37.386, -5.9951]
     matchRadiusM: 30
     note: >-
-      This wine shop from 1850 has two rooms with separate doors, one lined with huge clay vats.
-      Order at the counter and ask for tapa size if you want to try several things.
+      This wine shop from 1850 has two rooms with separate doors, one lined with huge clay vats. Order at the counter and ask for tapa size
+      if you want to try several things.
     phrases:
-      how-get-room-vats:
-        target: ¿Cómo se pasa a la sala de las tinajas?
-        english: How do I get to the room with the vats?
-        responses:
-          - target: Por la puerta de la otra calle.
-            meaning: By the door in the other street.
-          - target: Dé la vuelta a la esquina.
-            meaning: Go round the corner.
-      still-keep-wine:
-        target: ¿Todavía guardan vino en las tinajas?
-        english: Do you still keep wine in the vats?
-        responses:
-          - target: Ya no, sirven de pizarra.
-            meaning: Not now, they serve as blackboards.
-          - target: Hace años que no.
-            meaning: Not for years.
       salt-cod-toast-salmorejo:
         target: Una tosta de bacalao con salmorejo.
         english: Salt cod on toast with salmorejo.
@@ -638,6 +646,14 @@ venues:
             meaning: Shall I cut it in two?
           - target: Le va bien una manzanilla.
             meaning: A manzanilla goes well with it.
+      how-get-room-vats:
+        target: ¿Cómo se pasa a la sala de las tinajas?
+        english: How do I get to the room with the vats?
+        responses:
+          - target: Por la puerta de la otra calle.
+            meaning: By the door in the other street.
+          - target: Dé la vuelta a la esquina.
+            meaning: Go round the corner.
       what-today-stew:
         target: ¿Cuál es el guiso de hoy?
         english: What’s today’s stew?
@@ -646,14 +662,23 @@ venues:
             meaning: Pork cheek in gravy.
           - target: Menudo, que son callos.
             meaning: Menudo, which is tripe.
+      still-keep-wine:
+        isSmallTalk: true
+        target: ¿Todavía guardan vino en las tinajas?
+        english: Do you still keep wine in the vats?
+        responses:
+          - target: Ya no, sirven de pizarra.
+            meaning: Not now, they serve as blackboards.
+          - target: Hace años que no.
+            meaning: Not for years.
   la-campana:
     name: Confitería La Campana
     scenario: bakery
     position: [37.3927, -5.9951]
     matchRadiusM: 30
     note: >-
-      This confectioner has stood at the top of Calle Sierpes since 1885. Choose at the glass
-      counter to take away, or sit outside for waiter service at a higher price.
+      This confectioner has stood at the top of Calle Sierpes since 1885. Choose at the glass counter to take away, or sit outside for
+      waiter service at a higher price.
     phrases:
       small-box-seville-egg:
         target: Una cajita de yemas sevillanas.
@@ -693,8 +718,8 @@ venues:
     position: [37.3819, -5.9927]
     matchRadiusM: 70
     note: >-
-      The city’s grand hotel was built for the 1929 exhibition. Visitors are welcome for a drink;
-      tell the doorman why you have come and dress neatly.
+      The city’s grand hotel was built for the 1929 exhibition. Visitors are welcome for a drink; tell the doorman why you have come and
+      dress neatly.
     phrases:
       come-drink-tiled-courtyard:
         target: Venimos a tomar algo en el patio de azulejos.
@@ -712,14 +737,6 @@ venues:
             meaning: At the end of the gallery.
           - target: Abre por la tarde.
             meaning: It opens in the evening.
-      building-carmen-tobacco-factory:
-        target: ¿Ese edificio es la fábrica de tabacos de Carmen?
-        english: Is that building Carmen’s tobacco factory?
-        responses:
-          - target: Sí, hoy es la universidad.
-            meaning: Yes, it’s the university now.
-          - target: Sí, se puede entrar a los patios.
-            meaning: Yes, you can go into the courtyards.
       book-flamenco-show-tonight:
         target: ¿Nos reserva mesa en un tablao para esta noche?
         english: Could you book us a table at a flamenco show tonight?
@@ -728,14 +745,23 @@ venues:
             meaning: With dinner or just the show?
           - target: Conozco uno pequeño en Santa Cruz.
             meaning: I know a small one in Santa Cruz.
+      building-carmen-tobacco-factory:
+        isSmallTalk: true
+        target: ¿Ese edificio es la fábrica de tabacos de Carmen?
+        english: Is that building Carmen’s tobacco factory?
+        responses:
+          - target: Sí, hoy es la universidad.
+            meaning: Yes, it’s the university now.
+          - target: Sí, se puede entrar a los patios.
+            meaning: Yes, you can go into the courtyards.
   santa-justa:
     name: Sevilla Santa Justa
     scenario: train_station
     position: [37.3922, -5.9752]
     matchRadiusM: 250
     note: >-
-      Platforms lie below the concourse, and high-speed trains have a luggage check. The old town
-      is a long hot walk away, so ask about buses or use the rank outside.
+      Platforms lie below the concourse, and high-speed trains have a luggage check. The old town is a long hot walk away, so ask about
+      buses or use the rank outside.
     phrases:
       which-fastest-cordoba:
         target: ¿Cuál es el tren más rápido a Córdoba?
@@ -773,12 +799,11 @@ venues:
     name: Seville Airport
     localName: Aeropuerto de Sevilla
     scenario: airport
-    position: [37.4235, -5.9000]
+    position: [37.4235, -5.9]
     matchRadiusM: 1200
     note: >-
-      San Pablo has a single terminal and no railway. Ask for “el autobús EA” for Santa Justa station or the
-      centre. Taxis charge a fixed fare that varies with the day and hour, so ask “¿Cuál es la tarifa?” before
-      getting in.
+      San Pablo has a single terminal and no railway. Ask for “el autobús EA” for Santa Justa station or the centre. Taxis charge a fixed
+      fare that varies with the day and hour, so ask “¿Cuál es la tarifa?” before getting in.
     phrases:
       bus-go-as-far:
         target: ¿El autobús llega hasta Plaza de Armas?

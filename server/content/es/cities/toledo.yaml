@@ -5,13 +5,14 @@ radiusKm: 7
 venues:
   catedral:
     name: Catedral de Toledo
+    englishName: Toledo Cathedral
     kind: Cathedral
-    scenario: museum
+    scenario: place_of_worship
     position: [39.8571, -4.0238]
     matchRadiusM: 80
     note: >-
-      The ticket office is across the street from the visitors’ door. This is the senior church of
-      Spain, so dress modestly and leave the side entrance to those who come to pray.
+      The ticket office is across the street from the visitors’ door. This is the senior church of Spain, so dress modestly and leave the
+      side entrance to those who come to pray.
     phrases:
       where-transparente-altarpiece:
         target: ¿Dónde está el Transparente?
@@ -38,6 +39,7 @@ venues:
           - target: Ahora la torre no se visita.
             meaning: The tower isn’t open at present.
       monstrance-carried-corpus-christi:
+        isSmallTalk: true
         target: ¿Esa custodia es la que sale en el Corpus?
         english: Is that the monstrance carried at Corpus Christi?
         responses:
@@ -47,22 +49,15 @@ venues:
             meaning: Yes, once a year.
   alcazar:
     name: Alcázar de Toledo
+    englishName: Alcázar of Toledo
     kind: Fortress
     scenario: museum
-    position: [39.8580, -4.0206]
+    position: [39.858, -4.0206]
     matchRadiusM: 90
     note: >-
-      The fortress houses the Army Museum and, by a different door, the regional library. Its
-      Civil War siege remains a sensitive subject; ask which floors are open.
+      The fortress houses the Army Museum and, by a different door, the regional library. Its Civil War siege remains a sensitive subject;
+      ask which floors are open.
     phrases:
-      whole-alcazar-army-museum:
-        target: ¿Todo el Alcázar es el Museo del Ejército?
-        english: Is the whole Alcázar the Army Museum?
-        responses:
-          - target: Casi todo; arriba está la biblioteca.
-            meaning: Nearly all; the library is at the top.
-          - target: Sí, pero hay salas cerradas.
-            meaning: Yes, but some rooms are closed.
       how-get-up-library:
         target: ¿Cómo subo a la cafetería de la biblioteca?
         english: How do I get up to the library café?
@@ -71,14 +66,14 @@ venues:
             meaning: By the other side, in the lift.
           - target: Desde fuera; es gratis.
             meaning: From outside; it’s free.
-      office-siege-been-kept:
-        target: ¿Se conserva el despacho del asedio?
-        english: Has the office from the siege been kept?
+      whole-alcazar-army-museum:
+        target: ¿Todo el Alcázar es el Museo del Ejército?
+        english: Is the whole Alcázar the Army Museum?
         responses:
-          - target: Sí, con los impactos.
-            meaning: Yes, with the shell damage.
-          - target: Esa zona no está abierta hoy.
-            meaning: That area isn’t open today.
+          - target: Casi todo; arriba está la biblioteca.
+            meaning: Nearly all; the library is at the top.
+          - target: Sí, pero hay salas cerradas.
+            meaning: Yes, but some rooms are closed.
       want-see-charles-v:
         target: Quería ver el patio de Carlos Quinto.
         english: I’d like to see Charles V’s courtyard.
@@ -87,40 +82,26 @@ venues:
             meaning: Go up to the historic building.
           - target: Siga las escaleras mecánicas.
             meaning: Follow the escalators.
+      office-siege-been-kept:
+        isSmallTalk: true
+        target: ¿Se conserva el despacho del asedio?
+        english: Has the office from the siege been kept?
+        responses:
+          - target: Sí, con los impactos.
+            meaning: Yes, with the shell damage.
+          - target: Esa zona no está abierta hoy.
+            meaning: That area isn’t open today.
   santo-tome:
     name: Iglesia de Santo Tomé
+    englishName: Church of Santo Tomé
     kind: Church
-    scenario: museum
+    scenario: place_of_worship
     position: [39.8567, -4.0283]
     matchRadiusM: 35
     note: >-
-      People come for a single painting, El Greco’s Burial of the Count of Orgaz. The chapel is
-      small and guides take turns, so wait quietly for a gap.
+      People come for a single painting, El Greco’s Burial of the Count of Orgaz. The chapel is small and guides take turns, so wait quietly
+      for a gap.
     phrases:
-      burial-count-orgaz-here:
-        target: ¿Aquí está El entierro del conde de Orgaz?
-        english: Is The Burial of the Count of Orgaz here?
-        responses:
-          - target: Sí, nada más entrar.
-            meaning: Yes, as soon as you go in.
-          - target: Sí, sobre su propia tumba.
-            meaning: Yes, above his own tomb.
-      which-gentlemen-el-greco:
-        target: ¿Cuál de los caballeros es el Greco?
-        english: Which of the gentlemen is El Greco?
-        responses:
-          - target: El que nos mira de frente.
-            meaning: The one looking straight at us.
-          - target: Dicen que aquel, y el niño es su hijo.
-            meaning: That one, they say, and the boy is his son.
-      when-fewer-groups-front:
-        target: ¿Cuándo hay menos grupos delante del cuadro?
-        english: When are there fewer groups in front of the painting?
-        responses:
-          - target: A la hora de comer.
-            meaning: At lunchtime.
-          - target: Justo antes de cerrar.
-            meaning: Just before closing.
       seven-monument-wristband:
         target: Quería la pulsera de los siete monumentos.
         english: I’d like the seven-monument wristband.
@@ -129,49 +110,42 @@ venues:
             meaning: Give me your wrist.
           - target: Vale mientras no se la quite.
             meaning: It’s valid as long as you keep it on.
+      burial-count-orgaz-here:
+        target: ¿Aquí está El entierro del conde de Orgaz?
+        english: Is The Burial of the Count of Orgaz here?
+        responses:
+          - target: Sí, nada más entrar.
+            meaning: Yes, as soon as you go in.
+          - target: Sí, sobre su propia tumba.
+            meaning: Yes, above his own tomb.
+      when-fewer-groups-front:
+        target: ¿Cuándo hay menos grupos delante del cuadro?
+        english: When are there fewer groups in front of the painting?
+        responses:
+          - target: A la hora de comer.
+            meaning: At lunchtime.
+          - target: Justo antes de cerrar.
+            meaning: Just before closing.
+      which-gentlemen-el-greco:
+        isSmallTalk: true
+        target: ¿Cuál de los caballeros es el Greco?
+        english: Which of the gentlemen is El Greco?
+        responses:
+          - target: El que nos mira de frente.
+            meaning: The one looking straight at us.
+          - target: Dicen que aquel, y el niño es su hijo.
+            meaning: That one, they say, and the boy is his son.
   santa-maria-la-blanca:
     name: Sinagoga de Santa María la Blanca
+    englishName: Synagogue of Santa María la Blanca
     kind: Synagogue
-    scenario: museum
+    scenario: place_of_worship
     position: [39.8569, -4.0305]
     matchRadiusM: 35
     note: >-
-      This hall of white horseshoe arches was built as a synagogue and later made a church. Ask at the gate
-      about the “pulsera turística”, a wristband that also covers other Toledo monuments. Worship has ceased
-      here, but visitors keep their voices down.
+      This hall of white horseshoe arches was built as a synagogue and later made a church. Ask at the gate about the “pulsera turística”, a
+      wristband that also covers other Toledo monuments. Worship has ceased here, but visitors keep their voices down.
     phrases:
-      why-synagogue-church-name:
-        target: ¿Por qué una sinagoga tiene nombre de iglesia?
-        english: Why does a synagogue have a church’s name?
-        responses:
-          - target: La convirtieron en el siglo quince.
-            meaning: It was converted in the fifteenth century.
-          - target: Es el nombre que le dieron después.
-            meaning: It’s the name it was given later.
-      built-muslim-craftsmen:
-        target: ¿La construyeron artesanos musulmanes?
-        english: Was it built by Muslim craftsmen?
-        responses:
-          - target: Eso se cree, por el estilo.
-            meaning: It’s thought so, from the style.
-          - target: Sí, para la comunidad judía.
-            meaning: Yes, for the Jewish community.
-      where-star-david:
-        target: ¿Dónde está la única estrella de David?
-        english: Where is the one Star of David?
-        responses:
-          - target: Arriba, en la yesería.
-            meaning: High up, in the plasterwork.
-          - target: Cuesta verla; se la señalo.
-            meaning: It’s hard to spot; I’ll point it out.
-      pine-cones-capitals:
-        target: ¿Lo de los capiteles son piñas?
-        english: Are those pine cones on the capitals?
-        responses:
-          - target: Sí, hechas de yeso.
-            meaning: Yes, made of plaster.
-          - target: Sí, fíjese en que varían.
-            meaning: Yes, notice how they vary.
       wristband-entry:
         target: ¿Con la pulsera turística paso directamente?
         english: Can I go straight in with the tourist wristband?
@@ -180,15 +154,50 @@ venues:
             meaning: Yes, just show it to me for a moment.
           - target: Espere a que salga este grupo.
             meaning: Wait for this group to come out.
+      where-star-david:
+        target: ¿Dónde está la única estrella de David?
+        english: Where is the one Star of David?
+        responses:
+          - target: Arriba, en la yesería.
+            meaning: High up, in the plasterwork.
+          - target: Cuesta verla; se la señalo.
+            meaning: It’s hard to spot; I’ll point it out.
+      why-synagogue-church-name:
+        isSmallTalk: true
+        target: ¿Por qué una sinagoga tiene nombre de iglesia?
+        english: Why does a synagogue have a church’s name?
+        responses:
+          - target: La convirtieron en el siglo quince.
+            meaning: It was converted in the fifteenth century.
+          - target: Es el nombre que le dieron después.
+            meaning: It’s the name it was given later.
+      built-muslim-craftsmen:
+        isSmallTalk: true
+        target: ¿La construyeron artesanos musulmanes?
+        english: Was it built by Muslim craftsmen?
+        responses:
+          - target: Eso se cree, por el estilo.
+            meaning: It’s thought so, from the style.
+          - target: Sí, para la comunidad judía.
+            meaning: Yes, for the Jewish community.
+      pine-cones-capitals:
+        isSmallTalk: true
+        target: ¿Lo de los capiteles son piñas?
+        english: Are those pine cones on the capitals?
+        responses:
+          - target: Sí, hechas de yeso.
+            meaning: Yes, made of plaster.
+          - target: Sí, fíjese en que varían.
+            meaning: Yes, notice how they vary.
   transito:
     name: Sinagoga del Tránsito
+    englishName: El Tránsito Synagogue
     kind: Synagogue
-    scenario: museum
+    scenario: place_of_worship
     position: [39.8558, -4.0294]
     matchRadiusM: 35
     note: >-
-      Samuel ha-Leví’s synagogue houses the Sephardic Museum. Expect a security check, and ask for
-      the English room sheets.
+      Samuel ha-Leví’s synagogue houses the Sephardic Museum. Expect a security check, and ask for the English room sheets.
     phrases:
       sephardic-museum-here:
         target: ¿El Museo Sefardí está aquí dentro?
@@ -198,14 +207,6 @@ venues:
             meaning: Yes, in the side rooms.
           - target: Sí, es la misma visita.
             meaning: Yes, it’s the same visit.
-      who-samuel-ha-levi:
-        target: ¿Quién fue Samuel Leví?
-        english: Who was Samuel ha-Leví?
-        responses:
-          - target: El tesorero del rey Pedro.
-            meaning: King Pedro’s treasurer.
-          - target: El que pagó esta sinagoga.
-            meaning: The man who paid for this synagogue.
       wooden-ceiling-better-seen:
         target: ¿Desde arriba se ve mejor el artesonado?
         english: Is the wooden ceiling better seen from upstairs?
@@ -222,25 +223,26 @@ venues:
             meaning: Ask in the library.
           - target: Hay algún libro en la tienda.
             meaning: There are some books in the shop.
+      who-samuel-ha-levi:
+        isSmallTalk: true
+        target: ¿Quién fue Samuel Leví?
+        english: Who was Samuel ha-Leví?
+        responses:
+          - target: El tesorero del rey Pedro.
+            meaning: King Pedro’s treasurer.
+          - target: El que pagó esta sinagoga.
+            meaning: The man who paid for this synagogue.
   san-juan-de-los-reyes:
     name: Monasterio de San Juan de los Reyes
+    englishName: Monastery of San Juan de los Reyes
     kind: Monastery
-    scenario: museum
+    scenario: place_of_worship
     position: [39.8578, -4.0316]
     matchRadiusM: 55
     note: >-
-      Ferdinand and Isabella founded this Franciscan house, and friars still live here. Weddings can close the
-      church, so ask “¿Está abierta la iglesia?” before paying. The cloister usually stays open; walk it
-      quietly and take the stairs to the upper gallery.
+      Ferdinand and Isabella founded this Franciscan house, and friars still live here. Weddings can close the church, so ask “¿Está abierta
+      la iglesia?” before paying. The cloister usually stays open; walk it quietly and take the stairs to the upper gallery.
     phrases:
-      what-chains-outside-wall:
-        target: ¿Qué son las cadenas de la fachada?
-        english: What are the chains on the outside wall?
-        responses:
-          - target: De cautivos cristianos liberados.
-            meaning: From freed Christian captives.
-          - target: Las trajeron de la guerra de Granada.
-            meaning: They were brought from the Granada war.
       go-upper-cloister:
         target: ¿Se puede subir al claustro alto?
         english: Can I go to the upper cloister?
@@ -249,14 +251,6 @@ venues:
             meaning: Yes, by the corner staircase.
           - target: Sí, pero no hay ascensor.
             meaning: Yes, but there’s no lift.
-      catholic-monarchs-going-buried:
-        target: ¿Los Reyes Católicos iban a ser enterrados aquí?
-        english: Were the Catholic Monarchs going to be buried here?
-        responses:
-          - target: Sí, pero eligieron Granada.
-            meaning: Yes, but they chose Granada.
-          - target: Esa era la idea.
-            meaning: That was the idea.
       san-martin-bridge-nearby:
         target: ¿Queda cerca el puente de San Martín?
         english: Is San Martín bridge nearby?
@@ -265,23 +259,42 @@ venues:
             meaning: Five minutes downhill.
           - target: Sí, donde la tirolina.
             meaning: Yes, where the zip line is.
+      what-chains-outside-wall:
+        isSmallTalk: true
+        target: ¿Qué son las cadenas de la fachada?
+        english: What are the chains on the outside wall?
+        responses:
+          - target: De cautivos cristianos liberados.
+            meaning: From freed Christian captives.
+          - target: Las trajeron de la guerra de Granada.
+            meaning: They were brought from the Granada war.
+      catholic-monarchs-going-buried:
+        isSmallTalk: true
+        target: ¿Los Reyes Católicos iban a ser enterrados aquí?
+        english: Were the Catholic Monarchs going to be buried here?
+        responses:
+          - target: Sí, pero eligieron Granada.
+            meaning: Yes, but they chose Granada.
+          - target: Esa era la idea.
+            meaning: That was the idea.
   museo-del-greco:
     name: Museo del Greco
+    englishName: El Greco Museum
     scenario: museum
     position: [39.8559, -4.0288]
     matchRadiusM: 35
     note: >-
-      The museum recreates a house of El Greco’s time in the Jewish quarter. Enter through the
-      garden, and do not expect the Orgaz painting, which is in Santo Tomé.
+      The museum recreates a house of El Greco’s time in the Jewish quarter. Enter through the garden, and do not expect the Orgaz painting,
+      which is in Santo Tomé.
     phrases:
-      el-greco-live-house:
-        target: ¿Vivió el Greco en esta casa?
-        english: Did El Greco live in this house?
+      sephardic-joint-ticket:
+        target: ¿Hay entrada conjunta con el Museo Sefardí?
+        english: Is there a joint ticket with the Sephardic Museum?
         responses:
-          - target: No, es una recreación.
-            meaning: No, it’s a recreation.
-          - target: No, vivía muy cerca.
-            meaning: No, he lived very close by.
+          - target: Sí, y lo tiene aquí al lado.
+            meaning: Yes, and it’s just next door.
+          - target: Hoy no le hace falta, la entrada es gratis.
+            meaning: You don’t need it today, entry is free.
       twelve-apostles-together:
         target: ¿Están los doce apóstoles juntos?
         english: Are the twelve apostles together?
@@ -298,7 +311,17 @@ venues:
             meaning: On the upper floor.
           - target: Pasados los apóstoles.
             meaning: Past the apostles.
+      el-greco-live-house:
+        isSmallTalk: true
+        target: ¿Vivió el Greco en esta casa?
+        english: Did El Greco live in this house?
+        responses:
+          - target: No, es una recreación.
+            meaning: No, it’s a recreation.
+          - target: No, vivía muy cerca.
+            meaning: No, he lived very close by.
       what-caves-garden:
+        isSmallTalk: true
         target: ¿Qué son las cuevas del jardín?
         english: What are the caves in the garden?
         responses:
@@ -306,56 +329,17 @@ venues:
             meaning: The cellars of a Jewish palace.
           - target: Antiguos almacenes; puede bajar.
             meaning: Old storerooms; you can go down.
-      sephardic-joint-ticket:
-        target: ¿Hay entrada conjunta con el Museo Sefardí?
-        english: Is there a joint ticket with the Sephardic Museum?
-        responses:
-          - target: Sí, y lo tiene aquí al lado.
-            meaning: Yes, and it’s just next door.
-          - target: Hoy no le hace falta, la entrada es gratis.
-            meaning: You don’t need it today, entry is free.
   cristo-de-la-luz:
     name: Mezquita del Cristo de la Luz
+    englishName: Mosque of Cristo de la Luz
     kind: Monument
     scenario: museum
     position: [39.8606, -4.0243]
     matchRadiusM: 35
     note: >-
-      This tiny mosque from the year 999 later gained a church apse. The approach is steep; the
-      attendant will point you to the garden and its view.
+      This tiny mosque from the year 999 later gained a church apse. The approach is steep; the attendant will point you to the garden and
+      its view.
     phrases:
-      really-over-thousand-years:
-        target: ¿De verdad tiene más de mil años?
-        english: Is it really over a thousand years old?
-        responses:
-          - target: Sí, la fecha está en la fachada.
-            meaning: Yes, the date is on the front.
-          - target: Sí, es de la época del califato.
-            meaning: Yes, it’s from the time of the caliphate.
-      nine-vaults-all-different:
-        target: ¿Las nueve bóvedas son diferentes?
-        english: Are the nine vaults all different?
-        responses:
-          - target: Todas, mire hacia arriba.
-            meaning: All of them, look up.
-          - target: Sí, imitan las de Córdoba.
-            meaning: Yes, they copy those in Córdoba.
-      what-white-stone-street:
-        target: ¿Qué marca la piedra blanca de la calle?
-        english: What does the white stone in the street mark?
-        responses:
-          - target: Donde se arrodilló el caballo del rey.
-            meaning: Where the king’s horse knelt.
-          - target: Una leyenda de la conquista.
-            meaning: A legend of the conquest.
-      see-roman-road:
-        target: ¿Se ve la calzada romana?
-        english: Can you see the Roman road?
-        responses:
-          - target: Sí, junto a la entrada.
-            meaning: Yes, by the entrance.
-          - target: Son esas losas grandes.
-            meaning: It’s those big slabs.
       garden-access:
         target: ¿Por dónde se pasa al jardín de la mezquita?
         english: Which way is it to the mosque’s garden?
@@ -364,14 +348,50 @@ venues:
             meaning: Just along here. The viewpoint is at the far end.
           - target: Primero tiene que sacar la entrada.
             meaning: You need to get a ticket first.
+      see-roman-road:
+        target: ¿Se ve la calzada romana?
+        english: Can you see the Roman road?
+        responses:
+          - target: Sí, junto a la entrada.
+            meaning: Yes, by the entrance.
+          - target: Son esas losas grandes.
+            meaning: It’s those big slabs.
+      really-over-thousand-years:
+        isSmallTalk: true
+        target: ¿De verdad tiene más de mil años?
+        english: Is it really over a thousand years old?
+        responses:
+          - target: Sí, la fecha está en la fachada.
+            meaning: Yes, the date is on the front.
+          - target: Sí, es de la época del califato.
+            meaning: Yes, it’s from the time of the caliphate.
+      nine-vaults-all-different:
+        isSmallTalk: true
+        target: ¿Las nueve bóvedas son diferentes?
+        english: Are the nine vaults all different?
+        responses:
+          - target: Todas, mire hacia arriba.
+            meaning: All of them, look up.
+          - target: Sí, imitan las de Córdoba.
+            meaning: Yes, they copy those in Córdoba.
+      what-white-stone-street:
+        isSmallTalk: true
+        target: ¿Qué marca la piedra blanca de la calle?
+        english: What does the white stone in the street mark?
+        responses:
+          - target: Donde se arrodilló el caballo del rey.
+            meaning: Where the king’s horse knelt.
+          - target: Una leyenda de la conquista.
+            meaning: A legend of the conquest.
   santa-cruz:
     name: Museo de Santa Cruz
+    englishName: Santa Cruz Museum
     scenario: museum
     position: [39.8597, -4.0203]
     matchRadiusM: 55
     note: >-
-      A Renaissance hospital just below Zocodover holds art, tiles and archaeology. Exhibitions
-      move things around, so ask the attendant where the El Grecos are.
+      A Renaissance hospital just below Zocodover holds art, tiles and archaeology. Exhibitions move things around, so ask the attendant
+      where the El Grecos are.
     phrases:
       where-put-el-greco:
         target: ¿Dónde han puesto la Inmaculada del Greco?
@@ -381,14 +401,6 @@ venues:
             meaning: In the crossing.
           - target: Ahora está en otra exposición.
             meaning: It’s in another exhibition now.
-      hospital-orphans:
-        target: ¿Esto era un hospital de huérfanos?
-        english: Was this a hospital for orphans?
-        responses:
-          - target: Sí, lo fundó el cardenal Mendoza.
-            meaning: Yes, Cardinal Mendoza founded it.
-          - target: Sí, para niños abandonados.
-            meaning: Yes, for abandoned children.
       how-reach-covarrubias-staircase:
         target: ¿Por dónde se llega a la escalera de Covarrubias?
         english: How do I reach the Covarrubias staircase?
@@ -405,14 +417,22 @@ venues:
             meaning: Yes, on the upper floor.
           - target: Mucha, y también portuguesa.
             meaning: Lots, and Portuguese too.
+      hospital-orphans:
+        isSmallTalk: true
+        target: ¿Esto era un hospital de huérfanos?
+        english: Was this a hospital for orphans?
+        responses:
+          - target: Sí, lo fundó el cardenal Mendoza.
+            meaning: Yes, Cardinal Mendoza founded it.
+          - target: Sí, para niños abandonados.
+            meaning: Yes, for abandoned children.
   santo-tome-mazapan:
     name: Confitería Santo Tomé
     scenario: bakery
     position: [39.8571, -4.0276]
     matchRadiusM: 30
     note: >-
-      This family firm has made Toledo marzipan since 1856. You can buy single pieces, so point
-      and ask; everything is based on almonds.
+      This family firm has made Toledo marzipan since 1856. You can buy single pieces, so point and ask; everything is based on almonds.
     phrases:
       six-little-marzipan-figures:
         target: Seis figuritas de mazapán.
@@ -422,14 +442,6 @@ venues:
             meaning: Plain or filled with egg yolk?
           - target: Le pongo formas distintas.
             meaning: I’ll give you different shapes.
-      why-marzipan-eel:
-        target: ¿Por qué hay una anguila de mazapán?
-        english: Why is there a marzipan eel?
-        responses:
-          - target: Es lo típico de Navidad.
-            meaning: It’s the Christmas tradition.
-          - target: Por las que había en el Tajo.
-            meaning: After the ones once found in the Tagus.
       how-long-fresh-marzipan:
         target: ¿Cuánto dura el mazapán fresco?
         english: How long does fresh marzipan keep?
@@ -446,14 +458,23 @@ venues:
             meaning: The empiñonadas, very good.
           - target: ¿Son para comer ahora?
             meaning: Do you want them to eat now?
+      why-marzipan-eel:
+        isSmallTalk: true
+        target: ¿Por qué hay una anguila de mazapán?
+        english: Why is there a marzipan eel?
+        responses:
+          - target: Es lo típico de Navidad.
+            meaning: It’s the Christmas tradition.
+          - target: Por las que había en el Tajo.
+            meaning: After the ones once found in the Tagus.
   ludena:
     name: Bar Ludeña
     scenario: tapas_bar
     position: [39.8582, -4.0219]
     matchRadiusM: 25
     note: >-
-      This small old bar is the place for “carcamusas”, Toledo’s pork stew. Squeeze in at the
-      counter for a tapa, or ask for a table in the little square.
+      This small old bar is the place for “carcamusas”, Toledo’s pork stew. Squeeze in at the counter for a tapa, or ask for a table in the
+      little square.
     phrases:
       dish-carcamusas:
         target: Una cazuela de carcamusas.
@@ -493,8 +514,8 @@ venues:
     position: [39.8476, -4.0239]
     matchRadiusM: 80
     note: >-
-      The parador stands across the river, with the whole city spread below its terrace.
-      Non-residents are welcome in the café; ask reception to ring for a taxi back.
+      The parador stands across the river, with the whole city spread below its terrace. Non-residents are welcome in the café; ask
+      reception to ring for a taxi back.
     phrases:
       only-come-see-toledo:
         target: Venimos solo a ver Toledo desde la terraza.
@@ -535,17 +556,9 @@ venues:
     position: [39.8623, -4.0112]
     matchRadiusM: 120
     note: >-
-      The neo-Mudéjar station is the end of the line from Madrid. Seats are reserved and evening
-      trains sell out, so book your return in advance.
+      The neo-Mudéjar station is the end of the line from Madrid. Seats are reserved and evening trains sell out, so book your return in
+      advance.
     phrases:
-      take-earlier-train-back:
-        target: ¿Puedo adelantar la vuelta a Atocha?
-        english: Can I take an earlier train back to Atocha?
-        responses:
-          - target: Queda sitio en el de las cinco.
-            meaning: There’s room on the five o’clock.
-          - target: Van todos completos.
-            meaning: They’re all full.
       which-bus-goes-up:
         target: ¿Qué autobús sube a Zocodover?
         english: Which bus goes up to Zocodover?
@@ -554,6 +567,14 @@ venues:
             meaning: The five, to the right as you leave.
           - target: Ese de ahí es el turístico, más caro.
             meaning: That one’s the tourist bus, which costs more.
+      take-earlier-train-back:
+        target: ¿Puedo adelantar la vuelta a Atocha?
+        english: Can I take an earlier train back to Atocha?
+        responses:
+          - target: Queda sitio en el de las cinco.
+            meaning: There’s room on the five o’clock.
+          - target: Van todos completos.
+            meaning: They’re all full.
       where-escalators-old-town:
         target: ¿Dónde están las escaleras mecánicas que suben al casco histórico?
         english: Where are the escalators to the old town?

@@ -49,26 +49,26 @@ sections:
           meaning: I’m not sure; I’ll ask the kitchen.
     state-food-allergy:
       intent: state_food_allergy
-      target: Tengo alergia grave {allergen}. ¿Esto lleva, aunque sean trazas?
-      english: I have a severe allergy {allergen}. Does this contain any, even traces?
+      target: Tengo alergia grave {allergen}. ¿Esto contiene ese ingrediente, aunque sean trazas?
+      english: I have a severe allergy {allergen}. Does this contain that ingredient, even traces?
       slots: {allergen: to_food}
       responses:
-        - target: No lleva, ni siquiera trazas.
-          meaning: It contains none, not even traces.
-        - target: Lleva o puede llevar; no lo tome.
-          meaning: It does or it may; don’t eat it.
+        - target: No lo contiene, ni siquiera trazas.
+          meaning: It doesn’t contain it, not even traces.
+        - target: Lo contiene o puede contenerlo; no lo tome.
+          meaning: It contains it or may do; don’t eat it.
         - target: No lo sé; voy a preguntar.
           meaning: I don’t know; I’ll ask.
     state-child-food-allergy:
       intent: state_child_food_allergy
-      target: Mi hijo tiene alergia grave {allergen}. ¿Esto lleva, aunque sean trazas?
-      english: My child has a severe allergy {allergen}. Does this contain any, even traces?
+      target: Mi hijo tiene alergia grave {allergen}. ¿Esto contiene ese ingrediente, aunque sean trazas?
+      english: My child has a severe allergy {allergen}. Does this contain that ingredient, even traces?
       slots: {allergen: to_food=egg}
       responses:
-        - target: No lleva, ni siquiera trazas.
-          meaning: It contains none, not even traces.
-        - target: Lleva o puede llevar; no se lo dé.
-          meaning: It does or it may; don’t give it to your child.
+        - target: No lo contiene, ni siquiera trazas.
+          meaning: It doesn’t contain it, not even traces.
+        - target: Lo contiene o puede contenerlo; no se lo dé.
+          meaning: It contains it or may do; don’t give it to your child.
         - target: No lo sé; voy a preguntar.
           meaning: I don’t know; I’ll ask.
     state-food-intolerance:

@@ -415,6 +415,7 @@ sections:
         - target: Sí, una botella de agua.
           meaning: Yes, a bottle of water.
     sold-piece-or-weight:
+      answerInput: price
       target: ¿Va por unidad o al peso?
       english: Is it sold by the piece or by weight?
       responses:

@@ -393,6 +393,7 @@ sections:
         - target: No, tiene que apartarse de las mesas.
           meaning: No, you need to move away from the tables.
     live-music-today:
+      answerInput: time
       target: ¿Hay música en directo hoy?
       english: Is there live music today?
       responses:

@@ -63,6 +63,15 @@ sections:
           meaning: See you.
         - target: Que vaya bien.
           meaning: All the best.
+    say-good-night:
+      intent: say_good_night
+      target: Buenas noches, que descanse.
+      english: Good night, sleep well.
+      responses:
+        - target: Igualmente.
+          meaning: You too.
+        - target: Hasta mañana.
+          meaning: See you tomorrow.
     how:
       target: ¿Cómo está?
       english: How are you?
@@ -102,15 +111,6 @@ sections:
           slots: {origin: from_country}
         - target: Soy de Estados Unidos.
           meaning: I’m from the United States.
-    say-good-night:
-      intent: say_good_night
-      target: Buenas noches, que descanse.
-      english: Good night, sleep well.
-      responses:
-        - target: Igualmente.
-          meaning: You too.
-        - target: Hasta mañana.
-          meaning: See you tomorrow.
   Courtesy:
     thank-very-much:
       intent: say_thank_you

@@ -73,7 +73,7 @@ sections:
           meaning: Sit down, I’ll bring it over.
         - target: Solo queda sitio en la barra.
           meaning: There’s only room at the counter.
-  Drinks:
+  Coffee:
     espresso:
       intent: order_espresso
       target: Un café solo, por favor.
@@ -88,6 +88,20 @@ sections:
               english: Long.
         - target: Marchando.
           meaning: Coming up.
+    order-milky-coffee:
+      intent: order_milky_coffee
+      target: Un café con leche, por favor.
+      english: A coffee with milk, please.
+      responses:
+        - target: Ahora se lo llevo.
+          meaning: I’ll bring it over.
+        - target: ¿En taza o en vaso?
+          meaning: In a cup or a glass?
+          answers:
+            - target: En taza.
+              english: In a cup.
+            - target: En vaso.
+              english: In a glass.
     espresso-dash-milk:
       target: ¿Me pone un cortado?
       english: Could I have an espresso with a dash of milk?
@@ -126,15 +140,28 @@ sections:
               english: Large.
             - target: Normal.
               english: Regular.
-    hot-milk-or-lukewarm:
-      speakerRole: staff
-      target: ¿La leche, caliente o templada?
-      english: Hot milk or lukewarm?
+    order-black-coffee:
+      intent: order_black_coffee
+      target: Un americano grande, por favor.
+      english: A large black coffee, please.
       responses:
-        - target: Bien caliente.
-          meaning: Nice and hot.
-        - target: Templada, que tengo prisa.
-          meaning: Lukewarm, I’m in a hurry.
+        - target: Enseguida.
+          meaning: Right away.
+        - target: Solo tengo un tamaño.
+          meaning: I only have one size.
+    americano-cold-milk-side:
+      target: Un americano con leche fría aparte.
+      english: An americano with cold milk on the side.
+      responses:
+        - target: Le traigo una jarrita.
+          meaning: I’ll bring you a little jug.
+        - target: ¿En taza grande?
+          meaning: In a large cup?
+          answers:
+            - target: Sí, por favor.
+              english: Yes, please.
+            - target: No, en una normal.
+              english: No, in a regular one.
     decaf:
       intent: ask_decaf
       target: Un descafeinado, por favor.
@@ -149,15 +176,6 @@ sections:
               english: Instant.
         - target: Solo lo tengo de sobre.
           meaning: I only have instant.
-    oat-milk:
-      intent: ask_oat_milk
-      target: ¿Tienen leche de avena?
-      english: Do you have oat milk?
-      responses:
-        - target: Sí, son veinte céntimos más.
-          meaning: Yes, it’s twenty cents extra.
-        - target: No, solo de soja.
-          meaning: No, only soya.
     espresso-ice:
       target: Un café con hielo, por favor.
       english: An espresso with ice, please.
@@ -171,19 +189,57 @@ sections:
               english: Black.
             - target: Con leche.
               english: With milk.
-    americano-cold-milk-side:
-      target: Un americano con leche fría aparte.
-      english: An americano with cold milk on the side.
+    ask-iced-coffee:
+      intent: ask_iced_coffee
+      target: ¿Hacen café frío?
+      english: Do you do iced coffee?
       responses:
-        - target: Le traigo una jarrita.
-          meaning: I’ll bring you a little jug.
-        - target: ¿En taza grande?
-          meaning: In a large cup?
+        - target: Le pongo el café y un vaso con hielo.
+          meaning: I’ll give you the coffee and a glass of ice.
+        - target: Tenemos granizado de café.
+          meaning: We have coffee slush.
+    oat-milk:
+      intent: ask_oat_milk
+      target: ¿Tienen leche de avena?
+      english: Do you have oat milk?
+      responses:
+        - target: Sí, son veinte céntimos más.
+          meaning: Yes, it’s twenty cents extra.
+        - target: No, solo de soja.
+          meaning: No, only soya.
+    hot-milk-or-lukewarm:
+      speakerRole: staff
+      target: ¿La leche, caliente o templada?
+      english: Hot milk or lukewarm?
+      responses:
+        - target: Bien caliente.
+          meaning: Nice and hot.
+        - target: Templada, que tengo prisa.
+          meaning: Lukewarm, I’m in a hurry.
+    sugar-or-sweetener:
+      speakerRole: staff
+      target: ¿Azúcar o sacarina?
+      english: Sugar or sweetener?
+      responses:
+        - target: Azúcar moreno, si tiene.
+          meaning: Brown sugar, if you have it.
+        - target: Nada, gracias.
+          meaning: Neither, thanks.
+  Drinks:
+    order-tea:
+      intent: order_tea
+      target: Un té, por favor.
+      english: A tea, please.
+      responses:
+        - target: Le traigo la caja y elige.
+          meaning: I’ll bring the box and you can choose.
+        - target: ¿Negro o verde?
+          meaning: Black or green?
           answers:
-            - target: Sí, por favor.
-              english: Yes, please.
-            - target: No, en una normal.
-              english: No, in a regular one.
+            - target: Negro.
+              english: Black.
+            - target: Verde.
+              english: Green.
     black-tea-little-milk:
       target: Un té negro con un poco de leche aparte.
       english: Black tea with a little milk on the side.
@@ -205,6 +261,15 @@ sections:
           meaning: Camomile, lime blossom and mint.
         - target: Mire, están en esta caja.
           meaning: Look, they’re in this box.
+    order-orange-juice:
+      intent: order_orange_juice
+      target: Un zumo de naranja, por favor.
+      english: An orange juice, please.
+      responses:
+        - target: Ahora se lo exprimo.
+          meaning: I’ll squeeze it now.
+        - target: Solo me queda de botella.
+          meaning: I only have bottled left.
     orange-juice-fresh:
       target: ¿El zumo de naranja es natural?
       english: Is the orange juice fresh?
@@ -213,15 +278,6 @@ sections:
           meaning: I squeeze it to order.
         - target: No, es de botella.
           meaning: No, it’s bottled.
-    sugar-or-sweetener:
-      speakerRole: staff
-      target: ¿Azúcar o sacarina?
-      english: Sugar or sweetener?
-      responses:
-        - target: Azúcar moreno, si tiene.
-          meaning: Brown sugar, if you have it.
-        - target: Nada, gracias.
-          meaning: Neither, thanks.
     glass-water:
       target: ¿Me da un vaso de agua?
       english: Could I have a glass of water?
@@ -235,61 +291,6 @@ sections:
               english: Room temperature.
         - target: Tiene la jarra al final de la barra.
           meaning: The jug is at the end of the counter.
-    order-milky-coffee:
-      intent: order_milky_coffee
-      target: Un café con leche, por favor.
-      english: A coffee with milk, please.
-      responses:
-        - target: Ahora se lo llevo.
-          meaning: I’ll bring it over.
-        - target: ¿En taza o en vaso?
-          meaning: In a cup or a glass?
-          answers:
-            - target: En taza.
-              english: In a cup.
-            - target: En vaso.
-              english: In a glass.
-    order-black-coffee:
-      intent: order_black_coffee
-      target: Un americano grande, por favor.
-      english: A large black coffee, please.
-      responses:
-        - target: Enseguida.
-          meaning: Right away.
-        - target: Solo tengo un tamaño.
-          meaning: I only have one size.
-    order-tea:
-      intent: order_tea
-      target: Un té, por favor.
-      english: A tea, please.
-      responses:
-        - target: Le traigo la caja y elige.
-          meaning: I’ll bring the box and you can choose.
-        - target: ¿Negro o verde?
-          meaning: Black or green?
-          answers:
-            - target: Negro.
-              english: Black.
-            - target: Verde.
-              english: Green.
-    order-orange-juice:
-      intent: order_orange_juice
-      target: Un zumo de naranja, por favor.
-      english: An orange juice, please.
-      responses:
-        - target: Ahora se lo exprimo.
-          meaning: I’ll squeeze it now.
-        - target: Solo me queda de botella.
-          meaning: I only have bottled left.
-    ask-iced-coffee:
-      intent: ask_iced_coffee
-      target: ¿Hacen café frío?
-      english: Do you do iced coffee?
-      responses:
-        - target: Le pongo el café y un vaso con hielo.
-          meaning: I’ll give you the coffee and a glass of ice.
-        - target: Tenemos granizado de café.
-          meaning: We have coffee slush.
   Food:
     anything-eat:
       speakerRole: staff
@@ -518,6 +519,7 @@ sections:
         - target: No, es el mismo precio.
           meaning: No, it’s the same price.
     minimum-card-payments:
+      answerInput: price
       target: ¿Hay un mínimo para pagar con tarjeta?
       english: Is there a minimum for card payments?
       responses:

@@ -271,7 +271,7 @@ sections:
               english: A little.
     report-twisted-ankle:
       intent: report_twisted_ankle
-      target: Se me ha torcido el tobillo.
+      target: Me he torcido un tobillo.
       english: I’ve twisted my ankle.
       responses:
         - target: Quítese el zapato, por favor.

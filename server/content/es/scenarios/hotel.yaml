@@ -221,6 +221,72 @@ sections:
           meaning: Round the clock.
         - target: No, entre con este código.
           meaning: No, let yourself in with this code.
+    tap-water-drinkable:
+      target: ¿Se puede beber el agua del grifo?
+      english: Is the tap water drinkable?
+      responses:
+        - target: Sí, es muy buena.
+          meaning: Yes, it’s very good.
+        - target: Es potable, pero sabe a cloro.
+          meaning: It’s safe, but it tastes of chlorine.
+    laundry-service:
+      intent: ask_laundry_service
+      target: ¿Hay servicio de lavandería?
+      english: Is there a laundry service?
+      responses:
+        - target: Sí, mañana tiene la ropa lista.
+          meaning: Yes, your clothes will be ready tomorrow.
+        - target: No, pero hay una lavandería aquí cerca.
+          meaning: No, but there’s a launderette nearby.
+    where-locals-dinner:
+      target: ¿Dónde cena la gente del barrio?
+      english: Where do the locals have dinner?
+      responses:
+        - target: Se lo marco en el plano.
+          meaning: I’ll mark it on the map.
+        - target: ¿Le apetece carne o pescado?
+          meaning: Do you fancy meat or fish?
+          answers:
+            - target: Carne.
+              english: Meat.
+            - target: Pescado.
+              english: Fish.
+            - target: Algo vegetariano.
+              english: Something vegetarian.
+    shall-clean-room:
+      speakerRole: staff
+      target: ¿Le hago la habitación?
+      english: Shall I clean your room?
+      responses:
+        - target: Sí, ya salimos.
+          meaning: Yes, we’re just going out.
+        - target: Hoy no hace falta.
+          meaning: There’s no need today.
+  Requests:
+    ask-wake-up-call:
+      intent: ask_wake_up_call
+      target: ¿Me pueden llamar {time} para despertarme?
+      english: Could you give me a wake-up call {time}?
+      slots: {time: at_time=06:00}
+      responses:
+        - target: Claro, dígame el número de habitación.
+          meaning: Of course, tell me your room number.
+        - target: A esa hora no hay nadie en recepción.
+          meaning: There’s nobody at reception at that time.
+    wake-seven:
+      target: ¿Pueden despertarme a las siete?
+      english: Could you wake me at seven?
+      responses:
+        - target: Queda anotado.
+          meaning: I’ve made a note.
+        - target: ¿Qué habitación es?
+          meaning: Which room is it?
+          answers:
+            - target: La habitación {room}.
+              english: Room {room}.
+              slots: {room: room_number}
+            - target: Se lo escribo.
+              english: I’ll write it down for you.
     send-up-more-towels:
       intent: ask_more_towels
       target: ¿Nos suben más toallas?
@@ -263,63 +329,6 @@ sections:
           meaning: Yes, return it when you leave.
         - target: Los venden en la esquina.
           meaning: They sell them on the corner.
-    tap-water-drinkable:
-      target: ¿Se puede beber el agua del grifo?
-      english: Is the tap water drinkable?
-      responses:
-        - target: Sí, es muy buena.
-          meaning: Yes, it’s very good.
-        - target: Es potable, pero sabe a cloro.
-          meaning: It’s safe, but it tastes of chlorine.
-    laundry-service:
-      intent: ask_laundry_service
-      target: ¿Hay servicio de lavandería?
-      english: Is there a laundry service?
-      responses:
-        - target: Sí, mañana tiene la ropa lista.
-          meaning: Yes, your clothes will be ready tomorrow.
-        - target: No, pero hay una lavandería aquí cerca.
-          meaning: No, but there’s a launderette nearby.
-    where-locals-dinner:
-      target: ¿Dónde cena la gente del barrio?
-      english: Where do the locals have dinner?
-      responses:
-        - target: Se lo marco en el plano.
-          meaning: I’ll mark it on the map.
-        - target: ¿Le apetece carne o pescado?
-          meaning: Do you fancy meat or fish?
-          answers:
-            - target: Carne.
-              english: Meat.
-            - target: Pescado.
-              english: Fish.
-            - target: Algo vegetariano.
-              english: Something vegetarian.
-    wake-seven:
-      intent: ask_wake_up_call
-      target: ¿Pueden despertarme {time}?
-      english: Could you wake me {time}?
-      slots: {time: at_time=07:00}
-      responses:
-        - target: Queda anotado.
-          meaning: I’ve made a note.
-        - target: ¿Qué habitación es?
-          meaning: Which room is it?
-          answers:
-            - target: La habitación {room}.
-              english: Room {room}.
-              slots: {room: room_number}
-            - target: Se lo escribo.
-              english: I’ll write it down for you.
-    shall-clean-room:
-      speakerRole: staff
-      target: ¿Le hago la habitación?
-      english: Shall I clean your room?
-      responses:
-        - target: Sí, ya salimos.
-          meaning: Yes, we’re just going out.
-        - target: Hoy no hace falta.
-          meaning: There’s no need today.
     ask-medicine-fridge:
       intent: ask_medicine_fridge
       target: ¿Pueden guardarme el medicamento en una nevera?

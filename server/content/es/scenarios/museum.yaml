@@ -177,7 +177,7 @@ sections:
         - target: No, gracias, voy por mi cuenta.
           meaning: No thanks, I’ll go round on my own.
     guided-tours-english:
-      intent: ask_guided_tour_time
+      answerInput: time
       target: ¿Hay visitas guiadas en inglés?
       english: Are there guided tours in English?
       responses:
@@ -302,6 +302,15 @@ sections:
           meaning: There are benches in the courtyard.
         - target: Le dejo una silla plegable.
           meaning: I’ll lend you a folding stool.
+    ask-guided-tour-time:
+      intent: ask_guided_tour_time
+      target: ¿A qué hora es la próxima visita guiada en inglés?
+      english: When’s the next tour in English?
+      responses:
+        - target: A las cuatro y media.
+          meaning: At half past four.
+        - target: Hoy ya no hay más.
+          meaning: There are no more today.
   Inside:
     take-photos:
       intent: ask_photos_allowed

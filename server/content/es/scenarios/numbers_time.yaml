@@ -258,11 +258,13 @@ sections:
       target: ¿A qué hora le viene bien?
       english: What time suits you?
       responses:
-        - target: '{around}.'
-          meaning: '{around}.'
-          slots: {around: around_time=20:00}
+        - target: Sobre las ocho.
+          meaning: Around eight.
         - target: Lo antes posible.
           meaning: As soon as possible.
+        - target: '{time}.'
+          meaning: '{time}.'
+          slots: {time: at_time=10:00}
     ask-duration:
       intent: ask_duration
       target: ¿Cuánto se tarda?

@@ -41,20 +41,46 @@ sections:
         - target: Venga a este lado del mostrador.
           meaning: Come to this end of the counter.
   Symptoms:
-    bad-headache:
-      target: Me duele mucho la cabeza.
-      english: I have a bad headache.
+    ask-remedy-for-symptom:
+      intent: ask_remedy_for_symptom
+      target: ¿Tiene algo para {ailment}?
+      english: Do you have something for {ailment}?
+      slots: {ailment: ailment}
       responses:
-        - target: ¿Ha tomado ya algo?
-          meaning: Have you taken anything yet?
+        - target: ¿Desde cuándo le pasa?
+          meaning: How long have you had it?
           answers:
-            - target: Sí, {medicine}.
-              english: Yes, {medicine}.
-              slots: {medicine: medicine=paracetamol}
-            - target: No, nada.
-              english: No, nothing.
-        - target: Si ha sido de repente, vaya a urgencias.
-          meaning: If it came on suddenly, go to A&E.
+            - target: Desde hace {elapsed}.
+              english: For {elapsed}.
+              slots: {elapsed: elapsed_time}
+            - target: Desde esta mañana.
+              english: Since this morning.
+        - target: Pruebe esto; si no mejora, vaya al médico.
+          meaning: Try this; if it doesn’t improve, see a doctor.
+        - target: Para eso tiene que verle un médico.
+          meaning: You need to see a doctor for that.
+    ask-painkiller:
+      intent: ask_painkiller
+      target: Necesito algo para el dolor.
+      english: I need a painkiller.
+      responses:
+        - target: ¿Qué le duele?
+          meaning: What hurts?
+          answers:
+            - target: '{pain}.'
+              english: '{pain}.'
+              slots: {pain: body_pain=head}
+            - target: Me duele aquí.
+              english: It hurts here.
+        - target: ¿Puede tomar ibuprofeno?
+          meaning: Can you take ibuprofen?
+          answers:
+            - target: Sí.
+              english: Yes.
+            - target: No.
+              english: No.
+            - target: No lo sé.
+              english: I don’t know.
     how-long-been:
       speakerRole: staff
       target: ¿Desde cuándo está así?
@@ -74,6 +100,76 @@ sections:
           meaning: Yes, thirty-eight.
         - target: Creo que no.
           meaning: I don’t think so.
+    bad-headache:
+      target: Me duele mucho la cabeza.
+      english: I have a bad headache.
+      responses:
+        - target: ¿Ha tomado ya algo?
+          meaning: Have you taken anything yet?
+          answers:
+            - target: Sí, {medicine}.
+              english: Yes, {medicine}.
+              slots: {medicine: medicine=paracetamol}
+            - target: No, nada.
+              english: No, nothing.
+        - target: Si ha sido de repente, vaya a urgencias.
+          meaning: If it came on suddenly, go to A&E.
+    toothache:
+      target: Me duele una muela.
+      english: I have toothache.
+      responses:
+        - target: Esto le calma el dolor hasta que vaya al dentista.
+          meaning: This will ease the pain until you see a dentist.
+        - target: ¿Tiene la cara hinchada?
+          meaning: Is your face swollen?
+          answers:
+            - target: Sí.
+              english: Yes.
+            - target: No.
+              english: No.
+            - target: Un poco.
+              english: A little.
+    child-temperature:
+      intent: report_child_fever
+      target: Mi hijo tiene fiebre.
+      english: My son has a temperature.
+      responses:
+        - target: ¿Qué edad tiene y cuánto pesa?
+          meaning: How old is he, and what does he weigh?
+          answers:
+            - target: Tiene {years} y pesa {kilos}.
+              english: He’s {years} old and weighs {kilos}.
+              slots: {years: child_age, kilos: body_weight}
+            - target: Tiene {months} y pesa {kilos}.
+              english: He’s {months} old and weighs {kilos}.
+              slots: {months: month_count, kilos: body_weight=8}
+        - target: Si es un bebé, llévelo a urgencias.
+          meaning: If he’s a baby, take him to A&E.
+    stings-when-pass-water:
+      intent: report_urine_burning
+      target: Me escuece al orinar.
+      english: It stings when I pass water.
+      responses:
+        - target: Necesita un análisis de orina.
+          meaning: You need a urine test.
+        - target: Vaya hoy al centro de salud.
+          meaning: Go to the health centre today.
+  Colds and allergies:
+    report-cold:
+      intent: report_cold
+      target: Estoy resfriado y tengo tos.
+      feminineForm: Estoy resfriada y tengo tos.
+      english: I have a cold and a cough.
+      responses:
+        - target: Esto le aliviará los síntomas.
+          meaning: This will ease the symptoms.
+        - target: ¿Ha tenido fiebre?
+          meaning: Have you had a temperature?
+          answers:
+            - target: Sí.
+              english: Yes.
+            - target: No.
+              english: No.
     sore-throat:
       intent: report_sore_throat
       target: Me duele la garganta.
@@ -133,101 +229,6 @@ sections:
               english: No.
             - target: Un poco.
               english: A little.
-    stings-when-pass-water:
-      intent: report_urine_burning
-      target: Me escuece al orinar.
-      english: It stings when I pass water.
-      responses:
-        - target: Necesita un análisis de orina.
-          meaning: You need a urine test.
-        - target: Vaya hoy al centro de salud.
-          meaning: Go to the health centre today.
-    toothache:
-      target: Me duele una muela.
-      english: I have toothache.
-      responses:
-        - target: Esto le calma el dolor hasta que vaya al dentista.
-          meaning: This will ease the pain until you see a dentist.
-        - target: ¿Tiene la cara hinchada?
-          meaning: Is your face swollen?
-          answers:
-            - target: Sí.
-              english: Yes.
-            - target: No.
-              english: No.
-            - target: Un poco.
-              english: A little.
-    child-temperature:
-      intent: report_child_fever
-      target: Mi hijo tiene fiebre.
-      english: My son has a temperature.
-      responses:
-        - target: ¿Qué edad tiene y cuánto pesa?
-          meaning: How old is he, and what does he weigh?
-          answers:
-            - target: Tiene {years} y pesa {kilos}.
-              english: He’s {years} old and weighs {kilos}.
-              slots: {years: child_age, kilos: body_weight}
-            - target: Tiene {months} y pesa {kilos}.
-              english: He’s {months} old and weighs {kilos}.
-              slots: {months: month_count, kilos: body_weight=8}
-        - target: Si es un bebé, llévelo a urgencias.
-          meaning: If he’s a baby, take him to A&E.
-    ask-remedy-for-symptom:
-      intent: ask_remedy_for_symptom
-      target: ¿Tiene algo para {ailment}?
-      english: Do you have something for {ailment}?
-      slots: {ailment: ailment}
-      responses:
-        - target: ¿Desde cuándo le pasa?
-          meaning: How long have you had it?
-          answers:
-            - target: Desde hace {elapsed}.
-              english: For {elapsed}.
-              slots: {elapsed: elapsed_time}
-            - target: Desde esta mañana.
-              english: Since this morning.
-        - target: Pruebe esto; si no mejora, vaya al médico.
-          meaning: Try this; if it doesn’t improve, see a doctor.
-        - target: Para eso tiene que verle un médico.
-          meaning: You need to see a doctor for that.
-    ask-painkiller:
-      intent: ask_painkiller
-      target: Necesito algo para el dolor.
-      english: I need a painkiller.
-      responses:
-        - target: ¿Qué le duele?
-          meaning: What hurts?
-          answers:
-            - target: '{pain}.'
-              english: '{pain}.'
-              slots: {pain: body_pain=head}
-            - target: Me duele aquí.
-              english: It hurts here.
-        - target: ¿Puede tomar ibuprofeno?
-          meaning: Can you take ibuprofen?
-          answers:
-            - target: Sí.
-              english: Yes.
-            - target: No.
-              english: No.
-            - target: No lo sé.
-              english: I don’t know.
-    report-cold:
-      intent: report_cold
-      target: Estoy resfriado y tengo tos.
-      feminineForm: Estoy resfriada y tengo tos.
-      english: I have a cold and a cough.
-      responses:
-        - target: Esto le aliviará los síntomas.
-          meaning: This will ease the symptoms.
-        - target: ¿Ha tenido fiebre?
-          meaning: Have you had a temperature?
-          answers:
-            - target: Sí.
-              english: Yes.
-            - target: No.
-              english: No.
   Stomach:
     report-diarrhoea:
       intent: report_diarrhoea

@@ -108,8 +108,8 @@ sections:
         - target: No la veo, ¿para qué hora era?
           meaning: I can’t see it. What time was it for?
           answers:
-            - target: Hemos quedado en venir {time}.
-              english: We arranged to come {time}.
+            - target: Era {time}.
+              english: It was {time}.
               slots: {time: at_time=21:00}
             - target: Se lo enseño en el móvil.
               english: I’ll show you on my phone.

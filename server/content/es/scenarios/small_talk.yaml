@@ -61,7 +61,7 @@ sections:
       responses:
         - target: Claro, mucho mejor.
           meaning: Of course, much better.
-        - target: Sí, que me haces mayor.
+        - target: Sí, que me haces sentir mayor.
           meaning: Yes, you’re making me feel old.
     introduce-partner:
       intent: introduce_partner

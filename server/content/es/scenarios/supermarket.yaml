@@ -91,7 +91,6 @@ sections:
         - target: No, pero vendemos hielo.
           meaning: No, but we sell ice.
     looking-nappies-wipes:
-      intent: ask_baby_products
       target: Busco pañales y toallitas.
       english: I’m looking for nappies and wipes.
       responses:
@@ -157,6 +156,15 @@ sections:
           meaning: Of course, here you are.
         - target: No llego; aviso a un empleado.
           meaning: I can’t reach; I’ll get a member of staff.
+    ask-baby-products:
+      intent: ask_baby_products
+      target: ¿Dónde están los pañales y la comida para bebés?
+      english: Where are the nappies and baby food?
+      responses:
+        - target: En el último pasillo, junto a la perfumería.
+          meaning: In the last aisle, next to the toiletries.
+        - target: Pañales hay ahí, pero potitos no tenemos.
+          meaning: There are nappies over there, but we have no baby food.
   Choosing:
     which-oil-best-salad:
       target: ¿Qué aceite es mejor para ensalada?

@@ -40,16 +40,7 @@ sections:
           meaning: Yes, one with each drink.
         - target: No, se piden aparte.
           meaning: No, you order them separately.
-  Ordering:
-    tapa-half-portion-or:
-      speakerRole: staff
-      target: ¿Tapa, media o ración?
-      english: A tapa, a half portion or a full one?
-      responses:
-        - target: Una tapa, para probar.
-          meaning: A tapa, to try it.
-        - target: Media, para los dos.
-          meaning: A half, for the two of us.
+  Choosing:
     what-cabinet:
       isKeyPhrase: true
       isWidgetEligible: true
@@ -60,6 +51,57 @@ sections:
           meaning: Russian salad, with potato and tuna.
         - target: Oreja de cerdo.
           meaning: Pig’s ear.
+    what-croquettes:
+      target: ¿De qué son las croquetas?
+      english: What’s in the croquettes?
+      responses:
+        - target: De jamón o de bacalao.
+          meaning: Ham or salt cod.
+        - target: Hoy, de setas.
+          meaning: Wild mushroom today.
+    fresh-anchovies-fried-or:
+      target: ¿Los boquerones son fritos o en vinagre?
+      english: Are the fresh anchovies fried or pickled?
+      responses:
+        - target: Los tengo de las dos formas.
+          meaning: I have them both ways.
+        - target: Solo en vinagre.
+          meaning: Only pickled.
+    omelette-well-set:
+      target: ¿La tortilla está muy cuajada?
+      english: Is the omelette well set?
+      responses:
+        - target: No, es jugosa por dentro.
+          meaning: No, it’s runny inside.
+        - target: Sí, bien hecha.
+          meaning: Yes, cooked through.
+    how-many-come-portion:
+      answerInput: number
+      target: ¿Cuántas vienen en la ración?
+      english: How many come in a portion?
+      responses:
+        - target: Vienen seis.
+          meaning: There are six.
+        - target: Ocho, pero le pongo las que quiera.
+          meaning: Eight, but you can have as many as you like.
+    help-myself-pintxos:
+      target: ¿Los pinchos los cojo yo?
+      english: Do I help myself to the pintxos?
+      responses:
+        - target: Los fríos, sí; tome un plato.
+          meaning: The cold ones, yes; take a plate.
+        - target: No, dígame cuáles y se los pongo.
+          meaning: No, tell me which and I’ll serve them.
+  Ordering:
+    tapa-half-portion-or:
+      speakerRole: staff
+      target: ¿Tapa, media o ración?
+      english: A tapa, a half portion or a full one?
+      responses:
+        - target: Una tapa, para probar.
+          meaning: A tapa, to try it.
+        - target: Media, para los dos.
+          meaning: A half, for the two of us.
     give-three-tapas-choice:
       isKeyPhrase: true
       isWidgetEligible: true
@@ -91,14 +133,6 @@ sections:
               english: No, thank you.
         - target: Pican bastante, le aviso.
           meaning: They’re pretty hot, I warn you.
-    what-croquettes:
-      target: ¿De qué son las croquetas?
-      english: What’s in the croquettes?
-      responses:
-        - target: De jamón o de bacalao.
-          meaning: Ham or salt cod.
-        - target: Hoy, de setas.
-          meaning: Wild mushroom today.
     half-portion-iberian-ham:
       target: Media de jamón ibérico.
       english: A half portion of Iberian ham.
@@ -117,14 +151,6 @@ sections:
               english: Yes, please.
             - target: No, gracias.
               english: No, thank you.
-    fresh-anchovies-fried-or:
-      target: ¿Los boquerones son fritos o en vinagre?
-      english: Are the fresh anchovies fried or pickled?
-      responses:
-        - target: Los tengo de las dos formas.
-          meaning: I have them both ways.
-        - target: Solo en vinagre.
-          meaning: Only pickled.
     garlic-prawns:
       target: Unas gambas al ajillo.
       english: Some garlic prawns.
@@ -133,31 +159,6 @@ sections:
           meaning: Careful, the dish is hot.
         - target: Tardan diez minutos.
           meaning: They take ten minutes.
-    omelette-well-set:
-      target: ¿La tortilla está muy cuajada?
-      english: Is the omelette well set?
-      responses:
-        - target: No, es jugosa por dentro.
-          meaning: No, it’s runny inside.
-        - target: Sí, bien hecha.
-          meaning: Yes, cooked through.
-    how-many-come-portion:
-      answerInput: number
-      target: ¿Cuántas vienen en la ración?
-      english: How many come in a portion?
-      responses:
-        - target: Vienen seis.
-          meaning: There are six.
-        - target: Ocho, pero le pongo las que quiera.
-          meaning: Eight, but you can have as many as you like.
-    help-myself-pintxos:
-      target: ¿Los pinchos los cojo yo?
-      english: Do I help myself to the pintxos?
-      responses:
-        - target: Los fríos, sí; tome un plato.
-          meaning: The cold ones, yes; take a plate.
-        - target: No, dígame cuáles y se los pongo.
-          meaning: No, tell me which and I’ll serve them.
     same-as-they-having:
       target: Lo mismo que están tomando ellos.
       english: The same as they’re having.

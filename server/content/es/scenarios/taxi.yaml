@@ -156,6 +156,7 @@ sections:
         - target: Lo que marque el taxímetro.
           meaning: Whatever the meter says.
     fixed-fare:
+      answerInput: price
       target: ¿Hay tarifa fija?
       english: Is there a fixed fare?
       responses:
