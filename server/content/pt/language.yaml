@@ -2,6 +2,28 @@ name: Portuguese
 nativeName: Português
 locale: pt-PT
 answerPrompt: Toque na sua resposta, por favor
+showLabels:
+  noneOfThese: Nenhuma destas
+  dontKnow: Não sei
+  otherAnswer: Outra resposta
+  enterNumber: Escreva o número, por favor
+  enterPlatform: Escreva o número da linha, por favor
+  enterPrice: Escreva o preço, por favor
+  enterTime: Escreva a hora, por favor
+  platform: Linha {number}
+  deleteDigit: Apagar
+  doseAmount: Quanto de cada vez?
+  tablets: Comprimidos
+  millilitres: Mililitros
+  drops: Gotas
+  sachets: Saquetas
+  puffs: Inalações
+  doseFrequency: Quantas vezes por dia?
+  doseMeal: Com as refeições?
+  withFood: Durante as refeições
+  beforeFood: Antes das refeições
+  afterFood: Depois das refeições
+  withOrWithoutFood: Com ou sem alimentos
 emergencyNumbers:
   - { number: '112', label: All emergencies, countryCodes: [PT] }
   - { number: '808242424', label: SNS 24 health advice, countryCodes: [PT] }

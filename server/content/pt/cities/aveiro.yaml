@@ -5,14 +5,22 @@ radiusKm: 12
 venues:
   estacao:
     name: Estação de Aveiro
+    englishName: Aveiro Station
     scenario: train_station
     position: [40.6434, -8.6407]
     matchRadiusM: 150
     note: >-
-      Aveiro’s modern station stands beside the old one, which is covered in blue tile pictures. For the
-      canals, ask for “a Avenida” and follow it straight down. For Porto, say “urbano” if you want the cheaper
-      stopping train, and validate before boarding.
+      Aveiro’s modern station stands beside the old one, which is covered in blue tile pictures. For the canals, ask for “a Avenida” and
+      follow it straight down. For Porto, say “urbano” if you want the cheaper stopping train, and validate before boarding.
     phrases:
+      where-catch-costa-nova:
+        target: Onde apanho o autocarro para a Costa Nova?
+        english: Where do I catch the Costa Nova bus?
+        responses:
+          - target: No terminal, do outro lado.
+            meaning: At the terminal on the other side.
+          - target: Também para junto ao canal.
+            meaning: It also stops by the canal.
       which-exit-old-station:
         target: Por onde saio para ver a estação antiga?
         english: Which exit for the old station?
@@ -29,14 +37,6 @@ venues:
             meaning: Yes, fifteen minutes away.
           - target: Sim, não há que enganar.
             meaning: Yes, you can’t go wrong.
-      where-catch-costa-nova:
-        target: Onde apanho o autocarro para a Costa Nova?
-        english: Where do I catch the Costa Nova bus?
-        responses:
-          - target: No terminal, do outro lado.
-            meaning: At the terminal on the other side.
-          - target: Também para junto ao canal.
-            meaning: It also stops by the canal.
       little-vouga-train-agueda:
         target: O Vouguinha para Águeda sai daqui?
         english: Does the little Vouga train to Águeda leave from here?
@@ -47,14 +47,22 @@ venues:
             meaning: Yes, but the next isn’t until the afternoon.
   museu-de-aveiro:
     name: Museu de Aveiro
+    englishName: Aveiro Museum
     scenario: museum
     position: [40.6392, -8.651]
     matchRadiusM: 70
     note: >-
-      Princess Joana gave up the court to live in this Dominican convent. Ask for the “Museu de Santa Joana”,
-      the name locals use. Her marble tomb is still a place of devotion, so lower your voice there and in the
-      gilded church.
+      Princess Joana gave up the court to live in this Dominican convent. Ask for the “Museu de Santa Joana”, the name locals use. Her
+      marble tomb is still a place of devotion, so lower your voice there and in the gilded church.
     phrases:
+      tomb-and-church:
+        target: O bilhete inclui o túmulo e a igreja?
+        english: Does the ticket include the tomb and the church?
+        responses:
+          - target: Inclui. Comece por aí e depois suba.
+            meaning: It does. Start there, then go upstairs.
+          - target: Sim, mas espere que o grupo saia.
+            meaning: Yes, but wait for the group to come out.
       where-saint-joana-tomb:
         target: Onde está o túmulo de Santa Joana?
         english: Where is Saint Joana’s tomb?
@@ -64,6 +72,7 @@ venues:
           - target: Logo na primeira sala.
             meaning: In the very first room.
       why-did-princess-enter:
+        isSmallTalk: true
         target: Porque é que a princesa veio para o convento?
         english: Why did the princess enter the convent?
         responses:
@@ -72,6 +81,7 @@ venues:
           - target: Quis ser freira em vez de casar.
             meaning: She wanted to be a nun instead of marrying.
       was-her-portrait-painted:
+        isSmallTalk: true
         target: O retrato dela foi pintado em vida?
         english: Was her portrait painted in her lifetime?
         responses:
@@ -80,6 +90,7 @@ venues:
           - target: É do século quinze, está lá em cima.
             meaning: It’s fifteenth-century; it’s upstairs.
       were-ovos-moles-invented:
+        isSmallTalk: true
         target: Os ovos moles nasceram neste convento?
         english: Were ovos moles invented in this convent?
         responses:
@@ -87,23 +98,15 @@ venues:
             meaning: So it’s said; it was the nuns’ recipe.
           - target: Sim, para aproveitar as gemas.
             meaning: Yes, to use up the yolks.
-      tomb-and-church:
-        target: O bilhete inclui o túmulo e a igreja?
-        english: Does the ticket include the tomb and the church?
-        responses:
-          - target: Inclui. Comece por aí e depois suba.
-            meaning: It does. Start there, then go upstairs.
-          - target: Sim, mas espere que o grupo saia.
-            meaning: Yes, but wait for the group to come out.
   arte-nova:
     name: Museu Arte Nova
+    englishName: Art Nouveau Museum
     scenario: museum
     position: [40.6418, -8.6555]
     matchRadiusM: 40
     note: >-
-      The Casa Major Pessoa has the most ornate of Aveiro’s Art Nouveau fronts. Ask at the desk for the
-      “roteiro”, the walking route round the others. Go through to the courtyard before you leave, as the back
-      is decorated too.
+      The Casa Major Pessoa has the most ornate of Aveiro’s Art Nouveau fronts. Ask at the desk for the “roteiro”, the walking route round
+      the others. Go through to the courtyard before you leave, as the back is decorated too.
     phrases:
       trail-art-nouveau-facades:
         target: Tem o roteiro das fachadas Arte Nova?
@@ -114,6 +117,7 @@ venues:
           - target: Siga as marcas no passeio.
             meaning: Follow the markers on the pavement.
       who-had-house-built:
+        isSmallTalk: true
         target: Quem mandou fazer esta casa?
         english: Who had this house built?
         responses:
@@ -122,6 +126,7 @@ venues:
           - target: Um homem de negócios da terra.
             meaning: A local businessman.
       back-facade-decorated-too:
+        isSmallTalk: true
         target: A fachada de trás também é decorada?
         english: Is the back facade decorated too?
         responses:
@@ -130,6 +135,7 @@ venues:
           - target: Há quem a ache mais bonita.
             meaning: Some find it prettier.
       were-floral-tiles-made:
+        isSmallTalk: true
         target: Os azulejos de flores foram feitos em Aveiro?
         english: Were the floral tiles made in Aveiro?
         responses:
@@ -143,8 +149,8 @@ venues:
     position: [40.6404, -8.6533]
     matchRadiusM: 50
     note: >-
-      Peixinho has made ovos moles since 1856. Ask for these egg-yolk sweets by number, or for a “barrica”, a
-      little painted barrel, as a gift. The shell-shaped wafer is eaten along with the sweet yolk inside.
+      Peixinho has made ovos moles since 1856. Ask for these egg-yolk sweets by number, or for a “barrica”, a little painted barrel, as a
+      gift. The shell-shaped wafer is eaten along with the sweet yolk inside.
     phrases:
       dozen-ovos-moles-mixed:
         target: Uma dúzia de ovos moles, em formas variadas.
@@ -180,14 +186,14 @@ venues:
             meaning: Keep them somewhere cool and dry.
   mercado-do-peixe:
     name: Mercado do Peixe
-    scenario: supermarket
+    englishName: Aveiro Fish Market
     kind: Market
+    scenario: market
     position: [40.6425, -8.6555]
     matchRadiusM: 45
     note: >-
-      This iron market hall stands by a canal in the old fishermen’s quarter. Ask for the “Praça do Peixe”,
-      and come in the morning if you want fish rather than the night-time bars. Say “Pode amanhar?” to have
-      yours cleaned.
+      This iron market hall stands by a canal in the old fishermen’s quarter. Ask for the “Praça do Peixe”, and come in the morning if you
+      want fish rather than the night-time bars. Say “Pode amanhar?” to have yours cleaned.
     phrases:
       lagoon-eels:
         target: Tem enguias da ria?
@@ -223,13 +229,14 @@ venues:
             meaning: Try that one; they buy from me.
   troncalhada:
     name: Ecomuseu Marinha da Troncalhada
-    scenario: museum
+    englishName: Troncalhada Salt Pans
     kind: Salt Pans
+    scenario: outdoor_sight
     position: [40.6448, -8.6628]
     matchRadiusM: 220
     note: >-
-      Salt is still raked by hand in these open-air pans at the edge of town. The work happens in summer; keep
-      to the paths between the basins.
+      Salt is still raked by hand in these open-air pans at the edge of town. The work happens in summer; keep to the paths between the
+      basins.
     phrases:
       salt-worker-work-today:
         target: O marnoto está a trabalhar hoje?
@@ -240,6 +247,7 @@ venues:
           - target: Não, a safra é no verão.
             meaning: No, the harvest is in summer.
       how-fleur-de-sel:
+        isSmallTalk: true
         target: Como se apanha a flor de sal?
         english: How is fleur de sel gathered?
         responses:
@@ -248,6 +256,7 @@ venues:
           - target: Só em tardes quentes e sem vento.
             meaning: Only on hot, still afternoons.
       green-plant-samphire:
+        isSmallTalk: true
         target: Esta planta verde é salicórnia?
         english: Is this green plant samphire?
         responses:
@@ -256,6 +265,7 @@ venues:
           - target: É, mas não a apanhe.
             meaning: Yes, but don’t pick it.
       what-those-red-legged:
+        isSmallTalk: true
         target: Que aves são aquelas de patas vermelhas?
         english: What are those red-legged birds?
         responses:
@@ -265,12 +275,13 @@ venues:
             meaning: Stilts; they nest here.
   costa-nova:
     name: Praia da Costa Nova
+    englishName: Costa Nova Beach
     scenario: beach
     position: [40.613, -8.753]
     matchRadiusM: 500
     note: >-
-      Striped wooden houses face the lagoon here, with the ocean beach behind the dunes. The houses are
-      people’s homes, so photograph them from the pavement.
+      Striped wooden houses face the lagoon here, with the ocean beach behind the dunes. The houses are people’s homes, so photograph them
+      from the pavement.
     phrases:
       striped-houses-lagoon-side:
         target: As casas às riscas ficam do lado da ria?
@@ -280,14 +291,6 @@ venues:
             meaning: Yes, cross the village.
           - target: Sim, a cinco minutos da areia.
             meaning: Yes, five minutes from the sand.
-      why-they-called-haylofts:
-        target: Porque lhes chamam palheiros?
-        english: Why are they called haylofts?
-        responses:
-          - target: Eram armazéns dos pescadores.
-            meaning: They were fishermen’s stores.
-          - target: Os primeiros tinham telhado de palha.
-            meaning: The first had thatched roofs.
       soft-waffle-sweet-egg:
         target: Uma tripa com ovos moles, por favor.
         english: A soft waffle with sweet egg filling, please.
@@ -304,16 +307,25 @@ venues:
             meaning: Yes, head for the lighthouse.
           - target: Sim, mas há partes com areia.
             meaning: Yes, but parts are sanded over.
+      why-they-called-haylofts:
+        isSmallTalk: true
+        target: Porque lhes chamam palheiros?
+        english: Why are they called haylofts?
+        responses:
+          - target: Eram armazéns dos pescadores.
+            meaning: They were fishermen’s stores.
+          - target: Os primeiros tinham telhado de palha.
+            meaning: The first had thatched roofs.
   farol-da-barra:
     name: Farol da Barra
-    scenario: museum
+    englishName: Barra Lighthouse
     kind: Lighthouse
+    scenario: attraction
     position: [40.6428, -8.7478]
     matchRadiusM: 100
     note: >-
-      Portugal’s tallest lighthouse stands where the lagoon meets the sea. The Navy opens it only at limited
-      times, so ask “Hoje há visitas?” before queueing. Wait for the keeper to take you up, and stay off the
-      breakwater in a swell.
+      Portugal’s tallest lighthouse stands where the lagoon meets the sea. The Navy opens it only at limited times, so ask “Hoje há
+      visitas?” before queueing. Wait for the keeper to take you up, and stay off the breakwater in a swell.
     phrases:
       which-day-lighthouse-open:
         target: Em que dia abre o farol às visitas?
@@ -323,14 +335,6 @@ venues:
             meaning: Usually Wednesday afternoons.
           - target: Esta semana não abre.
             meaning: It isn’t opening this week.
-      really-portugal-tallest:
-        target: É mesmo o mais alto de Portugal?
-        english: Is it really Portugal’s tallest?
-        responses:
-          - target: É, tem sessenta e dois metros.
-            meaning: Yes, it’s sixty-two metres.
-          - target: É, as pernas vão confirmar!
-            meaning: Yes, your legs will confirm it!
       lift-only-keepers:
         target: O elevador é só para os faroleiros?
         english: Is the lift only for the keepers?
@@ -347,14 +351,24 @@ venues:
             meaning: It is today; the sea is flat.
           - target: Não, as ondas passam por cima.
             meaning: No, the waves are coming over.
+      really-portugal-tallest:
+        isSmallTalk: true
+        target: É mesmo o mais alto de Portugal?
+        english: Is it really Portugal’s tallest?
+        responses:
+          - target: É, tem sessenta e dois metros.
+            meaning: Yes, it’s sixty-two metres.
+          - target: É, as pernas vão confirmar!
+            meaning: Yes, your legs will confirm it!
   museu-maritimo:
     name: Museu Marítimo de Ílhavo
+    englishName: Ílhavo Maritime Museum
     scenario: museum
     position: [40.6045, -8.666]
     matchRadiusM: 100
     note: >-
-      Ílhavo sent generations of men to fish for cod off Newfoundland. Ask for “o aquário dos bacalhaus” to
-      see live cod, and whether your ticket can include the trawler Santo André, which is moored a drive away.
+      Ílhavo sent generations of men to fish for cod off Newfoundland. Ask for “o aquário dos bacalhaus” to see live cod, and whether your
+      ticket can include the trawler Santo André, which is moored a drive away.
     phrases:
       where-live-cod:
         target: Onde estão os bacalhaus vivos?
@@ -372,14 +386,6 @@ venues:
             meaning: Yes, it was built for that.
           - target: Sim, pela escada lateral.
             meaning: Yes, by the side steps.
-      was-just-one-man:
-        target: Ia só um homem em cada dóri?
-        english: Was there just one man in each dory?
-        responses:
-          - target: Só um, o dia inteiro.
-            meaning: Just one, all day long.
-          - target: Sim, e muitos se perderam no nevoeiro.
-            meaning: Yes, and many were lost in the fog.
       ship-santo-andre-here:
         target: O navio Santo André fica aqui?
         english: Is the ship Santo André here?
@@ -388,15 +394,24 @@ venues:
             meaning: No, it’s at Jardim Oudinot.
           - target: Fica na Gafanha, precisa de carro.
             meaning: It’s in Gafanha; you need a car.
+      was-just-one-man:
+        isSmallTalk: true
+        target: Ia só um homem em cada dóri?
+        english: Was there just one man in each dory?
+        responses:
+          - target: Só um, o dia inteiro.
+            meaning: Just one, all day long.
+          - target: Sim, e muitos se perderam no nevoeiro.
+            meaning: Yes, and many were lost in the fog.
   vista-alegre:
     name: Museu Vista Alegre
+    englishName: Vista Alegre Museum
     scenario: museum
     position: [40.589, -8.6835]
     matchRadiusM: 170
     note: >-
-      Portugal’s best-known porcelain has been made in this factory village since 1824. Ask at the museum desk
-      whether the painters are at work and when the chapel can be seen. In the shops, “segunda escolha” means
-      seconds, so check each piece.
+      Portugal’s best-known porcelain has been made in this factory village since 1824. Ask at the museum desk whether the painters are at
+      work and when the chapel can be seen. In the shops, “segunda escolha” means seconds, so check each piece.
     phrases:
       watch-painters-work:
         target: Podemos ver os pintores a trabalhar?
@@ -423,6 +438,7 @@ venues:
           - target: Ali ao lado, veja bem cada peça.
             meaning: Next door; check each piece.
       date-plate-from-its:
+        isSmallTalk: true
         target: Consegue datar um prato pela marca?
         english: Can you date a plate from its mark?
         responses:
@@ -432,47 +448,15 @@ venues:
             meaning: Do you have a photo of the base?
   se-de-aveiro:
     name: Sé de Aveiro
-    scenario: museum
+    englishName: Aveiro Cathedral
     kind: Cathedral
+    scenario: place_of_worship
     position: [40.6396, -8.6503]
     matchRadiusM: 40
     note: >-
-      The cathedral was once the church of a Dominican friary. Older residents still call it “São Domingos”.
-      It is a working parish, so stay by the door during Mass, and look at the Gothic cross before you move
-      on.
+      The cathedral was once the church of a Dominican friary. Older residents still call it “São Domingos”. It is a working parish, so stay
+      by the door during Mass, and look at the Gothic cross before you move on.
     phrases:
-      cross-forecourt-original:
-        target: O cruzeiro do adro é o original?
-        english: Is the cross in the forecourt the original?
-        responses:
-          - target: É uma cópia.
-            meaning: It’s a copy.
-          - target: O original está cá dentro.
-            meaning: The original is in here.
-      was-church-sao-domingos:
-        target: Isto era a igreja de São Domingos?
-        english: Was this the church of São Domingos?
-        responses:
-          - target: Era, ainda lhe chamam assim.
-            meaning: Yes, people still call it that.
-          - target: Sim, só é Sé desde o século vinte.
-            meaning: Yes, it’s only been a cathedral since the twentieth century.
-      saint-joana-procession-start:
-        target: A procissão de Santa Joana sai daqui?
-        english: Does Saint Joana’s procession start here?
-        responses:
-          - target: Sim, a doze de maio.
-            meaning: Yes, on the twelfth of May.
-          - target: Sai, e passa junto ao museu.
-            meaning: It does, and it goes past the museum.
-      when-new-organ-played:
-        target: Quando tocam o órgão novo?
-        english: When is the new organ played?
-        responses:
-          - target: Na missa de domingo.
-            meaning: At Sunday Mass.
-          - target: O organista ensaia às vezes à tarde.
-            meaning: The organist sometimes practises in the afternoon.
       visit-before-mass:
         target: Ainda dá para ver a Sé antes da missa?
         english: Is there still time to see the cathedral before Mass?
@@ -481,15 +465,51 @@ venues:
             meaning: There is, it doesn’t start for half an hour.
           - target: Já vai começar. Fique aqui atrás.
             meaning: It’s about to start. Stay here at the back.
+      when-new-organ-played:
+        target: Quando tocam o órgão novo?
+        english: When is the new organ played?
+        responses:
+          - target: Na missa de domingo.
+            meaning: At Sunday Mass.
+          - target: O organista ensaia às vezes à tarde.
+            meaning: The organist sometimes practises in the afternoon.
+      cross-forecourt-original:
+        isSmallTalk: true
+        target: O cruzeiro do adro é o original?
+        english: Is the cross in the forecourt the original?
+        responses:
+          - target: É uma cópia.
+            meaning: It’s a copy.
+          - target: O original está cá dentro.
+            meaning: The original is in here.
+      was-church-sao-domingos:
+        isSmallTalk: true
+        target: Isto era a igreja de São Domingos?
+        english: Was this the church of São Domingos?
+        responses:
+          - target: Era, ainda lhe chamam assim.
+            meaning: Yes, people still call it that.
+          - target: Sim, só é Sé desde o século vinte.
+            meaning: Yes, it’s only been a cathedral since the twentieth century.
+      saint-joana-procession-start:
+        isSmallTalk: true
+        target: A procissão de Santa Joana sai daqui?
+        english: Does Saint Joana’s procession start here?
+        responses:
+          - target: Sim, a doze de maio.
+            meaning: Yes, on the twelfth of May.
+          - target: Sai, e passa junto ao museu.
+            meaning: It does, and it goes past the museum.
   canal-central:
     name: Canal Central
-    scenario: metro_bus
+    englishName: Central Canal
     kind: Boat Trips
+    scenario: boat_cable_car
     position: [40.6413, -8.6548]
     matchRadiusM: 60
     note: >-
-      Painted moliceiro boats leave from the quays of the central canal. The companies follow much the same
-      route, so ask which boat goes next.
+      Painted moliceiro boats leave from the quays of the central canal. The companies follow much the same route, so ask which boat goes
+      next.
     phrases:
       which-moliceiro-leaves-next:
         target: Qual é o próximo moliceiro a sair?
@@ -508,6 +528,7 @@ venues:
           - target: Sim, mas não sai para a ria.
             meaning: Yes, but it doesn’t go out on the lagoon.
       what-painting-prow-say:
+        isSmallTalk: true
         target: O que diz a pintura da proa?
         english: What does the painting on the prow say?
         responses:
@@ -516,6 +537,7 @@ venues:
           - target: Explico quando as crianças não ouvirem!
             meaning: I’ll explain when the children aren’t listening!
       what-was-lagoon-weed:
+        isSmallTalk: true
         target: Para que servia o moliço?
         english: What was the lagoon weed used for?
         responses:

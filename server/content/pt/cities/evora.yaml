@@ -5,38 +5,14 @@ radiusKm: 15
 venues:
   capela-dos-ossos:
     name: Capela dos Ossos
-    scenario: museum
+    englishName: Chapel of Bones
     kind: Chapel
+    scenario: museum
     position: [38.5686, -7.9088]
     matchRadiusM: 60
     note: >-
-      Franciscans lined this chapel with thousands of human bones as a reminder of mortality. Speak softly and
-      touch nothing.
+      Franciscans lined this chapel with thousands of human bones as a reminder of mortality. Speak softly and touch nothing.
     phrases:
-      what-line-above-door:
-        target: O que diz a frase por cima da porta?
-        english: What does the line above the door say?
-        responses:
-          - target: Que estes ossos esperam pelos nossos.
-            meaning: That these bones are waiting for ours.
-          - target: Que um dia seremos como eles.
-            meaning: That one day we’ll be like them.
-      whose-bones-these:
-        target: De quem são estes ossos?
-        english: Whose bones are these?
-        responses:
-          - target: Vieram dos cemitérios da cidade.
-            meaning: They came from the town’s graveyards.
-          - target: De milhares de pessoas, sem nome.
-            meaning: Thousands of nameless people.
-      might-upset-child:
-        target: Pode impressionar uma criança?
-        english: Might it upset a child?
-        responses:
-          - target: Pode, há caveiras e múmias.
-            meaning: It might; there are skulls and mummies.
-          - target: Espreite primeiro e decida.
-            meaning: Have a look first and decide.
       collection-nativity-scenes-included:
         target: A coleção de presépios está incluída?
         english: Is the collection of nativity scenes included?
@@ -45,32 +21,43 @@ venues:
             meaning: Yes, on the top floor.
           - target: Sim, e o terraço também.
             meaning: Yes, and the terrace too.
+      might-upset-child:
+        target: Pode impressionar uma criança?
+        english: Might it upset a child?
+        responses:
+          - target: Pode, há caveiras e múmias.
+            meaning: It might; there are skulls and mummies.
+          - target: Espreite primeiro e decida.
+            meaning: Have a look first and decide.
+      what-line-above-door:
+        isSmallTalk: true
+        target: O que diz a frase por cima da porta?
+        english: What does the line above the door say?
+        responses:
+          - target: Que estes ossos esperam pelos nossos.
+            meaning: That these bones are waiting for ours.
+          - target: Que um dia seremos como eles.
+            meaning: That one day we’ll be like them.
+      whose-bones-these:
+        isSmallTalk: true
+        target: De quem são estes ossos?
+        english: Whose bones are these?
+        responses:
+          - target: Vieram dos cemitérios da cidade.
+            meaning: They came from the town’s graveyards.
+          - target: De milhares de pessoas, sem nome.
+            meaning: Thousands of nameless people.
   templo-romano:
     name: Templo Romano de Évora
-    scenario: museum
+    englishName: Roman Temple of Évora
     kind: Roman Temple
+    scenario: outdoor_sight
     position: [38.5726, -7.9073]
     matchRadiusM: 40
     note: >-
-      Corinthian columns from the first century stand in the open at the top of the town. There is no ticket,
-      and climbing on the podium is forbidden.
+      Corinthian columns from the first century stand in the open at the top of the town. There is no ticket, and climbing on the podium is
+      forbidden.
     phrases:
-      was-really-dedicated-diana:
-        target: Era mesmo dedicado a Diana?
-        english: Was it really dedicated to Diana?
-        responses:
-          - target: Não, isso é lenda.
-            meaning: No, that’s a legend.
-          - target: Era para o culto do imperador.
-            meaning: It was for the cult of the emperor.
-      how-did-columns-survive:
-        target: Como é que as colunas sobreviveram?
-        english: How did the columns survive?
-        responses:
-          - target: Estiveram emparedadas.
-            meaning: They were walled in.
-          - target: Serviu de açougue durante séculos.
-            meaning: It was a meat market for centuries.
       lit-night:
         target: Fica iluminado à noite?
         english: Is it lit at night?
@@ -79,7 +66,26 @@ venues:
             meaning: Yes, it’s worth coming back.
           - target: Sim, assim que escurece.
             meaning: Yes, as soon as it gets dark.
+      was-really-dedicated-diana:
+        isSmallTalk: true
+        target: Era mesmo dedicado a Diana?
+        english: Was it really dedicated to Diana?
+        responses:
+          - target: Não, isso é lenda.
+            meaning: No, that’s a legend.
+          - target: Era para o culto do imperador.
+            meaning: It was for the cult of the emperor.
+      how-did-columns-survive:
+        isSmallTalk: true
+        target: Como é que as colunas sobreviveram?
+        english: How did the columns survive?
+        responses:
+          - target: Estiveram emparedadas.
+            meaning: They were walled in.
+          - target: Serviu de açougue durante séculos.
+            meaning: It was a meat market for centuries.
       capitals-estremoz-marble:
+        isSmallTalk: true
         target: Os capitéis são de mármore de Estremoz?
         english: Are the capitals Estremoz marble?
         responses:
@@ -89,14 +95,14 @@ venues:
             meaning: Yes, the rest is granite.
   se-de-evora:
     name: Sé de Évora
-    scenario: museum
+    englishName: Évora Cathedral
     kind: Cathedral
+    scenario: place_of_worship
     position: [38.5718, -7.9067]
     matchRadiusM: 60
     note: >-
-      The granite cathedral is best known for its walkable roof. Say “terraço” at the desk so that your ticket
-      includes it. Visits usually begin with the narrow spiral stair; call out before starting down, and hold
-      children’s hands on top.
+      The granite cathedral is best known for its walkable roof. Say “terraço” at the desk so that your ticket includes it. Visits usually
+      begin with the narrow spiral stair; call out before starting down, and hold children’s hands on top.
     phrases:
       start-climb-roof:
         target: Começo pela subida ao telhado?
@@ -115,6 +121,7 @@ venues:
           - target: A Senhora do Ó? No altar dourado.
             meaning: Our Lady of O? On the gilded altar.
       why-two-towers-different:
+        isSmallTalk: true
         target: Porque é que as duas torres são diferentes?
         english: Why are the two towers different?
         responses:
@@ -123,6 +130,7 @@ venues:
           - target: Uma é a dos sinos.
             meaning: One is the bell tower.
       did-young-japanese-envoys:
+        isSmallTalk: true
         target: Foi neste órgão que tocaram os jovens embaixadores japoneses?
         english: Is this the organ that the young Japanese envoys played?
         responses:
@@ -132,13 +140,14 @@ venues:
             meaning: Yes, Japanese visitors still come to see it.
   universidade:
     name: Colégio do Espírito Santo
-    scenario: museum
+    englishName: University of Évora
     kind: University
+    scenario: museum
     position: [38.5731, -7.9046]
     matchRadiusM: 100
     note: >-
-      The Jesuit college of 1559 is the heart of Évora’s university. Its tiled classrooms are still in use, so
-      enter only those with an open door.
+      The Jesuit college of 1559 is the heart of Évora’s university. Its tiled classrooms are still in use, so enter only those with an open
+      door.
     phrases:
       may-go-into-rooms:
         target: Posso entrar nas salas onde não há aulas?
@@ -148,22 +157,6 @@ venues:
             meaning: If the door is open.
           - target: Agora há exames, só o claustro.
             meaning: There are exams now; only the cloister.
-      tiles-show-each-room:
-        target: Os azulejos mostram a matéria de cada sala?
-        english: Do the tiles show each room’s subject?
-        responses:
-          - target: Sim, esta era de geometria.
-            meaning: Yes, this one was geometry.
-          - target: Mostram, tente adivinhar.
-            meaning: They do; try to guess.
-      did-teacher-speak-from:
-        target: O professor falava daquele púlpito?
-        english: Did the teacher speak from that pulpit?
-        responses:
-          - target: Sim, e em latim.
-            meaning: Yes, and in Latin.
-          - target: Sim, é a cátedra.
-            meaning: Yes, it’s the professor’s chair.
       where-so-called-centre:
         target: Onde é o chamado centro do mundo?
         english: Where’s the so-called centre of the world?
@@ -172,15 +165,33 @@ venues:
             meaning: Where the corridors cross.
           - target: No primeiro andar, debaixo da cúpula.
             meaning: On the first floor, under the dome.
+      tiles-show-each-room:
+        isSmallTalk: true
+        target: Os azulejos mostram a matéria de cada sala?
+        english: Do the tiles show each room’s subject?
+        responses:
+          - target: Sim, esta era de geometria.
+            meaning: Yes, this one was geometry.
+          - target: Mostram, tente adivinhar.
+            meaning: They do; try to guess.
+      did-teacher-speak-from:
+        isSmallTalk: true
+        target: O professor falava daquele púlpito?
+        english: Did the teacher speak from that pulpit?
+        responses:
+          - target: Sim, e em latim.
+            meaning: Yes, and in Latin.
+          - target: Sim, é a cátedra.
+            meaning: Yes, it’s the professor’s chair.
   cenaculo:
     name: Museu Nacional Frei Manuel do Cenáculo
+    englishName: Évora Museum
     scenario: museum
     position: [38.5722, -7.9073]
     matchRadiusM: 40
     note: >-
-      Évora’s museum occupies the archbishop’s palace between the cathedral and the temple. Locals still say
-      “o Museu de Évora”. Ask for “o retábulo flamengo”, the Flemish altarpiece, first if time is short, and
-      leave large bags at the desk.
+      Évora’s museum occupies the archbishop’s palace between the cathedral and the temple. Locals still say “o Museu de Évora”. Ask for “o
+      retábulo flamengo”, the Flemish altarpiece, first if time is short, and leave large bags at the desk.
     phrases:
       where-flemish-panels-from:
         target: Onde estão os painéis flamengos da Sé?
@@ -207,6 +218,7 @@ venues:
           - target: Sim, nas naturezas-mortas.
             meaning: Yes, among the still lifes.
       who-was-friar-manuel:
+        isSmallTalk: true
         target: Quem foi Frei Manuel?
         english: Who was Friar Manuel?
         responses:
@@ -220,8 +232,8 @@ venues:
     position: [38.5738, -7.9133]
     matchRadiusM: 50
     note: >-
-      The Fialho family has served Alentejo cooking in this lane since the 1940s. Book ahead, and remember
-      that each little dish on the table is charged if you eat it.
+      The Fialho family has served Alentejo cooking in this lane since the 1940s. Book ahead, and remember that each little dish on the
+      table is charged if you eat it.
     phrases:
       keep-just-little-pies:
         target: Ficamos só com as empadas e o presunto.
@@ -249,7 +261,7 @@ venues:
             meaning: I only have the stew left.
       encharcada-sericaia-which-pudding:
         target: Encharcada ou sericaia, qual aconselha?
-        english: "Encharcada or sericaia: which pudding do you advise?"
+        english: 'Encharcada or sericaia: which pudding do you advise?'
         responses:
           - target: A sericaia, com ameixa de Elvas.
             meaning: The sericaia, with an Elvas plum.
@@ -261,8 +273,7 @@ venues:
     position: [38.5691, -7.9036]
     matchRadiusM: 60
     note: >-
-      This small tiled shop makes the sweets of the Alentejo’s convents. They are very rich, so start by
-      sharing a slice.
+      This small tiled shop makes the sweets of the Alentejo’s convents. They are very rich, so start by sharing a slice.
     phrases:
       slice-pao-de-rala:
         target: Uma fatia de pão de rala, por favor.
@@ -302,9 +313,8 @@ venues:
     position: [38.5712, -7.9096]
     matchRadiusM: 40
     note: >-
-      This large café has faced Praça do Giraldo since the 1940s. Order a “queijada de Évora”, the local
-      cheese tart, with your coffee. Stand at the counter for a quick one, or take a table on the square and
-      wait.
+      This large café has faced Praça do Giraldo since the 1940s. Order a “queijada de Évora”, the local cheese tart, with your coffee.
+      Stand at the counter for a quick one, or take a table on the square and wait.
     phrases:
       evora-cheese-tart-milky:
         target: Uma queijada de Évora e um galão.
@@ -323,6 +333,7 @@ venues:
           - target: Com este calor, está melhor cá dentro.
             meaning: In this heat it’s better inside.
       where-farmers-did-their:
+        isSmallTalk: true
         target: Era aqui que os lavradores faziam negócio?
         english: Is this where farmers did their deals?
         responses:
@@ -331,6 +342,7 @@ venues:
           - target: Sim, com um aperto de mão.
             meaning: Yes, with a handshake.
       who-was-giraldo-square:
+        isSmallTalk: true
         target: Quem foi o Giraldo da praça?
         english: Who was the Giraldo of the square?
         responses:
@@ -340,12 +352,13 @@ venues:
             meaning: They called him the Fearless.
   cartuxa:
     name: Adega Cartuxa
+    englishName: Cartuxa Winery
     scenario: winery
     position: [38.5866, -7.9195]
     matchRadiusM: 250
     note: >-
-      The Cartuxa wines are shown at Quinta de Valbom, a former Jesuit retreat just outside the walls. Book
-      the tour, and ask whether olive oil is part of the tasting.
+      The Cartuxa wines are shown at Quinta de Valbom, a former Jesuit retreat just outside the walls. Book the tour, and ask whether olive
+      oil is part of the tasting.
     phrases:
       tasting-include-pera-manca:
         target: Alguma prova inclui o Pêra-Manca?
@@ -364,6 +377,7 @@ venues:
           - target: Se quiser, trago com pão.
             meaning: If you like, I’ll bring them with bread.
       still-make-wine-clay:
+        isSmallTalk: true
         target: Ainda fazem vinho em talhas de barro?
         english: Do you still make wine in clay jars?
         responses:
@@ -372,6 +386,7 @@ venues:
           - target: Sim, como os romanos.
             meaning: Yes, like the Romans.
       carthusian-monks-still-live:
+        isSmallTalk: true
         target: Os monges cartuxos ainda vivem ao lado?
         english: Do the Carthusian monks still live next door?
         responses:
@@ -381,13 +396,14 @@ venues:
             meaning: Not any more; the name remains.
   almendres:
     name: Cromeleque dos Almendres
-    scenario: museum
+    englishName: Almendres Cromlech
     kind: Stone Circle
+    scenario: outdoor_sight
     position: [38.5575, -8.0611]
     matchRadiusM: 250
     note: >-
-      Almost a hundred standing stones, older than Stonehenge, stand among cork oaks west of Évora. The
-      approach is a dirt road, and conservation work sometimes limits access.
+      Almost a hundred standing stones, older than Stonehenge, stand among cork oaks west of Évora. The approach is a dirt road, and
+      conservation work sometimes limits access.
     phrases:
       dirt-road-all-right:
         target: A estrada de terra dá para um carro normal?
@@ -414,6 +430,7 @@ venues:
           - target: Há um carreiro a partir da estrada.
             meaning: There’s a footpath from the road.
       what-numbers-cork-oaks:
+        isSmallTalk: true
         target: O que são os números nos sobreiros?
         english: What are the numbers on the cork oaks?
         responses:
@@ -427,10 +444,17 @@ venues:
     position: [38.5728, -7.9069]
     matchRadiusM: 35
     note: >-
-      The fifteenth-century Lóios convent, beside the Roman temple, is now a hotel. Ask at reception if you
-      would like to dine in the cloister without staying. The bedrooms were once cells, so check the size of
-      yours, and ask about parking before driving in.
+      The fifteenth-century Lóios convent, beside the Roman temple, is now a hotel. Ask at reception if you would like to dine in the
+      cloister without staying. The bedrooms were once cells, so check the size of yours, and ask about parking before driving in.
     phrases:
+      pull-up-by-temple:
+        target: Posso parar junto ao templo para descarregar?
+        english: Can I pull up by the temple to unload?
+        responses:
+          - target: Pode, só uns minutos.
+            meaning: Yes, just for a few minutes.
+          - target: Pare à nossa porta, nós ajudamos.
+            meaning: Stop at our door; we’ll help.
       dine-loios-cloister:
         target: Podemos jantar no claustro dos Lóios?
         english: Can we dine in the Lóios cloister?
@@ -447,14 +471,6 @@ venues:
             meaning: They’re cosy; the door is low.
           - target: Posso mostrar-lhe uma maior.
             meaning: I can show you a larger one.
-      pull-up-by-temple:
-        target: Posso parar junto ao templo para descarregar?
-        english: Can I pull up by the temple to unload?
-        responses:
-          - target: Pode, só uns minutos.
-            meaning: Yes, just for a few minutes.
-          - target: Pare à nossa porta, nós ajudamos.
-            meaning: Stop at our door; we’ll help.
       which-chapter-house-doorway:
         target: Qual é a porta da sala do capítulo?
         english: Which is the chapter house doorway?
@@ -465,14 +481,14 @@ venues:
             meaning: There, in the corner of the cloister.
   palacio-cadaval:
     name: Palácio Duques de Cadaval
-    scenario: museum
+    englishName: Cadaval Palace
     kind: Palace
+    scenario: museum
     position: [38.5732, -7.9072]
     matchRadiusM: 45
     note: >-
-      The Cadaval family still owns this palace and its church of São João Evangelista. Say “só a igreja” if
-      you want only the blue-tiled nave. Ask the attendant to point out the two floor hatches, one over a
-      cistern and one over bones.
+      The Cadaval family still owns this palace and its church of São João Evangelista. Say “só a igreja” if you want only the blue-tiled
+      nave. Ask the attendant to point out the two floor hatches, one over a cistern and one over bones.
     phrases:
       buy-ticket-just-tiled:
         target: Posso comprar bilhete só para a igreja dos azulejos?
@@ -482,22 +498,6 @@ venues:
             meaning: You can, but there’s also a joint ticket.
           - target: Hoje só o bilhete completo.
             meaning: Only the full ticket today.
-      what-under-trapdoors:
-        target: O que há debaixo dos alçapões?
-        english: What’s under the trapdoors?
-        responses:
-          - target: Num, a cisterna; no outro, ossos.
-            meaning: A cistern in one, bones in the other.
-          - target: Espreite, mas segure o telemóvel.
-            meaning: Have a look, but hold on to your phone.
-      family-still-live-palace:
-        target: A família ainda mora no palácio?
-        english: Does the family still live in the palace?
-        responses:
-          - target: Sim, numa parte privada.
-            meaning: Yes, in a private part.
-          - target: Passa cá temporadas.
-            meaning: They stay for part of the year.
       which-five-cornered-tower:
         target: Qual é a Torre das Cinco Quinas?
         english: Which is the Five-Cornered Tower?
@@ -506,15 +506,33 @@ venues:
             meaning: The one on the wall side.
           - target: Vê-se melhor da rua de baixo.
             meaning: It’s best seen from the street below.
+      what-under-trapdoors:
+        isSmallTalk: true
+        target: O que há debaixo dos alçapões?
+        english: What’s under the trapdoors?
+        responses:
+          - target: Num, a cisterna; no outro, ossos.
+            meaning: A cistern in one, bones in the other.
+          - target: Espreite, mas segure o telemóvel.
+            meaning: Have a look, but hold on to your phone.
+      family-still-live-palace:
+        isSmallTalk: true
+        target: A família ainda mora no palácio?
+        english: Does the family still live in the palace?
+        responses:
+          - target: Sim, numa parte privada.
+            meaning: Yes, in a private part.
+          - target: Passa cá temporadas.
+            meaning: They stay for part of the year.
   mercado:
     name: Mercado Municipal de Évora
-    scenario: supermarket
+    englishName: Évora Market
     kind: Market
+    scenario: market
     position: [38.568, -7.9083]
     matchRadiusM: 50
     note: >-
-      The small market halls stand beside São Francisco church. Come in the morning for cheese, herbs and
-      cured pork.
+      The small market halls stand beside São Francisco church. Come in the morning for cheese, herbs and cured pork.
     phrases:
       these-small-hard-cheeses:
         target: Estes queijinhos secos são de Évora?
@@ -550,12 +568,13 @@ venues:
             meaning: Only after the rains.
   estacao:
     name: Estação de Évora
+    englishName: Évora Station
     scenario: train_station
     position: [38.5607, -7.9073]
     matchRadiusM: 120
     note: >-
-      A few intercity trains a day link Évora with Lisbon. Seats are reserved, so ask for your return on the
-      “Intercidades” when you arrive. Say which Lisbon stop you want, such as Sete Rios or Oriente.
+      A few intercity trains a day link Évora with Lisbon. Seats are reserved, so ask for your return on the “Intercidades” when you arrive.
+      Say which Lisbon stop you want, such as Sete Rios or Oriente.
     phrases:
       how-many-more-intercity:
         target: Quantos Intercidades há ainda hoje para Lisboa?

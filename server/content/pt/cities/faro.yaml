@@ -5,13 +5,13 @@ radiusKm: 12
 venues:
   aeroporto:
     name: Aeroporto de Faro
+    englishName: Faro Airport
     scenario: airport
     position: [37.0203, -7.9686]
     matchRadiusM: 1100
     note: >-
-      The Algarve’s airport lies beside the lagoon, a short ride from Faro. It has no railway station, so ask
-      for the bus to the “terminal rodoviário” and walk on from there for trains. Leave time for passport
-      queues on British flights.
+      The Algarve’s airport lies beside the lagoon, a short ride from Faro. It has no railway station, so ask for the bus to the “terminal
+      rodoviário” and walk on from there for trains. Leave time for passport queues on British flights.
     phrases:
       which-bus-connects-faro:
         target: Que autocarro vai para a estação de Faro?
@@ -47,14 +47,14 @@ venues:
             meaning: At this hour, only from Faro.
   se-de-faro:
     name: Sé de Faro
-    scenario: museum
+    englishName: Faro Cathedral
     kind: Cathedral
+    scenario: place_of_worship
     position: [37.0133, -7.9349]
     matchRadiusM: 55
     note: >-
-      The cathedral stands on a square of orange trees inside the old walls. Buy your ticket at the gate and
-      ask for “a torre” to see over the Ria Formosa. The bells hang right beside you at the top, so be ready
-      for them to strike.
+      The cathedral stands on a square of orange trees inside the old walls. Buy your ticket at the gate and ask for “a torre” to see over
+      the Ria Formosa. The bells hang right beside you at the top, so be ready for them to strike.
     phrases:
       see-whole-lagoon-from:
         target: Da torre vê-se a ria toda?
@@ -65,6 +65,7 @@ venues:
           - target: Sim, e os aviões a aterrar.
             meaning: Yes, and the planes landing.
       why-organ-chinese-designs:
+        isSmallTalk: true
         target: Porque é que o órgão tem desenhos chineses?
         english: Why does the organ have Chinese designs?
         responses:
@@ -73,6 +74,7 @@ venues:
           - target: Foi pintado cá, a imitar laca.
             meaning: It was painted here to imitate lacquer.
       was-english-who-burned:
+        isSmallTalk: true
         target: Foram os ingleses que queimaram a Sé?
         english: Was it the English who burned the cathedral?
         responses:
@@ -81,6 +83,7 @@ venues:
           - target: Sim, e levaram os livros do bispo!
             meaning: Yes, and they took the bishop’s books!
       eat-oranges-square:
+        isSmallTalk: true
         target: As laranjas do largo comem-se?
         english: Can you eat the oranges in the square?
         responses:
@@ -90,13 +93,14 @@ venues:
             meaning: Only as marmalade.
   igreja-do-carmo:
     name: Igreja do Carmo
-    scenario: museum
+    englishName: Carmo Church
     kind: Church
+    scenario: place_of_worship
     position: [37.02, -7.9347]
     matchRadiusM: 55
     note: >-
-      This baroque church was gilded with Brazilian gold. Ask for the “Capela dos Ossos”, which is in the
-      garden behind. The bones are those of Carmelite friars, so touch nothing and keep your voice down.
+      This baroque church was gilded with Brazilian gold. Ask for the “Capela dos Ossos”, which is in the garden behind. The bones are those
+      of Carmelite friars, so touch nothing and keep your voice down.
     phrases:
       bone-chapel-back-garden:
         target: A capela dos ossos é no quintal?
@@ -107,6 +111,7 @@ venues:
           - target: Pela porta à direita do altar.
             meaning: By the door right of the altar.
       how-many-skulls-walls:
+        isSmallTalk: true
         target: Quantas caveiras há nas paredes?
         english: How many skulls are in the walls?
         responses:
@@ -115,6 +120,7 @@ venues:
           - target: Umas mil e duzentas.
             meaning: About twelve hundred.
       did-gold-altars-come:
+        isSmallTalk: true
         target: O ouro dos altares veio do Brasil?
         english: Did the gold on the altars come from Brazil?
         responses:
@@ -123,6 +129,7 @@ venues:
           - target: Sim, é folha sobre madeira.
             meaning: Yes, it’s leaf on wood.
       these-statues-carried-through:
+        isSmallTalk: true
         target: Estes andores saem à rua?
         english: Are these statues carried through the streets?
         responses:
@@ -132,12 +139,13 @@ venues:
             meaning: Our Lady’s goes out in July.
   museu-municipal:
     name: Museu Municipal de Faro
+    englishName: Faro Municipal Museum
     scenario: museum
     position: [37.0128, -7.9337]
     matchRadiusM: 50
     note: >-
-      The town museum fills a Renaissance convent behind the cathedral. Ask for “o mosaico do Oceano”, the
-      Roman sea god, and keep behind its rail. Go upstairs as well, where the paintings are easy to miss.
+      The town museum fills a Renaissance convent behind the cathedral. Ask for “o mosaico do Oceano”, the Roman sea god, and keep behind
+      its rail. Go upstairs as well, where the paintings are easy to miss.
     phrases:
       where-mosaic-god-oceanus:
         target: Onde está o mosaico do deus Oceano?
@@ -148,6 +156,7 @@ venues:
           - target: Tem uma sala só para ele.
             meaning: It has a room to itself.
       was-ossonoba-roman-name:
+        isSmallTalk: true
         target: Ossónoba era o nome romano de Faro?
         english: Was Ossonoba the Roman name for Faro?
         responses:
@@ -156,6 +165,7 @@ venues:
           - target: Sim, era um porto importante.
             meaning: Yes, it was an important port.
       was-convent-really-cork:
+        isSmallTalk: true
         target: O convento foi mesmo uma fábrica de cortiça?
         english: Was the convent really a cork factory?
         responses:
@@ -164,6 +174,7 @@ venues:
           - target: Foi, até ao século passado.
             meaning: Yes, until the last century.
       which-legends-these-paintings:
+        isSmallTalk: true
         target: Que lendas contam estes quadros?
         english: Which legends do these paintings tell?
         responses:
@@ -173,23 +184,14 @@ venues:
             meaning: That one is about the almond trees.
   arco-da-vila:
     name: Arco da Vila
-    scenario: museum
     kind: Monument
+    scenario: outdoor_sight
     position: [37.0147, -7.9348]
     matchRadiusM: 40
     note: >-
-      This neoclassical gate leads into the old town, with storks nesting on top. Cars share the passage, so
-      keep to the side as you look for the Moorish arch within. Ask at the tourist office next door whether
-      you can go up.
+      This neoclassical gate leads into the old town, with storks nesting on top. Cars share the passage, so keep to the side as you look
+      for the Moorish arch within. Ask at the tourist office next door whether you can go up.
     phrases:
-      storks-stay-all-year:
-        target: As cegonhas ficam cá todo o ano?
-        english: Do the storks stay all year?
-        responses:
-          - target: Muitas já não migram.
-            meaning: Many no longer migrate.
-          - target: Sim, as crias nascem na primavera.
-            meaning: Yes, the chicks hatch in spring.
       where-arab-gateway:
         target: Onde está a porta árabe?
         english: Where’s the Arab gateway?
@@ -206,7 +208,17 @@ venues:
             meaning: Ask at the tourist office next door.
           - target: Costuma haver, veja o cartaz.
             meaning: There usually is; see the poster.
+      storks-stay-all-year:
+        isSmallTalk: true
+        target: As cegonhas ficam cá todo o ano?
+        english: Do the storks stay all year?
+        responses:
+          - target: Muitas já não migram.
+            meaning: Many no longer migrate.
+          - target: Sim, as crias nascem na primavera.
+            meaning: Yes, the chicks hatch in spring.
       which-saint-niche:
+        isSmallTalk: true
         target: Que santo está no nicho?
         english: Which saint is in the niche?
         responses:
@@ -216,13 +228,13 @@ venues:
             meaning: Faro’s patron.
   estacao:
     name: Estação de Faro
+    englishName: Faro Station
     scenario: train_station
     position: [37.0187, -7.9397]
     matchRadiusM: 120
     note: >-
-      Faro is the junction for Lisbon expresses and the slow Algarve line. Ask “É para Lagos?” or “É para
-      Tavira?” before boarding, as the regional trains look alike in both directions. Lisbon trains need a
-      reserved seat.
+      Faro is the junction for Lisbon expresses and the slow Algarve line. Ask “É para Lagos?” or “É para Tavira?” before boarding, as the
+      regional trains look alike in both directions. Lisbon trains need a reserved seat.
     phrases:
       stopping-train-tavira-lagos:
         target: Este regional vai para Tavira ou para Lagos?
@@ -258,14 +270,22 @@ venues:
             meaning: No, head for the markets.
   praia-de-faro:
     name: Praia de Faro
+    englishName: Faro Beach
     scenario: beach
     position: [37.0065, -7.9945]
     matchRadiusM: 600
     note: >-
-      Faro’s beach is a long sand spit beyond the airport, reached by a bridge. Locals call it “a Ilha”. Ask
-      for “o lado da ria” for the calm lagoon side, and follow the flags on the ocean side; the bus spares you
-      the summer queue for the bridge.
+      Faro’s beach is a long sand spit beyond the airport, reached by a bridge. Locals call it “a Ilha”. Ask for “o lado da ria” for the
+      calm lagoon side, and follow the flags on the ocean side; the bus spares you the summer queue for the bridge.
     phrases:
+      boat-back-town:
+        target: Há barco de volta para a cidade?
+        english: Is there a boat back to town?
+        responses:
+          - target: No verão, sai do cais da ria.
+            meaning: In summer, from the lagoon pier.
+          - target: Agora só o autocarro.
+            meaning: Only the bus now.
       water-warmer-lagoon-side:
         target: Do lado da ria a água é mais quente?
         english: Is the water warmer on the lagoon side?
@@ -282,15 +302,8 @@ venues:
             meaning: In August, definitely.
           - target: Hoje há lugar na ilha.
             meaning: There’s room on the island today.
-      boat-back-town:
-        target: Há barco de volta para a cidade?
-        english: Is there a boat back to town?
-        responses:
-          - target: No verão, sai do cais da ria.
-            meaning: In summer, from the lagoon pier.
-          - target: Agora só o autocarro.
-            meaning: Only the bus now.
       what-people-gathering-low:
+        isSmallTalk: true
         target: O que apanham na maré baixa?
         english: What are people gathering at low tide?
         responses:
@@ -300,12 +313,13 @@ venues:
             meaning: Clams, but the beds are privately owned.
   ilha-deserta:
     name: Ilha Deserta
+    englishName: Deserta Island
     scenario: beach
     position: [36.966, -7.874]
     matchRadiusM: 600
     note: >-
-      Barreta island is a sandbar with one restaurant and almost no shade. It is reached only by boat, so know
-      your return time before you walk off.
+      Barreta island is a sandbar with one restaurant and almost no shade. It is reached only by boat, so know your return time before you
+      walk off.
     phrases:
       when-last-boat-leave:
         target: A que horas sai o último barco da ilha?
@@ -341,13 +355,14 @@ venues:
             meaning: Go to the lifeguarded area.
   porta-nova:
     name: Cais da Porta Nova
-    scenario: metro_bus
+    englishName: Porta Nova Pier
     kind: Ferry Pier
+    scenario: boat_cable_car
     position: [37.0125, -7.9368]
     matchRadiusM: 80
     note: >-
-      Boats for the Ria Formosa islands leave from this pier below the old walls. Several companies share it,
-      so check whose boat your ticket is for.
+      Boats for the Ria Formosa islands leave from this pier below the old walls. Several companies share it, so check whose boat your
+      ticket is for.
     phrases:
       boat-farol-deserta:
         target: Este barco vai para o Farol ou para a Deserta?
@@ -383,14 +398,14 @@ venues:
             meaning: There are more boats from Olhão.
   milreu:
     name: Ruínas Romanas de Milreu
-    scenario: museum
+    englishName: Milreu Roman Ruins
     kind: Roman Ruins
+    scenario: museum
     position: [37.0953, -7.904]
     matchRadiusM: 150
     note: >-
-      This Roman villa at Estoi is known for its mosaics of plump fish. Ask at the desk for the plan and for
-      “os mosaicos dos peixes”, and keep off the ancient floors. Check the bus back to Faro before you start
-      round.
+      This Roman villa at Estoi is known for its mosaics of plump fish. Ask at the desk for the plan and for “os mosaicos dos peixes”, and
+      keep off the ancient floors. Check the bus back to Faro before you start round.
     phrases:
       where-fish-mosaics:
         target: Onde estão os mosaicos dos peixes?
@@ -400,14 +415,6 @@ venues:
             meaning: In the baths and round the temple.
           - target: Veja dentro do tanque pequeno.
             meaning: Look inside the small pool.
-      why-fish-so-fat:
-        target: Porque é que os peixes são tão gordos?
-        english: Why are the fish so fat?
-        responses:
-          - target: Debaixo de água pareciam normais.
-            meaning: Under water they looked normal.
-          - target: Diz-se que é um truque de ótica.
-            meaning: It’s said to be an optical trick.
       go-into-house-round:
         target: Pode-se entrar na casa com torres redondas?
         english: Can we go into the house with round turrets?
@@ -416,7 +423,17 @@ venues:
             meaning: Yes, it has ruins underneath.
           - target: Hoje está trancada.
             meaning: It’s locked today.
+      why-fish-so-fat:
+        isSmallTalk: true
+        target: Porque é que os peixes são tão gordos?
+        english: Why are the fish so fat?
+        responses:
+          - target: Debaixo de água pareciam normais.
+            meaning: Under water they looked normal.
+          - target: Diz-se que é um truque de ótica.
+            meaning: It’s said to be an optical trick.
       did-temple-become-church:
+        isSmallTalk: true
         target: O templo passou a ser igreja?
         english: Did the temple become a church?
         responses:
@@ -426,12 +443,12 @@ venues:
             meaning: Yes, and later there was an Islamic cemetery.
   palacio-de-estoi:
     name: Pousada Palácio de Estoi
+    englishName: Estoi Palace
     scenario: hotel
     position: [37.0967, -7.8955]
     matchRadiusM: 130
     note: >-
-      This pink rococo-style palace north of Faro is now a hotel. Ask at reception before looking round the
-      salons and tiled gardens.
+      This pink rococo-style palace north of Faro is now a hotel. Ask at reception before looking round the salons and tiled gardens.
     phrases:
       may-see-salons-without:
         target: Podemos ver os salões sem ficar no hotel?
@@ -467,14 +484,14 @@ venues:
             meaning: Yes, but check they’re open today.
   mercado:
     name: Mercado Municipal de Faro
-    scenario: supermarket
+    englishName: Faro Market
     kind: Market
+    scenario: market
     position: [37.0206, -7.929]
     matchRadiusM: 80
     note: >-
-      Faro’s covered market is where residents buy their fish and fruit. Ask “Posso provar?” before choosing
-      figs or almonds, and look for “alfarroba”, carob. At the fish counters, say how many you are feeding and
-      let them pick.
+      Faro’s covered market is where residents buy their fish and fruit. Ask “Posso provar?” before choosing figs or almonds, and look for
+      “alfarroba”, carob. At the fish counters, say how many you are feeding and let them pick.
     phrases:
       these-clams-from-ria:
         target: Estas amêijoas são da Ria Formosa?

@@ -5,13 +5,14 @@ radiusKm: 16
 venues:
   mercado-dos-lavradores:
     name: Mercado dos Lavradores
-    scenario: supermarket
+    englishName: Farmers’ Market
     kind: Market
+    scenario: market
     position: [32.6487, -16.9038]
     matchRadiusM: 70
     note: >-
-      Funchal’s market has flowers at the door, fruit around the courtyard and fish at the back. Exotic fruit
-      can be very expensive, so ask the total before it goes in the bag.
+      Funchal’s market has flowers at the door, fruit around the courtyard and fish at the back. Exotic fruit can be very expensive, so ask
+      the total before it goes in the bag.
     phrases:
       weigh-first-tell-total:
         target: Pese primeiro e diga-me o total, por favor.
@@ -47,13 +48,13 @@ venues:
             meaning: It’s ugly, but it’s good!
   teleferico:
     name: Teleférico do Funchal
-    scenario: metro_bus
+    englishName: Funchal Cable Car
     kind: Cable Car
+    scenario: boat_cable_car
     position: [32.6473, -16.9016]
     matchRadiusM: 90
     note: >-
-      The cable car rises from the old town seafront to Monte. Decide how you are coming down before buying a
-      return.
+      The cable car rises from the old town seafront to Monte. Decide how you are coming down before buying a return.
     phrases:
       one-way-coming-down:
         target: Só ida, vamos descer nos carros de cesto.
@@ -89,14 +90,14 @@ venues:
             meaning: There are three ships today; it’ll be slow.
   carreiros-do-monte:
     name: Carreiros do Monte
-    scenario: taxi
+    englishName: Monte Toboggans
     kind: Toboggan
+    scenario: attraction
     position: [32.6759, -16.9031]
     matchRadiusM: 70
     note: >-
-      Men in straw boaters steer wicker toboggans down the road from below Monte church. Pay at the booth
-      first, then let the “carreiros” seat you, and keep your hands inside. The run ends at Livramento, well
-      above the centre, so ask the fare before taking a taxi on.
+      Men in straw boaters steer wicker toboggans down the road from below Monte church. Pay at the booth first, then let the “carreiros”
+      seat you, and keep your hands inside. The run ends at Livramento, well above the centre, so ask the fare before taking a taxi on.
     phrases:
       will-three-fit-one:
         target: Cabemos os três no mesmo carro de cesto?
@@ -106,14 +107,6 @@ venues:
             meaning: Yes, in the wider one.
           - target: É melhor irem em dois carros.
             meaning: Better take two toboggans.
-      how-brake:
-        target: Como é que travam?
-        english: How do you brake?
-        responses:
-          - target: Com a sola das botas.
-            meaning: With the soles of our boots.
-          - target: Não se preocupe, mãos lá dentro.
-            meaning: Don’t worry; hands inside.
       how-get-centre-from:
         target: Do Livramento, como chego ao centro?
         english: How do I get to the centre from Livramento?
@@ -130,16 +123,25 @@ venues:
             meaning: We’ll go gently.
           - target: Parece mais rápido do que é.
             meaning: It feels faster than it is.
+      how-brake:
+        isSmallTalk: true
+        target: Como é que travam?
+        english: How do you brake?
+        responses:
+          - target: Com a sola das botas.
+            meaning: With the soles of our boots.
+          - target: Não se preocupe, mãos lá dentro.
+            meaning: Don’t worry; hands inside.
   monte-palace:
     name: Monte Palace Madeira
-    scenario: museum
+    englishName: Monte Palace Tropical Garden
     kind: Garden
+    scenario: outdoor_sight
     position: [32.6745, -16.9015]
     matchRadiusM: 170
     note: >-
-      This steep tropical garden mixes tile panels, oriental pavilions and a lake below a former hotel. The
-      cobbled paths lead downhill, so ask at the entrance about the “carrinho”, the buggy back up. Take a map
-      and check which exit is nearest the toboggans.
+      This steep tropical garden mixes tile panels, oriental pavilions and a lake below a former hotel. The cobbled paths lead downhill, so
+      ask at the entrance about the “carrinho”, the buggy back up. Take a map and check which exit is nearest the toboggans.
     phrases:
       buggy-back-up:
         target: Há um carrinho para voltar a subir?
@@ -175,15 +177,23 @@ venues:
             meaning: Look on the map; it’s this one.
   igreja-do-monte:
     name: Igreja de Nossa Senhora do Monte
-    scenario: museum
+    englishName: Church of Our Lady of Monte
     kind: Church
+    scenario: place_of_worship
     position: [32.6764, -16.9025]
     matchRadiusM: 45
     note: >-
-      Madeira’s patron is honoured in this twin-towered church at the top of a long stair. Give way to
-      pilgrims, some of whom climb it on their knees. Ask for “o túmulo do imperador” to find the last
-      Austrian emperor, and keep quiet at his chapel.
+      Madeira’s patron is honoured in this twin-towered church at the top of a long stair. Give way to pilgrims, some of whom climb it on
+      their knees. Ask for “o túmulo do imperador” to find the last Austrian emperor, and keep quiet at his chapel.
     phrases:
+      go-terrace-between-towers:
+        target: Pode-se ir ao terraço entre as torres?
+        english: Can we go to the terrace between the towers?
+        responses:
+          - target: Pode, com um donativo.
+            meaning: Yes, for a donation.
+          - target: Hoje não há quem abra.
+            meaning: There’s nobody to open it today.
       where-emperor-charles-austria:
         target: Onde está o imperador Carlos da Áustria?
         english: Where is Emperor Charles of Austria?
@@ -193,6 +203,7 @@ venues:
           - target: Ali, onde estão as fitas.
             meaning: There, where the ribbons are.
       people-climb-steps-their:
+        isSmallTalk: true
         target: Há quem suba a escadaria de joelhos?
         english: Do people climb the steps on their knees?
         responses:
@@ -200,15 +211,8 @@ venues:
             meaning: Yes, to fulfil vows.
           - target: Na festa, a quinze de agosto.
             meaning: At the feast on the fifteenth of August.
-      go-terrace-between-towers:
-        target: Pode-se ir ao terraço entre as torres?
-        english: Can we go to the terrace between the towers?
-        responses:
-          - target: Pode, com um donativo.
-            meaning: Yes, for a donation.
-          - target: Hoje não há quem abra.
-            meaning: There’s nobody to open it today.
       tiny-statue-patron-saint:
+        isSmallTalk: true
         target: A imagem da padroeira é aquela pequenina?
         english: Is that tiny statue the patron saint?
         responses:
@@ -218,14 +222,14 @@ venues:
             meaning: She’s small, but much loved.
   jardim-botanico:
     name: Jardim Botânico da Madeira
-    scenario: museum
+    englishName: Madeira Botanical Garden
     kind: Garden
+    scenario: outdoor_sight
     position: [32.6622, -16.8955]
     matchRadiusM: 220
     note: >-
-      The botanical garden steps down a hillside above Funchal. Start at the top, and ask for “o miradouro” to
-      look down on the patterned beds. If you came by cable car, check the last return before you wander
-      downhill.
+      The botanical garden steps down a hillside above Funchal. Start at the top, and ask for “o miradouro” to look down on the patterned
+      beds. If you came by cable car, check the last return before you wander downhill.
     phrases:
       where-see-carpet-plants:
         target: De onde se vê o tapete de plantas?
@@ -235,22 +239,6 @@ venues:
             meaning: From the terrace further down.
           - target: Siga as placas dos jardins coreografados.
             meaning: Follow the signs for the choreographed gardens.
-      which-plants-grow-only:
-        target: Quais são as plantas que só existem na Madeira?
-        english: Which plants grow only in Madeira?
-        responses:
-          - target: Estão na zona das endémicas.
-            meaning: They’re in the endemic section.
-          - target: Este gerânio, por exemplo.
-            meaning: This geranium, for example.
-      dragon-tree:
-        target: Isto é um dragoeiro?
-        english: Is this a dragon tree?
-        responses:
-          - target: É, a seiva fica vermelha.
-            meaning: Yes, its sap turns red.
-          - target: Não, é aquele mais largo.
-            meaning: No, it’s that broader one.
       town-bus-pass-lower:
         target: O autocarro para a cidade passa na saída de baixo?
         english: Does the town bus pass the lower exit?
@@ -259,15 +247,32 @@ venues:
             meaning: It passes nearby.
           - target: É mais fácil na entrada principal.
             meaning: It’s easier at the main entrance.
+      which-plants-grow-only:
+        isSmallTalk: true
+        target: Quais são as plantas que só existem na Madeira?
+        english: Which plants grow only in Madeira?
+        responses:
+          - target: Estão na zona das endémicas.
+            meaning: They’re in the endemic section.
+          - target: Este gerânio, por exemplo.
+            meaning: This geranium, for example.
+      dragon-tree:
+        isSmallTalk: true
+        target: Isto é um dragoeiro?
+        english: Is this a dragon tree?
+        responses:
+          - target: É, a seiva fica vermelha.
+            meaning: Yes, its sap turns red.
+          - target: Não, é aquele mais largo.
+            meaning: No, it’s that broader one.
   blandys:
     name: Blandy’s Wine Lodge
     scenario: winery
     position: [32.6478, -16.9108]
     matchRadiusM: 60
     note: >-
-      The Blandy family has shipped Madeira since 1811, and ages it in warm lofts on Avenida Arriaga. Ask at
-      the desk for the next tour in English, or for “uma prova” if you only want to taste. Work from dry
-      Sercial up to rich Malmsey.
+      The Blandy family has shipped Madeira since 1811, and ages it in warm lofts on Avenida Arriaga. Ask at the desk for the next tour in
+      English, or for “uma prova” if you only want to taste. Work from dry Sercial up to rich Malmsey.
     phrases:
       taste-from-sercial-through:
         target: Posso provar as várias castas, do Sercial à Malvasia?
@@ -277,14 +282,6 @@ venues:
             meaning: Yes, from dry to sweet.
           - target: De cinco ou de dez anos?
             meaning: Five or ten years old?
-      why-aged-loft-not:
-        target: Porque envelhece no sótão e não na cave?
-        english: Why is it aged in the loft and not the cellar?
-        responses:
-          - target: O Madeira precisa de calor.
-            meaning: Madeira needs warmth.
-          - target: É o método de canteiro.
-            meaning: It’s the canteiro method.
       bottle-from-year-was:
         target: Tem uma garrafa do ano em que nasci?
         english: Do you have a bottle from the year I was born?
@@ -301,15 +298,23 @@ venues:
             meaning: When is your flight?
           - target: Para hoje já não dá tempo.
             meaning: There isn’t time for today.
+      why-aged-loft-not:
+        isSmallTalk: true
+        target: Porque envelhece no sótão e não na cave?
+        english: Why is it aged in the loft and not the cellar?
+        responses:
+          - target: O Madeira precisa de calor.
+            meaning: Madeira needs warmth.
+          - target: É o método de canteiro.
+            meaning: It’s the canteiro method.
   doliveiras:
     name: Pereira d’Oliveira
     scenario: winery
     position: [32.6503, -16.9073]
     matchRadiusM: 50
     note: >-
-      This family firm keeps remarkable stocks of old Madeira in a seventeenth-century building. Take a seat
-      at a barrel table and say “seco” or “doce” to show your taste. Ask the price before trying an old
-      vintage, and save the honey cake for the sweet wines.
+      This family firm keeps remarkable stocks of old Madeira in a seventeenth-century building. Take a seat at a barrel table and say
+      “seco” or “doce” to show your taste. Ask the price before trying an old vintage, and save the honey cake for the sweet wines.
     phrases:
       what-oldest-vintage-madeira:
         target: Qual é a frasqueira mais antiga à venda?
@@ -345,22 +350,15 @@ venues:
             meaning: Yes, and with cheese.
   se-do-funchal:
     name: Sé do Funchal
-    scenario: museum
+    englishName: Funchal Cathedral
     kind: Cathedral
+    scenario: place_of_worship
     position: [32.6482, -16.9083]
     matchRadiusM: 50
     note: >-
-      The cathedral was finished in the early sixteenth century with wealth from sugar. Look up at the
-      Moorish-style ceiling, and avoid service times.
+      The cathedral was finished in the early sixteenth century with wealth from sugar. Look up at the Moorish-style ceiling, and avoid
+      service times.
     phrases:
-      ceiling-made-island-cedar:
-        target: O teto é de cedro da ilha?
-        english: Is the ceiling made of island cedar?
-        responses:
-          - target: É, em estilo mudéjar.
-            meaning: Yes, in the Mudéjar style.
-          - target: É, e foi restaurado há pouco.
-            meaning: Yes, and it was recently restored.
       may-go-closer-choir:
         target: Posso aproximar-me das cadeiras do coro?
         english: May I go closer to the choir stalls?
@@ -385,14 +383,23 @@ venues:
             meaning: In the Sacred Art Museum.
           - target: Não está cá, mas é perto.
             meaning: It isn’t here, but it’s close by.
+      ceiling-made-island-cedar:
+        isSmallTalk: true
+        target: O teto é de cedro da ilha?
+        english: Is the ceiling made of island cedar?
+        responses:
+          - target: É, em estilo mudéjar.
+            meaning: Yes, in the Mudéjar style.
+          - target: É, e foi restaurado há pouco.
+            meaning: Yes, and it was recently restored.
   reids:
     name: Reid’s Palace
     scenario: hotel
     position: [32.6407, -16.924]
     matchRadiusM: 130
     note: >-
-      Reid’s has stood in clifftop gardens since 1891, and Churchill stayed here. Afternoon tea on the
-      terrace needs a booking and smart clothes.
+      Reid’s has stood in clifftop gardens since 1891, and Churchill stayed here. Afternoon tea on the terrace needs a booking and smart
+      clothes.
     phrases:
       table-afternoon-tea-terrace:
         target: Há mesa para o chá da tarde na varanda?
@@ -410,14 +417,6 @@ venues:
             meaning: We ask you to wear trousers.
           - target: Roupa de praia, não.
             meaning: No beachwear.
-      where-did-churchill-go:
-        target: Onde é que Churchill ia pintar?
-        english: Where did Churchill go to paint?
-        responses:
-          - target: A Câmara de Lobos.
-            meaning: To Câmara de Lobos.
-          - target: À baía dos pescadores, chamo um táxi?
-            meaning: The fishing bay; shall I call a taxi?
       lift-go-down-sea:
         target: O elevador desce até ao mar?
         english: Does the lift go down to the sea?
@@ -426,24 +425,25 @@ venues:
             meaning: Yes, to the bathing platform.
           - target: Hoje o acesso está fechado por causa da ondulação.
             meaning: Access is closed today because of the swell.
+      where-did-churchill-go:
+        isSmallTalk: true
+        target: Onde é que Churchill ia pintar?
+        english: Where did Churchill go to paint?
+        responses:
+          - target: A Câmara de Lobos.
+            meaning: To Câmara de Lobos.
+          - target: À baía dos pescadores, chamo um táxi?
+            meaning: The fishing bay; shall I call a taxi?
   museu-cr7:
     name: Museu CR7
+    englishName: CR7 Museum
     scenario: museum
     position: [32.6443, -16.9139]
     matchRadiusM: 60
     note: >-
-      Cristiano Ronaldo’s trophies are displayed by the harbour in his home town. Ask for “o museu do
-      Ronaldo”. Take turns for a photograph with the statue outside, and expect a wait when cruise ships are
-      in; the trophies stay behind glass.
+      Cristiano Ronaldo’s trophies are displayed by the harbour in his home town. Ask for “o museu do Ronaldo”. Take turns for a photograph
+      with the statue outside, and expect a wait when cruise ships are in; the trophies stay behind glass.
     phrases:
-      ballon-trophies-real-ones:
-        target: As Bolas de Ouro são as verdadeiras?
-        english: Are the Ballon d’Or trophies the real ones?
-        responses:
-          - target: Há originais e réplicas.
-            meaning: There are originals and replicas.
-          - target: Veja a legenda de cada uma.
-            meaning: Check each one’s label.
       number-seven-shirt-child:
         target: Tem a camisola número sete em tamanho de criança?
         english: Do you have the number seven shirt in a child’s size?
@@ -452,14 +452,6 @@ venues:
             meaning: For what age?
           - target: A da seleção está esgotada.
             meaning: The national team one is sold out.
-      which-neighbourhood-did-ronaldo:
-        target: Em que bairro cresceu o Ronaldo?
-        english: Which neighbourhood did Ronaldo grow up in?
-        responses:
-          - target: Em Santo António, lá em cima.
-            meaning: Santo António, up the hill.
-          - target: Na Quinta Falcão, mas a casa já não existe.
-            meaning: Quinta Falcão, but the house has gone.
       where-first-cup-he:
         target: Onde está a primeira taça que ganhou?
         english: Where’s the first cup he won?
@@ -468,15 +460,32 @@ venues:
             meaning: In the Andorinha club case.
           - target: Logo no começo, é pequenina.
             meaning: Right at the start; it’s tiny.
+      ballon-trophies-real-ones:
+        isSmallTalk: true
+        target: As Bolas de Ouro são as verdadeiras?
+        english: Are the Ballon d’Or trophies the real ones?
+        responses:
+          - target: Há originais e réplicas.
+            meaning: There are originals and replicas.
+          - target: Veja a legenda de cada uma.
+            meaning: Check each one’s label.
+      which-neighbourhood-did-ronaldo:
+        isSmallTalk: true
+        target: Em que bairro cresceu o Ronaldo?
+        english: Which neighbourhood did Ronaldo grow up in?
+        responses:
+          - target: Em Santo António, lá em cima.
+            meaning: Santo António, up the hill.
+          - target: Na Quinta Falcão, mas a casa já não existe.
+            meaning: Quinta Falcão, but the house has gone.
   fabrica-santo-antonio:
     name: Fábrica Santo António
     scenario: bakery
     position: [32.6497, -16.9062]
     matchRadiusM: 50
     note: >-
-      This biscuit factory has kept its wooden shop counter since 1893. Wait your turn and ask for “bolo de
-      mel”, or for “broas” if you prefer biscuits. The molasses cake keeps well, and is broken by hand rather
-      than cut.
+      This biscuit factory has kept its wooden shop counter since 1893. Wait your turn and ask for “bolo de mel”, or for “broas” if you
+      prefer biscuits. The molasses cake keeps well, and is broken by hand rather than cut.
     phrases:
       one-small-honey-cakes:
         target: Um bolo de mel dos pequenos.
@@ -512,12 +521,13 @@ venues:
             meaning: They’re already in packets; take your pick.
   aeroporto:
     name: Aeroporto da Madeira
+    englishName: Madeira Airport
     scenario: airport
     position: [32.6942, -16.778]
     matchRadiusM: 1200
     note: >-
-      Madeira’s runway extends over the sea on pillars, east of Funchal. Crosswinds sometimes divert flights,
-      so keep medicines and a change of clothes in your hand luggage.
+      Madeira’s runway extends over the sea on pillars, east of Funchal. Crosswinds sometimes divert flights, so keep medicines and a change
+      of clothes in your hand luggage.
     phrases:
       planes-landing-wind:
         target: Os aviões estão a aterrar com este vento?
@@ -553,13 +563,13 @@ venues:
             meaning: Check the destination country’s rules.
   cabo-girao:
     name: Cabo Girão
-    scenario: museum
     kind: Viewpoint
+    scenario: outdoor_sight
     position: [32.6566, -17.0045]
     matchRadiusM: 150
     note: >-
-      A glass platform juts from one of Europe’s highest sea cliffs, west of Funchal. Cloud comes and goes
-      quickly, so check the view before paying.
+      A glass platform juts from one of Europe’s highest sea cliffs, west of Funchal. Cloud comes and goes quickly, so check the view before
+      paying.
     phrases:
       see-anything-all-clouded:
         target: Vê-se alguma coisa ou está tudo tapado?
@@ -569,14 +579,6 @@ venues:
             meaning: It’s just cleared; make the most of it.
           - target: Está tudo branco, espere um pouco.
             meaning: It’s all white; wait a bit.
-      how-high-glass-floor:
-        target: A que altura está o chão de vidro?
-        english: How high is the glass floor?
-        responses:
-          - target: A quinhentos e oitenta metros.
-            meaning: Five hundred and eighty metres.
-          - target: Quase seiscentos, não olhe para baixo!
-            meaning: Nearly six hundred; don’t look down!
       see-view-without-stepping:
         target: Dá para ver a paisagem sem pisar o vidro?
         english: Can I see the view without stepping on the glass?
@@ -585,7 +587,17 @@ venues:
             meaning: Yes, from the side.
           - target: Fique na parte de pedra.
             meaning: Stay on the stone part.
+      how-high-glass-floor:
+        isSmallTalk: true
+        target: A que altura está o chão de vidro?
+        english: How high is the glass floor?
+        responses:
+          - target: A quinhentos e oitenta metros.
+            meaning: Five hundred and eighty metres.
+          - target: Quase seiscentos, não olhe para baixo!
+            meaning: Nearly six hundred; don’t look down!
       how-people-reach-those:
+        isSmallTalk: true
         target: Como chegam àqueles campos lá em baixo?
         english: How do people reach those fields down there?
         responses:
@@ -595,38 +607,14 @@ venues:
             meaning: In the old days, only by boat.
   quinta-das-cruzes:
     name: Museu Quinta das Cruzes
+    englishName: Quinta das Cruzes Museum
     scenario: museum
     position: [32.6508, -16.914]
     matchRadiusM: 60
     note: >-
-      This manor above the centre is linked with Zarco, Madeira’s first captain. Ask for the “caixa de açúcar”
-      furniture, named after sugar crates, and do not lean on it. Leave time for the Manueline windows
-      standing in the garden.
+      This manor above the centre is linked with Zarco, Madeira’s first captain. Ask for the “caixa de açúcar” furniture, named after sugar
+      crates, and do not lean on it. Leave time for the Manueline windows standing in the garden.
     phrases:
-      did-zarco-live-house:
-        target: Zarco viveu nesta casa?
-        english: Did Zarco live in this house?
-        responses:
-          - target: Diz-se que viveu neste lugar.
-            meaning: He’s said to have lived on this spot.
-          - target: A casa mudou muito desde então.
-            meaning: The house has changed a lot since then.
-      which-sugar-crate-furniture:
-        target: Quais são os móveis de caixa de açúcar?
-        english: Which is the sugar-crate furniture?
-        responses:
-          - target: Os armários do piso de baixo.
-            meaning: The cupboards downstairs.
-          - target: Estes, de madeira do Brasil.
-            meaning: These, made of wood from Brazil.
-      where-garden-manueline-windows:
-        target: De onde vêm as janelas manuelinas do jardim?
-        english: Where are the garden’s Manueline windows from?
-        responses:
-          - target: De um edifício demolido.
-            meaning: From a demolished building.
-          - target: Vieram de edifícios antigos da cidade.
-            meaning: They came from old buildings in the town.
       orchids-bloom:
         target: As orquídeas estão em flor?
         english: Are the orchids in bloom?
@@ -635,14 +623,40 @@ venues:
             meaning: Some, at the end of the garden.
           - target: Há mais no fim do inverno.
             meaning: There are more in late winter.
+      which-sugar-crate-furniture:
+        target: Quais são os móveis de caixa de açúcar?
+        english: Which is the sugar-crate furniture?
+        responses:
+          - target: Os armários do piso de baixo.
+            meaning: The cupboards downstairs.
+          - target: Estes, de madeira do Brasil.
+            meaning: These, made of wood from Brazil.
+      did-zarco-live-house:
+        isSmallTalk: true
+        target: Zarco viveu nesta casa?
+        english: Did Zarco live in this house?
+        responses:
+          - target: Diz-se que viveu neste lugar.
+            meaning: He’s said to have lived on this spot.
+          - target: A casa mudou muito desde então.
+            meaning: The house has changed a lot since then.
+      where-garden-manueline-windows:
+        isSmallTalk: true
+        target: De onde vêm as janelas manuelinas do jardim?
+        english: Where are the garden’s Manueline windows from?
+        responses:
+          - target: De um edifício demolido.
+            meaning: From a demolished building.
+          - target: Vieram de edifícios antigos da cidade.
+            meaning: They came from old buildings in the town.
   praia-formosa:
     name: Praia Formosa
+    englishName: Formosa Beach
     scenario: beach
     position: [32.641, -16.953]
     matchRadiusM: 450
     note: >-
-      Funchal’s largest public beach is mostly big pebbles, with patches of dark sand. The shore shelves
-      steeply, and water shoes help.
+      Funchal’s largest public beach is mostly big pebbles, with patches of dark sand. The shore shelves steeply, and water shoes help.
     phrases:
       where-black-sand-instead:
         target: Onde há areia preta em vez de calhau?
@@ -682,18 +696,9 @@ venues:
     position: [32.6477, -16.9093]
     matchRadiusM: 40
     note: >-
-      This café opened in 1841, and a writer called it the corner of the world because every traveller passed
-      it. Wait to be shown to a wicker chair, or ask for “a varanda” upstairs. In Madeira a large white coffee
-      is “uma chinesa”.
+      This café opened in 1841, and a writer called it the corner of the world because every traveller passed it. Wait to be shown to a
+      wicker chair, or ask for “a varanda” upstairs. In Madeira a large white coffee is “uma chinesa”.
     phrases:
-      why-called-corner-world:
-        target: Porque lhe chamam a esquina do mundo?
-        english: Why is it called the corner of the world?
-        responses:
-          - target: Todos os viajantes passavam aqui.
-            meaning: Every traveller passed by here.
-          - target: Foi o escritor Ferreira de Castro que lhe deu esse nome.
-            meaning: The writer Ferreira de Castro called it that.
       milky-coffee-madeiran-cheese:
         target: Uma chinesa e uma queijada da Madeira.
         english: A milky coffee and a Madeiran cheese tart.
@@ -718,32 +723,25 @@ venues:
             meaning: Regional, with orange and honey.
           - target: Faço à pescador, mas é forte.
             meaning: I can do the fisherman’s, but it’s strong.
+      why-called-corner-world:
+        isSmallTalk: true
+        target: Porque lhe chamam a esquina do mundo?
+        english: Why is it called the corner of the world?
+        responses:
+          - target: Todos os viajantes passavam aqui.
+            meaning: Every traveller passed by here.
+          - target: Foi o escritor Ferreira de Castro que lhe deu esse nome.
+            meaning: The writer Ferreira de Castro called it that.
   arte-sacra:
     name: Museu de Arte Sacra do Funchal
+    englishName: Funchal Sacred Art Museum
     scenario: museum
     position: [32.6497, -16.9083]
     matchRadiusM: 40
     note: >-
-      The former bishop’s palace holds Flemish paintings bought with Madeira’s sugar. Go round to Rua do
-      Bispo, as the arcade on the main square is not the entrance. Ask for “a pintura flamenga” first, and
-      check whether the tower is open.
+      The former bishop’s palace holds Flemish paintings bought with Madeira’s sugar. Go round to Rua do Bispo, as the arcade on the main
+      square is not the entrance. Ask for “a pintura flamenga” first, and check whether the tower is open.
     phrases:
-      why-so-much-flemish:
-        target: Porque há tanta pintura flamenga na ilha?
-        english: Why is there so much Flemish painting on the island?
-        responses:
-          - target: Era trocada por açúcar.
-            meaning: It was traded for sugar.
-          - target: Os comerciantes encomendavam-na na Flandres.
-            meaning: Merchants ordered it in Flanders.
-      who-kneeling-people-triptych:
-        target: Quem são as pessoas ajoelhadas no tríptico?
-        english: Who are the kneeling people in the triptych?
-        responses:
-          - target: A família que o pagou.
-            meaning: The family who paid for it.
-          - target: Os doadores, senhores do açúcar.
-            meaning: The donors, sugar lords.
       tower-tile-panel-visited:
         target: Pode-se visitar a torre com o painel de azulejos?
         english: Can the tower with the tile panel be visited?
@@ -752,7 +750,26 @@ venues:
             meaning: Yes, it looks over the harbour.
           - target: Hoje não é possível subir.
             meaning: You can’t go up today.
+      why-so-much-flemish:
+        isSmallTalk: true
+        target: Porque há tanta pintura flamenga na ilha?
+        english: Why is there so much Flemish painting on the island?
+        responses:
+          - target: Era trocada por açúcar.
+            meaning: It was traded for sugar.
+          - target: Os comerciantes encomendavam-na na Flandres.
+            meaning: Merchants ordered it in Flanders.
+      who-kneeling-people-triptych:
+        isSmallTalk: true
+        target: Quem são as pessoas ajoelhadas no tríptico?
+        english: Who are the kneeling people in the triptych?
+        responses:
+          - target: A família que o pagou.
+            meaning: The family who paid for it.
+          - target: Os doadores, senhores do açúcar.
+            meaning: The donors, sugar lords.
       how-did-they-bring:
+        isSmallTalk: true
         target: Como trouxeram quadros tão grandes?
         english: How did they bring such big paintings?
         responses:

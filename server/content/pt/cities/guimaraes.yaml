@@ -5,23 +5,15 @@ radiusKm: 14
 venues:
   castelo:
     name: Castelo de Guimarães
-    scenario: museum
+    englishName: Guimarães Castle
     kind: Castle
+    scenario: museum
     position: [41.4479, -8.2904]
     matchRadiusM: 70
     note: >-
-      Portugal thinks of this small granite castle as its birthplace. Ask for the “bilhete conjunto” if you
-      will also see the ducal palace below. Go in single file along the wall walk, and let people off the
-      keep’s wooden bridge before crossing.
+      Portugal thinks of this small granite castle as its birthplace. Ask for the “bilhete conjunto” if you will also see the ducal palace
+      below. Go in single file along the wall walk, and let people off the keep’s wooden bridge before crossing.
     phrases:
-      was-afonso-henriques-really:
-        target: Afonso Henriques nasceu mesmo aqui?
-        english: Was Afonso Henriques really born here?
-        responses:
-          - target: Em Guimarães, ninguém duvida!
-            meaning: In Guimarães, nobody doubts it!
-          - target: É a tradição, provas não há.
-            meaning: That’s the tradition; there’s no proof.
       enter-keep-by-bridge:
         target: Entra-se na torre de menagem pela ponte?
         english: Do you enter the keep by the bridge?
@@ -30,7 +22,17 @@ venues:
             meaning: Yes, from the wall.
           - target: Hoje a torre está fechada.
             meaning: The keep is closed today.
+      was-afonso-henriques-really:
+        isSmallTalk: true
+        target: Afonso Henriques nasceu mesmo aqui?
+        english: Was Afonso Henriques really born here?
+        responses:
+          - target: Em Guimarães, ninguém duvida!
+            meaning: In Guimarães, nobody doubts it!
+          - target: É a tradição, provas não há.
+            meaning: That’s the tradition; there’s no proof.
       who-was-countess-mumadona:
+        isSmallTalk: true
         target: Quem foi a condessa Mumadona?
         english: Who was Countess Mumadona?
         responses:
@@ -39,6 +41,7 @@ venues:
           - target: A fundadora da cidade.
             meaning: The town’s founder.
       baptismal-font-chapel:
+        isSmallTalk: true
         target: A pia onde batizaram o rei está naquela capela?
         english: Is the font where the king was baptised in that chapel?
         responses:
@@ -48,14 +51,14 @@ venues:
             meaning: Yes, on the way to the palace.
   paco-dos-duques:
     name: Paço dos Duques de Bragança
-    scenario: museum
+    englishName: Palace of the Dukes of Braganza
     kind: Palace
+    scenario: museum
     position: [41.4465, -8.291]
     matchRadiusM: 80
     note: >-
-      The first Duke of Bragança’s palace bristles with brick chimneys. Say at the desk whether you want the
-      castle too, as there is a joint ticket. The route is one-way; keep your hands and flash away from the
-      huge tapestries.
+      The first Duke of Bragança’s palace bristles with brick chimneys. Say at the desk whether you want the castle too, as there is a joint
+      ticket. The route is one-way; keep your hands and flash away from the huge tapestries.
     phrases:
       joint-ticket-castle:
         target: Há bilhete conjunto com o castelo?
@@ -66,6 +69,7 @@ venues:
           - target: Há, comece por aqui.
             meaning: Yes, start here.
       pastrana-tapestries-originals:
+        isSmallTalk: true
         target: As tapeçarias de Pastrana são as originais?
         english: Are the Pastrana tapestries the originals?
         responses:
@@ -74,6 +78,7 @@ venues:
           - target: Não, mas foram tecidas à mão.
             meaning: No, but they were woven by hand.
       ceiling-meant-upturned-ship:
+        isSmallTalk: true
         target: O teto imita um barco ao contrário?
         english: Is the ceiling meant to be an upturned ship?
         responses:
@@ -82,6 +87,7 @@ venues:
           - target: Sim, como o casco de uma nau.
             meaning: Yes, like a ship’s hull.
       how-many-chimneys-palace:
+        isSmallTalk: true
         target: Quantas chaminés tem o paço?
         english: How many chimneys does the palace have?
         responses:
@@ -91,13 +97,13 @@ venues:
             meaning: Lots; you get a good view of them from the castle.
   alberto-sampaio:
     name: Museu de Alberto Sampaio
+    englishName: Alberto Sampaio Museum
     scenario: museum
     position: [41.4426, -8.2922]
     matchRadiusM: 40
     note: >-
-      The museum occupies the cloister of the old collegiate church. Ask for “o loudel”, the padded tunic that
-      King João I wore at Aljubarrota in 1385. Its room is kept dim to protect the cloth, so do not use a
-      torch or flash.
+      The museum occupies the cloister of the old collegiate church. Ask for “o loudel”, the padded tunic that King João I wore at
+      Aljubarrota in 1385. Its room is kept dim to protect the cloth, so do not use a torch or flash.
     phrases:
       where-king-joao-battle:
         target: Onde está o loudel de Dom João?
@@ -107,14 +113,6 @@ venues:
             meaning: In the Aljubarrota room.
           - target: Lá em cima, com pouca luz.
             meaning: Upstairs, in low light.
-      was-silver-triptych-taken:
-        target: O tríptico de prata foi tirado aos castelhanos?
-        english: Was the silver triptych taken from the Castilians?
-        responses:
-          - target: É o que diz a lenda.
-            meaning: That’s what legend says.
-          - target: Terá sido oferta do rei.
-            meaning: It was probably the king’s gift.
       cloister-open-summer-nights:
         target: O claustro abre à noite no verão?
         english: Does the cloister open on summer nights?
@@ -123,7 +121,17 @@ venues:
             meaning: On certain dates, yes.
           - target: Este ano ainda não sabemos.
             meaning: We don’t know yet this year.
+      was-silver-triptych-taken:
+        isSmallTalk: true
+        target: O tríptico de prata foi tirado aos castelhanos?
+        english: Was the silver triptych taken from the Castilians?
+        responses:
+          - target: É o que diz a lenda.
+            meaning: That’s what legend says.
+          - target: Terá sido oferta do rei.
+            meaning: It was probably the king’s gift.
       did-these-frescoes-come:
+        isSmallTalk: true
         target: Estes frescos vieram de outras igrejas?
         english: Did these frescoes come from other churches?
         responses:
@@ -133,47 +141,15 @@ venues:
             meaning: From churches here in the north.
   oliveira:
     name: Igreja de Nossa Senhora da Oliveira
-    scenario: museum
+    englishName: Church of Our Lady of the Olive Tree
     kind: Church
+    scenario: place_of_worship
     position: [41.4429, -8.2925]
     matchRadiusM: 40
     note: >-
-      The town grew up around this church and its olive tree. Ask for “o Largo da Oliveira” if you are lost in
-      the lanes. The church is in daily use, so finish your drink on the square first and stay at the back
-      during Mass.
+      The town grew up around this church and its olive tree. Ask for “o Largo da Oliveira” if you are lost in the lanes. The church is in
+      daily use, so finish your drink on the square first and stay at the back during Mass.
     phrases:
-      what-legend-olive-tree:
-        target: Qual é a lenda da oliveira?
-        english: What’s the legend of the olive tree?
-        responses:
-          - target: Estava seca e voltou a dar folha.
-            meaning: It was dead and came into leaf again.
-          - target: Reverdeceu quando puseram a cruz.
-            meaning: It turned green when the cross was set up.
-      what-gothic-canopy-outside:
-        target: O que é aquele alpendre gótico lá fora?
-        english: What’s that Gothic canopy outside?
-        responses:
-          - target: O Padrão do Salado.
-            meaning: The Salado monument.
-          - target: Lembra uma batalha.
-            meaning: It commemorates a battle.
-      did-king-walk-here:
-        target: O rei veio cá a pé agradecer a vitória?
-        english: Did the king walk here to give thanks for victory?
-        responses:
-          - target: Veio, tinha feito a promessa.
-            meaning: He did; he had made a vow.
-          - target: Sim, e mandou refazer a igreja.
-            meaning: Yes, and had the church rebuilt.
-      when-lady-carried-procession:
-        target: Quando sai a Senhora em procissão?
-        english: When is Our Lady carried in procession?
-        responses:
-          - target: Em meados de agosto.
-            meaning: In mid-August.
-          - target: A data está no aviso da porta.
-            meaning: The date is on the door notice.
       visit-during-mass:
         target: A igreja está aberta ou está a haver missa?
         english: Is the church open, or is there a Mass on?
@@ -182,15 +158,51 @@ venues:
             meaning: It’s open, go right in.
           - target: A missa está a acabar. Espere um bocadinho.
             meaning: Mass is just ending. Wait a moment.
+      when-lady-carried-procession:
+        target: Quando sai a Senhora em procissão?
+        english: When is Our Lady carried in procession?
+        responses:
+          - target: Em meados de agosto.
+            meaning: In mid-August.
+          - target: A data está no aviso da porta.
+            meaning: The date is on the door notice.
+      what-legend-olive-tree:
+        isSmallTalk: true
+        target: Qual é a lenda da oliveira?
+        english: What’s the legend of the olive tree?
+        responses:
+          - target: Estava seca e voltou a dar folha.
+            meaning: It was dead and came into leaf again.
+          - target: Reverdeceu quando puseram a cruz.
+            meaning: It turned green when the cross was set up.
+      what-gothic-canopy-outside:
+        isSmallTalk: true
+        target: O que é aquele alpendre gótico lá fora?
+        english: What’s that Gothic canopy outside?
+        responses:
+          - target: O Padrão do Salado.
+            meaning: The Salado monument.
+          - target: Lembra uma batalha.
+            meaning: It commemorates a battle.
+      did-king-walk-here:
+        isSmallTalk: true
+        target: O rei veio cá a pé agradecer a vitória?
+        english: Did the king walk here to give thanks for victory?
+        responses:
+          - target: Veio, tinha feito a promessa.
+            meaning: He did; he had made a vow.
+          - target: Sim, e mandou refazer a igreja.
+            meaning: Yes, and had the church rebuilt.
   teleferico:
     name: Teleférico de Guimarães
-    scenario: metro_bus
+    englishName: Guimarães Cable Car
     kind: Cable Car
+    scenario: boat_cable_car
     position: [41.44, -8.2852]
     matchRadiusM: 120
     note: >-
-      The cable car climbs from the edge of the centre to the wooded Penha hill. Check the time of the last
-      descent, because the walk back is long.
+      The cable car climbs from the edge of the centre to the wooded Penha hill. Check the time of the last descent, because the walk back
+      is long.
     phrases:
       when-last-ride-down:
         target: A que horas é a última descida da Penha?
@@ -226,14 +238,14 @@ venues:
             meaning: Today it’s a relief.
   penha:
     name: Santuário da Penha
-    scenario: museum
+    englishName: Penha Sanctuary
     kind: Sanctuary
+    scenario: place_of_worship
     position: [41.4318, -8.2697]
     matchRadiusM: 300
     note: >-
-      An Art Deco granite church crowns the hill above Guimarães. Ask for “o miradouro” to find the view, and
-      wear shoes that grip, as the paths between the boulders are mossy. The grottoes are shrines, so picnic
-      at the tables instead.
+      An Art Deco granite church crowns the hill above Guimarães. Ask for “o miradouro” to find the view, and wear shoes that grip, as the
+      paths between the boulders are mossy. The grottoes are shrines, so picnic at the tables instead.
     phrases:
       where-path-between-boulders:
         target: Por onde se passa entre os penedos?
@@ -273,18 +285,17 @@ venues:
     position: [41.4429, -8.2768]
     matchRadiusM: 150
     note: >-
-      The monastery of Santa Marinha da Costa, on the slope of Penha, is now a hotel. Tell a taxi driver “a
-      Pousada da Costa”. If you are not staying, ask at reception to see the cloister and the tiled veranda,
-      and walk softly past the bedrooms.
+      The monastery of Santa Marinha da Costa, on the slope of Penha, is now a hotel. Tell a taxi driver “a Pousada da Costa”. If you are
+      not staying, ask at reception to see the cloister and the tiled veranda, and walk softly past the bedrooms.
     phrases:
-      was-room-monk-cell:
-        target: O meu quarto era uma cela de monge?
-        english: Was my room a monk’s cell?
+      easy-walk-down-old:
+        target: É fácil descer a pé até ao centro histórico?
+        english: Is it an easy walk down to the old town?
         responses:
-          - target: Era, agora com mais conforto.
-            meaning: It was, with more comfort now.
-          - target: Não, o seu é na ala moderna.
-            meaning: No, yours is in the modern wing.
+          - target: A descer, vinte minutos.
+            meaning: Twenty minutes going down.
+          - target: Sim, mas volte de táxi.
+            meaning: Yes, but come back by taxi.
       where-veranda-fountain:
         target: Onde fica a varanda com a fonte?
         english: Where’s the veranda with the fountain?
@@ -301,23 +312,23 @@ venues:
             meaning: It opens at Mass times.
           - target: É da paróquia, vou perguntar.
             meaning: It belongs to the parish; I’ll ask.
-      easy-walk-down-old:
-        target: É fácil descer a pé até ao centro histórico?
-        english: Is it an easy walk down to the old town?
+      was-room-monk-cell:
+        isSmallTalk: true
+        target: O meu quarto era uma cela de monge?
+        english: Was my room a monk’s cell?
         responses:
-          - target: A descer, vinte minutos.
-            meaning: Twenty minutes going down.
-          - target: Sim, mas volte de táxi.
-            meaning: Yes, but come back by taxi.
+          - target: Era, agora com mais conforto.
+            meaning: It was, with more comfort now.
+          - target: Não, o seu é na ala moderna.
+            meaning: No, yours is in the modern wing.
   casa-costinhas:
     name: Casa Costinhas
     scenario: pastelaria
     position: [41.4441, -8.2929]
     matchRadiusM: 40
     note: >-
-      This family shop on Rua de Santa Maria keeps the recipes of the nuns of Santa Clara. Ask for a “torta de
-      Guimarães”, a flaky half-moon, and a slice of “toucinho do céu”. Both are made with egg, almond and
-      squash, and one of each is plenty for two.
+      This family shop on Rua de Santa Maria keeps the recipes of the nuns of Santa Clara. Ask for a “torta de Guimarães”, a flaky
+      half-moon, and a slice of “toucinho do céu”. Both are made with egg, almond and squash, and one of each is plenty for two.
     phrases:
       guimaraes-torta:
         target: Uma torta de Guimarães, por favor.
@@ -336,6 +347,7 @@ venues:
           - target: Se não come porco, vou ver se leva banha.
             meaning: If you don’t eat pork, I’ll check whether it has lard.
       did-recipe-come-from:
+        isSmallTalk: true
         target: A receita veio das freiras?
         english: Did the recipe come from the nuns?
         responses:
@@ -344,6 +356,7 @@ venues:
           - target: Sim, e ficou na família.
             meaning: Yes, and it stayed in the family.
       how-get-these-layers:
+        isSmallTalk: true
         target: Como conseguem uma massa tão fina?
         english: How do you get the pastry so thin?
         responses:
@@ -353,22 +366,22 @@ venues:
             meaning: It’s years of practice.
   martins-sarmento:
     name: Museu Martins Sarmento
+    englishName: Martins Sarmento Museum
     scenario: museum
     position: [41.4428, -8.2967]
     matchRadiusM: 50
     note: >-
-      This old-fashioned archaeology museum spreads into a Gothic cloister. Speak to the desk first, as
-      someone may need to take you round. Ask here about visiting Briteiros, the hill fort where many of the
-      finds were dug up.
+      This old-fashioned archaeology museum spreads into a Gothic cloister. Speak to the desk first, as someone may need to take you round.
+      Ask here about visiting Briteiros, the hill fort where many of the finds were dug up.
     phrases:
-      these-pieces-come-from:
-        target: Estas peças vêm da Citânia de Briteiros?
-        english: Do these pieces come from the Briteiros hill fort?
+      accompanied-visit:
+        target: A visita ao museu é livre ou acompanhada?
+        english: Do I go round the museum alone or with someone?
         responses:
-          - target: A maior parte, sim.
-            meaning: Most of them do.
-          - target: Essas são de Sabroso.
-            meaning: Those are from Sabroso.
+          - target: Eu vou consigo. É só um momento.
+            meaning: I’ll go with you. Just a moment.
+          - target: Pode ir à vontade. Comece pelo claustro.
+            meaning: Go round as you like. Start with the cloister.
       where-granite-warriors:
         target: Onde estão os guerreiros de granito?
         english: Where are the granite warriors?
@@ -385,7 +398,17 @@ venues:
             meaning: The small one with oxen.
           - target: Está nesta vitrina.
             meaning: It’s in this case.
+      these-pieces-come-from:
+        isSmallTalk: true
+        target: Estas peças vêm da Citânia de Briteiros?
+        english: Do these pieces come from the Briteiros hill fort?
+        responses:
+          - target: A maior parte, sim.
+            meaning: Most of them do.
+          - target: Essas são de Sabroso.
+            meaning: Those are from Sabroso.
       was-sarmento-photographer-too:
+        isSmallTalk: true
         target: Sarmento também era fotógrafo?
         english: Was Sarmento a photographer too?
         responses:
@@ -393,24 +416,24 @@ venues:
             meaning: Yes, he photographed his digs.
           - target: Sim, dos primeiros no país.
             meaning: Yes, one of the country’s first.
-      accompanied-visit:
-        target: A visita ao museu é livre ou acompanhada?
-        english: Do I go round the museum alone or with someone?
-        responses:
-          - target: Eu vou consigo. É só um momento.
-            meaning: I’ll go with you. Just a moment.
-          - target: Pode ir à vontade. Comece pelo claustro.
-            meaning: Go round as you like. Start with the cloister.
   citania-de-briteiros:
     name: Citânia de Briteiros
-    scenario: museum
+    englishName: Briteiros Hill Fort
     kind: Ruins
+    scenario: museum
     position: [41.5275, -8.316]
     matchRadiusM: 400
     note: >-
-      Streets and round houses of an Iron Age town cover this hilltop north of Guimarães. The paving is rough,
-      so wear proper shoes.
+      Streets and round houses of an Iron Age town cover this hilltop north of Guimarães. The paving is rough, so wear proper shoes.
     phrases:
+      ticket-include-museum-village:
+        target: O bilhete inclui o museu da aldeia?
+        english: Does the ticket include the museum in the village?
+        responses:
+          - target: Inclui, lá está a Pedra Formosa.
+            meaning: It does; the Pedra Formosa is there.
+          - target: Sim, mas precisa de carro.
+            meaning: Yes, but you need a car.
       where-bathhouse-carved-stone:
         target: Onde fica o balneário com a pedra decorada?
         english: Where’s the bathhouse with the carved stone?
@@ -420,6 +443,7 @@ venues:
           - target: Desça a rua principal até ao fim.
             meaning: Go right down the main street.
       two-round-houses-reconstructions:
+        isSmallTalk: true
         target: As duas casas redondas são reconstruções?
         english: Are the two round houses reconstructions?
         responses:
@@ -427,15 +451,8 @@ venues:
             meaning: Yes, from Sarmento’s time.
           - target: São, e ficaram altas demais.
             meaning: Yes, and they came out too tall.
-      ticket-include-museum-village:
-        target: O bilhete inclui o museu da aldeia?
-        english: Does the ticket include the museum in the village?
-        responses:
-          - target: Inclui, lá está a Pedra Formosa.
-            meaning: It does; the Pedra Formosa is there.
-          - target: Sim, mas precisa de carro.
-            meaning: Yes, but you need a car.
       what-were-these-channels:
+        isSmallTalk: true
         target: Para que serviam estes canais na calçada?
         english: What were these channels in the paving for?
         responses:
@@ -445,21 +462,13 @@ venues:
             meaning: It was the plumbing of its day.
   estacao:
     name: Estação de Guimarães
+    englishName: Guimarães Station
     scenario: train_station
     position: [41.4352, -8.2945]
     matchRadiusM: 120
     note: >-
-      The branch line from Porto ends just south of the centre. Trains are not frequent, so check your return
-      before walking into town.
+      The branch line from Porto ends just south of the centre. Trains are not frequent, so check your return before walking into town.
     phrases:
-      go-down-avenue-reach:
-        target: Desço esta avenida para chegar ao Toural?
-        english: Do I go down this avenue to reach the Toural?
-        responses:
-          - target: Sim, são dez minutos.
-            meaning: Yes, it’s ten minutes.
-          - target: Primeiro à esquerda, depois desce.
-            meaning: Left first, then downhill.
       still-porto-train-after:
         target: Ainda há comboio para o Porto depois de jantar?
         english: Is there still a Porto train after dinner?
@@ -468,6 +477,14 @@ venues:
             meaning: There’s one; don’t miss it.
           - target: Hoje o último é cedo.
             meaning: The last one is early today.
+      go-down-avenue-reach:
+        target: Desço esta avenida para chegar ao Toural?
+        english: Do I go down this avenue to reach the Toural?
+        responses:
+          - target: Sim, são dez minutos.
+            meaning: Yes, it’s ten minutes.
+          - target: Primeiro à esquerda, depois desce.
+            meaning: Left first, then downhill.
       one-call-vizela-spa:
         target: Este comboio passa em Vizela? Vou às termas.
         english: Does this train call at Vizela? I’m going to the spa.
@@ -486,13 +503,13 @@ venues:
             meaning: At the edge of the centre.
   jose-de-guimaraes:
     name: Centro Internacional das Artes José de Guimarães
+    englishName: José de Guimarães International Arts Centre
     scenario: museum
     position: [41.4428, -8.2976]
     matchRadiusM: 90
     note: >-
-      Brass-clad galleries stand on the site of the old market. Locals know the place as the “Plataforma das
-      Artes”. Take the room guide from the desk, since the artist’s work is mixed in with his African, Chinese
-      and pre-Columbian collections.
+      Brass-clad galleries stand on the site of the old market. Locals know the place as the “Plataforma das Artes”. Take the room guide
+      from the desk, since the artist’s work is mixed in with his African, Chinese and pre-Columbian collections.
     phrases:
       where-room-african-masks:
         target: Onde é a sala das máscaras africanas?
@@ -502,22 +519,6 @@ venues:
             meaning: Upstairs, at the back.
           - target: Siga a numeração, vai lá ter.
             meaning: Follow the numbers and you’ll get there.
-      did-artist-take-his:
-        target: O artista foi buscar o nome à cidade?
-        english: Did the artist take his name from the town?
-        responses:
-          - target: Sim, nasceu cá.
-            meaning: Yes, he was born here.
-          - target: É nome artístico.
-            meaning: It’s his working name.
-      was-town-market:
-        target: Isto era o mercado municipal?
-        english: Was this the town market?
-        responses:
-          - target: Era, ficou a fachada.
-            meaning: It was; the frontage remains.
-          - target: Sim, o novo é mais abaixo.
-            meaning: Yes, the new one is further down.
       which-works-african-alphabet:
         target: Quais são as peças do alfabeto africano?
         english: Which works are the African Alphabet?
@@ -526,3 +527,21 @@ venues:
             meaning: The small, very colourful ones.
           - target: Agora não estão expostas.
             meaning: They’re not on show at present.
+      did-artist-take-his:
+        isSmallTalk: true
+        target: O artista foi buscar o nome à cidade?
+        english: Did the artist take his name from the town?
+        responses:
+          - target: Sim, nasceu cá.
+            meaning: Yes, he was born here.
+          - target: É nome artístico.
+            meaning: It’s his working name.
+      was-town-market:
+        isSmallTalk: true
+        target: Isto era o mercado municipal?
+        english: Was this the town market?
+        responses:
+          - target: Era, ficou a fachada.
+            meaning: It was; the frontage remains.
+          - target: Sim, o novo é mais abaixo.
+            meaning: Yes, the new one is further down.

@@ -5,13 +5,12 @@ radiusKm: 30
 venues:
   ponta-da-piedade:
     name: Ponta da Piedade
-    scenario: museum
     kind: Viewpoint
+    scenario: outdoor_sight
     position: [37.0808, -8.6692]
     matchRadiusM: 300
     note: >-
-      Golden stacks and arches stand off this headland south of town. Keep to the boardwalks, as the cliff
-      edge is undercut.
+      Golden stacks and arches stand off this headland south of town. Keep to the boardwalks, as the cliff edge is undercut.
     phrases:
       grotto-boats-foot-steps:
         target: Há barcos para as grutas ao fundo da escada?
@@ -21,14 +20,6 @@ venues:
             meaning: Yes, when the sea allows.
           - target: Hoje não, está sueste.
             meaning: Not today; there’s a south-easterly swell.
-      which-elephant-rock:
-        target: Qual é a rocha do elefante?
-        english: Which is the elephant rock?
-        responses:
-          - target: Aquela, com a tromba na água.
-            meaning: That one, with its trunk in the water.
-          - target: Só se percebe do barco.
-            meaning: You can only make it out from a boat.
       boardwalk-go-dona-ana:
         target: O passadiço vai até à Dona Ana?
         english: Does the boardwalk go to Dona Ana beach?
@@ -45,16 +36,33 @@ venues:
             meaning: The Sagres side.
           - target: À direita, sem passar a vedação.
             meaning: On the right, without crossing the fence.
+      which-elephant-rock:
+        isSmallTalk: true
+        target: Qual é a rocha do elefante?
+        english: Which is the elephant rock?
+        responses:
+          - target: Aquela, com a tromba na água.
+            meaning: That one, with its trunk in the water.
+          - target: Só se percebe do barco.
+            meaning: You can only make it out from a boat.
   dona-ana:
     name: Praia Dona Ana
+    englishName: Dona Ana Beach
     scenario: beach
     position: [37.0915, -8.6695]
     matchRadiusM: 150
     note: >-
-      Ochre cliffs enclose this sheltered cove, reached by steps. Come in the morning, as it loses the sun in
-      the afternoon. Lay your towel well away from the cliff foot, where signs saying “arribas instáveis” warn
-      of falling rock.
+      Ochre cliffs enclose this sheltered cove, reached by steps. Come in the morning, as it loses the sun in the afternoon. Lay your towel
+      well away from the cliff foot, where signs saying “arribas instáveis” warn of falling rock.
     phrases:
+      step-free-way-dona:
+        target: Há acesso à Dona Ana sem degraus?
+        english: Is there a step-free way to Dona Ana?
+        responses:
+          - target: Não, só pela escada.
+            meaning: No, only the stairs.
+          - target: A Meia Praia é mais fácil.
+            meaning: Meia Praia is easier.
       when-cliff-block-sun:
         target: A que horas a falésia tapa o sol?
         english: When does the cliff block the sun?
@@ -71,14 +79,6 @@ venues:
             meaning: Yes, in a calm sea.
           - target: Sim, mas atenção aos barcos.
             meaning: Yes, but watch out for boats.
-      step-free-way-dona:
-        target: Há acesso à Dona Ana sem degraus?
-        english: Is there a step-free way to Dona Ana?
-        responses:
-          - target: Não, só pela escada.
-            meaning: No, only the stairs.
-          - target: A Meia Praia é mais fácil.
-            meaning: Meia Praia is easier.
       seaweed-sand-harmful:
         target: Estas algas na areia fazem mal?
         english: Is this seaweed on the sand harmful?
@@ -89,13 +89,13 @@ venues:
             meaning: No, it comes with the east wind.
   camilo:
     name: Praia do Camilo
+    englishName: Camilo Beach
     scenario: beach
     position: [37.0873, -8.6685]
     matchRadiusM: 120
     note: >-
-      A long wooden stair drops to two tiny coves joined by a tunnel. Ask “A que horas é a maré baixa?” before
-      going down, as there is very little sand at high tide. Carry water with you, and give way to people
-      climbing up.
+      A long wooden stair drops to two tiny coves joined by a tunnel. Ask “A que horas é a maré baixa?” before going down, as there is very
+      little sand at high tide. Carry water with you, and give way to people climbing up.
     phrases:
       sand-left-high-tide:
         target: Sobra areia com a maré cheia?
@@ -113,14 +113,6 @@ venues:
             meaning: Yes, but come back before the tide rises.
           - target: Está interdito, caíram pedras.
             meaning: It’s closed; rocks have fallen.
-      really-two-hundred-steps:
-        target: São mesmo duzentos degraus?
-        english: Is it really two hundred steps?
-        responses:
-          - target: São, e a subir parecem mais.
-            meaning: Yes, and it feels like more going up.
-          - target: Por aí, há bancos a meio.
-            meaning: About that; there are benches halfway.
       should-buy-water-up:
         target: É melhor comprar água cá em cima antes de descer?
         english: Should I buy water up here before going down?
@@ -129,15 +121,23 @@ venues:
             meaning: Yes, don’t count on anything down there.
           - target: E vá já à casa de banho.
             meaning: And use the toilet now.
+      really-two-hundred-steps:
+        isSmallTalk: true
+        target: São mesmo duzentos degraus?
+        english: Is it really two hundred steps?
+        responses:
+          - target: São, e a subir parecem mais.
+            meaning: Yes, and it feels like more going up.
+          - target: Por aí, há bancos a meio.
+            meaning: About that; there are benches halfway.
   meia-praia:
     name: Meia Praia
     scenario: beach
     position: [37.1075, -8.656]
     matchRadiusM: 600
     note: >-
-      Kilometres of flat sand curve east from the marina towards Alvor. Rows of sunbeds belong to the beach
-      restaurants, so ask there for an “espreguiçadeira”. Swim by a lifeguard’s flag, as long stretches are
-      unwatched, and anchor your parasol for the afternoon breeze.
+      Kilometres of flat sand curve east from the marina towards Alvor. Rows of sunbeds belong to the beach restaurants, so ask there for an
+      “espreguiçadeira”. Swim by a lifeguard’s flag, as long stretches are unwatched, and anchor your parasol for the afternoon breeze.
     phrases:
       little-boat-cross-channel:
         target: O barquinho atravessa o canal para a cidade?
@@ -173,30 +173,14 @@ venues:
             meaning: Yes, you buy the ticket on board.
   porto-de-mos:
     name: Praia de Porto de Mós
+    englishName: Porto de Mós Beach
     scenario: beach
     position: [37.0853, -8.689]
     matchRadiusM: 300
     note: >-
-      This broad beach under layered cliffs is the locals’ choice. It catches more swell than the coves, so
-      check the flag: yellow means no swimming and red means stay out. Ask for “o caminho para a Luz” for the
-      clifftop walk.
+      This broad beach under layered cliffs is the locals’ choice. It catches more swell than the coves, so check the flag: yellow means no
+      swimming and red means stay out. Ask for “o caminho para a Luz” for the clifftop walk.
     phrases:
-      where-path-luz-start:
-        target: Onde começa o trilho para a Luz?
-        english: Where does the path to Luz start?
-        responses:
-          - target: Atrás do restaurante, a subir.
-            meaning: Behind the restaurant, uphill.
-          - target: À direita, e fique longe da beira.
-            meaning: On the right; stay away from the edge.
-      cliff-clay-good-skin:
-        target: O barro da falésia faz bem à pele?
-        english: Is the cliff clay good for the skin?
-        responses:
-          - target: Dizem que sim, mas não vá lá.
-            meaning: So they say, but don’t go there.
-          - target: Não escave, a arriba cai.
-            meaning: Don’t dig; the cliff collapses.
       rock-ledges-underwater-side:
         target: Há lajes debaixo de água deste lado?
         english: Are there rock ledges underwater on this side?
@@ -205,6 +189,14 @@ venues:
             meaning: Yes, go in nearer the middle.
           - target: Aqui é só areia.
             meaning: It’s only sand here.
+      where-path-luz-start:
+        target: Onde começa o trilho para a Luz?
+        english: Where does the path to Luz start?
+        responses:
+          - target: Atrás do restaurante, a subir.
+            meaning: Behind the restaurant, uphill.
+          - target: À direita, e fique longe da beira.
+            meaning: On the right; stay away from the edge.
       beach-sheltered-from-north:
         target: Esta praia é abrigada do vento norte?
         english: Is this beach sheltered from the north wind?
@@ -213,16 +205,34 @@ venues:
             meaning: More than Meia Praia.
           - target: Sim, mas a água é mais fria.
             meaning: Yes, but the water is colder.
+      cliff-clay-good-skin:
+        isSmallTalk: true
+        target: O barro da falésia faz bem à pele?
+        english: Is the cliff clay good for the skin?
+        responses:
+          - target: Dizem que sim, mas não vá lá.
+            meaning: So they say, but don’t go there.
+          - target: Não escave, a arriba cai.
+            meaning: Don’t dig; the cliff collapses.
   mercado-de-escravos:
     name: Mercado de Escravos
+    englishName: Slave Market Museum
     scenario: museum
     position: [37.1006, -8.6712]
     matchRadiusM: 40
     note: >-
-      Enslaved Africans were landed and sold in Lagos from 1444. This small museum tells their story, and
-      deserves a quiet visit.
+      Enslaved Africans were landed and sold in Lagos from 1444. This small museum tells their story, and deserves a quiet visit.
     phrases:
+      exhibition-texts-english:
+        target: A exposição sobre a escravatura tem textos em inglês?
+        english: Does the slavery exhibition have texts in English?
+        responses:
+          - target: Tem, ao lado do português.
+            meaning: Yes, beside the Portuguese.
+          - target: Se tiver dúvidas, eu explico.
+            meaning: If you have questions, I’ll explain.
       were-people-sold-building:
+        isSmallTalk: true
         target: As pessoas eram vendidas neste edifício?
         english: Were people sold in this building?
         responses:
@@ -231,6 +241,7 @@ venues:
           - target: O primeiro desembarque foi aqui perto.
             meaning: The first landing was near here.
       which-part-africa-did:
+        isSmallTalk: true
         target: De que parte de África vinham?
         english: Which part of Africa did they come from?
         responses:
@@ -239,6 +250,7 @@ venues:
           - target: As primeiras, da atual Mauritânia.
             meaning: The first came from what is now Mauritania.
       where-were-skeletons-found:
+        isSmallTalk: true
         target: Onde foram encontrados os esqueletos?
         english: Where were the skeletons found?
         responses:
@@ -247,6 +259,7 @@ venues:
           - target: Nas obras de um parque de estacionamento.
             meaning: During work on a car park.
       what-part-did-prince:
+        isSmallTalk: true
         target: Que papel teve o Infante neste comércio?
         english: What part did Prince Henry play in this trade?
         responses:
@@ -256,13 +269,14 @@ venues:
             meaning: He licensed the voyages and profited.
   santo-antonio:
     name: Igreja de Santo António
-    scenario: museum
+    englishName: Church of St Anthony
     kind: Church
+    scenario: place_of_worship
     position: [37.0994, -8.6715]
     matchRadiusM: 50
     note: >-
-      This small church is lined with exuberant gilded carving. Ask for the “Museu de Lagos” next door, as you
-      reach the church through it. Take off your hat, and keep bags clear of the woodwork.
+      This small church is lined with exuberant gilded carving. Ask for the “Museu de Lagos” next door, as you reach the church through it.
+      Take off your hat, and keep bags clear of the woodwork.
     phrases:
       enter-church-through-museum:
         target: Entra-se na igreja pelo museu?
@@ -272,14 +286,6 @@ venues:
             meaning: Yes, it’s the same ticket.
           - target: Sim, a porta grande fica fechada.
             meaning: Yes, the big door stays shut.
-      did-saint-anthony-really:
-        target: Santo António recebia mesmo soldo de militar?
-        english: Did Saint Anthony really draw army pay?
-        responses:
-          - target: Recebia, e foi promovido!
-            meaning: He did, and he was promoted!
-          - target: Sim, era do regimento de Lagos.
-            meaning: Yes, he belonged to the Lagos regiment.
       where-pig-killing-scene:
         target: Onde está a matança do porco na talha?
         english: Where’s the pig-killing scene in the carving?
@@ -288,7 +294,17 @@ venues:
             meaning: Look among the small figures.
           - target: Eu mostro-lhe, é difícil de encontrar.
             meaning: I’ll show you; it’s hard to find.
+      did-saint-anthony-really:
+        isSmallTalk: true
+        target: Santo António recebia mesmo soldo de militar?
+        english: Did Saint Anthony really draw army pay?
+        responses:
+          - target: Recebia, e foi promovido!
+            meaning: He did, and he was promoted!
+          - target: Sim, era do regimento de Lagos.
+            meaning: Yes, he belonged to the Lagos regiment.
       who-irishman-buried-floor:
+        isSmallTalk: true
         target: Quem é o irlandês sepultado no chão?
         english: Who’s the Irishman buried in the floor?
         responses:
@@ -298,13 +314,13 @@ venues:
             meaning: A colonel; read the stone.
   mercado:
     name: Mercado Municipal de Lagos
-    scenario: supermarket
+    englishName: Lagos Market
     kind: Market
+    scenario: market
     position: [37.104, -8.6733]
     matchRadiusM: 50
     note: >-
-      The 1920s market on the waterfront has fish downstairs and produce above. Come in the morning, and go on
-      up to the roof for the view.
+      The 1920s market on the waterfront has fish downstairs and produce above. Come in the morning, and go on up to the roof for the view.
     phrases:
       sardines-fat-yet:
         target: A sardinha já está gorda?
@@ -340,12 +356,13 @@ venues:
             meaning: For how many? I’ll make up a mix.
   estacao:
     name: Estação de Lagos
+    englishName: Lagos Station
     scenario: train_station
     position: [37.1085, -8.6717]
     matchRadiusM: 110
     note: >-
-      The Algarve line ends behind the marina. For Lisbon, ask about the change at Tunes, and buy the whole
-      journey here. Leave spare time coming from the centre, as the footbridge lifts to let yachts through.
+      The Algarve line ends behind the marina. For Lisbon, ask about the change at Tunes, and buy the whole journey here. Leave spare time
+      coming from the centre, as the footbridge lifts to let yachts through.
     phrases:
       change-tunes-lisbon:
         target: Para Lisboa tenho de mudar em Tunes?
@@ -381,39 +398,15 @@ venues:
             meaning: Not very, and the end is uphill.
   fortaleza-de-sagres:
     name: Fortaleza de Sagres
-    scenario: museum
+    englishName: Sagres Fortress
     kind: Fortress
+    scenario: museum
     position: [37.001, -8.948]
     matchRadiusM: 500
     note: >-
-      A single great wall closes off the windswept headland linked with Henry the Navigator. Buy your ticket
-      at the gate, and take water and a jacket for the long, shadeless circuit. Keep to the path, and do not
-      follow the anglers out to the edge.
+      A single great wall closes off the windswept headland linked with Henry the Navigator. Buy your ticket at the gate, and take water and
+      a jacket for the long, shadeless circuit. Keep to the path, and do not follow the anglers out to the edge.
     phrases:
-      was-really-school-navigation:
-        target: Houve mesmo uma escola de navegação?
-        english: Was there really a school of navigation?
-        responses:
-          - target: É mais mito do que história.
-            meaning: It’s more myth than history.
-          - target: O Infante viveu cá, escola não houve.
-            meaning: Prince Henry lived here, but there was no school.
-      circle-ground-wind-compass:
-        target: O círculo no chão é uma rosa dos ventos?
-        english: Is the circle on the ground a compass rose?
-        responses:
-          - target: Talvez, ou um relógio de sol.
-            meaning: Perhaps, or a sundial.
-          - target: Ninguém sabe ao certo.
-            meaning: Nobody knows for certain.
-      where-hear-sea-under:
-        target: Onde se ouve o mar debaixo da rocha?
-        english: Where can you hear the sea under the rock?
-        responses:
-          - target: No labirinto, perto da ponta.
-            meaning: In the labyrinth, near the point.
-          - target: Na Voz do Mar, sempre em frente.
-            meaning: At the Voice of the Sea, straight on.
       how-long-walk-round:
         target: Quanto demora a volta ao promontório?
         english: How long is the walk round the headland?
@@ -422,16 +415,42 @@ venues:
             meaning: An hour, with stops.
           - target: Com este vento, um pouco mais.
             meaning: A bit longer in this wind.
+      where-hear-sea-under:
+        target: Onde se ouve o mar debaixo da rocha?
+        english: Where can you hear the sea under the rock?
+        responses:
+          - target: No labirinto, perto da ponta.
+            meaning: In the labyrinth, near the point.
+          - target: Na Voz do Mar, sempre em frente.
+            meaning: At the Voice of the Sea, straight on.
+      was-really-school-navigation:
+        isSmallTalk: true
+        target: Houve mesmo uma escola de navegação?
+        english: Was there really a school of navigation?
+        responses:
+          - target: É mais mito do que história.
+            meaning: It’s more myth than history.
+          - target: O Infante viveu cá, escola não houve.
+            meaning: Prince Henry lived here, but there was no school.
+      circle-ground-wind-compass:
+        isSmallTalk: true
+        target: O círculo no chão é uma rosa dos ventos?
+        english: Is the circle on the ground a compass rose?
+        responses:
+          - target: Talvez, ou um relógio de sol.
+            meaning: Perhaps, or a sundial.
+          - target: Ninguém sabe ao certo.
+            meaning: Nobody knows for certain.
   cabo-de-sao-vicente:
     name: Farol do Cabo de São Vicente
-    scenario: museum
+    englishName: Cape St Vincent Lighthouse
     kind: Lighthouse
+    scenario: outdoor_sight
     position: [37.023, -8.9964]
     matchRadiusM: 250
     note: >-
-      A red lighthouse marks the south-western corner of Europe. Stay well back from the unfenced cliffs, and
-      bring a jacket even in summer. If you came by bus, ask the driver “A que horas é o último?”, as it may
-      leave before sunset.
+      A red lighthouse marks the south-western corner of Europe. Stay well back from the unfenced cliffs, and bring a jacket even in summer.
+      If you came by bus, ask the driver “A que horas é o último?”, as it may leave before sunset.
     phrases:
       lighthouse-courtyard-open-today:
         target: O pátio do farol está aberto hoje?
@@ -441,22 +460,6 @@ venues:
             meaning: The gate is shut today.
           - target: Está, mas fecha antes do pôr do sol.
             meaning: Yes, but it closes before sunset.
-      where-last-sausage-before:
-        target: É aqui que vendem a última salsicha antes da América?
-        english: Is this where the last sausage before America is sold?
-        responses:
-          - target: Naquela rulote, com diploma e tudo.
-            meaning: At that van, certificate and all.
-          - target: No inverno não vêm.
-            meaning: They don’t come in winter.
-      how-far-away-light:
-        target: A que distância se vê a luz?
-        english: How far away can the light be seen?
-        responses:
-          - target: A uns sessenta quilómetros.
-            meaning: About sixty kilometres.
-          - target: A mais de trinta milhas.
-            meaning: Over thirty miles.
       where-end-marker-rota:
         target: Onde está o marco final da Rota Vicentina?
         english: Where’s the end marker of the Rota Vicentina?
@@ -465,16 +468,34 @@ venues:
             meaning: By the road, before the lighthouse.
           - target: Ali. Veio a pé? Parabéns!
             meaning: There. You walked? Well done!
+      where-last-sausage-before:
+        isSmallTalk: true
+        target: É aqui que vendem a última salsicha antes da América?
+        english: Is this where the last sausage before America is sold?
+        responses:
+          - target: Naquela rulote, com diploma e tudo.
+            meaning: At that van, certificate and all.
+          - target: No inverno não vêm.
+            meaning: They don’t come in winter.
+      how-far-away-light:
+        isSmallTalk: true
+        target: A que distância se vê a luz?
+        english: How far away can the light be seen?
+        responses:
+          - target: A uns sessenta quilómetros.
+            meaning: About sixty kilometres.
+          - target: A mais de trinta milhas.
+            meaning: Over thirty miles.
   zoo:
     name: Zoo de Lagos
-    scenario: museum
+    englishName: Lagos Zoo
     kind: Zoo
+    scenario: attraction
     position: [37.147, -8.766]
     matchRadiusM: 300
     note: >-
-      This small, leafy zoo lies inland near Barão de São João. Ask at the gate for the “horário das
-      alimentações”, the feeding times, and plan your round by the keepers’ talks. Do not throw food to the
-      monkeys on their islands.
+      This small, leafy zoo lies inland near Barão de São João. Ask at the gate for the “horário das alimentações”, the feeding times, and
+      plan your round by the keepers’ talks. Do not throw food to the monkeys on their islands.
     phrases:
       when-penguins-fed:
         target: Quando dão de comer aos pinguins?
@@ -484,14 +505,6 @@ venues:
             meaning: See the board; it’s after the pelicans.
           - target: Daqui a pouco, vá andando.
             meaning: Shortly; start heading over.
-      dont-monkeys-escape-from:
-        target: Os macacos não fogem das ilhas?
-        english: Don’t the monkeys escape from the islands?
-        responses:
-          - target: Não, não gostam de nadar.
-            meaning: No, they don’t like swimming.
-          - target: A água faz de vedação.
-            meaning: The water acts as a fence.
       children-touch-farm-goats:
         target: As crianças podem tocar nas cabras da quinta?
         english: Can children touch the farm goats?
@@ -508,3 +521,12 @@ venues:
             meaning: Only in the warm months.
           - target: Está, trouxeram toalha?
             meaning: Yes, did you bring a towel?
+      dont-monkeys-escape-from:
+        isSmallTalk: true
+        target: Os macacos não fogem das ilhas?
+        english: Don’t the monkeys escape from the islands?
+        responses:
+          - target: Não, não gostam de nadar.
+            meaning: No, they don’t like swimming.
+          - target: A água faz de vedação.
+            meaning: The water acts as a fence.

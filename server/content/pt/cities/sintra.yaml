@@ -5,13 +5,14 @@ radiusKm: 14
 venues:
   palacio-da-pena:
     name: Palácio Nacional da Pena
-    scenario: museum
+    englishName: Pena Palace
     kind: Palace
+    scenario: museum
     position: [38.7876, -9.3906]
     matchRadiusM: 300
     note: >-
-      King Ferdinand II built this red and yellow palace around a ruined monastery. The time on your ticket is
-      for the palace door, a steep walk above the park gate.
+      King Ferdinand II built this red and yellow palace around a ruined monastery. The time on your ticket is for the palace door, a steep
+      walk above the park gate.
     phrases:
       ticket-time-gate-palace:
         target: A hora do bilhete é no portão ou no palácio?
@@ -29,14 +30,6 @@ venues:
             meaning: Yes, it costs extra.
           - target: Com esta fila, a pé é mais rápido.
             meaning: With this queue, walking is quicker.
-      think-fog-will-lift:
-        target: Acha que o nevoeiro vai levantar?
-        english: Do you think the fog will lift?
-        responses:
-          - target: Talvez depois do almoço.
-            meaning: Perhaps after lunch.
-          - target: Na serra nunca se sabe.
-            meaning: You never know in these hills.
       which-path-goes-cruz:
         target: Qual é o caminho para a Cruz Alta?
         english: Which path goes to the Cruz Alta?
@@ -45,7 +38,17 @@ venues:
             meaning: Uphill all the way, on the left.
           - target: Passe o picadeiro e siga as setas.
             meaning: Pass the riding ring and follow the signs.
+      think-fog-will-lift:
+        isSmallTalk: true
+        target: Acha que o nevoeiro vai levantar?
+        english: Do you think the fog will lift?
+        responses:
+          - target: Talvez depois do almoço.
+            meaning: Perhaps after lunch.
+          - target: Na serra nunca se sabe.
+            meaning: You never know in these hills.
       what-monster-above-arch:
+        isSmallTalk: true
         target: Que monstro é aquele por cima do arco?
         english: What’s that monster above the arch?
         responses:
@@ -55,14 +58,13 @@ venues:
             meaning: Half man, half fish.
   quinta-da-regaleira:
     name: Quinta da Regaleira
-    scenario: museum
     kind: Estate
+    scenario: museum
     position: [38.7963, -9.396]
     matchRadiusM: 200
     note: >-
-      A millionaire’s fantasy garden of grottoes, towers and tunnels surrounds this neo-Manueline house. Book
-      a slot and ask for the “Poço Iniciático” first, as its queue grows. The well is one-way, from the top
-      down, so keep moving and mind the wet steps.
+      A millionaire’s fantasy garden of grottoes, towers and tunnels surrounds this neo-Manueline house. Book a slot and ask for the “Poço
+      Iniciático” first, as its queue grows. The well is one-way, from the top down, so keep moving and mind the wet steps.
     phrases:
       where-enter-initiation-well:
         target: Por onde se entra no Poço Iniciático?
@@ -89,6 +91,7 @@ venues:
           - target: Com cuidado, escorregam.
             meaning: Carefully; they’re slippery.
       these-symbols-masonic:
+        isSmallTalk: true
         target: Estes símbolos são maçónicos?
         english: Are these symbols Masonic?
         responses:
@@ -98,15 +101,23 @@ venues:
             meaning: That cross is the Order of Christ’s.
   castelo-dos-mouros:
     name: Castelo dos Mouros
-    scenario: museum
+    englishName: Moorish Castle
     kind: Castle
+    scenario: museum
     position: [38.7926, -9.3893]
     matchRadiusM: 250
     note: >-
-      The Moorish walls snake along a ridge high above the town. Keep your ticket handy, as the check is a
-      woodland walk from the road. Give way on the narrow battlements, and hold on to hats and children in the
-      wind.
+      The Moorish walls snake along a ridge high above the town. Keep your ticket handy, as the check is a woodland walk from the road. Give
+      way on the narrow battlements, and hold on to hats and children in the wind.
     phrases:
+      wall-walk-safe-wind:
+        target: Com este vento, é seguro andar no adarve?
+        english: Is the wall walk safe in this wind?
+        responses:
+          - target: Vá junto à muralha.
+            meaning: Keep close to the wall.
+          - target: A parte alta foi fechada.
+            meaning: The high section has been closed.
       much-further-royal-tower:
         target: Falta muito para a Torre Real?
         english: Is it much further to the Royal Tower?
@@ -131,40 +142,17 @@ venues:
             meaning: Yes, it’s near the entrance.
           - target: Hoje vê-se só da porta.
             meaning: Only from the doorway today.
-      wall-walk-safe-wind:
-        target: Com este vento, é seguro andar no adarve?
-        english: Is the wall walk safe in this wind?
-        responses:
-          - target: Vá junto à muralha.
-            meaning: Keep close to the wall.
-          - target: A parte alta foi fechada.
-            meaning: The high section has been closed.
   palacio-nacional:
     name: Palácio Nacional de Sintra
-    scenario: museum
+    englishName: Sintra National Palace
     kind: Palace
+    scenario: museum
     position: [38.7976, -9.3906]
     matchRadiusM: 90
     note: >-
-      Two huge white chimneys mark the medieval royal palace in the town centre. Ask for “o Palácio da Vila”,
-      or you may be sent up to Pena. Follow the one-way route, and look up in each room, as several are named after their ceilings.
+      Two huge white chimneys mark the medieval royal palace in the town centre. Ask for “o Palácio da Vila”, or you may be sent up to Pena.
+      Follow the one-way route, and look up in each room, as several are named after their ceilings.
     phrases:
-      why-magpies-painted-ceiling:
-        target: Porque há pegas pintadas no teto?
-        english: Why are there magpies painted on the ceiling?
-        responses:
-          - target: Diz a lenda que são as damas faladoras.
-            meaning: Legend says they’re the gossiping ladies.
-          - target: Por causa de um beijo do rei.
-            meaning: Because of a kiss the king gave.
-      see-chimneys-from-inside:
-        target: Veem-se as chaminés por dentro?
-        english: Can you see the chimneys from inside?
-        responses:
-          - target: Na cozinha, olhe para cima.
-            meaning: In the kitchen; look up.
-          - target: Sim, quase no fim da visita.
-            meaning: Yes, near the end of the visit.
       passed-coats-arms-room:
         target: Já passei a Sala dos Brasões?
         english: Have I passed the Coats of Arms Room?
@@ -173,7 +161,25 @@ venues:
             meaning: Not yet; it’s in the tower.
           - target: Já, era a da cúpula dourada.
             meaning: Yes, it had the gilded dome.
+      see-chimneys-from-inside:
+        target: Veem-se as chaminés por dentro?
+        english: Can you see the chimneys from inside?
+        responses:
+          - target: Na cozinha, olhe para cima.
+            meaning: In the kitchen; look up.
+          - target: Sim, quase no fim da visita.
+            meaning: Yes, near the end of the visit.
+      why-magpies-painted-ceiling:
+        isSmallTalk: true
+        target: Porque há pegas pintadas no teto?
+        english: Why are there magpies painted on the ceiling?
+        responses:
+          - target: Diz a lenda que são as damas faladoras.
+            meaning: Legend says they’re the gossiping ladies.
+          - target: Por causa de um beijo do rei.
+            meaning: Because of a kiss the king gave.
       which-king-was-confined:
+        isSmallTalk: true
         target: Que rei esteve preso neste quarto?
         english: Which king was confined in this room?
         responses:
@@ -183,13 +189,14 @@ venues:
             meaning: Afonso VI, for nine years.
   monserrate:
     name: Palácio de Monserrate
-    scenario: museum
+    englishName: Monserrate Palace
     kind: Palace
+    scenario: museum
     position: [38.794, -9.4206]
     matchRadiusM: 350
     note: >-
-      Francis Cook’s summer palace mixes Gothic, Indian and Moorish ornament above a botanical garden. The
-      paths drop steeply from the gate, so save energy for the return.
+      Francis Cook’s summer palace mixes Gothic, Indian and Moorish ornament above a botanical garden. The paths drop steeply from the gate,
+      so save energy for the return.
     phrases:
       which-way-fern-valley:
         target: Por onde se vai ao Vale dos Fetos?
@@ -199,14 +206,6 @@ venues:
             meaning: Go down past the waterfall.
           - target: É o caminho com mais sombra.
             meaning: It’s the shadiest path.
-      ruined-chapel-folly:
-        target: A capela em ruínas é falsa?
-        english: Is the ruined chapel a folly?
-        responses:
-          - target: É, fizeram-na assim de propósito.
-            meaning: Yes, it was made that way on purpose.
-          - target: É, mas a árvore é bem real.
-            meaning: Yes, but the tree is real enough.
       may-lie-lawn:
         target: Podemos deitar-nos no relvado?
         english: May we lie on the lawn?
@@ -215,7 +214,17 @@ venues:
             meaning: Yes, if it’s not being watered.
           - target: Hoje não, a relva está a recuperar.
             meaning: Not today; the grass is recovering.
+      ruined-chapel-folly:
+        isSmallTalk: true
+        target: A capela em ruínas é falsa?
+        english: Is the ruined chapel a folly?
+        responses:
+          - target: É, fizeram-na assim de propósito.
+            meaning: Yes, it was made that way on purpose.
+          - target: É, mas a árvore é bem real.
+            meaning: Yes, but the tree is real enough.
       did-lord-byron-really:
+        isSmallTalk: true
         target: Lord Byron esteve mesmo aqui?
         english: Did Lord Byron really come here?
         responses:
@@ -229,8 +238,8 @@ venues:
     position: [38.7966, -9.3905]
     matchRadiusM: 50
     note: >-
-      This bakery has been in the old town since 1862. Take a numbered ticket and ask for “travesseiros”, long
-      pillows of egg and almond cream, to eat warm. If it is packed, try the second branch just up the lane.
+      This bakery has been in the old town since 1862. Take a numbered ticket and ask for “travesseiros”, long pillows of egg and almond
+      cream, to eat warm. If it is packed, try the second branch just up the lane.
     phrases:
       two-travesseiros-still-warm:
         target: Dois travesseiros ainda quentes, por favor.
@@ -257,6 +266,7 @@ venues:
           - target: Hoje está fechada.
             meaning: It’s closed today.
       where-shop-name-come:
+        isSmallTalk: true
         target: De onde vem o nome da casa?
         english: Where does the shop’s name come from?
         responses:
@@ -270,9 +280,8 @@ venues:
     position: [38.7977, -9.3877]
     matchRadiusM: 50
     note: >-
-      Sapa’s little cheese and cinnamon tarts go back to the eighteenth century. Ask for “um pacote” to take a
-      paper-wrapped roll away, or order one with tea in the tiny back room. The thin, hard case is meant to be
-      eaten.
+      Sapa’s little cheese and cinnamon tarts go back to the eighteenth century. Ask for “um pacote” to take a paper-wrapped roll away, or
+      order one with tea in the tiny back room. The thin, hard case is meant to be eaten.
     phrases:
       packet-queijadas:
         target: Um pacote de queijadas, por favor.
@@ -308,13 +317,13 @@ venues:
             meaning: The little room is full.
   estacao:
     name: Estação de Sintra
+    englishName: Sintra Station
     scenario: train_station
     position: [38.7987, -9.3866]
     matchRadiusM: 120
     note: >-
-      The line from Lisbon ends at this tiled station, a short walk from the old town. For Pena, ask for “o
-      quatro três quatro”, bus 434, and check which way the queue runs. A polite “Não, obrigado” or “obrigada”
-      is enough for the tour sellers outside.
+      The line from Lisbon ends at this tiled station, a short walk from the old town. For Pena, ask for “o quatro três quatro”, bus 434,
+      and check which way the queue runs. A polite “Não, obrigado” or “obrigada” is enough for the tour sellers outside.
     phrases:
       where-pena-stop:
         target: Onde para o quatro três quatro para a Pena?
@@ -350,38 +359,15 @@ venues:
             meaning: No, the bus is separate.
   cabo-da-roca:
     name: Cabo da Roca
-    scenario: museum
+    englishName: Cape Roca
     kind: Viewpoint
+    scenario: outdoor_sight
     position: [38.7804, -9.4989]
     matchRadiusM: 300
     note: >-
-      A lighthouse and a stone cross mark the westernmost point of mainland Europe. Gusts are fierce and the
-      cliff edge crumbles, so stay behind the fence.
+      A lighthouse and a stone cross mark the westernmost point of mainland Europe. Gusts are fierce and the cliff edge crumbles, so stay
+      behind the fence.
     phrases:
-      issue-westernmost-point-certificate:
-        target: Passam o certificado do ponto mais ocidental?
-        english: Do you issue the westernmost point certificate?
-        responses:
-          - target: Sim, que nome escrevo?
-            meaning: Yes, what name shall I write?
-          - target: É no posto de turismo.
-            meaning: That’s at the tourist office.
-      what-verse-monument-say:
-        target: O que diz o verso no padrão?
-        english: What does the verse on the monument say?
-        responses:
-          - target: Que aqui acaba a terra e começa o mar.
-            meaning: That the land ends here and the sea begins.
-          - target: É de Camões, sobre o fim da terra.
-            meaning: It’s by Camões, about the land’s end.
-      trail-ursa-beach-dangerous:
-        target: O trilho para a Ursa é perigoso?
-        english: Is the trail to Ursa beach dangerous?
-        responses:
-          - target: É, muito íngreme e com pedras soltas.
-            meaning: Yes, very steep, with loose stones.
-          - target: Não aconselho a descida.
-            meaning: I don’t advise going down.
       still-bus-after-sunset:
         target: Ainda há autocarro depois do pôr do sol?
         english: Is there still a bus after sunset?
@@ -390,40 +376,42 @@ venues:
             meaning: To Sintra or Cascais?
           - target: Veja bem o horário, são poucos.
             meaning: Check the timetable; there are few.
+      issue-westernmost-point-certificate:
+        target: Passam o certificado do ponto mais ocidental?
+        english: Do you issue the westernmost point certificate?
+        responses:
+          - target: Sim, que nome escrevo?
+            meaning: Yes, what name shall I write?
+          - target: É no posto de turismo.
+            meaning: That’s at the tourist office.
+      trail-ursa-beach-dangerous:
+        target: O trilho para a Ursa é perigoso?
+        english: Is the trail to Ursa beach dangerous?
+        responses:
+          - target: É, muito íngreme e com pedras soltas.
+            meaning: Yes, very steep, with loose stones.
+          - target: Não aconselho a descida.
+            meaning: I don’t advise going down.
+      what-verse-monument-say:
+        isSmallTalk: true
+        target: O que diz o verso no padrão?
+        english: What does the verse on the monument say?
+        responses:
+          - target: Que aqui acaba a terra e começa o mar.
+            meaning: That the land ends here and the sea begins.
+          - target: É de Camões, sobre o fim da terra.
+            meaning: It’s by Camões, about the land’s end.
   capuchos:
     name: Convento dos Capuchos
-    scenario: museum
+    englishName: Convent of the Capuchos
     kind: Convent
+    scenario: museum
     position: [38.7843, -9.4381]
     matchRadiusM: 200
     note: >-
-      Franciscan friars lived among the boulders here in tiny cells lined with cork. It is remote and quiet,
-      so arrange your return before you arrive.
+      Franciscan friars lived among the boulders here in tiny cells lined with cork. It is remote and quiet, so arrange your return before
+      you arrive.
     phrases:
-      why-did-they-line:
-        target: Porque forraram tudo com cortiça?
-        english: Why did they line everything with cork?
-        responses:
-          - target: Contra o frio e a humidade.
-            meaning: Against the cold and damp.
-          - target: Era o que a serra dava.
-            meaning: It was what the hills provided.
-      did-friars-fit-through:
-        target: Os frades cabiam nestas portas?
-        english: Did the friars fit through these doors?
-        responses:
-          - target: Curvados, por humildade.
-            meaning: Stooping, out of humility.
-          - target: Sim, e dormiam no chão.
-            meaning: Yes, and they slept on the floor.
-      where-friar-honorio-cave:
-        target: Onde é a gruta de Frei Honório?
-        english: Where is Friar Honório’s cave?
-        responses:
-          - target: Na mata, acima do convento.
-            meaning: In the wood above the convent.
-          - target: Siga o trilho depois da horta.
-            meaning: Follow the path past the kitchen garden.
       signal-here-call-car:
         target: Há rede aqui para chamar um táxi?
         english: Is there a signal here to call a taxi?
@@ -432,33 +420,43 @@ venues:
             meaning: Not much; try the car park.
           - target: Eu ligo para os táxis.
             meaning: I’ll ring for a taxi.
+      where-friar-honorio-cave:
+        target: Onde é a gruta de Frei Honório?
+        english: Where is Friar Honório’s cave?
+        responses:
+          - target: Na mata, acima do convento.
+            meaning: In the wood above the convent.
+          - target: Siga o trilho depois da horta.
+            meaning: Follow the path past the kitchen garden.
+      why-did-they-line:
+        isSmallTalk: true
+        target: Porque forraram tudo com cortiça?
+        english: Why did they line everything with cork?
+        responses:
+          - target: Contra o frio e a humidade.
+            meaning: Against the cold and damp.
+          - target: Era o que a serra dava.
+            meaning: It was what the hills provided.
+      did-friars-fit-through:
+        isSmallTalk: true
+        target: Os frades cabiam nestas portas?
+        english: Did the friars fit through these doors?
+        responses:
+          - target: Curvados, por humildade.
+            meaning: Stooping, out of humility.
+          - target: Sim, e dormiam no chão.
+            meaning: Yes, and they slept on the floor.
   queluz:
     name: Palácio Nacional de Queluz
-    scenario: museum
+    englishName: Queluz Palace
     kind: Palace
+    scenario: museum
     position: [38.7505, -9.259]
     matchRadiusM: 250
     note: >-
-      This rococo summer palace lies between Lisbon and Sintra. Say “palácio e jardins” at the desk if you
-      want both, and keep your ticket. Ask for “o canal dos azulejos”, the tiled canal, which lies below the
-      formal gardens.
+      This rococo summer palace lies between Lisbon and Sintra. Say “palácio e jardins” at the desk if you want both, and keep your ticket.
+      Ask for “o canal dos azulejos”, the tiled canal, which lies below the formal gardens.
     phrases:
-      did-they-really-go:
-        target: Andavam mesmo de barco no canal dos azulejos?
-        english: Did they really go boating on the tiled canal?
-        responses:
-          - target: Andavam, fechavam as comportas.
-            meaning: They did; they closed the sluices.
-          - target: Sim, com música a tocar.
-            meaning: Yes, with music playing.
-      which-don-quixote-room:
-        target: Qual é o quarto Dom Quixote?
-        english: Which is the Don Quixote room?
-        responses:
-          - target: O que parece redondo.
-            meaning: The one that looks round.
-          - target: Aquele onde nasceu e morreu Dom Pedro.
-            meaning: The one where King Pedro was born and died.
       fountains-running-today:
         target: As fontes estão ligadas hoje?
         english: Are the fountains running today?
@@ -467,6 +465,14 @@ venues:
             meaning: Only at certain times.
           - target: Não, estamos a poupar água.
             meaning: No, we’re saving water.
+      which-don-quixote-room:
+        target: Qual é o quarto Dom Quixote?
+        english: Which is the Don Quixote room?
+        responses:
+          - target: O que parece redondo.
+            meaning: The one that looks round.
+          - target: Aquele onde nasceu e morreu Dom Pedro.
+            meaning: The one where King Pedro was born and died.
       lusitano-horses-perform-here:
         target: Os cavalos lusitanos atuam aqui?
         english: Do the Lusitano horses perform here?
@@ -475,15 +481,24 @@ venues:
             meaning: The shows are in Belém.
           - target: Aqui ficam só as cavalariças.
             meaning: Only the stables are here.
+      did-they-really-go:
+        isSmallTalk: true
+        target: Andavam mesmo de barco no canal dos azulejos?
+        english: Did they really go boating on the tiled canal?
+        responses:
+          - target: Andavam, fechavam as comportas.
+            meaning: They did; they closed the sluices.
+          - target: Sim, com música a tocar.
+            meaning: Yes, with music playing.
   seteais:
     name: Palácio de Seteais
+    englishName: Seteais Palace
     scenario: hotel
     position: [38.7962, -9.3988]
     matchRadiusM: 130
     note: >-
-      This eighteenth-century palace on the Monserrate road is now a hotel. Walk through the arch for the
-      view, then turn round to see it frame Pena. To go indoors, tell the doorman that you have come for tea
-      or a drink, and dress neatly.
+      This eighteenth-century palace on the Monserrate road is now a hotel. Walk through the arch for the view, then turn round to see it
+      frame Pena. To go indoors, tell the doorman that you have come for tea or a drink, and dress neatly.
     phrases:
       non-guests-go-viewpoint:
         target: Quem não é hóspede pode ir ao miradouro?
@@ -493,14 +508,6 @@ venues:
             meaning: Yes, through the arch.
           - target: Hoje há um casamento.
             meaning: There’s a wedding today.
-      true-echo-repeats-sigh:
-        target: É verdade que o eco repete sete ais?
-        english: Is it true that the echo repeats a sigh seven times?
-        responses:
-          - target: É a lenda, experimente!
-            meaning: That’s the legend; try it!
-          - target: Eu nunca ouvi mais de um.
-            meaning: I’ve never heard more than one.
       tea-frescoed-room:
         target: Podemos lanchar na sala dos frescos?
         english: Can we have tea in the frescoed room?
@@ -517,40 +524,24 @@ venues:
             meaning: The garden, with the sea in the distance.
           - target: Para a serra.
             meaning: The hills.
+      true-echo-repeats-sigh:
+        isSmallTalk: true
+        target: É verdade que o eco repete sete ais?
+        english: Is it true that the echo repeats a sigh seven times?
+        responses:
+          - target: É a lenda, experimente!
+            meaning: That’s the legend; try it!
+          - target: Eu nunca ouvi mais de um.
+            meaning: I’ve never heard more than one.
   lawrences:
     name: Lawrence’s Hotel
     scenario: hotel
     position: [38.7961, -9.3925]
     matchRadiusM: 50
     note: >-
-      Open since 1764, Lawrence’s claims to be the oldest hotel in the Iberian Peninsula. Rooms have names
-      rather than numbers, so learn yours at check-in. If you have come because of Byron, ask reception about
-      tea in the sitting rooms.
+      Open since 1764, Lawrence’s claims to be the oldest hotel in the Iberian Peninsula. Rooms have names rather than numbers, so learn
+      yours at check-in. If you have come because of Byron, ask reception about tea in the sitting rooms.
     phrases:
-      byron-room:
-        target: Podemos ficar no quarto do Byron?
-        english: Could we have the Byron room?
-        responses:
-          - target: Está livre, por sorte.
-            meaning: It’s free, luckily.
-          - target: Está ocupado até domingo.
-            meaning: It’s taken until Sunday.
-      hotel-novel-maias:
-        target: É este o hotel que aparece no romance Os Maias?
-        english: Is this the hotel in the novel The Maias?
-        responses:
-          - target: É, o Eça era cliente.
-            meaning: Yes, its author Eça was a guest.
-          - target: É, temos o livro na biblioteca.
-            meaning: Yes, we have the book in the library.
-      light-fire-evening:
-        target: Acendem a lareira à noite?
-        english: Do you light the fire in the evening?
-        responses:
-          - target: Quando arrefece, sim.
-            meaning: When it turns cold, yes.
-          - target: Só no inverno.
-            meaning: Only in winter.
       how-get-by-car:
         target: Como chego de carro, com o centro cortado?
         english: How do I get there by car with the centre closed?
@@ -559,15 +550,40 @@ venues:
             meaning: Tell the officer you have a booking.
           - target: Enviamos-lhe o percurso.
             meaning: We’ll send you the route.
+      byron-room:
+        target: Podemos ficar no quarto do Byron?
+        english: Could we have the Byron room?
+        responses:
+          - target: Está livre, por sorte.
+            meaning: It’s free, luckily.
+          - target: Está ocupado até domingo.
+            meaning: It’s taken until Sunday.
+      light-fire-evening:
+        target: Acendem a lareira à noite?
+        english: Do you light the fire in the evening?
+        responses:
+          - target: Quando arrefece, sim.
+            meaning: When it turns cold, yes.
+          - target: Só no inverno.
+            meaning: Only in winter.
+      hotel-novel-maias:
+        isSmallTalk: true
+        target: É este o hotel que aparece no romance Os Maias?
+        english: Is this the hotel in the novel The Maias?
+        responses:
+          - target: É, o Eça era cliente.
+            meaning: Yes, its author Eça was a guest.
+          - target: É, temos o livro na biblioteca.
+            meaning: Yes, we have the book in the library.
   adega-de-colares:
     name: Adega Regional de Colares
+    englishName: Colares Winery
     scenario: winery
     position: [38.8037, -9.449]
     matchRadiusM: 100
     note: >-
-      Founded in 1931, this cooperative makes wine from ungrafted vines grown in sand by the Atlantic. Book a
-      tasting, and ask for “chão de areia” to be sure of the sand-grown wine. The red is “Ramisco” and the
-      white “Malvasia”.
+      Founded in 1931, this cooperative makes wine from ungrafted vines grown in sand by the Atlantic. Book a tasting, and ask for “chão de
+      areia” to be sure of the sand-grown wine. The red is “Ramisco” and the white “Malvasia”.
     phrases:
       taste-sand-grown-ramisco:
         target: Queria provar o Ramisco de chão de areia.
@@ -577,14 +593,6 @@ venues:
             meaning: It’s a red, with lots of acidity.
           - target: Há pouco, sirvo só um copo.
             meaning: There’s little; I’ll pour just one glass.
-      how-did-vines-escape:
-        target: Como é que as vinhas escaparam à filoxera?
-        english: How did the vines escape phylloxera?
-        responses:
-          - target: O inseto não vive na areia.
-            meaning: The insect can’t live in sand.
-          - target: Foi a areia que as salvou.
-            meaning: It was the sand that saved them.
       malvasia-salty-edge:
         target: A Malvasia tem um toque salgado?
         english: Does the Malvasia have a salty edge?
@@ -593,7 +601,17 @@ venues:
             meaning: It does; it’s the sea wind.
           - target: Prove com ostras.
             meaning: Try it with oysters.
+      how-did-vines-escape:
+        isSmallTalk: true
+        target: Como é que as vinhas escaparam à filoxera?
+        english: How did the vines escape phylloxera?
+        responses:
+          - target: O inseto não vive na areia.
+            meaning: The insect can’t live in sand.
+          - target: Foi a areia que as salvou.
+            meaning: It was the sand that saved them.
       why-bottles-so-small:
+        isSmallTalk: true
         target: Porque é que as garrafas são tão pequenas?
         english: Why are the bottles so small?
         responses:
@@ -607,9 +625,8 @@ venues:
     position: [38.8253, -9.4697]
     matchRadiusM: 250
     note: >-
-      A stream runs across this family beach at the end of Sintra’s vintage tram line. The surf is strong, so
-      ask the lifeguard where to swim and keep children out of the stream. Check the last “elétrico” before
-      you settle, as the tram is seasonal.
+      A stream runs across this family beach at the end of Sintra’s vintage tram line. The surf is strong, so ask the lifeguard where to
+      swim and keep children out of the stream. Check the last “elétrico” before you settle, as the tram is seasonal.
     phrases:
       tram-sintra-running-today:
         target: O elétrico para Sintra circula hoje?
@@ -619,14 +636,6 @@ venues:
             meaning: It is; it leaves from across the road.
           - target: Hoje não, vá de autocarro.
             meaning: Not today; take the bus.
-      why-called-apple-beach:
-        target: Porque se chama Praia das Maçãs?
-        english: Why is it called Apple Beach?
-        responses:
-          - target: O rio trazia maçãs dos pomares.
-            meaning: The river brought apples from the orchards.
-          - target: Vinham a boiar desde Colares.
-            meaning: They floated down from Colares.
       children-play-stream:
         target: As crianças podem brincar na ribeira?
         english: Can the children play in the stream?
@@ -643,3 +652,12 @@ venues:
             meaning: Twenty minutes north.
           - target: Sim, mas longe da falésia.
             meaning: Yes, but keep away from the cliff.
+      why-called-apple-beach:
+        isSmallTalk: true
+        target: Porque se chama Praia das Maçãs?
+        english: Why is it called Apple Beach?
+        responses:
+          - target: O rio trazia maçãs dos pomares.
+            meaning: The river brought apples from the orchards.
+          - target: Vinham a boiar desde Colares.
+            meaning: They floated down from Colares.

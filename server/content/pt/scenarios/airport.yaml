@@ -1,10 +1,11 @@
 note: >-
-  Greet staff with “Bom dia” and keep your passport and boarding pass to hand. “Partidas” is departures,
-  “Chegadas” arrivals and “porta” the gate. Flights outside the Schengen area have passport control after
-  security, so allow extra time.
+  Greet staff with “Bom dia” and keep your passport and boarding pass to hand. “Partidas” is departures, “Chegadas” arrivals and “porta” the
+  gate. Flights outside the Schengen area have passport control after security, so allow extra time.
 sections:
   Checking in:
     where-desk-flight:
+      intent: ask_check_in_desk
+      answerInput: number
       target: Onde é o balcão deste voo?
       english: Where’s the desk for this flight?
       responses:
@@ -26,8 +27,9 @@ sections:
       target: Tem bagagem de porão?
       english: Do you have hold luggage?
       responses:
-        - target: Uma mala.
-          meaning: One case.
+        - target: '{bags}.'
+          meaning: '{bags}.'
+          slots: {bags: bag_count=1}
         - target: Só bagagem de mão.
           meaning: Only hand luggage.
     case-overweight:
@@ -57,6 +59,7 @@ sections:
         - target: Imprima primeiro a etiqueta.
           meaning: Print the tag first.
     go-cabin:
+      intent: ask_cabin_bag
       target: Isto pode ir na cabine?
       english: Can this go in the cabin?
       responses:
@@ -88,14 +91,26 @@ sections:
           meaning: It goes straight through.
         - target: Tem de a levantar na escala.
           meaning: You must collect it at the stopover.
-    where-drop-off-surfboard:
-      target: Onde entrego a prancha?
-      english: Where do I drop off my surfboard?
+    check-in-bags:
+      intent: check_in_bags
+      target: Tenho {bags} para despachar.
+      english: I have {bags} to check in.
+      slots: {bags: bag_count}
       responses:
-        - target: Na bagagem fora de formato.
-          meaning: At outsize baggage.
-        - target: Primeiro ponho a etiqueta.
-          meaning: I’ll tag it first.
+        - target: Ponha a bagagem no tapete.
+          meaning: Put your luggage on the belt.
+        - target: A sua tarifa não inclui bagagem de porão.
+          meaning: Your fare doesn’t include hold luggage.
+    ask-seats-together:
+      intent: ask_seats_together
+      target: Podemos ficar em lugares juntos?
+      english: Can we sit together?
+      responses:
+        - target: Já estão lado a lado.
+          meaning: You’re already side by side.
+        - target: Só há lugares separados.
+          meaning: There are only separate seats.
+  Assistance and special items:
     requested-boarding-assistance:
       target: Pedi assistência para o embarque.
       english: I requested boarding assistance.
@@ -105,6 +120,7 @@ sections:
         - target: Não aparece na reserva.
           meaning: It isn’t on the booking.
     take-pushchair-plane:
+      intent: ask_pushchair_to_gate
       target: Posso levar o carrinho até ao avião?
       english: Can I take the pushchair to the plane?
       responses:
@@ -112,6 +128,14 @@ sections:
           meaning: Yes, hand it over at the door.
         - target: Esse é grande, fica aqui.
           meaning: That one’s big; it stays here.
+    where-drop-off-surfboard:
+      target: Onde entrego a prancha?
+      english: Where do I drop off my surfboard?
+      responses:
+        - target: Na bagagem fora de formato.
+          meaning: At outsize baggage.
+        - target: Primeiro ponho a etiqueta.
+          meaning: I’ll tag it first.
     where-claim-vat-refund:
       target: Onde trato do reembolso do IVA?
       english: Where do I claim the VAT refund?
@@ -120,6 +144,20 @@ sections:
           meaning: At customs, before dropping your bag.
         - target: Nos quiosques ali.
           meaning: At the kiosks over there.
+    state-special-assistance:
+      intent: state_special_assistance
+      target: Reservei assistência com cadeira de rodas.
+      english: I’ve booked wheelchair assistance.
+      responses:
+        - target: Aguarde aqui, já vem alguém.
+          meaning: Wait here; someone is coming.
+        - target: Consegue subir escadas?
+          meaning: Can you climb steps?
+          answers:
+            - target: Consigo, devagar.
+              english: I can, slowly.
+            - target: Não consigo.
+              english: I can’t.
   Security and boarding:
     take-out-liquids:
       target: Tenho de tirar os líquidos?
@@ -139,6 +177,7 @@ sections:
         - target: Não é minha.
           meaning: It isn’t mine.
     carrying-prescription-medicines:
+      intent: declare_medicines
       target: Levo medicamentos com receita.
       english: I’m carrying prescription medicines.
       responses:
@@ -146,6 +185,11 @@ sections:
           meaning: Put them in a separate tray.
         - target: Posso ver a receita?
           meaning: May I see the prescription?
+          answers:
+            - target: Sim, aqui está.
+              english: Yes, here it is.
+            - target: Está no telemóvel.
+              english: It’s on my phone.
     metal-implant:
       target: Tenho uma prótese de metal.
       english: I have a metal implant.
@@ -154,7 +198,13 @@ sections:
           meaning: We’ll do a hand search.
         - target: De que lado?
           meaning: On which side?
+          answers:
+            - target: Do lado esquerdo.
+              english: On the left.
+            - target: Do lado direito.
+              english: On the right.
     flight-about-close-may:
+      intent: ask_go_ahead
       target: O meu voo está quase a fechar, posso passar?
       english: My flight is about to close; may I go ahead?
       responses:
@@ -163,6 +213,7 @@ sections:
         - target: Fale com o segurança.
           meaning: Speak to the security officer.
     has-gate-been-announced:
+      intent: ask_gate
       target: Já se sabe a porta de embarque?
       english: Has the gate been announced?
       responses:
@@ -186,7 +237,29 @@ sections:
           meaning: By the toilets.
         - target: Peça no café.
           meaning: Ask at the café.
-  Arriving:
+    declare-pacemaker:
+      intent: declare_pacemaker
+      target: Tenho um pacemaker.
+      english: I have a pacemaker.
+      responses:
+        - target: Passe por aqui, fazemos a revista à mão.
+          meaning: Come this way; we’ll do a hand search.
+        - target: Tem o cartão do aparelho?
+          meaning: Do you have the device card?
+          answers:
+            - target: Sim, aqui está.
+              english: Yes, here it is.
+            - target: Não o tenho comigo.
+              english: I don’t have it with me.
+  Passport control:
+    which-queue-british-passports:
+      target: Qual é a fila para passaportes britânicos?
+      english: Which queue is for British passports?
+      responses:
+        - target: A de todos os passaportes.
+          meaning: The all-passports one.
+        - target: Passe primeiro pelas máquinas.
+          meaning: Go to the machines first.
     what-purpose-trip:
       speakerRole: staff
       target: Qual é o motivo da viagem?
@@ -201,19 +274,53 @@ sections:
       target: Quantos dias vai ficar?
       english: How many days are you staying?
       responses:
-        - target: Uma semana.
-          meaning: A week.
+        - target: '{duration}.'
+          meaning: '{duration}.'
+          slots: {duration: duration=one_week}
         - target: Aqui está o bilhete de regresso.
           meaning: Here’s my return ticket.
-    which-queue-british-passports:
-      target: Qual é a fila para passaportes britânicos?
-      english: Which queue is for British passports?
+    state-trip-purpose:
+      intent: state_trip_purpose
+      target: Venho passar {duration} de férias.
+      english: I’m here on holiday for {duration}.
+      slots: {duration: duration=one_week}
       responses:
-        - target: A de todos os passaportes.
-          meaning: The all-passports one.
-        - target: Passe primeiro pelas máquinas.
-          meaning: Go to the machines first.
+        - target: Boas férias.
+          meaning: Enjoy your holiday.
+        - target: Onde vai ficar?
+          meaning: Where are you staying?
+          answers:
+            - target: Neste hotel.
+              english: At this hotel.
+            - target: Em casa de amigos.
+              english: With friends.
+    state-business-trip:
+      intent: state_business_trip
+      target: Venho em trabalho.
+      english: I’m here on business.
+      responses:
+        - target: Pode passar.
+          meaning: You may go through.
+        - target: Quanto tempo fica?
+          meaning: How long are you staying?
+          answers:
+            - target: '{duration}.'
+              english: '{duration}.'
+              slots: {duration: duration=one_week}
+            - target: Volto amanhã.
+              english: I go back tomorrow.
+    ask-border-biometrics:
+      intent: ask_border_biometrics
+      target: Precisa das minhas impressões digitais e de uma fotografia?
+      english: Do you need my fingerprints and a photograph?
+      responses:
+        - target: Sim, ponha os dedos aqui e olhe para a câmara.
+          meaning: Yes, put your fingers here and look at the camera.
+        - target: Não, já temos o seu registo.
+          meaning: No, we already have your record.
+  Arriving:
     which-belt-bags:
+      intent: ask_baggage_belt
       target: Em que tapete saem as malas?
       english: Which belt are the bags on?
       responses:
@@ -221,7 +328,14 @@ sections:
           meaning: Number six.
         - target: De onde veio?
           meaning: Where did you fly from?
+          answers:
+            - target: '{country}.'
+              english: '{country}.'
+              slots: {country: from_country}
+            - target: Aqui está o cartão de embarque.
+              english: Here’s my boarding pass.
     nothing-declare:
+      intent: declare_nothing
       target: Não tenho nada a declarar.
       english: I have nothing to declare.
       responses:
@@ -238,6 +352,7 @@ sections:
         - target: Apanhe a carrinha lá fora.
           meaning: Catch the shuttle outside.
     what-best-way-into:
+      intent: ask_way_into_town
       target: Qual é a melhor maneira de chegar à cidade?
       english: What’s the best way into town?
       responses:
@@ -263,14 +378,21 @@ sections:
           meaning: The shop doesn’t open until morning.
   Problems:
     suitcase-hasnt-arrived:
+      intent: report_lost_luggage
       target: A minha mala não chegou.
       english: My suitcase hasn’t arrived.
       responses:
         - target: Tem o talão da bagagem?
           meaning: Do you have the baggage receipt?
+          answers:
+            - target: Sim, aqui está.
+              english: Yes, here it is.
+            - target: Não o encontro.
+              english: I can’t find it.
         - target: Vem no próximo voo.
           meaning: It’s on the next flight.
     deliver-case-hotel:
+      intent: ask_luggage_delivery
       target: Podem entregar a mala no hotel?
       english: Can you deliver the case to my hotel?
       responses:
@@ -279,6 +401,7 @@ sections:
         - target: Ligamos quando chegar.
           meaning: We’ll ring when it arrives.
     case-arrived-broken:
+      intent: report_damaged_luggage
       target: A mala veio partida.
       english: My case arrived broken.
       responses:
@@ -287,6 +410,7 @@ sections:
         - target: Mostre-me onde.
           meaning: Show me where.
     how-long-expected-delay:
+      answerInput: number
       target: Qual é o atraso previsto?
       english: How long is the expected delay?
       responses:
@@ -295,6 +419,7 @@ sections:
         - target: Ainda não há informação.
           meaning: There’s no information yet.
     flight-cancelled-what:
+      intent: report_flight_cancelled
       target: O voo foi cancelado, o que faço?
       english: The flight is cancelled; what do I do?
       responses:
@@ -310,7 +435,13 @@ sections:
           meaning: There’s another at six.
         - target: É tudo na mesma reserva?
           meaning: Is it all on one booking?
+          answers:
+            - target: Sim, na mesma.
+              english: Yes, on one booking.
+            - target: Não, são reservas separadas.
+              english: No, they’re separate bookings.
     entitled-meal-hotel:
+      intent: ask_delay_vouchers
       target: Temos direito a refeição e hotel?
       english: Are we entitled to a meal and a hotel?
       responses:
@@ -332,6 +463,12 @@ sections:
       responses:
         - target: Qual era o lugar?
           meaning: Which seat was it?
+          answers:
+            - target: Na fila {row}.
+              english: In row {row}.
+              slots: {row: number=12}
+            - target: Não me lembro.
+              english: I can’t remember.
         - target: Vá aos perdidos e achados.
           meaning: Go to lost property.
     how-get-other-terminal:
@@ -342,3 +479,21 @@ sections:
           meaning: On the free bus.
         - target: Aqui só há um.
           meaning: There’s only one here.
+    ask-flight-delayed:
+      intent: ask_flight_delayed
+      target: O voo está atrasado?
+      english: Is the flight delayed?
+      responses:
+        - target: Está, só sai às nove.
+          meaning: Yes, it won’t leave until nine.
+        - target: Não, sai a horas.
+          meaning: No, it’s leaving on time.
+    report-missed-flight:
+      intent: report_missed_flight
+      target: Perdi o meu voo.
+      english: I’ve missed my flight.
+      responses:
+        - target: Vou ver se há lugar no próximo.
+          meaning: I’ll see if there’s a seat on the next one.
+        - target: Tem de comprar um bilhete novo.
+          meaning: You’ll have to buy a new ticket.

@@ -1,16 +1,234 @@
 note: >-
-  Show the first phrase for your restriction before ordering, and ask the waiter to check with the kitchen.
-  Pork and lard turn up in soups and pastries, egg in most sweets, and shellfish in some meat dishes. If the
-  answer is uncertain, do not eat the dish.
+  Show the first phrase for your restriction before ordering, and ask the waiter to check with the kitchen. Pork and lard turn up in soups
+  and pastries, egg in most sweets, and shellfish in some meat dishes. If the answer is uncertain, do not eat the dish.
 sections:
+  Any food:
+    state-food-allergy:
+      intent: state_food_allergy
+      target: Tenho alergia grave a {food}. Este prato contém esse ingrediente, mesmo que só vestígios?
+      english: I have a severe allergy to {food}. Does this dish contain any, even traces?
+      slots: {food: food}
+      responses:
+        - target: Não contém, nem vestígios.
+          meaning: It contains none, not even traces.
+        - target: Contém ou pode conter, não coma.
+          meaning: It does or may do; don’t eat it.
+        - target: Não sei, vou perguntar na cozinha.
+          meaning: I don’t know; I’ll ask in the kitchen.
+    state-child-food-allergy:
+      intent: state_child_food_allergy
+      target: O meu filho tem alergia grave a {food}. Este prato contém esse ingrediente, mesmo que só vestígios?
+      english: My son has a severe allergy to {food}. Does this dish contain any, even traces?
+      slots: {food: food=egg}
+      responses:
+        - target: Não contém, nem vestígios.
+          meaning: It contains none, not even traces.
+        - target: Contém ou pode conter, não lhe dê.
+          meaning: It does or may do; don’t give it to your child.
+        - target: Não sei, vou perguntar na cozinha.
+          meaning: I don’t know; I’ll ask in the kitchen.
+    daughter-food-allergy:
+      target: A minha filha tem alergia grave a {food}. Este prato contém esse ingrediente, mesmo que só vestígios?
+      english: My daughter has a severe allergy to {food}. Does this dish contain any, even traces?
+      slots: {food: food=egg}
+      responses:
+        - target: Não contém, nem vestígios.
+          meaning: It contains none, not even traces.
+        - target: Contém ou pode conter, não lhe dê.
+          meaning: It does or may do; don’t give it to your child.
+        - target: Não sei, vou perguntar na cozinha.
+          meaning: I don’t know; I’ll ask in the kitchen.
+    state-food-intolerance:
+      intent: state_food_intolerance
+      target: Tenho intolerância a {food}.
+      english: I have an intolerance to {food}.
+      slots: {food: food=onion}
+      responses:
+        - target: Vou ver que pratos pode comer.
+          meaning: I’ll see which dishes you can eat.
+        - target: Pode comer uma pequena quantidade?
+          meaning: Can you eat a small amount?
+          answers:
+            - target: Um pouco não faz mal.
+              english: A little does no harm.
+            - target: Não, nada.
+              english: No, none at all.
+    state-food-avoided:
+      intent: state_food_avoided
+      target: Não como {food}.
+      english: I don’t eat {food}.
+      slots: {food: food=pork}
+      responses:
+        - target: Vou avisar a cozinha.
+          meaning: I’ll tell the kitchen.
+        - target: É alergia?
+          meaning: Is it an allergy?
+          answers:
+            - target: Sim, é alergia.
+              english: Yes, it’s an allergy.
+            - target: Não, é por opção.
+              english: No, it’s by choice.
+    ask-contains-food:
+      intent: ask_contains_food
+      target: Isto leva {food}?
+      english: Does this contain {food}?
+      slots: {food: food=milk}
+      responses:
+        - target: Leva, sim.
+          meaning: Yes, it does.
+        - target: A receita não leva.
+          meaning: It isn’t in the recipe.
+        - target: Não sei, vou confirmar.
+          meaning: I don’t know; I’ll check.
+  Checking:
+    allergy-intolerance:
+      speakerRole: staff
+      target: Tem alguma alergia ou intolerância?
+      english: Do you have any allergy or intolerance?
+      responses:
+        - target: Tenho, vou mostrar-lhe.
+          meaning: I do; I’ll show you.
+        - target: Não, como de tudo.
+          meaning: No, I eat everything.
+    may-see-allergen-list:
+      intent: ask_allergen_list
+      target: Posso ver a lista de alergénios?
+      english: May I see the allergen list?
+      responses:
+        - target: Vou buscá-la.
+          meaning: I’ll fetch it.
+        - target: Não há lista, chamo o cozinheiro.
+          meaning: There’s no list; I’ll get the cook.
+    show-cook:
+      target: Pode mostrar isto ao cozinheiro?
+      english: Could you show this to the cook?
+      responses:
+        - target: Posso levar o telemóvel?
+          meaning: May I take the phone?
+          answers:
+            - target: Pode, claro.
+              english: Yes, of course.
+            - target: Prefiro que ele venha cá.
+              english: I’d rather he came here.
+        - target: Ele vem cá à mesa.
+          meaning: He’ll come to the table.
+    even-tiny-amount-dangerous:
+      target: Mesmo uma quantidade mínima é perigosa para mim.
+      english: Even a tiny amount is dangerous for me.
+      responses:
+        - target: Vou avisar toda a cozinha.
+          meaning: I’ll tell the whole kitchen.
+        - target: Então não podemos garantir.
+          meaning: Then we can’t guarantee it.
+    picking-off-isnt-enough:
+      target: Não basta tirar do prato, tem de ser feito de novo.
+      english: Picking it off isn’t enough; it has to be made afresh.
+      responses:
+        - target: Fazemos outro de raiz.
+          meaning: We’ll make another from scratch.
+        - target: Então é melhor escolher outra coisa.
+          meaning: Then you’d better choose something else.
+    ask-dish-ingredients:
+      intent: ask_dish_ingredients
+      target: O que leva este prato?
+      english: What’s in this dish?
+      responses:
+        - target: Vou buscar a lista de ingredientes.
+          meaning: I’ll get the list of ingredients.
+        - target: Há alguma coisa que não possa comer?
+          meaning: Is there anything you can’t eat?
+          answers:
+            - target: Não posso comer {food}.
+              english: I can’t eat {food}.
+              slots: {food: food}
+            - target: Não, é só para saber.
+              english: No, I’d just like to know.
+    ask-clean-utensils:
+      intent: ask_clean_utensils
+      target: Podem usar tachos, frigideiras, tábuas e utensílios limpos?
+      english: Can you use clean pots, pans, boards and utensils?
+      responses:
+        - target: Sim, preparamos tudo à parte.
+          meaning: Yes, we’ll prepare everything separately.
+        - target: A cozinha é pequena, não podemos garantir.
+          meaning: The kitchen is small; we can’t guarantee it.
+    ask-check-with-chef:
+      intent: ask_check_with_chef
+      target: Pode confirmar com o cozinheiro?
+      english: Could you check with the chef?
+      responses:
+        - target: Vou já perguntar.
+          meaning: I’ll ask right away.
+        - target: Ele também não tem a certeza.
+          meaning: He isn’t sure either.
+  Dishes on offer:
+    ask-vegetarian-options:
+      intent: ask_vegetarian_options
+      target: Tem pratos vegetarianos?
+      english: Do you have vegetarian dishes?
+      responses:
+        - target: Temos, estão assinalados na ementa.
+          meaning: We do; they’re marked on the menu.
+        - target: Só omelete ou salada.
+          meaning: Only an omelette or salad.
+    ask-vegan-options:
+      intent: ask_vegan_options
+      target: Tem pratos veganos?
+      english: Do you have vegan dishes?
+      responses:
+        - target: Posso pedir arroz com legumes.
+          meaning: I can ask for rice and vegetables.
+        - target: Não temos nada vegano.
+          meaning: We have nothing vegan.
+    ask-gluten-free-options:
+      intent: ask_gluten_free_options
+      target: Tem pratos sem glúten?
+      english: Do you have gluten-free dishes?
+      responses:
+        - target: Temos, mas pode haver vestígios.
+          meaning: We do, but there may be traces.
+        - target: Tem doença celíaca?
+          meaning: Do you have coeliac disease?
+          answers:
+            - target: Sim, não posso comer nem vestígios.
+              english: Yes, I can’t eat even traces.
+            - target: Não, é intolerância.
+              english: No, it’s an intolerance.
+    ask-lactose-free-options:
+      intent: ask_lactose_free_options
+      target: Tem alguma coisa sem lactose?
+      english: Do you have anything lactose-free?
+      responses:
+        - target: Temos leite sem lactose.
+          meaning: We have lactose-free milk.
+        - target: Vou ver que pratos não levam leite.
+          meaning: I’ll see which dishes have no milk.
+    ask-halal-options:
+      intent: ask_halal_options
+      target: Tem comida halal?
+      english: Do you have halal food?
+      responses:
+        - target: A nossa carne tem certificado halal.
+          meaning: Our meat is certified halal.
+        - target: Não, mas temos peixe grelhado.
+          meaning: No, but we have grilled fish.
+    ask-kosher-options:
+      intent: ask_kosher_options
+      target: Tem comida kosher?
+      english: Do you have kosher food?
+      responses:
+        - target: Só produtos embalados.
+          meaning: Only packaged products.
+        - target: Lamento, não temos.
+          meaning: I’m sorry, we don’t.
   Coeliac disease:
     coeliac-disease-cant-eat:
       dietaryRestriction: coeliac
-      target: "Tenho doença celíaca: não posso comer glúten, nem trigo, centeio ou cevada. Este prato é sem glúten?"
-      english: "I have coeliac disease: I can’t eat gluten, wheat, rye or barley. Is this dish gluten-free?"
+      target: 'Tenho doença celíaca: não posso comer glúten, nem trigo, centeio, cevada ou aveia. Este prato tem glúten, mesmo que só vestígios?'
+      english: 'I have coeliac disease: I can’t eat gluten, wheat, rye, barley or oats. Does this dish contain gluten, even traces?'
       responses:
-        - target: É sem glúten e preparado à parte.
-          meaning: It’s gluten-free and prepared separately.
+        - target: Não tem glúten, nem vestígios, e é preparado à parte.
+          meaning: It has no gluten, not even traces, and is prepared separately.
           suitability: unknown
         - target: Leva farinha de trigo, não pode comer.
           meaning: It has wheat flour; you can’t eat it.
@@ -49,11 +267,11 @@ sections:
   Peanuts:
     severe-peanut-allergy-dish:
       dietaryRestriction: peanuts
-      target: Tenho alergia grave ao amendoim. Este prato leva amendoim?
-      english: I have a severe peanut allergy. Does this dish contain peanuts?
+      target: Tenho alergia grave ao amendoim. Este prato leva amendoim, mesmo que só vestígios?
+      english: I have a severe peanut allergy. Does this dish contain peanuts, even traces?
       responses:
-        - target: Não leva amendoim nenhum.
-          meaning: It contains no peanuts at all.
+        - target: Não leva amendoim, nem vestígios.
+          meaning: It contains no peanuts, not even traces.
           suitability: unknown
         - target: Leva amendoim, não coma.
           meaning: It contains peanuts; don’t eat it.
@@ -78,12 +296,11 @@ sections:
   Tree nuts:
     severe-allergy-tree-nuts:
       dietaryRestriction: tree_nuts
-      target: Tenho alergia grave a frutos de casca rija, como amêndoa, noz, avelã e caju. Isto leva algum?
-      english: I have a severe allergy to tree nuts, such as almond, walnut, hazelnut and cashew. Does this contain
-        any?
+      target: Tenho alergia grave a frutos de casca rija, como amêndoa, noz, avelã e caju. Isto leva algum, mesmo que só vestígios?
+      english: I have a severe allergy to tree nuts, such as almond, walnut, hazelnut and cashew. Does this contain any, even traces?
       responses:
-        - target: Não leva frutos de casca rija.
-          meaning: It contains no tree nuts.
+        - target: Não leva frutos de casca rija, nem vestígios.
+          meaning: It contains no tree nuts, not even traces.
           suitability: unknown
         - target: Leva amêndoa, não coma.
           meaning: It contains almond; don’t eat it.
@@ -108,11 +325,11 @@ sections:
   Milk:
     allergic-milk-including-butter:
       dietaryRestriction: milk
-      target: Tenho alergia ao leite, incluindo manteiga, natas e queijo. Este prato leva leite ou derivados?
-      english: I’m allergic to milk, including butter, cream and cheese. Does this dish contain milk or dairy products?
+      target: Tenho alergia ao leite, incluindo manteiga, natas e queijo. Este prato leva leite ou derivados, mesmo que só vestígios?
+      english: I’m allergic to milk, including butter, cream and cheese. Does this dish contain milk or dairy products, even traces?
       responses:
-        - target: Não leva leite nem derivados.
-          meaning: It has no milk or dairy products.
+        - target: Não leva leite nem derivados, nem sequer vestígios.
+          meaning: It has no milk or dairy products, not even traces.
           suitability: unknown
         - target: Leva natas, não pode comer.
           meaning: It has cream; you can’t eat it.
@@ -137,11 +354,11 @@ sections:
   Egg:
     allergic-egg-both-yolk:
       dietaryRestriction: egg
-      target: Tenho alergia ao ovo, gema e clara. Isto leva ovo?
-      english: I’m allergic to egg, both yolk and white. Does this contain egg?
+      target: Tenho alergia ao ovo, gema e clara. Isto leva ovo, mesmo que só vestígios?
+      english: I’m allergic to egg, both yolk and white. Does this contain egg, even traces?
       responses:
-        - target: É feito sem ovo.
-          meaning: It’s made without egg.
+        - target: Não leva ovo, nem vestígios.
+          meaning: It contains no egg, not even traces.
           suitability: unknown
         - target: Leva ovo, não coma.
           meaning: It contains egg; don’t eat it.
@@ -166,11 +383,11 @@ sections:
   Fish:
     allergic-all-fish-including:
       dietaryRestriction: fish
-      target: Tenho alergia a todo o tipo de peixe, incluindo bacalhau e atum. Este prato leva peixe?
-      english: I’m allergic to all fish, including salt cod and tuna. Does this dish contain fish?
+      target: Tenho alergia a todo o tipo de peixe, incluindo bacalhau e atum. Este prato leva peixe, mesmo que só vestígios?
+      english: I’m allergic to all fish, including salt cod and tuna. Does this dish contain fish, even traces?
       responses:
-        - target: Não leva peixe nenhum.
-          meaning: It contains no fish at all.
+        - target: Não leva peixe, nem vestígios.
+          meaning: It contains no fish, not even traces.
           suitability: unknown
         - target: Leva caldo de peixe, não coma.
           meaning: It has fish stock; don’t eat it.
@@ -195,12 +412,11 @@ sections:
   Shellfish:
     severe-allergy-shellfish-molluscs:
       dietaryRestriction: shellfish
-      target: Tenho alergia grave a marisco e moluscos, como camarão, amêijoas, polvo e lulas. Isto leva algum?
-      english: I have a severe allergy to shellfish and molluscs, such as prawns, clams, octopus and squid. Does
-        this contain any?
+      target: Tenho alergia grave a marisco e moluscos, como camarão, amêijoas, polvo e lulas. Isto leva algum, mesmo que só vestígios?
+      english: I have a severe allergy to shellfish and molluscs, such as prawns, clams, octopus and squid. Does this contain any, even traces?
       responses:
-        - target: Não leva marisco nem moluscos.
-          meaning: It has no shellfish or molluscs.
+        - target: Não leva marisco nem moluscos, nem sequer vestígios.
+          meaning: It has no shellfish or molluscs, not even traces.
           suitability: unknown
         - target: Leva amêijoas, não coma.
           meaning: It has clams; don’t eat it.
@@ -225,11 +441,11 @@ sections:
   Sesame:
     allergic-sesame-as-seeds:
       dietaryRestriction: sesame
-      target: Tenho alergia ao sésamo, em sementes, óleo ou pasta. Isto leva sésamo?
-      english: I’m allergic to sesame, as seeds, oil or paste. Does this contain sesame?
+      target: Tenho alergia ao sésamo, em sementes, óleo ou pasta. Isto leva sésamo, mesmo que só vestígios?
+      english: I’m allergic to sesame, as seeds, oil or paste. Does this contain sesame, even traces?
       responses:
-        - target: Não leva sésamo nenhum.
-          meaning: It contains no sesame at all.
+        - target: Não leva sésamo, nem vestígios.
+          meaning: It contains no sesame, not even traces.
           suitability: unknown
         - target: Leva sésamo, não coma.
           meaning: It contains sesame; don’t eat it.
@@ -254,11 +470,11 @@ sections:
   Soy:
     allergic-soya-dish-contain:
       dietaryRestriction: soy
-      target: Tenho alergia à soja. Este prato leva soja ou molho de soja?
-      english: I’m allergic to soya. Does this dish contain soya or soy sauce?
+      target: Tenho alergia à soja. Este prato leva soja ou molho de soja, mesmo que só vestígios?
+      english: I’m allergic to soya. Does this dish contain soya or soy sauce, even traces?
       responses:
-        - target: Não leva soja nenhuma.
-          meaning: It contains no soya at all.
+        - target: Não leva soja, nem vestígios.
+          meaning: It contains no soya, not even traces.
           suitability: unknown
         - target: O tempero tem soja, não coma.
           meaning: The seasoning has soya; don’t eat it.
@@ -283,9 +499,9 @@ sections:
   Vegetarian and vegan:
     vegetarian-dont-eat-meat:
       dietaryRestriction: vegetarian
-      target: "Sou vegetariano: não como carne, peixe nem marisco. Posso comer este prato?"
-      feminineForm: "Sou vegetariana: não como carne, peixe nem marisco. Posso comer este prato?"
-      english: "I’m vegetarian: I don’t eat meat, fish or shellfish. Can I eat this dish?"
+      target: 'Sou vegetariano: não como carne, peixe nem marisco. Posso comer este prato?'
+      feminineForm: 'Sou vegetariana: não como carne, peixe nem marisco. Posso comer este prato?'
+      english: 'I’m vegetarian: I don’t eat meat, fish or shellfish. Can I eat this dish?'
       responses:
         - target: Pode, é totalmente vegetariano.
           meaning: You can, it’s completely vegetarian.
@@ -312,8 +528,8 @@ sections:
           suitability: unknown
     eat-nothing-from-animals:
       dietaryRestriction: vegan
-      target: "Não como nada de origem animal: carne, peixe, ovos, leite ou mel. Este prato é vegano?"
-      english: "I eat nothing from animals: meat, fish, eggs, milk or honey. Is this dish vegan?"
+      target: 'Não como nada de origem animal: carne, peixe, ovos, leite ou mel. Este prato é vegano?'
+      english: 'I eat nothing from animals: meat, fish, eggs, milk or honey. Is this dish vegan?'
       responses:
         - target: É cem por cento vegetal.
           meaning: It’s entirely plant-based.
@@ -395,45 +611,3 @@ sections:
         - target: Não conheço o selo, veja a embalagem.
           meaning: I don’t know the mark; check the packet.
           suitability: unknown
-  Checking:
-    allergy-intolerance:
-      speakerRole: staff
-      target: Tem alguma alergia ou intolerância?
-      english: Do you have any allergy or intolerance?
-      responses:
-        - target: Tenho, vou mostrar-lhe.
-          meaning: I do; I’ll show you.
-        - target: Não, como de tudo.
-          meaning: No, I eat everything.
-    may-see-allergen-list:
-      target: Posso ver a lista de alergénios?
-      english: May I see the allergen list?
-      responses:
-        - target: Vou buscá-la.
-          meaning: I’ll fetch it.
-        - target: Não há lista, chamo o cozinheiro.
-          meaning: There’s no list; I’ll get the cook.
-    show-cook:
-      target: Pode mostrar isto ao cozinheiro?
-      english: Could you show this to the cook?
-      responses:
-        - target: Posso levar o telemóvel?
-          meaning: May I take the phone?
-        - target: Ele vem cá à mesa.
-          meaning: He’ll come to the table.
-    even-tiny-amount-dangerous:
-      target: Mesmo uma quantidade mínima é perigosa para mim.
-      english: Even a tiny amount is dangerous for me.
-      responses:
-        - target: Vou avisar toda a cozinha.
-          meaning: I’ll tell the whole kitchen.
-        - target: Então não podemos garantir.
-          meaning: Then we can’t guarantee it.
-    picking-off-isnt-enough:
-      target: Não basta tirar do prato, tem de ser feito de novo.
-      english: Picking it off isn’t enough; it has to be made afresh.
-      responses:
-        - target: Fazemos outro de raiz.
-          meaning: We’ll make another from scratch.
-        - target: Então é melhor escolher outra coisa.
-          meaning: Then you’d better choose something else.

@@ -1,6 +1,6 @@
 note: >-
-  Look for a ticket machine as you enter a “padaria”, and greet the counter with “Bom dia”. Rolls are sold by
-  the piece and large loaves often by weight. Point, and let the staff handle the bread.
+  Look for a ticket machine as you enter a “padaria”, and greet the counter with “Bom dia”. Rolls are sold by the piece and large loaves
+  often by weight. Point, and let the staff handle the bread.
 sections:
   Arriving:
     need-take-ticket:
@@ -12,6 +12,7 @@ sections:
         - target: Não, pode pedir.
           meaning: No, go ahead and order.
     who-last-queue:
+      intent: ask_last_in_queue
       target: Quem é o último da fila?
       english: Who’s last in the queue?
       responses:
@@ -39,6 +40,7 @@ sections:
           feminineForm: Já, obrigada.
           meaning: Yes, thank you.
     when-hot-bread-come:
+      answerInput: time
       target: A que horas sai o pão quente?
       english: When does the hot bread come out?
       responses:
@@ -48,11 +50,13 @@ sections:
           meaning: There’s no more today.
   Bread:
     six-white-rolls:
-      target: Queria seis carcaças.
-      english: I’d like six white rolls.
+      intent: order_bread_rolls
+      target: Queria {rolls}.
+      english: I’d like {rolls}.
+      slots: {rolls: roll_count}
       responses:
-        - target: Só tenho quatro.
-          meaning: I only have four.
+        - target: Já não tenho carcaças.
+          meaning: I have no white rolls left.
         - target: Acabaram de sair.
           meaning: They’ve just come out.
     well-baked-paler:
@@ -70,6 +74,11 @@ sections:
       responses:
         - target: Grande ou pequeno?
           meaning: Large or small?
+          answers:
+            - target: Grande.
+              english: Large.
+            - target: Pequeno.
+              english: Small.
         - target: Só de mistura.
           meaning: Only mixed flour.
     half-corn-loaf:
@@ -78,6 +87,11 @@ sections:
       responses:
         - target: Branca ou amarela?
           meaning: White or yellow?
+          answers:
+            - target: Branca.
+              english: White.
+            - target: Amarela.
+              english: Yellow.
         - target: Só vendemos inteira.
           meaning: We only sell it whole.
     which-rye:
@@ -94,16 +108,55 @@ sections:
       responses:
         - target: De quilo?
           meaning: A one-kilo loaf?
+          answers:
+            - target: Sim, por favor.
+              english: Yes, please.
+            - target: De meio quilo.
+              english: A half-kilo one.
         - target: Este tamanho serve?
           meaning: Will this size do?
+          answers:
+            - target: Pode ser.
+              english: That’s fine.
+            - target: Um mais pequeno.
+              english: A smaller one.
     can-you-slice-it:
+      intent: ask_slice_bread
       target: Pode fatiar?
       english: Can you slice it?
       responses:
         - target: Fino ou grosso?
           meaning: Thin or thick?
+          answers:
+            - target: Fino.
+              english: Thin.
+            - target: Grosso.
+              english: Thick.
         - target: Ainda está quente demais.
           meaning: It’s still too hot.
+    softer-bread:
+      target: Queria um pão mais macio.
+      english: I’d like a softer bread.
+      responses:
+        - target: Leve pão de leite.
+          meaning: Take a milk roll.
+        - target: Tenho pão de forma.
+          meaning: I have a sandwich loaf.
+    order-loaf:
+      intent: order_loaf
+      target: Um pão grande, por favor.
+      english: A loaf of bread, please.
+      responses:
+        - target: De trigo ou de mistura?
+          meaning: Wheat or mixed flour?
+          answers:
+            - target: De trigo.
+              english: Wheat.
+            - target: De mistura.
+              english: Mixed flour.
+        - target: Já só tenho pão pequeno.
+          meaning: I only have rolls left.
+  About the bread:
     bread-today:
       target: Este pão é de hoje?
       english: Is this bread today’s?
@@ -136,14 +189,6 @@ sections:
           meaning: There are these little rolls.
         - target: Só por encomenda.
           meaning: Only to order.
-    softer-bread:
-      target: Queria um pão mais macio.
-      english: I’d like a softer bread.
-      responses:
-        - target: Leve pão de leite.
-          meaning: Take a milk roll.
-        - target: Tenho pão de forma.
-          meaning: I have a sandwich loaf.
     baked-wood-oven:
       target: É cozido em forno a lenha?
       english: Is it baked in a wood oven?
@@ -162,11 +207,11 @@ sections:
           meaning: That one is by weight.
     gluten-free-bread-suitable:
       dietaryRestriction: coeliac
-      target: Tem pão sem glúten, próprio para celíacos?
-      english: Do you have gluten-free bread suitable for coeliacs?
+      target: Tem pão sem glúten, próprio para celíacos, sem vestígios?
+      english: Do you have gluten-free bread suitable for coeliacs, with no traces?
       responses:
-        - target: Temos, embalado e certificado sem glúten.
-          meaning: We do, sealed and certified gluten-free.
+        - target: Temos, embalado e certificado, sem vestígios de glúten.
+          meaning: We do, sealed and certified, with no traces of gluten.
           suitability: unknown
         - target: Aqui tudo apanha farinha de trigo.
           meaning: Everything here gets wheat flour on it.
@@ -174,6 +219,67 @@ sections:
         - target: Não sei se é seguro para celíacos.
           meaning: I don’t know if it’s safe for coeliacs.
           suitability: unknown
+  A quick bite:
+    order-croissant:
+      intent: order_croissant
+      target: Um croissant, por favor.
+      english: A croissant, please.
+      responses:
+        - target: Simples ou misto?
+          meaning: Plain, or with ham and cheese?
+          answers:
+            - target: Simples.
+              english: Plain.
+            - target: Misto.
+              english: With ham and cheese.
+        - target: Folhado ou brioche?
+          meaning: Flaky or brioche-style?
+          answers:
+            - target: Folhado.
+              english: Flaky.
+            - target: Brioche.
+              english: Brioche-style.
+    ask-filling:
+      intent: ask_filling
+      target: É recheado com quê?
+      english: What’s it filled with?
+      responses:
+        - target: Com creme de ovo.
+          meaning: Egg custard.
+        - target: Não tem recheio.
+          meaning: It has no filling.
+    order-cake-slice:
+      intent: order_cake_slice
+      target: Uma fatia daquele bolo, por favor.
+      english: A slice of that cake, please.
+      responses:
+        - target: Para comer aqui?
+          meaning: To eat here?
+          answers:
+            - target: Para comer aqui.
+              english: To eat here.
+            - target: Para levar.
+              english: To take away.
+        - target: Esse só se vende inteiro.
+          meaning: That one is only sold whole.
+    ask-sandwiches:
+      intent: ask_sandwiches
+      target: Tem sandes?
+      english: Do you have sandwiches?
+      responses:
+        - target: Faço na hora, de queijo ou de fiambre.
+          meaning: I make them to order, cheese or ham.
+        - target: Não, só salgados.
+          meaning: No, only savouries.
+    ask-heat-up:
+      intent: ask_heat_up
+      target: Pode aquecer?
+      english: Could you heat it up?
+      responses:
+        - target: Posso, é um minuto.
+          meaning: I can, it’ll take a minute.
+        - target: Aqui não temos como aquecer.
+          meaning: We’ve no way to heat it here.
   Sweet and savoury:
     chourico-roll:
       target: Um pão com chouriço, por favor.
@@ -181,6 +287,11 @@ sections:
       responses:
         - target: Quer quentinho?
           meaning: Do you want it nice and warm?
+          answers:
+            - target: Sim, por favor.
+              english: Yes, please.
+            - target: Tanto faz.
+              english: I don’t mind.
         - target: Ainda está no forno.
           meaning: It’s still in the oven.
     what-pao-de-deus:
@@ -197,6 +308,12 @@ sections:
       responses:
         - target: Com manteiga?
           meaning: With butter?
+          answers:
+            - target: Sim, por favor.
+              english: Yes, please.
+            - target: Não, obrigado.
+              feminineForm: Não, obrigada.
+              english: No, thank you.
         - target: Não fazemos sandes.
           meaning: We don’t make sandwiches.
     two-chicken-pies:
@@ -205,6 +322,11 @@ sections:
       responses:
         - target: Para comer já?
           meaning: To eat now?
+          answers:
+            - target: Sim, para comer já.
+              english: Yes, to eat now.
+            - target: Para levar.
+              english: To take away.
         - target: Só sobrou uma.
           meaning: There’s only one left.
     puff-pastry-sweet-savoury:
@@ -216,11 +338,17 @@ sections:
         - target: Salgado, de salsicha.
           meaning: Savoury, with sausage.
     two-hundred-grams-biscuits:
-      target: Duzentos gramas de biscoitos.
-      english: Two hundred grams of biscuits.
+      target: '{weight} de biscoitos.'
+      english: '{weight} of biscuits.'
+      slots: {weight: weight=two_hundred_grams}
       responses:
         - target: De limão ou de canela?
           meaning: Lemon or cinnamon?
+          answers:
+            - target: De limão.
+              english: Lemon.
+            - target: De canela.
+              english: Cinnamon.
         - target: Vêm em pacotes.
           meaning: They come in packets.
     sell-cake-by-slice:
@@ -229,6 +357,11 @@ sections:
       responses:
         - target: Vendo, assim está bem?
           meaning: I do, is this much all right?
+          answers:
+            - target: Assim está bem.
+              english: That’s fine like that.
+            - target: Mais fina, por favor.
+              english: Thinner, please.
         - target: Só inteiro ou metade.
           meaning: Only whole or half.
     easter-loaf:
@@ -237,6 +370,11 @@ sections:
       responses:
         - target: Doce ou de carne?
           meaning: Sweet or with meat?
+          answers:
+            - target: Doce.
+              english: Sweet.
+            - target: De carne.
+              english: With meat.
         - target: Só na Páscoa.
           meaning: Only at Easter.
     not-one-one-beside:
@@ -245,8 +383,18 @@ sections:
       responses:
         - target: Este aqui?
           meaning: This one here?
+          answers:
+            - target: Esse mesmo.
+              english: That’s the one.
+            - target: Não, o outro.
+              english: No, the other one.
         - target: O das sementes?
           meaning: The seeded one?
+          answers:
+            - target: Esse mesmo.
+              english: That’s the one.
+            - target: Não, o outro.
+              english: No, the other one.
     sell-milk-too:
       target: Também vendem leite?
       english: Do you sell milk too?
@@ -285,6 +433,7 @@ sections:
         - target: Não tenho moedas.
           meaning: I have no coins.
     how-much-each-one:
+      answerInput: price
       target: Quanto é cada um?
       english: How much is each one?
       responses:
@@ -306,8 +455,24 @@ sections:
       responses:
         - target: Os doces num e o pão noutro?
           meaning: Cakes in one and bread in another?
+          answers:
+            - target: Sim, por favor.
+              english: Yes, please.
+            - target: Um saco para cada coisa.
+              english: One bag for each thing.
         - target: Ponho um papel no meio.
           meaning: I’ll put paper between them.
+    finish-order:
+      intent: finish_order
+      answerInput: price
+      target: É tudo, obrigado.
+      feminineForm: É tudo, obrigada.
+      english: That’s all, thank you.
+      responses:
+        - target: São dois euros e dez.
+          meaning: That’s two euros ten.
+        - target: Paga ali na caixa.
+          meaning: You pay at the till over there.
   Orders and problems:
     will-keep-ten-rolls:
       target: Guarda-me dez pães para amanhã?
@@ -315,6 +480,12 @@ sections:
       responses:
         - target: A que horas passa cá?
           meaning: What time will you come by?
+          answers:
+            - target: '{time}.'
+              english: '{time}.'
+              slots: {time: around_time=09:00}
+            - target: Logo que abrirem.
+              english: As soon as you open.
         - target: Guardo, se deixar pago.
           meaning: I will if you pay now.
     come-collect-order:
@@ -323,6 +494,12 @@ sections:
       responses:
         - target: Ficou em que nome?
           meaning: What name is it under?
+          answers:
+            - target: Em nome de {name}.
+              english: In the name of {name}.
+              slots: {name: surname}
+            - target: Vou escrever.
+              english: I’ll write it down.
         - target: Ainda não está pronta.
           meaning: It isn’t ready yet.
     open-sundays:
@@ -341,11 +518,23 @@ sections:
           meaning: Sorry, here you are.
         - target: Quantos pediu?
           meaning: How many did you ask for?
+          answers:
+            - target: Pedi {count}.
+              english: I asked for {count}.
+              slots: {count: number=6}
+            - target: Está no talão.
+              english: It’s on the receipt.
     missed-turn:
       target: Deixei passar a minha vez.
       english: I missed my turn.
       responses:
         - target: Que número tem?
           meaning: What number do you have?
+          answers:
+            - target: O número {number}.
+              english: Number {number}.
+              slots: {number: number}
+            - target: Aqui está a senha.
+              english: Here’s my ticket.
         - target: Tire outra senha, por favor.
           meaning: Take another ticket, please.

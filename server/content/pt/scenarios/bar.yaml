@@ -1,7 +1,6 @@
 note: >-
-  Say “Boa noite” and order at the bar unless someone comes to your table. A small draught beer is “uma
-  imperial” in Lisbon and the south, and “um fino” in the north. If you are handed a consumption card, keep
-  it: you need it to pay and leave.
+  Say “Boa noite” and order at the bar unless someone comes to your table. A small draught beer is “uma imperial” in Lisbon and the south,
+  and “um fino” in the north. If you are handed a consumption card, keep it: you need it to pay and leave.
 sections:
   Arriving:
     may-see-id:
@@ -14,6 +13,7 @@ sections:
         - target: Deixei-a no hotel.
           meaning: I left it at the hotel.
     entry-charge:
+      answerInput: price
       target: Paga-se entrada?
       english: Is there an entry charge?
       responses:
@@ -56,6 +56,7 @@ sections:
         - target: É melhor ficar com ele.
           meaning: Better keep it with you.
     how-late-open:
+      answerInput: time
       target: Até que horas estão abertos?
       english: How late are you open?
       responses:
@@ -73,60 +74,18 @@ sections:
           meaning: Two beers, please.
         - target: Podemos ver a lista?
           meaning: Can we see the list?
-    small-draught-beer-lisbon:
-      target: Uma imperial, se faz favor.
-      english: A small draught beer, please (Lisbon and south).
-      responses:
-        - target: Branca ou preta?
-          meaning: Lager or dark?
-        - target: Só temos de garrafa.
-          meaning: We only have bottles.
-    two-small-draught-beers:
-      target: Dois finos, por favor.
-      english: Two small draught beers, please (north).
-      responses:
-        - target: Saem já, fresquinhos.
-          meaning: Coming up, nice and cold.
-        - target: Estou a mudar o barril.
-          meaning: I’m changing the barrel.
-    large-beer:
-      target: Para mim, uma caneca.
-      english: A large beer for me.
-      responses:
-        - target: De meio litro?
-          meaning: Half a litre?
-        - target: Só temos copos pequenos.
-          meaning: We only have small glasses.
-    craft-beer:
-      target: Tem cerveja artesanal?
-      english: Do you have craft beer?
-      responses:
-        - target: Temos uma daqui da zona.
-          meaning: We have a local one.
-        - target: Não, só a normal.
-          meaning: No, just the regular.
-    glass-vinho-verde:
-      target: Um copo de vinho verde.
-      english: A glass of vinho verde.
-      responses:
-        - target: Mais seco ou mais doce?
-          meaning: Drier or sweeter?
-        - target: Esse só à garrafa.
-          meaning: That’s by the bottle only.
-    which-reds-open:
-      target: Que tintos tem abertos?
-      english: Which reds do you have open?
-      responses:
-        - target: Um Douro e um Dão.
-          meaning: A Douro and a Dão.
-        - target: Abro o que quiser.
-          meaning: I’ll open whichever you like.
     make-white-port-tonic:
       target: Faz um porto tónico?
       english: Can you make a white port and tonic?
       responses:
         - target: Com hortelã?
           meaning: With mint?
+          answers:
+            - target: Sim, por favor.
+              english: Yes, please.
+            - target: Não, obrigado.
+              feminineForm: Não, obrigada.
+              english: No, thank you.
         - target: Acabou o porto branco.
           meaning: We’re out of white port.
     sangria-by-glass-jug:
@@ -145,6 +104,11 @@ sections:
           meaning: Try the bitter almond.
         - target: Gosta de ginja?
           meaning: Do you like sour cherry?
+          answers:
+            - target: Gosto.
+              english: I do.
+            - target: Nunca provei.
+              english: I’ve never tried it.
     ice-lemon:
       speakerRole: staff
       target: Com gelo e limão?
@@ -155,6 +119,7 @@ sections:
         - target: Sem nada.
           meaning: Neat.
     what-alcohol-free:
+      intent: ask_alcohol_free
       target: O que tem sem álcool?
       english: What do you have that’s alcohol-free?
       responses:
@@ -170,6 +135,12 @@ sections:
           meaning: I’ll use a half measure.
         - target: Já está feito, quer mais gelo?
           meaning: It’s already made; would you like more ice?
+          answers:
+            - target: Sim, por favor.
+              english: Yes, please.
+            - target: Não, obrigado.
+              feminineForm: Não, obrigada.
+              english: No, thank you.
     what-house-drink:
       target: Qual é a bebida da casa?
       english: What’s the house drink?
@@ -178,16 +149,164 @@ sections:
           meaning: The caipirinha.
         - target: Gosta de coisas doces?
           meaning: Do you like sweet things?
+          answers:
+            - target: Gosto.
+              english: I do.
+            - target: Prefiro algo seco.
+              english: I prefer something dry.
     sparkling-water-lemon:
       target: Uma água com gás e limão.
       english: A sparkling water with lemon.
       responses:
         - target: Pode ser das Pedras?
           meaning: Is Pedras all right?
+          answers:
+            - target: Pode ser.
+              english: That’s fine.
+            - target: Tem outra?
+              english: Do you have another?
         - target: Quer gelo?
           meaning: Do you want ice?
+          answers:
+            - target: Sim, por favor.
+              english: Yes, please.
+            - target: Não, obrigado.
+              feminineForm: Não, obrigada.
+              english: No, thank you.
+    order-without-ice:
+      intent: order_without_ice
+      target: Sem gelo, por favor.
+      english: No ice, please.
+      responses:
+        - target: Com certeza.
+          meaning: Certainly.
+        - target: E limão, quer?
+          meaning: And would you like lemon?
+          answers:
+            - target: Sim, por favor.
+              english: Yes, please.
+            - target: Não, obrigado.
+              feminineForm: Não, obrigada.
+              english: No, thank you.
+  Beer and wine:
+    order-beers:
+      intent: order_beers
+      target: '{beers}, por favor.'
+      english: '{beers}, please.'
+      slots: {beers: beer_count}
+      responses:
+        - target: De pressão ou de garrafa?
+          meaning: Draught or bottled?
+          answers:
+            - target: De pressão.
+              english: Draught.
+            - target: De garrafa.
+              english: Bottled.
+        - target: É para já.
+          meaning: Coming up.
+    small-draught-beer-lisbon:
+      target: Uma imperial, se faz favor.
+      english: A small draught beer, please (Lisbon and south).
+      responses:
+        - target: Branca ou preta?
+          meaning: Lager or dark?
+          answers:
+            - target: Branca.
+              english: Lager.
+            - target: Preta.
+              english: Dark.
+        - target: Só temos de garrafa.
+          meaning: We only have bottles.
+    two-small-draught-beers:
+      target: Dois finos, por favor.
+      english: Two small draught beers, please (north).
+      responses:
+        - target: Saem já, fresquinhos.
+          meaning: Coming up, nice and cold.
+        - target: Estou a mudar o barril.
+          meaning: I’m changing the barrel.
+    large-beer:
+      target: Para mim, uma caneca.
+      english: A large beer for me.
+      responses:
+        - target: De meio litro?
+          meaning: Half a litre?
+          answers:
+            - target: Sim, por favor.
+              english: Yes, please.
+            - target: Mais pequena, se tiver.
+              english: Smaller, if you have one.
+        - target: Só temos copos pequenos.
+          meaning: We only have small glasses.
+    craft-beer:
+      target: Tem cerveja artesanal?
+      english: Do you have craft beer?
+      responses:
+        - target: Temos uma daqui da zona.
+          meaning: We have a local one.
+        - target: Não, só a normal.
+          meaning: No, just the regular.
+    glass-vinho-verde:
+      target: Um copo de vinho verde.
+      english: A glass of vinho verde.
+      responses:
+        - target: Mais seco ou mais doce?
+          meaning: Drier or sweeter?
+          answers:
+            - target: Mais seco.
+              english: Drier.
+            - target: Mais doce.
+              english: Sweeter.
+        - target: Esse só à garrafa.
+          meaning: That’s by the bottle only.
+    which-reds-open:
+      target: Que tintos tem abertos?
+      english: Which reds do you have open?
+      responses:
+        - target: Um Douro e um Dão.
+          meaning: A Douro and a Dão.
+        - target: Abro o que quiser.
+          meaning: I’ll open whichever you like.
+    ask-local-beer:
+      intent: ask_local_beer
+      target: Tem alguma cerveja da região?
+      english: Do you have a local beer?
+      responses:
+        - target: Temos uma artesanal, feita cá.
+          meaning: We have a craft one, brewed here.
+        - target: Só as marcas nacionais.
+          meaning: Only the national brands.
+    order-red-wine:
+      intent: order_red_wine
+      target: Um copo de vinho tinto, por favor.
+      english: A glass of red wine, please.
+      responses:
+        - target: Douro ou Alentejo?
+          meaning: Douro or Alentejo?
+          answers:
+            - target: Douro.
+              english: Douro.
+            - target: Alentejo.
+              english: Alentejo.
+        - target: A copo, só o da casa.
+          meaning: Only the house wine by the glass.
+    order-white-wine:
+      intent: order_white_wine
+      target: Um copo de vinho branco, por favor.
+      english: A glass of white wine, please.
+      responses:
+        - target: Verde ou maduro?
+          meaning: Vinho verde or regular white?
+          answers:
+            - target: Verde.
+              english: Vinho verde.
+            - target: Maduro.
+              english: Regular white.
+        - target: Está bem fresquinho.
+          meaning: It’s nicely chilled.
   Snacks:
     anything-nibble:
+      intent: ask_bar_snacks
       target: Há alguma coisa para petiscar?
       english: Is there anything to nibble?
       responses:
@@ -209,6 +328,12 @@ sections:
       responses:
         - target: Com mostarda?
           meaning: With mustard?
+          answers:
+            - target: Sim, por favor.
+              english: Yes, please.
+            - target: Não, obrigado.
+              feminineForm: Não, obrigada.
+              english: No, thank you.
         - target: A esta hora, só tostas.
           meaning: Only toasties at this hour.
   During the evening:
@@ -246,6 +371,7 @@ sections:
         - target: A esta hora já não.
           meaning: Not at this hour.
     where-smoke:
+      intent: ask_smoking_area
       target: Onde se pode fumar?
       english: Where can I smoke?
       responses:
@@ -262,6 +388,7 @@ sections:
         - target: Está ocupada.
           meaning: It’s taken.
     cheers-to-us:
+      intent: make_toast
       target: À nossa!
       english: Cheers, to us!
       responses:
@@ -269,8 +396,18 @@ sections:
           meaning: Good health!
         - target: E boas férias!
           meaning: And happy holidays!
+    order-same-again:
+      intent: order_same_again
+      target: O mesmo outra vez, por favor.
+      english: The same again, please.
+      responses:
+        - target: Sai já.
+          meaning: Coming right up.
+        - target: O bar já fechou.
+          meaning: The bar has closed.
   Paying:
     this-round-is-on:
+      intent: offer_round
       target: Esta rodada pago eu.
       english: This round is on me.
       responses:
@@ -310,9 +447,15 @@ sections:
       responses:
         - target: Lembra-se do número?
           meaning: Do you remember the number?
+          answers:
+            - target: Não me lembro.
+              english: I can’t remember.
+            - target: Vou escrever.
+              english: I’ll write it down.
         - target: Tem de falar com o gerente.
           meaning: You’ll have to speak to the manager.
     person-bothering:
+      intent: report_harassment
       target: Aquela pessoa está a incomodar-me.
       english: That person is bothering me.
       responses:
@@ -321,6 +464,7 @@ sections:
         - target: Fique aqui ao pé de nós.
           meaning: Stay here by us.
     think-drink-has-been:
+      intent: report_spiked_drink
       target: Acho que puseram algo na minha bebida.
       english: I think my drink has been spiked.
       responses:
@@ -334,5 +478,12 @@ sections:
       responses:
         - target: Para onde vai?
           meaning: Where are you going?
+          answers:
+            - target: '{place}.'
+              english: '{place}.'
+              slots: {place: to_place}
+            - target: Para {address}.
+              english: To {address}.
+              slots: {address: address}
         - target: Há uma praça na esquina.
           meaning: There’s a rank on the corner.

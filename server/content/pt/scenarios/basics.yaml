@@ -1,15 +1,21 @@
 note: >-
-  Open with “Bom dia” before lunch, “Boa tarde” until dark and “Boa noite” after that. Thanks follow the
-  speaker: a man says “obrigado” and a woman “obrigada”. A few words of Portuguese go down far better than
-  Spanish.
+  Open with “Bom dia” before lunch, “Boa tarde” until dark and “Boa noite” after that. Thanks follow the speaker: a man says “obrigado” and
+  a woman “obrigada”. A few words of Portuguese go down far better than Spanish.
 sections:
   Greetings:
     good-morning:
+      intent: say_good_morning
       target: Bom dia.
       english: Good morning.
       responses:
         - target: Bom dia, como está?
           meaning: Good morning, how are you?
+          answers:
+            - target: Bem, obrigado.
+              feminineForm: Bem, obrigada.
+              english: Well, thank you.
+            - target: Tudo bem, e consigo?
+              english: Fine, and you?
         - target: Bom dia, diga.
           meaning: Good morning, go ahead.
     good-afternoon:
@@ -18,9 +24,15 @@ sections:
       responses:
         - target: Boa tarde, faça favor.
           meaning: Good afternoon, how can I help?
+          answers:
+            - target: Queria uma informação.
+              english: I’d like some information.
+            - target: Estou só a ver.
+              english: I’m just looking.
         - target: Boa tarde, só um momento.
           meaning: Good afternoon, just a moment.
     good-evening-good-night:
+      intent: say_good_evening
       target: Boa noite.
       english: Good evening, or good night.
       responses:
@@ -29,11 +41,18 @@ sections:
         - target: Boa noite, até amanhã.
           meaning: Good night, see you tomorrow.
     hello-how-things:
+      intent: say_hello
       target: Olá, tudo bem?
       english: Hello, how are things?
       responses:
         - target: Tudo, e consigo?
           meaning: Fine, and you?
+          answers:
+            - target: Também, obrigado.
+              feminineForm: Também, obrigada.
+              english: Fine too, thank you.
+            - target: Mais ou menos.
+              english: So-so.
         - target: Vai-se andando.
           meaning: Not too bad.
     what-name:
@@ -49,11 +68,13 @@ sections:
       target: De onde é?
       english: Where are you from?
       responses:
-        - target: Sou de Inglaterra.
-          meaning: I’m from England.
+        - target: Sou {country}.
+          meaning: I’m {country}.
+          slots: {country: from_country=england}
         - target: Venho da Escócia.
           meaning: I come from Scotland.
     goodbye-until-next-time:
+      intent: say_goodbye
       target: Adeus, até à próxima.
       english: Goodbye, until next time.
       responses:
@@ -61,8 +82,18 @@ sections:
           meaning: See you soon.
         - target: Boa viagem.
           meaning: Have a good trip.
+    say-good-night:
+      intent: say_good_night
+      target: Boa noite, durma bem.
+      english: Good night, sleep well.
+      responses:
+        - target: Igualmente.
+          meaning: You too.
+        - target: Até amanhã.
+          meaning: See you tomorrow.
   Courtesy:
     thank-you:
+      intent: say_thank_you
       target: Obrigado.
       feminineForm: Obrigada.
       english: Thank you.
@@ -81,6 +112,7 @@ sections:
         - target: Se precisar, diga.
           meaning: Just say if you need anything.
     yes-please:
+      intent: say_yes
       target: Sim, por favor.
       english: Yes, please.
       responses:
@@ -88,24 +120,43 @@ sections:
           meaning: Here you are.
         - target: Quantos quer?
           meaning: How many do you want?
+          answers:
+            - target: Só um.
+              english: Just one.
+            - target: Quero {count}.
+              english: I’d like {count}.
+              slots: {count: number=2}
     no-thank:
+      intent: say_no
       target: Não, obrigado.
       feminineForm: Não, obrigada.
       english: No, thank you.
       responses:
         - target: De certeza?
           meaning: Are you sure?
+          answers:
+            - target: Sim, de certeza.
+              english: Yes, I’m sure.
+            - target: Afinal, quero.
+              english: Actually, I will.
         - target: Está bem.
           meaning: All right.
     excuse-get-attention:
+      intent: say_excuse_me
       target: Faz favor!
       english: Excuse me! (to get attention)
       responses:
         - target: Diga.
           meaning: Yes?
+          answers:
+            - target: Pode ajudar-me?
+              english: Can you help me?
+            - target: Queria fazer uma pergunta.
+              english: I’d like to ask a question.
         - target: Vou já.
           meaning: Coming.
     excuse-get-past:
+      intent: ask_get_past
       target: Com licença.
       english: Excuse me. (to get past)
       responses:
@@ -114,6 +165,7 @@ sections:
         - target: Desculpe, passe.
           meaning: Sorry, come through.
     i-m-sorry:
+      intent: say_sorry
       target: Peço desculpa.
       english: I’m sorry.
       responses:
@@ -121,8 +173,45 @@ sections:
           meaning: It doesn’t matter.
         - target: A culpa foi minha.
           meaning: It was my fault.
+    say-please:
+      intent: say_please
+      target: Por favor.
+      english: Please.
+      responses:
+        - target: Com certeza.
+          meaning: Certainly.
+        - target: Só um instante.
+          meaning: Just a second.
+    say-welcome:
+      intent: say_welcome
+      target: De nada.
+      english: You’re welcome.
+      responses:
+        - target: Foi muito amável.
+          meaning: That was very kind of you.
+        - target: Tenha um bom dia.
+          meaning: Have a good day.
+    say-ok:
+      intent: say_ok
+      target: Está bem.
+      english: That’s fine.
+      responses:
+        - target: Então fica combinado.
+          meaning: That’s settled, then.
+        - target: Ainda bem.
+          meaning: Good.
+    ask-moment:
+      intent: ask_moment
+      target: Um momento, por favor.
+      english: One moment, please.
+      responses:
+        - target: Não há pressa.
+          meaning: There’s no hurry.
+        - target: Atendo outra pessoa entretanto.
+          meaning: I’ll serve someone else meanwhile.
   Understanding:
     speak-english:
+      intent: ask_speak_english
       target: Fala inglês?
       english: Do you speak English?
       responses:
@@ -131,6 +220,7 @@ sections:
         - target: Não, vou chamar alguém.
           meaning: No, I’ll get someone.
     dont-speak-much-portuguese:
+      intent: state_limited_language
       target: Falo pouco português.
       english: I don’t speak much Portuguese.
       responses:
@@ -138,7 +228,13 @@ sections:
           meaning: I’ll speak slowly.
         - target: Prefere em inglês?
           meaning: Would you prefer English?
+          answers:
+            - target: Sim, por favor.
+              english: Yes, please.
+            - target: Não, quero praticar.
+              english: No, I want to practise.
     didnt-understand:
+      intent: say_not_understand
       target: Não percebi.
       english: I didn’t understand.
       responses:
@@ -147,6 +243,7 @@ sections:
         - target: Eu mostro-lhe.
           meaning: I’ll show you.
     slower-please:
+      intent: ask_speak_slowly
       target: Mais devagar, por favor.
       english: Slower, please.
       responses:
@@ -154,23 +251,41 @@ sections:
           meaning: Of course, sorry.
         - target: Assim percebe?
           meaning: Do you understand now?
+          answers:
+            - target: Agora sim.
+              english: Now I do.
+            - target: Ainda não, pode escrever?
+              english: Not yet; could you write it?
     say-again:
+      intent: ask_repeat
       target: Pode repetir?
       english: Could you say that again?
       responses:
         - target: Tudo ou só o fim?
           meaning: All of it or just the end?
+          answers:
+            - target: Tudo, por favor.
+              english: All of it, please.
+            - target: Só o fim.
+              english: Just the end.
         - target: Digo de outra maneira.
           meaning: I’ll put it another way.
     write-down:
+      intent: ask_write_down
       target: Escreva, por favor.
       english: Please write it down.
       responses:
         - target: Tem papel?
           meaning: Do you have paper?
+          answers:
+            - target: Sim, aqui está.
+              english: Yes, here it is.
+            - target: Escreva no meu telemóvel.
+              english: Type it on my phone.
         - target: Escrevo no seu telemóvel.
           meaning: I’ll type it on your phone.
     what-mean:
+      intent: ask_meaning
       target: O que quer dizer isto?
       english: What does this mean?
       responses:
@@ -186,8 +301,23 @@ sections:
           meaning: It’s “guardanapo” (napkin).
         - target: O quê, isto aqui?
           meaning: What, this here?
+          answers:
+            - target: Sim, isso.
+              english: Yes, that.
+            - target: Não, aquilo ali.
+              english: No, that over there.
+    say-not-know:
+      intent: say_not_know
+      target: Não sei.
+      english: I don’t know.
+      responses:
+        - target: Não faz mal.
+          meaning: Never mind.
+        - target: Eu pergunto a outra pessoa.
+          meaning: I’ll ask someone else.
   Getting by:
     where-toilet:
+      intent: ask_toilet
       target: Onde é a casa de banho?
       english: Where’s the toilet?
       responses:
@@ -196,29 +326,20 @@ sections:
         - target: É só para clientes.
           meaning: It’s for customers only.
     can-you-help-me:
+      intent: ask_help
       target: Pode ajudar-me?
       english: Can you help me?
       responses:
         - target: Do que precisa?
           meaning: What do you need?
+          answers:
+            - target: Procuro {address}.
+              english: I’m looking for {address}.
+              slots: {address: address}
+            - target: Preciso de fazer uma chamada.
+              english: I need to make a call.
         - target: Desculpe, não sou daqui.
           meaning: Sorry, I’m not from here.
-    how-much:
-      target: Quanto custa isto?
-      english: How much is this?
-      responses:
-        - target: Cinco euros.
-          meaning: Five euros.
-        - target: É grátis.
-          meaning: It’s free.
-    pay-by-card:
-      target: Posso pagar com cartão?
-      english: Can I pay by card?
-      responses:
-        - target: Pode, é só encostar.
-          meaning: Yes, just tap.
-        - target: Só em dinheiro.
-          meaning: Cash only.
     i-m-lost:
       target: Estou perdido.
       feminineForm: Estou perdida.
@@ -226,8 +347,20 @@ sections:
       responses:
         - target: Para onde quer ir?
           meaning: Where do you want to go?
+          answers:
+            - target: '{place}.'
+              english: '{place}.'
+              slots: {place: to_place}
+            - target: Vou mostrar no mapa.
+              english: I’ll show you on the map.
         - target: Tem a morada?
           meaning: Do you have the address?
+          answers:
+            - target: É {address}.
+              english: It’s {address}.
+              slots: {address: address}
+            - target: Não tenho.
+              english: I don’t have one.
     show-map:
       target: Pode mostrar-me no mapa?
       english: Can you show me on the map?
@@ -258,6 +391,11 @@ sections:
       responses:
         - target: Onde carrego?
           meaning: Where do I press?
+          answers:
+            - target: Aqui, neste botão.
+              english: Here, on this button.
+            - target: No círculo branco.
+              english: On the white circle.
         - target: Juntem-se mais.
           meaning: Move closer together.
     not-interested:
@@ -269,3 +407,139 @@ sections:
           meaning: All right, good day.
         - target: Fica para a próxima.
           meaning: Another time, then.
+    ask-water-drinkable:
+      intent: ask_water_drinkable
+      target: Pode-se beber a água da torneira?
+      english: Is the tap water safe to drink?
+      responses:
+        - target: Pode, é potável.
+          meaning: Yes, it’s drinking water.
+        - target: Aqui não, é de um furo.
+          meaning: Not here; it’s from a borehole.
+  Paying:
+    how-much:
+      intent: ask_price
+      target: Quanto custa isto?
+      english: How much is this?
+      responses:
+        - target: Cinco euros.
+          meaning: Five euros.
+        - target: É grátis.
+          meaning: It’s free.
+    pay-by-card:
+      intent: ask_pay_by_card
+      target: Posso pagar com cartão?
+      english: Can I pay by card?
+      responses:
+        - target: Pode, é só encostar.
+          meaning: Yes, just tap.
+        - target: Só em dinheiro.
+          meaning: Cash only.
+    ask-pay-cash:
+      intent: ask_pay_cash
+      target: Posso pagar em dinheiro?
+      english: Can I pay in cash?
+      responses:
+        - target: Pode, claro.
+          meaning: Yes, of course.
+        - target: Pode, mas tenho pouco troco.
+          meaning: Yes, but I’m short of change.
+    ask-receipt:
+      intent: ask_receipt
+      target: O recibo, por favor.
+      english: A receipt, please.
+      responses:
+        - target: Aqui tem.
+          meaning: Here you are.
+        - target: Com contribuinte?
+          meaning: With a tax number?
+          answers:
+            - target: Não, obrigado.
+              feminineForm: Não, obrigada.
+              english: No, thank you.
+            - target: Sim, vou escrever o número.
+              english: Yes, I’ll write the number down.
+  Access and children:
+    ask-accessible-toilet:
+      intent: ask_accessible_toilet
+      target: Há uma casa de banho adaptada?
+      english: Is there an accessible toilet?
+      responses:
+        - target: Há, eu dou-lhe a chave.
+          meaning: Yes, I’ll give you the key.
+        - target: Aqui não, infelizmente.
+          meaning: Not here, unfortunately.
+    state-wheelchair-user:
+      intent: state_wheelchair_user
+      target: Ando de cadeira de rodas.
+      english: I use a wheelchair.
+      responses:
+        - target: Venha por este lado.
+          meaning: Come this way.
+        - target: Precisa de ajuda?
+          meaning: Do you need help?
+          answers:
+            - target: Sim, por favor.
+              english: Yes, please.
+            - target: Não, obrigado.
+              feminineForm: Não, obrigada.
+              english: No, thank you.
+    ask-ramp:
+      intent: ask_ramp
+      target: Há uma rampa ou uma entrada sem degraus?
+      english: Is there a ramp or a step-free entrance?
+      responses:
+        - target: Há, na porta lateral.
+          meaning: Yes, at the side door.
+        - target: Não, há dois degraus.
+          meaning: No, there are two steps.
+    state-hard-of-hearing:
+      intent: state_hard_of_hearing
+      target: Tenho deficiência auditiva. Escreva, por favor.
+      english: I’m deaf or hard of hearing. Please write it down.
+      responses:
+        - target: Vou buscar papel e caneta.
+          meaning: I’ll get pen and paper.
+        - target: Escrevo no telemóvel.
+          meaning: I’ll type it on the phone.
+    state-visual-impairment:
+      intent: state_visual_impairment
+      target: Vejo mal. Pode ler-me isto?
+      english: I can’t see well. Could you read this to me?
+      responses:
+        - target: Leio, com certeza.
+          meaning: Certainly, I’ll read it.
+        - target: Vou chamar alguém que fale inglês.
+          meaning: I’ll get someone who speaks English.
+    state-assistance-dog:
+      intent: state_assistance_dog
+      target: Este é o meu cão de assistência.
+      english: This is my assistance dog.
+      responses:
+        - target: Pode entrar com ele.
+          meaning: You can bring him in.
+        - target: Tem o cartão do cão?
+          meaning: Do you have the dog’s ID card?
+          answers:
+            - target: Sim, aqui está.
+              english: Yes, here it is.
+            - target: Não o tenho comigo.
+              english: I don’t have it with me.
+    ask-baby-changing:
+      intent: ask_baby_changing
+      target: Onde posso mudar a fralda ao bebé?
+      english: Where can I change my baby?
+      responses:
+        - target: Há um fraldário na casa de banho.
+          meaning: There’s a changing table in the toilet.
+        - target: Não temos fraldário.
+          meaning: We have no changing table.
+    ask-breastfeeding-place:
+      intent: ask_breastfeeding_place
+      target: Há algum sítio onde possa amamentar?
+      english: Is there somewhere I can breastfeed?
+      responses:
+        - target: Onde quiser, esteja à vontade.
+          meaning: Wherever you like, feel free.
+        - target: Ali ao fundo é mais sossegado.
+          meaning: It’s quieter at the back there.

@@ -1,10 +1,10 @@
 note: >-
-  Greet the lifeguard, the “nadador-salvador”, and check the flag: green allows swimming, yellow means no
-  swimming, red means stay out, and chequered means unguarded for now. The Atlantic is cold, with strong
-  currents. Keep well away from the foot and edge of cliffs.
+  Greet the lifeguard, the “nadador-salvador”, and check the flag: green allows swimming, yellow means no swimming, red means stay out, and
+  chequered means unguarded for now. The Atlantic is cold, with strong currents. Keep well away from the foot and edge of cliffs.
 sections:
   Arriving:
     which-way-down-beach:
+      isWidgetEligible: true
       target: Por onde se desce para a praia?
       english: Which way down to the beach?
       responses:
@@ -13,6 +13,9 @@ sections:
         - target: Por aquelas escadas.
           meaning: Down those steps.
     how-much-shade-two:
+      isKeyPhrase: true
+      isWidgetEligible: true
+      answerInput: price
       target: Quanto custa um toldo com duas espreguiçadeiras?
       english: How much is a shade with two loungers?
       responses:
@@ -63,6 +66,8 @@ sections:
           meaning: Only in July and August.
   In the water:
     beach-lifeguards:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: A praia é vigiada?
       english: Does the beach have lifeguards?
       responses:
@@ -71,6 +76,8 @@ sections:
         - target: Nesta altura do ano, não.
           meaning: Not at this time of year.
     swim-today:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Hoje pode-se nadar?
       english: Can we swim today?
       responses:
@@ -81,6 +88,7 @@ sections:
         - target: Está vermelha, ninguém entra.
           meaning: It’s red; nobody goes in.
     strong-currents:
+      isKeyPhrase: true
       target: Há correntes fortes?
       english: Are there strong currents?
       responses:
@@ -118,6 +126,11 @@ sections:
       responses:
         - target: Já fez surf?
           meaning: Have you surfed before?
+          answers:
+            - target: Já, algumas vezes.
+              english: Yes, a few times.
+            - target: É a primeira vez.
+              english: It’s my first time.
         - target: Hoje o mar está grande demais.
           meaning: The surf is too big today.
     get-out-water:
@@ -149,6 +162,8 @@ sections:
         - target: Quanto é cada?
           meaning: How much each?
     are-there-showers:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Há chuveiros?
       english: Are there showers?
       responses:
@@ -173,6 +188,11 @@ sections:
           meaning: Come to the post and soak your foot in hot water.
         - target: Ficou algum espinho?
           meaning: Is there a spine left in?
+          answers:
+            - target: Acho que sim.
+              english: I think so.
+            - target: Acho que não.
+              english: I don’t think so.
     jellyfish-stung:
       target: Uma alforreca picou-me.
       english: A jellyfish stung me.
@@ -181,11 +201,29 @@ sections:
           meaning: Don’t rub; rinse with seawater.
         - target: Sente falta de ar?
           meaning: Are you short of breath?
+          answers:
+            - target: Sim, chame uma ambulância!
+              english: Yes, call an ambulance!
+            - target: Não, só arde.
+              english: No, it just stings.
     cant-see-son:
       target: Não vejo o meu filho.
       english: I can’t see my son.
       responses:
         - target: Estava na água?
           meaning: Was he in the water?
+          answers:
+            - target: Sim, estava na água!
+              english: Yes, he was in the water!
+            - target: Não, estava na areia.
+              english: No, he was on the sand.
+            - target: Não sei.
+              english: I don’t know.
         - target: De que cor são os calções?
           meaning: What colour are his shorts?
+          answers:
+            - target: A cor é {colour}.
+              english: The colour is {colour}.
+              slots: {colour: colour=black}
+            - target: Não me lembro.
+              english: I can’t remember.

@@ -1,6 +1,6 @@
 note: >-
-  Say “Bom dia” or “Boa tarde” first, and catch the waiter’s eye with “Faz favor”. “Um café” is an espresso,
-  called “uma bica” in Lisbon. You usually pay on leaving, unless a sign says “pré-pagamento”.
+  Say “Bom dia” or “Boa tarde” first, and catch the waiter’s eye with “Faz favor”. “Um café” is an espresso, called “uma bica” in Lisbon.
+  You usually pay on leaving, unless a sign says “pré-pagamento”.
 sections:
   Arriving:
     good-morning-what-will:
@@ -53,48 +53,142 @@ sections:
           meaning: You pay at the end.
         - target: Primeiro na caixa.
           meaning: At the till first.
-  Drinks:
+    ask-seat-free:
+      intent: ask_seat_free
+      target: Este lugar está livre?
+      english: Is this seat free?
+      responses:
+        - target: Está, sente-se.
+          meaning: It is, sit down.
+        - target: Estou à espera de uma pessoa.
+          meaning: I’m waiting for someone.
+    ask-order-at-counter:
+      intent: ask_order_at_counter
+      target: Pede-se ao balcão?
+      english: Do I order at the counter?
+      responses:
+        - target: Sim, e leva para a mesa.
+          meaning: Yes, and take it to your table.
+        - target: Não, sente-se que eu vou lá.
+          meaning: No, sit down and I’ll come over.
+    order-takeaway:
+      intent: order_takeaway
+      target: É para levar, por favor.
+      english: To take away, please.
+      responses:
+        - target: Ponho uma tampa.
+          meaning: I’ll put a lid on.
+        - target: A embalagem paga-se à parte.
+          meaning: The container costs extra.
+    order-for-here:
+      intent: order_for_here
+      target: É para tomar aqui, por favor.
+      english: To have here, please.
+      responses:
+        - target: Eu levo à mesa.
+          meaning: I’ll bring it to your table.
+        - target: Ao balcão ou na mesa?
+          meaning: At the counter or a table?
+          answers:
+            - target: Ao balcão.
+              english: At the counter.
+            - target: Na mesa.
+              english: At a table.
+  Coffee:
     i-d-like-an:
+      intent: order_espresso
       target: Queria um café, por favor.
       english: I’d like an espresso, please.
       responses:
         - target: Curto ou cheio?
           meaning: Short or filled to the top?
+          answers:
+            - target: Curto.
+              english: Short.
+            - target: Cheio.
+              english: Filled to the top.
+            - target: Normal.
+              english: Regular.
         - target: Sai já.
           meaning: Coming right up.
     cup-half-coffee-half:
+      intent: order_milky_coffee
       target: Uma meia de leite, se faz favor.
       english: A cup of half coffee, half milk, please.
       responses:
         - target: Clara ou escura?
           meaning: Milky or strong?
+          answers:
+            - target: Clara.
+              english: Milky.
+            - target: Escura.
+              english: Strong.
         - target: Quente ou morna?
           meaning: Hot or warm?
+          answers:
+            - target: Quente.
+              english: Hot.
+            - target: Morna.
+              english: Warm.
     tall-glass-milky-coffee:
       target: Para mim, um galão.
       english: A tall glass of milky coffee for me.
       responses:
         - target: De máquina?
           meaning: Made with espresso?
+          answers:
+            - target: Sim, por favor.
+              english: Yes, please.
+            - target: Tanto faz.
+              english: I don’t mind.
         - target: E para comer?
           meaning: And to eat?
+          answers:
+            - target: Uma torrada.
+              english: Toast.
+            - target: Nada, obrigado.
+              feminineForm: Nada, obrigada.
+              english: Nothing, thank you.
     espresso-drop-milk:
       target: Um café pingado, por favor.
       english: An espresso with a drop of milk, please.
       responses:
         - target: Leite frio ou quente?
           meaning: Cold or hot milk?
+          answers:
+            - target: Frio.
+              english: Cold.
+            - target: Quente.
+              english: Hot.
         - target: Só um pingo, não é?
           meaning: Just a drop, right?
+          answers:
+            - target: Sim, só um pingo.
+              english: Yes, just a drop.
+            - target: Um pouco mais.
+              english: A little more.
     make-long-black-coffee:
+      intent: order_black_coffee
       target: Pode tirar um abatanado?
       english: Can you make me a long black coffee?
       responses:
         - target: Com leite à parte?
           meaning: With milk on the side?
+          answers:
+            - target: Sim, por favor.
+              english: Yes, please.
+            - target: Não, obrigado.
+              feminineForm: Não, obrigada.
+              english: No, thank you.
         - target: Chávena grande, certo?
           meaning: Large cup, right?
+          answers:
+            - target: Sim, por favor.
+              english: Yes, please.
+            - target: Tanto faz.
+              english: I don’t mind.
     do-you-have-decaf:
+      intent: ask_decaf
       target: Tem descafeinado?
       english: Do you have decaf?
       responses:
@@ -103,6 +197,7 @@ sections:
         - target: Só de saqueta.
           meaning: Only instant.
     make-oat-milk:
+      intent: ask_oat_milk
       target: Faz com bebida de aveia?
       english: Can you make it with oat milk?
       responses:
@@ -111,6 +206,7 @@ sections:
         - target: Só temos de soja.
           meaning: We only have soya.
     espresso-ice:
+      intent: ask_iced_coffee
       target: Um café com gelo, por favor.
       english: An espresso with ice, please.
       responses:
@@ -118,6 +214,15 @@ sections:
           meaning: I’ll bring the ice in a glass.
         - target: O gelo acabou.
           meaning: We’re out of ice.
+    do-you-have-sweetener:
+      target: Tem adoçante?
+      english: Do you have sweetener?
+      responses:
+        - target: Está ao pé do açúcar.
+          meaning: It’s next to the sugar.
+        - target: Já lhe trago.
+          meaning: I’ll bring you some.
+  Drinks:
     what-teas:
       target: Que chás tem?
       english: What teas do you have?
@@ -149,6 +254,11 @@ sections:
       responses:
         - target: Da torneira?
           meaning: From the tap?
+          answers:
+            - target: Sim, por favor.
+              english: Yes, please.
+            - target: Não, de garrafa.
+              english: No, bottled.
         - target: Tem o jarro no balcão.
           meaning: There’s a jug on the counter.
     chocolate-milk-child:
@@ -157,16 +267,48 @@ sections:
       responses:
         - target: Quer que aqueça?
           meaning: Shall I warm it?
+          answers:
+            - target: Sim, por favor.
+              english: Yes, please.
+            - target: Não, obrigado.
+              feminineForm: Não, obrigada.
+              english: No, thank you.
         - target: Com palhinha?
           meaning: With a straw?
-    do-you-have-sweetener:
-      target: Tem adoçante?
-      english: Do you have sweetener?
+          answers:
+            - target: Sim, por favor.
+              english: Yes, please.
+            - target: Não, obrigado.
+              feminineForm: Não, obrigada.
+              english: No, thank you.
+    order-tea:
+      intent: order_tea
+      target: Um chá, por favor.
+      english: A tea, please.
       responses:
-        - target: Está ao pé do açúcar.
-          meaning: It’s next to the sugar.
-        - target: Já lhe trago.
-          meaning: I’ll bring you some.
+        - target: Preto ou de ervas?
+          meaning: Black or herbal?
+          answers:
+            - target: Preto, com leite frio à parte.
+              english: Black, with cold milk on the side.
+            - target: De ervas.
+              english: Herbal.
+        - target: Trago a caixa para escolher.
+          meaning: I’ll bring the box for you to choose.
+    order-orange-juice:
+      intent: order_orange_juice
+      target: Um sumo de laranja, por favor.
+      english: An orange juice, please.
+      responses:
+        - target: Natural ou de garrafa?
+          meaning: Fresh or bottled?
+          answers:
+            - target: Natural.
+              english: Fresh.
+            - target: De garrafa.
+              english: Bottled.
+        - target: Acabaram as laranjas.
+          meaning: We’re out of oranges.
   Food:
     anything-eat:
       speakerRole: staff
@@ -184,8 +326,18 @@ sections:
       responses:
         - target: Inteira ou meia?
           meaning: A whole or a half portion?
+          answers:
+            - target: Inteira.
+              english: A whole one.
+            - target: Meia.
+              english: A half.
         - target: Em pão de forma?
           meaning: On sliced bread?
+          answers:
+            - target: Pode ser.
+              english: That’s fine.
+            - target: Em pão caseiro, se tiver.
+              english: On country bread, if you have it.
     ham-cheese-toastie:
       target: Queria uma tosta mista.
       english: I’d like a ham and cheese toastie.
@@ -194,6 +346,11 @@ sections:
           meaning: It takes five minutes.
         - target: Corto ao meio?
           meaning: Shall I cut it in half?
+          answers:
+            - target: Sim, por favor.
+              english: Yes, please.
+            - target: Não, deixe estar.
+              english: No, don’t bother.
     what-sandwiches-make:
       target: Que sandes fazem?
       english: What sandwiches do you make?
@@ -236,6 +393,7 @@ sections:
           meaning: It’s still warm.
   At the table:
     what-wi-fi-password:
+      intent: ask_wifi_password
       target: Qual é a palavra-passe da Internet?
       english: What’s the Wi-Fi password?
       responses:
@@ -244,6 +402,7 @@ sections:
         - target: Não temos Internet.
           meaning: We have no Wi-Fi.
     socket-phone:
+      intent: ask_charge_phone
       target: Há uma tomada para o telemóvel?
       english: Is there a socket for my phone?
       responses:
@@ -285,8 +444,18 @@ sections:
           meaning: Right away.
         - target: Já desliguei a máquina.
           meaning: I’ve switched the machine off.
+    ask-warm-baby-bottle:
+      intent: ask_warm_baby_bottle
+      target: Pode aquecer o biberão do bebé?
+      english: Could you warm up my baby’s bottle?
+      responses:
+        - target: Posso, dê cá.
+          meaning: I can, hand it over.
+        - target: Trago uma caneca de água quente.
+          meaning: I’ll bring a mug of hot water.
   Paying:
     how-much-owe:
+      intent: ask_amount_owed
       target: Quanto lhe devo?
       english: How much do I owe you?
       responses:
@@ -294,7 +463,13 @@ sections:
           meaning: Two euros twenty.
         - target: O que é que tomou?
           meaning: What did you have?
+          answers:
+            - target: Só um café.
+              english: Just an espresso.
+            - target: O que está nesta mesa.
+              english: What’s on this table.
     had-two-espressos-water:
+      answerInput: price
       target: Foram dois cafés e uma água.
       english: We had two espressos and a water.
       responses:
@@ -302,6 +477,11 @@ sections:
           meaning: That’s three euros.
         - target: Paga tudo junto?
           meaning: Paying for it all together?
+          answers:
+            - target: Sim, tudo junto.
+              english: Yes, all together.
+            - target: Não, em separado.
+              english: No, separately.
     havent-got-anything-smaller:
       speakerRole: staff
       target: Não tem mais pequeno?
@@ -312,6 +492,7 @@ sections:
         - target: Tenho aqui moedas.
           meaning: I have some coins here.
     minimum-paying-by-card:
+      answerInput: price
       target: Há um mínimo para pagar com cartão?
       english: Is there a minimum for paying by card?
       responses:
@@ -328,6 +509,11 @@ sections:
           meaning: I’ll make you another now.
         - target: Quer a chávena escaldada?
           meaning: Would you like the cup heated?
+          answers:
+            - target: Sim, por favor.
+              english: Yes, please.
+            - target: Não, deixe estar.
+              english: No, don’t bother.
     toast-still-hasnt-come:
       target: Ainda falta a minha torrada.
       english: My toast still hasn’t come.
@@ -344,3 +530,8 @@ sections:
           meaning: Never mind, I’ll clean it.
         - target: Queimou-se?
           meaning: Did you burn yourself?
+          answers:
+            - target: Não, estou bem.
+              english: No, I’m fine.
+            - target: Sim, preciso de água fria.
+              english: Yes, I need cold water.

@@ -1,17 +1,26 @@
 note: >-
-  Book ahead and ask whether dinner or a minimum spend is required. When the lights go down, stop talking and
-  put down your cutlery; service pauses too. Order, pay and leave between sets.
+  Book ahead and ask whether dinner or a minimum spend is required. When the lights go down, stop talking and put down your cutlery; service
+  pauses too. Order, pay and leave between sets.
 sections:
   Booking:
     book-tonight-fado:
+      isKeyPhrase: true
       target: Queria reservar para os fados de hoje.
       english: I’d like to book for tonight’s fado.
       responses:
         - target: Com jantar?
           meaning: With dinner?
+          answers:
+            - target: Sim, com jantar.
+              english: Yes, with dinner.
+            - target: Só para beber um copo.
+              english: Just for a drink.
         - target: Hoje está esgotado.
           meaning: Tonight is sold out.
     what-time-singing-start:
+      isKeyPhrase: true
+      isWidgetEligible: true
+      answerInput: time
       target: A que horas começam a cantar?
       english: What time does the singing start?
       responses:
@@ -20,6 +29,7 @@ sections:
         - target: Já começaram.
           meaning: They’ve already started.
     do-we-have-to:
+      isKeyPhrase: true
       target: É obrigatório jantar?
       english: Do we have to have dinner?
       responses:
@@ -28,6 +38,7 @@ sections:
         - target: Não, basta uma bebida.
           meaning: No, a drink is enough.
     show-charged-separately:
+      isKeyPhrase: true
       target: O espetáculo paga-se à parte?
       english: Is the show charged separately?
       responses:
@@ -36,6 +47,7 @@ sections:
         - target: Há um valor mínimo por pessoa.
           meaning: There’s a minimum spend per person.
     who-singing-tonight:
+      isWidgetEligible: true
       target: Quem canta esta noite?
       english: Who’s singing tonight?
       responses:
@@ -106,6 +118,8 @@ sections:
         - target: Vou desligar o telemóvel.
           meaning: I’ll switch off my phone.
     may-film-little:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Posso filmar um bocadinho?
       english: May I film a little?
       responses:
@@ -114,6 +128,7 @@ sections:
         - target: Os artistas preferem que não.
           meaning: The artists would rather you didn’t.
     when-break:
+      isWidgetEligible: true
       target: Quando é o intervalo?
       english: When’s the break?
       responses:

@@ -1,33 +1,41 @@
 note: >-
-  Greet reception with “Boa tarde” and have every guest’s passport ready, since hotels must register foreign
-  visitors. Many towns add a nightly tourist tax. The ground floor is the “rés do chão”.
+  Greet reception with “Boa tarde” and have every guest’s passport ready, since hotels must register foreign visitors. Many towns add a
+  nightly tourist tax. The ground floor is the “rés do chão”.
 sections:
-  Checking in:
-    booking-three-nights:
-      target: Tenho uma reserva para três noites.
-      english: I have a booking for three nights.
+  Choosing a room:
+    ask-room-for-nights:
+      intent: ask_room_for_nights
+      target: Tem quarto para {people}, por {nights}?
+      english: Do you have a room for {people} for {nights}?
+      slots: {people: person_count, nights: night_count}
       responses:
-        - target: Qual é o apelido?
-          meaning: What’s the surname?
-        - target: Não encontro, tem a confirmação?
-          meaning: I can’t find it; do you have the confirmation?
+        - target: Temos, sim.
+          meaning: Yes, we do.
+        - target: Para essas datas, não.
+          meaning: Not for those dates.
     rooms-tonight:
       target: Tem quartos livres para hoje?
       english: Do you have rooms for tonight?
       responses:
         - target: Para quantas pessoas?
           meaning: For how many people?
+          answers:
+            - target: Para {people}.
+              english: For {people}.
+              slots: {people: person_count}
+            - target: Sou só eu.
+              english: It’s just me.
         - target: Estamos cheios.
           meaning: We’re full.
-    need-everyone-id:
-      speakerRole: staff
-      target: Preciso dos documentos de todos.
-      english: I need everyone’s ID.
+    how-much-per-night:
+      intent: ask_room_price
+      target: Quanto custa por noite?
+      english: How much is it per night?
       responses:
-        - target: Aqui estão os passaportes.
-          meaning: Here are the passports.
-        - target: Vou buscar ao carro.
-          meaning: I’ll get them from the car.
+        - target: Noventa euros.
+          meaning: Ninety euros.
+        - target: Depende do quarto.
+          meaning: It depends on the room.
     double-bed-twin-beds:
       speakerRole: staff
       target: Cama de casal ou duas camas?
@@ -37,15 +45,90 @@ sections:
           meaning: A double.
         - target: Duas camas, por favor.
           meaning: Twin beds, please.
-    how-much-per-night:
-      target: Quanto custa por noite?
-      english: How much is it per night?
+    prefer-quiet-room:
+      target: Preferia um quarto sossegado.
+      english: I’d prefer a quiet room.
       responses:
-        - target: Noventa euros.
-          meaning: Ninety euros.
-        - target: Depende do quarto.
-          meaning: It depends on the room.
+        - target: Dou-lhe um nas traseiras.
+          meaning: I’ll give you one at the back.
+        - target: Dão todos para a rua.
+          meaning: They all face the street.
+    may-see-room-first:
+      target: Posso ver o quarto primeiro?
+      english: May I see the room first?
+      responses:
+        - target: Venha comigo.
+          meaning: Come with me.
+        - target: Ainda o estão a limpar.
+          meaning: It’s still being cleaned.
+    put-cot-room:
+      intent: ask_cot
+      target: Podem pôr um berço no quarto?
+      english: Can you put a cot in the room?
+      responses:
+        - target: Já lá está.
+          meaning: It’s already there.
+        - target: Nesse quarto não cabe.
+          meaning: It won’t fit in that room.
+    ask-twin-beds:
+      intent: ask_twin_beds
+      target: Queríamos duas camas separadas.
+      english: We’d like two separate beds.
+      responses:
+        - target: Vou mandar separar as camas.
+          meaning: I’ll have the beds separated.
+        - target: Só temos cama de casal.
+          meaning: We only have a double bed.
+    ask-double-bed:
+      intent: ask_double_bed
+      target: Queríamos uma cama de casal.
+      english: We’d like a double bed.
+      responses:
+        - target: O vosso quarto tem cama de casal.
+          meaning: Your room has a double bed.
+        - target: São duas camas juntas.
+          meaning: It’s two beds pushed together.
+    ask-accessible-room:
+      intent: ask_accessible_room
+      target: Preciso de um quarto adaptado a cadeira de rodas, com duche sem degrau.
+      english: I need a wheelchair-accessible room with a roll-in shower.
+      responses:
+        - target: Temos um no rés do chão.
+          meaning: We have one on the ground floor.
+        - target: Lamento, só temos quartos com banheira.
+          meaning: I’m sorry, we only have rooms with a bath.
+  Checking in:
+    booking-three-nights:
+      target: Tenho uma reserva para {nights}.
+      english: I have a booking for {nights}.
+      slots: {nights: night_count}
+      responses:
+        - target: Qual é o apelido?
+          meaning: What’s the surname?
+          answers:
+            - target: '{name}.'
+              english: '{name}.'
+              slots: {name: surname}
+            - target: Vou escrever.
+              english: I’ll write it down.
+        - target: Não encontro, tem a confirmação?
+          meaning: I can’t find it; do you have the confirmation?
+          answers:
+            - target: Sim, aqui está.
+              english: Yes, here it is.
+            - target: Está no telemóvel.
+              english: It’s on my phone.
+    need-everyone-id:
+      speakerRole: staff
+      target: Preciso dos documentos de todos.
+      english: I need everyone’s ID.
+      responses:
+        - target: Aqui estão os passaportes.
+          meaning: Here are the passports.
+        - target: Vou buscar ao carro.
+          meaning: I’ll get them from the car.
     room-ready-yet:
+      intent: ask_room_ready
       target: O quarto já está pronto?
       english: Is the room ready yet?
       responses:
@@ -71,23 +154,8 @@ sections:
           meaning: Do you have a pen?
         - target: Posso ler primeiro?
           meaning: May I read it first?
-    prefer-quiet-room:
-      target: Preferia um quarto sossegado.
-      english: I’d prefer a quiet room.
-      responses:
-        - target: Dou-lhe um nas traseiras.
-          meaning: I’ll give you one at the back.
-        - target: Dão todos para a rua.
-          meaning: They all face the street.
-    may-see-room-first:
-      target: Posso ver o quarto primeiro?
-      english: May I see the room first?
-      responses:
-        - target: Venha comigo.
-          meaning: Come with me.
-        - target: Ainda o estão a limpar.
-          meaning: It’s still being cleaned.
     building-lift:
+      intent: ask_hotel_lift
       target: O prédio tem elevador?
       english: Does the building have a lift?
       responses:
@@ -96,6 +164,7 @@ sections:
         - target: Não, mas ajudamos com as malas.
           meaning: No, but we’ll help with the bags.
     where-park:
+      intent: ask_hotel_parking
       target: Onde posso estacionar?
       english: Where can I park?
       responses:
@@ -103,16 +172,24 @@ sections:
           meaning: In our garage.
         - target: Há um parque pago aqui perto.
           meaning: There’s a paid car park nearby.
-    put-cot-room:
-      target: Podem pôr um berço no quarto?
-      english: Can you put a cot in the room?
+    check-in-hotel:
+      intent: check_in_hotel
+      target: Tenho uma reserva em nome de {name}.
+      english: I have a booking in the name of {name}.
+      slots: {name: surname}
       responses:
-        - target: Já lá está.
-          meaning: It’s already there.
-        - target: Nesse quarto não cabe.
-          meaning: It won’t fit in that room.
+        - target: Aqui está. O seu documento, por favor.
+          meaning: Here it is. Your ID, please.
+        - target: Tem o número da reserva?
+          meaning: Do you have the booking number?
+          answers:
+            - target: Está no telemóvel.
+              english: It’s on my phone.
+            - target: Um momento, vou ver.
+              english: One moment, I’ll check.
   During your stay:
     breakfast-included:
+      intent: ask_breakfast_included
       target: O pequeno-almoço está incluído?
       english: Is breakfast included?
       responses:
@@ -121,6 +198,7 @@ sections:
         - target: São mais doze euros.
           meaning: It’s twelve euros extra.
     what-time-breakfast:
+      intent: ask_breakfast_time
       target: A que horas é o pequeno-almoço?
       english: What time is breakfast?
       responses:
@@ -133,8 +211,9 @@ sections:
       target: Qual é o número do quarto?
       english: What’s your room number?
       responses:
-        - target: Duzentos e quatro.
-          meaning: Two hundred and four.
+        - target: '{room}.'
+          meaning: '{room}.'
+          slots: {room: room_number}
         - target: Não me lembro.
           meaning: I can’t remember.
     how-connect-wi-fi:
@@ -153,7 +232,33 @@ sections:
           meaning: There’s always someone here.
         - target: Não, use o código da porta.
           meaning: No, use the door code.
+    where-good-dinner-nearby:
+      target: Onde se janta bem aqui perto?
+      english: Where’s good for dinner nearby?
+      responses:
+        - target: Há uma tasca ótima na esquina.
+          meaning: There’s a great little tavern on the corner.
+        - target: Quer que reserve?
+          meaning: Shall I book?
+          answers:
+            - target: Sim, {time}.
+              english: Yes, {time}.
+              slots: {time: for_time}
+            - target: Não, obrigado.
+              feminineForm: Não, obrigada.
+              english: No, thank you.
+    may-clean-room:
+      speakerRole: staff
+      target: Podemos limpar o quarto?
+      english: May we clean the room?
+      responses:
+        - target: Mais tarde, por favor.
+          meaning: Later, please.
+        - target: Hoje não é preciso.
+          meaning: No need today.
+  Requests:
     need-more-towels:
+      intent: ask_more_towels
       target: Precisamos de mais toalhas.
       english: We need more towels.
       responses:
@@ -161,6 +266,11 @@ sections:
           meaning: I’ll send some up.
         - target: De banho ou de rosto?
           meaning: Bath or hand towels?
+          answers:
+            - target: De banho.
+              english: Bath towels.
+            - target: Das duas, por favor.
+              english: Both, please.
     another-blanket:
       target: Arranja-me outro cobertor?
       english: Could I have another blanket?
@@ -169,15 +279,24 @@ sections:
           meaning: There’s one in the wardrobe.
         - target: Quer também uma almofada?
           meaning: Would you like a pillow too?
+          answers:
+            - target: Sim, por favor.
+              english: Yes, please.
+            - target: Não, obrigado.
+              feminineForm: Não, obrigada.
+              english: No, thank you.
     lend-adaptor:
-      target: Empresta-me um adaptador?
-      english: Could you lend me an adaptor?
+      intent: ask_borrow_item
+      target: Empresta-me {item}?
+      english: Could you lend me {item}?
+      slots: {item: borrowed_item}
       responses:
-        - target: Para ficha inglesa?
-          meaning: For a British plug?
-        - target: Estão todos emprestados.
-          meaning: They’re all on loan.
+        - target: Claro, devolva depois na receção.
+          meaning: Of course; return it to reception afterwards.
+        - target: De momento não temos.
+          meaning: We don’t have one at the moment.
     laundry-service:
+      intent: ask_laundry_service
       target: Têm serviço de lavandaria?
       english: Do you have a laundry service?
       responses:
@@ -193,33 +312,28 @@ sections:
           meaning: I’ll bring you one.
         - target: Peça água quente no bar.
           meaning: Ask for hot water at the bar.
-    where-good-dinner-nearby:
-      target: Onde se janta bem aqui perto?
-      english: Where’s good for dinner nearby?
-      responses:
-        - target: Há uma tasca ótima na esquina.
-          meaning: There’s a great little tavern on the corner.
-        - target: Quer que reserve?
-          meaning: Shall I book?
     wake-six:
-      target: Podem acordar-me às seis?
-      english: Can you wake me at six?
+      intent: ask_wake_up_call
+      target: Podem acordar-me {time}?
+      english: Can you wake me {time}?
+      slots: {time: at_time=06:00}
       responses:
         - target: Ligamos para o quarto.
           meaning: We’ll ring the room.
         - target: A essa hora não está cá ninguém.
           meaning: Nobody’s here at that hour.
-    may-clean-room:
-      speakerRole: staff
-      target: Podemos limpar o quarto?
-      english: May we clean the room?
+    ask-medicine-fridge:
+      intent: ask_medicine_fridge
+      target: Podem guardar o meu medicamento no frigorífico?
+      english: Could you keep my medicine in a fridge?
       responses:
-        - target: Mais tarde, por favor.
-          meaning: Later, please.
-        - target: Hoje não é preciso.
-          meaning: No need today.
+        - target: Podemos, escreva o seu nome na caixa.
+          meaning: We can; write your name on the box.
+        - target: Tem um frigorífico no quarto.
+          meaning: There’s a fridge in your room.
   Problems:
     no-hot-water:
+      intent: report_no_hot_water
       target: Não há água quente.
       english: There’s no hot water.
       responses:
@@ -228,13 +342,21 @@ sections:
         - target: Vou mandar lá alguém.
           meaning: I’ll send someone up.
     air-conditioning-isnt-working:
-      target: O ar condicionado não funciona.
-      english: The air conditioning isn’t working.
+      intent: report_room_fault
+      target: '{item} não funciona.'
+      english: '{item} isn’t working.'
+      slots: {item: fixture}
       responses:
-        - target: A janela está fechada?
-          meaning: Is the window shut?
-        - target: Vamos trocar o comando.
-          meaning: We’ll change the remote.
+        - target: Vou mandar alguém ver.
+          meaning: I’ll send someone to look.
+        - target: Qual é o seu quarto?
+          meaning: Which is your room?
+          answers:
+            - target: É o quarto {room}.
+              english: It’s room {room}.
+              slots: {room: room_number}
+            - target: Está aqui na chave.
+              english: It’s here on the key.
     room-very-cold:
       target: O quarto está muito frio.
       english: The room is very cold.
@@ -244,6 +366,7 @@ sections:
         - target: Vou ligar o aquecimento.
           meaning: I’ll turn the heating on.
     card-wont-open-door:
+      intent: report_key_fault
       target: O cartão não abre a porta.
       english: The card won’t open the door.
       responses:
@@ -260,6 +383,7 @@ sections:
         - target: Diga-me o seu nome.
           meaning: Tell me your name.
     very-noisy-change-rooms:
+      intent: ask_change_room
       target: Há muito barulho, posso mudar de quarto?
       english: It’s very noisy; can I change rooms?
       responses:
@@ -275,8 +399,32 @@ sections:
           meaning: We’ll see to it now.
         - target: Vamos dar-lhe outro quarto.
           meaning: We’ll give you another room.
+    report-room-dirty:
+      intent: report_room_dirty
+      target: O quarto não foi limpo.
+      english: The room hasn’t been cleaned.
+      responses:
+        - target: Peço desculpa, vai já lá alguém.
+          meaning: I’m sorry, someone will go right away.
+        - target: Tinha o aviso na porta.
+          meaning: You had the sign on the door.
+    report-bed-bugs:
+      intent: report_bed_bugs
+      target: Há percevejos no quarto.
+      english: There are bedbugs in the room.
+      responses:
+        - target: Vamos já dar-lhe outro quarto.
+          meaning: We’ll give you another room straight away.
+        - target: Pode mostrar-me?
+          meaning: Can you show me?
+          answers:
+            - target: Tenho uma fotografia.
+              english: I have a photo.
+            - target: Venha ver.
+              english: Come and see.
   Leaving:
     what-time-must-check:
+      intent: ask_checkout_time
       target: Até que horas temos de sair?
       english: What time must we check out by?
       responses:
@@ -285,6 +433,7 @@ sections:
         - target: Até às onze.
           meaning: By eleven.
     check-out-later:
+      intent: ask_late_checkout
       target: Podemos sair mais tarde?
       english: Can we check out later?
       responses:
@@ -293,6 +442,7 @@ sections:
         - target: Hoje não é possível.
           meaning: It isn’t possible today.
     stay-another-night:
+      intent: ask_extra_night
       target: Queria ficar mais uma noite.
       english: I’d like to stay another night.
       responses:
@@ -331,8 +481,18 @@ sections:
       responses:
         - target: Para o endereço da reserva?
           meaning: To the address on the booking?
+          answers:
+            - target: Sim, por favor.
+              english: Yes, please.
+            - target: Não, para este.
+              english: No, to this one.
         - target: Em nome de empresa?
           meaning: In a company’s name?
+          answers:
+            - target: Sim, aqui estão os dados.
+              english: Yes, here are the details.
+            - target: Não, em meu nome.
+              english: No, in my name.
     thank-really-enjoyed-stay:
       target: Obrigado, gostámos muito da estadia.
       feminineForm: Obrigada, gostámos muito da estadia.
@@ -342,3 +502,28 @@ sections:
           meaning: Do come again.
         - target: Ainda bem, boa viagem.
           meaning: I’m glad; safe journey.
+    check-out-hotel:
+      intent: check_out_hotel
+      target: Queria fazer o check-out.
+      english: I’d like to check out.
+      responses:
+        - target: Está tudo pago, boa viagem.
+          meaning: It’s all paid; safe journey.
+        - target: Qual era o quarto?
+          meaning: Which room was it?
+          answers:
+            - target: É o quarto {room}.
+              english: It’s room {room}.
+              slots: {room: room_number}
+            - target: Aqui está a chave.
+              english: Here’s the key.
+    ask-leave-luggage:
+      intent: ask_leave_luggage
+      target: Podemos deixar aqui a bagagem {time}?
+      english: Can we leave our luggage here {time}?
+      slots: {time: until_time}
+      responses:
+        - target: Podem, fica nesta sala.
+          meaning: Yes, it goes in this room.
+        - target: Não temos onde a guardar.
+          meaning: We have nowhere to store it.

@@ -1,8 +1,41 @@
 note: >-
-  Queue in order of arrival, put out your hand to stop a bus, and greet the driver. Each traveller needs their
-  own card and validates it on every journey. A bus is an “autocarro” and a tram an “elétrico”.
+  Queue in order of arrival, put out your hand to stop a bus, and greet the driver. Each traveller needs their own card and validates it on
+  every journey. A bus is an “autocarro” and a tram an “elétrico”.
 sections:
-  Tickets:
+  Buying:
+    ask-where-buy-ticket:
+      intent: ask_where_buy_ticket
+      target: Onde posso comprar um bilhete?
+      english: Where can I buy a ticket?
+      responses:
+        - target: Na máquina, à entrada.
+          meaning: At the machine by the entrance.
+        - target: Compra ao motorista.
+          meaning: You buy it from the driver.
+    buy-transit-tickets:
+      intent: buy_transit_tickets
+      target: '{tickets}, por favor.'
+      english: '{tickets}, please.'
+      slots: {tickets: ticket_count}
+      responses:
+        - target: Já tem cartão?
+          meaning: Do you already have a travel card?
+          answers:
+            - target: Sim, aqui está.
+              english: Yes, here it is.
+            - target: Não tenho.
+              english: I don’t have one.
+        - target: Aqui tem, valide ao entrar.
+          meaning: Here you are; validate as you get on.
+    buy-day-pass:
+      intent: buy_day_pass
+      target: Um bilhete diário, por favor.
+      english: A day pass, please.
+      responses:
+        - target: Vale vinte e quatro horas.
+          meaning: It’s valid for twenty-four hours.
+        - target: Só se vende na estação.
+          meaning: It’s only sold at the station.
     where-buy-travel-card:
       target: Onde compro o cartão de transportes?
       english: Where do I buy the travel card?
@@ -11,14 +44,6 @@ sections:
           meaning: At the station machines.
         - target: Naquele quiosque.
           meaning: At that kiosk.
-    help-top-up-card:
-      target: Ajuda-me a carregar o cartão?
-      english: Can you help me top up the card?
-      responses:
-        - target: Ponha-o aqui.
-          meaning: Put it in here.
-        - target: Quantas viagens quer?
-          meaning: How many journeys do you want?
     all-day-ticket:
       target: Há um bilhete para o dia todo?
       english: Is there an all-day ticket?
@@ -27,14 +52,6 @@ sections:
           meaning: There’s the twenty-four-hour one.
         - target: Só viagens simples.
           meaning: Only singles.
-    two-people-share-one:
-      target: Um cartão dá para duas pessoas?
-      english: Can two people share one card?
-      responses:
-        - target: Não, é um para cada.
-          meaning: No, it’s one each.
-        - target: Cada um tem de ter o seu.
-          meaning: Everyone must have their own.
     pay-driver:
       target: Posso pagar ao motorista?
       english: Can I pay the driver?
@@ -43,7 +60,42 @@ sections:
           meaning: Yes, but it costs more.
         - target: Só com dinheiro trocado.
           meaning: Only with small change.
+    no-change-note:
+      speakerRole: staff
+      target: Não tenho troco para essa nota.
+      english: I have no change for that note.
+      responses:
+        - target: Vou ver se tenho moedas.
+          meaning: I’ll see if I have coins.
+        - target: Posso pagar com cartão?
+          meaning: Can I pay by card?
+  Tickets:
+    help-top-up-card:
+      intent: top_up_travel_card
+      target: Ajuda-me a carregar o cartão?
+      english: Can you help me top up the card?
+      responses:
+        - target: Ponha-o aqui.
+          meaning: Put it in here.
+        - target: Quantas viagens quer?
+          meaning: How many journeys do you want?
+          answers:
+            - target: '{journeys}.'
+              english: '{journeys}.'
+              slots: {journeys: journey_count}
+            - target: Carregue {amount}.
+              english: Put {amount} on it.
+              slots: {amount: euro_amount=10}
+    two-people-share-one:
+      target: Um cartão dá para duas pessoas?
+      english: Can two people share one card?
+      responses:
+        - target: Não, é um para cada.
+          meaning: No, it’s one each.
+        - target: Cada um tem de ter o seu.
+          meaning: Everyone must have their own.
     tap-bank-card:
+      intent: ask_contactless_fare
       target: Dá para passar com o cartão do banco?
       english: Can I tap in with my bank card?
       responses:
@@ -52,6 +104,7 @@ sections:
         - target: Nesta linha ainda não.
           meaning: Not on this line yet.
     how-many-journeys-left:
+      answerInput: number
       target: Quantas viagens ainda tenho?
       english: How many journeys do I have left?
       responses:
@@ -68,6 +121,7 @@ sections:
         - target: Não, é outra empresa.
           meaning: No, that’s another company.
     how-many-zones-need:
+      answerInput: number
       target: De quantas zonas preciso?
       english: How many zones do I need?
       responses:
@@ -75,6 +129,12 @@ sections:
           meaning: Two are enough.
         - target: Onde vai sair?
           meaning: Where are you getting off?
+          answers:
+            - target: '{place}.'
+              english: '{place}.'
+              slots: {place: near_place}
+            - target: Vou mostrar no mapa.
+              english: I’ll show you on the map.
     how-far-going:
       speakerRole: staff
       target: Vai até onde?
@@ -84,17 +144,9 @@ sections:
           meaning: To the centre.
         - target: Até ao fim da linha.
           meaning: To the end of the line.
-    no-change-note:
-      speakerRole: staff
-      target: Não tenho troco para essa nota.
-      english: I have no change for that note.
-      responses:
-        - target: Vou ver se tenho moedas.
-          meaning: I’ll see if I have coins.
-        - target: Posso pagar com cartão?
-          meaning: Can I pay by card?
   Finding your way:
     where-nearest-metro-station:
+      intent: ask_nearest_metro
       target: Onde é a estação de metro mais próxima?
       english: Where’s the nearest metro station?
       responses:
@@ -103,8 +155,10 @@ sections:
         - target: Fica longe, vá de autocarro.
           meaning: It’s far; take the bus.
     which-bus-goes-centre:
-      target: Que autocarro vai para o centro?
-      english: Which bus goes to the centre?
+      intent: ask_which_bus
+      target: Que autocarro vai {place}?
+      english: Which bus goes {place}?
+      slots: {place: to_place}
       responses:
         - target: Qualquer um destes.
           meaning: Any of these.
@@ -135,6 +189,7 @@ sections:
         - target: Não, é no cais em frente.
           meaning: No, it’s the opposite platform.
     where-change-lines:
+      intent: ask_where_change
       target: Onde mudo de linha?
       english: Where do I change lines?
       responses:
@@ -142,30 +197,6 @@ sections:
           meaning: Two stations from here.
         - target: Não precisa de mudar.
           meaning: You needn’t change.
-    how-often-run:
-      target: Passa de quanto em quanto tempo?
-      english: How often does it run?
-      responses:
-        - target: De dez em dez minutos.
-          meaning: Every ten minutes.
-        - target: Hoje, só de hora a hora.
-          meaning: Only hourly today.
-    when-last-metro:
-      target: A que horas é o último metro?
-      english: When’s the last metro?
-      responses:
-        - target: Por volta da uma.
-          meaning: Around one.
-        - target: Já passou.
-          meaning: It’s already gone.
-    night-buses:
-      target: Há autocarros de madrugada?
-      english: Are there night buses?
-      responses:
-        - target: Há, mas poucos.
-          meaning: Yes, but not many.
-        - target: Só de táxi.
-          meaning: Only taxis.
     network-map:
       target: Tem um mapa da rede?
       english: Do you have a network map?
@@ -182,10 +213,66 @@ sections:
           meaning: There’s a lift at the other entrance.
         - target: O elevador está avariado.
           meaning: The lift is out of order.
-  On board:
+  Times:
+    ask-next-bus:
+      intent: ask_next_bus
+      target: A que horas passa o próximo autocarro?
+      english: When’s the next bus?
+      responses:
+        - target: Às três e dez.
+          meaning: At ten past three.
+        - target: Deve estar a chegar.
+          meaning: It should be here any minute.
+    ask-last-service:
+      intent: ask_last_service
+      target: A que horas sai o último?
+      english: When does the last one leave?
+      responses:
+        - target: Às onze e meia da noite.
+          meaning: At half past eleven at night.
+        - target: O último já saiu.
+          meaning: The last one has gone.
+    how-often-run:
+      answerInput: number
+      target: Passa de quanto em quanto tempo?
+      english: How often does it run?
+      responses:
+        - target: De dez em dez minutos.
+          meaning: Every ten minutes.
+        - target: Hoje, só de hora a hora.
+          meaning: Only hourly today.
+    when-last-metro:
+      answerInput: time
+      target: A que horas é o último metro?
+      english: When’s the last metro?
+      responses:
+        - target: Por volta da uma.
+          meaning: Around one.
+        - target: Já passou.
+          meaning: It’s already gone.
+    night-buses:
+      target: Há autocarros de madrugada?
+      english: Are there night buses?
+      responses:
+        - target: Há, mas poucos.
+          meaning: Yes, but not many.
+        - target: Só de táxi.
+          meaning: Only taxis.
+  Getting on:
+    confirm-bus:
+      intent: confirm_bus
+      target: Este autocarro vai {place}?
+      english: Does this bus go {place}?
+      slots: {place: to_place=railway_station}
+      responses:
+        - target: Vai, entre.
+          meaning: It does, get on.
+        - target: Não, apanhe do outro lado da rua.
+          meaning: No, catch it across the road.
     go-near-hospital:
-      target: Passa perto do hospital?
-      english: Do you go near the hospital?
+      target: Passa {place}?
+      english: Do you go {place}?
+      slots: {place: near_place=hospital}
       responses:
         - target: Passa mesmo à porta.
           meaning: It goes right past the door.
@@ -200,7 +287,36 @@ sections:
           meaning: Where do I tap?
         - target: Já validei.
           meaning: I already have.
+    get-pushchair:
+      intent: ask_pushchair_on_bus
+      target: Posso entrar com o carrinho de bebé?
+      english: Can I get on with the pushchair?
+      responses:
+        - target: Entre pela porta do meio.
+          meaning: Use the middle door.
+        - target: Tem de o fechar.
+          meaning: You’ll have to fold it.
+    ask-bus-ramp:
+      intent: ask_bus_ramp
+      target: Pode pôr a rampa, por favor?
+      english: Could you put the ramp out, please?
+      responses:
+        - target: Ponho já, na porta do meio.
+          meaning: Right away, at the middle door.
+        - target: Este autocarro não tem rampa.
+          meaning: This bus has no ramp.
+    ask-priority-seat:
+      intent: ask_priority_seat
+      target: Posso sentar-me? Custa-me estar de pé.
+      english: May I sit down? I find it hard to stand.
+      responses:
+        - target: Claro, sente-se aqui.
+          meaning: Of course, sit here.
+        - target: Desculpe, eu também preciso.
+          meaning: Sorry, I need it too.
+  On board:
     will-tell-when-get:
+      intent: ask_tell_stop
       target: Avisa-me quando for para sair?
       english: Will you tell me when to get off?
       responses:
@@ -209,6 +325,7 @@ sections:
         - target: É já na próxima.
           meaning: It’s the very next stop.
     how-many-stops-go:
+      answerInput: number
       target: Quantas paragens faltam?
       english: How many stops to go?
       responses:
@@ -216,14 +333,6 @@ sections:
           meaning: Four more.
         - target: Já passou a sua.
           meaning: You’ve passed yours.
-    get-pushchair:
-      target: Posso entrar com o carrinho de bebé?
-      english: Can I get on with the pushchair?
-      responses:
-        - target: Entre pela porta do meio.
-          meaning: Use the middle door.
-        - target: Tem de o fechar.
-          meaning: You’ll have to fold it.
     sit-down:
       target: Quer sentar-se?
       english: Would you like to sit down?
@@ -242,6 +351,7 @@ sections:
         - target: Eu saio na próxima.
           meaning: I’m getting off next.
     excuse-getting-off:
+      intent: announce_getting_off
       target: Com licença, vou sair.
       english: Excuse me, I’m getting off.
       responses:
@@ -298,6 +408,11 @@ sections:
       responses:
         - target: Tem o talão da compra?
           meaning: Do you have the receipt?
+          answers:
+            - target: Sim, aqui está.
+              english: Yes, here it is.
+            - target: Não o guardei.
+              english: I didn’t keep it.
         - target: Está dobrado, tem de trocar.
           meaning: It’s bent; you need to exchange it.
     has-bus-already-gone:
@@ -333,6 +448,7 @@ sections:
         - target: Tenho de lhe passar uma multa.
           meaning: I have to give you a fine.
     where-lost-property:
+      intent: ask_lost_property
       target: Onde são os perdidos e achados?
       english: Where’s lost property?
       responses:
@@ -340,3 +456,18 @@ sections:
           meaning: Ask at the ticket office.
         - target: Vai tudo para a polícia.
           meaning: It all goes to the police.
+    report-ticket-machine:
+      intent: report_ticket_machine
+      target: A máquina ficou com o dinheiro e não deu o bilhete.
+      english: The machine took my money but gave no ticket.
+      responses:
+        - target: Vou abrir a máquina.
+          meaning: I’ll open the machine.
+        - target: Quanto pôs?
+          meaning: How much did you put in?
+          answers:
+            - target: '{amount}.'
+              english: '{amount}.'
+              slots: {amount: euro_amount}
+            - target: Paguei com cartão.
+              english: I paid by card.

@@ -1,16 +1,29 @@
 note: >-
-  Say “Bom dia” at the desk and have ID ready for any reduction. Many museums close on Mondays, and smaller
-  ones at lunchtime. In churches, keep your voice down and do not walk around during Mass.
+  Say “Bom dia” at the desk and have ID ready for any reduction. Many museums close on Mondays, and smaller ones at lunchtime. In churches,
+  keep your voice down and do not walk around during Mass.
 sections:
   Tickets:
     two-adult-tickets:
-      target: Dois bilhetes de adulto, por favor.
-      english: Two adult tickets, please.
+      intent: buy_museum_tickets
+      target: '{tickets}, por favor.'
+      english: '{tickets}, please.'
+      slots: {tickets: adult_ticket_count}
       responses:
         - target: Com a exposição temporária?
           meaning: With the temporary exhibition?
+          answers:
+            - target: Sim, por favor.
+              english: Yes, please.
+            - target: Só a permanente.
+              english: Just the permanent one.
         - target: Para entrar agora?
           meaning: To go in now?
+          answers:
+            - target: Sim, agora.
+              english: Yes, now.
+            - target: Não, {time}.
+              english: No, {time}.
+              slots: {time: for_time=15:00}
     already-ticket:
       speakerRole: staff
       target: Já tem bilhete?
@@ -25,51 +38,11 @@ sections:
       target: De que país é?
       english: Which country are you from?
       responses:
-        - target: Do Reino Unido.
-          meaning: The United Kingdom.
+        - target: '{country}.'
+          meaning: '{country}.'
+          slots: {country: from_country}
         - target: Da Irlanda.
           meaning: Ireland.
-    live-portugal:
-      speakerRole: staff
-      target: Reside em Portugal?
-      english: Do you live in Portugal?
-      responses:
-        - target: Não, estou de férias.
-          meaning: No, I’m on holiday.
-        - target: Sim, tenho aqui o documento.
-          meaning: Yes, here’s my ID.
-    students-get-discount:
-      target: Os estudantes têm desconto?
-      english: Do students get a discount?
-      responses:
-        - target: Pagam metade, com cartão.
-          meaning: Half price, with a card.
-        - target: Só até aos vinte e cinco anos.
-          meaning: Only up to twenty-five.
-    family-ticket:
-      target: Há bilhete de família?
-      english: Is there a family ticket?
-      responses:
-        - target: Quantas crianças são?
-          meaning: How many children?
-        - target: Os mais pequenos não pagam.
-          meaning: The youngest go free.
-    free-entry-day:
-      target: Há algum dia de entrada gratuita?
-      english: Is there a free-entry day?
-      responses:
-        - target: Só para residentes.
-          meaning: Only for residents.
-        - target: Ao domingo de manhã.
-          meaning: On Sunday mornings.
-    accept-tourist-card:
-      target: Aceitam este cartão turístico?
-      english: Do you accept this tourist card?
-      responses:
-        - target: Dá entrada livre.
-          meaning: It gets you in free.
-        - target: Só dá desconto.
-          meaning: It only gives a discount.
     queue-ticket-holders:
       target: Esta fila é para quem já tem bilhete?
       english: Is this queue for ticket holders?
@@ -79,6 +52,7 @@ sections:
         - target: Não, vá direto à porta.
           meaning: No, go straight to the door.
     when-last-admission:
+      intent: ask_last_entry
       target: A que horas é a última entrada?
       english: When is last admission?
       responses:
@@ -102,6 +76,91 @@ sections:
           meaning: Yes, keep your ticket.
         - target: Só dá para uma entrada.
           meaning: It’s valid for one entry only.
+    state-online-booking:
+      intent: state_online_booking
+      target: Reservei pela Internet.
+      english: I’ve booked online.
+      responses:
+        - target: Mostre-me o código.
+          meaning: Show me the code.
+        - target: Pode ir direto à entrada.
+          meaning: You can go straight to the entrance.
+  Discounts:
+    students-get-discount:
+      intent: ask_student_discount
+      target: Os estudantes têm desconto?
+      english: Do students get a discount?
+      responses:
+        - target: Pagam metade, com cartão.
+          meaning: Half price, with a card.
+        - target: Só até aos vinte e cinco anos.
+          meaning: Only up to twenty-five.
+    family-ticket:
+      target: Há bilhete de família?
+      english: Is there a family ticket?
+      responses:
+        - target: Quantas crianças são?
+          meaning: How many children?
+          answers:
+            - target: '{children}.'
+              english: '{children}.'
+              slots: {children: child_count}
+            - target: Só um bebé.
+              english: Just a baby.
+        - target: Os mais pequenos não pagam.
+          meaning: The youngest go free.
+    free-entry-day:
+      target: Há algum dia de entrada gratuita?
+      english: Is there a free-entry day?
+      responses:
+        - target: Só para residentes.
+          meaning: Only for residents.
+        - target: Ao domingo de manhã.
+          meaning: On Sunday mornings.
+    accept-tourist-card:
+      target: Aceitam este cartão turístico?
+      english: Do you accept this tourist card?
+      responses:
+        - target: Dá entrada livre.
+          meaning: It gets you in free.
+        - target: Só dá desconto.
+          meaning: It only gives a discount.
+    live-portugal:
+      speakerRole: staff
+      target: Reside em Portugal?
+      english: Do you live in Portugal?
+      responses:
+        - target: Não, estou de férias.
+          meaning: No, I’m on holiday.
+        - target: Sim, tenho aqui o documento.
+          meaning: Yes, here’s my ID.
+    ask-senior-discount:
+      intent: ask_senior_discount
+      target: Os seniores têm desconto?
+      english: Is there a discount for seniors?
+      responses:
+        - target: Têm, a partir dos sessenta e cinco.
+          meaning: Yes, from sixty-five.
+        - target: Não, o preço é único.
+          meaning: No, there’s one price.
+    ask-children-free:
+      intent: ask_children_free
+      target: As crianças entram de graça?
+      english: Do children get in free?
+      responses:
+        - target: Até aos doze anos, sim.
+          meaning: Up to twelve, yes.
+        - target: Pagam metade.
+          meaning: They pay half.
+    ask-companion-free:
+      intent: ask_companion_free
+      target: O acompanhante de uma pessoa com deficiência paga?
+      english: Does a disabled visitor’s companion pay?
+      responses:
+        - target: Não paga, basta mostrar o comprovativo.
+          meaning: They don’t pay; just show proof.
+        - target: Paga, mas tem desconto.
+          meaning: They pay, but get a discount.
   Before you start:
     rucksack-must-go-locker:
       speakerRole: staff
@@ -113,6 +172,7 @@ sections:
         - target: Posso levar a carteira?
           meaning: Can I keep my wallet?
     guided-tours-english:
+      intent: ask_guided_tour_time
       target: Há visitas guiadas em inglês?
       english: Are there guided tours in English?
       responses:
@@ -126,6 +186,11 @@ sections:
       responses:
         - target: Em que língua?
           meaning: In which language?
+          answers:
+            - target: Em inglês.
+              english: In English.
+            - target: Que línguas tem?
+              english: Which languages do you have?
         - target: É no seu telemóvel, com este código.
           meaning: It’s on your phone, with this code.
     floor-plan:
@@ -137,6 +202,7 @@ sections:
         - target: Basta seguir as setas.
           meaning: Just follow the arrows.
     how-long-visit-take:
+      answerInput: number
       target: Quanto tempo leva a visita?
       english: How long does the visit take?
       responses:
@@ -145,6 +211,7 @@ sections:
         - target: Com calma, duas horas.
           meaning: Two hours at an easy pace.
     route-wheelchair-accessible:
+      intent: ask_step_free_route
       target: O percurso dá para cadeira de rodas?
       english: Is the route wheelchair accessible?
       responses:
@@ -168,6 +235,33 @@ sections:
           meaning: The second floor, for building work.
         - target: Está tudo aberto.
           meaning: Everything’s open.
+    ask-audio-guide:
+      intent: ask_audio_guide
+      target: Tem audioguia em inglês?
+      english: Do you have an audio guide in English?
+      responses:
+        - target: Temos, deixe um documento.
+          meaning: We do; leave some ID.
+        - target: Não, só um folheto.
+          meaning: No, only a leaflet.
+    ask-cloakroom:
+      intent: ask_cloakroom
+      target: Onde é o bengaleiro?
+      english: Where’s the cloakroom?
+      responses:
+        - target: Atrás da bilheteira.
+          meaning: Behind the ticket desk.
+        - target: Só temos cacifos.
+          meaning: We only have lockers.
+    ask-borrow-wheelchair:
+      intent: ask_borrow_wheelchair
+      target: Podem emprestar-me uma cadeira de rodas?
+      english: Can I borrow a wheelchair?
+      responses:
+        - target: Podemos, vou buscá-la.
+          meaning: We can; I’ll fetch it.
+        - target: A única que temos está ocupada.
+          meaning: The only one we have is in use.
   Inside:
     where-visit-start:
       target: Por onde começa a visita?
@@ -186,6 +280,7 @@ sections:
         - target: Eu marco na planta.
           meaning: I’ll mark it on the plan.
     may-take-photographs:
+      intent: ask_photos_allowed
       target: Posso tirar fotografias?
       english: May I take photographs?
       responses:
@@ -193,46 +288,6 @@ sections:
           meaning: Yes, without flash.
         - target: Nesta sala, não.
           meaning: Not in this room.
-    what-century-from:
-      target: De que século é isto?
-      english: What century is this from?
-      responses:
-        - target: Do século dezasseis.
-          meaning: The sixteenth century.
-        - target: Não se sabe ao certo.
-          meaning: Nobody knows for sure.
-    who-painted-picture:
-      target: Quem pintou este quadro?
-      english: Who painted this picture?
-      responses:
-        - target: O autor é desconhecido.
-          meaning: The artist is unknown.
-        - target: O nome está na legenda.
-          meaning: The name is on the label.
-    original-copy:
-      target: É o original ou uma cópia?
-      english: Is it the original or a copy?
-      responses:
-        - target: É o original.
-          meaning: It’s the original.
-        - target: É uma réplica.
-          meaning: It’s a replica.
-    what-these-tiles-show:
-      target: O que representam estes azulejos?
-      english: What do these tiles show?
-      responses:
-        - target: A vida de um santo.
-          meaning: The life of a saint.
-        - target: Uma cena de caça.
-          meaning: A hunting scene.
-    texts-english:
-      target: Há textos em inglês?
-      english: Are there texts in English?
-      responses:
-        - target: À entrada de cada sala.
-          meaning: At the entrance to each room.
-        - target: Só no folheto.
-          meaning: Only in the leaflet.
     dont-touch:
       speakerRole: staff
       target: Não toque, por favor.
@@ -282,6 +337,56 @@ sections:
           meaning: In the toilet by the entrance.
         - target: Infelizmente, não.
           meaning: Unfortunately not.
+    ask-museum-highlights:
+      intent: ask_museum_highlights
+      target: O que é que não posso perder?
+      english: What shouldn’t I miss?
+      responses:
+        - target: A sala grande, no primeiro piso.
+          meaning: The big room on the first floor.
+        - target: As peças principais estão neste folheto.
+          meaning: The highlights are in this leaflet.
+  The collection:
+    what-century-from:
+      target: De que século é isto?
+      english: What century is this from?
+      responses:
+        - target: Do século dezasseis.
+          meaning: The sixteenth century.
+        - target: Não se sabe ao certo.
+          meaning: Nobody knows for sure.
+    who-painted-picture:
+      target: Quem pintou este quadro?
+      english: Who painted this picture?
+      responses:
+        - target: O autor é desconhecido.
+          meaning: The artist is unknown.
+        - target: O nome está na legenda.
+          meaning: The name is on the label.
+    original-copy:
+      target: É o original ou uma cópia?
+      english: Is it the original or a copy?
+      responses:
+        - target: É o original.
+          meaning: It’s the original.
+        - target: É uma réplica.
+          meaning: It’s a replica.
+    what-these-tiles-show:
+      target: O que representam estes azulejos?
+      english: What do these tiles show?
+      responses:
+        - target: A vida de um santo.
+          meaning: The life of a saint.
+        - target: Uma cena de caça.
+          meaning: A hunting scene.
+    texts-english:
+      target: Há textos em inglês?
+      english: Are there texts in English?
+      responses:
+        - target: À entrada de cada sala.
+          meaning: At the entrance to each room.
+        - target: Só no folheto.
+          meaning: Only in the leaflet.
   Leaving and problems:
     close-fifteen-minutes:
       speakerRole: staff
@@ -330,6 +435,12 @@ sections:
       responses:
         - target: Qual é o número?
           meaning: What’s the number?
+          answers:
+            - target: O número {number}.
+              english: Number {number}.
+              slots: {number: number}
+            - target: Não me lembro.
+              english: I can’t remember.
         - target: Vou buscar a chave.
           meaning: I’ll get the key.
     lost-group:

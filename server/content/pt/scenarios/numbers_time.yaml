@@ -1,17 +1,25 @@
 note: >-
-  Timetables use the twenty-four-hour clock, and prices have a comma before the cents. Monday to Friday are
-  numbered, from “segunda” to “sexta”. If a number goes by too fast, ask to see it written.
+  Timetables use the twenty-four-hour clock, and prices have a comma before the cents. Monday to Friday are numbered, from “segunda” to
+  “sexta”. If a number goes by too fast, ask to see it written.
 sections:
   Numbers:
     one-two-three-four:
+      intent: count_one_to_five
       target: Um, dois, três, quatro, cinco.
       english: One, two, three, four, five.
       responses:
         - target: Cinco ao todo?
           meaning: Five in all?
+          answers:
+            - target: Sim, cinco.
+              english: Yes, five.
+            - target: Não, {count}.
+              english: No, {count}.
+              slots: {count: number=6}
         - target: Falta um.
           meaning: There’s one missing.
     six-seven-eight-nine:
+      intent: count_six_to_ten
       target: Seis, sete, oito, nove, dez.
       english: Six, seven, eight, nine, ten.
       responses:
@@ -27,6 +35,11 @@ sections:
           meaning: Fifteen, then.
         - target: Disse três ou treze?
           meaning: Did you say three or thirteen?
+          answers:
+            - target: Três.
+              english: Three.
+            - target: Treze.
+              english: Thirteen.
     sixteen-seventeen-eighteen-nineteen:
       target: Dezasseis, dezassete, dezoito, dezanove.
       english: Sixteen, seventeen, eighteen, nineteen.
@@ -35,6 +48,11 @@ sections:
           meaning: And this makes twenty.
         - target: Pode contar outra vez?
           meaning: Can you count again?
+          answers:
+            - target: Claro, desde o início.
+              english: Of course, from the start.
+            - target: Conte comigo, por favor.
+              english: Count with me, please.
     twenty-thirty-forty-fifty:
       target: Vinte, trinta, quarenta, cinquenta.
       english: Twenty, thirty, forty, fifty.
@@ -52,6 +70,7 @@ sections:
         - target: Deu-me dez a mais.
           meaning: You gave me ten too many.
     two-hundred-five-hundred:
+      answerInput: number
       target: Duzentos, quinhentos ou mil?
       english: Two hundred, five hundred or a thousand?
       responses:
@@ -60,14 +79,16 @@ sections:
         - target: Quinhentos e cinquenta.
           meaning: Five hundred and fifty.
     did-say-sixty-seventy:
+      answerInput: number
       target: Disse sessenta ou setenta?
       english: Did you say sixty or seventy?
       responses:
         - target: Sessenta, seis, zero.
-          meaning: "Sixty: six, zero."
+          meaning: 'Sixty: six, zero.'
         - target: Setenta, sete, zero.
-          meaning: "Seventy: seven, zero."
+          meaning: 'Seventy: seven, zero.'
     write-number-down:
+      answerInput: number
       target: Pode escrever o número?
       english: Can you write the number down?
       responses:
@@ -75,8 +96,18 @@ sections:
           meaning: I’ll show you on the calculator.
         - target: Está aqui no ecrã.
           meaning: It’s here on the screen.
+    ask-digits-singly:
+      intent: ask_digits_singly
+      target: Pode dizer os algarismos um a um?
+      english: Could you say the digits one at a time?
+      responses:
+        - target: Nove, um, sete, quatro.
+          meaning: Nine, one, seven, four.
+        - target: É mais fácil escrever.
+          meaning: It’s easier to write it.
   Amounts:
     how-much-altogether:
+      intent: ask_total
       target: Quanto é ao todo?
       english: How much is it altogether?
       responses:
@@ -106,9 +137,15 @@ sections:
       responses:
         - target: Assim?
           meaning: Like this?
+          answers:
+            - target: Assim está bem.
+              english: That’s fine like that.
+            - target: Um pouco menos.
+              english: A little less.
         - target: Não posso cortar.
           meaning: I can’t cut it.
     which-floor:
+      intent: ask_floor
       target: Em que andar fica?
       english: Which floor is it on?
       responses:
@@ -117,6 +154,7 @@ sections:
         - target: No terceiro.
           meaning: On the third.
     how-many-kilometres-away:
+      answerInput: number
       target: A quantos quilómetros fica?
       english: How many kilometres away is it?
       responses:
@@ -124,8 +162,28 @@ sections:
           meaning: About twelve.
         - target: São só trezentos metros.
           meaning: It’s only three hundred metres.
+    confirm-price:
+      intent: confirm_price
+      target: Disse {amount}?
+      english: Did you say {amount}?
+      slots: {amount: euro_amount}
+      responses:
+        - target: Exatamente.
+          meaning: Exactly.
+        - target: Não, eu escrevo o valor.
+          meaning: No, I’ll write the amount.
+    ask-per-person:
+      intent: ask_per_person
+      target: É por pessoa?
+      english: Is that per person?
+      responses:
+        - target: É, por pessoa.
+          meaning: Yes, per person.
+        - target: Não, é o total.
+          meaning: No, it’s the total.
   Time:
     what-time:
+      intent: ask_time
       target: Que horas são?
       english: What time is it?
       responses:
@@ -134,6 +192,7 @@ sections:
         - target: Um quarto para as seis.
           meaning: Quarter to six.
     what-time-open:
+      intent: ask_opening_time
       target: A que horas abre?
       english: What time does it open?
       responses:
@@ -142,6 +201,7 @@ sections:
         - target: Hoje não abre.
           meaning: It isn’t opening today.
     what-time-close:
+      intent: ask_closing_time
       target: A que horas fecha?
       english: What time does it close?
       responses:
@@ -158,6 +218,7 @@ sections:
         - target: Às oito da noite.
           meaning: At eight in the evening.
     how-long-wait:
+      intent: ask_wait_time
       target: Qual é o tempo de espera?
       english: How long is the wait?
       responses:
@@ -166,8 +227,9 @@ sections:
         - target: Hora e meia.
           meaning: An hour and a half.
     back-twenty-minutes:
-      target: Volto daqui a vinte minutos.
-      english: I’ll be back in twenty minutes.
+      target: Volto daqui a {minutes}.
+      english: I’ll be back in {minutes}.
+      slots: {minutes: minute_count=20}
       responses:
         - target: Até já.
           meaning: See you shortly.
@@ -178,18 +240,30 @@ sections:
       target: A que horas lhe dá jeito?
       english: What time suits you?
       responses:
-        - target: Ao meio-dia.
-          meaning: At midday.
+        - target: '{time}.'
+          meaning: '{time}.'
+          slots: {time: at_time=12:00}
         - target: Ao fim da tarde.
           meaning: Late afternoon.
     ten-minutes-late:
-      target: Vou chegar dez minutos mais tarde.
-      english: I’ll be ten minutes late.
+      intent: state_running_late
+      target: Vou chegar {minutes} mais tarde.
+      english: I’ll be {minutes} late.
+      slots: {minutes: minute_count}
       responses:
         - target: Nós esperamos.
           meaning: We’ll wait.
         - target: Mais do que isso não dá.
           meaning: Any later won’t work.
+    ask-duration:
+      intent: ask_duration
+      target: Quanto tempo demora?
+      english: How long does it take?
+      responses:
+        - target: Uns vinte minutos.
+          meaning: About twenty minutes.
+        - target: Conte com uma hora.
+          meaning: Allow an hour.
   Days:
     today-tomorrow:
       target: É hoje ou amanhã?
@@ -231,3 +305,13 @@ sections:
           meaning: Yes, nearly everything closes.
         - target: Não, é um dia normal.
           meaning: No, it’s a normal day.
+    ask-open-on-day:
+      intent: ask_open_on_day
+      target: Estão abertos {day}?
+      english: Are you open {day}?
+      slots: {day: on_day=sunday}
+      responses:
+        - target: Estamos, no horário normal.
+          meaning: We are, at the usual times.
+        - target: Não, estamos fechados.
+          meaning: No, we’re closed.

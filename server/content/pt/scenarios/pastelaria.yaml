@@ -1,7 +1,6 @@
 note: >-
-  A pastelaria is cake shop and café in one: greet the counter, look along the glass case and point. Any small
-  cake is a “bolo”, and convent sweets are mostly yolk and sugar, often with almond. You generally say what
-  you had and pay on leaving.
+  A pastelaria is cake shop and café in one: greet the counter, look along the glass case and point. Any small cake is a “bolo”, and convent
+  sweets are mostly yolk and sugar, often with almond. You generally say what you had and pay on leaving.
 sections:
   Choosing:
     know-what-want:
@@ -14,6 +13,8 @@ sections:
         - target: Ainda não, são tantos!
           meaning: Not yet, there are so many!
     what-typical-local-sweet:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Qual é o doce típico da terra?
       english: What’s the typical local sweet?
       responses:
@@ -30,6 +31,7 @@ sections:
         - target: Só os pastéis.
           meaning: Only the tarts.
     what-cake-called:
+      isWidgetEligible: true
       target: Como se chama este bolo?
       english: What’s this cake called?
       responses:
@@ -38,6 +40,8 @@ sections:
         - target: É um bolo de arroz.
           meaning: It’s a rice-flour muffin.
     what-filling:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Qual é o recheio?
       english: What’s the filling?
       responses:
@@ -76,6 +80,11 @@ sections:
       responses:
         - target: Estes dois?
           meaning: These two?
+          answers:
+            - target: Esses mesmo.
+              english: Those are the ones.
+            - target: Os do lado.
+              english: The ones beside them.
         - target: Se esperar, saem quentes.
           meaning: If you wait, they’ll be hot.
     would-you-like-cinnamon:
@@ -103,6 +112,11 @@ sections:
       responses:
         - target: Do seco ou do húmido?
           meaning: The dry or the gooey kind?
+          answers:
+            - target: Do seco.
+              english: The dry kind.
+            - target: Do húmido.
+              english: The gooey kind.
         - target: Só vendemos inteiro.
           meaning: We only sell it whole.
     rissole-croquette:
@@ -111,6 +125,11 @@ sections:
       responses:
         - target: De camarão ou de leitão?
           meaning: Prawn or suckling pig?
+          answers:
+            - target: De camarão.
+              english: Prawn.
+            - target: De leitão.
+              english: Suckling pig.
         - target: Os croquetes acabaram.
           meaning: The croquettes are finished.
     miniature-cakes:
@@ -131,11 +150,11 @@ sections:
           meaning: That one falls apart.
     allergic-nuts-cake-contain:
       dietaryRestriction: tree_nuts
-      target: Tenho alergia a frutos secos. Este bolo leva amêndoa ou noz?
-      english: I’m allergic to nuts. Does this cake contain almond or walnut?
+      target: Tenho alergia a frutos secos. Este bolo leva amêndoa, noz ou outros frutos secos, mesmo que só vestígios?
+      english: I’m allergic to nuts. Does this cake contain almond, walnut or other nuts, even traces?
       responses:
-        - target: Não leva frutos secos e é feito à parte.
-          meaning: It has no nuts and is made separately.
+        - target: Não leva frutos secos, nem vestígios, e é feito à parte.
+          meaning: It has no nuts, not even traces, and is made separately.
           suitability: unknown
         - target: Leva amêndoa moída.
           meaning: It contains ground almond.
@@ -143,13 +162,35 @@ sections:
         - target: Não sei, vou perguntar ao pasteleiro.
           meaning: I don’t know; I’ll ask the pastry cook.
           suitability: unknown
+    order-custard-tarts:
+      isKeyPhrase: true
+      isWidgetEligible: true
+      target: '{tarts}, por favor.'
+      english: '{tarts}, please.'
+      slots: {tarts: tart_count}
+      responses:
+        - target: Para comer aqui ou para levar?
+          meaning: To eat here or take away?
+          answers:
+            - target: Para comer aqui.
+              english: To eat here.
+            - target: Para levar.
+              english: To take away.
+        - target: Saem do forno daqui a pouco.
+          meaning: They’ll be out of the oven shortly.
   Taking away and paying:
     make-up-box-six:
+      isKeyPhrase: true
       target: Faz-me uma caixa com seis bolos sortidos?
       english: Could you make up a box of six assorted cakes?
       responses:
         - target: Escolhe ou escolho eu?
           meaning: Will you choose, or shall I?
+          answers:
+            - target: Escolho eu.
+              english: I’ll choose.
+            - target: Escolha por mim.
+              english: Choose for me.
         - target: Na caixa cabem oito.
           meaning: The box holds eight.
     will-they-keep-until:
@@ -174,6 +215,12 @@ sections:
       responses:
         - target: Para quantas pessoas e para quando?
           meaning: For how many, and when?
+          answers:
+            - target: Para {people}, {day}.
+              english: For {people}, {day}.
+              slots: {people: person_count=8, day: on_day=saturday}
+            - target: Vou escrever.
+              english: I’ll write it down.
         - target: Precisamos de dois dias.
           meaning: We need two days.
     what-did:

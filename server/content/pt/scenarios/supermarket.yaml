@@ -1,6 +1,6 @@
 note: >-
-  Greet the cashier and pack your own shopping; bags cost extra. Fish, meat and deli counters use numbered
-  tickets. You will be asked for a “contribuinte”, a Portuguese tax number, which visitors can simply decline.
+  Greet the cashier and pack your own shopping; bags cost extra. Fish, meat and deli counters use numbered tickets. You will be asked for a
+  “contribuinte”, a Portuguese tax number, which visitors can simply decline.
 sections:
   Finding things:
     where-baskets:
@@ -36,6 +36,78 @@ sections:
           meaning: The last one.
         - target: Ao lado dos sumos.
           meaning: Next to the juices.
+    cant-find-eggs:
+      target: Não encontro os ovos.
+      english: I can’t find the eggs.
+      responses:
+        - target: Estão junto à farinha.
+          meaning: They’re by the flour.
+        - target: Venha, eu mostro.
+          meaning: Come, I’ll show you.
+    where-nappies:
+      target: Onde ficam as fraldas?
+      english: Where are the nappies?
+      responses:
+        - target: No corredor do bebé.
+          meaning: In the baby aisle.
+        - target: Que tamanho procura?
+          meaning: What size are you after?
+          answers:
+            - target: Para um bebé de {weight}.
+              english: For a baby weighing {weight}.
+              slots: {weight: body_weight=8}
+            - target: Para recém-nascido.
+              english: For a newborn.
+    sell-batteries:
+      target: Vendem pilhas?
+      english: Do you sell batteries?
+      responses:
+        - target: Estão junto às caixas.
+          meaning: They’re by the tills.
+        - target: Tente na loja em frente.
+          meaning: Try the shop opposite.
+    reach-jar:
+      intent: ask_reach_shelf
+      target: Pode chegar-me aquele frasco?
+      english: Could you reach that jar for me?
+      responses:
+        - target: Este de cima?
+          meaning: This top one?
+          answers:
+            - target: Esse mesmo.
+              english: That’s the one.
+            - target: O do lado.
+              english: The one beside it.
+        - target: Vou buscar o escadote.
+          meaning: I’ll get the steps.
+    bags-ice:
+      target: Tem sacos de gelo?
+      english: Do you have bags of ice?
+      responses:
+        - target: Nos congelados.
+          meaning: In the frozen section.
+        - target: Só amanhã.
+          meaning: Not until tomorrow.
+    ask-find-food:
+      intent: ask_find_food
+      target: Onde posso encontrar {food}?
+      english: Where can I find {food}?
+      slots: {food: grocery}
+      responses:
+        - target: Venha comigo, eu mostro.
+          meaning: Come with me; I’ll show you.
+        - target: Isso não temos.
+          meaning: We don’t have that.
+    ask-baby-products:
+      intent: ask_baby_products
+      target: Onde estão as fraldas e a comida para bebé?
+      english: Where are the nappies and baby food?
+      responses:
+        - target: No corredor ao lado dos champôs.
+          meaning: In the aisle next to the shampoo.
+        - target: Aqui só temos fraldas.
+          meaning: We only have nappies here.
+  Choosing:
     fresh-milk:
       target: Tem leite fresco?
       english: Do you have fresh milk?
@@ -52,14 +124,6 @@ sections:
           meaning: This blue one.
         - target: Esse é magro, é o outro.
           meaning: That’s skimmed; it’s the other one.
-    cant-find-eggs:
-      target: Não encontro os ovos.
-      english: I can’t find the eggs.
-      responses:
-        - target: Estão junto à farinha.
-          meaning: They’re by the flour.
-        - target: Venha, eu mostro.
-          meaning: Come, I’ll show you.
     unsalted-butter:
       target: Há manteiga sem sal?
       english: Is there unsalted butter?
@@ -68,22 +132,6 @@ sections:
           meaning: On the top shelf.
         - target: Está esgotada.
           meaning: It’s sold out.
-    where-nappies:
-      target: Onde ficam as fraldas?
-      english: Where are the nappies?
-      responses:
-        - target: No corredor do bebé.
-          meaning: In the baby aisle.
-        - target: Que tamanho procura?
-          meaning: What size are you after?
-    sell-batteries:
-      target: Vendem pilhas?
-      english: Do you sell batteries?
-      responses:
-        - target: Estão junto às caixas.
-          meaning: They’re by the tills.
-        - target: Tente na loja em frente.
-          meaning: Try the shop opposite.
     coffee-ground-beans:
       target: Este café é moído ou em grão?
       english: Is this coffee ground or beans?
@@ -100,22 +148,6 @@ sections:
           meaning: For laundry.
         - target: Para a máquina da loiça.
           meaning: For the dishwasher.
-    reach-jar:
-      target: Pode chegar-me aquele frasco?
-      english: Could you reach that jar for me?
-      responses:
-        - target: Este de cima?
-          meaning: This top one?
-        - target: Vou buscar o escadote.
-          meaning: I’ll get the steps.
-    bags-ice:
-      target: Tem sacos de gelo?
-      english: Do you have bags of ice?
-      responses:
-        - target: Nos congelados.
-          meaning: In the frozen section.
-        - target: Só amanhã.
-          meaning: Not until tomorrow.
     which-good-olive-oil:
       target: Que azeite me aconselha para levar?
       english: Which olive oil do you recommend to take home?
@@ -124,8 +156,27 @@ sections:
           meaning: This one, extra virgin.
         - target: Leve em lata, não parte.
           meaning: Take a tin; it won’t break.
+    what-use-by-date:
+      intent: ask_use_by_date
+      target: Qual é o prazo de validade?
+      english: What’s the use-by date?
+      responses:
+        - target: Até sexta.
+          meaning: Friday.
+        - target: Está na tampa.
+          meaning: It’s on the lid.
+    ask-water-still:
+      intent: ask_water_still
+      target: Esta água é com ou sem gás?
+      english: Is this water still or sparkling?
+      responses:
+        - target: É sem gás.
+          meaning: It’s still.
+        - target: É com gás.
+          meaning: It’s sparkling.
   Fresh counters:
     fruit-weighed-here-till:
+      intent: ask_weigh_produce
       target: A fruta pesa-se aqui ou na caixa?
       english: Is fruit weighed here or at the till?
       responses:
@@ -156,8 +207,18 @@ sections:
       responses:
         - target: Deste ou do mais curado?
           meaning: This one or the more aged?
+          answers:
+            - target: Desse.
+              english: That one.
+            - target: Do mais curado.
+              english: The more aged one.
         - target: Assim está bem?
           meaning: Is that all right?
+          answers:
+            - target: Assim está bem.
+              english: That’s fine like that.
+            - target: Mais fino, por favor.
+              english: Thinner, please.
     little-over-all-right:
       speakerRole: staff
       target: Passa um bocadinho, pode ser?
@@ -181,14 +242,30 @@ sections:
       responses:
         - target: É para grelhar?
           meaning: Is it for grilling?
+          answers:
+            - target: Sim, para grelhar.
+              english: Yes, for grilling.
+            - target: Não, para o forno.
+              english: No, for the oven.
         - target: Deixo a cabeça?
           meaning: Shall I leave the head on?
+          answers:
+            - target: Pode deixar.
+              english: Leave it on.
+            - target: Tire, por favor.
+              english: Take it off, please.
     half-kilo-mince:
-      target: Meio quilo de carne picada.
-      english: Half a kilo of mince.
+      target: '{weight} de carne picada.'
+      english: '{weight} of mince.'
+      slots: {weight: weight}
       responses:
         - target: De vaca ou de porco?
           meaning: Beef or pork?
+          answers:
+            - target: De vaca.
+              english: Beef.
+            - target: De porco.
+              english: Pork.
         - target: Só há embalada.
           meaning: There’s only pre-packed.
     roast-chicken-left:
@@ -197,6 +274,11 @@ sections:
       responses:
         - target: Com ou sem picante?
           meaning: With or without chilli?
+          answers:
+            - target: Com picante.
+              english: With chilli.
+            - target: Sem picante.
+              english: Without chilli.
         - target: Sai mais daqui a pouco.
           meaning: More is coming shortly.
     has-salt-cod-been:
@@ -207,16 +289,25 @@ sections:
           meaning: The frozen one has.
         - target: Não, precisa de dois dias em água.
           meaning: No, it needs two days in water.
-    what-use-by-date:
-      target: Qual é o prazo de validade?
-      english: What’s the use-by date?
+    order-deli-weight:
+      intent: order_deli_weight
+      target: '{weight} de {food}, por favor.'
+      english: '{weight} of {food}, please.'
+      slots: {weight: weight=two_hundred_grams, food: deli_food}
       responses:
-        - target: Até sexta.
-          meaning: Friday.
-        - target: Está na tampa.
-          meaning: It’s on the lid.
+        - target: Mais alguma coisa?
+          meaning: Anything else?
+          answers:
+            - target: É tudo, obrigado.
+              feminineForm: É tudo, obrigada.
+              english: That’s all, thank you.
+            - target: Sim, também queria disto.
+              english: Yes, I’d like some of this too.
+        - target: Hoje já não há.
+          meaning: There’s none left today.
   At the till:
     till-open:
+      intent: ask_till_open
       target: Esta caixa está aberta?
       english: Is this till open?
       responses:
@@ -293,8 +384,47 @@ sections:
           meaning: How kind!
         - target: Não tenho pressa.
           meaning: I’m in no hurry.
+    ask-carrier-bag:
+      intent: ask_carrier_bag
+      target: Um saco, por favor.
+      english: A bag, please.
+      responses:
+        - target: De papel ou reutilizável?
+          meaning: Paper or reusable?
+          answers:
+            - target: De papel.
+              english: Paper.
+            - target: Reutilizável.
+              english: Reusable.
+        - target: Tire um aí de baixo.
+          meaning: Take one from down there.
+    decline-carrier-bag:
+      intent: decline_carrier_bag
+      target: Não preciso de saco.
+      english: I don’t need a bag.
+      responses:
+        - target: Está bem.
+          meaning: All right.
+        - target: Quer o talão?
+          meaning: Do you want the receipt?
+          answers:
+            - target: Sim, por favor.
+              english: Yes, please.
+            - target: Não, obrigado.
+              feminineForm: Não, obrigada.
+              english: No, thank you.
+    ask-self-checkout-help:
+      intent: ask_self_checkout_help
+      target: Pode ajudar-me com a caixa automática?
+      english: Could you help me with the self-checkout?
+      responses:
+        - target: Passe aqui o código de barras.
+          meaning: Scan the barcode here.
+        - target: Esta só aceita cartão.
+          meaning: This one only takes cards.
   Problems:
     shelf-price-was-different:
+      intent: report_wrong_price
       target: O preço na prateleira era outro.
       english: The shelf price was different.
       responses:
@@ -324,6 +454,12 @@ sections:
       responses:
         - target: Quanto me deu?
           meaning: How much did you give me?
+          answers:
+            - target: '{amount}.'
+              english: '{amount}.'
+              slots: {amount: euro_amount}
+            - target: Não tenho a certeza.
+              english: I’m not sure.
         - target: Vamos contar outra vez.
           meaning: Let’s count again.
     return-gone-off:
@@ -332,6 +468,11 @@ sections:
       responses:
         - target: Quer trocar ou prefere o dinheiro?
           meaning: An exchange or your money back?
+          answers:
+            - target: Quero trocar.
+              english: I’d like an exchange.
+            - target: Prefiro o dinheiro.
+              english: I’d prefer my money back.
         - target: É no apoio ao cliente.
           meaning: That’s at customer service.
     cardboard-box:

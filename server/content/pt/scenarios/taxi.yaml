@@ -1,9 +1,10 @@
 note: >-
-  Take the first taxi at the rank, greet the driver and show the address in writing. Check that the meter is
-  running and ask about cards before setting off. Rounding up is enough for a tip.
+  Take the first taxi at the rank, greet the driver and show the address in writing. Check that the meter is running and ask about cards
+  before setting off. Rounding up is enough for a tip.
 sections:
   Finding a taxi:
     where-taxi-rank:
+      intent: ask_taxi_rank
       target: Onde há uma praça de táxis?
       english: Where is there a taxi rank?
       responses:
@@ -28,22 +29,32 @@ sections:
         - target: De momento não há carros.
           meaning: There are no cars at the moment.
     book-taxi-five-morning:
-      target: Queria marcar um táxi para as cinco da manhã.
-      english: I’d like to book a taxi for five in the morning.
+      target: Queria marcar um táxi {time}.
+      english: I’d like to book a taxi {time}.
+      slots: {time: for_time=05:00}
       responses:
         - target: Qual é a morada?
           meaning: What’s the address?
+          answers:
+            - target: É {address}.
+              english: It’s {address}.
+              slots: {address: address}
+            - target: Vou escrever.
+              english: I’ll write it down.
         - target: Deixe-me um contacto.
           meaning: Leave me a phone number.
     five-will-fit:
-      target: Somos cinco, cabemos?
-      english: There are five of us; will we fit?
+      intent: ask_taxi_capacity
+      target: Somos {count}, cabemos?
+      english: There are {count} of us; will we fit?
+      slots: {count: group_size}
       responses:
-        - target: Só levo quatro.
-          meaning: I only take four.
+        - target: Levo até quatro pessoas.
+          meaning: I take up to four people.
         - target: Chamo uma carrinha.
           meaning: I’ll call a people carrier.
     child-seat:
+      intent: ask_taxi_child_seat
       target: Tem cadeirinha de criança?
       english: Do you have a child seat?
       responses:
@@ -76,33 +87,99 @@ sections:
           meaning: Yes, I did.
         - target: Não, não fui eu.
           meaning: No, it wasn’t me.
+    ask-call-taxi:
+      intent: ask_call_taxi
+      target: Chama-me um táxi, por favor?
+      english: Could you call me a taxi, please?
+      responses:
+        - target: Chamo já.
+          meaning: I’ll call one now.
+        - target: Para onde?
+          meaning: Where to?
+          answers:
+            - target: '{place}.'
+              english: '{place}.'
+              slots: {place: to_place}
+            - target: Vou mostrar no mapa.
+              english: I’ll show you on the map.
+    book-taxi:
+      intent: book_taxi
+      target: Queria um táxi {day}, {time}.
+      english: I’d like a taxi {day} {time}.
+      slots: {day: for_day=tomorrow, time: at_time=06:00}
+      responses:
+        - target: Fica marcado.
+          meaning: It’s booked.
+        - target: Qual é a morada de recolha?
+          meaning: What’s the pick-up address?
+          answers:
+            - target: É {address}.
+              english: It’s {address}.
+              slots: {address: address}
+            - target: É este hotel.
+              english: It’s this hotel.
+    ask-wheelchair-taxi:
+      intent: ask_wheelchair_taxi
+      target: Preciso de um táxi adaptado a cadeira de rodas.
+      english: I need a taxi that takes a wheelchair.
+      responses:
+        - target: Tem de ser marcado com antecedência.
+          meaning: It has to be booked in advance.
+        - target: A cadeira dobra?
+          meaning: Does the chair fold?
+          answers:
+            - target: Sim, dobra.
+              english: Yes, it folds.
+            - target: Não, tenho de ir na cadeira.
+              english: No, I have to travel in the chair.
   Setting off:
     where-to:
       speakerRole: staff
       target: Para onde vamos?
       english: Where to?
       responses:
-        - target: Para o centro, por favor.
-          meaning: To the centre, please.
+        - target: '{place}, por favor.'
+          meaning: '{place}, please.'
+          slots: {place: to_place}
         - target: Para este hotel.
           meaning: To this hotel.
     take-address:
-      target: Leve-me a esta morada, por favor.
-      english: Take me to this address, please.
+      intent: ride_to_address
+      target: Por favor, leve-me a {address}.
+      english: Please take me to {address}.
+      slots: {address: address}
       responses:
         - target: Sei onde é.
           meaning: I know where it is.
         - target: Fica perto de quê?
           meaning: What’s it near?
+          answers:
+            - target: '{place}.'
+              english: '{place}.'
+              slots: {place: near_place}
+            - target: Vou mostrar no mapa.
+              english: I’ll show you on the map.
     airport-departures:
       target: Para o aeroporto, partidas.
       english: To the airport, departures.
       responses:
         - target: Qual é a companhia?
           meaning: Which airline?
+          answers:
+            - target: Está aqui no bilhete.
+              english: It’s here on the ticket.
+            - target: Um momento, vou ver.
+              english: One moment, I’ll check.
         - target: A que horas é o voo?
           meaning: What time is the flight?
+          answers:
+            - target: '{time}.'
+              english: '{time}.'
+              slots: {time: at_time}
+            - target: Um momento, vou ver.
+              english: One moment, I’ll check.
     roughly-how-much-will:
+      intent: ask_taxi_fare
       target: Quanto fica, mais ou menos?
       english: Roughly how much will it be?
       responses:
@@ -111,6 +188,7 @@ sections:
         - target: Depende do trânsito.
           meaning: It depends on the traffic.
     turn-meter:
+      intent: ask_taxi_meter
       target: Pode ligar o taxímetro?
       english: Can you turn the meter on?
       responses:
@@ -142,6 +220,11 @@ sections:
           meaning: Leave them, I’ll load them.
         - target: São só estas?
           meaning: Just these?
+          answers:
+            - target: Sim, só estas.
+              english: Yes, just these.
+            - target: Há mais uma.
+              english: There’s one more.
     may-sit-front:
       target: Posso ir à frente?
       english: May I sit in the front?
@@ -150,6 +233,16 @@ sections:
           meaning: Yes, I’ll move my things.
         - target: Prefiro que vá atrás.
           meaning: I’d rather you sat in the back.
+    ride-to-place:
+      intent: ride_to_place
+      target: '{place}, por favor.'
+      english: '{place}, please.'
+      slots: {place: to_place=airport}
+      responses:
+        - target: Vamos lá.
+          meaning: Let’s go.
+        - target: A esta hora há muito trânsito.
+          meaning: There’s heavy traffic at this hour.
   On the way:
     shall-take-motorway-toll:
       speakerRole: staff
@@ -178,6 +271,7 @@ sections:
         - target: Com este trânsito, não sei.
           meaning: In this traffic, I don’t know.
     slow-down:
+      intent: ask_drive_slower
       target: Pode ir mais devagar?
       english: Could you slow down?
       responses:
@@ -185,12 +279,22 @@ sections:
           meaning: Of course, sorry.
         - target: Está a sentir-se mal?
           meaning: Are you feeling ill?
+          answers:
+            - target: Um pouco.
+              english: A little.
+            - target: Não, mas prefiro ir devagar.
+              english: No, but I prefer to go slowly.
     put-air-conditioning:
       target: Pode ligar o ar condicionado?
       english: Could you put the air conditioning on?
       responses:
         - target: Assim está bom?
           meaning: Is that good?
+          answers:
+            - target: Assim está bem.
+              english: That’s fine like that.
+            - target: Mais fresco, por favor.
+              english: Cooler, please.
         - target: Avariou, abra a janela.
           meaning: It’s broken; open the window.
     mind-turning-radio-down:
@@ -201,6 +305,11 @@ sections:
           meaning: I’ll switch it off.
         - target: Assim está melhor?
           meaning: Is that better?
+          answers:
+            - target: Assim está bem.
+              english: That’s fine like that.
+            - target: Um pouco mais baixo.
+              english: A little lower.
     stop-cash-machine:
       target: Podemos parar num multibanco?
       english: Can we stop at a cash machine?
@@ -215,22 +324,36 @@ sections:
       responses:
         - target: Em que rua?
           meaning: In which street?
+          answers:
+            - target: É {address}.
+              english: It’s {address}.
+              slots: {address: address}
+            - target: Vou mostrar no mapa.
+              english: I’ll show you on the map.
         - target: Diga-lhe para esperar à porta.
           meaning: Tell them to wait outside.
     will-wait-ten-minutes:
-      target: Espera por mim dez minutos?
-      english: Will you wait ten minutes for me?
+      intent: ask_taxi_wait
+      target: Espera por mim {minutes}?
+      english: Will you wait {minutes} for me?
+      slots: {minutes: minute_count}
       responses:
         - target: Espero, mas fica a contar.
           meaning: I will, but the meter runs.
         - target: Aqui não posso parar.
           meaning: I can’t stop here.
     what-charge-half-day:
+      answerInput: price
       target: Quanto leva por meio dia de passeio?
       english: What do you charge for a half-day tour?
       responses:
         - target: O que quer visitar?
           meaning: What do you want to see?
+          answers:
+            - target: Os sítios principais.
+              english: The main sights.
+            - target: O que aconselha?
+              english: What do you suggest?
         - target: Mostro-lhe a tabela.
           meaning: I’ll show you the rates.
   Arriving:
@@ -249,6 +372,11 @@ sections:
       responses:
         - target: Depois do semáforo?
           meaning: After the lights?
+          answers:
+            - target: Sim, depois.
+              english: Yes, after them.
+            - target: Não, antes.
+              english: No, before them.
         - target: Saia pelo lado do passeio.
           meaning: Get out on the pavement side.
     little-further:
@@ -259,7 +387,13 @@ sections:
           meaning: Tell me where you want to get out.
         - target: Ao pé da porta verde?
           meaning: By the green door?
+          answers:
+            - target: Sim, aí mesmo.
+              english: Yes, right there.
+            - target: Mais à frente.
+              english: Further on.
     what-meter:
+      answerInput: price
       target: Quanto marca?
       english: What’s on the meter?
       responses:
@@ -268,12 +402,15 @@ sections:
         - target: Doze, mais a portagem.
           meaning: Twelve, plus the toll.
     keep-change:
+      intent: leave_tip
       target: Fique com o troco.
       english: Keep the change.
       responses:
         - target: Muito agradecido.
+          feminineForm: Muito agradecida.
           meaning: Much obliged.
         - target: Obrigado, boa estadia.
+          feminineForm: Obrigada, boa estadia.
           meaning: Thank you, enjoy your stay.
     change-fifty:
       target: Tem troco de cinquenta?
@@ -291,6 +428,12 @@ sections:
           meaning: It’s printing.
         - target: Quer com o percurso?
           meaning: Do you want the route on it?
+          answers:
+            - target: Sim, por favor.
+              english: Yes, please.
+            - target: Não, obrigado.
+              feminineForm: Não, obrigada.
+              english: No, thank you.
     pick-up-later:
       target: Pode vir buscar-nos mais tarde?
       english: Can you pick us up later?
@@ -299,6 +442,15 @@ sections:
           meaning: Ring this number.
         - target: Já não estou de serviço.
           meaning: I’ll be off duty.
+    ask-stop-here:
+      intent: ask_stop_here
+      target: Pode deixar-me aqui.
+      english: You can drop me here.
+      responses:
+        - target: Vou só encostar.
+          meaning: I’ll just pull in.
+        - target: Aqui é proibido, paro mais à frente.
+          meaning: It’s not allowed here; I’ll stop further on.
   Problems:
     dont-think-way:
       target: Acho que não é este o caminho.
@@ -317,6 +469,7 @@ sections:
         - target: Veja a tabela no vidro.
           meaning: See the rates on the window.
     pull-over-feel-sick:
+      intent: ask_pull_over
       target: Encoste, por favor, estou enjoado.
       feminineForm: Encoste, por favor, estou enjoada.
       english: Pull over, please, I feel sick.
@@ -326,13 +479,26 @@ sections:
         - target: Tome um saco.
           meaning: Take a bag.
     left-phone-taxi:
-      target: Deixei o telemóvel num táxi.
-      english: I left my phone in a taxi.
+      intent: report_left_in_taxi
+      target: Deixei {item} num táxi.
+      english: I left {item} in a taxi.
+      slots: {item: belonging=phone}
       responses:
         - target: Tem o recibo?
           meaning: Do you have the receipt?
+          answers:
+            - target: Sim, aqui está.
+              english: Yes, here it is.
+            - target: Não tenho.
+              english: I don’t have one.
         - target: Onde e a que horas saiu?
           meaning: Where and when did you get out?
+          answers:
+            - target: '{place}, {time}.'
+              english: '{place}, {time}.'
+              slots: {place: near_place, time: around_time}
+            - target: Não me lembro.
+              english: I can’t remember.
     seat-belt-wont-fasten:
       target: O cinto não fecha.
       english: The seat belt won’t fasten.
@@ -341,3 +507,12 @@ sections:
           meaning: Use the other buckle.
         - target: Passe para o outro lado.
           meaning: Move to the other side.
+    dispute-taxi-fare:
+      intent: dispute_taxi_fare
+      target: Isso é mais do que combinámos.
+      english: That’s more than we agreed.
+      responses:
+        - target: É por causa das portagens.
+          meaning: It’s because of the tolls.
+        - target: Tem razão, fica pelo combinado.
+          meaning: You’re right; we’ll keep to what we agreed.

@@ -1,7 +1,6 @@
 note: >-
-  Greet your host and say whether you have booked, since most cellars and “quintas” run timed visits. A
-  tasting is a “prova”, and spitting is perfectly polite. Port, Madeira and Moscatel are far stronger than
-  table wine.
+  Greet your host and say whether you have booked, since most cellars and “quintas” run timed visits. A tasting is a “prova”, and spitting
+  is perfectly polite. Port, Madeira and Moscatel are far stronger than table wine.
 sections:
   Arriving:
     booked-visit:
@@ -9,11 +8,14 @@ sections:
       target: Têm visita marcada?
       english: Have you booked a visit?
       responses:
-        - target: Temos, para as três.
-          meaning: Yes, for three o’clock.
+        - target: Temos, {time}.
+          meaning: Yes, {time}.
+          slots: {time: for_time=15:00}
         - target: Não, ainda há lugar?
           meaning: No, is there still room?
     taste-without-taking-tour:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Pode-se provar sem fazer a visita?
       english: Can we taste without taking the tour?
       responses:
@@ -22,6 +24,8 @@ sections:
         - target: A prova é só no fim da visita.
           meaning: Tasting is only after the tour.
     how-many-wines-tasting:
+      isKeyPhrase: true
+      answerInput: number
       target: Quantos vinhos inclui a prova?
       english: How many wines does the tasting include?
       responses:
@@ -99,6 +103,8 @@ sections:
         - target: Um branco seco.
           meaning: A dry white.
     which-should-start:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Por qual devo começar?
       english: Which should I start with?
       responses:
@@ -107,6 +113,8 @@ sections:
         - target: Deixe o doce para o fim.
           meaning: Leave the sweet one until last.
     which-grapes-wine:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Que castas tem este vinho?
       english: Which grapes are in this wine?
       responses:
@@ -115,6 +123,7 @@ sections:
         - target: Várias, é de vinha velha.
           meaning: Several; it’s from an old vineyard.
     what-year:
+      answerInput: number
       target: De que ano é?
       english: What year is it?
       responses:
@@ -157,13 +166,20 @@ sections:
           meaning: That’s how it is; let it breathe.
   Buying:
     take-two-bottles:
-      target: Levo duas garrafas deste.
-      english: I’ll take two bottles of this.
+      isKeyPhrase: true
+      target: Levo {bottles} deste.
+      english: I’ll take {bottles} of this.
+      slots: {bottles: bottle_count}
       responses:
         - target: Vai de avião?
           meaning: Are you flying?
-        - target: Três saem mais em conta.
-          meaning: Three work out cheaper.
+          answers:
+            - target: Sim, vou de avião.
+              english: Yes, I’m flying.
+            - target: Não, vou de carro.
+              english: No, I’m going by car.
+        - target: À caixa sai mais em conta.
+          meaning: It works out cheaper by the case.
     drink-now-keep:
       target: É para beber já ou para guardar?
       english: Is it to drink now or to keep?
@@ -173,11 +189,12 @@ sections:
         - target: Guarde uns cinco anos.
           meaning: Keep it about five years.
     ship-united-kingdom:
-      target: Enviam para o Reino Unido?
-      english: Do you ship to the United Kingdom?
+      target: Enviam {country}?
+      english: Do you ship {country}?
+      slots: {country: to_country}
       responses:
-        - target: Enviamos, mas paga alfândega.
-          meaning: We do, but you pay customs.
+        - target: Enviamos, mas paga os portes e as taxas.
+          meaning: We do, but you pay the shipping and duties.
         - target: Não, mas temos lá importador.
           meaning: No, but we have an importer there.
     pack-hold:

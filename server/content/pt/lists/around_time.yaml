@@ -1,0 +1,292 @@
+label: Time
+picker: clock
+default: 15:00
+items:
+  00:00:
+    target: por volta da meia-noite
+    english: at about midnight
+  00:15:
+    target: por volta da meia-noite e um quarto
+    english: at about 12:15 am
+  00:30:
+    target: por volta da meia-noite e meia
+    english: at about 12:30 am
+  00:45:
+    target: por volta da meia-noite e quarenta e cinco
+    english: at about 12:45 am
+  01:00:
+    target: por volta da uma da manhã
+    english: at about 1 am
+  01:15:
+    target: por volta da uma e um quarto da manhã
+    english: at about 1:15 am
+  01:30:
+    target: por volta da uma e meia da manhã
+    english: at about 1:30 am
+  01:45:
+    target: por volta da uma e quarenta e cinco da manhã
+    english: at about 1:45 am
+  02:00:
+    target: por volta das duas da manhã
+    english: at about 2 am
+  02:15:
+    target: por volta das duas e um quarto da manhã
+    english: at about 2:15 am
+  02:30:
+    target: por volta das duas e meia da manhã
+    english: at about 2:30 am
+  02:45:
+    target: por volta das duas e quarenta e cinco da manhã
+    english: at about 2:45 am
+  03:00:
+    target: por volta das três da manhã
+    english: at about 3 am
+  03:15:
+    target: por volta das três e um quarto da manhã
+    english: at about 3:15 am
+  03:30:
+    target: por volta das três e meia da manhã
+    english: at about 3:30 am
+  03:45:
+    target: por volta das três e quarenta e cinco da manhã
+    english: at about 3:45 am
+  04:00:
+    target: por volta das quatro da manhã
+    english: at about 4 am
+  04:15:
+    target: por volta das quatro e um quarto da manhã
+    english: at about 4:15 am
+  04:30:
+    target: por volta das quatro e meia da manhã
+    english: at about 4:30 am
+  04:45:
+    target: por volta das quatro e quarenta e cinco da manhã
+    english: at about 4:45 am
+  05:00:
+    target: por volta das cinco da manhã
+    english: at about 5 am
+  05:15:
+    target: por volta das cinco e um quarto da manhã
+    english: at about 5:15 am
+  05:30:
+    target: por volta das cinco e meia da manhã
+    english: at about 5:30 am
+  05:45:
+    target: por volta das cinco e quarenta e cinco da manhã
+    english: at about 5:45 am
+  06:00:
+    target: por volta das seis da manhã
+    english: at about 6 am
+  06:15:
+    target: por volta das seis e um quarto da manhã
+    english: at about 6:15 am
+  06:30:
+    target: por volta das seis e meia da manhã
+    english: at about 6:30 am
+  06:45:
+    target: por volta das seis e quarenta e cinco da manhã
+    english: at about 6:45 am
+  07:00:
+    target: por volta das sete da manhã
+    english: at about 7 am
+  07:15:
+    target: por volta das sete e um quarto da manhã
+    english: at about 7:15 am
+  07:30:
+    target: por volta das sete e meia da manhã
+    english: at about 7:30 am
+  07:45:
+    target: por volta das sete e quarenta e cinco da manhã
+    english: at about 7:45 am
+  08:00:
+    target: por volta das oito da manhã
+    english: at about 8 am
+  08:15:
+    target: por volta das oito e um quarto da manhã
+    english: at about 8:15 am
+  08:30:
+    target: por volta das oito e meia da manhã
+    english: at about 8:30 am
+  08:45:
+    target: por volta das oito e quarenta e cinco da manhã
+    english: at about 8:45 am
+  09:00:
+    target: por volta das nove da manhã
+    english: at about 9 am
+  09:15:
+    target: por volta das nove e um quarto da manhã
+    english: at about 9:15 am
+  09:30:
+    target: por volta das nove e meia da manhã
+    english: at about 9:30 am
+  09:45:
+    target: por volta das nove e quarenta e cinco da manhã
+    english: at about 9:45 am
+  10:00:
+    target: por volta das dez da manhã
+    english: at about 10 am
+  10:15:
+    target: por volta das dez e um quarto da manhã
+    english: at about 10:15 am
+  10:30:
+    target: por volta das dez e meia da manhã
+    english: at about 10:30 am
+  10:45:
+    target: por volta das dez e quarenta e cinco da manhã
+    english: at about 10:45 am
+  11:00:
+    target: por volta das onze da manhã
+    english: at about 11 am
+  11:15:
+    target: por volta das onze e um quarto da manhã
+    english: at about 11:15 am
+  11:30:
+    target: por volta das onze e meia da manhã
+    english: at about 11:30 am
+  11:45:
+    target: por volta das onze e quarenta e cinco da manhã
+    english: at about 11:45 am
+  12:00:
+    target: por volta do meio-dia
+    english: at about midday
+  12:15:
+    target: por volta do meio-dia e um quarto
+    english: at about 12:15 pm
+  12:30:
+    target: por volta do meio-dia e meia
+    english: at about 12:30 pm
+  12:45:
+    target: por volta do meio-dia e quarenta e cinco
+    english: at about 12:45 pm
+  13:00:
+    target: por volta da uma da tarde
+    english: at about 1 pm
+  13:15:
+    target: por volta da uma e um quarto da tarde
+    english: at about 1:15 pm
+  13:30:
+    target: por volta da uma e meia da tarde
+    english: at about 1:30 pm
+  13:45:
+    target: por volta da uma e quarenta e cinco da tarde
+    english: at about 1:45 pm
+  14:00:
+    target: por volta das duas da tarde
+    english: at about 2 pm
+  14:15:
+    target: por volta das duas e um quarto da tarde
+    english: at about 2:15 pm
+  14:30:
+    target: por volta das duas e meia da tarde
+    english: at about 2:30 pm
+  14:45:
+    target: por volta das duas e quarenta e cinco da tarde
+    english: at about 2:45 pm
+  15:00:
+    target: por volta das três da tarde
+    english: at about 3 pm
+  15:15:
+    target: por volta das três e um quarto da tarde
+    english: at about 3:15 pm
+  15:30:
+    target: por volta das três e meia da tarde
+    english: at about 3:30 pm
+  15:45:
+    target: por volta das três e quarenta e cinco da tarde
+    english: at about 3:45 pm
+  16:00:
+    target: por volta das quatro da tarde
+    english: at about 4 pm
+  16:15:
+    target: por volta das quatro e um quarto da tarde
+    english: at about 4:15 pm
+  16:30:
+    target: por volta das quatro e meia da tarde
+    english: at about 4:30 pm
+  16:45:
+    target: por volta das quatro e quarenta e cinco da tarde
+    english: at about 4:45 pm
+  17:00:
+    target: por volta das cinco da tarde
+    english: at about 5 pm
+  17:15:
+    target: por volta das cinco e um quarto da tarde
+    english: at about 5:15 pm
+  17:30:
+    target: por volta das cinco e meia da tarde
+    english: at about 5:30 pm
+  17:45:
+    target: por volta das cinco e quarenta e cinco da tarde
+    english: at about 5:45 pm
+  18:00:
+    target: por volta das seis da tarde
+    english: at about 6 pm
+  18:15:
+    target: por volta das seis e um quarto da tarde
+    english: at about 6:15 pm
+  18:30:
+    target: por volta das seis e meia da tarde
+    english: at about 6:30 pm
+  18:45:
+    target: por volta das seis e quarenta e cinco da tarde
+    english: at about 6:45 pm
+  19:00:
+    target: por volta das sete da tarde
+    english: at about 7 pm
+  19:15:
+    target: por volta das sete e um quarto da tarde
+    english: at about 7:15 pm
+  19:30:
+    target: por volta das sete e meia da tarde
+    english: at about 7:30 pm
+  19:45:
+    target: por volta das sete e quarenta e cinco da tarde
+    english: at about 7:45 pm
+  20:00:
+    target: por volta das oito da noite
+    english: at about 8 pm
+  20:15:
+    target: por volta das oito e um quarto da noite
+    english: at about 8:15 pm
+  20:30:
+    target: por volta das oito e meia da noite
+    english: at about 8:30 pm
+  20:45:
+    target: por volta das oito e quarenta e cinco da noite
+    english: at about 8:45 pm
+  21:00:
+    target: por volta das nove da noite
+    english: at about 9 pm
+  21:15:
+    target: por volta das nove e um quarto da noite
+    english: at about 9:15 pm
+  21:30:
+    target: por volta das nove e meia da noite
+    english: at about 9:30 pm
+  21:45:
+    target: por volta das nove e quarenta e cinco da noite
+    english: at about 9:45 pm
+  22:00:
+    target: por volta das dez da noite
+    english: at about 10 pm
+  22:15:
+    target: por volta das dez e um quarto da noite
+    english: at about 10:15 pm
+  22:30:
+    target: por volta das dez e meia da noite
+    english: at about 10:30 pm
+  22:45:
+    target: por volta das dez e quarenta e cinco da noite
+    english: at about 10:45 pm
+  23:00:
+    target: por volta das onze da noite
+    english: at about 11 pm
+  23:15:
+    target: por volta das onze e um quarto da noite
+    english: at about 11:15 pm
+  23:30:
+    target: por volta das onze e meia da noite
+    english: at about 11:30 pm
+  23:45:
+    target: por volta das onze e quarenta e cinco da noite
+    english: at about 11:45 pm
