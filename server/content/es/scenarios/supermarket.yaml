@@ -90,6 +90,51 @@ sections:
           meaning: In the fridge at the entrance.
         - target: No, pero vendemos hielo.
           meaning: No, but we sell ice.
+    sell-ready-meals:
+      target: ¿Venden comida preparada?
+      english: Do you sell ready meals?
+      responses:
+        - target: Hay tortillas y ensaladas.
+          meaning: There are omelettes and salads.
+        - target: Sí, y tiene un microondas ahí.
+          meaning: Yes, and there’s a microwave there.
+    more-stockroom:
+      target: ¿Les queda más en el almacén?
+      english: Do you have more in the stockroom?
+      responses:
+        - target: Voy a mirar.
+          meaning: I’ll go and look.
+        - target: Llega mañana.
+          meaning: It’s coming in tomorrow.
+    ask-find-food:
+      intent: ask_find_food
+      target: ¿Dónde puedo encontrar {grocery}?
+      english: Where can I find {grocery}?
+      slots: {grocery: grocery}
+      responses:
+        - target: En el tercer pasillo.
+          meaning: In the third aisle.
+        - target: Aquí no vendemos.
+          meaning: We don’t sell that here.
+    ask-reach-shelf:
+      intent: ask_reach_shelf
+      target: ¿Me alcanza eso, por favor?
+      english: Could you reach that for me, please?
+      responses:
+        - target: Claro, tome.
+          meaning: Of course, here you are.
+        - target: No llego; aviso a un empleado.
+          meaning: I can’t reach; I’ll get a member of staff.
+  Household and baby:
+    ask-baby-products:
+      intent: ask_baby_products
+      target: ¿Dónde están los pañales y la comida para bebés?
+      english: Where are the nappies and baby food?
+      responses:
+        - target: En el último pasillo, junto a la perfumería.
+          meaning: In the last aisle, next to the toiletries.
+        - target: Pañales hay ahí, pero potitos no tenemos.
+          meaning: There are nappies over there, but we have no baby food.
     looking-nappies-wipes:
       target: Busco pañales y toallitas.
       english: I’m looking for nappies and wipes.
@@ -113,22 +158,6 @@ sections:
           meaning: Five, with the cleaning things.
         - target: En la planta de abajo.
           meaning: On the floor below.
-    sell-ready-meals:
-      target: ¿Venden comida preparada?
-      english: Do you sell ready meals?
-      responses:
-        - target: Hay tortillas y ensaladas.
-          meaning: There are omelettes and salads.
-        - target: Sí, y tiene un microondas ahí.
-          meaning: Yes, and there’s a microwave there.
-    more-stockroom:
-      target: ¿Les queda más en el almacén?
-      english: Do you have more in the stockroom?
-      responses:
-        - target: Voy a mirar.
-          meaning: I’ll go and look.
-        - target: Llega mañana.
-          meaning: It’s coming in tomorrow.
     sell-batteries:
       target: ¿Venden pilas?
       english: Do you sell batteries?
@@ -137,34 +166,6 @@ sections:
           meaning: Ask for them at the till.
         - target: No, en la ferretería.
           meaning: No, try the hardware shop.
-    ask-find-food:
-      intent: ask_find_food
-      target: ¿Dónde puedo encontrar {grocery}?
-      english: Where can I find {grocery}?
-      slots: {grocery: grocery}
-      responses:
-        - target: En el tercer pasillo.
-          meaning: In the third aisle.
-        - target: Aquí no vendemos.
-          meaning: We don’t sell that here.
-    ask-reach-shelf:
-      intent: ask_reach_shelf
-      target: ¿Me alcanza eso, por favor?
-      english: Could you reach that for me, please?
-      responses:
-        - target: Claro, tome.
-          meaning: Of course, here you are.
-        - target: No llego; aviso a un empleado.
-          meaning: I can’t reach; I’ll get a member of staff.
-    ask-baby-products:
-      intent: ask_baby_products
-      target: ¿Dónde están los pañales y la comida para bebés?
-      english: Where are the nappies and baby food?
-      responses:
-        - target: En el último pasillo, junto a la perfumería.
-          meaning: In the last aisle, next to the toiletries.
-        - target: Pañales hay ahí, pero potitos no tenemos.
-          meaning: There are nappies over there, but we have no baby food.
   Choosing:
     which-oil-best-salad:
       target: ¿Qué aceite es mejor para ensalada?

@@ -83,6 +83,7 @@ sections:
         - target: Algunas pasan de cien.
           meaning: Some are over a hundred.
     how-long-spend-barrel:
+      answerInput: number
       target: ¿Cuánto tiempo pasa en barrica?
       english: How long does it spend in the barrel?
       responses:

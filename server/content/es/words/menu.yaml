@@ -499,7 +499,7 @@ Meat:
   lechazo:
     target: lechazo
     english: milk-fed lamb
-    description: A quarter of young lamb roasted in a clay dish, often with lard.
+    description: A quarter of young lamb roasted in a clay dish, often basted with lard.
     usualIngredients: [meat, pork]
   cordero_asado:
     target: cordero asado
