@@ -19,6 +19,7 @@ test.each([
   [{ healthcare: 'pharmacy' }, 'pharmacy'],
   [{ healthcare: 'doctor' }, 'doctors'],
   [{ public_transport: 'platform', bus: 'yes' }, 'bus_stop'],
+  [{ public_transport: 'platform', highway: 'platform', bus: 'yes' }, 'bus_stop'],
   [{ public_transport: 'stop_position', tram: 'yes' }, 'tram_stop'],
   [{ public_transport: 'platform', railway: 'platform', tram: 'yes' }, 'tram_stop'],
   [{ public_transport: 'platform', railway: 'platform', train: 'yes' }, 'platform'],

@@ -8,6 +8,9 @@ const AMENITIES_BY_HEALTHCARE: Partial<Record<string, string>> = {
   hospital: 'hospital',
 };
 
+// These occur with every transport mode, so only the mode's own key classifies them.
+const ANY_MODE_TAGS = ['railway=platform', 'railway=stop', 'highway=platform'];
+
 const STATION_KINDS = ['subway', 'light_rail', 'monorail', 'funicular'];
 
 // By transport mode. A metro platform has no entry, since it lies under other places.
@@ -50,13 +53,13 @@ function getTransportTags(tags: OsmTags): OsmTags {
 export function normalizeTags(tags: OsmTags): OsmTags {
   if (!(tags.healthcare ?? tags.public_transport ?? tags.railway ?? tags.aerialway)) return tags;
 
-  const { railway, ...otherTags } = tags;
+  const ownTags = Object.entries(tags).filter(
+    ([key, value]) => !ANY_MODE_TAGS.includes(`${key}=${value}`),
+  );
   const normalized: OsmTags = {
     amenity: AMENITIES_BY_HEALTHCARE[tags.healthcare ?? ''],
     ...getTransportTags(tags),
-    ...otherTags,
-    // These two values occur with every mode, so only the mode's own key classifies them.
-    ...(railway && railway !== 'platform' && railway !== 'stop' && { railway }),
+    ...Object.fromEntries(ownTags),
   };
   // Many metro stations have only the mode's own key, such as `subway=yes`.
   normalized.station ??=

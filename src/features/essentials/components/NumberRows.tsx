@@ -5,6 +5,7 @@ import { IconTile } from '../../../components/ui/IconTile';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import { spacing } from '../../../theme/tokens';
+import { useLayoutDensity } from '../../../theme/useLayoutDensity';
 import { createStyles } from '../../../theme/useTheme';
 import type { CountryNumber } from '../countryNumbers';
 import { openDialler } from '../openDialler';
@@ -16,6 +17,7 @@ interface NumberRowsProps {
 
 export function NumberRows({ areaName, numbers }: NumberRowsProps) {
   const styles = useStyles();
+  const { hasLargeText } = useLayoutDensity();
   return (
     <RowGroup>
       {numbers.map(({ number, label }) => (
@@ -27,7 +29,7 @@ export function NumberRows({ areaName, numbers }: NumberRowsProps) {
           isRow
           pressedStyle={styles.pressed}
         >
-          <View style={styles.text}>
+          <View style={[styles.text, !hasLargeText && styles.inlineText]}>
             <Text variant="title" tone="danger" style={styles.number}>
               {number}
             </Text>
@@ -52,12 +54,7 @@ const useStyles = createStyles(({ colors }) => ({
   },
   pressed: { backgroundColor: colors.fill },
   number: { minWidth: 58 },
-  text: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.m,
-  },
+  text: { flex: 1 },
+  inlineText: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.m },
   label: { flexShrink: 1 },
 }));

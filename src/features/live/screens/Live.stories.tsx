@@ -24,6 +24,7 @@ import type { LanguagePack } from '../../packs/languagePacks';
 import type { PhraseCollection } from '../../phrases/phraseCollection';
 import { ReadinessView } from '../../readiness/ReadinessCard.view';
 import { LanguageBannerView } from '../components/LanguageBanner.view';
+import { findKeyPhrase } from '../findKeyPhrase';
 import { LiveView } from './LiveScreen.view';
 
 function createOption<Distance>(scenario: Scenario, venue: Venue | null, distanceM: Distance) {
@@ -46,7 +47,7 @@ const GRID = { option: null, chips: [] };
 const SUGGESTION = {
   option: null,
   suggestion: createOption(cafeCollection.scenario, null, 5),
-  keyPhrase: cafeCollection.scenarioPhrases[0],
+  keyPhrase: findKeyPhrase(cafeCollection, null),
 };
 
 function createBanner(pack: Pick<LanguagePack, 'state' | 'installedVersion'>) {
