@@ -1,6 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../src/components/ui/DoubleTapGuard';
 import { listFavourites } from '../../src/database/favouriteRepository';
 import {
+  advanceTime,
   launchApp,
   openPhrase,
   openScenario,
@@ -37,6 +39,7 @@ describe('a double tap', () => {
     await launchApp({}, ({ server }) => (server.isStalling = true));
     await openTab('Settings');
     await pressControl('Download Italian');
+    await advanceTime(DOUBLE_TAP_INTERVAL_MS);
     await pressTwice('Cancel Italian');
     expect(await screen.findByRole('button', { name: 'Download Italian' })).toBeVisible();
   });

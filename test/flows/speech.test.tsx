@@ -60,3 +60,10 @@ describe('speech', () => {
     );
   });
 });
+
+test('Slow stays below Normal when both settings are equal', async () => {
+  const { services } = await launchApp({ settings: { normalRate: 0.8, slowRate: 0.8 } });
+  await openPhrase('Café', 'A coffee, thanks.');
+  await pressControl('Slow');
+  expect(services.speaker.speak).toHaveBeenCalledWith(expect.objectContaining({ rate: 0.7 }));
+});
