@@ -15,6 +15,7 @@ venues:
       inside.
     phrases:
       how-many-steps-from:
+        answerInput: number
         target: Quantos degraus são desde o pórtico?
         english: How many steps is it from the gateway?
         responses:
@@ -291,6 +292,7 @@ venues:
             meaning: Yes, on their way to the stables.
       how-old-tulip-tree:
         isSmallTalk: true
+        answerInput: number
         target: Que idade tem o tulipeiro?
         english: How old is the tulip tree?
         responses:

@@ -615,6 +615,7 @@ venues:
           - target: Este, com ovo e amêndoa.
             meaning: This one, with egg and almond.
       how-much-giant-meringue:
+        answerInput: price
         target: Quanto custa o suspiro gigante da montra?
         english: How much is the giant meringue in the window?
         responses:

@@ -7,7 +7,7 @@ venues:
     name: Capela dos Ossos
     englishName: Chapel of Bones
     kind: Chapel
-    scenario: museum
+    scenario: place_of_worship
     position: [38.5686, -7.9088]
     matchRadiusM: 60
     note: >-
@@ -577,6 +577,7 @@ venues:
       Say which Lisbon stop you want, such as Sete Rios or Oriente.
     phrases:
       how-many-more-intercity:
+        answerInput: number
         target: Quantos Intercidades há ainda hoje para Lisboa?
         english: How many more intercity trains to Lisbon are there today?
         responses:

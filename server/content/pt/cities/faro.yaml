@@ -112,6 +112,7 @@ venues:
             meaning: By the door right of the altar.
       how-many-skulls-walls:
         isSmallTalk: true
+        answerInput: number
         target: Quantas caveiras há nas paredes?
         english: How many skulls are in the walls?
         responses:
@@ -322,6 +323,7 @@ venues:
       walk off.
     phrases:
       when-last-boat-leave:
+        answerInput: time
         target: A que horas sai o último barco da ilha?
         english: When does the last boat leave the island?
         responses:

@@ -589,6 +589,7 @@ venues:
             meaning: Stay on the stone part.
       how-high-glass-floor:
         isSmallTalk: true
+        answerInput: number
         target: A que altura está o chão de vidro?
         english: How high is the glass floor?
         responses:

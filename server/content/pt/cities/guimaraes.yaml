@@ -88,6 +88,7 @@ venues:
             meaning: Yes, like a ship’s hull.
       how-many-chimneys-palace:
         isSmallTalk: true
+        answerInput: number
         target: Quantas chaminés tem o paço?
         english: How many chimneys does the palace have?
         responses:
@@ -205,6 +206,7 @@ venues:
       is long.
     phrases:
       when-last-ride-down:
+        answerInput: time
         target: A que horas é a última descida da Penha?
         english: When’s the last ride down from Penha?
         responses:

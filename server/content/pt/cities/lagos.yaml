@@ -64,6 +64,7 @@ venues:
           - target: A Meia Praia é mais fácil.
             meaning: Meia Praia is easier.
       when-cliff-block-sun:
+        answerInput: time
         target: A que horas a falésia tapa o sol?
         english: When does the cliff block the sun?
         responses:
@@ -408,6 +409,7 @@ venues:
       a jacket for the long, shadeless circuit. Keep to the path, and do not follow the anglers out to the edge.
     phrases:
       how-long-walk-round:
+        answerInput: number
         target: Quanto demora a volta ao promontório?
         english: How long is the walk round the headland?
         responses:
@@ -479,6 +481,7 @@ venues:
             meaning: They don’t come in winter.
       how-far-away-light:
         isSmallTalk: true
+        answerInput: number
         target: A que distância se vê a luz?
         english: How far away can the light be seen?
         responses:
@@ -498,6 +501,7 @@ venues:
       plan your round by the keepers’ talks. Do not throw food to the monkeys on their islands.
     phrases:
       when-penguins-fed:
+        answerInput: time
         target: Quando dão de comer aos pinguins?
         english: When are the penguins fed?
         responses:

@@ -47,6 +47,7 @@ venues:
             meaning: Taste one and tell me.
       how-many-make-day:
         isSmallTalk: true
+        answerInput: number
         target: Quantos fazem por dia?
         english: How many do you make a day?
         responses:
@@ -171,6 +172,7 @@ venues:
           - target: Há um troço fechado.
             meaning: One stretch is closed.
       when-camera-obscura-session:
+        answerInput: time
         target: Quando é a sessão da câmara escura?
         english: When is the camera obscura session?
         responses:
@@ -430,6 +432,7 @@ venues:
       The aquarium built for Expo 98 circles one huge central tank on two levels. Flash is forbidden, and so is tapping on the glass.
     phrases:
       when-sea-otters-fed:
+        answerInput: time
         target: A que horas comem as lontras?
         english: When are the sea otters fed?
         responses:

@@ -418,6 +418,7 @@ venues:
           - target: Sim, e as toalhas também.
             meaning: Yes, and towels too.
       how-warm-pool:
+        answerInput: number
         target: A que temperatura está o tanque?
         english: How warm is the pool?
         responses:
@@ -490,6 +491,7 @@ venues:
       it is unsafe.
     phrases:
       how-long-leave-car:
+        answerInput: number
         target: Quanto tempo posso deixar o carro no miradouro?
         english: How long can I leave the car at the viewpoint?
         responses:

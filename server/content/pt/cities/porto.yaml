@@ -123,6 +123,7 @@ venues:
           - target: Essa hora já esgotou.
             meaning: That time has sold out.
       how-many-steps-tower:
+        answerInput: number
         target: Quantos degraus tem a torre?
         english: How many steps does the tower have?
         responses:
@@ -175,6 +176,7 @@ venues:
           - target: Vai até à Régua ou ao Pinhão?
             meaning: Are you going to Régua or Pinhão?
       when-next-suburban-train:
+        answerInput: time
         target: Quando é o próximo urbano para Guimarães?
         english: When’s the next suburban train to Guimarães?
         responses:
@@ -785,6 +787,7 @@ venues:
             meaning: Yes, but don’t feed them.
       how-many-litres-biggest:
         isSmallTalk: true
+        answerInput: number
         target: Quantos litros leva o balseiro maior?
         english: How many litres does the biggest vat hold?
         responses:
@@ -905,6 +908,7 @@ venues:
           - target: Veja o destino na frente.
             meaning: Check the destination on the front.
       which-platform-dragao-stadium:
+        answerInput: platform
         target: Em que cais apanho o metro para o Dragão?
         english: Which platform for the Dragão stadium?
         responses:
@@ -1250,6 +1254,7 @@ venues:
           - target: Leva, são as duas de porco.
             meaning: Yes, both are pork.
       how-many-one-person:
+        answerInput: number
         target: Quantos cachorrinhos aconselha por pessoa?
         english: How many little hot dogs do you suggest per person?
         responses:

@@ -141,6 +141,7 @@ venues:
             meaning: With an American woman whom the collector met on the ship.
       how-many-boxes-all:
         isSmallTalk: true
+        answerInput: number
         target: Quantas caixas há ao todo?
         english: How many boxes are there in all?
         responses:

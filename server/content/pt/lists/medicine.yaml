@@ -212,8 +212,8 @@ items:
     english: immunosuppressants
   contraceptive_pill:
     label: Contraceptive pill
-    target: a pílula contracetiva
-    english: the contraceptive pill
+    target: pílulas contracetivas
+    english: contraceptive pills
   adrenaline_auto_injector:
     label: Adrenaline auto-injectors
     target: canetas de adrenalina

@@ -162,8 +162,8 @@ sections:
           meaning: It’s for Portugal.
     buy-stamps:
       intent: buy_stamps
-      target: '{stamps} para postais para o estrangeiro, por favor.'
-      english: '{stamps} for postcards abroad, please.'
+      target: '{stamps} de postal para o estrangeiro, por favor.'
+      english: '{stamps} for sending a postcard abroad, please.'
       slots: {stamps: stamp_count}
       responses:
         - target: Para a Europa ou para fora?

@@ -313,10 +313,8 @@ sections:
         - target: Peça água quente no bar.
           meaning: Ask for hot water at the bar.
     wake-six:
-      intent: ask_wake_up_call
-      target: Podem acordar-me {time}?
-      english: Can you wake me {time}?
-      slots: {time: at_time=06:00}
+      target: Podem acordar-me às seis?
+      english: Can you wake me at six?
       responses:
         - target: Ligamos para o quarto.
           meaning: We’ll ring the room.
@@ -331,6 +329,16 @@ sections:
           meaning: We can; write your name on the box.
         - target: Tem um frigorífico no quarto.
           meaning: There’s a fridge in your room.
+    ask-wake-up-call:
+      intent: ask_wake_up_call
+      target: Queria que me acordassem {time}, por favor.
+      english: I’d like a wake-up call {time}, please.
+      slots: {time: at_time=07:00}
+      responses:
+        - target: Fica marcado, ligamos para o quarto.
+          meaning: It’s booked; we’ll ring the room.
+        - target: Lamento, não temos serviço de despertar.
+          meaning: I’m sorry, we have no wake-up service.
   Problems:
     no-hot-water:
       intent: report_no_hot_water

@@ -552,8 +552,8 @@ sections:
       target: Preciso de comprimidos para o enjoo.
       english: I need travel-sickness tablets.
       responses:
-        - target: Tome antes da viagem.
-          meaning: Take them before the journey.
+        - target: Tenho estes, mas dão sono.
+          meaning: I have these, but they make you drowsy.
         - target: Vai conduzir?
           meaning: Will you be driving?
           answers:

@@ -8,11 +8,13 @@ sections:
       target: Boa noite, tem reserva?
       english: Good evening, have you booked?
       responses:
-        - target: Tenho, {time}.
-          meaning: Yes, {time}.
-          slots: {time: for_time}
+        - target: Tenho, para as oito.
+          meaning: Yes, for eight o’clock.
         - target: Não, tem mesa?
           meaning: No, do you have a table?
+        - target: Reservei {time}.
+          meaning: I booked {time}.
+          slots: {time: for_time=20:30}
     how-many:
       speakerRole: staff
       target: Quantos são?

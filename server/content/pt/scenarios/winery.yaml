@@ -8,11 +8,13 @@ sections:
       target: Têm visita marcada?
       english: Have you booked a visit?
       responses:
-        - target: Temos, {time}.
-          meaning: Yes, {time}.
-          slots: {time: for_time=15:00}
+        - target: Temos, para as três.
+          meaning: Yes, for three o’clock.
         - target: Não, ainda há lugar?
           meaning: No, is there still room?
+        - target: Marcámos {time}.
+          meaning: We booked {time}.
+          slots: {time: for_time=11:00}
     taste-without-taking-tour:
       isKeyPhrase: true
       isWidgetEligible: true

@@ -516,6 +516,26 @@ Fish:
     english: copper-pan fish stew
     description: Fish steamed with peppers, clams and prawns.
     usualIngredients: [fish, crustaceans, molluscs, alcohol, sulphites]
+  abrotea:
+    target: abrótea
+    english: forkbeard
+    description: A mild white fish, common in the Azores.
+    usualIngredients: [fish]
+  besugo:
+    target: besugo
+    english: axillary bream
+    description: A small sea bream, grilled whole.
+    usualIngredients: [fish]
+  goraz:
+    target: goraz
+    english: blackspot bream
+    description: A red sea bream, grilled or baked.
+    usualIngredients: [fish]
+  safio:
+    target: safio
+    english: conger eel
+    description: A firm, bony fish used in stews.
+    usualIngredients: [fish]
 Seafood:
   ameijoas_a_bulhao_pato:
     target: amêijoas à Bulhão Pato
@@ -1039,6 +1059,21 @@ Meats and cuts:
     english: pork fat
     description: Fatty bacon used in soups and stews.
     usualIngredients: [meat, pork]
+  coelho:
+    target: coelho
+    english: rabbit
+    description: Grilled or stewed on the bone.
+    usualIngredients: [meat]
+  cabrito:
+    target: cabrito
+    english: kid
+    description: Meat from a young goat.
+    usualIngredients: [meat]
+  salsicha:
+    target: salsicha
+    english: sausage
+    description: A fresh pork sausage or a frankfurter.
+    usualIngredients: [meat, pork]
 Sides and bread:
   batatas_fritas:
     target: batatas fritas
@@ -1151,6 +1186,15 @@ Sides and bread:
     english: buttered toast
     description: Thick toast with plenty of butter.
     usualIngredients: [gluten, milk]
+  castanhas_assadas:
+    target: castanhas assadas
+    english: roast chestnuts
+    description: Chestnuts roasted with salt in autumn.
+  pao_alentejano:
+    target: pão alentejano
+    english: Alentejo bread
+    description: A dense, slightly sour wheat loaf.
+    usualIngredients: [gluten]
 Desserts and cakes:
   pastel_de_nata:
     target: pastel de nata
@@ -1390,6 +1434,21 @@ Desserts and cakes:
     english: ice cream
     description: Served by the scoop, or “bola”.
     usualIngredients: [milk, egg]
+  tigelada:
+    target: tigelada
+    english: baked egg pudding
+    description: Egg and milk baked in a clay dish.
+    usualIngredients: [egg, milk, gluten]
+  malassadas:
+    target: malassadas
+    english: island doughnuts
+    description: Flat fried dough rolled in sugar.
+    usualIngredients: [gluten, egg, milk]
+  natas_do_ceu:
+    target: natas do céu
+    english: cream and egg pudding
+    description: Layers of biscuit, cream and sweet yolk.
+    usualIngredients: [milk, egg, gluten]
 Drinks:
   bica:
     target: bica
