@@ -5,13 +5,23 @@ radiusKm: 10
 venues:
   muenster:
     name: Basler Münster
-    scenario: museum
+    englishName: Basel Minster
     kind: Cathedral
+    scenario: place_of_worship
     position: [47.5564, 7.5924]
     matchRadiusM: 60
     note: >-
-      The red sandstone minster is a working Reformed church, so save your tour for after the service. Ask at the desk inside about the “Turmbesteigung”, a narrow climb. Walk quietly through the cloisters, which hold graves, to the Rhine terrace called the Pfalz.
+      The red sandstone minster is a working Reformed church, so save your tour for after the service. Ask at the desk inside about the
+      “Turmbesteigung”, a narrow climb. Walk quietly through the cloisters, which hold graves, to the Rhine terrace called the Pfalz.
     phrases:
+      towers:
+        target: Kann man auf beide Türme steigen?
+        english: Can you climb both towers?
+        responses:
+          - target: Ja, aber nicht allein.
+            meaning: Yes, but not on your own.
+          - target: Heute nur auf einen.
+            meaning: Only one today.
       erasmus:
         target: Wo ist das Grab von Erasmus?
         english: Where’s the tomb of Erasmus?
@@ -28,14 +38,6 @@ venues:
             meaning: Yes, out at the back.
           - target: Ja, oder links um die Kirche.
             meaning: Yes, or left round the church.
-      towers:
-        target: Kann man auf beide Türme steigen?
-        english: Can you climb both towers?
-        responses:
-          - target: Ja, aber nicht allein.
-            meaning: Yes, but not on your own.
-          - target: Heute nur auf einen.
-            meaning: Only one today.
       ferry:
         target: Wo geht es hinunter zur Münsterfähre?
         english: Where’s the way down to the minster ferry?
@@ -46,11 +48,13 @@ venues:
             meaning: From the terrace; ring the bell at the bottom.
   kunstmuseum:
     name: Kunstmuseum Basel
+    englishName: Basel Art Museum
     scenario: museum
-    position: [47.5540, 7.5942]
+    position: [47.554, 7.5942]
     matchRadiusM: 90
     note: >-
-      Staff call the old building the “Hauptbau” and the extension the “Neubau”; a passage links them under the street. Say whether you want only the “Sammlung”, the collection, or the exhibition too. Keep your ticket for the third house by the river.
+      Staff call the old building the “Hauptbau” and the extension the “Neubau”; a passage links them under the street. Say whether you want
+      only the “Sammlung”, the collection, or the exhibition too. Keep your ticket for the third house by the river.
     phrases:
       holbein:
         target: Wo hängt Holbeins Toter Christus?
@@ -60,14 +64,6 @@ venues:
             meaning: In the main building, first floor.
           - target: Bei den Alten Meistern, es ist das ganz schmale Bild.
             meaning: With the Old Masters; it’s the very narrow picture.
-      picasso:
-        target: Welche Picassos wurden nach der Volksabstimmung gekauft?
-        english: Which Picassos were bought after the public vote?
-        responses:
-          - target: Der Harlekin und die zwei Brüder.
-            meaning: The Harlequin and The Two Brothers.
-          - target: Diese beiden, und er hat der Stadt noch vier geschenkt.
-            meaning: These two, and he gave the city four more.
       island:
         target: Haben Sie eine Fassung der Toteninsel?
         english: Do you have a version of the Isle of the Dead?
@@ -84,22 +80,25 @@ venues:
             meaning: Five minutes downhill.
           - target: Nicht weit, das Billett gilt dort auch.
             meaning: Not far; the ticket’s valid there too.
+      picasso:
+        isSmallTalk: true
+        target: Welche Picassos wurden nach der Volksabstimmung gekauft?
+        english: Which Picassos were bought after the public vote?
+        responses:
+          - target: Der Harlekin und die zwei Brüder.
+            meaning: The Harlequin and The Two Brothers.
+          - target: Diese beiden, und er hat der Stadt noch vier geschenkt.
+            meaning: These two, and he gave the city four more.
   beyeler:
     name: Fondation Beyeler
+    englishName: Beyeler Foundation
     scenario: museum
     position: [47.5881, 7.6511]
     matchRadiusM: 120
     note: >-
-      Tram 6 brings you to this gallery in a Riehen park. Big exhibitions often displace the permanent collection, so ask about the “Sammlung” at the desk if you came for one picture. Lock away rucksacks, and do not touch the sculptures on the lawn.
+      Tram 6 brings you to this gallery in a Riehen park. Big exhibitions often displace the permanent collection, so ask about the
+      “Sammlung” at the desk if you came for one picture. Lock away rucksacks, and do not touch the sculptures on the lawn.
     phrases:
-      monet:
-        target: Hängen die Seerosen am Fenster zum Teich?
-        english: Are the Water Lilies by the window on to the pond?
-        responses:
-          - target: Ja, ganz am Ende.
-            meaning: Yes, at the very end.
-          - target: Während dieser Ausstellung nicht.
-            meaning: Not during this exhibition.
       collection:
         target: Ist neben der Ausstellung auch Beyelers Sammlung zu sehen?
         english: Is Beyeler’s collection on show besides the exhibition?
@@ -108,6 +107,14 @@ venues:
             meaning: Yes, a selection.
           - target: Diesmal nur wenige Räume.
             meaning: Only a few rooms this time.
+      monet:
+        target: Hängen die Seerosen am Fenster zum Teich?
+        english: Are the Water Lilies by the window on to the pond?
+        responses:
+          - target: Ja, ganz am Ende.
+            meaning: Yes, at the very end.
+          - target: Während dieser Ausstellung nicht.
+            meaning: Not during this exhibition.
       vitra:
         target: Kann man von hier zu Vitra wandern?
         english: Can you walk to Vitra from here?
@@ -130,7 +137,8 @@ venues:
     position: [47.5591, 7.6122]
     matchRadiusM: 70
     note: >-
-      Start Jean Tinguely’s clattering machines by stepping on the floor buttons, never by pushing the parts. They rest between runs, so stamping again will not help. Ask an attendant “Wann läuft sie wieder?” and warn small children about the noise.
+      Start Jean Tinguely’s clattering machines by stepping on the floor buttons, never by pushing the parts. They rest between runs, so
+      stamping again will not help. Ask an attendant “Wann läuft sie wieder?” and warn small children about the noise.
     phrases:
       button:
         target: Warum passiert nichts, wenn ich auf den Knopf trete?
@@ -166,11 +174,13 @@ venues:
             meaning: Yes, but only experienced ones.
   papiermuehle:
     name: Basler Papiermühle
+    englishName: Basel Paper Mill
     scenario: museum
     position: [47.5547, 7.6031]
     matchRadiusM: 40
     note: >-
-      A waterwheel still drives this medieval mill, where visitors make paper, write and print. Ask the person at the vat “Darf ich auch mal?” and roll up your sleeves. Wait to be shown before handling a press or the type.
+      A waterwheel still drives this medieval mill, where visitors make paper, write and print. Ask the person at the vat “Darf ich auch
+      mal?” and roll up your sleeves. Wait to be shown before handling a press or the type.
     phrases:
       paper:
         target: Darf ich selbst ein Blatt schöpfen?
@@ -180,14 +190,6 @@ venues:
             meaning: Yes, sleeves up!
           - target: Ja, Sie können es mitnehmen.
             meaning: Yes, you can take it with you.
-      rags:
-        target: Wird das Papier aus Lumpen gemacht?
-        english: Is the paper made from rags?
-        responses:
-          - target: Früher ja, in diesem Keller.
-            meaning: It used to be, in this cellar.
-          - target: Heute meistens aus Baumwolle.
-            meaning: Mostly cotton nowadays.
       quill:
         target: Wo kann man mit der Feder schreiben?
         english: Where can you write with a quill?
@@ -204,14 +206,25 @@ venues:
             meaning: Yes, come and watch.
           - target: Der Kollege ist erst nachmittags da.
             meaning: My colleague’s only in this afternoon.
+      rags:
+        isSmallTalk: true
+        target: Wird das Papier aus Lumpen gemacht?
+        english: Is the paper made from rags?
+        responses:
+          - target: Früher ja, in diesem Keller.
+            meaning: It used to be, in this cellar.
+          - target: Heute meistens aus Baumwolle.
+            meaning: Mostly cotton nowadays.
   rathaus:
     name: Rathaus Basel
-    scenario: museum
+    englishName: Basel Town Hall
     kind: Town Hall
+    scenario: outdoor_sight
     position: [47.5583, 7.5884]
     matchRadiusM: 30
     note: >-
-      The bright red town hall is still the seat of government, so leave its doorways clear. You can usually step into the painted courtyard without asking. For the chambers, ask Basel Tourism about a “Rathausführung”.
+      The bright red town hall is still the seat of government, so leave its doorways clear. You can usually step into the painted courtyard
+      without asking. For the chambers, ask Basel Tourism about a “Rathausführung”.
     phrases:
       courtyard:
         target: Darf ich in den bemalten Hof?
@@ -221,22 +234,6 @@ venues:
             meaning: Yes, as far as the stairs.
           - target: Heute tagt der Rat, bitte leise.
             meaning: The council’s sitting today; quietly, please.
-      roman:
-        target: Wer ist der Römer an der Treppe?
-        english: Who’s the Roman by the stairs?
-        responses:
-          - target: Der Gründer der Römerstadt bei Basel.
-            meaning: The founder of the Roman town near Basel.
-          - target: Einer von Cäsars Feldherren.
-            meaning: One of Caesar’s generals.
-      crest:
-        target: Was ist das schwarze Zeichen im Wappen?
-        english: What’s the black symbol on the coat of arms?
-        responses:
-          - target: Ein Bischofsstab.
-            meaning: A bishop’s crozier.
-          - target: Der Baselstab, den sehen Sie überall.
-            meaning: The Basel staff; you’ll see it everywhere.
       chamber:
         target: Wann kann man den Grossratssaal besichtigen?
         english: When can you visit the council chamber?
@@ -245,14 +242,34 @@ venues:
             meaning: Usually on Saturdays.
           - target: Das bucht man beim Tourismusbüro.
             meaning: You book that at the tourist office.
+      roman:
+        isSmallTalk: true
+        target: Wer ist der Römer an der Treppe?
+        english: Who’s the Roman by the stairs?
+        responses:
+          - target: Der Gründer der Römerstadt bei Basel.
+            meaning: The founder of the Roman town near Basel.
+          - target: Einer von Cäsars Feldherren.
+            meaning: One of Caesar’s generals.
+      crest:
+        isSmallTalk: true
+        target: Was ist das schwarze Zeichen im Wappen?
+        english: What’s the black symbol on the coat of arms?
+        responses:
+          - target: Ein Bischofsstab.
+            meaning: A bishop’s crozier.
+          - target: Der Baselstab, den sehen Sie überall.
+            meaning: The Basel staff; you’ll see it everywhere.
   zoo:
     name: Zoo Basel
-    scenario: museum
+    englishName: Basel Zoo
     kind: Zoo
+    scenario: attraction
     position: [47.5475, 7.5788]
     matchRadiusM: 330
     note: >-
-      Call it the “Zolli”, as everyone in Basel does. Ask at the gate about the day’s “Fütterungen”, the feeds, and leave all feeding to the keepers. In wet weather head for the aquarium, signed “Vivarium”.
+      Call it the “Zolli”, as everyone in Basel does. Ask at the gate about the day’s “Fütterungen”, the feeds, and leave all feeding to the
+      keepers. In wet weather head for the aquarium, signed “Vivarium”.
     phrases:
       penguins:
         target: Gehen die Pinguine heute spazieren?
@@ -270,14 +287,6 @@ venues:
             meaning: Further back, along the stream.
           - target: Bei der Kälte sind sie drinnen.
             meaning: They’re indoors in this cold.
-      storks:
-        target: Gehören die Störche auf den Bäumen zum Zoo?
-        english: Do the storks in the trees belong to the zoo?
-        responses:
-          - target: Nein, die sind wild.
-            meaning: No, they’re wild.
-          - target: Sie kommen freiwillig.
-            meaning: They come of their own accord.
       children:
         target: Dürfen Kinder bei den Ponys mithelfen?
         english: Can children help with the ponies?
@@ -286,14 +295,33 @@ venues:
             meaning: Yes, from age eight.
           - target: Fragen Sie im Kinderzoo.
             meaning: Ask at the children’s zoo.
+      storks:
+        isSmallTalk: true
+        target: Gehören die Störche auf den Bäumen zum Zoo?
+        english: Do the storks in the trees belong to the zoo?
+        responses:
+          - target: Nein, die sind wild.
+            meaning: No, they’re wild.
+          - target: Sie kommen freiwillig.
+            meaning: They come of their own accord.
   markthalle:
     name: Markthalle Basel
+    englishName: Basel Market Hall
     scenario: market
     position: [47.5496, 7.5873]
     matchRadiusM: 60
     note: >-
-      Food stalls from many countries ring the shared tables under a huge concrete dome. Order and pay at each stall separately, and ask “Isch do no frei?” before taking a seat. Clear your own tray afterwards.
+      Food stalls from many countries ring the shared tables under a huge concrete dome. Order and pay at each stall separately, and ask
+      “Isch do no frei?” before taking a seat. Clear your own tray afterwards.
     phrases:
+      twint:
+        target: Geht am Stand auch Karte oder nur Twint?
+        english: Does the stall take cards or only the Twint app?
+        responses:
+          - target: Karte geht ebenfalls.
+            meaning: Cards are fine too.
+          - target: Nur Twint oder bar.
+            meaning: Only Twint or cash.
       tables:
         target: Sind die Tische unter der Kuppel für alle Stände?
         english: Are the tables under the dome for all the stalls?
@@ -310,14 +338,6 @@ venues:
             meaning: Yes; this stall only sells food.
           - target: Ja, dort drüben am Rand.
             meaning: Yes, over there at the side.
-      twint:
-        target: Geht am Stand auch Karte oder nur Twint?
-        english: Does the stall take cards or only the Twint app?
-        responses:
-          - target: Karte geht ebenfalls.
-            meaning: Cards are fine too.
-          - target: Nur Twint oder bar.
-            meaning: Only Twint or cash.
       flea:
         target: Wann ist wieder Flohmarkt in der Halle?
         english: When’s the next flea market in the hall?
@@ -328,12 +348,13 @@ venues:
             meaning: It’s posted by the entrance.
   laeckerli-huus:
     name: Läckerli Huus
-    scenario: bakery
     kind: Confectioner
+    scenario: bakery
     position: [47.5563, 7.5881]
     matchRadiusM: 35
     note: >-
-      This Gerbergasse shop sells Basel’s honey-and-spice biscuits, which are meant to be firm. Ask for “Läckerli”, said LECK-er-lee, in a bag for yourself or a “Dose”, a decorated tin, as a gift. The classic recipe contains kirsch.
+      This Gerbergasse shop sells Basel’s honey-and-spice biscuits, which are meant to be firm. Ask for “Läckerli”, said LECK-er-lee, in a
+      bag for yourself or a “Dose”, a decorated tin, as a gift. The classic recipe contains kirsch.
     phrases:
       original:
         target: Einen Beutel Basler Läckerli, bitte.
@@ -373,7 +394,8 @@ venues:
     position: [47.5604, 7.5876]
     matchRadiusM: 45
     note: >-
-      Three carved kings watch over this grand hotel, which locals also call the “Drei Könige”. Visitors are welcome at the bar: dress smartly, tell the doorman you have come for a drink and wait to be seated. Ask for a table “mit Rheinblick” to see the river.
+      Three carved kings watch over this grand hotel, which locals also call the “Drei Könige”. Visitors are welcome at the bar: dress
+      smartly, tell the doorman you have come for a drink and wait to be seated. Ask for a table “mit Rheinblick” to see the river.
     phrases:
       balcony:
         target: Haben Sie ein Zimmer mit Balkon zum Rhein?
@@ -383,14 +405,6 @@ venues:
             meaning: Yes, there’s one left.
           - target: Nur noch zur Stadt hin.
             meaning: Only facing the town now.
-      herzl:
-        target: Auf welchem Balkon wurde Herzl fotografiert?
-        english: On which balcony was Herzl photographed?
-        responses:
-          - target: Vor einem Zimmer im ersten Stock.
-            meaning: Outside a first-floor room.
-          - target: Ich zeige ihn Ihnen von der Terrasse aus.
-            meaning: I’ll show you from the terrace.
       carnival:
         target: Wecken Sie uns für den Morgestraich?
         english: Will you wake us for the start of Carnival?
@@ -407,14 +421,33 @@ venues:
             meaning: I’ll just check that for you.
           - target: In der Stadt auf jeden Fall.
             meaning: Within the city, definitely.
+      herzl:
+        isSmallTalk: true
+        target: Auf welchem Balkon wurde Herzl fotografiert?
+        english: On which balcony was Herzl photographed?
+        responses:
+          - target: Vor einem Zimmer im ersten Stock.
+            meaning: Outside a first-floor room.
+          - target: Ich zeige ihn Ihnen von der Terrasse aus.
+            meaning: I’ll show you from the terrace.
   bahnhof-sbb:
     name: Basel SBB
+    englishName: Basel SBB Station
     scenario: train_station
     position: [47.5474, 7.5896]
     matchRadiusM: 220
     note: >-
-      Basel has Swiss, French and German stations, so say “Bahnhof SBB” when you mean this one. Follow the signs for France to the adjoining platforms, and keep your passport handy. If your ticket says “Basel Bad Bf”, you need the station across the river.
+      Basel has Swiss, French and German stations, so say “Bahnhof SBB” when you mean this one. Follow the signs for France to the adjoining
+      platforms, and keep your passport handy. If your ticket says “Basel Bad Bf”, you need the station across the river.
     phrases:
+      airport:
+        target: Wo fährt die Linie fünfzig zum Flughafen ab?
+        english: Where does bus fifty to the airport leave from?
+        responses:
+          - target: Vor dem Haupteingang links.
+            meaning: Left outside the main entrance.
+          - target: Draußen, alle paar Minuten.
+            meaning: Outside, every few minutes.
       france:
         target: Wo sind die Gleise für die Züge ins Elsass?
         english: Where are the platforms for trains to Alsace?
@@ -431,14 +464,6 @@ venues:
             meaning: Yes, in five minutes.
           - target: Er fährt heute erst dort los.
             meaning: It only starts from there today.
-      airport:
-        target: Wo fährt die Linie fünfzig zum Flughafen ab?
-        english: Where does bus fifty to the airport leave from?
-        responses:
-          - target: Vor dem Haupteingang links.
-            meaning: Left outside the main entrance.
-          - target: Draußen, alle paar Minuten.
-            meaning: Outside, every few minutes.
       customs:
         target: Muss ich hier durch den Zoll?
         english: Do I have to go through customs here?
@@ -449,11 +474,13 @@ venues:
             meaning: Checks are made on the train.
   euroairport:
     name: EuroAirport Basel-Mulhouse-Freiburg
+    englishName: Basel Airport
     scenario: airport
-    position: [47.5997, 7.5320]
+    position: [47.5997, 7.532]
     matchRadiusM: 1200
     note: >-
-      The airport is on French soil, with separate Swiss and French exits. Choose the Swiss side for Basel and the French side for buses to Germany.
+      The airport is on French soil, with separate Swiss and French exits. Choose the Swiss side for Basel and the French side for buses to
+      Germany.
     phrases:
       exit:
         target: Welcher Ausgang führt in die Schweiz?

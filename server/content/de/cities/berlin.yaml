@@ -1,16 +1,18 @@
 name: Berlin
 countryCode: DE
-position: [52.5170, 13.3889]
+position: [52.517, 13.3889]
 radiusKm: 24
 venues:
   reichstag:
     name: Reichstagsgebäude
-    scenario: museum
+    englishName: Reichstag Building
     kind: Parliament
+    scenario: attraction
     position: [52.5186, 13.3762]
     matchRadiusM: 130
     note: >-
-      Visits to the glass dome need advance registration and original photo ID. Security is like an airport’s, and parliamentary business can close the roof at short notice.
+      Visits to the glass dome need advance registration and original photo ID. Security is like an airport’s, and parliamentary business
+      can close the roof at short notice.
     phrases:
       registered:
         target: Wir sind für die Kuppel angemeldet.
@@ -54,29 +56,23 @@ venues:
             meaning: It’s fully booked today.
   brandenburger-tor:
     name: Brandenburger Tor
-    scenario: museum
+    englishName: Brandenburg Gate
     kind: Monument
+    scenario: outdoor_sight
     position: [52.5163, 13.3777]
     matchRadiusM: 90
     note: >-
-      The gate stands in an open square and needs no ticket. Costumed performers expect payment for photographs, and people with petitions may be distracting you for pickpockets.
+      The gate stands in an open square and needs no ticket. Costumed performers expect payment for photographs, and people with petitions
+      may be distracting you for pickpockets.
     phrases:
-      wall:
-        target: Auf welcher Seite des Tors stand die Mauer?
-        english: Which side of the gate was the Wall on?
+      walk-through:
+        target: Darf man mitten durch das Tor gehen?
+        english: Can you walk through the middle of the gate?
         responses:
-          - target: Auf der Seite zum Tiergarten hin.
-            meaning: On the Tiergarten side.
-          - target: Da, wo die Pflastersteine im Asphalt sind.
-            meaning: Where the cobbles are set in the tarmac.
-      quadriga:
-        target: Wer lenkt die Quadriga?
-        english: Who’s driving the chariot?
-        responses:
-          - target: Die Siegesgöttin Viktoria.
-            meaning: Victoria, goddess of victory.
-          - target: Eine Göttin, Napoleon hatte sie mal entführt.
-            meaning: A goddess; Napoleon once carried her off.
+          - target: Ja, früher durfte das nur der Kaiser mit seiner Familie.
+            meaning: Yes; once only the Kaiser and his family could.
+          - target: Heute nicht, da wird eine Bühne aufgebaut.
+            meaning: Not today; they’re putting up a stage.
       silence:
         target: Wo ist der Raum der Stille?
         english: Where’s the Room of Silence?
@@ -93,20 +89,32 @@ venues:
             meaning: Because of a state visit.
           - target: Nachher ist hier eine Demo.
             meaning: There’s a demonstration here later.
-      walk-through:
-        target: Darf man mitten durch das Tor gehen?
-        english: Can you walk through the middle of the gate?
+      wall:
+        isSmallTalk: true
+        target: Auf welcher Seite des Tors stand die Mauer?
+        english: Which side of the gate was the Wall on?
         responses:
-          - target: Ja, früher durfte das nur der Kaiser mit seiner Familie.
-            meaning: Yes; once only the Kaiser and his family could.
-          - target: Heute nicht, da wird eine Bühne aufgebaut.
-            meaning: Not today; they’re putting up a stage.
+          - target: Auf der Seite zum Tiergarten hin.
+            meaning: On the Tiergarten side.
+          - target: Da, wo die Pflastersteine im Asphalt sind.
+            meaning: Where the cobbles are set in the tarmac.
+      quadriga:
+        isSmallTalk: true
+        target: Wer lenkt die Quadriga?
+        english: Who’s driving the chariot?
+        responses:
+          - target: Die Siegesgöttin Viktoria.
+            meaning: Victoria, goddess of victory.
+          - target: Eine Göttin, Napoleon hatte sie mal entführt.
+            meaning: A goddess; Napoleon once carried her off.
   neues-museum:
     name: Neues Museum
+    englishName: New Museum
     scenario: museum
     position: [52.5201, 13.3977]
     note: >-
-      The Egyptian and prehistoric collections occupy a building that keeps its war scars. Book a time slot, and put your camera away in Nefertiti’s room.
+      The Egyptian and prehistoric collections occupy a building that keeps its war scars. Book a time slot, and put your camera away in
+      Nefertiti’s room.
     phrases:
       nefertiti:
         target: Wo finde ich die Nofretete?
@@ -142,11 +150,13 @@ venues:
             meaning: Yes, but not all the museums are open.
   alte-nationalgalerie:
     name: Alte Nationalgalerie
+    englishName: Old National Gallery
     scenario: museum
     position: [52.5208, 13.3982]
     matchRadiusM: 60
     note: >-
-      This temple-like gallery of nineteenth-century art can have a queue, so book a “Zeitfenster”, a time slot. Tell the desk if you are seeing other Museum Island houses that day, as one ticket can cover them. Start with the Romantics on the top floor and work down.
+      This temple-like gallery of nineteenth-century art can have a queue, so book a “Zeitfenster”, a time slot. Tell the desk if you are
+      seeing other Museum Island houses that day, as one ticket can cover them. Start with the Romantics on the top floor and work down.
     phrases:
       monk:
         target: Hängt der Mönch am Meer oben?
@@ -172,14 +182,6 @@ venues:
             meaning: Yes, on the middle floor.
           - target: Ja, aber einige Bilder sind gerade verliehen.
             meaning: Yes, but some pictures are out on loan.
-      rider:
-        target: Wer ist der Reiter auf der Freitreppe?
-        english: Who’s the horseman on the steps outside?
-        responses:
-          - target: Friedrich Wilhelm der Vierte.
-            meaning: Frederick William the Fourth.
-          - target: Der König, auf den die Museumsinsel zurückgeht.
-            meaning: The king who conceived Museum Island.
       step-free-entrance:
         target: Komme ich auch ohne Treppe in die Nationalgalerie?
         english: Can I get into the National Gallery without using stairs?
@@ -188,13 +190,24 @@ venues:
             meaning: Yes, there’s a lift at the side.
           - target: Mit Rollstuhl? Ich hole einen Kollegen.
             meaning: With a wheelchair? I’ll fetch a colleague.
+      rider:
+        isSmallTalk: true
+        target: Wer ist der Reiter auf der Freitreppe?
+        english: Who’s the horseman on the steps outside?
+        responses:
+          - target: Friedrich Wilhelm der Vierte.
+            meaning: Frederick William the Fourth.
+          - target: Der König, auf den die Museumsinsel zurückgeht.
+            meaning: The king who conceived Museum Island.
   berliner-dom:
     name: Berliner Dom
-    scenario: museum
+    englishName: Berlin Cathedral
     kind: Cathedral
-    position: [52.5191, 13.4010]
+    scenario: place_of_worship
+    position: [52.5191, 13.401]
     note: >-
-      The Protestant cathedral charges sightseers but not worshippers. Say “Zum Gottesdienst” at the door only if you will stay for the service, and keep your camera away during it. The walkway round the dome is reached by stairs alone.
+      The Protestant cathedral charges sightseers but not worshippers. Say “Zum Gottesdienst” at the door only if you will stay for the
+      service, and keep your camera away during it. The walkway round the dome is reached by stairs alone.
     phrases:
       dome:
         target: Wie viele Stufen sind es zum Kuppelumgang?
@@ -221,6 +234,7 @@ venues:
           - target: Am Samstag ist ein Konzert.
             meaning: There’s a concert on Saturday.
       emperor:
+        isSmallTalk: true
         target: Wo saß früher der Kaiser?
         english: Where did the Kaiser use to sit?
         responses:
@@ -230,44 +244,14 @@ venues:
             meaning: Up there; he had his own staircase.
   fernsehturm:
     name: Berliner Fernsehturm
-    scenario: museum
+    englishName: Berlin TV Tower
     kind: Tower
+    scenario: attraction
     position: [52.5208, 13.4094]
     note: >-
-      Tickets for the television tower are timed, and bags are checked. Ask about visibility before paying, and book the revolving restaurant separately.
+      Tickets for the television tower are timed, and bags are checked. Ask about visibility before paying, and book the revolving
+      restaurant separately.
     phrases:
-      clouds:
-        target: Steckt die Kugel heute in den Wolken?
-        english: Is the sphere in the clouds today?
-        responses:
-          - target: Nein, die Sicht ist super.
-            meaning: No, the view’s great.
-          - target: Ja, man sieht fast nichts.
-            meaning: Yes, you can see almost nothing.
-      revolve:
-        target: Wie lange braucht das Restaurant für eine Umdrehung?
-        english: How long does the restaurant take to go round?
-        responses:
-          - target: Ungefähr eine Stunde.
-            meaning: About an hour.
-          - target: Ziemlich lange, man merkt die Drehung kaum.
-            meaning: Quite long; you hardly notice it turning.
-      height:
-        target: Wie hoch liegt die Aussichtsetage?
-        english: How high is the viewing floor?
-        responses:
-          - target: Gut zweihundert Meter.
-            meaning: A good two hundred metres.
-          - target: Gut auf halber Höhe, in der Kugel.
-            meaning: A bit over halfway up, in the sphere.
-      clock:
-        target: Wo finde ich die Weltzeituhr?
-        english: Where do I find the World Clock?
-        responses:
-          - target: Hinter dem Bahnhof, auf dem Alex.
-            meaning: Behind the station, on Alexanderplatz.
-          - target: Unter den Gleisen durch, dann rechts.
-            meaning: Under the tracks, then right.
       next-lift:
         target: Wie lange wartet man ohne Zeitfenster auf den Aufzug?
         english: How long is the wait for the lift without a time slot?
@@ -276,14 +260,49 @@ venues:
             meaning: About an hour at the moment.
           - target: Heute geht es nur noch mit Reservierung.
             meaning: It’s bookings only for the rest of today.
+      clouds:
+        target: Steckt die Kugel heute in den Wolken?
+        english: Is the sphere in the clouds today?
+        responses:
+          - target: Nein, die Sicht ist super.
+            meaning: No, the view’s great.
+          - target: Ja, man sieht fast nichts.
+            meaning: Yes, you can see almost nothing.
+      clock:
+        target: Wo finde ich die Weltzeituhr?
+        english: Where do I find the World Clock?
+        responses:
+          - target: Hinter dem Bahnhof, auf dem Alex.
+            meaning: Behind the station, on Alexanderplatz.
+          - target: Unter den Gleisen durch, dann rechts.
+            meaning: Under the tracks, then right.
+      revolve:
+        isSmallTalk: true
+        target: Wie lange braucht das Restaurant für eine Umdrehung?
+        english: How long does the restaurant take to go round?
+        responses:
+          - target: Ungefähr eine Stunde.
+            meaning: About an hour.
+          - target: Ziemlich lange, man merkt die Drehung kaum.
+            meaning: Quite long; you hardly notice it turning.
+      height:
+        isSmallTalk: true
+        target: Wie hoch liegt die Aussichtsetage?
+        english: How high is the viewing floor?
+        responses:
+          - target: Gut zweihundert Meter.
+            meaning: A good two hundred metres.
+          - target: Gut auf halber Höhe, in der Kugel.
+            meaning: A bit over halfway up, in the sphere.
   east-side-gallery:
     name: East Side Gallery
-    scenario: museum
     kind: Monument
-    position: [52.5050, 13.4397]
+    scenario: outdoor_sight
+    position: [52.505, 13.4397]
     matchRadiusM: 450
     note: >-
-      Murals cover the longest surviving stretch of the Wall, beside a busy road. It is open-air, and you must not write on it. Ignore street gambling games, which are a con.
+      Murals cover the longest surviving stretch of the Wall, beside a busy road. It is open-air, and you must not write on it. Ignore
+      street gambling games, which are a con.
     phrases:
       kiss:
         target: Wo ist das Bild mit dem Bruderkuss?
@@ -302,6 +321,7 @@ venues:
           - target: An dem sind Sie schon vorbei.
             meaning: You’ve already passed it.
       east:
+        isSmallTalk: true
         target: Gehörte diese Seite der Spree zum Osten?
         english: Was this side of the Spree the East?
         responses:
@@ -310,6 +330,7 @@ venues:
           - target: Ja, der Fluss war Grenzgebiet.
             meaning: Yes, the river was the border zone.
       length:
+        isSmallTalk: true
         target: Wie lang ist das bemalte Mauerstück?
         english: How long is the painted stretch of Wall?
         responses:
@@ -319,12 +340,14 @@ venues:
             meaning: Twenty minutes on foot.
   gedenkstaette-berliner-mauer:
     name: Gedenkstätte Berliner Mauer
-    scenario: museum
+    englishName: Berlin Wall Memorial
     kind: Memorial
+    scenario: outdoor_sight
     position: [52.5351, 13.3902]
     matchRadiusM: 300
     note: >-
-      The memorial runs along Bernauer Strasse and preserves a full section of the border strip. People died here, so keep your voice down and stay off the walls.
+      The memorial runs along Bernauer Strasse and preserves a full section of the border strip. People died here, so keep your voice down
+      and stay off the walls.
     phrases:
       platform:
         target: Von wo sieht man in den Todesstreifen?
@@ -334,22 +357,6 @@ venues:
             meaning: From the tower at the documentation centre.
           - target: Durch die Schlitze in der Mauer.
             meaning: Through the slits in the wall.
-      tunnels:
-        target: Wo verliefen die Fluchttunnel?
-        english: Where did the escape tunnels run?
-        responses:
-          - target: Die Platten im Rasen zeigen es.
-            meaning: The plates in the grass show it.
-          - target: Weiter oben an der Straße.
-            meaning: Further up the street.
-      window:
-        target: Wer sind die Menschen im Fenster des Gedenkens?
-        english: Who are the people in the Window of Remembrance?
-        responses:
-          - target: Die Todesopfer der Mauer.
-            meaning: Those who died at the Wall.
-          - target: Die meisten starben auf der Flucht.
-            meaning: Most died trying to escape.
       ghost:
         target: Gibt es etwas über die Geisterbahnhöfe?
         english: Is there anything about the ghost stations?
@@ -358,14 +365,34 @@ venues:
             meaning: Yes, down in Nordbahnhof station.
           - target: Ja, eine kleine Ausstellung im Bahnhof nebenan.
             meaning: Yes, a small exhibition in the station next door.
+      tunnels:
+        isSmallTalk: true
+        target: Wo verliefen die Fluchttunnel?
+        english: Where did the escape tunnels run?
+        responses:
+          - target: Die Platten im Rasen zeigen es.
+            meaning: The plates in the grass show it.
+          - target: Weiter oben an der Straße.
+            meaning: Further up the street.
+      window:
+        isSmallTalk: true
+        target: Wer sind die Menschen im Fenster des Gedenkens?
+        english: Who are the people in the Window of Remembrance?
+        responses:
+          - target: Die Todesopfer der Mauer.
+            meaning: Those who died at the Wall.
+          - target: Die meisten starben auf der Flucht.
+            meaning: Most died trying to escape.
   holocaust-memorial:
     name: Denkmal für die ermordeten Juden Europas
-    scenario: museum
+    englishName: Memorial to the Murdered Jews of Europe
     kind: Memorial
+    scenario: outdoor_sight
     position: [52.5139, 13.3787]
     matchRadiusM: 110
     note: >-
-      You may walk into the field of concrete slabs from any side, but do not climb on them or pose. The underground information centre has a security check.
+      You may walk into the field of concrete slabs from any side, but do not climb on them or pose. The underground information centre has
+      a security check.
     phrases:
       centre:
         target: Wo geht es hinunter zum Ort der Information?
@@ -383,14 +410,6 @@ venues:
             meaning: Yes, at the computers at the end.
           - target: Ich helfe Ihnen gern dabei.
             meaning: I’ll gladly help you.
-      slabs:
-        target: Hat die Zahl der Stelen eine Bedeutung?
-        english: Does the number of slabs mean anything?
-        responses:
-          - target: Nein, sie ergab sich aus der Fläche.
-            meaning: No, it followed from the size of the site.
-          - target: Nein, die Deutung bleibt offen.
-            meaning: No, the meaning is left open.
       other:
         target: Wo ist das Denkmal für die Sinti und Roma?
         english: Where’s the memorial to the Sinti and Roma?
@@ -399,22 +418,26 @@ venues:
             meaning: In the Tiergarten, near the Reichstag.
           - target: Am Tor vorbei, dann links.
             meaning: Past the gate, then left.
+      slabs:
+        isSmallTalk: true
+        target: Hat die Zahl der Stelen eine Bedeutung?
+        english: Does the number of slabs mean anything?
+        responses:
+          - target: Nein, sie ergab sich aus der Fläche.
+            meaning: No, it followed from the size of the site.
+          - target: Nein, die Deutung bleibt offen.
+            meaning: No, the meaning is left open.
   topographie-des-terrors:
     name: Topographie des Terrors
+    englishName: Topography of Terror
     scenario: museum
     position: [52.5067, 13.3836]
     matchRadiusM: 120
     note: >-
-      This documentation centre stands where the Gestapo and SS had their headquarters. Texts are in German and English; ask at the desk about a “Führung” if you want a guide. Much is distressing, so look ahead before bringing children through, and do not pose for pictures.
+      This documentation centre stands where the Gestapo and SS had their headquarters. Texts are in German and English; ask at the desk
+      about a “Führung” if you want a guide. Much is distressing, so look ahead before bringing children through, and do not pose for
+      pictures.
     phrases:
-      gestapo:
-        target: Wo genau stand die Zentrale der Gestapo?
-        english: Where exactly was the Gestapo headquarters?
-        responses:
-          - target: Hier, direkt an der Straße.
-            meaning: Here, right on the street.
-          - target: Nur Reste der Keller sind erhalten.
-            meaning: Only remains of the cellars survive.
       trench:
         target: Ist die Ausstellung im Graben geöffnet?
         english: Is the exhibition in the trench open?
@@ -423,14 +446,6 @@ venues:
             meaning: Yes, until it gets dark.
           - target: Im Winter nur teilweise.
             meaning: Only partly in winter.
-      wall:
-        target: Ist das Mauerstück am Gelände echt?
-        english: Is the stretch of Wall by the site real?
-        responses:
-          - target: Ja, es steht noch an der ursprünglichen Stelle.
-            meaning: Yes, it’s in its original position.
-          - target: Ja, die Löcher sind von Souvenirjägern.
-            meaning: Yes, souvenir hunters made the holes.
       library:
         target: Kann ich in der Bibliothek zu Tätern recherchieren?
         english: Can I research perpetrators in the library?
@@ -439,13 +454,33 @@ venues:
             meaning: Yes, on weekdays in the basement.
           - target: Ja, die Akten liegen aber im Bundesarchiv.
             meaning: Yes, though the files are in the Federal Archives.
+      gestapo:
+        isSmallTalk: true
+        target: Wo genau stand die Zentrale der Gestapo?
+        english: Where exactly was the Gestapo headquarters?
+        responses:
+          - target: Hier, direkt an der Straße.
+            meaning: Here, right on the street.
+          - target: Nur Reste der Keller sind erhalten.
+            meaning: Only remains of the cellars survive.
+      wall:
+        isSmallTalk: true
+        target: Ist das Mauerstück am Gelände echt?
+        english: Is the stretch of Wall by the site real?
+        responses:
+          - target: Ja, es steht noch an der ursprünglichen Stelle.
+            meaning: Yes, it’s in its original position.
+          - target: Ja, die Löcher sind von Souvenirjägern.
+            meaning: Yes, souvenir hunters made the holes.
   juedisches-museum:
     name: Jüdisches Museum Berlin
+    englishName: Jewish Museum Berlin
     scenario: museum
     position: [52.5023, 13.3954]
     matchRadiusM: 90
     note: >-
-      Enter through the Baroque building and allow time for security. Libeskind’s zinc extension is reached underground, along deliberately sloping corridors.
+      Enter through the Baroque building and allow time for security. Libeskind’s zinc extension is reached underground, along deliberately
+      sloping corridors.
     phrases:
       libeskind:
         target: Wie kommt man in den Libeskind-Bau?
@@ -481,21 +516,15 @@ venues:
             meaning: Opposite; you need a time slot.
   schloss-charlottenburg:
     name: Schloss Charlottenburg
-    scenario: museum
+    englishName: Charlottenburg Palace
     kind: Palace
+    scenario: museum
     position: [52.5209, 13.2957]
     matchRadiusM: 250
     note: >-
-      The palace has separate entrances, so tell the cashier “Altes Schloss”, “Neuer Flügel” or both. A combined ticket adds the garden buildings; ask which are open, especially in winter. Hand in large bags and keep clear of the silk walls.
+      The palace has separate entrances, so tell the cashier “Altes Schloss”, “Neuer Flügel” or both. A combined ticket adds the garden
+      buildings; ask which are open, especially in winter. Hand in large bags and keep clear of the silk walls.
     phrases:
-      porcelain:
-        target: Ist das Porzellankabinett im Alten Schloss?
-        english: Is the porcelain cabinet in the Old Palace?
-        responses:
-          - target: Ja, im Erdgeschoss.
-            meaning: Yes, on the ground floor.
-          - target: Ja, der Rundgang führt hindurch.
-            meaning: Yes, the route takes you through it.
       gallery:
         target: Welches Ticket brauche ich für die Goldene Galerie?
         english: Which ticket do I need for the Golden Gallery?
@@ -504,14 +533,14 @@ venues:
             meaning: The one for the New Wing.
           - target: Nehmen Sie das für alle Häuser.
             meaning: Take the one for all the buildings.
-      luise:
-        target: Wo liegt Königin Luise begraben?
-        english: Where is Queen Luise buried?
+      porcelain:
+        target: Ist das Porzellankabinett im Alten Schloss?
+        english: Is the porcelain cabinet in the Old Palace?
         responses:
-          - target: Im Mausoleum im Garten.
-            meaning: In the mausoleum in the garden.
-          - target: Am Ende der Tannenallee.
-            meaning: At the end of the fir avenue.
+          - target: Ja, im Erdgeschoss.
+            meaning: Yes, on the ground floor.
+          - target: Ja, der Rundgang führt hindurch.
+            meaning: Yes, the route takes you through it.
       orangery:
         target: Finden in der Orangerie Konzerte statt?
         english: Are there concerts in the orangery?
@@ -520,14 +549,24 @@ venues:
             meaning: Yes, on some evenings.
           - target: Ja, die Karten gibt es aber beim Veranstalter.
             meaning: Yes, but you get tickets from the organiser.
+      luise:
+        isSmallTalk: true
+        target: Wo liegt Königin Luise begraben?
+        english: Where is Queen Luise buried?
+        responses:
+          - target: Im Mausoleum im Garten.
+            meaning: In the mausoleum in the garden.
+          - target: Am Ende der Tannenallee.
+            meaning: At the end of the fir avenue.
   kadewe:
     name: KaDeWe
     localName: Kaufhaus des Westens
-    scenario: supermarket
     kind: Department Store
-    position: [52.5016, 13.3410]
+    scenario: shopping
+    position: [52.5016, 13.341]
     note: >-
-      The sixth floor of this department store is a vast food hall with small counters to eat at. Take a stool where one is free and pay at that counter.
+      The sixth floor of this department store is a vast food hall with small counters to eat at. Take a stool where one is free and pay at
+      that counter.
     phrases:
       food-hall:
         target: Welcher Aufzug fährt in die Feinkostetage?
@@ -563,12 +602,13 @@ venues:
             meaning: Do you live outside the European Union?
   konnopke:
     name: Konnopke’s Imbiss
-    scenario: restaurant
     kind: Snack Bar
+    scenario: restaurant
     position: [52.5405, 13.4122]
     matchRadiusM: 40
     note: >-
-      This family kiosk under the elevated railway has sold currywurst since East German days. Know your order before you reach the hatch; brisk service is not meant rudely.
+      This family kiosk under the elevated railway has sold currywurst since East German days. Know your order before you reach the hatch;
+      brisk service is not meant rudely.
     phrases:
       currywurst:
         target: Eine Currywurst ohne Darm mit Pommes.
@@ -604,21 +644,14 @@ venues:
             meaning: We’re out of patties.
   curry-36:
     name: Curry 36
-    scenario: restaurant
     kind: Snack Bar
+    scenario: restaurant
     position: [52.4934, 13.3879]
     matchRadiusM: 30
     note: >-
-      The queue at this Kreuzberg stand moves fast, and everyone eats standing. You will be asked whether you want the sausage with or without skin.
+      The queue at this Kreuzberg stand moves fast, and everyone eats standing. You will be asked whether you want the sausage with or
+      without skin.
     phrases:
-      skin:
-        target: Was ist besser, mit oder ohne Darm?
-        english: Which is better, with or without skin?
-        responses:
-          - target: Mit ist knackiger.
-            meaning: With has more snap.
-          - target: Nimm von jeder eine.
-            meaning: Have one of each.
       double:
         target: Zweimal Curry mit Pommes rot-weiß.
         english: Two currywursts with chips, ketchup and mayonnaise.
@@ -627,6 +660,14 @@ venues:
             meaning: On one plate?
           - target: Mit scharfen Zwiebeln?
             meaning: With hot onions?
+      skin:
+        target: Was ist besser, mit oder ohne Darm?
+        english: Which is better, with or without skin?
+        responses:
+          - target: Mit ist knackiger.
+            meaning: With has more snap.
+          - target: Nimm von jeder eine.
+            meaning: Have one of each.
       powder:
         target: Bitte extra viel Currypulver drauf.
         english: Lots of extra curry powder on it, please.
@@ -649,7 +690,8 @@ venues:
     scenario: beer_garden
     position: [52.5401, 13.4097]
     note: >-
-      Berlin’s oldest beer garden hides behind a gateway on Kastanienallee. Nobody takes orders at the garden benches, so queue at the hatches and ask for “ein Prater Pils”. For table service, or in winter, go to the “Gaststätte” alongside.
+      Berlin’s oldest beer garden hides behind a gateway on Kastanienallee. Nobody takes orders at the garden benches, so queue at the
+      hatches and ask for “ein Prater Pils”. For table service, or in winter, go to the “Gaststätte” alongside.
     phrases:
       pils:
         target: Ein großes Prater Pils, bitte.
@@ -685,11 +727,13 @@ venues:
             meaning: It only opens in the evening.
   markthalle-neun:
     name: Markthalle Neun
+    englishName: Market Hall Nine
     scenario: market
     position: [52.5022, 13.4317]
     matchRadiusM: 60
     note: >-
-      This nineteenth-century Kreuzberg hall mixes small producers with street food, and the traders change by day. Pay stall by stall, and ask “Darf ich probieren?” before taking a taste. On crowded evenings, eat and then free your place at the shared tables.
+      This nineteenth-century Kreuzberg hall mixes small producers with street food, and the traders change by day. Pay stall by stall, and
+      ask “Darf ich probieren?” before taking a taste. On crowded evenings, eat and then free your place at the shared tables.
     phrases:
       thursday:
         target: Ist diesen Donnerstag Streetfood-Abend?
@@ -729,7 +773,8 @@ venues:
     position: [52.5158, 13.3801]
     matchRadiusM: 60
     note: >-
-      The rebuilt grand hotel faces the Brandenburg Gate and often hosts state guests. Greet the doorman, and book ahead for tea in the lobby.
+      The rebuilt grand hotel faces the Brandenburg Gate and often hosts state guests. Greet the doorman, and book ahead for tea in the
+      lobby.
     phrases:
       view:
         target: Haben Sie ein Zimmer mit Blick aufs Brandenburger Tor?
@@ -748,6 +793,7 @@ venues:
           - target: Ohne Reservierung dauert es etwas.
             meaning: Without a booking there’s a wait.
       kebab:
+        isSmallTalk: true
         target: Servieren Sie wirklich Döner mit Trüffel?
         english: Do you really serve a kebab with truffle?
         responses:
@@ -756,6 +802,7 @@ venues:
           - target: Ich bringe Ihnen die aktuelle Karte.
             meaning: I’ll bring you the current menu.
       original:
+        isSmallTalk: true
         target: Ist das noch das ursprüngliche Gebäude am Pariser Platz?
         english: Is this still the original building on Pariser Platz?
         responses:
@@ -765,11 +812,13 @@ venues:
             meaning: It was rebuilt after reunification.
   hauptbahnhof:
     name: Berlin Hauptbahnhof
+    englishName: Berlin Central Station
     scenario: train_station
     position: [52.5251, 13.3694]
     matchRadiusM: 220
     note: >-
-      Trains cross on two levels, with platforms 1 to 8 deep underground and 11 to 16 at the top. Allow ten minutes to change, as the lifts are slow.
+      Trains cross on two levels, with platforms 1 to 8 deep underground and 11 to 16 at the top. Allow ten minutes to change, as the lifts
+      are slow.
     phrases:
       level:
         target: Fährt mein Zug oben oder im Tiefbahnhof?
@@ -805,11 +854,13 @@ venues:
             meaning: An extension ticket is enough.
   airport:
     name: Flughafen Berlin Brandenburg
+    englishName: Berlin Brandenburg Airport
     scenario: airport
-    position: [52.3640, 13.5090]
+    position: [52.364, 13.509]
     matchRadiusM: 1500
     note: >-
-      The railway station is directly below Terminal 1, and Terminal 2 is a short walk away. Ask for “Berlin ABC”, as the ordinary AB city ticket does not reach this far. Stamp a paper ticket before boarding if it says “Bitte entwerten”.
+      The railway station is directly below Terminal 1, and Terminal 2 is a short walk away. Ask for “Berlin ABC”, as the ordinary AB city
+      ticket does not reach this far. Stamp a paper ticket before boarding if it says “Bitte entwerten”.
     phrases:
       zone:
         target: Gilt mein Berliner Stadtticket bis hierher?

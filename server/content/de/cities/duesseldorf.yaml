@@ -5,45 +5,15 @@ radiusKm: 14
 venues:
   rheinturm:
     name: Rheinturm
-    scenario: museum
+    englishName: Rhine Tower
     kind: Tower
+    scenario: attraction
     position: [51.2179, 6.7617]
     matchRadiusM: 60
     note: >-
-      Buy your ticket at the foot of the tower, and ask “Wie ist die Sicht?” first on a grey day. The slanting windows look straight down on the Rhine, so stay by the inner wall if heights bother you. The restaurant needs its own booking.
+      Buy your ticket at the foot of the tower, and ask “Wie ist die Sicht?” first on a grey day. The slanting windows look straight down on
+      the Rhine, so stay by the inner wall if heights bother you. The restaurant needs its own booking.
     phrases:
-      clock:
-        target: Wie liest man die Lichtuhr am Turm?
-        english: How do you read the light clock on the tower?
-        responses:
-          - target: Oben Stunden, dann Minuten, unten Sekunden.
-            meaning: Hours at the top, then minutes, seconds below.
-          - target: Einfach die Punkte zählen.
-            meaning: Just count the dots.
-      cologne:
-        target: Sieht man von oben den Kölner Dom?
-        english: Can you see Cologne Cathedral from the top?
-        responses:
-          - target: Bei klarem Wetter, leider.
-            meaning: In clear weather, unfortunately.
-          - target: Heute nicht, zu viel Dunst.
-            meaning: Not today; too much haze.
-      gehry:
-        target: Welche Häuser im Hafen sind von Gehry?
-        english: Which harbour buildings are Gehry’s?
-        responses:
-          - target: Die drei schiefen.
-            meaning: The three crooked ones.
-          - target: Das weiße, das silberne und das rote.
-            meaning: The white, the silver and the red.
-      parliament:
-        target: Ist das runde Gebäude unten der Landtag?
-        english: Is the round building below the state parliament?
-        responses:
-          - target: Ja, direkt am Fuß des Turms.
-            meaning: Yes, right at the foot of the tower.
-          - target: Ja, von hier sieht man es am besten.
-            meaning: Yes, this is the best view of it.
       viewing-ticket:
         target: Zweimal zur Aussichtsplattform, bitte, ohne Restaurant.
         english: Two for the viewing deck, please, without the restaurant.
@@ -52,14 +22,58 @@ venues:
             meaning: Certainly; go straight to the lift.
           - target: Oben ist es gerade voll. Können Sie kurz warten?
             meaning: It’s full at the top just now. Can you wait a little?
+      cologne:
+        target: Sieht man von oben den Kölner Dom?
+        english: Can you see Cologne Cathedral from the top?
+        responses:
+          - target: Bei klarem Wetter, leider.
+            meaning: In clear weather, unfortunately.
+          - target: Heute nicht, zu viel Dunst.
+            meaning: Not today; too much haze.
+      clock:
+        isSmallTalk: true
+        target: Wie liest man die Lichtuhr am Turm?
+        english: How do you read the light clock on the tower?
+        responses:
+          - target: Oben Stunden, dann Minuten, unten Sekunden.
+            meaning: Hours at the top, then minutes, seconds below.
+          - target: Einfach die Punkte zählen.
+            meaning: Just count the dots.
+      gehry:
+        isSmallTalk: true
+        target: Welche Häuser im Hafen sind von Gehry?
+        english: Which harbour buildings are Gehry’s?
+        responses:
+          - target: Die drei schiefen.
+            meaning: The three crooked ones.
+          - target: Das weiße, das silberne und das rote.
+            meaning: The white, the silver and the red.
+      parliament:
+        isSmallTalk: true
+        target: Ist das runde Gebäude unten der Landtag?
+        english: Is the round building below the state parliament?
+        responses:
+          - target: Ja, direkt am Fuß des Turms.
+            meaning: Yes, right at the foot of the tower.
+          - target: Ja, von hier sieht man es am besten.
+            meaning: Yes, this is the best view of it.
   k20:
     name: K20 Kunstsammlung Nordrhein-Westfalen
     scenario: museum
-    position: [51.2285, 6.7760]
+    position: [51.2285, 6.776]
     matchRadiusM: 60
     note: >-
-      The black curved building on Grabbeplatz holds the state’s modern art; say “Kah zwanzig” when asking the way. Tell the cashier if you also plan to see K21, its contemporary sister across town, and ask about a “Kombiticket”. Rucksacks go in the cloakroom.
+      The black curved building on Grabbeplatz holds the state’s modern art; say “Kah zwanzig” when asking the way. Tell the cashier if you
+      also plan to see K21, its contemporary sister across town, and ask about a “Kombiticket”. Rucksacks go in the cloakroom.
     phrases:
+      sister:
+        target: Gilt die Karte auch im Ständehaus?
+        english: Is the ticket valid at the Ständehaus (K21) too?
+        responses:
+          - target: Nein, dafür brauchen Sie die Kombikarte.
+            meaning: No, you need the combined ticket for that.
+          - target: Ja, am selben Tag.
+            meaning: Yes, on the same day.
       klee:
         target: Wie viel von der Klee-Sammlung hängt gerade?
         english: How much of the Klee collection is up now?
@@ -76,15 +90,8 @@ venues:
             meaning: Upstairs, with the Americans.
           - target: Im nächsten Saal, an der langen Wand.
             meaning: In the next room, on the long wall.
-      sister:
-        target: Gilt die Karte auch im Ständehaus?
-        english: Is the ticket valid at the Ständehaus (K21) too?
-        responses:
-          - target: Nein, dafür brauchen Sie die Kombikarte.
-            meaning: No, you need the combined ticket for that.
-          - target: Ja, am selben Tag.
-            meaning: Yes, on the same day.
       mosaic:
+        isSmallTalk: true
         target: Von wem ist die bunte Wand draußen?
         english: Who made the colourful wall outside?
         responses:
@@ -95,19 +102,12 @@ venues:
   kunstpalast:
     name: Kunstpalast
     scenario: museum
-    position: [51.2350, 6.7732]
+    position: [51.235, 6.7732]
     matchRadiusM: 100
     note: >-
-      This Rhine-side museum mixes painting, design and glass. Say “Sammlung” at the desk for the collection, and ask for “Creamcheese” to find the rebuilt 1960s artists’ club. Children may try the tiny doors, which are meant for them.
+      This Rhine-side museum mixes painting, design and glass. Say “Sammlung” at the desk for the collection, and ask for “Creamcheese” to
+      find the rebuilt 1960s artists’ club. Children may try the tiny doors, which are meant for them.
     phrases:
-      club:
-        target: Ist die Bar aus dem alten Künstlerclub in Betrieb?
-        english: Is the bar from the old artists’ club in use?
-        responses:
-          - target: Ja, an manchen Abenden wird dort ausgeschenkt.
-            meaning: Yes, drinks are served there on some evenings.
-          - target: Tagsüber kann man sie nur besichtigen.
-            meaning: In the daytime you can only view it.
       glass:
         target: Wo beginnt die Glassammlung?
         english: Where does the glass collection start?
@@ -116,6 +116,14 @@ venues:
             meaning: In the other wing, downstairs.
           - target: Ich markiere es auf dem Plan.
             meaning: I’ll mark it on the plan.
+      club:
+        target: Ist die Bar aus dem alten Künstlerclub in Betrieb?
+        english: Is the bar from the old artists’ club in use?
+        responses:
+          - target: Ja, an manchen Abenden wird dort ausgeschenkt.
+            meaning: Yes, drinks are served there on some evenings.
+          - target: Tagsüber kann man sie nur besichtigen.
+            meaning: In the daytime you can only view it.
       rubens:
         target: Hängt Rubens’ Himmelfahrt noch hier?
         english: Is Rubens’s Assumption still here?
@@ -125,6 +133,7 @@ venues:
           - target: Ja, im hohen Saal.
             meaning: Yes, in the tall room.
       doors:
+        isSmallTalk: true
         target: Wohin führen die winzigen Türen?
         english: Where do the tiny doors lead?
         responses:
@@ -134,12 +143,14 @@ venues:
             meaning: Go ahead and open one.
   benrath:
     name: Schloss Benrath
-    scenario: museum
+    englishName: Benrath Palace
     kind: Palace
+    scenario: museum
     position: [51.1613, 6.8706]
     matchRadiusM: 250
     note: >-
-      The pink pleasure palace is seen on a guided visit, so ask for the next “Führung” before wandering into the park. Stay with the group, and put on felt overshoes if offered, to spare the floors. The wings hold separate museums; say which you would like.
+      The pink pleasure palace is seen on a guided visit, so ask for the next “Führung” before wandering into the park. Stay with the group,
+      and put on felt overshoes if offered, to spare the floors. The wings hold separate museums; say which you would like.
     phrases:
       slippers:
         target: Muss man Filzpantoffeln anziehen?
@@ -175,12 +186,13 @@ venues:
             meaning: Yes, in twenty minutes.
   uerige:
     name: Uerige
-    scenario: bar
     kind: Brewery Tavern
-    position: [51.2250, 6.7722]
+    scenario: bar
+    position: [51.225, 6.7722]
     matchRadiusM: 35
     note: >-
-      Blue-aproned waiters replace each empty glass of Altbier unasked and mark your mat. In fine weather the crowd fills the street. Do not order Kölsch.
+      Blue-aproned waiters replace each empty glass of Altbier unasked and mark your mat. In fine weather the crowd fills the street. Do not
+      order Kölsch.
     phrases:
       alt:
         target: Zwei Alt, bitte.
@@ -207,6 +219,7 @@ venues:
           - target: Ja, sonst wäre es eine Frikadelle.
             meaning: Yes, otherwise it would be a patty.
       name:
+        isSmallTalk: true
         target: Was heißt Uerige eigentlich?
         english: What does Uerige actually mean?
         responses:
@@ -216,12 +229,13 @@ venues:
             meaning: Look at me.
   fuechschen:
     name: Brauerei im Füchschen
-    scenario: restaurant
     kind: Brewery Tavern
+    scenario: restaurant
     position: [51.2296, 6.7753]
     matchRadiusM: 35
     note: >-
-      The “little fox” on Ratinger Strasse brews its own beer, and “ein Alt” is all you need say. Join a shared table and keep your mat, as the waiter’s pencil marks on it are your bill. For hearty food, ask for the “Haxe”, the pork knuckle.
+      The “little fox” on Ratinger Strasse brews its own beer, and “ein Alt” is all you need say. Join a shared table and keep your mat, as
+      the waiter’s pencil marks on it are your bill. For hearty food, ask for the “Haxe”, the pork knuckle.
     phrases:
       knuckle:
         target: Ein Eisbein und ein Füchschen Alt.
@@ -257,21 +271,14 @@ venues:
             meaning: Something for people who don’t like Alt.
   schumacher:
     name: Brauerei Schumacher
-    scenario: restaurant
     kind: Brewery Tavern
+    scenario: restaurant
     position: [51.2217, 6.7853]
     matchRadiusM: 40
     note: >-
-      The oldest Altbier house brewery is calmer than its old-town rivals and has a courtyard. Call the waiter “Köbes”, and lay your mat over the glass when you have had enough. The stronger “Latzenbier” is tapped only on special days.
+      The oldest Altbier house brewery is calmer than its old-town rivals and has a courtyard. Call the waiter “Köbes”, and lay your mat
+      over the glass when you have had enough. The stronger “Latzenbier” is tapped only on special days.
     phrases:
-      latzen:
-        target: Gibt es heute Latzenbier?
-        english: Is the strong Latzenbier on today?
-        responses:
-          - target: Nur an drei Tagen im Jahr.
-            meaning: Only three days a year.
-          - target: Ja, darum ist es so voll.
-            meaning: Yes, that’s why it’s so full.
       bottle:
         target: Eine Literflasche Alt zum Mitnehmen, bitte.
         english: A litre bottle of Alt to take away, please.
@@ -280,6 +287,14 @@ venues:
             meaning: Keep it cool and drink it soon.
           - target: Die gibt es vorne in der Schwemme.
             meaning: They’re at the front bar.
+      latzen:
+        target: Gibt es heute Latzenbier?
+        english: Is the strong Latzenbier on today?
+        responses:
+          - target: Nur an drei Tagen im Jahr.
+            meaning: Only three days a year.
+          - target: Ja, darum ist es so voll.
+            meaning: Yes, that’s why it’s so full.
       roast:
         target: Was ist der Senfrostbraten?
         english: What’s the mustard steak?
@@ -289,6 +304,7 @@ venues:
           - target: Ein Steak mit Senf und Zwiebeln, typisch Düsseldorf.
             meaning: A steak with mustard and onions, typical of Düsseldorf.
       old:
+        isSmallTalk: true
         target: Warum heißt das Bier Alt?
         english: Why is the beer called “old”?
         responses:
@@ -320,14 +336,6 @@ venues:
             meaning: Sweet first, then bitter.
           - target: Beides, und ziemlich stark.
             meaning: Both, and pretty strong.
-      herbs:
-        target: Wie viele Kräuter stecken in dem Likör?
-        english: How many herbs are in the liqueur?
-        responses:
-          - target: Fast hundert, wenn man die Beeren mitzählt.
-            meaning: Nearly a hundred, counting the berries.
-          - target: Das Rezept ist geheim.
-            meaning: The recipe is secret.
       gift:
         target: Verkaufen Sie die rote Flasche auch in klein?
         english: Do you sell the red bottle in a small size?
@@ -336,13 +344,23 @@ venues:
             meaning: Yes, in the shop next door.
           - target: Ja, sogar ganz winzig.
             meaning: Yes, even a tiny one.
+      herbs:
+        isSmallTalk: true
+        target: Wie viele Kräuter stecken in dem Likör?
+        english: How many herbs are in the liqueur?
+        responses:
+          - target: Fast hundert, wenn man die Beeren mitzählt.
+            meaning: Nearly a hundred, counting the berries.
+          - target: Das Rezept ist geheim.
+            meaning: The recipe is secret.
   carlsplatz:
     name: Carlsplatz
     scenario: market
     position: [51.2236, 6.7732]
     matchRadiusM: 60
     note: >-
-      This roofed market at the edge of the old town is a favourite for lunch. Each stall has its own few standing tables, so eat where you bought. Say “zum Hieressen” to stay, and look for “Reibekuchen”, potato fritters with apple sauce.
+      This roofed market at the edge of the old town is a favourite for lunch. Each stall has its own few standing tables, so eat where you
+      bought. Say “zum Hieressen” to stay, and look for “Reibekuchen”, potato fritters with apple sauce.
     phrases:
       fritters:
         target: Drei Reibekuchen mit Apfelmus, bitte.
@@ -379,7 +397,7 @@ venues:
   hinkel:
     name: Bäckerei Hinkel
     scenario: bakery
-    position: [51.2230, 6.7738]
+    position: [51.223, 6.7738]
     matchRadiusM: 40
     note: >-
       The queue at this family bakery near Carlsplatz is long but quick. Staff come along the line, so have your question ready.
@@ -418,20 +436,13 @@ venues:
             meaning: They’re only decoration.
   hauptbahnhof:
     name: Düsseldorf Hauptbahnhof
+    englishName: Düsseldorf Central Station
     scenario: train_station
     position: [51.2199, 6.7943]
     matchRadiusM: 190
     note: >-
       One long passage links all the platforms. Leave on the city side for the Japanese quarter, or go underground for the old town.
     phrases:
-      japanese:
-        target: Welcher Ausgang führt ins japanische Viertel?
-        english: Which exit leads to the Japanese quarter?
-        responses:
-          - target: Der vordere, dann in die Immermannstraße.
-            meaning: The front one, then into Immermannstrasse.
-          - target: Richtung Innenstadt, fünf Minuten.
-            meaning: Towards the centre, five minutes.
       old-town:
         target: Ist Heinrich-Heine-Allee die Station für die Altstadt?
         english: Is Heinrich-Heine-Allee the stop for the old town?
@@ -440,6 +451,14 @@ venues:
             meaning: Yes, the third from here.
           - target: Ja, fast jede U-Bahn hält dort.
             meaning: Yes, nearly every underground stops there.
+      japanese:
+        target: Welcher Ausgang führt ins japanische Viertel?
+        english: Which exit leads to the Japanese quarter?
+        responses:
+          - target: Der vordere, dann in die Immermannstraße.
+            meaning: The front one, then into Immermannstrasse.
+          - target: Richtung Innenstadt, fünf Minuten.
+            meaning: Towards the centre, five minutes.
       wuppertal:
         target: Welcher Zug bringt mich zur Schwebebahn in Wuppertal?
         english: Which train takes me to the Wuppertal suspension railway?
@@ -458,6 +477,7 @@ venues:
             meaning: No, it’s being diverted.
   airport:
     name: Flughafen Düsseldorf
+    englishName: Düsseldorf Airport
     scenario: airport
     position: [51.2783, 6.7656]
     matchRadiusM: 1300

@@ -5,12 +5,14 @@ radiusKm: 10
 venues:
   neuschwanstein:
     name: Schloss Neuschwanstein
-    scenario: museum
+    englishName: Neuschwanstein Castle
     kind: Castle
+    scenario: museum
     position: [47.5576, 10.7498]
     matchRadiusM: 130
     note: >-
-      The castle is seen only on a timed tour, and latecomers lose their place. Tickets are not sold up here, and photography is forbidden inside.
+      The castle is seen only on a timed tour, and latecomers lose their place. Tickets are not sold up here, and photography is forbidden
+      inside.
     phrases:
       number:
         target: Wann wird meine Tournummer aufgerufen?
@@ -28,22 +30,6 @@ venues:
             meaning: The ticket’s no longer valid, I’m afraid.
           - target: Fragen Sie dort am Schalter.
             meaning: Ask at the desk there.
-      throne:
-        target: Warum steht im Thronsaal kein Thron?
-        english: Why is there no throne in the throne room?
-        responses:
-          - target: Der König starb vorher.
-            meaning: The king died first.
-          - target: Er wurde nie gebaut.
-            meaning: It was never made.
-      lived:
-        target: Wie lange hat Ludwig hier gewohnt?
-        english: How long did Ludwig live here?
-        responses:
-          - target: Nicht einmal ein halbes Jahr.
-            meaning: Not even six months.
-          - target: Nur kurz, auf einer Baustelle.
-            meaning: Only briefly, on a building site.
       carriage:
         target: Wo fährt die Kutsche ins Tal ab?
         english: Where does the carriage back down leave from?
@@ -60,10 +46,29 @@ venues:
             meaning: Yes, up and down again.
           - target: Ja, den Aufzug gibt es nur nach Anmeldung.
             meaning: Yes; the lift is by prior arrangement only.
+      throne:
+        isSmallTalk: true
+        target: Warum steht im Thronsaal kein Thron?
+        english: Why is there no throne in the throne room?
+        responses:
+          - target: Der König starb vorher.
+            meaning: The king died first.
+          - target: Er wurde nie gebaut.
+            meaning: It was never made.
+      lived:
+        isSmallTalk: true
+        target: Wie lange hat Ludwig hier gewohnt?
+        english: How long did Ludwig live here?
+        responses:
+          - target: Nicht einmal ein halbes Jahr.
+            meaning: Not even six months.
+          - target: Nur kurz, auf einer Baustelle.
+            meaning: Only briefly, on a building site.
   hohenschwangau:
     name: Schloss Hohenschwangau
-    scenario: museum
+    englishName: Hohenschwangau Castle
     kind: Castle
+    scenario: museum
     position: [47.5557, 10.7363]
     matchRadiusM: 100
     note: >-
@@ -78,6 +83,7 @@ venues:
           - target: Das wird sehr knapp.
             meaning: That’ll be very tight.
       telescope:
+        isSmallTalk: true
         target: Hat Ludwig durch dieses Fernrohr den Bau beobachtet?
         english: Did Ludwig watch the building work through this telescope?
         responses:
@@ -86,6 +92,7 @@ venues:
           - target: So wird es erzählt.
             meaning: That’s the story.
       piano:
+        isSmallTalk: true
         target: Hat Wagner auf diesem Klavier gespielt?
         english: Did Wagner play this piano?
         responses:
@@ -94,6 +101,7 @@ venues:
           - target: Ja, als er hier zu Gast war.
             meaning: Yes, when he was a guest here.
       swans:
+        isSmallTalk: true
         target: Warum sind hier überall Schwäne?
         english: Why are there swans everywhere?
         responses:
@@ -103,12 +111,14 @@ venues:
             meaning: Because of the Swan Knight legend.
   marienbruecke:
     name: Marienbrücke
-    scenario: museum
+    englishName: Queen Mary’s Bridge
     kind: Bridge
-    position: [47.5550, 10.7494]
+    scenario: outdoor_sight
+    position: [47.555, 10.7494]
     matchRadiusM: 70
     note: >-
-      This footbridge over a gorge gives the famous view of Neuschwanstein. Numbers are limited, so queue, take your picture and make room, allowing plenty of time before a castle tour. “Gesperrt” means closed, often for ice; never climb round the barrier.
+      This footbridge over a gorge gives the famous view of Neuschwanstein. Numbers are limited, so queue, take your picture and make room,
+      allowing plenty of time before a castle tour. “Gesperrt” means closed, often for ice; never climb round the barrier.
     phrases:
       open:
         target: Ist die Marienbrücke heute freigegeben?
@@ -144,44 +154,14 @@ venues:
             meaning: It doesn’t run in snow.
   museum-der-koenige:
     name: Museum der bayerischen Könige
+    englishName: Museum of the Bavarian Kings
     scenario: museum
     position: [47.5538, 10.7365]
     matchRadiusM: 55
     note: >-
-      This museum on the Alpsee shore tells the Wittelsbach family’s story and fills the wait between castle tours. Tell the desk your tour time and ask “Schaffen wir das?” before paying. Remember that Neuschwanstein is a long uphill walk from here.
+      This museum on the Alpsee shore tells the Wittelsbach family’s story and fills the wait between castle tours. Tell the desk your tour
+      time and ask “Schaffen wir das?” before paying. Remember that Neuschwanstein is a long uphill walk from here.
     phrases:
-      cloak:
-        target: Wo ist König Ludwigs blauer Mantel?
-        english: Where’s King Ludwig’s blue robe?
-        responses:
-          - target: Oben, in der Mitte.
-            meaning: Upstairs, in the middle.
-          - target: In dem Raum, der ihm gewidmet ist.
-            meaning: In the room devoted to him.
-      death:
-        target: Wie ist der Märchenkönig gestorben?
-        english: How did the fairy-tale king die?
-        responses:
-          - target: Man fand ihn tot im Starnberger See, mehr weiß man nicht sicher.
-            meaning: He was found dead in Lake Starnberg; no more is known for certain.
-          - target: Darüber streitet man bis heute.
-            meaning: People still argue about it.
-      family:
-        target: Gibt es die Wittelsbacher heute noch?
-        english: Does the Wittelsbach family still exist?
-        responses:
-          - target: Ja, sehen Sie sich den Stammbaum an.
-            meaning: Yes, look at the family tree.
-          - target: Ja, aber ohne Krone.
-            meaning: Yes, but without a crown.
-      lake:
-        target: Wie lange läuft man um den Alpsee?
-        english: How long is the walk round the Alpsee?
-        responses:
-          - target: Etwa anderthalb Stunden.
-            meaning: About an hour and a half.
-          - target: Im Winter ist der Weg gesperrt.
-            meaning: The path is closed in winter.
       before-castle-tour:
         target: Unsere Führung im Schloss ist in einer Stunde. Schaffen wir vorher das Museum?
         english: Our castle tour is in an hour. Can we fit in the museum first?
@@ -190,23 +170,51 @@ venues:
             meaning: Which castle?
           - target: Das wird knapp, kommen Sie lieber danach.
             meaning: That’ll be tight; better come afterwards.
+      cloak:
+        target: Wo ist König Ludwigs blauer Mantel?
+        english: Where’s King Ludwig’s blue robe?
+        responses:
+          - target: Oben, in der Mitte.
+            meaning: Upstairs, in the middle.
+          - target: In dem Raum, der ihm gewidmet ist.
+            meaning: In the room devoted to him.
+      lake:
+        target: Wie lange läuft man um den Alpsee?
+        english: How long is the walk round the Alpsee?
+        responses:
+          - target: Etwa anderthalb Stunden.
+            meaning: About an hour and a half.
+          - target: Im Winter ist der Weg gesperrt.
+            meaning: The path is closed in winter.
+      death:
+        isSmallTalk: true
+        target: Wie ist der Märchenkönig gestorben?
+        english: How did the fairy-tale king die?
+        responses:
+          - target: Man fand ihn tot im Starnberger See, mehr weiß man nicht sicher.
+            meaning: He was found dead in Lake Starnberg; no more is known for certain.
+          - target: Darüber streitet man bis heute.
+            meaning: People still argue about it.
+      family:
+        isSmallTalk: true
+        target: Gibt es die Wittelsbacher heute noch?
+        english: Does the Wittelsbach family still exist?
+        responses:
+          - target: Ja, sehen Sie sich den Stammbaum an.
+            meaning: Yes, look at the family tree.
+          - target: Ja, aber ohne Krone.
+            meaning: Yes, but without a crown.
   hohes-schloss:
     name: Hohes Schloss
-    scenario: museum
+    englishName: High Castle
     kind: Castle
+    scenario: museum
     position: [47.5673, 10.6973]
     matchRadiusM: 70
     note: >-
-      The bishops’ castle above Füssen is known for the illusionist painting in its courtyard, which you can walk into. Part of it is offices, so follow the signs for the “Galerie”. Ask there about the tower, and about a joint ticket with the town museum.
+      The bishops’ castle above Füssen is known for the illusionist painting in its courtyard, which you can walk into. Part of it is
+      offices, so follow the signs for the “Galerie”. Ask there about the tower, and about a joint ticket with the town museum.
     phrases:
-      painted:
-        target: Sind die Erker im Hof nur gemalt?
-        english: Are the oriels in the courtyard only painted on?
-        responses:
-          - target: Ja, die Malerei ist fünfhundert Jahre alt.
-            meaning: Yes, the painting is five hundred years old.
-          - target: Fast alle, gehen Sie mal näher hin.
-            meaning: Nearly all; go closer.
       tower:
         target: Darf man in die Türmerstube?
         english: Can you go into the watchman’s room?
@@ -223,7 +231,17 @@ venues:
             meaning: In the north wing.
           - target: Mitten in der Gemäldegalerie.
             meaning: In the middle of the picture gallery.
+      painted:
+        isSmallTalk: true
+        target: Sind die Erker im Hof nur gemalt?
+        english: Are the oriels in the courtyard only painted on?
+        responses:
+          - target: Ja, die Malerei ist fünfhundert Jahre alt.
+            meaning: Yes, the painting is five hundred years old.
+          - target: Fast alle, gehen Sie mal näher hin.
+            meaning: Nearly all; go closer.
       bishops:
+        isSmallTalk: true
         target: Hat dieses Schloss auch König Ludwig gehört?
         english: Did this castle belong to King Ludwig too?
         responses:
@@ -233,11 +251,13 @@ venues:
             meaning: He never lived here.
   st-mang:
     name: Museum der Stadt Füssen
+    englishName: Füssen Town Museum
     scenario: museum
     position: [47.5666, 10.6995]
     matchRadiusM: 55
     note: >-
-      The town museum occupies the Baroque abbey of St Mang; ask for the “Kloster” and enter from its courtyard. Have the desk point out the “Totentanz”, the Dance of Death, which is easily missed. The old lutes and violins are for looking at only.
+      The town museum occupies the Baroque abbey of St Mang; ask for the “Kloster” and enter from its courtyard. Have the desk point out the
+      “Totentanz”, the Dance of Death, which is easily missed. The old lutes and violins are for looking at only.
     phrases:
       lutes:
         target: Wo sind die alten Lauten und Geigen?
@@ -255,14 +275,6 @@ venues:
             meaning: Yes, down in St Anne’s Chapel.
           - target: Ja, am Ende des Rundgangs.
             meaning: Yes, at the end of the route.
-      library:
-        target: Warum hat die Bibliothek ein Loch im Boden?
-        english: Why does the library have a hole in the floor?
-        responses:
-          - target: Darunter lag der Speisesaal der Mönche.
-            meaning: The monks’ refectory was underneath.
-          - target: Damit man in den Speisesaal hinunterschauen kann.
-            meaning: So that you can look down into the refectory.
       falls:
         target: Wie weit ist es vom Kloster zum Lechfall?
         english: How far is the Lech waterfall from the abbey?
@@ -271,22 +283,25 @@ venues:
             meaning: A quarter of an hour along the river.
           - target: Über die Brücke und dann rechts.
             meaning: Over the bridge and then right.
+      library:
+        isSmallTalk: true
+        target: Warum hat die Bibliothek ein Loch im Boden?
+        english: Why does the library have a hole in the floor?
+        responses:
+          - target: Darunter lag der Speisesaal der Mönche.
+            meaning: The monks’ refectory was underneath.
+          - target: Damit man in den Speisesaal hinunterschauen kann.
+            meaning: So that you can look down into the refectory.
   tegelbergbahn:
     name: Tegelbergbahn
-    scenario: ski_resort
+    englishName: Tegelberg Cable Car
+    scenario: boat_cable_car
     position: [47.5685, 10.7565]
     matchRadiusM: 250
     note: >-
-      The cable car climbs the mountain behind Neuschwanstein, with gentle slopes and a summer toboggan run at its foot. Tell the cashier which you mean, as tickets differ. Ask for the “letzte Talfahrt”, the last ride down, because the walk takes hours.
+      The cable car climbs the mountain behind Neuschwanstein, with gentle slopes and a summer toboggan run at its foot. Tell the cashier
+      which you mean, as tickets differ. Ask for the “letzte Talfahrt”, the last ride down, because the walk takes hours.
     phrases:
-      castle:
-        target: Sieht man Neuschwanstein aus der Gondel?
-        english: Can you see Neuschwanstein from the cable car?
-        responses:
-          - target: Ja, stellen Sie sich nach rechts.
-            meaning: Yes, stand on the right.
-          - target: Ja, gleich am Anfang.
-            meaning: Yes, right at the start.
       hike:
         target: Kann man vom Tegelberg zur Marienbrücke absteigen?
         english: Can you hike down from the Tegelberg to the Marienbrücke?
@@ -295,6 +310,14 @@ venues:
             meaning: Yes, if you’re sure-footed.
           - target: Nicht bei Schnee.
             meaning: Not in snow.
+      castle:
+        target: Sieht man Neuschwanstein aus der Gondel?
+        english: Can you see Neuschwanstein from the cable car?
+        responses:
+          - target: Ja, stellen Sie sich nach rechts.
+            meaning: Yes, stand on the right.
+          - target: Ja, gleich am Anfang.
+            meaning: Yes, right at the start.
       toboggan:
         target: Läuft die Sommerrodelbahn heute?
         english: Is the summer toboggan run open today?
@@ -313,6 +336,7 @@ venues:
             meaning: Ring him; the wind’s too strong.
   kristall-therme:
     name: Königliche Kristall-Therme
+    englishName: Royal Crystal Spa
     scenario: thermal_spa
     position: [47.5745, 10.7365]
     matchRadiusM: 130
@@ -344,6 +368,7 @@ venues:
           - target: Dieses hier, passen Sie auf die Augen auf.
             meaning: This one; mind your eyes.
       crystals:
+        isSmallTalk: true
         target: Sind die Kristalle in der Grotte echt?
         english: Are the crystals in the grotto real?
         responses:
@@ -353,13 +378,22 @@ venues:
             meaning: Yes, hence our name.
   schlossbrauhaus:
     name: Schlossbrauhaus Schwangau
-    scenario: restaurant
     kind: Brewery
-    position: [47.5765, 10.7370]
+    scenario: restaurant
+    position: [47.5765, 10.737]
     matchRadiusM: 80
     note: >-
-      This Schwangau brewery inn has a terrace facing the mountains. Greet the server with “Grüß Gott” and ask for “eine Halbe”, half a litre of the house beer. The Allgäu dish to order is “Kässpatzen”, cheese noodles with onions, and it is very filling.
+      This Schwangau brewery inn has a terrace facing the mountains. Greet the server with “Grüß Gott” and ask for “eine Halbe”, half a
+      litre of the house beer. The Allgäu dish to order is “Kässpatzen”, cheese noodles with onions, and it is very filling.
     phrases:
+      beer:
+        target: Welches Bier brauen Sie hier in Schwangau?
+        english: Which beer do you brew here in Schwangau?
+        responses:
+          - target: Helles, Dunkles und Weizen.
+            meaning: Pale, dark and wheat.
+          - target: Alle, die auf der Tafel stehen.
+            meaning: All those on the board.
       spaetzle:
         target: Sind die Kässpatzen mit Allgäuer Bergkäse?
         english: Is the cheese spätzle made with Allgäu mountain cheese?
@@ -376,14 +410,6 @@ venues:
             meaning: Pasta rolls with sauerkraut.
           - target: Etwas Deftiges, nichts Süßes.
             meaning: Something hearty, nothing sweet.
-      beer:
-        target: Welches Bier brauen Sie hier in Schwangau?
-        english: Which beer do you brew here in Schwangau?
-        responses:
-          - target: Helles, Dunkles und Weizen.
-            meaning: Pale, dark and wheat.
-          - target: Alle, die auf der Tafel stehen.
-            meaning: All those on the board.
       view:
         target: Sieht man vom Biergarten aus das Schloss?
         english: Can you see the castle from the beer garden?
@@ -395,11 +421,13 @@ venues:
   bahnhof:
     name: Bahnhof Füssen
     localName: Füssen
+    englishName: Füssen Station
     scenario: train_station
     position: [47.5701, 10.6975]
     matchRadiusM: 100
     note: >-
-      The line from Munich ends here, and castle buses fill as each train arrives, so walk straight to the stops beside the station. Ask the driver for “Hohenschwangau”, the village below both castles. Show your Bayern-Ticket before paying, as it usually covers the bus.
+      The line from Munich ends here, and castle buses fill as each train arrives, so walk straight to the stops beside the station. Ask the
+      driver for “Hohenschwangau”, the village below both castles. Show your Bayern-Ticket before paying, as it usually covers the bus.
     phrases:
       castles:
         target: Welcher Bus fährt zu den Königsschlössern?

@@ -1,16 +1,17 @@
 name: Hamburg
 countryCode: DE
-position: [53.5503, 9.9920]
+position: [53.5503, 9.992]
 radiusKm: 16
 venues:
   elbphilharmonie:
     name: Elbphilharmonie
-    scenario: museum
     kind: Concert Hall
+    scenario: attraction
     position: [53.5413, 9.9841]
     matchRadiusM: 90
     note: >-
-      Say “Moin” at any hour in Hamburg. The viewing Plaza needs its own ticket unless you are attending a concert, and it does not give access to the halls.
+      Say “Moin” at any hour in Hamburg. The viewing Plaza needs its own ticket unless you are attending a concert, and it does not give
+      access to the halls.
     phrases:
       plaza:
         target: Kommen wir jetzt gleich auf die Plaza?
@@ -46,11 +47,12 @@ venues:
             meaning: Yes, I’ll open the gate for you.
   miniatur-wunderland:
     name: Miniatur Wunderland
-    scenario: museum
+    scenario: attraction
     position: [53.5437, 9.9885]
     matchRadiusM: 60
     note: >-
-      The huge model railway fills a warehouse in the Speicherstadt. Book a slot and allow half a day. Night falls over the layouts at regular intervals.
+      The huge model railway fills a warehouse in the Speicherstadt. Book a slot and allow half a day. Night falls over the layouts at
+      regular intervals.
     phrases:
       airport:
         target: Wo starten die kleinen Flugzeuge?
@@ -94,11 +96,13 @@ venues:
             meaning: All today’s places are taken.
   michel:
     name: Hauptkirche St. Michaelis
-    scenario: museum
+    englishName: St Michael’s Church
     kind: Church
+    scenario: place_of_worship
     position: [53.5484, 9.9789]
     note: >-
-      Ask for “der Michel”, as nobody uses this Baroque church’s full name. The tower and crypt need tickets, so say “Turm”, “Krypta” or both at the desk. Sightseeing pauses for midday prayers, when you are welcome to sit and hear the organs.
+      Ask for “der Michel”, as nobody uses this Baroque church’s full name. The tower and crypt need tickets, so say “Turm”, “Krypta” or
+      both at the desk. Sightseeing pauses for midday prayers, when you are welcome to sit and hear the organs.
     phrases:
       tower:
         target: Fährt der Fahrstuhl bis ganz oben auf den Michel?
@@ -116,14 +120,6 @@ venues:
             meaning: Morning and evening.
           - target: Sonntags nur um zwölf.
             meaning: Only at twelve on Sundays.
-      bach:
-        target: Liegt Bachs Sohn in der Krypta?
-        english: Is Bach’s son buried in the crypt?
-        responses:
-          - target: Ja, der Hamburger Bach.
-            meaning: Yes, the Hamburg Bach.
-          - target: Ja, das Grab ist markiert.
-            meaning: Yes, the grave is marked.
       almshouses:
         target: Wo sind die Krameramtsstuben?
         english: Where are the old shopkeepers’ almshouses?
@@ -132,13 +128,23 @@ venues:
             meaning: Behind the church, through an archway.
           - target: Keine zwei Minuten von hier.
             meaning: Under two minutes from here.
+      bach:
+        isSmallTalk: true
+        target: Liegt Bachs Sohn in der Krypta?
+        english: Is Bach’s son buried in the crypt?
+        responses:
+          - target: Ja, der Hamburger Bach.
+            meaning: Yes, the Hamburg Bach.
+          - target: Ja, das Grab ist markiert.
+            meaning: Yes, the grave is marked.
   kunsthalle:
     name: Hamburger Kunsthalle
     scenario: museum
     position: [53.5551, 10.0029]
     matchRadiusM: 110
     note: >-
-      One ticket normally covers three linked buildings, from medieval altars to contemporary art, so keep it handy and take a plan. Ask for “der Wanderer” and any guard will know you mean Friedrich’s. Check at the desk first, as he sometimes travels.
+      One ticket normally covers three linked buildings, from medieval altars to contemporary art, so keep it handy and take a plan. Ask for
+      “der Wanderer” and any guard will know you mean Friedrich’s. Check at the desk first, as he sometimes travels.
     phrases:
       wanderer:
         target: Ist der Wanderer über dem Nebelmeer gerade ausgestellt?
@@ -174,12 +180,14 @@ venues:
             meaning: Up the stairs, then keep left.
   rathaus:
     name: Hamburger Rathaus
-    scenario: museum
+    englishName: Hamburg City Hall
     kind: Town Hall
+    scenario: museum
     position: [53.5504, 9.9924]
     matchRadiusM: 80
     note: >-
-      Walk into the entrance hall and courtyard freely, but the state rooms are seen only on a tour. Official business often changes the timetable, so ask at the desk in the hall for the next “Führung auf Englisch”. Stay with your guide, as parliament works here.
+      Walk into the entrance hall and courtyard freely, but the state rooms are seen only on a tour. Official business often changes the
+      timetable, so ask at the desk in the hall for the next “Führung auf Englisch”. Stay with your guide, as parliament works here.
     phrases:
       senate:
         target: Sieht man bei der Führung die Ratsstube des Senats?
@@ -189,22 +197,6 @@ venues:
             meaning: Yes, if it isn’t in session.
           - target: Heute nur den Festsaal.
             meaning: Only the banqueting hall today.
-      fountain:
-        target: Woran erinnert der Brunnen im Innenhof?
-        english: What does the courtyard fountain commemorate?
-        responses:
-          - target: An die Cholera.
-            meaning: The cholera epidemic.
-          - target: An eine Seuche, darum steht oben die Göttin der Gesundheit.
-            meaning: An epidemic; that’s why the goddess of health stands on top.
-      rooms:
-        target: Hat das Haus wirklich mehr als sechshundert Räume?
-        english: Does the building really have over six hundred rooms?
-        responses:
-          - target: Ja, wir zeigen nur die schönsten.
-            meaning: Yes, we only show the finest.
-          - target: Ja, einen fand man erst viel später.
-            meaning: Yes, one was only discovered much later.
       debate:
         target: Darf man bei der Bürgerschaft zuhören?
         english: Can you listen to the city parliament?
@@ -213,14 +205,42 @@ venues:
             meaning: Yes, if you register.
           - target: Sie tagt erst nächsten Mittwoch.
             meaning: It doesn’t sit until next Wednesday.
+      fountain:
+        isSmallTalk: true
+        target: Woran erinnert der Brunnen im Innenhof?
+        english: What does the courtyard fountain commemorate?
+        responses:
+          - target: An die Cholera.
+            meaning: The cholera epidemic.
+          - target: An eine Seuche, darum steht oben die Göttin der Gesundheit.
+            meaning: An epidemic; that’s why the goddess of health stands on top.
+      rooms:
+        isSmallTalk: true
+        target: Hat das Haus wirklich mehr als sechshundert Räume?
+        english: Does the building really have over six hundred rooms?
+        responses:
+          - target: Ja, wir zeigen nur die schönsten.
+            meaning: Yes, we only show the finest.
+          - target: Ja, einen fand man erst viel später.
+            meaning: Yes, one was only discovered much later.
   fischmarkt:
     name: Fischmarkt
+    englishName: Hamburg Fish Market
     scenario: market
-    position: [53.5450, 9.9515]
+    position: [53.545, 9.9515]
     matchRadiusM: 220
     note: >-
-      Come early on Sunday, as everything packs up by mid-morning. The criers’ insults are part of the show; raise a hand only if you mean to buy the whole bag, and have cash ready. For breakfast, ask for a “Fischbrötchen” and follow the music to the auction hall.
+      Come early on Sunday, as everything packs up by mid-morning. The criers’ insults are part of the show; raise a hand only if you mean
+      to buy the whole bag, and have cash ready. For breakfast, ask for a “Fischbrötchen” and follow the music to the auction hall.
     phrases:
+      end:
+        target: Wann ist hier heute früh Schluss?
+        english: When does it finish this morning?
+        responses:
+          - target: Um halb zehn.
+            meaning: At half past nine.
+          - target: Gleich, jetzt wird alles billiger.
+            meaning: Soon; everything’s getting cheaper now.
       eel:
         target: Was ist alles im Aalpaket?
         english: What’s in the eel bundle?
@@ -245,22 +265,16 @@ venues:
             meaning: It has been since six.
           - target: Ja, immer dem Lärm nach.
             meaning: Yes, just follow the noise.
-      end:
-        target: Wann ist hier heute früh Schluss?
-        english: When does it finish this morning?
-        responses:
-          - target: Um halb zehn.
-            meaning: At half past nine.
-          - target: Gleich, jetzt wird alles billiger.
-            meaning: Soon; everything’s getting cheaper now.
   landungsbruecken:
     name: St. Pauli-Landungsbrücken
-    scenario: metro_bus
+    englishName: St Pauli Piers
     kind: Ferry Pier
+    scenario: boat_cable_car
     position: [53.5456, 9.9681]
     matchRadiusM: 220
     note: >-
-      Public ferries and private harbour cruises leave from the same floating piers. The numbered ferries take ordinary transport tickets; men in captains’ caps are selling the cruises.
+      Public ferries and private harbour cruises leave from the same floating piers. The numbered ferries take ordinary transport tickets;
+      men in captains’ caps are selling the cruises.
     phrases:
       ferry:
         target: An welcher Brücke legt die Fähre nach Finkenwerder ab?
@@ -296,8 +310,8 @@ venues:
             meaning: No, the yellow one at pier one.
   bruecke-10:
     name: Brücke 10
-    scenario: restaurant
     kind: Snack Bar
+    scenario: restaurant
     position: [53.5456, 9.9648]
     matchRadiusM: 50
     note: >-
@@ -337,8 +351,9 @@ venues:
             meaning: There you go, and mind the gulls.
   alter-elbtunnel:
     name: Alter Elbtunnel
-    scenario: museum
+    englishName: Old Elbe Tunnel
     kind: Tunnel
+    scenario: outdoor_sight
     position: [53.5459, 9.9666]
     matchRadiusM: 45
     note: >-
@@ -369,6 +384,7 @@ venues:
           - target: Oben raus und einmal ums Gebäude herum.
             meaning: Out at the top and round the building.
       tiles:
+        isSmallTalk: true
         target: Was sind das für Tiere auf den Kacheln?
         english: What are those creatures on the tiles?
         responses:
@@ -378,20 +394,13 @@ venues:
             meaning: Fish, crabs and even rats.
   maritimes-museum:
     name: Internationales Maritimes Museum
+    englishName: International Maritime Museum
     scenario: museum
-    position: [53.5434, 10.0000]
+    position: [53.5434, 10]
     matchRadiusM: 60
     note: >-
       The floors of this old warehouse are called decks. Take the lift to the top and work your way down through the ship models.
     phrases:
-      lego:
-        target: Auf welchem Deck steht das Lego-Schiff?
-        english: Which deck is the Lego ship on?
-        responses:
-          - target: Gleich auf Deck eins.
-            meaning: Right on deck one.
-          - target: Unten, bei den Entdeckern.
-            meaning: Down with the explorers.
       simulator:
         target: Kann man heute den Schiffssimulator ausprobieren?
         english: Can you try the ship simulator today?
@@ -400,6 +409,14 @@ venues:
             meaning: Yes, a captain will help you.
           - target: Nur an bestimmten Tagen.
             meaning: Only on certain days.
+      lego:
+        target: Auf welchem Deck steht das Lego-Schiff?
+        english: Which deck is the Lego ship on?
+        responses:
+          - target: Gleich auf Deck eins.
+            meaning: Right on deck one.
+          - target: Unten, bei den Entdeckern.
+            meaning: Down with the explorers.
       bones:
         target: Wo sind die Modelle aus Knochen?
         english: Where are the models made of bone?
@@ -409,6 +426,7 @@ venues:
           - target: Oben, neben dem Schiff aus Gold.
             meaning: Upstairs, beside the gold ship.
       warehouse:
+        isSmallTalk: true
         target: Was wurde früher in diesem Speicher gelagert?
         english: What used to be stored in this warehouse?
         responses:
@@ -418,12 +436,13 @@ venues:
             meaning: Goods from all over the world.
   rickmer-rickmers:
     name: Rickmer Rickmers
-    scenario: museum
     kind: Museum Ship
+    scenario: museum
     position: [53.5446, 9.9728]
     matchRadiusM: 60
     note: >-
-      Pay as you board this green three-master, or say “Nur zum Restaurant” if you have come to eat below deck. Stairs are steep and doorways low, so go down backwards and mind your head. Stay out of the rigging unless you have booked a supervised climb.
+      Pay as you board this green three-master, or say “Nur zum Restaurant” if you have come to eat below deck. Stairs are steep and
+      doorways low, so go down backwards and mind your head. Stay out of the rigging unless you have booked a supervised climb.
     phrases:
       rigging:
         target: Darf man in die Masten klettern?
@@ -433,22 +452,6 @@ venues:
             meaning: Only on climbing days, in a harness.
           - target: Bei dem Wind nicht.
             meaning: Not in this wind.
-      sail:
-        target: Geht der Dreimaster noch auf Fahrt?
-        english: Does the three-master still sail?
-        responses:
-          - target: Nein, er liegt dauerhaft hier im Hafen.
-            meaning: No, she’s permanently moored here.
-          - target: Nein, aber der Frachter nebenan.
-            meaning: No, but the freighter next door does.
-      figurehead:
-        target: Wen zeigt die Galionsfigur?
-        english: Who is the figurehead?
-        responses:
-          - target: Den Enkel des Reeders.
-            meaning: The shipowner’s grandson.
-          - target: Den Jungen, nach dem das Schiff benannt ist.
-            meaning: The boy the ship is named after.
       engine:
         target: Führt diese Leiter zum Maschinenraum?
         english: Does this ladder go to the engine room?
@@ -457,13 +460,32 @@ venues:
             meaning: Yes, go down backwards.
           - target: Nein, zu den Kojen.
             meaning: No, to the bunks.
+      sail:
+        isSmallTalk: true
+        target: Geht der Dreimaster noch auf Fahrt?
+        english: Does the three-master still sail?
+        responses:
+          - target: Nein, er liegt dauerhaft hier im Hafen.
+            meaning: No, she’s permanently moored here.
+          - target: Nein, aber der Frachter nebenan.
+            meaning: No, but the freighter next door does.
+      figurehead:
+        isSmallTalk: true
+        target: Wen zeigt die Galionsfigur?
+        english: Who is the figurehead?
+        responses:
+          - target: Den Enkel des Reeders.
+            meaning: The shipowner’s grandson.
+          - target: Den Jungen, nach dem das Schiff benannt ist.
+            meaning: The boy the ship is named after.
   old-commercial-room:
     name: Old Commercial Room
     scenario: restaurant
     position: [53.5483, 9.9779]
     matchRadiusM: 40
     note: >-
-      This panelled dining room opposite the Michel is known for “Labskaus”, a pink sailors’ hash topped with a fried egg. If you are unsure, ask “Gibt es eine kleine Portion?” before committing. Book for the evening and wait to be shown to your table.
+      This panelled dining room opposite the Michel is known for “Labskaus”, a pink sailors’ hash topped with a fried egg. If you are
+      unsure, ask “Gibt es eine kleine Portion?” before committing. Book for the evening and wait to be shown to your table.
     phrases:
       labskaus:
         target: Woraus wird Labskaus gemacht?
@@ -503,8 +525,17 @@ venues:
     position: [53.5497, 9.9583]
     matchRadiusM: 40
     note: >-
-      This adults-only Reeperbahn pub lies down an alley, behind a door painted with a pair of legs. Order a beer first, then ask at the bar about the “Boxkeller”, the working gym downstairs. Do not wander down alone or photograph the regulars.
+      This adults-only Reeperbahn pub lies down an alley, behind a door painted with a pair of legs. Order a beer first, then ask at the bar
+      about the “Boxkeller”, the working gym downstairs. Do not wander down alone or photograph the regulars.
     phrases:
+      astra:
+        target: Zwei Astra und zwei Mexikaner, bitte.
+        english: Two Astra beers and two spicy tomato shots, please.
+        responses:
+          - target: Die Kurzen sind scharf.
+            meaning: The shots are hot.
+          - target: Gleich zahlen, bitte.
+            meaning: Pay now, please.
       ring:
         target: Dürfen wir den Boxkeller sehen?
         english: May we see the boxing cellar?
@@ -514,6 +545,7 @@ venues:
           - target: Nicht, solange trainiert wird.
             meaning: Not while people are training.
       boxers:
+        isSmallTalk: true
         target: Wer hat hier unten schon trainiert?
         english: Who has trained down here?
         responses:
@@ -521,15 +553,8 @@ venues:
             meaning: The Klitschkos, for example.
           - target: Guck dir die Plakate an.
             meaning: Have a look at the posters.
-      astra:
-        target: Zwei Astra und zwei Mexikaner, bitte.
-        english: Two Astra beers and two spicy tomato shots, please.
-        responses:
-          - target: Die Kurzen sind scharf.
-            meaning: The shots are hot.
-          - target: Gleich zahlen, bitte.
-            meaning: Pay now, please.
       beatles:
+        isSmallTalk: true
         target: Wo haben die Beatles auf dem Kiez gespielt?
         english: Where did the Beatles play around here?
         responses:
@@ -539,12 +564,22 @@ venues:
             meaning: First at the Indra, round the corner.
   hauptbahnhof:
     name: Hamburg Hauptbahnhof
+    englishName: Hamburg Central Station
     scenario: train_station
     position: [53.5529, 10.0066]
     matchRadiusM: 220
     note: >-
-      Two bridges cross above the crowded platforms, with shops in the northern Wandelhalle. Two trains often share one platform, so check the section letters.
+      Two bridges cross above the crowded platforms, with shops in the northern Wandelhalle. Two trains often share one platform, so check
+      the section letters.
     phrases:
+      harbour:
+        target: Bringt mich die U drei an den Hafen?
+        english: Will the U3 take me to the harbour?
+        responses:
+          - target: Ja, ab Hauptbahnhof Süd.
+            meaning: Yes, from Hauptbahnhof Süd.
+          - target: Ja, und links haben Sie die beste Aussicht.
+            meaning: Yes, and the best view is on the left.
       luebeck:
         target: In welchem Abschnitt hält der Zug nach Lübeck?
         english: Which section does the Lübeck train stop in?
@@ -569,21 +604,14 @@ venues:
             meaning: At any baker’s in the Wandelhalle.
           - target: Gleich oben an der Treppe.
             meaning: Just at the top of the stairs.
-      harbour:
-        target: Bringt mich die U drei an den Hafen?
-        english: Will the U3 take me to the harbour?
-        responses:
-          - target: Ja, ab Hauptbahnhof Süd.
-            meaning: Yes, from Hauptbahnhof Süd.
-          - target: Ja, und links haben Sie die beste Aussicht.
-            meaning: Yes, and the best view is on the left.
   airport:
     name: Hamburg Airport
     scenario: airport
-    position: [53.6320, 10.0060]
+    position: [53.632, 10.006]
     matchRadiusM: 1000
     note: >-
-      Both terminals share a central security area in the Airport Plaza. The S1 runs to the main station; on the way out, check whether your train divides at Ohlsdorf.
+      Both terminals share a central security area in the Airport Plaza. The S1 runs to the main station; on the way out, check whether your
+      train divides at Ohlsdorf.
     phrases:
       s-bahn:
         target: Fährt die S eins ohne Umsteigen zum Jungfernstieg?

@@ -5,12 +5,14 @@ radiusKm: 9
 venues:
   schloss:
     name: Schloss Heidelberg
-    scenario: museum
+    englishName: Heidelberg Castle
     kind: Castle
+    scenario: museum
     position: [49.4106, 8.7153]
     matchRadiusM: 170
     note: >-
-      The “Schlossticket” covers the courtyard, the Great Tun and the funicular from Kornmarkt, so keep it for the ride down. Furnished rooms are seen only on a tour; ask for a “Führung” when you pay. Do not climb on the ruined walls.
+      The “Schlossticket” covers the courtyard, the Great Tun and the funicular from Kornmarkt, so keep it for the ride down. Furnished
+      rooms are seen only on a tour; ask for a “Führung” when you pay. Do not climb on the ruined walls.
     phrases:
       tun:
         target: Wo geht es zum Großen Fass?
@@ -20,22 +22,6 @@ venues:
             meaning: Down the ramp in the courtyard.
           - target: Noch ein Stück weiter, das hier ist nur das kleine.
             meaning: A bit further on; this is only the small one.
-      tower:
-        target: Wer hat den Turm gesprengt?
-        english: Who blew up the tower?
-        responses:
-          - target: Französische Truppen.
-            meaning: French troops.
-          - target: Die Franzosen, vor über dreihundert Jahren.
-            meaning: The French, over three hundred years ago.
-      gate:
-        target: Welches Tor wurde für die englische Prinzessin gebaut?
-        english: Which gate was built for the English princess?
-        responses:
-          - target: Das Elisabethentor im Garten.
-            meaning: The Elizabeth Gate in the garden.
-          - target: Das dort, angeblich in einer Nacht.
-            meaning: That one, supposedly in one night.
       footprint:
         target: Wo ist der Fußabdruck des Ritters?
         english: Where’s the knight’s footprint?
@@ -44,7 +30,26 @@ venues:
             meaning: On the great terrace.
           - target: Da vorne, probieren Sie, ob er passt.
             meaning: Just ahead; see if it fits.
+      tower:
+        isSmallTalk: true
+        target: Wer hat den Turm gesprengt?
+        english: Who blew up the tower?
+        responses:
+          - target: Französische Truppen.
+            meaning: French troops.
+          - target: Die Franzosen, vor über dreihundert Jahren.
+            meaning: The French, over three hundred years ago.
+      gate:
+        isSmallTalk: true
+        target: Welches Tor wurde für die englische Prinzessin gebaut?
+        english: Which gate was built for the English princess?
+        responses:
+          - target: Das Elisabethentor im Garten.
+            meaning: The Elizabeth Gate in the garden.
+          - target: Das dort, angeblich in einer Nacht.
+            meaning: That one, supposedly in one night.
       dwarf:
+        isSmallTalk: true
         target: Wer ist der kleine Mann neben dem Fass?
         english: Who’s the little man beside the barrel?
         responses:
@@ -54,11 +59,13 @@ venues:
             meaning: The keeper; he supposedly died of a glass of water.
   apotheken-museum:
     name: Deutsches Apotheken-Museum
+    englishName: German Pharmacy Museum
     scenario: museum
     position: [49.4107, 8.7159]
     matchRadiusM: 25
     note: >-
-      Enter the pharmacy museum from the castle courtyard, keeping your castle ticket handy. Ask for the “Offizin” to find the old shop interiors, and leave their drawers and jars alone. Nothing is dispensed here, so go down to town for real medicine.
+      Enter the pharmacy museum from the castle courtyard, keeping your castle ticket handy. Ask for the “Offizin” to find the old shop
+      interiors, and leave their drawers and jars alone. Nothing is dispensed here, so go down to town for real medicine.
     phrases:
       ticket:
         target: Reicht die Schlosskarte für das Apothekenmuseum?
@@ -77,6 +84,7 @@ venues:
           - target: Ja, im runden Gewölbe.
             meaning: Yes, in the round vault.
       unicorn:
+        isSmallTalk: true
         target: Hat man Einhorn wirklich als Medizin verkauft?
         english: Was unicorn really sold as medicine?
         responses:
@@ -85,6 +93,7 @@ venues:
           - target: Ja, und sehr teuer.
             meaning: Yes, and at a high price.
       crocodile:
+        isSmallTalk: true
         target: Warum hängt ein Krokodil an der Decke?
         english: Why is a crocodile hanging from the ceiling?
         responses:
@@ -94,21 +103,16 @@ venues:
             meaning: It stood for remedies from distant lands.
   alte-bruecke:
     name: Alte Brücke
-    scenario: museum
+    englishName: Old Bridge
     kind: Bridge
+    scenario: outdoor_sight
     position: [49.4142, 8.7095]
     matchRadiusM: 100
     note: >-
-      Cross this sandstone bridge for the classic view of the castle, watching for cyclists. The bronze monkey by the gate is the “Brückenaffe”. Wait your turn to put your head inside his. Touching the mirror is said to bring wealth, and his fingers a return to Heidelberg.
+      Cross this sandstone bridge for the classic view of the castle, watching for cyclists. The bronze monkey by the gate is the
+      “Brückenaffe”. Wait your turn to put your head inside his. Touching the mirror is said to bring wealth, and his fingers a return to
+      Heidelberg.
     phrases:
-      monkey:
-        target: Was bringt es, den Spiegel des Affen zu berühren?
-        english: What do you get for touching the monkey’s mirror?
-        responses:
-          - target: Angeblich Geld.
-            meaning: Money, supposedly.
-          - target: Reichtum, und die Mäuse bringen Kindersegen.
-            meaning: Wealth, and the mice bring you children.
       path:
         target: Beginnt drüben der Schlangenweg?
         english: Does the Snake Path start on the other side?
@@ -133,38 +137,25 @@ venues:
             meaning: Just below, beside the bridge.
           - target: Es fährt erst ab dem Frühling.
             meaning: It doesn’t run until spring.
+      monkey:
+        isSmallTalk: true
+        target: Was bringt es, den Spiegel des Affen zu berühren?
+        english: What do you get for touching the monkey’s mirror?
+        responses:
+          - target: Angeblich Geld.
+            meaning: Money, supposedly.
+          - target: Reichtum, und die Mäuse bringen Kindersegen.
+            meaning: Wealth, and the mice bring you children.
   studentenkarzer:
     name: Studentenkarzer
+    englishName: Student Prison
     scenario: museum
     position: [49.4114, 8.7066]
     matchRadiusM: 35
     note: >-
-      Unruly students were locked up here until 1914 and painted every wall; do not touch their work or add your own. Ask for the “Karzer” in Augustinergasse, behind the Old University. Check at the desk whether the “Alte Aula”, the Great Hall, is open too.
+      Unruly students were locked up here until 1914 and painted every wall; do not touch their work or add your own. Ask for the “Karzer”
+      in Augustinergasse, behind the Old University. Check at the desk whether the “Alte Aula”, the Great Hall, is open too.
     phrases:
-      offences:
-        target: Wofür kam man in den Karzer?
-        english: What got you sent to the student prison?
-        responses:
-          - target: Für nächtliche Ruhestörung.
-            meaning: Disturbing the peace at night.
-          - target: Für Duelle und Streiche.
-            meaning: Duels and pranks.
-      profiles:
-        target: Wer hat die schwarzen Köpfe gemalt?
-        english: Who painted the black profiles?
-        responses:
-          - target: Die Studenten selbst.
-            meaning: The students themselves.
-          - target: Die Häftlinge, oft mit Ruß.
-            meaning: The inmates, often with soot.
-      lectures:
-        target: Durften die Studenten trotzdem zur Vorlesung?
-        english: Could the students still go to lectures?
-        responses:
-          - target: Ja, danach mussten sie zurück.
-            meaning: Yes, then they had to come back.
-          - target: Ja, viele fanden es hier lustig.
-            meaning: Yes, many found it fun here.
       aula:
         target: Gilt die Karte auch für die Alte Aula?
         english: Is the ticket valid for the Great Hall too?
@@ -173,31 +164,52 @@ venues:
             meaning: Yes, if it’s not in use.
           - target: Heute ist dort eine Feier.
             meaning: There’s a ceremony there today.
+      offences:
+        isSmallTalk: true
+        target: Wofür kam man in den Karzer?
+        english: What got you sent to the student prison?
+        responses:
+          - target: Für nächtliche Ruhestörung.
+            meaning: Disturbing the peace at night.
+          - target: Für Duelle und Streiche.
+            meaning: Duels and pranks.
+      profiles:
+        isSmallTalk: true
+        target: Wer hat die schwarzen Köpfe gemalt?
+        english: Who painted the black profiles?
+        responses:
+          - target: Die Studenten selbst.
+            meaning: The students themselves.
+          - target: Die Häftlinge, oft mit Ruß.
+            meaning: The inmates, often with soot.
+      lectures:
+        isSmallTalk: true
+        target: Durften die Studenten trotzdem zur Vorlesung?
+        english: Could the students still go to lectures?
+        responses:
+          - target: Ja, danach mussten sie zurück.
+            meaning: Yes, then they had to come back.
+          - target: Ja, viele fanden es hier lustig.
+            meaning: Yes, many found it fun here.
   heiliggeistkirche:
     name: Heiliggeistkirche
-    scenario: museum
+    englishName: Church of the Holy Spirit
     kind: Church
+    scenario: place_of_worship
     position: [49.4121, 8.7096]
     matchRadiusM: 45
     note: >-
-      Stalls have nestled between this church’s buttresses since the Middle Ages, but inside it is a quiet Protestant parish church. Ask the attendant “Kann man auf den Turm?” for a close view of the castle. The stairs are narrow, so let others pass at the landings.
+      Stalls have nestled between this church’s buttresses since the Middle Ages, but inside it is a quiet Protestant parish church. Ask the
+      attendant “Kann man auf den Turm?” for a close view of the castle. The stairs are narrow, so let others pass at the landings.
     phrases:
-      library:
-        target: Stand die berühmte Bibliothek auf den Emporen?
-        english: Was the famous library kept in the galleries?
+      tower-payment:
+        target: Bezahle ich den Eintritt für den Turm bei Ihnen?
+        english: Do I pay you here for the tower?
         responses:
-          - target: Ja, bis sie nach Rom kam.
-            meaning: Yes, until it went to Rome.
-          - target: Ja, darum sind sie so breit.
-            meaning: Yes, that’s why they’re so wide.
-      wall:
-        target: War die Kirche früher durch eine Mauer geteilt?
-        english: Was the church once divided by a wall?
-        responses:
-          - target: Ja, in katholisch und evangelisch.
-            meaning: Yes, into Catholic and Protestant.
-          - target: Ja, über zweihundert Jahre lang.
-            meaning: Yes, for over two hundred years.
+          - target: Ja, ich zeige Ihnen dann die Treppe.
+            meaning: Yes, then I’ll show you the stairs.
+          - target: Ja, aber erst nach der Andacht.
+            meaning: Yes, but not until after prayers.
       pretzels:
         target: Wo sind die Brezeln in die Außenwand gemeißelt?
         english: Where are the pretzels carved in the outside wall?
@@ -214,22 +226,34 @@ venues:
             meaning: The red one in the aisle.
           - target: Dort, mit dem Datum von Hiroshima.
             meaning: There, with the date of Hiroshima.
-      tower-payment:
-        target: Bezahle ich den Eintritt für den Turm bei Ihnen?
-        english: Do I pay you here for the tower?
+      library:
+        isSmallTalk: true
+        target: Stand die berühmte Bibliothek auf den Emporen?
+        english: Was the famous library kept in the galleries?
         responses:
-          - target: Ja, ich zeige Ihnen dann die Treppe.
-            meaning: Yes, then I’ll show you the stairs.
-          - target: Ja, aber erst nach der Andacht.
-            meaning: Yes, but not until after prayers.
+          - target: Ja, bis sie nach Rom kam.
+            meaning: Yes, until it went to Rome.
+          - target: Ja, darum sind sie so breit.
+            meaning: Yes, that’s why they’re so wide.
+      wall:
+        isSmallTalk: true
+        target: War die Kirche früher durch eine Mauer geteilt?
+        english: Was the church once divided by a wall?
+        responses:
+          - target: Ja, in katholisch und evangelisch.
+            meaning: Yes, into Catholic and Protestant.
+          - target: Ja, über zweihundert Jahre lang.
+            meaning: Yes, for over two hundred years.
   philosophenweg:
     name: Philosophenweg
-    scenario: museum
+    englishName: Philosophers’ Walk
     kind: Viewpoint
-    position: [49.4155, 8.7030]
+    scenario: outdoor_sight
+    position: [49.4155, 8.703]
     matchRadiusM: 400
     note: >-
-      This sunny hillside path needs no ticket, but take water and good shoes for the steep start from Neuenheim. Ask for the “Schlangenweg” to come down by the steps to the Old Bridge. The gardens on either side are mostly private, fruit and all.
+      This sunny hillside path needs no ticket, but take water and good shoes for the steep start from Neuenheim. Ask for the “Schlangenweg”
+      to come down by the steps to the Old Bridge. The gardens on either side are mostly private, fruit and all.
     phrases:
       garden:
         target: Ist es noch weit zum Philosophengärtchen?
@@ -256,6 +280,7 @@ venues:
           - target: Ja, durch den Wald hinauf.
             meaning: Yes, up through the woods.
       parrots:
+        isSmallTalk: true
         target: Sind das wirklich Papageien in den Bäumen?
         english: Are those really parrots in the trees?
         responses:
@@ -265,9 +290,10 @@ venues:
             meaning: Yes, our climate is mild.
   bergbahn:
     name: Bergbahn Kornmarkt
-    scenario: metro_bus
+    englishName: Heidelberg Funicular
     kind: Funicular
-    position: [49.4110, 8.7118]
+    scenario: boat_cable_car
+    position: [49.411, 8.7118]
     matchRadiusM: 50
     note: >-
       A modern funicular runs to the castle and Molkenkur, where an old wooden car continues to Königstuhl. Say how far you are going.
@@ -310,7 +336,8 @@ venues:
     position: [49.4126, 8.7143]
     matchRadiusM: 30
     note: >-
-      One family has kept this student inn since the 1830s. Book for the evening, expect to share a table, and say “Zum Wohl” with eye contact when glasses go up. Join in if singing starts, but leave the drinking horns and photographs on the walls.
+      One family has kept this student inn since the 1830s. Book for the evening, expect to share a table, and say “Zum Wohl” with eye
+      contact when glasses go up. Join in if singing starts, but leave the drinking horns and photographs on the walls.
     phrases:
       piano:
         target: Spielt heute Abend jemand Klavier?
@@ -320,14 +347,6 @@ venues:
             meaning: Yes, from half past seven.
           - target: Ja, und Sie dürfen mitsingen.
             meaning: Yes, and you can sing along.
-      carved:
-        target: Wer hat die Namen in die Tische geritzt?
-        english: Who carved the names into the tables?
-        responses:
-          - target: Generationen von Studenten.
-            meaning: Generations of students.
-          - target: Frühere Gäste, bitte nicht nachmachen.
-            meaning: Former guests; please don’t copy them.
       saumagen:
         target: Ist Pfälzer Saumagen wirklich Magen?
         english: Is Palatinate Saumagen really stomach?
@@ -336,7 +355,17 @@ venues:
             meaning: Only the casing.
           - target: Nur außen, innen sind Fleisch und Kartoffeln.
             meaning: Only outside; it’s meat and potatoes inside.
+      carved:
+        isSmallTalk: true
+        target: Wer hat die Namen in die Tische geritzt?
+        english: Who carved the names into the tables?
+        responses:
+          - target: Generationen von Studenten.
+            meaning: Generations of students.
+          - target: Frühere Gäste, bitte nicht nachmachen.
+            meaning: Former guests; please don’t copy them.
       horns:
+        isSmallTalk: true
         target: Trinkt noch jemand aus den Hörnern?
         english: Does anyone still drink from the horns?
         responses:
@@ -346,12 +375,13 @@ venues:
             meaning: No, they stay on the ceiling.
   vetter:
     name: Vetter’s Alt Heidelberger Brauhaus
-    scenario: bar
     kind: Brewery
+    scenario: bar
     position: [49.4127, 8.7098]
     matchRadiusM: 30
     note: >-
-      Copper kettles stand in this brewpub on the lane to the Old Bridge, where strangers share the long tables. Ask for “ein Helles” if you are thirsty. The famous “Vetter Dreiunddreißig” is as strong as wine, so order a small one and sip.
+      Copper kettles stand in this brewpub on the lane to the Old Bridge, where strangers share the long tables. Ask for “ein Helles” if you
+      are thirsty. The famous “Vetter Dreiunddreißig” is as strong as wine, so order a small one and sip.
     phrases:
       strong:
         target: Ein kleines Vetter dreiunddreißig, bitte.
@@ -361,22 +391,6 @@ venues:
             meaning: That’s over ten per cent.
           - target: Haben Sie schon gegessen?
             meaning: Have you eaten yet?
-      number:
-        target: Wofür steht die Dreiunddreißig?
-        english: What does the thirty-three stand for?
-        responses:
-          - target: Für die Stammwürze.
-            meaning: The original gravity.
-          - target: Nicht für den Alkohol, keine Angst.
-            meaning: Not the alcohol, don’t worry.
-      kettles:
-        target: Wird in den Kupferkesseln noch gebraut?
-        english: Do you still brew in the copper kettles?
-        responses:
-          - target: Ja, mitten im Lokal.
-            meaning: Yes, in the middle of the pub.
-          - target: Ja, meistens am Morgen.
-            meaning: Yes, usually in the morning.
       sampler:
         target: Kann ich alle Hausbiere in klein probieren?
         english: Can I try all the house beers in small glasses?
@@ -385,14 +399,41 @@ venues:
             meaning: Yes, I’ll bring a board.
           - target: Heute haben wir nur drei.
             meaning: We only have three today.
+      number:
+        isSmallTalk: true
+        target: Wofür steht die Dreiunddreißig?
+        english: What does the thirty-three stand for?
+        responses:
+          - target: Für die Stammwürze.
+            meaning: The original gravity.
+          - target: Nicht für den Alkohol, keine Angst.
+            meaning: Not the alcohol, don’t worry.
+      kettles:
+        isSmallTalk: true
+        target: Wird in den Kupferkesseln noch gebraut?
+        english: Do you still brew in the copper kettles?
+        responses:
+          - target: Ja, mitten im Lokal.
+            meaning: Yes, in the middle of the pub.
+          - target: Ja, meistens am Morgen.
+            meaning: Yes, usually in the morning.
   ritter:
     name: Hotel Zum Ritter St. Georg
     scenario: hotel
     position: [49.4118, 8.7093]
     matchRadiusM: 25
     note: >-
-      This Renaissance house opposite the church survived the town’s destruction. It stands in the pedestrian zone, so ask about access before driving.
+      This Renaissance house opposite the church survived the town’s destruction. It stands in the pedestrian zone, so ask about access
+      before driving.
     phrases:
+      car:
+        target: Darf ich zum Ausladen in die Hauptstraße fahren?
+        english: May I drive into Hauptstrasse to unload?
+        responses:
+          - target: Ja, ich erkläre Ihnen den Weg.
+            meaning: Yes, I’ll explain the way in.
+          - target: Parken Sie lieber am Kornmarkt.
+            meaning: Better park at Kornmarkt.
       front:
         target: Liegt mein Zimmer hinter der alten Fassade?
         english: Is my room behind the old façade?
@@ -409,15 +450,8 @@ venues:
             meaning: With the window open, yes.
           - target: In den hinteren Zimmern kaum.
             meaning: Hardly, in the rooms at the back.
-      car:
-        target: Darf ich zum Ausladen in die Hauptstraße fahren?
-        english: May I drive into Hauptstrasse to unload?
-        responses:
-          - target: Ja, ich erkläre Ihnen den Weg.
-            meaning: Yes, I’ll explain the way in.
-          - target: Parken Sie lieber am Kornmarkt.
-            meaning: Better park at Kornmarkt.
       fire:
+        isSmallTalk: true
         target: Warum ist dieses Haus nicht abgebrannt?
         english: Why didn’t this house burn down?
         responses:
@@ -427,6 +461,7 @@ venues:
             meaning: Thick walls and a lot of luck.
   hauptbahnhof:
     name: Heidelberg Hauptbahnhof
+    englishName: Heidelberg Central Station
     scenario: train_station
     position: [49.4036, 8.6757]
     matchRadiusM: 170

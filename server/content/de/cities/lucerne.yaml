@@ -6,21 +6,14 @@ radiusKm: 14
 venues:
   kapellbruecke:
     name: Kapellbrücke
-    scenario: museum
+    englishName: Chapel Bridge
     kind: Bridge
+    scenario: outdoor_sight
     position: [47.0516, 8.3075]
     matchRadiusM: 90
     note: >-
       The covered wooden bridge is a public footpath, so leave room for people to pass. Smoking is forbidden; much of it burned in 1993.
     phrases:
-      fire:
-        target: Warum sind manche Bilder ganz schwarz?
-        english: Why are some of the paintings completely black?
-        responses:
-          - target: Die sind beim Brand verkohlt.
-            meaning: They were charred in the fire.
-          - target: Vom Brand, man hat sie zur Erinnerung hängen lassen.
-            meaning: From the fire; they were left up as a reminder.
       tower:
         target: Kann man in den Wasserturm hinein?
         english: Can you go inside the Water Tower?
@@ -37,7 +30,17 @@ venues:
             meaning: Five minutes down the Reuss.
           - target: Die Spreuerbrücke? Hinter dem Wehr.
             meaning: The Spreuer Bridge? Beyond the weir.
+      fire:
+        isSmallTalk: true
+        target: Warum sind manche Bilder ganz schwarz?
+        english: Why are some of the paintings completely black?
+        responses:
+          - target: Die sind beim Brand verkohlt.
+            meaning: They were charred in the fire.
+          - target: Vom Brand, man hat sie zur Erinnerung hängen lassen.
+            meaning: From the fire; they were left up as a reminder.
       carnival:
+        isSmallTalk: true
         target: Hängen zur Fasnacht andere Bilder?
         english: Are different pictures hung for Carnival?
         responses:
@@ -47,45 +50,15 @@ venues:
             meaning: Yes, for a few weeks.
   loewendenkmal:
     name: Löwendenkmal
-    scenario: museum
+    englishName: Lion Monument
     kind: Monument
+    scenario: outdoor_sight
     position: [47.0584, 8.3109]
     matchRadiusM: 45
     note: >-
-      The dying lion, carved into a cliff above a pond, needs no ticket; ask for the “Löwendenkmal”. It mourns Swiss Guards killed in Paris in 1792, so keep voices low and stay out of the water. Come early, or wait for a coach party to leave the rail.
+      The dying lion, carved into a cliff above a pond, needs no ticket; ask for the “Löwendenkmal”. It mourns Swiss Guards killed in Paris
+      in 1792, so keep voices low and stay out of the water. Come early, or wait for a coach party to leave the rail.
     phrases:
-      memory:
-        target: An wen erinnert der sterbende Löwe?
-        english: Who does the dying lion commemorate?
-        responses:
-          - target: An Schweizer Gardisten in Paris.
-            meaning: Swiss Guards in Paris.
-          - target: An Soldaten, die für den König fielen.
-            meaning: Soldiers who died for the king.
-      latin:
-        target: Was bedeutet die lateinische Inschrift?
-        english: What does the Latin inscription mean?
-        responses:
-          - target: Der Treue und Tapferkeit der Schweizer.
-            meaning: To the loyalty and bravery of the Swiss.
-          - target: Sie ehrt die Treue der Gardisten.
-            meaning: It honours the guards’ loyalty.
-      pig:
-        target: Hat die Nische die Form eines Schweins?
-        english: Is the niche shaped like a pig?
-        responses:
-          - target: Das behaupten viele.
-            meaning: Many people say so.
-          - target: Mit etwas Fantasie schon.
-            meaning: With a little imagination, yes.
-      size:
-        target: Wie groß ist der Löwe eigentlich?
-        english: How big is the lion, actually?
-        responses:
-          - target: Etwa zehn Meter lang.
-            meaning: About ten metres long.
-          - target: Größer, als er von hier wirkt.
-            meaning: Bigger than he looks from here.
       step-free-path:
         target: Kommt man mit dem Kinderwagen bis zum Löwen?
         english: Can you get to the lion with a pushchair?
@@ -94,22 +67,51 @@ venues:
             meaning: Yes, the path goes right to the pond.
           - target: Schon, aber lassen Sie erst die Gruppe durch.
             meaning: You can, but let the group through first.
+      memory:
+        isSmallTalk: true
+        target: An wen erinnert der sterbende Löwe?
+        english: Who does the dying lion commemorate?
+        responses:
+          - target: An Schweizer Gardisten in Paris.
+            meaning: Swiss Guards in Paris.
+          - target: An Soldaten, die für den König fielen.
+            meaning: Soldiers who died for the king.
+      latin:
+        isSmallTalk: true
+        target: Was bedeutet die lateinische Inschrift?
+        english: What does the Latin inscription mean?
+        responses:
+          - target: Der Treue und Tapferkeit der Schweizer.
+            meaning: To the loyalty and bravery of the Swiss.
+          - target: Sie ehrt die Treue der Gardisten.
+            meaning: It honours the guards’ loyalty.
+      pig:
+        isSmallTalk: true
+        target: Hat die Nische die Form eines Schweins?
+        english: Is the niche shaped like a pig?
+        responses:
+          - target: Das behaupten viele.
+            meaning: Many people say so.
+          - target: Mit etwas Fantasie schon.
+            meaning: With a little imagination, yes.
+      size:
+        isSmallTalk: true
+        target: Wie groß ist der Löwe eigentlich?
+        english: How big is the lion, actually?
+        responses:
+          - target: Etwa zehn Meter lang.
+            meaning: About ten metres long.
+          - target: Größer, als er von hier wirkt.
+            meaning: Bigger than he looks from here.
   gletschergarten:
     name: Gletschergarten
+    englishName: Glacier Garden
     scenario: museum
-    position: [47.0590, 8.3103]
+    position: [47.059, 8.3103]
     matchRadiusM: 50
     note: >-
       Ice Age potholes, a rock passage and a mirror maze share this site beside the lion. Bring a layer for the passage.
     phrases:
-      potholes:
-        target: Wie sind die Gletschertöpfe entstanden?
-        english: How were the glacial potholes formed?
-        responses:
-          - target: Durch Schmelzwasser und Sand.
-            meaning: By meltwater and sand.
-          - target: In der Eiszeit, unter dem Gletscher.
-            meaning: In the Ice Age, under the glacier.
       maze:
         target: Ist das Spiegellabyrinth im Billett inbegriffen?
         english: Is the mirror maze included in the ticket?
@@ -126,7 +128,17 @@ venues:
             meaning: Cool and a bit damp.
           - target: Ja, nehmen Sie die Jacke mit.
             meaning: Yes, take your jacket.
+      potholes:
+        isSmallTalk: true
+        target: Wie sind die Gletschertöpfe entstanden?
+        english: How were the glacial potholes formed?
+        responses:
+          - target: Durch Schmelzwasser und Sand.
+            meaning: By meltwater and sand.
+          - target: In der Eiszeit, unter dem Gletscher.
+            meaning: In the Ice Age, under the glacier.
       palms:
+        isSmallTalk: true
         target: Gab es in Luzern wirklich einmal Palmen?
         english: Were there really once palms in Lucerne?
         responses:
@@ -136,11 +148,13 @@ venues:
             meaning: Yes, we have a fossilised leaf.
   verkehrshaus:
     name: Verkehrshaus der Schweiz
+    englishName: Swiss Museum of Transport
     scenario: museum
     position: [47.0528, 8.3358]
     matchRadiusM: 170
     note: >-
-      The transport museum can fill a day, and you can arrive by boat. The planetarium, cinema and chocolate ride cost extra, so ask for the “Tagespass” or say “nur Museum”. Show any Swiss rail pass before paying, and reserve show times as you arrive.
+      The transport museum can fill a day, and you can arrive by boat. The planetarium, cinema and chocolate ride cost extra, so ask for the
+      “Tagespass” or say “nur Museum”. Show any Swiss rail pass before paying, and reserve show times as you arrive.
     phrases:
       pass:
         target: Ist das Planetarium im Tagespass inbegriffen?
@@ -176,44 +190,14 @@ venues:
             meaning: Yes, it lasts twenty minutes.
   rosengart:
     name: Sammlung Rosengart
+    englishName: Rosengart Collection
     scenario: museum
     position: [47.0495, 8.3072]
     matchRadiusM: 40
     note: >-
-      An art dealer’s personal collection fills this small, calm former bank. Leave your bag in a locker, and ask “Darf man fotografieren?” before taking out a camera. Go downstairs for the Klees, which are easy to miss after the Picassos.
+      An art dealer’s personal collection fills this small, calm former bank. Leave your bag in a locker, and ask “Darf man fotografieren?”
+      before taking out a camera. Go downstairs for the Klees, which are easy to miss after the Picassos.
     phrases:
-      klee:
-        target: Hängen Klees Bilder im alten Tresor?
-        english: Are the Klees in the old vault?
-        responses:
-          - target: Ja, im Untergeschoss.
-            meaning: Yes, in the basement.
-          - target: Ja, über hundert Werke.
-            meaning: Yes, over a hundred works.
-      angela:
-        target: Hat Picasso Frau Rosengart selbst gezeichnet?
-        english: Did Picasso draw Ms Rosengart herself?
-        responses:
-          - target: Ja, fünf Mal.
-            meaning: Yes, five times.
-          - target: Ja, sie waren befreundet.
-            meaning: Yes, they were friends.
-      photos:
-        target: Wo sind die Fotos aus Picassos Atelier?
-        english: Where are the photos of Picasso’s studio?
-        responses:
-          - target: Ich zeige Ihnen den Raum.
-            meaning: I’ll show you the room.
-          - target: Hinter den Gemälden, den Gang entlang.
-            meaning: Beyond the paintings, along the corridor.
-      late:
-        target: Zeigen Sie vor allem den späten Picasso?
-        english: Do you mainly show late Picasso?
-        responses:
-          - target: Ja, hier im Erdgeschoss.
-            meaning: Yes, here on the ground floor.
-          - target: Ja, oben hängen auch Chagall und Monet.
-            meaning: Yes; Chagall and Monet are upstairs too.
       photographs:
         target: Darf ich die Bilder von Klee ohne Blitz fotografieren?
         english: May I photograph the Klees without flash?
@@ -222,14 +206,50 @@ venues:
             meaning: Please don’t, but there are postcards.
           - target: Wofür brauchen Sie die Fotos?
             meaning: What do you need the photographs for?
+      klee:
+        target: Hängen Klees Bilder im alten Tresor?
+        english: Are the Klees in the old vault?
+        responses:
+          - target: Ja, im Untergeschoss.
+            meaning: Yes, in the basement.
+          - target: Ja, über hundert Werke.
+            meaning: Yes, over a hundred works.
+      photos:
+        target: Wo sind die Fotos aus Picassos Atelier?
+        english: Where are the photos of Picasso’s studio?
+        responses:
+          - target: Ich zeige Ihnen den Raum.
+            meaning: I’ll show you the room.
+          - target: Hinter den Gemälden, den Gang entlang.
+            meaning: Beyond the paintings, along the corridor.
+      angela:
+        isSmallTalk: true
+        target: Hat Picasso Frau Rosengart selbst gezeichnet?
+        english: Did Picasso draw Ms Rosengart herself?
+        responses:
+          - target: Ja, fünf Mal.
+            meaning: Yes, five times.
+          - target: Ja, sie waren befreundet.
+            meaning: Yes, they were friends.
+      late:
+        isSmallTalk: true
+        target: Zeigen Sie vor allem den späten Picasso?
+        english: Do you mainly show late Picasso?
+        responses:
+          - target: Ja, hier im Erdgeschoss.
+            meaning: Yes, here on the ground floor.
+          - target: Ja, oben hängen auch Chagall und Monet.
+            meaning: Yes; Chagall and Monet are upstairs too.
   museggmauer:
     name: Museggmauer
-    scenario: museum
+    englishName: Musegg Wall
     kind: City Wall
-    position: [47.0545, 8.3040]
+    scenario: outdoor_sight
+    position: [47.0545, 8.304]
     matchRadiusM: 300
     note: >-
-      Nine towers stand on the old wall, and several can be climbed from spring to autumn. Ask for the “Zytturm” to see the old clockwork. The stairs are very steep, so wait on a landing for people coming down, and leave the farm animals behind the wall unfed.
+      Nine towers stand on the old wall, and several can be climbed from spring to autumn. Ask for the “Zytturm” to see the old clockwork.
+      The stairs are very steep, so wait on a landing for people coming down, and leave the farm animals behind the wall unfed.
     phrases:
       towers:
         target: Welche der neun Türme sind offen?
@@ -239,14 +259,6 @@ venues:
             meaning: Four; start at the Schirmer tower.
           - target: Im Winter leider keiner.
             meaning: None in winter, I’m afraid.
-      clock:
-        target: Warum schlägt der Zytturm zu früh?
-        english: Why does the clock tower strike early?
-        responses:
-          - target: Die älteste Uhr der Stadt darf zuerst schlagen.
-            meaning: The town’s oldest clock gets to strike first.
-          - target: Das ist ein altes Vorrecht, er schlägt eine Minute vor allen anderen.
-            meaning: It’s an old privilege; it strikes a minute before all the others.
       walk:
         target: Kann man oben auf dem Wehrgang gehen?
         english: Can you walk along the top of the wall?
@@ -255,7 +267,17 @@ venues:
             meaning: Yes, part of the way.
           - target: Ja, aber ohne Kinderwagen.
             meaning: Yes, but not with a pram.
+      clock:
+        isSmallTalk: true
+        target: Warum schlägt der Zytturm zu früh?
+        english: Why does the clock tower strike early?
+        responses:
+          - target: Die älteste Uhr der Stadt darf zuerst schlagen.
+            meaning: The town’s oldest clock gets to strike first.
+          - target: Das ist ein altes Vorrecht, er schlägt eine Minute vor allen anderen.
+            meaning: It’s an old privilege; it strikes a minute before all the others.
       farm:
+        isSmallTalk: true
         target: Wem gehören die Rinder hinter der Mauer?
         english: Whose are the cattle behind the wall?
         responses:
@@ -265,8 +287,9 @@ venues:
             meaning: A farm, in the middle of town.
   pilatus:
     name: Pilatus Kulm
-    scenario: museum
+    englishName: Mount Pilatus
     kind: Viewpoint
+    scenario: boat_cable_car
     position: [46.9794, 8.2552]
     matchRadiusM: 350
     note: >-
@@ -306,12 +329,14 @@ venues:
             meaning: Yes, but it only runs when it’s dry.
   kkl:
     name: KKL Luzern
-    scenario: museum
+    englishName: Lucerne Culture and Congress Centre
     kind: Concert Hall
+    scenario: attraction
     position: [47.0504, 8.3121]
     matchRadiusM: 70
     note: >-
-      A vast roof shelters both concert hall and art museum; ask for the “Kah-Kah-Ell”. The museum has its own ticket and is reached by lift. For a concert, hand in your coat, be seated early and hold your applause between movements.
+      A vast roof shelters both concert hall and art museum; ask for the “Kah-Kah-Ell”. The museum has its own ticket and is reached by
+      lift. For a concert, hand in your coat, be seated early and hold your applause between movements.
     phrases:
       festival:
         target: Gibt es noch Karten für das Festival?
@@ -338,6 +363,7 @@ venues:
           - target: Dieser, in den vierten Stock.
             meaning: This one, to the fourth floor.
       water:
+        isSmallTalk: true
         target: Warum fließt Wasser durch das Gebäude?
         english: Why does water run through the building?
         responses:
@@ -351,7 +377,8 @@ venues:
     position: [47.0508, 8.2985]
     matchRadiusM: 40
     note: >-
-      One family has run this plain wood-panelled inn for generations, and regulars fill it, so book. Ask for the “Chügelipastete”, Lucerne’s puff pastry case of veal and mushrooms. Helpings are large, and “Kutteln” and “Kalbskopf” mean tripe and calf’s head.
+      One family has run this plain wood-panelled inn for generations, and regulars fill it, so book. Ask for the “Chügelipastete”,
+      Lucerne’s puff pastry case of veal and mushrooms. Helpings are large, and “Kutteln” and “Kalbskopf” mean tripe and calf’s head.
     phrases:
       pastetli:
         target: Die Luzerner Chügelipastete, bitte.
@@ -387,12 +414,13 @@ venues:
             meaning: Coffee with schnapps, so weak that you can read the paper through the glass.
   rathaus-brauerei:
     name: Rathaus Brauerei
-    scenario: bar
     kind: Brewery
+    scenario: bar
     position: [47.0521, 8.3062]
     matchRadiusM: 35
     note: >-
-      Beer is brewed under the town hall’s arches, facing the Chapel Bridge. Riverside tables go first, so ask for one “an der Reuss” and say whether you will be eating. Order “ein Rathausbier”, and do not worry that it is cloudy: it is unfiltered.
+      Beer is brewed under the town hall’s arches, facing the Chapel Bridge. Riverside tables go first, so ask for one “an der Reuss” and
+      say whether you will be eating. Order “ein Rathausbier”, and do not worry that it is cloudy: it is unfiltered.
     phrases:
       house:
         target: Eine Stange vom naturtrüben Rathausbier.
@@ -419,6 +447,7 @@ venues:
           - target: Nur unter den Bögen.
             meaning: Only under the arches.
       water:
+        isSmallTalk: true
         target: Brauen Sie mit Wasser vom Pilatus?
         english: Do you brew with water from Pilatus?
         responses:
@@ -428,8 +457,8 @@ venues:
             meaning: Yes, it flows from the fountains too.
   bachmann:
     name: Confiserie Bachmann
-    scenario: bakery
     kind: Confectioner
+    scenario: bakery
     position: [47.0533, 8.3085]
     matchRadiusM: 40
     note: >-
@@ -460,6 +489,7 @@ venues:
           - target: Ja, man isst ihn mit Rahm.
             meaning: Yes, it’s eaten with cream.
       wall:
+        isSmallTalk: true
         target: Fließt an der Wand echte Schoggi?
         english: Is that real chocolate flowing down the wall?
         responses:
@@ -470,11 +500,13 @@ venues:
   bahnhof:
     name: Bahnhof Luzern
     localName: Luzern
+    englishName: Lucerne Station
     scenario: train_station
     position: [47.0496, 8.3103]
     matchRadiusM: 170
     note: >-
-      Trains, buses and lake boats meet at this terminus. Ask in the “Reisezentrum” for a “Rundreise” to Pilatus or the Rigi, and show any rail pass first. Boats leave from numbered piers across the forecourt, so check yours before you walk over.
+      Trains, buses and lake boats meet at this terminus. Ask in the “Reisezentrum” for a “Rundreise” to Pilatus or the Rigi, and show any
+      rail pass first. Boats leave from numbered piers across the forecourt, so check yours before you walk over.
     phrases:
       rigi:
         target: Ein Billett auf die Rigi, mit Schiff und Bahn.

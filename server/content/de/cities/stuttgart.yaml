@@ -1,16 +1,25 @@
 name: Stuttgart
 countryCode: DE
-position: [48.7784, 9.1800]
+position: [48.7784, 9.18]
 radiusKm: 14
 venues:
   mercedes-museum:
     name: Mercedes-Benz Museum
     scenario: museum
-    position: [48.7882, 9.2340]
+    position: [48.7882, 9.234]
     matchRadiusM: 100
     note: >-
-      Leave large bags at the cloakroom and collect an audio guide before the lift takes you to the top. Two routes spiral down: “Mythos” tells the history and “Collection” groups vehicles by theme. You can swap on each level, but do not lean on the cars.
+      Leave large bags at the cloakroom and collect an audio guide before the lift takes you to the top. Two routes spiral down: “Mythos”
+      tells the history and “Collection” groups vehicles by theme. You can swap on each level, but do not lean on the cars.
     phrases:
+      start-of-route:
+        target: Wo ist der Aufzug zum Anfang des Rundgangs?
+        english: Where’s the lift to the start of the route?
+        responses:
+          - target: Gleich hinter der Kontrolle, er fährt ganz nach oben.
+            meaning: Just past the ticket check; it goes right to the top.
+          - target: Da vorne. Haben Sie schon Ihren Audioguide?
+            meaning: Just ahead. Have you got your audio guide yet?
       first:
         target: Steht das erste Auto ganz oben?
         english: Is the first car right at the top?
@@ -43,22 +52,23 @@ venues:
             meaning: Yes, on the banked curve.
           - target: Ja, beide Wege führen dorthin.
             meaning: Yes, both routes lead there.
-      start-of-route:
-        target: Wo ist der Aufzug zum Anfang des Rundgangs?
-        english: Where’s the lift to the start of the route?
-        responses:
-          - target: Gleich hinter der Kontrolle, er fährt ganz nach oben.
-            meaning: Just past the ticket check; it goes right to the top.
-          - target: Da vorne. Haben Sie schon Ihren Audioguide?
-            meaning: Just ahead. Have you got your audio guide yet?
   porsche-museum:
     name: Porsche Museum
     scenario: museum
     position: [48.8342, 9.1524]
     matchRadiusM: 90
     note: >-
-      The museum stands beside the Zuffenhausen factory; say the name with two syllables, “POR-shuh”. Its cars are kept drivable and come and go, so ask at the desk about any you came to see. A “Werksführung”, the factory tour, must be booked separately.
+      The museum stands beside the Zuffenhausen factory; say the name with two syllables, “POR-shuh”. Its cars are kept drivable and come
+      and go, so ask at the desk about any you came to see. A “Werksführung”, the factory tour, must be booked separately.
     phrases:
+      discount:
+        target: Gibt es mit der Eintrittskarte des Mercedes-Museums Rabatt?
+        english: Is there a discount with a Mercedes museum ticket?
+        responses:
+          - target: Zeigen Sie sie mal her.
+            meaning: Let me see it.
+          - target: Ja, wenn Sie sie dabeihaben.
+            meaning: Yes, if you have it with you.
       first:
         target: Wo steht der allererste Porsche?
         english: Where’s the very first Porsche?
@@ -83,55 +93,17 @@ venues:
             meaning: Yes, at the desk in the foyer.
           - target: Wie lange haben Sie den Führerschein schon?
             meaning: How long have you had your licence?
-      discount:
-        target: Gibt es mit der Eintrittskarte des Mercedes-Museums Rabatt?
-        english: Is there a discount with a Mercedes museum ticket?
-        responses:
-          - target: Zeigen Sie sie mal her.
-            meaning: Let me see it.
-          - target: Ja, wenn Sie sie dabeihaben.
-            meaning: Yes, if you have it with you.
   fernsehturm:
     name: Fernsehturm Stuttgart
-    scenario: museum
+    englishName: Stuttgart TV Tower
     kind: Tower
+    scenario: attraction
     position: [48.7558, 9.1901]
     matchRadiusM: 80
     note: >-
-      The first concrete television tower stands in woods above the city. Ask “Sieht man heute weit?” at the ticket desk before taking the lift. The platforms are open-air and windy, so hold on to hats and phones, and warm up in the café below.
+      The first concrete television tower stands in woods above the city. Ask “Sieht man heute weit?” at the ticket desk before taking the
+      lift. The platforms are open-air and windy, so hold on to hats and phones, and warm up in the café below.
     phrases:
-      first:
-        target: Ist das wirklich der erste Fernsehturm aus Beton?
-        english: Is this really the first concrete TV tower?
-        responses:
-          - target: Ja, das Vorbild für alle anderen.
-            meaning: Yes, the model for all the others.
-          - target: Ja, aus den Fünfzigerjahren.
-            meaning: Yes, from the nineteen-fifties.
-      alb:
-        target: Reicht die Sicht bis zur Schwäbischen Alb?
-        english: Can you see as far as the Swabian Jura?
-        responses:
-          - target: Heute sogar bis zum Schwarzwald.
-            meaning: Today even to the Black Forest.
-          - target: Nein, nur bis zum Flughafen.
-            meaning: No, only to the airport.
-      sway:
-        target: Merkt man oben, dass der Turm schwankt?
-        english: Can you feel the tower sway at the top?
-        responses:
-          - target: Nur bei Sturm.
-            meaning: Only in a gale.
-          - target: Ein paar Zentimeter, mehr nicht.
-            meaning: A few centimetres, no more.
-      rack:
-        target: Wie komme ich von hier zur Zacke?
-        english: How do I get to the rack railway from here?
-        responses:
-          - target: Durch den Wald nach Degerloch.
-            meaning: Through the woods to Degerloch.
-          - target: Zu Fuß etwa zwanzig Minuten.
-            meaning: About twenty minutes on foot.
       lift-to-platform:
         target: Fährt der Aufzug bis zur offenen Plattform?
         english: Does the lift go as far as the open platform?
@@ -140,13 +112,49 @@ venues:
             meaning: Yes; only the upper one is reached by stairs.
           - target: Heute nur bis zum Café, es ist zu windig.
             meaning: Only to the café today; it’s too windy.
+      alb:
+        target: Reicht die Sicht bis zur Schwäbischen Alb?
+        english: Can you see as far as the Swabian Jura?
+        responses:
+          - target: Heute sogar bis zum Schwarzwald.
+            meaning: Today even to the Black Forest.
+          - target: Nein, nur bis zum Flughafen.
+            meaning: No, only to the airport.
+      rack:
+        target: Wie komme ich von hier zur Zacke?
+        english: How do I get to the rack railway from here?
+        responses:
+          - target: Durch den Wald nach Degerloch.
+            meaning: Through the woods to Degerloch.
+          - target: Zu Fuß etwa zwanzig Minuten.
+            meaning: About twenty minutes on foot.
+      first:
+        isSmallTalk: true
+        target: Ist das wirklich der erste Fernsehturm aus Beton?
+        english: Is this really the first concrete TV tower?
+        responses:
+          - target: Ja, das Vorbild für alle anderen.
+            meaning: Yes, the model for all the others.
+          - target: Ja, aus den Fünfzigerjahren.
+            meaning: Yes, from the nineteen-fifties.
+      sway:
+        isSmallTalk: true
+        target: Merkt man oben, dass der Turm schwankt?
+        english: Can you feel the tower sway at the top?
+        responses:
+          - target: Nur bei Sturm.
+            meaning: Only in a gale.
+          - target: Ein paar Zentimeter, mehr nicht.
+            meaning: A few centimetres, no more.
   staatsgalerie:
     name: Staatsgalerie Stuttgart
+    englishName: Stuttgart State Gallery
     scenario: museum
-    position: [48.7802, 9.1870]
+    position: [48.7802, 9.187]
     matchRadiusM: 90
     note: >-
-      Enter James Stirling’s colourful building by the wavy green window, and leave bags at the cloakroom. Say “Sammlung” for the collection, as special exhibitions are ticketed differently. Ask a guard for “das Triadische Ballett” to find Schlemmer’s figures.
+      Enter James Stirling’s colourful building by the wavy green window, and leave bags at the cloakroom. Say “Sammlung” for the
+      collection, as special exhibitions are ticketed differently. Ask a guard for “das Triadische Ballett” to find Schlemmer’s figures.
     phrases:
       ballet:
         target: Wo stehen Schlemmers Ballettfiguren?
@@ -156,14 +164,6 @@ venues:
             meaning: Upstairs, with modern art.
           - target: Oben, aber einige sind gerade verliehen.
             meaning: Upstairs, but some are out on loan.
-      floor:
-        target: War der Boden schon immer so grün?
-        english: Has the floor always been this green?
-        responses:
-          - target: Ja, das wollte der Architekt so.
-            meaning: Yes, the architect wanted it that way.
-          - target: Ja, am Anfang gab es Ärger.
-            meaning: Yes, it caused a row at first.
       rotunda:
         target: Wie kommt man in den runden Hof?
         english: How do you get into the round courtyard?
@@ -172,7 +172,17 @@ venues:
             meaning: Through the door by the foyer.
           - target: Von außen führt eine Rampe hindurch.
             meaning: A ramp runs through it from outside.
+      floor:
+        isSmallTalk: true
+        target: War der Boden schon immer so grün?
+        english: Has the floor always been this green?
+        responses:
+          - target: Ja, das wollte der Architekt so.
+            meaning: Yes, the architect wanted it that way.
+          - target: Ja, am Anfang gab es Ärger.
+            meaning: Yes, it caused a row at first.
       beuys:
+        isSmallTalk: true
         target: Hat Beuys seinen Raum selbst eingerichtet?
         english: Did Beuys install his room himself?
         responses:
@@ -182,21 +192,15 @@ venues:
             meaning: Yes, for the opening.
   wilhelma:
     name: Wilhelma
-    scenario: museum
+    englishName: Wilhelma Zoo and Botanical Garden
     kind: Zoo
-    position: [48.8050, 9.2050]
+    scenario: attraction
+    position: [48.805, 9.205]
     matchRadiusM: 400
     note: >-
-      A king’s Moorish garden is now a zoo and botanical garden; ask for “die Wilhelma” rather than the zoo. It climbs a hillside, so allow most of a day and ask for the step-free route with a pushchair. Check the feeding times at the gate, and feed nothing yourself.
+      A king’s Moorish garden is now a zoo and botanical garden; ask for “die Wilhelma” rather than the zoo. It climbs a hillside, so allow
+      most of a day and ask for the step-free route with a pushchair. Check the feeding times at the gate, and feed nothing yourself.
     phrases:
-      magnolias:
-        target: Blühen die Magnolien im Maurischen Garten?
-        english: Are the magnolias out in the Moorish Garden?
-        responses:
-          - target: Ja, gerade jetzt.
-            meaning: Yes, right now.
-          - target: Noch nicht, meistens erst Ende März.
-            meaning: Not yet; usually not until late March.
       koalas:
         target: Muss man für die Koalas anstehen?
         english: Do you have to queue for the koalas?
@@ -205,6 +209,14 @@ venues:
             meaning: Often at weekends.
           - target: Heute nicht, sie schlafen aber.
             meaning: Not today, but they’re asleep.
+      magnolias:
+        target: Blühen die Magnolien im Maurischen Garten?
+        english: Are the magnolias out in the Moorish Garden?
+        responses:
+          - target: Ja, gerade jetzt.
+            meaning: Yes, right now.
+          - target: Noch nicht, meistens erst Ende März.
+            meaning: Not yet; usually not until late March.
       apes:
         target: Wie weit ist es hinauf zu den Gorillas?
         english: How far up are the gorillas?
@@ -223,12 +235,14 @@ venues:
             meaning: They’re only there in summer.
   altes-schloss:
     name: Altes Schloss
-    scenario: museum
+    englishName: Old Castle
     kind: Castle
-    position: [48.7770, 9.1794]
+    scenario: museum
+    position: [48.777, 9.1794]
     matchRadiusM: 60
     note: >-
-      The old castle houses Württemberg’s state museum, so look for the “Landesmuseum” desk off the arcaded courtyard. Families should ask whether the “Junges Schloss”, the children’s museum, has a slot free. The courtyard itself needs no ticket.
+      The old castle houses Württemberg’s state museum, so look for the “Landesmuseum” desk off the arcaded courtyard. Families should ask
+      whether the “Junges Schloss”, the children’s museum, has a slot free. The courtyard itself needs no ticket.
     phrases:
       crown:
         target: Wo ist die württembergische Königskrone?
@@ -246,14 +260,6 @@ venues:
             meaning: Yes, from the Hochdorf grave.
           - target: Ja, samt seiner Liege.
             meaning: Yes, along with his couch.
-      ramp:
-        target: Ist man die Treppe früher hinaufgeritten?
-        english: Did people once ride up the staircase?
-        responses:
-          - target: Ja, darum ist sie so flach.
-            meaning: Yes, that’s why it’s so shallow.
-          - target: Ja, bis vor den Saal.
-            meaning: Yes, right up to the hall.
       rams:
         target: Wann stoßen die Widder an der Uhr zusammen?
         english: When do the rams on the clock butt heads?
@@ -262,11 +268,21 @@ venues:
             meaning: On the hour, in the courtyard.
           - target: Gleich, schauen Sie nach oben.
             meaning: Any moment; look up.
+      ramp:
+        isSmallTalk: true
+        target: Ist man die Treppe früher hinaufgeritten?
+        english: Did people once ride up the staircase?
+        responses:
+          - target: Ja, darum ist sie so flach.
+            meaning: Yes, that’s why it’s so shallow.
+          - target: Ja, bis vor den Saal.
+            meaning: Yes, right up to the hall.
   stadtbibliothek:
     name: Stadtbibliothek am Mailänder Platz
-    scenario: museum
+    englishName: Stuttgart City Library
     kind: Library
-    position: [48.7902, 9.1830]
+    scenario: attraction
+    position: [48.7902, 9.183]
     matchRadiusM: 50
     note: >-
       The white stepped atrium draws photographers, but this is a working library. Keep quiet and leave readers out of your pictures.
@@ -287,14 +303,6 @@ venues:
             meaning: Only with permission.
           - target: Nein, bitte nur ohne Stativ fotografieren.
             meaning: No, please only take photos without one.
-      heart:
-        target: Wozu dient der leere Raum in der Mitte?
-        english: What’s the empty room in the middle for?
-        responses:
-          - target: Als Ort der Ruhe, wir nennen ihn das Herz.
-            meaning: It’s a place of calm; we call it the heart.
-          - target: Zu gar nichts, das ist ja die Idee.
-            meaning: Nothing at all; that’s the idea.
       roof:
         target: Ist die Dachterrasse der Bibliothek geöffnet?
         english: Is the library’s roof terrace open?
@@ -303,13 +311,24 @@ venues:
             meaning: Yes, up the last staircase.
           - target: Bei Nässe nicht.
             meaning: Not when it’s wet.
+      heart:
+        isSmallTalk: true
+        target: Wozu dient der leere Raum in der Mitte?
+        english: What’s the empty room in the middle for?
+        responses:
+          - target: Als Ort der Ruhe, wir nennen ihn das Herz.
+            meaning: It’s a place of calm; we call it the heart.
+          - target: Zu gar nichts, das ist ja die Idee.
+            meaning: Nothing at all; that’s the idea.
   markthalle:
     name: Markthalle Stuttgart
+    englishName: Stuttgart Market Hall
     scenario: market
     position: [48.7762, 9.1794]
     matchRadiusM: 45
     note: >-
-      This Art Nouveau hall is for shopping more than snacking, so let stallholders choose and weigh for you. Ask for “Maultaschen”, Swabian pasta parcels, by the piece. Take your photographs from the gallery rather than blocking an aisle, and say “Ade” as you go.
+      This Art Nouveau hall is for shopping more than snacking, so let stallholders choose and weigh for you. Ask for “Maultaschen”, Swabian
+      pasta parcels, by the piece. Take your photographs from the gallery rather than blocking an aisle, and say “Ade” as you go.
     phrases:
       maultaschen:
         target: Vier Maultaschen zum Mitnehmen, bitte.
@@ -327,14 +346,6 @@ venues:
             meaning: Yes, an old variety.
           - target: Nein, aber die im kleinen Beutel.
             meaning: No, but the ones in the small bag are.
-      tracks:
-        target: Warum liegen Schienen in der Halle?
-        english: Why are there rails in the hall?
-        responses:
-          - target: Die Ware sollte mit der Bahn kommen.
-            meaning: Goods were meant to arrive by tram.
-          - target: Die sind von früher.
-            meaning: They’re from the old days.
       seele:
         target: Eine Seele mit Kümmel, bitte.
         english: A Swabian caraway bread stick, please.
@@ -343,13 +354,23 @@ venues:
             meaning: Filled or plain?
           - target: Ich habe nur noch Brezeln.
             meaning: I’ve only pretzels left.
+      tracks:
+        isSmallTalk: true
+        target: Warum liegen Schienen in der Halle?
+        english: Why are there rails in the hall?
+        responses:
+          - target: Die Ware sollte mit der Bahn kommen.
+            meaning: Goods were meant to arrive by tram.
+          - target: Die sind von früher.
+            meaning: They’re from the old days.
   leuze:
     name: Das Leuze
     scenario: thermal_spa
     position: [48.7982, 9.2115]
     matchRadiusM: 110
     note: >-
-      These city baths beside the Neckar are fed by mineral springs. Shower first, wear swimwear in the pools and go without in the sauna. The cold pool is naturally fizzy, so heed the posted bathing times; with children, ask for the “Kinderland”.
+      These city baths beside the Neckar are fed by mineral springs. Shower first, wear swimwear in the pools and go without in the sauna.
+      The cold pool is naturally fizzy, so heed the posted bathing times; with children, ask for the “Kinderland”.
     phrases:
       fizzy:
         target: In welchem Becken prickelt das Wasser?
@@ -389,7 +410,8 @@ venues:
     position: [48.7845, 9.1862]
     matchRadiusM: 80
     note: >-
-      This beer garden in the park behind the main station is self-service, so claim a bench and send someone to the counters. Ask for “eine Halbe”, or a “Radler” for shandy. On match days it fills with VfB fans, so come early or expect noise.
+      This beer garden in the park behind the main station is self-service, so claim a bench and send someone to the counters. Ask for “eine
+      Halbe”, or a “Radler” for shandy. On match days it fills with VfB fans, so come early or expect noise.
     phrases:
       spaetzle:
         target: Eine Portion Kässpätzle mit Zwiebeln, bitte.
@@ -425,8 +447,9 @@ venues:
             meaning: Round the outside; allow a quarter of an hour.
   hauptbahnhof:
     name: Stuttgart Hauptbahnhof
+    englishName: Stuttgart Central Station
     scenario: train_station
-    position: [48.7850, 9.1825]
+    position: [48.785, 9.1825]
     matchRadiusM: 280
     note: >-
       Years of rebuilding have made the walks here long and changeable. Allow a quarter of an hour between main-line trains and the S-Bahn.
@@ -465,11 +488,13 @@ venues:
             meaning: It’s only shown shortly beforehand.
   airport:
     name: Flughafen Stuttgart
+    englishName: Stuttgart Airport
     scenario: airport
-    position: [48.6905, 9.1930]
+    position: [48.6905, 9.193]
     matchRadiusM: 1200
     note: >-
-      The terminals are joined in one row, with the S-Bahn below; buy your ticket before going down to the platform. Follow “Messe” to walk to the exhibition centre. For long-distance coaches, ask for the “Busterminal” and allow time for the walk.
+      The terminals are joined in one row, with the S-Bahn below; buy your ticket before going down to the platform. Follow “Messe” to walk
+      to the exhibition centre. For long-distance coaches, ask for the “Busterminal” and allow time for the walk.
     phrases:
       city:
         target: Nehme ich in die Stadt die S-Bahn oder die U sechs?

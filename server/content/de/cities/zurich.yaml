@@ -1,17 +1,18 @@
 name: Zurich
 localName: Zürich
 countryCode: CH
-position: [47.3744, 8.5410]
+position: [47.3744, 8.541]
 radiusKm: 13
 venues:
   grossmuenster:
     name: Grossmünster
-    scenario: museum
     kind: Church
-    position: [47.3701, 8.5440]
+    scenario: place_of_worship
+    position: [47.3701, 8.544]
     matchRadiusM: 55
     note: >-
-      Greet people with “Grüezi”; they will switch from dialect to standard German for you. Zwingli’s plain Reformation church is open to all, with a ticket for the tower.
+      Greet people with “Grüezi”; they will switch from dialect to standard German for you. Zwingli’s plain Reformation church is open to
+      all, with a ticket for the tower.
     phrases:
       tower:
         target: Ist die Treppe im Karlsturm sehr eng?
@@ -29,14 +30,6 @@ venues:
             meaning: Polke’s colourful ones, along the sides.
           - target: Gleich die hinter Ihnen.
             meaning: The ones right behind you.
-      zwingli:
-        target: Hat Zwingli von dieser Kanzel gepredigt?
-        english: Did Zwingli preach from this pulpit?
-        responses:
-          - target: In dieser Kirche ja, die Kanzel ist jünger.
-            meaning: In this church, yes; the pulpit is later.
-          - target: Nein, seine gibt es nicht mehr.
-            meaning: No, his no longer exists.
       charlemagne:
         target: Wo ist die Statue Karls des Großen?
         english: Where’s the statue of Charlemagne?
@@ -45,39 +38,25 @@ venues:
             meaning: The original is in the crypt.
           - target: Außen am Turm sitzt eine Kopie.
             meaning: There’s a copy outside on the tower.
+      zwingli:
+        isSmallTalk: true
+        target: Hat Zwingli von dieser Kanzel gepredigt?
+        english: Did Zwingli preach from this pulpit?
+        responses:
+          - target: In dieser Kirche ja, die Kanzel ist jünger.
+            meaning: In this church, yes; the pulpit is later.
+          - target: Nein, seine gibt es nicht mehr.
+            meaning: No, his no longer exists.
   fraumuenster:
     name: Fraumünster
-    scenario: museum
     kind: Church
+    scenario: place_of_worship
     position: [47.3697, 8.5412]
     matchRadiusM: 50
     note: >-
-      Visitors come for Chagall’s five tall windows in the choir. Pay at the entrance outside service times, and ask for the guide “auf Englisch”. Take a chair and look in silence rather than standing in front of others, and check before photographing.
+      Visitors come for Chagall’s five tall windows in the choir. Pay at the entrance outside service times, and ask for the guide “auf
+      Englisch”. Take a chair and look in silence rather than standing in front of others, and check before photographing.
     phrases:
-      light:
-        target: Wann leuchten die Chagall-Fenster am schönsten?
-        english: When do the Chagall windows glow best?
-        responses:
-          - target: Am Morgen, sie gehen nach Osten.
-            meaning: In the morning; they face east.
-          - target: Bei Sonne, aber es lohnt sich auch bei Bewölkung.
-            meaning: In sunshine, but it’s worth it when it’s cloudy too.
-      green:
-        target: Was zeigt das grüne Fenster in der Mitte?
-        english: What does the green middle window show?
-        responses:
-          - target: Das Leben Christi.
-            meaning: The life of Christ.
-          - target: Unten Maria, oben das Kreuz.
-            meaning: Mary below, the cross above.
-      giacometti:
-        target: Wo ist das Giacometti-Fenster?
-        english: Where’s the Giacometti window?
-        responses:
-          - target: Im nördlichen Querschiff.
-            meaning: In the north transept.
-          - target: Vor dem Chor links oben.
-            meaning: Up on the left before the choir.
       cloister:
         target: Kommt man in den Kreuzgang mit den Fresken?
         english: Can you get into the frescoed cloister?
@@ -86,13 +65,40 @@ venues:
             meaning: Yes, outside by the city hall.
           - target: Der ist im Moment zu.
             meaning: It’s shut at the moment.
+      light:
+        target: Wann leuchten die Chagall-Fenster am schönsten?
+        english: When do the Chagall windows glow best?
+        responses:
+          - target: Am Morgen, sie gehen nach Osten.
+            meaning: In the morning; they face east.
+          - target: Bei Sonne, aber es lohnt sich auch bei Bewölkung.
+            meaning: In sunshine, but it’s worth it when it’s cloudy too.
+      giacometti:
+        target: Wo ist das Giacometti-Fenster?
+        english: Where’s the Giacometti window?
+        responses:
+          - target: Im nördlichen Querschiff.
+            meaning: In the north transept.
+          - target: Vor dem Chor links oben.
+            meaning: Up on the left before the choir.
+      green:
+        isSmallTalk: true
+        target: Was zeigt das grüne Fenster in der Mitte?
+        english: What does the green middle window show?
+        responses:
+          - target: Das Leben Christi.
+            meaning: The life of Christ.
+          - target: Unten Maria, oben das Kreuz.
+            meaning: Mary below, the cross above.
   kunsthaus:
     name: Kunsthaus Zürich
+    englishName: Zurich Art Museum
     scenario: museum
     position: [47.3703, 8.5482]
     matchRadiusM: 100
     note: >-
-      Two buildings face each other across Heimplatz; staff call them the “Moser-Bau” and the “Chipperfield-Bau”. Leave coats and bags, then use the tunnel between them and keep your ticket handy. Give Giacometti’s thin figures a wide berth.
+      Two buildings face each other across Heimplatz; staff call them the “Moser-Bau” and the “Chipperfield-Bau”. Leave coats and bags, then
+      use the tunnel between them and keep your ticket handy. Give Giacometti’s thin figures a wide berth.
     phrases:
       giacometti:
         target: In welchem Bau stehen Giacomettis Figuren?
@@ -128,36 +134,14 @@ venues:
             meaning: In detail on our website.
   landesmuseum:
     name: Landesmuseum Zürich
+    englishName: Swiss National Museum
     scenario: museum
     position: [47.3791, 8.5405]
     matchRadiusM: 90
     note: >-
-      The national museum is the castle-like building behind the main station. Show a Swiss Travel Pass or Zürich Card before paying, and put luggage in a locker. If time is short, ask for “Geschichte Schweiz”, the Swiss history gallery.
+      The national museum is the castle-like building behind the main station. Show a Swiss Travel Pass or Zürich Card before paying, and
+      put luggage in a locker. If time is short, ask for “Geschichte Schweiz”, the Swiss history gallery.
     phrases:
-      history:
-        target: Wo beginnt die Ausstellung zur Schweizer Geschichte?
-        english: Where does the Swiss history exhibition start?
-        responses:
-          - target: Im Altbau, eine Treppe hoch.
-            meaning: In the old building, one flight up.
-          - target: Folgen Sie dieser Farbe auf dem Plan.
-            meaning: Follow this colour on the plan.
-      globe:
-        target: Ist der Sankt Galler Globus das Original?
-        english: Is the St Gallen globe the original?
-        responses:
-          - target: Ja, die Kopie steht in Sankt Gallen.
-            meaning: Yes, the copy is in St Gallen.
-          - target: Ja, darum gab es lange Streit.
-            meaning: Yes, there was a long dispute over it.
-      lake:
-        target: Haben Sie Funde aus den Pfahlbauten?
-        english: Do you have finds from the lake dwellings?
-        responses:
-          - target: Ja, in der Archäologie.
-            meaning: Yes, in archaeology.
-          - target: Ja, sogar ein uraltes Rad.
-            meaning: Yes, even an ancient wheel.
       pass:
         target: Komme ich mit meinem Bahnpass gratis ins Landesmuseum?
         english: Does my rail pass get me into the museum free?
@@ -166,22 +150,40 @@ venues:
             meaning: With the Swiss Travel Pass, yes.
           - target: Mit dem Halbtax leider nicht.
             meaning: Not with the half-fare card, sorry.
+      history:
+        target: Wo beginnt die Ausstellung zur Schweizer Geschichte?
+        english: Where does the Swiss history exhibition start?
+        responses:
+          - target: Im Altbau, eine Treppe hoch.
+            meaning: In the old building, one flight up.
+          - target: Folgen Sie dieser Farbe auf dem Plan.
+            meaning: Follow this colour on the plan.
+      lake:
+        target: Haben Sie Funde aus den Pfahlbauten?
+        english: Do you have finds from the lake dwellings?
+        responses:
+          - target: Ja, in der Archäologie.
+            meaning: Yes, in archaeology.
+          - target: Ja, sogar ein uraltes Rad.
+            meaning: Yes, even an ancient wheel.
+      globe:
+        isSmallTalk: true
+        target: Ist der Sankt Galler Globus das Original?
+        english: Is the St Gallen globe the original?
+        responses:
+          - target: Ja, die Kopie steht in Sankt Gallen.
+            meaning: Yes, the copy is in St Gallen.
+          - target: Ja, darum gab es lange Streit.
+            meaning: Yes, there was a long dispute over it.
   rietberg:
     name: Museum Rietberg
     scenario: museum
     position: [47.3589, 8.5303]
     matchRadiusM: 100
     note: >-
-      Art from Asia, Africa and the Americas is shown in villas in a park. Buy your ticket in the green glass pavilion, the “Smaragd”, and keep it for the other houses. Many figures are sacred images, so do not touch or mimic them, and book ahead for a “Teezeremonie”.
+      Art from Asia, Africa and the Americas is shown in villas in a park. Buy your ticket in the green glass pavilion, the “Smaragd”, and
+      keep it for the other houses. Many figures are sacred images, so do not touch or mimic them, and book ahead for a “Teezeremonie”.
     phrases:
-      shiva:
-        target: Wo steht der tanzende Shiva?
-        english: Where’s the dancing Shiva?
-        responses:
-          - target: Bei der indischen Kunst in der Villa.
-            meaning: With the Indian art in the villa.
-          - target: Durch den Gang, dann hinauf.
-            meaning: Along the passage, then up.
       tea:
         target: Kann man an einer Teezeremonie teilnehmen?
         english: Can you take part in a tea ceremony?
@@ -190,14 +192,14 @@ venues:
             meaning: Yes, on certain Sundays.
           - target: Die nächste ist schon voll.
             meaning: The next one is already full.
-      wagner:
-        target: Hat Wagner in dieser Villa gewohnt?
-        english: Did Wagner live in this villa?
+      shiva:
+        target: Wo steht der tanzende Shiva?
+        english: Where’s the dancing Shiva?
         responses:
-          - target: Nebenan, als Gast der Familie.
-            meaning: Next door, as the family’s guest.
-          - target: Nein, aber er war oft hier.
-            meaning: No, but he was often here.
+          - target: Bei der indischen Kunst in der Villa.
+            meaning: With the Indian art in the villa.
+          - target: Durch den Gang, dann hinauf.
+            meaning: Along the passage, then up.
       masks:
         target: Zeigen Sie auch Schweizer Masken?
         english: Do you show Swiss masks too?
@@ -206,13 +208,23 @@ venues:
             meaning: Yes, ask the attendant upstairs.
           - target: Einige, aus dem Lötschental.
             meaning: Some, from the Lötschental.
+      wagner:
+        isSmallTalk: true
+        target: Hat Wagner in dieser Villa gewohnt?
+        english: Did Wagner live in this villa?
+        responses:
+          - target: Nebenan, als Gast der Familie.
+            meaning: Next door, as the family’s guest.
+          - target: Nein, aber er war oft hier.
+            meaning: No, but he was often here.
   lindt:
     name: Lindt Home of Chocolate
     scenario: museum
-    position: [47.3180, 8.5510]
+    position: [47.318, 8.551]
     matchRadiusM: 120
     note: >-
-      Timed tickets for this Kilchberg museum sell out days ahead, so have yours ready and arrive for your slot. Without one, say “Nur zum Shop”, as the shop and café need none. At the tasting, take what is offered without filling your pockets.
+      Timed tickets for this Kilchberg museum sell out days ahead, so have yours ready and arrive for your slot. Without one, say “Nur zum
+      Shop”, as the shop and café need none. At the tasting, take what is offered without filling your pockets.
     phrases:
       fountain:
         target: Kann man den Riesenbrunnen ohne Billett sehen?
@@ -248,12 +260,13 @@ venues:
             meaning: Yes, but the bus runs far more often.
   uetliberg:
     name: Uetliberg
-    scenario: museum
     kind: Viewpoint
+    scenario: outdoor_sight
     position: [47.3496, 8.4913]
     matchRadiusM: 400
     note: >-
-      The S10 climbs from the main station to within a short walk of the summit. A central-zone ticket does not reach this far, so choose “Uetliberg” by name at the machine. On the paths, walkers greet one another with “Grüezi”.
+      The S10 climbs from the main station to within a short walk of the summit. A central-zone ticket does not reach this far, so choose
+      “Uetliberg” by name at the machine. On the paths, walkers greet one another with “Grüezi”.
     phrases:
       tower:
         target: Brauche ich Münzen für den Aussichtsturm?
@@ -280,6 +293,7 @@ venues:
           - target: Schon, aber unten fährt das Tram.
             meaning: Fairly, but there’s a tram at the bottom.
       peaks:
+        isSmallTalk: true
         target: Sind das dort die Berner Alpen?
         english: Are those the Bernese Alps?
         responses:
@@ -343,14 +357,6 @@ venues:
             meaning: With pleasure; a salad first?
           - target: Wir servieren es in zwei Portionen.
             meaning: We serve it in two helpings.
-      paintings:
-        target: Ist der Chagall über dem Tisch echt?
-        english: Is the Chagall above the table real?
-        responses:
-          - target: Ja, alle Bilder sind echt.
-            meaning: Yes, all the pictures are.
-          - target: Ja, er war hier oft zu Gast.
-            meaning: Yes, he was a frequent guest.
       trolley:
         target: Was gibt es heute vom Wagen?
         english: What’s on the trolley today?
@@ -359,7 +365,17 @@ venues:
             meaning: Boiled beef with vegetables.
           - target: Einen Kalbsbraten.
             meaning: Roast veal.
+      paintings:
+        isSmallTalk: true
+        target: Ist der Chagall über dem Tisch echt?
+        english: Is the Chagall above the table real?
+        responses:
+          - target: Ja, alle Bilder sind echt.
+            meaning: Yes, all the pictures are.
+          - target: Ja, er war hier oft zu Gast.
+            meaning: Yes, he was a frequent guest.
       joyce:
+        isSmallTalk: true
         target: Wo saß James Joyce immer?
         english: Where did James Joyce always sit?
         responses:
@@ -409,13 +425,22 @@ venues:
             meaning: Look for the symbol on the label.
   zeughauskeller:
     name: Zeughauskeller
-    scenario: restaurant
     kind: Beer Hall
+    scenario: restaurant
     position: [47.3704, 8.5399]
     matchRadiusM: 35
     note: >-
-      A medieval armoury near Paradeplatz serves sausages at long shared tables. It is loud and quick, and you will hear “En Guete” for enjoy your meal.
+      A medieval armoury near Paradeplatz serves sausages at long shared tables. It is loud and quick, and you will hear “En Guete” for
+      enjoy your meal.
     phrases:
+      stange:
+        target: Eine Stange und eine Kalbsbratwurst, bitte.
+        english: A small draught beer and a veal sausage, please.
+        responses:
+          - target: Mit Zwiebelsauce?
+            meaning: With onion gravy?
+          - target: Kartoffelsalat oder Rösti?
+            meaning: Potato salad or rösti?
       metre:
         target: Für wie viele Personen reicht die Meterwurst?
         english: How many does the metre-long sausage serve?
@@ -432,15 +457,8 @@ venues:
             meaning: Beef, for two.
           - target: Das Bürgermeisterschwert, mit viel Fleisch.
             meaning: The mayor’s sword, with lots of meat.
-      stange:
-        target: Eine Stange und eine Kalbsbratwurst, bitte.
-        english: A small draught beer and a veal sausage, please.
-        responses:
-          - target: Mit Zwiebelsauce?
-            meaning: With onion gravy?
-          - target: Kartoffelsalat oder Rösti?
-            meaning: Potato salad or rösti?
       crossbow:
+        isSmallTalk: true
         target: Hängt hier wirklich Wilhelm Tells Armbrust?
         english: Is William Tell’s crossbow really here?
         responses:
@@ -454,24 +472,9 @@ venues:
     position: [47.3678, 8.5453]
     matchRadiusM: 25
     note: >-
-      Exiles and Dadaists met in this Art Nouveau café at Bellevue, which turns into a bar at night. Tables are close, so ask before squeezing in, and wait to be served. Order a “Schale” for a milky coffee, or a “Cüpli” for a glass of champagne.
+      Exiles and Dadaists met in this Art Nouveau café at Bellevue, which turns into a bar at night. Tables are close, so ask before
+      squeezing in, and wait to be served. Order a “Schale” for a milky coffee, or a “Cüpli” for a glass of champagne.
     phrases:
-      cuepli:
-        target: Ein Cüpli, bitte.
-        english: A glass of champagne, please.
-        responses:
-          - target: Weiß oder rosé?
-            meaning: White or rosé?
-          - target: Gern, das hat hier Tradition.
-            meaning: Certainly; it’s a tradition here.
-      lenin:
-        target: War Lenin tatsächlich Gast im Odeon?
-        english: Was Lenin really a customer at the Odeon?
-        responses:
-          - target: Ja, und Einstein auch.
-            meaning: Yes, and Einstein too.
-          - target: Ja, er las hier Zeitung.
-            meaning: Yes, he read the papers here.
       creme:
         target: Einen Kaffee crème am Marmortisch, bitte.
         english: A coffee with cream at the marble table, please.
@@ -480,6 +483,14 @@ venues:
             meaning: Take a seat, I’ll bring it.
           - target: Dort ist zum Essen gedeckt.
             meaning: That one’s laid for dining.
+      cuepli:
+        target: Ein Cüpli, bitte.
+        english: A glass of champagne, please.
+        responses:
+          - target: Weiß oder rosé?
+            meaning: White or rosé?
+          - target: Gern, das hat hier Tradition.
+            meaning: Certainly; it’s a tradition here.
       dada:
         target: Wie weit ist es zum Dada-Haus?
         english: How far is it to the Dada house?
@@ -488,14 +499,24 @@ venues:
             meaning: Ten minutes, in Spiegelgasse.
           - target: Nicht weit, immer geradeaus durchs Oberdorf.
             meaning: Not far; straight on through the Oberdorf.
+      lenin:
+        isSmallTalk: true
+        target: War Lenin tatsächlich Gast im Odeon?
+        english: Was Lenin really a customer at the Odeon?
+        responses:
+          - target: Ja, und Einstein auch.
+            meaning: Yes, and Einstein too.
+          - target: Ja, er las hier Zeitung.
+            meaning: Yes, he read the papers here.
   sternen-grill:
     name: Sternen Grill
-    scenario: restaurant
     kind: Sausage Stand
+    scenario: restaurant
     position: [47.3673, 8.5461]
     matchRadiusM: 25
     note: >-
-      Join the takeaway queue and ask for “eine Bratwurst mit Bürli”. You get the sausage in paper and the crusty roll separately; bite each in turn rather than making a sandwich. The house mustard is fierce, so dip lightly at first.
+      Join the takeaway queue and ask for “eine Bratwurst mit Bürli”. You get the sausage in paper and the crusty roll separately; bite each
+      in turn rather than making a sandwich. The house mustard is fierce, so dip lightly at first.
     phrases:
       bratwurst:
         target: Eine Sankt Galler Bratwurst mit Bürli, bitte.
@@ -545,14 +566,6 @@ venues:
             meaning: By lift; dry off first, please.
           - target: Am Ende des Gewölbes geht es hinauf.
             meaning: The way up is at the end of the vaults.
-      vats:
-        target: Badet man in alten Bierfässern?
-        english: Do you bathe in old beer vats?
-        responses:
-          - target: Nein, die Becken sehen nur so aus.
-            meaning: No, the pools only look like them.
-          - target: Fast, aber nur in Wasser.
-            meaning: Almost, but only in water.
       ritual:
         target: Gehört das irisch-römische Ritual dazu?
         english: Is the Irish-Roman ritual included?
@@ -561,7 +574,17 @@ venues:
             meaning: No, you book that separately.
           - target: Ja, bei Ihrem Ticket ist es inbegriffen.
             meaning: Yes, it’s included in your ticket.
+      vats:
+        isSmallTalk: true
+        target: Badet man in alten Bierfässern?
+        english: Do you bathe in old beer vats?
+        responses:
+          - target: Nein, die Becken sehen nur so aus.
+            meaning: No, the pools only look like them.
+          - target: Fast, aber nur in Wasser.
+            meaning: Almost, but only in water.
       spring:
+        isSmallTalk: true
         target: Kommt das Wasser aus der Quelle der Brauerei?
         english: Does the water come from the brewery’s spring?
         responses:
@@ -571,20 +594,14 @@ venues:
             meaning: Yes, and we warm it further.
   hauptbahnhof:
     name: Zürich HB
+    englishName: Zurich Main Station
     scenario: train_station
     position: [47.3779, 8.5403]
     matchRadiusM: 250
     note: >-
-      Platforms lie on several levels, linked by an underground shopping centre. The Swiss say “Billett” for ticket and “Perron” for platform. Buy before boarding.
+      Platforms lie on several levels, linked by an underground shopping centre. The Swiss say “Billett” for ticket and “Perron” for
+      platform. Buy before boarding.
     phrases:
-      angel:
-        target: Ist der Treffpunkt beim bunten Engel?
-        english: Is the meeting point by the colourful angel?
-        responses:
-          - target: In derselben Halle, unter der großen Uhr.
-            meaning: In the same hall, under the big clock.
-          - target: Ja, ein paar Schritte weiter.
-            meaning: Yes, a few steps further.
       low-level:
         target: Wie komme ich zu Gleis einunddreißig?
         english: How do I get to platform thirty-one?
@@ -593,6 +610,14 @@ venues:
             meaning: Down two escalators.
           - target: Ganz unten, rechnen Sie mit fünf Minuten.
             meaning: Right at the bottom; allow five minutes.
+      angel:
+        target: Ist der Treffpunkt beim bunten Engel?
+        english: Is the meeting point by the colourful angel?
+        responses:
+          - target: In derselben Halle, unter der großen Uhr.
+            meaning: In the same hall, under the big clock.
+          - target: Ja, ein paar Schritte weiter.
+            meaning: Yes, a few steps further.
       falls:
         target: Ein Billett zum Rheinfall, retour, bitte.
         english: A return to the Rhine Falls, please.
@@ -611,20 +636,14 @@ venues:
             meaning: Yes, at the luggage desk.
   airport:
     name: Flughafen Zürich
+    englishName: Zurich Airport
     scenario: airport
     position: [47.4504, 8.5619]
     matchRadiusM: 1400
     note: >-
-      Trains leave from beneath the Airport Centre and reach the city in about ten minutes. Ask for a “Billett” to “Zürich HB” and buy it before boarding, as a city-zone ticket is not enough. Flying out from the E gates, allow time for the underground shuttle.
+      Trains leave from beneath the Airport Centre and reach the city in about ten minutes. Ask for a “Billett” to “Zürich HB” and buy it
+      before boarding, as a city-zone ticket is not enough. Flying out from the E gates, allow time for the underground shuttle.
     phrases:
-      shuttle:
-        target: Fährt die Bahn mit den Kuhglocken zum Dock E?
-        english: Does the shuttle with the cowbells go to the E gates?
-        responses:
-          - target: Ja, nach der Passkontrolle.
-            meaning: Yes, after passport control.
-          - target: Ja, in drei Minuten sind Sie dort.
-            meaning: Yes, you’re there in three minutes.
       zones:
         target: Wie viele Zonen sind es bis Zürich Hauptbahnhof?
         english: How many zones is it to Zurich main station?
@@ -633,6 +652,14 @@ venues:
             meaning: Three; the city counts as two.
           - target: Das rechnet der Automat aus, wählen Sie einfach das Ziel.
             meaning: The machine works that out; just select the destination.
+      shuttle:
+        target: Fährt die Bahn mit den Kuhglocken zum Dock E?
+        english: Does the shuttle with the cowbells go to the E gates?
+        responses:
+          - target: Ja, nach der Passkontrolle.
+            meaning: Yes, after passport control.
+          - target: Ja, in drei Minuten sind Sie dort.
+            meaning: Yes, you’re there in three minutes.
       lucerne:
         target: Gibt es einen direkten Zug nach Luzern?
         english: Is there a direct train to Lucerne?

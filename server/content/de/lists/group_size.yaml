@@ -4,34 +4,34 @@ default: '6'
 items:
   '2':
     target: zwei Personen
-    english: two
+    english: two people
   '3':
     target: drei Personen
-    english: three
+    english: three people
   '4':
     target: vier Personen
-    english: four
+    english: four people
   '5':
     target: fünf Personen
-    english: five
+    english: five people
   '6':
     target: sechs Personen
-    english: six
+    english: six people
   '7':
     target: sieben Personen
-    english: seven
+    english: seven people
   '8':
     target: acht Personen
-    english: eight
+    english: eight people
   '9':
     target: neun Personen
-    english: nine
+    english: nine people
   '10':
     target: zehn Personen
-    english: ten
+    english: ten people
   '11':
     target: elf Personen
-    english: eleven
+    english: eleven people
   '12':
     target: zwölf Personen
-    english: twelve
+    english: twelve people

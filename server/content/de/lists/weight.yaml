@@ -16,7 +16,7 @@ items:
     english: two hundred grams
   '250':
     label: 250 g
-    target: ein halbes Pfund
+    target: zweihundertfünfzig Gramm
     english: two hundred and fifty grams
   '300':
     label: 300 g
@@ -28,7 +28,7 @@ items:
     english: four hundred grams
   '500':
     label: 500 g
-    target: ein Pfund
+    target: ein halbes Kilo
     english: half a kilo
   '1000':
     label: 1 kg

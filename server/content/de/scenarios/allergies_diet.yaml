@@ -1,14 +1,201 @@
 note: >-
-  Tell staff before you order, show the sentence, and ask for the allergen list. Bacon, lard and meat stock hide in potato salad, cabbage and soups, and flour in dumplings and gravy. Cream is “Obers” in Austria and “Rahm” in Switzerland, and Austrian “Topfen” is curd cheese. If the answer is uncertain, choose something else, and always carry your own medication.
+  Tell staff before you order, show the sentence, and ask for the allergen list. Bacon, lard and meat stock hide in potato salad, cabbage
+  and soups, and flour in dumplings and gravy. Cream is “Obers” in Austria and “Rahm” in Switzerland, and Austrian “Topfen” is curd cheese.
+  If the answer is uncertain, choose something else, and always carry your own medication.
 sections:
+  General:
+    list:
+      intent: ask_allergen_list
+      target: Kann ich die Allergenliste sehen?
+      english: Can I see the allergen list?
+      responses:
+        - target: Ich hole den Ordner.
+          meaning: I’ll get the folder.
+        - countryCodes: [DE, AT]
+          target: Die Kürzel stehen hinter jedem Gericht.
+          meaning: The codes are after each dish.
+        - countryCodes: [CH]
+          target: Fragen Sie einfach mich, ich gebe Ihnen Auskunft.
+          meaning: Just ask me; I can tell you.
+    chef:
+      target: Bitte zeigen Sie das dem Koch.
+      english: Please show this to the chef.
+      responses:
+        - target: Darf ich das Handy kurz mitnehmen?
+          meaning: May I take the phone for a moment?
+          answers:
+            - target: Ja, gern.
+              english: Yes, of course.
+            - target: Machen Sie lieber ein Foto davon.
+              english: I’d rather you took a photo of it.
+        - target: Er kommt gleich selbst.
+          meaning: He’ll come out himself in a moment.
+    severity:
+      speakerRole: staff
+      target: Ist es eine Allergie oder eine Unverträglichkeit?
+      english: Is it an allergy or an intolerance?
+      responses:
+        - target: Eine Allergie, schon Spuren sind gefährlich.
+          meaning: An allergy; even traces are dangerous.
+        - target: Eine Unverträglichkeit.
+          meaning: An intolerance.
+    ask-dish-ingredients:
+      intent: ask_dish_ingredients
+      target: Was ist in diesem Gericht alles drin?
+      english: What’s in this dish?
+      responses:
+        - target: Ich schreibe Ihnen die Zutaten auf.
+          meaning: I’ll write the ingredients down for you.
+        - target: Da muss ich in der Küche nachfragen.
+          meaning: I’ll have to ask the kitchen.
+    state-food-allergy:
+      intent: state_food_allergy
+      target: Ich habe eine schwere Allergie gegen {food}. Ist davon etwas drin, auch nur in Spuren?
+      english: I have a severe allergy to {food}. Does this contain any, even traces?
+      slots: {food: food}
+      responses:
+        - target: Davon ist nichts drin, auch keine Spuren.
+          meaning: It contains none, not even traces.
+        - target: Das ist drin oder könnte drin sein.
+          meaning: It contains some, or may do.
+        - target: Das weiß ich nicht, ich frage den Koch.
+          meaning: I don’t know; I’ll ask the chef.
+    state-child-food-allergy:
+      intent: state_child_food_allergy
+      target: Mein Kind hat eine schwere Allergie gegen {food}. Ist davon etwas drin, auch nur in Spuren?
+      english: My child has a severe allergy to {food}. Does this contain any, even traces?
+      slots: {food: food=egg}
+      responses:
+        - target: Davon ist nichts drin, auch keine Spuren.
+          meaning: It contains none, not even traces.
+        - target: Spuren können wir nicht ausschließen.
+          meaning: We can’t rule out traces.
+        - target: Das weiß ich nicht, ich frage den Koch.
+          meaning: I don’t know; I’ll ask the chef.
+    state-food-intolerance:
+      intent: state_food_intolerance
+      target: Ich habe eine Unverträglichkeit gegen {food}.
+      english: I have an intolerance to {food}.
+      slots: {food: food=onion}
+      responses:
+        - target: Ich gebe es an die Küche weiter.
+          meaning: I’ll pass that on to the kitchen.
+        - target: Geht eine kleine Menge?
+          meaning: Is a small amount all right?
+          answers:
+            - target: Ja, ein wenig geht.
+              english: Yes, a little is all right.
+            - target: Nein, bitte gar nichts davon.
+              english: No, none at all, please.
+    state-food-avoided:
+      intent: state_food_avoided
+      target: '{food} esse ich nicht.'
+      english: I don’t eat {food}.
+      slots: {food: food=pork}
+      responses:
+        - target: Dann zeige ich Ihnen, was infrage kommt.
+          meaning: Then I’ll show you what the options are.
+        - target: Dann nehmen Sie lieber etwas anderes.
+          meaning: Then you’d better have something else.
+    ask-contains-food:
+      intent: ask_contains_food
+      target: Enthält das {food}?
+      english: Does this contain {food}?
+      slots: {food: food=milk}
+      responses:
+        - target: Ja, das ist drin.
+          meaning: Yes, it does.
+        - target: Im Rezept nicht, aber Spuren sind möglich.
+          meaning: Not in the recipe, but there may be traces.
+        - target: Da muss ich nachfragen.
+          meaning: I’ll have to ask.
+    ask-clean-utensils:
+      intent: ask_clean_utensils
+      target: Können Sie saubere Pfannen, Bretter und Küchengeräte verwenden?
+      english: Can you use clean pans, boards and utensils?
+      responses:
+        - target: Ja, ich sage es der Küche.
+          meaning: Yes, I’ll tell the kitchen.
+        - target: Das können wir leider nicht garantieren.
+          meaning: I’m afraid we can’t guarantee that.
+    ask-check-with-chef:
+      intent: ask_check_with_chef
+      target: Könnten Sie bitte beim Koch nachfragen?
+      english: Could you check with the chef, please?
+      responses:
+        - target: Natürlich, ich bin gleich wieder da.
+          meaning: Of course; I’ll be right back.
+        - target: Der Koch ist leider schon weg.
+          meaning: The chef has already left, I’m afraid.
+  What can I eat:
+    ask-vegetarian-options:
+      intent: ask_vegetarian_options
+      target: Haben Sie vegetarische Gerichte?
+      english: Do you have vegetarian dishes?
+      responses:
+        - target: Ja, die sind auf der Karte markiert.
+          meaning: Yes, they’re marked on the menu.
+        - target: Leider nur Beilagen.
+          meaning: Only side dishes, I’m afraid.
+    ask-vegan-options:
+      intent: ask_vegan_options
+      target: Haben Sie vegane Gerichte?
+      english: Do you have vegan dishes?
+      responses:
+        - target: Ja, ich zeige sie Ihnen.
+          meaning: Yes, I’ll show you them.
+        - target: Nein, wir kochen fast alles mit Butter.
+          meaning: No, we cook nearly everything with butter.
+    ask-gluten-free-options:
+      intent: ask_gluten_free_options
+      target: Haben Sie glutenfreie Gerichte?
+      english: Do you have gluten-free dishes?
+      responses:
+        - target: Ja, aber Spuren können wir nicht ausschließen.
+          meaning: Yes, but we can’t rule out traces.
+        - target: Haben Sie Zöliakie?
+          meaning: Do you have coeliac disease?
+          answers:
+            - target: Ja, schon Spuren machen mich krank.
+              english: Yes, even traces make me ill.
+            - target: Nein, ich verzichte nur auf Gluten.
+              english: No, I just avoid gluten.
+    ask-lactose-free-options:
+      intent: ask_lactose_free_options
+      target: Haben Sie etwas Laktosefreies?
+      english: Do you have anything lactose-free?
+      responses:
+        - target: Ja, ich hole die Liste.
+          meaning: Yes, I’ll get the list.
+        - target: Nur laktosefreie Milch zum Kaffee.
+          meaning: Only lactose-free milk for coffee.
+    ask-halal-options:
+      intent: ask_halal_options
+      target: Haben Sie Gerichte, die halal sind?
+      english: Do you have halal dishes?
+      responses:
+        - target: Ja, ich zeige Ihnen das Zertifikat.
+          meaning: Yes, I’ll show you the certificate.
+        - target: Nein, unser Fleisch ist nicht halal.
+          meaning: No, our meat isn’t halal.
+    ask-kosher-options:
+      intent: ask_kosher_options
+      target: Haben Sie koscheres Essen?
+      english: Do you have kosher food?
+      responses:
+        - target: Nur auf Vorbestellung.
+          meaning: Only if ordered in advance.
+        - target: Nein, wir haben keine koschere Küche.
+          meaning: No, we don’t have a kosher kitchen.
   Coeliac disease:
     coeliac:
       dietaryRestriction: coeliac
-      target: Ich habe Zöliakie und darf kein Gluten essen, also keinen Weizen, Dinkel, Roggen und keine Gerste. Ist das glutenfrei?
-      english: I have coeliac disease and cannot eat gluten, so no wheat, spelt, rye or barley. Is this gluten-free?
+      target: Ich habe Zöliakie und darf kein Gluten essen, also keinen Weizen, Dinkel, Roggen oder Hafer und keine Gerste. Ist das glutenfrei,
+        auch ohne Spuren?
+      english: I have coeliac disease and cannot eat gluten, so no wheat, spelt, rye, oats or barley. Is this gluten-free, without even traces?
       responses:
-        - target: Das Gericht ist glutenfrei.
-          meaning: The dish is gluten-free.
+        - target: Das Gericht ist glutenfrei, auch ohne Spuren.
+          meaning: The dish is gluten-free, without even traces.
           suitability: unknown
         - target: Da ist Gluten drin, das geht nicht.
           meaning: It contains gluten; you can’t have it.
@@ -61,8 +248,8 @@ sections:
   Peanuts and tree nuts:
     peanuts:
       dietaryRestriction: peanuts
-      target: Ich habe eine schwere Erdnussallergie. Sind in diesem Gericht Erdnüsse?
-      english: I have a severe peanut allergy. Are there peanuts in this dish?
+      target: Ich habe eine schwere Erdnussallergie. Sind in diesem Gericht Erdnüsse, auch nur in Spuren?
+      english: I have a severe peanut allergy. Are there peanuts in this dish, even traces?
       responses:
         - target: Es ist ohne Erdnüsse, auch ohne Spuren.
           meaning: It has no peanuts, not even traces.
@@ -89,8 +276,8 @@ sections:
           suitability: unknown
     tree-nuts:
       dietaryRestriction: tree_nuts
-      target: Ich bin allergisch gegen alle Nüsse, auch Mandeln und Pistazien. Ist davon etwas drin?
-      english: I’m allergic to all tree nuts, including almonds and pistachios. Are any in this?
+      target: Ich bin allergisch gegen alle Nüsse, auch Mandeln und Pistazien. Ist davon etwas drin, auch nur in Spuren?
+      english: I’m allergic to all tree nuts, including almonds and pistachios. Are any in this, even traces?
       responses:
         - target: Es ist ganz ohne Nüsse, auch ohne Spuren.
           meaning: It has no nuts at all, not even traces.
@@ -118,11 +305,11 @@ sections:
   Milk and egg:
     milk:
       dietaryRestriction: milk
-      target: Ich bin allergisch gegen Milch, auch gegen Butter, Sahne und Käse. Ist das ohne Milchprodukte?
-      english: I’m allergic to milk, including butter, cream and cheese. Is this dairy-free?
+      target: Ich bin allergisch gegen Milch, auch gegen Butter, Sahne und Käse. Ist davon etwas drin, auch nur in Spuren?
+      english: I’m allergic to milk, including butter, cream and cheese. Is any of it in this, even traces?
       responses:
-        - target: Es ist ganz ohne Milchprodukte.
-          meaning: It’s completely dairy-free.
+        - target: Es ist ganz ohne Milchprodukte, auch ohne Spuren.
+          meaning: It has no dairy at all, not even traces.
           suitability: unknown
         - target: In der Soße ist Sahne.
           meaning: There’s cream in the sauce.
@@ -146,11 +333,11 @@ sections:
           suitability: unknown
     egg:
       dietaryRestriction: egg
-      target: Ich habe eine Allergie gegen Eier. Ist in diesem Gericht Ei?
-      english: I have an egg allergy. Is there egg in this dish?
+      target: Ich habe eine Allergie gegen Eier. Ist in diesem Gericht Ei, auch nur in Spuren?
+      english: I have an egg allergy. Is there egg in this dish, even traces?
       responses:
-        - target: Das ist ganz ohne Ei.
-          meaning: It has no egg at all.
+        - target: Das ist ganz ohne Ei, auch ohne Spuren.
+          meaning: It has no egg at all, not even traces.
           suitability: unknown
         - target: In der Panade ist Ei.
           meaning: There’s egg in the breadcrumb coating.
@@ -175,11 +362,11 @@ sections:
   Fish and shellfish:
     fish:
       dietaryRestriction: fish
-      target: Ich habe eine Fischallergie. Ist Fisch oder Fischfond darin?
-      english: I have a fish allergy. Is there fish or fish stock in it?
+      target: Ich habe eine Fischallergie. Ist Fisch oder Fischfond darin, auch nur in Spuren?
+      english: I have a fish allergy. Is there fish or fish stock in it, even traces?
       responses:
-        - target: Da ist keinerlei Fisch drin.
-          meaning: There’s no fish of any kind in it.
+        - target: Da ist keinerlei Fisch drin, auch keine Spuren.
+          meaning: There’s no fish of any kind in it, not even traces.
           suitability: unknown
         - target: Das wird mit Fischfond gekocht.
           meaning: It’s cooked with fish stock.
@@ -203,11 +390,12 @@ sections:
           suitability: unknown
     shellfish:
       dietaryRestriction: shellfish
-      target: Ich bin allergisch gegen Krebstiere und Weichtiere, etwa Garnelen und Muscheln. Sind welche darin?
-      english: I’m allergic to crustaceans and molluscs, such as prawns and mussels. Are there any in this?
+      target: Ich bin allergisch gegen Krebstiere und Weichtiere, etwa Garnelen, Muscheln, Tintenfisch und Oktopus. Sind welche darin, auch nur in
+        Spuren?
+      english: I’m allergic to crustaceans and molluscs, such as prawns, mussels, squid and octopus. Are there any in this, even traces?
       responses:
-        - target: Es ist ganz ohne Meeresfrüchte.
-          meaning: It has no shellfish at all.
+        - target: Es ist ganz ohne Krebstiere und Weichtiere, auch ohne Spuren.
+          meaning: It has no crustaceans or molluscs at all, not even traces.
           suitability: unknown
         - target: Da sind Krabben drin.
           meaning: It contains shrimps.
@@ -232,11 +420,11 @@ sections:
   Sesame and soya:
     sesame:
       dietaryRestriction: sesame
-      target: Ich bin allergisch gegen Sesam, auch gegen Sesamöl. Ist das ohne Sesam?
-      english: I’m allergic to sesame, including sesame oil. Is this free of sesame?
+      target: Ich bin allergisch gegen Sesam, auch gegen Sesamöl. Ist davon etwas drin, auch nur in Spuren?
+      english: I’m allergic to sesame, including sesame oil. Is there any in this, even traces?
       responses:
-        - target: Da ist überhaupt kein Sesam drin.
-          meaning: There’s no sesame in it at all.
+        - target: Da ist überhaupt kein Sesam drin, auch keine Spuren.
+          meaning: There’s no sesame in it at all, not even traces.
           suitability: unknown
         - target: In der Soße ist Sesam.
           meaning: There’s sesame in the sauce.
@@ -260,11 +448,11 @@ sections:
           suitability: unknown
     soy:
       dietaryRestriction: soy
-      target: Ich habe eine Sojaallergie. Enthält das Gericht Soja, Tofu oder Sojasoße?
-      english: I have a soya allergy. Does the dish contain soya, tofu or soy sauce?
+      target: Ich habe eine Sojaallergie. Enthält das Gericht Soja, Tofu oder Sojasoße, auch nur in Spuren?
+      english: I have a soya allergy. Does the dish contain soya, tofu or soy sauce, even traces?
       responses:
-        - target: Das ist frei von Soja.
-          meaning: It’s free of soya.
+        - target: Es enthält kein Soja, auch keine Spuren.
+          meaning: It contains no soya, not even traces.
           suitability: unknown
         - target: In der Marinade ist Sojasoße.
           meaning: There’s soy sauce in the marinade.
@@ -414,29 +602,3 @@ sections:
         - target: Ich muss nach dem Siegel schauen.
           meaning: I’ll have to look for the mark.
           suitability: unknown
-  General:
-    list:
-      target: Kann ich die Allergenliste sehen?
-      english: Can I see the allergen list?
-      responses:
-        - target: Ich hole den Ordner.
-          meaning: I’ll get the folder.
-        - target: Die Buchstaben stehen hinter jedem Gericht.
-          meaning: The letters are after each dish.
-    chef:
-      target: Bitte zeigen Sie das dem Koch.
-      english: Please show this to the chef.
-      responses:
-        - target: Darf ich das Handy kurz mitnehmen?
-          meaning: May I take the phone for a moment?
-        - target: Er kommt gleich selbst.
-          meaning: He’ll come out himself in a moment.
-    severity:
-      speakerRole: staff
-      target: Ist es eine Allergie oder eine Unverträglichkeit?
-      english: Is it an allergy or an intolerance?
-      responses:
-        - target: Eine Allergie, schon Spuren sind gefährlich.
-          meaning: An allergy; even traces are dangerous.
-        - target: Eine Unverträglichkeit.
-          meaning: An intolerance.

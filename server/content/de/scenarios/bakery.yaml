@@ -1,5 +1,6 @@
 note: >-
-  Greet the shop, keep track of who was there before you, and point rather than touch. A roll is a Brötchen in most of Germany, a Semmel in Bavaria and Austria, a Schrippe in Berlin and a Brötli in Switzerland. Put coins in the dish on the counter.
+  Greet the shop, keep track of who was there before you, and point rather than touch. A roll is a Brötchen in most of Germany, a Semmel in
+  Bavaria and Austria, a Schrippe in Berlin and a Brötli in Switzerland. Put coins in the dish on the counter.
 sections:
   At the counter:
     next:
@@ -36,23 +37,36 @@ sections:
           meaning: That’s a nut wedge.
         - target: Das runde oder das lange?
           meaning: The round one or the long one?
+          answers:
+            - target: Das runde.
+              english: The round one.
+            - target: Das lange.
+              english: The long one.
+    ask-last-in-queue:
+      intent: ask_last_in_queue
+      target: Wer ist der Letzte in der Schlange?
+      english: Who’s last in the queue?
+      responses:
+        - target: Ich, Sie kommen nach mir.
+          meaning: I am; you’re after me.
+        - target: Sie sind schon dran.
+          meaning: It’s your turn already.
   Bread and rolls:
     rolls:
-      target: Vier normale Brötchen, bitte.
-      english: Four plain rolls, please.
+      intent: order_bread_rolls
+      target: '{rolls}, bitte.'
+      english: '{rolls}, please.'
+      slots: {rolls: roll_count}
       responses:
-        - target: Fünf sind heute im Angebot.
-          meaning: Five are on offer today.
-        - target: Ich habe nur noch drei.
-          meaning: I’ve only three left.
-    seeded:
-      target: Welche Brötchen sind mit Körnern?
-      english: Which rolls have seeds?
-      responses:
-        - target: Die in der oberen Reihe.
-          meaning: The ones in the top row.
-        - target: Nur noch die mit Kürbiskernen.
-          meaning: Only the pumpkin seed ones are left.
+        - target: Gern, darf es sonst noch etwas sein?
+          meaning: Certainly; anything else?
+          answers:
+            - target: Danke, das ist alles.
+              english: That’s all, thanks.
+            - target: Noch eine Brezel, bitte.
+              english: A pretzel too, please.
+        - target: Die normalen sind leider aus.
+          meaning: We’re out of plain ones, I’m afraid.
     pretzel:
       target: Eine Brezel mit Butter, bitte.
       english: A buttered pretzel, please.
@@ -61,6 +75,11 @@ sections:
           meaning: I’ll make you a fresh one.
         - target: Auch mit Schnittlauch?
           meaning: With chives too?
+          answers:
+            - target: Ja, bitte.
+              english: Yes, please.
+            - target: Nein, danke.
+              english: No, thank you.
     half:
       target: Verkaufen Sie auch ein halbes Brot?
       english: Do you sell half loaves?
@@ -78,6 +97,91 @@ sections:
           meaning: Thinly sliced, please.
         - target: Am Stück, bitte.
           meaning: Whole, please.
+    wholemeal:
+      target: Ich suche ein Vollkornbrot.
+      english: I’m looking for a wholemeal loaf.
+      responses:
+        - target: Fein oder grob?
+          meaning: Fine or coarse?
+          answers:
+            - target: Fein, bitte.
+              english: Fine, please.
+            - target: Grob, bitte.
+              english: Coarse, please.
+        - target: Nehmen Sie das mit Dinkel.
+          meaning: Take the spelt one.
+    soft:
+      target: Haben Sie etwas Weiches für ein Kleinkind?
+      english: Do you have something soft for a toddler?
+      responses:
+        - target: Ein Milchbrötchen vielleicht?
+          meaning: A milk roll, perhaps?
+          answers:
+            - target: Ja, bitte.
+              english: Yes, please.
+            - target: Nein, danke.
+              english: No, thank you.
+        - target: Eine Scheibe Hefezopf.
+          meaning: A slice of sweet plaited loaf.
+    darker:
+      target: Lieber das dunklere dahinter.
+      english: I’d prefer the darker one behind it.
+      responses:
+        - target: Dieses hier?
+          meaning: This one?
+          answers:
+            - target: Ja, genau.
+              english: Yes, exactly.
+            - target: Nein, das daneben.
+              english: No, the one next to it.
+        - target: Das ist leider vorbestellt.
+          meaning: That’s been ordered, I’m afraid.
+    order-loaf:
+      intent: order_loaf
+      target: Ein Brot, bitte.
+      english: A loaf of bread, please.
+      responses:
+        - target: Ein helles oder ein dunkles?
+          meaning: A light or a dark one?
+          answers:
+            - target: Ein helles, bitte.
+              english: A light one, please.
+            - target: Ein dunkles, bitte.
+              english: A dark one, please.
+        - target: Es ist nur noch Roggenbrot da.
+          meaning: There’s only rye left.
+    order-croissant:
+      intent: order_croissant
+      target: Ein Croissant, bitte.
+      english: A croissant, please.
+      responses:
+        - target: Mit Schokolade oder ohne?
+          meaning: With chocolate or without?
+          answers:
+            - target: Mit, bitte.
+              english: With, please.
+            - target: Ohne, bitte.
+              english: Without, please.
+        - target: Die sind leider schon weg.
+          meaning: They’ve all gone, I’m afraid.
+    ask-slice-bread:
+      intent: ask_slice_bread
+      target: Können Sie es bitte schneiden?
+      english: Could you slice it, please?
+      responses:
+        - target: Gern, einen Moment.
+          meaning: Certainly, one moment.
+        - target: Dafür ist es noch zu warm.
+          meaning: It’s still too warm for that.
+  About the bread:
+    seeded:
+      target: Welche Brötchen sind mit Körnern?
+      english: Which rolls have seeds?
+      responses:
+        - target: Die in der oberen Reihe.
+          meaning: The ones in the top row.
+        - target: Nur noch die mit Kürbiskernen.
+          meaning: Only the pumpkin seed ones are left.
     rye:
       target: Ist das reines Roggenbrot?
       english: Is that pure rye bread?
@@ -86,14 +190,6 @@ sections:
           meaning: Yes, sourdough.
         - target: Nein, da ist auch Weizen drin.
           meaning: No, it has wheat in it too.
-    wholemeal:
-      target: Ich suche ein Vollkornbrot.
-      english: I’m looking for a wholemeal loaf.
-      responses:
-        - target: Fein oder grob?
-          meaning: Fine or coarse?
-        - target: Nehmen Sie das mit Dinkel.
-          meaning: Take the spelt one.
     caraway:
       target: Ist in dem Brot Kümmel?
       english: Is there caraway in that bread?
@@ -118,22 +214,6 @@ sections:
           meaning: The pretzels are still warm.
         - target: In zehn Minuten gibt es Brötchen.
           meaning: There’ll be rolls in ten minutes.
-    soft:
-      target: Haben Sie etwas Weiches für ein Kleinkind?
-      english: Do you have something soft for a toddler?
-      responses:
-        - target: Ein Milchbrötchen vielleicht?
-          meaning: A milk roll, perhaps?
-        - target: Eine Scheibe Hefezopf.
-          meaning: A slice of sweet plaited loaf.
-    darker:
-      target: Lieber das dunklere dahinter.
-      english: I’d prefer the darker one behind it.
-      responses:
-        - target: Dieses hier?
-          meaning: This one?
-        - target: Das ist leider vorbestellt.
-          meaning: That’s been ordered, I’m afraid.
     yesterday:
       target: Haben Sie Brot vom Vortag?
       english: Do you have yesterday’s bread?
@@ -144,6 +224,7 @@ sections:
           meaning: No, we donate it.
   Sweet things:
     filling:
+      intent: ask_filling
       target: Womit ist das gefüllt?
       english: What’s that filled with?
       responses:
@@ -157,6 +238,11 @@ sections:
       responses:
         - target: Mit Zucker oder Guss?
           meaning: Sugared or iced?
+          answers:
+            - target: Mit Zucker, bitte.
+              english: Sugared, please.
+            - target: Mit Guss, bitte.
+              english: Iced, please.
         - target: Bei uns heißen die Krapfen.
           meaning: We call them Krapfen here.
     crumble:
@@ -165,8 +251,18 @@ sections:
       responses:
         - target: Vom Rand oder aus der Mitte?
           meaning: From the edge or the middle?
+          answers:
+            - target: Vom Rand, bitte.
+              english: From the edge, please.
+            - target: Aus der Mitte, bitte.
+              english: From the middle, please.
         - target: Mit Apfel oder ohne?
           meaning: With apple or without?
+          answers:
+            - target: Mit, bitte.
+              english: With, please.
+            - target: Ohne, bitte.
+              english: Without, please.
     bee-sting:
       target: Was ist ein Bienenstich?
       english: What is a “bee sting” cake?
@@ -197,15 +293,20 @@ sections:
       responses:
         - target: Gemischt?
           meaning: A mixture?
+          answers:
+            - target: Ja, bitte.
+              english: Yes, please.
+            - target: Nein, nur diese Sorte.
+              english: No, just this kind.
         - target: Die gibt es nur abgepackt.
           meaning: They only come pre-packed.
     nuts:
       dietaryRestriction: tree_nuts
-      target: Ich habe eine Nussallergie. Sind da Nüsse oder Mandeln drin?
-      english: I have a nut allergy. Are there nuts or almonds in that?
+      target: Ich habe eine Nussallergie. Sind da Nüsse oder Mandeln drin, auch nur in Spuren?
+      english: I have a nut allergy. Are there nuts or almonds in that, even traces?
       responses:
-        - target: Das ist ohne Nüsse und Mandeln und wird getrennt gebacken.
-          meaning: It has no nuts or almonds and is baked separately.
+        - target: Das ist ohne Nüsse und Mandeln, auch ohne Spuren.
+          meaning: It has no nuts or almonds, not even traces.
           suitability: unknown
         - target: Da sind Haselnüsse drin.
           meaning: It contains hazelnuts.
@@ -227,6 +328,20 @@ sections:
         - target: Ich muss in die Zutatenliste schauen.
           meaning: I’ll have to check the ingredients list.
           suitability: unknown
+    order-cake-slice:
+      intent: order_cake_slice
+      target: Ein Stück von dem Kuchen da, bitte.
+      english: A slice of that cake, please.
+      responses:
+        - target: Von diesem hier?
+          meaning: This one here?
+          answers:
+            - target: Ja, genau.
+              english: Yes, exactly.
+            - target: Nein, von dem daneben.
+              english: No, the one next to it.
+        - target: Den verkaufen wir nur ganz.
+          meaning: We only sell that one whole.
   Snacks:
     cheese-roll:
       target: Ein belegtes Brötchen mit Käse, bitte.
@@ -234,6 +349,11 @@ sections:
       responses:
         - target: Mit Tomate und Gurke?
           meaning: With tomato and cucumber?
+          answers:
+            - target: Ja, bitte.
+              english: Yes, please.
+            - target: Nein, danke.
+              english: No, thank you.
         - target: Es gibt nur noch Schinken.
           meaning: There’s only ham left.
     no-sauce:
@@ -242,6 +362,11 @@ sections:
       responses:
         - target: Klar, nur mit Butter?
           meaning: Sure, just with butter?
+          answers:
+            - target: Ja, bitte.
+              english: Yes, please.
+            - target: Auch ohne Butter, bitte.
+              english: No butter either, please.
         - target: Die sind alle schon fertig belegt.
           meaning: They’re all made up already.
     heat:
@@ -259,6 +384,11 @@ sections:
       responses:
         - target: Ja, welche Größe?
           meaning: Yes, what size?
+          answers:
+            - target: Klein, bitte.
+              english: Small, please.
+            - target: Groß, bitte.
+              english: Large, please.
         - target: Die Maschine ist leider schon aus.
           meaning: The machine’s already switched off, I’m afraid.
     eat-here:
@@ -275,8 +405,31 @@ sections:
       responses:
         - target: Gern, in zwei Tüten?
           meaning: Gladly, in two bags?
+          answers:
+            - target: Ja, bitte.
+              english: Yes, please.
+            - target: Eine reicht.
+              english: One is enough.
         - target: Vorsicht, das krümelt.
           meaning: Careful, it’s crumbly.
+    ask-sandwiches:
+      intent: ask_sandwiches
+      target: Haben Sie belegte Brötchen?
+      english: Do you have filled rolls?
+      responses:
+        - target: Ja, mit Käse, Schinken oder Ei.
+          meaning: Yes, with cheese, ham or egg.
+        - target: Ich kann Ihnen schnell eins machen.
+          meaning: I can make you one quickly.
+    ask-heat-up:
+      intent: ask_heat_up
+      target: Können Sie das warm machen?
+      english: Could you heat it up?
+      responses:
+        - target: Ja, das dauert zwei Minuten.
+          meaning: Yes, it’ll take two minutes.
+        - target: Der Ofen ist leider schon aus.
+          meaning: The oven’s already off, I’m afraid.
   Paying and ordering ahead:
     more:
       speakerRole: staff
@@ -302,8 +455,8 @@ sections:
       responses:
         - target: Ja, einfach dranhalten.
           meaning: Yes, just tap it.
-        - target: Erst ab fünf Euro.
-          meaning: Only from five euros.
+        - target: Bei so wenig leider nur bar.
+          meaning: Cash only for so little, I’m afraid.
     own-bag:
       target: Ich habe einen Beutel dabei.
       english: I’ve brought a bag.
@@ -326,6 +479,12 @@ sections:
       responses:
         - target: Für wann denn?
           meaning: For when?
+          answers:
+            - target: Für {day}.
+              english: For {day}.
+              slots: {day: bare_day}
+            - target: Für nächste Woche.
+              english: For next week.
         - target: Dafür brauchen wir drei Tage.
           meaning: We need three days for that.
     sunday:
@@ -337,6 +496,7 @@ sections:
         - target: Nur die Filiale am Bahnhof.
           meaning: Only the branch at the station.
     early:
+      answerInput: time
       target: Ab wann gibt es morgens Brötchen?
       english: How early do you have rolls?
       responses:
@@ -350,5 +510,26 @@ sections:
       responses:
         - target: Gern, auf welchen Namen?
           meaning: Certainly, in what name?
+          answers:
+            - target: Auf den Namen {name}.
+              english: In the name of {name}.
+              slots: {name: surname}
+            - target: Ich schreibe es Ihnen auf.
+              english: I’ll write it down for you.
         - target: Morgen haben wir leider zu.
           meaning: We’re closed tomorrow, I’m afraid.
+    finish-order:
+      intent: finish_order
+      answerInput: price
+      target: Das ist alles, danke.
+      english: That’s all, thank you.
+      responses:
+        - target: Das macht vier zwanzig.
+          meaning: That’s four twenty.
+        - target: Bar oder mit Karte?
+          meaning: Cash or card?
+          answers:
+            - target: Bar, bitte.
+              english: Cash, please.
+            - target: Mit Karte, bitte.
+              english: By card, please.

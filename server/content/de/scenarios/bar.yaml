@@ -1,5 +1,6 @@
 note: >-
-  In a Kneipe, the everyday pub, you usually order at your table and pay at the end; marks on your beer mat are the bill. Leave a table marked “Stammtisch” to the regulars. Look people in the eye as you say “Prost”, and expect younger staff to call you “du”.
+  In a Kneipe, the everyday pub, you usually order at your table and pay at the end; marks on your beer mat are the bill. Leave a table
+  marked “Stammtisch” to the regulars. Look people in the eye as you say “Prost”, and expect younger staff to call you “du”.
 sections:
   Arriving:
     seat:
@@ -20,11 +21,12 @@ sections:
         - target: Den habe ich im Hotel.
           meaning: I left it at the hotel.
     cover:
+      answerInput: price
       target: Kostet es heute Eintritt?
       english: Is there an entry charge tonight?
       responses:
-        - target: Fünf Euro, wegen der Band.
-          meaning: Five euros, because of the band.
+        - target: Ja, heute spielt eine Band.
+          meaning: Yes, there’s a band playing tonight.
         - target: Nein, kommt einfach rein.
           meaning: No, just come in.
     smoking:
@@ -51,7 +53,22 @@ sections:
           meaning: Then take the big table.
         - target: Das wird eng.
           meaning: That’ll be a squeeze.
-  Ordering:
+  Beer:
+    order-beers:
+      intent: order_beers
+      target: '{beers}, bitte.'
+      english: '{beers}, please.'
+      slots: {beers: beer_count}
+      responses:
+        - target: Groß oder klein?
+          meaning: Large or small?
+          answers:
+            - target: Groß, bitte.
+              english: Large, please.
+            - target: Klein, bitte.
+              english: Small, please.
+        - target: Kommt sofort.
+          meaning: Coming right up.
     drink:
       speakerRole: staff
       target: Was möchtest du trinken?
@@ -77,6 +94,11 @@ sections:
           meaning: It’ll take a moment.
         - target: Vom Fass oder aus der Flasche?
           meaning: Draught or bottled?
+          answers:
+            - target: Vom Fass, bitte.
+              english: Draught, please.
+            - target: Aus der Flasche, bitte.
+              english: Bottled, please.
     size:
       speakerRole: staff
       target: Ein großes oder ein kleines?
@@ -87,6 +109,7 @@ sections:
         - target: Erst mal ein kleines.
           meaning: A small one for now.
     local:
+      intent: ask_local_beer
       target: Welches Bier kommt von hier?
       english: Which beer is local?
       responses:
@@ -100,6 +123,11 @@ sections:
       responses:
         - target: Gern, einen halben Liter?
           meaning: Sure, half a litre?
+          answers:
+            - target: Ja, bitte.
+              english: Yes, please.
+            - target: Lieber ein kleines.
+              english: I’d rather have a small one.
         - target: Ich habe nur helles.
           meaning: I only have the pale one.
     bitter:
@@ -110,6 +138,11 @@ sections:
           meaning: The pale lager is nice and mild.
         - target: Wie wäre es mit einem Radler?
           meaning: How about a shandy?
+          answers:
+            - target: Ja, bitte.
+              english: Yes, please.
+            - target: Nein, danke.
+              english: No, thank you.
     taste:
       target: Darf ich einen Schluck probieren?
       english: May I try a sip?
@@ -118,7 +151,46 @@ sections:
           meaning: Sure, here.
         - target: Bei Flaschen geht das nicht.
           meaning: I can’t do that with bottles.
+    strength:
+      answerInput: number
+      target: Wie viel Prozent hat das?
+      english: How strong is that?
+      responses:
+        - target: Knapp fünf.
+          meaning: Just under five per cent.
+        - target: Vierzig, also Vorsicht.
+          meaning: Forty per cent, so be careful.
+  Other drinks:
+    order-red-wine:
+      intent: order_red_wine
+      target: Ein Glas Rotwein, bitte.
+      english: A glass of red wine, please.
+      responses:
+        - target: Trocken oder lieblich?
+          meaning: Dry or sweet?
+          answers:
+            - target: Trocken, bitte.
+              english: Dry, please.
+            - target: Lieblich, bitte.
+              english: Sweet, please.
+        - target: Rotwein gibt es nur als Flasche.
+          meaning: We only do red by the bottle.
+    white-wine:
+      intent: order_white_wine
+      target: Ein Glas trockenen Weißwein, bitte.
+      english: A glass of dry white wine, please.
+      responses:
+        - target: Riesling oder Grauburgunder?
+          meaning: Riesling or Pinot Gris?
+          answers:
+            - target: Riesling, bitte.
+              english: Riesling, please.
+            - target: Grauburgunder, bitte.
+              english: Pinot Gris, please.
+        - target: Offen haben wir nur halbtrockenen.
+          meaning: We only have medium-dry by the glass.
     alcohol-free:
+      intent: ask_alcohol_free
       target: Was gibt es ohne Alkohol?
       english: What is there without alcohol?
       responses:
@@ -126,28 +198,35 @@ sections:
           meaning: Alcohol-free beer, fizzy drinks and juice spritzers.
         - target: Ich kann etwas mit Ingwer mixen.
           meaning: I can mix something with ginger.
-    white-wine:
-      target: Ein Glas trockenen Weißwein, bitte.
-      english: A glass of dry white wine, please.
-      responses:
-        - target: Riesling oder Grauburgunder?
-          meaning: Riesling or Pinot Gris?
-        - target: Offen haben wir nur halbtrockenen.
-          meaning: We only have medium-dry by the glass.
     spritzer:
       target: Für mich eine Weinschorle.
       english: A wine spritzer for me.
       responses:
         - target: Süß oder sauer?
           meaning: With lemonade or soda?
+          answers:
+            - target: Süß, bitte.
+              english: With lemonade, please.
+            - target: Sauer, bitte.
+              english: With soda, please.
         - target: Weiß oder rot?
           meaning: White or red?
+          answers:
+            - target: Weiß, bitte.
+              english: White, please.
+            - target: Rot, bitte.
+              english: Red, please.
     sparkling:
       target: Gibt es Sekt auch glasweise?
       english: Do you do sparkling wine by the glass?
       responses:
         - target: Ja, gibt es was zu feiern?
           meaning: Yes, are you celebrating?
+          answers:
+            - target: Ja, einen Geburtstag.
+              english: Yes, a birthday.
+            - target: Nein, einfach so.
+              english: No, no special reason.
         - target: Nur als kleine Flasche.
           meaning: Only as a small bottle.
     cocktails:
@@ -156,6 +235,11 @@ sections:
       responses:
         - target: Ja, eher fruchtig oder kräftig?
           meaning: Yes, fruity or strong?
+          answers:
+            - target: Eher fruchtig.
+              english: Fruity.
+            - target: Eher kräftig.
+              english: Strong.
         - target: Nur Gin Tonic.
           meaning: Only gin and tonic.
     schnapps:
@@ -166,14 +250,6 @@ sections:
           meaning: Mostly grain spirit.
         - target: Einen Obstler, aus Äpfeln und Birnen.
           meaning: A fruit brandy, from apples and pears.
-    strength:
-      target: Wie viel Prozent hat das?
-      english: How strong is that?
-      responses:
-        - target: Knapp fünf.
-          meaning: Just under five per cent.
-        - target: Vierzig, also Vorsicht.
-          meaning: Forty per cent, so be careful.
     ice:
       speakerRole: staff
       target: Mit Eis und Zitrone?
@@ -184,6 +260,7 @@ sections:
         - target: Ohne Eis, bitte.
           meaning: No ice, please.
     snacks:
+      intent: ask_bar_snacks
       target: Gibt es eine Kleinigkeit zu essen?
       english: Is there anything small to eat?
       responses:
@@ -191,6 +268,15 @@ sections:
           meaning: Meat patties with mustard.
         - target: Nur Chips und Erdnüsse.
           meaning: Only crisps and peanuts.
+    order-without-ice:
+      intent: order_without_ice
+      target: Ohne Eis, bitte.
+      english: No ice, please.
+      responses:
+        - target: Alles klar.
+          meaning: All right.
+        - target: Dann ist es aber nicht ganz kalt.
+          meaning: It won’t be very cold, then.
   The evening:
     another:
       speakerRole: staff
@@ -202,6 +288,7 @@ sections:
         - target: Danke, wir haben genug.
           meaning: We’ve had enough, thanks.
     my-round:
+      intent: offer_round
       target: Die Runde geht auf mich.
       english: This round is on me.
       responses:
@@ -210,6 +297,7 @@ sections:
         - target: Für mich nichts mehr, ich fahre.
           meaning: No more for me, I’m driving.
     cheers:
+      intent: make_toast
       target: Prost, auf einen schönen Abend!
       english: Cheers, here’s to a good evening!
       responses:
@@ -226,6 +314,7 @@ sections:
         - target: Wir haben keinen Fernseher.
           meaning: We don’t have a television.
     music:
+      answerInput: time
       target: Wann fängt die Musik an?
       english: When does the music start?
       responses:
@@ -257,6 +346,34 @@ sections:
           meaning: There’s a socket under the bench.
         - target: Hast du ein Kabel dabei?
           meaning: Have you got a cable?
+          answers:
+            - target: Ja.
+              english: Yes.
+            - target: Nein, leider nicht.
+              english: No, I’m afraid not.
+    order-same-again:
+      intent: order_same_again
+      target: Noch mal dasselbe, bitte.
+      english: The same again, please.
+      responses:
+        - target: Für alle?
+          meaning: For everyone?
+          answers:
+            - target: Ja, bitte.
+              english: Yes, please.
+            - target: Nur für mich.
+              english: Just for me.
+        - target: Wir schenken leider nichts mehr aus.
+          meaning: We’ve stopped serving, I’m afraid.
+    ask-smoking-area:
+      intent: ask_smoking_area
+      target: Wo darf ich rauchen?
+      english: Where can I smoke?
+      responses:
+        - target: Draußen vor der Tür.
+          meaning: Outside the door.
+        - target: Hinten im Hof.
+          meaning: In the yard at the back.
   Problems:
     flat:
       target: Das Bier schmeckt abgestanden.
@@ -267,11 +384,17 @@ sections:
         - target: Moment, ich wechsle das Fass.
           meaning: One moment, I’ll change the barrel.
     harassed:
+      intent: report_harassment
       target: Jemand belästigt mich. Können Sie mir helfen?
       english: Someone is harassing me. Can you help?
       responses:
         - target: Bleib hier bei mir. Wer ist es?
           meaning: Stay here with me. Who is it?
+          answers:
+            - target: Die Person da drüben.
+              english: That person over there.
+            - target: Ich sehe die Person gerade nicht.
+              english: I can’t see them just now.
         - target: Ich hole den Türsteher.
           meaning: I’ll get the doorman.
     jacket:
@@ -280,8 +403,28 @@ sections:
       responses:
         - target: Welche Farbe hat sie?
           meaning: What colour is it?
+          answers:
+            - target: Sie ist {colour}.
+              english: It’s {colour}.
+              slots: {colour: item_colour}
+            - target: Hier ist ein Foto.
+              english: Here’s a photo.
         - target: Schau mal hinter der Tür.
           meaning: Have a look behind the door.
+    report-spiked-drink:
+      intent: report_spiked_drink
+      target: Ich glaube, jemand hat mir etwas ins Getränk getan.
+      english: I think my drink has been spiked.
+      responses:
+        - target: Nicht weitertrinken, ich rufe einen Krankenwagen.
+          meaning: Don’t drink any more; I’m calling an ambulance.
+        - target: Ist jemand bei Ihnen?
+          meaning: Is anyone with you?
+          answers:
+            - target: Ja, bitte holen Sie meine Freunde.
+              english: Yes, please fetch my friends.
+            - target: Nein, bitte bleiben Sie bei mir.
+              english: No, please stay with me.
   Paying:
     tab:
       target: Zahle ich gleich oder am Ende?
@@ -309,6 +452,7 @@ sections:
         - target: Wir trinken nur noch aus.
           meaning: We’ll just drink up.
     settle:
+      answerInput: price
       target: Was bin ich Ihnen schuldig?
       english: What do I owe you?
       responses:
@@ -338,5 +482,11 @@ sections:
       responses:
         - target: Klar, auf welchen Namen?
           meaning: Sure, in what name?
+          answers:
+            - target: Auf den Namen {name}.
+              english: In the name of {name}.
+              slots: {name: surname}
+            - target: Ich schreibe es Ihnen auf.
+              english: I’ll write it down for you.
         - target: Draußen stehen welche.
           meaning: There are some outside.

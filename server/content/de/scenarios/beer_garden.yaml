@@ -1,8 +1,11 @@
 note: >-
-  Bare tables are self-service and laid ones have waiters; ask before joining strangers on a bench. In a traditional Bavarian beer garden you may bring food to the self-service area, but never drinks. A Maß is a full litre, and the mug often carries a deposit.
+  Bare tables are self-service and laid ones have waiters; ask before joining strangers on a bench. In a traditional Bavarian beer garden
+  you may bring food to the self-service area, but never drinks. A Maß is a full litre, and the mug often carries a deposit.
 sections:
   Finding a seat:
     join:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Dürfen wir uns dazusetzen?
       english: May we join you?
       responses:
@@ -52,6 +55,8 @@ sections:
           meaning: We’re about to leave, sorry.
   Beer and food:
     litre:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Eine Maß Helles, bitte.
       english: A litre of pale lager, please.
       responses:
@@ -60,6 +65,8 @@ sections:
         - target: Nehmen Sie sich einen Krug.
           meaning: Help yourself to a mug.
     half:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Gibt es auch eine Halbe?
       english: Do you do half litres?
       responses:
@@ -82,6 +89,11 @@ sections:
       responses:
         - target: Beides groß?
           meaning: Both large?
+          answers:
+            - target: Ja, bitte.
+              english: Yes, please.
+            - target: Nein, beides klein.
+              english: No, both small.
         - target: Spezi steht drüben im Kühlschrank.
           meaning: The cola mix is in the fridge over there.
     top-up:
@@ -93,11 +105,17 @@ sections:
         - target: Warten Sie, der Schaum setzt sich noch.
           meaning: Wait, the head is still settling.
     chicken:
+      isKeyPhrase: true
       target: Ein halbes Hendl, bitte.
       english: Half a roast chicken, please.
       responses:
         - target: Mit Kartoffelsalat?
           meaning: With potato salad?
+          answers:
+            - target: Ja, bitte.
+              english: Yes, please.
+            - target: Nein, danke.
+              english: No, thank you.
         - target: Die brauchen noch zehn Minuten.
           meaning: They need another ten minutes.
     obatzda:
@@ -106,6 +124,11 @@ sections:
       responses:
         - target: Mit Zwiebeln?
           meaning: With onions?
+          answers:
+            - target: Ja, bitte.
+              english: Yes, please.
+            - target: Ohne, bitte.
+              english: Without, please.
         - target: Brezn gibt es an der Kasse.
           meaning: Pretzels are at the till.
     radish:
@@ -152,6 +175,8 @@ sections:
         - target: Bekomme ich eine Marke?
           meaning: Do I get a token?
     return:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Wo gebe ich den Krug zurück?
       english: Where do I return the mug?
       responses:
@@ -176,6 +201,7 @@ sections:
         - target: Drinnen ist eine Feier.
           meaning: There’s a private party inside.
     last:
+      answerInput: time
       target: Bis wann wird ausgeschenkt?
       english: Until when do you serve?
       responses:

@@ -1,5 +1,6 @@
 note: >-
-  Say “Guten Tag”, or “Grüß Gott” in Bavaria and Austria and “Grüezi” in German-speaking Switzerland. In a traditional café you choose cake at the counter, then order drinks and pay at your table. Carry cash, and tip by naming a rounded-up total as you pay.
+  Say “Guten Tag”, or “Grüß Gott” in Bavaria and Austria and “Grüezi” in German-speaking Switzerland. In a traditional café you choose cake
+  at the counter, then order drinks and pay at your table. Carry cash, and tip by naming a rounded-up total as you pay.
 sections:
   Arriving:
     free-table:
@@ -19,6 +20,7 @@ sections:
         - target: Draußen ist Selbstbedienung.
           meaning: It’s self-service outside.
     counter:
+      intent: ask_order_at_counter
       target: Bestellt man an der Theke?
       english: Do I order at the counter?
       responses:
@@ -51,7 +53,39 @@ sections:
           meaning: Right by the door.
         - target: Nehmen Sie ihn mit an den Tisch.
           meaning: Take it to the table with you.
-  Drinks:
+    ask-seat-free:
+      intent: ask_seat_free
+      target: Ist dieser Platz frei?
+      english: Is this seat free?
+      responses:
+        - target: Ja, setzen Sie sich.
+          meaning: Yes, sit down.
+        - target: Nein, da sitzt jemand.
+          meaning: No, someone’s sitting there.
+    order-takeaway:
+      intent: order_takeaway
+      target: Zum Mitnehmen, bitte.
+      english: To take away, please.
+      responses:
+        - target: Mit Deckel?
+          meaning: With a lid?
+          answers:
+            - target: Ja, bitte.
+              english: Yes, please.
+            - target: Nein, danke.
+              english: No, thank you.
+        - target: Auf dem Becher ist Pfand.
+          meaning: There’s a deposit on the cup.
+    order-for-here:
+      intent: order_for_here
+      target: Für hier, bitte.
+      english: To have here, please.
+      responses:
+        - target: Ich bringe es Ihnen an den Tisch.
+          meaning: I’ll bring it to your table.
+        - target: Es ist nur noch draußen Platz.
+          meaning: There’s only room outside.
+  Coffee:
     what-to-bring:
       speakerRole: staff
       target: Was darf ich Ihnen bringen?
@@ -61,12 +95,68 @@ sections:
           meaning: A coffee, please.
         - target: Wir schauen noch.
           meaning: We’re still looking.
+    order-espresso:
+      intent: order_espresso
+      target: Einen Espresso, bitte.
+      english: An espresso, please.
+      responses:
+        - target: Einfach oder doppelt?
+          meaning: Single or double?
+          answers:
+            - target: Einfach, bitte.
+              english: Single, please.
+            - target: Doppelt, bitte.
+              english: Double, please.
+        - target: Sehr gern.
+          meaning: With pleasure.
+    order-milky-coffee:
+      intent: order_milky_coffee
+      target: Einen Kaffee mit Milch, bitte.
+      english: A coffee with milk, please.
+      responses:
+        - target: Klein oder groß?
+          meaning: Small or large?
+          answers:
+            - target: Klein, bitte.
+              english: Small, please.
+            - target: Groß, bitte.
+              english: Large, please.
+        - countryCodes: [DE]
+          target: Einen Milchkaffee, gern.
+          meaning: A milky coffee, certainly.
+        - countryCodes: [AT]
+          target: Eine Melange, sehr gern.
+          meaning: A Melange, with pleasure.
+        - countryCodes: [CH]
+          target: Eine Schale, gern.
+          meaning: A milky coffee, certainly.
+    order-black-coffee:
+      intent: order_black_coffee
+      target: Einen großen schwarzen Kaffee, bitte.
+      english: A large black coffee, please.
+      responses:
+        - target: Mit Zucker?
+          meaning: With sugar?
+          answers:
+            - target: Ja, bitte.
+              english: Yes, please.
+            - target: Nein, danke.
+              english: No, thank you.
+        - target: Wir haben nur eine Größe.
+          meaning: We only have one size.
     filter:
       target: Eine Tasse Filterkaffee, bitte.
       english: A cup of filter coffee, please.
       responses:
         - target: Mit Milch und Zucker?
           meaning: With milk and sugar?
+          answers:
+            - target: Ja, bitte.
+              english: Yes, please.
+            - target: Nur mit Milch.
+              english: Just with milk.
+            - target: Schwarz, bitte.
+              english: Black, please.
         - target: Wir haben nur Kaffee aus dem Vollautomaten.
           meaning: We only have coffee from the bean-to-cup machine.
     cappuccino:
@@ -75,8 +165,18 @@ sections:
       responses:
         - target: Klein oder groß?
           meaning: Small or large?
+          answers:
+            - target: Klein, bitte.
+              english: Small, please.
+            - target: Groß, bitte.
+              english: Large, please.
         - target: Mit Kakao obendrauf?
           meaning: With cocoa on top?
+          answers:
+            - target: Ja, bitte.
+              english: Yes, please.
+            - target: Nein, danke.
+              english: No, thank you.
     cup-or-pot:
       speakerRole: staff
       target: Tasse oder Kännchen?
@@ -92,9 +192,15 @@ sections:
       responses:
         - target: Ein Glas Wasser dazu?
           meaning: A glass of water with it?
+          answers:
+            - target: Ja, bitte.
+              english: Yes, please.
+            - target: Nein, danke.
+              english: No, thank you.
         - target: Kommt sofort.
           meaning: Coming right up.
     decaf:
+      intent: ask_decaf
       target: Haben Sie koffeinfreien Kaffee?
       english: Do you have decaf?
       responses:
@@ -103,29 +209,23 @@ sections:
         - target: Nein, aber Kräutertee.
           meaning: No, but we have herbal tea.
     oat-milk:
+      intent: ask_oat_milk
       target: Geht das auch mit Hafermilch?
       english: Can I have that with oat milk?
       responses:
-        - target: Ja, für fünfzig Cent mehr.
-          meaning: Yes, for fifty cents extra.
+        - target: Ja, gegen einen kleinen Aufpreis.
+          meaning: Yes, for a small extra charge.
         - target: Wir haben nur Kuhmilch.
           meaning: We only have cow’s milk.
-    tea:
-      target: Einen schwarzen Tee mit kalter Milch, bitte.
-      english: A black tea with cold milk, please.
+    ask-iced-coffee:
+      intent: ask_iced_coffee
+      target: Haben Sie Kaffee mit Eiswürfeln?
+      english: Do you do iced coffee?
       responses:
-        - target: Ich bringe die Milch extra.
-          meaning: I’ll bring the milk separately.
-        - target: Geht auch Kaffeesahne?
-          meaning: Is coffee cream all right?
-    chocolate:
-      target: Eine heiße Schokolade für das Kind, bitte.
-      english: A hot chocolate for the child, please.
-      responses:
-        - target: Soll ich sie lauwarm machen?
-          meaning: Shall I make it lukewarm?
-        - target: Mit oder ohne Sahne?
-          meaning: With or without cream?
+        - target: Ja, schwarz oder mit Milch.
+          meaning: Yes, black or with milk.
+        - target: Nur Eiskaffee mit Vanilleeis.
+          meaning: Only iced coffee with vanilla ice cream.
     iced:
       target: Ist im Eiskaffee Vanilleeis?
       english: Is there vanilla ice cream in the iced coffee?
@@ -134,6 +234,68 @@ sections:
           meaning: Yes, two scoops and cream.
         - target: Nein, nur Eiswürfel.
           meaning: No, just ice cubes.
+  Other drinks:
+    order-tea:
+      intent: order_tea
+      target: Einen Tee, bitte.
+      english: A tea, please.
+      responses:
+        - target: Schwarz, grün oder Pfefferminze?
+          meaning: Black, green or peppermint?
+          answers:
+            - target: Schwarz, bitte.
+              english: Black, please.
+            - target: Grün, bitte.
+              english: Green, please.
+            - target: Pfefferminze, bitte.
+              english: Peppermint, please.
+        - target: Suchen Sie sich eine Sorte aus.
+          meaning: Choose whichever kind you like.
+    order-orange-juice:
+      intent: order_orange_juice
+      target: Einen Orangensaft, bitte.
+      english: An orange juice, please.
+      responses:
+        - target: Klein oder groß?
+          meaning: Small or large?
+          answers:
+            - target: Klein, bitte.
+              english: Small, please.
+            - target: Groß, bitte.
+              english: Large, please.
+        - target: Wir haben nur noch Apfelsaft.
+          meaning: We’ve only apple juice left.
+    tea:
+      target: Einen schwarzen Tee mit kalter Milch, bitte.
+      english: A black tea with cold milk, please.
+      responses:
+        - target: Ich bringe die Milch extra.
+          meaning: I’ll bring the milk separately.
+        - target: Geht auch Kaffeesahne?
+          meaning: Is coffee cream all right?
+          answers:
+            - target: Ja, das geht.
+              english: Yes, that’s fine.
+            - target: Lieber normale Milch.
+              english: I’d prefer ordinary milk.
+    chocolate:
+      target: Eine heiße Schokolade für das Kind, bitte.
+      english: A hot chocolate for the child, please.
+      responses:
+        - target: Soll ich sie lauwarm machen?
+          meaning: Shall I make it lukewarm?
+          answers:
+            - target: Ja, bitte.
+              english: Yes, please.
+            - target: Nein, danke.
+              english: No, thank you.
+        - target: Mit oder ohne Sahne?
+          meaning: With or without cream?
+          answers:
+            - target: Mit, bitte.
+              english: With, please.
+            - target: Ohne, bitte.
+              english: Without, please.
     juice:
       target: Ist der Orangensaft frisch gepresst?
       english: Is the orange juice freshly squeezed?
@@ -202,11 +364,11 @@ sections:
           meaning: No, that one has none.
     gluten-free:
       dietaryRestriction: coeliac
-      target: Ich habe Zöliakie. Haben Sie glutenfreien Kuchen?
-      english: I have coeliac disease. Do you have gluten-free cake?
+      target: Ich habe Zöliakie. Haben Sie glutenfreien Kuchen, auch ohne Spuren?
+      english: I have coeliac disease. Do you have gluten-free cake, without even traces?
       responses:
-        - target: Dieser ist glutenfrei und einzeln verpackt.
-          meaning: This one is gluten-free and individually wrapped.
+        - target: Dieser ist glutenfrei, auch ohne Spuren, und einzeln verpackt.
+          meaning: This one is gluten-free, without even traces, and individually wrapped.
           suitability: unknown
         - target: Bei uns kann überall Mehl dran sein.
           meaning: There may be flour on anything here.
@@ -220,6 +382,11 @@ sections:
       responses:
         - target: Soll ich es gleich teilen?
           meaning: Shall I cut it in half?
+          answers:
+            - target: Ja, bitte.
+              english: Yes, please.
+            - target: Nein, danke.
+              english: No, thank you.
         - target: Ich bringe noch einen Teller.
           meaning: I’ll bring another plate.
     savoury:
@@ -248,6 +415,7 @@ sections:
           meaning: We only do scrambled eggs.
   At the table:
     wifi:
+      intent: ask_wifi_password
       target: Wie lautet das WLAN-Passwort?
       english: What’s the Wi-Fi password?
       responses:
@@ -288,6 +456,11 @@ sections:
           meaning: I’ll make you a fresh one.
         - target: Oh, soll ich die Milch heißer machen?
           meaning: Oh, shall I make the milk hotter?
+          answers:
+            - target: Ja, bitte.
+              english: Yes, please.
+            - target: Nein, einfach einen neuen, bitte.
+              english: No, just a fresh one, please.
     spilt:
       target: Ich habe etwas verschüttet.
       english: I’ve spilt something.
@@ -296,13 +469,37 @@ sections:
           meaning: Never mind, I’ll wipe it up.
         - target: Hier sind Servietten.
           meaning: Here are some napkins.
+    ask-charge-phone:
+      intent: ask_charge_phone
+      target: Darf ich hier mein Handy aufladen?
+      english: May I charge my phone here?
+      responses:
+        - target: Ja, an der Wand ist eine Steckdose.
+          meaning: Yes, there’s a socket on the wall.
+        - target: Nur hier hinter der Theke.
+          meaning: Only here behind the counter.
+    ask-warm-baby-bottle:
+      intent: ask_warm_baby_bottle
+      target: Könnten Sie das Fläschchen für mein Baby aufwärmen?
+      english: Could you warm up my baby’s bottle?
+      responses:
+        - target: Gern, geben Sie es mir.
+          meaning: Gladly; give it to me.
+        - target: Ich bringe Ihnen heißes Wasser dafür.
+          meaning: I’ll bring you hot water for it.
   Paying:
     pay:
+      answerInput: price
       target: Ich würde gern zahlen.
       english: I’d like to pay.
       responses:
         - target: Was hatten Sie denn?
           meaning: What did you have?
+          answers:
+            - target: Einen Kaffee und ein Stück Kuchen.
+              english: A coffee and a slice of cake.
+            - target: Ich zeige es Ihnen auf der Karte.
+              english: I’ll show you on the menu.
         - target: Bitte vorne an der Kasse.
           meaning: At the till at the front, please.
     shift:
@@ -318,8 +515,8 @@ sections:
       target: Kann ich mit Karte zahlen?
       english: Can I pay by card?
       responses:
-        - target: Ja, ab zehn Euro.
-          meaning: Yes, from ten euros.
+        - target: Ja, ich bringe das Gerät.
+          meaning: Yes, I’ll bring the reader.
         - target: Leider nur bar.
           meaning: Cash only, I’m afraid.
     round-up:
@@ -339,6 +536,7 @@ sections:
         - target: Auf den Wagen dort, danke.
           meaning: On the trolley there, thanks.
     closing:
+      answerInput: time
       target: Wie lange haben Sie heute auf?
       english: How late are you open today?
       responses:
@@ -346,3 +544,17 @@ sections:
           meaning: Until six pm.
         - target: Wir schließen gleich.
           meaning: We’re about to close.
+    ask-amount-owed:
+      intent: ask_amount_owed
+      target: Was macht das?
+      english: How much do I owe you?
+      responses:
+        - target: Sieben achtzig, bitte.
+          meaning: Seven eighty, please.
+        - target: Zusammen oder getrennt?
+          meaning: Together or separately?
+          answers:
+            - target: Zusammen, bitte.
+              english: Together, please.
+            - target: Getrennt, bitte.
+              english: Separately, please.

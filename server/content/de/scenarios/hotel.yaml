@@ -1,23 +1,43 @@
 note: >-
-  Greet reception and give your surname; foreign guests normally show a passport and sign a registration form. A double bed often has two mattresses and two duvets, and air conditioning is not a given. Ask about the guest card, as the local visitor tax often includes transport.
+  Greet reception and give your surname; foreign guests normally show a passport and sign a registration form. A double bed often has two
+  mattresses and two duvets, and air conditioning is not a given. Ask about the guest card, as the local visitor tax often includes
+  transport.
 sections:
   Checking in:
+    check-in-hotel:
+      intent: check_in_hotel
+      target: Ich habe auf den Namen {name} reserviert.
+      english: I have a booking in the name of {name}.
+      slots: {name: surname}
+      responses:
+        - target: Willkommen! Ihren Ausweis, bitte.
+          meaning: Welcome! Your ID, please.
+        - target: Ich finde die Buchung nicht. Haben Sie die Bestätigung?
+          meaning: I can’t find the booking. Do you have the confirmation?
+          answers:
+            - target: Ja, hier bitte.
+              english: Yes, here you are.
+            - target: Ich zeige es Ihnen auf dem Handy.
+              english: I’ll show you on my phone.
     booking:
       target: Ich habe ein Zimmer gebucht.
       english: I’ve booked a room.
       responses:
         - target: Wie ist Ihr Nachname?
           meaning: What’s your surname?
+          answers:
+            - target: Mein Name ist {name}.
+              english: My name is {name}.
+              slots: {name: surname}
+            - target: Ich schreibe es Ihnen auf.
+              english: I’ll write it down for you.
         - target: Haben Sie die Bestätigung dabei?
           meaning: Do you have the confirmation with you?
-    vacancy:
-      target: Haben Sie für heute Nacht ein Zimmer frei?
-      english: Do you have a room for tonight?
-      responses:
-        - target: Einzelzimmer oder Doppelzimmer?
-          meaning: Single or double?
-        - target: Wir sind leider ausgebucht.
-          meaning: We’re fully booked, I’m afraid.
+          answers:
+            - target: Ja, hier bitte.
+              english: Yes, here you are.
+            - target: Ich zeige es Ihnen auf dem Handy.
+              english: I’ll show you on my phone.
     nights:
       speakerRole: staff
       target: Wie viele Nächte bleiben Sie?
@@ -25,8 +45,9 @@ sections:
       responses:
         - target: Nur eine Nacht.
           meaning: Just one night.
-        - target: Drei Nächte.
-          meaning: Three nights.
+        - target: '{nights}.'
+          meaning: '{nights}.'
+          slots: {nights: night_count}
     form:
       speakerRole: staff
       target: Füllen Sie bitte den Meldeschein aus.
@@ -46,6 +67,7 @@ sections:
         - target: Geschäftlich.
           meaning: Business.
     early:
+      intent: ask_room_ready
       target: Können wir schon aufs Zimmer?
       english: Can we go to the room yet?
       responses:
@@ -54,19 +76,21 @@ sections:
         - target: Erst ab fünfzehn Uhr.
           meaning: Not until three pm.
     included:
+      intent: ask_breakfast_included
       target: Ist das Frühstück im Preis enthalten?
       english: Is breakfast included in the price?
       responses:
         - target: Ja, das ist dabei.
           meaning: Yes, it’s included.
-        - target: Nein, das kostet achtzehn Euro.
-          meaning: No, it costs eighteen euros.
+        - target: Nein, das kostet extra.
+          meaning: No, it costs extra.
     tax:
+      answerInput: price
       target: Kommt noch Kurtaxe dazu?
       english: Is there a visitor tax on top?
       responses:
-        - target: Drei Euro pro Person und Nacht.
-          meaning: Three euros per person per night.
+        - target: Ja, pro Person und Nacht.
+          meaning: Yes, per person per night.
         - target: Nein, die ist schon drin.
           meaning: No, that’s already included.
     guest-card:
@@ -77,6 +101,72 @@ sections:
           meaning: Yes, it gives you free bus travel.
         - target: So etwas gibt es hier nicht.
           meaning: We don’t have one here.
+    parking:
+      intent: ask_hotel_parking
+      target: Wo kann ich über Nacht parken?
+      english: Where can I park overnight?
+      responses:
+        - target: In unserer Tiefgarage.
+          meaning: In our underground car park.
+        - target: Im Parkhaus gegenüber.
+          meaning: In the multi-storey opposite.
+  Choosing a room:
+    vacancy:
+      target: Haben Sie für heute Nacht ein Zimmer frei?
+      english: Do you have a room for tonight?
+      responses:
+        - target: Einzelzimmer oder Doppelzimmer?
+          meaning: Single or double?
+          answers:
+            - target: Ein Einzelzimmer, bitte.
+              english: A single, please.
+            - target: Ein Doppelzimmer, bitte.
+              english: A double, please.
+        - target: Wir sind leider ausgebucht.
+          meaning: We’re fully booked, I’m afraid.
+    ask-room-for-nights:
+      intent: ask_room_for_nights
+      target: Haben Sie ein Zimmer für {people} für {nights}?
+      english: Do you have a room for {people} for {nights}?
+      slots: {people: person_count, nights: night_count}
+      responses:
+        - target: Ja, da haben wir noch etwas frei.
+          meaning: Yes, we still have something free.
+        - target: Da sind wir leider ausgebucht.
+          meaning: We’re fully booked then, I’m afraid.
+    ask-room-price:
+      intent: ask_room_price
+      target: Was kostet es pro Nacht?
+      english: How much is it per night?
+      responses:
+        - target: Hundertzwanzig mit Frühstück.
+          meaning: A hundred and twenty with breakfast.
+        - target: Für wie viele Personen?
+          meaning: For how many people?
+          answers:
+            - target: Für {people}.
+              english: For {people}.
+              slots: {people: person_count}
+            - target: Nur für mich.
+              english: Just for me.
+    ask-double-bed:
+      intent: ask_double_bed
+      target: Wir hätten gern ein Doppelbett.
+      english: We’d like a double bed.
+      responses:
+        - target: Gern, das lässt sich machen.
+          meaning: Certainly, that can be arranged.
+        - target: Es sind nur noch Einzelbetten frei.
+          meaning: There are only single beds left.
+    twin:
+      intent: ask_twin_beds
+      target: Haben Sie ein Zimmer mit getrennten Betten?
+      english: Do you have a twin room?
+      responses:
+        - target: Ja, im zweiten Stock.
+          meaning: Yes, on the second floor.
+        - target: Wir können die Betten auseinanderstellen.
+          meaning: We can move the beds apart.
     quiet:
       target: Ich hätte gern ein ruhiges Zimmer.
       english: I’d like a quiet room.
@@ -85,15 +175,8 @@ sections:
           meaning: I’ll give you one facing the courtyard.
         - target: Frei ist nur noch eins zur Straße.
           meaning: Only one facing the street is left.
-    twin:
-      target: Haben Sie ein Zimmer mit getrennten Betten?
-      english: Do you have a twin room?
-      responses:
-        - target: Ja, im zweiten Stock.
-          meaning: Yes, on the second floor.
-        - target: Wir können die Betten auseinanderstellen.
-          meaning: We can move the beds apart.
     cot:
+      intent: ask_cot
       target: Wir brauchen ein Babybett.
       english: We need a cot.
       responses:
@@ -109,16 +192,27 @@ sections:
           meaning: Yes, by lift.
         - target: Nur im Erdgeschoss.
           meaning: Only on the ground floor.
-    parking:
-      target: Wo kann ich über Nacht parken?
-      english: Where can I park overnight?
+    ask-accessible-room:
+      intent: ask_accessible_room
+      target: Ich brauche ein rollstuhlgerechtes Zimmer mit befahrbarer Dusche.
+      english: I need a wheelchair-accessible room with a roll-in shower.
       responses:
-        - target: In unserer Tiefgarage.
-          meaning: In our underground car park.
-        - target: Im Parkhaus gegenüber.
-          meaning: In the multi-storey opposite.
+        - target: Wir haben eins im Erdgeschoss.
+          meaning: We have one on the ground floor.
+        - target: Unsere Duschen haben leider alle eine Stufe.
+          meaning: All our showers have a step, I’m afraid.
+    ask-hotel-lift:
+      intent: ask_hotel_lift
+      target: Gibt es einen Aufzug?
+      english: Is there a lift?
+      responses:
+        - target: Ja, gleich hinter Ihnen.
+          meaning: Yes, right behind you.
+        - target: Nein, aber wir helfen mit dem Gepäck.
+          meaning: No, but we’ll help with the luggage.
   During your stay:
     breakfast:
+      intent: ask_breakfast_time
       target: Wann und wo gibt es Frühstück?
       english: When and where is breakfast?
       responses:
@@ -131,8 +225,9 @@ sections:
       target: Ihre Zimmernummer, bitte?
       english: Your room number, please?
       responses:
-        - target: Zweihundertvier.
-          meaning: Two hundred and four.
+        - target: '{room}.'
+          meaning: '{room}.'
+          slots: {room: room_number}
         - target: Moment, sie steht auf der Karte.
           meaning: One moment, it’s on the card.
     internet:
@@ -152,11 +247,18 @@ sections:
         - target: Nein, Ihr Schlüssel passt auch an der Haustür.
           meaning: No, your key fits the front door too.
     towels:
+      intent: ask_more_towels
       target: Könnten wir frische Handtücher bekommen?
       english: Could we have fresh towels?
       responses:
         - target: Wie viele brauchen Sie?
           meaning: How many do you need?
+          answers:
+            - target: '{count}, bitte.'
+              english: '{count}, please.'
+              slots: {count: piece_count=2}
+            - target: Nur eins, bitte.
+              english: Just one, please.
         - target: Legen Sie die alten auf den Boden.
           meaning: Put the old ones on the floor.
     pillow:
@@ -167,30 +269,6 @@ sections:
           meaning: I’ll have one brought up.
         - target: Im Schrank liegt ein zweites.
           meaning: There’s a second one in the wardrobe.
-    kettle:
-      target: Kann ich einen Wasserkocher leihen?
-      english: Can I borrow a kettle?
-      responses:
-        - target: Ja, mit Tassen?
-          meaning: Yes, with cups?
-        - target: Heißes Wasser gibt es an der Bar.
-          meaning: There’s hot water at the bar.
-    adapter:
-      target: Hätten Sie einen Adapter für britische Stecker?
-      english: Would you have an adapter for British plugs?
-      responses:
-        - target: Ja, gegen zehn Euro Pfand.
-          meaning: Yes, for a ten-euro deposit.
-        - target: Die sind alle verliehen.
-          meaning: They’re all out on loan.
-    laundry:
-      target: Wo kann ich Wäsche waschen?
-      english: Where can I do laundry?
-      responses:
-        - target: Im Keller steht eine Maschine.
-          meaning: There’s a machine in the basement.
-        - target: Geben Sie sie bis neun bei uns ab.
-          meaning: Hand it in to us by nine.
     dinner:
       target: Wo kann man in der Nähe gut essen?
       english: Where’s good to eat nearby?
@@ -199,16 +277,69 @@ sections:
           meaning: At the inn by the church.
         - target: Worauf haben Sie Lust?
           meaning: What do you fancy?
+          answers:
+            - target: Auf etwas aus der Region.
+              english: Something local.
+            - target: Auf etwas Vegetarisches.
+              english: Something vegetarian.
+  Services:
+    ask-medicine-fridge:
+      intent: ask_medicine_fridge
+      target: Könnten Sie mein Medikament im Kühlschrank aufbewahren?
+      english: Could you keep my medicine in a fridge?
+      responses:
+        - target: Gern, ich schreibe Ihren Namen darauf.
+          meaning: Certainly; I’ll write your name on it.
+        - target: Sie haben einen Kühlschrank im Zimmer.
+          meaning: You have a fridge in your room.
+    ask-laundry-service:
+      intent: ask_laundry_service
+      target: Haben Sie einen Wäscheservice?
+      english: Do you have a laundry service?
+      responses:
+        - target: Ja, der Beutel liegt im Schrank.
+          meaning: Yes, the bag is in the wardrobe.
+        - target: Nein, aber in der Nähe ist ein Waschsalon.
+          meaning: No, but there’s a launderette nearby.
+    laundry:
+      target: Wo kann ich Wäsche waschen?
+      english: Where can I do laundry?
+      responses:
+        - target: Im Keller steht eine Maschine.
+          meaning: There’s a machine in the basement.
+        - target: Geben Sie sie bis neun bei uns ab.
+          meaning: Hand it in to us by nine.
+    kettle:
+      intent: ask_borrow_item
+      target: Kann ich {item} leihen?
+      english: Can I borrow {item}?
+      slots: {item: item_to_borrow=kettle}
+      responses:
+        - target: Ja, ich schaue gleich nach.
+          meaning: Yes, I’ll go and look.
+        - target: So etwas haben wir leider nicht.
+          meaning: We don’t have one, I’m afraid.
+    adapter:
+      target: Hätten Sie einen Adapter für britische Stecker?
+      english: Would you have an adapter for British plugs?
+      responses:
+        - target: Ja, gegen Pfand.
+          meaning: Yes, for a deposit.
+        - target: Die sind alle verliehen.
+          meaning: They’re all out on loan.
     wake:
-      target: Können Sie mich um sechs wecken?
-      english: Can you wake me at six?
+      intent: ask_wake_up_call
+      target: Können Sie mich um {time} wecken?
+      english: Can you wake me at {time}?
+      slots: {time: clock=06:00}
       responses:
         - target: Gern, wir rufen an.
           meaning: Certainly, we’ll ring you.
-        - target: So früh ist leider niemand da.
-          meaning: Nobody’s here that early, sorry.
+        - target: Um die Zeit ist leider niemand da.
+          meaning: Nobody’s here at that time, sorry.
   Problems:
     key:
+      intent: report_key_fault
       target: Meine Zimmerkarte funktioniert nicht.
       english: My key card doesn’t work.
       responses:
@@ -216,6 +347,12 @@ sections:
           meaning: I’ll make you a new one.
         - target: Welches Zimmer haben Sie?
           meaning: Which room are you in?
+          answers:
+            - target: Zimmer {room}.
+              english: Room {room}.
+              slots: {room: room_number}
+            - target: Das steht auf der Karte.
+              english: It’s on the card.
     locked-out:
       target: Ich habe mich ausgesperrt.
       english: I’ve locked myself out.
@@ -225,6 +362,7 @@ sections:
         - target: Sagen Sie mir bitte Ihren Namen.
           meaning: Tell me your name, please.
     shower:
+      intent: report_no_hot_water
       target: In der Dusche kommt kein warmes Wasser.
       english: There’s no hot water in the shower.
       responses:
@@ -249,6 +387,7 @@ sections:
         - target: Eine Klimaanlage haben wir leider nicht.
           meaning: We don’t have air conditioning, sorry.
     noise:
+      intent: ask_change_room
       target: Es ist sehr laut. Kann ich das Zimmer wechseln?
       english: It’s very noisy. Can I change rooms?
       responses:
@@ -264,8 +403,53 @@ sections:
           meaning: Sorry, someone will come at once.
         - target: Hing das Schild an der Tür?
           meaning: Was the sign on the door?
+          answers:
+            - target: Ja.
+              english: Yes.
+            - target: Nein.
+              english: No.
+    report-room-fault:
+      intent: report_room_fault
+      target: '{item} funktioniert nicht.'
+      english: '{item} isn’t working.'
+      slots: {item: appliance}
+      responses:
+        - target: Ich schicke gleich jemanden.
+          meaning: I’ll send someone right away.
+        - target: In welchem Zimmer sind Sie?
+          meaning: Which room are you in?
+          answers:
+            - target: Zimmer {room}.
+              english: Room {room}.
+              slots: {room: room_number}
+            - target: Ich schreibe es Ihnen auf.
+              english: I’ll write it down for you.
+    report-room-dirty:
+      intent: report_room_dirty
+      target: Das Zimmer wurde nicht gereinigt.
+      english: The room hasn’t been cleaned.
+      responses:
+        - target: Entschuldigung, das holen wir sofort nach.
+          meaning: Sorry, we’ll do it straight away.
+        - target: Wir reinigen nur auf Wunsch.
+          meaning: We only clean on request.
+    report-bed-bugs:
+      intent: report_bed_bugs
+      target: Im Zimmer sind Bettwanzen.
+      english: There are bedbugs in the room.
+      responses:
+        - target: Sie bekommen sofort ein anderes Zimmer.
+          meaning: You’ll get another room at once.
+        - target: Können Sie mir das zeigen?
+          meaning: Can you show me?
+          answers:
+            - target: Ja, kommen Sie mit.
+              english: Yes, come with me.
+            - target: Hier ist ein Foto.
+              english: Here’s a photo.
   Checking out:
     extend:
+      intent: ask_extra_night
       target: Wir möchten eine Nacht verlängern.
       english: We’d like to stay another night.
       responses:
@@ -274,6 +458,7 @@ sections:
         - target: Dann müssten Sie umziehen.
           meaning: You’d have to move rooms.
     late:
+      intent: ask_late_checkout
       target: Können wir später auschecken?
       english: Can we check out later?
       responses:
@@ -321,6 +506,11 @@ sections:
       responses:
         - target: An die Adresse aus der Buchung?
           meaning: To the address in the booking?
+          answers:
+            - target: Ja, bitte.
+              english: Yes, please.
+            - target: Nein, ich schreibe Ihnen eine andere auf.
+              english: No, I’ll write down a different one.
         - target: Ich kann sie nur ausdrucken.
           meaning: I can only print it.
     luggage:
@@ -329,6 +519,12 @@ sections:
       responses:
         - target: Ja, wann holen Sie es ab?
           meaning: Yes, when will you collect it?
+          answers:
+            - target: Um {time}.
+              english: At {time}.
+              slots: {time: clock}
+            - target: Das weiß ich noch nicht.
+              english: I don’t know yet.
         - target: Gern, hier ist Ihre Marke.
           meaning: Certainly, here’s your token.
     forgot:
@@ -339,3 +535,43 @@ sections:
           meaning: Feel free to go back up.
         - target: Was denn? Ich frage nach.
           meaning: What is it? I’ll ask.
+          answers:
+            - target: '{item}.'
+              english: '{item}.'
+              slots: {item: my_item_accusative=charger}
+            - target: Hier ist ein Foto.
+              english: Here’s a photo.
+    ask-checkout-time:
+      intent: ask_checkout_time
+      target: Bis wann müssen wir auschecken?
+      english: What time is check-out?
+      responses:
+        - target: Bis elf Uhr.
+          meaning: By eleven.
+        - target: Bis zehn, bitte.
+          meaning: By ten, please.
+    check-out-hotel:
+      intent: check_out_hotel
+      target: Ich möchte auschecken.
+      english: I’d like to check out.
+      responses:
+        - target: Welches Zimmer hatten Sie?
+          meaning: Which room were you in?
+          answers:
+            - target: Zimmer {room}.
+              english: Room {room}.
+              slots: {room: room_number}
+            - target: Hier ist der Schlüssel.
+              english: Here’s the key.
+        - target: Alles erledigt, gute Reise!
+          meaning: All done; have a good trip!
+    ask-leave-luggage:
+      intent: ask_leave_luggage
+      target: Können wir unser Gepäck bis {time} hierlassen?
+      english: Can we leave our luggage here until {time}?
+      slots: {time: clock=17:00}
+      responses:
+        - target: Natürlich, wir schließen es ein.
+          meaning: Of course; we’ll lock it away.
+        - target: Um die Zeit ist die Rezeption nicht besetzt.
+          meaning: Reception isn’t staffed at that time.

@@ -1,8 +1,23 @@
 note: >-
-  One ticket usually covers the underground (U-Bahn), suburban trains (S-Bahn), trams and buses within its zones. There are no gates, but some paper tickets must be stamped before you travel, and plain-clothes inspectors fine tourists too. Press the button to open doors or request a stop.
+  One ticket usually covers the underground (U-Bahn), suburban trains (S-Bahn), trams and buses within its zones. There are no gates, but
+  some paper tickets must be stamped before you travel, and plain-clothes inspectors fine tourists too. Press the button to open doors or
+  request a stop.
+countryNotes:
+  - countryCodes: [DE]
+    text: >-
+      The Deutschlandticket covers local and regional transport across Germany, but it is a monthly subscription that you must cancel, and
+      it is not valid on ICE trains or most IC and EC trains.
+  - countryCodes: [AT]
+    text: >-
+      Each city or region has its own tickets, and the German Deutschlandticket does not cover Austrian city transport.
+  - countryCodes: [CH]
+    text: >-
+      Buy before you board. Machines offer full and half fares, and the half fare is only for children and holders of a half-fare card. The
+      Swiss Travel Pass covers most city transport.
 sections:
   Tickets:
     buy:
+      intent: ask_where_buy_ticket
       target: Wo bekomme ich einen Fahrschein?
       english: Where do I get a ticket?
       responses:
@@ -11,21 +26,87 @@ sections:
         - target: Direkt beim Fahrer.
           meaning: Straight from the driver.
     single:
+      answerInput: price
       target: Einmal ins Zentrum, bitte.
       english: One to the centre, please.
       responses:
-        - target: Drei Euro zwanzig.
-          meaning: Three euros twenty.
+        - target: Drei zwanzig, bitte.
+          meaning: Three twenty, please.
         - target: Ich verkaufe keine Tickets.
           meaning: I don’t sell tickets.
     day:
+      intent: buy_day_pass
       target: Ich hätte gern eine Tageskarte.
       english: I’d like a day ticket.
       responses:
         - target: Nur für die Stadt?
           meaning: Just for the city?
+          answers:
+            - target: Ja, genau.
+              english: Yes, exactly.
+            - target: Nein, auch für den Flughafen.
+              english: No, for the airport too.
         - target: Für eine Person?
           meaning: For one person?
+          answers:
+            - target: Ja, genau.
+              english: Yes, exactly.
+            - target: Nein, für {people}.
+              english: No, for {people}.
+              slots: {people: group_size=2}
+    week:
+      answerInput: price
+      target: Was kostet eine Wochenkarte?
+      english: How much is a weekly ticket?
+      responses:
+        - target: Das steht hier in der Preisliste.
+          meaning: It’s here in the price list.
+        - target: Das hängt von den Zonen ab.
+          meaning: That depends on the zones.
+    exact:
+      speakerRole: staff
+      target: Haben Sie es passend?
+      english: Do you have the exact fare?
+      responses:
+        - target: Ja, hier bitte.
+          meaning: Yes, here you are.
+        - target: Nein, geht es mit Karte?
+          meaning: No, can I use a card?
+    buy-transit-tickets:
+      intent: buy_transit_tickets
+      target: '{tickets}, bitte.'
+      english: '{tickets}, please.'
+      slots: {tickets: ticket_count}
+      responses:
+        - target: Wohin möchten Sie?
+          meaning: Where do you want to go?
+          answers:
+            - target: '{destination}.'
+              english: '{destination}.'
+              slots: {destination: to_place}
+            - target: Ich zeige es Ihnen auf der Karte.
+              english: I’ll show you on the map.
+        - target: Bitte am Automaten kaufen.
+          meaning: Please buy from the machine.
+    ask-contactless-fare:
+      intent: ask_contactless_fare
+      target: Kann ich beim Einsteigen kontaktlos mit der Bankkarte zahlen?
+      english: Can I tap my bank card to pay as I get on?
+      responses:
+        - target: Ja, halten Sie sie hier ans Gerät.
+          meaning: Yes, hold it to the reader here.
+        - target: Nein, Sie brauchen vorher ein Ticket.
+          meaning: No, you need a ticket beforehand.
+    top-up-travel-card:
+      intent: top_up_travel_card
+      target: Ich möchte diese Karte aufladen.
+      english: I’d like to top up this card.
+      responses:
+        - target: Das geht am Automaten.
+          meaning: You can do that at the machine.
+        - target: Die kann man nicht aufladen.
+          meaning: That one can’t be topped up.
+  Fares and rules:
     zones:
       target: Welche Zonen brauche ich?
       english: Which zones do I need?
@@ -34,6 +115,12 @@ sections:
           meaning: The central zone is enough.
         - target: Wo wollen Sie denn hin?
           meaning: Where do you want to go?
+          answers:
+            - target: '{destination}.'
+              english: '{destination}.'
+              slots: {destination: to_place}
+            - target: Ich zeige es Ihnen auf der Karte.
+              english: I’ll show you on the map.
     group:
       target: Gibt es ein Ticket für Gruppen?
       english: Is there a group ticket?
@@ -50,14 +137,6 @@ sections:
           meaning: Yes, it’s only three stops.
         - target: Nein, das ist zu weit.
           meaning: No, that’s too far.
-    week:
-      target: Was kostet eine Wochenkarte?
-      english: How much is a weekly ticket?
-      responses:
-        - target: Etwa dreißig Euro.
-          meaning: About thirty euros.
-        - target: Das hängt von den Zonen ab.
-          meaning: That depends on the zones.
     stamp:
       target: Muss ich das Ticket entwerten?
       english: Do I have to stamp the ticket?
@@ -82,15 +161,6 @@ sections:
           meaning: Yes, it’s valid on everything.
         - target: Mit der Kurzstrecke nicht.
           meaning: Not with a short-trip ticket.
-    exact:
-      speakerRole: staff
-      target: Haben Sie es passend?
-      english: Do you have the exact fare?
-      responses:
-        - target: Ja, hier bitte.
-          meaning: Yes, here you are.
-        - target: Nein, geht es mit Karte?
-          meaning: No, can I use a card?
     dog:
       target: Braucht der Hund einen Fahrschein?
       english: Does the dog need a ticket?
@@ -99,8 +169,27 @@ sections:
           meaning: Yes, at the child fare.
         - target: In der Tasche fährt er gratis.
           meaning: In a carrier it travels free.
+    deutschlandticket-valid:
+      countryCodes: [DE]
+      target: Gilt hier das Deutschlandticket?
+      english: Is the Deutschlandticket valid here?
+      responses:
+        - target: Ja, im ganzen Nahverkehr.
+          meaning: Yes, on all local transport.
+        - target: Auf dieser Sonderlinie nicht.
+          meaning: Not on this special route.
+    guest-card-valid:
+      countryCodes: [AT, CH]
+      target: Kann ich mit der Gästekarte gratis fahren?
+      english: Can I travel free with the guest card?
+      responses:
+        - target: Ja, im ganzen Stadtgebiet.
+          meaning: Yes, throughout the city.
+        - target: Nein, die gilt hier nicht.
+          meaning: No, it isn’t valid here.
   Finding your way:
     underground:
+      intent: ask_nearest_metro
       target: Wo ist die nächste U-Bahn?
       english: Where’s the nearest underground station?
       responses:
@@ -109,16 +198,20 @@ sections:
         - target: Hier fährt nur die Straßenbahn.
           meaning: There’s only the tram here.
     line:
-      target: Welche Linie fährt in die Altstadt?
-      english: Which line goes to the old town?
+      answerInput: number
+      target: Welche Linie fährt {destination}?
+      english: Which line goes {destination}?
+      slots: {destination: to_place=old_town}
       responses:
         - target: Die Vier, alle zehn Minuten.
           meaning: The four, every ten minutes.
         - target: Zu Fuß sind Sie schneller.
           meaning: It’s quicker on foot.
     bus:
-      target: Fährt dieser Bus zum Hauptbahnhof?
-      english: Does this bus go to the main station?
+      intent: confirm_bus
+      target: Fährt dieser Bus {destination}?
+      english: Does this bus go {destination}?
+      slots: {destination: to_place=main_station}
       responses:
         - target: Ja, es sind fünf Haltestellen.
           meaning: Yes, it’s five stops.
@@ -133,6 +226,7 @@ sections:
         - target: Nein, Sie müssen zurück.
           meaning: No, you need to go back.
     change:
+      intent: ask_where_change
       target: Wo muss ich umsteigen?
       english: Where do I have to change?
       responses:
@@ -140,7 +234,53 @@ sections:
           meaning: At the town hall, to the two.
         - target: Gar nicht, bleiben Sie drin.
           meaning: You don’t; stay on.
+    map:
+      target: Haben Sie einen Linienplan?
+      english: Do you have a network map?
+      responses:
+        - target: Hier, der ist kostenlos.
+          meaning: Here, it’s free.
+        - target: Der hängt am Bahnsteig.
+          meaning: There’s one up on the platform.
+    exit:
+      target: Welchen Ausgang nehme ich zum Markt?
+      english: Which exit do I take for the market?
+      responses:
+        - target: Vorne, in Fahrtrichtung.
+          meaning: At the front, in the direction of travel.
+        - target: Hinten die Rolltreppe hoch.
+          meaning: Up the escalator at the back.
+    ask-which-bus:
+      intent: ask_which_bus
+      target: Welcher Bus fährt {destination}?
+      english: Which bus goes {destination}?
+      slots: {destination: to_place=town_centre}
+      responses:
+        - target: Die Linie zwölf.
+          meaning: The number twelve.
+        - target: Von hier fährt keiner direkt.
+          meaning: None goes there direct from here.
+  Times:
+    ask-next-bus:
+      intent: ask_next_bus
+      target: Wann kommt der nächste Bus?
+      english: When’s the next bus?
+      responses:
+        - target: In sieben Minuten.
+          meaning: In seven minutes.
+        - target: Heute fährt keiner mehr.
+          meaning: There are no more today.
+    ask-last-service:
+      intent: ask_last_service
+      target: Wann ist die letzte Fahrt?
+      english: When does the last one leave?
+      responses:
+        - target: Kurz nach Mitternacht.
+          meaning: Just after midnight.
+        - target: Am Wochenende fahren wir die ganze Nacht.
+          meaning: At weekends we run all night.
     often:
+      answerInput: number
       target: Wie oft fährt die Straßenbahn?
       english: How often does the tram run?
       responses:
@@ -164,22 +304,6 @@ sections:
           meaning: The night bus, every hour.
         - target: Nur am Wochenende.
           meaning: Only at weekends.
-    map:
-      target: Haben Sie einen Linienplan?
-      english: Do you have a network map?
-      responses:
-        - target: Hier, der ist kostenlos.
-          meaning: Here, it’s free.
-        - target: Der hängt am Bahnsteig.
-          meaning: There’s one up on the platform.
-    exit:
-      target: Welchen Ausgang nehme ich zum Markt?
-      english: Which exit do I take for the market?
-      responses:
-        - target: Vorne, in Fahrtrichtung.
-          meaning: At the front, in the direction of travel.
-        - target: Hinten die Rolltreppe hoch.
-          meaning: Up the escalator at the back.
   On board:
     front:
       speakerRole: staff
@@ -200,6 +324,7 @@ sections:
         - target: Moment, mein Kind kommt noch.
           meaning: Wait, my child is still coming.
     tell-me:
+      intent: ask_tell_stop
       target: Sagen Sie mir, wann ich aussteigen muss?
       english: Will you tell me when to get off?
       responses:
@@ -208,6 +333,7 @@ sections:
         - target: Es ist schon die nächste.
           meaning: It’s the very next one.
     stops:
+      answerInput: number
       target: Wie viele Stationen sind es noch?
       english: How many more stops is it?
       responses:
@@ -224,6 +350,7 @@ sections:
         - target: Ich habe schon gedrückt.
           meaning: I’ve already pressed it.
     ramp:
+      intent: ask_bus_ramp
       target: Können Sie die Rampe ausklappen?
       english: Can you put the ramp out?
       responses:
@@ -231,6 +358,11 @@ sections:
           meaning: Yes, at the second door.
         - target: Gern, wo steigen Sie aus?
           meaning: Certainly, where are you getting off?
+          answers:
+            - target: An der Endstation.
+              english: At the terminus.
+            - target: Ich zeige es Ihnen auf dem Handy.
+              english: I’ll show you on my phone.
     offer:
       target: Möchten Sie sich setzen?
       english: Would you like to sit down?
@@ -240,6 +372,7 @@ sections:
         - target: Nein danke, ich steige gleich aus.
           meaning: No thanks, I’m getting off soon.
     need-seat:
+      intent: ask_priority_seat
       target: Dürfte ich mich setzen? Ich kann schlecht stehen.
       english: Might I sit down? I find it hard to stand.
       responses:
@@ -248,6 +381,7 @@ sections:
         - target: Da vorne ist etwas frei.
           meaning: There’s one free up there.
     through:
+      intent: announce_getting_off
       target: Darf ich mal durch? Ich muss hier raus.
       english: Can I get through? This is my stop.
       responses:
@@ -272,6 +406,15 @@ sections:
           meaning: Where does the bus going the other way leave from?
         - target: Ich habe meine Haltestelle verpasst.
           meaning: I’ve missed my stop.
+    ask-pushchair-on-bus:
+      intent: ask_pushchair_on_bus
+      target: Kann ich mit dem Kinderwagen einsteigen?
+      english: Can I get on with a pushchair?
+      responses:
+        - target: Ja, an der mittleren Tür.
+          meaning: Yes, at the middle door.
+        - target: Der Platz ist belegt, bitte warten Sie auf den nächsten.
+          meaning: The space is taken; please wait for the next one.
   Problems:
     inspection:
       speakerRole: staff
@@ -324,11 +467,18 @@ sections:
         - target: Nein, der Bus hält hier.
           meaning: No, the bus stops here.
     lost:
-      target: Ich habe meinen Rucksack im Bus vergessen.
-      english: I left my rucksack on the bus.
+      target: Ich habe {item} im Bus vergessen.
+      english: I left {item} on the bus.
+      slots: {item: my_item_accusative=rucksack}
       responses:
         - target: Welche Linie war das?
           meaning: Which route was it?
+          answers:
+            - target: Linie {number}.
+              english: Route {number}.
+              slots: {number: pump_number}
+            - target: Das weiß ich nicht.
+              english: I don’t know.
         - target: Fragen Sie morgen im Fundbüro.
           meaning: Ask at lost property tomorrow.
     lift:
@@ -339,3 +489,21 @@ sections:
           meaning: Yes, at the other end.
         - target: Fahren Sie eine Station weiter.
           meaning: Travel on one more stop.
+    report-ticket-machine:
+      intent: report_ticket_machine
+      target: Der Automat hat mein Geld genommen, aber kein Ticket ausgegeben.
+      english: The machine took my money but gave no ticket.
+      responses:
+        - target: Rufen Sie die Nummer auf dem Automaten an.
+          meaning: Ring the number on the machine.
+        - target: Das Geld bekommen Sie im Kundenzentrum zurück.
+          meaning: You’ll get the money back at the customer centre.
+    ask-lost-property:
+      intent: ask_lost_property
+      target: Wo ist das Fundbüro?
+      english: Where’s the lost property office?
+      responses:
+        - target: Am Hauptbahnhof.
+          meaning: At the main station.
+        - target: Melden Sie den Verlust am besten online.
+          meaning: It’s best to report the loss online.

@@ -1,22 +1,31 @@
 note: >-
-  Greet the ticket desk and expect to leave rucksacks and coats in a locker, which often needs a coin. Many museums close on Mondays, and palaces may be seen only on a tour. In churches, speak quietly and do not walk around during a service.
+  Greet the ticket desk and expect to leave rucksacks and coats in a locker, which often needs a coin. Many museums close on Mondays, and
+  palaces may be seen only on a tour. In churches, speak quietly and do not walk around during a service.
 sections:
   Tickets:
     adults:
-      target: Zwei Erwachsene, bitte.
-      english: Two adults, please.
+      intent: buy_museum_tickets
+      target: '{adults}, bitte.'
+      english: '{adults}, please.'
+      slots: {adults: adult_count}
       responses:
         - target: Mit Sonderausstellung?
           meaning: With the special exhibition?
-        - target: Das macht vierundzwanzig Euro.
-          meaning: That’s twenty-four euros.
+          answers:
+            - target: Ja, bitte.
+              english: Yes, please.
+            - target: Nein, danke.
+              english: No, thank you.
+        - target: Gern, bitte schön.
+          meaning: Certainly, here you are.
     booked:
       speakerRole: staff
       target: Haben Sie ein Zeitfenster gebucht?
       english: Have you booked a time slot?
       responses:
-        - target: Ja, für elf Uhr.
-          meaning: Yes, for eleven o’clock.
+        - target: Ja, für {time}.
+          meaning: Yes, for {time}.
+          slots: {time: clock=11:00}
         - target: Nein, geht es auch ohne?
           meaning: No, can I get in without one?
     today:
@@ -27,46 +36,6 @@ sections:
           meaning: Yes, from two pm.
         - target: Heute ist alles ausverkauft.
           meaning: Everything’s sold out today.
-    student:
-      target: Gibt es eine Ermäßigung für Studenten?
-      english: Is there a student discount?
-      responses:
-        - target: Ja, mit Ausweis.
-          meaning: Yes, with ID.
-        - target: Nur bis fünfundzwanzig.
-          meaning: Only up to age twenty-five.
-    senior:
-      target: Zahlen Rentner weniger?
-      english: Do pensioners pay less?
-      responses:
-        - target: Ja, ab fünfundsechzig.
-          meaning: Yes, from sixty-five.
-        - target: Bei uns leider nicht.
-          meaning: Not here, I’m afraid.
-    children:
-      target: Haben Kinder freien Eintritt?
-      english: Do children get in free?
-      responses:
-        - target: Ja, bis achtzehn.
-          meaning: Yes, up to eighteen.
-        - target: Nein, aber es gibt eine Familienkarte.
-          meaning: No, but there’s a family ticket.
-    companion:
-      target: Muss meine Begleitperson auch zahlen?
-      english: Does my carer have to pay too?
-      responses:
-        - target: Nein, mit Nachweis ist der Eintritt frei.
-          meaning: No, entry is free with proof.
-        - target: Nur den halben Preis.
-          meaning: Only half price.
-    pass:
-      target: Gilt mein Museumspass hier?
-      english: Is my museum pass valid here?
-      responses:
-        - target: Ja, für die Dauerausstellung.
-          meaning: Yes, for the permanent collection.
-        - target: Nein, wir machen da nicht mit.
-          meaning: No, we’re not in the scheme.
     online:
       target: Muss ich mit dem Online-Ticket anstehen?
       english: Do I have to queue with an online ticket?
@@ -80,11 +49,13 @@ sections:
       target: Aus welchem Land kommen Sie? Nur für die Statistik.
       english: Which country are you from? It’s just for our statistics.
       responses:
-        - target: Aus Großbritannien.
-          meaning: From Britain.
+        - target: '{country}.'
+          meaning: '{country}.'
+          slots: {country: from_country}
         - target: Aus Irland.
           meaning: From Ireland.
     last-entry:
+      intent: ask_last_entry
       target: Wann ist der letzte Einlass?
       english: When is last entry?
       responses:
@@ -100,6 +71,60 @@ sections:
           meaning: Yes, except on public holidays.
         - target: Nein, wir haben täglich offen.
           meaning: No, we’re open daily.
+    state-online-booking:
+      intent: state_online_booking
+      target: Ich habe online gebucht.
+      english: I’ve booked online.
+      responses:
+        - target: Zeigen Sie mir bitte den Code.
+          meaning: Show me the code, please.
+        - target: Ihr Zeitfenster beginnt erst später.
+          meaning: Your time slot doesn’t start until later.
+  Discounts:
+    student:
+      intent: ask_student_discount
+      target: Gibt es eine Ermäßigung für Studenten?
+      english: Is there a student discount?
+      responses:
+        - target: Ja, mit Ausweis.
+          meaning: Yes, with ID.
+        - target: Nur bis fünfundzwanzig.
+          meaning: Only up to age twenty-five.
+    senior:
+      intent: ask_senior_discount
+      target: Zahlen Rentner weniger?
+      english: Do pensioners pay less?
+      responses:
+        - target: Ja, ab fünfundsechzig.
+          meaning: Yes, from sixty-five.
+        - target: Bei uns leider nicht.
+          meaning: Not here, I’m afraid.
+    children:
+      intent: ask_children_free
+      target: Haben Kinder freien Eintritt?
+      english: Do children get in free?
+      responses:
+        - target: Ja, bis achtzehn.
+          meaning: Yes, up to eighteen.
+        - target: Nein, aber es gibt eine Familienkarte.
+          meaning: No, but there’s a family ticket.
+    companion:
+      intent: ask_companion_free
+      target: Muss meine Begleitperson auch zahlen?
+      english: Does my carer have to pay too?
+      responses:
+        - target: Nein, mit Nachweis ist der Eintritt frei.
+          meaning: No, entry is free with proof.
+        - target: Nur den halben Preis.
+          meaning: Only half price.
+    pass:
+      target: Gilt mein Museumspass hier?
+      english: Is my museum pass valid here?
+      responses:
+        - target: Ja, für die Dauerausstellung.
+          meaning: Yes, for the permanent collection.
+        - target: Nein, wir machen da nicht mit.
+          meaning: No, we’re not in the scheme.
   Going in:
     bag:
       speakerRole: staff
@@ -114,11 +139,12 @@ sections:
       target: Brauche ich eine Münze fürs Schließfach?
       english: Do I need a coin for the locker?
       responses:
-        - target: Einen Euro, den bekommen Sie zurück.
-          meaning: One euro; you get it back.
+        - target: Ja, die bekommen Sie zurück.
+          meaning: Yes; you get it back.
         - target: Nein, das geht mit einem Code.
           meaning: No, it works with a code.
     audio:
+      intent: ask_audio_guide
       target: Haben Sie einen Audioguide auf Englisch?
       english: Do you have an audio guide in English?
       responses:
@@ -136,6 +162,7 @@ sections:
         - target: Kann ich Bargeld hinterlegen?
           meaning: Can I leave cash?
     tour:
+      intent: ask_guided_tour_time
       target: Wann ist die nächste englische Führung?
       english: When’s the next tour in English?
       responses:
@@ -160,6 +187,7 @@ sections:
         - target: Gleich hinter der Glastür.
           meaning: Just through the glass door.
     duration:
+      answerInput: number
       target: Wie viel Zeit sollte ich einplanen?
       english: How much time should I allow?
       responses:
@@ -167,6 +195,34 @@ sections:
           meaning: About two hours.
         - target: Für alles einen halben Tag.
           meaning: Half a day for everything.
+    ask-cloakroom:
+      intent: ask_cloakroom
+      target: Wo ist die Garderobe?
+      english: Where’s the cloakroom?
+      responses:
+        - target: Im Untergeschoss.
+          meaning: In the basement.
+        - target: Wir haben nur Schließfächer.
+          meaning: We only have lockers.
+  Access and children:
+    ask-step-free-route:
+      intent: ask_step_free_route
+      target: Gibt es einen Rundgang ohne Stufen?
+      english: Is there a step-free route?
+      responses:
+        - target: Ja, der ist im Plan eingezeichnet.
+          meaning: Yes, it’s marked on the plan.
+        - target: Nur im Erdgeschoss.
+          meaning: Only on the ground floor.
+    ask-borrow-wheelchair:
+      intent: ask_borrow_wheelchair
+      target: Kann ich einen Rollstuhl ausleihen?
+      english: Can I borrow a wheelchair?
+      responses:
+        - target: Ja, kostenlos an der Garderobe.
+          meaning: Yes, free of charge at the cloakroom.
+        - target: Die sind gerade alle unterwegs.
+          meaning: They’re all in use just now.
     accessible:
       target: Ist alles mit dem Rollstuhl erreichbar?
       english: Is everything wheelchair accessible?
@@ -183,8 +239,17 @@ sections:
           meaning: Yes, at the cloakroom.
         - target: In jedem Saal stehen Bänke.
           meaning: There are benches in every room.
+    kids:
+      target: Gibt es etwas zum Mitmachen für Kinder?
+      english: Is there anything hands-on for children?
+      responses:
+        - target: Ja, ein Suchspiel.
+          meaning: Yes, a treasure hunt.
+        - target: Nur sonntags.
+          meaning: Only on Sundays.
   Inside:
     photos:
+      intent: ask_photos_allowed
       target: Darf man hier fotografieren?
       english: Is photography allowed here?
       responses:
@@ -193,6 +258,7 @@ sections:
         - target: In diesen Räumen nicht.
           meaning: Not in these rooms.
     highlight:
+      intent: ask_museum_highlights
       target: Was sollte ich auf keinen Fall verpassen?
       english: What should I be sure not to miss?
       responses:
@@ -200,7 +266,13 @@ sections:
           meaning: The great hall upstairs.
         - target: Was interessiert Sie denn?
           meaning: What are you interested in?
+          answers:
+            - target: Vor allem Kunst.
+              english: Mainly art.
+            - target: Vor allem Geschichte.
+              english: Mainly history.
     painting:
+      answerInput: number
       target: In welchem Raum hängt dieses Bild?
       english: Which room is this picture in?
       responses:
@@ -232,14 +304,6 @@ sections:
           meaning: Yes, in this booklet.
         - target: Leider nur zum Teil.
           meaning: Only some of them, sorry.
-    kids:
-      target: Gibt es etwas zum Mitmachen für Kinder?
-      english: Is there anything hands-on for children?
-      responses:
-        - target: Ja, ein Suchspiel.
-          meaning: Yes, a treasure hunt.
-        - target: Nur sonntags.
-          meaning: Only on Sundays.
     distance:
       speakerRole: staff
       target: Bitte etwas mehr Abstand halten.
@@ -337,5 +401,10 @@ sections:
       responses:
         - target: Welche Nummer haben Sie?
           meaning: What number do you have?
+          answers:
+            - target: Ich schreibe es Ihnen auf.
+              english: I’ll write it down for you.
+            - target: Sie steht auf dem Schlüssel.
+              english: It’s on the key.
         - target: Ich hole den Schlüssel.
           meaning: I’ll get the key.

@@ -1,16 +1,30 @@
 note: >-
-  German says the units before the tens, so “vierundzwanzig” is twenty-four. Beware of “halb acht”, which is half an hour before eight, or 7.30. You will often hear “zwo” for two, and people count one on the thumb.
+  German says the units before the tens, so “vierundzwanzig” is twenty-four. Beware of “halb acht”, which is half an hour before eight, or
+  7.30. You will often hear “zwo” for two, and people count one on the thumb.
 sections:
   Numbers:
     one-five:
+      intent: count_one_to_five
       target: Eins, zwei, drei, vier, fünf.
       english: One, two, three, four, five.
       responses:
         - target: Also fünf Stück?
           meaning: So five of them?
+          answers:
+            - target: Ja, genau.
+              english: Yes, exactly.
+            - target: Nein, {count}.
+              english: No, {count}.
+              slots: {count: piece_count=4}
         - target: Zwo oder drei?
           meaning: Two or three?
+          answers:
+            - target: Zwei.
+              english: Two.
+            - target: Drei.
+              english: Three.
     six-ten:
+      intent: count_six_to_ten
       target: Sechs, sieben, acht, neun, zehn.
       english: Six, seven, eight, nine, ten.
       responses:
@@ -63,10 +77,11 @@ sections:
       english: Fifteen or fifty?
       responses:
         - target: Fünfzehn, eins fünf.
-          meaning: "Fifteen: one, five."
+          meaning: 'Fifteen: one, five.'
         - target: Fünfzig, fünf null.
-          meaning: "Fifty: five, zero."
+          meaning: 'Fifty: five, zero.'
     digits:
+      intent: ask_digits_singly
       target: Bitte sagen Sie die Ziffern einzeln.
       english: Please say the digits one by one.
       responses:
@@ -74,6 +89,15 @@ sections:
           meaning: Zero, eight, nine.
         - target: Ich schreibe sie lieber auf.
           meaning: I’d better write them down.
+    ask-floor:
+      intent: ask_floor
+      target: In welchem Stock ist das?
+      english: Which floor is it on?
+      responses:
+        - target: Im dritten Stock.
+          meaning: On the third floor.
+        - target: Im Erdgeschoss.
+          meaning: On the ground floor.
   Amounts:
     people:
       speakerRole: staff
@@ -88,19 +112,29 @@ sections:
       target: Ein halbes Kilo, bitte.
       english: Half a kilo, please.
       responses:
-        - target: Also ein Pfund.
+        - countryCodes: [DE]
+          target: Also ein Pfund.
           meaning: So, a pound.
         - target: Es ist etwas mehr geworden.
           meaning: It’s come to a little more.
+        - countryCodes: [AT, CH]
+          target: Gern.
+          meaning: Certainly.
     half:
       target: Nur die Hälfte, bitte.
       english: Only half, please.
       responses:
         - target: So viel?
           meaning: This much?
+          answers:
+            - target: Ja, genau.
+              english: Yes, exactly.
+            - target: Etwas weniger, bitte.
+              english: A little less, please.
         - target: Das kann ich nicht teilen.
           meaning: I can’t split that.
     each:
+      intent: ask_per_person
       target: Ist das pro Person oder insgesamt?
       english: Is that per person or in total?
       responses:
@@ -117,15 +151,64 @@ sections:
         - target: Das ist der Preis in Euro.
           meaning: That’s the price in euros.
     change:
-      target: Können Sie zwanzig Euro wechseln?
-      english: Can you change twenty euros?
+      countryCodes: [DE, AT]
+      target: Können Sie {amount} wechseln?
+      english: Can you change {amount}?
+      slots: {amount: euro_sum}
       responses:
         - target: In Münzen oder Scheinen?
           meaning: Into coins or notes?
+          answers:
+            - target: In Münzen, bitte.
+              english: Into coins, please.
+            - target: In Scheinen, bitte.
+              english: Into notes, please.
         - target: Ich habe kein Kleingeld.
           meaning: I have no change.
+    change-francs:
+      countryCodes: [CH]
+      target: Können Sie {amount} wechseln?
+      english: Can you change {amount}?
+      slots: {amount: franc_sum}
+      responses:
+        - target: Ja, einen Moment.
+          meaning: Yes, one moment.
+        - target: Ich habe leider zu wenig Münzen.
+          meaning: I’m afraid I don’t have enough coins.
+    ask-total:
+      intent: ask_total
+      target: Wie viel macht das zusammen?
+      english: How much is it altogether?
+      responses:
+        - target: Sechsundzwanzig fünfzig.
+          meaning: Twenty-six fifty.
+        - target: Moment, ich rechne es aus.
+          meaning: One moment, I’ll work it out.
+    confirm-price:
+      intent: confirm_price
+      countryCodes: [DE, AT]
+      target: Sind das {amount}?
+      english: Is that {amount}?
+      slots: {amount: euro_sum}
+      responses:
+        - target: Ja, genau.
+          meaning: Yes, exactly.
+        - target: Nein, ich schreibe es Ihnen auf.
+          meaning: No, I’ll write it down for you.
+    confirm-price-francs:
+      intent: confirm_price
+      countryCodes: [CH]
+      target: Sind das {amount}?
+      english: Is that {amount}?
+      slots: {amount: franc_sum}
+      responses:
+        - target: Ja, genau.
+          meaning: Yes, exactly.
+        - target: Nein, ich schreibe es Ihnen auf.
+          meaning: No, I’ll write it down for you.
   Time:
     time:
+      intent: ask_time
       target: Wie spät ist es?
       english: What time is it?
       responses:
@@ -158,6 +241,7 @@ sections:
         - target: Abends, um zwanzig Uhr.
           meaning: In the evening, at eight.
     open:
+      intent: ask_opening_time
       target: Wann machen Sie auf?
       english: When do you open?
       responses:
@@ -166,6 +250,7 @@ sections:
         - target: Nach der Mittagspause, um zwei.
           meaning: After the lunch break, at two.
     duration:
+      intent: ask_duration
       target: Wie lange dauert das?
       english: How long does it take?
       responses:
@@ -174,13 +259,33 @@ sections:
         - target: Anderthalb Stunden.
           meaning: An hour and a half.
     late:
-      target: Ich komme zehn Minuten später.
-      english: I’ll be ten minutes late.
+      intent: state_running_late
+      target: Ich komme {minutes} später.
+      english: I’ll be {minutes} late.
+      slots: {minutes: minutes}
       responses:
         - target: Danke für den Anruf.
           meaning: Thanks for ringing.
         - target: Länger können wir nicht warten.
           meaning: We can’t wait any longer than that.
+    ask-closing-time:
+      intent: ask_closing_time
+      target: Wann schließen Sie?
+      english: What time do you close?
+      responses:
+        - target: Um achtzehn Uhr.
+          meaning: At six pm.
+        - target: In ein paar Minuten.
+          meaning: In a few minutes.
+    ask-wait-time:
+      intent: ask_wait_time
+      target: Wie lange muss man warten?
+      english: How long is the wait?
+      responses:
+        - target: Etwa zwanzig Minuten.
+          meaning: About twenty minutes.
+        - target: Das kann ich schwer sagen.
+          meaning: It’s hard to say.
   Days:
     today:
       target: Heute oder morgen?
@@ -231,3 +336,13 @@ sections:
           meaning: As early as possible.
         - target: Nächste Woche.
           meaning: Next week.
+    ask-open-on-day:
+      intent: ask_open_on_day
+      target: Haben Sie {day} geöffnet?
+      english: Are you open {day}?
+      slots: {day: on_day=sunday}
+      responses:
+        - target: Ja, ganz normal.
+          meaning: Yes, as usual.
+        - target: Nein, da haben wir geschlossen.
+          meaning: No, we’re closed then.

@@ -1,16 +1,27 @@
 note: >-
-  Say “Grüß Gott” or “Servus” in Austria and Bavaria, and “Grüezi” in Switzerland. Know your height in centimetres, weight in kilos and European shoe size before hiring. Pistes run from blue through red to black, and a sign saying “gesperrt” means closed.
+  Say “Grüß Gott” or “Servus” in Austria and Bavaria, and “Grüezi” in Switzerland. Know your height in centimetres, weight in kilos and
+  European shoe size before hiring. Pistes run from blue through red to black, and a sign saying “gesperrt” means closed.
 sections:
   Lift passes:
     pass:
-      target: Einen Skipass für drei Tage, bitte.
-      english: A three-day ski pass, please.
+      isKeyPhrase: true
+      isWidgetEligible: true
+      answerInput: price
+      target: Einen Skipass für {duration}, bitte.
+      english: A ski pass for {duration}, please.
+      slots: {duration: duration}
       responses:
         - target: Ab heute oder ab morgen?
           meaning: From today or tomorrow?
-        - target: Dazu kommen fünf Euro Pfand.
-          meaning: There’s a five-euro deposit on top.
+          answers:
+            - target: Ab heute.
+              english: From today.
+            - target: Ab morgen.
+              english: From tomorrow.
+        - target: Dazu kommt noch Pfand für die Karte.
+          meaning: There’s a deposit for the card on top.
     afternoon:
+      answerInput: time
       target: Ab wann gilt die Halbtageskarte?
       english: When does the half-day pass start?
       responses:
@@ -44,13 +55,27 @@ sections:
           meaning: Your pass has expired.
   Hire and lessons:
     hire:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Ich möchte Ski, Schuhe und Helm ausleihen.
       english: I’d like to hire skis, boots and a helmet.
       responses:
         - target: Für wie viele Tage?
           meaning: For how many days?
+          answers:
+            - target: Für {duration}.
+              english: For {duration}.
+              slots: {duration: duration}
+            - target: Das weiß ich noch nicht.
+              english: I don’t know yet.
         - target: Welche Schuhgröße?
           meaning: What shoe size?
+          answers:
+            - target: Größe {size}.
+              english: Size {size}.
+              slots: {size: shoe_size}
+            - target: Können Sie nachmessen?
+              english: Can you measure me?
     level:
       speakerRole: staff
       target: Wie gut fahren Sie?
@@ -77,6 +102,11 @@ sections:
           meaning: Try a size up.
         - target: Wo denn, vorne oder an der Seite?
           meaning: Where, at the front or the side?
+          answers:
+            - target: Vorne.
+              english: At the front.
+            - target: An der Seite.
+              english: At the side.
     wax:
       target: Können Sie mein Snowboard wachsen?
       english: Can you wax my snowboard?
@@ -85,6 +115,11 @@ sections:
           meaning: Yes, by tomorrow morning.
         - target: Auch die Kanten schleifen?
           meaning: Sharpen the edges too?
+          answers:
+            - target: Ja, bitte.
+              english: Yes, please.
+            - target: Nein, danke.
+              english: No, thank you.
     lesson:
       target: Gibt es Skikurse auf Englisch?
       english: Are there ski lessons in English?
@@ -119,6 +154,8 @@ sections:
         - target: Ziemlich eisig.
           meaning: Pretty icy.
     lifts:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Laufen alle Lifte?
       english: Are all the lifts running?
       responses:
@@ -135,6 +172,7 @@ sections:
         - target: Fahren Sie lieber mit der Gondel runter.
           meaning: Better take the gondola down.
     avalanche:
+      answerInput: number
       target: Wie hoch ist die Lawinengefahr?
       english: How high is the avalanche risk?
       responses:
@@ -160,6 +198,9 @@ sections:
         - target: Heute hat nur die obere offen.
           meaning: Only the top one is open today.
     last:
+      isKeyPhrase: true
+      isWidgetEligible: true
+      answerInput: time
       target: Wann ist die letzte Talfahrt?
       english: When’s the last ride down?
       responses:
@@ -168,10 +209,17 @@ sections:
         - target: In zehn Minuten, schnell!
           meaning: In ten minutes; quick!
     injury:
+      isKeyPhrase: true
       target: Jemand ist gestürzt und braucht die Pistenrettung.
       english: Someone has fallen and needs the ski patrol.
       responses:
         - target: Auf welcher Piste?
           meaning: On which run?
+          answers:
+            - target: Auf Piste {number}.
+              english: On run {number}.
+              slots: {number: pump_number}
+            - target: Ich zeige es Ihnen auf der Karte.
+              english: I’ll show you on the map.
         - target: Ich gebe es per Funk durch.
           meaning: I’ll radio it through.

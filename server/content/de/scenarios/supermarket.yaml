@@ -1,5 +1,14 @@
 note: >-
-  Bring a bag and a coin for the trolley, and pack quickly, as cashiers scan fast. In Germany and Austria most bottles and cans carry a deposit, Pfand, which a machine refunds as a voucher. Nearly all shops shut on Sundays, apart from those in big stations and airports.
+  Bring a bag and a coin for the trolley, and pack quickly, as cashiers scan fast. Nearly all shops shut on Sundays, apart from those in big
+  stations and airports.
+countryNotes:
+  - countryCodes: [DE, AT]
+    text: >-
+      Most bottles and cans carry a deposit, Pfand, which a machine in the shop refunds as a voucher.
+  - countryCodes: [CH]
+    text: >-
+      Cans and plastic bottles carry no deposit; take them to the recycling points at the shop. You usually weigh fruit and vegetables
+      yourself.
 sections:
   Coming in:
     trolley:
@@ -19,6 +28,7 @@ sections:
         - target: Wir haben nur Wagen.
           meaning: We only have trolleys.
     bottles:
+      countryCodes: [DE, AT]
       target: Wo kann ich Pfandflaschen abgeben?
       english: Where can I return deposit bottles?
       responses:
@@ -27,6 +37,7 @@ sections:
         - target: Hier an der Kasse.
           meaning: Here at the till.
     machine:
+      countryCodes: [DE, AT]
       target: Der Pfandautomat nimmt die Flasche nicht.
       english: The deposit machine won’t take this bottle.
       responses:
@@ -40,8 +51,23 @@ sections:
       responses:
         - target: Ja, was suchen Sie?
           meaning: Yes, what are you looking for?
+          answers:
+            - target: Ich suche {item}.
+              english: I’m looking for {item}.
+              slots: {item: grocery}
+            - target: Ich zeige es Ihnen auf dem Handy.
+              english: I’ll show you on my phone.
         - target: Nein, fragen Sie die Dame dort.
           meaning: No, ask the lady over there.
+    recycling-point:
+      countryCodes: [CH]
+      target: Wo kann ich leere Flaschen entsorgen?
+      english: Where can I recycle empty bottles?
+      responses:
+        - target: An der Sammelstelle beim Eingang.
+          meaning: At the collection point by the entrance.
+        - target: Glas gehört draußen in den Container.
+          meaning: Glass goes in the bottle bank outside.
   Finding things:
     milk:
       target: Wo finde ich frische Milch?
@@ -59,14 +85,6 @@ sections:
           meaning: Next to the flour, not in the chiller.
         - target: Kommen Sie, ich zeige es Ihnen.
           meaning: Come on, I’ll show you.
-    water:
-      target: Welches Wasser ist ohne Kohlensäure?
-      english: Which water is still?
-      responses:
-        - target: Das, wo still draufsteht.
-          meaning: The one labelled “still”.
-        - target: Dieses hier, Medium sprudelt leicht.
-          meaning: This one; “medium” is slightly fizzy.
     nappies:
       target: In welchem Gang sind die Windeln?
       english: Which aisle are the nappies in?
@@ -87,10 +105,14 @@ sections:
       target: Verkaufen Sie Schmerztabletten?
       english: Do you sell painkillers?
       responses:
-        - target: Die gibt es nur in der Apotheke.
+        - countryCodes: [DE, AT]
+          target: Die gibt es nur in der Apotheke.
           meaning: You can only get them at a pharmacy.
         - target: Nein, wir haben nur Pflaster.
           meaning: No, we only have plasters.
+        - countryCodes: [CH]
+          target: Die gibt es in der Apotheke oder Drogerie.
+          meaning: You can get them at a pharmacy or a Drogerie.
     free-from:
       target: Wo ist das Regal mit den Spezialprodukten für Allergiker?
       english: Where’s the free-from shelf?
@@ -99,14 +121,6 @@ sections:
           meaning: Opposite the muesli.
         - target: Die Sachen stehen im ganzen Laden verteilt.
           meaning: Those products are spread around the shop.
-    organic:
-      target: Gibt es das auch in Bio?
-      english: Is there an organic version?
-      responses:
-        - target: Ja, ein Fach höher.
-          meaning: Yes, one shelf up.
-        - target: Heute nicht mehr.
-          meaning: Not any more today.
     cold-drinks:
       target: Haben Sie gekühlte Getränke?
       english: Do you have chilled drinks?
@@ -115,6 +129,65 @@ sections:
           meaning: In the fridge at the front.
         - target: Leider nur ungekühlt.
           meaning: Only unchilled, sorry.
+    reach:
+      intent: ask_reach_shelf
+      target: Könnten Sie mir das von oben geben?
+      english: Could you pass me that from the top?
+      responses:
+        - target: Das rote hier?
+          meaning: The red one here?
+          answers:
+            - target: Ja, genau.
+              english: Yes, exactly.
+            - target: Nein, das daneben.
+              english: No, the one next to it.
+        - target: Moment, ich hole die Leiter.
+          meaning: One moment, I’ll get the ladder.
+    ask-find-food:
+      intent: ask_find_food
+      target: Wo finde ich {item}?
+      english: Where can I find {item}?
+      slots: {item: grocery}
+      responses:
+        - target: Im nächsten Gang rechts.
+          meaning: In the next aisle on the right.
+        - target: Das haben wir leider nicht.
+          meaning: We don’t have that, I’m afraid.
+    ask-baby-products:
+      intent: ask_baby_products
+      target: Wo sind Windeln und Babynahrung?
+      english: Where are the nappies and baby food?
+      responses:
+        - target: Ganz hinten, beim Shampoo.
+          meaning: Right at the back, by the shampoo.
+        - target: Die bekommen Sie nebenan.
+          meaning: You can get those next door.
+  About a product:
+    ask-water-still:
+      intent: ask_water_still
+      target: Ist dieses Wasser mit oder ohne Kohlensäure?
+      english: Is this water still or sparkling?
+      responses:
+        - target: Ohne, das ist still.
+          meaning: It’s still.
+        - target: Mit Kohlensäure.
+          meaning: It’s sparkling.
+    water:
+      target: Welches Wasser ist ohne Kohlensäure?
+      english: Which water is still?
+      responses:
+        - target: Das, wo still draufsteht.
+          meaning: The one labelled “still”.
+        - target: Dieses hier, Medium sprudelt leicht.
+          meaning: This one; “medium” is slightly fizzy.
+    organic:
+      target: Gibt es das auch in Bio?
+      english: Is there an organic version?
+      responses:
+        - target: Ja, ein Fach höher.
+          meaning: Yes, one shelf up.
+        - target: Heute nicht mehr.
+          meaning: Not any more today.
     stock:
       target: Haben Sie davon noch etwas im Lager?
       english: Do you have any more of this in the back?
@@ -123,14 +196,6 @@ sections:
           meaning: I’ll go and look.
         - target: Morgen kommt neue Ware.
           meaning: There’s a delivery tomorrow.
-    reach:
-      target: Könnten Sie mir das von oben geben?
-      english: Could you pass me that from the top?
-      responses:
-        - target: Das rote hier?
-          meaning: The red one here?
-        - target: Moment, ich hole die Leiter.
-          meaning: One moment, I’ll get the ladder.
     cream:
       target: Ist das süße oder saure Sahne?
       english: Is this fresh cream or soured cream?
@@ -157,6 +222,7 @@ sections:
           meaning: They only come as a six-pack.
   Fresh food:
     weigh:
+      intent: ask_weigh_produce
       target: Muss ich das Obst selbst wiegen?
       english: Do I have to weigh the fruit myself?
       responses:
@@ -165,13 +231,20 @@ sections:
         - target: Nein, das machen wir an der Kasse.
           meaning: No, we do that at the till.
     ham:
-      target: Hundert Gramm gekochten Schinken, bitte.
-      english: A hundred grams of cooked ham, please.
+      intent: order_deli_weight
+      target: '{weight} {food}, bitte.'
+      english: '{weight} of {food}, please.'
+      slots: {weight: weight=100, food: deli_food=cooked_ham}
       responses:
-        - target: Dünn geschnitten?
-          meaning: Thinly sliced?
-        - target: Von diesem oder dem geräucherten?
-          meaning: This one or the smoked?
+        - target: Gern, sonst noch etwas?
+          meaning: Certainly; anything else?
+          answers:
+            - target: Danke, das ist alles.
+              english: That’s all, thanks.
+            - target: Ja, noch etwas davon.
+              english: Yes, some of that too.
+        - target: Das gibt es nur abgepackt.
+          meaning: That only comes pre-packed.
     over:
       speakerRole: staff
       target: Darf es ein bisschen mehr sein?
@@ -187,6 +260,11 @@ sections:
       responses:
         - target: Sonst noch etwas?
           meaning: Anything else?
+          answers:
+            - target: Danke, das ist alles.
+              english: That’s all, thanks.
+            - target: Ja, noch etwas davon.
+              english: Yes, some of that too.
         - target: Den gibt es nur am Stück.
           meaning: That only comes by the piece.
     roll:
@@ -195,9 +273,17 @@ sections:
       responses:
         - target: Mit süßem oder scharfem Senf?
           meaning: With sweet or hot mustard?
+          answers:
+            - target: Mit süßem, bitte.
+              english: Sweet, please.
+            - target: Mit scharfem, bitte.
+              english: Hot, please.
+            - target: Ohne Senf, bitte.
+              english: No mustard, please.
         - target: Der ist erst in zehn Minuten fertig.
           meaning: It won’t be ready for ten minutes.
     date:
+      intent: ask_use_by_date
       target: Bis wann ist das haltbar?
       english: When does this keep until?
       responses:
@@ -221,6 +307,7 @@ sections:
           suitability: unknown
   At the till:
     open:
+      intent: ask_till_open
       target: Ist diese Kasse offen?
       english: Is this till open?
       responses:
@@ -264,6 +351,7 @@ sections:
         - target: Das habe ich woanders gekauft.
           meaning: I bought that somewhere else.
     bag:
+      intent: ask_carrier_bag
       target: Ich brauche noch eine Tüte.
       english: I need a bag as well.
       responses:
@@ -271,7 +359,13 @@ sections:
           meaning: They’re under the belt.
         - target: Papier oder Stoff?
           meaning: Paper or cloth?
+          answers:
+            - target: Papier, bitte.
+              english: Paper, please.
+            - target: Stoff, bitte.
+              english: Cloth, please.
     voucher:
+      countryCodes: [DE, AT]
       target: Ich habe noch einen Pfandbon.
       english: I have a deposit voucher too.
       responses:
@@ -289,11 +383,13 @@ sections:
           meaning: The reader isn’t working just now.
     cashback:
       speakerRole: staff
+      countryCodes: [DE, AT]
       target: Möchten Sie Bargeld abheben?
       english: Would you like cashback?
       responses:
-        - target: Ja, fünfzig Euro.
-          meaning: Yes, fifty euros.
+        - target: Ja, {amount}.
+          meaning: Yes, {amount}.
+          slots: {amount: euro_sum=50}
         - target: Heute nicht, danke.
           meaning: Not today, thanks.
     receipt:
@@ -305,15 +401,28 @@ sections:
           meaning: Yes, please.
         - target: Nein, brauche ich nicht.
           meaning: No, I don’t.
+    decline-carrier-bag:
+      intent: decline_carrier_bag
+      target: Ich brauche keine Tüte.
+      english: I don’t need a bag.
+      responses:
+        - target: Alles klar.
+          meaning: All right.
+        - target: Dann nehmen Sie bitte den Bon mit.
+          meaning: Then please take the receipt with you.
   Problems:
     price:
+      intent: report_wrong_price
       target: Am Regal stand ein anderer Preis.
       english: There was a different price on the shelf.
       responses:
-        - target: Da kommt noch Pfand dazu.
+        - countryCodes: [DE, AT]
+          target: Da kommt noch Pfand dazu.
           meaning: The deposit goes on top.
         - target: Der gilt nur mit der App.
           meaning: That only applies with the app.
+        - target: Dann korrigiere ich das.
+          meaning: I’ll correct it, then.
     twice:
       target: Das wurde doppelt berechnet.
       english: This was charged twice.
@@ -330,6 +439,11 @@ sections:
           meaning: Try inserting it.
         - target: Haben Sie Bargeld dabei?
           meaning: Do you have cash on you?
+          answers:
+            - target: Ja, hier bitte.
+              english: Yes, here you are.
+            - target: Nein, leider nicht.
+              english: No, I’m afraid not.
     spoiled:
       target: Das ist schon abgelaufen.
       english: This is past its date.
@@ -338,6 +452,11 @@ sections:
           meaning: Go and get another.
         - target: Möchten Sie das Geld zurück?
           meaning: Would you like a refund?
+          answers:
+            - target: Ja, bitte.
+              english: Yes, please.
+            - target: Lieber ein neues.
+              english: I’d rather have another.
     sunday:
       target: Wo kann man am Sonntag einkaufen?
       english: Where can you shop on Sunday?
@@ -346,3 +465,12 @@ sections:
           meaning: At the main station.
         - target: Nur an der Tankstelle.
           meaning: Only at the petrol station.
+    ask-self-checkout-help:
+      intent: ask_self_checkout_help
+      target: Könnten Sie mir an der Selbstbedienungskasse helfen?
+      english: Could you help me with the self-checkout?
+      responses:
+        - target: Ich komme sofort.
+          meaning: I’ll be right there.
+        - target: Das muss ich kurz freigeben.
+          meaning: I just need to approve that.

@@ -1,8 +1,12 @@
 note: >-
-  Pools normally require swimwear, while sauna areas are usually nude and mixed, marked “textilfrei”. Shower first, keep a large towel under your whole body in the sauna, and leave your phone in the locker. A wristband records what you spend, and you pay on leaving.
+  Pools normally require swimwear, while sauna areas are usually nude and mixed, marked “textilfrei”. Shower first, keep a large towel under
+  your whole body in the sauna, and leave your phone in the locker. A wristband records what you spend, and you pay on leaving.
 sections:
   Arriving:
     entry:
+      isKeyPhrase: true
+      isWidgetEligible: true
+      answerInput: price
       target: Zweimal für drei Stunden, bitte.
       english: Two for three hours, please.
       responses:
@@ -20,6 +24,8 @@ sections:
         - target: Mit Sauna, bitte.
           meaning: With sauna, please.
     robe:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Kann ich Bademantel und Handtuch leihen?
       english: Can I hire a robe and towel?
       responses:
@@ -36,6 +42,7 @@ sections:
         - target: Barfuß geht auch.
           meaning: Barefoot is fine too.
     children:
+      answerInput: number
       target: Ab welchem Alter dürfen Kinder hinein?
       english: From what age are children allowed in?
       responses:
@@ -44,6 +51,8 @@ sections:
         - target: Bei uns erst ab sechzehn.
           meaning: Only from sixteen here.
     changing:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Wo sind die Umkleiden?
       english: Where are the changing rooms?
       responses:
@@ -61,6 +70,7 @@ sections:
           meaning: With a coin.
   Pools and sauna:
     swimwear:
+      isKeyPhrase: true
       target: Darf ich die Badesachen anlassen?
       english: May I keep my swimwear on?
       responses:
@@ -85,6 +95,9 @@ sections:
         - target: Das draußen.
           meaning: The outdoor one.
     infusion:
+      isKeyPhrase: true
+      isWidgetEligible: true
+      answerInput: time
       target: Wann ist der nächste Aufguss?
       english: When’s the next sauna steam session?
       responses:
@@ -127,6 +140,7 @@ sections:
         - target: Ja, meine Frau kommt gleich.
           meaning: Yes, my wife’s just coming.
     massage:
+      answerInput: time
       target: Ist heute noch ein Termin für eine Massage frei?
       english: Is there a massage slot left today?
       responses:
@@ -153,11 +167,12 @@ sections:
         - target: Kann ich auch gleich zahlen?
           meaning: Can I pay now instead?
     overstay:
+      answerInput: price
       target: Was kostet es, wenn ich länger bleibe?
       english: What does it cost if I stay longer?
       responses:
-        - target: Zwei Euro pro halbe Stunde.
-          meaning: Two euros per half hour.
+        - target: Sie zahlen pro halbe Stunde nach.
+          meaning: You pay extra for each half hour.
         - target: Höchstens den Tagespreis.
           meaning: The day rate at most.
     lost:
@@ -166,6 +181,11 @@ sections:
       responses:
         - target: Wissen Sie Ihre Spindnummer?
           meaning: Do you know your locker number?
+          answers:
+            - target: Ich schreibe es Ihnen auf.
+              english: I’ll write it down for you.
+            - target: Nein, leider nicht.
+              english: No, I’m afraid not.
         - target: Es wurde gerade eins abgegeben.
           meaning: One’s just been handed in.
     dryer:
