@@ -2,6 +2,34 @@ name: Dutch
 nativeName: Nederlands
 locale: nl-NL
 answerPrompt: Tik op uw antwoord
+showLabels:
+  noneOfThese: Geen van deze
+  dontKnow: Dat weet ik niet
+  otherAnswer: Een ander antwoord
+  enterNumber: Typ het getal in, alstublieft
+  enterPlatform: Typ het spoor in, alstublieft
+  enterPrice: Typ de prijs in, alstublieft
+  enterTime: Typ de tijd in, alstublieft
+  platform: Spoor {number}
+  deleteDigit: Wissen
+  doseAmount: Hoeveel per keer?
+  tablets: Tabletten
+  millilitres: Milliliter
+  drops: Druppels
+  sachets: Zakjes
+  puffs: Pufjes
+  doseFrequency: Hoeveel keer per dag?
+  doseMeal: Bij het eten?
+  withFood: Bij het eten
+  beforeFood: Voor het eten
+  afterFood: Na het eten
+  withOrWithoutFood: Met of zonder eten
+excludedIntents:
+  buy_cable_car_return: No city in this pack has a cable car or a mountain.
+  buy_cable_car_single: No city in this pack has a cable car or a mountain.
+  ask_cable_car_running: No city in this pack has a cable car or a mountain.
+  ask_last_ride_down: No city in this pack has a cable car or a mountain.
+  ask_view_at_top: No city in this pack has a cable car or a mountain.
 emergencyNumbers:
   - { number: '112', label: All emergencies, countryCodes: [NL, BE] }
   - { number: '09008844', label: 'Police, not urgent', countryCodes: [NL] }

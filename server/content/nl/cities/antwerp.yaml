@@ -6,12 +6,13 @@ radiusKm: 12
 venues:
   antwerpen-centraal:
     name: Antwerpen-Centraal
+    englishName: Antwerp Central Station
     scenario: train_station
     position: [51.2172, 4.4211]
     matchRadiusM: 200
     note: >-
-      The “railway cathedral” has platforms on three levels, so allow time for the escalators. Speak Dutch or
-      English here rather than French.
+      The “railway cathedral” has platforms on three levels, so allow time for the escalators. Speak Dutch or English here rather than
+      French.
     phrases:
       which-level-amsterdam:
         target: Op welk niveau vertrekt de trein naar Amsterdam?
@@ -47,14 +48,14 @@ venues:
             meaning: No, you need to buy that as well.
   onze-lieve-vrouwekathedraal:
     name: Onze-Lieve-Vrouwekathedraal
-    scenario: museum
+    englishName: Cathedral of Our Lady
     kind: Cathedral
+    scenario: place_of_worship
     position: [51.2203, 4.4015]
     matchRadiusM: 90
     note: >-
-      Sightseers buy a ticket just inside the door, and visits stop during Mass. Ask for the “Kruisafneming”,
-      Rubens’s Descent from the Cross, or whether a volunteer guide is free. Take off your hat and leave the
-      prayer chapel to those praying.
+      Sightseers buy a ticket just inside the door, and visits stop during Mass. Ask for the “Kruisafneming”, Rubens’s Descent from the
+      Cross, or whether a volunteer guide is free. Take off your hat and leave the prayer chapel to those praying.
     phrases:
       where-rubens-descent:
         target: Waar hangt de Kruisafneming van Rubens?
@@ -64,14 +65,6 @@ venues:
             meaning: On the right, in the transept.
           - target: Vooraan rechts, de Kruisoprichting hangt links.
             meaning: At the front on the right; the Raising of the Cross is on the left.
-      why-second-tower:
-        target: Waarom is de tweede toren niet af?
-        english: Why is the second tower unfinished?
-        responses:
-          - target: Het geld was op.
-            meaning: The money ran out.
-          - target: Na een brand is men gestopt.
-            meaning: They stopped after a fire.
       see-backs-side:
         target: Kan ik de achterkant van de luiken zien?
         english: Can I see the backs of the side panels?
@@ -80,14 +73,6 @@ venues:
             meaning: Yes, stand a little to the side.
           - target: Daar staat Christoffel op.
             meaning: They show St Christopher.
-      who-boy-dog:
-        target: Wie zijn de jongen en de hond op het plein?
-        english: Who are the boy and the dog on the square?
-        responses:
-          - target: Nello en Patrasche, uit een boek.
-            meaning: Nello and Patrasche, from a book.
-          - target: In Japan kent iedereen ze.
-            meaning: Everyone in Japan knows them.
       visit-after-mass:
         target: Kunnen we na de mis de schilderijen van Rubens bekijken?
         english: Can we see the Rubens paintings after Mass?
@@ -96,14 +81,31 @@ venues:
             meaning: You’re welcome from one o’clock.
           - target: De mis is juist gedaan, kom maar binnen.
             meaning: Mass has just finished; come on in.
+      why-second-tower:
+        isSmallTalk: true
+        target: Waarom is de tweede toren niet af?
+        english: Why is the second tower unfinished?
+        responses:
+          - target: Het geld was op.
+            meaning: The money ran out.
+          - target: Na een brand is men gestopt.
+            meaning: They stopped after a fire.
+      who-boy-dog:
+        isSmallTalk: true
+        target: Wie zijn de jongen en de hond op het plein?
+        english: Who are the boy and the dog on the square?
+        responses:
+          - target: Nello en Patrasche, uit een boek.
+            meaning: Nello and Patrasche, from a book.
+          - target: In Japan kent iedereen ze.
+            meaning: Everyone in Japan knows them.
   museum-aan-de-stroom:
     name: Museum aan de Stroom
     scenario: museum
     position: [51.229, 4.4048]
     note: >-
-      Everyone calls this red tower “het MAS”, said as one word. For the roof, simply follow the escalators
-      up; only the galleries need a ticket, bought on the ground floor. Keep it handy, as it is checked at the
-      gallery doors.
+      Everyone calls this red tower “het MAS”, said as one word. For the roof, simply follow the escalators up; only the galleries need a
+      ticket, bought on the ground floor. Keep it handy, as it is checked at the gallery doors.
     phrases:
       go-mas-roof:
         target: Mag ik zonder ticket naar het dak van het MAS?
@@ -113,14 +115,6 @@ venues:
             meaning: Yes, just take the escalators to the top.
           - target: Vandaag niet, het stormt.
             meaning: Not today, there’s a gale.
-      what-little-hands:
-        target: Wat betekenen de handjes op de gevel?
-        english: What do the little hands on the walls mean?
-        responses:
-          - target: Dat is het symbool van Antwerpen.
-            meaning: That’s the symbol of Antwerp.
-          - target: Elk handje staat voor een schenker.
-            meaning: Each hand stands for a donor.
       which-floor-about:
         target: Welke verdieping gaat over de haven?
         english: Which floor is about the port?
@@ -137,14 +131,23 @@ venues:
             meaning: From above, through the wavy glass.
           - target: Hoe hoger, hoe duidelijker.
             meaning: The higher, the clearer.
+      what-little-hands:
+        isSmallTalk: true
+        target: Wat betekenen de handjes op de gevel?
+        english: What do the little hands on the walls mean?
+        responses:
+          - target: Dat is het symbool van Antwerpen.
+            meaning: That’s the symbol of Antwerp.
+          - target: Elk handje staat voor een schenker.
+            meaning: Each hand stands for a donor.
   museum-plantin-moretus:
     name: Museum Plantin-Moretus
+    englishName: Plantin-Moretus Museum
     scenario: museum
     position: [51.2183, 4.3981]
     note: >-
-      This was a printing dynasty’s home and workshop for three centuries. Ask at the “onthaal”, the reception
-      desk, whether anyone is demonstrating a press today. Rooms are kept dim for the books, so use no flash,
-      and leave the type in its cases.
+      This was a printing dynasty’s home and workshop for three centuries. Ask at the “onthaal”, the reception desk, whether anyone is
+      demonstrating a press today. Rooms are kept dim for the books, so use no flash, and leave the type in its cases.
     phrases:
       where-world-oldest:
         target: Waar staan de oudste drukpersen ter wereld?
@@ -162,14 +165,6 @@ venues:
             meaning: Yes, one volume of it.
           - target: Ja, op de eerste verdieping.
             meaning: Yes, on the first floor.
-      rubens-paint-those:
-        target: Heeft Rubens die familieportretten geschilderd?
-        english: Did Rubens paint those family portraits?
-        responses:
-          - target: Ja, hij was een huisvriend.
-            meaning: Yes, he was a family friend.
-          - target: De meeste in deze kamer wel.
-            meaning: Most in this room, yes.
       print-something-lead:
         target: Kan ik zelf iets met loden letters drukken?
         english: Can I print something with lead type myself?
@@ -186,15 +181,24 @@ venues:
             meaning: Yes, this afternoon in the print shop.
           - target: Nee, vandaag is de drukker er niet.
             meaning: No, the printer isn’t in today.
+      rubens-paint-those:
+        isSmallTalk: true
+        target: Heeft Rubens die familieportretten geschilderd?
+        english: Did Rubens paint those family portraits?
+        responses:
+          - target: Ja, hij was een huisvriend.
+            meaning: Yes, he was a family friend.
+          - target: De meeste in deze kamer wel.
+            meaning: Most in this room, yes.
   koninklijk-museum-voor-schone:
     name: Koninklijk Museum voor Schone Kunsten
+    englishName: Royal Museum of Fine Arts Antwerp
     scenario: museum
     position: [51.2086, 4.3945]
     matchRadiusM: 100
     note: >-
-      The KMSKA is two museums in one, each with its own stairs. Tell an attendant whether you want the “oude
-      meesters” or the “moderne meesters” before you climb. Put large bags in a locker, and take care on the
-      dazzling white steps.
+      The KMSKA is two museums in one, each with its own stairs. Tell an attendant whether you want the “oude meesters” or the “moderne
+      meesters” before you climb. Put large bags in a locker, and take care on the dazzling white steps.
     phrases:
       where-fouquet-red:
         target: Waar is de rode en blauwe Madonna van Fouquet?
@@ -233,8 +237,7 @@ venues:
     scenario: museum
     position: [51.233, 4.4034]
     note: >-
-      Emigrants to America were inspected in these brick sheds. Bring names and dates if you want to look for
-      relatives.
+      Emigrants to America were inspected in these brick sheds. Bring names and dates if you want to look for relatives.
     phrases:
       look-ancestors-passenger:
         target: Kan ik mijn voorouders op de passagierslijsten zoeken?
@@ -244,14 +247,6 @@ venues:
             meaning: Yes, at the computers.
           - target: Weet u in welk jaar ze vertrokken?
             meaning: Do you know which year they left?
-      were-travellers-examined:
-        target: Werden de reizigers hier gekeurd?
-        english: Were the travellers examined here?
-        responses:
-          - target: Ja, die van de derde klasse.
-            meaning: Yes, those in third class.
-          - target: Ja, en hun bagage werd ontsmet.
-            meaning: Yes, and their luggage was disinfected.
       where-irving-berlin:
         target: Waar staat de piano van Irving Berlin?
         english: Where’s Irving Berlin’s piano?
@@ -268,33 +263,26 @@ venues:
             meaning: Yes, you can go up after your visit.
           - target: Nee, de trappen zijn te glad.
             meaning: No, the steps are too slippery.
+      were-travellers-examined:
+        isSmallTalk: true
+        target: Werden de reizigers hier gekeurd?
+        english: Were the travellers examined here?
+        responses:
+          - target: Ja, die van de derde klasse.
+            meaning: Yes, those in third class.
+          - target: Ja, en hun bagage werd ontsmet.
+            meaning: Yes, and their luggage was disinfected.
   zoo-antwerpen:
     name: ZOO Antwerpen
-    scenario: museum
+    englishName: Antwerp Zoo
     kind: Zoo
+    scenario: attraction
     position: [51.2163, 4.4237]
     matchRadiusM: 250
     note: >-
-      Antwerpers call it “de Zoo”, rhyming with “go”, and the gate is on Astridplein beside the station. Ask
-      there for the feeding times, the “voedertijden”. The old animal houses are monuments; do not tap the
-      glass or use flash inside.
+      Antwerpers call it “de Zoo”, rhyming with “go”, and the gate is on Astridplein beside the station. Ask there for the feeding times,
+      the “voedertijden”. The old animal houses are monuments; do not tap the glass or use flash inside.
     phrases:
-      where-okapis:
-        target: Waar zitten de okapi’s?
-        english: Where are the okapis?
-        responses:
-          - target: Bij de Moorse tempel.
-            meaning: By the Moorish temple.
-          - target: Vandaag blijven ze op stal.
-            meaning: They’re staying indoors today.
-      which-animals-live:
-        target: Welke dieren wonen in de Egyptische tempel?
-        english: Which animals live in the Egyptian temple?
-        responses:
-          - target: De giraffen, onder andere.
-            meaning: The giraffes, among others.
-          - target: Vooral grote dieren uit Afrika.
-            meaning: Mostly large African animals.
       when-penguins-fed:
         target: Wanneer krijgen de pinguïns eten?
         english: When are the penguins fed?
@@ -303,6 +291,14 @@ venues:
             meaning: Later this afternoon.
           - target: De uren staan aan het verblijf.
             meaning: The times are posted at the enclosure.
+      where-okapis:
+        target: Waar zitten de okapi’s?
+        english: Where are the okapis?
+        responses:
+          - target: Bij de Moorse tempel.
+            meaning: By the Moorish temple.
+          - target: Vandaag blijven ze op stal.
+            meaning: They’re staying indoors today.
       ticket-valid-planckendael:
         target: Geldt dit ticket ook voor Planckendael?
         english: Is this ticket valid for Planckendael too?
@@ -311,24 +307,24 @@ venues:
             meaning: No, that only works with a membership.
           - target: Nee, daarvoor hebt u een apart ticket nodig.
             meaning: No, you need a separate ticket for that.
+      which-animals-live:
+        isSmallTalk: true
+        target: Welke dieren wonen in de Egyptische tempel?
+        english: Which animals live in the Egyptian temple?
+        responses:
+          - target: De giraffen, onder andere.
+            meaning: The giraffes, among others.
+          - target: Vooral grote dieren uit Afrika.
+            meaning: Mostly large African animals.
   het-steen:
     name: Het Steen
-    scenario: museum
     kind: Castle
+    scenario: tourist_office
     position: [51.2227, 4.3974]
     note: >-
-      The riverside fortress is now the city’s visitor centre, so this is the place to ask for a “stadsplan”
-      or a guided walk. Walk up the ramp past the giant Lange Wapper. Ask for the “dakterras” if you want only
-      the view; the exhibition has its own ticket.
+      The riverside fortress is now the city’s visitor centre, so this is the place to ask for a “stadsplan” or a guided walk. Walk up the
+      ramp past the giant Lange Wapper. Ask for the “dakterras” if you want only the view; the exhibition has its own ticket.
     phrases:
-      who-giant-front:
-        target: Wie is die reus voor de poort?
-        english: Who’s that giant in front of the gate?
-        responses:
-          - target: Lange Wapper, een plaaggeest.
-            meaning: Lange Wapper, a trickster.
-          - target: Lange Wapper, de schrik van de dronkaards.
-            meaning: Lange Wapper, the terror of drunkards.
       castle-roof-terrace:
         target: Is het dakterras van de burcht gratis?
         english: Is the castle’s roof terrace free?
@@ -345,7 +341,17 @@ venues:
             meaning: At the pontoon next door.
           - target: Neem anders de voetgangerstunnel.
             meaning: Otherwise take the pedestrian tunnel.
+      who-giant-front:
+        isSmallTalk: true
+        target: Wie is die reus voor de poort?
+        english: Who’s that giant in front of the gate?
+        responses:
+          - target: Lange Wapper, een plaaggeest.
+            meaning: Lange Wapper, a trickster.
+          - target: Lange Wapper, de schrik van de dronkaards.
+            meaning: Lange Wapper, the terror of drunkards.
       was-ever-prison:
+        isSmallTalk: true
         target: Is dit ooit een gevangenis geweest?
         english: Was this ever a prison?
         responses:
@@ -355,12 +361,12 @@ venues:
             meaning: Yes, and later a museum.
   momu:
     name: MoMu
+    englishName: Fashion Museum Antwerp
     scenario: museum
     position: [51.2168, 4.3997]
     note: >-
-      Displays at the fashion museum change often, so ask which designers are on show before you pay. Many
-      garments stand without glass: keep your hands and bag well clear. Say “de Antwerpse Zes” for the Antwerp
-      Six.
+      Displays at the fashion museum change often, so ask which designers are on show before you pay. Many garments stand without glass:
+      keep your hands and bag well clear. Say “de Antwerpse Zes” for the Antwerp Six.
     phrases:
       work-antwerp-six:
         target: Is er werk van de Antwerpse Zes te zien?
@@ -378,14 +384,6 @@ venues:
             meaning: Yes, many, but not all are on display.
           - target: Kijk ook eens in de bibliotheek.
             meaning: Have a look in the library too.
-      fashion-academy-building:
-        target: Zit de modeacademie in dit gebouw?
-        english: Is the fashion academy in this building?
-        responses:
-          - target: Ja, boven ons.
-            meaning: Yes, above us.
-          - target: Ja, maar daar mag u niet binnen.
-            meaning: Yes, but you can’t go in.
       where-dries-van:
         target: Waar is de winkel van Dries Van Noten?
         english: Where’s Dries Van Noten’s shop?
@@ -394,39 +392,23 @@ venues:
             meaning: In the Modepaleis, on the corner.
           - target: Nog geen minuut stappen.
             meaning: Less than a minute’s walk.
+      fashion-academy-building:
+        isSmallTalk: true
+        target: Zit de modeacademie in dit gebouw?
+        english: Is the fashion academy in this building?
+        responses:
+          - target: Ja, boven ons.
+            meaning: Yes, above us.
+          - target: Ja, maar daar mag u niet binnen.
+            meaning: Yes, but you can’t go in.
   diva:
     name: DIVA
     scenario: museum
     position: [51.2214, 4.3982]
     note: >-
-      This museum of diamonds, jewellery and silver is best with its audio guide, so ask for “Engels” at the
-      desk. Staff do not value stones. If you plan to buy one, ask them how to recognise a certified Antwerp
-      jeweller.
+      This museum of diamonds, jewellery and silver is best with its audio guide, so ask for “Engels” at the desk. Staff do not value
+      stones. If you plan to buy one, ask them how to recognise a certified Antwerp jeweller.
     phrases:
-      how-brilliant-cut:
-        target: Hoe wordt een briljant geslepen?
-        english: How is a brilliant cut?
-        responses:
-          - target: Met diamant op diamant.
-            meaning: With diamond on diamond.
-          - target: Dat ziet u in het atelier.
-            meaning: You’ll see that in the workshop room.
-      all-stones-cases:
-        target: Zijn alle stenen in de vitrines echt?
-        english: Are all the stones in the cases real?
-        responses:
-          - target: Bij een kopie staat het erbij.
-            meaning: Any copy is labelled.
-          - target: Deze zeker wel.
-            meaning: These certainly are.
-      ring-valued:
-        target: Kan ik mijn ring hier laten schatten?
-        english: Can I have my ring valued here?
-        responses:
-          - target: Nee, dat doen wij niet.
-            meaning: No, we don’t do that.
-          - target: Daarvoor gaat u best naar een erkende juwelier.
-            meaning: You’d best go to a certified jeweller for that.
       where-antwerp-silver:
         target: Waar staat het Antwerpse zilver?
         english: Where’s the Antwerp silver?
@@ -435,15 +417,41 @@ venues:
             meaning: In the next room.
           - target: Hier, u herkent het aan het handje als keurmerk.
             meaning: Here; you can tell it by the little hand hallmark.
+      ring-valued:
+        target: Kan ik mijn ring hier laten schatten?
+        english: Can I have my ring valued here?
+        responses:
+          - target: Nee, dat doen wij niet.
+            meaning: No, we don’t do that.
+          - target: Daarvoor gaat u best naar een erkende juwelier.
+            meaning: You’d best go to a certified jeweller for that.
+      how-brilliant-cut:
+        isSmallTalk: true
+        target: Hoe wordt een briljant geslepen?
+        english: How is a brilliant cut?
+        responses:
+          - target: Met diamant op diamant.
+            meaning: With diamond on diamond.
+          - target: Dat ziet u in het atelier.
+            meaning: You’ll see that in the workshop room.
+      all-stones-cases:
+        isSmallTalk: true
+        target: Zijn alle stenen in de vitrines echt?
+        english: Are all the stones in the cases real?
+        responses:
+          - target: Bij een kopie staat het erbij.
+            meaning: Any copy is labelled.
+          - target: Deze zeker wel.
+            meaning: These certainly are.
   middelheimmuseum:
     name: Middelheimmuseum
-    scenario: museum
+    englishName: Middelheim Museum
     kind: Sculpture Park
+    scenario: outdoor_sight
     position: [51.1815, 4.4135]
     matchRadiusM: 450
     note: >-
-      Sculptures are spread through a large park south of the centre. Wear shoes for grass, and do not
-      climb on the works.
+      Sculptures are spread through a large park south of the centre. Wear shoes for grass, and do not climb on the works.
     phrases:
       where-rodin-balzac:
         target: Waar staat de Balzac van Rodin?
@@ -479,12 +487,12 @@ venues:
             meaning: Yes, but it closes at dusk.
   de-koninck:
     name: De Koninck
-    scenario: bar
     kind: Brewery
+    scenario: bar
     position: [51.1995, 4.4163]
     note: >-
-      The city brewery’s amber ale is ordered by the name of its round glass, a “bolleke”. The tour is
-      self-guided, and food artisans share the site.
+      The city brewery’s amber ale is ordered by the name of its round glass, a “bolleke”. The tour is self-guided, and food artisans share
+      the site.
     phrases:
       glass-de-koninck:
         target: Een bolleke, alstublieft.
@@ -494,14 +502,6 @@ venues:
             meaning: Coming up, fresh from the keg.
           - target: Eentje maar?
             meaning: Just the one?
-      why-called-bolleke:
-        target: Waarom heet het een bolleke?
-        english: Why is it called a bolleke?
-        responses:
-          - target: Naar het bolle glas.
-            meaning: After the round glass.
-          - target: Zo zeggen we dat in Antwerpen.
-            meaning: That’s what we say in Antwerp.
       tour-include-tasting:
         target: Zit er een proeverij bij de tour?
         english: Does the tour include a tasting?
@@ -518,23 +518,23 @@ venues:
             meaning: Across the courtyard.
           - target: Die is vandaag gesloten.
             meaning: It’s closed today.
+      why-called-bolleke:
+        isSmallTalk: true
+        target: Waarom heet het een bolleke?
+        english: Why is it called a bolleke?
+        responses:
+          - target: Naar het bolle glas.
+            meaning: After the round glass.
+          - target: Zo zeggen we dat in Antwerpen.
+            meaning: That’s what we say in Antwerp.
   den-engel:
     name: Den Engel
     scenario: brown_cafe
     position: [51.2216, 4.3997]
     note: >-
-      Councillors, newlyweds and regulars share this plain pub beside the town hall. Ask for a “bolleke”, the
-      local amber ale, or a “pintje” of lager. Sit down and a waiter will come; speak Dutch or English rather
-      than French.
+      Councillors, newlyweds and regulars share this plain pub beside the town hall. Ask for a “bolleke”, the local amber ale, or a “pintje”
+      of lager. Sit down and a waiter will come; speak Dutch or English rather than French.
     phrases:
-      why-clock-say:
-        target: Waarom staat de klok op vijf voor twaalf?
-        english: Why does the clock say five to twelve?
-        responses:
-          - target: Dan is er altijd tijd voor nog eentje.
-            meaning: So there’s always time for one more.
-          - target: Die staat al jaren stil.
-            meaning: It stopped years ago.
       two-bollekes-terrace:
         target: Twee bollekes, graag. We gaan op het terras zitten.
         english: Two bollekes, please. We’re going to sit on the terrace.
@@ -551,7 +551,17 @@ venues:
             meaning: Yes, neat or with ice?
           - target: Ja, maar het is straf.
             meaning: Yes, but it’s strong.
+      why-clock-say:
+        isSmallTalk: true
+        target: Waarom staat de klok op vijf voor twaalf?
+        english: Why does the clock say five to twelve?
+        responses:
+          - target: Dan is er altijd tijd voor nog eentje.
+            meaning: So there’s always time for one more.
+          - target: Die staat al jaren stil.
+            meaning: It stopped years ago.
       aldermen-come-after:
+        isSmallTalk: true
         target: Komen de schepenen hier na de gemeenteraad?
         english: Do the aldermen come here after council meetings?
         responses:
@@ -564,26 +574,9 @@ venues:
     scenario: restaurant
     position: [51.2208, 4.4017]
     note: >-
-      This ivy-covered tavern beside the cathedral is crammed with statues of saints. Wait to be shown a table
-      and leave the statues untouched. Order “stoofvlees”, beef stewed in beer, and ask the waiter which abbey
-      beer goes with it.
+      This ivy-covered tavern beside the cathedral is crammed with statues of saints. Wait to be shown a table and leave the statues
+      untouched. Order “stoofvlees”, beef stewed in beer, and ask the waiter which abbey beer goes with it.
     phrases:
-      where-all-these:
-        target: Waar komen al die heiligen vandaan?
-        english: Where do all these saints come from?
-        responses:
-          - target: Uit kerken en van rommelmarkten.
-            meaning: From churches and flea markets.
-          - target: Van overal, we verzamelen ze al jaren.
-            meaning: From all over; we’ve collected them for years.
-      what-eleventh-commandment:
-        target: Wat is het elfde gebod?
-        english: What is the eleventh commandment?
-        responses:
-          - target: Gij zult genieten.
-            meaning: Thou shalt enjoy.
-          - target: Goed eten en drinken.
-            meaning: Eat and drink well.
       beef-stew-abbey:
         target: Stoofvlees met een abdijbier erbij, graag.
         english: Beef stew with an abbey beer, please.
@@ -600,13 +593,30 @@ venues:
             meaning: Yes, careful on the stairs.
           - target: Boven zit een groep.
             meaning: There’s a group upstairs.
+      where-all-these:
+        isSmallTalk: true
+        target: Waar komen al die heiligen vandaan?
+        english: Where do all these saints come from?
+        responses:
+          - target: Uit kerken en van rommelmarkten.
+            meaning: From churches and flea markets.
+          - target: Van overal, we verzamelen ze al jaren.
+            meaning: From all over; we’ve collected them for years.
+      what-eleventh-commandment:
+        isSmallTalk: true
+        target: Wat is het elfde gebod?
+        english: What is the eleventh commandment?
+        responses:
+          - target: Gij zult genieten.
+            meaning: Thou shalt enjoy.
+          - target: Goed eten en drinken.
+            meaning: Eat and drink well.
   bakkerij-goossens:
     name: Bakkerij Goossens
     scenario: bakery
     position: [51.2181, 4.4034]
     note: >-
-      This tiny nineteenth-century bakery usually has a queue along the pavement. Know your order before you
-      reach the door.
+      This tiny nineteenth-century bakery usually has a queue along the pavement. Know your order before you reach the door.
     phrases:
       antwerp-rye-raisin:
         target: Een roggeverdommeke, alstublieft.
@@ -642,12 +652,12 @@ venues:
             meaning: Only chocolate ones now.
   frituur-no:
     name: Frituur No. 1
-    scenario: restaurant
     kind: Chip Shop
+    scenario: restaurant
     position: [51.2203, 4.3988]
     note: >-
-      This busy chip shop off the Grote Markt stays open late. Give the size first, then the sauce; Belgian
-      chips are often fried in beef fat.
+      This busy chip shop off the Grote Markt stays open late. Give the size first, then the sauce; Belgian chips are often fried in beef
+      fat.
     phrases:
       small-chips-beef:
         target: Een kleintje met stoofvleessaus, alstublieft.
@@ -683,30 +693,14 @@ venues:
             meaning: Oops, too late, I’ll scoop fresh ones.
   sint-carolus-borromeuskerk:
     name: Sint-Carolus Borromeuskerk
-    scenario: museum
+    englishName: St Charles Borromeo Church
     kind: Church
+    scenario: place_of_worship
     position: [51.221, 4.4048]
     note: >-
-      Rubens helped decorate this Baroque church, which locals shorten to “de Carolus”. Ask the volunteer by
-      the door whether the “Mariakapel” is open. During Mass, either take a seat and stay or come back later,
-      and put the camera away.
+      Rubens helped decorate this Baroque church, which locals shorten to “de Carolus”. Ask the volunteer by the door whether the
+      “Mariakapel” is open. During Mass, either take a seat and stay or come back later, and put the camera away.
     phrases:
-      altarpiece-really-swapped:
-        target: Kan het altaarstuk echt gewisseld worden?
-        english: Can the altarpiece really be swapped?
-        responses:
-          - target: Ja, met een katrol.
-            meaning: Yes, with a pulley.
-          - target: Een paar keer per jaar.
-            meaning: A few times a year.
-      what-happened-rubens:
-        target: Wat is er met de plafonds van Rubens gebeurd?
-        english: What happened to Rubens’s ceilings?
-        responses:
-          - target: Verbrand na een blikseminslag.
-            meaning: They burned after a lightning strike.
-          - target: Die zijn verloren gegaan, er zijn enkel nog schetsen.
-            meaning: They were lost; only sketches remain.
       marble-lady-chapel:
         target: Is de marmeren Mariakapel open?
         english: Is the marble Lady Chapel open?
@@ -723,15 +717,33 @@ venues:
             meaning: On Sunday, with music.
           - target: Het programma hangt in het portaal.
             meaning: The programme’s in the porch.
+      altarpiece-really-swapped:
+        isSmallTalk: true
+        target: Kan het altaarstuk echt gewisseld worden?
+        english: Can the altarpiece really be swapped?
+        responses:
+          - target: Ja, met een katrol.
+            meaning: Yes, with a pulley.
+          - target: Een paar keer per jaar.
+            meaning: A few times a year.
+      what-happened-rubens:
+        isSmallTalk: true
+        target: Wat is er met de plafonds van Rubens gebeurd?
+        english: What happened to Rubens’s ceilings?
+        responses:
+          - target: Verbrand na een blikseminslag.
+            meaning: They burned after a lightning strike.
+          - target: Die zijn verloren gegaan, er zijn enkel nog schetsen.
+            meaning: They were lost; only sketches remain.
   sint-pauluskerk:
     name: Sint-Pauluskerk
-    scenario: museum
+    englishName: St Paul’s Church
     kind: Church
+    scenario: place_of_worship
     position: [51.224, 4.4013]
     note: >-
-      Volunteers welcome visitors to this former Dominican church and enjoy being asked about its paintings.
-      Ask for the “Calvarietuin”, the statue garden that is easy to miss. Keep to its path, and do not walk
-      about during a service.
+      Volunteers welcome visitors to this former Dominican church and enjoy being asked about its paintings. Ask for the “Calvarietuin”, the
+      statue garden that is easy to miss. Keep to its path, and do not walk about during a service.
     phrases:
       how-into-calvary:
         target: Hoe kom ik in de Calvarietuin?
@@ -750,6 +762,7 @@ venues:
           - target: Dat daar, in de linkerbeuk.
             meaning: That one, in the left aisle.
       caravaggio-copy:
+        isSmallTalk: true
         target: Is de Caravaggio een kopie?
         english: Is the Caravaggio a copy?
         responses:
@@ -758,6 +771,7 @@ venues:
           - target: Ja, de keizer nam hem mee.
             meaning: Yes, the emperor took it.
       who-saved-art:
+        isSmallTalk: true
         target: Wie heeft de kunstwerken uit de brand gered?
         english: Who saved the art in the fire?
         responses:
@@ -772,8 +786,8 @@ venues:
     position: [51.189, 4.4505]
     matchRadiusM: 1000
     note: >-
-      Tell a taxi driver “luchthaven Deurne”, or you may be taken to Brussels Airport. The terminal is tiny
-      and desks open only around flights. For onward trains, ask for the bus to Berchem station.
+      Tell a taxi driver “luchthaven Deurne”, or you may be taken to Brussels Airport. The terminal is tiny and desks open only around
+      flights. For onward trains, ask for the bus to Berchem station.
     phrases:
       bus-berchem-station:
         target: Rijdt er een bus naar station Berchem?

@@ -6,13 +6,13 @@ radiusKm: 10
 venues:
   gravensteen:
     name: Gravensteen
-    scenario: museum
+    englishName: Castle of the Counts
     kind: Castle
+    scenario: museum
     position: [51.0573, 3.7207]
     note: >-
-      Take the deliberately comic audio guide at the gate of the Castle of the Counts, and ask for “Engels”.
-      The route is one-way, up spiral stairs and along open walls. Leave pushchairs below and keep children
-      beside you.
+      Take the deliberately comic audio guide at the gate of the Castle of the Counts, and ask for “Engels”. The route is one-way, up spiral
+      stairs and along open walls. Leave pushchairs below and keep children beside you.
     phrases:
       funny-audio-guide:
         target: Is de grappige audiogids er in het Engels?
@@ -30,22 +30,6 @@ venues:
             meaning: Yes, hold the children’s hands.
           - target: Niet bij onweer.
             meaning: Not in a thunderstorm.
-      students-really-occupy:
-        target: Hebben studenten de burcht echt bezet?
-        english: Did students really occupy the castle?
-        responses:
-          - target: Ja, uit protest tegen de bierprijs.
-            meaning: Yes, in protest at the price of beer.
-          - target: Ja, dat vieren ze nog elk jaar.
-            meaning: Yes, they still celebrate it every year.
-      which-count-built:
-        target: Welke graaf heeft dit gebouwd?
-        english: Which count built this?
-        responses:
-          - target: Filips van de Elzas.
-            meaning: Philip of Alsace.
-          - target: Dat hoort u bij het eerste nummer.
-            meaning: You’ll hear that at the first stop.
       leave-pushchair:
         target: Kan de buggy beneden blijven terwijl we de burcht bezoeken?
         english: Can the pushchair stay down here while we visit the castle?
@@ -54,15 +38,33 @@ venues:
             meaning: Yes, just leave it at reception.
           - target: Ja, doe dat maar, want er zijn veel trappen.
             meaning: Yes, do, as there are a lot of stairs.
+      students-really-occupy:
+        isSmallTalk: true
+        target: Hebben studenten de burcht echt bezet?
+        english: Did students really occupy the castle?
+        responses:
+          - target: Ja, uit protest tegen de bierprijs.
+            meaning: Yes, in protest at the price of beer.
+          - target: Ja, dat vieren ze nog elk jaar.
+            meaning: Yes, they still celebrate it every year.
+      which-count-built:
+        isSmallTalk: true
+        target: Welke graaf heeft dit gebouwd?
+        english: Which count built this?
+        responses:
+          - target: Filips van de Elzas.
+            meaning: Philip of Alsace.
+          - target: Dat hoort u bij het eerste nummer.
+            meaning: You’ll hear that at the first stop.
   sint-baafskathedraal:
     name: Sint-Baafskathedraal
-    scenario: museum
+    englishName: St Bavo’s Cathedral
     kind: Cathedral
+    scenario: place_of_worship
     position: [51.053, 3.7271]
     note: >-
-      The cathedral is free, but the Van Eycks’ altarpiece needs a timed ticket. Ask for “het Lam Gods”, as
-      nobody here calls it the Ghent Altarpiece, and check whether panels are away for restoration. Keep your
-      voice low in front of it.
+      The cathedral is free, but the Van Eycks’ altarpiece needs a timed ticket. Ask for “het Lam Gods”, as nobody here calls it the Ghent
+      Altarpiece, and check whether panels are away for restoration. Keep your voice low in front of it.
     phrases:
       ticket-ghent-altarpiece:
         target: Een ticket voor het Lam Gods, alstublieft.
@@ -80,14 +82,6 @@ venues:
             meaning: A few are being restored.
           - target: Ja, op het gestolen paneel na.
             meaning: Yes, all but the stolen one.
-      were-just-judges:
-        target: Zijn de Rechtvaardige Rechters ooit teruggevonden?
-        english: Were The Just Judges ever found?
-        responses:
-          - target: Nee, u ziet een kopie.
-            meaning: No, you’re seeing a copy.
-          - target: Nee, heel Gent zoekt nog.
-            meaning: No, all Ghent is still looking.
       visit-start-crypt:
         target: Begint het bezoek in de crypte?
         english: Does the visit start in the crypt?
@@ -96,40 +90,25 @@ venues:
             meaning: Yes, you get the headset there.
           - target: U mag ook meteen naar het altaarstuk.
             meaning: You can also go straight to the altarpiece.
+      were-just-judges:
+        isSmallTalk: true
+        target: Zijn de Rechtvaardige Rechters ooit teruggevonden?
+        english: Were The Just Judges ever found?
+        responses:
+          - target: Nee, u ziet een kopie.
+            meaning: No, you’re seeing a copy.
+          - target: Nee, heel Gent zoekt nog.
+            meaning: No, all Ghent is still looking.
   belfort-van-gent:
     name: Belfort van Gent
-    scenario: museum
+    englishName: Belfry of Ghent
     kind: Tower
+    scenario: attraction
     position: [51.0536, 3.7249]
     note: >-
-      Enter the belfry through the Cloth Hall, the “Lakenhalle”. Ask at the desk about the lift, which starts
-      only after a flight of stairs. The gallery at the top is very narrow, so move round the same way as
-      everyone else.
+      Enter the belfry through the Cloth Hall, the “Lakenhalle”. Ask at the desk about the lift, which starts only after a flight of stairs.
+      The gallery at the top is very narrow, so move round the same way as everyone else.
     phrases:
-      where-old-dragon:
-        target: Waar staat de oude draak?
-        english: Where’s the old dragon?
-        responses:
-          - target: Binnen, op de eerste verdieping.
-            meaning: Inside, on the first floor.
-          - target: Die op de spits is nieuwer.
-            meaning: The one on the spire is newer.
-      which-bell-roland:
-        target: Welke klok is Roeland?
-        english: Which bell is Roland?
-        responses:
-          - target: De grote stormklok.
-            meaning: The great alarm bell.
-          - target: De gebarsten klok hangt buiten.
-            meaning: The cracked one hangs outside.
-      when-carillon-drum:
-        target: Wanneer draait de speeltrommel?
-        english: When does the carillon drum turn?
-        responses:
-          - target: Elk kwartier.
-            meaning: Every quarter of an hour.
-          - target: Blijf even staan, het is bijna zover.
-            meaning: Stay a moment, it’s nearly time.
       lift-go-right:
         target: Gaat de lift tot aan de omloop?
         english: Does the lift go right to the gallery?
@@ -138,14 +117,39 @@ venues:
             meaning: Nearly; a few steps remain.
           - target: Ja, maar eerst moet u een trap op.
             meaning: Yes, but there’s a staircase first.
+      where-old-dragon:
+        target: Waar staat de oude draak?
+        english: Where’s the old dragon?
+        responses:
+          - target: Binnen, op de eerste verdieping.
+            meaning: Inside, on the first floor.
+          - target: Die op de spits is nieuwer.
+            meaning: The one on the spire is newer.
+      when-carillon-drum:
+        target: Wanneer draait de speeltrommel?
+        english: When does the carillon drum turn?
+        responses:
+          - target: Elk kwartier.
+            meaning: Every quarter of an hour.
+          - target: Blijf even staan, het is bijna zover.
+            meaning: Stay a moment, it’s nearly time.
+      which-bell-roland:
+        isSmallTalk: true
+        target: Welke klok is Roeland?
+        english: Which bell is Roland?
+        responses:
+          - target: De grote stormklok.
+            meaning: The great alarm bell.
+          - target: De gebarsten klok hangt buiten.
+            meaning: The cracked one hangs outside.
   museum-voor-schone-kunsten:
     name: Museum voor Schone Kunsten
+    englishName: Museum of Fine Arts Ghent
     scenario: museum
     position: [51.0381, 3.724]
     note: >-
-      Ask for “het MSK”, letter by letter, to avoid being sent to the SMAK opposite. Take a plan at the desk,
-      as rooms go by both numbers and letters. If restorers are working behind the glass, watch without
-      tapping or using flash.
+      Ask for “het MSK”, letter by letter, to avoid being sent to the SMAK opposite. Take a plan at the desk, as rooms go by both numbers
+      and letters. If restorers are working behind the glass, watch without tapping or using flash.
     phrases:
       ghent-altarpiece-still:
         target: Wordt hier nog aan het Lam Gods gewerkt?
@@ -185,9 +189,8 @@ venues:
     scenario: museum
     position: [51.038, 3.7227]
     note: >-
-      Say the initials of the contemporary art museum as one word, “smak”. Displays change completely, so ask
-      at the desk what is on before paying. Some works may be walked through and others not; check with an
-      attendant first.
+      Say the initials of the contemporary art museum as one word, “smak”. Displays change completely, so ask at the desk what is on before
+      paying. Some works may be walked through and others not; check with an attendant first.
     phrases:
       anything-panamarenko-show:
         target: Is er werk van Panamarenko te zien?
@@ -197,14 +200,6 @@ venues:
             meaning: Not now, it’s in storage.
           - target: Ik kijk het voor u na.
             meaning: I’ll check for you.
-      who-was-jan:
-        target: Wie was Jan Hoet?
-        english: Who was Jan Hoet?
-        responses:
-          - target: Onze eerste directeur.
-            meaning: Our first director.
-          - target: De stichter, het plein is naar hem genoemd.
-            meaning: The founder; the square is named after him.
       broodthaers-pot-mussels:
         target: Hebt u de mosselpot van Broodthaers?
         english: Do you have Broodthaers’s pot of mussels?
@@ -221,32 +216,25 @@ venues:
             meaning: Yes, that’s the idea.
           - target: Nee, enkel eromheen.
             meaning: No, only round it.
+      who-was-jan:
+        isSmallTalk: true
+        target: Wie was Jan Hoet?
+        english: Who was Jan Hoet?
+        responses:
+          - target: Onze eerste directeur.
+            meaning: Our first director.
+          - target: De stichter, het plein is naar hem genoemd.
+            meaning: The founder; the square is named after him.
   stam:
     name: STAM
+    englishName: Ghent City Museum
     scenario: museum
     position: [51.044, 3.7175]
     matchRadiusM: 100
     note: >-
-      The city museum in the old Bijloke abbey begins with a huge aerial photograph that you walk on. Put on
-      shoe covers if they are offered, and ask an attendant to help you find your street. Follow the
-      “parcours” signs round the cloister.
+      The city museum in the old Bijloke abbey begins with a huge aerial photograph that you walk on. Put on shoe covers if they are
+      offered, and ask an attendant to help you find your street. Follow the “parcours” signs round the cloister.
     phrases:
-      where-hotel-aerial:
-        target: Waar ligt mijn hotel op de luchtfoto?
-        english: Where’s my hotel on the aerial photo?
-        responses:
-          - target: Zoek eerst de drie torens.
-            meaning: Find the three towers first.
-          - target: U staat er bijna op.
-            meaning: You’re almost standing on it.
-      why-ghent-people:
-        target: Waarom heten Gentenaars stroppendragers?
-        english: Why are Ghent people called noose-wearers?
-        responses:
-          - target: Door een straf van keizer Karel.
-            meaning: Because of a punishment by Charles V.
-          - target: Dat was een straf, maar nu zijn we er fier op.
-            meaning: It was a punishment, but now we’re proud of it.
       how-abbey-refectory:
         target: Hoe kom ik in de refter van de abdij?
         english: How do I get to the abbey refectory?
@@ -255,6 +243,14 @@ venues:
             meaning: Along the cloister.
           - target: Halfweg het parcours.
             meaning: Halfway round the route.
+      where-hotel-aerial:
+        target: Waar ligt mijn hotel op de luchtfoto?
+        english: Where’s my hotel on the aerial photo?
+        responses:
+          - target: Zoek eerst de drie torens.
+            meaning: Find the three towers first.
+          - target: U staat er bijna op.
+            meaning: You’re almost standing on it.
       children-build-white:
         target: Mogen de kinderen met de witte blokjes bouwen?
         english: May the children build with the white bricks?
@@ -263,14 +259,23 @@ venues:
             meaning: Yes, as high as they like.
           - target: Ja, volwassenen ook.
             meaning: Yes, adults too.
+      why-ghent-people:
+        isSmallTalk: true
+        target: Waarom heten Gentenaars stroppendragers?
+        english: Why are Ghent people called noose-wearers?
+        responses:
+          - target: Door een straf van keizer Karel.
+            meaning: Because of a punishment by Charles V.
+          - target: Dat was een straf, maar nu zijn we er fier op.
+            meaning: It was a punishment, but now we’re proud of it.
   huis-van-alijn:
     name: Huis van Alijn
+    englishName: House of Alijn
     scenario: museum
     position: [51.0574, 3.7236]
     note: >-
-      These whitewashed almshouses display everyday life in Flanders. Go through the gate on the Kraanlei and
-      ask at the desk for information in English. For just a drink, ask for the pub on the “binnenkoer”, the
-      courtyard.
+      These whitewashed almshouses display everyday life in Flanders. Go through the gate on the Kraanlei and ask at the desk for
+      information in English. For just a drink, ask for the pub on the “binnenkoer”, the courtyard.
     phrases:
       when-pierke-puppet:
         target: Wanneer speelt Pierke in het poppentheater?
@@ -280,14 +285,6 @@ venues:
             meaning: Usually on Saturdays.
           - target: Deze week niet, en het is in het Gents.
             meaning: Not this week, and it’s in Ghent dialect.
-      who-lived-these:
-        target: Wie woonden er in deze huisjes?
-        english: Who lived in these little houses?
-        responses:
-          - target: Arme bejaarden.
-            meaning: Poor elderly people.
-          - target: Armen en zieken, het was een godshuis.
-            meaning: The poor and the sick; it was an almshouse.
       just-go-pub:
         target: Kan ik ook enkel iets drinken in het café op de binnenkoer?
         english: Can I just have a drink in the courtyard pub?
@@ -296,7 +293,17 @@ venues:
             meaning: Yes, without a ticket.
           - target: Dat gaat straks pas open.
             meaning: It doesn’t open until later.
+      who-lived-these:
+        isSmallTalk: true
+        target: Wie woonden er in deze huisjes?
+        english: Who lived in these little houses?
+        responses:
+          - target: Arme bejaarden.
+            meaning: Poor elderly people.
+          - target: Armen en zieken, het was een godshuis.
+            meaning: The poor and the sick; it was an almshouse.
       those-home-movies:
+        isSmallTalk: true
         target: Zijn die familiefilmpjes echt?
         english: Are those home movies real?
         responses:
@@ -306,20 +313,13 @@ venues:
             meaning: Yes, from ordinary Flemish families.
   industriemuseum:
     name: Industriemuseum
+    englishName: Museum of Industry
     scenario: museum
     position: [51.0597, 3.7292]
     note: >-
-      Older locals still call this former cotton mill the MIAT. Take the lift to the top floor and work down.
-      Ask at the desk when the looms or presses will run, and keep hands and scarves clear while they do.
+      Older locals still call this former cotton mill the MIAT. Take the lift to the top floor and work down. Ask at the desk when the looms
+      or presses will run, and keep hands and scarves clear while they do.
     phrases:
-      where-smuggled-spinning:
-        target: Waar staat de gesmokkelde spinmachine?
-        english: Where’s the smuggled spinning machine?
-        responses:
-          - target: Boven, die van Lieven Bauwens.
-            meaning: Upstairs, Lieven Bauwens’s one.
-          - target: Bij het begin van de expo.
-            meaning: At the start of the exhibition.
       looms-running-today:
         target: Draaien de weefgetouwen vandaag?
         english: Are the looms running today?
@@ -328,7 +328,16 @@ venues:
             meaning: Yes, and it’s very noisy.
           - target: Enkel als de vrijwilligers er zijn.
             meaning: Only when the volunteers are in.
+      where-smuggled-spinning:
+        target: Waar staat de gesmokkelde spinmachine?
+        english: Where’s the smuggled spinning machine?
+        responses:
+          - target: Boven, die van Lieven Bauwens.
+            meaning: Upstairs, Lieven Bauwens’s one.
+          - target: Bij het begin van de expo.
+            meaning: At the start of the exhibition.
       were-those-towels:
+        isSmallTalk: true
         target: Zijn die handdoeken hier geweven?
         english: Were those towels woven here?
         responses:
@@ -337,6 +346,7 @@ venues:
           - target: Deze met de streep wel.
             meaning: The striped ones were.
       children-work-mill:
+        isSmallTalk: true
         target: Werkten er kinderen in deze fabriek?
         english: Did children work in this mill?
         responses:
@@ -346,14 +356,14 @@ venues:
             meaning: The next section is about that.
   sint-pietersabdij:
     name: Sint-Pietersabdij
-    scenario: museum
+    englishName: St Peter’s Abbey
     kind: Abbey
+    scenario: museum
     position: [51.042, 3.7268]
     matchRadiusM: 100
     note: >-
-      Exhibitions at this Benedictine abbey are ticketed separately, so say at the desk which you want. Ask
-      for the “abdijtuin” to reach the quiet garden behind. Students picnic on its grass, but leave the vines
-      and ruins alone.
+      Exhibitions at this Benedictine abbey are ticketed separately, so say at the desk which you want. Ask for the “abdijtuin” to reach the
+      quiet garden behind. Students picnic on its grass, but leave the vines and ruins alone.
     phrases:
       how-into-abbey:
         target: Hoe geraak ik in de abdijtuin?
@@ -363,14 +373,6 @@ venues:
             meaning: Through the gate and then down.
           - target: Rechts van het gebouw, hij is gratis.
             meaning: To the right of the building; it’s free.
-      wine-made-those:
-        target: Wordt er wijn gemaakt van die druiven?
-        english: Is wine made from those grapes?
-        responses:
-          - target: Ja, een klein beetje.
-            meaning: Yes, a little.
-          - target: Ja, maar hij is niet te koop.
-            meaning: Yes, but it isn’t for sale.
       monks-old-dining:
         target: Is de oude eetzaal van de monniken open?
         english: Is the monks’ old dining hall open?
@@ -387,39 +389,24 @@ venues:
             meaning: It has its own entrance.
           - target: Nee, daar kunt u vrij binnen.
             meaning: No, you can go in there freely.
+      wine-made-those:
+        isSmallTalk: true
+        target: Wordt er wijn gemaakt van die druiven?
+        english: Is wine made from those grapes?
+        responses:
+          - target: Ja, een klein beetje.
+            meaning: Yes, a little.
+          - target: Ja, maar hij is niet te koop.
+            meaning: Yes, but it isn’t for sale.
   museum-dr-guislain:
     name: Museum Dr. Guislain
     scenario: museum
     position: [51.0675, 3.7035]
     matchRadiusM: 120
     note: >-
-      This museum of psychiatry and outsider art is in a nineteenth-century asylum. Patients are still cared
-      for on the site, so do not photograph people.
+      This museum of psychiatry and outsider art is in a nineteenth-century asylum. Patients are still cared for on the site, so do not
+      photograph people.
     phrases:
-      still-hospital:
-        target: Is dit nog altijd een ziekenhuis?
-        english: Is this still a hospital?
-        responses:
-          - target: Een deel van de site wel.
-            meaning: Part of the site is.
-          - target: Ja, blijf dus op de route.
-            meaning: Yes, so keep to the route.
-      what-dr-guislain:
-        target: Wat heeft dokter Guislain veranderd?
-        english: What did Dr Guislain change?
-        responses:
-          - target: Hij heeft de kettingen afgeschaft.
-            meaning: He did away with the chains.
-          - target: Hij behandelde patiënten als mensen.
-            meaning: He treated patients as people.
-      where-art-made:
-        target: Waar hangt de kunst van patiënten?
-        english: Where’s the art made by patients?
-        responses:
-          - target: In de oude slaapzalen.
-            meaning: In the old dormitories.
-          - target: Verspreid over het museum.
-            meaning: Throughout the museum.
       old-treatments-upsetting:
         target: Zijn de oude behandelingen schokkend om te zien?
         english: Are the old treatments upsetting to see?
@@ -428,32 +415,42 @@ venues:
             meaning: Sometimes; do take a break.
           - target: Ik zeg u welke zaal u best overslaat.
             meaning: I’ll tell you which room to skip.
+      where-art-made:
+        target: Waar hangt de kunst van patiënten?
+        english: Where’s the art made by patients?
+        responses:
+          - target: In de oude slaapzalen.
+            meaning: In the old dormitories.
+          - target: Verspreid over het museum.
+            meaning: Throughout the museum.
+      still-hospital:
+        isSmallTalk: true
+        target: Is dit nog altijd een ziekenhuis?
+        english: Is this still a hospital?
+        responses:
+          - target: Een deel van de site wel.
+            meaning: Part of the site is.
+          - target: Ja, blijf dus op de route.
+            meaning: Yes, so keep to the route.
+      what-dr-guislain:
+        isSmallTalk: true
+        target: Wat heeft dokter Guislain veranderd?
+        english: What did Dr Guislain change?
+        responses:
+          - target: Hij heeft de kettingen afgeschaft.
+            meaning: He did away with the chains.
+          - target: Hij behandelde patiënten als mensen.
+            meaning: He treated patients as people.
   sint-niklaaskerk:
     name: Sint-Niklaaskerk
-    scenario: museum
+    englishName: St Nicholas’ Church
     kind: Church
+    scenario: place_of_worship
     position: [51.054, 3.7229]
     note: >-
-      This grey-blue Gothic church is the first of Ghent’s three towers. Walk in quietly, and stand under the
-      tower to see the light come down. A coin in the “offerblok”, the donation box, helps its long
-      restoration.
+      This grey-blue Gothic church is the first of Ghent’s three towers. Walk in quietly, and stand under the tower to see the light come
+      down. A coin in the “offerblok”, the donation box, helps its long restoration.
     phrases:
-      why-stone-so:
-        target: Waarom is de steen zo blauwgrijs?
-        english: Why is the stone so blue-grey?
-        responses:
-          - target: Die komt uit Doornik.
-            meaning: It comes from Tournai.
-          - target: Dat is typisch voor de Scheldegotiek.
-            meaning: It’s typical of Scheldt Gothic.
-      light-come-through:
-        target: Valt het licht echt door de toren naar binnen?
-        english: Does the light really come in through the tower?
-        responses:
-          - target: Ja, zoals bij een lantaarn.
-            meaning: Yes, like a lantern.
-          - target: Ga er eens onder staan.
-            meaning: Go and stand under it.
       french-organ-heard:
         target: Wordt het Franse orgel vandaag bespeeld?
         english: Is the French organ being played today?
@@ -470,14 +467,32 @@ venues:
             meaning: From the bridge up the road.
           - target: Loop over de Korenmarkt naar het water.
             meaning: Cross the Korenmarkt to the water.
+      why-stone-so:
+        isSmallTalk: true
+        target: Waarom is de steen zo blauwgrijs?
+        english: Why is the stone so blue-grey?
+        responses:
+          - target: Die komt uit Doornik.
+            meaning: It comes from Tournai.
+          - target: Dat is typisch voor de Scheldegotiek.
+            meaning: It’s typical of Scheldt Gothic.
+      light-come-through:
+        isSmallTalk: true
+        target: Valt het licht echt door de toren naar binnen?
+        english: Does the light really come in through the tower?
+        responses:
+          - target: Ja, zoals bij een lantaarn.
+            meaning: Yes, like a lantern.
+          - target: Ga er eens onder staan.
+            meaning: Go and stand under it.
   gent-sint-pieters:
     name: Gent-Sint-Pieters
+    englishName: Ghent St Peter’s Station
     scenario: train_station
     position: [51.036, 3.7108]
     matchRadiusM: 220
     note: >-
-      Ghent’s main station is about half an hour’s walk from the old centre. Take a tram, and tap your bank
-      card once as you board.
+      Ghent’s main station is about half an hour’s walk from the old centre. Take a tram, and tap your bank card once as you board.
     phrases:
       which-tram-goes:
         target: Welke tram gaat naar de Korenmarkt?
@@ -518,17 +533,9 @@ venues:
     scenario: bar
     position: [51.0572, 3.725]
     note: >-
-      Order a “Max” in its tall glass and the waiter will ask for a shoe as the deposit, then hoist it to the
-      ceiling. You get it back when you return the glass. The beer is strong and the glass huge, so take your time.
+      Order a “Max” in its tall glass and the waiter will ask for a shoe as the deposit, then hoist it to the ceiling. You get it back when
+      you return the glass. The beer is strong and the glass huge, so take your time.
     phrases:
-      really-hand-over:
-        target: Moet ik echt mijn schoen afgeven?
-        english: Do I really have to hand over my shoe?
-        responses:
-          - target: Voor het grote glas wel.
-            meaning: For the big glass, yes.
-          - target: Ja, links of rechts, kies maar.
-            meaning: Yes, left or right, you choose.
       house-max:
         target: Een Max van het huis, alstublieft.
         english: A house Max, please.
@@ -537,6 +544,14 @@ venues:
             meaning: Blond or brown?
           - target: Dat is meer dan een liter, hoor.
             meaning: That’s more than a litre, mind.
+      really-hand-over:
+        target: Moet ik echt mijn schoen afgeven?
+        english: Do I really have to hand over my shoe?
+        responses:
+          - target: Voor het grote glas wel.
+            meaning: For the big glass, yes.
+          - target: Ja, links of rechts, kies maar.
+            meaning: Yes, left or right, you choose.
       glass-empty-shoe:
         target: Mijn glas is leeg, mag ik mijn schoen terug?
         english: My glass is empty. May I have my shoe back?
@@ -546,6 +561,7 @@ venues:
           - target: Welke is de uwe?
             meaning: Which one’s yours?
       where-cannon-same:
+        isSmallTalk: true
         target: Waar staat het kanon met dezelfde naam?
         english: Where’s the cannon of the same name?
         responses:
@@ -558,8 +574,8 @@ venues:
     scenario: bar
     position: [51.056, 3.7224]
     note: >-
-      This tiny riverside bar serves only jenever, in scores of flavours. A “dreupel” is a shot, filled so
-      full that you sip it from the counter.
+      This tiny riverside bar serves only jenever, in scores of flavours. A “dreupel” is a shot, filled so full that you sip it from the
+      counter.
     phrases:
       shot-vanilla-jenever:
         target: Een dreupel met vanille, alstublieft.
@@ -595,13 +611,12 @@ venues:
             meaning: He needs next door for that.
   tierenteyn-verlent:
     name: Tierenteyn-Verlent
-    scenario: supermarket
     kind: Mustard Shop
+    scenario: shopping
     position: [51.0558, 3.7222]
     note: >-
-      Choose a glass or stoneware jar first, then ask for “mosterd” and watch it ladled from the barrel. It is
-      much hotter than it looks. Ask before photographing the old interior, and pack the jar in hold luggage
-      if you are flying.
+      Choose a glass or stoneware jar first, then ask for “mosterd” and watch it ladled from the barrel. It is much hotter than it looks.
+      Ask before photographing the old interior, and pack the jar in hold luggage if you are flying.
     phrases:
       small-jar-mustard:
         target: Een klein potje mosterd uit het vat, graag.
@@ -628,6 +643,7 @@ venues:
           - target: Thuis meteen in de frigo.
             meaning: Straight in the fridge at home.
       made-cellar:
+        isSmallTalk: true
         target: Wordt de mosterd hier in de kelder gemaakt?
         english: Is the mustard made here in the cellar?
         responses:
@@ -637,13 +653,12 @@ venues:
             meaning: Yes, but the recipe’s secret.
   confiserie-temmerman:
     name: Confiserie Temmerman
-    scenario: bakery
     kind: Sweet Shop
+    scenario: bakery
     position: [51.0577, 3.7243]
     note: >-
-      Ask for “neuzekes”, little noses, as Ghent calls its cone-shaped cuberdons. Sweets in this carved house
-      are sold by weight, so order in grams and point to the jars rather than reaching. The shop is tiny; wait
-      outside if it is full.
+      Ask for “neuzekes”, little noses, as Ghent calls its cone-shaped cuberdons. Sweets in this carved house are sold by weight, so order
+      in grams and point to the jars rather than reaching. The shop is tiny; wait outside if it is full.
     phrases:
       hundred-grams-cuberdons:
         target: Honderd gram neuzekes, alstublieft.
@@ -682,9 +697,8 @@ venues:
     scenario: restaurant
     position: [51.0527, 3.72]
     note: >-
-      This brasserie fills a cast-iron warehouse down a lane near the Korenmarkt. Wait at the entrance to be
-      seated, and ask for the “galerij” if you want to look down on the room. Oysters are “holle”, rock, or
-      “platte”, native.
+      This brasserie fills a cast-iron warehouse down a lane near the Korenmarkt. Wait at the entrance to be seated, and ask for the
+      “galerij” if you want to look down on the room. Oysters are “holle”, rock, or “platte”, native.
     phrases:
       ghent-waterzooi-menu:
         target: Staat er Gentse waterzooi op de kaart?

@@ -5,12 +5,12 @@ radiusKm: 14
 venues:
   martinitoren:
     name: Martinitoren
-    scenario: museum
+    englishName: Martini Tower
     kind: Tower
+    scenario: attraction
     position: [53.2193, 6.5682]
     note: >-
-      Locals call their tower the Old Grey One. Get your ticket before you go to the door, and say “Moi”, the
-      local hello and goodbye.
+      Locals call their tower the Old Grey One. Get your ticket before you go to the door, and say “Moi”, the local hello and goodbye.
     phrases:
       where-buy-ticket:
         target: Waar koop ik een kaartje voor de Martinitoren?
@@ -29,6 +29,7 @@ venues:
           - target: Alleen tot de omloop.
             meaning: Only to the gallery.
       why-called-old:
+        isSmallTalk: true
         target: Waarom wordt de toren de oude grijze genoemd?
         english: Why is the tower called the Old Grey One?
         responses:
@@ -37,6 +38,7 @@ venues:
           - target: Dat is hier gewoon zijn bijnaam.
             meaning: That’s just its nickname here.
       those-bullet-holes:
+        isSmallTalk: true
         target: Zijn dat kogelgaten in de klok?
         english: Are those bullet holes in the bell?
         responses:
@@ -49,9 +51,8 @@ venues:
     scenario: museum
     position: [53.2123, 6.566]
     note: >-
-      You enter this bright museum from the footbridge opposite the station; cyclists cross it fast. The
-      galleries are down the mosaic staircase, in pavilions by different architects. Ask at the desk which are
-      open, and for “De Ploeg”, the local painters.
+      You enter this bright museum from the footbridge opposite the station; cyclists cross it fast. The galleries are down the mosaic
+      staircase, in pavilions by different architects. Ask at the desk which are open, and for “De Ploeg”, the local painters.
     phrases:
       work-de-ploeg:
         target: Hangt er werk van De Ploeg?
@@ -70,6 +71,7 @@ venues:
           - target: Daar kunt u niet in.
             meaning: You can’t go in there.
       mosaic-staircase-mendini:
+        isSmallTalk: true
         target: Is de mozaïektrap van Mendini?
         english: Is the mosaic staircase by Mendini?
         responses:
@@ -78,6 +80,7 @@ venues:
           - target: Ja, en daar begint ook de route.
             meaning: Yes, and the route starts there too.
       below-water-level:
+        isSmallTalk: true
         target: Lopen we hier onder de waterspiegel?
         english: Are we below water level here?
         responses:
@@ -87,13 +90,12 @@ venues:
             meaning: Yes, it has flooded before.
   forum-groningen:
     name: Forum Groningen
-    scenario: museum
     kind: Cultural Centre
+    scenario: attraction
     position: [53.2189, 6.5703]
     note: >-
-      Walk straight in and ride the escalators to the roof; only the cinemas and exhibitions need tickets. The
-      tourist desk on the ground floor is the place to ask about the Martinitoren. The upper floors are a
-      library, so talk softly there.
+      Walk straight in and ride the escalators to the roof; only the cinemas and exhibitions need tickets. The tourist desk on the ground
+      floor is the place to ask about the Martinitoren. The upper floors are a library, so talk softly there.
     phrases:
       forum-roof-free:
         target: Is het dak van het Forum vrij toegankelijk?
@@ -134,17 +136,9 @@ venues:
     position: [53.2108, 6.5644]
     matchRadiusM: 220
     note: >-
-      The old booking hall has a richly decorated ceiling. Regional and national trains have different
-      operators, so tap out and in when you change.
+      The old booking hall has a richly decorated ceiling. Regional and national trains have different operators, so tap out and in when you
+      change.
     phrases:
-      hall-ceiling-made:
-        target: Is het plafond van de hal van papier?
-        english: Is the hall ceiling made of paper?
-        responses:
-          - target: Ja, van papier-maché.
-            meaning: Yes, papier mâché.
-          - target: Ja, het zat jarenlang achter een verlaagd plafond.
-            meaning: Yes, it was behind a false ceiling for years.
       which-bus-goes:
         target: Welke bus gaat naar de boot naar Schiermonnikoog?
         english: Which bus goes to the Schiermonnikoog ferry?
@@ -161,7 +155,17 @@ venues:
             meaning: I’ll check whether it’s a train or a bus.
           - target: Via Winschoten, en neem uw paspoort mee.
             meaning: Via Winschoten, and take your passport.
+      hall-ceiling-made:
+        isSmallTalk: true
+        target: Is het plafond van de hal van papier?
+        english: Is the hall ceiling made of paper?
+        responses:
+          - target: Ja, van papier-maché.
+            meaning: Yes, papier mâché.
+          - target: Ja, het zat jarenlang achter een verlaagd plafond.
+            meaning: Yes, it was behind a false ceiling for years.
       what-white-horse:
+        isSmallTalk: true
         target: Wat is dat witte paard voor het station?
         english: What’s that white horse outside the station?
         responses:
@@ -175,9 +179,8 @@ venues:
     position: [53.2171, 6.564]
     matchRadiusM: 120
     note: >-
-      Greet the stallholders with “Moi” and say plainly what you want. Groningers are people of few words,
-      which is not rudeness. Ask to taste the “droge worst”, dried sausage with cloves, and watch for bikes
-      along the edges of the square.
+      Greet the stallholders with “Moi” and say plainly what you want. Groningers are people of few words, which is not rudeness. Ask to
+      taste the “droge worst”, dried sausage with cloves, and watch for bikes along the edges of the square.
     phrases:
       groningen-deep-fried:
         target: Een eierbal, alstublieft.
@@ -213,21 +216,14 @@ venues:
             meaning: I only have ginger left.
   prinsentuin:
     name: Prinsentuin
-    scenario: museum
+    englishName: Prince’s Garden
     kind: Garden
+    scenario: outdoor_sight
     position: [53.2217, 6.569]
     note: >-
-      Enter this walled Renaissance garden by the gate with the sundial, leaving your bike outside. Keep to
-      the paths between the clipped hedges. In fine weather, ask whether the “theeschenkerij” is serving tea.
+      Enter this walled Renaissance garden by the gate with the sundial, leaving your bike outside. Keep to the paths between the clipped
+      hedges. In fine weather, ask whether the “theeschenkerij” is serving tea.
     phrases:
-      how-read-sundial:
-        target: Hoe lees ik de zonnewijzer boven de poort?
-        english: How do I read the sundial over the gate?
-        responses:
-          - target: Kijk waar de schaduw valt.
-            meaning: See where the shadow falls.
-          - target: U kijkt naar de schaduw, maar hij geeft geen zomertijd aan.
-            meaning: You look at the shadow, but it doesn’t show summer time.
       tea-kiosk-open:
         target: Is de theeschenkerij open?
         english: Is the tea kiosk open?
@@ -236,14 +232,6 @@ venues:
             meaning: In dry weather.
           - target: Pas in de lente weer.
             meaning: Not until spring.
-      what-letters-hedge:
-        target: Wat betekenen de letters in de heg?
-        english: What do the letters in the hedge mean?
-        responses:
-          - target: Het zijn initialen van een stadhouder en zijn vrouw.
-            meaning: They’re the initials of a stadtholder and his wife.
-          - target: Dat zijn initialen, van bovenaf ziet u het beter.
-            meaning: They’re initials; you see it better from above.
       walk-through-hedge:
         target: Mag ik door de loofgangen lopen?
         english: May I walk through the hedge tunnels?
@@ -252,31 +240,32 @@ venues:
             meaning: Yes, but without a bike.
           - target: Ze worden nu gesnoeid.
             meaning: They’re being clipped now.
+      how-read-sundial:
+        isSmallTalk: true
+        target: Hoe lees ik de zonnewijzer boven de poort?
+        english: How do I read the sundial over the gate?
+        responses:
+          - target: Kijk waar de schaduw valt.
+            meaning: See where the shadow falls.
+          - target: U kijkt naar de schaduw, maar hij geeft geen zomertijd aan.
+            meaning: You look at the shadow, but it doesn’t show summer time.
+      what-letters-hedge:
+        isSmallTalk: true
+        target: Wat betekenen de letters in de heg?
+        english: What do the letters in the hedge mean?
+        responses:
+          - target: Het zijn initialen van een stadhouder en zijn vrouw.
+            meaning: They’re the initials of a stadtholder and his wife.
+          - target: Dat zijn initialen, van bovenaf ziet u het beter.
+            meaning: They’re initials; you see it better from above.
   prinsenhof:
     name: Prinsenhof
     scenario: hotel
     position: [53.2211, 6.5693]
     note: >-
-      This hotel occupies a former religious house and stadtholders’ court. No two rooms are alike, so ask at
-      reception about steps, low beams and the sound of the Martini bells. If you are driving, ask for
-      directions first, as the centre restricts cars.
+      This hotel occupies a former religious house and stadtholders’ court. No two rooms are alike, so ask at reception about steps, low
+      beams and the sound of the Martini bells. If you are driving, ask for directions first, as the centre restricts cars.
     phrases:
-      hear-carillon-room:
-        target: Hoor ik het carillon op mijn kamer?
-        english: Will I hear the carillon in my room?
-        responses:
-          - target: Overdag wel.
-            meaning: In the daytime, yes.
-          - target: Aan de tuinkant minder.
-            meaning: Less on the garden side.
-      grand-cafe-old:
-        target: Is het grand café in de oude kerk?
-        english: Is the grand café in the old church?
-        responses:
-          - target: Ja, links van de receptie.
-            meaning: Yes, to the left of reception.
-          - target: Ja, daar is ook het ontbijt.
-            meaning: Yes, breakfast is there too.
       room-under-beams:
         target: Heeft u een kamer onder de balken?
         english: Do you have a room under the beams?
@@ -285,6 +274,14 @@ venues:
             meaning: Yes, but mind your head.
           - target: De zolder is volgeboekt.
             meaning: The attic’s fully booked.
+      hear-carillon-room:
+        target: Hoor ik het carillon op mijn kamer?
+        english: Will I hear the carillon in my room?
+        responses:
+          - target: Overdag wel.
+            meaning: In the daytime, yes.
+          - target: Aan de tuinkant minder.
+            meaning: Less on the garden side.
       drive-martinikerkhof:
         target: Mag ik met de auto het Martinikerkhof op?
         english: May I drive on to the Martinikerkhof?
@@ -293,13 +290,21 @@ venues:
             meaning: Only to unload.
           - target: Wij parkeren hem voor u.
             meaning: We’ll park it for you.
+      grand-cafe-old:
+        isSmallTalk: true
+        target: Is het grand café in de oude kerk?
+        english: Is the grand café in the old church?
+        responses:
+          - target: Ja, links van de receptie.
+            meaning: Yes, to the left of reception.
+          - target: Ja, daar is ook het ontbijt.
+            meaning: Yes, breakfast is there too.
   de-drie-gezusters:
     name: De Drie Gezusters
     scenario: bar
     position: [53.218, 6.5677]
     note: >-
-      This maze of linked bars on the Grote Markt is a student institution. Agree where to meet before you
-      split up.
+      This maze of linked bars on the Grote Markt is a student institution. Agree where to meet before you split up.
     phrases:
       where-revolving-bar:
         target: Waar is de draaiende bar?
@@ -309,22 +314,6 @@ venues:
             meaning: Further back.
           - target: Die gaat later pas open.
             meaning: It doesn’t open until later.
-      how-many-bars:
-        target: Hoeveel bars zitten hier aan elkaar?
-        english: How many bars are joined together here?
-        responses:
-          - target: Ik ben de tel kwijt.
-            meaning: I’ve lost count.
-          - target: Te veel voor één avond.
-            meaning: Too many for one night.
-      groningen-really-no:
-        target: Heeft Groningen echt geen sluitingstijd?
-        english: Does Groningen really have no closing time?
-        responses:
-          - target: Klopt, dat bepalen we zelf.
-            meaning: That’s right, we decide for ourselves.
-          - target: Wij gaan door tot het leeg is.
-            meaning: We go on until it’s empty.
       how-back-grote:
         target: Hoe kom ik terug bij de Grote Markt?
         english: How do I get back to the Grote Markt?
@@ -333,14 +322,32 @@ venues:
             meaning: Downstairs and right twice.
           - target: Loop maar achter mij aan.
             meaning: Just follow me.
+      how-many-bars:
+        isSmallTalk: true
+        target: Hoeveel bars zitten hier aan elkaar?
+        english: How many bars are joined together here?
+        responses:
+          - target: Ik ben de tel kwijt.
+            meaning: I’ve lost count.
+          - target: Te veel voor één avond.
+            meaning: Too many for one night.
+      groningen-really-no:
+        isSmallTalk: true
+        target: Heeft Groningen echt geen sluitingstijd?
+        english: Does Groningen really have no closing time?
+        responses:
+          - target: Klopt, dat bepalen we zelf.
+            meaning: That’s right, we decide for ourselves.
+          - target: Wij gaan door tot het leeg is.
+            meaning: We go on until it’s empty.
   universiteitsmuseum:
     name: Universiteitsmuseum
+    englishName: University Museum
     scenario: museum
     position: [53.2184, 6.5627]
     note: >-
-      Look for the passage off the Oude Kijk in ’t Jatstraat, and ask at the desk for the Aletta Jacobs room.
-      Say if you would rather skip the “anatomische zaal”. Its specimens are human remains, so ask before
-      taking photographs.
+      Look for the passage off the Oude Kijk in ’t Jatstraat, and ask at the desk for the Aletta Jacobs room. Say if you would rather skip
+      the “anatomische zaal”. Its specimens are human remains, so ask before taking photographs.
     phrases:
       where-aletta-jacobs:
         target: Waar is de kamer van Aletta Jacobs?
@@ -376,13 +383,13 @@ venues:
             meaning: Not in this display.
   synagoge-groningen:
     name: Synagoge Groningen
-    scenario: museum
+    englishName: Groningen Synagogue
     kind: Synagogue
+    scenario: place_of_worship
     position: [53.2149, 6.5653]
     note: >-
-      Part of this Moorish-style synagogue is still used for worship, so do not plan a visit on the Sabbath.
-      Volunteers welcome questions and may offer a tour. Men should ask for a “keppeltje”, a skullcap, before
-      entering the prayer area.
+      Part of this Moorish-style synagogue is still used for worship, so do not plan a visit on the Sabbath. Volunteers welcome questions
+      and may offer a tour. Men should ask for a “keppeltje”, a skullcap, before entering the prayer area.
     phrases:
       need-wear-skullcap:
         target: Moet ik een keppeltje op?
@@ -392,14 +399,6 @@ venues:
             meaning: Men do; you can take one here.
           - target: In dit deel hoeft het niet.
             meaning: There’s no need in this part.
-      was-laundry-after:
-        target: Was dit na de oorlog een wasserij?
-        english: Was this a laundry after the war?
-        responses:
-          - target: Ja, ruim twintig jaar.
-            meaning: Yes, for over twenty years.
-          - target: Ja, het was bijna gesloopt.
-            meaning: Yes, it was nearly demolished.
       see-ritual-bath:
         target: Kan ik het rituele bad zien?
         english: Can I see the ritual bath?
@@ -408,7 +407,17 @@ venues:
             meaning: On a tour, yes.
           - target: Dat ligt in het pand hiernaast.
             meaning: It’s in the building next door.
+      was-laundry-after:
+        isSmallTalk: true
+        target: Was dit na de oorlog een wasserij?
+        english: Was this a laundry after the war?
+        responses:
+          - target: Ja, ruim twintig jaar.
+            meaning: Yes, for over twenty years.
+          - target: Ja, het was bijna gesloopt.
+            meaning: Yes, it was nearly demolished.
       why-style-moorish:
+        isSmallTalk: true
         target: Waarom is de stijl Moors?
         english: Why is the style Moorish?
         responses:
@@ -422,8 +431,7 @@ venues:
     position: [53.125, 6.583]
     matchRadiusM: 1000
     note: >-
-      This small regional airport lies south of the city in Drenthe. Flights are few, so arrange onward
-      transport in advance.
+      This small regional airport lies south of the city in Drenthe. Flights are few, so arrange onward transport in advance.
     phrases:
       how-eelde-city:
         target: Hoe kom ik van Eelde naar de stad?
@@ -441,14 +449,6 @@ venues:
             meaning: Usually, in the daytime.
           - target: Ja, alleen niet midden in de nacht.
             meaning: Yes, just not in the middle of the night.
-      those-small-planes:
-        target: Zijn die kleine toestellen lesvliegtuigen?
-        english: Are those small planes trainers?
-        responses:
-          - target: Ja, van de vliegschool.
-            meaning: Yes, from the flying school.
-          - target: De meeste, ze oefenen landingen.
-            meaning: Most are; they’re practising landings.
       bus-assen-too:
         target: Gaat er ook een bus naar Assen?
         english: Is there a bus to Assen too?
@@ -457,48 +457,25 @@ venues:
             meaning: Yes, but you have to change.
           - target: Met de taxi bent u er sneller.
             meaning: You’ll be there sooner by taxi.
+      those-small-planes:
+        isSmallTalk: true
+        target: Zijn die kleine toestellen lesvliegtuigen?
+        english: Are those small planes trainers?
+        responses:
+          - target: Ja, van de vliegschool.
+            meaning: Yes, from the flying school.
+          - target: De meeste, ze oefenen landingen.
+            meaning: Most are; they’re practising landings.
   martinikerk:
     name: Martinikerk
-    scenario: museum
+    englishName: St Martin’s Church
     kind: Church
+    scenario: place_of_worship
     position: [53.2195, 6.569]
     note: >-
-      The church and its tower have separate entrances and tickets, so say whether you want the “kerk” or the
-      “toren”. Ask the volunteers if the painted choir is open. If the Baroque organ is being played, sit and
-      listen rather than talk.
+      The church and its tower have separate entrances and tickets, so say whether you want the “kerk” or the “toren”. Ask the volunteers if
+      the painted choir is open. If the Baroque organ is being played, sit and listen rather than talk.
     phrases:
-      schnitger-work-organ:
-        target: Heeft Schnitger aan dit orgel gewerkt?
-        english: Did Schnitger work on this organ?
-        responses:
-          - target: Ja, vader en zoon.
-            meaning: Yes, father and son.
-          - target: Ja, maar delen zijn nog ouder.
-            meaning: Yes, but parts are older still.
-      were-paintings-under:
-        target: Zaten de schilderingen onder de kalk?
-        english: Were the paintings under whitewash?
-        responses:
-          - target: Ja, eeuwenlang.
-            meaning: Yes, for centuries.
-          - target: Ja, daardoor zijn ze bewaard.
-            meaning: Yes, that’s how they survived.
-      into-tower-church:
-        target: Kom ik via de kerk in de toren?
-        english: Can I get into the tower from the church?
-        responses:
-          - target: Nee, die ingang is buiten.
-            meaning: No, that entrance is outside.
-          - target: Nee, daar heeft u een apart kaartje voor nodig.
-            meaning: No, you need a separate ticket for that.
-      st-martin-day:
-        target: Wordt Sint Maarten hier gevierd?
-        english: Is St Martin’s Day celebrated here?
-        responses:
-          - target: Ja, op elf november.
-            meaning: Yes, on the eleventh of November.
-          - target: Ja, met lampionnen.
-            meaning: Yes, with paper lanterns.
       choir-open:
         target: Mag ik ook het koor in om de schilderingen te zien?
         english: May I go into the choir to see the paintings too?
@@ -507,3 +484,38 @@ venues:
             meaning: Yes, just walk through to the back.
           - target: Nee, daar is nu een bijeenkomst.
             meaning: No, there’s a meeting in there now.
+      into-tower-church:
+        target: Kom ik via de kerk in de toren?
+        english: Can I get into the tower from the church?
+        responses:
+          - target: Nee, die ingang is buiten.
+            meaning: No, that entrance is outside.
+          - target: Nee, daar heeft u een apart kaartje voor nodig.
+            meaning: No, you need a separate ticket for that.
+      schnitger-work-organ:
+        isSmallTalk: true
+        target: Heeft Schnitger aan dit orgel gewerkt?
+        english: Did Schnitger work on this organ?
+        responses:
+          - target: Ja, vader en zoon.
+            meaning: Yes, father and son.
+          - target: Ja, maar delen zijn nog ouder.
+            meaning: Yes, but parts are older still.
+      were-paintings-under:
+        isSmallTalk: true
+        target: Zaten de schilderingen onder de kalk?
+        english: Were the paintings under whitewash?
+        responses:
+          - target: Ja, eeuwenlang.
+            meaning: Yes, for centuries.
+          - target: Ja, daardoor zijn ze bewaard.
+            meaning: Yes, that’s how they survived.
+      st-martin-day:
+        isSmallTalk: true
+        target: Wordt Sint Maarten hier gevierd?
+        english: Is St Martin’s Day celebrated here?
+        responses:
+          - target: Ja, op elf november.
+            meaning: Yes, on the eleventh of November.
+          - target: Ja, met lampionnen.
+            meaning: Yes, with paper lanterns.

@@ -5,21 +5,13 @@ radiusKm: 6
 venues:
   rijksmuseum-van-oudheden:
     name: Rijksmuseum van Oudheden
+    englishName: National Museum of Antiquities
     scenario: museum
     position: [52.1584, 4.4859]
     note: >-
-      Locals shorten the national antiquities museum to “Oudheden”. You may walk into the Egyptian temple in
-      the entrance hall, but keep your hands off the stone. Ask for a floor plan, and tell an attendant if
-      children would rather avoid the mummies.
+      Locals shorten the national antiquities museum to “Oudheden”. You may walk into the Egyptian temple in the entrance hall, but keep
+      your hands off the stone. Ask for a floor plan, and tell an attendant if children would rather avoid the mummies.
     phrases:
-      how-temple-taffeh:
-        target: Hoe is de tempel van Taffeh hier gekomen?
-        english: How did the Temple of Taffeh get here?
-        responses:
-          - target: Als geschenk van Egypte.
-            meaning: As a gift from Egypt.
-          - target: Steen voor steen, per schip.
-            meaning: Stone by stone, by ship.
       where-mummies:
         target: Waar liggen de mummies?
         english: Where are the mummies?
@@ -44,15 +36,23 @@ venues:
             meaning: Upstairs, in the Netherlands section.
           - target: Bij de bronstijd.
             meaning: With the Bronze Age.
+      how-temple-taffeh:
+        isSmallTalk: true
+        target: Hoe is de tempel van Taffeh hier gekomen?
+        english: How did the Temple of Taffeh get here?
+        responses:
+          - target: Als geschenk van Egypte.
+            meaning: As a gift from Egypt.
+          - target: Steen voor steen, per schip.
+            meaning: Stone by stone, by ship.
   naturalis:
     name: Naturalis
     scenario: museum
     position: [52.1648, 4.4731]
     matchRadiusM: 100
     note: >-
-      Book a time at the national natural history museum, then work up its terraced staircase. Ask for “Trix”
-      to find the T. rex. The researchers in the LiveScience hall expect questions, so let children ask their
-      own.
+      Book a time at the national natural history museum, then work up its terraced staircase. Ask for “Trix” to find the T. rex. The
+      researchers in the LiveScience hall expect questions, so let children ask their own.
     phrases:
       which-floor-trix:
         target: Op welke verdieping staat Trix?
@@ -62,14 +62,6 @@ venues:
             meaning: With the dinosaurs, halfway up.
           - target: Volg de kinderen maar.
             meaning: Just follow the children.
-      those-bones-real:
-        target: Zijn die botten echt?
-        english: Are those bones real?
-        responses:
-          - target: Voor het grootste deel.
-            meaning: For the most part.
-          - target: De schedel daar is een kopie.
-            meaning: The skull there is a copy.
       ask-researchers-something:
         target: Kunnen we de onderzoekers iets vragen?
         english: Can we ask the researchers something?
@@ -86,25 +78,26 @@ venues:
             meaning: Yes, it’s just a bit dark.
           - target: Kan wel, maar de ijstijd vinden ze leuker.
             meaning: It’s all right, but they prefer the Ice Age.
+      those-bones-real:
+        isSmallTalk: true
+        target: Zijn die botten echt?
+        english: Are those bones real?
+        responses:
+          - target: Voor het grootste deel.
+            meaning: For the most part.
+          - target: De schedel daar is een kopie.
+            meaning: The skull there is a copy.
   hortus-botanicus-leiden:
     name: Hortus botanicus Leiden
-    scenario: museum
+    englishName: Leiden Botanical Garden
     kind: Garden
+    scenario: outdoor_sight
     position: [52.157, 4.4845]
     matchRadiusM: 130
     note: >-
-      Go through the gate of the Academy Building on the Rapenburg and ask for “de Hortus”. Staff at the desk
-      will tell you what is in flower. Shut glasshouse doors behind you, pick nothing, and keep clear of
-      graduation parties by the entrance.
+      Go through the gate of the Academy Building on the Rapenburg and ask for “de Hortus”. Staff at the desk will tell you what is in
+      flower. Shut glasshouse doors behind you, pick nothing, and keep clear of graduation parties by the entrance.
     phrases:
-      where-clusius-grow:
-        target: Waar kweekte Clusius zijn tulpen?
-        english: Where did Clusius grow his tulips?
-        responses:
-          - target: Vooraan, de tuin is nagemaakt.
-            meaning: At the front; the garden’s been recreated.
-          - target: Hier, kom in april terug.
-            meaning: Here; come back in April.
       giant-water-lily:
         target: Bloeit de reuzenwaterlelie?
         english: Is the giant water lily in flower?
@@ -129,14 +122,22 @@ venues:
             meaning: Yes, at the back of the garden.
           - target: Het hek is vandaag op slot.
             meaning: The gate’s locked today.
+      where-clusius-grow:
+        isSmallTalk: true
+        target: Waar kweekte Clusius zijn tulpen?
+        english: Where did Clusius grow his tulips?
+        responses:
+          - target: Vooraan, de tuin is nagemaakt.
+            meaning: At the front; the garden’s been recreated.
+          - target: Hier, kom in april terug.
+            meaning: Here; come back in April.
   museum-de-lakenhal:
     name: Museum De Lakenhal
     scenario: museum
     position: [52.163, 4.4875]
     note: >-
-      Cross the walled forecourt of the old cloth hall to reach the desk. Ask for the “Laatste Oordeel”, Lucas
-      van Leyden’s altarpiece, and walk round to see its back. The old and new wings join confusingly, so take
-      a plan.
+      Cross the walled forecourt of the old cloth hall to reach the desk. Ask for the “Laatste Oordeel”, Lucas van Leyden’s altarpiece, and
+      walk round to see its back. The old and new wings join confusingly, so take a plan.
     phrases:
       where-lucas-van:
         target: Waar vind ik het Laatste Oordeel van Lucas van Leyden?
@@ -155,6 +156,7 @@ venues:
           - target: Ja, uit zijn Leidse jaren.
             meaning: Yes, from his Leiden years.
       stew-pot-relief:
+        isSmallTalk: true
         target: Is dat de hutspotketel van Leidens Ontzet?
         english: Is that the stew pot from the relief of Leiden?
         responses:
@@ -163,6 +165,7 @@ venues:
           - target: Ja, van de Spanjaarden.
             meaning: Yes, left by the Spanish.
       how-was-cloth:
+        isSmallTalk: true
         target: Hoe werd het laken gekeurd?
         english: How was the cloth inspected?
         responses:
@@ -176,18 +179,9 @@ venues:
     position: [52.163, 4.4825]
     matchRadiusM: 100
     note: >-
-      If a passer-by looks blank, ask for “Volkenkunde”, the museum’s old name. Galleries are arranged by
-      region, so name the one you want at the desk. Many objects are sacred to their makers; keep quiet in the
-      Buddha room and do not pose as the statues.
+      If a passer-by looks blank, ask for “Volkenkunde”, the museum’s old name. Galleries are arranged by region, so name the one you want
+      at the desk. Many objects are sacred to their makers; keep quiet in the Buddha room and do not pose as the statues.
     phrases:
-      former-museum-ethnology:
-        target: Is dit het vroegere Volkenkunde?
-        english: Is this the former Museum of Ethnology?
-        responses:
-          - target: Ja, alleen de naam is nieuw.
-            meaning: Yes, only the name is new.
-          - target: Ja hoor, u zit hier goed.
-            meaning: Yes, you’re in the right place.
       where-room-buddhas:
         target: Waar is de zaal met de boeddha’s?
         english: Where’s the room with the Buddhas?
@@ -196,7 +190,16 @@ venues:
             meaning: By the Japan gallery.
           - target: Helemaal achter in de afdeling Azië.
             meaning: Right at the back of the Asia section.
+      former-museum-ethnology:
+        target: Is dit het vroegere Volkenkunde?
+        english: Is this the former Museum of Ethnology?
+        responses:
+          - target: Ja, alleen de naam is nieuw.
+            meaning: Yes, only the name is new.
+          - target: Ja hoor, u zit hier goed.
+            meaning: Yes, you’re in the right place.
       objects-going-back:
+        isSmallTalk: true
         target: Gaan er voorwerpen terug naar Indonesië?
         english: Are objects going back to Indonesia?
         responses:
@@ -205,6 +208,7 @@ venues:
           - target: Daar loopt onderzoek naar.
             meaning: That’s being researched.
       who-made-big:
+        isSmallTalk: true
         target: Wie heeft de grote totempaal gemaakt?
         english: Who made the big totem pole?
         responses:
@@ -217,9 +221,8 @@ venues:
     scenario: museum
     position: [52.1615, 4.4888]
     note: >-
-      Say “BOOR-haa-vuh” when asking the way to this science museum in an old hospital. Begin in the
-      anatomical theatre, and wait for the projection to finish before crossing it. Ask an attendant for Van
-      Leeuwenhoek’s microscopes, which are small enough to miss.
+      Say “BOOR-haa-vuh” when asking the way to this science museum in an old hospital. Begin in the anatomical theatre, and wait for the
+      projection to finish before crossing it. Ask an attendant for Van Leeuwenhoek’s microscopes, which are small enough to miss.
     phrases:
       when-projection-anatomical:
         target: Wanneer begint de projectie in het anatomisch theater?
@@ -237,14 +240,6 @@ venues:
             meaning: In the Golden Age section.
           - target: Hier, ze zijn piepklein.
             meaning: Here; they’re tiny.
-      einstein-fountain-pen:
-        target: Is dat de vulpen van Einstein?
-        english: Is that Einstein’s fountain pen?
-        responses:
-          - target: Ja, hij gaf hem aan een vriend.
-            meaning: Yes, he gave it to a friend.
-          - target: Ja, hij kwam vaak in Leiden.
-            meaning: Yes, he often came to Leiden.
       huygens-pendulum-clock:
         target: Heeft u een slingerklok van Huygens?
         english: Do you have a Huygens pendulum clock?
@@ -261,48 +256,25 @@ venues:
             meaning: Outside, in the courtyard.
           - target: In bijna elke zaal staat wel iets.
             meaning: There’s something in almost every room.
+      einstein-fountain-pen:
+        isSmallTalk: true
+        target: Is dat de vulpen van Einstein?
+        english: Is that Einstein’s fountain pen?
+        responses:
+          - target: Ja, hij gaf hem aan een vriend.
+            meaning: Yes, he gave it to a friend.
+          - target: Ja, hij kwam vaak in Leiden.
+            meaning: Yes, he often came to Leiden.
   pieterskerk:
     name: Pieterskerk
-    scenario: museum
+    englishName: St Peter’s Church
     kind: Church
+    scenario: place_of_worship
     position: [52.1576, 4.4878]
     note: >-
-      This Gothic church is now an events venue, so ask “Is de kerk vandaag open?” before you pay. For the
-      Pilgrims, who lived beside it, ask for John Robinson’s memorial. The almshouse opposite is lived in, so
-      look quietly.
+      This Gothic church is now an events venue, so ask “Is de kerk vandaag open?” before you pay. For the Pilgrims, who lived beside it,
+      ask for John Robinson’s memorial. The almshouse opposite is lived in, so look quietly.
     phrases:
-      where-john-robinson:
-        target: Waar is de gedenksteen van John Robinson?
-        english: Where’s John Robinson’s memorial?
-        responses:
-          - target: In de doopkapel.
-            meaning: In the baptistery.
-          - target: Er hangt er ook één buiten.
-            meaning: There’s one outside too.
-      jan-steen-buried:
-        target: Ligt Jan Steen hier begraven?
-        english: Is Jan Steen buried here?
-        responses:
-          - target: Ja, en Boerhaave ook.
-            meaning: Yes, and Boerhaave too.
-          - target: Ja, ik wijs u de plek.
-            meaning: Yes, I’ll show you the spot.
-      why-church-no:
-        target: Waarom heeft de kerk geen toren?
-        english: Why does the church have no tower?
-        responses:
-          - target: Die is ingestort.
-            meaning: It collapsed.
-          - target: Die is na een instorting nooit herbouwd.
-            meaning: It was never rebuilt after it collapsed.
-      thanksgiving-service:
-        target: Is er hier een dienst met Thanksgiving?
-        english: Is there a Thanksgiving service here?
-        responses:
-          - target: Ja, elk jaar in november.
-            meaning: Yes, every November.
-          - target: Ja, in het Engels.
-            meaning: Yes, in English.
       open-between-events:
         target: Kan ik de kerk in, of is er een evenement?
         english: Can I go into the church, or is there an event on?
@@ -311,47 +283,50 @@ venues:
             meaning: Come on in, the ticket desk is here.
           - target: Vandaag niet, er zijn tentamens.
             meaning: Not today, there are university exams.
+      where-john-robinson:
+        target: Waar is de gedenksteen van John Robinson?
+        english: Where’s John Robinson’s memorial?
+        responses:
+          - target: In de doopkapel.
+            meaning: In the baptistery.
+          - target: Er hangt er ook één buiten.
+            meaning: There’s one outside too.
+      thanksgiving-service:
+        target: Is er hier een dienst met Thanksgiving?
+        english: Is there a Thanksgiving service here?
+        responses:
+          - target: Ja, elk jaar in november.
+            meaning: Yes, every November.
+          - target: Ja, in het Engels.
+            meaning: Yes, in English.
+      jan-steen-buried:
+        isSmallTalk: true
+        target: Ligt Jan Steen hier begraven?
+        english: Is Jan Steen buried here?
+        responses:
+          - target: Ja, en Boerhaave ook.
+            meaning: Yes, and Boerhaave too.
+          - target: Ja, ik wijs u de plek.
+            meaning: Yes, I’ll show you the spot.
+      why-church-no:
+        isSmallTalk: true
+        target: Waarom heeft de kerk geen toren?
+        english: Why does the church have no tower?
+        responses:
+          - target: Die is ingestort.
+            meaning: It collapsed.
+          - target: Die is na een instorting nooit herbouwd.
+            meaning: It was never rebuilt after it collapsed.
   molenmuseum-de-valk:
     name: Molenmuseum De Valk
-    scenario: museum
+    englishName: De Valk Windmill Museum
     kind: Windmill
+    scenario: museum
     position: [52.1645, 4.4863]
     note: >-
-      Start in the miller’s home on the ground floor, then climb the ladders through seven levels. Leave bulky
-      bags at the desk, and follow the signs for the way up and down. Always descend facing the ladder.
+      Start in the miller’s home on the ground floor, then climb the ladders through seven levels. Leave bulky bags at the desk, and follow
+      the signs for the way up and down. Always descend facing the ladder.
     phrases:
-      miller-live-bottom:
-        target: Woonde de molenaar onder in de molen?
-        english: Did the miller live at the bottom of the mill?
-        responses:
-          - target: Ja, met zijn gezin.
-            meaning: Yes, with his family.
-          - target: Ja, dit was zijn woonkamer.
-            meaning: Yes, this was his living room.
-      how-many-lofts:
-        target: Hoeveel zolders zijn er?
-        english: How many lofts are there?
-        responses:
-          - target: Zeven in totaal.
-            meaning: Seven in all.
-          - target: Genoeg om spierpijn van te krijgen.
-            meaning: Enough for sore legs.
-      sailcloths-going-today:
-        target: Gaan de zeilen er vandaag op?
-        english: Are the sailcloths going on today?
-        responses:
-          - target: Als het blijft waaien.
-            meaning: If the wind keeps up.
-          - target: Nee, het is windstil.
-            meaning: No, there’s no wind.
-      was-rembrandt-father:
-        target: Was de vader van Rembrandt ook molenaar?
-        english: Was Rembrandt’s father a miller too?
-        responses:
-          - target: Ja, maar niet op deze molen.
-            meaning: Yes, but not at this mill.
-          - target: Ja, bij de Rijn.
-            meaning: Yes, by the Rhine.
       ladders-with-child:
         target: Zijn de trappen in de molen te doen met een kind?
         english: Are the ladders in the mill manageable with a child?
@@ -360,31 +335,50 @@ venues:
             meaning: Yes, if you stay just below them.
           - target: Voor een peuter zijn ze te steil.
             meaning: They’re too steep for a toddler.
+      sailcloths-going-today:
+        target: Gaan de zeilen er vandaag op?
+        english: Are the sailcloths going on today?
+        responses:
+          - target: Als het blijft waaien.
+            meaning: If the wind keeps up.
+          - target: Nee, het is windstil.
+            meaning: No, there’s no wind.
+      miller-live-bottom:
+        isSmallTalk: true
+        target: Woonde de molenaar onder in de molen?
+        english: Did the miller live at the bottom of the mill?
+        responses:
+          - target: Ja, met zijn gezin.
+            meaning: Yes, with his family.
+          - target: Ja, dit was zijn woonkamer.
+            meaning: Yes, this was his living room.
+      how-many-lofts:
+        isSmallTalk: true
+        target: Hoeveel zolders zijn er?
+        english: How many lofts are there?
+        responses:
+          - target: Zeven in totaal.
+            meaning: Seven in all.
+          - target: Genoeg om spierpijn van te krijgen.
+            meaning: Enough for sore legs.
+      was-rembrandt-father:
+        isSmallTalk: true
+        target: Was de vader van Rembrandt ook molenaar?
+        english: Was Rembrandt’s father a miller too?
+        responses:
+          - target: Ja, maar niet op deze molen.
+            meaning: Yes, but not at this mill.
+          - target: Ja, bij de Rijn.
+            meaning: Yes, by the Rhine.
   japanmuseum-sieboldhuis:
     name: Japanmuseum SieboldHuis
+    englishName: Siebold House
     scenario: museum
     position: [52.1597, 4.4847]
     note: >-
-      The physician Siebold displayed his Japanese collection in this canal house. Ask at the desk for the
-      introductory film and what is on upstairs, where exhibitions change. Prints fade easily, so check before
-      photographing them.
+      The physician Siebold displayed his Japanese collection in this canal house. Ask at the desk for the introductory film and what is on
+      upstairs, where exhibitions change. Prints fade easily, so check before photographing them.
     phrases:
-      why-was-siebold:
-        target: Waarom werd Siebold uit Japan verbannen?
-        english: Why was Siebold banished from Japan?
-        responses:
-          - target: Hij had verboden landkaarten.
-            meaning: He had forbidden maps.
-          - target: Ze zagen hem als spion.
-            meaning: They took him for a spy.
-      his-own-dog:
-        target: Is dat zijn eigen hond?
-        english: Is that his own dog?
-        responses:
-          - target: Ja, dat is Sakura.
-            meaning: Yes, that’s Sakura.
-          - target: Ja, meegenomen uit Japan.
-            meaning: Yes, brought from Japan.
       japanese-prints-show:
         target: Hangen er nu Japanse prenten?
         english: Are there Japanese prints on show now?
@@ -393,7 +387,26 @@ venues:
             meaning: Yes, on the upper floor.
           - target: Nu is het fotografie.
             meaning: It’s photography at the moment.
+      why-was-siebold:
+        isSmallTalk: true
+        target: Waarom werd Siebold uit Japan verbannen?
+        english: Why was Siebold banished from Japan?
+        responses:
+          - target: Hij had verboden landkaarten.
+            meaning: He had forbidden maps.
+          - target: Ze zagen hem als spion.
+            meaning: They took him for a spy.
+      his-own-dog:
+        isSmallTalk: true
+        target: Is dat zijn eigen hond?
+        english: Is that his own dog?
+        responses:
+          - target: Ja, dat is Sakura.
+            meaning: Yes, that’s Sakura.
+          - target: Ja, meegenomen uit Japan.
+            meaning: Yes, brought from Japan.
       his-plants-still:
+        isSmallTalk: true
         target: Groeien zijn planten nog in Leiden?
         english: Do his plants still grow in Leiden?
         responses:
@@ -403,13 +416,13 @@ venues:
             meaning: Yes, about ten of them.
   burcht-van-leiden:
     name: Burcht van Leiden
-    scenario: museum
+    englishName: Leiden Castle
     kind: Castle
+    scenario: outdoor_sight
     position: [52.1589, 4.4924]
     note: >-
-      Ask for “de Burcht” and look for the gate with the lion, off the Nieuwstraat. There is no ticket desk:
-      climb the steps and walk round inside the ring wall. Hold children’s hands on the walkway, and take your
-      litter down with you.
+      Ask for “de Burcht” and look for the gate with the lion, off the Nieuwstraat. There is no ticket desk: climb the steps and walk round
+      inside the ring wall. Hold children’s hands on the walkway, and take your litter down with you.
     phrases:
       walk-all-way:
         target: Kun je over de muur helemaal rondlopen?
@@ -420,6 +433,7 @@ venues:
           - target: Ja, in vijf minuten.
             meaning: Yes, in five minutes.
       hill-man-made:
+        isSmallTalk: true
         target: Is deze heuvel door mensen gemaakt?
         english: Is this hill man-made?
         responses:
@@ -428,6 +442,7 @@ venues:
           - target: Natuurlijk, dit is Holland.
             meaning: Of course, this is Holland.
       which-big-church:
+        isSmallTalk: true
         target: Welke grote kerk zie ik daar?
         english: Which big church can I see there?
         responses:
@@ -436,6 +451,7 @@ venues:
           - target: Die daar in de verte is de Pieterskerk.
             meaning: The one further off is the Pieterskerk.
       why-keys-everything:
+        isSmallTalk: true
         target: Waarom zie je hier overal sleutels?
         english: Why do you see keys everywhere here?
         responses:
@@ -445,13 +461,13 @@ venues:
             meaning: They’re St Peter’s keys.
   leiden-centraal:
     name: Leiden Centraal
+    englishName: Leiden Central Station
     scenario: train_station
     position: [52.1662, 4.4817]
     matchRadiusM: 200
     note: >-
-      Take the “centrum” exit for most museums, and the hospital side for Naturalis. In spring, book Keukenhof
-      before you arrive and ask the stewards where its bus leaves. Tap out at the gates before changing to a
-      bus.
+      Take the “centrum” exit for most museums, and the hospital side for Naturalis. In spring, book Keukenhof before you arrive and ask the
+      stewards where its bus leaves. Tap out at the gates before changing to a bus.
     phrases:
       keukenhof-bus-leave:
         target: Vertrekt de bus naar de Keukenhof aan deze kant?
@@ -487,20 +503,12 @@ venues:
             meaning: It’s too early for that.
   corpus:
     name: Corpus
-    scenario: museum
+    scenario: attraction
     position: [52.1703, 4.453]
     note: >-
-      A giant seated figure beside the motorway contains a timed walk through the human body. There is a
-      minimum age, so check before booking.
+      A giant seated figure beside the motorway contains a timed walk through the human body. There is a minimum age, so check before
+      booking.
     phrases:
-      journey-really-start:
-        target: Begint de reis echt in de knie?
-        english: Does the journey really start in the knee?
-        responses:
-          - target: Ja, en u eindigt in de hersenen.
-            meaning: Yes, and you end up in the brain.
-          - target: Ja, met de roltrap omhoog.
-            meaning: Yes, up the escalator.
       child-old-enough:
         target: Is mijn kind oud genoeg voor de reis door de mens?
         english: Is my child old enough for the journey through the body?
@@ -525,13 +533,22 @@ venues:
             meaning: Yes, it’s springy.
           - target: Rustig lopen, graag.
             meaning: Walk calmly, please.
+      journey-really-start:
+        isSmallTalk: true
+        target: Begint de reis echt in de knie?
+        english: Does the journey really start in the knee?
+        responses:
+          - target: Ja, en u eindigt in de hersenen.
+            meaning: Yes, and you end up in the brain.
+          - target: Ja, met de roltrap omhoog.
+            meaning: Yes, up the escalator.
   oudt-leyden:
     name: Oudt Leyden
     scenario: restaurant
     position: [52.1638, 4.485]
     note: >-
-      One pancake here fills a huge Delft-blue plate, so order it as your whole meal. Say “hartig” for savoury
-      or “zoet” for sweet. Add the “stroop”, syrup, yourself; the Dutch put it on bacon too.
+      One pancake here fills a huge Delft-blue plate, so order it as your whole meal. Say “hartig” for savoury or “zoet” for sweet. Add the
+      “stroop”, syrup, yourself; the Dutch put it on bacon too.
     phrases:
       pancake-whole-meal:
         target: Is één pannenkoek een hele maaltijd?
@@ -558,6 +575,7 @@ venues:
           - target: Probeer eerst een hoekje.
             meaning: Try a corner first.
       churchill-eat:
+        isSmallTalk: true
         target: Heeft Churchill hier gegeten?
         english: Did Churchill eat here?
         responses:
@@ -567,13 +585,13 @@ venues:
             meaning: Yes, just after the war.
   leidse-markt:
     name: Leidse Markt
+    englishName: Leiden Market
     scenario: market
     position: [52.1582, 4.4915]
     matchRadiusM: 170
     note: >-
-      On Wednesdays and Saturdays stalls line both banks of the Nieuwe Rijn, and the covered Koornbrug is the
-      place to meet. Ask to taste “Leidse kaas”, the cumin cheese. Walk your bike, and eat herring under
-      cover, as the gulls snatch it.
+      On Wednesdays and Saturdays stalls line both banks of the Nieuwe Rijn, and the covered Koornbrug is the place to meet. Ask to taste
+      “Leidse kaas”, the cumin cheese. Walk your bike, and eat herring under cover, as the gulls snatch it.
     phrases:
       farmhouse-cheese-stamped:
         target: Heeft u boerenkaas met de sleutels erop?
@@ -591,14 +609,6 @@ venues:
             meaning: Potatoes, carrots and onions.
           - target: Neem deze zak, alles zit erin.
             meaning: Take this bag, it’s all in there.
-      eat-herring-white:
-        target: Eet u haring met wittebrood op drie oktober?
-        english: Do you eat herring and white bread on the third of October?
-        responses:
-          - target: Heel Leiden doet dat.
-            meaning: All Leiden does.
-          - target: Bij mij kan het elke week.
-            meaning: At my stall you can every week.
       stalls-continue-past:
         target: Lopen de kramen door na de Koornbrug?
         english: Do the stalls continue past the Koornbrug?
@@ -607,3 +617,12 @@ venues:
             meaning: On Saturdays they do.
           - target: Ja, ook aan de overkant.
             meaning: Yes, on the other bank too.
+      eat-herring-white:
+        isSmallTalk: true
+        target: Eet u haring met wittebrood op drie oktober?
+        english: Do you eat herring and white bread on the third of October?
+        responses:
+          - target: Heel Leiden doet dat.
+            meaning: All Leiden does.
+          - target: Bij mij kan het elke week.
+            meaning: At my stall you can every week.

@@ -5,13 +5,13 @@ radiusKm: 7
 venues:
   sint-pieterskerk:
     name: Sint-Pieterskerk
-    scenario: museum
+    englishName: St Peter’s Church
     kind: Church
+    scenario: place_of_worship
     position: [50.8796, 4.7012]
     note: >-
-      Dieric Bouts’s Last Supper still hangs in the church it was painted for. Ask at the desk for “het
-      Laatste Avondmaal” and about the digital tour. The ambulatory is for visitors, but wait until any
-      service has finished.
+      Dieric Bouts’s Last Supper still hangs in the church it was painted for. Ask at the desk for “het Laatste Avondmaal” and about the
+      digital tour. The ambulatory is for visitors, but wait until any service has finished.
     phrases:
       where-bouts-last:
         target: Waar hangt het Laatste Avondmaal van Bouts?
@@ -21,22 +21,6 @@ venues:
             meaning: In a chapel behind the choir.
           - target: Langs rechts, in de kooromgang.
             meaning: Round to the right, in the ambulatory.
-      why-towers-so:
-        target: Waarom zijn de torens zo laag?
-        english: Why are the towers so low?
-        responses:
-          - target: De grond was te slap.
-            meaning: The ground was too soft.
-          - target: Ze zijn deels ingestort.
-            meaning: They partly collapsed.
-      who-little-golden:
-        target: Wie is het gouden mannetje bij de klok?
-        english: Who’s the little golden man by the bell?
-        responses:
-          - target: Meester Jan, hij slaat het uur.
-            meaning: Master Jan; he strikes the hour.
-          - target: Dat is Meester Jan, buiten op de kerk.
-            meaning: That’s Master Jan, outside on the church.
       where-chapel-proud:
         target: Waar is de kapel van Fiere Margriet?
         english: Where’s the chapel of Proud Margaret?
@@ -53,14 +37,32 @@ venues:
             meaning: Yes, I’ll set the language for you.
           - target: Ja, maar alle toestellen zijn nu in gebruik.
             meaning: Yes, but all the devices are in use just now.
+      why-towers-so:
+        isSmallTalk: true
+        target: Waarom zijn de torens zo laag?
+        english: Why are the towers so low?
+        responses:
+          - target: De grond was te slap.
+            meaning: The ground was too soft.
+          - target: Ze zijn deels ingestort.
+            meaning: They partly collapsed.
+      who-little-golden:
+        isSmallTalk: true
+        target: Wie is het gouden mannetje bij de klok?
+        english: Who’s the little golden man by the bell?
+        responses:
+          - target: Meester Jan, hij slaat het uur.
+            meaning: Master Jan; he strikes the hour.
+          - target: Dat is Meester Jan, buiten op de kerk.
+            meaning: That’s Master Jan, outside on the church.
   museum:
     name: Museum M
     localName: M Leuven
     scenario: museum
     position: [50.8785, 4.705]
     note: >-
-      Locals call it simply “M”. An old mansion joins white modern galleries, so take a plan at the “onthaal”
-      and say whether you want old or contemporary art. Ask if the “dakterras”, the roof terrace, is open.
+      Locals call it simply “M”. An old mansion joins white modern galleries, so take a plan at the “onthaal” and say whether you want old
+      or contemporary art. Ask if the “dakterras”, the roof terrace, is open.
     phrases:
       where-wooden-sculptures:
         target: Waar staan de Brabantse houten beelden?
@@ -96,13 +98,13 @@ venues:
             meaning: Yes, but a lot is in storage.
   universiteitsbibliotheek:
     name: Universiteitsbibliotheek
-    scenario: museum
+    englishName: University Library
     kind: Library
+    scenario: attraction
     position: [50.8779, 4.7074]
     note: >-
-      The library was rebuilt with American gifts after its burning in 1914. Say at the desk whether you want
-      the “toren” as well as the “leeszaal”; the tower has stairs only. Students work in the reading room, so
-      keep silent and do not photograph them.
+      The library was rebuilt with American gifts after its burning in 1914. Say at the desk whether you want the “toren” as well as the
+      “leeszaal”; the tower has stairs only. Students work in the reading room, so keep silent and do not photograph them.
     phrases:
       enter-reading-room:
         target: Mag ik de leeszaal in tijdens de blok?
@@ -112,14 +114,6 @@ venues:
             meaning: No, only the tower then.
           - target: Even kijken mag, in stilte.
             meaning: A quick look is fine, in silence.
-      why-american-names:
-        target: Waarom staan er Amerikaanse namen in de stenen?
-        english: Why are there American names in the stones?
-        responses:
-          - target: Die scholen betaalden de heropbouw.
-            meaning: Those schools paid for the rebuilding.
-          - target: Het zijn de schenkers.
-            meaning: They’re the donors.
       pass-carillon-tower:
         target: Kom ik langs de beiaard in de toren?
         english: Will I pass the carillon in the tower?
@@ -128,7 +122,17 @@ venues:
             meaning: Yes, close to the balcony.
           - target: U hoort hem in elk geval.
             meaning: You’ll certainly hear it.
+      why-american-names:
+        isSmallTalk: true
+        target: Waarom staan er Amerikaanse namen in de stenen?
+        english: Why are there American names in the stones?
+        responses:
+          - target: Die scholen betaalden de heropbouw.
+            meaning: Those schools paid for the rebuilding.
+          - target: Het zijn de schenkers.
+            meaning: They’re the donors.
       what-beetle-needle:
+        isSmallTalk: true
         target: Wat doet die kever op een naald buiten?
         english: What’s that beetle on a needle outside?
         responses:
@@ -138,22 +142,22 @@ venues:
             meaning: A gift from the university.
   groot-begijnhof:
     name: Groot Begijnhof
-    scenario: museum
+    englishName: Great Beguinage
     kind: Beguinage
+    scenario: outdoor_sight
     position: [50.8718, 4.697]
     matchRadiusM: 200
     note: >-
-      This brick town within the town now houses students and visiting academics. Walk freely but quietly, and
-      wear flat shoes.
+      This brick town within the town now houses students and visiting academics. Walk freely but quietly, and wear flat shoes.
     phrases:
-      students-live-houses:
-        target: Wonen er nu studenten in de huisjes?
-        english: Do students live in the houses now?
+      beguines-church-open:
+        target: Is de begijnhofkerk open?
+        english: Is the beguinage church open?
         responses:
-          - target: Ja, en gastprofessoren.
-            meaning: Yes, and visiting professors.
-          - target: Ja, ik zit hier op kot.
-            meaning: Yes, my student room is here.
+          - target: In de zomer, in de namiddag.
+            meaning: In summer, in the afternoon.
+          - target: Probeer de zijdeur eens.
+            meaning: Try the side door.
       way-without-cobbles:
         target: Is er een weg zonder kasseien?
         english: Is there a way without cobbles?
@@ -170,33 +174,26 @@ venues:
             meaning: There’s a little bridge further on.
           - target: Tweede straatje links.
             meaning: Second lane on the left.
-      beguines-church-open:
-        target: Is de begijnhofkerk open?
-        english: Is the beguinage church open?
+      students-live-houses:
+        isSmallTalk: true
+        target: Wonen er nu studenten in de huisjes?
+        english: Do students live in the houses now?
         responses:
-          - target: In de zomer, in de namiddag.
-            meaning: In summer, in the afternoon.
-          - target: Probeer de zijdeur eens.
-            meaning: Try the side door.
+          - target: Ja, en gastprofessoren.
+            meaning: Yes, and visiting professors.
+          - target: Ja, ik zit hier op kot.
+            meaning: Yes, my student room is here.
   kruidtuin:
     name: Kruidtuin
-    scenario: museum
+    englishName: Leuven Botanical Garden
     kind: Garden
+    scenario: outdoor_sight
     position: [50.878, 4.6908]
     matchRadiusM: 120
     note: >-
-      Ask for “de Kruidtuin”, the local name for the botanical garden. It is Belgium’s oldest, and you just walk
-      in at the gate on the Kapucijnenvoer. Leave bikes outside, pick nothing, and shut the door of the
-      “serre”, the greenhouse.
+      Ask for “de Kruidtuin”, the local name for the botanical garden. It is Belgium’s oldest, and you just walk in at the gate on the
+      Kapucijnenvoer. Leave bikes outside, pick nothing, and shut the door of the “serre”, the greenhouse.
     phrases:
-      where-medicinal-plants:
-        target: Waar staan de geneeskrachtige planten?
-        english: Where are the medicinal plants?
-        responses:
-          - target: In de perken met bordjes.
-            meaning: In the labelled beds.
-          - target: Voorbij de vijver.
-            meaning: Past the pond.
       go-into-greenhouse:
         target: Mag ik de serre binnen?
         english: May I go into the greenhouse?
@@ -205,6 +202,14 @@ venues:
             meaning: Yes, shut the door properly.
           - target: Die sluit vroeger dan de tuin.
             meaning: It closes earlier than the garden.
+      where-medicinal-plants:
+        target: Waar staan de geneeskrachtige planten?
+        english: Where are the medicinal plants?
+        responses:
+          - target: In de perken met bordjes.
+            meaning: In the labelled beds.
+          - target: Voorbij de vijver.
+            meaning: Past the pond.
       wisteria-flower-yet:
         target: Bloeit de blauweregen al?
         english: Is the wisteria in flower yet?
@@ -223,14 +228,14 @@ venues:
             meaning: No, it has plants in it at the moment.
   abdij-van-park:
     name: Abdij van Park
-    scenario: museum
+    englishName: Park Abbey
     kind: Abbey
+    scenario: museum
     position: [50.8645, 4.718]
     matchRadiusM: 300
     note: >-
-      You may walk freely round the ponds of this Norbertine abbey, but ask at the “onthaal” for a ticket to
-      the cloister and library. A community still lives here, so respect doors marked “privé” and keep quiet
-      in the churchyard.
+      You may walk freely round the ponds of this Norbertine abbey, but ask at the “onthaal” for a ticket to the cloister and library. A
+      community still lives here, so respect doors marked “privé” and keep quiet in the churchyard.
     phrases:
       see-library-stucco:
         target: Kan ik het stucplafond van de bibliotheek zien?
@@ -240,14 +245,6 @@ venues:
             meaning: Yes, with a ticket.
           - target: Ja, en dat van de refter ook.
             meaning: Yes, and the refectory’s too.
-      norbertines-still-live:
-        target: Wonen hier nog norbertijnen?
-        english: Do Norbertines still live here?
-        responses:
-          - target: Ja, een kleine gemeenschap.
-            meaning: Yes, a small community.
-          - target: Ja, hun vleugel is privé.
-            meaning: Yes, their wing is private.
       how-long-walk:
         target: Hoe lang is de wandeling rond de vijvers?
         english: How long is the walk round the ponds?
@@ -256,7 +253,17 @@ venues:
             meaning: Just under an hour.
           - target: Kort, maar het is modderig.
             meaning: Short, but it’s muddy.
+      norbertines-still-live:
+        isSmallTalk: true
+        target: Wonen hier nog norbertijnen?
+        english: Do Norbertines still live here?
+        responses:
+          - target: Ja, een kleine gemeenschap.
+            meaning: Yes, a small community.
+          - target: Ja, hun vleugel is privé.
+            meaning: Yes, their wing is private.
       stained-glass-windows:
+        isSmallTalk: true
         target: Zijn de glasramen terug uit Amerika?
         english: Are the stained-glass windows back from America?
         responses:
@@ -266,22 +273,13 @@ venues:
             meaning: Yes, they’re in the cloister.
   domus:
     name: Domus
-    scenario: bar
     kind: Brewery
+    scenario: bar
     position: [50.8783, 4.7028]
     note: >-
-      This rambling pub is fed by a pipe from its own brewery. Find a table and ask for a “huisbier”: the Con
-      Domus is the lager and the Nostra Domus the amber. Tell the waiter if you plan to eat, and ask about the
-      seasonal brew.
+      This rambling pub is fed by a pipe from its own brewery. Find a table and ask for a “huisbier”: the Con Domus is the lager and the
+      Nostra Domus the amber. Tell the waiter if you plan to eat, and ask about the seasonal brew.
     phrases:
-      beer-really-come:
-        target: Komt het bier echt via een leiding?
-        english: Does the beer really come through a pipe?
-        responses:
-          - target: Ja, rechtstreeks uit de brouwerij.
-            meaning: Yes, straight from the brewery.
-          - target: Ja, van hiernaast.
-            meaning: Yes, from next door.
       con-domus:
         target: Een Con Domus, alstublieft.
         english: A Con Domus, please.
@@ -306,15 +304,24 @@ venues:
             meaning: A dark winter ale.
           - target: Dat is net op.
             meaning: It’s just run out.
+      beer-really-come:
+        isSmallTalk: true
+        target: Komt het bier echt via een leiding?
+        english: Does the beer really come through a pipe?
+        responses:
+          - target: Ja, rechtstreeks uit de brouwerij.
+            meaning: Yes, straight from the brewery.
+          - target: Ja, van hiernaast.
+            meaning: Yes, from next door.
   brouwerij-stella-artois:
     name: Brouwerij Stella Artois
-    scenario: museum
+    englishName: Stella Artois Brewery
     kind: Brewery
+    scenario: attraction
     position: [50.8885, 4.713]
     matchRadiusM: 300
     note: >-
-      The huge brewery by the canal is visited on booked tours only. Wear closed shoes; in Leuven a “pintje”
-      normally means a Stella.
+      The huge brewery by the canal is visited on booked tours only. Wear closed shoes; in Leuven a “pintje” normally means a Stella.
     phrases:
       where-reception-brewery:
         target: Waar is het onthaal voor de brouwerijtour?
@@ -355,9 +362,8 @@ venues:
     position: [50.8813, 4.7158]
     matchRadiusM: 180
     note: >-
-      Buy your ticket before boarding, and say if you are going to the airport, which carries a supplement.
-      Ask for “Leuven”, never “Louvain”, or you may be sent to Louvain-la-Neuve. For the centre, walk straight
-      down the Bondgenotenlaan.
+      Buy your ticket before boarding, and say if you are going to the airport, which carries a supplement. Ask for “Leuven”, never
+      “Louvain”, or you may be sent to Louvain-la-Neuve. For the centre, walk straight down the Bondgenotenlaan.
     phrases:
       direct-train-airport:
         target: Is er een rechtstreekse trein naar de luchthaven?
@@ -393,14 +399,14 @@ venues:
             meaning: It only runs on festival days.
   oude-markt:
     name: Oude Markt
-    scenario: bar
+    englishName: Old Market Square
     kind: Square of Bars
+    scenario: bar
     position: [50.8781, 4.6995]
     matchRadiusM: 100
     note: >-
-      So many pubs line this square that their terraces run together, so check whose chairs you take and order
-      from that waiter. Ask for a “pintje”, or raise a little finger if it is too loud. Expect to pay as each
-      round arrives.
+      So many pubs line this square that their terraces run together, so check whose chairs you take and order from that waiter. Ask for a
+      “pintje”, or raise a little finger if it is too loud. Expect to pay as each round arrives.
     phrases:
       which-pub-terrace:
         target: Bij welk café hoort dit terras?
@@ -411,6 +417,7 @@ venues:
           - target: Bij dat café met de rode luifel.
             meaning: The one with the red awning.
       raised-little-finger:
+        isSmallTalk: true
         target: Betekent een pink omhoog een pintje?
         english: Does a raised little finger mean a lager?
         responses:
@@ -419,6 +426,7 @@ venues:
           - target: Ja, zal ik er eentje brengen?
             meaning: Yes, shall I bring you one?
       who-bronze-woman:
+        isSmallTalk: true
         target: Wie is de bronzen vrouw op de bank?
         english: Who’s the bronze woman on the bench?
         responses:
@@ -427,6 +435,7 @@ venues:
           - target: Onze kotmadam, ga er gerust naast zitten.
             meaning: Our students’ landlady; feel free to sit beside her.
       which-night-students:
+        isSmallTalk: true
         target: Op welke avond gaan de studenten uit?
         english: Which night do the students go out?
         responses:
@@ -436,14 +445,14 @@ venues:
             meaning: On weeknights; at weekends they’ve gone home.
   kasteel-van-arenberg:
     name: Kasteel van Arenberg
-    scenario: museum
+    englishName: Arenberg Castle
     kind: Castle
+    scenario: outdoor_sight
     position: [50.8633, 4.6832]
     matchRadiusM: 200
     note: >-
-      This Renaissance château is used by the university’s engineering faculty, and there is no ticket desk. Walk in the
-      park, but ask before going beyond the courtyard, as the rooms are workplaces. Keep to the side of the
-      paths, where students cycle fast.
+      This Renaissance château is used by the university’s engineering faculty, and there is no ticket desk. Walk in the park, but ask
+      before going beyond the courtyard, as the rooms are workplaces. Keep to the side of the paths, where students cycle fast.
     phrases:
       go-into-castle:
         target: Mag ik op de binnenkoer van het kasteel?
@@ -453,14 +462,6 @@ venues:
             meaning: A quick look is fine.
           - target: Niet tijdens de examens.
             meaning: Not during exams.
-      classes-held-castle:
-        target: Wordt er in het kasteel lesgegeven?
-        english: Are classes held in the castle?
-        responses:
-          - target: Ja, aan de studenten architectuur.
-            meaning: Yes, for the architecture students.
-          - target: Ja, daarom is het geen museum.
-            meaning: Yes, that’s why it isn’t a museum.
       where-old-watermill:
         target: Waar staat de oude watermolen?
         english: Where’s the old watermill?
@@ -477,3 +478,12 @@ venues:
             meaning: Most of the way, towards the beguinage.
           - target: Ja, reken op een halfuur.
             meaning: Yes, allow half an hour.
+      classes-held-castle:
+        isSmallTalk: true
+        target: Wordt er in het kasteel lesgegeven?
+        english: Are classes held in the castle?
+        responses:
+          - target: Ja, aan de studenten architectuur.
+            meaning: Yes, for the architecture students.
+          - target: Ja, daarom is het geen museum.
+            meaning: Yes, that’s why it isn’t a museum.

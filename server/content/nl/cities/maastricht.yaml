@@ -5,14 +5,22 @@ radiusKm: 12
 venues:
   basiliek-van-sint-servaas:
     name: Basiliek van Sint Servaas
-    scenario: museum
+    englishName: Basilica of St Servatius
     kind: Basilica
+    scenario: place_of_worship
     position: [50.8488, 5.6872]
     note: >-
-      Visitors enter “de Servaas” from the Keizer Karelplein, through the cloister, rather than from the
-      Vrijthof. Ask for the “schatkamer”, the treasury that holds the saint’s shrine. Pilgrims still pray at
-      his grave, so keep silent in the crypt.
+      Visitors enter “de Servaas” from the Keizer Karelplein, through the cloister, rather than from the Vrijthof. Ask for the “schatkamer”,
+      the treasury that holds the saint’s shrine. Pilgrims still pray at his grave, so keep silent in the crypt.
     phrases:
+      treasury-ticket:
+        target: Geldt dit kaartje voor de basiliek en de schatkamer?
+        english: Is this ticket for both the basilica and the treasury?
+        responses:
+          - target: Ja, begint u maar in de schatkamer.
+            meaning: Yes, start in the treasury.
+          - target: Ja, maar in de kerk is nu een mis.
+            meaning: Yes, but there’s a Mass in the church now.
       where-shrine-st:
         target: Waar staat de Noodkist?
         english: Where’s the shrine of St Servatius?
@@ -30,6 +38,7 @@ venues:
           - target: Ja, tot aan het hekje.
             meaning: Yes, as far as the little gate.
       big-bell-garden:
+        isSmallTalk: true
         target: Is die grote klok in de tuin de Grameer?
         english: Is that big bell in the garden the Grameer?
         responses:
@@ -38,6 +47,7 @@ venues:
           - target: Ja, dat betekent grootmoeder.
             meaning: Yes, it means grandmother.
       when-next-pilgrimage:
+        isSmallTalk: true
         target: Wanneer is de volgende Heiligdomsvaart?
         english: When’s the next pilgrimage of the relics?
         responses:
@@ -45,23 +55,15 @@ venues:
             meaning: It’s every seven years.
           - target: Dat duurt nog even.
             meaning: Not for a while yet.
-      treasury-ticket:
-        target: Geldt dit kaartje voor de basiliek en de schatkamer?
-        english: Is this ticket for both the basilica and the treasury?
-        responses:
-          - target: Ja, begint u maar in de schatkamer.
-            meaning: Yes, start in the treasury.
-          - target: Ja, maar in de kerk is nu een mis.
-            meaning: Yes, but there’s a Mass in the church now.
   basiliek-van-onze-lieve:
     name: Basiliek van Onze-Lieve-Vrouw
-    scenario: museum
+    englishName: Basilica of Our Lady
     kind: Basilica
+    scenario: place_of_worship
     position: [50.8474, 5.6935]
     note: >-
-      Locals drop into the chapel by the entrance to light a candle to the “Sterre der Zee”. Put your coin in
-      the box, take a candle and keep silent; do not photograph people praying. The church beyond is very
-      dark, so give your eyes time.
+      Locals drop into the chapel by the entrance to light a candle to the “Sterre der Zee”. Put your coin in the box, take a candle and
+      keep silent; do not photograph people praying. The church beyond is very dark, so give your eyes time.
     phrases:
       where-lady-star:
         target: Waar is de Sterre der Zee?
@@ -88,6 +90,7 @@ venues:
           - target: Alleen tijdens de mis.
             meaning: Only during Mass.
       why-front-look:
+        isSmallTalk: true
         target: Waarom lijkt de voorkant op een burcht?
         english: Why does the front look like a fortress?
         responses:
@@ -97,21 +100,13 @@ venues:
             meaning: That’s how they built a thousand years ago.
   boekhandel-dominicanen:
     name: Boekhandel Dominicanen
-    scenario: museum
+    englishName: Dominicanen Bookshop
     kind: Bookshop
+    scenario: shopping
     position: [50.8502, 5.6897]
     note: >-
-      This Gothic church is now a working bookshop with a café in the choir. Entry is free; keep the stairs
-      clear when taking photos.
+      This Gothic church is now a working bookshop with a café in the choir. Entry is free; keep the stairs clear when taking photos.
     phrases:
-      go-up-into:
-        target: Mag ik de stalen boekenkast op?
-        english: May I go up into the steel bookcase?
-        responses:
-          - target: Ja, daar ziet u de gewelven.
-            meaning: Yes, you can see the vaults from there.
-          - target: Ja, er is ook een lift.
-            meaning: Yes, there’s a lift too.
       english-books-about:
         target: Heeft u Engelse boeken over Maastricht?
         english: Do you have English books about Maastricht?
@@ -120,6 +115,14 @@ venues:
             meaning: On the table at the front.
           - target: Alleen een fotoboek.
             meaning: Only a photo book.
+      go-up-into:
+        target: Mag ik de stalen boekenkast op?
+        english: May I go up into the steel bookcase?
+        responses:
+          - target: Ja, daar ziet u de gewelven.
+            meaning: Yes, you can see the vaults from there.
+          - target: Ja, er is ook een lift.
+            meaning: Yes, there’s a lift too.
       where-painting-thomas:
         target: Waar is de schildering van Thomas van Aquino?
         english: Where’s the painting of Thomas Aquinas?
@@ -129,6 +132,7 @@ venues:
           - target: Daar, maar hij is erg vervaagd.
             meaning: There, but it’s very faded.
       was-really-bike:
+        isSmallTalk: true
         target: Was dit echt een fietsenstalling?
         english: Was this really a bike shed?
         responses:
@@ -141,9 +145,8 @@ venues:
     scenario: museum
     position: [50.8425, 5.702]
     note: >-
-      Aldo Rossi’s museum has one long staircase linking medieval carving and contemporary art; ask at the
-      desk for the lift if you need it. Say “oude kunst” for the old masters. Ask whether the “koepel”, the
-      rocket-like dome, is open.
+      Aldo Rossi’s museum has one long staircase linking medieval carving and contemporary art; ask at the desk for the lift if you need it.
+      Say “oude kunst” for the old masters. Ask whether the “koepel”, the rocket-like dome, is open.
     phrases:
       what-show-dome:
         target: Wat is er in de koepel te zien?
@@ -170,6 +173,7 @@ venues:
           - target: Ik kijk of hij op zaal is.
             meaning: I’ll see whether it’s on display.
       where-name-bonnefanten:
+        isSmallTalk: true
         target: Waar komt de naam Bonnefanten vandaan?
         english: Where does the name Bonnefanten come from?
         responses:
@@ -179,14 +183,14 @@ venues:
             meaning: From the French for good children.
   fort-sint-pieter:
     name: Fort Sint Pieter
-    scenario: museum
+    englishName: Fort St Peter
     kind: Fortress
+    scenario: attraction
     position: [50.8365, 5.6843]
     matchRadiusM: 150
     note: >-
-      The fort and the quarry tunnels, called “de grotten”, are separate guided tours, so check your ticket’s
-      meeting point and language. Bring a jumper, as it is about eleven degrees underground. Never leave the
-      group.
+      The fort and the quarry tunnels, called “de grotten”, are separate guided tours, so check your ticket’s meeting point and language.
+      Bring a jumper, as it is about eleven degrees underground. Never leave the group.
     phrases:
       combine-fort-caves:
         target: Kan ik het fort met de grotten combineren?
@@ -205,6 +209,7 @@ venues:
           - target: Een trui is genoeg.
             meaning: A jumper’s enough.
       was-night-watch:
+        isSmallTalk: true
         target: Lag de Nachtwacht echt in deze berg?
         english: Was The Night Watch really kept in this hill?
         responses:
@@ -213,6 +218,7 @@ venues:
           - target: Ja, opgerold in een kluis.
             meaning: Yes, rolled up in a vault.
       how-deep-fort:
+        isSmallTalk: true
         target: Hoe diep is de waterput van het fort?
         english: How deep is the fort’s well?
         responses:
@@ -222,22 +228,14 @@ venues:
             meaning: Down to the tunnels below.
   sint-janskerk:
     name: Sint-Janskerk
-    scenario: museum
+    englishName: St John’s Church
     kind: Church
+    scenario: place_of_worship
     position: [50.8482, 5.6874]
     note: >-
-      The church with the red tower is the Protestant one, beside Sint Servaas. Ask the volunteer at the door
-      “Kan ik de toren op?” and pay there. The spiral stair is tight, so call out and wait if you hear people
-      coming down.
+      The church with the red tower is the Protestant one, beside Sint Servaas. Ask the volunteer at the door “Kan ik de toren op?” and pay
+      there. The spiral stair is tight, so call out and wait if you hear people coming down.
     phrases:
-      why-tower-red:
-        target: Waarom is de toren rood?
-        english: Why is the tower red?
-        responses:
-          - target: De verf beschermt de mergel.
-            meaning: The paint protects the limestone.
-          - target: Het was de kleur van het kapittel.
-            meaning: It was the chapter’s colour.
       go-up-view:
         target: Kan ik naar boven voor het uitzicht op het Vrijthof?
         english: Can I go up for the view of the Vrijthof?
@@ -246,7 +244,17 @@ venues:
             meaning: Yes, over two hundred steps.
           - target: Even wachten, er komen mensen naar beneden.
             meaning: Wait a moment, people are coming down.
+      why-tower-red:
+        isSmallTalk: true
+        target: Waarom is de toren rood?
+        english: Why is the tower red?
+        responses:
+          - target: De verf beschermt de mergel.
+            meaning: The paint protects the limestone.
+          - target: Het was de kleur van het kapittel.
+            meaning: It was the chapter’s colour.
       lane-next-door:
+        isSmallTalk: true
         target: Heet het straatje hiernaast echt Vagevuur?
         english: Is the lane next door really called Purgatory?
         responses:
@@ -255,6 +263,7 @@ venues:
           - target: Ja, kijk maar op het bordje.
             meaning: Yes, look at the sign.
       was-baptistery-church:
+        isSmallTalk: true
         target: Was dit de doopkerk van de Sint Servaas?
         english: Was this the baptismal church of St Servatius’s?
         responses:
@@ -264,13 +273,13 @@ venues:
             meaning: Yes, before it became Protestant.
   helpoort:
     name: Helpoort
-    scenario: museum
+    englishName: Hell’s Gate
     kind: City Gate
+    scenario: outdoor_sight
     position: [50.8454, 5.6944]
     note: >-
-      You can always walk under the oldest city gate in the Netherlands. If the door to the stairs is open, go
-      up and greet the volunteers, who enjoy explaining the fortifications. Leave a “bijdrage”, a donation, on
-      your way out.
+      You can always walk under the oldest city gate in the Netherlands. If the door to the stairs is open, go up and greet the volunteers,
+      who enjoy explaining the fortifications. Leave a “bijdrage”, a donation, on your way out.
     phrases:
       look-inside-top:
         target: Mag ik boven in de poort kijken?
@@ -280,22 +289,6 @@ venues:
             meaning: Yes, a donation’s welcome.
           - target: We sluiten net af.
             meaning: We’re just locking up.
-      why-called-hell:
-        target: Waarom heet dit de Helpoort?
-        english: Why is it called Hell’s Gate?
-        responses:
-          - target: Naar een huis in deze straat.
-            meaning: After a house in this street.
-          - target: Daar bestaan verschillende verhalen over.
-            meaning: There are several stories about that.
-      where-famous-musketeer:
-        target: Waar is d’Artagnan gesneuveld?
-        english: Where did d’Artagnan fall?
-        responses:
-          - target: Bij de Tongersepoort.
-            meaning: At the Tongeren gate.
-          - target: Verderop in het park, bij zijn standbeeld.
-            meaning: Further on in the park, by his statue.
       walk-along-city:
         target: Kan ik over de stadsmuur verder lopen?
         english: Can I walk on along the city wall?
@@ -304,14 +297,32 @@ venues:
             meaning: Yes, towards the park.
           - target: Een stuk is afgezet.
             meaning: One stretch is fenced off.
+      why-called-hell:
+        isSmallTalk: true
+        target: Waarom heet dit de Helpoort?
+        english: Why is it called Hell’s Gate?
+        responses:
+          - target: Naar een huis in deze straat.
+            meaning: After a house in this street.
+          - target: Daar bestaan verschillende verhalen over.
+            meaning: There are several stories about that.
+      where-famous-musketeer:
+        isSmallTalk: true
+        target: Waar is d’Artagnan gesneuveld?
+        english: Where did d’Artagnan fall?
+        responses:
+          - target: Bij de Tongersepoort.
+            meaning: At the Tongeren gate.
+          - target: Verderop in het park, bij zijn standbeeld.
+            meaning: Further on in the park, by his statue.
   natuurhistorisch-museum:
     name: Natuurhistorisch Museum
+    englishName: Natural History Museum
     scenario: museum
     position: [50.845, 5.6877]
     note: >-
-      Ask at the desk for the “mosasaurus”, the sea reptile named after the Maas; one lies in a glass house
-      outside. Staff call the local limestone “mergel”. If you bring a fossil to show them, be ready to say
-      exactly where you found it.
+      Ask at the desk for the “mosasaurus”, the sea reptile named after the Maas; one lies in a glass house outside. Staff call the local
+      limestone “mergel”. If you bring a fossil to show them, be ready to say exactly where you found it.
     phrases:
       where-mosasaur:
         target: Waar ligt de mosasaurus?
@@ -321,14 +332,6 @@ venues:
             meaning: In the glass house outside.
           - target: Welke? We hebben er meerdere.
             meaning: Which one? We have several.
-      famous-skull-still:
-        target: Is de beroemde schedel nog in Parijs?
-        english: Is the famous skull still in Paris?
-        responses:
-          - target: Ja, wat u hier ziet is een afgietsel.
-            meaning: Yes, what you see here is a cast.
-          - target: Ja, de Fransen namen hem mee.
-            meaning: Yes, the French took it.
       someone-look-fossil:
         target: Kan iemand mijn fossiel bekijken?
         english: Can someone look at my fossil?
@@ -337,7 +340,17 @@ venues:
             meaning: Where did you find it?
           - target: Laat een foto en uw adres achter.
             meaning: Leave a photo and your address.
+      famous-skull-still:
+        isSmallTalk: true
+        target: Is de beroemde schedel nog in Parijs?
+        english: Is the famous skull still in Paris?
+        responses:
+          - target: Ja, wat u hier ziet is een afgietsel.
+            meaning: Yes, what you see here is a cast.
+          - target: Ja, de Fransen namen hem mee.
+            meaning: Yes, the French took it.
       jeker-run-through:
+        isSmallTalk: true
         target: Loopt de Jeker door de museumtuin?
         english: Does the Jeker run through the museum garden?
         responses:
@@ -347,11 +360,12 @@ venues:
             meaning: Yes, do go and look.
   bisschopsmolen:
     name: Bisschopsmolen
+    englishName: Bishop’s Mill
     scenario: bakery
     position: [50.8463, 5.6926]
     note: >-
-      Ask for “vlaai”, Limburg’s fruit tart, and do not call it “taart”. Order a “stuk” for one slice, and say
-      whether you are eating in. You may walk through to see the watermill; say “hojje” as you leave.
+      Ask for “vlaai”, Limburg’s fruit tart, and do not call it “taart”. Order a “stuk” for one slice, and say whether you are eating in.
+      You may walk through to see the watermill; say “hojje” as you leave.
     phrases:
       slice-cherry-vlaai:
         target: Een stuk kersenvlaai, alstublieft.
@@ -390,9 +404,8 @@ venues:
     scenario: brown_cafe
     position: [50.8489, 5.6895]
     note: >-
-      Locals call this old pub on the Vrijthof “de Struys”. Take a seat and a waiter will come, but ask before
-      joining the regulars, who will switch from dialect for you. Order “zuurvlees”, the sweet-and-sour stew,
-      if you are hungry.
+      Locals call this old pub on the Vrijthof “de Struys”. Take a seat and a waiter will come, but ask before joining the regulars, who
+      will switch from dialect for you. Order “zuurvlees”, the sweet-and-sour stew, if you are hungry.
     phrases:
       portion-sweet-sour:
         target: Een portie zuurvlees met friet, graag.
@@ -402,22 +415,6 @@ venues:
             meaning: With apple sauce?
           - target: De keuken opent om twaalf uur.
             meaning: The kitchen opens at twelve.
-      who-people-those:
-        target: Wie zijn de mensen op die portretten?
-        english: Who are the people in those portraits?
-        responses:
-          - target: Stamgasten van vroeger.
-            meaning: Regulars from the old days.
-          - target: Allemaal mensen die hier jaren kwamen.
-            meaning: All people who came here for years.
-      hear-andre-rieu:
-        target: Hoor je André Rieu vanaf het terras?
-        english: Can you hear André Rieu from the terrace?
-        responses:
-          - target: Ja, maar dan moet u reserveren.
-            meaning: Yes, but then you have to book.
-          - target: Ja, in juli hoort u elke noot.
-            meaning: Yes, in July you hear every note.
       limburg-cheese-apple:
         target: Heeft u Limburgse kaas met stroop?
         english: Do you have Limburg cheese with apple syrup?
@@ -426,6 +423,24 @@ venues:
             meaning: Yes, it does smell strong.
           - target: Ja, op roggebrood.
             meaning: Yes, on rye bread.
+      who-people-those:
+        isSmallTalk: true
+        target: Wie zijn de mensen op die portretten?
+        english: Who are the people in those portraits?
+        responses:
+          - target: Stamgasten van vroeger.
+            meaning: Regulars from the old days.
+          - target: Allemaal mensen die hier jaren kwamen.
+            meaning: All people who came here for years.
+      hear-andre-rieu:
+        isSmallTalk: true
+        target: Hoor je André Rieu vanaf het terras?
+        english: Can you hear André Rieu from the terrace?
+        responses:
+          - target: Ja, maar dan moet u reserveren.
+            meaning: Yes, but then you have to book.
+          - target: Ja, in juli hoort u elke noot.
+            meaning: Yes, in July you hear every note.
   cafe-sjiek:
     name: Café Sjiek
     scenario: restaurant
@@ -433,14 +448,6 @@ venues:
     note: >-
       This small, crowded dining pub is known for regional cooking. Expect to wait at the bar for a table.
     phrases:
-      zuurvlees-made-horsemeat:
-        target: Is het zuurvlees van paardenvlees gemaakt?
-        english: Is the zuurvlees made with horsemeat?
-        responses:
-          - target: Ja, zoals het hoort.
-            meaning: Yes, as it should be.
-          - target: Ja, wilt u liever iets anders?
-            meaning: Yes, would you prefer something else?
       wait-table-bar:
         target: Kunnen we aan de bar op een tafel wachten?
         english: Can we wait for a table at the bar?
@@ -449,6 +456,14 @@ venues:
             meaning: Yes, I’ll take your name.
           - target: U mag er ook eten.
             meaning: You can eat there too.
+      zuurvlees-made-horsemeat:
+        target: Is het zuurvlees van paardenvlees gemaakt?
+        english: Is the zuurvlees made with horsemeat?
+        responses:
+          - target: Ja, zoals het hoort.
+            meaning: Yes, as it should be.
+          - target: Ja, wilt u liever iets anders?
+            meaning: Yes, would you prefer something else?
       serve-wine-maastricht:
         target: Schenkt u wijn uit Maastricht?
         english: Do you serve wine from Maastricht?
@@ -470,9 +485,8 @@ venues:
     scenario: hotel
     position: [50.8497, 5.6838]
     note: >-
-      Enter this former monastery through the copper tunnel; reception is inside the church. Ask there before
-      looking round if you are not staying, or take a seat in the wine bar. Sound carries under the vaults, so
-      keep calls for outside.
+      Enter this former monastery through the copper tunnel; reception is inside the church. Ask there before looking round if you are not
+      staying, or take a seat in the wine bar. Sound carries under the vaults, so keep calls for outside.
     phrases:
       breakfast-church-itself:
         target: Ontbijten we in de kerk zelf?
@@ -482,14 +496,6 @@ venues:
             meaning: Yes, up in the nave.
           - target: Op de kamer kan ook.
             meaning: You can have it in your room too.
-      was-room-monk:
-        target: Was mijn kamer een kloostercel?
-        english: Was my room a monk’s cell?
-        responses:
-          - target: Ja, een paar cellen bij elkaar.
-            meaning: Yes, a few cells put together.
-          - target: Nee, u slaapt in het bijgebouw.
-            meaning: No, you’re in the annexe.
       use-wine-bar:
         target: Mag ik in de wijnbar iets drinken als ik hier niet logeer?
         english: May I have a drink in the wine bar if I’m not staying here?
@@ -506,6 +512,15 @@ venues:
             meaning: Along that corridor, on the left.
           - target: Ik maak de deur voor u open.
             meaning: I’ll open the door for you.
+      was-room-monk:
+        isSmallTalk: true
+        target: Was mijn kamer een kloostercel?
+        english: Was my room a monk’s cell?
+        responses:
+          - target: Ja, een paar cellen bij elkaar.
+            meaning: Yes, a few cells put together.
+          - target: Nee, u slaapt in het bijgebouw.
+            meaning: No, you’re in the annexe.
   station-maastricht:
     name: Station Maastricht
     localName: Maastricht
@@ -513,8 +528,8 @@ venues:
     position: [50.8498, 5.7055]
     matchRadiusM: 180
     note: >-
-      Two Dutch operators run from here, so tap in at a post with your train’s logo, NS or Arriva. Ask for
-      “Luik” for Liège and “Aken” for Aachen. The old town is straight ahead through Wyck and over the bridge.
+      Two Dutch operators run from here, so tap in at a post with your train’s logo, NS or Arriva. Ask for “Luik” for Liège and “Aken” for
+      Aachen. The old town is straight ahead through Wyck and over the bridge.
     phrases:
       tap-arriva-valkenburg:
         target: Moet ik voor Valkenburg bij Arriva inchecken?
@@ -554,9 +569,8 @@ venues:
     position: [50.8513, 5.691]
     matchRadiusM: 110
     note: >-
-      Stalls surround the town hall on Wednesdays and Fridays, with fish on Fridays. Traders serve shoppers
-      from three countries and may try French or German on you. Ask for “stroop”, the local apple syrup, and
-      let the seller pick your fruit.
+      Stalls surround the town hall on Wednesdays and Fridays, with fish on Fridays. Traders serve shoppers from three countries and may try
+      French or German on you. Ask for “stroop”, the local apple syrup, and let the seller pick your fruit.
     phrases:
       fish-market-only:
         target: Staat de vismarkt er alleen op vrijdag?

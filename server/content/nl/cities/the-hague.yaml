@@ -9,8 +9,7 @@ venues:
     scenario: museum
     position: [52.0804, 4.3143]
     note: >-
-      You enter this small palace by stairs or a lift down from the forecourt. Book a time, and give others a
-      turn in front of the Vermeers.
+      You enter this small palace by stairs or a lift down from the forecourt. Book a time, and give others a turn in front of the Vermeers.
     phrases:
       where-girl-pearl:
         target: Waar hangt het Meisje met de parel?
@@ -36,14 +35,6 @@ venues:
             meaning: Then you need to go upstairs.
           - target: Die hangt boven, bij de andere Rembrandts.
             meaning: It’s upstairs, with the other Rembrandts.
-      how-big-potter:
-        target: Hoe groot is de Stier van Potter?
-        english: How big is Potter’s Bull?
-        responses:
-          - target: Bijna levensgroot.
-            meaning: Almost life-size.
-          - target: Hij vult een hele wand.
-            meaning: It fills a whole wall.
       quiet-time:
         target: Wanneer is het het rustigst bij het Meisje met de parel?
         english: When is it quietest at the Girl with a Pearl Earring?
@@ -52,15 +43,23 @@ venues:
             meaning: Right after opening; go straight upstairs.
           - target: Aan het eind van de middag.
             meaning: Late in the afternoon.
+      how-big-potter:
+        isSmallTalk: true
+        target: Hoe groot is de Stier van Potter?
+        english: How big is Potter’s Bull?
+        responses:
+          - target: Bijna levensgroot.
+            meaning: Almost life-size.
+          - target: Hij vult een hele wand.
+            meaning: It fills a whole wall.
   kunstmuseum-den-haag:
     name: Kunstmuseum Den Haag
     scenario: museum
     position: [52.0897, 4.2806]
     matchRadiusM: 120
     note: >-
-      Many locals still say “Gemeentemuseum” for Berlage’s yellow-brick building. It is easy to get lost, so
-      take a plan and ask for “Mondriaan”, with a long last syllable. Attendants are used to pointing the way
-      back to the “Tuinzaal” café.
+      Many locals still say “Gemeentemuseum” for Berlage’s yellow-brick building. It is easy to get lost, so take a plan and ask for
+      “Mondriaan”, with a long last syllable. Attendants are used to pointing the way back to the “Tuinzaal” café.
     phrases:
       where-victory-boogie:
         target: Waar hangt de Victory Boogie Woogie?
@@ -87,6 +86,7 @@ venues:
           - target: Dat overkomt iedereen, loopt u maar mee.
             meaning: It happens to everyone; come with me.
       berlage-last-building:
+        isSmallTalk: true
         target: Is dit het laatste gebouw van Berlage?
         english: Is this Berlage’s last building?
         responses:
@@ -99,42 +99,9 @@ venues:
     scenario: museum
     position: [52.0851, 4.3031]
     note: >-
-      Follow the dark passage and climb the stair into the middle of a painting of Scheveningen in 1881. Ask
-      the attendant about commentary in English. The sand is real but part of the illusion, so stay behind the
-      rail and use no flash.
+      Follow the dark passage and climb the stair into the middle of a painting of Scheveningen in 1881. Ask the attendant about commentary
+      in English. The sand is real but part of the illusion, so stay behind the rail and use no flash.
     phrases:
-      sand-front-canvas:
-        target: Is het zand voor het doek echt?
-        english: Is the sand in front of the canvas real?
-        responses:
-          - target: Ja, echt duinzand.
-            meaning: Yes, real dune sand.
-          - target: Ja, maar niet aanraken.
-            meaning: Yes, but don’t touch.
-      how-far-canvas:
-        target: Hoe ver staan we van het doek?
-        english: How far are we from the canvas?
-        responses:
-          - target: Zo’n veertien meter.
-            meaning: About fourteen metres.
-          - target: Dichterbij dan het lijkt.
-            meaning: Closer than it seems.
-      where-mesdag-wife:
-        target: Waar zit de vrouw van Mesdag te schilderen?
-        english: Where is Mesdag’s wife sitting painting?
-        responses:
-          - target: Onder de witte parasol.
-            meaning: Under the white parasol.
-          - target: Op het strand, tussen de boten.
-            meaning: On the beach, among the boats.
-      how-long-he:
-        target: Hoe lang heeft Mesdag eraan gewerkt?
-        english: How long did Mesdag work on it?
-        responses:
-          - target: Maar vier maanden.
-            meaning: Only four months.
-          - target: Kort, hij had hulp.
-            meaning: Not long; he had help.
       platform-access:
         target: Kan ik zonder trap op het platform komen?
         english: Can I get on to the platform without using stairs?
@@ -143,24 +110,51 @@ venues:
             meaning: Yes, a colleague will help you with the lift.
           - target: Momentje, ik vraag of de lift vrij is.
             meaning: One moment, I’ll ask whether the lift is free.
+      where-mesdag-wife:
+        target: Waar zit de vrouw van Mesdag te schilderen?
+        english: Where is Mesdag’s wife sitting painting?
+        responses:
+          - target: Onder de witte parasol.
+            meaning: Under the white parasol.
+          - target: Op het strand, tussen de boten.
+            meaning: On the beach, among the boats.
+      sand-front-canvas:
+        isSmallTalk: true
+        target: Is het zand voor het doek echt?
+        english: Is the sand in front of the canvas real?
+        responses:
+          - target: Ja, echt duinzand.
+            meaning: Yes, real dune sand.
+          - target: Ja, maar niet aanraken.
+            meaning: Yes, but don’t touch.
+      how-far-canvas:
+        isSmallTalk: true
+        target: Hoe ver staan we van het doek?
+        english: How far are we from the canvas?
+        responses:
+          - target: Zo’n veertien meter.
+            meaning: About fourteen metres.
+          - target: Dichterbij dan het lijkt.
+            meaning: Closer than it seems.
+      how-long-he:
+        isSmallTalk: true
+        target: Hoe lang heeft Mesdag eraan gewerkt?
+        english: How long did Mesdag work on it?
+        responses:
+          - target: Maar vier maanden.
+            meaning: Only four months.
+          - target: Kort, hij had hulp.
+            meaning: Not long; he had help.
   madurodam:
     name: Madurodam
-    scenario: museum
     kind: Miniature Park
+    scenario: attraction
     position: [52.0995, 4.2975]
     matchRadiusM: 170
     note: >-
-      This miniature Netherlands is mostly outdoors, so dress for the weather. Children can work the locks and
-      cranes, but must stay off the models.
+      This miniature Netherlands is mostly outdoors, so dress for the weather. Children can work the locks and cranes, but must stay off the
+      models.
     phrases:
-      what-scale-everything:
-        target: Op welke schaal is alles gebouwd?
-        english: What scale is everything built to?
-        responses:
-          - target: Eén op vijfentwintig.
-            meaning: One to twenty-five.
-          - target: Vijfentwintig keer zo klein.
-            meaning: Twenty-five times smaller.
       where-miniature-schiphol:
         target: Waar is het kleine Schiphol?
         english: Where’s the miniature Schiphol?
@@ -177,7 +171,17 @@ venues:
             meaning: Yes, just turn the wheel.
           - target: Ja, maar ze worden wel nat.
             meaning: Yes, but they’ll get wet.
+      what-scale-everything:
+        isSmallTalk: true
+        target: Op welke schaal is alles gebouwd?
+        english: What scale is everything built to?
+        responses:
+          - target: Eén op vijfentwintig.
+            meaning: One to twenty-five.
+          - target: Vijfentwintig keer zo klein.
+            meaning: Twenty-five times smaller.
       who-was-george:
+        isSmallTalk: true
         target: Wie was George Maduro?
         english: Who was George Maduro?
         responses:
@@ -187,13 +191,14 @@ venues:
             meaning: A resistance hero; the park was built in his honour.
   vredespaleis:
     name: Vredespaleis
-    scenario: museum
+    englishName: Peace Palace
     kind: Palace
+    scenario: museum
     position: [52.0866, 4.2956]
     matchRadiusM: 150
     note: >-
-      The Peace Palace is a working international court. Most people see only the visitor centre at the gate;
-      tours need advance booking and a passport.
+      The Peace Palace is a working international court. Most people see only the visitor centre at the gate; tours need advance booking and
+      a passport.
     phrases:
       go-beyond-visitor:
         target: Kan ik ook het paleis zelf bezoeken?
@@ -220,6 +225,7 @@ venues:
           - target: Bij de kring van stenen.
             meaning: By the circle of stones.
       carnegie-pay-palace:
+        isSmallTalk: true
         target: Heeft Carnegie dit paleis betaald?
         english: Did Carnegie pay for this palace?
         responses:
@@ -229,21 +235,13 @@ venues:
             meaning: Yes, and countries gave gifts.
   rijksmuseum-de-gevangenpoort:
     name: Rijksmuseum de Gevangenpoort
+    englishName: Prison Gate Museum
     scenario: museum
     position: [52.0797, 4.3103]
     note: >-
-      This medieval gate was the prison of the Court of Holland. Ask at the desk whether there is a tour in
-      English, and mind the low doors. With young children, ask how to skip the “pijnkelder”, the torture
-      cellar.
+      This medieval gate was the prison of the Court of Holland. Ask at the desk whether there is a tour in English, and mind the low doors.
+      With young children, ask how to skip the “pijnkelder”, the torture cellar.
     phrases:
-      which-cell-was:
-        target: In welke cel zat Cornelis de Witt?
-        english: Which cell was Cornelis de Witt held in?
-        responses:
-          - target: In de Ridderkamer.
-            meaning: In the Knight’s Chamber.
-          - target: Boven, bij de rijke gevangenen.
-            meaning: Upstairs, with the rich prisoners.
       what-age-torture:
         target: Vanaf welke leeftijd is de pijnkelder geschikt?
         english: From what age is the torture cellar suitable?
@@ -252,14 +250,6 @@ venues:
             meaning: From about eight.
           - target: Dat verschilt per kind, u kunt hem ook overslaan.
             meaning: It depends on the child; you can also skip it.
-      were-those-torture:
-        target: Zijn die martelwerktuigen echt gebruikt?
-        english: Were those torture instruments really used?
-        responses:
-          - target: Sommige wel.
-            meaning: Some were.
-          - target: Ja, ze komen uit het hele land.
-            meaning: Yes, they come from all over the country.
       where-prince-william:
         target: Waar is de galerij van prins Willem?
         english: Where’s Prince William’s Gallery?
@@ -268,15 +258,32 @@ venues:
             meaning: Right next door.
           - target: Hiernaast, maar daar heeft u een apart kaartje voor nodig.
             meaning: Next door, but you need a separate ticket.
+      which-cell-was:
+        isSmallTalk: true
+        target: In welke cel zat Cornelis de Witt?
+        english: Which cell was Cornelis de Witt held in?
+        responses:
+          - target: In de Ridderkamer.
+            meaning: In the Knight’s Chamber.
+          - target: Boven, bij de rijke gevangenen.
+            meaning: Upstairs, with the rich prisoners.
+      were-those-torture:
+        isSmallTalk: true
+        target: Zijn die martelwerktuigen echt gebruikt?
+        english: Were those torture instruments really used?
+        responses:
+          - target: Sommige wel.
+            meaning: Some were.
+          - target: Ja, ze komen uit het hele land.
+            meaning: Yes, they come from all over the country.
   louwman-museum:
     name: Louwman Museum
     scenario: museum
     position: [52.0999, 4.3503]
     matchRadiusM: 120
     note: >-
-      Take the lift to the top floor of this large car collection and follow the route down through time. Most
-      cars stand without barriers, so touch nothing and watch your bag and zips. Ask an attendant for the
-      “Spykers”, the Dutch marque.
+      Take the lift to the top floor of this large car collection and follow the route down through time. Most cars stand without barriers,
+      so touch nothing and watch your bag and zips. Ask an attendant for the “Spykers”, the Dutch marque.
     phrases:
       where-james-bond:
         target: Waar staat de auto van James Bond?
@@ -286,14 +293,6 @@ venues:
             meaning: With the film cars.
           - target: Een eind verder op de route.
             meaning: A good way further along the route.
-      which-oldest-car:
-        target: Wat is hier de oudste auto?
-        english: Which is the oldest car here?
-        responses:
-          - target: Die staat boven, aan het begin.
-            meaning: It’s upstairs, at the start.
-          - target: Die daar, uit de negentiende eeuw.
-            meaning: That one, from the nineteenth century.
       looking-car-shaped:
         target: Ik zoek de auto in de vorm van een zwaan.
         english: I’m looking for the car shaped like a swan.
@@ -310,15 +309,25 @@ venues:
             meaning: A whole room full.
           - target: Meer dan elk ander museum.
             meaning: More than any other museum.
+      which-oldest-car:
+        isSmallTalk: true
+        target: Wat is hier de oudste auto?
+        english: Which is the oldest car here?
+        responses:
+          - target: Die staat boven, aan het begin.
+            meaning: It’s upstairs, at the start.
+          - target: Die daar, uit de negentiende eeuw.
+            meaning: That one, from the nineteenth century.
   de-pier:
     name: De Pier
-    scenario: beach
+    englishName: Scheveningen Pier
     kind: Pier
+    scenario: beach
     position: [52.117, 4.2805]
     matchRadiusM: 250
     note: >-
-      Scheveningen’s pier has an enclosed lower deck and an open upper one. Guard your chips from the gulls,
-      and swim well away from the pillars.
+      Scheveningen’s pier has an enclosed lower deck and an open upper one. Guard your chips from the gulls, and swim well away from the
+      pillars.
     phrases:
       big-wheel-over:
         target: Draait het reuzenrad boven zee vandaag?
@@ -336,14 +345,6 @@ venues:
             meaning: No, only the rides.
           - target: Nee, loop maar naar binnen.
             meaning: No, just walk in.
-      pronouncing-scheveningen-properly:
-        target: Spreek ik Scheveningen goed uit?
-        english: Am I pronouncing Scheveningen properly?
-        responses:
-          - target: Bijna, meer uit de keel.
-            meaning: Almost, more from the throat.
-          - target: Beter dan de meesten!
-            meaning: Better than most!
       where-new-year:
         target: Waar begint de nieuwjaarsduik?
         english: Where does the New Year’s dip start?
@@ -352,23 +353,24 @@ venues:
             meaning: Here on the beach.
           - target: Zoek de oranje mutsen.
             meaning: Look for the orange hats.
+      pronouncing-scheveningen-properly:
+        isSmallTalk: true
+        target: Spreek ik Scheveningen goed uit?
+        english: Am I pronouncing Scheveningen properly?
+        responses:
+          - target: Bijna, meer uit de keel.
+            meaning: Almost, more from the throat.
+          - target: Beter dan de meesten!
+            meaning: Better than most!
   grand-hotel-amrath-kurhaus:
     name: Grand Hotel Amrâth Kurhaus
     scenario: hotel
     position: [52.1132, 4.2818]
     matchRadiusM: 100
     note: >-
-      This domed seaside hotel dates from the 1880s. Ask at reception before looking into the painted Kurzaal,
-      which is often used for events.
+      This domed seaside hotel dates from the 1880s. Ask at reception before looking into the painted Kurzaal, which is often used for
+      events.
     phrases:
-      see-kurzaal-ceiling:
-        target: Mag ik het plafond van de Kurzaal zien?
-        english: May I see the Kurzaal ceiling?
-        responses:
-          - target: Ja, de grote trap op.
-            meaning: Yes, up the main staircase.
-          - target: Er is nu een congres.
-            meaning: There’s a conference on now.
       room-balcony-facing:
         target: Heeft mijn kamer een balkon met zeezicht?
         english: Does my room have a balcony with a sea view?
@@ -377,14 +379,14 @@ venues:
             meaning: Yes, facing west.
           - target: Nee, wilt u ruilen tegen bijbetaling?
             meaning: No, would you like to pay to swap?
-      rolling-stones-play:
-        target: Hebben de Rolling Stones hier gespeeld?
-        english: Did the Rolling Stones play here?
+      see-kurzaal-ceiling:
+        target: Mag ik het plafond van de Kurzaal zien?
+        english: May I see the Kurzaal ceiling?
         responses:
-          - target: Ja, maar heel kort.
-            meaning: Yes, but very briefly.
-          - target: Ja, de stoelen vlogen door de zaal.
-            meaning: Yes, the chairs flew across the hall.
+          - target: Ja, de grote trap op.
+            meaning: Yes, up the main staircase.
+          - target: Er is nu een congres.
+            meaning: There’s a conference on now.
       straight-promenade:
         target: Kan ik direct naar de boulevard?
         english: Can I get straight to the promenade?
@@ -393,13 +395,21 @@ venues:
             meaning: Yes, across the terrace.
           - target: Die deur is nu op slot.
             meaning: That door’s locked now.
+      rolling-stones-play:
+        isSmallTalk: true
+        target: Hebben de Rolling Stones hier gespeeld?
+        english: Did the Rolling Stones play here?
+        responses:
+          - target: Ja, maar heel kort.
+            meaning: Yes, but very briefly.
+          - target: Ja, de stoelen vlogen door de zaal.
+            meaning: Yes, the chairs flew across the hall.
   hotel-des-indes:
     name: Hotel Des Indes
     scenario: hotel
     position: [52.0838, 4.3133]
     note: >-
-      This former town palace on the Lange Voorhout has long hosted diplomats and performers. Book for
-      afternoon tea and dress neatly.
+      This former town palace on the Lange Voorhout has long hosted diplomats and performers. Book for afternoon tea and dress neatly.
     phrases:
       serve-tea-under:
         target: Serveert u de thee onder de koepel?
@@ -409,14 +419,6 @@ venues:
             meaning: Yes, in the lounge.
           - target: Ja, met hoeveel personen komt u?
             meaning: Yes, how many of you are coming?
-      anna-pavlova-stay:
-        target: Heeft Anna Pavlova hier gelogeerd?
-        english: Did Anna Pavlova stay here?
-        responses:
-          - target: Ja, ze is hier overleden.
-            meaning: Yes, she died here.
-          - target: Ja, er is een salon naar haar genoemd.
-            meaning: Yes, a salon is named after her.
       room-overlook-lange:
         target: Kijkt de kamer uit op het Lange Voorhout?
         english: Does the room overlook the Lange Voorhout?
@@ -425,7 +427,17 @@ venues:
             meaning: Yes, on to the lime trees.
           - target: Nee, op de zijstraat.
             meaning: No, the side street.
+      anna-pavlova-stay:
+        isSmallTalk: true
+        target: Heeft Anna Pavlova hier gelogeerd?
+        english: Did Anna Pavlova stay here?
+        responses:
+          - target: Ja, ze is hier overleden.
+            meaning: Yes, she died here.
+          - target: Ja, er is een salon naar haar genoemd.
+            meaning: Yes, a salon is named after her.
       king-pass-prince:
+        isSmallTalk: true
         target: Komt de koning hier langs op Prinsjesdag?
         english: Does the King pass here on Prince’s Day?
         responses:
@@ -435,13 +447,13 @@ venues:
             meaning: The route sometimes varies.
   haagse-markt:
     name: Haagse Markt
+    englishName: The Hague Market
     scenario: market
     position: [52.0645, 4.296]
     matchRadiusM: 280
     note: >-
-      This huge fenced market serves the city’s Turkish, Moroccan and Surinamese neighbourhoods. Produce is
-      sold by the “schaal”, a bowl: point, and hold your bag open. Carry coins, keep moving in the aisles, and
-      ask before photographing anyone.
+      This huge fenced market serves the city’s Turkish, Moroccan and Surinamese neighbourhoods. Produce is sold by the “schaal”, a bowl:
+      point, and hold your bag open. Carry coins, keep moving in the aisles, and ask before photographing anyone.
     phrases:
       which-row-fish:
         target: In welke rij staan de viskramen?
@@ -480,8 +492,7 @@ venues:
     scenario: restaurant
     position: [52.1003, 4.2663]
     note: >-
-      This big, informal fish restaurant stands by Scheveningen harbour. Order at the counter and wait for
-      your number.
+      This big, informal fish restaurant stands by Scheveningen harbour. Order at the counter and wait for your number.
     phrases:
       new-season-herring:
         target: Is de Hollandse Nieuwe er al?
@@ -517,13 +528,13 @@ venues:
             meaning: You’ll get a buzzer.
   den-haag-centraal:
     name: Den Haag Centraal
+    englishName: The Hague Central Station
     scenario: train_station
     position: [52.081, 4.3245]
     matchRadiusM: 200
     note: >-
-      This is a terminus, and some through trains call only at Hollands Spoor, shown as “Den Haag HS”, so ask
-      which station yours uses. Trams leave both upstairs and outside; give staff the line number. Tap out of
-      the train before tapping into a tram.
+      This is a terminus, and some through trains call only at Hollands Spoor, shown as “Den Haag HS”, so ask which station yours uses.
+      Trams leave both upstairs and outside; give staff the line number. Tap out of the train before tapping into a tram.
     phrases:
       which-tram-goes:
         target: Welke tram gaat naar het strand van Scheveningen?
@@ -562,18 +573,9 @@ venues:
     scenario: museum
     position: [52.1106, 4.2778]
     note: >-
-      The fairy-tale bronzes on the promenade are open to all, but the museum’s door is on the landward side
-      of the dune. Ask for the “terrassen” to see sculpture against the sea. Indoors and on the terraces, ask
-      before touching anything.
+      The fairy-tale bronzes on the promenade are open to all, but the museum’s door is on the landward side of the dune. Ask for the
+      “terrassen” to see sculpture against the sea. Indoors and on the terraces, ask before touching anything.
     phrases:
-      fairy-tale-figures:
-        target: Horen de sprookjesbeelden buiten bij het museum?
-        english: Do the fairy-tale figures outside belong to the museum?
-        responses:
-          - target: Ja, en ze zijn gratis.
-            meaning: Yes, and they’re free.
-          - target: Ja, ook de haringeter.
-            meaning: Yes, the herring eater too.
       entrance-dune:
         target: Zit de ingang in het duin?
         english: Is the entrance in the dune?
@@ -598,13 +600,21 @@ venues:
             meaning: Please just look.
           - target: Alleen tijdens een speciale rondleiding.
             meaning: Only on a special tour.
+      fairy-tale-figures:
+        isSmallTalk: true
+        target: Horen de sprookjesbeelden buiten bij het museum?
+        english: Do the fairy-tale figures outside belong to the museum?
+        responses:
+          - target: Ja, en ze zijn gratis.
+            meaning: Yes, and they’re free.
+          - target: Ja, ook de haringeter.
+            meaning: Yes, the herring eater too.
   museon-omniversum:
     name: Museon-Omniversum
     scenario: museum
     position: [52.0888, 4.2808]
     note: >-
-      This family science museum shares its name with a giant dome cinema nearby. Ask whether
-      your ticket covers a film.
+      This family science museum shares its name with a giant dome cinema nearby. Ask whether your ticket covers a film.
     phrases:
       dome-film-included:
         target: Zit de koepelfilm bij de prijs in?

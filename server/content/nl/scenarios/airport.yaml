@@ -1,9 +1,10 @@
 note: >-
-  Open with “Goedemorgen” and have your passport and boarding pass in hand. Staff are brisk and direct, and
-  use English words such as “gate”. Security rules differ between airports, so ask before unpacking.
+  Open with “Goedemorgen” and have your passport and boarding pass in hand. Staff are brisk and direct, and use English words such as
+  “gate”. Security rules differ between airports, so ask before unpacking.
 sections:
   Checking in:
     where-desk-flight:
+      intent: ask_check_in_desk
       target: Waar is de balie voor deze vlucht?
       english: Where’s the desk for this flight?
       responses:
@@ -16,8 +17,9 @@ sections:
       target: Waar vliegt u naartoe?
       english: Where are you flying to?
       responses:
-        - target: Naar Londen.
-          meaning: To London.
+        - target: Naar {city}.
+          meaning: To {city}.
+          slots: {city: city=london}
         - target: Het staat hier op.
           meaning: It’s on here.
     hold-luggage:
@@ -25,8 +27,9 @@ sections:
       target: Heeft u ruimbagage?
       english: Do you have hold luggage?
       responses:
-        - target: Eén koffer.
-          meaning: One case.
+        - target: '{bags}.'
+          meaning: '{bags}.'
+          slots: {bags: bag_count=1}
         - target: Alleen handbagage.
           meaning: Only hand luggage.
     where-drop-case:
@@ -47,6 +50,7 @@ sections:
         - target: Wat kost dat extra?
           meaning: How much extra is that?
     take-bag-board:
+      intent: ask_cabin_bag
       target: Mag deze tas mee aan boord?
       english: Can I take this bag on board?
       responses:
@@ -63,6 +67,7 @@ sections:
         - target: Alleen nog in het midden.
           meaning: Only middle seats now.
     sit-together:
+      intent: ask_seats_together
       target: Kunnen we naast elkaar zitten?
       english: Can we sit together?
       responses:
@@ -76,6 +81,11 @@ sections:
       responses:
         - target: Mag ik uw boekingsnummer?
           meaning: May I have your booking number?
+          answers:
+            - target: Ja, alstublieft, hier.
+              english: Yes, here you are.
+            - target: Ik schrijf het op.
+              english: I’ll write it down.
         - target: Dat kan bij de automaat.
           meaning: You can do that at the machine.
     luggage-checked-through:
@@ -86,14 +96,26 @@ sections:
           meaning: Yes, automatically.
         - target: Nee, u moet hem ophalen.
           meaning: No, you have to collect it.
-    take-buggy-plane:
-      target: Mag de buggy mee tot aan het vliegtuig?
-      english: Can I take the buggy to the plane?
+    check-in-bags:
+      intent: check_in_bags
+      target: Ik wil graag {bags} inchecken.
+      english: I’d like to check in {bags}.
+      slots: {bags: bag_count}
       responses:
-        - target: Ja, met dit label.
-          meaning: Yes, with this tag.
-        - target: Nee, die moet naar de balie voor afwijkende bagage.
-          meaning: No, it goes to oversize baggage.
+        - target: Zet uw bagage maar op de band.
+          meaning: Put your luggage on the belt.
+        - target: Daarvoor moet u bijbetalen.
+          meaning: You’ll have to pay extra for that.
+  Assistance:
+    state-special-assistance:
+      intent: state_special_assistance
+      target: Ik heb rolstoelassistentie geboekt.
+      english: I’ve booked wheelchair assistance.
+      responses:
+        - target: Er komt zo iemand voor u.
+          meaning: Someone will come for you shortly.
+        - target: Ik zie het niet in de boeking staan.
+          meaning: I can’t see it in the booking.
     requested-assistance:
       target: Ik heb assistentie aangevraagd.
       english: I’ve requested assistance.
@@ -102,8 +124,23 @@ sections:
           meaning: You’ll be collected here.
         - target: Kunt u zelf traplopen?
           meaning: Can you manage stairs?
+          answers:
+            - target: Ja, langzaam.
+              english: Yes, slowly.
+            - target: Nee.
+              english: No.
+    take-buggy-plane:
+      intent: ask_pushchair_to_gate
+      target: Mag de buggy mee tot aan het vliegtuig?
+      english: Can I take the buggy to the plane?
+      responses:
+        - target: Ja, met dit label.
+          meaning: Yes, with this tag.
+        - target: Nee, die moet naar de balie voor afwijkende bagage.
+          meaning: No, it goes to oversize baggage.
   Security:
     how-long-security:
+      answerInput: number
       target: Hoe lang is de rij bij de controle?
       english: How long is the security queue?
       responses:
@@ -142,9 +179,15 @@ sections:
       responses:
         - target: Heeft u een doktersverklaring?
           meaning: Do you have a doctor’s letter?
+          answers:
+            - target: Ja, alstublieft, hier.
+              english: Yes, here you are.
+            - target: Nee, niet bij me.
+              english: No, not with me.
         - target: Leg ze er apart in.
           meaning: Put them in separately.
     pacemaker:
+      intent: declare_pacemaker
       target: Ik heb een pacemaker.
       english: I have a pacemaker.
       responses:
@@ -161,6 +204,7 @@ sections:
         - target: Let op de regels van uw eigen land.
           meaning: Mind your own country’s rules.
     flight-about-go:
+      intent: ask_go_ahead
       target: Mijn vlucht vertrekt zo, mag ik even voor?
       english: My flight’s about to go. May I go ahead?
       responses:
@@ -168,6 +212,15 @@ sections:
           meaning: Go on, quickly.
         - target: Vraag het even aan het personeel.
           meaning: Ask the staff.
+    declare-medicines:
+      intent: declare_medicines
+      target: Dit zijn mijn medicijnen, ik heb er een recept voor.
+      english: These are my medicines. I have a prescription for them.
+      responses:
+        - target: Prima, u kunt doorlopen.
+          meaning: Fine, you can go through.
+        - target: We moeten ze even apart controleren.
+          meaning: We need to check them separately.
   At the gate:
     how-far-gate:
       target: Hoe ver is het naar de gate?
@@ -178,6 +231,7 @@ sections:
         - target: Die is hier vlak om de hoek.
           meaning: It’s just round the corner.
     when-boarding-start:
+      answerInput: time
       target: Wanneer begint het instappen?
       english: When does boarding start?
       responses:
@@ -186,6 +240,7 @@ sections:
         - target: We zijn al bezig.
           meaning: We’ve already started.
     flight-time:
+      intent: ask_flight_delayed
       target: Is de vlucht op tijd?
       english: Is the flight on time?
       responses:
@@ -217,6 +272,11 @@ sections:
           meaning: Go to customs first.
         - target: Heeft u de bonnen bij u?
           meaning: Do you have the receipts with you?
+          answers:
+            - target: Ja, alstublieft, hier.
+              english: Yes, here you are.
+            - target: Nee, niet bij me.
+              english: No, not with me.
     charge-phone:
       target: Kan ik hier mijn telefoon opladen?
       english: Can I charge my phone here?
@@ -225,6 +285,15 @@ sections:
           meaning: By those seats.
         - target: Aan de hoge tafels.
           meaning: At the high tables.
+    ask-gate:
+      intent: ask_gate
+      target: Van welke gate vertrekt mijn vlucht?
+      english: Which gate does my flight leave from?
+      responses:
+        - target: Van gate twaalf.
+          meaning: From gate twelve.
+        - target: Dat komt straks op het scherm.
+          meaning: It will be on the screen later.
   Arriving:
     what-purpose-visit:
       speakerRole: staff
@@ -254,6 +323,7 @@ sections:
         - target: Ja, dit hier.
           meaning: Yes, this here.
     which-belt-luggage:
+      intent: ask_baggage_belt
       target: Op welke band komt de bagage?
       english: Which belt will the luggage be on?
       responses:
@@ -270,6 +340,7 @@ sections:
         - target: Bij de ingang.
           meaning: At the entrance.
     what-quickest-way:
+      intent: ask_way_into_town
       target: Hoe kom ik het snelst in de stad?
       english: What’s the quickest way into town?
       responses:
@@ -285,16 +356,77 @@ sections:
           meaning: Follow the signs to the car park.
         - target: Bij welk bedrijf?
           meaning: With which company?
+          answers:
+            - target: Ik laat het u zien.
+              english: I’ll show you.
+            - target: Dat weet ik niet.
+              english: I don’t know.
+    state-trip-purpose:
+      intent: state_trip_purpose
+      target: Ik ben hier {duration} op vakantie.
+      english: I’m here on holiday for {duration}.
+      slots: {duration: duration}
+      responses:
+        - target: Fijne vakantie.
+          meaning: Enjoy your holiday.
+        - target: Heeft u een retourticket?
+          meaning: Do you have a return ticket?
+          answers:
+            - target: Ja, alstublieft, hier.
+              english: Yes, here you are.
+            - target: Nog niet.
+              english: Not yet.
+    state-business-trip:
+      intent: state_business_trip
+      target: Ik ben hier voor zaken.
+      english: I’m here on business.
+      responses:
+        - target: Hoe lang blijft u?
+          meaning: How long are you staying?
+          answers:
+            - target: '{duration}.'
+              english: '{duration}.'
+              slots: {duration: duration=two_days}
+            - target: Tot {day}.
+              english: Until {day}.
+              slots: {day: day=friday}
+        - target: In orde, loopt u maar door.
+          meaning: All right, go on through.
+    ask-border-biometrics:
+      intent: ask_border_biometrics
+      target: Heeft u mijn vingerafdrukken en een foto nodig?
+      english: Do you need my fingerprints and a photograph?
+      responses:
+        - target: Ja, leg uw vingers op de scanner en kijk in de camera.
+          meaning: Yes, put your fingers on the scanner and look at the camera.
+        - target: Nee, alleen uw paspoort.
+          meaning: No, just your passport.
+    declare-nothing:
+      intent: declare_nothing
+      target: Ik heb niets aan te geven.
+      english: I have nothing to declare.
+      responses:
+        - target: Neem dan de groene doorgang.
+          meaning: Take the green channel, then.
+        - target: Ik wil toch even in uw koffer kijken.
+          meaning: I’d still like to look in your case.
   Problems:
     case-hasn-arrived:
+      intent: report_lost_luggage
       target: Mijn koffer is niet aangekomen.
       english: My case hasn’t arrived.
       responses:
         - target: Heeft u het label nog?
           meaning: Do you still have the tag?
+          answers:
+            - target: Ja, alstublieft, hier.
+              english: Yes, here you are.
+            - target: Nee, niet bij me.
+              english: No, not with me.
         - target: We bezorgen hem bij uw hotel.
           meaning: We’ll deliver it to your hotel.
     case-damaged:
+      intent: report_damaged_luggage
       target: Mijn koffer is beschadigd.
       english: My case is damaged.
       responses:
@@ -311,6 +443,7 @@ sections:
         - target: Ga naar de transferbalie.
           meaning: Go to the transfer desk.
     flight-cancelled-what:
+      intent: report_flight_cancelled
       target: Mijn vlucht is geannuleerd, wat nu?
       english: My flight’s cancelled. What now?
       responses:
@@ -340,5 +473,38 @@ sections:
       responses:
         - target: Wat is de naam?
           meaning: What’s the name?
+          answers:
+            - target: De naam is {name}.
+              english: The name is {name}.
+              slots: {name: surname}
+            - target: Ik schrijf het op.
+              english: I’ll write it down.
         - target: Alleen in noodgevallen.
           meaning: Only in emergencies.
+    report-missed-flight:
+      intent: report_missed_flight
+      target: Ik heb mijn vlucht gemist.
+      english: I’ve missed my flight.
+      responses:
+        - target: Ik zoek de volgende vlucht voor u.
+          meaning: I’ll find you the next flight.
+        - target: U moet een nieuw ticket kopen.
+          meaning: You’ll have to buy a new ticket.
+    ask-delay-vouchers:
+      intent: ask_delay_vouchers
+      target: Zorgt u voor maaltijden en een hotel?
+      english: Will you provide meals and a hotel?
+      responses:
+        - target: Ja, hier zijn uw bonnen.
+          meaning: Yes, here are your vouchers.
+        - target: Betaal zelf en vraag de kosten terug.
+          meaning: Pay yourself and claim the costs back.
+    ask-luggage-delivery:
+      intent: ask_luggage_delivery
+      target: Kunt u mijn bagage bij mijn hotel bezorgen?
+      english: Can you deliver my luggage to my hotel?
+      responses:
+        - target: Ja, vul hier het adres in.
+          meaning: Yes, fill in the address here.
+        - target: Nee, u moet hem zelf ophalen.
+          meaning: No, you have to collect it yourself.

@@ -1,16 +1,194 @@
 note: >-
-  Show the phrase before ordering and ask for the kitchen to check. Peanut satay sauce turns up on chips and
-  Indonesian dishes, almond paste in pastries, and Belgian chips are often fried in beef fat. If the answer is
-  unsure, do not eat the dish.
+  Show the phrase before ordering and ask for the kitchen to check. Peanut satay sauce turns up on chips and Indonesian dishes, almond paste
+  in pastries, and Belgian chips are often fried in beef fat. If the answer is unsure, do not eat the dish.
 sections:
+  Any food:
+    state-food-allergy:
+      intent: state_food_allergy
+      target: Ik ben ernstig allergisch voor {food}. Zit dat hierin, al zijn het maar sporen?
+      english: I have a severe allergy to {food}. Does this contain any, even traces?
+      slots: {food: food}
+      responses:
+        - target: Dat zit er niet in, ook geen sporen.
+          meaning: It doesn’t contain any, not even traces.
+        - target: Dat zit erin, of het kan erin zitten.
+          meaning: It contains some, or may do.
+        - target: Dat weet ik niet, ik vraag het in de keuken.
+          meaning: I don’t know, I’ll ask the kitchen.
+    state-child-food-allergy:
+      intent: state_child_food_allergy
+      target: Mijn kind is ernstig allergisch voor {food}. Zit dat hierin, al zijn het maar sporen?
+      english: My child has a severe allergy to {food}. Does this contain any, even traces?
+      slots: {food: food=egg}
+      responses:
+        - target: Dat zit er niet in, ook geen sporen.
+          meaning: It doesn’t contain any, not even traces.
+        - target: Dat zit erin, of het kan erin zitten.
+          meaning: It contains some, or may do.
+        - target: Dat weet ik niet, ik vraag het in de keuken.
+          meaning: I don’t know, I’ll ask the kitchen.
+    state-food-intolerance:
+      intent: state_food_intolerance
+      target: Ik heb een intolerantie voor {food}.
+      english: I have an intolerance to {food}.
+      slots: {food: food=onion}
+      responses:
+        - target: Ik geef het door aan de keuken.
+          meaning: I’ll tell the kitchen.
+        - target: Dan kunt u beter iets anders kiezen.
+          meaning: Then you’d better choose something else.
+    state-food-avoided:
+      intent: state_food_avoided
+      target: Ik eet geen {food}.
+      english: I don’t eat {food}.
+      slots: {food: food=pork}
+      responses:
+        - target: Dat kunnen we weglaten.
+          meaning: We can leave that out.
+        - target: Dat zit er al in verwerkt.
+          meaning: That’s already mixed in.
+    ask-contains-food:
+      intent: ask_contains_food
+      target: Bevat dit {food}?
+      english: Does this contain {food}?
+      slots: {food: food=milk}
+      responses:
+        - target: Ja, dat zit erin.
+          meaning: Yes, it does.
+        - target: Niet volgens het recept, maar sporen kan ik niet uitsluiten.
+          meaning: Not according to the recipe, but I can’t rule out traces.
+        - target: Dat weet ik niet, ik vraag het in de keuken.
+          meaning: I don’t know, I’ll ask the kitchen.
+  On the menu:
+    ask-vegetarian-options:
+      intent: ask_vegetarian_options
+      target: Heeft u vegetarische gerechten?
+      english: Do you have vegetarian dishes?
+      responses:
+        - target: Ja, die staan hier op de kaart.
+          meaning: Yes, they’re here on the menu.
+        - target: Nee, helaas niet.
+          meaning: No, I’m afraid not.
+    ask-vegan-options:
+      intent: ask_vegan_options
+      target: Heeft u veganistische gerechten?
+      english: Do you have vegan dishes?
+      responses:
+        - target: Ja, ik wijs ze even aan.
+          meaning: Yes, I’ll point them out.
+        - target: Nee, alleen vegetarische.
+          meaning: No, only vegetarian ones.
+    ask-gluten-free-options:
+      intent: ask_gluten_free_options
+      target: Heeft u glutenvrije gerechten?
+      english: Do you have gluten-free dishes?
+      responses:
+        - target: Ja, maar sporen kunnen we niet uitsluiten.
+          meaning: Yes, but we can’t rule out traces.
+        - target: Nee, helaas niet.
+          meaning: No, I’m afraid not.
+    ask-lactose-free-options:
+      intent: ask_lactose_free_options
+      target: Heeft u iets zonder lactose?
+      english: Do you have anything lactose-free?
+      responses:
+        - target: Ik vraag de kok wat er mogelijk is.
+          meaning: I’ll ask the chef what’s possible.
+        - target: Nee, helaas niet.
+          meaning: No, I’m afraid not.
+    ask-halal-options:
+      intent: ask_halal_options
+      target: Heeft u gerechten die halal zijn?
+      english: Do you have halal dishes?
+      responses:
+        - target: Alleen de kip is halal.
+          meaning: Only the chicken is halal.
+        - target: Nee, helaas niet.
+          meaning: No, I’m afraid not.
+    ask-kosher-options:
+      intent: ask_kosher_options
+      target: Heeft u koosjer eten?
+      english: Do you have kosher food?
+      responses:
+        - target: Alleen op bestelling.
+          meaning: Only if ordered in advance.
+        - target: Nee, helaas niet.
+          meaning: No, I’m afraid not.
+  Checking:
+    anyone-allergy:
+      speakerRole: staff
+      target: Heeft iemand een allergie?
+      english: Does anyone have an allergy?
+      responses:
+        - target: Ja, ik laat het u zien.
+          meaning: Yes, I’ll show you.
+        - target: Nee, niemand.
+          meaning: No, nobody.
+    see-allergen-list:
+      intent: ask_allergen_list
+      target: Mag ik de lijst met allergenen zien?
+      english: May I see the allergen list?
+      responses:
+        - target: Ja, ik pak hem er even bij.
+          meaning: Yes, I’ll just get it.
+        - target: De kok komt het uitleggen.
+          meaning: The chef will come and explain.
+    show-chef:
+      target: Wilt u dit aan de kok laten zien?
+      english: Would you show this to the chef?
+      responses:
+        - target: Mag ik uw telefoon meenemen?
+          meaning: May I take your phone with me?
+          answers:
+            - target: Ja, dat is goed.
+              english: Yes, that’s fine.
+            - target: Wilt u het liever overschrijven?
+              english: Would you copy it down instead?
+        - target: Ik schrijf het over.
+          meaning: I’ll copy it down.
+    plate-guest-allergy:
+      target: Is dit het bord voor de gast met de allergie?
+      english: Is this the plate for the guest with the allergy?
+      responses:
+        - target: Ja, dit is apart gemaakt.
+          meaning: Yes, this was made separately.
+        - target: Wacht met eten, ik controleer het.
+          meaning: Don’t eat yet, I’ll check.
+    ask-dish-ingredients:
+      intent: ask_dish_ingredients
+      target: Wat zit er in dit gerecht?
+      english: What’s in this dish?
+      responses:
+        - target: Ik schrijf de ingrediënten voor u op.
+          meaning: I’ll write down the ingredients for you.
+        - target: Dat weet ik niet, ik vraag het in de keuken.
+          meaning: I don’t know, I’ll ask the kitchen.
+    ask-clean-utensils:
+      intent: ask_clean_utensils
+      target: Kunt u schone pannen, snijplanken en schoon keukengerei gebruiken?
+      english: Can you use clean pans, boards and utensils?
+      responses:
+        - target: Ja, we bereiden het apart.
+          meaning: Yes, we’ll prepare it separately.
+        - target: Dat kunnen we niet garanderen.
+          meaning: We can’t guarantee that.
+    ask-check-with-chef:
+      intent: ask_check_with_chef
+      target: Wilt u het even navragen bij de kok?
+      english: Could you check with the chef?
+      responses:
+        - target: Ja, ik ben zo terug.
+          meaning: Yes, I’ll be right back.
+        - target: De kok weet het ook niet zeker.
+          meaning: The chef isn’t sure either.
   Gluten:
     coeliac-disease-eat:
       dietaryRestriction: coeliac
-      target: Ik heb coeliakie en mag geen tarwe, rogge, gerst of spelt. Is dit glutenvrij?
-      english: I have coeliac disease and can’t eat wheat, rye, barley or spelt. Is this gluten-free?
+      target: Ik heb coeliakie en mag geen tarwe, rogge, gerst, haver of spelt. Is dit glutenvrij, ook zonder sporen?
+      english: I have coeliac disease and can’t eat wheat, rye, barley, oats or spelt. Is this gluten-free, without even traces?
       responses:
-        - target: Dit is helemaal glutenvrij.
-          meaning: This is completely gluten-free.
+        - target: Er zitten geen gluten in, ook geen sporen.
+          meaning: There’s no gluten in it, not even traces.
           suitability: unknown
         - target: Hier zitten gluten in.
           meaning: This contains gluten.
@@ -49,8 +227,8 @@ sections:
   Peanuts and nuts:
     severe-peanut-allergy:
       dietaryRestriction: peanuts
-      target: Ik ben ernstig allergisch voor pinda’s. Zit hier pinda in?
-      english: I have a severe peanut allergy. Is there any peanut in this?
+      target: Ik ben ernstig allergisch voor pinda’s. Zit hier pinda in, al zijn het maar sporen?
+      english: I have a severe peanut allergy. Is there any peanut in this, even traces?
       responses:
         - target: Er zit geen pinda in, ook geen sporen.
           meaning: There’s no peanut in it, not even traces.
@@ -77,11 +255,11 @@ sections:
           suitability: unknown
     allergic-tree-nuts:
       dietaryRestriction: tree_nuts
-      target: Ik ben allergisch voor noten, zoals amandelen, hazelnoten en walnoten. Zitten die hierin?
-      english: I’m allergic to tree nuts, such as almonds, hazelnuts and walnuts. Are there any in this?
+      target: Ik ben allergisch voor noten, zoals amandelen, hazelnoten en walnoten. Zitten die hierin, al zijn het maar sporen?
+      english: I’m allergic to tree nuts, such as almonds, hazelnuts and walnuts. Are there any in this, even traces?
       responses:
-        - target: Hier zitten helemaal geen noten in.
-          meaning: There are no nuts in this at all.
+        - target: Hier zitten geen noten in, ook geen sporen.
+          meaning: There are no nuts in this, not even traces.
           suitability: unknown
         - target: Hier zitten noten in.
           meaning: This contains nuts.
@@ -106,11 +284,11 @@ sections:
   Milk and egg:
     allergic-milk-including:
       dietaryRestriction: milk
-      target: Ik ben allergisch voor melk, ook voor boter, room en kaas. Zit hier melk in?
-      english: I’m allergic to milk, including butter, cream and cheese. Is there milk in this?
+      target: Ik ben allergisch voor melk, ook voor boter, room en kaas. Zit hier melk in, al zijn het maar sporen?
+      english: I’m allergic to milk, including butter, cream and cheese. Is there milk in this, even traces?
       responses:
-        - target: Er zit geen enkel melkproduct in.
-          meaning: There’s no dairy in it at all.
+        - target: Er zit geen enkel melkproduct in, ook geen sporen.
+          meaning: There’s no dairy in it at all, not even traces.
           suitability: unknown
         - target: Hier zit melk in.
           meaning: This contains milk.
@@ -134,11 +312,11 @@ sections:
           suitability: unknown
     allergic-eggs-egg:
       dietaryRestriction: egg
-      target: Ik ben allergisch voor eieren. Is dit zonder ei?
-      english: I’m allergic to eggs. Is this egg-free?
+      target: Ik ben allergisch voor eieren. Is dit zonder ei, ook zonder sporen?
+      english: I’m allergic to eggs. Is this egg-free, without even traces?
       responses:
-        - target: Dit is helemaal zonder ei.
-          meaning: This is completely egg-free.
+        - target: Er zit geen ei in, ook geen sporen.
+          meaning: There’s no egg in it, not even traces.
           suitability: unknown
         - target: Hier zit ei in.
           meaning: This contains egg.
@@ -163,11 +341,11 @@ sections:
   Fish and shellfish:
     allergic-fish-fish:
       dietaryRestriction: fish
-      target: Ik ben allergisch voor vis. Zit er vis in dit gerecht?
-      english: I’m allergic to fish. Is there fish in this dish?
+      target: Ik ben allergisch voor vis. Zit er vis in dit gerecht, al zijn het maar sporen?
+      english: I’m allergic to fish. Is there fish in this dish, even traces?
       responses:
-        - target: Er zit geen vis in.
-          meaning: There’s no fish in it.
+        - target: Er zit geen vis in, ook geen sporen.
+          meaning: There’s no fish in it, not even traces.
           suitability: unknown
         - target: Hier zit vis in.
           meaning: This contains fish.
@@ -191,14 +369,15 @@ sections:
           suitability: unknown
     allergic-shellfish-such:
       dietaryRestriction: shellfish
-      target: Ik ben allergisch voor schaaldieren en schelpdieren, zoals garnalen en mosselen. Zitten die erin?
-      english: I’m allergic to shellfish, such as prawns and mussels. Are there any in it?
+      target: Ik ben allergisch voor schaaldieren en weekdieren, zoals garnalen, mosselen, inktvis en octopus. Zitten die erin, al zijn het maar
+        sporen?
+      english: I’m allergic to shellfish, such as prawns, mussels, squid and octopus. Are there any in it, even traces?
       responses:
-        - target: Er zitten geen schaaldieren of schelpdieren in.
-          meaning: There’s no shellfish of any kind in it.
+        - target: Er zitten geen schaaldieren, schelpdieren, inktvis of andere weekdieren in, ook geen sporen.
+          meaning: There’s no shellfish, squid or other mollusc in it, not even traces.
           suitability: unknown
-        - target: Er zitten garnalen in.
-          meaning: It contains prawns.
+        - target: Er zitten schaaldieren of weekdieren in.
+          meaning: It contains shellfish.
           suitability: unsuitable
         - target: Ik weet niet wat er in de bouillon zit.
           meaning: I don’t know what’s in the stock.
@@ -208,8 +387,8 @@ sections:
       target: Zit er trassi, kroepoek of oestersaus bij?
       english: Does it come with shrimp paste, prawn crackers or oyster sauce?
       responses:
-        - target: Nee, er zitten helemaal geen schaaldieren of schelpdieren in.
-          meaning: No, there’s no shellfish in it at all.
+        - target: Er zitten helemaal geen schaaldieren of weekdieren in, ook geen inktvis of octopus.
+          meaning: There’s no shellfish in it at all, and no squid or octopus.
           suitability: unknown
         - target: Er zit garnalenpasta in.
           meaning: It contains shrimp paste.
@@ -220,11 +399,11 @@ sections:
   Sesame and soy:
     allergic-sesame-sesame:
       dietaryRestriction: sesame
-      target: Ik ben allergisch voor sesam. Zit hier sesamzaad of sesamolie in?
-      english: I’m allergic to sesame. Are there sesame seeds or sesame oil in this?
+      target: Ik ben allergisch voor sesam. Zit hier sesamzaad of sesamolie in, al zijn het maar sporen?
+      english: I’m allergic to sesame. Are there sesame seeds or sesame oil in this, even traces?
       responses:
-        - target: Er zit geen sesam in.
-          meaning: There’s no sesame in it.
+        - target: Er zit geen sesam in, ook geen sporen.
+          meaning: There’s no sesame in it, not even traces.
           suitability: unknown
         - target: Hier zit sesam in.
           meaning: This contains sesame.
@@ -248,11 +427,11 @@ sections:
           suitability: unknown
     allergic-soya-soya:
       dietaryRestriction: soy
-      target: Ik ben allergisch voor soja. Is dit zonder soja?
-      english: I’m allergic to soya. Is this soya-free?
+      target: Ik ben allergisch voor soja. Is dit zonder soja, ook zonder sporen?
+      english: I’m allergic to soya. Is this soya-free, without even traces?
       responses:
-        - target: Dit is helemaal zonder soja.
-          meaning: This is completely soya-free.
+        - target: Er zit geen soja in, ook geen sporen.
+          meaning: There’s no soya in it, not even traces.
           suitability: unknown
         - target: Hier zit soja in.
           meaning: This contains soya.
@@ -388,37 +567,3 @@ sections:
         - target: Ik moet kijken of er een keurmerk op staat.
           meaning: I need to see whether it has a kosher mark.
           suitability: unknown
-  Checking:
-    anyone-allergy:
-      speakerRole: staff
-      target: Heeft iemand een allergie?
-      english: Does anyone have an allergy?
-      responses:
-        - target: Ja, ik laat het u zien.
-          meaning: Yes, I’ll show you.
-        - target: Nee, niemand.
-          meaning: No, nobody.
-    see-allergen-list:
-      target: Mag ik de lijst met allergenen zien?
-      english: May I see the allergen list?
-      responses:
-        - target: Ja, ik pak hem er even bij.
-          meaning: Yes, I’ll just get it.
-        - target: De kok komt het uitleggen.
-          meaning: The chef will come and explain.
-    show-chef:
-      target: Wilt u dit aan de kok laten zien?
-      english: Would you show this to the chef?
-      responses:
-        - target: Mag ik uw telefoon meenemen?
-          meaning: May I take your phone with me?
-        - target: Ik schrijf het over.
-          meaning: I’ll copy it down.
-    plate-guest-allergy:
-      target: Is dit het bord voor de gast met de allergie?
-      english: Is this the plate for the guest with the allergy?
-      responses:
-        - target: Ja, dit is apart gemaakt.
-          meaning: Yes, this was made separately.
-        - target: Wacht met eten, ik controleer het.
-          meaning: Don’t eat yet, I’ll check.

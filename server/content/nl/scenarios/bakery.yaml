@@ -1,6 +1,12 @@
 note: >-
-  Greet the shop as you enter, and take a number or note who came before you. Loaves are sold whole or by the
-  half, and are sliced on request. In Flanders a crusty roll is a “pistolet” and a breakfast pastry a “koffiekoek”.
+  Greet the shop as you enter, and take a number or note who came before you. Loaves are sliced on request.
+countryNotes:
+  - countryCodes: [NL]
+    text: >-
+      Loaves are sold whole or by the half, and a soft roll is a “bolletje”.
+  - countryCodes: [BE]
+    text: >-
+      Ask for a large or a small loaf. A crusty roll is a “pistolet” and a breakfast pastry a “koffiekoek”.
 sections:
   Arriving:
     who-next:
@@ -36,6 +42,15 @@ sections:
           meaning: Yes, in the bakehouse at the back.
         - target: Alleen het brood.
           meaning: Only the bread.
+    ask-last-in-queue:
+      intent: ask_last_in_queue
+      target: Wie is de laatste in de rij?
+      english: Who’s last in the queue?
+      responses:
+        - target: Ik, u bent na mij.
+          meaning: I am, you’re after me.
+        - target: U moet een nummertje trekken.
+          meaning: You need to take a number.
   Bread:
     half-wholemeal-loaf:
       target: Een half volkoren, alstublieft.
@@ -43,6 +58,11 @@ sections:
       responses:
         - target: Fijn of grof?
           meaning: Fine or coarse?
+          answers:
+            - target: Fijn, graag.
+              english: Fine, please.
+            - target: Grof, graag.
+              english: Coarse, please.
         - target: Ik heb alleen nog hele.
           meaning: I only have whole ones left.
     sliced:
@@ -60,6 +80,11 @@ sections:
       responses:
         - target: Wit of bruin?
           meaning: White or brown?
+          answers:
+            - target: Wit, graag.
+              english: White, please.
+            - target: Bruin, graag.
+              english: Brown, please.
         - target: Dit is het laatste.
           meaning: This is the last one.
     sourdough:
@@ -71,11 +96,18 @@ sections:
         - target: Alleen op zaterdag.
           meaning: Only on Saturdays.
     four-white-rolls:
-      target: Vier witte bolletjes, alstublieft.
-      english: Four white rolls, please.
+      intent: order_bread_rolls
+      target: '{rolls}, alstublieft.'
+      english: '{rolls}, please.'
+      slots: {rolls: roll_count}
       responses:
         - target: Hard of zacht?
           meaning: Crusty or soft?
+          answers:
+            - target: Hard, graag.
+              english: Crusty, please.
+            - target: Zacht, graag.
+              english: Soft, please.
         - target: Per zes zijn ze goedkoper.
           meaning: They’re cheaper by the six.
     baguette:
@@ -84,6 +116,11 @@ sections:
       responses:
         - target: Zal ik het doormidden snijden?
           meaning: Shall I cut it in half?
+          answers:
+            - target: Ja, graag.
+              english: Yes, please.
+            - target: Nee, dank u.
+              english: No, thank you.
         - target: Over tien minuten is het klaar.
           meaning: It’ll be ready in ten minutes.
     two-currant-buns:
@@ -92,6 +129,11 @@ sections:
       responses:
         - target: Met boter en kaas?
           meaning: With butter and cheese?
+          answers:
+            - target: Ja, graag.
+              english: Yes, please.
+            - target: Nee, dank u.
+              english: No, thank you.
         - target: Die gaan per vier.
           meaning: They come in fours.
     sell-rye-bread:
@@ -102,14 +144,6 @@ sections:
           meaning: Yes, in packets.
         - target: Vandaag niet meer.
           meaning: No more today.
-    how-long-bread:
-      target: Hoe lang blijft dit brood goed?
-      english: How long does this bread keep?
-      responses:
-        - target: Een dag of drie.
-          meaning: About three days.
-        - target: Vandaag is het op zijn lekkerst.
-          meaning: Best eaten today.
     slice-thicker:
       target: Kunt u het dikker snijden?
       english: Can you slice it thicker?
@@ -118,6 +152,44 @@ sections:
           meaning: By hand, yes.
         - target: Nee, de machine heeft maar één stand.
           meaning: No, the machine has only one setting.
+    order-loaf:
+      intent: order_loaf
+      target: Een brood, alstublieft.
+      english: A loaf of bread, please.
+      responses:
+        - target: Wit of bruin?
+          meaning: White or brown?
+          answers:
+            - target: Wit, graag.
+              english: White, please.
+            - target: Bruin, graag.
+              english: Brown, please.
+        - target: Het brood is uitverkocht.
+          meaning: The bread has sold out.
+    ask-slice-bread:
+      intent: ask_slice_bread
+      target: Wilt u het snijden?
+      english: Could you slice it?
+      responses:
+        - target: Ja, natuurlijk.
+          meaning: Yes, of course.
+        - target: Het is nog te warm om te snijden.
+          meaning: It’s still too warm to slice.
+    crusty-rolls:
+      countryCodes: [BE]
+      target: '{rolls}, alstublieft.'
+      english: '{rolls}, please.'
+      slots: {rolls: pistolet_count}
+      responses:
+        - target: Wit of bruin?
+          meaning: White or brown?
+          answers:
+            - target: Wit, graag.
+              english: White, please.
+            - target: Bruin, graag.
+              english: Brown, please.
+        - target: Die zijn helaas op.
+          meaning: We’ve run out, I’m afraid.
   Pastries:
     what-pastry-called:
       target: Hoe heet dat gebakje?
@@ -127,7 +199,13 @@ sections:
           meaning: That’s a moorkop, a chocolate cream puff.
         - target: Welke bedoelt u?
           meaning: Which do you mean?
+          answers:
+            - target: Deze hier.
+              english: This one here.
+            - target: Die daar.
+              english: That one there.
     what:
+      intent: ask_filling
       target: Wat zit hierin?
       english: What’s in this?
       responses:
@@ -141,6 +219,11 @@ sections:
       responses:
         - target: Met een vorkje?
           meaning: With a fork?
+          answers:
+            - target: Ja, graag.
+              english: Yes, please.
+            - target: Nee, dank u.
+              english: No, thank you.
         - target: Die zijn al uitverkocht.
           meaning: They’ve already sold out.
     almond-filled-biscuit:
@@ -149,8 +232,18 @@ sections:
       responses:
         - target: Voor nu, uit het vuistje?
           meaning: To eat now, on the go?
+          answers:
+            - target: Ja, graag.
+              english: Yes, please.
+            - target: Nee, voor later.
+              english: No, for later.
         - target: In een zakje?
           meaning: In a bag?
+          answers:
+            - target: Ja, graag.
+              english: Yes, please.
+            - target: Nee, dank u.
+              english: No, thank you.
     syrup-waffles-fresh:
       target: Zijn de stroopwafels vers?
       english: Are the syrup waffles fresh?
@@ -173,14 +266,25 @@ sections:
       responses:
         - target: Ja, met of zonder krenten?
           meaning: Yes, with or without currants?
+          answers:
+            - target: Met, graag.
+              english: With, please.
+            - target: Zonder, graag.
+              english: Without, please.
         - target: Pas in december.
           meaning: Not until December.
     two-hundred-grams:
-      target: Tweehonderd gram koekjes, graag.
-      english: Two hundred grams of biscuits, please.
+      target: '{weight} koekjes, graag.'
+      english: '{weight} of biscuits, please.'
+      slots: {weight: weight=200}
       responses:
         - target: Door elkaar?
           meaning: Mixed?
+          answers:
+            - target: Ja, graag.
+              english: Yes, please.
+            - target: Nee, alleen deze.
+              english: No, just these.
         - target: Ze zijn al verpakt.
           meaning: They’re already packed.
     what-isn-too:
@@ -199,8 +303,32 @@ sections:
           meaning: These two, yes.
         - target: Alleen in zijn geheel.
           meaning: Only whole.
+    order-croissant:
+      intent: order_croissant
+      target: Een croissant, alstublieft.
+      english: A croissant, please.
+      responses:
+        - target: Alstublieft, hij is nog warm.
+          meaning: Here you are, it’s still warm.
+        - target: Die zijn helaas op.
+          meaning: We’ve run out, I’m afraid.
+    order-cake-slice:
+      intent: order_cake_slice
+      target: Een stuk van die taart, graag.
+      english: A slice of that cake, please.
+      responses:
+        - target: Van deze?
+          meaning: This one?
+          answers:
+            - target: Ja, graag.
+              english: Yes, please.
+            - target: Nee, die daar.
+              english: No, that one there.
+        - target: Die verkopen we alleen heel.
+          meaning: We only sell that one whole.
   Lunch:
     filled-rolls:
+      intent: ask_sandwiches
       target: Heeft u belegde broodjes?
       english: Do you have filled rolls?
       responses:
@@ -222,6 +350,11 @@ sections:
       responses:
         - target: Eet u het meteen op?
           meaning: Are you eating it straight away?
+          answers:
+            - target: Ja.
+              english: Yes.
+            - target: Nee, het is voor later.
+              english: No, it’s for later.
         - target: Er komen zo nieuwe.
           meaning: More are on the way.
     warm-up:
@@ -257,23 +390,25 @@ sections:
           meaning: Only to take away.
         - target: Nee, de buren wel.
           meaning: No, but next door does.
-  Orders:
-    order-cake:
-      target: Kan ik een taart bestellen?
-      english: Can I order a cake?
+    ask-heat-up:
+      intent: ask_heat_up
+      target: Kunt u het opwarmen?
+      english: Could you heat it up?
       responses:
-        - target: Voor wanneer?
-          meaning: For when?
-        - target: Twee dagen van tevoren.
-          meaning: Two days in advance.
-    come-collect-order:
-      target: Ik kom een bestelling ophalen.
-      english: I’ve come to collect an order.
+        - target: Ja, dat duurt twee minuten.
+          meaning: Yes, it takes two minutes.
+        - target: Nee, de oven is al uit.
+          meaning: No, the oven’s already off.
+  Keeping and ordering:
+    how-long-bread:
+      answerInput: number
+      target: Hoe lang blijft dit brood goed?
+      english: How long does this bread keep?
       responses:
-        - target: Op welke naam?
-          meaning: Under what name?
-        - target: Heeft u al betaald?
-          meaning: Have you already paid?
+        - target: Een dag of drie.
+          meaning: About three days.
+        - target: Vandaag is het op zijn lekkerst.
+          meaning: Best eaten today.
     need-go-fridge:
       target: Moet dit in de koelkast?
       english: Does this need to go in the fridge?
@@ -282,12 +417,50 @@ sections:
           meaning: Yes, it has cream in it.
         - target: Nee, gewoon droog bewaren.
           meaning: No, just keep it dry.
+    order-cake:
+      target: Kan ik een taart bestellen?
+      english: Can I order a cake?
+      responses:
+        - target: Voor wanneer?
+          meaning: For when?
+          answers:
+            - target: Voor {day}.
+              english: For {day}.
+              slots: {day: day=tomorrow}
+            - target: Zo snel mogelijk.
+              english: As soon as possible.
+        - target: Twee dagen van tevoren.
+          meaning: Two days in advance.
+    come-collect-order:
+      target: Ik kom een bestelling ophalen.
+      english: I’ve come to collect an order.
+      responses:
+        - target: Op welke naam?
+          meaning: Under what name?
+          answers:
+            - target: Op naam van {name}.
+              english: In the name of {name}.
+              slots: {name: surname}
+            - target: Ik laat het u zien.
+              english: I’ll show you.
+        - target: Heeft u al betaald?
+          meaning: Have you already paid?
+          answers:
+            - target: Ja.
+              english: Yes.
+            - target: Nog niet.
+              english: Not yet.
     put-box:
       target: Kan het in een doosje?
       english: Can you put it in a box?
       responses:
         - target: Met een lintje erom?
           meaning: With a ribbon round it?
+          answers:
+            - target: Ja, graag.
+              english: Yes, please.
+            - target: Nee, dank u.
+              english: No, thank you.
         - target: Ja hoor, wel recht houden.
           meaning: Sure, but keep it level.
     open-sunday:
@@ -309,6 +482,7 @@ sections:
         - target: Nog zo eentje, graag.
           meaning: One more of those, please.
     how-much-they:
+      answerInput: price
       target: Wat kosten ze per stuk?
       english: How much are they each?
       responses:
@@ -323,7 +497,7 @@ sections:
       responses:
         - target: Ik kijk even.
           meaning: Let me look.
-        - target: Nee, dan pin ik wel.
+        - target: Nee, dan betaal ik wel met de kaart.
           meaning: No, I’ll pay by card then.
     bag:
       speakerRole: staff
@@ -342,3 +516,12 @@ sections:
           meaning: Sorry, here it is.
         - target: Die zit onderin.
           meaning: It’s at the bottom.
+    finish-order:
+      intent: finish_order
+      target: Dat was het, dank u.
+      english: That’s all, thank you.
+      responses:
+        - target: Dat is dan zes euro.
+          meaning: That’s six euros, then.
+        - target: Fijne dag nog.
+          meaning: Enjoy the rest of your day.

@@ -1,7 +1,6 @@
 note: >-
-  Catch the bartender’s eye and say “Hoi” or “Goedenavond”. Friends buy rounds and toast with “Proost”, or
-  “Santé” in Flanders. Beer comes in small glasses with a deliberate head, and you may be asked for proof of
-  age.
+  Catch the bartender’s eye and say “Hoi” or “Goedenavond”. Friends buy rounds and toast with “Proost”, or “Santé” in Flanders. Beer comes
+  in small glasses with a deliberate head, and you may be asked for proof of age.
 sections:
   Arriving:
     see-id:
@@ -30,8 +29,9 @@ sections:
         - target: Ja, die komt zo terug.
           meaning: Yes, they’ll be right back.
     room-six:
-      target: Is er plek voor zes?
-      english: Is there room for six?
+      target: Is er plek voor {count}?
+      english: Is there room for {count}?
+      slots: {count: number=6}
       responses:
         - target: Probeer het boven.
           meaning: Try upstairs.
@@ -72,14 +72,22 @@ sections:
         - target: Kijk maar op het bord.
           meaning: Have a look at the board.
     two-lagers:
-      target: Twee pils, alstublieft.
-      english: Two lagers, please.
+      intent: order_beers
+      target: '{beers}, alstublieft.'
+      english: '{beers}, please.'
+      slots: {beers: beer_count}
       responses:
         - target: Kleine of grote?
           meaning: Small or large?
+          answers:
+            - target: Klein, graag.
+              english: Small, please.
+            - target: Groot, graag.
+              english: Large, please.
         - target: Even een nieuw vat aansluiten.
           meaning: Just putting on a new keg.
     local-beer:
+      intent: ask_local_beer
       target: Heeft u bier uit de buurt?
       english: Do you have any local beer?
       responses:
@@ -88,6 +96,7 @@ sections:
         - target: Alleen op fles.
           meaning: Only bottled.
     how-strong-beer:
+      answerInput: number
       target: Hoe sterk is dit bier?
       english: How strong is this beer?
       responses:
@@ -111,15 +120,88 @@ sections:
           meaning: Have a wheat beer, then.
         - target: Mag het zoet zijn?
           meaning: Is sweet all right?
+          answers:
+            - target: Ja, dat is goed.
+              english: Yes, that’s fine.
+            - target: Liever niet.
+              english: I’d rather not.
+    glass:
+      speakerRole: staff
+      target: Wilt u er een glas bij?
+      english: Would you like a glass with it?
+      responses:
+        - target: Ja, doe maar.
+          meaning: Yes, go on.
+        - target: Uit de fles is prima.
+          meaning: From the bottle is fine.
+    still-something-eat:
+      intent: ask_bar_snacks
+      target: Kunnen we nog iets eten?
+      english: Can we still get something to eat?
+      responses:
+        - target: Alleen hapjes.
+          meaning: Only snacks.
+        - target: De frituur is al uit.
+          meaning: The fryer’s already off.
+    bowl-olives:
+      target: Een bakje olijven, graag.
+      english: A bowl of olives, please.
+      responses:
+        - target: Groene of zwarte?
+          meaning: Green or black?
+          answers:
+            - target: Groene, graag.
+              english: Green, please.
+            - target: Zwarte, graag.
+              english: Black, please.
+        - target: Ik heb alleen chips.
+          meaning: I only have crisps.
+    lagers-flanders:
+      countryCodes: [BE]
+      target: '{beers}, alstublieft.'
+      english: '{beers}, please.'
+      slots: {beers: pintje_count}
+      responses:
+        - target: Komt eraan.
+          meaning: Coming up.
+        - target: We hebben alleen flesjes.
+          meaning: We only have bottles.
+  Wine and soft drinks:
+    order-red-wine:
+      intent: order_red_wine
+      target: Een glas rode wijn, graag.
+      english: A glass of red wine, please.
+      responses:
+        - target: De huiswijn?
+          meaning: The house wine?
+          answers:
+            - target: Ja, graag.
+              english: Yes, please.
+            - target: Wat raadt u aan?
+              english: What do you recommend?
+        - target: Komt eraan.
+          meaning: Coming up.
     glass-white-wine:
+      intent: order_white_wine
       target: Een glas witte wijn, graag.
       english: A glass of white wine, please.
       responses:
         - target: Droog of zoet?
           meaning: Dry or sweet?
+          answers:
+            - target: Droog, graag.
+              english: Dry, please.
+            - target: Zoet, graag.
+              english: Sweet, please.
         - target: Is de huiswijn goed?
           meaning: Is the house wine all right?
+          answers:
+            - target: Ja, dat is goed.
+              english: Yes, that’s fine.
+            - target: Wat raadt u aan?
+              english: What do you recommend?
     how-much-bottle:
+      answerInput: price
       target: Wat kost een fles rood?
       english: How much is a bottle of red?
       responses:
@@ -133,8 +215,22 @@ sections:
       responses:
         - target: Wat had u in gedachten?
           meaning: What did you have in mind?
+          answers:
+            - target: Wat raadt u aan?
+              english: What do you recommend?
+            - target: Iets zonder alcohol.
+              english: Something without alcohol.
         - target: Alleen mixdrankjes.
           meaning: Only spirits with mixers.
+    ask-alcohol-free:
+      intent: ask_alcohol_free
+      target: Wat heeft u zonder alcohol?
+      english: What do you have without alcohol?
+      responses:
+        - target: Fris, sap en alcoholvrij bier.
+          meaning: Soft drinks, juice and alcohol-free beer.
+        - target: Het staat achter op de kaart.
+          meaning: It’s on the back of the menu.
     alcohol-free-beer:
       target: Heeft u alcoholvrij bier?
       english: Do you have alcohol-free beer?
@@ -149,43 +245,63 @@ sections:
       responses:
         - target: Met citroen?
           meaning: With lemon?
+          answers:
+            - target: Ja, graag.
+              english: Yes, please.
+            - target: Nee, dank u.
+              english: No, thank you.
         - target: Gewoon of zonder suiker?
           meaning: Regular or sugar-free?
+          answers:
+            - target: Gewoon, graag.
+              english: Regular, please.
+            - target: Zonder suiker, graag.
+              english: Sugar-free, please.
     sparkling-water:
+      countryCodes: [NL]
       target: Een spa rood, alstublieft.
       english: A sparkling water, please.
       responses:
         - target: Met ijs?
           meaning: With ice?
+          answers:
+            - target: Ja, graag.
+              english: Yes, please.
+            - target: Nee, dank u.
+              english: No, thank you.
         - target: Is een ander merk ook goed?
           meaning: Is another brand all right?
-    glass:
-      speakerRole: staff
-      target: Wilt u er een glas bij?
-      english: Would you like a glass with it?
+          answers:
+            - target: Ja, dat is goed.
+              english: Yes, that’s fine.
+            - target: Liever niet.
+              english: I’d rather not.
+    sparkling-water-flanders:
+      countryCodes: [BE]
+      target: Een bruiswater, alstublieft.
+      english: A sparkling water, please.
       responses:
-        - target: Ja, doe maar.
-          meaning: Yes, go on.
-        - target: Uit de fles is prima.
-          meaning: From the bottle is fine.
-    still-something-eat:
-      target: Kunnen we nog iets eten?
-      english: Can we still get something to eat?
+        - target: Met een schijfje citroen?
+          meaning: With a slice of lemon?
+          answers:
+            - target: Ja, graag.
+              english: Yes, please.
+            - target: Nee, dank u.
+              english: No, thank you.
+        - target: Komt eraan.
+          meaning: Coming up.
+    order-without-ice:
+      intent: order_without_ice
+      target: Zonder ijs, alstublieft.
+      english: No ice, please.
       responses:
-        - target: Alleen hapjes.
-          meaning: Only snacks.
-        - target: De frituur is al uit.
-          meaning: The fryer’s already off.
-    bowl-olives:
-      target: Een bakje olijven, graag.
-      english: A bowl of olives, please.
-      responses:
-        - target: Groene of zwarte?
-          meaning: Green or black?
-        - target: Ik heb alleen chips.
-          meaning: I only have crisps.
+        - target: Is goed.
+          meaning: All right.
+        - target: Dan is het niet erg koud.
+          meaning: It won’t be very cold, then.
   In company:
     round:
+      intent: offer_round
       target: Dit rondje is van mij.
       english: This round’s on me.
       responses:
@@ -194,6 +310,7 @@ sections:
         - target: Ik sla even over.
           meaning: I’ll sit this one out.
     cheers:
+      intent: make_toast
       target: Proost!
       english: Cheers!
       responses:
@@ -227,6 +344,7 @@ sections:
         - target: We hebben geen televisie.
           meaning: We have no television.
     where-smoke:
+      intent: ask_smoking_area
       target: Waar mag ik roken?
       english: Where may I smoke?
       responses:
@@ -240,8 +358,22 @@ sections:
       responses:
         - target: Iets fris dan?
           meaning: A soft drink, then?
+          answers:
+            - target: Ja, graag.
+              english: Yes, please.
+            - target: Nee, dank u.
+              english: No, thank you.
         - target: Geen probleem.
           meaning: No problem.
+    order-same-again:
+      intent: order_same_again
+      target: Nog een keer hetzelfde, graag.
+      english: The same again, please.
+      responses:
+        - target: Komt eraan.
+          meaning: Coming up.
+        - target: Sorry, de bar is dicht.
+          meaning: Sorry, the bar’s closed.
   Problems:
     beer-tastes-odd:
       target: Dit bier smaakt vreemd.
@@ -259,7 +391,13 @@ sections:
           meaning: Stay here, I’ll get the doorman.
         - target: Wie precies?
           meaning: Who exactly?
+          answers:
+            - target: Die persoon daar.
+              english: That person there.
+            - target: Ik wil liever niet wijzen.
+              english: I’d rather not point.
     think-drink-been:
+      intent: report_spiked_drink
       target: Ik denk dat er iets in mijn drankje zit.
       english: I think my drink has been spiked.
       responses:
@@ -267,12 +405,23 @@ sections:
           meaning: Don’t drink any more of it, I’ll get help.
         - target: Is er iemand bij u?
           meaning: Is anyone with you?
+          answers:
+            - target: Ja, mijn vrienden.
+              english: Yes, my friends.
+            - target: Nee, ik ben alleen.
+              english: No, I’m on my own.
     phone-been-found:
       target: Is er een telefoon gevonden?
       english: Has a phone been found?
       responses:
         - target: Welke kleur?
           meaning: What colour?
+          answers:
+            - target: '{colour}.'
+              english: '{colour}.'
+              slots: {colour: colour}
+            - target: Dat weet ik niet.
+              english: I don’t know.
         - target: Nog niet, bel morgen even.
           meaning: Not yet, ring tomorrow.
     music-bit-quieter:
@@ -283,6 +432,20 @@ sections:
           meaning: I’ll turn it down a bit.
         - target: Achterin is het rustiger.
           meaning: It’s quieter at the back.
+    report-harassment:
+      intent: report_harassment
+      target: Die persoon valt me lastig. Kunt u me helpen?
+      english: That person is bothering me. Can you help?
+      responses:
+        - target: Ja, blijf maar bij mij aan de bar.
+          meaning: Yes, stay with me at the bar.
+        - target: Zal ik de politie bellen?
+          meaning: Shall I call the police?
+          answers:
+            - target: Ja, graag.
+              english: Yes, please.
+            - target: Nee, liever een taxi.
+              english: No, a taxi instead.
   Paying and leaving:
     open-tab:
       target: Kunt u het op een rekening zetten?
@@ -290,6 +453,12 @@ sections:
       responses:
         - target: Ja, wat is uw naam?
           meaning: Yes, what’s your name?
+          answers:
+            - target: Mijn naam is {name}.
+              english: My name is {name}.
+              slots: {name: surname}
+            - target: Ik schrijf het op.
+              english: I’ll write it down.
         - target: Nee, u rekent per rondje af.
           meaning: No, pay by the round.
     last-orders:
@@ -302,6 +471,7 @@ sections:
         - target: Dan willen we graag afrekenen.
           meaning: Then we’d like to pay.
     how-much-owe:
+      answerInput: price
       target: Hoeveel krijgt u van me?
       english: How much do I owe you?
       responses:
@@ -310,6 +480,7 @@ sections:
         - target: Er is al betaald.
           meaning: It’s already been paid.
     deposit-cup:
+      answerInput: price
       target: Zit er statiegeld op de beker?
       english: Is there a deposit on the cup?
       responses:
@@ -318,6 +489,7 @@ sections:
         - target: Nee, zet hem maar op de bar.
           meaning: No, just put it on the bar.
     what-time-close:
+      answerInput: time
       target: Hoe laat gaat u dicht?
       english: What time do you close?
       responses:
@@ -339,5 +511,12 @@ sections:
       responses:
         - target: Waar moet u heen?
           meaning: Where are you going?
+          answers:
+            - target: Naar {place}.
+              english: To {place}.
+              slots: {place: place}
+            - target: Naar {address}.
+              english: To {address}.
+              slots: {address: address}
         - target: Ze staan om de hoek.
           meaning: They wait round the corner.

@@ -1,10 +1,17 @@
 note: >-
-  Use “u” with strangers, even though they may answer with the informal “je”. People often switch to English
-  to be helpful, and will go back to Dutch if you ask. Directness is normal in the Netherlands, while Flemish
-  manners are more reserved. In Flanders, say “met de kaart betalen” rather than “pinnen”.
+  Use “u” with strangers, even though they may answer with the informal “je”. People often switch to English to be helpful, and will go back
+  to Dutch if you ask.
+countryNotes:
+  - countryCodes: [NL]
+    text: >-
+      Directness is normal and not meant rudely. Paying by card is called “pinnen”.
+  - countryCodes: [BE]
+    text: >-
+      Flemish manners are more reserved. Say “met de kaart betalen” for paying by card; the local debit card is Bancontact.
 sections:
   Greetings:
     hello:
+      intent: say_hello
       target: Hallo!
       english: Hello!
       responses:
@@ -12,7 +19,13 @@ sections:
           meaning: Hi!
         - target: Dag, zeg het maar.
           meaning: Hello, what can I do for you?
+          answers:
+            - target: Ik heb een vraag.
+              english: I have a question.
+            - target: Ik kijk alleen even.
+              english: I’m just looking.
     good-morning:
+      intent: say_good_morning
       target: Goedemorgen.
       english: Good morning.
       responses:
@@ -20,6 +33,11 @@ sections:
           meaning: Morning!
         - target: Goedemorgen, kan ik u helpen?
           meaning: Good morning, can I help you?
+          answers:
+            - target: Ja, graag.
+              english: Yes, please.
+            - target: Nee, dank u.
+              english: No, thank you.
     good-afternoon:
       target: Goedemiddag.
       english: Good afternoon.
@@ -29,6 +47,7 @@ sections:
         - target: Dag mevrouw.
           meaning: Hello, madam.
     good-evening:
+      intent: say_good_evening
       target: Goedenavond.
       english: Good evening.
       responses:
@@ -42,18 +61,37 @@ sections:
       responses:
         - target: Goed, en met u?
           meaning: Fine, and you?
+          answers:
+            - target: Goed, dank u.
+              english: Fine, thank you.
+            - target: Een beetje moe.
+              english: A bit tired.
         - target: Het gaat wel.
           meaning: So-so.
     goodbye:
+      intent: say_goodbye
       target: Tot ziens.
       english: Goodbye.
       responses:
-        - target: Doei!
+        - countryCodes: [NL]
+          target: Doei!
           meaning: Bye!
         - target: Fijne dag nog.
           meaning: Enjoy the rest of your day.
+        - target: Dag!
+          meaning: Bye!
+    say-good-night:
+      intent: say_good_night
+      target: Welterusten!
+      english: Good night!
+      responses:
+        - target: Slaap lekker.
+          meaning: Sleep well.
+        - target: Tot morgen.
+          meaning: See you tomorrow.
   Courtesy:
     thank:
+      intent: say_thank_you
       target: Dank u wel.
       english: Thank you.
       responses:
@@ -62,6 +100,7 @@ sections:
         - target: Geen dank.
           meaning: Don’t mention it.
     yes:
+      intent: say_yes
       target: Ja, graag.
       english: Yes, please.
       responses:
@@ -70,14 +109,21 @@ sections:
         - target: Komt in orde.
           meaning: Consider it done.
     no-thank:
+      intent: say_no
       target: Nee, dank u.
       english: No, thank you.
       responses:
         - target: Weet u het zeker?
           meaning: Are you sure?
+          answers:
+            - target: Ja, heel zeker.
+              english: Yes, quite sure.
+            - target: Nou, vooruit dan.
+              english: Oh, go on then.
         - target: Ook goed.
           meaning: That’s fine too.
     excuse-ask-something:
+      intent: say_excuse_me
       target: Pardon, mag ik iets vragen?
       english: Excuse me, may I ask something?
       responses:
@@ -86,6 +132,7 @@ sections:
         - target: Sorry, ik heb haast.
           meaning: Sorry, I’m in a hurry.
     sorry:
+      intent: say_sorry
       target: Het spijt me.
       english: I’m sorry.
       responses:
@@ -94,6 +141,7 @@ sections:
         - target: Kan gebeuren.
           meaning: These things happen.
     past:
+      intent: ask_get_past
       target: Mag ik er even langs?
       english: May I get past?
       responses:
@@ -101,8 +149,45 @@ sections:
           meaning: Go ahead.
         - target: Sorry, ik zag u niet.
           meaning: Sorry, I didn’t see you.
+    say-please:
+      intent: say_please
+      target: Alstublieft.
+      english: Please.
+      responses:
+        - target: Natuurlijk.
+          meaning: Of course.
+        - target: Een ogenblikje.
+          meaning: One moment.
+    say-welcome:
+      intent: say_welcome
+      target: Graag gedaan.
+      english: You’re welcome.
+      responses:
+        - target: Fijne dag nog.
+          meaning: Enjoy the rest of your day.
+        - target: Heel vriendelijk van u.
+          meaning: That’s very kind of you.
+    say-ok:
+      intent: say_ok
+      target: Dat is goed.
+      english: That’s fine.
+      responses:
+        - target: Mooi zo.
+          meaning: Good.
+        - target: Dan doen we het zo.
+          meaning: That’s what we’ll do, then.
+    ask-help:
+      intent: ask_help
+      target: Kunt u me helpen?
+      english: Could you help me?
+      responses:
+        - target: Natuurlijk, zegt u het maar.
+          meaning: Of course, go ahead.
+        - target: Sorry, ik heb geen tijd.
+          meaning: Sorry, I don’t have time.
   Understanding:
     speak-english:
+      intent: ask_speak_english
       target: Spreekt u Engels?
       english: Do you speak English?
       responses:
@@ -111,6 +196,7 @@ sections:
         - target: Nee, mijn collega wel.
           meaning: No, but my colleague does.
     don-understand:
+      intent: say_not_understand
       target: Ik begrijp het niet.
       english: I don’t understand.
       responses:
@@ -118,7 +204,13 @@ sections:
           meaning: I’ll put it differently.
         - target: Liever in het Engels?
           meaning: Would you prefer English?
+          answers:
+            - target: Ja, graag.
+              english: Yes, please.
+            - target: Nee, liever langzaam in het Nederlands.
+              english: No, slowly in Dutch, please.
     slower:
+      intent: ask_speak_slowly
       target: Wat langzamer, alstublieft.
       english: Slower, please.
       responses:
@@ -126,7 +218,13 @@ sections:
           meaning: Sorry, I talk fast.
         - target: Is het zo beter?
           meaning: Is this better?
+          answers:
+            - target: Ja, dank u.
+              english: Yes, thank you.
+            - target: Nog iets langzamer, graag.
+              english: A little slower still, please.
     repeat:
+      intent: ask_repeat
       target: Kunt u dat herhalen?
       english: Could you repeat that?
       responses:
@@ -134,12 +232,23 @@ sections:
           meaning: Of course, I’ll say it again.
         - target: Welk stuk?
           meaning: Which part?
+          answers:
+            - target: Alles, graag.
+              english: All of it, please.
+            - target: Het laatste stuk.
+              english: The last part.
     write-down:
+      intent: ask_write_down
       target: Wilt u het opschrijven?
       english: Would you write it down, please?
       responses:
         - target: Heeft u een pen?
           meaning: Do you have a pen?
+          answers:
+            - target: Ja, alstublieft, hier.
+              english: Yes, here you are.
+            - target: Nee, niet bij me.
+              english: No, not with me.
         - target: Ik typ het wel even.
           meaning: I’ll just type it.
     practise-dutch:
@@ -151,6 +260,7 @@ sections:
         - target: Het gaat al best goed.
           meaning: You’re already doing quite well.
     what-mean:
+      intent: ask_meaning
       target: Wat betekent dit?
       english: What does this mean?
       responses:
@@ -174,8 +284,27 @@ sections:
           meaning: Look, there.
         - target: Vanaf hier kunt u het niet zien.
           meaning: You can’t see it from here.
+    state-limited-language:
+      intent: state_limited_language
+      target: Ik spreek maar een beetje Nederlands.
+      english: I only speak a little Dutch.
+      responses:
+        - target: Geeft niet, ik praat langzaam.
+          meaning: Never mind, I’ll speak slowly.
+        - target: We kunnen ook Engels spreken.
+          meaning: We can speak English too.
+    say-not-know:
+      intent: say_not_know
+      target: Dat weet ik niet.
+      english: I don’t know.
+      responses:
+        - target: Geeft niet.
+          meaning: Never mind.
+        - target: Dan vraag ik het aan iemand anders.
+          meaning: I’ll ask someone else, then.
   Getting by:
     where-toilets:
+      intent: ask_toilet
       target: Waar is het toilet?
       english: Where are the toilets?
       responses:
@@ -183,28 +312,19 @@ sections:
           meaning: At the back, on the left.
         - target: Beneden, het kost vijftig cent.
           meaning: Downstairs, it costs fifty cents.
-    how-much:
-      target: Hoeveel kost dit?
-      english: How much is this?
-      responses:
-        - target: Zeven euro vijftig.
-          meaning: Seven euros fifty.
-        - target: Dat is gratis.
-          meaning: It’s free.
-    pay-card:
-      target: Kan ik pinnen?
-      english: Can I pay by card?
-      responses:
-        - target: Ja, ga uw gang.
-          meaning: Yes, go ahead.
-        - target: Nee, er is een storing.
-          meaning: No, the system’s down.
     lost:
       target: Ik ben de weg kwijt.
       english: I’m lost.
       responses:
         - target: Waar wilt u heen?
           meaning: Where do you want to go?
+          answers:
+            - target: Naar {place}.
+              english: To {place}.
+              slots: {place: place}
+            - target: Naar {address}.
+              english: To {address}.
+              slots: {address: address}
         - target: Ik ben hier ook niet bekend.
           meaning: I don’t know the area either.
     far-walk:
@@ -231,13 +351,19 @@ sections:
           meaning: Sure, smile!
         - target: Staand of liggend?
           meaning: Portrait or landscape?
+          answers:
+            - target: Staand, graag.
+              english: Portrait, please.
+            - target: Liggend, graag.
+              english: Landscape, please.
     where:
       speakerRole: staff
       target: Waar komt u vandaan?
       english: Where are you from?
       responses:
-        - target: Uit Engeland.
-          meaning: From England.
+        - target: Uit {country}.
+          meaning: From {country}.
+          slots: {country: country=england}
         - target: Ik wijs het aan op de kaart.
           meaning: I’ll point to it on the map.
     standing-cycle-lane:
@@ -250,6 +376,7 @@ sections:
         - target: Waar is de stoep?
           meaning: Where’s the pavement?
     moment:
+      intent: ask_moment
       target: Een ogenblikje, alstublieft.
       english: One moment, please.
       responses:
@@ -257,3 +384,148 @@ sections:
           meaning: Take your time.
         - target: Dan help ik eerst de volgende.
           meaning: Then I’ll serve the next person first.
+    ask-water-drinkable:
+      intent: ask_water_drinkable
+      target: Kun je het kraanwater hier drinken?
+      english: Is the tap water here safe to drink?
+      responses:
+        - target: Ja, het is gewoon drinkwater.
+          meaning: Yes, it’s ordinary drinking water.
+        - target: Niet uit deze kraan.
+          meaning: Not from this tap.
+    ask-baby-changing:
+      intent: ask_baby_changing
+      target: Waar kan ik de baby verschonen?
+      english: Where can I change the baby?
+      responses:
+        - target: Bij de toiletten is een verschoontafel.
+          meaning: There’s a changing table by the toilets.
+        - target: Daar hebben we helaas geen plek voor.
+          meaning: We have nowhere for that, I’m afraid.
+    ask-breastfeeding-place:
+      intent: ask_breastfeeding_place
+      target: Kan ik ergens borstvoeding geven?
+      english: Is there somewhere I can breastfeed?
+      responses:
+        - target: Dat mag hier gewoon.
+          meaning: You’re welcome to do that here.
+        - target: Achterin is een rustig hoekje.
+          meaning: There’s a quiet corner at the back.
+  Paying:
+    how-much:
+      intent: ask_price
+      target: Hoeveel kost dit?
+      english: How much is this?
+      responses:
+        - target: Zeven euro vijftig.
+          meaning: Seven euros fifty.
+        - target: Dat is gratis.
+          meaning: It’s free.
+    pay-card:
+      intent: ask_pay_by_card
+      countryCodes: [NL]
+      target: Kan ik pinnen?
+      english: Can I pay by card?
+      responses:
+        - target: Ja, ga uw gang.
+          meaning: Yes, go ahead.
+        - target: Nee, er is een storing.
+          meaning: No, the system’s down.
+    pay-card-flanders:
+      intent: ask_pay_by_card
+      countryCodes: [BE]
+      target: Kan ik met de kaart betalen?
+      english: Can I pay by card?
+      responses:
+        - target: Ja, dat kan.
+          meaning: Yes, you can.
+        - target: Alleen met Bancontact of cash.
+          meaning: Only with a Belgian debit card or cash.
+    ask-pay-cash:
+      intent: ask_pay_cash
+      target: Kan ik contant betalen?
+      english: Can I pay in cash?
+      responses:
+        - target: Ja, liefst gepast.
+          meaning: Yes, ideally the exact amount.
+        - target: Nee, alleen met de kaart.
+          meaning: No, only by card.
+    ask-receipt:
+      intent: ask_receipt
+      target: Mag ik de bon, alstublieft?
+      english: May I have the receipt, please?
+      responses:
+        - target: Alstublieft.
+          meaning: Here you are.
+        - target: Die kan ik alleen mailen.
+          meaning: I can only email it.
+  Access:
+    state-wheelchair-user:
+      intent: state_wheelchair_user
+      target: Ik gebruik een rolstoel.
+      english: I use a wheelchair.
+      responses:
+        - target: Heeft u hulp nodig?
+          meaning: Do you need help?
+          answers:
+            - target: Ja, graag.
+              english: Yes, please.
+            - target: Nee, dank u.
+              english: No, thank you.
+        - target: Ik maak even ruimte.
+          meaning: I’ll make some room.
+    ask-ramp:
+      intent: ask_ramp
+      target: Is er een hellingbaan of een ingang zonder trap?
+      english: Is there a ramp or a step-free entrance?
+      responses:
+        - target: Ja, aan de zijkant.
+          meaning: Yes, at the side.
+        - target: Nee, helaas niet.
+          meaning: No, I’m afraid not.
+    ask-accessible-toilet:
+      intent: ask_accessible_toilet
+      target: Is er een rolstoeltoegankelijk toilet?
+      english: Is there a wheelchair-accessible toilet?
+      responses:
+        - target: Ja, ik haal de sleutel.
+          meaning: Yes, I’ll get the key.
+        - target: Nee, alleen boven aan de trap is een toilet.
+          meaning: No, the only toilet is at the top of the stairs.
+    state-hard-of-hearing:
+      intent: state_hard_of_hearing
+      target: Ik ben doof of slechthorend. Wilt u het opschrijven?
+      english: I’m deaf or hard of hearing. Would you write it down?
+      responses:
+        - target: Natuurlijk, ik pak een pen.
+          meaning: Of course, I’ll get a pen.
+        - target: Ik typ het op mijn telefoon.
+          meaning: I’ll type it on my phone.
+    state-visual-impairment:
+      intent: state_visual_impairment
+      target: Ik zie slecht. Kunt u dit voorlezen?
+      english: I can’t see well. Could you read this out?
+      responses:
+        - target: Ja, natuurlijk.
+          meaning: Yes, of course.
+        - target: Zal ik het in het Engels zeggen?
+          meaning: Shall I say it in English?
+          answers:
+            - target: Ja, graag.
+              english: Yes, please.
+            - target: Nee, dank u.
+              english: No, thank you.
+    state-assistance-dog:
+      intent: state_assistance_dog
+      target: Dit is mijn assistentiehond.
+      english: This is my assistance dog.
+      responses:
+        - target: Die is natuurlijk welkom.
+          meaning: It’s welcome, of course.
+        - target: Heeft u daar een pasje van?
+          meaning: Do you have a card for it?
+          answers:
+            - target: Ja, alstublieft, hier.
+              english: Yes, here you are.
+            - target: Nee, niet bij me.
+              english: No, not with me.

@@ -1,10 +1,15 @@
 note: >-
-  Greet the lifeguards and ask about the flags: red means no swimming. The North Sea has strong rip currents,
-  especially near groynes, and Belgium allows swimming only in supervised zones. Keep to the paths through the
-  dunes.
+  Greet the lifeguards and ask about the flags: red means no swimming. The North Sea has strong rip currents, especially near groynes. Keep
+  to the paths through the dunes.
+countryNotes:
+  - countryCodes: [BE]
+    text: >-
+      Swimming is allowed only in supervised zones, while lifeguards are on duty.
 sections:
   Arriving:
     where-path-beach:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Waar is de strandopgang?
       english: Where’s the path to the beach?
       responses:
@@ -13,11 +18,19 @@ sections:
         - target: Naast de vuurtoren.
           meaning: Next to the lighthouse.
     hire-two-sunloungers:
-      target: Kan ik twee ligbedden huren?
-      english: Can I hire two sunloungers?
+      isKeyPhrase: true
+      answerInput: price
+      target: Kan ik {loungers} huren?
+      english: Can I hire {loungers}?
+      slots: {loungers: lounger_count}
       responses:
         - target: Met een parasol?
           meaning: With a parasol?
+          answers:
+            - target: Ja, graag.
+              english: Yes, please.
+            - target: Nee, dank u.
+              english: No, thank you.
         - target: Ze zijn allemaal bezet.
           meaning: They’re all taken.
     windbreak-too:
@@ -30,6 +43,7 @@ sections:
         - target: Nee, zo is het goed.
           meaning: No, this is fine.
     where-changed:
+      isKeyPhrase: true
       target: Waar kan ik me omkleden?
       english: Where can I get changed?
       responses:
@@ -63,6 +77,7 @@ sections:
           meaning: You have to reserve one.
   Swimming:
     safe-swim:
+      isKeyPhrase: true
       target: Is het veilig om te zwemmen?
       english: Is it safe to swim?
       responses:
@@ -87,6 +102,8 @@ sections:
         - target: Altijd, dus ga niet te diep.
           meaning: Always, so don’t go too deep.
     when-tide-come:
+      isWidgetEligible: true
+      answerInput: time
       target: Wanneer wordt het vloed?
       english: When does the tide come in?
       responses:
@@ -95,6 +112,7 @@ sections:
         - target: Over drie uur.
           meaning: In three hours.
     how-cold-sea:
+      answerInput: number
       target: Hoe koud is de zee?
       english: How cold is the sea?
       responses:
@@ -103,6 +121,8 @@ sections:
         - target: Fris, maar het went.
           meaning: Chilly, but you get used to it.
     how-late-lifeguards:
+      isKeyPhrase: true
+      answerInput: time
       target: Tot hoe laat is er toezicht?
       english: How late are lifeguards on duty?
       responses:
@@ -150,6 +170,11 @@ sections:
       responses:
         - target: Factor dertig of vijftig?
           meaning: Factor thirty or fifty?
+          answers:
+            - target: Factor dertig.
+              english: Factor thirty.
+            - target: Factor vijftig.
+              english: Factor fifty.
         - target: Probeer het op de boulevard.
           meaning: Try the promenade.
     watch-things-moment:
@@ -161,6 +186,7 @@ sections:
         - target: Sorry, we gaan net weg.
           meaning: Sorry, we’re just leaving.
     shower-beach:
+      isWidgetEligible: true
       target: Is er een douche op het strand?
       english: Is there a shower on the beach?
       responses:

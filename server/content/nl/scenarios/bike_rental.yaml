@@ -1,18 +1,29 @@
 note: >-
-  Say hello, bring ID and a card for the deposit, and ride a few metres before you leave. Many bikes brake by
-  pedalling backwards. Keep right, signal with your arm, leave your phone in your pocket and always use both
-  locks.
+  Say hello, bring ID and a card for the deposit, and ride a few metres before you leave. Many bikes brake by pedalling backwards. Keep
+  right, signal with your arm, leave your phone in your pocket and always use both locks.
 sections:
   Hiring:
     hire-bike:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Ik wil graag een fiets huren.
       english: I’d like to hire a bike.
       responses:
         - target: Voor hoe lang?
           meaning: For how long?
+          answers:
+            - target: '{duration}.'
+              english: '{duration}.'
+              slots: {duration: duration=two_days}
+            - target: '{hours}.'
+              english: '{hours}.'
+              slots: {hours: hour_count}
         - target: Alles is verhuurd.
           meaning: They’re all out.
     how-much-whole:
+      isKeyPhrase: true
+      isWidgetEligible: true
+      answerInput: price
       target: Wat kost een hele dag?
       english: How much is a whole day?
       responses:
@@ -20,6 +31,11 @@ sections:
           meaning: Fifteen euros.
         - target: Gewoon of elektrisch?
           meaning: Ordinary or electric?
+          answers:
+            - target: Een gewone fiets.
+              english: An ordinary bike.
+            - target: Een elektrische fiets.
+              english: An electric bike.
     hand-brakes-back:
       speakerRole: staff
       target: Handremmen of een terugtraprem?
@@ -30,6 +46,7 @@ sections:
         - target: Mag ik ze allebei proberen?
           meaning: May I try both?
     how-far-battery:
+      answerInput: number
       target: Hoe ver kom ik met deze accu?
       english: How far will this battery take me?
       responses:
@@ -81,6 +98,8 @@ sections:
         - target: Dan pak ik een kleinere fiets.
           meaning: I’ll get a smaller bike, then.
     how-lock-work:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Hoe werkt het slot?
       english: How does the lock work?
       responses:
@@ -104,6 +123,12 @@ sections:
           meaning: Follow the numbered junctions along the river.
         - target: Hoeveel kilometer wilt u fietsen?
           meaning: How many kilometres do you want to ride?
+          answers:
+            - target: Ongeveer {count}.
+              english: About {count}.
+              slots: {count: number=20}
+            - target: Dat maakt niet uit.
+              english: It doesn’t matter.
     who-right-way:
       target: Wie heeft hier voorrang?
       english: Who has right of way here?
@@ -127,6 +152,11 @@ sections:
       responses:
         - target: Voor of achter?
           meaning: Front or back?
+          answers:
+            - target: Voor.
+              english: Front.
+            - target: Achter.
+              english: Back.
         - target: U krijgt een andere fiets.
           meaning: You’ll get another bike.
     chain-come-off:
@@ -137,6 +167,12 @@ sections:
           meaning: I’ll have it back on in no time.
         - target: Waar staat u nu?
           meaning: Where are you now?
+          answers:
+            - target: Bij {place}.
+              english: Near {place}.
+              slots: {place: place}
+            - target: Dat weet ik niet.
+              english: I don’t know.
     brakes-aren-working:
       target: De remmen doen het slecht.
       english: The brakes aren’t working well.
@@ -151,10 +187,17 @@ sections:
       responses:
         - target: Heeft u de sleutel nog?
           meaning: Do you still have the key?
+          answers:
+            - target: Ja, alstublieft, hier.
+              english: Yes, here you are.
+            - target: Nee.
+              english: No.
         - target: Misschien is hij weggehaald.
           meaning: It may have been impounded.
   Returning:
     when-bike-back:
+      isKeyPhrase: true
+      answerInput: time
       target: Hoe laat moet de fiets terug zijn?
       english: When does the bike have to be back?
       responses:
@@ -171,10 +214,16 @@ sections:
         - target: Nee, alleen hier.
           meaning: No, only here.
     come-return-bike:
+      isKeyPhrase: true
       target: Ik kom de fiets terugbrengen.
       english: I’ve come to return the bike.
       responses:
         - target: Ging alles goed?
           meaning: Did everything go well?
+          answers:
+            - target: Ja, prima.
+              english: Yes, fine.
+            - target: Nee, er is iets kapot.
+              english: No, something’s broken.
         - target: De borg komt terug op uw kaart.
           meaning: The deposit will go back on your card.

@@ -1,6 +1,6 @@
 note: >-
-  A brown café is an old, dark-panelled neighbourhood pub, and you greet the bartender as you enter. Drinks
-  usually go on a tab until you leave. Jenever is poured to the brim, so bend to the glass for the first sip.
+  A brown café is an old, dark-panelled neighbourhood pub, and you greet the bartender as you enter. Drinks usually go on a tab until you
+  leave. Jenever is poured to the brim, so bend to the glass for the first sip.
 sections:
   Arriving:
     sit-regulars-table:
@@ -21,6 +21,7 @@ sections:
         - target: Wat wordt hier veel gedronken?
           meaning: What do people drink here?
     how-old-pub:
+      answerInput: number
       target: Hoe oud is dit café?
       english: How old is this pub?
       responses:
@@ -29,6 +30,8 @@ sections:
         - target: Dat weet niemand precies.
           meaning: Nobody knows exactly.
     how-cosy:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Wat is het hier gezellig!
       english: How cosy it is here!
       responses:
@@ -38,6 +41,9 @@ sections:
           meaning: Just wait until tonight.
   Drinks:
     small-slim-glass:
+      isKeyPhrase: true
+      isWidgetEligible: true
+      countryCodes: [NL]
       target: Een fluitje, alstublieft.
       english: A small, slim glass of lager, please.
       responses:
@@ -46,13 +52,26 @@ sections:
         - target: We hebben alleen vaasjes.
           meaning: We only have the slightly bigger vaasje.
     lager-flanders:
+      isKeyPhrase: true
+      isWidgetEligible: true
+      countryCodes: [BE]
       target: Een pintje, alstublieft.
       english: A lager, please (in Flanders).
       responses:
         - target: Van het vat?
           meaning: On draught?
+          answers:
+            - target: Ja, graag.
+              english: Yes, please.
+            - target: Liever een flesje.
+              english: A bottle, please.
         - target: Een gewone of een grote?
           meaning: Regular or large?
+          answers:
+            - target: Een gewone.
+              english: Regular.
+            - target: Een grote.
+              english: Large.
     young-old-style:
       speakerRole: staff
       target: Jonge of oude jenever?
@@ -63,6 +82,7 @@ sections:
         - target: Welke is zachter?
           meaning: Which is smoother?
     beer-jenever-chaser:
+      countryCodes: [NL]
       target: Doe mij maar een kopstoot.
       english: I’ll have a beer with a jenever chaser.
       responses:
@@ -70,6 +90,11 @@ sections:
           meaning: Jenever first, then the beer.
         - target: Met jonge?
           meaning: With young jenever?
+          answers:
+            - target: Ja, graag.
+              english: Yes, please.
+            - target: Nee, met oude.
+              english: No, with old-style.
     how-drink-without:
       target: Hoe drink ik dit zonder te morsen?
       english: How do I drink this without spilling?
@@ -79,6 +104,7 @@ sections:
         - target: Handen op de rug!
           meaning: Hands behind your back!
     bock-beer-yet:
+      countryCodes: [NL]
       target: Is het bokbier er al?
       english: Is the bock beer in yet?
       responses:
@@ -94,6 +120,11 @@ sections:
           meaning: Two fingers, as it should be.
         - target: Zal ik hem bijvullen?
           meaning: Shall I top it up?
+          answers:
+            - target: Ja, graag.
+              english: Yes, please.
+            - target: Nee, dank u.
+              english: No, thank you.
     advocaat-cream:
       target: Heeft u advocaat met slagroom?
       english: Do you have advocaat with cream?
@@ -112,11 +143,18 @@ sections:
           meaning: Later, after work.
   Snacks:
     portion-bitterballen:
+      isKeyPhrase: true
+      isWidgetEligible: true
       target: Een portie bitterballen, graag.
       english: A portion of bitterballen, please.
       responses:
         - target: Zes of twaalf?
           meaning: Six or twelve?
+          answers:
+            - target: Zes, graag.
+              english: Six, please.
+            - target: Twaalf, graag.
+              english: Twelve, please.
         - target: Pas op, ze zijn heet van binnen.
           meaning: Careful, they’re hot inside.
     what-mixed-snack:
@@ -128,14 +166,21 @@ sections:
         - target: Bitterballen, kaas en worst.
           meaning: Bitterballen, cheese and sausage.
     cubes-aged-cheese:
+      isKeyPhrase: true
       target: Wat blokjes oude kaas, alstublieft.
       english: Some cubes of aged cheese, please.
       responses:
         - target: Met mosterd erbij?
           meaning: With mustard?
+          answers:
+            - target: Ja, graag.
+              english: Yes, please.
+            - target: Nee, dank u.
+              english: No, thank you.
         - target: Ik heb alleen belegen.
           meaning: I only have medium-aged.
     ossenworst-raw:
+      countryCodes: [NL]
       target: Is ossenworst rauw?
       english: Is ossenworst raw?
       responses:
@@ -170,6 +215,7 @@ sections:
         - target: Nee, ik betaal meteen.
           meaning: No, I’ll pay now.
     road-then-pay:
+      isKeyPhrase: true
       target: Nog een afzakkertje, en dan rekenen we af.
       english: One for the road, then we’ll pay.
       responses:

@@ -1,7 +1,12 @@
 note: >-
-  Say “Goedemorgen” or “Hallo” and choose a table unless a sign asks you to wait. A “café” is often a pub, so
-  look for “koffie” or “lunchroom”, or “tearoom” in Flanders; a “coffeeshop” sells cannabis. Many places take
-  only cards, and rounding up is enough of a tip.
+  Say “Goedemorgen” or “Hallo” and choose a table unless a sign asks you to wait. A “café” is often a pub. Rounding up is enough of a tip.
+countryNotes:
+  - countryCodes: [NL]
+    text: >-
+      Look for “koffie” or “lunchroom”; a “coffeeshop” sells cannabis. Many places take only cards.
+  - countryCodes: [BE]
+    text: >-
+      Look for “koffiehuis” or “tearoom”. A toastie is a “croque”.
 sections:
   Arriving:
     take-away:
@@ -14,6 +19,7 @@ sections:
         - target: Om mee te nemen.
           meaning: To take away.
     table-free:
+      intent: ask_seat_free
       target: Is dit tafeltje vrij?
       english: Is this table free?
       responses:
@@ -30,6 +36,7 @@ sections:
         - target: Niet met dit weer.
           meaning: Not in this weather.
     order-counter:
+      intent: ask_order_at_counter
       target: Moet ik aan de bar bestellen?
       english: Do I order at the counter?
       responses:
@@ -61,7 +68,35 @@ sections:
           meaning: There in the corner.
         - target: Kunt u hem inklappen?
           meaning: Can you fold it?
-  Drinks:
+          answers:
+            - target: Ja.
+              english: Yes.
+            - target: Nee, de baby slaapt.
+              english: No, the baby’s asleep.
+    order-takeaway:
+      intent: order_takeaway
+      target: Om mee te nemen, graag.
+      english: To take away, please.
+      responses:
+        - target: Wilt u er een deksel op?
+          meaning: Would you like a lid on it?
+          answers:
+            - target: Ja, graag.
+              english: Yes, please.
+            - target: Nee, dank u.
+              english: No, thank you.
+        - target: De beker kost iets extra.
+          meaning: The cup costs a little extra.
+    order-for-here:
+      intent: order_for_here
+      target: Voor hier, graag.
+      english: To have here, please.
+      responses:
+        - target: Ik kom het zo brengen.
+          meaning: I’ll bring it over shortly.
+        - target: Er is alleen buiten nog plek.
+          meaning: There’s only room outside now.
+  Coffee:
     what:
       speakerRole: staff
       target: Zegt u het maar.
@@ -71,12 +106,32 @@ sections:
           meaning: Two coffees, please.
         - target: Ik kijk nog even.
           meaning: I’m still looking.
+    order-espresso:
+      intent: order_espresso
+      target: Een espresso, alstublieft.
+      english: An espresso, please.
+      responses:
+        - target: Enkel of dubbel?
+          meaning: Single or double?
+          answers:
+            - target: Enkel, graag.
+              english: Single, please.
+            - target: Dubbel, graag.
+              english: Double, please.
+        - target: Komt eraan.
+          meaning: Coming up.
     milky-coffee:
+      intent: order_milky_coffee
       target: Een koffie verkeerd, alstublieft.
       english: A milky coffee, please.
       responses:
         - target: Groot of klein?
           meaning: Large or small?
+          answers:
+            - target: Groot, graag.
+              english: Large, please.
+            - target: Klein, graag.
+              english: Small, please.
         - target: Komt eraan.
           meaning: Coming up.
     black-coffee:
@@ -85,8 +140,27 @@ sections:
       responses:
         - target: Suiker erbij?
           meaning: Sugar with it?
+          answers:
+            - target: Ja, graag.
+              english: Yes, please.
+            - target: Nee, dank u.
+              english: No, thank you.
         - target: Gewoon of een espresso?
           meaning: Regular or an espresso?
+          answers:
+            - target: Gewoon, graag.
+              english: Regular, please.
+            - target: Een espresso, graag.
+              english: An espresso, please.
+    order-black-coffee:
+      intent: order_black_coffee
+      target: Een grote zwarte koffie, graag.
+      english: A large black coffee, please.
+      responses:
+        - target: Komt eraan.
+          meaning: Coming up.
+        - target: We hebben maar één maat.
+          meaning: We only have one size.
     cappuccino-oat-milk:
       target: Mag ik een cappuccino met havermelk?
       english: May I have a cappuccino with oat milk?
@@ -96,6 +170,7 @@ sections:
         - target: De havermelk is op.
           meaning: We’re out of oat milk.
     decaf:
+      intent: ask_decaf
       target: Heeft u koffie zonder cafeïne?
       english: Do you have decaf?
       responses:
@@ -103,12 +178,41 @@ sections:
           meaning: Yes, as a cappuccino too.
         - target: Nee, wel rooibos.
           meaning: No, but we have rooibos.
+    make-iced-coffee:
+      intent: ask_iced_coffee
+      target: Maakt u ook ijskoffie?
+      english: Do you make iced coffee?
+      responses:
+        - target: Ja, met of zonder siroop?
+          meaning: Yes, with or without syrup?
+          answers:
+            - target: Met, graag.
+              english: With, please.
+            - target: Zonder, graag.
+              english: Without, please.
+        - target: Alleen in de zomer.
+          meaning: Only in summer.
+    ask-oat-milk:
+      intent: ask_oat_milk
+      target: Heeft u havermelk?
+      english: Do you have oat milk?
+      responses:
+        - target: Ja, tegen een kleine toeslag.
+          meaning: Yes, for a small extra charge.
+        - target: Nee, alleen sojamelk.
+          meaning: No, only soya milk.
+  Drinks:
     fresh-mint-tea:
       target: Een verse muntthee, graag.
       english: A fresh mint tea, please.
       responses:
         - target: Met honing?
           meaning: With honey?
+          answers:
+            - target: Ja, graag.
+              english: Yes, please.
+            - target: Nee, dank u.
+              english: No, thank you.
         - target: We hebben alleen zakjes.
           meaning: We only have tea bags.
     cold-milk-tea:
@@ -119,14 +223,29 @@ sections:
           meaning: I’ll bring a little jug.
         - target: Is koffiemelk ook goed?
           meaning: Is evaporated milk all right?
+          answers:
+            - target: Ja, dat is goed.
+              english: Yes, that’s fine.
+            - target: Liever niet.
+              english: I’d rather not.
     hot-chocolate:
       target: Een warme chocolademelk, alstublieft.
       english: A hot chocolate, please.
       responses:
         - target: Wilt u er slagroom op?
           meaning: Would you like whipped cream on it?
+          answers:
+            - target: Ja, graag.
+              english: Yes, please.
+            - target: Nee, dank u.
+              english: No, thank you.
         - target: Melk of puur?
           meaning: Milk or dark?
+          answers:
+            - target: Melk, graag.
+              english: Milk, please.
+            - target: Puur, graag.
+              english: Dark, please.
     orange-juice-fresh:
       target: Is het sinaasappelsap vers?
       english: Is the orange juice fresh?
@@ -143,14 +262,6 @@ sections:
           meaning: Help yourself, there’s a jug there.
         - target: We hebben alleen water uit de fles.
           meaning: We only have bottled water.
-    make-iced-coffee:
-      target: Maakt u ook ijskoffie?
-      english: Do you make iced coffee?
-      responses:
-        - target: Ja, met of zonder siroop?
-          meaning: Yes, with or without syrup?
-        - target: Alleen in de zomer.
-          meaning: Only in summer.
     put-own-cup:
       target: Kan het in mijn eigen beker?
       english: Can you put it in my own cup?
@@ -159,6 +270,34 @@ sections:
           meaning: Hand it over, it’s cheaper too.
         - target: Die past niet onder de machine.
           meaning: That won’t fit under the machine.
+    order-tea:
+      intent: order_tea
+      target: Een thee, alstublieft.
+      english: A tea, please.
+      responses:
+        - target: U mag zelf een smaak uitkiezen.
+          meaning: You can pick a flavour yourself.
+        - target: Zwarte of groene?
+          meaning: Black or green?
+          answers:
+            - target: Zwarte, graag.
+              english: Black, please.
+            - target: Groene, graag.
+              english: Green, please.
+    order-orange-juice:
+      intent: order_orange_juice
+      target: Een sinaasappelsap, graag.
+      english: An orange juice, please.
+      responses:
+        - target: Groot of klein?
+          meaning: Large or small?
+          answers:
+            - target: Groot, graag.
+              english: Large, please.
+            - target: Klein, graag.
+              english: Small, please.
+        - target: Dat is helaas op.
+          meaning: We’ve run out, I’m afraid.
   Food:
     something-sweet:
       speakerRole: staff
@@ -175,6 +314,11 @@ sections:
       responses:
         - target: Warm of koud?
           meaning: Warm or cold?
+          answers:
+            - target: Warm, graag.
+              english: Warm, please.
+            - target: Koud, graag.
+              english: Cold, please.
         - target: Die zit nog in de oven.
           meaning: It’s still in the oven.
     whipped-cream:
@@ -195,13 +339,24 @@ sections:
         - target: We zijn al met de lunch begonnen.
           meaning: We’ve already started lunch.
     cheese-toastie:
+      countryCodes: [NL]
       target: Een tosti met kaas, alstublieft.
       english: A cheese toastie, please.
       responses:
         - target: Ketchup erbij?
           meaning: Ketchup with it?
+          answers:
+            - target: Ja, graag.
+              english: Yes, please.
+            - target: Nee, dank u.
+              english: No, thank you.
         - target: Wit of bruin brood?
           meaning: White or brown bread?
+          answers:
+            - target: Wit, graag.
+              english: White, please.
+            - target: Bruin, graag.
+              english: Brown, please.
     what-uitsmijter:
       target: Wat is een uitsmijter?
       english: What is an uitsmijter?
@@ -219,11 +374,17 @@ sections:
         - target: Erwtensoep met worst.
           meaning: Pea soup with sausage.
     two-croquettes-bread:
+      countryCodes: [NL]
       target: Twee kroketten met brood, graag.
       english: Two croquettes with bread, please.
       responses:
         - target: Met mosterd?
           meaning: With mustard?
+          answers:
+            - target: Ja, graag.
+              english: Yes, please.
+            - target: Nee, dank u.
+              english: No, thank you.
         - target: Dat duurt tien minuten.
           meaning: That takes ten minutes.
     two-forks:
@@ -234,8 +395,23 @@ sections:
           meaning: I’ll add them.
         - target: Het bestek staat achter u.
           meaning: The cutlery’s behind you.
+    cheese-toastie-flanders:
+      countryCodes: [BE]
+      target: Een croque met kaas, alstublieft.
+      english: A cheese toastie, please.
+      responses:
+        - target: Zonder hesp dus?
+          meaning: So without ham?
+          answers:
+            - target: Ja, dat klopt.
+              english: Yes, that’s right.
+            - target: Doe er toch maar hesp bij.
+              english: Add ham after all.
+        - target: De keuken is al dicht.
+          meaning: The kitchen’s already closed.
   At the table:
     what-wifi-password:
+      intent: ask_wifi_password
       target: Wat is het wachtwoord van de wifi?
       english: What’s the wifi password?
       responses:
@@ -276,6 +452,24 @@ sections:
           meaning: Yes, take your cup with you.
         - target: Binnen zit het vol.
           meaning: It’s full inside.
+    ask-charge-phone:
+      intent: ask_charge_phone
+      target: Mag ik hier mijn telefoon opladen?
+      english: May I charge my phone here?
+      responses:
+        - target: Ja, naast u zit een stopcontact.
+          meaning: Yes, there’s a socket next to you.
+        - target: Geef maar, ik leg hem achter de bar.
+          meaning: Hand it over, I’ll put it behind the counter.
+    ask-warm-baby-bottle:
+      intent: ask_warm_baby_bottle
+      target: Kunt u het flesje van mijn baby opwarmen?
+      english: Could you warm up my baby’s bottle?
+      responses:
+        - target: Ja, natuurlijk.
+          meaning: Yes, of course.
+        - target: Ik breng een kan heet water.
+          meaning: I’ll bring a jug of hot water.
   Problems:
     coffee-cold:
       target: Mijn koffie is koud.
@@ -285,6 +479,11 @@ sections:
           meaning: Sorry, I’ll make a fresh one.
         - target: Wilt u hem extra heet?
           meaning: Do you want it extra hot?
+          answers:
+            - target: Ja, graag.
+              english: Yes, please.
+            - target: Nee, dank u.
+              english: No, thank you.
     ordered-tea:
       target: Ik had thee besteld.
       english: I ordered tea.
@@ -293,6 +492,11 @@ sections:
           meaning: Sorry, my mistake.
         - target: Welke smaak was het?
           meaning: Which flavour was it?
+          answers:
+            - target: Zwarte thee.
+              english: Black tea.
+            - target: Groene thee.
+              english: Green tea.
     spilt-something-cloth:
       target: Ik heb gemorst, heeft u een doekje?
       english: I’ve spilt something. Do you have a cloth?
@@ -310,8 +514,14 @@ sections:
           meaning: You can do that at the till.
         - target: Waar zat u?
           meaning: Where were you sitting?
+          answers:
+            - target: Aan die tafel daar.
+              english: At that table there.
+            - target: Op het terras.
+              english: On the terrace.
     card-cash:
       speakerRole: staff
+      countryCodes: [NL]
       target: Pinnen of contant?
       english: Card or cash?
       responses:
@@ -323,7 +533,7 @@ sections:
       target: Neemt u contant geld aan?
       english: Do you take cash?
       responses:
-        - target: Nee, alleen pin.
+        - target: Nee, alleen met de kaart.
           meaning: No, cards only.
         - target: Ja, liefst gepast.
           meaning: Yes, ideally the exact amount.
@@ -343,3 +553,22 @@ sections:
           meaning: Just leave them.
         - target: Op de kar bij de deur.
           meaning: On the trolley by the door.
+    ask-amount-owed:
+      intent: ask_amount_owed
+      target: Hoeveel moet ik u betalen?
+      english: How much do I owe you?
+      responses:
+        - target: Zeven euro tachtig.
+          meaning: Seven euros eighty.
+        - target: Ik haal even de bon.
+          meaning: I’ll just get the bill.
+    card-cash-flanders:
+      speakerRole: staff
+      countryCodes: [BE]
+      target: Met de kaart of cash?
+      english: Card or cash?
+      responses:
+        - target: Met de kaart.
+          meaning: By card.
+        - target: Contant.
+          meaning: In cash.

@@ -1,7 +1,92 @@
 note: >-
-  Greet reception and have your passport ready. City tax is often charged separately. Old canal houses have
-  very steep stairs and may have no lift, so ask before you accept a room.
+  Greet reception and have your passport ready. City tax is often charged separately. Old canal houses have very steep stairs and may have
+  no lift, so ask before you accept a room.
 sections:
+  Choosing a room:
+    room-tonight:
+      target: Heeft u nog een kamer voor vannacht?
+      english: Do you have a room for tonight?
+      responses:
+        - target: Voor één of twee personen?
+          meaning: For one or two people?
+          answers:
+            - target: Voor één persoon.
+              english: For one person.
+            - target: Voor twee personen.
+              english: For two people.
+        - target: We zitten helemaal vol.
+          meaning: We’re completely full.
+    ask-room-for-nights:
+      intent: ask_room_for_nights
+      target: Heeft u een kamer voor {people} voor {nights}?
+      english: Do you have a room for {people} for {nights}?
+      slots: {people: person_count, nights: night_count=3}
+      responses:
+        - target: Ja, dat kan.
+          meaning: Yes, that’s possible.
+        - target: Nee, we zitten vol.
+          meaning: No, we’re full.
+    ask-room-price:
+      intent: ask_room_price
+      target: Wat kost het per nacht?
+      english: How much is it per night?
+      responses:
+        - target: Honderd euro, zonder ontbijt.
+          meaning: A hundred euros, without breakfast.
+        - target: Dat hangt van de datum af.
+          meaning: That depends on the date.
+    ask-double-bed:
+      intent: ask_double_bed
+      target: We willen graag een tweepersoonsbed.
+      english: We’d like a double bed.
+      responses:
+        - target: Dat is geregeld.
+          meaning: That’s sorted.
+        - target: We hebben alleen nog losse bedden.
+          meaning: We only have twin beds left.
+    ask-accessible-room:
+      intent: ask_accessible_room
+      target: Ik heb een rolstoeltoegankelijke kamer met een drempelloze douche nodig.
+      english: I need a wheelchair-accessible room with a roll-in shower.
+      responses:
+        - target: Die hebben we op de begane grond.
+          meaning: We have one on the ground floor.
+        - target: Die hebben we helaas niet.
+          meaning: We don’t have one, I’m afraid.
+    twin-beds:
+      intent: ask_twin_beds
+      target: Kunnen we twee losse bedden krijgen?
+      english: Can we have twin beds?
+      responses:
+        - target: We schuiven ze uit elkaar.
+          meaning: We’ll move them apart.
+        - target: Niet in deze kamer.
+          meaning: Not in this room.
+    ground-floor-room:
+      target: Heeft u een kamer op de begane grond?
+      english: Do you have a ground-floor room?
+      responses:
+        - target: Eentje, aan de tuin.
+          meaning: Just one, on the garden side.
+        - target: Alleen op de eerste verdieping.
+          meaning: Only on the first floor.
+    quiet-room:
+      target: Ik wil graag een rustige kamer.
+      english: I’d like a quiet room.
+      responses:
+        - target: Dan geef ik u een kamer aan de achterkant.
+          meaning: Then I’ll put you at the back.
+        - target: Alle kamers liggen aan de straatkant.
+          meaning: They all face the street.
+    add-cot:
+      intent: ask_cot
+      target: Kan er een babybedje bij?
+      english: Can you add a cot?
+      responses:
+        - target: We zetten het klaar.
+          meaning: We’ll set it up.
+        - target: Daar is de kamer te klein voor.
+          meaning: The room’s too small for that.
   Checking in:
     check:
       target: Ik wil graag inchecken.
@@ -9,6 +94,12 @@ sections:
       responses:
         - target: Wat is uw achternaam?
           meaning: What’s your surname?
+          answers:
+            - target: Mijn naam is {name}.
+              english: My name is {name}.
+              slots: {name: surname}
+            - target: Ik schrijf het op.
+              english: I’ll write it down.
         - target: Dat kan vanaf drie uur.
           meaning: You can from three.
     passport-moment:
@@ -20,24 +111,19 @@ sections:
           meaning: Here you are.
         - target: Is een identiteitskaart ook goed?
           meaning: Is an identity card all right?
-    room-tonight:
-      target: Heeft u nog een kamer voor vannacht?
-      english: Do you have a room for tonight?
-      responses:
-        - target: Voor één of twee personen?
-          meaning: For one or two people?
-        - target: We zitten helemaal vol.
-          meaning: We’re completely full.
     how-many-nights:
       speakerRole: staff
       target: Hoeveel nachten blijft u?
       english: How many nights are you staying?
       responses:
-        - target: Twee nachten.
-          meaning: Two nights.
-        - target: Tot zondag.
-          meaning: Until Sunday.
+        - target: '{nights}.'
+          meaning: '{nights}.'
+          slots: {nights: night_count}
+        - target: Tot {day}.
+          meaning: Until {day}.
+          slots: {day: day=sunday}
     room-ready-yet:
+      intent: ask_room_ready
       target: Is de kamer al klaar?
       english: Is the room ready yet?
       responses:
@@ -46,6 +132,7 @@ sections:
         - target: Over een uurtje.
           meaning: In about an hour.
     breakfast-included:
+      intent: ask_breakfast_included
       target: Is het ontbijt inbegrepen?
       english: Is breakfast included?
       responses:
@@ -63,6 +150,7 @@ sections:
         - target: Die heb ik al betaald.
           meaning: I’ve already paid it.
     lift:
+      intent: ask_hotel_lift
       target: Is er een lift?
       english: Is there a lift?
       responses:
@@ -70,30 +158,6 @@ sections:
           meaning: Round the corner on the left.
         - target: Nee, alleen een steile trap.
           meaning: No, only steep stairs.
-    ground-floor-room:
-      target: Heeft u een kamer op de begane grond?
-      english: Do you have a ground-floor room?
-      responses:
-        - target: Eentje, aan de tuin.
-          meaning: Just one, on the garden side.
-        - target: Alleen op de eerste verdieping.
-          meaning: Only on the first floor.
-    quiet-room:
-      target: Ik wil graag een rustige kamer.
-      english: I’d like a quiet room.
-      responses:
-        - target: Dan geef ik u een kamer aan de achterkant.
-          meaning: Then I’ll put you at the back.
-        - target: Alle kamers liggen aan de straatkant.
-          meaning: They all face the street.
-    twin-beds:
-      target: Kunnen we twee losse bedden krijgen?
-      english: Can we have twin beds?
-      responses:
-        - target: We schuiven ze uit elkaar.
-          meaning: We’ll move them apart.
-        - target: Niet in deze kamer.
-          meaning: Not in this room.
     sign:
       speakerRole: staff
       target: Wilt u hier even tekenen?
@@ -104,6 +168,7 @@ sections:
         - target: Waar is dit voor?
           meaning: What’s this for?
     where-park:
+      intent: ask_hotel_parking
       target: Waar kan ik parkeren?
       english: Where can I park?
       responses:
@@ -111,8 +176,24 @@ sections:
           meaning: In the car park next door.
         - target: Buiten het centrum is het goedkoper.
           meaning: Outside the centre is cheaper.
+    check-in-hotel:
+      intent: check_in_hotel
+      target: Ik heb gereserveerd op naam van {name}.
+      english: I have a booking in the name of {name}.
+      slots: {name: surname}
+      responses:
+        - target: Welkom, ik heb uw reservering gevonden.
+          meaning: Welcome, I’ve found your booking.
+        - target: Ik zie niets staan. Heeft u de bevestiging?
+          meaning: I can’t see anything. Do you have the confirmation?
+          answers:
+            - target: Ja, op mijn telefoon.
+              english: Yes, on my phone.
+            - target: Nee, niet bij me.
+              english: No, not with me.
   Your stay:
     what-time-breakfast:
+      intent: ask_breakfast_time
       target: Hoe laat is het ontbijt?
       english: What time is breakfast?
       responses:
@@ -136,38 +217,6 @@ sections:
           meaning: With your key card.
         - target: Gewoon aanbellen.
           meaning: Just ring the bell.
-    extra-towels:
-      target: Mag ik extra handdoeken?
-      english: May I have extra towels?
-      responses:
-        - target: Hoeveel wilt u er?
-          meaning: How many would you like?
-        - target: Ik laat ze brengen.
-          meaning: I’ll have them brought up.
-    another-pillow:
-      target: Heeft u nog een kussen?
-      english: Do you have another pillow?
-      responses:
-        - target: Er ligt er één in de kast.
-          meaning: There’s one in the wardrobe.
-        - target: Wilt u er ook een deken bij?
-          meaning: Would you like a blanket too?
-    add-cot:
-      target: Kan er een babybedje bij?
-      english: Can you add a cot?
-      responses:
-        - target: We zetten het klaar.
-          meaning: We’ll set it up.
-        - target: Daar is de kamer te klein voor.
-          meaning: The room’s too small for that.
-    borrow-adapter:
-      target: Kan ik een adapter lenen?
-      english: Can I borrow an adapter?
-      responses:
-        - target: Voor welk land?
-          meaning: For which country?
-        - target: Nee, maar we verkopen ze wel.
-          meaning: No, but we do sell them.
     wash-clothes-anywhere:
       target: Kan ik ergens kleren wassen?
       english: Can I wash clothes anywhere?
@@ -184,14 +233,6 @@ sections:
           meaning: In the courtyard.
         - target: Buiten, goed op slot.
           meaning: Outside, well locked.
-    wake-six:
-      target: Kunt u me om zes uur wekken?
-      english: Can you wake me at six?
-      responses:
-        - target: Staat genoteerd.
-          meaning: That’s noted.
-        - target: Welke kamer heeft u?
-          meaning: Which room are you in?
     where-eat-nearby:
       target: Waar eet u zelf graag in de buurt?
       english: Where do you like to eat nearby?
@@ -200,6 +241,11 @@ sections:
           meaning: At the pub on the corner.
         - target: Waar heeft u zin in?
           meaning: What do you fancy?
+          answers:
+            - target: Iets uit de streek.
+              english: Something local.
+            - target: Iets eenvoudigs.
+              english: Something simple.
     room-doesn-need:
       target: De kamer hoeft vandaag niet schoongemaakt te worden.
       english: The room doesn’t need cleaning today.
@@ -208,8 +254,109 @@ sections:
           meaning: Fine, I’ll let them know.
         - target: Wel nieuwe handdoeken?
           meaning: Fresh towels, though?
+          answers:
+            - target: Ja, graag.
+              english: Yes, please.
+            - target: Nee, dank u.
+              english: No, thank you.
+  Requests:
+    extra-towels:
+      intent: ask_more_towels
+      target: Mag ik extra handdoeken?
+      english: May I have extra towels?
+      responses:
+        - target: Hoeveel wilt u er?
+          meaning: How many would you like?
+          answers:
+            - target: '{count}, graag.'
+              english: '{count}, please.'
+              slots: {count: number}
+            - target: Dat maakt niet uit.
+              english: It doesn’t matter.
+        - target: Ik laat ze brengen.
+          meaning: I’ll have them brought up.
+    another-pillow:
+      target: Heeft u nog een kussen?
+      english: Do you have another pillow?
+      responses:
+        - target: Er ligt er één in de kast.
+          meaning: There’s one in the wardrobe.
+        - target: Wilt u er ook een deken bij?
+          meaning: Would you like a blanket too?
+          answers:
+            - target: Ja, graag.
+              english: Yes, please.
+            - target: Nee, dank u.
+              english: No, thank you.
+    borrow-adapter:
+      target: Kan ik een adapter lenen?
+      english: Can I borrow an adapter?
+      responses:
+        - target: Voor welk land?
+          meaning: For which country?
+          answers:
+            - target: Voor {country}.
+              english: For {country}.
+              slots: {country: country}
+            - target: Ik laat het u zien.
+              english: I’ll show you.
+        - target: Nee, maar we verkopen ze wel.
+          meaning: No, but we do sell them.
+    wake-six:
+      target: Kunt u me om zes uur wekken?
+      english: Can you wake me at six?
+      responses:
+        - target: Staat genoteerd.
+          meaning: That’s noted.
+        - target: Welke kamer heeft u?
+          meaning: Which room are you in?
+          answers:
+            - target: Kamer {room}.
+              english: Room {room}.
+              slots: {room: room_number}
+            - target: Ik laat het u zien.
+              english: I’ll show you.
+    ask-wake-up-call:
+      intent: ask_wake_up_call
+      target: Wilt u me om {time} wekken?
+      english: Could you wake me at {time}?
+      slots: {time: time=06:00}
+      responses:
+        - target: Ja, we bellen naar uw kamer.
+          meaning: Yes, we’ll ring your room.
+        - target: Dan is er niemand bij de receptie.
+          meaning: There’s nobody at reception then.
+    ask-borrow-item:
+      intent: ask_borrow_item
+      target: Kan ik {item} lenen?
+      english: Could I borrow {item}?
+      slots: {item: borrowed_item}
+      responses:
+        - target: Ik kijk even voor u.
+          meaning: I’ll have a look for you.
+        - target: Nee, helaas niet.
+          meaning: No, I’m afraid not.
+    ask-medicine-fridge:
+      intent: ask_medicine_fridge
+      target: Kunt u mijn medicijnen in een koelkast bewaren?
+      english: Could you keep my medicine in a fridge?
+      responses:
+        - target: Ja, zet uw naam erop.
+          meaning: Yes, put your name on it.
+        - target: Er staat een koelkastje op uw kamer.
+          meaning: There’s a small fridge in your room.
+    ask-laundry-service:
+      intent: ask_laundry_service
+      target: Heeft u een wasservice?
+      english: Do you have a laundry service?
+      responses:
+        - target: Ja, morgen is het klaar.
+          meaning: Yes, it’ll be ready tomorrow.
+        - target: Nee, maar er is een wasserette in de buurt.
+          meaning: No, but there’s a launderette nearby.
   Problems:
     key-card-doesn:
+      intent: report_key_fault
       target: Mijn pasje doet het niet.
       english: My key card doesn’t work.
       responses:
@@ -218,6 +365,7 @@ sections:
         - target: Houd het wat langer voor het slot.
           meaning: Hold it to the lock a little longer.
     no-hot-water:
+      intent: report_no_hot_water
       target: Er is geen warm water.
       english: There’s no hot water.
       responses:
@@ -226,11 +374,19 @@ sections:
         - target: Ik stuur iemand.
           meaning: I’ll send someone.
     heating-isn-working:
-      target: De verwarming werkt niet.
-      english: The heating isn’t working.
+      intent: report_room_fault
+      target: '{fixture} werkt niet.'
+      english: '{fixture} isn’t working.'
+      slots: {fixture: fixture=heating}
       responses:
-        - target: Staat het raam open?
-          meaning: Is the window open?
+        - target: Welke kamer heeft u?
+          meaning: Which room are you in?
+          answers:
+            - target: Kamer {room}.
+              english: Room {room}.
+              slots: {room: room_number}
+            - target: Ik laat het u zien.
+              english: I’ll show you.
         - target: We komen kijken.
           meaning: We’ll come and look.
     neighbours-very-noisy:
@@ -241,6 +397,11 @@ sections:
           meaning: I’ll have a word with them.
         - target: Wilt u een andere kamer?
           meaning: Would you like another room?
+          answers:
+            - target: Ja, graag.
+              english: Yes, please.
+            - target: Nee, dank u.
+              english: No, thank you.
     toilet-blocked:
       target: Het toilet is verstopt.
       english: The toilet is blocked.
@@ -265,16 +426,55 @@ sections:
           meaning: I’ll come with you.
         - target: Op welke naam staat de kamer?
           meaning: What name is the room in?
+          answers:
+            - target: Op naam van {name}.
+              english: In the name of {name}.
+              slots: {name: surname}
+            - target: Ik schrijf het op.
+              english: I’ll write it down.
     open-safe:
       target: Ik krijg de kluis niet open.
       english: I can’t open the safe.
       responses:
         - target: Bent u de code vergeten?
           meaning: Have you forgotten the code?
+          answers:
+            - target: Ja.
+              english: Yes.
+            - target: Nee, de code werkt niet.
+              english: No, the code doesn’t work.
         - target: Ik haal mijn collega.
           meaning: I’ll get my colleague.
+    report-room-dirty:
+      intent: report_room_dirty
+      target: De kamer is niet schoongemaakt.
+      english: The room hasn’t been cleaned.
+      responses:
+        - target: Excuses, ik stuur meteen iemand.
+          meaning: Apologies, I’ll send someone straight away.
+        - target: We maken alleen op verzoek schoon.
+          meaning: We only clean on request.
+    report-bed-bugs:
+      intent: report_bed_bugs
+      target: Er zitten bedwantsen in de kamer.
+      english: There are bedbugs in the room.
+      responses:
+        - target: U krijgt meteen een andere kamer.
+          meaning: You’ll get another room straight away.
+        - target: Ik kom even kijken.
+          meaning: I’ll come and look.
+    ask-change-room:
+      intent: ask_change_room
+      target: Er is te veel lawaai. Kan ik een andere kamer krijgen?
+      english: It’s too noisy. Can I change rooms?
+      responses:
+        - target: Ja, aan de achterkant is er nog één vrij.
+          meaning: Yes, there’s one free at the back.
+        - target: Morgen pas, we zitten vol.
+          meaning: Not until tomorrow, we’re full.
   Checking out:
     when-check-out:
+      intent: ask_checkout_time
       target: Hoe laat moeten we uitchecken?
       english: When do we have to check out?
       responses:
@@ -282,7 +482,15 @@ sections:
           meaning: By eleven at the latest.
         - target: Wanneer vertrekt u?
           meaning: When are you leaving?
+          answers:
+            - target: '{day}.'
+              english: '{day}.'
+              slots: {day: on_day=tomorrow}
+            - target: Om {time}.
+              english: At {time}.
+              slots: {time: time}
     keep-room-little:
+      intent: ask_late_checkout
       target: Mogen we de kamer wat langer houden?
       english: May we keep the room a little longer?
       responses:
@@ -291,6 +499,7 @@ sections:
         - target: Vandaag lukt dat niet.
           meaning: That’s not possible today.
     book-extra-night:
+      intent: ask_extra_night
       target: Kan ik een nacht bijboeken?
       english: Can I book an extra night?
       responses:
@@ -313,6 +522,11 @@ sections:
       responses:
         - target: Naar welk adres?
           meaning: To which address?
+          answers:
+            - target: Ik schrijf het op.
+              english: I’ll write it down.
+            - target: Het adres van de boeking.
+              english: The address on the booking.
         - target: Die is al verstuurd.
           meaning: It’s already been sent.
     leave-cases:
@@ -338,5 +552,37 @@ sections:
       responses:
         - target: Wat bent u kwijt?
           meaning: What have you lost?
+          answers:
+            - target: '{item}.'
+              english: '{item}.'
+              slots: {item: belonging=charger}
+            - target: Ik schrijf het op.
+              english: I’ll write it down.
         - target: Ik bel de schoonmaak.
           meaning: I’ll ring housekeeping.
+    check-out-hotel:
+      intent: check_out_hotel
+      target: Ik wil graag uitchecken.
+      english: I’d like to check out.
+      responses:
+        - target: Welke kamer had u?
+          meaning: Which room were you in?
+          answers:
+            - target: Kamer {room}.
+              english: Room {room}.
+              slots: {room: room_number}
+            - target: Op naam van {name}.
+              english: In the name of {name}.
+              slots: {name: surname}
+        - target: Alles is betaald, goede reis.
+          meaning: Everything’s paid, have a good journey.
+    ask-leave-luggage:
+      intent: ask_leave_luggage
+      target: Kunnen we onze bagage hier laten tot {time}?
+      english: Can we leave our luggage here until {time}?
+      slots: {time: time=17:00}
+      responses:
+        - target: Ja, hier is uw bonnetje.
+          meaning: Yes, here’s your ticket.
+        - target: Nee, maar op het station zijn kluisjes.
+          meaning: No, but there are lockers at the station.

@@ -1,7 +1,12 @@
 note: >-
-  Raise a hand to stop a bus, greet the driver, and use one card per person. In the Netherlands you tap in and
-  out; on De Lijn in Flanders you tap only when boarding. Cash is rarely taken, and a cycle lane often runs
-  between the stop and the pavement.
+  Raise a hand to stop a bus and greet the driver. Cash is rarely taken, and a cycle lane often runs between the stop and the pavement.
+countryNotes:
+  - countryCodes: [NL]
+    text: >-
+      With OVpay you tap in and out with the same contactless card or phone, one card per person.
+  - countryCodes: [BE]
+    text: >-
+      On De Lijn’s buses and trams you tap or scan each time you board, and never when you get off.
 sections:
   Finding your line:
     where-bus-stop:
@@ -12,7 +17,14 @@ sections:
           meaning: Across the road.
         - target: Welke lijn zoekt u?
           meaning: Which line are you looking for?
+          answers:
+            - target: Lijn {line}.
+              english: Line {line}.
+              slots: {line: number}
+            - target: Dat weet ik niet.
+              english: I don’t know.
     which-tram-goes:
+      answerInput: number
       target: Welke tram gaat naar het centrum?
       english: Which tram goes to the centre?
       responses:
@@ -21,6 +33,7 @@ sections:
         - target: Ze gaan er allemaal heen.
           meaning: They all go there.
     metro-station-nearby:
+      intent: ask_nearest_metro
       target: Is er een metrostation in de buurt?
       english: Is there a metro station nearby?
       responses:
@@ -36,7 +49,62 @@ sections:
           meaning: Yes, it’ll be here soon.
         - target: Nee, u moet oversteken.
           meaning: No, you need to cross.
+    quicker-walk:
+      target: Is lopen sneller?
+      english: Is it quicker to walk?
+      responses:
+        - target: Ja, het is vlakbij.
+          meaning: Yes, it’s close by.
+        - target: Nee, het is best ver.
+          meaning: No, it’s quite far.
+    network-map:
+      target: Heeft u een lijnenkaart?
+      english: Do you have a network map?
+      responses:
+        - target: Neem deze maar.
+          meaning: Take this one.
+        - target: Die hangt bij de halte.
+          meaning: There’s one up at the stop.
+    ask-which-bus:
+      intent: ask_which_bus
+      target: Welke bus gaat naar {place}?
+      english: Which bus goes to {place}?
+      slots: {place: place=centre}
+      responses:
+        - target: Lijn vier.
+          meaning: Line four.
+        - target: Daar gaat geen bus heen.
+          meaning: No bus goes there.
+    ask-where-change:
+      intent: ask_where_change
+      target: Waar moet ik overstappen?
+      english: Where do I change?
+      responses:
+        - target: Bij het station.
+          meaning: At the station.
+        - target: U hoeft niet over te stappen.
+          meaning: You don’t need to change.
+  Times:
+    ask-next-bus:
+      intent: ask_next_bus
+      target: Hoe laat komt de volgende bus?
+      english: When’s the next bus?
+      responses:
+        - target: Over tien minuten.
+          meaning: In ten minutes.
+        - target: Vandaag komt er geen meer.
+          meaning: There are no more today.
+    ask-last-service:
+      intent: ask_last_service
+      target: Hoe laat gaat de laatste?
+      english: When does the last one leave?
+      responses:
+        - target: Om half één ’s nachts.
+          meaning: At half past midnight.
+        - target: Die is al weg.
+          meaning: It’s already gone.
     how-often-line:
+      answerInput: number
       target: Hoe vaak rijdt deze lijn?
       english: How often does this line run?
       responses:
@@ -61,6 +129,7 @@ sections:
         - target: Ja, vanaf het station.
           meaning: Yes, from the station.
     when-first-metro:
+      answerInput: time
       target: Hoe laat gaat de eerste metro?
       english: When’s the first metro?
       responses:
@@ -68,22 +137,6 @@ sections:
           meaning: Around six.
         - target: Op zondag pas om zeven uur.
           meaning: Not until seven on Sundays.
-    quicker-walk:
-      target: Is lopen sneller?
-      english: Is it quicker to walk?
-      responses:
-        - target: Ja, het is vlakbij.
-          meaning: Yes, it’s close by.
-        - target: Nee, het is best ver.
-          meaning: No, it’s quite far.
-    network-map:
-      target: Heeft u een lijnenkaart?
-      english: Do you have a network map?
-      responses:
-        - target: Neem deze maar.
-          meaning: Take this one.
-        - target: Die hangt bij de halte.
-          meaning: There’s one up at the stop.
   Tickets:
     buy-ticket:
       target: Kan ik bij u een kaartje kopen?
@@ -94,11 +147,18 @@ sections:
         - target: Gebruik gewoon uw bankpas.
           meaning: Just use your bank card.
     day-ticket:
+      intent: buy_day_pass
       target: Een dagkaart, alstublieft.
       english: A day ticket, please.
       responses:
         - target: Voor één persoon?
           meaning: For one person?
+          answers:
+            - target: Ja.
+              english: Yes.
+            - target: Voor {people}.
+              english: For {people}.
+              slots: {people: person_count}
         - target: Die koopt u bij de automaat.
           meaning: You buy those at the machine.
     ticket-valid-bus:
@@ -109,14 +169,6 @@ sections:
           meaning: Only on city buses.
         - target: Nee, dit is een andere vervoerder.
           meaning: No, this is another operator.
-    travel-together-card:
-      target: Kunnen we samen op één pas reizen?
-      english: Can we travel together on one card?
-      responses:
-        - target: Nee, ieder een eigen pas.
-          meaning: No, one card each.
-        - target: Koop dan een los kaartje erbij.
-          meaning: Buy a separate ticket as well, then.
     how-long-valid:
       target: Hoe lang is het geldig?
       english: How long is it valid?
@@ -133,6 +185,63 @@ sections:
           meaning: Only the little ones.
         - target: Er is een kinderkaartje.
           meaning: There’s a child ticket.
+    ask-where-buy-ticket:
+      intent: ask_where_buy_ticket
+      target: Waar kan ik een kaartje kopen?
+      english: Where can I buy a ticket?
+      responses:
+        - target: Bij de automaat of in de app.
+          meaning: At the machine or in the app.
+        - countryCodes: [BE]
+          target: In de Lijnwinkel.
+          meaning: At the De Lijn shop.
+        - countryCodes: [NL]
+          target: U kunt gewoon met uw bankpas inchecken.
+          meaning: You can just tap in with your bank card.
+    buy-transit-tickets:
+      intent: buy_transit_tickets
+      target: '{tickets}, alstublieft.'
+      english: '{tickets}, please.'
+      slots: {tickets: ticket_count}
+      responses:
+        - target: Voor één rit of voor de hele dag?
+          meaning: For one ride or the whole day?
+          answers:
+            - target: Voor één rit.
+              english: For one ride.
+            - target: Voor de hele dag.
+              english: For the whole day.
+        - target: Ik verkoop geen kaartjes.
+          meaning: I don’t sell tickets.
+  Tapping in:
+    ask-contactless-fare:
+      intent: ask_contactless_fare
+      target: Kan ik contactloos betalen met mijn bankkaart?
+      english: Can I tap my bank card to pay?
+      responses:
+        - countryCodes: [NL]
+          target: Ja, met OVpay. Check in en check ook weer uit.
+          meaning: Yes, with OVpay. Tap in, and tap out again too.
+        - countryCodes: [BE]
+          target: Ja, aan de terminal, bij het opstappen.
+          meaning: Yes, at the reader, as you board.
+        - target: De lezer is kapot.
+          meaning: The reader is broken.
+    top-up-travel-card:
+      intent: top_up_travel_card
+      target: Ik wil deze kaart graag opladen.
+      english: I’d like to top up this card.
+      responses:
+        - target: Met hoeveel?
+          meaning: By how much?
+          answers:
+            - target: Met {amount}.
+              english: By {amount}.
+              slots: {amount: euro_amount}
+            - target: Wat raadt u aan?
+              english: What do you recommend?
+        - target: Dat kan bij de automaat.
+          meaning: You can do that at the machine.
     where-tap-card:
       target: Waar moet ik mijn pas tegenaan houden?
       english: Where do I tap my card?
@@ -145,12 +254,26 @@ sections:
       target: Moet ik ook uitchecken?
       english: Do I need to tap out too?
       responses:
-        - target: Ja, elke keer.
+        - countryCodes: [NL]
+          target: Ja, elke keer.
           meaning: Yes, every time.
-        - target: In Vlaanderen niet.
+        - countryCodes: [BE]
+          target: In Vlaanderen niet.
           meaning: Not in Flanders.
+        - target: Dat hangt van de vervoerder af.
+          meaning: That depends on the operator.
+    travel-together-card:
+      countryCodes: [NL]
+      target: Kunnen we samen op één pas reizen?
+      english: Can we travel together on one card?
+      responses:
+        - target: Nee, ieder een eigen pas.
+          meaning: No, one card each.
+        - target: Koop dan een los kaartje erbij.
+          meaning: Buy a separate ticket as well, then.
     haven-tapped:
       speakerRole: staff
+      countryCodes: [NL]
       target: U bent niet ingecheckt.
       english: You haven’t tapped in.
       responses:
@@ -160,38 +283,15 @@ sections:
           meaning: The reader isn’t working.
   On board:
     go-past-station:
-      target: Komt u langs het station?
-      english: Do you go past the station?
+      intent: confirm_bus
+      target: Komt u langs {place}?
+      english: Do you go past {place}?
+      slots: {place: place}
       responses:
         - target: Ja, over vier haltes.
           meaning: Yes, in four stops.
         - target: Nee, ik kom er net vandaan.
           meaning: No, I’ve just come from there.
-    where-want-off:
-      speakerRole: staff
-      target: Waar wilt u eruit?
-      english: Where do you want to get off?
-      responses:
-        - target: Bij de markt.
-          meaning: At the market square.
-        - target: Bij dit adres.
-          meaning: At this address.
-    tell-when:
-      target: Wilt u me waarschuwen als we er zijn?
-      english: Will you tell me when we’re there?
-      responses:
-        - target: Ik roep het om.
-          meaning: I’ll announce it.
-        - target: Let maar op het scherm.
-          meaning: Just watch the screen.
-    how-many-more:
-      target: Hoeveel haltes is het nog?
-      english: How many more stops is it?
-      responses:
-        - target: Nog drie.
-          meaning: Three more.
-        - target: Het is de volgende.
-          meaning: It’s the next one.
     which-door-board:
       target: Bij welke deur stap ik in?
       english: Which door do I board at?
@@ -201,6 +301,7 @@ sections:
         - target: Dat maakt niet uit.
           meaning: It doesn’t matter.
     room-pushchair:
+      intent: ask_pushchair_on_bus
       target: Is er ruimte voor een kinderwagen?
       english: Is there room for a pushchair?
       responses:
@@ -209,6 +310,7 @@ sections:
         - target: Er staan er al twee.
           meaning: There are already two on.
     put-out-wheelchair:
+      intent: ask_bus_ramp
       target: Kunt u de rolstoelplank uitklappen?
       english: Can you put out the wheelchair ramp?
       responses:
@@ -234,6 +336,7 @@ sections:
         - target: Nee hoor, ik sta prima.
           meaning: No, I’m fine standing.
     sit-down-stand:
+      intent: ask_priority_seat
       target: Mag ik zitten? Ik kan niet lang staan.
       english: May I sit down? I can’t stand for long.
       responses:
@@ -241,6 +344,43 @@ sections:
           meaning: Of course, go ahead.
         - target: Daar is een plek vrij.
           meaning: There’s a free seat there.
+    where-change-metro:
+      target: Waar stap ik over op de metro?
+      english: Where do I change to the metro?
+      responses:
+        - target: Bij het station.
+          meaning: At the station.
+        - target: Blijf zitten, dit is sneller.
+          meaning: Stay on, this is quicker.
+  Getting off:
+    where-want-off:
+      speakerRole: staff
+      target: Waar wilt u eruit?
+      english: Where do you want to get off?
+      responses:
+        - target: Bij {place}.
+          meaning: At {place}.
+          slots: {place: place=market}
+        - target: Bij dit adres.
+          meaning: At this address.
+    tell-when:
+      intent: ask_tell_stop
+      target: Wilt u me waarschuwen als we er zijn?
+      english: Will you tell me when we’re there?
+      responses:
+        - target: Ik roep het om.
+          meaning: I’ll announce it.
+        - target: Let maar op het scherm.
+          meaning: Just watch the screen.
+    how-many-more:
+      answerInput: number
+      target: Hoeveel haltes is het nog?
+      english: How many more stops is it?
+      responses:
+        - target: Nog drie.
+          meaning: Three more.
+        - target: Het is de volgende.
+          meaning: It’s the next one.
     need-press-button:
       target: Moet ik op de knop drukken?
       english: Do I need to press the button?
@@ -250,6 +390,7 @@ sections:
         - target: Er is al gedrukt.
           meaning: Someone already has.
     excuse-need-off:
+      intent: announce_getting_off
       target: Pardon, ik moet eruit.
       english: Excuse me, I need to get off.
       responses:
@@ -257,14 +398,6 @@ sections:
           meaning: Oh, sorry, go ahead.
         - target: Ik ook.
           meaning: So do I.
-    where-change-metro:
-      target: Waar stap ik over op de metro?
-      english: Where do I change to the metro?
-      responses:
-        - target: Bij het station.
-          meaning: At the station.
-        - target: Blijf zitten, dit is sneller.
-          meaning: Stay on, this is quicker.
     last-stop:
       speakerRole: staff
       target: Dit is het eindpunt.
@@ -324,6 +457,11 @@ sections:
           meaning: Take it out of the holder.
         - target: Heeft u een andere?
           meaning: Do you have another?
+          answers:
+            - target: Ja, alstublieft, hier.
+              english: Yes, here you are.
+            - target: Nee.
+              english: No.
     ticket-check-ticket:
       speakerRole: staff
       target: Controle, mag ik uw kaartje zien?
@@ -334,6 +472,7 @@ sections:
         - target: Ik heb met mijn telefoon betaald.
           meaning: I paid with my phone.
     where-lost-property:
+      intent: ask_lost_property
       target: Waar kan ik terecht voor gevonden voorwerpen?
       english: Where’s lost property?
       responses:
@@ -341,3 +480,12 @@ sections:
           meaning: At the service desk.
         - target: Meld het op de website.
           meaning: Report it on the website.
+    report-ticket-machine:
+      intent: report_ticket_machine
+      target: Ik heb betaald, maar de automaat gaf geen kaartje.
+      english: I paid, but the machine gave no ticket.
+      responses:
+        - target: Bel het nummer op de automaat.
+          meaning: Ring the number on the machine.
+        - target: Vraag uw geld terug bij de klantenservice.
+          meaning: Ask customer service for a refund.

@@ -1,6 +1,6 @@
 note: >-
-  Greet the attendant and show your ticket; the best-known museums need a time slot booked online. Large bags
-  and wet umbrellas go in a locker. Many museums close one day a week, and churches pause visits for services.
+  Greet the attendant and show your ticket; the best-known museums need a time slot booked online. Large bags and wet umbrellas go in a
+  locker. Many museums close one day a week, and churches pause visits for services.
 sections:
   Tickets:
     ticket-already:
@@ -13,15 +13,23 @@ sections:
         - target: Nee, waar is de kassa?
           meaning: No, where’s the ticket desk?
     two-adults:
-      target: Twee volwassenen, alstublieft.
-      english: Two adults, please.
+      intent: buy_museum_tickets
+      target: '{adults}, alstublieft.'
+      english: '{adults}, please.'
+      slots: {adults: adult_count}
       responses:
         - target: Met de tentoonstelling erbij?
           meaning: Including the exhibition?
+          answers:
+            - target: Ja, graag.
+              english: Yes, please.
+            - target: Nee, dank u.
+              english: No, thank you.
         - target: Het eerste tijdslot is om twee uur.
           meaning: The first slot is at two.
     dutch-museum-pass:
       speakerRole: staff
+      countryCodes: [NL]
       target: Heeft u een Museumkaart?
       english: Do you have a Dutch museum pass?
       responses:
@@ -30,6 +38,7 @@ sections:
         - target: Ja, hier is hij.
           meaning: Yes, here it is.
     student-discount:
+      intent: ask_student_discount
       target: Is er korting voor studenten?
       english: Is there a student discount?
       responses:
@@ -38,6 +47,7 @@ sections:
         - target: Alleen tot achttien jaar.
           meaning: Only up to eighteen.
     seniors-pay-less:
+      intent: ask_senior_discount
       target: Betalen senioren minder?
       english: Do seniors pay less?
       responses:
@@ -46,6 +56,7 @@ sections:
         - target: Nee, hetzelfde tarief.
           meaning: No, the same rate.
     children-pay:
+      intent: ask_children_free
       target: Moeten kinderen betalen?
       english: Do children have to pay?
       responses:
@@ -54,6 +65,7 @@ sections:
         - target: Ja, de halve prijs.
           meaning: Yes, half price.
     time-slot-left:
+      answerInput: time
       target: Is er vandaag nog een tijdslot vrij?
       english: Is there a time slot left today?
       responses:
@@ -78,6 +90,7 @@ sections:
         - target: Nee, wij doen niet mee.
           meaning: No, we’re not part of it.
     carer-free:
+      intent: ask_companion_free
       target: Mag mijn begeleider gratis mee?
       english: Does my carer get in free?
       responses:
@@ -85,7 +98,13 @@ sections:
           meaning: Yes, one person.
         - target: Heeft u daar een pas voor?
           meaning: Do you have a card for that?
+          answers:
+            - target: Ja, alstublieft, hier.
+              english: Yes, here you are.
+            - target: Nee, niet bij me.
+              english: No, not with me.
     how-late-open:
+      answerInput: time
       target: Tot hoe laat bent u open?
       english: How late are you open?
       responses:
@@ -93,6 +112,15 @@ sections:
           meaning: Until five.
         - target: De kassa sluit zo.
           meaning: The ticket desk is about to close.
+    ask-last-entry:
+      intent: ask_last_entry
+      target: Tot hoe laat kan ik naar binnen?
+      english: When is last entry?
+      responses:
+        - target: Tot half vijf.
+          meaning: Half past four.
+        - target: Vandaag kan het niet meer.
+          meaning: It’s too late for today.
   Going in:
     rucksack-go-locker:
       speakerRole: staff
@@ -117,9 +145,15 @@ sections:
       responses:
         - target: In welke taal?
           meaning: In which language?
+          answers:
+            - target: In het Engels, graag.
+              english: In English, please.
+            - target: Dat maakt niet uit.
+              english: It doesn’t matter.
         - target: Alleen in de app.
           meaning: Only in the app.
     audio-guide-english:
+      intent: ask_audio_guide
       target: Is er een audiotour in het Engels?
       english: Is there an audio guide in English?
       responses:
@@ -128,6 +162,7 @@ sections:
         - target: Op uw eigen telefoon.
           meaning: On your own phone.
     when-next-guided:
+      answerInput: time
       target: Wanneer is de volgende rondleiding?
       english: When’s the next guided tour?
       responses:
@@ -135,6 +170,69 @@ sections:
           meaning: At half past two.
         - target: Vandaag zijn er geen rondleidingen meer.
           meaning: There are no more tours today.
+    children-trail:
+      target: Is er een speurtocht voor kinderen?
+      english: Is there a children’s trail?
+      responses:
+        - target: Ja, vanaf zes jaar.
+          meaning: Yes, from age six.
+        - target: Alleen in het Nederlands.
+          meaning: Only in Dutch.
+    how-much-time:
+      answerInput: number
+      target: Hoeveel tijd heb ik nodig?
+      english: How much time do I need?
+      responses:
+        - target: Reken op twee uur.
+          meaning: Allow two hours.
+        - target: Een uur is genoeg.
+          meaning: An hour is enough.
+    state-online-booking:
+      intent: state_online_booking
+      target: Ik heb online geboekt.
+      english: I’ve booked online.
+      responses:
+        - target: Dan scan ik even uw code.
+          meaning: I’ll just scan your code, then.
+        - target: Uw tijdslot is nog niet begonnen.
+          meaning: Your time slot hasn’t started yet.
+    ask-cloakroom:
+      intent: ask_cloakroom
+      target: Waar is de garderobe?
+      english: Where’s the cloakroom?
+      responses:
+        - target: Beneden, naast de trap.
+          meaning: Downstairs, next to the stairs.
+        - target: We hebben alleen kluisjes.
+          meaning: We only have lockers.
+    ask-guided-tour-time:
+      intent: ask_guided_tour_time
+      target: Hoe laat is de volgende rondleiding in het Engels?
+      english: When’s the next tour in English?
+      responses:
+        - target: Om twee uur.
+          meaning: At two.
+        - target: Vandaag alleen in het Nederlands.
+          meaning: Only in Dutch today.
+  Access:
+    ask-step-free-route:
+      intent: ask_step_free_route
+      target: Is er een route zonder trappen?
+      english: Is there a step-free route?
+      responses:
+        - target: Ja, ik wijs u de lift.
+          meaning: Yes, I’ll show you the lift.
+        - target: Alleen op de begane grond.
+          meaning: Only on the ground floor.
+    ask-borrow-wheelchair:
+      intent: ask_borrow_wheelchair
+      target: Kan ik een rolstoel lenen?
+      english: Can I borrow a wheelchair?
+      responses:
+        - target: Ja, bij de garderobe.
+          meaning: Yes, at the cloakroom.
+        - target: Ze zijn allemaal in gebruik.
+          meaning: They’re all in use.
     everywhere-wheelchair:
       target: Kan ik overal komen met een rolstoel?
       english: Can I get everywhere in a wheelchair?
@@ -151,22 +249,14 @@ sections:
           meaning: They’re hanging over there.
         - target: In elke zaal staan banken.
           meaning: There are benches in every room.
-    children-trail:
-      target: Is er een speurtocht voor kinderen?
-      english: Is there a children’s trail?
+    where-change-baby:
+      target: Waar kan ik mijn baby verschonen?
+      english: Where can I change my baby?
       responses:
-        - target: Ja, vanaf zes jaar.
-          meaning: Yes, from age six.
-        - target: Alleen in het Nederlands.
-          meaning: Only in Dutch.
-    how-much-time:
-      target: Hoeveel tijd heb ik nodig?
-      english: How much time do I need?
-      responses:
-        - target: Reken op twee uur.
-          meaning: Allow two hours.
-        - target: Een uur is genoeg.
-          meaning: An hour is enough.
+        - target: Beneden, bij de toiletten.
+          meaning: Downstairs, by the toilets.
+        - target: Naast de garderobe.
+          meaning: Next to the cloakroom.
   In the galleries:
     where-route-begin:
       target: Waar begint de route?
@@ -177,6 +267,7 @@ sections:
         - target: U mag zelf kiezen.
           meaning: You can choose.
     what-must-not:
+      intent: ask_museum_highlights
       target: Wat mag ik echt niet missen?
       english: What must I not miss?
       responses:
@@ -184,7 +275,13 @@ sections:
           meaning: The great hall.
         - target: Houdt u van oud of modern?
           meaning: Do you like old or modern?
+          answers:
+            - target: Van oud.
+              english: Old.
+            - target: Van modern.
+              english: Modern.
     take-photos:
+      intent: ask_photos_allowed
       target: Mag ik foto’s maken?
       english: May I take photos?
       responses:
@@ -265,14 +362,11 @@ sections:
           meaning: Here’s another.
         - target: Staat het geluid aan?
           meaning: Is the sound on?
-    where-change-baby:
-      target: Waar kan ik mijn baby verschonen?
-      english: Where can I change my baby?
-      responses:
-        - target: Beneden, bij de toiletten.
-          meaning: Downstairs, by the toilets.
-        - target: Naast de garderobe.
-          meaning: Next to the cloakroom.
+          answers:
+            - target: Ja.
+              english: Yes.
+            - target: Dat weet ik niet.
+              english: I don’t know.
   Leaving:
     come-back-later:
       target: Mag ik er later weer in?
@@ -321,6 +415,12 @@ sections:
       responses:
         - target: Welk nummer is het?
           meaning: Which number is it?
+          answers:
+            - target: Nummer {number}.
+              english: Number {number}.
+              slots: {number: number}
+            - target: Ik laat het u zien.
+              english: I’ll show you.
         - target: Ik haal de sleutel.
           meaning: I’ll get the key.
     how-exit:

@@ -1,7 +1,13 @@
 note: >-
-  Take a number, wait behind the line and say “Goedemiddag”. In the Netherlands a “drogist” sells everyday
-  remedies and an “apotheek” fills prescriptions; in Belgium even paracetamol comes from the pharmacy. Doses
-  in the replies are examples, so follow the label and the pharmacist.
+  Take a number if there is a machine, wait behind the line and say “Goedemiddag”. Doses in the replies are examples, so follow the label
+  and the pharmacist.
+countryNotes:
+  - countryCodes: [NL]
+    text: >-
+      A “drogist” sells everyday remedies and an “apotheek” fills prescriptions. Out of hours, ask for the “dienstapotheek”.
+  - countryCodes: [BE]
+    text: >-
+      Even paracetamol comes only from the pharmacy, marked by a green cross. Out of hours, ask for the “apotheek van wacht”.
 sections:
   Arriving:
     how-help:
@@ -22,6 +28,7 @@ sections:
         - target: Een ogenblik, ik haal haar.
           meaning: One moment, I’ll get her.
     talk-private:
+      intent: ask_private_word
       target: Kan ik u even onder vier ogen spreken?
       english: Could I speak to you in private?
       responses:
@@ -30,6 +37,7 @@ sections:
         - target: Zodra de kamer vrij is.
           meaning: As soon as the room is free.
     which-pharmacy-open:
+      intent: ask_duty_pharmacy
       target: Welke apotheek is vannacht open?
       english: Which pharmacy is open tonight?
       responses:
@@ -37,16 +45,58 @@ sections:
           meaning: The one at the hospital.
         - target: Op de deur staat welke apotheek dienst heeft.
           meaning: The duty pharmacy is listed on the door.
+    ask-medicine-by-name:
+      intent: ask_medicine_by_name
+      target: Heeft u {medicine}?
+      english: Do you have {medicine}?
+      slots: {medicine: medicine}
+      responses:
+        - target: Ik kijk even voor u.
+          meaning: I’ll have a look for you.
+        - target: Alleen op recept.
+          meaning: Only on prescription.
+        - target: Dat moet ik bestellen.
+          meaning: I’d have to order that.
+    ask-painkiller:
+      intent: ask_painkiller
+      target: Ik heb een pijnstiller nodig.
+      english: I need a painkiller.
+      responses:
+        - target: Gebruikt u nog andere medicijnen?
+          meaning: Are you taking any other medicines?
+          answers:
+            - target: Ja, {medicine}.
+              english: Yes, {medicine}.
+              slots: {medicine: regular_medicine}
+            - target: Nee.
+              english: No.
+        - target: Waar heeft u pijn?
+          meaning: Where’s the pain?
+          answers:
+            - target: '{part}.'
+              english: '{part}.'
+              slots: {part: body_part=back}
+            - target: Hier.
+              english: Here.
   Symptoms:
     something-headache:
-      target: Heeft u iets tegen hoofdpijn?
-      english: Do you have something for a headache?
+      intent: ask_remedy_for_symptom
+      target: Heeft u iets tegen {symptom}?
+      english: Do you have something for {symptom}?
+      slots: {symptom: ailment}
       responses:
-        - target: Begin met paracetamol.
-          meaning: Start with paracetamol.
+        - target: Ja, u kunt dit proberen.
+          meaning: Yes, you can try this.
         - target: Heeft u al iets ingenomen?
           meaning: Have you taken anything yet?
+          answers:
+            - target: Ja, {medicine}.
+              english: Yes, {medicine}.
+              slots: {medicine: medicine=paracetamol}
+            - target: Nog niet.
+              english: Not yet.
     sore-throat:
+      intent: report_sore_throat
       target: Ik heb keelpijn.
       english: I have a sore throat.
       responses:
@@ -54,14 +104,29 @@ sections:
           meaning: Try these lozenges.
         - target: Kunt u goed slikken?
           meaning: Can you swallow properly?
+          answers:
+            - target: Ja.
+              english: Yes.
+            - target: Nee, bijna niet.
+              english: No, hardly.
     keep-coughing:
       target: Ik moet steeds hoesten.
       english: I keep coughing.
       responses:
         - target: Droog of met slijm?
           meaning: Dry or with phlegm?
+          answers:
+            - target: Droog.
+              english: Dry.
+            - target: Met slijm.
+              english: With phlegm.
         - target: Bent u ook benauwd?
           meaning: Are you short of breath too?
+          answers:
+            - target: Ja.
+              english: Yes.
+            - target: Nee.
+              english: No.
     nose-blocked:
       target: Mijn neus zit dicht.
       english: My nose is blocked.
@@ -71,11 +136,18 @@ sections:
         - target: Spoel met zout water.
           meaning: Rinse with salt water.
     child-fever:
+      intent: report_child_fever
       target: Mijn kind heeft koorts.
       english: My child has a fever.
       responses:
         - target: Hoe oud en hoe zwaar?
           meaning: What age and weight?
+          answers:
+            - target: '{age} jaar en {weight}.'
+              english: Aged {age}, and {weight}.
+              slots: {age: age=3, weight: body_weight}
+            - target: Nog geen jaar.
+              english: Under a year old.
         - target: Bel bij een baby altijd de dokter.
           meaning: With a baby, always ring the doctor.
     how-long-had:
@@ -85,9 +157,11 @@ sections:
       responses:
         - target: Sinds gisteren.
           meaning: Since yesterday.
-        - target: Al een week.
-          meaning: For a week.
+        - target: Al {duration}.
+          meaning: For {duration}.
+          slots: {duration: duration}
     diarrhoea:
+      intent: report_diarrhoea
       target: Ik heb diarree.
       english: I have diarrhoea.
       responses:
@@ -95,12 +169,22 @@ sections:
           meaning: Drink plenty, and take these sachets.
         - target: Zit er bloed bij?
           meaning: Is there any blood?
+          answers:
+            - target: Ja.
+              english: Yes.
+            - target: Nee.
+              english: No.
     feel-sick:
       target: Ik ben misselijk.
       english: I feel sick.
       responses:
         - target: Heeft u overgegeven?
           meaning: Have you vomited?
+          answers:
+            - target: Ja.
+              english: Yes.
+            - target: Nee.
+              english: No.
         - target: Neem kleine slokjes water.
           meaning: Take small sips of water.
     what-helps-heartburn:
@@ -111,20 +195,65 @@ sections:
           meaning: These chewable tablets.
         - target: Heeft u dat vaker?
           meaning: Do you get it often?
+          answers:
+            - target: Ja, vaak.
+              english: Yes, often.
+            - target: Nee, dit is nieuw.
+              english: No, this is new.
     suffering-hay-fever:
       target: Ik heb last van hooikoorts.
       english: I’m suffering from hay fever.
       responses:
         - target: Tabletten of oogdruppels?
           meaning: Tablets or eye drops?
-        - target: Neem er één per dag.
-          meaning: Take one a day.
+          answers:
+            - target: Tabletten, graag.
+              english: Tablets, please.
+            - target: Oogdruppels, graag.
+              english: Eye drops, please.
+        - target: Deze tabletten kunnen helpen.
+          meaning: These tablets may help.
+    hurts-when-urinate:
+      intent: report_urine_burning
+      target: Het doet pijn bij het plassen.
+      english: It hurts when I urinate.
+      responses:
+        - target: Daarvoor moet u naar de huisarts.
+          meaning: You need a GP for that.
+        - target: Heeft u ook koorts?
+          meaning: Do you have a fever too?
+          answers:
+            - target: Ja.
+              english: Yes.
+            - target: Nee.
+              english: No.
+    report-cold:
+      intent: report_cold
+      target: Ik ben verkouden en ik hoest.
+      english: I have a cold and a cough.
+      responses:
+        - target: Heeft u ook koorts?
+          meaning: Do you have a fever too?
+          answers:
+            - target: Ja.
+              english: Yes.
+            - target: Nee.
+              english: No.
+        - target: Dit kan de klachten verlichten.
+          meaning: This may ease the symptoms.
+  Skin and injuries:
     looking-blister-plasters:
+      intent: ask_blister_plasters
       target: Ik zoek blarenpleisters.
       english: I’m looking for blister plasters.
       responses:
         - target: Voor de hiel of de teen?
           meaning: For the heel or the toe?
+          answers:
+            - target: Voor de hiel.
+              english: For the heel.
+            - target: Voor de teen.
+              english: For the toe.
         - target: Die hangen achter u.
           meaning: They’re hanging behind you.
     been-bitten-itches:
@@ -135,6 +264,25 @@ sections:
           meaning: Put this ointment on it.
         - target: Mag ik het even zien?
           meaning: May I have a look?
+          answers:
+            - target: Ja, natuurlijk.
+              english: Yes, of course.
+            - target: Liever niet.
+              english: I’d rather not.
+    report-swollen-bite:
+      intent: report_swollen_bite
+      target: Ik ben gestoken en het is opgezwollen.
+      english: I’ve been bitten and it’s swollen.
+      responses:
+        - target: Bent u benauwd of duizelig?
+          meaning: Are you short of breath or dizzy?
+          answers:
+            - target: Ja.
+              english: Yes.
+            - target: Nee.
+              english: No.
+        - target: Laat er vandaag een dokter naar kijken.
+          meaning: Have a doctor look at it today.
     tick:
       target: Ik ben door een teek gebeten.
       english: I’ve been bitten by a tick.
@@ -143,7 +291,16 @@ sections:
           meaning: Remove it with these tweezers.
         - target: Hoe lang zit hij er al?
           meaning: How long has it been there?
+          answers:
+            - target: Sinds gisteren.
+              english: Since yesterday.
+            - target: '{hours}.'
+              english: '{hours}.'
+              slots: {hours: hour_count}
+            - target: Dat weet ik niet.
+              english: I don’t know.
     skin-sunburnt:
+      intent: report_sunburn
       target: Ik ben verbrand door de zon.
       english: I’m sunburnt.
       responses:
@@ -151,12 +308,22 @@ sections:
           meaning: Cool it well and stay out of the sun.
         - target: Heeft u blaren?
           meaning: Do you have blisters?
+          answers:
+            - target: Ja.
+              english: Yes.
+            - target: Nee.
+              english: No.
     twisted-ankle:
       target: Ik heb mijn enkel verzwikt.
       english: I’ve twisted my ankle.
       responses:
         - target: Kunt u erop staan?
           meaning: Can you stand on it?
+          answers:
+            - target: Ja.
+              english: Yes.
+            - target: Nee.
+              english: No.
         - target: Ik geef u een verband.
           meaning: I’ll give you a bandage.
     toothache:
@@ -167,14 +334,11 @@ sections:
           meaning: Ring a dentist today.
         - target: Is uw wang dik?
           meaning: Is your cheek swollen?
-    hurts-when-urinate:
-      target: Het doet pijn bij het plassen.
-      english: It hurts when I urinate.
-      responses:
-        - target: Daarvoor moet u naar de huisarts.
-          meaning: You need a GP for that.
-        - target: Heeft u ook koorts?
-          meaning: Do you have a fever too?
+          answers:
+            - target: Ja.
+              english: Yes.
+            - target: Nee.
+              english: No.
   Medicines:
     taking-other-medicines:
       speakerRole: staff
@@ -185,16 +349,21 @@ sections:
           meaning: Yes, this is the list.
         - target: Nee, helemaal niets.
           meaning: No, nothing at all.
+        - target: Ja, {medicine}.
+          meaning: Yes, {medicine}.
+          slots: {medicine: regular_medicine}
     allergic-anything:
       speakerRole: staff
       target: Bent u ergens allergisch voor?
       english: Are you allergic to anything?
       responses:
-        - target: Ja, voor penicilline.
-          meaning: Yes, to penicillin.
+        - target: Ja, voor {medicine}.
+          meaning: Yes, to {medicine}.
+          slots: {medicine: medicine_allergen}
         - target: Niet dat ik weet.
           meaning: Not that I know of.
     without-prescription:
+      intent: ask_prescription_needed
       target: Kan ik dit zonder recept krijgen?
       english: Can I get this without a prescription?
       responses:
@@ -203,6 +372,7 @@ sections:
         - target: Nee, alleen via een arts.
           meaning: No, only through a doctor.
     accept-foreign-prescription:
+      intent: present_prescription
       target: Accepteert u een buitenlands recept?
       english: Do you accept a foreign prescription?
       responses:
@@ -216,9 +386,15 @@ sections:
       responses:
         - target: Heeft u het doosje nog?
           meaning: Do you still have the box?
+          answers:
+            - target: Ja, alstublieft, hier.
+              english: Yes, here you are.
+            - target: Nee, niet bij me.
+              english: No, not with me.
         - target: Ik overleg met de arts.
           meaning: I’ll consult the doctor.
     something-same-active:
+      intent: ask_equivalent_medicine
       target: Heeft u iets met dezelfde werkzame stof?
       english: Do you have something with the same active ingredient?
       responses:
@@ -226,7 +402,41 @@ sections:
           meaning: Yes, from another brand.
         - target: Ik kan het voor morgen bestellen.
           meaning: I can order it for tomorrow.
+    come-liquid-too:
+      target: Is het er ook als drankje?
+      english: Does it come as a liquid too?
+      responses:
+        - target: Ja, voor kinderen.
+          meaning: Yes, for children.
+        - target: Alleen als zetpil.
+          meaning: Only as a suppository.
+    report-medicine-run-out:
+      intent: report_medicine_run_out
+      target: Ik heb geen {medicine} meer.
+      english: I’ve run out of {medicine}.
+      slots: {medicine: regular_medicine}
+      responses:
+        - target: Heeft u een recept of de verpakking?
+          meaning: Do you have a prescription or the packaging?
+          answers:
+            - target: Ja, alstublieft, hier.
+              english: Yes, here you are.
+            - target: Nee, niet bij me.
+              english: No, not with me.
+        - target: Daarvoor moet u eerst naar een arts.
+          meaning: You need to see a doctor for that first.
+  Taking it:
+    ask-dose:
+      intent: ask_dose
+      target: Hoeveel moet ik nemen, en hoe vaak?
+      english: How much do I take, and how often?
+      responses:
+        - target: Ik schrijf de dosering voor u op.
+          meaning: I’ll write down the dose for you.
+        - target: Volg wat er op het etiket staat.
+          meaning: Follow what it says on the label.
     how-often-should:
+      answerInput: dose
       target: Hoe vaak moet ik dit innemen?
       english: How often should I take this?
       responses:
@@ -235,6 +445,7 @@ sections:
         - target: Ik zet het op het etiket.
           meaning: I’ll put it on the label.
     before-after-food:
+      intent: ask_take_with_food
       target: Moet ik het voor of na het eten innemen?
       english: Should I take it before or after food?
       responses:
@@ -243,6 +454,7 @@ sections:
         - target: Op een lege maag.
           meaning: On an empty stomach.
     make-drowsy:
+      intent: ask_drowsiness
       target: Word ik hier slaperig van?
       english: Will this make me drowsy?
       responses:
@@ -259,28 +471,70 @@ sections:
         - target: Dat kijk ik even na.
           meaning: I’ll just check that.
     pregnant-use:
+      intent: ask_safe_in_pregnancy
       target: Ik ben zwanger, mag ik dit gebruiken?
       english: I’m pregnant. Can I use this?
       responses:
         - target: Hoeveel weken bent u zwanger?
           meaning: How many weeks pregnant are you?
+          answers:
+            - target: '{weeks}.'
+              english: '{weeks}.'
+              slots: {weeks: week_count}
+            - target: Dat weet ik niet.
+              english: I don’t know.
         - target: Nee, ik geef u iets anders.
           meaning: No, I’ll give you something else.
-    come-liquid-too:
-      target: Is het er ook als drankje?
-      english: Does it come as a liquid too?
+    ask-safe-breastfeeding:
+      intent: ask_safe_breastfeeding
+      target: Mag ik dit gebruiken als ik borstvoeding geef?
+      english: Can I take this while breastfeeding?
       responses:
-        - target: Ja, voor kinderen.
-          meaning: Yes, for children.
-        - target: Alleen als zetpil.
-          meaning: Only as a suppository.
+        - target: Dat zoek ik eerst voor u op.
+          meaning: I’ll look that up for you first.
+        - target: Nee, ik geef u iets anders.
+          meaning: No, I’ll give you something else.
+    ask-child-suitable:
+      intent: ask_child_suitable
+      target: Is dit geschikt voor een kind van {age} jaar?
+      english: Is this suitable for a child aged {age}?
+      slots: {age: child_age}
+      responses:
+        - target: Hoeveel weegt uw kind?
+          meaning: How much does your child weigh?
+          answers:
+            - target: '{weight}.'
+              english: '{weight}.'
+              slots: {weight: body_weight}
+            - target: Dat weet ik niet.
+              english: I don’t know.
+        - target: Nee, niet voor die leeftijd.
+          meaning: No, not for that age.
+    ask-drug-interaction:
+      intent: ask_drug_interaction
+      target: Mag ik dit samen met {medicine} gebruiken?
+      english: Can I take this with {medicine}?
+      slots: {medicine: regular_medicine=warfarin}
+      responses:
+        - target: Dat controleer ik eerst.
+          meaning: I’ll check that first.
+        - target: Nee, dat gaat niet samen.
+          meaning: No, they mustn’t be combined.
   Other needs:
     need-emergency-contraception:
+      intent: ask_morning_after_pill
       target: Ik heb de morning-afterpil nodig.
       english: I need the morning-after pill.
       responses:
         - target: Hoe lang is het geleden?
           meaning: How long ago was it?
+          answers:
+            - target: '{hours}.'
+              english: '{hours}.'
+              slots: {hours: hour_count}
+            - target: '{duration}.'
+              english: '{duration}.'
+              slots: {duration: duration=two_days}
         - target: Die kan zonder recept.
           meaning: That needs no prescription.
     where-tampons:
@@ -289,14 +543,22 @@ sections:
       responses:
         - target: Bij het maandverband, links.
           meaning: With the sanitary towels, on the left.
-        - target: Die heeft de drogist.
+        - countryCodes: [NL]
+          target: Die heeft de drogist.
           meaning: The chemist’s shop has those.
+        - target: Ik pak ze voor u.
+          meaning: I’ll get them for you.
     sell-contact-lens:
       target: Verkoopt u lenzenvloeistof?
       english: Do you sell contact lens solution?
       responses:
         - target: Voor zachte lenzen?
           meaning: For soft lenses?
+          answers:
+            - target: Ja.
+              english: Yes.
+            - target: Nee, voor harde.
+              english: No, for hard ones.
         - target: Alleen grote flessen.
           meaning: Only large bottles.
     travel-sickness-pills:
@@ -307,6 +569,11 @@ sections:
           meaning: Yes, take them before setting off.
         - target: Is het voor een kind?
           meaning: Is it for a child?
+          answers:
+            - target: Ja.
+              english: Yes.
+            - target: Nee, voor een volwassene.
+              english: No, for an adult.
     should-see-doctor:
       target: Moet ik hiermee naar de dokter?
       english: Should I see a doctor about this?
@@ -315,6 +582,16 @@ sections:
           meaning: Yes, today.
         - target: Alleen als het erger wordt.
           meaning: Only if it gets worse.
+    ask-toiletry:
+      intent: ask_toiletry
+      target: Ik zoek {item}.
+      english: I’m looking for {item}.
+      slots: {item: toiletry}
+      responses:
+        - target: Ik loop even met u mee.
+          meaning: I’ll show you.
+        - target: Dat verkopen we niet.
+          meaning: We don’t sell that.
   Paying:
     what-date-birth:
       speakerRole: staff
@@ -342,3 +619,8 @@ sections:
           meaning: I’ll print it out.
         - target: Met uw naam erop?
           meaning: With your name on it?
+          answers:
+            - target: Ja, graag.
+              english: Yes, please.
+            - target: Nee, dank u.
+              english: No, thank you.

@@ -1,7 +1,60 @@
 note: >-
-  Wait at the door and say “Goedenavond”. People dine early, and many kitchens close by half past nine. Ask
-  for the bill when you want it; service is included, and tap water is often refused in Belgium.
+  Wait at the door and say “Goedenavond”. Ask for the bill when you want it; service is included, and rounding up is enough.
+countryNotes:
+  - countryCodes: [NL]
+    text: >-
+      People dine early, and many kitchens close by half past nine.
+  - countryCodes: [BE]
+    text: >-
+      Tap water is often refused, so expect to buy a bottle. Chips are often fried in beef fat.
 sections:
+  Booking:
+    book-table:
+      intent: book_table
+      target: Ik wil graag voor {day} om {time} een tafel reserveren voor {people}.
+      english: I’d like to book a table for {people} for {day} at {time}.
+      slots: {people: person_count, day: day=tomorrow, time: time=20:00}
+      responses:
+        - target: Op welke naam?
+          meaning: In what name?
+          answers:
+            - target: Op naam van {name}.
+              english: In the name of {name}.
+              slots: {name: surname}
+            - target: Ik schrijf het op.
+              english: I’ll write it down.
+        - target: Dan zitten we helaas vol.
+          meaning: We’re full then, I’m afraid.
+    book-tomorrow-evening:
+      target: Ik wil graag reserveren voor morgenavond.
+      english: I’d like to book for tomorrow evening.
+      responses:
+        - target: Voor hoeveel personen?
+          meaning: For how many people?
+          answers:
+            - target: Voor {people}.
+              english: For {people}.
+              slots: {people: person_count}
+            - target: Ik schrijf het op.
+              english: I’ll write it down.
+        - target: Morgen zitten we vol.
+          meaning: We’re full tomorrow.
+    state-table-booking:
+      intent: state_table_booking
+      target: Ik heb een tafel gereserveerd op naam van {name}.
+      english: I’ve booked a table in the name of {name}.
+      slots: {name: surname}
+      responses:
+        - target: Uw tafel staat klaar.
+          meaning: Your table is ready.
+        - target: Voor hoe laat was dat?
+          meaning: What time was that for?
+          answers:
+            - target: Voor {time}.
+              english: For {time}.
+              slots: {time: time=19:00}
+            - target: Ik laat het u zien.
+              english: I’ll show you.
   Arriving:
     booked:
       speakerRole: staff
@@ -12,23 +65,21 @@ sections:
           meaning: Yes, here’s the confirmation.
         - target: Nee, heeft u nog plek?
           meaning: No, do you have room?
+        - target: Ja, op naam van {name}.
+          meaning: Yes, in the name of {name}.
+          slots: {name: surname}
     table-two:
-      target: Heeft u een tafel voor twee?
-      english: Do you have a table for two?
+      intent: ask_table
+      target: Heeft u een tafel voor {count}?
+      english: Do you have a table for {count}?
+      slots: {count: number}
       responses:
         - target: Loopt u maar mee.
           meaning: Follow me.
         - target: Over een half uur.
           meaning: In half an hour.
-    book-tomorrow-evening:
-      target: Ik wil graag reserveren voor morgenavond.
-      english: I’d like to book for tomorrow evening.
-      responses:
-        - target: Voor hoeveel personen?
-          meaning: For how many people?
-        - target: Morgen zitten we vol.
-          meaning: We’re full tomorrow.
     kitchen-still-open:
+      intent: ask_kitchen_open
       target: Is de keuken nog open?
       english: Is the kitchen still open?
       responses:
@@ -45,6 +96,7 @@ sections:
         - target: Daar is alles bezet.
           meaning: Everything’s taken there.
     high-chair:
+      intent: ask_high_chair
       target: Heeft u een kinderstoel?
       english: Do you have a high chair?
       responses:
@@ -60,17 +112,41 @@ sections:
           meaning: I’ll add a chair.
         - target: Wilt u wachten met bestellen?
           meaning: Do you want to wait to order?
-  Ordering:
-    drink-start:
-      speakerRole: staff
-      target: Wilt u alvast iets drinken?
-      english: Would you like a drink to start?
+          answers:
+            - target: Ja, graag.
+              english: Yes, please.
+            - target: Nee, we bestellen alvast.
+              english: No, we’ll order now.
+    ask-sit-outside:
+      intent: ask_sit_outside
+      target: Kunnen we buiten zitten?
+      english: Can we sit outside?
       responses:
-        - target: Eerst wat water, graag.
-          meaning: Some water first, please.
-        - target: Mogen we de wijnkaart zien?
-          meaning: May we see the wine list?
+        - target: Ja, kies maar een tafel.
+          meaning: Yes, pick a table.
+        - target: Het terras is vol.
+          meaning: The terrace is full.
+    ask-wheelchair-table:
+      intent: ask_wheelchair_table
+      target: Heeft u een tafel met ruimte voor een rolstoel?
+      english: Do you have a table with room for a wheelchair?
+      responses:
+        - target: Ja, ik haal een stoel weg.
+          meaning: Yes, I’ll take a chair away.
+        - target: Alleen op het terras.
+          meaning: Only on the terrace.
+  The menu:
+    ask-menu:
+      intent: ask_menu
+      target: Mag ik de kaart, alstublieft?
+      english: The menu, please.
+      responses:
+        - target: Alstublieft.
+          meaning: Here you are.
+        - target: U kunt de code op tafel scannen.
+          meaning: You can scan the code on the table.
     english-menu:
+      intent: ask_english_menu
       target: Heeft u een Engelse kaart?
       english: Do you have an English menu?
       responses:
@@ -87,6 +163,7 @@ sections:
         - target: Die is helaas al op.
           meaning: It’s already sold out, I’m afraid.
     what-recommend:
+      intent: ask_recommendation
       target: Wat raadt u aan?
       english: What do you recommend?
       responses:
@@ -94,6 +171,127 @@ sections:
           meaning: The fish is very good today.
         - target: Houdt u van vlees?
           meaning: Do you like meat?
+          answers:
+            - target: Ja.
+              english: Yes.
+            - target: Liever vis.
+              english: I prefer fish.
+            - target: Ik eet vegetarisch.
+              english: I’m vegetarian.
+    ask-set-menu:
+      intent: ask_set_menu
+      target: Heeft u een vast menu?
+      english: Is there a set menu?
+      responses:
+        - target: Ja, van drie gangen.
+          meaning: Yes, three courses.
+        - target: Nee, alleen losse gerechten.
+          meaning: No, only individual dishes.
+    come-chips:
+      target: Zit er friet bij?
+      english: Does it come with chips?
+      responses:
+        - target: Ja, en een salade.
+          meaning: Yes, and a salad.
+        - target: Die bestelt u apart.
+          meaning: You order those separately.
+    spicy:
+      intent: ask_dish_spicy
+      target: Is dit pittig?
+      english: Is this spicy?
+      responses:
+        - target: Nee, heel mild.
+          meaning: No, very mild.
+        - target: Behoorlijk, ja.
+          meaning: Quite, yes.
+    anything-children:
+      target: Heeft u iets voor kinderen?
+      english: Do you have anything for children?
+      responses:
+        - target: Pannenkoeken of friet.
+          meaning: Pancakes or chips.
+        - target: We kunnen een halve portie maken.
+          meaning: We can do a half portion.
+    ask-plain-child-dish:
+      intent: ask_plain_child_dish
+      target: Kunt u iets eenvoudigs maken voor mijn kind?
+      english: Could you make something plain for my child?
+      responses:
+        - target: Is pasta zonder saus goed?
+          meaning: Is pasta without sauce all right?
+          answers:
+            - target: Ja, dat is goed.
+              english: Yes, that’s fine.
+            - target: Liever niet.
+              english: I’d rather not.
+        - target: Alleen wat er op de kaart staat.
+          meaning: Only what’s on the menu.
+  Drinks:
+    drink-start:
+      speakerRole: staff
+      target: Wilt u alvast iets drinken?
+      english: Would you like a drink to start?
+      responses:
+        - target: Eerst wat water, graag.
+          meaning: Some water first, please.
+        - target: Mogen we de wijnkaart zien?
+          meaning: May we see the wine list?
+    bottle-water:
+      target: Een fles water, alstublieft.
+      english: A bottle of water, please.
+      responses:
+        - target: Plat of bruisend?
+          meaning: Still or sparkling?
+          answers:
+            - target: Plat, graag.
+              english: Still, please.
+            - target: Bruisend, graag.
+              english: Sparkling, please.
+        - target: Hoeveel glazen?
+          meaning: How many glasses?
+          answers:
+            - target: '{count}, graag.'
+              english: '{count}, please.'
+              slots: {count: number}
+            - target: Voor iedereen één.
+              english: One for everyone.
+    which-wine-goes:
+      target: Welke wijn past hierbij?
+      english: Which wine goes with this?
+      responses:
+        - target: Een droge witte.
+          meaning: A dry white.
+        - target: Wilt u deze even proeven?
+          meaning: Would you like to taste this one?
+          answers:
+            - target: Ja, graag.
+              english: Yes, please.
+            - target: Nee, dank u.
+              english: No, thank you.
+    ask-tap-water:
+      intent: ask_tap_water
+      target: Wat kraanwater, alstublieft.
+      english: Some tap water, please.
+      responses:
+        - target: Ik breng een karaf.
+          meaning: I’ll bring a jug.
+        - target: We schenken alleen water uit de fles.
+          meaning: We only serve bottled water.
+    order-bottled-water:
+      intent: order_bottled_water
+      target: Een fles plat water, graag.
+      english: A bottle of still water, please.
+      responses:
+        - target: Groot of klein?
+          meaning: Large or small?
+          answers:
+            - target: Groot, graag.
+              english: Large, please.
+            - target: Klein, graag.
+              english: Small, please.
+        - target: Komt eraan.
+          meaning: Coming up.
+  Ordering:
     decided:
       speakerRole: staff
       target: Heeft u een keuze kunnen maken?
@@ -109,14 +307,30 @@ sections:
       responses:
         - target: En als hoofdgerecht?
           meaning: And for your main?
+          answers:
+            - target: Dit gerecht, graag.
+              english: This dish, please.
+            - target: Alleen de soep.
+              english: Just the soup.
         - target: Wilt u er brood bij?
           meaning: Would you like bread with it?
+          answers:
+            - target: Ja, graag.
+              english: Yes, please.
+            - target: Nee, dank u.
+              english: No, thank you.
     mash-vegetables:
+      countryCodes: [NL]
       target: Voor mij de stamppot.
       english: The mash with vegetables for me.
       responses:
         - target: Met worst of een gehaktbal?
           meaning: With sausage or a meatball?
+          answers:
+            - target: Met worst.
+              english: With sausage.
+            - target: Met een gehaktbal.
+              english: With a meatball.
         - target: Die hebben we alleen in de winter.
           meaning: We only have that in winter.
     mussels:
@@ -125,6 +339,11 @@ sections:
       responses:
         - target: Natuur of in witte wijn?
           meaning: Plain or in white wine?
+          answers:
+            - target: Natuur, graag.
+              english: Plain, please.
+            - target: In witte wijn, graag.
+              english: In white wine, please.
         - target: Het is nog geen mosselseizoen.
           meaning: They’re not in season yet.
     how-steak:
@@ -136,14 +355,6 @@ sections:
           meaning: Medium, please.
         - target: Doorbakken, graag.
           meaning: Well done, please.
-    come-chips:
-      target: Zit er friet bij?
-      english: Does it come with chips?
-      responses:
-        - target: Ja, en een salade.
-          meaning: Yes, and a salad.
-        - target: Die bestelt u apart.
-          meaning: You order those separately.
     sauce-come-side:
       target: Kan de saus apart?
       english: Can the sauce come on the side?
@@ -152,15 +363,8 @@ sections:
           meaning: I’ll pass that on.
         - target: Het vlees ligt er al in.
           meaning: The meat’s already in it.
-    spicy:
-      target: Is dit pittig?
-      english: Is this spicy?
-      responses:
-        - target: Nee, heel mild.
-          meaning: No, very mild.
-        - target: Behoorlijk, ja.
-          meaning: Quite, yes.
     share:
+      intent: order_to_share
       target: Kunnen we dit delen?
       english: Can we share this?
       responses:
@@ -168,30 +372,6 @@ sections:
           meaning: I’ll bring an extra plate.
         - target: Het is wat weinig voor twee.
           meaning: It’s a bit small for two.
-    anything-children:
-      target: Heeft u iets voor kinderen?
-      english: Do you have anything for children?
-      responses:
-        - target: Pannenkoeken of friet.
-          meaning: Pancakes or chips.
-        - target: We kunnen een halve portie maken.
-          meaning: We can do a half portion.
-    bottle-water:
-      target: Een fles water, alstublieft.
-      english: A bottle of water, please.
-      responses:
-        - target: Plat of bruisend?
-          meaning: Still or sparkling?
-        - target: Hoeveel glazen?
-          meaning: How many glasses?
-    which-wine-goes:
-      target: Welke wijn past hierbij?
-      english: Which wine goes with this?
-      responses:
-        - target: Een droge witte.
-          meaning: A dry white.
-        - target: Wilt u deze even proeven?
-          meaning: Would you like to taste this one?
     only-hour:
       target: We hebben maar een uur.
       english: We only have an hour.
@@ -200,6 +380,54 @@ sections:
           meaning: That should work.
         - target: Neem dan alleen een hoofdgerecht.
           meaning: Then just have a main course.
+    order-dish:
+      intent: order_dish
+      target: '{dish}, alstublieft.'
+      english: '{dish}, please.'
+      slots: {dish: dish}
+      responses:
+        - target: Goede keuze.
+          meaning: Good choice.
+        - target: Dat hebben we vandaag niet.
+          meaning: We don’t have that today.
+    order-without-food:
+      intent: order_without_food
+      target: Zonder {food}, alstublieft.
+      english: Without {food}, please.
+      slots: {food: food=onion}
+      responses:
+        - target: Is dat vanwege een allergie?
+          meaning: Is that because of an allergy?
+          answers:
+            - target: Ja, een ernstige allergie.
+              english: Yes, a severe allergy.
+            - target: Nee, ik houd er niet van.
+              english: No, I don’t like it.
+        - target: Dat kunnen we niet weglaten.
+          meaning: We can’t leave that out.
+    order-meat-well-done:
+      intent: order_meat_well_done
+      target: Goed doorbakken, graag.
+      english: Well done, please.
+      responses:
+        - target: Ik geef het door.
+          meaning: I’ll pass that on.
+        - target: Dat duurt iets langer.
+          meaning: That takes a little longer.
+    order-meat-medium-rare:
+      intent: order_meat_medium_rare
+      target: Medium rare, graag.
+      english: Medium rare, please.
+      responses:
+        - target: Dus nog rood van binnen?
+          meaning: So still red inside?
+          answers:
+            - target: Ja, dat klopt.
+              english: Yes, that’s right.
+            - target: Iets meer gebakken, graag.
+              english: A little more cooked, please.
+        - target: Dit serveren we alleen doorbakken.
+          meaning: We only serve this well done.
   During the meal:
     everything-all-right:
       speakerRole: staff
@@ -211,11 +439,17 @@ sections:
         - target: Niet helemaal.
           meaning: Not entirely.
     more-bread:
+      intent: ask_more_bread
       target: Mogen we nog wat brood?
       english: May we have more bread?
       responses:
         - target: Met boter?
           meaning: With butter?
+          answers:
+            - target: Ja, graag.
+              english: Yes, please.
+            - target: Nee, dank u.
+              english: No, thank you.
         - target: Dat kost wel extra.
           meaning: That does cost extra.
     salt-pepper:
@@ -244,6 +478,7 @@ sections:
         - target: Ja, maar het was te veel.
           meaning: Yes, but it was too much.
     take-rest-away:
+      intent: ask_pack_leftovers
       target: Mag ik de rest meenemen?
       english: May I take the rest away?
       responses:
@@ -251,8 +486,32 @@ sections:
           meaning: I’ll put it in a box.
         - target: We hebben geen bakjes.
           meaning: We have no boxes.
+    ask-cutlery:
+      intent: ask_cutlery
+      target: Mag ik een mes en een vork?
+      english: Could I have a knife and fork?
+      responses:
+        - target: Sorry, ik breng ze meteen.
+          meaning: Sorry, I’ll bring them straight away.
+        - target: Het bestek staat op tafel in de pot.
+          meaning: The cutlery’s in the pot on the table.
+    praise-food:
+      intent: praise_food
+      target: Dat was heerlijk!
+      english: That was delicious!
+      responses:
+        - target: Fijn om te horen.
+          meaning: That’s good to hear.
+        - target: Wilt u nog koffie?
+          meaning: Would you like coffee?
+          answers:
+            - target: Ja, graag.
+              english: Yes, please.
+            - target: Nee, dank u.
+              english: No, thank you.
   Problems:
     didn-order:
+      intent: report_wrong_order
       target: Dit heb ik niet besteld.
       english: I didn’t order this.
       responses:
@@ -260,7 +519,14 @@ sections:
           meaning: Sorry, wrong table.
         - target: Wat had u besteld?
           meaning: What did you order?
+          answers:
+            - target: '{dish}.'
+              english: '{dish}.'
+              slots: {dish: dish}
+            - target: Ik laat het u zien.
+              english: I’ll show you.
     food-much-longer:
+      intent: report_food_waiting
       target: Duurt ons eten nog lang?
       english: Will our food be much longer?
       responses:
@@ -276,6 +542,11 @@ sections:
           meaning: Sorry, I’ll take it straight back.
         - target: Wilt u liever iets anders?
           meaning: Would you prefer something else?
+          answers:
+            - target: Ja, graag.
+              english: Yes, please.
+            - target: Nee, dank u.
+              english: No, thank you.
     clean-knife:
       target: Mag ik een schoon mes?
       english: May I have a clean knife?
@@ -284,6 +555,11 @@ sections:
           meaning: Of course, one moment.
         - target: Ook een vork?
           meaning: A fork too?
+          answers:
+            - target: Ja, graag.
+              english: Yes, please.
+            - target: Nee, dank u.
+              english: No, thank you.
     still-missing-dish:
       target: We missen nog één gerecht.
       english: We’re still missing one dish.
@@ -292,8 +568,29 @@ sections:
           meaning: It’s coming now.
         - target: Welk gerecht was dat?
           meaning: Which dish was that?
+          answers:
+            - target: '{dish}.'
+              english: '{dish}.'
+              slots: {dish: dish}
+            - target: Ik laat het u zien.
+              english: I’ll show you.
+    report-undercooked:
+      intent: report_undercooked
+      target: Dit is niet gaar.
+      english: This isn’t cooked through.
+      responses:
+        - target: Excuses, we maken het opnieuw.
+          meaning: Apologies, we’ll make it again.
+        - target: Wilt u iets anders?
+          meaning: Would you like something else?
+          answers:
+            - target: Ja, graag.
+              english: Yes, please.
+            - target: Nee, dank u.
+              english: No, thank you.
   Paying:
     bill:
+      intent: ask_bill
       target: De rekening, alstublieft.
       english: The bill, please.
       responses:
@@ -301,15 +598,28 @@ sections:
           meaning: I’m on my way.
         - target: Alles bij elkaar?
           meaning: All together?
+          answers:
+            - target: Ja, graag.
+              english: Yes, please.
+            - target: Nee, apart graag.
+              english: No, separately please.
     pay-separately:
+      intent: ask_split_bill
       target: Kunnen we apart betalen?
       english: Can we pay separately?
       responses:
         - target: Ja, wat had u?
           meaning: Yes, what did you have?
+          answers:
+            - target: '{dish}.'
+              english: '{dish}.'
+              slots: {dish: dish}
+            - target: Ik wijs het aan op de bon.
+              english: I’ll point to it on the bill.
         - target: Eén rekening per tafel.
           meaning: One bill per table.
     think-bill-wrong:
+      intent: report_bill_error
       target: Volgens mij klopt de rekening niet.
       english: I think the bill is wrong.
       responses:
@@ -318,6 +628,7 @@ sections:
         - target: Dat is voor het water.
           meaning: That’s for the water.
     add-tip-card:
+      countryCodes: [NL]
       target: Kan ik de fooi ook pinnen?
       english: Can I add the tip by card?
       responses:
@@ -341,3 +652,12 @@ sections:
           meaning: I’ll pass that on.
         - target: Fijn, graag tot ziens.
           meaning: Good, hope to see you again.
+    ask-service-included:
+      intent: ask_service_included
+      target: Is de bediening inbegrepen?
+      english: Is service included?
+      responses:
+        - target: Ja, die zit bij de prijs in.
+          meaning: Yes, it’s in the price.
+        - target: Ja, een fooi mag, maar hoeft niet.
+          meaning: Yes, a tip is welcome but not expected.

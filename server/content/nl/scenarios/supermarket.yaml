@@ -1,7 +1,14 @@
 note: >-
-  Stop a shelf-stacker with “Mag ik iets vragen?” and pack your own bags at the till. Many tills are card-only
-  and a few shops refuse credit cards. Dutch bottles and cans carry a deposit, refunded by a machine in the
-  shop.
+  Stop a shelf-stacker with “Mag ik iets vragen?” and pack your own bags at the till. Many tills are card-only and a few shops refuse credit
+  cards.
+countryNotes:
+  - countryCodes: [NL]
+    text: >-
+      Plastic bottles, cans and beer bottles carry a deposit, refunded by a machine in the shop. Spirits are sold separately, at the
+      “slijterij”.
+  - countryCodes: [BE]
+    text: >-
+      Many glass bottles carry a deposit, marked “leeggoed” on the receipt.
 sections:
   Coming in:
     where-baskets:
@@ -45,6 +52,16 @@ sections:
           meaning: Yes, I’m managing.
         - target: Nee, ik zoek dit.
           meaning: No, I’m looking for this.
+    ask-find-food:
+      intent: ask_find_food
+      target: Waar vind ik {food}?
+      english: Where can I find {food}?
+      slots: {food: grocery}
+      responses:
+        - target: Ik loop even mee.
+          meaning: I’ll show you.
+        - target: Dat verkopen we niet.
+          meaning: We don’t sell that.
   Finding things:
     where-milk:
       target: Waar staat de melk?
@@ -54,6 +71,11 @@ sections:
           meaning: In the chiller, on the right.
         - target: Verse of houdbare?
           meaning: Fresh or long-life?
+          answers:
+            - target: Verse, graag.
+              english: Fresh, please.
+            - target: Houdbare, graag.
+              english: Long-life, please.
     ordinary-milk-buttermilk:
       target: Is dit gewone melk of karnemelk?
       english: Is this ordinary milk or buttermilk?
@@ -92,9 +114,15 @@ sections:
       responses:
         - target: Jong of belegen?
           meaning: Mild or mature?
+          answers:
+            - target: Jong, graag.
+              english: Mild, please.
+            - target: Belegen, graag.
+              english: Mature, please.
         - target: Naast het vlees.
           meaning: Next to the meat.
     water-still:
+      intent: ask_water_still
       target: Is dit water zonder prik?
       english: Is this water still?
       responses:
@@ -103,6 +131,7 @@ sections:
         - target: Nee, neem de blauwe.
           meaning: No, take the blue one.
     sell-spirits:
+      countryCodes: [NL]
       target: Verkoopt u sterke drank?
       english: Do you sell spirits?
       responses:
@@ -110,22 +139,6 @@ sections:
           meaning: You need the off-licence for that.
         - target: Alleen bier en wijn.
           meaning: Only beer and wine.
-    where-nappies:
-      target: Waar liggen de luiers?
-      english: Where are the nappies?
-      responses:
-        - target: Bij de babyvoeding.
-          meaning: By the baby food.
-        - target: Welke maat zoekt u?
-          meaning: Which size are you after?
-    looking-toothpaste:
-      target: Ik zoek tandpasta.
-      english: I’m looking for toothpaste.
-      responses:
-        - target: Laatste pad, onderaan.
-          meaning: Last aisle, at the bottom.
-        - target: Vlak voor de kassa.
-          meaning: Just before the till.
     ready-meals:
       target: Heeft u kant-en-klare maaltijden?
       english: Do you have ready meals?
@@ -142,14 +155,6 @@ sections:
           meaning: Yes, the ones with the green label.
         - target: Vandaag hebben we niet veel.
           meaning: We don’t have many today.
-    sell-stamps:
-      target: Verkoopt u postzegels?
-      english: Do you sell stamps?
-      responses:
-        - target: Voor het buitenland?
-          meaning: For abroad?
-        - target: Vraag het bij de balie.
-          meaning: Ask at the desk.
     more-these:
       target: Heeft u hier nog meer van?
       english: Do you have any more of these?
@@ -159,15 +164,67 @@ sections:
         - target: Morgen komt het weer binnen.
           meaning: There’ll be more in tomorrow.
     reach:
+      intent: ask_reach_shelf
       target: Kunt u dat voor me pakken?
       english: Can you reach that for me?
       responses:
         - target: Deze hier?
           meaning: This one here?
+          answers:
+            - target: Ja, graag.
+              english: Yes, please.
+            - target: Nee, die daar.
+              english: No, that one there.
         - target: Ik haal een trapje.
           meaning: I’ll get a stepladder.
+  Household and baby:
+    ask-baby-products:
+      intent: ask_baby_products
+      target: Waar liggen de luiers en de babyvoeding?
+      english: Where are the nappies and baby food?
+      responses:
+        - target: In het laatste pad.
+          meaning: In the last aisle.
+        - target: Flesvoeding krijgt u bij de balie.
+          meaning: You get formula at the desk.
+    where-nappies:
+      target: Waar liggen de luiers?
+      english: Where are the nappies?
+      responses:
+        - target: Bij de babyvoeding.
+          meaning: By the baby food.
+        - target: Welke maat zoekt u?
+          meaning: Which size are you after?
+          answers:
+            - target: Maat {size}.
+              english: Size {size}.
+              slots: {size: number=4}
+            - target: Dat weet ik niet.
+              english: I don’t know.
+    looking-toothpaste:
+      target: Ik zoek tandpasta.
+      english: I’m looking for toothpaste.
+      responses:
+        - target: Laatste pad, onderaan.
+          meaning: Last aisle, at the bottom.
+        - target: Vlak voor de kassa.
+          meaning: Just before the till.
+    sell-stamps:
+      target: Verkoopt u postzegels?
+      english: Do you sell stamps?
+      responses:
+        - target: Voor het buitenland?
+          meaning: For abroad?
+          answers:
+            - target: Ja.
+              english: Yes.
+            - target: Nee.
+              english: No.
+        - target: Vraag het bij de balie.
+          meaning: Ask at the desk.
   Labels and prices:
     weigh-fruit-myself:
+      intent: ask_weigh_produce
       target: Moet ik het fruit zelf wegen?
       english: Do I weigh the fruit myself?
       responses:
@@ -176,6 +233,7 @@ sections:
         - target: Dat gebeurt bij de kassa.
           meaning: That’s done at the till.
     when-need-using:
+      intent: ask_use_by_date
       target: Tot wanneer is dit houdbaar?
       english: When does this need using by?
       responses:
@@ -215,6 +273,21 @@ sections:
           meaning: Yes, ten minutes.
         - target: Nee, u kunt het zo eten.
           meaning: No, you can eat it as it is.
+    order-deli-weight:
+      intent: order_deli_weight
+      target: '{weight} {food}, graag.'
+      english: '{weight} of {food}, please.'
+      slots: {weight: weight=200, food: deli_food}
+      responses:
+        - target: Mag het iets meer zijn?
+          meaning: Is a little over all right?
+          answers:
+            - target: Ja, dat is goed.
+              english: Yes, that’s fine.
+            - target: Liever niet.
+              english: I’d rather not.
+        - target: Dat hebben we alleen voorverpakt.
+          meaning: We only have that pre-packed.
   At the till:
     pay-cash-till:
       target: Kan ik bij deze kassa contant betalen?
@@ -224,16 +297,9 @@ sections:
           meaning: No, only at till one.
         - target: Ja, kom maar.
           meaning: Yes, come on over.
-    how-self-checkout:
-      target: Hoe werkt de zelfscan?
-      english: How does the self-checkout work?
-      responses:
-        - target: Scannen en dan op betalen drukken.
-          meaning: Scan, then press “betalen”.
-        - target: Ik zet hem even op Engels.
-          meaning: I’ll switch it to English.
     loyalty-card:
       speakerRole: staff
+      countryCodes: [NL]
       target: Heeft u een bonuskaart?
       english: Do you have a loyalty card?
       responses:
@@ -250,15 +316,6 @@ sections:
           meaning: No, thanks.
         - target: Geef ze maar aan de volgende.
           meaning: Give them to the next person.
-    just-doing-spot:
-      speakerRole: staff
-      target: Ik doe even een steekproef.
-      english: I’m just doing a spot check.
-      responses:
-        - target: Ga uw gang.
-          meaning: Go ahead.
-        - target: Moet alles uit de tas?
-          meaning: Does everything need to come out?
     eighteen-over:
       speakerRole: staff
       target: Bent u achttien of ouder?
@@ -269,6 +326,7 @@ sections:
         - target: Ik heb geen legitimatie bij me.
           meaning: I have no ID on me.
     carrier-bag:
+      intent: ask_carrier_bag
       target: Mag ik een plastic tas?
       english: May I have a carrier bag?
       responses:
@@ -301,7 +359,66 @@ sections:
           meaning: I’ll take it off.
         - target: Leg het hier maar neer.
           meaning: Just put it down here.
-  Problems:
+    ask-till-open:
+      intent: ask_till_open
+      target: Is deze kassa open?
+      english: Is this till open?
+      responses:
+        - target: Ja, komt u maar.
+          meaning: Yes, come on over.
+        - target: Nee, ik ga sluiten.
+          meaning: No, I’m closing.
+    decline-carrier-bag:
+      intent: decline_carrier_bag
+      target: Ik heb geen tasje nodig.
+      english: I don’t need a bag.
+      responses:
+        - target: Prima.
+          meaning: Fine.
+        - target: Wilt u de bon?
+          meaning: Would you like the receipt?
+          answers:
+            - target: Ja, graag.
+              english: Yes, please.
+            - target: Nee, dank u.
+              english: No, thank you.
+    loyalty-card-flanders:
+      speakerRole: staff
+      countryCodes: [BE]
+      target: Heeft u een klantenkaart?
+      english: Do you have a loyalty card?
+      responses:
+        - target: Nee.
+          meaning: No.
+        - target: Ja, op mijn telefoon.
+          meaning: Yes, on my phone.
+  Self-checkout:
+    how-self-checkout:
+      target: Hoe werkt de zelfscan?
+      english: How does the self-checkout work?
+      responses:
+        - target: Scannen en dan op betalen drukken.
+          meaning: Scan, then press “betalen”.
+        - target: Ik zet hem even op Engels.
+          meaning: I’ll switch it to English.
+    ask-self-checkout-help:
+      intent: ask_self_checkout_help
+      target: Kunt u me helpen met de zelfscankassa?
+      english: Could you help me with the self-checkout?
+      responses:
+        - target: Ik kom eraan.
+          meaning: I’m on my way.
+        - target: Deze is kapot, neem die ernaast.
+          meaning: This one’s broken, use the next one.
+    just-doing-spot:
+      speakerRole: staff
+      target: Ik doe even een steekproef.
+      english: I’m just doing a spot check.
+      responses:
+        - target: Ga uw gang.
+          meaning: Go ahead.
+        - target: Moet alles uit de tas?
+          meaning: Does everything need to come out?
     scanned-twice:
       target: Ik heb dit twee keer gescand.
       english: I scanned this twice.
@@ -310,7 +427,22 @@ sections:
           meaning: I’ll remove one.
         - target: Heeft u al afgerekend?
           meaning: Have you already paid?
+          answers:
+            - target: Ja.
+              english: Yes.
+            - target: Nog niet.
+              english: Not yet.
+    how-exit-gate:
+      target: Hoe gaat het hekje open?
+      english: How does the exit gate open?
+      responses:
+        - target: Scan uw bon.
+          meaning: Scan your receipt.
+        - target: Ik doe het voor u open.
+          meaning: I’ll open it for you.
+  Problems:
     shelf-showed-different:
+      intent: report_wrong_price
       target: Op het schap stond een andere prijs.
       english: The shelf showed a different price.
       responses:
@@ -326,14 +458,6 @@ sections:
           meaning: Try inserting it.
         - target: Buiten zit een geldautomaat.
           meaning: There’s a cash machine outside.
-    how-exit-gate:
-      target: Hoe gaat het hekje open?
-      english: How does the exit gate open?
-      responses:
-        - target: Scan uw bon.
-          meaning: Scan your receipt.
-        - target: Ik doe het voor u open.
-          meaning: I’ll open it for you.
     change-right:
       target: Klopt het wisselgeld wel?
       english: Is the change right?

@@ -1,9 +1,108 @@
 note: >-
-  Use a rank, a phone booking or an app, and ignore touts in stations. Dutch taxis have blue number plates.
-  Greet the driver, show the address and settle on the meter or a fixed price before you set off.
+  Use a rank, a phone booking or an app, and ignore touts in stations. Greet the driver, show the address and settle on the meter or a fixed
+  price before you set off.
+countryNotes:
+  - countryCodes: [NL]
+    text: >-
+      Licensed taxis have blue number plates.
+  - countryCodes: [BE]
+    text: >-
+      A licensed taxi’s number plate starts with T.
 sections:
+  Booking:
+    ask-call-taxi:
+      intent: ask_call_taxi
+      target: Wilt u een taxi voor me bellen?
+      english: Could you call me a taxi?
+      responses:
+        - target: Waar wilt u heen?
+          meaning: Where do you want to go?
+          answers:
+            - target: Naar {place}.
+              english: To {place}.
+              slots: {place: place}
+            - target: Naar {address}.
+              english: To {address}.
+              slots: {address: address}
+        - target: Hij is er over tien minuten.
+          meaning: It’ll be here in ten minutes.
+    order-taxi:
+      target: Ik wil graag een taxi bestellen.
+      english: I’d like to order a taxi.
+      responses:
+        - target: Voor nu of later?
+          meaning: For now or later?
+          answers:
+            - target: Voor nu.
+              english: For now.
+            - target: Voor {time}.
+              english: For {time}.
+              slots: {time: time}
+        - target: Waar staat u?
+          meaning: Where are you?
+          answers:
+            - target: Bij {place}.
+              english: Near {place}.
+              slots: {place: place}
+            - target: Het is {address}.
+              english: It’s {address}.
+              slots: {address: address}
+    book-taxi:
+      intent: book_taxi
+      target: Ik wil graag een taxi voor {day} om {time}.
+      english: I’d like a taxi for {day} at {time}.
+      slots: {day: day=tomorrow, time: time=06:00}
+      responses:
+        - target: Waar halen we u op?
+          meaning: Where shall we pick you up?
+          answers:
+            - target: Bij {place}.
+              english: Near {place}.
+              slots: {place: place}
+            - target: Het is {address}.
+              english: It’s {address}.
+              slots: {address: address}
+        - target: Dan hebben we niets meer vrij.
+          meaning: We have nothing free then.
+    pick-up-five:
+      target: Kunt u ons morgen om vijf uur ophalen?
+      english: Can you pick us up at five tomorrow?
+      responses:
+        - target: Vijf uur in de ochtend?
+          meaning: Five in the morning?
+          answers:
+            - target: Ja, dat klopt.
+              english: Yes, that’s right.
+            - target: Nee, in de middag.
+              english: No, in the afternoon.
+        - target: Dan zit ik al vol.
+          meaning: I’m already booked then.
+    how-soon:
+      answerInput: number
+      target: Hoe snel kunt u er zijn?
+      english: How soon can you be here?
+      responses:
+        - target: Binnen tien minuten.
+          meaning: Within ten minutes.
+        - target: Het is druk, dus het wordt een half uur.
+          meaning: It’s busy, so it’ll be half an hour.
+    ask-wheelchair-taxi:
+      intent: ask_wheelchair_taxi
+      target: Ik heb een rolstoeltaxi nodig.
+      english: I need a taxi that takes a wheelchair.
+      responses:
+        - target: Blijft u in de rolstoel zitten?
+          meaning: Will you stay in the wheelchair?
+          answers:
+            - target: Ja.
+              english: Yes.
+            - target: Nee, hij kan ingeklapt worden.
+              english: No, it can be folded.
+        - target: Die moet u van tevoren reserveren.
+          meaning: You have to book one in advance.
   Finding a taxi:
     where-taxi-rank:
+      intent: ask_taxi_rank
       target: Waar is de taxistandplaats?
       english: Where’s the taxi rank?
       responses:
@@ -19,39 +118,18 @@ sections:
           meaning: Yes, get in.
         - target: Nee, ik wacht op een klant.
           meaning: No, I’m waiting for a customer.
-    order-taxi:
-      target: Ik wil graag een taxi bestellen.
-      english: I’d like to order a taxi.
-      responses:
-        - target: Voor nu of later?
-          meaning: For now or later?
-        - target: Waar staat u?
-          meaning: Where are you?
-    how-soon:
-      target: Hoe snel kunt u er zijn?
-      english: How soon can you be here?
-      responses:
-        - target: Binnen tien minuten.
-          meaning: Within ten minutes.
-        - target: Het is druk, dus het wordt een half uur.
-          meaning: It’s busy, so it’ll be half an hour.
-    pick-up-five:
-      target: Kunt u ons morgen om vijf uur ophalen?
-      english: Can you pick us up at five tomorrow?
-      responses:
-        - target: Vijf uur in de ochtend?
-          meaning: Five in the morning?
-        - target: Dan zit ik al vol.
-          meaning: I’m already booked then.
     five:
-      target: We zijn met zijn vijven.
-      english: There are five of us.
+      intent: ask_taxi_capacity
+      target: We zijn {people}.
+      english: There are {people} of us.
+      slots: {people: group_size}
       responses:
-        - target: Dan heeft u een busje nodig.
-          meaning: Then you need a minibus.
-        - target: Dat past net.
-          meaning: That just fits.
+        - target: Dan heeft u een grotere auto nodig.
+          meaning: Then you need a bigger car.
+        - target: Dat past.
+          meaning: That fits.
     child-seat:
+      intent: ask_taxi_child_seat
       target: Heeft u een kinderzitje?
       english: Do you have a child seat?
       responses:
@@ -90,27 +168,44 @@ sections:
       target: Waar mag ik u heen brengen?
       english: Where can I take you?
       responses:
-        - target: Naar het centrum.
-          meaning: To the centre.
+        - target: Naar {place}.
+          meaning: To {place}.
+          slots: {place: place=centre}
         - target: Ik laat het u zien.
           meaning: I’ll show you.
     address:
-      target: Naar dit adres, alstublieft.
-      english: To this address, please.
+      intent: ride_to_address
+      target: Naar {address}, alstublieft.
+      english: To {address}, please.
+      slots: {address: address}
       responses:
         - target: Dat ken ik.
           meaning: I know it.
         - target: Wat is de postcode?
           meaning: What’s the postcode?
+          answers:
+            - target: Ik laat het u zien.
+              english: I’ll show you.
+            - target: Dat weet ik niet.
+              english: I don’t know.
     airport:
-      target: Naar het vliegveld, graag.
-      english: To the airport, please.
+      intent: ride_to_place
+      target: Naar {place}, graag.
+      english: To {place}, please.
+      slots: {place: place=airport}
       responses:
-        - target: Hoe laat vliegt u?
-          meaning: What time’s your flight?
-        - target: Met welke maatschappij?
-          meaning: With which airline?
+        - target: Hoe laat moet u er zijn?
+          meaning: What time do you need to be there?
+          answers:
+            - target: Om {time}.
+              english: At {time}.
+              slots: {time: time}
+            - target: Zo snel mogelijk.
+              english: As soon as possible.
+        - target: Prima, stapt u maar in.
+          meaning: Fine, get in.
     roughly-what-cost:
+      intent: ask_taxi_fare
       target: Wat gaat het ongeveer kosten?
       english: Roughly what will it cost?
       responses:
@@ -119,6 +214,7 @@ sections:
         - target: Dat hangt van het verkeer af.
           meaning: That depends on the traffic.
     agree-fixed-price:
+      answerInput: price
       target: Kunnen we een vaste prijs afspreken?
       english: Can we agree a fixed price?
       responses:
@@ -127,6 +223,7 @@ sections:
         - target: Ik rijd alleen op de meter.
           meaning: I only go by the meter.
     turn-meter:
+      intent: ask_taxi_meter
       target: Wilt u de meter aanzetten?
       english: Would you turn the meter on?
       responses:
@@ -135,6 +232,7 @@ sections:
         - target: De prijs staat al in de app.
           meaning: The price is already in the app.
     pay-card-taxi:
+      countryCodes: [NL]
       target: Kan ik in de taxi pinnen?
       english: Can I pay by card in the taxi?
       responses:
@@ -168,8 +266,18 @@ sections:
           meaning: Yes, right away.
         - target: Hij zit vast.
           meaning: It’s stuck.
+    pay-card-taxi-flanders:
+      countryCodes: [BE]
+      target: Kan ik in de taxi met de kaart betalen?
+      english: Can I pay by card in the taxi?
+      responses:
+        - target: Ja, geen probleem.
+          meaning: Yes, no problem.
+        - target: Het toestel is kapot.
+          meaning: The machine is broken.
   On the way:
     how-long-drive:
+      answerInput: number
       target: Hoe lang is het rijden?
       english: How long is the drive?
       responses:
@@ -195,6 +303,7 @@ sections:
         - target: Liever de kortste weg.
           meaning: I’d prefer the shortest way.
     drive-little-slower:
+      intent: ask_drive_slower
       target: Wilt u wat langzamer rijden?
       english: Would you drive a little slower?
       responses:
@@ -202,6 +311,11 @@ sections:
           meaning: Sorry, I will.
         - target: Voelt u zich niet goed?
           meaning: Are you feeling unwell?
+          answers:
+            - target: Ik ben misselijk.
+              english: I feel sick.
+            - target: Het gaat wel.
+              english: I’m all right.
     open-window:
       target: Mag het raam open?
       english: May I open the window?
@@ -216,15 +330,25 @@ sections:
       responses:
         - target: Zo beter?
           meaning: Is that better?
+          answers:
+            - target: Ja, dank u.
+              english: Yes, thank you.
+            - target: Helemaal uit, graag.
+              english: Right off, please.
         - target: Natuurlijk, wilt u bellen?
           meaning: Of course, do you need to make a call?
+          answers:
+            - target: Ja.
+              english: Yes.
+            - target: Nee.
+              english: No.
     stop-cash-machine:
       target: Kunt u bij een geldautomaat stoppen?
       english: Can you stop at a cash machine?
       responses:
         - target: Ja, verderop zit er eentje.
           meaning: Yes, there’s one further on.
-        - target: U kunt ook bij mij pinnen.
+        - target: U kunt ook bij mij met de kaart betalen.
           meaning: You can also pay me by card.
     picking-someone-up:
       target: We halen onderweg nog iemand op.
@@ -232,6 +356,12 @@ sections:
       responses:
         - target: In welke straat?
           meaning: In which street?
+          answers:
+            - target: Ik laat het u zien.
+              english: I’ll show you.
+            - target: Het is {address}.
+              english: It’s {address}.
+              slots: {address: address}
         - target: Dan wordt het wel duurder.
           meaning: That will cost more.
     why-taking-detour:
@@ -252,6 +382,7 @@ sections:
         - target: Nee, voor mijn werk.
           meaning: No, for work.
     stop-moment-feel:
+      intent: ask_pull_over
       target: Stop even, ik word niet goed.
       english: Stop a moment, I feel ill.
       responses:
@@ -261,6 +392,7 @@ sections:
           meaning: Here’s a bag.
   Arriving:
     just-drop:
+      intent: ask_stop_here
       target: Zet me hier maar af.
       english: Just drop me here.
       responses:
@@ -277,8 +409,10 @@ sections:
         - target: Nee, daar mogen geen auto’s.
           meaning: No, cars aren’t allowed there.
     wait-five-minutes:
-      target: Kunt u vijf minuten wachten?
-      english: Can you wait five minutes?
+      intent: ask_taxi_wait
+      target: Kunt u {minutes} wachten?
+      english: Can you wait {minutes}?
+      slots: {minutes: minute_count=5}
       responses:
         - target: Ja, de meter loopt wel door.
           meaning: Yes, but the meter keeps running.
@@ -290,9 +424,16 @@ sections:
       responses:
         - target: Welk nummer moet u hebben?
           meaning: Which number do you need?
+          answers:
+            - target: Nummer {number}.
+              english: Number {number}.
+              slots: {number: number}
+            - target: Ik laat het u zien.
+              english: I’ll show you.
         - target: De ingang is om de hoek.
           meaning: The entrance is round the corner.
     what-come:
+      answerInput: price
       target: Hoeveel is het geworden?
       english: What does it come to?
       responses:
@@ -301,6 +442,7 @@ sections:
         - target: Vijftig, zoals afgesproken.
           meaning: Fifty, as agreed.
     more-than-agreed:
+      intent: dispute_taxi_fare
       target: Dat is meer dan afgesproken.
       english: That’s more than we agreed.
       responses:
@@ -314,9 +456,15 @@ sections:
       responses:
         - target: Op papier of per mail?
           meaning: On paper or by email?
+          answers:
+            - target: Op papier, graag.
+              english: On paper, please.
+            - target: Per mail, graag.
+              english: By email, please.
         - target: Die komt er nu uit.
           meaning: It’s printing now.
     keep-change:
+      intent: leave_tip
       target: Laat de rest maar zitten.
       english: Keep the change.
       responses:
@@ -340,3 +488,24 @@ sections:
           meaning: I’ll bring it over.
         - target: Hoe laat was de rit?
           meaning: What time was the journey?
+          answers:
+            - target: Rond {time}.
+              english: At about {time}.
+              slots: {time: time=15:00}
+            - target: Dat weet ik niet.
+              english: I don’t know.
+    report-left-in-taxi:
+      intent: report_left_in_taxi
+      target: Ik heb {item} in de taxi laten liggen.
+      english: I left {item} in the taxi.
+      slots: {item: belonging}
+      responses:
+        - target: Heeft u de bon van de rit?
+          meaning: Do you have the receipt for the journey?
+          answers:
+            - target: Ja, alstublieft, hier.
+              english: Yes, here you are.
+            - target: Nee.
+              english: No.
+        - target: Ik bel de chauffeur.
+          meaning: I’ll ring the driver.

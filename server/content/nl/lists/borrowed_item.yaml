@@ -1,0 +1,45 @@
+label: Item
+picker: choice
+default: hairdryer
+wordCategories: [home, belongings]
+items:
+  hairdryer:
+    label: Hairdryer
+    target: een föhn
+    english: a hairdryer
+  iron:
+    label: Iron
+    target: een strijkijzer
+    english: an iron
+  kettle:
+    label: Kettle
+    target: een waterkoker
+    english: a kettle
+  fan:
+    label: Fan
+    target: een ventilator
+    english: a fan
+  towel:
+    label: Towel
+    target: een handdoek
+    english: a towel
+  pillow:
+    label: Pillow
+    target: een kussen
+    english: a pillow
+  blanket:
+    label: Blanket
+    target: een deken
+    english: a blanket
+  umbrella:
+    label: Umbrella
+    target: een paraplu
+    english: an umbrella
+  charger:
+    label: Charger
+    target: een oplader
+    english: a charger
+  plug_adapter:
+    label: Plug adapter
+    target: een reisstekker
+    english: a plug adapter

@@ -1,0 +1,4 @@
+label: Colour
+picker: choice
+default: black
+wordCategories: [colour]

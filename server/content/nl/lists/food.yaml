@@ -1,0 +1,7 @@
+label: Food
+picker: choice
+default: peanuts
+wordCategories: [food]
+typed:
+  target: '{text}'
+  english: '{text}'

@@ -1,0 +1,11 @@
+label: Name
+picker: choice
+default: smith
+typed:
+  target: '{text}'
+  english: '{text}'
+items:
+  smith:
+    label: Smith
+    target: Smith
+    english: Smith
