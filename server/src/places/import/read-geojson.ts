@@ -60,7 +60,10 @@ function selectTags(properties: Record<string, unknown>): OsmTags {
   );
 }
 
-export function* readGeoJson(document: unknown, isRelevant: TagFilter): Generator<OsmFeature, void> {
+export function* readGeoJson(
+  document: unknown,
+  isRelevant: TagFilter,
+): Generator<OsmFeature, void> {
   for (const [index, feature] of collectionSchema.parse(document).features.entries()) {
     const tags = selectTags(feature.properties ?? {});
     if (!isRelevant(tags)) continue;
