@@ -38,9 +38,9 @@ items:
     target: in Stuttgart
     english: at Stuttgart
   dusseldorf:
-    label: Dusseldorf
+    label: Düsseldorf
     target: in Düsseldorf
-    english: at Dusseldorf
+    english: at Düsseldorf
   leipzig:
     label: Leipzig
     target: in Leipzig
@@ -70,9 +70,9 @@ items:
     target: in Baden-Baden
     english: at Baden-Baden
   fussen:
-    label: Fussen
+    label: Füssen
     target: in Füssen
-    english: at Fussen
+    english: at Füssen
   freiburg:
     label: Freiburg
     target: in Freiburg
@@ -90,9 +90,9 @@ items:
     target: in Potsdam
     english: at Potsdam
   lubeck:
-    label: Lubeck
+    label: Lübeck
     target: in Lübeck
-    english: at Lubeck
+    english: at Lübeck
   augsburg:
     label: Augsburg
     target: in Augsburg
@@ -102,9 +102,9 @@ items:
     target: in Regensburg
     english: at Regensburg
   wurzburg:
-    label: Wurzburg
+    label: Würzburg
     target: in Würzburg
-    english: at Wurzburg
+    english: at Würzburg
   koblenz:
     label: Koblenz
     target: in Koblenz

@@ -30,9 +30,9 @@ items:
     target: nach Stuttgart
     english: to Stuttgart
   dusseldorf:
-    label: Dusseldorf
+    label: Düsseldorf
     target: nach Düsseldorf
-    english: to Dusseldorf
+    english: to Düsseldorf
   leipzig:
     label: Leipzig
     target: nach Leipzig
@@ -62,9 +62,9 @@ items:
     target: nach Baden-Baden
     english: to Baden-Baden
   fussen:
-    label: Fussen
+    label: Füssen
     target: nach Füssen
-    english: to Fussen
+    english: to Füssen
   freiburg:
     label: Freiburg
     target: nach Freiburg
@@ -82,9 +82,9 @@ items:
     target: nach Potsdam
     english: to Potsdam
   lubeck:
-    label: Lubeck
+    label: Lübeck
     target: nach Lübeck
-    english: to Lubeck
+    english: to Lübeck
   augsburg:
     label: Augsburg
     target: nach Augsburg
@@ -94,9 +94,9 @@ items:
     target: nach Regensburg
     english: to Regensburg
   wurzburg:
-    label: Wurzburg
+    label: Würzburg
     target: nach Würzburg
-    english: to Wurzburg
+    english: to Würzburg
   koblenz:
     label: Koblenz
     target: nach Koblenz

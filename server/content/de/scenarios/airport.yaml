@@ -219,6 +219,7 @@ sections:
         - target: Ich bin selbst spät dran.
           meaning: I’m running late myself.
     gate:
+      answerInput: number
       target: Wie weit ist es bis zu meinem Flugsteig?
       english: How far is it to my gate?
       responses:

@@ -199,6 +199,7 @@ sections:
         - target: Nein, nur im Bauernbrot.
           meaning: No, only in the farmhouse loaf.
     keeps:
+      answerInput: number
       target: Wie lange bleibt das Brot frisch?
       english: How long does the bread stay fresh?
       responses:

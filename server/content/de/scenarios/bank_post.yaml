@@ -1,6 +1,6 @@
 note: >-
   Use a bank’s own cash machine and choose to be charged in the local currency. Many banks change money only for customers, so try an
-  exchange office at a main station. Post offices close at midday on Saturday or not long after, and letter boxes are yellow.
+  exchange office at a main station. Letter boxes are yellow, and a stamp is a “Briefmarke”.
 countryNotes:
   - countryCodes: [DE]
     text: >-

@@ -176,7 +176,6 @@ sections:
         - target: Rotwein gibt es nur als Flasche.
           meaning: We only do red by the bottle.
     white-wine:
-      intent: order_white_wine
       target: Ein Glas trockenen Weißwein, bitte.
       english: A glass of dry white wine, please.
       responses:
@@ -277,6 +276,20 @@ sections:
           meaning: All right.
         - target: Dann ist es aber nicht ganz kalt.
           meaning: It won’t be very cold, then.
+    order-white-wine:
+      intent: order_white_wine
+      target: Ein Glas Weißwein, bitte.
+      english: A glass of white wine, please.
+      responses:
+        - target: Trocken oder lieblich?
+          meaning: Dry or sweet?
+          answers:
+            - target: Trocken, bitte.
+              english: Dry, please.
+            - target: Lieblich, bitte.
+              english: Sweet, please.
+        - target: Weißwein gibt es nur als Flasche.
+          meaning: We only do white by the bottle.
   The evening:
     another:
       speakerRole: staff

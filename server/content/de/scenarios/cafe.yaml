@@ -355,13 +355,16 @@ sections:
         - target: Die kommen vom Konditor nebenan.
           meaning: They come from the pastry shop next door.
     alcohol:
+      dietaryRestriction: alcohol
       target: Ist in der Torte Alkohol?
       english: Is there alcohol in the gateau?
       responses:
         - target: Ja, etwas Rum.
           meaning: Yes, a little rum.
+          suitability: unsuitable
         - target: Nein, die ist ohne.
           meaning: No, that one has none.
+          suitability: unknown
     gluten-free:
       dietaryRestriction: coeliac
       target: Ich habe Zöliakie. Haben Sie glutenfreien Kuchen, auch ohne Spuren?

@@ -328,13 +328,21 @@ sections:
         - target: Die sind alle verliehen.
           meaning: They’re all out on loan.
     wake:
-      intent: ask_wake_up_call
-      target: Können Sie mich um {time} wecken?
-      english: Can you wake me at {time}?
-      slots: {time: clock=06:00}
+      target: Können Sie mich um sechs wecken?
+      english: Can you wake me at six?
       responses:
         - target: Gern, wir rufen an.
           meaning: Certainly, we’ll ring you.
+        - target: So früh ist leider niemand da.
+          meaning: Nobody’s here that early, sorry.
+    ask-wake-up-call:
+      intent: ask_wake_up_call
+      target: Könnten Sie mich um {time} wecken?
+      english: Could you wake me at {time}?
+      slots: {time: clock=07:00}
+      responses:
+        - target: Gern, ist notiert.
+          meaning: Certainly, that’s noted.
         - target: Um die Zeit ist leider niemand da.
           meaning: Nobody’s here at that time, sorry.
   Problems:

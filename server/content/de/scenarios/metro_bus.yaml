@@ -146,6 +146,7 @@ sections:
         - target: Nein, das gilt schon.
           meaning: No, it’s already valid.
     valid:
+      answerInput: number
       target: Wie lange gilt der Fahrschein?
       english: How long is the ticket valid?
       responses:

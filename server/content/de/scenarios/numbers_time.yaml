@@ -65,6 +65,7 @@ sections:
         - target: Das ist zu viel.
           meaning: That’s too much.
     thousand:
+      answerInput: number
       target: Hundert oder tausend?
       english: A hundred or a thousand?
       responses:
@@ -73,6 +74,7 @@ sections:
         - target: Tausend.
           meaning: A thousand.
     fifteen-fifty:
+      answerInput: number
       target: Fünfzehn oder fünfzig?
       english: Fifteen or fifty?
       responses:
@@ -312,6 +314,7 @@ sections:
         - target: Nur am Sonnabend.
           meaning: Only on Saturday.
     date:
+      answerInput: number
       target: Der Wievielte ist heute?
       english: What’s the date today?
       responses:
