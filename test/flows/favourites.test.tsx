@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { launchApp, openPhrase, openTab, pressControl, swipeLeft } from '../appDriver';
+import { DURATION_WITH_ACTION_MS } from '../../src/components/ui/Toast';
+import { advanceTime, launchApp, openPhrase, openTab, pressControl, swipeLeft } from '../appDriver';
 
 describe('favourites', () => {
   const favouriteIds = ['fr.cafe.coffee'];
@@ -31,6 +32,32 @@ describe('favourites', () => {
     await screen.findByText('Star phrases to keep them here');
     await pressControl('Undo');
     expect(await screen.findByText('Un café, merci.')).toBeVisible();
+  });
+
+  async function removeTwoFavourites(delayMs) {
+    await launchApp({ favouriteIds: [...favouriteIds, 'fr.pharmacy.headache'] });
+    await openTab('Favourites');
+    await swipeLeft('favourite-fr.cafe.coffee');
+    await advanceTime(delayMs);
+    await swipeLeft('favourite-fr.pharmacy.headache');
+    await pressControl('Undo');
+    await screen.findByText('J’ai mal à la tête.');
+  }
+
+  test('Undo restores both of two favourites removed in a row', async () => {
+    await removeTwoFavourites(1000);
+    expect(await screen.findByText('Un café, merci.')).toBeVisible();
+  });
+
+  test('Undo leaves a favourite whose toast has ended', async () => {
+    await removeTwoFavourites(DURATION_WITH_ACTION_MS);
+    expect(screen.queryByText('Un café, merci.')).toBeNull();
+  });
+
+  test('say why their speakers are disabled', async () => {
+    await launchApp({ favouriteIds }, phone => (phone.hasVoice = false));
+    await openTab('Favourites');
+    expect(await screen.findByText('No French sound')).toBeVisible();
   });
 
   test('an accessibility action removes a favourite', async () => {

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { launchApp, openScenario, pressControl } from '../appDriver';
+import { pressTwiceQuickly } from '../doubleTap';
 
 describe('listening practice', () => {
   const MEANINGS = { 'Sur place ?': 'To have here?', 'Serré ou allongé ?': 'Short or long?' };
@@ -22,6 +23,18 @@ describe('listening practice', () => {
   test('hides the reply’s text until it is answered', async () => {
     const { audioText } = await playFirstResponse();
     expect(screen.queryByText(audioText)).toBeNull();
+  });
+
+  test('names the correct meaning beside Next after a wrong answer', async () => {
+    const { correctMeaning, incorrectMeaning } = await playFirstResponse();
+    await pressControl(incorrectMeaning);
+    expect(screen.getByTestId('footer')).toHaveTextContent(correctMeaning, { exact: false });
+  });
+
+  test('keeps the feedback after a double tap on an option', async () => {
+    const { correctMeaning } = await playFirstResponse();
+    await pressTwiceQuickly(correctMeaning, 'Next');
+    expect(screen.getByText('That’s right.')).toBeVisible();
   });
 
   test('asks a missed reply again, and counts it as missed', async () => {

@@ -20,7 +20,8 @@ async function downloadItalian(configureServer) {
 }
 
 async function startFrenchUpdate(configureServer) {
-  const phone = await launchApp({ favouriteIds: ['fr.cafe.coffee'] }, ({ server }) => {
+  const phone = await launchApp({ favouriteIds: ['fr.cafe.coffee'] }, ({ server, services }) => {
+    services.database.connection.run("UPDATE favourites SET english = 'A coffee, thanks.'");
     server.packs.fr.version = 2;
     configureServer(server);
   });
@@ -159,6 +160,7 @@ describe('an update', () => {
     await screen.findByText('The French update withdrew 1 favourite');
     await openTab('Favourites');
     expect(await screen.findByText(/withdrew 1 phrase that you had starred/)).toBeVisible();
+    expect(screen.getByText('“A coffee, thanks.” in French')).toBeVisible();
   });
 });
 

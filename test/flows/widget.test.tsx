@@ -1,5 +1,6 @@
-import { waitFor } from '@testing-library/react-native';
-import { launchApp, openPhrase, openTab, pressControl } from '../appDriver';
+import { screen, waitFor } from '@testing-library/react-native';
+import { getWidgetPhrase } from '../../src/features/widget/rotationSet';
+import { advanceTime, launchApp, openPhrase, openTab, pressControl } from '../appDriver';
 
 function expectWidgetIds(phone, expectedIds) {
   return waitFor(() =>
@@ -41,4 +42,24 @@ test('without a pack, the widget asks for a language', async () => {
       emptyMessage: 'Load a language to start',
     }),
   );
+});
+
+test('the preview explains the fallback when there is no favourite', async () => {
+  await launchApp({ settings: { widgetSource: 'favourites' } });
+  await openTab('Settings');
+  expect(await screen.findByText(/^You have no French favourites/)).toBeVisible();
+});
+
+test('the preview changes with the widget', async () => {
+  const phone = await launchApp({
+    favouriteIds: ['fr.cafe.coffee', 'fr.pharmacy.headache'],
+    settings: { widgetSource: 'favourites' },
+  });
+  await openTab('Settings');
+  await advanceTime(1000);
+  const getTarget = () => getWidgetPhrase(phone.rotationSet, Date.now()).target;
+  expect(screen.getByText(getTarget())).toBeVisible();
+  jest.setSystemTime(Date.now() + 3 * 3_600_000);
+  await advanceTime(60_000);
+  expect(screen.getByText(getTarget())).toBeVisible();
 });

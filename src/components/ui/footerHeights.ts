@@ -7,7 +7,7 @@ const useFooterHeights = create<Record<string, number>>(() => ({}));
 /** Returns the `onLayout` handler of a footer that toasts must not cover. */
 export function useFooterLayoutHandler(): (event: LayoutChangeEvent) => void {
   const id = useId();
-  useEffect(() => () => useFooterHeights.setState(({ [id]: _, ...others }) => others, true), [id]);
+  useEffect(() => () => useFooterHeights.setState({ [id]: 0 }), [id]);
   return event => useFooterHeights.setState({ [id]: event.nativeEvent.layout.height });
 }
 

@@ -59,7 +59,7 @@ export function NumberPage(props: NumberPageProps) {
               aria-live="polite"
               style={styles.entry}
             >
-              {shownEntry || 'Type what you hear'}
+              {shownEntry || 'Type it'}
             </Text>
             {!answer && (
               <DoubleTapGuard>

@@ -7,6 +7,7 @@ import type { LanguageCode } from '../../domain/models';
 import { contentKeys, practiceKeys } from '../../runtime/queryKeys';
 import { useContentCountryCode } from '../../runtime/useCountryCode';
 import { useRuntime } from '../../runtime/useRuntime';
+import { useClockValue } from '../../utils/useClockValue';
 import { createQuestions, listExchanges } from '../listening/questions';
 import {
   advanceRound,
@@ -25,10 +26,11 @@ import { useDeck } from './useDeck';
 export function useReviewRound(code: LanguageCode) {
   const { database, player, queryClient } = useRuntime();
   const countryCode = useContentCountryCode(code);
+  const today = useClockValue(getDayNumber);
   const deck = useDeck(code);
   const [items, setItems] = useState<DeckItem[]>();
   const [round, setRound] = useState<Round<Step>>();
-  if (deck.data && !items) setItems(selectSessionItems(deck.data, getDayNumber(Date.now())));
+  if (deck.data && !items) setItems(selectSessionItems(deck.data, today));
 
   const phrases = items?.map(({ phrase }) => phrase) ?? [];
   const phraseIds = phrases.map(({ id }) => id);
@@ -50,7 +52,6 @@ export function useReviewRound(code: LanguageCode) {
 
   function submitAnswer(answer: RoundAnswer) {
     const item = round?.queue[0]?.gradedItem;
-    const today = getDayNumber(Date.now());
     if (item) mutate(scheduleReview(item.phrase.id, item.review, answer.isCorrect, today));
     setRound(current => current && answerQuestion(current, answer));
   }

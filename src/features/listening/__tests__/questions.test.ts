@@ -1,16 +1,18 @@
 import fc from 'fast-check';
-import { createQuestions } from '../questions';
+import { createQuestions, listExchanges, rotateOptions, selectRoundQuestions } from '../questions';
+import { advanceRound, answerQuestion, startRound } from '../round';
 
 const createPhrase = (id, fields) => ({ id, ownerId: 'cafe', speakerRole: 'traveller', ...fields });
-const createResponse = (phraseId, meaning, target = meaning) => ({
+const createResponse = (phraseId, meaning, fields) => ({
   id: `${phraseId}:${meaning}`,
   phraseId,
   english: meaning,
-  target,
+  target: meaning,
+  ...fields,
 });
 
-function createSeededQuestions(phrases, responses, preferredOwnerId) {
-  return createQuestions(phrases, responses, preferredOwnerId, () => 0.5);
+function createSeededQuestions(phrases, responses) {
+  return createQuestions(listExchanges(phrases, responses, 'FR'), () => 0.5);
 }
 
 function getOptions(responses) {
@@ -21,41 +23,71 @@ function getOptions(responses) {
 
 const ANSWERS = [
   createResponse('a', 'Pay at the till first.'),
-  createResponse('a', 'I’ll bring it over.'),
+  createResponse('a', 'The kitchen opens at noon.'),
 ];
 
 test('another reply to the same phrase is an option', () => {
-  expect(getOptions(ANSWERS)).toContain('I’ll bring it over.');
+  expect(getOptions(ANSWERS)).toContain('The kitchen opens at noon.');
 });
 
-test('a paraphrase of the answer is not an option', () => {
-  expect(getOptions([...ANSWERS, createResponse('b', 'You pay at the till.')])).not.toContain(
-    'You pay at the till.',
+test('the opposite reply to the same phrase is an option', () => {
+  expect(
+    getOptions([createResponse('a', 'Yes, it is.'), createResponse('a', 'No, it isn’t.')]),
+  ).toHaveLength(2);
+});
+
+test.each([
+  ['It’s nothing.', 'No harm done.'],
+  ['Not at all.', 'You’re welcome.'],
+  ['Very well, and you?', 'Fine, thanks.'],
+  ['Have a nice day!', 'Enjoy the rest of your stay!'],
+  ['I’ll make you another.', 'Sorry, I’ll replace it.'],
+  ['Pay at the till first.', 'You pay at the till.'],
+])('"%s" is never offered against "%s"', (answer, synonym) => {
+  const responses = [answer, synonym, 'Mind the wet floor.'].map(meaning =>
+    createResponse('a', meaning),
   );
-});
-
-test('two pleasantries are not offered together', () => {
-  const responses = [
-    createResponse('a', 'Not at all.'),
-    createResponse('a', 'You’re welcome.'),
-    createResponse('a', 'Mind the step.'),
-  ];
-  expect(getOptions(responses)).toEqual(['Not at all.', 'Mind the step.']);
+  expect(getOptions(responses)).toEqual([answer, 'Mind the wet floor.']);
 });
 
 test('another translation of the same reply is not an option', () => {
-  const responses = [...ANSWERS, createResponse('b', 'Go and see our cashier.', ANSWERS[0].target)];
-  expect(getOptions(responses)).not.toContain('Go and see our cashier.');
+  const translation = createResponse('b', 'Settle up with our cashier.', {
+    target: ANSWERS[0].target,
+  });
+  expect(getOptions([...ANSWERS, translation])).not.toContain(translation.english);
 });
 
-test('the traveller’s own answers are not asked', () => {
-  expect(createSeededQuestions([createPhrase('a', { speakerRole: 'staff' })], ANSWERS)).toEqual([]);
+test.each([
+  ['the traveller’s own answer', { speakerRole: 'staff' }, 'A green tea.', {}],
+  ['a reply on a dose pad', { answerInput: 'dose' }, 'One in the morning.', {}],
+  ['a dose in any other reply', {}, 'Three times a day.', {}],
+  ['a reply of another country', {}, 'Six francs.', { countryCodes: ['CH'] }],
+])('%s is neither asked nor offered', (_, phraseFields, meaning, responseFields) => {
+  const responses = [createResponse('a', meaning, responseFields)];
+  expect(listExchanges([createPhrase('a', phraseFields)], responses, 'FR')).toEqual([]);
 });
 
 test('a venue’s phrases come before its scenario’s', () => {
   const phrases = [createPhrase('a'), createPhrase('b', { ownerId: 'flore' })];
-  const responses = [...ANSWERS, createResponse('b', 'Upstairs.'), createResponse('b', 'Outside.')];
-  expect(createSeededQuestions(phrases, responses, 'flore')[0].phrase.id).toBe('b');
+  const questions = createSeededQuestions(phrases, [...ANSWERS, createResponse('b', 'Upstairs.')]);
+  expect(selectRoundQuestions(questions, 'flore')[0].phrase.id).toBe('b');
+});
+
+test('a missed question returns with every option at another index', () => {
+  const options = fc.uniqueArray(fc.string(), { minLength: 2, maxLength: 4 });
+  const fraction = fc.double({ min: 0, max: 1, maxExcluded: true, noNaN: true });
+  fc.assert(
+    fc.property(options, fraction, (options, value) => {
+      const round = answerQuestion(startRound([{ id: 'a', options }]), {
+        value: '',
+        isCorrect: false,
+      });
+      const [repeat] = advanceRound(round, question => rotateOptions(question, () => value)).queue;
+      expect([...repeat.options].sort()).toEqual([...options].sort());
+      expect(repeat.options.filter((option, index) => option === options[index])).toEqual([]);
+    }),
+    { seed: 20270111 },
+  );
 });
 
 test('every question has its answer exactly once, among distinct options', () => {
