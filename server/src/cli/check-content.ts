@@ -1,4 +1,4 @@
-import { checkCoverage } from '../content/checks/check-coverage.js';
+import { checkLayout } from '../content/checks/check-layout.js';
 import { checkSource } from '../content/checks/check-source.js';
 import { checkSpelling } from '../content/checks/check-spelling.js';
 import { ContentError } from '../content/content-error.js';
@@ -17,7 +17,7 @@ async function checkLanguage(code: LanguageCode): Promise<void> {
   );
   const problems = [
     ...checkSource(source),
-    ...checkCoverage(source),
+    ...checkLayout(source),
     ...(await checkSpelling(source)),
   ];
   if (problems.length > 0) throw new ContentError(problems);

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { checkCoverage } from '../../src/content/checks/check-coverage.js';
+import { checkLayout } from '../../src/content/checks/check-layout.js';
 import { checkSource } from '../../src/content/checks/check-source.js';
 import { compilePack } from '../../src/content/compile-pack.js';
 import { createCards } from '../support/cards-fixture.js';
@@ -16,7 +16,7 @@ function createFiles(intent, phrase) {
 
 function listMessages(files) {
   const source = loadFixtureSource('fr', files);
-  return [...checkSource(source), ...checkCoverage(source)].map(({ message }) => message);
+  return [...checkSource(source), ...checkLayout(source)].map(({ message }) => message);
 }
 
 test.each([
