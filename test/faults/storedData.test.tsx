@@ -5,6 +5,9 @@ import { listFavourites } from '../../src/database/favouriteRepository';
 import { migrateDatabase } from '../../src/database/migrations';
 import { listInstalledPacks } from '../../src/database/packRepository';
 import { listFlaggedPhrases } from '../../src/database/phraseRepository';
+import { parseSearchIndex } from '../../src/features/search/indexing/searchIndex';
+import { buildMissingIndex } from '../../src/features/search/indexing/storedIndex';
+import { searchPack } from '../../src/features/search/searchPack';
 import { createSettingsStore, DEFAULT_SETTINGS, SETTINGS_KEY } from '../../src/store/settingsStore';
 import {
   launchApp,
@@ -73,6 +76,15 @@ describe.each([1])('the data of schema version %i', version => {
     renderApp(phone);
     await openScenario('Café');
     expect(await screen.findByText('Il y a des arachides ?')).toBeVisible();
+  });
+
+  test('is indexed for Search, offline', async () => {
+    const database = await migrateFixture();
+    const build = buildMissingIndex(database, 'fr');
+    await jest.advanceTimersByTimeAsync(1000);
+    const index = parseSearchIndex('fr', await build);
+    const [{ rows }] = searchPack(index, 'coffees', { countryCode: null, ownerIds: [] });
+    expect(rows[0].entry.line.id).toBe('fr.cafe.coffee');
   });
 
   test('keeps everyday phrases on the widget, and medical ones off it', async () => {

@@ -5,6 +5,8 @@ import { replaceNumberWords } from './text/englishNumbers';
 import { getSoundKey, splitForeignWords, splitPronunciation } from './text/soundKeys';
 
 const DIGITS = /^\d{1,9}$/;
+/** The forms of 100 that start a longer number, where they differ from its own. */
+const HUNDRED_PREFIXES: Record<string, string> = { es: 'ciento', pt: 'cento', el: 'ekaton' };
 const CONJUNCTIONS = ['e', 'y', 'et', 'und', 'en', 'kai'];
 
 export interface NumberMatch {
@@ -24,17 +26,16 @@ const numeralsByIndex = new WeakMap<SearchIndex, Numeral[]>();
 
 /** The largest first. */
 function listNumerals(index: SearchIndex): Numeral[] {
-  const { code, entries } = index;
   const numerals =
     numeralsByIndex.get(index) ??
     sortBy(
-      entries
+      index.entries
         .filter(entry => entry.kind === 'word')
         .filter(({ word }) => word.topic === 'number' && !word.countryCodes)
         .map(({ word }) => ({
           word,
           value: Number(word.english),
-          keys: [splitForeignWords(word.target), splitPronunciation(code, word.pronunciation)]
+          keys: listSpellings(word)
             .map(words => createKey(index, words))
             .filter(Boolean),
         })),
@@ -42,6 +43,16 @@ function listNumerals(index: SearchIndex): Numeral[] {
     );
   numeralsByIndex.set(index, numerals);
   return numerals;
+}
+
+function listSpellings({ languageCode, target, pronunciation, english }: Word): string[][] {
+  return [
+    splitForeignWords(target),
+    splitPronunciation(languageCode, pronunciation),
+    // French drops the s of "cents" inside a number.
+    splitForeignWords(target.replace(/cents$/, 'cent')),
+    english === '100' ? [HUNDRED_PREFIXES[languageCode] ?? ''] : [],
+  ];
 }
 
 function createKey({ code }: SearchIndex, words: string[]): string {

@@ -1,6 +1,6 @@
 import MiniSearch, { type Options } from 'minisearch';
 import type { LanguageCode } from '../../../domain/models';
-import { groupBy } from '../../../utils/collections';
+import { countBy, groupBy } from '../../../utils/collections';
 import {
   createDocument,
   ENGLISH_FIELDS,
@@ -21,6 +21,8 @@ export interface SearchIndex {
   entries: Entry[];
   english: MiniSearch<SearchDocument>;
   foreign: MiniSearch<SearchDocument>;
+  /** How many entries have each sound key. */
+  keyCounts: Map<string, number>;
   /** The slots that take each list, with the ids of their phrases. */
   slotsByListId: Map<string, { id: number; name: string }[]>;
 }
@@ -39,16 +41,18 @@ export async function buildSearchIndex(code: LanguageCode, content: SearchConten
   const foreign = new MiniSearch(createOptions(FOREIGN_FIELDS));
   const yieldToUi = () => new Promise<void>(resolve => setTimeout(resolve, 0));
   const entries: Entry[] = [];
+  const soundKeys: string[] = [];
   for (const [id, createSource] of listSourceFactories(content).entries()) {
     const source = createSource();
     const document = createDocument(code, source, id);
     entries.push(source.entry);
     english.add(document);
     foreign.add(document);
+    soundKeys.push(...(document.sound?.split(' ') ?? []));
     if ((id + 1) % CHUNK_SIZE === 0) await yieldToUi();
   }
   const jsonLines: string[] = [];
-  for (const part of [entries, english, foreign]) {
+  for (const part of [entries, english, foreign, [...countBy(soundKeys, key => key)]]) {
     await yieldToUi();
     jsonLines.push(JSON.stringify(part));
   }
@@ -56,7 +60,7 @@ export async function buildSearchIndex(code: LanguageCode, content: SearchConten
 }
 
 export function parseSearchIndex(code: LanguageCode, text: string): SearchIndex {
-  const [entriesJson = '', englishJson = '', foreignJson = ''] = text.split('\n');
+  const [entriesJson = '', englishJson = '', foreignJson = '', keysJson = ''] = text.split('\n');
   const entries = JSON.parse(entriesJson) as Entry[];
   const slots = entries.flatMap((entry, id) =>
     entry.kind === 'line' && entry.line.slots
@@ -68,6 +72,7 @@ export function parseSearchIndex(code: LanguageCode, text: string): SearchIndex 
     entries,
     english: MiniSearch.loadJSON(englishJson, createOptions(ENGLISH_FIELDS)),
     foreign: MiniSearch.loadJSON(foreignJson, createOptions(FOREIGN_FIELDS)),
+    keyCounts: new Map(JSON.parse(keysJson) as [string, number][]),
     slotsByListId: groupBy(slots, slot => slot.listId),
   };
 }

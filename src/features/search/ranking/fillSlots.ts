@@ -3,7 +3,7 @@ import type { LineEntry, Nameable } from '../indexing/entries';
 import type { SearchIndex } from '../indexing/searchIndex';
 import { getEnglishTerm } from '../text/englishTerms';
 import type { Hit } from './findHits';
-import type { Reading } from './readQuery';
+import type { Reading } from './reading';
 
 /** "diabetes" chooses "type 1 diabetes", but less surely than its whole name would. */
 const PARTIAL_NAME_FACTOR = 0.7;

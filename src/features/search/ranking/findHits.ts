@@ -50,16 +50,18 @@ function listTranspositions(term: string): string[] {
 
 function searchFields(index: SearchIndex, fields: Field[], term: string, lookup: Lookup) {
   const isForeign = fields[0] === 'sound' || fields[0] === 'line';
+  const spellings = term.split(' ');
   const options: SearchOptions = {
     fields,
     prefix: lookup === 'prefix',
-    fuzzy: (_, termIndex) => termIndex === 0 && LOOKUPS[lookup].maxDistance,
+    fuzzy: (_, termIndex) => termIndex < spellings.length && LOOKUPS[lookup].maxDistance,
     weights: { prefix: 1, fuzzy: 1 },
     // More keywords do not make an entry less relevant.
     bm25: { k: 1.2, b: fields[0] === 'keywords' ? 0 : 0.9, d: 0 },
   };
   // Two swapped letters are one typo, but two edits.
-  const terms = lookup === 'oneTypo' ? [term, ...listTranspositions(term)] : [term];
+  const terms =
+    lookup === 'oneTypo' ? [...spellings, ...listTranspositions(spellings[0] ?? '')] : spellings;
   return (isForeign ? index.foreign : index.english).search(terms.join(' '), options);
 }
 
@@ -92,6 +94,7 @@ function collectHits(index: SearchIndex, fields: Field[], term: string, lookup: 
   return hits;
 }
 
+/** `term` may list several spellings of one word, with spaces between them. */
 export function findHits(index: SearchIndex, fields: Field[], term: string, lookup: Lookup): Hits {
   const cache = caches.get(index) ?? new Map<string, Hits>();
   const cacheKey = `${fields.join()} ${lookup} ${term}`;

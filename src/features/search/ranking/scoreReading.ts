@@ -4,7 +4,7 @@ import type { SearchIndex } from '../indexing/searchIndex';
 import { NEGATION } from '../text/englishTerms';
 import { chooseItems, chooseNumbers, type Filling } from './fillSlots';
 import { getPriority, type SearchContext } from './getPriority';
-import type { Reading } from './readQuery';
+import type { Reading } from './reading';
 
 const WHOLE_TEXT_BONUS = 1.2;
 /** A keyword of one word is often only a topic, as water is of drowning. */

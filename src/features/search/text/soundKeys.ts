@@ -25,7 +25,10 @@ const LATIN_REWRITES: Rewrites = [
 
 /** Make the usual ways of typing a word equal: by its spelling, by ear, or in a romanisation. */
 const REWRITES: Partial<Record<LanguageCode, Rewrites>> = {
-  de: [[/([aou])e/g, '$1'], ...LATIN_REWRITES],
+  cs: [[/c(?!h)/g, 's'], [/j/g, 'i'], ...LATIN_REWRITES],
+  tr: [[/c(?!h)|j/g, 's'], ...LATIN_REWRITES],
+  nl: [[/oe/g, 'u'], [/j/g, 'i'], ...LATIN_REWRITES],
+  de: [[/([aou])e/g, '$1'], [/j/g, 'i'], ...LATIN_REWRITES],
   es: [[/ll/g, 'y'], [/j/g, 'h'], ...LATIN_REWRITES, [/v/g, 'b']],
   el: [
     [/th|8/g, 't'],
@@ -58,12 +61,15 @@ const REWRITES: Partial<Record<LanguageCode, Rewrites>> = {
     [/o[ou]+/g, 'o'],
     [/ei/g, 'e'],
     // These vowels are whispered.
-    [/s[iu](?=[kt])|su$/g, 's'],
+    [/s[iu](?=[kt])/g, 's'],
+    [/(de|ma)su/g, '$1s'],
   ],
 };
 
 function romanise(text: string): string {
-  const latinText = text.normalize('NFKC').replace(KANA_RUN, run => toRomaji(run));
+  const latinText = text
+    .normalize('NFKC')
+    .replace(KANA_RUN, run => toRomaji(run).replace(/[-']/g, ''));
   return foldAccents(latinText).replace(
     /[α-ω]/g,
     letter => GREEK_IN_LATIN[GREEK_LETTERS.indexOf(letter)] ?? letter,
