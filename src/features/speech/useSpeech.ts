@@ -1,4 +1,4 @@
-import { queryOptions, useQuery } from '@tanstack/react-query';
+import { queryOptions, useQueries, useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { LANGUAGES } from '../../domain/languages';
 import type { LanguageCode, PlaybackRate } from '../../domain/models';
@@ -18,6 +18,12 @@ export function createVoiceQuery(speaker: Speaker, code: LanguageCode) {
 
 export function useIsVoiceMissing(code: LanguageCode): boolean {
   return useQuery(createVoiceQuery(useRuntime().speaker, code)).data === false;
+}
+
+export function useMissingVoiceCodes(codes: LanguageCode[]): LanguageCode[] {
+  const { speaker } = useRuntime();
+  const voices = useQueries({ queries: codes.map(code => createVoiceQuery(speaker, code)) });
+  return codes.filter((_, index) => voices[index]?.data === false);
 }
 
 /** Re-renders its caller only when this line starts or stops playing at `rate`. */

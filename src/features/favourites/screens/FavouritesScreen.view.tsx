@@ -15,6 +15,7 @@ import { spacing } from '../../../theme/tokens';
 import { groupBy } from '../../../utils/collections';
 import type { PhraseActions } from '../../phrases/components/PhraseRow';
 import { MissingVoiceNotice } from '../../speech/components/MissingVoiceNotice';
+import { useMissingVoiceCodes } from '../../speech/useSpeech';
 import { FavouriteRow } from '../components/FavouriteRow';
 import { WithdrawnNotice } from '../components/WithdrawnNotice';
 
@@ -43,6 +44,9 @@ export function FavouritesView({
   onDismissWithdrawn,
   onBrowse,
 }: FavouritesViewProps) {
+  const codes = new Set(favourites.data?.map(({ phrase }) => phrase.languageCode));
+  const missingVoiceCodes = useMissingVoiceCodes([...codes]);
+  const hasNotice = withdrawnFavourites.length > 0 || missingVoiceCodes.length > 0;
   return (
     <Screen header={<RootHeader title="Favourites" />}>
       <Loadable state={favourites}>
@@ -60,21 +64,23 @@ export function FavouritesView({
               />
             )}
             header={
-              <Stack gap="s">
-                {withdrawnFavourites.length > 0 && (
-                  <WithdrawnNotice
-                    favourites={withdrawnFavourites}
-                    onDismiss={onDismissWithdrawn}
-                  />
-                )}
-                {[...new Set(data.map(({ phrase }) => phrase.languageCode))].map(code => (
-                  <MissingVoiceNotice
-                    key={code}
-                    code={code}
-                    title={`No ${LANGUAGES[code].name} sound`}
-                  />
-                ))}
-              </Stack>
+              hasNotice && (
+                <Stack gap="s">
+                  {withdrawnFavourites.length > 0 && (
+                    <WithdrawnNotice
+                      favourites={withdrawnFavourites}
+                      onDismiss={onDismissWithdrawn}
+                    />
+                  )}
+                  {missingVoiceCodes.map(code => (
+                    <MissingVoiceNotice
+                      key={code}
+                      code={code}
+                      title={`No ${LANGUAGES[code].name} sound`}
+                    />
+                  ))}
+                </Stack>
+              )
             }
             footer={
               <Text variant="small" color="textSecondary" style={styles.hint}>

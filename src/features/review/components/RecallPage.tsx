@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRef, useState } from 'react';
+import { type ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { DoubleTapGuard } from '../../../components/ui/DoubleTapGuard';
@@ -31,6 +31,7 @@ export function RecallPage({ round, step, onGrade }: RecallPageProps) {
   const { id, languageCode, countryCodes } = phrase;
   const { name, locale } = LANGUAGES[languageCode];
   const [isRevealed, setIsRevealed] = useState(false);
+  const scrollRef = useRef<ScrollView>(null);
   const line = useResolvedLine(phrase, languageCode, slotValues);
   const context = useLineContext(languageCode);
   if (!line) return null;
@@ -52,7 +53,10 @@ export function RecallPage({ round, step, onGrade }: RecallPageProps) {
   );
   return (
     <>
-      <ScreenScroll>
+      <ScreenScroll
+        ref={scrollRef}
+        onContentSizeChange={() => isRevealed && scrollRef.current?.scrollToEnd()}
+      >
         <Stack>
           <RoundProgress round={round} />
           <Card style={styles.card}>
