@@ -81,29 +81,29 @@ groups:
       english: Food intolerance
     statements:
       self:
-        target: 私には不耐症があり、次のものを口にすると具合が悪くなります：
-        pronunciation: 'watashi ni wa futaishō ga ari, tsugi no mono o kuchi ni suru to guai ga waruku narimasu'
-        audioText: 私にはふたいしょうがあり、次のものを口にすると具合が悪くなります：
+        target: 私には食物不耐症があり、次のものを口にすると具合が悪くなります：
+        pronunciation: 'watashi ni wa shokumotsu futaishō ga ari, tsugi no mono o kuchi ni suru to guai ga waruku narimasu'
+        audioText: 私には食物ふたいしょうがあり、次のものを口にすると具合が悪くなります：
         english: "I have an intolerance. These make me ill:"
       son:
-        target: 息子には不耐症があり、次のものを口にすると具合が悪くなります：
-        pronunciation: 'musuko ni wa futaishō ga ari, tsugi no mono o kuchi ni suru to guai ga waruku narimasu'
-        audioText: 息子にはふたいしょうがあり、次のものを口にすると具合が悪くなります：
+        target: 息子には食物不耐症があり、次のものを口にすると具合が悪くなります：
+        pronunciation: 'musuko ni wa shokumotsu futaishō ga ari, tsugi no mono o kuchi ni suru to guai ga waruku narimasu'
+        audioText: 息子には食物ふたいしょうがあり、次のものを口にすると具合が悪くなります：
         english: "My son has an intolerance. These make him ill:"
       daughter:
-        target: 娘には不耐症があり、次のものを口にすると具合が悪くなります：
-        pronunciation: 'musume ni wa futaishō ga ari, tsugi no mono o kuchi ni suru to guai ga waruku narimasu'
-        audioText: 娘にはふたいしょうがあり、次のものを口にすると具合が悪くなります：
+        target: 娘には食物不耐症があり、次のものを口にすると具合が悪くなります：
+        pronunciation: 'musume ni wa shokumotsu futaishō ga ari, tsugi no mono o kuchi ni suru to guai ga waruku narimasu'
+        audioText: 娘には食物ふたいしょうがあり、次のものを口にすると具合が悪くなります：
         english: "My daughter has an intolerance. These make her ill:"
       malePartner:
-        target: パートナーには不耐症があります。彼は次のものを口にすると具合が悪くなります：
-        pronunciation: 'pātonā ni wa futaishō ga arimasu. kare wa tsugi no mono o kuchi ni suru to guai ga waruku narimasu'
-        audioText: パートナーにはふたいしょうがあります。彼は次のものを口にすると具合が悪くなります：
+        target: パートナーには食物不耐症があります。彼は次のものを口にすると具合が悪くなります：
+        pronunciation: 'pātonā ni wa shokumotsu futaishō ga arimasu. kare wa tsugi no mono o kuchi ni suru to guai ga waruku narimasu'
+        audioText: パートナーには食物ふたいしょうがあります。彼は次のものを口にすると具合が悪くなります：
         english: "My partner has an intolerance. These make him ill:"
       femalePartner:
-        target: パートナーには不耐症があります。彼女は次のものを口にすると具合が悪くなります：
-        pronunciation: 'pātonā ni wa futaishō ga arimasu. kanojo wa tsugi no mono o kuchi ni suru to guai ga waruku narimasu'
-        audioText: パートナーにはふたいしょうがあります。彼女は次のものを口にすると具合が悪くなります：
+        target: パートナーには食物不耐症があります。彼女は次のものを口にすると具合が悪くなります：
+        pronunciation: 'pātonā ni wa shokumotsu futaishō ga arimasu. kanojo wa tsugi no mono o kuchi ni suru to guai ga waruku narimasu'
+        audioText: パートナーには食物ふたいしょうがあります。彼女は次のものを口にすると具合が悪くなります：
         english: "My partner has an intolerance. These make her ill:"
   diet:
     title:
@@ -237,8 +237,8 @@ groups:
         english: "My partner’s access needs:"
 questions:
   allergy:
-    target: この料理に、このカードのものがどれか一つでも、微量でも入っていますか？
-    pronunciation: kono ryōri ni, kono kādo no mono ga dore ka hitotsu de mo, biryō de mo haitte imasu ka
+    target: このカードに書かれたもののうち、この料理に微量でも入っているものはありますか？
+    pronunciation: kono kādo ni kakareta mono no uchi, kono ryōri ni biryō de mo haitte iru mono wa arimasu ka
     english: Does this dish contain anything on this card, even traces?
     responses:
       - target: どれも入っていません。微量の混入もありません。
@@ -254,8 +254,8 @@ questions:
         english: I don’t know. I’ll ask.
         suitability: unknown
   diet:
-    target: この料理に、このカードのものがどれか一つでも入っていますか？
-    pronunciation: kono ryōri ni, kono kādo no mono ga dore ka hitotsu de mo haitte imasu ka
+    target: このカードに書かれたもののうち、この料理に入っているものはありますか？
+    pronunciation: kono kādo ni kakareta mono no uchi, kono ryōri ni haitte iru mono wa arimasu ka
     english: Does this dish contain anything on this card?
     responses:
       - target: だしや調味料も含めて、どれも入っていません。
@@ -348,8 +348,8 @@ items:
     english: peanuts
     detail:
       target: ピーナッツ油、ピーナッツバター、ジーマーミ豆腐も含みます。カレールーやたれに入っていることもあります。
-      pronunciation: pīnattsu yu, pīnattsu batā, jīmāmi tōfu mo fukumimasu. karē rū ya tare ni haitte iru koto mo arimasu
-      audioText: ピーナッツゆ、ピーナッツバター、ジーマーミ豆腐も含みます。カレールーやたれに入っていることもあります。
+      pronunciation: pīnattsu yu, pīnattsu batā, jīmāmi dōfu mo fukumimasu. karē rū ya tare ni haitte iru koto mo arimasu
+      audioText: ピーナッツゆ、ピーナッツバター、ジーマーミどうふも含みます。カレールーやたれに入っていることもあります。
       english: Includes peanut oil, peanut butter and jīmāmi tofu. May be in curry roux and sauces.
   tree_nuts:
     target: ナッツ類
@@ -538,7 +538,7 @@ items:
     english: pork, shellfish, squid, octopus, meat that is not kosher, and meat with dairy
     detail:
       target: ユダヤ教のコーシャの食事です。うなぎや穴子など、うろこやひれのない魚と、これらのだしも食べません。
-      pronunciation: yudaya kyō no kōsha no shokuji desu. unagi ya anago nado, uroko ya hire no nai sakana to, korera no dashi mo tabemasen
+      pronunciation: yudayakyō no kōsha no shokuji desu. unagi ya anago nado, uroko ya hire no nai sakana to, korera no dashi mo tabemasen
       audioText: ユダヤ教のコーシャの食事です。うなぎや穴子など、うろこやひれのないさかなと、これらのだしも食べません。
       english: Jewish kosher diet. No fish without scales or fins, such as eel or conger, and no dashi made from any of these.
   pork:
@@ -557,7 +557,7 @@ items:
     detail:
       target: みりん、料理酒、酒かす、洋酒も含みます。醤油や味噌に入っていることもあります。
       pronunciation: mirin, ryōrishu, sake kasu, yōshu mo fukumimasu. shōyu ya miso ni haitte iru koto mo arimasu
-      english: Includes mirin, cooking sake, sake lees and liqueurs. May be in soy sauce and miso.
+      english: Includes mirin, cooking sake, sake lees, spirits and liqueurs. May be in soy sauce and miso.
   wheelchair:
     target: 車椅子の使用
     pronunciation: kurumaisu no shiyō

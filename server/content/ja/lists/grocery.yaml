@@ -36,9 +36,9 @@ items:
     english: yoghurt
   rice:
     label: Rice
-    target: 米
-    pronunciation: kome
-    audioText: こめ
+    target: お米
+    pronunciation: okome
+    audioText: おこめ
     english: rice
   meat:
     label: Meat
@@ -95,11 +95,11 @@ items:
     pronunciation: jagaimo
     english: potatoes
   onion:
-    label: Onion
+    label: Onions
     target: 玉ねぎ
     pronunciation: tamanegi
     audioText: たまねぎ
-    english: onion
+    english: onions
   salt:
     label: Salt
     target: 塩
@@ -131,9 +131,8 @@ items:
     english: chocolate
   oats:
     label: Oats
-    target: オーツ麦
-    pronunciation: ōtsu mugi
-    audioText: オーツむぎ
+    target: オートミール
+    pronunciation: ōtomīru
     english: oats
   still_water:
     label: Still water

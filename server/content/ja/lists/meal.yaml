@@ -6,3 +6,4 @@ wordCategories:
   - Rice dishes
   - Grilled and fried dishes
   - Hotpots and soups
+  - Sushi and sashimi

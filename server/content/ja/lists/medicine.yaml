@@ -103,12 +103,6 @@ items:
     target: ロラタジン
     pronunciation: roratajin
     english: loratadine
-  adrenaline_auto_injector:
-    label: Adrenaline auto-injector
-    target: アドレナリン自己注射薬
-    pronunciation: adorenarin jiko chūshayaku
-    audioText: アドレナリンじこちゅうしゃやく
-    english: adrenaline auto-injectors
   salbutamol:
     label: Salbutamol
     target: サルブタモール
@@ -236,12 +230,6 @@ items:
     pronunciation: benpiyaku
     audioText: べんぴやく
     english: laxatives
-  oral_rehydration_salts:
-    label: Oral rehydration salts
-    target: 経口補水液
-    pronunciation: keikō hosuieki
-    audioText: けいこうほすいえき
-    english: oral rehydration salts
   antidepressants:
     label: Antidepressants
     target: 抗うつ薬

@@ -48,12 +48,12 @@ items:
     audioText: ごじゅっぷん
     english: 50 minutes
   '60':
-    target: 六十分
-    pronunciation: rokujuppun
-    audioText: ろくじゅっぷん
-    english: 60 minutes
+    target: 一時間
+    pronunciation: ichijikan
+    audioText: いちじかん
+    english: an hour
   '90':
-    target: 九十分
-    pronunciation: kyūjuppun
-    audioText: きゅうじゅっぷん
-    english: 90 minutes
+    target: 一時間半
+    pronunciation: ichijikanhan
+    audioText: イチジカンハン
+    english: an hour and a half

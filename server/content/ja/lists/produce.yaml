@@ -72,8 +72,8 @@ items:
     english: prawns
   clam:
     label: Clams
-    target: あさりやハマグリ
-    pronunciation: asari ya hamaguri
+    target: あさり
+    pronunciation: asari
     english: clams
   tuna:
     label: Tuna
@@ -86,12 +86,6 @@ items:
     pronunciation: sake
     audioText: さけ
     english: salmon
-  fish_roe:
-    label: Fish roe
-    target: 魚卵
-    pronunciation: gyoran
-    audioText: ぎょらん
-    english: fish roe
   seaweed:
     label: Seaweed
     target: 海藻
@@ -100,7 +94,7 @@ items:
     english: seaweed
   rice:
     label: Rice
-    target: 米
-    pronunciation: kome
-    audioText: こめ
+    target: お米
+    pronunciation: okome
+    audioText: おこめ
     english: rice

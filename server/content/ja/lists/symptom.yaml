@@ -74,7 +74,7 @@ items:
     target: 嘔吐
     pronunciation: ōto
     audioText: おうと
-    english: vomiting
+    english: bouts of vomiting
   diarrhoea:
     label: Diarrhoea
     target: 下痢
@@ -97,7 +97,7 @@ items:
     label: Dizziness
     target: めまい
     pronunciation: memai
-    english: dizziness
+    english: dizzy spells
   rash:
     label: Rash
     target: 発疹

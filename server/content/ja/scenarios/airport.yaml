@@ -132,7 +132,8 @@ sections:
     ask-border-biometrics:
       intent: ask_border_biometrics
       target: 指紋と顔写真は必要ですか？
-      pronunciation: shimon to kao shashin wa hitsuyō desu ka
+      pronunciation: shimon to kaojashin wa hitsuyō desu ka
+      audioText: 指紋とかおじゃしんは必要ですか？
       english: Do you need my fingerprints and a photograph?
       responses:
         - target: はい、指を置いて、カメラを見てください。
@@ -158,7 +159,6 @@ sections:
       intent: declare_medicines
       target: これは私の薬です。処方箋もあります。
       pronunciation: kore wa watashi no kusuri desu. shohōsen mo arimasu
-      audioText: これは私の薬です。処方箋もあります。
       english: These are my medicines. I have a prescription.
       responses:
         - target: 確認しました。どうぞ。

@@ -63,8 +63,8 @@ sections:
           meaning: I don’t know. I’ll check with the kitchen.
     state-child-food-allergy:
       intent: state_child_food_allergy
-      target: 子どもは{food}に重度のアレルギーがあります。これに微量でも入っていますか？
-      pronunciation: kodomo wa {food} ni jūdo no arerugī ga arimasu. kore ni biryō de mo haitte imasu ka
+      target: うちの子は{food}に重度のアレルギーがあります。これに微量でも入っていますか？
+      pronunciation: uchi no ko wa {food} ni jūdo no arerugī ga arimasu. kore ni biryō de mo haitte imasu ka
       english: My child has a severe allergy to {food}. Does this contain any, even traces?
       slots: {food: food=egg}
       responses:
@@ -117,9 +117,9 @@ sections:
           meaning: I don’t know. I’ll check with the kitchen.
     state-food-intolerance:
       intent: state_food_intolerance
-      target: 不耐症で、{food}を口にすると具合が悪くなります。
-      pronunciation: futaishō de, {food} o kuchi ni suru to guai ga waruku narimasu
-      audioText: ふたいしょうで、{food}を口にすると具合が悪くなります。
+      target: 食物不耐症で、{food}を口にすると具合が悪くなります。
+      pronunciation: shokumotsu futaishō de, {food} o kuchi ni suru to guai ga waruku narimasu
+      audioText: しょくもつふたいしょうで、{food}を口にすると具合が悪くなります。
       english: I have an intolerance to {food}, and get ill if I have any.
       slots: {food: food=onion}
       responses:
@@ -153,8 +153,8 @@ sections:
             - target: だしや調味料なら大丈夫です。
               pronunciation: dashi ya chōmiryō nara daijōbu desu
               english: In stock or seasonings it’s fine.
-        - target: 抜けるかどうか聞いてきます。
-          pronunciation: nukeru ka dō ka kiite kimasu
+        - target: 抜きにできるか聞いてきます。
+          pronunciation: nuki ni dekiru ka kiite kimasu
           meaning: I’ll ask whether we can leave it out.
     ask-clean-utensils:
       intent: ask_clean_utensils
@@ -187,9 +187,9 @@ sections:
       pronunciation: seriakkubyō de, komugi, ōmugi, raimugi, ōtsu mugi wa taberaremasen. kono ryōri ni biryō de mo haitte imasu ka
       english: I have coeliac disease and can’t eat wheat, barley, rye or oats. Are they in this dish, even traces?
       responses:
-        - target: 調味料も含めて、麦は微量も入っていません。
-          pronunciation: chōmiryō mo fukumete, mugi wa biryō mo haitte imasen
-          meaning: It has none of those grains, not even traces in the seasonings.
+        - target: 調味料も含めて、麦は入っていません。微量の混入もありません。
+          pronunciation: chōmiryō mo fukumete, mugi wa haitte imasen. biryō no konnyū mo arimasen
+          meaning: It has none of those grains, even in the seasonings, and no traces.
           suitability: unknown
         - target: この料理には小麦が入っています。
           pronunciation: kono ryōri ni wa komugi ga haitte imasu
@@ -239,13 +239,14 @@ sections:
     ask-gluten-free-options:
       intent: ask_gluten_free_options
       dietaryRestriction: gluten
-      target: 醤油も含めて、グルテンフリーの料理はありますか？
-      pronunciation: shōyu mo fukumete, guruten furī no ryōri wa arimasu ka
-      english: Do you have gluten-free dishes, soy sauce included?
+      target: 小麦入りの醤油も使っていない、グルテンフリーの料理はありますか？
+      pronunciation: komugi iri no shōyu mo tsukatte inai, guruten furī no ryōri wa arimasu ka
+      audioText: 小麦いりの醤油も使っていない、グルテンフリーの料理はありますか？
+      english: Do you have gluten-free dishes, with no wheat-based soy sauce either?
       responses:
-        - target: ございますが、調理場は同じです。
-          pronunciation: gozaimasu ga, chōriba wa onaji desu
-          meaning: We do, but they’re made in the same kitchen.
+        - target: ございますが、ほかの料理と同じ調理場で作っています。
+          pronunciation: gozaimasu ga, hoka no ryōri to onaji chōriba de tsukutte imasu
+          meaning: We do, but they’re made in the same kitchen as the other dishes.
           suitability: unknown
         - target: どの料理にも小麦入りの醤油を使っています。
           pronunciation: dono ryōri ni mo komugi iri no shōyu o tsukatte imasu
@@ -255,13 +256,13 @@ sections:
   Wheat and buckwheat:
     buckwheat:
       dietaryRestriction: buckwheat
-      target: そばアレルギーです。そば粉やそばのゆで汁は、微量でも入っていますか？
-      pronunciation: soba arerugī desu. sobako ya soba no yudejiru wa, biryō de mo haitte imasu ka
-      audioText: そばアレルギーです。そばこやそばのゆでじるは、微量でも入っていますか？
+      target: そばアレルギーです。これに、そば粉やそばのゆで汁は微量でも入っていますか？
+      pronunciation: soba arerugī desu. kore ni, sobako ya soba no yudejiru wa biryō de mo haitte imasu ka
+      audioText: そばアレルギーです。これに、そばこやそばのゆでじるは微量でも入っていますか？
       english: I’m allergic to buckwheat. Is there any buckwheat flour or soba cooking water in this, even traces?
       responses:
-        - target: 当店ではそばを扱っていないので、微量も入っていません。
-          pronunciation: tōten de wa soba o atsukatte inai node, biryō mo haitte imasen
+        - target: 当店ではそばを扱っていないので、微量の混入もありません。
+          pronunciation: tōten de wa soba o atsukatte inai node, biryō no konnyū mo arimasen
           meaning: We have no buckwheat on the premises, so there are not even traces.
           suitability: unknown
         - target: うどんもそばと同じ釜でゆでています。
@@ -279,9 +280,9 @@ sections:
       pronunciation: komugi arerugī de, futsū no shōyu mo taberaremasen. kono ryōri ni komugi wa biryō de mo haitte imasu ka
       english: I’m allergic to wheat, including ordinary soy sauce. Is there wheat in this dish, even traces?
       responses:
-        - target: 調味料も含めて、小麦は微量も入っていません。
-          pronunciation: chōmiryō mo fukumete, komugi wa biryō mo haitte imasen
-          meaning: It has no wheat, not even traces in the seasonings.
+        - target: 調味料も含めて、小麦は入っていません。微量の混入もありません。
+          pronunciation: chōmiryō mo fukumete, komugi wa haitte imasen. biryō no konnyū mo arimasen
+          meaning: It has no wheat, even in the seasonings, and no traces.
           suitability: unknown
         - target: 醤油に小麦が入っています。
           pronunciation: shōyu ni komugi ga haitte imasu
@@ -298,8 +299,8 @@ sections:
       pronunciation: jūdo no pīnattsu arerugī ga arimasu. kono ryōri ni rakkasei wa biryō de mo haitte imasu ka
       english: I have a severe peanut allergy. Are there peanuts in this dish, even traces?
       responses:
-        - target: 落花生は微量も入っていません。
-          pronunciation: rakkasei wa biryō mo haitte imasen
+        - target: 落花生は入っていません。微量の混入もありません。
+          pronunciation: rakkasei wa haitte imasen. biryō no konnyū mo arimasen
           meaning: It has no peanuts, not even traces.
           suitability: unknown
         - target: 落花生が入っています。
@@ -334,8 +335,8 @@ sections:
       pronunciation: kurumi, kashū nattsu, āmondo nado, nattsurui no arerugī desu. kore ni biryō de mo haitte imasu ka
       english: I’m allergic to tree nuts such as walnuts, cashews and almonds. Are there any in this, even traces?
       responses:
-        - target: ナッツ類は微量も入っていません。
-          pronunciation: nattsurui wa biryō mo haitte imasen
+        - target: ナッツ類は入っていません。微量の混入もありません。
+          pronunciation: nattsurui wa haitte imasen. biryō no konnyū mo arimasen
           meaning: It has no nuts, not even traces.
           suitability: unknown
         - target: くるみが入っています。
@@ -371,8 +372,8 @@ sections:
       pronunciation: gyūnyū arerugī ga arimasu. kono ryōri ni nyūseihin wa biryō de mo haitte imasu ka
       english: I have a milk allergy. Is there any dairy in this dish, even traces?
       responses:
-        - target: 乳製品は微量も入っていません。
-          pronunciation: nyūseihin wa biryō mo haitte imasen
+        - target: 乳製品は入っていません。微量の混入もありません。
+          pronunciation: nyūseihin wa haitte imasen. biryō no konnyū mo arimasen
           meaning: It has no dairy, not even traces.
           suitability: unknown
         - target: バターを使っています。
@@ -409,8 +410,8 @@ sections:
       pronunciation: tamago arerugī ga arimasu. kono ryōri ni tamago wa biryō de mo haitte imasu ka
       english: I have an egg allergy. Is there egg in this dish, even traces?
       responses:
-        - target: 卵は微量も入っていません。
-          pronunciation: tamago wa biryō mo haitte imasen
+        - target: 卵は入っていません。微量の混入もありません。
+          pronunciation: tamago wa haitte imasen. biryō no konnyū mo arimasen
           meaning: It has no egg, not even traces.
           suitability: unknown
         - target: 卵が入っています。
@@ -463,9 +464,9 @@ sections:
       audioText: さかなアレルギーで、さかなのだしも食べられません。この料理にさかなは微量でも入っていますか？
       english: I’m allergic to fish, including fish stock. Is there fish in this dish, even traces?
       responses:
-        - target: 魚も魚のだしも、微量も入っていません。
-          pronunciation: sakana mo sakana no dashi mo, biryō mo haitte imasen
-          audioText: さかなもさかなのだしも、微量も入っていません。
+        - target: 魚も魚のだしも入っていません。微量の混入もありません。
+          pronunciation: sakana mo sakana no dashi mo haitte imasen. biryō no konnyū mo arimasen
+          audioText: さかなもさかなのだしも入っていません。微量の混入もありません。
           meaning: It has neither fish nor fish stock, not even traces.
           suitability: unknown
         - target: かつおだしを使っています。
@@ -501,9 +502,9 @@ sections:
       pronunciation: ebi, kani, kairui, ika, tako no arerugī ga arimasu. kono ryōri ni biryō de mo haitte imasu ka
       english: I’m allergic to shellfish, including prawns, crab, clams, squid and octopus. Are any in this dish, even traces?
       responses:
-        - target: エキスも含めて、どれも微量も入っていません。
-          pronunciation: ekisu mo fukumete, dore mo biryō mo haitte imasen
-          meaning: It has none of them, not even traces or extract.
+        - target: エキスも含めて、どれも入っていません。微量の混入もありません。
+          pronunciation: ekisu mo fukumete, dore mo haitte imasen. biryō no konnyū mo arimasen
+          meaning: It has none of them, even as extract, and no traces.
           suitability: unknown
         - target: えびが入っています。
           pronunciation: ebi ga haitte imasu
@@ -538,9 +539,9 @@ sections:
       pronunciation: goma arerugī ga arimasu. kono ryōri ni goma wa biryō de mo haitte imasu ka
       english: I have a sesame allergy. Is there sesame in this dish, even traces?
       responses:
-        - target: ごまもごま油も、微量も入っていません。
-          pronunciation: goma mo gomaabura mo, biryō mo haitte imasen
-          audioText: ごまもごまあぶらも、微量も入っていません。
+        - target: ごまもごま油も入っていません。微量の混入もありません。
+          pronunciation: goma mo gomaabura mo haitte imasen. biryō no konnyū mo arimasen
+          audioText: ごまもごまあぶらも入っていません。微量の混入もありません。
           meaning: It has neither sesame nor sesame oil, not even traces.
           suitability: unknown
         - target: すりごまが入っています。
@@ -577,8 +578,8 @@ sections:
       pronunciation: daizu arerugī de, shōyu, miso, tōfu mo taberaremasen. kono ryōri ni daizu wa biryō de mo haitte imasu ka
       english: I’m allergic to soya, including soy sauce, miso and tofu. Is there soya in this dish, even traces?
       responses:
-        - target: 大豆は微量も入っていません。
-          pronunciation: daizu wa biryō mo haitte imasen
+        - target: 大豆は入っていません。微量の混入もありません。
+          pronunciation: daizu wa haitte imasen. biryō no konnyū mo arimasen
           meaning: It has no soya, not even traces.
           suitability: unknown
         - target: 醤油を使っています。
@@ -711,6 +712,7 @@ sections:
       responses:
         - target: この印の料理がベジタリアン向けです。
           pronunciation: kono shirushi no ryōri ga bejitarianmuke desu
+          audioText: このしるしの料理がベジタリアン向けです。
           meaning: The dishes with this mark are for vegetarians.
           suitability: unknown
         - target: どの料理にも魚のだしを使っています。
@@ -827,7 +829,7 @@ sections:
       intent: ask_kosher_options
       dietaryRestriction: kosher
       target: ユダヤ教のコーシャの料理はありますか？
-      pronunciation: yudaya kyō no kōsha no ryōri wa arimasu ka
+      pronunciation: yudayakyō no kōsha no ryōri wa arimasu ka
       english: Do you have kosher food?
       responses:
         - target: 認証のある商品があるか調べます。

@@ -403,7 +403,7 @@ sections:
             - target: '{yen}くらいです。'
               pronunciation: '{yen} kurai desu'
               english: About {yen}.
-              slots: {yen: yen}
+              slots: {yen: small_yen}
             - target: まだ決めていません。
               pronunciation: mada kimete imasen
               english: I haven’t decided yet.
@@ -424,10 +424,10 @@ sections:
               pronunciation: ippon de ii desu
               audioText: いっぽんでいいです。
               english: Just one.
-            - target: '{age}になります。'
-              pronunciation: '{age} ni narimasu'
-              english: It’s for someone turning {age}.
-              slots: {age: age=5}
+            - target: '{child_age}の誕生日です。'
+              pronunciation: '{child_age} no tanjōbi desu'
+              english: It’s for a child turning {child_age}.
+              slots: {child_age: child_age=5}
         - target: プレートにお名前も書けますよ。
           pronunciation: purēto ni onamae mo kakemasu yo
           meaning: We can write a name on a plaque too.
@@ -606,6 +606,7 @@ sections:
           answers:
             - target: '{time}頃に来ます。'
               pronunciation: '{time} goro ni kimasu'
+              audioText: '{time}ごろに来ます。'
               english: I’ll come at about {time}.
               slots: {time: time=10:00}
             - target: 開店の時間に来ます。

@@ -250,7 +250,7 @@ sections:
       intent: buy_stamps
       target: 海外に送るハガキ用の切手を{stamps}ください。
       pronunciation: kaigai ni okuru hagakiyō no kitte o {stamps} kudasai
-      english: '{stamps} for postcards abroad, please.'
+      english: '{stamps} at the overseas postcard rate, please.'
       slots: {stamps: stamps}
       responses:
         - target: 記念切手もございますが、いかがですか？
@@ -323,7 +323,7 @@ sections:
           meaning: About a week.
         - target: 船便だと二、三か月かかります。
           pronunciation: funabin da to ni, sankagetsu kakarimasu
-          audioText: ふなびんだと二、さんかげつかかります。
+          audioText: ふなびんだとにさんかげつかかります。
           meaning: By sea it takes two or three months.
     ask-postbox:
       target: ポストはどこですか？

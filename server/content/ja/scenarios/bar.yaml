@@ -702,7 +702,7 @@ sections:
       intent: report_spiked_drink
       target: 飲み物に薬を入れられたかもしれません。
       pronunciation: nomimono ni kusuri o irerareta kamo shiremasen
-      english: I think my drink has been spiked.
+      english: My drink may have been spiked.
       responses:
         - target: もう飲まないでください。救急車と警察を呼びます。
           pronunciation: mō nomanaide kudasai. kyūkyūsha to keisatsu o yobimasu

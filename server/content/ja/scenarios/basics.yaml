@@ -410,8 +410,8 @@ sections:
           meaning: I’ll say it again slowly.
     say-not-know:
       intent: say_not_know
-      target: すみません、知りません。
-      pronunciation: sumimasen, shirimasen
+      target: すみません、私には分かりません。
+      pronunciation: sumimasen, watashi ni wa wakarimasen
       english: Sorry, I don’t know.
       responses:
         - target: 大丈夫ですよ。

@@ -273,18 +273,18 @@ sections:
           meaning: If you go now, you’ll have twenty minutes at the top.
     buy-cable-car-single:
       intent: buy_cable_car_single
-      target: 上りの片道を一枚ください。
-      pronunciation: nobori no katamichi o ichimai kudasai
-      audioText: のぼりの片道をいちまいください。
+      target: 上りの片道券を一枚ください。
+      pronunciation: nobori no katamichiken o ichimai kudasai
+      audioText: のぼりの片道券をいちまいください。
       english: One way up, please.
       responses:
         - target: 帰りは歩きますか？
           pronunciation: kaeri wa arukimasu ka
           meaning: Are you walking down?
           answers:
-            - target: はい、歩いて下ります。
-              pronunciation: hai, aruite orimasu
-              audioText: はい、歩いております。
+            - target: はい、歩いて下山します。
+              pronunciation: hai, aruite gezan shimasu
+              audioText: はい、歩いてげざんします。
               english: Yes, I’ll walk down.
             - target: まだ決めていません。
               pronunciation: mada kimete imasen

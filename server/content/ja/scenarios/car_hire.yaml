@@ -115,7 +115,7 @@ sections:
       target: '{child_age}の子ども用のチャイルドシートが必要です。'
       pronunciation: '{child_age} no kodomoyō no chairudo shīto ga hitsuyō desu'
       english: I need a child seat for a child aged {child_age}.
-      slots: {child_age: child_age=2}
+      slots: {child_age: child_seat_age}
       responses:
         - target: 体重は何キロですか？
           pronunciation: taijū wa nankiro desu ka
@@ -197,9 +197,9 @@ sections:
           meaning: How much is it?
     ask-insurance-cover:
       intent: ask_insurance_cover
-      target: 保険は何が補償されますか？
-      pronunciation: hoken wa nani ga hoshō saremasu ka
-      audioText: 保険はなにが補償されますか？
+      target: 保険では何が補償されますか？
+      pronunciation: hoken de wa nani ga hoshō saremasu ka
+      audioText: 保険ではなにが補償されますか？
       english: What does the insurance cover?
       responses:
         - target: 対人、対物、車両の損害です。
@@ -243,7 +243,7 @@ sections:
           meaning: Sign here, then, please.
         - target: 事故の際は自己負担がございます。
           pronunciation: jiko no sai wa jiko futan ga gozaimasu
-          meaning: You’ll have to pay part of any accident.
+          meaning: After an accident, you’ll have to pay part of the cost.
     ask-hire-deposit:
       intent: ask_hire_deposit
       target: 保証金はいくらですか？
@@ -335,9 +335,9 @@ sections:
           meaning: At another branch there’s a one-way fee.
     ask-return-full:
       intent: ask_return_full
-      target: 満タンにして返しますか？
-      pronunciation: mantan ni shite kaeshimasu ka
-      english: Do I return it with a full tank?
+      target: 満タンにして返す必要がありますか？
+      pronunciation: mantan ni shite kaesu hitsuyō ga arimasu ka
+      english: Do I have to return it with a full tank?
       responses:
         - target: はい、給油のレシートもお持ちください。
           pronunciation: hai, kyūyu no reshīto mo omochi kudasai

@@ -80,7 +80,7 @@ sections:
       target: スイカに{yen}チャージしてください。
       pronunciation: suika ni {yen} chāji shite kudasai
       english: Please put {yen} on my Suica.
-      slots: {yen: yen}
+      slots: {yen: small_yen=2000}
       responses:
         - target: カードをここに置いてください。
           pronunciation: kādo o koko ni oite kudasai

@@ -91,9 +91,9 @@ sections:
           pronunciation: doko e ikitai desu ka
           meaning: Where do you want to go?
           answers:
-            - target: '{place}までです。'
-              pronunciation: '{place} made desu'
-              english: To {place}.
+            - target: '{place}へ行きたいです。'
+              pronunciation: '{place} e ikitai desu'
+              english: I want to go to {place}.
               slots: {place: place}
             - target: 地図でお見せします。
               pronunciation: chizu de omise shimasu
@@ -103,13 +103,13 @@ sections:
           meaning: I’ll walk you to the station.
     ask-show-on-map:
       intent: ask_show_on_map
-      target: 地図で示してもらえますか？
-      pronunciation: chizu de shimeshite moraemasu ka
+      target: 地図で場所を教えてもらえますか？
+      pronunciation: chizu de basho o oshiete moraemasu ka
       english: Can you show me on the map?
       responses:
-        - target: 今がここで、目的地はここです。
-          pronunciation: ima ga koko de, mokutekichi wa koko desu
-          meaning: We’re here, and it’s here.
+        - target: 今いるのがここで、目的地はここです。
+          pronunciation: ima iru no ga koko de, mokutekichi wa koko desu
+          meaning: We’re here, and the place you want is here.
         - target: この地図の外ですね。
           pronunciation: kono chizu no soto desu ne
           meaning: It’s off this map.
@@ -161,7 +161,7 @@ sections:
           meaning: You can, but it’s hilly.
         - target: 歩くのは無理ですね。
           pronunciation: aruku no wa muri desu ne
-          meaning: It’s too far to walk.
+          meaning: You can’t really walk it.
     ask-walking-minutes:
       intent: ask_walking_minutes
       target: 歩いて何分ですか？
@@ -235,7 +235,7 @@ sections:
       responses:
         - target: はい、橋を渡ってから右です。
           pronunciation: hai, hashi o watatte kara migi desu
-          meaning: Yes, right after the bridge.
+          meaning: Yes, cross the bridge, then turn right.
         - target: いいえ、左です。
           pronunciation: iie, hidari desu
           meaning: No, left.

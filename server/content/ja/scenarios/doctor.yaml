@@ -30,8 +30,8 @@ sections:
           meaning: Could you help me fill it in?
     book-doctor-appointment:
       intent: book_doctor_appointment
-      target: できるだけ早く診てもらいたいです。
-      pronunciation: dekiru dake hayaku mite moraitai desu
+      target: できるだけ早い時間で、診察の予約をしたいです。
+      pronunciation: dekiru dake hayai jikan de, shinsatsu no yoyaku o shitai desu
       english: I’d like an appointment as soon as possible.
       responses:
         - target: 午後三時なら空いています。
@@ -79,10 +79,9 @@ sections:
               pronunciation: '{address} desu'
               english: At {address}.
               slots: {address: address}
-            - target: '{place}の近くです。'
-              pronunciation: '{place} no chikaku desu'
-              english: Near {place}.
-              slots: {place: place}
+            - target: 地図でお見せします。
+              pronunciation: chizu de omise shimasu
+              english: I’ll show you on the map.
         - target: 往診はしておりません。
           pronunciation: ōshin wa shite orimasen
           meaning: We don’t make house calls.
@@ -184,7 +183,7 @@ sections:
               english: Pressing makes no difference.
         - target: 少し触りますね。
           pronunciation: sukoshi sawarimasu ne
-          meaning: I’m going to feel it.
+          meaning: I’m just going to feel the area.
     report-body-part-pain:
       intent: report_body_part_pain
       target: '{body_part}が痛いです。'
@@ -455,13 +454,13 @@ sections:
           audioText: かまれたのはにほん国内ですか？
           meaning: Were you bitten in Japan?
           answers:
-            - target: はい、日本でです。
-              pronunciation: hai, nihon de desu
-              audioText: はい、にほんでです。
+            - target: はい、日本国内です。
+              pronunciation: hai, nihon kokunai desu
+              audioText: はい、にほん国内です。
               english: Yes, in Japan.
-            - target: いいえ、海外でです。
-              pronunciation: iie, kaigai de desu
-              english: No, abroad.
+            - target: いいえ、海外でかまれました。
+              pronunciation: iie, kaigai de kamaremashita
+              english: No, I was bitten abroad.
         - target: 傷をよく洗います。
           pronunciation: kizu o yoku araimasu
           meaning: We’ll wash the wound thoroughly.
@@ -635,7 +634,7 @@ sections:
       intent: ask_hospital_needed
       target: 大きな病院に行く必要はありますか？
       pronunciation: ōkina byōin ni iku hitsuyō wa arimasu ka
-      english: Do I need to go to hospital?
+      english: Do I need to go to a big hospital?
       responses:
         - target: はい、紹介状を書きます。
           pronunciation: hai, shōkaijō o kakimasu
@@ -672,7 +671,6 @@ sections:
       intent: ask_new_prescription
       target: '{own_medicine}の処方箋を書いてもらえますか？'
       pronunciation: '{own_medicine} no shohōsen o kaite moraemasu ka'
-      audioText: '{own_medicine}の処方箋を書いてもらえますか？'
       english: Could you write me a prescription for {own_medicine}?
       slots: {own_medicine: own_medicine}
       responses:
@@ -719,7 +717,8 @@ sections:
               pronunciation: ryōshūsho dake onegai shimasu
               english: Just the receipt, please.
         - target: 英文の診断書は数日かかります。
-          pronunciation: eibun no shindansho wa sūnichi kakarimasu
+          pronunciation: eibun no shindansho wa sūjitsu kakarimasu
+          audioText: 英文の診断書はすうじつかかります。
           meaning: A report in English takes a few days.
   Dentist:
     need-dentist:

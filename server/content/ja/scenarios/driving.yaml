@@ -19,8 +19,8 @@ sections:
         - target: '{yen}分だけお願いします。'
           pronunciation: '{yen} bun dake onegai shimasu'
           audioText: '{yen}ぶんだけお願いします。'
-          meaning: Just {yen} worth, please.
-          slots: {yen: yen=3000}
+          meaning: Just {yen} of fuel, please.
+          slots: {yen: small_yen=3000}
     cash-or-card:
       speakerRole: staff
       target: 現金ですか、カードですか？
@@ -276,8 +276,8 @@ sections:
           meaning: Please call roadside assistance.
     report-car-part-fault:
       intent: report_car_part_fault
-      target: '{car_part}の調子がおかしいです。'
-      pronunciation: '{car_part} no chōshi ga okashii desu'
+      target: '{car_part}に不具合があります。'
+      pronunciation: '{car_part} ni fuguai ga arimasu'
       english: There’s a problem with the {car_part}.
       slots: {car_part: car_part}
       responses:
@@ -315,8 +315,8 @@ sections:
               english: I haven’t started the engine.
     report-minor-collision:
       intent: report_minor_collision
-      target: 車の事故がありました。けが人はいません。
-      pronunciation: kuruma no jiko ga arimashita. keganin wa imasen
+      target: 車で事故に遭いました。けが人はいません。
+      pronunciation: kuruma de jiko ni aimashita. keganin wa imasen
       english: I’ve had a car accident. Nobody is hurt.
       responses:
         - target: 警察が来るまで、現場で待ってください。

@@ -509,8 +509,8 @@ sections:
           meaning: I’m calling 119 now.
     report-stroke:
       intent: report_stroke
-      target: 脳卒中かもしれません。
-      pronunciation: nōsotchū kamo shiremasen
+      target: 脳卒中だと思います。
+      pronunciation: nōsotchū da to omoimasu
       english: I think it’s a stroke.
       responses:
         - target: すぐ救急車を呼びます。
@@ -600,7 +600,7 @@ sections:
       intent: say_leave_me_alone
       target: やめてください！近づかないで！
       pronunciation: yamete kudasai! chikazukanaide
-      english: Stop it! Leave me alone!
+      english: Stop it! Stay away from me!
       responses:
         - target: 大丈夫ですか？警察を呼びましょうか？
           pronunciation: daijōbu desu ka? keisatsu o yobimashō ka
@@ -722,13 +722,13 @@ sections:
           pronunciation: itsu, doko de desu ka
           meaning: When and where?
           answers:
-            - target: '{past_day}、{place}の近くでです。'
-              pronunciation: '{past_day}, {place} no chikaku de desu'
-              english: '{past_day}, near {place}.'
+            - target: '{past_day}、{place}の近くで盗まれました。'
+              pronunciation: '{past_day}, {place} no chikaku de nusumaremashita'
+              english: It was stolen {past_day}, near {place}.
               slots: {past_day: past_day, place: place}
-            - target: たった今、ここでです。
-              pronunciation: tatta ima, koko de desu
-              english: Here, just now.
+            - target: たった今、ここで盗まれました。
+              pronunciation: tatta ima, koko de nusumaremashita
+              english: It was stolen here, just now.
         - target: 被害届を作ります。
           pronunciation: higai todoke o tsukurimasu
           audioText: ひがいとどけを作ります。

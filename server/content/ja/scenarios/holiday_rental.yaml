@@ -12,6 +12,7 @@ sections:
       responses:
         - target: '{time}頃です。'
           pronunciation: '{time} goro desu'
+          audioText: '{time}ごろです。'
           meaning: At about {time}.
           slots: {time: time}
         - target: 駅に着いたら連絡します。
@@ -45,6 +46,7 @@ sections:
       intent: state_arrival_time
       target: '{time}頃に着きます。'
       pronunciation: '{time} goro ni tsukimasu'
+      audioText: '{time}ごろに着きます。'
       english: We’ll arrive at about {time}.
       slots: {time: time}
       responses:
@@ -184,8 +186,8 @@ sections:
   Problems:
     report-power-cut:
       intent: report_power_cut
-      target: 電気がつきません。
-      pronunciation: denki ga tsukimasen
+      target: 電気がまったく使えません。
+      pronunciation: denki ga mattaku tsukaemasen
       english: There’s no electricity.
       responses:
         - target: 玄関のブレーカーを上げてください。
@@ -243,9 +245,10 @@ sections:
           meaning: I’m calling the gas company now.
     report-locked-out:
       intent: report_locked_out
-      target: 鍵を中に置いたまま、締め出されました。
-      pronunciation: kagi o naka ni oita mama, shimedasaremashita
-      english: I’ve locked myself out.
+      target: 鍵を中に置いたまま出てしまって、入れません。
+      pronunciation: kagi o naka ni oita mama dete shimatte, hairemasen
+      audioText: 鍵を中に置いたまま出てしまって、ハイレません。
+      english: I’ve left the key inside and locked myself out.
       responses:
         - target: 合鍵を持って行きます。
           pronunciation: aikagi o motte ikimasu

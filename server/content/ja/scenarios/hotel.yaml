@@ -30,9 +30,9 @@ sections:
           pronunciation: itsu kara no goshukuhaku desu ka
           meaning: From which night?
           answers:
-            - target: '{day}の到着です。'
-              pronunciation: '{day} no tōchaku desu'
-              english: Arriving {day}.
+            - target: '{day}からです。'
+              pronunciation: '{day} kara desu'
+              english: Starting {day}.
               slots: {day: day=today}
             - target: 日付を書きます。
               pronunciation: hizuke o kakimasu
@@ -690,7 +690,7 @@ sections:
       intent: report_room_fault
       target: '{fixture}が壊れています。'
       pronunciation: '{fixture} ga kowarete imasu'
-      english: The {fixture} isn’t working.
+      english: The {fixture} is broken.
       slots: {fixture: fixture}
       responses:
         - target: すぐ係の者が伺います。
@@ -702,10 +702,10 @@ sections:
           meaning: We can’t fix it today, so we’ll move you.
     report-key-fault:
       intent: report_key_fault
-      target: この鍵でドアが開きません。
-      pronunciation: kono kagi de doa ga akimasen
-      audioText: この鍵でドアがあきません。
-      english: My key doesn’t work.
+      target: この鍵ではドアが開きません。
+      pronunciation: kono kagi de wa doa ga akimasen
+      audioText: この鍵ではドアがあきません。
+      english: This key won’t open the door.
       responses:
         - target: カードを作り直します。
           pronunciation: kādo o tsukurinaoshimasu

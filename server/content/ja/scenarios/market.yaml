@@ -77,7 +77,7 @@ sections:
         - target: 今朝、地元でとれたものです。
           pronunciation: kesa, jimoto de toreta mono desu
           audioText: けさ、地元でとれたものです。
-          meaning: It came in locally this morning.
+          meaning: It’s local, fresh this morning.
         - target: これは北海道産です。
           pronunciation: kore wa hokkaidōsan desu
           meaning: This is from Hokkaido.
@@ -230,8 +230,8 @@ sections:
         - target: どうぞ、このかごに入れてください。
           pronunciation: dōzo, kono kago ni irete kudasai
           meaning: Yes, put them in this basket.
-        - target: 傷みやすいので、指で差してください。
-          pronunciation: itamiyasui node, yubi de sashite kudasai
+        - target: 傷みやすいので、指さして教えてください。
+          pronunciation: itamiyasui node, yubisashite oshiete kudasai
           meaning: They bruise easily, so just point.
     ask-little-more:
       intent: ask_little_more
@@ -297,7 +297,7 @@ sections:
       intent: say_too_expensive
       target: 私にはちょっと高いです。
       pronunciation: watashi ni wa chotto takai desu
-      english: That’s too expensive for me.
+      english: That’s a bit too expensive for me.
       responses:
         - target: こちらなら、もっと安いですよ。
           pronunciation: kochira nara, motto yasui desu yo
@@ -318,11 +318,11 @@ sections:
           answers:
             - target: 二、三時間です。
               pronunciation: ni, sanjikan desu
-              audioText: 二、さんじかんです。
+              audioText: にさんじかんです。
               english: Two or three.
             - target: 飛行機で海外に持ち帰ります。
               pronunciation: hikōki de kaigai ni mochikaerimasu
-              english: I’m flying it home.
+              english: I’m taking it home abroad by plane.
         - target: 生ものなので、持ち歩きは無理です。
           pronunciation: namamono na node, mochiaruki wa muri desu
           audioText: なまものなので、持ち歩きは無理です。

@@ -22,12 +22,13 @@ sections:
       responses:
         - target: おいくら入れますか？
           pronunciation: oikura iremasu ka
+          audioText: おいくらいれますか？
           meaning: How much shall I put on?
           answers:
             - target: '{yen}お願いします。'
               pronunciation: '{yen} onegai shimasu'
               english: '{yen}, please.'
-              slots: {yen: yen}
+              slots: {yen: small_yen}
             - target: これを全部お願いします。
               pronunciation: kore o zenbu onegai shimasu
               english: All of this, please.
@@ -643,7 +644,7 @@ sections:
             - target: '{yen}です。'
               pronunciation: '{yen} desu'
               english: '{yen}.'
-              slots: {yen: yen=1000}
+              slots: {yen: fare_yen}
             - target: 覚えていません。
               pronunciation: oboete imasen
               english: I don’t remember.

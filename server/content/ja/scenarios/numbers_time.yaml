@@ -129,6 +129,11 @@ sections:
               pronunciation: mada issai ni natte imasen
               audioText: まだいっさいになっていません。
               english: Under a year old.
+            - target: 一番下の子は{child_age}です。
+              pronunciation: ichiban shita no ko wa {child_age} desu
+              audioText: いちばんしたの子は{child_age}です。
+              english: The youngest is {child_age}.
+              slots: {child_age: child_age}
         - target: では、こちらへどうぞ。
           pronunciation: de wa, kochira e dōzo
           meaning: This way, then.

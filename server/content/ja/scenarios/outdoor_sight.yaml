@@ -142,7 +142,7 @@ sections:
       responses:
         - target: この上の展望台です。
           pronunciation: kono ue no tenbōdai desu
-          meaning: From the viewpoint up here.
+          meaning: From the viewpoint above here.
         - target: 橋の上からがきれいですよ。
           pronunciation: hashi no ue kara ga kirei desu yo
           meaning: It’s lovely from the bridge.
@@ -157,6 +157,7 @@ sections:
           meaning: Of course. Here goes.
         - target: 後ろの景色も入れますか？
           pronunciation: ushiro no keshiki mo iremasu ka
+          audioText: 後ろの景色もいれますか？
           meaning: Shall I get the view in too?
           answers:
             - target: はい、お願いします。
@@ -168,8 +169,8 @@ sections:
     ask-sunset-time:
       intent: ask_sunset_time
       target: 日の入りは何時ですか？
-      pronunciation: nichinoiri wa nanji desu ka
-      audioText: 日のいりはなんじですか？
+      pronunciation: hi no iri wa nanji desu ka
+      audioText: ひのいりはなんじですか？
       english: What time is sunset?
       responses:
         - target: 五時半頃です。

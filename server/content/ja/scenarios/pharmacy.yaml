@@ -122,24 +122,25 @@ sections:
   Colds and stomach:
     headache:
       intent: ask_remedy_for_symptom
-      target: '{ailment}の薬をください。'
-      pronunciation: '{ailment} no kusuri o kudasai'
+      target: '{ailment}に効く薬をください。'
+      pronunciation: '{ailment} ni kiku kusuri o kudasai'
       english: Something for {ailment}, please.
       slots: {ailment: ailment}
       responses:
-        - target: 胃は弱くないですか？
-          pronunciation: i wa yowaku nai desu ka
-          meaning: Do you have a sensitive stomach?
+        - target: ほかに使っているお薬はありますか？
+          pronunciation: hoka ni tsukatte iru okusuri wa arimasu ka
+          meaning: Are you taking any other medicine?
           answers:
-            - target: 胃は弱いほうです。
-              pronunciation: i wa yowai hō desu
-              english: My stomach is rather sensitive.
-            - target: 胃は丈夫です。
-              pronunciation: i wa jōbu desu
-              english: My stomach is fine.
-        - target: こちらが早く効きます。
-          pronunciation: kochira ga hayaku kikimasu
-          meaning: This one works quickly.
+            - target: '{own_medicine}を使っています。'
+              pronunciation: '{own_medicine} o tsukatte imasu'
+              english: I take {own_medicine}.
+              slots: {own_medicine: own_medicine=metformin}
+            - target: 薬は使っていません。
+              pronunciation: kusuri wa tsukatte imasen
+              english: I take no medicine.
+        - target: こちらをお試しください。
+          pronunciation: kochira o otameshi kudasai
+          meaning: Try this one.
         - target: その症状は、病院で診てもらってください。
           pronunciation: sono shōjō wa, byōin de mite moratte kudasai
           meaning: Please see a doctor about that.
@@ -510,13 +511,12 @@ sections:
       english: Do you have {pharmacy_medicine}?
       slots: {pharmacy_medicine: pharmacy_medicine=paracetamol}
       responses:
-        - target: はい、こちらにございます。
-          pronunciation: hai, kochira ni gozaimasu
-          meaning: Yes, it’s here.
-        - target: 日本では処方箋が必要です。
-          pronunciation: nihon de wa shohōsen ga hitsuyō desu
-          audioText: ニホンでは処方箋が必要です。
-          meaning: In Japan it needs a prescription.
+        - target: はい、ございます。
+          pronunciation: hai, gozaimasu
+          meaning: Yes, we do.
+        - target: 当店にあるものは、処方箋が必要です。
+          pronunciation: tōten ni aru mono wa, shohōsen ga hitsuyō desu
+          meaning: The kind we stock needs a prescription.
         - target: 当店では扱っておりません。
           pronunciation: tōten de wa atsukatte orimasen
           meaning: We don’t stock it.
@@ -585,12 +585,10 @@ sections:
       intent: ask_prescription_needed
       target: 処方箋は必要ですか？
       pronunciation: shohōsen wa hitsuyō desu ka
-      audioText: 処方箋は必要ですか？
       english: Do I need a prescription?
       responses:
         - target: 処方箋なしで買えます。
           pronunciation: shohōsen nashi de kaemasu
-          audioText: 処方箋なしで買えます。
           meaning: You can buy it without one.
         - target: はい、日本の医師の処方箋が必要です。
           pronunciation: hai, nihon no ishi no shohōsen ga hitsuyō desu
@@ -600,7 +598,6 @@ sections:
       intent: present_prescription
       target: 海外の処方箋を持っています。
       pronunciation: kaigai no shohōsen o motte imasu
-      audioText: 海外の処方箋を持っています。
       english: I have a prescription from abroad.
       responses:
         - target: 海外のものは使えないので、病院で見せてください。

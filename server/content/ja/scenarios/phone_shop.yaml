@@ -62,14 +62,14 @@ sections:
           meaning: Only the physical cards.
     ask-data-plan:
       intent: ask_data_plan
-      target: '{duration}使えるデータ通信が必要です。'
-      pronunciation: '{duration} tsukaeru dēta tsūshin ga hitsuyō desu'
-      english: I need data for {duration}.
+      target: '{duration}使えるデータプランが欲しいです。'
+      pronunciation: '{duration} tsukaeru dēta puran ga hoshii desu'
+      english: I need a data plan for {duration}.
       slots: {duration: duration=two_weeks}
       responses:
-        - target: こちらのプランが合っています。
-          pronunciation: kochira no puran ga atte imasu
-          meaning: This plan would suit you.
+        - target: こちらのプランがおすすめです。
+          pronunciation: kochira no puran ga osusume desu
+          meaning: I recommend this plan.
         - target: 動画はよく見ますか？
           pronunciation: dōga wa yoku mimasu ka
           meaning: Do you watch much video?

@@ -42,9 +42,9 @@ sections:
           meaning: May I sit down to take them off?
     ask-visitors-welcome:
       intent: ask_visitors_welcome
-      target: 見学で中に入ってもいいですか？
-      pronunciation: kengaku de naka ni haitte mo ii desu ka
-      english: May visitors go in?
+      target: 中を見学してもいいですか？
+      pronunciation: naka o kengaku shite mo ii desu ka
+      english: May visitors look round inside?
       responses:
         - target: どなたでもお入りいただけます。
           pronunciation: donata de mo ohairi itadakemasu

@@ -62,10 +62,9 @@ sections:
             - target: 英語です。
               pronunciation: eigo desu
               english: English.
-            - target: '{country}の出身です。'
-              pronunciation: '{country} no shusshin desu'
-              english: I’m from {country}.
-              slots: {country: country}
+            - target: 母語ではありませんが、英語なら分かります。
+              pronunciation: bogo de wa arimasen ga, eigo nara wakarimasu
+              english: It isn’t my first language, but I understand English.
         - target: 電話で通訳につなぎます。
           pronunciation: denwa de tsūyaku ni tsunagimasu
           meaning: I’ll connect an interpreter by phone.
@@ -136,7 +135,7 @@ sections:
     report-sexual-assault:
       intent: report_sexual_assault
       target: 性暴力の被害に遭いました。
-      pronunciation: sei bōryoku no higai ni aimashita
+      pronunciation: seibōryoku no higai ni aimashita
       english: I’ve been sexually assaulted.
       responses:
         - target: もう安全です。別の部屋でお話を伺います。
@@ -169,7 +168,7 @@ sections:
       target: '{belonging}の落とし物は届いていますか？'
       pronunciation: '{belonging} no otoshimono wa todoite imasu ka'
       english: Has anyone handed in my {belonging}?
-      slots: {belonging: belonging=phone}
+      slots: {belonging: portable_belonging=phone}
       responses:
         - target: それらしいものが届いています。
           pronunciation: sore rashii mono ga todoite imasu
@@ -195,6 +194,7 @@ sections:
       intent: state_incident_time
       target: '{past_day}の{time}頃のことです。'
       pronunciation: '{past_day} no {time} goro no koto desu'
+      audioText: '{past_day}の{time}ごろのことです。'
       english: It happened {past_day} at about {time}.
       slots: {past_day: past_day, time: time}
       responses:
@@ -243,9 +243,9 @@ sections:
           pronunciation: hoka ni tokuchō wa arimasu ka
           meaning: Is there anything else distinctive?
           answers:
-            - target: はい、この写真です。
-              pronunciation: hai, kono shashin desu
-              english: Yes, this photo.
+            - target: 写真があります。
+              pronunciation: shashin ga arimasu
+              english: I have a photo.
             - target: 名前が書いてあります。
               pronunciation: namae ga kaite arimasu
               english: It has my name on it.
@@ -341,6 +341,7 @@ sections:
               english: Just now.
             - target: '{time}頃です。'
               pronunciation: '{time} goro desu'
+              audioText: '{time}ごろです。'
               english: At about {time}.
               slots: {time: time}
         - target: 分かる範囲で結構です。

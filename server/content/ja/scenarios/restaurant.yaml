@@ -736,6 +736,7 @@ sections:
           meaning: Yes, it is. There’s no need to tip.
         - target: 別に十パーセントかかります。
           pronunciation: betsu ni juppāsento kakarimasu
+          audioText: 別にじゅっパーセントかかります。
           meaning: Ten per cent is added.
   Problems:
     not-ordered:

@@ -81,7 +81,7 @@ sections:
             - target: '{yen}くらいです。'
               pronunciation: '{yen} kurai desu'
               english: About {yen}.
-              slots: {yen: yen}
+              slots: {yen: small_yen}
             - target: まだ決めていません。
               pronunciation: mada kimete imasen
               english: I haven’t decided yet.
@@ -123,8 +123,8 @@ sections:
         - target: はい、分かりました。
           pronunciation: hai, wakarimashita
           meaning: Yes, all right.
-        - target: どう使いますか？
-          pronunciation: dō tsukaimasu ka
+        - target: どうやって使うのですか？
+          pronunciation: dō yatte tsukau no desu ka
           meaning: How do I use it?
     how-is-size:
       speakerRole: staff

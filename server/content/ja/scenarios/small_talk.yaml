@@ -53,10 +53,9 @@ sections:
               english: I’ll write it.
     ask-name:
       intent: ask_name
-      target: お名前は何ですか？
-      pronunciation: onamae wa nan desu ka
-      audioText: お名前はなんですか？
-      english: What’s your name?
+      target: お名前を伺ってもいいですか？
+      pronunciation: onamae o ukagatte mo ii desu ka
+      english: May I ask your name?
       responses:
         - target: 佐藤と申します。
           pronunciation: satō to mōshimasu
@@ -142,9 +141,9 @@ sections:
         - target: そうは見えませんね。
           pronunciation: sō wa miemasen ne
           meaning: You don’t look it.
-        - target: 私の家族にも同い年がいます。
-          pronunciation: watashi no kazoku ni mo onaidoshi ga imasu
-          meaning: Someone in my family is the same age.
+        - target: 私と同い年ですね。
+          pronunciation: watashi to onaidoshi desu ne
+          meaning: You’re the same age as me.
     introduce-partner:
       intent: introduce_partner
       target: こちらは私のパートナーです。
@@ -181,7 +180,7 @@ sections:
       responses:
         - target: '{meal}が好きです。'
           pronunciation: '{meal} ga suki desu'
-          meaning: '{meal}. I like that.'
+          meaning: I like the {meal}.
           slots: {meal: meal}
         - target: 全部おいしいです。
           pronunciation: zenbu oishii desu
@@ -236,7 +235,7 @@ sections:
             - target: '{people}です。'
               pronunciation: '{people} desu'
               english: '{people}.'
-              slots: {people: people=4}
+              slots: {people: group_size}
             - target: 子どもと二人です。
               pronunciation: kodomo to futari desu
               audioText: 子どもとふたりです。

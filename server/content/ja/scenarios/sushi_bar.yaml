@@ -34,7 +34,7 @@ sections:
       pronunciation: hitori {yen} kurai de nigitte moraemasu ka
       audioText: ひとり{yen}くらいで握ってもらえますか？
       english: Could you keep it to about {yen} each?
-      slots: {yen: yen=10000}
+      slots: {yen: budget_yen=10000}
       responses:
         - target: はい、ご予算に合わせてお出しします。
           pronunciation: hai, goyosan ni awasete odashi shimasu

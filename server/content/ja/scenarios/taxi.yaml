@@ -196,6 +196,7 @@ sections:
       responses:
         - target: ナビに入れますね。
           pronunciation: nabi ni iremasu ne
+          audioText: ナビにいれますね。
           meaning: I’ll put it in the satnav.
         - target: そこの電話番号は分かりますか？
           pronunciation: soko no denwa bangō wa wakarimasu ka
@@ -334,6 +335,7 @@ sections:
       responses:
         - target: はい、今入れます。
           pronunciation: hai, ima iremasu
+          audioText: はい、今いれます。
           meaning: Yes, I’m starting it now.
         - target: この区間は定額です。
           pronunciation: kono kukan wa teigaku desu
@@ -479,9 +481,9 @@ sections:
           pronunciation: hai, dochira e
           meaning: Yes, where to?
           answers:
-            - target: '{place}までです。'
-              pronunciation: '{place} made desu'
-              english: To {place}.
+            - target: '{place}までお願いします。'
+              pronunciation: '{place} made onegai shimasu'
+              english: To {place}, please.
               slots: {place: place}
             - target: 地図でお見せします。
               pronunciation: chizu de omise shimasu
@@ -618,7 +620,7 @@ sections:
           meaning: That’s very kind. Thank you.
         - target: いえいえ、お受け取りください。
           pronunciation: ieie, ouketori kudasai
-          meaning: No, no, please take it.
+          meaning: No, no, please take your change.
   Problems:
     wrong-place:
       target: ここではないようです。
@@ -659,7 +661,7 @@ sections:
       target: タクシーに{belonging}を忘れました。
       pronunciation: takushī ni {belonging} o wasuremashita
       english: I left my {belonging} in a taxi.
-      slots: {belonging: belonging}
+      slots: {belonging: portable_belonging=wallet}
       responses:
         - target: レシートの車両番号を教えてください。
           pronunciation: reshīto no sharyō bangō o oshiete kudasai
@@ -671,7 +673,7 @@ sections:
       intent: dispute_taxi_fare
       target: 最初に聞いた金額より高いです。
       pronunciation: saisho ni kiita kingaku yori takai desu
-      english: That’s more than we agreed.
+      english: That’s more than I was told at the start.
       responses:
         - target: 高速代が別にかかっています。
           pronunciation: kōsokudai ga betsu ni kakatte imasu

@@ -72,7 +72,7 @@ sections:
           answers:
             - target: 二、三時間です。
               pronunciation: ni, sanjikan desu
-              audioText: 二、さんじかんです。
+              audioText: にさんじかんです。
               english: Two or three hours.
             - target: '{duration}あります。'
               pronunciation: '{duration} arimasu'
@@ -281,7 +281,7 @@ sections:
             - target: '{yen}くらいです。'
               pronunciation: '{yen} kurai desu'
               english: About {yen}.
-              slots: {yen: yen=10000}
+              slots: {yen: budget_yen}
             - target: できるだけ安い所がいいです。
               pronunciation: dekiru dake yasui tokoro ga ii desu
               english: As cheap as possible.

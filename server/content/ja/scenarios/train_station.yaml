@@ -124,7 +124,7 @@ sections:
       intent: buy_return_ticket
       target: '{destination}まで、行きと帰りの切符をお願いします。'
       pronunciation: '{destination} made, iki to kaeri no kippu o onegai shimasu'
-      english: A ticket to {destination} and one back, please.
+      english: Tickets to {destination} and back, please.
       slots: {destination: destination}
       responses:
         - target: お帰りはいつですか？
@@ -153,6 +153,7 @@ sections:
           answers:
             - target: '{day}の{time}頃でお願いします。'
               pronunciation: '{day} no {time} goro de onegai shimasu'
+              audioText: '{day}の{time}ごろでお願いします。'
               english: '{day} at about {time}, please.'
               slots: {day: day, time: time}
             - target: 次の列車でお願いします。
@@ -174,6 +175,7 @@ sections:
           answers:
             - target: '{day}の{time}頃でお願いします。'
               pronunciation: '{day} no {time} goro de onegai shimasu'
+              audioText: '{day}の{time}ごろでお願いします。'
               english: '{day} at about {time}, please.'
               slots: {day: day, time: time}
             - target: 次の列車でお願いします。
@@ -260,8 +262,8 @@ sections:
           pronunciation: itsu kara tsukaihajimemasu ka
           meaning: When will you start using it?
           answers:
-            - target: '{day}、使い始めます。'
-              pronunciation: '{day}, tsukaihajimemasu'
+            - target: '{day}から使います。'
+              pronunciation: '{day} kara tsukaimasu'
               english: I’ll start using it {day}.
               slots: {day: day=today}
             - target: まだ決めていません。
@@ -450,9 +452,9 @@ sections:
           pronunciation: dochira no eki de oriraremasu ka
           meaning: Which station are you getting off at?
           answers:
-            - target: '{destination}までです。'
-              pronunciation: '{destination} made desu'
-              english: To {destination}.
+            - target: '{destination}で降ります。'
+              pronunciation: '{destination} de orimasu'
+              english: I’m getting off at {destination}.
               slots: {destination: destination}
             - target: 地図でお見せします。
               pronunciation: chizu de omise shimasu
@@ -697,7 +699,7 @@ sections:
           answers:
             - target: '{destination}からです。'
               pronunciation: '{destination} kara desu'
-              english: From {destination}.
+              english: At {destination}.
               slots: {destination: destination}
             - target: 地図でお見せします。
               pronunciation: chizu de omise shimasu
@@ -739,7 +741,7 @@ sections:
       target: 電車に{belonging}を忘れました。
       pronunciation: densha ni {belonging} o wasuremashita
       english: I left my {belonging} on the train.
-      slots: {belonging: belonging=bag}
+      slots: {belonging: portable_belonging=bag}
       responses:
         - target: 何時の電車の何号車ですか？
           pronunciation: nanji no densha no nangōsha desu ka
@@ -748,6 +750,7 @@ sections:
           answers:
             - target: '{time}頃の電車で、号車は分かりません。'
               pronunciation: '{time} goro no densha de, gōsha wa wakarimasen'
+              audioText: '{time}ごろの電車で、号車は分かりません。'
               english: The train at about {time}. I don’t know the coach.
               slots: {time: time}
             - target: この切符に書いてあります。

@@ -93,7 +93,7 @@ Noodles:
     audioText: やきそば
     english: fried noodles
     description: Wheat noodles fried with pork and cabbage in brown sauce.
-    usualIngredients: [gluten, egg, soy, fish, meat, pork]
+    usualIngredients: [gluten, egg, soy, fish, meat, pork, celery, molluscs]
   kake_udon:
     target: かけうどん
     pronunciation: kake udon
@@ -118,7 +118,7 @@ Noodles:
     pronunciation: karē udon
     english: curry udon
     description: Udon in a curry and dashi soup with meat.
-    usualIngredients: [gluten, soy, fish, meat, pork, milk, alcohol]
+    usualIngredients: [gluten, soy, fish, meat, pork, milk, alcohol, celery]
   nabeyaki_udon:
     target: 鍋焼きうどん
     pronunciation: nabeyaki udon
@@ -151,19 +151,19 @@ Noodles:
     pronunciation: kishimen
     english: flat udon
     description: Nagoya’s ribbon noodles in dashi with bonito flakes.
-    usualIngredients: [gluten, soy, fish, alcohol]
+    usualIngredients: [gluten, soy, fish, alcohol, egg]
   hoto:
     target: ほうとう
     pronunciation: hōtō
     english: noodle and pumpkin stew
     description: Yamanashi’s wide noodles stewed in miso, often with pork.
-    usualIngredients: [gluten, soy, fish, meat, pork]
+    usualIngredients: [gluten, soy, fish, meat, pork, alcohol]
   zaru_soba:
     target: ざるそば
     pronunciation: zaru soba
     english: cold soba
     description: Chilled buckwheat noodles with nori and a dipping sauce.
-    usualIngredients: [buckwheat, gluten, soy, fish, alcohol]
+    usualIngredients: [buckwheat, gluten, soy, fish, alcohol, mustard]
   kake_soba:
     target: かけそば
     pronunciation: kake soba
@@ -190,13 +190,6 @@ Noodles:
     english: herring soba
     description: Kyoto’s hot buckwheat noodles with sweet simmered herring.
     usualIngredients: [buckwheat, gluten, soy, fish, alcohol]
-  sobayu:
-    target: そば湯
-    pronunciation: sobayu
-    audioText: そばゆ
-    english: soba water
-    description: The noodles’ cooking water, to add to your leftover sauce and drink.
-    usualIngredients: [buckwheat, gluten]
   somen:
     target: そうめん
     pronunciation: sōmen
@@ -217,13 +210,6 @@ Noodles:
     english: Korean-style cold noodles
     description: Chewy noodles in cold beef broth with kimchi and egg.
     usualIngredients: [gluten, buckwheat, egg, soy, fish, meat, sesame, crustaceans]
-  kaedama:
-    target: 替え玉
-    pronunciation: kaedama
-    audioText: かえだま
-    english: noodle refill
-    description: A second helping of noodles for your remaining broth.
-    usualIngredients: [gluten, egg]
 Rice dishes:
   gohan:
     target: ご飯
@@ -284,14 +270,14 @@ Rice dishes:
     audioText: かいせんどん
     english: seafood bowl
     description: Assorted raw seafood on rice.
-    usualIngredients: [fish, crustaceans, molluscs, egg, gluten, soy]
+    usualIngredients: [fish, crustaceans, molluscs, egg, gluten, soy, mustard]
   tekkadon:
     target: 鉄火丼
     pronunciation: tekkadon
     audioText: てっかどん
     english: raw tuna bowl
     description: Sliced raw tuna on vinegared rice.
-    usualIngredients: [fish, gluten, soy, alcohol]
+    usualIngredients: [fish, gluten, soy, alcohol, mustard]
   unaju:
     target: うな重
     pronunciation: unajū
@@ -304,7 +290,7 @@ Rice dishes:
     pronunciation: hitsumabushi
     english: Nagoya eel rice
     description: Chopped grilled eel on rice, eaten plain, with toppings, then with broth.
-    usualIngredients: [fish, gluten, soy, alcohol]
+    usualIngredients: [fish, gluten, soy, alcohol, mustard]
   kare_raisu:
     target: カレーライス
     pronunciation: karē raisu
@@ -334,7 +320,7 @@ Rice dishes:
     pronunciation: omuraisu
     english: rice omelette
     description: Ketchup-fried chicken rice wrapped in an omelette.
-    usualIngredients: [meat, egg, milk, gluten, soy]
+    usualIngredients: [meat, egg, milk, gluten, soy, celery]
   chahan:
     target: チャーハン
     pronunciation: chāhan
@@ -399,7 +385,7 @@ Rice dishes:
     pronunciation: doria
     english: rice gratin
     description: Rice baked under white sauce and cheese, with meat or prawns.
-    usualIngredients: [milk, gluten, meat, pork, crustaceans, soy]
+    usualIngredients: [milk, gluten, meat, pork, crustaceans, soy, celery]
 Sushi and sashimi:
   nigiri:
     target: 握り
@@ -428,35 +414,35 @@ Sushi and sashimi:
     audioText: ちらしずし
     english: scattered sushi
     description: Vinegared rice topped with seafood and omelette.
-    usualIngredients: [fish, crustaceans, molluscs, egg, gluten, soy, alcohol]
+    usualIngredients: [fish, crustaceans, molluscs, egg, gluten, soy, alcohol, mustard, sulphites, sesame]
   gunkanmaki:
     target: 軍艦巻き
     pronunciation: gunkanmaki
     audioText: ぐんかんまき
     english: battleship sushi
     description: Rice walled with nori to hold roe or sea urchin.
-    usualIngredients: [fish, gluten, soy]
+    usualIngredients: [fish, gluten, soy, alcohol]
   temaki:
     target: 手巻き
     pronunciation: temaki
     audioText: てまき
     english: hand roll
     description: A cone of nori filled with rice and fish.
-    usualIngredients: [fish, gluten, soy]
+    usualIngredients: [fish, gluten, soy, mustard]
   futomaki:
     target: 太巻き
     pronunciation: futomaki
     audioText: ふとまき
     english: thick roll
     description: A large roll of omelette, gourd, vegetables and fish.
-    usualIngredients: [fish, egg, gluten, soy, alcohol]
+    usualIngredients: [fish, egg, gluten, soy, alcohol, sulphites]
   tekkamaki:
     target: 鉄火巻き
     pronunciation: tekkamaki
     audioText: てっかまき
     english: tuna roll
     description: A thin roll of raw tuna.
-    usualIngredients: [fish]
+    usualIngredients: [fish, mustard]
   kappamaki:
     target: かっぱ巻き
     pronunciation: kappamaki
@@ -545,11 +531,13 @@ Sushi and sashimi:
     english: seared bonito
     description: Bonito seared outside and raw inside, with citrus soy.
     usualIngredients: [fish, gluten, soy, alcohol]
-  gari:
-    target: ガリ
-    pronunciation: gari
-    english: pickled ginger
-    description: Sweet pink ginger to eat between pieces of sushi.
+  sushi:
+    target: 寿司
+    pronunciation: sushi
+    audioText: すし
+    english: sushi
+    description: Vinegared rice with seafood or omelette, served with soy sauce and wasabi.
+    usualIngredients: [fish, crustaceans, molluscs, egg, gluten, soy, mustard]
 Fish:
   maguro:
     target: 鮪
@@ -730,11 +718,6 @@ Fish:
     english: pufferfish
     description: A firm white fish prepared by licensed chefs.
     usualIngredients: [fish]
-  anko:
-    target: あんこ
-    pronunciation: anko
-    english: sweet bean paste
-    description: Azuki beans boiled with sugar.
   shirasu:
     target: しらす
     pronunciation: shirasu
@@ -787,6 +770,12 @@ Fish:
     english: monkfish liver
     description: Steamed liver with citrus soy.
     usualIngredients: [fish, gluten, soy, alcohol]
+  ankou:
+    target: あんこう
+    pronunciation: ankō
+    english: monkfish
+    description: A soft white winter fish, usually in hotpot.
+    usualIngredients: [fish]
 Shellfish:
   ebi:
     target: 海老
@@ -1166,13 +1155,13 @@ Grilled and fried dishes:
     pronunciation: hanbāgu
     english: hamburg steak
     description: A beef and pork patty with sauce.
-    usualIngredients: [meat, pork, egg, gluten, soy, milk, alcohol]
+    usualIngredients: [meat, pork, egg, gluten, soy, milk, alcohol, celery, sulphites]
   tonkatsu:
     target: とんかつ
     pronunciation: tonkatsu
     english: pork cutlet
     description: Breaded, deep-fried pork with shredded cabbage.
-    usualIngredients: [meat, pork, egg, gluten, soy, milk]
+    usualIngredients: [meat, pork, egg, gluten, soy, milk, celery]
   gyukatsu:
     target: 牛カツ
     pronunciation: gyūkatsu
@@ -1192,27 +1181,27 @@ Grilled and fried dishes:
     pronunciation: menchi katsu
     english: mince cutlet
     description: A breaded, deep-fried beef and pork patty.
-    usualIngredients: [meat, pork, egg, gluten, soy, milk]
+    usualIngredients: [meat, pork, egg, gluten, soy, milk, celery]
   korokke:
     target: コロッケ
     pronunciation: korokke
     english: croquette
     description: Breaded mashed potato with mince.
-    usualIngredients: [meat, pork, egg, gluten, soy, milk]
+    usualIngredients: [meat, pork, egg, gluten, soy, milk, celery]
   kushikatsu:
     target: 串カツ
     pronunciation: kushikatsu
     audioText: くしかつ
     english: fried skewers
     description: Osaka’s breaded meat, seafood and vegetables, dipped once in sauce.
-    usualIngredients: [meat, pork, egg, gluten, soy, milk, crustaceans, molluscs, fish]
+    usualIngredients: [meat, pork, egg, gluten, soy, milk, crustaceans, molluscs, fish, celery]
   karaage:
     target: 唐揚げ
     pronunciation: karaage
     audioText: からあげ
     english: fried chicken
     description: Chicken marinated in soy and ginger, then deep-fried.
-    usualIngredients: [meat, gluten, soy, egg, alcohol]
+    usualIngredients: [meat, gluten, soy, egg, alcohol, sesame]
   chikin_nanban:
     target: チキン南蛮
     pronunciation: chikin nanban
@@ -1233,7 +1222,7 @@ Grilled and fried dishes:
     audioText: かきあげ
     english: tempura fritter
     description: Shredded vegetables and small shrimp fried in batter.
-    usualIngredients: [gluten, egg, crustaceans, soy]
+    usualIngredients: [gluten, egg, crustaceans, soy, molluscs, fish, alcohol]
   ebi_furai:
     target: エビフライ
     pronunciation: ebi furai
@@ -1251,7 +1240,7 @@ Grilled and fried dishes:
     pronunciation: aji furai
     english: breaded horse mackerel
     description: A butterflied fish, deep-fried.
-    usualIngredients: [fish, gluten, egg, milk, soy]
+    usualIngredients: [fish, gluten, egg, milk, soy, celery]
   yakizakana:
     target: 焼き魚
     pronunciation: yakizakana
@@ -1272,21 +1261,21 @@ Grilled and fried dishes:
     audioText: おこのみやき
     english: savoury pancake
     description: Cabbage batter with pork or seafood, brown sauce and mayonnaise.
-    usualIngredients: [gluten, egg, meat, pork, fish, crustaceans, molluscs, soy, mustard]
+    usualIngredients: [gluten, egg, meat, pork, fish, crustaceans, molluscs, soy, mustard, celery]
   monjayaki:
     target: もんじゃ焼き
     pronunciation: monjayaki
     audioText: もんじゃやき
     english: runny pancake
     description: Tokyo’s thin batter with cabbage and fillings, scraped off the griddle.
-    usualIngredients: [gluten, egg, meat, pork, fish, crustaceans, molluscs, soy]
+    usualIngredients: [gluten, egg, meat, pork, fish, crustaceans, molluscs, soy, celery]
   takoyaki:
     target: たこ焼き
     pronunciation: takoyaki
     audioText: たこやき
     english: octopus balls
     description: Hot balls of batter with octopus, sauce and bonito flakes.
-    usualIngredients: [gluten, egg, molluscs, fish, crustaceans, soy, mustard]
+    usualIngredients: [gluten, egg, molluscs, fish, crustaceans, soy, mustard, celery]
   akashiyaki:
     target: 明石焼き
     pronunciation: akashiyaki
@@ -1348,7 +1337,7 @@ Grilled and fried dishes:
     audioText: すぶた
     english: sweet and sour pork
     description: Fried pork and vegetables in a vinegar sauce.
-    usualIngredients: [gluten, meat, pork, soy, egg, alcohol]
+    usualIngredients: [gluten, meat, pork, soy, egg, alcohol, sesame]
   ebi_chiri:
     target: エビチリ
     pronunciation: ebi chiri
@@ -1366,7 +1355,7 @@ Grilled and fried dishes:
     pronunciation: naporitan
     english: ketchup spaghetti
     description: Spaghetti fried with sausage, peppers and ketchup.
-    usualIngredients: [gluten, meat, pork, milk]
+    usualIngredients: [gluten, meat, pork, milk, celery]
 Hotpots and soups:
   sukiyaki:
     target: すき焼き
@@ -1520,12 +1509,6 @@ Hotpots and soups:
     description: New Year soup with sticky rice cake and often chicken.
     usualIngredients: [meat, fish, soy, gluten, alcohol]
 Small dishes:
-  otoshi:
-    target: お通し
-    pronunciation: otōshi
-    audioText: おとおし
-    english: house starter
-    description: A small dish that varies daily, comes unasked and is charged for.
   edamame:
     target: 枝豆
     pronunciation: edamame
@@ -1639,14 +1622,14 @@ Small dishes:
     pronunciation: ohitashi
     english: steeped greens
     description: Blanched greens in dashi with bonito flakes.
-    usualIngredients: [fish, soy, gluten]
+    usualIngredients: [fish, soy, gluten, alcohol]
   gomaae:
     target: ごま和え
     pronunciation: gomaae
     audioText: ごまあえ
     english: sesame greens
     description: Vegetables in a sweet sesame dressing.
-    usualIngredients: [sesame, soy, gluten]
+    usualIngredients: [sesame, soy, gluten, fish]
   shiraae:
     target: 白和え
     pronunciation: shiraae
@@ -1946,6 +1929,23 @@ Vegetables and seasonings:
     english: braised pork
     description: Slices of pork cooked in soy sauce.
     usualIngredients: [meat, pork, soy, gluten, alcohol]
+  anko:
+    target: あんこ
+    pronunciation: anko
+    english: sweet bean paste
+    description: Azuki beans boiled with sugar.
+  kinako:
+    target: きな粉
+    pronunciation: kinako
+    audioText: きなこ
+    english: roasted soya flour
+    description: A nutty powder dusted over sweets.
+    usualIngredients: [soy]
+  gari:
+    target: ガリ
+    pronunciation: gari
+    english: pickled ginger
+    description: Sweet pink ginger to eat between pieces of sushi.
 Sweets and bread:
   wagashi:
     target: 和菓子
@@ -1954,13 +1954,6 @@ Sweets and bread:
     english: Japanese sweets
     description: Traditional sweets, mostly of bean paste, rice and flour.
     usualIngredients: [gluten, egg, soy]
-  kinako:
-    target: きな粉
-    pronunciation: kinako
-    audioText: きなこ
-    english: roasted soya flour
-    description: A nutty powder dusted over sweets.
-    usualIngredients: [soy]
   mochi:
     target: 餅
     pronunciation: mochi
@@ -2118,7 +2111,7 @@ Sweets and bread:
     pronunciation: anpan
     english: bean bun
     description: A soft roll filled with sweet bean paste.
-    usualIngredients: [gluten, milk, egg, sesame]
+    usualIngredients: [gluten, milk, egg, sesame, soy]
   meronpan:
     target: メロンパン
     pronunciation: meronpan
@@ -2130,7 +2123,7 @@ Sweets and bread:
     pronunciation: karēpan
     english: curry bun
     description: A deep-fried bun filled with meat curry.
-    usualIngredients: [gluten, milk, egg, soy, meat, pork]
+    usualIngredients: [gluten, milk, egg, soy, meat, pork, celery]
   tamago_sando:
     target: たまごサンド
     pronunciation: tamago sando
@@ -2321,6 +2314,13 @@ Drinks:
     english: soya milk
     description: Plain or sweetened.
     usualIngredients: [soy]
+  sobayu:
+    target: そば湯
+    pronunciation: sobayu
+    audioText: そばゆ
+    english: soba water
+    description: The noodles’ cooking water, to add to your leftover sauce and drink.
+    usualIngredients: [buckwheat, gluten]
 Cooking and menu terms:
   teishoku:
     target: 定食
@@ -2346,7 +2346,7 @@ Cooking and menu terms:
     audioText: かいせきりょうり
     english: kaiseki
     description: A formal meal of many small seasonal courses.
-    usualIngredients: [fish, crustaceans, molluscs, egg, soy, gluten, alcohol]
+    usualIngredients: [fish, crustaceans, molluscs, egg, soy, gluten, alcohol, meat]
   shojin_ryori:
     target: 精進料理
     pronunciation: shōjin ryōri
@@ -2491,3 +2491,16 @@ Cooking and menu terms:
     audioText: げきから
     english: extremely hot
     description: Made with a great deal of chilli.
+  otoshi:
+    target: お通し
+    pronunciation: otōshi
+    audioText: おとおし
+    english: house starter
+    description: A small dish that varies daily, comes unasked and is charged for.
+  kaedama:
+    target: 替え玉
+    pronunciation: kaedama
+    audioText: かえだま
+    english: noodle refill
+    description: A second helping of noodles for your remaining broth.
+    usualIngredients: [gluten, egg]

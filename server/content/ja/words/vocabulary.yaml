@@ -2,9 +2,9 @@ apple:
   target: りんご
   pronunciation: ringo
 pear:
-  target: 梨
-  pronunciation: nashi
-  audioText: なし
+  target: 梨や洋梨
+  pronunciation: nashi ya yōnashi
+  audioText: なしやようなし
 peach:
   target: 桃
   pronunciation: momo
@@ -87,9 +87,9 @@ garlic:
   target: にんにく
   pronunciation: ninniku
 leek:
-  target: 長ねぎ
-  pronunciation: naganegi
-  audioText: ながねぎ
+  target: リーキや長ねぎ
+  pronunciation: rīki ya naganegi
+  audioText: リーキやながねぎ
 sweet_pepper:
   target: ピーマンやパプリカ
   pronunciation: pīman ya papurika
