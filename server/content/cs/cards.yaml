@@ -14,79 +14,79 @@ groups:
       english: Severe food allergy
     statements:
       self:
-        target: 'Mám těžkou alergii. Nesmím nic, co obsahuje tyto složky:'
-        english: 'I have a severe allergy. I must not have anything containing these ingredients:'
+        target: 'Mám těžkou alergii. Nesmím jíst ani pít nic, co obsahuje tyto složky:'
+        english: 'I have a severe allergy. I must not eat or drink anything containing these ingredients:'
       son:
-        target: 'Můj syn má těžkou alergii. Nesmí nic, co obsahuje tyto složky:'
-        english: 'My son has a severe allergy. He must not have anything containing these ingredients:'
+        target: 'Můj syn má těžkou alergii. Nesmí jíst ani pít nic, co obsahuje tyto složky:'
+        english: 'My son has a severe allergy. He must not eat or drink anything containing these ingredients:'
       daughter:
-        target: 'Moje dcera má těžkou alergii. Nesmí nic, co obsahuje tyto složky:'
-        english: 'My daughter has a severe allergy. She must not have anything containing these ingredients:'
+        target: 'Moje dcera má těžkou alergii. Nesmí jíst ani pít nic, co obsahuje tyto složky:'
+        english: 'My daughter has a severe allergy. She must not eat or drink anything containing these ingredients:'
       malePartner:
-        target: 'Můj partner má těžkou alergii. Nesmí nic, co obsahuje tyto složky:'
-        english: 'My partner has a severe allergy. He must not have anything containing these ingredients:'
+        target: 'Můj partner má těžkou alergii. Nesmí jíst ani pít nic, co obsahuje tyto složky:'
+        english: 'My partner has a severe allergy. He must not eat or drink anything containing these ingredients:'
       femalePartner:
-        target: 'Moje partnerka má těžkou alergii. Nesmí nic, co obsahuje tyto složky:'
-        english: 'My partner has a severe allergy. She must not have anything containing these ingredients:'
+        target: 'Moje partnerka má těžkou alergii. Nesmí jíst ani pít nic, co obsahuje tyto složky:'
+        english: 'My partner has a severe allergy. She must not eat or drink anything containing these ingredients:'
   coeliac:
     title:
       target: Celiakie
       english: Coeliac disease
     statements:
       self:
-        target: 'Mám celiakii. Nesmím nic, co obsahuje:'
-        english: 'I have coeliac disease. I must not have anything containing:'
+        target: 'Mám celiakii. Nesmím jíst ani pít nic, co obsahuje:'
+        english: 'I have coeliac disease. I must not eat or drink anything containing:'
       son:
-        target: 'Můj syn má celiakii. Nesmí nic, co obsahuje:'
-        english: 'My son has coeliac disease. He must not have anything containing:'
+        target: 'Můj syn má celiakii. Nesmí jíst ani pít nic, co obsahuje:'
+        english: 'My son has coeliac disease. He must not eat or drink anything containing:'
       daughter:
-        target: 'Moje dcera má celiakii. Nesmí nic, co obsahuje:'
-        english: 'My daughter has coeliac disease. She must not have anything containing:'
+        target: 'Moje dcera má celiakii. Nesmí jíst ani pít nic, co obsahuje:'
+        english: 'My daughter has coeliac disease. She must not eat or drink anything containing:'
       malePartner:
-        target: 'Můj partner má celiakii. Nesmí nic, co obsahuje:'
-        english: 'My partner has coeliac disease. He must not have anything containing:'
+        target: 'Můj partner má celiakii. Nesmí jíst ani pít nic, co obsahuje:'
+        english: 'My partner has coeliac disease. He must not eat or drink anything containing:'
       femalePartner:
-        target: 'Moje partnerka má celiakii. Nesmí nic, co obsahuje:'
-        english: 'My partner has coeliac disease. She must not have anything containing:'
+        target: 'Moje partnerka má celiakii. Nesmí jíst ani pít nic, co obsahuje:'
+        english: 'My partner has coeliac disease. She must not eat or drink anything containing:'
   intolerance:
     title:
       target: Potravinová intolerance
       english: Food intolerance
     statements:
       self:
-        target: 'Mám intoleranci. Z těchto složek je mi špatně:'
-        english: 'I have an intolerance. These ingredients make me ill:'
+        target: 'Mám potravinovou intoleranci. Z těchto složek je mi špatně:'
+        english: 'I have a food intolerance. These ingredients make me ill:'
       son:
-        target: 'Můj syn má intoleranci. Z těchto složek je mu špatně:'
-        english: 'My son has an intolerance. These ingredients make him ill:'
+        target: 'Můj syn má potravinovou intoleranci. Z těchto složek je mu špatně:'
+        english: 'My son has a food intolerance. These ingredients make him ill:'
       daughter:
-        target: 'Moje dcera má intoleranci. Z těchto složek je jí špatně:'
-        english: 'My daughter has an intolerance. These ingredients make her ill:'
+        target: 'Moje dcera má potravinovou intoleranci. Z těchto složek je jí špatně:'
+        english: 'My daughter has a food intolerance. These ingredients make her ill:'
       malePartner:
-        target: 'Můj partner má intoleranci. Z těchto složek je mu špatně:'
-        english: 'My partner has an intolerance. These ingredients make him ill:'
+        target: 'Můj partner má potravinovou intoleranci. Z těchto složek je mu špatně:'
+        english: 'My partner has a food intolerance. These ingredients make him ill:'
       femalePartner:
-        target: 'Moje partnerka má intoleranci. Z těchto složek je jí špatně:'
-        english: 'My partner has an intolerance. These ingredients make her ill:'
+        target: 'Moje partnerka má potravinovou intoleranci. Z těchto složek je jí špatně:'
+        english: 'My partner has a food intolerance. These ingredients make her ill:'
   diet:
     title:
       target: Stravování
       english: Diet
     statements:
       self:
-        target: 'Z vlastní volby nebo z přesvědčení nejím ani nepiji nic z tohoto:'
+        target: 'Z vlastní volby nebo z přesvědčení nejím ani nepiji nic z následujícího:'
         english: 'By choice or belief, I do not eat or drink any of these:'
       son:
-        target: 'Můj syn z vlastní volby nebo z přesvědčení nejí ani nepije nic z tohoto:'
+        target: 'Můj syn z vlastní volby nebo z přesvědčení nejí ani nepije nic z následujícího:'
         english: 'By choice or belief, my son does not eat or drink any of these:'
       daughter:
-        target: 'Moje dcera z vlastní volby nebo z přesvědčení nejí ani nepije nic z tohoto:'
+        target: 'Moje dcera z vlastní volby nebo z přesvědčení nejí ani nepije nic z následujícího:'
         english: 'By choice or belief, my daughter does not eat or drink any of these:'
       malePartner:
-        target: 'Můj partner z vlastní volby nebo z přesvědčení nejí ani nepije nic z tohoto:'
+        target: 'Můj partner z vlastní volby nebo z přesvědčení nejí ani nepije nic z následujícího:'
         english: 'By choice or belief, my partner does not eat or drink any of these:'
       femalePartner:
-        target: 'Moje partnerka z vlastní volby nebo z přesvědčení nejí ani nepije nic z tohoto:'
+        target: 'Moje partnerka z vlastní volby nebo z přesvědčení nejí ani nepije nic z následujícího:'
         english: 'By choice or belief, my partner does not eat or drink any of these:'
   condition:
     title:
@@ -170,8 +170,8 @@ groups:
         english: 'My partner’s access needs:'
 questions:
   allergy:
-    target: Je toto jídlo bez všeho, co je na této kartě, a to i bez stopového množství?
-    english: Is this dish free of everything on this card, even traces?
+    target: Je jisté, že toto jídlo neobsahuje nic z toho, co je na této kartě, ani ve stopovém množství?
+    english: Is it certain that this dish contains nothing on this card, not even traces?
     responses:
       - target: Neobsahuje nic z toho, ani ve stopovém množství.
         english: It contains none of them, not even traces.
@@ -183,8 +183,8 @@ questions:
         english: I don’t know. I’ll ask.
         suitability: unknown
   diet:
-    target: Je toto jídlo bez všeho, co je na této kartě?
-    english: Is this dish free of everything on this card?
+    target: Je jisté, že toto jídlo neobsahuje nic z toho, co je na této kartě?
+    english: Is it certain that this dish contains nothing on this card?
     responses:
       - target: Neobsahuje nic z toho.
         english: It contains none of them.
@@ -196,7 +196,7 @@ questions:
         english: I don’t know. I’ll ask.
         suitability: unknown
   health:
-    target: Před podáním jakéhokoli léku nebo ošetřením prosím vezměte toto vše v úvahu.
+    target: Před podáním jakéhokoli léku nebo před ošetřením prosím vezměte toto vše v úvahu.
     english: Please take all of this into account before giving any medicine or treatment.
     responses:
       - target: Rozumím, budeme s tím počítat.

@@ -64,7 +64,7 @@ items:
     english: haemophilia
   anaemia:
     label: Anaemia
-    target: chudokrevnost
+    target: anémii
     english: anaemia
   sickle_cell_disease:
     label: Sickle cell disease
@@ -145,8 +145,8 @@ items:
     english: an anxiety disorder
   deafness:
     label: Deafness
-    target: ztrátu sluchu
-    english: hearing loss
+    target: sluchové postižení
+    english: a hearing impairment
   visual_impairment:
     label: Visual impairment
     target: zrakové postižení

@@ -436,7 +436,7 @@ items:
     english: fish roe
   shellfish:
     label: Shellfish
-    target: korýše a měkkýše
+    target: korýše či měkkýše
     english: shellfish
   prawn:
     label: Prawns
@@ -444,7 +444,7 @@ items:
     english: prawns
   crab:
     label: Crab
-    target: kraba
+    target: krabí maso
     english: crab
   lobster:
     label: Lobster

@@ -57,8 +57,8 @@ items:
     english: for nausea
   vomiting:
     label: Vomiting
-    target: na zvracení
-    english: for vomiting
+    target: proti zvracení
+    english: to stop vomiting
   diarrhoea:
     label: Diarrhoea
     target: na průjem
@@ -93,8 +93,8 @@ items:
     english: for sunburn
   blister:
     label: Blister
-    target: na puchýř
-    english: for a blister
+    target: na puchýře
+    english: for blisters
   insect_bite:
     label: Insect bite
     target: na štípnutí hmyzem

@@ -45,11 +45,11 @@ items:
     english: oranges
   lemon:
     label: Lemon
-    target: citron
-    english: lemon
+    target: citrony
+    english: lemons
   grapefruit:
     label: Grapefruit
-    target: grapefruit
+    target: grapefruity
     english: grapefruit
   citrus_fruit:
     label: Citrus fruit
@@ -73,12 +73,12 @@ items:
     english: pineapple
   melon:
     label: Melon
-    target: cukrový meloun
-    english: melon
+    target: cukrové melouny
+    english: melons
   watermelon:
     label: Watermelon
-    target: vodní meloun
-    english: watermelon
+    target: vodní melouny
+    english: watermelons
   fig:
     label: Figs
     target: fíky
@@ -110,7 +110,7 @@ items:
   onion:
     label: Onion
     target: cibuli
-    english: onion
+    english: onions
   garlic:
     label: Garlic
     target: česnek
@@ -126,15 +126,15 @@ items:
   aubergine:
     label: Aubergine
     target: lilek
-    english: aubergine
+    english: aubergines
   courgette:
     label: Courgette
-    target: cuketu
-    english: courgette
+    target: cukety
+    english: courgettes
   cucumber:
     label: Cucumber
-    target: okurku
-    english: cucumber
+    target: okurky
+    english: cucumbers
   lettuce:
     label: Lettuce
     target: hlávkový salát
@@ -163,10 +163,6 @@ items:
     label: Pumpkin
     target: dýni
     english: pumpkin
-  yam:
-    label: Yam
-    target: jamy
-    english: yam
   celery:
     label: Celery
     target: celer
@@ -310,21 +306,13 @@ items:
     label: Sugar
     target: cukr
     english: sugar
-  wheat:
-    label: Wheat
-    target: pšenici
-    english: wheat
   barley:
     label: Barley
-    target: ječmen
-    english: barley
-  rye:
-    label: Rye
-    target: žito
-    english: rye
+    target: kroupy
+    english: pearl barley
   oats:
     label: Oats
-    target: oves
+    target: ovesné vločky
     english: oats
   buckwheat:
     label: Buckwheat
@@ -386,10 +374,6 @@ items:
     label: Duck
     target: kachní maso
     english: duck
-  horse_meat:
-    label: Horse meat
-    target: koňské maso
-    english: horse meat
   offal:
     label: Offal
     target: vnitřnosti
@@ -428,16 +412,16 @@ items:
     english: fish roe
   shellfish:
     label: Shellfish
-    target: korýše a měkkýše
-    english: shellfish
+    target: mořské plody
+    english: seafood
   prawn:
     label: Prawns
     target: krevety
     english: prawns
   crab:
     label: Crab
-    target: kraba
-    english: crab
+    target: krabí maso
+    english: crab meat
   lobster:
     label: Lobster
     target: humra

@@ -29,7 +29,7 @@ items:
     english: in green
   yellow:
     label: Yellow
-    target: v žluté
+    target: ve žluté
     english: in yellow
   orange_colour:
     label: Orange

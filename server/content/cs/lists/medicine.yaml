@@ -42,10 +42,6 @@ items:
     label: Tramadol
     target: tramadol
     english: tramadol
-  opioids:
-    label: Opioids
-    target: opioidy
-    english: opioids
   antibiotics:
     label: Antibiotics
     target: antibiotika
@@ -58,14 +54,6 @@ items:
     label: Amoxicillin
     target: amoxicilin
     english: amoxicillin
-  cephalosporins:
-    label: Cephalosporins
-    target: cefalosporiny
-    english: cephalosporins
-  sulfonamides:
-    label: Sulfonamides
-    target: sulfonamidy
-    english: sulfonamides
   antihistamines:
     label: Antihistamines
     target: antihistaminika
@@ -214,6 +202,6 @@ items:
     target: imunosupresiva
     english: immunosuppressants
   contraceptive_pill:
-    label: The contraceptive pill
+    label: Contraceptive pill
     target: antikoncepční pilulky
     english: the contraceptive pill

@@ -28,8 +28,8 @@ items:
     english: near the hotel
   square:
     label: Square
-    target: u náměstí
-    english: near the square
+    target: na náměstí
+    english: on the square
   bridge:
     label: Bridge
     target: u mostu
@@ -48,8 +48,8 @@ items:
     english: near the market
   car_park:
     label: Car park
-    target: u parkoviště
-    english: near the car park
+    target: na parkovišti
+    english: in the car park
   park:
     label: Park
     target: u parku

@@ -60,9 +60,9 @@ items:
     target: mrkve
     english: of carrots
   onion:
-    label: Onion
+    label: Onions
     target: cibule
-    english: of onion
+    english: of onions
   sweet_pepper:
     label: Sweet peppers
     target: paprik

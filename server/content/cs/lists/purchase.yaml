@@ -51,10 +51,6 @@ items:
     label: Suitcase
     target: kufr
     english: a suitcase
-  ticket:
-    label: Ticket
-    target: jízdenku
-    english: a ticket
   glasses:
     label: Glasses
     target: brýle

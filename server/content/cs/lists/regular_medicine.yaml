@@ -206,6 +206,6 @@ items:
     target: imunosupresiva
     english: immunosuppressants
   contraceptive_pill:
-    label: The contraceptive pill
+    label: Contraceptive pill
     target: antikoncepční pilulky
     english: the contraceptive pill

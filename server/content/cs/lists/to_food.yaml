@@ -445,11 +445,11 @@ items:
     english: to prawns
   crab:
     label: Crab
-    target: na kraba
+    target: na kraby
     english: to crab
   lobster:
     label: Lobster
-    target: na humra
+    target: na humry
     english: to lobster
   mussel:
     label: Mussels

@@ -212,7 +212,7 @@ items:
     target: na imunosupresiva
     english: to immunosuppressants
   contraceptive_pill:
-    label: The contraceptive pill
+    label: Contraceptive pill
     target: na antikoncepční pilulky
     english: to the contraceptive pill
   local_anaesthetics:

@@ -84,7 +84,7 @@ items:
     english: to the post office
   metro_station:
     label: Metro
-    target: na metro
+    target: k metru
     english: to the metro
   tourist_office:
     label: Tourist office

@@ -3,116 +3,116 @@ picker: stepper
 default: '12'
 items:
   '5':
-    target: pět týdnů
-    english: 5 weeks
+    target: v pátém týdnu
+    english: in week 5
   '6':
-    target: šest týdnů
-    english: 6 weeks
+    target: v šestém týdnu
+    english: in week 6
   '7':
-    target: sedm týdnů
-    english: 7 weeks
+    target: v sedmém týdnu
+    english: in week 7
   '8':
-    target: osm týdnů
-    english: 8 weeks
+    target: v osmém týdnu
+    english: in week 8
   '9':
-    target: devět týdnů
-    english: 9 weeks
+    target: v devátém týdnu
+    english: in week 9
   '10':
-    target: deset týdnů
-    english: 10 weeks
+    target: v desátém týdnu
+    english: in week 10
   '11':
-    target: jedenáct týdnů
-    english: 11 weeks
+    target: v jedenáctém týdnu
+    english: in week 11
   '12':
-    target: dvanáct týdnů
-    english: 12 weeks
+    target: ve dvanáctém týdnu
+    english: in week 12
   '13':
-    target: třináct týdnů
-    english: 13 weeks
+    target: ve třináctém týdnu
+    english: in week 13
   '14':
-    target: čtrnáct týdnů
-    english: 14 weeks
+    target: ve čtrnáctém týdnu
+    english: in week 14
   '15':
-    target: patnáct týdnů
-    english: 15 weeks
+    target: v patnáctém týdnu
+    english: in week 15
   '16':
-    target: šestnáct týdnů
-    english: 16 weeks
+    target: v šestnáctém týdnu
+    english: in week 16
   '17':
-    target: sedmnáct týdnů
-    english: 17 weeks
+    target: v sedmnáctém týdnu
+    english: in week 17
   '18':
-    target: osmnáct týdnů
-    english: 18 weeks
+    target: v osmnáctém týdnu
+    english: in week 18
   '19':
-    target: devatenáct týdnů
-    english: 19 weeks
+    target: v devatenáctém týdnu
+    english: in week 19
   '20':
-    target: dvacet týdnů
-    english: 20 weeks
+    target: ve dvacátém týdnu
+    english: in week 20
   '21':
-    target: dvacet jedna týdnů
-    english: 21 weeks
+    target: ve dvacátém prvním týdnu
+    english: in week 21
   '22':
-    target: dvacet dva týdnů
-    english: 22 weeks
+    target: ve dvacátém druhém týdnu
+    english: in week 22
   '23':
-    target: dvacet tři týdnů
-    english: 23 weeks
+    target: ve dvacátém třetím týdnu
+    english: in week 23
   '24':
-    target: dvacet čtyři týdnů
-    english: 24 weeks
+    target: ve dvacátém čtvrtém týdnu
+    english: in week 24
   '25':
-    target: dvacet pět týdnů
-    english: 25 weeks
+    target: ve dvacátém pátém týdnu
+    english: in week 25
   '26':
-    target: dvacet šest týdnů
-    english: 26 weeks
+    target: ve dvacátém šestém týdnu
+    english: in week 26
   '27':
-    target: dvacet sedm týdnů
-    english: 27 weeks
+    target: ve dvacátém sedmém týdnu
+    english: in week 27
   '28':
-    target: dvacet osm týdnů
-    english: 28 weeks
+    target: ve dvacátém osmém týdnu
+    english: in week 28
   '29':
-    target: dvacet devět týdnů
-    english: 29 weeks
+    target: ve dvacátém devátém týdnu
+    english: in week 29
   '30':
-    target: třicet týdnů
-    english: 30 weeks
+    target: ve třicátém týdnu
+    english: in week 30
   '31':
-    target: třicet jedna týdnů
-    english: 31 weeks
+    target: ve třicátém prvním týdnu
+    english: in week 31
   '32':
-    target: třicet dva týdnů
-    english: 32 weeks
+    target: ve třicátém druhém týdnu
+    english: in week 32
   '33':
-    target: třicet tři týdnů
-    english: 33 weeks
+    target: ve třicátém třetím týdnu
+    english: in week 33
   '34':
-    target: třicet čtyři týdnů
-    english: 34 weeks
+    target: ve třicátém čtvrtém týdnu
+    english: in week 34
   '35':
-    target: třicet pět týdnů
-    english: 35 weeks
+    target: ve třicátém pátém týdnu
+    english: in week 35
   '36':
-    target: třicet šest týdnů
-    english: 36 weeks
+    target: ve třicátém šestém týdnu
+    english: in week 36
   '37':
-    target: třicet sedm týdnů
-    english: 37 weeks
+    target: ve třicátém sedmém týdnu
+    english: in week 37
   '38':
-    target: třicet osm týdnů
-    english: 38 weeks
+    target: ve třicátém osmém týdnu
+    english: in week 38
   '39':
-    target: třicet devět týdnů
-    english: 39 weeks
+    target: ve třicátém devátém týdnu
+    english: in week 39
   '40':
-    target: čtyřicet týdnů
-    english: 40 weeks
+    target: ve čtyřicátém týdnu
+    english: in week 40
   '41':
-    target: čtyřicet jedna týdnů
-    english: 41 weeks
+    target: ve čtyřicátém prvním týdnu
+    english: in week 41
   '42':
-    target: čtyřicet dva týdnů
-    english: 42 weeks
+    target: ve čtyřicátém druhém týdnu
+    english: in week 42

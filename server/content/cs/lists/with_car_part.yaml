@@ -24,7 +24,7 @@ items:
     target: s baterií
     english: with the battery
   tyre:
-    label: A tyre
+    label: Tyre
     target: s pneumatikou
     english: with a tyre
   clutch:
@@ -40,11 +40,11 @@ items:
     target: s volantem
     english: with the steering wheel
   headlight:
-    label: A headlight
+    label: Headlight
     target: se světlometem
     english: with a headlight
   indicator:
-    label: An indicator
+    label: Indicator
     target: s blinkrem
     english: with an indicator
   windscreen:
@@ -56,10 +56,10 @@ items:
     target: se stěrači
     english: with the wipers
   wing_mirror:
-    label: A wing mirror
+    label: Wing mirror
     target: se zrcátkem
     english: with a wing mirror
   seat_belt:
-    label: A seat belt
+    label: Seat belt
     target: s bezpečnostním pásem
     english: with a seat belt

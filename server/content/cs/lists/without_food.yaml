@@ -96,9 +96,9 @@ items:
     target: bez mléka
     english: without milk
   egg:
-    label: Eggs
+    label: Egg
     target: bez vejce
-    english: without eggs
+    english: without egg
   meat:
     label: Meat
     target: bez masa

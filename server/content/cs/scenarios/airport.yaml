@@ -309,7 +309,7 @@ sections:
           meaning: Probably not. I’ll find you another.
     ask-gate:
       intent: ask_gate
-      target: Z kterého východu mi to letí?
+      target: Ze kterého východu mi to letí?
       english: Which gate is my flight?
       responses:
         - target: Z východu číslo sedm.
@@ -357,9 +357,9 @@ sections:
           slots: {period: for_period}
     state-trip-purpose:
       intent: state_trip_purpose
-      target: Jsem tu {period} na dovolené.
-      english: I’m here on holiday {period}.
-      slots: {period: for_period}
+      target: Jsem tu na dovolené a zůstanu {duration}.
+      english: I’m here on holiday and staying {duration}.
+      slots: {duration: stay_duration}
       responses:
         - target: Máte zpáteční letenku?
           meaning: Do you have a return ticket?
@@ -380,12 +380,12 @@ sections:
           answers:
             - target: '{duration}.'
               english: '{duration}.'
-              slots: {duration: duration}
+              slots: {duration: stay_duration=two_days}
             - target: Odlétám {day}.
               english: I fly out {day}.
               slots: {day: on_day=friday}
-        - target: Ukažte mi prosím pozvání.
-          meaning: Please show me your invitation.
+        - target: Ukažte mi prosím zvací dopis.
+          meaning: Please show me your letter of invitation.
     ask-border-biometrics:
       intent: ask_border_biometrics
       target: Potřebujete moje otisky prstů a fotografii?

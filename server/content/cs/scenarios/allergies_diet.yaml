@@ -43,8 +43,8 @@ sections:
           meaning: We no longer have the packet.
     state-food-allergy:
       intent: state_food_allergy
-      target: Mám silnou alergii {food}. Obsahuje to tuhle složku, třeba jen stopy?
-      english: I have a severe allergy {food}. Does this contain any, even traces?
+      target: Mám silnou alergii {food}. Obsahuje tohle jídlo tuto složku, třeba jen ve stopovém množství?
+      english: I have a severe allergy {food}. Does this dish contain any, even traces?
       slots: {food: to_food}
       responses:
         - target: Neobsahuje, ani ve stopách.
@@ -55,8 +55,8 @@ sections:
           meaning: I don’t know. I’ll ask the cook.
     state-child-food-allergy:
       intent: state_child_food_allergy
-      target: Moje dítě má silnou alergii {food}. Obsahuje to tuhle složku, třeba jen stopy?
-      english: My child has a severe allergy {food}. Does this contain any, even traces?
+      target: Moje dítě má silnou alergii {food}. Obsahuje tohle jídlo tuto složku, třeba jen ve stopovém množství?
+      english: My child has a severe allergy {food}. Does this dish contain any, even traces?
       slots: {food: to_food=egg}
       responses:
         - target: Neobsahuje, ani ve stopách.

@@ -40,8 +40,8 @@ sections:
             - target: '{day}.'
               english: '{day}.'
               slots: {day: for_day}
-            - target: Na co nejdřív.
-              english: For as soon as possible.
+            - target: Na nejbližší termín.
+              english: For the earliest date.
         - target: Je vyprodáno.
           meaning: It’s sold out.
     ask-family-ticket:
@@ -51,8 +51,8 @@ sections:
       responses:
         - target: Ano, pro dva dospělé a dvě děti.
           meaning: Yes, for two adults and two children.
-        - target: Ne, jen dětské a plné.
-          meaning: No, only child and full-price ones.
+        - target: Ne, jen pro dospělé a pro děti zvlášť.
+          meaning: No, only separate adult and child tickets.
     collect-booked-tickets:
       intent: collect_booked_tickets
       target: Jdu si vyzvednout vstupenky.
@@ -216,7 +216,7 @@ sections:
           meaning: We sell souvenirs at the ticket office.
     ask-first-aid:
       intent: ask_first_aid
-      target: Kde je první pomoc?
+      target: Kde je stanoviště první pomoci?
       english: Where’s the first aid point?
       responses:
         - target: U hlavního vchodu.

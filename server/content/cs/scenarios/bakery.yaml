@@ -103,7 +103,7 @@ sections:
       target: Prodáte mi jen čtvrtku?
       english: Would you sell me just a quarter loaf?
       responses:
-        - target: Jistě, z kterého?
+        - target: Jistě, ze kterého?
           meaning: Certainly, from which one?
           answers:
             - target: Z tohohle.

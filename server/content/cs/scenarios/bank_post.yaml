@@ -31,7 +31,7 @@ sections:
           answers:
             - target: '{sum}.'
               english: '{sum}.'
-              slots: {sum: crowns=2000}
+              slots: {sum: large_sum}
             - target: Napíšu vám to.
               english: I’ll write it down for you.
         - target: Zahraniční kartou jen z bankomatu.
@@ -117,9 +117,8 @@ sections:
           answers:
             - target: Ten tady venku.
               english: The one just outside.
-            - target: Ten {place}.
-              english: The one {place}.
-              slots: {place: near_place}
+            - target: Ukážu vám ho na mapě.
+              english: I’ll show you on the map.
         - target: Vydat vám ji nemůžeme, zavolejte své bance.
           meaning: We can’t hand it back. Ring your bank.
     report-no-cash-dispensed:
@@ -142,7 +141,7 @@ sections:
       target: Nefunguje mi karta.
       english: My card isn’t working.
       responses:
-        - target: Zkuste ji vložit a zadat pin.
+        - target: Zkuste ji vložit a zadat PIN.
           meaning: Try inserting it and entering your PIN.
         - target: Asi ji zablokovala vaše banka.
           meaning: Your bank has probably blocked it.
@@ -185,8 +184,8 @@ sections:
           meaning: It’s closed for today.
     buy-stamps:
       intent: buy_stamps
-      target: '{stamps} na pohlednice do zahraničí, prosím.'
-      english: '{stamps} for postcards abroad, please.'
+      target: '{stamps} do zahraničí, prosím.'
+      english: '{stamps} going abroad, please.'
       slots: {stamps: stamps}
       responses:
         - target: Do Evropy, nebo mimo Evropu?

@@ -441,7 +441,7 @@ sections:
         - target: Potřebujete s něčím pomoct?
           meaning: Do you need help with anything?
           answers:
-            - target: Ano, s dveřmi.
+            - target: Ano, se dveřmi.
               english: Yes, with the door.
             - target: Ne, zvládnu to, děkuji.
               english: No, I can manage, thank you.
@@ -468,7 +468,7 @@ sections:
     state-hard-of-hearing:
       intent: state_hard_of_hearing
       target: Mám vadu sluchu. Napište mi to, prosím.
-      english: I’m deaf or hard of hearing. Please write it down.
+      english: I have a hearing impairment. Please write it down.
       responses:
         - target: Jistě, vezmu si papír.
           meaning: Certainly, I’ll get some paper.
@@ -508,8 +508,8 @@ sections:
           meaning: We have no changing table, but you can do it back here.
     ask-breastfeeding-place:
       intent: ask_breastfeeding_place
-      target: Můžu tu někde nakojit?
-      english: Is there somewhere I can breastfeed?
+      target: Můžu tu někde nakojit dítě?
+      english: Is there somewhere I can breastfeed my baby?
       responses:
         - target: Kdekoli, klidně tady.
           meaning: Anywhere. Here is fine.

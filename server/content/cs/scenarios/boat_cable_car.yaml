@@ -50,7 +50,7 @@ sections:
         - target: Ano, nastupte si.
           meaning: Yes, come aboard.
         - target: Ne, tohle je okružní plavba.
-          meaning: No, this is a round trip.
+          meaning: No, this is a circular cruise.
     ask-crossing-duration:
       intent: ask_crossing_duration
       target: Jak dlouho plavba trvá?
@@ -71,7 +71,7 @@ sections:
           meaning: No, only foot passengers and bikes.
     ask-boat-trip:
       intent: ask_boat_trip
-      target: Jede dnes vyhlídková plavba?
+      target: Koná se dnes vyhlídková plavba?
       english: Is there a boat trip today?
       responses:
         - target: Ano, každou celou hodinu.
@@ -126,7 +126,7 @@ sections:
     report-seasick:
       intent: report_seasick
       target: Je mi z toho houpání špatně.
-      english: I feel seasick.
+      english: The rocking is making me seasick.
       responses:
         - target: Běžte na vzduch a dívejte se na břeh.
           meaning: Get some air and look at the shore.
@@ -162,12 +162,12 @@ sections:
           meaning: Could you slow it down, please?
     buy-cable-car-return:
       intent: buy_cable_car_return
-      target: '{tickets} nahoru, prosím.'
-      english: '{tickets} to the top, please.'
+      target: '{tickets} na lanovku, prosím.'
+      english: '{tickets} for the cable car, please.'
       slots: {tickets: return_tickets}
       responses:
-        - target: Tady máte, neztraťte to před cestou dolů.
-          meaning: Here you are. Keep that for the ride down.
+        - target: Tady máte. Budete to potřebovat i cestou dolů.
+          meaning: Here you are. You’ll need that on the way down too.
         - target: Prodáváme jen jednosměrné.
           meaning: We only sell singles.
     buy-cable-car-single:

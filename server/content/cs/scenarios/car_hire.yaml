@@ -129,7 +129,7 @@ sections:
           meaning: Then the deposit will be higher.
     ask-hire-deposit:
       intent: ask_hire_deposit
-      target: Kolik je kauce?
+      target: Jak vysoká je kauce?
       english: How much is the deposit?
       responses:
         - target: Zablokujeme na kartě patnáct tisíc.
@@ -207,7 +207,7 @@ sections:
       responses:
         - target: Ano, jinak účtujeme poplatek.
           meaning: Yes, or we charge a fee.
-        - target: Stačí stejně, jako je teď.
+        - target: Stačí tolik, kolik je v ní teď.
           meaning: The same level as now is enough.
     ask-where-return-car:
       intent: ask_where_return_car

@@ -29,7 +29,7 @@ sections:
     book-doctor-appointment:
       intent: book_doctor_appointment
       target: Potřebuji se objednat co nejdřív.
-      english: I’d like an appointment as soon as possible.
+      english: I need an appointment as soon as possible.
       responses:
         - target: Přijďte dnes ve dvě.
           meaning: Come at two today.
@@ -170,7 +170,7 @@ sections:
           answers:
             - target: Ano, {medicine}.
               english: Yes, {medicine}.
-              slots: {medicine: medicine=paracetamol}
+              slots: {medicine: regular_medicine=paracetamol}
             - target: Ne, nic.
               english: No, nothing.
     state-symptom-duration:
@@ -210,7 +210,7 @@ sections:
         - target: Lehněte si a nevstávejte.
           meaning: Lie down and don’t get up.
         - target: Došlo ke ztrátě vědomí?
-          meaning: Did you lose consciousness?
+          meaning: Was there any loss of consciousness?
           answers:
             - target: Ano.
               english: Yes.
@@ -331,8 +331,8 @@ sections:
               english: Hot water.
             - target: Ohněm.
               english: Fire.
-            - target: O něco horkého.
-              english: On something hot.
+            - target: Něčím horkým.
+              english: Something hot.
         - target: Zchladíme to a zavážeme.
           meaning: We’ll cool it and dress it.
     report-dog-bite:
@@ -391,8 +391,8 @@ sections:
           meaning: I’ll put that in your notes.
     state-pregnancy:
       intent: state_pregnancy
-      target: Jsem těhotná {weeks}.
-      english: I’m {weeks} pregnant.
+      target: Jsem {weeks} těhotenství.
+      english: I’m {weeks} of my pregnancy.
       slots: {weeks: weeks}
       responses:
         - target: Probíhá těhotenství bez potíží?
@@ -430,8 +430,8 @@ sections:
           answers:
             - target: Vyrážkou.
               english: A rash.
-            - target: Otékám a dusím se.
-              english: I swell up and can’t breathe.
+            - target: Otoky a dušností.
+              english: Swelling and difficulty breathing.
         - target: Použijeme něco jiného.
           meaning: We’ll use something else.
     state-no-allergies:
@@ -530,8 +530,8 @@ sections:
       responses:
         - target: Jděte na zubní pohotovost.
           meaning: Go to the emergency dental clinic.
-        - target: Vezmeme vás mezi pacienty.
-          meaning: We’ll fit you in between patients.
+        - target: Vezmeme vás i bez objednání.
+          meaning: We’ll see you without an appointment.
     report-broken-tooth:
       intent: report_broken_tooth
       target: Zlomil se mi zub.

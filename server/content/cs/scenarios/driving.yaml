@@ -12,8 +12,8 @@ sections:
         - target: Číslo {number}.
           meaning: Number {number}.
           slots: {number: number}
-        - target: Tamto auto u okna.
-          meaning: That car by the window.
+        - target: Je to tamto auto.
+          meaning: It’s that car over there.
     ask-petrol-station:
       intent: ask_petrol_station
       target: Kde je nejbližší benzinka?

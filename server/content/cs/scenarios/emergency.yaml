@@ -151,14 +151,14 @@ sections:
       responses:
         - target: Pomoc už je na cestě.
           meaning: Help is on its way.
-        - target: V kterém patře?
+        - target: Ve kterém patře?
           meaning: On which floor?
           answers:
             - target: V přízemí.
               english: On the ground floor.
-            - target: Patro číslo {number}.
-              english: Floor number {number}.
-              slots: {number: number=2}
+            - target: '{floor}.'
+              english: '{floor}.'
+              slots: {floor: floor}
             - target: Jsme venku na ulici.
               english: We’re outside in the street.
   Life in danger:
@@ -428,8 +428,8 @@ sections:
           meaning: Stay sitting up. I’m calling an ambulance.
     report-low-blood-sugar:
       intent: report_low_blood_sugar
-      target: Mám cukrovku a nízký cukr v krvi. Potřebuji něco sladkého s cukrem.
-      english: I have diabetes and my blood sugar is low. I need something sugary.
+      target: Mám cukrovku a klesla mi hladina cukru. Potřebuji cukr nebo sladké pití.
+      english: I have diabetes and my blood sugar has dropped. I need sugar or a sweet drink.
       responses:
         - target: Tady máte džus.
           meaning: Here’s some juice.
@@ -487,8 +487,8 @@ sections:
       target: Nesahejte na mě!
       english: Don’t touch me!
       responses:
-        - target: Promiňte, už jdu.
-          meaning: Sorry, I’m going.
+        - target: Promiňte, už odcházím.
+          meaning: Sorry, I’m leaving.
         - target: Pojďte k nám, zavoláme policii.
           meaning: Come over to us. We’ll call the police.
     someone-following:
@@ -524,7 +524,7 @@ sections:
       target: Chyťte zloděje!
       english: Stop, thief!
       responses:
-        - target: Běžel tamhle!
+        - target: Běžel tamtudy!
           meaning: He ran that way!
         - target: Volám policii.
           meaning: I’m calling the police.
@@ -603,8 +603,8 @@ sections:
       responses:
         - target: Nahlaste to na policii.
           meaning: Report it to the police.
-        - target: Kde to mohlo být?
-          meaning: Where might it have been?
+        - target: Kde se to mohlo stát?
+          meaning: Where might it have happened?
           answers:
             - target: Asi {place}.
               english: Probably {place}.
@@ -624,7 +624,7 @@ sections:
       target: Chci kontaktovat své velvyslanectví.
       english: I want to contact my embassy.
       responses:
-        - target: Z které jste země?
+        - target: Ze které jste země?
           meaning: Which country are you from?
           answers:
             - target: Jsem {country}.

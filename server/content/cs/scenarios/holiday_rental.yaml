@@ -220,7 +220,7 @@ sections:
               english: Just for me.
     ask-campervan-pitch:
       intent: ask_campervan_pitch
-      target: Máte místo pro obytné auto s elektrickou přípojkou?
+      target: Máte místo s elektrickou přípojkou pro obytné auto?
       english: Do you have a campervan pitch with electricity?
       responses:
         - target: Ano, elektřina se platí zvlášť.

@@ -14,8 +14,8 @@ sections:
           answers:
             - target: Od dneška.
               english: From today.
-            - target: Příjezd {day}.
-              english: Arriving {day}.
+            - target: Přijedu {day}.
+              english: I arrive {day}.
               slots: {day: on_day}
         - target: Máme bohužel plno.
           meaning: I’m afraid we’re full.
@@ -96,14 +96,33 @@ sections:
         - target: Ne, platí se zvlášť.
           meaning: No, it’s charged separately.
   Checking in:
-    room-booked:
+    check-in-hotel:
       intent: check_in_hotel
-      target: Mám u vás rezervovaný pokoj na jméno {name}.
-      english: I have a room booked with you in the name of {name}.
+      target: Mám rezervaci na jméno {name}.
+      english: I have a booking in the name of {name}.
       slots: {name: surname}
       responses:
         - target: Ano, mám to tady. Vítejte.
           meaning: Yes, I have it here. Welcome.
+        - target: Nemůžu ji najít. Máte potvrzení?
+          meaning: I can’t find it. Do you have the confirmation?
+          answers:
+            - target: Ano, tady.
+              english: Yes, here.
+            - target: Ukážu vám ho v mobilu.
+              english: I’ll show it to you on my phone.
+    room-booked:
+      target: Mám u vás rezervovaný pokoj.
+      english: I have a room booked with you.
+      responses:
+        - target: Na jaké jméno?
+          meaning: In what name?
+          answers:
+            - target: Na jméno {name}.
+              english: In the name of {name}.
+              slots: {name: surname}
+            - target: Napíšu vám to.
+              english: I’ll write it down for you.
         - target: Ukážete mi potvrzení?
           meaning: Could you show me the confirmation?
           answers:
@@ -343,7 +362,7 @@ sections:
       english: '{fixture} isn’t working.'
       slots: {fixture: fixture}
       responses:
-        - target: V kterém pokoji?
+        - target: Ve kterém pokoji?
           meaning: In which room?
           answers:
             - target: Pokoj {room}.
@@ -449,7 +468,7 @@ sections:
           answers:
             - target: Ano, moc se nám tu líbilo.
               english: Yes, we liked it here very much.
-            - target: Jen tu byl trochu hluk.
+            - target: Jen tu bylo trochu hlučno.
               english: It was just a bit noisy.
         - target: Moment, vytisknu účet.
           meaning: One moment, I’ll print the bill.
@@ -472,15 +491,29 @@ sections:
         - target: Jaký máte kurz?
           meaning: What’s your exchange rate?
     may-leave-luggage-here:
+      target: Můžeme si tu nechat zavazadla?
+      english: May we leave our luggage here?
+      responses:
+        - target: Ano, do kolika?
+          meaning: Yes, until what time?
+          answers:
+            - target: Vyzvedneme je {time}.
+              english: We’ll collect it {time}.
+              slots: {time: at_time=17:00}
+            - target: Jen na pár hodin.
+              english: Just for a few hours.
+        - target: Dejte je sem za pult.
+          meaning: Put them here behind the desk.
+    ask-leave-luggage:
       intent: ask_leave_luggage
-      target: Můžeme si tu nechat zavazadla? Vyzvedneme je {time}.
-      english: May we leave our luggage here? We’ll collect it {time}.
+      target: Uschováte nám zavazadla? Vyzvedneme si je {time}.
+      english: Could you keep our luggage? We’ll collect it {time}.
       slots: {time: at_time=17:00}
       responses:
         - target: Ano, tady máte lístek.
           meaning: Yes, here’s your ticket.
-        - target: Dejte je sem za pult.
-          meaning: Put them here behind the desk.
+        - target: Bohužel na ně nemáme místo.
+          meaning: I’m afraid we have no room for it.
     need-invoice-made-out:
       target: Potřebuji fakturu na firmu.
       english: I need an invoice made out to my company.
@@ -504,9 +537,9 @@ sections:
         - target: Na kolikátou?
           meaning: For what time?
           answers:
-            - target: Odjezd {time}.
-              english: Leaving {time}.
-              slots: {time: at_time=07:00}
+            - target: '{time}.'
+              english: '{time}.'
+              slots: {time: for_time=07:00}
             - target: Napíšu vám to.
               english: I’ll write it down for you.
         - target: Ano, kam pojedete?

@@ -10,7 +10,7 @@ sections:
       responses:
         - target: '{weight} {produce}.'
           meaning: '{weight} {produce}.'
-          slots: {weight: weight=1000, produce: of_produce=apple}
+          slots: {weight: produce_weight=1000, produce: of_produce=apple}
         - target: Ještě se dívám.
           meaning: I’m still looking.
     want-to-taste:
@@ -86,7 +86,7 @@ sections:
           meaning: Yes, pasteurised.
         - target: Ne, ze syrového.
           meaning: No, raw.
-        - target: Tím si nejsem jistá.
+        - target: To nevím jistě.
           meaning: I’m not sure about that.
     ask-handmade:
       intent: ask_handmade
@@ -102,7 +102,7 @@ sections:
       intent: buy_by_weight
       target: '{weight} {produce}, prosím.'
       english: '{weight} {produce}, please.'
-      slots: {weight: weight=500, produce: of_produce}
+      slots: {weight: produce_weight, produce: of_produce}
       responses:
         - target: Je to o trochu víc, nevadí?
           meaning: It’s a little over. Do you mind?
@@ -147,7 +147,7 @@ sections:
       target: Ještě trochu, prosím.
       english: A little more, please.
       responses:
-        - target: Řekněte dost.
+        - target: Řekněte, až to bude stačit.
           meaning: Say when.
         - target: Víc už nemám.
           meaning: I haven’t any more.

@@ -94,11 +94,11 @@ sections:
       english: I’d like to top up this card.
       responses:
         - target: Za kolik?
-          meaning: By how much?
+          meaning: How much?
           answers:
             - target: Dobijte mi {sum}.
               english: Put {sum} on it.
-              slots: {sum: crowns}
+              slots: {sum: small_sum}
             - target: Chci měsíční kupon.
               english: I want a monthly pass.
         - target: To jde jen v automatu nebo v aplikaci.
@@ -194,7 +194,7 @@ sections:
           meaning: Only one. You could walk.
     which-stand-bus-leave:
       answerInput: number
-      target: Z kterého stanoviště jede autobus?
+      target: Ze kterého stanoviště jede autobus?
       english: Which stand does the bus leave from?
       responses:
         - target: Z pětky.

@@ -317,7 +317,7 @@ sections:
         - target: Ne, je to kopie.
           meaning: No, it’s a copy.
     which-century-from:
-      target: Z kterého je to století?
+      target: Ze kterého je to století?
       english: Which century is it from?
       responses:
         - target: Ze čtrnáctého.

@@ -13,9 +13,8 @@ sections:
           answers:
             - target: Ano, pět.
               english: Yes, five.
-            - target: Ne, {number}.
-              english: No, {number}.
-              slots: {number: number}
+            - target: Ne, jen čtyři.
+              english: No, only four.
         - target: Ano, přesně.
           meaning: Yes, exactly.
     six-seven-eight-nine:
@@ -106,7 +105,7 @@ sections:
           meaning: I’d better write it down for you.
     ask-floor:
       intent: ask_floor
-      target: V kterém je to patře?
+      target: Ve kterém je to patře?
       english: Which floor is it on?
       responses:
         - target: Ve druhém.

@@ -69,8 +69,8 @@ sections:
           meaning: Not here. In the next park.
     ask-shade-seat:
       intent: ask_shade_seat
-      target: Dá se tu někde sednout do stínu?
-      english: Is there somewhere to sit in the shade?
+      target: Můžu si tu někde sednout do stínu?
+      english: Is there somewhere I can sit in the shade?
       responses:
         - target: Pod lipami jsou lavičky.
           meaning: There are benches under the lime trees.

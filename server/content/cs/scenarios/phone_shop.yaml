@@ -90,8 +90,8 @@ sections:
       responses:
         - target: Jistě, dejte mi telefon.
           meaning: Certainly, give me the phone.
-        - target: Stačí ji vložit a restartovat telefon.
-          meaning: Just put it in and restart the phone.
+        - target: Stačí vložit simku a restartovat telefon.
+          meaning: Just put the SIM in and restart the phone.
     ask-own-number:
       intent: ask_own_number
       target: Jaké mám nové číslo?
@@ -107,11 +107,11 @@ sections:
       english: I’d like to top up my phone.
       responses:
         - target: Za kolik?
-          meaning: By how much?
+          meaning: How much?
           answers:
             - target: Dobijte mi {sum}.
               english: Put {sum} on it.
-              slots: {sum: crowns=300}
+              slots: {sum: small_sum=300}
             - target: Kolik je minimum?
               english: What’s the minimum?
         - target: Napište mi své číslo.

@@ -24,8 +24,8 @@ sections:
           meaning: I cover my head for religious reasons.
     men-wear-skullcap:
       speakerRole: staff
-      target: Muži si prosím vezmou jarmulku.
-      english: Men, please take a skullcap.
+      target: Muže prosíme, aby si vzali jarmulku.
+      english: We ask men to put on a skullcap.
       responses:
         - target: Děkuji.
           meaning: Thank you.
@@ -80,7 +80,7 @@ sections:
           meaning: No, there’s no need.
     ask-borrow-scarf:
       intent: ask_borrow_scarf
-      target: Můžu si půjčit něco na zakrytí?
+      target: Můžu si půjčit něco na zahalení?
       english: Can I borrow something to cover up?
       responses:
         - target: Šátky jsou u vchodu.

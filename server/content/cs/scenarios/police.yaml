@@ -64,7 +64,7 @@ sections:
           answers:
             - target: Je to asi {sum}.
               english: It’s about {sum}.
-              slots: {sum: crowns=2000}
+              slots: {sum: large_sum}
             - target: Přesně nevím.
               english: I don’t know exactly.
         - target: Ukažte mi doklady nebo zprávy, které máte.
@@ -106,12 +106,12 @@ sections:
               english: English.
             - target: Napíšu vám to.
               english: I’ll write it down for you.
-        - target: Zavoláme ho, ale budete čekat.
+        - target: Zavoláme ho, ale budete muset počkat.
           meaning: We’ll call one, but you’ll have to wait.
     ask-item-handed-in:
       intent: ask_item_handed_in
-      target: Hledám {item}. Neodevzdal to tu někdo?
-      english: I’m looking for {item}. Has anyone handed that in?
+      target: Neodevzdal tu někdo {item}?
+      english: Has anyone handed in {item}?
       slots: {item: belonging=phone}
       responses:
         - target: Něco takového tu máme, popište mi to.
@@ -196,9 +196,9 @@ sections:
           meaning: I’ll put it in the report.
     state-item-value:
       intent: state_item_value
-      target: Má to cenu asi {sum}.
+      target: Má to hodnotu asi {sum}.
       english: It’s worth about {sum}.
-      slots: {sum: crowns=5000}
+      slots: {sum: large_sum=5000}
       responses:
         - target: Máte k tomu účtenku?
           meaning: Do you have a receipt for it?
@@ -213,7 +213,7 @@ sections:
       intent: describe_suspect
       target: Byl to muž, mohlo mu být tak {age}.
       english: It was a man of about {age}.
-      slots: {age: age}
+      slots: {age: suspect_age}
       responses:
         - target: Jak byl vysoký?
           meaning: How tall was he?
@@ -232,8 +232,8 @@ sections:
       feminineForm: Neviděla jsem, kdo to byl.
       english: I didn’t see who it was.
       responses:
-        - target: Zapíšu neznámého pachatele.
-          meaning: I’ll record it as an unknown offender.
+        - target: Zapíšu, že pachatel je neznámý.
+          meaning: I’ll record that the offender is unknown.
         - target: Možná to zachytila kamera.
           meaning: A camera may have caught it.
   The report:
@@ -299,7 +299,7 @@ sections:
           meaning: We have to verify your identity.
     ask-fine-amount:
       intent: ask_fine_amount
-      target: Kolik je pokuta?
+      target: Jak vysoká je pokuta?
       english: How much is the fine?
       responses:
         - target: Tisíc korun, dostanete doklad.

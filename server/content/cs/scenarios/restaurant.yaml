@@ -8,9 +8,9 @@ sections:
       target: Máte rezervaci?
       english: Do you have a reservation?
       responses:
-        - target: Ano, máme přijít {time}.
-          meaning: Yes, we’re due {time}.
-          slots: {time: at_time}
+        - target: Ano, {time}.
+          meaning: Yes, {time}.
+          slots: {time: for_time}
         - target: Nemáme. Vadí to?
           meaning: We don’t. Is that a problem?
     table-two:
@@ -24,11 +24,26 @@ sections:
         - target: Máme bohužel plno.
           meaning: I’m afraid we’re full.
     book-table-tomorrow-evening:
+      target: Chtěl bych si zamluvit stůl na zítra večer.
+      feminineForm: Chtěla bych si zamluvit stůl na zítra večer.
+      english: I’d like to book a table for tomorrow evening.
+      responses:
+        - target: Pro kolik osob?
+          meaning: For how many people?
+          answers:
+            - target: '{people}.'
+              english: '{people}.'
+              slots: {people: for_people}
+            - target: Jen pro mě.
+              english: Just for me.
+        - target: Volno je až od osmi.
+          meaning: There’s nothing free until eight.
+    book-table:
       intent: book_table
-      target: Chtěl bych si zamluvit stůl {people}, {day} {time}.
-      feminineForm: Chtěla bych si zamluvit stůl {people}, {day} {time}.
-      english: I’d like to book a table {people}, {day} {time}.
-      slots: {people: for_people, day: on_day, time: at_time}
+      target: Chtěl bych si rezervovat stůl {people} {day} {time}.
+      feminineForm: Chtěla bych si rezervovat stůl {people} {day} {time}.
+      english: I’d like to book a table {people} {day} {time}.
+      slots: {people: for_people, day: for_day=tomorrow, time: for_time}
       responses:
         - target: Na jaké jméno?
           meaning: In what name?
@@ -356,8 +371,8 @@ sections:
       target: Medium rare, prosím.
       english: Medium rare, please.
       responses:
-        - target: Jistě, uprostřed červené.
-          meaning: Certainly, red in the middle.
+        - target: Jistě, uprostřed bude ještě červené.
+          meaning: Certainly, it will still be red in the middle.
         - target: Tohle maso děláme jen propečené.
           meaning: We only serve this meat well done.
     ask-plain-child-dish:
@@ -518,7 +533,7 @@ sections:
           answers:
             - target: Zadejte {sum}.
               english: Enter {sum}.
-              slots: {sum: crowns=500}
+              slots: {sum: small_sum=500}
             - target: Přidejte deset procent.
               english: Add ten per cent.
         - target: Radši v hotovosti.

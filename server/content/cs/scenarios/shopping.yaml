@@ -42,8 +42,8 @@ sections:
           meaning: That’s on the first floor.
     ask-souvenir:
       intent: ask_souvenir
-      target: Hledám nějaký místní dárek.
-      english: I’m looking for a local gift.
+      target: Hledám nějaký typický dárek odsud.
+      english: I’m looking for a typical gift from here.
       responses:
         - target: Doporučuju české sklo nebo lázeňské oplatky.
           meaning: I recommend Czech glass or spa wafers.

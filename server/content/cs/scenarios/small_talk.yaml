@@ -120,8 +120,8 @@ sections:
       responses:
         - target: Na to nevypadáte.
           meaning: You don’t look it.
-        - target: To jako mně.
-          meaning: Same as me.
+        - target: Mně taky.
+          meaning: So am I.
     state-with-family:
       intent: state_with_family
       target: Jsem tu s rodinou.
@@ -183,7 +183,7 @@ sections:
           answers:
             - target: '{duration}.'
               english: '{duration}.'
-              slots: {duration: duration}
+              slots: {duration: stay_duration}
             - target: Ještě nevím.
               english: I don’t know yet.
         - target: Tak to musíte ochutnat svíčkovou.
@@ -195,8 +195,8 @@ sections:
       responses:
         - target: To se hezky poslouchá.
           meaning: That’s nice to hear.
-        - target: Na jaře je tu ještě hezčeji.
-          meaning: It’s even nicer here in spring.
+        - target: Na jaře je tu ještě krásněji.
+          meaning: It’s even lovelier here in spring.
     remark-weather:
       intent: remark_weather
       target: To je ale krásné počasí!

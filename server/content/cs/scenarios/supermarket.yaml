@@ -349,9 +349,9 @@ sections:
           answers:
             - target: '{sum}.'
               english: '{sum}.'
-              slots: {sum: crowns=1000}
-            - target: Kolik nejvíc můžu?
-              english: What’s the most I can have?
+              slots: {sum: small_sum=1000}
+            - target: Kolik můžu vybrat nejvíc?
+              english: What’s the most I can take out?
         - target: Na zahraniční kartu to nejde.
           meaning: It doesn’t work with a foreign card.
   Bags:

@@ -40,7 +40,7 @@ sections:
               english: Now, please.
             - target: '{day} {time}.'
               english: '{day} {time}.'
-              slots: {day: on_day, time: at_time=06:00}
+              slots: {day: for_day=tomorrow, time: for_time=06:00}
     how-soon-here:
       answerInput: number
       target: Za jak dlouho tu budete?
@@ -92,9 +92,9 @@ sections:
           meaning: It’ll be here in ten minutes.
     book-taxi:
       intent: book_taxi
-      target: Potřebuji taxi {day}, odjezd {time}.
-      english: I need a taxi {day}, leaving {time}.
-      slots: {day: for_day=tomorrow, time: at_time=06:00}
+      target: Potřebuji taxi {day} {time}.
+      english: I need a taxi {day} {time}.
+      slots: {day: for_day=tomorrow, time: for_time=06:00}
       responses:
         - target: Na jaké jméno?
           meaning: In what name?
@@ -144,7 +144,7 @@ sections:
           meaning: I don’t carry animals.
     ask-wheelchair-taxi:
       intent: ask_wheelchair_taxi
-      target: Potřebuji taxi, které uveze invalidní vozík.
+      target: Potřebuji taxi, do kterého se vejde invalidní vozík.
       english: I need a taxi that takes a wheelchair.
       responses:
         - target: Je ten vozík skládací?
@@ -232,7 +232,7 @@ sections:
           answers:
             - target: Dám vám {sum}.
               english: I’ll give you {sum}.
-              slots: {sum: crowns=300}
+              slots: {sum: small_sum=300}
             - target: Jen podle taxametru.
               english: Only by the meter.
     put-bags-boot:
@@ -458,7 +458,7 @@ sections:
       target: Nechal jsem ve vašem autě {item}.
       feminineForm: Nechala jsem ve vašem autě {item}.
       english: I left {item} in your car.
-      slots: {item: belonging=bag}
+      slots: {item: taxi_belonging}
       responses:
         - target: Mám to tu, přivezu vám to.
           meaning: I have it here. I’ll bring it to you.

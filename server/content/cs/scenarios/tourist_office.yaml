@@ -133,13 +133,13 @@ sections:
           meaning: That one is full.
     ask-meeting-point:
       intent: ask_meeting_point
-      target: Odkud prohlídka vychází?
+      target: Kde prohlídka začíná?
       english: Where does the tour start?
       responses:
         - target: Tady před infocentrem.
           meaning: Here, outside the tourist office.
-        - target: Od kašny na náměstí.
-          meaning: From the fountain on the square.
+        - target: U kašny na náměstí.
+          meaning: By the fountain on the square.
     ask-city-pass:
       intent: ask_city_pass
       target: Máte turistickou kartu na památky?
@@ -161,7 +161,7 @@ sections:
               english: Yes.
             - target: Ne, pojedu vlakem nebo autobusem.
               english: No, I’ll go by train or bus.
-        - target: Půl hodiny vlakem je krásný hrad.
+        - target: Půl hodiny vlakem odsud je krásný hrad.
           meaning: There’s a lovely castle half an hour away by train.
     castle-open-season:
       target: Je zámek v tomhle ročním období otevřený?
@@ -212,7 +212,7 @@ sections:
       responses:
         - target: Má být slunečno.
           meaning: It’s meant to be sunny.
-        - target: Odpoledne hlásí bouřky.
+        - target: Na odpoledne hlásí bouřky.
           meaning: Storms are forecast for the afternoon.
     ask-area-safety:
       intent: ask_area_safety

@@ -13,7 +13,7 @@ Soups:
     target: kulajda
     english: creamy dill and mushroom soup
     description: Sweet and sour cream soup with potato, mushrooms, dill and an egg.
-    usualIngredients: [gluten, egg, milk, celery, meat]
+    usualIngredients: [gluten, egg, milk, celery, sulphites, meat]
   zelnacka:
     target: zelňačka
     english: sauerkraut soup
@@ -244,7 +244,7 @@ Starters and pub snacks:
     target: matesy
     english: soused herring
     description: Salted herring fillets with onion, often in cream.
-    usualIngredients: [fish, milk, mustard]
+    usualIngredients: [fish, milk, mustard, sulphites]
   zavinac:
     target: zavináč
     english: rollmop
@@ -284,7 +284,7 @@ Starters and pub snacks:
     target: hemenex
     english: ham and eggs
     description: Eggs fried on slices of ham, served with bread.
-    usualIngredients: [gluten, egg, meat, pork]
+    usualIngredients: [gluten, egg, milk, meat, pork]
   michana_vejce:
     target: míchaná vejce
     english: scrambled eggs
@@ -320,7 +320,7 @@ Main dishes:
     target: svíčková
     english: beef in cream sauce
     description: Bacon-larded beef in a creamy root vegetable sauce, with bread dumplings and cranberries; “svíčková” on a steak list means beef fillet.
-    usualIngredients: [gluten, egg, milk, celery, mustard, meat, pork]
+    usualIngredients: [gluten, egg, milk, celery, mustard, sulphites, meat, pork]
   vepro_knedlo_zelo:
     target: vepřo knedlo zelo
     english: roast pork with dumplings and cabbage
@@ -435,12 +435,12 @@ Main dishes:
     target: španělský ptáček
     english: stuffed beef roll
     description: Beef rolled round bacon, sausage, egg and gherkin, in gravy.
-    usualIngredients: [gluten, egg, mustard, meat, pork]
+    usualIngredients: [gluten, egg, celery, mustard, meat, pork]
   znojemska_pecene:
     target: znojemská pečeně
     english: Znojmo pot roast
     description: Braised beef in a gravy with gherkins and bacon.
-    usualIngredients: [gluten, mustard, meat, pork]
+    usualIngredients: [gluten, milk, celery, mustard, meat, pork]
   rajska_omacka:
     target: rajská omáčka
     english: beef in tomato sauce
@@ -450,7 +450,7 @@ Main dishes:
     target: koprová omáčka
     english: dill sauce with beef or egg
     description: Sweet and sour creamy dill sauce with boiled beef or egg and dumplings.
-    usualIngredients: [gluten, egg, milk, celery, meat]
+    usualIngredients: [gluten, egg, milk, celery, sulphites, meat]
   krenova_omacka:
     target: křenová omáčka
     english: horseradish sauce with meat
@@ -470,7 +470,7 @@ Main dishes:
     target: králík na smetaně
     english: rabbit in cream sauce
     description: Bacon-larded rabbit in a creamy vegetable sauce, with dumplings.
-    usualIngredients: [gluten, egg, milk, celery, mustard, meat, pork]
+    usualIngredients: [gluten, egg, milk, celery, mustard, sulphites, meat, pork]
   plnene_papriky:
     target: plněné papriky
     english: stuffed peppers
@@ -520,7 +520,7 @@ Main dishes:
     target: francouzské brambory
     english: potato and sausage bake
     description: Sliced potato baked with sausage, egg and cream.
-    usualIngredients: [egg, milk, meat, pork]
+    usualIngredients: [egg, milk, mustard, meat, pork]
   houbovy_kuba:
     target: houbový kuba
     english: barley and mushroom bake
@@ -716,8 +716,8 @@ Sides and salads:
   duseny_spenat:
     target: dušený špenát
     english: creamed spinach
-    description: Spinach purée with garlic, thickened with flour and egg.
-    usualIngredients: [gluten, egg, milk]
+    description: Spinach purée with garlic, thickened with flour and egg and often started in lard.
+    usualIngredients: [gluten, egg, milk, meat, pork]
   fazolky_na_slanine:
     target: fazolky na slanině
     english: green beans with bacon
@@ -766,7 +766,7 @@ Sides and salads:
     target: kyselá okurka
     english: pickled gherkin
     description: A gherkin in sweet vinegar with dill and mustard seed.
-    usualIngredients: [mustard]
+    usualIngredients: [mustard, sulphites]
   tatarska_omacka:
     target: tatarská omáčka
     english: tartare sauce
@@ -850,7 +850,7 @@ Desserts and cakes:
     target: jablečný závin
     english: apple strudel
     description: Thin pastry rolled round apple, raisins and walnuts, also called štrúdl.
-    usualIngredients: [gluten, egg, milk, tree_nuts, sulphites]
+    usualIngredients: [gluten, egg, milk, tree_nuts, sulphites, alcohol]
   kolac:
     target: koláč
     english: round sweet bun
@@ -935,7 +935,7 @@ Desserts and cakes:
     target: kobliha
     english: doughnut
     description: A sugared doughnut filled with jam or custard.
-    usualIngredients: [gluten, egg, milk]
+    usualIngredients: [gluten, egg, milk, alcohol]
   trdelnik:
     target: trdelník
     english: chimney cake
@@ -945,12 +945,12 @@ Desserts and cakes:
     target: vánočka
     english: plaited sweet loaf
     description: A buttery Christmas loaf with raisins and almonds.
-    usualIngredients: [gluten, egg, milk, tree_nuts, sulphites]
+    usualIngredients: [gluten, egg, milk, tree_nuts, sulphites, alcohol]
   mazanec:
     target: mazanec
     english: Easter loaf
     description: A round sweet loaf with raisins and almonds.
-    usualIngredients: [gluten, egg, milk, tree_nuts, sulphites]
+    usualIngredients: [gluten, egg, milk, tree_nuts, sulphites, alcohol]
   cukrovi:
     target: cukroví
     english: Christmas biscuits
