@@ -255,8 +255,8 @@ questions:
         english: I don’t know. I’ll ask.
         suitability: unknown
   health:
-    target: Merci de tenir compte de toutes ces informations avant tout médicament ou traitement.
-    pronunciation: mehr-see duh tuh-neer kohnt duh toot say zan-for-mah-syohn ah-vahn too may-dee-kah-mahn oo treht-mahn
+    target: Merci de tenir compte de toutes ces informations avant de donner un médicament ou un traitement.
+    pronunciation: mehr-see duh tuh-neer kohnt duh toot say zan-for-mah-syohn ah-vahn duh doh-nay an may-dee-kah-mahn oo an treht-mahn
     english: Please take all of this into account before giving any medicine or treatment.
     responses:
       - target: J’ai tout lu et j’en tiens compte.
@@ -269,9 +269,9 @@ questions:
         pronunciation: mohn-tray mwah lay bwaht oo lor-doh-nahns
         english: Show me the packets or the prescription.
   access:
-    target: Pouvez-vous apporter votre aide ?
-    pronunciation: poo-vay voo ah-por-tay votr ehd
-    english: Can you help?
+    target: Est-il possible d’avoir de l’aide ?
+    pronunciation: eh teel poh-seebl dah-vwahr duh lehd
+    english: Is it possible to get some help?
     responses:
       - target: Oui, je m’en occupe.
         pronunciation: wee, zhuh mahn noh-kewp
@@ -316,9 +316,9 @@ items:
     english: wheat
   buckwheat:
     detail:
-      target: Aussi appelé blé noir, y compris dans les galettes et les crozets.
-      pronunciation: oh-see ah-play blay nwahr, ee kohn-pree dahn lay gah-leht ay lay kroh-zeh
-      english: Also called blé noir, including in galettes and crozets pasta.
+      target: Aussi appelé blé noir. On en trouve dans les galettes et les crozets.
+      pronunciation: oh-see ah-play blay nwahr, ohn nahn troov dahn lay gah-leht ay lay kroh-zeh
+      english: Also called blé noir. It is found in galettes and crozets pasta.
     target: sarrasin
     pronunciation: sah-rah-zan
     english: buckwheat
@@ -407,9 +407,9 @@ items:
     english: prawns
   crab:
     detail:
-      target: Y compris le tourteau, l’araignée de mer, la soupe de poisson et le surimi.
-      pronunciation: ee kohn-pree luh toor-toh, lah-reh-nyay duh mehr, lah soop duh pwah-sohn ay luh sew-ree-mee
-      english: Including brown crab, spider crab, fish soup and surimi.
+      target: Y compris le tourteau et l’araignée de mer. La soupe de poisson et le surimi peuvent en contenir.
+      pronunciation: ee kohn-pree luh toor-toh ay lah-reh-nyay duh mehr, lah soop duh pwah-sohn ay luh sew-ree-mee puhv ahn kohn-tuh-neer
+      english: Including brown crab and spider crab. Fish soup and surimi may contain it.
     target: crabe
     pronunciation: krahb
     english: crab
@@ -455,8 +455,8 @@ items:
     english: mustard
   sulphites:
     detail:
-      target: Y compris dans le vin, le cidre, le vinaigre, la moutarde et les fruits secs.
-      pronunciation: ee kohn-pree dahn luh van, luh seedr, luh vee-nehgr, lah moo-tahrd ay lay frwee sehk
+      target: Y compris dans le vin, le cidre, le vinaigre, la moutarde et les fruits séchés.
+      pronunciation: ee kohn-pree dahn luh van, luh seedr, luh vee-nehgr, lah moo-tahrd ay lay frwee say-shay
       english: Including in wine, cider, vinegar, mustard and dried fruit.
     target: sulfites
     pronunciation: sewl-feet
@@ -572,9 +572,9 @@ items:
       target: Merci de parler de face et distinctement, ou d’écrire.
       pronunciation: mehr-see duh pahr-lay duh fahs ay dees-tank-tuh-mahn, oo day-kreer
       english: Please speak clearly, face to face, or write.
-    target: audition réduite
-    pronunciation: oh-dee-syohn ray-dweet
-    english: reduced hearing
+    target: perte auditive
+    pronunciation: pehrt oh-dee-teev
+    english: hearing loss
   assistance_dog:
     detail:
       target: Ce chien travaille et doit rester avec la personne qu’il aide.

@@ -105,9 +105,9 @@ items:
     english: period pain
   rash:
     label: Rash
-    target: une éruption cutanée
-    pronunciation: ewn ay-rewp-syohn kew-tah-nay
-    english: a rash
+    target: les éruptions cutanées
+    pronunciation: lay zay-rewp-syohn kew-tah-nay
+    english: rashes
   sore_throat:
     label: Sore throat
     target: le mal de gorge
@@ -125,9 +125,9 @@ items:
     english: sunburn
   thrush:
     label: Thrush
-    target: une mycose vaginale
-    pronunciation: ewn mee-kohz vah-zhee-nahl
-    english: thrush
+    target: les mycoses vaginales
+    pronunciation: lay mee-kohz vah-zhee-nahl
+    english: vaginal thrush
   toothache:
     label: Toothache
     target: le mal de dents

@@ -44,7 +44,7 @@ items:
   lerins_islands:
     label: Lerins islands
     target: aux îles de Lérins
-    pronunciation: oh zeel duh lay-ran
+    pronunciation: oh zeel duh lay-rans
     english: to the Lerins islands
   evian:
     label: Evian

@@ -46,7 +46,7 @@ items:
   jeans:
     label: Jeans
     target: un jean
-    pronunciation: an zhahn
+    pronunciation: an dzheen
     english: jeans
   jumper:
     label: Jumper

@@ -24,7 +24,7 @@ items:
     english: five
   '6':
     target: six
-    pronunciation: see
+    pronunciation: sees
     english: six
   '7':
     target: sept
@@ -32,7 +32,7 @@ items:
     english: seven
   '8':
     target: huit
-    pronunciation: wee
+    pronunciation: weet
     english: eight
   '9':
     target: neuf
@@ -40,7 +40,7 @@ items:
     english: nine
   '10':
     target: dix
-    pronunciation: dee
+    pronunciation: dees
     english: ten
   '11':
     target: onze

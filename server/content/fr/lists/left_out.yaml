@@ -5,11 +5,11 @@ wordCategories: [food]
 items:
   onion:
     target: oignon
-    pronunciation: oh-nyohn
+    pronunciation: zoh-nyohn
     english: onion
   garlic:
     target: ail
-    pronunciation: ahy
+    pronunciation: zahy
     english: garlic
   tomato:
     target: tomates
@@ -21,7 +21,7 @@ items:
     english: mushrooms
   olive:
     target: olives
-    pronunciation: oh-leev
+    pronunciation: zoh-leev
     english: olives
   sweet_pepper:
     target: poivrons
@@ -89,7 +89,7 @@ items:
     english: cream
   egg:
     target: œuf
-    pronunciation: uhf
+    pronunciation: zuhf
     english: egg
   meat:
     target: viande
@@ -105,7 +105,7 @@ items:
     english: bacon
   anchovy:
     target: anchois
-    pronunciation: ahn-shwah
+    pronunciation: zahn-shwah
     english: anchovies
   walnut:
     target: noix

@@ -24,5 +24,5 @@ items:
     english: five
   '6':
     target: six
-    pronunciation: see
+    pronunciation: sees
     english: six

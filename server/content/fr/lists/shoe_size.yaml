@@ -108,7 +108,7 @@ items:
     english: '45'
   '46':
     target: quarante-six
-    pronunciation: kah-rahnt-see
+    pronunciation: kah-rahnt-sees
     english: '46'
   '47':
     target: quarante-sept

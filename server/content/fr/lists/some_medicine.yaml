@@ -25,7 +25,7 @@ items:
   antacids:
     label: Antacids
     target: des antiacides
-    pronunciation: day zahn-tyah-seed
+    pronunciation: day zahn-tee-ah-seed
     english: antacids
   antibiotics:
     label: Antibiotics

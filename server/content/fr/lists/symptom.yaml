@@ -30,8 +30,8 @@ items:
     english: a cold
   constipation:
     label: Constipation
-    target: de la constipation
-    pronunciation: duh lah kohns-tee-pah-syohn
+    target: des problèmes de constipation
+    pronunciation: day proh-blehm duh kohns-tee-pah-syohn
     english: constipation
   cough:
     label: Cough
@@ -132,7 +132,7 @@ items:
     label: Thrush
     target: une mycose vaginale
     pronunciation: ewn mee-kohz vah-zhee-nahl
-    english: thrush
+    english: vaginal thrush
   toothache:
     label: Toothache
     target: mal aux dents

@@ -133,9 +133,9 @@ sections:
           pronunciation: mehm ahn puh-teet kahn-tee-tay
           meaning: Even in small amounts?
           answers:
-            - target: Oui, même un peu me rend malade.
-              pronunciation: wee, mehm an puh muh rahn mah-lahd
-              english: Yes, even a little makes me ill.
+            - target: Oui, même une petite quantité me rend malade.
+              pronunciation: wee, mehm ewn puh-teet kahn-tee-tay muh rahn mah-lahd
+              english: Yes, even a small amount makes me ill.
             - target: Un tout petit peu, ça va.
               pronunciation: an too puh-tee puh, sah vah
               english: A tiny amount is all right.
@@ -220,8 +220,8 @@ sections:
       pronunciation: voo zah-vay kehl-kuh shohz sahn lahk-tohz
       english: Do you have anything lactose-free?
       responses:
-        - target: Je regarde avec la cuisine.
-          pronunciation: zhuh ruh-gahrd ah-vehk lah kwee-zeen
+        - target: Je vais voir avec la cuisine.
+          pronunciation: zhuh veh vwahr ah-vehk lah kwee-zeen
           meaning: I’ll check with the kitchen.
         - target: Non, tout est à la crème ou au lait.
           pronunciation: nohn, too teh tah lah krehm oo oh leh
@@ -252,13 +252,13 @@ sections:
           meaning: No, nothing certified.
     state-food-avoided:
       intent: state_food_avoided
-      target: 'Je ne mange pas ceci : {food}.'
-      pronunciation: zhuh nuh mahnzh pah suh-see, {food}
-      english: I don’t eat {food}.
+      target: 'Il y a un aliment que je ne mange pas : {food}.'
+      pronunciation: eel yah an nah-lee-mahn kuh zhuh nuh mahnzh pah, {food}
+      english: 'There’s a food I don’t eat: {food}.'
       slots: {food: food=pork}
       responses:
-        - target: Je vous montre les plats qui n’en ont pas.
-          pronunciation: zhuh voo mohntr lay plah kee nahn nohn pah
+        - target: Je vous montre les plats qui n’en contiennent pas.
+          pronunciation: zhuh voo mohntr lay plah kee nahn kohn-tyehn pah
           meaning: I’ll show you the dishes without it.
         - target: C’est une allergie ?
           pronunciation: seh tewn ah-lehr-zhee

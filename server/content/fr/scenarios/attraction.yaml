@@ -78,9 +78,9 @@ sections:
           pronunciation: ah kehl nohn
           meaning: Under what name?
           answers:
-            - target: Mon nom est {name}.
-              pronunciation: mohn nohn eh {name}
-              english: The name is {name}.
+            - target: Mon nom, c’est {name}.
+              pronunciation: mohn nohn, seh {name}
+              english: My name is {name}.
               slots: {name: surname}
             - target: Voici la confirmation.
               pronunciation: vwah-see lah kohn-feer-mah-syohn

@@ -61,8 +61,8 @@ sections:
           meaning: Our sourdough.
     ask-last-in-queue:
       intent: ask_last_in_queue
-      target: C’est qui, le dernier dans la file ?
-      pronunciation: seh kee, luh dehr-nyay dahn lah feel
+      target: Qui est le dernier dans la file ?
+      pronunciation: kee eh luh dehr-nyay dahn lah feel
       english: Who’s last in the queue?
       responses:
         - target: C’est moi.
@@ -332,8 +332,8 @@ sections:
       pronunciation: eel yah day frwee ah kok duh-dahn, mehm day trahs
       english: Are there any tree nuts in it, even traces?
       responses:
-        - target: Aucun fruit à coque, même en traces.
-          pronunciation: oh-kan frwee ah kok, mehm ahn trahs
+        - target: Aucun fruit à coque, pas même des traces.
+          pronunciation: oh-kan frwee ah kok, pah mehm day trahs
           meaning: No tree nuts, not even traces.
           suitability: unknown
         - target: Il y a de la poudre d’amande.
@@ -371,10 +371,10 @@ sections:
             - target: Une seule.
               pronunciation: ewn suhl
               english: Just one.
-            - target: Une part par personne, pour {people}.
-              pronunciation: ewn pahr pahr pehr-son, poor {people}
-              english: One slice each, for {people}.
-              slots: {people: people}
+            - target: '{count}, s’il vous plaît.'
+              pronunciation: '{count}, seel voo pleh'
+              english: '{count}, please.'
+              slots: {count: group_size=2}
         - target: Seulement entière.
           pronunciation: suhl-mahn ahn-tyehr
           meaning: Only whole.

@@ -217,18 +217,18 @@ sections:
           meaning: It’s closed in the afternoon.
     buy-stamps:
       intent: buy_stamps
-      target: '{stamps} pour carte postale, pour l’étranger, s’il vous plaît.'
-      pronunciation: '{stamps} poor kahrt pos-tahl, poor lay-trahn-zhay, seel voo pleh'
-      english: '{stamps} for postcards abroad, please.'
+      target: '{stamps} pour l’étranger, au tarif carte postale, s’il vous plaît.'
+      pronunciation: '{stamps} poor lay-trahn-zhay, oh tah-reef kahrt pos-tahl, seel voo pleh'
+      english: '{stamps} for abroad, at the postcard rate, please.'
       slots: {stamps: stamps}
       responses:
         - target: Pour quel pays ?
           pronunciation: poor kehl pay-ee
           meaning: For which country?
           answers:
-            - target: C’est pour envoyer {country}.
-              pronunciation: seh poor ahn-vwah-yay {country}
-              english: It’s to send {country}.
+            - target: C’est pour un envoi {country}.
+              pronunciation: seh poor an nahn-vwah {country}
+              english: It’s going {country}.
               slots: {country: to_country}
             - target: Plusieurs pays.
               pronunciation: plew-zyuhr pay-ee

@@ -206,7 +206,7 @@ sections:
     pils:
       countryCodes: [BE]
       target: Une pils au fût, s’il vous plaît.
-      pronunciation: ewn peel oh few, seel voo pleh
+      pronunciation: ewn peels oh few, seel voo pleh
       english: A draught lager, please.
       responses:
         - target: Vingt-cinq ou trente-trois centilitres ?

@@ -110,8 +110,8 @@ sections:
           meaning: See you soon!
     say-good-morning:
       intent: say_good_morning
-      target: Bonjour à vous !
-      pronunciation: bohn-zhoor ah voo
+      target: Bonjour !
+      pronunciation: bohn-zhoor
       english: Good morning!
       responses:
         - target: Bonjour, bien dormi ?

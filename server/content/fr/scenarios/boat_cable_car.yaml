@@ -143,7 +143,7 @@ sections:
           pronunciation: nohn, seh treh kahlm
           meaning: No, it’s very calm.
         - target: Oui, ça va secouer un peu.
-          pronunciation: wee, sah vah suh-kway an puh
+          pronunciation: wee, sah vah suh-koo-ay an puh
           meaning: Yes, it’ll be a bit bumpy.
     report-seasick:
       intent: report_seasick
@@ -248,8 +248,8 @@ sections:
       pronunciation: luh tay-lay-fay-reek fohnk-syon
       english: Is the cable car running?
       responses:
-        - target: Oui, normalement.
-          pronunciation: wee, nor-mahl-mahn
+        - target: Oui, comme d’habitude.
+          pronunciation: wee, kom dah-bee-tewd
           meaning: Yes, as usual.
         - target: Non, il est arrêté à cause du vent.
           pronunciation: nohn, eel eh tah-reh-tay ah kohz dew vahn
@@ -264,7 +264,7 @@ sections:
           pronunciation: wee, ohn vwah treh lwan
           meaning: Yes, you can see a long way.
         - target: Non, c’est dans les nuages.
-          pronunciation: nohn, seh dahn lay nwahzh
+          pronunciation: nohn, seh dahn lay new-ahzh
           meaning: No, it’s in the clouds.
     cold-at-top:
       answerInput: number

@@ -21,9 +21,9 @@ sections:
           meaning: I only have a debit card.
     collect-hire-car:
       intent: collect_hire_car
-      target: J’ai réservé une voiture, mon nom est {name}.
-      pronunciation: zhay ray-zehr-vay ewn vwah-tewr, mohn nohn eh {name}
-      english: I’ve booked a car. The name is {name}.
+      target: J’ai réservé une voiture. Mon nom, c’est {name}.
+      pronunciation: zhay ray-zehr-vay ewn vwah-tewr, mohn nohn, seh {name}
+      english: I’ve booked a car. My name is {name}.
       slots: {name: surname}
       responses:
         - target: Oui, elle est prête.
@@ -199,9 +199,9 @@ sections:
           meaning: It’s shown on the contract.
     ask-cross-border:
       intent: ask_cross_border
-      target: Je peux passer la frontière avec ?
-      pronunciation: zhuh puh pah-say lah frohn-tyehr ah-vehk
-      english: Can I drive it across the border?
+      target: Je peux passer la frontière avec la voiture ?
+      pronunciation: zhuh puh pah-say lah frohn-tyehr ah-vehk lah vwah-tewr
+      english: Can I take the car across the border?
       responses:
         - target: Pour aller où ?
           pronunciation: poor ah-lay oo

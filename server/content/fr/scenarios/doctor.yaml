@@ -67,9 +67,9 @@ sections:
       pronunciation: eel yah an mayd-san kee pahrl ahn-gleh
       english: Is there a doctor who speaks English?
       responses:
-        - target: Oui, je vous mets avec elle.
-          pronunciation: wee, zhuh voo meh ah-vehk ehl
-          meaning: Yes, I’ll put you with her.
+        - target: Oui, je vous donne rendez-vous avec elle.
+          pronunciation: wee, zhuh voo don rahn-day voo ah-vehk ehl
+          meaning: Yes, I’ll book you in with her.
         - target: Non, mais on peut appeler un interprète.
           pronunciation: nohn, meh ohn puh ah-play an nan-tehr-preht
           meaning: No, but we can phone an interpreter.
@@ -375,8 +375,8 @@ sections:
         - target: On va faire une radio.
           pronunciation: ohn vah fehr ewn rah-dyoh
           meaning: We’ll do an X-ray.
-        - target: Vous arrivez à bouger ?
-          pronunciation: voo zah-ree-vay ah boo-zhay
+        - target: Vous arrivez à le bouger ?
+          pronunciation: voo zah-ree-vay ah luh boo-zhay
           meaning: Can you move it?
           answers:
             - target: Oui, un peu.
@@ -424,7 +424,7 @@ sections:
               pronunciation: nee lan nee lohtr
               english: Neither.
         - target: Il faut faire un scanner.
-          pronunciation: eel foh fehr an skah-nay
+          pronunciation: eel foh fehr an skah-nehr
           meaning: You need a CT scan.
     report-cut:
       intent: report_cut
@@ -536,9 +536,9 @@ sections:
           meaning: No, none.
     state-condition:
       intent: state_condition
-      target: 'À savoir sur ma santé : {condition}.'
-      pronunciation: ah sah-vwahr sewr mah sahn-tay, {condition}
-      english: 'You should know this about my health: {condition}.'
+      target: Je dois vous signaler que {condition}.
+      pronunciation: zhuh dwah voo see-nyah-lay kuh {condition}
+      english: You should know that {condition}.
       slots: {condition: condition}
       responses:
         - target: Je le note dans votre dossier.
@@ -579,9 +579,9 @@ sections:
           meaning: I’ll allow for that in the treatment.
     state-regular-medicine:
       intent: state_regular_medicine
-      target: Je prends {medicine} tous les jours.
-      pronunciation: zhuh prahn {medicine} too lay zhoor
-      english: I take {medicine} every day.
+      target: Tous les jours, je prends {medicine}.
+      pronunciation: too lay zhoor, zhuh prahn {medicine}
+      english: Every day I take {medicine}.
       slots: {medicine: some_medicine=metformin}
       responses:
         - target: À quelle dose ?
@@ -736,7 +736,7 @@ sections:
       intent: ask_insurance_papers
       target: Il me faut un compte rendu et une facture pour mon assurance.
       pronunciation: eel muh foh an kohnt rahn-dew ay ewn fahk-tewr poor mohn nah-sew-rahns
-      english: I need a report and a receipt for my insurance.
+      english: I need a report and an invoice for my insurance.
       responses:
         - countryCodes: [FR, MC]
           target: Voici le compte rendu et la feuille de soins.

@@ -153,8 +153,8 @@ sections:
             - target: Oui, très urgent.
               pronunciation: wee, treh zewr-zhahn
               english: Yes, very urgent.
-            - target: Non, mais il me le faut aujourd’hui.
-              pronunciation: nohn, meh eel muh luh foh oh-zhoor-dwee
+            - target: Non, mais il m’en faut un aujourd’hui.
+              pronunciation: nohn, meh eel mahn foh an oh-zhoor-dwee
               english: No, but I need one today.
     state-emergency-location:
       intent: state_emergency_location
@@ -209,8 +209,8 @@ sections:
         - target: Montrez-moi où !
           pronunciation: mohn-tray mwah oo
           meaning: Show me where!
-        - target: J’appelle les secours, restez au bord.
-          pronunciation: zhah-pehl lay suh-koor, rehs-tay oh bor
+        - target: J’appelle les secours, n’entrez pas dans l’eau.
+          pronunciation: zhah-pehl lay suh-koor, nahn-tray pah dahn loh
           meaning: I’m calling for help. Stay out of the water.
   Ill or hurt:
     not-breathing:
@@ -315,6 +315,24 @@ sections:
           pronunciation: nuh lwee doh-nay ryan nah bwahr
           meaning: Don’t give them anything to drink.
     anaphylaxis:
+      target: C’est une réaction allergique grave.
+      pronunciation: seh tewn ray-ahk-syohn ah-lehr-zheek grahv
+      english: This is a severe allergic reaction.
+      responses:
+        - target: Il y a un stylo d’adrénaline ?
+          pronunciation: eel yah an stee-loh dah-dray-nah-leen
+          meaning: Is there an adrenaline pen?
+          answers:
+            - target: Oui, dans le sac.
+              pronunciation: wee, dahn luh sahk
+              english: Yes, in the bag.
+            - target: Non, appelez une ambulance !
+              pronunciation: nohn, ah-play ewn ahn-bew-lahns
+              english: No, call an ambulance!
+        - target: J’appelle une ambulance.
+          pronunciation: zhah-pehl ewn ahn-bew-lahns
+          meaning: I’m calling an ambulance.
+    report-anaphylaxis:
       intent: report_anaphylaxis
       target: C’est une réaction allergique grave. Il faut de l’adrénaline.
       pronunciation: seh tewn ray-ahk-syohn ah-lehr-zheek grahv, eel foh duh lah-dray-nah-leen
@@ -366,8 +384,8 @@ sections:
               english: No, they’re not breathing.
     report-seizure:
       intent: report_seizure
-      target: Quelqu’un fait une crise de convulsions.
-      pronunciation: kehl-kan feh ewn kreez duh kohn-vewl-syohn
+      target: Quelqu’un a des convulsions.
+      pronunciation: kehl-kan ah day kohn-vewl-syohn
       english: Someone is having a seizure.
       responses:
         - target: Protégez sa tête, ne mettez rien dans sa bouche.
@@ -726,9 +744,9 @@ sections:
       english: I’ve lost {item}.
       slots: {item: belonging=passport}
       responses:
-        - target: Il faut déclarer la perte à la police.
-          pronunciation: eel foh day-klah-ray lah pehrt ah lah poh-lees
-          meaning: You need to report the loss to the police.
+        - target: Vous pouvez déclarer la perte à la police.
+          pronunciation: voo poo-vay day-klah-ray lah pehrt ah lah poh-lees
+          meaning: You can report the loss to the police.
         - target: Vous savez où ?
           pronunciation: voo sah-vay oo
           meaning: Do you know where?

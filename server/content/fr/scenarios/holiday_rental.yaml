@@ -168,7 +168,7 @@ sections:
       intent: report_locked_out
       target: Je suis dehors et les clés sont à l’intérieur.
       pronunciation: zhuh swee duh-or ay lay klay sohn tah lan-tay-ryuhr
-      english: I’ve locked myself out.
+      english: I’m locked out and the keys are inside.
       responses:
         - target: J’arrive avec un double.
           pronunciation: zhah-reev ah-vehk an doobl

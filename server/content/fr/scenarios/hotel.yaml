@@ -4,19 +4,18 @@ note: >-
 sections:
   Checking in:
     reservation:
-      intent: check_in_hotel
-      target: Bonjour, j’ai une réservation. Mon nom est {name}.
-      pronunciation: bohn-zhoor, zhay ewn ray-zehr-vah-syohn, mohn nohn eh {name}
-      english: Hello, I have a booking. The name is {name}.
-      slots: {name: surname}
+      target: Bonjour, j’ai une réservation.
+      pronunciation: bohn-zhoor, zhay ewn ray-zehr-vah-syohn
+      english: Hello, I have a booking.
       responses:
-        - target: Vous pouvez l’épeler ?
-          pronunciation: voo poo-vay layp-lay
-          meaning: Could you spell it?
+        - target: À quel nom ?
+          pronunciation: ah kehl nohn
+          meaning: Under what name?
           answers:
-            - target: Je vous l’écris.
-              pronunciation: zhuh voo lay-kree
-              english: I’ll write it down for you.
+            - target: Mon nom, c’est {name}.
+              pronunciation: mohn nohn, seh {name}
+              english: My name is {name}.
+              slots: {name: surname}
             - target: Voici mon passeport.
               pronunciation: vwah-see mohn pahs-por
               english: Here’s my passport.
@@ -147,6 +146,26 @@ sections:
         - target: Désolé, on est complet.
           pronunciation: day-zoh-lay, ohn neh kohn-pleh
           meaning: Sorry, we’re full.
+    check-in-hotel:
+      intent: check_in_hotel
+      target: J’ai réservé une chambre. Mon nom, c’est {name}.
+      pronunciation: zhay ray-zehr-vay ewn shahnbr, mohn nohn, seh {name}
+      english: I’ve booked a room. My name is {name}.
+      slots: {name: surname}
+      responses:
+        - target: Vous pouvez l’épeler ?
+          pronunciation: voo poo-vay layp-lay
+          meaning: Could you spell it?
+          answers:
+            - target: Je vous l’écris.
+              pronunciation: zhuh voo lay-kree
+              english: I’ll write it down for you.
+            - target: Voici mon passeport.
+              pronunciation: vwah-see mohn pahs-por
+              english: Here’s my passport.
+        - target: Oui, j’ai bien votre réservation.
+          pronunciation: wee, zhay byan votr ray-zehr-vah-syohn
+          meaning: Yes, I have your booking.
   The room:
     beds:
       speakerRole: staff
@@ -466,9 +485,9 @@ sections:
           pronunciation: rah-play mwah votr nohn
           meaning: What’s your name again?
           answers:
-            - target: Mon nom est {name}.
-              pronunciation: mohn nohn eh {name}
-              english: The name is {name}.
+            - target: Mon nom, c’est {name}.
+              pronunciation: mohn nohn, seh {name}
+              english: My name is {name}.
               slots: {name: surname}
             - target: Je vous l’écris.
               pronunciation: zhuh voo lay-kree
@@ -652,10 +671,29 @@ sections:
           pronunciation: zhuh voo lan-preem, plew-toh
           meaning: I’ll print it for you instead.
     luggage:
+      target: On peut vous laisser nos bagages ?
+      pronunciation: ohn puh voo leh-say noh bah-gahzh
+      english: Can we leave our luggage with you?
+      responses:
+        - target: Oui, gardez ce ticket.
+          pronunciation: wee, gahr-day suh tee-keh
+          meaning: Yes, keep this ticket.
+        - target: Jusqu’à quelle heure ?
+          pronunciation: zhews-kah kehl uhr
+          meaning: Until what time?
+          answers:
+            - target: Jusqu’à {time}.
+              pronunciation: zhews-kah {time}
+              english: Until {time}.
+              slots: {time: time=17:00}
+            - target: Je ne sais pas encore.
+              pronunciation: zhuh nuh seh pah ahn-kor
+              english: I don’t know yet.
+    ask-leave-luggage:
       intent: ask_leave_luggage
-      target: On peut vous laisser nos bagages jusqu’à {time} ?
-      pronunciation: ohn puh voo leh-say noh bah-gahzh zhews-kah {time}
-      english: Can we leave our luggage with you until {time}?
+      target: On peut laisser nos bagages ici jusqu’à {time} ?
+      pronunciation: ohn puh leh-say noh bah-gahzh ee-see zhews-kah {time}
+      english: Can we leave our luggage here until {time}?
       slots: {time: time=17:00}
       responses:
         - target: Oui, gardez ce ticket.

@@ -284,8 +284,8 @@ sections:
           meaning: I can’t cut it any smaller.
     say-enough:
       intent: say_enough
-      target: Ça suffit comme ça, merci.
-      pronunciation: sah sew-fee kom sah, mehr-see
+      target: Ça ira comme ça, merci.
+      pronunciation: sah ee-rah kom sah, mehr-see
       english: That’s enough, thank you.
       responses:
         - target: Je vous pèse ça.

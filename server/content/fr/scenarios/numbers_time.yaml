@@ -24,9 +24,9 @@ sections:
             - target: Oui, c’est ça.
               pronunciation: wee, seh sah
               english: Yes, that’s right.
-            - target: Non, {count}.
-              pronunciation: nohn, {count}
-              english: No, {count}.
+            - target: Ça fait {count}.
+              pronunciation: sah feh {count}
+              english: That makes {count}.
               slots: {count: count}
         - target: Le compte est bon.
           pronunciation: luh kohnt eh bohn
@@ -151,7 +151,7 @@ sections:
           meaning: Eighty, exactly right.
         - target: À Genève, on dit quatre-vingts.
           pronunciation: ah zhuh-nehv, ohn dee kah-truh-van
-          meaning: In Geneva we say quatre-vingts for 80.
+          meaning: In Geneva we say “quatre-vingts”.
   Prices and numbers:
     two-or-twelve:
       answerInput: number

@@ -65,8 +65,8 @@ sections:
           meaning: No, the ticket office is over there.
     ask-monument:
       intent: ask_monument
-      target: C’est quoi, ce monument ?
-      pronunciation: seh kwah, suh moh-new-mahn
+      target: Quel est ce monument ?
+      pronunciation: kehl eh suh moh-new-mahn
       english: What is this monument?
       responses:
         - target: C’est le monument aux morts.
@@ -236,7 +236,7 @@ sections:
       english: Is it a difficult walk?
       responses:
         - target: Non, c’est presque plat.
-          pronunciation: nohn, seh prehsk plah
+          pronunciation: nohn, seh prehs-kuh plah
           meaning: No, it’s almost flat.
         - target: Oui, il faut de bonnes chaussures.
           pronunciation: wee, eel foh duh bon shoh-sewr

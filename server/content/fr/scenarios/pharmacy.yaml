@@ -71,7 +71,7 @@ sections:
               pronunciation: wee, dan koo
               english: Yes, suddenly.
             - target: Non, petit à petit.
-              pronunciation: nohn, puh-tee ah puh-tee
+              pronunciation: nohn, puh-tee tah puh-tee
               english: No, gradually.
         - target: Vous avez déjà pris quelque chose ?
           pronunciation: voo zah-vay day-zhah pree kehl-kuh shohz
@@ -450,8 +450,8 @@ sections:
           pronunciation: luh rah-por daht duh kahn
           meaning: When did you have sex?
           answers:
-            - target: Moins de vingt-quatre heures.
-              pronunciation: mwan duh vant-kahtr uhr
+            - target: Il y a moins de vingt-quatre heures.
+              pronunciation: eel yah mwan duh vant-kahtr uhr
               english: Less than twenty-four hours ago.
             - target: Il y a {elapsed}.
               pronunciation: eel yah {elapsed}
@@ -560,7 +560,7 @@ sections:
       responses:
         - target: Dans ce rayon, en bas.
           pronunciation: dahn suh ray-yohn, ahn bah
-          meaning: On this shelf, at the bottom.
+          meaning: In this section, at the bottom.
         - target: Je n’en ai plus.
           pronunciation: zhuh nahn nay plew
           meaning: I’ve run out.
@@ -700,9 +700,9 @@ sections:
         - target: Non, surtout pas.
           pronunciation: nohn, sewr-too pah
           meaning: No, definitely not.
-        - target: De combien de mois ?
-          pronunciation: duh kohn-byan duh mwah
-          meaning: How many months?
+        - target: De combien de semaines ?
+          pronunciation: duh kohn-byan duh suh-mehn
+          meaning: How many weeks?
           answers:
             - target: De {weeks}.
               pronunciation: duh {weeks}

@@ -94,9 +94,9 @@ sections:
       pronunciation: sah mahrsh ah lay-trahn-zhay
       english: Does it work abroad?
       responses:
-        - target: Dans l’Union européenne, oui.
-          pronunciation: dahn lew-nyohn uh-roh-pay-ehn, wee
-          meaning: In the European Union, yes.
+        - target: Oui, dans certains pays.
+          pronunciation: wee, dahn sehr-tan pay-ee
+          meaning: Yes, in some countries.
         - target: Il faut une option payante.
           pronunciation: eel foh ewn op-syohn pay-yahnt
           meaning: You need a paid add-on.

@@ -202,7 +202,7 @@ sections:
     ask-service-time:
       intent: ask_service_time
       target: Le prochain office est à quelle heure ?
-      pronunciation: luh proh-shan oh-fees eh tah kehl uhr
+      pronunciation: luh proh-sheh noh-fees eh tah kehl uhr
       english: What time is the next service?
       responses:
         - target: À dix-huit heures trente.
@@ -274,7 +274,7 @@ sections:
     ablutions:
       target: Où est la salle des ablutions ?
       pronunciation: oo eh lah sahl day zah-blew-syohn
-      english: Where can I wash before prayer?
+      english: Where’s the room for washing before prayer?
       responses:
         - target: En bas, à gauche.
           pronunciation: ahn bah, ah gohsh

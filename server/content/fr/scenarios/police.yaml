@@ -457,9 +457,9 @@ sections:
           pronunciation: voo zahn koh-neh-say an
           meaning: Do you know one?
           answers:
-            - target: Non, désignez-en un pour moi.
-              pronunciation: nohn, day-zee-nyay zahn an poor mwah
-              english: No, appoint one for me.
+            - target: Non, je demande un avocat d’office.
+              pronunciation: nohn, zhuh duh-mahnd an nah-voh-kah doh-fees
+              english: No, I’m asking for a duty lawyer.
             - target: Contactez mon consulat.
               pronunciation: kohn-tahk-tay mohn kohn-sew-lah
               english: Contact my consulate.

@@ -53,30 +53,28 @@ sections:
           pronunciation: ewn suhl pehr-son
           meaning: Just one.
     book:
-      intent: book_table
-      target: Je voudrais réserver pour {people}, {day} à {time}.
-      pronunciation: zhuh voo-dreh ray-zehr-vay poor {people}, {day} ah {time}
-      english: I’d like to book for {people} {day} at {time}.
-      slots: {people: people, day: day=tomorrow, time: time=20:00}
+      target: Je voudrais réserver pour demain soir.
+      pronunciation: zhuh voo-dreh ray-zehr-vay poor duh-man swahr
+      english: I’d like to book for tomorrow evening.
       responses:
-        - target: C’est complet. Une autre heure ?
-          pronunciation: seh kohn-pleh, ewn ohtr uhr
-          meaning: We’re full. Another time?
+        - target: À quelle heure ?
+          pronunciation: ah kehl uhr
+          meaning: What time?
           answers:
-            - target: À {time}, alors.
-              pronunciation: ah {time}, ah-lor
-              english: At {time}, then.
-              slots: {time: time=21:00}
-            - target: Non, merci.
-              pronunciation: nohn, mehr-see
-              english: No, thank you.
+            - target: À {time}.
+              pronunciation: ah {time}
+              english: At {time}.
+              slots: {time: time=20:00}
+            - target: Le plus tôt possible.
+              pronunciation: luh plew toh poh-seebl
+              english: As early as possible.
         - target: C’est à quel nom ?
           pronunciation: seh tah kehl nohn
           meaning: What name is it?
           answers:
-            - target: Mon nom est {name}.
-              pronunciation: mohn nohn eh {name}
-              english: The name is {name}.
+            - target: Mon nom, c’est {name}.
+              pronunciation: mohn nohn, seh {name}
+              english: My name is {name}.
               slots: {name: surname}
             - target: Je vous l’écris.
               pronunciation: zhuh voo lay-kree
@@ -119,9 +117,9 @@ sections:
           meaning: Only a booster seat.
     state-table-booking:
       intent: state_table_booking
-      target: J’ai réservé une table, mon nom est {name}.
-      pronunciation: zhay ray-zehr-vay ewn tahbl, mohn nohn eh {name}
-      english: I’ve booked a table. The name is {name}.
+      target: J’ai réservé une table. Mon nom, c’est {name}.
+      pronunciation: zhay ray-zehr-vay ewn tahbl, mohn nohn, seh {name}
+      english: I’ve booked a table. My name is {name}.
       slots: {name: surname}
       responses:
         - target: Oui, suivez-moi.
@@ -142,7 +140,7 @@ sections:
       intent: ask_sit_outside
       target: On peut manger en terrasse ?
       pronunciation: ohn puh mahn-zhay ahn teh-rahs
-      english: Can we sit outside?
+      english: Can we eat outside?
       responses:
         - target: Oui, choisissez votre table.
           pronunciation: wee, shwah-zee-say votr tahbl
@@ -162,6 +160,35 @@ sections:
         - target: Seulement en terrasse.
           pronunciation: suhl-mahn ahn teh-rahs
           meaning: Only on the terrace.
+    book-table:
+      intent: book_table
+      target: Je voudrais réserver une table pour {people}, {day} à {time}.
+      pronunciation: zhuh voo-dreh ray-zehr-vay ewn tahbl poor {people}, {day} ah {time}
+      english: I’d like to book a table for {people} {day} at {time}.
+      slots: {people: people, day: day=tomorrow, time: time=20:00}
+      responses:
+        - target: C’est complet. Une autre heure ?
+          pronunciation: seh kohn-pleh, ewn ohtr uhr
+          meaning: We’re full. Another time?
+          answers:
+            - target: À {time}, alors.
+              pronunciation: ah {time}, ah-lor
+              english: At {time}, then.
+              slots: {time: time=21:00}
+            - target: Non, merci.
+              pronunciation: nohn, mehr-see
+              english: No, thank you.
+        - target: C’est à quel nom ?
+          pronunciation: seh tah kehl nohn
+          meaning: What name is it?
+          answers:
+            - target: Mon nom, c’est {name}.
+              pronunciation: mohn nohn, seh {name}
+              english: My name is {name}.
+              slots: {name: surname}
+            - target: Je vous l’écris.
+              pronunciation: zhuh voo lay-kree
+              english: I’ll write it down for you.
   The menu:
     ask-menu:
       intent: ask_menu
@@ -698,9 +725,9 @@ sections:
             - target: Oui, s’il vous plaît.
               pronunciation: wee, seel voo pleh
               english: Yes, please.
-            - target: Non, en {count}, s’il vous plaît.
-              pronunciation: nohn, ahn {count}, seel voo pleh
-              english: No, {count} ways, please.
+            - target: Divisez en {count}, s’il vous plaît.
+              pronunciation: dee-vee-zay ahn {count}, seel voo pleh
+              english: Split it {count} ways, please.
               slots: {count: group_size=3}
         - target: Dites-moi qui a pris quoi.
           pronunciation: deet mwah kee ah pree kwah
@@ -715,7 +742,7 @@ sections:
           meaning: Thank you, how much shall I add?
           answers:
             - target: Dix pour cent.
-              pronunciation: dees poor sahn
+              pronunciation: dee poor sahn
               english: Ten per cent.
             - target: Arrondissez, s’il vous plaît.
               pronunciation: ah-rohn-dee-say, seel voo pleh

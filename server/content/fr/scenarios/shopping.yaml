@@ -143,8 +143,8 @@ sections:
           meaning: Everything we have is out.
     ask-shoe-size:
       intent: ask_shoe_size
-      target: Vous avez ces chaussures en pointure {size} ?
-      pronunciation: voo zah-vay say shoh-sewr ahn pwan-tewr {size}
+      target: Vous avez ces chaussures en {size} ?
+      pronunciation: voo zah-vay say shoh-sewr ahn {size}
       english: Do you have these shoes in size {size}?
       slots: {size: shoe_size}
       responses:
@@ -156,10 +156,10 @@ sections:
           meaning: No, only the next size up.
     ask-other-colour:
       intent: ask_other_colour
-      target: 'Vous avez ça dans cette couleur : {colour} ?'
-      pronunciation: voo zah-vay sah dahn seht koo-luhr, {colour}
+      target: Vous l’avez {colour} ?
+      pronunciation: voo lah-vay {colour}
       english: Do you have this in {colour}?
-      slots: {colour: colour=blue}
+      slots: {colour: in_colour}
       responses:
         - target: Oui, juste ici.
           pronunciation: wee, zhewst ee-see

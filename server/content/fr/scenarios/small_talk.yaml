@@ -36,7 +36,7 @@ sections:
           meaning: Very well too.
         - target: On fait aller.
           pronunciation: ohn feh ah-lay
-          meaning: Can’t complain.
+          meaning: Getting by.
     introduce-self:
       intent: introduce_self
       target: Je m’appelle {name}.
@@ -330,7 +330,7 @@ sections:
     say-happy-birthday:
       intent: say_happy_birthday
       target: Joyeux anniversaire !
-      pronunciation: zhwah-yuh ah-nee-vehr-sehr
+      pronunciation: zhwah-yuh zah-nee-vehr-sehr
       english: Happy birthday!
       responses:
         - target: Merci, c’est gentil !

@@ -179,7 +179,7 @@ sections:
       intent: ask_find_food
       target: 'Je cherche ce produit : {product}.'
       pronunciation: zhuh shehrsh suh proh-dwee, {product}
-      english: Where can I find {product}?
+      english: 'I’m looking for this product: {product}.'
       slots: {product: grocery}
       responses:
         - target: Suivez-moi, je vous montre.

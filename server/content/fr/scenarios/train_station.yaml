@@ -42,9 +42,9 @@ sections:
             - target: Oui, pour aujourd’hui.
               pronunciation: wee, poor oh-zhoor-dwee
               english: Yes, for today.
-            - target: Non, pour {day}.
-              pronunciation: nohn, poor {day}
-              english: No, for {day}.
+            - target: C’est pour {day}.
+              pronunciation: seh poor {day}
+              english: It’s for {day}.
               slots: {day: for_day=tomorrow}
         - target: Le prochain est complet.
           pronunciation: luh proh-shan eh kohn-pleh
@@ -74,9 +74,9 @@ sections:
             - target: Oui, dans la journée.
               pronunciation: wee, dahn lah zhoor-nay
               english: Yes, the same day.
-            - target: Non, {day}.
-              pronunciation: nohn, {day}
-              english: No, {day}.
+            - target: Je reviens {day}.
+              pronunciation: zhuh ruh-vyan {day}
+              english: I’m coming back {day}.
               slots: {day: day=tomorrow}
     when:
       speakerRole: staff

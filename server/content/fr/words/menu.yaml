@@ -46,7 +46,7 @@ Starters:
     pronunciation: ehs-kahr-goh
     english: snails
     description: Snails baked in their shells with garlic and parsley butter.
-    usualIngredients: [molluscs, milk]
+    usualIngredients: [molluscs, milk, celery, sulphites, alcohol]
   cuisses_de_grenouille:
     target: cuisses de grenouille
     pronunciation: kwees duh gruh-nooy
@@ -70,7 +70,7 @@ Starters:
     pronunciation: teh-reen
     english: terrine
     description: A cold slice of minced meat baked in a dish, usually with pork and liver.
-    usualIngredients: [egg, milk, sulphites, meat, pork, offal, alcohol]
+    usualIngredients: [gluten, egg, milk, sulphites, meat, pork, offal, alcohol]
   pate_en_croute:
     target: pâté en croûte
     pronunciation: pah-tay ahn kroot
@@ -121,7 +121,7 @@ Starters:
     usualIngredients: [celery, sulphites, meat, pork, offal, alcohol]
   os_a_moelle:
     target: os à moelle
-    pronunciation: ohs ah mwahl
+    pronunciation: os ah mwahl
     english: marrow bone
     description: Roasted beef bone, whose marrow is spread on toast.
     usualIngredients: [gluten, meat, offal]
@@ -184,13 +184,13 @@ Starters:
     pronunciation: sah-lahd lahn-dehz
     english: Landes salad
     description: Leaves with duck gizzards, smoked duck and often foie gras.
-    usualIngredients: [gluten, tree_nuts, mustard, sulphites, meat, offal]
+    usualIngredients: [gluten, tree_nuts, mustard, sulphites, meat, pork, offal]
   salade_de_gesiers:
     target: salade de gésiers
     pronunciation: sah-lahd duh zhay-zyay
     english: gizzard salad
     description: Leaves with warm slow-cooked duck gizzards.
-    usualIngredients: [tree_nuts, mustard, sulphites, meat, offal]
+    usualIngredients: [gluten, tree_nuts, mustard, sulphites, meat, pork, offal]
   salade_composee:
     target: salade composée
     pronunciation: sah-lahd kohn-poh-zay
@@ -226,7 +226,7 @@ Starters:
     pronunciation: soo-flay oh froh-mahzh
     english: cheese soufflé
     description: A hot risen dish of eggs, white sauce and cheese.
-    usualIngredients: [gluten, egg, milk]
+    usualIngredients: [gluten, egg, milk, mustard]
   amuse_bouche:
     target: amuse-bouche
     pronunciation: ah-mewz boosh
@@ -322,13 +322,13 @@ Meat:
     pronunciation: poh-toh-fuh
     english: boiled beef
     description: Beef and marrow bone simmered with root vegetables, served with mustard.
-    usualIngredients: [celery, mustard, meat, offal]
+    usualIngredients: [celery, mustard, sulphites, meat, offal]
   joue_de_boeuf:
     target: joue de bœuf
     pronunciation: zhoo duh buhf
     english: ox cheek
     description: Cheek braised in wine until very soft.
-    usualIngredients: [gluten, celery, sulphites, meat, offal, alcohol]
+    usualIngredients: [gluten, milk, celery, sulphites, meat, pork, offal, alcohol]
   hachis_parmentier:
     target: hachis parmentier
     pronunciation: ah-shee pahr-mahn-tyay
@@ -346,7 +346,7 @@ Meat:
     pronunciation: ehs-kah-lop duh voh
     english: veal escalope
     description: A thin slice of veal, often in cream sauce.
-    usualIngredients: [gluten, milk, meat]
+    usualIngredients: [gluten, milk, sulphites, meat, alcohol]
   paupiette:
     target: paupiette
     pronunciation: poh-pyeht
@@ -370,7 +370,7 @@ Meat:
     pronunciation: soo-ree dah-nyoh
     english: lamb shank
     description: Slowly braised lamb on the bone.
-    usualIngredients: [celery, sulphites, meat, alcohol]
+    usualIngredients: [milk, celery, sulphites, meat, alcohol]
   navarin:
     target: navarin
     pronunciation: nah-vah-ran
@@ -436,7 +436,7 @@ Meat:
     pronunciation: sew-prehm duh voh-lahy
     english: chicken breast
     description: Chicken breast on the wing bone, often in cream sauce.
-    usualIngredients: [milk, sulphites, meat, alcohol]
+    usualIngredients: [gluten, milk, celery, sulphites, meat, alcohol]
   coq_au_vin:
     target: coq au vin
     pronunciation: kok oh van
@@ -514,13 +514,13 @@ Meat:
     pronunciation: sahn-glee-yay
     english: wild boar
     description: Wild pig, usually stewed in wine.
-    usualIngredients: [sulphites, meat, pork, alcohol]
+    usualIngredients: [gluten, celery, sulphites, meat, pork, alcohol]
   chevreuil:
     target: chevreuil
     pronunciation: shuh-vruhy
     english: venison
     description: Roe deer, often in a wine and berry sauce.
-    usualIngredients: [milk, sulphites, meat, alcohol]
+    usualIngredients: [gluten, milk, celery, sulphites, meat, alcohol]
   steak_de_cheval:
     target: steak de cheval
     pronunciation: stehk duh shuh-vahl
@@ -581,7 +581,7 @@ Offal:
     pronunciation: roh-nyohn
     english: kidneys
     description: Veal or lamb kidneys, often in mustard or Madeira sauce.
-    usualIngredients: [milk, mustard, sulphites, meat, offal, alcohol]
+    usualIngredients: [gluten, milk, mustard, sulphites, meat, offal, alcohol]
   foie_de_veau:
     target: foie de veau
     pronunciation: fwah duh voh
@@ -755,7 +755,7 @@ Fish and seafood:
     pronunciation: ay-kruh-vees
     english: crayfish
     description: Freshwater crayfish, often in cream sauce.
-    usualIngredients: [crustaceans, milk, sulphites, alcohol]
+    usualIngredients: [gluten, crustaceans, fish, milk, sulphites, alcohol]
   bar:
     target: bar
     pronunciation: bahr
@@ -791,7 +791,7 @@ Fish and seafood:
     pronunciation: brahn-dahd
     english: salt cod purée
     description: Salt cod whipped with oil and milk, often with potato.
-    usualIngredients: [fish, milk]
+    usualIngredients: [gluten, fish, milk]
   lieu:
     target: lieu
     pronunciation: lyuh
@@ -881,13 +881,13 @@ Fish and seafood:
     pronunciation: ohnbl shuh-vah-lyay
     english: Arctic char
     description: A pink-fleshed fish from Alpine lakes.
-    usualIngredients: [fish, milk]
+    usualIngredients: [gluten, fish, milk]
   fera:
     target: féra
     pronunciation: fay-rah
     english: lake whitefish
     description: A mild fish from Alpine lakes.
-    usualIngredients: [fish, milk]
+    usualIngredients: [gluten, fish, milk]
   friture:
     target: friture
     pronunciation: free-tewr
@@ -905,7 +905,7 @@ Fish and seafood:
     pronunciation: boo-reed
     english: creamy fish stew
     description: White fish in a broth thickened with garlic mayonnaise.
-    usualIngredients: [gluten, egg, fish, celery, sulphites, alcohol]
+    usualIngredients: [gluten, egg, fish, celery, mustard, sulphites, alcohol]
   quenelle_de_brochet:
     target: quenelle de brochet
     pronunciation: kuh-nehl duh broh-sheh
@@ -966,7 +966,7 @@ Regional dishes:
     pronunciation: dyoh
     english: Savoy sausages
     description: Small pork sausages cooked in white wine.
-    usualIngredients: [gluten, sulphites, meat, pork, alcohol]
+    usualIngredients: [gluten, milk, sulphites, meat, pork, alcohol]
   crozets:
     target: crozets
     pronunciation: kroh-zeh
@@ -1085,7 +1085,7 @@ Belgian and Swiss:
     pronunciation: kahr-boh-nahd flah-mahnd
     english: beef and beer stew
     description: Beef stewed in dark beer with mustard and bread.
-    usualIngredients: [gluten, milk, mustard, meat, alcohol]
+    usualIngredients: [gluten, milk, mustard, sulphites, meat, alcohol]
   waterzooi:
     target: waterzooi
     pronunciation: wah-tehr-zoy
@@ -1115,7 +1115,7 @@ Belgian and Swiss:
     pronunciation: boo-leh ah lah lyay-zhwahz
     english: Liège meatballs
     description: Pork and beef meatballs in a sweet brown sauce.
-    usualIngredients: [gluten, egg, milk, sulphites, meat, pork, alcohol]
+    usualIngredients: [gluten, egg, milk, mustard, sulphites, meat, pork, alcohol]
   croquettes_aux_crevettes:
     target: croquettes aux crevettes
     pronunciation: kroh-keht oh kruh-veht
@@ -1139,7 +1139,7 @@ Belgian and Swiss:
     pronunciation: mee-trah-yeht
     english: chip baguette
     description: A baguette filled with fried meat, chips and sauce.
-    usualIngredients: [gluten, egg, mustard, meat, pork]
+    usualIngredients: [gluten, egg, soy, mustard, meat, pork]
   fricadelle:
     target: fricadelle
     pronunciation: free-kah-dehl
@@ -1223,7 +1223,7 @@ Belgian and Swiss:
     pronunciation: ay-man-say ah lah zew-ree-kwahz
     english: Zurich veal
     description: Strips of veal, sometimes with kidney, in cream and mushroom sauce.
-    usualIngredients: [gluten, milk, sulphites, meat, offal, alcohol]
+    usualIngredients: [gluten, milk, celery, sulphites, meat, offal, alcohol]
   meringues_double_creme:
     target: meringues double crème
     pronunciation: muh-rang doobl krehm
@@ -1319,13 +1319,13 @@ Sides and snacks:
     pronunciation: krok-muh-syuh
     english: ham and cheese toastie
     description: Ham and white sauce in bread, grilled with cheese.
-    usualIngredients: [gluten, milk, meat, pork]
+    usualIngredients: [gluten, milk, mustard, meat, pork]
   croque_madame:
     target: croque-madame
     pronunciation: krok mah-dahm
     english: toastie with an egg
     description: A ham and cheese toastie with a fried egg on top.
-    usualIngredients: [gluten, egg, milk, meat, pork]
+    usualIngredients: [gluten, egg, milk, mustard, meat, pork]
   jambon_beurre:
     target: jambon-beurre
     pronunciation: zhahn-bohn buhr
@@ -1870,7 +1870,7 @@ Drinks:
     usualIngredients: [alcohol]
   calvados:
     target: calvados
-    pronunciation: kahl-vah-dos
+    pronunciation: kahl-vah-dohs
     english: apple brandy
     description: A strong Normandy spirit.
     usualIngredients: [alcohol]
@@ -2064,7 +2064,7 @@ Cooking terms:
     pronunciation: sohs oh pwahvr
     english: pepper sauce
     description: Peppercorns, cream, brandy and meat stock.
-    usualIngredients: [gluten, milk, celery, meat, alcohol]
+    usualIngredients: [gluten, milk, celery, sulphites, meat, alcohol]
   sauce_bordelaise:
     target: sauce bordelaise
     pronunciation: sohs bor-duh-lehz

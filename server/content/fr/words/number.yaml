@@ -18,19 +18,19 @@
   pronunciation: sank
 '6':
   target: six
-  pronunciation: see
+  pronunciation: sees
 '7':
   target: sept
   pronunciation: seht
 '8':
   target: huit
-  pronunciation: wee
+  pronunciation: weet
 '9':
   target: neuf
   pronunciation: nuhf
 '10':
   target: dix
-  pronunciation: dee
+  pronunciation: dees
 '11':
   target: onze
   pronunciation: ohnz
@@ -138,7 +138,7 @@
   pronunciation: kah-rahnt-sank
 '46':
   target: quarante-six
-  pronunciation: kah-rahnt-see
+  pronunciation: kah-rahnt-sees
 '47':
   target: quarante-sept
   pronunciation: kah-rahnt-seht

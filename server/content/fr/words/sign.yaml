@@ -115,7 +115,7 @@ Doors and buildings:
   a_louer:
     target: à louer
     pronunciation: ah loo-ay
-    english: for hire
+    english: to let or for hire
 Opening hours and shops:
   ouvert:
     target: ouvert

@@ -611,8 +611,8 @@ cystitis:
   target: cystite
   pronunciation: sees-teet
 thrush:
-  target: mycose vaginale
-  pronunciation: mee-kohz vah-zhee-nahl
+  target: candidose
+  pronunciation: kahn-dee-dohz
 type_1_diabetes:
   target: diabète de type un
   pronunciation: dyah-beht duh teep an
@@ -865,7 +865,7 @@ omeprazole:
   pronunciation: oh-may-prah-zol
 antacids:
   target: antiacides
-  pronunciation: ahn-tyah-seed
+  pronunciation: ahn-tee-ah-seed
 loperamide:
   target: lopéramide
   pronunciation: loh-pay-rah-meed
@@ -1018,7 +1018,7 @@ trousers:
   pronunciation: pahn-tah-lohn
 jeans:
   target: jean
-  pronunciation: zhahn
+  pronunciation: dzheen
 shorts:
   target: short
   pronunciation: short
