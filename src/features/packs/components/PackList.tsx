@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useEffect, useState } from 'react';
 import { RowGroup } from '../../../components/ui/Card';
 import { DOUBLE_TAP_INTERVAL_MS } from '../../../components/ui/DoubleTapGuard';
 import type { LanguageCode } from '../../../domain/models';
@@ -10,13 +10,18 @@ interface PackListProps extends PackActions {
 }
 
 export function PackList({ packs, onDownload, onCancel, onDelete }: PackListProps) {
-  const isLocked = useRef(false);
+  const [isLocked, setIsLocked] = useState(false);
+  // The interval starts after the render, so that a slow render does not use it up.
+  useEffect(() => {
+    if (!isLocked) return;
+    const timer = setTimeout(() => setIsLocked(false), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, [isLocked]);
 
   /** An action replaces its own button, so the second half of a double tap would run another. */
   function runAction(action: (code: LanguageCode) => void, code: LanguageCode) {
-    if (isLocked.current) return;
-    isLocked.current = true;
-    setTimeout(() => (isLocked.current = false), DOUBLE_TAP_INTERVAL_MS);
+    if (isLocked) return;
+    setIsLocked(true);
     action(code);
   }
 
