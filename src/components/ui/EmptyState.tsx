@@ -6,9 +6,6 @@ import { Card } from './Card';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 
-/** A title can quote the user's text, which may be long and have no spaces. */
-const MAX_TITLE_LINE_COUNT = 4;
-
 interface EmptyStateProps {
   icon: LucideIcon;
   tone?: ToneName;
@@ -21,12 +18,7 @@ export function EmptyState({ icon, tone, title, message, action }: EmptyStatePro
   return (
     <Card style={styles.card}>
       <IconTile icon={icon} tone={tone} size={72} />
-      <Text
-        variant="section"
-        role="heading"
-        numberOfLines={MAX_TITLE_LINE_COUNT}
-        style={styles.title}
-      >
+      <Text variant="section" role="heading" style={styles.title}>
         {title}
       </Text>
       <Text variant="small" color="textSecondary" style={styles.message}>
@@ -39,7 +31,7 @@ export function EmptyState({ icon, tone, title, message, action }: EmptyStatePro
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', paddingVertical: spacing.xxl, paddingHorizontal: spacing.xl },
-  title: { alignSelf: 'stretch', marginTop: spacing.l, textAlign: 'center' },
+  title: { marginTop: spacing.l, textAlign: 'center' },
   message: { marginTop: spacing.xs, textAlign: 'center' },
   action: { marginTop: spacing.xl, alignSelf: 'stretch' },
 });
