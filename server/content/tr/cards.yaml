@@ -14,19 +14,19 @@ groups:
       english: Severe food allergy
     statements:
       self:
-        target: 'Ciddi alerjim var. Şunları içeren hiçbir şeyi yememem ve içmemem gerekiyor:'
+        target: 'Ciddi alerjim var. Şunları içeren hiçbir şeyi yememeliyim ve içmemeliyim:'
         english: 'I have a severe allergy. I must not eat or drink anything containing:'
       son:
-        target: 'Oğlumun ciddi alerjisi var. Şunları içeren hiçbir şeyi yememesi ve içmemesi gerekiyor:'
+        target: 'Oğlumun ciddi alerjisi var. Şunları içeren hiçbir şeyi yememeli ve içmemeli:'
         english: 'My son has a severe allergy. He must not eat or drink anything containing:'
       daughter:
-        target: 'Kızımın ciddi alerjisi var. Şunları içeren hiçbir şeyi yememesi ve içmemesi gerekiyor:'
+        target: 'Kızımın ciddi alerjisi var. Şunları içeren hiçbir şeyi yememeli ve içmemeli:'
         english: 'My daughter has a severe allergy. She must not eat or drink anything containing:'
       malePartner:
-        target: 'Eşimin ciddi alerjisi var. Şunları içeren hiçbir şeyi yememesi ve içmemesi gerekiyor:'
+        target: 'Eşimin ciddi alerjisi var. Şunları içeren hiçbir şeyi yememeli ve içmemeli:'
         english: 'My partner has a severe allergy. He must not eat or drink anything containing:'
       femalePartner:
-        target: 'Eşimin ciddi alerjisi var. Şunları içeren hiçbir şeyi yememesi ve içmemesi gerekiyor:'
+        target: 'Eşimin ciddi alerjisi var. Şunları içeren hiçbir şeyi yememeli ve içmemeli:'
         english: 'My partner has a severe allergy. She must not eat or drink anything containing:'
   coeliac:
     title:
@@ -34,19 +34,19 @@ groups:
       english: Coeliac disease
     statements:
       self:
-        target: 'Çölyak hastasıyım. Şunları içeren hiçbir şeyi yememem ve içmemem gerekiyor:'
+        target: 'Çölyak hastasıyım. Şunları içeren hiçbir şeyi yememeliyim ve içmemeliyim:'
         english: 'I have coeliac disease. I must not eat or drink anything containing:'
       son:
-        target: 'Oğlum çölyak hastası. Şunları içeren hiçbir şeyi yememesi ve içmemesi gerekiyor:'
+        target: 'Oğlum çölyak hastası. Şunları içeren hiçbir şeyi yememeli ve içmemeli:'
         english: 'My son has coeliac disease. He must not eat or drink anything containing:'
       daughter:
-        target: 'Kızım çölyak hastası. Şunları içeren hiçbir şeyi yememesi ve içmemesi gerekiyor:'
+        target: 'Kızım çölyak hastası. Şunları içeren hiçbir şeyi yememeli ve içmemeli:'
         english: 'My daughter has coeliac disease. She must not eat or drink anything containing:'
       malePartner:
-        target: 'Eşim çölyak hastası. Şunları içeren hiçbir şeyi yememesi ve içmemesi gerekiyor:'
+        target: 'Eşim çölyak hastası. Şunları içeren hiçbir şeyi yememeli ve içmemeli:'
         english: 'My partner has coeliac disease. He must not eat or drink anything containing:'
       femalePartner:
-        target: 'Eşim çölyak hastası. Şunları içeren hiçbir şeyi yememesi ve içmemesi gerekiyor:'
+        target: 'Eşim çölyak hastası. Şunları içeren hiçbir şeyi yememeli ve içmemeli:'
         english: 'My partner has coeliac disease. She must not eat or drink anything containing:'
   intolerance:
     title:
@@ -54,19 +54,19 @@ groups:
       english: Food intolerance
     statements:
       self:
-        target: 'Gıda intoleransım var. Şunlar beni hasta ediyor:'
+        target: 'Gıda intoleransım var. Şunlar bana dokunuyor:'
         english: 'I have a food intolerance. These make me ill:'
       son:
-        target: 'Oğlumun gıda intoleransı var. Şunlar onu hasta ediyor:'
+        target: 'Oğlumun gıda intoleransı var. Şunlar ona dokunuyor:'
         english: 'My son has a food intolerance. These make him ill:'
       daughter:
-        target: 'Kızımın gıda intoleransı var. Şunlar onu hasta ediyor:'
+        target: 'Kızımın gıda intoleransı var. Şunlar ona dokunuyor:'
         english: 'My daughter has a food intolerance. These make her ill:'
       malePartner:
-        target: 'Eşimin gıda intoleransı var. Şunlar onu hasta ediyor:'
+        target: 'Eşimin gıda intoleransı var. Şunlar ona dokunuyor:'
         english: 'My partner has a food intolerance. These make him ill:'
       femalePartner:
-        target: 'Eşimin gıda intoleransı var. Şunlar onu hasta ediyor:'
+        target: 'Eşimin gıda intoleransı var. Şunlar ona dokunuyor:'
         english: 'My partner has a food intolerance. These make her ill:'
   diet:
     title:
@@ -249,7 +249,7 @@ items:
     english: peanuts
     detail:
       target: Yer fıstığı yağı, yer fıstığı ezmesi ve karışık çerez dahil. Tatlılarda ceviz veya Antep fıstığına karıştırılmış olabilir.
-      english: Including peanut oil, peanut butter and mixed nuts. In sweets it may be mixed with walnuts or pistachios.
+      english: Including peanut oil, peanut butter and mixed nuts. In sweets it may be mixed into the walnuts or pistachios.
   tree_nuts:
     target: sert kabuklu yemişler
     english: tree nuts
@@ -272,7 +272,7 @@ items:
     target: süt ve süt ürünleri
     english: milk and dairy products
     detail:
-      target: Yoğurt, ayran, peynir, tereyağı, sadeyağ, kaymak, krema ve süt tozu dahil. Pilavda, çorbada ve et marinesinde de olabilir.
+      target: Yoğurt, ayran, peynir, tereyağı, sadeyağ, kaymak, krema ve süt tozu dahil. Pilavda, çorbada ve etin marine sosunda de olabilir.
       english: Including yoghurt, ayran, cheese, butter, clarified butter, clotted cream, cream and milk powder. It may also be in rice, soup and meat marinades.
   egg:
     target: yumurta
@@ -296,8 +296,8 @@ items:
     target: karides, yengeç ve ıstakoz gibi kabuklular
     english: crustaceans such as prawns, crab and lobster
     detail:
-      target: Kerevit, bunların suyu ve kızartıldığı yağ da dahil.
-      english: Crayfish, their stock and the oil they were fried in are included.
+      target: Kerevit de bu gruptadır. Bunların suyu ve kızartıldığı yağ da dahil.
+      english: Crayfish are in this group too. Their stock and the oil they were fried in are included.
   prawn:
     target: karides
     english: prawns
@@ -425,7 +425,7 @@ items:
       target: Lütfen yazarak veya göstererek anlatın.
       english: Please explain by writing or showing.
   hard_of_hearing:
-    target: az işitme
+    target: kısmi işitme kaybı
     english: partial hearing loss
     detail:
       target: Lütfen yüz yüze, yavaş ve net konuşun veya yazın.

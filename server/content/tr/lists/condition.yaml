@@ -5,155 +5,155 @@ wordCategories: [condition]
 items:
   type_1_diabetes:
     label: Type 1 diabetes
-    target: tip bir diyabet
+    target: tip bir diyabet hastasıyım
     english: type 1 diabetes
   type_2_diabetes:
     label: Type 2 diabetes
-    target: tip iki diyabet
+    target: tip iki diyabet hastasıyım
     english: type 2 diabetes
   epilepsy:
     label: Epilepsy
-    target: epilepsi
+    target: epilepsi hastasıyım
     english: epilepsy
   asthma:
     label: Asthma
-    target: astım
+    target: astım hastasıyım
     english: asthma
   copd:
     label: COPD
-    target: KOAH
-    audioText: koah
+    target: KOAH hastasıyım
+    audioText: koah hastasıyım
     english: COPD
   sleep_apnoea:
     label: Sleep apnoea
-    target: uyku apnesi
+    target: uyku apnem var
     english: sleep apnoea
   pacemaker:
     label: Pacemaker
-    target: kalp pili
+    target: kalp pilim var
     english: a pacemaker
   high_blood_pressure:
     label: High blood pressure
-    target: yüksek tansiyon
+    target: yüksek tansiyonum var
     english: high blood pressure
   low_blood_pressure:
     label: Low blood pressure
-    target: düşük tansiyon
+    target: düşük tansiyonum var
     english: low blood pressure
   heart_disease:
     label: Heart disease
-    target: kalp hastalığı
+    target: kalp hastasıyım
     english: heart disease
   atrial_fibrillation:
     label: Atrial fibrillation
-    target: atriyal fibrilasyon
+    target: atriyal fibrilasyonum var
     english: atrial fibrillation
   thrombosis:
     label: Thrombosis
-    target: tromboz
+    target: bende tromboz var
     english: thrombosis
   haemophilia:
     label: Haemophilia
-    target: hemofili
+    target: hemofili hastasıyım
     english: haemophilia
   anaemia:
     label: Anaemia
-    target: kansızlık
+    target: kansızlığım var
     english: anaemia
   sickle_cell_disease:
     label: Sickle cell disease
-    target: orak hücreli anemi
+    target: orak hücreli anemi hastasıyım
     english: sickle cell disease
   kidney_disease:
     label: Kidney disease
-    target: böbrek hastalığı
+    target: böbrek hastasıyım
     english: kidney disease
   liver_disease:
     label: Liver disease
-    target: karaciğer hastalığı
+    target: karaciğer hastasıyım
     english: liver disease
   hypothyroidism:
     label: Underactive thyroid
-    target: hipotiroidi
+    target: hipotiroidi hastasıyım
     english: an underactive thyroid
   adrenal_insufficiency:
     label: Adrenal insufficiency
-    target: böbrek üstü bezi yetmezliği
+    target: böbrek üstü bezi yetmezliğim var
     english: adrenal insufficiency
   cancer:
     label: Cancer
-    target: kanser
+    target: kanser hastasıyım
     english: cancer
   weakened_immune_system:
     label: Weakened immune system
-    target: bağışıklık sistemi zayıflığı
+    target: bağışıklık sistemim zayıf
     english: a weakened immune system
   hiv:
     label: HIV
-    target: HIV
-    audioText: haş i ve
+    target: HIV pozitifim
+    audioText: haş i ve pozitifim
     english: HIV
   crohns_disease:
     label: Crohn’s disease
-    target: Crohn hastalığı
+    target: Crohn hastasıyım
     english: Crohn’s disease
   ulcerative_colitis:
     label: Ulcerative colitis
-    target: ülseratif kolit
+    target: ülseratif kolit hastasıyım
     english: ulcerative colitis
   stoma:
     label: Stoma
-    target: stoma
+    target: stomam var
     english: a stoma
   arthritis:
     label: Arthritis
-    target: artrit
+    target: artritim var
     english: arthritis
   migraine:
     label: Migraine
-    target: migren
+    target: migrenim var
     english: migraine
   multiple_sclerosis:
     label: Multiple sclerosis
-    target: multipl skleroz
+    target: multipl skleroz hastasıyım
     english: multiple sclerosis
   parkinsons_disease:
     label: Parkinson’s disease
-    target: Parkinson hastalığı
+    target: Parkinson hastasıyım
     english: Parkinson’s disease
   dementia:
     label: Dementia
-    target: demans
+    target: demans hastasıyım
     english: dementia
   autism:
     label: Autism
-    target: otizm
+    target: otizmliyim
     english: autism
   depression:
     label: Depression
-    target: depresyon
+    target: depresyon hastasıyım
     english: depression
   anxiety_disorder:
     label: Anxiety disorder
-    target: anksiyete bozukluğu
+    target: anksiyete bozukluğum var
     english: an anxiety disorder
   visual_impairment:
     label: Visual impairment
-    target: görme engeli
+    target: görme engelliyim
     english: a visual impairment
   hay_fever:
     label: Hay fever
-    target: saman nezlesi
+    target: saman nezlem var
     english: hay fever
   insect_sting_allergy:
     label: Insect sting allergy
-    target: böcek sokması alerjisi
+    target: böcek sokmasına alerjim var
     english: an insect sting allergy
   previous_heart_attack:
     label: Previous heart attack
-    target: kalp krizi öyküsü
-    english: a history of heart attack
+    target: daha önce kalp krizi geçirdim
+    english: had a heart attack in the past
   previous_stroke:
     label: Previous stroke
-    target: inme öyküsü
-    english: a history of stroke
+    target: daha önce inme geçirdim
+    english: had a stroke in the past

@@ -18,7 +18,6 @@ items:
     label: Three days ago
     target: üç gün önce
     english: three days ago
-  last_week:
-    label: Last week
-    target: geçen hafta
-    english: last week
+  a_week_ago:
+    target: bir hafta önce
+    english: a week ago

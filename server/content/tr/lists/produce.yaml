@@ -66,7 +66,7 @@ items:
   onion:
     label: Onion
     target: soğan
-    english: onion
+    english: onions
   sweet_pepper:
     label: Sweet peppers
     target: tatlı biber
@@ -74,15 +74,15 @@ items:
   aubergine:
     label: Aubergine
     target: patlıcan
-    english: aubergine
+    english: aubergines
   courgette:
     label: Courgette
     target: kabak
-    english: courgette
+    english: courgettes
   cucumber:
     label: Cucumber
     target: salatalık
-    english: cucumber
+    english: cucumbers
   spinach:
     label: Spinach
     target: ıspanak

@@ -113,5 +113,5 @@ items:
     english: cystitis
   thrush:
     label: Thrush
-    target: mantar enfeksiyonu
+    target: kandida enfeksiyonu
     english: thrush

@@ -3,7 +3,7 @@ picker: choice
 default: ankara
 typed:
   target: '{text} yönüne'
-  english: to {text}
+  english: towards {text}
 items:
   ankara:
     label: Ankara
@@ -169,7 +169,3 @@ items:
     label: Datça
     target: Datça’ya
     english: to Datça
-  london:
-    label: London
-    target: Londra’ya
-    english: to London

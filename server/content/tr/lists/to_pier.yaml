@@ -2,8 +2,8 @@ label: To
 picker: choice
 default: island
 typed:
-  target: '{text} yönüne'
-  english: to {text}
+  target: '{text} iskelesine'
+  english: to {text} pier
 items:
   island:
     label: Island

@@ -2,7 +2,7 @@ label: To
 picker: choice
 default: town_centre
 typed:
-  target: '{text} tarafına'
+  target: '{text} adlı yere'
   english: to {text}
 items:
   town_centre:

@@ -2,8 +2,8 @@ label: To
 picker: choice
 default: ankara
 typed:
-  target: '{text} yönüne'
-  english: to {text}
+  target: '{text} istasyonuna'
+  english: to {text} station
 items:
   ankara:
     label: Ankara

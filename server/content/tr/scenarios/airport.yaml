@@ -30,7 +30,7 @@ sections:
           meaning: To London.
         - target: '{destination}.'
           meaning: '{destination}.'
-          slots: {destination: to_city=izmir}
+          slots: {destination: flight_destination=izmir}
     aisle-seat:
       target: Koridor tarafı olabilir mi?
       english: Could I have an aisle seat?
@@ -279,10 +279,18 @@ sections:
           meaning: Go to the transfer desk.
         - target: Sabah bir uçak var.
           meaning: There’s a flight in the morning.
-    providing-hotel:
+    ask-delay-vouchers:
       intent: ask_delay_vouchers
       target: Yemek ve otel veriyor musunuz?
       english: Are you providing meals and a hotel?
+      responses:
+        - target: Evet, servis götürecek.
+          meaning: Yes, a shuttle will take you.
+        - target: Sadece yemek kuponu.
+          meaning: Only a meal voucher.
+    providing-hotel:
+      target: Otel veriyor musunuz?
+      english: Are you providing a hotel?
       responses:
         - target: Evet, servis götürecek.
           meaning: Yes, a shuttle will take you.

@@ -46,7 +46,7 @@ sections:
               english: '{day}.'
               slots: {day: for_day}
             - target: Fark etmez.
-              english: Either is fine.
+              english: It doesn’t matter.
         - target: Maalesef hepsi satıldı.
           meaning: I’m afraid they’re sold out.
     ask-family-ticket:
@@ -113,7 +113,7 @@ sections:
           meaning: There’s no limit with an adult.
     ask-bring-food:
       intent: ask_bring_food
-      target: İçeri kendi yiyeceğimizi sokabilir miyiz?
+      target: İçeri kendi yiyeceğimizi getirebilir miyiz?
       english: Can we bring our own food in?
       responses:
         - target: Sadece su ve bebek maması.

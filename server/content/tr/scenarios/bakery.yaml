@@ -156,7 +156,7 @@ sections:
       target: Bir ekmek lütfen.
       english: A loaf of bread, please.
       responses:
-        - target: Buyurun, daha sıcak.
+        - target: Buyurun, hâlâ sıcak.
           meaning: Here you are; it’s still warm.
         - target: Beyaz mı, kepekli mi?
           meaning: White or brown?

@@ -43,7 +43,7 @@ sections:
       target: Kur ne kadar?
       english: What’s the exchange rate?
       responses:
-        - target: Ekranda, alış fiyatına bakın.
+        - target: Ekranda yazıyor, alış kuruna bakın.
           meaning: It’s on the screen; look at the buying rate.
         - target: Hesap makinesinde göstereyim.
           meaning: I’ll show you on the calculator.
@@ -163,7 +163,7 @@ sections:
           meaning: It’s nearby, but closed today.
     buy-stamps:
       intent: buy_stamps
-      target: Yurt dışına kartpostal için {stamps} lütfen.
+      target: Yurt dışına kartpostal göndermek için {stamps} lütfen.
       english: '{stamps} for postcards abroad, please.'
       slots: {stamps: stamp_count}
       responses:

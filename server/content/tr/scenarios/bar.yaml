@@ -180,7 +180,7 @@ sections:
         - target: Narlı olanı öneririm.
           meaning: I’d suggest the pomegranate one.
         - target: Ekşi sever misiniz?
-          meaning: Do you like sour?
+          meaning: Do you like sour drinks?
           answers:
             - target: Evet, severim.
               english: Yes, I do.

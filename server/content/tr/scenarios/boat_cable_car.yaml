@@ -59,7 +59,7 @@ sections:
           meaning: From here; the gates will open shortly.
     confirm-boat-destination:
       intent: confirm_boat_destination
-      target: Bu vapur {destination} gidiyor mu?
+      target: Bu gemi {destination} gidiyor mu?
       english: Does this boat go {destination}?
       slots: {destination: to_pier}
       responses:

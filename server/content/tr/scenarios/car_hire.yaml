@@ -53,9 +53,9 @@ sections:
           meaning: There are only manuals left.
     ask-hire-child-seat:
       intent: ask_hire_child_seat
-      target: '{age} yaşında bir çocuk için koltuk lazım.'
+      target: '{age} yaşında bir çocuk için oto koltuğu lazım.'
       english: I need a child seat for a child aged {age}.
-      slots: {age: child_age=2}
+      slots: {age: child_seat_age=2}
       responses:
         - target: Kaç kilo?
           meaning: How much does the child weigh?

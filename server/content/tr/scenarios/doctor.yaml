@@ -25,7 +25,7 @@ sections:
           meaning: I have no insurance; I’ll pay myself.
     book-doctor-appointment:
       intent: book_doctor_appointment
-      target: En erken zamana randevu almak istiyorum.
+      target: Mümkün olan en erken randevuyu almak istiyorum.
       english: I’d like an appointment as soon as possible.
       responses:
         - target: Bugün saat üçte boşluk var.
@@ -33,9 +33,9 @@ sections:
         - target: Şikâyetiniz nedir?
           meaning: What’s the trouble?
           answers:
-            - target: Bende {symptom} var.
+            - target: '{symptom}.'
               english: I have {symptom}.
-              slots: {symptom: symptom=fever}
+              slots: {symptom: my_symptom=fever}
             - target: '{part} ağrıyor.'
               english: '{part} hurts.'
               slots: {part: my_body_part}
@@ -108,9 +108,9 @@ sections:
         - target: '{part} ağrıyor.'
           meaning: '{part} hurts.'
           slots: {part: my_body_part}
-        - target: Bende {symptom} var.
+        - target: '{symptom}.'
           meaning: I have {symptom}.
-          slots: {symptom: symptom=fever}
+          slots: {symptom: my_symptom=fever}
     report-unwell:
       intent: report_unwell
       target: Kendimi iyi hissetmiyorum.
@@ -159,9 +159,9 @@ sections:
           meaning: Show me exactly where.
     report-symptom:
       intent: report_symptom
-      target: Bende {symptom} var.
+      target: '{symptom}.'
       english: I have {symptom}.
-      slots: {symptom: symptom=fever}
+      slots: {symptom: my_symptom=fever}
       responses:
         - target: Ne zamandan beri?
           meaning: Since when?
@@ -174,9 +174,9 @@ sections:
         - target: Bunun için ilaç kullandınız mı?
           meaning: Have you used any medicine for it?
           answers:
-            - target: '{medicine} aldım.'
+            - target: '{medicine} kullandım.'
               english: I’ve taken {medicine}.
-              slots: {medicine: medicine=paracetamol}
+              slots: {medicine: taken_medicine=paracetamol}
             - target: Hayır.
               english: No.
     state-symptom-duration:
@@ -313,7 +313,7 @@ sections:
           meaning: We need to do a CT scan.
     report-cut:
       intent: report_cut
-      target: Kazayla bir yerimi kestim.
+      target: Yanlışlıkla bir yerimi kestim.
       english: I’ve cut myself by accident.
       responses:
         - target: Dikiş atmamız gerekiyor.
@@ -369,22 +369,22 @@ sections:
               english: Yes, here.
             - target: Hayır, çıkardım.
               english: No, I removed it.
-        - target: On gün içinde ateşiniz çıkarsa hemen hastaneye gidin.
-          meaning: If you get a fever within ten days, go straight to hospital.
+        - target: Önümüzdeki haftalarda ateş ya da döküntü olursa hemen hastaneye gidin.
+          meaning: If you get a fever or a rash in the coming weeks, go straight to hospital.
   Medical history:
     any-chronic-illness:
       speakerRole: staff
       target: Kronik bir hastalığınız var mı?
       english: Do you have any long-term illness?
       responses:
-        - target: Bende {condition} var.
+        - target: '{condition}.'
           meaning: I have {condition}.
           slots: {condition: condition=asthma}
         - target: Hayır, yok.
           meaning: No, none.
     state-condition:
       intent: state_condition
-      target: Bende {condition} var.
+      target: '{condition}.'
       english: I have {condition}.
       slots: {condition: condition}
       responses:
@@ -395,7 +395,7 @@ sections:
           answers:
             - target: '{medicine} kullanıyorum.'
               english: I take {medicine}.
-              slots: {medicine: medicine}
+              slots: {medicine: taken_medicine}
             - target: Hayır.
               english: No.
     state-pregnancy:
@@ -419,7 +419,7 @@ sections:
       intent: state_regular_medicine
       target: Her gün {medicine} kullanıyorum.
       english: I take {medicine} every day.
-      slots: {medicine: medicine=metformin}
+      slots: {medicine: taken_medicine=metformin}
       responses:
         - target: Dozu nedir?
           meaning: What’s the dose?

@@ -250,7 +250,7 @@ sections:
           meaning: The tank needs draining.
     report-minor-collision:
       intent: report_minor_collision
-      target: Trafik kazası yaptım. Yaralı yok.
+      target: Trafik kazası geçirdim. Yaralı yok.
       english: I’ve had a car accident. Nobody is hurt.
       responses:
         - target: Araçları çekmeden fotoğraf çekin.

@@ -66,7 +66,7 @@ sections:
           meaning: Stay on the line.
         - target: Tercüman bağlıyorum.
           meaning: I’m connecting an interpreter.
-    theres-been-accident:
+    report-accident:
       intent: report_accident
       target: Kaza oldu. Yaralı var.
       english: There’s been an accident. Someone is hurt.
@@ -124,8 +124,8 @@ sections:
       responses:
         - target: Ekip yola çıktı, oradan ayrılmayın.
           meaning: A team is on its way; stay where you are.
-        - target: Yakında ne var?
-          meaning: What’s nearby?
+        - target: Yakınınızda ne var?
+          meaning: What’s near you?
           answers:
             - target: '{place} yakınındayız.'
               english: We’re near {place}.
@@ -250,7 +250,7 @@ sections:
       english: My child has swallowed something poisonous.
       responses:
         - target: Kusturmayın, yüz on ikiyi arıyorum.
-          meaning: Don’t make them sick; I’m ringing 112.
+          meaning: Don’t make them vomit; I’m ringing 112.
         - target: Ne yuttu?
           meaning: What did they swallow?
           answers:
@@ -272,7 +272,7 @@ sections:
               english: Yes, in my bag.
             - target: Hayır, yanımda değil.
               english: No, I don’t have it with me.
-    chest-pain:
+    report-chest-pain:
       intent: report_chest_pain
       target: Göğsüm çok şiddetli ağrıyor.
       english: I have severe chest pain.
@@ -316,9 +316,9 @@ sections:
               english: I’m in a lot of pain.
             - target: Yaralandım.
               english: I’m injured.
-            - target: Bende {symptom} var.
+            - target: '{symptom}.'
               english: I have {symptom}.
-              slots: {symptom: symptom=fever}
+              slots: {symptom: my_symptom=fever}
         - target: Acile gidelim.
           meaning: Let’s go to A&E.
     wheres-nearest-hospital:
@@ -450,6 +450,20 @@ sections:
               english: I’m having contractions.
             - target: Suyum geldi.
               english: My waters have broken.
+    chest-pain:
+      target: Göğsüm ağrıyor.
+      english: I have chest pain.
+      responses:
+        - target: Oturun, ambulans çağırıyorum.
+          meaning: Sit down, I’m calling an ambulance.
+        - target: Ne zaman başladı?
+          meaning: When did it start?
+          answers:
+            - target: Az önce.
+              english: Just now.
+            - target: '{minutes} önce.'
+              english: '{minutes} ago.'
+              slots: {minutes: minute_count}
   Danger:
     say-do-not-touch:
       intent: say_do_not_touch
@@ -511,6 +525,28 @@ sections:
               english: No, I’m not hurt.
         - target: Burada güvendesiniz.
           meaning: You’re safe here.
+    theres-been-accident:
+      target: Kaza oldu.
+      english: There’s been an accident.
+      responses:
+        - target: Yaralı var mı?
+          meaning: Is anyone hurt?
+          answers:
+            - target: Evet, ambulans çağırın!
+              english: Yes, call an ambulance!
+            - target: Hayır, yaralı yok.
+              english: No, nobody is hurt.
+            - target: Bilmiyorum.
+              english: I don’t know.
+        - target: Tam nerede?
+          meaning: Where exactly?
+          answers:
+            - target: 'Adres şu: {address}.'
+              english: The address is {address}.
+              slots: {address: address}
+            - target: '{place} yakınında.'
+              english: Near {place}.
+              slots: {place: landmark}
   Police:
     child-missing:
       target: Çocuğum kayboldu.
@@ -550,8 +586,8 @@ sections:
       responses:
         - target: Karakola bildirin.
           meaning: Report it at the police station.
-        - target: En son nerede gördünüz?
-          meaning: Where did you last see it?
+        - target: Nerede oldu?
+          meaning: Where did it happen?
           answers:
             - target: '{place} yakınında.'
               english: Near {place}.

@@ -63,7 +63,7 @@ sections:
       target: Sağlık sorununuz var mı?
       english: Do you have any health problems?
       responses:
-        - target: Bende {condition} var.
+        - target: '{condition}.'
           meaning: I have {condition}.
           slots: {condition: condition=high_blood_pressure}
         - target: Hamileyim.

@@ -162,14 +162,14 @@ sections:
       target: Gaz kokusu alıyorum.
       english: I can smell gas.
       responses:
-        - target: Düğmelere dokunmayın, camları açıp dışarı çıkın.
+        - target: Elektrik düğmelerine dokunmayın, camları açıp dışarı çıkın.
           meaning: Don’t touch any switches; open the windows and get out.
         - target: Hemen çıkın, dışarıdan yüz on ikiyi arayın.
           meaning: Get out now and ring 112 from outside.
     report-locked-out:
       intent: report_locked_out
       target: Kapıda kaldım, anahtar içeride.
-      english: I’ve locked myself out.
+      english: I’m locked out; the key is inside.
       responses:
         - target: Yedek anahtarı getiriyorum.
           meaning: I’m bringing the spare key.

@@ -3,7 +3,7 @@ note: >-
   breakfast is usually included, and in older buildings toilet paper may go in the bin.
 sections:
   Checking in:
-    i-have-a-reservation:
+    check-in-hotel:
       intent: check_in_hotel
       target: '{name} adına rezervasyonum var.'
       english: I have a reservation in the name of {name}.
@@ -11,6 +11,25 @@ sections:
       responses:
         - target: Hoş geldiniz, hemen bakıyorum.
           meaning: Welcome, I’ll look it up now.
+        - target: Onayı görebilir miyim?
+          meaning: May I see the confirmation?
+          answers:
+            - target: Tabii, buyurun.
+              english: Of course, here you are.
+            - target: Bir bakayım.
+              english: Let me check.
+    i-have-a-reservation:
+      target: Rezervasyonum var.
+      english: I have a reservation.
+      responses:
+        - target: Hangi isimle?
+          meaning: In what name?
+          answers:
+            - target: '{name} adına.'
+              english: In the name of {name}.
+              slots: {name: surname}
+            - target: Yazayım.
+              english: I’ll write it down.
         - target: Onayı görebilir miyim?
           meaning: May I see the confirmation?
           answers:
@@ -75,9 +94,9 @@ sections:
   Choosing a room:
     ask-room-for-nights:
       intent: ask_room_for_nights
-      target: '{people} için {nights} boş odanız var mı?'
+      target: '{nights} için {people} kişilik boş odanız var mı?'
       english: Do you have a room for {people} for {nights}?
-      slots: {people: people_count, nights: night_count}
+      slots: {people: count, nights: night_count}
       responses:
         - target: Var, göstereyim.
           meaning: Yes, I’ll show you.
@@ -463,7 +482,7 @@ sections:
               english: Of course, I’ll write it.
             - target: Rezervasyonda yazıyor.
               english: It’s on the booking.
-    leave-our-cases-until:
+    ask-leave-luggage:
       intent: ask_leave_luggage
       target: Bavulları {time} bırakabilir miyiz?
       english: Can we leave our cases {time}?
@@ -479,6 +498,20 @@ sections:
               slots: {count: count}
             - target: Sadece bu.
               english: Just this one.
+    leave-our-cases-until:
+      target: Bavulları akşama kadar bırakabilir miyiz?
+      english: Can we leave our cases until evening?
+      responses:
+        - target: Bagaj odasına koyalım.
+          meaning: We’ll put them in the luggage room.
+        - target: Kaçta alırsınız?
+          meaning: When will you collect them?
+          answers:
+            - target: '{time}.'
+              english: '{time}.'
+              slots: {time: about_time=18:00}
+            - target: Henüz belli değil.
+              english: It’s not decided yet.
     run-airport-shuttle:
       target: Havalimanına servisiniz var mı?
       english: Do you run an airport shuttle?

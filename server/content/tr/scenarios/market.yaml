@@ -168,7 +168,7 @@ sections:
               english: That’s good.
             - target: Biraz daha, lütfen.
               english: A little more, please.
-        - target: Hepsi bu kadar kaldı.
+        - target: Sadece bu kadar kaldı.
           meaning: That’s all that’s left.
     ask-little-less:
       intent: ask_little_less

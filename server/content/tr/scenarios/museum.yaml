@@ -87,10 +87,18 @@ sections:
           meaning: Yes, in English.
         - target: İstemem, sağ olun.
           meaning: No, thanks.
-    tour-english:
+    ask-guided-tour-time:
       intent: ask_guided_tour_time
       target: Bir sonraki İngilizce tur kaçta?
       english: When’s the next tour in English?
+      responses:
+        - target: Yarım saat sonra.
+          meaning: In half an hour.
+        - target: Sadece randevuyla.
+          meaning: Only by appointment.
+    tour-english:
+      target: İngilizce tur var mı?
+      english: Is there a tour in English?
       responses:
         - target: Yarım saat sonra.
           meaning: In half an hour.

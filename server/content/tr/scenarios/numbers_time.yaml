@@ -12,8 +12,8 @@ sections:
           answers:
             - target: Evet, üç tane.
               english: Yes, three.
-            - target: Hayır, {count} tane.
-              english: No, {count}.
+            - target: '{count} tane olsun.'
+              english: Make it {count}.
               slots: {count: count}
         - target: Tamam, üç.
           meaning: OK, three.
@@ -26,8 +26,8 @@ sections:
           answers:
             - target: Evet, altı kişi.
               english: Yes, six people.
-            - target: Hayır, {people}.
-              english: No, {people}.
+            - target: Toplam {people}.
+              english: '{people} in all.'
               slots: {people: people_count}
         - target: Beş tane var.
           meaning: There are five.

@@ -21,9 +21,9 @@ sections:
           meaning: My stomach hurts.
         - target: Üşüttüm galiba.
           meaning: I think I’ve caught a cold.
-        - target: Bende {symptom} var.
+        - target: '{symptom}.'
           meaning: I have {symptom}.
-          slots: {symptom: symptom}
+          slots: {symptom: my_symptom}
     since-when:
       speakerRole: staff
       target: Ne zamandan beri?
@@ -114,9 +114,9 @@ sections:
           answers:
             - target: Hayır, almadım.
               english: No, I haven’t.
-            - target: '{medicine} aldım.'
+            - target: '{medicine} kullandım.'
               english: I’ve taken {medicine}.
-              slots: {medicine: medicine=paracetamol}
+              slots: {medicine: taken_medicine=paracetamol}
     i-have-a-temperature:
       target: Ateşim var.
       english: I have a temperature.
@@ -197,15 +197,15 @@ sections:
           answers:
             - target: '{food} yedim.'
               english: I ate {food}.
-              slots: {food: food=mussel}
+              slots: {food: eaten_food}
             - target: Değişik bir şey yemedim.
               english: Nothing unusual.
     im-constipated:
       target: Kabız oldum.
       english: I’m constipated.
       responses:
-        - target: Kaç gündür?
-          meaning: For how many days?
+        - target: Ne zamandır?
+          meaning: For how long?
           answers:
             - target: '{since}.'
               english: '{since}.'
@@ -368,7 +368,7 @@ sections:
           meaning: None.
         - target: '{medicine} kullanıyorum.'
           meaning: I take {medicine}.
-          slots: {medicine: medicine=metformin}
+          slots: {medicine: taken_medicine=metformin}
     allergic-any-medicine:
       speakerRole: staff
       target: İlaç alerjiniz var mı?
@@ -482,7 +482,7 @@ sections:
           meaning: No, don’t drink.
         - target: Prospektüse bakayım.
           meaning: Let me check the leaflet.
-    suitable-children:
+    ask-child-suitable:
       intent: ask_child_suitable
       target: '{age} yaşında bir çocuğa uygun mu?'
       english: Is it suitable for a child aged {age}?
@@ -498,13 +498,28 @@ sections:
               english: I’m not sure.
         - target: Bu olmaz, çocuklar için şurubu var.
           meaning: Not this one; there’s a syrup for children.
+    suitable-children:
+      target: Çocuklara uygun mu?
+      english: Is it suitable for children?
+      responses:
+        - target: Kaç yaşında, kaç kilo?
+          meaning: What age and weight?
+          answers:
+            - target: '{age} yaşında, {weight}.'
+              english: Aged {age}, {weight}.
+              slots: {age: child_age, weight: body_weight}
+            - target: '{age} yaşında, kilosunu bilmiyorum.'
+              english: Aged {age}; I don’t know the weight.
+              slots: {age: child_age}
+        - target: Bu olmaz, çocuklar için şurubu var.
+          meaning: Not this one; there’s a syrup for children.
     pregnant-use:
       intent: ask_safe_in_pregnancy
       target: Hamileyim, kullanabilir miyim?
       english: I’m pregnant; can I use it?
       responses:
-        - target: Kaç aylık hamilesiniz?
-          meaning: How many months pregnant are you?
+        - target: Kaç haftalık hamilesiniz?
+          meaning: How many weeks pregnant are you?
           answers:
             - target: '{weeks} haftalık hamileyim.'
               english: I’m {weeks} weeks pregnant.
@@ -525,7 +540,7 @@ sections:
       intent: ask_drug_interaction
       target: Bunu {medicine} ile birlikte kullanabilir miyim?
       english: Can I take this with {medicine}?
-      slots: {medicine: medicine=warfarin}
+      slots: {medicine: taken_medicine=warfarin}
       responses:
         - target: Hayır, birlikte kullanmayın.
           meaning: No, don’t take them together.
@@ -553,7 +568,7 @@ sections:
             - target: Evet, lütfen.
               english: Yes, please.
             - target: Fark etmez.
-              english: Either is fine.
+              english: It doesn’t matter.
         - target: Kutuyla satıyoruz.
           meaning: We sell them by the box.
     factor-fifty-sun-cream:
@@ -599,10 +614,10 @@ sections:
         - target: Hangisi olsun?
           meaning: Which ones?
           answers:
-            - target: Bu, lütfen.
+            - target: Bu olsun lütfen.
               english: This one, please.
             - target: Fark etmez.
-              english: Either is fine.
+              english: It doesn’t matter.
         - target: Kasanın yanında.
           meaning: Next to the till.
     sell-contact-lens-solution:
@@ -629,7 +644,7 @@ sections:
           answers:
             - target: '{medicine} kullanıyorum.'
               english: I take {medicine}.
-              slots: {medicine: medicine}
+              slots: {medicine: taken_medicine}
             - target: Hayır.
               english: No.
     need-receipt-insurance:

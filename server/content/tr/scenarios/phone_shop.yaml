@@ -34,9 +34,9 @@ sections:
           meaning: The system is down; we can’t open a line now.
     ask-esim:
       intent: ask_esim
-      target: Dijital hat, yani eSIM satıyor musunuz?
-      audioText: Dijital hat, yani e sim satıyor musunuz?
-      english: Do you sell eSIMs?
+      target: Sizde eSIM var mı?
+      audioText: Sizde e sim var mı?
+      english: Do you have eSIMs?
       responses:
         - target: Evet, telefonunuz destekliyorsa olur.
           meaning: Yes, if your phone supports them.
@@ -118,7 +118,7 @@ sections:
       english: What’s my new number?
       responses:
         - target: Sözleşmenin üstünde yazıyor.
-          meaning: It’s at the top of the contract.
+          meaning: It’s written on the contract.
         - target: Hat açılınca mesaj gelecek.
           meaning: You’ll get a message when the line is active.
     top-up-phone:
@@ -193,7 +193,7 @@ sections:
     report-broken-screen:
       intent: report_broken_screen
       target: Kırık ekranı değiştirebilir misiniz?
-      english: Can you fix a broken screen?
+      english: Can you replace the broken screen?
       responses:
         - target: Orijinal mi olsun, yan sanayi mi?
           meaning: An original part or a third-party one?

@@ -153,8 +153,8 @@ sections:
   Worship:
     ask-service-time:
       intent: ask_service_time
-      target: Bir sonraki ibadet saat kaçta?
-      english: What time is the next service?
+      target: Bir sonraki namaz ya da ayin saat kaçta?
+      english: What time is the next prayer or service?
       responses:
         - target: Namaz biri çeyrek geçe.
           meaning: The prayer is at a quarter past one.

@@ -113,7 +113,7 @@ sections:
       slots: {item: my_belonging_object=phone}
       responses:
         - target: Tarif edin, bakalım.
-          meaning: Describe it and we’ll check.
+          meaning: Give me a description and we’ll check.
         - target: Henüz yok, numaranızı bırakın.
           meaning: Not yet; leave your number.
   Details:
@@ -170,7 +170,7 @@ sections:
       intent: state_bag_contents
       target: İçinde {item} vardı.
       english: It had {item} in it.
-      slots: {item: my_belonging=passport}
+      slots: {item: bag_content=passport}
       responses:
         - target: Tutanağa ekliyorum.
           meaning: I’ll add it to the report.
@@ -179,7 +179,7 @@ sections:
           answers:
             - target: '{item}.'
               english: '{item}.'
-              slots: {item: my_belonging=bank_card}
+              slots: {item: bag_content=bank_card}
             - target: Başka bir şey yoktu.
               english: Nothing else.
     state-item-value:
@@ -201,7 +201,7 @@ sections:
       intent: describe_suspect
       target: Yaklaşık {age} yaşında bir erkekti.
       english: It was a man of about {age}.
-      slots: {age: age}
+      slots: {age: suspect_age}
       responses:
         - target: Görseniz tanır mısınız?
           meaning: Would you recognise him?
@@ -258,7 +258,7 @@ sections:
       english: What’s the case number?
       responses:
         - target: Tutanağın üstünde yazıyor.
-          meaning: It’s at the top of the report.
+          meaning: It’s written on the report.
         - target: Henüz numara verilmedi.
           meaning: It hasn’t been given a number yet.
   Being stopped:

@@ -33,7 +33,7 @@ sections:
           meaning: This way, please.
         - target: On dakika bekleteceğim.
           meaning: There’s a ten-minute wait.
-    book-tomorrow-evening:
+    book-table:
       intent: book_table
       target: '{day} {time} {count} kişilik yer ayırtmak istiyorum.'
       english: I’d like to book a table for {count} {day} {time}.
@@ -49,6 +49,21 @@ sections:
               english: I’ll write it down.
         - target: O saatte doluyuz.
           meaning: We’re full at that time.
+    book-tomorrow-evening:
+      target: Yarın akşama yer ayırtmak istiyorum.
+      english: I’d like to book for tomorrow evening.
+      responses:
+        - target: Saat kaça?
+          meaning: For what time?
+          answers:
+            - target: Saat yediye.
+              english: For seven.
+            - target: Saat sekize.
+              english: For eight.
+            - target: Saat dokuza.
+              english: For nine.
+        - target: Yarın doluyuz.
+          meaning: We’re full tomorrow.
     kitchen-open:
       intent: ask_kitchen_open
       target: Mutfak açık mı?
@@ -220,7 +235,7 @@ sections:
         - target: İki dakika daha.
           meaning: Two more minutes.
         - target: Evet, {dish} alayım.
-          meaning: Yes, I’ll have {dish}.
+          meaning: Yes, I’ll have the {dish}.
           slots: {dish: dish}
     half-portion:
       target: Yarım porsiyon olur mu?
@@ -296,8 +311,8 @@ sections:
           meaning: We only have small ones.
     order-dish:
       intent: order_dish
-      target: '{dish} alayım lütfen.'
-      english: '{dish}, please.'
+      target: '{dish} lütfen.'
+      english: The {dish}, please.
       slots: {dish: dish}
       responses:
         - target: Tabii, başka bir şey?
@@ -375,7 +390,7 @@ sections:
           meaning: What did you ask for?
           answers:
             - target: '{dish} istemiştik.'
-              english: We asked for {dish}.
+              english: We asked for the {dish}.
               slots: {dish: dish}
             - target: Menüde göstereyim.
               english: I’ll show you on the menu.
@@ -496,13 +511,13 @@ sections:
               english: Yes, please.
             - target: Herkes kendi yediğini ödesin.
               english: Each of us will pay for what we had.
-        - target: Siz ne yediniz?
+        - target: Siz ne almıştınız?
           meaning: What did you have?
           answers:
             - target: Hesapta göstereyim.
               english: I’ll show you on the bill.
             - target: '{dish}.'
-              english: '{dish}.'
+              english: The {dish}.
               slots: {dish: dish}
     theres-mistake-bill:
       intent: report_bill_error

@@ -70,8 +70,8 @@ sections:
       english: Where can I buy {item}?
       slots: {item: shop_item}
       responses:
-        - target: Çarşıda bulursunuz.
-          meaning: You’ll find that in the shopping streets.
+        - target: Çarşıya bakın.
+          meaning: Try the bazaar.
         - target: Alışveriş merkezine bakın.
           meaning: Try the shopping centre.
     is-it-cotton:
@@ -261,7 +261,7 @@ sections:
       english: Can you repair {item}?
       slots: {item: my_repair_item}
       responses:
-        - target: Bırakın, akşama hazır olur.
-          meaning: Leave it and it’ll be ready by evening.
+        - target: Ederiz, akşama hazır olur.
+          meaning: Yes, the job will be done by evening.
         - target: Bunun tamiri olmaz.
           meaning: This can’t be repaired.

@@ -104,8 +104,8 @@ sections:
       english: I’m {age} years old.
       slots: {age: age}
       responses:
-        - target: Hiç göstermiyorsunuz.
-          meaning: You don’t look it at all.
+        - target: Öyle mi? Hiç tahmin etmezdim.
+          meaning: Really? I’d never have guessed.
         - target: Aynı yaştayız.
           meaning: We’re the same age.
     introduce-partner:

@@ -21,7 +21,7 @@ sections:
           meaning: By the door.
         - target: Bunu alın.
           meaning: Take this one.
-    which-aisle-has-nappies:
+    ask-baby-products:
       intent: ask_baby_products
       target: Bebek bezi ve bebek maması hangi reyonda?
       english: Which aisle has nappies and baby food?
@@ -33,7 +33,21 @@ sections:
           answers:
             - target: '{size} numara.'
               english: Size {size}.
-              slots: {size: count=4}
+              slots: {size: nappy_size}
+            - target: Emin değilim.
+              english: I’m not sure.
+    which-aisle-has-nappies:
+      target: Bebek bezi hangi reyonda?
+      english: Which aisle has nappies?
+      responses:
+        - target: En sonda.
+          meaning: The very last one.
+        - target: Kaç numara lazım?
+          meaning: Which size do you need?
+          answers:
+            - target: '{size} numara.'
+              english: Size {size}.
+              slots: {size: nappy_size}
             - target: Emin değilim.
               english: I’m not sure.
     looking-toothpaste:

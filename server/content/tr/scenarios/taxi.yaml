@@ -28,7 +28,7 @@ sections:
           meaning: It’ll be there in five minutes.
         - target: Şu an araç yok.
           meaning: There are no cars just now.
-    need-taxi-tomorrow-morning:
+    book-taxi:
       intent: book_taxi
       target: '{day} {time} taksi lazım.'
       english: I need a taxi {day} {time}.
@@ -44,6 +44,21 @@ sections:
               slots: {address: address}
         - target: Yola çıkmadan biraz önce arayın.
           meaning: Ring shortly before you leave.
+    need-taxi-tomorrow-morning:
+      target: Yarın sabah için taksi lazım.
+      english: I need a taxi for tomorrow morning.
+      responses:
+        - target: Saat kaçta?
+          meaning: At what time?
+          answers:
+            - target: Saat altıda.
+              english: At six.
+            - target: Saat sekizde.
+              english: At eight.
+            - target: Yazayım.
+              english: I’ll write it down.
+        - target: Sabah arayın.
+          meaning: Ring in the morning.
     five-us-fit:
       intent: ask_taxi_capacity
       target: '{count} kişiyiz, sığar mıyız?'
@@ -113,11 +128,24 @@ sections:
         - target: '{place}.'
           meaning: '{place}.'
           slots: {place: to_place}
-    to-this-address-please:
+    ride-to-address:
       intent: ride_to_address
       target: 'Şu adrese lütfen: {address}.'
       english: 'To this address, please: {address}.'
       slots: {address: address}
+      responses:
+        - target: Tamam, biliyorum.
+          meaning: OK, I know it.
+        - target: Konumu açar mısınız?
+          meaning: Would you open the location?
+          answers:
+            - target: Tabii, buyurun.
+              english: Of course, here you are.
+            - target: İnternetim yok.
+              english: I have no internet.
+    to-this-address-please:
+      target: Bu adrese lütfen.
+      english: To this address, please.
       responses:
         - target: Tamam, biliyorum.
           meaning: OK, I know it.
@@ -303,7 +331,7 @@ sections:
           meaning: Which bank?
           answers:
             - target: Fark etmez.
-              english: Either is fine.
+              english: It doesn’t matter.
             - target: En yakını olsun.
               english: The nearest one.
     wait-five-minutes:

@@ -45,7 +45,7 @@ sections:
           meaning: We’ve run out; scan that code.
     ask-sights:
       intent: ask_sights
-      target: Burada nereleri görmeye değer?
+      target: Burada nereler görülmeye değer?
       english: What’s worth seeing here?
       responses:
         - target: Eski çarşıdan başlayın.
@@ -63,10 +63,10 @@ sections:
           meaning: There’s nothing on tonight.
     ask-free-sights:
       intent: ask_free_sights
-      target: Ücretsiz nereleri gezebilirim?
+      target: Nereleri ücretsiz gezebilirim?
       english: What can I see for free?
       responses:
-        - target: Camiler, çarşı ve parklar.
+        - target: Camileri, çarşıyı ve parkları.
           meaning: The mosques, the bazaar and the parks.
         - target: Listede işaretleyeyim.
           meaning: I’ll mark them on the list.
@@ -126,7 +126,7 @@ sections:
               english: '{day}.'
               slots: {day: day}
             - target: Fark etmez.
-              english: Either is fine.
+              english: It doesn’t matter.
         - target: Biz satmıyoruz, acenteye gidin.
           meaning: We don’t sell it; go to a travel agency.
     pick-up-from-hotel:
@@ -158,8 +158,8 @@ sections:
           meaning: No, only sightseeing.
     ask-city-pass:
       intent: ask_city_pass
-      target: Şehir için gezi kartı var mı?
-      english: Is there a city pass?
+      target: Turistler için şehir kartı var mı?
+      english: Is there a city pass for visitors?
       responses:
         - target: Müze kartı var ama her yerde geçmiyor.
           meaning: There’s a museum pass, but it isn’t valid everywhere.

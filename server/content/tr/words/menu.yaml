@@ -117,7 +117,7 @@ Breakfast:
     target: pişi
     english: fried dough
     description: Puffy pieces of fried bread dough.
-    usualIngredients: [gluten, milk]
+    usualIngredients: [gluten, milk, egg]
 Soups:
   mercimek_corbasi:
     target: mercimek çorbası
@@ -148,7 +148,7 @@ Soups:
     target: tavuk suyu çorbası
     english: chicken soup
     description: Chicken broth with shredded meat and vermicelli.
-    usualIngredients: [meat, gluten, milk]
+    usualIngredients: [meat, gluten, milk, egg, celery]
   sehriye_corbasi:
     target: şehriye çorbası
     english: vermicelli soup
@@ -219,7 +219,7 @@ Meze and salads:
     target: haydari
     english: herbed yoghurt dip
     description: Strained yoghurt with garlic and herbs.
-    usualIngredients: [milk]
+    usualIngredients: [milk, tree_nuts]
   cacik:
     target: cacık
     english: yoghurt with cucumber
@@ -243,7 +243,7 @@ Meze and salads:
     target: babagannuş
     english: smoked aubergine dip
     description: Charred aubergine chopped with peppers and garlic, sometimes with tahini.
-    usualIngredients: [sesame]
+    usualIngredients: [sesame, milk]
   mutebbel:
     target: mütebbel
     english: aubergine and tahini dip
@@ -275,7 +275,7 @@ Meze and salads:
     target: piyaz
     english: white bean salad
     description: Beans and onion with egg, and tahini sauce in Antalya.
-    usualIngredients: [egg, sesame]
+    usualIngredients: [egg, sesame, sulphites]
   kisir:
     target: kısır
     english: bulgur salad
@@ -290,7 +290,7 @@ Meze and salads:
     target: çiğ köfte
     english: spicy bulgur patties
     description: Kneaded bulgur and chilli, often with walnuts; the traditional kind has raw meat.
-    usualIngredients: [gluten, tree_nuts]
+    usualIngredients: [gluten, tree_nuts, meat]
   yaprak_sarma:
     target: yaprak sarma
     english: stuffed vine leaves
@@ -305,7 +305,7 @@ Meze and salads:
     target: havuç tarator
     english: carrot and yoghurt dip
     description: Sautéed carrot in garlic yoghurt with walnuts and often mayonnaise.
-    usualIngredients: [milk, tree_nuts, egg]
+    usualIngredients: [milk, tree_nuts, egg, mustard]
   deniz_borulcesi:
     target: deniz börülcesi
     english: samphire
@@ -344,12 +344,12 @@ Meze and salads:
     target: çiroz
     english: dried mackerel
     description: Strips of dried fish in vinegar and dill.
-    usualIngredients: [fish]
+    usualIngredients: [fish, sulphites]
   levrek_marin:
     target: levrek marin
     english: marinated sea bass
     description: Raw sea bass cured in lemon, usually in a mustard sauce.
-    usualIngredients: [fish, mustard, egg]
+    usualIngredients: [fish, mustard, egg, milk, sulphites]
   ahtapot_salatasi:
     target: ahtapot salatası
     english: octopus salad
@@ -464,7 +464,7 @@ Kebabs and grills:
     target: tavuk döner
     english: chicken döner
     description: Marinated chicken shaved from a spit, with bread and often mayonnaise.
-    usualIngredients: [meat, gluten, milk, egg]
+    usualIngredients: [meat, gluten, milk, egg, mustard]
   kuzu_sis:
     target: kuzu şiş
     english: lamb skewers
@@ -549,7 +549,7 @@ Kebabs and grills:
     target: kuzu tandır
     english: slow-roast lamb
     description: Lamb roasted until it falls off the bone, usually with buttered rice.
-    usualIngredients: [meat, milk]
+    usualIngredients: [meat, milk, gluten]
   izgara_kofte:
     target: ızgara köfte
     english: grilled meatballs
@@ -705,7 +705,7 @@ Home cooking:
     target: lahana sarması
     english: stuffed cabbage
     description: Cabbage leaves rolled round rice and mince, often with yoghurt.
-    usualIngredients: [meat, milk]
+    usualIngredients: [meat, milk, gluten]
   etli_bamya:
     target: etli bamya
     english: okra with meat
@@ -715,7 +715,7 @@ Home cooking:
     target: kapuska
     english: cabbage stew
     description: Cabbage stewed with mince and chilli.
-    usualIngredients: [meat]
+    usualIngredients: [meat, gluten]
   ispanak_yemegi:
     target: ıspanak yemeği
     english: stewed spinach
@@ -836,7 +836,7 @@ Breads and street food:
     target: gözleme
     english: griddled flatbread
     description: Thin buttered dough folded over cheese, spinach, potato or mince.
-    usualIngredients: [gluten, milk]
+    usualIngredients: [gluten, milk, meat]
   lahmacun:
     target: lahmacun
     english: thin flatbread with mince
@@ -931,7 +931,7 @@ Breads and street food:
     target: kumpir
     english: loaded baked potato
     description: A potato mashed with butter and cheese, with toppings such as sausage and mayonnaise.
-    usualIngredients: [milk, egg, gluten, meat]
+    usualIngredients: [milk, egg, gluten, meat, mustard]
   balik_ekmek:
     target: balık ekmek
     english: fish sandwich
@@ -1032,7 +1032,7 @@ Fish and seafood:
     target: sardalya
     english: sardines
     description: Small oily fish, grilled or fried.
-    usualIngredients: [fish]
+    usualIngredients: [fish, gluten]
   uskumru:
     target: uskumru
     english: mackerel
@@ -1304,7 +1304,7 @@ Desserts:
     target: sütlaç
     english: rice pudding
     description: Chilled rice pudding, often browned and topped with hazelnuts.
-    usualIngredients: [milk, egg, tree_nuts]
+    usualIngredients: [milk, egg, tree_nuts, gluten]
   muhallebi:
     target: muhallebi
     english: milk pudding
@@ -1334,7 +1334,7 @@ Desserts:
     target: aşure
     english: Noah’s pudding
     description: Wheat, beans and dried fruit topped with nuts and seeds.
-    usualIngredients: [gluten, tree_nuts, sesame, sulphites]
+    usualIngredients: [gluten, tree_nuts, peanuts, sesame, sulphites]
   gullac:
     target: güllaç
     english: rose milk wafers
@@ -1344,7 +1344,7 @@ Desserts:
     target: revani
     english: semolina cake
     description: A sponge soaked in lemon syrup.
-    usualIngredients: [gluten, egg, milk]
+    usualIngredients: [gluten, egg, milk, tree_nuts]
   sekerpare:
     target: şekerpare
     english: syrup biscuits
@@ -1389,7 +1389,7 @@ Desserts:
     target: kabak tatlısı
     english: candied pumpkin
     description: Pumpkin in syrup with tahini and walnuts.
-    usualIngredients: [sesame, tree_nuts]
+    usualIngredients: [sesame, tree_nuts, milk]
   ayva_tatlisi:
     target: ayva tatlısı
     english: poached quince
@@ -1439,7 +1439,7 @@ Desserts:
     target: profiterol
     english: profiteroles
     description: Cream buns under chocolate sauce.
-    usualIngredients: [gluten, milk, egg, soy]
+    usualIngredients: [gluten, milk, egg, soy, tree_nuts]
   laz_boregi:
     target: Laz böreği
     english: custard baklava
@@ -1523,6 +1523,7 @@ Drinks:
     target: turşu suyu
     english: pickle juice
     description: A glass of sour brine with pickles.
+    usualIngredients: [sulphites]
   serbet:
     target: şerbet
     english: sherbet

@@ -10,7 +10,7 @@ grape: üzüm
 orange: portakal
 lemon: limon
 grapefruit: greyfurt
-citrus_fruit: turunçgil
+citrus_fruit: narenciye
 banana: muz
 kiwi: kivi
 mango: mango
@@ -91,8 +91,8 @@ pork: domuz eti
 ham: domuz jambonu
 bacon: domuz pastırması
 lard: domuz yağı
-beef: sığır eti
-veal: dana eti
+beef: dana eti
+veal: süt danası eti
 lamb: kuzu eti
 chicken: tavuk
 duck: ördek
@@ -202,7 +202,7 @@ insect_bite: böcek ısırığı
 travel_sickness: araç tutması
 insomnia: uykusuzluk
 cystitis: sistit
-thrush: mantar enfeksiyonu
+thrush: kandida enfeksiyonu
 type_1_diabetes: tip bir diyabet
 type_2_diabetes: tip iki diyabet
 epilepsy: epilepsi
