@@ -33,7 +33,7 @@ const LOCAL_FACTS: Fact[] = [
     icon: MapPin,
     tone: 'success',
     title: 'Your exact position',
-    text: 'Live follows it while on screen, and Essentials may read it once for the local emergency numbers. It is never stored, and Earshot keeps no list of places that you have been.',
+    text: 'Live follows it while on screen. Essentials may read it for the local emergency numbers, and Ready to travel to check that location works. It is never stored, and Earshot keeps no list of places that you have been.',
   },
   {
     icon: Star,
