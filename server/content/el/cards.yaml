@@ -94,20 +94,20 @@ groups:
       english: Medical conditions
     statements:
       self:
-        target: 'Το ιατρικό μου ιστορικό περιλαμβάνει τα εξής:'
-        english: 'My medical history includes:'
+        target: 'Για την υγεία μου ισχύουν τα εξής:'
+        english: 'The following apply to my health:'
       son:
-        target: 'Ο γιος μου έχει στο ιατρικό του ιστορικό τα εξής:'
-        english: 'My son has a medical history that includes:'
+        target: 'Για την υγεία του γιου μου ισχύουν τα εξής:'
+        english: 'The following apply to my son’s health:'
       daughter:
-        target: 'Η κόρη μου έχει στο ιατρικό της ιστορικό τα εξής:'
-        english: 'My daughter has a medical history that includes:'
+        target: 'Για την υγεία της κόρης μου ισχύουν τα εξής:'
+        english: 'The following apply to my daughter’s health:'
       malePartner:
-        target: 'Ο σύντροφός μου έχει στο ιατρικό του ιστορικό τα εξής:'
-        english: 'My partner has a medical history that includes:'
+        target: 'Για την υγεία του συντρόφου μου ισχύουν τα εξής:'
+        english: 'The following apply to my partner’s health:'
       femalePartner:
-        target: 'Η σύντροφός μου έχει στο ιατρικό της ιστορικό τα εξής:'
-        english: 'My partner has a medical history that includes:'
+        target: 'Για την υγεία της συντρόφου μου ισχύουν τα εξής:'
+        english: 'The following apply to my partner’s health:'
   medicine:
     title:
       target: Φάρμακα
@@ -154,8 +154,8 @@ groups:
       english: Access needs
     statements:
       self:
-        target: 'Οι ανάγκες μου για προσβασιμότητα:'
-        english: 'My access needs:'
+        target: 'Έχω τις εξής ανάγκες προσβασιμότητας:'
+        english: 'I have these access needs:'
       son:
         target: 'Ο γιος μου έχει τις εξής ανάγκες προσβασιμότητας:'
         english: 'My son has these access needs:'
@@ -196,7 +196,7 @@ questions:
         english: I don’t know. I’ll ask.
         suitability: unknown
   health:
-    target: Παρακαλώ, λάβετε υπόψη όλα αυτά πριν από οποιοδήποτε φάρμακο ή θεραπεία.
+    target: Παρακαλώ, λάβετε υπόψη όλα αυτά πριν δώσετε οποιοδήποτε φάρμακο ή θεραπεία.
     english: Please take all of this into account before giving any medicine or treatment.
     responses:
       - target: Τα διάβασα και θα τα λάβω υπόψη.
@@ -236,13 +236,13 @@ items:
     target: σιτάρι
     english: wheat
     detail:
-      target: Και αλεύρι, ψωμί, φύλλο, ζυμαρικά, σιμιγδάλι, πλιγούρι, τραχανάς.
+      target: Επίσης αλεύρι, ψωμί, φύλλο, ζυμαρικά, σιμιγδάλι, πλιγούρι, τραχανάς.
       english: Also flour, bread, filo, pasta, semolina, bulgur, trahana.
   buckwheat:
     target: φαγόπυρο
     english: buckwheat
     detail:
-      target: Και αλεύρι από φαγόπυρο.
+      target: Επίσης αλεύρι από φαγόπυρο.
       english: Also buckwheat flour.
   peanuts:
     target: αράπικα φιστίκια
@@ -278,19 +278,19 @@ items:
     target: αυγά
     english: eggs
     detail:
-      target: Και αυγολέμονο, μαγιονέζα, χυλοπίτες. Συχνά σε μπεσαμέλ, πίτες και κεφτέδες.
+      target: Επίσης αυγολέμονο, μαγιονέζα, χυλοπίτες. Συχνά σε μπεσαμέλ, πίτες και κεφτέδες.
       english: Also egg-lemon sauce, mayonnaise, egg noodles. Often in béchamel, pies and meatballs.
   fish:
     target: ψάρι
     english: fish
     detail:
-      target: Και αντζούγιες, ταραμάς, αυγοτάραχο, ζωμός ψαριού.
+      target: Επίσης αντζούγιες, ταραμάς, αυγοτάραχο, ζωμός ψαριού.
       english: Also anchovies, fish roe, bottarga, fish stock.
   shellfish:
     target: θαλασσινά, δηλαδή καρκινοειδή και μαλάκια
     english: shellfish, meaning crustaceans and molluscs
     detail:
-      target: Γαρίδες, καβούρι, αστακός, καραβίδες, μύδια, στρείδια, καλαμάρι, χταπόδι, σουπιά, σαλιγκάρια. Και ο ζωμός τους ή το λάδι όπου
+      target: Γαρίδες, καβούρι, αστακός, καραβίδες, μύδια, στρείδια, καλαμάρι, χταπόδι, σουπιά, σαλιγκάρια. Επίσης ο ζωμός τους ή το λάδι όπου
         τηγανίστηκαν.
       english: Prawns, crab, lobster, langoustines, mussels, oysters, squid, octopus, cuttlefish, snails. Also their stock or the oil they were
         fried in.
@@ -304,13 +304,13 @@ items:
     target: γαρίδες
     english: prawns
     detail:
-      target: Και ο ζωμός τους ή το λάδι όπου τηγανίστηκαν.
+      target: Επίσης ο ζωμός τους ή το λάδι όπου τηγανίστηκαν.
       english: Also their stock or the oil they were fried in.
   crab:
     target: καβούρι
     english: crab
     detail:
-      target: Και καβουροσαλάτα ή ζωμός από καβούρι.
+      target: Επίσης καβουροσαλάτα ή ζωμός από καβούρι.
       english: Also crab salad or crab stock.
   molluscs:
     target: μαλάκια
@@ -322,25 +322,25 @@ items:
     target: σόγια
     english: soya
     detail:
-      target: Και σάλτσα σόγιας, σογιέλαιο, λεκιθίνη και πρωτεΐνη σόγιας.
+      target: Επίσης σάλτσα σόγιας, σογιέλαιο, λεκιθίνη και πρωτεΐνη σόγιας.
       english: Also soy sauce, soya oil, soya lecithin and soya protein.
   sesame:
     target: σουσάμι
     english: sesame
     detail:
-      target: Και ταχίνι, σησαμέλαιο, χαλβάς, παστέλι, κουλούρια και ψωμί με σουσάμι.
+      target: Επίσης ταχίνι, σησαμέλαιο, χαλβάς, παστέλι, κουλούρια και ψωμί με σουσάμι.
       english: Also tahini, sesame oil, halva, sesame bars, bread rings and bread with sesame.
   celery:
     target: σέλινο
     english: celery
     detail:
-      target: Και σέλερι, σελινόριζα. Συχνά σε σούπες, ζωμούς και κύβους.
+      target: Επίσης σέλερι, σελινόριζα. Συχνά σε σούπες, ζωμούς και κύβους.
       english: Also stick celery, celeriac. Often in soups, stocks and stock cubes.
   mustard:
     target: μουστάρδα
     english: mustard
     detail:
-      target: Και σινάπι. Συχνά σε μαρινάδες, σάλτσες και λαδολέμονο.
+      target: Επίσης σινάπι. Συχνά σε μαρινάδες, σάλτσες και λαδολέμονο.
       english: Also mustard seed. Often in marinades, sauces and oil and lemon dressing.
   sulphites:
     target: θειώδη
@@ -352,7 +352,7 @@ items:
     target: λούπινο
     english: lupin
     detail:
-      target: Και αλεύρι από λούπινο.
+      target: Επίσης αλεύρι από λούπινο.
       english: Also lupin flour.
   lactose:
     target: λακτόζη
@@ -388,13 +388,13 @@ items:
     target: χοιρινό
     english: pork
     detail:
-      target: Και ζαμπόν, μπέικον, λουκάνικο, λαρδί, χοιρινός γύρος, ανάμεικτος κιμάς.
+      target: Επίσης ζαμπόν, μπέικον, λουκάνικο, λαρδί, χοιρινός γύρος, ανάμεικτος κιμάς.
       english: Also ham, bacon, sausage, lard, pork gyros, mixed mince.
   alcohol:
     target: αλκοόλ
     english: alcohol
     detail:
-      target: Και κρασί, ούζο ή κονιάκ σε φαγητά και γλυκά.
+      target: Επίσης κρασί, ούζο ή κονιάκ σε φαγητά και γλυκά.
       english: Also wine, ouzo or brandy in dishes and sweets.
   wheelchair:
     target: χρήση αναπηρικού αμαξιδίου

@@ -2,24 +2,6 @@ label: Age
 picker: stepper
 default: '30'
 items:
-  '10':
-    target: δέκα χρονών
-    english: ten
-  '11':
-    target: έντεκα χρονών
-    english: eleven
-  '12':
-    target: δώδεκα χρονών
-    english: twelve
-  '13':
-    target: δεκατριών χρονών
-    english: thirteen
-  '14':
-    target: δεκατεσσάρων χρονών
-    english: fourteen
-  '15':
-    target: δεκαπέντε χρονών
-    english: fifteen
   '16':
     target: δεκαέξι χρονών
     english: sixteen

@@ -4,7 +4,7 @@ default: 20:00
 items:
   00:00:
     target: στις δώδεκα τα μεσάνυχτα
-    english: at 12:00 am
+    english: at midnight
   00:15:
     target: στις δώδεκα και τέταρτο τη νύχτα
     english: at 12:15 am
@@ -148,7 +148,7 @@ items:
     english: at 11:45 am
   12:00:
     target: στις δώδεκα το μεσημέρι
-    english: at 12:00 pm
+    english: at noon
   12:15:
     target: στις δώδεκα και τέταρτο το μεσημέρι
     english: at 12:15 pm

@@ -144,10 +144,10 @@ items:
     target: στο πόδι, κάτω από τον αστράγαλο
     english: my foot, below the ankle
   lower_back:
-    label: My lower back
+    label: Lower back
     target: στη μέση
     english: my lower back
   belly:
-    label: My belly
+    label: Belly
     target: στην κοιλιά
     english: my belly

@@ -9,7 +9,7 @@ items:
     english: the engine
   engine_oil:
     label: Engine oil
-    target: το λάδι κινητήρα
+    target: το λάδι του κινητήρα
     english: the engine oil
   coolant:
     label: Coolant

@@ -86,7 +86,7 @@ items:
   wi_fi:
     label: Wi-Fi
     target: το ίντερνετ
-    english: the Wi-Fi
+    english: the internet
   water_heater:
     label: Water heater
     target: ο θερμοσίφωνας

@@ -377,7 +377,7 @@ items:
     english: lard
   beef:
     label: Beef
-    target: βοδινό
+    target: μοσχαρίσιο ή βοδινό κρέας
     english: beef
   veal:
     label: Veal

@@ -45,8 +45,8 @@ items:
     english: oranges
   lemon:
     label: Lemon
-    target: λεμόνι
-    english: lemon
+    target: λεμόνια
+    english: lemons
   grapefruit:
     label: Grapefruit
     target: γκρέιπφρουτ
@@ -61,7 +61,7 @@ items:
     english: bananas
   kiwi:
     label: Kiwi fruit
-    target: ακτινίδιο
+    target: ακτινίδια
     english: kiwi fruit
   mango:
     label: Mango
@@ -109,8 +109,8 @@ items:
     english: carrots
   onion:
     label: Onion
-    target: κρεμμύδι
-    english: onion
+    target: κρεμμύδια
+    english: onions
   garlic:
     label: Garlic
     target: σκόρδο
@@ -125,16 +125,16 @@ items:
     english: sweet peppers
   aubergine:
     label: Aubergine
-    target: μελιτζάνα
-    english: aubergine
+    target: μελιτζάνες
+    english: aubergines
   courgette:
     label: Courgette
-    target: κολοκυθάκι
-    english: courgette
+    target: κολοκυθάκια
+    english: courgettes
   cucumber:
     label: Cucumber
-    target: αγγούρι
-    english: cucumber
+    target: αγγούρια
+    english: cucumbers
   lettuce:
     label: Lettuce
     target: μαρούλι
@@ -369,7 +369,7 @@ items:
     english: lard
   beef:
     label: Beef
-    target: βοδινό
+    target: μοσχαρίσιο κρέας
     english: beef
   veal:
     label: Veal

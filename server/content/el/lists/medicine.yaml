@@ -82,7 +82,7 @@ items:
   adrenaline_auto_injector:
     label: Adrenaline auto-injector
     target: αυτοενιέμενη αδρεναλίνη
-    english: an adrenaline auto-injector
+    english: adrenaline auto-injectors
   salbutamol:
     label: Salbutamol
     target: σαλβουταμόλη
@@ -90,7 +90,7 @@ items:
   steroid_inhaler:
     label: Steroid inhaler
     target: εισπνεόμενη κορτιζόνη
-    english: a steroid inhaler
+    english: inhaled steroids
   prednisolone:
     label: Prednisolone
     target: πρεδνιζολόνη
@@ -216,9 +216,9 @@ items:
     target: ανοσοκατασταλτικά
     english: immunosuppressants
   contraceptive_pill:
-    label: The contraceptive pill
+    label: Contraceptive pill
     target: αντισυλληπτικά χάπια
-    english: the contraceptive pill
+    english: contraceptive pills
 typed:
   target: το φάρμακο {text}
   english: the medicine {text}

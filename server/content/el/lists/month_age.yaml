@@ -3,7 +3,7 @@ picker: stepper
 default: '6'
 items:
   '1':
-    target: ενός μήνα
+    target: ενός μηνός
     english: one month
   '2':
     target: δύο μηνών

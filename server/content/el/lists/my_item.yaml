@@ -116,14 +116,14 @@ items:
     target: το ποδήλατό μου
     english: my bicycle
   bag:
-    label: My bag
+    label: Bag
     target: την τσάντα μου
     english: my bag
   jacket:
-    label: My jacket
+    label: Jacket
     target: το μπουφάν μου
     english: my jacket
   medicines:
-    label: My medicines
+    label: Medicines
     target: τα φάρμακά μου
     english: my medicines

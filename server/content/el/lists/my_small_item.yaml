@@ -92,6 +92,6 @@ items:
     target: το ακουστικό βαρηκοΐας μου
     english: my hearing aid
   medicines:
-    label: My medicines
+    label: Medicines
     target: τα φάρμακά μου
     english: my medicines

@@ -88,6 +88,6 @@ items:
     target: η πιο κοντινή παραλία
     english: the nearest beach
   kiosk:
-    label: Nearest kiosk
+    label: Kiosk
     target: το πιο κοντινό περίπτερο
     english: the nearest kiosk

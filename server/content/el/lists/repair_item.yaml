@@ -37,7 +37,7 @@ items:
     english: my rucksack
   shoes:
     label: Shoes
-    target: παπούτσια μου
+    target: τα παπούτσια μου
     english: my shoes
   pushchair:
     label: Pushchair

@@ -307,10 +307,6 @@ items:
     label: Ginger
     target: στο τζίντζερ
     english: ginger
-  salt:
-    label: Salt
-    target: στο αλάτι
-    english: salt
   sugar:
     label: Sugar
     target: στη ζάχαρη
@@ -377,7 +373,7 @@ items:
     english: lard
   beef:
     label: Beef
-    target: στο βοδινό
+    target: στο μοσχαρίσιο και στο βοδινό κρέας
     english: beef
   veal:
     label: Veal

@@ -86,7 +86,7 @@ items:
   steroid_inhaler:
     label: Steroid inhaler
     target: στην εισπνεόμενη κορτιζόνη
-    english: steroid inhaler
+    english: inhaled steroids
   prednisolone:
     label: Prednisolone
     target: στην πρεδνιζολόνη
@@ -212,9 +212,9 @@ items:
     target: στα ανοσοκατασταλτικά
     english: immunosuppressants
   contraceptive_pill:
-    label: The contraceptive pill
+    label: Contraceptive pill
     target: στα αντισυλληπτικά χάπια
-    english: the contraceptive pill
+    english: contraceptive pills
   local_anaesthetics:
     label: Local anaesthetics
     target: στα τοπικά αναισθητικά

@@ -4,7 +4,7 @@ default: 17:00
 items:
   00:00:
     target: μέχρι τις δώδεκα τα μεσάνυχτα
-    english: until 12:00 am
+    english: until midnight
   00:15:
     target: μέχρι τις δώδεκα και τέταρτο τη νύχτα
     english: until 12:15 am
@@ -148,7 +148,7 @@ items:
     english: until 11:45 am
   12:00:
     target: μέχρι τις δώδεκα το μεσημέρι
-    english: until 12:00 pm
+    english: until noon
   12:15:
     target: μέχρι τις δώδεκα και τέταρτο το μεσημέρι
     english: until 12:15 pm

@@ -84,8 +84,8 @@ sections:
       responses:
         - target: Ναι, περιέχει.
           meaning: Yes, it does.
-        - target: Όχι στη συνταγή, αλλά για ίχνη δεν ξέρω.
-          meaning: Not in the recipe, but I don’t know about traces.
+        - target: Η συνταγή δεν έχει, αλλά για ίχνη δεν ξέρω.
+          meaning: The recipe has none, but I don’t know about traces.
         - target: Δεν ξέρω, θα ρωτήσω στην κουζίνα.
           meaning: I don’t know. I’ll ask in the kitchen.
     state-food-intolerance:
@@ -168,8 +168,8 @@ sections:
           answers:
             - target: Ναι, είναι αλλεργία.
               english: Yes, it’s an allergy.
-            - target: Όχι, απλώς δεν το τρώω.
-              english: No, I just don’t eat it.
+            - target: Όχι, είναι επιλογή μου.
+              english: No, it’s my choice.
     ask-halal-options:
       intent: ask_halal_options
       target: Έχετε φαγητό χαλάλ;

@@ -205,7 +205,7 @@ sections:
   Facilities:
     ask-quiet-space:
       intent: ask_quiet_space
-      target: Υπάρχει κάπου ήσυχα για ένα διάλειμμα;
+      target: Υπάρχει κάποιο ήσυχο μέρος για ένα διάλειμμα;
       english: Is there somewhere quiet to take a break?
       responses:
         - target: Ελάτε να σας δείξω.
@@ -223,7 +223,7 @@ sections:
           meaning: It’s closed today.
     ask-first-aid:
       intent: ask_first_aid
-      target: Πού είναι οι πρώτες βοήθειες;
+      target: Πού είναι ο σταθμός πρώτων βοηθειών;
       english: Where’s the first aid point?
       responses:
         - target: Στην είσοδο, ελάτε μαζί μου.

@@ -43,7 +43,7 @@ sections:
       responses:
         - target: Είναι στον πίνακα.
           meaning: It’s on the board.
-        - target: Θα σας το γράψω.
+        - target: Θα σας τη γράψω.
           meaning: I’ll write it down for you.
     ask-bank-fee:
       intent: ask_bank_fee
@@ -101,7 +101,7 @@ sections:
             - target: '{past_day}.'
               english: '{past_day}.'
               slots: {past_day: past_day=yesterday}
-        - target: Δεν μπορούμε να τη δώσουμε, πάρτε την τράπεζά σας.
+        - target: Δεν μπορούμε να σας τη δώσουμε, τηλεφωνήστε στην τράπεζά σας.
           meaning: We can’t hand it over. Call your bank.
     report-no-cash-dispensed:
       intent: report_no_cash_dispensed
@@ -153,7 +153,7 @@ sections:
           meaning: It’s closed at this hour.
     buy-stamps:
       intent: buy_stamps
-      target: '{stamp_count} για καρτ ποστάλ στο εξωτερικό, παρακαλώ.'
+      target: '{stamp_count} εξωτερικού για καρτ ποστάλ, παρακαλώ.'
       english: '{stamp_count} for postcards abroad, please.'
       slots: {stamp_count: stamp_count}
       responses:
@@ -192,7 +192,7 @@ sections:
       responses:
         - target: Ρούχα και βιβλία.
           meaning: Clothes and books.
-        - target: Δώρα αξίας περίπου {euros}.
+        - target: Δώρα που αξίζουν περίπου {euros}.
           meaning: Gifts worth about {euros}.
           slots: {euros: euros=50}
     ordinary-or-registered:

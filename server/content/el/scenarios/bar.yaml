@@ -272,8 +272,8 @@ sections:
               english: Assyrtiko.
             - target: Μοσχοφίλερο.
               english: Moschofilero.
-            - target: Όπως προτείνετε εσείς.
-              english: Whatever you suggest.
+            - target: Διαλέξτε εσείς.
+              english: You choose.
     bottle-price:
       answerInput: price
       target: Πόσο έχει το μπουκάλι;

@@ -169,7 +169,7 @@ sections:
     say-ok:
       intent: say_ok
       target: Εντάξει, κανένα πρόβλημα.
-      english: That’s fine.
+      english: OK, no problem.
       responses:
         - target: Ωραία.
           meaning: Good.
@@ -451,7 +451,7 @@ sections:
     state-hard-of-hearing:
       intent: state_hard_of_hearing
       target: Έχω πρόβλημα ακοής. Γράψτε το, παρακαλώ.
-      english: I’m deaf or hard of hearing. Please write it down.
+      english: I have hearing loss. Please write it down.
       responses:
         - target: Θα σας το γράψω.
           meaning: I’ll write it down for you.
@@ -491,7 +491,7 @@ sections:
           meaning: I’m afraid we don’t have anywhere.
     ask-breastfeeding-place:
       intent: ask_breastfeeding_place
-      target: Υπάρχει κάπου να θηλάσω;
+      target: Υπάρχει κάποιος χώρος για να θηλάσω;
       english: Is there somewhere I can breastfeed?
       responses:
         - target: Όπου θέλετε.

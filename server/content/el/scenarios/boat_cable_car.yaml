@@ -23,7 +23,7 @@ sections:
           answers:
             - target: Ναι, με επιστροφή.
               english: Yes, return.
-            - target: Όχι, μόνο για να πάμε.
+            - target: Όχι, απλή διαδρομή.
               english: No, one way.
         - target: Πληρώνετε μέσα.
           meaning: You pay on board.

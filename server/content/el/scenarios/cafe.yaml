@@ -64,7 +64,7 @@ sections:
           meaning: No, it’s taken.
     order-takeaway:
       intent: order_takeaway
-      target: Για έξω, παρακαλώ.
+      target: Σε πακέτο, παρακαλώ.
       english: To take away, please.
       responses:
         - target: Καπάκι θέλετε;

@@ -53,7 +53,7 @@ sections:
     ask-hire-child-seat:
       intent: ask_hire_child_seat
       target: Χρειάζομαι κάθισμα για παιδί {child_age}.
-      english: I need a child seat for a child aged {child_age}.
+      english: I need a car seat for a child aged {child_age}.
       slots: {child_age: child_age=2}
       responses:
         - target: Πόσα κιλά είναι;
@@ -197,7 +197,7 @@ sections:
         - target: Ναι, γεμάτο.
           meaning: Yes, full.
         - target: Με όσο καύσιμο το πήρατε.
-          meaning: With as much fuel as you got it with.
+          meaning: With as much fuel as it had when you took it.
     note-existing-damage:
       intent: note_existing_damage
       target: Έχει μια γρατζουνιά εδώ. Σημειώστε την, παρακαλώ.

@@ -45,7 +45,7 @@ sections:
     ask-way-to-address:
       intent: ask_way_to_address
       target: Θέλω να πάω {address}.
-      english: I’m trying to get to {address}.
+      english: I want to go to {address}.
       slots: {address: address}
       responses:
         - target: Είναι ο επόμενος παράλληλος δρόμος.
@@ -133,7 +133,7 @@ sections:
           meaning: Over half an hour.
     uphill:
       target: Έχει πολλή ανηφόρα;
-      english: Is it very steep uphill?
+      english: Is much of it uphill?
       responses:
         - target: Ναι, πηγαίνετε σιγά σιγά.
           meaning: Yes, take it slowly.

@@ -105,8 +105,8 @@ sections:
       responses:
         - target: Πενήντα ευρώ.
           meaning: Fifty euros.
-        - target: Με την κάρτα υγείας δεν πληρώνετε.
-          meaning: With the health insurance card you don’t pay.
+        - target: Με την ευρωπαϊκή κάρτα ασφάλισης δεν πληρώνετε.
+          meaning: With the European health insurance card you don’t pay.
   Symptoms:
     report-unwell:
       intent: report_unwell
@@ -148,9 +148,9 @@ sections:
         - target: Πόσο δυνατός είναι, από το ένα ως το δέκα;
           meaning: How bad is it, from one to ten?
           answers:
-            - target: Περίπου {count}.
-              english: About {count}.
-              slots: {count: count=6}
+            - target: Περίπου {score}.
+              english: About {score}.
+              slots: {score: pain_score}
             - target: Δεν αντέχεται.
               english: It’s unbearable.
         - target: Πόσο καιρό το έχετε;
@@ -180,7 +180,7 @@ sections:
           answers:
             - target: Ναι, πήρα {medicine}.
               english: Yes, I took {medicine}.
-              slots: {medicine: medicine=paracetamol}
+              slots: {medicine: taken_medicine=paracetamol}
             - target: Όχι, τίποτα.
               english: No, nothing.
     state-symptom-duration:
@@ -255,8 +255,8 @@ sections:
       target: Παθαίνω κρίση πανικού.
       english: I’m having a panic attack.
       responses:
-        - target: Είμαι δίπλα σας, αναπνέετε αργά.
-          meaning: I’m right here. Breathe slowly.
+        - target: Είμαι δίπλα σας, πάρτε αργές ανάσες.
+          meaning: I’m right here. Take slow breaths.
         - target: Το έχετε ξαναπάθει;
           meaning: Has it happened before?
           answers:
@@ -364,7 +364,7 @@ sections:
       responses:
         - target: Μην το πειράξετε, θα το βγάλω εγώ.
           meaning: Don’t touch it. I’ll remove it.
-        - target: Αν κάνετε πυρετό ή εξάνθημα, ελάτε αμέσως.
+        - target: Αν ανεβάσετε πυρετό ή βγάλετε εξάνθημα, ελάτε αμέσως.
           meaning: If you get a fever or a rash, come at once.
   Medical history:
     any-conditions:
@@ -413,7 +413,7 @@ sections:
       intent: state_regular_medicine
       target: Παίρνω κάθε μέρα {medicine}.
       english: I take {medicine} every day.
-      slots: {medicine: medicine=metformin}
+      slots: {medicine: taken_medicine=metformin}
       responses:
         - target: Σε τι δόση;
           meaning: At what dose?
@@ -488,7 +488,7 @@ sections:
     ask-fit-to-fly:
       intent: ask_fit_to_fly
       target: Κάνει να ταξιδέψω με αεροπλάνο;
-      english: Is it safe for me to fly?
+      english: Is it all right for me to fly?
       responses:
         - target: Ναι, μπορείτε.
           meaning: Yes, you can.
@@ -517,7 +517,7 @@ sections:
         - target: Σε ποιον αριθμό;
           meaning: On what number?
           answers:
-            - target: Θα σας το γράψω.
+            - target: Θα σας τον γράψω.
               english: I’ll write it down for you.
             - target: Είναι στο κινητό μου.
               english: It’s on my phone.
@@ -539,7 +539,7 @@ sections:
       english: I need a dentist. I have bad toothache.
       responses:
         - target: Ελάτε το απόγευμα.
-          meaning: Come in the late afternoon.
+          meaning: Come this afternoon.
         - target: Έχετε πρήξιμο ή πυρετό;
           meaning: Do you have swelling or a fever?
           answers:

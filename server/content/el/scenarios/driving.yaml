@@ -152,7 +152,7 @@ sections:
         - target: Τι αριθμό κυκλοφορίας έχει;
           meaning: What’s the registration number?
           answers:
-            - target: Θα σας το γράψω.
+            - target: Θα σας τον γράψω.
               english: I’ll write it down for you.
             - target: Δεν θυμάμαι.
               english: I don’t remember.
@@ -232,7 +232,7 @@ sections:
       target: Τράκαρα με το αυτοκίνητο. Δεν χτύπησε κανείς.
       english: I’ve had a car accident. Nobody is hurt.
       responses:
-        - target: Καλέστε την ασφάλεια για καταγραφή.
+        - target: Καλέστε την ασφαλιστική σας για καταγραφή.
           meaning: Call your insurer to have it recorded.
         - target: Πού βρίσκεστε;
           meaning: Where are you?

@@ -101,7 +101,7 @@ sections:
               english: I’ll pass you to a local.
     ask-use-phone:
       intent: ask_use_phone
-      target: Μπορώ να πάρω από το τηλέφωνό σας; Είναι επείγον.
+      target: Μπορώ να χρησιμοποιήσω το τηλέφωνό σας; Είναι επείγον.
       english: May I use your phone? It’s an emergency.
       responses:
         - target: Ναι, ορίστε.
@@ -252,8 +252,8 @@ sections:
       responses:
         - target: Καλώ ασθενοφόρο τώρα.
           meaning: I’m calling an ambulance now.
-        - target: Έχετε μαζί σας ένεση;
-          meaning: Do you have an injector with you?
+        - target: Έχετε μαζί σας ένεση αδρεναλίνης;
+          meaning: Do you have an adrenaline injector with you?
           answers:
             - target: Ναι, στην τσάντα.
               english: Yes, in the bag.
@@ -509,10 +509,10 @@ sections:
           meaning: How old is he?
           answers:
             - target: Είναι {child_age}.
-              english: Aged {child_age}.
+              english: He’s {child_age}.
               slots: {child_age: child_age}
-            - target: Σας δείχνω φωτογραφία.
-              english: I’ll show you a photo.
+            - target: Είναι ενήλικος.
+              english: He’s an adult.
         - target: Καλώ την αστυνομία.
           meaning: I’m calling the police.
     report-missing-daughter:
@@ -524,16 +524,16 @@ sections:
           meaning: How old is she?
           answers:
             - target: Είναι {child_age}.
-              english: Aged {child_age}.
+              english: She’s {child_age}.
               slots: {child_age: child_age}
-            - target: Σας δείχνω φωτογραφία.
-              english: I’ll show you a photo.
+            - target: Είναι ενήλικη.
+              english: She’s an adult.
         - target: Καλώ την αστυνομία.
           meaning: I’m calling the police.
     shout-thief:
       intent: shout_thief
       target: Κλέφτης! Πιάστε τον!
-      english: Stop, thief!
+      english: Thief! Stop him!
       responses:
         - target: Προς τα πού πήγε;
           meaning: Which way did he go?

@@ -12,7 +12,7 @@ sections:
         - target: '{at_time}.'
           meaning: '{at_time}.'
           slots: {at_time: at_time=15:00}
-        - target: Θα σας πάρω από το λιμάνι.
+        - target: Θα σας τηλεφωνήσω από το λιμάνι.
           meaning: I’ll phone you from the port.
     state-arrival-time:
       intent: state_arrival_time
@@ -78,8 +78,8 @@ sections:
       responses:
         - target: Ελάτε να σας δείξω.
           meaning: Come, I’ll show you.
-        - target: Ανεβάστε πρώτα τον διακόπτη στον πίνακα.
-          meaning: First turn on the switch at the fuse box.
+        - target: Θα σας στείλω οδηγίες.
+          meaning: I’ll send you instructions.
     ask-rubbish-disposal:
       intent: ask_rubbish_disposal
       target: Πού πετάμε τα σκουπίδια;
@@ -96,7 +96,7 @@ sections:
       responses:
         - target: Έχει πλυντήριο στην αποθήκη.
           meaning: There’s a washing machine in the storeroom.
-        - target: Έχει σελφ σέρβις στο κέντρο.
+        - target: Έχει πλυντήριο σελφ σέρβις στο κέντρο.
           meaning: There’s a launderette in the centre.
     ask-leave-keys:
       intent: ask_leave_keys

@@ -427,7 +427,7 @@ sections:
         - target: Συγγνώμη, στέλνω κάποιον τώρα.
           meaning: Sorry, I’ll send someone now.
         - target: Θα γίνει μέχρι το μεσημέρι.
-          meaning: It’ll be done by early afternoon.
+          meaning: It’ll be done by lunchtime.
     report-bed-bugs:
       intent: report_bed_bugs
       target: Το δωμάτιο έχει κοριούς.

@@ -156,7 +156,7 @@ sections:
       target: Λίγο ακόμα, παρακαλώ.
       english: A little more, please.
       responses:
-        - target: Έτσι καλά;
+        - target: Είναι καλά έτσι;
           meaning: Is that all right?
           answers:
             - target: Ναι, μια χαρά.
@@ -170,7 +170,7 @@ sections:
       target: Λίγο λιγότερο, παρακαλώ.
       english: A little less, please.
       responses:
-        - target: Έτσι καλά;
+        - target: Είναι καλά έτσι;
           meaning: Is that all right?
           answers:
             - target: Ναι, μια χαρά.
@@ -192,10 +192,10 @@ sections:
       target: Μου καθαρίζετε τα ψάρια;
       english: Could you clean the fish for me?
       responses:
-        - target: Για ψητά ή για τηγάνι;
+        - target: Για σχάρα ή για τηγάνι;
           meaning: For grilling or frying?
           answers:
-            - target: Για ψητά.
+            - target: Για σχάρα.
               english: For grilling.
             - target: Για τηγάνι.
               english: For frying.

@@ -22,7 +22,7 @@ sections:
         - target: Ορίστε, χτυπήστε το εισιτήριο όταν μπείτε.
           meaning: Here you are. Validate your ticket when you get on.
         - target: Θέλετε και για την επιστροφή;
-          meaning: Do you want them for the way back too?
+          meaning: Do you want any for the way back too?
           answers:
             - target: Ναι, παρακαλώ.
               english: Yes, please.
@@ -266,7 +266,7 @@ sections:
           meaning: You’ll have to fold it.
     ask-priority-seat:
       intent: ask_priority_seat
-      target: Μπορώ να καθίσω; Δυσκολεύομαι να στέκομαι.
+      target: Μπορώ να καθίσω; Δυσκολεύομαι με την ορθοστασία.
       english: May I sit down? I find it hard to stand.
       responses:
         - target: Βεβαίως, καθίστε.

@@ -126,7 +126,7 @@ sections:
       target: Η τιμή είναι ανά άτομο;
       english: Is that per person?
       responses:
-        - target: Ναι, το άτομο.
+        - target: Ναι, ανά άτομο.
           meaning: Yes, per person.
         - target: Όχι, για όλους.
           meaning: No, for everyone.
@@ -137,8 +137,8 @@ sections:
       responses:
         - target: Δύο, ένα, μηδέν.
           meaning: Two, one, zero.
-        - target: Θα σας το γράψω.
-          meaning: I’ll write it down for you.
+        - target: Θα σας τα γράψω.
+          meaning: I’ll write them down for you.
     figures:
       answerInput: price
       target: Μου δείχνετε το ποσό με αριθμούς;

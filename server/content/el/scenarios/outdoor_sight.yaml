@@ -67,8 +67,8 @@ sections:
       target: Μην πλησιάζετε στην άκρη!
       english: Keep away from the edge!
       responses:
-        - target: Συγγνώμη, έρχομαι πίσω.
-          meaning: Sorry, I’m coming back.
+        - target: Συγγνώμη, κάνω πίσω.
+          meaning: Sorry, I’ll step back.
         - target: Μέχρι πού μπορώ να πάω;
           meaning: How far can I go?
   Paths:
@@ -110,7 +110,7 @@ sections:
           meaning: It’s steep. You need good shoes.
     ask-trail-length:
       intent: ask_trail_length
-      target: Πόση ώρα είναι το περπάτημα;
+      target: Πόση ώρα περπάτημα είναι;
       english: How long is the walk?
       responses:
         - target: Σαράντα λεπτά ως πάνω.
@@ -198,8 +198,8 @@ sections:
       responses:
         - target: Ναι, κοντά στην είσοδο.
           meaning: Yes, near the entrance.
-        - target: Όχι, έχει μία στην πλατεία.
-          meaning: No, there’s one in the square.
+        - target: Εδώ όχι, έχει μία στην πλατεία.
+          meaning: Not here. There’s one in the square.
     ask-safe-to-swim:
       intent: ask_safe_to_swim
       target: Είναι ασφαλές το κολύμπι εδώ;
@@ -215,7 +215,7 @@ sections:
       english: '{lounger_count} and a parasol, please.'
       slots: {lounger_count: lounger_count}
       responses:
-        - target: Διαλέξτε όπου θέλετε.
-          meaning: Choose wherever you like.
+        - target: Καθίστε όπου θέλετε.
+          meaning: Sit wherever you like.
         - target: Είναι όλες πιασμένες.
           meaning: They’re all taken.

@@ -126,8 +126,8 @@ sections:
       responses:
         - target: Δώστε μου να τη δω.
           meaning: Let me see it.
-        - target: Γι’ αυτό χρειάζεται ελληνική συνταγή.
-          meaning: This one needs a Greek prescription.
+        - target: Για αυτό το φάρμακο χρειάζεται ελληνική συνταγή.
+          meaning: This medicine needs a Greek prescription.
     prescription:
       intent: ask_prescription_needed
       target: Χρειάζεται συνταγή γι’ αυτό;
@@ -174,7 +174,7 @@ sections:
       intent: ask_remedy_for_symptom
       target: Θέλω κάτι για {symptom}.
       english: I need something for {symptom}.
-      slots: {symptom: symptom=headache}
+      slots: {symptom: remedy_symptom=headache}
       responses:
         - target: Είναι για εσάς;
           meaning: Is it for you?
@@ -234,11 +234,11 @@ sections:
           meaning: What age, and how many kilos?
           answers:
             - target: Είναι {child_age} και ζυγίζει {kilo_count}.
-              english: Aged {child_age}, and weighs {kilo_count}.
+              english: My child is {child_age} and weighs {kilo_count}.
               slots: {child_age: child_age, kilo_count: kilo_count}
             - target: Είναι {month_age} και ζυγίζει {kilo_count}.
-              english: '{month_age} old, and weighs {kilo_count}.'
-              slots: {month_age: month_age, kilo_count: kilo_count=8}
+              english: My baby is {month_age} old and weighs {kilo_count}.
+              slots: {month_age: month_age, kilo_count: baby_kilo_count=8}
         - target: Καλύτερα να το δει παιδίατρος.
           meaning: A paediatrician had better see them.
     diarrhoea:
@@ -291,7 +291,7 @@ sections:
           answers:
             - target: Παίρνω {medicine}.
               english: I take {medicine}.
-              slots: {medicine: medicine=cetirizine}
+              slots: {medicine: antihistamine}
             - target: Δεν θυμάμαι.
               english: I don’t remember.
     cystitis:
@@ -331,7 +331,7 @@ sections:
               english: No.
     report-urine-burning:
       intent: report_urine_burning
-      target: Με τσούζει όταν ουρώ.
+      target: Έχω τσούξιμο όταν ουρώ.
       english: It burns when I pee.
       responses:
         - target: Καλύτερα να σας δει γιατρός.
@@ -602,7 +602,7 @@ sections:
       intent: ask_drug_interaction
       target: Μπορώ να το πάρω μαζί με {medicine};
       english: Can I take this with {medicine}?
-      slots: {medicine: medicine=warfarin}
+      slots: {medicine: taken_medicine=warfarin}
       responses:
         - target: Όχι, μην τα πάρετε μαζί.
           meaning: No, don’t take them together.

@@ -42,8 +42,8 @@ sections:
       english: I need data for {duration}.
       slots: {duration: duration=two_weeks}
       responses:
-        - target: Έχουμε απεριόριστο πακέτο.
-          meaning: We have an unlimited bundle.
+        - target: Έχουμε πακέτο με απεριόριστα δεδομένα.
+          meaning: We have a bundle with unlimited data.
         - target: Πόσα γίγα θέλετε;
           meaning: How many gigabytes do you want?
           answers:
@@ -103,7 +103,7 @@ sections:
       responses:
         - target: Είναι πάνω στη συσκευασία.
           meaning: It’s on the packet.
-        - target: Θα σας το γράψω.
+        - target: Θα σας τον γράψω.
           meaning: I’ll write it down for you.
     top-up-phone:
       intent: top_up_phone
@@ -167,7 +167,7 @@ sections:
               english: American.
             - target: Αυτό εδώ.
               english: This one here.
-        - target: Θα βρείτε στα ηλεκτρικά είδη.
+        - target: Θα βρείτε σε κατάστημα με ηλεκτρικά είδη.
           meaning: You’ll find them at an electrical shop.
     buy-power-bank:
       intent: buy_power_bank

@@ -74,11 +74,11 @@ sections:
       responses:
         - target: Όχι, δεν χρειάζεται.
           meaning: No, there’s no need.
-        - target: Ναι, πάρτε ένα από εδώ.
-          meaning: Yes, take one from here.
+        - target: Ναι, πάρτε ένα μαντίλι από εδώ.
+          meaning: Yes, take a scarf from here.
     ask-borrow-scarf:
       intent: ask_borrow_scarf
-      target: Μπορώ να δανειστώ κάτι να καλυφθώ;
+      target: Μπορώ να δανειστώ κάτι για να καλυφθώ;
       english: Can I borrow something to cover up?
       responses:
         - target: Έχει φούστες και μαντίλια στην είσοδο.
@@ -152,7 +152,7 @@ sections:
     monastery-treat:
       speakerRole: staff
       target: Ελάτε για ένα λουκούμι και λίγο νερό.
-      english: Come and have a Turkish delight and some water.
+      english: Come and have a piece of Turkish delight and some water.
       responses:
         - target: Ευχαριστούμε πολύ.
           meaning: Thank you very much.

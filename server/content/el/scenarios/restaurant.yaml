@@ -37,21 +37,19 @@ sections:
         - target: Ένα άτομο.
           meaning: One person.
     book:
-      intent: book_table
-      target: Θέλω να κλείσω τραπέζι για {person_count}, {day} {at_time}.
-      english: I’d like to book a table for {person_count} {day} {at_time}.
-      slots: {person_count: person_count, day: day, at_time: at_time}
+      target: Θέλω να κλείσω τραπέζι για αύριο βράδυ.
+      english: I’d like to book a table for tomorrow evening.
       responses:
-        - target: Σε τι όνομα;
-          meaning: In what name?
+        - target: Τι ώρα και σε τι όνομα;
+          meaning: What time, and in what name?
           answers:
-            - target: Στο όνομα {name}.
-              english: In the name of {name}.
-              slots: {name: name}
-            - target: Θα σας το γράψω.
-              english: I’ll write it down for you.
-        - target: Δυστυχώς τότε είμαστε γεμάτοι.
-          meaning: I’m afraid we’re full then.
+            - target: '{at_time}, στο όνομα {name}.'
+              english: '{at_time}, in the name of {name}.'
+              slots: {at_time: at_time, name: name}
+            - target: Θα σας τα γράψω.
+              english: I’ll write them down for you.
+        - target: Αύριο είμαστε γεμάτοι.
+          meaning: We’re full tomorrow.
     kitchen-open:
       intent: ask_kitchen_open
       target: Είναι ανοιχτή η κουζίνα;
@@ -119,6 +117,22 @@ sections:
               english: Yes, we’ll wait.
             - target: Όχι, ευχαριστώ.
               english: No, thank you.
+    book-table:
+      intent: book_table
+      target: Θέλω να κλείσω τραπέζι για {person_count}, {day} {at_time}.
+      english: I’d like to book a table for {person_count} {day} {at_time}.
+      slots: {person_count: person_count, day: day, at_time: at_time}
+      responses:
+        - target: Σε τι όνομα;
+          meaning: In what name?
+          answers:
+            - target: Στο όνομα {name}.
+              english: In the name of {name}.
+              slots: {name: name}
+            - target: Θα σας το γράψω.
+              english: I’ll write it down for you.
+        - target: Δυστυχώς εκείνη την ώρα είμαστε γεμάτοι.
+          meaning: I’m afraid we’re full at that time.
   Choosing:
     ask-menu:
       intent: ask_menu
@@ -272,7 +286,7 @@ sections:
               english: Yes, everything.
             - target: Χωρίς {food}.
               english: Without {food}.
-              slots: {food: food}
+              slots: {food: gyros_filling}
             - target: Χωρίς τζατζίκι.
               english: Without tzatziki.
     no-onion:
@@ -305,8 +319,8 @@ sections:
           meaning: We can serve a half portion.
     order-dish:
       intent: order_dish
-      target: '{dish}, παρακαλώ.'
-      english: '{dish}, please.'
+      target: 'Θα πάρω αυτό: {dish}.'
+      english: 'I’ll have this: {dish}.'
       slots: {dish: dish}
       responses:
         - target: Έγινε. Κάτι άλλο;
@@ -314,8 +328,8 @@ sections:
           answers:
             - target: Αυτά, ευχαριστώ.
               english: That’s all, thanks.
-            - target: Και {dish}.
-              english: And {dish}.
+            - target: 'Και αυτό: {dish}.'
+              english: 'And this: {dish}.'
               slots: {dish: dish=choriatiki}
         - target: Δυστυχώς σήμερα δεν έχουμε.
           meaning: I’m afraid we don’t have that today.

@@ -28,15 +28,15 @@ sections:
       english: I’m looking for {clothing}.
       slots: {clothing: clothing}
       responses:
-        - target: Για άντρα ή για γυναίκα;
-          meaning: For a man or a woman?
+        - target: Για εσάς είναι;
+          meaning: Is it for you?
           answers:
-            - target: Για άντρα.
-              english: For a man.
-            - target: Για γυναίκα.
-              english: For a woman.
-            - target: Για παιδί.
-              english: For a child.
+            - target: Ναι, για μένα.
+              english: Yes, for me.
+            - target: Όχι, για δώρο.
+              english: No, it’s a gift.
+            - target: Όχι, για παιδί.
+              english: No, for a child.
         - target: Δυστυχώς δεν έχουμε.
           meaning: I’m afraid we don’t have any.
     ask-souvenir:

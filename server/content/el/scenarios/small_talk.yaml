@@ -16,7 +16,7 @@ sections:
             - target: Έτσι κι έτσι.
               english: So-so.
         - target: Δόξα τω Θεώ, καλά.
-          meaning: Well, thank God.
+          meaning: Fine, thank God.
     say-fine-thanks:
       intent: say_fine_thanks
       target: Καλά, ευχαριστώ. Εσείς;

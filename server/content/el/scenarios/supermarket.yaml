@@ -97,12 +97,12 @@ sections:
         - target: Ναι, τι νούμερο;
           meaning: Yes, what size?
           answers:
-            - target: Νούμερο {count}.
-              english: Size {count}.
-              slots: {count: count=4}
+            - target: Νούμερο {size}.
+              english: Size {size}.
+              slots: {size: nappy_size}
             - target: Το μωρό ζυγίζει {kilo_count}.
               english: The baby weighs {kilo_count}.
-              slots: {kilo_count: kilo_count=10}
+              slots: {kilo_count: baby_kilo_count=10}
         - target: Μόνο μωρομάντιλα.
           meaning: Only wipes.
     toilet-roll:
@@ -186,7 +186,7 @@ sections:
       english: '{weight} of {deli_food}, please.'
       slots: {weight: weight=two_hundred_grams, deli_food: deli_food}
       responses:
-        - target: Από εδώ;
+        - target: Από αυτό εδώ;
           meaning: From this one?
           answers:
             - target: Ναι, αυτό.

@@ -52,7 +52,7 @@ sections:
           answers:
             - target: Από το ξενοδοχείο {name}.
               english: From the {name} hotel.
-              slots: {name: name}
+              slots: {name: hotel_name}
             - target: Είμαστε {address}.
               english: We’re at {address}.
               slots: {address: address}
@@ -347,8 +347,8 @@ sections:
       responses:
         - target: Σταματάω αμέσως.
           meaning: I’m stopping right away.
-        - target: Μόλις μπορέσω, ανοίξτε το παράθυρο.
-          meaning: As soon as I can. Open the window.
+        - target: Θα σταματήσω μόλις μπορέσω. Ανοίξτε το παράθυρο.
+          meaning: I’ll stop as soon as I can. Open the window.
   Arriving:
     stop-here:
       intent: ask_stop_here
@@ -407,8 +407,8 @@ sections:
           answers:
             - target: Τα κυριότερα αξιοθέατα.
               english: The main sights.
-            - target: Όπως προτείνετε εσείς.
-              english: Whatever you suggest.
+            - target: Διαλέξτε εσείς.
+              english: You choose.
     fare:
       answerInput: price
       target: Πόσο έγραψε;

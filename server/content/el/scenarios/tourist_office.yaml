@@ -136,7 +136,7 @@ sections:
       responses:
         - target: Στο ξενοδοχείο {name}.
           meaning: At the {name} hotel.
-          slots: {name: name}
+          slots: {name: hotel_name}
         - target: Κοντά {place}.
           meaning: Near {place}.
           slots: {place: place}
@@ -233,5 +233,5 @@ sections:
       responses:
         - target: Γενικά ναι, προσέχετε τα πράγματά σας.
           meaning: Generally, yes. Watch your belongings.
-        - target: Αργά, καλύτερα πάρτε ταξί.
+        - target: Αργά τη νύχτα καλύτερα να πάρετε ταξί.
           meaning: Late at night, you’d better take a taxi.

@@ -82,7 +82,7 @@ sections:
           meaning: That journey is by coach.
     buy-return-ticket:
       intent: buy_return_ticket
-      target: Ένα εισιτήριο με επιστροφή {to_rail_town}, παρακαλώ.
+      target: Ένα εισιτήριο {to_rail_town} με επιστροφή, παρακαλώ.
       english: A return {to_rail_town}, please.
       slots: {to_rail_town: to_rail_town}
       responses:
@@ -99,7 +99,7 @@ sections:
   Seats and fares:
     reserve-train-seat:
       intent: reserve_train_seat
-      target: Θα ήθελα να κρατήσω θέση.
+      target: Θα ήθελα να κλείσω θέση.
       english: I’d like to reserve a seat.
       responses:
         - target: Η θέση περιλαμβάνεται στο εισιτήριο.

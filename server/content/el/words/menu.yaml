@@ -12,13 +12,13 @@ Dips and salads:
   melitzanosalata:
     target: μελιτζανοσαλάτα
     english: aubergine dip
-    description: Smoked aubergine with garlic and vinegar, sometimes with walnuts, feta or mayonnaise.
-    usualIngredients: [sulphites]
+    description: Smoked aubergine with garlic and vinegar, often with walnuts, feta or mayonnaise.
+    usualIngredients: [egg, milk, tree_nuts, sulphites]
   tyrokayteri:
     target: τυροκαυτερή
     english: spicy cheese dip
     description: Feta mashed with hot pepper.
-    usualIngredients: [milk]
+    usualIngredients: [milk, sulphites]
   chtypiti:
     target: χτυπητή
     english: whipped feta
@@ -42,7 +42,7 @@ Dips and salads:
     target: χωριάτικη
     english: Greek salad
     description: Tomato, cucumber, onion, pepper, olives and a slab of feta.
-    usualIngredients: [milk]
+    usualIngredients: [milk, sulphites]
   ntakos:
     target: ντάκος
     english: Cretan rusk salad
@@ -206,7 +206,7 @@ Starters:
     target: κολοκυθοανθοί
     english: courgette flowers
     description: Flowers stuffed with rice or cheese, often battered.
-    usualIngredients: [gluten, milk]
+    usualIngredients: [gluten, egg, milk]
   ntolmadakia:
     target: ντολμαδάκια
     english: stuffed vine leaves
@@ -245,7 +245,7 @@ Starters:
     target: ομελέτα
     english: omelette
     description: Usually filled with cheese, and often ham.
-    usualIngredients: [egg, milk]
+    usualIngredients: [egg, milk, meat, pork]
   froutalia:
     target: φρουτάλια
     english: Andros omelette
@@ -275,7 +275,7 @@ Starters:
     target: λούζα
     english: cured pork loin
     description: Thin slices of spiced Cycladic pork.
-    usualIngredients: [meat, pork]
+    usualIngredients: [sulphites, meat, pork, alcohol]
   pastourmas:
     target: παστουρμάς
     english: spiced cured beef
@@ -355,7 +355,7 @@ Soups:
     target: γιουβαρλάκια
     english: meatball soup
     description: Mince and rice balls in egg and lemon broth.
-    usualIngredients: [egg, meat, pork]
+    usualIngredients: [gluten, egg, meat, pork]
   tachinosoupa:
     target: ταχινόσουπα
     english: tahini soup
@@ -386,7 +386,7 @@ Cooked dishes:
     target: παπουτσάκια
     english: stuffed aubergines
     description: Aubergine halves with mince and béchamel.
-    usualIngredients: [gluten, egg, milk, meat, pork]
+    usualIngredients: [gluten, egg, milk, sulphites, meat, pork, alcohol]
   imam:
     target: ιμάμ
     english: aubergines with onion
@@ -541,7 +541,7 @@ Cooked dishes:
     target: κριθαρότο
     english: orzo risotto
     description: Creamy small pasta, often with seafood or mushrooms.
-    usualIngredients: [gluten, milk, sulphites, alcohol]
+    usualIngredients: [gluten, crustaceans, molluscs, milk, celery, sulphites, alcohol]
   pilafi:
     target: πιλάφι
     english: pilaf
@@ -932,17 +932,17 @@ Fish and seafood:
     target: γαλέος
     english: smooth-hound
     description: Slices of small shark, battered and served with garlic dip.
-    usualIngredients: [gluten, fish, tree_nuts]
+    usualIngredients: [gluten, fish, tree_nuts, sulphites]
   mpakaliaros_skordalia:
     target: μπακαλιάρος σκορδαλιά
     english: cod with garlic dip
     description: Salt cod fried in beer batter; the dip often has nuts.
-    usualIngredients: [gluten, fish, tree_nuts, alcohol]
+    usualIngredients: [gluten, fish, tree_nuts, sulphites, alcohol]
   peskandritsa:
     target: πεσκανδρίτσα
     english: monkfish
     description: Firm tail meat, fried or in soup.
-    usualIngredients: [fish]
+    usualIngredients: [gluten, fish]
   skorpina:
     target: σκορπίνα
     english: scorpion fish
@@ -952,7 +952,7 @@ Fish and seafood:
     target: σαλάχι
     english: skate
     description: Boiled for salad or fried.
-    usualIngredients: [fish]
+    usualIngredients: [gluten, fish]
   cheli:
     target: χέλι
     english: eel
@@ -1007,12 +1007,12 @@ Fish and seafood:
     target: καλαμάρι γεμιστό
     english: stuffed squid
     description: Squid filled with cheese or rice.
-    usualIngredients: [molluscs, milk]
+    usualIngredients: [molluscs, milk, sulphites, alcohol]
   thrapsalo:
     target: θράψαλο
     english: flying squid
     description: A coarser squid, grilled or fried.
-    usualIngredients: [molluscs]
+    usualIngredients: [gluten, molluscs]
   soupies:
     target: σουπιές
     english: cuttlefish
@@ -1401,8 +1401,8 @@ Sweets:
   pasteli:
     target: παστέλι
     english: sesame bar
-    description: Sesame and honey, sometimes with nuts or peanuts.
-    usualIngredients: [sesame]
+    description: Sesame and honey, often with nuts or peanuts.
+    usualIngredients: [peanuts, tree_nuts, sesame]
   mantolato:
     target: μαντολάτο
     english: nougat
@@ -1432,7 +1432,7 @@ Sweets:
     target: μουστοκούλουρα
     english: grape must biscuits
     description: Dark, spiced rings.
-    usualIngredients: [gluten, sulphites]
+    usualIngredients: [gluten, sulphites, alcohol]
   moustaleyria:
     target: μουσταλευριά
     english: grape must pudding
@@ -1605,7 +1605,7 @@ Drinks:
   koumkouat:
     target: κουμκουάτ
     english: kumquat liqueur
-    description: A sweet orange liqueur from Corfu.
+    description: A sweet, orange-coloured liqueur from Corfu.
     usualIngredients: [alcohol]
   tentoura:
     target: τεντούρα
@@ -1782,6 +1782,7 @@ Cooking terms:
     target: αχνιστό
     english: steamed
     description: Often steamed with wine.
+    usualIngredients: [sulphites, alcohol]
   kapnisto:
     target: καπνιστό
     english: smoked

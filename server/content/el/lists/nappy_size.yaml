@@ -1,0 +1,25 @@
+label: Size
+picker: stepper
+default: '4'
+items:
+  '1':
+    target: ένα
+    english: one
+  '2':
+    target: δύο
+    english: two
+  '3':
+    target: τρία
+    english: three
+  '4':
+    target: τέσσερα
+    english: four
+  '5':
+    target: πέντε
+    english: five
+  '6':
+    target: έξι
+    english: six
+  '7':
+    target: εφτά
+    english: seven
