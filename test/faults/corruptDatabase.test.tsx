@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { listFavourites } from '../../src/database/favouriteRepository';
 import { SETTINGS_KEY } from '../../src/store/settingsStore';
-import { openScenario, openTab, pressControl, renderApp } from '../appDriver';
+import { advanceTime, openTab, pressControl, renderApp } from '../appDriver';
 import { createFakePhone } from '../fakes/createFakePhone';
 import { createTestDatabase } from '../fakes/createTestDatabase';
 
@@ -40,8 +40,9 @@ test('the emergency numbers need no storage', async () => {
 
 test('a damaged page is named when it is first read', async () => {
   await launchWithDamagedTable('responses');
-  await openScenario('Café');
-  await pressControl('A coffee, thanks.');
+  await screen.findByRole('tab', { name: 'Live' });
+  // Indexing for Search is the first to read the replies.
+  await advanceTime(1000);
   expect(await screen.findByText('Earshot’s storage is damaged')).toBeVisible();
 });
 

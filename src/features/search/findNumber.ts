@@ -1,13 +1,10 @@
 import type { Word } from '../../domain/models';
-import { sortBy } from '../../utils/collections';
+import { createNumberKey, type Numeral } from './indexing/numerals';
 import type { SearchIndex } from './indexing/searchIndex';
 import { replaceNumberWords } from './text/englishNumbers';
-import { getSoundKey, splitForeignWords, splitPronunciation } from './text/soundKeys';
+import { splitForeignWords } from './text/soundKeys';
 
 const DIGITS = /^\d{1,9}$/;
-/** The forms of 100 that start a longer number, where they differ from its own. */
-const HUNDRED_PREFIXES: Record<string, string> = { es: 'ciento', pt: 'cento', el: 'ekaton' };
-const CONJUNCTIONS = ['e', 'y', 'et', 'und', 'en', 'kai'];
 
 export interface NumberMatch {
   /** For a number that the pack lacks, its target is the digits, which the voice can read. */
@@ -16,61 +13,17 @@ export interface NumberMatch {
   parts: Word[];
 }
 
-interface Numeral {
-  word: Word;
-  value: number;
-  keys: string[];
-}
-
-const numeralsByIndex = new WeakMap<SearchIndex, Numeral[]>();
-
-/** The largest first. */
-function listNumerals(index: SearchIndex): Numeral[] {
-  const numerals =
-    numeralsByIndex.get(index) ??
-    sortBy(
-      index.entries
-        .filter(entry => entry.kind === 'word')
-        .filter(({ word }) => word.topic === 'number' && !word.countryCodes)
-        .map(({ word }) => ({
-          word,
-          value: Number(word.english),
-          keys: listSpellings(word)
-            .map(words => createKey(index, words))
-            .filter(Boolean),
-        })),
-      ({ value }) => -value,
-    );
-  numeralsByIndex.set(index, numerals);
-  return numerals;
-}
-
-function listSpellings({ languageCode, target, pronunciation, english }: Word): string[][] {
-  return [
-    splitForeignWords(target),
-    splitPronunciation(languageCode, pronunciation),
-    // French drops the s of "cents" inside a number.
-    splitForeignWords(target.replace(/cents$/, 'cent')),
-    english === '100' ? [HUNDRED_PREFIXES[languageCode] ?? ''] : [],
-  ];
-}
-
-function createKey({ code }: SearchIndex, words: string[]): string {
-  return words
-    .filter(word => !CONJUNCTIONS.includes(word))
-    .map(word => getSoundKey(code, word))
-    .join('');
-}
-
 /** Reads `key` as numerals of falling magnitude, such as 300 and 47. */
 function parseNumerals(numerals: Numeral[], key: string, limit: number): number | null {
   if (key === '') return 0;
   for (const { value, keys } of numerals) {
-    const prefix = value < limit && keys.find(other => key.startsWith(other));
-    if (!prefix) continue;
-    const restLimit = value >= 100 && value % 100 === 0 ? 10 ** (String(value).length - 1) : 0;
-    const rest = parseNumerals(numerals, key.slice(prefix.length), restLimit);
-    if (rest !== null) return value + rest;
+    if (value >= limit) continue;
+    for (const prefix of keys) {
+      if (!key.startsWith(prefix)) continue;
+      const restLimit = value >= 100 && value % 100 === 0 ? 10 ** (String(value).length - 1) : 0;
+      const rest = parseNumerals(numerals, key.slice(prefix.length), restLimit);
+      if (rest !== null) return value + rest;
+    }
   }
   return null;
 }
@@ -89,9 +42,9 @@ function splitNumber(numerals: Numeral[], value: number): Word[] {
 
 /** Returns the number that all of `input` is, in digits or in words of either language. */
 export function findNumber(index: SearchIndex, input: string): NumberMatch | null {
-  const numerals = listNumerals(index);
+  const { numerals } = index;
   const digits = replaceNumberWords(input.toLowerCase()).replace(/[ ,](?=\d{3}\b)/g, '');
-  const key = createKey(index, splitForeignWords(input));
+  const key = createNumberKey(index.code, splitForeignWords(input));
   const value = DIGITS.test(digits)
     ? Number(digits)
     : key && parseNumerals(numerals, key, Infinity);

@@ -9,9 +9,10 @@ import {
 } from './createDocument';
 import type { Entry, SearchContent } from './entries';
 import { listSourceFactories } from './listSources';
+import { listNumerals, type Numeral } from './numerals';
 
 /** Increase it when the entries, the terms or the library change: stored indexes are then rebuilt. */
-export const INDEX_FORMAT = 1;
+export const INDEX_FORMAT = 2;
 
 const CHUNK_SIZE = 40;
 
@@ -21,6 +22,7 @@ export interface SearchIndex {
   entries: Entry[];
   english: MiniSearch<SearchDocument>;
   foreign: MiniSearch<SearchDocument>;
+  numerals: Numeral[];
   /** How many entries have each sound key. */
   keyCounts: Map<string, number>;
   /** The slots that take each list, with the ids of their phrases. */
@@ -52,7 +54,8 @@ export async function buildSearchIndex(code: LanguageCode, content: SearchConten
     if ((id + 1) % CHUNK_SIZE === 0) await yieldToUi();
   }
   const jsonLines: string[] = [];
-  for (const part of [entries, english, foreign, [...countBy(soundKeys, key => key)]]) {
+  const keyCounts = [...countBy(soundKeys, key => key)];
+  for (const part of [entries, english, foreign, keyCounts, listNumerals(content.words)]) {
     await yieldToUi();
     jsonLines.push(JSON.stringify(part));
   }
@@ -60,7 +63,8 @@ export async function buildSearchIndex(code: LanguageCode, content: SearchConten
 }
 
 export function parseSearchIndex(code: LanguageCode, text: string): SearchIndex {
-  const [entriesJson = '', englishJson = '', foreignJson = '', keysJson = ''] = text.split('\n');
+  const [entriesJson = '', englishJson = '', foreignJson = '', keysJson = '', numeralsJson = ''] =
+    text.split('\n');
   const entries = JSON.parse(entriesJson) as Entry[];
   const slots = entries.flatMap((entry, id) =>
     entry.kind === 'line' && entry.line.slots
@@ -72,6 +76,7 @@ export function parseSearchIndex(code: LanguageCode, text: string): SearchIndex 
     entries,
     english: MiniSearch.loadJSON(englishJson, createOptions(ENGLISH_FIELDS)),
     foreign: MiniSearch.loadJSON(foreignJson, createOptions(FOREIGN_FIELDS)),
+    numerals: JSON.parse(numeralsJson) as Numeral[],
     keyCounts: new Map(JSON.parse(keysJson) as [string, number][]),
     slotsByListId: groupBy(slots, slot => slot.listId),
   };
