@@ -22,13 +22,16 @@ function getGroupTitle({ group, languageCode }: Scenario): string {
   return titles[group] ?? 'More';
 }
 
-/** One titled grid for each group of `scenarios`. */
+/** One grid for each group of `scenarios`, titled when there are several. */
 export function ScenarioGrid({ scenarios, onSelect }: ScenarioGridProps) {
+  const groups = [...groupBy(scenarios, getGroupTitle)];
   return (
     <View>
-      {[...groupBy(scenarios, getGroupTitle)].map(([title, groupScenarios], index) => (
+      {groups.map(([title, groupScenarios], index) => (
         <View key={title}>
-          <SectionHeader title={title} count={groupScenarios.length} isFirst={index === 0} />
+          {groups.length > 1 && (
+            <SectionHeader title={title} count={groupScenarios.length} isFirst={index === 0} />
+          )}
           <TileGrid>
             {groupScenarios.map(scenario => (
               <Tile
