@@ -75,19 +75,19 @@ groups:
       english: Diet
     statements:
       self:
-        target: 'Per scelta o per religione, non consumo:'
+        target: 'Per scelta o per motivi religiosi, non consumo:'
         english: 'By choice or for religious reasons, I do not eat or drink:'
       son:
-        target: 'Per scelta o per religione, mio figlio non consuma:'
+        target: 'Per scelta o per motivi religiosi, mio figlio non consuma:'
         english: 'By choice or for religious reasons, my son does not eat or drink:'
       daughter:
-        target: 'Per scelta o per religione, mia figlia non consuma:'
+        target: 'Per scelta o per motivi religiosi, mia figlia non consuma:'
         english: 'By choice or for religious reasons, my daughter does not eat or drink:'
       malePartner:
-        target: 'Per scelta o per religione, il mio compagno non consuma:'
+        target: 'Per scelta o per motivi religiosi, il mio compagno non consuma:'
         english: 'By choice or for religious reasons, my partner does not eat or drink:'
       femalePartner:
-        target: 'Per scelta o per religione, la mia compagna non consuma:'
+        target: 'Per scelta o per motivi religiosi, la mia compagna non consuma:'
         english: 'By choice or for religious reasons, my partner does not eat or drink:'
   condition:
     title:
@@ -225,7 +225,7 @@ questions:
         english: All right, get in.
       - target: Non lo conosco, lo cerco sul navigatore.
         english: I don’t know it. I’ll look it up on the satnav.
-      - target: Mi dispiace, lì non posso arrivare.
+      - target: Mi dispiace, non posso arrivare fin lì.
         english: I’m sorry, I can’t get there.
 items:
   gluten:
@@ -432,7 +432,7 @@ items:
     target: udito ridotto
     english: reduced hearing
     detail:
-      target: Per favore, parli chiaramente e di fronte, oppure scriva.
+      target: Per favore, parli in modo chiaro e stando di fronte, oppure scriva.
       english: Please speak clearly and face to face, or write.
   assistance_dog:
     target: cane da assistenza

@@ -33,7 +33,7 @@ items:
     english: my tongue
   tooth:
     label: Tooth
-    target: il dente
+    target: un dente
     english: my tooth
   throat:
     label: Throat
@@ -65,7 +65,7 @@ items:
     english: my hand
   finger:
     label: Finger
-    target: il dito
+    target: un dito
     english: my finger
   chest:
     label: Chest
@@ -77,7 +77,7 @@ items:
     english: my breast
   rib:
     label: Rib
-    target: la costola
+    target: una costola
     english: my rib
   back:
     label: Back
@@ -113,7 +113,7 @@ items:
     english: my foot
   toe:
     label: Toe
-    target: il dito del piede
+    target: un dito del piede
     english: my toe
   kidney:
     label: Kidney

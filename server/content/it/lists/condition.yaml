@@ -51,13 +51,13 @@ items:
     target: la fibrillazione atriale
     english: atrial fibrillation
   previous_heart_attack:
-    label: History of heart attack
-    target: un infarto pregresso
-    english: a history of heart attack
+    label: Previous heart attack
+    target: avuto un infarto in passato
+    english: had a heart attack in the past
   previous_stroke:
-    label: History of stroke
-    target: un ictus pregresso
-    english: a history of stroke
+    label: Previous stroke
+    target: avuto un ictus in passato
+    english: had a stroke in the past
   thrombosis:
     label: Thrombosis
     target: una trombosi
@@ -95,9 +95,9 @@ items:
     target: un cancro
     english: cancer
   organ_transplant:
-    label: Transplanted organ
-    target: un organo trapiantato
-    english: a transplanted organ
+    label: Organ transplant
+    target: avuto un trapianto d’organo
+    english: had an organ transplant
   weakened_immune_system:
     label: Weakened immune system
     target: le difese immunitarie basse

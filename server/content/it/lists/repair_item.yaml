@@ -5,53 +5,53 @@ wordCategories: [belongings, clothes]
 items:
   glasses:
     label: Glasses
-    target: i miei occhiali
+    target: gli occhiali
     english: my glasses
   sunglasses:
     label: Sunglasses
-    target: i miei occhiali da sole
+    target: gli occhiali da sole
     english: my sunglasses
   watch:
     label: Watch
-    target: il mio orologio
+    target: l’orologio
     english: my watch
   shoes:
     label: Shoes
-    target: le mie scarpe
+    target: le scarpe
     english: my shoes
   suitcase:
     label: Suitcase
-    target: la mia valigia
+    target: la valigia
     english: my suitcase
   rucksack:
     label: Rucksack
-    target: il mio zaino
+    target: lo zaino
     english: my rucksack
   handbag:
     label: Handbag
-    target: la mia borsa
+    target: la borsa
     english: my handbag
   jacket:
     label: Jacket
-    target: la mia giacca
+    target: la giacca
     english: my jacket
   camera:
     label: Camera
-    target: la mia macchina fotografica
+    target: la macchina fotografica
     english: my camera
   bicycle:
     label: Bicycle
-    target: la mia bicicletta
+    target: la bicicletta
     english: my bicycle
   pushchair:
     label: Pushchair
-    target: il mio passeggino
+    target: il passeggino
     english: my pushchair
   wheelchair:
     label: Wheelchair
-    target: la mia sedia a rotelle
+    target: la sedia a rotelle
     english: my wheelchair
   hearing_aid:
     label: Hearing aid
-    target: il mio apparecchio acustico
+    target: l’apparecchio acustico
     english: my hearing aid

@@ -209,7 +209,7 @@ sections:
       target: Qual è il motivo del viaggio?
       english: What’s the purpose of your trip?
       responses:
-        - target: Turismo, {duration}.
+        - target: Turismo, per {duration}.
           meaning: Tourism, for {duration}.
           slots: {duration: duration=one_week}
         - target: Sono qui per lavoro.

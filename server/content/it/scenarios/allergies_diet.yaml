@@ -187,8 +187,8 @@ sections:
       target: Avete piatti senza glutine?
       english: Do you have gluten-free dishes?
       responses:
-        - target: Sì, è per celiachia?
-          meaning: Yes. Is it for coeliac disease?
+        - target: Sì. Ha la celiachia?
+          meaning: Yes. Do you have coeliac disease?
           answers:
             - target: Sì, niente glutine, neanche in tracce.
               english: Yes, no gluten, not even traces.
@@ -315,8 +315,8 @@ sections:
       target: Avete qualcosa senza lattosio?
       english: Do you have anything lactose-free?
       responses:
-        - target: Sì, le indico quali piatti.
-          meaning: Yes, I’ll show you which dishes.
+        - target: Sì, le indico i piatti senza lattosio.
+          meaning: Yes, I’ll show you the lactose-free dishes.
         - target: No, usiamo latte e panna normali.
           meaning: No, we use ordinary milk and cream.
   Fish and shellfish:

@@ -9,14 +9,13 @@ sections:
       english: '{adults} and {children}, please.'
       slots: {adults: adult_count, children: child_count}
       responses:
-        - target: Quanti anni ha il più piccolo?
-          meaning: How old is the youngest?
+        - target: C’è qualcuno sotto i sei anni?
+          meaning: Is anyone under six?
           answers:
-            - target: Ha {age}.
-              english: Aged {age}.
-              slots: {age: child_age}
-            - target: Meno di un anno.
-              english: Under one.
+            - target: Sì.
+              english: Yes.
+            - target: No, nessuno.
+              english: No, nobody.
         - target: Ecco a lei, si entra da quella parte.
           meaning: Here you are. The entrance is that way.
     adult-tickets:
@@ -64,7 +63,7 @@ sections:
           meaning: No, but children pay the reduced rate.
     collect-booked-tickets:
       intent: collect_booked_tickets
-      target: Devo ritirare i miei biglietti.
+      target: Devo ritirare i biglietti.
       english: I’m here to collect my tickets.
       responses:
         - target: A che nome?
@@ -102,7 +101,7 @@ sections:
       english: Open your bag, please.
       responses:
         - target: Prego.
-          meaning: Here you are.
+          meaning: Go ahead.
         - target: Queste sono medicine.
           meaning: These are medicines.
     ask-height-limit:

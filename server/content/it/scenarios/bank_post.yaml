@@ -227,7 +227,7 @@ sections:
       responses:
         - target: Sì, il codice è sulla ricevuta.
           meaning: Yes, the code is on the receipt.
-        - target: Sì, con la raccomandata.
+        - target: Sì, per raccomandata.
           meaning: Yes, by registered post.
     ask-delivery-time:
       intent: ask_delivery_time

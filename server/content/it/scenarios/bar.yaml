@@ -489,7 +489,7 @@ sections:
         - target: Di che colore?
           meaning: What colour?
           answers:
-            - target: Di colore {colour}.
+            - target: È di colore {colour}.
               english: It’s {colour}.
               slots: {colour: colour=black}
             - target: Le mostro una foto.

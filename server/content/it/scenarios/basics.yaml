@@ -397,8 +397,8 @@ sections:
           answers:
             - target: Sì, uno solo.
               english: Yes, just one.
-            - target: '{count}, grazie.'
-              english: '{count}, please.'
+            - target: Ne prendo {count}.
+              english: I’ll take {count}.
               slots: {count: number}
         - target: È un regalo?
           meaning: Is it a gift?
@@ -491,7 +491,7 @@ sections:
     state-hard-of-hearing:
       intent: state_hard_of_hearing
       target: Ho problemi di udito. Me lo scriva, per favore.
-      english: I’m deaf or hard of hearing. Please write it down.
+      english: I have hearing loss. Please write it down.
       responses:
         - target: Prendo carta e penna.
           meaning: I’ll get a pen and paper.
@@ -513,7 +513,7 @@ sections:
       responses:
         - target: Può entrare, nessun problema.
           meaning: It can come in, no problem.
-        - target: Ha un documento del cane?
+        - target: Ha i documenti del cane?
           meaning: Do you have papers for the dog?
           answers:
             - target: Sì, ecco.

@@ -6,7 +6,7 @@ sections:
     buy-ferry-tickets:
       intent: buy_ferry_tickets
       target: '{tickets} per la prossima corsa, per favore.'
-      english: '{tickets} for the next boat, please.'
+      english: '{tickets} for the next sailing, please.'
       slots: {tickets: ticket_count}
       responses:
         - target: Dove deve andare?
@@ -154,8 +154,8 @@ sections:
       english: '{tickets} to the top and back, please.'
       slots: {tickets: ticket_count}
       responses:
-        - target: Ecco, conservi tutto per la discesa.
-          meaning: Here you are. Keep everything for the way down.
+        - target: Ecco a lei. Il biglietto serve anche per la discesa.
+          meaning: Here you are. You need your ticket for the way down too.
         - target: Oggi si arriva solo alla stazione intermedia.
           meaning: It only goes to the middle station today.
     buy-cable-car-single:

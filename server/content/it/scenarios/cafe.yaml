@@ -5,6 +5,9 @@ countryNotes:
   - countryCodes: [IT]
     text: >-
       In busy places you pay first and show the receipt at the counter. Table service often costs more than standing.
+  - countryCodes: [CH]
+    text: >-
+      In Ticino a croissant is also called a “chifer”, and you usually order at the table and pay afterwards.
 sections:
   Arriving:
     pay-first-afterwards:
@@ -118,7 +121,7 @@ sections:
     an-americano-please:
       intent: order_black_coffee
       target: Un americano, per favore.
-      english: An americano, a large black coffee, please.
+      english: An americano, please.
       responses:
         - target: Con l’acqua calda a parte?
           meaning: With the hot water on the side?

@@ -9,8 +9,8 @@ sections:
       target: Patente, documento e carta di credito, per favore.
       english: Licence, ID and credit card, please.
       responses:
-        - target: Ecco tutto.
-          meaning: Here’s everything.
+        - target: Ecco a lei.
+          meaning: Here you are.
         - target: Va bene una carta di debito?
           meaning: Is a debit card all right?
     collect-hire-car:
@@ -58,14 +58,14 @@ sections:
       intent: ask_hire_child_seat
       target: Mi serve un seggiolino per un bambino di {age}.
       english: I need a child seat for a child aged {age}.
-      slots: {age: child_age=2}
+      slots: {age: young_child_age=2}
       responses:
         - target: Quanto pesa?
           meaning: How much does your child weigh?
           answers:
             - target: Pesa {weight}.
               english: '{weight}.'
-              slots: {weight: body_weight}
+              slots: {weight: child_weight}
             - target: Non lo so.
               english: I don’t know.
         - target: Eccolo, deve montarlo lei.
@@ -98,10 +98,10 @@ sections:
       target: Posso aggiungere un secondo conducente?
       english: Can I add a second driver?
       responses:
-        - target: Sì, si paga al giorno.
+        - target: Sì, con un supplemento giornaliero.
           meaning: Yes, there’s a daily charge.
-        - target: Deve essere qui con la patente.
-          meaning: They need to be here with their licence.
+        - target: Deve venire anche l’altra persona, con la patente.
+          meaning: The other person has to come too, with their licence.
   Insurance:
     want-full-cover:
       speakerRole: staff
@@ -164,9 +164,8 @@ sections:
               english: To Switzerland.
             - target: In Italia.
               english: To Italy.
-            - target: '{country}.'
-              english: '{country}.'
-              slots: {country: to_country=france}
+            - target: In Francia.
+              english: To France.
         - target: Sì, ma va indicato nel contratto.
           meaning: Yes, but it has to be in the agreement.
     unlimited-mileage:
@@ -208,8 +207,8 @@ sections:
         - target: È già segnato, guardi.
           meaning: It’s already marked, look.
     winter-equipment:
-      target: Ha le gomme invernali o le catene?
-      english: Does it have winter tyres or chains?
+      target: L’auto ha le gomme invernali o le catene?
+      english: Does the car have winter tyres or chains?
       responses:
         - target: Ha le gomme invernali.
           meaning: It has winter tyres.

@@ -200,7 +200,7 @@ sections:
           answers:
             - target: Sì, ho preso {medicine}.
               english: Yes, I’ve taken {medicine}.
-              slots: {medicine: medicine=paracetamol}
+              slots: {medicine: taken_medicine=paracetamol}
             - target: No, niente.
               english: No, nothing.
     state-symptom-duration:
@@ -260,22 +260,22 @@ sections:
       target: Il mio bambino sta male e non vuole bere.
       english: My baby is ill and won’t drink.
       responses:
-        - target: Quanti mesi ha?
-          meaning: How many months old is the baby?
+        - target: Che età ha?
+          meaning: How old is the baby?
           answers:
             - target: Ha {age}.
               english: '{age} old.'
-              slots: {age: month_count}
+              slots: {age: baby_age}
             - target: Ha meno di un mese.
               english: Less than a month old.
             - target: Ha {age}.
               english: Aged {age}.
-              slots: {age: child_age}
+              slots: {age: young_child_age=1}
         - target: Lo porti subito al pronto soccorso.
           meaning: Take the baby to the emergency department now.
     report-panic-attack:
       intent: report_panic_attack
-      target: Sto avendo un attacco di panico.
+      target: Ho un attacco di panico.
       english: I’m having a panic attack.
       responses:
         - target: Respiri lentamente, resto con lei.

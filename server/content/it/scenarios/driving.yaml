@@ -8,8 +8,8 @@ countryNotes:
       a pump marked “servito”; blue parking lines mean pay, and yellow ones reserved.
   - countryCodes: [CH]
     text: >-
-      Motorways need a vignette, sold at the border, at petrol stations and online. Headlights must be on by day. Blue parking lines need a
-      parking disc, and white ones usually a meter.
+      Motorways need a vignette, sold at the border, at petrol stations and online. Headlights must be on by day. A car park is often a
+      “posteggio”; blue parking lines need a parking disc, and white ones usually a meter.
 sections:
   Fuel:
     ask-petrol-station:
@@ -203,8 +203,12 @@ sections:
               english: I’ll write it down.
             - target: È sul portachiavi.
               english: It’s on the key ring.
-        - target: Chiami la polizia locale.
+        - countryCodes: [IT]
+          target: Chiami la polizia locale.
           meaning: Call the local police.
+        - countryCodes: [CH]
+          target: Chiami la polizia comunale.
+          meaning: Call the municipal police.
   Breakdowns and accidents:
     report-breakdown:
       intent: report_breakdown

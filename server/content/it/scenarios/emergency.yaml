@@ -133,9 +133,9 @@ sections:
           answers:
             - target: Al piano terra.
               english: On the ground floor.
-            - target: Al piano numero {floor}.
-              english: On floor {floor}.
-              slots: {floor: number}
+            - target: '{floor}.'
+              english: '{floor}.'
+              slots: {floor: floor}
             - target: Siamo in strada.
               english: We’re in the street.
     report-accident:
@@ -265,16 +265,16 @@ sections:
           meaning: Sit down. I’m calling an ambulance.
     locate-adrenaline-pen:
       intent: locate_adrenaline_pen
-      target: Il mio autoiniettore di adrenalina è nella mia borsa.
-      english: My adrenaline pen is in my bag.
+      target: L’autoiniettore di adrenalina è nella mia borsa.
+      english: The adrenaline pen is in my bag.
       responses:
         - target: Lo prendo subito.
           meaning: I’ll get it now.
         - target: Come si usa?
           meaning: How do I use it?
           answers:
-            - target: Tolga la sicura e lo prema sull’esterno della coscia.
-              english: Take off the safety cap and press it into the outer thigh.
+            - target: Tolga la sicura, lo prema con forza sull’esterno della coscia e lo tenga fermo dieci secondi.
+              english: Take off the safety cap, press it firmly into the outer thigh and hold it still for ten seconds.
             - target: Le istruzioni sono sull’autoiniettore.
               english: The instructions are on the pen.
     report-pregnancy-emergency:
@@ -345,7 +345,7 @@ sections:
           meaning: I’m coming. Call an ambulance!
     report-unconscious:
       intent: report_unconscious
-      target: Una persona ha perso conoscenza.
+      target: C’è una persona priva di sensi.
       english: Someone is unconscious.
       responses:
         - target: Respira?
@@ -418,7 +418,7 @@ sections:
               english: For less than five minutes.
             - target: Da più di cinque minuti.
               english: For more than five minutes.
-        - target: Non metta niente in bocca, chiamo l’ambulanza.
+        - target: Non gli metta niente in bocca, chiamo l’ambulanza.
           meaning: Don’t put anything in their mouth. I’m calling an ambulance.
     report-poisoning:
       intent: report_poisoning
@@ -541,8 +541,8 @@ sections:
         - target: Tutto bene? Serve aiuto?
           meaning: Are you all right? Do you need help?
           answers:
-            - target: Sì, mi aiuti, per favore.
-              english: Yes, please help me.
+            - target: Mi aiuti, per favore.
+              english: Please help me.
             - target: Ora va tutto bene, grazie.
               english: I’m all right now, thanks.
     say-do-not-touch:

@@ -85,8 +85,8 @@ sections:
         - target: Nei bidoni in cortile, differenziata.
           meaning: In the bins in the courtyard, sorted.
         - countryCodes: [IT]
-          target: La ritirano alla porta, guardi il calendario.
-          meaning: It’s collected at the door. Look at the calendar.
+          target: La ritirano porta a porta, guardi il calendario.
+          meaning: It’s collected door to door. Look at the calendar.
         - countryCodes: [CH]
           target: Nel cassonetto, solo con i sacchi ufficiali.
           meaning: In the street bin, in official bags only.

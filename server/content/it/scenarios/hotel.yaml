@@ -3,10 +3,10 @@ note: >-
   has a double bed, while a “doppia” may have two singles.
 sections:
   Checking in:
-    good-evening-booking:
+    check-in-hotel:
       intent: check_in_hotel
-      target: Buonasera, ho una prenotazione a nome {name}.
-      english: Good evening, I have a booking in the name of {name}.
+      target: Ho una prenotazione a nome {name}.
+      english: I have a booking in the name of {name}.
       slots: {name: surname}
       responses:
         - target: Eccola, mi dà un documento?
@@ -14,15 +14,34 @@ sections:
           answers:
             - target: Sì, ecco.
               english: Yes, here you are.
-            - target: Un attimo, controllo.
-              english: One moment, I’ll check.
+            - target: Un attimo, lo cerco.
+              english: One moment, I’ll find it.
         - target: Mi mostra la conferma?
           meaning: Can you show me the confirmation?
           answers:
             - target: Sì, ecco.
               english: Yes, here you are.
-            - target: Un attimo, controllo.
-              english: One moment, I’ll check.
+            - target: Un attimo, la cerco.
+              english: One moment, I’ll find it.
+    good-evening-booking:
+      target: Buonasera, ho una prenotazione.
+      english: Good evening, I have a booking.
+      responses:
+        - target: Il cognome, per favore?
+          meaning: Your surname, please?
+          answers:
+            - target: '{name}.'
+              english: '{name}.'
+              slots: {name: surname}
+            - target: Glielo scrivo.
+              english: I’ll write it down for you.
+        - target: Mi mostra la conferma?
+          meaning: Can you show me the confirmation?
+          answers:
+            - target: Sì, ecco.
+              english: Yes, here you are.
+            - target: Un attimo, la cerco.
+              english: One moment, I’ll find it.
     room-tonight:
       target: Avete una camera per stanotte?
       english: Do you have a room for tonight?
@@ -408,11 +427,20 @@ sections:
           meaning: Yes, in the same room.
         - target: Domani è tutto occupato.
           meaning: We’re full tomorrow.
-    settle-bill:
+    check-out-hotel:
       intent: check_out_hotel
       answerInput: price
-      target: Lascio la camera, vorrei saldare il conto.
-      english: I’m checking out and would like to settle the bill.
+      target: Vorrei fare il check-out.
+      english: I’d like to check out.
+      responses:
+        - target: Certo, mi dia la chiave.
+          meaning: Of course, give me the key.
+        - target: Le preparo subito il conto.
+          meaning: I’ll get your bill ready now.
+    settle-bill:
+      answerInput: price
+      target: Vorrei saldare il conto.
+      english: I’d like to settle the bill.
       responses:
         - target: Resta solo la tassa di soggiorno.
           meaning: Only the tourist tax is left.
@@ -444,16 +472,24 @@ sections:
           meaning: That’s the parking.
         - target: Un errore, lo tolgo.
           meaning: A mistake. I’ll remove it.
-    leave-cases-until-evening:
+    ask-leave-luggage:
       intent: ask_leave_luggage
-      target: Possiamo lasciare le valigie {time}?
-      english: Can we leave our cases {time}?
-      slots: {time: until_time=19:00}
+      target: Possiamo lasciare qui i bagagli {time}?
+      english: Can we leave our luggage here {time}?
+      slots: {time: until_time}
       responses:
         - target: Sì, ecco la ricevuta.
           meaning: Yes, here’s your ticket.
         - target: A quell’ora la reception è chiusa.
           meaning: Reception is closed at that hour.
+    leave-cases-until-evening:
+      target: Possiamo lasciare le valigie fino a stasera?
+      english: Can we leave our cases until this evening?
+      responses:
+        - target: Sì, ecco la ricevuta.
+          meaning: Yes, here’s your ticket.
+        - target: Solo fino alle sei.
+          meaning: Only until six.
     book-taxi-tomorrow-morning:
       target: Mi prenota un taxi per domattina?
       english: Could you book me a taxi for tomorrow morning?

@@ -174,7 +174,7 @@ sections:
         - target: Le regalo un po’ di basilico.
           meaning: I’ll throw in some basil.
     clean-the-fish:
-      target: Me lo può pulire, il pesce?
+      target: Mi può pulire il pesce?
       english: Could you clean the fish for me?
       responses:
         - target: Certo, glielo sfiletto anche.

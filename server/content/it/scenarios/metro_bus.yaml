@@ -21,7 +21,7 @@ sections:
           meaning: At the tobacconist’s.
         - target: All’edicola lì di fronte.
           meaning: At the news stand opposite.
-        - target: Al distributore della fermata.
+        - target: Al distributore automatico della fermata.
           meaning: From the machine at the stop.
     two-tickets:
       intent: buy_transit_tickets
@@ -145,9 +145,9 @@ sections:
         - target: Quante corse?
           meaning: How many journeys?
           answers:
-            - target: '{count}, grazie.'
-              english: '{count}, please.'
-              slots: {count: number=10}
+            - target: '{journeys}, grazie.'
+              english: '{journeys}, please.'
+              slots: {journeys: journey_count}
             - target: Un giornaliero.
               english: A day pass.
         - target: Si ricarica alla macchinetta.

@@ -172,8 +172,8 @@ sections:
       responses:
         - target: Scusi, non lo sapevo.
           meaning: Sorry, I didn’t know.
-        - target: Dove c’è una panchina?
-          meaning: Where is there a bench?
+        - target: Dove trovo una panchina?
+          meaning: Where can I find a bench?
     ask-shade-seat:
       intent: ask_shade_seat
       target: C’è un posto per sedersi all’ombra?

@@ -86,7 +86,7 @@ sections:
           answers:
             - target: Sì, ho preso {medicine}.
               english: Yes, I’ve taken {medicine}.
-              slots: {medicine: medicine=paracetamol}
+              slots: {medicine: taken_medicine=paracetamol}
             - target: No, niente.
               english: No, nothing.
     sore-throat:
@@ -121,8 +121,8 @@ sections:
               english: Dry.
             - target: Grassa.
               english: Chesty.
-        - target: Da quanti giorni?
-          meaning: For how many days?
+        - target: Da quanto tempo?
+          meaning: For how long?
           answers:
             - target: Da {duration}.
               english: For {duration}.
@@ -316,7 +316,7 @@ sections:
           answers:
             - target: Pesa {weight}.
               english: '{weight}.'
-              slots: {weight: body_weight}
+              slots: {weight: child_weight}
             - target: Non lo so.
               english: I don’t know.
         - target: Lo faccia vedere da un medico.
@@ -339,7 +339,7 @@ sections:
       intent: ask_child_suitable
       target: Va bene per un bambino di {age}?
       english: Is this suitable for a child aged {age}?
-      slots: {age: child_age}
+      slots: {age: young_child_age}
       responses:
         - target: No, le do quello pediatrico.
           meaning: No, I’ll give you the children’s one.
@@ -348,7 +348,7 @@ sections:
           answers:
             - target: Pesa {weight}.
               english: '{weight}.'
-              slots: {weight: body_weight}
+              slots: {weight: child_weight}
             - target: Non lo so.
               english: I don’t know.
   Medicines:
@@ -481,7 +481,7 @@ sections:
               slots: {weight: body_weight=70}
             - target: È per un bambino di {weight}.
               english: It’s for a child weighing {weight}.
-              slots: {weight: body_weight}
+              slots: {weight: child_weight}
     how-many-times-day:
       answerInput: dose
       target: Quante volte al giorno?

@@ -7,8 +7,8 @@ countryNotes:
       Switzerland is outside EU roaming, so ask about it before you go near the border.
   - countryCodes: [CH]
     text: >-
-      A Swiss SIM may charge for roaming in Italy, and an EU SIM for roaming here. Swiss sockets take slim two-pin plugs but not the thick
-      round ones.
+      A mobile is often called a “natel”. A Swiss SIM may charge for roaming in Italy, and an EU SIM for roaming here. Swiss sockets take
+      slim two-pin plugs but not the thick round ones.
 sections:
   SIM cards:
     buy-sim-card:

@@ -107,8 +107,8 @@ sections:
           meaning: Not during services.
     ask-area-open:
       intent: ask_area_open
-      target: Posso entrare in questa parte?
-      english: May I go into this part?
+      target: Posso entrare in questa zona?
+      english: May I go into this area?
       responses:
         - target: Sì, prego.
           meaning: Yes, go ahead.

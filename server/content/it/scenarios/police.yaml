@@ -250,8 +250,8 @@ sections:
           answers:
             - target: Sì, credo di sì.
               english: Yes, I think so.
-            - target: No, è stato troppo veloce.
-              english: No, it was too quick.
+            - target: No, è successo tutto troppo in fretta.
+              english: No, it all happened too fast.
         - target: Com’era vestito?
           meaning: What was he wearing?
           answers:

@@ -6,7 +6,8 @@ countryNotes:
       A cover charge, the “coperto”, is common. Many places serve only bottled water.
   - countryCodes: [CH]
     text: >-
-      Service is included in the prices; locals just round up. Tap water may be charged for.
+      Service is included in the prices; locals just round up. Tap water may be charged for. A booking is a “riservazione”, and a “grotto”
+      is a rustic inn.
 sections:
   Arriving:
     have-you-booked:
@@ -45,7 +46,7 @@ sections:
           meaning: We’re full.
         - target: Tra venti minuti.
           meaning: In twenty minutes.
-    book-eight-tonight:
+    book-table:
       intent: book_table
       target: Vorrei prenotare per {people} {day} {time}.
       english: I’d like to book for {people} {day} {time}.
@@ -61,6 +62,20 @@ sections:
               english: I’ll write it down for you.
         - target: A quell’ora siamo pieni.
           meaning: We’re full at that time.
+    book-eight-tonight:
+      target: Vorrei prenotare per stasera alle otto.
+      english: I’d like to book for eight tonight.
+      responses:
+        - target: A che nome?
+          meaning: In what name?
+          answers:
+            - target: A nome {name}.
+              english: In the name of {name}.
+              slots: {name: surname}
+            - target: Glielo scrivo.
+              english: I’ll write it down for you.
+        - target: Ho posto solo alle nove e mezza.
+          meaning: I only have space at half past nine.
     kitchen-still-open:
       intent: ask_kitchen_open
       target: La cucina è ancora aperta?
@@ -363,7 +378,7 @@ sections:
           meaning: We only serve this cut rare.
     order-meat-medium-rare:
       intent: order_meat_medium_rare
-      target: Tra al sangue e media, per favore.
+      target: Cottura media, tendente al sangue, per favore.
       english: Medium rare, please.
       responses:
         - target: Perfetto, rosata al centro.
@@ -484,8 +499,8 @@ sections:
         - target: Cosa aveva chiesto?
           meaning: What did you ask for?
           answers:
-            - target: Avevo chiesto {dish}.
-              english: I asked for {dish}.
+            - target: '{dish}.'
+              english: '{dish}.'
               slots: {dish: dish}
             - target: Glielo indico sul menù.
               english: I’ll show you on the menu.

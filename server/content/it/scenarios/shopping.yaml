@@ -35,7 +35,7 @@ sections:
               english: For me.
             - target: Per un bambino di {age}.
               english: For a child aged {age}.
-              slots: {age: child_age}
+              slots: {age: young_child_age}
             - target: È un regalo.
               english: It’s a gift.
         - target: Provi al piano di sopra.
@@ -52,8 +52,8 @@ sections:
           answers:
             - target: Sì, va bene.
               english: Yes, that’s fine.
-            - target: Preferisco un oggetto.
-              english: I’d prefer an object.
+            - target: Preferisco qualcosa che duri.
+              english: I’d prefer something that lasts.
     ask-where-to-buy:
       intent: ask_where_to_buy
       target: Dove posso comprare {item}?
@@ -226,7 +226,7 @@ sections:
           meaning: By appointment only.
     ask-repair-item:
       intent: ask_repair_item
-      target: Può riparare {item}?
+      target: Mi può riparare {item}?
       english: Can you repair {item}?
       slots: {item: repair_item}
       responses:

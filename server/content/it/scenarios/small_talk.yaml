@@ -39,8 +39,8 @@ sections:
           answers:
             - target: Glielo scrivo.
               english: I’ll write it down for you.
-            - target: Come si pronuncia.
-              english: Just as it sounds.
+            - target: Si scrive come si pronuncia.
+              english: It’s spelt as it sounds.
     ask-name:
       intent: ask_name
       target: Lei come si chiama?
@@ -73,7 +73,7 @@ sections:
       english: This is my female partner.
       responses:
         - target: Piacere, signora.
-          meaning: Nice to meet you.
+          meaning: Nice to meet you, madam.
         - target: Piacere di conoscerla.
           meaning: Pleased to meet you.
   About you:

@@ -5,6 +5,9 @@ countryNotes:
   - countryCodes: [IT]
     text: >-
       Use one of the plastic gloves provided to pick up loose fruit and vegetables.
+  - countryCodes: [CH]
+    text: >-
+      On a shelf, “azione” means a special offer.
 sections:
   Finding things:
     where-baskets:

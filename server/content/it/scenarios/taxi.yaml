@@ -452,7 +452,7 @@ sections:
       intent: report_left_in_taxi
       target: Ho dimenticato {item} in un vostro taxi.
       english: I left {item} in one of your taxis.
-      slots: {item: belonging=handbag}
+      slots: {item: portable_belonging=handbag}
       responses:
         - target: Ricorda la sigla?
           meaning: Do you remember the taxi’s call sign?

@@ -3,7 +3,7 @@ Starters:
     target: antipasto misto
     english: mixed starter
     description: A plate of cured meats, cheeses and preserved vegetables.
-    usualIngredients: [milk, sulphites, meat, pork]
+    usualIngredients: [milk, tree_nuts, celery, sulphites, meat, pork]
   antipasto_di_mare:
     target: antipasto di mare
     english: seafood starter
@@ -43,7 +43,7 @@ Starters:
     target: vitello tonnato
     english: veal with tuna sauce
     description: Cold sliced veal under a tuna, anchovy and caper mayonnaise.
-    usualIngredients: [egg, fish, celery, sulphites, meat, alcohol]
+    usualIngredients: [egg, fish, celery, mustard, sulphites, meat, alcohol]
   bagna_cauda:
     target: bagna cauda
     english: hot anchovy dip
@@ -53,7 +53,7 @@ Starters:
     target: insalata di mare
     english: seafood salad
     description: Cold squid, octopus, prawns and mussels in oil and lemon.
-    usualIngredients: [crustaceans, molluscs, celery]
+    usualIngredients: [crustaceans, molluscs, celery, sulphites]
   insalata_di_polpo:
     target: insalata di polpo
     english: octopus salad
@@ -108,7 +108,7 @@ Starters:
     target: tagliere
     english: sharing board
     description: A board of cured meats and cheeses with bread.
-    usualIngredients: [gluten, milk, meat, pork]
+    usualIngredients: [gluten, milk, tree_nuts, meat, pork]
   cicchetti:
     target: cicchetti
     english: Venetian bar snacks
@@ -184,7 +184,7 @@ Pasta and rice:
     target: cannelloni
     english: cannelloni
     description: Baked pasta tubes filled with meat, or ricotta and spinach.
-    usualIngredients: [gluten, egg, milk, celery, meat, pork]
+    usualIngredients: [gluten, egg, milk, celery, sulphites, meat, pork, alcohol]
   pasta_al_forno:
     target: pasta al forno
     english: baked pasta
@@ -194,7 +194,7 @@ Pasta and rice:
     target: ravioli
     english: ravioli
     description: Egg pasta parcels, most often of ricotta and spinach, sometimes of meat.
-    usualIngredients: [gluten, egg, milk]
+    usualIngredients: [gluten, egg, milk, meat, pork]
   tortellini_in_brodo:
     target: tortellini in brodo
     english: tortellini in broth
@@ -214,7 +214,7 @@ Pasta and rice:
     target: cappelletti
     english: cappelletti
     description: Small parcels of cheese or meat, in broth or sauce.
-    usualIngredients: [gluten, egg, milk, celery, meat, pork]
+    usualIngredients: [gluten, egg, milk, tree_nuts, celery, meat, pork]
   agnolotti:
     target: agnolotti
     english: agnolotti
@@ -224,7 +224,7 @@ Pasta and rice:
     target: casoncelli
     english: casoncelli
     description: Lombard meat parcels with butter, sage and bacon.
-    usualIngredients: [gluten, egg, milk, tree_nuts, meat, pork]
+    usualIngredients: [gluten, egg, milk, tree_nuts, sulphites, meat, pork]
   casunziei:
     target: casunziei
     english: beetroot ravioli
@@ -289,7 +289,7 @@ Pasta and rice:
     target: pappardelle al cinghiale
     english: pappardelle with wild boar
     description: Wide egg ribbons with wild boar sauce.
-    usualIngredients: [gluten, egg, celery, sulphites, meat, pork, alcohol]
+    usualIngredients: [gluten, egg, milk, celery, sulphites, meat, pork, alcohol]
   pici_all_aglione:
     target: pici all’aglione
     english: pici with garlic sauce
@@ -304,7 +304,7 @@ Pasta and rice:
     target: tajarin
     english: tajarin
     description: Fine Piedmontese egg noodles, with butter or meat sauce.
-    usualIngredients: [gluten, egg, milk]
+    usualIngredients: [gluten, egg, milk, celery, sulphites, meat, pork, alcohol]
   pasta_alla_genovese:
     target: pasta alla genovese
     english: pasta with onion and beef
@@ -319,7 +319,7 @@ Pasta and rice:
     target: malloreddus
     english: malloreddus
     description: Small Sardinian pasta shells with sausage and tomato.
-    usualIngredients: [gluten, milk, meat, pork]
+    usualIngredients: [gluten, milk, sulphites, meat, pork, alcohol]
   fregola:
     target: fregola
     english: fregola
@@ -358,8 +358,8 @@ Pasta and rice:
   crespelle:
     target: crespelle
     english: savoury pancakes
-    description: Filled pancakes baked in béchamel.
-    usualIngredients: [gluten, egg, milk]
+    description: Pancakes filled with ham, cheese or vegetables and baked in béchamel.
+    usualIngredients: [gluten, egg, milk, meat, pork]
   risotto_alla_milanese:
     target: risotto alla milanese
     english: saffron risotto
@@ -399,13 +399,13 @@ Soups:
   minestrone:
     target: minestrone
     english: vegetable soup
-    description: Thick vegetable and bean soup with pasta or rice, and cheese.
-    usualIngredients: [gluten, milk, celery]
+    description: Thick vegetable and bean soup with pasta or rice, cheese and often bacon.
+    usualIngredients: [gluten, milk, celery, meat, pork]
   pasta_e_fagioli:
     target: pasta e fagioli
     english: pasta and bean soup
     description: Thick bean soup with pasta, often with pork rind or bacon.
-    usualIngredients: [gluten, celery, meat, pork]
+    usualIngredients: [gluten, egg, milk, celery, meat, pork]
   pasta_e_ceci:
     target: pasta e ceci
     english: pasta and chickpea soup
@@ -435,7 +435,7 @@ Soups:
     target: zuppa d’orzo
     english: barley soup
     description: Alpine barley soup with smoked ham.
-    usualIngredients: [gluten, celery, meat, pork]
+    usualIngredients: [gluten, milk, celery, meat, pork]
   vellutata:
     target: vellutata
     english: cream soup
@@ -475,7 +475,7 @@ Soups:
     target: brodetto
     english: Adriatic fish stew
     description: Mixed fish and shellfish stewed with tomato or vinegar.
-    usualIngredients: [gluten, crustaceans, molluscs, fish, sulphites, alcohol]
+    usualIngredients: [gluten, crustaceans, molluscs, fish, celery, sulphites, alcohol]
   busecca:
     target: busecca
     english: tripe soup
@@ -541,7 +541,7 @@ Meat:
     target: spezzatino
     english: meat stew
     description: Chunks of beef or veal stewed with vegetables.
-    usualIngredients: [gluten, celery, sulphites, meat, alcohol]
+    usualIngredients: [gluten, milk, celery, sulphites, meat, alcohol]
   peposo:
     target: peposo
     english: peppery beef stew
@@ -556,7 +556,7 @@ Meat:
     target: arrosto
     english: roast
     description: Roast meat, usually veal or pork, with its juices.
-    usualIngredients: [celery, sulphites, meat, pork, alcohol]
+    usualIngredients: [gluten, milk, celery, sulphites, meat, pork, alcohol]
   polpette:
     target: polpette
     english: meatballs
@@ -571,7 +571,7 @@ Meat:
     target: involtini
     english: meat rolls
     description: Thin slices of meat rolled around ham and cheese.
-    usualIngredients: [gluten, milk, sulphites, meat, pork, alcohol]
+    usualIngredients: [gluten, milk, celery, sulphites, meat, pork, alcohol]
   salsiccia:
     target: salsiccia
     english: sausage
@@ -619,14 +619,14 @@ Meat:
     usualIngredients: [celery, sulphites, meat, pork, alcohol]
   guancia:
     target: guancia
-    english: cheek
+    english: braised cheek
     description: Beef or pork cheek braised until soft.
     usualIngredients: [gluten, celery, sulphites, meat, pork, alcohol]
   abbacchio:
     target: abbacchio
     english: young lamb
-    description: Roman milk-fed lamb, roasted or grilled.
-    usualIngredients: [sulphites, meat, alcohol]
+    description: Roman milk-fed lamb, roasted, grilled or cooked with vinegar and anchovy.
+    usualIngredients: [fish, sulphites, meat, alcohol]
   costolette_d_agnello:
     target: costolette d’agnello
     english: lamb cutlets
@@ -639,14 +639,14 @@ Meat:
     usualIngredients: [meat]
   capretto:
     target: capretto
-    english: kid
+    english: kid goat
     description: Young goat, usually roasted.
-    usualIngredients: [sulphites, meat, alcohol]
+    usualIngredients: [milk, sulphites, meat, alcohol]
   pollo_alla_cacciatora:
     target: pollo alla cacciatora
     english: hunter’s chicken
     description: Chicken stewed with wine, herbs and often tomato.
-    usualIngredients: [celery, sulphites, meat, alcohol]
+    usualIngredients: [gluten, celery, sulphites, meat, alcohol]
   petto_di_pollo:
     target: petto di pollo
     english: chicken breast
@@ -691,12 +691,12 @@ Meat:
     target: cervo
     english: venison
     description: Deer, usually stewed and served with polenta.
-    usualIngredients: [celery, sulphites, meat, alcohol]
+    usualIngredients: [gluten, milk, celery, sulphites, meat, alcohol]
   capriolo:
     target: capriolo
     english: roe deer
     description: Tender venison, stewed or as a saddle.
-    usualIngredients: [celery, sulphites, meat, alcohol]
+    usualIngredients: [gluten, milk, celery, sulphites, meat, alcohol]
   cavallo:
     target: cavallo
     english: horse meat
@@ -706,17 +706,17 @@ Meat:
     target: trippa
     english: tripe
     description: Strips of cow’s stomach stewed in tomato, with cheese.
-    usualIngredients: [milk, celery, sulphites, meat, offal, alcohol]
+    usualIngredients: [milk, celery, sulphites, meat, pork, offal, alcohol]
   lampredotto:
     target: lampredotto
     english: Florentine tripe
     description: Boiled cow’s stomach in a roll with green sauce.
-    usualIngredients: [gluten, egg, fish, celery, meat, offal]
+    usualIngredients: [gluten, egg, fish, celery, sulphites, meat, offal]
   fegato_alla_veneziana:
     target: fegato alla veneziana
     english: liver and onions
     description: Calf’s liver cooked with soft onions.
-    usualIngredients: [milk, sulphites, meat, offal, alcohol]
+    usualIngredients: [gluten, milk, sulphites, meat, offal, alcohol]
   coda_alla_vaccinara:
     target: coda alla vaccinara
     english: oxtail stew
@@ -736,12 +736,12 @@ Meat:
     target: lingua
     english: tongue
     description: Boiled ox tongue, often with anchovy green sauce.
-    usualIngredients: [gluten, egg, fish, celery, meat, offal]
+    usualIngredients: [gluten, egg, fish, celery, sulphites, meat, offal]
   rognone:
     target: rognone
     english: kidney
     description: Sliced veal kidney, fried with garlic and wine.
-    usualIngredients: [milk, sulphites, meat, offal, alcohol]
+    usualIngredients: [gluten, milk, sulphites, meat, offal, alcohol]
   grigliata_mista:
     target: grigliata mista
     english: mixed grill
@@ -792,12 +792,12 @@ Fish and seafood:
     target: baccalà
     english: salt cod
     description: Soaked salt cod, stewed or fried in batter.
-    usualIngredients: [gluten, fish]
+    usualIngredients: [gluten, fish, milk, sulphites, alcohol]
   stoccafisso:
     target: stoccafisso
     english: dried cod
-    description: Air-dried cod, soaked and stewed.
-    usualIngredients: [fish]
+    description: Air-dried cod, soaked and stewed with tomato or in milk.
+    usualIngredients: [gluten, fish, milk, sulphites, alcohol]
   sogliola:
     target: sogliola
     english: sole
@@ -842,7 +842,7 @@ Fish and seafood:
     target: sarde
     english: sardines
     description: Fresh sardines, grilled, fried or stuffed.
-    usualIngredients: [fish]
+    usualIngredients: [gluten, fish]
   acciughe:
     target: acciughe
     english: anchovies
@@ -862,12 +862,12 @@ Fish and seafood:
     target: lavarello
     english: lake whitefish
     description: A delicate lake fish, often with butter and sage.
-    usualIngredients: [fish, milk]
+    usualIngredients: [gluten, fish, milk]
   anguilla:
     target: anguilla
     english: eel
     description: A rich fish, grilled or stewed.
-    usualIngredients: [fish]
+    usualIngredients: [fish, sulphites, alcohol]
   fritto_misto_di_mare:
     target: fritto misto di mare
     english: mixed fried seafood
@@ -882,7 +882,7 @@ Fish and seafood:
     target: totani
     english: flying squid
     description: A firmer squid, stewed or fried.
-    usualIngredients: [molluscs]
+    usualIngredients: [gluten, molluscs, sulphites, alcohol]
   seppie:
     target: seppie
     english: cuttlefish
@@ -922,7 +922,7 @@ Fish and seafood:
     target: gamberi
     english: prawns
     description: Served grilled, fried or raw.
-    usualIngredients: [crustaceans, sulphites]
+    usualIngredients: [gluten, crustaceans, sulphites]
   gamberoni:
     target: gamberoni
     english: king prawns
@@ -1049,8 +1049,8 @@ Vegetables and sides:
   finocchi:
     target: finocchi
     english: fennel
-    description: Sliced raw, or baked with cheese.
-    usualIngredients: [milk]
+    description: Sliced raw, or baked with béchamel and cheese.
+    usualIngredients: [gluten, milk]
   radicchio:
     target: radicchio
     english: red chicory
@@ -1076,7 +1076,7 @@ Vegetables and sides:
     target: crauti
     english: sauerkraut
     description: Fermented cabbage, often cooked with bacon.
-    usualIngredients: [meat, pork]
+    usualIngredients: [sulphites, meat, pork, alcohol]
   sottaceti:
     target: sottaceti
     english: pickles
@@ -1092,7 +1092,7 @@ Pizza and street food:
     target: marinara
     english: marinara pizza
     description: Pizza with tomato, garlic and oregano, and in some places anchovies.
-    usualIngredients: [gluten]
+    usualIngredients: [gluten, fish]
   diavola:
     target: diavola
     english: spicy salami pizza
@@ -1196,7 +1196,7 @@ Pizza and street food:
     target: supplì
     english: rice croquette
     description: Roman fried rice with meat sauce and mozzarella.
-    usualIngredients: [gluten, egg, milk, celery, sulphites, meat, pork, alcohol]
+    usualIngredients: [gluten, egg, milk, celery, sulphites, meat, pork, offal, alcohol]
   crocche:
     target: crocchè
     english: potato croquette
@@ -1443,7 +1443,7 @@ Desserts:
     target: semifreddo
     english: parfait
     description: A soft frozen mousse, often with nuts.
-    usualIngredients: [egg, milk, tree_nuts]
+    usualIngredients: [gluten, egg, milk, tree_nuts]
   affogato:
     target: affogato
     english: ice cream with espresso
@@ -1523,12 +1523,12 @@ Desserts:
     target: strudel
     english: apple strudel
     description: Pastry rolled around apple, raisins and pine nuts.
-    usualIngredients: [gluten, egg, milk, tree_nuts, sulphites]
+    usualIngredients: [gluten, egg, milk, tree_nuts, sulphites, alcohol]
   bonet:
     target: bonet
     english: chocolate custard
     description: A Piedmontese baked custard with amaretti and rum.
-    usualIngredients: [egg, milk, tree_nuts, alcohol]
+    usualIngredients: [gluten, egg, milk, tree_nuts, alcohol]
   cantucci:
     target: cantucci
     english: almond biscuits
@@ -1567,13 +1567,13 @@ Desserts:
   cornetto:
     target: cornetto
     english: croissant
-    description: A sweet breakfast pastry, called a brioche in the north.
-    usualIngredients: [gluten, egg, milk]
+    description: A sweet breakfast pastry, sometimes made with lard, and called a brioche in the north.
+    usualIngredients: [gluten, egg, milk, meat, pork]
   bombolone:
     target: bombolone
     english: doughnut
-    description: A fried bun filled with custard or jam.
-    usualIngredients: [gluten, egg, milk]
+    description: A fried bun filled with custard or jam, sometimes made with lard.
+    usualIngredients: [gluten, egg, milk, meat, pork]
   maritozzo:
     target: maritozzo
     english: cream bun
@@ -1587,8 +1587,8 @@ Desserts:
   zeppole:
     target: zeppole
     english: zeppole
-    description: Fried or baked pastry rings with custard.
-    usualIngredients: [gluten, egg, milk]
+    description: Fried or baked pastry rings with custard, sometimes made with lard.
+    usualIngredients: [gluten, egg, milk, meat, pork]
   pasticciotto:
     target: pasticciotto
     english: custard pie
