@@ -170,7 +170,7 @@ groups:
         english: 'My partner has these access needs:'
 questions:
   allergy:
-    target: Este prato está livre de tudo o que consta neste cartão, incluindo vestígios?
+    target: Este prato está isento de tudo o que consta neste cartão, incluindo vestígios?
     english: Is this dish free of everything on this card, including traces?
     responses:
       - target: Não contém nenhum destes ingredientes, nem sequer vestígios.
@@ -183,7 +183,7 @@ questions:
         english: I don’t know. I’ll ask in the kitchen.
         suitability: unknown
   diet:
-    target: Este prato está livre de tudo o que consta neste cartão?
+    target: Este prato está isento de tudo o que consta neste cartão?
     english: Is this dish free of everything on this card?
     responses:
       - target: Não contém nenhum destes ingredientes.
@@ -254,8 +254,8 @@ items:
     target: frutos de casca rija
     english: tree nuts
     detail:
-      target: 'Amêndoa, avelã, noz, caju, pistácio, noz-pecã, castanha do Brasil e macadâmia: também em bolos, doces conventuais, maçapão e licores.'
-      english: 'Almond, hazelnut, walnut, cashew, pistachio, pecan, Brazil nut and macadamia: also in cakes, convent sweets, marzipan and liqueurs.'
+      target: 'Frutos secos como amêndoa, avelã, noz, caju, pistácio, noz-pecã, castanha do Brasil e macadâmia: também em bolos, doces conventuais, maçapão e licores.'
+      english: 'Nuts such as almond, hazelnut, walnut, cashew, pistachio, pecan, Brazil nut and macadamia: also in cakes, convent sweets, marzipan and liqueurs.'
   walnut:
     target: nozes
     english: walnuts
@@ -356,8 +356,8 @@ items:
     target: lactose
     english: lactose
     detail:
-      target: Leite, natas, manteiga, queijo fresco, gelados e molho branco.
-      english: Milk, cream, butter, fresh cheese, ice cream and white sauce.
+      target: Leite, natas, manteiga, iogurte, queijo fresco, gelados e molho branco.
+      english: Milk, cream, butter, yoghurt, fresh cheese, ice cream and white sauce.
   pork:
     target: carne de porco
     english: pork
@@ -404,8 +404,8 @@ items:
     target: dificuldade em andar
     english: difficulty walking
     detail:
-      target: Ajuda ter um percurso curto, sem escadas, e um lugar para sentar.
-      english: A short route without stairs and somewhere to sit both help.
+      target: É preferível um percurso curto, sem escadas e com lugares para descansar.
+      english: A short route is best, without stairs and with places to rest.
   blind:
     target: cegueira
     english: blindness

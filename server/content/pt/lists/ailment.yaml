@@ -44,8 +44,7 @@ items:
     target: a dor de barriga
     english: stomach ache
   back_pain:
-    label: Back pain
-    target: a dor de costas
+    target: as dores nas costas
     english: back pain
   period_pain:
     label: Period pain
@@ -88,13 +87,11 @@ items:
     target: o inchaço
     english: swelling
   blister:
-    label: Blister
-    target: uma bolha
-    english: a blister
+    target: as bolhas
+    english: blisters
   insect_bite:
-    label: Insect bite
-    target: uma picada de inseto
-    english: an insect bite
+    target: as picadas de insetos
+    english: insect bites
   travel_sickness:
     label: Travel sickness
     target: o enjoo de viagem

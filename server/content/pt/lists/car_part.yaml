@@ -56,8 +56,7 @@ items:
     target: o limpa-para-brisas
     english: the windscreen wipers
   wing_mirror:
-    label: Wing mirror
-    target: o espelho retrovisor
+    target: o retrovisor lateral
     english: the wing mirror
   bumper:
     label: Bumper

@@ -6,24 +6,29 @@ typed:
   english: size {text}
 items:
   extra_small:
-    label: Extra small
-    target: extra pequeno
+    target: XS
+    pronunciation: sheez-E-suh
+    audioText: xis ésse
     english: extra small
   small:
-    label: Small
-    target: pequeno
+    target: S
+    pronunciation: E-suh
+    audioText: ésse
     english: small
   medium:
-    label: Medium
-    target: médio
+    target: M
+    pronunciation: E-muh
+    audioText: éme
     english: medium
   large:
-    label: Large
-    target: grande
+    target: L
+    pronunciation: E-luh
+    audioText: éle
     english: large
   extra_large:
-    label: Extra large
-    target: extra grande
+    target: XL
+    pronunciation: sheez-E-luh
+    audioText: xis éle
     english: extra large
   size_34:
     label: Size 34

@@ -51,9 +51,8 @@ items:
     target: fibrilhação auricular
     english: atrial fibrillation
   thrombosis:
-    label: Thrombosis
-    target: trombose
-    english: thrombosis
+    target: uma trombose
+    english: a thrombosis
   haemophilia:
     label: Haemophilia
     target: hemofilia
@@ -111,9 +110,8 @@ items:
     target: artrite
     english: arthritis
   migraine:
-    label: Migraine
-    target: enxaqueca
-    english: migraine
+    target: enxaquecas
+    english: migraines
   multiple_sclerosis:
     label: Multiple sclerosis
     target: esclerose múltipla

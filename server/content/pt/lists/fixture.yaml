@@ -84,8 +84,7 @@ items:
     target: o autoclismo
     english: the toilet flush
   wifi:
-    label: Wi-Fi
-    target: a Internet
+    target: o Wi-Fi
     english: the Wi-Fi
   lift:
     label: Lift

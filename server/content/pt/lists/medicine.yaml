@@ -46,10 +46,6 @@ items:
     label: Tramadol
     target: tramadol
     english: tramadol
-  opioids:
-    label: Opioids
-    target: opioides
-    english: opioids
   antibiotics:
     label: Antibiotics
     target: antibióticos
@@ -62,14 +58,6 @@ items:
     label: Amoxicillin
     target: amoxicilina
     english: amoxicillin
-  cephalosporins:
-    label: Cephalosporins
-    target: cefalosporinas
-    english: cephalosporins
-  sulfonamides:
-    label: Sulfonamides
-    target: sulfonamidas
-    english: sulfonamides
   antihistamines:
     label: Antihistamines
     target: anti-histamínicos

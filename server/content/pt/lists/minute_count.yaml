@@ -2,6 +2,12 @@ label: Minutes
 picker: stepper
 default: '10'
 items:
+  '2':
+    target: dois minutos
+    english: two minutes
+  '3':
+    target: três minutos
+    english: three minutes
   '5':
     target: cinco minutos
     english: five minutes

@@ -102,10 +102,6 @@ items:
     label: Metformin
     target: metformina
     english: metformin
-  glucagon:
-    label: Glucagon
-    target: glucagon
-    english: glucagon
   semaglutide:
     label: Semaglutide
     target: semaglutido

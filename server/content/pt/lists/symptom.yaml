@@ -44,8 +44,7 @@ items:
     target: dor de barriga
     english: stomach ache
   back_pain:
-    label: Back pain
-    target: dor de costas
+    target: dores nas costas
     english: back pain
   period_pain:
     label: Period pain
@@ -84,9 +83,8 @@ items:
     target: um inchaço
     english: a swelling
   sunburn:
-    label: Sunburn
     target: uma queimadura solar
-    english: a sunburn
+    english: sunburn
   blister:
     label: Blister
     target: uma bolha
@@ -96,8 +94,7 @@ items:
     target: uma picada de inseto
     english: an insect bite
   insomnia:
-    label: Insomnia
-    target: insónia
+    target: insónias
     english: insomnia
   cystitis:
     label: Cystitis

@@ -327,7 +327,7 @@ sections:
         - target: No número seis.
           meaning: Number six.
         - target: De onde veio?
-          meaning: Where did you fly from?
+          meaning: Where have you come from?
           answers:
             - target: '{country}.'
               english: '{country}.'
@@ -438,8 +438,8 @@ sections:
           answers:
             - target: Sim, na mesma.
               english: Yes, on one booking.
-            - target: Não, são reservas separadas.
-              english: No, they’re separate bookings.
+            - target: São reservas separadas.
+              english: They’re separate bookings.
     entitled-meal-hotel:
       intent: ask_delay_vouchers
       target: Temos direito a refeição e hotel?

@@ -5,9 +5,9 @@ sections:
   Any food:
     state-food-allergy:
       intent: state_food_allergy
-      target: Tenho alergia grave a {food}. Este prato contém esse ingrediente, mesmo que só vestígios?
+      target: Tenho alergia grave {food}. Este prato contém esse ingrediente, mesmo que só vestígios?
       english: I have a severe allergy to {food}. Does this dish contain any, even traces?
-      slots: {food: food}
+      slots: {food: food_allergen}
       responses:
         - target: Não contém, nem vestígios.
           meaning: It contains none, not even traces.
@@ -17,9 +17,9 @@ sections:
           meaning: I don’t know; I’ll ask in the kitchen.
     state-child-food-allergy:
       intent: state_child_food_allergy
-      target: O meu filho tem alergia grave a {food}. Este prato contém esse ingrediente, mesmo que só vestígios?
+      target: O meu filho tem alergia grave {food}. Este prato contém esse ingrediente, mesmo que só vestígios?
       english: My son has a severe allergy to {food}. Does this dish contain any, even traces?
-      slots: {food: food=egg}
+      slots: {food: food_allergen=egg}
       responses:
         - target: Não contém, nem vestígios.
           meaning: It contains none, not even traces.
@@ -28,9 +28,9 @@ sections:
         - target: Não sei, vou perguntar na cozinha.
           meaning: I don’t know; I’ll ask in the kitchen.
     daughter-food-allergy:
-      target: A minha filha tem alergia grave a {food}. Este prato contém esse ingrediente, mesmo que só vestígios?
+      target: A minha filha tem alergia grave {food}. Este prato contém esse ingrediente, mesmo que só vestígios?
       english: My daughter has a severe allergy to {food}. Does this dish contain any, even traces?
-      slots: {food: food=egg}
+      slots: {food: food_allergen=egg}
       responses:
         - target: Não contém, nem vestígios.
           meaning: It contains none, not even traces.
@@ -40,9 +40,9 @@ sections:
           meaning: I don’t know; I’ll ask in the kitchen.
     state-food-intolerance:
       intent: state_food_intolerance
-      target: Tenho intolerância a {food}.
+      target: Tenho intolerância {food}.
       english: I have an intolerance to {food}.
-      slots: {food: food=onion}
+      slots: {food: food_allergen=onion}
       responses:
         - target: Vou ver que pratos pode comer.
           meaning: I’ll see which dishes you can eat.
@@ -55,8 +55,8 @@ sections:
               english: No, none at all.
     state-food-avoided:
       intent: state_food_avoided
-      target: Não como {food}.
-      english: I don’t eat {food}.
+      target: Não como nada com {food}.
+      english: I don’t eat anything with {food} in it.
       slots: {food: food=pork}
       responses:
         - target: Vou avisar a cozinha.
@@ -66,8 +66,8 @@ sections:
           answers:
             - target: Sim, é alergia.
               english: Yes, it’s an allergy.
-            - target: Não, é por opção.
-              english: No, it’s by choice.
+            - target: Não é alergia, é por opção.
+              english: It isn’t an allergy; it’s by choice.
     ask-contains-food:
       intent: ask_contains_food
       target: Isto leva {food}?
@@ -138,11 +138,11 @@ sections:
         - target: Há alguma coisa que não possa comer?
           meaning: Is there anything you can’t eat?
           answers:
-            - target: Não posso comer {food}.
-              english: I can’t eat {food}.
+            - target: Não posso comer nada com {food}.
+              english: I can’t eat anything with {food} in it.
               slots: {food: food}
-            - target: Não, é só para saber.
-              english: No, I’d just like to know.
+            - target: Não há, é só para saber.
+              english: There isn’t; I’d just like to know.
     ask-clean-utensils:
       intent: ask_clean_utensils
       target: Podem usar tachos, frigideiras, tábuas e utensílios limpos?
@@ -192,8 +192,8 @@ sections:
           answers:
             - target: Sim, não posso comer nem vestígios.
               english: Yes, I can’t eat even traces.
-            - target: Não, é intolerância.
-              english: No, it’s an intolerance.
+            - target: Não, só tenho intolerância.
+              english: No, I only have an intolerance.
     ask-lactose-free-options:
       intent: ask_lactose_free_options
       target: Tem alguma coisa sem lactose?

@@ -145,7 +145,7 @@ sections:
     order-loaf:
       intent: order_loaf
       target: Um pão grande, por favor.
-      english: A loaf of bread, please.
+      english: A large loaf, please.
       responses:
         - target: De trigo ou de mistura?
           meaning: Wheat or mixed flour?
@@ -155,7 +155,7 @@ sections:
             - target: De mistura.
               english: Mixed flour.
         - target: Já só tenho pão pequeno.
-          meaning: I only have rolls left.
+          meaning: I only have small ones left.
   About the bread:
     bread-today:
       target: Este pão é de hoje?

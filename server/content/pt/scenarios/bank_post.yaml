@@ -65,7 +65,7 @@ sections:
           answers:
             - target: '{amount}.'
               english: '{amount}.'
-              slots: {amount: euro_amount=200}
+              slots: {amount: withdrawal_amount=200}
             - target: Qual é o máximo?
               english: What’s the maximum?
     ask-smaller-notes:
@@ -80,8 +80,8 @@ sections:
               english: Tens.
             - target: De vinte.
               english: Twenties.
-        - target: Este balcão não tem dinheiro.
-          meaning: This branch holds no cash.
+        - target: Este balcão não tem serviço de caixa.
+          meaning: This branch has no cash desk.
     collect-money-transfer:
       intent: collect_money_transfer
       target: Venho levantar uma transferência de dinheiro.
@@ -119,7 +119,7 @@ sections:
           answers:
             - target: '{amount}.'
               english: '{amount}.'
-              slots: {amount: euro_amount=100}
+              slots: {amount: withdrawal_amount}
             - target: Está no talão.
               english: It’s on the slip.
     report-card-declined:
@@ -162,19 +162,19 @@ sections:
           meaning: It’s for Portugal.
     buy-stamps:
       intent: buy_stamps
-      target: '{stamps} de postal para o estrangeiro, por favor.'
-      english: '{stamps} for sending a postcard abroad, please.'
+      target: '{stamps} para postal, para o estrangeiro, por favor.'
+      english: '{stamps} at the international postcard rate, please.'
       slots: {stamps: stamp_count}
       responses:
-        - target: Para a Europa ou para fora?
-          meaning: For Europe or beyond?
+        - target: Para a Europa ou para fora da Europa?
+          meaning: For Europe or outside Europe?
           answers:
             - target: Para a Europa.
               english: For Europe.
             - target: '{country}.'
               english: '{country}.'
               slots: {country: to_country=united_states}
-        - target: Aqui tem, o marco é lá fora.
+        - target: Aqui tem, o marco do correio é lá fora.
           meaning: Here you are; the postbox is outside.
     send-parcel:
       intent: send_parcel
@@ -213,8 +213,8 @@ sections:
           meaning: May I write in English?
     ask-tracked-post:
       intent: ask_tracked_post
-      target: Posso enviar registado, com seguimento?
-      english: Can I send it with tracking?
+      target: Posso enviar por correio registado, para seguir a entrega?
+      english: Can I send it registered, to track the delivery?
       responses:
         - target: Pode, o código vem no recibo.
           meaning: Yes, the code is on the receipt.

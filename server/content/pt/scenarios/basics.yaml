@@ -231,8 +231,8 @@ sections:
           answers:
             - target: Sim, por favor.
               english: Yes, please.
-            - target: Não, quero praticar.
-              english: No, I want to practise.
+            - target: Prefiro praticar o português.
+              english: I’d rather practise my Portuguese.
     didnt-understand:
       intent: say_not_understand
       target: Não percebi.
@@ -360,7 +360,7 @@ sections:
               english: It’s {address}.
               slots: {address: address}
             - target: Não tenho.
-              english: I don’t have one.
+              english: I don’t have it.
     show-map:
       target: Pode mostrar-me no mapa?
       english: Can you show me on the map?

@@ -204,8 +204,8 @@ sections:
           answers:
             - target: Sim, chame uma ambulância!
               english: Yes, call an ambulance!
-            - target: Não, só arde.
-              english: No, it just stings.
+            - target: Respiro bem, só arde.
+              english: I’m breathing fine; it just stings.
     cant-see-son:
       target: Não vejo o meu filho.
       english: I can’t see my son.
@@ -215,15 +215,15 @@ sections:
           answers:
             - target: Sim, estava na água!
               english: Yes, he was in the water!
-            - target: Não, estava na areia.
-              english: No, he was on the sand.
+            - target: Estava na areia.
+              english: He was on the sand.
             - target: Não sei.
               english: I don’t know.
         - target: De que cor são os calções?
           meaning: What colour are his shorts?
           answers:
-            - target: A cor é {colour}.
-              english: The colour is {colour}.
-              slots: {colour: colour=black}
+            - target: São {colour}.
+              english: They’re {colour}.
+              slots: {colour: colour_description}
             - target: Não me lembro.
               english: I can’t remember.

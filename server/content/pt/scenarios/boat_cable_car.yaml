@@ -5,8 +5,8 @@ sections:
   Boat tickets:
     one-way-or-return:
       speakerRole: staff
-      target: É só ida, ou também volta?
-      english: One way, or back as well?
+      target: Só ida ou ida e volta?
+      english: One way or return?
       responses:
         - target: Só ida.
           meaning: One way.
@@ -80,8 +80,8 @@ sections:
       responses:
         - target: Há um às duas.
           meaning: There’s one at two.
-        - target: Não, o mar não deixa.
-          meaning: No, the sea is too rough.
+        - target: Não, o mar está muito agitado.
+          meaning: No, the sea is very rough.
     ask-last-boat:
       intent: ask_last_boat
       target: A que horas é o último barco de volta?
@@ -189,8 +189,8 @@ sections:
       target: O teleférico está a funcionar?
       english: Is the cable car running?
       responses:
-        - target: Está, normalmente.
-          meaning: Yes, as normal.
+        - target: Está a funcionar normalmente.
+          meaning: It’s running as normal.
         - target: Está parado para manutenção.
           meaning: It’s closed for maintenance.
     ask-view-at-top:

@@ -87,12 +87,12 @@ sections:
       responses:
         - target: Eu levo à mesa.
           meaning: I’ll bring it to your table.
-        - target: Ao balcão ou na mesa?
+        - target: Ao balcão ou à mesa?
           meaning: At the counter or a table?
           answers:
             - target: Ao balcão.
               english: At the counter.
-            - target: Na mesa.
+            - target: À mesa.
               english: At a table.
   Coffee:
     i-d-like-an:
@@ -531,7 +531,7 @@ sections:
         - target: Queimou-se?
           meaning: Did you burn yourself?
           answers:
-            - target: Não, estou bem.
-              english: No, I’m fine.
+            - target: Não me queimei, estou bem.
+              english: I didn’t; I’m fine.
             - target: Sim, preciso de água fria.
               english: Yes, I need cold water.

@@ -55,7 +55,7 @@ sections:
       intent: ask_hire_child_seat
       target: Preciso de uma cadeirinha para uma criança de {age}.
       english: I need a child seat for a child aged {age}.
-      slots: {age: child_age=2}
+      slots: {age: child_seat_age}
       responses:
         - target: Quanto pesa?
           meaning: How much does the child weigh?
@@ -69,8 +69,8 @@ sections:
           meaning: We have one; it’s charged by the day.
     ask-hand-controls:
       intent: ask_hand_controls
-      target: Tem um carro adaptado, com acelerador e travão manuais?
-      english: Do you have a car with hand controls?
+      target: Tem um carro adaptado, com comandos manuais para acelerar e travar?
+      english: Do you have an adapted car with hand controls to accelerate and brake?
       responses:
         - target: Só com reserva antecipada.
           meaning: Only if booked ahead.
@@ -158,7 +158,7 @@ sections:
     ask-cross-border:
       intent: ask_cross_border
       target: Posso levar o carro para Espanha?
-      english: Can I drive it across the border to Spain?
+      english: Can I take the car to Spain?
       responses:
         - target: Pode, com uma taxa adicional.
           meaning: Yes, for an extra fee.

@@ -45,8 +45,8 @@ sections:
       english: I’m looking for {address}.
       slots: {address: address}
       responses:
-        - target: É a rua paralela a esta.
-          meaning: It’s the street parallel to this one.
+        - target: Fica na rua paralela a esta.
+          meaning: It’s in the street parallel to this one.
         - target: Não conheço, pergunte no café.
           meaning: I don’t know it; ask in the café.
     state-lost:
@@ -164,7 +164,7 @@ sections:
         - target: No primeiro semáforo?
           meaning: At the first lights?
         - target: À direita, está bem.
-          meaning: Right; all right.
+          meaning: To the right, OK.
     confirm-direction:
       intent: confirm_direction
       target: Vou bem por aqui?

@@ -26,8 +26,8 @@ sections:
           answers:
             - target: Pode ser.
               english: That’s fine.
-            - target: Não, é urgente.
-              english: No, it’s urgent.
+            - target: Não posso esperar, é urgente.
+              english: I can’t wait; it’s urgent.
     ask-english-speaking-doctor:
       intent: ask_english_speaking_doctor
       target: Há algum médico que fale inglês?
@@ -48,7 +48,7 @@ sections:
           meaning: Not today, but a female nurse can be present.
     ask-doctor-visit:
       intent: ask_doctor_visit
-      target: Um médico pode vir ao meu hotel?
+      target: Pode vir um médico ao meu hotel?
       english: Can a doctor come to my hotel?
       responses:
         - target: Não fazemos consultas ao domicílio.
@@ -59,8 +59,8 @@ sections:
             - target: É {address}.
               english: It’s {address}.
               slots: {address: address}
-            - target: Vou passar à receção.
-              english: I’ll hand you to reception.
+            - target: Vou passar o telefone à receção.
+              english: I’ll hand the phone to reception.
     state-urgent-case:
       intent: state_urgent_case
       target: É urgente.
@@ -141,8 +141,8 @@ sections:
           answers:
             - target: Sim, muito mais.
               english: Yes, much more.
-            - target: Não, é igual.
-              english: No, it’s the same.
+            - target: Dói o mesmo.
+              english: It hurts the same.
         - target: De zero a dez, quanto dói?
           meaning: From zero to ten, how bad is it?
           answers:
@@ -209,7 +209,7 @@ sections:
       target: Não paro de vomitar.
       english: I keep vomiting.
       responses:
-        - target: Vamos pôr soro.
+        - target: Vamos pôr-lhe soro.
           meaning: We’ll put you on a drip.
         - target: Consegue beber água sem vomitar?
           meaning: Can you keep water down?
@@ -240,11 +240,11 @@ sections:
         - target: Temos de baixar já a temperatura.
           meaning: We must bring the temperature down now.
         - target: Quanto tempo esteve ao sol?
-          meaning: How long in the sun?
+          meaning: How long were you in the sun?
           answers:
             - target: '{time}.'
               english: '{time}.'
-              slots: {time: elapsed_time=two_hours}
+              slots: {time: short_duration}
             - target: O dia todo.
               english: All day.
     report-baby-not-drinking:
@@ -348,10 +348,11 @@ sections:
             - target: Com óleo quente.
               english: With hot oil.
             - target: Com fogo.
-              english: With a flame.
+              english: With fire.
     report-dog-bite:
       intent: report_dog_bite
-      target: Um cão mordeu-me.
+      target: Fui mordido por um cão.
+      feminineForm: Fui mordida por um cão.
       english: I’ve been bitten by a dog.
       responses:
         - target: Temos de lavar bem a ferida.
@@ -365,7 +366,8 @@ sections:
               english: I don’t know.
     report-tick-bite:
       intent: report_tick_bite
-      target: Uma carraça picou-me.
+      target: Fui picado por uma carraça.
+      feminineForm: Fui picada por uma carraça.
       english: I’ve been bitten by a tick.
       responses:
         - target: Volte se tiver febre ou manchas.
@@ -445,7 +447,7 @@ sections:
               english: Not yet.
     state-medicine-allergy:
       intent: state_medicine_allergy
-      target: Tenho alergia a {medicine}.
+      target: Tenho alergia {medicine}.
       english: I’m allergic to {medicine}.
       slots: {medicine: medicine_allergen}
       responses:
@@ -493,8 +495,8 @@ sections:
       target: É contagioso?
       english: Is it contagious?
       responses:
-        - target: É, evite o contacto com outras pessoas.
-          meaning: Yes, avoid contact with other people.
+        - target: É contagioso, evite o contacto com outras pessoas.
+          meaning: It’s contagious; avoid contact with other people.
         - target: Não é contagioso.
           meaning: It isn’t contagious.
     ask-hospital-needed:

@@ -58,7 +58,7 @@ sections:
       responses:
         - target: Então, {amount}, por favor.
           meaning: Then {amount}, please.
-          slots: {amount: euro_amount=40}
+          slots: {amount: small_euro_amount=40}
         - target: Queria atestar, pode desbloquear?
           meaning: I’d like to fill up; can you unlock it?
     pay-for-pump:
@@ -219,8 +219,8 @@ sections:
       responses:
         - target: Vou dar uma vista de olhos.
           meaning: I’ll take a look.
-        - target: Tenho de encomendar a peça.
-          meaning: I’ll have to order the part.
+        - target: Só consigo ver isso amanhã.
+          meaning: I can’t look at it until tomorrow.
     report-wrong-fuel:
       intent: report_wrong_fuel
       target: Pus o combustível errado.

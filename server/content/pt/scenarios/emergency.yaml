@@ -76,8 +76,8 @@ sections:
           answers:
             - target: Sim, há gente lá dentro!
               english: Yes, there are people inside!
-            - target: Não, saíram todos.
-              english: No, everyone is out.
+            - target: Já saíram todos.
+              english: Everyone is out.
             - target: Não sei.
               english: I don’t know.
     where-are-you:
@@ -221,7 +221,7 @@ sections:
       target: Há uma pessoa a ter uma convulsão.
       english: Someone is having a seizure.
       responses:
-        - target: Proteja-lhe a cabeça e não a segure.
+        - target: Proteja-lhe a cabeça e não lhe prenda os movimentos.
           meaning: Protect their head and don’t hold them down.
         - target: Quando começou?
           meaning: When did it start?
@@ -243,8 +243,8 @@ sections:
           answers:
             - target: Sim, está na mala.
               english: Yes, it’s in the bag.
-            - target: Não, chame uma ambulância!
-              english: No, call an ambulance!
+            - target: Não tenho. Chame uma ambulância!
+              english: I don’t have one. Call an ambulance!
     report-heavy-bleeding:
       intent: report_heavy_bleeding
       target: Há uma pessoa a perder muito sangue.
@@ -298,8 +298,8 @@ sections:
           answers:
             - target: Sim, está na mala.
               english: Yes, it’s in the bag.
-            - target: Não, chame uma ambulância!
-              english: No, call an ambulance!
+            - target: Não tenho. Chame uma ambulância!
+              english: I don’t have one. Call an ambulance!
         - target: Vou pedir uma ambulância.
           meaning: I’m calling for an ambulance.
     bleeding-heavily:
@@ -391,8 +391,8 @@ sections:
           answers:
             - target: Sim, depressa!
               english: Yes, quickly!
-            - target: Não, basta o açúcar.
-              english: No, the sugar is enough.
+            - target: Não é preciso, o açúcar chega.
+              english: There’s no need; the sugar is enough.
     where-emergency-department:
       intent: ask_emergency_department
       target: Onde são as urgências?
@@ -405,8 +405,8 @@ sections:
           answers:
             - target: Sim, por favor.
               english: Yes, please.
-            - target: Não, chame um táxi.
-              english: No, call a taxi.
+            - target: Prefiro um táxi.
+              english: I’d prefer a taxi.
     health-card-insurance:
       speakerRole: staff
       target: Tem cartão de saúde ou seguro?
@@ -428,21 +428,21 @@ sections:
           answers:
             - target: Sim, depressa!
               english: Yes, quickly!
-            - target: Não, consigo ir de táxi.
-              english: No, I can go by taxi.
+            - target: Não é preciso, vou de táxi.
+              english: There’s no need; I’ll go by taxi.
     report-asthma-attack:
       intent: report_asthma_attack
-      target: Estou com um ataque de asma. Preciso da minha bomba.
+      target: Estou com um ataque de asma. Preciso do meu inalador.
       english: I’m having an asthma attack. I need my inhaler.
       responses:
         - target: Vou ligar para o cento e doze.
           meaning: I’m calling 112.
-        - target: Onde está a bomba?
+        - target: Onde está o inalador?
           meaning: Where’s the inhaler?
           answers:
             - target: Na minha mala.
               english: In my bag.
-            - target: Não a tenho comigo.
+            - target: Não o tenho comigo.
               english: I don’t have it with me.
     report-low-blood-sugar:
       intent: report_low_blood_sugar
@@ -523,8 +523,8 @@ sections:
           answers:
             - target: Sim, por favor.
               english: Yes, please.
-            - target: Não, preciso da polícia.
-              english: No, I need the police.
+            - target: Só preciso da polícia.
+              english: I only need the police.
     daughter-missing:
       intent: report_missing_daughter
       target: A minha filha desapareceu.
@@ -614,8 +614,8 @@ sections:
       english: I’ve lost {item}.
       slots: {item: belonging=passport}
       responses:
-        - target: Tem de ir à polícia.
-          meaning: You must go to the police.
+        - target: Pode participar à polícia.
+          meaning: You can report it to the police.
         - target: Pergunte nos perdidos e achados.
           meaning: Ask at lost property.
     where-police-station:

@@ -89,8 +89,8 @@ sections:
       responses:
         - target: É pasteurizado.
           meaning: It’s pasteurised.
-        - target: Não, é de leite cru.
-          meaning: No, it’s raw milk.
+        - target: É de leite cru.
+          meaning: It’s made with raw milk.
         - target: Não sei, veja o rótulo.
           meaning: I don’t know; check the label.
     wild-or-farmed:
@@ -216,7 +216,7 @@ sections:
           meaning: I can’t at that price.
     say-too-expensive:
       intent: say_too_expensive
-      target: É caro demais para mim.
+      target: É demasiado caro para mim.
       english: That’s too expensive for me.
       responses:
         - target: Tenho este, mais barato.

@@ -32,7 +32,7 @@ sections:
       target: Um bilhete diário, por favor.
       english: A day pass, please.
       responses:
-        - target: Vale vinte e quatro horas.
+        - target: É válido por vinte e quatro horas.
           meaning: It’s valid for twenty-four hours.
         - target: Só se vende na estação.
           meaning: It’s only sold at the station.
@@ -85,7 +85,7 @@ sections:
               slots: {journeys: journey_count}
             - target: Carregue {amount}.
               english: Put {amount} on it.
-              slots: {amount: euro_amount=10}
+              slots: {amount: small_euro_amount=10}
     two-people-share-one:
       target: Um cartão dá para duas pessoas?
       english: Can two people share one card?
@@ -274,8 +274,8 @@ sections:
       english: Do you go {place}?
       slots: {place: near_place=hospital}
       responses:
-        - target: Passa mesmo à porta.
-          meaning: It goes right past the door.
+        - target: Passa mesmo ao lado.
+          meaning: It goes right past it.
         - target: Não, apanhe o de trás.
           meaning: No, take the one behind.
     validate-card:
@@ -468,6 +468,6 @@ sections:
           answers:
             - target: '{amount}.'
               english: '{amount}.'
-              slots: {amount: euro_amount}
+              slots: {amount: small_euro_amount}
             - target: Paguei com cartão.
               english: I paid by card.

@@ -83,7 +83,7 @@ sections:
       responses:
         - target: Mostre-me o código.
           meaning: Show me the code.
-        - target: Pode ir direto à entrada.
+        - target: Pode ir diretamente para a entrada.
           meaning: You can go straight to the entrance.
   Discounts:
     students-get-discount:

@@ -169,7 +169,7 @@ sections:
       responses:
         - target: Há um bebedouro à entrada.
           meaning: There’s a drinking fountain at the entrance.
-        - target: No quiosque, a água da fonte não é potável.
+        - target: No quiosque. A água da fonte não é potável.
           meaning: At the kiosk; the fountain water isn’t drinkable.
     ask-picnic:
       intent: ask_picnic

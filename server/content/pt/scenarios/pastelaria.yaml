@@ -81,7 +81,7 @@ sections:
         - target: Estes dois?
           meaning: These two?
           answers:
-            - target: Esses mesmo.
+            - target: Esses mesmos.
               english: Those are the ones.
             - target: Os do lado.
               english: The ones beside them.

@@ -95,8 +95,8 @@ sections:
           answers:
             - target: Sim, tenho febre.
               english: Yes, I have a fever.
-            - target: Sim, não tenho febre.
-              english: Yes; I have no fever.
+            - target: Medi, e não tenho febre.
+              english: I have, and I have no fever.
             - target: Ainda não.
               english: Not yet.
     cant-stop-coughing:
@@ -108,8 +108,8 @@ sections:
           answers:
             - target: É seca.
               english: It’s dry.
-            - target: Tem expetoração.
-              english: There’s phlegm.
+            - target: Tenho expetoração.
+              english: I have phlegm.
         - target: Se tem falta de ar, vá ao médico.
           meaning: If you’re short of breath, see a doctor.
     how-long-been:
@@ -162,7 +162,7 @@ sections:
           answers:
             - target: Há {time}.
               english: For {time}.
-              slots: {time: elapsed_time}
+              slots: {time: duration}
             - target: Há mais de uma semana.
               english: For over a week.
         - target: Este laxante é suave.
@@ -178,8 +178,8 @@ sections:
           answers:
             - target: Sim, dói-me o peito.
               english: Yes, my chest hurts.
-            - target: Não, só azia.
-              english: No, just heartburn.
+            - target: É só azia.
+              english: It’s just heartburn.
     burns-when-pee:
       intent: report_urine_burning
       target: Arde quando faço chichi.
@@ -215,7 +215,7 @@ sections:
     ask-painkiller:
       intent: ask_painkiller
       target: Preciso de alguma coisa para as dores.
-      english: I need a painkiller.
+      english: I need something for the pain.
       responses:
         - target: Paracetamol ou ibuprofeno?
           meaning: Paracetamol or ibuprofen?
@@ -246,8 +246,8 @@ sections:
           answers:
             - target: Sim, tenho bolhas.
               english: Yes, I have blisters.
-            - target: Não, só está vermelho.
-              english: No, it’s just red.
+            - target: Só está vermelho.
+              english: It’s just red.
     these-bites-very-itchy:
       target: Estas picadas fazem muita comichão.
       english: These bites are very itchy.
@@ -285,9 +285,9 @@ sections:
               english: Not yet.
     report-swollen-bite:
       intent: report_swollen_bite
-      target: Fui picado e está inchado.
-      feminineForm: Fui picada e está inchado.
-      english: I’ve been bitten and it’s swollen.
+      target: Fui picado por um inseto e a picada inchou.
+      feminineForm: Fui picada por um inseto e a picada inchou.
+      english: I’ve been bitten by an insect and the bite is swollen.
       responses:
         - target: Ponha gelo e esta pomada.
           meaning: Put on ice and this ointment.
@@ -296,15 +296,15 @@ sections:
           answers:
             - target: Sim, chame uma ambulância!
               english: Yes, call an ambulance!
-            - target: Não, respiro bem.
-              english: No, I’m breathing fine.
+            - target: Estou a respirar bem.
+              english: I’m breathing fine.
   Medicines:
     allergic-medicine:
       speakerRole: staff
       target: Tem alergia a algum medicamento?
       english: Are you allergic to any medicine?
       responses:
-        - target: Tenho alergia a {medicine}.
+        - target: Tenho alergia {medicine}.
           meaning: I’m allergic to {medicine}.
           slots: {medicine: medicine_allergen}
         - target: Que eu saiba, não.
@@ -363,7 +363,7 @@ sections:
           answers:
             - target: Há {time}.
               english: '{time} ago.'
-              slots: {time: elapsed_time=twelve_hours}
+              slots: {time: hour_count}
             - target: Foi ontem à noite.
               english: It was last night.
         - target: Vou fazer-lhe umas perguntas.
@@ -397,8 +397,8 @@ sections:
           meaning: You need a prescription; ring the health line.
     ask-equivalent-medicine:
       intent: ask_equivalent_medicine
-      target: Tem algum com a mesma substância ativa?
-      english: Do you have something with the same active ingredient?
+      target: Tem algum medicamento com a mesma substância ativa?
+      english: Do you have a medicine with the same active ingredient?
       responses:
         - target: Este genérico é equivalente.
           meaning: This generic is equivalent.
@@ -408,7 +408,7 @@ sections:
     ask-dose:
       intent: ask_dose
       target: Que quantidade tomo, e quantas vezes por dia?
-      english: How much do I take, and how often?
+      english: How much do I take, and how many times a day?
       responses:
         - target: Vou escrever a dose na caixa.
           meaning: I’ll write the dose on the box.
@@ -484,7 +484,7 @@ sections:
     ask-safe-breastfeeding:
       intent: ask_safe_breastfeeding
       target: Estou a amamentar, posso tomar isto?
-      english: Can I take this while breastfeeding?
+      english: I’m breastfeeding; can I take this?
       responses:
         - target: Vou confirmar no folheto.
           meaning: I’ll check the leaflet.
@@ -510,8 +510,8 @@ sections:
       english: Is this suitable for a child aged {age}?
       slots: {age: child_age}
       responses:
-        - target: Não, é só para adultos.
-          meaning: No, it’s for adults only.
+        - target: Este é só para adultos.
+          meaning: This one is for adults only.
         - target: Quanto pesa a criança?
           meaning: How much does the child weigh?
           answers:
@@ -637,8 +637,8 @@ sections:
         - target: Ponho o seu nome?
           meaning: Shall I put your name on it?
           answers:
-            - target: Em nome de {name}.
-              english: In the name of {name}.
+            - target: Sim, em nome de {name}.
+              english: Yes, in the name of {name}.
               slots: {name: surname}
             - target: Não, obrigado.
               feminineForm: Não, obrigada.

@@ -29,8 +29,8 @@ sections:
               english: I don’t know yet.
     ask-esim:
       intent: ask_esim
-      target: Vendem cartões virtuais, os eSIM?
-      audioText: Vendem cartões virtuais, os i sim?
+      target: Vendem cartões eSIM?
+      audioText: Vendem cartões i sim?
       english: Do you sell eSIMs?
       responses:
         - target: Vendemos, basta ler este código.
@@ -125,7 +125,7 @@ sections:
           answers:
             - target: '{amount}.'
               english: '{amount}.'
-              slots: {amount: euro_amount=10}
+              slots: {amount: small_euro_amount=10}
             - target: Com o mínimo.
               english: With the minimum.
         - target: Diga-me o número.

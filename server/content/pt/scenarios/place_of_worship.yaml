@@ -165,8 +165,8 @@ sections:
       responses:
         - target: Na caixa, junto à porta.
           meaning: In the box by the door.
-        - target: Pode entregar-me a mim.
-          meaning: You can give it to me.
+        - target: Pode deixá-lo comigo.
+          meaning: You can leave it with me.
     pilgrim-stamp:
       target: Podem carimbar a minha credencial de peregrino?
       english: Could you stamp my pilgrim passport?

@@ -55,8 +55,8 @@ sections:
           answers:
             - target: Sim, aqui está o contrato.
               english: Yes, here’s the agreement.
-            - target: Não, é meu.
-              english: No, it’s mine.
+            - target: Não, o carro é meu.
+              english: No, the car is mine.
     report-scam:
       intent: report_scam
       target: Fui vítima de uma burla.
@@ -79,7 +79,7 @@ sections:
       responses:
         - target: Está em segurança. Vamos para uma sala reservada.
           meaning: You’re safe. Let’s go to a private room.
-        - target: Podemos acompanhar a sua ida ao hospital?
+        - target: Podemos ir consigo ao hospital?
           meaning: May we go with you to hospital?
           answers:
             - target: Sim, por favor.
@@ -115,8 +115,8 @@ sections:
       english: Has anyone handed in {item}?
       slots: {item: own_item}
       responses:
-        - target: Vou ver nos achados.
-          meaning: I’ll check the found items.
+        - target: Vou ver nos perdidos e achados.
+          meaning: I’ll check lost property.
         - target: Ainda não, deixe um contacto.
           meaning: Not yet; leave a contact number.
   Details:
@@ -157,9 +157,9 @@ sections:
           meaning: We’ll see if there are cameras.
     describe-item-colour:
       intent: describe_item_colour
-      target: A cor é {colour}.
-      english: The colour is {colour}.
-      slots: {colour: colour=black}
+      target: É {colour}.
+      english: It’s {colour}.
+      slots: {colour: colour_description}
       responses:
         - target: De que marca?
           meaning: What make?
@@ -253,7 +253,7 @@ sections:
       english: I need a copy of the report for my insurance.
       responses:
         - target: Passo-lhe já uma declaração.
-          meaning: I’ll give you a statement now.
+          meaning: I’ll issue you a certificate now.
         - target: Pode levantar amanhã.
           meaning: You can collect it tomorrow.
   Being stopped:
@@ -296,8 +296,8 @@ sections:
       responses:
         - target: Cento e vinte euros, a pagar agora.
           meaning: A hundred and twenty euros, payable now.
-        - target: Desta vez fica o aviso.
-          meaning: This time it’s a warning.
+        - target: Desta vez fica só o aviso.
+          meaning: This time it’s just a warning.
     ask-lawyer:
       intent: ask_lawyer
       target: Quero um advogado antes de assinar seja o que for.

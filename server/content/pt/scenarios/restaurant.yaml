@@ -173,8 +173,8 @@ sections:
           answers:
             - target: Sim, o pão pode ficar.
               english: Yes, the bread can stay.
-            - target: Não, leve tudo.
-              english: No, take it all.
+            - target: Pode levar tudo.
+              english: You can take it all.
         - target: Com certeza, não vão para a conta.
           meaning: Certainly, they won’t go on the bill.
     what-fresh-fish-today:
@@ -309,12 +309,12 @@ sections:
       responses:
         - target: Rosado por dentro, então.
           meaning: Pink inside, then.
-        - target: Esta carne só servimos bem passada.
+        - target: Só servimos esta carne bem passada.
           meaning: We only serve this meat well done.
     order-to-share:
       intent: order_to_share
       target: Queríamos dividir este prato.
-      english: We’d like to share this.
+      english: We’d like to share this dish.
       responses:
         - target: Trago dois pratos.
           meaning: I’ll bring two plates.
@@ -589,8 +589,8 @@ sections:
           answers:
             - target: Sim, por favor.
               english: Yes, please.
-            - target: Não, basta cozinhar mais.
-              english: No, just cook it more.
+            - target: Basta cozinhar mais um pouco.
+              english: Just cook it a little more.
     report-bill-error:
       intent: report_bill_error
       target: Acho que há um engano na conta.

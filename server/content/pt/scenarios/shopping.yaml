@@ -21,7 +21,7 @@ sections:
       english: I’m just looking, thanks.
       responses:
         - target: Esteja à vontade.
-          meaning: Take your time.
+          meaning: Feel free.
         - target: Se precisar, chame.
           meaning: Call me if you need me.
     ask-for-clothing:
@@ -30,15 +30,15 @@ sections:
       english: I’m looking for {item}.
       slots: {item: clothing}
       responses:
-        - target: Para homem ou para senhora?
-          meaning: Men’s or women’s?
+        - target: É para si?
+          meaning: Is it for you?
           answers:
-            - target: Para homem.
-              english: Men’s.
-            - target: Para senhora.
-              english: Women’s.
-            - target: Para criança.
-              english: Children’s.
+            - target: Sim, é para mim.
+              english: Yes, it’s for me.
+            - target: É para oferecer.
+              english: It’s a present.
+            - target: É para uma criança.
+              english: It’s for a child.
         - target: Veja no piso de cima.
           meaning: Try upstairs.
     ask-where-to-buy:
@@ -89,7 +89,7 @@ sections:
       target: Que tamanho veste?
       english: What size are you?
       responses:
-        - target: Visto o {size}.
+        - target: Visto o tamanho {size}.
           meaning: I take {size}.
           slots: {size: clothing_size}
         - target: Não sei os tamanhos de cá.
@@ -198,8 +198,8 @@ sections:
       responses:
         - target: Faço, e junto o talão de troca.
           meaning: I will, and I’ll add a gift receipt.
-        - target: Só tenho envelopes de papel.
-          meaning: I only have paper gift bags.
+        - target: Só tenho sacos de papel.
+          meaning: I only have paper bags.
     ask-tax-refund:
       intent: ask_tax_refund
       target: Pode dar-me o formulário para o reembolso do IVA?
@@ -220,7 +220,7 @@ sections:
             - target: Sim, aqui está.
               english: Yes, here it is.
             - target: Não tenho.
-              english: I don’t have one.
+              english: I don’t have it.
         - target: Só fazemos troca ou damos um vale.
           meaning: We only exchange or give a credit note.
     exchange-item:

@@ -16,7 +16,7 @@ sections:
             - target: Mais ou menos.
               english: So-so.
         - target: Cá se vai andando.
-          meaning: Getting along.
+          meaning: Oh, getting by.
     say-fine-thanks:
       intent: say_fine_thanks
       target: Tudo bem, obrigado. E consigo?
@@ -40,8 +40,8 @@ sections:
           answers:
             - target: Vou escrever.
               english: I’ll write it down.
-            - target: Como se diz.
-              english: As it sounds.
+            - target: Escreve-se como se diz.
+              english: It’s spelt as it sounds.
     ask-name:
       intent: ask_name
       target: Qual é o seu nome?
@@ -120,7 +120,7 @@ sections:
     introduce-partner:
       intent: introduce_partner
       target: Apresento-lhe a minha cara-metade.
-      english: This is my partner.
+      english: This is my other half.
       responses:
         - target: Muito gosto.
           meaning: Delighted.
@@ -162,7 +162,7 @@ sections:
           meaning: I’ve only just arrived.
     state-first-visit:
       intent: state_first_visit
-      target: É a minha primeira vez cá.
+      target: É a primeira vez que cá venho.
       english: It’s my first time here.
       responses:
         - target: E não vai ser a última!
@@ -188,7 +188,7 @@ sections:
     remark-weather:
       intent: remark_weather
       target: Que dia tão bonito!
-      english: What lovely weather!
+      english: What a lovely day!
       responses:
         - target: Está mesmo agradável.
           meaning: It’s really pleasant.

@@ -55,7 +55,7 @@ sections:
           answers:
             - target: Para um bebé de {weight}.
               english: For a baby weighing {weight}.
-              slots: {weight: body_weight=8}
+              slots: {weight: baby_weight}
             - target: Para recém-nascido.
               english: For a newborn.
     sell-batteries:
@@ -457,7 +457,7 @@ sections:
           answers:
             - target: '{amount}.'
               english: '{amount}.'
-              slots: {amount: euro_amount}
+              slots: {amount: small_euro_amount}
             - target: Não tenho a certeza.
               english: I’m not sure.
         - target: Vamos contar outra vez.

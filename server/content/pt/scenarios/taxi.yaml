@@ -130,8 +130,8 @@ sections:
           answers:
             - target: Sim, dobra.
               english: Yes, it folds.
-            - target: Não, tenho de ir na cadeira.
-              english: No, I have to travel in the chair.
+            - target: Não dobra, e tenho de ir na cadeira.
+              english: It doesn’t fold, and I have to travel in the chair.
   Setting off:
     where-to:
       speakerRole: staff
@@ -325,8 +325,8 @@ sections:
         - target: Em que rua?
           meaning: In which street?
           answers:
-            - target: É {address}.
-              english: It’s {address}.
+            - target: Vamos a {address}.
+              english: We’re going to {address}.
               slots: {address: address}
             - target: Vou mostrar no mapa.
               english: I’ll show you on the map.
@@ -490,7 +490,7 @@ sections:
             - target: Sim, aqui está.
               english: Yes, here it is.
             - target: Não tenho.
-              english: I don’t have one.
+              english: I don’t have it.
         - target: Onde e a que horas saiu?
           meaning: Where and when did you get out?
           answers:

@@ -167,8 +167,8 @@ sections:
           answers:
             - target: Tenho.
               english: I do.
-            - target: Não, vou de transportes.
-              english: No, I’m using public transport.
+            - target: Não tenho, vou de transportes públicos.
+              english: I don’t; I’m using public transport.
         - target: Este folheto tem várias ideias.
           meaning: This leaflet has several ideas.
   Practical:
@@ -203,7 +203,7 @@ sections:
       responses:
         - target: Junto à estação.
           meaning: By the station.
-        - target: Nesta loja, também há elétricas.
+        - target: Nesta loja. Também têm bicicletas elétricas.
           meaning: At this shop; they have electric ones too.
     ask-market-day:
       intent: ask_market_day

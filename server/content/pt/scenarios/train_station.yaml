@@ -511,9 +511,9 @@ sections:
         - target: De que cor é?
           meaning: What colour is it?
           answers:
-            - target: A cor é {colour}.
-              english: The colour is {colour}.
-              slots: {colour: colour=black}
+            - target: É {colour}.
+              english: It’s {colour}.
+              slots: {colour: colour_description}
             - target: Tenho uma fotografia.
               english: I have a photo.
         - target: Vou ligar ao revisor.

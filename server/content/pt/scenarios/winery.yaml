@@ -178,8 +178,8 @@ sections:
           answers:
             - target: Sim, vou de avião.
               english: Yes, I’m flying.
-            - target: Não, vou de carro.
-              english: No, I’m going by car.
+            - target: Vou de carro.
+              english: I’m going by car.
         - target: À caixa sai mais em conta.
           meaning: It works out cheaper by the case.
     drink-now-keep:

@@ -25,14 +25,14 @@ Starters and snacks:
     usualIngredients: [fish, egg]
   bolinhos_de_bacalhau:
     target: bolinhos de bacalhau
-    english: salt cod fritters (north)
+    english: northern salt cod fritters
     description: The northern name for fried salt cod and potato cakes.
     usualIngredients: [fish, egg]
   pataniscas:
     target: pataniscas
     english: flat salt cod fritters
     description: Shredded salt cod fried in batter.
-    usualIngredients: [fish, egg, gluten]
+    usualIngredients: [fish, egg, gluten, milk]
   rissois_de_camarao:
     target: rissóis de camarão
     english: prawn turnovers
@@ -42,12 +42,12 @@ Starters and snacks:
     target: rissóis de carne
     english: meat turnovers
     description: Breaded, fried half-moons filled with minced meat.
-    usualIngredients: [meat, pork, gluten, egg, milk]
+    usualIngredients: [meat, pork, gluten, egg, milk, alcohol, sulphites]
   croquetes:
     target: croquetes
     english: meat croquettes
     description: Breaded, fried rolls of minced beef and pork.
-    usualIngredients: [meat, pork, gluten, egg, milk]
+    usualIngredients: [meat, pork, gluten, egg, milk, alcohol, sulphites]
   chamuca:
     target: chamuça
     english: samosa
@@ -172,7 +172,7 @@ Starters and snacks:
     target: ovos mexidos com farinheira
     english: scrambled eggs with flour sausage
     description: Eggs scrambled with a smoked sausage of flour and pork fat.
-    usualIngredients: [egg, meat, pork, gluten, alcohol, sulphites]
+    usualIngredients: [egg, meat, pork, gluten, milk, alcohol, sulphites]
   caracois:
     target: caracóis
     english: snails
@@ -187,12 +187,12 @@ Starters and snacks:
     target: bifana
     english: pork sandwich
     description: Thin pork simmered in garlic and wine, in a roll.
-    usualIngredients: [meat, pork, gluten, alcohol, sulphites]
+    usualIngredients: [meat, pork, gluten, alcohol, sulphites, mustard]
   prego_no_pao:
     target: prego no pão
     english: steak sandwich
     description: Thin garlic steak in a roll, often with mustard.
-    usualIngredients: [meat, gluten, mustard, milk]
+    usualIngredients: [meat, gluten, mustard, milk, alcohol, sulphites]
   tosta_mista:
     target: tosta mista
     english: ham and cheese toastie
@@ -207,7 +207,7 @@ Starters and snacks:
     target: cachorrinho
     english: Porto hot dog
     description: A thin toasted roll of sausage and cheese with spicy sauce.
-    usualIngredients: [meat, pork, gluten, milk]
+    usualIngredients: [meat, pork, gluten, milk, alcohol, sulphites]
   pao_com_chourico:
     target: pão com chouriço
     english: chouriço roll
@@ -262,12 +262,12 @@ Soups:
     target: sopa de tomate
     english: tomato soup
     description: Tomato and onion soup with bread and poached egg, often with sausage.
-    usualIngredients: [gluten, egg, meat, pork]
+    usualIngredients: [gluten, egg, meat, pork, alcohol, sulphites]
   sopa_de_feijao:
     target: sopa de feijão
     english: bean soup
     description: Bean and cabbage soup, often cooked with sausage.
-    usualIngredients: [meat, pork]
+    usualIngredients: [meat, pork, alcohol, sulphites]
   sopa_de_grao:
     target: sopa de grão
     english: chickpea soup
@@ -450,7 +450,7 @@ Fish:
     target: truta
     english: trout
     description: A river fish, in the north often fried with cured ham.
-    usualIngredients: [fish]
+    usualIngredients: [fish, meat, pork, gluten]
   raia:
     target: raia
     english: skate
@@ -485,7 +485,7 @@ Fish:
     target: enguias
     english: eels
     description: Small eels, fried or stewed.
-    usualIngredients: [fish, gluten]
+    usualIngredients: [fish, gluten, alcohol, sulphites]
   arroz_de_lampreia:
     target: arroz de lampreia
     english: lamprey rice
@@ -505,7 +505,7 @@ Fish:
     target: arroz de tamboril
     english: monkfish rice
     description: Soupy tomato rice with monkfish and prawns.
-    usualIngredients: [fish, crustaceans, alcohol, sulphites]
+    usualIngredients: [fish, crustaceans, molluscs, alcohol, sulphites]
   massada_de_peixe:
     target: massada de peixe
     english: fish and pasta stew
@@ -546,12 +546,12 @@ Seafood:
     target: conquilhas
     english: wedge clams
     description: Tiny clams cooked with garlic and coriander.
-    usualIngredients: [molluscs]
+    usualIngredients: [molluscs, alcohol, sulphites]
   berbigao:
     target: berbigão
     english: cockles
     description: Cockles steamed with garlic.
-    usualIngredients: [molluscs]
+    usualIngredients: [molluscs, alcohol, sulphites]
   lingueirao:
     target: lingueirão
     english: razor clams
@@ -681,7 +681,7 @@ Seafood:
     target: açorda de marisco
     english: seafood bread porridge
     description: Mashed bread with shellfish, garlic and a raw yolk.
-    usualIngredients: [crustaceans, molluscs, gluten, egg, fish]
+    usualIngredients: [crustaceans, molluscs, gluten, egg, fish, alcohol, sulphites]
   cataplana_de_marisco:
     target: cataplana de marisco
     english: copper-pan seafood stew
@@ -727,7 +727,7 @@ Meat dishes:
     target: dobrada
     english: tripe and beans
     description: Tripe stewed with white beans and chouriço.
-    usualIngredients: [meat, pork, offal, alcohol, sulphites]
+    usualIngredients: [meat, pork, offal, gluten, alcohol, sulphites]
   francesinha:
     target: francesinha
     english: Porto meat sandwich
@@ -762,7 +762,7 @@ Meat dishes:
     target: bitoque
     english: steak with egg and chips
     description: A thin beef or pork steak in garlic sauce with a fried egg.
-    usualIngredients: [meat, pork, egg, alcohol, sulphites, milk]
+    usualIngredients: [meat, pork, egg, alcohol, sulphites, milk, mustard]
   bife_a_portuguesa:
     target: bife à portuguesa
     english: Portuguese steak
@@ -781,8 +781,8 @@ Meat dishes:
   prego_no_prato:
     target: prego no prato
     english: thin steak on a plate
-    description: Garlic steak with egg and chips.
-    usualIngredients: [meat, egg, milk]
+    description: Garlic steak with egg and chips, often with ham.
+    usualIngredients: [meat, pork, egg, milk, mustard, alcohol, sulphites]
   posta_mirandesa:
     target: posta mirandesa
     english: Miranda steak
@@ -791,8 +791,8 @@ Meat dishes:
   espetada:
     target: espetada
     english: meat skewer
-    description: Grilled meat on a skewer, in Madeira beef with bay and garlic butter.
-    usualIngredients: [meat, milk]
+    description: Grilled meat on a skewer, often pork on the mainland and beef with garlic butter in Madeira.
+    usualIngredients: [meat, pork, milk]
   picado:
     target: picado
     english: Madeiran fried beef
@@ -831,8 +831,8 @@ Meat dishes:
   arroz_de_cabidela:
     target: arroz de cabidela
     english: chicken blood rice
-    description: Chicken and rice cooked with the bird’s blood and vinegar.
-    usualIngredients: [meat, offal, alcohol, sulphites]
+    description: Chicken and rice cooked with the bird’s blood and vinegar, often with chouriço.
+    usualIngredients: [meat, pork, offal, alcohol, sulphites]
   arroz_de_pato:
     target: arroz de pato
     english: duck rice
@@ -842,7 +842,7 @@ Meat dishes:
     target: arroz de sarrabulho
     english: pork blood rice
     description: Rice cooked with shredded meats and pig’s blood.
-    usualIngredients: [meat, pork, offal, alcohol, sulphites]
+    usualIngredients: [meat, pork, offal, gluten, alcohol, sulphites]
   cabrito_assado:
     target: cabrito assado
     english: roast kid
@@ -897,12 +897,12 @@ Meat dishes:
     target: empadão
     english: cottage pie
     description: Minced meat baked under mashed potato.
-    usualIngredients: [meat, pork, milk, egg]
+    usualIngredients: [meat, pork, milk, egg, alcohol, sulphites]
   almondegas:
     target: almôndegas
     english: meatballs
     description: Beef and pork meatballs in tomato sauce.
-    usualIngredients: [meat, pork, gluten, egg, alcohol, sulphites]
+    usualIngredients: [meat, pork, gluten, egg, milk, alcohol, sulphites]
   panados:
     target: panados
     english: breaded cutlets
@@ -967,8 +967,8 @@ Meats and cuts:
   perdiz:
     target: perdiz
     english: partridge
-    description: A game bird, usually stewed.
-    usualIngredients: [meat]
+    description: A game bird, usually stewed with wine and bacon.
+    usualIngredients: [meat, pork, alcohol, sulphites]
   javali:
     target: javali
     english: wild boar
@@ -983,7 +983,7 @@ Meats and cuts:
     target: febras
     english: pork steaks
     description: Thin, lean slices, usually grilled.
-    usualIngredients: [meat, pork]
+    usualIngredients: [meat, pork, alcohol, sulphites]
   secretos:
     target: secretos
     english: marbled pork cut
@@ -1018,17 +1018,17 @@ Meats and cuts:
     target: pernil
     english: pork leg
     description: Slow-roasted shank or leg.
-    usualIngredients: [meat, pork]
+    usualIngredients: [meat, pork, alcohol, sulphites]
   costeleta:
     target: costeleta
     english: chop
     description: A pork, veal or lamb chop.
-    usualIngredients: [meat]
+    usualIngredients: [meat, pork]
   lombo:
     target: lombo
     english: loin or fillet
     description: Pork loin or beef fillet; also a thick cut of fish.
-    usualIngredients: [meat]
+    usualIngredients: [meat, pork]
   vazia:
     target: vazia
     english: sirloin
@@ -1053,7 +1053,7 @@ Meats and cuts:
     target: língua
     english: tongue
     description: Ox tongue, usually stewed.
-    usualIngredients: [meat, offal]
+    usualIngredients: [meat, offal, alcohol, sulphites]
   toucinho:
     target: toucinho
     english: pork fat
@@ -1063,7 +1063,7 @@ Meats and cuts:
     target: coelho
     english: rabbit
     description: Grilled or stewed on the bone.
-    usualIngredients: [meat]
+    usualIngredients: [meat, alcohol, sulphites]
   cabrito:
     target: cabrito
     english: kid
@@ -1095,7 +1095,7 @@ Sides and bread:
     target: puré
     english: mash
     description: Potato mashed with milk and butter.
-    usualIngredients: [milk]
+    usualIngredients: [milk, egg]
   arroz_branco:
     target: arroz branco
     english: plain rice
@@ -1108,7 +1108,7 @@ Sides and bread:
     target: arroz de feijão
     english: bean rice
     description: Moist rice with red beans, often flavoured with chouriço.
-    usualIngredients: [meat, pork]
+    usualIngredients: [meat, pork, alcohol, sulphites]
   migas:
     target: migas
     english: fried bread mash
@@ -1350,7 +1350,7 @@ Desserts and cakes:
     target: jesuíta
     english: iced puff pastry
     description: A triangular pastry with a crisp meringue top.
-    usualIngredients: [gluten, egg, milk]
+    usualIngredients: [gluten, egg, milk, tree_nuts]
   mil_folhas:
     target: mil-folhas
     english: millefeuille
@@ -1410,7 +1410,7 @@ Desserts and cakes:
     target: salame de chocolate
     english: chocolate salami
     description: A sliced roll of chocolate, butter, raw egg and biscuit.
-    usualIngredients: [gluten, egg, milk, soy]
+    usualIngredients: [gluten, egg, milk, soy, tree_nuts]
   pera_bebeda:
     target: pera bêbeda
     english: pear in wine
@@ -1420,7 +1420,7 @@ Desserts and cakes:
     target: maçã assada
     english: baked apple
     description: An apple baked with cinnamon, often with port.
-    usualIngredients: [alcohol, sulphites]
+    usualIngredients: [alcohol, sulphites, milk]
   salada_de_frutas:
     target: salada de frutas
     english: fruit salad
@@ -1628,7 +1628,7 @@ Cooking terms:
     target: couvert
     english: table appetisers
     description: Bread, olives and spreads brought unasked, which you pay for if you eat them.
-    usualIngredients: [gluten, milk]
+    usualIngredients: [gluten, milk, fish]
   petiscos:
     target: petiscos
     english: small plates

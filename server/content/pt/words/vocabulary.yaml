@@ -12,7 +12,7 @@ lemon: limão
 grapefruit: toranja
 citrus_fruit: citrinos
 banana: banana
-kiwi: quivi
+kiwi: kiwi
 mango: manga
 pineapple: ananás
 melon: melão
@@ -89,7 +89,7 @@ yeast: levedura
 meat: carne
 pork: carne de porco
 ham: fiambre ou presunto
-bacon: toucinho fumado
+bacon: bacon
 lard: banha
 beef: carne de vaca
 veal: vitela
@@ -185,7 +185,7 @@ blocked_nose: nariz entupido
 earache: dor de ouvidos
 toothache: dor de dentes
 stomach_ache: dor de barriga
-back_pain: dor de costas
+back_pain: dores nas costas
 period_pain: dores menstruais
 nausea: náuseas
 vomiting: vómitos
@@ -411,7 +411,7 @@ headlight: farol
 indicator: pisca
 windscreen: para-brisas
 windscreen_wipers: limpa-para-brisas
-wing_mirror: espelho retrovisor
+wing_mirror: retrovisor lateral
 bumper: para-choques
 bonnet: capô
 car_boot: bagageira
