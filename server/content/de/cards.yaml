@@ -5,7 +5,7 @@ addressTitle:
   target: Adresse
   english: Address
 precaution:
-  target: Bitte verwenden Sie saubere Pfannen, Bretter und Küchengeräte.
+  target: Bitte verwenden Sie saubere Pfannen, Schneidebretter und Küchenutensilien.
   english: Please use clean pans, boards and utensils.
 groups:
   allergy:
@@ -54,20 +54,20 @@ groups:
       english: Food intolerance
     statements:
       self:
-        target: 'Ich habe eine Unverträglichkeit. Folgendes macht mich krank:'
-        english: 'I have an intolerance. These make me ill:'
+        target: 'Ich habe eine Unverträglichkeit. Folgendes vertrage ich nicht:'
+        english: 'I have an intolerance. I cannot tolerate:'
       son:
-        target: 'Mein Sohn hat eine Unverträglichkeit. Folgendes macht ihn krank:'
-        english: 'My son has an intolerance. These make him ill:'
+        target: 'Mein Sohn hat eine Unverträglichkeit. Folgendes verträgt er nicht:'
+        english: 'My son has an intolerance. He cannot tolerate:'
       daughter:
-        target: 'Meine Tochter hat eine Unverträglichkeit. Folgendes macht sie krank:'
-        english: 'My daughter has an intolerance. These make her ill:'
+        target: 'Meine Tochter hat eine Unverträglichkeit. Folgendes verträgt sie nicht:'
+        english: 'My daughter has an intolerance. She cannot tolerate:'
       malePartner:
-        target: 'Mein Partner hat eine Unverträglichkeit. Folgendes macht ihn krank:'
-        english: 'My partner has an intolerance. These make him ill:'
+        target: 'Mein Partner hat eine Unverträglichkeit. Folgendes verträgt er nicht:'
+        english: 'My partner has an intolerance. He cannot tolerate:'
       femalePartner:
-        target: 'Meine Partnerin hat eine Unverträglichkeit. Folgendes macht sie krank:'
-        english: 'My partner has an intolerance. These make her ill:'
+        target: 'Meine Partnerin hat eine Unverträglichkeit. Folgendes verträgt sie nicht:'
+        english: 'My partner has an intolerance. She cannot tolerate:'
   diet:
     title:
       target: Ernährung
@@ -155,19 +155,19 @@ groups:
     statements:
       self:
         target: 'Bitte beachten Sie bei mir Folgendes:'
-        english: 'Please bear these needs of mine in mind:'
+        english: 'Please bear in mind the following about me:'
       son:
         target: 'Bitte beachten Sie bei meinem Sohn Folgendes:'
-        english: 'Please bear these needs of my son’s in mind:'
+        english: 'Please bear in mind the following about my son:'
       daughter:
         target: 'Bitte beachten Sie bei meiner Tochter Folgendes:'
-        english: 'Please bear these needs of my daughter’s in mind:'
+        english: 'Please bear in mind the following about my daughter:'
       malePartner:
         target: 'Bitte beachten Sie bei meinem Partner Folgendes:'
-        english: 'Please bear these needs of my partner’s in mind:'
+        english: 'Please bear in mind the following about my partner:'
       femalePartner:
         target: 'Bitte beachten Sie bei meiner Partnerin Folgendes:'
-        english: 'Please bear these needs of my partner’s in mind:'
+        english: 'Please bear in mind the following about my partner:'
 questions:
   allergy:
     target: Ist dieses Gericht frei von allem, was hier steht, auch von Spuren?
@@ -196,7 +196,7 @@ questions:
         english: I don’t know. I’ll ask the kitchen.
         suitability: unknown
   health:
-    target: Bitte berücksichtigen Sie das alles, bevor Sie Medikamente geben oder behandeln.
+    target: Bitte berücksichtigen Sie das alles, bevor Sie Medikamente geben oder eine Behandlung beginnen.
     english: Please take all of this into account before giving any medicine or treatment.
     responses:
       - target: Verstanden, wir achten darauf.
@@ -230,14 +230,14 @@ items:
     target: Gluten
     english: gluten
     detail:
-      target: 'Weizen, Dinkel, Gerste, Roggen und Hafer: auch Brot, Panade, Knödel, Spätzle, Mehl in Soßen und Bier.'
-      english: 'Wheat, spelt, barley, rye and oats: also bread, breadcrumb coating, dumplings, spätzle, flour in sauces and beer.'
+      target: 'Weizen, Dinkel, Gerste, Roggen und Hafer: auch Brot, Panade, Knödel, Spätzle, Bier und Mehl in Soßen.'
+      english: 'Wheat, spelt, barley, rye and oats: also bread, breadcrumb coating, dumplings, spätzle, beer and flour in sauces.'
   wheat:
     target: Weizen
     english: wheat
     detail:
-      target: Auch Dinkel, Grünkern, Grieß, Mehl, Panade, Knödel und Nudeln.
-      english: Also spelt, green spelt, semolina, flour, breadcrumb coating, dumplings and pasta.
+      target: Auch Dinkel, Grünkern, Grieß, Mehl, Brot, Panade, Knödel und Nudeln.
+      english: Also spelt, green spelt, semolina, flour, bread, breadcrumb coating, dumplings and pasta.
   buckwheat:
     target: Buchweizen
     english: buckwheat
@@ -292,7 +292,7 @@ items:
     english: crustaceans and molluscs
     detail:
       target: 'Garnelen, Krabben, Krebse, Hummer, Muscheln, Austern, Schnecken, Tintenfisch und Oktopus: auch in Fond und Soßen.'
-      english: 'Prawns, shrimps, crabs, lobster, mussels, oysters, snails, squid and octopus: also in stock and sauces.'
+      english: 'Prawns, shrimps, crabs, crayfish, lobster, mussels, oysters, snails, squid and octopus: also in stock and sauces.'
   crustaceans:
     target: Krebstiere
     english: crustaceans

@@ -3,53 +3,53 @@ picker: stepper
 default: '3'
 items:
   '1':
-    target: einem Jahr
-    english: one
+    target: ein Jahr alt
+    english: one year old
   '2':
-    target: zwei Jahren
-    english: two
+    target: zwei Jahre alt
+    english: two years old
   '3':
-    target: drei Jahren
-    english: three
+    target: drei Jahre alt
+    english: three years old
   '4':
-    target: vier Jahren
-    english: four
+    target: vier Jahre alt
+    english: four years old
   '5':
-    target: fünf Jahren
-    english: five
+    target: fünf Jahre alt
+    english: five years old
   '6':
-    target: sechs Jahren
-    english: six
+    target: sechs Jahre alt
+    english: six years old
   '7':
-    target: sieben Jahren
-    english: seven
+    target: sieben Jahre alt
+    english: seven years old
   '8':
-    target: acht Jahren
-    english: eight
+    target: acht Jahre alt
+    english: eight years old
   '9':
-    target: neun Jahren
-    english: nine
+    target: neun Jahre alt
+    english: nine years old
   '10':
-    target: zehn Jahren
-    english: ten
+    target: zehn Jahre alt
+    english: ten years old
   '11':
-    target: elf Jahren
-    english: eleven
+    target: elf Jahre alt
+    english: eleven years old
   '12':
-    target: zwölf Jahren
-    english: twelve
+    target: zwölf Jahre alt
+    english: twelve years old
   '13':
-    target: dreizehn Jahren
-    english: thirteen
+    target: dreizehn Jahre alt
+    english: thirteen years old
   '14':
-    target: vierzehn Jahren
-    english: fourteen
+    target: vierzehn Jahre alt
+    english: fourteen years old
   '15':
-    target: fünfzehn Jahren
-    english: fifteen
+    target: fünfzehn Jahre alt
+    english: fifteen years old
   '16':
-    target: sechzehn Jahren
-    english: sixteen
+    target: sechzehn Jahre alt
+    english: sixteen years old
   '17':
-    target: siebzehn Jahren
-    english: seventeen
+    target: siebzehn Jahre alt
+    english: seventeen years old

@@ -147,7 +147,7 @@ items:
     target: elf Uhr fünfundvierzig vormittags
     english: 11:45 am
   12:00:
-    target: zwölf Uhr
+    target: zwölf Uhr mittags
     english: 12 pm
   12:15:
     target: zwölf Uhr fünfzehn

@@ -1,6 +1,6 @@
 label: People
 picker: stepper
-default: '6'
+default: '2'
 items:
   '2':
     target: zwei Personen

@@ -44,7 +44,7 @@ items:
     english: a charger
   sunglasses:
     label: Sunglasses
-    target: Sonnenbrille
+    target: eine Sonnenbrille
     english: sunglasses
   headphones:
     label: Headphones

@@ -30,10 +30,6 @@ items:
     label: Metamizole
     target: Metamizol
     english: metamizole
-  nsaids:
-    label: NSAIDs
-    target: nichtsteroidale Antirheumatika
-    english: NSAIDs
   codeine:
     label: Codeine
     target: Codein
@@ -46,10 +42,6 @@ items:
     label: Tramadol
     target: Tramadol
     english: tramadol
-  opioids:
-    label: Opioids
-    target: Opioide
-    english: opioids
   antibiotics:
     label: Antibiotics
     target: Antibiotika
@@ -62,14 +54,6 @@ items:
     label: Amoxicillin
     target: Amoxicillin
     english: amoxicillin
-  cephalosporins:
-    label: Cephalosporins
-    target: Cephalosporine
-    english: cephalosporins
-  sulfonamides:
-    label: Sulfonamides
-    target: Sulfonamide
-    english: sulfonamides
   antihistamines:
     label: Antihistamines
     target: Antihistaminika
@@ -212,7 +196,7 @@ items:
     english: immunosuppressants
   steroid_inhaler:
     label: Steroid inhaler
-    target: Kortisonspray zum Inhalieren
+    target: ein Kortisonspray zum Inhalieren
     english: a steroid inhaler
   adrenaline_auto_injector:
     label: Adrenaline auto-injector

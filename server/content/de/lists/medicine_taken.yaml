@@ -102,10 +102,6 @@ items:
     label: Metformin
     target: Metformin
     english: metformin
-  glucagon:
-    label: Glucagon
-    target: Glukagon
-    english: glucagon
   semaglutide:
     label: Semaglutide
     target: Semaglutid

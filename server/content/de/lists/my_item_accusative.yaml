@@ -119,10 +119,6 @@ items:
     label: Hearing aid
     target: mein Hörgerät
     english: my hearing aid
-  bicycle:
-    label: Bicycle
-    target: mein Fahrrad
-    english: my bicycle
   bag:
     label: Bag
     target: meine Tasche

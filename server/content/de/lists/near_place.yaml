@@ -14,19 +14,19 @@ items:
     target: in der Nähe des Hotels
     english: near the hotel
   on_the_train:
-    label: On the train
+    label: Train
     target: im Zug
     english: on the train
   on_the_bus:
-    label: On the bus
+    label: Bus
     target: im Bus
     english: on the bus
   on_the_underground:
-    label: On the underground
+    label: Underground
     target: in der U-Bahn
     english: on the underground
   on_the_tram:
-    label: On the tram
+    label: Tram
     target: in der Straßenbahn
     english: on the tram
   airport:
@@ -38,18 +38,18 @@ items:
     target: auf dem Markt
     english: at the market
   in_the_park:
-    label: In the park
+    label: Park
     target: im Park
     english: in the park
   in_a_bar_or_restaurant:
-    label: In a bar or restaurant
+    label: Bar or restaurant
     target: in einem Lokal
     english: in a bar or restaurant
   in_the_street:
-    label: In the street
+    label: Street
     target: auf der Straße
     english: in the street
   in_the_car_park:
-    label: In the car park
+    label: Car park
     target: auf dem Parkplatz
     english: in the car park

@@ -3,119 +3,119 @@ picker: stepper
 default: '12'
 items:
   '4':
-    target: vier Wochen
-    english: four weeks
+    target: in der vierten Woche
+    english: in week four
   '5':
-    target: fünf Wochen
-    english: five weeks
+    target: in der fünften Woche
+    english: in week five
   '6':
-    target: sechs Wochen
-    english: six weeks
+    target: in der sechsten Woche
+    english: in week six
   '7':
-    target: sieben Wochen
-    english: seven weeks
+    target: in der siebten Woche
+    english: in week seven
   '8':
-    target: acht Wochen
-    english: eight weeks
+    target: in der achten Woche
+    english: in week eight
   '9':
-    target: neun Wochen
-    english: nine weeks
+    target: in der neunten Woche
+    english: in week nine
   '10':
-    target: zehn Wochen
-    english: ten weeks
+    target: in der zehnten Woche
+    english: in week ten
   '11':
-    target: elf Wochen
-    english: eleven weeks
+    target: in der elften Woche
+    english: in week eleven
   '12':
-    target: zwölf Wochen
-    english: twelve weeks
+    target: in der zwölften Woche
+    english: in week twelve
   '13':
-    target: dreizehn Wochen
-    english: thirteen weeks
+    target: in der dreizehnten Woche
+    english: in week thirteen
   '14':
-    target: vierzehn Wochen
-    english: fourteen weeks
+    target: in der vierzehnten Woche
+    english: in week fourteen
   '15':
-    target: fünfzehn Wochen
-    english: fifteen weeks
+    target: in der fünfzehnten Woche
+    english: in week fifteen
   '16':
-    target: sechzehn Wochen
-    english: sixteen weeks
+    target: in der sechzehnten Woche
+    english: in week sixteen
   '17':
-    target: siebzehn Wochen
-    english: seventeen weeks
+    target: in der siebzehnten Woche
+    english: in week seventeen
   '18':
-    target: achtzehn Wochen
-    english: eighteen weeks
+    target: in der achtzehnten Woche
+    english: in week eighteen
   '19':
-    target: neunzehn Wochen
-    english: nineteen weeks
+    target: in der neunzehnten Woche
+    english: in week nineteen
   '20':
-    target: zwanzig Wochen
-    english: twenty weeks
+    target: in der zwanzigsten Woche
+    english: in week twenty
   '21':
-    target: einundzwanzig Wochen
-    english: twenty-one weeks
+    target: in der einundzwanzigsten Woche
+    english: in week twenty-one
   '22':
-    target: zweiundzwanzig Wochen
-    english: twenty-two weeks
+    target: in der zweiundzwanzigsten Woche
+    english: in week twenty-two
   '23':
-    target: dreiundzwanzig Wochen
-    english: twenty-three weeks
+    target: in der dreiundzwanzigsten Woche
+    english: in week twenty-three
   '24':
-    target: vierundzwanzig Wochen
-    english: twenty-four weeks
+    target: in der vierundzwanzigsten Woche
+    english: in week twenty-four
   '25':
-    target: fünfundzwanzig Wochen
-    english: twenty-five weeks
+    target: in der fünfundzwanzigsten Woche
+    english: in week twenty-five
   '26':
-    target: sechsundzwanzig Wochen
-    english: twenty-six weeks
+    target: in der sechsundzwanzigsten Woche
+    english: in week twenty-six
   '27':
-    target: siebenundzwanzig Wochen
-    english: twenty-seven weeks
+    target: in der siebenundzwanzigsten Woche
+    english: in week twenty-seven
   '28':
-    target: achtundzwanzig Wochen
-    english: twenty-eight weeks
+    target: in der achtundzwanzigsten Woche
+    english: in week twenty-eight
   '29':
-    target: neunundzwanzig Wochen
-    english: twenty-nine weeks
+    target: in der neunundzwanzigsten Woche
+    english: in week twenty-nine
   '30':
-    target: dreißig Wochen
-    english: thirty weeks
+    target: in der dreißigsten Woche
+    english: in week thirty
   '31':
-    target: einunddreißig Wochen
-    english: thirty-one weeks
+    target: in der einunddreißigsten Woche
+    english: in week thirty-one
   '32':
-    target: zweiunddreißig Wochen
-    english: thirty-two weeks
+    target: in der zweiunddreißigsten Woche
+    english: in week thirty-two
   '33':
-    target: dreiunddreißig Wochen
-    english: thirty-three weeks
+    target: in der dreiunddreißigsten Woche
+    english: in week thirty-three
   '34':
-    target: vierunddreißig Wochen
-    english: thirty-four weeks
+    target: in der vierunddreißigsten Woche
+    english: in week thirty-four
   '35':
-    target: fünfunddreißig Wochen
-    english: thirty-five weeks
+    target: in der fünfunddreißigsten Woche
+    english: in week thirty-five
   '36':
-    target: sechsunddreißig Wochen
-    english: thirty-six weeks
+    target: in der sechsunddreißigsten Woche
+    english: in week thirty-six
   '37':
-    target: siebenunddreißig Wochen
-    english: thirty-seven weeks
+    target: in der siebenunddreißigsten Woche
+    english: in week thirty-seven
   '38':
-    target: achtunddreißig Wochen
-    english: thirty-eight weeks
+    target: in der achtunddreißigsten Woche
+    english: in week thirty-eight
   '39':
-    target: neununddreißig Wochen
-    english: thirty-nine weeks
+    target: in der neununddreißigsten Woche
+    english: in week thirty-nine
   '40':
-    target: vierzig Wochen
-    english: forty weeks
+    target: in der vierzigsten Woche
+    english: in week forty
   '41':
-    target: einundvierzig Wochen
-    english: forty-one weeks
+    target: in der einundvierzigsten Woche
+    english: in week forty-one
   '42':
-    target: zweiundvierzig Wochen
-    english: forty-two weeks
+    target: in der zweiundvierzigsten Woche
+    english: in week forty-two

@@ -69,7 +69,7 @@ items:
   onion:
     label: Onion
     target: Zwiebeln
-    english: onion
+    english: onions
   sweet_pepper:
     label: Sweet peppers
     target: Paprika
@@ -77,7 +77,7 @@ items:
   courgette:
     label: Courgette
     target: Zucchini
-    english: courgette
+    english: courgettes
   spinach:
     label: Spinach
     target: Spinat

@@ -3,38 +3,38 @@ picker: stepper
 default: '2'
 items:
   '1':
-    target: eine Briefmarke
-    english: one stamp
+    target: eine Briefmarke für eine Postkarte
+    english: one stamp for a postcard
   '2':
-    target: zwei Briefmarken
-    english: two stamps
+    target: zwei Briefmarken für Postkarten
+    english: two stamps for postcards
   '3':
-    target: drei Briefmarken
-    english: three stamps
+    target: drei Briefmarken für Postkarten
+    english: three stamps for postcards
   '4':
-    target: vier Briefmarken
-    english: four stamps
+    target: vier Briefmarken für Postkarten
+    english: four stamps for postcards
   '5':
-    target: fünf Briefmarken
-    english: five stamps
+    target: fünf Briefmarken für Postkarten
+    english: five stamps for postcards
   '6':
-    target: sechs Briefmarken
-    english: six stamps
+    target: sechs Briefmarken für Postkarten
+    english: six stamps for postcards
   '7':
-    target: sieben Briefmarken
-    english: seven stamps
+    target: sieben Briefmarken für Postkarten
+    english: seven stamps for postcards
   '8':
-    target: acht Briefmarken
-    english: eight stamps
+    target: acht Briefmarken für Postkarten
+    english: eight stamps for postcards
   '9':
-    target: neun Briefmarken
-    english: nine stamps
+    target: neun Briefmarken für Postkarten
+    english: nine stamps for postcards
   '10':
-    target: zehn Briefmarken
-    english: ten stamps
+    target: zehn Briefmarken für Postkarten
+    english: ten stamps for postcards
   '11':
-    target: elf Briefmarken
-    english: eleven stamps
+    target: elf Briefmarken für Postkarten
+    english: eleven stamps for postcards
   '12':
-    target: zwölf Briefmarken
-    english: twelve stamps
+    target: zwölf Briefmarken für Postkarten
+    english: twelve stamps for postcards

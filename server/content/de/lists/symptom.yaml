@@ -90,11 +90,11 @@ items:
   thrush:
     label: Thrush
     target: einen Scheidenpilz
-    english: thrush
+    english: vaginal thrush
   blister:
     label: Blister
     target: eine Blase
     english: a blister
   insomnia:
     target: Schlafstörungen
-    english: insomnia
+    english: trouble sleeping

@@ -81,7 +81,7 @@ items:
     english: itching
   swelling:
     label: Swelling
-    target: Schwellung
+    target: Schwellungen
     english: swelling
   sunburn:
     label: Sunburn
@@ -102,7 +102,7 @@ items:
   thrush:
     label: Thrush
     target: Scheidenpilz
-    english: thrush
+    english: vaginal thrush
   rash:
     label: Rash
     target: Ausschlag

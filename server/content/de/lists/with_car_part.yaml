@@ -7,10 +7,6 @@ items:
     label: Brakes
     target: den Bremsen
     english: the brakes
-  snow_chains:
-    label: Snow chains
-    target: den Schneeketten
-    english: the snow chains
   car_battery:
     label: Car battery
     target: der Autobatterie

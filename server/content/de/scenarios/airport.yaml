@@ -95,10 +95,14 @@ sections:
       target: Was kostet das Übergepäck?
       english: How much is the excess baggage?
       responses:
-        - target: Das macht fünfzig für diesen Koffer.
-          meaning: That’s fifty for this case.
+        - countryCodes: [DE, AT]
+          target: Das macht fünfzig Euro für diesen Koffer.
+          meaning: That’s fifty euros for this case.
         - target: Packen Sie lieber zwei Kilo um.
           meaning: You’d better move two kilos.
+        - countryCodes: [CH]
+          target: Das macht fünfzig Franken für diesen Koffer.
+          meaning: That’s fifty francs for this case.
     cabin:
       intent: ask_cabin_bag
       target: Darf diese Tasche mit in die Kabine?
@@ -267,8 +271,8 @@ sections:
       target: Was ist der Zweck Ihrer Reise?
       english: What’s the purpose of your trip?
       responses:
-        - target: Urlaub, für {duration}.
-          meaning: A holiday, for {duration}.
+        - target: Urlaub. Ich bleibe {duration}.
+          meaning: A holiday. I’m staying for {duration}.
           slots: {duration: duration=one_week}
         - target: Ich besuche meine Familie.
           meaning: I’m visiting family.
@@ -292,7 +296,7 @@ sections:
           meaning: Yes, a few presents.
     state-trip-purpose:
       intent: state_trip_purpose
-      target: Ich mache hier für {duration} Urlaub.
+      target: Ich mache hier {duration} Urlaub.
       english: I’m here on holiday for {duration}.
       slots: {duration: duration=one_week}
       responses:
@@ -313,8 +317,8 @@ sections:
         - target: Wie lange bleiben Sie?
           meaning: How long are you staying?
           answers:
-            - target: Für {duration}.
-              english: For {duration}.
+            - target: '{duration}.'
+              english: '{duration}.'
               slots: {duration: duration}
             - target: Das weiß ich noch nicht.
               english: I don’t know yet.

@@ -99,19 +99,19 @@ sections:
           meaning: Then you’d better have something else.
     ask-contains-food:
       intent: ask_contains_food
-      target: Enthält das {food}?
-      english: Does this contain {food}?
+      target: Enthält dieses Gericht {food}?
+      english: Does this dish contain {food}?
       slots: {food: food=milk}
       responses:
         - target: Ja, das ist drin.
           meaning: Yes, it does.
-        - target: Im Rezept nicht, aber Spuren sind möglich.
-          meaning: Not in the recipe, but there may be traces.
+        - target: Laut Rezept nicht, aber Spuren sind möglich.
+          meaning: Not according to the recipe, but there may be traces.
         - target: Da muss ich nachfragen.
           meaning: I’ll have to ask.
     ask-clean-utensils:
       intent: ask_clean_utensils
-      target: Können Sie saubere Pfannen, Bretter und Küchengeräte verwenden?
+      target: Können Sie saubere Pfannen, Schneidebretter und Küchenutensilien verwenden?
       english: Can you use clean pans, boards and utensils?
       responses:
         - target: Ja, ich sage es der Küche.
@@ -190,11 +190,11 @@ sections:
   Coeliac disease:
     coeliac:
       dietaryRestriction: coeliac
-      target: Ich habe Zöliakie und darf kein Gluten essen, also keinen Weizen, Dinkel, Roggen oder Hafer und keine Gerste. Ist das glutenfrei,
-        auch ohne Spuren?
+      target: Ich habe Zöliakie und darf kein Gluten essen, also keinen Weizen, Dinkel, Roggen oder Hafer und keine Gerste. Ist das glutenfrei und
+        auch frei von Spuren?
       english: I have coeliac disease and cannot eat gluten, so no wheat, spelt, rye, oats or barley. Is this gluten-free, without even traces?
       responses:
-        - target: Das Gericht ist glutenfrei, auch ohne Spuren.
+        - target: Das Gericht ist glutenfrei und enthält auch keine Spuren.
           meaning: The dish is gluten-free, without even traces.
           suitability: unknown
         - target: Da ist Gluten drin, das geht nicht.

@@ -8,9 +8,9 @@ sections:
       target: Wie alt sind die Kinder?
       english: How old are the children?
       responses:
-        - target: Alle sind unter {age}.
-          meaning: They’re all under {age}.
-          slots: {age: count=12}
+        - target: Das älteste ist {age}.
+          meaning: The oldest is {age}.
+          slots: {age: child_age=10}
         - target: Hier sind die Ausweise.
           meaning: Here are their IDs.
     buy-family-tickets:

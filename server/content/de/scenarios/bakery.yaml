@@ -456,8 +456,8 @@ sections:
       responses:
         - target: Ja, einfach dranhalten.
           meaning: Yes, just tap it.
-        - target: Bei so wenig leider nur bar.
-          meaning: Cash only for so little, I’m afraid.
+        - target: Bei kleinen Beträgen leider nur bar.
+          meaning: Cash only for small amounts, I’m afraid.
     own-bag:
       target: Ich habe einen Beutel dabei.
       english: I’ve brought a bag.

@@ -67,7 +67,7 @@ sections:
           meaning: I’ll work it out for you.
     ask-bank-fee:
       intent: ask_bank_fee
-      target: Kostet das eine Gebühr?
+      target: Fällt dafür eine Gebühr an?
       english: Is there a fee?
       responses:
         - target: Ja, drei Prozent.
@@ -175,8 +175,8 @@ sections:
           meaning: There’s a post counter in that kiosk.
     buy-stamps:
       intent: buy_stamps
-      target: '{stamps} für Postkarten ins Ausland, bitte.'
-      english: '{stamps} for postcards abroad, please.'
+      target: '{stamps} ins Ausland, bitte.'
+      english: '{stamps} going abroad, please.'
       slots: {stamps: stamp_count}
       responses:
         - target: In welches Land?
@@ -185,8 +185,8 @@ sections:
             - target: '{country}.'
               english: '{country}.'
               slots: {country: to_country}
-            - target: In verschiedene Länder.
-              english: To various countries.
+            - target: Ich schreibe es Ihnen auf.
+              english: I’ll write it down for you.
         - target: Bitte schön, der Briefkasten ist draußen.
           meaning: Here you are; the letter box is outside.
     send-parcel:

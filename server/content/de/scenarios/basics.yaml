@@ -515,7 +515,7 @@ sections:
           meaning: No, only the stairs.
     state-hard-of-hearing:
       intent: state_hard_of_hearing
-      target: Ich höre schlecht oder gar nicht. Bitte schreiben Sie es auf.
+      target: Ich bin hörbehindert. Bitte schreiben Sie es auf.
       english: I’m deaf or hard of hearing. Please write it down.
       responses:
         - target: Ich hole Stift und Papier.

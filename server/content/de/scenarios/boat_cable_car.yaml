@@ -15,8 +15,8 @@ sections:
       responses:
         - target: Danke.
           meaning: Thank you.
-        - target: Können Sie mir die Hand geben?
-          meaning: Can you give me a hand?
+        - target: Können Sie mir die Hand reichen?
+          meaning: Can you give me your hand?
     buy-ferry-tickets:
       intent: buy_ferry_tickets
       target: '{tickets} für das nächste Schiff, bitte.'
@@ -166,17 +166,17 @@ sections:
           meaning: No, I’m afraid not.
     buy-cable-car-return:
       intent: buy_cable_car_return
-      target: '{tickets} nach oben und zurück, bitte.'
+      target: '{tickets} für Bergfahrt und Talfahrt, bitte.'
       english: '{tickets} to the top and back, please.'
       slots: {tickets: ticket_count}
       responses:
         - target: Bitte für die Talfahrt aufbewahren.
           meaning: Please keep hold of that for the ride down.
-        - target: Oben ist heute Nebel. Möchten Sie trotzdem?
-          meaning: It’s foggy at the top today. Do you still want to go?
+        - target: Oben ist heute Nebel. Möchten Sie trotzdem hinauf?
+          meaning: It’s foggy at the top today. Do you still want to go up?
           answers:
             - target: Ja, trotzdem.
-              english: Yes, anyway.
+              english: Yes, all the same.
             - target: Dann lieber ein anderes Mal.
               english: Another time, then.
     buy-cable-car-single:
@@ -199,13 +199,13 @@ sections:
           meaning: No, the wind is too strong.
     ask-view-at-top:
       intent: ask_view_at_top
-      target: Ist die Sicht oben klar?
+      target: Hat man oben klare Sicht?
       english: Is it clear at the top?
       responses:
         - target: Ja, oben scheint die Sonne.
           meaning: Yes, it’s sunny at the top.
-        - target: Nein, alles ist in den Wolken.
-          meaning: No, it’s all in cloud.
+        - target: Nein, oben hängt alles in den Wolken.
+          meaning: No, it’s all in cloud up there.
     temperature-at-top:
       answerInput: number
       target: Wie kalt ist es oben?

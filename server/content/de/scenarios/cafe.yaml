@@ -367,10 +367,10 @@ sections:
           suitability: unknown
     gluten-free:
       dietaryRestriction: coeliac
-      target: Ich habe Zöliakie. Haben Sie glutenfreien Kuchen, auch ohne Spuren?
+      target: Ich habe Zöliakie. Haben Sie glutenfreien Kuchen, der auch keine Spuren von Gluten enthält?
       english: I have coeliac disease. Do you have gluten-free cake, without even traces?
       responses:
-        - target: Dieser ist glutenfrei, auch ohne Spuren, und einzeln verpackt.
+        - target: Dieser ist glutenfrei, enthält auch keine Spuren und ist einzeln verpackt.
           meaning: This one is gluten-free, without even traces, and individually wrapped.
           suitability: unknown
         - target: Bei uns kann überall Mehl dran sein.

@@ -64,8 +64,8 @@ sections:
           meaning: Only manuals are left.
     ask-hire-child-seat:
       intent: ask_hire_child_seat
-      target: Ich brauche einen Kindersitz für ein Kind von {age}.
-      english: I need a child seat for a child aged {age}.
+      target: Ich brauche einen Kindersitz. Mein Kind ist {age}.
+      english: I need a child seat. My child is {age}.
       slots: {age: child_age=2}
       responses:
         - target: Wie viel wiegt das Kind?
@@ -134,10 +134,14 @@ sections:
       target: Wie hoch ist die Selbstbeteiligung?
       english: How much is the excess?
       responses:
-        - target: Tausend pro Schaden.
-          meaning: A thousand per claim.
+        - countryCodes: [DE, AT]
+          target: Tausend Euro pro Schaden.
+          meaning: A thousand euros per claim.
         - target: In Ihrem Tarif gibt es keine.
           meaning: There’s none on your rate.
+        - countryCodes: [CH]
+          target: Tausend Franken pro Schaden.
+          meaning: A thousand francs per claim.
     decline-extra-insurance:
       intent: decline_extra_insurance
       target: Ich möchte keine Zusatzversicherung.
@@ -152,10 +156,14 @@ sections:
       target: Wie hoch ist die Kaution?
       english: How much is the deposit?
       responses:
-        - target: Wir blocken fünfhundert auf Ihrer Karte.
-          meaning: We hold five hundred on your card.
+        - countryCodes: [DE, AT]
+          target: Wir reservieren fünfhundert Euro auf Ihrer Karte.
+          meaning: We hold five hundred euros on your card.
         - target: Das hängt vom Wagen ab.
           meaning: That depends on the car.
+        - countryCodes: [CH]
+          target: Wir reservieren fünfhundert Franken auf Ihrer Karte.
+          meaning: We hold five hundred francs on your card.
     ask-cross-border:
       intent: ask_cross_border
       target: Darf ich damit über die Grenze fahren?
@@ -203,8 +211,8 @@ sections:
           meaning: Diesel; it says so inside the fuel flap too.
     ask-return-full:
       intent: ask_return_full
-      target: Muss ich ihn vollgetankt zurückgeben?
-      english: Do I return it with a full tank?
+      target: Muss ich den Wagen vollgetankt zurückgeben?
+      english: Do I have to return the car with a full tank?
       responses:
         - target: Ja, sonst berechnen wir das Tanken.
           meaning: Yes, or we charge for refuelling.

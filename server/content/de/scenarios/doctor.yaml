@@ -217,7 +217,7 @@ sections:
           answers:
             - target: Ja, {medicine}.
               english: Yes, {medicine}.
-              slots: {medicine: medicine_taken=paracetamol}
+              slots: {medicine: symptom_remedy}
             - target: Nein, noch nicht.
               english: No, not yet.
     state-symptom-duration:
@@ -272,7 +272,7 @@ sections:
       responses:
         - target: Wir müssen sofort kühlen.
           meaning: We need to start cooling at once.
-        - target: Ich rufe sofort den Notruf an.
+        - target: Ich wähle sofort den Notruf.
           meaning: I’m calling the emergency number right now.
     report-baby-not-drinking:
       intent: report_baby_not_drinking
@@ -282,11 +282,13 @@ sections:
         - target: Wann war die Windel zuletzt nass?
           meaning: When was the last wet nappy?
           answers:
-            - target: '{day} gegen {time}.'
-              english: '{day} at about {time}.'
-              slots: {day: past_day, time: clock}
+            - target: Gegen {time}.
+              english: At about {time}.
+              slots: {time: clock}
             - target: Das weiß ich nicht.
               english: I don’t know.
+            - target: Gestern.
+              english: Yesterday.
         - target: Kommen Sie mit dem Baby sofort herein.
           meaning: Bring the baby straight in.
     report-panic-attack:
@@ -374,15 +376,15 @@ sections:
       target: Ich habe mich verbrannt.
       english: I’ve burnt myself.
       responses:
-        - target: Womit?
-          meaning: What with?
+        - target: Wie ist das passiert?
+          meaning: How did it happen?
           answers:
-            - target: Mit heißem Wasser.
+            - target: Durch heißes Wasser.
               english: With hot water.
-            - target: An etwas Heißem.
-              english: On something hot.
-            - target: Mit Feuer.
-              english: With fire.
+            - target: Ich habe etwas Heißes angefasst.
+              english: I touched something hot.
+            - target: Durch eine offene Flamme.
+              english: With an open flame.
         - target: Wir kühlen und verbinden das.
           meaning: We’ll cool it and dress it.
     report-dog-bite:
@@ -433,8 +435,8 @@ sections:
           meaning: Thank you; that’s important to know.
     state-pregnancy:
       intent: state_pregnancy
-      target: Ich bin seit {weeks} schwanger.
-      english: I’m {weeks} pregnant.
+      target: Ich bin {weeks} schwanger.
+      english: I’m pregnant, {weeks}.
       slots: {weeks: pregnancy_weeks}
       responses:
         - target: Gab es bisher Komplikationen?
@@ -526,8 +528,8 @@ sections:
           meaning: No, rest is enough.
     ask-fit-to-fly:
       intent: ask_fit_to_fly
-      target: Darf ich damit fliegen?
-      english: Is it safe for me to fly?
+      target: Kann ich in diesem Zustand fliegen?
+      english: Am I fit to fly in this condition?
       responses:
         - target: Ja, da spricht nichts dagegen.
           meaning: Yes, there’s no reason not to.
@@ -574,7 +576,7 @@ sections:
     ask-insurance-papers:
       intent: ask_insurance_papers
       target: Ich brauche einen Arztbericht und eine Quittung für meine Versicherung.
-      english: I need a report and a receipt for my insurance.
+      english: I need a medical report and a receipt for my insurance.
       responses:
         - target: Beides bekommen Sie am Empfang.
           meaning: You’ll get both at reception.
@@ -586,8 +588,8 @@ sections:
       target: Ich brauche einen Zahnarzt. Ich habe starke Zahnschmerzen.
       english: I need a dentist. I have bad toothache.
       responses:
-        - target: Kommen Sie gleich vorbei, aber mit Wartezeit.
-          meaning: Come straight over, but you’ll have to wait.
+        - target: Kommen Sie gleich vorbei, aber rechnen Sie mit Wartezeit.
+          meaning: Come straight over, but expect a wait.
         - target: Heute hat nur der Notdienst offen.
           meaning: Only the emergency service is open today.
     report-broken-tooth:

@@ -23,7 +23,7 @@ sections:
       responses:
         - target: Nummer {number}.
           meaning: Number {number}.
-          slots: {number: pump_number}
+          slots: {number: number}
         - target: Das Auto da vorne.
           meaning: That car over there.
     ask-petrol-station:
@@ -57,7 +57,7 @@ sections:
       intent: pay_for_pump
       target: Säule {number}, bitte.
       english: Pump number {number}, please.
-      slots: {number: pump_number}
+      slots: {number: number}
       responses:
         - target: Zweiundsechzig vierzig.
           meaning: Sixty-two forty.
@@ -248,8 +248,8 @@ sections:
       responses:
         - target: Ich sehe es mir gleich an.
           meaning: I’ll look at it right away.
-        - target: Damit sollten Sie nicht weiterfahren.
-          meaning: You shouldn’t drive on like that.
+        - target: Dafür müssen Sie in eine Werkstatt.
+          meaning: You’ll need to go to a garage for that.
     report-minor-collision:
       intent: report_minor_collision
       target: Ich hatte einen Autounfall. Niemand ist verletzt.

@@ -53,7 +53,7 @@ sections:
         - target: Ist noch jemand drin?
           meaning: Is anyone still inside?
           answers:
-            - target: Ja, da ist noch jemand!
+            - target: Ja, da ist noch jemand drin!
               english: Yes, someone is still in there!
             - target: Nein, alle sind draußen.
               english: No, everyone is out.
@@ -140,7 +140,7 @@ sections:
       target: Es gab einen Unfall. Jemand ist verletzt.
       english: There’s been an accident. Someone is hurt.
       responses:
-        - target: Ich rufe sofort den Notruf an.
+        - target: Ich wähle sofort den Notruf.
           meaning: I’m calling the emergency number right now.
         - target: Ist die Person ansprechbar?
           meaning: Is the person responsive?
@@ -173,16 +173,16 @@ sections:
       target: Holen Sie einen Defibrillator!
       english: Get a defibrillator!
       responses:
-        - target: Ich hole ihn, drücken Sie weiter!
-          meaning: I’ll get it; keep doing compressions!
+        - target: Ich hole ihn. Machen Sie mit der Herzdruckmassage weiter!
+          meaning: I’ll get it. Keep doing chest compressions!
         - target: Hier gibt es keinen, ich wähle den Notruf.
           meaning: There isn’t one here; I’m calling the emergency number.
     report-choking:
       intent: report_choking
-      target: Jemand hat sich verschluckt und erstickt!
+      target: Jemand hat sich verschluckt und droht zu ersticken!
       english: Someone is choking!
       responses:
-        - target: Ich rufe sofort den Notruf an.
+        - target: Ich wähle sofort den Notruf.
           meaning: I’m calling the emergency number right now.
         - target: Kann die Person noch husten?
           meaning: Can the person still cough?
@@ -272,8 +272,8 @@ sections:
       target: Mein Adrenalin-Pen ist in meiner Tasche.
       english: My adrenaline pen is in my bag.
       responses:
-        - target: Ich habe ihn. Wohin damit?
-          meaning: I’ve got it. Where does it go?
+        - target: Ich habe ihn. Wohin muss ich spritzen?
+          meaning: I’ve got it. Where do I inject it?
           answers:
             - target: Außen in den Oberschenkel.
               english: Into the outer thigh.
@@ -288,7 +288,7 @@ sections:
       responses:
         - target: Drücken Sie fest auf die Wunde!
           meaning: Press hard on the wound!
-        - target: Ich rufe sofort den Notruf an.
+        - target: Ich wähle sofort den Notruf.
           meaning: I’m calling the emergency number right now.
     report-drowning:
       intent: report_drowning
@@ -311,7 +311,7 @@ sections:
       responses:
         - target: Nicht festhalten, nur den Kopf schützen.
           meaning: Don’t hold them down; just protect their head.
-        - target: Ich rufe sofort den Notruf an.
+        - target: Ich wähle sofort den Notruf.
           meaning: I’m calling the emergency number right now.
   Medical:
     bleeding:
@@ -364,7 +364,7 @@ sections:
           meaning: I have travel insurance.
     report-asthma-attack:
       intent: report_asthma_attack
-      target: Ich habe einen Asthmaanfall. Ich brauche mein Spray.
+      target: Ich habe einen Asthmaanfall. Ich brauche mein Asthmaspray.
       english: I’m having an asthma attack. I need my inhaler.
       responses:
         - target: Wo ist es?
@@ -419,14 +419,14 @@ sections:
       target: Ich bin schwanger und brauche dringend Hilfe.
       english: I’m pregnant and need urgent help.
       responses:
-        - target: Ich rufe sofort den Notruf an.
+        - target: Ich wähle sofort den Notruf.
           meaning: I’m calling the emergency number right now.
         - target: Haben Sie Wehen oder Blutungen?
           meaning: Are you having contractions or bleeding?
           answers:
             - target: Ich habe Wehen.
               english: I’m having contractions.
-            - target: Ich blute.
+            - target: Ich habe Blutungen.
               english: I’m bleeding.
             - target: Nein, aber starke Schmerzen.
               english: No, but I’m in severe pain.
@@ -531,7 +531,7 @@ sections:
       target: Haltet den Dieb!
       english: Stop, thief!
       responses:
-        - target: Er ist da lang gelaufen!
+        - target: Er ist in diese Richtung gelaufen!
           meaning: He ran that way!
         - target: Ich rufe die Polizei.
           meaning: I’ll call the police.

@@ -67,8 +67,8 @@ sections:
       target: Sind Bettwäsche und Endreinigung inklusive?
       english: Are bed linen and final cleaning included?
       responses:
-        - target: Ja, alles ist im Preis.
-          meaning: Yes, it’s all in the price.
+        - target: Ja, alles ist im Preis enthalten.
+          meaning: Yes, it’s all included in the price.
         - target: Die Endreinigung kommt noch dazu.
           meaning: Final cleaning is extra.
   In the flat:
@@ -76,7 +76,7 @@ sections:
       intent: ask_appliance_use
       target: Wie funktioniert {item}?
       english: How does {item} work?
-      slots: {item: appliance=washing_machine}
+      slots: {item: appliance_to_use}
       responses:
         - target: Ich zeige es Ihnen.
           meaning: I’ll show you.

@@ -126,7 +126,7 @@ sections:
           meaning: We’re fully booked, I’m afraid.
     ask-room-for-nights:
       intent: ask_room_for_nights
-      target: Haben Sie ein Zimmer für {people} für {nights}?
+      target: Haben Sie für {nights} ein Zimmer für {people}?
       english: Do you have a room for {people} for {nights}?
       slots: {people: person_count, nights: night_count}
       responses:
@@ -317,8 +317,8 @@ sections:
       responses:
         - target: Ja, ich schaue gleich nach.
           meaning: Yes, I’ll go and look.
-        - target: So etwas haben wir leider nicht.
-          meaning: We don’t have one, I’m afraid.
+        - target: Im Moment leider nicht.
+          meaning: Not at the moment, I’m afraid.
     adapter:
       target: Hätten Sie einen Adapter für britische Stecker?
       english: Would you have an adapter for British plugs?

@@ -149,7 +149,7 @@ sections:
           answers:
             - target: Danke, das ist alles.
               english: That’s all, thanks.
-            - target: Ja, noch etwas davon.
+            - target: Ja, auch etwas von dem da.
               english: Yes, some of that too.
         - target: Die gibt es nur im Bund.
           meaning: They only come in a bunch.
@@ -174,8 +174,8 @@ sections:
       responses:
         - target: Ich nehme etwas runter.
           meaning: I’ll take some off.
-        - target: Kleiner geht es leider nicht.
-          meaning: I can’t make it any smaller, sorry.
+        - target: Weniger geht leider nicht.
+          meaning: I can’t do less, sorry.
     say-enough:
       intent: say_enough
       target: Das reicht, danke.
@@ -244,9 +244,9 @@ sections:
         - target: Für wie viel ungefähr?
           meaning: For about how much?
           answers:
-            - target: Für etwa {amount}.
-              english: For about {amount}.
-              slots: {amount: count=10}
+            - target: So um die {amount}.
+              english: Around {amount}.
+              slots: {amount: bouquet_price}
             - target: Was empfehlen Sie?
               english: What do you recommend?
         - target: Soll es ein Geschenk sein?
@@ -340,7 +340,7 @@ sections:
     offer-price:
       intent: offer_price
       countryCodes: [DE, AT]
-      target: Würden Sie es für {amount} hergeben?
+      target: Würden Sie es mir für {amount} geben?
       english: Would you take {amount} for it?
       slots: {amount: euro_sum}
       responses:
@@ -351,7 +351,7 @@ sections:
     offer-price-francs:
       intent: offer_price
       countryCodes: [CH]
-      target: Würden Sie es für {amount} hergeben?
+      target: Würden Sie es mir für {amount} geben?
       english: Would you take {amount} for it?
       slots: {amount: franc_sum}
       responses:

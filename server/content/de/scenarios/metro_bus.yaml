@@ -477,7 +477,7 @@ sections:
           answers:
             - target: Linie {number}.
               english: Route {number}.
-              slots: {number: pump_number}
+              slots: {number: number}
             - target: Das weiß ich nicht.
               english: I don’t know.
         - target: Fragen Sie morgen im Fundbüro.

@@ -221,7 +221,7 @@ sections:
       responses:
         - target: Ja, kostenlos an der Garderobe.
           meaning: Yes, free of charge at the cloakroom.
-        - target: Die sind gerade alle unterwegs.
+        - target: Die sind gerade alle vergeben.
           meaning: They’re all in use just now.
     accessible:
       target: Ist alles mit dem Rollstuhl erreichbar?

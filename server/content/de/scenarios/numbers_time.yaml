@@ -156,7 +156,7 @@ sections:
       countryCodes: [DE, AT]
       target: Können Sie {amount} wechseln?
       english: Can you change {amount}?
-      slots: {amount: euro_sum}
+      slots: {amount: euro_note}
       responses:
         - target: In Münzen oder Scheinen?
           meaning: Into coins or notes?
@@ -171,7 +171,7 @@ sections:
       countryCodes: [CH]
       target: Können Sie {amount} wechseln?
       english: Can you change {amount}?
-      slots: {amount: franc_sum}
+      slots: {amount: franc_note}
       responses:
         - target: Ja, einen Moment.
           meaning: Yes, one moment.
@@ -189,8 +189,8 @@ sections:
     confirm-price:
       intent: confirm_price
       countryCodes: [DE, AT]
-      target: Sind das {amount}?
-      english: Is that {amount}?
+      target: Macht das {amount}?
+      english: Does that come to {amount}?
       slots: {amount: euro_sum}
       responses:
         - target: Ja, genau.
@@ -200,8 +200,8 @@ sections:
     confirm-price-francs:
       intent: confirm_price
       countryCodes: [CH]
-      target: Sind das {amount}?
-      english: Is that {amount}?
+      target: Macht das {amount}?
+      english: Does that come to {amount}?
       slots: {amount: franc_sum}
       responses:
         - target: Ja, genau.

@@ -43,8 +43,8 @@ sections:
       target: Könnten Sie ein Foto von uns machen?
       english: Could you take a photo of us?
       responses:
-        - target: Gern, mit allem im Hintergrund?
-          meaning: Gladly; with everything in the background?
+        - target: Gern, soll der Hintergrund mit aufs Bild?
+          meaning: Gladly; do you want the background in it?
           answers:
             - target: Ja, bitte.
               english: Yes, please.
@@ -96,8 +96,8 @@ sections:
       responses:
         - target: Danke, wir kehren um.
           meaning: Thanks, we’ll turn back.
-        - target: Wo können wir Schutz finden?
-          meaning: Where can we find shelter?
+        - target: Wo können wir uns unterstellen?
+          meaning: Where can we shelter?
     ask-trail-start:
       intent: ask_trail_start
       target: Wo beginnt der Weg?
@@ -105,8 +105,8 @@ sections:
       responses:
         - target: Beim Wegweiser hinter dem Parkplatz.
           meaning: At the signpost behind the car park.
-        - target: Sie sind schon darauf.
-          meaning: You’re already on it.
+        - target: Genau hier, wo Sie stehen.
+          meaning: Right here, where you’re standing.
     ask-trail-difficulty:
       intent: ask_trail_difficulty
       target: Ist der Weg schwierig?
@@ -118,7 +118,7 @@ sections:
           meaning: Yes, you need to be sure-footed with a head for heights.
     ask-trail-length:
       intent: ask_trail_length
-      target: Wie lange geht man?
+      target: Wie lange ist man zu Fuß unterwegs?
       english: How long is the walk?
       responses:
         - target: Etwa vierzig Minuten.
@@ -130,7 +130,7 @@ sections:
       target: Ist der Weg für Rollstuhl oder Kinderwagen geeignet?
       english: Is the path suitable for a wheelchair or a pushchair?
       responses:
-        - target: Ja, er ist überall asphaltiert.
+        - target: Ja, er ist durchgehend asphaltiert.
           meaning: Yes, it’s surfaced all the way.
         - target: Nein, es gibt Stufen und Wurzeln.
           meaning: No, there are steps and roots.
@@ -225,6 +225,6 @@ sections:
               english: Yes, please.
             - target: Nein, für {duration}.
               english: No, for {duration}.
-              slots: {duration: duration=two_hours}
+              slots: {duration: hour_duration}
         - target: Die sind leider alle vergeben.
           meaning: They’re all taken, I’m afraid.

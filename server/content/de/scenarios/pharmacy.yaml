@@ -1,6 +1,6 @@
 note: >-
-  Medicines, even painkillers, come from an Apotheke and are kept behind the counter. Wait at a discreet distance, greet the pharmacist and
-  describe your symptoms. Out of hours, a notice on the door usually names the nearest pharmacy on duty.
+  Medicines, even painkillers, usually come from an Apotheke and are kept behind the counter. Wait at a discreet distance, greet the
+  pharmacist and describe your symptoms. Out of hours, a notice on the door usually names the nearest pharmacy on duty.
 countryNotes:
   - countryCodes: [DE]
     text: >-
@@ -65,8 +65,8 @@ sections:
       english: Do you have {medicine}?
       slots: {medicine: medicine}
       responses:
-        - target: Ja, ich hole es Ihnen.
-          meaning: Yes, I’ll get it for you.
+        - target: Ja, einen Moment, bitte.
+          meaning: Yes, one moment, please.
         - target: Dafür brauchen Sie ein Rezept.
           meaning: You need a prescription for that.
         - target: Das müsste ich bestellen.
@@ -87,6 +87,8 @@ sections:
               english: Since today.
         - target: Damit sollten Sie lieber zum Arzt.
           meaning: You’d better see a doctor about that.
+        - target: Ja, ich zeige Ihnen, was wir haben.
+          meaning: Yes, I’ll show you what we have.
     ask-painkiller:
       intent: ask_painkiller
       target: Ich brauche ein Schmerzmittel.
@@ -197,8 +199,8 @@ sections:
           answers:
             - target: Ja.
               english: Yes.
-            - target: Nein, für ein Kind von {age}.
-              english: No, for a child aged {age}.
+            - target: Nein, für mein Kind. Es ist {age}.
+              english: No, for my child, who is {age}.
               slots: {age: child_age}
     fever:
       intent: report_child_fever
@@ -208,12 +210,12 @@ sections:
         - target: Wie alt und wie schwer ist es?
           meaning: How old is your child, and what weight?
           answers:
-            - target: Es ist ein Kind von {age} und wiegt {weight}.
-              english: My child is aged {age} and weighs {weight}.
+            - target: Es ist {age} und wiegt {weight}.
+              english: My child is {age} and weighs {weight}.
               slots: {age: child_age, weight: body_weight}
             - target: Es ist noch kein Jahr alt und wiegt {weight}.
               english: My child is under a year old and weighs {weight}.
-              slots: {weight: body_weight=8}
+              slots: {weight: baby_weight}
         - target: Mit einem Baby bitte gleich zum Arzt.
           meaning: With a baby, please see a doctor at once.
     hay-fever:
@@ -511,8 +513,8 @@ sections:
         - target: In welcher Woche sind Sie?
           meaning: How many weeks are you?
           answers:
-            - target: Ich bin seit {weeks} schwanger.
-              english: I’m {weeks} pregnant.
+            - target: Ich bin {weeks}.
+              english: I’m {weeks}.
               slots: {weeks: pregnancy_weeks}
             - target: Das weiß ich nicht.
               english: I don’t know.
@@ -546,7 +548,7 @@ sections:
           meaning: Not usually.
     ask-drug-interaction:
       intent: ask_drug_interaction
-      target: Ich nehme {medicine}. Darf ich das hier dazu nehmen?
+      target: Ich nehme {medicine}. Darf ich das hier zusätzlich nehmen?
       english: I take {medicine}. Can I take this as well?
       slots: {medicine: medicine_taken=warfarin}
       responses:
@@ -567,8 +569,8 @@ sections:
           meaning: No, I’ll find you something else.
     ask-child-suitable:
       intent: ask_child_suitable
-      target: Ist das für ein Kind von {age} geeignet?
-      english: Is this suitable for a child aged {age}?
+      target: Mein Kind ist {age}. Ist das für dieses Alter geeignet?
+      english: My child is {age}. Is this suitable for that age?
       slots: {age: child_age}
       responses:
         - target: Wie viel wiegt das Kind?

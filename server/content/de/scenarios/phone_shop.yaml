@@ -18,7 +18,7 @@ sections:
       responses:
         - target: Prepaid, bitte.
           meaning: Prepaid, please.
-        - target: Ich bleibe nur für {duration}.
+        - target: Ich bleibe nur {duration}.
           meaning: I’m only staying for {duration}.
           slots: {duration: duration=two_weeks}
     registration-address:
@@ -159,7 +159,7 @@ sections:
           answers:
             - target: Ja, bitte.
               english: Yes, please.
-            - target: Nein, nur den Stecker.
+            - target: Nein, nur das Netzteil.
               english: No, just the plug.
         - target: Dafür haben wir leider keins.
           meaning: We don’t have one for that, I’m afraid.

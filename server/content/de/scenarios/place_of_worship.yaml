@@ -15,8 +15,8 @@ sections:
           meaning: When does it finish?
     hat-off:
       speakerRole: staff
-      target: Bitte nehmen Sie die Mütze ab.
-      english: Please take off your hat.
+      target: Bitte nehmen Sie die Kopfbedeckung ab.
+      english: Please take off your head covering.
       responses:
         - target: Natürlich, Verzeihung.
           meaning: Of course, sorry.
@@ -69,7 +69,7 @@ sections:
           meaning: Yes, please; there’s something for you at the entrance.
     ask-borrow-scarf:
       intent: ask_borrow_scarf
-      target: Kann ich mir etwas zum Bedecken leihen?
+      target: Kann ich mir etwas zum Überziehen leihen?
       english: Can I borrow something to cover up?
       responses:
         - target: Ja, nehmen Sie dieses Tuch.
@@ -155,7 +155,7 @@ sections:
       responses:
         - target: Das steht hier im Faltblatt.
           meaning: It’s here in the leaflet.
-        - target: Daran wurde mehrere Jahrhunderte gebaut.
+        - target: Daran wurde mehrere Jahrhunderte lang gebaut.
           meaning: It was built over several centuries.
   Services:
     ask-service-time:

@@ -132,8 +132,8 @@ sections:
       target: Gibt es Zeugen?
       english: Are there any witnesses?
       responses:
-        - target: Ja, ich habe Name und Nummer.
-          meaning: Yes, I have a name and number.
+        - target: Ja, ich habe den Namen und die Telefonnummer.
+          meaning: Yes, I have the name and phone number.
         - target: Nicht, dass ich wüsste.
           meaning: Not that I know of.
     state-incident-time:
@@ -150,7 +150,7 @@ sections:
               slots: {place: near_place}
             - target: Ich zeige es Ihnen auf der Karte.
               english: I’ll show you on the map.
-        - target: Wir prüfen, ob es Aufnahmen gibt.
+        - target: Wir prüfen, ob es Videoaufnahmen gibt.
           meaning: We’ll check whether there’s any footage.
     state-incident-place:
       intent: state_incident_place
@@ -237,7 +237,7 @@ sections:
       intent: describe_suspect
       target: Es war ein Mann, etwa {age} Jahre alt.
       english: It was a man of about {age}.
-      slots: {age: age}
+      slots: {age: estimated_age}
       responses:
         - target: Was hatte er an?
           meaning: What was he wearing?
@@ -326,7 +326,7 @@ sections:
     ask-lawyer:
       intent: ask_lawyer
       target: Ich möchte einen Anwalt sprechen, bevor ich etwas unterschreibe.
-      english: I want a lawyer before I sign anything.
+      english: I’d like to speak to a lawyer before I sign anything.
       responses:
         - target: Das ist Ihr Recht, Sie können telefonieren.
           meaning: That’s your right; you can make a call.

@@ -117,8 +117,8 @@ sections:
       responses:
         - target: Ja, ich nehme einen Stuhl weg.
           meaning: Yes, I’ll take a chair away.
-        - target: Ohne Stufen geht es nur auf der Terrasse.
-          meaning: Only the terrace has no steps.
+        - target: Ohne Stufen erreichen Sie nur die Terrasse.
+          meaning: Only the terrace can be reached without steps.
   The menu:
     ask-menu:
       intent: ask_menu
@@ -278,8 +278,8 @@ sections:
               english: White, please.
     ask-tap-water:
       intent: ask_tap_water
-      target: Etwas Leitungswasser, bitte.
-      english: Some tap water, please.
+      target: Ein Glas Leitungswasser, bitte.
+      english: A glass of tap water, please.
       responses:
         - target: Gern, das kostet eine Kleinigkeit.
           meaning: Certainly; there’s a small charge.
@@ -436,8 +436,8 @@ sections:
               english: Yes, please.
             - target: Nein, danke.
               english: No, thank you.
-        - target: Die Schachtel kostet extra.
-          meaning: The box costs extra.
+        - target: Die Verpackung kostet extra.
+          meaning: The container costs extra.
     ask-cutlery:
       intent: ask_cutlery
       target: Könnte ich Messer und Gabel haben?

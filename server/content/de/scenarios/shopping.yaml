@@ -35,15 +35,15 @@ sections:
       english: I’m looking for {item}.
       slots: {item: clothing}
       responses:
-        - target: Für Damen oder Herren?
-          meaning: Women’s or men’s?
+        - target: Für Sie selbst?
+          meaning: For yourself?
           answers:
-            - target: Für Damen.
-              english: Women’s.
-            - target: Für Herren.
-              english: Men’s.
-            - target: Für ein Kind.
-              english: For a child.
+            - target: Ja, für mich.
+              english: Yes, for me.
+            - target: Nein, als Geschenk.
+              english: No, as a present.
+            - target: Nein, für ein Kind.
+              english: No, for a child.
         - target: Im ersten Stock.
           meaning: On the first floor.
     ask-souvenir:
@@ -184,8 +184,8 @@ sections:
       target: Könnten Sie es als Geschenk einpacken?
       english: Could you gift-wrap it?
       responses:
-        - target: Gern, ich mache auch den Preis ab.
-          meaning: Certainly; I’ll take the price off too.
+        - target: Gern, ich mache auch das Preisschild ab.
+          meaning: Certainly; I’ll take the price tag off too.
         - target: Ich kann Ihnen nur Papier mitgeben.
           meaning: I can only give you some paper.
     ask-tax-refund:

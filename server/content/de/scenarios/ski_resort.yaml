@@ -9,7 +9,7 @@ sections:
       answerInput: price
       target: Einen Skipass für {duration}, bitte.
       english: A ski pass for {duration}, please.
-      slots: {duration: duration}
+      slots: {duration: ski_duration}
       responses:
         - target: Ab heute oder ab morgen?
           meaning: From today or tomorrow?
@@ -65,7 +65,7 @@ sections:
           answers:
             - target: Für {duration}.
               english: For {duration}.
-              slots: {duration: duration}
+              slots: {duration: ski_duration}
             - target: Das weiß ich noch nicht.
               english: I don’t know yet.
         - target: Welche Schuhgröße?
@@ -218,7 +218,7 @@ sections:
           answers:
             - target: Auf Piste {number}.
               english: On run {number}.
-              slots: {number: pump_number}
+              slots: {number: number}
             - target: Ich zeige es Ihnen auf der Karte.
               english: I’ll show you on the map.
         - target: Ich gebe es per Funk durch.

@@ -124,8 +124,8 @@ sections:
         - target: Wie lange bleiben Sie?
           meaning: How long are you staying?
           answers:
-            - target: Für {duration}.
-              english: For {duration}.
+            - target: '{duration}.'
+              english: '{duration}.'
               slots: {duration: duration}
             - target: Das weiß ich noch nicht.
               english: I don’t know yet.
@@ -173,7 +173,7 @@ sections:
     praise-place:
       intent: praise_place
       target: Mir gefällt es hier sehr gut.
-      english: I love it here.
+      english: I really like it here.
       responses:
         - target: Das hört man gern.
           meaning: That’s nice to hear.

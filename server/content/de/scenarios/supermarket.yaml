@@ -241,7 +241,7 @@ sections:
           answers:
             - target: Danke, das ist alles.
               english: That’s all, thanks.
-            - target: Ja, noch etwas davon.
+            - target: Ja, auch etwas von dem da.
               english: Yes, some of that too.
         - target: Das gibt es nur abgepackt.
           meaning: That only comes pre-packed.
@@ -263,7 +263,7 @@ sections:
           answers:
             - target: Danke, das ist alles.
               english: That’s all, thanks.
-            - target: Ja, noch etwas davon.
+            - target: Ja, auch etwas von dem da.
               english: Yes, some of that too.
         - target: Den gibt es nur am Stück.
           meaning: That only comes by the piece.
@@ -389,7 +389,7 @@ sections:
       responses:
         - target: Ja, {amount}.
           meaning: Yes, {amount}.
-          slots: {amount: euro_sum=50}
+          slots: {amount: euro_note=50}
         - target: Heute nicht, danke.
           meaning: Not today, thanks.
     receipt:
@@ -408,8 +408,8 @@ sections:
       responses:
         - target: Alles klar.
           meaning: All right.
-        - target: Dann nehmen Sie bitte den Bon mit.
-          meaning: Then please take the receipt with you.
+        - target: Gut, hier ist Ihr Bon.
+          meaning: Fine; here’s your receipt.
   Problems:
     price:
       intent: report_wrong_price

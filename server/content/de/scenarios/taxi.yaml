@@ -52,8 +52,8 @@ sections:
     large:
       intent: ask_taxi_capacity
       target: Wir sind {people}. Haben Sie einen großen Wagen?
-      english: We’re a group of {people}. Do you have a large car?
-      slots: {people: group_size}
+      english: There are {people} of us. Do you have a large car?
+      slots: {people: large_group_size}
       responses:
         - target: Ja, mit Zuschlag.
           meaning: Yes, with a surcharge.
@@ -282,8 +282,8 @@ sections:
         - target: Ist Ihnen nicht gut?
           meaning: Are you feeling unwell?
           answers:
-            - target: Ja, mir ist etwas übel.
-              english: That’s right, I feel a bit sick.
+            - target: Mir ist etwas übel.
+              english: I feel a bit sick.
             - target: Doch, alles in Ordnung.
               english: No, I’m fine.
     window:
@@ -480,7 +480,7 @@ sections:
           meaning: Thanks; enjoy your stay!
     report-left-in-taxi:
       intent: report_left_in_taxi
-      target: Ich habe {item} im Taxi liegen lassen.
+      target: Ich habe {item} im Taxi vergessen.
       english: I left {item} in the taxi.
       slots: {item: my_item_accusative=phone}
       responses:

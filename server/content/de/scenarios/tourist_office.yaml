@@ -8,8 +8,8 @@ sections:
       target: Wie lange sind Sie hier?
       english: How long are you here for?
       responses:
-        - target: Für {duration}.
-          meaning: For {duration}.
+        - target: '{duration}.'
+          meaning: '{duration}.'
           slots: {duration: duration}
         - target: Nur heute.
           meaning: Just today.
@@ -56,7 +56,7 @@ sections:
           meaning: I’ll mark the main sights for you.
     ask-city-pass:
       intent: ask_city_pass
-      target: Gibt es eine Touristenkarte für die Stadt?
+      target: Gibt es einen Citypass für Touristen?
       english: Is there a city pass?
       responses:
         - target: Ja, für einen, zwei oder drei Tage.
@@ -128,7 +128,7 @@ sections:
       english: Can you suggest a day trip?
       responses:
         - target: Sind Sie mit dem Auto da?
-          meaning: Do you have a car?
+          meaning: Are you here by car?
           answers:
             - target: Ja.
               english: Yes.
@@ -232,5 +232,5 @@ sections:
       responses:
         - target: Im Allgemeinen schon, achten Sie aber auf Ihre Tasche.
           meaning: Generally yes, but watch your bag.
-        - target: Spät würde ich lieber ein Taxi nehmen.
+        - target: Spät in der Nacht würde ich lieber ein Taxi nehmen.
           meaning: Late at night I’d take a taxi.

@@ -52,8 +52,8 @@ sections:
       responses:
         - target: Nur einfach.
           meaning: Just a single.
-        - target: Zurück {day}.
-          meaning: Coming back {day}.
+        - target: Hin und zurück. Die Rückfahrt ist {day}.
+          meaning: Return. I’m coming back {day}.
           slots: {day: on_day=sunday}
     ask-ticket-office:
       intent: ask_ticket_office
@@ -190,8 +190,8 @@ sections:
         - target: Wie alt ist es denn?
           meaning: How old is your child?
           answers:
-            - target: Es ist ein Kind von {age}.
-              english: It’s a child aged {age}.
+            - target: Es ist {age}.
+              english: My child is {age}.
               slots: {age: child_age}
             - target: Noch kein Jahr alt.
               english: Under a year old.
@@ -248,8 +248,8 @@ sections:
       target: Gilt mein Swiss Travel Pass auf dieser Strecke?
       english: Is my Swiss Travel Pass valid on this route?
       responses:
-        - target: Ja, Sie brauchen kein Billett.
-          meaning: Yes, you don’t need a ticket.
+        - target: Ja, Sie brauchen kein weiteres Billett.
+          meaning: Yes, you don’t need another ticket.
         - target: Hier gibt es damit nur eine Ermäßigung.
           meaning: It only gives a discount here.
     ask-validate-ticket:
@@ -300,7 +300,7 @@ sections:
     coach:
       target: Wo hält Wagen {number}?
       english: Where does coach {number} stop?
-      slots: {number: pump_number=9}
+      slots: {number: number=9}
       responses:
         - target: Ganz vorne am Bahnsteig.
           meaning: At the very front of the platform.
@@ -570,7 +570,7 @@ sections:
               english: It’s here on the ticket.
     lost:
       intent: report_left_on_train
-      target: Ich habe {item} im Zug liegen lassen.
+      target: Ich habe {item} im Zug vergessen.
       english: I left {item} on the train.
       slots: {item: my_item_accusative=bag}
       responses:
@@ -579,7 +579,7 @@ sections:
           answers:
             - target: In Wagen {number}.
               english: In coach {number}.
-              slots: {number: pump_number}
+              slots: {number: number}
             - target: Das weiß ich nicht.
               english: I don’t know.
         - target: Melden Sie das beim Fundbüro.

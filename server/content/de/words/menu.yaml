@@ -52,7 +52,7 @@ Soups:
     target: Erbsensuppe
     english: pea soup
     description: Thick split pea soup with bacon or sausage.
-    usualIngredients: [meat, pork, celery]
+    usualIngredients: [meat, pork, celery, mustard]
   linseneintopf:
     target: Linseneintopf
     english: lentil stew
@@ -67,7 +67,7 @@ Soups:
     target: Spargelcremesuppe
     english: asparagus soup
     description: White asparagus soup thickened with flour and cream.
-    usualIngredients: [milk, gluten, egg, celery]
+    usualIngredients: [milk, gluten, egg, celery, alcohol, sulphites]
   zwiebelsuppe:
     target: Zwiebelsuppe
     english: onion soup
@@ -113,17 +113,17 @@ Cold dishes and snacks:
     target: Brotzeit
     english: cold platter
     description: Bavarian board of bread, cold meats and cheese.
-    usualIngredients: [gluten, meat, pork, milk, mustard]
+    usualIngredients: [gluten, meat, pork, milk, mustard, offal]
   brettljause:
     target: Brettljause
     english: cold platter
     description: Austrian board of cured pork, cheese, horseradish and bread.
-    usualIngredients: [gluten, meat, pork, milk, sulphites]
+    usualIngredients: [gluten, meat, pork, milk, sulphites, egg, mustard, offal]
   aufschnitt:
     target: Aufschnitt
     english: cold cuts
     description: Assorted sliced sausage and ham.
-    usualIngredients: [meat, pork, mustard, celery]
+    usualIngredients: [meat, pork, mustard, celery, tree_nuts]
   obatzda:
     target: Obatzda
     english: spiced cheese spread
@@ -158,7 +158,7 @@ Cold dishes and snacks:
     target: Wurstsalat
     english: sausage salad
     description: Strips of cold sausage with onion and vinegar, sometimes with cheese.
-    usualIngredients: [meat, pork, mustard, celery, milk]
+    usualIngredients: [meat, pork, mustard, celery, milk, sulphites]
   strammer_max:
     target: Strammer Max
     english: ham and egg on bread
@@ -168,7 +168,7 @@ Cold dishes and snacks:
     target: Sülze
     english: brawn
     description: Pieces of pork set in jelly, served cold.
-    usualIngredients: [meat, pork, offal, celery]
+    usualIngredients: [meat, pork, offal, celery, egg, mustard, sulphites]
   schmalzbrot:
     target: Schmalzbrot
     english: bread and dripping
@@ -184,11 +184,6 @@ Cold dishes and snacks:
     english: Black Forest ham
     description: Raw ham, cured and smoked.
     usualIngredients: [meat, pork]
-  speck:
-    target: Speck
-    english: cured pork
-    description: Fatty bacon, eaten raw in slices or diced into dishes.
-    usualIngredients: [meat, pork]
   flammkuchen:
     target: Flammkuchen
     english: tarte flambée
@@ -203,22 +198,22 @@ Cold dishes and snacks:
     target: Döner
     english: doner kebab
     description: Flatbread with spit-roasted meat, salad and yoghurt sauce.
-    usualIngredients: [gluten, meat, milk, egg, sesame, soy]
+    usualIngredients: [gluten, meat, milk, egg, sesame, soy, celery, mustard]
   gemischter_salat:
     target: Gemischter Salat
     english: mixed salad
     description: Leaves and dressed vegetables, sometimes with potato salad underneath.
-    usualIngredients: [mustard, sulphites]
+    usualIngredients: [mustard, sulphites, celery, milk]
   feldsalat:
     target: Feldsalat
     english: lamb’s lettuce
     description: Small dark leaves, often with bacon and croutons.
-    usualIngredients: [mustard, meat, pork, gluten]
+    usualIngredients: [mustard, meat, pork, gluten, sulphites]
   vogerlsalat:
     target: Vogerlsalat
     english: lamb’s lettuce
     description: The Austrian name, often served over potato salad.
-    usualIngredients: [mustard]
+    usualIngredients: [mustard, meat, celery, sulphites]
   nuesslisalat:
     target: Nüsslisalat
     english: lamb’s lettuce
@@ -258,7 +253,7 @@ Sausages:
     target: Bratwurst
     english: grilled sausage
     description: Pork sausage, served with mustard in a roll or on a plate.
-    usualIngredients: [meat, pork, mustard, gluten]
+    usualIngredients: [meat, pork, mustard, gluten, celery]
   currywurst:
     target: Currywurst
     english: curried sausage
@@ -268,7 +263,7 @@ Sausages:
     target: Weißwurst
     english: white sausage
     description: Poached veal and pork sausage, peeled and eaten with sweet mustard.
-    usualIngredients: [meat, pork, mustard]
+    usualIngredients: [meat, pork, mustard, celery]
   bockwurst:
     target: Bockwurst
     english: boiled sausage
@@ -298,12 +293,12 @@ Sausages:
     target: Saure Zipfel
     english: soused sausages
     description: Pork sausages poached with onion, vinegar and wine.
-    usualIngredients: [meat, pork, alcohol, sulphites, mustard]
+    usualIngredients: [meat, pork, alcohol, sulphites, mustard, celery]
   kaesekrainer:
     target: Käsekrainer
     english: cheese sausage
     description: Austrian smoked pork sausage with melting cheese inside.
-    usualIngredients: [meat, pork, milk, mustard]
+    usualIngredients: [meat, pork, milk, mustard, celery]
   burenwurst:
     target: Burenwurst
     english: coarse boiled sausage
@@ -328,17 +323,17 @@ Sausages:
     target: Blutwurst
     english: black pudding
     description: Sausage of pig’s blood and fat.
-    usualIngredients: [meat, pork, offal]
+    usualIngredients: [meat, pork, offal, gluten]
   blunzen:
     target: Blunzen
     english: black pudding
     description: Austrian blood sausage with bread in the mixture.
-    usualIngredients: [meat, pork, offal, gluten]
+    usualIngredients: [meat, pork, offal, gluten, milk]
   leberwurst:
     target: Leberwurst
     english: liver sausage
     description: Soft pork liver spread.
-    usualIngredients: [meat, pork, offal]
+    usualIngredients: [meat, pork, offal, milk, mustard]
   leberkaese:
     target: Leberkäse
     english: meat loaf
@@ -394,7 +389,7 @@ Meat dishes:
     target: Jägerschnitzel
     english: schnitzel with mushrooms
     description: Pork cutlet in a creamy mushroom sauce.
-    usualIngredients: [meat, pork, gluten, egg, milk, celery]
+    usualIngredients: [meat, pork, gluten, egg, milk, celery, alcohol, sulphites]
   rahmschnitzel:
     target: Rahmschnitzel
     english: schnitzel in cream sauce
@@ -404,7 +399,7 @@ Meat dishes:
     target: Paprikaschnitzel
     english: schnitzel with peppers
     description: Pork cutlet in a sauce of sweet peppers.
-    usualIngredients: [meat, pork, gluten, egg, celery]
+    usualIngredients: [meat, pork, gluten, egg, celery, milk]
   cordon_bleu:
     target: Cordon bleu
     english: cordon bleu
@@ -414,12 +409,12 @@ Meat dishes:
     target: Schweinebraten
     english: roast pork
     description: Sliced roast in a gravy often made with beer.
-    usualIngredients: [meat, pork, gluten, celery, alcohol]
+    usualIngredients: [meat, pork, gluten, celery, alcohol, mustard]
   krustenbraten:
     target: Krustenbraten
     english: roast pork with crackling
     description: Served in beer gravy with a dumpling.
-    usualIngredients: [meat, pork, gluten, celery, alcohol]
+    usualIngredients: [meat, pork, gluten, celery, alcohol, egg, milk]
   schweinshaxe:
     target: Schweinshaxe
     english: pork knuckle
@@ -429,7 +424,7 @@ Meat dishes:
     target: Stelze
     english: pork knuckle
     description: Austrian roast knuckle with mustard and horseradish.
-    usualIngredients: [meat, pork, mustard, gluten, alcohol, sulphites]
+    usualIngredients: [meat, pork, mustard, gluten, alcohol, sulphites, celery]
   eisbein:
     target: Eisbein
     english: boiled pork knuckle
@@ -454,7 +449,7 @@ Meat dishes:
     target: Sauerbraten
     english: marinated pot roast
     description: Beef, or sometimes horse, soured in vinegar and wine.
-    usualIngredients: [meat, gluten, celery, alcohol, sulphites]
+    usualIngredients: [meat, gluten, celery, alcohol, sulphites, milk, pork]
   rinderroulade:
     target: Rinderroulade
     english: beef roulade
@@ -469,27 +464,27 @@ Meat dishes:
     target: Tafelspitz
     english: boiled beef
     description: Rump simmered in broth, with apple horseradish and chive sauce.
-    usualIngredients: [meat, celery, gluten, egg, milk, sulphites]
+    usualIngredients: [meat, celery, gluten, egg, milk, sulphites, mustard]
   gulasch:
     target: Gulasch
     english: goulash
     description: Beef or pork stewed with onions and paprika.
-    usualIngredients: [meat, pork, gluten, celery]
+    usualIngredients: [meat, pork, gluten, celery, alcohol, sulphites]
   fiakergulasch:
     target: Fiakergulasch
     english: coachman’s goulash
     description: Beef goulash with a sausage, fried egg and gherkin.
-    usualIngredients: [meat, pork, gluten, egg, mustard]
+    usualIngredients: [meat, pork, gluten, egg, mustard, celery]
   koenigsberger_klopse:
     target: Königsberger Klopse
     english: meatballs in caper sauce
     description: Poached meatballs, made with anchovy, in a cream sauce.
-    usualIngredients: [meat, pork, gluten, egg, milk, fish, celery]
+    usualIngredients: [meat, pork, gluten, egg, milk, fish, celery, mustard, alcohol, sulphites]
   kohlroulade:
     target: Kohlroulade
     english: stuffed cabbage
     description: Cabbage leaves round minced pork and beef.
-    usualIngredients: [meat, pork, gluten, egg, mustard, celery]
+    usualIngredients: [meat, pork, gluten, egg, mustard, celery, milk]
   hackbraten:
     target: Hackbraten
     english: meat loaf
@@ -504,7 +499,7 @@ Meat dishes:
     target: Zürcher Geschnetzeltes
     english: Zurich-style veal
     description: Strips of veal, sometimes with kidney, in wine and cream.
-    usualIngredients: [meat, offal, milk, alcohol, sulphites, gluten]
+    usualIngredients: [meat, offal, milk, alcohol, sulphites, gluten, celery]
   berner_platte:
     target: Berner Platte
     english: Bernese platter
@@ -514,7 +509,7 @@ Meat dishes:
     target: Luzerner Chügelipastete
     english: Lucerne vol-au-vent
     description: Pastry case of meatballs, mushrooms and raisins in sauce.
-    usualIngredients: [meat, pork, gluten, egg, milk, alcohol, sulphites]
+    usualIngredients: [meat, pork, gluten, egg, milk, alcohol, sulphites, celery]
   schlachtplatte:
     target: Schlachtplatte
     english: butcher’s platter
@@ -529,7 +524,7 @@ Meat dishes:
     target: Himmel und Erde
     english: black pudding with apple mash
     description: Mashed potato and apple with fried blood sausage.
-    usualIngredients: [meat, pork, offal, milk]
+    usualIngredients: [meat, pork, offal, milk, gluten]
   labskaus:
     target: Labskaus
     english: sailor’s hash
@@ -549,7 +544,7 @@ Meat dishes:
     target: Bauernschmaus
     english: farmer’s platter
     description: Roast and smoked pork, sausage, sauerkraut and a dumpling.
-    usualIngredients: [meat, pork, gluten, egg, milk, mustard]
+    usualIngredients: [meat, pork, gluten, egg, milk, mustard, celery]
   beuschel:
     target: Beuschel
     english: lung ragout
@@ -569,7 +564,7 @@ Meat dishes:
     target: Backhendl
     english: fried chicken
     description: Austrian chicken pieces in breadcrumbs.
-    usualIngredients: [meat, gluten, egg, milk]
+    usualIngredients: [meat, gluten, egg, milk, pork]
   brathendl:
     target: Brathendl
     english: roast chicken
@@ -584,22 +579,22 @@ Meat dishes:
     target: Gänsebraten
     english: roast goose
     description: Usually with red cabbage, dumplings and gravy.
-    usualIngredients: [meat, gluten, celery, alcohol, sulphites]
+    usualIngredients: [meat, gluten, celery, alcohol, sulphites, egg, milk]
   entenbraten:
     target: Entenbraten
     english: roast duck
     description: Usually with red cabbage and a dumpling.
-    usualIngredients: [meat, gluten, celery, alcohol, sulphites]
+    usualIngredients: [meat, gluten, celery, alcohol, sulphites, egg, milk]
   rehruecken:
     target: Rehrücken
     english: saddle of venison
     description: Roast roe deer in a wine and cream sauce.
-    usualIngredients: [meat, milk, celery, alcohol, sulphites]
+    usualIngredients: [meat, milk, celery, alcohol, sulphites, pork, gluten]
   hirschgulasch:
     target: Hirschgulasch
     english: venison stew
     description: Red deer stewed in red wine.
-    usualIngredients: [meat, gluten, celery, alcohol, sulphites]
+    usualIngredients: [meat, gluten, celery, alcohol, sulphites, pork, milk]
   rehpfeffer:
     target: Rehpfeffer
     english: jugged venison
@@ -866,7 +861,7 @@ Fish:
     target: Matjes
     english: young herring
     description: Raw, mild, brined fillets, often in a cream sauce.
-    usualIngredients: [fish, milk]
+    usualIngredients: [fish, milk, egg, mustard]
   bismarckhering:
     target: Bismarckhering
     english: pickled herring
@@ -891,7 +886,7 @@ Fish:
     target: Fischbrötchen
     english: fish roll
     description: A roll with herring or fried fish, onion and sauce.
-    usualIngredients: [fish, gluten, egg, mustard]
+    usualIngredients: [fish, gluten, egg, mustard, milk]
   steckerlfisch:
     target: Steckerlfisch
     english: fish on a stick
@@ -901,7 +896,7 @@ Fish:
     target: Pannfisch
     english: fish in mustard sauce
     description: Hamburg fried fish with potatoes and bacon.
-    usualIngredients: [fish, mustard, milk, gluten, meat, pork]
+    usualIngredients: [fish, mustard, milk, gluten, meat, pork, celery]
   nordseekrabben:
     target: Nordseekrabben
     english: brown shrimps
@@ -921,7 +916,7 @@ Fish:
     target: Miesmuscheln
     english: mussels
     description: Usually steamed with white wine and vegetables.
-    usualIngredients: [molluscs, alcohol, sulphites, celery]
+    usualIngredients: [molluscs, alcohol, sulphites, celery, milk]
   tintenfisch:
     target: Tintenfisch
     english: squid
@@ -967,7 +962,7 @@ Dumplings and cheese:
     target: Klöße
     english: dumplings
     description: The central and northern word, usually for potato dumplings.
-    usualIngredients: [gluten, egg, sulphites]
+    usualIngredients: [gluten, egg, sulphites, milk]
   speckknoedel:
     target: Speckknödel
     english: bacon dumpling
@@ -1032,12 +1027,12 @@ Dumplings and cheese:
     target: Fondue chinoise
     english: meat fondue
     description: Thin meat that you cook in broth, with dips.
-    usualIngredients: [meat, celery, egg, mustard]
+    usualIngredients: [meat, celery, egg, mustard, milk]
   raclette:
     target: Raclette
     english: raclette
     description: Melted cheese with potatoes and pickles.
-    usualIngredients: [milk, mustard]
+    usualIngredients: [milk, mustard, sulphites]
   kaeseschnitte:
     target: Käseschnitte
     english: Swiss cheese on toast
@@ -1052,16 +1047,6 @@ Dumplings and cheese:
     target: Bergkäse
     english: mountain cheese
     description: Strong, hard cheese, often from raw milk.
-    usualIngredients: [milk]
-  quark:
-    target: Quark
-    english: curd cheese
-    description: Soft, fresh and slightly sour.
-    usualIngredients: [milk]
-  topfen:
-    target: Topfen
-    english: curd cheese
-    description: The Austrian and Bavarian word for Quark.
     usualIngredients: [milk]
 Vegetables and sides:
   pommes:
@@ -1150,7 +1135,7 @@ Vegetables and sides:
     target: Spargel
     english: asparagus
     description: Usually white, with melted butter or hollandaise.
-    usualIngredients: [milk, egg]
+    usualIngredients: [milk, egg, alcohol, sulphites]
   rosenkohl:
     target: Rosenkohl
     english: Brussels sprouts
@@ -1160,7 +1145,7 @@ Vegetables and sides:
     target: Wirsing
     english: savoy cabbage
     description: Often creamed, with bacon.
-    usualIngredients: [milk, gluten, meat, pork]
+    usualIngredients: [milk, gluten, meat, pork, celery]
   kohlrabi:
     target: Kohlrabi
     english: kohlrabi
@@ -1174,30 +1159,10 @@ Vegetables and sides:
     target: Fisolen
     english: green beans
     description: The Austrian word.
-  paradeiser:
-    target: Paradeiser
-    english: tomatoes
-    description: The eastern Austrian word.
-  melanzani:
-    target: Melanzani
-    english: aubergine
-    description: The Austrian word.
-  kukuruz:
-    target: Kukuruz
-    english: sweetcorn
-    description: The Austrian word.
   rueebli:
     target: Rüebli
     english: carrots
     description: The Swiss word.
-  randen:
-    target: Randen
-    english: beetroot
-    description: The Swiss word.
-  peperoni:
-    target: Peperoni
-    english: peppers
-    description: Hot chillies in Germany, but sweet peppers in Switzerland.
   pfifferlinge:
     target: Pfifferlinge
     english: chanterelles
@@ -1212,10 +1177,6 @@ Vegetables and sides:
     target: Steinpilze
     english: ceps
     description: Meaty wild mushrooms.
-  baerlauch:
-    target: Bärlauch
-    english: wild garlic
-    description: Spring leaves used in soups and sauces.
   leipziger_allerlei:
     target: Leipziger Allerlei
     english: Leipzig vegetables
@@ -1226,6 +1187,46 @@ Vegetables and sides:
     english: green sauce
     description: Frankfurt’s cold herb and soured cream sauce, with eggs.
     usualIngredients: [milk, egg, mustard]
+Ingredients and sauces:
+  speck:
+    target: Speck
+    english: cured pork
+    description: Fatty bacon, eaten raw in slices or diced into dishes.
+    usualIngredients: [meat, pork]
+  quark:
+    target: Quark
+    english: curd cheese
+    description: Soft, fresh and slightly sour.
+    usualIngredients: [milk]
+  topfen:
+    target: Topfen
+    english: curd cheese
+    description: The Austrian and Bavarian word for Quark.
+    usualIngredients: [milk]
+  paradeiser:
+    target: Paradeiser
+    english: tomatoes
+    description: The eastern Austrian word.
+  melanzani:
+    target: Melanzani
+    english: aubergine
+    description: The Austrian word.
+  kukuruz:
+    target: Kukuruz
+    english: sweetcorn
+    description: The Austrian word.
+  randen:
+    target: Randen
+    english: beetroot
+    description: The Swiss word.
+  peperoni:
+    target: Peperoni
+    english: peppers
+    description: Hot chillies in Germany, but sweet peppers in Switzerland.
+  baerlauch:
+    target: Bärlauch
+    english: wild garlic
+    description: Spring leaves used in soups and sauces.
   meerrettich:
     target: Meerrettich
     english: horseradish
@@ -1254,6 +1255,19 @@ Vegetables and sides:
     english: gravy
     description: Made from meat juices, root vegetables and often wine.
     usualIngredients: [meat, pork, gluten, celery, alcohol, sulphites]
+  schlagobers:
+    target: Schlagobers
+    english: whipped cream
+    description: The Austrian word for Schlagsahne.
+    usualIngredients: [milk]
+  marillen:
+    target: Marillen
+    english: apricots
+    description: The Austrian word.
+  powidl:
+    target: Powidl
+    english: plum jam
+    description: Thick, dark Austrian plum spread.
 Bread:
   broetchen:
     target: Brötchen
@@ -1325,12 +1339,12 @@ Cakes and desserts:
     target: Topfenstrudel
     english: curd cheese strudel
     description: Thin pastry round sweet curd cheese and raisins.
-    usualIngredients: [gluten, milk, egg]
+    usualIngredients: [gluten, milk, egg, alcohol]
   kaiserschmarrn:
     target: Kaiserschmarrn
     english: shredded pancake
     description: Thick, torn pancake with rum raisins and stewed fruit.
-    usualIngredients: [gluten, milk, egg, alcohol]
+    usualIngredients: [gluten, milk, egg, alcohol, tree_nuts]
   palatschinken:
     target: Palatschinken
     english: pancakes
@@ -1345,7 +1359,7 @@ Cakes and desserts:
     target: Germknödel
     english: yeast dumpling
     description: Filled with plum jam, under butter and poppy seeds.
-    usualIngredients: [gluten, milk, egg]
+    usualIngredients: [gluten, milk, egg, alcohol]
   dampfnudel:
     target: Dampfnudel
     english: steamed bun
@@ -1364,7 +1378,7 @@ Cakes and desserts:
   mohnnudeln:
     target: Mohnnudeln
     english: poppy seed noodles
-    description: Sweet potato-dough noodles with butter.
+    description: Noodles of potato dough with poppy seeds, sugar and butter.
     usualIngredients: [gluten, milk, egg]
   salzburger_nockerl:
     target: Salzburger Nockerl
@@ -1375,7 +1389,7 @@ Cakes and desserts:
     target: Sachertorte
     english: Sacher cake
     description: Chocolate cake with apricot jam and chocolate icing.
-    usualIngredients: [gluten, milk, egg, soy]
+    usualIngredients: [gluten, milk, egg, soy, alcohol]
   linzer_torte:
     target: Linzer Torte
     english: Linz tart
@@ -1425,7 +1439,7 @@ Cakes and desserts:
     target: Zwetschgenkuchen
     english: plum cake
     description: Tray bake covered with halved plums.
-    usualIngredients: [gluten, milk, egg]
+    usualIngredients: [gluten, milk, egg, tree_nuts]
   donauwelle:
     target: Donauwelle
     english: Danube wave cake
@@ -1440,7 +1454,7 @@ Cakes and desserts:
     target: Eierschecke
     english: Dresden custard cake
     description: Layers of curd cheese and baked custard.
-    usualIngredients: [gluten, milk, egg]
+    usualIngredients: [gluten, milk, egg, tree_nuts]
   baumkuchen:
     target: Baumkuchen
     english: spit cake
@@ -1450,7 +1464,7 @@ Cakes and desserts:
     target: Gugelhupf
     english: ring cake
     description: Plain, marbled or with raisins and almonds.
-    usualIngredients: [gluten, milk, egg, tree_nuts]
+    usualIngredients: [gluten, milk, egg, tree_nuts, alcohol]
   stollen:
     target: Stollen
     english: Christmas fruit loaf
@@ -1485,12 +1499,12 @@ Cakes and desserts:
     target: Rote Grütze
     english: red berry compote
     description: Served cold with custard or cream.
-    usualIngredients: [milk, egg]
+    usualIngredients: [milk, egg, alcohol, sulphites]
   bayerische_creme:
     target: Bayerische Creme
     english: Bavarian cream
     description: Vanilla custard set with gelatine.
-    usualIngredients: [milk, egg, meat, pork]
+    usualIngredients: [milk, egg, meat, pork, alcohol]
   vermicelles:
     target: Vermicelles
     english: chestnut purée
@@ -1505,20 +1519,7 @@ Cakes and desserts:
     target: Eisbecher
     english: sundae
     description: Ice cream with cream and a wafer, often with nuts.
-    usualIngredients: [milk, egg, gluten, tree_nuts]
-  schlagobers:
-    target: Schlagobers
-    english: whipped cream
-    description: The Austrian word for Schlagsahne.
-    usualIngredients: [milk]
-  marillen:
-    target: Marillen
-    english: apricots
-    description: The Austrian word.
-  powidl:
-    target: Powidl
-    english: plum jam
-    description: Thick, dark Austrian plum spread.
+    usualIngredients: [milk, egg, gluten, tree_nuts, soy]
 Soft and hot drinks:
   mineralwasser:
     target: Mineralwasser
@@ -1772,7 +1773,7 @@ Beer, wine and spirits:
     target: Jagertee
     english: hunter’s tea
     description: Hot tea with rum and schnapps.
-    usualIngredients: [alcohol]
+    usualIngredients: [alcohol, sulphites]
   obstler:
     target: Obstler
     english: fruit brandy

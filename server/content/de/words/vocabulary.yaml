@@ -45,7 +45,7 @@ olive: Oliven
 seaweed: Algen
 pulses: Hülsenfrüchte
 bean: Bohnen
-broad_bean: Ackerbohnen
+broad_bean: Saubohnen
 pea: Erbsen
 chickpea: Kichererbsen
 lentil: Linsen

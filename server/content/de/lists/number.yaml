@@ -1,6 +1,6 @@
-label: How many
+label: Number
 picker: stepper
-default: '2'
+default: '4'
 items:
   '1':
     target: eins
@@ -38,3 +38,27 @@ items:
   '12':
     target: zwölf
     english: twelve
+  '13':
+    target: dreizehn
+    english: thirteen
+  '14':
+    target: vierzehn
+    english: fourteen
+  '15':
+    target: fünfzehn
+    english: fifteen
+  '16':
+    target: sechzehn
+    english: sixteen
+  '17':
+    target: siebzehn
+    english: seventeen
+  '18':
+    target: achtzehn
+    english: eighteen
+  '19':
+    target: neunzehn
+    english: nineteen
+  '20':
+    target: zwanzig
+    english: twenty
