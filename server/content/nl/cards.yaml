@@ -5,7 +5,7 @@ addressTitle:
   target: Adres
   english: Address
 precaution:
-  target: Gebruik alstublieft schone pannen, snijplanken en schoon keukengerei.
+  target: Gebruik alstublieft schone pannen, schone snijplanken en schoon keukengerei.
   english: Please use clean pans, boards and utensils.
 groups:
   allergy:
@@ -54,19 +54,19 @@ groups:
       english: Food intolerance
     statements:
       self:
-        target: 'Ik heb een intolerantie. Hier word ik ziek van:'
+        target: 'Ik heb een intolerantie en word ziek van het volgende:'
         english: 'I have an intolerance. These make me ill:'
       son:
-        target: 'Mijn zoon heeft een intolerantie en wordt hier ziek van:'
+        target: 'Mijn zoon heeft een intolerantie en wordt ziek van het volgende:'
         english: 'My son has an intolerance. These make him ill:'
       daughter:
-        target: 'Mijn dochter heeft een intolerantie en wordt hier ziek van:'
+        target: 'Mijn dochter heeft een intolerantie en wordt ziek van het volgende:'
         english: 'My daughter has an intolerance. These make her ill:'
       malePartner:
-        target: 'Mijn partner heeft een intolerantie en wordt hier ziek van:'
+        target: 'Mijn partner heeft een intolerantie en wordt ziek van het volgende:'
         english: 'My partner has an intolerance. These make him ill:'
       femalePartner:
-        target: 'Mijn partner heeft een intolerantie en wordt hier ziek van:'
+        target: 'Mijn partner heeft een intolerantie en wordt ziek van het volgende:'
         english: 'My partner has an intolerance. These make her ill:'
   diet:
     title:
@@ -97,16 +97,16 @@ groups:
         target: 'Bij mij is sprake van:'
         english: 'I have these conditions:'
       son:
-        target: 'Mijn zoon heeft te maken met:'
+        target: 'Bij mijn zoon is sprake van:'
         english: 'My son has these conditions:'
       daughter:
-        target: 'Mijn dochter heeft te maken met:'
+        target: 'Bij mijn dochter is sprake van:'
         english: 'My daughter has these conditions:'
       malePartner:
-        target: 'Mijn partner heeft te maken met:'
+        target: 'Bij mijn partner is sprake van:'
         english: 'My partner has these conditions:'
       femalePartner:
-        target: 'Mijn partner heeft te maken met:'
+        target: 'Bij mijn partner is sprake van:'
         english: 'My partner has these conditions:'
   medicine:
     title:
@@ -155,23 +155,23 @@ groups:
     statements:
       self:
         target: 'Houd bij mij rekening met het volgende:'
-        english: 'My access needs:'
+        english: 'Please take the following into account for me:'
       son:
-        target: 'Mijn zoon heeft ondersteuning nodig vanwege het volgende:'
-        english: 'My son needs support because of the following:'
+        target: 'Houd bij mijn zoon rekening met het volgende:'
+        english: 'Please take the following into account for my son:'
       daughter:
-        target: 'Mijn dochter heeft ondersteuning nodig vanwege het volgende:'
-        english: 'My daughter needs support because of the following:'
+        target: 'Houd bij mijn dochter rekening met het volgende:'
+        english: 'Please take the following into account for my daughter:'
       malePartner:
-        target: 'Mijn partner heeft ondersteuning nodig vanwege het volgende:'
-        english: 'My partner needs support because of the following:'
+        target: 'Houd bij mijn partner rekening met het volgende:'
+        english: 'Please take the following into account for my partner:'
       femalePartner:
-        target: 'Mijn partner heeft ondersteuning nodig vanwege het volgende:'
-        english: 'My partner needs support because of the following:'
+        target: 'Houd bij mijn partner rekening met het volgende:'
+        english: 'Please take the following into account for my partner:'
 questions:
   allergy:
-    target: Is dit gerecht vrij van alles wat op deze kaart staat, ook van sporen?
-    english: Is this dish free of everything on this card, even traces?
+    target: Is dit gerecht vrij van alles wat hier genoemd wordt, ook van sporen daarvan?
+    english: Is this dish free of everything listed here, even traces?
     responses:
       - target: Er zit niets van dit alles in, ook geen sporen.
         english: It contains none of them, not even traces.
@@ -183,8 +183,8 @@ questions:
         english: I don’t know. I’ll ask.
         suitability: unknown
   diet:
-    target: Is dit gerecht vrij van alles wat op deze kaart staat?
-    english: Is this dish free of everything on this card?
+    target: Is dit gerecht vrij van alles wat hier genoemd wordt?
+    english: Is this dish free of everything listed here?
     responses:
       - target: Er zit niets van dit alles in.
         english: It contains none of them.
@@ -196,7 +196,7 @@ questions:
         english: I don’t know. I’ll ask.
         suitability: unknown
   health:
-    target: Houd hier alstublieft allemaal rekening mee voordat u medicijnen geeft of een behandeling begint.
+    target: Houd alstublieft rekening met dit alles voordat u medicijnen geeft of met een behandeling begint.
     english: Please take all of this into account before giving any medicine or starting any treatment.
     responses:
       - target: Ik heb het gelezen en houd er rekening mee.
@@ -262,8 +262,8 @@ items:
     target: walnoten
     english: walnuts
     detail:
-      target: Ook okkernoten genoemd. Ook in salades, brood en gebak, en walnootolie.
-      english: Known in Flanders as okkernoten. Also in salads, bread and cakes, and walnut oil.
+      target: In Vlaanderen ook okkernoten genoemd. Ook in salades, brood, gebak en walnootolie.
+      english: In Flanders also called okkernoten. Also in salads, bread, cakes and walnut oil.
   cashew:
     target: cashewnoten
     english: cashews
@@ -335,7 +335,7 @@ items:
     target: selderij
     english: celery
     detail:
-      target: Ook selder genoemd. Ook knolselderij, bouillon, erwtensoep en kookvocht van mosselen.
+      target: In Vlaanderen selder genoemd. Ook knolselderij, bouillon, erwtensoep en kookvocht van mosselen.
       english: Known in Flanders as selder. Also celeriac, stock, pea soup and the cooking liquid of mussels.
   mustard:
     target: mosterd
@@ -377,7 +377,7 @@ items:
     target: vlees, vis en zeevruchten
     english: meat, fish and seafood
     detail:
-      target: 'Vegetarisch: ook geen kip, spekjes, vleesbouillon, gelatine of friet uit rundvet.'
+      target: 'Vegetarisch: ook geen kip, spekjes, vleesbouillon, gelatine of in rundvet gebakken friet.'
       english: 'Vegetarian: no chicken, bacon bits, meat stock, gelatine or chips fried in beef fat either.'
   vegan:
     target: alle dierlijke producten

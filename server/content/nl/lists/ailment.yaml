@@ -89,12 +89,11 @@ items:
     english: a swelling
   sunburn:
     label: Sunburn
-    target: verbranding door de zon
+    target: een door de zon verbrande huid
     english: sunburn
   blister:
-    label: Blister
-    target: een blaar
-    english: a blister
+    target: blaren
+    english: blisters
   insect_bite:
     label: Insect bite
     target: een insectenbeet
@@ -113,5 +112,5 @@ items:
     english: cystitis
   thrush:
     label: Thrush
-    target: een schimmelinfectie
+    target: een candida-infectie
     english: thrush

@@ -73,7 +73,7 @@ items:
     english: in my finger
   chest:
     label: Chest
-    target: in mijn borstkas
+    target: op de borst
     english: in my chest
   breast:
     label: Breast
@@ -118,7 +118,7 @@ items:
   skin:
     label: Skin
     target: aan mijn huid
-    english: in my skin
+    english: on my skin
   heart:
     label: Heart
     target: aan mijn hart

@@ -20,9 +20,8 @@ items:
     target: de accu
     english: the car battery
   tyre:
-    label: Tyre
-    target: de band
-    english: the tyre
+    target: een band
+    english: a tyre
   spare_wheel:
     label: Spare wheel
     target: het reservewiel
@@ -44,13 +43,11 @@ items:
     target: het stuur
     english: the steering wheel
   headlight:
-    label: Headlight
-    target: de koplamp
-    english: the headlight
+    target: een koplamp
+    english: a headlight
   indicator:
-    label: Indicator
-    target: de richtingaanwijzer
-    english: the indicator
+    target: een richtingaanwijzer
+    english: an indicator
   windscreen:
     label: Windscreen
     target: de voorruit
@@ -60,9 +57,8 @@ items:
     target: de ruitenwissers
     english: the windscreen wipers
   wing_mirror:
-    label: Wing mirror
-    target: de buitenspiegel
-    english: the wing mirror
+    target: een buitenspiegel
+    english: a wing mirror
   bumper:
     label: Bumper
     target: de bumper
@@ -74,11 +70,10 @@ items:
   car_boot:
     label: Car boot
     target: de kofferbak
-    english: the car boot
+    english: the boot
   seat_belt:
-    label: Seat belt
-    target: de veiligheidsgordel
-    english: the seat belt
+    target: een veiligheidsgordel
+    english: a seat belt
   number_plate:
     label: Number plate
     target: de nummerplaat

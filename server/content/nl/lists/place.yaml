@@ -22,9 +22,8 @@ items:
     target: het busstation
     english: the bus station
   hotel:
-    label: Hotel
-    target: mijn hotel
-    english: my hotel
+    target: het hotel
+    english: the hotel
   hospital:
     label: Hospital
     target: het ziekenhuis

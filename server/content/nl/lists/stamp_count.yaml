@@ -3,38 +3,38 @@ picker: stepper
 default: '2'
 items:
   '1':
-    target: één postzegel
-    english: one stamp
+    target: één postzegel voor een ansichtkaart
+    english: one stamp for a postcard
   '2':
-    target: twee postzegels
-    english: two stamps
+    target: twee postzegels voor ansichtkaarten
+    english: two stamps for postcards
   '3':
-    target: drie postzegels
-    english: three stamps
+    target: drie postzegels voor ansichtkaarten
+    english: three stamps for postcards
   '4':
-    target: vier postzegels
-    english: four stamps
+    target: vier postzegels voor ansichtkaarten
+    english: four stamps for postcards
   '5':
-    target: vijf postzegels
-    english: five stamps
+    target: vijf postzegels voor ansichtkaarten
+    english: five stamps for postcards
   '6':
-    target: zes postzegels
-    english: six stamps
+    target: zes postzegels voor ansichtkaarten
+    english: six stamps for postcards
   '7':
-    target: zeven postzegels
-    english: seven stamps
+    target: zeven postzegels voor ansichtkaarten
+    english: seven stamps for postcards
   '8':
-    target: acht postzegels
-    english: eight stamps
+    target: acht postzegels voor ansichtkaarten
+    english: eight stamps for postcards
   '9':
-    target: negen postzegels
-    english: nine stamps
+    target: negen postzegels voor ansichtkaarten
+    english: nine stamps for postcards
   '10':
-    target: tien postzegels
-    english: ten stamps
+    target: tien postzegels voor ansichtkaarten
+    english: ten stamps for postcards
   '11':
-    target: elf postzegels
-    english: eleven stamps
+    target: elf postzegels voor ansichtkaarten
+    english: eleven stamps for postcards
   '12':
-    target: twaalf postzegels
-    english: twelve stamps
+    target: twaalf postzegels voor ansichtkaarten
+    english: twelve stamps for postcards

@@ -13,7 +13,7 @@ items:
     english: a fever
   cough:
     label: Cough
-    target: last van hoest
+    target: last van hoesten
     english: a cough
   common_cold:
     label: Cold
@@ -105,5 +105,5 @@ items:
     english: cystitis
   thrush:
     label: Thrush
-    target: een schimmelinfectie
+    target: een candida-infectie
     english: thrush

@@ -2,15 +2,6 @@ label: Weeks
 picker: stepper
 default: '12'
 items:
-  '1':
-    target: één week
-    english: one week
-  '2':
-    target: twee weken
-    english: two weeks
-  '3':
-    target: drie weken
-    english: three weeks
   '4':
     target: vier weken
     english: four weeks

@@ -19,7 +19,7 @@ sections:
       responses:
         - target: Naar {city}.
           meaning: To {city}.
-          slots: {city: city=london}
+          slots: {city: flight_destination}
         - target: Het staat hier op.
           meaning: It’s on here.
     hold-luggage:
@@ -27,8 +27,8 @@ sections:
       target: Heeft u ruimbagage?
       english: Do you have hold luggage?
       responses:
-        - target: '{bags}.'
-          meaning: '{bags}.'
+        - target: Ja, {bags}.
+          meaning: Yes, {bags}.
           slots: {bags: bag_count=1}
         - target: Alleen handbagage.
           meaning: Only hand luggage.
@@ -82,7 +82,7 @@ sections:
         - target: Mag ik uw boekingsnummer?
           meaning: May I have your booking number?
           answers:
-            - target: Ja, alstublieft, hier.
+            - target: Ja, alstublieft.
               english: Yes, here you are.
             - target: Ik schrijf het op.
               english: I’ll write it down.
@@ -180,7 +180,7 @@ sections:
         - target: Heeft u een doktersverklaring?
           meaning: Do you have a doctor’s letter?
           answers:
-            - target: Ja, alstublieft, hier.
+            - target: Ja, alstublieft.
               english: Yes, here you are.
             - target: Nee, niet bij me.
               english: No, not with me.
@@ -273,7 +273,7 @@ sections:
         - target: Heeft u de bonnen bij u?
           meaning: Do you have the receipts with you?
           answers:
-            - target: Ja, alstublieft, hier.
+            - target: Ja, alstublieft.
               english: Yes, here you are.
             - target: Nee, niet bij me.
               english: No, not with me.
@@ -372,7 +372,7 @@ sections:
         - target: Heeft u een retourticket?
           meaning: Do you have a return ticket?
           answers:
-            - target: Ja, alstublieft, hier.
+            - target: Ja, alstublieft.
               english: Yes, here you are.
             - target: Nog niet.
               english: Not yet.
@@ -419,7 +419,7 @@ sections:
         - target: Heeft u het label nog?
           meaning: Do you still have the tag?
           answers:
-            - target: Ja, alstublieft, hier.
+            - target: Ja, alstublieft.
               english: Yes, here you are.
             - target: Nee, niet bij me.
               english: No, not with me.
@@ -506,5 +506,5 @@ sections:
       responses:
         - target: Ja, vul hier het adres in.
           meaning: Yes, fill in the address here.
-        - target: Nee, u moet hem zelf ophalen.
+        - target: Nee, die moet u zelf ophalen.
           meaning: No, you have to collect it yourself.

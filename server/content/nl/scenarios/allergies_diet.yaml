@@ -5,11 +5,11 @@ sections:
   Any food:
     state-food-allergy:
       intent: state_food_allergy
-      target: Ik ben ernstig allergisch voor {food}. Zit dat hierin, al zijn het maar sporen?
-      english: I have a severe allergy to {food}. Does this contain any, even traces?
+      target: Ik ben ernstig allergisch voor {food}. Zit daar iets van in dit gerecht, al zijn het maar sporen?
+      english: I have a severe allergy to {food}. Does this dish contain any, even traces?
       slots: {food: food}
       responses:
-        - target: Dat zit er niet in, ook geen sporen.
+        - target: Daar zit niets van in, ook geen sporen.
           meaning: It doesn’t contain any, not even traces.
         - target: Dat zit erin, of het kan erin zitten.
           meaning: It contains some, or may do.
@@ -17,11 +17,11 @@ sections:
           meaning: I don’t know, I’ll ask the kitchen.
     state-child-food-allergy:
       intent: state_child_food_allergy
-      target: Mijn kind is ernstig allergisch voor {food}. Zit dat hierin, al zijn het maar sporen?
-      english: My child has a severe allergy to {food}. Does this contain any, even traces?
+      target: Mijn kind is ernstig allergisch voor {food}. Zit daar iets van in dit gerecht, al zijn het maar sporen?
+      english: My child has a severe allergy to {food}. Does this dish contain any, even traces?
       slots: {food: food=egg}
       responses:
-        - target: Dat zit er niet in, ook geen sporen.
+        - target: Daar zit niets van in, ook geen sporen.
           meaning: It doesn’t contain any, not even traces.
         - target: Dat zit erin, of het kan erin zitten.
           meaning: It contains some, or may do.
@@ -142,8 +142,8 @@ sections:
           answers:
             - target: Ja, dat is goed.
               english: Yes, that’s fine.
-            - target: Wilt u het liever overschrijven?
-              english: Would you copy it down instead?
+            - target: Liever niet. Kunt u het opschrijven?
+              english: I’d rather you didn’t. Can you write it down?
         - target: Ik schrijf het over.
           meaning: I’ll copy it down.
     plate-guest-allergy:
@@ -165,7 +165,7 @@ sections:
           meaning: I don’t know, I’ll ask the kitchen.
     ask-clean-utensils:
       intent: ask_clean_utensils
-      target: Kunt u schone pannen, snijplanken en schoon keukengerei gebruiken?
+      target: Kunt u schone pannen, schone snijplanken en schoon keukengerei gebruiken?
       english: Can you use clean pans, boards and utensils?
       responses:
         - target: Ja, we bereiden het apart.
@@ -184,7 +184,7 @@ sections:
   Gluten:
     coeliac-disease-eat:
       dietaryRestriction: coeliac
-      target: Ik heb coeliakie en mag geen tarwe, rogge, gerst, haver of spelt. Is dit glutenvrij, ook zonder sporen?
+      target: Ik heb coeliakie en mag geen tarwe, rogge, gerst, haver of spelt. Is dit glutenvrij, dus ook zonder sporen van gluten?
       english: I have coeliac disease and can’t eat wheat, rye, barley, oats or spelt. Is this gluten-free, without even traces?
       responses:
         - target: Er zitten geen gluten in, ook geen sporen.
@@ -312,7 +312,7 @@ sections:
           suitability: unknown
     allergic-eggs-egg:
       dietaryRestriction: egg
-      target: Ik ben allergisch voor eieren. Is dit zonder ei, ook zonder sporen?
+      target: Ik ben allergisch voor eieren. Is dit zonder ei, dus ook zonder sporen van ei?
       english: I’m allergic to eggs. Is this egg-free, without even traces?
       responses:
         - target: Er zit geen ei in, ook geen sporen.
@@ -427,7 +427,7 @@ sections:
           suitability: unknown
     allergic-soya-soya:
       dietaryRestriction: soy
-      target: Ik ben allergisch voor soja. Is dit zonder soja, ook zonder sporen?
+      target: Ik ben allergisch voor soja. Is dit zonder soja, dus ook zonder sporen van soja?
       english: I’m allergic to soya. Is this soya-free, without even traces?
       responses:
         - target: Er zit geen soja in, ook geen sporen.

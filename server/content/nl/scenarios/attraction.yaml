@@ -19,7 +19,7 @@ sections:
       english: '{adults} and {children}, please.'
       slots: {adults: adult_count, children: child_count}
       responses:
-        - target: Vanaf welke tijd wilt u naar binnen?
+        - target: Hoe laat wilt u naar binnen?
           meaning: What time would you like to go in?
           answers:
             - target: Om {time}.
@@ -42,7 +42,7 @@ sections:
               slots: {people: person_count}
             - target: Alleen voor mij.
               english: Just for me.
-        - target: Vandaag is uitverkocht.
+        - target: Voor vandaag is alles uitverkocht.
           meaning: Today is sold out.
     ask-family-ticket:
       intent: ask_family_ticket
@@ -70,7 +70,7 @@ sections:
           meaning: The code on your phone is enough.
     ask-fast-track:
       intent: ask_fast_track
-      target: Is er een kaartje om de rij over te slaan?
+      target: Is er een kaartje waarmee ik niet in de rij hoef te staan?
       english: Is there a ticket to skip the queue?
       responses:
         - target: Ja, dat kost tien euro extra.
@@ -98,13 +98,13 @@ sections:
           meaning: There’s medicine in it.
     ask-height-limit:
       intent: ask_height_limit
-      target: Is er een minimale lengte of leeftijd?
-      english: Is there a height or age limit?
+      target: Geldt er een minimumlengte of minimumleeftijd?
+      english: Is there a minimum height or age?
       responses:
         - target: Ja, vanaf één meter twintig.
           meaning: Yes, from one metre twenty.
-        - target: Kinderen mogen alleen met een volwassene.
-          meaning: Children can only go with an adult.
+        - target: Kinderen moeten een volwassene bij zich hebben.
+          meaning: Children must have an adult with them.
     child-how-old:
       speakerRole: staff
       target: Hoe oud is uw kind?
@@ -112,7 +112,7 @@ sections:
       responses:
         - target: '{age} jaar.'
           meaning: Aged {age}.
-          slots: {age: age=5}
+          slots: {age: child_age=5}
         - target: Nog geen jaar.
           meaning: Under a year old.
     ask-bring-food:

@@ -64,7 +64,7 @@ sections:
           answers:
             - target: '{amount}.'
               english: '{amount}.'
-              slots: {amount: euro_amount=100}
+              slots: {amount: cash_amount}
             - target: Ik schrijf het op.
               english: I’ll write it down.
         - target: Dat kan alleen bij de automaat.
@@ -95,7 +95,7 @@ sections:
         - target: Heeft u de code en uw paspoort?
           meaning: Do you have the code and your passport?
           answers:
-            - target: Ja, alstublieft, hier.
+            - target: Ja, alstublieft.
               english: Yes, here you are.
             - target: Nee, niet bij me.
               english: No, not with me.
@@ -157,8 +157,8 @@ sections:
           meaning: Sorry, I don’t know the area.
     buy-stamps:
       intent: buy_stamps
-      target: '{stamps} voor ansichtkaarten naar het buitenland, graag.'
-      english: '{stamps} for postcards abroad, please.'
+      target: '{stamps} naar het buitenland, graag.'
+      english: '{stamps} going abroad, please.'
       slots: {stamps: stamp_count}
       responses:
         - target: Naar welk land?
@@ -202,7 +202,7 @@ sections:
           meaning: I don’t know.
     ask-tracked-post:
       intent: ask_tracked_post
-      target: Kan ik het zo versturen dat ik het kan volgen?
+      target: Kan ik het met track-and-trace versturen?
       english: Can I send it with tracking?
       responses:
         - target: Ja, de code staat op uw bon.

@@ -227,7 +227,7 @@ sections:
       target: Wat heeft u zonder alcohol?
       english: What do you have without alcohol?
       responses:
-        - target: Fris, sap en alcoholvrij bier.
+        - target: Frisdrank, sap en alcoholvrij bier.
           meaning: Soft drinks, juice and alcohol-free beer.
         - target: Het staat achter op de kaart.
           meaning: It’s on the back of the menu.
@@ -420,8 +420,8 @@ sections:
             - target: '{colour}.'
               english: '{colour}.'
               slots: {colour: colour}
-            - target: Dat weet ik niet.
-              english: I don’t know.
+            - target: Donker, met een hoesje.
+              english: Dark, with a case.
         - target: Nog niet, bel morgen even.
           meaning: Not yet, ring tomorrow.
     music-bit-quieter:

@@ -245,7 +245,7 @@ sections:
         - target: Heeft u een pen?
           meaning: Do you have a pen?
           answers:
-            - target: Ja, alstublieft, hier.
+            - target: Ja, alstublieft.
               english: Yes, here you are.
             - target: Nee, niet bij me.
               english: No, not with me.
@@ -490,7 +490,7 @@ sections:
       responses:
         - target: Ja, ik haal de sleutel.
           meaning: Yes, I’ll get the key.
-        - target: Nee, alleen boven aan de trap is een toilet.
+        - target: Nee, het enige toilet is boven aan de trap.
           meaning: No, the only toilet is at the top of the stairs.
     state-hard-of-hearing:
       intent: state_hard_of_hearing
@@ -522,10 +522,10 @@ sections:
       responses:
         - target: Die is natuurlijk welkom.
           meaning: It’s welcome, of course.
-        - target: Heeft u daar een pasje van?
+        - target: Heeft u daar een pasje voor?
           meaning: Do you have a card for it?
           answers:
-            - target: Ja, alstublieft, hier.
+            - target: Ja, alstublieft.
               english: Yes, here you are.
             - target: Nee, niet bij me.
               english: No, not with me.

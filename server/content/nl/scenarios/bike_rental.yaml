@@ -124,9 +124,9 @@ sections:
         - target: Hoeveel kilometer wilt u fietsen?
           meaning: How many kilometres do you want to ride?
           answers:
-            - target: Ongeveer {count}.
-              english: About {count}.
-              slots: {count: number=20}
+            - target: Ongeveer {distance}.
+              english: About {distance}.
+              slots: {distance: kilometre_count}
             - target: Dat maakt niet uit.
               english: It doesn’t matter.
     who-right-way:
@@ -188,7 +188,7 @@ sections:
         - target: Heeft u de sleutel nog?
           meaning: Do you still have the key?
           answers:
-            - target: Ja, alstublieft, hier.
+            - target: Ja, alstublieft.
               english: Yes, here you are.
             - target: Nee.
               english: No.

@@ -73,8 +73,8 @@ sections:
       target: Is er uitleg in het Engels?
       english: Is there commentary in English?
       responses:
-        - target: Ja, de schipper vertelt ook in het Engels.
-          meaning: Yes, the skipper speaks in English too.
+        - target: Ja, de schipper geeft ook uitleg in het Engels.
+          meaning: Yes, the skipper gives it in English too.
         - target: U krijgt een vertaling op papier.
           meaning: You get a printed translation.
     hire-boat:
@@ -145,7 +145,7 @@ sections:
       target: Kan ik met een rolstoel aan boord?
       english: Can I get on with a wheelchair?
       responses:
-        - target: Ja, we leggen een plank neer.
+        - target: Ja, we leggen een oprijplaat neer.
           meaning: Yes, we’ll put a ramp down.
         - target: Niet op deze boot, er zijn treden.
           meaning: Not on this boat, there are steps.
@@ -154,7 +154,7 @@ sections:
       target: Pas op bij het instappen, het is glad.
       english: Take care getting on, it’s slippery.
       responses:
-        - target: Wilt u me een hand geven?
+        - target: Wilt u me even helpen?
           meaning: Would you give me a hand?
         - target: Dank u, het lukt wel.
           meaning: Thank you, I can manage.
@@ -193,7 +193,7 @@ sections:
       responses:
         - target: Onder de banken.
           meaning: Under the seats.
-        - target: Heeft u er één voor een kind nodig?
+        - target: Heeft u er een nodig voor een kind?
           meaning: Do you need one for a child?
           answers:
             - target: Ja, graag.
@@ -223,5 +223,5 @@ sections:
       responses:
         - target: Ja, achterin.
           meaning: Yes, at the back.
-        - target: Nee, ga liever nu even.
-          meaning: No, better go now.
+        - target: Nee, u kunt beter nu even gaan.
+          meaning: No, you’d better go now.

@@ -8,7 +8,7 @@ sections:
       target: Mag ik uw rijbewijs en creditcard?
       english: May I have your driving licence and credit card?
       responses:
-        - target: Ja, alstublieft, hier.
+        - target: Ja, alstublieft.
           meaning: Yes, here you are.
         - target: Ik heb alleen een bankpas.
           meaning: I only have a debit card.
@@ -86,7 +86,7 @@ sections:
         - target: Heeft u ook een internationaal rijbewijs?
           meaning: Do you have an international permit too?
           answers:
-            - target: Ja, alstublieft, hier.
+            - target: Ja, alstublieft.
               english: Yes, here you are.
             - target: Nee.
               english: No.
@@ -125,8 +125,8 @@ sections:
       responses:
         - target: Duizend euro.
           meaning: A thousand euros.
-        - target: Met dit pakket heeft u er geen.
-          meaning: With this package there isn’t one.
+        - target: Met dit pakket heeft u geen eigen risico.
+          meaning: With this package there’s no excess.
     decline-extra-insurance:
       intent: decline_extra_insurance
       target: Ik wil geen extra verzekering.
@@ -138,7 +138,7 @@ sections:
           meaning: Fine, sign here then.
     ask-hire-deposit:
       intent: ask_hire_deposit
-      target: Hoeveel is de borg?
+      target: Hoe hoog is de borg?
       english: How much is the deposit?
       responses:
         - target: Vijfhonderd euro.
@@ -155,7 +155,7 @@ sections:
           answers:
             - target: Naar {country}.
               english: To {country}.
-              slots: {country: country=germany}
+              slots: {country: driving_country}
             - target: Dat weet ik nog niet.
               english: I don’t know yet.
         - target: Alleen tegen een toeslag.

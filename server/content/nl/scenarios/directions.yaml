@@ -155,8 +155,8 @@ sections:
   Checking:
     confirm-direction:
       intent: confirm_direction
-      target: Is dit de goede kant op?
-      english: Is this the right way?
+      target: Ga ik zo de goede kant op?
+      english: Am I going the right way?
       responses:
         - target: Ja, u bent er bijna.
           meaning: Yes, you’re nearly there.

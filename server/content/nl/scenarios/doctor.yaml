@@ -49,7 +49,7 @@ sections:
           answers:
             - target: Ik heb veel pijn.
               english: I’m in a lot of pain.
-            - target: Ik ben benauwd.
+            - target: Ik ben kortademig.
               english: I’m short of breath.
             - target: Mijn kind is erg ziek.
               english: My child is very ill.
@@ -67,7 +67,7 @@ sections:
       target: Kan ik bij een vrouwelijke arts terecht?
       english: Could I see a female doctor?
       responses:
-        - target: Ja, dan moet u iets langer wachten.
+        - target: Ja, maar dan moet u iets langer wachten.
           meaning: Yes, but you’ll have to wait a little longer.
         - target: Vandaag helaas niet.
           meaning: Not today, I’m afraid.
@@ -202,7 +202,7 @@ sections:
           answers:
             - target: Ja, {medicine}.
               english: Yes, {medicine}.
-              slots: {medicine: medicine=paracetamol}
+              slots: {medicine: taken_medicine}
             - target: Nee.
               english: No.
     state-symptom-duration:
@@ -308,7 +308,7 @@ sections:
               english: No.
     report-twisted-ankle:
       intent: report_twisted_ankle
-      target: Ik ben door mijn enkel gegaan.
+      target: Ik heb mijn enkel verzwikt.
       english: I’ve twisted my ankle.
       responses:
         - target: Kunt u nog lopen?
@@ -367,10 +367,10 @@ sections:
         - target: Hoe is het gebeurd?
           meaning: How did it happen?
           answers:
-            - target: Met heet water.
-              english: With hot water.
-            - target: Met vuur.
-              english: With fire.
+            - target: Door heet water.
+              english: From hot water.
+            - target: Door vuur.
+              english: From a flame.
     report-dog-bite:
       intent: report_dog_bite
       target: Ik ben door een hond gebeten.
@@ -450,7 +450,7 @@ sections:
         - target: Heeft u de verpakking bij u?
           meaning: Do you have the packaging with you?
           answers:
-            - target: Ja, alstublieft, hier.
+            - target: Ja, alstublieft.
               english: Yes, here you are.
             - target: Nee, niet bij me.
               english: No, not with me.
@@ -505,7 +505,7 @@ sections:
         - target: Nee, het gaat vanzelf over.
           meaning: No, it will clear up by itself.
         - target: Dat moeten we verder onderzoeken.
-          meaning: We need to do more tests.
+          meaning: We need to look into it further.
     ask-contagious:
       intent: ask_contagious
       target: Is het besmettelijk?
@@ -584,7 +584,7 @@ sections:
         - target: Heeft u het stukje nog?
           meaning: Do you still have the piece?
           answers:
-            - target: Ja, alstublieft, hier.
+            - target: Ja, alstublieft.
               english: Yes, here you are.
             - target: Nee.
               english: No.

@@ -83,7 +83,7 @@ sections:
       intent: ask_road_to
       target: Is dit de weg naar {city}?
       english: Is this the road to {city}?
-      slots: {city: city}
+      slots: {city: town}
       responses:
         - target: Ja, blijf de borden volgen.
           meaning: Yes, keep following the signs.
@@ -138,10 +138,14 @@ sections:
       target: Waar betaal ik voor het parkeren?
       english: Where do I pay for parking?
       responses:
-        - target: Bij de automaat, met uw nummerplaat.
+        - countryCodes: [BE]
+          target: Bij de automaat, met uw nummerplaat.
           meaning: At the machine, with your number plate.
         - target: Bij het uitrijden.
           meaning: As you drive out.
+        - countryCodes: [NL]
+          target: Bij de automaat, met uw kenteken.
+          meaning: At the machine, with your registration number.
     ask-disabled-parking:
       intent: ask_disabled_parking
       target: Is er een gehandicaptenparkeerplaats?
@@ -157,7 +161,7 @@ sections:
       responses:
         - target: Ja, langs de ring zijn grote parkeerterreinen.
           meaning: Yes, there are big car parks along the ring road.
-        - target: Het beste parkeert u bij het station.
+        - target: U kunt het beste bij het station parkeren.
           meaning: You’re best off parking at the station.
     cannot-stop-here:
       speakerRole: staff
@@ -173,7 +177,8 @@ sections:
       target: Ik denk dat mijn auto is weggesleept.
       english: I think my car has been towed away.
       responses:
-        - target: Wat is uw nummerplaat?
+        - countryCodes: [BE]
+          target: Wat is uw nummerplaat?
           meaning: What’s your number plate?
           answers:
             - target: Ik schrijf het op.
@@ -182,6 +187,14 @@ sections:
               english: It’s on the key.
         - target: Bel de politie, die kan het nakijken.
           meaning: Ring the police, they can check.
+        - countryCodes: [NL]
+          target: Wat is uw kenteken?
+          meaning: What’s your registration number?
+          answers:
+            - target: Ik schrijf het op.
+              english: I’ll write it down.
+            - target: Het staat op de sleutel.
+              english: It’s on the key.
   Breakdowns:
     report-breakdown:
       intent: report_breakdown
@@ -193,7 +206,7 @@ sections:
           answers:
             - target: Op de snelweg naar {city}.
               english: On the motorway to {city}.
-              slots: {city: city}
+              slots: {city: town}
             - target: Bij {place}.
               english: Near {place}.
               slots: {place: place}

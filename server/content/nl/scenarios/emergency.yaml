@@ -130,7 +130,7 @@ sections:
           answers:
             - target: In {city}.
               english: In {city}.
-              slots: {city: city}
+              slots: {city: town}
             - target: Dat weet ik niet.
               english: I don’t know.
     report-accident:
@@ -258,7 +258,7 @@ sections:
     report-seizure:
       intent: report_seizure
       target: Iemand heeft een epileptische aanval.
-      english: Someone is having a seizure.
+      english: Someone is having an epileptic seizure.
       responses:
         - target: Wanneer is het begonnen?
           meaning: When did it start?
@@ -315,7 +315,7 @@ sections:
         - target: Heeft u de verpakking?
           meaning: Do you have the packaging?
           answers:
-            - target: Ja, alstublieft, hier.
+            - target: Ja, alstublieft.
               english: Yes, here you are.
             - target: Nee.
               english: No.
@@ -497,8 +497,8 @@ sections:
         - target: Heeft u een tolk nodig?
           meaning: Do you need an interpreter?
           answers:
-            - target: Ja, voor Engels.
-              english: Yes, for English.
+            - target: Ja, een tolk Engels.
+              english: Yes, an English interpreter.
             - target: Nee, dank u.
               english: No, thank you.
     leave-alone:
@@ -609,7 +609,7 @@ sections:
           answers:
             - target: '{age} jaar.'
               english: Aged {age}.
-              slots: {age: age=5}
+              slots: {age: child_age=5}
             - target: Nog geen jaar.
               english: Under a year old.
         - target: Heeft u een foto van hem?
@@ -629,7 +629,7 @@ sections:
           answers:
             - target: '{age} jaar.'
               english: Aged {age}.
-              slots: {age: age=5}
+              slots: {age: child_age=5}
             - target: Nog geen jaar.
               english: Under a year old.
         - target: Heeft u een foto van haar?

@@ -47,7 +47,7 @@ sections:
           meaning: It’s in your confirmation.
     ask-rental-steps:
       intent: ask_rental_steps
-      target: Moet ik trappen op naar het appartement?
+      target: Moet ik trappen op om bij het appartement te komen?
       english: Are there any steps up to the flat?
       responses:
         - target: Ja, twee steile trappen.
@@ -154,8 +154,8 @@ sections:
       responses:
         - target: Ga meteen naar buiten en raak geen schakelaars aan.
           meaning: Go outside at once and don’t touch any switches.
-        - target: Geen vuur maken, ik bel het noodnummer.
-          meaning: Don’t light anything, I’m calling the emergency number.
+        - target: Geen open vuur! Ik bel het noodnummer.
+          meaning: No naked flames! I’m calling the emergency number.
     report-locked-out:
       intent: report_locked_out
       target: Ik heb mezelf buitengesloten.

@@ -555,7 +555,7 @@ sections:
           answers:
             - target: '{item}.'
               english: '{item}.'
-              slots: {item: belonging=charger}
+              slots: {item: small_belonging=charger}
             - target: Ik schrijf het op.
               english: I’ll write it down.
         - target: Ik bel de schoonmaak.

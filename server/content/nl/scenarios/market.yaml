@@ -55,7 +55,7 @@ sections:
           meaning: I’ll write it down for you.
     ask-in-season:
       intent: ask_in_season
-      target: Wat is er nu in het seizoen?
+      target: Waarvoor is het nu het seizoen?
       english: What’s in season now?
       responses:
         - target: Alles wat hier vooraan ligt.
@@ -69,8 +69,8 @@ sections:
       responses:
         - target: Ja hoor, pak maar.
           meaning: Sure, help yourself.
-        - target: Dat gaat hierbij helaas niet.
-          meaning: Not with these, I’m afraid.
+        - target: Dat kan helaas niet.
+          meaning: I’m afraid not.
     ask-price-per-kilo:
       intent: ask_price_per_kilo
       target: Wat kost een kilo?
@@ -120,8 +120,8 @@ sections:
           answers:
             - target: Ja, graag.
               english: Yes, please.
-            - target: Nee, voor {day}.
-              english: No, for {day}.
+            - target: Voor {day}, graag.
+              english: For {day}, please.
               slots: {day: day=tomorrow}
     these-apples-netherlands:
       countryCodes: [NL]
@@ -391,8 +391,8 @@ sections:
           meaning: If you pay now.
     offer-price:
       intent: offer_price
-      target: Mag het weg voor {amount}?
-      english: Would you take {amount}?
+      target: Mag ik het hebben voor {amount}?
+      english: Can I have it for {amount}?
       slots: {amount: euro_amount}
       responses:
         - target: Vooruit, verkocht.

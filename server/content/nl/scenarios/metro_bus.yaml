@@ -20,7 +20,7 @@ sections:
           answers:
             - target: Lijn {line}.
               english: Line {line}.
-              slots: {line: number}
+              slots: {line: reference_number}
             - target: Dat weet ik niet.
               english: I don’t know.
     which-tram-goes:
@@ -225,8 +225,8 @@ sections:
         - countryCodes: [BE]
           target: Ja, aan de terminal, bij het opstappen.
           meaning: Yes, at the reader, as you board.
-        - target: De lezer is kapot.
-          meaning: The reader is broken.
+        - target: De kaartlezer is kapot.
+          meaning: The card reader is broken.
     top-up-travel-card:
       intent: top_up_travel_card
       target: Ik wil deze kaart graag opladen.
@@ -237,7 +237,7 @@ sections:
           answers:
             - target: Met {amount}.
               english: By {amount}.
-              slots: {amount: euro_amount}
+              slots: {amount: top_up_amount}
             - target: Wat raadt u aan?
               english: What do you recommend?
         - target: Dat kan bij de automaat.
@@ -260,8 +260,12 @@ sections:
         - countryCodes: [BE]
           target: In Vlaanderen niet.
           meaning: Not in Flanders.
-        - target: Dat hangt van de vervoerder af.
+        - countryCodes: [BE]
+          target: Dat hangt van de vervoerder af.
           meaning: That depends on the operator.
+        - countryCodes: [NL]
+          target: Ja, met dezelfde pas.
+          meaning: Yes, with the same card.
     travel-together-card:
       countryCodes: [NL]
       target: Kunnen we samen op één pas reizen?
@@ -458,7 +462,7 @@ sections:
         - target: Heeft u een andere?
           meaning: Do you have another?
           answers:
-            - target: Ja, alstublieft, hier.
+            - target: Ja, alstublieft.
               english: Yes, here you are.
             - target: Nee.
               english: No.

@@ -99,7 +99,7 @@ sections:
         - target: Heeft u daar een pas voor?
           meaning: Do you have a card for that?
           answers:
-            - target: Ja, alstublieft, hier.
+            - target: Ja, alstublieft.
               english: Yes, here you are.
             - target: Nee, niet bij me.
               english: No, not with me.
@@ -276,10 +276,10 @@ sections:
         - target: Houdt u van oud of modern?
           meaning: Do you like old or modern?
           answers:
-            - target: Van oud.
-              english: Old.
-            - target: Van modern.
-              english: Modern.
+            - target: Van oude kunst.
+              english: Old art.
+            - target: Van moderne kunst.
+              english: Modern art.
     take-photos:
       intent: ask_photos_allowed
       target: Mag ik foto’s maken?
@@ -418,7 +418,7 @@ sections:
           answers:
             - target: Nummer {number}.
               english: Number {number}.
-              slots: {number: number}
+              slots: {number: reference_number}
             - target: Ik laat het u zien.
               english: I’ll show you.
         - target: Ik haal de sleutel.

@@ -19,14 +19,14 @@ sections:
       responses:
         - target: Vanaf de brug.
           meaning: From the bridge.
-        - target: Daar boven, de trap op.
+        - target: Daarboven, de trap op.
           meaning: Up there, up the steps.
     ask-take-our-photo:
       intent: ask_take_our_photo
       target: Zou u een foto van ons willen maken?
       english: Could you take a photo of us?
       responses:
-        - target: Natuurlijk, ga maar staan.
+        - target: Natuurlijk, gaat u daar maar staan.
           meaning: Of course, stand over there.
         - target: Is hij zo goed?
           meaning: Is this one all right?
@@ -181,8 +181,8 @@ sections:
           answers:
             - target: Ja, graag.
               english: Yes, please.
-            - target: '{hours}.'
-              english: '{hours}.'
+            - target: Nee, voor {hours}.
+              english: No, for {hours}.
               slots: {hours: hour_count}
         - target: Alles is al verhuurd.
           meaning: Everything’s already taken.

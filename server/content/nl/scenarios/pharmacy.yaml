@@ -92,7 +92,7 @@ sections:
           answers:
             - target: Ja, {medicine}.
               english: Yes, {medicine}.
-              slots: {medicine: medicine=paracetamol}
+              slots: {medicine: taken_medicine}
             - target: Nog niet.
               english: Not yet.
     sore-throat:
@@ -145,9 +145,10 @@ sections:
           answers:
             - target: '{age} jaar en {weight}.'
               english: Aged {age}, and {weight}.
-              slots: {age: age=3, weight: body_weight}
-            - target: Nog geen jaar.
-              english: Under a year old.
+              slots: {age: child_age=3, weight: body_weight}
+            - target: Nog geen jaar oud, en {weight}.
+              english: Under a year old, and {weight}.
+              slots: {weight: baby_weight}
         - target: Bel bij een baby altijd de dokter.
           meaning: With a baby, always ring the doctor.
     how-long-had:
@@ -271,10 +272,10 @@ sections:
               english: I’d rather not.
     report-swollen-bite:
       intent: report_swollen_bite
-      target: Ik ben gestoken en het is opgezwollen.
-      english: I’ve been bitten and it’s swollen.
+      target: Ik ben door een insect gestoken en de plek is opgezwollen.
+      english: I’ve been bitten by an insect and it’s swollen.
       responses:
-        - target: Bent u benauwd of duizelig?
+        - target: Bent u kortademig of duizelig?
           meaning: Are you short of breath or dizzy?
           answers:
             - target: Ja.
@@ -387,7 +388,7 @@ sections:
         - target: Heeft u het doosje nog?
           meaning: Do you still have the box?
           answers:
-            - target: Ja, alstublieft, hier.
+            - target: Ja, alstublieft.
               english: Yes, here you are.
             - target: Nee, niet bij me.
               english: No, not with me.
@@ -419,7 +420,7 @@ sections:
         - target: Heeft u een recept of de verpakking?
           meaning: Do you have a prescription or the packaging?
           answers:
-            - target: Ja, alstublieft, hier.
+            - target: Ja, alstublieft.
               english: Yes, here you are.
             - target: Nee, niet bij me.
               english: No, not with me.
@@ -534,7 +535,7 @@ sections:
               slots: {hours: hour_count}
             - target: '{duration}.'
               english: '{duration}.'
-              slots: {duration: duration=two_days}
+              slots: {duration: recent_duration}
         - target: Die kan zonder recept.
           meaning: That needs no prescription.
     where-tampons:

@@ -33,8 +33,8 @@ sections:
           meaning: That’s ten euros.
     ask-esim:
       intent: ask_esim
-      target: Verkoopt u ook een eSIM?
-      english: Do you sell eSIMs?
+      target: Kan ik hier een eSIM kopen?
+      english: Can I buy an eSIM here?
       responses:
         - target: Ja, u hoeft alleen een code te scannen.
           meaning: Yes, you just need to scan a code.
@@ -114,7 +114,7 @@ sections:
           answers:
             - target: Voor {amount}.
               english: '{amount}.'
-              slots: {amount: euro_amount}
+              slots: {amount: top_up_amount}
             - target: Het laagste bedrag.
               english: The smallest amount.
         - target: Van welke provider?

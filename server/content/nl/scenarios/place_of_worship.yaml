@@ -43,7 +43,7 @@ sections:
       english: When is it open to visitors?
       responses:
         - target: Van tien tot vijf.
-          meaning: From ten to five.
+          meaning: From ten until five.
         - target: Alleen op afspraak.
           meaning: Only by appointment.
     ask-worship-entry-fee:
@@ -129,8 +129,8 @@ sections:
       responses:
         - target: Ja, loopt u maar door.
           meaning: Yes, go on through.
-        - target: Dat is alleen voor gebed.
-          meaning: That’s for prayer only.
+        - target: Dat is alleen voor wie komt bidden.
+          meaning: That’s only for those who come to pray.
     ask-building-age:
       intent: ask_building_age
       target: Hoe oud is dit gebouw?
@@ -161,8 +161,8 @@ sections:
       target: Waar kan ik een gift achterlaten?
       english: Where can I leave a donation?
       responses:
-        - target: In de bus bij de uitgang.
-          meaning: In the box by the exit.
+        - target: In de collectebus bij de uitgang.
+          meaning: In the collection box by the exit.
         - target: Het kan ook met de kaart.
           meaning: You can do it by card too.
   Worship:

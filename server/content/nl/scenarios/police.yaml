@@ -113,8 +113,8 @@ sections:
               english: English.
             - target: Ik schrijf het op.
               english: I’ll write it down.
-        - target: We regelen er één via de telefoon.
-          meaning: We’ll arrange one by phone.
+        - target: We regelen een tolk via de telefoon.
+          meaning: We’ll arrange an interpreter by phone.
     ask-item-handed-in:
       intent: ask_item_handed_in
       target: Heeft iemand {item} afgegeven?
@@ -174,8 +174,8 @@ sections:
       english: The colour is {colour}.
       slots: {colour: colour}
       responses:
-        - target: Van welk merk?
-          meaning: What make?
+        - target: Welk merk is het?
+          meaning: What make is it?
           answers:
             - target: Ik schrijf het op.
               english: I’ll write it down.
@@ -190,7 +190,7 @@ sections:
               english: No.
     state-bag-contents:
       intent: state_bag_contents
-      target: Ik had {item} erin zitten.
+      target: Ik had er {item} in zitten.
       english: I had {item} in it.
       slots: {item: small_belonging}
       responses:
@@ -279,13 +279,13 @@ sections:
       target: Mag ik uw identiteitsbewijs zien?
       english: May I see your identification?
       responses:
-        - target: Ja, alstublieft, hier.
+        - target: Ja, alstublieft.
           meaning: Yes, here you are.
         - target: Dat heb ik niet bij me.
           meaning: I don’t have it with me.
     ask-reason-stopped:
       intent: ask_reason_stopped
-      target: Waarom houdt u me staande?
+      target: Waarom houdt u me tegen?
       english: Why have you stopped me?
       responses:
         - target: Het is een gewone controle.
@@ -322,5 +322,5 @@ sections:
       responses:
         - target: Daar heeft u recht op.
           meaning: You have that right.
-        - target: We regelen er één voor u.
-          meaning: We’ll arrange one for you.
+        - target: We regelen een advocaat voor u.
+          meaning: We’ll arrange a lawyer for you.

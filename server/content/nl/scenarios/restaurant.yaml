@@ -11,8 +11,8 @@ sections:
   Booking:
     book-table:
       intent: book_table
-      target: Ik wil graag voor {day} om {time} een tafel reserveren voor {people}.
-      english: I’d like to book a table for {people} for {day} at {time}.
+      target: Ik wil graag een tafel voor {people} reserveren, voor {day} om {time}.
+      english: I’d like to book a table for {people}, for {day} at {time}.
       slots: {people: person_count, day: day=tomorrow, time: time=20:00}
       responses:
         - target: Op welke naam?
@@ -139,7 +139,7 @@ sections:
     ask-menu:
       intent: ask_menu
       target: Mag ik de kaart, alstublieft?
-      english: The menu, please.
+      english: May I have the menu, please?
       responses:
         - target: Alstublieft.
           meaning: Here you are.
@@ -424,7 +424,7 @@ sections:
           answers:
             - target: Ja, dat klopt.
               english: Yes, that’s right.
-            - target: Iets meer gebakken, graag.
+            - target: Iets meer doorbakken, graag.
               english: A little more cooked, please.
         - target: Dit serveren we alleen doorbakken.
           meaning: We only serve this well done.
@@ -493,8 +493,8 @@ sections:
       responses:
         - target: Sorry, ik breng ze meteen.
           meaning: Sorry, I’ll bring them straight away.
-        - target: Het bestek staat op tafel in de pot.
-          meaning: The cutlery’s in the pot on the table.
+        - target: Het bestek zit in het bakje op tafel.
+          meaning: The cutlery’s in the holder on the table.
     praise-food:
       intent: praise_food
       target: Dat was heerlijk!
@@ -571,7 +571,7 @@ sections:
           answers:
             - target: '{dish}.'
               english: '{dish}.'
-              slots: {dish: dish}
+              slots: {dish: food_dish}
             - target: Ik laat het u zien.
               english: I’ll show you.
     report-undercooked:

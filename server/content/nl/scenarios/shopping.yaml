@@ -65,8 +65,8 @@ sections:
       english: Where can I buy {item}?
       slots: {item: needed_item}
       responses:
-        - target: Probeer het warenhuis.
-          meaning: Try the department store.
+        - target: Probeer het eens in het winkelcentrum.
+          meaning: Try the shopping centre.
         - target: Verderop in de winkelstraat.
           meaning: Further along the shopping street.
     ask-cheaper-item:
@@ -201,7 +201,7 @@ sections:
         - target: Heeft u de bon nog?
           meaning: Do you still have the receipt?
           answers:
-            - target: Ja, alstublieft, hier.
+            - target: Ja, alstublieft.
               english: Yes, here you are.
             - target: Nee.
               english: No.

@@ -97,8 +97,8 @@ sections:
   About you:
     how-long-staying:
       speakerRole: staff
-      target: Hoe lang bent u hier?
-      english: How long are you here for?
+      target: Hoe lang blijft u hier?
+      english: How long are you staying here?
       responses:
         - target: '{duration}.'
           meaning: '{duration}.'
@@ -220,7 +220,7 @@ sections:
           meaning: Fine, where?
           answers:
             - target: Bij {place}.
-              english: Near {place}.
+              english: At {place}.
               slots: {place: place}
             - target: Hier.
               english: Here.

@@ -183,7 +183,7 @@ sections:
       target: Waar liggen de luiers en de babyvoeding?
       english: Where are the nappies and baby food?
       responses:
-        - target: In het laatste pad.
+        - target: In het laatste gangpad.
           meaning: In the last aisle.
         - target: Flesvoeding krijgt u bij de balie.
           meaning: You get formula at the desk.
@@ -198,7 +198,7 @@ sections:
           answers:
             - target: Maat {size}.
               english: Size {size}.
-              slots: {size: number=4}
+              slots: {size: nappy_size}
             - target: Dat weet ik niet.
               english: I don’t know.
     looking-toothpaste:

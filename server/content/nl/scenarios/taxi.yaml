@@ -44,8 +44,8 @@ sections:
             - target: Bij {place}.
               english: Near {place}.
               slots: {place: place}
-            - target: Het is {address}.
-              english: It’s {address}.
+            - target: Op {address}.
+              english: At {address}.
               slots: {address: address}
     book-taxi:
       intent: book_taxi
@@ -57,10 +57,10 @@ sections:
           meaning: Where shall we pick you up?
           answers:
             - target: Bij {place}.
-              english: Near {place}.
+              english: At {place}.
               slots: {place: place}
-            - target: Het is {address}.
-              english: It’s {address}.
+            - target: Op {address}.
+              english: At {address}.
               slots: {address: address}
         - target: Dan hebben we niets meer vrij.
           meaning: We have nothing free then.
@@ -124,10 +124,10 @@ sections:
       english: There are {people} of us.
       slots: {people: group_size}
       responses:
-        - target: Dan heeft u een grotere auto nodig.
-          meaning: Then you need a bigger car.
-        - target: Dat past.
-          meaning: That fits.
+        - target: Ik kijk even of dat past.
+          meaning: Let me see if you’ll all fit.
+        - target: Prima, dat regelen we.
+          meaning: Fine, we’ll sort that out.
     child-seat:
       intent: ask_taxi_child_seat
       target: Heeft u een kinderzitje?
@@ -359,8 +359,8 @@ sections:
           answers:
             - target: Ik laat het u zien.
               english: I’ll show you.
-            - target: Het is {address}.
-              english: It’s {address}.
+            - target: Op {address}.
+              english: At {address}.
               slots: {address: address}
         - target: Dan wordt het wel duurder.
           meaning: That will cost more.
@@ -427,7 +427,7 @@ sections:
           answers:
             - target: Nummer {number}.
               english: Number {number}.
-              slots: {number: number}
+              slots: {number: reference_number}
             - target: Ik laat het u zien.
               english: I’ll show you.
         - target: De ingang is om de hoek.
@@ -496,14 +496,14 @@ sections:
               english: I don’t know.
     report-left-in-taxi:
       intent: report_left_in_taxi
-      target: Ik heb {item} in de taxi laten liggen.
+      target: Ik ben {item} in de taxi vergeten.
       english: I left {item} in the taxi.
-      slots: {item: belonging}
+      slots: {item: left_belonging}
       responses:
         - target: Heeft u de bon van de rit?
           meaning: Do you have the receipt for the journey?
           answers:
-            - target: Ja, alstublieft, hier.
+            - target: Ja, alstublieft.
               english: Yes, here you are.
             - target: Nee.
               english: No.

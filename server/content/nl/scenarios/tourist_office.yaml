@@ -45,8 +45,8 @@ sections:
       target: Wat is hier de moeite waard om te zien?
       english: What’s worth seeing here?
       responses:
-        - target: Begin bij het oude centrum.
-          meaning: Start with the old centre.
+        - target: Begin in het oude centrum.
+          meaning: Start in the old centre.
         - target: Ik kruis het aan op de kaart.
           meaning: I’ll mark it on the map.
     ask-events:
@@ -68,7 +68,7 @@ sections:
           answers:
             - target: '{age} jaar.'
               english: Aged {age}.
-              slots: {age: age=5}
+              slots: {age: child_age=5}
             - target: Nog geen jaar.
               english: Under a year old.
         - target: Er is een kinderboerderij in het park.
@@ -193,7 +193,7 @@ sections:
           meaning: Almost everything is booked up.
     ask-local-restaurant:
       intent: ask_local_restaurant
-      target: Waar gaan de mensen van hier uit eten?
+      target: Waar gaan de inwoners zelf uit eten?
       english: Where do locals go to eat?
       responses:
         - target: In de straatjes achter de markt.
@@ -234,5 +234,5 @@ sections:
       responses:
         - target: Over het algemeen wel, maar let op zakkenrollers.
           meaning: Generally, yes, but watch out for pickpockets.
-        - target: Ik zou daar een taxi nemen.
-          meaning: I’d take a taxi there.
+        - target: Ik zou ’s nachts een taxi nemen.
+          meaning: I’d take a taxi at night.

@@ -32,8 +32,8 @@ sections:
           answers:
             - target: Ja.
               english: Yes.
-            - target: Nee, voor {day}.
-              english: No, for {day}.
+            - target: Voor {day}, graag.
+              english: For {day}, please.
               slots: {day: day=tomorrow}
         - target: Eerste of tweede klas?
           meaning: First or second class?
@@ -55,8 +55,8 @@ sections:
           answers:
             - target: Ja.
               english: Yes.
-            - target: '{day}.'
-              english: '{day}.'
+            - target: Ik kom {day} terug.
+              english: I’m coming back {day}.
               slots: {day: on_day=tomorrow}
     first-second-class:
       speakerRole: staff
@@ -126,8 +126,8 @@ sections:
           answers:
             - target: Ja.
               english: Yes.
-            - target: Nee, voor {day}.
-              english: No, for {day}.
+            - target: Voor {day}, graag.
+              english: For {day}, please.
               slots: {day: day=tomorrow}
         - target: Een retour is maar één dag geldig.
           meaning: A return is only valid for one day.
@@ -205,7 +205,7 @@ sections:
           answers:
             - target: '{age} jaar.'
               english: Aged {age}.
-              slots: {age: age=5}
+              slots: {age: child_age=5}
             - target: Nog geen jaar.
               english: Under a year old.
         - countryCodes: [NL]
@@ -551,9 +551,9 @@ sections:
         - target: Waar moet u zijn?
           meaning: Where do you need to be?
           answers:
-            - target: In {city}.
-              english: In {city}.
-              slots: {city: city}
+            - target: '{stop}.'
+              english: '{stop}.'
+              slots: {stop: station_stop=amsterdam}
             - target: Ik laat het u zien.
               english: I’ll show you.
     bag-still-train:
@@ -605,9 +605,9 @@ sections:
           meaning: Not on this fare.
     report-left-on-train:
       intent: report_left_on_train
-      target: Ik heb {item} in de trein laten liggen.
+      target: Ik ben {item} in de trein vergeten.
       english: I left {item} on the train.
-      slots: {item: belonging=rucksack}
+      slots: {item: left_belonging=rucksack}
       responses:
         - target: Waar ging de trein heen?
           meaning: Where was the train going?

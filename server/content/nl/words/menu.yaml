@@ -3,7 +3,7 @@ Soups and starters:
     target: erwtensoep
     english: split pea soup
     description: Thick pea soup with pork, celeriac and smoked sausage.
-    usualIngredients: [meat, pork, celery]
+    usualIngredients: [meat, pork, celery, gluten]
   snert:
     target: snert
     english: thick pea soup
@@ -28,7 +28,7 @@ Soups and starters:
     target: kippensoep
     english: chicken soup
     description: Clear chicken soup with vermicelli.
-    usualIngredients: [meat, celery, gluten]
+    usualIngredients: [meat, celery, gluten, egg]
   mosterdsoep:
     target: mosterdsoep
     english: mustard soup
@@ -53,7 +53,7 @@ Soups and starters:
     target: pompoensoep
     english: pumpkin soup
     description: Smooth pumpkin soup, usually with stock and cream.
-    usualIngredients: [milk, celery]
+    usualIngredients: [milk, celery, meat]
   preisoep:
     target: preisoep
     english: leek soup
@@ -68,7 +68,7 @@ Soups and starters:
     target: vissoep
     english: fish soup
     description: Soup of fish and shellfish with vegetables.
-    usualIngredients: [fish, crustaceans, molluscs, celery, milk, alcohol, sulphites]
+    usualIngredients: [fish, crustaceans, molluscs, celery, milk, alcohol, sulphites, gluten]
   kreeftensoep:
     target: kreeftensoep
     english: lobster bisque
@@ -82,12 +82,12 @@ Soups and starters:
     target: carpaccio
     english: raw sliced beef
     description: Thin raw beef with cheese, pine nuts and truffle mayonnaise.
-    usualIngredients: [meat, milk, egg, mustard]
+    usualIngredients: [meat, milk, egg, mustard, tree_nuts]
   garnalencocktail:
     target: garnalencocktail
     english: prawn cocktail
     description: Shrimps on lettuce in a pink sauce with a dash of whisky.
-    usualIngredients: [crustaceans, egg, mustard, alcohol]
+    usualIngredients: [crustaceans, egg, mustard, alcohol, milk]
   garnaalkroketten:
     target: garnaalkroketten
     english: shrimp croquettes
@@ -117,7 +117,7 @@ Soups and starters:
     target: paté
     english: pâté
     description: A coarse or smooth pork and liver pâté.
-    usualIngredients: [meat, pork, offal, milk, egg, gluten, alcohol]
+    usualIngredients: [meat, pork, offal, milk, egg, gluten, alcohol, sulphites]
   geitenkaassalade:
     target: geitenkaassalade
     english: goat’s cheese salad
@@ -158,7 +158,7 @@ Main dishes:
     target: hachee
     english: beef and onion stew
     description: Beef stewed with onions, vinegar and cloves.
-    usualIngredients: [meat, gluten, milk]
+    usualIngredients: [meat, gluten, milk, celery, sulphites]
   draadjesvlees:
     target: draadjesvlees
     english: slow-braised beef
@@ -168,17 +168,17 @@ Main dishes:
     target: zuurvlees
     english: sweet and sour stew
     description: A Limburg stew of horse meat or beef with vinegar, syrup and gingerbread.
-    usualIngredients: [meat, gluten, milk]
+    usualIngredients: [meat, gluten, milk, sulphites]
   stoofvlees:
     target: stoofvlees
     english: Flemish beef stew
     description: Beef, or sometimes pork, stewed in dark beer with bread and mustard.
-    usualIngredients: [meat, pork, gluten, alcohol, mustard, milk]
+    usualIngredients: [meat, pork, gluten, alcohol, mustard, milk, celery]
   stoverij:
     target: stoverij
     english: Ghent beef stew
     description: Beef stewed in beer, traditionally with kidney or liver.
-    usualIngredients: [meat, offal, gluten, alcohol, mustard, milk]
+    usualIngredients: [meat, offal, gluten, alcohol, mustard, milk, celery]
   waterzooi:
     target: waterzooi
     english: creamy chicken or fish stew
@@ -188,12 +188,12 @@ Main dishes:
     target: vol-au-vent
     english: chicken in puff pastry
     description: Chicken, meatballs and mushrooms in cream sauce in a pastry case.
-    usualIngredients: [meat, pork, gluten, milk, egg, celery]
+    usualIngredients: [meat, pork, gluten, milk, egg, celery, alcohol, sulphites]
   koninginnenhapje:
     target: koninginnenhapje
     english: chicken vol-au-vent
     description: The Flemish name for creamy chicken and meatballs in puff pastry.
-    usualIngredients: [meat, pork, gluten, milk, egg, celery]
+    usualIngredients: [meat, pork, gluten, milk, egg, celery, alcohol, sulphites]
   stoemp:
     target: stoemp
     english: Belgian vegetable mash
@@ -213,7 +213,7 @@ Main dishes:
     target: konijn met pruimen
     english: rabbit with prunes
     description: Rabbit braised in beer with prunes and bacon.
-    usualIngredients: [meat, pork, gluten, alcohol, milk, mustard]
+    usualIngredients: [meat, pork, gluten, alcohol, milk, mustard, sulphites]
   balletjes_in_tomatensaus:
     target: balletjes in tomatensaus
     english: meatballs in tomato sauce
@@ -238,7 +238,7 @@ Main dishes:
     target: slavink
     english: mince wrapped in bacon
     description: A fried roll of minced pork in bacon.
-    usualIngredients: [meat, pork, gluten, milk]
+    usualIngredients: [meat, pork, gluten, milk, egg]
   vogelnestje:
     target: vogelnestje
     english: Scotch egg in sauce
@@ -248,7 +248,7 @@ Main dishes:
     target: filet americain
     english: raw beef spread
     description: Raw minced beef in a seasoned mayonnaise.
-    usualIngredients: [meat, egg, mustard, fish]
+    usualIngredients: [meat, egg, mustard, fish, gluten, soy, celery]
   schnitzel:
     target: schnitzel
     english: breaded cutlet
@@ -309,7 +309,7 @@ Meat:
     target: tartaar
     english: minced steak
     description: Lean minced beef, served raw or barely fried.
-    usualIngredients: [meat, egg]
+    usualIngredients: [meat, egg, mustard]
   kalfsoester:
     target: kalfsoester
     english: veal medallion
@@ -324,7 +324,7 @@ Meat:
     target: zwezerik
     english: sweetbreads
     description: A calf’s gland, usually fried.
-    usualIngredients: [meat, offal]
+    usualIngredients: [meat, offal, gluten, milk]
   kalfslever:
     target: kalfslever
     english: calf’s liver
@@ -349,12 +349,12 @@ Meat:
     target: varkenswangetjes
     english: pork cheeks
     description: Pork cheeks, often braised in beer.
-    usualIngredients: [meat, pork, gluten, alcohol]
+    usualIngredients: [meat, pork, gluten, alcohol, milk, mustard, celery]
   karbonade:
     target: karbonade
     english: pork chop
     description: A chop in the Netherlands; Flemish karbonaden are a beef and beer stew.
-    usualIngredients: [meat, pork]
+    usualIngredients: [meat, pork, gluten, alcohol, mustard, milk]
   kotelet:
     target: kotelet
     english: chop
@@ -424,7 +424,7 @@ Meat:
     target: zwarte pens
     english: Flemish black pudding
     description: Blood sausage, served with apple sauce.
-    usualIngredients: [meat, pork, offal, gluten]
+    usualIngredients: [meat, pork, offal, gluten, milk]
   leverworst:
     target: leverworst
     english: liver sausage
@@ -434,7 +434,7 @@ Meat:
     target: ossenworst
     english: raw beef sausage
     description: Spiced raw beef sausage from Amsterdam.
-    usualIngredients: [meat]
+    usualIngredients: [meat, mustard]
   droge_worst:
     target: droge worst
     english: dried sausage
@@ -449,7 +449,7 @@ Meat:
     target: kopvlees
     english: brawn
     description: Pig’s head meat set in jelly.
-    usualIngredients: [meat, pork, offal]
+    usualIngredients: [meat, pork, offal, celery, mustard]
   lamsrack:
     target: lamsrack
     english: rack of lamb
@@ -514,7 +514,7 @@ Meat:
     target: hazenpeper
     english: jugged hare
     description: Hare stewed in wine, traditionally thickened with blood.
-    usualIngredients: [meat, pork, offal, alcohol, sulphites, gluten, milk]
+    usualIngredients: [meat, pork, offal, alcohol, sulphites, gluten, milk, celery]
   paardenbiefstuk:
     target: paardenbiefstuk
     english: horse steak
@@ -565,7 +565,7 @@ Fish and seafood:
     target: paling in het groen
     english: eel in green sauce
     description: Flemish eel stewed with green herbs.
-    usualIngredients: [fish, milk, egg, gluten, alcohol, sulphites]
+    usualIngredients: [fish, milk, egg, gluten, alcohol, sulphites, celery]
   zeetong:
     target: zeetong
     english: Dover sole
@@ -720,7 +720,7 @@ Fish and seafood:
     target: inktvisringen
     english: squid rings
     description: Deep-fried rings of battered squid.
-    usualIngredients: [molluscs, gluten, egg]
+    usualIngredients: [molluscs, gluten, egg, milk]
   grijze_garnalen:
     target: grijze garnalen
     english: grey shrimps
@@ -800,12 +800,12 @@ Snacks and chips:
     target: frikandel
     english: skinless fried sausage
     description: A long sausage of chicken, pork and sometimes horse meat.
-    usualIngredients: [meat, pork, gluten, soy]
+    usualIngredients: [meat, pork, gluten, soy, celery, mustard]
   curryworst:
     target: curryworst
     english: Flemish frikandel
     description: In Antwerp, a skinless fried sausage of mixed meats.
-    usualIngredients: [meat, pork, gluten, soy]
+    usualIngredients: [meat, pork, gluten, soy, celery, mustard]
   boulet:
     target: boulet
     english: fried meatball
@@ -820,7 +820,7 @@ Snacks and chips:
     target: kaassoufflé
     english: fried cheese pastry
     description: Melted cheese in a breaded pastry pocket.
-    usualIngredients: [gluten, milk]
+    usualIngredients: [gluten, milk, egg]
   kaasstengels:
     target: kaasstengels
     english: cheese sticks
@@ -850,12 +850,12 @@ Snacks and chips:
     target: mitraillette
     english: chip baguette
     description: A Belgian baguette filled with fried meat, chips and sauce.
-    usualIngredients: [meat, pork, gluten, egg, mustard]
+    usualIngredients: [meat, pork, gluten, egg, mustard, soy, milk]
   stoofvleessaus:
     target: stoofvleessaus
     english: stew gravy
     description: The beer gravy of Flemish stew, poured over chips.
-    usualIngredients: [meat, pork, gluten, alcohol, mustard]
+    usualIngredients: [meat, pork, gluten, alcohol, mustard, milk, celery]
   fritessaus:
     target: fritessaus
     english: chip sauce
@@ -911,7 +911,7 @@ Indonesian and Surinamese:
     target: nasi rames
     english: mixed rice plate
     description: Rice with small helpings of several dishes.
-    usualIngredients: [meat, egg, peanuts, tree_nuts, soy, gluten, crustaceans]
+    usualIngredients: [meat, egg, peanuts, tree_nuts, soy, gluten, crustaceans, fish]
   gado_gado:
     target: gado gado
     english: vegetables in peanut sauce
@@ -936,7 +936,7 @@ Indonesian and Surinamese:
     target: loempia
     english: spring roll
     description: A fried roll of bean sprouts and chicken or pork.
-    usualIngredients: [meat, pork, soy, gluten, egg]
+    usualIngredients: [meat, pork, soy, gluten, egg, celery]
   kroepoek:
     target: kroepoek
     english: prawn crackers
@@ -1026,7 +1026,7 @@ Lunch and cheese:
     target: martino
     english: spicy raw beef baguette
     description: A baguette with raw beef spread, mustard, pickles and often anchovy.
-    usualIngredients: [meat, gluten, egg, mustard, fish]
+    usualIngredients: [meat, gluten, egg, mustard, fish, soy, celery]
   uitsmijter:
     target: uitsmijter
     english: fried eggs on bread
@@ -1096,7 +1096,7 @@ Lunch and cheese:
     target: beschuit
     english: rusk
     description: A round, crisp toast.
-    usualIngredients: [gluten, egg]
+    usualIngredients: [gluten, egg, milk]
   hagelslag:
     target: hagelslag
     english: chocolate sprinkles
@@ -1290,7 +1290,7 @@ Vegetables and sides:
     target: pepersaus
     english: pepper sauce
     description: Cream sauce with peppercorns, stock and brandy.
-    usualIngredients: [meat, milk, gluten, alcohol, celery]
+    usualIngredients: [meat, milk, gluten, alcohol, celery, sulphites]
   bearnaisesaus:
     target: bearnaisesaus
     english: béarnaise sauce
@@ -1406,7 +1406,7 @@ Desserts and baking:
     target: speculaas
     english: spiced biscuit
     description: A crisp spiced biscuit, often with almonds.
-    usualIngredients: [gluten, milk, tree_nuts]
+    usualIngredients: [gluten, milk, tree_nuts, egg, soy]
   speculoos:
     target: speculoos
     english: Belgian caramel biscuit
@@ -1461,7 +1461,7 @@ Desserts and baking:
     target: rijstpap
     english: rice pudding
     description: Saffron rice pudding with brown sugar.
-    usualIngredients: [milk]
+    usualIngredients: [milk, egg]
   dame_blanche:
     target: dame blanche
     english: ice cream with chocolate sauce

@@ -216,7 +216,7 @@ Stations and stops:
     english: Replacement transport
   werkzaamheden:
     target: Werkzaamheden
-    english: Engineering works
+    english: Roadworks, engineering works
   overstappen:
     target: Overstappen
     english: Change here

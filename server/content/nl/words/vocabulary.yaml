@@ -202,7 +202,7 @@ insect_bite: insectenbeet
 travel_sickness: reisziekte
 insomnia: slapeloosheid
 cystitis: blaasontsteking
-thrush: schimmelinfectie
+thrush: candida-infectie
 type_1_diabetes: diabetes type één
 type_2_diabetes: diabetes type twee
 epilepsy: epilepsie
@@ -453,7 +453,7 @@ hospital: ziekenhuis
 police_station: politiebureau
 post_office: postkantoor
 supermarket: supermarkt
-bakery: bakker
+bakery: bakkerij
 market: markt
 railway_station: station
 metro_station: metrostation

@@ -1,0 +1,10 @@
+label: Number
+picker: choice
+default: twelve
+typed:
+  target: '{text}'
+  english: '{text}'
+items:
+  twelve:
+    target: twaalf
+    english: twelve
