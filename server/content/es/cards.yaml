@@ -207,7 +207,7 @@ questions:
       - target: Enséñeme las cajas de los medicamentos.
         english: Show me the medicine boxes.
   access:
-    target: ¿Podría ayudar, por favor?
+    target: ¿Podría echar una mano, por favor?
     english: Could you help, please?
     responses:
       - target: Sí, ahora mismo.
@@ -231,8 +231,8 @@ items:
     target: gluten
     english: gluten
     detail:
-      target: 'Trigo, cebada, centeno y avena: también pan, rebozados, croquetas, gazpacho, salmorejo, salsas con harina y cerveza.'
-      english: 'Wheat, barley, rye and oats: also bread, batter, croquettes, gazpacho, salmorejo, sauces with flour and beer.'
+      target: 'Trigo, cebada, centeno y avena: también pan, rebozados, croquetas, gazpacho, salmorejo, cerveza y salsas con harina.'
+      english: 'Wheat, barley, rye and oats: also bread, batter, croquettes, gazpacho, salmorejo, beer and sauces with flour.'
   wheat:
     target: trigo
     english: wheat
@@ -329,7 +329,7 @@ items:
     target: sésamo
     english: sesame
     detail:
-      target: También llamado ajonjolí. Incluye su aceite, el hummus, y los panes, picos y mantecados que lo lleven.
+      target: También llamado ajonjolí. Incluye su aceite, el hummus y los panes, picos y mantecados que lo lleven.
       english: Also called “ajonjolí”. This includes its oil, hummus, and any bread, breadsticks and shortbreads that contain it.
   celery:
     target: apio
@@ -414,7 +414,7 @@ items:
     english: blindness
     detail:
       target: Por favor, dé las indicaciones de palabra y ofrezca el brazo para guiar.
-      english: Please give directions in words and offer your arm as a guide.
+      english: Please give spoken directions and offer your arm as a guide.
   low_vision:
     target: baja visión
     english: low vision

@@ -89,16 +89,16 @@ items:
     english: swelling
   sunburn:
     label: Sunburn
-    target: una quemadura solar
+    target: las quemaduras solares
     english: sunburn
   blister:
     label: Blister
-    target: una ampolla
-    english: a blister
+    target: las ampollas
+    english: blisters
   insect_bite:
     label: Insect bite
-    target: una picadura de insecto
-    english: an insect bite
+    target: las picaduras de insectos
+    english: insect bites
   travel_sickness:
     label: Travel sickness
     target: el mareo en los viajes

@@ -144,7 +144,7 @@ items:
     target: sobre las once y media de la mañana
     english: at about 11:30 am
   11:45:
-    target: sobre las doce menos cuarto del mediodía
+    target: sobre las doce menos cuarto de la mañana
     english: at about 11:45 am
   12:00:
     target: sobre las doce del mediodía

@@ -144,7 +144,7 @@ items:
     target: a las once y media de la mañana
     english: at 11:30 am
   11:45:
-    target: a las doce menos cuarto del mediodía
+    target: a las doce menos cuarto de la mañana
     english: at 11:45 am
   12:00:
     target: a las doce del mediodía

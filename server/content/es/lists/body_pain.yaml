@@ -69,8 +69,8 @@ items:
     english: my chest hurts
   breast:
     label: Breast
-    target: me duele la mama
-    english: my breast hurts
+    target: me duele una mama
+    english: one of my breasts hurts
   back:
     label: Back
     target: me duele la espalda

@@ -140,33 +140,3 @@ items:
   '80':
     target: ochenta kilos
     english: 80 kilos
-  '85':
-    target: ochenta y cinco kilos
-    english: 85 kilos
-  '90':
-    target: noventa kilos
-    english: 90 kilos
-  '95':
-    target: noventa y cinco kilos
-    english: 95 kilos
-  '100':
-    target: cien kilos
-    english: 100 kilos
-  '105':
-    target: ciento cinco kilos
-    english: 105 kilos
-  '110':
-    target: ciento diez kilos
-    english: 110 kilos
-  '115':
-    target: ciento quince kilos
-    english: 115 kilos
-  '120':
-    target: ciento veinte kilos
-    english: 120 kilos
-  '125':
-    target: ciento veinticinco kilos
-    english: 125 kilos
-  '130':
-    target: ciento treinta kilos
-    english: 130 kilos

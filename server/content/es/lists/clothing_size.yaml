@@ -3,7 +3,9 @@ picker: choice
 default: medium
 items:
   extra_small:
-    target: la talla equis ese
+    target: la talla XS
+    pronunciation: lah TAH-yah EH-kees EH-seh
+    audioText: la talla equis ese
     english: extra small
   small:
     target: la talla pequeña
@@ -15,7 +17,9 @@ items:
     target: la talla grande
     english: large
   extra_large:
-    target: la talla equis ele
+    target: la talla XL
+    pronunciation: lah TAH-yah EH-kees EH-leh
+    audioText: la talla equis ele
     english: extra large
   size_34:
     target: la talla treinta y cuatro

@@ -96,7 +96,9 @@ items:
     english: a weakened immune system
   hiv:
     label: HIV
-    target: el virus de la inmunodeficiencia humana
+    target: VIH
+    pronunciation: OO-beh ee AH-cheh
+    audioText: uve i hache
     english: HIV
   crohns_disease:
     label: Crohn’s disease

@@ -10,8 +10,7 @@ wordCategories:
     Fish and seafood,
     Vegetables and salads,
     Cured meats and cheese,
-    Desserts and pastries,
-    Drinks
+    Desserts and pastries
   ]
 typed:
   target: '{text}'

@@ -8,20 +8,20 @@ typed:
 items:
   apple:
     label: Apples
-    target: manzanas
-    english: apples
+    target: manzana
+    english: apple
   pear:
     label: Pears
-    target: peras
-    english: pears
+    target: pera
+    english: pear
   peach:
     label: Peaches
-    target: melocotones
-    english: peaches
+    target: melocotón
+    english: peach
   apricot:
     label: Apricots
-    target: albaricoques
-    english: apricots
+    target: albaricoque
+    english: apricot
   cherry:
     label: Cherries
     target: cerezas
@@ -44,8 +44,8 @@ items:
     english: grapes
   orange:
     label: Oranges
-    target: naranjas
-    english: oranges
+    target: naranja
+    english: orange
   lemon:
     label: Lemon
     target: limón
@@ -60,8 +60,8 @@ items:
     english: citrus fruit
   banana:
     label: Bananas
-    target: plátanos
-    english: bananas
+    target: plátano
+    english: banana
   kiwi:
     label: Kiwi fruit
     target: kiwi
@@ -101,15 +101,15 @@ items:
   tomato:
     label: Tomatoes
     target: tomate
-    english: tomatoes
+    english: tomato
   potato:
     label: Potatoes
-    target: patatas
-    english: potatoes
+    target: patata
+    english: potato
   carrot:
     label: Carrots
-    target: zanahorias
-    english: carrots
+    target: zanahoria
+    english: carrot
   onion:
     label: Onion
     target: cebolla
@@ -120,12 +120,12 @@ items:
     english: garlic
   leek:
     label: Leeks
-    target: puerros
-    english: leeks
+    target: puerro
+    english: leek
   sweet_pepper:
     label: Sweet peppers
-    target: pimientos
-    english: sweet peppers
+    target: pimiento
+    english: sweet pepper
   aubergine:
     label: Aubergine
     target: berenjena
@@ -497,7 +497,7 @@ items:
   egg:
     label: Eggs
     target: huevo
-    english: eggs
+    english: egg
   mayonnaise:
     label: Mayonnaise
     target: mayonesa

@@ -48,11 +48,11 @@ items:
     english: oranges
   lemon:
     label: Lemon
-    target: limón
-    english: lemon
+    target: limones
+    english: lemons
   grapefruit:
     label: Grapefruit
-    target: pomelo
+    target: pomelos
     english: grapefruit
   citrus_fruit:
     label: Citrus fruit
@@ -64,12 +64,12 @@ items:
     english: bananas
   kiwi:
     label: Kiwi fruit
-    target: kiwi
+    target: kiwis
     english: kiwi fruit
   mango:
     label: Mango
-    target: mango
-    english: mango
+    target: mangos
+    english: mangoes
   pineapple:
     label: Pineapple
     target: piña
@@ -96,8 +96,8 @@ items:
     english: coconut
   avocado:
     label: Avocado
-    target: aguacate
-    english: avocado
+    target: aguacates
+    english: avocados
   tomato:
     label: Tomatoes
     target: tomates
@@ -112,11 +112,11 @@ items:
     english: carrots
   onion:
     label: Onion
-    target: cebolla
-    english: onion
+    target: cebollas
+    english: onions
   garlic:
     label: Garlic
-    target: ajo
+    target: ajos
     english: garlic
   leek:
     label: Leeks
@@ -128,16 +128,16 @@ items:
     english: sweet peppers
   aubergine:
     label: Aubergine
-    target: berenjena
-    english: aubergine
+    target: berenjenas
+    english: aubergines
   courgette:
     label: Courgette
-    target: calabacín
-    english: courgette
+    target: calabacines
+    english: courgettes
   cucumber:
     label: Cucumber
-    target: pepino
-    english: cucumber
+    target: pepinos
+    english: cucumbers
   lettuce:
     label: Lettuce
     target: lechuga
@@ -288,8 +288,8 @@ items:
     english: mustard
   chilli:
     label: Chilli
-    target: guindilla
-    english: chilli
+    target: guindillas
+    english: chillies
   black_pepper:
     label: Black pepper
     target: pimienta negra
@@ -318,18 +318,6 @@ items:
     label: Sugar
     target: azúcar
     english: sugar
-  wheat:
-    label: Wheat
-    target: trigo
-    english: wheat
-  barley:
-    label: Barley
-    target: cebada
-    english: barley
-  rye:
-    label: Rye
-    target: centeno
-    english: rye
   oats:
     label: Oats
     target: avena
@@ -380,7 +368,7 @@ items:
     english: beef
   veal:
     label: Veal
-    target: ternera
+    target: ternera blanca
     english: veal
   lamb:
     label: Lamb
@@ -464,7 +452,7 @@ items:
     english: oysters
   squid:
     label: Squid
-    target: calamar
+    target: calamares
     english: squid
   octopus:
     label: Octopus
@@ -488,7 +476,7 @@ items:
     english: cream
   yoghurt:
     label: Yoghurt
-    target: yogur
+    target: yogures
     english: yoghurt
   egg:
     label: Eggs

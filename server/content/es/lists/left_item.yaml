@@ -119,7 +119,3 @@ items:
     label: Hearing aid
     target: el audífono
     english: my hearing aid
-  bicycle:
-    label: Bicycle
-    target: la bicicleta
-    english: my bicycle

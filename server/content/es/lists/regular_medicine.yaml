@@ -85,7 +85,7 @@ items:
   salbutamol:
     label: Salbutamol
     target: uso salbutamol
-    english: I take salbutamol
+    english: I use salbutamol
   steroid_inhaler:
     label: Steroid inhaler
     target: uso un inhalador de corticoides
@@ -96,7 +96,7 @@ items:
     english: I take prednisolone
   hydrocortisone:
     label: Hydrocortisone
-    target: uso hidrocortisona
+    target: tomo hidrocortisona
     english: I take hydrocortisone
   insulin:
     label: Insulin
@@ -109,7 +109,7 @@ items:
   semaglutide:
     label: Semaglutide
     target: uso semaglutida
-    english: I take semaglutide
+    english: I use semaglutide
   anticoagulants:
     label: Anticoagulants
     target: tomo anticoagulantes
@@ -153,7 +153,7 @@ items:
   glyceryl_trinitrate:
     label: Glyceryl trinitrate
     target: uso nitroglicerina
-    english: I take glyceryl trinitrate
+    english: I use glyceryl trinitrate
   levothyroxine:
     label: Levothyroxine
     target: tomo levotiroxina

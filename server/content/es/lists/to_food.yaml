@@ -8,19 +8,19 @@ typed:
 items:
   apple:
     label: Apples
-    target: a las manzanas
+    target: a la manzana
     english: to apples
   pear:
     label: Pears
-    target: a las peras
+    target: a la pera
     english: to pears
   peach:
     label: Peaches
-    target: a los melocotones
+    target: al melocotón
     english: to peaches
   apricot:
     label: Apricots
-    target: a los albaricoques
+    target: al albaricoque
     english: to apricots
   cherry:
     label: Cherries
@@ -44,7 +44,7 @@ items:
     english: to grapes
   orange:
     label: Oranges
-    target: a las naranjas
+    target: a la naranja
     english: to oranges
   lemon:
     label: Lemon
@@ -60,7 +60,7 @@ items:
     english: to citrus fruit
   banana:
     label: Bananas
-    target: a los plátanos
+    target: al plátano
     english: to bananas
   kiwi:
     label: Kiwi fruit
@@ -104,11 +104,11 @@ items:
     english: to tomatoes
   potato:
     label: Potatoes
-    target: a las patatas
+    target: a la patata
     english: to potatoes
   carrot:
     label: Carrots
-    target: a las zanahorias
+    target: a la zanahoria
     english: to carrots
   onion:
     label: Onion
@@ -120,11 +120,11 @@ items:
     english: to garlic
   leek:
     label: Leeks
-    target: a los puerros
+    target: al puerro
     english: to leeks
   sweet_pepper:
     label: Sweet peppers
-    target: a los pimientos
+    target: al pimiento
     english: to sweet peppers
   aubergine:
     label: Aubergine
@@ -176,7 +176,7 @@ items:
     english: to celery
   mushroom:
     label: Mushrooms
-    target: a las setas y los champiñones
+    target: a las setas y a los champiñones
     english: to mushrooms
   olive:
     label: Olives
@@ -310,14 +310,6 @@ items:
     label: Ginger
     target: al jengibre
     english: to ginger
-  salt:
-    label: Salt
-    target: a la sal
-    english: to salt
-  sugar:
-    label: Sugar
-    target: al azúcar
-    english: to sugar
   gluten:
     label: Gluten
     target: al gluten
@@ -432,7 +424,7 @@ items:
     english: to mackerel
   anchovy:
     label: Anchovies
-    target: a las anchoas y los boquerones
+    target: a las anchoas y a los boquerones
     english: to anchovies
   fish_roe:
     label: Fish roe

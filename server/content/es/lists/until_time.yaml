@@ -144,7 +144,7 @@ items:
     target: hasta las once y media de la mañana
     english: until 11:30 am
   11:45:
-    target: hasta las doce menos cuarto del mediodía
+    target: hasta las doce menos cuarto de la mañana
     english: until 11:45 am
   12:00:
     target: hasta las doce del mediodía

@@ -2,15 +2,6 @@ label: Weeks
 picker: stepper
 default: '12'
 items:
-  '1':
-    target: una semana
-    english: one week
-  '2':
-    target: dos semanas
-    english: two weeks
-  '3':
-    target: tres semanas
-    english: three weeks
   '4':
     target: cuatro semanas
     english: four weeks

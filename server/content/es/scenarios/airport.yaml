@@ -221,7 +221,7 @@ sections:
           meaning: Here’s my return ticket.
     state-trip-purpose:
       intent: state_trip_purpose
-      target: Vengo de vacaciones, {duration}.
+      target: Vengo {duration} de vacaciones.
       english: I’m here on holiday for {duration}.
       slots: {duration: duration}
       responses:

@@ -75,7 +75,7 @@ sections:
       intent: state_food_intolerance
       target: Tengo intolerancia {allergen}.
       english: I have an intolerance {allergen}.
-      slots: {allergen: to_food=onion}
+      slots: {allergen: to_intolerance_food=onion}
       responses:
         - target: Lo apunto para la cocina.
           meaning: I’ll note it for the kitchen.
@@ -104,8 +104,8 @@ sections:
       responses:
         - target: Sí que lleva.
           meaning: Yes, it does.
-        - target: No, la receta no lleva.
-          meaning: No, it’s not in the recipe.
+        - target: No, la receta no lleva ese ingrediente.
+          meaning: No, that ingredient isn’t in the recipe.
         - target: No lo sé; lo compruebo.
           meaning: I don’t know; I’ll check.
     ask-clean-utensils:
@@ -125,7 +125,7 @@ sections:
         - target: Sí, ahora vuelvo.
           meaning: Yes, I’ll be right back.
         - target: No está, y yo no se lo puedo asegurar.
-          meaning: The chef is out, and I can’t be sure.
+          meaning: The chef is out, and I can’t guarantee it.
   Finding a dish:
     ask-vegetarian-options:
       intent: ask_vegetarian_options
@@ -343,8 +343,8 @@ sections:
   Fish and shellfish:
     allergic-fish-contain-fish:
       dietaryRestriction: fish
-      target: Tengo alergia al pescado. ¿Esto lleva pescado, aunque sea atún, anchoa, caldo o trazas?
-      english: I’m allergic to fish. Does this contain fish, even tuna, anchovy, stock or traces?
+      target: Tengo alergia al pescado, incluidos el atún y la anchoa. ¿Esto lleva pescado o caldo de pescado, aunque sean trazas?
+      english: I’m allergic to fish, including tuna and anchovy. Does this contain fish or fish stock, even traces?
       responses:
         - target: No lleva pescado ni trazas, tampoco en el caldo.
           meaning: It contains no fish and no traces, not even in the stock.

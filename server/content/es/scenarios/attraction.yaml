@@ -109,8 +109,8 @@ sections:
       target: ¿Hay límite de altura o de edad?
       english: Is there a height or age limit?
       responses:
-        - target: Hay que medir un metro veinte.
-          meaning: You must be one metre twenty tall.
+        - target: Hay que medir al menos un metro veinte.
+          meaning: You must be at least one metre twenty tall.
         - target: No, si van con un adulto.
           meaning: No, if they’re with an adult.
     ask-lift-to-top:

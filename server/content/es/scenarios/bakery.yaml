@@ -110,8 +110,8 @@ sections:
           meaning: All the ones on this side.
     four-rolls-sandwiches:
       intent: order_bread_rolls
-      target: '{rolls} para bocadillo.'
-      english: '{rolls} for sandwiches.'
+      target: '{rolls}.'
+      english: '{rolls}.'
       slots: {rolls: roll_count}
       responses:
         - target: ¿Le abro el pan?

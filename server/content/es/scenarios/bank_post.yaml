@@ -141,18 +141,18 @@ sections:
           meaning: For stamps, the tobacconist’s will do.
     buy-stamps:
       intent: buy_stamps
-      target: '{stamps} para mandar postales al extranjero, por favor.'
-      english: '{stamps} for postcards abroad, please.'
+      target: '{stamps} al extranjero, por favor.'
+      english: '{stamps} going abroad, please.'
       slots: {stamps: stamp_count}
       responses:
         - target: ¿Para qué país?
           meaning: For which country?
           answers:
-            - target: Van {country}.
-              english: They’re going {country}.
+            - target: Es para enviar {country}.
+              english: It’s for sending {country}.
               slots: {country: to_country}
-            - target: Para varios países.
-              english: For several countries.
+            - target: Le escribo la dirección.
+              english: I’ll write the address down for you.
         - target: Para Europa son dos euros por postal.
           meaning: For Europe it’s two euros a postcard.
     ask-stamp-postbox:

@@ -55,6 +55,15 @@ sections:
           meaning: Yes, with an adult.
         - target: Por la noche, no.
           meaning: Not at night.
+    order-any-drink:
+      target: Para mí, {drink}, por favor.
+      english: '{drink} for me, please.'
+      slots: {drink: drink=sangria}
+      responses:
+        - target: Ahora mismo.
+          meaning: Right away.
+        - target: De eso no tenemos, lo siento.
+          meaning: We don’t have that, sorry.
   Beer:
     small-draught-beer:
       intent: order_beers

@@ -411,8 +411,8 @@ sections:
       responses:
         - target: Sí, se puede beber.
           meaning: Yes, you can drink it.
-        - target: Aquí es mejor beber embotellada.
-          meaning: It’s better to drink bottled here.
+        - target: Aquí es mejor beber agua embotellada.
+          meaning: It’s better to drink bottled water here.
   Paying:
     ask-pay-by-card:
       intent: ask_pay_by_card
@@ -481,8 +481,8 @@ sections:
           meaning: Not here, sorry.
     state-hard-of-hearing:
       intent: state_hard_of_hearing
-      target: Tengo discapacidad auditiva. Escríbamelo, por favor.
-      english: I’m deaf or hard of hearing. Please write it down.
+      target: Tengo una discapacidad auditiva. Escríbamelo, por favor.
+      english: I have a hearing impairment. Please write it down.
       responses:
         - target: Claro, voy a por un papel.
           meaning: Of course, I’ll get some paper.

@@ -139,7 +139,7 @@ sections:
           meaning: In those lockers, children’s too.
     report-seasick:
       intent: report_seasick
-      target: Me estoy mareando con el barco.
+      target: Me estoy mareando con el movimiento del barco.
       english: I feel seasick.
       responses:
         - target: Tome una bolsa y mire al horizonte.

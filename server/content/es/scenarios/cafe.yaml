@@ -60,8 +60,8 @@ sections:
       target: Para llevar, por favor.
       english: To take away, please.
       responses:
-        - target: Las tapas están ahí.
-          meaning: The lids are over there.
+        - target: Las tapas de los vasos están ahí.
+          meaning: The lids for the cups are over there.
         - target: El vaso son diez céntimos.
           meaning: The cup is ten cents.
     order-for-here:
@@ -356,7 +356,7 @@ sections:
               english: One portion.
             - target: Póngame {number}.
               english: I’ll have {number}.
-              slots: {number: number=6}
+              slots: {number: item_count=6}
         - target: Se acaban a primera hora.
           meaning: They run out early.
     griddled-croissant:

@@ -16,8 +16,8 @@ sections:
           answers:
             - target: Se lo enseño en el móvil.
               english: I’ll show you on my phone.
-            - target: No, no tengo.
-              english: No, I don’t have one.
+            - target: No, no lo tengo.
+              english: No, I don’t have it.
     hire-car:
       intent: hire_car
       target: Quería alquilar un coche para {duration}.
@@ -49,7 +49,7 @@ sections:
           answers:
             - target: Sí, aquí tiene.
               english: Yes, here you are.
-            - target: No, no tengo.
+            - target: No, no lo tengo.
               english: No, I don’t have one.
     ask-automatic-car:
       intent: ask_automatic_car
@@ -62,9 +62,9 @@ sections:
           meaning: There are only manuals left today.
     ask-hire-child-seat:
       intent: ask_hire_child_seat
-      target: Necesito una silla para un niño de {years}.
-      english: I need a seat for a child who is {years} old.
-      slots: {years: child_age=2}
+      target: Necesito una silla de coche para un niño de {years}.
+      english: I need a car seat for a child who is {years} old.
+      slots: {years: child_seat_age}
       responses:
         - target: ¿Cuánto pesa?
           meaning: How much does the child weigh?

@@ -145,7 +145,7 @@ sections:
       responses:
         - target: Sí, dando un rodeo por la avenida.
           meaning: Yes, the long way round by the avenue.
-        - target: No que yo sepa.
+        - target: Que yo sepa, no.
           meaning: Not that I know of.
   Checking the way:
     cross-the-square:
@@ -159,7 +159,7 @@ sections:
           meaning: Got it, thanks.
     you-have-passed-it:
       speakerRole: staff
-      target: Se lo ha pasado; tiene que volver atrás.
+      target: Se ha pasado; tiene que volver atrás.
       english: You’ve gone past it; you need to go back.
       responses:
         - target: ¿Mucho?

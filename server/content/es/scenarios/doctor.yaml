@@ -141,8 +141,8 @@ sections:
         - target: Del uno al diez, ¿cuánto le duele?
           meaning: From one to ten, how bad is the pain?
           answers:
-            - target: Un {score}.
-              english: About {score}.
+            - target: Un {score} sobre diez.
+              english: '{score} out of ten.'
               slots: {score: pain_score}
             - target: Es insoportable.
               english: It’s unbearable.
@@ -154,7 +154,7 @@ sections:
       english: I have {symptom}.
       slots: {symptom: symptom}
       responses:
-        - target: ¿Cuánto tiempo lleva así?
+        - target: ¿Desde cuándo está así?
           meaning: How long have you been like this?
           answers:
             - target: Desde hace {elapsed}.
@@ -167,7 +167,7 @@ sections:
           answers:
             - target: Sí, {medicine}.
               english: Yes, {medicine}.
-              slots: {medicine: medicine=paracetamol}
+              slots: {medicine: remedy}
             - target: No, nada.
               english: No, nothing.
     state-symptom-duration:
@@ -190,8 +190,8 @@ sections:
       target: No paro de vomitar.
       english: I keep vomiting.
       responses:
-        - target: ¿Retiene los líquidos que bebe?
-          meaning: Can you keep down what you drink?
+        - target: ¿Puede beber sin vomitar?
+          meaning: Can you drink without being sick?
           answers:
             - target: Sí, a sorbos.
               english: Yes, in sips.
@@ -216,7 +216,7 @@ sections:
           meaning: Lie down and raise your legs.
     report-heatstroke:
       intent: report_heatstroke
-      target: Creo que ha sido un golpe de calor.
+      target: Creo que es un golpe de calor.
       english: I think it’s heatstroke.
       responses:
         - target: Hay que bajar la temperatura ya.
@@ -240,7 +240,7 @@ sections:
               english: Yesterday.
     report-panic-attack:
       intent: report_panic_attack
-      target: Tengo un ataque de pánico.
+      target: Me está dando un ataque de pánico.
       english: I’m having a panic attack.
       responses:
         - target: Respire despacio, conmigo.
@@ -276,8 +276,8 @@ sections:
       responses:
         - target: Quítese el zapato, por favor.
           meaning: Take your shoe off, please.
-        - target: Parece un esguince; se lo vendo.
-          meaning: It looks like a sprain; I’ll bandage it.
+        - target: Parece un esguince; le pongo una venda.
+          meaning: It looks like a sprain; I’ll put a bandage on.
     report-head-injury:
       intent: report_head_injury
       target: Me he dado un golpe en la cabeza.
@@ -352,8 +352,8 @@ sections:
               english: Yes.
             - target: No, me la he quitado.
               english: No, I’ve removed it.
-        - target: Vuelva si tiene fiebre o le sale una mancha.
-          meaning: Come back if you get a fever or a rash.
+        - target: Vuelva si tiene fiebre o le sale una mancha roja.
+          meaning: Come back if you get a fever or a red patch.
   Medical history:
     any-medication:
       speakerRole: staff
@@ -519,12 +519,12 @@ sections:
     ask-insurance-papers:
       intent: ask_insurance_papers
       target: Necesito un informe y la factura para mi seguro.
-      english: I need a report and the receipt for my insurance.
+      english: I need a report and the invoice for my insurance.
       responses:
         - target: Se los dan en recepción.
           meaning: You’ll get them at reception.
         - target: La factura le llegará por correo.
-          meaning: The bill will be sent to you.
+          meaning: The invoice will come by post.
   Dentist:
     need-dentist:
       intent: need_dentist
@@ -549,7 +549,7 @@ sections:
       target: Se me ha caído un empaste.
       english: A filling has come out.
       responses:
-        - target: Se lo pongo hoy mismo.
+        - target: Le pongo otro hoy mismo.
           meaning: I’ll replace it today.
         - target: ¿Le duele con el frío?
           meaning: Does it hurt with cold things?

@@ -1,5 +1,5 @@
 note: >-
-  “Gasolina” is petrol and “gasóleo” is diesel. Blue lines mean paid parking and yellow lines mean none, and many city centres are
+  “Gasolina” is petrol and “gasóleo” is diesel. Blue lines mean paid parking and yellow lines mean no parking, and many city centres are
   low-emission zones watched by cameras. If you break down, switch on the car’s warning beacon and wait somewhere safe, clear of the
   traffic.
 sections:
@@ -25,7 +25,7 @@ sections:
           slots: {amount: euro_amount=30}
     fill-up-petrol:
       intent: fill_up_petrol
-      target: Lleno de gasolina, por favor.
+      target: Llénelo de gasolina, por favor.
       english: Fill it up with petrol, please.
       responses:
         - target: ¿Noventa y cinco o noventa y ocho?
@@ -39,7 +39,7 @@ sections:
           meaning: It’s self-service; pay at the till first.
     buy-diesel:
       intent: buy_diesel
-      target: Lleno de diésel, por favor.
+      target: Llénelo de diésel, por favor.
       english: Fill it up with diesel, please.
       responses:
         - target: Ábrame el depósito.
@@ -198,7 +198,7 @@ sections:
     report-car-part-fault:
       intent: report_car_part_fault
       target: Tengo un problema con {part}.
-      english: There’s a problem with {part}.
+      english: I have a problem with {part}.
       slots: {part: car_part}
       responses:
         - target: Déjeme el coche y lo miro.

@@ -159,7 +159,7 @@ sections:
           answers:
             - target: Desde hace {elapsed}.
               english: For {elapsed}.
-              slots: {elapsed: elapsed_time=ten_minutes}
+              slots: {elapsed: recent_time}
             - target: Acaba de empezar.
               english: It has just started.
     diabetes-need-sugar:
@@ -173,8 +173,8 @@ sections:
           answers:
             - target: Sí, por favor.
               english: Yes, please.
-            - target: No, primero deme azúcar.
-              english: No, give me sugar first.
+            - target: Primero deme azúcar, por favor.
+              english: Give me sugar first, please.
     where-nearest-hospital-e:
       intent: ask_emergency_department
       target: ¿Dónde está el hospital con urgencias más cercano?
@@ -226,7 +226,7 @@ sections:
         - target: ¿Dónde lo tiene?
           meaning: Where is it?
           answers:
-            - target: En mi bolsa.
+            - target: En el bolso.
               english: In my bag.
             - target: No lo tengo; llame a una ambulancia.
               english: I don’t have it; call an ambulance.
@@ -234,7 +234,7 @@ sections:
           meaning: Sit down, I’ll get help.
     locate-adrenaline-pen:
       intent: locate_adrenaline_pen
-      target: Mi autoinyector de adrenalina está en mi bolsa.
+      target: Tengo el autoinyector de adrenalina en el bolso.
       english: My adrenaline pen is in my bag.
       responses:
         - target: Ya lo tengo.
@@ -364,7 +364,7 @@ sections:
           answers:
             - target: Hace {elapsed}.
               english: '{elapsed} ago.'
-              slots: {elapsed: elapsed_time=ten_minutes}
+              slots: {elapsed: recent_time}
             - target: '{time}.'
               english: '{time}.'
               slots: {time: at_time}
@@ -380,7 +380,7 @@ sections:
         - target: ¿Lleva un autoinyector?
           meaning: Is there an auto-injector?
           answers:
-            - target: Sí, está en la bolsa.
+            - target: Sí, está en el bolso.
               english: Yes, it’s in the bag.
             - target: No, llame a una ambulancia.
               english: No, call an ambulance.
@@ -450,7 +450,7 @@ sections:
           answers:
             - target: Aquí mismo, hace {elapsed}.
               english: Right here, {elapsed} ago.
-              slots: {elapsed: elapsed_time=ten_minutes}
+              slots: {elapsed: recent_time}
             - target: '{near}.'
               english: '{near}.'
               slots: {near: near_place}
@@ -577,8 +577,8 @@ sections:
       responses:
         - target: Pregunte en objetos perdidos.
           meaning: Ask at lost property.
-        - target: Si es un documento, denúncielo y llame a su consulado.
-          meaning: If it’s a document, report it and call your consulate.
+        - target: Si es un documento, denuncie la pérdida y llame a su consulado.
+          meaning: If it’s a document, report the loss and call your consulate.
         - target: ¿Dónde ha sido?
           meaning: Where did it happen?
           answers:
@@ -596,8 +596,8 @@ sections:
         - target: ¿Necesita un intérprete?
           meaning: Do you need an interpreter?
           answers:
-            - target: Sí, de inglés.
-              english: Yes, for English.
+            - target: Sí, un intérprete de inglés.
+              english: Yes, an English interpreter.
             - target: No, gracias.
               english: No, thank you.
     contact-embassy:

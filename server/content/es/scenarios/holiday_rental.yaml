@@ -146,8 +146,8 @@ sections:
       target: Huele a gas.
       english: I can smell gas.
       responses:
-        - target: Abra las ventanas, no encienda nada y salga.
-          meaning: Open the windows, switch nothing on and get out.
+        - target: No encienda nada ni toque los interruptores; abra las ventanas y salga.
+          meaning: Don’t light anything or touch the switches; open the windows and get out.
         - target: Salga y llame al uno, uno, dos desde la calle.
           meaning: Get out and call 112 from the street.
     report-gas-bottle-empty:

@@ -43,7 +43,7 @@ sections:
       responses:
         - target: Ahora se las separamos.
           meaning: We’ll separate them for you now.
-        - target: Solo queda con cama de matrimonio.
+        - target: Solo queda una con cama de matrimonio.
           meaning: There’s only one with a double bed left.
     ask-double-bed:
       intent: ask_double_bed
@@ -109,10 +109,10 @@ sections:
         - target: No aparece, ¿tiene la confirmación?
           meaning: It isn’t showing. Do you have the confirmation?
           answers:
-            - target: Se lo enseño en el móvil.
+            - target: Se la enseño en el móvil.
               english: I’ll show you on my phone.
-            - target: No, no tengo.
-              english: No, I don’t have one.
+            - target: No, no la tengo.
+              english: No, I don’t have it.
     booking-tonight:
       target: Tengo una reserva para esta noche.
       english: I have a booking for tonight.
@@ -130,8 +130,8 @@ sections:
           answers:
             - target: Se lo enseño en el móvil.
               english: I’ll show you on my phone.
-            - target: No, no tengo.
-              english: No, I don’t have one.
+            - target: No, no lo tengo.
+              english: No, I don’t have it.
     passports:
       speakerRole: staff
       target: ¿Me deja los pasaportes?
@@ -488,8 +488,8 @@ sections:
           answers:
             - target: A mi nombre.
               english: In my name.
-            - target: Al de mi empresa.
-              english: In my company’s.
+            - target: A nombre de mi empresa.
+              english: In my company’s name.
     keep-cases-until-afternoon:
       target: ¿Nos guardan las maletas hasta la tarde?
       english: Could you keep our cases until the afternoon?

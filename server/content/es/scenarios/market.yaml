@@ -115,13 +115,13 @@ sections:
               english: Nothing else, thank you.
             - target: Un poco de eso también.
               english: Some of that too.
-        - target: Hoy no me queda.
-          meaning: I have none left today.
+        - target: Hoy no tengo.
+          meaning: I don’t have any today.
     buy-by-count:
       intent: buy_by_count
       target: Póngame {group} de estos, por favor.
       english: '{group} of these, please.'
-      slots: {group: group_size=3}
+      slots: {group: item_count}
       responses:
         - target: Le escojo los mejores.
           meaning: I’ll pick you the best ones.

@@ -70,7 +70,7 @@ sections:
           answers:
             - target: '{place}.'
               english: '{place}.'
-              slots: {place: to_place=town_centre}
+              slots: {place: to_destination=town_centre}
             - target: Hasta el final de la línea.
               english: To the end of the line.
     buy-day-pass:
@@ -100,7 +100,7 @@ sections:
           answers:
             - target: Sí, aquí tiene.
               english: Yes, here you are.
-            - target: No, no tengo.
+            - target: No, no la tengo.
               english: No, I don’t have one.
         - target: ¿Para qué zonas?
           meaning: For which zones?
@@ -109,7 +109,7 @@ sections:
               english: Just the centre.
             - target: Para ir {place}.
               english: To go {place}.
-              slots: {place: to_place=airport}
+              slots: {place: to_destination=airport}
     tourist-pass:
       target: ¿Hay un abono para turistas?
       english: Is there a tourist pass?
@@ -164,7 +164,7 @@ sections:
       answerInput: number
       target: ¿Qué línea va {place}?
       english: Which line goes {place}?
-      slots: {place: to_place=town_centre}
+      slots: {place: to_destination=town_centre}
       responses:
         - target: La uno, la azul.
           meaning: Line one, the blue one.
@@ -216,7 +216,7 @@ sections:
       intent: ask_which_bus
       target: ¿Qué autobús va {place}?
       english: Which bus goes {place}?
-      slots: {place: to_place=town_centre}
+      slots: {place: to_destination=town_centre}
       responses:
         - target: El catorce, desde esta parada.
           meaning: The fourteen, from this stop.
@@ -281,7 +281,7 @@ sections:
       intent: confirm_bus
       target: ¿Este autobús va {place}?
       english: Does this bus go {place}?
-      slots: {place: to_place}
+      slots: {place: to_destination}
       responses:
         - target: Sí, le deja cerca.
           meaning: Yes, it drops you nearby.

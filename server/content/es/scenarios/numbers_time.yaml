@@ -325,5 +325,5 @@ sections:
           meaning: Yes, the usual hours.
         - target: Solo por la mañana.
           meaning: Only in the morning.
-        - target: No, ese día cerramos.
-          meaning: No, we’re closed that day.
+        - target: No, es nuestro día de descanso.
+          meaning: No, it’s our day off.

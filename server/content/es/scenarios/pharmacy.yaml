@@ -62,7 +62,7 @@ sections:
     ask-painkiller:
       intent: ask_painkiller
       target: Necesito algo para el dolor.
-      english: I need a painkiller.
+      english: I need something for the pain.
       responses:
         - target: ¿Qué le duele?
           meaning: What hurts?
@@ -109,7 +109,7 @@ sections:
           answers:
             - target: Sí, {medicine}.
               english: Yes, {medicine}.
-              slots: {medicine: medicine=paracetamol}
+              slots: {medicine: painkiller}
             - target: No, nada.
               english: No, nothing.
         - target: Si ha sido de repente, vaya a urgencias.
@@ -142,7 +142,7 @@ sections:
               slots: {years: child_age, kilos: body_weight}
             - target: Tiene {months} y pesa {kilos}.
               english: He’s {months} old and weighs {kilos}.
-              slots: {months: month_count, kilos: body_weight=8}
+              slots: {months: month_count, kilos: baby_weight}
         - target: Si es un bebé, llévelo a urgencias.
           meaning: If he’s a baby, take him to A&E.
     stings-when-pass-water:
@@ -417,8 +417,8 @@ sections:
       target: ¿Tiene alergia a algún medicamento?
       english: Are you allergic to any medicine?
       responses:
-        - target: '{drug}.'
-          meaning: '{drug}.'
+        - target: Sí, {drug}.
+          meaning: Yes, {drug}.
           slots: {drug: to_medicine}
         - target: Que yo sepa, no.
           meaning: Not as far as I know.
@@ -554,9 +554,9 @@ sections:
           meaning: No, not at that age.
     ask-drug-interaction:
       intent: ask_drug_interaction
-      target: ¿Puedo tomar esto junto con {medicine}?
-      english: Can I take this with {medicine}?
-      slots: {medicine: medicine=warfarin}
+      target: '{treatment}. ¿Puedo tomar también esto?'
+      english: '{treatment}. Can I take this as well?'
+      slots: {treatment: regular_medicine=warfarin}
       responses:
         - target: Sí, son compatibles.
           meaning: Yes, they can be taken together.
@@ -654,5 +654,5 @@ sections:
       responses:
         - target: Mire en ese estante.
           meaning: Look on that shelf.
-        - target: No nos queda, lo siento.
-          meaning: We have none left, sorry.
+        - target: No tenemos, lo siento.
+          meaning: We don’t have any, sorry.

@@ -53,7 +53,7 @@ sections:
       english: Could I speak to a female officer?
       responses:
         - target: Sí, ahora viene una compañera.
-          meaning: Yes, a colleague is coming now.
+          meaning: Yes, a female colleague is coming now.
         - target: Voy a llamar para que venga una.
           meaning: I’ll call for one to come.
     report-car-break-in:
@@ -183,7 +183,7 @@ sections:
         - target: ¿Tiene la factura?
           meaning: Do you have the receipt?
           answers:
-            - target: Se lo enseño en el móvil.
+            - target: Se la enseño en el móvil.
               english: I’ll show you on my phone.
             - target: Aquí no.
               english: Not here.
@@ -193,7 +193,7 @@ sections:
       intent: describe_suspect
       target: Era un hombre de unos {age}.
       english: It was a man about {age} old.
-      slots: {age: age}
+      slots: {age: estimated_age}
       responses:
         - target: ¿Podría reconocerlo?
           meaning: Would you recognise him?

@@ -309,15 +309,15 @@ sections:
               english: Nothing else, thank you.
             - target: Sí, una cosa más.
               english: Yes, one more thing.
-        - target: Lo siento, hoy no nos queda.
-          meaning: Sorry, we have none left today.
+        - target: Lo siento, hoy no tenemos.
+          meaning: Sorry, we don’t have any today.
     order-without-food:
       intent: order_without_food
       target: Sin {food}, por favor.
       english: Without {food}, please.
-      slots: {food: food}
+      slots: {food: omitted_food}
       responses:
-        - target: Se lo digo a la cocina.
+        - target: Ahora aviso en cocina.
           meaning: I’ll tell the kitchen.
         - target: Ya viene preparado, no se puede quitar.
           meaning: It’s already made, so it can’t be left out.

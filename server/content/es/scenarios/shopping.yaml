@@ -28,15 +28,13 @@ sections:
       english: I’m looking for {clothing}.
       slots: {clothing: clothing}
       responses:
-        - target: ¿Para hombre o para mujer?
-          meaning: For a man or a woman?
+        - target: ¿Es para usted?
+          meaning: Is it for you?
           answers:
-            - target: Para hombre.
-              english: For a man.
-            - target: Para mujer.
-              english: For a woman.
-            - target: Para niño.
-              english: For a child.
+            - target: Sí, es para mí.
+              english: Yes, it’s for me.
+            - target: No, es para regalar.
+              english: No, it’s a present.
         - target: De eso no tenemos.
           meaning: We don’t stock that.
     ask-souvenir:
@@ -136,7 +134,7 @@ sections:
               english: Just this one.
             - target: Llevo {group}.
               english: I have {group}.
-              slots: {group: group_size=3}
+              slots: {group: item_count}
     how-does-it-fit:
       speakerRole: staff
       target: ¿Qué tal le queda?
@@ -188,7 +186,7 @@ sections:
       responses:
         - target: Claro, y le quito el precio.
           meaning: Of course, and I’ll take the price off.
-        - target: Le doy un sobre de regalo.
+        - target: Le doy una bolsa de regalo.
           meaning: I’ll give you a gift bag.
     ask-tax-refund:
       intent: ask_tax_refund
@@ -209,8 +207,8 @@ sections:
           answers:
             - target: Sí, aquí tiene.
               english: Yes, here you are.
-            - target: No, no tengo.
-              english: No, I don’t have one.
+            - target: No, no lo tengo.
+              english: No, I don’t have it.
         - target: No devolvemos el dinero; le hago un vale.
           meaning: We don’t give refunds; I’ll give you a credit note.
     exchange-item:

@@ -133,7 +133,7 @@ sections:
       responses:
         - target: Sí, tengo {party}.
           meaning: Yes, I have {party}.
-          slots: {party: party_size}
+          slots: {party: own_child_count}
         - target: No, no tengo.
           meaning: No, I don’t.
   The trip:
@@ -255,7 +255,7 @@ sections:
       target: ¡Que tenga un buen día!
       english: Have a nice day!
       responses:
-        - target: Usted también.
+        - target: Igualmente.
           meaning: You too.
         - target: Gracias, y buen viaje.
           meaning: Thanks, and have a good trip.

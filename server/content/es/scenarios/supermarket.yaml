@@ -114,8 +114,8 @@ sections:
       responses:
         - target: En el tercer pasillo.
           meaning: In the third aisle.
-        - target: Aquí no vendemos.
-          meaning: We don’t sell that here.
+        - target: De eso no tenemos.
+          meaning: We don’t stock that.
     ask-reach-shelf:
       intent: ask_reach_shelf
       target: ¿Me alcanza eso, por favor?
@@ -146,10 +146,10 @@ sections:
           answers:
             - target: De la talla {number}.
               english: Size {number}.
-              slots: {number: number}
+              slots: {number: nappy_size}
             - target: Para un bebé de {kilos}.
               english: For a baby weighing {kilos}.
-              slots: {kilos: body_weight=8}
+              slots: {kilos: baby_weight}
     which-aisle-toilet-paper:
       target: ¿En qué pasillo está el papel higiénico?
       english: Which aisle is the toilet paper in?

@@ -41,7 +41,7 @@ sections:
       intent: ask_taxi_capacity
       target: Somos {group}, ¿cabemos?
       english: There are {group} of us. Will we fit?
-      slots: {group: group_size=5}
+      slots: {group: passenger_count}
       responses:
         - target: Sí, caben todos.
           meaning: Yes, you’ll all fit.
@@ -116,11 +116,11 @@ sections:
           meaning: To this hotel, please.
         - target: '{place}.'
           meaning: '{place}.'
-          slots: {place: to_place}
+          slots: {place: to_destination}
     take-address:
       intent: ride_to_address
-      target: Lléveme a {address}, por favor.
-      english: Take me to {address}, please.
+      target: Por favor, lléveme a {address}.
+      english: Please take me to {address}.
       slots: {address: address}
       responses:
         - target: Muy bien, sé dónde es.
@@ -136,7 +136,7 @@ sections:
           answers:
             - target: A la terminal {number}.
               english: Terminal {number}.
-              slots: {number: number=1}
+              slots: {number: terminal_number}
             - target: No lo sé.
               english: I don’t know.
         - target: ¿Con qué compañía vuela?
@@ -209,19 +209,19 @@ sections:
           meaning: This one won’t fasten.
     ride-to-place:
       intent: ride_to_place
-      target: Vamos {place}, por favor.
-      english: '{place}, please.'
-      slots: {place: to_place=airport}
+      target: Lléveme {place}, por favor.
+      english: Take me {place}, please.
+      slots: {place: to_destination=airport}
       responses:
         - target: Muy bien, vamos allá.
           meaning: All right, off we go.
-        - target: ¿Tiene la dirección exacta?
-          meaning: Do you have the exact address?
+        - target: ¿Tiene prisa?
+          meaning: Are you in a hurry?
           answers:
-            - target: Se lo enseño en el móvil.
-              english: I’ll show you on my phone.
-            - target: No, no la tengo.
-              english: No, I don’t have it.
+            - target: Sí, un poco.
+              english: Yes, a bit.
+            - target: No, no hay prisa.
+              english: No, there’s no hurry.
   On the way:
     shall-take-motorway-or:
       speakerRole: staff
@@ -452,8 +452,8 @@ sections:
               english: Yes, it’s on the receipt.
             - target: No, no lo tengo.
               english: No, I don’t have it.
-        - target: ¿A qué hora y dónde lo cogió?
-          meaning: When and where did you take it?
+        - target: ¿A qué hora y dónde cogió el taxi?
+          meaning: When and where did you get the taxi?
           answers:
             - target: '{around}, {near}.'
               english: '{around}, {near}.'

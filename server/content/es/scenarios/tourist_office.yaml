@@ -78,7 +78,7 @@ sections:
   Tours:
     ask-walking-tour:
       intent: ask_walking_tour
-      target: ¿Hay alguna visita a pie en inglés?
+      target: ¿Hay alguna visita guiada a pie en inglés?
       english: Is there a walking tour in English?
       responses:
         - target: Sí, sale a las once.
@@ -145,7 +145,7 @@ sections:
   What’s on:
     ask-events:
       intent: ask_events
-      target: ¿Qué hay para hacer esta noche?
+      target: ¿Qué actividades hay esta noche?
       english: What’s on tonight?
       responses:
         - target: Hay un concierto en la plaza.

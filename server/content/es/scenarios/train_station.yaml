@@ -34,8 +34,8 @@ sections:
               english: One way.
             - target: Ida y vuelta.
               english: Return.
-        - target: Ese día no quedan plazas.
-          meaning: There are no seats left that day.
+        - target: Lo siento, ya no quedan plazas.
+          meaning: Sorry, there are no seats left.
     buy-return-ticket:
       intent: buy_return_ticket
       target: Un billete de ida y vuelta {city}, por favor.
@@ -267,7 +267,7 @@ sections:
         - target: No, basta con enseñarlo.
           meaning: No, just show it.
     where-coach-seven:
-      target: ¿Dónde queda el coche {number}?
+      target: ¿Dónde está el coche {number}?
       english: Where is coach {number}?
       slots: {number: number=7}
       responses:

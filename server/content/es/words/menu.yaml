@@ -2,8 +2,8 @@ Tapas and starters:
   patatas_bravas:
     target: patatas bravas
     english: spicy potatoes
-    description: Fried potato chunks with a hot paprika sauce, often with aioli.
-    usualIngredients: [gluten, egg]
+    description: Fried potato chunks with a hot paprika sauce made with flour and stock, often with aioli.
+    usualIngredients: [gluten, egg, sulphites, meat]
   patatas_alioli:
     target: patatas alioli
     english: garlic mayonnaise potatoes
@@ -13,7 +13,7 @@ Tapas and starters:
     target: papas arrugadas
     english: wrinkled potatoes
     description: Small Canarian potatoes boiled in very salty water, served with mojo sauce.
-    usualIngredients: [sulphites]
+    usualIngredients: [gluten, sulphites]
   papas_alinadas:
     target: papas aliñadas
     english: Cádiz potato salad
@@ -37,7 +37,7 @@ Tapas and starters:
     target: pimientos rellenos
     english: stuffed peppers
     description: Red peppers filled with salt cod or meat in béchamel.
-    usualIngredients: [gluten, egg, fish, milk, meat]
+    usualIngredients: [gluten, egg, fish, milk, meat, pork]
   pan_con_tomate:
     target: pan con tomate
     english: tomato bread
@@ -102,7 +102,7 @@ Tapas and starters:
     target: empanada gallega
     english: Galician pie
     description: A flat pie filled with onion, pepper and tuna or meat.
-    usualIngredients: [gluten, egg, fish, meat, pork]
+    usualIngredients: [gluten, egg, fish, sulphites, meat, pork, alcohol]
   empanadillas:
     target: empanadillas
     english: small pasties
@@ -110,14 +110,14 @@ Tapas and starters:
     usualIngredients: [gluten, egg, fish]
   bomba:
     target: bomba
-    english: potato bomb
+    english: meat-filled potato ball
     description: A breaded ball of potato and mince with aioli and hot sauce.
     usualIngredients: [gluten, egg, meat, pork]
   tigres:
     target: tigres
     english: stuffed mussels
     description: Mussel shells filled with spicy mussel béchamel, breaded and fried.
-    usualIngredients: [gluten, molluscs, egg, milk]
+    usualIngredients: [gluten, crustaceans, molluscs, egg, milk, sulphites, alcohol]
   tortillitas_de_camarones:
     target: tortillitas de camarones
     english: shrimp fritters
@@ -127,12 +127,12 @@ Tapas and starters:
     target: buñuelos de bacalao
     english: salt cod fritters
     description: Puffy fried balls of salt cod and batter.
-    usualIngredients: [gluten, egg, fish]
+    usualIngredients: [gluten, egg, fish, milk]
   berenjenas_con_miel:
     target: berenjenas con miel
     english: aubergine with syrup
     description: Fried aubergine slices drizzled with cane syrup or honey.
-    usualIngredients: [gluten]
+    usualIngredients: [gluten, milk]
   torreznos:
     target: torreznos
     english: fried pork belly
@@ -157,12 +157,12 @@ Tapas and starters:
     target: caracoles
     english: snails
     description: Snails in a spiced broth or a sauce with ham.
-    usualIngredients: [molluscs, meat, pork]
+    usualIngredients: [gluten, molluscs, sulphites, meat, pork, alcohol]
   pringa:
     target: pringá
     english: stewed pork spread
     description: Shredded stew meat, fat and sausage in a roll.
-    usualIngredients: [gluten, meat, pork]
+    usualIngredients: [gluten, meat, pork, offal]
   hornazo:
     target: hornazo
     english: Salamanca meat pie
@@ -177,7 +177,7 @@ Tapas and starters:
     target: entremeses
     english: cold starters
     description: A plate of cold meats and cheese.
-    usualIngredients: [milk, meat, pork]
+    usualIngredients: [soy, milk, meat, pork]
   salpicon_de_marisco:
     target: salpicón de marisco
     english: seafood salad
@@ -238,12 +238,12 @@ Soups and stews:
     target: sopa de pescado
     english: fish soup
     description: Broth with fish and shellfish, often thickened with bread.
-    usualIngredients: [gluten, crustaceans, molluscs, fish, sulphites, alcohol]
+    usualIngredients: [gluten, crustaceans, molluscs, fish, celery, sulphites, alcohol]
   sopa_de_marisco:
     target: sopa de marisco
     english: seafood soup
     description: Rich broth with prawns, clams and mussels.
-    usualIngredients: [gluten, crustaceans, molluscs, fish, sulphites, alcohol]
+    usualIngredients: [gluten, crustaceans, molluscs, fish, celery, sulphites, alcohol]
   sopa_de_picadillo:
     target: sopa de picadillo
     english: ham and egg broth
@@ -268,7 +268,7 @@ Soups and stews:
     target: cocido madrileño
     english: Madrid chickpea stew
     description: Noodle broth, then chickpeas, cabbage, meats and sausages.
-    usualIngredients: [gluten, meat, pork, offal]
+    usualIngredients: [gluten, egg, celery, meat, pork, offal]
   cocido_montanes:
     target: cocido montañés
     english: Cantabrian stew
@@ -293,7 +293,7 @@ Soups and stews:
     target: potaje de vigilia
     english: Lenten stew
     description: Chickpeas with spinach, salt cod and egg.
-    usualIngredients: [gluten, egg, fish]
+    usualIngredients: [gluten, egg, fish, tree_nuts]
   potaje_de_berros:
     target: potaje de berros
     english: watercress stew
@@ -379,12 +379,12 @@ Rice and eggs:
     target: paella de marisco
     english: seafood paella
     description: Saffron rice with prawns, mussels and squid in fish stock.
-    usualIngredients: [crustaceans, molluscs, fish]
+    usualIngredients: [crustaceans, molluscs, fish, sulphites]
   paella_mixta:
     target: paella mixta
     english: mixed paella
     description: Saffron rice with both meat and seafood.
-    usualIngredients: [crustaceans, molluscs, fish, meat, pork]
+    usualIngredients: [crustaceans, molluscs, fish, sulphites, meat, pork]
   paella_de_verduras:
     target: paella de verduras
     english: vegetable paella
@@ -394,7 +394,7 @@ Rice and eggs:
     target: arroz negro
     english: black rice
     description: Rice with cuttlefish and its ink, served with aioli.
-    usualIngredients: [crustaceans, molluscs, egg, fish]
+    usualIngredients: [crustaceans, molluscs, egg, fish, sulphites, alcohol]
   arroz_a_banda:
     target: arroz a banda
     english: fishermen’s rice
@@ -434,7 +434,7 @@ Rice and eggs:
     target: canelones
     english: cannelloni
     description: Pasta tubes of roast meat and liver under béchamel and cheese.
-    usualIngredients: [gluten, egg, milk, meat, pork, offal]
+    usualIngredients: [gluten, egg, milk, sulphites, meat, pork, offal, alcohol]
   macarrones:
     target: macarrones
     english: macaroni
@@ -518,14 +518,14 @@ Meat:
     usualIngredients: [sulphites, meat, alcohol]
   cabrito:
     target: cabrito
-    english: kid
+    english: young goat
     description: Young goat, roasted or fried.
-    usualIngredients: [meat]
+    usualIngredients: [sulphites, meat, alcohol]
   paletilla:
     target: paletilla
-    english: shoulder
+    english: roast shoulder of lamb
     description: A whole roast shoulder, usually of lamb.
-    usualIngredients: [meat]
+    usualIngredients: [sulphites, meat, alcohol]
   chuleton:
     target: chuletón
     english: rib steak
@@ -538,14 +538,14 @@ Meat:
     usualIngredients: [meat]
   solomillo:
     target: solomillo
-    english: fillet
+    english: fillet of beef or pork
     description: Tenderloin of beef or pork.
     usualIngredients: [meat, pork]
   solomillo_al_whisky:
     target: solomillo al whisky
     english: pork in whisky sauce
     description: Pork fillet in a garlic, lemon and spirit sauce.
-    usualIngredients: [gluten, meat, pork, alcohol]
+    usualIngredients: [gluten, milk, sulphites, meat, pork, alcohol]
   filete:
     target: filete
     english: thin steak
@@ -615,12 +615,12 @@ Meat:
     target: carrillada
     english: braised cheeks
     description: Pork or beef cheeks stewed in wine.
-    usualIngredients: [gluten, sulphites, meat, pork, alcohol]
+    usualIngredients: [gluten, celery, sulphites, meat, pork, alcohol]
   rabo_de_toro:
     target: rabo de toro
     english: oxtail stew
     description: Oxtail braised in red wine.
-    usualIngredients: [gluten, sulphites, meat, alcohol]
+    usualIngredients: [gluten, celery, sulphites, meat, alcohol]
   albondigas:
     target: albóndigas
     english: meatballs
@@ -630,7 +630,7 @@ Meat:
     target: estofado
     english: stew
     description: Beef stewed with vegetables and wine.
-    usualIngredients: [gluten, sulphites, meat, alcohol]
+    usualIngredients: [gluten, celery, sulphites, meat, alcohol]
   fricando:
     target: fricandó
     english: Catalan braised beef
@@ -670,15 +670,15 @@ Meat:
     target: gallina en pepitoria
     english: hen in almond sauce
     description: Hen stewed with almonds, saffron and egg yolk.
-    usualIngredients: [gluten, egg, tree_nuts, sulphites, meat, alcohol]
+    usualIngredients: [gluten, egg, tree_nuts, sulphites, meat, pork, alcohol]
   pechuga:
     target: pechuga
-    english: breast
+    english: chicken breast
     description: Chicken breast, usually griddled.
     usualIngredients: [meat]
   alitas:
     target: alitas
-    english: wings
+    english: chicken wings
     description: Fried or roasted chicken wings.
     usualIngredients: [gluten, meat]
   conejo:
@@ -710,15 +710,15 @@ Meat:
     target: jabalí
     english: wild boar
     description: Boar stewed in red wine.
-    usualIngredients: [sulphites, meat, pork, alcohol]
+    usualIngredients: [gluten, celery, sulphites, meat, pork, alcohol]
   venado:
     target: venado
     english: venison
     description: Deer meat, usually stewed in wine.
-    usualIngredients: [sulphites, meat, alcohol]
+    usualIngredients: [gluten, celery, sulphites, meat, alcohol]
   buey:
     target: buey
-    english: ox
+    english: ox beef
     description: Mature, strongly flavoured beef.
     usualIngredients: [meat]
   ternera:
@@ -735,7 +735,7 @@ Meat:
     target: callos
     english: tripe
     description: Tripe stewed with chorizo, black pudding and paprika.
-    usualIngredients: [gluten, meat, pork, offal]
+    usualIngredients: [gluten, sulphites, meat, pork, offal, alcohol]
   oreja:
     target: oreja
     english: pig’s ear
@@ -750,7 +750,7 @@ Meat:
     target: manitas
     english: trotters
     description: Pig’s feet stewed in sauce.
-    usualIngredients: [gluten, meat, pork, offal]
+    usualIngredients: [gluten, tree_nuts, sulphites, meat, pork, offal, alcohol]
   mollejas:
     target: mollejas
     english: sweetbreads
@@ -795,18 +795,18 @@ Meat:
     target: hamburguesa
     english: burger
     description: A patty of beef, or beef and pork, in a bun.
-    usualIngredients: [gluten, sesame, sulphites, meat, pork]
+    usualIngredients: [gluten, egg, milk, mustard, sesame, sulphites, meat, pork]
 Fish and seafood:
   merluza:
     target: merluza
     english: hake
     description: A mild white fish, often battered or griddled.
-    usualIngredients: [fish]
+    usualIngredients: [gluten, egg, fish]
   merluza_en_salsa_verde:
     target: merluza en salsa verde
     english: hake in green sauce
     description: Hake with clams in a parsley and wine sauce.
-    usualIngredients: [gluten, molluscs, fish, sulphites, alcohol]
+    usualIngredients: [gluten, molluscs, egg, fish, sulphites, alcohol]
   bacalao:
     target: bacalao
     english: cod
@@ -820,8 +820,8 @@ Fish and seafood:
   bacalao_a_la_vizcaina:
     target: bacalao a la vizcaína
     english: Biscay cod
-    description: Salt cod in a sauce of dried red peppers and onion.
-    usualIngredients: [gluten, fish]
+    description: Salt cod in a sauce of dried red peppers and onion, traditionally with ham.
+    usualIngredients: [gluten, fish, meat, pork]
   ajoarriero:
     target: ajoarriero
     english: muleteer’s cod
@@ -836,7 +836,7 @@ Fish and seafood:
     target: kokotxas
     english: fish throats
     description: Gelatinous hake or cod throats in garlic sauce.
-    usualIngredients: [gluten, fish]
+    usualIngredients: [gluten, fish, sulphites, alcohol]
   dorada:
     target: dorada
     english: gilthead bream
@@ -971,7 +971,7 @@ Fish and seafood:
     target: gulas
     english: imitation elvers
     description: Strands of fish paste fried with garlic.
-    usualIngredients: [gluten, molluscs, egg, fish, soy, milk]
+    usualIngredients: [gluten, crustaceans, molluscs, egg, fish, soy, milk]
   vieja:
     target: vieja
     english: parrotfish
@@ -1051,7 +1051,7 @@ Fish and seafood:
     target: mejillones
     english: mussels
     description: Mussels, steamed or in a pickling sauce.
-    usualIngredients: [molluscs]
+    usualIngredients: [molluscs, sulphites, alcohol]
   almejas_a_la_marinera:
     target: almejas a la marinera
     english: clams in wine sauce
@@ -1130,12 +1130,12 @@ Fish and seafood:
   ortiguillas:
     target: ortiguillas
     english: sea anemones
-    description: Soft sea anemones, floured and fried.
+    description: 'A soft Andalusian seafood: sea anemones, floured and fried.'
     usualIngredients: [gluten]
   erizos:
     target: erizos
     english: sea urchins
-    description: Sea urchin roe, raw or baked in the shell.
+    description: The roe of a spiny shellfish, raw or baked in the shell.
   mariscada:
     target: mariscada
     english: seafood platter
@@ -1160,7 +1160,7 @@ Vegetables and salads:
     target: ensalada malagueña
     english: Málaga salad
     description: Potato, orange, olives and salt cod.
-    usualIngredients: [egg, fish]
+    usualIngredients: [egg, fish, sulphites]
   tomate_alinado:
     target: tomate aliñado
     english: dressed tomato
@@ -1199,7 +1199,7 @@ Vegetables and salads:
     target: menestra
     english: vegetable medley
     description: Stewed mixed vegetables, usually with ham.
-    usualIngredients: [gluten, meat, pork]
+    usualIngredients: [gluten, egg, meat, pork]
   parrillada_de_verduras:
     target: parrillada de verduras
     english: grilled vegetables
@@ -1268,7 +1268,7 @@ Vegetables and salads:
     target: cardo
     english: cardoon
     description: Thistle stalks, usually in almond sauce.
-    usualIngredients: [gluten, tree_nuts, meat, pork]
+    usualIngredients: [gluten, milk, tree_nuts, meat, pork]
   acelgas:
     target: acelgas
     english: chard
@@ -1386,7 +1386,7 @@ Cured meats and cheese:
     target: tabla de ibéricos
     english: cured meat board
     description: A selection of Iberian ham and sausages.
-    usualIngredients: [milk, meat, pork]
+    usualIngredients: [soy, milk, meat, pork]
   tabla_de_quesos:
     target: tabla de quesos
     english: cheese board
@@ -1542,7 +1542,7 @@ Desserts and pastries:
     target: bienmesabe
     english: almond cream
     description: A Canarian almond and yolk cream, though in Andalusia the word can mean fried fish.
-    usualIngredients: [gluten, egg, tree_nuts]
+    usualIngredients: [gluten, egg, fish, tree_nuts, sulphites]
   filloas:
     target: filloas
     english: Galician pancakes
@@ -1577,7 +1577,7 @@ Desserts and pastries:
     target: palmera
     english: palmier
     description: A large heart-shaped puff pastry.
-    usualIngredients: [gluten, milk]
+    usualIngredients: [gluten, egg, soy, milk]
   magdalena:
     target: magdalena
     english: fairy cake
@@ -1597,7 +1597,7 @@ Desserts and pastries:
     target: rosquillas
     english: ring cakes
     description: Small rings of dough flavoured with aniseed.
-    usualIngredients: [gluten, egg, alcohol]
+    usualIngredients: [gluten, egg, milk, alcohol]
   pestinos:
     target: pestiños
     english: honey fritters
@@ -1637,7 +1637,7 @@ Desserts and pastries:
     target: helado
     english: ice cream
     description: Ice cream in a cone or a dish.
-    usualIngredients: [egg, soy, milk, tree_nuts]
+    usualIngredients: [gluten, egg, soy, milk, tree_nuts]
   sorbete_de_limon:
     target: sorbete de limón
     english: lemon sorbet
@@ -1714,7 +1714,8 @@ Drinks:
   horchata:
     target: horchata
     english: tiger nut drink
-    description: A cold, sweet drink of ground tiger nuts, which are tubers.
+    description: A cold, sweet drink of ground tiger nuts, which are tubers; bottled brands often add milk protein.
+    usualIngredients: [milk]
   granizado:
     target: granizado
     english: slush
@@ -1731,8 +1732,8 @@ Drinks:
   mosto:
     target: mosto
     english: grape juice
-    description: Sweet grape juice served with ice.
-    usualIngredients: [sulphites]
+    description: Sweet grape juice served with ice, though in parts of Andalusia it is a young wine.
+    usualIngredients: [sulphites, alcohol]
   gaseosa:
     target: gaseosa
     english: clear lemonade
@@ -1932,7 +1933,8 @@ Sauces and cooking terms:
   al_ajillo:
     target: al ajillo
     english: with garlic
-    description: Fried in oil with plenty of garlic.
+    description: Fried in oil with plenty of garlic, and often white wine.
+    usualIngredients: [sulphites, alcohol]
   en_escabeche:
     target: en escabeche
     english: pickled
@@ -1947,7 +1949,7 @@ Sauces and cooking terms:
     target: en su tinta
     english: in its ink
     description: In a black sauce of squid ink.
-    usualIngredients: [gluten, molluscs, fish]
+    usualIngredients: [gluten, molluscs, fish, sulphites, alcohol]
   asado:
     target: asado
     english: roast
@@ -2054,7 +2056,7 @@ Portions and prices:
   pincho:
     target: pincho
     english: bar snack
-    description: A single portion, often on bread and spelt pintxo.
+    description: A single portion, often on bread; in the Basque Country it is written “pintxo”.
     usualIngredients: [gluten]
   media_racion:
     target: media ración

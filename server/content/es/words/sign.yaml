@@ -212,7 +212,7 @@ Stations and airports:
     english: Stop requested
   asiento_reservado:
     target: Asiento reservado
-    english: Priority seat
+    english: Reserved or priority seat
 Roads:
   ceda_el_paso:
     target: Ceda el paso
@@ -269,8 +269,8 @@ Roads:
     description: Buy a ticket at the meter.
   excepto_residentes:
     target: Excepto residentes
-    english: Residents only
-    description: Cameras may fine other drivers.
+    english: Except residents
+    description: Only residents may enter or park; cameras may fine other drivers.
   zona_de_bajas_emisiones:
     target: Zona de bajas emisiones
     english: Low-emission zone

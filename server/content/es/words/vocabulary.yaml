@@ -210,7 +210,7 @@ asthma: asma
 copd: enfermedad pulmonar obstructiva crónica
 sleep_apnoea: apnea del sueño
 pregnancy: embarazo
-breastfeeding: lactancia
+breastfeeding: lactancia materna
 pacemaker: marcapasos
 high_blood_pressure: hipertensión
 low_blood_pressure: hipotensión
@@ -229,7 +229,10 @@ adrenal_insufficiency: insuficiencia suprarrenal
 cancer: cáncer
 organ_transplant: trasplante de órgano
 weakened_immune_system: inmunodepresión
-hiv: virus de la inmunodeficiencia humana
+hiv:
+  target: VIH
+  pronunciation: OO-beh ee AH-cheh
+  audioText: uve i hache
 crohns_disease: enfermedad de Crohn
 ulcerative_colitis: colitis ulcerosa
 stoma: estoma
