@@ -92,7 +92,7 @@ items:
     label: Itching
     target: des démangeaisons
     pronunciation: day day-mahn-zheh-zohn
-    english: itching
+    english: an itch
   nausea:
     label: Nausea
     target: des nausées

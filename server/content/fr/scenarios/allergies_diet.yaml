@@ -61,10 +61,10 @@ sections:
           meaning: It’s better to choose another dish.
     state-food-allergy:
       intent: state_food_allergy
-      target: 'J’ai une allergie grave à cet aliment : {food}. Ce plat en contient-il, même des traces ?'
-      pronunciation: zhay ewn ah-lehr-zhee grahv ah seht ah-lee-mahn, {food}, suh plah ahn kohn-tyan teel, mehm day trahs
+      target: J’ai une allergie grave {food}. Ce plat en contient-il, même des traces ?
+      pronunciation: zhay ewn ah-lehr-zhee grahv {food}, suh plah ahn kohn-tyan teel, mehm day trahs
       english: I have a severe allergy to {food}. Does this dish contain any, even traces?
-      slots: {food: food=peanuts}
+      slots: {food: to_food=peanuts}
       responses:
         - target: Il n’en contient pas, pas même des traces.
           pronunciation: eel nahn kohn-tyan pah, pah mehm day trahs
@@ -77,10 +77,10 @@ sections:
           meaning: I don’t know, I’ll ask the kitchen.
     state-child-food-allergy:
       intent: state_child_food_allergy
-      target: 'Mon enfant a une allergie grave à cet aliment : {food}. Ce plat en contient-il, même des traces ?'
-      pronunciation: mohn nahn-fahn ah ewn ah-lehr-zhee grahv ah seht ah-lee-mahn, {food}, suh plah ahn kohn-tyan teel, mehm day trahs
+      target: Mon enfant a une allergie grave {food}. Ce plat en contient-il, même des traces ?
+      pronunciation: mohn nahn-fahn ah ewn ah-lehr-zhee grahv {food}, suh plah ahn kohn-tyan teel, mehm day trahs
       english: My child has a severe allergy to {food}. Does this dish contain any, even traces?
-      slots: {food: food=egg}
+      slots: {food: to_food=egg}
       responses:
         - target: Il n’en contient pas, pas même des traces.
           pronunciation: eel nahn kohn-tyan pah, pah mehm day trahs
@@ -105,10 +105,10 @@ sections:
           meaning: I’ll ask for the recipe.
     ask-contains-food:
       intent: ask_contains_food
-      target: 'Est-ce que ça contient cet ingrédient : {food} ?'
-      pronunciation: ehs kuh sah kohn-tyan seht an-gray-dyan, {food}
+      target: Est-ce que ça contient {food} ?
+      pronunciation: ehs kuh sah kohn-tyan {food}
       english: Does this contain {food}?
-      slots: {food: food=milk}
+      slots: {food: some_food=milk}
       responses:
         - target: Oui, il y en a.
           pronunciation: wee, eel yahn nah
@@ -121,10 +121,10 @@ sections:
           meaning: I need to check.
     state-food-intolerance:
       intent: state_food_intolerance
-      target: 'J’ai une intolérance à cet aliment : {food}.'
-      pronunciation: zhay ewn an-toh-lay-rahns ah seht ah-lee-mahn, {food}
+      target: J’ai une intolérance {food}.
+      pronunciation: zhay ewn an-toh-lay-rahns {food}
       english: I have an intolerance to {food}.
-      slots: {food: food}
+      slots: {food: to_food}
       responses:
         - target: Je préviens la cuisine.
           pronunciation: zhuh pray-vyan lah kwee-zeen
@@ -252,10 +252,10 @@ sections:
           meaning: No, nothing certified.
     state-food-avoided:
       intent: state_food_avoided
-      target: 'Il y a un aliment que je ne mange pas : {food}.'
-      pronunciation: eel yah an nah-lee-mahn kuh zhuh nuh mahnzh pah, {food}
-      english: 'There’s a food I don’t eat: {food}.'
-      slots: {food: food=pork}
+      target: Je ne mange pas {food}.
+      pronunciation: zhuh nuh mahnzh pah {food}
+      english: I don’t eat {food}.
+      slots: {food: avoided_food=pork}
       responses:
         - target: Je vous montre les plats qui n’en contiennent pas.
           pronunciation: zhuh voo mohntr lay plah kee nahn kohn-tyehn pah

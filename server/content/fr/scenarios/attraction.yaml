@@ -78,9 +78,9 @@ sections:
           pronunciation: ah kehl nohn
           meaning: Under what name?
           answers:
-            - target: Mon nom, c’est {name}.
-              pronunciation: mohn nohn, seh {name}
-              english: My name is {name}.
+            - target: '{name}.'
+              pronunciation: '{name}'
+              english: '{name}.'
               slots: {name: surname}
             - target: Voici la confirmation.
               pronunciation: vwah-see lah kohn-feer-mah-syohn

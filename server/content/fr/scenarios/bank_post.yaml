@@ -217,9 +217,9 @@ sections:
           meaning: It’s closed in the afternoon.
     buy-stamps:
       intent: buy_stamps
-      target: '{stamps} pour l’étranger, au tarif carte postale, s’il vous plaît.'
-      pronunciation: '{stamps} poor lay-trahn-zhay, oh tah-reef kahrt pos-tahl, seel voo pleh'
-      english: '{stamps} for abroad, at the postcard rate, please.'
+      target: '{stamps} pour l’étranger, s’il vous plaît. C’est pour des cartes postales.'
+      pronunciation: '{stamps} poor lay-trahn-zhay, seel voo pleh, seh poor day kahrt pos-tahl'
+      english: '{stamps} for abroad, please. It’s for postcards.'
       slots: {stamps: stamps}
       responses:
         - target: Pour quel pays ?

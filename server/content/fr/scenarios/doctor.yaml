@@ -599,10 +599,10 @@ sections:
           meaning: I’ll check for interactions.
     state-medicine-allergy:
       intent: state_medicine_allergy
-      target: 'Je suis allergique à ce produit : {medicine}.'
-      pronunciation: zhuh swee zah-lehr-zheek ah suh proh-dwee, {medicine}
+      target: Je suis allergique {medicine}.
+      pronunciation: zhuh swee zah-lehr-zheek {medicine}
       english: I’m allergic to {medicine}.
-      slots: {medicine: medicine}
+      slots: {medicine: to_medicine}
       responses:
         - target: Quelle réaction avez-vous eue ?
           pronunciation: kehl ray-ahk-syohn ah-vay voo ew

@@ -12,9 +12,9 @@ sections:
           pronunciation: ah kehl nohn
           meaning: Under what name?
           answers:
-            - target: Mon nom, c’est {name}.
-              pronunciation: mohn nohn, seh {name}
-              english: My name is {name}.
+            - target: '{name}.'
+              pronunciation: '{name}'
+              english: '{name}.'
               slots: {name: surname}
             - target: Voici mon passeport.
               pronunciation: vwah-see mohn pahs-por

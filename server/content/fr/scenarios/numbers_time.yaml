@@ -24,9 +24,9 @@ sections:
             - target: Oui, c’est ça.
               pronunciation: wee, seh sah
               english: Yes, that’s right.
-            - target: Ça fait {count}.
-              pronunciation: sah feh {count}
-              english: That makes {count}.
+            - target: Non, ça fait {count}.
+              pronunciation: nohn, sah feh {count}
+              english: No, that makes {count}.
               slots: {count: count}
         - target: Le compte est bon.
           pronunciation: luh kohnt eh bohn

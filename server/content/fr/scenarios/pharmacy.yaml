@@ -684,10 +684,10 @@ sections:
       pronunciation: voo zah-vay day zah-lehr-zhee
       english: Do you have any allergies?
       responses:
-        - target: 'Oui, à ce produit : {medicine}.'
-          pronunciation: wee, ah suh proh-dwee, {medicine}
+        - target: Oui, {medicine}.
+          pronunciation: wee, {medicine}
           meaning: Yes, to {medicine}.
-          slots: {medicine: medicine}
+          slots: {medicine: to_medicine}
         - target: Pas à ma connaissance.
           pronunciation: pah ah mah koh-neh-sahns
           meaning: Not that I know of.

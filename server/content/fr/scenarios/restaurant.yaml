@@ -72,9 +72,9 @@ sections:
           pronunciation: seh tah kehl nohn
           meaning: What name is it?
           answers:
-            - target: Mon nom, c’est {name}.
-              pronunciation: mohn nohn, seh {name}
-              english: My name is {name}.
+            - target: '{name}.'
+              pronunciation: '{name}'
+              english: '{name}.'
               slots: {name: surname}
             - target: Je vous l’écris.
               pronunciation: zhuh voo lay-kree
@@ -182,9 +182,9 @@ sections:
           pronunciation: seh tah kehl nohn
           meaning: What name is it?
           answers:
-            - target: Mon nom, c’est {name}.
-              pronunciation: mohn nohn, seh {name}
-              english: My name is {name}.
+            - target: '{name}.'
+              pronunciation: '{name}'
+              english: '{name}.'
               slots: {name: surname}
             - target: Je vous l’écris.
               pronunciation: zhuh voo lay-kree

@@ -177,9 +177,9 @@ sections:
           meaning: I’ll fetch the steps.
     ask-find-food:
       intent: ask_find_food
-      target: 'Je cherche ce produit : {product}.'
-      pronunciation: zhuh shehrsh suh proh-dwee, {product}
-      english: 'I’m looking for this product: {product}.'
+      target: Je cherche {product}.
+      pronunciation: zhuh shehrsh {product}
+      english: I’m looking for {product}.
       slots: {product: grocery}
       responses:
         - target: Suivez-moi, je vous montre.

@@ -1,4 +1,0 @@
-label: Food
-picker: choice
-default: onion
-wordCategories: [food]
