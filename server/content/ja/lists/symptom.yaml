@@ -108,7 +108,7 @@ items:
     label: Itching
     target: かゆみ
     pronunciation: kayumi
-    english: itching
+    english: an itch
   swelling:
     label: Swelling
     target: 腫れ

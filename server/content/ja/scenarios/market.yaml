@@ -89,7 +89,7 @@ sections:
       responses:
         - target: 今が食べ頃ですよ。
           pronunciation: ima ga tabegoro desu yo
-          meaning: They’re just right now.
+          meaning: They’re ready to eat now.
         - target: あと二日ほど置いてください。
           pronunciation: ato futsuka hodo oite kudasai
           audioText: あとふつかほど置いてください。

@@ -135,7 +135,7 @@ sections:
       intent: state_age
       target: 私は{age}です。
       pronunciation: watashi wa {age} desu
-      english: I’m aged {age}.
+      english: I’m {age} years old.
       slots: {age: age}
       responses:
         - target: そうは見えませんね。
@@ -180,7 +180,7 @@ sections:
       responses:
         - target: '{meal}が好きです。'
           pronunciation: '{meal} ga suki desu'
-          meaning: I like the {meal}.
+          meaning: I like {meal}.
           slots: {meal: meal}
         - target: 全部おいしいです。
           pronunciation: zenbu oishii desu
