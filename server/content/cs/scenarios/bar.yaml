@@ -165,8 +165,8 @@ sections:
       english: '{beers}, please.'
       slots: {beers: beers}
       responses:
-        - target: Půllitr, nebo třetinku?
-          meaning: Half a litre or a third?
+        - target: Jak velké pivo? Půllitr, nebo třetinku?
+          meaning: What size of beer? Half a litre or a third?
           answers:
             - target: Půllitr.
               english: Half a litre.

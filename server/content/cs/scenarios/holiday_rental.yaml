@@ -9,7 +9,7 @@ sections:
       english: What time will you arrive?
       responses:
         - target: Asi {time}.
-          meaning: Roughly {time}.
+          meaning: '{time} or so.'
           slots: {time: at_time=15:00}
         - target: Dáme vám vědět z cesty.
           meaning: We’ll let you know on the way.
@@ -34,7 +34,7 @@ sections:
     state-arrival-time:
       intent: state_arrival_time
       target: Dorazíme asi {time}.
-      english: We’ll arrive roughly {time}.
+      english: We’ll arrive {time} or so.
       slots: {time: at_time=15:00}
       responses:
         - target: Budu na vás čekat.

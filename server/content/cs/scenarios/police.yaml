@@ -132,7 +132,7 @@ sections:
     state-incident-time:
       intent: state_incident_time
       target: Stalo se to {day}, asi {time}.
-      english: It happened {day}, roughly {time}.
+      english: It happened {day}, {time} or so.
       slots: {day: past_day, time: at_time=15:00}
       responses:
         - target: A kde?

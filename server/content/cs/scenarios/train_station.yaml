@@ -318,7 +318,7 @@ sections:
         - target: Přistavíme vám plošinu.
           meaning: We’ll bring the lift for you.
         - target: To se objednává předem, ale zkusím to zařídit.
-          meaning: That’s booked in advance, but I’ll try to arrange it.
+          meaning: That has to be booked in advance, but I’ll try to arrange it.
   On board:
     train-go-plzen:
       intent: confirm_train
