@@ -20,11 +20,30 @@ function createRangeSchema({ minimum, maximum }: { minimum: number; maximum: num
 
 const languageSchema = v.fallback(v.nullable(v.picklist(LANGUAGE_CODES)), null);
 
+/** Omits the items that do not match `itemSchema`, so that one corrupt item costs no other. */
+function createListSchema<Item>(itemSchema: v.GenericSchema<unknown, Item>) {
+  const listSchema = v.pipe(
+    v.array(v.fallback(v.nullable(itemSchema), null)),
+    v.transform(items => items.filter(item => item !== null)),
+  );
+  return v.fallback(listSchema, []);
+}
+
+const entrySchema = v.pipe(
+  v.object({
+    group: v.string(),
+    key: v.fallback(v.nullable(v.string()), null),
+    label: v.fallback(v.string(), ''),
+  }),
+  v.transform(entry => ({ ...entry, label: entry.label || (entry.key ?? '') })),
+  v.check(entry => entry.label !== ''),
+);
+
 const personSchema = v.object({
   id: v.string(),
   relation: v.picklist(RELATIONS),
-  name: v.string(),
-  entries: v.array(v.object({ group: v.string(), key: v.nullable(v.string()), label: v.string() })),
+  name: v.fallback(v.string(), ''),
+  entries: createListSchema(entrySchema),
 });
 
 // Each field falls back alone, so that one corrupt value does not reset the others.
@@ -38,12 +57,12 @@ const storedSettingsSchema = v.object({
   /** True once the user has answered the location explainer, which ends onboarding. */
   locationPrompted: v.fallback(v.boolean(), false),
   /** Release 1.0 stored this in place of `people`. */
-  dietaryRestrictions: v.fallback(v.array(v.string()), []),
-  people: v.fallback(v.nullable(v.array(personSchema)), null),
+  dietaryRestrictions: createListSchema(v.string()),
+  people: createListSchema(v.unknown()),
   stayAddress: v.fallback(v.string(), ''),
   /** The latest choices first, by the id of their slot list. */
   recentSlotValues: v.fallback(
-    v.record(v.string(), v.array(v.union([v.string(), v.object({ text: v.string() })]))),
+    v.record(v.string(), createListSchema(v.union([v.string(), v.object({ text: v.string() })]))),
     {},
   ),
   /** Null until the user has been asked. */
@@ -52,10 +71,16 @@ const storedSettingsSchema = v.object({
 
 const settingsSchema = v.pipe(
   storedSettingsSchema,
-  v.transform(({ dietaryRestrictions, people, ...settings }) => ({
-    ...settings,
-    people: people ?? [createUser(dietaryRestrictions)],
-  })),
+  v.transform(({ dietaryRestrictions, people: storedPeople, ...settings }) => {
+    const people = v.parse(createListSchema(personSchema), storedPeople);
+    const hasUser = people.some(person => person.relation === 'self');
+    return {
+      ...settings,
+      people: hasUser ? people : [createUser(dietaryRestrictions), ...people],
+      /** Such as those of an unknown relation. They get no card, but are saved with `people`. */
+      unreadablePeople: storedPeople.filter(person => !v.is(personSchema, person)),
+    };
+  }),
 );
 
 export type Settings = v.InferOutput<typeof settingsSchema>;
@@ -78,8 +103,9 @@ export async function createSettingsStore(
 ): Promise<StoreApi<Settings>> {
   const storedSettings = parseStoredJson(await storage.getItem(SETTINGS_KEY), settingsSchema);
   const store = createStore<Settings>(() => storedSettings ?? DEFAULT_SETTINGS);
-  store.subscribe(settings => {
-    storage.setItem(SETTINGS_KEY, JSON.stringify(settings)).catch(onSaveError);
+  store.subscribe(({ unreadablePeople, ...settings }) => {
+    const people = [...settings.people, ...unreadablePeople];
+    storage.setItem(SETTINGS_KEY, JSON.stringify({ ...settings, people })).catch(onSaveError);
   });
   return store;
 }
